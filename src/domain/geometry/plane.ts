@@ -1,0 +1,70 @@
+import { computeSinCos, normalizeBearing, RADIANS_PER_DEGREE } from './angles';
+
+/** Grid coordinates in metres. */
+export interface PlanePoint {
+  e: number;
+  n: number;
+}
+
+export interface SpatialPoint extends PlanePoint {
+  /** Elevation in metres; null when unknown. */
+  z: number | null;
+}
+
+export interface Bounds {
+  minE: number;
+  minN: number;
+  maxE: number;
+  maxN: number;
+}
+
+export function computeDistance(from: PlanePoint, to: PlanePoint): number {
+  const deltaE = to.e - from.e;
+  const deltaN = to.n - from.n;
+  return Math.sqrt(deltaE * deltaE + deltaN * deltaN);
+}
+
+/** Whole-circle bearing in degrees, in [0, 360). Coincident points give 0. */
+export function computeBearing(from: PlanePoint, to: PlanePoint): number {
+  return normalizeBearing(Math.atan2(to.e - from.e, to.n - from.n) / RADIANS_PER_DEGREE);
+}
+
+/** The point at `distance` from `origin` on `bearing` (degrees). */
+export function computePolarPoint(
+  origin: PlanePoint,
+  bearing: number,
+  distance: number,
+): PlanePoint {
+  const { sin, cos } = computeSinCos(bearing);
+  return { e: origin.e + distance * sin, n: origin.n + distance * cos };
+}
+
+/** The point at `fraction` of the segment: 0 gives `from` and 1 gives `to`. */
+export function interpolatePoint(from: PlanePoint, to: PlanePoint, fraction: number): PlanePoint {
+  return { e: from.e + (to.e - from.e) * fraction, n: from.n + (to.n - from.n) * fraction };
+}
+
+/** Distance of `point` along, and to the right of, the line through `origin` on `bearing`. */
+export function computeLineOffset(
+  origin: PlanePoint,
+  bearing: number,
+  point: PlanePoint,
+): { along: number; offset: number } {
+  const { sin, cos } = computeSinCos(bearing);
+  const deltaE = point.e - origin.e;
+  const deltaN = point.n - origin.n;
+  return { along: deltaE * sin + deltaN * cos, offset: deltaE * cos - deltaN * sin };
+}
+
+/** Returns null when `points` is empty. */
+export function computeBounds(points: readonly PlanePoint[]): Bounds | null {
+  if (points.length === 0) return null;
+  const bounds = { minE: Infinity, minN: Infinity, maxE: -Infinity, maxN: -Infinity };
+  for (const { e, n } of points) {
+    if (e < bounds.minE) bounds.minE = e;
+    if (e > bounds.maxE) bounds.maxE = e;
+    if (n < bounds.minN) bounds.minN = n;
+    if (n > bounds.maxN) bounds.maxN = n;
+  }
+  return bounds;
+}

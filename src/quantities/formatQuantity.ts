@@ -1,0 +1,103 @@
+import type { Quantity, QuantityKind, RichText } from '@/domain/quantity';
+
+import { formatAngle, formatBearing } from './formatAngle';
+import { formatChainage, formatFixed } from './formatNumber';
+import {
+  DEGREES_PER_GON,
+  getFootLength,
+  LENGTH_UNIT_SYMBOLS,
+  METRES_PER_UNIT,
+  type DisplayFormat,
+  type Units,
+} from './units';
+
+export interface DisplayUnit {
+  /** Base units (metres, square metres, cubic metres or degrees) in one display unit. */
+  size: number;
+  /** Shown after the value; empty when the formatted value carries its own symbols. */
+  symbol: string;
+  /** ASCII name for file headers; empty for a pure number. */
+  code: string;
+}
+
+const SQUARE_FEET_PER_ACRE = 43560;
+
+export function getDisplayUnit(kind: QuantityKind, units: Units): DisplayUnit {
+  const { lengthUnit } = units;
+  const size = METRES_PER_UNIT[lengthUnit];
+  const symbol = LENGTH_UNIT_SYMBOLS[lengthUnit];
+  const footLength = getFootLength(lengthUnit);
+  switch (kind) {
+    case 'easting':
+    case 'northing':
+    case 'length':
+    case 'chainage':
+      return { size, symbol, code: lengthUnit };
+    case 'area':
+      return { size: size ** 2, symbol: `${symbol}²`, code: `${lengthUnit}2` };
+    case 'landArea':
+      return units.landAreaUnit === 'ha'
+        ? { size: 10000, symbol: 'ha', code: 'ha' }
+        : { size: SQUARE_FEET_PER_ACRE * footLength ** 2, symbol: 'acres', code: 'acres' };
+    case 'volume':
+      return units.volumeUnit === 'm3'
+        ? { size: 1, symbol: 'm³', code: 'm3' }
+        : { size: (3 * footLength) ** 3, symbol: 'yd³', code: 'yd3' };
+    case 'smallAngle':
+      return units.angleFormat === 'gon'
+        ? { size: DEGREES_PER_GON / 1000, symbol: 'mgon', code: 'mgon' }
+        : { size: 1 / 3600, symbol: '"', code: 'arcsec' };
+    case 'bearing':
+    case 'angle':
+    case 'degrees':
+      return { size: 1, symbol: '', code: 'deg' };
+    case 'percent':
+      return { size: 1, symbol: '%', code: 'percent' };
+    default:
+      return { size: 1, symbol: '', code: '' };
+  }
+}
+
+/** Formats a value for display, without the symbol of its `DisplayUnit`. */
+export function formatValue({ kind, value }: Quantity, format: DisplayFormat): string {
+  const converted = value / getDisplayUnit(kind, format).size;
+  switch (kind) {
+    case 'bearing':
+      return formatBearing(value, format.angleFormat);
+    case 'angle':
+      return formatAngle(value, format.angleFormat);
+    case 'smallAngle':
+      return formatFixed(converted, 1);
+    case 'degrees':
+      return `${formatFixed(value, 8)}°`;
+    case 'chainage':
+      return formatChainage(converted, format.chainageFormat, format.decimals);
+    case 'ratio':
+      return `1:${formatFixed(value, 0)}`;
+    case 'factor':
+      return formatFixed(value, 8);
+    case 'count':
+      return formatFixed(value, 0);
+    case 'percent':
+    case 'number':
+      return formatFixed(value, 3);
+    case 'landArea':
+      // Plats state acres to 4 decimals whatever the precision of their lengths.
+      return formatFixed(converted, format.landAreaUnit === 'acre' ? 4 : format.decimals);
+    default:
+      return formatFixed(converted, format.decimals);
+  }
+}
+
+/** Formats a value for display with its unit. */
+export function formatQuantity(quantity: Quantity, format: DisplayFormat): string {
+  const { symbol } = getDisplayUnit(quantity.kind, format);
+  return formatValue(quantity, format) + (/^[a-z]/i.test(symbol) ? ` ${symbol}` : symbol);
+}
+
+export function formatRichText(text: RichText, format: DisplayFormat): string {
+  if (typeof text === 'string') return text;
+  return text
+    .map((part) => (typeof part === 'string' ? part : formatQuantity(part, format)))
+    .join('');
+}

@@ -1,0 +1,126 @@
+import {
+  acceptValue,
+  BLANK_READING,
+  normalizeText,
+  rejectText,
+  scaleReading,
+  type Reading,
+} from './reading';
+import { DEGREES_PER_GON, type AngleFormat } from './units';
+
+const DECIMAL = String.raw`(\d+(?:\.\d*)?|\.\d+)`;
+const BARE_NUMBER = new RegExp(`^${DECIMAL}$`);
+const GON_NUMBER = new RegExp(`^${DECIMAL} ?(?:g|gon|grad)$`, 'i');
+/** Degrees, then optional minutes and seconds, separated by symbols, spaces, dashes or colons. */
+const SEPARATED_PARTS = new RegExp(
+  `^${DECIMAL}(?: ?[°d:-] ?| )(?:${DECIMAL}(?:(?: ?['m:-] ?| )(?:${DECIMAL} ?["s]?)?)?)?$`,
+  'i',
+);
+const QUADRANT_BEARING = /^([NS])(.+)([EW])$/i;
+const CARDINAL_BEARINGS = new Map([
+  ['N', 0],
+  ['E', 90],
+  ['S', 180],
+  ['W', 270],
+]);
+
+const SYNTAX_MESSAGES: Record<AngleFormat, string> = {
+  dms: `Enter ddd.mmss, such as 45.3015 for 45°30'15"`,
+  quadrant: `Enter dd.mmss, such as 45.3015 for 45°30'15"`,
+  decimal: 'Enter degrees, such as 45.5042',
+  gon: 'Enter gon, such as 50.5602',
+};
+
+function combineParts(degrees: number, minutes: number, seconds: number): Reading {
+  if (minutes >= 60) return rejectText('range', 'Minutes must be below 60');
+  if (seconds >= 60) return rejectText('range', 'Seconds must be below 60');
+  return acceptValue(degrees + minutes / 60 + seconds / 3600);
+}
+
+/** Splits `ddd.mmss` as text: in binary floating point, 20.2 has 19.999… minutes. */
+function parsePackedParts(text: string): Reading {
+  const [degrees, fraction = ''] = text.split('.');
+  const digits = fraction.padEnd(4, '0');
+  const seconds = `${digits.slice(2, 4)}.${digits.slice(4)}`;
+  return combineParts(Number(degrees), Number(digits.slice(0, 2)), Number(seconds));
+}
+
+function parseMagnitude(unsignedText: string, angleFormat: AngleFormat): Reading {
+  const text = unsignedText.trim().replace(',', '.');
+  if (BARE_NUMBER.test(text)) {
+    if (angleFormat === 'decimal') return acceptValue(Number(text));
+    return angleFormat === 'gon'
+      ? acceptValue(Number(text) * DEGREES_PER_GON)
+      : parsePackedParts(text);
+  }
+  const gon = GON_NUMBER.exec(text);
+  if (gon) return acceptValue(Number(gon[1]) * DEGREES_PER_GON);
+  const parts = SEPARATED_PARTS.exec(text)?.slice(1).filter(Boolean);
+  // Only the last part can have a fraction.
+  if (!parts || parts.slice(0, -1).some((part) => part.includes('.'))) {
+    return rejectText('syntax', SYNTAX_MESSAGES[angleFormat]);
+  }
+  const [degrees, minutes = 0, seconds = 0] = parts.map(Number);
+  return combineParts(degrees, minutes, seconds);
+}
+
+/**
+ * Parses a signed angle of at most one full turn to degrees. `angleFormat` applies to a bare number
+ * only; symbols and separators are accepted in every format.
+ */
+export function parseAngle(text: string, angleFormat: AngleFormat): Reading {
+  const reading = parseSignedAngle(normalizeText(text), angleFormat);
+  if (!reading.ok || Math.abs(reading.value) <= 360) return reading;
+  return rejectText('range', `Angle must be within ${angleFormat === 'gon' ? '400 gon' : '360°'}`);
+}
+
+function parseSignedAngle(normalized: string, angleFormat: AngleFormat): Reading {
+  if (normalized === '') return BLANK_READING;
+  const magnitude = parseMagnitude(normalized.replace(/^[+-]/, ''), angleFormat);
+  return scaleReading(magnitude, normalized.startsWith('-') ? -1 : 1);
+}
+
+function parseQuadrantBearing(match: RegExpExecArray, angleFormat: AngleFormat): Reading {
+  const angle = parseMagnitude(match[2], angleFormat);
+  if (!angle.ok) return angle;
+  if (angle.value > 90) return rejectText('range', 'A quadrant bearing must be 90° or less');
+  const isNorth = match[1].toUpperCase() === 'N';
+  const isEast = match[3].toUpperCase() === 'E';
+  if (isNorth) return acceptValue(isEast ? angle.value : (360 - angle.value) % 360);
+  return acceptValue(isEast ? 180 - angle.value : 180 + angle.value);
+}
+
+/** Parses a whole-circle or quadrant bearing to degrees in [0, 360). */
+export function parseBearing(text: string, angleFormat: AngleFormat): Reading {
+  const normalized = normalizeText(text);
+  const cardinalBearing = CARDINAL_BEARINGS.get(normalized.toUpperCase());
+  if (cardinalBearing !== undefined) return acceptValue(cardinalBearing);
+  const quadrant = QUADRANT_BEARING.exec(normalized);
+  if (quadrant) return parseQuadrantBearing(quadrant, angleFormat);
+  if (/^[NS]/i.test(normalized)) return rejectText('syntax', 'End a quadrant bearing with E or W');
+  const reading = parseSignedAngle(normalized, angleFormat);
+  if (!reading.ok || (reading.value >= 0 && reading.value < 360)) return reading;
+  const range = angleFormat === 'gon' ? '0 to below 400 gon' : '0° to below 360°';
+  return rejectText('range', `Bearing must be from ${range}`);
+}
+
+const GEOGRAPHIC_AXES = {
+  latitude: { label: 'Latitude', limit: 90, letter: /^[NS]|[NS]$/i },
+  longitude: { label: 'Longitude', limit: 180, letter: /^[EW]|[EW]$/i },
+};
+
+/** Parses a latitude or longitude with a sign or a hemisphere letter. A bare number is decimal. */
+export function parseGeographicAngle(text: string, axis: 'latitude' | 'longitude'): Reading {
+  const { label, limit, letter } = GEOGRAPHIC_AXES[axis];
+  // In `33d52m08s` the final letter is the seconds symbol, not a hemisphere.
+  const normalized = normalizeText(text).replace(/(m ?[\d.,]+)s$/, '$1');
+  const hemisphere = letter.exec(normalized)?.[0];
+  const reading = hemisphere
+    ? scaleReading(
+        parseMagnitude(normalized.replace(letter, ''), 'decimal'),
+        /[SW]/i.test(hemisphere) ? -1 : 1,
+      )
+    : parseSignedAngle(normalized, 'decimal');
+  if (!reading.ok || Math.abs(reading.value) <= limit) return reading;
+  return rejectText('range', `${label} must be within ±${limit}°`);
+}

@@ -1,0 +1,47 @@
+import { parseAngle, parseBearing, parseGeographicAngle } from './parseAngle';
+import { parseChainage, parseLength } from './parseLength';
+import { parseNumber } from './parseNumber';
+import { rejectText, scaleReading, type Reading } from './reading';
+import { METRES_PER_UNIT, type EntryFormat } from './units';
+
+/** The quantities that a user can type. */
+export type EntryKind =
+  | 'bearing'
+  | 'angle'
+  | 'latitude'
+  | 'longitude'
+  | 'length'
+  | 'chainage'
+  | 'area'
+  | 'percent'
+  | 'number';
+
+/** Longer than any real value; bounds the work done on pasted text. */
+const MAX_ENTRY_LENGTH = 60;
+
+/** Parses a field's text to metres, square metres or degrees. */
+export function parseEntry(text: string, kind: EntryKind, format: EntryFormat): Reading {
+  if (text.length > MAX_ENTRY_LENGTH) return rejectText('syntax', 'This is too long for one value');
+  switch (kind) {
+    case 'bearing':
+      return parseBearing(text, format.angleFormat);
+    case 'angle':
+      return parseAngle(text, format.angleFormat);
+    case 'latitude':
+    case 'longitude':
+      return parseGeographicAngle(text, kind);
+    case 'length':
+      return parseLength(text, format);
+    case 'chainage':
+      return parseChainage(text, format);
+    case 'area':
+      return scaleReading(
+        parseNumber(text, format.decimalSeparator),
+        METRES_PER_UNIT[format.lengthUnit] ** 2,
+      );
+    case 'percent':
+      return parseNumber(text.replace(/(\d) ?%\s*$/, '$1'), format.decimalSeparator);
+    case 'number':
+      return parseNumber(text, format.decimalSeparator);
+  }
+}

@@ -1,0 +1,48 @@
+import { parseNumber } from './parseNumber';
+import { normalizeText, rejectText, scaleReading, type Reading } from './reading';
+import { getFootLength, METRES_PER_UNIT, type EntryFormat, type LengthUnit } from './units';
+
+const UNIT_SUFFIX = / ?([a-z][a-z -]*|')$/i;
+const STATION = /^(-?)(\d+)\+(\d+)(?:[.,](\d*))?$/;
+
+/** Metres in the unit that `suffix` names, or null for an unknown suffix. */
+function getSuffixLength(suffix: string, lengthUnit: LengthUnit): number | null {
+  const footLength = getFootLength(lengthUnit);
+  if (suffix === 'm') return 1;
+  if (suffix === 'mm') return 0.001;
+  if (suffix === 'km') return 1000;
+  if (/^(ft|feet|foot|')$/.test(suffix)) return footLength;
+  if (/^(us[ -]?ft|sft)$/.test(suffix)) return METRES_PER_UNIT['us-ft'];
+  if (suffix === 'ift') return METRES_PER_UNIT.ft;
+  if (/^(ch|chs|chains?)$/.test(suffix)) return 66 * footLength;
+  if (/^(lk|lks|links?)$/.test(suffix)) return 0.66 * footLength;
+  if (/^(rd|rds|rods?)$/.test(suffix)) return 16.5 * footLength;
+  return null;
+}
+
+/** Parses a length in `format.lengthUnit`, or in the unit of its suffix, to metres. */
+export function parseLength(text: string, format: EntryFormat): Reading {
+  const unsuffixed = parseNumber(text, format.decimalSeparator);
+  if (unsuffixed.ok) return scaleReading(unsuffixed, METRES_PER_UNIT[format.lengthUnit]);
+  const normalized = normalizeText(text);
+  const suffix = UNIT_SUFFIX.exec(normalized);
+  if (!suffix || suffix.index === 0) return unsuffixed;
+  const suffixLength = getSuffixLength(suffix[1].toLowerCase(), format.lengthUnit);
+  if (suffixLength === null) return unsuffixed;
+  const number = parseNumber(normalized.slice(0, suffix.index), format.decimalSeparator);
+  if (number.ok || !number.alternatives) return scaleReading(number, suffixLength);
+  return { ...number, alternatives: number.alternatives.map((digits) => digits + suffix[0]) };
+}
+
+/**
+ * Parses a plain length or a station to metres. The digit count after `+` sets the station length,
+ * so `1+234.56` and `12+34.56` are equal.
+ */
+export function parseChainage(text: string, format: EntryFormat): Reading {
+  const compact = normalizeText(text).replace(/ /g, '');
+  if (compact.lastIndexOf('+') <= 0) return parseLength(text, format);
+  const station = STATION.exec(compact);
+  if (!station) return rejectText('syntax', 'Enter a chainage, such as 1234.56 or 1+234.56');
+  const [, sign, stationCount, remainder, fraction = ''] = station;
+  return parseLength(`${sign}${stationCount}${remainder}.${fraction}`, format);
+}

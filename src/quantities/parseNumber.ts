@@ -1,0 +1,38 @@
+import { acceptValue, BLANK_READING, normalizeText, rejectText, type Reading } from './reading';
+import type { DecimalSeparator } from './units';
+
+/** Above any coordinate in feet, and low enough that a double keeps 4 decimals. */
+const MAX_MAGNITUDE = 1e10;
+
+const PLAIN_NUMBER = /^[+-]?(\d+(\.\d*)?|\.\d+)$/;
+const COMMA_NUMBER = /^[+-]?(\d+,\d*|,\d+)$/;
+const AMBIGUOUS_COMMA = /^[+-]?[1-9]\d{0,2},\d{3}$/;
+/** Captures the integer part, its group separator, the decimal separator and the fraction. */
+const GROUPED_NUMBER = /^([+-]?[1-9]\d{0,2}([,.' ])\d{3}(?:\2\d{3})*)(?:(?!\2)([.,])(\d*))?$/;
+
+function convertDigits(digits: string): Reading {
+  const value = Number(digits);
+  return Math.abs(value) < MAX_MAGNITUDE
+    ? acceptValue(value)
+    : rejectText('range', 'This number is too large');
+}
+
+/**
+ * Parses the whole of `text` as a decimal number. A single point is always a decimal point.
+ * `decimalSeparator` only resolves text such as `134,164`.
+ */
+export function parseNumber(text: string, decimalSeparator: DecimalSeparator): Reading {
+  if (PLAIN_NUMBER.test(text)) return convertDigits(text);
+  const normalized = normalizeText(text);
+  if (normalized === '') return BLANK_READING;
+  if (decimalSeparator === '.' && AMBIGUOUS_COMMA.test(normalized)) {
+    const alternatives = [normalized.replace(',', '.'), normalized.replace(',', '')];
+    return { ...rejectText('ambiguous', `Is this ${alternatives.join(' or ')}?`), alternatives };
+  }
+  if (PLAIN_NUMBER.test(normalized) || COMMA_NUMBER.test(normalized)) {
+    return convertDigits(normalized.replace(',', '.'));
+  }
+  const grouped = GROUPED_NUMBER.exec(normalized);
+  if (grouped) return convertDigits(`${grouped[1].split(grouped[2]).join('')}.${grouped[4] ?? ''}`);
+  return rejectText('syntax', 'Enter a number, such as 12.345');
+}

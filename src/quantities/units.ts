@@ -1,0 +1,67 @@
+export const LENGTH_UNITS = ['m', 'ft', 'us-ft'] as const;
+export const LAND_AREA_UNITS = ['ha', 'acre'] as const;
+export const VOLUME_UNITS = ['m3', 'yd3'] as const;
+export const ANGLE_FORMATS = ['dms', 'decimal', 'gon', 'quadrant'] as const;
+export const AXIS_ORDERS = ['en', 'ne'] as const;
+/** `1234.56`, `1+234.56` and `12+34.56`. */
+export const CHAINAGE_FORMATS = ['plain', 'kilometre', 'hundred'] as const;
+
+export type LengthUnit = (typeof LENGTH_UNITS)[number];
+export type AngleFormat = (typeof ANGLE_FORMATS)[number];
+export type AxisOrder = (typeof AXIS_ORDERS)[number];
+export type ChainageFormat = (typeof CHAINAGE_FORMATS)[number];
+export type DecimalSeparator = '.' | ',';
+
+export interface Units {
+  lengthUnit: LengthUnit;
+  landAreaUnit: (typeof LAND_AREA_UNITS)[number];
+  volumeUnit: (typeof VOLUME_UNITS)[number];
+  angleFormat: AngleFormat;
+  axisOrder: AxisOrder;
+  chainageFormat: ChainageFormat;
+}
+
+/** Everything that decides how typed text is read. It is stored with the text. */
+export interface EntryFormat {
+  angleFormat: AngleFormat;
+  lengthUnit: LengthUnit;
+  decimalSeparator: DecimalSeparator;
+}
+
+/** Everything that decides how a value is shown. */
+export interface DisplayFormat extends Units {
+  decimals: number;
+}
+
+export const METRIC_UNITS: Units = {
+  lengthUnit: 'm',
+  landAreaUnit: 'ha',
+  volumeUnit: 'm3',
+  angleFormat: 'dms',
+  axisOrder: 'en',
+  chainageFormat: 'plain',
+};
+
+export const METRES_PER_UNIT: Record<LengthUnit, number> = {
+  m: 1,
+  ft: 0.3048,
+  'us-ft': 1200 / 3937,
+};
+
+export const LENGTH_UNIT_SYMBOLS: Record<LengthUnit, string> = {
+  m: 'm',
+  ft: 'ft',
+  'us-ft': 'US ft',
+};
+
+export const DEGREES_PER_GON = 0.9;
+
+/** Metres in the foot that acres, yards and a typed `ft` mean when the unit is `lengthUnit`. */
+export function getFootLength(lengthUnit: LengthUnit): number {
+  return METRES_PER_UNIT[lengthUnit === 'us-ft' ? 'us-ft' : 'ft'];
+}
+
+/** Returns the easting and northing items in display order. */
+export function orderAxes<Item>(axisOrder: AxisOrder, easting: Item, northing: Item): [Item, Item] {
+  return axisOrder === 'en' ? [easting, northing] : [northing, easting];
+}
