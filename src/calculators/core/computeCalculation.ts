@@ -1,0 +1,118 @@
+import type { Job } from '@/domain/job';
+import type { Failure, FieldPath } from '@/domain/outcome';
+import type { CalculationResult } from '@/model/calculation';
+import type { Dataset, DatasetPayload } from '@/model/dataset';
+import type { Draft, TableValue } from '@/model/draft';
+import type { DraftEdit, Report, ReportValue } from '@/reports/report';
+
+import type { CalculationContext, CalculatorDefinition } from './definition';
+import { getAppliedFactor, IDENTITY_SCALE, type DistanceScale } from './distanceScale';
+import { isBlankRow } from './draft';
+import type { Fields, InputOf } from './fields';
+import { parseInput } from './parseInput';
+import { resolveUsedContext, type ProjectContext } from './usedContext';
+
+export interface Computation {
+  ok: true;
+  /** The domain result, which is not stored. */
+  value: unknown;
+  result: CalculationResult;
+  dataset: DatasetPayload | null;
+}
+
+export function removeBlankRows(fields: Fields, draft: Draft): Draft {
+  const values = { ...draft.values };
+  for (const [key, field] of Object.entries(fields)) {
+    if (field.kind !== 'table') continue;
+    const rows = (values[key] as TableValue).rows.filter((row) => !isBlankRow(field, row));
+    values[key] = { type: 'table', rows };
+  }
+  return { ...draft, values };
+}
+
+/** Converts a path into the parsed input, which has no blank rows, to a path into `draft`. */
+function mapToDraftPath(fields: Fields, draft: Draft, path: FieldPath): FieldPath {
+  const [key, inputIndex, ...rest] = path;
+  const field = fields[key];
+  if (field?.kind !== 'table' || typeof inputIndex !== 'number') return path;
+  const { rows } = draft.values[key] as TableValue;
+  const filledIndices = rows.flatMap((row, index) => (isBlankRow(field, row) ? [] : [index]));
+  return [key, filledIndices[inputIndex] ?? rows.length, ...rest];
+}
+
+function mapToDraftEdit(fields: Fields, draft: Draft, edit: DraftEdit): DraftEdit {
+  if (edit.type === 'setText') return { ...edit, path: mapToDraftPath(fields, draft, edit.path) };
+  const [, rowIndex] = mapToDraftPath(fields, draft, [edit.tableKey, edit.rowIndex]);
+  return { ...edit, rowIndex: rowIndex as number };
+}
+
+function describeScale(scale: DistanceScale): ReportValue[] {
+  const basis = scale.combinedFactor === null ? 'unscaled' : scale.basis;
+  return [
+    { key: 'distance_basis', label: 'Distances', kind: 'text', value: basis },
+    {
+      key: 'scale_factor',
+      label: 'Factor applied',
+      kind: 'factor',
+      value: getAppliedFactor(scale),
+    },
+  ];
+}
+
+/** Takes a draft to its report. `datasets` holds the datasets that the draft links, by id. */
+export function* computeCalculation(
+  definition: CalculatorDefinition,
+  draft: Draft,
+  project: ProjectContext,
+  datasets?: ReadonlyMap<string, Dataset>,
+): Job<Computation | Failure> {
+  const { fields } = definition;
+  const parsed = parseInput(fields, draft, datasets);
+  if (parsed.errors.length > 0) return { ok: false, errors: parsed.errors };
+
+  const input = parsed.input as InputOf<Fields>;
+  const usedContext = resolveUsedContext(definition, input, draft.distanceBasis, project);
+  const scale = usedContext.scale ?? IDENTITY_SCALE;
+  const context: CalculationContext = {
+    tolerances: project.tolerances,
+    scale,
+    format: draft.format,
+  };
+  const pending = definition.computeResult(input, context);
+  const outcome = 'ok' in pending ? pending : yield* pending;
+  if (!outcome.ok) {
+    const errors = outcome.errors.map((error) => ({
+      ...error,
+      path: mapToDraftPath(fields, draft, error.path),
+    }));
+    return { ok: false, errors };
+  }
+
+  const { value, warnings } = outcome;
+  const content = definition.buildReport(value, input, context);
+  const suggestions = [
+    ...(content.suggestions ?? []),
+    ...(definition.findSuggestions?.(value, input, context, removeBlankRows(fields, draft)) ?? []),
+  ];
+  const report: Report = {
+    headline: content.headline,
+    values: [
+      ...(content.values ?? []),
+      ...(definition.usesScale === 'choice' ? describeScale(scale) : []),
+    ],
+    checks: content.checks ?? [],
+    warnings,
+    suggestions: suggestions.map((suggestion) => ({
+      ...suggestion,
+      edits: suggestion.edits.map((edit) => mapToDraftEdit(fields, draft, edit)),
+    })),
+    sketches: content.sketches ?? [],
+    tables: content.tables ?? [],
+    passages: content.passages ?? [],
+    points: content.points ?? [],
+    levels: content.levels ?? [],
+    method: content.method,
+  };
+  const dataset = definition.buildDataset?.(value) ?? null;
+  return { ok: true, value, result: { report, context: usedContext }, dataset };
+}

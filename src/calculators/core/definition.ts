@@ -1,0 +1,78 @@
+import type { Job } from '@/domain/job';
+import type { Outcome } from '@/domain/outcome';
+import type { DatasetPayload } from '@/model/dataset';
+import type { Draft } from '@/model/draft';
+import type { Tolerances } from '@/model/project';
+import type { EntryFormat } from '@/quantities/units';
+import type { Report, Suggestion } from '@/reports/report';
+
+import type { DistanceScale } from './distanceScale';
+import type { Fields, InputOf, PartialInputOf, RowPreviews } from './fields';
+
+export interface CalculationContext {
+  tolerances: Tolerances;
+  scale: DistanceScale;
+  /** The notation and unit in which the input was typed. */
+  format: EntryFormat;
+}
+
+export interface PointTexts {
+  name?: string;
+  e?: string;
+  n?: string;
+  z?: string;
+}
+
+export type RowTexts = Record<string, string | boolean | PointTexts>;
+
+/** Field values as a user would type them. Omitted fields keep their defaults. */
+export type DraftTexts = Record<string, string | boolean | PointTexts | RowTexts[]>;
+
+export interface CalculatorDefinition<Schema extends Fields = Fields, Result = unknown> {
+  /** Stored with each calculation and used in file names: lowercase with hyphens. */
+  type: string;
+  label: string;
+  /** One line in the New menu on what the tool is for. */
+  summary: string;
+  inputVersion: number;
+  /** The entry at key N converts a draft of input version N to version N + 1. */
+  inputMigrations?: Readonly<Record<number, (draft: Draft) => Draft>>;
+  fields: Schema;
+  /** Makes results stale when the project's tolerances change. */
+  usesTolerances?: true;
+  /**
+   * `choice` shows the grid or ground switch and prints the factor. `factor` supplies the factor
+   * without a switch, for a tool that reports both values. Otherwise the scale is the identity.
+   */
+  usesScale?: 'choice' | 'factor';
+  /** Returns a `Job` when the work can exceed about 100 ms without a JIT. */
+  computeResult(
+    input: InputOf<Schema>,
+    context: CalculationContext,
+  ): Outcome<Result> | Job<Outcome<Result>>;
+  /** Omitted lists are empty. The outcome's warnings and the scale factor are added afterwards. */
+  buildReport(
+    result: Result,
+    input: InputOf<Schema>,
+    context: CalculationContext,
+  ): Pick<Report, 'headline' | 'method'> & Partial<Omit<Report, 'warnings'>>;
+  /** For advice that needs the text as typed. `draft` has no blank rows, so indices match `input`. */
+  findSuggestions?(
+    result: Result,
+    input: InputOf<Schema>,
+    context: CalculationContext,
+    draft: Draft,
+  ): Suggestion[];
+  /** The alignment or surface that other tools can use once this calculation is computed. */
+  buildDataset?(result: Result): DatasetPayload | null;
+  previewRows?(input: PartialInputOf<Schema>): RowPreviews;
+  /** A worked example in metres and `ddd.mmss` that needs no project points or datasets. */
+  example: { title: string; texts: DraftTexts };
+}
+
+/** Infers the input and result types of a definition. */
+export function defineCalculator<const Schema extends Fields, Result>(
+  definition: CalculatorDefinition<Schema, Result>,
+): CalculatorDefinition<Schema, Result> {
+  return definition;
+}

@@ -1,0 +1,90 @@
+import type {
+  CellValue,
+  Draft,
+  DraftRow,
+  DraftValue,
+  PointSnapshot,
+  PointValue,
+} from '@/model/draft';
+import { createId } from '@/model/id';
+import { formatTrimmed } from '@/quantities/formatNumber';
+import { METRES_PER_UNIT, type EntryFormat } from '@/quantities/units';
+
+import type { DraftTexts, PointTexts, RowTexts } from './definition';
+import type { ColumnField, Field, Fields, TableField } from './fields';
+
+export const BLANK_POINT: PointValue = { type: 'point', name: '', e: '', n: '', z: '', link: null };
+
+function createCell(field: ColumnField, text?: RowTexts[string]): CellValue {
+  if (field.kind === 'point') return { ...BLANK_POINT, ...(text as PointTexts | undefined) };
+  if (text !== undefined) return text as string | boolean;
+  if (field.kind === 'choice') return field.options[0].value;
+  return field.kind === 'toggle' ? (field.defaultValue ?? false) : (field.defaultText ?? '');
+}
+
+export function createRow(table: TableField, texts: RowTexts = {}): DraftRow {
+  const cells: DraftRow['cells'] = {};
+  for (const key in table.columns) cells[key] = createCell(table.columns[key], texts[key]);
+  return { rowId: createId(), cells };
+}
+
+export function createValue(field: Field, text?: DraftTexts[string]): DraftValue {
+  switch (field.kind) {
+    case 'pointSet':
+      return { type: 'pointSet', points: [] };
+    case 'dataset':
+      return { type: 'dataset', link: null };
+    case 'table': {
+      const rowTexts = (text as RowTexts[] | undefined) ?? Array(field.minRows || 1).fill({});
+      return { type: 'table', rows: rowTexts.map((texts) => createRow(field, texts)) };
+    }
+    default:
+      return createCell(field, text as RowTexts[string] | undefined);
+  }
+}
+
+export function createDraft(fields: Fields, format: EntryFormat, texts: DraftTexts = {}): Draft {
+  const values: Draft['values'] = {};
+  for (const key in fields) values[key] = createValue(fields[key], texts[key]);
+  return { format, distanceBasis: null, values };
+}
+
+export function createLinkedPoint(link: PointSnapshot, format: EntryFormat): PointValue {
+  const formatCoordinate = (metres: number | null): string =>
+    metres === null ? '' : formatTrimmed(metres / METRES_PER_UNIT[format.lengthUnit], 4);
+  const [e, n, z] = [link.e, link.n, link.z].map(formatCoordinate);
+  return { type: 'point', name: link.name, e, n, z, link };
+}
+
+/** True when nothing has been typed in the row. Choices and toggles do not count. */
+export function isBlankRow(table: TableField, row: DraftRow): boolean {
+  for (const key in table.columns) {
+    const column = table.columns[key];
+    const cell = row.cells[key];
+    if (column.kind === 'choice' || column.kind === 'toggle') continue;
+    if (column.kind === 'point') {
+      const { name, e, n, z } = cell as PointValue;
+      if ((name + e + n + z).trim() !== '') return false;
+    } else if ((cell as string).trim() !== '' && cell !== column.defaultText) {
+      return false;
+    }
+  }
+  return true;
+}
+
+/** Fields with their values. A table row's scope has the draft's scope as its parent. */
+export interface Scope {
+  fields: Fields;
+  values: Readonly<Record<string, DraftValue>>;
+  parent?: Scope;
+}
+
+export function isFieldVisible(field: Field, scope: Scope): boolean {
+  for (const key in field.visibleWhen) {
+    const owner = key in scope.fields ? scope : scope.parent;
+    if (!owner || !(key in owner.fields)) throw new Error(`visibleWhen names unknown field ${key}`);
+    const isMatched = field.visibleWhen[key].includes(owner.values[key] as string | boolean);
+    if (!isMatched || !isFieldVisible(owner.fields[key], owner)) return false;
+  }
+  return true;
+}

@@ -1,0 +1,144 @@
+import type { SpatialPoint } from '@/domain/geometry/plane';
+import type { Quantity } from '@/domain/quantity';
+import type { DatasetContents, DatasetKind } from '@/model/dataset';
+import type { EntryKind } from '@/quantities/parseEntry';
+import type { EntryFormat } from '@/quantities/units';
+
+interface FieldBase {
+  label: string;
+  /** One short line under the field. */
+  hint?: string;
+  /**
+   * Shows the field only while every named choice or toggle is visible and has one of the listed
+   * values. A column can name another column of its row, or a top-level field. A hidden field is
+   * not validated and parses to null.
+   */
+  visibleWhen?: Readonly<Record<string, readonly (string | boolean)[]>>;
+  /** Consecutive top-level fields with the same `section` are collapsed under that title. */
+  section?: string;
+}
+
+export interface NumberField extends FieldBase {
+  kind: EntryKind;
+  /** Blank parses to null. */
+  isOptional?: true;
+  sign?: 'positive' | 'nonNegative';
+  /** Initial text. A length is in the draft's unit. */
+  defaultText?: string;
+}
+
+/** Parses to trimmed text, which may be empty. */
+export interface TextField extends FieldBase {
+  kind: 'text';
+  defaultText?: string;
+}
+
+/** The first option is the default. */
+export interface ChoiceField extends FieldBase {
+  kind: 'choice';
+  options: readonly { value: string; label: string }[];
+}
+
+export interface ToggleField extends FieldBase {
+  kind: 'toggle';
+  defaultValue?: boolean;
+}
+
+/** A name with typed coordinates, or a link to a project point. */
+export interface PointField extends FieldBase {
+  kind: 'point';
+  /** Blank coordinates parse to null; one coordinate without the other is an error. */
+  isOptional?: true;
+  /** Adds an elevation cell. Without it, `z` is set only for a linked point. */
+  elevation?: 'optional' | 'required';
+}
+
+/** Any number of project points, chosen from the point list. */
+export interface PointSetField extends FieldBase {
+  kind: 'pointSet';
+  minCount: number;
+}
+
+/** An imported or computed alignment, surface or linework of the project. */
+export interface DatasetField extends FieldBase {
+  kind: 'dataset';
+  datasetKind: DatasetKind;
+  isOptional?: true;
+}
+
+export type ColumnField = NumberField | TextField | ChoiceField | ToggleField | PointField;
+
+/** A run of pasted prose: the row that was read from it, or null when it was not read. */
+export interface ProseSegment {
+  text: string;
+  cells: Record<string, string> | null;
+}
+
+/** Blank rows are skipped; error paths are mapped back to the rows on screen. */
+export interface TableField extends FieldBase {
+  kind: 'table';
+  /** Singular noun for one row, capitalized: "Leg". */
+  rowLabel: string;
+  columns: Readonly<Record<string, ColumnField>>;
+  minRows: number;
+  maxRows: number;
+  /** Offers to fill the table from pasted prose. The segments cover the whole text, in order. */
+  proseReader?: {
+    label: string;
+    readProse: (text: string, format: EntryFormat) => ProseSegment[];
+  };
+}
+
+export type Field = ColumnField | PointSetField | DatasetField | TableField;
+export type Fields = Readonly<Record<string, Field>>;
+
+export interface InputPoint extends SpatialPoint {
+  /** Empty for an unnamed typed point. */
+  name: string;
+  code: string | null;
+  /** Set for a linked project point. */
+  pointId: string | null;
+  /** Standard deviation of each horizontal coordinate in metres; set for an observed point. */
+  sigma: number | null;
+}
+
+export interface InputDataset<Kind extends DatasetKind> {
+  name: string;
+  content: DatasetContents[Kind];
+}
+
+type ValueOf<Definition extends Field> = Definition extends NumberField
+  ? number
+  : Definition extends TextField
+    ? string
+    : Definition extends ChoiceField
+      ? Definition['options'][number]['value']
+      : Definition extends ToggleField
+        ? boolean
+        : Definition extends PointField
+          ? InputPoint
+          : Definition extends PointSetField
+            ? InputPoint[]
+            : Definition extends DatasetField
+              ? InputDataset<Definition['datasetKind']>
+              : Definition extends TableField
+                ? (InputOf<Definition['columns']> & { rowId: string })[]
+                : never;
+
+/** The parsed input of a field schema, in metres, square metres and degrees. */
+export type InputOf<Schema extends Fields> = {
+  -readonly [Key in keyof Schema]: Schema[Key] extends
+    { isOptional: true } | { visibleWhen: object }
+    ? ValueOf<Schema[Key]> | null
+    : ValueOf<Schema[Key]>;
+};
+
+/** An input in which every blank or invalid value is null. */
+export type PartialInputOf<Schema extends Fields> = {
+  -readonly [Key in keyof Schema]: Schema[Key] extends TableField
+    ? (PartialInputOf<Schema[Key]['columns']> & { rowId: string })[]
+    : ValueOf<Schema[Key]> | null;
+};
+
+/** Values shown in table rows while they are typed, by `rowId`. */
+export type RowPreviews = ReadonlyMap<string, { label: string; quantity: Quantity }>;

@@ -1,0 +1,178 @@
+import type { FieldPath, InputError } from '@/domain/outcome';
+import type { Dataset } from '@/model/dataset';
+import type {
+  DatasetValue,
+  Draft,
+  DraftValue,
+  PointSetValue,
+  PointValue,
+  TableValue,
+} from '@/model/draft';
+import { parseEntry } from '@/quantities/parseEntry';
+import { rejectText, type Reading } from '@/quantities/reading';
+import type { EntryFormat } from '@/quantities/units';
+
+import { isBlankRow, isFieldVisible, type Scope } from './draft';
+import type {
+  DatasetField,
+  Field,
+  Fields,
+  InputPoint,
+  NumberField,
+  PartialInputOf,
+  PointField,
+  TableField,
+} from './fields';
+
+interface ParseState {
+  format: EntryFormat;
+  datasets: ReadonlyMap<string, Dataset>;
+  errors: InputError[];
+}
+
+/** Parses the text of a numeric field and applies its sign rule. */
+export function parseNumberField(
+  text: string,
+  { kind, sign }: Pick<NumberField, 'kind' | 'sign'>,
+  format: EntryFormat,
+): Reading {
+  const reading = parseEntry(text, kind, format);
+  if (!reading.ok) return reading;
+  if (sign === 'positive' && reading.value <= 0)
+    return rejectText('range', 'Must be greater than 0');
+  if (sign === 'nonNegative' && reading.value < 0) return rejectText('range', 'Must be 0 or more');
+  return reading;
+}
+
+function parseNumberValue(
+  text: string,
+  field: Pick<NumberField, 'kind' | 'sign'> & { isOptional?: boolean },
+  path: FieldPath,
+  state: ParseState,
+): number | null {
+  const reading = parseNumberField(text, field, state.format);
+  if (reading.ok) return reading.value;
+  if (reading.code !== 'blank' || !field.isOptional) {
+    state.errors.push({ code: reading.code, path, message: reading.message });
+  }
+  return null;
+}
+
+function parsePoint(
+  value: PointValue,
+  field: PointField,
+  path: FieldPath,
+  state: ParseState,
+): InputPoint | null {
+  const parseCoordinate = (key: 'e' | 'n' | 'z', isOptional: boolean): number | null =>
+    parseNumberValue(value[key], { kind: 'length', isOptional }, [...path, key], state);
+  const parseElevation = (): number | null =>
+    field.elevation ? parseCoordinate('z', field.elevation === 'optional') : null;
+  // A linked point without an elevation accepts a typed one.
+  if (value.link) return { ...value.link, z: value.link.z ?? parseElevation() };
+  if (field.isOptional && (value.e + value.n + value.z).trim() === '') return null;
+  const e = parseCoordinate('e', false);
+  const n = parseCoordinate('n', false);
+  const z = parseElevation();
+  if (e === null || n === null) return null;
+  return { name: value.name.trim(), code: null, e, n, z, pointId: null, sigma: null };
+}
+
+function parseDataset(
+  { link }: DatasetValue,
+  field: DatasetField,
+  path: FieldPath,
+  state: ParseState,
+): Dataset | null {
+  const dataset = (link && state.datasets.get(link.datasetId)) ?? null;
+  if (link && !dataset) {
+    const message = `${link.name} is no longer in the project. Choose another.`;
+    state.errors.push({ code: 'missingDataset', path, message });
+  } else if (!link && !field.isOptional) {
+    state.errors.push({ code: 'blank', path, message: `Choose the ${field.datasetKind}` });
+  }
+  return dataset;
+}
+
+function parseTable(
+  { rows }: TableValue,
+  table: TableField,
+  path: FieldPath,
+  parent: Scope,
+  state: ParseState,
+): unknown[] {
+  const noun = table.rowLabel.toLowerCase();
+  const parsedRows: unknown[] = [];
+  rows.forEach((row, index) => {
+    if (isBlankRow(table, row)) return;
+    const scope = { fields: table.columns, values: row.cells, parent };
+    const parsedRow = parseScope(scope, [...path, index], state);
+    parsedRow.rowId = row.rowId;
+    parsedRows.push(parsedRow);
+  });
+  if (parsedRows.length < table.minRows) {
+    const message = `Enter at least ${table.minRows} ${noun}${table.minRows === 1 ? '' : 's'}`;
+    state.errors.push({ code: 'tooFewRows', path, message });
+  } else if (parsedRows.length > table.maxRows) {
+    state.errors.push({ code: 'tooManyRows', path, message: describeRowLimit(table) });
+  }
+  return parsedRows;
+}
+
+export function describeRowLimit({ maxRows, rowLabel }: TableField): string {
+  return `This table holds at most ${maxRows} ${rowLabel.toLowerCase()}s`;
+}
+
+function parseValue(
+  value: DraftValue,
+  field: Field,
+  path: FieldPath,
+  scope: Scope,
+  state: ParseState,
+): unknown {
+  switch (field.kind) {
+    case 'text':
+      return (value as string).trim();
+    case 'choice':
+    case 'toggle':
+      return value;
+    case 'point':
+      return parsePoint(value as PointValue, field, path, state);
+    case 'pointSet': {
+      const { points } = value as PointSetValue;
+      if (points.length < field.minCount) {
+        const message = `Choose at least ${field.minCount} point${field.minCount === 1 ? '' : 's'}`;
+        state.errors.push({ code: 'tooFewPoints', path, message });
+      }
+      return points;
+    }
+    case 'dataset':
+      return parseDataset(value as DatasetValue, field, path, state);
+    case 'table':
+      return parseTable(value as TableValue, field, path, scope, state);
+    default:
+      return parseNumberValue(value as string, field, path, state);
+  }
+}
+
+function parseScope(scope: Scope, path: FieldPath, state: ParseState): Record<string, unknown> {
+  const input: Record<string, unknown> = {};
+  for (const key in scope.fields) {
+    const field = scope.fields[key];
+    input[key] = isFieldVisible(field, scope)
+      ? parseValue(scope.values[key], field, [...path, key], scope, state)
+      : null;
+  }
+  return input;
+}
+
+/** Reads a draft. `input` is complete when `errors` is empty. Error paths index the draft's rows. */
+export function parseInput<Schema extends Fields>(
+  fields: Schema,
+  draft: Draft,
+  datasets: ReadonlyMap<string, Dataset> = new Map(),
+): { input: PartialInputOf<Schema>; errors: InputError[] } {
+  const state: ParseState = { format: draft.format, datasets, errors: [] };
+  const input = parseScope({ fields, values: draft.values }, [], state);
+  return { input: input as PartialInputOf<Schema>, errors: state.errors };
+}

@@ -1,0 +1,68 @@
+import type { SpatialPoint } from '@/domain/geometry/plane';
+import { computeCentroid } from '@/domain/geometry/similarity';
+import type { UsedContext } from '@/model/calculation';
+import type { DistanceBasis } from '@/model/draft';
+import type { Tolerances } from '@/model/project';
+
+import type { CalculatorDefinition } from './definition';
+import type { DistanceScale } from './distanceScale';
+import type { Fields } from './fields';
+
+/** What a calculation can read from its project's settings. */
+export interface ProjectContext {
+  tolerances: Tolerances;
+  /** Grid distance ÷ ground distance; null outside the area of the project's projected system. */
+  getCombinedFactor(point: SpatialPoint): number | null;
+}
+
+/** The input's points, with one group for each point field or point column. */
+function collectPointGroups(fields: Fields, input: Record<string, unknown>): SpatialPoint[][] {
+  const groups = Object.entries(fields).flatMap(([key, field]): unknown[][] => {
+    if (field.kind === 'point') return [[input[key]]];
+    if (field.kind === 'pointSet') return [(input[key] ?? []) as unknown[]];
+    if (field.kind !== 'table') return [];
+    const rows = (input[key] ?? []) as Record<string, unknown>[];
+    return Object.keys(field.columns)
+      .filter((columnKey) => field.columns[columnKey].kind === 'point')
+      .map((columnKey) => rows.map((row) => row[columnKey]));
+  });
+  return groups
+    .map((group) => group.filter(Boolean) as SpatialPoint[])
+    .filter((group) => group.length > 0);
+}
+
+function computeMean(values: (number | null)[]): number | null {
+  const numbers = values.filter((value) => value !== null);
+  return numbers.length === 0 ? null : numbers.reduce((sum, value) => sum + value) / numbers.length;
+}
+
+/**
+ * Averages the factor over the centroids of the point groups, at the mean of all known elevations.
+ * Groups stay separate because one can hold assumed coordinates and another grid coordinates.
+ */
+function resolveScale(
+  groups: SpatialPoint[][],
+  chosenBasis: DistanceBasis | null,
+  project: ProjectContext,
+): DistanceScale {
+  const z = computeMean(groups.flat().map((point) => point.z));
+  const combinedFactor = computeMean(
+    groups.map((group) => project.getCombinedFactor({ ...computeCentroid(group), z })),
+  );
+  return { basis: combinedFactor === null ? 'grid' : (chosenBasis ?? 'ground'), combinedFactor };
+}
+
+/** The project settings that a calculation with this, possibly partial, input would use now. */
+export function resolveUsedContext(
+  definition: CalculatorDefinition,
+  input: Record<string, unknown>,
+  chosenBasis: DistanceBasis | null,
+  project: ProjectContext,
+): UsedContext {
+  return {
+    tolerances: definition.usesTolerances ? project.tolerances : null,
+    scale: definition.usesScale
+      ? resolveScale(collectPointGroups(definition.fields, input), chosenBasis, project)
+      : null,
+  };
+}

@@ -1,0 +1,26 @@
+import { COGO_CALCULATORS } from './cogo';
+import type { CalculatorDefinition } from './core/definition';
+import { ROAD_CALCULATORS } from './roads';
+import { SURFACE_CALCULATORS } from './surfaces';
+import { TRAVERSE_CALCULATORS } from './traverses';
+
+export interface CalculatorGroup {
+  title: string;
+  calculators: CalculatorDefinition[];
+}
+
+/** The calculators that lead the New menu, in order. */
+export const PRIMARY_TYPES = ['traverse', 'area', 'curve', 'volume'];
+
+export const CALCULATOR_GROUPS: CalculatorGroup[] = [
+  { title: 'Coordinate geometry', calculators: COGO_CALCULATORS },
+  { title: 'Control, boundaries and levels', calculators: TRAVERSE_CALCULATORS },
+  { title: 'Roads', calculators: ROAD_CALCULATORS },
+  { title: 'Surfaces', calculators: SURFACE_CALCULATORS },
+];
+
+export const CALCULATORS = CALCULATOR_GROUPS.flatMap((group) => group.calculators);
+
+export function findCalculator(type: string): CalculatorDefinition | undefined {
+  return CALCULATORS.find((definition) => definition.type === type);
+}

@@ -1,0 +1,3 @@
+import type { CalculatorDefinition } from '../core/definition';
+
+export const TRAVERSE_CALCULATORS: CalculatorDefinition[] = [];

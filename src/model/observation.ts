@@ -1,0 +1,30 @@
+import * as z from 'zod/mini';
+
+/**
+ * What a raw height is measured from: the WGS 84 ellipsoid, sea level (a geoid model has already
+ * been applied), or the project's own height datum.
+ */
+export const heightReferenceSchema = z.enum(['ellipsoid', 'seaLevel', 'projectDatum']);
+
+export const observationSchema = z.object({
+  latitude: z.number(),
+  longitude: z.number(),
+  /** Antenna height as reported, in metres. */
+  rawHeight: z.nullable(z.number()),
+  heightReference: heightReferenceSchema,
+  poleHeight: z.number(),
+  horizontalAccuracy: z.nullable(z.number()),
+  verticalAccuracy: z.nullable(z.number()),
+  /** Set when another app, such as an RTK receiver's, supplied the location. */
+  mocked: z.boolean(),
+  fixTime: z.nullable(z.number()),
+  /** The number of fixes averaged. */
+  sampleCount: z.number(),
+  /** Horizontal RMS distance of the averaged fixes from their mean, in metres. */
+  spread: z.nullable(z.number()),
+});
+
+export type HeightReference = z.infer<typeof heightReferenceSchema>;
+
+/** A geographic position as measured, typed or imported, before any conversion. */
+export type Observation = z.infer<typeof observationSchema>;

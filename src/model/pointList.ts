@@ -1,0 +1,10 @@
+import type { SurveyPoint } from './point';
+
+/** A project's points. A write that changes them produces a new `PointList`. */
+export interface PointList {
+  /** In order of creation. */
+  all: readonly SurveyPoint[];
+  findById(id: string): SurveyPoint | undefined;
+  /** Ignores case and outer spaces. */
+  findByName(name: string): SurveyPoint | undefined;
+}

@@ -1,0 +1,5 @@
+import type { MapServices } from '@/services/map';
+
+export function createMapServices(): MapServices {
+  return {};
+}

@@ -1,0 +1,84 @@
+import type { SpatialPoint } from '@/domain/geometry/plane';
+import type { FieldPath, Warning } from '@/domain/outcome';
+import type { QuantityKind, RichText } from '@/domain/quantity';
+
+import type { Sketch } from './sketch';
+
+/** An unrounded number in base units, a text, or null for an empty cell. */
+export type Cell = number | string | null;
+
+export interface Column {
+  /** ASCII snake_case name, without a unit. The CSV header appends the unit. */
+  key: string;
+  label: string;
+  /** Renderers swap an `easting` and the `northing` after it in a northing-first project. */
+  kind: QuantityKind | 'text';
+}
+
+export interface ReportValue extends Column {
+  value: Cell;
+}
+
+export interface ReportTable {
+  /** ASCII snake_case name; identifies the rows in a CSV that holds several tables. */
+  key: string;
+  title: string;
+  /** The first column identifies the row and stays fixed while the others scroll. */
+  columns: Column[];
+  rows: Cell[][];
+}
+
+export interface Check {
+  /** ASCII snake_case name of the CSV column that holds `pass` or `fail`. */
+  key: string;
+  label: string;
+  isPassed: boolean;
+  /** For example "1:20001, within 1:5000". */
+  detail: RichText;
+}
+
+/** A computed position that the user can store as a project point. */
+export interface OutputPoint extends SpatialPoint {
+  /** Identifies the output across recomputations, for example the `rowId` of its input row. */
+  key: string;
+  name: string;
+  code: string | null;
+}
+
+/** A computed elevation that the user can write to the project point called `name`. */
+export interface OutputLevel {
+  key: string;
+  name: string;
+  z: number;
+}
+
+/** A change to the draft, for example to `['legs', 1, 'distance']`. */
+export type DraftEdit =
+  | { type: 'setText'; path: FieldPath; text: string }
+  | { type: 'insertRow'; tableKey: string; rowIndex: number; cells: Record<string, string> };
+
+/** Advice on the input. The user applies its edits with one tap and can undo them. */
+export interface Suggestion {
+  title: RichText;
+  detail: RichText;
+  edits: DraftEdit[];
+}
+
+/** The stored result of a calculation. The screen, CSV, PDF, plan and CAD exports all render it. */
+export interface Report {
+  /** The answer, in large type: one to three values. */
+  headline: ReportValue[];
+  /** Secondary single values. */
+  values: ReportValue[];
+  checks: Check[];
+  warnings: Warning[];
+  suggestions: Suggestion[];
+  sketches: Sketch[];
+  tables: ReportTable[];
+  /** Prose that the user can copy, such as a parcel description. */
+  passages: { title: string; text: RichText }[];
+  points: OutputPoint[];
+  levels: OutputLevel[];
+  /** The method in one or two sentences, for whoever checks the result. */
+  method: string;
+}

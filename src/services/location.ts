@@ -1,0 +1,4 @@
+export interface LocationServices {
+  /** Milliseconds on a clock that never goes back. */
+  getMonotonicTime(): number;
+}

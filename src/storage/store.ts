@@ -1,0 +1,38 @@
+import type { JobOptions } from '@/domain/job';
+import type { Calculation, CalculationSummary } from '@/model/calculation';
+import type { ChangeSet } from '@/model/changeSet';
+import type { Dataset, DatasetSummary } from '@/model/dataset';
+import type { Note } from '@/model/note';
+import type { PointList } from '@/model/pointList';
+import type { Project, ProjectSummary } from '@/model/project';
+import type { Settings } from '@/model/settings';
+
+/** A function runs inside the write queue, so what it reads cannot change before the commit. */
+export type ChangeSource = ChangeSet | (() => ChangeSet | Promise<ChangeSet>);
+
+/** All of the user's data, as plain immutable objects. A write resolves only once it is durable. */
+export interface Store {
+  getSettings(): Promise<Settings>;
+  updateSettings(update: (settings: Settings) => Settings): Promise<void>;
+
+  /** Projects, calculations and notes are listed with the most recently updated first. */
+  listProjects(): Promise<ProjectSummary[]>;
+  getProject(projectId: string): Promise<ProjectSummary | null>;
+  addProject(project: Project): Promise<void>;
+  /** Also deletes every record of the project. */
+  deleteProject(projectId: string): Promise<void>;
+
+  listCalculations(projectId: string): Promise<CalculationSummary[]>;
+  getCalculation(calculationId: string): Promise<Calculation | null>;
+  listNotes(projectId: string): Promise<Note[]>;
+  getPoints(projectId: string): Promise<PointList>;
+  listDatasets(projectId: string): Promise<DatasetSummary[]>;
+  getDataset(datasetId: string): Promise<Dataset | null>;
+
+  /**
+   * Applies the changes atomically, updates the project's `updatedAt` and returns the inverse
+   * changes, which undo the write. Rejects, and changes nothing, if two points would share a name.
+   * A large write reports progress and can be cancelled through `options`.
+   */
+  write(projectId: string, changes: ChangeSource, options?: JobOptions): Promise<ChangeSet>;
+}
