@@ -1,0 +1,55 @@
+import type { Quantity, RichText } from '@/domain/quantity';
+import { EXPORT_DECIMALS } from '@/formats/csv/exportNumber';
+import { formatQuantity } from '@/quantities/formatQuantity';
+import type { Units } from '@/quantities/units';
+
+/** The symbols that the app's own messages use. Letters in point names are not replaced. */
+const ASCII_SYMBOLS: Record<string, string> = {
+  '—': '-',
+  '–': '-',
+  '−': '-',
+  '→': '->',
+  '·': '-',
+  '…': '...',
+  '‘': "'",
+  '’': "'",
+  '“': '"',
+  '”': '"',
+  '′': "'",
+  '″': '"',
+  '°': ' deg',
+  '²': '2',
+  '³': '3',
+  '±': '+/-',
+  '×': 'x',
+  '÷': '/',
+  '√': 'sqrt ',
+  '≈': '~',
+  '≤': '<=',
+  '≥': '>=',
+  '\u00a0': ' ',
+};
+
+const SYMBOL_PATTERN = new RegExp(`[${Object.keys(ASCII_SYMBOLS).join('')}]`, 'g');
+
+/** Writes `45°30'00"` as `45d30'00"`, the notation of CAD command lines. */
+export function replaceDegreeSign(text: string): string {
+  return text.replace(/°(?=\d)/g, 'd');
+}
+
+/** Formats a message at export precision, with ASCII in place of the app's symbols. */
+export function formatAsciiText(text: RichText, units: Units): string {
+  const formatPart = (part: string | Quantity): string =>
+    typeof part === 'string'
+      ? part
+      : formatQuantity(part, {
+          ...units,
+          chainageFormat: 'plain',
+          decimals: EXPORT_DECIMALS.length,
+        });
+  const joined = typeof text === 'string' ? text : text.map(formatPart).join('');
+  return replaceDegreeSign(joined)
+    .replace(SYMBOL_PATTERN, (symbol) => ASCII_SYMBOLS[symbol])
+    .replace(/(^|[\s(])Δ(?=$|[\s),.])/g, '$1Delta')
+    .replace(/(^|[\s(\d])σ(?=$|[\s),.])/g, '$1sigma');
+}

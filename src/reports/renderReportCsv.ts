@@ -1,0 +1,93 @@
+import { writeCsv, type CsvCell } from '@/formats/csv/writeCsv';
+import { findSuffixedName } from '@/model/pointNames';
+import type { Units } from '@/quantities/units';
+
+import { orderColumns, orderTable } from './axisOrder';
+import { formatAsciiText } from './csv/asciiText';
+import { createCsvFields } from './csv/csvFields';
+import type { Report, ReportTable } from './report';
+
+type NamedCell = [name: string, cell: CsvCell];
+
+const TABLE_COLUMN_NAME = 'table';
+
+/** Stacks the tables. Columns of different tables that have the same name are merged. */
+function stackTables(tables: ReportTable[], units: Units): { header: string[]; rows: CsvCell[][] } {
+  const header = tables.length > 1 ? [TABLE_COLUMN_NAME] : [];
+  const sparseRows = tables.flatMap((source) => {
+    const table = orderTable(source, units.axisOrder);
+    const usedNames = new Set([TABLE_COLUMN_NAME]);
+    const mappings = table.columns.flatMap((column, sourceIndex) =>
+      createCsvFields(column, units).map((field) => {
+        const name = findSuffixedName(field.name, (candidate) => usedNames.has(candidate));
+        usedNames.add(name);
+        if (!header.includes(name)) header.push(name);
+        return { field, sourceIndex, targetIndex: header.indexOf(name) };
+      }),
+    );
+    return table.rows.map((row) => {
+      const cells: CsvCell[] = tables.length > 1 ? [table.key] : [];
+      for (const { field, sourceIndex, targetIndex } of mappings) {
+        cells[targetIndex] = field.encodeCell(row[sourceIndex]);
+      }
+      return cells;
+    });
+  });
+  return { header, rows: sparseRows.map((row) => header.map((_, index) => row[index] ?? null)) };
+}
+
+function listSummaryCells(report: Report, units: Units): NamedCell[] {
+  const values = [report.headline, report.values]
+    .flatMap((list) => orderColumns(list, units.axisOrder))
+    .filter(
+      (item, index, all) =>
+        all.findIndex(
+          ({ key, kind, value }) => key === item.key && kind === item.kind && value === item.value,
+        ) === index,
+    );
+  const warnings = report.warnings.map(({ message }) => formatAsciiText(message, units));
+  return [
+    ...values.flatMap((item) =>
+      createCsvFields(item, units).map((field): NamedCell => [
+        field.name,
+        field.encodeCell(item.value),
+      ]),
+    ),
+    ...report.checks.flatMap(({ key, isPassed, detail }): NamedCell[] => [
+      [key, isPassed ? 'pass' : 'fail'],
+      [`${key}_detail`, formatAsciiText(detail, units)],
+    ]),
+    ['warnings', warnings.join(' | ')],
+  ];
+}
+
+function listPassageCells(report: Report, units: Units): NamedCell[] {
+  return report.passages.map(({ title, text }) => [
+    (title.toLowerCase().match(/[a-z0-9]+/g) ?? ['text']).join('_'),
+    formatAsciiText(text, units),
+  ]);
+}
+
+/**
+ * Renders a report as one rectangle: a row for each table row, followed by the single values,
+ * checks and warnings, which repeat on every row so that they survive sorting and filtering.
+ * Passages can be pages long and appear on the first row only. A report with no table has one row.
+ */
+export function renderReportCsv(report: Report, units: Units): string {
+  const tables = report.tables.filter((table) => table.rows.length > 0);
+  const { header, rows } = stackTables(tables, units);
+  const summary = listSummaryCells(report, units);
+  const passages = listPassageCells(report, units);
+  const isTaken = (name: string): boolean => header.includes(name);
+  for (const [name] of [...summary, ...passages]) {
+    header.push(isTaken(name) ? findSuffixedName(`result_${name}`, isTaken) : name);
+  }
+  return writeCsv(
+    header,
+    (rows.length > 0 ? rows : [[]]).map((row, rowIndex) => [
+      ...row,
+      ...summary.map(([, cell]) => cell),
+      ...passages.map(([, cell]) => (rowIndex === 0 ? cell : null)),
+    ]),
+  );
+}
