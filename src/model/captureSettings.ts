@@ -1,10 +1,31 @@
 import * as z from 'zod/mini';
 
+import { heightReferenceSchema } from './observation';
+
 export const captureSettingsSchema = z.object({
   /** Antenna height above the mark, in metres. */
   poleHeight: z.number(),
+  /** A fix whose horizontal accuracy, in metres, is worse or unknown is refused. */
+  accuracyLimit: z.nullable(z.number()),
+  /** 0 captures a single fix. */
+  averagingSeconds: z.number(),
+  /** Skips the name dialog. */
+  isQuickCapture: z.boolean(),
+  /** The kind of height that an external receiver sends; null until the user states it. */
+  receiverHeightReference: z.nullable(heightReferenceSchema),
+  /** Horizontal distance, in metres, within which a position counts as on its stakeout target. */
+  stakeTolerance: z.number(),
+  stakeGuidance: z.enum(['forwardRight', 'northEast']),
 });
 
 export type CaptureSettings = z.infer<typeof captureSettingsSchema>;
 
-export const DEFAULT_CAPTURE_SETTINGS: CaptureSettings = { poleHeight: 0 };
+export const DEFAULT_CAPTURE_SETTINGS: CaptureSettings = {
+  poleHeight: 0,
+  accuracyLimit: null,
+  averagingSeconds: 0,
+  isQuickCapture: false,
+  receiverHeightReference: null,
+  stakeTolerance: 0.05,
+  stakeGuidance: 'forwardRight',
+};

@@ -1,0 +1,42 @@
+import type { LocationServices } from '@/services/location';
+
+import { createScriptedTrack } from './scriptedTrack';
+
+const START_POSITION = { latitude: -33.8688, longitude: 151.2093 };
+const FIX_INTERVAL_MS = 1000;
+
+/** Calls `callback` now and at every interval. Returns the function that stops it. */
+function startInterval(callback: () => void): () => void {
+  const timer = setInterval(callback, FIX_INTERVAL_MS);
+  callback();
+  return () => clearInterval(timer);
+}
+
+/** Location services that replay a scripted track in Sydney. */
+export function createLocationServices(): LocationServices {
+  const track = createScriptedTrack(START_POSITION);
+  return {
+    locationSource: {
+      heightReference: 'ellipsoid',
+      maxFixAgeMs: 5000,
+      isSimulated: true,
+      watchPosition(listener) {
+        listener.onAccessChange('precise');
+        return startInterval(() => {
+          listener.onReading(track.getReading());
+          track.advanceStep();
+        });
+      },
+      setDestination: track.setDestination,
+    },
+    compass: {
+      watchHeading: (listener) =>
+        startInterval(() =>
+          listener({ heading: track.getHeading(), north: 'true', needsCalibration: false }),
+        ),
+    },
+    keepScreenAwake: () => () => {},
+    openLocationSettings: async () => false,
+    getMonotonicTime: () => performance.now(),
+  };
+}

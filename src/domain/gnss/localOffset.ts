@@ -1,0 +1,45 @@
+import type { GeographicPosition } from '../geodesy/projectGrid';
+import { computeSinCos, normalizeSignedAngle, RADIANS_PER_DEGREE } from '../geometry/angles';
+import type { PlanePoint } from '../geometry/plane';
+
+const SEMI_MAJOR_AXIS = 6378137;
+const ECCENTRICITY_SQUARED = 0.00669437999014;
+
+/** From the WGS 84 radii of curvature in the prime vertical and in the meridian. */
+function computeMetresPerDegree(latitude: number): PlanePoint {
+  const { sin, cos } = computeSinCos(latitude);
+  const denominator = 1 - ECCENTRICITY_SQUARED * sin * sin;
+  const primeVerticalArc = (SEMI_MAJOR_AXIS / Math.sqrt(denominator)) * RADIANS_PER_DEGREE;
+  return {
+    // The floor keeps the inverse finite at a pole.
+    e: primeVerticalArc * Math.max(cos, Number.EPSILON),
+    n: (primeVerticalArc * (1 - ECCENTRICITY_SQUARED)) / denominator,
+  };
+}
+
+/**
+ * Metres east and north from `origin` to `position`, to first order: within 1 mm over 50 m below
+ * latitude 60°. Valid across the antimeridian.
+ */
+export function computeLocalOffset(
+  origin: GeographicPosition,
+  position: GeographicPosition,
+): PlanePoint {
+  const scale = computeMetresPerDegree(origin.latitude);
+  return {
+    e: normalizeSignedAngle(position.longitude - origin.longitude) * scale.e,
+    n: (position.latitude - origin.latitude) * scale.n,
+  };
+}
+
+/** The inverse of `computeLocalOffset`. */
+export function applyLocalOffset(
+  origin: GeographicPosition,
+  offset: PlanePoint,
+): GeographicPosition {
+  const scale = computeMetresPerDegree(origin.latitude);
+  return {
+    latitude: origin.latitude + offset.n / scale.n,
+    longitude: normalizeSignedAngle(origin.longitude + offset.e / scale.e),
+  };
+}

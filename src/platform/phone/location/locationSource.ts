@@ -1,0 +1,158 @@
+import * as Location from 'expo-location';
+import { AppState, Platform } from 'react-native';
+
+import type {
+  LocationAccess,
+  LocationListener,
+  LocationReading,
+  LocationSource,
+} from '@/services/location';
+
+const MAX_FIX_AGE_MS = 5000;
+/** Android reports no event when location is switched on or off, so a silent watch polls. */
+const ACCESS_POLL_INTERVAL_MS = 2000;
+/** iOS can deliver several cached fixes in a burst when a watch starts. */
+const CACHE_BURST_DURATION_MS = 1000;
+
+const WATCH_OPTIONS: Location.LocationOptions = {
+  accuracy: Location.Accuracy.BestForNavigation,
+  timeInterval: 1000,
+  // Android otherwise derives a distance filter from `accuracy`.
+  distanceInterval: 0,
+  // The dialog asks to enable Google's network location, which sends data.
+  mayShowUserSettingsDialog: false,
+};
+
+async function readAccess(mayPrompt: boolean): Promise<LocationAccess> {
+  // iOS reports the permission as denied while services are off, so they are tested first.
+  if (!(await Location.hasServicesEnabledAsync())) return 'servicesOff';
+  const { granted, android, ios } = mayPrompt
+    ? await Location.requestForegroundPermissionsAsync()
+    : await Location.getForegroundPermissionsAsync();
+  if (!granted) return 'denied';
+  return android?.accuracy === 'coarse' || ios?.accuracy === 'reduced' ? 'approximate' : 'precise';
+}
+
+/** A missing accuracy is 0 on Android and negative on iOS. */
+function normalizeAccuracy(accuracy: number | null): number | null {
+  return accuracy !== null && accuracy > 0 ? accuracy : null;
+}
+
+function convertLocation({ coords, timestamp, mocked }: Location.LocationObject): LocationReading {
+  const hasAltitude =
+    Platform.OS === 'android' ? coords.altitude !== 0 : (coords.altitudeAccuracy ?? 0) > 0;
+  return {
+    coords: {
+      latitude: coords.latitude,
+      longitude: coords.longitude,
+      altitude: hasAltitude ? (coords.altitude ?? null) : null,
+      accuracy: normalizeAccuracy(coords.accuracy),
+      altitudeAccuracy: hasAltitude ? normalizeAccuracy(coords.altitudeAccuracy) : null,
+    },
+    timestamp,
+    mocked: mocked ?? null,
+  };
+}
+
+/** One native watch, without its cached, repeated and invalid fixes. */
+function startNativeWatch(
+  onReading: (reading: LocationReading) => void,
+  onError: () => void,
+): () => void {
+  const startTime = Date.now();
+  let previousTimestamp: number | null = null;
+  let isStopped = false;
+
+  function handleLocation(location: Location.LocationObject): void {
+    // Only the first fixes are compared with the phone's clock, which can differ from GNSS time.
+    const isInitial =
+      previousTimestamp === null || Math.abs(Date.now() - startTime) < CACHE_BURST_DURATION_MS;
+    const isCached = isInitial && location.timestamp < startTime;
+    const isRepeated = location.timestamp === previousTimestamp;
+    // Core Location marks invalid coordinates with a negative horizontal accuracy.
+    const isInvalid = (location.coords.accuracy ?? 0) < 0;
+    previousTimestamp = location.timestamp;
+    if (!isStopped && !isCached && !isRepeated && !isInvalid) onReading(convertLocation(location));
+  }
+
+  function handleError(): void {
+    if (!isStopped) onError();
+  }
+
+  const pendingSubscription = Location.watchPositionAsync(
+    WATCH_OPTIONS,
+    handleLocation,
+    handleError,
+  ).catch(handleError);
+  return () => {
+    isStopped = true;
+    void pendingSubscription.then((subscription) => subscription?.remove());
+  };
+}
+
+function watchPosition(listener: LocationListener): () => void {
+  let stopNativeWatch: (() => void) | null = null;
+  let isStopped = false;
+  let isInBackground = false;
+  let isCheckingAccess = false;
+  let hasPrompted = false;
+  let hasRecentReading = false;
+
+  function handleReading(reading: LocationReading): void {
+    hasRecentReading = true;
+    listener.onReading(reading);
+  }
+
+  /** An iOS watch ends after an error; the next poll starts another. */
+  function interruptWatch(): void {
+    stopNativeWatch?.();
+    stopNativeWatch = null;
+    if (!isStopped) listener.onInterruption();
+  }
+
+  async function refreshWatch(): Promise<void> {
+    if (isCheckingAccess || isInBackground) return;
+    isCheckingAccess = true;
+    try {
+      const access = await readAccess(!hasPrompted);
+      hasPrompted ||= access !== 'servicesOff';
+      if (isStopped) return;
+      listener.onAccessChange(access);
+      if (access !== 'precise' && access !== 'approximate') interruptWatch();
+      else if (!isInBackground) stopNativeWatch ??= startNativeWatch(handleReading, interruptWatch);
+    } catch {
+      interruptWatch();
+    } finally {
+      isCheckingAccess = false;
+    }
+  }
+
+  const pollTimer = setInterval(() => {
+    if (!hasRecentReading || !stopNativeWatch) void refreshWatch();
+    hasRecentReading = false;
+  }, ACCESS_POLL_INTERVAL_MS);
+  // The monotonic clock can stop while the phone sleeps, so age alone cannot expire the last fix.
+  const appStateSubscription = AppState.addEventListener('change', (state) => {
+    isInBackground = state === 'background';
+    if (isInBackground) interruptWatch();
+    else void refreshWatch();
+  });
+  void refreshWatch();
+
+  return () => {
+    isStopped = true;
+    clearInterval(pollTimer);
+    appStateSubscription.remove();
+    interruptWatch();
+  };
+}
+
+export function createLocationSource(): LocationSource {
+  return {
+    // Location.getAltitude on Android is ellipsoidal; CLLocation.altitude is above sea level.
+    heightReference: Platform.OS === 'android' ? 'ellipsoid' : 'seaLevel',
+    maxFixAgeMs: MAX_FIX_AGE_MS,
+    isSimulated: false,
+    watchPosition,
+  };
+}
