@@ -1,4 +1,4 @@
-import type { Observation } from '@/model/observation';
+import type { HeightReference, Observation } from '@/model/observation';
 
 import type { PlanePoint, SpatialPoint } from '../geometry/plane';
 
@@ -6,6 +6,16 @@ import type { PlanePoint, SpatialPoint } from '../geometry/plane';
 export interface GeographicPosition {
   latitude: number;
   longitude: number;
+}
+
+/** Ratios of distances at one point. */
+export interface ScaleFactors {
+  /** Grid ÷ ellipsoid, including the scale of a site calibration. */
+  gridFactor: number;
+  /** Ellipsoid ÷ ground. */
+  heightFactor: number;
+  /** Grid ÷ ground. */
+  combinedFactor: number;
 }
 
 /** Converts between GNSS positions and one project's grid, including its site calibration. */
@@ -16,6 +26,18 @@ export interface ProjectGrid {
   code: string;
   /** What the elevations of observed points refer to, for example "EGM96". */
   heightDatumName: string;
+  /**
+   * GNSS positions have no grid coordinates until the site is calibrated: the grid is local, or no
+   * datum shift is known for it.
+   */
+  needsCalibration: boolean;
+  /** A horizontal calibration applies, so the grid differs from the system that `code` names. */
+  isCalibrated: boolean;
+  /**
+   * Whether an elevation reduced from this kind of height can be compared with typed or imported
+   * levels: after a vertical calibration, or when the user stated it (`projectDatum`).
+   */
+  isHeightOnDatum(heightReference: HeightReference): boolean;
   /** Null where the position has no grid coordinates. */
   convertToGrid(position: GeographicPosition): PlanePoint | null;
   /** Null where the grid is not tied to the earth, or the point lies outside the grid's area. */
@@ -26,8 +48,13 @@ export interface ProjectGrid {
     n: number | null;
     z: number | null;
   };
-  /** Grid distance ÷ ground distance; null outside the area of a projected system. */
+  /**
+   * Grid distance ÷ ground distance; null outside the area of a projected system. A point without
+   * an elevation is taken at the site height, else at sea level.
+   */
   getCombinedFactor(point: SpatialPoint): number | null;
+  /** The combined factor with its two components. */
+  getScaleFactors(point: SpatialPoint): ScaleFactors | null;
   /** Bearing of grid north, in degrees clockwise from true north. */
   getConvergence(position: GeographicPosition): number | null;
 }

@@ -1,0 +1,56 @@
+import type { CoordinateSystem, Georeference } from '@/model/georeference';
+import type { Observation } from '@/model/observation';
+
+import { selectDatumShift } from './datumShift';
+import type { GeographicPosition } from './projectGrid';
+import { findUtmZone, isFarOutsideZone, isInUtmRange } from './utmZone';
+
+type AdoptedPosition = GeographicPosition &
+  Partial<Pick<Observation, 'rawHeight' | 'heightReference' | 'poleHeight'>>;
+
+/** Sets the zone or the datum shift for `position`, where `system` has none yet. */
+export function locateSystem(
+  system: CoordinateSystem,
+  position: GeographicPosition,
+): CoordinateSystem {
+  if (system.kind === 'utm' && system.zone === null) {
+    const zone = findUtmZone(position);
+    if (zone) return { ...system, zone };
+  }
+  if (system.kind === 'projected' && system.datumShiftId === null) {
+    const shift = selectDatumShift(system, position);
+    if (shift) return { ...system, datumShiftId: shift.id };
+  }
+  return system;
+}
+
+/**
+ * The georeference to store with a point at `position`. The first point sets the UTM zone or the
+ * datum shift and the site; the first with a height sets the site height. Returns `georeference`
+ * itself when nothing changes.
+ */
+export function adoptPosition(georeference: Georeference, position: AdoptedPosition): Georeference {
+  let adopted = georeference;
+  const system = locateSystem(georeference.system, position);
+  if (system !== georeference.system) adopted = { ...adopted, system };
+  if (!adopted.site) {
+    const latitude = Math.round(position.latitude * 100) / 100;
+    const longitude = Math.round(position.longitude * 100) / 100;
+    adopted = { ...adopted, site: { latitude, longitude } };
+  }
+  if (!adopted.siteHeight && typeof position.rawHeight === 'number') {
+    const value = Math.round(position.rawHeight - (position.poleHeight ?? 0));
+    const reference = position.heightReference === 'ellipsoid' ? 'ellipsoid' : 'seaLevel';
+    adopted = { ...adopted, siteHeight: { value, reference } };
+  }
+  return adopted;
+}
+
+/** Whether a fix is more than 3° of longitude outside the project's UTM zone. */
+export function isFarOutsideProjectZone(
+  { system }: Georeference,
+  position: GeographicPosition,
+): boolean {
+  if (system.kind !== 'utm' || system.zone === null) return false;
+  return isInUtmRange(position.latitude) && isFarOutsideZone(system.zone, position);
+}

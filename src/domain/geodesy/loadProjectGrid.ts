@@ -1,0 +1,41 @@
+import type { Georeference } from '@/model/georeference';
+
+import { requireValue } from '../outcome';
+import { createProjectGrid } from './createProjectGrid';
+import { loadGeoid, type Geoid } from './geoid';
+import type { ProjectGrid } from './projectGrid';
+
+const MAX_CACHED_GRID_COUNT = 16;
+
+/** Keyed by the JSON of the georeference, least recently used first. */
+const gridCache = new Map<string, ProjectGrid>();
+let geoid: Geoid | null = null;
+
+function needsGeoid({ system, site, calibration }: Georeference): boolean {
+  if (site || calibration) return true;
+  return system.kind === 'projected' || (system.kind === 'utm' && system.zone !== null);
+}
+
+/** The grid, or null when it needs data that `loadProjectGrid` has not loaded yet. */
+export function getLoadedProjectGrid(georeference: Georeference): ProjectGrid | null {
+  if (needsGeoid(georeference) && !geoid) return null;
+  const key = JSON.stringify(georeference);
+  const grid =
+    gridCache.get(key) ?? createProjectGrid(georeference, needsGeoid(georeference) ? geoid : null);
+  gridCache.delete(key);
+  gridCache.set(key, grid);
+  if (gridCache.size > MAX_CACHED_GRID_COUNT) {
+    const [oldestKey] = gridCache.keys();
+    gridCache.delete(oldestKey);
+  }
+  return grid;
+}
+
+/**
+ * Equal georeferences give the same object. One with no zone, system or site loads no data and
+ * reduces every observation to nulls, so pass an observation through `adoptPosition` first.
+ */
+export async function loadProjectGrid(georeference: Georeference): Promise<ProjectGrid> {
+  if (needsGeoid(georeference)) geoid ??= await loadGeoid();
+  return requireValue(getLoadedProjectGrid(georeference), 'grid');
+}
