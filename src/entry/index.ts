@@ -1,0 +1,15 @@
+import { createDeviceServices } from '@/platform/phone/device';
+import { createLocationServices } from '@/platform/phone/location';
+import { createMapServices } from '@/platform/phone/map';
+import { createStorageServices } from '@/platform/phone/storage';
+
+import { registerApp } from './registerApp';
+
+const services = {
+  ...createDeviceServices(),
+  ...createLocationServices(),
+  ...createMapServices(),
+  ...createStorageServices(),
+};
+
+registerApp(services, require.context('../app'));

@@ -1,0 +1,30 @@
+import { Asset } from 'expo-asset';
+
+import { clipboard } from '@/platform/shared/clipboard';
+import { getDecimalSeparator } from '@/platform/shared/decimalSeparator';
+import { createNetworkMonitor } from '@/platform/shared/networkMonitor';
+import type { DeviceServices } from '@/services/device';
+
+import { filePicker } from './filePicker';
+import { createFileSharer } from './fileSharer';
+
+async function readAsset(assetModule: number | string): Promise<Uint8Array> {
+  const { uri } = Asset.fromModule(assetModule);
+  const response = await fetch(uri);
+  if (!response.ok) throw new Error(`Asset ${uri} returned HTTP status ${response.status}`);
+  return new Uint8Array(await response.arrayBuffer());
+}
+
+export function createDeviceServices(): DeviceServices {
+  const isTouchDevice = matchMedia('(pointer: coarse)').matches;
+  return {
+    fileSharer: createFileSharer(isTouchDevice),
+    filePicker,
+    networkMonitor: createNetworkMonitor(),
+    haptics: { playFeedback: () => undefined },
+    clipboard,
+    readAsset,
+    isTouchDevice,
+    decimalSeparator: getDecimalSeparator(),
+  };
+}

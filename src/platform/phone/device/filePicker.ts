@@ -1,0 +1,15 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+
+import type { FilePicker } from '@/services/device';
+
+export const filePicker: FilePicker = {
+  async pickFile() {
+    // Android providers disagree on the MIME type of CSV, so a narrower filter disables valid files.
+    const result = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+    if (result.canceled) return null;
+    const [asset] = result.assets;
+    const file = new File(asset.uri);
+    return { name: asset.name, size: asset.size ?? file.size, readBytes: () => file.bytes() };
+  },
+};

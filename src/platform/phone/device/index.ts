@@ -1,0 +1,29 @@
+import { Asset } from 'expo-asset';
+import { File } from 'expo-file-system';
+
+import { clipboard } from '@/platform/shared/clipboard';
+import { getDecimalSeparator } from '@/platform/shared/decimalSeparator';
+import { createNetworkMonitor } from '@/platform/shared/networkMonitor';
+import type { DeviceServices } from '@/services/device';
+
+import { filePicker } from './filePicker';
+import { createFileSharer } from './fileSharer';
+import { haptics } from './haptics';
+
+async function readAsset(assetModule: number | string): Promise<Uint8Array> {
+  const asset = await Asset.fromModule(assetModule).downloadAsync();
+  return new File(asset.localUri ?? asset.uri).bytes();
+}
+
+export function createDeviceServices(): DeviceServices {
+  return {
+    fileSharer: createFileSharer(),
+    filePicker,
+    networkMonitor: createNetworkMonitor(),
+    haptics,
+    clipboard,
+    readAsset,
+    isTouchDevice: true,
+    decimalSeparator: getDecimalSeparator(),
+  };
+}

@@ -1,0 +1,72 @@
+import { readFileSync } from 'node:fs';
+
+/**
+ * In-memory device services. Tests read `fileSharer.sharedFiles`, `haptics.playedKinds` and
+ * `clipboard.text`, and call `fileSharer.failNextShare`, `filePicker.enqueueFile` and
+ * `networkMonitor.setConnected`.
+ */
+export function createDeviceServices() {
+  const haptics = { playedKinds: [], playFeedback: (kind) => void haptics.playedKinds.push(kind) };
+  const clipboard = {
+    text: '',
+    readText: async () => clipboard.text,
+    writeText: async (text) => void (clipboard.text = text),
+  };
+  return {
+    fileSharer: createFileSharer(),
+    filePicker: createFilePicker(),
+    networkMonitor: createNetworkMonitor(),
+    haptics,
+    clipboard,
+    // Under Jest an asset module is its file path; see test/support/jest/assetTransformer.js.
+    readAsset: async (assetPath) => new Uint8Array(readFileSync(assetPath)),
+    isTouchDevice: true,
+    decimalSeparator: '.',
+  };
+}
+
+function createFileSharer() {
+  const sharedFiles = [];
+  let shouldFail = false;
+  return {
+    sharedFiles,
+    failNextShare() {
+      shouldFail = true;
+    },
+    async shareFile(file) {
+      if (shouldFail) {
+        shouldFail = false;
+        throw new Error(`ENOSPC while writing ${file.name}`);
+      }
+      sharedFiles.push(file);
+    },
+  };
+}
+
+/** With an empty queue the picker reports a cancellation. */
+function createFilePicker() {
+  const queue = [];
+  return {
+    enqueueFile(name, content) {
+      const bytes = new Uint8Array(Buffer.from(content));
+      queue.push({ name, size: bytes.length, readBytes: async () => bytes });
+    },
+    pickFile: async () => queue.shift() ?? null,
+  };
+}
+
+function createNetworkMonitor() {
+  const listeners = new Set();
+  let isConnected = true;
+  return {
+    setConnected(value) {
+      isConnected = value;
+      for (const listener of listeners) listener(isConnected);
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      listener(isConnected);
+      return () => void listeners.delete(listener);
+    },
+  };
+}
