@@ -1,0 +1,182 @@
+import { createSuccess } from '@/domain/outcome';
+import { computeDeviation, isWithinTolerance, type Deviation } from '@/domain/stakeout/deviation';
+import type { Cell, Check, Column, ReportTable } from '@/reports/report';
+import type { Shape } from '@/reports/sketch';
+
+import { defineCalculator } from '../core/definition';
+import type { Fields, InputOf } from '../core/fields';
+
+export const AS_STAKED_FIELDS = {
+  tolerance: { kind: 'length', label: 'Position tolerance', sign: 'positive' },
+  levelTolerance: { kind: 'length', label: 'Level tolerance', sign: 'positive', isOptional: true },
+  pegs: {
+    kind: 'table',
+    label: 'Pegs',
+    hint: 'Stakeout adds a row each time you store a point as staked.',
+    rowLabel: 'Peg',
+    minRows: 1,
+    maxRows: 200,
+    columns: {
+      design: { kind: 'point', label: 'Design', elevation: 'optional' },
+      staked: { kind: 'point', label: 'Staked', elevation: 'optional' },
+      chainage: { kind: 'chainage', label: 'Chainage', isOptional: true },
+      offset: { kind: 'length', label: 'Offset', isOptional: true },
+      comparesLevel: { kind: 'toggle', label: 'Cut or fill', defaultValue: true },
+    },
+  },
+} as const satisfies Fields;
+
+type Peg = InputOf<typeof AS_STAKED_FIELDS>['pegs'][number] &
+  Deviation & { name: string; isPassed: boolean };
+
+type PegColumn = [column: Column, getCell: (peg: Peg) => Cell];
+
+function defineColumn(
+  key: string,
+  label: string,
+  kind: Column['kind'],
+  getCell: PegColumn[1],
+): PegColumn {
+  return [{ key, label, kind }, getCell];
+}
+
+const PEG_COLUMNS = [
+  defineColumn('design_point', 'Peg', 'text', (peg) => peg.name),
+  defineColumn('difference', 'Off by', 'length', (peg) => peg.distance),
+  defineColumn('result', 'Result', 'text', (peg) => (peg.isPassed ? 'pass' : 'fail')),
+  defineColumn('cut', 'Cut', 'length', ({ deltaZ }) =>
+    deltaZ !== null && deltaZ >= 0 ? deltaZ : null,
+  ),
+  defineColumn('fill', 'Fill', 'length', ({ deltaZ }) =>
+    deltaZ !== null && deltaZ < 0 ? -deltaZ : null,
+  ),
+  defineColumn('delta_e', 'ΔE', 'easting', (peg) => peg.deltaE),
+  defineColumn('delta_n', 'ΔN', 'northing', (peg) => peg.deltaN),
+  defineColumn('chainage', 'Chainage', 'chainage', (peg) => peg.chainage),
+  defineColumn('offset', 'Offset', 'length', (peg) => peg.offset),
+  defineColumn('design_e', 'Design E', 'easting', (peg) => peg.design.e),
+  defineColumn('design_n', 'Design N', 'northing', (peg) => peg.design.n),
+  defineColumn('design_level', 'Design level', 'length', (peg) => peg.design.z),
+  defineColumn('staked_point', 'Stored as', 'text', (peg) => peg.staked.name || null),
+  defineColumn('staked_e', 'Staked E', 'easting', (peg) => peg.staked.e),
+  defineColumn('staked_n', 'Staked N', 'northing', (peg) => peg.staked.n),
+  defineColumn('staked_level', 'Staked level', 'length', (peg) =>
+    peg.comparesLevel ? peg.staked.z : null,
+  ),
+  defineColumn('accuracy', 'GPS accuracy', 'length', (peg) => peg.staked.sigma),
+];
+
+/** Omits the columns that are empty for every peg. */
+function buildPegTable(pegs: Peg[]): ReportTable {
+  const columns = PEG_COLUMNS.filter(([, getCell]) => pegs.some((peg) => getCell(peg) !== null));
+  return {
+    key: 'pegs',
+    title: 'Pegs',
+    columns: columns.map(([column]) => column),
+    rows: pegs.map((peg) => columns.map(([, getCell]) => getCell(peg))),
+  };
+}
+
+function buildCheck(key: string, label: string, differences: number[], tolerance: number): Check {
+  const passCount = differences.filter((value) => isWithinTolerance(value, tolerance)).length;
+  return {
+    key,
+    label,
+    isPassed: passCount === differences.length,
+    detail: [`${passCount} of ${differences.length} within `, { kind: 'length', value: tolerance }],
+  };
+}
+
+function buildShapes({ design, staked, name, isPassed }: Peg): Shape[] {
+  const vertices = [design, staked].map(({ e, n }) => ({ e, n }));
+  return [
+    { type: 'path', role: 'error', vertices, isClosed: false },
+    { type: 'marker', role: isPassed ? 'result' : 'error', ...vertices[1], label: name },
+  ];
+}
+
+export const asStakedCalculator = defineCalculator({
+  type: 'as-staked',
+  label: 'As-staked report',
+  summary: 'Staked against design positions, with cut or fill',
+  inputVersion: 1,
+  fields: AS_STAKED_FIELDS,
+
+  computeResult({ pegs: rows, tolerance, levelTolerance }) {
+    const pegs = rows.map((row, index): Peg => {
+      const staked = row.comparesLevel ? row.staked : { ...row.staked, z: null };
+      const deviation = computeDeviation(row.design, staked);
+      const isPassed =
+        isWithinTolerance(deviation.distance, tolerance) &&
+        isWithinTolerance(deviation.deltaZ ?? 0, levelTolerance ?? Infinity);
+      return { ...row, ...deviation, name: row.design.name || String(index + 1), isPassed };
+    });
+    const warnings = [
+      {
+        code: 'accuracyExceedsTolerance',
+        subject: 'GPS accuracy was worse than the position tolerance',
+        count: pegs.filter((peg) => (peg.staked.sigma ?? 0) > tolerance).length,
+      },
+      {
+        code: 'levelsNotCompared',
+        subject: 'No cut or fill: the GPS height was not tied to the design levels',
+        count: pegs.filter((peg) => !peg.comparesLevel && peg.design.z !== null).length,
+      },
+    ].flatMap(({ code, subject, count }) =>
+      count > 0 ? [{ code, message: `${subject} (${count} of ${pegs.length} staked)` }] : [],
+    );
+    return createSuccess(pegs, warnings);
+  },
+
+  buildReport(pegs, { tolerance, levelTolerance }) {
+    const distances = pegs.map((peg) => peg.distance);
+    const levelDifferences = pegs.flatMap((peg) => peg.deltaZ ?? []);
+    const checks = [buildCheck('position_check', 'Position', distances, tolerance)];
+    if (levelTolerance !== null && levelDifferences.length > 0) {
+      checks.push(buildCheck('level_check', 'Level', levelDifferences, levelTolerance));
+    }
+    const maxDistance = Math.max(...distances);
+    const rmsDistance = Math.hypot(...distances) / Math.sqrt(pegs.length);
+    return {
+      headline: [
+        { key: 'max_difference', label: 'Largest difference', kind: 'length', value: maxDistance },
+        { key: 'peg_count', label: 'Pegs staked', kind: 'count', value: pegs.length },
+      ],
+      values: [
+        { key: 'rms_difference', label: 'RMS difference', kind: 'length', value: rmsDistance },
+      ],
+      checks,
+      sketches: [
+        { title: 'Staked pegs', frame: { type: 'project' }, shapes: pegs.flatMap(buildShapes) },
+      ],
+      tables: [buildPegTable(pegs)],
+      method:
+        'Differences are staked minus design, on the grid. Cut is the height of the staked point above the design level. Chainage and offset are those of the staked point, with offsets positive to the right.',
+    };
+  },
+
+  example: {
+    title: 'Slab corners as staked',
+    texts: {
+      tolerance: '0.02',
+      pegs: [
+        {
+          design: { name: 'A1', e: '1000', n: '2000', z: '50.25' },
+          staked: { e: '1000.006', n: '1999.992', z: '50.412' },
+        },
+        {
+          design: { name: 'A2', e: '1018', n: '2000', z: '50.25' },
+          staked: { e: '1017.995', n: '2000.012', z: '50.198' },
+        },
+        {
+          design: { name: 'B2', e: '1018', n: '2012', z: '50.25' },
+          staked: { e: '1018.009', n: '2012.012', z: '49.965' },
+        },
+        {
+          design: { name: 'B1', e: '1000', n: '2012', z: '50.25' },
+          staked: { e: '999.997', n: '2012.004', z: '50.301' },
+        },
+      ],
+    },
+  },
+});

@@ -1,0 +1,45 @@
+import type { Observation } from '@/model/observation';
+import type { SurveyPoint } from '@/model/point';
+
+import { computeDistance, type SpatialPoint } from '../geometry/plane';
+
+/** Measured minus design, in metres. */
+export interface Deviation {
+  deltaE: number;
+  deltaN: number;
+  distance: number;
+  /** Positive where the ground is above the design level, which is a cut. */
+  deltaZ: number | null;
+}
+
+export function computeDeviation(design: SpatialPoint, measured: SpatialPoint): Deviation {
+  return {
+    deltaE: measured.e - design.e,
+    deltaN: measured.n - design.n,
+    distance: computeDistance(design, measured),
+    deltaZ: design.z === null || measured.z === null ? null : measured.z - design.z,
+  };
+}
+
+/** Metres. Absorbs the rounding of a difference of coordinates of UTM magnitude. */
+const ROUNDING_MARGIN = 1e-8;
+
+export function isWithinTolerance(difference: number, tolerance: number): boolean {
+  return Math.abs(difference) <= tolerance + ROUNDING_MARGIN;
+}
+
+/** True when the elevation of `point` was measured by GNSS, so it shares a datum with a live fix. */
+export function hasGnssLevel(point: SurveyPoint): boolean {
+  return point.source === 'gnss' && point.observation !== null && point.levelOrigin === null;
+}
+
+/**
+ * True when a reduced GNSS height can be compared with imported, typed or levelled elevations.
+ * Otherwise it is on EGM96, which can be 2 m from a national height datum.
+ */
+export function isOnProjectDatum(
+  { heightReference }: Pick<Observation, 'heightReference'>,
+  hasVerticalCalibration: boolean,
+): boolean {
+  return hasVerticalCalibration || heightReference === 'projectDatum';
+}

@@ -1,0 +1,122 @@
+import { normalizeBearing, normalizeSignedAngle, RADIANS_PER_DEGREE } from '../geometry/angles';
+import {
+  computeBearing,
+  computeDistance,
+  computeLineOffset,
+  computePolarPoint,
+  interpolatePoint,
+  type PlanePoint,
+} from '../geometry/plane';
+import { computeArc, type Polyline, type Vertex } from '../geometry/polyline';
+import { CHAINAGE_TOLERANCE, type LineStation, type StakeLine } from './stakeLine';
+
+/** A straight or circular segment. A fraction is 0 at its start and 1 at its end. */
+interface SegmentShape {
+  length: number;
+  computePoint(fraction: number): PlanePoint;
+  computeTangentBearing(fraction: number): number;
+  /** The fraction at the foot of the perpendicular, which may lie outside the segment. */
+  projectPoint(point: PlanePoint): number;
+}
+
+interface Segment extends SegmentShape {
+  start: Vertex;
+  end: Vertex;
+  startChainage: number;
+}
+
+function createStraightShape(start: Vertex, end: Vertex): SegmentShape {
+  const length = computeDistance(start, end);
+  const bearing = computeBearing(start, end);
+  return {
+    length,
+    computePoint: (fraction) => interpolatePoint(start, end, fraction),
+    computeTangentBearing: () => bearing,
+    projectPoint: (point) => computeLineOffset(start, bearing, point).along / length,
+  };
+}
+
+function createArcShape(start: Vertex, end: Vertex, bulge: number): SegmentShape {
+  const { centre, radius, startBearing, sweep } = computeArc(start, end, bulge);
+  const middleBearing = startBearing + sweep / 2;
+  return {
+    length: radius * Math.abs(sweep) * RADIANS_PER_DEGREE,
+    computePoint: (fraction) => computePolarPoint(centre, startBearing + sweep * fraction, radius),
+    computeTangentBearing: (fraction) =>
+      normalizeBearing(startBearing + sweep * fraction + 90 * Math.sign(sweep)),
+    projectPoint: (point) =>
+      0.5 + normalizeSignedAngle(computeBearing(centre, point) - middleBearing) / sweep,
+  };
+}
+
+function buildSegments({ vertices, isClosed }: Polyline): Segment[] {
+  const segments: Segment[] = [];
+  let startChainage = 0;
+  for (let index = 0; index < vertices.length - (isClosed ? 0 : 1); index++) {
+    const start = vertices[index];
+    const end = vertices[(index + 1) % vertices.length];
+    if (computeDistance(start, end) < CHAINAGE_TOLERANCE) continue;
+    const shape = start.bulge
+      ? createArcShape(start, end, start.bulge)
+      : createStraightShape(start, end);
+    segments.push({ ...shape, start, end, startChainage });
+    startChainage += shape.length;
+  }
+  return segments;
+}
+
+function createStation(segment: Segment, fraction: number): LineStation {
+  const { start, end, length, startChainage } = segment;
+  const isExtension = (Math.abs(fraction - 0.5) - 0.5) * length > CHAINAGE_TOLERANCE;
+  return {
+    ...segment.computePoint(fraction),
+    z:
+      isExtension || start.z == null || end.z == null
+        ? null
+        : start.z + (end.z - start.z) * fraction,
+    bearing: segment.computeTangentBearing(fraction),
+    chainage: startChainage + fraction * length,
+    isExtension,
+  };
+}
+
+function findNearestStation(
+  segments: Segment[],
+  isClosed: boolean,
+  point: PlanePoint,
+): LineStation {
+  let nearest = { index: 0, fraction: 0, clampedFraction: 0, distance: Infinity };
+  segments.forEach((segment, index) => {
+    // No part of a segment is further from its start than its length.
+    if (computeDistance(point, segment.start) - segment.length > nearest.distance) return;
+    const fraction = segment.projectPoint(point);
+    const clampedFraction = Math.max(0, Math.min(1, fraction));
+    const distance = computeDistance(point, segment.computePoint(clampedFraction));
+    if (distance < nearest.distance) nearest = { index, fraction, clampedFraction, distance };
+  });
+  const { index, fraction, clampedFraction } = nearest;
+  const isBeyondEnd = !isClosed && index === (fraction < 0 ? 0 : segments.length - 1);
+  return createStation(segments[index], isBeyondEnd ? fraction : clampedFraction);
+}
+
+/**
+ * Chainage runs from 0 at the first vertex, and the level varies linearly along each segment. An
+ * open polyline extends beyond its ends. Null when all vertices coincide.
+ */
+export function createPolylineStakeLine(polyline: Polyline): StakeLine | null {
+  const segments = buildSegments(polyline);
+  if (segments.length === 0) return null;
+  const lastSegment = segments[segments.length - 1];
+  return {
+    startChainage: 0,
+    endChainage: lastSegment.startChainage + lastSegment.length,
+    findNearestStation: (point) => findNearestStation(segments, polyline.isClosed, point),
+    findStation(chainage) {
+      const segment =
+        segments.find(({ startChainage, length }) => chainage < startChainage + length) ??
+        lastSegment;
+      const station = createStation(segment, (chainage - segment.startChainage) / segment.length);
+      return polyline.isClosed && station.isExtension ? null : station;
+    },
+  };
+}
