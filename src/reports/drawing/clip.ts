@@ -1,0 +1,70 @@
+import type { Rectangle, ScreenPoint } from './drawing';
+
+/** Liang–Barsky clipping. Unclipped ends keep their identity. Null when nothing is inside. */
+function clipSegment(
+  start: ScreenPoint,
+  end: ScreenPoint,
+  area: Rectangle,
+): [ScreenPoint, ScreenPoint] | null {
+  let entry = 0;
+  let exit = 1;
+  for (const axis of ['x', 'y'] as const) {
+    const delta = end[axis] - start[axis];
+    const toMin = area[axis] - start[axis];
+    const toMax = toMin + (axis === 'x' ? area.width : area.height);
+    if (delta === 0) {
+      if (toMin > 0 || toMax < 0) return null;
+      continue;
+    }
+    entry = Math.max(entry, Math.min(toMin / delta, toMax / delta));
+    exit = Math.min(exit, Math.max(toMin / delta, toMax / delta));
+  }
+  if (!(entry <= exit)) return null;
+  const interpolate = (fraction: number): ScreenPoint => ({
+    x: start.x + (end.x - start.x) * fraction,
+    y: start.y + (end.y - start.y) * fraction,
+  });
+  return [entry > 0 ? interpolate(entry) : start, exit < 1 ? interpolate(exit) : end];
+}
+
+/** The parts of a line that lie inside `area`. */
+export function clipLine(points: readonly ScreenPoint[], area: Rectangle): ScreenPoint[][] {
+  const parts: ScreenPoint[][] = [];
+  for (let index = 1; index < points.length; index++) {
+    const segment = clipSegment(points[index - 1], points[index], area);
+    if (!segment) continue;
+    const lastPart = parts[parts.length - 1];
+    if (lastPart?.[lastPart.length - 1] === segment[0]) lastPart.push(segment[1]);
+    else parts.push(segment);
+  }
+  return parts;
+}
+
+/** Sutherland–Hodgman clipping of a polygon to `area`. */
+export function clipPolygon(
+  points: readonly ScreenPoint[],
+  area: Rectangle,
+): readonly ScreenPoint[] {
+  const edgeDistances: ((point: ScreenPoint) => number)[] = [
+    ({ x }) => x - area.x,
+    ({ x }) => area.x + area.width - x,
+    ({ y }) => y - area.y,
+    ({ y }) => area.y + area.height - y,
+  ];
+  return edgeDistances.reduce((corners, getDistance) => {
+    const clipped: ScreenPoint[] = [];
+    corners.forEach((start, index) => {
+      const end = corners[(index + 1) % corners.length];
+      const startDistance = getDistance(start);
+      const endDistance = getDistance(end);
+      if (startDistance >= 0) clipped.push(start);
+      if (startDistance >= 0 === endDistance >= 0) return;
+      const fraction = startDistance / (startDistance - endDistance);
+      clipped.push({
+        x: start.x + (end.x - start.x) * fraction,
+        y: start.y + (end.y - start.y) * fraction,
+      });
+    });
+    return clipped;
+  }, points);
+}

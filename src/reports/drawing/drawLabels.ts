@@ -1,0 +1,101 @@
+import type { Graphics, ScreenPoint, Size, TextStyle } from './drawing';
+import {
+  listLeaderPositions,
+  listLinePositions,
+  listPointPositions,
+  measurePath,
+  type LabelPosition,
+} from './labelPositions';
+import { listCorners, type OccupancyGrid } from './occupancyGrid';
+import { traceLine, tracePolygon } from './pathData';
+import { drawLines, measureLine, measureLines, truncateLine, wrapText } from './text';
+
+export type LabelTarget =
+  | { type: 'marker'; anchor: ScreenPoint; clearance: number }
+  | { type: 'position'; anchor: ScreenPoint }
+  | { type: 'line' | 'contour'; parts: ScreenPoint[][] };
+
+export interface Label {
+  text: string;
+  style: TextStyle;
+  target: LabelTarget;
+}
+
+const MAX_LABEL_WIDTH = 170;
+const MAX_LINE_COUNT = 3;
+const HORIZONTAL_PADDING = 2;
+/** With more labels than this, leader lines add clutter, and a label that has no room is dropped. */
+const MAX_SPARSE_LABEL_COUNT = 30;
+
+function breakLabel({ text, style: { fontSize } }: Label): string[] {
+  const lines = wrapText(text, MAX_LABEL_WIDTH, (line) => measureLine(line, fontSize));
+  if (lines.length <= MAX_LINE_COUNT) return lines;
+  const remainder = lines.slice(MAX_LINE_COUNT - 1).join(' ');
+  return [
+    ...lines.slice(0, MAX_LINE_COUNT - 1),
+    truncateLine(remainder, fontSize, MAX_LABEL_WIDTH),
+  ];
+}
+
+function listPositions(target: LabelTarget, size: Size, isSparse: boolean): LabelPosition[] {
+  const listAround = (anchor: ScreenPoint, clearance: number): LabelPosition[] => [
+    ...listPointPositions(anchor, size, clearance),
+    ...(isSparse ? listLeaderPositions(anchor, size) : []),
+  ];
+  if (target.type === 'marker') return listAround(target.anchor, target.clearance);
+  if (target.type === 'position') {
+    const centred = { ...size, centre: target.anchor, rotation: 0, penalty: 0 };
+    return [centred, ...listAround(target.anchor, 8)];
+  }
+  const line = target.parts
+    .map(measurePath)
+    .reduce((longest, part) => (part.length > longest.length ? part : longest));
+  const parallel = listLinePositions(line, size, target.type === 'contour');
+  if (target.type === 'contour' || !isSparse) return parallel;
+  const horizontal = listAround(line.locatePoint(line.length / 2), 8);
+  return [...parallel, ...horizontal.map((item) => ({ ...item, penalty: item.penalty + 6 }))];
+}
+
+function findBestPosition(positions: LabelPosition[], grid: OccupancyGrid): LabelPosition | null {
+  let best: LabelPosition | null = null;
+  let bestCost = Infinity;
+  for (const position of positions) {
+    if (position.penalty >= bestCost) break;
+    const cost = position.penalty + grid.measureOverlap(position);
+    if (cost < bestCost) [best, bestCost] = [position, cost];
+  }
+  return best;
+}
+
+/**
+ * Places labels in order, each where it covers the fewest lines, and masks the lines under it. A
+ * label that would cover a symbol or another label, or leave the grid's area, is omitted.
+ */
+export function drawLabels(labels: readonly Label[], grid: OccupancyGrid): Graphics {
+  const isSparse = labels.length <= MAX_SPARSE_LABEL_COUNT;
+  let leaderData = '';
+  let maskData = '';
+  const texts = labels.flatMap((label) => {
+    if (label.text.trim() === '') return [];
+    const lines = breakLabel(label);
+    const { width, height } = measureLines(lines, label.style.fontSize);
+    const size = { width: width + 2 * HORIZONTAL_PADDING, height: height - 2 };
+    const position = findBestPosition(listPositions(label.target, size, isSparse), grid);
+    if (!position) return [];
+    if (grid.measureOverlap(position) > 0) maskData += tracePolygon(listCorners(position));
+    grid.reserveBox(position);
+    if (position.leader) {
+      const [start, end] = position.leader;
+      leaderData += traceLine(start.x, start.y, end.x, end.y);
+      grid.addLine(position.leader);
+    }
+    return drawLines(lines, position.centre, label.style, position.rotation);
+  });
+  return {
+    paths: [
+      { data: maskData, fill: 'background', fillOpacity: 0.88 },
+      { data: leaderData, stroke: 'construction', strokeWidth: 0.75 },
+    ],
+    texts,
+  };
+}

@@ -1,0 +1,126 @@
+import { computeSinCos, RADIANS_PER_DEGREE } from '@/domain/geometry/angles';
+
+import type { ScreenPoint, Size } from './drawing';
+import type { Box } from './occupancyGrid';
+
+/** A candidate position for a label. */
+export interface LabelPosition extends Box {
+  /** Added to the number of line cells that the label would cover. Lists ascend by it. */
+  penalty: number;
+  /** Joins a displaced label to its subject. */
+  leader?: [ScreenPoint, ScreenPoint];
+}
+
+/** In the cartographic order of preference, which starts at the upper right. */
+const DIRECTIONS = [
+  [1, -1],
+  [-1, -1],
+  [1, 1],
+  [-1, 1],
+  [1, 0],
+  [-1, 0],
+  [0, -1],
+  [0, 1],
+];
+const LEADER_LENGTHS = [18, 36];
+const LEADER_PENALTY = 9;
+const LINE_GAP = 4.5;
+const LINE_FRACTIONS = [0.5, 0.38, 0.62, 0.25, 0.75];
+
+/** Positions around a symbol that extends `clearance` from `anchor`. */
+export function listPointPositions(
+  anchor: ScreenPoint,
+  size: Size,
+  clearance: number,
+): LabelPosition[] {
+  return DIRECTIONS.map(([signX, signY], index) => ({
+    ...size,
+    centre: {
+      x: anchor.x + signX * (size.width / 2 + (signY === 0 ? clearance + 1 : clearance / 3)),
+      y: anchor.y + signY * (size.height / 2 + clearance),
+    },
+    rotation: 0,
+    penalty: index / DIRECTIONS.length,
+  }));
+}
+
+/** Positions farther from `anchor`, each with a leader line. */
+export function listLeaderPositions(anchor: ScreenPoint, size: Size): LabelPosition[] {
+  return LEADER_LENGTHS.flatMap((length, index) =>
+    DIRECTIONS.map(([signX, signY]): LabelPosition => {
+      const end = { x: anchor.x + signX * length, y: anchor.y + signY * length };
+      return {
+        ...size,
+        centre: { x: end.x + (signX * size.width) / 2, y: end.y + (signY * size.height) / 2 },
+        rotation: 0,
+        penalty: LEADER_PENALTY + 3 * index,
+        leader: [anchor, end],
+      };
+    }),
+  );
+}
+
+export interface MeasuredLine {
+  length: number;
+  /** The point at `distance` from the start, limited to the ends. */
+  locatePoint(distance: number): ScreenPoint;
+}
+
+export function measurePath(points: readonly ScreenPoint[]): MeasuredLine {
+  const distances = [0];
+  for (let index = 1; index < points.length; index++) {
+    const step = Math.hypot(
+      points[index].x - points[index - 1].x,
+      points[index].y - points[index - 1].y,
+    );
+    distances.push(distances[index - 1] + step);
+  }
+  return {
+    length: distances[distances.length - 1],
+    locatePoint(distance) {
+      const index = distances.findIndex((value) => value > distance);
+      if (index <= 0) return points[index === 0 ? 0 : points.length - 1];
+      const start = points[index - 1];
+      const end = points[index];
+      const fraction =
+        (distance - distances[index - 1]) / (distances[index] - distances[index - 1]);
+      return {
+        x: start.x + (end.x - start.x) * fraction,
+        y: start.y + (end.y - start.y) * fraction,
+      };
+    },
+  };
+}
+
+/**
+ * Upright positions parallel to `line`: on it when `isInline`, as for a contour, otherwise on
+ * either side. There are none where the line is shorter than the label or bends sharply under it.
+ */
+export function listLinePositions(
+  line: MeasuredLine,
+  size: Size,
+  isInline: boolean,
+): LabelPosition[] {
+  return LINE_FRACTIONS.flatMap((fraction, index) => {
+    const distance = line.length * fraction;
+    const middle = line.locatePoint(distance);
+    const start = line.locatePoint(distance - size.width / 2);
+    const end = line.locatePoint(distance + size.width / 2);
+    if (Math.hypot(end.x - start.x, end.y - start.y) < size.width * 0.9) return [];
+    const direction = Math.atan2(end.y - start.y, end.x - start.x) / RADIANS_PER_DEGREE;
+    // Near-vertical text reads from the bottom up, as on an engineering drawing.
+    const rotation = ((direction + 452) % 180) - 92;
+    const { sin, cos } = computeSinCos(rotation);
+    const chordOffset = (start.y - middle.y) * cos - (start.x - middle.x) * sin;
+    const gap = size.height / 2 + LINE_GAP;
+    const offsets = isInline
+      ? [chordOffset / 2]
+      : [Math.min(chordOffset, 0) - gap, Math.max(chordOffset, 0) + gap];
+    return offsets.map((offset) => ({
+      ...size,
+      centre: { x: middle.x - offset * sin, y: middle.y + offset * cos },
+      rotation,
+      penalty: index / 2,
+    }));
+  });
+}

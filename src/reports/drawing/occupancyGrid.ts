@@ -1,0 +1,114 @@
+import { computeSinCos } from '@/domain/geometry/angles';
+
+import { containsPoint, type Rectangle, type ScreenPoint, type Size } from './drawing';
+
+/** A rectangle that is rotated clockwise about its centre by `rotation` degrees. */
+export interface Box extends Size {
+  centre: ScreenPoint;
+  rotation: number;
+}
+
+const CELL_SIZE = 3;
+const LINE_CELL = 1;
+const RESERVED_CELL = 2;
+
+export function createBox({ x, y, width, height }: Rectangle): Box {
+  return { centre: { x: x + width / 2, y: y + height / 2 }, width, height, rotation: 0 };
+}
+
+export function listCorners({ centre, width, height, rotation }: Box): ScreenPoint[] {
+  const { sin, cos } = computeSinCos(rotation);
+  const getCorner = (along: number, across: number): ScreenPoint => ({
+    x: centre.x + (along * cos - across * sin) / 2,
+    y: centre.y + (along * sin + across * cos) / 2,
+  });
+  return [
+    getCorner(-width, -height),
+    getCorner(width, -height),
+    getCorner(width, height),
+    getCorner(-width, height),
+  ];
+}
+
+/** A raster of what has been drawn, so that a collision test costs the same in any figure. */
+export class OccupancyGrid {
+  private readonly area: Rectangle;
+  private readonly columnCount: number;
+  private readonly cells: Uint8Array;
+
+  constructor(area: Rectangle) {
+    this.area = area;
+    this.columnCount = Math.floor(Math.max(area.width, 0) / CELL_SIZE) + 1;
+    const rowCount = Math.floor(Math.max(area.height, 0) / CELL_SIZE) + 1;
+    this.cells = new Uint8Array(this.columnCount * rowCount);
+  }
+
+  /** Marks a line, which a label covers only where it has no better position. */
+  addLine(points: readonly ScreenPoint[]): void {
+    const { area, cells, columnCount } = this;
+    for (let index = 1; index < points.length; index++) {
+      const start = points[index - 1];
+      const deltaX = points[index].x - start.x;
+      const deltaY = points[index].y - start.y;
+      const stepCount = Math.ceil(Math.max(Math.abs(deltaX), Math.abs(deltaY)) / CELL_SIZE);
+      for (let step = 0; step < stepCount; step++) {
+        const column = Math.floor((start.x + (deltaX * step) / stepCount - area.x) / CELL_SIZE);
+        const row = Math.floor((start.y + (deltaY * step) / stepCount - area.y) / CELL_SIZE);
+        const cellIndex = row * columnCount + column;
+        if (column >= 0 && column < columnCount && cells[cellIndex] === 0)
+          cells[cellIndex] = LINE_CELL;
+      }
+    }
+  }
+
+  /** Marks a symbol or text, which no label may cover. */
+  reserveBox(box: Box): void {
+    this.scanRows(listCorners(box), (startIndex, endIndex) => {
+      this.cells.fill(RESERVED_CELL, startIndex, endIndex);
+      return true;
+    });
+  }
+
+  /** The number of line cells under `box`; Infinity if it leaves the area or meets a reservation. */
+  measureOverlap(box: Box): number {
+    const corners = listCorners(box);
+    if (!corners.every((corner) => containsPoint(this.area, corner))) return Infinity;
+    let overlap = 0;
+    this.scanRows(corners, (startIndex, endIndex) => {
+      for (let index = startIndex; index < endIndex; index++) {
+        overlap += this.cells[index] === RESERVED_CELL ? Infinity : this.cells[index];
+      }
+      return overlap < Infinity;
+    });
+    return overlap;
+  }
+
+  /** Visits the cells that a convex polygon touches, row by row, until `visitRow` returns false. */
+  private scanRows(
+    corners: readonly ScreenPoint[],
+    visitRow: (startIndex: number, endIndex: number) => boolean,
+  ): void {
+    const { area, columnCount } = this;
+    const xs = corners.map(({ x }) => (x - area.x) / CELL_SIZE);
+    const ys = corners.map(({ y }) => (y - area.y) / CELL_SIZE);
+    const lastRow = Math.min(Math.max(...ys), this.cells.length / columnCount - 1);
+    for (let row = Math.max(Math.floor(Math.min(...ys)), 0); row <= lastRow; row++) {
+      let minX = Infinity;
+      let maxX = -Infinity;
+      for (let start = xs.length - 1, end = 0; end < xs.length; start = end++) {
+        const top = Math.max(Math.min(ys[start], ys[end]), row);
+        const bottom = Math.min(Math.max(ys[start], ys[end]), row + 1);
+        if (top > bottom || ys[start] === ys[end]) continue;
+        const slope = (xs[end] - xs[start]) / (ys[end] - ys[start]);
+        const topX = xs[start] + (top - ys[start]) * slope;
+        const bottomX = xs[start] + (bottom - ys[start]) * slope;
+        minX = Math.min(minX, topX, bottomX);
+        maxX = Math.max(maxX, topX, bottomX);
+      }
+      const startColumn = Math.max(Math.floor(minX), 0);
+      const endColumn = Math.min(Math.floor(maxX) + 1, columnCount);
+      if (startColumn >= endColumn) continue;
+      if (!visitRow(row * columnCount + startColumn, row * columnCount + endColumn)) return;
+    }
+  }
+}

@@ -1,0 +1,88 @@
+import { computeSinCos } from '@/domain/geometry/angles';
+
+import type { DrawnText, ScreenPoint, Size, TextStyle } from './drawing';
+
+const FIRST_ASCII_CODE = 32;
+/** Advance widths of Fira Sans SemiBold from space to tilde, in hundredths of an em. */
+const ASCII_WIDTHS = [
+  27, 25, 43, 55, 55, 86, 76, 24, 33, 33, 45, 53, 24, 41, 24, 52, 58, 46, 52, 52, 56, 53, 56, 47,
+  58, 56, 24, 24, 52, 52, 52, 48, 102, 59, 62, 58, 65, 53, 49, 65, 67, 30, 32, 63, 51, 79, 67, 70,
+  60, 70, 62, 57, 54, 66, 57, 85, 58, 59, 54, 33, 52, 33, 56, 52, 33, 55, 60, 48, 60, 56, 36, 55,
+  58, 29, 29, 55, 30, 85, 58, 59, 60, 60, 40, 48, 38, 58, 51, 75, 51, 52, 46, 33, 39, 33, 51,
+];
+/** From General Punctuation on, characters such as dashes, arrows and CJK are up to an em wide. */
+const FIRST_WIDE_CODE = 0x2000;
+const LINE_HEIGHT_EM = 1.15;
+const CAP_HEIGHT_EM = 0.69;
+
+/** Width of one line, without loading the font. Regular text is about 2% narrower than this. */
+export function measureLine(text: string, fontSize: number): number {
+  let width = 0;
+  for (let index = 0; index < text.length; index++) {
+    const code = text.charCodeAt(index);
+    width += ASCII_WIDTHS[code - FIRST_ASCII_CODE] ?? (code < FIRST_WIDE_CODE ? 66 : 100);
+  }
+  return (width * fontSize) / 100;
+}
+
+export function measureLines(lines: readonly string[], fontSize: number): Size {
+  return {
+    width: lines.reduce((width, line) => Math.max(width, measureLine(line, fontSize)), 0),
+    height: lines.length * fontSize * LINE_HEIGHT_EM,
+  };
+}
+
+/** Shortens `text` with an ellipsis until it fits `maxWidth`. */
+export function truncateLine(text: string, fontSize: number, maxWidth: number): string {
+  if (measureLine(text, fontSize) <= maxWidth) return text;
+  let truncated = '';
+  for (const character of text) {
+    if (measureLine(`${truncated}${character}…`, fontSize) > maxWidth) break;
+    truncated += character;
+  }
+  return `${truncated.trimEnd()}…`;
+}
+
+/** Breaks `text` at line breaks and spaces, and inside a word that is wider than `maxWidth`. */
+export function wrapText(
+  text: string,
+  maxWidth: number,
+  measureWidth: (text: string) => number,
+): string[] {
+  return text.split(/\r\n|\r|\n/).flatMap((paragraph) => {
+    if (measureWidth(paragraph) <= maxWidth) return [paragraph];
+    const lines: string[] = [];
+    let line = '';
+    for (const word of paragraph.split(' ')) {
+      if (line !== '' && measureWidth(`${line} ${word}`) <= maxWidth) {
+        line += ` ${word}`;
+        continue;
+      }
+      if (line !== '') lines.push(line);
+      line = '';
+      for (const character of word) {
+        if (line !== '' && measureWidth(line + character) > maxWidth) {
+          lines.push(line);
+          line = '';
+        }
+        line += character;
+      }
+    }
+    return [...lines, line];
+  });
+}
+
+/** Centres a block of lines on `centre`. */
+export function drawLines(
+  lines: readonly string[],
+  centre: ScreenPoint,
+  style: TextStyle,
+  rotation = 0,
+): DrawnText[] {
+  const { sin, cos } = computeSinCos(rotation);
+  return lines.map((text, index) => {
+    const offset =
+      ((index - (lines.length - 1) / 2) * LINE_HEIGHT_EM + CAP_HEIGHT_EM / 2) * style.fontSize;
+    return { ...style, text, x: centre.x - offset * sin, y: centre.y + offset * cos, rotation };
+  });
+}

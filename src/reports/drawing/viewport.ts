@@ -1,0 +1,97 @@
+import { normalizeBearing } from '@/domain/geometry/angles';
+import {
+  computeBounds,
+  computePolarPoint,
+  type Bounds,
+  type PlanePoint,
+} from '@/domain/geometry/plane';
+import { computeArc, type Polyline } from '@/domain/geometry/polyline';
+
+import type { Shape } from '../sketch';
+import type { Rectangle, ScreenPoint } from './drawing';
+
+/** Maps base units to drawing units. */
+export interface Viewport {
+  /** The position that is drawn at x = 0, y = 0. */
+  origin: PlanePoint;
+  /** Drawing units for each base unit. The two are equal except in a chart. */
+  scaleX: number;
+  scaleY: number;
+}
+
+/** The extent, in metres, that is shown around a figure of no size. */
+const DEFAULT_EXTENT = 20;
+const MIN_EXTENT = 1e-6;
+
+export function projectPoint({ origin, scaleX, scaleY }: Viewport, point: PlanePoint): ScreenPoint {
+  return { x: (point.e - origin.e) * scaleX, y: (origin.n - point.n) * scaleY };
+}
+
+export function unprojectPoint(viewport: Viewport, { x, y }: ScreenPoint): PlanePoint {
+  return { e: viewport.origin.e + x / viewport.scaleX, n: viewport.origin.n - y / viewport.scaleY };
+}
+
+export function unprojectRectangle(viewport: Viewport, { x, y, width, height }: Rectangle): Bounds {
+  const topLeft = unprojectPoint(viewport, { x, y });
+  const bottomRight = unprojectPoint(viewport, { x: x + width, y: y + height });
+  return { minE: topLeft.e, maxN: topLeft.n, maxE: bottomRight.e, minN: bottomRight.n };
+}
+
+/** Centres `bounds` in `area` at the largest uniform scale that fits. */
+export function fitViewport({ minE, minN, maxE, maxN }: Bounds, area: Rectangle): Viewport {
+  const width = Math.max(area.width, 1);
+  const height = Math.max(area.height, 1);
+  const scale =
+    Math.max(maxE - minE, maxN - minN) < MIN_EXTENT
+      ? Math.min(width, height) / DEFAULT_EXTENT
+      : Math.min(width / (maxE - minE), height / (maxN - minN));
+  const origin = {
+    e: (minE + maxE) / 2 - (area.x + width / 2) / scale,
+    n: (minN + maxN) / 2 + (area.y + height / 2) / scale,
+  };
+  return { origin, scaleX: scale, scaleY: scale };
+}
+
+/** Magnifies by `factor`, keeping the position under `focus` where it is. */
+export function zoomViewport(viewport: Viewport, factor: number, focus: ScreenPoint): Viewport {
+  const { e, n } = unprojectPoint(viewport, focus);
+  const scaleX = viewport.scaleX * factor;
+  const scaleY = viewport.scaleY * factor;
+  return { origin: { e: e - focus.x / scaleX, n: n + focus.y / scaleY }, scaleX, scaleY };
+}
+
+/** The points at which the arcs of a polyline are farthest north, east, south or west. */
+function listArcExtremes({ vertices, isClosed }: Polyline): PlanePoint[] {
+  const extremes: PlanePoint[] = [];
+  for (let index = 0; index < vertices.length - (isClosed ? 0 : 1); index++) {
+    const start = vertices[index];
+    if (!start.bulge) continue;
+    const arc = computeArc(start, vertices[(index + 1) % vertices.length], start.bulge);
+    for (const bearing of [0, 90, 180, 270]) {
+      const turn = normalizeBearing((bearing - arc.startBearing) * Math.sign(arc.sweep));
+      if (turn < Math.abs(arc.sweep))
+        extremes.push(computePolarPoint(arc.centre, bearing, arc.radius));
+    }
+  }
+  return extremes;
+}
+
+export function mergeBounds(first: Bounds | null, second: Bounds | null): Bounds | null {
+  if (!first || !second) return first ?? second;
+  return {
+    minE: Math.min(first.minE, second.minE),
+    minN: Math.min(first.minN, second.minN),
+    maxE: Math.max(first.maxE, second.maxE),
+    maxN: Math.max(first.maxN, second.maxN),
+  };
+}
+
+/** Includes the bulge of arcs. Returns null for a path with no vertices. */
+export function computeShapeBounds(shape: Shape): Bounds | null {
+  if (shape.type !== 'path') return computeBounds([shape]);
+  return mergeBounds(computeBounds(shape.vertices), computeBounds(listArcExtremes(shape)));
+}
+
+export function computeFigureBounds(shapes: readonly Shape[]): Bounds | null {
+  return shapes.map(computeShapeBounds).reduce(mergeBounds, null);
+}
