@@ -16,12 +16,12 @@ export type EntryKind =
   | 'percent'
   | 'number';
 
+export type SignRule = 'positive' | 'nonNegative';
+
 /** Longer than any real value; bounds the work done on pasted text. */
 const MAX_ENTRY_LENGTH = 60;
 
-/** Parses a field's text to metres, square metres or degrees. */
-export function parseEntry(text: string, kind: EntryKind, format: EntryFormat): Reading {
-  if (text.length > MAX_ENTRY_LENGTH) return rejectText('syntax', 'This is too long for one value');
+function parseQuantity(text: string, kind: EntryKind, format: EntryFormat): Reading {
   switch (kind) {
     case 'bearing':
       return parseBearing(text, format.angleFormat);
@@ -44,4 +44,20 @@ export function parseEntry(text: string, kind: EntryKind, format: EntryFormat): 
     case 'number':
       return parseNumber(text, format.decimalSeparator);
   }
+}
+
+/** Parses a field's text to metres, square metres or degrees. */
+export function parseEntry(
+  text: string,
+  kind: EntryKind,
+  format: EntryFormat,
+  sign?: SignRule,
+): Reading {
+  if (text.length > MAX_ENTRY_LENGTH) return rejectText('syntax', 'This is too long for one value');
+  const reading = parseQuantity(text, kind, format);
+  if (!reading.ok) return reading;
+  if (sign === 'positive' && reading.value <= 0)
+    return rejectText('range', 'Must be greater than 0');
+  if (sign === 'nonNegative' && reading.value < 0) return rejectText('range', 'Must be 0 or more');
+  return reading;
 }

@@ -1,7 +1,7 @@
 import type { SpatialPoint } from '@/domain/geometry/plane';
 import type { Quantity } from '@/domain/quantity';
 import type { DatasetContents, DatasetKind } from '@/model/dataset';
-import type { EntryKind } from '@/quantities/parseEntry';
+import type { EntryKind, SignRule } from '@/quantities/parseEntry';
 import type { EntryFormat } from '@/quantities/units';
 
 interface FieldBase {
@@ -22,7 +22,7 @@ export interface NumberField extends FieldBase {
   kind: EntryKind;
   /** Blank parses to null. */
   isOptional?: true;
-  sign?: 'positive' | 'nonNegative';
+  sign?: SignRule;
   /** Initial text. A length is in the draft's unit. */
   defaultText?: string;
 }

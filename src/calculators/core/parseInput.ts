@@ -9,7 +9,6 @@ import type {
   TableValue,
 } from '@/model/draft';
 import { parseEntry } from '@/quantities/parseEntry';
-import { rejectText, type Reading } from '@/quantities/reading';
 import type { EntryFormat } from '@/quantities/units';
 
 import { isBlankRow, isFieldVisible, type Scope } from './draft';
@@ -30,27 +29,13 @@ interface ParseState {
   errors: InputError[];
 }
 
-/** Parses the text of a numeric field and applies its sign rule. */
-export function parseNumberField(
-  text: string,
-  { kind, sign }: Pick<NumberField, 'kind' | 'sign'>,
-  format: EntryFormat,
-): Reading {
-  const reading = parseEntry(text, kind, format);
-  if (!reading.ok) return reading;
-  if (sign === 'positive' && reading.value <= 0)
-    return rejectText('range', 'Must be greater than 0');
-  if (sign === 'nonNegative' && reading.value < 0) return rejectText('range', 'Must be 0 or more');
-  return reading;
-}
-
 function parseNumberValue(
   text: string,
   field: Pick<NumberField, 'kind' | 'sign'> & { isOptional?: boolean },
   path: FieldPath,
   state: ParseState,
 ): number | null {
-  const reading = parseNumberField(text, field, state.format);
+  const reading = parseEntry(text, field.kind, state.format, field.sign);
   if (reading.ok) return reading.value;
   if (reading.code !== 'blank' || !field.isOptional) {
     state.errors.push({ code: reading.code, path, message: reading.message });

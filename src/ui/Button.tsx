@@ -1,0 +1,100 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+
+import { Icon, type IconSource } from './Icon';
+import { showToast } from './overlay/toast';
+import { Text } from './Text';
+import {
+  LARGE_TARGET_SIZE,
+  PRESSED_STYLE,
+  RADIUS,
+  SPACING,
+  TARGET_SIZE,
+  useTheme,
+  type ColorName,
+} from './theme';
+
+type ButtonVariant = 'primary' | 'secondary' | 'plain' | 'danger';
+
+const VARIANT_COLORS: Record<ButtonVariant | 'disabled', { fill?: ColorName; label: ColorName }> = {
+  primary: { fill: 'accent', label: 'onAccent' },
+  secondary: { fill: 'accentSurface', label: 'accent' },
+  plain: { label: 'accent' },
+  danger: { fill: 'dangerSurface', label: 'danger' },
+  disabled: { fill: 'surface', label: 'mutedText' },
+};
+
+interface ButtonProps {
+  label: string;
+  /** A fuller name for screen readers; it must contain `label`. */
+  accessibilityLabel?: string;
+  icon?: IconSource;
+  /** `primary` is the screen's one main action. The default is `secondary`. */
+  variant?: ButtonVariant;
+  /** Disables the button. Pressing it then shows this reason. */
+  disabledReason?: string | null;
+  /** Takes the free width of its row. */
+  isExpanded?: boolean;
+  isIconOnly?: boolean;
+  onPress: () => void;
+}
+
+export function Button({
+  label,
+  accessibilityLabel = label,
+  icon,
+  variant = 'secondary',
+  disabledReason,
+  isExpanded,
+  isIconOnly,
+  onPress,
+}: ButtonProps): ReactElement {
+  const { colors } = useTheme();
+  const { fill, label: labelColor } = VARIANT_COLORS[disabledReason ? 'disabled' : variant];
+  return (
+    <Pressable
+      role="button"
+      aria-label={disabledReason ? `${accessibilityLabel}. ${disabledReason}` : accessibilityLabel}
+      onPress={() => (disabledReason ? showToast({ message: disabledReason }) : onPress())}
+      style={({ pressed }) => [
+        styles.button,
+        !isIconOnly && styles.labelled,
+        variant === 'primary' && styles.large,
+        isExpanded && styles.expanded,
+        fill && { backgroundColor: colors[fill] },
+        pressed && PRESSED_STYLE,
+      ]}
+    >
+      {icon && <Icon source={icon} color={labelColor} />}
+      {!isIconOnly && (
+        <Text variant="strong" color={labelColor} align="center">
+          {label}
+        </Text>
+      )}
+    </Pressable>
+  );
+}
+
+/** A round button whose `label` is given only to screen readers. */
+export function IconButton({
+  variant = 'plain',
+  ...props
+}: Omit<ButtonProps, 'isIconOnly' | 'isExpanded'> & { icon: IconSource }): ReactElement {
+  return <Button {...props} variant={variant} isIconOnly />;
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    minHeight: TARGET_SIZE,
+    minWidth: TARGET_SIZE,
+    maxWidth: '100%',
+    borderRadius: RADIUS.pill,
+  },
+  labelled: { paddingHorizontal: SPACING.lg + 2, paddingVertical: SPACING.sm, flexShrink: 1 },
+  large: { minHeight: LARGE_TARGET_SIZE, minWidth: LARGE_TARGET_SIZE },
+  expanded: { flexGrow: 1 },
+});

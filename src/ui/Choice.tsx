@@ -1,0 +1,91 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { Column } from './layout';
+import { Text } from './Text';
+import { createStyleHook, PRESSED_STYLE, RADIUS, SPACING, TARGET_SIZE } from './theme';
+
+export interface ChoiceOption<Value> {
+  value: Value;
+  label: string;
+}
+
+interface ChoiceProps<Value> {
+  label: string;
+  isLabelHidden?: boolean;
+  hint?: string;
+  /** `tab` switches the content below it; the default, `radio`, sets a value. */
+  role?: 'radio' | 'tab';
+  options: readonly ChoiceOption<Value>[];
+  /** Null while the user has not chosen. */
+  value: Value | null;
+  onChange: (value: Value) => void;
+}
+
+/** A segmented control. Options wrap onto further lines where they do not fit. */
+export function Choice<Value extends string | number>({
+  label,
+  isLabelHidden,
+  hint,
+  role = 'radio',
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value>): ReactElement {
+  const styles = useStyles();
+  const isTab = role === 'tab';
+  return (
+    <Column gap="xs">
+      {!isLabelHidden && !isTab && <Text variant="label">{label}</Text>}
+      <View role={isTab ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
+        {options.map((option) => {
+          const isSelected = option.value === value;
+          return (
+            <Pressable
+              key={option.value}
+              role={role}
+              aria-checked={isTab ? undefined : isSelected}
+              aria-selected={isTab ? isSelected : undefined}
+              onPress={() => isSelected || onChange(option.value)}
+              style={({ pressed }) => [
+                styles.option,
+                isSelected && styles.selected,
+                pressed && PRESSED_STYLE,
+              ]}
+            >
+              <Text
+                variant="strong"
+                color={isSelected ? 'background' : 'text'}
+                align="center"
+                style={styles.label}
+              >
+                {option.label}
+              </Text>
+            </Pressable>
+          );
+        })}
+      </View>
+      {hint ? <Text variant="label">{hint}</Text> : null}
+    </Column>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: RADIUS.panel,
+    backgroundColor: colors.surface,
+  },
+  option: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    minHeight: TARGET_SIZE,
+    minWidth: TARGET_SIZE,
+    maxWidth: '100%',
+    paddingHorizontal: SPACING.sm + 2,
+    borderRadius: RADIUS.panel,
+  },
+  selected: { backgroundColor: colors.text },
+  label: { fontSize: 16 },
+}));

@@ -1,0 +1,135 @@
+import { tableFeatures, useTable } from '@tanstack/react-table';
+import { useMemo, useState, type ReactElement } from 'react';
+import { ScrollView, Text, View } from 'react-native';
+
+import { Column } from './layout';
+import { Pager } from './Pager';
+import { TEXT_STYLES } from './Text';
+import { createStyleHook, SPACING } from './theme';
+
+export interface DataColumn<Item> {
+  label: string;
+  unit?: string;
+  /** Text is left-aligned; numbers are right-aligned. */
+  isText?: boolean;
+  formatCell: (item: Item) => string;
+}
+
+interface DataTableProps<Item> {
+  label: string;
+  columns: DataColumn<Item>[];
+  items: readonly Item[];
+}
+
+const PAGE_SIZE = 20;
+const features = tableFeatures({});
+/** Keeps the height of an empty cell. */
+const NO_BREAK_SPACE = '\u00a0';
+
+/**
+ * A paged, read-only table that scrolls sideways under its first column. It is laid out by columns,
+ * so that each is as wide as its longest value and no number is clipped. A screen reader reads each
+ * whole row from its first cell.
+ */
+export function DataTable<Item extends object>({
+  label,
+  columns,
+  items,
+}: DataTableProps<Item>): ReactElement {
+  const styles = useStyles();
+  const [requestedPageIndex, setPageIndex] = useState(0);
+  const pageIndex = requestedPageIndex * PAGE_SIZE < items.length ? requestedPageIndex : 0;
+  const table = useTable({
+    features,
+    data: useMemo(
+      () => items.slice(pageIndex * PAGE_SIZE, (pageIndex + 1) * PAGE_SIZE),
+      [items, pageIndex],
+    ),
+    columns: useMemo(
+      () => columns.map((column, index) => ({ id: String(index), accessorFn: column.formatCell })),
+      [columns],
+    ),
+  });
+  const { rows } = table.getRowModel();
+
+  const describeRow = (row: (typeof rows)[number]): string =>
+    columns
+      .flatMap((column, index) => {
+        const text = row.getValue<string>(String(index));
+        return text ? [`${column.label} ${text} ${column.unit ?? ''}`.trim()] : [];
+      })
+      .join(', ');
+
+  const renderColumn = (column: DataColumn<Item>, index: number): ReactElement => {
+    const alignment = column.isText ? styles.textCell : styles.numberCell;
+    const isFirst = index === 0;
+    return (
+      <View key={index} style={isFirst ? styles.firstColumn : styles.column} aria-hidden={!isFirst}>
+        <View style={styles.header}>
+          <Text numberOfLines={1} style={[styles.headerLabel, alignment]}>
+            {column.label}
+          </Text>
+          <Text numberOfLines={1} style={[styles.headerUnit, alignment]}>
+            {column.unit || NO_BREAK_SPACE}
+          </Text>
+        </View>
+        <View role={isFirst ? 'list' : undefined}>
+          {rows.map((row) => (
+            <Text
+              key={row.id}
+              role={isFirst ? 'listitem' : undefined}
+              aria-label={isFirst ? describeRow(row) : undefined}
+              numberOfLines={1}
+              style={[
+                styles.cell,
+                alignment,
+                isFirst && styles.firstCell,
+                row.index % 2 === 1 && styles.stripe,
+              ]}
+            >
+              {row.getValue<string>(String(index)) || NO_BREAK_SPACE}
+            </Text>
+          ))}
+        </View>
+      </View>
+    );
+  };
+  const [firstColumn, ...otherColumns] = columns.map(renderColumn);
+
+  return (
+    <Column role="group" aria-label={label}>
+      <View style={styles.table}>
+        {firstColumn}
+        <ScrollView
+          horizontal
+          persistentScrollbar
+          tabIndex={0}
+          contentContainerStyle={styles.column}
+        >
+          {otherColumns}
+        </ScrollView>
+      </View>
+      <Pager
+        label={label}
+        rowCount={items.length}
+        pageSize={PAGE_SIZE}
+        pageIndex={pageIndex}
+        onChange={setPageIndex}
+      />
+    </Column>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  table: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colors.rule },
+  firstColumn: { maxWidth: '40%', borderRightWidth: 1, borderColor: colors.rule },
+  column: { flexGrow: 1 },
+  header: { paddingBottom: SPACING.xs, borderBottomWidth: 2, borderColor: colors.text },
+  headerLabel: { ...TEXT_STYLES.strongLabel, color: colors.text },
+  headerUnit: { ...TEXT_STYLES.label, color: colors.mutedText },
+  cell: { ...TEXT_STYLES.body, color: colors.text, paddingVertical: SPACING.sm },
+  firstCell: { fontFamily: TEXT_STYLES.strong.fontFamily },
+  textCell: { paddingHorizontal: SPACING.sm, maxWidth: 480 },
+  numberCell: { paddingHorizontal: SPACING.sm, textAlign: 'right' },
+  stripe: { backgroundColor: colors.surface },
+}));

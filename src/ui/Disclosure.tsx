@@ -1,0 +1,57 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Pressable } from 'react-native';
+
+import { Icon } from './Icon';
+import { Column } from './layout';
+import { Text } from './Text';
+import { createStyleHook, LARGE_TARGET_SIZE, PRESSED_STYLE, SPACING } from './theme';
+
+interface DisclosureProps {
+  title: string;
+  /** Opens the section whenever this becomes true. The user can still close it. */
+  shouldOpen?: boolean;
+  children: ReactNode;
+}
+
+/** A collapsed section for options that most users never need. */
+export function Disclosure({ title, shouldOpen = false, children }: DisclosureProps): ReactElement {
+  const styles = useStyles();
+  const [isOpen, setIsOpen] = useState(shouldOpen);
+  const [previousShouldOpen, setPreviousShouldOpen] = useState(shouldOpen);
+  if (shouldOpen !== previousShouldOpen) {
+    setPreviousShouldOpen(shouldOpen);
+    if (shouldOpen) setIsOpen(true);
+  }
+  return (
+    <Column gap="none" style={styles.section}>
+      <Pressable
+        role="button"
+        aria-expanded={isOpen}
+        onPress={() => setIsOpen(!isOpen)}
+        style={({ pressed }) => [styles.header, pressed && PRESSED_STYLE]}
+      >
+        <Text variant="strong">{title}</Text>
+        <Icon source={isOpen ? ChevronUp : ChevronDown} color="accent" />
+      </Pressable>
+      {isOpen && (
+        <Column gap="lg" style={styles.content}>
+          {children}
+        </Column>
+      )}
+    </Column>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  section: { borderTopWidth: 1, borderColor: colors.rule },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    minHeight: LARGE_TARGET_SIZE,
+    paddingRight: SPACING.md,
+  },
+  content: { paddingBottom: SPACING.lg },
+}));

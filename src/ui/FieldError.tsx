@@ -1,0 +1,20 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Icon } from './Icon';
+import { Row } from './layout';
+import { Text } from './Text';
+
+export function FieldError({ message }: { message: string }): ReactElement {
+  return (
+    <Row gap="xs" role="alert" style={styles.error}>
+      <Icon source={CircleAlert} color="danger" size={18} />
+      <Text variant="strongLabel" color="danger">
+        {message}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ error: { alignItems: 'flex-start' } });

@@ -1,0 +1,23 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useTheme, type ColorName } from './theme';
+
+export type IconSource = LucideIcon;
+
+interface IconProps {
+  source: IconSource;
+  color?: ColorName;
+  size?: number;
+}
+
+/** A decorative icon; the control or text beside it carries the meaning. */
+export function Icon({ source: Source, color = 'text', size = 22 }: IconProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden>
+      <Source color={colors[color]} size={size} />
+    </View>
+  );
+}

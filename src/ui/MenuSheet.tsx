@@ -1,0 +1,63 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { IconButton } from './Button';
+import type { IconSource } from './Icon';
+import { ListRow } from './ListRow';
+import { Sheet } from './Sheet';
+
+export interface MenuItem {
+  label: string;
+  detail?: string;
+  icon?: IconSource;
+  isDestructive?: boolean;
+  /** Disables the item and is shown under its label. */
+  disabledReason?: string | null;
+  onPress: () => void;
+}
+
+interface MenuSheetProps {
+  title: string;
+  items: MenuItem[];
+  onClose: () => void;
+}
+
+export function MenuSheet({ title, items, onClose }: MenuSheetProps): ReactElement {
+  const selectItem = (item: MenuItem): void => {
+    onClose();
+    // iOS cannot present a dialog in the commit that dismisses another.
+    setTimeout(item.onPress, 0);
+  };
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <View>
+        {items.map((item) => (
+          <ListRow
+            key={item.label}
+            title={item.label}
+            detail={item.disabledReason ?? item.detail}
+            icon={item.icon}
+            isDestructive={item.isDestructive}
+            isDisabled={Boolean(item.disabledReason)}
+            onPress={() => selectItem(item)}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}
+
+/** An overflow button that opens a menu. `label` is its name for screen readers. */
+export function MenuButton({
+  label,
+  ...menu
+}: Omit<MenuSheetProps, 'onClose'> & { label: string }): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <IconButton label={label} icon={Ellipsis} onPress={() => setIsOpen(true)} />
+      {isOpen && <MenuSheet {...menu} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}

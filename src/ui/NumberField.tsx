@@ -1,0 +1,96 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { describeEntry, getEntryUnit } from '@/quantities/formatEntry';
+import { parseEntry, type EntryKind, type SignRule } from '@/quantities/parseEntry';
+import type { EntryFormat } from '@/quantities/units';
+
+import { Button } from './Button';
+import { useKeypadInput } from './keypad/useKeypadInput';
+import { Row } from './layout';
+import { Text } from './Text';
+import { TextField, type TextFieldHandle, type TextFieldProps } from './TextField';
+import { SPACING } from './theme';
+
+type SharedProps = Pick<
+  TextFieldProps,
+  | 'label'
+  | 'accessibilityLabel'
+  | 'isLabelHidden'
+  | 'isExpanded'
+  | 'autoFocus'
+  | 'hint'
+  | 'error'
+  | 'value'
+  | 'onChangeText'
+>;
+
+interface NumberFieldProps extends SharedProps {
+  kind: EntryKind;
+  format: EntryFormat;
+  sign?: SignRule;
+}
+
+/** True when the text already states its value, so that a reading under it would only repeat it. */
+function isSelfEvident(text: string, kind: EntryKind, format: EntryFormat): boolean {
+  const isAngle = kind === 'bearing' || kind === 'angle';
+  const isPacked = format.angleFormat === 'dms' || format.angleFormat === 'quadrant';
+  return !(isAngle && isPacked) && /^-?\d*\.?\d*$/.test(text);
+}
+
+/**
+ * A field for any typed quantity. It shows how the text was read and, once focus leaves, why it
+ * could not be. The owner reads the value with `parseEntry` and reports a blank through `error`.
+ */
+export function NumberField({
+  kind,
+  format,
+  sign,
+  error,
+  ...props
+}: NumberFieldProps): ReactElement {
+  const { label, accessibilityLabel = label, value, onChangeText } = props;
+  const fieldRef = useRef<TextFieldHandle>(null);
+  const [isFocused, setIsFocused] = useState(false);
+  const unit = getEntryUnit(kind, format);
+  const parsed = parseEntry(value, kind, format, sign);
+  const reading = parsed.ok ? describeEntry(parsed.value, kind, format) : '';
+  const fault = parsed.ok || parsed.code === 'blank' || (isFocused && !error) ? null : parsed;
+  const keypadProps = useKeypadInput({
+    fieldRef,
+    isFocused,
+    kind,
+    label: accessibilityLabel,
+    reading,
+    value,
+    onChangeText,
+  });
+  return (
+    <TextField
+      {...props}
+      {...keypadProps}
+      ref={fieldRef}
+      unit={unit}
+      error={fault?.message ?? error}
+      isNumeric
+      autoCapitalize="none"
+      autoCorrect={false}
+      onFocusChange={setIsFocused}
+    >
+      {reading !== '' && !isSelfEvident(value, kind, format) && (
+        <Text variant="label" align="right" style={styles.reading}>
+          {reading}
+        </Text>
+      )}
+      {fault?.alternatives && (
+        <Row isWrapping>
+          {fault.alternatives.map((text) => (
+            <Button key={text} label={text} isExpanded onPress={() => onChangeText(text)} />
+          ))}
+        </Row>
+      )}
+    </TextField>
+  );
+}
+
+const styles = StyleSheet.create({ reading: { paddingRight: SPACING.sm } });

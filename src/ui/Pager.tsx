@@ -1,0 +1,55 @@
+import ChevronFirst from 'lucide-react-native/icons/chevron-first';
+import ChevronLast from 'lucide-react-native/icons/chevron-last';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { memo, type ReactElement } from 'react';
+
+import { IconButton } from './Button';
+import type { IconSource } from './Icon';
+import { Column, Row } from './layout';
+import { Text } from './Text';
+
+interface PagerProps {
+  /** Names the table for screen readers. */
+  label: string;
+  rowCount: number;
+  pageSize: number;
+  pageIndex: number;
+  onChange: (pageIndex: number) => void;
+}
+
+/** Turns the pages of a long table. Renders nothing for a single page. */
+export const Pager = memo(function Pager({
+  label,
+  rowCount,
+  pageSize,
+  pageIndex,
+  onChange,
+}: PagerProps): ReactElement | null {
+  if (rowCount <= pageSize) return null;
+  const lastIndex = Math.ceil(rowCount / pageSize) - 1;
+  const renderButton = (name: string, icon: IconSource, targetIndex: number): ReactElement => (
+    <IconButton
+      label={`${name} page of ${label}`}
+      icon={icon}
+      variant="secondary"
+      disabledReason={
+        targetIndex === pageIndex ? `This is the ${pageIndex === 0 ? 'first' : 'last'} page` : null
+      }
+      onPress={() => onChange(targetIndex)}
+    />
+  );
+  return (
+    <Row gap="xs">
+      {renderButton('First', ChevronFirst, 0)}
+      {renderButton('Previous', ChevronLeft, Math.max(0, pageIndex - 1))}
+      <Column isExpanded>
+        <Text variant="strongLabel" align="center">
+          {`${pageIndex * pageSize + 1}–${Math.min(rowCount, (pageIndex + 1) * pageSize)} of ${rowCount}`}
+        </Text>
+      </Column>
+      {renderButton('Next', ChevronRight, Math.min(lastIndex, pageIndex + 1))}
+      {renderButton('Last', ChevronLast, lastIndex)}
+    </Row>
+  );
+});

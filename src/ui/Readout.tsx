@@ -1,0 +1,85 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Row } from './layout';
+import { Text } from './Text';
+import { createStyleHook, RADIUS, SPACING } from './theme';
+
+export interface LabelledValue {
+  label: string;
+  value: string;
+  unit?: string;
+}
+
+/** The longest value that fits a 320 dp screen in the largest type. */
+const MAX_LARGE_VALUE_LENGTH = 11;
+
+/** The screen's answer. The first value is the largest. Children use the `onReadout` colours. */
+export function Readout({
+  values,
+  children,
+}: {
+  values: LabelledValue[];
+  children?: ReactNode;
+}): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.readout}>
+      {values.map(({ label, value, unit }, index) => (
+        <View key={label} accessible style={index === 0 ? styles.firstValue : styles.value}>
+          <Text variant="label" color="onReadoutMuted">
+            {label}
+          </Text>
+          <Text
+            variant={index === 0 && value.length <= MAX_LARGE_VALUE_LENGTH ? 'readout' : 'title'}
+            color="onReadout"
+            maxFontSizeMultiplier={1.2}
+            selectable
+          >
+            {value}
+            {unit ? <Text variant="heading" color="onReadoutMuted">{` ${unit}`}</Text> : null}
+          </Text>
+        </View>
+      ))}
+      {children}
+    </View>
+  );
+}
+
+/** Secondary values, one on each ruled line. */
+export function ValueList({ values }: { values: LabelledValue[] }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="list">
+      {values.map(({ label, value, unit }) => (
+        <Row key={label} role="listitem" accessible isWrapping gap="none" style={styles.line}>
+          <Text color="mutedText">{label}</Text>
+          <Text variant="strong" align="right" selectable style={styles.lineValue}>
+            {unit ? `${value} ${unit}` : value}
+          </Text>
+        </Row>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  readout: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.xl,
+    rowGap: SPACING.md,
+    padding: SPACING.lg + 4,
+    borderRadius: RADIUS.panel,
+    backgroundColor: colors.readout,
+  },
+  firstValue: { width: '100%' },
+  value: { flexGrow: 1, maxWidth: '100%' },
+  line: {
+    columnGap: SPACING.md,
+    paddingVertical: SPACING.sm + 2,
+    borderBottomWidth: 1,
+    borderColor: colors.rule,
+  },
+  lineValue: { flexGrow: 1 },
+}));

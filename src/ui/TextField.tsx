@@ -1,0 +1,151 @@
+import {
+  use,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+
+import { FieldError } from './FieldError';
+import { FocusBoundaryContext, FocusChainContext, type FocusMove } from './focusChain';
+import { useRevealView } from './ScrollArea';
+import { Text, TEXT_STYLES } from './Text';
+import { createStyleHook, RADIUS, SPACING, TARGET_SIZE, useTheme } from './theme';
+
+export interface TextFieldHandle {
+  moveFocus: (move: FocusMove) => void;
+  revealField: () => void;
+  blurField: () => void;
+}
+
+export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
+  ref?: Ref<TextFieldHandle>;
+  label: string;
+  /** For a table cell whose column header already shows the label. */
+  isLabelHidden?: boolean;
+  /** Shown in brackets after the label. */
+  unit?: string;
+  hint?: string;
+  error?: string | null;
+  isNumeric?: boolean;
+  /** Takes the free space along its parent's axis. */
+  isExpanded?: boolean;
+  value: string;
+  onChangeText: (text: string) => void;
+  onFocusChange?: (isFocused: boolean) => void;
+  /** Shown under the input. */
+  children?: ReactNode;
+}
+
+/** A labelled input with its error beside it. Enter moves to the next field by default. */
+export function TextField({
+  ref,
+  label,
+  accessibilityLabel = label,
+  isLabelHidden,
+  unit,
+  hint,
+  error,
+  isNumeric = false,
+  isExpanded,
+  onFocusChange,
+  children,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const focusChain = use(FocusChainContext);
+  const focusBoundary = use(FocusBoundaryContext);
+  const revealView = useRevealView();
+  const containerRef = useRef<View>(null);
+  const inputRef = useRef<TextInput>(null);
+  const [isFocused, setIsFocused] = useState(false);
+
+  useEffect(
+    () => (inputRef.current ? focusChain.addInput(inputRef.current, isNumeric) : undefined),
+    [focusChain, isNumeric],
+  );
+  const moveFocus = (move: FocusMove): void => {
+    if (inputRef.current) focusChain.moveFocus(inputRef.current, move, focusBoundary);
+  };
+  useImperativeHandle(ref, () => ({
+    moveFocus,
+    revealField: () => revealView(containerRef.current),
+    blurField: () => inputRef.current?.blur(),
+  }));
+  const changeFocus = (hasFocus: boolean): void => {
+    setIsFocused(hasFocus);
+    onFocusChange?.(hasFocus);
+  };
+  const singleLineProps: TextInputProps = {
+    enterKeyHint: 'next',
+    // react-native-web does not read `submitBehavior`.
+    blurOnSubmit: false,
+    onSubmitEditing: () => moveFocus({ direction: 'next', isNumericOnly: false }),
+  };
+
+  return (
+    <View
+      ref={containerRef}
+      collapsable={false}
+      style={[styles.field, isExpanded && styles.expanded]}
+    >
+      {!isLabelHidden && <Text variant="label">{unit ? `${label} (${unit})` : label}</Text>}
+      <TextInput
+        ref={inputRef}
+        aria-label={accessibilityLabel}
+        aria-invalid={Boolean(error)}
+        autoComplete="off"
+        placeholderTextColor={colors.mutedText}
+        {...(!inputProps.multiline && singleLineProps)}
+        {...inputProps}
+        onFocus={() => changeFocus(true)}
+        onBlur={() => changeFocus(false)}
+        style={[
+          styles.input,
+          isNumeric && styles.numeric,
+          inputProps.multiline && styles.multiline,
+          isFocused && styles.focused,
+          Boolean(error) && styles.invalid,
+        ]}
+      />
+      {error ? <FieldError message={error} /> : null}
+      {children}
+      {hint ? <Text variant="label">{hint}</Text> : null}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  field: { gap: SPACING.xs },
+  expanded: { flex: 1 },
+  input: {
+    // A line height would move the text off centre on iOS.
+    fontFamily: TEXT_STYLES.body.fontFamily,
+    fontSize: TEXT_STYLES.body.fontSize,
+    fontVariant: TEXT_STYLES.body.fontVariant,
+    width: '100%',
+    minHeight: TARGET_SIZE + 2,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.field,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.background,
+    color: colors.text,
+  },
+  numeric: { textAlign: 'right', paddingLeft: SPACING.xs, paddingRight: SPACING.sm },
+  multiline: { flexGrow: 1, minHeight: 160, paddingVertical: SPACING.md, textAlignVertical: 'top' },
+  focused: {
+    borderColor: colors.accent,
+    outlineColor: colors.accent,
+    outlineStyle: 'solid',
+    outlineWidth: 2,
+    outlineOffset: -1,
+  },
+  invalid: { borderColor: colors.danger, backgroundColor: colors.dangerSurface },
+}));

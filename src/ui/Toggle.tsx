@@ -1,0 +1,72 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { Icon } from './Icon';
+import { Column } from './layout';
+import { Text } from './Text';
+import { createStyleHook, PRESSED_STYLE, RADIUS, SPACING, TARGET_SIZE } from './theme';
+
+interface ToggleProps {
+  label: string;
+  accessibilityLabel?: string;
+  hint?: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+/** A labelled switch whose whole row is the touch target. */
+export function Toggle({
+  label,
+  accessibilityLabel = label,
+  hint,
+  value,
+  onChange,
+}: ToggleProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role="switch"
+      aria-label={accessibilityLabel}
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      style={({ pressed }) => [styles.row, pressed && PRESSED_STYLE]}
+    >
+      <Column gap="none" isExpanded>
+        <Text>{label}</Text>
+        {hint ? <Text variant="label">{hint}</Text> : null}
+      </Column>
+      <View style={[styles.track, value && styles.activeTrack]}>
+        <View style={[styles.thumb, value && styles.activeThumb]}>
+          {value && <Icon source={Check} color="accent" size={16} />}
+        </View>
+      </View>
+    </Pressable>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, minHeight: TARGET_SIZE },
+  track: {
+    width: 58,
+    padding: 3,
+    borderRadius: RADIUS.pill,
+    borderWidth: 2,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+  activeTrack: {
+    alignItems: 'flex-end',
+    borderColor: colors.accent,
+    backgroundColor: colors.accent,
+  },
+  thumb: {
+    width: 24,
+    height: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.outline,
+  },
+  activeThumb: { backgroundColor: colors.onAccent },
+}));

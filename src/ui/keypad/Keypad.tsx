@@ -1,0 +1,152 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Delete from 'lucide-react-native/icons/delete';
+import { memo, type ReactElement, type SyntheticEvent } from 'react';
+import { View } from 'react-native';
+
+import { useServices } from '@/services/services';
+
+import { IconButton } from '../Button';
+import { Row } from '../layout';
+import { readClipboard } from '../readClipboard';
+import { Text } from '../Text';
+import { createStyleHook, SPACING } from '../theme';
+import {
+  applyKey,
+  insertText,
+  type CharacterKey,
+  type EditKey,
+  type QuadrantKey,
+} from './applyKey';
+import { Key } from './Key';
+import { useKeypadStore, useKeypadTarget } from './keypadStore';
+
+const DIGIT_ROWS: CharacterKey[][] = [
+  ['7', '8', '9'],
+  ['4', '5', '6'],
+  ['1', '2', '3'],
+];
+const QUADRANT_ROWS: QuadrantKey[][] = [
+  ['NW', 'NE'],
+  ['SW', 'SE'],
+];
+const ANGLE_KINDS = ['bearing', 'angle', 'latitude', 'longitude'];
+/** Five keys of 56 dp, four gaps and the padding fill a 320 dp screen. */
+const KEY_GAP = 6;
+
+/** In a browser, the default action of a press would move focus out of the field. */
+const KEEP_FOCUS_PROPS = { onMouseDown: (event: SyntheticEvent) => event.preventDefault() };
+
+function KeypadReading(): ReactElement {
+  const styles = useStyles();
+  const { label, reading } = useKeypadStore();
+  return (
+    <>
+      <Text variant="label" numberOfLines={2} maxFontSizeMultiplier={1.2} style={styles.label}>
+        {label}
+      </Text>
+      <Text variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+        {reading}
+      </Text>
+    </>
+  );
+}
+
+/** The field keypad of the enclosing screen or sheet. It shows while a numeric field has focus. */
+export const Keypad = memo(function Keypad(): ReactElement | null {
+  const styles = useStyles();
+  const { clipboard } = useServices();
+  const target = useKeypadTarget();
+  if (!target) return null;
+
+  const pressKey = (key: EditKey): void => target.editText((state) => applyKey(state, key));
+  const pasteText = async (): Promise<void> => {
+    const text = await readClipboard(clipboard);
+    if (text) target.editText((state) => insertText(state, text.trim()));
+  };
+  const renderRow = (keys: EditKey[], variant?: 'digit'): ReactElement => (
+    <View key={keys[0]} style={styles.keyRow}>
+      {keys.map((key) => (
+        <Key key={key} label={key} variant={variant} onPress={() => pressKey(key)} />
+      ))}
+    </View>
+  );
+
+  return (
+    <View
+      role="group"
+      aria-label="Keypad"
+      style={styles.keypad}
+      onLayout={target.revealField}
+      {...KEEP_FOCUS_PROPS}
+    >
+      <Row style={styles.content}>
+        <KeypadReading />
+        <IconButton label="Hide keypad" icon={ChevronDown} onPress={target.blurField} />
+      </Row>
+      <View style={[styles.content, styles.keyRow]}>
+        <View style={styles.digitKeys}>
+          {DIGIT_ROWS.map((keys) => renderRow(keys, 'digit'))}
+          <View style={styles.keyRow}>
+            <Key label="Change sign" glyph="±" variant="digit" onPress={() => pressKey('sign')} />
+            <Key label="0" variant="digit" onPress={() => pressKey('0')} />
+            <Key label="Decimal point" glyph="." variant="digit" onPress={() => pressKey('.')} />
+          </View>
+        </View>
+        <View style={styles.functionKeys}>
+          {target.kind === 'bearing' ? (
+            QUADRANT_ROWS.map((keys) => renderRow(keys))
+          ) : (
+            <>
+              <View style={styles.keyRow}>
+                <Key label="Paste" onPress={pasteText} />
+              </View>
+              <View style={styles.keyRow}>
+                <Key label="Clear" onPress={() => pressKey('clear')} />
+              </View>
+            </>
+          )}
+          <View style={styles.keyRow}>
+            {ANGLE_KINDS.includes(target.kind) && (
+              <Key
+                label="Degrees, minutes, seconds"
+                glyph={`° ' "`}
+                onPress={() => pressKey('symbol')}
+              />
+            )}
+            {target.kind === 'chainage' && (
+              <Key label="Plus" glyph="+" onPress={() => pressKey('+')} />
+            )}
+            <Key label="Backspace" icon={Delete} onPress={() => pressKey('backspace')} />
+          </View>
+          <View style={styles.keyRow}>
+            <Key label="Previous" icon={ArrowLeft} onPress={() => target.moveFocus('previous')} />
+            <Key
+              label="Next"
+              icon={ArrowRight}
+              variant="primary"
+              onPress={() => target.moveFocus('next')}
+            />
+          </View>
+        </View>
+      </View>
+    </View>
+  );
+});
+
+const useStyles = createStyleHook((colors) => ({
+  keypad: {
+    alignItems: 'center',
+    paddingHorizontal: SPACING.sm,
+    paddingBottom: SPACING.sm,
+    borderTopWidth: 1,
+    borderColor: colors.rule,
+    backgroundColor: colors.surface,
+  },
+  content: { width: '100%', maxWidth: 520 },
+  label: { flex: 1, paddingLeft: SPACING.sm },
+  keyRow: { flexDirection: 'row', gap: KEY_GAP },
+  digitKeys: { flexGrow: 3, flexBasis: 2 * KEY_GAP, gap: KEY_GAP },
+  functionKeys: { flexGrow: 2, flexBasis: KEY_GAP, gap: KEY_GAP },
+}));

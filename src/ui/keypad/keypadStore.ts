@@ -1,0 +1,43 @@
+import { createContext, use } from 'react';
+import { create } from 'zustand';
+
+import type { EntryKind } from '@/quantities/parseEntry';
+
+import { FocusChainContext, type FocusChain, type FocusMove } from '../focusChain';
+import type { EditState } from './applyKey';
+
+/** The focused numeric field, as the keypad controls it. */
+export interface KeypadTarget {
+  /** Identifies the screen or sheet that shows the keypad. */
+  chain: FocusChain;
+  kind: EntryKind;
+  editText: (edit: (state: EditState) => EditState) => void;
+  moveFocus: (direction: FocusMove['direction']) => void;
+  revealField: () => void;
+  blurField: () => void;
+}
+
+interface KeypadState {
+  target: KeypadTarget | null;
+  label: string;
+  /** How the field's text is read. Kept apart from `target` so that typing redraws no key. */
+  reading: string;
+}
+
+export const useKeypadStore = create<KeypadState>(() => ({ target: null, label: '', reading: '' }));
+
+/** True where numeric fields open the app's keypad in place of the system keyboard. */
+export const KeypadEnabledContext = createContext(false);
+
+/** The keypad's target, if it belongs to the enclosing screen or sheet. */
+export function useKeypadTarget(): KeypadTarget | null {
+  const chain = use(FocusChainContext);
+  return useKeypadStore(({ target }) => (target?.chain === chain ? target : null));
+}
+
+/** Closes the keypad unless another field takes it over within the same focus change. */
+export function releaseKeypad(target: KeypadTarget): void {
+  setTimeout(() => {
+    if (useKeypadStore.getState().target === target) useKeypadStore.setState({ target: null });
+  }, 60);
+}

@@ -1,0 +1,102 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useId, type ReactElement } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { create } from 'zustand';
+
+import { Button, IconButton } from '../Button';
+import { Icon } from '../Icon';
+import { Column, Row } from '../layout';
+import { ProgressBar } from '../ProgressBar';
+import { Text } from '../Text';
+import { createStyleHook, RADIUS, SPACING } from '../theme';
+import { useProgressStore } from './runWithProgress';
+import { dismissToast, useToastStore, type Toast } from './toast';
+
+const MESSAGE_DURATION_MS = 4000;
+/** Long enough to put down a pole and reach Undo. */
+const ACTION_DURATION_MS = 12000;
+
+const useHostStore = create<{ hostIds: string[] }>(() => ({ hostIds: [] }));
+
+function ToastBanner({ toast }: { toast: Toast }): ReactElement {
+  const styles = useStyles();
+  const { message, isError, action } = toast;
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const duration = toast.action || toast.isError ? ACTION_DURATION_MS : MESSAGE_DURATION_MS;
+    const timer = setTimeout(dismissToast, duration);
+    return () => clearTimeout(timer);
+  }, [toast]);
+  return (
+    <Row role={isError ? 'alert' : 'status'} style={[styles.banner, isError && styles.error]}>
+      {isError && <Icon source={CircleAlert} color="danger" />}
+      <Text color={isError ? 'danger' : 'text'} style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Button
+          label={action.label}
+          onPress={() => {
+            dismissToast();
+            action.onPress();
+          }}
+        />
+      )}
+      <IconButton label="Dismiss" icon={X} onPress={dismissToast} />
+    </Row>
+  );
+}
+
+/** Shows the toast and the progress bar. Only the most recently mounted host shows them. */
+export function OverlayHost(): ReactElement | null {
+  const styles = useStyles();
+  const hostId = useId();
+  useEffect(() => {
+    useHostStore.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
+    return () =>
+      useHostStore.setState(({ hostIds }) => ({ hostIds: hostIds.filter((id) => id !== hostId) }));
+  }, [hostId]);
+  const isTopmost = useHostStore(({ hostIds }) => hostIds.at(-1) === hostId);
+  const { toast } = useToastStore();
+  const { progress } = useProgressStore();
+  if (!isTopmost || (!toast && !progress)) return null;
+  return (
+    <View style={styles.host}>
+      {toast && <ToastBanner toast={toast} />}
+      {progress && (
+        <Row gap="lg" style={styles.banner}>
+          <Column gap="xs" style={styles.message}>
+            <Text>{progress.label}</Text>
+            <ProgressBar label={progress.label} fraction={progress.fraction} />
+          </Column>
+          <Button label="Cancel" onPress={progress.cancel} />
+        </Row>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  host: {
+    position: 'absolute',
+    left: SPACING.md,
+    right: SPACING.md,
+    bottom: SPACING.sm,
+    alignItems: 'center',
+    gap: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+  banner: {
+    width: '100%',
+    maxWidth: 520,
+    padding: SPACING.xs,
+    paddingLeft: SPACING.lg,
+    borderRadius: RADIUS.panel + SPACING.xs,
+    borderWidth: 2,
+    borderColor: colors.text,
+    backgroundColor: colors.background,
+  },
+  error: { borderColor: colors.danger, backgroundColor: colors.dangerSurface },
+  message: { flex: 1, paddingVertical: SPACING.xs },
+}));

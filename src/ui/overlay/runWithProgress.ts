@@ -1,0 +1,49 @@
+import { create } from 'zustand';
+
+import { JobCancelledError, type JobOptions } from '@/domain/job';
+
+interface Progress {
+  label: string;
+  fraction: number;
+  cancel: () => void;
+}
+
+/** Shorter work shows nothing, so that the bar never flashes. */
+const PROGRESS_DELAY_MS = 400;
+
+export const useProgressStore = create<{ progress: Progress | null }>(() => ({ progress: null }));
+
+const runningLabels = new Set<string>();
+
+/**
+ * Runs `task` with a progress bar and a Cancel button. Resolves to undefined when the user cancels,
+ * or when a task with the same `label` is still running, so that a double tap runs it once.
+ */
+export async function runWithProgress<Result>(
+  label: string,
+  task: (options: Required<JobOptions>) => Promise<Result>,
+): Promise<Result | undefined> {
+  if (runningLabels.has(label)) return undefined;
+  runningLabels.add(label);
+  const controller = new AbortController();
+  let progress: Progress = { label, fraction: 0, cancel: () => controller.abort() };
+  let isShown = false;
+  const timer = setTimeout(() => {
+    isShown = true;
+    useProgressStore.setState({ progress });
+  }, PROGRESS_DELAY_MS);
+  const onProgress = (fraction: number): void => {
+    progress = { ...progress, fraction };
+    if (isShown) useProgressStore.setState({ progress });
+  };
+  try {
+    return await task({ signal: controller.signal, onProgress });
+  } catch (error) {
+    if (error instanceof JobCancelledError) return undefined;
+    throw error;
+  } finally {
+    clearTimeout(timer);
+    runningLabels.delete(label);
+    if (isShown) useProgressStore.setState({ progress: null });
+  }
+}
