@@ -1,3 +1,5 @@
 import type { CalculatorDefinition } from '../core/definition';
+import { curveCalculator } from './curve';
+import { volumeCalculator } from './volume';
 
-export const ROAD_CALCULATORS: CalculatorDefinition[] = [];
+export const ROAD_CALCULATORS: CalculatorDefinition[] = [curveCalculator, volumeCalculator];

@@ -1,0 +1,116 @@
+import { createAlignment, LENGTH_TOLERANCE, type Alignment } from '@/domain/alignment/alignment';
+import { createCentreline } from '@/domain/alignment/centreline';
+import { listStations, type KeyPoint } from '@/domain/alignment/stations';
+import { solveCircularCurve } from '@/domain/curves/circularCurve';
+import {
+  computeSighting,
+  listTangentPoints,
+  placeCurve,
+  type CurvePlacement,
+  type Sighting,
+} from '@/domain/curves/curveSetOut';
+import { solveHorizontalCurve, type HorizontalCurve } from '@/domain/curves/horizontalCurve';
+import { LEVEL_CROSSFALL } from '@/domain/earthworks/crossfall';
+import { computeBearing, computeDistance } from '@/domain/geometry/plane';
+import { createFailure, createSuccess, type Outcome, type Warning } from '@/domain/outcome';
+
+import type { CalculationContext } from '../core/definition';
+import { getAppliedFactor } from '../core/distanceScale';
+import type { CurveInput } from './curveFields';
+import { buildPegRows, type PegRow } from './pegs';
+
+export type SetOutRow = PegRow & { sighting: Sighting | null };
+
+export interface CurveResult {
+  curve: HorizontalCurve;
+  /** False without a PI: `placement`, `alignment` and the pegs are then in a local frame. */
+  isOnGrid: boolean;
+  placement: CurvePlacement;
+  alignment: Alignment;
+  /** By distance along `alignment`. The chainages are null without a PI chainage. */
+  tangentPoints: (KeyPoint & { chainage: number | null })[];
+  /** Empty unless an interval or a PI is given. */
+  rows: SetOutRow[];
+}
+
+function resolvePlacement(
+  { pi, bearing, backPoint, turn, leftOffset, rightOffset }: CurveInput,
+  delta: number,
+  scaleFactor: number,
+): Outcome<CurvePlacement> {
+  const turnSign = turn === 'right' ? 1 : -1;
+  if (!pi) {
+    if ((bearing ?? backPoint ?? leftOffset ?? rightOffset) !== null) {
+      return createFailure('blank', ['pi', 'e'], 'Enter the PI to get peg coordinates');
+    }
+    // The long chord runs across the sketch.
+    const localBearing = 90 - (turnSign * delta) / 2;
+    return createSuccess({ pi: { e: 0, n: 0 }, bearing: localBearing, turnSign, scaleFactor: 1 });
+  }
+  if (!backPoint) {
+    return bearing === null
+      ? createFailure('blank', ['bearing'], 'Enter the bearing to the PI, or a back point')
+      : createSuccess({ pi, bearing, turnSign, scaleFactor });
+  }
+  if (bearing !== null) {
+    return createFailure('conflict', ['bearing'], 'Enter a bearing or a back point, not both');
+  }
+  if (computeDistance(backPoint, pi) < LENGTH_TOLERANCE) {
+    return createFailure('coincident', ['backPoint', 'e'], 'Choose a point away from the PI');
+  }
+  return createSuccess({ pi, bearing: computeBearing(backPoint, pi), turnSign, scaleFactor });
+}
+
+function solveCurve(input: CurveInput): Outcome<HorizontalCurve> {
+  const circular = solveCircularCurve(input);
+  if (!circular.ok) return circular;
+  const { delta, radius } = circular.value;
+  const entryLength = input.transitionLength ?? 0;
+  const exitLength = input.exitLength ?? entryLength;
+  const path = [exitLength > entryLength ? 'exitLength' : 'transitionLength'];
+  return solveHorizontalCurve({ delta, radius, entryLength, exitLength }, path);
+}
+
+export function computeCurveResult(
+  input: CurveInput,
+  { scale, format }: CalculationContext,
+): Outcome<CurveResult> {
+  const solved = solveCurve(input);
+  if (!solved.ok) return solved;
+  const curve = solved.value;
+  const placed = resolvePlacement(input, curve.delta, getAppliedFactor(scale));
+  if (!placed.ok) return placed;
+  const placement = placed.value;
+
+  const straightLength = input.straightLength ?? 0;
+  const curveChainage = input.piChainage === null ? null : input.piChainage - curve.entryTangent;
+  const alignment = createAlignment({
+    startChainage: (curveChainage ?? 0) - straightLength,
+    scaleFactor: placement.scaleFactor,
+    elements: placeCurve(curve, placement, straightLength),
+  });
+  const tangentPoints = listTangentPoints(curve).map(({ distance, label }) => ({
+    label,
+    distance: straightLength + distance,
+    chainage: curveChainage === null ? null : curveChainage + distance,
+  }));
+
+  const isOnGrid = input.pi !== null;
+  const centreline = createCentreline(alignment);
+  const { interval } = input;
+  const keyPoints = isOnGrid || interval !== null ? tangentPoints : [];
+  const stations = listStations({ zones: centreline.zones, interval, keyPoints });
+  if (!stations.ok) return stations;
+  const pegOptions = { ...input, crossfall: LEVEL_CROSSFALL, format };
+  const rows = buildPegRows(centreline, stations.value, pegOptions).map((row) => ({
+    ...row,
+    sighting: computeSighting(curve, row.distance - straightLength),
+  }));
+
+  const warnings: Warning[] = [];
+  if (curveChainage !== null && curveChainage < -1e-9) {
+    const message = `${tangentPoints[0].label} chainage is below 0`;
+    warnings.push({ code: 'negativeChainage', message });
+  }
+  return createSuccess({ curve, isOnGrid, placement, alignment, tangentPoints, rows }, warnings);
+}

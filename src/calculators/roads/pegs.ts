@@ -1,0 +1,99 @@
+import type { Centreline } from '@/domain/alignment/centreline';
+import type { Station } from '@/domain/alignment/stations';
+import { applyCrossfall, type Crossfall } from '@/domain/earthworks/crossfall';
+import { formatTrimmed } from '@/quantities/formatNumber';
+import { METRES_PER_UNIT, type EntryFormat } from '@/quantities/units';
+import type { OutputPoint } from '@/reports/report';
+import type { Shape } from '@/reports/sketch';
+
+import type { Fields } from '../core/fields';
+import { createMarker, createPath, type RowColumn } from './reportParts';
+
+export const PEG_FIELDS = {
+  interval: { kind: 'length', label: 'Peg interval', sign: 'positive' },
+  leftOffset: { kind: 'length', label: 'Left offset', sign: 'positive', isOptional: true },
+  rightOffset: { kind: 'length', label: 'Right offset', sign: 'positive', isOptional: true },
+  namePrefix: { kind: 'text', label: 'Peg name prefix', hint: 'A- gives A-CH460 and A-CH460-L' },
+} as const satisfies Fields;
+
+export interface PegOptions {
+  leftOffset: number | null;
+  rightOffset: number | null;
+  namePrefix: string;
+  crossfall: Crossfall;
+  /** Names and codes state lengths in this format's unit. */
+  format: EntryFormat;
+}
+
+/** The pegs at one chainage. */
+export interface PegRow extends Station {
+  bearing: number;
+  centre: OutputPoint;
+  left: OutputPoint | null;
+  right: OutputPoint | null;
+}
+
+/** A length as it appears in a point's name or code. */
+export function formatNameLength(metres: number, { lengthUnit }: EntryFormat): string {
+  return formatTrimmed(metres / METRES_PER_UNIT[lengthUnit], 3);
+}
+
+export function buildPegRows(
+  centreline: Centreline,
+  stations: readonly Station[],
+  { leftOffset, rightOffset, namePrefix, crossfall, format }: PegOptions,
+): PegRow[] {
+  return stations.map((station) => {
+    const isRepeated = centreline.findDistances(station.chainage).length > 1;
+    const zoneSuffix = isRepeated ? `/${station.zoneIndex + 1}` : '';
+    const stem = station.label ?? `CH${formatNameLength(station.chainage, format)}${zoneSuffix}`;
+    const createPeg = (offset: number, side?: 'L' | 'R'): OutputPoint => {
+      const { e, n, z } = centreline.computePosition(station.distance, offset);
+      const key = side ? `${stem}-${side}` : stem;
+      const code = side ? `OS ${formatNameLength(Math.abs(offset), format)} ${side}` : 'CL';
+      const level = z === null ? null : applyCrossfall(z, offset, crossfall);
+      return { key, name: namePrefix + key, code, e, n, z: level };
+    };
+    return {
+      ...station,
+      bearing: centreline.computePosition(station.distance).bearing,
+      centre: createPeg(0),
+      left: leftOffset === null ? null : createPeg(-leftOffset, 'L'),
+      right: rightOffset === null ? null : createPeg(rightOffset, 'R'),
+    };
+  });
+}
+
+export function listPegPoints(rows: readonly PegRow[]): OutputPoint[] {
+  return rows.flatMap(({ centre, left, right }) =>
+    [centre, left, right].filter((peg) => peg !== null),
+  );
+}
+
+export const PEG_COORDINATE_COLUMNS: RowColumn<PegRow>[] = [
+  ['easting', 'E', 'easting', (row) => row.centre.e],
+  ['northing', 'N', 'northing', (row) => row.centre.n],
+  ['level', 'Level', 'length', (row) => row.centre.z],
+  ['bearing', 'Bearing', 'bearing', (row) => row.bearing],
+  ['left_easting', 'Left E', 'easting', (row) => row.left?.e],
+  ['left_northing', 'Left N', 'northing', (row) => row.left?.n],
+  ['left_level', 'Left level', 'length', (row) => row.left?.z],
+  ['right_easting', 'Right E', 'easting', (row) => row.right?.e],
+  ['right_northing', 'Right N', 'northing', (row) => row.right?.n],
+  ['right_level', 'Right level', 'length', (row) => row.right?.z],
+];
+
+/** A line out to the offset pegs of each row, and a named marker where `isMarked` accepts it. */
+export function drawPegs(
+  rows: readonly PegRow[],
+  isMarked: (row: PegRow) => boolean = () => true,
+): Shape[] {
+  return [
+    ...rows
+      .filter(({ left, right }) => left || right)
+      .map(({ centre, left, right }) =>
+        createPath('construction', [left ?? centre, right ?? centre]),
+      ),
+    ...rows.filter(isMarked).map(({ centre }) => createMarker('result', centre, centre.name)),
+  ];
+}

@@ -1,0 +1,54 @@
+import { computeVolumes } from '@/domain/earthworks/volume';
+import { findZeroSections } from '@/domain/earthworks/zeroSections';
+import { formatEntry } from '@/quantities/formatEntry';
+import type { DraftEdit } from '@/reports/report';
+
+import { defineCalculator } from '../core/definition';
+import { buildVolumeReport, suggestZeroSections, VOLUME_OPTION_FIELDS } from './volumeReport';
+
+export const volumeCalculator = defineCalculator({
+  type: 'volume',
+  label: 'Volume',
+  summary: 'Cut, fill and net volume from section areas',
+  inputVersion: 1,
+  fields: {
+    sections: {
+      kind: 'table',
+      label: 'Sections',
+      rowLabel: 'Section',
+      minRows: 2,
+      maxRows: 500,
+      columns: {
+        chainage: { kind: 'chainage', label: 'Chainage' },
+        cutArea: { kind: 'area', label: 'Cut area', sign: 'nonNegative' },
+        fillArea: { kind: 'area', label: 'Fill area', sign: 'nonNegative' },
+      },
+    },
+    ...VOLUME_OPTION_FIELDS,
+  },
+  computeResult: (input) => computeVolumes(input.sections, input),
+  buildReport(volumes, input, { format }) {
+    // The last row is inserted first, so that the earlier row indices stay valid.
+    const edits = findZeroSections(input.sections)
+      .reverse()
+      .map(({ index, distance }): DraftEdit => {
+        const chainage = formatEntry(distance, 'chainage', format);
+        const cells = { chainage, cutArea: '0', fillArea: '0' };
+        return { type: 'insertRow', tableKey: 'sections', rowIndex: index, cells };
+      });
+    return {
+      ...buildVolumeReport(input.sections, volumes, input),
+      suggestions: suggestZeroSections(input.sections, input, edits),
+    };
+  },
+  example: {
+    title: 'Access road earthworks',
+    texts: {
+      sections: [
+        { chainage: '0', cutArea: '10', fillArea: '0' },
+        { chainage: '20', cutArea: '20', fillArea: '5' },
+        { chainage: '40', cutArea: '0', fillArea: '5' },
+      ],
+    },
+  },
+});

@@ -1,0 +1,183 @@
+import {
+  computeDistance,
+  computeLineOffset,
+  computePolarPoint,
+  type PlanePoint,
+} from '@/domain/geometry/plane';
+
+import {
+  computeAlignmentLength,
+  findSpanIndex,
+  LENGTH_TOLERANCE,
+  type Alignment,
+  type AlignmentElement,
+  type Pose,
+} from './alignment';
+import { computeChainage, findDistances, listChainageZones, type ChainageZone } from './chainage';
+import { computeElementPose, divideElement, getCurvatureRate } from './elements';
+import { evaluateProfile, listGradeChanges } from './profile';
+
+/** One position in both grid and alignment terms. `bearing` and `z` are the centreline's. */
+export interface AlignmentPosition extends Pose {
+  distance: number;
+  chainage: number;
+  /** Positive to the right, facing increasing chainage. */
+  offset: number;
+  /** Design level of the centreline; null where there is no profile. */
+  z: number | null;
+  /** True before the start and after the end, where the end tangents are extended. */
+  isBeyondEnd: boolean;
+}
+
+/** An alignment prepared for repeated queries. */
+export interface Centreline {
+  length: number;
+  zones: ChainageZone[];
+  /** Every distance that has `chainage`: none off the ends or in a gap, several in an overlap. */
+  findDistances(chainage: number): number[];
+  computePosition(distance: number, offset?: number): AlignmentPosition;
+  /** The chainage and offset of `point` from the nearest part of the centreline. */
+  projectPoint(point: PlanePoint): AlignmentPosition;
+}
+
+interface Segment {
+  element: AlignmentElement;
+  startDistance: number;
+  middle: PlanePoint;
+  end: Pose;
+}
+
+/** The nearest point of one segment. `along` and `offset` are grid lengths from it to the target. */
+interface Foot {
+  distance: number;
+  bearing: number;
+  along: number;
+  offset: number;
+  separation: number;
+}
+
+/** A segment this flat has one perpendicular from any point nearer than its centre of curvature. */
+const MAX_SEGMENT_RADIANS = 0.1;
+const MAX_SEGMENTS_PER_ELEMENT = 1000;
+const CONVERGENCE_METRES = 1e-8;
+/** Enough for bisection alone to converge. Newton's method takes two or three. */
+const MAX_ITERATION_COUNT = 60;
+
+function listSegments({ elements, scaleFactor }: Alignment): Segment[] {
+  const segments: Segment[] = [];
+  let elementDistance = 0;
+  for (const whole of elements) {
+    const curvature = Math.max(Math.abs(whole.startCurvature), Math.abs(whole.endCurvature));
+    const flatCount = Math.ceil((curvature * whole.length) / MAX_SEGMENT_RADIANS);
+    const count = Math.min(Math.max(flatCount, 1), MAX_SEGMENTS_PER_ELEMENT);
+    divideElement(whole, count, scaleFactor).forEach((element, index) => {
+      segments.push({
+        element,
+        startDistance: elementDistance + element.length * index,
+        middle: computeElementPose(element, element.length / 2, scaleFactor),
+        end: computeElementPose(element, element.length, scaleFactor),
+      });
+    });
+    elementDistance += whole.length;
+  }
+  return segments;
+}
+
+function measureFoot(pose: Pose, distance: number, point: PlanePoint): Foot {
+  const { along, offset } = computeLineOffset(pose, pose.bearing, point);
+  const separation = Math.sqrt(along * along + offset * offset);
+  return { distance, bearing: pose.bearing, along, offset, separation };
+}
+
+/** Newton's method on the along-tangent component, with bisection where it leaves the bracket. */
+function findFoot(segment: Segment, point: PlanePoint, scaleFactor: number): Foot {
+  const { element, startDistance } = segment;
+  const first = measureFoot(element, startDistance, point);
+  const last = measureFoot(segment.end, startDistance + element.length, point);
+  if (first.along <= 0 && last.along >= 0)
+    return first.separation <= last.separation ? first : last;
+  if (first.along <= 0) return first;
+  if (last.along >= 0) return last;
+  let low = 0;
+  let high = element.length;
+  let run = (element.length * first.along) / (first.along - last.along);
+  let foot = first;
+  for (let iteration = 0; iteration < MAX_ITERATION_COUNT; iteration++) {
+    foot = measureFoot(computeElementPose(element, run, scaleFactor), startDistance + run, point);
+    if (Math.abs(foot.along) < CONVERGENCE_METRES) break;
+    if (foot.along > 0) low = run;
+    else high = run;
+    const curvature = element.startCurvature + getCurvatureRate(element) * run;
+    run += foot.along / (scaleFactor - curvature * foot.offset);
+    if (!(run > low && run < high)) run = (low + high) / 2;
+  }
+  return foot;
+}
+
+/** Solves only the segments whose bounding circle is nearer than the best foot so far. */
+function findNearestFoot(segments: Segment[], point: PlanePoint, scaleFactor: number): Foot {
+  const bounds = segments.map(
+    ({ middle, element }) => computeDistance(middle, point) - (element.length * scaleFactor) / 2,
+  );
+  let firstIndex = 0;
+  for (let index = 1; index < bounds.length; index++) {
+    if (bounds[index] < bounds[firstIndex]) firstIndex = index;
+  }
+  let nearest = findFoot(segments[firstIndex], point, scaleFactor);
+  for (let index = 0; index < bounds.length; index++) {
+    if (index === firstIndex || bounds[index] >= nearest.separation) continue;
+    const foot = findFoot(segments[index], point, scaleFactor);
+    if (foot.separation < nearest.separation) nearest = foot;
+  }
+  return nearest;
+}
+
+export function createCentreline(alignment: Alignment): Centreline {
+  const { scaleFactor } = alignment;
+  const length = computeAlignmentLength(alignment);
+  const segments = listSegments(alignment);
+  const zones = listChainageZones(alignment);
+  const gradeChanges = listGradeChanges(alignment.profile);
+
+  const createPosition = (
+    { e, n }: PlanePoint,
+    bearing: number,
+    distance: number,
+    offset: number,
+  ): AlignmentPosition => ({
+    e,
+    n,
+    bearing,
+    distance,
+    chainage: computeChainage(zones, distance),
+    offset,
+    z: evaluateProfile(gradeChanges, distance)?.z ?? null,
+    // Coordinates rounded to the millimetre can move an end peg by 0.71 mm.
+    isBeyondEnd: distance < -2 * LENGTH_TOLERANCE || distance > length + 2 * LENGTH_TOLERANCE,
+  });
+
+  return {
+    length,
+    zones,
+    findDistances: (chainage) => findDistances(zones, chainage),
+    computePosition(distance, offset = 0) {
+      const clamped = Math.min(Math.max(distance, 0), length);
+      const { element, startDistance } = segments[findSpanIndex(segments, clamped)];
+      const pose = computeElementPose(element, clamped - startDistance, scaleFactor);
+      const centre = computePolarPoint(pose, pose.bearing, (distance - clamped) * scaleFactor);
+      const point = computePolarPoint(centre, pose.bearing + 90, offset * scaleFactor);
+      return createPosition(point, pose.bearing, distance, offset);
+    },
+    projectPoint(point) {
+      const foot = findNearestFoot(segments, point, scaleFactor);
+      const isAtEnd = Math.min(foot.distance, length - foot.distance) < CONVERGENCE_METRES;
+      if (isAtEnd || Math.abs(foot.along) < 2 * LENGTH_TOLERANCE) {
+        const distance = foot.distance + foot.along / scaleFactor;
+        return createPosition(point, foot.bearing, distance, foot.offset / scaleFactor);
+      }
+      // Outside an angle point there is no perpendicular; the offset is the distance to the corner.
+      const offset = ((foot.offset < 0 ? -1 : 1) * foot.separation) / scaleFactor;
+      return createPosition(point, foot.bearing, foot.distance, offset);
+    },
+  };
+}

@@ -1,0 +1,58 @@
+import { computeTangentOffset } from '@/domain/curves/clothoid';
+import { computeSinCos, normalizeBearing, RADIANS_PER_DEGREE } from '@/domain/geometry/angles';
+
+import type { AlignmentElement, ElementShape, Pose } from './alignment';
+
+export function getCurvatureRate(shape: ElementShape): number {
+  return (shape.endCurvature - shape.startCurvature) / shape.length;
+}
+
+/** Change of bearing along the shape in degrees, positive to the right. */
+export function computeSweep({ length, startCurvature, endCurvature }: ElementShape): number {
+  return (((startCurvature + endCurvature) / 2) * length) / RADIANS_PER_DEGREE;
+}
+
+/** The position and bearing at `distance` from the start of `element`. */
+export function computeElementPose(
+  element: AlignmentElement,
+  distance: number,
+  scaleFactor: number,
+): Pose {
+  const rate = getCurvatureRate(element);
+  const { along, offset, turn } = computeTangentOffset(element.startCurvature, rate, distance);
+  const { sin, cos } = computeSinCos(element.bearing);
+  return {
+    e: element.e + (along * sin + offset * cos) * scaleFactor,
+    n: element.n + (along * cos - offset * sin) * scaleFactor,
+    bearing: normalizeBearing(element.bearing + turn / RADIANS_PER_DEGREE),
+  };
+}
+
+/** Places each shape at the end of the previous one, tangent to it. */
+export function chainShapes(
+  start: Pose,
+  shapes: readonly ElementShape[],
+  scaleFactor: number,
+): AlignmentElement[] {
+  let pose: Pose = { e: start.e, n: start.n, bearing: start.bearing };
+  return shapes.map((shape) => {
+    const element = { ...shape, ...pose };
+    pose = computeElementPose(element, shape.length, scaleFactor);
+    return element;
+  });
+}
+
+/** Divides `element` into `count` elements of equal length. */
+export function divideElement(
+  element: AlignmentElement,
+  count: number,
+  scaleFactor: number,
+): AlignmentElement[] {
+  const curvatureStep = (element.endCurvature - element.startCurvature) / count;
+  const shapes = Array.from({ length: count }, (_, index) => ({
+    length: element.length / count,
+    startCurvature: element.startCurvature + curvatureStep * index,
+    endCurvature: element.startCurvature + curvatureStep * (index + 1),
+  }));
+  return chainShapes(element, shapes, scaleFactor);
+}

@@ -1,0 +1,83 @@
+import { createFailure, createSuccess, type Outcome } from '@/domain/outcome';
+
+import { findSpanIndex, LENGTH_TOLERANCE } from './alignment';
+import { computeChainage, type ChainageZone } from './chainage';
+
+/** 20 km at 10 m: more than a crew pegs from one list. */
+export const MAX_STATION_COUNT = 2000;
+
+/** A named position, such as a tangent point. Labels are unique within a list. */
+export interface KeyPoint {
+  distance: number;
+  label: string;
+}
+
+export interface Station {
+  distance: number;
+  chainage: number;
+  zoneIndex: number;
+  /** Null unless the station is a key point. */
+  label: string | null;
+}
+
+export interface StationRequest {
+  zones: readonly ChainageZone[];
+  /** Null lists the key points only. */
+  interval: number | null;
+  /** Where key points coincide, the earliest in this list is kept. */
+  keyPoints: readonly KeyPoint[];
+  fromDistance?: number;
+  toDistance?: number;
+}
+
+/**
+ * The key points and every chainage that is a multiple of the interval, in order of distance.
+ * Too small an interval fails at the path `['interval']` before any station is generated.
+ */
+export function listStations(request: StationRequest): Outcome<Station[]> {
+  const { zones, interval, fromDistance = -Infinity, toDistance = Infinity } = request;
+  const stations: Station[] = [];
+  const addStation = (station: Station): void => {
+    let index = stations.length;
+    while (index > 0 && stations[index - 1].distance > station.distance) index--;
+    const isTaken = [stations[index - 1], stations[index]].some(
+      (other) => other && Math.abs(other.distance - station.distance) <= LENGTH_TOLERANCE,
+    );
+    if (!isTaken) stations.splice(index, 0, station);
+  };
+  for (const { distance, label } of request.keyPoints) {
+    if (distance < fromDistance - LENGTH_TOLERANCE) continue;
+    if (distance > toDistance + LENGTH_TOLERANCE) continue;
+    const chainage = computeChainage(zones, distance);
+    addStation({ distance, chainage, zoneIndex: findSpanIndex(zones, distance), label });
+  }
+  if (interval === null) return createSuccess(stations);
+
+  const ranges = zones.map(({ startDistance, startChainage, endChainage }) => ({
+    from: startChainage + Math.max(0, fromDistance - startDistance),
+    to: Math.min(endChainage, startChainage + (toDistance - startDistance)),
+  }));
+  const length = ranges.reduce((sum, { from, to }) => sum + Math.max(0, to - from), 0);
+  const minInterval = Math.max(1, Math.ceil((length / MAX_STATION_COUNT) * 100 - 1e-6)) / 100;
+  if (interval < minInterval) {
+    return createFailure(
+      'tooManyStations',
+      ['interval'],
+      [
+        `This gives too many pegs: the limit is ${MAX_STATION_COUNT}. Use an interval of at least `,
+        { kind: 'length', value: minInterval },
+      ],
+    );
+  }
+  ranges.forEach(({ from, to }, zoneIndex) => {
+    const { startDistance, startChainage } = zones[zoneIndex];
+    const firstMultiple = Math.ceil((from - LENGTH_TOLERANCE) / interval);
+    const count = Math.floor((to + LENGTH_TOLERANCE) / interval) - firstMultiple + 1;
+    for (let index = 0; index < count; index++) {
+      const chainage = (firstMultiple + index) * interval;
+      const distance = startDistance + (chainage - startChainage);
+      addStation({ distance, chainage, zoneIndex, label: null });
+    }
+  });
+  return createSuccess(stations);
+}
