@@ -1,0 +1,114 @@
+import {
+  beginText,
+  endText,
+  LineCapStyle,
+  LineJoinStyle,
+  rgb,
+  setFillingColor,
+  setFontAndSize,
+  setLineJoin,
+  setTextMatrix,
+  showText,
+  type PDFName,
+  type PDFPage,
+  type RGB,
+} from '@cantoo/pdf-lib';
+
+import { computeSinCos } from '@/domain/geometry/angles';
+
+import type { ColorName, DrawnPath, Graphics, ScreenPoint, TextStyle } from '../drawing/drawing';
+import { PRINT_PALETTE } from '../drawing/styles';
+import type { SheetFont } from './sheetFont';
+
+export interface SheetFonts {
+  regular: SheetFont;
+  bold: SheetFont;
+}
+
+export type Alignment = 'left' | 'centre' | 'right';
+
+/** One line of text. `y` is its baseline, and `x` the point that `alignment` refers to. */
+export interface TextRun extends ScreenPoint {
+  text: string;
+  alignment?: Alignment;
+  /** Degrees clockwise. */
+  rotation?: number;
+}
+
+const ALIGNMENT_FRACTIONS: Record<Alignment, number> = { left: 0, centre: 0.5, right: 1 };
+
+function resolveColor(name: ColorName): RGB {
+  const value = parseInt(PRINT_PALETTE[name].slice(1), 16);
+  return rgb((value >> 16) / 255, ((value >> 8) & 0xff) / 255, (value & 0xff) / 255);
+}
+
+function roundOperand(value: number): number {
+  return Math.round(value * 1000) / 1000;
+}
+
+export function selectFont(fonts: SheetFonts, style: TextStyle): SheetFont {
+  return style.isBold ? fonts.bold : fonts.regular;
+}
+
+/** A PDF page whose coordinates are points from its top left corner. */
+export class SheetPage {
+  private readonly page: PDFPage;
+  private readonly height: number;
+  private readonly fonts: SheetFonts;
+  private readonly fontKeys: Record<keyof SheetFonts, PDFName>;
+
+  constructor(page: PDFPage, fonts: SheetFonts) {
+    const registerFont = ({ pdfFont }: SheetFont): PDFName =>
+      page.node.newFontDictionary(pdfFont.name, pdfFont.ref);
+    this.page = page;
+    this.height = page.getHeight();
+    this.fonts = fonts;
+    this.fontKeys = { regular: registerFont(fonts.regular), bold: registerFont(fonts.bold) };
+    page.pushOperators(setLineJoin(LineJoinStyle.Round));
+  }
+
+  drawText(style: TextStyle, runs: readonly TextRun[]): void {
+    const font = selectFont(this.fonts, style);
+    this.page.pushOperators(
+      beginText(),
+      setFillingColor(resolveColor(style.color)),
+      setFontAndSize(this.fontKeys[style.isBold ? 'bold' : 'regular'], style.fontSize),
+    );
+    for (const { text, x, y, alignment = 'left', rotation = 0 } of runs) {
+      if (text === '') continue;
+      const { sin, cos } = computeSinCos(rotation);
+      const shift = font.measureText(text, style.fontSize) * ALIGNMENT_FRACTIONS[alignment];
+      const startX = roundOperand(x - shift * cos);
+      const startY = roundOperand(this.height - y + shift * sin);
+      this.page.pushOperators(
+        setTextMatrix(cos, -sin, sin, cos, startX, startY),
+        showText(font.encodeText(text)),
+      );
+    }
+    this.page.pushOperators(endText());
+  }
+
+  /** `scale` is the number of points in one unit of the path. */
+  drawPath(path: DrawnPath, origin: ScreenPoint = { x: 0, y: 0 }, scale = 1): void {
+    this.page.drawSvgPath(path.data, {
+      x: origin.x,
+      y: this.height - origin.y,
+      scale,
+      color: path.fill && resolveColor(path.fill),
+      opacity: path.fillOpacity,
+      borderColor: path.stroke && resolveColor(path.stroke),
+      borderWidth: path.strokeWidth,
+      borderDashArray: path.dashPattern && [...path.dashPattern],
+      borderLineCap: LineCapStyle.Round,
+    });
+  }
+
+  drawGraphics({ paths, texts }: Graphics, origin: ScreenPoint, scale: number): void {
+    for (const path of paths) this.drawPath(path, origin, scale);
+    for (const { text, x, y, rotation, ...style } of texts) {
+      this.drawText({ ...style, fontSize: style.fontSize * scale }, [
+        { text, x: origin.x + x * scale, y: origin.y + y * scale, alignment: 'centre', rotation },
+      ]);
+    }
+  }
+}
