@@ -1,4 +1,3 @@
-import type { Observation } from '@/model/observation';
 import type { SurveyPoint } from '@/model/point';
 
 import { computeDistance, type SpatialPoint } from '../geometry/plane';
@@ -31,15 +30,4 @@ export function isWithinTolerance(difference: number, tolerance: number): boolea
 /** True when the elevation of `point` was measured by GNSS, so it shares a datum with a live fix. */
 export function hasGnssLevel(point: SurveyPoint): boolean {
   return point.source === 'gnss' && point.observation !== null && point.levelOrigin === null;
-}
-
-/**
- * True when a reduced GNSS height can be compared with imported, typed or levelled elevations.
- * Otherwise it is on EGM96, which can be 2 m from a national height datum.
- */
-export function isOnProjectDatum(
-  { heightReference }: Pick<Observation, 'heightReference'>,
-  hasVerticalCalibration: boolean,
-): boolean {
-  return hasVerticalCalibration || heightReference === 'projectDatum';
 }

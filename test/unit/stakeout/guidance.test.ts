@@ -1,0 +1,165 @@
+import fc from 'fast-check';
+
+import { completeJob } from '@/domain/job';
+import { solveDesign } from '@/domain/stakeout/design';
+import { computeGuidance, selectBullseyeRange, updateCourse } from '@/domain/stakeout/guidance';
+import { createPolylineStakeLine } from '@/domain/stakeout/polylineStakeLine';
+import { scaleStakeLine, stepChainage } from '@/domain/stakeout/stakeLine';
+import { createSurfaceSampler } from '@/domain/surface/sampleSurface';
+
+const ORIGIN = { e: 0, n: 0 };
+
+function expectClose(actual, expected) {
+  for (const key in expected) expect(actual[key]).toBeCloseTo(expected[key], 6);
+}
+
+function createDesign(vertices, { isClosed = false, ...values } = {}) {
+  const line = createPolylineStakeLine({ vertices, isClosed });
+  return { kind: 'line', line, chainage: null, offset: 0, scaleFactor: 1, ...values };
+}
+
+test.each([
+  [0, 4, 3],
+  [90, 3, -4],
+  [180, -4, -3],
+])(
+  'facing %d°, a target 3 east and 4 north is %d forward and %d right',
+  (heading, forward, right) => {
+    const guidance = computeGuidance(ORIGIN, { e: 3, n: 4 }, heading);
+    expectClose(guidance, { distance: 5, bearing: 36.8698976, north: 4, east: 3, forward, right });
+  },
+);
+
+test('the course follows a walk and ignores the placing of the pole', () => {
+  const standing = updateCourse(null, ORIGIN, 0.02);
+  const walking = updateCourse(standing, { e: 1, n: 0 }, 0.02);
+  expect([standing.bearing, walking.bearing]).toEqual([null, 90]);
+  expect(updateCourse(walking, { e: 0.8, n: 0.2 }, 0.02)).toBe(walking);
+  expect(updateCourse(walking, { e: 1, n: 2 }, 5)).toBe(walking);
+});
+
+test.each([
+  [5, 0.02, null, null],
+  [0.9, 0.02, null, null],
+  [0.8, 0.02, null, 1],
+  [0.95, 0.02, 1, 1],
+  [0.19, 0.02, 1, 1],
+  [0.1, 0.02, 1, 0.2],
+  [0.19, 0.02, 0.2, 0.2],
+  [3, 4, null, 5],
+])('at %d m with accuracy %d m, range %s becomes %s', (distance, accuracy, previous, expected) => {
+  const input = { distance, accuracy, tolerance: 0.05, unitLength: 1 };
+  expect(selectBullseyeRange(input, previous)).toBe(expected);
+});
+
+describe('lines', () => {
+  const STRAIGHT = [
+    { e: 0, n: 0, z: 10 },
+    { e: 60, n: 80, z: 12 },
+  ];
+
+  test('gives chainage, offset and the graded level', () => {
+    const { target, linePosition } = solveDesign(createDesign(STRAIGHT), { e: 34, n: 37 });
+    expectClose(target, { e: 30, n: 40, z: 11 });
+    expectClose({ ...linePosition.station, ...linePosition }, { chainage: 50, offset: 5 });
+  });
+
+  test('extends beyond an end, with no level', () => {
+    const { target, linePosition } = solveDesign(createDesign(STRAIGHT), { e: -3, n: -4 });
+    expectClose(linePosition.station, { chainage: -5 });
+    expect([target.z, linePosition.station.isExtension]).toEqual([null, true]);
+  });
+
+  test('sets out ground distances on the grid', () => {
+    const design = createDesign(STRAIGHT, { chainage: 50, offset: -10, scaleFactor: 0.9996 });
+    const { target } = solveDesign(
+      { ...design, line: scaleStakeLine(design.line, 0.9996) },
+      ORIGIN,
+    );
+    expectClose(target, { e: 22 * 0.9996, n: 46 * 0.9996 });
+  });
+
+  test('follows a right-hand quarter circle of radius 50', () => {
+    const design = createDesign([
+      { ...ORIGIN, bulge: 1 - Math.SQRT2 },
+      { e: 50, n: 50 },
+    ]);
+    const { linePosition } = solveDesign(design, { e: 50 - 48 * Math.cos(Math.PI / 6), n: 24 });
+    expectClose(linePosition.station, { chainage: (50 * Math.PI) / 6, bearing: 30, n: 25 });
+    expectClose(linePosition, { offset: 2 });
+  });
+
+  test('a closed line has no extension', () => {
+    const design = createDesign([ORIGIN, { e: 0, n: 30 }, { e: 40, n: 0 }], { isClosed: true });
+    expect([design.line.endChainage, design.line.findStation(121)]).toEqual([120, null]);
+    expectClose(solveDesign(design, { e: -3, n: -4 }).linePosition, { offset: -5 });
+  });
+
+  test('coincident vertices give no line', () => {
+    expect(createDesign([ORIGIN, ORIGIN]).line).toBeNull();
+  });
+
+  test('chainage and offset round-trip on lines and arcs at UTM magnitudes', () => {
+    const property = fc.property(
+      fc.integer({ min: -20, max: 20 }),
+      fc.double({ min: 0, max: 1, noNaN: true }),
+      fc.double({ min: -20, max: 20, noNaN: true }),
+      (bulgeTenths, fraction, offset) => {
+        const start = { e: 334000, n: 6250000, bulge: bulgeTenths / 10 };
+        const design = createDesign([start, { e: 334070, n: 6249950 }], { offset });
+        const chainage = fraction * design.line.endChainage;
+        const { target } = solveDesign({ ...design, chainage }, start);
+        const { linePosition } = solveDesign(design, target);
+        expectClose({ ...linePosition.station, ...linePosition }, { chainage, offset });
+      },
+    );
+    fc.assert(property, { seed: 8 });
+  });
+
+  test.each([
+    [446.41, 1, 460],
+    [460, 1, 480],
+    [540, 1, 551.13],
+    [551.13, 1, null],
+    [551.13, -1, 540],
+    [460, -1, 446.41],
+    [446.41, -1, null],
+  ])('from chainage %d, step %d gives %s', (chainage, direction, expected) => {
+    const line = { startChainage: 446.41, endChainage: 551.13 };
+    expect(stepChainage(line, chainage, 20, direction)).toBe(expected);
+  });
+});
+
+describe('createSurfaceSampler', () => {
+  const [E, N] = [334000.1, 6250000.3];
+  // A pyramid of half-width 10 and height 6, with mixed windings and without its west face.
+  const PYRAMID = {
+    coordinates: [
+      [0, 0, 6],
+      [-10, -10, 0],
+      [10, -10, 0],
+      [10, 10, 0],
+      [-10, 10, 0],
+    ].flatMap(([e, n, z]) => [E + e, N + n, z]),
+    triangles: [0, 0, 3, 0, 1, 2, 0, 3, 2, 0, 3, 4],
+  };
+
+  test.each([
+    [0, 0, 6],
+    [5, 2, 3],
+    [1, -7.5, 1.5],
+    [-2.5, 2.5, 4.5],
+    [10, 3, 0],
+    [10.001, 3, null],
+    [-5, 0, null],
+  ])('at (%d, %d) the elevation is %s', (e, n, expected) => {
+    const elevation = completeJob(createSurfaceSampler(PYRAMID))({ e: E + e, n: N + n });
+    expect(elevation).toEqual(expected === null ? null : expect.closeTo(expected, 7));
+  });
+
+  test('an empty surface has no elevation', () => {
+    expect(
+      completeJob(createSurfaceSampler({ coordinates: [], triangles: [] }))(ORIGIN),
+    ).toBeNull();
+  });
+});
