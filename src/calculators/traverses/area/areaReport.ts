@@ -1,0 +1,190 @@
+import type { CalculationContext } from '@/calculators/core/definition';
+import { getSideName, type Parcel } from '@/domain/area/area';
+import { computeCrossProduct, computeSegmentArea, scaleCourse } from '@/domain/area/ring';
+import { writeDescription } from '@/domain/deed/writeDescription';
+import { getEntryUnit } from '@/quantities/formatEntry';
+import { formatFixed } from '@/quantities/formatNumber';
+import { METRES_PER_UNIT, type EntryFormat } from '@/quantities/units';
+import type { Report, ReportTable, ReportValue } from '@/reports/report';
+import type { Shape } from '@/reports/sketch';
+
+import { buildCurveColumns } from '../curveColumns';
+import {
+  buildTable,
+  createColumn,
+  createPointColumns,
+  createReportValue,
+  includeIf,
+} from '../reportParts';
+import type { AreaInput } from './areaFields';
+import type { AreaResult } from './computeAreaResult';
+import { buildDivisionReport } from './divisionReport';
+
+const HEADLINE_COUNT = 3;
+
+/** In order of importance. The keys without a prefix always hold the grid values. */
+function buildValues({ area, perimeter, areaSigma }: Parcel, factor: number | null): ReportValue[] {
+  const uncertainty =
+    areaSigma === null
+      ? []
+      : [
+          createReportValue(
+            'area_uncertainty_1_sigma',
+            'Uncertainty ± (1σ, 68%)',
+            'area',
+            areaSigma / (factor ?? 1),
+          ),
+        ];
+  if (factor === null) {
+    return [
+      createReportValue('area', 'Area', 'area', area),
+      ...uncertainty,
+      createReportValue('land_area', 'Land area', 'landArea', area),
+      createReportValue('perimeter', 'Perimeter', 'length', perimeter),
+    ];
+  }
+  return [
+    createReportValue('ground_area', 'Ground area', 'area', area / factor ** 2),
+    ...uncertainty,
+    createReportValue('ground_land_area', 'Ground land area', 'landArea', area / factor ** 2),
+    createReportValue('area', 'Grid area', 'area', area),
+    createReportValue('land_area', 'Grid land area', 'landArea', area),
+    createReportValue('ground_perimeter', 'Ground perimeter', 'length', perimeter / factor),
+    createReportValue('perimeter', 'Grid perimeter', 'length', perimeter),
+    createReportValue('combined_factor', 'Combined factor', 'factor', factor),
+  ];
+}
+
+/** States `sigma` to two significant figures and `area` to the same decimal position. */
+function describeUncertainty(area: number, sigma: number, format: EntryFormat): string {
+  const unitArea = METRES_PER_UNIT[format.lengthUnit] ** 2;
+  const exponent = Math.max(-4, Math.floor(Math.log10(sigma / unitArea)) - 1);
+  const formatRounded = (value: number): string =>
+    formatFixed(
+      Math.round(value / unitArea / 10 ** exponent) * 10 ** exponent,
+      Math.max(0, -exponent),
+    );
+  const statement = `${formatRounded(area)} ± ${formatRounded(sigma)} ${getEntryUnit('area', format)}`;
+  return `${statement} (1σ). This is 68% confidence, from the accuracy of the observed points, whose errors are taken as independent.`;
+}
+
+function buildSideTable(
+  { corners, ring, sides, isClockwise }: Parcel,
+  factor: number | null,
+): ReportTable {
+  const hasArcs = sides.some((side) => side.curve);
+  const noun = hasArcs ? 'length or chord' : 'length';
+  const gridLabel = hasArcs ? 'Length or chord' : 'Length';
+  return buildTable('sides', 'Sides', sides.length, [
+    createColumn('side', 'Side', 'text', (index) => getSideName(corners, index)),
+    createColumn('bearing', 'Bearing', 'bearing', (index) => sides[index].bearing),
+    ...(factor === null
+      ? []
+      : [
+          createColumn(
+            'ground_length',
+            `Ground ${noun}`,
+            'length',
+            (index) => sides[index].distance / factor,
+          ),
+        ]),
+    createColumn(
+      'length',
+      factor === null ? gridLabel : `Grid ${noun}`,
+      'length',
+      (index) => sides[index].distance,
+    ),
+    ...buildCurveColumns(sides, factor === null ? '' : ' (grid)'),
+    ...includeIf(
+      hasArcs,
+      createColumn('segment_area', 'Segment area', 'area', (index) => {
+        const { curve } = sides[index];
+        return curve && computeSegmentArea(curve) * (isClockwise ? 1 : -1);
+      }),
+    ),
+    createColumn('point', 'From point', 'text', (index) => corners[index].name),
+    ...createPointColumns('point', '', (index) => corners[index]),
+    createColumn('cross_product', 'Cross product', 'area', (index) =>
+      computeCrossProduct(ring, index),
+    ),
+  ]);
+}
+
+function drawCrossings({ ring, crossings }: Parcel): Shape[] {
+  return [...new Set(crossings.flat())].map((index) => {
+    const { e, n } = ring[(index + 1) % ring.length];
+    return { type: 'path', role: 'error', vertices: [ring[index], { e, n }], isClosed: false };
+  });
+}
+
+function buildPassages(
+  { parcel, scaleFactor }: AreaResult,
+  input: AreaInput,
+  { scale, format }: CalculationContext,
+): Report['passages'] {
+  const passages: Report['passages'] = [];
+  if (parcel.areaSigma !== null) {
+    const factor = scale.combinedFactor ?? 1;
+    passages.push({
+      title: 'Area with its uncertainty',
+      text: describeUncertainty(parcel.area / factor ** 2, parcel.areaSigma / factor, format),
+    });
+  }
+  if (input.hasDescription) {
+    const text = writeDescription({
+      start: parcel.ring[0],
+      cornerNames: parcel.corners.map((corner) => corner.name),
+      courses: parcel.sides.map((side) => scaleCourse(side, 1 / scaleFactor)),
+      area: parcel.area / scaleFactor ** 2,
+      scaleFactor,
+    });
+    passages.push({ title: 'Description', text });
+  }
+  return passages;
+}
+
+export function buildAreaReport(
+  result: AreaResult,
+  input: AreaInput,
+  context: CalculationContext,
+): Omit<Report, 'checks' | 'warnings' | 'suggestions' | 'levels'> {
+  const { parcel, division, scaleFactor } = result;
+  const { combinedFactor } = context.scale;
+  const values = buildValues(parcel, combinedFactor);
+  const cut = division && buildDivisionReport(parcel, division, input, scaleFactor);
+  const shapes: Shape[] = [
+    { type: 'path', role: 'result', vertices: [...parcel.ring], isClosed: true, shade: 0.1 },
+    ...drawCrossings(parcel),
+    ...(cut?.shapes ?? []),
+    ...parcel.corners.map(({ e, n, name }): Shape => ({
+      type: 'marker',
+      role: 'known',
+      e,
+      n,
+      label: name,
+    })),
+  ];
+  const legend = [
+    ...includeIf(parcel.crossings.length > 0, { role: 'error', label: 'Sides that meet' } as const),
+    ...includeIf(cut !== null, { role: 'cut', shade: 0.25, label: 'Part cut off' } as const),
+  ];
+  return {
+    headline: values.slice(0, HEADLINE_COUNT),
+    values: [...(cut?.values ?? []), ...values.slice(HEADLINE_COUNT)],
+    sketches: [{ title: 'Area', frame: { type: 'project' }, shapes, legend }],
+    tables: [...(cut?.tables ?? []), buildSideTable(parcel, combinedFactor)],
+    passages: buildPassages(result, input, context),
+    points: cut?.points ?? [],
+    method: [
+      'Shoelace formula: half the sum of the cross products, with coordinates taken from the first point.',
+      ...includeIf(
+        parcel.sides.some((side) => side.curve),
+        'The segment between each arc and its chord is added or subtracted.',
+      ),
+      ...includeIf(
+        combinedFactor !== null,
+        'Ground area is grid area divided by the square of the combined factor.',
+      ),
+    ].join(' '),
+  };
+}

@@ -1,0 +1,74 @@
+import type { CalculationContext } from '@/calculators/core/definition';
+import { getAppliedFactor } from '@/calculators/core/distanceScale';
+import { computeArea, type Corner, type Parcel } from '@/domain/area/area';
+import { computeCutOff, type CutOff, type CutOffRule } from '@/domain/area/cutOff';
+import type { Job } from '@/domain/job';
+import { createFailure, createSuccess, requireValue, type Outcome } from '@/domain/outcome';
+import { getNameKey } from '@/model/pointNames';
+
+import type { AreaInput } from './areaFields';
+
+export interface Division extends CutOff {
+  rule: CutOffRule;
+}
+
+export interface AreaResult {
+  parcel: Parcel;
+  division: Division | null;
+  /** Grid distance ÷ a distance of the radii, the cut-off and the description. */
+  scaleFactor: number;
+}
+
+function createCorner(
+  { point, turn, radius, isMajor }: AreaInput['points'][number],
+  index: number,
+): Corner {
+  const arc =
+    turn === 'left' || turn === 'right'
+      ? { turn, radius: requireValue(radius, 'radius'), isMajor: isMajor === true }
+      : null;
+  return { name: point.name || String(index + 1), e: point.e, n: point.n, sigma: point.sigma, arc };
+}
+
+/** Matches a name first and then a row number. Returns -1 when neither matches. */
+function findCornerIndex(corners: readonly Corner[], text: string): number {
+  const namedIndex = corners.findIndex((corner) => getNameKey(corner.name) === getNameKey(text));
+  return namedIndex >= 0 ? namedIndex : corners.findIndex((_, index) => String(index + 1) === text);
+}
+
+/** Null when `cutCorner` is not a corner of the parcel. */
+function createCutOffRule(input: AreaInput, { corners, ring }: Parcel): CutOffRule | null {
+  const { cutBearing, cutPoint } = input;
+  const partSide = input.partSide ?? 'left';
+  if (cutBearing !== null) return { type: 'bearing', bearing: cutBearing, partSide };
+  if (cutPoint !== null) return { type: 'pivot', pivot: cutPoint, partSide };
+  const index = findCornerIndex(corners, requireValue(input.cutCorner, 'cutCorner'));
+  if (index < 0) return null;
+  return input.cutRule === 'parallel'
+    ? { type: 'parallel', sideIndex: index }
+    : { type: 'pivot', pivot: ring[index], partSide };
+}
+
+export function* computeAreaResult(
+  input: AreaInput,
+  { scale }: CalculationContext,
+): Job<Outcome<AreaResult>> {
+  const scaleFactor = getAppliedFactor({ ...scale, basis: input.basis });
+  const outcome = computeArea(input.points.map(createCorner), scaleFactor);
+  if (!outcome.ok) return outcome;
+  const { value: parcel, warnings } = outcome;
+  if (input.cutArea === null)
+    return createSuccess({ parcel, division: null, scaleFactor }, warnings);
+
+  const rule = createCutOffRule(input, parcel);
+  if (!rule) {
+    const message = `Enter the name of one of the points, or a row number from 1 to ${parcel.corners.length}`;
+    return createFailure('unknownCorner', ['cutCorner'], message);
+  }
+  const cut = yield* computeCutOff(parcel, input.cutArea * scaleFactor ** 2, rule);
+  if (!cut.ok) return cut;
+  return createSuccess({ parcel, division: { ...cut.value, rule }, scaleFactor }, [
+    ...warnings,
+    ...cut.warnings,
+  ]);
+}

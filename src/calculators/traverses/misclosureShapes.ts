@@ -1,0 +1,40 @@
+import { computeBounds, type PlanePoint } from '@/domain/geometry/plane';
+import { requireValue } from '@/domain/outcome';
+import { computePrecision, type LinearClosure } from '@/domain/traverse/closure';
+import type { Sketch } from '@/reports/sketch';
+
+/** A misclosure is enlarged to at most this fraction of the figure's extent. */
+const ENLARGED_FRACTION = 0.15;
+/** A misclosure that needs less enlargement than this is visible at its true size. */
+const MIN_ENLARGEMENT = 5;
+
+/** The largest of 1, 2 and 5 times a power of ten that does not exceed `limit`. */
+function chooseEnlargement(limit: number): number {
+  if (limit < MIN_ENLARGEMENT) return 1;
+  const power = 10 ** Math.floor(Math.log10(limit));
+  return power * ([5, 2].find((multiple) => multiple * power <= limit) ?? 1);
+}
+
+/** The line from `known` towards the last point of `path`, enlarged until it can be seen. */
+export function drawMisclosure(
+  path: readonly PlanePoint[],
+  known: PlanePoint,
+  closure: LinearClosure | null,
+): Pick<Sketch, 'shapes' | 'caption'> {
+  if (!closure || computePrecision(closure) === null) return { shapes: [] };
+  const { minE, minN, maxE, maxN } = requireValue(computeBounds(path), 'bounds');
+  const extent = Math.max(maxE - minE, maxN - minN);
+  const enlargement = chooseEnlargement((extent * ENLARGED_FRACTION) / closure.linearMisclosure);
+  const end = path[path.length - 1];
+  const { e, n } = known;
+  const tip = { e: e + (end.e - e) * enlargement, n: n + (end.n - n) * enlargement };
+  const label = enlargement === 1 ? 'Misclosure' : `Misclosure ×${enlargement}`;
+  return {
+    shapes: [{ type: 'path', role: 'error', vertices: [{ e, n }, tip], isClosed: false, label }],
+    caption: [
+      'The misclosure of ',
+      { kind: 'length', value: closure.linearMisclosure },
+      enlargement === 1 ? ' is drawn to scale.' : ` is drawn ${enlargement} times its size.`,
+    ],
+  };
+}

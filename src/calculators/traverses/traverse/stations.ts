@@ -1,0 +1,42 @@
+import type { InputPoint } from '@/calculators/core/fields';
+import type { Traverse } from '@/domain/traverse/traverse';
+import type { OutputPoint } from '@/reports/report';
+
+export interface StationIdentity {
+  /** Identifies the station across recomputations. */
+  key: string;
+  name: string;
+  /** The input point of the start and of the closing station. */
+  known: InputPoint | null;
+}
+
+/** The start, then the station at the end of each leg. Unnamed stations are T1, T2, and so on. */
+export function identifyStations(
+  traverse: Traverse,
+  ends: { start: InputPoint; close: InputPoint | null },
+  rows: readonly { rowId: string; name: string | null }[],
+): StationIdentity[] {
+  const { start, close } = ends;
+  const first = { key: 'start', name: start.name || 'Start', known: start };
+  const others = traverse.legs.map((_, index): StationIdentity => {
+    const { rowId, name } = rows[index];
+    const isLast = index === traverse.legs.length - 1;
+    if (isLast && traverse.isLoop) return first;
+    if (isLast && close) return { key: 'close', name: close.name || name || 'Close', known: close };
+    return { key: rowId, name: name || `T${index + 1}`, known: null };
+  });
+  return [first, ...others];
+}
+
+/** Each station once, except those that were read from project points. */
+export function buildStationPoints(
+  { stations, isLoop }: Traverse,
+  identities: readonly StationIdentity[],
+  elevations: readonly number[] | null = null,
+): OutputPoint[] {
+  return identities.slice(0, isLoop ? -1 : undefined).flatMap(({ key, name, known }, index) => {
+    if (known?.pointId) return [];
+    const z = elevations?.[index] ?? known?.z ?? null;
+    return [{ key, name, code: null, ...stations[index].adjusted, z }];
+  });
+}

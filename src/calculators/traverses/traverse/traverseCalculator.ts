@@ -1,0 +1,70 @@
+import { defineCalculator } from '@/calculators/core/definition';
+import { getAppliedFactor } from '@/calculators/core/distanceScale';
+import { computeTraverse } from '@/domain/traverse/traverse';
+
+import { buildTable } from '../reportParts';
+import { buildStationPoints, identifyStations } from './stations';
+import { buildLegColumns, buildStationColumns, summarizeTraverse } from './traverseReport';
+
+export const traverseCalculator = defineCalculator({
+  type: 'traverse',
+  label: 'Traverse',
+  summary: 'Adjust bearings and distances by Bowditch, and check the closure',
+  inputVersion: 1,
+  usesTolerances: true,
+  usesScale: 'choice',
+  fields: {
+    start: { kind: 'point', label: 'Start' },
+    legs: {
+      kind: 'table',
+      label: 'Legs',
+      rowLabel: 'Leg',
+      minRows: 1,
+      maxRows: 200,
+      columns: {
+        bearing: { kind: 'bearing', label: 'Bearing' },
+        distance: { kind: 'length', label: 'Distance', sign: 'positive' },
+        name: { kind: 'text', label: 'To station', visibleWhen: { hasNames: [true] } },
+      },
+    },
+    closeOnStart: { kind: 'toggle', label: 'Closed on start', defaultValue: true },
+    close: {
+      kind: 'point',
+      label: 'Closing point',
+      hint: 'Leave blank for an open traverse',
+      isOptional: true,
+      visibleWhen: { closeOnStart: [false] },
+    },
+    hasNames: { kind: 'toggle', label: 'Name the stations', section: 'Options' },
+  },
+  computeResult: ({ start, legs, closeOnStart, close }, { scale }) =>
+    computeTraverse({
+      start,
+      legs,
+      close: closeOnStart ? start : close,
+      scaleFactor: getAppliedFactor(scale),
+      rule: 'bowditch',
+    }),
+  buildReport(traverse, input, { tolerances }) {
+    const identities = identifyStations(traverse, input, input.legs);
+    const columns = [...buildStationColumns(traverse, identities), ...buildLegColumns(traverse)];
+    return {
+      ...summarizeTraverse(traverse, identities, 'bowditch', tolerances.closureDenominator),
+      tables: [buildTable('stations', 'Stations', identities.length, columns)],
+      points: buildStationPoints(traverse, identities),
+    };
+  },
+  example: {
+    title: 'Five-leg loop',
+    texts: {
+      start: { name: 'CP1', e: '1000', n: '1000' },
+      legs: [
+        { bearing: '63.2606', distance: '134.172' },
+        { bearing: '118.1815', distance: '147.661' },
+        { bearing: '201.4805', distance: '161.549' },
+        { bearing: '277.0720', distance: '161.238' },
+        { bearing: '347.5419', distance: '143.171' },
+      ],
+    },
+  },
+});

@@ -1,0 +1,147 @@
+import { RADIANS_PER_DEGREE } from '@/domain/geometry/angles';
+import { computeDistance, type PlanePoint } from '@/domain/geometry/plane';
+import { computeBulge, type Vertex } from '@/domain/geometry/polyline';
+import {
+  createFailure,
+  createSuccess,
+  type InputError,
+  type Outcome,
+  type Warning,
+} from '@/domain/outcome';
+
+import { findCrossings, type Crossing } from './crossings';
+import { computeCourse, computeSignedArea, type Course, type Ring } from './ring';
+
+/** Points closer than this many metres are the same point: half of the last exported decimal. */
+const DUPLICATE_DISTANCE = 0.00005;
+/** A radius up to this many metres below half of its chord is a rounded semicircle. */
+const SEMICIRCLE_MARGIN = 0.002;
+const MAX_NAMED_CROSSING_COUNT = 4;
+
+export interface ArcSide {
+  radius: number;
+  turn: 'left' | 'right';
+  /** The central angle exceeds 180°. */
+  isMajor: boolean;
+}
+
+export interface Corner extends PlanePoint {
+  name: string;
+  /** Standard deviation of each coordinate in metres; null when it is unknown. */
+  sigma: number | null;
+  /** Makes the side to the next corner an arc. */
+  arc: ArcSide | null;
+}
+
+export interface Parcel {
+  /** The input without a last point that repeats the first. */
+  corners: readonly Corner[];
+  ring: Ring;
+  /** Side i runs from corner i to the next corner. */
+  sides: Course[];
+  area: number;
+  perimeter: number;
+  isClockwise: boolean;
+  /** Standard deviation of the area; null when no corner has a `sigma`. */
+  areaSigma: number | null;
+  crossings: Crossing[];
+}
+
+export function getSideName(corners: readonly { name: string }[], index: number): string {
+  return `${corners[index].name} to ${corners[(index + 1) % corners.length].name}`;
+}
+
+/** Central angle in degrees of the arc on `chord`; null when `radius` is too small to span it. */
+export function computeCentralAngle(
+  chord: number,
+  radius: number,
+  isMajor: boolean,
+): number | null {
+  if (radius < chord / 2 - SEMICIRCLE_MARGIN) return null;
+  const minorAngle = (2 * Math.asin(Math.min(1, chord / (2 * radius)))) / RADIANS_PER_DEGREE;
+  return isMajor ? 360 - minorAngle : minorAngle;
+}
+
+/** First-order propagation of independent errors: σ² = ¼ Σ σᵢ² |Pᵢ₊₁ − Pᵢ₋₁|². */
+function computeAreaSigma(corners: readonly Corner[]): number | null {
+  let variance = 0;
+  corners.forEach(({ sigma }, index) => {
+    if (sigma === null) return;
+    const previous = corners[(index || corners.length) - 1];
+    variance +=
+      ((sigma * computeDistance(previous, corners[(index + 1) % corners.length])) / 2) ** 2;
+  });
+  return variance > 0 ? Math.sqrt(variance) : null;
+}
+
+function buildRing(corners: readonly Corner[], radiusFactor: number): Outcome<Ring> {
+  const errors: InputError[] = [];
+  const ring = corners.map((corner, index): Vertex => {
+    const { e, n, arc } = corner;
+    const chord = computeDistance(corner, corners[(index + 1) % corners.length]);
+    if (chord < DUPLICATE_DISTANCE) {
+      const message = 'Same as the point before it';
+      errors.push({ code: 'duplicatePoint', path: ['points', index + 1, 'point'], message });
+      return { e, n };
+    }
+    if (!arc) return { e, n };
+    const angle = computeCentralAngle(chord, arc.radius * radiusFactor, arc.isMajor);
+    if (angle !== null) return { e, n, bulge: computeBulge(arc.turn === 'right' ? angle : -angle) };
+    errors.push({
+      code: 'radiusTooSmall',
+      path: ['points', index, 'radius'],
+      message: [
+        'Must be at least half the chord: ',
+        { kind: 'length', value: chord / radiusFactor / 2 },
+      ],
+    });
+    return { e, n };
+  });
+  return errors.length > 0 ? { ok: false, errors } : createSuccess(ring);
+}
+
+export function describeCrossings(
+  corners: readonly { name: string }[],
+  crossings: readonly Crossing[],
+): Warning[] {
+  if (crossings.length === 0) return [];
+  const sentences = crossings
+    .slice(0, MAX_NAMED_CROSSING_COUNT)
+    .map(
+      ([first, second]) =>
+        `Side ${getSideName(corners, first)} meets side ${getSideName(corners, second)}.`,
+    );
+  if (crossings.length > MAX_NAMED_CROSSING_COUNT) sentences.push('More sides meet.');
+  return [
+    { code: 'selfIntersection', message: 'Polygon crosses itself; area may be wrong' },
+    { code: 'crossingSides', message: sentences.join(' ') },
+  ];
+}
+
+/** Grid area and perimeter. `radiusFactor` converts the radii of `points` to grid distances. */
+export function computeArea(points: readonly Corner[], radiusFactor = 1): Outcome<Parcel> {
+  const repeatsFirst =
+    points.length > 1 && computeDistance(points[0], points[points.length - 1]) < DUPLICATE_DISTANCE;
+  const corners = repeatsFirst ? points.slice(0, -1) : points;
+  if (corners.length < 3) {
+    return createFailure('tooFewPoints', ['points'], 'Enter at least 3 different points');
+  }
+  const outcome = buildRing(corners, radiusFactor);
+  if (!outcome.ok) return outcome;
+
+  const ring = outcome.value;
+  const sides = ring.map((vertex, index) => computeCourse(vertex, ring[(index + 1) % ring.length]));
+  const signedArea = computeSignedArea(ring);
+  const crossings = findCrossings(ring);
+  const parcel: Parcel = {
+    corners,
+    ring,
+    sides,
+    area: Math.abs(signedArea),
+    perimeter: sides.reduce((sum, side) => sum + side.length, 0),
+    isClockwise: signedArea < 0,
+    areaSigma: computeAreaSigma(corners),
+    crossings,
+  };
+  return createSuccess(parcel, describeCrossings(corners, crossings));
+}
