@@ -1,3 +1,4 @@
+import { applyCrossfall } from '../earthworks/crossfall';
 import {
   computeDistance,
   computeLineOffset,
@@ -11,12 +12,12 @@ import type { LineStation, StakeLine } from './stakeLine';
 export interface LineDesign {
   kind: 'line';
   line: StakeLine;
-  /** Null guides to the nearest position on the line. */
-  chainage: number | null;
+  /** Metres from the start of the line; null guides to the nearest position on it. */
+  distance: number | null;
   /** Metres to the right of the line. */
   offset: number;
-  /** Multiplies an offset to give a grid distance. */
-  scaleFactor: number;
+  /** Percent slope away from the line on both sides; negative falls. */
+  crossfall: number;
 }
 
 /** What is being staked. */
@@ -38,19 +39,22 @@ export interface StakeSolution {
   linePosition: LinePosition | null;
 }
 
-/** An offset peg carries the level of the line itself, as on a cut sheet. */
-function offsetStation(station: LineStation | null, design: LineDesign): SpatialPoint | null {
-  if (!station) return null;
-  const gridOffset = design.offset * design.scaleFactor;
-  return { ...computePolarPoint(station, station.bearing + 90, gridOffset), z: station.z };
+export function computePegPoint(
+  { line, offset, crossfall }: LineDesign,
+  station: LineStation,
+): SpatialPoint {
+  const slopes = { left: crossfall, right: crossfall };
+  return {
+    ...computePolarPoint(station, station.bearing + 90, offset * line.scaleFactor),
+    z: station.z === null ? null : applyCrossfall(station.z, offset, slopes),
+  };
 }
 
-function locateOnLine(design: LineDesign, position: PlanePoint): LinePosition | null {
-  const station = design.line.findNearestStation(position);
-  if (!station) return null;
+function locateOnLine(line: StakeLine, position: PlanePoint): LinePosition {
+  const station = line.findNearestStation(position);
   // Outside a corner the nearest station is the vertex, and the offset is the distance to it.
   const side = Math.sign(computeLineOffset(station, station.bearing, position).offset) || 1;
-  return { station, offset: (side * computeDistance(station, position)) / design.scaleFactor };
+  return { station, offset: (side * computeDistance(station, position)) / line.scaleFactor };
 }
 
 export function solveDesign(design: StakeDesign, position: PlanePoint): StakeSolution {
@@ -63,12 +67,10 @@ export function solveDesign(design: StakeDesign, position: PlanePoint): StakeSol
       return { target, linePosition: null };
     }
     case 'line': {
-      const linePosition = locateOnLine(design, position);
-      const station =
-        design.chainage === null
-          ? (linePosition?.station ?? null)
-          : design.line.findStation(design.chainage);
-      return { target: offsetStation(station, design), linePosition };
+      const { line, distance } = design;
+      const linePosition = locateOnLine(line, position);
+      const station = distance === null ? linePosition.station : line.computeStation(distance);
+      return { target: computePegPoint(design, station), linePosition };
     }
   }
 }

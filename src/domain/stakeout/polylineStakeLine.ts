@@ -1,3 +1,5 @@
+import { findSpanIndex, LENGTH_TOLERANCE } from '../alignment/alignment';
+import { findDistances } from '../alignment/chainage';
 import { normalizeBearing, normalizeSignedAngle, RADIANS_PER_DEGREE } from '../geometry/angles';
 import {
   computeBearing,
@@ -8,7 +10,7 @@ import {
   type PlanePoint,
 } from '../geometry/plane';
 import { computeArc, type Polyline, type Vertex } from '../geometry/polyline';
-import { CHAINAGE_TOLERANCE, type LineStation, type StakeLine } from './stakeLine';
+import type { LineStation, StakeLine } from './stakeLine';
 
 /** A straight or circular segment. A fraction is 0 at its start and 1 at its end. */
 interface SegmentShape {
@@ -22,7 +24,7 @@ interface SegmentShape {
 interface Segment extends SegmentShape {
   start: Vertex;
   end: Vertex;
-  startChainage: number;
+  startDistance: number;
 }
 
 function createStraightShape(start: Vertex, end: Vertex): SegmentShape {
@@ -49,34 +51,37 @@ function createArcShape(start: Vertex, end: Vertex, bulge: number): SegmentShape
   };
 }
 
-function buildSegments({ vertices, isClosed }: Polyline): Segment[] {
+function buildSegments({ vertices, isClosed }: Polyline, scaleFactor: number): Segment[] {
   const segments: Segment[] = [];
-  let startChainage = 0;
+  let startDistance = 0;
   for (let index = 0; index < vertices.length - (isClosed ? 0 : 1); index++) {
     const start = vertices[index];
     const end = vertices[(index + 1) % vertices.length];
-    if (computeDistance(start, end) < CHAINAGE_TOLERANCE) continue;
+    if (computeDistance(start, end) < LENGTH_TOLERANCE) continue;
     const shape = start.bulge
       ? createArcShape(start, end, start.bulge)
       : createStraightShape(start, end);
-    segments.push({ ...shape, start, end, startChainage });
-    startChainage += shape.length;
+    const length = shape.length / scaleFactor;
+    segments.push({ ...shape, length, start, end, startDistance });
+    startDistance += length;
   }
   return segments;
 }
 
 function createStation(segment: Segment, fraction: number): LineStation {
-  const { start, end, length, startChainage } = segment;
-  const isExtension = (Math.abs(fraction - 0.5) - 0.5) * length > CHAINAGE_TOLERANCE;
+  const { start, end, length, startDistance } = segment;
+  const distance = startDistance + fraction * length;
+  const isBeyondEnd = (Math.abs(fraction - 0.5) - 0.5) * length > LENGTH_TOLERANCE;
   return {
     ...segment.computePoint(fraction),
     z:
-      isExtension || start.z == null || end.z == null
+      isBeyondEnd || start.z == null || end.z == null
         ? null
         : start.z + (end.z - start.z) * fraction,
     bearing: segment.computeTangentBearing(fraction),
-    chainage: startChainage + fraction * length,
-    isExtension,
+    distance,
+    chainage: distance,
+    isBeyondEnd,
   };
 }
 
@@ -87,36 +92,35 @@ function findNearestStation(
 ): LineStation {
   let nearest = { index: 0, fraction: 0, clampedFraction: 0, distance: Infinity };
   segments.forEach((segment, index) => {
-    // No part of a segment is further from its start than its length.
-    if (computeDistance(point, segment.start) - segment.length > nearest.distance) return;
     const fraction = segment.projectPoint(point);
     const clampedFraction = Math.max(0, Math.min(1, fraction));
     const distance = computeDistance(point, segment.computePoint(clampedFraction));
     if (distance < nearest.distance) nearest = { index, fraction, clampedFraction, distance };
   });
   const { index, fraction, clampedFraction } = nearest;
-  const isBeyondEnd = !isClosed && index === (fraction < 0 ? 0 : segments.length - 1);
-  return createStation(segments[index], isBeyondEnd ? fraction : clampedFraction);
+  const isExtended = !isClosed && index === (fraction < 0 ? 0 : segments.length - 1);
+  return createStation(segments[index], isExtended ? fraction : clampedFraction);
 }
 
 /**
  * Chainage runs from 0 at the first vertex, and the level varies linearly along each segment. An
- * open polyline extends beyond its ends. Null when all vertices coincide.
+ * open polyline extends beyond its ends, with no level. Null when all vertices coincide.
  */
-export function createPolylineStakeLine(polyline: Polyline): StakeLine | null {
-  const segments = buildSegments(polyline);
+export function createPolylineStakeLine(polyline: Polyline, scaleFactor: number): StakeLine | null {
+  const segments = buildSegments(polyline, scaleFactor);
   if (segments.length === 0) return null;
-  const lastSegment = segments[segments.length - 1];
+  const endDistances = segments.map((segment) => segment.startDistance + segment.length);
+  const endChainage = endDistances[segments.length - 1];
+  const zones = [{ startDistance: 0, startChainage: 0, endChainage }];
   return {
-    startChainage: 0,
-    endChainage: lastSegment.startChainage + lastSegment.length,
-    findNearestStation: (point) => findNearestStation(segments, polyline.isClosed, point),
-    findStation(chainage) {
-      const segment =
-        segments.find(({ startChainage, length }) => chainage < startChainage + length) ??
-        lastSegment;
-      const station = createStation(segment, (chainage - segment.startChainage) / segment.length);
-      return polyline.isClosed && station.isExtension ? null : station;
+    scaleFactor,
+    zones,
+    keyDistances: [0, ...endDistances],
+    findDistances: (chainage) => (polyline.isClosed ? findDistances(zones, chainage) : [chainage]),
+    computeStation(distance) {
+      const segment = segments[findSpanIndex(segments, distance)];
+      return createStation(segment, (distance - segment.startDistance) / segment.length);
     },
+    findNearestStation: (point) => findNearestStation(segments, polyline.isClosed, point),
   };
 }

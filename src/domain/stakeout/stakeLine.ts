@@ -1,51 +1,68 @@
+import { findSpanIndex, LENGTH_TOLERANCE, type Alignment } from '../alignment/alignment';
+import { createCentreline } from '../alignment/centreline';
+import type { ChainageZone } from '../alignment/chainage';
 import type { PlanePoint, SpatialPoint } from '../geometry/plane';
 
 /** A position on a line, with the design level there and the grid bearing of the line. */
 export interface LineStation extends SpatialPoint {
   bearing: number;
+  /** Metres from the start. Unlike a chainage, it is unique where there are station equations. */
+  distance: number;
   chainage: number;
-  /** True on the extension of the line beyond either end, where there is no design level. */
-  isExtension: boolean;
+  isBeyondEnd: boolean;
 }
 
 /** Anything that is staked by chainage and offset: a line, an arc, a polyline or an alignment. */
 export interface StakeLine {
-  startChainage: number;
-  endChainage: number;
-  /** The station nearest to `point`. */
-  findNearestStation(point: PlanePoint): LineStation | null;
-  /** Null where the line has no such chainage. */
-  findStation(chainage: number): LineStation | null;
+  /** Multiplies a distance along the line, or an offset, to give a grid distance. */
+  scaleFactor: number;
+  zones: readonly ChainageZone[];
+  /** Distances of the ends, corners and tangent points, which get a peg at any interval. */
+  keyDistances: readonly number[];
+  /** None where the line has no such chainage; several where a station equation repeats it. */
+  findDistances(chainage: number): number[];
+  computeStation(distance: number): LineStation;
+  findNearestStation(point: PlanePoint): LineStation;
 }
 
-/** The same line with chainages in ground distances. `factor` is grid distance ÷ ground distance. */
-export function scaleStakeLine(line: StakeLine, factor: number): StakeLine {
-  const scaleStation = (station: LineStation | null): LineStation | null =>
-    station && { ...station, chainage: station.chainage / factor };
+export function createAlignmentStakeLine(alignment: Alignment): StakeLine {
+  const { zones, findDistances, computePosition, projectPoint } = createCentreline(alignment);
+  const keyDistances = [0];
+  alignment.elements.forEach(({ length }, index) =>
+    keyDistances.push(keyDistances[index] + length),
+  );
   return {
-    startChainage: line.startChainage / factor,
-    endChainage: line.endChainage / factor,
-    findNearestStation: (point) => scaleStation(line.findNearestStation(point)),
-    findStation: (chainage) => scaleStation(line.findStation(chainage * factor)),
+    scaleFactor: alignment.scaleFactor,
+    zones,
+    keyDistances,
+    findDistances,
+    computeStation: computePosition,
+    findNearestStation: (point) => computePosition(projectPoint(point).distance),
   };
 }
 
-/** Metres. Chainages closer than this are the same peg. */
-export const CHAINAGE_TOLERANCE = 0.0005;
-
 /**
- * The next multiple of `interval` after `chainage` in `direction`, or the end of the line if that
- * comes first. Null at or beyond that end.
+ * The distance of the first peg after `distance` in `direction`: a key point, a station equation or
+ * a chainage that is a multiple of `interval`. Null at or beyond that end of the line.
  */
-export function stepChainage(
-  { startChainage, endChainage }: Pick<StakeLine, 'startChainage' | 'endChainage'>,
-  chainage: number,
+export function findAdjacentPeg(
+  { zones, keyDistances }: Pick<StakeLine, 'zones' | 'keyDistances'>,
+  distance: number,
   interval: number,
   direction: 1 | -1,
 ): number | null {
-  // Mirroring by `direction` makes both directions a step forwards.
-  const threshold = direction * chainage + CHAINAGE_TOLERANCE;
-  const limit = direction > 0 ? endChainage : -startChainage;
-  if (threshold >= limit) return null;
-  return direction * Math.min((Math.floor(threshold / interval) + 1) * interval, limit) + 0;
+  const threshold = distance + direction * LENGTH_TOLERANCE;
+  const candidates = [...keyDistances, ...zones.map((zone) => zone.startDistance)];
+  const { startDistance, startChainage, endChainage } = zones[findSpanIndex(zones, threshold)];
+  const intervalCount = (startChainage + threshold - startDistance) / interval;
+  const chainage = interval * (direction > 0 ? Math.ceil : Math.floor)(intervalCount);
+  if (chainage >= startChainage && chainage <= endChainage) {
+    candidates.push(startDistance + (chainage - startChainage));
+  }
+  let nearest: number | null = null;
+  for (const candidate of candidates) {
+    const isAhead = direction * (candidate - threshold) >= 0;
+    if (isAhead && (nearest === null || direction * (candidate - nearest) < 0)) nearest = candidate;
+  }
+  return nearest;
 }

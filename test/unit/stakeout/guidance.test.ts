@@ -1,10 +1,11 @@
 import fc from 'fast-check';
 
+import { createAlignment } from '@/domain/alignment/alignment';
 import { completeJob } from '@/domain/job';
 import { solveDesign } from '@/domain/stakeout/design';
 import { computeGuidance, selectBullseyeRange, updateCourse } from '@/domain/stakeout/guidance';
 import { createPolylineStakeLine } from '@/domain/stakeout/polylineStakeLine';
-import { scaleStakeLine, stepChainage } from '@/domain/stakeout/stakeLine';
+import { createAlignmentStakeLine, findAdjacentPeg } from '@/domain/stakeout/stakeLine';
 import { createSurfaceSampler } from '@/domain/surface/sampleSurface';
 
 const ORIGIN = { e: 0, n: 0 };
@@ -13,9 +14,9 @@ function expectClose(actual, expected) {
   for (const key in expected) expect(actual[key]).toBeCloseTo(expected[key], 6);
 }
 
-function createDesign(vertices, { isClosed = false, ...values } = {}) {
-  const line = createPolylineStakeLine({ vertices, isClosed });
-  return { kind: 'line', line, chainage: null, offset: 0, scaleFactor: 1, ...values };
+function createDesign(vertices, { isClosed = false, scaleFactor = 1, ...values } = {}) {
+  const line = createPolylineStakeLine({ vertices, isClosed }, scaleFactor);
+  return { kind: 'line', line, distance: null, offset: 0, crossfall: 0, ...values };
 }
 
 test.each([
@@ -67,16 +68,18 @@ describe('lines', () => {
   test('extends beyond an end, with no level', () => {
     const { target, linePosition } = solveDesign(createDesign(STRAIGHT), { e: -3, n: -4 });
     expectClose(linePosition.station, { chainage: -5 });
-    expect([target.z, linePosition.station.isExtension]).toEqual([null, true]);
+    expect([target.z, linePosition.station.isBeyondEnd]).toEqual([null, true]);
   });
 
-  test('sets out ground distances on the grid', () => {
-    const design = createDesign(STRAIGHT, { chainage: 50, offset: -10, scaleFactor: 0.9996 });
-    const { target } = solveDesign(
-      { ...design, line: scaleStakeLine(design.line, 0.9996) },
-      ORIGIN,
-    );
-    expectClose(target, { e: 22 * 0.9996, n: 46 * 0.9996 });
+  test('sets out ground distances on the grid, with a crossfall', () => {
+    const design = createDesign(STRAIGHT, {
+      distance: 50,
+      offset: -10,
+      crossfall: -2.5,
+      scaleFactor: 0.9996,
+    });
+    const { target } = solveDesign(design, ORIGIN);
+    expectClose(target, { e: 22 * 0.9996, n: 46 * 0.9996, z: 10.9996 - 0.25 });
   });
 
   test('follows a right-hand quarter circle of radius 50', () => {
@@ -91,7 +94,7 @@ describe('lines', () => {
 
   test('a closed line has no extension', () => {
     const design = createDesign([ORIGIN, { e: 0, n: 30 }, { e: 40, n: 0 }], { isClosed: true });
-    expect([design.line.endChainage, design.line.findStation(121)]).toEqual([120, null]);
+    expect([120, 121].map(design.line.findDistances)).toEqual([[120], []]);
     expectClose(solveDesign(design, { e: -3, n: -4 }).linePosition, { offset: -5 });
   });
 
@@ -107,8 +110,8 @@ describe('lines', () => {
       (bulgeTenths, fraction, offset) => {
         const start = { e: 334000, n: 6250000, bulge: bulgeTenths / 10 };
         const design = createDesign([start, { e: 334070, n: 6249950 }], { offset });
-        const chainage = fraction * design.line.endChainage;
-        const { target } = solveDesign({ ...design, chainage }, start);
+        const chainage = fraction * design.line.zones[0].endChainage;
+        const { target } = solveDesign({ ...design, distance: chainage }, start);
         const { linePosition } = solveDesign(design, target);
         expectClose({ ...linePosition.station, ...linePosition }, { chainage, offset });
       },
@@ -116,17 +119,21 @@ describe('lines', () => {
     fc.assert(property, { seed: 8 });
   });
 
-  test.each([
-    [446.41, 1, 460],
-    [460, 1, 480],
-    [540, 1, 551.13],
-    [551.13, 1, null],
-    [551.13, -1, 540],
-    [460, -1, 446.41],
-    [446.41, -1, null],
-  ])('from chainage %d, step %d gives %s', (chainage, direction, expected) => {
-    const line = { startChainage: 446.41, endChainage: 551.13 };
-    expect(stepChainage(line, chainage, 20, direction)).toBe(expected);
+  test('pegs step through the ends, a tangent point and a station equation, both ways', () => {
+    const straight = { ...ORIGIN, bearing: 0, length: 30, startCurvature: 0, endCurvature: 0 };
+    const arc = { ...straight, n: 30, length: 50, startCurvature: 0.005, endCurvature: 0.005 };
+    const equations = [{ distance: 60, aheadChainage: 495 }];
+    const line = createAlignmentStakeLine(
+      createAlignment({ elements: [straight, arc], startChainage: 446, equations }),
+    );
+    const listChainages = (start, direction) => {
+      const distance = findAdjacentPeg(line, start, 20, direction);
+      if (distance === null) return [];
+      return [line.computeStation(distance).chainage, ...listChainages(distance, direction)];
+    };
+    const expectedChainages = [446, 460, 476, 480, 500, 495, 500, 515];
+    expect(listChainages(-100, 1)).toEqual(expectedChainages);
+    expect(listChainages(200, -1).reverse()).toEqual(expectedChainages);
   });
 });
 
