@@ -4,6 +4,7 @@ import {
   listLinePositions,
   listPointPositions,
   measurePath,
+  slideIntoArea,
   type LabelPosition,
 } from './labelPositions';
 import { listCorners, type OccupancyGrid } from './occupancyGrid';
@@ -26,6 +27,8 @@ const MAX_LINE_COUNT = 3;
 const HORIZONTAL_PADDING = 2;
 /** With more labels than this, leader lines add clutter, and a label that has no room is dropped. */
 const MAX_SPARSE_LABEL_COUNT = 30;
+/** Clear space around each label of a dense figure, so that it is plain what it names. */
+const DENSE_LABEL_SPACING = 7;
 
 function breakLabel({ text, style: { fontSize } }: Label): string[] {
   const lines = wrapText(text, MAX_LABEL_WIDTH, (line) => measureLine(line, fontSize));
@@ -59,8 +62,9 @@ function listPositions(target: LabelTarget, size: Size, isSparse: boolean): Labe
 function findBestPosition(positions: LabelPosition[], grid: OccupancyGrid): LabelPosition | null {
   let best: LabelPosition | null = null;
   let bestCost = Infinity;
-  for (const position of positions) {
-    if (position.penalty >= bestCost) break;
+  for (const candidate of positions) {
+    if (candidate.penalty >= bestCost) break;
+    const position = slideIntoArea(candidate, grid.area);
     const cost = position.penalty + grid.measureOverlap(position);
     if (cost < bestCost) [best, bestCost] = [position, cost];
   }
@@ -83,7 +87,12 @@ export function drawLabels(labels: readonly Label[], grid: OccupancyGrid): Graph
     const position = findBestPosition(listPositions(label.target, size, isSparse), grid);
     if (!position) return [];
     if (grid.measureOverlap(position) > 0) maskData += tracePolygon(listCorners(position));
-    grid.reserveBox(position);
+    const spacing = isSparse ? 0 : DENSE_LABEL_SPACING;
+    grid.reserveBox({
+      ...position,
+      width: size.width + 2 * spacing,
+      height: size.height + 2 * spacing,
+    });
     if (position.leader) {
       const [start, end] = position.leader;
       leaderData += traceLine(start.x, start.y, end.x, end.y);

@@ -1,12 +1,14 @@
 import { computeSinCos, RADIANS_PER_DEGREE } from '@/domain/geometry/angles';
 
-import type { ScreenPoint, Size } from './drawing';
+import type { Rectangle, ScreenPoint, Size } from './drawing';
 import type { Box } from './occupancyGrid';
 
 /** A candidate position for a label. */
 export interface LabelPosition extends Box {
   /** Added to the number of line cells that the label would cover. Lists ascend by it. */
   penalty: number;
+  /** How far the label can move sideways and still stand above or below its subject. */
+  maxSlide?: number;
   /** Joins a displaced label to its subject. */
   leader?: [ScreenPoint, ScreenPoint];
 }
@@ -41,6 +43,7 @@ export function listPointPositions(
     },
     rotation: 0,
     penalty: index / DIRECTIONS.length,
+    maxSlide: signX === 0 ? size.width / 2 : 0,
   }));
 }
 
@@ -58,6 +61,15 @@ export function listLeaderPositions(anchor: ScreenPoint, size: Size): LabelPosit
       };
     }),
   );
+}
+
+/** Moves a label that overhangs a side of `area` inwards, by at most its `maxSlide`. */
+export function slideIntoArea(position: LabelPosition, area: Rectangle): LabelPosition {
+  const { centre, width, maxSlide } = position;
+  if (!maxSlide) return position;
+  const inset = width / 2 + 1;
+  const x = Math.min(Math.max(centre.x, area.x + inset), area.x + area.width - inset);
+  return Math.abs(x - centre.x) > maxSlide ? position : { ...position, centre: { x, y: centre.y } };
 }
 
 export interface MeasuredLine {

@@ -32,7 +32,7 @@ export function listCorners({ centre, width, height, rotation }: Box): ScreenPoi
 
 /** A raster of what has been drawn, so that a collision test costs the same in any figure. */
 export class OccupancyGrid {
-  private readonly area: Rectangle;
+  readonly area: Rectangle;
   private readonly columnCount: number;
   private readonly cells: Uint8Array;
 
