@@ -1,40 +1,51 @@
-import type { Report } from '@/reports/report';
+import * as z from 'zod/mini';
 
-import type { DistanceBasis, Draft } from './draft';
-import type { Tolerances } from './project';
+import { distanceBasisSchema, draftSchema } from './draft';
+import { tolerancesSchema } from './project';
+import { reportSchema } from './reportSchema';
+import { idSchema, timeSchema } from './valueSchemas';
 
 export const CALCULATION_STATUSES = ['draft', 'computed', 'stale'] as const;
 export const MAX_CALCULATION_TITLE_LENGTH = 120;
 
 export type CalculationStatus = (typeof CALCULATION_STATUSES)[number];
 
-export interface CalculationSummary {
-  id: string;
-  projectId: string;
-  type: string;
-  title: string;
+export const calculationSummarySchema = z.object({
+  id: idSchema,
+  projectId: idSchema,
+  type: z.string(),
+  title: z.string(),
   /**
    * Relates the draft to the result. A computed calculation is also shown as stale while a point,
    * dataset or project setting that it used has changed; that state is derived and never stored.
    */
-  status: CalculationStatus;
-  createdAt: number;
-  updatedAt: number;
-}
+  status: z.enum(CALCULATION_STATUSES),
+  createdAt: timeSchema,
+  updatedAt: timeSchema,
+});
+
+const usedContextSchema = z.object({
+  tolerances: z.nullable(tolerancesSchema),
+  scale: z.nullable(
+    z.object({ basis: distanceBasisSchema, combinedFactor: z.nullable(z.number()) }),
+  ),
+});
+
+export const calculationResultSchema = z.object({
+  report: reportSchema,
+  context: usedContextSchema,
+});
+
+export const calculationSchema = z.extend(calculationSummarySchema, {
+  inputVersion: z.int(),
+  draft: draftSchema,
+  result: z.nullable(calculationResultSchema),
+});
+
+export type CalculationSummary = z.infer<typeof calculationSummarySchema>;
 
 /** The project settings that a result depends on; null where the calculator does not use them. */
-export interface UsedContext {
-  tolerances: Tolerances | null;
-  scale: { basis: DistanceBasis; combinedFactor: number | null } | null;
-}
+export type UsedContext = z.infer<typeof usedContextSchema>;
 
-export interface CalculationResult {
-  report: Report;
-  context: UsedContext;
-}
-
-export interface Calculation extends CalculationSummary {
-  inputVersion: number;
-  draft: Draft;
-  result: CalculationResult | null;
-}
+export type CalculationResult = z.infer<typeof calculationResultSchema>;
+export type Calculation = z.infer<typeof calculationSchema>;

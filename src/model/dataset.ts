@@ -1,30 +1,34 @@
-import type { Alignment } from './datasets/alignment';
-import type { Linework } from './datasets/linework';
-import type { Surface } from './datasets/surface';
+import * as z from 'zod/mini';
 
-export interface DatasetContents {
-  linework: Linework;
-  alignment: Alignment;
-  surface: Surface;
-}
+import { alignmentSchema } from './datasets/alignment';
+import { lineworkSchema } from './datasets/linework';
+import { surfaceSchema } from './datasets/surface';
+import { idSchema, timeSchema } from './valueSchemas';
 
-export type DatasetKind = keyof DatasetContents;
+export const datasetPayloadSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('linework'), content: lineworkSchema }),
+  z.object({ kind: z.literal('alignment'), content: alignmentSchema }),
+  z.object({ kind: z.literal('surface'), content: surfaceSchema }),
+]);
 
-export type DatasetPayload = {
-  [Kind in DatasetKind]: { kind: Kind; content: DatasetContents[Kind] };
-}[DatasetKind];
-
-export interface DatasetSummary {
-  id: string;
-  projectId: string;
-  kind: DatasetKind;
-  name: string;
+export const datasetSummarySchema = z.object({
+  id: idSchema,
+  projectId: idSchema,
+  kind: z.enum(['linework', 'alignment', 'surface']),
+  name: z.string(),
   /** A new identifier is assigned whenever the content changes. */
-  revision: string;
+  revision: z.string(),
   /** The calculation that produces the dataset; null when it was imported. */
-  calculationId: string | null;
-  createdAt: number;
-}
+  calculationId: z.nullable(z.string()),
+  createdAt: timeSchema,
+});
+
+export type DatasetPayload = z.infer<typeof datasetPayloadSchema>;
+export type DatasetKind = DatasetPayload['kind'];
+export type DatasetContents = {
+  [Payload in DatasetPayload as Payload['kind']]: Payload['content'];
+};
+export type DatasetSummary = z.infer<typeof datasetSummarySchema>;
 
 /** Geometry other than points that tools share. */
 export type Dataset = DatasetSummary & DatasetPayload;

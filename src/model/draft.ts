@@ -1,61 +1,87 @@
-import type { SpatialPoint } from '@/domain/geometry/plane';
-import type { EntryFormat } from '@/quantities/units';
+import * as z from 'zod/mini';
 
-export type DistanceBasis = 'grid' | 'ground';
+import { entryFormatSchema } from './valueSchemas';
+
+export const distanceBasisSchema = z.enum(['grid', 'ground']);
+
+export const pointSnapshotSchema = z.object({
+  pointId: z.string(),
+  name: z.string(),
+  code: z.nullable(z.string()),
+  e: z.number(),
+  n: z.number(),
+  z: z.nullable(z.number()),
+  sigma: z.nullable(z.number()),
+});
+
+const pointValueSchema = z.object({
+  type: z.literal('point'),
+  name: z.string(),
+  e: z.string(),
+  n: z.string(),
+  z: z.string(),
+  link: z.nullable(pointSnapshotSchema),
+});
+
+const pointSetValueSchema = z.object({
+  type: z.literal('pointSet'),
+  points: z.array(pointSnapshotSchema),
+});
+
+const datasetLinkSchema = z.object({
+  datasetId: z.string(),
+  name: z.string(),
+  /** The dataset's `revision` when the calculation read it. */
+  revision: z.string(),
+});
+
+const datasetValueSchema = z.object({
+  type: z.literal('dataset'),
+  link: z.nullable(datasetLinkSchema),
+});
+
+const cellValueSchema = z.union([z.string(), z.boolean(), pointValueSchema]);
+
+const draftRowSchema = z.object({
+  rowId: z.string(),
+  cells: z.record(z.string(), cellValueSchema),
+});
+
+const tableValueSchema = z.object({ type: z.literal('table'), rows: z.array(draftRowSchema) });
+
+const draftValueSchema = z.union([
+  z.string(),
+  z.boolean(),
+  z.discriminatedUnion('type', [
+    pointValueSchema,
+    pointSetValueSchema,
+    datasetValueSchema,
+    tableValueSchema,
+  ]),
+]);
+
+export const draftSchema = z.object({
+  format: entryFormatSchema,
+  /** Null until the user chooses: ground on the project's grid, otherwise grid. */
+  distanceBasis: z.nullable(distanceBasisSchema),
+  values: z.record(z.string(), draftValueSchema),
+});
+
+export type DistanceBasis = z.infer<typeof distanceBasisSchema>;
 
 /** A project point as it was when a calculation read it, in unrounded metres. */
-export interface PointSnapshot extends SpatialPoint {
-  pointId: string;
-  name: string;
-  code: string | null;
-  sigma: number | null;
-}
+export type PointSnapshot = z.infer<typeof pointSnapshotSchema>;
 
 /** While `link` is set, the coordinate texts are for display and the snapshot is the value. */
-export interface PointValue {
-  type: 'point';
-  name: string;
-  e: string;
-  n: string;
-  z: string;
-  link: PointSnapshot | null;
-}
+export type PointValue = z.infer<typeof pointValueSchema>;
 
-export interface PointSetValue {
-  type: 'pointSet';
-  points: PointSnapshot[];
-}
-
-export interface DatasetLink {
-  datasetId: string;
-  name: string;
-  /** The dataset's `revision` when the calculation read it. */
-  revision: string;
-}
-
-export interface DatasetValue {
-  type: 'dataset';
-  link: DatasetLink | null;
-}
-
-export type CellValue = string | boolean | PointValue;
-
-export interface DraftRow {
-  rowId: string;
-  cells: Record<string, CellValue>;
-}
-
-export interface TableValue {
-  type: 'table';
-  rows: DraftRow[];
-}
-
-export type DraftValue = CellValue | PointSetValue | DatasetValue | TableValue;
+export type PointSetValue = z.infer<typeof pointSetValueSchema>;
+export type DatasetLink = z.infer<typeof datasetLinkSchema>;
+export type DatasetValue = z.infer<typeof datasetValueSchema>;
+export type CellValue = z.infer<typeof cellValueSchema>;
+export type DraftRow = z.infer<typeof draftRowSchema>;
+export type TableValue = z.infer<typeof tableValueSchema>;
+export type DraftValue = z.infer<typeof draftValueSchema>;
 
 /** A calculation's input as typed, which may be incomplete or invalid. */
-export interface Draft {
-  format: EntryFormat;
-  /** Null until the user chooses: ground on the project's grid, otherwise grid. */
-  distanceBasis: DistanceBasis | null;
-  values: Record<string, DraftValue>;
-}
+export type Draft = z.infer<typeof draftSchema>;

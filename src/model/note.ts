@@ -1,11 +1,17 @@
+import * as z from 'zod/mini';
+
+import { idSchema, timeSchema } from './valueSchemas';
+
 export const MAX_NOTE_TITLE_LENGTH = 120;
 export const MAX_NOTE_BODY_LENGTH = 20000;
 
-export interface Note {
-  id: string;
-  projectId: string;
-  title: string;
-  body: string;
-  createdAt: number;
-  updatedAt: number;
-}
+export const noteSchema = z.object({
+  id: idSchema,
+  projectId: idSchema,
+  title: z.string(),
+  body: z.string(),
+  createdAt: timeSchema,
+  updatedAt: timeSchema,
+});
+
+export type Note = z.infer<typeof noteSchema>;

@@ -1,36 +1,40 @@
+import * as z from 'zod/mini';
+
 import type { PointSnapshot } from './draft';
 import { createId } from './id';
-import type { Observation } from './observation';
+import { observationSchema } from './observation';
+import { idSchema, timeSchema } from './valueSchemas';
 
 export const POINT_SOURCES = ['gnss', 'typed', 'imported', 'computed'] as const;
 export const MAX_POINT_NAME_LENGTH = 80;
 export const MAX_POINT_CODE_LENGTH = 500;
 
-/** The output of a calculation that a point was stored from. */
-export interface OutputLink {
-  calculationId: string;
-  key: string;
-}
+const outputLinkSchema = z.object({ calculationId: z.string(), key: z.string() });
 
-export interface SurveyPoint {
-  id: string;
-  projectId: string;
-  name: string;
-  code: string | null;
+export const pointSchema = z.object({
+  id: z.string(),
+  projectId: idSchema,
+  name: z.string(),
+  code: z.nullable(z.string()),
   /** Grid coordinates in metres. Both are null for an observation that has no grid position. */
-  e: number | null;
-  n: number | null;
+  e: z.nullable(z.number()),
+  n: z.nullable(z.number()),
   /** Elevation of the mark in metres. */
-  z: number | null;
-  source: (typeof POINT_SOURCES)[number];
+  z: z.nullable(z.number()),
+  source: z.enum(POINT_SOURCES),
   /** When set, it is authoritative and `e`, `n` and `z` derive from it. Null for a grid point. */
-  observation: Observation | null;
+  observation: z.nullable(observationSchema),
   /** Set while the coordinates follow a calculation. Editing them clears it. */
-  positionOrigin: OutputLink | null;
+  positionOrigin: z.nullable(outputLinkSchema),
   /** Set while `z` follows a level run; it then overrides an observed height. */
-  levelOrigin: OutputLink | null;
-  createdAt: number;
-}
+  levelOrigin: z.nullable(outputLinkSchema),
+  createdAt: timeSchema,
+});
+
+/** The output of a calculation that a point was stored from. */
+export type OutputLink = z.infer<typeof outputLinkSchema>;
+
+export type SurveyPoint = z.infer<typeof pointSchema>;
 
 export type PlottedPoint = SurveyPoint & { e: number; n: number };
 

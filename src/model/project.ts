@@ -1,19 +1,24 @@
-import type { AxisOrder, Units } from '@/quantities/units';
+import * as z from 'zod/mini';
 
-import { DEFAULT_CAPTURE_SETTINGS, type CaptureSettings } from './captureSettings';
-import { DEFAULT_GEOREFERENCE, type Georeference } from './georeference';
+import { AXIS_ORDERS, type Units } from '@/quantities/units';
+
+import { captureSettingsSchema, DEFAULT_CAPTURE_SETTINGS } from './captureSettings';
+import { DEFAULT_GEOREFERENCE, georeferenceSchema } from './georeference';
 import { createId } from './id';
+import { idSchema, timeSchema, unitsSchema } from './valueSchemas';
 
 export const MAX_PROJECT_NAME_LENGTH = 80;
 
-export interface Tolerances {
+export const tolerancesSchema = z.object({
   /** A closure passes at 1:N or better. */
-  closureDenominator: number;
+  closureDenominator: z.number(),
   /** Allowed angular misclosure: this many arc seconds × √(angle count). */
-  angularSeconds: number;
+  angularSeconds: z.number(),
   /** Allowed trigonometric height misclosure: this many metres × √(length in km). */
-  heightPerRootKilometre: number;
-}
+  heightPerRootKilometre: z.number(),
+});
+
+export type Tolerances = z.infer<typeof tolerancesSchema>;
 
 export const DEFAULT_TOLERANCES: Tolerances = {
   closureDenominator: 5000,
@@ -21,26 +26,28 @@ export const DEFAULT_TOLERANCES: Tolerances = {
   heightPerRootKilometre: 0.05,
 };
 
-/** Times in every record are milliseconds since the Unix epoch. */
-export interface Project {
-  id: string;
-  name: string;
-  units: Units;
-  tolerances: Tolerances;
-  georeference: Georeference;
-  capture: CaptureSettings;
+export const projectSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  units: unitsSchema,
+  tolerances: tolerancesSchema,
+  georeference: georeferenceSchema,
+  capture: captureSettingsSchema,
   /** The user's last answer for a point file that does not tell easting from northing. */
-  importAxisOrder: AxisOrder | null;
-  createdAt: number;
-  updatedAt: number;
-  lastBackupAt: number | null;
-}
+  importAxisOrder: z.nullable(z.enum(AXIS_ORDERS)),
+  createdAt: timeSchema,
+  updatedAt: timeSchema,
+  lastBackupAt: z.nullable(timeSchema),
+});
 
-export interface ProjectSummary extends Project {
-  calculationCount: number;
-  noteCount: number;
-  pointCount: number;
-}
+export const projectSummarySchema = z.extend(projectSchema, {
+  calculationCount: z.int(),
+  noteCount: z.int(),
+  pointCount: z.int(),
+});
+
+export type Project = z.infer<typeof projectSchema>;
+export type ProjectSummary = z.infer<typeof projectSummarySchema>;
 
 export function createProject(name: string, units: Units, time: number): Project {
   return {

@@ -1,20 +1,25 @@
-import { METRIC_UNITS, type Units } from '@/quantities/units';
+import * as z from 'zod/mini';
 
-import { DEFAULT_MAP_SETTINGS, type MapSettings } from './mapSettings';
+import { METRIC_UNITS } from '@/quantities/units';
+
+import { DEFAULT_MAP_SETTINGS, mapSettingsSchema } from './mapSettings';
+import { unitsSchema } from './valueSchemas';
 
 export const PAPER_SIZES = ['a4', 'letter'] as const;
 
 export type PaperSize = (typeof PAPER_SIZES)[number];
 
-export interface Settings {
+export const settingsSchema = z.object({
   /** Defaults for new projects. */
-  units: Units;
-  /** Decimal places of displayed lengths, areas and volumes, from 2 to 4. */
-  decimals: number;
-  usesSystemKeyboard: boolean;
-  paperSize: PaperSize;
-  map: MapSettings;
-}
+  units: unitsSchema,
+  /** Decimal places of displayed lengths, areas and volumes. */
+  decimals: z.int().check(z.gte(2), z.lte(4)),
+  usesSystemKeyboard: z.boolean(),
+  paperSize: z.enum(PAPER_SIZES),
+  map: mapSettingsSchema,
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
 
 export const DEFAULT_SETTINGS: Settings = {
   units: METRIC_UNITS,

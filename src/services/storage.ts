@@ -1,1 +1,6 @@
-export interface StorageServices {}
+import type { StoreOpener } from '@/storage/shareStore';
+
+export interface StorageServices {
+  /** Every call resolves to the same store. */
+  openStore: StoreOpener;
+}

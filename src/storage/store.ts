@@ -5,10 +5,28 @@ import type { Dataset, DatasetSummary } from '@/model/dataset';
 import type { Note } from '@/model/note';
 import type { PointList } from '@/model/pointList';
 import type { Project, ProjectSummary } from '@/model/project';
+import type { ProjectContents } from '@/model/projectContents';
 import type { Settings } from '@/model/settings';
 
 /** A function runs inside the write queue, so what it reads cannot change before the commit. */
 export type ChangeSource = ChangeSet | (() => ChangeSet | Promise<ChangeSet>);
+
+/** Identifies the result of one read method: its subject, then its argument. */
+export type ReadKey =
+  | readonly ['settings' | 'projects' | 'unreadableRecords']
+  | readonly ['project' | 'calculations' | 'notes' | 'points' | 'datasets', projectId: string]
+  | readonly ['calculation' | 'dataset', recordId: string];
+
+export type ChangeListener = (changedKeys: readonly ReadKey[]) => void | Promise<void>;
+
+/** A stored record that fails validation. It stays in the database unchanged. */
+export interface UnreadableRecord {
+  subject: 'settings' | 'project' | 'calculation' | 'result' | 'note' | 'points' | 'dataset';
+  id: string;
+  /** Empty for the settings. */
+  projectId: string;
+  reason: 'damaged' | 'newerVersion';
+}
 
 /** All of the user's data, as plain immutable objects. A write resolves only once it is durable. */
 export interface Store {
@@ -23,6 +41,7 @@ export interface Store {
   deleteProject(projectId: string): Promise<void>;
 
   listCalculations(projectId: string): Promise<CalculationSummary[]>;
+  /** Rejects with `UnreadableRecordError`, as does `getDataset`. Lists omit such records. */
   getCalculation(calculationId: string): Promise<Calculation | null>;
   listNotes(projectId: string): Promise<Note[]>;
   getPoints(projectId: string): Promise<PointList>;
@@ -35,4 +54,16 @@ export interface Store {
    * A large write reports progress and can be cancelled through `options`.
    */
   write(projectId: string, changes: ChangeSource, options?: JobOptions): Promise<ChangeSet>;
+
+  /** Reads every readable record of a project with no write in between. */
+  getProjectContents(projectId: string, options?: JobOptions): Promise<ProjectContents>;
+  /** Adds all of the projects, with their times unchanged, or none. Never replaces a record. */
+  addProjectContents(projects: readonly ProjectContents[], options?: JobOptions): Promise<void>;
+  /** Sets `lastBackupAt` and leaves `updatedAt` unchanged. */
+  recordBackup(projectIds: readonly string[], time: number): Promise<void>;
+
+  /** The unreadable records that reads have found since the store was opened. */
+  listUnreadableRecords(): Promise<UnreadableRecord[]>;
+  /** A write resolves after its listeners have settled. Returns the function that unsubscribes. */
+  subscribe(listener: ChangeListener): () => void;
 }

@@ -1,5 +1,9 @@
 import type { StorageServices } from '@/services/storage';
+import { openStore } from '@/storage/openStore';
+import { shareStore } from '@/storage/shareStore';
+
+import { openSqliteAdapter } from './sqliteAdapter';
 
 export function createStorageServices(): StorageServices {
-  return {};
+  return { openStore: shareStore(() => openStore(openSqliteAdapter)) };
 }

@@ -1,0 +1,43 @@
+import { JobCancelledError } from '@/domain/job';
+import {
+  DuplicatePointNameError,
+  InvalidRecordError,
+  MissingProjectError,
+  NewerDatabaseError,
+  StorageFullError,
+  StorageUnavailableError,
+  UnreadableRecordError,
+} from '@/storage/errors';
+
+export function describeOpenError(error: unknown): string {
+  if (error instanceof NewerDatabaseError) {
+    return 'Your projects were saved by a newer version of this app. They are untouched. Update the app to open them.';
+  }
+  if (error instanceof StorageUnavailableError) {
+    return 'This browser does not let the app save anything. Allow site data, leave private browsing and use an https address.';
+  }
+  return 'Your projects could not be opened. Nothing has been erased. Check that the device has free space, then try again.';
+}
+
+export function describeReadError(error: unknown): string {
+  if (!(error instanceof UnreadableRecordError)) return 'This could not be opened. Try again.';
+  return error.record.reason === 'newerVersion'
+    ? 'This was saved by a newer version of the app. Update the app to open it.'
+    : 'The saved copy is damaged and has been left as it is. Restore a backup to get it back.';
+}
+
+export function describeWriteError(error: unknown): string {
+  if (error instanceof StorageFullError) {
+    return 'Not saved: storage is full. Free some space on this device, then try again.';
+  }
+  if (error instanceof DuplicatePointNameError) {
+    return `Not saved: this project already has a point named ${error.pointName}.`;
+  }
+  if (error instanceof MissingProjectError) return 'Not saved: this project has been deleted.';
+  if (error instanceof InvalidRecordError) {
+    return 'Not saved: a value cannot be stored. Check your entries.';
+  }
+  if (error instanceof UnreadableRecordError) return `Not saved. ${describeReadError(error)}`;
+  if (error instanceof JobCancelledError) return 'Cancelled. Nothing was changed.';
+  return 'Not saved. Check that the device has free space, then try again.';
+}

@@ -1,0 +1,70 @@
+import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { requireValue } from '@/domain/outcome';
+import type { Calculation, CalculationSummary } from '@/model/calculation';
+import type { Dataset, DatasetSummary } from '@/model/dataset';
+import type { Note } from '@/model/note';
+import type { PointList } from '@/model/pointList';
+import type { ProjectSummary } from '@/model/project';
+import type { Settings } from '@/model/settings';
+import type { ReadKey, UnreadableRecord } from '@/storage/store';
+
+import { SETTINGS_KEY } from './queryClient';
+import { useStore } from './storeContext';
+
+/** A null `id` disables the query. */
+function useQueryById<Data>(
+  subject: ReadKey[0],
+  id: string | null,
+  readData: (id: string) => Promise<Data>,
+): UseQueryResult<Data> {
+  return useQuery({
+    queryKey: [subject, id],
+    queryFn: id === null ? skipToken : () => readData(id),
+  });
+}
+
+/** `DataProvider` loads the settings before it renders its children. */
+export function useSettings(): Settings {
+  const { data } = useQuery({ queryKey: SETTINGS_KEY, queryFn: useStore().getSettings });
+  return requireValue(data, 'settings');
+}
+
+export function useProjects(): UseQueryResult<ProjectSummary[]> {
+  return useQuery({ queryKey: ['projects'] satisfies ReadKey, queryFn: useStore().listProjects });
+}
+
+export function useProject(projectId: string | null): UseQueryResult<ProjectSummary | null> {
+  return useQueryById('project', projectId, useStore().getProject);
+}
+
+export function useCalculations(projectId: string | null): UseQueryResult<CalculationSummary[]> {
+  return useQueryById('calculations', projectId, useStore().listCalculations);
+}
+
+export function useCalculation(calculationId: string | null): UseQueryResult<Calculation | null> {
+  return useQueryById('calculation', calculationId, useStore().getCalculation);
+}
+
+export function useNotes(projectId: string | null): UseQueryResult<Note[]> {
+  return useQueryById('notes', projectId, useStore().listNotes);
+}
+
+export function usePoints(projectId: string | null): UseQueryResult<PointList> {
+  return useQueryById('points', projectId, useStore().getPoints);
+}
+
+export function useDatasets(projectId: string | null): UseQueryResult<DatasetSummary[]> {
+  return useQueryById('datasets', projectId, useStore().listDatasets);
+}
+
+export function useDataset(datasetId: string | null): UseQueryResult<Dataset | null> {
+  return useQueryById('dataset', datasetId, useStore().getDataset);
+}
+
+export function useUnreadableRecords(): UseQueryResult<UnreadableRecord[]> {
+  return useQuery({
+    queryKey: ['unreadableRecords'] satisfies ReadKey,
+    queryFn: useStore().listUnreadableRecords,
+  });
+}

@@ -1,0 +1,10 @@
+import { createContext, use } from 'react';
+
+import { requireValue } from '@/domain/outcome';
+import type { Store } from '@/storage/store';
+
+export const StoreContext = createContext<Store | null>(null);
+
+export function useStore(): Store {
+  return requireValue(use(StoreContext), 'StoreContext');
+}

@@ -1,0 +1,131 @@
+import * as z from 'zod/mini';
+
+import { QUANTITY_KINDS } from '@/domain/quantity';
+import type { Report } from '@/reports/report';
+import { SHAPE_ROLES, type Sketch } from '@/reports/sketch';
+
+import { vertexSchema } from './datasets/linework';
+
+// The type annotations detect a missing required property but not a missing optional one, so
+// objects that can have optional properties are loose: they keep the keys that they do not list.
+
+const quantityKindSchema = z.enum(QUANTITY_KINDS);
+const roleSchema = z.enum(SHAPE_ROLES);
+
+const richTextSchema = z.union([
+  z.string(),
+  z.array(z.union([z.string(), z.looseObject({ kind: quantityKindSchema, value: z.number() })])),
+]);
+
+const positionShape = { e: z.number(), n: z.number() };
+const axisSchema = z.looseObject({ label: z.string(), kind: quantityKindSchema });
+
+const shapeSchema = z.discriminatedUnion('type', [
+  z.looseObject({
+    type: z.literal('path'),
+    role: roleSchema,
+    vertices: z.array(vertexSchema),
+    isClosed: z.boolean(),
+    shade: z.optional(z.number()),
+    isBorderless: z.optional(z.boolean()),
+    label: z.optional(richTextSchema),
+  }),
+  z.looseObject({
+    type: z.literal('marker'),
+    role: roleSchema,
+    ...positionShape,
+    label: z.optional(richTextSchema),
+  }),
+  z.looseObject({
+    type: z.literal('label'),
+    role: roleSchema,
+    ...positionShape,
+    label: richTextSchema,
+  }),
+]);
+
+const sketchSchema: z.ZodMiniType<Sketch> = z.looseObject({
+  title: z.string(),
+  frame: z.discriminatedUnion('type', [
+    z.looseObject({ type: z.literal('project') }),
+    z.looseObject({ type: z.literal('local') }),
+    z.looseObject({
+      type: z.literal('chart'),
+      horizontalAxis: axisSchema,
+      verticalAxis: axisSchema,
+    }),
+  ]),
+  shapes: z.array(shapeSchema),
+  caption: z.optional(richTextSchema),
+  legend: z.optional(
+    z.array(
+      z.looseObject({ role: roleSchema, shade: z.optional(z.number()), label: richTextSchema }),
+    ),
+  ),
+});
+
+const cellSchema = z.nullable(z.union([z.number(), z.string()]));
+
+const columnSchema = z.looseObject({
+  key: z.string(),
+  label: z.string(),
+  kind: z.enum([...QUANTITY_KINDS, 'text']),
+});
+
+const valueSchema = z.extend(columnSchema, { value: cellSchema });
+
+const draftEditSchema = z.discriminatedUnion('type', [
+  z.object({
+    type: z.literal('setText'),
+    path: z.array(z.union([z.string(), z.number()])),
+    text: z.string(),
+  }),
+  z.object({
+    type: z.literal('insertRow'),
+    tableKey: z.string(),
+    rowIndex: z.int(),
+    cells: z.record(z.string(), z.string()),
+  }),
+]);
+
+export const reportSchema: z.ZodMiniType<Report> = z.looseObject({
+  headline: z.array(valueSchema),
+  values: z.array(valueSchema),
+  checks: z.array(
+    z.looseObject({
+      key: z.string(),
+      label: z.string(),
+      isPassed: z.boolean(),
+      detail: richTextSchema,
+    }),
+  ),
+  warnings: z.array(z.looseObject({ code: z.string(), message: richTextSchema })),
+  suggestions: z.array(
+    z.looseObject({
+      title: richTextSchema,
+      detail: richTextSchema,
+      edits: z.array(draftEditSchema),
+    }),
+  ),
+  sketches: z.array(sketchSchema),
+  tables: z.array(
+    z.looseObject({
+      key: z.string(),
+      title: z.string(),
+      columns: z.array(columnSchema),
+      rows: z.array(z.array(cellSchema)),
+    }),
+  ),
+  passages: z.array(z.looseObject({ title: z.string(), text: richTextSchema })),
+  points: z.array(
+    z.looseObject({
+      key: z.string(),
+      name: z.string(),
+      code: z.nullable(z.string()),
+      ...positionShape,
+      z: z.nullable(z.number()),
+    }),
+  ),
+  levels: z.array(z.looseObject({ key: z.string(), name: z.string(), z: z.number() })),
+  method: z.string(),
+});

@@ -1,0 +1,74 @@
+import { Database, Model, Q, type AppSchema, type DatabaseAdapter } from '@nozbe/watermelondb';
+import type { SchemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
+
+import { StorageFullError } from '../errors';
+
+export interface DatabaseDefinition {
+  name: string;
+  schema: AppSchema;
+  migrations: SchemaMigrations;
+}
+
+/** The adapter's `batch` must be atomic, and durable when it completes. */
+export type AdapterOpener = (definition: DatabaseDefinition) => Promise<DatabaseAdapter>;
+
+export type Operation = Parameters<DatabaseAdapter['batch']>[0][number];
+
+/** SQLITE_FULL as worded by SQLite on every platform, and IndexedDB's error name. */
+const STORAGE_FULL_PATTERN = /disk is full|SQLITE_FULL|QuotaExceeded/i;
+
+export function buildRowOperation<Row extends { id: string }>(
+  type: 'create' | 'update',
+  table: string,
+  row: Row,
+): Operation {
+  return [type, table, { ...row, _status: 'created', _changed: '' }];
+}
+
+export function buildDeleteOperation(table: string, id: string): Operation {
+  return ['destroyPermanently', table, id];
+}
+
+/**
+ * Reads and writes raw rows. It creates no `Model` instance, because the model cache keeps the
+ * values of a failed write and makes large fetches quadratic on Android.
+ */
+export class Connection {
+  private readonly database: Database;
+
+  constructor(adapter: DatabaseAdapter) {
+    const modelClasses = Object.keys(adapter.schema.tables).map(
+      (tableName) =>
+        class extends Model {
+          static override table = tableName;
+        },
+    );
+    this.database = new Database({ adapter, modelClasses });
+  }
+
+  fetchAll<Row>(table: string): Promise<Row[]> {
+    return this.database.get(table).query().unsafeFetchRaw();
+  }
+
+  fetchByProject<Row>(table: string, projectId: string): Promise<Row[]> {
+    return this.database.get(table).query(Q.where('project_id', projectId)).unsafeFetchRaw();
+  }
+
+  /** The order of the rows is unspecified. */
+  fetchByIds<Row>(table: string, ids: readonly string[]): Promise<Row[]> {
+    return this.database
+      .get(table)
+      .query(Q.where('id', Q.oneOf([...ids])))
+      .unsafeFetchRaw();
+  }
+
+  /** Runs `operations` in one transaction. */
+  async runBatch(operations: Operation[]): Promise<void> {
+    if (operations.length === 0) return;
+    try {
+      await this.database.adapter.batch(operations);
+    } catch (error) {
+      throw STORAGE_FULL_PATTERN.test(String(error)) ? new StorageFullError(error) : error;
+    }
+  }
+}

@@ -1,0 +1,46 @@
+import type { UnreadableRecord } from './store';
+
+export class StorageFullError extends Error {
+  constructor(cause: unknown) {
+    super('The device or the storage quota has no space for the write', { cause });
+  }
+}
+
+export class StorageUnavailableError extends Error {
+  constructor(apiName: string, cause?: unknown) {
+    super(`${apiName} is unavailable, so writes cannot be made durable`, { cause });
+  }
+}
+
+export class NewerDatabaseError extends Error {
+  constructor(storedVersion: number, supportedVersion: number) {
+    super(`Stored schema version ${storedVersion} exceeds supported version ${supportedVersion}`);
+  }
+}
+
+export class DuplicatePointNameError extends Error {
+  readonly pointName: string;
+
+  constructor(pointName: string) {
+    super(`Point name "${pointName}" is not unique in its project`);
+    this.pointName = pointName;
+  }
+}
+
+export class MissingProjectError extends Error {
+  constructor(projectId: string) {
+    super(`No project has projectId "${projectId}"`);
+  }
+}
+
+/** A write holds a record that could not be read back, or that belongs to another project. */
+export class InvalidRecordError extends Error {}
+
+export class UnreadableRecordError extends Error {
+  readonly record: UnreadableRecord;
+
+  constructor(record: UnreadableRecord) {
+    super(`The ${record.subject} record with id "${record.id}" is unreadable: ${record.reason}`);
+    this.record = record;
+  }
+}

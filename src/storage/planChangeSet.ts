@@ -1,0 +1,53 @@
+import { runJob, type JobOptions } from '@/domain/job';
+import type { ChangeSet } from '@/model/changeSet';
+import type { Project, ProjectSummary } from '@/model/project';
+
+import type { WritePlan } from './records/writePlan';
+import { planCalculationChanges } from './repositories/calculationRepository';
+import { planDatasetChanges } from './repositories/datasetRepository';
+import { planNoteChanges } from './repositories/noteRepository';
+import { planPointChanges, readPoints } from './repositories/pointRepository';
+import { hasChanges, type ReadContext } from './repositories/repository';
+
+/**
+ * Adds the record changes to `plan`. Returns the changed project, which the caller writes, and the
+ * inverse changes, which have no keys if `changes` is empty.
+ */
+export async function planChangeSet(
+  context: ReadContext,
+  plan: WritePlan,
+  previous: ProjectSummary,
+  changes: ChangeSet,
+  options: JobOptions,
+): Promise<{ project: ProjectSummary; inverse: ChangeSet }> {
+  const { id, createdAt, calculationCount, noteCount, pointCount } = previous;
+  // `changes.project` can be a whole, outdated summary, whose identity and counts must not apply.
+  const fixedValues = { id, createdAt, calculationCount, noteCount, pointCount };
+  const project = { ...previous, ...changes.project, ...fixedValues };
+  const inverse: ChangeSet = {};
+
+  const changedKeys = Object.keys(changes.project ?? {}) as (keyof Project)[];
+  if (changedKeys.length > 0) {
+    inverse.project = Object.fromEntries(changedKeys.map((key) => [key, previous[key]]));
+  }
+  if (hasChanges(changes.points)) {
+    const points = await readPoints(context, id);
+    const planned = await runJob(planPointChanges(plan, id, points, changes.points), options);
+    inverse.points = planned.inverse;
+    project.pointCount = planned.recordCount;
+  }
+  if (hasChanges(changes.calculations)) {
+    const planned = await planCalculationChanges(context, plan, id, changes.calculations);
+    inverse.calculations = planned.inverse;
+    project.calculationCount = planned.recordCount;
+  }
+  if (hasChanges(changes.notes)) {
+    const planned = await planNoteChanges(context, plan, id, changes.notes);
+    inverse.notes = planned.inverse;
+    project.noteCount = planned.recordCount;
+  }
+  if (hasChanges(changes.datasets)) {
+    inverse.datasets = (await planDatasetChanges(context, plan, id, changes.datasets)).inverse;
+  }
+  return { project, inverse };
+}

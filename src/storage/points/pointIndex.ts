@@ -1,0 +1,44 @@
+import type { SurveyPoint } from '@/model/point';
+
+const MAX_OVERLAY_SIZE = 1000;
+
+/**
+ * An immutable lookup of points by key, built on first use. A small change shares the map of its
+ * predecessor under an overlay, so a capture does not index the whole project again.
+ */
+export class PointIndex {
+  private pointsByKey: Map<string, SurveyPoint> | null = null;
+  /** An undefined value marks a removed key. */
+  private overlay = new Map<string, SurveyPoint | undefined>();
+
+  constructor(
+    private readonly points: readonly SurveyPoint[],
+    private readonly getKey: (point: SurveyPoint) => string,
+  ) {}
+
+  findPoint(key: string): SurveyPoint | undefined {
+    if (this.overlay.has(key)) return this.overlay.get(key);
+    if (!this.pointsByKey) {
+      this.pointsByKey = new Map();
+      for (const point of this.points) this.pointsByKey.set(this.getKey(point), point);
+    }
+    return this.pointsByKey.get(key);
+  }
+
+  /** `points` is this index's list without `oldPoints` and with `newPoints`. */
+  deriveIndex(
+    points: readonly SurveyPoint[],
+    oldPoints: readonly SurveyPoint[],
+    newPoints: readonly SurveyPoint[],
+  ): PointIndex {
+    const index = new PointIndex(points, this.getKey);
+    const overlaySize = this.overlay.size + oldPoints.length + newPoints.length;
+    if (this.pointsByKey && overlaySize <= MAX_OVERLAY_SIZE) {
+      index.pointsByKey = this.pointsByKey;
+      index.overlay = new Map(this.overlay);
+      for (const point of oldPoints) index.overlay.set(this.getKey(point), undefined);
+      for (const point of newPoints) index.overlay.set(this.getKey(point), point);
+    }
+    return index;
+  }
+}

@@ -1,0 +1,29 @@
+import { JobCancelledError, type JobOptions } from '@/domain/job';
+
+const SLICE_DURATION_MS = 40;
+
+/**
+ * The counterpart of a `Job`'s `yield` for a loop that awaits I/O. The browser adapter answers
+ * from memory, so without a checkpoint such a loop would never let the interface paint.
+ */
+export function createCheckpoint({ signal, onProgress }: JobOptions = {}): (
+  fraction?: number,
+) => Promise<void> {
+  let sliceEndTime = Date.now() + SLICE_DURATION_MS;
+  return async (fraction = 0) => {
+    if (Date.now() >= sliceEndTime) {
+      onProgress?.(fraction);
+      await new Promise((resolve) => setTimeout(resolve, 0));
+      sliceEndTime = Date.now() + SLICE_DURATION_MS;
+    }
+    if (signal?.aborted) throw new JobCancelledError();
+  };
+}
+
+/** Options for a step that covers the interval from `start` to `end` of the whole progress. */
+export function scaleJobOptions(options: JobOptions, start: number, end: number): JobOptions {
+  return {
+    signal: options.signal,
+    onProgress: (fraction) => options.onProgress?.(start + fraction * (end - start)),
+  };
+}

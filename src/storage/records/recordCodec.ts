@@ -1,0 +1,60 @@
+import * as z from 'zod/mini';
+
+import { calculationResultSchema, calculationSummarySchema } from '@/model/calculation';
+import { datasetPayloadSchema, datasetSummarySchema } from '@/model/dataset';
+import { draftSchema, pointSnapshotSchema } from '@/model/draft';
+import { applyMigrations, type Migrations } from '@/model/migrations';
+import { noteSchema } from '@/model/note';
+import { projectSummarySchema } from '@/model/project';
+import { settingsSchema } from '@/model/settings';
+
+import type { RecordTable } from '../database/schema';
+import { InvalidRecordError } from '../errors';
+import { pointColumnsSchema } from '../points/pointColumns';
+
+/** The version of the JSON in every row. Increment it when a schema below changes. */
+export const RECORD_VERSION = 1;
+
+/** Applied on read; a row keeps its version until its record is next written. */
+export const RECORD_MIGRATIONS: Migrations<{ table: RecordTable; value: unknown }> = {};
+
+const RECORD_SCHEMAS = {
+  settings: settingsSchema,
+  projects: projectSummarySchema,
+  calculations: calculationSummarySchema,
+  drafts: z.object({ inputVersion: z.int(), draft: draftSchema }),
+  point_sets: z.array(pointSnapshotSchema),
+  results: calculationResultSchema,
+  notes: noteSchema,
+  point_pages: pointColumnsSchema,
+  datasets: datasetSummarySchema,
+  dataset_payloads: datasetPayloadSchema,
+} satisfies Record<RecordTable, z.ZodMiniType>;
+
+export type RecordValue<Table extends RecordTable> = z.infer<(typeof RECORD_SCHEMAS)[Table]>;
+
+/** Returns a copy of `value` without the properties that `table` does not store. */
+export function validateRecord<Table extends RecordTable>(
+  table: Table,
+  value: unknown,
+): RecordValue<Table> {
+  const result = z.safeParse(RECORD_SCHEMAS[table], value);
+  if (result.success) return result.data as RecordValue<Table>;
+  const [{ code, path }] = result.error.issues;
+  throw new InvalidRecordError(`A record of table "${table}" has ${code} at "${path.join('.')}"`);
+}
+
+/** Validates first: JSON turns NaN and Infinity into null, which could not be read back. */
+export function encodeRecord(table: RecordTable, value: unknown): string {
+  return JSON.stringify(validateRecord(table, value));
+}
+
+export function decodeRecord<Table extends RecordTable>(
+  table: Table,
+  json: string,
+  version: number,
+): RecordValue<Table> {
+  const record = { table, value: JSON.parse(json) };
+  const { value } = applyMigrations(record, RECORD_MIGRATIONS, version, RECORD_VERSION);
+  return validateRecord(table, value);
+}

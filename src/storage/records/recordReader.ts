@@ -1,0 +1,94 @@
+import { readBlob } from '../database/blobs';
+import type { Connection } from '../database/connection';
+import type { RecordRow, RecordTable } from '../database/schema';
+import { UnreadableRecordError } from '../errors';
+import { createCheckpoint } from '../progress';
+import type { UnreadableRecord } from '../store';
+import { decodeRecord, RECORD_VERSION, type RecordValue } from './recordCodec';
+import type { UnreadableRecords } from './unreadableRecords';
+
+/** Resolves to null in place of an `UnreadableRecordError`, which the reader has reported. */
+export async function skipUnreadable<Value>(read: Promise<Value>): Promise<Value | null> {
+  try {
+    return await read;
+  } catch (error) {
+    if (error instanceof UnreadableRecordError) return null;
+    throw error;
+  }
+}
+
+/** Reads validated records, and reports those that are unreadable. */
+export class RecordReader {
+  constructor(
+    private readonly connection: Connection,
+    private readonly unreadableRecords: UnreadableRecords,
+  ) {}
+
+  /** Without `projectId`, lists the whole table. */
+  listRows(table: RecordTable, projectId?: string): Promise<RecordRow[]> {
+    return projectId === undefined
+      ? this.connection.fetchAll(table)
+      : this.connection.fetchByProject(table, projectId);
+  }
+
+  /** Omits unreadable records. */
+  async listRecords<Table extends RecordTable>(
+    table: Table,
+    projectId?: string,
+  ): Promise<RecordValue<Table>[]> {
+    const passCheckpoint = createCheckpoint();
+    const values: RecordValue<Table>[] = [];
+    for (const row of await this.listRows(table, projectId)) {
+      const value = await skipUnreadable(this.decodeRow(table, row));
+      if (value) values.push(value);
+      await passCheckpoint();
+    }
+    return values;
+  }
+
+  async findRecord<Table extends RecordTable>(
+    table: Table,
+    id: string,
+  ): Promise<RecordValue<Table> | null> {
+    const [row] = await this.connection.fetchByIds<RecordRow>(table, [id]);
+    return row ? this.decodeRow(table, row) : null;
+  }
+
+  /** For a part of another record, whose absence means that the record is damaged. */
+  async requireRecord<Table extends RecordTable>(
+    table: Table,
+    id: string,
+    projectId: string,
+  ): Promise<RecordValue<Table>> {
+    const value = await this.findRecord(table, id);
+    if (value === null) throw this.reportRow(table, { id, project_id: projectId }, 'damaged');
+    return value;
+  }
+
+  async decodeRow<Table extends RecordTable>(
+    table: Table,
+    row: RecordRow,
+  ): Promise<RecordValue<Table>> {
+    if (row.version > RECORD_VERSION) throw this.reportRow(table, row, 'newerVersion');
+    const json =
+      row.chunk_count > 0
+        ? await readBlob(this.connection, row.blob_id, row.chunk_count)
+        : row.json;
+    if (json === null) throw this.reportRow(table, row, 'damaged');
+    try {
+      return decodeRecord(table, json, row.version);
+    } catch {
+      throw this.reportRow(table, row, 'damaged');
+    }
+  }
+
+  private reportRow(
+    table: RecordTable,
+    { id, project_id: projectId }: Pick<RecordRow, 'id' | 'project_id'>,
+    reason: UnreadableRecord['reason'],
+  ): UnreadableRecordError {
+    return new UnreadableRecordError(
+      this.unreadableRecords.addRecord(table, { id, projectId, reason }),
+    );
+  }
+}

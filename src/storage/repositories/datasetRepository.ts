@@ -1,0 +1,61 @@
+import type { RecordChanges } from '@/model/changeSet';
+import type { Dataset, DatasetSummary } from '@/model/dataset';
+
+import { validateRecord } from '../records/recordCodec';
+import { skipUnreadable } from '../records/recordReader';
+import type { WritePlan } from '../records/writePlan';
+import {
+  compareByCreation,
+  indexChanges,
+  invertUpdates,
+  type PlannedChanges,
+  type ReadContext,
+} from './repository';
+
+export function listDatasets(
+  { cache, reader }: ReadContext,
+  projectId: string,
+): Promise<DatasetSummary[]> {
+  return cache.readValue(['datasets', projectId], async () =>
+    (await reader.listRecords('datasets', projectId)).sort(compareByCreation),
+  );
+}
+
+export function readDataset({ cache, reader }: ReadContext, id: string): Promise<Dataset | null> {
+  return cache.readValue(['dataset', id], async () => {
+    const summary = await reader.findRecord('datasets', id);
+    if (!summary) return null;
+    const payload = await reader.requireRecord('dataset_payloads', id, summary.projectId);
+    return { ...summary, ...payload };
+  });
+}
+
+/** An unreadable dataset can be deleted, with no inverse, but cannot be replaced. */
+export async function planDatasetChanges(
+  context: ReadContext,
+  plan: WritePlan,
+  projectId: string,
+  changes: RecordChanges<Dataset>,
+): Promise<PlannedChanges<Dataset>> {
+  const updates = indexChanges(projectId, changes);
+  const summaries = (await listDatasets(context, projectId)).filter(({ id }) => !updates.has(id));
+  const replacedDatasets: Dataset[] = [];
+  for (const [id, dataset] of updates) {
+    const read = readDataset(context, id);
+    const previous = await (dataset ? read : skipUnreadable(read));
+    if (previous) replacedDatasets.push(previous);
+    if (dataset) {
+      const summary = validateRecord('datasets', dataset);
+      summaries.push(summary);
+      plan.putRecord('datasets', summary, summary);
+      if (dataset.content !== previous?.content)
+        plan.putRecord('dataset_payloads', summary, dataset);
+    } else {
+      plan.deleteRecord('datasets', { id, projectId });
+      plan.deleteRecord('dataset_payloads', { id, projectId });
+    }
+    plan.setReadResult(['dataset', id], dataset);
+  }
+  plan.setReadResult(['datasets', projectId], summaries.sort(compareByCreation));
+  return { inverse: invertUpdates(updates, replacedDatasets), recordCount: summaries.length };
+}

@@ -1,0 +1,59 @@
+import { scaleProgress, type Job } from '@/domain/job';
+import type { RecordChanges } from '@/model/changeSet';
+import type { SurveyPoint } from '@/model/point';
+
+import { applyPointUpdates } from '../points/applyPointUpdates';
+import { createPagedPoints, type PagedPoints, type PointPage } from '../points/pagedPoints';
+import { convertToColumns, convertToPoints } from '../points/pointColumns';
+import { createCheckpoint } from '../progress';
+import { skipUnreadable } from '../records/recordReader';
+import type { WritePlan } from '../records/writePlan';
+import { indexChanges, type PlannedChanges, type ReadContext } from './repository';
+
+function getPageId(projectId: string, pageIndex: number): string {
+  return `${projectId}/${pageIndex}`;
+}
+
+function parsePageIndex(pageId: string): number {
+  return Number(pageId.split('/')[1]);
+}
+
+export function readPoints(
+  { cache, reader }: ReadContext,
+  projectId: string,
+): Promise<PagedPoints> {
+  return cache.readValue(['points', projectId], async () => {
+    const passCheckpoint = createCheckpoint();
+    const pages: PointPage[] = [];
+    for (const row of await reader.listRows('point_pages', projectId)) {
+      const pageIndex = parsePageIndex(row.id);
+      const columns = await skipUnreadable(reader.decodeRow('point_pages', row));
+      while (pages.length < pageIndex) pages.push([]);
+      pages[pageIndex] = columns && convertToPoints(columns);
+      await passCheckpoint();
+    }
+    return createPagedPoints(pages);
+  });
+}
+
+export function* planPointChanges(
+  plan: WritePlan,
+  projectId: string,
+  previous: PagedPoints,
+  changes: RecordChanges<SurveyPoint>,
+): Job<PlannedChanges<SurveyPoint>> {
+  const { points, inverse } = yield* scaleProgress(
+    applyPointUpdates(previous, indexChanges(projectId, changes)),
+    0,
+    0.6,
+  );
+  for (const [pageIndex, page] of points.pages.entries()) {
+    if (!page || page === previous.pages[pageIndex]) continue;
+    const address = { id: getPageId(projectId, pageIndex), projectId };
+    if (page.length === 0) plan.deleteRecord('point_pages', address);
+    else plan.putRecord('point_pages', address, convertToColumns(page));
+    yield 0.6 + (0.4 * pageIndex) / points.pages.length;
+  }
+  plan.setReadResult(['points', projectId], points);
+  return { inverse, recordCount: points.list.all.length };
+}
