@@ -16,7 +16,15 @@ export function buildProject(values: Partial<Project> = {}): Project {
 }
 
 export function buildPoint(projectId: string, name: string, values: Partial<SurveyPoint> = {}) {
-  return createPoint({ projectId, name, e: 1000, n: 2000, source: 'typed', createdAt: RECORD_TIME, ...values });
+  return createPoint({
+    projectId,
+    name,
+    e: 1000,
+    n: 2000,
+    source: 'typed',
+    createdAt: RECORD_TIME,
+    ...values,
+  });
 }
 
 /** Imported points P1 to P`pointCount`, scattered over 1 km² with UTM-sized coordinates. */
@@ -47,7 +55,10 @@ export function buildNote(projectId: string, values: Partial<Note> = {}): Note {
 }
 
 /** An empty draft unless `values` says otherwise. */
-export function buildCalculation(projectId: string, values: Partial<Calculation> = {}): Calculation {
+export function buildCalculation(
+  projectId: string,
+  values: Partial<Calculation> = {},
+): Calculation {
   return {
     id: createId(),
     projectId,
@@ -83,5 +94,12 @@ export function buildDataset(projectId: string, values: Partial<Dataset> = {}) {
 }
 
 export function buildProjectContents(values: Partial<ProjectContents> = {}): ProjectContents {
-  return { project: buildProject(), calculations: [], notes: [], points: [], datasets: [], ...values };
+  return {
+    project: buildProject(),
+    calculations: [],
+    notes: [],
+    points: [],
+    datasets: [],
+    ...values,
+  };
 }
