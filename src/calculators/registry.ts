@@ -1,6 +1,7 @@
 import { COGO_CALCULATORS } from './cogo';
 import type { CalculatorDefinition } from './core/definition';
 import { ROAD_CALCULATORS } from './roads';
+import { asStakedCalculator } from './stakeout/asStaked';
 import { SURFACE_CALCULATORS } from './surfaces';
 import { TRAVERSE_CALCULATORS } from './traverses';
 
@@ -15,7 +16,7 @@ export const PRIMARY_TYPES = ['traverse', 'area', 'curve', 'volume'];
 export const CALCULATOR_GROUPS: CalculatorGroup[] = [
   { title: 'Coordinate geometry', calculators: COGO_CALCULATORS },
   { title: 'Control, boundaries and levels', calculators: TRAVERSE_CALCULATORS },
-  { title: 'Roads', calculators: ROAD_CALCULATORS },
+  { title: 'Roads and setting out', calculators: [...ROAD_CALCULATORS, asStakedCalculator] },
   { title: 'Surfaces', calculators: SURFACE_CALCULATORS },
 ];
 

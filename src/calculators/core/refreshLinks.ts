@@ -1,0 +1,48 @@
+import type { DatasetSummary } from '@/model/dataset';
+import type { Draft, PointSnapshot } from '@/model/draft';
+import { createSnapshot, isPlotted, type SurveyPoint } from '@/model/point';
+
+import { createLinkedPoint } from './draft';
+import type { Fields } from './fields';
+import { mapDraft, mapPreserving } from './mapDraft';
+
+export interface LinkTargets {
+  findPoint(pointId: string): SurveyPoint | undefined;
+  findDataset(datasetId: string): DatasetSummary | undefined;
+}
+
+/** A deleted point, or one that has lost its grid position, keeps its last snapshot. */
+function refreshSnapshot(snapshot: PointSnapshot, targets: LinkTargets): PointSnapshot {
+  const point = targets.findPoint(snapshot.pointId);
+  if (!point || !isPlotted(point)) return snapshot;
+  const isUnchanged =
+    point.e === snapshot.e &&
+    point.n === snapshot.n &&
+    point.z === snapshot.z &&
+    point.name === snapshot.name;
+  return isUnchanged ? snapshot : createSnapshot(point);
+}
+
+/** Reads every linked point and dataset again. Returns `draft` itself when none has changed. */
+export function refreshLinks(fields: Fields, draft: Draft, targets: LinkTargets): Draft {
+  return mapDraft(fields, draft, (value) => {
+    if (typeof value !== 'object') return value;
+    if (value.type === 'pointSet') {
+      const points = mapPreserving(value.points, (snapshot) => refreshSnapshot(snapshot, targets));
+      return points === value.points ? value : { ...value, points };
+    }
+    if (value.type === 'point' && value.link) {
+      const link = refreshSnapshot(value.link, targets);
+      if (link === value.link) return value;
+      const point = createLinkedPoint(link, draft.format);
+      const hasTypedElevation = link.z === null && value.link.z === null;
+      return hasTypedElevation ? { ...point, z: value.z } : point;
+    }
+    if (value.type === 'dataset' && value.link) {
+      const dataset = targets.findDataset(value.link.datasetId);
+      if (!dataset || dataset.revision === value.link.revision) return value;
+      return { ...value, link: { ...value.link, name: dataset.name, revision: dataset.revision } };
+    }
+    return value;
+  });
+}
