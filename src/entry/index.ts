@@ -1,9 +1,12 @@
 import { createDeviceServices } from '@/platform/phone/device';
+import { installTextDecoder } from '@/platform/phone/installTextDecoder';
 import { createLocationServices } from '@/platform/phone/location';
 import { createMapServices } from '@/platform/phone/map';
 import { createStorageServices } from '@/platform/phone/storage';
 
 import { registerApp } from './registerApp';
+
+installTextDecoder();
 
 const services = {
   ...createDeviceServices(),

@@ -37,6 +37,12 @@ export interface Haptics {
 export interface Clipboard {
   readText(): Promise<string>;
   writeText(text: string): Promise<void>;
+  /**
+   * Offers pasted text, with its line breaks, to `handler` before the focused field receives it.
+   * `handler` returns true to consume it. Returns the function that unsubscribes. A phone has no
+   * paste event, so `handler` is never called there.
+   */
+  interceptPaste(handler: (text: string) => boolean): () => void;
 }
 
 export interface DeviceServices {

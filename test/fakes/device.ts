@@ -2,22 +2,17 @@ import { readFileSync } from 'node:fs';
 
 /**
  * In-memory device services. Tests read `fileSharer.sharedFiles`, `haptics.playedKinds` and
- * `clipboard.text`, and call `fileSharer.failNextShare`, `filePicker.enqueueFile` and
- * `networkMonitor.setConnected`.
+ * `clipboard.text`, and call `fileSharer.failNextShare`, `filePicker.enqueueFile`,
+ * `clipboard.pasteText` and `networkMonitor.setConnected`.
  */
 export function createDeviceServices() {
   const haptics = { playedKinds: [], playFeedback: (kind) => void haptics.playedKinds.push(kind) };
-  const clipboard = {
-    text: '',
-    readText: async () => clipboard.text,
-    writeText: async (text) => void (clipboard.text = text),
-  };
   return {
     fileSharer: createFileSharer(),
     filePicker: createFilePicker(),
     networkMonitor: createNetworkMonitor(),
     haptics,
-    clipboard,
+    clipboard: createClipboard(),
     // Under Jest an asset module is its file path; see test/support/jest/assetTransformer.js.
     readAsset: async (assetPath) => new Uint8Array(readFileSync(assetPath)),
     isTouchDevice: true,
@@ -69,4 +64,19 @@ function createNetworkMonitor() {
       return () => void listeners.delete(listener);
     },
   };
+}
+
+function createClipboard() {
+  const pasteHandlers = new Set();
+  const clipboard = {
+    text: '',
+    readText: async () => clipboard.text,
+    writeText: async (text) => void (clipboard.text = text),
+    interceptPaste(handler) {
+      pasteHandlers.add(handler);
+      return () => void pasteHandlers.delete(handler);
+    },
+    pasteText: (text) => [...pasteHandlers].some((handler) => handler(text)),
+  };
+  return clipboard;
 }

@@ -1,6 +1,6 @@
 import { Asset } from 'expo-asset';
 
-import { clipboard } from '@/platform/shared/clipboard';
+import { clipboardAccess } from '@/platform/shared/clipboard';
 import { getDecimalSeparator } from '@/platform/shared/decimalSeparator';
 import { createNetworkMonitor } from '@/platform/shared/networkMonitor';
 import type { DeviceServices } from '@/services/device';
@@ -15,6 +15,15 @@ async function readAsset(assetModule: number | string): Promise<Uint8Array> {
   return new Uint8Array(await response.arrayBuffer());
 }
 
+function interceptPaste(handler: (text: string) => boolean): () => void {
+  function handlePaste(event: ClipboardEvent): void {
+    if (event.defaultPrevented) return;
+    if (handler(event.clipboardData?.getData('text/plain') ?? '')) event.preventDefault();
+  }
+  document.addEventListener('paste', handlePaste);
+  return () => document.removeEventListener('paste', handlePaste);
+}
+
 export function createDeviceServices(): DeviceServices {
   const isTouchDevice = matchMedia('(pointer: coarse)').matches;
   return {
@@ -22,7 +31,7 @@ export function createDeviceServices(): DeviceServices {
     filePicker,
     networkMonitor: createNetworkMonitor(),
     haptics: { playFeedback: () => undefined },
-    clipboard,
+    clipboard: { ...clipboardAccess, interceptPaste },
     readAsset,
     isTouchDevice,
     decimalSeparator: getDecimalSeparator(),

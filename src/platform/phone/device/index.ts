@@ -1,7 +1,7 @@
 import { Asset } from 'expo-asset';
 import { File } from 'expo-file-system';
 
-import { clipboard } from '@/platform/shared/clipboard';
+import { clipboardAccess } from '@/platform/shared/clipboard';
 import { getDecimalSeparator } from '@/platform/shared/decimalSeparator';
 import { createNetworkMonitor } from '@/platform/shared/networkMonitor';
 import type { DeviceServices } from '@/services/device';
@@ -21,7 +21,7 @@ export function createDeviceServices(): DeviceServices {
     filePicker,
     networkMonitor: createNetworkMonitor(),
     haptics,
-    clipboard,
+    clipboard: { ...clipboardAccess, interceptPaste: () => () => undefined },
     readAsset,
     isTouchDevice: true,
     decimalSeparator: getDecimalSeparator(),
