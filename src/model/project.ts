@@ -30,6 +30,8 @@ export const projectSchema = z.object({
   id: idSchema,
   name: z.string(),
   units: unitsSchema,
+  /** While false, the project follows the angle format in the settings. */
+  hasOwnAngleFormat: z.boolean(),
   tolerances: tolerancesSchema,
   georeference: georeferenceSchema,
   capture: captureSettingsSchema,
@@ -54,6 +56,7 @@ export function createProject(name: string, units: Units, time: number): Project
     id: createId(),
     name,
     units,
+    hasOwnAngleFormat: false,
     tolerances: DEFAULT_TOLERANCES,
     georeference: DEFAULT_GEOREFERENCE,
     capture: DEFAULT_CAPTURE_SETTINGS,
