@@ -5,12 +5,12 @@ import { datasetPayloadSchema, datasetSummarySchema } from '@/model/dataset';
 import { draftSchema, pointSnapshotSchema } from '@/model/draft';
 import { applyMigrations, type Migrations } from '@/model/migrations';
 import { noteSchema } from '@/model/note';
+import { pointColumnsSchema } from '@/model/pointColumns';
 import { projectSummarySchema } from '@/model/project';
 import { settingsSchema } from '@/model/settings';
 
 import type { RecordTable } from '../database/schema';
 import { InvalidRecordError } from '../errors';
-import { pointColumnsSchema } from '../points/pointColumns';
 
 /** The version of the JSON in every row. Increment it when a schema below changes. */
 export const RECORD_VERSION = 1;

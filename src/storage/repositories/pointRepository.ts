@@ -1,10 +1,10 @@
 import { scaleProgress, type Job } from '@/domain/job';
 import type { RecordChanges } from '@/model/changeSet';
 import type { SurveyPoint } from '@/model/point';
+import { convertToColumns, convertToPoints } from '@/model/pointColumns';
 
 import { applyPointUpdates } from '../points/applyPointUpdates';
 import { createPagedPoints, type PagedPoints, type PointPage } from '../points/pagedPoints';
-import { convertToColumns, convertToPoints } from '../points/pointColumns';
 import { createCheckpoint } from '../progress';
 import { skipUnreadable } from '../records/recordReader';
 import type { WritePlan } from '../records/writePlan';

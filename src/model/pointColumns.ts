@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-import { pointSchema, type SurveyPoint } from '@/model/point';
+import { pointSchema, type SurveyPoint } from './point';
 
 /**
  * A page of points as one array for each property. A property that is the same for the whole page

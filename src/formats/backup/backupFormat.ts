@@ -1,0 +1,68 @@
+import { crc32 } from '@exodus/bytes/crc.js';
+import { utf8fromString } from '@exodus/bytes/utf8.js';
+import * as z from 'zod/mini';
+
+import { calculationSchema } from '@/model/calculation';
+import { datasetPayloadSchema, datasetSummarySchema } from '@/model/dataset';
+import type { Migrations } from '@/model/migrations';
+import { noteSchema } from '@/model/note';
+import { pointColumnsSchema } from '@/model/pointColumns';
+import { projectSchema } from '@/model/project';
+import type { ProjectContents } from '@/model/projectContents';
+import { timeSchema } from '@/model/valueSchemas';
+
+// A backup is UTF-8 JSON Lines: a header, the entries of each project, and an `end` entry.
+// docs/data-backup-privacy.md describes the format.
+
+export const BACKUP_FORMAT_NAME = 'field-surveying-backup';
+export const BACKUP_EXTENSION = 'jsonl';
+export const BACKUP_MIME_TYPE = 'application/jsonl';
+export const MAX_BACKUP_MEGABYTES = 500;
+export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1e6;
+
+/** Increment it when `entrySchema` or a schema inside it changes. */
+export const BACKUP_VERSION = 1;
+
+/** Applied to each entry of an older file before it is validated. */
+export const BACKUP_MIGRATIONS: Migrations<unknown> = {};
+
+export interface Backup {
+  createdAt: number;
+  projects: readonly ProjectContents[];
+}
+
+/** The part of the first line that every version keeps. */
+export const signatureSchema = z.object({
+  format: z.literal(BACKUP_FORMAT_NAME),
+  version: z.int().check(z.gte(1)),
+});
+
+export const headerSchema = z.extend(signatureSchema, { createdAt: timeSchema });
+
+export const entrySchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('project'), value: projectSchema }),
+  z.object({ type: z.literal('points'), value: pointColumnsSchema }),
+  z.object({ type: z.literal('note'), value: noteSchema }),
+  z.object({ type: z.literal('calculation'), value: calculationSchema }),
+  z.object({
+    type: z.literal('dataset'),
+    value: z.intersection(datasetSummarySchema, datasetPayloadSchema),
+  }),
+  z.object({ type: z.literal('end'), checksum: z.int() }),
+]);
+
+export type BackupHeader = z.infer<typeof headerSchema>;
+export type BackupEntry = z.infer<typeof entrySchema>;
+
+const OPENING_BRACE = 0x7b;
+const CLOSING_BRACE = 0x7d;
+
+/** Covers only the JSON object, so a byte order mark or another line ending does not matter. */
+export function computeLineChecksum(line: Uint8Array): number {
+  return crc32(line.subarray(line.indexOf(OPENING_BRACE), line.lastIndexOf(CLOSING_BRACE) + 1));
+}
+
+/** Detects changed, missing, repeated and reordered lines. */
+export function combineChecksums(lineChecksums: readonly number[]): number {
+  return crc32(utf8fromString(lineChecksums.join(',')));
+}

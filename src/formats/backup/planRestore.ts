@@ -1,0 +1,43 @@
+import { scaleProgress, type Job } from '@/domain/job';
+import { MAX_PROJECT_NAME_LENGTH } from '@/model/project';
+import type { ProjectContents } from '@/model/projectContents';
+
+import { copyProject } from './copyProject';
+
+export interface RestoredProject extends ProjectContents {
+  /** The device already has the project, so this one has new ids and another name. */
+  isCopy: boolean;
+}
+
+function findCopyName(name: string, takenNames: ReadonlySet<string>): string {
+  for (let copyNumber = 1; ; copyNumber++) {
+    const suffix = copyNumber === 1 ? ' (restored)' : ` (restored ${copyNumber})`;
+    const prefix = name.slice(0, MAX_PROJECT_NAME_LENGTH - suffix.length);
+    // Truncation can leave the first half of a surrogate pair.
+    const candidate = prefix.replace(/[\ud800-\udbff]$/, '').trimEnd() + suffix;
+    if (!takenNames.has(candidate)) return candidate;
+  }
+}
+
+/** Returns `projects` in a form that can be added without replacing anything. */
+export function* planRestore(
+  projects: readonly ProjectContents[],
+  existing: { ids: readonly string[]; names: readonly string[] },
+): Job<RestoredProject[]> {
+  const takenIds = new Set(existing.ids);
+  const takenNames = new Set(existing.names.concat(projects.map(({ project }) => project.name)));
+  const restoredProjects: RestoredProject[] = [];
+  for (const [index, contents] of projects.entries()) {
+    if (!takenIds.has(contents.project.id)) {
+      restoredProjects.push({ ...contents, isCopy: false });
+      continue;
+    }
+    const name = findCopyName(contents.project.name, takenNames);
+    takenNames.add(name);
+    const [start, end] = [index / projects.length, (index + 1) / projects.length];
+    const copy = yield* scaleProgress(copyProject(contents, name), start, end);
+    restoredProjects.push({ ...copy, isCopy: true });
+    yield end;
+  }
+  return restoredProjects;
+}

@@ -1,0 +1,145 @@
+import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
+
+import type { Job } from '@/domain/job';
+import { createFailure, createSuccess, type Failure, type Outcome } from '@/domain/outcome';
+import { applyMigrations } from '@/model/migrations';
+
+import {
+  BACKUP_EXTENSION,
+  BACKUP_MIGRATIONS,
+  BACKUP_VERSION,
+  combineChecksums,
+  computeLineChecksum,
+  entrySchema,
+  headerSchema,
+  MAX_BACKUP_BYTES,
+  MAX_BACKUP_MEGABYTES,
+  signatureSchema,
+  type Backup,
+  type BackupEntry,
+  type BackupHeader,
+} from './backupFormat';
+import { ProjectCollector } from './projectCollector';
+
+const LINE_FEED = 0x0a;
+
+interface Line {
+  /** Counted from 1. */
+  number: number;
+  bytes: Uint8Array;
+  /** Without outer white space or a byte order mark. */
+  text: string;
+  endOffset: number;
+}
+
+/** Decodes one line at a time, because the whole file can exceed the longest possible string. */
+function* splitLines(fileBytes: Uint8Array): Generator<Line> {
+  for (let start = 0, number = 1; start < fileBytes.length; number++) {
+    const endOffset = fileBytes.indexOf(LINE_FEED, start) + 1 || fileBytes.length;
+    const bytes = fileBytes.subarray(start, endOffset);
+    yield { number, bytes, text: utf8toStringLoose(bytes).trim(), endOffset };
+    start = endOffset;
+  }
+}
+
+function createNotBackupFailure(): Failure {
+  return createFailure(
+    'not-backup',
+    [],
+    `This is not a backup from this app, or another program has changed it. Choose the original .${BACKUP_EXTENSION} file.`,
+  );
+}
+
+function createDamagedFailure({ number }: Line): Failure {
+  return createFailure(
+    'backup-damaged',
+    [],
+    `This backup is damaged at line ${number}. Try another copy of the file.`,
+  );
+}
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
+
+function readHeader(line: Line): Outcome<BackupHeader> {
+  const value = parseJson(line.text);
+  const signature = signatureSchema.safeParse(value);
+  if (!signature.success) return createNotBackupFailure();
+  if (signature.data.version > BACKUP_VERSION) {
+    return createFailure(
+      'backup-newer',
+      [],
+      'This backup was made by a newer version of the app. Update the app to restore it.',
+    );
+  }
+  const header = headerSchema.safeParse(value);
+  return header.success ? createSuccess(header.data) : createDamagedFailure(line);
+}
+
+/** Returns null if the line is not a valid entry of a file of `version`. */
+function readEntry({ text }: Line, version: number): BackupEntry | null {
+  try {
+    return entrySchema.parse(
+      applyMigrations(JSON.parse(text), BACKUP_MIGRATIONS, version, BACKUP_VERSION),
+    );
+  } catch {
+    return null;
+  }
+}
+
+/** Call before the file is read into memory. */
+export function checkBackupSize(byteCount: number): Failure | null {
+  if (byteCount <= MAX_BACKUP_BYTES) return null;
+  return createFailure(
+    'backup-too-large',
+    [],
+    `This file is ${Math.ceil(byteCount / 1e6)} MB. A backup can be up to ${MAX_BACKUP_MEGABYTES} MB.`,
+  );
+}
+
+/** Succeeds only if the whole file is intact. */
+export function* readBackup(fileBytes: Uint8Array): Job<Outcome<Backup>> {
+  const collector = new ProjectCollector();
+  const lineChecksums: number[] = [];
+  let header: BackupHeader | null = null;
+  let storedChecksum: number | null = null;
+  for (const line of splitLines(fileBytes)) {
+    yield line.endOffset / fileBytes.length;
+    if (line.text === '') continue;
+    if (storedChecksum !== null) return createDamagedFailure(line);
+    if (header) {
+      const entry = readEntry(line, header.version);
+      const isTruncated = !entry && line.bytes.at(-1) !== LINE_FEED;
+      if (isTruncated) break;
+      if (entry?.type === 'end') storedChecksum = entry.checksum;
+      else if (!entry || !collector.addEntry(entry)) return createDamagedFailure(line);
+    } else {
+      const outcome = readHeader(line);
+      if (!outcome.ok) return outcome;
+      header = outcome.value;
+    }
+    if (storedChecksum === null) lineChecksums.push(computeLineChecksum(line.bytes));
+  }
+
+  if (!header) return createNotBackupFailure();
+  if (storedChecksum === null) {
+    return createFailure(
+      'backup-incomplete',
+      [],
+      'This backup is incomplete: its end is missing. Copy or download the file again.',
+    );
+  }
+  if (storedChecksum !== combineChecksums(lineChecksums)) {
+    return createFailure(
+      'backup-altered',
+      [],
+      'This backup has been damaged or edited since it was made. Try another copy of the file.',
+    );
+  }
+  return createSuccess({ createdAt: header.createdAt, projects: collector.projects });
+}

@@ -1,0 +1,88 @@
+import { utf8fromString } from '@exodus/bytes/utf8.js';
+
+import type { Job } from '@/domain/job';
+import { createFailure, createSuccess, type Outcome } from '@/domain/outcome';
+import { convertToColumns } from '@/model/pointColumns';
+import type { ProjectContents } from '@/model/projectContents';
+
+import {
+  BACKUP_FORMAT_NAME,
+  BACKUP_VERSION,
+  combineChecksums,
+  computeLineChecksum,
+  MAX_BACKUP_BYTES,
+  MAX_BACKUP_MEGABYTES,
+  type Backup,
+  type BackupEntry,
+  type BackupHeader,
+} from './backupFormat';
+
+const POINTS_PER_ENTRY = 500;
+
+function countEntries({ points, notes, calculations, datasets }: ProjectContents): number {
+  const pointEntryCount = Math.ceil(points.length / POINTS_PER_ENTRY);
+  return 1 + pointEntryCount + notes.length + calculations.length + datasets.length;
+}
+
+function* generateLineValues({
+  createdAt,
+  projects,
+}: Backup): Generator<BackupHeader | BackupEntry> {
+  yield { format: BACKUP_FORMAT_NAME, version: BACKUP_VERSION, createdAt };
+  for (const { project, points, notes, calculations, datasets } of projects) {
+    yield { type: 'project', value: project };
+    for (let start = 0; start < points.length; start += POINTS_PER_ENTRY) {
+      const page = points.slice(start, start + POINTS_PER_ENTRY);
+      yield { type: 'points', value: convertToColumns(page) };
+    }
+    for (const value of notes) yield { type: 'note', value };
+    for (const value of calculations) yield { type: 'calculation', value };
+    for (const value of datasets) yield { type: 'dataset', value };
+  }
+}
+
+function encodeLine(value: BackupHeader | BackupEntry): Uint8Array {
+  return utf8fromString(`${JSON.stringify(value)}\n`);
+}
+
+function joinLines(lines: readonly Uint8Array[], byteCount: number): Uint8Array {
+  const bytes = new Uint8Array(byteCount);
+  let offset = 0;
+  for (const line of lines) {
+    bytes.set(line, offset);
+    offset += line.length;
+  }
+  return bytes;
+}
+
+/** Fails instead of writing a file that is too large to restore. */
+export function* writeBackup(
+  backup: Backup,
+  maxByteCount = MAX_BACKUP_BYTES,
+): Job<Outcome<Uint8Array>> {
+  const lineCount = backup.projects.reduce((sum, contents) => sum + countEntries(contents), 1);
+  const lines: Uint8Array[] = [];
+  const lineChecksums: number[] = [];
+  let byteCount = 0;
+  for (const value of generateLineValues(backup)) {
+    const line = encodeLine(value);
+    byteCount += line.length;
+    if (byteCount > maxByteCount) break;
+    lines.push(line);
+    lineChecksums.push(computeLineChecksum(line));
+    yield lines.length / lineCount;
+  }
+  const endLine = encodeLine({ type: 'end', checksum: combineChecksums(lineChecksums) });
+  byteCount += endLine.length;
+  if (byteCount <= maxByteCount) return createSuccess(joinLines([...lines, endLine], byteCount));
+
+  const remedy =
+    backup.projects.length > 1
+      ? 'Back up the projects one at a time.'
+      : 'Delete large calculations or surfaces that you no longer need.';
+  return createFailure(
+    'backup-too-large',
+    [],
+    `A backup can hold up to ${MAX_BACKUP_MEGABYTES} MB. ${remedy}`,
+  );
+}
