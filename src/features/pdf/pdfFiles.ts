@@ -1,0 +1,77 @@
+import { FiraSans_400Regular } from '@expo-google-fonts/fira-sans/400Regular';
+import { FiraSans_600SemiBold } from '@expo-google-fonts/fira-sans/600SemiBold';
+
+import { findCalculator } from '@/calculators/registry';
+import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
+import type { JobOptions } from '@/domain/job';
+import { requireValue } from '@/domain/outcome';
+import { buildFileName } from '@/formats/fileName';
+import type { Calculation } from '@/model/calculation';
+import type { Project } from '@/model/project';
+import type { Settings } from '@/model/settings';
+import { buildCalculationSheet } from '@/reports/sheet/calculationSheet';
+import { buildProjectSheets, type ProjectContents } from '@/reports/sheet/projectSheet';
+import type { Sheet } from '@/reports/sheet/sheet';
+import type { SheetContext } from '@/reports/sheet/sheetContext';
+import type { DeviceServices, OutputFile } from '@/services/device';
+
+export interface PdfRequest {
+  project: Project;
+  settings: Pick<Settings, 'decimals' | 'paperSize'>;
+  readAsset: DeviceServices['readAsset'];
+  jobOptions?: JobOptions;
+}
+
+async function createPdfFile(
+  type: string,
+  buildSheets: (context: SheetContext, time: number) => Sheet[],
+  { project, settings, readAsset, jobOptions }: PdfRequest,
+): Promise<OutputFile> {
+  const [{ renderPdf }, grid, regular, bold] = await Promise.all([
+    import('@/reports/pdf/renderPdf'),
+    loadProjectGrid(project.georeference),
+    readAsset(FiraSans_400Regular),
+    readAsset(FiraSans_600SemiBold),
+  ]);
+  const time = Date.now();
+  const projectName = project.name;
+  const format = { ...project.units, decimals: settings.decimals };
+  const options = {
+    projectName,
+    format,
+    paperSize: settings.paperSize,
+    fontBytes: { regular, bold },
+  };
+  return {
+    name: buildFileName({ projectName, type, time, extension: 'pdf' }),
+    mimeType: 'application/pdf',
+    content: await renderPdf(buildSheets({ project, grid, format }, time), options, jobOptions),
+  };
+}
+
+/** The computation sheet of a calculation whose status is `computed`. */
+export async function createCalculationPdf(
+  calculation: Calculation,
+  request: PdfRequest,
+): Promise<OutputFile> {
+  const { type, status } = calculation;
+  if (status !== 'computed') throw new Error(`calculation.status is ${status}, not computed`);
+  const definition = requireValue(findCalculator(type), `Calculator ${type}`);
+  return createPdfFile(
+    type,
+    (context) => [buildCalculationSheet(calculation, definition, context)],
+    request,
+  );
+}
+
+/** The project's plan, calculation list, notes and points, then each computation sheet. */
+export function createProjectPdf(
+  contents: ProjectContents,
+  request: PdfRequest,
+): Promise<OutputFile> {
+  return createPdfFile(
+    'report',
+    (context, time) => buildProjectSheets(contents, context, time),
+    request,
+  );
+}

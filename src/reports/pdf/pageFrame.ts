@@ -1,0 +1,94 @@
+import { traceRectangle } from '../drawing/pathData';
+import { truncateLine } from '../drawing/text';
+import type { LabelledText, Sheet } from '../sheet/sheet';
+import { BLOCK_GAP, getLineHeight, PAGE_MARGIN, SHEET_TEXT, type PageFlow } from './pageFlow';
+import type { SheetPage } from './sheetPage';
+
+const CELL_PADDING = 6;
+const LABEL_HEIGHT = 13;
+const TITLE_BLOCK_FRACTIONS = [0.62, 0.38];
+const SIGNATURE_FRACTIONS = [0.28, 0.135, 0.28, 0.135, 0.17];
+const SIGNATURE_HEIGHT = 36;
+
+const MISSING_CHARACTER_NOTE =
+  'A character that this typeface lacks is printed as its Unicode number, such as [U+4E00].';
+
+/** Draws a row of boxed cells whose widths are `fractions` of the page, and returns its height. */
+function drawCells(
+  flow: PageFlow,
+  page: SheetPage,
+  cells: LabelledText[],
+  { y, fractions, minHeight = 0 }: { y: number; fractions: number[]; minHeight?: number },
+): number {
+  const { label: labelStyle, strong } = SHEET_TEXT;
+  const lineHeight = getLineHeight(strong);
+  const widths = fractions.map((fraction) => fraction * flow.width);
+  const texts = cells.map(({ text }, index) =>
+    flow.wrapText(text, strong, widths[index] - 2 * CELL_PADDING),
+  );
+  const height = Math.max(
+    minHeight,
+    ...texts.map((lines) => LABEL_HEIGHT + lines.length * lineHeight + 3),
+  );
+  let x = flow.left;
+  cells.forEach(({ label }, index) => {
+    const data = traceRectangle({ x, y, width: widths[index], height });
+    const textX = x + CELL_PADDING;
+    page.drawPath({ data, stroke: 'construction', strokeWidth: 0.5 });
+    page.drawText(labelStyle, [{ text: label, x: textX, y: y + 10 }]);
+    page.drawText(
+      strong,
+      texts[index].map((text, lineIndex) => ({
+        text,
+        x: textX,
+        y: y + LABEL_HEIGHT + strong.fontSize + lineIndex * lineHeight,
+      })),
+    );
+    x += widths[index];
+  });
+  return height;
+}
+
+export function writeTitle(flow: PageFlow, { title, titleBlock }: Sheet): void {
+  flow.y -= BLOCK_GAP;
+  flow.writeText(title, SHEET_TEXT.title);
+  flow.y += BLOCK_GAP / 2;
+  for (const cells of titleBlock) {
+    flow.y += drawCells(flow, flow.page, cells, { y: flow.y, fractions: TITLE_BLOCK_FRACTIONS });
+  }
+  flow.y += BLOCK_GAP;
+}
+
+/** Adds the running header and the signature strip, which identify a page that comes loose. */
+export function drawPageFrame(
+  flow: PageFlow,
+  pageIndex: number,
+  heading: string,
+  projectName: string,
+): void {
+  const page = flow.pages[pageIndex];
+  const { regular, bold } = flow.fonts;
+  const { label } = SHEET_TEXT;
+  const fitText = (text: string, fraction: number): string =>
+    truncateLine(regular.replaceMissing(text), label.fontSize, flow.width * fraction);
+  const headerY = PAGE_MARGIN.top - 16;
+  page.drawText(label, [
+    { text: fitText(heading, 0.55), x: flow.left, y: headerY },
+    { text: fitText(projectName, 0.35), x: flow.left + flow.width, y: headerY, alignment: 'right' },
+  ]);
+  const cells = [
+    ...['Computed by', 'Date', 'Checked by', 'Date'].map((name) => ({ label: name, text: '' })),
+    { label: '', text: `Page ${pageIndex + 1} of ${flow.pages.length}` },
+  ];
+  const y = flow.bottom + BLOCK_GAP + 2;
+  const height = drawCells(flow, page, cells, {
+    y,
+    fractions: SIGNATURE_FRACTIONS,
+    minHeight: SIGNATURE_HEIGHT,
+  });
+  if (regular.hasMissingCharacters || bold.hasMissingCharacters) {
+    page.drawText(label, [
+      { text: MISSING_CHARACTER_NOTE, x: flow.left, y: y + height + BLOCK_GAP },
+    ]);
+  }
+}

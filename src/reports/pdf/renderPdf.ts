@@ -1,0 +1,105 @@
+import * as fontkit from '@cantoo/fontkit';
+import { PDFDocument, PrintScaling } from '@cantoo/pdf-lib';
+
+import { JobCancelledError, runJob, scaleProgress, type Job, type JobOptions } from '@/domain/job';
+import type { PaperSize } from '@/model/settings';
+import type { DisplayFormat } from '@/quantities/units';
+
+import type { Block, Sheet } from '../sheet/sheet';
+import { PageFlow } from './pageFlow';
+import { drawPageFrame, writeTitle } from './pageFrame';
+import { SheetFont } from './sheetFont';
+import { writeSketches } from './sketchBlock';
+import { writeTable } from './tableBlock';
+import { writeHeadline, writeParagraph, writeStatus, writeValues } from './textBlocks';
+
+export interface PdfOptions {
+  projectName: string;
+  paperSize: PaperSize;
+  format: DisplayFormat;
+  /** TrueType files. */
+  fontBytes: { regular: Uint8Array; bold: Uint8Array };
+}
+
+/** The fraction of the progress that precedes serialization, which reports none. */
+const LAYOUT_SHARE = 0.85;
+/** pdf-lib yields to the event loop after this many objects; each page is two. */
+const OBJECTS_PER_TICK = 10;
+/** The work of any block other than a table, in table rows. */
+const BLOCK_WEIGHT = 20;
+
+function getBlockWeight(block: Block): number {
+  return block.type === 'table' ? block.rowCount : BLOCK_WEIGHT;
+}
+
+function* writeBlock(flow: PageFlow, block: Block, format: DisplayFormat): Job<void> {
+  yield 0;
+  switch (block.type) {
+    case 'heading':
+      return flow.startSection(block.text);
+    case 'paragraph':
+      return writeParagraph(flow, block.title, block.text);
+    case 'headline':
+      return writeHeadline(flow, block.values);
+    case 'values':
+      return writeValues(flow, block.values);
+    case 'status':
+      return writeStatus(flow, block);
+    case 'sketches':
+      return writeSketches(flow, block.sketches, format);
+    case 'table':
+      return yield* writeTable(flow, block);
+  }
+}
+
+function* writeSheets(
+  flow: PageFlow,
+  sheets: Sheet[],
+  { format, projectName }: PdfOptions,
+): Job<void> {
+  const totalWeight = sheets
+    .flatMap(({ blocks }) => blocks)
+    .reduce((sum, block) => sum + getBlockWeight(block), 0);
+  const pageHeadings: string[] = [];
+  let progress = 0;
+  for (const sheet of sheets) {
+    flow.addPage();
+    pageHeadings.push(sheet.subject);
+    writeTitle(flow, sheet);
+    for (const block of sheet.blocks) {
+      const start = progress;
+      progress += getBlockWeight(block) / totalWeight;
+      yield* scaleProgress(writeBlock(flow, block, format), start, progress);
+    }
+    while (pageHeadings.length < flow.pages.length)
+      pageHeadings.push(`${sheet.subject} · ${sheet.title}`);
+  }
+  for (const [pageIndex, heading] of pageHeadings.entries()) {
+    yield 1;
+    drawPageFrame(flow, pageIndex, heading, projectName);
+  }
+}
+
+/** Renders one or more sheets as a PDF with subset fonts. The work runs in slices. */
+export async function renderPdf(
+  sheets: Sheet[],
+  options: PdfOptions,
+  jobOptions?: JobOptions,
+): Promise<Uint8Array> {
+  const document = await PDFDocument.create();
+  document.registerFontkit(fontkit);
+  document.setTitle(`${sheets[0].title} (${sheets[0].subject})`);
+  document.setSubject(options.projectName);
+  document.setLanguage('en-GB');
+  // The stated scale of a sketch holds only when the page is printed at its own size.
+  document.catalog.getOrCreateViewerPreferences().setPrintScaling(PrintScaling.None);
+  const fonts = {
+    regular: await SheetFont.embedFont(document, options.fontBytes.regular),
+    bold: await SheetFont.embedFont(document, options.fontBytes.bold),
+  };
+  const flow = new PageFlow(document, fonts, options.paperSize);
+  await runJob(scaleProgress(writeSheets(flow, sheets, options), 0, LAYOUT_SHARE), jobOptions);
+  const bytes = await document.save({ objectsPerTick: OBJECTS_PER_TICK });
+  if (jobOptions?.signal?.aborted) throw new JobCancelledError();
+  return bytes;
+}

@@ -1,0 +1,106 @@
+import type { CalculatorDefinition } from '@/calculators/core/definition';
+import { requireValue } from '@/domain/outcome';
+import type { Calculation } from '@/model/calculation';
+import {
+  formatQuantity,
+  formatRichText,
+  formatValue,
+  getDisplayUnit,
+} from '@/quantities/formatQuantity';
+import type { DisplayFormat } from '@/quantities/units';
+
+import { orderColumns, orderTable } from '../axisOrder';
+import type { Report, ReportTable, ReportValue } from '../report';
+import type { Sketch } from '../sketch';
+import { buildInputBlocks } from './inputBlocks';
+import { createSection, type Block, type LabelledText, type Sheet, type TableBlock } from './sheet';
+import { buildTitleBlock, type SheetContext } from './sheetContext';
+
+export function formatReportValues(values: ReportValue[], format: DisplayFormat): LabelledText[] {
+  return orderColumns(values, format.axisOrder).flatMap(({ label, kind, value }) => {
+    if (value === null) return [];
+    const isQuantity = typeof value === 'number' && kind !== 'text';
+    return [{ label, text: isQuantity ? formatQuantity({ kind, value }, format) : String(value) }];
+  });
+}
+
+export function createTableBlock(table: ReportTable, format: DisplayFormat): TableBlock {
+  const { title, columns, rows } = orderTable(table, format.axisOrder);
+  return {
+    type: 'table',
+    title,
+    columns: columns.map(({ label, kind }) => ({
+      label,
+      unit: kind === 'text' ? '' : getDisplayUnit(kind, format).symbol,
+      isText: kind === 'text',
+    })),
+    rowCount: rows.length,
+    formatRow: (rowIndex) =>
+      columns.map(({ kind }, columnIndex) => {
+        const value = rows[rowIndex][columnIndex] ?? '';
+        return typeof value === 'number' && kind !== 'text'
+          ? formatValue({ kind, value }, format)
+          : String(value);
+      }),
+  };
+}
+
+function buildResultBlocks(report: Report, format: DisplayFormat): Block[] {
+  return [
+    { type: 'headline', values: formatReportValues(report.headline, format) },
+    ...report.checks.map(({ label, isPassed, detail }): Block => {
+      const text = formatRichText(detail, format);
+      return { type: 'status', status: isPassed ? 'pass' : 'fail', label, text };
+    }),
+    ...report.warnings.map(({ message }): Block => {
+      return {
+        type: 'status',
+        status: 'warning',
+        label: '',
+        text: formatRichText(message, format),
+      };
+    }),
+    { type: 'values', values: formatReportValues(report.values, format) },
+  ];
+}
+
+/** A long series, such as cross-sections, is printed in two columns. */
+function buildSketchBlocks(sketches: Sketch[]): Block[] {
+  const columnCount = sketches.length > 1 ? 2 : 1;
+  return Array.from({ length: Math.ceil(sketches.length / columnCount) }, (_, rowIndex) => ({
+    type: 'sketches',
+    sketches: sketches.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
+  }));
+}
+
+/** The answer and its checks come first, then everything needed to repeat the work by hand. */
+export function buildCalculationSheet(
+  calculation: Calculation,
+  definition: CalculatorDefinition,
+  context: SheetContext,
+): Sheet {
+  const { format } = context;
+  const { report } = requireValue(calculation.result, 'calculation.result');
+  const tables = report.tables.filter(({ rows }) => rows.length > 0);
+  return {
+    subject: `Computation sheet: ${definition.label}`,
+    title: calculation.title.trim() || definition.label,
+    titleBlock: buildTitleBlock(context, calculation.updatedAt),
+    blocks: [
+      ...createSection('Result', buildResultBlocks(report, format)),
+      ...buildSketchBlocks(report.sketches.slice(0, 1)),
+      ...createSection(
+        'Inputs as typed',
+        buildInputBlocks(definition.fields, calculation.draft, format.axisOrder),
+      ),
+      ...createSection('Computation', [
+        ...tables.map((table) => createTableBlock(table, format)),
+        ...buildSketchBlocks(report.sketches.slice(1)),
+      ]),
+      ...report.passages.flatMap(({ title, text }) =>
+        createSection(title, [{ type: 'paragraph', text: formatRichText(text, format) }]),
+      ),
+      ...createSection('Method', [{ type: 'paragraph', text: report.method }]),
+    ],
+  };
+}

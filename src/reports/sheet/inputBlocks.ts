@@ -1,0 +1,150 @@
+import { isBlankRow, isFieldVisible, type Scope } from '@/calculators/core/draft';
+import type { ColumnField, Fields, PointField, TableField } from '@/calculators/core/fields';
+import type {
+  CellValue,
+  DatasetValue,
+  Draft,
+  DraftRow,
+  PointSetValue,
+  PointSnapshot,
+  PointValue,
+  TableValue,
+} from '@/model/draft';
+import { describeEntry, getEntryUnit } from '@/quantities/formatEntry';
+import { formatFixed } from '@/quantities/formatNumber';
+import { parseEntry } from '@/quantities/parseEntry';
+import { METRES_PER_UNIT, orderAxes, type AxisOrder, type EntryFormat } from '@/quantities/units';
+
+import {
+  createTextColumn,
+  type Block,
+  type LabelledText,
+  type SheetColumn,
+  type TableBlock,
+} from './sheet';
+
+type InputFormat = EntryFormat & { axisOrder: AxisOrder };
+type SingleField = Exclude<ColumnField, PointField>;
+
+const LINKED_COORDINATE_DECIMALS = 4;
+
+function listPointColumns(label: string, format: InputFormat): SheetColumn[] {
+  const unit = getEntryUnit('length', format);
+  const labels = [...orderAxes(format.axisOrder, 'E', 'N'), 'Elevation'];
+  return [createTextColumn(label), ...labels.map((axis) => ({ label: axis, unit, isText: false }))];
+}
+
+function formatSnapshot({ name, e, n, z }: PointSnapshot, format: InputFormat): string[] {
+  const unitLength = METRES_PER_UNIT[format.lengthUnit];
+  const coordinates = [...orderAxes(format.axisOrder, e, n), z].map((value) =>
+    value === null ? '' : formatFixed(value / unitLength, LINKED_COORDINATE_DECIMALS),
+  );
+  return [name, ...coordinates];
+}
+
+function formatPoint({ name, e, n, z, link }: PointValue, format: InputFormat): string[] {
+  return link ? formatSnapshot(link, format) : [name, ...orderAxes(format.axisOrder, e, n), z];
+}
+
+function formatTypedValue(field: SingleField, value: CellValue): string {
+  if (field.kind === 'toggle') return value ? 'Yes' : 'No';
+  const text = (value as string).trim();
+  if (field.kind !== 'choice') return text;
+  return field.options.find((option) => option.value === text)?.label ?? text;
+}
+
+/** Adds the unit to a plain number, and to anything else the way in which it was read. */
+function describeTypedValue(field: SingleField, value: CellValue, format: InputFormat): string {
+  const text = formatTypedValue(field, value);
+  if (field.kind === 'toggle' || field.kind === 'choice' || field.kind === 'text') return text;
+  const reading = parseEntry(text, field.kind, format);
+  if (!reading.ok) return text;
+  const description = describeEntry(reading.value, field.kind, format);
+  const unit = getEntryUnit(field.kind, format);
+  if (description === `${Number(text)} ${unit}`.trim()) return `${text} ${unit}`.trim();
+  return description === text ? text : `${text} = ${description}`;
+}
+
+function buildTableBlock(
+  table: TableField,
+  value: TableValue,
+  parent: Scope,
+  format: InputFormat,
+): TableBlock {
+  const rows = value.rows.filter((row) => !isBlankRow(table, row));
+  const columns = Object.entries(table.columns);
+  const listColumns = (column: ColumnField): SheetColumn[] => {
+    const { label } = column;
+    if (column.kind === 'point') return listPointColumns(label, format);
+    if (column.kind === 'toggle' || column.kind === 'choice' || column.kind === 'text') {
+      return [createTextColumn(label)];
+    }
+    return [{ label, unit: getEntryUnit(column.kind, format), isText: false }];
+  };
+  const formatCells = ({ cells }: DraftRow): string[] =>
+    columns.flatMap(([key, column]) => {
+      const texts =
+        column.kind === 'point'
+          ? formatPoint(cells[key] as PointValue, format)
+          : [formatTypedValue(column, cells[key])];
+      const isVisible = isFieldVisible(column, { fields: table.columns, values: cells, parent });
+      return isVisible ? texts : texts.map(() => '');
+    });
+  return {
+    type: 'table',
+    title: table.label,
+    columns: [createTextColumn('No.'), ...columns.flatMap(([, column]) => listColumns(column))],
+    rowCount: rows.length,
+    formatRow: (index) => [String(index + 1), ...formatCells(rows[index])],
+  };
+}
+
+/** The visible inputs of a draft as they were typed: single values, then points, then tables. */
+export function buildInputBlocks(fields: Fields, draft: Draft, axisOrder: AxisOrder): Block[] {
+  const format = { ...draft.format, axisOrder };
+  const scope = { fields, values: draft.values };
+  const values: LabelledText[] = [];
+  const pointRows: string[][] = [];
+  const tables: TableBlock[] = [];
+  for (const [key, field] of Object.entries(fields)) {
+    const { label } = field;
+    const value = draft.values[key];
+    if (value === undefined || !isFieldVisible(field, scope)) continue;
+    if (field.kind === 'table') {
+      tables.push(buildTableBlock(field, value as TableValue, scope, format));
+    } else if (field.kind === 'pointSet') {
+      const { points } = value as PointSetValue;
+      tables.push({
+        type: 'table',
+        title: label,
+        columns: listPointColumns('Name', format),
+        rowCount: points.length,
+        formatRow: (index) => formatSnapshot(points[index], format),
+      });
+    } else if (field.kind === 'point') {
+      const point = value as PointValue;
+      const texts = formatPoint(point, format);
+      if (texts.join('').trim() === '') continue;
+      pointRows.push([label, ...texts, point.link ? 'Project point' : 'Typed']);
+    } else if (field.kind === 'dataset') {
+      values.push({ label, text: (value as DatasetValue).link?.name ?? '' });
+    } else {
+      values.push({ label, text: describeTypedValue(field, value as CellValue, format) });
+    }
+  }
+  const pointTable: TableBlock = {
+    type: 'table',
+    title: '',
+    columns: [
+      createTextColumn('Point'),
+      ...listPointColumns('Name', format),
+      createTextColumn('Source'),
+    ],
+    rowCount: pointRows.length,
+    formatRow: (index) => pointRows[index],
+  };
+  return [
+    { type: 'values', values: values.filter(({ text }) => text !== '') },
+    ...[pointTable, ...tables].filter(({ rowCount }) => rowCount > 0),
+  ];
+}

@@ -1,0 +1,147 @@
+import { findCalculator } from '@/calculators/registry';
+import type { Calculation } from '@/model/calculation';
+import type { Note } from '@/model/note';
+import { isPlotted, type SurveyPoint } from '@/model/point';
+import type { DisplayFormat } from '@/quantities/units';
+
+import { listFigureShapes } from '../planFigure';
+import type { Report, ReportTable } from '../report';
+import type { Shape } from '../sketch';
+import { buildCalculationSheet, createTableBlock, formatReportValues } from './calculationSheet';
+import { createSection, createTextColumn, type Block, type Sheet } from './sheet';
+import { buildTitleBlock, formatSheetDate, type SheetContext } from './sheetContext';
+
+export interface ProjectContents {
+  /** A draft or stale calculation is listed, but its result is not printed. */
+  calculations: readonly Calculation[];
+  points: readonly SurveyPoint[];
+  notes: readonly Note[];
+}
+
+/** More markers than this merge into a solid area on paper. */
+const MAX_PLAN_POINT_COUNT = 2000;
+
+const SOURCE_NAMES: Record<SurveyPoint['source'], string> = {
+  gnss: 'GPS',
+  typed: 'Typed',
+  imported: 'Imported',
+  computed: 'Computed',
+};
+
+function getCurrentReport({ status, result }: Calculation): Report | null {
+  return status === 'computed' && result ? result.report : null;
+}
+
+function summarizeChecks({ checks, warnings }: Report): string {
+  const verdict = checks.every(({ isPassed }) => isPassed) ? 'Pass' : 'FAIL';
+  return [
+    ...(checks.length > 0 ? [verdict] : []),
+    ...(warnings.length > 0 ? [`${warnings.length} warning${warnings.length > 1 ? 's' : ''}`] : []),
+  ].join(', ');
+}
+
+function summarizeCalculation(calculation: Calculation, format: DisplayFormat): string[] {
+  const tool = findCalculator(calculation.type)?.label ?? calculation.type;
+  const title = calculation.title.trim() || tool;
+  const report = getCurrentReport(calculation);
+  if (!report)
+    return [title, tool, `${calculation.status === 'stale' ? 'Stale' : 'Draft'}: not printed`, ''];
+  const answers = formatReportValues(report.headline, format).map(
+    ({ label, text }) => `${label} ${text}`,
+  );
+  return [title, tool, answers.join('\n'), summarizeChecks(report)];
+}
+
+function buildPlanBlocks({ calculations, points }: ProjectContents): Block[] {
+  const plotted = points.filter(isPlotted);
+  const stride = Math.ceil(plotted.length / MAX_PLAN_POINT_COUNT);
+  const markers = plotted
+    .filter((_, index) => index % stride === 0)
+    .map(({ e, n, name }): Shape => ({ type: 'marker', role: 'result', e, n, label: name }));
+  const figures = calculations
+    .map(getCurrentReport)
+    .flatMap((report) => (report ? listFigureShapes(report) : []))
+    .filter((shape) => shape.type !== 'marker');
+  const shapes = [...markers, ...figures];
+  if (shapes.length === 0) return [];
+  const caption =
+    stride > 1 ? `${markers.length} of ${plotted.length} points are drawn.` : undefined;
+  return [
+    {
+      type: 'sketches',
+      sketches: [{ title: 'Plan', frame: { type: 'project' }, shapes, caption }],
+    },
+  ];
+}
+
+function buildPointTable(points: readonly SurveyPoint[]): ReportTable {
+  return {
+    key: 'points',
+    title: '',
+    columns: [
+      { key: 'name', label: 'Name', kind: 'text' },
+      { key: 'code', label: 'Code', kind: 'text' },
+      { key: 'easting', label: 'E', kind: 'easting' },
+      { key: 'northing', label: 'N', kind: 'northing' },
+      { key: 'elevation', label: 'Elevation', kind: 'length' },
+      { key: 'accuracy', label: 'Accuracy', kind: 'length' },
+      { key: 'source', label: 'Source', kind: 'text' },
+    ],
+    rows: points.map(({ name, code, e, n, z, observation, source }) => [
+      name,
+      code,
+      e,
+      n,
+      z,
+      observation?.horizontalAccuracy ?? null,
+      SOURCE_NAMES[source],
+    ]),
+  };
+}
+
+/** A summary of the project, followed by the computation sheet of each computed calculation. */
+export function buildProjectSheets(
+  contents: ProjectContents,
+  context: SheetContext,
+  time: number,
+): Sheet[] {
+  const { calculations, points, notes } = contents;
+  const { project, grid, format } = context;
+  const calculationTable: Block = {
+    type: 'table',
+    title: '',
+    columns: ['Title', 'Tool', 'Result', 'Checks'].map(createTextColumn),
+    rowCount: calculations.length,
+    formatRow: (index) => summarizeCalculation(calculations[index], format),
+  };
+  const noteBlocks = notes.map(({ title, body, updatedAt }): Block => {
+    return { type: 'paragraph', title: `${title} (${formatSheetDate(updatedAt)})`, text: body };
+  });
+  const summary: Sheet = {
+    subject: 'Project report',
+    title: project.name,
+    titleBlock: [
+      ...buildTitleBlock(context, time),
+      [
+        { label: 'Datum of GPS elevations', text: grid.heightDatumName },
+        { label: 'Closure tolerance', text: `1:${project.tolerances.closureDenominator}` },
+      ],
+    ],
+    blocks: [
+      ...buildPlanBlocks(contents),
+      ...createSection('Calculations', calculations.length > 0 ? [calculationTable] : []),
+      ...createSection('Field notes', noteBlocks),
+      ...createSection(
+        'Points',
+        points.length > 0 ? [createTableBlock(buildPointTable(points), format)] : [],
+      ),
+    ],
+  };
+  const sheets = calculations.flatMap((calculation) => {
+    const definition = findCalculator(calculation.type);
+    return definition && getCurrentReport(calculation)
+      ? [buildCalculationSheet(calculation, definition, context)]
+      : [];
+  });
+  return [summary, ...sheets];
+}

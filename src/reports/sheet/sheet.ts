@@ -1,0 +1,55 @@
+import type { Sketch } from '../sketch';
+
+export interface LabelledText {
+  label: string;
+  text: string;
+}
+
+export interface SheetColumn {
+  label: string;
+  unit: string;
+  /** Text is left-aligned and wraps. Numbers are right-aligned and stay on one line. */
+  isText: boolean;
+}
+
+export interface TableBlock {
+  type: 'table';
+  title: string;
+  columns: SheetColumn[];
+  rowCount: number;
+  /** Called from the rendering job, so that a long table is formatted in slices. */
+  formatRow(rowIndex: number): string[];
+}
+
+export interface StatusBlock extends LabelledText {
+  type: 'status';
+  status: 'pass' | 'fail' | 'warning';
+}
+
+export type Block =
+  | { type: 'heading'; text: string }
+  | { type: 'paragraph'; title?: string; text: string }
+  | { type: 'headline' | 'values'; values: LabelledText[] }
+  /** Drawn side by side. */
+  | { type: 'sketches'; sketches: Sketch[] }
+  | StatusBlock
+  | TableBlock;
+
+/** The content of a printed document, before it is broken into pages. It starts on a new page. */
+export interface Sheet {
+  /** For example "Computation sheet: Traverse". */
+  subject: string;
+  title: string;
+  /** The cells of the title block, by row. */
+  titleBlock: LabelledText[][];
+  blocks: Block[];
+}
+
+/** A heading with its blocks, or nothing when there are none. */
+export function createSection(heading: string, blocks: Block[]): Block[] {
+  return blocks.length === 0 ? [] : [{ type: 'heading', text: heading }, ...blocks];
+}
+
+export function createTextColumn(label: string): SheetColumn {
+  return { label, unit: '', isText: true };
+}
