@@ -4,6 +4,8 @@ export interface ColumnMetrics {
   minWidth: number;
   /** With nothing wrapped. */
   maxWidth: number;
+  /** Stays in the same part as the previous column. */
+  isPaired: boolean;
 }
 
 /** The columns that are printed side by side. */
@@ -11,18 +13,24 @@ export interface TablePart {
   columnIndices: number[];
   /** In points. */
   widths: number[];
+  /** The space between columns, in points. */
+  gap: number;
 }
 
 /** In descending order. A table that does not fit at the last is split at the middle one. */
 const FONT_SIZES = [8.5, 8, 7.25];
 /** In points. More space than this between columns makes a row hard to follow. */
-const MAX_EXTRA_WIDTH = 60;
+const MAX_GAP = 60;
 
 function sumValues(values: number[]): number {
   return values.reduce((sum, value) => sum + value, 0);
 }
 
-function distributeWidth(metrics: ColumnMetrics[], fontSize: number, width: number): number[] {
+function distributeWidth(
+  metrics: ColumnMetrics[],
+  fontSize: number,
+  width: number,
+): Omit<TablePart, 'columnIndices'> {
   const widths = metrics.map(({ minWidth }) => minWidth * fontSize);
   const deficits = metrics.map(({ minWidth, maxWidth }) => (maxWidth - minWidth) * fontSize);
   // Small deficits are met first, so that one long text does not make every heading wrap.
@@ -33,7 +41,7 @@ function distributeWidth(metrics: ColumnMetrics[], fontSize: number, width: numb
     widths[index] += share;
     freeWidth -= share;
   });
-  return widths.map((value) => value + Math.min(freeWidth / widths.length, MAX_EXTRA_WIDTH));
+  return { widths, gap: Math.min(freeWidth / Math.max(widths.length - 1, 1), MAX_GAP) };
 }
 
 /** Groups the columns after the first, which every group repeats, into runs of at most `capacity`. */
@@ -41,7 +49,10 @@ function groupColumns(metrics: ColumnMetrics[], capacity: number): number[][] {
   const groups = [[0]];
   let usedWidth = metrics[0].minWidth;
   for (let index = 1; index < metrics.length; index++) {
-    if (usedWidth + metrics[index].minWidth > capacity && groups[groups.length - 1].length > 1) {
+    const next = metrics[index + 1];
+    const neededWidth = metrics[index].minWidth + (next?.isPaired ? next.minWidth : 0);
+    const canBreak = !metrics[index].isPaired && groups[groups.length - 1].length > 1;
+    if (canBreak && usedWidth + neededWidth > capacity) {
       groups.push([0]);
       usedWidth = metrics[0].minWidth;
     }
@@ -68,7 +79,7 @@ export function layoutColumns(
     capacity--;
   const parts = groupColumns(metrics, capacity).map((columnIndices) => ({
     columnIndices,
-    widths: distributeWidth(
+    ...distributeWidth(
       columnIndices.map((index) => metrics[index]),
       fontSize,
       width,

@@ -37,7 +37,11 @@ function measureColumn(flow: PageFlow, column: SheetColumn, contentWidth: number
     ...[...column.label.split(' '), column.unit].map(measureHeading),
   );
   const maxWidth = Math.max(minWidth, contentWidth, measureHeading(column.label));
-  return { minWidth: minWidth + 2 * CELL_PADDING, maxWidth: maxWidth + 2 * CELL_PADDING };
+  return {
+    minWidth: minWidth + 2 * CELL_PADDING,
+    maxWidth: maxWidth + 2 * CELL_PADDING,
+    isPaired: column.isPaired ?? false,
+  };
 }
 
 function writeHeader(
@@ -141,12 +145,12 @@ export function* writeTable(flow: PageFlow, table: TableBlock): Job<void> {
   const getProgress = (partIndex: number): number =>
     FORMATTING_SHARE + ((1 - FORMATTING_SHARE) * partIndex) / parts.length;
 
-  for (const [partIndex, { columnIndices, widths }] of parts.entries()) {
-    let right = flow.left;
+  for (const [partIndex, { columnIndices, widths, gap }] of parts.entries()) {
+    let right = flow.left - gap;
     const columns = widths.map((width, index): PlacedColumn => {
       const cellIndex = cellIndices[columnIndices[index]];
       const column = table.columns[cellIndex];
-      right += width;
+      right += gap + width;
       return {
         ...column,
         cellIndex,

@@ -7,7 +7,7 @@ import {
   formatValue,
   getDisplayUnit,
 } from '@/quantities/formatQuantity';
-import type { DisplayFormat } from '@/quantities/units';
+import { orderAxes, type DisplayFormat } from '@/quantities/units';
 
 import { orderColumns, orderTable } from '../axisOrder';
 import type { Report, ReportTable, ReportValue } from '../report';
@@ -26,13 +26,15 @@ export function formatReportValues(values: ReportValue[], format: DisplayFormat)
 
 export function createTableBlock(table: ReportTable, format: DisplayFormat): TableBlock {
   const { title, columns, rows } = orderTable(table, format.axisOrder);
+  const [firstAxis, secondAxis] = orderAxes(format.axisOrder, 'easting', 'northing');
   return {
     type: 'table',
     title,
-    columns: columns.map(({ label, kind }) => ({
+    columns: columns.map(({ label, kind }, index) => ({
       label,
       unit: kind === 'text' ? '' : getDisplayUnit(kind, format).symbol,
       isText: kind === 'text',
+      isPaired: kind === secondAxis && columns[index - 1]?.kind === firstAxis,
     })),
     rowCount: rows.length,
     formatRow: (rowIndex) =>

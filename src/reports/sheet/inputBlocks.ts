@@ -1,4 +1,4 @@
-import { isBlankRow, isFieldVisible, type Scope } from '@/calculators/core/draft';
+import { createValue, isBlankRow, isFieldVisible, type Scope } from '@/calculators/core/draft';
 import type { ColumnField, Fields, PointField, TableField } from '@/calculators/core/fields';
 import type {
   CellValue,
@@ -99,10 +99,26 @@ function buildTableBlock(
   };
 }
 
+/** The collapsed sections that hold a number or a changed option. The others are not printed. */
+function findUsedSections({ fields, values }: Scope): Set<string | undefined> {
+  const sections = new Set<string | undefined>([undefined]);
+  for (const [key, field] of Object.entries(fields)) {
+    const value = values[key];
+    if (value === undefined || !isFieldVisible(field, { fields, values })) continue;
+    const isUsed =
+      field.kind === 'table'
+        ? (value as TableValue).rows.some((row) => !isBlankRow(field, row))
+        : 'defaultText' in field || JSON.stringify(value) !== JSON.stringify(createValue(field));
+    if (isUsed) sections.add(field.section);
+  }
+  return sections;
+}
+
 /** The visible inputs of a draft as they were typed: single values, then points, then tables. */
 export function buildInputBlocks(fields: Fields, draft: Draft, axisOrder: AxisOrder): Block[] {
   const format = { ...draft.format, axisOrder };
   const scope = { fields, values: draft.values };
+  const usedSections = findUsedSections(scope);
   const values: LabelledText[] = [];
   const pointRows: string[][] = [];
   const tables: TableBlock[] = [];
@@ -110,6 +126,7 @@ export function buildInputBlocks(fields: Fields, draft: Draft, axisOrder: AxisOr
     const { label } = field;
     const value = draft.values[key];
     if (value === undefined || !isFieldVisible(field, scope)) continue;
+    if (!usedSections.has(field.section)) continue;
     if (field.kind === 'table') {
       tables.push(buildTableBlock(field, value as TableValue, scope, format));
     } else if (field.kind === 'pointSet') {

@@ -10,6 +10,8 @@ export interface SheetColumn {
   unit: string;
   /** Text is left-aligned and wraps. Numbers are right-aligned and stay on one line. */
   isText: boolean;
+  /** The second coordinate of a pair, which is never parted from the first. */
+  isPaired?: boolean;
 }
 
 export interface TableBlock {
