@@ -28,7 +28,11 @@ function createProject(displayName, babelCaller, overrides) {
   return {
     displayName,
     roots: ['<rootDir>/src', '<rootDir>/test'],
-    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/src/$1',
+      // WatermelonDB's own Node driver (better-sqlite3) takes the role of its native module.
+      '^\\./makeDispatcher$': '@nozbe/watermelondb/adapters/sqlite/makeDispatcher/index.js',
+    },
     transform: {
       '\\.(ttf|otf|pbf|bin)$': '<rootDir>/test/support/jest/assetTransformer.js',
       '\\.m?[jt]sx?$': [
