@@ -1,6 +1,1 @@
-import { Stack } from 'expo-router';
-import type { ReactElement } from 'react';
-
-export default function RootLayout(): ReactElement {
-  return <Stack screenOptions={{ headerShown: false }} />;
-}
+export { RootLayout as default } from '@/features/shell/RootLayout';

@@ -1,6 +1,1 @@
-import type { ReactElement } from 'react';
-import { Text } from 'react-native';
-
-export default function ProjectsScreen(): ReactElement {
-  return <Text>No projects yet</Text>;
-}
+export { ProjectsScreen as default } from '@/features/projects/ProjectsScreen';

@@ -18,6 +18,8 @@ type SharedProps = Pick<
   | 'accessibilityLabel'
   | 'isLabelHidden'
   | 'isExpanded'
+  | 'isTinted'
+  | 'onFocusChange'
   | 'autoFocus'
   | 'hint'
   | 'error'
@@ -75,7 +77,10 @@ export function NumberField({
       isNumeric
       autoCapitalize="none"
       autoCorrect={false}
-      onFocusChange={setIsFocused}
+      onFocusChange={(hasFocus) => {
+        setIsFocused(hasFocus);
+        props.onFocusChange?.(hasFocus);
+      }}
     >
       {reading !== '' && !isSelfEvident(value, kind, format) && (
         <Text variant="label" align="right" style={styles.reading}>

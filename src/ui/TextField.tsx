@@ -31,7 +31,11 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus'
   unit?: string;
   hint?: string;
   error?: string | null;
+  /** A longer edit is refused with a message; pasted text is never cut silently. */
+  maxLength?: number;
   isNumeric?: boolean;
+  /** Marks a value that comes from elsewhere, such as a project point. */
+  isTinted?: boolean;
   /** Takes the free space along its parent's axis. */
   isExpanded?: boolean;
   value: string;
@@ -49,8 +53,11 @@ export function TextField({
   isLabelHidden,
   unit,
   hint,
-  error,
+  error: givenError,
+  maxLength = Infinity,
   isNumeric = false,
+  isTinted,
+  onChangeText,
   isExpanded,
   onFocusChange,
   children,
@@ -64,6 +71,8 @@ export function TextField({
   const containerRef = useRef<View>(null);
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
+  const [isTooLong, setIsTooLong] = useState(false);
+  const error = isTooLong ? `Not added: this holds at most ${maxLength} characters` : givenError;
 
   useEffect(
     () => (inputRef.current ? focusChain.addInput(inputRef.current, isNumeric) : undefined),
@@ -80,6 +89,11 @@ export function TextField({
   const changeFocus = (hasFocus: boolean): void => {
     setIsFocused(hasFocus);
     onFocusChange?.(hasFocus);
+  };
+  const changeText = (text: string): void => {
+    const isRefused = text.length > Math.max(maxLength, inputProps.value.length);
+    setIsTooLong(isRefused);
+    if (!isRefused) onChangeText(text);
   };
   const singleLineProps: TextInputProps = {
     enterKeyHint: 'next',
@@ -103,11 +117,13 @@ export function TextField({
         placeholderTextColor={colors.mutedText}
         {...(!inputProps.multiline && singleLineProps)}
         {...inputProps}
+        onChangeText={changeText}
         onFocus={() => changeFocus(true)}
         onBlur={() => changeFocus(false)}
         style={[
           styles.input,
           isNumeric && styles.numeric,
+          isTinted && styles.tinted,
           inputProps.multiline && styles.multiline,
           isFocused && styles.focused,
           Boolean(error) && styles.invalid,
@@ -140,6 +156,7 @@ const useStyles = createStyleHook((colors) => ({
   },
   numeric: { textAlign: 'right', paddingLeft: SPACING.xs, paddingRight: SPACING.sm },
   multiline: { flexGrow: 1, minHeight: 160, paddingVertical: SPACING.md, textAlignVertical: 'top' },
+  tinted: { borderColor: colors.accent, backgroundColor: colors.accentSurface },
   focused: {
     borderColor: colors.accent,
     outlineColor: colors.accent,

@@ -98,7 +98,7 @@ export function* computeCalculation(
     headline: content.headline,
     values: [
       ...(content.values ?? []),
-      ...(definition.usesScale === 'choice' ? describeScale(scale) : []),
+      ...(definition.usesScale === 'choice' && usedContext.scale ? describeScale(scale) : []),
     ],
     checks: content.checks ?? [],
     warnings,

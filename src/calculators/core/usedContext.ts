@@ -59,10 +59,9 @@ export function resolveUsedContext(
   chosenBasis: DistanceBasis | null,
   project: ProjectContext,
 ): UsedContext {
+  const groups = definition.usesScale ? collectPointGroups(definition.fields, input) : [];
   return {
     tolerances: definition.usesTolerances ? project.tolerances : null,
-    scale: definition.usesScale
-      ? resolveScale(collectPointGroups(definition.fields, input), chosenBasis, project)
-      : null,
+    scale: groups.length > 0 ? resolveScale(groups, chosenBasis, project) : null,
   };
 }

@@ -1,0 +1,70 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { AppState } from 'react-native';
+import { useDebouncedCallback } from 'use-debounce';
+
+import { describeWriteError } from '@/features/data';
+
+const SAVE_DELAY_MS = 250;
+/** Bounds what continuous typing can lose when the operating system ends the app. */
+const MAX_SAVE_DELAY_MS = 1500;
+
+export interface Autosave {
+  /** True when the current values are the ones on disk, or are still the initial ones. */
+  isSaved: boolean;
+  /** Why the last attempt failed; null after a successful one. */
+  errorMessage: string | null;
+  /** Resolves to whether the values were saved. */
+  saveNow: () => Promise<boolean>;
+}
+
+/** Saves `values` at each pause in typing, on backgrounding and on unmount. Compares by identity. */
+export function useAutosave<Values>(
+  values: Values,
+  saveValues: (values: Values) => Promise<unknown>,
+): Autosave {
+  const [savedValues, setSavedValues] = useState(values);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const isSaved = values === savedValues;
+
+  const writeValues = async (): Promise<boolean> => {
+    try {
+      await saveValues(values);
+      setSavedValues(values);
+      setErrorMessage(null);
+      return true;
+    } catch (error) {
+      setErrorMessage(describeWriteError(error));
+      return false;
+    }
+  };
+  const scheduleSave = useDebouncedCallback(writeValues, SAVE_DELAY_MS, {
+    maxWait: MAX_SAVE_DELAY_MS,
+  });
+  const saveNow = (): Promise<boolean> => {
+    scheduleSave.cancel();
+    return writeValues();
+  };
+
+  useEffect(() => {
+    if (!isSaved) void scheduleSave();
+  }, [values, isSaved, scheduleSave]);
+
+  const savePendingValues = useEffectEvent(() => {
+    if (!isSaved) void saveNow();
+  });
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', () => savePendingValues());
+    return () => {
+      subscription.remove();
+      savePendingValues();
+    };
+  }, []);
+
+  return { isSaved, errorMessage, saveNow };
+}
+
+export function describeSaveState({ isSaved, errorMessage }: Autosave, isStored: boolean): string {
+  if (errorMessage) return 'Not saved';
+  if (!isSaved) return 'Saving…';
+  return isStored ? 'Saved' : 'New';
+}

@@ -1,0 +1,93 @@
+import { router } from 'expo-router';
+import Calculator from 'lucide-react-native/icons/calculator';
+import Copy from 'lucide-react-native/icons/copy';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+
+import { findCalculator } from '@/calculators/registry';
+import { useCalculations } from '@/features/data';
+import { useCurrentProject } from '@/features/projects/currentProject';
+import type { CalculationSummary } from '@/model/calculation';
+import { createId } from '@/model/id';
+import { formatDateTime } from '@/quantities/formatText';
+import { Button } from '@/ui/Button';
+import { EmptyState } from '@/ui/EmptyState';
+import { List } from '@/ui/List';
+import { ListRow } from '@/ui/ListRow';
+import { MenuButton } from '@/ui/MenuSheet';
+import { Spinner } from '@/ui/Spinner';
+
+import { getCalculatorIcon } from './calculatorIcons';
+import { NewCalculationSheet } from './NewCalculationSheet';
+import { StatusBadge } from './StatusBadge';
+import { useCalculationActions } from './useCalculationActions';
+
+function CalculationRow({ calculation }: { calculation: CalculationSummary }): ReactElement {
+  const { id, projectId, type, title, status, updatedAt } = calculation;
+  const { duplicateCalculation, deleteCalculation } = useCalculationActions();
+  const menuItems = [
+    { label: 'Duplicate', icon: Copy, onPress: () => duplicateCalculation(id) },
+    { label: 'Delete', icon: Trash, isDestructive: true, onPress: () => deleteCalculation(id) },
+  ];
+  return (
+    <ListRow
+      title={title}
+      detail={`${findCalculator(type)?.label ?? type} · ${formatDateTime(updatedAt)}`}
+      icon={getCalculatorIcon(type)}
+      accessory={<MenuButton label={`Actions for ${title}`} title={title} items={menuItems} />}
+      onPress={() => router.navigate(`/project/${projectId}/calculation/${id}`)}
+    >
+      {status !== 'computed' && <StatusBadge status={status} />}
+    </ListRow>
+  );
+}
+
+export function CalculationsTab(): ReactElement {
+  const calculations = useCalculations(useCurrentProject().id).data;
+  if (!calculations) return <Spinner />;
+  return (
+    <List
+      items={calculations}
+      getKey={(calculation) => calculation.id}
+      renderItem={(calculation) => <CalculationRow calculation={calculation} />}
+      empty={
+        <EmptyState
+          icon={Calculator}
+          title="No calculations yet"
+          message="Tap New for a traverse, area, curve, volume or another tool. Each has a worked example."
+        />
+      }
+    />
+  );
+}
+
+export function CalculationsActions(): ReactElement {
+  const projectId = useCurrentProject().id;
+  const [isChoosing, setIsChoosing] = useState(false);
+  return (
+    <>
+      <Button
+        label="Capture"
+        icon={LocateFixed}
+        onPress={() => router.navigate(`/project/${projectId}/capture`)}
+      />
+      <Button
+        label="New"
+        icon={Plus}
+        variant="primary"
+        isExpanded
+        onPress={() => setIsChoosing(true)}
+      />
+      {isChoosing && (
+        <NewCalculationSheet
+          onSelect={({ type }) =>
+            router.navigate(`/project/${projectId}/calculation/${createId()}?type=${type}`)
+          }
+          onClose={() => setIsChoosing(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+import type { CalculatorDefinition } from '@/calculators/core/definition';
+import { CALCULATOR_GROUPS, findCalculator, PRIMARY_TYPES } from '@/calculators/registry';
+import { Icon } from '@/ui/Icon';
+import { Row, Section } from '@/ui/layout';
+import { ListRow } from '@/ui/ListRow';
+import { Sheet } from '@/ui/Sheet';
+import { Text } from '@/ui/Text';
+import { createStyleHook, PRESSED_STYLE, RADIUS, SPACING } from '@/ui/theme';
+
+import { getCalculatorIcon } from './calculatorIcons';
+
+interface NewCalculationSheetProps {
+  onSelect: (definition: CalculatorDefinition) => void;
+  onClose: () => void;
+}
+
+const PRIMARY_CALCULATORS = PRIMARY_TYPES.flatMap((type) => findCalculator(type) ?? []);
+
+export function NewCalculationSheet({ onSelect, onClose }: NewCalculationSheetProps): ReactElement {
+  const styles = useStyles();
+  const selectCalculator = (definition: CalculatorDefinition): void => {
+    onClose();
+    onSelect(definition);
+  };
+  return (
+    <Sheet title="New calculation" onClose={onClose}>
+      <Row isWrapping>
+        {PRIMARY_CALCULATORS.map((definition) => (
+          <Pressable
+            key={definition.type}
+            role="button"
+            onPress={() => selectCalculator(definition)}
+            style={({ pressed }) => [styles.tile, pressed && PRESSED_STYLE]}
+          >
+            <Icon source={getCalculatorIcon(definition.type)} color="onReadout" size={32} />
+            <Text variant="heading" color="onReadout">
+              {definition.label}
+            </Text>
+          </Pressable>
+        ))}
+      </Row>
+      {CALCULATOR_GROUPS.map(({ key, title, calculators }) => (
+        <Section key={key} title={title}>
+          <View>
+            {calculators
+              .filter(({ type }) => !PRIMARY_TYPES.includes(type))
+              .map((definition) => (
+                <ListRow
+                  key={definition.type}
+                  title={definition.label}
+                  detail={definition.summary}
+                  icon={getCalculatorIcon(definition.type)}
+                  onPress={() => selectCalculator(definition)}
+                />
+              ))}
+          </View>
+        </Section>
+      ))}
+    </Sheet>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  tile: {
+    flexGrow: 1,
+    minWidth: '45%',
+    gap: SPACING.md,
+    padding: SPACING.lg,
+    borderRadius: RADIUS.panel,
+    backgroundColor: colors.readout,
+  },
+}));

@@ -1,0 +1,18 @@
+import Check from 'lucide-react-native/icons/check';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactElement } from 'react';
+
+import type { CalculationStatus } from '@/model/calculation';
+import { Badge } from '@/ui/Notice';
+
+/** Computed is neutral: green is kept for a passed check, and a computed result can fail one. */
+export function StatusBadge({ status }: { status: CalculationStatus }): ReactElement {
+  switch (status) {
+    case 'draft':
+      return <Badge status="info" icon={Pencil} label="Draft" />;
+    case 'computed':
+      return <Badge status="info" icon={Check} label="Computed" />;
+    case 'stale':
+      return <Badge status="warning" label="Stale" />;
+  }
+}

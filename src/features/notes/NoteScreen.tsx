@@ -1,0 +1,112 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useFormik, type FormikErrors } from 'formik';
+import Share from 'lucide-react-native/icons/share';
+import Trash from 'lucide-react-native/icons/trash';
+import { useRef, useState, type ReactElement } from 'react';
+
+import { SaveGuard } from '@/features/autosave/SaveGuard';
+import { describeSaveState, useAutosave } from '@/features/autosave/useAutosave';
+import { useNotes, useStore } from '@/features/data';
+import { useCurrentProject } from '@/features/projects/currentProject';
+import { QueryFallbackScreen } from '@/features/shell/MessageScreen';
+import { MAX_NOTE_BODY_LENGTH, MAX_NOTE_TITLE_LENGTH, type Note } from '@/model/note';
+import { Button, IconButton } from '@/ui/Button';
+import { Screen, useGoBack } from '@/ui/Screen';
+import { ScrollArea } from '@/ui/ScrollArea';
+import { TextField } from '@/ui/TextField';
+
+import { useNoteActions } from './useNoteActions';
+
+type NoteValues = Pick<Note, 'title' | 'body'>;
+
+/** Stands in for the required title, so that a body typed first is still saved. */
+const FALLBACK_TITLE = 'Untitled note';
+
+function validateNote({ title }: NoteValues): FormikErrors<NoteValues> {
+  return title.trim() === '' ? { title: 'Enter a title' } : {};
+}
+
+function NoteEditor({ noteId, storedNote }: { noteId: string; storedNote?: Note }): ReactElement {
+  const store = useStore();
+  const projectId = useCurrentProject().id;
+  const goBack = useGoBack();
+  const { exportNotes, deleteNote } = useNoteActions();
+  const isDeletedRef = useRef(false);
+  const [initialValues] = useState({
+    title: storedNote?.title ?? '',
+    body: storedNote?.body ?? '',
+  });
+  const form = useFormik({ initialValues, validate: validateNote, onSubmit: async () => goBack() });
+
+  const buildNote = ({ title, body }: NoteValues): Note => {
+    const updatedAt = Date.now();
+    const createdAt = storedNote?.createdAt ?? updatedAt;
+    return {
+      id: noteId,
+      projectId,
+      title: title.trim() || FALLBACK_TITLE,
+      body,
+      createdAt,
+      updatedAt,
+    };
+  };
+  const autosave = useAutosave(form.values, async (values) => {
+    if (!isDeletedRef.current)
+      await store.write(projectId, { notes: { put: [buildNote(values)] } });
+  });
+  const deleteAndLeave = async (): Promise<void> => {
+    // Saving first lets Undo bring back the latest text.
+    if (!autosave.isSaved) await autosave.saveNow();
+    isDeletedRef.current = await deleteNote(noteId);
+    if (isDeletedRef.current) goBack();
+  };
+
+  return (
+    <Screen
+      title="Note"
+      subtitle={describeSaveState(autosave, storedNote !== undefined)}
+      isFullBleed
+      headerActions={
+        storedNote && (
+          <>
+            <IconButton
+              label="Export note"
+              icon={Share}
+              onPress={() => exportNotes([buildNote(form.values)])}
+            />
+            <IconButton label="Delete note" icon={Trash} onPress={deleteAndLeave} />
+          </>
+        )
+      }
+      actions={<Button label="Done" variant="primary" isExpanded onPress={form.submitForm} />}
+    >
+      <SaveGuard autosave={autosave} />
+      <ScrollArea>
+        <TextField
+          label="Title"
+          autoFocus={!storedNote}
+          maxLength={MAX_NOTE_TITLE_LENGTH}
+          value={form.values.title}
+          error={form.touched.title ? form.errors.title : null}
+          onChangeText={form.handleChange('title')}
+        />
+        <TextField
+          label="Note"
+          multiline
+          isExpanded
+          maxLength={MAX_NOTE_BODY_LENGTH}
+          value={form.values.body}
+          onChangeText={form.handleChange('body')}
+        />
+      </ScrollArea>
+    </Screen>
+  );
+}
+
+export function NoteScreen(): ReactElement {
+  const { noteId } = useLocalSearchParams<{ noteId: string }>();
+  const notes = useNotes(useCurrentProject().id);
+  if (!notes.data) return <QueryFallbackScreen query={notes} />;
+  const storedNote = notes.data.find((note) => note.id === noteId);
+  return <NoteEditor key={noteId} noteId={noteId} storedNote={storedNote} />;
+}

@@ -1,0 +1,84 @@
+import { router } from 'expo-router';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Plus from 'lucide-react-native/icons/plus';
+import Share from 'lucide-react-native/icons/share';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+
+import { useNotes } from '@/features/data';
+import { useCurrentProject } from '@/features/projects/currentProject';
+import { createId } from '@/model/id';
+import type { Note } from '@/model/note';
+import { formatDateTime } from '@/quantities/formatText';
+import { Button } from '@/ui/Button';
+import { EmptyState } from '@/ui/EmptyState';
+import { List } from '@/ui/List';
+import { ListRow } from '@/ui/ListRow';
+import { MenuButton } from '@/ui/MenuSheet';
+import { Spinner } from '@/ui/Spinner';
+import { Text } from '@/ui/Text';
+
+import { useNoteActions } from './useNoteActions';
+
+const PREVIEW_LENGTH = 240;
+
+function NoteRow({ note }: { note: Note }): ReactElement {
+  const { exportNotes, deleteNote } = useNoteActions();
+  const menuItems = [
+    { label: 'Export', icon: Share, onPress: () => exportNotes([note]) },
+    { label: 'Delete', icon: Trash, isDestructive: true, onPress: () => deleteNote(note.id) },
+  ];
+  return (
+    <ListRow
+      title={note.title}
+      detail={formatDateTime(note.updatedAt)}
+      accessory={
+        <MenuButton label={`Actions for ${note.title}`} title={note.title} items={menuItems} />
+      }
+      onPress={() => router.navigate(`/project/${note.projectId}/note/${note.id}`)}
+    >
+      {note.body !== '' && (
+        <Text numberOfLines={2}>{note.body.slice(0, PREVIEW_LENGTH).replace(/\s+/g, ' ')}</Text>
+      )}
+    </ListRow>
+  );
+}
+
+export function NotesTab(): ReactElement {
+  const notes = useNotes(useCurrentProject().id).data;
+  if (!notes) return <Spinner />;
+  return (
+    <List
+      items={notes}
+      getKey={(note) => note.id}
+      renderItem={(note) => <NoteRow note={note} />}
+      empty={
+        <EmptyState
+          icon={NotebookPen}
+          title="No notes yet"
+          message="Tap New note to record marks found, weather or site instructions."
+        />
+      }
+    />
+  );
+}
+
+export function NotesActions(): ReactElement {
+  const projectId = useCurrentProject().id;
+  const notes = useNotes(projectId).data ?? [];
+  const { exportNotes } = useNoteActions();
+  return (
+    <>
+      {notes.length > 0 && (
+        <Button label="Export" icon={Share} onPress={() => exportNotes(notes)} />
+      )}
+      <Button
+        label="New note"
+        icon={Plus}
+        variant="primary"
+        isExpanded
+        onPress={() => router.navigate(`/project/${projectId}/note/${createId()}`)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useMemo, type ReactElement } from 'react';
+
+import { usePoints, useProject, useSettings } from '@/features/data';
+import { QueryFallbackScreen } from '@/features/shell/MessageScreen';
+import { ScreenStack } from '@/features/shell/ScreenStack';
+import { ParentRouteContext } from '@/ui/Screen';
+
+import { CurrentProjectContext } from './currentProject';
+
+/** A constant element, so that a change to the project does not render the navigator again. */
+const SCREEN_STACK = <ScreenStack />;
+
+/** Starts loading the points, which most of a project's screens need. */
+function PointLoader({ projectId }: { projectId: string }): null {
+  usePoints(projectId);
+  return null;
+}
+
+export function ProjectLayout(): ReactElement {
+  const { projectId } = useLocalSearchParams<{ projectId: string }>();
+  const query = useProject(projectId);
+  const { angleFormat } = useSettings().units;
+  const project = useMemo(() => {
+    const stored = query.data;
+    if (!stored || stored.hasOwnAngleFormat || stored.units.angleFormat === angleFormat)
+      return stored;
+    return { ...stored, units: { ...stored.units, angleFormat } };
+  }, [query.data, angleFormat]);
+  if (!project) return <QueryFallbackScreen query={query} />;
+  return (
+    <CurrentProjectContext value={project}>
+      <PointLoader projectId={projectId} />
+      <ParentRouteContext value={`/project/${projectId}`}>{SCREEN_STACK}</ParentRouteContext>
+    </CurrentProjectContext>
+  );
+}

@@ -1,0 +1,80 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+
+import { useStore } from '@/features/data';
+import type { ProjectSummary } from '@/model/project';
+import { formatCount } from '@/quantities/formatText';
+import { ConfirmSheet } from '@/ui/ConfirmSheet';
+import { MenuButton, type MenuItem } from '@/ui/MenuSheet';
+
+import { ProjectNameSheet } from './ProjectNameSheet';
+import { reportWrite } from './useProjectWriter';
+
+interface ProjectMenuProps {
+  project: ProjectSummary;
+  label: string;
+  /** Listed before the actions that every project menu has. */
+  items?: MenuItem[];
+  onDelete?: () => void;
+}
+
+export function listProjectCounts(project: ProjectSummary): string[] {
+  return [
+    formatCount(project.calculationCount, 'calculation'),
+    formatCount(project.noteCount, 'note'),
+    formatCount(project.pointCount, 'point'),
+  ];
+}
+
+export function ProjectMenu({
+  project,
+  label,
+  items = [],
+  onDelete,
+}: ProjectMenuProps): ReactElement {
+  const store = useStore();
+  const [openSheet, setOpenSheet] = useState<'rename' | 'delete' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+  const [calculations, notes, points] = listProjectCounts(project);
+  return (
+    <>
+      <MenuButton
+        label={label}
+        title={project.name}
+        items={[
+          ...items,
+          { label: 'Rename', icon: Pencil, onPress: () => setOpenSheet('rename') },
+          {
+            label: 'Delete',
+            icon: Trash,
+            isDestructive: true,
+            onPress: () => setOpenSheet('delete'),
+          },
+        ]}
+      />
+      {openSheet === 'rename' && (
+        <ProjectNameSheet
+          title="Rename project"
+          submitLabel="Rename"
+          initialName={project.name}
+          saveName={(name) => store.write(project.id, { project: { name } })}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'delete' && (
+        <ConfirmSheet
+          title={`Delete ${project.name}?`}
+          message={`This also deletes its ${calculations}, ${notes} and ${points}. It cannot be undone.`}
+          confirmLabel="Delete project"
+          isDestructive
+          onConfirm={() => {
+            onDelete?.();
+            void reportWrite(store.deleteProject(project.id));
+          }}
+          onClose={closeSheet}
+        />
+      )}
+    </>
+  );
+}

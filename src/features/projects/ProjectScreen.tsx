@@ -1,0 +1,98 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Globe from 'lucide-react-native/icons/globe';
+import MapIcon from 'lucide-react-native/icons/map';
+import Navigation from 'lucide-react-native/icons/navigation';
+import Ruler from 'lucide-react-native/icons/ruler';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getSystemName } from '@/domain/geodesy/systemNames';
+import { CalculationsActions, CalculationsTab } from '@/features/calculations/CalculationsTab';
+import { NotesActions, NotesTab } from '@/features/notes/NotesTab';
+import { PointsActions, PointsTab } from '@/features/points/PointsTab';
+import { LENGTH_UNIT_SYMBOLS } from '@/quantities/units';
+import { IconButton } from '@/ui/Button';
+import { Choice } from '@/ui/Choice';
+import { ParentRouteContext, Screen } from '@/ui/Screen';
+import { MAX_CONTENT_WIDTH, SPACING } from '@/ui/theme';
+
+import { useCurrentProject } from './currentProject';
+import { ProjectMenu } from './ProjectMenu';
+
+const TABS = [
+  {
+    value: 'calculations',
+    label: 'Calculations',
+    Content: CalculationsTab,
+    Actions: CalculationsActions,
+  },
+  { value: 'notes', label: 'Notes', Content: NotesTab, Actions: NotesActions },
+  { value: 'points', label: 'Points', Content: PointsTab, Actions: PointsActions },
+];
+
+export function ProjectScreen(): ReactElement {
+  const project = useCurrentProject();
+  const parameters = useLocalSearchParams<{ tab?: string }>();
+  const tab = TABS.find(({ value }) => value === parameters.tab) ?? TABS[0];
+  const systemName = getSystemName(project.georeference.system);
+  const openRoute = (name: string): void => router.navigate(`/project/${project.id}/${name}`);
+  const headerActions = (
+    <>
+      <IconButton label="Plan" icon={MapIcon} onPress={() => openRoute('plan')} />
+      <ProjectMenu
+        project={project}
+        label="Project menu"
+        items={[
+          { label: 'Stake out', icon: Navigation, onPress: () => openRoute('stakeout') },
+          {
+            label: 'Coordinate system',
+            detail: systemName,
+            icon: Globe,
+            onPress: () => openRoute('coordinate-system'),
+          },
+          { label: 'Units and tolerances', icon: Ruler, onPress: () => openRoute('settings') },
+          {
+            label: 'Convert coordinates',
+            icon: ArrowLeftRight,
+            onPress: () => openRoute('converter'),
+          },
+        ]}
+        onDelete={() => router.dismissTo('/')}
+      />
+    </>
+  );
+  return (
+    <ParentRouteContext value="/">
+      <Screen
+        title={project.name}
+        subtitle={`${systemName} · ${LENGTH_UNIT_SYMBOLS[project.units.lengthUnit]}`}
+        headerActions={headerActions}
+        actions={<tab.Actions />}
+        isFullBleed
+      >
+        <View style={styles.tabs}>
+          <Choice
+            role="tab"
+            label="Project contents"
+            options={TABS}
+            value={tab.value}
+            onChange={(value) => router.setParams({ tab: value })}
+          />
+        </View>
+        <tab.Content />
+      </Screen>
+    </ParentRouteContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.sm,
+  },
+});

@@ -1,0 +1,42 @@
+import { createContext, use, useMemo } from 'react';
+
+import { requireValue } from '@/domain/outcome';
+import { useSettings } from '@/features/data';
+import type { ProjectSummary } from '@/model/project';
+import type { DisplayFormat, EntryFormat } from '@/quantities/units';
+import { useServices } from '@/services/services';
+
+export const CurrentProjectContext = createContext<ProjectSummary | null>(null);
+
+/** The project of the enclosing `/project/[projectId]` route. */
+export function useCurrentProject(): ProjectSummary {
+  return requireValue(use(CurrentProjectContext), 'CurrentProjectContext');
+}
+
+export function useDisplayFormat(): DisplayFormat {
+  const { lengthUnit, landAreaUnit, volumeUnit, angleFormat, axisOrder, chainageFormat } =
+    useCurrentProject().units;
+  const { decimals } = useSettings();
+  return useMemo(
+    () => ({
+      lengthUnit,
+      landAreaUnit,
+      volumeUnit,
+      angleFormat,
+      axisOrder,
+      chainageFormat,
+      decimals,
+    }),
+    [lengthUnit, landAreaUnit, volumeUnit, angleFormat, axisOrder, chainageFormat, decimals],
+  );
+}
+
+/** The format for text that is typed now. A saved draft keeps its own. */
+export function useEntryFormat(): EntryFormat {
+  const { angleFormat, lengthUnit } = useCurrentProject().units;
+  const { decimalSeparator } = useServices();
+  return useMemo(
+    () => ({ angleFormat, lengthUnit, decimalSeparator }),
+    [angleFormat, lengthUnit, decimalSeparator],
+  );
+}

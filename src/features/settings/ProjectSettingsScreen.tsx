@@ -1,0 +1,114 @@
+import { useState, type ReactElement } from 'react';
+
+import { requireValue } from '@/domain/outcome';
+import { useStore } from '@/features/data';
+import { useCurrentProject, useEntryFormat } from '@/features/projects/currentProject';
+import { useProjectWriter } from '@/features/projects/useProjectWriter';
+import type { ChangeSet } from '@/model/changeSet';
+import type { Project, Tolerances } from '@/model/project';
+import { formatEntry } from '@/quantities/formatEntry';
+import { parseEntry, type EntryKind } from '@/quantities/parseEntry';
+import { Section } from '@/ui/layout';
+import { NumberField } from '@/ui/NumberField';
+import { Screen } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+
+import { UnitChoices } from './UnitChoices';
+
+interface ToleranceField {
+  key: keyof Tolerances;
+  kind: EntryKind;
+  label: string;
+  hint: string;
+}
+
+const TOLERANCE_FIELDS: ToleranceField[] = [
+  {
+    key: 'closureDenominator',
+    kind: 'number',
+    label: 'Closure, 1 in',
+    hint: '5000 passes a traverse that closes to 1:5000 or better',
+  },
+  {
+    key: 'angularSeconds',
+    kind: 'number',
+    label: 'Angular misclosure, seconds',
+    hint: 'Multiplied by √(number of angles)',
+  },
+  {
+    key: 'heightPerRootKilometre',
+    kind: 'length',
+    label: 'Traverse height misclosure',
+    hint: 'Multiplied by √(length in km)',
+  },
+];
+
+/** Saves each valid value as it is typed. */
+function ToleranceInput({
+  field,
+  onChange,
+}: {
+  field: ToleranceField;
+  onChange: (value: number) => void;
+}): ReactElement {
+  const { key, kind, label, hint } = field;
+  const format = useEntryFormat();
+  const savedText = formatEntry(useCurrentProject().tolerances[key], kind, format);
+  const [text, setText] = useState(savedText);
+  const changeText = (newText: string): void => {
+    setText(newText);
+    const reading = parseEntry(newText, kind, format, 'positive');
+    if (reading.ok) onChange(reading.value);
+  };
+  return (
+    <NumberField
+      label={label}
+      hint={hint}
+      kind={kind}
+      sign="positive"
+      format={format}
+      value={text}
+      onChangeText={changeText}
+      onFocusChange={(isFocused) => !isFocused && text.trim() === '' && setText(savedText)}
+    />
+  );
+}
+
+export function ProjectSettingsScreen(): ReactElement {
+  const store = useStore();
+  const project = useCurrentProject();
+  const writeChanges = useProjectWriter();
+  const changeProject = (buildChange: (current: Project) => ChangeSet['project']): void =>
+    void writeChanges(async () => ({
+      project: buildChange(requireValue(await store.getProject(project.id), 'project')),
+    }));
+  return (
+    <Screen title="Units and tolerances" subtitle={project.name}>
+      <Section title="Units">
+        <Text color="mutedText">Changing a unit never moves a point.</Text>
+        <UnitChoices
+          units={project.units}
+          onChange={(change) =>
+            changeProject(({ units, hasOwnAngleFormat }) => ({
+              units: { ...units, ...change },
+              hasOwnAngleFormat: hasOwnAngleFormat || 'angleFormat' in change,
+            }))
+          }
+        />
+      </Section>
+      <Section title="Tolerances">
+        {TOLERANCE_FIELDS.map((field) => (
+          <ToleranceInput
+            key={`${field.key} ${project.units.lengthUnit}`}
+            field={field}
+            onChange={(value) =>
+              changeProject(({ tolerances }) => ({
+                tolerances: { ...tolerances, [field.key]: value },
+              }))
+            }
+          />
+        ))}
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,89 @@
+import { router } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
+import MapIcon from 'lucide-react-native/icons/map';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useSettings, useStore } from '@/features/data';
+import { reportWrite } from '@/features/projects/useProjectWriter';
+import type { PaperSize, Settings } from '@/model/settings';
+import type { Units } from '@/quantities/units';
+import { Choice, type ChoiceOption } from '@/ui/Choice';
+import { Section } from '@/ui/layout';
+import { ListRow } from '@/ui/ListRow';
+import { Screen } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+import { Toggle } from '@/ui/Toggle';
+
+import { UNIT_CHOICES, UnitChoices } from './UnitChoices';
+
+const DECIMAL_OPTIONS = [2, 3, 4].map((value) => ({ value, label: String(value) }));
+const PAPER_OPTIONS: ChoiceOption<PaperSize>[] = [
+  { value: 'a4', label: 'A4' },
+  { value: 'letter', label: 'Letter' },
+];
+
+export function SettingsScreen(): ReactElement {
+  const store = useStore();
+  const settings = useSettings();
+  const changeSettings = (change: Partial<Settings>): void =>
+    void reportWrite(store.updateSettings((current) => ({ ...current, ...change })));
+  const changeUnits = (change: Partial<Units>): void =>
+    void reportWrite(
+      store.updateSettings((current) => ({ ...current, units: { ...current.units, ...change } })),
+    );
+  return (
+    <Screen title="Settings">
+      <View>
+        <ListRow
+          title="Back up and restore"
+          detail="This device holds the only copy of your work"
+          icon={Archive}
+          onPress={() => router.navigate('/backup')}
+        />
+        <ListRow
+          title="Download offline map area"
+          detail="Street maps for sites with no signal"
+          icon={MapIcon}
+          onPress={() => router.navigate('/offline-maps')}
+        />
+      </View>
+      <Section title="Entry and display">
+        <Choice
+          {...UNIT_CHOICES.angleFormat}
+          hint="For new calculations, unless their project has its own. DMS is typed as ddd.mmss."
+          value={settings.units.angleFormat}
+          onChange={(angleFormat) => changeUnits({ angleFormat })}
+        />
+        <Choice
+          label="Decimal places"
+          hint="On screen. Exported files always have 4."
+          options={DECIMAL_OPTIONS}
+          value={settings.decimals}
+          onChange={(decimals) => changeSettings({ decimals })}
+        />
+        <Choice
+          label="PDF paper size"
+          options={PAPER_OPTIONS}
+          value={settings.paperSize}
+          onChange={(paperSize) => changeSettings({ paperSize })}
+        />
+        <Toggle
+          label="Use the system keyboard"
+          hint="In place of the field keypad, on touch screens"
+          value={settings.usesSystemKeyboard}
+          onChange={(usesSystemKeyboard) => changeSettings({ usesSystemKeyboard })}
+        />
+      </Section>
+      <Section title="Units for new projects">
+        <UnitChoices units={settings.units} omittedKey="angleFormat" onChange={changeUnits} />
+      </Section>
+      <Section title="Privacy">
+        <Text color="mutedText">
+          There is no account, server or analytics. Nothing leaves this device except the files that
+          you share and, if you turn on the online map or download an area, requests for map tiles.
+        </Text>
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,30 @@
+import { useCallback } from 'react';
+
+import type { JobOptions } from '@/domain/job';
+import type { OutputFile } from '@/services/device';
+import { useServices } from '@/services/services';
+import { runWithProgress } from '@/ui/overlay/runWithProgress';
+import { showToast } from '@/ui/overlay/toast';
+
+export type BuildFile = (options: JobOptions) => OutputFile | Promise<OutputFile>;
+
+/**
+ * Returns a function that builds a file, with progress and cancel, and opens the share sheet. It
+ * resolves to whether the sheet opened.
+ */
+export function useFileExport(): (buildFile: BuildFile) => Promise<boolean> {
+  const { fileSharer } = useServices();
+  return useCallback(
+    async (buildFile) => {
+      try {
+        const file = await runWithProgress('Exporting', async (options) => buildFile(options));
+        if (file) await fileSharer.shareFile(file);
+        return file !== undefined;
+      } catch {
+        showToast({ message: 'Export failed', isError: true });
+        return false;
+      }
+    },
+    [fileSharer],
+  );
+}

@@ -1,0 +1,51 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactElement, ReactNode } from 'react';
+
+import { describeReadError } from '@/features/data';
+import { Button } from '@/ui/Button';
+import { EmptyState } from '@/ui/EmptyState';
+import { Screen } from '@/ui/Screen';
+import { Spinner } from '@/ui/Spinner';
+
+interface MessageScreenProps {
+  title: string;
+  message: string;
+  children?: ReactNode;
+}
+
+/** Shown in place of a screen that cannot be. */
+export function MessageScreen({ title, message, children }: MessageScreenProps): ReactElement {
+  const homeButton = (
+    <Button
+      label="Go to projects"
+      variant="primary"
+      isExpanded
+      onPress={() => router.dismissTo('/')}
+    />
+  );
+  return (
+    <Screen title="Field Survey" actions={homeButton}>
+      <EmptyState icon={CircleAlert} title={title} message={message}>
+        {children}
+      </EmptyState>
+    </Screen>
+  );
+}
+
+export function NotFoundScreen(): ReactElement {
+  return (
+    <MessageScreen
+      title="Not found"
+      message="This has been deleted, or is stored on another device."
+    />
+  );
+}
+
+/** The screen for a query that has no record yet: loading, failed or not found. */
+export function QueryFallbackScreen({ query }: { query: UseQueryResult }): ReactElement {
+  if (query.isPending) return <Spinner />;
+  if (!query.isError) return <NotFoundScreen />;
+  return <MessageScreen title="Cannot open this" message={describeReadError(query.error)} />;
+}

@@ -1,0 +1,60 @@
+import { StatusBar } from 'expo-status-bar';
+import AppWindow from 'lucide-react-native/icons/app-window';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactElement } from 'react';
+
+import { DataProvider, useSettings, type PendingDataState } from '@/features/data';
+import { useServices } from '@/services/services';
+import { Button } from '@/ui/Button';
+import { EmptyState } from '@/ui/EmptyState';
+import { KeypadEnabledContext } from '@/ui/keypad/keypadStore';
+import { Column } from '@/ui/layout';
+import { Spinner } from '@/ui/Spinner';
+import { useTheme } from '@/ui/theme';
+import { useAppFonts } from '@/ui/useAppFonts';
+
+import { ScreenStack } from './ScreenStack';
+
+function renderDataFallback(state: PendingDataState): ReactElement {
+  switch (state.status) {
+    case 'opening':
+      return <Spinner />;
+    case 'waiting':
+      return (
+        <EmptyState
+          icon={AppWindow}
+          title="Open in another tab"
+          message="Two tabs would overwrite each other's work. Close the other tab and this one carries on."
+        />
+      );
+    case 'failed':
+      return (
+        <EmptyState icon={CircleAlert} title="Cannot open your projects" message={state.reason}>
+          <Button label="Try again" variant="primary" onPress={state.retry} />
+        </EmptyState>
+      );
+  }
+}
+
+function AppStack(): ReactElement {
+  const { isTouchDevice } = useServices();
+  const { usesSystemKeyboard } = useSettings();
+  return (
+    <KeypadEnabledContext value={isTouchDevice && !usesSystemKeyboard}>
+      <ScreenStack />
+    </KeypadEnabledContext>
+  );
+}
+
+export function RootLayout(): ReactElement {
+  const { colors } = useTheme();
+  const areFontsReady = useAppFonts();
+  return (
+    <Column isExpanded style={{ backgroundColor: colors.background }}>
+      <StatusBar style="auto" />
+      <DataProvider renderFallback={renderDataFallback}>
+        {areFontsReady ? <AppStack /> : <Spinner />}
+      </DataProvider>
+    </Column>
+  );
+}

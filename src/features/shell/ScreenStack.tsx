@@ -1,0 +1,32 @@
+import { router, Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+
+import { Button } from '@/ui/Button';
+import { useTheme } from '@/ui/theme';
+
+import { MessageScreen } from './MessageScreen';
+
+function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
+  return (
+    <MessageScreen
+      title="This screen stopped working"
+      message="Your saved work is safe, and the rest of the app still works."
+    >
+      <Button label="Try again" onPress={() => resetErrorBoundary()} />
+      <Button label="Back up projects" onPress={() => router.push('/backup')} />
+    </MessageScreen>
+  );
+}
+
+function renderScreenLayout({ children }: { children: ReactElement }): ReactElement {
+  return <ErrorBoundary FallbackComponent={CrashScreen}>{children}</ErrorBoundary>;
+}
+
+/** A stack in which each screen draws its own header and has its own error boundary. */
+export function ScreenStack(): ReactElement {
+  const contentStyle = { backgroundColor: useTheme().colors.background };
+  return (
+    <Stack screenOptions={{ headerShown: false, contentStyle }} screenLayout={renderScreenLayout} />
+  );
+}

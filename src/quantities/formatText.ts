@@ -1,0 +1,18 @@
+let dateTimeFormat: Intl.DateTimeFormat | undefined;
+
+/** Formats milliseconds since the Unix epoch in the device's locale and time zone. */
+export function formatDateTime(time: number): string {
+  dateTimeFormat ??= new Intl.DateTimeFormat(undefined, {
+    day: 'numeric',
+    month: 'short',
+    year: 'numeric',
+    hour: 'numeric',
+    minute: '2-digit',
+  });
+  return dateTimeFormat.format(time);
+}
+
+/** "1 point", "2 points". `noun` must form its plural with s. */
+export function formatCount(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}

@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { useTheme } from './theme';
+
+/** Fills its parent while content loads. */
+export function Spinner(): ReactElement {
+  const { colors } = useTheme();
+  const style = { flexGrow: 1, backgroundColor: colors.background };
+  return (
+    <ActivityIndicator aria-label="Loading" size="large" color={colors.accent} style={style} />
+  );
+}
