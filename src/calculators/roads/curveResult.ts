@@ -10,7 +10,6 @@ import {
   type Sighting,
 } from '@/domain/curves/curveSetOut';
 import { solveHorizontalCurve, type HorizontalCurve } from '@/domain/curves/horizontalCurve';
-import { LEVEL_CROSSFALL } from '@/domain/earthworks/crossfall';
 import { computeBearing, computeDistance } from '@/domain/geometry/plane';
 import { createFailure, createSuccess, type Outcome, type Warning } from '@/domain/outcome';
 
@@ -101,8 +100,7 @@ export function computeCurveResult(
   const keyPoints = isOnGrid || interval !== null ? tangentPoints : [];
   const stations = listStations({ zones: centreline.zones, interval, keyPoints });
   if (!stations.ok) return stations;
-  const pegOptions = { ...input, crossfall: LEVEL_CROSSFALL, format };
-  const rows = buildPegRows(centreline, stations.value, pegOptions).map((row) => ({
+  const rows = buildPegRows(centreline, stations.value, { ...input, format }).map((row) => ({
     ...row,
     sighting: computeSighting(curve, row.distance - straightLength),
   }));

@@ -1,6 +1,7 @@
+import { findSpanIndex } from '@/domain/alignment/alignment';
 import type { Centreline } from '@/domain/alignment/centreline';
 import type { Station } from '@/domain/alignment/stations';
-import { applyCrossfall, type Crossfall } from '@/domain/earthworks/crossfall';
+import { computeDesignLevel, type DesignSection } from '@/domain/earthworks/crossfall';
 import { formatTrimmed } from '@/quantities/formatNumber';
 import { METRES_PER_UNIT, type EntryFormat } from '@/quantities/units';
 import type { OutputPoint } from '@/reports/report';
@@ -20,7 +21,8 @@ export interface PegOptions {
   leftOffset: number | null;
   rightOffset: number | null;
   namePrefix: string;
-  crossfall: Crossfall;
+  /** Omitted for pegs without levels. */
+  design?: DesignSection;
   /** Names and codes state lengths in this format's unit. */
   format: EntryFormat;
 }
@@ -38,21 +40,30 @@ export function formatNameLength(metres: number, { lengthUnit }: EntryFormat): s
   return formatTrimmed(metres / METRES_PER_UNIT[lengthUnit], 3);
 }
 
+/** `CH460`, or `CH460/2` with the zone where a station equation repeats the chainage. */
+export function formatStationName(
+  centreline: Centreline,
+  { chainage, distance }: Pick<Station, 'chainage' | 'distance'>,
+  format: EntryFormat,
+): string {
+  const isRepeated = centreline.findDistances(chainage).length > 1;
+  const zoneSuffix = isRepeated ? `/${findSpanIndex(centreline.zones, distance) + 1}` : '';
+  return `CH${formatNameLength(chainage, format)}${zoneSuffix}`;
+}
+
 export function buildPegRows(
   centreline: Centreline,
   stations: readonly Station[],
-  { leftOffset, rightOffset, namePrefix, crossfall, format }: PegOptions,
+  { leftOffset, rightOffset, namePrefix, design, format }: PegOptions,
 ): PegRow[] {
   return stations.map((station) => {
-    const isRepeated = centreline.findDistances(station.chainage).length > 1;
-    const zoneSuffix = isRepeated ? `/${station.zoneIndex + 1}` : '';
-    const stem = station.label ?? `CH${formatNameLength(station.chainage, format)}${zoneSuffix}`;
+    const stem = station.label ?? formatStationName(centreline, station, format);
     const createPeg = (offset: number, side?: 'L' | 'R'): OutputPoint => {
-      const { e, n, z } = centreline.computePosition(station.distance, offset);
+      const position = centreline.computePosition(station.distance, offset);
       const key = side ? `${stem}-${side}` : stem;
       const code = side ? `OS ${formatNameLength(Math.abs(offset), format)} ${side}` : 'CL';
-      const level = z === null ? null : applyCrossfall(z, offset, crossfall);
-      return { key, name: namePrefix + key, code, e, n, z: level };
+      const z = design ? computeDesignLevel(position, design) : null;
+      return { key, name: namePrefix + key, code, e: position.e, n: position.n, z };
     };
     return {
       ...station,

@@ -1,3 +1,5 @@
+import { createFailure, createSuccess, type FieldPath, type Outcome } from '@/domain/outcome';
+
 import {
   computeAlignmentLength,
   findSpanIndex,
@@ -40,4 +42,82 @@ export function findDistances(zones: readonly ChainageZone[], chainage: number):
     }
   }
   return distances;
+}
+
+/** Continues the first and last zones so that they include both distances. */
+export function extendZones(
+  zones: readonly ChainageZone[],
+  fromDistance: number,
+  toDistance: number,
+): ChainageZone[] {
+  const extended = zones.map((zone) => ({ ...zone }));
+  const first = extended[0];
+  const last = extended[extended.length - 1];
+  last.endChainage = Math.max(
+    last.endChainage,
+    last.startChainage + toDistance - last.startDistance,
+  );
+  if (fromDistance < first.startDistance) {
+    first.startChainage += fromDistance - first.startDistance;
+    first.startDistance = fromDistance;
+  }
+  return extended;
+}
+
+export interface ChainageEntry {
+  chainage: number;
+  /** 1 before the first station equation, 2 after it, and so on. Needed where chainage repeats. */
+  zone?: number | null;
+}
+
+/** The distance of a typed chainage. Errors are reported at `path`. */
+export function resolveDistance(
+  zones: readonly ChainageZone[],
+  { chainage, zone = null }: ChainageEntry,
+  path: FieldPath,
+  { allowsBeyondEnds = false } = {},
+): Outcome<number> {
+  if (zone !== null && !zones[zone - 1]) {
+    const range = zones.length === 1 ? 'only zone 1' : `zones 1 to ${zones.length}`;
+    return createFailure('unknownZone', path, `This alignment has ${range}`);
+  }
+  const candidates = zone === null ? zones : [zones[zone - 1]];
+  const distances = findDistances(candidates, chainage);
+  if (distances.length === 1) return createSuccess(distances[0]);
+  if (distances.length > 1) {
+    const message =
+      'A station equation repeats this chainage. Give its zone: 1 is before the first equation.';
+    return createFailure('repeatedChainage', path, message);
+  }
+  const first = candidates[0];
+  const last = candidates[candidates.length - 1];
+  if (chainage > first.startChainage && chainage < last.endChainage) {
+    return createFailure('skippedChainage', path, 'A station equation skips this chainage');
+  }
+  const isBeforeStart = chainage < first.startChainage;
+  const nearest = isBeforeStart ? first : last;
+  if (allowsBeyondEnds && nearest === zones[isBeforeStart ? 0 : zones.length - 1]) {
+    return createSuccess(nearest.startDistance + (chainage - nearest.startChainage));
+  }
+  return createFailure('outsideAlignment', path, [
+    `${zone === null ? 'The alignment' : `Zone ${zone}`} runs from `,
+    { kind: 'chainage', value: first.startChainage },
+    ' to ',
+    { kind: 'chainage', value: last.endChainage },
+  ]);
+}
+
+/** The distances of the rows of the table `tableKey`, with an error beside each bad chainage. */
+export function resolveDistances(
+  zones: readonly ChainageZone[],
+  rows: readonly ChainageEntry[],
+  tableKey: string,
+  options?: { allowsBeyondEnds: boolean },
+): Outcome<number[]> {
+  const outcomes = rows.map((row, index) =>
+    resolveDistance(zones, row, [tableKey, index, 'chainage'], options),
+  );
+  const errors = outcomes.flatMap((outcome) => (outcome.ok ? [] : outcome.errors));
+  if (errors.length > 0) return { ok: false, errors };
+  return createSuccess(outcomes.flatMap((outcome) => (outcome.ok ? [outcome.value] : [])));
 }

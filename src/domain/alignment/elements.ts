@@ -1,7 +1,7 @@
 import { computeTangentOffset } from '@/domain/curves/clothoid';
 import { computeSinCos, normalizeBearing, RADIANS_PER_DEGREE } from '@/domain/geometry/angles';
 
-import type { AlignmentElement, ElementShape, Pose } from './alignment';
+import type { Alignment, AlignmentElement, ElementShape, Pose } from './alignment';
 
 export function getCurvatureRate(shape: ElementShape): number {
   return (shape.endCurvature - shape.startCurvature) / shape.length;
@@ -55,4 +55,28 @@ export function divideElement(
     endCurvature: element.startCurvature + curvatureStep * (index + 1),
   }));
   return chainShapes(element, shapes, scaleFactor);
+}
+
+/** The parts of the elements between two distances. */
+export function sliceElements(
+  { elements, scaleFactor }: Alignment,
+  fromDistance: number,
+  toDistance: number,
+): AlignmentElement[] {
+  const parts: AlignmentElement[] = [];
+  let elementDistance = 0;
+  for (const element of elements) {
+    const start = Math.max(0, fromDistance - elementDistance);
+    const end = Math.min(element.length, toDistance - elementDistance);
+    elementDistance += element.length;
+    if (end <= start) continue;
+    const rate = getCurvatureRate(element);
+    parts.push({
+      ...computeElementPose(element, start, scaleFactor),
+      length: end - start,
+      startCurvature: element.startCurvature + rate * start,
+      endCurvature: element.startCurvature + rate * end,
+    });
+  }
+  return parts;
 }

@@ -1,6 +1,6 @@
 import { createFailure, createSuccess, type Outcome } from '@/domain/outcome';
 
-import { findSpanIndex, LENGTH_TOLERANCE } from './alignment';
+import { LENGTH_TOLERANCE } from './alignment';
 import { computeChainage, type ChainageZone } from './chainage';
 
 /** 20 km at 10 m: more than a crew pegs from one list. */
@@ -15,7 +15,6 @@ export interface KeyPoint {
 export interface Station {
   distance: number;
   chainage: number;
-  zoneIndex: number;
   /** Null unless the station is a key point. */
   label: string | null;
 }
@@ -26,6 +25,8 @@ export interface StationRequest {
   interval: number | null;
   /** Where key points coincide, the earliest in this list is kept. */
   keyPoints: readonly KeyPoint[];
+  /** Listed without a label, even outside the range from `fromDistance` to `toDistance`. */
+  extraDistances?: readonly number[];
   fromDistance?: number;
   toDistance?: number;
 }
@@ -45,11 +46,16 @@ export function listStations(request: StationRequest): Outcome<Station[]> {
     );
     if (!isTaken) stations.splice(index, 0, station);
   };
-  for (const { distance, label } of request.keyPoints) {
-    if (distance < fromDistance - LENGTH_TOLERANCE) continue;
-    if (distance > toDistance + LENGTH_TOLERANCE) continue;
+  const requested = [
+    ...request.keyPoints.filter(
+      ({ distance }) =>
+        distance >= fromDistance - LENGTH_TOLERANCE && distance <= toDistance + LENGTH_TOLERANCE,
+    ),
+    ...(request.extraDistances ?? []).map((distance) => ({ distance, label: null })),
+  ];
+  for (const { distance, label } of requested) {
     const chainage = computeChainage(zones, distance);
-    addStation({ distance, chainage, zoneIndex: findSpanIndex(zones, distance), label });
+    addStation({ distance, chainage, label });
   }
   if (interval === null) return createSuccess(stations);
 
@@ -71,12 +77,18 @@ export function listStations(request: StationRequest): Outcome<Station[]> {
   }
   ranges.forEach(({ from, to }, zoneIndex) => {
     const { startDistance, startChainage } = zones[zoneIndex];
+    const next = zones[zoneIndex + 1];
     const firstMultiple = Math.ceil((from - LENGTH_TOLERANCE) / interval);
     const count = Math.floor((to + LENGTH_TOLERANCE) / interval) - firstMultiple + 1;
     for (let index = 0; index < count; index++) {
       const chainage = (firstMultiple + index) * interval;
-      const distance = startDistance + (chainage - startChainage);
-      addStation({ distance, chainage, zoneIndex, label: null });
+      const distance = startDistance + Math.max(0, chainage - startChainage);
+      // A station at an equation belongs to the zone ahead, as in `computeChainage`.
+      if (next && distance >= next.startDistance - LENGTH_TOLERANCE) {
+        addStation({ distance: next.startDistance, chainage: next.startChainage, label: null });
+      } else {
+        addStation({ distance, chainage, label: null });
+      }
     }
   });
   return createSuccess(stations);

@@ -10,3 +10,21 @@ export const LEVEL_CROSSFALL: Crossfall = { left: 0, right: 0 };
 export function applyCrossfall(centreLevel: number, offset: number, crossfall: Crossfall): number {
   return centreLevel + (Math.abs(offset) * (offset < 0 ? crossfall.left : crossfall.right)) / 100;
 }
+
+/** How the design level at an offset derives from the profile. */
+export interface DesignSection {
+  crossfall: Crossfall;
+  /** Beyond this offset the level of the edge is held; null continues the crossfall. */
+  edgeOffset: number | null;
+  /** Depth of the layer being set out below the profile. */
+  depth: number;
+}
+
+export function computeDesignLevel(
+  { z, offset }: { z: number | null; offset: number },
+  { crossfall, edgeOffset, depth }: DesignSection,
+): number | null {
+  if (z === null) return null;
+  const limit = edgeOffset ?? Infinity;
+  return applyCrossfall(z - depth, Math.min(Math.max(offset, -limit), limit), crossfall);
+}

@@ -1,0 +1,138 @@
+import type { Alignment } from '@/domain/alignment/alignment';
+import { createCentreline } from '@/domain/alignment/centreline';
+import { resolveDistance } from '@/domain/alignment/chainage';
+import { listPlanKeyPoints, listProfileKeyPoints } from '@/domain/alignment/keyPoints';
+import { listStations } from '@/domain/alignment/stations';
+import { createFailure, createSuccess, type Outcome } from '@/domain/outcome';
+
+import { defineCalculator, type CalculationContext } from '../core/definition';
+import type { Fields, InputOf } from '../core/fields';
+import {
+  DESIGN_LEVEL_FIELDS,
+  readDesignSection,
+  ZONE_FIELD,
+  ZONE_TOGGLE_FIELD,
+} from './alignmentFields';
+import { drawCentreline } from './alignmentSketches';
+import { describeAlignment, describeDesignSection, warnByName } from './alignmentValues';
+import { CENTRELINE_FIELDS, EXAMPLE_CENTRELINE, resolveAlignment } from './centrelineSource';
+import {
+  buildPegRows,
+  drawPegs,
+  listPegPoints,
+  PEG_COORDINATE_COLUMNS,
+  PEG_FIELDS,
+  type PegRow,
+} from './pegs';
+import { buildTable, createValue } from './reportParts';
+
+const section = 'Part of the alignment';
+
+const FIELDS = {
+  ...CENTRELINE_FIELDS,
+  ...PEG_FIELDS,
+  hasKeyPoints: { kind: 'toggle', label: 'Peg tangent, high and low points', defaultValue: true },
+  from: { kind: 'chainage', label: 'From chainage', isOptional: true, section },
+  to: { kind: 'chainage', label: 'To chainage', isOptional: true, section },
+  ...DESIGN_LEVEL_FIELDS,
+  hasEquations: ZONE_TOGGLE_FIELD,
+  fromZone: { ...ZONE_FIELD, label: 'From zone', section: ZONE_TOGGLE_FIELD.section },
+  toZone: { ...ZONE_FIELD, label: 'To zone', section: ZONE_TOGGLE_FIELD.section },
+} as const satisfies Fields;
+
+function computePegs(
+  input: InputOf<typeof FIELDS>,
+  { format, scale }: CalculationContext,
+): Outcome<{ alignment: Alignment; rows: PegRow[] }> {
+  const source = resolveAlignment(input, scale);
+  if (!source.ok) return source;
+  const alignment = source.value;
+  const centreline = createCentreline(alignment);
+  const { zones } = centreline;
+  const resolveLimit = (key: 'from' | 'to', defaultDistance: number): Outcome<number> => {
+    const chainage = input[key];
+    if (chainage === null) return createSuccess(defaultDistance);
+    return resolveDistance(zones, { chainage, zone: input[`${key}Zone`] }, [key]);
+  };
+  const from = resolveLimit('from', 0);
+  if (!from.ok) return from;
+  const to = resolveLimit('to', centreline.length);
+  if (!to.ok) return to;
+  if (to.value < from.value)
+    return createFailure('range', ['to'], 'Must be after the From chainage');
+
+  const stations = listStations({
+    zones,
+    interval: input.interval,
+    keyPoints: input.hasKeyPoints
+      ? [...listPlanKeyPoints(alignment), ...listProfileKeyPoints(alignment)]
+      : [],
+    extraDistances: [from.value, to.value],
+    fromDistance: from.value,
+    toDistance: to.value,
+  });
+  if (!stations.ok) return stations;
+  const rows = buildPegRows(centreline, stations.value, {
+    ...input,
+    design: readDesignSection(input),
+    format,
+  });
+  const levelless = alignment.profile.length > 0 ? rows.filter((row) => row.centre.z === null) : [];
+  return createSuccess(
+    { alignment, rows },
+    warnByName(
+      'noDesignLevel',
+      'Outside the profile, so without a level',
+      levelless.map((row) => row.centre.name),
+    ),
+  );
+}
+
+export const alignmentPegsCalculator = defineCalculator({
+  type: 'alignment-pegs',
+  label: 'Alignment pegs',
+  summary: 'Centreline and offset pegs at an interval, with design levels',
+  inputVersion: 1,
+  fields: FIELDS,
+  usesScale: 'factor',
+  computeResult: computePegs,
+  buildReport({ alignment, rows }, input) {
+    const points = listPegPoints(rows);
+    return {
+      headline: [createValue('peg_count', 'Pegs', 'count', points.length)],
+      values: [
+        ...describeAlignment(alignment, input.alignment?.name),
+        ...describeDesignSection(readDesignSection(input)),
+      ],
+      sketches: [
+        {
+          title: 'Pegs',
+          frame: { type: 'project' },
+          shapes: [drawCentreline(alignment, rows), ...drawPegs(rows)],
+        },
+      ],
+      tables: [
+        buildTable('pegs', 'Pegs', rows, [
+          ['peg', 'Peg', 'text', (row) => row.centre.name],
+          ...PEG_COORDINATE_COLUMNS.slice(0, 3),
+          ['chainage', 'Chainage', 'chainage', (row) => row.chainage],
+          ...PEG_COORDINATE_COLUMNS.slice(3),
+        ]),
+      ],
+      points,
+      method:
+        'Pegs at multiples of the interval, with offsets square to the centreline. ' +
+        'Levels are design levels, from the profile and the crossfall.',
+    };
+  },
+  example: {
+    title: 'Access road pegs',
+    texts: {
+      ...EXAMPLE_CENTRELINE,
+      interval: '20',
+      leftOffset: '5',
+      rightOffset: '5',
+      crossfall: '-2.5',
+    },
+  },
+});

@@ -1,0 +1,104 @@
+import type { Alignment } from '@/domain/alignment/alignment';
+import { buildAlignmentPolyline } from '@/domain/alignment/alignmentPolyline';
+import { createCentreline } from '@/domain/alignment/centreline';
+import type { AlignmentDesign } from '@/domain/alignment/designAlignment';
+import { listPlanKeyPoints, listProfileKeyPoints } from '@/domain/alignment/keyPoints';
+import type { PiBend } from '@/domain/alignment/piLayout';
+import type { Report, ReportTable } from '@/reports/report';
+import type { Sketch } from '@/reports/sketch';
+
+import type { InputPoint } from '../core/fields';
+import { drawProfile } from './alignmentSketches';
+import { buildTable, createMarker, createPath, createValue } from './reportParts';
+
+function buildCurveTables(bends: PiBend[], pis: InputPoint[]): ReportTable[] {
+  const rows = bends.slice(1, -1);
+  if (rows.length === 0) return [];
+  return [
+    buildTable('curves', 'Curves', rows, [
+      ['point', 'PI', 'text', (_, index) => pis[index + 1].name || `PI${index + 1}`],
+      ['delta', 'Deflection', 'angle', (row) => Math.abs(row.deflection)],
+      ['turn', 'Turn', 'text', (row) => ['Left', null, 'Right'][Math.sign(row.deflection) + 1]],
+      ['radius', 'Radius', 'length', (row) => row.curve?.circular.radius],
+      ['tangent_in', 'Tangent in', 'length', (row) => row.curve?.entryTangent],
+      ['tangent_out', 'Tangent out', 'length', (row) => row.curve?.exitTangent],
+      ['arc', 'Arc length', 'length', (row) => row.curve?.circular.arc],
+      ['transition_in', 'Transition in', 'length', (row) => row.curve?.entry?.length],
+      ['transition_out', 'Transition out', 'length', (row) => row.curve?.exit?.length],
+    ]),
+  ];
+}
+
+function drawLongSections({ profile, startChainage, equations }: Alignment): Sketch[] {
+  if (profile.length === 0) return [];
+  const markers = profile
+    .slice(1, -1)
+    .map(({ distance, z }, index) =>
+      createMarker('known', { e: startChainage + distance, n: z }, `PVI${index + 1}`),
+    );
+  return [
+    drawProfile(
+      profile,
+      { chainageShift: startChainage, hasEquations: equations.length > 0 },
+      markers,
+    ),
+  ];
+}
+
+export function buildAlignmentReport(
+  { alignment, bends }: AlignmentDesign,
+  pis: InputPoint[],
+): Pick<Report, 'headline' | 'sketches' | 'tables' | 'points' | 'method'> {
+  const centreline = createCentreline(alignment);
+  const [planRows, profileRows] = [
+    listPlanKeyPoints(alignment),
+    listProfileKeyPoints(alignment),
+  ].map((keyPoints) =>
+    keyPoints.map(({ distance, label }) => ({ label, ...centreline.computePosition(distance) })),
+  );
+  const rows = [...planRows, ...profileRows]
+    .filter((row) => !row.isBeyondEnd)
+    .sort((first, second) => first.distance - second.distance);
+  const backChainages = new Map(
+    alignment.equations.map(({ distance }, index) => [
+      distance,
+      centreline.zones[index].endChainage,
+    ]),
+  );
+  const { endChainage } = centreline.zones[centreline.zones.length - 1];
+  return {
+    headline: [
+      createValue('length', 'Length', 'length', centreline.length),
+      createValue('end_chainage', 'End chainage', 'chainage', endChainage),
+    ],
+    sketches: [
+      {
+        title: 'Plan',
+        frame: { type: 'project' },
+        shapes: [
+          createPath('construction', pis),
+          { type: 'path', role: 'result', ...buildAlignmentPolyline(alignment) },
+          ...pis.map((pi) => createMarker('known', pi, pi.name)),
+          ...planRows.map((row) => createMarker('result', row, row.label)),
+        ],
+      },
+      ...drawLongSections(alignment),
+    ],
+    tables: [
+      buildTable('key_points', 'Key points', rows, [
+        ['point', 'Point', 'text', (row) => row.label],
+        ['chainage', 'Chainage', 'chainage', (row) => row.chainage],
+        ['easting', 'E', 'easting', (row) => row.e],
+        ['northing', 'N', 'northing', (row) => row.n],
+        ['level', 'Level', 'length', (row) => row.z],
+        ['bearing', 'Bearing', 'bearing', (row) => row.bearing],
+        ['back_chainage', 'Back chainage', 'chainage', (row) => backChainages.get(row.distance)],
+      ]),
+      ...buildCurveTables(bends, pis),
+    ],
+    points: rows.map(({ label, e, n, z }) => ({ key: label, name: label, code: 'CL', e, n, z })),
+    method:
+      'Straights between the PIs, joined by circular arcs and clothoid transitions. ' +
+      'Chainage is measured along the centreline.',
+  };
+}

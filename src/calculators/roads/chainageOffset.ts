@@ -1,0 +1,213 @@
+import type { Alignment } from '@/domain/alignment/alignment';
+import {
+  createCentreline,
+  type AlignmentPosition,
+  type Centreline,
+} from '@/domain/alignment/centreline';
+import { resolveDistances } from '@/domain/alignment/chainage';
+import { projectPoints } from '@/domain/alignment/projectPoints';
+import { computeDesignLevel } from '@/domain/earthworks/crossfall';
+import type { Job } from '@/domain/job';
+import { createSuccess, requireValue, type Outcome } from '@/domain/outcome';
+import type { EntryFormat } from '@/quantities/units';
+import type { ReportValue } from '@/reports/report';
+
+import { defineCalculator, type CalculationContext } from '../core/definition';
+import type { Fields, InputOf } from '../core/fields';
+import {
+  DESIGN_LEVEL_FIELDS,
+  readDesignSection,
+  ZONE_FIELD,
+  ZONE_TOGGLE_FIELD,
+} from './alignmentFields';
+import { drawCentreline, drawOffsetLine } from './alignmentSketches';
+import {
+  createZoneColumn,
+  describeAlignment,
+  describeDesignSection,
+  warnByName,
+} from './alignmentValues';
+import { CENTRELINE_FIELDS, EXAMPLE_CENTRELINE, resolveAlignment } from './centrelineSource';
+import { formatNameLength, formatStationName } from './pegs';
+import { buildTable, createMarker, createValue, type RowColumn } from './reportParts';
+
+const FIELDS = {
+  ...CENTRELINE_FIELDS,
+  find: {
+    kind: 'choice',
+    label: 'Find',
+    options: [
+      { value: 'coordinates', label: 'Coordinates' },
+      { value: 'chainage', label: 'Chainage' },
+    ],
+  },
+  positions: {
+    kind: 'table',
+    label: 'Positions',
+    hint: 'Offsets to the left are negative. Blank is on the centreline.',
+    rowLabel: 'Position',
+    minRows: 1,
+    maxRows: 500,
+    visibleWhen: { find: ['coordinates'] },
+    columns: {
+      chainage: { kind: 'chainage', label: 'Chainage' },
+      offset: { kind: 'length', label: 'Offset', isOptional: true },
+      zone: ZONE_FIELD,
+    },
+  },
+  points: {
+    kind: 'table',
+    label: 'Points',
+    rowLabel: 'Point',
+    minRows: 1,
+    maxRows: 500,
+    visibleWhen: { find: ['chainage'] },
+    columns: { point: { kind: 'point', label: 'Point' } },
+  },
+  ...DESIGN_LEVEL_FIELDS,
+  hasEquations: {
+    ...ZONE_TOGGLE_FIELD,
+    visibleWhen: { find: ['coordinates'], centreline: ['alignment'] },
+  },
+} as const satisfies Fields;
+
+type Input = InputOf<typeof FIELDS>;
+type Row = AlignmentPosition & { key: string; name: string };
+
+function locatePositions(
+  centreline: Centreline,
+  positions: NonNullable<Input['positions']>,
+  format: EntryFormat,
+): Outcome<Row[]> {
+  const distances = resolveDistances(centreline.zones, positions, 'positions');
+  if (!distances.ok) return distances;
+  const rows = positions.map(({ offset, rowId }, index) => {
+    const position = centreline.computePosition(distances.value[index], offset ?? 0);
+    const suffix = offset
+      ? `-${offset < 0 ? 'L' : 'R'}${formatNameLength(Math.abs(offset), format)}`
+      : '';
+    return {
+      ...position,
+      key: rowId,
+      name: formatStationName(centreline, position, format) + suffix,
+    };
+  });
+  return createSuccess(rows);
+}
+
+function* locatePoints(
+  centreline: Centreline,
+  points: NonNullable<Input['points']>,
+): Job<Outcome<Row[]>> {
+  const projected = yield* projectPoints(
+    centreline,
+    points.map(({ point }) => point),
+  );
+  const rows = projected.map(({ point, position }, index) => ({
+    ...position,
+    key: points[index].rowId,
+    name: point.name || `Point ${index + 1}`,
+  }));
+  const reason = 'Beyond the end, so measured from the centreline continued straight on';
+  const names = rows.filter((row) => row.isBeyondEnd).map((row) => row.name);
+  return createSuccess(rows, warnByName('beyondEnd', reason, names));
+}
+
+function* computeRows(
+  input: Input,
+  { scale, format }: CalculationContext,
+): Job<Outcome<{ alignment: Alignment; rows: Row[] }>> {
+  const alignment = resolveAlignment(input, scale);
+  if (!alignment.ok) return alignment;
+  const centreline = createCentreline(alignment.value);
+  const located = input.positions
+    ? locatePositions(centreline, input.positions, format)
+    : yield* locatePoints(centreline, requireValue(input.points, 'points'));
+  if (!located.ok) return located;
+  const design = readDesignSection(input);
+  const rows = located.value.map((row) => ({ ...row, z: computeDesignLevel(row, design) }));
+  return createSuccess({ alignment: alignment.value, rows }, located.warnings);
+}
+
+const COORDINATE_COLUMNS: RowColumn<Row>[] = [
+  ['easting', 'E', 'easting', (row) => row.e],
+  ['northing', 'N', 'northing', (row) => row.n],
+];
+const CHAINAGE_COLUMNS: RowColumn<Row>[] = [
+  ['chainage', 'Chainage', 'chainage', (row) => row.chainage],
+  ['offset', 'Offset', 'length', (row) => row.offset],
+];
+const LEVEL_COLUMN: RowColumn<Row> = ['design_level', 'Design level', 'length', (row) => row.z];
+
+/** The answer itself for one position, otherwise their number. */
+function buildHeadline(rows: Row[], columns: RowColumn<Row>[]): ReportValue[] {
+  if (rows.length > 1) return [createValue('position_count', 'Positions', 'count', rows.length)];
+  return columns
+    .map(([key, label, kind, getCell]) =>
+      createValue(`result_${key}`, label, kind, getCell(rows[0], 0) ?? null),
+    )
+    .filter(({ value }) => value !== null);
+}
+
+export const chainageOffsetCalculator = defineCalculator({
+  type: 'chainage-offset',
+  label: 'Chainage and offset',
+  summary: 'From chainage and offset to coordinates and level, and back',
+  inputVersion: 1,
+  fields: FIELDS,
+  usesScale: 'factor',
+  computeResult: computeRows,
+  buildReport({ alignment, rows }, input) {
+    const findsCoordinates = input.find === 'coordinates';
+    const answerColumns = [
+      ...(findsCoordinates ? COORDINATE_COLUMNS : CHAINAGE_COLUMNS),
+      LEVEL_COLUMN,
+    ];
+    return {
+      headline: buildHeadline(rows, answerColumns),
+      values: [
+        ...describeAlignment(alignment, input.alignment?.name),
+        ...describeDesignSection(readDesignSection(input)),
+      ],
+      sketches: [
+        {
+          title: 'Plan',
+          frame: { type: 'project' },
+          shapes: [
+            drawCentreline(alignment, rows),
+            ...rows.map((row) => drawOffsetLine(alignment, row)),
+            ...rows.map((row) =>
+              createMarker(findsCoordinates ? 'result' : 'known', row, row.name),
+            ),
+          ],
+        },
+      ],
+      tables: [
+        buildTable('positions', 'Positions', rows, [
+          ['point', 'Point', 'text', (row) => row.name],
+          ...answerColumns,
+          ...(findsCoordinates ? CHAINAGE_COLUMNS : COORDINATE_COLUMNS),
+          createZoneColumn(alignment),
+          ['bearing', 'Centreline bearing', 'bearing', (row) => row.bearing],
+        ]),
+      ],
+      points: findsCoordinates
+        ? rows.map(({ key, name, e, n, z }) => ({ key, name, code: null, e, n, z }))
+        : [],
+      method:
+        'Offsets are square to the nearest part of the centreline, and are positive to the right ' +
+        'when facing increasing chainage.',
+    };
+  },
+  example: {
+    title: 'Gully positions',
+    texts: {
+      ...EXAMPLE_CENTRELINE,
+      crossfall: '-2.5',
+      positions: [
+        { chainage: '25', offset: '-3.65' },
+        { chainage: '62.5', offset: '3.65' },
+      ],
+    },
+  },
+});

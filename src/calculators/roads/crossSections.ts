@@ -1,0 +1,90 @@
+import type { Alignment } from '@/domain/alignment/alignment';
+import { createCentreline } from '@/domain/alignment/centreline';
+import { scaleProgress, type Job } from '@/domain/job';
+import { createFailure, createSuccess, type Outcome } from '@/domain/outcome';
+
+import { defineCalculator, type CalculationContext } from '../core/definition';
+import type { DistanceScale } from '../core/distanceScale';
+import { describeAlignment } from './alignmentValues';
+import { resolveAlignment, resolveGradedAlignment } from './centrelineSource';
+import { CROSS_SECTION_FIELDS, type CrossSectionInput } from './crossSectionFields';
+import { computeEarthworks, type Earthworks } from './earthworks';
+import { buildEarthworksReport } from './earthworksReport';
+import { readSurveyedSections, readTypedSections } from './groundSections';
+
+function resolveOptionalAlignment(
+  input: CrossSectionInput,
+  scale: DistanceScale,
+): Outcome<Alignment | null> {
+  if (input.centreline !== 'none') {
+    return input.points ? resolveGradedAlignment(input, scale) : resolveAlignment(input, scale);
+  }
+  return input.points
+    ? createFailure(
+        'blank',
+        ['centreline'],
+        'Project points need a centreline to give their chainages',
+      )
+    : createSuccess(null);
+}
+
+function* computeCrossSections(
+  input: CrossSectionInput,
+  { scale }: CalculationContext,
+): Job<Outcome<Earthworks & { alignment: Alignment | null }>> {
+  const alignment = resolveOptionalAlignment(input, scale);
+  if (!alignment.ok) return alignment;
+  const centreline = alignment.value && createCentreline(alignment.value);
+  const ground =
+    centreline && input.points
+      ? yield* scaleProgress(readSurveyedSections(input, centreline), 0, 0.5)
+      : readTypedSections(input, centreline);
+  if (!ground.ok) return ground;
+  const sourcePath = [input.points ? 'points' : 'shots'];
+  const earthworks = yield* scaleProgress(
+    computeEarthworks(ground.value, centreline, input, sourcePath),
+    0.5,
+    1,
+  );
+  if (!earthworks.ok) return earthworks;
+  const warnings = [...ground.warnings, ...earthworks.warnings];
+  return createSuccess({ ...earthworks.value, alignment: alignment.value }, warnings);
+}
+
+export const crossSectionsCalculator = defineCalculator({
+  type: 'cross-sections',
+  label: 'Cross-sections',
+  summary: 'Areas, catch points and volumes from ground levels and a formation',
+  inputVersion: 1,
+  fields: CROSS_SECTION_FIELDS,
+  usesScale: 'factor',
+  computeResult: computeCrossSections,
+  buildReport(result, input, { format }) {
+    const report = buildEarthworksReport(result, input, format);
+    if (!result.alignment) return report;
+    return {
+      ...report,
+      values: [...report.values, ...describeAlignment(result.alignment, input.alignment?.name)],
+    };
+  },
+  example: {
+    title: 'Side-hill sections',
+    texts: {
+      formationWidth: '8',
+      crossfall: '-2.5',
+      cutSlope: '1.5',
+      fillSlope: '2',
+      shots: [
+        { chainage: '0', offset: '-12', level: '52.6', formationLevel: '50' },
+        { offset: '0', level: '51.5' },
+        { offset: '12', level: '50.7' },
+        { chainage: '20', offset: '-12', level: '52.1', formationLevel: '50.4' },
+        { offset: '0', level: '50.5' },
+        { offset: '12', level: '48.6' },
+        { chainage: '40', offset: '-12', level: '50.3', formationLevel: '50.8' },
+        { offset: '0', level: '49.6' },
+        { offset: '12', level: '48.5' },
+      ],
+    },
+  },
+});

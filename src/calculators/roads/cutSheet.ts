@@ -1,0 +1,188 @@
+import type { Alignment } from '@/domain/alignment/alignment';
+import { createCentreline, type AlignmentPosition } from '@/domain/alignment/centreline';
+import { projectPoints } from '@/domain/alignment/projectPoints';
+import { computeDesignLevel } from '@/domain/earthworks/crossfall';
+import type { Job } from '@/domain/job';
+import {
+  createFailure,
+  createSuccess,
+  requireValue,
+  type Outcome,
+  type Warning,
+} from '@/domain/outcome';
+import type { Shape } from '@/reports/sketch';
+
+import { defineCalculator, type CalculationContext } from '../core/definition';
+import type { Fields, InputOf } from '../core/fields';
+import { DESIGN_LEVEL_FIELDS, readDesignSection } from './alignmentFields';
+import { drawCentreline } from './alignmentSketches';
+import {
+  createZoneColumn,
+  describeAlignment,
+  describeDesignSection,
+  warnByName,
+} from './alignmentValues';
+import { CENTRELINE_FIELDS, EXAMPLE_CENTRELINE, resolveGradedAlignment } from './centrelineSource';
+import { buildTable, createMarker, createValue } from './reportParts';
+
+const FIELDS = {
+  ...CENTRELINE_FIELDS,
+  source: {
+    kind: 'choice',
+    label: 'Pegs',
+    options: [
+      { value: 'points', label: 'Project points' },
+      { value: 'typed', label: 'Typed' },
+    ],
+  },
+  points: {
+    kind: 'pointSet',
+    label: 'Levelled pegs',
+    hint: 'Points with measured levels, for example from a level run',
+    minCount: 1,
+    visibleWhen: { source: ['points'] },
+  },
+  pegs: {
+    kind: 'table',
+    label: 'Levelled pegs',
+    rowLabel: 'Peg',
+    minRows: 1,
+    maxRows: 500,
+    visibleWhen: { source: ['typed'] },
+    columns: { point: { kind: 'point', label: 'Peg', elevation: 'required' } },
+  },
+  ...DESIGN_LEVEL_FIELDS,
+} as const satisfies Fields;
+
+interface Row extends AlignmentPosition {
+  name: string;
+  isStored: boolean;
+  level: number | null;
+  designLevel: number | null;
+  /** Measured minus design level: negative is fill. */
+  cut: number | null;
+}
+
+/** A stored level this close to its design level was probably copied from it, not measured. */
+const COPIED_LEVEL_TOLERANCE = 1e-7;
+
+function listWarnings(rows: Row[]): Warning[] {
+  const warn = (code: string, reason: string, isAffected: (row: Row) => boolean): Warning[] =>
+    warnByName(
+      code,
+      reason,
+      rows.filter(isAffected).map((row) => row.name),
+    );
+  return [
+    ...warn('noLevel', 'No measured level', (row) => row.level === null),
+    ...warn(
+      'noDesignLevel',
+      'Outside the design, so without a cut or fill',
+      (row) => row.designLevel === null,
+    ),
+    ...warn(
+      'notLevelled',
+      'Exactly on the design level, so perhaps not levelled yet',
+      ({ isStored, cut }) => isStored && cut !== null && Math.abs(cut) < COPIED_LEVEL_TOLERANCE,
+    ),
+  ];
+}
+
+function* computeCutSheet(
+  input: InputOf<typeof FIELDS>,
+  { scale }: CalculationContext,
+): Job<Outcome<{ alignment: Alignment; rows: Row[] }>> {
+  const alignment = resolveGradedAlignment(input, scale);
+  if (!alignment.ok) return alignment;
+  const points = input.points ?? requireValue(input.pegs, 'pegs').map(({ point }) => point);
+  const design = readDesignSection(input);
+  const projected = yield* projectPoints(createCentreline(alignment.value), points);
+  const rows = projected.map(({ point, position }, index): Row => {
+    const designLevel = position.isBeyondEnd ? null : computeDesignLevel(position, design);
+    return {
+      ...position,
+      name: point.name || `Peg ${index + 1}`,
+      isStored: point.pointId !== null,
+      level: point.z,
+      designLevel,
+      cut: point.z === null || designLevel === null ? null : point.z - designLevel,
+    };
+  });
+  if (rows.every((row) => row.cut === null)) {
+    const message = 'None of these pegs has a level and lies beside the design';
+    return createFailure('noCut', [input.points ? 'points' : 'pegs'], message);
+  }
+  // Rounding keeps the pegs of one chainage together, from left to right.
+  rows.sort(
+    (first, second) =>
+      Math.round(first.distance) - Math.round(second.distance) || first.offset - second.offset,
+  );
+  return createSuccess({ alignment: alignment.value, rows }, listWarnings(rows));
+}
+
+function drawCut(row: Row): Shape {
+  if (row.cut === null) return createMarker('known', row, row.name);
+  const depth = { kind: 'length', value: Math.abs(row.cut) } as const;
+  return row.cut < 0
+    ? createMarker('fill', row, ['F ', depth])
+    : createMarker('cut', row, ['C ', depth]);
+}
+
+export const cutSheetCalculator = defineCalculator({
+  type: 'cut-sheet',
+  label: 'Cut sheet',
+  summary: 'Cut or fill at levelled pegs, against the design profile',
+  inputVersion: 1,
+  fields: FIELDS,
+  usesScale: 'factor',
+  computeResult: computeCutSheet,
+  buildReport({ alignment, rows }, input) {
+    const findDeepest = (sign: number): number =>
+      rows.reduce((deepest, { cut }) => Math.max(deepest, sign * (cut ?? 0)), 0);
+    return {
+      headline: [
+        createValue('greatest_cut', 'Greatest cut', 'length', findDeepest(1)),
+        createValue('greatest_fill', 'Greatest fill', 'length', findDeepest(-1)),
+      ],
+      values: [
+        ...describeAlignment(alignment, input.alignment?.name),
+        ...describeDesignSection(readDesignSection(input)),
+      ],
+      sketches: [
+        {
+          title: 'Cut and fill',
+          frame: { type: 'project' },
+          shapes: [drawCentreline(alignment, rows), ...rows.map(drawCut)],
+        },
+      ],
+      tables: [
+        buildTable('pegs', 'Cut sheet', rows, [
+          ['peg', 'Peg', 'text', (row) => row.name],
+          ['cut', 'Cut', 'length', ({ cut }) => (cut !== null && cut >= 0 ? cut : null)],
+          ['fill', 'Fill', 'length', ({ cut }) => (cut !== null && cut < 0 ? -cut : null)],
+          ['peg_level', 'Peg level', 'length', (row) => row.level],
+          ['design_level', 'Design level', 'length', (row) => row.designLevel],
+          ['chainage', 'Chainage', 'chainage', (row) => row.chainage],
+          createZoneColumn(alignment),
+          ['offset', 'Offset', 'length', (row) => row.offset],
+        ]),
+      ],
+      method:
+        "Each peg's level minus the design level at its chainage and offset. " +
+        'Cut means that the design is below the peg.',
+    };
+  },
+  example: {
+    title: 'Access road cut sheet',
+    texts: {
+      ...EXAMPLE_CENTRELINE,
+      source: 'typed',
+      pegs: [
+        { point: { name: 'CH20', e: '1016', n: '2012', z: '50.935' } },
+        { point: { name: 'CH40', e: '1032', n: '2024', z: '51.020' } },
+        { point: { name: 'CH60', e: '1048', n: '2036', z: '50.885' } },
+        { point: { name: 'CH80', e: '1064', n: '2048', z: '51.140' } },
+      ],
+    },
+  },
+});

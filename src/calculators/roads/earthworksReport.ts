@@ -1,0 +1,132 @@
+import type { CatchPoint, SectionPoint } from '@/domain/earthworks/crossSection';
+import type { PlanePoint } from '@/domain/geometry/plane';
+import type { EntryFormat } from '@/quantities/units';
+import type { OutputPoint, Report, ReportTable, ReportValue } from '@/reports/report';
+import type { Shape, Sketch } from '@/reports/sketch';
+
+import { readCrossfall } from './alignmentFields';
+import { describeCrossfall } from './alignmentValues';
+import type { EarthworksInput } from './crossSectionFields';
+import type { DesignedSection, Earthworks } from './earthworks';
+import { formatNameLength, formatStationName } from './pegs';
+import { buildTable, createMarker, createPath, createValue } from './reportParts';
+import { buildVolumeReport, suggestZeroSections } from './volumeReport';
+
+const REGION_SHADE = 0.3;
+
+function convertToChart({ offset, level }: SectionPoint): PlanePoint {
+  return { e: offset, n: level };
+}
+
+function drawSection(section: DesignedSection, format: EntryFormat): Sketch {
+  const markCatch = (point: CatchPoint): Shape =>
+    createMarker('result', convertToChart(point), [{ kind: 'length', value: point.offset }]);
+  return {
+    title: `Section at ${formatNameLength(section.chainage, format)}`,
+    frame: {
+      type: 'chart',
+      horizontalAxis: { label: 'Offset', kind: 'length' },
+      verticalAxis: { label: 'Level', kind: 'length' },
+    },
+    shapes: [
+      ...section.regions.map(({ type, outline }): Shape => ({
+        type: 'path',
+        role: type,
+        shade: REGION_SHADE,
+        isBorderless: true,
+        isClosed: true,
+        vertices: outline.map(convertToChart),
+      })),
+      createPath('known', section.ground.map(convertToChart)),
+      createPath('result', section.design.map(convertToChart)),
+      markCatch(section.leftCatch),
+      markCatch(section.rightCatch),
+      createMarker('result', { e: 0, n: section.formationLevel }, [
+        'CL ',
+        { kind: 'length', value: section.formationLevel },
+      ]),
+    ],
+    legend: [
+      {
+        role: 'cut',
+        shade: REGION_SHADE,
+        label: ['Cut ', { kind: 'area', value: section.cutArea }],
+      },
+      {
+        role: 'fill',
+        shade: REGION_SHADE,
+        label: ['Fill ', { kind: 'area', value: section.fillArea }],
+      },
+      { role: 'known', label: 'Ground' },
+      { role: 'result', label: 'Formation' },
+    ],
+  };
+}
+
+function buildSectionTable(sections: DesignedSection[]): ReportTable {
+  return buildTable('sections', 'Sections', sections, [
+    ['chainage', 'Chainage', 'chainage', (row) => row.chainage],
+    ['cut_area', 'Cut area', 'area', (row) => row.cutArea],
+    ['fill_area', 'Fill area', 'area', (row) => row.fillArea],
+    ['left_catch_offset', 'Left catch', 'length', (row) => row.leftCatch.offset],
+    ['left_catch_level', 'Left level', 'length', (row) => row.leftCatch.level],
+    ['left_catch_height', 'Left above edge', 'length', (row) => row.leftCatch.height],
+    ['right_catch_offset', 'Right catch', 'length', (row) => row.rightCatch.offset],
+    ['right_catch_level', 'Right level', 'length', (row) => row.rightCatch.level],
+    ['right_catch_height', 'Right above edge', 'length', (row) => row.rightCatch.height],
+    ['formation_level', 'Formation level', 'length', (row) => row.formationLevel],
+  ]);
+}
+
+function listCatchPoints({ centreline, sections }: Earthworks, format: EntryFormat): OutputPoint[] {
+  if (!centreline) return [];
+  return sections.flatMap((section) =>
+    [section.leftCatch, section.rightCatch].map(({ offset, level, height }) => {
+      const name = `${formatStationName(centreline, section, format)}-CATCH-${offset < 0 ? 'L' : 'R'}`;
+      const { e, n } = centreline.computePosition(section.distance, offset);
+      return { key: name, name, code: height > 0 ? 'TOP' : 'TOE', e, n, z: level };
+    }),
+  );
+}
+
+function describeTemplate(input: EarthworksInput): ReportValue[] {
+  return [
+    createValue('formation_width', 'Formation width', 'length', input.formationWidth),
+    ...describeCrossfall(readCrossfall(input)),
+    createValue('cut_slope', 'Cut slope', 'text', `1 in ${input.cutSlope}`),
+    createValue('fill_slope', 'Fill slope', 'text', `1 in ${input.fillSlope}`),
+  ];
+}
+
+export function buildEarthworksReport(
+  earthworks: Earthworks,
+  input: EarthworksInput,
+  format: EntryFormat,
+): Pick<
+  Report,
+  'headline' | 'values' | 'suggestions' | 'sketches' | 'tables' | 'points' | 'method'
+> {
+  const { sections, areas, volumes, getChainage } = earthworks;
+  const summary = volumes
+    ? buildVolumeReport(areas, volumes, input)
+    : {
+        headline: [
+          createValue('section_cut_area', 'Cut area', 'area', sections[0].cutArea),
+          createValue('section_fill_area', 'Fill area', 'area', sections[0].fillArea),
+        ],
+        values: [],
+        sketches: [],
+        tables: [],
+        method: 'A volume needs a second section.',
+      };
+  const edits = [{ type: 'setText' as const, path: ['zeroSections'], text: 'add' }];
+  return {
+    headline: summary.headline,
+    values: [...summary.values, ...describeTemplate(input)],
+    suggestions: suggestZeroSections(areas, input, edits, getChainage),
+    sketches: [...summary.sketches, ...sections.map((section) => drawSection(section, format))],
+    tables: [buildSectionTable(sections), ...summary.tables],
+    points: listCatchPoints(earthworks, format),
+    method: `Areas lie between the ground and the formation with its side slopes. ${summary.method}`,
+  };
+}

@@ -1,0 +1,169 @@
+import { LENGTH_TOLERANCE } from '@/domain/alignment/alignment';
+import type { Centreline } from '@/domain/alignment/centreline';
+import { resolveDistance } from '@/domain/alignment/chainage';
+import { projectPoints } from '@/domain/alignment/projectPoints';
+import type { SectionPoint } from '@/domain/earthworks/crossSection';
+import { groupSections, type GroundShot, type ShotGroup } from '@/domain/earthworks/groupSections';
+import type { Job } from '@/domain/job';
+import { createFailure, createSuccess, requireValue, type Outcome } from '@/domain/outcome';
+
+import { warnByName } from './alignmentValues';
+import type { CrossSectionInput } from './crossSectionFields';
+
+/** The ground and the formation's centreline level at one chainage. */
+export interface GroundSection {
+  chainage: number;
+  distance: number;
+  formationLevel: number;
+  /** At least one point, in order of strictly increasing offset. */
+  ground: SectionPoint[];
+}
+
+type Shot = NonNullable<CrossSectionInput['shots']>[number] & { index: number };
+
+interface TypedSection {
+  chainage: number;
+  distance: number;
+  shots: Shot[];
+}
+
+/** A row with a blank or repeated chainage continues the section above it. */
+function splitShots(shots: Shot[], centreline: Centreline | null): Outcome<TypedSection[]> {
+  const sections: TypedSection[] = [];
+  for (const shot of shots) {
+    const { chainage, zone } = shot;
+    const path = ['shots', shot.index, 'chainage'];
+    const previous = sections.at(-1);
+    const isSameZone = zone === null || zone === previous?.shots[0].zone;
+    if (previous && (chainage === null || (chainage === previous.chainage && isSameZone))) {
+      previous.shots.push(shot);
+      continue;
+    }
+    if (chainage === null) return createFailure('blank', path, 'Enter the first chainage');
+    const distance = centreline
+      ? resolveDistance(centreline.zones, { chainage, zone }, path)
+      : createSuccess(chainage);
+    if (!distance.ok) return distance;
+    if (previous && distance.value <= previous.distance) {
+      return createFailure('notIncreasing', path, 'Chainage must increase');
+    }
+    sections.push({ chainage, distance: distance.value, shots: [shot] });
+  }
+  return createSuccess(sections);
+}
+
+function completeSection(
+  { shots, ...station }: TypedSection,
+  defaultLevel: number | null,
+): Outcome<GroundSection> {
+  const levelShots = shots.filter((shot) => shot.formationLevel !== null);
+  const formationLevel = levelShots[0]?.formationLevel ?? defaultLevel;
+  if (formationLevel === null) {
+    return createFailure(
+      'blank',
+      ['shots', shots[0].index, 'formationLevel'],
+      'Enter the formation level of this section',
+    );
+  }
+  const conflict = levelShots.find((shot) => shot.formationLevel !== formationLevel);
+  if (conflict) {
+    return createFailure(
+      'conflict',
+      ['shots', conflict.index, 'formationLevel'],
+      'A section has one formation level, at its centreline',
+    );
+  }
+  const sorted = [...shots].sort((first, second) => first.offset - second.offset);
+  const repeat = sorted.find(
+    (shot, index) => index > 0 && shot.offset - sorted[index - 1].offset < LENGTH_TOLERANCE,
+  );
+  if (repeat) {
+    return createFailure(
+      'duplicate',
+      ['shots', repeat.index, 'offset'],
+      'This section already has a level at this offset',
+    );
+  }
+  const ground = sorted.map(({ offset, level }) => ({ offset, level }));
+  return createSuccess({ ...station, formationLevel, ground });
+}
+
+/** Sections from typed offsets and levels. A typed formation level overrides the profile. */
+export function readTypedSections(
+  input: CrossSectionInput,
+  centreline: Centreline | null,
+): Outcome<GroundSection[]> {
+  const shots = requireValue(input.shots, 'shots').map((shot, index) => ({ ...shot, index }));
+  const typedSections = splitShots(shots, centreline);
+  if (!typedSections.ok) return typedSections;
+  const sections: GroundSection[] = [];
+  for (const typed of typedSections.value) {
+    const z = centreline?.computePosition(typed.distance).z ?? null;
+    const section = completeSection(typed, z === null ? null : z - (input.depth ?? 0));
+    if (!section.ok) return section;
+    sections.push(section.value);
+  }
+  return createSuccess(sections);
+}
+
+/** Sections from project points, grouped by their chainages. */
+export function* readSurveyedSections(
+  input: CrossSectionInput,
+  centreline: Centreline,
+): Job<Outcome<GroundSection[]>> {
+  const tolerance = requireValue(input.tolerance, 'tolerance');
+  const shots: GroundShot[] = [];
+  const levellessNames: string[] = [];
+  const outsideNames: string[] = [];
+  for (const { point, position } of yield* projectPoints(
+    centreline,
+    requireValue(input.points, 'points'),
+  )) {
+    const { distance, offset } = position;
+    if (point.z === null) levellessNames.push(point.name);
+    else if (position.isBeyondEnd || position.z === null) outsideNames.push(point.name);
+    else shots.push({ name: point.name, distance, offset, level: point.z });
+  }
+  const groups = groupSections(shots, tolerance);
+  const scattered = groups.find((group) => group.spread > 2 * tolerance);
+  if (scattered) {
+    return createFailure(
+      'scattered',
+      ['points'],
+      [
+        'The points near chainage ',
+        { kind: 'chainage', value: centreline.computePosition(scattered.distance).chainage },
+        ' are not in a line across the road. Choose only the section points, or raise the tolerance.',
+      ],
+    );
+  }
+  // A benchmark or control point beside the road must not become a level section of its own.
+  const isStray = ({ ground }: ShotGroup): boolean =>
+    ground.length === 1 && Math.abs(ground[0].offset) > input.formationWidth / 2;
+  const sections = groups
+    .filter((group) => !isStray(group))
+    .map(({ distance, ground }) => {
+      const { chainage, z } = centreline.computePosition(distance);
+      return {
+        chainage,
+        distance,
+        ground,
+        formationLevel: requireValue(z, 'z') - (input.depth ?? 0),
+      };
+    });
+  if (sections.length === 0) {
+    return createFailure(
+      'noSections',
+      ['points'],
+      'None of these points has a level and lies on the design',
+    );
+  }
+  const strayNames = groups
+    .filter(isStray)
+    .flatMap((group) => group.shots.map((shot) => shot.name));
+  return createSuccess(sections, [
+    ...warnByName('noLevel', 'Left out, with no level', levellessNames),
+    ...warnByName('beyondEnd', 'Left out, beyond the end of the design', outsideNames),
+    ...warnByName('strayPoint', 'Left out, on no section', strayNames),
+  ]);
+}

@@ -1,0 +1,149 @@
+import {
+  computeVerticalCurve,
+  type CurveLevel,
+  type VerticalCurve,
+} from '@/domain/curves/verticalCurve';
+import { requireValue } from '@/domain/outcome';
+import type { ReportValue } from '@/reports/report';
+import type { Shape, Sketch } from '@/reports/sketch';
+
+import { defineCalculator } from '../core/definition';
+import { ALIGNMENT_FIELD, ZONE_FIELD, ZONE_TOGGLE_FIELD } from './alignmentFields';
+import { drawProfile } from './alignmentSketches';
+import { buildTable, createMarker, createValue } from './reportParts';
+
+function describeLevel(key: string, label: string, { chainage, z }: CurveLevel): ReportValue[] {
+  return [
+    createValue(`${key}_level`, `${label} level`, 'length', z),
+    createValue(`${key}_chainage`, `${label} chainage`, 'chainage', chainage),
+  ];
+}
+
+function drawVerticalCurve(curve: VerticalCurve): Sketch {
+  const { bvc, evc, middle, turningPoint } = curve;
+  const chainageShift = middle.chainage - middle.distance;
+  const hasEquations = curve.levels.some(
+    ({ chainage, distance }) => Math.abs(chainage - distance - chainageShift) > 1e-3,
+  );
+  const markLevel = ({ distance, z }: CurveLevel, label: string): Shape =>
+    createMarker('result', { e: distance + chainageShift, n: z }, label);
+  return drawProfile(curve.profile, { chainageShift, hasEquations }, [
+    createMarker('known', { e: middle.chainage, n: middle.tangentLevel }, 'PVI'),
+    markLevel(bvc, 'BVC'),
+    markLevel(evc, 'EVC'),
+    ...(turningPoint ? [markLevel(turningPoint, curve.isCrest ? 'High point' : 'Low point')] : []),
+  ]);
+}
+
+const section = 'Levels for an alignment';
+
+export const verticalCurveCalculator = defineCalculator({
+  type: 'vertical-curve',
+  label: 'Vertical curve',
+  summary: 'Levels through a crest or sag, with its high or low point and K',
+  inputVersion: 1,
+  fields: {
+    pviChainage: { kind: 'chainage', label: 'PVI chainage' },
+    pviLevel: { kind: 'length', label: 'PVI level' },
+    gradeIn: {
+      kind: 'percent',
+      label: 'Grade in',
+      hint: 'Negative falls as the chainage increases',
+    },
+    gradeOut: { kind: 'percent', label: 'Grade out' },
+    size: {
+      kind: 'choice',
+      label: 'Size by',
+      options: [
+        { value: 'length', label: 'Length' },
+        { value: 'k', label: 'K' },
+      ],
+    },
+    length: {
+      kind: 'length',
+      label: 'Curve length',
+      sign: 'positive',
+      visibleWhen: { size: ['length'] },
+    },
+    kValue: {
+      kind: 'length',
+      label: 'K value',
+      hint: 'Length for each 1% of change in grade',
+      sign: 'positive',
+      visibleWhen: { size: ['k'] },
+    },
+    interval: { kind: 'length', label: 'Level interval', sign: 'positive', isOptional: true },
+    chainages: {
+      kind: 'table',
+      label: 'Chainages',
+      rowLabel: 'Level',
+      minRows: 0,
+      maxRows: 200,
+      section: 'Other chainages',
+      columns: { chainage: { kind: 'chainage', label: 'Chainage' }, zone: ZONE_FIELD },
+    },
+    alignment: {
+      ...ALIGNMENT_FIELD,
+      hint: 'Saves a copy with these levels, for pegs, cut sheets and cross-sections',
+      isOptional: true,
+      section,
+    },
+    hasEquations: { ...ZONE_TOGGLE_FIELD, section },
+    pviZone: { ...ZONE_FIELD, label: 'PVI zone', section },
+  },
+  computeResult: (input) =>
+    computeVerticalCurve({
+      ...input,
+      pvi: { chainage: input.pviChainage, zone: input.pviZone },
+      length:
+        input.length ??
+        requireValue(input.kValue, 'kValue') * Math.abs(input.gradeOut - input.gradeIn),
+      alignment: input.alignment?.content ?? null,
+    }),
+  buildReport(curve) {
+    const { middle, turningPoint, isCrest } = curve;
+    const turningLabel = isCrest ? 'High point' : 'Low point';
+    return {
+      headline: [
+        ...(turningPoint ? describeLevel('turning_point', turningLabel, turningPoint) : []),
+        createValue('level_at_pvi', 'Curve level at the PVI', 'length', middle.z),
+      ],
+      values: [
+        createValue('curve_type', 'Curve', 'text', isCrest ? 'Crest' : 'Sag'),
+        ...(turningPoint
+          ? []
+          : [createValue('turning_point', turningLabel, 'text', 'Not on the curve')]),
+        createValue('k', 'K, length per 1%', 'length', curve.kValue),
+        createValue('curve_length', 'Curve length', 'length', curve.length),
+        ...describeLevel('bvc', 'BVC', curve.bvc),
+        ...describeLevel('evc', 'EVC', curve.evc),
+      ],
+      sketches: [drawVerticalCurve(curve)],
+      tables: [
+        buildTable('levels', 'Levels', curve.levels, [
+          ['chainage', 'Chainage', 'chainage', (row) => row.chainage],
+          ['level', 'Level', 'length', (row) => row.z],
+          ['grade', 'Grade', 'percent', (row) => row.grade * 100],
+          ['point', 'Point', 'text', (row) => row.label],
+          ['tangent_level', 'Tangent level', 'length', (row) => row.tangentLevel],
+          ['tangent_offset', 'Tangent offset', 'length', (row) => row.z - row.tangentLevel],
+        ]),
+      ],
+      method:
+        'Symmetric parabola: the offset from the tangent at x from the BVC is (g2 − g1)x²/2L. ' +
+        'Lengths are horizontal.',
+    };
+  },
+  buildDataset: ({ alignment }) => alignment && { kind: 'alignment', content: alignment },
+  example: {
+    title: 'Crest at chainage 500',
+    texts: {
+      pviChainage: '500',
+      pviLevel: '50',
+      gradeIn: '3',
+      gradeOut: '-2',
+      length: '100',
+      interval: '20',
+    },
+  },
+});

@@ -1,0 +1,108 @@
+import { createFailure, createSuccess, type Outcome, type Warning } from '@/domain/outcome';
+
+import {
+  computeAlignmentLength,
+  createAlignment,
+  type Alignment,
+  type ProfileCurve,
+  type Pvi,
+  type StationEquation,
+} from './alignment';
+import { listChainageZones, resolveDistances, type ChainageEntry } from './chainage';
+import { layOutPis, type PiBend, type PiInput } from './piLayout';
+import { evaluateProfile, findProfileFault, listGradeChanges } from './profile';
+
+/** At most one of `length`, for a parabola, and `radius`, for a circle, is set. */
+export interface PviInput extends ChainageEntry {
+  level: number;
+  length: number | null;
+  radius: number | null;
+}
+
+export interface AlignmentInput {
+  pis: PiInput[];
+  startChainage: number;
+  equations: { backChainage: number; aheadChainage: number }[] | null;
+  profile: PviInput[];
+}
+
+export interface AlignmentDesign {
+  alignment: Alignment;
+  bends: PiBend[];
+}
+
+function locateEquations(input: AlignmentInput, length: number): Outcome<StationEquation[]> {
+  const equations: StationEquation[] = [];
+  let previous = { distance: 0, aheadChainage: input.startChainage };
+  for (const { backChainage, aheadChainage } of input.equations ?? []) {
+    const distance = previous.distance + (backChainage - previous.aheadChainage);
+    if (distance <= previous.distance || distance >= length) {
+      return createFailure(
+        'range',
+        ['equations', equations.length, 'backChainage'],
+        [
+          'Must be between ',
+          { kind: 'chainage', value: previous.aheadChainage },
+          ' and ',
+          { kind: 'chainage', value: previous.aheadChainage + length - previous.distance },
+        ],
+      );
+    }
+    previous = { distance, aheadChainage };
+    equations.push(previous);
+  }
+  return createSuccess(equations);
+}
+
+function createProfileCurve({ length, radius }: PviInput): ProfileCurve | null {
+  if (length) return { type: 'parabola', inLength: length / 2, outLength: length / 2 };
+  return radius ? { type: 'circle', radius } : null;
+}
+
+function locateProfile(rows: PviInput[], alignment: Alignment): Outcome<Pvi[]> {
+  const zones = listChainageZones(alignment);
+  const distances = resolveDistances(zones, rows, 'profile', { allowsBeyondEnds: true });
+  if (!distances.ok) return distances;
+  const profile = rows.map((row, index) => ({
+    distance: distances.value[index],
+    z: row.level,
+    curve: createProfileCurve(row),
+  }));
+  const fault = findProfileFault(profile);
+  if (fault) {
+    const isCurveFault = fault.code === 'curveAtEnd' || fault.code === 'curvesOverlap';
+    const curveKey = rows[fault.index].radius ? 'radius' : 'length';
+    const path = ['profile', fault.index, isCurveFault ? curveKey : 'chainage'];
+    return createFailure(fault.code, path, fault.message);
+  }
+  const changes = listGradeChanges(profile);
+  const ends = [0, computeAlignmentLength(alignment)];
+  const warnings: Warning[] = [];
+  if (profile.length > 0 && ends.some((distance) => !evaluateProfile(changes, distance))) {
+    const message = 'The profile does not cover the whole alignment. The rest has no levels.';
+    warnings.push({ code: 'shortProfile', message });
+  }
+  return createSuccess(profile, warnings);
+}
+
+/** Builds an alignment from tables of PIs, station equations and PVIs. */
+export function designAlignment(
+  input: AlignmentInput,
+  scaleFactor: number,
+): Outcome<AlignmentDesign> {
+  const layout = layOutPis(input.pis, scaleFactor);
+  if (!layout.ok) return layout;
+  const { elements, bends } = layout.value;
+  const equations = locateEquations(input, computeAlignmentLength({ elements }));
+  if (!equations.ok) return equations;
+  const { startChainage } = input;
+  const plan = createAlignment({
+    elements,
+    startChainage,
+    scaleFactor,
+    equations: equations.value,
+  });
+  const profile = locateProfile(input.profile, plan);
+  if (!profile.ok) return profile;
+  return createSuccess({ alignment: { ...plan, profile: profile.value }, bends }, profile.warnings);
+}

@@ -1,0 +1,51 @@
+import { LENGTH_TOLERANCE } from '@/domain/alignment/alignment';
+
+import type { SectionPoint } from './crossSection';
+
+export interface GroundShot extends SectionPoint {
+  name: string;
+  /** Along the alignment. */
+  distance: number;
+}
+
+export interface ShotGroup {
+  /** The mean distance of the shots. */
+  distance: number;
+  /** From the first shot to the last, along the alignment. */
+  spread: number;
+  shots: GroundShot[];
+  /** In order of offset. Shots at one offset are averaged. */
+  ground: SectionPoint[];
+}
+
+/** Sorts by `key` and starts a new cluster after each gap wider than `maxGap`. */
+function clusterShots(
+  shots: readonly GroundShot[],
+  key: 'distance' | 'offset',
+  maxGap: number,
+): GroundShot[][] {
+  const sorted = [...shots].sort((first, second) => first[key] - second[key]);
+  const clusters: GroundShot[][] = [];
+  sorted.forEach((shot, index) => {
+    if (index === 0 || shot[key] - sorted[index - 1][key] > maxGap) clusters.push([]);
+    clusters[clusters.length - 1].push(shot);
+  });
+  return clusters;
+}
+
+function computeMean(shots: GroundShot[], key: 'distance' | 'offset' | 'level'): number {
+  return shots.reduce((sum, shot) => sum + shot[key], 0) / shots.length;
+}
+
+/** Groups shots into cross-sections: consecutive shots within `tolerance` belong to one. */
+export function groupSections(shots: readonly GroundShot[], tolerance: number): ShotGroup[] {
+  return clusterShots(shots, 'distance', tolerance).map((group) => ({
+    distance: computeMean(group, 'distance'),
+    spread: group[group.length - 1].distance - group[0].distance,
+    shots: group,
+    ground: clusterShots(group, 'offset', 2 * LENGTH_TOLERANCE).map((cluster) => ({
+      offset: computeMean(cluster, 'offset'),
+      level: computeMean(cluster, 'level'),
+    })),
+  }));
+}
