@@ -50,6 +50,10 @@ export function computeBoundingBox(positions: readonly GeographicPosition[]): Bo
   return box;
 }
 
+export function getBoxCentre([west, south, east, north]: BoundingBox): GeographicPosition {
+  return { latitude: (south + north) / 2, longitude: (west + east) / 2 };
+}
+
 /** Moves `position` by metres on the Web Mercator sphere. For display only: it errs by up to 0.7%. */
 export function offsetPosition(
   { latitude, longitude }: GeographicPosition,

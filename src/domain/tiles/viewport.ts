@@ -65,6 +65,12 @@ export function convertFromPixel(viewport: Viewport, { x, y }: Pixel): Geographi
   });
 }
 
+/** Distance of `position` from the centre as a fraction of the view: 0.5 at the middle of an edge. */
+export function computeCentreOffset(viewport: Viewport, position: GeographicPosition): number {
+  const { x, y } = convertToPixel(viewport, position);
+  return Math.hypot(x / viewport.width - 0.5, y / viewport.height - 0.5);
+}
+
 export function getViewportBox(viewport: Viewport): BoundingBox {
   const southWest = convertFromPixel(viewport, { x: 0, y: viewport.height });
   const northEast = convertFromPixel(viewport, { x: viewport.width, y: 0 });

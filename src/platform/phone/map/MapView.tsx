@@ -7,7 +7,7 @@ import {
 } from '@maplibre/maplibre-react-native';
 import { Asset } from 'expo-asset';
 import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { MAX_ZOOM, MIN_ZOOM, type MapCamera } from '@/domain/tiles/viewport';
 import { createId } from '@/model/id';
@@ -96,9 +96,8 @@ function StyledMap(props: MapViewProps & { styleJson: string }): ReactElement {
       onPress={({ nativeEvent: { lngLat } }) => {
         props.onPress({ longitude: lngLat[0], latitude: lngLat[1] });
       }}
-      onRegionWillChange={({ nativeEvent: { userInteraction, animated } }) => {
-        // Android also sets `userInteraction` for a camera move that the app requests.
-        if (!userInteraction || (Platform.OS === 'android' && animated)) return;
+      onRegionWillChange={({ nativeEvent: { userInteraction } }) => {
+        if (!userInteraction) return;
         isGestureActiveRef.current = true;
         props.onGestureStart();
       }}

@@ -1,0 +1,34 @@
+import { router } from 'expo-router';
+import Download from 'lucide-react-native/icons/download';
+import Layers from 'lucide-react-native/icons/layers';
+import { useState, type ReactElement } from 'react';
+
+import { Button, IconButton } from '@/ui/Button';
+import { Sheet } from '@/ui/Sheet';
+
+import { LayerOptions } from './LayerOptions';
+
+/** With `projectId`, its sheet also leads to a download of the area around that project. */
+export function LayerButton({ projectId }: { projectId?: string }): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <IconButton label="Map layers" icon={Layers} onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <Sheet title="Map layers" onClose={() => setIsOpen(false)}>
+          <LayerOptions />
+          {projectId !== undefined && (
+            <Button
+              label="Download offline map area"
+              icon={Download}
+              onPress={() => {
+                setIsOpen(false);
+                router.push({ pathname: '/offline-maps', params: { projectId } });
+              }}
+            />
+          )}
+        </Sheet>
+      )}
+    </>
+  );
+}

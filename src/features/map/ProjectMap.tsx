@@ -1,0 +1,135 @@
+import Locate from 'lucide-react-native/icons/locate';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Maximize from 'lucide-react-native/icons/maximize';
+import { memo, useMemo, useState, useSyncExternalStore, type ReactElement } from 'react';
+
+import { locateSystem } from '@/domain/geodesy/adoptPosition';
+import type { GeographicPosition } from '@/domain/geodesy/projectGrid';
+import { clampValue, type BoundingBox } from '@/domain/tiles/mercator';
+import { computeCentreOffset, MIN_ZOOM, type Viewport } from '@/domain/tiles/viewport';
+import { usePoints } from '@/features/data';
+import { useProjectGrid } from '@/features/georeference/useProjectGrid';
+import { useCurrentProject } from '@/features/projects/currentProject';
+import type { Georeference } from '@/model/georeference';
+import type { SurveyPoint } from '@/model/point';
+import { IconButton } from '@/ui/Button';
+import { showToast } from '@/ui/overlay/toast';
+
+import { LayerButton } from './LayerButton';
+import { MapSurface } from './MapSurface';
+import { createCollection } from './overlays/geoJson';
+import { buildGridFeatures } from './overlays/gridLines';
+import { Overlay } from './overlays/Overlay';
+import { PositionOverlay } from './overlays/PositionOverlay';
+import { useLinework } from './overlays/useLinework';
+import { findPressedPointId, usePointFeatures } from './overlays/usePointFeatures';
+import type { PositionFeed } from './positionFeed';
+import { computeProjectBox, locatePoint } from './projectBox';
+import { useViewport } from './useViewport';
+
+const NO_POINTS: readonly SurveyPoint[] = [];
+/** About 100 m across a phone. */
+const FOLLOW_ZOOM = 18;
+/** The map recentres only beyond this fraction of the view, so most fixes leave it still. */
+const MAX_FOLLOW_OFFSET = 0.2;
+const TARGET_OFFSET = 0.3;
+
+interface ProjectMapProps {
+  positionFeed: PositionFeed;
+  /** The point to ring and to join to the marker. */
+  targetPointId?: string | null;
+  onPointPress?: (pointId: string) => void;
+}
+
+/** Before the first point sets the zone, the map shows the grid that a capture here would set. */
+function useLocatedGeoreference(georeference: Georeference, feed: PositionFeed): Georeference {
+  const hasPosition = useSyncExternalStore(feed.subscribe, () => feed.getPosition() !== null);
+  return useMemo(() => {
+    const position = hasPosition && feed.getPosition();
+    if (!position) return georeference;
+    return { ...georeference, system: locateSystem(georeference.system, position) };
+  }, [georeference, feed, hasPosition]);
+}
+
+/** With a target, the zoom at which it just shows; otherwise `FOLLOW_ZOOM` or closer. */
+function chooseFollowZoom(viewport: Viewport, target: GeographicPosition | null): number {
+  if (!target) return Math.max(viewport.zoom, FOLLOW_ZOOM);
+  const zoom = viewport.zoom + Math.log2(TARGET_OFFSET / computeCentreOffset(viewport, target));
+  return clampValue(zoom, MIN_ZOOM, FOLLOW_ZOOM + 2);
+}
+
+/** The current project's grid, linework and points, and the live position. It fills its parent. */
+export const ProjectMap = memo(function ProjectMap(props: ProjectMapProps): ReactElement {
+  const { positionFeed, targetPointId, onPointPress } = props;
+  const { id: projectId, units, georeference: storedGeoreference } = useCurrentProject();
+  const georeference = useLocatedGeoreference(storedGeoreference, positionFeed);
+  const grid = useProjectGrid(georeference);
+  const pointList = usePoints(projectId).data;
+  const points = pointList?.all ?? NO_POINTS;
+  const linework = useLinework(projectId, georeference);
+
+  // Undefined until the points and the grid have loaded.
+  const [initialBox, setInitialBox] = useState<BoundingBox | null>();
+  if (initialBox === undefined && pointList && grid) setInitialBox(computeProjectBox(points, grid));
+  const control = useViewport(initialBox ?? linework.box);
+  const { viewport, setView } = control;
+  const [followState, setFollowState] = useState<'off' | 'requested' | 'on'>('requested');
+
+  const target = targetPointId ? pointList?.findById(targetPointId) : undefined;
+  const targetPosition = useMemo(() => (target ? locatePoint(target, grid) : null), [target, grid]);
+  const pointFeatures = usePointFeatures(points, target, grid, viewport);
+  const gridData = useMemo(
+    () => createCollection(grid ? buildGridFeatures(viewport, grid, units) : []),
+    [viewport, grid, units],
+  );
+
+  function followPosition({ latitude, longitude }: GeographicPosition): void {
+    const centre = { latitude, longitude };
+    if (followState === 'requested' && initialBox !== undefined) {
+      setFollowState('on');
+      setView({ centre, zoom: chooseFollowZoom({ ...viewport, centre }, targetPosition) });
+    } else if (followState === 'on' && computeCentreOffset(viewport, centre) > MAX_FOLLOW_OFFSET) {
+      setView({ centre, zoom: viewport.zoom });
+    }
+  }
+
+  function fitProject(): void {
+    const box = grid && computeProjectBox(points, grid, linework.box);
+    if (!box) return showToast({ message: 'There are no points on the map yet.' });
+    setFollowState('off');
+    setView(box);
+  }
+
+  let hint = pointFeatures.isSampled ? 'Zoom in to see every point' : null;
+  if (grid?.needsCalibration) hint = 'Calibrate to see grid points';
+
+  return (
+    <MapSurface
+      control={control}
+      lengthUnit={units.lengthUnit}
+      hint={hint}
+      onGestureStart={() => setFollowState('off')}
+      onPress={(position) => {
+        const pointId = findPressedPointId(pointFeatures.data, viewport, position);
+        if (pointId) onPointPress?.(pointId);
+      }}
+      buttons={
+        <>
+          <LayerButton projectId={projectId} />
+          <IconButton label="Fit all points" icon={Maximize} onPress={fitProject} />
+          <IconButton
+            label={followState === 'off' ? 'Follow my position' : 'Following my position'}
+            icon={followState === 'off' ? Locate : LocateFixed}
+            variant={followState === 'off' ? 'plain' : 'secondary'}
+            onPress={() => setFollowState('requested')}
+          />
+        </>
+      }
+    >
+      <Overlay id="grid" data={gridData} />
+      <Overlay id="linework" data={linework.data} />
+      <Overlay id="point" data={pointFeatures.data} />
+      <PositionOverlay feed={positionFeed} target={targetPosition} onPosition={followPosition} />
+    </MapSurface>
+  );
+});

@@ -1,0 +1,15 @@
+import type { FeatureCollection } from 'geojson';
+import { createContext, createElement, use, type ComponentType, type ReactElement } from 'react';
+
+import { requireValue } from '@/domain/outcome';
+import type { MapOverlayProps } from '@/services/map';
+
+import { useOverlayLayers, type OverlayId } from './overlayLayers';
+
+export const OverlayRendererContext = createContext<ComponentType<MapOverlayProps> | null>(null);
+
+/** Draws GeoJSON on the enclosing `MapSurface`, through MapLibre or on the plain map. */
+export function Overlay({ id, data }: { id: OverlayId; data: FeatureCollection }): ReactElement {
+  const renderer = requireValue(use(OverlayRendererContext), 'OverlayRendererContext');
+  return createElement(renderer, { id, data, layers: useOverlayLayers(id) });
+}

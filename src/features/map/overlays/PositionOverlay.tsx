@@ -1,0 +1,56 @@
+import type { Feature } from 'geojson';
+import { useEffect, useMemo, useSyncExternalStore, type ReactElement } from 'react';
+
+import type { GeographicPosition } from '@/domain/geodesy/projectGrid';
+import { computeSinCos } from '@/domain/geometry/angles';
+import { offsetPosition, unwrapLongitude } from '@/domain/tiles/mercator';
+
+import type { LivePosition, PositionFeed } from '../positionFeed';
+import {
+  convertToCoordinates,
+  createCollection,
+  createFeature,
+  createPointFeature,
+} from './geoJson';
+import { Overlay } from './Overlay';
+
+const CIRCLE_SEGMENT_COUNT = 72;
+
+function buildFeatures(position: LivePosition, target: GeographicPosition | null): Feature[] {
+  const features: Feature[] = [];
+  const radius = position.horizontalAccuracy;
+  if (radius) {
+    const ring = Array.from({ length: CIRCLE_SEGMENT_COUNT + 1 }, (_, index) => {
+      const { sin, cos } = computeSinCos((360 * index) / CIRCLE_SEGMENT_COUNT);
+      return convertToCoordinates(offsetPosition(position, radius * cos, radius * sin));
+    });
+    features.push(createFeature({ type: 'Polygon', coordinates: [ring] }));
+  }
+  if (target) {
+    const end = [unwrapLongitude(target.longitude, position.longitude), target.latitude];
+    features.push(
+      createFeature({ type: 'LineString', coordinates: [convertToCoordinates(position), end] }),
+    );
+  }
+  return [...features, createPointFeature(position)];
+}
+
+interface PositionOverlayProps {
+  feed: PositionFeed;
+  target: GeographicPosition | null;
+  /** Called with the position after each fix, and after each render of the map. */
+  onPosition: (position: LivePosition) => void;
+}
+
+/** The live marker: the only part of the map that subscribes to each fix. */
+export function PositionOverlay({ feed, target, onPosition }: PositionOverlayProps): ReactElement {
+  const position = useSyncExternalStore(feed.subscribe, feed.getPosition);
+  const data = useMemo(
+    () => createCollection(position ? buildFeatures(position, target) : []),
+    [position, target],
+  );
+  useEffect(() => {
+    if (position) onPosition(position);
+  }, [position, onPosition]);
+  return <Overlay id="position" data={data} />;
+}

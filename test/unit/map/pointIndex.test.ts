@@ -1,0 +1,67 @@
+import {
+  buildPointIndex,
+  selectPoints,
+  updatePointIndex,
+} from '@/features/map/overlays/pointIndex';
+
+import { createRandom } from '../../support/random';
+import { buildPoint, buildPoints } from '../../support/records';
+
+const SITE = { minE: 334_000, minN: 6_250_000, maxE: 335_000, maxN: 6_251_000 };
+
+const listNames = (points) => points.map(({ name }) => name).sort();
+
+test('selects what a linear search finds, through additions, edits and deletions', () => {
+  const { nextUniform } = createRandom(5);
+  const spares = buildPoints('p', 700, 2);
+  let points = spares.splice(0, 300);
+  let index = buildPointIndex(points);
+  for (let step = 0; step < 300; step++) {
+    const position = Math.floor(nextUniform(0, points.length));
+    if (step % 3 === 0) points = [...points, spares.pop()];
+    else if (step % 3 === 1) points = points.with(position, spares.pop());
+    else points = points.toSpliced(position, 1);
+    index = updatePointIndex(index, points);
+
+    const minE = nextUniform(SITE.minE, SITE.maxE);
+    const minN = nextUniform(SITE.minN, SITE.maxN);
+    const bounds = { minE, minN, maxE: minE + 400, maxN: minN + 300 };
+    const expectedPoints = points.filter(
+      ({ e, n }) => e >= minE && e <= bounds.maxE && n >= minN && n <= bounds.maxN,
+    );
+    const selection = selectPoints(index, bounds, 750);
+    expect(listNames(selection.points)).toEqual(listNames(expectedPoints));
+    expect(selection.isSampled).toBe(false);
+  }
+});
+
+test('a sample covers the whole site and keeps an outlier and the newest point', () => {
+  const outlier = buildPoint('p', 'Outlier', { e: 340_000, n: 6_250_000 });
+  const newest = buildPoint('p', 'Newest', { e: 334_500, n: 6_250_500 });
+  const original = buildPointIndex([...buildPoints('p', 10_000), outlier]);
+  const index = updatePointIndex(original, [...original.points, newest]);
+  expect(index.roots).toBe(original.roots);
+
+  const { points, isSampled } = selectPoints(index, { ...SITE, maxE: 341_000 }, 750);
+  expect(isSampled).toBe(true);
+  expect(points.length).toBeLessThanOrEqual(751);
+  expect(points[0]).toBe(newest);
+  expect(points).toContain(outlier);
+  const hectares = new Set(
+    points.map(({ e, n }) => `${Math.floor(e / 100)} ${Math.floor(n / 100)}`),
+  );
+  expect(hectares.size).toBe(101);
+});
+
+test('coincident points draw as one that still exists', () => {
+  const points = ['A', 'B', 'C'].map((name) =>
+    buildPoint('p', name, { e: SITE.minE, n: SITE.minN }),
+  );
+  const index = updatePointIndex(buildPointIndex(points), points.slice(1));
+  expect(listNames(selectPoints(index, SITE, 750).points)).toEqual(['B']);
+});
+
+test('an observation with no grid position is selected in any view', () => {
+  const index = buildPointIndex([buildPoint('p', 'Pole', { e: null, n: null })]);
+  expect(listNames(selectPoints(index, SITE, 750).points)).toEqual(['Pole']);
+});
