@@ -10,7 +10,7 @@ import type { Calculation } from '@/model/calculation';
 import type { Project } from '@/model/project';
 import type { Settings } from '@/model/settings';
 import { buildCalculationSheet } from '@/reports/sheet/calculationSheet';
-import { buildProjectSheets, type ProjectContents } from '@/reports/sheet/projectSheet';
+import { buildProjectSheets, type ReportContents } from '@/reports/sheet/projectSheet';
 import type { Sheet } from '@/reports/sheet/sheet';
 import type { SheetContext } from '@/reports/sheet/sheetContext';
 import type { DeviceServices, OutputFile } from '@/services/device';
@@ -66,7 +66,7 @@ export async function createCalculationPdf(
 
 /** The project's plan, calculation list, notes and points, then each computation sheet. */
 export function createProjectPdf(
-  contents: ProjectContents,
+  contents: ReportContents,
   request: PdfRequest,
 ): Promise<OutputFile> {
   return createPdfFile(

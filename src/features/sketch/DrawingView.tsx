@@ -16,7 +16,7 @@ interface DrawingViewProps {
 
 /** Paints a finished layout. */
 export const DrawingView = memo(function DrawingView({
-  drawing: { width, height, paths, texts },
+  drawing: { x: left, y: top, width, height, paths, texts },
   background,
   magnification = 1,
 }: DrawingViewProps): ReactElement {
@@ -25,7 +25,7 @@ export const DrawingView = memo(function DrawingView({
     <Svg
       width={width * magnification}
       height={height * magnification}
-      viewBox={`0 0 ${width} ${height}`}
+      viewBox={`${left} ${top} ${width} ${height}`}
     >
       {paths.map((path, index) => (
         <Path

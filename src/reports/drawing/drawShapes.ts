@@ -90,7 +90,7 @@ export function drawShapes(shapes: readonly Shape[], context: DrawingContext): D
     if (shape.type === 'label') return { type: 'position', anchor };
     markerData[role] = (markerData[role] ?? '') + traceMarker(role, anchor, markerRadius);
     const extent = markerRadius * 1.35;
-    grid.reserveBox({ centre: anchor, width: 2 * extent, height: 2 * extent, rotation: 0 });
+    grid.reserveSquare(anchor, extent);
     return { type: 'marker', anchor, clearance: extent + LABEL_GAP };
   };
 

@@ -52,7 +52,7 @@ export interface Graphics {
 }
 
 /** A finished layout, which the SVG and PDF renderers paint without further decisions. */
-export type Drawing = Graphics & Size;
+export type Drawing = Graphics & Rectangle;
 
 export function mergeGraphics(...parts: Graphics[]): Graphics {
   return {

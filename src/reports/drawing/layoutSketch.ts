@@ -71,6 +71,8 @@ export function layoutSketch(sketch: Sketch, options: SketchLayoutOptions): Sket
   const legendOrigin = { x: EDGE_MARGIN, y: height - 6 };
   const legend = drawLegend(sketch, legendOrigin, width - 2 * EDGE_MARGIN, format);
   return {
+    x: 0,
+    y: 0,
     width,
     height: legend.height > 0 ? height + legend.height + 6 : height,
     viewport,

@@ -69,6 +69,18 @@ export class OccupancyGrid {
     });
   }
 
+  /** A faster `reserveBox` for a marker, which extends `extent` each way from its centre. */
+  reserveSquare({ x, y }: ScreenPoint, extent: number): void {
+    const { area, cells, columnCount } = this;
+    const startColumn = Math.max(Math.floor((x - extent - area.x) / CELL_SIZE), 0);
+    const endColumn = Math.min(Math.floor((x + extent - area.x) / CELL_SIZE) + 1, columnCount);
+    const startRow = Math.max(Math.floor((y - extent - area.y) / CELL_SIZE), 0);
+    if (startColumn >= endColumn) return;
+    for (let row = startRow; row <= (y + extent - area.y) / CELL_SIZE; row++) {
+      cells.fill(RESERVED_CELL, row * columnCount + startColumn, row * columnCount + endColumn);
+    }
+  }
+
   /** The number of line cells under `box`; Infinity if it leaves the area or meets a reservation. */
   measureOverlap(box: Box): number {
     const corners = listCorners(box);

@@ -23,6 +23,11 @@ export function traceRectangle({ x, y, width, height }: Rectangle): string {
   ]);
 }
 
+/** A line so short that its round caps make a dot, whose diameter is the stroke width. */
+export function traceDot({ x, y }: ScreenPoint): string {
+  return `M${formatCoordinates(x, y)}h0.01`;
+}
+
 export function traceCircle({ x, y }: ScreenPoint, radius: number): string {
   const arc = `A${formatCoordinates(radius, radius)} 0 0 1 `;
   const start = formatCoordinates(x - radius, y);

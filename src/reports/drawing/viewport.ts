@@ -52,6 +52,11 @@ export function fitViewport({ minE, minN, maxE, maxN }: Bounds, area: Rectangle)
   return { origin, scaleX: scale, scaleY: scale };
 }
 
+/** Moves the drawing by `x` and `y`. */
+export function panViewport(viewport: Viewport, { x, y }: ScreenPoint): Viewport {
+  return { ...viewport, origin: unprojectPoint(viewport, { x: -x, y: -y }) };
+}
+
 /** Magnifies by `factor`, keeping the position under `focus` where it is. */
 export function zoomViewport(viewport: Viewport, factor: number, focus: ScreenPoint): Viewport {
   const { e, n } = unprojectPoint(viewport, focus);

@@ -11,7 +11,7 @@ import { buildCalculationSheet, createTableBlock, formatReportValues } from './c
 import { createSection, createTextColumn, type Block, type Sheet } from './sheet';
 import { buildTitleBlock, formatSheetDate, type SheetContext } from './sheetContext';
 
-export interface ProjectContents {
+export interface ReportContents {
   /** A draft or stale calculation is listed, but its result is not printed. */
   calculations: readonly Calculation[];
   points: readonly SurveyPoint[];
@@ -52,7 +52,7 @@ function summarizeCalculation(calculation: Calculation, format: DisplayFormat): 
   return [title, tool, answers.join('\n'), summarizeChecks(report)];
 }
 
-function buildPlanBlocks({ calculations, points }: ProjectContents): Block[] {
+function buildPlanBlocks({ calculations, points }: ReportContents): Block[] {
   const plotted = points.filter(isPlotted);
   const stride = Math.ceil(plotted.length / MAX_PLAN_POINT_COUNT);
   const markers = plotted
@@ -101,7 +101,7 @@ function buildPointTable(points: readonly SurveyPoint[]): ReportTable {
 
 /** A summary of the project, followed by the computation sheet of each computed calculation. */
 export function buildProjectSheets(
-  contents: ProjectContents,
+  contents: ReportContents,
   context: SheetContext,
   time: number,
 ): Sheet[] {

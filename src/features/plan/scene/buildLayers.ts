@@ -1,0 +1,111 @@
+import { findCalculator } from '@/calculators/registry';
+import { buildAlignmentPolyline } from '@/domain/alignment/alignmentPolyline';
+import { createCentreline } from '@/domain/alignment/centreline';
+import { listStations } from '@/domain/alignment/stations';
+import type { Job } from '@/domain/job';
+import type { Calculation } from '@/model/calculation';
+import type { Dataset } from '@/model/dataset';
+import { formatRichText, formatValue, getDisplayUnit } from '@/quantities/formatQuantity';
+import type { DisplayFormat } from '@/quantities/units';
+import { roundUpStep } from '@/reports/drawing/ticks';
+import { listFigureShapes } from '@/reports/planFigure';
+
+import { createLayers, type LayerShape, type PlanLayer } from './planLayer';
+import { traceSurfaceOutline } from './surfaceOutline';
+
+type DatasetOf<Kind> = Extract<Dataset, { kind: Kind }>;
+
+const MAX_CHAINAGE_MARK_COUNT = 20;
+const LINES_PER_STEP = 1000;
+
+/** A stale figure is drawn as a dashed outline, and none of its positions can be picked. */
+export function* buildCalculationLayers(
+  calculation: Calculation,
+  format: DisplayFormat,
+): Job<PlanLayer[]> {
+  const { id, type, title, status, result } = calculation;
+  if (!result) return [];
+  const tool = findCalculator(type)?.label ?? type;
+  const name = title.trim() || tool;
+  const shapes = listFigureShapes(result.report);
+  if (status !== 'computed') {
+    const outlines = shapes.flatMap((shape): LayerShape[] =>
+      shape.type === 'path' && !shape.isBorderless
+        ? [{ shape: { ...shape, role: 'construction', shade: 0, label: undefined } }]
+        : [],
+    );
+    return yield* createLayers({ id, name, detail: `${tool}, stale` }, outlines);
+  }
+  const outputs = new Map(result.report.points.map((point) => [`${point.e} ${point.n}`, point]));
+  const layerShapes = shapes.map((shape): LayerShape => {
+    if (shape.type !== 'marker') return { shape };
+    const { e, n, label } = shape;
+    const output = outputs.get(`${e} ${n}`);
+    const stationName = output?.name ?? formatRichText(label || name, format);
+    const position = { e, n, z: output?.z ?? null };
+    return { shape, source: { type: 'station', name: stationName, calculationId: id, position } };
+  });
+  return yield* createLayers({ id, name, detail: tool }, layerShapes);
+}
+
+/** One plan layer for each layer of the drawing. */
+function* buildLineworkLayers({ id, name, content }: DatasetOf<'linework'>): Job<PlanLayer[]> {
+  const shapesByLayer = new Map<string, LayerShape[]>();
+  for (const [lineIndex, line] of content.lines.entries()) {
+    if (lineIndex % LINES_PER_STEP === 0) yield 0;
+    const { vertices, isClosed, layer } = line;
+    const shapes = shapesByLayer.get(layer) ?? [];
+    shapesByLayer.set(layer, shapes);
+    const lineName = line.name || `Line ${lineIndex + 1}`;
+    shapes.push({
+      shape: { type: 'path', role: 'known', vertices, isClosed, label: line.name },
+      source: { type: 'line', name: lineName, datasetId: id, lineIndex, layerName: layer },
+    });
+  }
+  const layers: PlanLayer[] = [];
+  for (const [layer, shapes] of shapesByLayer) {
+    const description = {
+      id: `${id}/${layer}`,
+      name: layer || name,
+      detail: `Linework from ${name}`,
+    };
+    layers.push(...(yield* createLayers(description, shapes)));
+  }
+  return layers;
+}
+
+function listAlignmentShapes(
+  { id, name, content }: DatasetOf<'alignment'>,
+  format: DisplayFormat,
+): LayerShape[] {
+  const { length, zones, computePosition } = createCentreline(content);
+  const { size } = getDisplayUnit('chainage', format);
+  const interval = roundUpStep(Math.max(length / size / MAX_CHAINAGE_MARK_COUNT, 1)) * size;
+  const stations = listStations({ zones, interval, keyPoints: [] });
+  const marks = (stations.ok ? stations.value : []).map(({ distance, chainage }): LayerShape => {
+    const { e, n } = computePosition(distance);
+    const label = `Ch ${formatValue({ kind: 'chainage', value: chainage }, { ...format, decimals: 0 })}`;
+    return { shape: { type: 'marker', role: 'construction', e, n, label } };
+  });
+  const centreline: LayerShape = {
+    shape: { type: 'path', role: 'result', label: name, ...buildAlignmentPolyline(content) },
+    source: { type: 'alignment', name, datasetId: id, length },
+  };
+  return [centreline, ...marks];
+}
+
+export function* buildDatasetLayers(dataset: Dataset, format: DisplayFormat): Job<PlanLayer[]> {
+  const { id, name } = dataset;
+  if (dataset.kind === 'linework') return yield* buildLineworkLayers(dataset);
+  if (dataset.kind === 'alignment') {
+    return yield* createLayers(
+      { id: `${id}/`, name, detail: 'Centreline' },
+      listAlignmentShapes(dataset, format),
+    );
+  }
+  const rings = yield* traceSurfaceOutline(dataset.content);
+  return yield* createLayers(
+    { id: `${id}/`, name, detail: 'Surface outline' },
+    rings.map((ring) => ({ shape: { type: 'path', role: 'construction', label: name, ...ring } })),
+  );
+}
