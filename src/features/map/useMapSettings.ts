@@ -1,6 +1,6 @@
-import { describeWriteError, useSettings, useStore } from '@/features/data';
+import { useSettings, useStore } from '@/features/data';
+import { reportWrite } from '@/features/projects/useProjectWriter';
 import type { MapSettings } from '@/model/mapSettings';
-import { showToast } from '@/ui/overlay/toast';
 
 import { updateMapSettings } from './updateMapSettings';
 
@@ -10,14 +10,5 @@ export function useMapSettings(): [
   (changes: Partial<MapSettings>) => Promise<boolean>,
 ] {
   const store = useStore();
-  async function saveChanges(changes: Partial<MapSettings>): Promise<boolean> {
-    try {
-      await updateMapSettings(store, () => changes);
-      return true;
-    } catch (error) {
-      showToast({ message: describeWriteError(error), isError: true });
-      return false;
-    }
-  }
-  return [useSettings().map, saveChanges];
+  return [useSettings().map, (changes) => reportWrite(updateMapSettings(store, () => changes))];
 }

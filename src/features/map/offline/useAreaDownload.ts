@@ -1,7 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { JobCancelledError } from '@/domain/job';
-import { describeWriteError, useStore } from '@/features/data';
+import { useStore } from '@/features/data';
+import { reportWrite } from '@/features/projects/useProjectWriter';
 import type { MapArea } from '@/model/mapSettings';
 import { useServices } from '@/services/services';
 import { showToast } from '@/ui/overlay/toast';
@@ -20,17 +21,13 @@ export interface AreaDownload {
   removeArea: (area: MapArea) => void;
 }
 
-function showWriteError(error: unknown): void {
-  showToast({ message: describeWriteError(error), isError: true });
-}
-
 /** Runs one download at a time. Leaving the screen cancels it, and it can then be resumed. */
 export function useAreaDownload(): AreaDownload {
   const store = useStore();
   const { tileStore, requestTile, keepScreenAwake } = useServices();
   const [state, setState] = useState<DownloadState>({ status: 'stopped' });
   const controllerRef = useRef<AbortController>(null);
-  const deletionRef = useRef(Promise.resolve());
+  const deletionRef = useRef<Promise<unknown>>(Promise.resolve());
   useEffect(() => () => controllerRef.current?.abort(), []);
 
   async function startDownload(area: MapArea): Promise<void> {
@@ -38,21 +35,22 @@ export function useAreaDownload(): AreaDownload {
     controllerRef.current = new AbortController();
     const releaseScreen = keepScreenAwake();
     setState({ status: 'running' });
+    // A running deletion could remove a tile that the download has counted as stored.
+    await deletionRef.current;
     let downloadError: DownloadError | undefined;
-    try {
-      // A running deletion could remove a tile that the download has counted as stored.
-      await deletionRef.current;
-      await downloadRegion(store, area, {
-        tileStore,
-        requestTile,
-        signal: controllerRef.current.signal,
-        onProgress: (progress) => setState({ status: 'running', progress }),
-      });
-      showToast({ message: `${area.name} is ready to use offline` });
-    } catch (error) {
-      if (error instanceof DownloadError) downloadError = error;
-      else if (!(error instanceof JobCancelledError)) showWriteError(error);
-    }
+    const download = downloadRegion(store, area, {
+      tileStore,
+      requestTile,
+      signal: controllerRef.current.signal,
+      onProgress: (progress) => setState({ status: 'running', progress }),
+    }).then(
+      () => showToast({ message: `${area.name} is ready to use offline` }),
+      (error: unknown) => {
+        if (error instanceof DownloadError) downloadError = error;
+        else if (!(error instanceof JobCancelledError)) throw error;
+      },
+    );
+    await reportWrite(download);
     releaseScreen();
     controllerRef.current = null;
     setState({ status: 'stopped', error: downloadError });
@@ -63,9 +61,9 @@ export function useAreaDownload(): AreaDownload {
     startDownload,
     cancelDownload: () => controllerRef.current?.abort(),
     removeArea(area) {
-      deletionRef.current = deletionRef.current
-        .then(() => deleteArea(store, tileStore, area))
-        .catch(showWriteError);
+      deletionRef.current = deletionRef.current.then(() =>
+        reportWrite(deleteArea(store, tileStore, area)),
+      );
     },
   };
 }
