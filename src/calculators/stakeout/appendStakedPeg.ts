@@ -1,7 +1,7 @@
 import type { SpatialPoint } from '@/domain/geometry/plane';
 import { completeJob } from '@/domain/job';
 import type { Calculation } from '@/model/calculation';
-import type { DraftRow, PointSnapshot, PointValue, TableValue } from '@/model/draft';
+import type { DraftRow, PointSnapshot, TableValue } from '@/model/draft';
 import { createId } from '@/model/id';
 import { DEFAULT_TOLERANCES } from '@/model/project';
 import { formatEntry } from '@/quantities/formatEntry';
@@ -54,13 +54,6 @@ export function canAppendPeg(report: Calculation, tolerance: number): boolean {
   const reading = parseEntry(values.tolerance as string, 'length', format);
   const hasSameTolerance = reading.ok && Math.abs(reading.value - tolerance) < 1e-6;
   return hasSameTolerance && listPegRows(report).length < AS_STAKED_FIELDS.pegs.maxRows;
-}
-
-/** Identifiers of the project points in one column of `report`. */
-export function listPegPointIds(report: Calculation, column: 'design' | 'staked'): string[] {
-  return listPegRows(report).flatMap(
-    (row) => (row.cells[column] as PointValue).link?.pointId ?? [],
-  );
 }
 
 function createPegRow(peg: StakedPeg, format: EntryFormat): DraftRow {

@@ -1,0 +1,41 @@
+import { isAccuracyWithin, type Fix } from './fix';
+
+/** An occupation in progress. Times are milliseconds on the monotonic clock. */
+export interface Averaging {
+  fixes: readonly Fix[];
+  /** Counts only the time with a usable fix. */
+  elapsedMs: number;
+  sampleTime: number;
+  isPaused: boolean;
+}
+
+/** A longer gap between samples means that the app was suspended, which is not occupation time. */
+const MAX_SAMPLE_GAP_MS = 2000;
+
+export function startAveraging(firstFix: Fix, time: number): Averaging {
+  return { fixes: [firstFix], elapsedMs: 0, sampleTime: time, isPaused: false };
+}
+
+/**
+ * Samples the current `fix`, which is null when there is none. The average pauses for a fix outside
+ * `accuracyLimit`, and for one from a different receiver, whose height may be of another kind.
+ */
+export function advanceAveraging(
+  averaging: Averaging,
+  fix: Fix | null,
+  time: number,
+  accuracyLimit: number | null,
+): Averaging {
+  const { fixes, elapsedMs, sampleTime } = averaging;
+  const isUsable =
+    fix !== null &&
+    fix.mocked === fixes[0].mocked &&
+    (accuracyLimit === null || isAccuracyWithin(fix.horizontalAccuracy, accuracyLimit));
+  if (!isUsable) return { ...averaging, sampleTime: time, isPaused: true };
+  return {
+    fixes: fix === fixes[fixes.length - 1] ? fixes : [...fixes, fix],
+    elapsedMs: elapsedMs + Math.min(time - sampleTime, MAX_SAMPLE_GAP_MS),
+    sampleTime: time,
+    isPaused: false,
+  };
+}

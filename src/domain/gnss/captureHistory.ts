@@ -1,0 +1,38 @@
+import type { SurveyPoint } from '@/model/point';
+import type { PointList } from '@/model/pointList';
+import { findNextName } from '@/model/pointNames';
+
+import { STAKED_POINT_CODE } from '../stakeout/pointOrder';
+
+/** What the earlier captures of a project suggest for the next one. */
+export interface CaptureHistory {
+  nextName: string;
+  lastCode: string | null;
+  /** Distinct, most recent first. */
+  recentCodes: string[];
+}
+
+const MAX_HISTORY_LENGTH = 300;
+
+function listRecentCaptures({ all }: PointList): SurveyPoint[] {
+  const captures: SurveyPoint[] = [];
+  for (let index = all.length - 1; index >= 0 && captures.length < MAX_HISTORY_LENGTH; index--) {
+    const point = all[index];
+    if (point.source === 'gnss' && point.code !== STAKED_POINT_CODE) captures.push(point);
+  }
+  return captures;
+}
+
+/** The series continues from the last numbered name; `BM` or the duplicate `P1_2` does not end it. */
+export function readCaptureHistory(points: PointList): CaptureHistory {
+  const isTaken = (name: string): boolean => points.findByName(name) !== undefined;
+  const isDuplicate = (name: string): boolean =>
+    /_\d+$/.test(name) && isTaken(name.replace(/_\d+$/, ''));
+  const captures = listRecentCaptures(points);
+  const previous = captures.find(({ name }) => /\d$/.test(name) && !isDuplicate(name));
+  return {
+    nextName: findNextName(previous?.name ?? null, isTaken),
+    lastCode: captures[0]?.code ?? null,
+    recentCodes: [...new Set(captures.flatMap((point) => point.code ?? []))],
+  };
+}

@@ -1,0 +1,191 @@
+import ListIcon from 'lucide-react-native/icons/list';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Timer from 'lucide-react-native/icons/timer';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { readCaptureHistory } from '@/domain/gnss/captureHistory';
+import { computeLocalOffset } from '@/domain/gnss/localOffset';
+import { useStore } from '@/features/data';
+import { formatAccuracy } from '@/features/location/FixStatus';
+import { describePosition } from '@/features/points/PointRow';
+import { useCurrentProject, useDisplayFormat } from '@/features/projects/currentProject';
+import { useProjectWriter } from '@/features/projects/useProjectWriter';
+import type { Observation } from '@/model/observation';
+import type { PointList } from '@/model/pointList';
+import { useServices } from '@/services/services';
+import { Button } from '@/ui/Button';
+import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/Text';
+import { Toggle } from '@/ui/Toggle';
+
+import { CapturedPointsSheet } from './CapturedPointsSheet';
+import { CodeChoice } from './CodeChoice';
+import { planObservedPoint, reduceShot, type PointLabel, type Shot } from './observedPoint';
+import { PointNameSheet } from './PointNameSheet';
+import { useCaptureSettingsWriter } from './useCaptureSettingsWriter';
+import { useMeasurement } from './useMeasurement';
+
+const QUICK_CODE_COUNT = 4;
+const DOUBLE_TAP_INTERVAL_MS = 600;
+/** Metres. More than consecutive fixes of a stationary antenna differ by. */
+const DOUBLE_TAP_DISTANCE = 0.5;
+
+interface QuickTap {
+  observation: Observation;
+  time: number;
+}
+
+function isDoubleTap(previous: QuickTap | null, tap: QuickTap): boolean {
+  if (!previous || tap.time - previous.time > DOUBLE_TAP_INTERVAL_MS) return false;
+  const { e, n } = computeLocalOffset(previous.observation, tap.observation);
+  return Math.hypot(e, n) < DOUBLE_TAP_DISTANCE;
+}
+
+function ShotSummary({ shot: { observation, grid, point } }: { shot: Shot }): ReactElement {
+  const format = useDisplayFormat();
+  const { horizontalAccuracy, sampleCount } = observation;
+  const details = [
+    grid.name,
+    horizontalAccuracy === null ? 'accuracy unknown' : formatAccuracy(horizontalAccuracy, format),
+    sampleCount > 1 && `average of ${sampleCount} fixes`,
+  ];
+  return (
+    <Column gap="none">
+      <Text variant="strongLabel">{describePosition(point, format)}</Text>
+      <Text variant="label">{details.filter(Boolean).join(' · ')}</Text>
+    </Column>
+  );
+}
+
+/** The bottom bar of the capture screen, with the sheets that it opens. */
+export function CaptureControls({ points }: { points: PointList }): ReactElement {
+  const { haptics, getMonotonicTime } = useServices();
+  const store = useStore();
+  const project = useCurrentProject();
+  const { id: projectId, capture } = project;
+  const writeChanges = useProjectWriter();
+  const writeSettings = useCaptureSettingsWriter();
+  const { measurePosition, disabledReason, sheet } = useMeasurement();
+  const [openSheet, setOpenSheet] = useState<'points' | 'nextLabel' | null>(null);
+  const [pendingShot, setPendingShot] = useState<Shot | null>(null);
+  const [chosenLabel, setChosenLabel] = useState<Partial<PointLabel>>({});
+  const lastTapRef = useRef<QuickTap | null>(null);
+  const quickQueueRef = useRef(Promise.resolve());
+
+  const history = useMemo(() => readCaptureHistory(points), [points]);
+  const nextLabel: PointLabel = { name: history.nextName, code: history.lastCode, ...chosenLabel };
+  const recentCodes = [...new Set([nextLabel.code ?? [], history.recentCodes].flat())];
+
+  async function savePoint(observation: Observation, label: PointLabel): Promise<boolean> {
+    const isSaved = await writeChanges(
+      async () => (await planObservedPoint(store, projectId, observation, label)).changes,
+      { undoMessage: `Captured ${label.name}${label.code ? ` · ${label.code}` : ''}` },
+    );
+    haptics.playFeedback(isSaved ? 'success' : 'error');
+    // A label chosen while the write was in progress is for the next point, and stays.
+    if (isSaved) setChosenLabel((current) => (current === chosenLabel ? {} : current));
+    return isSaved;
+  }
+
+  /** A failed write opens the name dialog, so that the observation can be saved again. */
+  async function saveQuickPoint(observation: Observation): Promise<void> {
+    const storedPoints = await store.getPoints(projectId);
+    const name = storedPoints.findByName(nextLabel.name)
+      ? readCaptureHistory(storedPoints).nextName
+      : nextLabel.name;
+    if (await savePoint(observation, { ...nextLabel, name })) return;
+    setPendingShot(await reduceShot(project, observation));
+  }
+
+  async function capturePoint(): Promise<void> {
+    const observation = await measurePosition();
+    if (!observation) return;
+    if (!capture.isQuickCapture) return setPendingShot(await reduceShot(project, observation));
+    const tap = { observation, time: getMonotonicTime() };
+    if (isDoubleTap(lastTapRef.current, tap)) return;
+    lastTapRef.current = tap;
+    // Each point is named only after the one before it has been stored.
+    quickQueueRef.current = quickQueueRef.current.finally(() => saveQuickPoint(observation));
+  }
+
+  const closeSheet = (): void => setOpenSheet(null);
+  return (
+    <>
+      {capture.isQuickCapture && (
+        <Row style={styles.fullWidth}>
+          <Button
+            label="Next name and code"
+            icon={Pencil}
+            isIconOnly={recentCodes.length > 0}
+            isExpanded={recentCodes.length === 0}
+            onPress={() => setOpenSheet('nextLabel')}
+          />
+          {recentCodes.length > 0 && (
+            <Column isExpanded>
+              <CodeChoice
+                codes={recentCodes.slice(0, QUICK_CODE_COUNT)}
+                value={nextLabel.code}
+                onChange={(code) => setChosenLabel({ ...chosenLabel, code })}
+              />
+            </Column>
+          )}
+        </Row>
+      )}
+      <Row style={styles.fullWidth}>
+        <Button
+          label={String(points.all.length)}
+          accessibilityLabel={`Points list, ${points.all.length}`}
+          icon={ListIcon}
+          onPress={() => setOpenSheet('points')}
+        />
+        <Column isExpanded>
+          <Button
+            label={capture.isQuickCapture ? `Capture ${nextLabel.name}` : 'Capture'}
+            icon={capture.averagingSeconds > 0 ? Timer : undefined}
+            variant="primary"
+            disabledReason={disabledReason}
+            onPress={capturePoint}
+          />
+        </Column>
+      </Row>
+      {sheet}
+      {pendingShot && (
+        <PointNameSheet
+          title="Name this point"
+          initialLabel={nextLabel}
+          points={points}
+          recentCodes={recentCodes}
+          onSave={(label) => savePoint(pendingShot.observation, label)}
+          onClose={() => setPendingShot(null)}
+        >
+          <ShotSummary shot={pendingShot} />
+          <Toggle
+            label="Quick capture"
+            hint="Skip this step from now on"
+            value={capture.isQuickCapture}
+            onChange={(isQuickCapture) => writeSettings({ isQuickCapture })}
+          />
+        </PointNameSheet>
+      )}
+      {openSheet === 'nextLabel' && (
+        <PointNameSheet
+          title="Next point"
+          initialLabel={nextLabel}
+          points={points}
+          recentCodes={recentCodes}
+          onSave={(label) => {
+            setChosenLabel(label);
+            return true;
+          }}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'points' && (
+        <CapturedPointsSheet points={points} recentCodes={recentCodes} onClose={closeSheet} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ fullWidth: { width: '100%', alignItems: 'stretch' } });

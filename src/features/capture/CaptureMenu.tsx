@@ -1,0 +1,99 @@
+import { router } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Crosshair from 'lucide-react-native/icons/crosshair';
+import Globe from 'lucide-react-native/icons/globe';
+import MoveVertical from 'lucide-react-native/icons/move-vertical';
+import Navigation from 'lucide-react-native/icons/navigation';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useState, type ReactElement } from 'react';
+
+import { getSystemName } from '@/domain/geodesy/systemNames';
+import { findNearestPoint } from '@/domain/stakeout/pointOrder';
+import { useStore } from '@/features/data';
+import { PointPicker } from '@/features/points/PointPicker';
+import { useCurrentProject } from '@/features/projects/currentProject';
+import { isPlotted, type SurveyPoint } from '@/model/point';
+import { MenuButton, type MenuItem } from '@/ui/MenuSheet';
+import { showToast } from '@/ui/overlay/toast';
+
+import { CheckShotSheet, type CheckShot } from './CheckShotSheet';
+import { GpsSettingsSheet } from './GpsSettingsSheet';
+import { reduceShot } from './observedPoint';
+import { PoleHeightSheet } from './PoleHeightSheet';
+import { useMeasurement } from './useMeasurement';
+
+type OpenSheet =
+  | { kind: 'settings' | 'picker' }
+  | { kind: 'poleHeight'; points: SurveyPoint[] }
+  | ({ kind: 'checkShot' } & CheckShot);
+
+export function CaptureMenu(): ReactElement {
+  const store = useStore();
+  const project = useCurrentProject();
+  const { measurePosition, disabledReason, sheet } = useMeasurement();
+  const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+  const openRoute = (name: string): void => router.navigate(`/project/${project.id}/${name}`);
+
+  async function takeCheckShot(): Promise<void> {
+    const observation = await measurePosition();
+    if (!observation) return;
+    const { point, ...shot } = await reduceShot(project, observation);
+    const nearestPoint =
+      isPlotted(point) && findNearestPoint(await store.getPoints(project.id), point);
+    if (nearestPoint) setOpenSheet({ kind: 'checkShot', shot: { ...shot, point }, nearestPoint });
+    else showToast({ message: 'A check shot needs E and N for both points', isError: true });
+  }
+
+  const emptyReason = project.pointCount === 0 ? 'This project has no points yet' : null;
+  const items: MenuItem[] = [
+    {
+      label: 'GPS settings',
+      detail: 'Pole height, accuracy limit, averaging, quick capture',
+      icon: SlidersHorizontal,
+      onPress: () => setOpenSheet({ kind: 'settings' }),
+    },
+    {
+      label: 'Check shot',
+      detail: 'Stand on a known point and compare',
+      icon: CircleCheck,
+      disabledReason: emptyReason ?? disabledReason,
+      onPress: takeCheckShot,
+    },
+    {
+      label: 'Correct pole height',
+      detail: 'For points already captured',
+      icon: MoveVertical,
+      disabledReason: emptyReason,
+      onPress: () => setOpenSheet({ kind: 'picker' }),
+    },
+    { label: 'Stake out', icon: Navigation, onPress: () => openRoute('stakeout') },
+    { label: 'Site calibration', icon: Crosshair, onPress: () => openRoute('calibration') },
+    {
+      label: 'Coordinate system',
+      detail: getSystemName(project.georeference.system),
+      icon: Globe,
+      onPress: () => openRoute('coordinate-system'),
+    },
+  ];
+  return (
+    <>
+      <MenuButton label="Capture menu" title="GPS capture" items={items} />
+      {sheet}
+      {openSheet?.kind === 'settings' && <GpsSettingsSheet onClose={closeSheet} />}
+      {openSheet?.kind === 'checkShot' && <CheckShotSheet {...openSheet} onClose={closeSheet} />}
+      {openSheet?.kind === 'picker' && (
+        <PointPicker
+          title="Points to correct"
+          mode="set"
+          // iOS cannot present a dialog in the commit that dismisses another.
+          onPick={(points) => setTimeout(() => setOpenSheet({ kind: 'poleHeight', points }), 0)}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet?.kind === 'poleHeight' && (
+        <PoleHeightSheet points={openSheet.points} onClose={closeSheet} />
+      )}
+    </>
+  );
+}

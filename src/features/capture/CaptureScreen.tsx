@@ -1,0 +1,66 @@
+import { router } from 'expo-router';
+import Share from 'lucide-react-native/icons/share';
+import { useCallback, type ReactElement } from 'react';
+
+import { usePoints, useStore } from '@/features/data';
+import { describePosition } from '@/features/points/PointRow';
+import { useCurrentProject, useDisplayFormat } from '@/features/projects/currentProject';
+import { QueryFallbackScreen } from '@/features/shell/MessageScreen';
+import { IconButton } from '@/ui/Button';
+import { showToast } from '@/ui/overlay/toast';
+import { Screen } from '@/ui/Screen';
+
+import { CaptureControls } from './CaptureControls';
+import { CaptureMenu } from './CaptureMenu';
+import { FieldLayout } from './FieldLayout';
+import { LiveMap } from './LiveMap';
+import { PositionReadout } from './PositionReadout';
+import { usePointsCsvExport } from './usePointsCsvExport';
+
+export function CaptureScreen(): ReactElement {
+  const store = useStore();
+  const { id: projectId, name: projectName } = useCurrentProject();
+  const format = useDisplayFormat();
+  const pointsQuery = usePoints(projectId);
+  const exportPointsCsv = usePointsCsvExport();
+  const showPoint = useCallback(
+    async (pointId: string) => {
+      const point = (await store.getPoints(projectId)).findById(pointId);
+      if (!point) return;
+      const onPress = (): void =>
+        router.navigate(`/project/${projectId}/stakeout?pointId=${pointId}`);
+      showToast({
+        message: `${point.name}\n${describePosition(point, format)}`,
+        action: { label: 'Stake out', onPress },
+      });
+    },
+    [store, projectId, format],
+  );
+  const points = pointsQuery.data;
+  if (!points) return <QueryFallbackScreen query={pointsQuery} />;
+
+  const headerActions = (
+    <>
+      <IconButton
+        label="Export CSV"
+        icon={Share}
+        disabledReason={points.all.length === 0 ? 'There are no points yet' : null}
+        onPress={() => exportPointsCsv()}
+      />
+      <CaptureMenu />
+    </>
+  );
+  return (
+    <Screen
+      title="GPS capture"
+      subtitle={projectName}
+      headerActions={headerActions}
+      actions={<CaptureControls points={points} />}
+      isFullBleed
+    >
+      <FieldLayout view={<LiveMap onPointPress={showPoint} />}>
+        <PositionReadout />
+      </FieldLayout>
+    </Screen>
+  );
+}

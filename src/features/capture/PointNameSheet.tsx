@@ -1,0 +1,112 @@
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+
+import { MAX_POINT_CODE_LENGTH, MAX_POINT_NAME_LENGTH } from '@/model/point';
+import type { PointList } from '@/model/pointList';
+import { findSuffixedName } from '@/model/pointNames';
+import { Button } from '@/ui/Button';
+import { Sheet } from '@/ui/Sheet';
+import { TextField } from '@/ui/TextField';
+
+import { CodeChoice } from './CodeChoice';
+import type { PointLabel } from './observedPoint';
+
+const MAX_CODE_OPTION_COUNT = 10;
+
+interface PointNameSheetProps {
+  title: string;
+  initialLabel: PointLabel;
+  points: PointList;
+  /** The point being renamed, whose own name is not a duplicate. */
+  pointId?: string;
+  recentCodes: string[];
+  /** Resolves to true on success, which closes the sheet. */
+  onSave: (label: PointLabel) => boolean | Promise<boolean>;
+  onClose: () => void;
+  /** Shown under the fields. */
+  children?: ReactNode;
+}
+
+/** Asks for a unique name and an optional code. A duplicate name is offered a suffix. */
+export function PointNameSheet({
+  title,
+  initialLabel,
+  points,
+  pointId,
+  recentCodes,
+  onSave,
+  onClose,
+  children,
+}: PointNameSheetProps): ReactElement {
+  const [name, setName] = useState(initialLabel.name);
+  const [code, setCode] = useState(initialLabel.code ?? '');
+  const [error, setError] = useState<{ message: string; suffixedName?: string } | null>(null);
+  const isSavingRef = useRef(false);
+
+  function isTaken(candidate: string): boolean {
+    const owner = points.findByName(candidate);
+    return owner !== undefined && owner.id !== pointId;
+  }
+
+  async function saveLabel(chosenName = name.trim()): Promise<void> {
+    if (isSavingRef.current) return;
+    if (chosenName === '') return setError({ message: 'Enter a name' });
+    if (isTaken(chosenName)) {
+      const suffixedName = findSuffixedName(chosenName, isTaken);
+      return setError({
+        message: `${chosenName} is already in this project`,
+        suffixedName: suffixedName.length <= MAX_POINT_NAME_LENGTH ? suffixedName : undefined,
+      });
+    }
+    isSavingRef.current = true;
+    if (await onSave({ name: chosenName, code: code.trim() || null })) onClose();
+    else isSavingRef.current = false;
+  }
+
+  const suffixedName = error?.suffixedName;
+  const actions = (
+    <>
+      <Button label="Cancel" isExpanded onPress={onClose} />
+      <Button label="Save" variant="primary" isExpanded onPress={() => saveLabel()} />
+    </>
+  );
+  const inputProps = {
+    autoCapitalize: 'characters',
+    autoCorrect: false,
+    selectTextOnFocus: true,
+    enterKeyHint: 'done',
+    onSubmitEditing: () => saveLabel(),
+  } as const;
+  return (
+    <Sheet title={title} actions={actions} onClose={onClose}>
+      <TextField
+        {...inputProps}
+        label="Point name"
+        maxLength={MAX_POINT_NAME_LENGTH}
+        value={name}
+        error={error?.message}
+        onChangeText={(text) => {
+          setName(text);
+          setError(null);
+        }}
+      >
+        {suffixedName && (
+          <Button label={`Use ${suffixedName}`} onPress={() => saveLabel(suffixedName)} />
+        )}
+      </TextField>
+      <TextField
+        {...inputProps}
+        label="Code (optional)"
+        maxLength={MAX_POINT_CODE_LENGTH}
+        value={code}
+        onChangeText={setCode}
+      >
+        <CodeChoice
+          codes={recentCodes.slice(0, MAX_CODE_OPTION_COUNT)}
+          value={code.trim()}
+          onChange={setCode}
+        />
+      </TextField>
+      {children}
+    </Sheet>
+  );
+}

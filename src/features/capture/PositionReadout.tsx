@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { getSystemName } from '@/domain/geodesy/systemNames';
+import { formatAccuracy } from '@/features/location/FixStatus';
+import { useCurrentProject, useDisplayFormat } from '@/features/projects/currentProject';
+import { formatValue } from '@/quantities/formatQuantity';
+import { orderAxes } from '@/quantities/units';
+import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/Text';
+
+import { LivePanel, LiveValue, NO_VALUE } from './LivePanel';
+import { useLivePosition } from './useLivePosition';
+
+function CoordinateLine({
+  label,
+  note,
+  value,
+}: {
+  label: string;
+  note?: string;
+  value: number | null;
+}): ReactElement {
+  return (
+    <Row accessible testID={`readout-${label}`} style={styles.line}>
+      <Text variant="strong" color="onReadoutMuted">
+        {label}
+        {note ? <Text variant="label" color="onReadoutMuted">{` ${note}`}</Text> : null}
+      </Text>
+      <LiveValue kind="length" value={value} />
+    </Row>
+  );
+}
+
+function DetailLine({ texts }: { texts: string[] }): ReactElement {
+  return (
+    <Row isWrapping gap="none" style={styles.line}>
+      {texts.map((text, index) => (
+        <Text key={index} variant="label" color="onReadoutMuted">
+          {text}
+        </Text>
+      ))}
+    </Row>
+  );
+}
+
+/** The live position. It is blank without a current fix, so an old value is never read off it. */
+export function PositionReadout(): ReactElement {
+  const { georeference } = useCurrentProject();
+  const format = useDisplayFormat();
+  const { fix, grid, point, elevation = null, isHeightOnDatum } = useLivePosition() ?? {};
+  const formatDegrees = (value?: number): string =>
+    value === undefined ? NO_VALUE : formatValue({ kind: 'degrees', value }, format);
+  const verticalAccuracy = fix?.verticalAccuracy ?? null;
+  return (
+    <LivePanel label="Position">
+      <DetailLine
+        texts={[
+          `${grid?.name ?? getSystemName(georeference.system)}${grid?.isCalibrated ? ', calibrated' : ''}`,
+          ...(verticalAccuracy === null
+            ? []
+            : [`Height ${formatAccuracy(verticalAccuracy, format)}`]),
+        ]}
+      />
+      <Column gap="none">
+        {orderAxes(
+          format.axisOrder,
+          <CoordinateLine key="e" label="E" value={point?.e ?? null} />,
+          <CoordinateLine key="n" label="N" value={point?.n ?? null} />,
+        )}
+        <CoordinateLine
+          label="Elevation"
+          note={isHeightOnDatum ? 'site datum' : grid?.heightDatumName}
+          value={elevation}
+        />
+      </Column>
+      <DetailLine
+        texts={[`Lat ${formatDegrees(fix?.latitude)}`, `Lon ${formatDegrees(fix?.longitude)}`]}
+      />
+    </LivePanel>
+  );
+}
+
+const styles = StyleSheet.create({ line: { justifyContent: 'space-between', columnGap: 4 } });

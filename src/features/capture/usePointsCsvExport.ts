@@ -1,0 +1,26 @@
+import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
+import { runJob } from '@/domain/job';
+import { useStore } from '@/features/data';
+import { useCurrentProject } from '@/features/projects/currentProject';
+import { useFileExport } from '@/features/sharing/useFileExport';
+import { CSV_MIME_TYPE } from '@/formats/csv/writeCsv';
+import { buildFileName } from '@/formats/fileName';
+import { writePointsCsv } from '@/formats/points/writePointsCsv';
+import type { SurveyPoint } from '@/model/point';
+
+/** Returns a function that shares the points CSV of `points`, or of the whole project without them. */
+export function usePointsCsvExport(): (points?: readonly SurveyPoint[]) => Promise<boolean> {
+  const store = useStore();
+  const { id, name: projectName, georeference, units } = useCurrentProject();
+  const exportFile = useFileExport();
+  return (points) =>
+    exportFile(async (jobOptions) => {
+      const exportedPoints = points ?? (await store.getPoints(id)).all;
+      const grid = await loadProjectGrid(georeference);
+      return {
+        name: buildFileName({ projectName, type: 'points', time: Date.now(), extension: 'csv' }),
+        mimeType: CSV_MIME_TYPE,
+        content: await runJob(writePointsCsv(exportedPoints, grid, units), jobOptions),
+      };
+    });
+}

@@ -1,0 +1,79 @@
+import { use, useEffect, useReducer, type ReactElement } from 'react';
+
+import { isAccuracyWithin, POOR_ACCURACY_THRESHOLD, type Fix } from '@/domain/gnss/fix';
+import { useSettings } from '@/features/data';
+import { CurrentProjectContext } from '@/features/projects/currentProject';
+import { formatQuantity } from '@/quantities/formatQuantity';
+import type { Units } from '@/quantities/units';
+import { useServices } from '@/services/services';
+import { Column } from '@/ui/layout';
+import { Badge, type Status } from '@/ui/Notice';
+import { Text } from '@/ui/Text';
+
+import { isAccessBlocked, type LiveFix } from './locationTracker';
+import { useLiveFix } from './useLiveFix';
+
+const AGE_REFRESH_INTERVAL_MS = 1000;
+
+/** An accuracy is an estimate, so it shows about two significant digits whatever the setting. */
+export function formatAccuracy(accuracy: number, units: Units): string {
+  const decimals = accuracy < 0.1 ? 3 : accuracy < 1 ? 2 : 1;
+  return `±${formatQuantity({ kind: 'length', value: accuracy }, { ...units, decimals })}`;
+}
+
+function describeFix(
+  { access, status, fix }: LiveFix,
+  accuracyLimit: number | null,
+  units: Units,
+): { status: Status; label: string } {
+  if (isAccessBlocked(access)) return { status: 'danger', label: 'No GPS' };
+  if (status === 'searching') return { status: 'info', label: 'Finding position' };
+  if (status === 'waiting' || !fix) return { status: 'warning', label: 'Waiting for GPS' };
+  if (status === 'stale') return { status: 'danger', label: 'GPS signal lost' };
+  const accuracy = fix.horizontalAccuracy;
+  const isRefused = accuracyLimit !== null && !isAccuracyWithin(accuracy, accuracyLimit);
+  if (accuracy === null)
+    return { status: isRefused ? 'danger' : 'warning', label: 'Accuracy unknown' };
+  const value = formatAccuracy(accuracy, units);
+  if (isRefused) return { status: 'danger', label: `Over limit ${value}` };
+  return isAccuracyWithin(accuracy, POOR_ACCURACY_THRESHOLD)
+    ? { status: 'success', label: `Accuracy ${value}` }
+    : { status: 'warning', label: `Poor accuracy ${value}` };
+}
+
+function useFixAgeText(fix: Fix | null): string | null {
+  const { getMonotonicTime } = useServices();
+  const [, requestRender] = useReducer((renderCount: number) => renderCount + 1, 0);
+  useEffect(() => {
+    if (!fix) return undefined;
+    const timer = setInterval(requestRender, AGE_REFRESH_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [fix]);
+  if (!fix) return null;
+  const seconds = Math.round((getMonotonicTime() - fix.receivedAt) / 1000);
+  return seconds < 120 ? `Age ${seconds} s` : `Age ${Math.floor(seconds / 60)} min`;
+}
+
+/** The accuracy and age of the live fix. A fix worse than `accuracyLimit`, in metres, is red. */
+export function FixStatus({
+  accuracyLimit = null,
+}: {
+  accuracyLimit?: number | null;
+}): ReactElement {
+  const { isSimulated } = useServices().locationSource;
+  const settings = useSettings();
+  const { units } = use(CurrentProjectContext) ?? settings;
+  const liveFix = useLiveFix();
+  const ageText = useFixAgeText(liveFix.fix);
+  const details = [
+    isSimulated && 'Simulated position',
+    liveFix.status === 'waiting' && 'Move under open sky',
+    ageText,
+  ].filter(Boolean);
+  return (
+    <Column gap="none">
+      <Badge {...describeFix(liveFix, accuracyLimit, units)} />
+      {details.length > 0 && <Text variant="label">{details.join(' · ')}</Text>}
+    </Column>
+  );
+}
