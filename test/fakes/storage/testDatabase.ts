@@ -9,7 +9,7 @@ import { openStore } from '@/storage/openStore';
 
 logger.silence();
 
-/** The phone's adapter on real SQLite, in memory, through WatermelonDB's better-sqlite3 driver. */
+/** The phone's adapter on real SQLite, through WatermelonDB's better-sqlite3 driver. */
 export class TestDatabase {
   /** While true, every batch fails with SQLite's SQLITE_FULL message. */
   isFull = false;
@@ -17,8 +17,11 @@ export class TestDatabase {
   onBatch: (operations: Operation[]) => void = () => {};
   private readonly id = createId();
 
+  /** Without `directory`, the database is in memory. */
+  constructor(private readonly directory?: string) {}
+
   readonly openAdapter: AdapterOpener = async (definition) => {
-    const name = `file:${this.id}-${definition.name}?mode=memory&cache=shared`;
+    const name = this.directory ? `${this.directory}/${definition.name}.db` : `file:${this.id}-${definition.name}?mode=memory&cache=shared`;
     const adapter = await openSqliteAdapter({ ...definition, name });
     const runBatch = adapter.batch.bind(adapter);
     adapter.batch = (operations, callback) => {
