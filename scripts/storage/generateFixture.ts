@@ -13,7 +13,8 @@ import { buildBackupFile } from '../../test/support/backupFile';
 import { buildExampleProject } from '../../test/support/exampleProject';
 
 async function generateFixture(version: string): Promise<void> {
-  if (!/^\d+(\.\d+)*$/.test(version)) throw new Error(`VERSION must be a release number, not "${version}"`);
+  if (!/^\d+(\.\d+)*$/.test(version))
+    throw new Error(`VERSION must be a release number, not "${version}"`);
   const outputDirectory = path.resolve('test/fixtures/storage', `version-${version}`);
   rmSync(outputDirectory, { recursive: true, force: true });
   mkdirSync(outputDirectory, { recursive: true });
@@ -25,8 +26,15 @@ async function generateFixture(version: string): Promise<void> {
 
   const { name, content } = buildBackupFile([await store.getProjectContents(contents.project.id)]);
   writeFileSync(path.join(outputDirectory, name), content);
-  const versions = { schema: SURVEY_DATABASE.schema.version, record: RECORD_VERSION, backup: BACKUP_VERSION };
-  writeFileSync(path.join(outputDirectory, 'versions.json'), `${JSON.stringify(versions, null, 2)}\n`);
+  const versions = {
+    schema: SURVEY_DATABASE.schema.version,
+    record: RECORD_VERSION,
+    backup: BACKUP_VERSION,
+  };
+  writeFileSync(
+    path.join(outputDirectory, 'versions.json'),
+    `${JSON.stringify(versions, null, 2)}\n`,
+  );
 }
 
 void generateFixture(process.argv[2]);

@@ -7,7 +7,9 @@ import { buildProjectContents, RECORD_TIME } from './records';
 
 /** A backup file of `projects`, whose omitted lists are empty. */
 export function buildBackupFile(projects: readonly Partial<ProjectContents>[]) {
-  const outcome = completeJob(writeBackup({ createdAt: RECORD_TIME, projects: projects.map(buildProjectContents) }));
+  const outcome = completeJob(
+    writeBackup({ createdAt: RECORD_TIME, projects: projects.map(buildProjectContents) }),
+  );
   if (!outcome.ok) throw new Error(`writeBackup failed: ${outcome.errors[0].message}`);
   return { name: 'backup.jsonl', content: outcome.value };
 }

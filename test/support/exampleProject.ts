@@ -4,7 +4,15 @@ import { CALCULATORS } from '@/calculators/registry';
 import { completeJob } from '@/domain/job';
 import { createSnapshot } from '@/model/point';
 
-import { buildCalculation, buildDataset, buildNote, buildPoint, buildPoints, buildProject, RECORD_TIME } from './records';
+import {
+  buildCalculation,
+  buildDataset,
+  buildNote,
+  buildPoint,
+  buildPoints,
+  buildProject,
+  RECORD_TIME,
+} from './records';
 import { METRIC_ENTRY_FORMAT } from './runCalculator';
 
 export const EXAMPLE_NOTE_BODY = 'Ø300 pipe, 5/8" rod\r\n測量 📍';
@@ -16,8 +24,17 @@ function computeExample(project, definition) {
   const outcome = completeJob(computeCalculation(definition, draft, context));
   if (!outcome.ok) throw new Error(`The example of "${type}" fails with ${outcome.errors[0].code}`);
   const { result, dataset } = outcome;
-  const calculation = buildCalculation(project.id, { type, title: example.title, status: 'computed', inputVersion, draft, result });
-  const datasets = dataset ? [buildDataset(project.id, { ...dataset, calculationId: calculation.id })] : [];
+  const calculation = buildCalculation(project.id, {
+    type,
+    title: example.title,
+    status: 'computed',
+    inputVersion,
+    draft,
+    result,
+  });
+  const datasets = dataset
+    ? [buildDataset(project.id, { ...dataset, calculationId: calculation.id })]
+    : [];
   return { calculation, datasets };
 }
 
@@ -44,7 +61,9 @@ function buildObservedPoint(projectId) {
 
 /** A project with the computed example of every calculator, and every kind of record and link. */
 export function buildExampleProject() {
-  const project = buildProject({ georeference: { system: { kind: 'utm', zone: { number: 56, hemisphere: 'S' } } } });
+  const project = buildProject({
+    georeference: { system: { kind: 'utm', zone: { number: 56, hemisphere: 'S' } } },
+  });
   const examples = CALCULATORS.map((definition) => computeExample(project, definition));
   const observedPoint = buildObservedPoint(project.id);
   const snapshot = createSnapshot(observedPoint);
@@ -55,9 +74,15 @@ export function buildExampleProject() {
   linkedDraft.draft.values = {
     point: { type: 'point', name: 'CP1', e: '334368.634', n: '-0.', z: '', link: snapshot },
     pointSet: { type: 'pointSet', points: [snapshot] },
-    dataset: { type: 'dataset', link: { datasetId: surface.id, name: surface.name, revision: surface.revision } },
+    dataset: {
+      type: 'dataset',
+      link: { datasetId: surface.id, name: surface.name, revision: surface.revision },
+    },
   };
-  const vertices = [{ e: 0, n: 0, bulge: 0.25 }, { e: 10, n: 0, z: 1.5 }];
+  const vertices = [
+    { e: 0, n: 0, bulge: 0.25 },
+    { e: 10, n: 0, z: 1.5 },
+  ];
   const linework = buildDataset(project.id, {
     kind: 'linework',
     name: 'Kerbs',
@@ -70,7 +95,12 @@ export function buildExampleProject() {
     notes: [buildNote(project.id, { body: EXAMPLE_NOTE_BODY })],
     points: [
       observedPoint,
-      buildPoint(project.id, 'STN1', { z: 0, source: 'computed', positionOrigin: origin, levelOrigin: origin }),
+      buildPoint(project.id, 'STN1', {
+        z: 0,
+        source: 'computed',
+        positionOrigin: origin,
+        levelOrigin: origin,
+      }),
       ...buildPoints(project.id, 200),
     ],
     datasets: [surface, linework, ...examples.flatMap(({ datasets }) => datasets)],

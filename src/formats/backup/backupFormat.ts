@@ -46,7 +46,8 @@ export const entrySchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('calculation'), value: calculationSchema }),
   z.object({
     type: z.literal('dataset'),
-    value: z.intersection(datasetSummarySchema, datasetPayloadSchema),
+    value: datasetSummarySchema,
+    payload: datasetPayloadSchema,
   }),
   z.object({ type: z.literal('end'), checksum: z.int() }),
 ]);

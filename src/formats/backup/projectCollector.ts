@@ -41,7 +41,7 @@ export class ProjectCollector {
       case 'calculation':
         return this.addRecord('calculations', entry.value);
       case 'dataset':
-        return this.addRecord('datasets', entry.value);
+        return this.addRecord('datasets', { ...entry.value, ...entry.payload });
     }
   }
 

@@ -1,8 +1,9 @@
 import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 
-import type { Job } from '@/domain/job';
+import { scaleProgress, type Job } from '@/domain/job';
 import { createFailure, createSuccess, type Failure, type Outcome } from '@/domain/outcome';
 import { applyMigrations } from '@/model/migrations';
+import { parseInSlices } from '@/model/parseInSlices';
 
 import {
   BACKUP_EXTENSION,
@@ -82,11 +83,10 @@ function readHeader(line: Line): Outcome<BackupHeader> {
 }
 
 /** Returns null if the line is not a valid entry of a file of `version`. */
-function readEntry({ text }: Line, version: number): BackupEntry | null {
+function* readEntry({ text }: Line, version: number): Job<BackupEntry | null> {
   try {
-    return entrySchema.parse(
-      applyMigrations(JSON.parse(text), BACKUP_MIGRATIONS, version, BACKUP_VERSION),
-    );
+    const value = applyMigrations(JSON.parse(text), BACKUP_MIGRATIONS, version, BACKUP_VERSION);
+    return yield* parseInSlices(entrySchema, value);
   } catch {
     return null;
   }
@@ -109,11 +109,12 @@ export function* readBackup(fileBytes: Uint8Array): Job<Outcome<Backup>> {
   let header: BackupHeader | null = null;
   let storedChecksum: number | null = null;
   for (const line of splitLines(fileBytes)) {
-    yield line.endOffset / fileBytes.length;
+    const fraction = line.endOffset / fileBytes.length;
+    yield fraction;
     if (line.text === '') continue;
     if (storedChecksum !== null) return createDamagedFailure(line);
     if (header) {
-      const entry = readEntry(line, header.version);
+      const entry = yield* scaleProgress(readEntry(line, header.version), fraction, fraction);
       const isTruncated = !entry && line.bytes.at(-1) !== LINE_FEED;
       if (isTruncated) break;
       if (entry?.type === 'end') storedChecksum = entry.checksum;

@@ -2,6 +2,7 @@ import { utf8fromString } from '@exodus/bytes/utf8.js';
 
 import type { Job } from '@/domain/job';
 import { createFailure, createSuccess, type Outcome } from '@/domain/outcome';
+import type { DatasetPayload } from '@/model/dataset';
 import { convertToColumns } from '@/model/pointColumns';
 import type { ProjectContents } from '@/model/projectContents';
 
@@ -37,7 +38,9 @@ function* generateLineValues({
     }
     for (const value of notes) yield { type: 'note', value };
     for (const value of calculations) yield { type: 'calculation', value };
-    for (const value of datasets) yield { type: 'dataset', value };
+    for (const { content, ...value } of datasets) {
+      yield { type: 'dataset', value, payload: { kind: value.kind, content } as DatasetPayload };
+    }
   }
 }
 

@@ -1,10 +1,12 @@
 import * as z from 'zod/mini';
 
+import type { Job } from '@/domain/job';
 import { calculationResultSchema, calculationSummarySchema } from '@/model/calculation';
 import { datasetPayloadSchema, datasetSummarySchema } from '@/model/dataset';
 import { draftSchema, pointSnapshotSchema } from '@/model/draft';
 import { applyMigrations, type Migrations } from '@/model/migrations';
 import { noteSchema } from '@/model/note';
+import { parseInSlices, SchemaError } from '@/model/parseInSlices';
 import { pointColumnsSchema } from '@/model/pointColumns';
 import { projectSummarySchema } from '@/model/project';
 import { settingsSchema } from '@/model/settings';
@@ -34,27 +36,29 @@ const RECORD_SCHEMAS = {
 export type RecordValue<Table extends RecordTable> = z.infer<(typeof RECORD_SCHEMAS)[Table]>;
 
 /** Returns a copy of `value` without the properties that `table` does not store. */
-export function validateRecord<Table extends RecordTable>(
+export function* validateRecord<Table extends RecordTable>(
   table: Table,
   value: unknown,
-): RecordValue<Table> {
-  const result = z.safeParse(RECORD_SCHEMAS[table], value);
-  if (result.success) return result.data as RecordValue<Table>;
-  const [{ code, path }] = result.error.issues;
-  throw new InvalidRecordError(`A record of table "${table}" has ${code} at "${path.join('.')}"`);
+): Job<RecordValue<Table>> {
+  try {
+    return (yield* parseInSlices(RECORD_SCHEMAS[table], value)) as RecordValue<Table>;
+  } catch (error) {
+    if (!(error instanceof SchemaError)) throw error;
+    throw new InvalidRecordError(`A record of table "${table}" has ${error.message}`);
+  }
 }
 
 /** Validates first: JSON turns NaN and Infinity into null, which could not be read back. */
-export function encodeRecord(table: RecordTable, value: unknown): string {
-  return JSON.stringify(validateRecord(table, value));
+export function* encodeRecord(table: RecordTable, value: unknown): Job<string> {
+  return JSON.stringify(yield* validateRecord(table, value));
 }
 
-export function decodeRecord<Table extends RecordTable>(
+export function* decodeRecord<Table extends RecordTable>(
   table: Table,
   json: string,
   version: number,
-): RecordValue<Table> {
+): Job<RecordValue<Table>> {
   const record = { table, value: JSON.parse(json) };
   const { value } = applyMigrations(record, RECORD_MIGRATIONS, version, RECORD_VERSION);
-  return validateRecord(table, value);
+  return yield* validateRecord(table, value);
 }

@@ -1,3 +1,5 @@
+import { runJob } from '@/domain/job';
+
 import { readBlob } from '../database/blobs';
 import type { Connection } from '../database/connection';
 import type { RecordRow, RecordTable } from '../database/schema';
@@ -76,7 +78,7 @@ export class RecordReader {
         : row.json;
     if (json === null) throw this.reportRow(table, row, 'damaged');
     try {
-      return decodeRecord(table, json, row.version);
+      return await runJob(decodeRecord(table, json, row.version));
     } catch {
       throw this.reportRow(table, row, 'damaged');
     }

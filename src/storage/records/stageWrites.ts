@@ -1,4 +1,4 @@
-import type { JobOptions } from '@/domain/job';
+import { runJob, type JobOptions } from '@/domain/job';
 
 import type { Connection } from '../database/connection';
 import type { RecordRow, RecordTable } from '../database/schema';
@@ -38,7 +38,7 @@ export async function stageWrites(
       );
     }
     if (action !== 'delete') {
-      const json = encodeRecord(table, value);
+      const json = await runJob(encodeRecord(table, value), { signal: options.signal });
       const row = { id, project_id: projectId, version: RECORD_VERSION, json };
       await transaction.putRow(table, row, previousRow, (fraction) =>
         passCheckpoint((index + fraction) / writes.length),

@@ -1,3 +1,4 @@
+import { completeJob } from '@/domain/job';
 import type { Calculation, CalculationSummary } from '@/model/calculation';
 import type { RecordChanges } from '@/model/changeSet';
 import type { Draft, PointSetValue } from '@/model/draft';
@@ -122,7 +123,7 @@ export async function planCalculationChanges(
     const previous = await (calculation ? read : skipUnreadable(read));
     if (previous) replacedCalculations.push(previous);
     if (calculation) {
-      const summary = validateRecord('calculations', calculation);
+      const summary = completeJob(validateRecord('calculations', calculation));
       summaries.push(summary);
       plan.putRecord('calculations', summary, summary);
       planPartWrites(plan, calculation, previous);

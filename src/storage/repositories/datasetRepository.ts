@@ -1,3 +1,4 @@
+import { completeJob } from '@/domain/job';
 import type { RecordChanges } from '@/model/changeSet';
 import type { Dataset, DatasetSummary } from '@/model/dataset';
 
@@ -45,7 +46,7 @@ export async function planDatasetChanges(
     const previous = await (dataset ? read : skipUnreadable(read));
     if (previous) replacedDatasets.push(previous);
     if (dataset) {
-      const summary = validateRecord('datasets', dataset);
+      const summary = completeJob(validateRecord('datasets', dataset));
       summaries.push(summary);
       plan.putRecord('datasets', summary, summary);
       if (dataset.content !== previous?.content)

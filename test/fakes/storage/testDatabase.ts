@@ -21,7 +21,9 @@ export class TestDatabase {
   constructor(private readonly directory?: string) {}
 
   readonly openAdapter: AdapterOpener = async (definition) => {
-    const name = this.directory ? `${this.directory}/${definition.name}.db` : `file:${this.id}-${definition.name}?mode=memory&cache=shared`;
+    const name = this.directory
+      ? `${this.directory}/${definition.name}.db`
+      : `file:${this.id}-${definition.name}?mode=memory&cache=shared`;
     const adapter = await openSqliteAdapter({ ...definition, name });
     const runBatch = adapter.batch.bind(adapter);
     adapter.batch = (operations, callback) => {

@@ -15,7 +15,11 @@ import { buildNote, buildPoint, buildProject, buildProjectContents } from '../..
 
 const project = buildProject({ id: 'project' });
 const note = buildNote('project', { id: 'note' });
-const smallProject = buildProjectContents({ project, notes: [note], points: [buildPoint('project', 'P1', { id: 'point', e: 1234.5 })] });
+const smallProject = buildProjectContents({
+  project,
+  notes: [note],
+  points: [buildPoint('project', 'P1', { id: 'point', e: 1234.5 })],
+});
 const smallFile = Buffer.from(buildBackupFile([smallProject]).content);
 const smallText = smallFile.toString();
 const lines = smallText.trimEnd().split('\n');
@@ -28,7 +32,10 @@ describe('the file', () => {
     const expected = buildExampleProject();
     const source = await new TestDatabase().openStore();
     await source.addProjectContents([expected]);
-    const file = buildBackupFile([await source.getProjectContents(expected.project.id), smallProject]);
+    const file = buildBackupFile([
+      await source.getProjectContents(expected.project.id),
+      smallProject,
+    ]);
 
     const target = new TestDatabase();
     await (await target.openStore()).addProjectContents(parseBackupFile(file.content).projects);
@@ -38,16 +45,26 @@ describe('the file', () => {
     expect(restored.points).toEqual(expected.points);
     for (const kind of ['calculations', 'notes', 'datasets']) {
       // JSON has no negative zero.
-      expect(sortById(restored[kind])).toEqual(JSON.parse(JSON.stringify(sortById(expected[kind]))));
+      expect(sortById(restored[kind])).toEqual(
+        JSON.parse(JSON.stringify(sortById(expected[kind]))),
+      );
     }
     expect(await reopenedStore.getProjectContents('project')).toEqual(smallProject);
   });
 
   test('keeps any text and every bit of a coordinate', () => {
-    const coordinates = fc.double({ noNaN: true, noDefaultInfinity: true }).map((value) => value + 0);
+    const coordinates = fc
+      .double({ noNaN: true, noDefaultInfinity: true })
+      .map((value) => value + 0);
     fc.assert(
       fc.property(fc.string({ unit: 'binary' }), coordinates, (body, e) => {
-        const projects = [{ ...smallProject, notes: [{ ...note, body }], points: [buildPoint('project', '007', { e })] }];
+        const projects = [
+          {
+            ...smallProject,
+            notes: [{ ...note, body }],
+            points: [buildPoint('project', '007', { e })],
+          },
+        ];
         expect(parseBackupFile(buildBackupFile(projects).content).projects).toEqual(projects);
       }),
       { seed: 1 },
@@ -55,7 +72,12 @@ describe('the file', () => {
   });
 
   test('ends with the documented checksum', () => {
-    const expectedChecksum = crc32(lines.slice(0, -1).map((line) => crc32(line)).join(','));
+    const expectedChecksum = crc32(
+      lines
+        .slice(0, -1)
+        .map((line) => crc32(line))
+        .join(','),
+    );
     expect(JSON.parse(lines.at(-1))).toEqual({ type: 'end', checksum: expectedChecksum });
   });
 
@@ -76,7 +98,11 @@ describe('refusals', () => {
     ['an empty file', '', 'not-backup'],
     ['a CSV file', 'name,e,n\nP1,1,2\n', 'not-backup'],
     ['other JSON', '{"type":"FeatureCollection"}', 'not-backup'],
-    ['a newer version', smallText.replace(/"version":\d+/, `"version":${BACKUP_VERSION + 1}`), 'backup-newer'],
+    [
+      'a newer version',
+      smallText.replace(/"version":\d+/, `"version":${BACKUP_VERSION + 1}`),
+      'backup-newer',
+    ],
     ['a missing end', `${lines.slice(0, -1).join('\n')}\n`, 'backup-incomplete'],
     ['a truncated line', smallText.slice(0, -80), 'backup-incomplete'],
     ['a changed digit', smallText.replace('1234.5', '1284.5'), 'backup-altered'],
@@ -84,8 +110,16 @@ describe('refusals', () => {
     ['a value of the wrong type', smallText.replace('1234.5', '"1234.5"'), 'backup-damaged'],
     ['two concatenated backups', smallText + smallText, 'backup-damaged'],
     ['a repeated id', buildContent({ notes: [note, note] }), 'backup-damaged'],
-    ['a record of another project', buildContent({ notes: [buildNote('other')] }), 'backup-damaged'],
-    ['a repeated point name', buildContent({ points: ['P1', 'p1'].map((name) => buildPoint('project', name)) }), 'backup-damaged'],
+    [
+      'a record of another project',
+      buildContent({ notes: [buildNote('other')] }),
+      'backup-damaged',
+    ],
+    [
+      'a repeated point name',
+      buildContent({ points: ['P1', 'p1'].map((name) => buildPoint('project', name)) }),
+      'backup-damaged',
+    ],
   ])('%s', (_fault, content, expectedCode) => {
     expect(readContent(content)).toMatchObject({ ok: false, errors: [{ code: expectedCode }] });
   });
@@ -144,7 +178,11 @@ describe('restoring', () => {
     const database = new TestDatabase();
     const store = await database.openStore();
     await store.addProject(project);
-    await expect(store.addProjectContents([buildProjectContents(), smallProject])).rejects.toThrow();
-    expect(await (await database.openStore()).listProjects()).toMatchObject([{ id: project.id, pointCount: 0 }]);
+    await expect(
+      store.addProjectContents([buildProjectContents(), smallProject]),
+    ).rejects.toThrow();
+    expect(await (await database.openStore()).listProjects()).toMatchObject([
+      { id: project.id, pointCount: 0 },
+    ]);
   });
 });

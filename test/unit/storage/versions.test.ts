@@ -28,13 +28,19 @@ const readFixtureFile = (...names) => readFileSync(path.join(FIXTURE_DIRECTORY, 
 describe('migration paths', () => {
   test('the database schema migrates from every earlier version', () => {
     const { schema, migrations } = SURVEY_DATABASE;
-    expect(migrations.sortedMigrations.map(({ toVersion }) => toVersion - 1)).toEqual(listVersions(schema.version - 1));
+    expect(migrations.sortedMigrations.map(({ toVersion }) => toVersion - 1)).toEqual(
+      listVersions(schema.version - 1),
+    );
   });
 
   test.each([
     ['a stored record', RECORD_VERSION, RECORD_MIGRATIONS],
     ['a backup', BACKUP_VERSION, BACKUP_MIGRATIONS],
-    ...CALCULATORS.map(({ type, inputVersion, inputMigrations = {} }) => [`the input of ${type}`, inputVersion, inputMigrations]),
+    ...CALCULATORS.map(({ type, inputVersion, inputMigrations = {} }) => [
+      `the input of ${type}`,
+      inputVersion,
+      inputMigrations,
+    ]),
   ])('%s migrates from every earlier version', (_subject, version, migrations) => {
     expect(Object.keys(migrations).map(Number)).toEqual(listVersions(version - 1));
   });
@@ -51,9 +57,15 @@ describe('another schema version', () => {
   const addedTable = { name: 'photos', columns: [] };
   const nextDatabase = {
     ...SURVEY_DATABASE,
-    schema: appSchema({ version: schema.version + 1, tables: [...Object.values(schema.tables), tableSchema(addedTable)] }),
+    schema: appSchema({
+      version: schema.version + 1,
+      tables: [...Object.values(schema.tables), tableSchema(addedTable)],
+    }),
     migrations: schemaMigrations({
-      migrations: [...migrations.sortedMigrations, { toVersion: schema.version + 1, steps: [createTable(addedTable)] }],
+      migrations: [
+        ...migrations.sortedMigrations,
+        { toVersion: schema.version + 1, steps: [createTable(addedTable)] },
+      ],
     }),
   };
 
@@ -67,7 +79,9 @@ describe('another schema version', () => {
 
   test('an upgrade without a migration is refused and erases nothing', async () => {
     const { database } = await openProjectStore();
-    await expect(openConnection(database.openAdapter, { ...nextDatabase, migrations })).rejects.toThrow('migrations cover');
+    await expect(
+      openConnection(database.openAdapter, { ...nextDatabase, migrations }),
+    ).rejects.toThrow('migrations cover');
     expect(await (await database.openStore()).listProjects()).toMatchObject([{ id: PROJECT_ID }]);
   });
 });
@@ -78,7 +92,9 @@ describe('fixtures of released versions', () => {
     ['record', RECORD_VERSION],
     ['backup', BACKUP_VERSION],
   ])('every %s version has a fixture', (key, currentVersion) => {
-    const versions = FIXTURE_NAMES.map((name) => JSON.parse(readFixtureFile(name, 'versions.json'))[key]);
+    const versions = FIXTURE_NAMES.map(
+      (name) => JSON.parse(readFixtureFile(name, 'versions.json'))[key],
+    );
     expect(versions).toEqual(expect.arrayContaining(listVersions(currentVersion)));
   });
 
@@ -93,7 +109,12 @@ describe('fixtures of released versions', () => {
       expect((await store.getSettings()).decimals).toBe(4);
       expect(await store.listUnreadableRecords()).toEqual([]);
       expect(contents).toEqual(expected);
-      expect(contents.points[0]).toMatchObject({ name: 'CP1', e: 334368.634, n: 6250948.345, z: null });
+      expect(contents.points[0]).toMatchObject({
+        name: 'CP1',
+        e: 334368.634,
+        n: 6250948.345,
+        z: null,
+      });
       expect(contents.notes[0].body).toBe(EXAMPLE_NOTE_BODY);
       for (const calculation of contents.calculations) {
         expect(migrateDraft(findCalculator(calculation.type), calculation)).not.toBeNull();

@@ -1,0 +1,127 @@
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useProjects } from '@/features/data';
+import { QueryFallbackScreen } from '@/features/shell/MessageScreen';
+import type { ProjectSummary } from '@/model/project';
+import { formatDateTime } from '@/quantities/formatText';
+import { Button, IconButton } from '@/ui/Button';
+import { EmptyState } from '@/ui/EmptyState';
+import { Column } from '@/ui/layout';
+import { List } from '@/ui/List';
+import { ListRow } from '@/ui/ListRow';
+import { Badge } from '@/ui/Notice';
+import { Screen } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+import { SPACING } from '@/ui/theme';
+
+import { RestoreNotice } from './RestoreNotice';
+import { RestoreSheet } from './RestoreSheet';
+import { UnreadableRecordsNotice } from './UnreadableRecordsNotice';
+import { useBackUpProjects } from './useBackUpProjects';
+import { useRestore } from './useRestore';
+
+function BackupBadge({ project }: { project: ProjectSummary }): ReactElement {
+  const { lastBackupAt, updatedAt } = project;
+  if (lastBackupAt === null) return <Badge status="warning" label="Never backed up" />;
+  if (updatedAt > lastBackupAt) return <Badge status="warning" label="Changed since backup" />;
+  return <Badge status="success" label="Up to date" />;
+}
+
+function BackupRow({ project }: { project: ProjectSummary }): ReactElement {
+  const backUpProjects = useBackUpProjects();
+  const { id, name, lastBackupAt } = project;
+  return (
+    <ListRow
+      title={name}
+      detail={lastBackupAt === null ? null : `Backed up ${formatDateTime(lastBackupAt)}`}
+      accessory={
+        <IconButton
+          label={`Back up ${name}`}
+          icon={Share}
+          variant="secondary"
+          onPress={() => backUpProjects([id])}
+        />
+      }
+    >
+      <Column style={styles.badge}>
+        <BackupBadge project={project} />
+      </Column>
+    </ListRow>
+  );
+}
+
+export function BackupScreen(): ReactElement {
+  const query = useProjects();
+  const backUpProjects = useBackUpProjects();
+  const { state, chooseFile, restoreBackup, cancelRestore } = useRestore();
+  const projects = query.data;
+  if (!projects) return <QueryFallbackScreen query={query} />;
+
+  const hasProjects = projects.length > 0;
+  const actions = (
+    <>
+      <Button
+        label="Restore"
+        accessibilityLabel="Restore from a file"
+        variant={hasProjects ? 'secondary' : 'primary'}
+        isExpanded
+        onPress={chooseFile}
+      />
+      {hasProjects && (
+        <Button
+          label="Back up all"
+          icon={Share}
+          variant="primary"
+          isExpanded
+          onPress={() => backUpProjects(projects.map(({ id }) => id))}
+        />
+      )}
+    </>
+  );
+  const header = (
+    <Column style={styles.header}>
+      <RestoreNotice state={state} />
+      <UnreadableRecordsNotice />
+      {hasProjects && (
+        <Text color="mutedText">
+          Your projects are only on this device. Back them up, then save or send the file somewhere
+          else.
+        </Text>
+      )}
+    </Column>
+  );
+  return (
+    <Screen title="Backup and restore" isFullBleed actions={actions}>
+      <List
+        // A new key scrolls back to the header, which shows the outcome of a restore.
+        key={state.status}
+        items={projects}
+        getKey={(project) => project.id}
+        renderItem={(project) => <BackupRow project={project} />}
+        header={header}
+        empty={
+          <EmptyState
+            icon={ArchiveRestore}
+            title="Restore your projects"
+            message="Choose a backup file made by this app on any phone or in a browser."
+          />
+        }
+      />
+      {state.status === 'prepared' && (
+        <RestoreSheet
+          backup={state.backup}
+          onRestore={() => restoreBackup(state.backup)}
+          onClose={cancelRestore}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingTop: SPACING.lg, paddingBottom: SPACING.sm },
+  badge: { marginTop: SPACING.xs },
+});

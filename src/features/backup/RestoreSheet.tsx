@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+
+import { listProjectCounts } from '@/features/projects/ProjectMenu';
+import type { RestoredProject } from '@/formats/backup/planRestore';
+import { formatCount, formatDateTime } from '@/quantities/formatText';
+import { Button } from '@/ui/Button';
+import { Column } from '@/ui/layout';
+import { ListRow } from '@/ui/ListRow';
+import { Notice } from '@/ui/Notice';
+import { Sheet } from '@/ui/Sheet';
+import { Text } from '@/ui/Text';
+
+import type { PreparedRestore } from './backupTasks';
+
+const MAX_LISTED_PROJECT_COUNT = 20;
+
+interface RestoreSheetProps {
+  backup: PreparedRestore;
+  onRestore: () => void;
+  onClose: () => void;
+}
+
+function describeContents({ project, calculations, notes, points }: RestoredProject): string {
+  return listProjectCounts({
+    ...project,
+    calculationCount: calculations.length,
+    noteCount: notes.length,
+    pointCount: points.length,
+  }).join(' · ');
+}
+
+export function RestoreSheet({ backup, onRestore, onClose }: RestoreSheetProps): ReactElement {
+  const { createdAt, projects } = backup;
+  const copyCount = projects.filter(({ isCopy }) => isCopy).length;
+  const unlistedCount = projects.length - MAX_LISTED_PROJECT_COUNT;
+  const label = `Restore ${formatCount(projects.length, 'project')}`;
+  return (
+    <Sheet
+      title="Restore backup"
+      actions={<Button label={label} variant="primary" isExpanded onPress={onRestore} />}
+      onClose={onClose}
+    >
+      <Column>
+        <Text color="mutedText">{`Made ${formatDateTime(createdAt)}`}</Text>
+        {copyCount > 0 && (
+          <Notice
+            status="info"
+            title={`${formatCount(copyCount, 'project')} already on this device`}
+            message={`${copyCount === 1 ? 'It is' : 'Each is'} restored as a copy. Nothing is replaced.`}
+          />
+        )}
+        <Column gap="none">
+          {projects.slice(0, MAX_LISTED_PROJECT_COUNT).map((contents) => (
+            <ListRow
+              key={contents.project.id}
+              title={contents.project.name}
+              detail={describeContents(contents)}
+            />
+          ))}
+        </Column>
+        {unlistedCount > 0 && <Text color="mutedText">{`and ${unlistedCount} more`}</Text>}
+      </Column>
+    </Sheet>
+  );
+}
