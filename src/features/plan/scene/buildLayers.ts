@@ -45,7 +45,12 @@ export function* buildCalculationLayers(
     const position = { e, n, z: output?.z ?? null };
     return { shape, source: { type: 'station', name: stationName, calculationId: id, position } };
   });
-  return yield* createLayers({ id, name, detail: tool }, layerShapes);
+  const colorMap = result.report.sketches.find(
+    ({ frame, legend }) =>
+      frame.type === 'project' &&
+      legend?.some(({ role, shade }) => shade && (role === 'cut' || role === 'fill')),
+  );
+  return yield* createLayers({ id, name, detail: tool, colorMap }, layerShapes);
 }
 
 /** One plan layer for each layer of the drawing. */

@@ -9,7 +9,7 @@ import { projectPoint, unprojectRectangle } from '@/reports/drawing/viewport';
 const MIN_GRID_SPACING = 90;
 const LABEL_OFFSET = 8;
 
-/** Grid lines at round coordinates, labelled along the left and lower edges of `view`. */
+/** Grid lines at round coordinates, labelled along the left and upper edges of `view`. */
 export function drawGrid(
   { viewport, area, grid, format }: DrawingContext,
   view: Rectangle,
@@ -39,7 +39,7 @@ export function drawGrid(
     data += traceLine(x, area.y, x, area.y + area.height);
     addLabel(`E ${label}`, 0, (inset) => ({
       x: x + inset - LABEL_OFFSET / 2,
-      y: view.y + view.height - LABEL_OFFSET - 2,
+      y: view.y + LABEL_OFFSET + 2,
     }));
   }
   return { paths: [{ data, stroke: 'grid', strokeWidth: 0.75 }], texts };

@@ -1,7 +1,7 @@
 import type { Bounds, SpatialPoint } from '@/domain/geometry/plane';
 import type { Job } from '@/domain/job';
 import { computeShapeBounds, mergeBounds } from '@/reports/drawing/viewport';
-import type { Shape } from '@/reports/sketch';
+import type { Shape, Sketch } from '@/reports/sketch';
 
 /** The record behind a shape that can be picked. */
 export type ShapeSource =
@@ -23,6 +23,8 @@ export interface LayerDescription {
   name: string;
   /** What the layer is or where it comes from, for the layer list. */
   detail: string;
+  /** A cut and fill map, whose legend the plan shows. */
+  colorMap?: Sketch;
 }
 
 export interface PlanLayer extends LayerDescription {

@@ -31,7 +31,7 @@ export function isShown({ hiddenIds }: PlanScene, id: keyof typeof BUILT_IN_LAYE
   return !hiddenIds.has(id);
 }
 
-function listShownLayers({ layers, hiddenIds }: PlanScene): PlanLayer[] {
+export function listShownLayers({ layers, hiddenIds }: PlanScene): PlanLayer[] {
   return layers.filter(({ id }) => !hiddenIds.has(id));
 }
 

@@ -1,0 +1,71 @@
+import Scan from 'lucide-react-native/icons/scan';
+import type { ReactElement } from 'react';
+
+import type { Bounds } from '@/domain/geometry/plane';
+import { formatCount } from '@/quantities/formatText';
+import { IconButton } from '@/ui/Button';
+import { CheckMark } from '@/ui/CheckMark';
+import { List } from '@/ui/List';
+import { ListRow } from '@/ui/ListRow';
+import { Sheet } from '@/ui/Sheet';
+
+import { BUILT_IN_LAYERS, type PlanScene } from './scene/planScene';
+import { setLayerVisibility } from './usePlanScene';
+
+interface LayerSheetProps {
+  scene: PlanScene;
+  onZoom: (bounds: Bounds) => void;
+  onClose: () => void;
+}
+
+interface LayerEntry {
+  id: string;
+  name: string;
+  detail?: string;
+  bounds?: Bounds | null;
+}
+
+export function LayerSheet({ scene, onZoom, onClose }: LayerSheetProps): ReactElement {
+  const { pointTree, pointBounds, layers, hiddenIds } = scene;
+  const pointSummary = {
+    detail: formatCount(pointTree.points.length, 'point'),
+    bounds: pointBounds,
+  };
+  const entries: LayerEntry[] = [
+    ...Object.entries(BUILT_IN_LAYERS).map(([id, name]) => ({
+      id,
+      name,
+      ...(id === 'points' && pointSummary),
+    })),
+    ...layers,
+  ];
+  const renderEntry = ({ id, name, detail, bounds }: LayerEntry): ReactElement => {
+    const isVisible = !hiddenIds.has(id);
+    const zoomButton = bounds && (
+      <IconButton
+        label={`Zoom to ${name}`}
+        icon={Scan}
+        onPress={() => {
+          setLayerVisibility(id, true);
+          onZoom(bounds);
+          onClose();
+        }}
+      />
+    );
+    return (
+      <ListRow
+        title={name}
+        detail={detail}
+        leading={<CheckMark isChecked={isVisible} />}
+        isChecked={isVisible}
+        accessory={zoomButton}
+        onPress={() => setLayerVisibility(id, !isVisible)}
+      />
+    );
+  };
+  return (
+    <Sheet title="Layers" isFullBleed onClose={onClose}>
+      <List items={entries} getKey={({ id }) => id} renderItem={renderEntry} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,152 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+
+import type { Bounds } from '@/domain/geometry/plane';
+import { PointPicker } from '@/features/points/PointPicker';
+import { PointRow } from '@/features/points/PointRow';
+import { useDisplayFormat } from '@/features/projects/currentProject';
+import { DrawingView } from '@/features/sketch/DrawingView';
+import type { PlottedPoint } from '@/model/point';
+import { formatCount } from '@/quantities/formatText';
+import type { ScreenPoint, Size } from '@/reports/drawing/drawing';
+import { projectPoint, unprojectPoint, type Viewport } from '@/reports/drawing/viewport';
+import { Badge } from '@/ui/Notice';
+import { Sheet } from '@/ui/Sheet';
+import { SPACING, TARGET_SIZE } from '@/ui/theme';
+
+import { GestureSurface } from './GestureSurface';
+import { LayerSheet } from './LayerSheet';
+import { getControlsArea, PlanControls } from './PlanControls';
+import { getSymbolsArea, PlanSymbols } from './PlanSymbols';
+import { findTargets } from './scene/findTargets';
+import { layoutPlan, OVERSCAN } from './scene/layoutPlan';
+import type { PlanScene } from './scene/planScene';
+import { createPointPick, isPick, type PlanTarget } from './scene/planTarget';
+import { usePlanViewport } from './usePlanViewport';
+
+export interface PlanSelectionProps {
+  selection: readonly PlanTarget[];
+  /** Segments and centrelines can be picked as well as positions. */
+  canPickLines: boolean;
+  onSelect: (target: PlanTarget) => void;
+}
+
+interface PlanCanvasProps extends PlanSelectionProps {
+  scene: PlanScene;
+  siteBounds: Bounds;
+  size: Size;
+}
+
+/** Shows a drawing that was laid out for `drawn` as `live` would. It scales about its centre. */
+function computeTransform(drawn: Viewport, live: Viewport, { width, height }: Size): ViewStyle {
+  const centre = { x: width / 2, y: height / 2 };
+  const { x, y } = projectPoint(live, unprojectPoint(drawn, centre));
+  return {
+    transform: [
+      { translateX: x - centre.x },
+      { translateY: y - centre.y },
+      { scale: live.scaleX / drawn.scaleX },
+    ],
+  };
+}
+
+/** The plan with its gestures and buttons. A gesture moves the finished drawing until it ends. */
+export function PlanCanvas({
+  scene,
+  siteBounds,
+  size,
+  selection,
+  canPickLines,
+  onSelect,
+}: PlanCanvasProps): ReactElement {
+  const format = useDisplayFormat();
+  const [openSheet, setOpenSheet] = useState<'layers' | 'find' | PlottedPoint[] | null>(null);
+  const { live, drawn, ...view } = usePlanViewport(
+    size,
+    siteBounds,
+    selection.filter(isPick).at(-1),
+  );
+  const layout = useMemo(() => {
+    const coveredAreas = [getControlsArea(size), getSymbolsArea(size)];
+    return layoutPlan(scene, { viewport: drawn, size, selection, coveredAreas, format });
+  }, [scene, drawn, size, selection, format]);
+
+  const closeSheet = (): void => setOpenSheet(null);
+  const selectAt = (position: ScreenPoint): void => {
+    const targets = findTargets({ ...layout, viewport: live }, position, canPickLines);
+    if (targets.length === 1) onSelect(targets[0]);
+    if (targets.length > 1)
+      setOpenSheet(targets.filter(isPick).flatMap(({ point }) => point ?? []));
+  };
+  const selectPoint = (point: PlottedPoint): void => {
+    closeSheet();
+    onSelect(createPointPick(point));
+  };
+  const showPoint = ([point]: PlottedPoint[]): void => {
+    view.centrePoint(point);
+    if (!selection.some(({ key }) => key === point.id)) selectPoint(point);
+  };
+
+  return (
+    <>
+      <View aria-hidden style={[styles.drawing, computeTransform(drawn, live, size)]}>
+        <DrawingView drawing={layout.drawing} background="background" />
+      </View>
+      <GestureSurface
+        label={`Plan of ${formatCount(scene.pointTree.points.length, 'point')} and ${formatCount(scene.layers.length, 'layer')}`}
+        onMove={view.moveView}
+        onMoveEnd={view.commitView}
+        onTap={selectAt}
+      />
+      <PlanSymbols scale={live.scaleX} format={format} />
+      {layout.isThinned && (
+        <View style={styles.notice}>
+          <Badge status="info" label="Zoom in to see everything" />
+        </View>
+      )}
+      <PlanControls
+        onFind={() => setOpenSheet('find')}
+        onShowLayers={() => setOpenSheet('layers')}
+        onFit={() => view.fitBounds(siteBounds)}
+        onStep={view.stepView}
+      />
+      {openSheet === 'layers' && (
+        <LayerSheet scene={scene} onZoom={view.fitBounds} onClose={closeSheet} />
+      )}
+      {openSheet === 'find' && (
+        <PointPicker title="Find a point" mode="single" onPick={showPoint} onClose={closeSheet} />
+      )}
+      {Array.isArray(openSheet) && (
+        <Sheet title="Which point?" onClose={closeSheet}>
+          <View>
+            {openSheet.map((point) => (
+              <PointRow
+                key={point.id}
+                point={point}
+                format={format}
+                onPress={() => selectPoint(point)}
+              />
+            ))}
+          </View>
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  drawing: {
+    position: 'absolute',
+    left: -OVERSCAN,
+    top: -OVERSCAN,
+    pointerEvents: 'none',
+    // Gives the drawing its own layer in the browser, so that moving it does not repaint it.
+    backfaceVisibility: 'hidden',
+  },
+  notice: {
+    position: 'absolute',
+    right: SPACING.sm,
+    bottom: TARGET_SIZE + SPACING.lg,
+    pointerEvents: 'none',
+  },
+});

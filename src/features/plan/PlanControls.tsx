@@ -1,0 +1,92 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Layers from 'lucide-react-native/icons/layers';
+import Minus from 'lucide-react-native/icons/minus';
+import Move from 'lucide-react-native/icons/move';
+import Plus from 'lucide-react-native/icons/plus';
+import Scan from 'lucide-react-native/icons/scan';
+import Search from 'lucide-react-native/icons/search';
+import { useState, type ReactElement } from 'react';
+
+import type { Rectangle, Size } from '@/reports/drawing/drawing';
+import { IconButton } from '@/ui/Button';
+import { Column, Row } from '@/ui/layout';
+import { createStyleHook, RADIUS, SPACING, TARGET_SIZE } from '@/ui/theme';
+
+import type { PlanViewport } from './usePlanViewport';
+
+interface PlanControlsProps {
+  onFind: () => void;
+  onShowLayers: () => void;
+  onFit: () => void;
+  onStep: PlanViewport['stepView'];
+}
+
+const BUTTON_COUNT = 6;
+const PAN_FRACTION = 1 / 3;
+const PAN_BUTTONS = [
+  { label: 'Pan west', icon: ArrowLeft, step: { x: PAN_FRACTION } },
+  { label: 'Pan north', icon: ArrowUp, step: { y: PAN_FRACTION } },
+  { label: 'Pan south', icon: ArrowDown, step: { y: -PAN_FRACTION } },
+  { label: 'Pan east', icon: ArrowRight, step: { x: -PAN_FRACTION } },
+];
+
+/** The part of a view of `size` that the main row of buttons covers. */
+export function getControlsArea(size: Size): Rectangle {
+  const width = BUTTON_COUNT * TARGET_SIZE + SPACING.md;
+  const height = TARGET_SIZE + SPACING.md;
+  return { x: size.width - width, y: size.height - height, width, height };
+}
+
+export function PlanControls({
+  onFind,
+  onShowLayers,
+  onFit,
+  onStep,
+}: PlanControlsProps): ReactElement {
+  const styles = useStyles();
+  const [hasPanButtons, setHasPanButtons] = useState(false);
+  return (
+    <Column gap="sm" style={styles.controls}>
+      <Row gap="none" style={styles.group}>
+        <IconButton label="Find a point" icon={Search} onPress={onFind} />
+        <IconButton label="Layers" icon={Layers} onPress={onShowLayers} />
+        <IconButton
+          label={hasPanButtons ? 'Hide pan buttons' : 'Show pan buttons'}
+          icon={Move}
+          variant={hasPanButtons ? 'secondary' : 'plain'}
+          onPress={() => setHasPanButtons(!hasPanButtons)}
+        />
+        <IconButton label="Fit all" icon={Scan} onPress={onFit} />
+        <IconButton label="Zoom in" icon={Plus} onPress={() => onStep({ factor: 2 })} />
+        <IconButton label="Zoom out" icon={Minus} onPress={() => onStep({ factor: 0.5 })} />
+      </Row>
+      {hasPanButtons && (
+        <Row gap="none" style={styles.group}>
+          {PAN_BUTTONS.map(({ label, icon, step }) => (
+            <IconButton key={label} label={label} icon={icon} onPress={() => onStep(step)} />
+          ))}
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  controls: {
+    position: 'absolute',
+    right: SPACING.sm,
+    bottom: SPACING.sm,
+    flexDirection: 'column-reverse',
+    alignItems: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  group: {
+    borderRadius: RADIUS.pill,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.background,
+  },
+}));

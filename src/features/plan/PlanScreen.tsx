@@ -1,0 +1,66 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useMemo, useState, type ReactElement } from 'react';
+
+import { usePoints } from '@/features/data';
+import { useCurrentProject } from '@/features/projects/currentProject';
+import { isPlotted } from '@/model/point';
+import { Button } from '@/ui/Button';
+import { Screen } from '@/ui/Screen';
+
+import { PlanView } from './PlanView';
+import { createPointPick, isPick, updateSelection, type PlanTarget } from './scene/planTarget';
+import { SelectionActions } from './SelectionActions';
+import { SelectionPanel } from './SelectionPanel';
+
+/** `?pointId=` opens the plan with that point selected and centred. */
+export function PlanScreen(): ReactElement {
+  const project = useCurrentProject();
+  const { pointId } = useLocalSearchParams<{ pointId?: string }>();
+  const points = usePoints(project.id).data;
+  const [tapped, setTapped] = useState<{ targets: PlanTarget[]; updatedAt: number } | null>(null);
+  const { updatedAt } = project;
+  const setSelection = (targets: PlanTarget[]): void => setTapped({ targets, updatedAt });
+
+  // After an edit, a project point is read again. Any other target may have moved and is dropped.
+  const selection = useMemo(() => {
+    const pickPoint = (id: string): PlanTarget[] => {
+      const point = points?.findById(id);
+      return point && isPlotted(point) ? [createPointPick(point)] : [];
+    };
+    if (!tapped) return pointId ? pickPoint(pointId) : [];
+    return tapped.targets.flatMap((target) => {
+      if (isPick(target) && target.point) return pickPoint(target.point.id);
+      return tapped.updatedAt === updatedAt ? [target] : [];
+    });
+  }, [tapped, pointId, points, updatedAt]);
+
+  const hasSelection = selection.length > 0;
+  return (
+    <Screen
+      title="Plan"
+      subtitle={hasSelection ? project.name : 'Tap a point for details, or two to measure'}
+      actions={hasSelection && <SelectionActions selection={selection} onChange={setSelection} />}
+      isFullBleed
+    >
+      <PlanView
+        selection={selection}
+        canPickLines
+        onSelect={(target) => setSelection(updateSelection(selection, target))}
+        emptyActions={
+          <>
+            <Button
+              label="Capture a point"
+              variant="primary"
+              onPress={() => router.push(`/project/${project.id}/capture`)}
+            />
+            <Button
+              label="Import a file"
+              onPress={() => router.push(`/project/${project.id}/import`)}
+            />
+          </>
+        }
+      />
+      {hasSelection && <SelectionPanel selection={selection} onClear={() => setSelection([])} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,72 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { useProjectGrid } from '@/features/georeference/useProjectGrid';
+import { useCurrentProject, useDisplayFormat } from '@/features/projects/currentProject';
+import { formatQuantity } from '@/quantities/formatQuantity';
+import { IconButton } from '@/ui/Button';
+import { Row } from '@/ui/layout';
+import { Text } from '@/ui/Text';
+import { createStyleHook, MAX_CONTENT_WIDTH, SPACING } from '@/ui/theme';
+
+import { describeSelection, type LabelledQuantity } from './scene/describeSelection';
+import { isPick, type PlanTarget } from './scene/planTarget';
+
+interface SelectionPanelProps {
+  selection: readonly PlanTarget[];
+  onClear: () => void;
+}
+
+/** The coordinates of one position, or the measurements of a line. */
+export function SelectionPanel({ selection, onClear }: SelectionPanelProps): ReactElement {
+  const styles = useStyles();
+  const format = useDisplayFormat();
+  const grid = useProjectGrid(useCurrentProject().georeference);
+  const { title, mainValues, otherValues } = describeSelection(selection, format.axisOrder, grid);
+  const renderValue = (quantity: LabelledQuantity, isMain: boolean): ReactElement => (
+    <View key={quantity.label} accessible style={styles.value}>
+      <Text variant="label">{quantity.label}</Text>
+      <Text variant={isMain ? 'heading' : 'strong'} color={isMain ? 'accent' : 'text'} selectable>
+        {formatQuantity(quantity, format)}
+      </Text>
+    </View>
+  );
+  return (
+    <ScrollView tabIndex={0} style={styles.panel} contentContainerStyle={styles.content}>
+      <View role="status" aria-live="polite">
+        <Row style={styles.header}>
+          <Text variant="heading" role="heading" aria-level={2} numberOfLines={2}>
+            {title}
+          </Text>
+          <IconButton label="Clear selection" icon={X} onPress={onClear} />
+        </Row>
+        <View style={styles.values}>
+          {mainValues.map((quantity) => renderValue(quantity, true))}
+          {otherValues.map((quantity) => renderValue(quantity, false))}
+          {selection.length === 1 && isPick(selection[0]) && (
+            <Text variant="label" style={styles.hint}>
+              Tap another point to measure to it
+            </Text>
+          )}
+        </View>
+      </View>
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  panel: { flexGrow: 0, maxHeight: '50%', borderTopWidth: 1, borderColor: colors.rule },
+  content: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.xs,
+    paddingBottom: SPACING.md,
+  },
+  header: { justifyContent: 'space-between' },
+  values: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.xs },
+  value: { minWidth: '50%', paddingRight: SPACING.sm },
+  hint: { flexGrow: 1, flexBasis: '50%', alignSelf: 'center' },
+}));

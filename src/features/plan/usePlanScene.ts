@@ -1,0 +1,83 @@
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { create } from 'zustand';
+
+import { computeBounds } from '@/domain/geometry/plane';
+import { runJob, type Job } from '@/domain/job';
+import { usePoints, useStore } from '@/features/data';
+import { useCurrentProject, useDisplayFormat } from '@/features/projects/currentProject';
+import { isPlotted } from '@/model/point';
+import { UnreadableRecordError } from '@/storage/errors';
+
+import { buildCalculationLayers, buildDatasetLayers } from './scene/buildLayers';
+import type { PlanLayer } from './scene/planLayer';
+import type { PlanScene } from './scene/planScene';
+import { createPointTree } from './scene/pointTree';
+
+/** Shared by the plan and its pickers, and kept until the app closes. */
+const useLayerStore = create<{ hiddenIds: ReadonlySet<string> }>(() => ({
+  hiddenIds: new Set(['codes', 'elevations']),
+}));
+
+export function setLayerVisibility(id: string, isVisible: boolean): void {
+  const hiddenIds = new Set(useLayerStore.getState().hiddenIds);
+  if (isVisible) hiddenIds.delete(id);
+  else hiddenIds.add(id);
+  useLayerStore.setState({ hiddenIds });
+}
+
+/** An unreadable record, which the store reports elsewhere, does not hide the rest of the plan. */
+async function loadLayers<Item>(
+  summaries: { id: string }[],
+  readRecord: (id: string) => Promise<Item | null>,
+  buildLayers: (record: Item) => Job<PlanLayer[]>,
+  signal: AbortSignal,
+): Promise<PlanLayer[]> {
+  const layers: PlanLayer[][] = [];
+  for (const { id } of summaries) {
+    const record = await readRecord(id).catch((error: unknown) => {
+      if (error instanceof UnreadableRecordError) return null;
+      throw error;
+    });
+    if (record) layers.push(await runJob(buildLayers(record), { signal }));
+  }
+  return layers.flat();
+}
+
+/** `scene` is null until the current project's points, figures and datasets have loaded. */
+export function usePlanScene(): { scene: PlanScene | null; error: Error | null } {
+  const store = useStore();
+  const projectId = useCurrentProject().id;
+  const format = useDisplayFormat();
+  const { hiddenIds } = useLayerStore();
+  const points = usePoints(projectId);
+  const figures = useQuery({
+    queryKey: ['calculations', projectId, 'planLayers', format],
+    queryFn: async ({ signal }) =>
+      loadLayers(
+        await store.listCalculations(projectId),
+        store.getCalculation,
+        (calculation) => buildCalculationLayers(calculation, format),
+        signal,
+      ),
+  });
+  const datasets = useQuery({
+    queryKey: ['datasets', projectId, 'planLayers', format],
+    queryFn: async ({ signal }) =>
+      loadLayers(
+        await store.listDatasets(projectId),
+        store.getDataset,
+        (dataset) => buildDatasetLayers(dataset, format),
+        signal,
+      ),
+  });
+  const pointIndex = useMemo(() => {
+    const plotted = points.data?.all.filter(isPlotted);
+    return plotted && { pointTree: createPointTree(plotted), pointBounds: computeBounds(plotted) };
+  }, [points.data]);
+  const scene = useMemo(() => {
+    if (!pointIndex || !figures.data || !datasets.data) return null;
+    return { ...pointIndex, layers: [...figures.data, ...datasets.data], hiddenIds };
+  }, [pointIndex, figures.data, datasets.data, hiddenIds]);
+  return { scene, error: points.error ?? figures.error ?? datasets.error };
+}
