@@ -12,6 +12,7 @@ export interface ChoiceOption<Value> {
 
 interface ChoiceProps<Value> {
   label: string;
+  accessibilityLabel?: string;
   isLabelHidden?: boolean;
   hint?: string;
   /** `tab` switches the content below it; the default, `radio`, sets a value. */
@@ -25,6 +26,7 @@ interface ChoiceProps<Value> {
 /** A segmented control. Options wrap onto further lines where they do not fit. */
 export function Choice<Value extends string | number>({
   label,
+  accessibilityLabel = label,
   isLabelHidden,
   hint,
   role = 'radio',
@@ -37,7 +39,11 @@ export function Choice<Value extends string | number>({
   return (
     <Column gap="xs">
       {!isLabelHidden && !isTab && <Text variant="label">{label}</Text>}
-      <View role={isTab ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
+      <View
+        role={isTab ? 'tablist' : 'radiogroup'}
+        aria-label={accessibilityLabel}
+        style={styles.track}
+      >
         {options.map((option) => {
           const isSelected = option.value === value;
           return (

@@ -12,11 +12,18 @@ interface DisclosureProps {
   title: string;
   /** Opens the section whenever this becomes true. The user can still close it. */
   shouldOpen?: boolean;
+  /** Keeps the section open, for example while it holds an error. */
+  isForcedOpen?: boolean;
   children: ReactNode;
 }
 
 /** A collapsed section for options that most users never need. */
-export function Disclosure({ title, shouldOpen = false, children }: DisclosureProps): ReactElement {
+export function Disclosure({
+  title,
+  shouldOpen = false,
+  isForcedOpen,
+  children,
+}: DisclosureProps): ReactElement {
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(shouldOpen);
   const [previousShouldOpen, setPreviousShouldOpen] = useState(shouldOpen);
@@ -24,6 +31,7 @@ export function Disclosure({ title, shouldOpen = false, children }: DisclosurePr
     setPreviousShouldOpen(shouldOpen);
     if (shouldOpen) setIsOpen(true);
   }
+  if (isForcedOpen && !isOpen) setIsOpen(true);
   return (
     <Column gap="none" style={styles.section}>
       <Pressable

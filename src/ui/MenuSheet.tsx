@@ -32,9 +32,9 @@ export function MenuSheet({ title, items, onClose }: MenuSheetProps): ReactEleme
   return (
     <Sheet title={title} onClose={onClose}>
       <View>
-        {items.map((item) => (
+        {items.map((item, index) => (
           <ListRow
-            key={item.label}
+            key={index}
             title={item.label}
             detail={item.disabledReason ?? item.detail}
             icon={item.icon}

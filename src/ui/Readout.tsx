@@ -17,27 +17,31 @@ const MAX_LARGE_VALUE_LENGTH = 11;
 /** The screen's answer. The first value is the largest. Children use the `onReadout` colours. */
 export function Readout({
   values,
+  isMuted,
   children,
 }: {
   values: LabelledValue[];
+  /** For values that are no longer current. */
+  isMuted?: boolean;
   children?: ReactNode;
 }): ReactElement {
   const styles = useStyles();
+  const labelColor = isMuted ? 'mutedText' : 'onReadoutMuted';
   return (
-    <View style={styles.readout}>
+    <View style={[styles.readout, isMuted && styles.muted]}>
       {values.map(({ label, value, unit }, index) => (
         <View key={label} accessible style={index === 0 ? styles.firstValue : styles.value}>
-          <Text variant="label" color="onReadoutMuted">
+          <Text variant="label" color={labelColor}>
             {label}
           </Text>
           <Text
             variant={index === 0 && value.length <= MAX_LARGE_VALUE_LENGTH ? 'readout' : 'title'}
-            color="onReadout"
+            color={isMuted ? 'mutedText' : 'onReadout'}
             maxFontSizeMultiplier={1.2}
             selectable
           >
             {value}
-            {unit ? <Text variant="heading" color="onReadoutMuted">{` ${unit}`}</Text> : null}
+            {unit ? <Text variant="heading" color={labelColor}>{` ${unit}`}</Text> : null}
           </Text>
         </View>
       ))}
@@ -73,6 +77,7 @@ const useStyles = createStyleHook((colors) => ({
     borderRadius: RADIUS.panel,
     backgroundColor: colors.readout,
   },
+  muted: { backgroundColor: colors.surface },
   firstValue: { width: '100%' },
   value: { flexGrow: 1, maxWidth: '100%' },
   line: {

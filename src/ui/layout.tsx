@@ -1,10 +1,10 @@
-import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import type { ComponentPropsWithRef, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from './Text';
 import { SPACING } from './theme';
 
-interface ColumnProps extends ComponentProps<typeof View> {
+interface ColumnProps extends ComponentPropsWithRef<typeof View> {
   gap?: keyof typeof SPACING | 'none';
   /** Takes the free space along its parent's axis. */
   isExpanded?: boolean;

@@ -10,7 +10,7 @@ import { createId } from '@/model/id';
 import { formatTrimmed } from '@/quantities/formatNumber';
 import { METRES_PER_UNIT, type EntryFormat } from '@/quantities/units';
 
-import type { DraftTexts, PointTexts, RowTexts } from './definition';
+import type { CalculatorDefinition, DraftTexts, PointTexts, RowTexts } from './definition';
 import type { ColumnField, Field, Fields, TableField } from './fields';
 
 export const BLANK_POINT: PointValue = { type: 'point', name: '', e: '', n: '', z: '', link: null };
@@ -49,6 +49,14 @@ export function createDraft(fields: Fields, format: EntryFormat, texts: DraftTex
   return { format, distanceBasis: null, values };
 }
 
+export function createExampleDraft({ fields, example }: CalculatorDefinition): Draft {
+  return createDraft(
+    fields,
+    { angleFormat: 'dms', lengthUnit: 'm', decimalSeparator: '.' },
+    example.texts,
+  );
+}
+
 export function createLinkedPoint(link: PointSnapshot, format: EntryFormat): PointValue {
   const formatCoordinate = (metres: number | null): string =>
     metres === null ? '' : formatTrimmed(metres / METRES_PER_UNIT[format.lengthUnit], 4);
@@ -56,20 +64,40 @@ export function createLinkedPoint(link: PointSnapshot, format: EntryFormat): Poi
   return { type: 'point', name: link.name, e, n, z, link };
 }
 
-/** True when nothing has been typed in the row. Choices and toggles do not count. */
-export function isBlankRow(table: TableField, row: DraftRow): boolean {
-  for (const key in table.columns) {
-    const column = table.columns[key];
-    const cell = row.cells[key];
-    if (column.kind === 'choice' || column.kind === 'toggle') continue;
-    if (column.kind === 'point') {
-      const { name, e, n, z } = cell as PointValue;
-      if ((name + e + n + z).trim() !== '') return false;
-    } else if ((cell as string).trim() !== '' && cell !== column.defaultText) {
-      return false;
-    }
+/** Choices and toggles do not count as typed. */
+function isBlankValue(field: Field, value: DraftValue): boolean {
+  if (typeof value !== 'object') {
+    if (field.kind === 'choice' || typeof value === 'boolean') return true;
+    return value.trim() === '' || ('defaultText' in field && value === field.defaultText);
   }
+  switch (value.type) {
+    case 'point':
+      return (value.name + value.e + value.n + value.z).trim() === '';
+    case 'pointSet':
+      return value.points.length === 0;
+    case 'dataset':
+      return value.link === null;
+    case 'table':
+      return value.rows.every((row) => isBlankRow(field as TableField, row));
+  }
+}
+
+export function isDefaultValue(field: Field, value: DraftValue): boolean {
+  const isSwitch = field.kind === 'choice' || field.kind === 'toggle';
+  return isSwitch ? value === createValue(field) : isBlankValue(field, value);
+}
+
+function areValuesBlank(fields: Fields, values: Draft['values']): boolean {
+  for (const key in fields) if (!isBlankValue(fields[key], values[key])) return false;
   return true;
+}
+
+export function isBlankRow(table: TableField, row: DraftRow): boolean {
+  return areValuesBlank(table.columns, row.cells);
+}
+
+export function isBlankDraft(fields: Fields, draft: Draft): boolean {
+  return areValuesBlank(fields, draft.values);
 }
 
 /** Fields with their values. A table row's scope has the draft's scope as its parent. */
@@ -87,4 +115,22 @@ export function isFieldVisible(field: Field, scope: Scope): boolean {
     if (!isMatched || !isFieldVisible(owner.fields[key], owner)) return false;
   }
   return true;
+}
+
+/** The columns that top-level fields do not hide. A row can still hide some of its own. */
+export function listVisibleColumns(table: TableField, scope: Scope): [string, ColumnField][] {
+  return Object.entries(table.columns).filter(([, column]) => {
+    const conditions = Object.entries(column.visibleWhen ?? {}).filter(
+      ([key]) => !(key in table.columns),
+    );
+    return isFieldVisible({ ...column, visibleWhen: Object.fromEntries(conditions) }, scope);
+  });
+}
+
+export function hasAngleField(fields: Fields): boolean {
+  return Object.values(fields).some((field) =>
+    field.kind === 'table'
+      ? hasAngleField(field.columns)
+      : field.kind === 'bearing' || field.kind === 'angle',
+  );
 }

@@ -8,6 +8,7 @@ import type {
   PointValue,
   TableValue,
 } from '@/model/draft';
+import { formatCount } from '@/quantities/formatText';
 import { parseEntry } from '@/quantities/parseEntry';
 import type { EntryFormat } from '@/quantities/units';
 
@@ -86,7 +87,6 @@ function parseTable(
   parent: Scope,
   state: ParseState,
 ): unknown[] {
-  const noun = table.rowLabel.toLowerCase();
   const parsedRows: unknown[] = [];
   rows.forEach((row, index) => {
     if (isBlankRow(table, row)) return;
@@ -96,7 +96,7 @@ function parseTable(
     parsedRows.push(parsedRow);
   });
   if (parsedRows.length < table.minRows) {
-    const message = `Enter at least ${table.minRows} ${noun}${table.minRows === 1 ? '' : 's'}`;
+    const message = `Enter at least ${formatCount(table.minRows, formatRowNoun(table))}`;
     state.errors.push({ code: 'tooFewRows', path, message });
   } else if (parsedRows.length > table.maxRows) {
     state.errors.push({ code: 'tooManyRows', path, message: describeRowLimit(table) });
@@ -104,8 +104,13 @@ function parseTable(
   return parsedRows;
 }
 
-export function describeRowLimit({ maxRows, rowLabel }: TableField): string {
-  return `This table holds at most ${maxRows} ${rowLabel.toLowerCase()}s`;
+/** The row label for use inside a sentence. An abbreviation such as PI keeps its capitals. */
+export function formatRowNoun({ rowLabel }: TableField): string {
+  return rowLabel.replace(/^[A-Z](?![A-Z])/, (letter) => letter.toLowerCase());
+}
+
+export function describeRowLimit(table: TableField): string {
+  return `This table holds at most ${formatCount(table.maxRows, formatRowNoun(table))}`;
 }
 
 function parseValue(
@@ -126,7 +131,7 @@ function parseValue(
     case 'pointSet': {
       const { points } = value as PointSetValue;
       if (points.length < field.minCount) {
-        const message = `Choose at least ${field.minCount} point${field.minCount === 1 ? '' : 's'}`;
+        const message = `Choose at least ${formatCount(field.minCount, 'point')}`;
         state.errors.push({ code: 'tooFewPoints', path, message });
       }
       return points;

@@ -65,3 +65,16 @@ export function resolveUsedContext(
     scale: groups.length > 0 ? resolveScale(groups, chosenBasis, project) : null,
   };
 }
+
+/** Factors that differ by less move a point by under 0.1 mm in 100 km. JavaScript engines differ more finely. */
+const FACTOR_TOLERANCE = 1e-9;
+
+export function isSameContext(first: UsedContext, second: UsedContext): boolean {
+  const toleranceKeys = Object.keys(first.tolerances ?? {}) as (keyof Tolerances)[];
+  const factorDifference = (first.scale?.combinedFactor ?? 0) - (second.scale?.combinedFactor ?? 0);
+  return (
+    toleranceKeys.every((key) => first.tolerances?.[key] === second.tolerances?.[key]) &&
+    first.scale?.basis === second.scale?.basis &&
+    Math.abs(factorDifference) < FACTOR_TOLERANCE
+  );
+}

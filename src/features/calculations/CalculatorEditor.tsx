@@ -1,0 +1,124 @@
+import Share from 'lucide-react-native/icons/share';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { applyDraftEdit } from '@/calculators/core/editDraft';
+import { SaveGuard } from '@/features/autosave/SaveGuard';
+import { describeSaveState } from '@/features/autosave/useAutosave';
+import { useCurrentProject } from '@/features/projects/currentProject';
+import { useFileExport } from '@/features/sharing/useFileExport';
+import { CSV_MIME_TYPE } from '@/formats/csv/writeCsv';
+import { buildFileName } from '@/formats/fileName';
+import { renderReportCsv } from '@/reports/renderReportCsv';
+import type { Suggestion } from '@/reports/report';
+import { Button } from '@/ui/Button';
+import { EmptyState } from '@/ui/EmptyState';
+import { showToast } from '@/ui/overlay/toast';
+import { Screen } from '@/ui/Screen';
+import { ScrollArea } from '@/ui/ScrollArea';
+import { createStyleHook, useIsWideLayout } from '@/ui/theme';
+
+import { getCalculatorIcon } from './calculatorIcons';
+import { CalculatorMenu } from './CalculatorMenu';
+import { CalculatorInputs } from './inputs/CalculatorInputs';
+import { ResultView } from './result/ResultView';
+import { useCalculationEditor, type EditorOptions } from './useCalculationEditor';
+import { useStaleReason } from './useStaleReason';
+
+/** The one screen that serves every calculator definition. */
+export function CalculatorEditor(options: EditorOptions): ReactElement {
+  const { definition, createdAt } = options;
+  const styles = useStyles();
+  const isWide = useIsWideLayout();
+  const projectName = useCurrentProject().name;
+  const exportFile = useFileExport();
+  const editor = useCalculationEditor(options);
+  const { form, autosave, format } = editor;
+  const { draft, result } = form.values;
+  const staleReason = useStaleReason(definition, form.values);
+  const exportDisabledReason = result
+    ? staleReason && 'The result is stale. Calculate again to export it.'
+    : 'Calculate first, then export.';
+
+  const exportCsv = (): void => {
+    if (!result) return;
+    void exportFile(() => ({
+      name: buildFileName({
+        projectName,
+        type: definition.type,
+        time: Date.now(),
+        extension: 'csv',
+      }),
+      mimeType: CSV_MIME_TYPE,
+      content: renderReportCsv(result.report, format),
+    }));
+  };
+  const saveCalculation = async (): Promise<void> => {
+    if (await autosave.saveNow()) showToast({ message: `Saved in ${projectName}` });
+  };
+  const applySuggestion = ({ edits }: Suggestion): void =>
+    editor.applyDraft(
+      edits.reduce((edited, edit) => applyDraftEdit(definition.fields, edited, edit), draft),
+      'Change applied',
+    );
+
+  const resultView = result && (
+    <ResultView
+      report={result.report}
+      format={format}
+      staleReason={staleReason}
+      resultCount={editor.resultCount}
+      onApplySuggestion={applySuggestion}
+    />
+  );
+  return (
+    <Screen
+      title={definition.label}
+      subtitle={describeSaveState(autosave, createdAt !== null)}
+      isFullBleed
+      headerActions={
+        <>
+          <Button label="Save" variant="plain" onPress={saveCalculation} />
+          <CalculatorMenu editor={editor} exportDisabledReason={exportDisabledReason} />
+        </>
+      }
+      actions={
+        <>
+          <Button
+            label="Export CSV"
+            icon={Share}
+            disabledReason={exportDisabledReason}
+            onPress={exportCsv}
+          />
+          <Button label="Calculate" variant="primary" isExpanded onPress={editor.calculateResult} />
+        </>
+      }
+    >
+      <SaveGuard autosave={autosave} />
+      <View style={styles.panes}>
+        <ScrollArea>
+          <CalculatorInputs definition={definition} editor={editor} />
+          {!isWide && resultView}
+        </ScrollArea>
+        {isWide && (
+          <View style={styles.resultPane}>
+            <ScrollArea>
+              {resultView ?? (
+                <EmptyState
+                  icon={getCalculatorIcon(definition.type)}
+                  title="No result yet"
+                  message="Fill in the inputs and choose Calculate."
+                />
+              )}
+            </ScrollArea>
+          </View>
+        )}
+      </View>
+    </Screen>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  panes: { flex: 1, flexDirection: 'row' },
+  resultPane: { flex: 1, borderLeftWidth: 1, borderColor: colors.rule },
+}));

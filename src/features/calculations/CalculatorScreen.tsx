@@ -1,0 +1,70 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+
+import type { CalculatorDefinition } from '@/calculators/core/definition';
+import { createDraft } from '@/calculators/core/draft';
+import { migrateDraft } from '@/calculators/core/migrateDraft';
+import { findCalculator } from '@/calculators/registry';
+import { useCalculation, useCalculations } from '@/features/data';
+import { useCurrentProject, useEntryFormat } from '@/features/projects/currentProject';
+import { MessageScreen, NotFoundScreen, QueryFallbackScreen } from '@/features/shell/MessageScreen';
+import type { CalculationSummary } from '@/model/calculation';
+
+import { CalculatorEditor } from './CalculatorEditor';
+
+/** "Traverse 1", "Traverse 2", and so on. */
+export function findDefaultTitle(
+  { label }: CalculatorDefinition,
+  calculations: readonly CalculationSummary[],
+): string {
+  const titles = new Set(calculations.map(({ title }) => title));
+  let number = 1;
+  while (titles.has(`${label} ${number}`)) number++;
+  return `${label} ${number}`;
+}
+
+/** Opens the stored calculation, or a new one of the route's `type` that is stored once edited. */
+export function CalculatorScreen(): ReactElement {
+  const { calculationId, type } = useLocalSearchParams<{ calculationId: string; type?: string }>();
+  const format = useEntryFormat();
+  const query = useCalculation(calculationId);
+  const summaries = useCalculations(useCurrentProject().id);
+  const stored = query.data;
+
+  // The editor restarts when anything else, such as an update of dependents, writes the record.
+  const [ownWriteTimes] = useState(() => new Set<number>());
+  const [externalWriteTime, setExternalWriteTime] = useState<number>();
+  if (stored && stored.updatedAt !== externalWriteTime && !ownWriteTimes.has(stored.updatedAt)) {
+    ownWriteTimes.clear();
+    setExternalWriteTime(stored.updatedAt);
+  }
+
+  if (stored === undefined) return <QueryFallbackScreen query={query} />;
+  if (!summaries.data) return <QueryFallbackScreen query={summaries} />;
+  const definition = findCalculator(stored?.type ?? type ?? '');
+  if (!definition && !stored) return <NotFoundScreen />;
+  const storedDraft = definition && stored && migrateDraft(definition, stored);
+  if (!definition || (stored && !storedDraft)) {
+    return (
+      <MessageScreen
+        title="Update the app"
+        message="A newer version of the app saved this calculation. It has been left as it is."
+      />
+    );
+  }
+  return (
+    <CalculatorEditor
+      key={`${calculationId} ${externalWriteTime}`}
+      calculationId={calculationId}
+      definition={definition}
+      createdAt={stored?.createdAt ?? null}
+      getInitialValues={() => ({
+        title: stored?.title ?? findDefaultTitle(definition, summaries.data),
+        draft: storedDraft ?? createDraft(definition.fields, format),
+        result: stored?.result ?? null,
+        computedDraft: stored?.status === 'computed' ? (storedDraft ?? null) : null,
+      })}
+      onWrite={(time) => ownWriteTimes.add(time)}
+    />
+  );
+}

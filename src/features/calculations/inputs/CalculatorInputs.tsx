@@ -1,0 +1,138 @@
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
+
+import { convertDraft } from '@/calculators/core/convertDraft';
+import type { CalculatorDefinition } from '@/calculators/core/definition';
+import {
+  createExampleDraft,
+  createLinkedPoint,
+  hasAngleField,
+  isBlankDraft,
+} from '@/calculators/core/draft';
+import { setValue } from '@/calculators/core/editDraft';
+import { parseInput } from '@/calculators/core/parseInput';
+import { usePoints } from '@/features/data';
+import { useCurrentProject } from '@/features/projects/currentProject';
+import { UNIT_CHOICES } from '@/features/settings/UnitChoices';
+import { MAX_CALCULATION_TITLE_LENGTH } from '@/model/calculation';
+import { createSnapshot, isPlotted } from '@/model/point';
+import { LENGTH_UNIT_SYMBOLS, type EntryFormat } from '@/quantities/units';
+import { Button } from '@/ui/Button';
+import { Choice } from '@/ui/Choice';
+import { Column } from '@/ui/layout';
+import { Notice } from '@/ui/Notice';
+import { showToast } from '@/ui/overlay/toast';
+import { TextField } from '@/ui/TextField';
+
+import type { CalculationEditor } from '../useCalculationEditor';
+import { DistanceBasisChoice } from './DistanceBasisChoice';
+import { ErrorAnchor } from './ErrorAnchor';
+import { FieldList } from './FieldList';
+import { InputContext, type InputEnvironment } from './inputContext';
+
+interface CalculatorInputsProps {
+  definition: CalculatorDefinition;
+  editor: CalculationEditor;
+}
+
+function useEnvironment(
+  { form, format: displayFormat }: CalculationEditor,
+  projectId: string,
+): InputEnvironment {
+  const { getValues, updateDraft } = form;
+  const entryFormat = form.values.draft.format;
+  const points = usePoints(projectId).data;
+  return useMemo(
+    () => ({
+      entryFormat,
+      displayFormat,
+      findPointValue: (name) => {
+        const point = points?.findByName(name);
+        return point && isPlotted(point)
+          ? createLinkedPoint(createSnapshot(point), entryFormat)
+          : null;
+      },
+      getDraft: () => getValues().draft,
+      updateDraft,
+      changeValue: (path, value) => updateDraft((draft) => setValue(draft, path, value), path),
+    }),
+    [entryFormat, displayFormat, points, getValues, updateDraft],
+  );
+}
+
+export function CalculatorInputs({ definition, editor }: CalculatorInputsProps): ReactElement {
+  const { fields } = definition;
+  const { form, format } = editor;
+  const {
+    errors,
+    values: { title, draft },
+  } = form;
+  const environment = useEnvironment(editor, useCurrentProject().id);
+  const previewedDraft = useDeferredValue(definition.previewRows ? draft : null);
+  const previews = useMemo(
+    () =>
+      previewedDraft
+        ? definition.previewRows?.(parseInput(fields, previewedDraft).input)
+        : undefined,
+    [definition, fields, previewedDraft],
+  );
+
+  const changeFormat = (change: Partial<EntryFormat>): void => {
+    const converted = convertDraft(fields, draft, { ...draft.format, ...change });
+    if (converted.blockingText === null) form.updateDraft(() => converted.draft);
+    else
+      showToast({
+        message: `Correct or clear ${converted.blockingText} first: it cannot be converted.`,
+        isError: true,
+      });
+  };
+  const loadExample = (): void => {
+    form.setValues({ title: definition.example.title });
+    editor.applyDraft(convertDraft(fields, createExampleDraft(definition), draft.format).draft);
+  };
+
+  const projectUnit = LENGTH_UNIT_SYMBOLS[format.lengthUnit];
+  return (
+    <InputContext value={environment}>
+      <Column>
+        <TextField
+          label="Title"
+          maxLength={MAX_CALCULATION_TITLE_LENGTH}
+          value={title}
+          onChangeText={(text) => form.setValues({ title: text })}
+        />
+        {draft.format.lengthUnit !== format.lengthUnit && (
+          <Notice
+            status="info"
+            message={`These inputs were typed in ${LENGTH_UNIT_SYMBOLS[draft.format.lengthUnit]}. Results are in ${projectUnit}.`}
+          >
+            <Button
+              label={`Convert inputs to ${projectUnit}`}
+              onPress={() => changeFormat({ lengthUnit: format.lengthUnit })}
+            />
+          </Notice>
+        )}
+        {hasAngleField(fields) && (
+          <Choice
+            label="Angle format"
+            options={UNIT_CHOICES.angleFormat.options}
+            value={draft.format.angleFormat}
+            onChange={(angleFormat) => changeFormat({ angleFormat })}
+          />
+        )}
+      </Column>
+      <FieldList fields={fields} values={draft.values} errors={errors} previews={previews} />
+      {definition.usesScale === 'choice' && (
+        <DistanceBasisChoice definition={definition} draft={draft} />
+      )}
+      {errors.message && (
+        <ErrorAnchor firstError={errors}>
+          <Notice status="danger" message={errors.message} />
+        </ErrorAnchor>
+      )}
+      {isBlankDraft(fields, draft) && (
+        <Button label="Try an example" icon={Lightbulb} onPress={loadExample} />
+      )}
+    </InputContext>
+  );
+}

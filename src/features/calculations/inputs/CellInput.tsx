@@ -1,0 +1,91 @@
+import type { ReactElement } from 'react';
+
+import type { ValuePath } from '@/calculators/core/editDraft';
+import type { ColumnField } from '@/calculators/core/fields';
+import type { PointPart } from '@/calculators/core/tableSlots';
+import type { CellValue, PointValue } from '@/model/draft';
+import { Choice } from '@/ui/Choice';
+import { FieldError } from '@/ui/FieldError';
+import { NumberField } from '@/ui/NumberField';
+import { TextField } from '@/ui/TextField';
+import { Toggle } from '@/ui/Toggle';
+
+import type { ErrorTree } from '../errorTree';
+import { useInputEnvironment } from './inputContext';
+import { PointInput } from './PointInput';
+
+const MAX_TEXT_LENGTH = 2000;
+
+interface CellInputProps {
+  path: ValuePath;
+  field: ColumnField;
+  value: CellValue;
+  errors: ErrorTree | undefined;
+  accessibilityLabel: string;
+  isLabelHidden?: boolean;
+  onFocusChange?: (isFocused: boolean, part?: PointPart) => void;
+}
+
+/** The control for a value that can stand alone or in a table row. */
+export function CellInput({ path, field, value, errors, ...props }: CellInputProps): ReactElement {
+  const { entryFormat, changeValue } = useInputEnvironment();
+  const onChange = (newValue: CellValue): void => changeValue(path, newValue);
+  const { accessibilityLabel, isLabelHidden } = props;
+  const { label } = field;
+  // A table shows the hints of its columns once, above its rows.
+  const hint = path.length === 1 ? field.hint : undefined;
+  const error = errors?.message;
+  const textProps = {
+    ...props,
+    label,
+    hint,
+    error,
+    value: value as string,
+    onChangeText: onChange,
+  };
+  switch (field.kind) {
+    case 'point':
+      return (
+        <PointInput
+          {...props}
+          field={field}
+          hint={hint}
+          value={value as PointValue}
+          errors={errors}
+          onChange={onChange}
+        />
+      );
+    case 'text':
+      return <TextField {...textProps} autoCorrect={false} maxLength={MAX_TEXT_LENGTH} />;
+    case 'choice':
+    case 'toggle':
+      return (
+        <>
+          {field.kind === 'choice' ? (
+            <Choice
+              label={label}
+              accessibilityLabel={accessibilityLabel}
+              isLabelHidden={isLabelHidden}
+              hint={hint}
+              options={field.options}
+              value={value as string}
+              onChange={onChange}
+            />
+          ) : (
+            <Toggle
+              label={label}
+              accessibilityLabel={accessibilityLabel}
+              hint={hint}
+              value={value as boolean}
+              onChange={onChange}
+            />
+          )}
+          {error && <FieldError message={error} />}
+        </>
+      );
+    default:
+      return (
+        <NumberField {...textProps} kind={field.kind} sign={field.sign} format={entryFormat} />
+      );
+  }
+}

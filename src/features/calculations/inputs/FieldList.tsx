@@ -1,0 +1,149 @@
+import { memo, useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { isDefaultValue, isFieldVisible, type Scope } from '@/calculators/core/draft';
+import type { Field, Fields, RowPreviews } from '@/calculators/core/fields';
+import type {
+  CellValue,
+  DatasetValue,
+  Draft,
+  DraftValue,
+  PointSetValue,
+  TableValue,
+} from '@/model/draft';
+import { Disclosure } from '@/ui/Disclosure';
+import { Column } from '@/ui/layout';
+
+import { findFirstError, type ErrorTree } from '../errorTree';
+import { CellInput } from './CellInput';
+import { ErrorAnchor } from './ErrorAnchor';
+import { DatasetInput, PointSetInput } from './ProjectDataInputs';
+import { TableInput } from './TableInput';
+
+interface FieldInputProps {
+  fieldKey: string;
+  field: Field;
+  value: DraftValue;
+  errors: ErrorTree | undefined;
+  scope: Scope;
+  previews: RowPreviews | undefined;
+}
+
+const FieldInput = memo(function FieldInput({
+  fieldKey,
+  field,
+  value,
+  errors,
+  scope,
+  previews,
+}: FieldInputProps): ReactElement {
+  if (field.kind === 'table') {
+    const { rows } = value as TableValue;
+    return (
+      <TableInput
+        tableKey={fieldKey}
+        table={field}
+        rows={rows}
+        errors={errors}
+        scope={scope}
+        previews={previews}
+      />
+    );
+  }
+  return (
+    <ErrorAnchor firstError={findFirstError(errors)}>
+      {field.kind === 'pointSet' ? (
+        <PointSetInput
+          fieldKey={fieldKey}
+          field={field}
+          value={value as PointSetValue}
+          error={errors?.message}
+        />
+      ) : field.kind === 'dataset' ? (
+        <DatasetInput
+          fieldKey={fieldKey}
+          field={field}
+          value={value as DatasetValue}
+          error={errors?.message}
+        />
+      ) : (
+        <CellInput
+          path={[fieldKey]}
+          field={field}
+          value={value as CellValue}
+          errors={errors}
+          accessibilityLabel={field.label}
+        />
+      )}
+    </ErrorAnchor>
+  );
+});
+
+/** Splits `items` into runs of neighbours with equal keys. */
+function groupRuns<Item>(items: Item[], getKey: (item: Item) => unknown): Item[][] {
+  const runs: Item[][] = [];
+  items.forEach((item, index) => {
+    if (index > 0 && getKey(item) === getKey(items[index - 1])) runs[runs.length - 1].push(item);
+    else runs.push([item]);
+  });
+  return runs;
+}
+
+/** A scope with only the choices and toggles, which keeps its identity while text is typed. */
+function useVisibilityScope(fields: Fields, values: Draft['values']): Scope {
+  const switchKeys = Object.keys(fields).filter((key) =>
+    ['choice', 'toggle'].includes(fields[key].kind),
+  );
+  const switchesJson = JSON.stringify(values, switchKeys);
+  return useMemo(
+    () => ({ fields, values: JSON.parse(switchesJson) as Draft['values'] }),
+    [fields, switchesJson],
+  );
+}
+
+interface FieldListProps {
+  fields: Fields;
+  values: Draft['values'];
+  errors: ErrorTree;
+  previews: RowPreviews | undefined;
+}
+
+export function FieldList({ fields, values, errors, previews }: FieldListProps): ReactElement {
+  const scope = useVisibilityScope(fields, values);
+  const getSection = (key: string): string | undefined => fields[key].section;
+  const renderField = (key: string): ReactElement => (
+    <FieldInput
+      key={key}
+      fieldKey={key}
+      field={fields[key]}
+      value={values[key]}
+      errors={errors.children?.[key]}
+      scope={scope}
+      previews={fields[key].kind === 'table' ? previews : undefined}
+    />
+  );
+  const renderSection = (keys: string[]): ReactElement => (
+    <Disclosure
+      key={getSection(keys[0])}
+      title={getSection(keys[0]) ?? ''}
+      shouldOpen={keys.some((key) => !isDefaultValue(fields[key], values[key]))}
+      isForcedOpen={keys.some((key) => findFirstError(errors.children?.[key]))}
+    >
+      {keys.map(renderField)}
+    </Disclosure>
+  );
+  const visibleKeys = Object.keys(fields).filter((key) => isFieldVisible(fields[key], scope));
+  return (
+    <Column gap="lg">
+      {groupRuns(visibleKeys, (key) => getSection(key) === undefined).flatMap((keys) =>
+        getSection(keys[0]) === undefined ? (
+          keys.map(renderField)
+        ) : (
+          <View key={`section ${getSection(keys[0])}`}>
+            {groupRuns(keys, getSection).map(renderSection)}
+          </View>
+        ),
+      )}
+    </Column>
+  );
+}

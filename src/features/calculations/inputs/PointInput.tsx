@@ -1,0 +1,139 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { BLANK_POINT } from '@/calculators/core/draft';
+import type { PointField } from '@/calculators/core/fields';
+import {
+  listCoordinateParts,
+  POINT_PART_LABELS,
+  type PointPart,
+} from '@/calculators/core/tableSlots';
+import type { PointValue } from '@/model/draft';
+import { MAX_POINT_NAME_LENGTH } from '@/model/point';
+import { Button } from '@/ui/Button';
+import { FieldError } from '@/ui/FieldError';
+import { Column, Row } from '@/ui/layout';
+import { NumberField } from '@/ui/NumberField';
+import { Text } from '@/ui/Text';
+import { TextField } from '@/ui/TextField';
+
+import type { ErrorTree } from '../errorTree';
+import { useInputEnvironment } from './inputContext';
+import { PointValuePicker } from './PointValuePicker';
+import { getSlotStyle, getSlotWidth, SLOT_GAP } from './slotLayout';
+
+interface PointInputProps {
+  field: PointField;
+  accessibilityLabel: string;
+  /** In a table with a header row, only the cells are shown. */
+  isLabelHidden?: boolean;
+  hint?: string;
+  value: PointValue;
+  errors: ErrorTree | undefined;
+  onChange: (value: PointValue) => void;
+  onFocusChange?: (isFocused: boolean, part: PointPart) => void;
+}
+
+/** Typed coordinates, or a project point: by its name, from the list or on the plan. */
+export function PointInput({
+  field,
+  accessibilityLabel,
+  isLabelHidden,
+  hint,
+  value,
+  errors,
+  onChange,
+  onFocusChange,
+}: PointInputProps): ReactElement {
+  const { entryFormat, displayFormat, findPointValue } = useInputEnvironment();
+  const { fontScale } = useWindowDimensions();
+  const [isPicking, setIsPicking] = useState(false);
+  const [isNameEdited, setIsNameEdited] = useState(false);
+
+  // A name links only where no typed coordinate would be replaced.
+  const changeName = (name: string): void => {
+    const hasTypedCoordinates = !value.link && (value.e + value.n + value.z).trim() !== '';
+    setIsNameEdited(true);
+    onChange({ ...(hasTypedCoordinates ? value : (findPointValue(name) ?? BLANK_POINT)), name });
+  };
+  const changeCoordinate = (part: PointPart, text: string): void => {
+    const isLinkKept = part === 'z' && value.link?.z === null;
+    onChange({ ...value, [part]: text, link: isLinkKept ? value.link : null });
+  };
+  const namedPoint = isNameEdited && !value.link && findPointValue(value.name);
+
+  const renderPart = (part: PointPart): ReactElement => {
+    const label = POINT_PART_LABELS[part];
+    const props = {
+      label,
+      accessibilityLabel: `${accessibilityLabel} ${label}`,
+      isLabelHidden,
+      isTinted: value.link !== null && (part !== 'z' || value.link.z !== null),
+      value: value[part],
+      error: errors?.children?.[part]?.message,
+      onFocusChange: (isFocused: boolean) => onFocusChange?.(isFocused, part),
+    };
+    return (
+      <View key={part} style={getSlotStyle(getSlotWidth(field, part), fontScale)}>
+        {part === 'name' ? (
+          <TextField
+            {...props}
+            autoCapitalize="characters"
+            autoCorrect={false}
+            maxLength={MAX_POINT_NAME_LENGTH}
+            onChangeText={changeName}
+          />
+        ) : (
+          <NumberField
+            {...props}
+            kind="length"
+            format={entryFormat}
+            onChangeText={(text) => changeCoordinate(part, text)}
+          />
+        )}
+      </View>
+    );
+  };
+
+  return (
+    <Column gap="xs">
+      {!isLabelHidden && (
+        <Row style={styles.header}>
+          <Text variant="strong">{field.label}</Text>
+          <Button
+            label="Choose"
+            accessibilityLabel={`Choose ${accessibilityLabel}`}
+            icon={MapPin}
+            variant="plain"
+            onPress={() => setIsPicking(true)}
+          />
+        </Row>
+      )}
+      <View style={styles.parts}>
+        {['name' as const, ...listCoordinateParts(field, displayFormat.axisOrder)].map(renderPart)}
+      </View>
+      {errors?.message && <FieldError message={errors.message} />}
+      {namedPoint && (
+        <Button
+          label={`Use project point ${namedPoint.name}`}
+          onPress={() => onChange(namedPoint)}
+        />
+      )}
+      {hint && <Text variant="label">{hint}</Text>}
+      {isPicking && (
+        <PointValuePicker
+          title={accessibilityLabel}
+          mode="single"
+          onPick={([point]) => onChange(point)}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { justifyContent: 'space-between', marginVertical: -SLOT_GAP },
+  parts: { flexDirection: 'row', flexWrap: 'wrap', gap: SLOT_GAP },
+});

@@ -1,0 +1,25 @@
+import { createContext, use } from 'react';
+
+import type { ValuePath } from '@/calculators/core/editDraft';
+import type { FindPointValue } from '@/calculators/core/fillRows';
+import { requireValue } from '@/domain/outcome';
+import type { Draft, DraftValue } from '@/model/draft';
+import type { DisplayFormat, EntryFormat } from '@/quantities/units';
+
+import type { DraftForm } from '../useDraftForm';
+
+/** What every input needs. It does not change as the user types, so rows can be memoized. */
+export interface InputEnvironment {
+  entryFormat: EntryFormat;
+  displayFormat: DisplayFormat;
+  findPointValue: FindPointValue;
+  getDraft: () => Draft;
+  updateDraft: DraftForm['updateDraft'];
+  changeValue: (path: ValuePath, value: DraftValue) => void;
+}
+
+export const InputContext = createContext<InputEnvironment | null>(null);
+
+export function useInputEnvironment(): InputEnvironment {
+  return requireValue(use(InputContext), 'InputContext');
+}

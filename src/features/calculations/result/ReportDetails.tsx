@@ -1,0 +1,122 @@
+import Copy from 'lucide-react-native/icons/copy';
+import { memo, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { SketchView } from '@/features/sketch/SketchView';
+import { formatRichText } from '@/quantities/formatQuantity';
+import type { DisplayFormat } from '@/quantities/units';
+import { orderTable } from '@/reports/axisOrder';
+import type { Cell, Report, ReportTable } from '@/reports/report';
+import type { Sketch } from '@/reports/sketch';
+import { useServices } from '@/services/services';
+import { Button } from '@/ui/Button';
+import { DataTable } from '@/ui/DataTable';
+import { Column, Section } from '@/ui/layout';
+import { showToast } from '@/ui/overlay/toast';
+import { Pager } from '@/ui/Pager';
+import { ValueList } from '@/ui/Readout';
+import { Text } from '@/ui/Text';
+
+import { formatCell, formatReportValues, getColumnUnit } from './formatReport';
+
+const SKETCHES_PER_PAGE = 3;
+
+function SketchPages({
+  sketches,
+  format,
+}: {
+  sketches: Sketch[];
+  format: DisplayFormat;
+}): ReactElement {
+  const [requestedIndex, setPageIndex] = useState(0);
+  const pageIndex = requestedIndex * SKETCHES_PER_PAGE < sketches.length ? requestedIndex : 0;
+  const startIndex = pageIndex * SKETCHES_PER_PAGE;
+  return (
+    <Column>
+      {sketches.slice(startIndex, startIndex + SKETCHES_PER_PAGE).map((sketch, index) => (
+        <SketchView key={index} sketch={sketch} format={format} />
+      ))}
+      <Pager
+        label="sketches"
+        rowCount={sketches.length}
+        pageSize={SKETCHES_PER_PAGE}
+        pageIndex={pageIndex}
+        onChange={setPageIndex}
+      />
+    </Column>
+  );
+}
+
+export function ReportTableView({
+  table,
+  format,
+}: {
+  table: ReportTable;
+  format: DisplayFormat;
+}): ReactElement {
+  const { columns, rows } = useMemo(() => {
+    const ordered = orderTable(table, format.axisOrder);
+    return {
+      rows: ordered.rows,
+      columns: ordered.columns.map((column, index) => ({
+        label: column.label,
+        unit: getColumnUnit(column, format),
+        isText: column.kind === 'text',
+        formatCell: (row: Cell[]) => formatCell(row[index], column, format),
+      })),
+    };
+  }, [table, format]);
+  return (
+    <Section title={table.title}>
+      <DataTable label={table.title} columns={columns} items={rows} />
+    </Section>
+  );
+}
+
+function Passage({ title, text }: { title: string; text: string }): ReactElement {
+  const { clipboard } = useServices();
+  const copyText = (): Promise<void> =>
+    clipboard.writeText(text).then(
+      () => showToast({ message: 'Copied' }),
+      () => showToast({ message: 'Copy failed. Select the text and copy it.', isError: true }),
+    );
+  return (
+    <Section
+      title={title}
+      accessory={
+        <Button label="Copy" accessibilityLabel={`Copy ${title}`} icon={Copy} onPress={copyText} />
+      }
+    >
+      <Text selectable>{text}</Text>
+    </Section>
+  );
+}
+
+/** Everything under the answer. It renders after the answer has been painted. */
+export const ReportDetails = memo(function ReportDetails({
+  report,
+  format,
+}: {
+  report: Report;
+  format: DisplayFormat;
+}): ReactElement {
+  const { height } = useWindowDimensions();
+  // The spacer lets the answer scroll to the top before the details exist.
+  if (useDeferredValue<Report | null>(report, null) !== report) return <View style={{ height }} />;
+  const values = formatReportValues(report.values, format);
+  return (
+    <>
+      {report.sketches.length > 0 && <SketchPages sketches={report.sketches} format={format} />}
+      {values.length > 0 && <ValueList values={values} />}
+      {report.tables.map((table) => (
+        <ReportTableView key={table.key} table={table} format={format} />
+      ))}
+      {report.passages.map(({ title, text }) => (
+        <Passage key={title} title={title} text={formatRichText(text, format)} />
+      ))}
+      <Section title="Method">
+        <Text color="mutedText">{report.method}</Text>
+      </Section>
+    </>
+  );
+});

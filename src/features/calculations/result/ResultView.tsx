@@ -1,0 +1,81 @@
+import { useEffect, useRef, type ReactElement } from 'react';
+import type { View } from 'react-native';
+
+import { formatRichText } from '@/quantities/formatQuantity';
+import type { DisplayFormat } from '@/quantities/units';
+import type { Report, Suggestion } from '@/reports/report';
+import { Button } from '@/ui/Button';
+import { Column, Section } from '@/ui/layout';
+import { Notice } from '@/ui/Notice';
+import { Readout } from '@/ui/Readout';
+import { useRevealView } from '@/ui/ScrollArea';
+
+import { StatusBadge } from '../StatusBadge';
+import { formatReportValues } from './formatReport';
+import { ReportDetails } from './ReportDetails';
+
+interface ResultViewProps {
+  report: Report;
+  format: DisplayFormat;
+  staleReason: string | null;
+  /** The view scrolls to the result whenever this count increases. */
+  resultCount: number;
+  onApplySuggestion: (suggestion: Suggestion) => void;
+}
+
+export function ResultView({
+  report,
+  format,
+  staleReason,
+  resultCount,
+  onApplySuggestion,
+}: ResultViewProps): ReactElement {
+  const viewRef = useRef<View>(null);
+  const revealView = useRevealView();
+  useEffect(() => {
+    if (resultCount > 0) revealView(viewRef.current, 'start');
+  }, [resultCount, revealView]);
+  const isStale = staleReason !== null;
+  return (
+    <Column ref={viewRef} collapsable={false} role="region" aria-label="Result" gap="xl">
+      <Section title="Result" accessory={<StatusBadge status={isStale ? 'stale' : 'computed'} />}>
+        {isStale && (
+          <Notice status="warning" message={`${staleReason} Calculate again before you use it.`} />
+        )}
+        <Readout values={formatReportValues(report.headline, format)} isMuted={isStale} />
+        {report.checks.map(({ key, label, isPassed, detail }) => (
+          <Notice
+            key={key}
+            status={isStale ? 'info' : isPassed ? 'success' : 'danger'}
+            title={`${label}: ${isPassed ? 'pass' : 'fail'}`}
+            message={formatRichText(detail, format)}
+          />
+        ))}
+        {report.warnings.map(({ message }, index) => (
+          <Notice key={index} status="warning" message={formatRichText(message, format)} />
+        ))}
+        {!isStale &&
+          report.suggestions.map((suggestion, index) => {
+            const title = formatRichText(suggestion.title, format);
+            return (
+              <Notice
+                key={index}
+                status="info"
+                title={title}
+                message={formatRichText(suggestion.detail, format)}
+              >
+                {suggestion.edits.length > 0 && (
+                  <Button
+                    label="Apply"
+                    accessibilityLabel={`Apply: ${title}`}
+                    onPress={() => onApplySuggestion(suggestion)}
+                  />
+                )}
+              </Notice>
+            );
+          })}
+      </Section>
+      <ReportDetails report={report} format={format} />
+    </Column>
+  );
+}

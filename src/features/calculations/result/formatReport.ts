@@ -1,0 +1,25 @@
+import { formatValue, getDisplayUnit } from '@/quantities/formatQuantity';
+import type { DisplayFormat } from '@/quantities/units';
+import { orderColumns } from '@/reports/axisOrder';
+import type { Cell, Column, ReportValue } from '@/reports/report';
+import type { LabelledValue } from '@/ui/Readout';
+
+export function formatCell(cell: Cell, { kind }: Column, format: DisplayFormat): string {
+  if (typeof cell !== 'number' || kind === 'text') return String(cell ?? '');
+  return formatValue({ kind, value: cell }, format);
+}
+
+export function getColumnUnit({ kind }: Column, format: DisplayFormat): string {
+  return kind === 'text' ? '' : getDisplayUnit(kind, format).symbol;
+}
+
+/** Empty values, which exist to keep a CSV's columns fixed, are left out. */
+export function formatReportValues(values: ReportValue[], format: DisplayFormat): LabelledValue[] {
+  return orderColumns(values, format.axisOrder)
+    .filter(({ value }) => value !== null)
+    .map((item) => ({
+      label: item.label,
+      value: formatCell(item.value, item, format),
+      unit: typeof item.value === 'number' ? getColumnUnit(item, format) : '',
+    }));
+}

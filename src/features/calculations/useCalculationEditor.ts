@@ -1,0 +1,121 @@
+import { useMemo, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import type { CalculatorDefinition } from '@/calculators/core/definition';
+import { useAutosave, type Autosave } from '@/features/autosave/useAutosave';
+import { useStore } from '@/features/data';
+import { useCurrentProject, useDisplayFormat } from '@/features/projects/currentProject';
+import type { Calculation } from '@/model/calculation';
+import type { Draft } from '@/model/draft';
+import { formatRichText } from '@/quantities/formatQuantity';
+import type { DisplayFormat } from '@/quantities/units';
+import { runWithProgress } from '@/ui/overlay/runWithProgress';
+import { showToast } from '@/ui/overlay/toast';
+
+import { computeInProject } from './computeInProject';
+import { buildErrorTree } from './errorTree';
+import { useCalculationSaver } from './useCalculationSaver';
+import {
+  getStoredStatus,
+  useDraftForm,
+  type CalculationValues,
+  type DraftForm,
+} from './useDraftForm';
+
+export interface EditorOptions {
+  calculationId: string;
+  definition: CalculatorDefinition;
+  /** Null until the calculation is first stored. */
+  createdAt: number | null;
+  getInitialValues: () => CalculationValues;
+  /** Receives the `updatedAt` of each record that the editor writes. */
+  onWrite: (time: number) => void;
+}
+
+export interface CalculationEditor {
+  form: DraftForm;
+  autosave: Autosave;
+  /** The project's units, with angles in the draft's format. */
+  format: DisplayFormat;
+  /** Counts successful calculations, so that the screen can scroll to each new result. */
+  resultCount: number;
+  getCalculation: () => Calculation;
+  calculateResult: () => Promise<void>;
+  /** Replaces the draft, calculates, and offers to restore the previous draft. */
+  applyDraft: (draft: Draft, undoMessage?: string) => void;
+}
+
+export function useCalculationEditor(options: EditorOptions): CalculationEditor {
+  const { calculationId, definition, createdAt, getInitialValues, onWrite } = options;
+  const store = useStore();
+  const project = useCurrentProject();
+  const saveCalculation = useCalculationSaver(definition);
+  const [initialValues] = useState(getInitialValues);
+  const form = useDraftForm(initialValues);
+  const [resultCount, setResultCount] = useState(0);
+  const createdAtRef = useRef(createdAt);
+  const projectFormat = useDisplayFormat();
+  const { angleFormat } = form.values.draft.format;
+  const format = useMemo(() => ({ ...projectFormat, angleFormat }), [projectFormat, angleFormat]);
+
+  const getCalculation = (): Calculation => {
+    const values = form.getValues();
+    const updatedAt = Date.now();
+    return {
+      id: calculationId,
+      projectId: project.id,
+      type: definition.type,
+      title: values.title.trim() || definition.label,
+      status: getStoredStatus(values),
+      createdAt: (createdAtRef.current ??= updatedAt),
+      updatedAt,
+      inputVersion: definition.inputVersion,
+      draft: values.draft,
+      result: values.result,
+    };
+  };
+  const autosave = useAutosave(form.values, () => {
+    const calculation = getCalculation();
+    onWrite(calculation.updatedAt);
+    return saveCalculation(calculation, form.getValues().dataset);
+  });
+
+  const calculateResult = async (): Promise<void> => {
+    Keyboard.dismiss();
+    const typedDraft = form.getValues().draft;
+    const computed = await runWithProgress('Calculating', (jobOptions) =>
+      computeInProject(store, project, definition, typedDraft, jobOptions),
+    ).catch(() =>
+      form.setErrors({ message: 'This could not be calculated. Check the inputs.', isFirst: true }),
+    );
+    if (!computed) return;
+    const { draft, outcome } = computed;
+    if (!outcome.ok) {
+      const errors = outcome.errors.map(({ path, message }) => ({
+        path,
+        message: formatRichText(message, format),
+      }));
+      form.setErrors(buildErrorTree(definition.fields, draft, errors));
+      return;
+    }
+    // Text typed while a long calculation ran is kept, and makes the result stale.
+    const isEdited = form.getValues().draft !== typedDraft;
+    const { result, dataset } = outcome;
+    form.setValues({ result, dataset, computedDraft: draft, ...(!isEdited && { draft }) });
+    form.setErrors({});
+    setResultCount((count) => count + 1);
+  };
+
+  const applyDraft = (draft: Draft, undoMessage?: string): void => {
+    const previousDraft = form.getValues().draft;
+    form.updateDraft(() => draft);
+    void calculateResult();
+    if (!undoMessage) return;
+    showToast({
+      message: undoMessage,
+      action: { label: 'Undo', onPress: () => applyDraft(previousDraft) },
+    });
+  };
+
+  return { form, autosave, format, resultCount, getCalculation, calculateResult, applyDraft };
+}
