@@ -1,30 +1,12 @@
+import { type RowColumn } from '@/calculators/roads/reportParts';
 import type { Course } from '@/domain/area/ring';
 
-import { createColumn, includeIf, type ColumnSource } from './reportParts';
-
-/** The elements of the curved courses; no columns when every course is straight. */
-export function buildCurveColumns(courses: readonly Course[], lengthSuffix = ''): ColumnSource[] {
-  const curves = courses.map((course) => course.curve);
-  return includeIf(
-    curves.some(Boolean),
-    createColumn(
-      'turn',
-      'Curve',
-      'text',
-      (index) => curves[index] && (curves[index].sweep > 0 ? 'right' : 'left'),
-    ),
-    createColumn('radius', `Radius${lengthSuffix}`, 'length', (index) => curves[index]?.radius),
-    createColumn(
-      'arc_length',
-      `Arc${lengthSuffix}`,
-      'length',
-      (index) => curves[index] && courses[index].length,
-    ),
-    createColumn(
-      'central_angle',
-      'Central angle',
-      'angle',
-      (index) => curves[index] && Math.abs(curves[index].sweep),
-    ),
-  );
+/** The elements of a curved course; the cells of a straight course are empty. */
+export function createCurveColumns(lengthSuffix = ''): RowColumn<Course>[] {
+  return [
+    ['turn', 'Curve', 'text', ({ curve }) => curve && (curve.sweep > 0 ? 'right' : 'left')],
+    ['radius', `Radius${lengthSuffix}`, 'length', ({ curve }) => curve?.radius],
+    ['arc_length', `Arc${lengthSuffix}`, 'length', ({ curve, length }) => curve && length],
+    ['central_angle', 'Central angle', 'angle', ({ curve }) => curve && Math.abs(curve.sweep)],
+  ];
 }

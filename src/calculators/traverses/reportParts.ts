@@ -1,3 +1,4 @@
+import { createValue, type RowColumn } from '@/calculators/roads/reportParts';
 import { computeBearing, type PlanePoint } from '@/domain/geometry/plane';
 import type { RichText } from '@/domain/quantity';
 import {
@@ -7,57 +8,18 @@ import {
   type Closure,
 } from '@/domain/traverse/closure';
 import { ORIGIN } from '@/domain/traverse/traverse';
-import type { Cell, Check, Column, ReportTable, ReportValue } from '@/reports/report';
-
-/** A column with the function that gives its cell in each row. Undefined is an empty cell. */
-export interface ColumnSource extends Column {
-  getCell: (rowIndex: number) => Cell | undefined;
-}
-
-export function createColumn(
-  key: string,
-  label: string,
-  kind: Column['kind'],
-  getCell: ColumnSource['getCell'],
-): ColumnSource {
-  return { key, label, kind, getCell };
-}
+import type { Check, ReportValue } from '@/reports/report';
 
 /** An easting and a northing column, with the keys `<key>_e` and `<key>_n`. */
-export function createPointColumns(
+export function createPointColumns<Row>(
   key: string,
   labelPrefix: string,
-  getPoint: (rowIndex: number) => PlanePoint | undefined,
-): ColumnSource[] {
+  getPoint: (row: Row, index: number) => PlanePoint | null | undefined,
+): RowColumn<Row>[] {
   return [
-    createColumn(`${key}_e`, `${labelPrefix}E`, 'easting', (index) => getPoint(index)?.e),
-    createColumn(`${key}_n`, `${labelPrefix}N`, 'northing', (index) => getPoint(index)?.n),
+    [`${key}_e`, `${labelPrefix}E`, 'easting', (row, index) => getPoint(row, index)?.e],
+    [`${key}_n`, `${labelPrefix}N`, 'northing', (row, index) => getPoint(row, index)?.n],
   ];
-}
-
-export function buildTable(
-  key: string,
-  title: string,
-  rowCount: number,
-  sources: readonly ColumnSource[],
-): ReportTable {
-  return {
-    key,
-    title,
-    columns: sources.map((source) => ({ key: source.key, label: source.label, kind: source.kind })),
-    rows: Array.from({ length: rowCount }, (_, index) =>
-      sources.map((source) => source.getCell(index) ?? null),
-    ),
-  };
-}
-
-export function createReportValue(
-  key: string,
-  label: string,
-  kind: Column['kind'],
-  value: Cell,
-): ReportValue {
-  return { key, label, kind, value };
 }
 
 /** `items` when `condition` holds and otherwise nothing, for spreading into a list. */
@@ -69,20 +31,20 @@ export function buildClosureHeadline(closure: Closure): ReportValue[] {
   const precision = computePrecision(closure);
   return [
     precision === null
-      ? createReportValue('precision', 'Precision', 'text', 'Perfect closure')
-      : createReportValue('precision', 'Precision', 'ratio', precision),
-    createReportValue('misclosure', 'Misclosure', 'length', closure.linearMisclosure),
+      ? createValue('precision', 'Precision', 'text', 'Perfect closure')
+      : createValue('precision', 'Precision', 'ratio', precision),
+    createValue('misclosure', 'Misclosure', 'length', closure.linearMisclosure),
   ];
 }
 
 export function buildMisclosureValues(closure: Closure): ReportValue[] {
   const bearing = computeBearing(ORIGIN, { e: closure.misE, n: closure.misN });
   return [
-    createReportValue('misclosure_e', 'Misclosure E', 'easting', closure.misE),
-    createReportValue('misclosure_n', 'Misclosure N', 'northing', closure.misN),
+    createValue('misclosure_e', 'Misclosure E', 'easting', closure.misE),
+    createValue('misclosure_n', 'Misclosure N', 'northing', closure.misN),
     ...includeIf(
       computePrecision(closure) !== null,
-      createReportValue('misclosure_bearing', 'Misclosure bearing', 'bearing', bearing),
+      createValue('misclosure_bearing', 'Misclosure bearing', 'bearing', bearing),
     ),
   ];
 }

@@ -39,6 +39,11 @@ export function computeCourse(start: Vertex, end: Vertex): Course {
   return { bearing: computeBearing(start, end), distance, length, curve };
 }
 
+/** Direction of travel at the end of a course. */
+export function computeExitBearing({ bearing, curve }: Course): number {
+  return bearing + (curve?.sweep ?? 0) / 2;
+}
+
 export function scaleCourse({ bearing, distance, length, curve }: Course, factor: number): Course {
   return {
     bearing,

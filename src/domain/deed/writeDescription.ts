@@ -1,4 +1,4 @@
-import type { Course } from '@/domain/area/ring';
+import { computeExitBearing, type Course } from '@/domain/area/ring';
 import { normalizeSignedAngle } from '@/domain/geometry/angles';
 import type { PlanePoint } from '@/domain/geometry/plane';
 import type { Quantity, RichText } from '@/domain/quantity';
@@ -17,11 +17,6 @@ export interface DescribedParcel {
   area: number;
   /** Grid distance ÷ the distance of a course. */
   scaleFactor: number;
-}
-
-/** Direction of travel at the end of a course. */
-export function computeExitBearing({ bearing, curve }: Course): number {
-  return bearing + (curve?.sweep ?? 0) / 2;
 }
 
 function describeCourse(course: Course, previous: Course | undefined): Phrase {

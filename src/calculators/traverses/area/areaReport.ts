@@ -1,4 +1,5 @@
 import type { CalculationContext } from '@/calculators/core/definition';
+import { buildTable, createMarker, createValue } from '@/calculators/roads/reportParts';
 import { getSideName, type Parcel } from '@/domain/area/area';
 import { computeCrossProduct, computeSegmentArea, scaleCourse } from '@/domain/area/ring';
 import { writeDescription } from '@/domain/deed/writeDescription';
@@ -8,14 +9,8 @@ import { METRES_PER_UNIT, type EntryFormat } from '@/quantities/units';
 import type { Report, ReportTable, ReportValue } from '@/reports/report';
 import type { Shape } from '@/reports/sketch';
 
-import { buildCurveColumns } from '../curveColumns';
-import {
-  buildTable,
-  createColumn,
-  createPointColumns,
-  createReportValue,
-  includeIf,
-} from '../reportParts';
+import { createCurveColumns } from '../curveColumns';
+import { createPointColumns, includeIf } from '../reportParts';
 import type { AreaInput } from './areaFields';
 import type { AreaResult } from './computeAreaResult';
 import { buildDivisionReport } from './divisionReport';
@@ -28,7 +23,7 @@ function buildValues({ area, perimeter, areaSigma }: Parcel, factor: number | nu
     areaSigma === null
       ? []
       : [
-          createReportValue(
+          createValue(
             'area_uncertainty_1_sigma',
             'Uncertainty ± (1σ, 68%)',
             'area',
@@ -37,21 +32,21 @@ function buildValues({ area, perimeter, areaSigma }: Parcel, factor: number | nu
         ];
   if (factor === null) {
     return [
-      createReportValue('area', 'Area', 'area', area),
+      createValue('area', 'Area', 'area', area),
       ...uncertainty,
-      createReportValue('land_area', 'Land area', 'landArea', area),
-      createReportValue('perimeter', 'Perimeter', 'length', perimeter),
+      createValue('land_area', 'Land area', 'landArea', area),
+      createValue('perimeter', 'Perimeter', 'length', perimeter),
     ];
   }
   return [
-    createReportValue('ground_area', 'Ground area', 'area', area / factor ** 2),
+    createValue('ground_area', 'Ground area', 'area', area / factor ** 2),
     ...uncertainty,
-    createReportValue('ground_land_area', 'Ground land area', 'landArea', area / factor ** 2),
-    createReportValue('area', 'Grid area', 'area', area),
-    createReportValue('land_area', 'Grid land area', 'landArea', area),
-    createReportValue('ground_perimeter', 'Ground perimeter', 'length', perimeter / factor),
-    createReportValue('perimeter', 'Grid perimeter', 'length', perimeter),
-    createReportValue('combined_factor', 'Combined factor', 'factor', factor),
+    createValue('ground_land_area', 'Ground land area', 'landArea', area / factor ** 2),
+    createValue('area', 'Grid area', 'area', area),
+    createValue('land_area', 'Grid land area', 'landArea', area),
+    createValue('ground_perimeter', 'Ground perimeter', 'length', perimeter / factor),
+    createValue('perimeter', 'Grid perimeter', 'length', perimeter),
+    createValue('combined_factor', 'Combined factor', 'factor', factor),
   ];
 }
 
@@ -75,38 +70,21 @@ function buildSideTable(
   const hasArcs = sides.some((side) => side.curve);
   const noun = hasArcs ? 'length or chord' : 'length';
   const gridLabel = hasArcs ? 'Length or chord' : 'Length';
-  return buildTable('sides', 'Sides', sides.length, [
-    createColumn('side', 'Side', 'text', (index) => getSideName(corners, index)),
-    createColumn('bearing', 'Bearing', 'bearing', (index) => sides[index].bearing),
-    ...(factor === null
-      ? []
-      : [
-          createColumn(
-            'ground_length',
-            `Ground ${noun}`,
-            'length',
-            (index) => sides[index].distance / factor,
-          ),
-        ]),
-    createColumn(
-      'length',
-      factor === null ? gridLabel : `Grid ${noun}`,
-      'length',
-      (index) => sides[index].distance,
-    ),
-    ...buildCurveColumns(sides, factor === null ? '' : ' (grid)'),
-    ...includeIf(
-      hasArcs,
-      createColumn('segment_area', 'Segment area', 'area', (index) => {
-        const { curve } = sides[index];
-        return curve && computeSegmentArea(curve) * (isClockwise ? 1 : -1);
-      }),
-    ),
-    createColumn('point', 'From point', 'text', (index) => corners[index].name),
-    ...createPointColumns('point', '', (index) => corners[index]),
-    createColumn('cross_product', 'Cross product', 'area', (index) =>
-      computeCrossProduct(ring, index),
-    ),
+  return buildTable('sides', 'Sides', sides, [
+    ['side', 'Side', 'text', (_, index) => getSideName(corners, index)],
+    ['bearing', 'Bearing', 'bearing', (side) => side.bearing],
+    ['ground_length', `Ground ${noun}`, 'length', (side) => factor && side.distance / factor],
+    ['length', factor === null ? gridLabel : `Grid ${noun}`, 'length', (side) => side.distance],
+    ...createCurveColumns(factor === null ? '' : ' (grid)'),
+    [
+      'segment_area',
+      'Segment area',
+      'area',
+      ({ curve }) => curve && computeSegmentArea(curve) * (isClockwise ? 1 : -1),
+    ],
+    ['point', 'From point', 'text', (_, index) => corners[index].name],
+    ...createPointColumns('point', '', (_, index) => corners[index]),
+    ['cross_product', 'Cross product', 'area', (_, index) => computeCrossProduct(ring, index)],
   ]);
 }
 
@@ -156,13 +134,7 @@ export function buildAreaReport(
     { type: 'path', role: 'result', vertices: [...parcel.ring], isClosed: true, shade: 0.1 },
     ...drawCrossings(parcel),
     ...(cut?.shapes ?? []),
-    ...parcel.corners.map(({ e, n, name }): Shape => ({
-      type: 'marker',
-      role: 'known',
-      e,
-      n,
-      label: name,
-    })),
+    ...parcel.corners.map((corner) => createMarker('known', corner, corner.name)),
   ];
   const legend = [
     ...includeIf(parcel.crossings.length > 0, { role: 'error', label: 'Sides that meet' } as const),

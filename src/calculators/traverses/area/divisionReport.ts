@@ -1,9 +1,10 @@
+import { buildTable, createMarker, createPath, createValue } from '@/calculators/roads/reportParts';
 import { getSideName, type Parcel } from '@/domain/area/area';
 import { computeDistance, computeLineOffset } from '@/domain/geometry/plane';
 import type { Report } from '@/reports/report';
 import type { Shape } from '@/reports/sketch';
 
-import { buildTable, createColumn, createPointColumns, createReportValue } from '../reportParts';
+import { createPointColumns } from '../reportParts';
 import type { AreaInput } from './areaFields';
 import type { Division } from './computeAreaResult';
 
@@ -31,53 +32,34 @@ export function buildDivisionReport(
   const points = marks
     .filter((mark) => mark.isNew)
     .map(({ key, name, e, n }) => ({ key, name, code: null, e, n, z: null }));
-  const stretches = ends.flatMap((end, index) =>
-    index % 2 === 0 ? [[end, ends[index + 1]].map(({ e, n }) => ({ e, n }))] : [],
-  );
+  const stretches = ends.flatMap((end, index) => (index % 2 === 0 ? [[end, ends[index + 1]]] : []));
   const length = stretches.reduce((sum, [start, end]) => sum + computeDistance(start, end), 0);
 
   const basis = scaleFactor === 1 ? '' : ' (ground)';
   const values = [
-    createReportValue('cut_off_area', `Area cut off${basis}`, 'area', area / scaleFactor ** 2),
-    createReportValue(
+    createValue('cut_off_area', `Area cut off${basis}`, 'area', area / scaleFactor ** 2),
+    createValue(
       'remaining_area',
       `Area remaining${basis}`,
       'area',
       (parcel.area - area) / scaleFactor ** 2,
     ),
-    createReportValue('cut_off_bearing', 'Cut-off line bearing', 'bearing', bearing),
-    createReportValue(
-      'cut_off_length',
-      `Cut-off line length${basis}`,
-      'length',
-      length / scaleFactor,
-    ),
+    createValue('cut_off_bearing', 'Cut-off line bearing', 'bearing', bearing),
+    createValue('cut_off_length', `Cut-off line length${basis}`, 'length', length / scaleFactor),
   ];
   if (rule.type === 'parallel') {
     const { offset } = computeLineOffset(parcel.ring[rule.sideIndex], bearing, ends[0]);
     const label = `Offset from side ${getSideName(parcel.corners, rule.sideIndex)}${basis}`;
     const inwardOffset = (parcel.isClockwise ? offset : -offset) / scaleFactor;
-    values.push(createReportValue('cut_off_offset', label, 'length', inwardOffset));
+    values.push(createValue('cut_off_offset', label, 'length', inwardOffset));
   }
 
-  const table = buildTable('cut_off', 'Ends of the cut-off line', marks.length, [
-    createColumn('point', 'Point', 'text', (index) => marks[index].name),
-    ...createPointColumns('point', '', (index) => marks[index]),
-    createColumn('side', 'On side', 'text', (index) =>
-      getSideName(parcel.corners, marks[index].sideIndex),
-    ),
-    createColumn(
-      'from_side_start',
-      'From its start',
-      'length',
-      (index) => marks[index].sideLength * marks[index].fraction,
-    ),
-    createColumn(
-      'to_side_end',
-      'To its end',
-      'length',
-      (index) => marks[index].sideLength * (1 - marks[index].fraction),
-    ),
+  const table = buildTable('cut_off', 'Ends of the cut-off line', marks, [
+    ['point', 'Point', 'text', (mark) => mark.name],
+    ...createPointColumns('point', '', (_, index) => ends[index]),
+    ['side', 'On side', 'text', (mark) => getSideName(parcel.corners, mark.sideIndex)],
+    ['from_side_start', 'From its start', 'length', (mark) => mark.sideLength * mark.fraction],
+    ['to_side_end', 'To its end', 'length', (mark) => mark.sideLength * (1 - mark.fraction)],
   ]);
   const shapes: Shape[] = [
     {
@@ -88,28 +70,11 @@ export function buildDivisionReport(
       shade: 0.25,
       isBorderless: true,
     },
-    ...stretches.map((vertices): Shape => ({
-      type: 'path',
-      role: 'cut',
-      vertices,
-      isClosed: false,
-    })),
-    ...points.map(({ e, n, name }): Shape => ({
-      type: 'marker',
-      role: 'result',
-      e,
-      n,
-      label: name,
-    })),
+    ...stretches.map((stretch) => createPath('cut', stretch)),
+    ...points.map((point) => createMarker('result', point, point.name)),
   ];
   if (cutPoint && ends.every((end) => computeDistance(end, cutPoint) >= COINCIDENCE_DISTANCE)) {
-    shapes.push({
-      type: 'marker',
-      role: 'known',
-      e: cutPoint.e,
-      n: cutPoint.n,
-      label: cutPoint.name,
-    });
+    shapes.push(createMarker('known', cutPoint, cutPoint.name));
   }
   return { values, tables: [table], points, shapes };
 }

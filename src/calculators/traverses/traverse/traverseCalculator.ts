@@ -2,9 +2,9 @@ import { defineCalculator } from '@/calculators/core/definition';
 import { getAppliedFactor } from '@/calculators/core/distanceScale';
 import { computeTraverse } from '@/domain/traverse/traverse';
 
-import { buildTable } from '../reportParts';
 import { buildStationPoints, identifyStations } from './stations';
-import { buildLegColumns, buildStationColumns, summarizeTraverse } from './traverseReport';
+import { findTraverseBlunders } from './traverseBlunders';
+import { buildStationTable, summarizeTraverse } from './traverseReport';
 
 export const traverseCalculator = defineCalculator({
   type: 'traverse',
@@ -47,13 +47,14 @@ export const traverseCalculator = defineCalculator({
     }),
   buildReport(traverse, input, { tolerances }) {
     const identities = identifyStations(traverse, input, input.legs);
-    const columns = [...buildStationColumns(traverse, identities), ...buildLegColumns(traverse)];
     return {
       ...summarizeTraverse(traverse, identities, 'bowditch', tolerances.closureDenominator),
-      tables: [buildTable('stations', 'Stations', identities.length, columns)],
+      tables: [buildStationTable(traverse, identities)],
       points: buildStationPoints(traverse, identities),
     };
   },
+  findSuggestions: (traverse, _input, { tolerances }, draft) =>
+    findTraverseBlunders(traverse, draft, tolerances.closureDenominator),
   example: {
     title: 'Five-leg loop',
     texts: {

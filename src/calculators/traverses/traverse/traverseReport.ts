@@ -1,8 +1,15 @@
+import {
+  buildTable,
+  createMarker,
+  createPath,
+  createValue,
+  type RowColumn,
+} from '@/calculators/roads/reportParts';
 import { findCrossings } from '@/domain/area/crossings';
 import { computeSignedArea } from '@/domain/area/ring';
 import { isClosureAccepted } from '@/domain/traverse/closure';
-import type { AdjustmentRule, ComputedLeg, Traverse } from '@/domain/traverse/traverse';
-import type { Report, ReportValue } from '@/reports/report';
+import type { AdjustmentRule, Traverse } from '@/domain/traverse/traverse';
+import type { Report, ReportTable, ReportValue } from '@/reports/report';
 import type { Shape, Sketch } from '@/reports/sketch';
 
 import { drawMisclosure } from '../misclosureShapes';
@@ -10,11 +17,8 @@ import {
   buildClosureCheck,
   buildClosureHeadline,
   buildMisclosureValues,
-  createColumn,
   createPointColumns,
-  createReportValue,
   includeIf,
-  type ColumnSource,
 } from '../reportParts';
 import type { StationIdentity } from './stations';
 
@@ -31,12 +35,12 @@ function buildLoopAreaValues({ stations, isLoop, scaleFactor }: Traverse): Repor
   const ring = stations.slice(1).map((station) => station.adjusted);
   if (!isLoop || ring.length < 3) return [];
   if (findCrossings(ring).length > 0) {
-    return [createReportValue('loop_area', 'Loop area', 'text', 'The loop crosses itself')];
+    return [createValue('loop_area', 'Loop area', 'text', 'The loop crosses itself')];
   }
   const area = Math.abs(computeSignedArea(ring)) / scaleFactor ** 2;
   return [
-    createReportValue('loop_area', 'Loop area', 'area', area),
-    createReportValue('loop_land_area', 'Loop land area', 'landArea', area),
+    createValue('loop_area', 'Loop area', 'area', area),
+    createValue('loop_land_area', 'Loop land area', 'landArea', area),
   ];
 }
 
@@ -50,7 +54,7 @@ function drawTraverse(
   const rawVertices = stations.map((station) => station.raw);
   const markers = vertices.map((vertex, index): Shape => {
     const { name, known } = identities[index];
-    return { type: 'marker', role: known ? 'known' : 'result', ...vertex, label: name };
+    return createMarker(known ? 'known' : 'result', vertex, name);
   });
   const misclosure = drawMisclosure(rawVertices, stations[stations.length - 1].adjusted, closure);
   return {
@@ -58,12 +62,7 @@ function drawTraverse(
     frame: { type: 'project' },
     ...misclosure,
     shapes: [
-      ...includeIf<Shape>(isFailed, {
-        type: 'path',
-        role: 'construction',
-        vertices: rawVertices,
-        isClosed: false,
-      }),
+      ...includeIf(isFailed, createPath('construction', rawVertices)),
       { type: 'path', role: 'result', vertices, isClosed: isLoop },
       ...markers.filter((marker) => marker.role === 'known'),
       ...misclosure.shapes,
@@ -78,61 +77,44 @@ function drawTraverse(
   };
 }
 
-/** The station's name and its final coordinates. */
-export function buildStationColumns(
-  { stations, closure }: Traverse,
+/**
+ * A row for each station, with the working of the leg that ends there. `heightColumns` follow the
+ * final coordinates.
+ */
+export function buildStationTable(
+  { stations, legs, closure, scaleFactor }: Traverse,
   identities: readonly StationIdentity[],
-): ColumnSource[] {
-  return [
-    createColumn('station', 'Station', 'text', (index) => identities[index].name),
-    ...(closure
-      ? createPointColumns('adjusted', 'Adjusted ', (index) => stations[index].adjusted)
-      : createPointColumns('raw', 'Raw ', (index) => stations[index].raw)),
-  ];
-}
-
-/** The working from each leg to the station at its end. */
-export function buildLegColumns({
-  stations,
-  legs,
-  closure,
-  scaleFactor,
-}: Traverse): ColumnSource[] {
-  const getLeg = (stationIndex: number): ComputedLeg | undefined => legs[stationIndex - 1];
-  return [
-    ...includeIf(
+  heightColumns: readonly RowColumn<unknown>[] = [],
+): ReportTable {
+  const rows = stations.map((station, index) => ({
+    ...station,
+    leg: index > 0 ? legs[index - 1] : null,
+  }));
+  type Row = (typeof rows)[number];
+  const rawColumns = createPointColumns<Row>('raw', 'Raw ', (row) => row.raw);
+  const adjustedColumns = createPointColumns<Row>('adjusted', 'Adjusted ', (row) => row.adjusted);
+  return buildTable('stations', 'Stations', rows, [
+    ['station', 'Station', 'text', (_, index) => identities[index].name],
+    ...(closure ? adjustedColumns : rawColumns),
+    ...heightColumns,
+    ...includeIf<RowColumn<Row>>(
       closure !== null,
-      ...createPointColumns('correction', 'Correction ', (index) => stations[index].correction),
-      ...createPointColumns('raw', 'Raw ', (index) => stations[index].raw),
-      createColumn(
-        'adjusted_bearing',
-        'Adjusted bearing',
-        'bearing',
-        (index) => getLeg(index)?.adjusted.bearing,
-      ),
-      createColumn(
-        'adjusted_distance',
-        'Adjusted distance',
-        'length',
-        (index) => getLeg(index)?.adjusted.distance,
-      ),
+      ...createPointColumns<Row>('correction', 'Correction ', (row) => row.correction),
+      ...rawColumns,
+      ['adjusted_bearing', 'Adjusted bearing', 'bearing', ({ leg }) => leg?.adjusted.bearing],
+      ['adjusted_distance', 'Adjusted distance', 'length', ({ leg }) => leg?.adjusted.distance],
     ),
-    createColumn('bearing', 'Leg bearing', 'bearing', (index) => getLeg(index)?.bearing),
-    createColumn('distance', 'Leg distance', 'length', (index) => getLeg(index)?.distance),
-    ...includeIf(
-      scaleFactor !== 1,
-      createColumn('grid_distance', 'Grid distance', 'length', (index) =>
-        index === 0 ? null : legs[index - 1].distance * scaleFactor,
-      ),
-    ),
-    ...createPointColumns('delta', 'Δ', (index) => getLeg(index)?.delta),
-    createColumn(
-      'cumulative_distance',
-      'Distance from start',
+    ['bearing', 'Leg bearing', 'bearing', ({ leg }) => leg?.bearing],
+    ['distance', 'Leg distance', 'length', ({ leg }) => leg?.distance],
+    [
+      'grid_distance',
+      'Grid distance',
       'length',
-      (index) => stations[index].cumulativeDistance,
-    ),
-  ];
+      ({ leg }) => (leg && scaleFactor !== 1 ? leg.distance * scaleFactor : null),
+    ],
+    ...createPointColumns<Row>('delta', 'Δ', ({ leg }) => leg?.delta),
+    ['cumulative_distance', 'Distance from start', 'length', (row) => row.cumulativeDistance],
+  ]);
 }
 
 /** The parts of the report that do not depend on how the traverse was booked. */
@@ -143,18 +125,13 @@ export function summarizeTraverse(
   closureDenominator: number,
 ): Pick<Report, 'headline' | 'values' | 'checks' | 'sketches' | 'method'> {
   const { closure, stations } = traverse;
-  const totalLength = createReportValue(
-    'total_length',
-    'Total length',
-    'length',
-    traverse.totalLength,
-  );
+  const totalLength = createValue('total_length', 'Total length', 'length', traverse.totalLength);
   if (!closure) {
     const end = stations[stations.length - 1].raw;
     return {
       headline: [
-        createReportValue('end_e', 'End E', 'easting', end.e),
-        createReportValue('end_n', 'End N', 'northing', end.n),
+        createValue('end_e', 'End E', 'easting', end.e),
+        createValue('end_n', 'End N', 'northing', end.n),
       ],
       values: [totalLength],
       checks: [],

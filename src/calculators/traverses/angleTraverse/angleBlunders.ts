@@ -1,0 +1,167 @@
+import { computeSinCos, normalizeBearing, normalizeSignedAngle } from '@/domain/geometry/angles';
+import type { AngleTraverse } from '@/domain/traverse/angleTraverse';
+import { createAngleTrials, type AngleTrials } from '@/domain/traverse/angleTrial';
+import { computeBestValues, computeClosingDelta } from '@/domain/traverse/blunder';
+import { isClosureAccepted, isWithinLimit, type Closure } from '@/domain/traverse/closure';
+import { getLargestSpread, reduceSetup } from '@/domain/traverse/reduction';
+import type { Draft } from '@/model/draft';
+import type { Tolerances } from '@/model/project';
+import type { Suggestion } from '@/reports/report';
+
+import { findBlunders } from '../blunders/findBlunders';
+import type { Suspect } from '../blunders/search';
+import { computeLimits, type AngleTraverseLimits } from './limits';
+
+const READING_NAMES = {
+  backsightLeft: 'backsight reading',
+  backsightRight: 'backsight reading on face right',
+  angle: 'angle',
+  angleRight: 'angle on face right',
+  zenith: 'zenith',
+  zenithRight: 'zenith on face right',
+  distance: 'distance',
+};
+
+type ReadingKey = keyof typeof READING_NAMES;
+
+interface FailedTraverse {
+  result: AngleTraverse;
+  closure: Closure;
+  limits: AngleTraverseLimits;
+  trials: AngleTrials;
+}
+
+/** Rejects a reading that makes the faces disagree, or spoils a height closure that passes. */
+function createReadingTrial(
+  { result, limits, trials }: FailedTraverse,
+  index: number,
+  key: ReadingKey,
+): Suspect['tryValue'] {
+  const booked = { ...result.input.setups[index] };
+  const original = result.setups[index];
+  const heightMisclosure = result.heights?.misclosure ?? null;
+  const holdsHeight =
+    heightMisclosure !== null && isWithinLimit(heightMisclosure, limits.heightMisclosure);
+  const maxSpread = Math.max(limits.faceSpread, getLargestSpread(original));
+  return (value) => {
+    booked[key] = value;
+    const changed = reduceSetup(booked, result.input.refractionCoefficient);
+    if (getLargestSpread(changed) > maxSpread) return null;
+    const heightChange = (changed.heightDifference ?? 0) - (original.heightDifference ?? 0);
+    if (holdsHeight && !isWithinLimit(heightMisclosure + heightChange, limits.heightMisclosure))
+      return null;
+    return trials.trySetup(
+      index,
+      normalizeSignedAngle((changed.angle?.value ?? 0) - (original.angle?.value ?? 0)),
+      (changed.horizontalDistance ?? 0) - (original.horizontalDistance ?? 0),
+    );
+  };
+}
+
+/** The readings of one setup that can hold the blunder. Two faces that agree confirm each other. */
+function listSuspectKeys({ result, limits }: FailedTraverse, index: number): ReadingKey[] {
+  const { angularMisclosure, setups } = result;
+  const { angle, zenith, horizontalDistance } = setups[index];
+  const isConfirmed = (spread: number | null = null): boolean =>
+    spread !== null && isWithinLimit(spread, limits.faceSpread);
+  const doAnglesClose =
+    angularMisclosure === null ? null : isWithinLimit(angularMisclosure, limits.angularMisclosure);
+  const keys: ReadingKey[] = [];
+  if (doAnglesClose !== true && !isConfirmed(angle?.spread))
+    keys.push('angle', 'angleRight', 'backsightLeft', 'backsightRight');
+  if (doAnglesClose === false || horizontalDistance === null) return keys;
+  return isConfirmed(zenith?.spread)
+    ? [...keys, 'distance']
+    : [...keys, 'distance', 'zenith', 'zenithRight'];
+}
+
+function findBestReading(
+  failed: FailedTraverse,
+  index: number,
+  key: ReadingKey,
+  value: number,
+): number | undefined {
+  const { traverse, setups } = failed.result;
+  const { angle, zenith } = setups[index];
+  if (key === 'distance') {
+    const { delta, bearing } = traverse.legs[index];
+    const { distance } = computeBestValues(computeClosingDelta(delta, failed.closure), bearing);
+    return distance / traverse.scaleFactor / computeSinCos(zenith?.value ?? 90).sin;
+  }
+  if (angle?.spread !== null || (key !== 'angle' && key !== 'backsightLeft')) return undefined;
+  return normalizeBearing(
+    value + failed.trials.findBestAngleChange(index) * (key === 'angle' ? 1 : -1),
+  );
+}
+
+function listSuspects(failed: FailedTraverse): Suspect[] {
+  return failed.result.input.setups.flatMap((setup, rowIndex) =>
+    listSuspectKeys(failed, rowIndex).flatMap((key): Suspect[] => {
+      const value = setup[key];
+      if (value === null) return [];
+      return [
+        {
+          rowIndex,
+          columnKey: key,
+          label: `${key === 'distance' ? 'Leg' : 'Setup'} ${rowIndex + 1} ${READING_NAMES[key]}`,
+          kind: key === 'distance' ? 'length' : 'angle',
+          value,
+          bestValue: findBestReading(failed, rowIndex, key, value),
+          tryValue: createReadingTrial(failed, rowIndex, key),
+        },
+      ];
+    }),
+  );
+}
+
+/** The mean of two faces is wrong as a whole when both were read on the wrong target. */
+function listMeanAngles({ result, limits, trials }: FailedTraverse): Suspect[] {
+  const { angularMisclosure, setups } = result;
+  if (angularMisclosure !== null && isWithinLimit(angularMisclosure, limits.angularMisclosure))
+    return [];
+  return setups.flatMap(({ angle }, rowIndex): Suspect[] => {
+    if (!angle || angle.spread === null) return [];
+    return [
+      {
+        rowIndex,
+        columnKey: 'angle',
+        label: `Setup ${rowIndex + 1} angle`,
+        kind: 'angle',
+        value: angle.value,
+        bestValue: normalizeBearing(angle.value + trials.findBestAngleChange(rowIndex)),
+        tryValue: (value) => trials.trySetup(rowIndex, value - angle.value, 0),
+      },
+    ];
+  });
+}
+
+export function findAngleBlunders(
+  result: AngleTraverse,
+  draft: Draft,
+  tolerances: Tolerances,
+): Suggestion[] {
+  const { closure, legs } = result.traverse;
+  const { close } = result.input;
+  if (!closure || !close) return [];
+  const { closureDenominator } = tolerances;
+  const limits = computeLimits(result, tolerances);
+  const doAnglesClose = isWithinLimit(result.angularMisclosure ?? 0, limits.angularMisclosure);
+  if (doAnglesClose && isClosureAccepted(closure, closureDenominator)) return [];
+
+  const failed = { result, closure, limits, trials: createAngleTrials(result, close) };
+  return findBlunders({
+    draft,
+    tableKey: 'setups',
+    legNoun: 'leg',
+    legs,
+    closure,
+    closureDenominator,
+    suspects: listSuspects(failed),
+    derivedSuspects: listMeanAngles(failed),
+    isAccepted: (trial) =>
+      isWithinLimit(trial.angularMisclosure ?? 0, limits.angularMisclosure) &&
+      isClosureAccepted(trial, closureDenominator),
+    // An omitted setup also rotates the later legs, so the misclosure is not its leg.
+    missingLeg: null,
+  });
+}

@@ -1,0 +1,201 @@
+import type { CalculationContext } from '@/calculators/core/definition';
+import {
+  buildTable,
+  createMarker,
+  createPath,
+  createValue,
+  type RowColumn,
+} from '@/calculators/roads/reportParts';
+import { computeDistance, interpolatePoint } from '@/domain/geometry/plane';
+import type { AngleTraverse } from '@/domain/traverse/angleTraverse';
+import { countCorrectedAngles } from '@/domain/traverse/bearings';
+import { getLargestSpread } from '@/domain/traverse/reduction';
+import type { Check, Report, ReportTable } from '@/reports/report';
+import type { Shape } from '@/reports/sketch';
+
+import { buildLimitCheck } from '../reportParts';
+import { buildStationPoints, identifyStations, type StationIdentity } from '../traverse/stations';
+import { buildStationTable, summarizeTraverse } from '../traverse/traverseReport';
+import type { AngleTraverseForm } from './angleTraverseFields';
+import { computeLimits, type AngleTraverseLimits } from './limits';
+
+function buildSetupTable(
+  result: AngleTraverse,
+  identities: readonly StationIdentity[],
+): ReportTable {
+  const { input, chain, closingSetupIndex, correction, heights } = result;
+  const isCorrected = (index: number): boolean =>
+    closingSetupIndex !== null &&
+    (index === closingSetupIndex || countCorrectedAngles(chain, index) > 0);
+  return buildTable('setups', 'Reduced observations', result.setups, [
+    ['station', 'At station', 'text', (_, index) => identities[index].name],
+    ['angle', 'Angle', 'angle', ({ angle }) => angle?.value],
+    ['horizontal_distance', 'Horizontal distance', 'length', (setup) => setup.horizontalDistance],
+    [
+      'angle_correction',
+      'Angle correction',
+      'smallAngle',
+      (_, index) => (isCorrected(index) ? correction : null),
+    ],
+    ['angle_spread', 'Face spread', 'smallAngle', ({ angle }) => angle?.spread],
+    ['backsight_reading', 'Mean backsight', 'angle', ({ backsight }) => backsight?.value],
+    [
+      'foresight_reading',
+      'Mean foresight',
+      'angle',
+      ({ backsight, foresight }) => backsight && foresight?.value,
+    ],
+    ['zenith', 'Zenith', 'angle', ({ zenith }) => zenith?.value],
+    ['zenith_spread', 'Zenith spread', 'smallAngle', ({ zenith }) => zenith?.spread],
+    [
+      'slope_distance',
+      'Slope distance',
+      'length',
+      ({ zenith }, index) => zenith && input.setups[index].distance,
+    ],
+    [
+      'instrument_height',
+      'Instrument height',
+      'length',
+      (_, index) => input.setups[index].instrumentHeight,
+    ],
+    ['target_height', 'Target height', 'length', (_, index) => input.setups[index].targetHeight],
+    [
+      'curvature_refraction',
+      'Curvature and refraction',
+      'length',
+      (setup) => heights && setup.curvatureAndRefraction,
+    ],
+    [
+      'height_difference',
+      'Height difference',
+      'length',
+      (setup) => heights && setup.heightDifference,
+    ],
+  ]);
+}
+
+function buildHeightColumns({ heights }: AngleTraverse): RowColumn<unknown>[] {
+  if (!heights) return [];
+  const { raw, adjusted, misclosure } = heights;
+  return [
+    ['elevation', 'Elevation', 'length', (_, index) => adjusted[index]],
+    [
+      'elevation_correction',
+      'Height correction',
+      'length',
+      (_, index) => (misclosure === null ? null : adjusted[index] - raw[index]),
+    ],
+  ];
+}
+
+function buildFaceChecks({ setups }: AngleTraverse, limit: number): Check[] {
+  if (setups.every(({ angle, zenith }) => (angle?.spread ?? zenith?.spread ?? null) === null))
+    return [];
+  const spreads = setups.map(getLargestSpread);
+  const value = spreads.reduce((max, spread) => Math.max(max, spread));
+  const check = buildLimitCheck('face_spread', 'Face spread', 'smallAngle', { value, limit });
+  return [
+    { ...check, detail: [`Largest at setup ${spreads.indexOf(value) + 1}: `, ...check.detail] },
+  ];
+}
+
+function buildChecks(result: AngleTraverse, limits: AngleTraverseLimits): Check[] {
+  const { angularMisclosure, heights } = result;
+  const checks: Check[] = [];
+  if (angularMisclosure !== null) {
+    const comparison = { value: angularMisclosure, limit: limits.angularMisclosure };
+    checks.push(buildLimitCheck('angular_closure', 'Angular closure', 'smallAngle', comparison));
+  }
+  if (heights && heights.misclosure !== null) {
+    const comparison = { value: heights.misclosure, limit: limits.heightMisclosure };
+    checks.push(buildLimitCheck('height_closure', 'Height closure', 'length', comparison));
+  }
+  return [...checks, ...buildFaceChecks(result, limits.faceSpread)];
+}
+
+/** A sight longer than the mean leg is shortened, so that it does not set the sketch's scale. */
+function drawReferenceSights({ traverse }: AngleTraverse, form: AngleTraverseForm): Shape[] {
+  const maxLength = traverse.totalLength / traverse.legs.length;
+  const sights = [
+    [form.start, form.backsight, 'Backsight'],
+    [form.close, form.closingReference, 'Foresight'],
+  ] as const;
+  return sights.flatMap(([station, reference, defaultName]): Shape[] => {
+    if (!station || !reference) return [];
+    const fraction = maxLength / computeDistance(station, reference);
+    if (fraction >= 1) {
+      return [
+        createPath('construction', [station, reference]),
+        createMarker('known', reference, reference.name || defaultName),
+      ];
+    }
+    const tip = interpolatePoint(station, reference, fraction / 2);
+    return [
+      createPath(
+        'construction',
+        [station, tip],
+        reference.name ? `To ${reference.name}` : defaultName,
+      ),
+    ];
+  });
+}
+
+function describeReductions({
+  angularMisclosure,
+  angleCount,
+  setups,
+  heights,
+  input,
+}: AngleTraverse): string[] {
+  const sentences: string[] = [];
+  if (setups.some((setup) => setup.zenith)) {
+    sentences.push('Horizontal distance is slope distance times the sine of the zenith angle.');
+  }
+  if (heights) {
+    sentences.push(
+      `Heights include curvature and refraction (k = ${input.refractionCoefficient}); any misclosure is shared by distance.`,
+    );
+  }
+  if (angularMisclosure !== null)
+    sentences.push(`The angular misclosure is shared equally among ${angleCount} angles.`);
+  return sentences;
+}
+
+export function buildAngleTraverseReport(
+  result: AngleTraverse,
+  form: AngleTraverseForm,
+  { tolerances }: CalculationContext,
+): Pick<Report, 'headline' | 'values' | 'checks' | 'sketches' | 'tables' | 'points' | 'method'> {
+  const { traverse, angularMisclosure, heights, input } = result;
+  const identities = identifyStations(traverse, form, form.setups);
+  const { headline, values, checks, sketches, method } = summarizeTraverse(
+    traverse,
+    identities,
+    input.rule,
+    tolerances.closureDenominator,
+  );
+  if (angularMisclosure !== null) {
+    headline.push(
+      createValue('angular_misclosure', 'Angular misclosure', 'smallAngle', angularMisclosure),
+    );
+  }
+  if (heights && heights.misclosure !== null) {
+    values.unshift(
+      createValue('height_misclosure', 'Height misclosure', 'length', heights.misclosure),
+    );
+  }
+  const sightShapes = drawReferenceSights(result, form);
+  return {
+    headline,
+    values,
+    checks: [...checks, ...buildChecks(result, computeLimits(result, tolerances))],
+    sketches: sketches.map((sketch) => ({ ...sketch, shapes: [...sketch.shapes, ...sightShapes] })),
+    tables: [
+      buildStationTable(traverse, identities, buildHeightColumns(result)),
+      buildSetupTable(result, identities),
+    ],
+    points: buildStationPoints(traverse, identities, heights?.adjusted),
+    method: [...describeReductions(result), method].join(' '),
+  };
+}

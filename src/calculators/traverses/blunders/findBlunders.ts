@@ -1,0 +1,142 @@
+import type { Quantity } from '@/domain/quantity';
+import { computeLikelihood, findParallelLegs, type Trial } from '@/domain/traverse/blunder';
+import { computePrecision, isClosureAccepted } from '@/domain/traverse/closure';
+import { formatEntry } from '@/quantities/formatEntry';
+import { METRES_PER_UNIT } from '@/quantities/units';
+import type { Suggestion } from '@/reports/report';
+
+import { findProposals } from './findProposals';
+import type { BlunderSearch, Proposal, Suspect } from './search';
+
+/** A misclosure within this multiple of its tolerance can be accumulated measuring error. */
+const MARGINAL_MULTIPLE = 3;
+/** A misclosure below this fraction of the mean leg is too short to be a missing leg. */
+const MIN_MISSING_LEG_FRACTION = 0.02;
+
+type Phrase = (string | Quantity)[];
+
+function describeTrial(trial: Trial): Phrase {
+  const precision = computePrecision(trial);
+  const linear: Phrase =
+    precision === null
+      ? ['closure would be perfect']
+      : [
+          'closure would be ',
+          { kind: 'ratio', value: precision },
+          ' (',
+          { kind: 'length', value: trial.linearMisclosure },
+          ')',
+        ];
+  if (trial.angularMisclosure === undefined) return [...linear, '.'];
+  return [
+    ...linear,
+    ', with an angular misclosure of ',
+    { kind: 'smallAngle', value: trial.angularMisclosure },
+    '.',
+  ];
+}
+
+/** States why the closure alone may not identify the cell. */
+function describeDoubts(
+  search: BlunderSearch,
+  { rowIndex, columnKey }: Proposal | Suspect,
+  trial: Trial,
+  rivals: readonly Proposal[],
+): string[] {
+  const { legs, legNoun, closure, closureDenominator } = search;
+  const doubts: string[] = [];
+  const parallelNumbers = (
+    columnKey === 'distance' || columnKey === 'bearing'
+      ? findParallelLegs(legs, rowIndex, closure, closureDenominator)
+      : []
+  )
+    .filter((index) => columnKey === 'distance' || rivals.some((rival) => rival.rowIndex === index))
+    .map((index) => index + 1);
+  if (parallelNumbers.length > 0) {
+    const subject =
+      parallelNumbers.length === 1
+        ? `${legNoun} ${parallelNumbers[0]} is`
+        : `${legNoun}s ${parallelNumbers.join(', ')} are`;
+    doubts.push(
+      ` This is ambiguous: ${subject} parallel to it, so the error could be there instead.`,
+    );
+  }
+  const isLinearEvidence = trial.angularMisclosure === undefined || columnKey === 'distance';
+  if (isLinearEvidence && isClosureAccepted(closure, closureDenominator / MARGINAL_MULTIPLE)) {
+    doubts.push(
+      ' The misclosure is small enough to be ordinary measuring error, so check the original first.',
+    );
+  }
+  return doubts;
+}
+
+/** Names the value whose free change closes best. It has no edit, which would force the closure. */
+function suggestLikelyValue(search: BlunderSearch): Suggestion[] {
+  const [best] = [...search.suspects, ...(search.derivedSuspects ?? [])]
+    .flatMap((suspect) => {
+      const value = suspect.bestValue;
+      if (value === undefined || (suspect.kind === 'length' && value <= 0)) return [];
+      const trial = suspect.tryValue(value);
+      return trial
+        ? [{ suspect, value, trial, score: computeLikelihood(trial, search.legs.length) }]
+        : [];
+    })
+    .sort((first, second) => second.score - first.score);
+  if (!best) return [];
+  const { suspect, value, trial } = best;
+  const detail: Phrase = [
+    'No single typing error explains the misclosure, but this value fits it best. With ',
+    { kind: suspect.kind, value },
+    ' the ',
+    ...describeTrial(trial),
+    ...(search.isAccepted(trial) ? [] : [' That still fails, so there may be several errors.']),
+    ...describeDoubts(search, suspect, trial, []),
+  ];
+  return [{ title: `${suspect.label} is the most likely error`, detail, edits: [] }];
+}
+
+function suggestMissingLeg(search: BlunderSearch): Suggestion[] {
+  const { missingLeg, closure, legs, legNoun, tableKey, draft } = search;
+  if (
+    !missingLeg ||
+    missingLeg.distance < (closure.totalLength / legs.length) * MIN_MISSING_LEG_FRACTION
+  )
+    return [];
+  const { bearing, distance } = missingLeg;
+  const increment = METRES_PER_UNIT[draft.format.lengthUnit] / 1000;
+  const cells = {
+    bearing: formatEntry(Math.round(bearing * 3600) / 3600, 'bearing', draft.format),
+    distance: formatEntry(Math.round(distance / increment) * increment, 'length', draft.format),
+  };
+  return [
+    {
+      title: [
+        `A ${legNoun} may be missing: `,
+        { kind: 'bearing', value: bearing },
+        ', ',
+        { kind: 'length', value: distance },
+      ],
+      detail:
+        'It could belong anywhere in the table. Adding it forces the closure, which then checks nothing.',
+      edits: [{ type: 'insertRow', tableKey, rowIndex: legs.length, cells }],
+    },
+  ];
+}
+
+/** Entry errors that explain a failed closure, or else the most likely value and missing leg. */
+export function findBlunders(search: BlunderSearch): Suggestion[] {
+  const proposals = findProposals(search);
+  if (proposals.length === 0) return [...suggestLikelyValue(search), ...suggestMissingLeg(search)];
+  return proposals.map((proposal) => {
+    const { title, cause, trial, rowIndex, columnKey, text } = proposal;
+    return {
+      title,
+      detail: [
+        `${cause}. The `,
+        ...describeTrial(trial),
+        ...describeDoubts(search, proposal, trial, proposals),
+      ],
+      edits: [{ type: 'setText', path: [search.tableKey, rowIndex, columnKey], text }],
+    };
+  });
+}

@@ -1,0 +1,55 @@
+import type { RichText } from '@/domain/quantity';
+import type { Trial } from '@/domain/traverse/blunder';
+import type { LinearClosure } from '@/domain/traverse/closure';
+import type { Leg } from '@/domain/traverse/traverse';
+import type { Draft } from '@/model/draft';
+
+import type { Correction, Entry } from './entryErrors';
+
+/** A typed value that may hold the blunder. */
+export interface Suspect {
+  rowIndex: number;
+  columnKey: string;
+  /** Names the value for the user: "Leg 2 distance". */
+  label: string;
+  kind: Entry['kind'];
+  value: number;
+  /** The closure with another value in this cell; null when that value is impossible. */
+  tryValue(value: number): Trial | null;
+  /** The value that gives the best closure, where it has a closed form. */
+  bestValue?: number;
+  /** Corrections that apply to this cell only, such as an arc typed for a chord. */
+  extraCorrections?: Correction[];
+}
+
+/** A change to one cell that restores the closure. */
+export interface Proposal {
+  rowIndex: number;
+  columnKey: string;
+  /** The new text of the cell. */
+  text: string;
+  title: RichText;
+  cause: string;
+  trial: Trial;
+  /** Prior times likelihood. */
+  score: number;
+}
+
+/** A traverse or deed that fails its tolerance. */
+export interface BlunderSearch {
+  draft: Draft;
+  tableKey: string;
+  /** Lowercase noun for a row that has a length: "leg" or "call". */
+  legNoun: string;
+  legs: readonly Leg[];
+  closure: LinearClosure;
+  closureDenominator: number;
+  suspects: readonly Suspect[];
+  /** Values that are computed from several cells: they can be named but not corrected. */
+  derivedSuspects?: readonly Suspect[];
+  isAccepted(trial: Trial): boolean;
+  /** Proposals for cells that are not numbers. */
+  extraProposals?: readonly Proposal[];
+  /** The leg that would close the figure, for the table's `bearing` and `distance` columns. */
+  missingLeg: Leg | null;
+}

@@ -1,0 +1,145 @@
+import { computeCentralAngle } from '@/domain/area/area';
+import { computeArcLength } from '@/domain/area/ring';
+import { computeChord, type CurveCall } from '@/domain/deed/curveCall';
+import { computeBestRotation, tryCall, type Deed, type LineCall } from '@/domain/deed/deed';
+import { normalizeBearing, RADIANS_PER_DEGREE } from '@/domain/geometry/angles';
+import { computePolarPoint } from '@/domain/geometry/plane';
+import {
+  computeBestValues,
+  computeClosingDelta,
+  computeLikelihood,
+  computeMissingLeg,
+} from '@/domain/traverse/blunder';
+import { isClosureAccepted } from '@/domain/traverse/closure';
+import { ORIGIN } from '@/domain/traverse/traverse';
+import type { Draft } from '@/model/draft';
+import { formatTrimmed } from '@/quantities/formatNumber';
+import { METRES_PER_UNIT, type EntryFormat } from '@/quantities/units';
+import type { Suggestion } from '@/reports/report';
+
+import type { Correction } from '../blunders/entryErrors';
+import { findBlunders } from '../blunders/findBlunders';
+import type { Proposal, Suspect } from '../blunders/search';
+import { DEED_FIELDS } from './deedFields';
+
+const CURVE_KEYS = ['radius', 'arc', 'delta', 'chord', 'chordBearing', 'radialBearing'] as const;
+
+type CurveKey = (typeof CURVE_KEYS)[number];
+
+function createSuspect(
+  deed: Deed,
+  rowIndex: number,
+  columnKey: CurveKey | 'bearing' | 'distance',
+  value: number,
+): Suspect {
+  const { kind, label } = DEED_FIELDS.calls.columns[columnKey];
+  const call = { ...deed.calls[rowIndex] };
+  return {
+    rowIndex,
+    columnKey,
+    label: `Call ${rowIndex + 1} ${label.toLowerCase()}`,
+    kind,
+    value,
+    tryValue: (trialValue) =>
+      tryCall(deed, rowIndex, Object.assign(call, { [columnKey]: trialValue })),
+  };
+}
+
+function listLineSuspects(deed: Deed, { bearing, distance }: LineCall, index: number): Suspect[] {
+  const delta = computePolarPoint(ORIGIN, bearing, distance);
+  const best = computeBestValues(computeClosingDelta(delta, deed.closure), bearing);
+  return [
+    {
+      ...createSuspect(deed, index, 'bearing', bearing),
+      bestValue: normalizeBearing(bearing + computeBestRotation(deed, index)),
+    },
+    { ...createSuspect(deed, index, 'distance', distance), bestValue: best.distance },
+  ];
+}
+
+/** The arc when `key` is `arc` and holds the chord, and the chord when `chord` holds the arc. */
+function listArcChordErrors(
+  { radius, delta }: CurveCall,
+  key: CurveKey,
+  typed: number,
+  format: EntryFormat,
+): Correction[] {
+  if (key !== 'arc' && key !== 'chord') return [];
+  const sweep =
+    delta ??
+    (radius &&
+      (key === 'arc'
+        ? computeCentralAngle(typed, radius, false)
+        : typed / radius / RADIANS_PER_DEGREE));
+  if (!sweep) return [];
+  const arcPerChord = computeArcLength({ radius: 1, sweep }) / computeChord(1, sweep);
+  const value = key === 'arc' ? typed * arcPerChord : typed / arcPerChord;
+  const cause = key === 'arc' ? 'Chord entered as the arc' : 'Arc entered as the chord';
+  return [
+    { cause, text: formatTrimmed(value / METRES_PER_UNIT[format.lengthUnit], 3), value, prior: 1 },
+  ];
+}
+
+function listCurveSuspects(
+  deed: Deed,
+  call: CurveCall,
+  index: number,
+  format: EntryFormat,
+): Suspect[] {
+  return CURVE_KEYS.flatMap((key) => {
+    const value = call[key];
+    if (value === null) return [];
+    const suspect = createSuspect(deed, index, key, value);
+    return suspect.kind === 'bearing'
+      ? { ...suspect, bestValue: normalizeBearing(value + computeBestRotation(deed, index)) }
+      : { ...suspect, extraCorrections: listArcChordErrors(call, key, value, format) };
+  });
+}
+
+/** Tries each curve turning the other way. */
+function listTurnProposals(deed: Deed, closureDenominator: number): Proposal[] {
+  return deed.calls.flatMap((call, rowIndex) => {
+    if (call.type === 'line') return [];
+    const type = call.type === 'left' ? 'right' : 'left';
+    const trial = tryCall(deed, rowIndex, { ...call, type });
+    if (!trial || !isClosureAccepted(trial, closureDenominator)) return [];
+    const title = `Call ${rowIndex + 1}: curve ${type} instead of ${call.type}`;
+    const score = computeLikelihood(trial, deed.calls.length);
+    return [
+      {
+        rowIndex,
+        columnKey: 'type',
+        text: type,
+        title,
+        cause: 'Curve turned the wrong way',
+        trial,
+        score,
+      },
+    ];
+  });
+}
+
+export function findDeedBlunders(
+  deed: Deed,
+  draft: Draft,
+  closureDenominator: number,
+): Suggestion[] {
+  const { calls, courses, closure } = deed;
+  if (isClosureAccepted(closure, closureDenominator)) return [];
+  return findBlunders({
+    draft,
+    tableKey: 'calls',
+    legNoun: 'call',
+    legs: courses,
+    closure,
+    closureDenominator,
+    suspects: calls.flatMap((call, index) =>
+      call.type === 'line'
+        ? listLineSuspects(deed, call, index)
+        : listCurveSuspects(deed, call, index, draft.format),
+    ),
+    isAccepted: (trial) => isClosureAccepted(trial, closureDenominator),
+    extraProposals: listTurnProposals(deed, closureDenominator),
+    missingLeg: computeMissingLeg(closure),
+  });
+}

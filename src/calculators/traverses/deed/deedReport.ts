@@ -1,0 +1,228 @@
+import type { CalculationContext } from '@/calculators/core/definition';
+import { buildTable, createMarker, createPath, createValue } from '@/calculators/roads/reportParts';
+import { computeSegmentArea, type Course } from '@/domain/area/ring';
+import { compareMonuments, type Placement } from '@/domain/deed/monuments';
+import { writeDescription } from '@/domain/deed/writeDescription';
+import { computeDistance, computePolarPoint } from '@/domain/geometry/plane';
+import { ORIGIN } from '@/domain/traverse/traverse';
+import type { OutputPoint, Report, ReportTable, ReportValue } from '@/reports/report';
+import type { Shape, Sketch } from '@/reports/sketch';
+
+import { createCurveColumns } from '../curveColumns';
+import { drawMisclosure } from '../misclosureShapes';
+import {
+  buildClosureCheck,
+  buildClosureHeadline,
+  buildMisclosureValues,
+  createPointColumns,
+  includeIf,
+} from '../reportParts';
+import type { DeedResult, FoundMonument } from './computeDeedResult';
+import type { DeedInput } from './deedFields';
+
+function buildCallTable({ deed, cornerNames, placement }: DeedResult): ReportTable {
+  const { path } = placement ?? deed;
+  const hasCurves = deed.courses.some((course) => course.curve);
+  return buildTable('calls', 'Record calls', deed.courses, [
+    [
+      'line',
+      'Call',
+      'text',
+      (_, index) => `${cornerNames[index]} to ${cornerNames[index + 1] ?? cornerNames[0]}`,
+    ],
+    ['record_bearing', 'Bearing', 'bearing', (course) => course.bearing],
+    [
+      'record_distance',
+      hasCurves ? 'Distance or chord' : 'Distance',
+      'length',
+      (course) => course.distance,
+    ],
+    ...createCurveColumns(),
+    [
+      'segment_area',
+      'Segment area',
+      'area',
+      ({ curve }) => curve && Math.abs(computeSegmentArea(curve)),
+    ],
+    ...createPointColumns<Course>('delta', 'Record Δ', ({ bearing, distance }) =>
+      computePolarPoint(ORIGIN, bearing, distance),
+    ),
+    ...createPointColumns(
+      'end',
+      placement ? 'End ' : 'From beginning ',
+      (_, index) => path[index + 1],
+    ),
+  ]);
+}
+
+function buildFitTables(
+  { deed, cornerNames, monuments, scaleFactor }: DeedResult,
+  { path, rotation }: Placement,
+): ReportTable[] {
+  const lines = compareMonuments(deed.path, monuments, rotation, scaleFactor);
+  return [
+    buildTable('record_measured', 'Record against measured', lines, [
+      [
+        'line',
+        'Line',
+        'text',
+        (line) => `${cornerNames[line.fromCornerIndex]} to ${cornerNames[line.toCornerIndex]}`,
+      ],
+      ['record_distance', 'Record', 'length', ({ record }) => record.distance],
+      ['measured_distance', 'Measured', 'length', ({ measured }) => measured.distance],
+      [
+        'distance_difference',
+        'Difference',
+        'length',
+        ({ record, measured }) => measured.distance - record.distance,
+      ],
+      ['record_bearing', 'Record bearing', 'bearing', ({ record }) => record.bearing],
+      ['measured_bearing', 'Measured bearing', 'bearing', ({ measured }) => measured.bearing],
+      [
+        'bearing_difference',
+        'Difference after rotation',
+        'smallAngle',
+        (line) => line.bearingDifference,
+      ],
+    ]),
+    buildTable('monuments', 'Monuments from the fitted corners', monuments, [
+      ['corner', 'Corner', 'text', ({ cornerIndex }) => cornerNames[cornerIndex]],
+      ['monument', 'Monument', 'text', ({ name }) => name || null],
+      [
+        'residual',
+        'Distance',
+        'length',
+        (monument) => computeDistance(path[monument.cornerIndex], monument),
+      ],
+      ...createPointColumns<FoundMonument>('residual', 'Δ', ({ e, n, cornerIndex }) => ({
+        e: e - path[cornerIndex].e,
+        n: n - path[cornerIndex].n,
+      })),
+      ['in_fit', 'In the fit', 'text', ({ isHeld }) => (isHeld ? 'yes' : 'no')],
+    ]),
+  ];
+}
+
+function buildFitValues({ monuments }: DeedResult, { path, rotation }: Placement): ReportValue[] {
+  const largestResidual = monuments.reduce(
+    (max, monument) => Math.max(max, computeDistance(path[monument.cornerIndex], monument)),
+    0,
+  );
+  return [
+    createValue('rotation', 'Rotation, record to grid', 'angle', rotation),
+    createValue('largest_residual', 'Largest distance from a monument', 'length', largestResidual),
+  ];
+}
+
+function drawDeed({ deed, cornerNames, monuments, placement }: DeedResult): Sketch {
+  const { path } = placement ?? deed;
+  const misclosure = drawMisclosure(path, path[0], deed.closure);
+  const callShapes = deed.courses.map(({ curve, length }, index): Shape => {
+    const { e, n } = path[index + 1];
+    const label = [
+      ...includeIf(curve !== null, 'Arc '),
+      { kind: 'length', value: length } as const,
+    ];
+    return {
+      type: 'path',
+      role: 'result',
+      vertices: [path[index], { e, n }],
+      isClosed: false,
+      label,
+    };
+  });
+  return {
+    title: 'Deed',
+    frame: { type: placement ? 'project' : 'local' },
+    ...misclosure,
+    shapes: [
+      {
+        type: 'path',
+        role: 'result',
+        vertices: path.slice(0, cornerNames.length),
+        isClosed: true,
+        shade: 0.1,
+        isBorderless: true,
+      },
+      ...cornerNames.map((name, index) => createMarker('result', path[index], name)),
+      ...misclosure.shapes,
+      ...callShapes,
+      ...monuments.flatMap((monument) => [
+        ...includeIf(
+          monuments.length > 1,
+          createPath('error', [path[monument.cornerIndex], monument]),
+        ),
+        createMarker('known', monument, monument.name),
+      ]),
+    ],
+  };
+}
+
+/** A corner that is held alone on a project point is that point, so it is not an output. */
+function buildCornerPoints(
+  { cornerNames, monuments, placement }: DeedResult,
+  { calls }: DeedInput,
+): OutputPoint[] {
+  if (!placement) return [];
+  const held = monuments.filter((monument) => monument.isHeld);
+  const linkedIndex = held.length === 1 && held[0].pointId ? held[0].cornerIndex : null;
+  return cornerNames.flatMap((name, index) => {
+    const { e, n } = placement.path[index];
+    return index === linkedIndex
+      ? []
+      : [{ key: calls[index]?.rowId ?? 'end', name, code: null, e, n, z: null }];
+  });
+}
+
+function describeMethod({ monuments }: DeedResult): string {
+  const heldCount = monuments.filter((monument) => monument.isHeld).length;
+  return [
+    'The calls are computed as recorded and never adjusted. The area includes the arcs, with a straight side across the misclosure.',
+    ...includeIf(
+      heldCount === 1,
+      'The figure is held at one corner, with its record bearings taken as grid bearings.',
+    ),
+    ...includeIf(
+      heldCount > 1,
+      `The figure is rotated and shifted onto ${heldCount} monuments by least squares, with the scale fixed at the factor applied.`,
+    ),
+  ].join(' ');
+}
+
+export function buildDeedReport(
+  result: DeedResult,
+  input: DeedInput,
+  { tolerances }: CalculationContext,
+): Omit<Report, 'warnings' | 'suggestions' | 'levels'> {
+  const { deed, cornerNames, monuments, placement, scaleFactor } = result;
+  const { closure, courses, area } = deed;
+  const fit = monuments.length > 1 ? placement : null;
+  const [precision, misclosure] = buildClosureHeadline(closure);
+  const start = placement?.path[0] ?? null;
+  return {
+    headline: [
+      createValue('area', 'Area', 'area', area),
+      createValue('land_area', 'Land area', 'landArea', area),
+      misclosure,
+    ],
+    values: [
+      precision,
+      ...buildMisclosureValues(closure),
+      createValue('perimeter', 'Perimeter', 'length', closure.totalLength),
+      ...(fit ? buildFitValues(result, fit) : []),
+    ],
+    checks: [buildClosureCheck(closure, tolerances.closureDenominator)],
+    sketches: [drawDeed(result)],
+    tables: [...(fit ? buildFitTables(result, fit) : []), buildCallTable(result)],
+    passages: input.hasDescription
+      ? [
+          {
+            title: 'Description',
+            text: writeDescription({ start, cornerNames, courses, area, scaleFactor }),
+          },
+        ]
+      : [],
+    points: buildCornerPoints(result, input),
+    method: describeMethod(result),
+  };
+}

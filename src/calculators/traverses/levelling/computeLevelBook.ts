@@ -1,0 +1,118 @@
+import type { PartialInputOf, RowPreviews } from '@/calculators/core/fields';
+import {
+  computeLevelRun,
+  type LevelRow,
+  type LevelRun,
+  type LevelTolerance,
+} from '@/domain/levelling/levelRun';
+import { reduceLevels } from '@/domain/levelling/reduceLevels';
+import { createSuccess, requireValue, type Outcome, type Warning } from '@/domain/outcome';
+import { getNameKey } from '@/model/pointNames';
+
+import type { LEVEL_BOOK_FIELDS, LevelBookInput } from './levelBookFields';
+
+const MAX_LISTED_NAME_COUNT = 8;
+
+export interface BookRow extends LevelRow {
+  rowId: string;
+  /** The typed name, or the name of the benchmark; empty for an unnamed row. */
+  name: string;
+  /** Identifies the row in tables: its name or its number. */
+  label: string;
+  isBenchmark: boolean;
+  designLevel: number | null;
+}
+
+export interface LevelBook extends LevelRun {
+  rows: BookRow[];
+}
+
+function getTolerance({
+  toleranceBasis: basis,
+  setupConstant,
+  distanceConstant,
+  runLength,
+}: LevelBookInput): LevelTolerance {
+  const constant = requireValue(setupConstant ?? distanceConstant, 'tolerance constant') / 1000;
+  return basis === 'runLength'
+    ? { basis, constant, runLength: requireValue(runLength, 'runLength') }
+    : { basis, constant };
+}
+
+function describeMissingDesignLevels(
+  rows: readonly BookRow[],
+  { design }: LevelBookInput,
+): Warning[] {
+  if (design === 'none') return [];
+  if (rows.every((row) => row.designLevel === null)) {
+    const reason =
+      design === 'typed'
+        ? 'no row has a design level'
+        : 'no reading is named after a design point with an elevation';
+    return [{ code: 'noDesignLevels', message: `No cut sheet: ${reason}` }];
+  }
+  const names = rows
+    .filter((row) => row.name && row.intermediate !== null && row.designLevel === null)
+    .map((row) => row.name);
+  if (design === 'typed' || names.length === 0) return [];
+  const list =
+    names.slice(0, MAX_LISTED_NAME_COUNT).join(', ') +
+    (names.length > MAX_LISTED_NAME_COUNT ? ' and others' : '');
+  return [
+    { code: 'missingDesignLevels', message: `No design point with an elevation for ${list}` },
+  ];
+}
+
+export function computeLevelBook(input: LevelBookInput): Outcome<LevelBook> {
+  const { readings, startPoint, closePoint, closing } = input;
+  const startLevel = requireValue(input.startLevel ?? startPoint?.z, 'startLevel');
+  const closeLevel = closing === 'start' ? startLevel : (input.closeLevel ?? closePoint?.z ?? null);
+  const outcome = computeLevelRun({
+    startLevel,
+    closeLevel,
+    readings,
+    tolerance: getTolerance(input),
+  });
+  if (!outcome.ok) return outcome;
+
+  const designLevels = new Map(
+    (input.designPoints ?? []).map((point) => [getNameKey(point.name), point.z]),
+  );
+  const startName = readings[0].name || startPoint?.name;
+  const closeName = closing === 'start' ? startName : closePoint?.name;
+  const rows = outcome.value.rows.map((row, index): BookRow => {
+    const { rowId, name: typedName, designLevel } = readings[index];
+    const isBenchmark = index === 0 || (index === readings.length - 1 && closeLevel !== null);
+    const name = typedName || (isBenchmark && (index === 0 ? startName : closeName)) || '';
+    const label = name || `Reading ${index + 1}`;
+    return {
+      ...row,
+      rowId,
+      name,
+      label,
+      isBenchmark,
+      designLevel:
+        designLevel ?? (isBenchmark ? null : (designLevels.get(getNameKey(name)) ?? null)),
+    };
+  });
+  return createSuccess({ ...outcome.value, rows }, [
+    ...outcome.warnings,
+    ...describeMissingDesignLevels(rows, input),
+  ]);
+}
+
+/** The unadjusted level of each row, up to the first row that cannot be reduced. */
+export function previewLevels(input: PartialInputOf<typeof LEVEL_BOOK_FIELDS>): RowPreviews {
+  const startLevel = input.startLevel ?? input.startPoint?.z ?? null;
+  if (startLevel === null) return new Map();
+  // Rows that are named ahead of their readings do not interrupt the reduction.
+  const readings = input.readings.filter(
+    (row) => (row.backsight ?? row.intermediate ?? row.foresight) !== null,
+  );
+  return new Map(
+    reduceLevels(startLevel, readings).rows.map(({ level }, index) => [
+      readings[index].rowId,
+      { label: 'Reduced level', quantity: { kind: 'length', value: level } },
+    ]),
+  );
+}

@@ -1,0 +1,246 @@
+import {
+  buildTable,
+  createMarker,
+  createPath,
+  createValue,
+  type RowColumn,
+} from '@/calculators/roads/reportParts';
+import type { Quantity } from '@/domain/quantity';
+import { getNameKey } from '@/model/pointNames';
+import type { Check, OutputLevel, Report, ReportTable } from '@/reports/report';
+import type { Shape, Sketch } from '@/reports/sketch';
+
+import { buildLimitCheck, includeIf } from '../reportParts';
+import type { BookRow, LevelBook } from './computeLevelBook';
+import type { LevelBookInput } from './levelBookFields';
+
+/** Sums that differ by less than this many metres are equal apart from rounding. */
+const SUM_TOLERANCE = 1e-6;
+
+function buildArithmeticCheck(
+  key: string,
+  label: string,
+  terms: [name: string, value: number][],
+): Check {
+  return {
+    key,
+    label,
+    isPassed: terms.every(([, value]) => Math.abs(value - terms[0][1]) < SUM_TOLERANCE),
+    detail: terms.flatMap(([name, value], index): (string | Quantity)[] => [
+      `${index > 0 ? '; ' : ''}${name} `,
+      { kind: 'length', value },
+    ]),
+  };
+}
+
+function buildChecks(
+  { rows, sums, misclosure, allowedMisclosure }: LevelBook,
+  isRiseFall: boolean,
+): Check[] {
+  return [
+    ...(misclosure === null
+      ? []
+      : [
+          buildLimitCheck('closure', 'Closure', 'length', {
+            value: misclosure,
+            limit: allowedMisclosure,
+          }),
+        ]),
+    buildArithmeticCheck('arithmetic', 'Arithmetic', [
+      ['Backsights − foresights', sums.backsight - sums.foresight],
+      ...includeIf<[string, number]>(isRiseFall, ['rises − falls', sums.rise - sums.fall]),
+      ['last − first level', rows[rows.length - 1].level - rows[0].level],
+    ]),
+    ...includeIf(
+      !isRiseFall,
+      buildArithmeticCheck('intermediate_arithmetic', 'Intermediate arithmetic', [
+        ['Levels after the first', sums.level],
+        [
+          'collimations × sights − intermediates − foresights',
+          sums.collimation - sums.intermediate - sums.foresight,
+        ],
+      ]),
+    ),
+  ];
+}
+
+function buildBookTable({ rows, misclosure }: LevelBook, isRiseFall: boolean): ReportTable {
+  const isClosed = misclosure !== null;
+  const methodColumns: RowColumn<BookRow>[] = isRiseFall
+    ? [
+        [
+          'rise',
+          'Rise',
+          'length',
+          ({ rise }) => (rise !== null && rise > -SUM_TOLERANCE ? rise : null),
+        ],
+        [
+          'fall',
+          'Fall',
+          'length',
+          ({ rise }) => (rise !== null && rise <= -SUM_TOLERANCE ? -rise : null),
+        ],
+      ]
+    : [['collimation', 'Collimation', 'length', (row) => row.collimation]];
+  return buildTable('levels', 'Level book', rows, [
+    ['point', 'Point', 'text', (row) => row.label],
+    ['adjusted_level', 'Adjusted level', 'length', (row) => (isClosed ? row.adjustedLevel : null)],
+    ['reduced_level', 'Reduced level', 'length', (row) => row.level],
+    ['correction', 'Correction', 'length', (row) => (isClosed ? row.correction : null)],
+    ['backsight', 'Backsight', 'length', (row) => row.backsight],
+    ['intermediate', 'Intermediate', 'length', (row) => row.intermediate],
+    ['foresight', 'Foresight', 'length', (row) => row.foresight],
+    ...methodColumns,
+    ['setup_length', 'Setup length', 'length', (row) => row.setupLength],
+  ]);
+}
+
+/** The rows that have a design level. `depth` is positive for cut and negative for fill. */
+function listCutRows({
+  rows,
+}: LevelBook): { row: BookRow; number: number; design: number; depth: number }[] {
+  return rows.flatMap((row, index) =>
+    row.designLevel === null
+      ? []
+      : [
+          {
+            row,
+            number: index + 1,
+            design: row.designLevel,
+            depth: row.adjustedLevel - row.designLevel,
+          },
+        ],
+  );
+}
+
+function buildCutSheets(book: LevelBook): ReportTable[] {
+  const cutRows = listCutRows(book);
+  if (cutRows.length === 0) return [];
+  return [
+    buildTable('cut_sheet', 'Cut sheet', cutRows, [
+      ['point', 'Point', 'text', ({ row }) => row.label],
+      ['cut', 'Cut', 'length', ({ depth }) => (depth > -SUM_TOLERANCE ? depth : null)],
+      ['fill', 'Fill', 'length', ({ depth }) => (depth <= -SUM_TOLERANCE ? -depth : null)],
+      [
+        book.misclosure === null ? 'reduced_level' : 'adjusted_level',
+        'Level',
+        'length',
+        ({ row }) => row.adjustedLevel,
+      ],
+      ['design_level', 'Design level', 'length', ({ design }) => design],
+    ]),
+  ];
+}
+
+function drawLevels(book: LevelBook): Sketch {
+  const points = book.rows.map((row, index) => ({ e: index + 1, n: row.adjustedLevel }));
+  const cutRows = listCutRows(book);
+  const designPoints = cutRows.map(({ number, design }) => ({ e: number, n: design }));
+  const shapes: Shape[] = [
+    createPath('result', points),
+    ...includeIf(designPoints.length > 1, createPath('construction', designPoints)),
+    ...cutRows.map(({ number, depth }, index) =>
+      createPath(depth > 0 ? 'cut' : 'fill', [points[number - 1], designPoints[index]]),
+    ),
+    ...book.rows.map((row, index) =>
+      createMarker(row.isBenchmark ? 'known' : 'result', points[index], row.name),
+    ),
+  ];
+  return {
+    title: 'Levels',
+    frame: {
+      type: 'chart',
+      horizontalAxis: { label: 'Reading', kind: 'count' },
+      verticalAxis: { label: 'Level', kind: 'length' },
+    },
+    shapes,
+    legend:
+      cutRows.length === 0
+        ? []
+        : [
+            { role: 'construction', label: 'Design' },
+            { role: 'cut', label: 'Cut' },
+            { role: 'fill', label: 'Fill' },
+          ],
+  };
+}
+
+/**
+ * One level for each name. Points that the book read are left out: writing to a design point would
+ * replace its design level.
+ */
+function buildOutputLevels(
+  { rows }: LevelBook,
+  { startPoint, closePoint, designPoints }: LevelBookInput,
+): OutputLevel[] {
+  const inputPoints = [startPoint, closePoint].concat(designPoints ?? []);
+  const usedKeys = new Set([
+    '',
+    ...inputPoints.flatMap((point) => (point?.pointId ? [getNameKey(point.name)] : [])),
+  ]);
+  return rows.flatMap(({ rowId, name, adjustedLevel }) => {
+    if (usedKeys.has(getNameKey(name))) return [];
+    usedKeys.add(getNameKey(name));
+    return [{ key: rowId, name, z: adjustedLevel }];
+  });
+}
+
+export function buildLevelBookReport(
+  book: LevelBook,
+  input: LevelBookInput,
+): Omit<Report, 'warnings' | 'suggestions' | 'passages' | 'points'> {
+  const { rows, sums, misclosure, runLength } = book;
+  const isRiseFall = input.method === 'riseFall';
+  const lastLevel = rows[rows.length - 1].level;
+  const sharing =
+    input.toleranceBasis === 'setupLengths'
+      ? 'in proportion to the length of each setup'
+      : 'equally among the setups';
+  return {
+    headline:
+      misclosure === null
+        ? [
+            createValue('last_level', 'Last level', 'length', lastLevel),
+            createValue(
+              'level_difference',
+              'From the benchmark',
+              'length',
+              lastLevel - rows[0].level,
+            ),
+          ]
+        : [
+            createValue('misclosure', 'Misclosure', 'length', misclosure),
+            createValue('allowed_misclosure', 'Allowed', 'length', book.allowedMisclosure),
+          ],
+    values: [
+      createValue('setup_count', 'Setups', 'count', book.setupCount),
+      ...includeIf(
+        runLength !== null,
+        createValue('run_length', 'Run length', 'length', runLength),
+      ),
+      createValue('backsight_sum', 'Sum of backsights', 'length', sums.backsight),
+      createValue('foresight_sum', 'Sum of foresights', 'length', sums.foresight),
+      ...(isRiseFall
+        ? [
+            createValue('rise_sum', 'Sum of rises', 'length', sums.rise),
+            createValue('fall_sum', 'Sum of falls', 'length', sums.fall),
+          ]
+        : [createValue('intermediate_sum', 'Sum of intermediates', 'length', sums.intermediate)]),
+    ],
+    checks: buildChecks(book, isRiseFall),
+    sketches: [drawLevels(book)],
+    tables: [...buildCutSheets(book), buildBookTable(book, isRiseFall)],
+    levels: buildOutputLevels(book, input),
+    method: [
+      `Reduced by ${isRiseFall ? 'rise and fall' : 'height of collimation'}.`,
+      ...includeIf(
+        misclosure !== null,
+        `The misclosure, reduced minus known level, is shared ${sharing}.`,
+      ),
+      ...includeIf(
+        rows[rows.length - 1].foresight === null,
+        'The last reading counts as a foresight in the sums.',
+      ),
+    ].join(' '),
+  };
+}

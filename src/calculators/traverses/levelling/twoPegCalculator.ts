@@ -1,0 +1,122 @@
+import { defineCalculator } from '@/calculators/core/definition';
+import { buildTable, createMarker, createPath, createValue } from '@/calculators/roads/reportParts';
+import {
+  computeTwoPegTest,
+  type TwoPegInput,
+  type TwoPegTest,
+} from '@/domain/levelling/twoPegTest';
+import { createSuccess } from '@/domain/outcome';
+import type { Sketch } from '@/reports/sketch';
+
+import { buildLimitCheck } from '../reportParts';
+
+/** The allowed error is typed in millimetres over a sight of this many metres. */
+const TOLERANCE_SIGHT_LENGTH = 20;
+
+/** The second setup in section, with heights above peg A. */
+function drawTest(
+  { trueDifference, correctA }: TwoPegTest,
+  { pegDistance, setback, endA, endB }: TwoPegInput,
+): Sketch {
+  const instrument = { e: 0, n: correctA };
+  const pegA = { e: setback, n: 0 };
+  const pegB = { e: setback + pegDistance, n: trueDifference };
+  const sightEnd = { e: pegB.e, n: pegB.n + endB };
+  return {
+    title: 'Second setup',
+    frame: {
+      type: 'chart',
+      horizontalAxis: { label: 'Distance from the level', kind: 'length' },
+      verticalAxis: { label: 'Height above peg A', kind: 'length' },
+    },
+    shapes: [
+      createMarker('known', pegA, 'Peg A'),
+      createMarker('known', pegB, 'Peg B'),
+      createMarker('result', instrument, 'Level'),
+      createPath('result', [instrument, sightEnd], 'Line of sight'),
+      createPath('construction', [instrument, { e: pegB.e, n: correctA }]),
+      createPath('known', [pegA, { e: pegA.e, n: endA }], [{ kind: 'length', value: endA }]),
+      createPath('known', [pegB, sightEnd], [{ kind: 'length', value: endB }]),
+    ],
+  };
+}
+
+export const twoPegCalculator = defineCalculator({
+  type: 'two-peg-test',
+  label: 'Two-peg test',
+  summary: 'Find a level’s collimation error and the reading to adjust it to',
+  inputVersion: 1,
+  fields: {
+    pegDistance: { kind: 'length', label: 'Distance between the pegs', sign: 'positive' },
+    middleA: { kind: 'length', label: 'From the middle: reading on A' },
+    middleB: { kind: 'length', label: 'From the middle: reading on B' },
+    setback: {
+      kind: 'length',
+      label: 'Second setup: distance beyond A',
+      hint: 'On the line of the pegs, on the side away from B',
+      sign: 'nonNegative',
+    },
+    endA: { kind: 'length', label: 'Second setup: reading on A' },
+    endB: { kind: 'length', label: 'Second setup: reading on B' },
+    allowedError: {
+      kind: 'number',
+      label: `Millimetres allowed in ${TOLERANCE_SIGHT_LENGTH} m`,
+      hint: '1 mm in 20 m equals 0.005 ft in 100 ft',
+      sign: 'positive',
+      defaultText: '1',
+      section: 'Tolerance',
+    },
+  },
+  computeResult: (input) => createSuccess(computeTwoPegTest(input)),
+  buildReport(test, input) {
+    const limit = (input.allowedError / 1000) * (input.pegDistance / TOLERANCE_SIGHT_LENGTH);
+    const setups = [
+      { name: 'Middle', readingA: input.middleA, readingB: input.middleB },
+      { name: 'Second', readingA: input.endA, readingB: input.endB },
+      { name: 'Second, corrected', readingA: test.correctA, readingB: test.correctB },
+    ];
+    return {
+      headline: [
+        createValue('collimation_error', 'Error between the pegs', 'length', test.error),
+        createValue('correct_reading_b', 'Correct reading on B', 'length', test.correctB),
+      ],
+      values: [
+        createValue('collimation_angle', 'Line of sight above level', 'smallAngle', test.angle),
+        createValue('true_difference', 'True rise, A to B', 'length', test.trueDifference),
+        createValue(
+          'apparent_difference',
+          'Apparent rise, A to B',
+          'length',
+          test.apparentDifference,
+        ),
+        createValue('peg_distance', 'Distance between the pegs', 'length', input.pegDistance),
+        createValue('setback', 'Second setup beyond A', 'length', input.setback),
+      ],
+      checks: [
+        buildLimitCheck('collimation', 'Collimation', 'length', { value: test.error, limit }),
+      ],
+      sketches: [drawTest(test, input)],
+      tables: [
+        buildTable('setups', 'Readings', setups, [
+          ['setup', 'Setup', 'text', (setup) => setup.name],
+          ['reading_a', 'On A', 'length', (setup) => setup.readingA],
+          ['reading_b', 'On B', 'length', (setup) => setup.readingB],
+          ['rise', 'Rise, A to B', 'length', (setup) => setup.readingA - setup.readingB],
+        ]),
+      ],
+      method:
+        'Equal sights from the middle give the true rise. The error is the true rise minus the rise from the second setup; it is positive when the line of sight points upwards.',
+    };
+  },
+  example: {
+    title: 'Site level check',
+    texts: {
+      pegDistance: '50',
+      middleA: '1.540',
+      middleB: '1.268',
+      setback: '5',
+      endA: '1.621',
+      endB: '1.351',
+    },
+  },
+});

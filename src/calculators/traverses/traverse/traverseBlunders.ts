@@ -1,0 +1,65 @@
+import { computeDistance, computePolarPoint } from '@/domain/geometry/plane';
+import {
+  computeBestValues,
+  computeClosingDelta,
+  computeMissingLeg,
+  type Trial,
+} from '@/domain/traverse/blunder';
+import { isClosureAccepted } from '@/domain/traverse/closure';
+import { ORIGIN, type Traverse } from '@/domain/traverse/traverse';
+import type { Draft } from '@/model/draft';
+import type { Suggestion } from '@/reports/report';
+
+import { findBlunders } from '../blunders/findBlunders';
+import type { Suspect } from '../blunders/search';
+
+export function findTraverseBlunders(
+  { legs, closure, scaleFactor }: Traverse,
+  draft: Draft,
+  closureDenominator: number,
+): Suggestion[] {
+  if (!closure || isClosureAccepted(closure, closureDenominator)) return [];
+  const suspects = legs.flatMap((leg, rowIndex): Suspect[] => {
+    const closingDelta = computeClosingDelta(leg.delta, closure);
+    const best = computeBestValues(closingDelta, leg.bearing);
+    const tryLeg = (bearing: number, distance: number): Trial => ({
+      linearMisclosure: computeDistance(
+        computePolarPoint(ORIGIN, bearing, distance * scaleFactor),
+        closingDelta,
+      ),
+      totalLength: closure.totalLength - leg.distance + distance,
+    });
+    return [
+      {
+        rowIndex,
+        columnKey: 'bearing',
+        label: `Leg ${rowIndex + 1} bearing`,
+        kind: 'bearing',
+        value: leg.bearing,
+        bestValue: best.bearing,
+        tryValue: (bearing) => tryLeg(bearing, leg.distance),
+      },
+      {
+        rowIndex,
+        columnKey: 'distance',
+        label: `Leg ${rowIndex + 1} distance`,
+        kind: 'length',
+        value: leg.distance,
+        bestValue: best.distance / scaleFactor,
+        tryValue: (distance) => tryLeg(leg.bearing, distance),
+      },
+    ];
+  });
+  const { bearing, distance } = computeMissingLeg(closure);
+  return findBlunders({
+    draft,
+    tableKey: 'legs',
+    legNoun: 'leg',
+    legs,
+    closure,
+    closureDenominator,
+    suspects,
+    isAccepted: (trial) => isClosureAccepted(trial, closureDenominator),
+    missingLeg: { bearing, distance: distance / scaleFactor },
+  });
+}

@@ -1,0 +1,123 @@
+import { computeCentralAngle } from '@/domain/area/area';
+import { findTransition } from '@/domain/area/findTransition';
+import type { Course } from '@/domain/area/ring';
+import {
+  computeSinCos,
+  normalizeBearing,
+  normalizeSignedAngle,
+  RADIANS_PER_DEGREE,
+} from '@/domain/geometry/angles';
+import { createFailure, createSuccess, type Outcome } from '@/domain/outcome';
+import type { Quantity } from '@/domain/quantity';
+
+/** Records state lengths to 0.01 ft or 0.01 m, so stated elements can differ by this many metres. */
+const ROUNDING_DISTANCE = 0.012;
+
+/** Any two of `radius`, `arc`, `delta` and `chord` give the size. Without a bearing it is tangent. */
+export interface CurveCall {
+  type: 'left' | 'right';
+  radius: number | null;
+  arc: number | null;
+  /** Central angle in degrees. */
+  delta: number | null;
+  chord: number | null;
+  chordBearing: number | null;
+  /** From the start of the curve to its centre. */
+  radialBearing: number | null;
+  /** Selects the arc when only the radius and chord are given. */
+  extent: 'minor' | 'major' | null;
+}
+
+export interface CurveDiscrepancy {
+  element: 'delta' | 'chord' | 'radialBearing';
+  stated: Quantity;
+  computed: Quantity;
+}
+
+export function computeChord(radius: number, delta: number): number {
+  return 2 * radius * computeSinCos(delta / 2).sin;
+}
+
+/** Uses the first two elements that are given, in the order radius, arc, delta, chord. */
+function solveSize({
+  radius,
+  arc,
+  delta,
+  chord,
+  extent,
+}: CurveCall): Outcome<{ radius: number; delta: number }> {
+  if (delta !== null && delta >= 360)
+    return createFailure('range', ['delta'], 'Must be less than a full circle');
+  if (radius !== null && arc !== null) {
+    if (arc >= 2 * Math.PI * radius)
+      return createFailure('range', ['arc'], 'Must be less than a full circle');
+    return createSuccess({ radius, delta: arc / radius / RADIANS_PER_DEGREE });
+  }
+  if (radius !== null && delta !== null) return createSuccess({ radius, delta });
+  if (radius !== null && chord !== null) {
+    const angle = computeCentralAngle(chord, radius, extent === 'major');
+    if (angle === null)
+      return createFailure('range', ['chord'], 'Must be at most twice the radius');
+    return createSuccess({ radius, delta: angle });
+  }
+  if (arc !== null && delta !== null)
+    return createSuccess({ radius: arc / (delta * RADIANS_PER_DEGREE), delta });
+  if (chord !== null && delta !== null)
+    return createSuccess({ radius: chord / computeChord(1, delta), delta });
+  if (arc !== null && chord !== null) {
+    if (chord >= arc) return createFailure('range', ['chord'], 'Must be shorter than the arc');
+    const getRadius = (angle: number): number => arc / (angle * RADIANS_PER_DEGREE);
+    const angle = findTransition(0, 360, (trial) => computeChord(getRadius(trial), trial) > chord);
+    return createSuccess({ radius: getRadius(angle), delta: angle });
+  }
+  const message = 'A curve needs two of radius, arc, central angle and chord';
+  return createFailure('blank', [radius === null ? 'radius' : 'arc'], message);
+}
+
+/** `entryBearing` is the direction in which the previous call ends; null for the first call. */
+export function resolveCurveCall(call: CurveCall, entryBearing: number | null): Outcome<Course> {
+  const size = solveSize(call);
+  if (!size.ok) return size;
+  const { radius, delta } = size.value;
+  const sign = call.type === 'right' ? 1 : -1;
+  const tangentBearing =
+    call.radialBearing === null ? entryBearing : call.radialBearing - sign * 90;
+  const bearing =
+    call.chordBearing ?? (tangentBearing === null ? null : tangentBearing + (sign * delta) / 2);
+  if (bearing === null) {
+    return createFailure(
+      'blank',
+      ['chordBearing'],
+      'The first call has no line to be tangent to. Enter its chord bearing.',
+    );
+  }
+  return createSuccess({
+    bearing: normalizeBearing(bearing),
+    distance: computeChord(radius, delta),
+    length: radius * delta * RADIANS_PER_DEGREE,
+    curve: { radius, sweep: sign * delta },
+  });
+}
+
+/** The stated elements of `call` that disagree with its course by more than rounding explains. */
+export function findCurveDiscrepancies(
+  call: CurveCall,
+  { bearing, distance, curve }: Course,
+): CurveDiscrepancy[] {
+  if (!curve) return [];
+  const { radius, sweep } = curve;
+  const radialBearing = normalizeBearing(bearing - sweep / 2 + Math.sign(sweep) * 90);
+  // The last item converts a difference in the element to metres at the end of the curve.
+  const comparisons = [
+    ['delta', 'angle', Math.abs(sweep), radius * RADIANS_PER_DEGREE],
+    ['chord', 'length', distance, 1],
+    ['radialBearing', 'bearing', radialBearing, distance * RADIANS_PER_DEGREE],
+  ] as const;
+  return comparisons.flatMap(([element, kind, value, metresPerUnit]) => {
+    const stated = call[element];
+    if (stated === null) return [];
+    const difference = kind === 'bearing' ? normalizeSignedAngle(stated - value) : stated - value;
+    if (Math.abs(difference) * metresPerUnit <= ROUNDING_DISTANCE) return [];
+    return [{ element, stated: { kind, value: stated }, computed: { kind, value } }];
+  });
+}

@@ -1,0 +1,104 @@
+import { normalizeSignedAngle, RADIANS_PER_DEGREE } from '@/domain/geometry/angles';
+import { computeBearing, computeDistance, type PlanePoint } from '@/domain/geometry/plane';
+import type { Vertex } from '@/domain/geometry/polyline';
+import {
+  applySimilarity,
+  fitSimilarity,
+  type PointPair,
+  type Similarity,
+} from '@/domain/geometry/similarity';
+import { createFailure, createSuccess, type Outcome } from '@/domain/outcome';
+import type { Leg } from '@/domain/traverse/traverse';
+
+export interface Monument extends PlanePoint {
+  /** Index of the corner in the deed's path. */
+  cornerIndex: number;
+  /** Takes part in the fit; otherwise it is only compared. */
+  isHeld: boolean;
+}
+
+export interface Placement {
+  /** The deed's path on the grid. */
+  path: Vertex[];
+  /** Grid bearing minus record bearing, in degrees. */
+  rotation: number;
+}
+
+/** The straight line between two monuments, with distances on the basis of the record. */
+export interface LineComparison {
+  fromCornerIndex: number;
+  toCornerIndex: number;
+  record: Leg;
+  measured: Leg;
+  /** Measured minus record bearing, after the rotation of the fit. */
+  bearingDifference: number;
+}
+
+function createTranslation({ source, target }: PointPair, scaleFactor: number): Similarity {
+  return {
+    a: scaleFactor,
+    b: 0,
+    translationE: target.e - scaleFactor * source.e,
+    translationN: target.n - scaleFactor * source.n,
+  };
+}
+
+/**
+ * Moves the record figure onto the held monuments without changing its shape; the scale is fixed at
+ * `scaleFactor`. One monument keeps the record bearings, and more also rotate the figure.
+ */
+export function placeDeed(
+  path: readonly Vertex[],
+  monuments: readonly Monument[],
+  scaleFactor: number,
+): Outcome<Placement> {
+  const pairs = monuments
+    .filter((monument) => monument.isHeld)
+    .map((monument) => ({ source: path[monument.cornerIndex], target: monument }));
+  if (pairs.length === 0)
+    return createFailure('noMonument', ['monuments'], 'Use at least one monument in the fit');
+  const similarity =
+    pairs.length === 1
+      ? createTranslation(pairs[0], scaleFactor)
+      : fitSimilarity(pairs, scaleFactor);
+  if (!similarity) {
+    return createFailure(
+      'coincidentMonuments',
+      ['monuments'],
+      'The monuments in the fit must be at different positions',
+    );
+  }
+  return createSuccess({
+    path: path.map((vertex) => ({ ...vertex, ...applySimilarity(similarity, vertex) })),
+    rotation: 0 - Math.atan2(similarity.b, similarity.a) / RADIANS_PER_DEGREE,
+  });
+}
+
+/** Compares the lines between consecutive monuments around the boundary. */
+export function compareMonuments(
+  path: readonly Vertex[],
+  monuments: readonly Monument[],
+  rotation: number,
+  scaleFactor: number,
+): LineComparison[] {
+  const ordered = [...monuments].sort((first, second) => first.cornerIndex - second.cornerIndex);
+  return (ordered.length > 2 ? ordered : ordered.slice(0, -1)).map((from, index) => {
+    const to = ordered[(index + 1) % ordered.length];
+    const [recordFrom, recordTo] = [path[from.cornerIndex], path[to.cornerIndex]];
+    const record = {
+      bearing: computeBearing(recordFrom, recordTo),
+      distance: computeDistance(recordFrom, recordTo),
+    };
+    const measured = {
+      bearing: computeBearing(from, to),
+      distance: computeDistance(from, to) / scaleFactor,
+    };
+    return {
+      fromCornerIndex: from.cornerIndex,
+      toCornerIndex: to.cornerIndex,
+      record,
+      measured,
+      bearingDifference: normalizeSignedAngle(measured.bearing - record.bearing - rotation),
+    };
+  });
+}
