@@ -15,7 +15,8 @@ export const captureSettingsSchema = z.object({
   receiverHeightReference: z.nullable(heightReferenceSchema),
   /** Horizontal distance, in metres, within which a position counts as on its stakeout target. */
   stakeTolerance: z.number(),
-  stakeGuidance: z.enum(['forwardRight', 'northEast']),
+  /** What is at the top of the stakeout dial. */
+  stakeDirection: z.enum(['compass', 'travel', 'north']),
 });
 
 export type CaptureSettings = z.infer<typeof captureSettingsSchema>;
@@ -27,5 +28,5 @@ export const DEFAULT_CAPTURE_SETTINGS: CaptureSettings = {
   isQuickCapture: false,
   receiverHeightReference: null,
   stakeTolerance: 0.05,
-  stakeGuidance: 'forwardRight',
+  stakeDirection: 'compass',
 };

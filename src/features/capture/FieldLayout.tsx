@@ -6,6 +6,9 @@ import { createStyleHook, SPACING, useIsWideLayout } from '@/ui/theme';
 
 import { GpsStatusBar } from './GpsStatusBar';
 
+/** A constant element, because stakeout renders the layout on every fix. */
+const STATUS_BAR = <GpsStatusBar />;
+
 interface FieldLayoutProps {
   /** The map or the guidance dial, which takes the space that the readout leaves. */
   view: ReactNode;
@@ -27,7 +30,7 @@ export function FieldLayout({ view, children }: FieldLayoutProps): ReactElement 
         style={isSideBySide ? styles.sidePanel : styles.topPanel}
         contentContainerStyle={styles.panelContent}
       >
-        <GpsStatusBar />
+        {STATUS_BAR}
         {children}
       </ScrollView>
       <View style={styles.view}>{view}</View>

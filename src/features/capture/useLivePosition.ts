@@ -46,6 +46,17 @@ export function useLivePosition(): LivePosition | null {
   }, [fix, grid, capture]);
 }
 
+/** The project's georeference, with the zone or datum shift that the first fix would give it. */
+export function useLocatedGeoreference(): Georeference {
+  const { georeference } = useCurrentProject();
+  const { store } = useLocationTracker();
+  const hasFix = useLiveFixSelector((state) => state.fix !== null);
+  return useMemo(() => {
+    const fix = hasFix && store.getState().fix;
+    return fix ? adoptFix(georeference, fix) : georeference;
+  }, [georeference, store, hasFix]);
+}
+
 /** Returns a function that reads the pole's grid position. A fix does not re-render the caller. */
 export function usePositionReader(): () => PlanePoint | null {
   const { georeference } = useCurrentProject();

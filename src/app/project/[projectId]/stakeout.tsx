@@ -1,0 +1,1 @@
+export { StakeoutScreen as default } from '@/features/stakeout/StakeoutScreen';

@@ -1,0 +1,143 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
+import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { LivePanel, LiveValue } from '@/features/capture/LivePanel';
+import { useDisplayFormat } from '@/features/projects/currentProject';
+import { METRES_PER_UNIT } from '@/quantities/units';
+import { Icon, type IconSource } from '@/ui/Icon';
+import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/Text';
+
+import type { StakeTarget } from './stakeTarget';
+import type { StakeState } from './useStakeState';
+
+interface CellProps extends Partial<Pick<ComponentProps<typeof LiveValue>, 'kind' | 'variant'>> {
+  label: string;
+  icon?: IconSource;
+  value: number | null;
+  /** Drops decimals from a long move, where they would only flicker and crowd the line. */
+  isMove?: boolean;
+}
+
+type Heading = Pick<CellProps, 'label' | 'icon'>;
+
+/** The headings of a positive and of a negative value. */
+const SIGNED_HEADINGS = {
+  forward: [
+    { label: 'Forward', icon: ArrowUp },
+    { label: 'Back', icon: ArrowDown },
+  ],
+  right: [
+    { label: 'Right', icon: ArrowRight },
+    { label: 'Left', icon: ArrowLeft },
+  ],
+  north: [
+    { label: 'North', icon: ArrowUp },
+    { label: 'South', icon: ArrowDown },
+  ],
+  east: [
+    { label: 'East', icon: ArrowRight },
+    { label: 'West', icon: ArrowLeft },
+  ],
+  cut: [
+    { label: 'Cut', icon: ArrowDownToLine },
+    { label: 'Fill', icon: ArrowUpToLine },
+  ],
+  offset: [{ label: 'Offset right' }, { label: 'Offset left' }],
+} satisfies Record<string, [Heading, Heading]>;
+
+function describeSigned(key: keyof typeof SIGNED_HEADINGS, value: number | null): CellProps {
+  if (value === null) return { label: SIGNED_HEADINGS[key][0].label, value };
+  return { ...SIGNED_HEADINGS[key][value < 0 ? 1 : 0], value: Math.abs(value) };
+}
+
+function Cell({ label, icon, kind = 'length', variant, value, isMove }: CellProps): ReactElement {
+  const { lengthUnit, decimals } = useDisplayFormat();
+  const digitCount = ((value ?? 0) / METRES_PER_UNIT[lengthUnit]).toFixed(0).length;
+  return (
+    <Column accessible testID={`guidance-${label}`} gap="none" style={styles.cell}>
+      <Row gap="xs">
+        {icon && <Icon source={icon} color="onReadout" size={16} />}
+        <Text variant="strongLabel" color="onReadoutMuted">
+          {label}
+        </Text>
+      </Row>
+      <LiveValue
+        kind={kind}
+        variant={variant}
+        value={value}
+        decimals={isMove ? Math.max(0, Math.min(decimals, 4 - digitCount)) : decimals}
+      />
+    </Column>
+  );
+}
+
+function listCellRows(kind: StakeTarget['design']['kind'], state: StakeState): CellProps[][] {
+  const { position, direction, solution, guidance, deviation } = state;
+  const deltaZ = deviation?.deltaZ ?? null;
+  const level =
+    deltaZ === null ? { label: 'Cut or fill', value: null } : describeSigned('cut', deltaZ);
+  if (kind === 'surface') {
+    return [
+      [{ ...level, variant: 'readout' }],
+      [
+        { label: 'Design level', value: solution?.target?.z ?? null },
+        { label: 'Ground level', value: position?.elevation ?? null },
+      ],
+    ];
+  }
+  const moveKeys =
+    direction.heading === null ? (['north', 'east'] as const) : (['forward', 'right'] as const);
+  const rows: CellProps[][] = [
+    [
+      { label: 'Distance', value: guidance?.distance ?? null, variant: 'readout', isMove: true },
+      level,
+    ],
+    moveKeys.map((key) => ({ ...describeSigned(key, guidance?.[key] ?? null), isMove: true })),
+  ];
+  if (kind === 'line') {
+    const { station, offset } = solution?.linePosition ?? {};
+    const label = station?.isBeyondEnd ? 'Chainage, off the end' : 'Chainage';
+    rows.push([
+      { label, kind: 'chainage', value: station?.chainage ?? null, variant: 'heading' },
+      {
+        ...(offset === undefined
+          ? { label: 'Offset', value: null }
+          : describeSigned('offset', offset)),
+        variant: 'heading',
+      },
+    ]);
+  }
+  return rows;
+}
+
+export function GuidanceReadout({
+  target,
+  state,
+}: {
+  target: StakeTarget;
+  state: StakeState;
+}): ReactElement {
+  return (
+    <LivePanel label="Guidance">
+      {listCellRows(target.design.kind, state).map((cells, rowIndex) => (
+        <Row key={rowIndex} isWrapping style={styles.row}>
+          {cells.map((cell, columnIndex) => (
+            <Cell key={columnIndex} {...cell} />
+          ))}
+        </Row>
+      ))}
+    </LivePanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'flex-start' },
+  cell: { flexGrow: 1, minWidth: '48%' },
+});

@@ -1,0 +1,103 @@
+import Compass from 'lucide-react-native/icons/compass';
+import Footprints from 'lucide-react-native/icons/footprints';
+import Navigation from 'lucide-react-native/icons/navigation-2';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { isAccuracyWithin } from '@/domain/gnss/fix';
+import { isWithinTolerance } from '@/domain/stakeout/deviation';
+import { selectBullseyeRange } from '@/domain/stakeout/guidance';
+import { useCaptureSettingsWriter } from '@/features/capture/useCaptureSettingsWriter';
+import { useCurrentProject, useEntryFormat } from '@/features/projects/currentProject';
+import { describeEntry } from '@/quantities/formatEntry';
+import { METRES_PER_UNIT } from '@/quantities/units';
+import { Button } from '@/ui/Button';
+import { Column, Row } from '@/ui/layout';
+import { MenuSheet } from '@/ui/MenuSheet';
+import { Badge } from '@/ui/Notice';
+import { Text } from '@/ui/Text';
+import { SPACING } from '@/ui/theme';
+
+import { GuidanceDial, type Bullseye } from './GuidanceDial';
+import type { StakeState } from './useStakeState';
+
+const DIRECTION_OPTIONS = [
+  {
+    value: 'compass',
+    icon: Compass,
+    label: 'Compass',
+    detail: 'Forward and right, from where the phone points',
+  },
+  {
+    value: 'travel',
+    icon: Footprints,
+    label: 'Walking direction',
+    detail: 'Forward and right, from your last steps. Use it near steel.',
+  },
+  { value: 'north', icon: Navigation, label: 'North up', detail: 'North and east, on the grid' },
+] as const;
+
+function DirectionButton({ label }: { label: string }): ReactElement {
+  const writeSettings = useCaptureSettingsWriter();
+  const [isOpen, setIsOpen] = useState(false);
+  const items = DIRECTION_OPTIONS.map(({ value, ...item }) => ({
+    ...item,
+    onPress: () => writeSettings({ stakeDirection: value }),
+  }));
+  return (
+    <>
+      <Button
+        label={label}
+        accessibilityLabel={`Direction: ${label}`}
+        icon={Compass}
+        variant="plain"
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <MenuSheet title="Direction" items={items} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
+
+/** The dial, with the source of its direction and its scale. */
+export function GuidanceView({ state }: { state: StakeState }): ReactElement {
+  const { position, direction, solution, guidance } = state;
+  const tolerance = useCurrentProject().capture.stakeTolerance;
+  const format = useEntryFormat();
+  const accuracy = position?.fix.horizontalAccuracy ?? null;
+  const distance = guidance?.distance ?? Infinity;
+  const unitLength = METRES_PER_UNIT[format.lengthUnit];
+  const [previousRange, setPreviousRange] = useState<number | null>(null);
+  const range = selectBullseyeRange({ distance, tolerance, accuracy, unitLength }, previousRange);
+  if (range !== previousRange) setPreviousRange(range);
+
+  // A fix that is less accurate than the tolerance cannot show that the pole is within it.
+  const isOnTarget =
+    isWithinTolerance(distance, tolerance) && isAccuracyWithin(accuracy, tolerance);
+  const isUnresolved = !isOnTarget && distance <= Math.max(tolerance, accuracy ?? 0);
+  const lineBearing = solution?.linePosition?.station.bearing ?? null;
+  const bullseye: Bullseye | null =
+    range === null ? null : { range, tolerance, accuracy, lineBearing, isOnTarget };
+  return (
+    <Column gap="none" isExpanded>
+      <GuidanceDial guidance={guidance} heading={direction.heading ?? 0} bullseye={bullseye} />
+      <Row gap="none" style={styles.footer}>
+        <DirectionButton label={direction.label} />
+        <Column gap="none" style={styles.scale}>
+          {isOnTarget && <Badge status="success" label="Within tolerance" />}
+          {isUnresolved && <Badge status="warning" label="Within GPS error" />}
+          {range !== null && (
+            <Text
+              variant="label"
+              align="right"
+            >{`Radius ${describeEntry(range, 'length', format)}`}</Text>
+          )}
+        </Column>
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { justifyContent: 'space-between', paddingRight: SPACING.lg, paddingBottom: SPACING.xs },
+  scale: { maxWidth: '55%' },
+});

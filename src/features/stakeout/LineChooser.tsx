@@ -1,0 +1,65 @@
+import { router } from 'expo-router';
+import { useMemo, type ReactElement } from 'react';
+
+import { useCurrentProject } from '@/features/projects/currentProject';
+import type { Dataset } from '@/model/dataset';
+import type { Linework } from '@/model/datasets/linework';
+import { Button } from '@/ui/Button';
+import { List } from '@/ui/List';
+import { ListRow } from '@/ui/ListRow';
+import { Screen } from '@/ui/Screen';
+
+import { selectTarget } from './stakeTarget';
+
+export function getLineName({ name, layer }: Linework['lines'][number], lineIndex: number): string {
+  return name.trim() || `${layer} line ${lineIndex + 1}`.trim();
+}
+
+/** Lists the lines of imported linework. */
+export function LineChooser({
+  dataset,
+}: {
+  dataset: Dataset & { kind: 'linework' };
+}): ReactElement {
+  const { id: projectId } = useCurrentProject();
+  const { lines } = dataset.content;
+  const lineIndices = useMemo(() => lines.map((_, index) => index), [lines]);
+
+  function renderLine(index: number): ReactElement {
+    const { layer, vertices, isClosed } = lines[index];
+    const name = getLineName(lines[index], index);
+    const parameters = { datasetId: dataset.id, lineIndex: String(index) };
+    return (
+      <ListRow
+        title={name}
+        detail={[layer, `${vertices.length} vertices`, isClosed && 'closed']
+          .filter(Boolean)
+          .join(' · ')}
+        accessory={
+          <Button
+            label="Vertices"
+            accessibilityLabel={`Vertices of ${name}`}
+            onPress={() => selectTarget({ ...parameters, vertexIndex: '0' })}
+          />
+        }
+        onPress={() => selectTarget(parameters)}
+      />
+    );
+  }
+
+  const actions = (
+    <>
+      <Button label="Change target" isExpanded onPress={() => selectTarget({})} />
+      <Button
+        label="Pick on the plan"
+        isExpanded
+        onPress={() => router.replace(`/project/${projectId}/plan`)}
+      />
+    </>
+  );
+  return (
+    <Screen title="Stake out" subtitle={dataset.name} actions={actions} isFullBleed>
+      <List items={lineIndices} getKey={String} renderItem={renderLine} />
+    </Screen>
+  );
+}

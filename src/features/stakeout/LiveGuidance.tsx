@@ -1,0 +1,67 @@
+import { useEffect, useRef, type ReactElement } from 'react';
+
+import { isWithinTolerance } from '@/domain/stakeout/deviation';
+import { FieldLayout } from '@/features/capture/FieldLayout';
+import { useCurrentProject } from '@/features/projects/currentProject';
+import { useServices } from '@/services/services';
+import { useIsWideLayout } from '@/ui/theme';
+
+import { GuidanceReadout } from './GuidanceReadout';
+import { GuidanceView } from './GuidanceView';
+import { StakeNotice } from './StakeNotice';
+import type { StakeTarget } from './stakeTarget';
+import { useStakeState, type StakeState } from './useStakeState';
+
+/** The pole must leave this multiple of the tolerance before the phone vibrates again. */
+const REARM_FACTOR = 1.5;
+
+/** Vibrates when `difference`, in metres, comes within the tolerance. */
+function useArrivalFeedback(difference: number | null): void {
+  const { haptics } = useServices();
+  const tolerance = useCurrentProject().capture.stakeTolerance;
+  const hasArrivedRef = useRef(false);
+  useEffect(() => {
+    if (difference === null) return;
+    const hasArrived = isWithinTolerance(
+      difference,
+      tolerance * (hasArrivedRef.current ? REARM_FACTOR : 1),
+    );
+    if (hasArrived && !hasArrivedRef.current) haptics.playFeedback('success');
+    hasArrivedRef.current = hasArrived;
+  }, [difference, tolerance, haptics]);
+}
+
+function useDestination({ position, solution }: StakeState, isGuiding: boolean): void {
+  const { locationSource } = useServices();
+  const grid = position?.grid;
+  const { e, n } = solution?.target ?? {};
+  useEffect(() => {
+    if (!isGuiding || !grid || e === undefined || n === undefined) return undefined;
+    locationSource.setDestination?.(grid.convertToGeographic({ e, n }));
+    return () => locationSource.setDestination?.(null);
+  }, [locationSource, isGuiding, grid, e, n]);
+}
+
+interface LiveGuidanceProps {
+  target: StakeTarget;
+  map: ReactElement;
+  /** On a narrow screen, shows the map in place of the dial. */
+  isMapShown: boolean;
+}
+
+/** The part of stakeout that follows the fix. */
+export function LiveGuidance({ target, map, isMapShown }: LiveGuidanceProps): ReactElement {
+  const isWide = useIsWideLayout();
+  const state = useStakeState(target);
+  const isGuiding = target.design.kind !== 'surface';
+  useArrivalFeedback((isGuiding ? state.deviation?.distance : state.deviation?.deltaZ) ?? null);
+  useDestination(state, isGuiding);
+  const dial = isGuiding ? <GuidanceView state={state} /> : null;
+  return (
+    <FieldLayout view={isWide || isMapShown ? map : (dial ?? map)}>
+      <GuidanceReadout target={target} state={state} />
+      <StakeNotice state={state} />
+      {isWide && dial}
+    </FieldLayout>
+  );
+}

@@ -1,0 +1,109 @@
+import { useState, type ReactElement } from 'react';
+
+import type { StakeLine } from '@/domain/stakeout/stakeLine';
+import { useNumberForm } from '@/features/capture/useNumberForm';
+import { useDisplayFormat } from '@/features/projects/currentProject';
+import type { DistanceBasis } from '@/model/draft';
+import { formatValue } from '@/quantities/formatQuantity';
+import { Button } from '@/ui/Button';
+import { Choice } from '@/ui/Choice';
+import { NumberField } from '@/ui/NumberField';
+import { Sheet } from '@/ui/Sheet';
+
+export interface PegSettings {
+  /** Metres to the right of the line. */
+  offset: number;
+  /** Metres between pegs. */
+  interval: number;
+  /** Percent slope away from the line; negative falls. */
+  crossfall: number;
+  basis: DistanceBasis;
+}
+
+const BASIS_OPTIONS = [
+  { value: 'ground', label: 'Ground' },
+  { value: 'grid', label: 'Grid' },
+] as const;
+
+interface PegSheetProps {
+  line: StakeLine;
+  chainage: number | null;
+  settings: PegSettings;
+  /** Grid distance ÷ ground distance; null offers no choice between the two. */
+  combinedFactor: number | null;
+  /** A null `chainage` guides to the nearest position on the line. */
+  onApply: (chainage: number | null, settings: PegSettings) => void;
+  onClose: () => void;
+}
+
+export function PegSheet({
+  line,
+  chainage,
+  settings,
+  combinedFactor,
+  onApply,
+  onClose,
+}: PegSheetProps): ReactElement {
+  const format = useDisplayFormat();
+  const [basis, setBasis] = useState(settings.basis);
+  const rangeText = line.zones
+    .map((zone) =>
+      [zone.startChainage, zone.endChainage]
+        .map((value) => formatValue({ kind: 'chainage', value }, format))
+        .join(' to '),
+    )
+    .join(', ');
+  const form = useNumberForm(
+    {
+      chainage: {
+        kind: 'chainage',
+        isOptional: true,
+        initialValue: chainage,
+        validateValue: (value: number) =>
+          line.findDistances(value).length > 0 ? null : 'This chainage is not on the line',
+      },
+      offset: { kind: 'length', isOptional: true, initialValue: settings.offset || null },
+      interval: { kind: 'length', sign: 'positive', initialValue: settings.interval },
+      crossfall: { kind: 'percent', isOptional: true, initialValue: settings.crossfall || null },
+    },
+    (values) => {
+      onClose();
+      onApply(values.chainage, {
+        offset: values.offset ?? 0,
+        interval: values.interval,
+        crossfall: values.crossfall ?? 0,
+        basis,
+      });
+    },
+  );
+  const action = <Button label="Apply" variant="primary" isExpanded onPress={form.submitForm} />;
+  return (
+    <Sheet title="Chainage and offset" actions={action} onClose={onClose}>
+      <NumberField
+        {...form.getFieldProps('chainage')}
+        label="Chainage"
+        hint={`${rangeText}. Blank goes to the nearest point.`}
+      />
+      <NumberField
+        {...form.getFieldProps('offset')}
+        label="Offset"
+        hint="Right is positive, left is negative."
+      />
+      <NumberField {...form.getFieldProps('interval')} label="Peg interval" />
+      <NumberField
+        {...form.getFieldProps('crossfall')}
+        label="Crossfall"
+        hint="Negative falls away. Blank keeps the level of the line."
+      />
+      {combinedFactor !== null && (
+        <Choice
+          label="Distances"
+          hint={`Combined scale factor ${formatValue({ kind: 'factor', value: combinedFactor }, format)}`}
+          options={BASIS_OPTIONS}
+          value={basis}
+          onChange={setBasis}
+        />
+      )}
+    </Sheet>
+  );
+}

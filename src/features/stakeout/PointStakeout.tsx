@@ -1,0 +1,83 @@
+import ListIcon from 'lucide-react-native/icons/list';
+import { useMemo, useState, type ReactElement } from 'react';
+
+import { hasGnssLevel } from '@/domain/stakeout/deviation';
+import { findAdjacentPoint, findNearestPoint, isStaked } from '@/domain/stakeout/pointOrder';
+import { usePositionReader } from '@/features/capture/useLivePosition';
+import { PointPicker } from '@/features/points/PointPicker';
+import { useDisplayFormat } from '@/features/projects/currentProject';
+import type { PlottedPoint } from '@/model/point';
+import type { PointList } from '@/model/pointList';
+import { formatQuantity } from '@/quantities/formatQuantity';
+import { Button, IconButton } from '@/ui/Button';
+import { showToast } from '@/ui/overlay/toast';
+
+import { StakeoutFrame } from './StakeoutFrame';
+import { selectTarget, type StakeTarget } from './stakeTarget';
+
+export function PointStakeout({
+  point,
+  points,
+}: {
+  point: PlottedPoint;
+  points: PointList;
+}): ReactElement {
+  const format = useDisplayFormat();
+  const readPosition = usePositionReader();
+  const [isPicking, setIsPicking] = useState(false);
+  const target = useMemo(
+    (): StakeTarget => ({
+      name: point.name,
+      design: { kind: 'point', point },
+      designPoint: point,
+      hasGnssLevels: hasGnssLevel(point),
+    }),
+    [point],
+  );
+
+  function createStepHandler(direction: 1 | -1): (() => void) | undefined {
+    const adjacent = findAdjacentPoint(points, point, direction);
+    return adjacent ? () => selectTarget({ pointId: adjacent.id }) : undefined;
+  }
+
+  function selectNearest(): void {
+    const position = readPosition();
+    if (!position) return showToast({ message: 'Your position on the grid is not known yet' });
+    const nearest = findNearestPoint(points, position, ({ name }) => !isStaked(points, name));
+    if (!nearest) showToast({ message: 'Every point has been staked' });
+    else if (nearest === point)
+      showToast({ message: `${point.name} is the nearest point not yet staked` });
+    else selectTarget({ pointId: nearest.id });
+  }
+
+  const details = [
+    isStaked(points, point.name) && 'Staked',
+    point.z === null
+      ? 'No design level'
+      : `Level ${formatQuantity({ kind: 'length', value: point.z }, format)}`,
+    point.code,
+  ];
+  return (
+    <StakeoutFrame
+      target={target}
+      subtitle={details.filter(Boolean).join(' · ')}
+      stepper={{ noun: 'point', onPrevious: createStepHandler(-1), onNext: createStepHandler(1) }}
+    >
+      <IconButton
+        label="Choose point"
+        icon={ListIcon}
+        variant="secondary"
+        onPress={() => setIsPicking(true)}
+      />
+      <Button label="Nearest" isExpanded onPress={selectNearest} />
+      {isPicking && (
+        <PointPicker
+          title="Point to stake out"
+          mode="single"
+          onPick={([{ id }]) => selectTarget({ pointId: id })}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+    </StakeoutFrame>
+  );
+}

@@ -1,0 +1,125 @@
+import { router } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import MapIcon from 'lucide-react-native/icons/map';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Navigation from 'lucide-react-native/icons/navigation';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { LiveMap } from '@/features/capture/LiveMap';
+import { useCalculations } from '@/features/data';
+import { useCurrentProject } from '@/features/projects/currentProject';
+import { IconButton } from '@/ui/Button';
+import { Row } from '@/ui/layout';
+import { MenuButton } from '@/ui/MenuSheet';
+import { Screen } from '@/ui/Screen';
+import { useIsWideLayout } from '@/ui/theme';
+
+import { LiveGuidance } from './LiveGuidance';
+import { isAsStakedReport } from './planStakedPoint';
+import { selectTarget, type StakeTarget } from './stakeTarget';
+import { StoreStakedButton } from './StoreStakedButton';
+
+/** Steps through a series of targets. A handler is omitted at that end of the series. */
+interface TargetStepper {
+  noun: string;
+  onPrevious?: () => void;
+  onNext?: () => void;
+}
+
+interface StakeoutFrameProps {
+  target: StakeTarget;
+  subtitle: string;
+  stepper?: TargetStepper;
+  /** Controls between Previous and Next. */
+  children?: ReactNode;
+}
+
+function selectPoint(pointId: string): void {
+  selectTarget({ pointId });
+}
+
+function StakeoutMenu(): ReactElement {
+  const { id: projectId } = useCurrentProject();
+  const report = useCalculations(projectId).data?.find(isAsStakedReport);
+  const items = [
+    {
+      label: 'Change target',
+      detail: 'A point, line, alignment or surface',
+      icon: MapPin,
+      onPress: () => selectTarget({}),
+    },
+    {
+      label: 'As-staked report',
+      detail: report?.title,
+      icon: ClipboardList,
+      disabledReason: report ? null : 'Store a point as staked first',
+      onPress: () => router.navigate(`/project/${projectId}/calculation/${report?.id}`),
+    },
+  ];
+  return <MenuButton label="Stakeout menu" title="Stakeout" items={items} />;
+}
+
+/** The stakeout screen for any kind of target. */
+export function StakeoutFrame({
+  target,
+  subtitle,
+  stepper,
+  children,
+}: StakeoutFrameProps): ReactElement {
+  const [isMapShown, setIsMapShown] = useState(false);
+  const { design, designPoint } = target;
+  const canToggleMap = !useIsWideLayout() && design.kind !== 'surface';
+  const headerActions = (
+    <>
+      {canToggleMap && (
+        <IconButton
+          label={isMapShown ? 'Show arrow' : 'Show map'}
+          icon={isMapShown ? Navigation : MapIcon}
+          onPress={() => setIsMapShown(!isMapShown)}
+        />
+      )}
+      <StakeoutMenu />
+    </>
+  );
+  const actions = (
+    <>
+      {stepper && (
+        <Row style={styles.stepper}>
+          <IconButton
+            label={`Previous ${stepper.noun}`}
+            icon={ChevronLeft}
+            variant="secondary"
+            disabledReason={stepper.onPrevious ? null : `This is the first ${stepper.noun}`}
+            onPress={() => stepper.onPrevious?.()}
+          />
+          <Row isExpanded>{children}</Row>
+          <IconButton
+            label={`Next ${stepper.noun}`}
+            icon={ChevronRight}
+            variant="secondary"
+            disabledReason={stepper.onNext ? null : `This is the last ${stepper.noun}`}
+            onPress={() => stepper.onNext?.()}
+          />
+        </Row>
+      )}
+      <StoreStakedButton target={target} onNext={stepper?.onNext} />
+    </>
+  );
+  const map = <LiveMap targetPointId={designPoint?.id} onPointPress={designPoint && selectPoint} />;
+  return (
+    <Screen
+      title={`Stake out ${target.name}`}
+      subtitle={subtitle}
+      headerActions={headerActions}
+      actions={actions}
+      isFullBleed
+    >
+      <LiveGuidance target={target} map={map} isMapShown={isMapShown} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ stepper: { width: '100%' } });

@@ -1,0 +1,51 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useMemo, type ReactElement } from 'react';
+
+import { hasGnssLevel } from '@/domain/stakeout/deviation';
+import { usePoints } from '@/features/data';
+import { useCurrentProject } from '@/features/projects/currentProject';
+import { QueryFallbackScreen } from '@/features/shell/MessageScreen';
+import { isPlotted, type PlottedPoint } from '@/model/point';
+
+import { DatasetStakeout } from './DatasetStakeout';
+import { LineStakeout } from './LineStakeout';
+import { PointStakeout } from './PointStakeout';
+import type { StakeParameters } from './stakeTarget';
+import { MISSING_TARGET_MESSAGE, TargetChooser } from './TargetChooser';
+
+function PointLineStakeout({
+  start,
+  end,
+}: {
+  start: PlottedPoint;
+  end: PlottedPoint;
+}): ReactElement {
+  const geometry = useMemo(() => ({ vertices: [start, end], isClosed: false }), [start, end]);
+  return (
+    <LineStakeout
+      name={`${start.name}-${end.name}`}
+      geometry={geometry}
+      hasGnssLevels={geometry.vertices.every(hasGnssLevel)}
+    />
+  );
+}
+
+export function StakeoutScreen(): ReactElement {
+  const parameters = useLocalSearchParams<StakeParameters>();
+  const pointsQuery = usePoints(useCurrentProject().id);
+  const { pointId, fromPointId, toPointId, datasetId } = parameters;
+  if (datasetId)
+    return <DatasetStakeout key={datasetId} datasetId={datasetId} parameters={parameters} />;
+
+  const pointIds = pointId ? [pointId] : fromPointId && toPointId ? [fromPointId, toPointId] : [];
+  if (pointIds.length === 0) return <TargetChooser />;
+  const points = pointsQuery.data;
+  if (!points) return <QueryFallbackScreen query={pointsQuery} />;
+  const targets = pointIds.flatMap((id) => points.findById(id) ?? []);
+  if (targets.length < pointIds.length) return <TargetChooser problem={MISSING_TARGET_MESSAGE} />;
+  if (!targets.every(isPlotted))
+    return <TargetChooser problem="A point with no E and N cannot be staked out." />;
+  const [start, end] = targets;
+  if (!end) return <PointStakeout point={start} points={points} />;
+  return <PointLineStakeout key={pointIds.join()} start={start} end={end} />;
+}

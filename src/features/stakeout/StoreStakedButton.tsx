@@ -1,0 +1,148 @@
+import { useRef, useState, type ReactElement } from 'react';
+
+import type { StakedPeg } from '@/calculators/stakeout/appendStakedPeg';
+import { solveDesign } from '@/domain/stakeout/design';
+import { computeDeviation, type Deviation } from '@/domain/stakeout/deviation';
+import { DeviationSummary } from '@/features/capture/DeviationSummary';
+import { reduceShot, type Shot } from '@/features/capture/observedPoint';
+import { useMeasurement } from '@/features/capture/useMeasurement';
+import { useStore } from '@/features/data';
+import { useCurrentProject, useEntryFormat } from '@/features/projects/currentProject';
+import { useProjectWriter } from '@/features/projects/useProjectWriter';
+import type { Observation } from '@/model/observation';
+import { createSnapshot, isPlotted } from '@/model/point';
+import type { Units } from '@/quantities/units';
+import { useServices } from '@/services/services';
+import { Button } from '@/ui/Button';
+import { showToast } from '@/ui/overlay/toast';
+import { Sheet } from '@/ui/Sheet';
+
+import { formatPegName } from './pegName';
+import { planStakedPoint } from './planStakedPoint';
+import type { StakeTarget } from './stakeTarget';
+
+interface StakedShot {
+  observation: Observation;
+  peg: Omit<StakedPeg, 'staked'>;
+  deviation: Deviation;
+}
+
+function getPegName(
+  { name, design }: StakeTarget,
+  stakedChainage: number | null,
+  units: Units,
+): string {
+  if (design.kind !== 'line') return name;
+  const { line, distance, offset } = design;
+  const chainage = distance === null ? stakedChainage : line.computeStation(distance).chainage;
+  return `${name} ${formatPegName(chainage, offset, units)}`;
+}
+
+/** Null where the shot has no grid position or the design does not exist. */
+function compareShot(
+  target: StakeTarget,
+  { observation, grid, point }: Shot,
+  units: Units,
+): StakedShot | null {
+  if (!isPlotted(point)) return null;
+  const { target: position, linePosition } = solveDesign(target.design, point);
+  if (!position) return null;
+  const { e, n, z } = position;
+  const chainage = linePosition?.station.chainage ?? null;
+  const comparesLevel = target.hasGnssLevels || grid.isHeightOnDatum(observation.heightReference);
+  const design = target.designPoint
+    ? createSnapshot(target.designPoint)
+    : { name: getPegName(target, chainage, units), e, n, z };
+  return {
+    observation,
+    peg: { design, chainage, offset: linePosition?.offset ?? null, comparesLevel },
+    deviation: computeDeviation(position, comparesLevel ? point : { ...point, z: null }),
+  };
+}
+
+interface StoreStakedButtonProps {
+  target: StakeTarget;
+  /** Moves to the next target; omitted at the last one. */
+  onNext?: () => void;
+}
+
+/** Measures the peg, shows the figures to write on it, and stores it with its row of the report. */
+export function StoreStakedButton({ target, onNext }: StoreStakedButtonProps): ReactElement {
+  const { haptics } = useServices();
+  const store = useStore();
+  const project = useCurrentProject();
+  const format = useEntryFormat();
+  const writeChanges = useProjectWriter();
+  const { measurePosition, disabledReason, sheet } = useMeasurement();
+  const [shot, setShot] = useState<StakedShot | null>(null);
+  const isStoringRef = useRef(false);
+
+  async function measurePeg(): Promise<void> {
+    const observation = await measurePosition();
+    if (!observation) return;
+    const stakedShot = compareShot(target, await reduceShot(project, observation), project.units);
+    if (!stakedShot) showToast({ message: 'There is no design at this position', isError: true });
+    isStoringRef.current = false;
+    setShot(stakedShot);
+  }
+
+  async function storePeg(stakedShot: StakedShot, onStored?: () => void): Promise<void> {
+    if (isStoringRef.current) return;
+    isStoringRef.current = true;
+    const isSaved = await writeChanges(
+      () => planStakedPoint(store, { ...stakedShot, project, format }),
+      {
+        undoMessage: `Staked ${stakedShot.peg.design.name}`,
+      },
+    );
+    haptics.playFeedback(isSaved ? 'success' : 'error');
+    isStoringRef.current = isSaved;
+    if (!isSaved) return;
+    setShot(null);
+    onStored?.();
+  }
+
+  const actions = shot && (
+    <>
+      <Button
+        label="Store"
+        variant={onNext ? 'secondary' : 'primary'}
+        isExpanded
+        onPress={() => storePeg(shot)}
+      />
+      {onNext && (
+        <Button
+          label="Store and next"
+          variant="primary"
+          isExpanded
+          onPress={() => storePeg(shot, onNext)}
+        />
+      )}
+    </>
+  );
+  return (
+    <>
+      <Button
+        label="Store as staked"
+        variant="primary"
+        isExpanded
+        disabledReason={disabledReason}
+        onPress={measurePeg}
+      />
+      {sheet}
+      {shot && (
+        <Sheet
+          title={`${shot.peg.design.name} as staked`}
+          actions={actions}
+          onClose={() => setShot(null)}
+        >
+          <DeviationSummary
+            deviation={shot.deviation}
+            observation={shot.observation}
+            levelLabels={['Cut', 'Fill']}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}

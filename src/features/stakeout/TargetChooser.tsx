@@ -1,0 +1,104 @@
+import { router } from 'expo-router';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Mountain from 'lucide-react-native/icons/mountain';
+import Navigation from 'lucide-react-native/icons/navigation';
+import Route from 'lucide-react-native/icons/route';
+import Ruler from 'lucide-react-native/icons/ruler';
+import Spline from 'lucide-react-native/icons/spline';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useDatasets } from '@/features/data';
+import { PointPicker } from '@/features/points/PointPicker';
+import { useCurrentProject } from '@/features/projects/currentProject';
+import type { DatasetKind } from '@/model/dataset';
+import type { PlottedPoint } from '@/model/point';
+import { Button } from '@/ui/Button';
+import { EmptyState } from '@/ui/EmptyState';
+import type { IconSource } from '@/ui/Icon';
+import { ListRow } from '@/ui/ListRow';
+import { Notice } from '@/ui/Notice';
+import { showToast } from '@/ui/overlay/toast';
+import { Screen } from '@/ui/Screen';
+
+import { selectTarget } from './stakeTarget';
+
+export const MISSING_TARGET_MESSAGE = 'That target is no longer in the project.';
+
+const DATASET_ROWS: Record<DatasetKind, { icon: IconSource; detail: string }> = {
+  alignment: { icon: Route, detail: 'Alignment: chainage, offset and cut or fill' },
+  surface: { icon: Mountain, detail: 'Surface: cut or fill wherever you stand' },
+  linework: { icon: Spline, detail: 'Linework: lines, arcs and vertices' },
+};
+
+function selectLine(points: PlottedPoint[]): void {
+  if (points.length === 2) selectTarget({ fromPointId: points[0].id, toPointId: points[1].id });
+  else showToast({ message: 'Choose two points: the start of the line, then its end' });
+}
+
+/** `problem` says why the requested target cannot be staked. */
+export function TargetChooser({ problem }: { problem?: string }): ReactElement {
+  const { id: projectId, name: projectName, pointCount } = useCurrentProject();
+  const datasets = useDatasets(projectId).data;
+  const [openPicker, setOpenPicker] = useState<'point' | 'line' | null>(null);
+  const closePicker = (): void => setOpenPicker(null);
+  return (
+    <Screen title="Stake out" subtitle={projectName}>
+      {problem && <Notice status="warning" message={problem} />}
+      {pointCount === 0 && datasets?.length === 0 ? (
+        <EmptyState
+          icon={Navigation}
+          title="Nothing to stake out yet"
+          message="Import a design, add points, or store the points of a calculation."
+        >
+          <Button label="Import" onPress={() => router.navigate(`/project/${projectId}/import`)} />
+        </EmptyState>
+      ) : (
+        <View>
+          <ListRow
+            title="Point"
+            detail={
+              pointCount < 1
+                ? 'This project has no points yet'
+                : 'Walk to a point, then to the next or the nearest'
+            }
+            icon={MapPin}
+            isDisabled={pointCount < 1}
+            onPress={() => setOpenPicker('point')}
+          />
+          <ListRow
+            title="Line between two points"
+            detail={pointCount < 2 ? 'This needs two points' : 'Chainage, offset and grade'}
+            icon={Ruler}
+            isDisabled={pointCount < 2}
+            onPress={() => setOpenPicker('line')}
+          />
+          {datasets?.map(({ id, name, kind }) => (
+            <ListRow
+              key={id}
+              title={name}
+              {...DATASET_ROWS[kind]}
+              onPress={() => selectTarget({ datasetId: id })}
+            />
+          ))}
+        </View>
+      )}
+      {openPicker === 'point' && (
+        <PointPicker
+          title="Point to stake out"
+          mode="single"
+          onPick={([{ id }]) => selectTarget({ pointId: id })}
+          onClose={closePicker}
+        />
+      )}
+      {openPicker === 'line' && (
+        <PointPicker
+          title="Start of the line, then its end"
+          mode="ordered"
+          onPick={selectLine}
+          onClose={closePicker}
+        />
+      )}
+    </Screen>
+  );
+}

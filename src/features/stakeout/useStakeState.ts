@@ -1,0 +1,38 @@
+import { useMemo } from 'react';
+
+import { solveDesign, type StakeSolution } from '@/domain/stakeout/design';
+import { computeDeviation, type Deviation } from '@/domain/stakeout/deviation';
+import { computeGuidance, type Guidance } from '@/domain/stakeout/guidance';
+import { useLivePosition, type LivePosition } from '@/features/capture/useLivePosition';
+import { useCurrentProject } from '@/features/projects/currentProject';
+
+import type { StakeTarget } from './stakeTarget';
+import { useDirection, type Direction } from './useDirection';
+
+/** Each value is null while what it derives from is: the fix, its grid position or the design there. */
+export interface StakeState {
+  position: LivePosition | null;
+  direction: Direction;
+  solution: StakeSolution | null;
+  guidance: Guidance | null;
+  /** `deltaZ` is null unless `comparesLevel`. */
+  deviation: Deviation | null;
+  /** The live height and the design levels share a datum. */
+  comparesLevel: boolean;
+}
+
+/** Re-renders on every fix and compass reading. */
+export function useStakeState({ design, hasGnssLevels }: StakeTarget): StakeState {
+  const position = useLivePosition();
+  const direction = useDirection(position, useCurrentProject().capture.stakeDirection);
+  const point = position?.point ?? null;
+  const solution = useMemo(() => point && solveDesign(design, point), [design, point]);
+  const comparesLevel = Boolean(hasGnssLevels || position?.isHeightOnDatum);
+  const state = { position, direction, solution, comparesLevel };
+  if (!point || !solution?.target) return { ...state, guidance: null, deviation: null };
+  return {
+    ...state,
+    guidance: computeGuidance(point, solution.target, direction.heading ?? 0),
+    deviation: computeDeviation(solution.target, comparesLevel ? point : { ...point, z: null }),
+  };
+}
