@@ -17,7 +17,6 @@ import { showToast } from '@/ui/overlay/toast';
 
 import { LayerButton } from './LayerButton';
 import { MapSurface } from './MapSurface';
-import { createCollection } from './overlays/geoJson';
 import { buildGridFeatures } from './overlays/gridLines';
 import { Overlay } from './overlays/Overlay';
 import { PositionOverlay } from './overlays/PositionOverlay';
@@ -78,8 +77,8 @@ export const ProjectMap = memo(function ProjectMap(props: ProjectMapProps): Reac
   const target = targetPointId ? pointList?.findById(targetPointId) : undefined;
   const targetPosition = useMemo(() => (target ? locatePoint(target, grid) : null), [target, grid]);
   const pointFeatures = usePointFeatures(points, target, grid, viewport);
-  const gridData = useMemo(
-    () => createCollection(grid ? buildGridFeatures(viewport, grid, units) : []),
+  const gridFeatures = useMemo(
+    () => buildGridFeatures(viewport, grid, units),
     [viewport, grid, units],
   );
 
@@ -111,7 +110,9 @@ export const ProjectMap = memo(function ProjectMap(props: ProjectMapProps): Reac
       onGestureStart={() => setFollowState('off')}
       onPress={(position) => {
         const pointId = findPressedPointId(pointFeatures.data, viewport, position);
-        if (pointId) onPointPress?.(pointId);
+        if (pointId && onPointPress) onPointPress(pointId);
+        // A tap pans without a drag, but a stray touch must not stop the following.
+        else if (followState === 'off') setView({ centre: position, zoom: viewport.zoom });
       }}
       buttons={
         <>
@@ -126,9 +127,10 @@ export const ProjectMap = memo(function ProjectMap(props: ProjectMapProps): Reac
         </>
       }
     >
-      <Overlay id="grid" data={gridData} />
+      <Overlay id="grid" data={gridFeatures.lines} />
       <Overlay id="linework" data={linework.data} />
       <Overlay id="point" data={pointFeatures.data} />
+      <Overlay id="gridLabel" data={gridFeatures.labels} />
       <PositionOverlay feed={positionFeed} target={targetPosition} onPosition={followPosition} />
     </MapSurface>
   );

@@ -1,4 +1,4 @@
-import type { Feature } from 'geojson';
+import type { Feature, FeatureCollection } from 'geojson';
 
 import type { GeographicPosition, ProjectGrid } from '@/domain/geodesy/projectGrid';
 import { computeBounds, type Bounds, type PlanePoint } from '@/domain/geometry/plane';
@@ -13,7 +13,19 @@ import {
 import type { Units } from '@/quantities/units';
 import { listTicks } from '@/reports/drawing/ticks';
 
-import { convertToCoordinates, createFeature, createPointFeature } from './geoJson';
+import {
+  convertToCoordinates,
+  createCollection,
+  createFeature,
+  createPointFeature,
+} from './geoJson';
+
+export interface GridFeatures {
+  lines: FeatureCollection;
+  labels: FeatureCollection;
+}
+
+const NO_GRID: GridFeatures = { lines: createCollection([]), labels: createCollection([]) };
 
 /** Beyond this the view spans more than a projection's area of use. */
 const MAX_METRES_PER_PIXEL = 1000;
@@ -73,9 +85,13 @@ function findLabelPixel(
  * Lines at round eastings and northings in the project's unit, and a label for each visible one.
  * The lines extend one view beyond each edge, so that a drag does not run off them.
  */
-export function buildGridFeatures(viewport: Viewport, grid: ProjectGrid, units: Units): Feature[] {
+export function buildGridFeatures(
+  viewport: Viewport,
+  grid: ProjectGrid,
+  units: Units,
+): GridFeatures {
   const viewBounds = computeGridBounds(viewport, grid);
-  if (!viewBounds) return [];
+  if (!viewBounds) return NO_GRID;
   const bounds = expandBounds(viewBounds, 1);
   const minStep = MIN_SPACING_PIXELS * computeMetresPerPixel(viewport);
 
@@ -94,22 +110,23 @@ export function buildGridFeatures(viewport: Viewport, grid: ProjectGrid, units: 
         longitude: unwrapLongitude(longitude, viewport.centre.longitude),
       }));
 
-  const features: Feature[] = [];
+  const lines: Feature[] = [];
+  const labels: Feature[] = [];
   for (const axis of ['E', 'N'] as const) {
     const range = { min: bounds[`min${axis}`], max: bounds[`max${axis}`], minStep };
     // A projection diverges far from its area of use.
-    if (!((range.max - range.min) / minStep <= MAX_LINE_COUNT)) return [];
+    if (!((range.max - range.min) / minStep <= MAX_LINE_COUNT)) return NO_GRID;
     for (const tick of listTicks(range, 'length', units)) {
       const line = traceLine(axis, tick.value);
       if (line.length < 2) continue;
-      features.push(
+      lines.push(
         createFeature({ type: 'LineString', coordinates: line.map(convertToCoordinates) }),
       );
       const pixel = findLabelPixel(line, axis, viewport);
       if (!pixel) continue;
       const label = `${axis} ${tick.label}`;
-      features.push(createPointFeature(convertFromPixel(viewport, pixel), { axis, label }));
+      labels.push(createPointFeature(convertFromPixel(viewport, pixel), { axis, label }));
     }
   }
-  return features;
+  return { lines: createCollection(lines), labels: createCollection(labels) };
 }

@@ -5,7 +5,7 @@ import { DARK_THEME, LIGHT_THEME, useTheme, type Colors } from '@/ui/theme';
 
 import { REGULAR_FONT, SEMIBOLD_FONT } from '../style/fontNames';
 
-export type OverlayId = 'grid' | 'linework' | 'point' | 'position' | 'region';
+export type OverlayId = 'grid' | 'gridLabel' | 'linework' | 'point' | 'position' | 'region';
 
 const IS_POINT: ExpressionSpecification = ['==', ['geometry-type'], 'Point'];
 const IS_LINE: ExpressionSpecification = ['==', ['geometry-type'], 'LineString'];
@@ -30,12 +30,10 @@ export function buildOverlayLayers(colors: Colors): Record<OverlayId, OverlayLay
       {
         id: 'grid-line',
         type: 'line',
-        filter: IS_LINE,
         paint: { 'line-color': colors.outline, 'line-opacity': 0.45 },
       },
-      buildGridLabels('E'),
-      buildGridLabels('N'),
     ],
+    gridLabel: [buildGridLabels('E'), buildGridLabels('N')],
     linework: [
       {
         id: 'linework-halo',
@@ -56,7 +54,7 @@ export function buildOverlayLayers(colors: Colors): Record<OverlayId, OverlayLay
         type: 'circle',
         paint: {
           'circle-color': colors.text,
-          'circle-radius': 4,
+          'circle-radius': ['case', ['has', 'label'], 4, 2.5],
           'circle-stroke-color': colors.background,
           'circle-stroke-width': 1.5,
         },

@@ -22,8 +22,8 @@ export interface PointIndex {
 
 export interface PointSelection {
   points: SurveyPoint[];
-  /** Set when the bounds hold more points than were selected. */
-  isSampled: boolean;
+  /** One point from each group that is too dense to draw whole. */
+  samples: SurveyPoint[];
 }
 
 const MAX_CHANGE_COUNT = 200;
@@ -122,12 +122,15 @@ export function selectPoints(index: PointIndex, bounds: Bounds, maxCount: number
     if (nodes.every((node) => node.extent === 0)) break;
   }
 
-  const treePoints = nodes.flatMap(
-    (node) => node.points.find((point) => !index.removedPoints.has(point)) ?? [],
-  );
+  const treePoints: SurveyPoint[] = [];
+  const samples: SurveyPoint[] = [];
+  for (const node of nodes) {
+    const point = node.points.find((candidate) => !index.removedPoints.has(candidate));
+    if (point) (isSampled && node.extent > MIN_EXTENT ? samples : treePoints).push(point);
+  }
   const otherPoints = index.unindexedPoints
     .slice(-maxCount)
     .filter((point) => !isPlotted(point) || isWithin(point, bounds));
   // MapLibre gives earlier labels priority, so the newest point comes first.
-  return { points: [...otherPoints.reverse(), ...treePoints], isSampled };
+  return { points: [...otherPoints.reverse(), ...treePoints], samples };
 }

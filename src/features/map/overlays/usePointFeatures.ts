@@ -8,7 +8,7 @@ import type { SurveyPoint } from '@/model/point';
 import { TARGET_SIZE } from '@/ui/theme';
 
 import { locatePoint } from '../projectBox';
-import { createCollection, createPointFeature } from './geoJson';
+import { createCollection, createFeature, createPointFeature } from './geoJson';
 import { computeGridBounds, expandBounds } from './gridLines';
 import { buildPointIndex, selectPoints, updatePointIndex } from './pointIndex';
 
@@ -54,9 +54,13 @@ export function usePointFeatures(
       properties: { ...feature.properties, isTarget: true },
     }));
     const features = selection.points.filter((point) => point !== target).flatMap(getFeatures);
+    // A sample stands for several points, so it has no name and cannot be pressed.
+    const sampleFeatures = selection.samples
+      .flatMap(getFeatures)
+      .map(({ geometry }) => createFeature(geometry));
     return {
-      data: createCollection(targetFeatures.concat(features)),
-      isSampled: selection.isSampled,
+      data: createCollection(targetFeatures.concat(features, sampleFeatures)),
+      isSampled: sampleFeatures.length > 0,
     };
   }, [index, target, grid, viewport, getFeatures]);
 }
