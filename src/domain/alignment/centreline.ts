@@ -132,6 +132,14 @@ function findNearestFoot(segments: Segment[], point: PlanePoint, scaleFactor: nu
   return nearest;
 }
 
+/** Beyond an acute corner one straight alone gives the wrong side; the sum over both does not. */
+function findCornerSide(segments: Segment[], { distance }: Foot, point: PlanePoint): number {
+  const before = segments[findSpanIndex(segments, distance - CONVERGENCE_METRES)].end;
+  const after = segments[findSpanIndex(segments, distance + CONVERGENCE_METRES)].element;
+  const [first, second] = [before, after].map((pose) => measureFoot(pose, distance, point).offset);
+  return first + second < 0 ? -1 : 1;
+}
+
 export function createCentreline(alignment: Alignment): Centreline {
   const { scaleFactor } = alignment;
   const length = computeAlignmentLength(alignment);
@@ -176,7 +184,7 @@ export function createCentreline(alignment: Alignment): Centreline {
         return createPosition(point, foot.bearing, distance, foot.offset / scaleFactor);
       }
       // Outside an angle point there is no perpendicular; the offset is the distance to the corner.
-      const offset = ((foot.offset < 0 ? -1 : 1) * foot.separation) / scaleFactor;
+      const offset = (findCornerSide(segments, foot, point) * foot.separation) / scaleFactor;
       return createPosition(point, foot.bearing, foot.distance, offset);
     },
   };

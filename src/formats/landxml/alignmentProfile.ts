@@ -1,0 +1,44 @@
+import type { ProfileCurve, Pvi } from '@/domain/alignment/alignment';
+import { findProfileFault } from '@/domain/alignment/profile';
+
+import { LandXmlError, readNumbers, requireLength, type LandXmlDocument } from './document';
+import type { XmlElement } from './xml';
+
+function readCurve(source: XmlElement, document: LandXmlDocument): ProfileCurve | null {
+  const readSize = (attribute: string): number =>
+    Math.abs(requireLength(source, attribute, document));
+  const createParabola = (inLength: number, outLength: number): ProfileCurve | null =>
+    inLength > 0 && outLength > 0 ? { type: 'parabola', inLength, outLength } : null;
+  switch (source.name) {
+    case 'PVI':
+      return null;
+    case 'ParaCurve':
+      return createParabola(readSize('length') / 2, readSize('length') / 2);
+    case 'UnsymParaCurve':
+      return createParabola(readSize('lengthIn'), readSize('lengthOut'));
+    case 'CircCurve':
+      return readSize('radius') > 0 ? { type: 'circle', radius: readSize('radius') } : null;
+    default:
+      throw new LandXmlError(`${source.name} is not supported`);
+  }
+}
+
+/** Reads a `ProfAlign`. Its stations are internal: they ignore the station equations. */
+export function readProfile(
+  profAlign: XmlElement,
+  startStation: number,
+  document: LandXmlDocument,
+): Pvi[] {
+  const profile = profAlign.children
+    .filter((source) => source.name !== 'Feature')
+    .map((source) => {
+      const curve = readCurve(source, document);
+      const values = readNumbers(source).map((value) => value * document.metresPerUnit);
+      if (values.length < 2) throw new LandXmlError(`${source.name} has no station and elevation`);
+      return { distance: values[0] - startStation, z: values[1], curve };
+    });
+  const fault = findProfileFault(profile);
+  if (!fault) return profile;
+  const station = startStation + profile[fault.index].distance;
+  throw new LandXmlError([`${fault.message} at `, { kind: 'chainage', value: station }]);
+}

@@ -1,0 +1,166 @@
+import {
+  computeAlignmentLength,
+  createAlignment,
+  type Alignment,
+  type AlignmentElement,
+  type Pvi,
+} from '@/domain/alignment/alignment';
+import { computeElementPose } from '@/domain/alignment/elements';
+import { computeDistance } from '@/domain/geometry/plane';
+import { createFailure, createSuccess, type Outcome, type Warning } from '@/domain/outcome';
+import type { RichText } from '@/domain/quantity';
+
+import { readStatedElement, type StatedElement } from './alignmentElements';
+import { readAlignPis, readPiCurves } from './alignmentPis';
+import { readProfile } from './alignmentProfile';
+import { LandXmlError, readLength, requireLength, type LandXmlDocument } from './document';
+import { findChild, listElements, type XmlElement } from './xml';
+
+/** One `Alignment` of a file. A refused one does not affect the others. */
+export interface AlignmentReading {
+  name: string;
+  outcome: Outcome<Alignment>;
+}
+
+interface ReadContext {
+  source: XmlElement;
+  document: LandXmlDocument;
+  startStation: number;
+  warnings: Warning[];
+}
+
+/** Coordinates rounded to the millimetre miss by less than this. */
+const MAX_SILENT_MISS = 0.002;
+/** Coordinates rounded to the centimetre miss by less than this; more is a different geometry. */
+const MAX_ACCEPTED_MISS = 0.05;
+const MIN_ELEMENT_LENGTH = 1e-6;
+const UNREAD_CHILDREN = ['Cant', 'Superelevation', 'CrossSects'];
+
+/** Compares each computed end with the stated end and with the start of the next element. */
+function checkEnds(stated: StatedElement[], { warnings }: ReadContext): void {
+  const misses = stated.map(({ element, statedEnd }, index) => {
+    const end = element.length > 0 ? computeElementPose(element, element.length, 1) : element;
+    return Math.max(
+      computeDistance(end, statedEnd),
+      computeDistance(end, stated[index + 1]?.element ?? end),
+    );
+  });
+  const index = misses.reduce((worst, miss, at) => (miss > misses[worst] ? at : worst), 0);
+  if (misses[index] <= MAX_SILENT_MISS) return;
+  const message: RichText = [
+    `Element ${index + 1} (${stated[index].name}) misses its end point or the next element by `,
+    { kind: 'length', value: misses[index] },
+  ];
+  if (misses[index] > MAX_ACCEPTED_MISS) throw new LandXmlError(message);
+  warnings.push({ code: 'endMissed', message });
+}
+
+function checkLength({ source, document, warnings }: ReadContext, length: number): void {
+  const statedLength = readLength(source, 'length', document) ?? length;
+  if (Math.abs(statedLength - length) <= MAX_ACCEPTED_MISS) return;
+  const message: RichText = [
+    'The file states a length of ',
+    { kind: 'length', value: statedLength },
+    ', but its elements add up to ',
+    { kind: 'length', value: length },
+  ];
+  warnings.push({ code: 'lengthMismatch', message });
+}
+
+function readElements(context: ReadContext): AlignmentElement[] {
+  const { source, document } = context;
+  const children = listElements(source, 'CoordGeom')
+    .flatMap((coordGeom) => coordGeom.children)
+    .filter((child) => child.name !== 'Feature');
+  if (children.length === 0)
+    return readAlignPis(listElements(source, 'AlignPIs', 'AlignPI'), document);
+  if (children.every((child) => child.name === 'Curve' && !findChild(child, 'Start'))) {
+    return readPiCurves(source, children, document);
+  }
+  const stated = children.map((child) => readStatedElement(child, document));
+  checkEnds(stated, context);
+  return stated.map(({ element }) => element).filter(({ length }) => length > MIN_ELEMENT_LENGTH);
+}
+
+function readStationing(
+  { source, document, startStation }: ReadContext,
+  length: number,
+): Pick<Alignment, 'startChainage' | 'equations'> {
+  const equations = listElements(source, 'StaEquation')
+    .flatMap((equation) => {
+      if (equation.attributes.staIncrement === 'decreasing') {
+        throw new LandXmlError('StaEquation with decreasing stations is not supported');
+      }
+      const internalStation = requireLength(equation, 'staInternal', document);
+      const aheadChainage = requireLength(equation, 'staAhead', document);
+      const distance = internalStation - startStation;
+      if (distance > -MAX_SILENT_MISS && distance < length + MAX_SILENT_MISS)
+        return [{ distance, aheadChainage }];
+      // FreeCAD records a junction as an equation that changes nothing, placed by its distance.
+      if (Math.abs(startStation + internalStation - aheadChainage) < MAX_SILENT_MISS) return [];
+      throw new LandXmlError('StaEquation lies outside the alignment');
+    })
+    .sort((first, second) => first.distance - second.distance);
+  const atStart = equations.filter(({ distance }) => distance < MAX_SILENT_MISS).pop();
+  return {
+    startChainage: atStart ? atStart.aheadChainage - atStart.distance : startStation,
+    equations: equations.filter(
+      ({ distance }) => distance >= MAX_SILENT_MISS && distance <= length - MAX_SILENT_MISS,
+    ),
+  };
+}
+
+/** A faulty profile is left out with a warning, because the centreline is of use without it. */
+function readFirstProfile({ source, document, startStation, warnings }: ReadContext): Pvi[] {
+  const [profAlign, ...others] = listElements(source, 'Profile', 'ProfAlign');
+  if (!profAlign) return [];
+  const { name = '' } = profAlign.attributes;
+  if (others.length > 0) {
+    const message = `Only the first of ${others.length + 1} design profiles, "${name}", is read`;
+    warnings.push({ code: 'severalProfiles', message });
+  }
+  try {
+    return readProfile(profAlign, startStation, document);
+  } catch (error) {
+    if (!(error instanceof LandXmlError)) throw error;
+    const message = [
+      `The profile "${name}" is left out, so there are no levels. `,
+      ...[error.reason].flat(),
+    ];
+    warnings.push({ code: 'profileRefused', message });
+    return [];
+  }
+}
+
+function readAlignment(source: XmlElement, document: LandXmlDocument): Outcome<Alignment> {
+  const warnings = UNREAD_CHILDREN.filter((name) => findChild(source, name)).map(
+    (name): Warning => ({
+      code: 'unreadElement',
+      message: `${name} is not read, so it does not affect offset levels`,
+    }),
+  );
+  try {
+    const startStation = readLength(source, 'staStart', document) ?? 0;
+    const context = { source, document, startStation, warnings };
+    const elements = readElements(context);
+    if (elements.length === 0) throw new LandXmlError('Alignment has no horizontal geometry');
+    const length = computeAlignmentLength({ elements });
+    checkLength(context, length);
+    const stationing = readStationing(context, length);
+    return createSuccess(
+      createAlignment({ elements, ...stationing, profile: readFirstProfile(context) }),
+      warnings,
+    );
+  } catch (error) {
+    if (!(error instanceof LandXmlError)) throw error;
+    return createFailure('alignmentRefused', [], error.reason);
+  }
+}
+
+/** Reads every alignment of the document, in metres. */
+export function readAlignments(document: LandXmlDocument): AlignmentReading[] {
+  return listElements(document.root, 'Alignments', 'Alignment').map((source, index) => ({
+    name: source.attributes.name || `Alignment ${index + 1}`,
+    outcome: readAlignment(source, document),
+  }));
+}

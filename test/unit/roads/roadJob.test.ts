@@ -1,0 +1,67 @@
+import { ROAD_CALCULATORS } from '@/calculators/roads';
+import { alignmentPegsCalculator } from '@/calculators/roads/alignmentPegs';
+import { crossSectionsCalculator } from '@/calculators/roads/crossSections';
+import { curveCalculator } from '@/calculators/roads/curve';
+import { cutSheetCalculator } from '@/calculators/roads/cutSheet';
+import { verticalCurveCalculator } from '@/calculators/roads/verticalCurve';
+import { alignmentSchema } from '@/model/datasets/alignment';
+import { reportSchema } from '@/model/reportSchema';
+import { formatAngle } from '@/quantities/formatAngle';
+
+import { computeValid, getTableRows, linkAlignment, listErrors } from '../../support/roads';
+
+test.each(ROAD_CALCULATORS)('the $type example gives a storable report with no warning', (definition) => {
+  const { report } = computeValid(definition, definition.example.texts);
+  expect(reportSchema.parse(report)).toStrictEqual(report);
+  expect(report.warnings).toEqual([]);
+});
+
+describe('a road job from the curve to the cut sheet and volumes', () => {
+  const curveTexts = { delta: '30', radius: '200', piChainage: '500', interval: '20' };
+  const curve = computeValid(curveCalculator, { ...curveTexts, pi: { e: '1000', n: '2000' }, backPoint: { e: '900', n: '1900' } });
+  const vertical = computeValid(verticalCurveCalculator, verticalCurveCalculator.example.texts, linkAlignment(curve.dataset.content));
+  const road = alignmentSchema.parse(vertical.dataset.content);
+  const pegTexts = { interval: '20', leftOffset: '10', rightOffset: '10' };
+  const pegs = computeValid(alignmentPegsCalculator, pegTexts, linkAlignment(road)).report.points;
+  const levelledPegs = pegs.map((peg) => ({ ...peg, z: peg.z + 1 }));
+
+  test('deflections and chords from BC', () => {
+    const rows = getTableRows(curve.report, 'pegs').slice(1, 4);
+    expect(rows.map((row) => [row.chainage, formatAngle(row.deflection, 'dms'), row.chord.toFixed(3)])).toEqual([
+      [460, `1°56'48"`, '13.587'],
+      [480, `4°48'41"`, '33.550'],
+      [500, `7°40'34"`, '53.430'],
+    ]);
+  });
+
+  test('tangent with 40 m transitions', () => {
+    expect(computeValid(curveCalculator, { ...curveTexts, transitionLength: '40' }).values.tangent).toBeCloseTo(73.672, 3);
+  });
+
+  test('the levels of the vertical curve reach the pegs', () => {
+    expect(vertical.values.turning_point_chainage).toBeCloseTo(510, 9);
+    expect(pegs.find(({ name }) => name === 'CH500').z).toBeCloseTo(49.375, 9);
+    expect(pegs.find(({ name }) => name === 'HIGH1').z).toBeCloseTo(49.4, 9);
+  });
+
+  test('the cut sheet compares measured and design levels', () => {
+    const { report } = computeValid(cutSheetCalculator, { crossfall: '-2.5' }, linkAlignment(road, levelledPegs));
+    const rows = getTableRows(report, 'pegs').slice(0, 3);
+    expect(rows.map((row) => `${row.peg} ${row.cut.toFixed(3)}`)).toEqual(['START-L 1.250', 'START 1.000', 'START-R 1.250']);
+    expect(report.warnings).toEqual([]);
+  });
+
+  test('the cut sheet reports pegs that were not levelled, and an alignment without levels', () => {
+    const points = [pegs[0], { ...pegs[1], z: null }, levelledPegs[2]];
+    const { report } = computeValid(cutSheetCalculator, {}, linkAlignment(road, points));
+    expect(report.warnings.map(({ code }) => code)).toEqual(['noLevel', 'notLevelled']);
+    expect(listErrors(cutSheetCalculator, {}, linkAlignment(curve.dataset.content, points))).toEqual(['alignment: noProfile']);
+  });
+
+  test('section volumes come from the levelled pegs', () => {
+    const texts = { centreline: 'alignment', source: 'points', formationWidth: '8', cutSlope: '2', fillSlope: '2' };
+    const { values, report } = computeValid(crossSectionsCalculator, texts, linkAlignment(road, levelledPegs));
+    expect(values.total_cut).toBeCloseTo(((8 + 2) * 200 * Math.PI) / 6, 6);
+    expect(report.warnings).toEqual([]);
+  });
+});
