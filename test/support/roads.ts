@@ -26,9 +26,17 @@ export function getTableRows(report, tableKey) {
 /** Options for `runCalculator` that link the `alignment` field, and optionally `points`. */
 export function linkAlignment(content, points = []) {
   const link = { datasetId: 'road', name: 'Road', revision: '1' };
-  const snapshots = points.map((point) => ({ code: null, sigma: null, pointId: point.name, ...point }));
+  const snapshots = points.map((point) => ({
+    code: null,
+    sigma: null,
+    pointId: point.name,
+    ...point,
+  }));
   return {
-    values: { alignment: { type: 'dataset', link }, points: { type: 'pointSet', points: snapshots } },
+    values: {
+      alignment: { type: 'dataset', link },
+      points: { type: 'pointSet', points: snapshots },
+    },
     datasets: new Map([['road', { name: 'Road', kind: 'alignment', content }]]),
   };
 }
@@ -36,11 +44,16 @@ export function linkAlignment(content, points = []) {
 function convertToTexts(value) {
   if (Array.isArray(value)) return value.map(convertToTexts);
   if (value === null || typeof value !== 'object') return String(value ?? '');
-  return Object.fromEntries(Object.entries(value).map(([key, item]) => [key, convertToTexts(item)]));
+  return Object.fromEntries(
+    Object.entries(value).map(([key, item]) => [key, convertToTexts(item)]),
+  );
 }
 
 /** Types the numbers of a reference case in its unit and in decimal degrees. */
 export function computeCase(definition, input, unit) {
   const format = { angleFormat: 'decimal', lengthUnit: unit };
-  return { ...computeValid(definition, convertToTexts(input), { format }), unitLength: METRES_PER_UNIT[unit] };
+  return {
+    ...computeValid(definition, convertToTexts(input), { format }),
+    unitLength: METRES_PER_UNIT[unit],
+  };
 }

@@ -18,10 +18,13 @@ export function runCase({ input, unit }) {
   );
   const convertPoint = ({ chainage, level }) =>
     level === undefined ? null : { chainage: chainage / unitLength, elevation: level / unitLength };
-  const getPoint = (key) => convertPoint({ chainage: values[`${key}_chainage`], level: values[`${key}_level`] });
+  const getPoint = (key) =>
+    convertPoint({ chainage: values[`${key}_chainage`], level: values[`${key}_level`] });
   const points = getTableRows(report, 'levels').map(convertPoint);
   return {
-    points: chainages.map((chainage) => points.find((point) => Math.abs(point.chainage - chainage) * unitLength < 0.001)),
+    points: chainages.map((chainage) =>
+      points.find((point) => Math.abs(point.chainage - chainage) * unitLength < 0.001),
+    ),
     bvc: getPoint('bvc'),
     evc: getPoint('evc'),
     turningPoint: getPoint('turning_point'),

@@ -14,7 +14,8 @@ import { computeValid, getTableRows, linkAlignment, listErrors } from '../../sup
 
 /** Six lines, arcs and clothoids at UTM size. */
 function createRandomAlignment(random, minRadius, maxLength) {
-  const nextCurvature = () => (random.nextInteger(0, 2) ? random.nextUniform(-1, 1) / minRadius : 0);
+  const nextCurvature = () =>
+    random.nextInteger(0, 2) ? random.nextUniform(-1, 1) / minRadius : 0;
   const shapes = Array.from({ length: 6 }, () => {
     const startCurvature = nextCurvature();
     const endCurvature = random.nextInteger(0, 1) ? startCurvature : nextCurvature();
@@ -25,7 +26,8 @@ function createRandomAlignment(random, minRadius, maxLength) {
   return createAlignment({ elements: chainShapes(start, shapes, scaleFactor), scaleFactor });
 }
 
-const createPis = (...rows) => rows.map(([e, n, radius = '']) => ({ point: { e: `${e}`, n: `${n}` }, radius: `${radius}` }));
+const createPis = (...rows) =>
+  rows.map(([e, n, radius = '']) => ({ point: { e: `${e}`, n: `${n}` }, radius: `${radius}` }));
 const designAlignment = (texts) => computeValid(alignmentCalculator, texts).dataset.content;
 
 describe('centreline', () => {
@@ -36,9 +38,16 @@ describe('centreline', () => {
       // The total turn stays below 180°, so no other part of the road is nearer.
       const centreline = createCentreline(createRandomAlignment(random, 100, 50));
       for (let sample = 0; sample < 50; sample++) {
-        const expected = centreline.computePosition(random.nextUniform(-10, centreline.length + 10), random.nextUniform(-80, 80));
+        const expected = centreline.computePosition(
+          random.nextUniform(-10, centreline.length + 10),
+          random.nextUniform(-80, 80),
+        );
         const actual = centreline.projectPoint(expected);
-        maxError = Math.max(maxError, Math.abs(actual.chainage - expected.chainage), Math.abs(actual.offset - expected.offset));
+        maxError = Math.max(
+          maxError,
+          Math.abs(actual.chainage - expected.chainage),
+          Math.abs(actual.offset - expected.offset),
+        );
       }
     }
     expect(maxError).toBeLessThan(1e-6);
@@ -48,9 +57,14 @@ describe('centreline', () => {
     const random = createRandom(3);
     for (let run = 0; run < 20; run++) {
       const centreline = createCentreline(createRandomAlignment(random, 15, 90));
-      const samples = Array.from({ length: 501 }, (_, index) => centreline.computePosition((centreline.length * index) / 500));
+      const samples = Array.from({ length: 501 }, (_, index) =>
+        centreline.computePosition((centreline.length * index) / 500),
+      );
       for (let sample = 0; sample < 20; sample++) {
-        const point = centreline.computePosition(random.nextUniform(0, centreline.length), random.nextUniform(-100, 100));
+        const point = centreline.computePosition(
+          random.nextUniform(0, centreline.length),
+          random.nextUniform(-100, 100),
+        );
         const { distance } = centreline.projectPoint(point);
         const foot = centreline.computePosition(Math.min(Math.max(distance, 0), centreline.length));
         const nearest = Math.min(...samples.map((other) => computeDistance(other, point)));
@@ -63,17 +77,24 @@ describe('centreline', () => {
     const alignment = createRandomAlignment(createRandom(4), 40, 120);
     const centreline = createCentreline(alignment);
     const vertices = flattenPolyline(buildAlignmentPolyline(alignment), 0.001);
-    expect(Math.max(...vertices.map((vertex) => Math.abs(centreline.projectPoint(vertex).offset)))).toBeLessThan(0.00051);
+    expect(
+      Math.max(...vertices.map((vertex) => Math.abs(centreline.projectPoint(vertex).offset))),
+    ).toBeLessThan(0.00051);
   });
 
   test('outside an angle point the offset is the distance to the corner', () => {
-    const centreline = createCentreline(designAlignment({ pis: createPis([0, 0], [0, 100], [100, 100]) }));
+    const centreline = createCentreline(
+      designAlignment({ pis: createPis([0, 0], [0, 100], [100, 100]) }),
+    );
     expect(centreline.projectPoint({ e: -3, n: 104 })).toMatchObject({ chainage: 100, offset: -5 });
   });
 
   test('beyond an acute angle point the offset is on the outside of the turn', () => {
-    const centreline = createCentreline(designAlignment({ pis: createPis([0, 0], [0, 100], [10, 0]) }));
-    for (const e of [-3, 3]) expect(centreline.projectPoint({ e, n: 104 }).offset).toBeCloseTo(-5, 9);
+    const centreline = createCentreline(
+      designAlignment({ pis: createPis([0, 0], [0, 100], [10, 0]) }),
+    );
+    for (const e of [-3, 3])
+      expect(centreline.projectPoint({ e, n: 104 }).offset).toBeCloseTo(-5, 9);
   });
 });
 
@@ -88,7 +109,10 @@ describe('profile', () => {
   test('a circular curve lies on its circle', () => {
     const changes = createChanges({ type: 'circle', radius: 1000 });
     const centreLevel = 40 - 1000 * Math.sqrt(1.01);
-    expect(evaluateProfile(changes, 460).z).toBeCloseTo(centreLevel + Math.sqrt(1000 ** 2 - 60 ** 2), 9);
+    expect(evaluateProfile(changes, 460).z).toBeCloseTo(
+      centreLevel + Math.sqrt(1000 ** 2 - 60 ** 2),
+      9,
+    );
     expect(findTurningPoint(changes[1]).z).toBeCloseTo(centreLevel + 1000, 9);
   });
 
@@ -100,19 +124,27 @@ describe('profile', () => {
   });
 
   test('there is no level beyond the profile', () => {
-    expect([-0.01, 800.01].map((distance) => evaluateProfile(createChanges(null), distance))).toEqual([null, null]);
+    expect(
+      [-0.01, 800.01].map((distance) => evaluateProfile(createChanges(null), distance)),
+    ).toEqual([null, null]);
   });
 });
 
 describe('alignment from PIs', () => {
   const pis = createPis([0, 0], [0, 300, 100], [300, 300]);
-  const createProfile = (...rows) => rows.map(([chainage, length = '']) => ({ chainage: `${chainage}`, level: '5', length }));
+  const createProfile = (...rows) =>
+    rows.map(([chainage, length = '']) => ({ chainage: `${chainage}`, level: '5', length }));
 
   test('rounds a corner', () => {
     const { values, report } = computeValid(alignmentCalculator, { pis, startChainage: '1+000' });
     expect(values.end_chainage).toBeCloseTo(1400 + 50 * Math.PI, 9);
-    expect(report.points.map(({ name, e, n }) => `${name} ${e.toFixed(3)} ${n.toFixed(3)}`)).toEqual([
-      'START 0.000 0.000', 'BC1 0.000 200.000', 'EC1 100.000 300.000', 'END 300.000 300.000',
+    expect(
+      report.points.map(({ name, e, n }) => `${name} ${e.toFixed(3)} ${n.toFixed(3)}`),
+    ).toEqual([
+      'START 0.000 0.000',
+      'BC1 0.000 200.000',
+      'EC1 100.000 300.000',
+      'END 300.000 300.000',
     ]);
   });
 
@@ -125,7 +157,10 @@ describe('alignment from PIs', () => {
     [{ pis, profile: createProfile([0]) }, 'profile.0.chainage: tooFewPvis'],
     [{ pis, profile: createProfile([50], [20]) }, 'profile.1.chainage: notIncreasing'],
     [{ pis, profile: createProfile([0], [40, '100'], [300]) }, 'profile.1.length: curvesOverlap'],
-    [{ pis, hasEquations: true, equations: [{ backChainage: '900', aheadChainage: '0' }] }, 'equations.0.backChainage: range'],
+    [
+      { pis, hasEquations: true, equations: [{ backChainage: '900', aheadChainage: '0' }] },
+      'equations.0.backChainage: range',
+    ],
   ])('refuses invalid input %#', (texts, expected) => {
     expect(listErrors(alignmentCalculator, texts)).toEqual([expected]);
   });
@@ -137,8 +172,14 @@ describe('station equations', () => {
     designAlignment({
       pis: createPis([0, 0], [0, 300]),
       hasEquations: true,
-      equations: [{ backChainage: '100', aheadChainage: '80' }, { backChainage: '180', aheadChainage: '500' }],
-      profile: [{ chainage: '0', level: '10' }, { chainage: '600', level: '13' }],
+      equations: [
+        { backChainage: '100', aheadChainage: '80' },
+        { backChainage: '180', aheadChainage: '500' },
+      ],
+      profile: [
+        { chainage: '0', level: '10' },
+        { chainage: '600', level: '13' },
+      ],
     }),
   );
 
@@ -149,18 +190,29 @@ describe('station equations', () => {
     [{ chainage: '90', zone: '4' }, 'unknownZone'],
   ])('refuses %j', (position, code) => {
     const texts = { hasEquations: true, positions: [position] };
-    expect(listErrors(chainageOffsetCalculator, texts, options)).toEqual([`positions.0.chainage: ${code}`]);
+    expect(listErrors(chainageOffsetCalculator, texts, options)).toEqual([
+      `positions.0.chainage: ${code}`,
+    ]);
   });
 
   test('a zone selects one of two equal chainages', () => {
-    const texts = { hasEquations: true, crossfall: '-2', edgeOffset: '4', depth: '0.5', positions: [{ chainage: '90', offset: '-6', zone: '2' }] };
+    const texts = {
+      hasEquations: true,
+      crossfall: '-2',
+      edgeOffset: '4',
+      depth: '0.5',
+      positions: [{ chainage: '90', offset: '-6', zone: '2' }],
+    };
     const [point] = computeValid(chainageOffsetCalculator, texts, options).report.points;
     expect(point).toMatchObject({ name: 'CH90/2-L6', e: -6, n: 110 });
     expect(point.z).toBeCloseTo(11.1 - 0.08 - 0.5, 9);
   });
 
   test('a point gets its chainage, offset and zone', () => {
-    const texts = { find: 'chainage', points: [{ point: { e: '4', n: '250' } }, { point: { name: 'X', e: '0', n: '-5' } }] };
+    const texts = {
+      find: 'chainage',
+      points: [{ point: { e: '4', n: '250' } }, { point: { name: 'X', e: '0', n: '-5' } }],
+    };
     const { report } = computeValid(chainageOffsetCalculator, texts, options);
     expect(getTableRows(report, 'positions')).toMatchObject([
       { chainage: 550, offset: 4, zone: 3, design_level: 12.5 },
@@ -174,7 +226,11 @@ describe('station equations', () => {
     expect(report.points.map(({ name, n }) => `${name} ${n}`).join()).toBe(
       'START 0,CH45 45,CH90/1 90,EQ1 100,CH90/2 110,CH135 155,EQ2 200,CH540 240,CH585 285,END 300',
     );
-    const part = computeValid(alignmentPegsCalculator, { interval: '45', from: '130', to: '550', hasKeyPoints: false }, options);
+    const part = computeValid(
+      alignmentPegsCalculator,
+      { interval: '45', from: '130', to: '550', hasKeyPoints: false },
+      options,
+    );
     expect(part.report.points.map(({ name }) => name).join()).toBe('CH130,CH135,CH500,CH540,CH550');
   });
 });

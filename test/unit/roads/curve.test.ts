@@ -10,27 +10,41 @@ const CURVE = { delta: '30', radius: '200', piChainage: '500' };
 const PLACEMENT = { pi: { e: '1000', n: '2000' }, bearing: '0' };
 const TANGENT = 200 * (2 - Math.sqrt(3));
 
-const computeCurve = (texts, options = {}) => computeValid(curveCalculator, { ...CURVE, ...texts }, options);
+const computeCurve = (texts, options = {}) =>
+  computeValid(curveCalculator, { ...CURVE, ...texts }, options);
 const findPoint = (report, name) => report.points.find((point) => point.name === name);
 
 describe('circular curve', () => {
   test('shows only the specified results by default', () => {
     const { values, report, dataset } = computeCurve({});
-    expect([values.tangent, values.arc, values.bc_chainage, values.ec_chainage].map((value) => value.toFixed(3))).toEqual(['53.590', '104.720', '446.410', '551.130']);
+    expect(
+      [values.tangent, values.arc, values.bc_chainage, values.ec_chainage].map((value) =>
+        value.toFixed(3),
+      ),
+    ).toEqual(['53.590', '104.720', '446.410', '551.130']);
     expect([report.tables, report.points, report.warnings, dataset]).toEqual([[], [], [], null]);
   });
 
   test('every mode recovers the same curve', () => {
-    const property = fc.property(fc.integer({ min: 1, max: 179 }), fc.integer({ min: 5, max: 20000 }), (delta, radius) => {
-      const radians = (delta * Math.PI) / 180;
-      const texts = { delta: `${delta}`, radius: `${radius}`, tangent: `${radius * Math.tan(radians / 2)}`, arc: `${radius * radians}` };
-      for (const { value: mode } of curveCalculator.fields.mode.options) {
-        const { values } = computeCurve({ ...texts, mode });
-        expect(values.radius).toBeCloseTo(radius, 6);
-        expect(values.delta).toBeCloseTo(delta, 9);
-        expect(values.external).toBeCloseTo(radius * (1 / Math.cos(radians / 2) - 1), 5);
-      }
-    });
+    const property = fc.property(
+      fc.integer({ min: 1, max: 179 }),
+      fc.integer({ min: 5, max: 20000 }),
+      (delta, radius) => {
+        const radians = (delta * Math.PI) / 180;
+        const texts = {
+          delta: `${delta}`,
+          radius: `${radius}`,
+          tangent: `${radius * Math.tan(radians / 2)}`,
+          arc: `${radius * radians}`,
+        };
+        for (const { value: mode } of curveCalculator.fields.mode.options) {
+          const { values } = computeCurve({ ...texts, mode });
+          expect(values.radius).toBeCloseTo(radius, 6);
+          expect(values.delta).toBeCloseTo(delta, 9);
+          expect(values.external).toBeCloseTo(radius * (1 / Math.cos(radians / 2) - 1), 5);
+        }
+      },
+    );
     fc.assert(property, { seed: 1, numRuns: 40 });
   });
 
@@ -55,12 +69,24 @@ describe('circular curve', () => {
     expect(listErrors(curveCalculator, { ...CURVE, ...texts })).toEqual(expected);
   });
 
-  test.each([['right', 1], ['left', -1]])('pegs of a %s turn lie on concentric circles', (turn, sign) => {
-    const { report } = computeCurve({ ...PLACEMENT, turn, interval: '20', leftOffset: '3', rightOffset: '5' });
+  test.each([
+    ['right', 1],
+    ['left', -1],
+  ])('pegs of a %s turn lie on concentric circles', (turn, sign) => {
+    const { report } = computeCurve({
+      ...PLACEMENT,
+      turn,
+      interval: '20',
+      leftOffset: '3',
+      rightOffset: '5',
+    });
     const expectedRadii = { CL: 200, 'OS 3 L': 200 + 3 * sign, 'OS 5 R': 200 - 5 * sign };
     expect(report.points).toHaveLength(21);
     for (const { e, n, code } of report.points) {
-      expect(Math.hypot(e - 1000 - 200 * sign, n - 2000 + TANGENT)).toBeCloseTo(expectedRadii[code], 9);
+      expect(Math.hypot(e - 1000 - 200 * sign, n - 2000 + TANGENT)).toBeCloseTo(
+        expectedRadii[code],
+        9,
+      );
     }
   });
 
@@ -80,25 +106,30 @@ describe('transitions', () => {
   // C(x) and S(x) from their power series in 60-digit decimal arithmetic.
   test.each([
     [1, 0.77989340037682, 0.43825914739035],
-    [2, 0.48825340607534, 0.34341567836370],
+    [2, 0.48825340607534, 0.3434156783637],
   ])('the clothoid gives the Fresnel integrals at %d', (length, expectedC, expectedS) => {
     const { along, offset } = computeTangentOffset(0, Math.PI, length);
     expect(along).toBeCloseTo(expectedC, 12);
     expect(offset).toBeCloseTo(expectedS, 12);
   });
 
-  test.each([['40', '40'], ['20', '70'], ['0', '50'], ['104.7198', '104.7198']])(
-    'lengths %s and %s end on the second straight',
-    (transitionLength, exitLength) => {
-      const { report, values } = computeCurve({ ...PLACEMENT, transitionLength, exitLength });
-      const exitTangent = values.exit_tangent ?? values.tangent;
-      expect(findPoint(report, 'ST').e).toBeCloseTo(1000 + exitTangent / 2, 4);
-      expect(findPoint(report, 'ST').n).toBeCloseTo(2000 + (exitTangent * Math.sqrt(3)) / 2, 4);
-    },
-  );
+  test.each([
+    ['40', '40'],
+    ['20', '70'],
+    ['0', '50'],
+    ['104.7198', '104.7198'],
+  ])('lengths %s and %s end on the second straight', (transitionLength, exitLength) => {
+    const { report, values } = computeCurve({ ...PLACEMENT, transitionLength, exitLength });
+    const exitTangent = values.exit_tangent ?? values.tangent;
+    expect(findPoint(report, 'ST').e).toBeCloseTo(1000 + exitTangent / 2, 4);
+    expect(findPoint(report, 'ST').n).toBeCloseTo(2000 + (exitTangent * Math.sqrt(3)) / 2, 4);
+  });
 
   test('each part is sighted from its own tangent point', () => {
-    const rows = getTableRows(computeCurve({ transitionLength: '40', interval: '20' }).report, 'pegs');
+    const rows = getTableRows(
+      computeCurve({ transitionLength: '40', interval: '20' }).report,
+      'pegs',
+    );
     expect(rows.map((row) => `${row.peg} ${row.set_up_at}`).join()).toBe(
       'TS TS,CH440 TS,CH460 TS,SC TS,CH480 SC,CH500 SC,CH520 SC,CS SC,CH540 ST,CH560 ST,ST ST',
     );
@@ -116,7 +147,11 @@ describe('vertical curve', () => {
   });
 
   test('a sag has a low point, here before the PVI', () => {
-    const { values } = computeValid(verticalCurveCalculator, { ...texts, gradeIn: '-1', gradeOut: '4' });
+    const { values } = computeValid(verticalCurveCalculator, {
+      ...texts,
+      gradeIn: '-1',
+      gradeOut: '4',
+    });
     expect(values.curve_type).toBe('Sag');
     expect(values.turning_point_chainage).toBeCloseTo(470, 9);
     expect(values.turning_point_level).toBeCloseTo(50.4, 9);
@@ -125,13 +160,22 @@ describe('vertical curve', () => {
   test('grades of one sign have no turning point, and equal grades have no curve', () => {
     const { values } = computeValid(verticalCurveCalculator, { ...texts, gradeOut: '1' });
     expect(values.turning_point).toBe('Not on the curve');
-    expect(listErrors(verticalCurveCalculator, { ...texts, gradeOut: '3' })).toEqual(['gradeOut: sameGrade']);
+    expect(listErrors(verticalCurveCalculator, { ...texts, gradeOut: '3' })).toEqual([
+      'gradeOut: sameGrade',
+    ]);
   });
 
   test('lists negative chainages and chainages on the grades', () => {
-    const input = { ...texts, pviChainage: '-100', interval: '40', chainages: [{ chainage: '100' }] };
+    const input = {
+      ...texts,
+      pviChainage: '-100',
+      interval: '40',
+      chainages: [{ chainage: '100' }],
+    };
     const rows = getTableRows(computeValid(verticalCurveCalculator, input).report, 'levels');
-    expect(rows.map((row) => Math.round(row.chainage))).toEqual([-150, -120, -100, -90, -80, -50, 100]);
+    expect(rows.map((row) => Math.round(row.chainage))).toEqual([
+      -150, -120, -100, -90, -80, -50, 100,
+    ]);
     expect(rows[6].level).toBeCloseTo(46, 9);
   });
 });

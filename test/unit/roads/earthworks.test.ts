@@ -7,7 +7,11 @@ import { createRandom } from '../../support/random';
 import { computeValid, getTableRows, linkAlignment, listErrors } from '../../support/roads';
 
 const createSections = (...rows) =>
-  rows.map(([chainage, cut, fill]) => ({ chainage: `${chainage}`, cutArea: `${cut}`, fillArea: `${fill}` }));
+  rows.map(([chainage, cut, fill]) => ({
+    chainage: `${chainage}`,
+    cutArea: `${cut}`,
+    fillArea: `${fill}`,
+  }));
 const createGround = (...pairs) => pairs.map(([offset, level]) => ({ offset, level }));
 const listWarningCodes = (report) => report.warnings.map(({ code }) => code);
 
@@ -43,13 +47,27 @@ describe('volume', () => {
     const sections = createSections([0, 1, 0], [10, 4, 0], [20, 1, 0], [30, 3, 0]);
     const { values, report } = computeValid(volumeCalculator, { sections, rule: 'prismoidal' });
     expect(values.total_cut).toBeCloseTo(60 + 20, 9);
-    expect(getTableRows(report, 'intervals').map((row) => row.rule)).toEqual(['prismoidal', 'end area']);
+    expect(getTableRows(report, 'intervals').map((row) => row.rule)).toEqual([
+      'prismoidal',
+      'end area',
+    ]);
     expect(listWarningCodes(report)).toEqual(['endAreaUsed']);
   });
 
   test('bulking and shrinkage change the haul but not the measured volumes', () => {
-    const { values, report } = computeValid(volumeCalculator, { ...texts, bulking: '20', shrinkage: '25', hasMassHaul: true });
-    expect(values).toMatchObject({ net: 350, cut_for_fill: 200, net_after_shrinkage: 300, loose_cut: 600, loose_export: 360 });
+    const { values, report } = computeValid(volumeCalculator, {
+      ...texts,
+      bulking: '20',
+      shrinkage: '25',
+      hasMassHaul: true,
+    });
+    expect(values).toMatchObject({
+      net: 350,
+      cut_for_fill: 200,
+      net_after_shrinkage: 300,
+      loose_cut: 600,
+      loose_export: 360,
+    });
     expect(getTableRows(report, 'intervals')[0].mass_haul).toBeCloseTo(300 - 200 / 3, 9);
     expect(report.sketches.map(({ title }) => title)).toEqual(['Cut and fill', 'Mass haul']);
   });
@@ -66,7 +84,12 @@ describe('volume', () => {
 });
 
 describe('cross-section', () => {
-  const template = { formationWidth: 10, crossfall: { left: 0, right: 0 }, cutSlope: 1, fillSlope: 2 };
+  const template = {
+    formationWidth: 10,
+    crossfall: { left: 0, right: 0 },
+    cutSlope: 1,
+    fillSlope: 2,
+  };
 
   test('a level section has the area (b + sh)h', () => {
     const section = computeCrossSection(createGround([-20, 97], [20, 97]), 100, template);
@@ -84,13 +107,19 @@ describe('cross-section', () => {
 
   test('vertical sides enclose a box', () => {
     const box = { ...template, cutSlope: 0, crossfall: { left: -4, right: -4 } };
-    expect(computeCrossSection(createGround([-9, 102], [9, 102]), 100, box).cutArea).toBeCloseTo(21, 9);
+    expect(computeCrossSection(createGround([-9, 102], [9, 102]), 100, box).cutArea).toBeCloseTo(
+      21,
+      9,
+    );
   });
 
   test('random ground agrees with strips summed outwards from the centreline', () => {
     const random = createRandom(8);
     for (let run = 0; run < 20; run++) {
-      const ground = Array.from({ length: 17 }, (_, index) => ({ offset: index * 3 - 24, level: random.nextUniform(-3, 3) }));
+      const ground = Array.from({ length: 17 }, (_, index) => ({
+        offset: index * 3 - 24,
+        level: random.nextUniform(-3, 3),
+      }));
       const crossfall = { left: random.nextUniform(-6, 6), right: random.nextUniform(-6, 6) };
       const getGround = (offset) => {
         const index = Math.floor(offset / 3) + 8;
@@ -102,7 +131,8 @@ describe('cross-section', () => {
         const grade = (side < 0 ? crossfall.left : crossfall.right) / 100;
         const slope = getGround(5 * side) > 5 * grade ? 1 : -0.5;
         for (let width = 0.005; ; width += 0.01) {
-          const depth = getGround(width * side) - Math.min(width, 5) * grade - Math.max(width - 5, 0) * slope;
+          const depth =
+            getGround(width * side) - Math.min(width, 5) * grade - Math.max(width - 5, 0) * slope;
           if (width > 5 && depth * slope <= 0) break;
           expected[depth > 0 ? 'cut' : 'fill'] += Math.abs(depth) * 0.01;
         }
@@ -132,8 +162,14 @@ describe('cross-sections calculator', () => {
   test('takes volumes from its areas and offers the zero section', () => {
     const { values, report } = computeValid(crossSectionsCalculator, { ...template, shots });
     expect(values).toMatchObject({ total_cut: 24 * 15, total_fill: 12 * 15 });
-    expect(report.suggestions[0].edits).toEqual([{ type: 'setText', path: ['zeroSections'], text: 'add' }]);
-    const added = computeValid(crossSectionsCalculator, { ...template, shots, zeroSections: 'add' });
+    expect(report.suggestions[0].edits).toEqual([
+      { type: 'setText', path: ['zeroSections'], text: 'add' },
+    ]);
+    const added = computeValid(crossSectionsCalculator, {
+      ...template,
+      shots,
+      zeroSections: 'add',
+    });
     expect(added.values).toMatchObject({ total_cut: 24 * 10, total_fill: 12 * 5 });
     expect(added.report.suggestions).toEqual([]);
   });
@@ -153,21 +189,42 @@ describe('cross-sections calculator', () => {
     [3, { chainage: '10' }, 'shots.3.chainage: notIncreasing'],
   ])('refuses row %d with %j', (index, change, expected) => {
     const changed = shots.map((shot, at) => (at === index ? { ...shot, ...change } : shot));
-    expect(listErrors(crossSectionsCalculator, { ...template, shots: changed })).toEqual([expected]);
+    expect(listErrors(crossSectionsCalculator, { ...template, shots: changed })).toEqual([
+      expected,
+    ]);
   });
 
   test('groups project points, and measures true length across a station equation', () => {
-    const points = [[-15, 19.8, 102], [15, 20.2, 102], [-15, 40, 102], [15, 40, 102], [30, 70, 90], [0, 20, null], [0, 120, 99]].map(
-      ([e, n, z], index) => ({ name: `P${index}`, e, n, z }),
+    const points = [
+      [-15, 19.8, 102],
+      [15, 20.2, 102],
+      [-15, 40, 102],
+      [15, 40, 102],
+      [30, 70, 90],
+      [0, 20, null],
+      [0, 120, 99],
+    ].map(([e, n, z], index) => ({ name: `P${index}`, e, n, z }));
+    const { report } = computeValid(
+      crossSectionsCalculator,
+      surveyed,
+      linkAlignment(alignment, points),
     );
-    const { report } = computeValid(crossSectionsCalculator, surveyed, linkAlignment(alignment, points));
-    expect(getTableRows(report, 'intervals')).toEqual([{ from: 20, to: 1010, length: 20, cut: 480, fill: 0 }]);
+    expect(getTableRows(report, 'intervals')).toEqual([
+      { from: 20, to: 1010, length: 20, cut: 480, fill: 0 },
+    ]);
     expect(listWarningCodes(report)).toEqual(['noLevel', 'beyondEnd', 'strayPoint']);
     expect(report.points[3]).toMatchObject({ name: 'CH1010-CATCH-R', e: 7, n: 40, z: 102 });
   });
 
   test('refuses points that are scattered along the road', () => {
-    const points = Array.from({ length: 9 }, (_, index) => ({ name: `P${index}`, e: index, n: index * 0.8, z: 101 }));
-    expect(listErrors(crossSectionsCalculator, surveyed, linkAlignment(alignment, points))).toEqual(['points: scattered']);
+    const points = Array.from({ length: 9 }, (_, index) => ({
+      name: `P${index}`,
+      e: index,
+      n: index * 0.8,
+      z: 101,
+    }));
+    expect(listErrors(crossSectionsCalculator, surveyed, linkAlignment(alignment, points))).toEqual(
+      ['points: scattered'],
+    );
   });
 });

@@ -9,7 +9,10 @@ import { evaluateProfile, listGradeChanges } from '@/domain/alignment/profile';
 import { computeDistance } from '@/domain/geometry/plane';
 import { readStatedElement } from '@/formats/landxml/alignmentElements';
 import { readAlignments } from '@/formats/landxml/alignmentReader';
-import { buildAlignmentContent, listAlignmentExportWarnings } from '@/formats/landxml/alignmentWriter';
+import {
+  buildAlignmentContent,
+  listAlignmentExportWarnings,
+} from '@/formats/landxml/alignmentWriter';
 import { parseLandXml, readAngle } from '@/formats/landxml/document';
 import { writeLandXml } from '@/formats/landxml/writeDocument';
 import { createElement, findChild, listElements, parseXml } from '@/formats/landxml/xml';
@@ -24,26 +27,38 @@ function getValue(outcome) {
   return outcome.value;
 }
 
-const wrapDocument = (content, linearUnit = 'meter') => `<LandXML><Units><Metric linearUnit="${linearUnit}"/></Units>${content}</LandXML>`;
+const wrapDocument = (content, linearUnit = 'meter') =>
+  `<LandXML><Units><Metric linearUnit="${linearUnit}"/></Units>${content}</LandXML>`;
 const wrapAlignment = (geometry, extra = '') =>
   `<Alignments><Alignment name="007" staStart="1000"><CoordGeom>${geometry}</CoordGeom>${extra}</Alignment></Alignments>`;
 const readText = (text) => readAlignments(getValue(parseLandXml(text)));
-const readGeometry = (geometry, extra = '') => readText(wrapDocument(wrapAlignment(geometry, extra)))[0].outcome;
+const readGeometry = (geometry, extra = '') =>
+  readText(wrapDocument(wrapAlignment(geometry, extra)))[0].outcome;
 
 function createRoad(options = {}) {
-  const road = computeValid(alignmentCalculator, alignmentCalculator.example.texts, options).dataset.content;
+  const road = computeValid(alignmentCalculator, alignmentCalculator.example.texts, options).dataset
+    .content;
   road.equations = [{ distance: 400, aheadChainage: 1000 }];
   road.profile[2].curve = { type: 'circle', radius: 3000 };
-  road.profile.splice(1, 0, { distance: 100, z: 44, curve: { type: 'parabola', inLength: 20, outLength: 50 } });
+  road.profile.splice(1, 0, {
+    distance: 100,
+    z: 44,
+    curve: { type: 'parabola', inLength: 20, outLength: 50 },
+  });
   return { name: 'Rue "A" <Ø> & \u0007B', content: road };
 }
 
 const writeRoads = (roads, lengthUnit) =>
-  writeLandXml({ projectName: 'true', lengthUnit, time: 0 }, buildAlignmentContent(roads, lengthUnit));
+  writeLandXml(
+    { projectName: 'true', lengthUnit, time: 0 },
+    buildAlignmentContent(roads, lengthUnit),
+  );
 
 describe('document', () => {
   test('keeps order and text, and decodes character references once', () => {
-    const root = getValue(parseXml('<x:a xmlns:x="u" n="007 &#216;&amp;lt;"><b>007</b><c/><b>1e3</b></x:a>'));
+    const root = getValue(
+      parseXml('<x:a xmlns:x="u" n="007 &#216;&amp;lt;"><b>007</b><c/><b>1e3</b></x:a>'),
+    );
     expect([root.name, root.attributes.n]).toEqual(['a', '007 Ø&lt;']);
     expect(root.children.map(({ name, text }) => name + text)).toEqual(['b007', 'c', 'b1e3']);
   });
@@ -65,25 +80,32 @@ describe('document', () => {
     expect(parseLandXml(text)).toMatchObject({ errors: [{ code }] });
   });
 
-  test.each([['radians', `${Math.PI / 4}`, 45], ['grads', '50', 45], ['decimal dd.mm.ss', '45.3', 45.5]])(
-    'reads an angle in %s',
-    (unit, dir, expected) => {
-      expect(readAngle(createElement('Line', { dir }), 'dir', unit)).toBeCloseTo(expected, 12);
-    },
-  );
+  test.each([
+    ['radians', `${Math.PI / 4}`, 45],
+    ['grads', '50', 45],
+    ['decimal dd.mm.ss', '45.3', 45.5],
+  ])('reads an angle in %s', (unit, dir, expected) => {
+    expect(readAngle(createElement('Line', { dir }), 'dir', unit)).toBeCloseTo(expected, 12);
+  });
 });
 
 describe('alignment reader', () => {
   test('resolves point references, northing first, in the declared unit', () => {
-    const points = '<CgPoints><CgPoint name="1">3937 0</CgPoint><CgPoint name="2">3937 7874</CgPoint></CgPoints>';
+    const points =
+      '<CgPoints><CgPoint name="1">3937 0</CgPoint><CgPoint name="2">3937 7874</CgPoint></CgPoints>';
     const line = '<Line><Start pntRef="1"/><End pntRef="2"/></Line>';
-    const [{ name, outcome }] = readText(wrapDocument(points + wrapAlignment(line), 'USSurveyFoot'));
+    const [{ name, outcome }] = readText(
+      wrapDocument(points + wrapAlignment(line), 'USSurveyFoot'),
+    );
     expect(name).toBe('007');
-    expect(getValue(outcome).elements).toMatchObject([{ e: 0, n: expect.closeTo(1200, 9), bearing: 90, length: expect.closeTo(2400, 9) }]);
+    expect(getValue(outcome).elements).toMatchObject([
+      { e: 0, n: expect.closeTo(1200, 9), bearing: 90, length: expect.closeTo(2400, 9) },
+    ]);
   });
 
   test('derives the radius and length of an arc of more than 180°', () => {
-    const curve = '<Curve rot="cw"><Start>0 0</Start><Center>0 50</Center><End>-50 50</End></Curve>';
+    const curve =
+      '<Curve rot="cw"><Start>0 0</Start><Center>0 50</Center><End>-50 50</End></Curve>';
     expect(getValue(readGeometry(curve)).elements[0].length).toBeCloseTo(75 * Math.PI, 9);
   });
 
@@ -94,7 +116,11 @@ describe('alignment reader', () => {
     [LINE + LINE, '', 'Element 1 (Line) misses'],
     [LINE.replace('100', '0x10'), '', 'in place of a number'],
     ['', '', 'no horizontal geometry'],
-    [LINE, '<StaEquation staInternal="1050" staAhead="9" staIncrement="decreasing"/>', 'decreasing'],
+    [
+      LINE,
+      '<StaEquation staInternal="1050" staAhead="9" staIncrement="decreasing"/>',
+      'decreasing',
+    ],
     [LINE, '<StaEquation staInternal="50" staAhead="9"/>', 'outside the alignment'],
   ])('refuses invalid alignment %# by name', (geometry, extra, expected) => {
     const outcome = readGeometry(geometry, extra);
@@ -103,14 +129,22 @@ describe('alignment reader', () => {
   });
 
   test('leaves out a profile with an unsupported element, and names it', () => {
-    const outcome = readGeometry(LINE, '<Profile><ProfAlign><PVI>1000 5</PVI><CubicCurve/></ProfAlign></Profile>');
+    const outcome = readGeometry(
+      LINE,
+      '<Profile><ProfAlign><PVI>1000 5</PVI><CubicCurve/></ProfAlign></Profile>',
+    );
     expect(getValue(outcome).profile).toEqual([]);
     expect(JSON.stringify(outcome)).toContain('CubicCurve is not supported');
   });
 });
 
 describe('alignment writer', () => {
-  test.each([['m', 1], ['ft', 1], ['us-ft', 1], ['m', 0.9996]])('keeps positions and levels in %s at factor %d', (unit, combinedFactor) => {
+  test.each([
+    ['m', 1],
+    ['ft', 1],
+    ['us-ft', 1],
+    ['m', 0.9996],
+  ])('keeps positions and levels in %s at factor %d', (unit, combinedFactor) => {
     const road = createRoad({ combinedFactor });
     const [{ name, outcome }] = readText(writeRoads([road], unit));
     expect(name).toBe('Rue "A" <Ø> &  B');
@@ -129,8 +163,14 @@ describe('alignment writer', () => {
 
 const directory = path.join(process.env.REFERENCE_DIR ?? 'test/reference', 'files/landxml');
 const readFile = (fileName) => fs.readFileSync(path.join(directory, fileName), 'utf8');
-const readCsv = (fileName) => readFile(fileName).trim().split('\n').slice(1).map((line) => line.split(',').slice(3).map(Number));
-const selectTest = (...fileNames) => (fileNames.every((fileName) => fs.existsSync(path.join(directory, fileName))) ? test : test.skip);
+const readCsv = (fileName) =>
+  readFile(fileName)
+    .trim()
+    .split('\n')
+    .slice(1)
+    .map((line) => line.split(',').slice(3).map(Number));
+const selectTest = (...fileNames) =>
+  fileNames.every((fileName) => fs.existsSync(path.join(directory, fileName))) ? test : test.skip;
 
 describe('reference files', () => {
   const BSI_FILE = 'bsi-stn01-spirals-profile.xml';
@@ -141,7 +181,9 @@ describe('reference files', () => {
       const document = getValue(parseLandXml(readFile(fileName)));
       const readings = readAlignments(document);
       listElements(document.root, 'Alignments', 'Alignment').forEach((alignment, index) => {
-        const sources = listElements(alignment, 'CoordGeom').flatMap(({ children }) => children).filter((child) => findChild(child, 'End'));
+        const sources = listElements(alignment, 'CoordGeom')
+          .flatMap(({ children }) => children)
+          .filter((child) => findChild(child, 'End'));
         if (sources.length > 0) alignmentSchema.parse(getValue(readings[index].outcome));
         for (const source of sources) {
           const { element, statedEnd } = readStatedElement(source, document);
@@ -154,46 +196,69 @@ describe('reference files', () => {
     expect(Math.max(...misses)).toBeLessThan(0.001);
   });
 
-  selectTest(BSI_FILE, 'bsi-stn01-horizontal.csv')('the plan matches the published segments', () => {
-    const centreline = createCentreline(getValue(readText(readFile(BSI_FILE))[0].outcome));
-    let distance = 0;
-    for (const [e, n, direction, , , length] of readCsv('bsi-stn01-horizontal.csv')) {
-      const position = centreline.computePosition(distance);
-      expect(computeDistance(position, { e, n })).toBeLessThan(0.0002);
-      expect(position.bearing).toBeCloseTo(90 - (direction * 180) / Math.PI, 4);
-      distance += length;
-    }
-  });
+  selectTest(BSI_FILE, 'bsi-stn01-horizontal.csv')(
+    'the plan matches the published segments',
+    () => {
+      const centreline = createCentreline(getValue(readText(readFile(BSI_FILE))[0].outcome));
+      let distance = 0;
+      for (const [e, n, direction, , , length] of readCsv('bsi-stn01-horizontal.csv')) {
+        const position = centreline.computePosition(distance);
+        expect(computeDistance(position, { e, n })).toBeLessThan(0.0002);
+        expect(position.bearing).toBeCloseTo(90 - (direction * 180) / Math.PI, 4);
+        distance += length;
+      }
+    },
+  );
 
-  selectTest(BSI_FILE, 'bsi-stn01-vertical.csv')('the profile matches the published segments', () => {
-    const changes = listGradeChanges(getValue(readText(readFile(BSI_FILE))[0].outcome).profile);
-    const spans = changes.flatMap((change) => change.spans);
-    readCsv('bsi-stn01-vertical.csv').forEach(([distance, length, level, startGrade, endGrade], index) => {
-      expect(spans[index].startDistance).toBeCloseTo(distance, 3);
-      expect(evaluateProfile(changes, distance).z).toBeCloseTo(level, 4);
-      expect(evaluateProfile(changes, distance).grade).toBeCloseTo(startGrade, 6);
-      expect(evaluateProfile(changes, distance + length - 0.001).grade).toBeCloseTo(endGrade, 6);
-    });
-  });
+  selectTest(BSI_FILE, 'bsi-stn01-vertical.csv')(
+    'the profile matches the published segments',
+    () => {
+      const changes = listGradeChanges(getValue(readText(readFile(BSI_FILE))[0].outcome).profile);
+      const spans = changes.flatMap((change) => change.spans);
+      readCsv('bsi-stn01-vertical.csv').forEach(
+        ([distance, length, level, startGrade, endGrade], index) => {
+          expect(spans[index].startDistance).toBeCloseTo(distance, 3);
+          expect(evaluateProfile(changes, distance).z).toBeCloseTo(level, 4);
+          expect(evaluateProfile(changes, distance).grade).toBeCloseTo(startGrade, 6);
+          expect(evaluateProfile(changes, distance + length - 0.001).grade).toBeCloseTo(
+            endGrade,
+            6,
+          );
+        },
+      );
+    },
+  );
 
   selectTest('sdms-mountain-road-spirals.xml')('a list of PIs gives its stated length', () => {
     const [{ outcome }] = readText(readFile('sdms-mountain-road-spirals.xml'));
     expect(createCentreline(getValue(outcome)).length).toBeCloseTo(8458.99506 * 0.3048, 3);
   });
 
-  selectTest('freecad-station-equations.xml')('curves given by their PIs are laid out unless inconsistent', () => {
-    const readings = readText(readFile('freecad-station-equations.xml'));
-    // The third alignment's bearings differ by 45.3275°, but its length and radius by 45.0275°.
-    expect(readings.map(({ outcome }) => outcome.ok)).toEqual([true, true, false]);
-    const road = getValue(readings[0].outcome);
-    expect(createCentreline(road).projectPoint(road.elements[5]).chainage).toBeCloseTo(53847.6272 * 0.3048, 3);
-  });
+  selectTest('freecad-station-equations.xml')(
+    'curves given by their PIs are laid out unless inconsistent',
+    () => {
+      const readings = readText(readFile('freecad-station-equations.xml'));
+      // The third alignment's bearings differ by 45.3275°, but its length and radius by 45.0275°.
+      expect(readings.map(({ outcome }) => outcome.ok)).toEqual([true, true, false]);
+      const road = getValue(readings[0].outcome);
+      expect(createCentreline(road).projectPoint(road.elements[5]).chainage).toBeCloseTo(
+        53847.6272 * 0.3048,
+        3,
+      );
+    },
+  );
 
-  selectTest('LandXML-1.2.xsd').each(['m', 'us-ft'])('output in %s is valid against the XSD', (unit) => {
-    const schemaPath = path.join(directory, 'LandXML-1.2.xsd');
-    const input = writeRoads([createRoad(), createRoad()], unit);
-    const result = spawnSync('xmllint', ['--noout', '--nonet', '--schema', schemaPath, '-'], { input, encoding: 'utf8' });
-    expect(result.error).toBeUndefined();
-    expect(result.stderr).toContain('- validates');
-  });
+  selectTest('LandXML-1.2.xsd').each(['m', 'us-ft'])(
+    'output in %s is valid against the XSD',
+    (unit) => {
+      const schemaPath = path.join(directory, 'LandXML-1.2.xsd');
+      const input = writeRoads([createRoad(), createRoad()], unit);
+      const result = spawnSync('xmllint', ['--noout', '--nonet', '--schema', schemaPath, '-'], {
+        input,
+        encoding: 'utf8',
+      });
+      expect(result.error).toBeUndefined();
+      expect(result.stderr).toContain('- validates');
+    },
+  );
 });

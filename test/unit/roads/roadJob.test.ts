@@ -10,16 +10,27 @@ import { formatAngle } from '@/quantities/formatAngle';
 
 import { computeValid, getTableRows, linkAlignment, listErrors } from '../../support/roads';
 
-test.each(ROAD_CALCULATORS)('the $type example gives a storable report with no warning', (definition) => {
-  const { report } = computeValid(definition, definition.example.texts);
-  expect(reportSchema.parse(report)).toStrictEqual(report);
-  expect(report.warnings).toEqual([]);
-});
+test.each(ROAD_CALCULATORS)(
+  'the $type example gives a storable report with no warning',
+  (definition) => {
+    const { report } = computeValid(definition, definition.example.texts);
+    expect(reportSchema.parse(report)).toStrictEqual(report);
+    expect(report.warnings).toEqual([]);
+  },
+);
 
 describe('a road job from the curve to the cut sheet and volumes', () => {
   const curveTexts = { delta: '30', radius: '200', piChainage: '500', interval: '20' };
-  const curve = computeValid(curveCalculator, { ...curveTexts, pi: { e: '1000', n: '2000' }, backPoint: { e: '900', n: '1900' } });
-  const vertical = computeValid(verticalCurveCalculator, verticalCurveCalculator.example.texts, linkAlignment(curve.dataset.content));
+  const curve = computeValid(curveCalculator, {
+    ...curveTexts,
+    pi: { e: '1000', n: '2000' },
+    backPoint: { e: '900', n: '1900' },
+  });
+  const vertical = computeValid(
+    verticalCurveCalculator,
+    verticalCurveCalculator.example.texts,
+    linkAlignment(curve.dataset.content),
+  );
   const road = alignmentSchema.parse(vertical.dataset.content);
   const pegTexts = { interval: '20', leftOffset: '10', rightOffset: '10' };
   const pegs = computeValid(alignmentPegsCalculator, pegTexts, linkAlignment(road)).report.points;
@@ -27,7 +38,9 @@ describe('a road job from the curve to the cut sheet and volumes', () => {
 
   test('deflections and chords from BC', () => {
     const rows = getTableRows(curve.report, 'pegs').slice(1, 4);
-    expect(rows.map((row) => [row.chainage, formatAngle(row.deflection, 'dms'), row.chord.toFixed(3)])).toEqual([
+    expect(
+      rows.map((row) => [row.chainage, formatAngle(row.deflection, 'dms'), row.chord.toFixed(3)]),
+    ).toEqual([
       [460, `1°56'48"`, '13.587'],
       [480, `4°48'41"`, '33.550'],
       [500, `7°40'34"`, '53.430'],
@@ -35,7 +48,9 @@ describe('a road job from the curve to the cut sheet and volumes', () => {
   });
 
   test('tangent with 40 m transitions', () => {
-    expect(computeValid(curveCalculator, { ...curveTexts, transitionLength: '40' }).values.tangent).toBeCloseTo(73.672, 3);
+    expect(
+      computeValid(curveCalculator, { ...curveTexts, transitionLength: '40' }).values.tangent,
+    ).toBeCloseTo(73.672, 3);
   });
 
   test('the levels of the vertical curve reach the pegs', () => {
@@ -45,9 +60,17 @@ describe('a road job from the curve to the cut sheet and volumes', () => {
   });
 
   test('the cut sheet compares measured and design levels', () => {
-    const { report } = computeValid(cutSheetCalculator, { crossfall: '-2.5' }, linkAlignment(road, levelledPegs));
+    const { report } = computeValid(
+      cutSheetCalculator,
+      { crossfall: '-2.5' },
+      linkAlignment(road, levelledPegs),
+    );
     const rows = getTableRows(report, 'pegs').slice(0, 3);
-    expect(rows.map((row) => `${row.peg} ${row.cut.toFixed(3)}`)).toEqual(['START-L 1.250', 'START 1.000', 'START-R 1.250']);
+    expect(rows.map((row) => `${row.peg} ${row.cut.toFixed(3)}`)).toEqual([
+      'START-L 1.250',
+      'START 1.000',
+      'START-R 1.250',
+    ]);
     expect(report.warnings).toEqual([]);
   });
 
@@ -55,12 +78,24 @@ describe('a road job from the curve to the cut sheet and volumes', () => {
     const points = [pegs[0], { ...pegs[1], z: null }, levelledPegs[2]];
     const { report } = computeValid(cutSheetCalculator, {}, linkAlignment(road, points));
     expect(report.warnings.map(({ code }) => code)).toEqual(['noLevel', 'notLevelled']);
-    expect(listErrors(cutSheetCalculator, {}, linkAlignment(curve.dataset.content, points))).toEqual(['alignment: noProfile']);
+    expect(
+      listErrors(cutSheetCalculator, {}, linkAlignment(curve.dataset.content, points)),
+    ).toEqual(['alignment: noProfile']);
   });
 
   test('section volumes come from the levelled pegs', () => {
-    const texts = { centreline: 'alignment', source: 'points', formationWidth: '8', cutSlope: '2', fillSlope: '2' };
-    const { values, report } = computeValid(crossSectionsCalculator, texts, linkAlignment(road, levelledPegs));
+    const texts = {
+      centreline: 'alignment',
+      source: 'points',
+      formationWidth: '8',
+      cutSlope: '2',
+      fillSlope: '2',
+    };
+    const { values, report } = computeValid(
+      crossSectionsCalculator,
+      texts,
+      linkAlignment(road, levelledPegs),
+    );
     expect(values.total_cut).toBeCloseTo(((8 + 2) * 200 * Math.PI) / 6, 6);
     expect(report.warnings).toEqual([]);
   });
