@@ -36,7 +36,12 @@ export function PlainMap({ viewport, onPress, children }: PlainMapProps): ReactE
         onPress(convertFromPixel(viewport, { x: locationX, y: locationY }))
       }
     >
-      <Svg testID="plain-map" width={viewport.width} height={viewport.height}>
+      <Svg
+        testID="plain-map"
+        style={styles.drawing}
+        width={viewport.width}
+        height={viewport.height}
+      >
         <ViewportContext value={viewport}>{children}</ViewportContext>
       </Svg>
     </Pressable>
@@ -100,3 +105,8 @@ export function PlainMapOverlay({ id, data }: MapOverlayProps): ReactElement {
   });
   return <G>{shapes}</G>;
 }
+
+const styles = StyleSheet.create({
+  // Keeps `locationX` and `locationY` relative to the map and not to the shape under the finger.
+  drawing: { pointerEvents: 'none' },
+});

@@ -24,9 +24,7 @@ beforeAll(async () => {
 });
 
 function listLabels(viewport, units = METRIC_UNITS) {
-  const labels = buildGridFeatures(viewport, grid, units).filter(
-    ({ properties }) => properties.label,
-  );
+  const labels = buildGridFeatures(viewport, grid, units).labels.features;
   return Object.fromEntries(
     labels.map(({ geometry: { coordinates }, properties }) => [
       properties.label,
@@ -57,14 +55,14 @@ describe('grid', () => {
   test('is absent from a view of a continent and from an uncalibrated local grid', async () => {
     expect(listLabels({ ...VIEWPORT, zoom: 3 })).toEqual({});
     const localGrid = await loadProjectGrid({ system: { kind: 'local' } });
-    expect(buildGridFeatures(VIEWPORT, localGrid, METRIC_UNITS)).toEqual([]);
+    expect(buildGridFeatures(VIEWPORT, localGrid, METRIC_UNITS).lines.features).toEqual([]);
   });
 
   test('stays finite and small anywhere on the earth', () => {
     for (let longitude = -180; longitude <= 180; longitude += 9) {
       for (const latitude of [-85, -34, 0, 84]) {
         const viewport = { ...VIEWPORT, zoom: 7, centre: { latitude, longitude } };
-        const features = buildGridFeatures(viewport, grid, METRIC_UNITS);
+        const features = buildGridFeatures(viewport, grid, METRIC_UNITS).lines.features;
         expect(features.length).toBeLessThan(450);
         const numbers = features.flatMap(({ geometry }) => geometry.coordinates.flat());
         expect(numbers.every(Number.isFinite)).toBe(true);

@@ -18,6 +18,9 @@ import { Overlay } from '../overlays/Overlay';
 import { getFitSize, type ViewportControl } from '../useViewport';
 import { SITE_MARGIN, type NamedBox } from './loadProjectArea';
 
+/** From further out, a tap also zooms in. */
+const DISTRICT_ZOOM = 9;
+
 function createOutline({ bbox: [west, south, east, north] }: NamedBox): Feature {
   const coordinates = [
     [west, south],
@@ -52,6 +55,7 @@ interface AreaMapProps {
 /** A map under a fixed frame. A tap centres the frame, so no drag or pinch is needed. */
 export function AreaMap({ control, site }: AreaMapProps): ReactElement {
   const styles = useStyles();
+  const { zoom } = control.camera;
   const { map: settings, units } = useSettings();
   const [isLocating, setIsLocating] = useState(false);
   const [position, setPosition] = useState<GeographicPosition | null>(null);
@@ -86,7 +90,9 @@ export function AreaMap({ control, site }: AreaMapProps): ReactElement {
         control={control}
         lengthUnit={units.lengthUnit}
         hint={isLocating ? 'Waiting for GPS' : null}
-        onPress={(centre) => control.setView({ centre, zoom: control.camera.zoom })}
+        onPress={(centre) =>
+          control.setView({ centre, zoom: zoom < DISTRICT_ZOOM ? zoom + 2 : zoom })
+        }
         foreground={
           <View style={styles.foreground}>
             <View style={[styles.frame, getFitSize(control.viewport)]} />

@@ -87,10 +87,10 @@ function findLabelPixel(
  */
 export function buildGridFeatures(
   viewport: Viewport,
-  grid: ProjectGrid,
+  grid: ProjectGrid | null,
   units: Units,
 ): GridFeatures {
-  const viewBounds = computeGridBounds(viewport, grid);
+  const viewBounds = grid && computeGridBounds(viewport, grid);
   if (!viewBounds) return NO_GRID;
   const bounds = expandBounds(viewBounds, 1);
   const minStep = MIN_SPACING_PIXELS * computeMetresPerPixel(viewport);
