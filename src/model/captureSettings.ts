@@ -16,7 +16,7 @@ export const captureSettingsSchema = z.object({
   /** Horizontal distance, in metres, within which a position counts as on its stakeout target. */
   stakeTolerance: z.number(),
   /** What is at the top of the stakeout dial. */
-  stakeDirection: z.enum(['compass', 'travel', 'north']),
+  stakeDirection: z._default(z.enum(['compass', 'travel', 'north']), 'compass'),
 });
 
 export type CaptureSettings = z.infer<typeof captureSettingsSchema>;
