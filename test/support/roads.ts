@@ -35,7 +35,7 @@ export function linkAlignment(content, points = []) {
   return {
     values: {
       alignment: { type: 'dataset', link },
-      points: { type: 'pointSet', points: snapshots },
+      ...(points.length > 0 && { points: { type: 'pointSet', points: snapshots } }),
     },
     datasets: new Map([['road', { name: 'Road', kind: 'alignment', content }]]),
   };

@@ -24,7 +24,7 @@ import {
   PEG_FIELDS,
   type PegRow,
 } from './pegs';
-import { buildTable, createValue } from './reportParts';
+import { buildTable, createValue } from '../core/reportParts';
 
 const section = 'Part of the alignment';
 

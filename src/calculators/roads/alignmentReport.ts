@@ -9,7 +9,7 @@ import type { Sketch } from '@/reports/sketch';
 
 import type { InputPoint } from '../core/fields';
 import { drawProfile } from './alignmentSketches';
-import { buildTable, createMarker, createPath, createValue } from './reportParts';
+import { buildTable, createMarker, createPath, createValue } from '../core/reportParts';
 
 function buildCurveTables(bends: PiBend[], pis: InputPoint[]): ReportTable[] {
   const rows = bends.slice(1, -1);

@@ -6,7 +6,7 @@ import { evaluateProfile, listGradeChanges } from '@/domain/alignment/profile';
 import { computePolarPoint } from '@/domain/geometry/plane';
 import type { PathShape, Shape, Sketch } from '@/reports/sketch';
 
-import { createPath } from './reportParts';
+import { createPath } from '../core/reportParts';
 
 const CHORDS_PER_VERTICAL_CURVE = 24;
 /** Centreline drawn before and after the positions of interest, in metres. */

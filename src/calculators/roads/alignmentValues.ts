@@ -3,7 +3,7 @@ import type { Crossfall, DesignSection } from '@/domain/earthworks/crossfall';
 import type { Warning } from '@/domain/outcome';
 import type { ReportValue } from '@/reports/report';
 
-import { createValue, type RowColumn } from './reportParts';
+import { createValue, type RowColumn } from '../core/reportParts';
 
 const MAX_LISTED_NAMES = 8;
 

@@ -29,7 +29,7 @@ import {
 } from './alignmentValues';
 import { CENTRELINE_FIELDS, EXAMPLE_CENTRELINE, resolveAlignment } from './centrelineSource';
 import { formatNameLength, formatStationName } from './pegs';
-import { buildTable, createMarker, createValue, type RowColumn } from './reportParts';
+import { buildTable, createMarker, createValue, type RowColumn } from '../core/reportParts';
 
 const FIELDS = {
   ...CENTRELINE_FIELDS,

@@ -7,7 +7,7 @@ import { CURVE_FIELDS } from './curveFields';
 import { computeCurveResult, type CurveResult, type SetOutRow } from './curveResult';
 import { drawCurve } from './curveSketch';
 import { listPegPoints, PEG_COORDINATE_COLUMNS } from './pegs';
-import { buildTable, createValue } from './reportParts';
+import { buildTable, createValue } from '../core/reportParts';
 
 function describeTransition(transition: Transition | null, title: string): ReportValue[] {
   if (!transition) return [];

@@ -1,49 +1,66 @@
 import { buildAlignmentPolyline } from '@/domain/alignment/alignmentPolyline';
-import { createCentreline } from '@/domain/alignment/centreline';
+import { createCentreline, type Centreline } from '@/domain/alignment/centreline';
 import type { RichText } from '@/domain/quantity';
-import type { Sketch } from '@/reports/sketch';
+import type { Shape, Sketch } from '@/reports/sketch';
 
 import type { CurveResult } from './curveResult';
 import { drawPegs } from './pegs';
-import { createMarker, createPath } from './reportParts';
+import { createMarker, createPath } from '../core/reportParts';
 
 function labelLength(symbol: string, value: number): RichText {
   return [`${symbol} `, { kind: 'length', value }];
 }
 
+/** The radii and long chord of the circular arc. */
+function drawArcConstruction(
+  { curve, placement, tangentPoints }: CurveResult,
+  centreline: Centreline,
+): Shape[] {
+  const { radius, longChord } = curve.circular;
+  const [start, end] = tangentPoints
+    .slice(curve.entry ? 1 : 0)
+    .map(({ distance }) => centreline.computePosition(distance));
+  // Whole radii would shrink a flat curve to a sliver, so they stop short of a distant centre.
+  const offset = placement.turnSign * (radius <= curve.length ? radius : curve.length / 3);
+  return [
+    createPath(
+      'construction',
+      [start, centreline.computePosition(start.distance, offset)],
+      labelLength('R', radius),
+    ),
+    createPath('construction', [end, centreline.computePosition(end.distance, offset)]),
+    createPath('construction', [start, end], labelLength('LC', longChord)),
+  ];
+}
+
+/** The curve with its dimensions or, when it has pegs, with their names instead. */
 export function drawCurve(result: CurveResult): Sketch {
-  const { curve, alignment, tangentPoints } = result;
-  const { pi, turnSign } = result.placement;
-  const { radius, longChord, arc } = curve.circular;
+  const { curve, alignment, tangentPoints, rows } = result;
+  const { pi } = result.placement;
   const centreline = createCentreline(alignment);
   const positions = tangentPoints.map(({ distance }) => centreline.computePosition(distance));
-  const arcStartIndex = curve.entry ? 1 : 0;
-  const arcEnds = positions.slice(arcStartIndex, arcStartIndex + 2);
-  // Whole radii would shrink a flat curve to a sliver, so they stop short of a distant centre.
-  const radialLength = radius <= curve.length ? radius : curve.length / 3;
+  const hasDimensions = rows.length === 0;
   return {
     title: 'Curve',
     frame: { type: result.isOnGrid ? 'project' : 'local' },
     shapes: [
       createMarker('known', pi, ['PI  Δ ', { kind: 'angle', value: curve.delta }]),
       ...tangentPoints.map(({ label }, index) => createMarker('result', positions[index], label)),
-      createPath('construction', [positions[0], pi], labelLength('T', curve.entryTangent)),
-      createPath('construction', [pi, positions[positions.length - 1]]),
-      ...arcEnds.map((end, index) =>
-        createPath(
-          'construction',
-          [end, centreline.computePosition(end.distance, turnSign * radialLength)],
-          index === 0 ? labelLength('R', radius) : undefined,
-        ),
+      createPath(
+        'construction',
+        [positions[0], pi],
+        hasDimensions ? labelLength('T', curve.entryTangent) : undefined,
       ),
+      createPath('construction', [pi, positions[positions.length - 1]]),
       {
         type: 'path',
         role: 'result',
         ...buildAlignmentPolyline(alignment),
-        label: labelLength('L', arc),
+        ...(hasDimensions && { label: labelLength('L', curve.circular.arc) }),
       },
-      createPath('construction', arcEnds, labelLength('LC', longChord)),
-      ...drawPegs(result.rows, (row) => row.label === null),
+      ...(hasDimensions
+        ? drawArcConstruction(result, centreline)
+        : drawPegs(rows, (row) => row.label === null)),
     ],
   };
 }

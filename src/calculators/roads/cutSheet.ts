@@ -23,7 +23,7 @@ import {
   warnByName,
 } from './alignmentValues';
 import { CENTRELINE_FIELDS, EXAMPLE_CENTRELINE, resolveGradedAlignment } from './centrelineSource';
-import { buildTable, createMarker, createValue } from './reportParts';
+import { buildTable, createMarker, createValue } from '../core/reportParts';
 
 const FIELDS = {
   ...CENTRELINE_FIELDS,

@@ -9,7 +9,7 @@ import { describeCrossfall } from './alignmentValues';
 import type { EarthworksInput } from './crossSectionFields';
 import type { DesignedSection, Earthworks } from './earthworks';
 import { formatNameLength, formatStationName } from './pegs';
-import { buildTable, createMarker, createPath, createValue } from './reportParts';
+import { buildTable, createMarker, createPath, createValue } from '../core/reportParts';
 import { buildVolumeReport, suggestZeroSections } from './volumeReport';
 
 const REGION_SHADE = 0.3;

@@ -8,7 +8,7 @@ import type { OutputPoint } from '@/reports/report';
 import type { Shape } from '@/reports/sketch';
 
 import type { Fields } from '../core/fields';
-import { createMarker, createPath, type RowColumn } from './reportParts';
+import { createMarker, createPath, type RowColumn } from '../core/reportParts';
 
 export const PEG_FIELDS = {
   interval: { kind: 'length', label: 'Peg interval', sign: 'positive' },

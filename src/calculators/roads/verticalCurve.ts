@@ -10,7 +10,7 @@ import type { Shape, Sketch } from '@/reports/sketch';
 import { defineCalculator } from '../core/definition';
 import { ALIGNMENT_FIELD, ZONE_FIELD, ZONE_TOGGLE_FIELD } from './alignmentFields';
 import { drawProfile } from './alignmentSketches';
-import { buildTable, createMarker, createValue } from './reportParts';
+import { buildTable, createMarker, createValue } from '../core/reportParts';
 
 function describeLevel(key: string, label: string, { chainage, z }: CurveLevel): ReportValue[] {
   return [

@@ -12,7 +12,7 @@ import type { DraftEdit, Report, ReportValue, Suggestion } from '@/reports/repor
 import type { Shape, Sketch, SketchAxis } from '@/reports/sketch';
 
 import type { Fields } from '../core/fields';
-import { buildTable, createPath, createValue, type RowColumn } from './reportParts';
+import { buildTable, createPath, createValue, type RowColumn } from '../core/reportParts';
 
 const section = 'Rule, bulking and mass haul';
 

@@ -1,4 +1,4 @@
-import { type RowColumn } from '@/calculators/roads/reportParts';
+import { type RowColumn } from '@/calculators/core/reportParts';
 import type { Course } from '@/domain/area/ring';
 
 /** The elements of a curved course; the cells of a straight course are empty. */

@@ -1,4 +1,4 @@
-import { createValue, type RowColumn } from '@/calculators/roads/reportParts';
+import { createValue, type RowColumn } from '@/calculators/core/reportParts';
 import { computeBearing, type PlanePoint } from '@/domain/geometry/plane';
 import type { RichText } from '@/domain/quantity';
 import {

@@ -5,7 +5,7 @@ import {
   createPath,
   createValue,
   type RowColumn,
-} from '@/calculators/roads/reportParts';
+} from '@/calculators/core/reportParts';
 import { computeDistance, interpolatePoint } from '@/domain/geometry/plane';
 import type { AngleTraverse } from '@/domain/traverse/angleTraverse';
 import { countCorrectedAngles } from '@/domain/traverse/bearings';

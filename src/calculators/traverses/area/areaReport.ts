@@ -1,5 +1,5 @@
 import type { CalculationContext } from '@/calculators/core/definition';
-import { buildTable, createMarker, createValue } from '@/calculators/roads/reportParts';
+import { buildTable, createMarker, createValue } from '@/calculators/core/reportParts';
 import { getSideName, type Parcel } from '@/domain/area/area';
 import { computeCrossProduct, computeSegmentArea, scaleCourse } from '@/domain/area/ring';
 import { writeDescription } from '@/domain/deed/writeDescription';

@@ -1,4 +1,4 @@
-import { buildTable, createMarker, createPath, createValue } from '@/calculators/roads/reportParts';
+import { buildTable, createMarker, createPath, createValue } from '@/calculators/core/reportParts';
 import { getSideName, type Parcel } from '@/domain/area/area';
 import { computeDistance, computeLineOffset } from '@/domain/geometry/plane';
 import type { Report } from '@/reports/report';

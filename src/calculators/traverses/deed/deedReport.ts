@@ -1,5 +1,5 @@
 import type { CalculationContext } from '@/calculators/core/definition';
-import { buildTable, createMarker, createPath, createValue } from '@/calculators/roads/reportParts';
+import { buildTable, createMarker, createPath, createValue } from '@/calculators/core/reportParts';
 import { computeSegmentArea, type Course } from '@/domain/area/ring';
 import { compareMonuments, type Placement } from '@/domain/deed/monuments';
 import { writeDescription } from '@/domain/deed/writeDescription';

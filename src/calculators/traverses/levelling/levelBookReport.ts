@@ -4,7 +4,7 @@ import {
   createPath,
   createValue,
   type RowColumn,
-} from '@/calculators/roads/reportParts';
+} from '@/calculators/core/reportParts';
 import type { Quantity } from '@/domain/quantity';
 import { getNameKey } from '@/model/pointNames';
 import type { Check, OutputLevel, Report, ReportTable } from '@/reports/report';

@@ -1,5 +1,5 @@
 import { defineCalculator } from '@/calculators/core/definition';
-import { buildTable, createMarker, createPath, createValue } from '@/calculators/roads/reportParts';
+import { buildTable, createMarker, createPath, createValue } from '@/calculators/core/reportParts';
 import {
   computeTwoPegTest,
   type TwoPegInput,

@@ -4,7 +4,7 @@ import {
   createPath,
   createValue,
   type RowColumn,
-} from '@/calculators/roads/reportParts';
+} from '@/calculators/core/reportParts';
 import { findCrossings } from '@/domain/area/crossings';
 import { computeSignedArea } from '@/domain/area/ring';
 import { isClosureAccepted } from '@/domain/traverse/closure';
