@@ -4,9 +4,11 @@ import { formatAngle, formatBearing } from './formatAngle';
 import { formatChainage, formatFixed } from './formatNumber';
 import {
   DEGREES_PER_GON,
+  getAcreArea,
   getFootLength,
   LENGTH_UNIT_SYMBOLS,
   METRES_PER_UNIT,
+  SQUARE_METRES_PER_HECTARE,
   type DisplayFormat,
   type Units,
 } from './units';
@@ -19,8 +21,6 @@ export interface DisplayUnit {
   /** ASCII name for file headers; empty for a pure number. */
   code: string;
 }
-
-const SQUARE_FEET_PER_ACRE = 43560;
 
 export function getDisplayUnit(kind: QuantityKind, units: Units): DisplayUnit {
   const { lengthUnit } = units;
@@ -37,8 +37,8 @@ export function getDisplayUnit(kind: QuantityKind, units: Units): DisplayUnit {
       return { size: size ** 2, symbol: `${symbol}²`, code: `${lengthUnit}2` };
     case 'landArea':
       return units.landAreaUnit === 'ha'
-        ? { size: 10000, symbol: 'ha', code: 'ha' }
-        : { size: SQUARE_FEET_PER_ACRE * footLength ** 2, symbol: 'acres', code: 'acres' };
+        ? { size: SQUARE_METRES_PER_HECTARE, symbol: 'ha', code: 'ha' }
+        : { size: getAcreArea(lengthUnit), symbol: 'acres', code: 'acres' };
     case 'volume':
       return units.volumeUnit === 'm3'
         ? { size: 1, symbol: 'm³', code: 'm3' }

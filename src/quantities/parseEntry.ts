@@ -1,8 +1,8 @@
 import { parseAngle, parseBearing, parseGeographicAngle } from './parseAngle';
-import { parseChainage, parseLength } from './parseLength';
+import { parseArea, parseChainage, parseLength } from './parseLength';
 import { parseNumber } from './parseNumber';
-import { rejectText, scaleReading, type Reading } from './reading';
-import { METRES_PER_UNIT, type EntryFormat } from './units';
+import { rejectText, type Reading } from './reading';
+import type { EntryFormat } from './units';
 
 /** The quantities that a user can type. */
 export type EntryKind =
@@ -35,10 +35,7 @@ function parseQuantity(text: string, kind: EntryKind, format: EntryFormat): Read
     case 'chainage':
       return parseChainage(text, format);
     case 'area':
-      return scaleReading(
-        parseNumber(text, format.decimalSeparator),
-        METRES_PER_UNIT[format.lengthUnit] ** 2,
-      );
+      return parseArea(text, format);
     case 'percent':
       return parseNumber(text.replace(/(\d) ?%\s*$/, '$1'), format.decimalSeparator);
     case 'number':

@@ -1,6 +1,13 @@
 import { parseNumber } from './parseNumber';
 import { normalizeText, rejectText, scaleReading, type Reading } from './reading';
-import { getFootLength, METRES_PER_UNIT, type EntryFormat, type LengthUnit } from './units';
+import {
+  getAcreArea,
+  getFootLength,
+  METRES_PER_UNIT,
+  SQUARE_METRES_PER_HECTARE,
+  type EntryFormat,
+  type LengthUnit,
+} from './units';
 
 const UNIT_SUFFIX = / ?([a-z][a-z -]*|')$/i;
 const STATION = /^(-?)(\d+)\+(\d+)(?:[.,](\d*))?$/;
@@ -20,18 +27,39 @@ function getSuffixLength(suffix: string, lengthUnit: LengthUnit): number | null 
   return null;
 }
 
-/** Parses a length in `format.lengthUnit`, or in the unit of its suffix, to metres. */
-export function parseLength(text: string, format: EntryFormat): Reading {
-  const unsuffixed = parseNumber(text, format.decimalSeparator);
-  if (unsuffixed.ok) return scaleReading(unsuffixed, METRES_PER_UNIT[format.lengthUnit]);
+/** Square metres in the unit that `suffix` names, or null for an unknown suffix. */
+function getSuffixArea(suffix: string, lengthUnit: LengthUnit): number | null {
+  if (suffix === 'ha') return SQUARE_METRES_PER_HECTARE;
+  return /^(ac|acres?)$/.test(suffix) ? getAcreArea(lengthUnit) : null;
+}
+
+/** Parses a number with an optional unit suffix. `unitSize` applies when there is none. */
+function parseWithUnit(
+  text: string,
+  { decimalSeparator, lengthUnit }: EntryFormat,
+  unitSize: number,
+  getSuffixSize: (suffix: string, lengthUnit: LengthUnit) => number | null,
+): Reading {
+  const unsuffixed = parseNumber(text, decimalSeparator);
+  if (unsuffixed.ok) return scaleReading(unsuffixed, unitSize);
   const normalized = normalizeText(text);
   const suffix = UNIT_SUFFIX.exec(normalized);
   if (!suffix || suffix.index === 0) return unsuffixed;
-  const suffixLength = getSuffixLength(suffix[1].toLowerCase(), format.lengthUnit);
-  if (suffixLength === null) return unsuffixed;
-  const number = parseNumber(normalized.slice(0, suffix.index), format.decimalSeparator);
-  if (number.ok || !number.alternatives) return scaleReading(number, suffixLength);
+  const suffixSize = getSuffixSize(suffix[1].toLowerCase(), lengthUnit);
+  if (suffixSize === null) return unsuffixed;
+  const number = parseNumber(normalized.slice(0, suffix.index), decimalSeparator);
+  if (number.ok || !number.alternatives) return scaleReading(number, suffixSize);
   return { ...number, alternatives: number.alternatives.map((digits) => digits + suffix[0]) };
+}
+
+/** Parses a length in `format.lengthUnit`, or in the unit of its suffix, to metres. */
+export function parseLength(text: string, format: EntryFormat): Reading {
+  return parseWithUnit(text, format, METRES_PER_UNIT[format.lengthUnit], getSuffixLength);
+}
+
+/** Parses an area in square `format.lengthUnit`, hectares or acres to square metres. */
+export function parseArea(text: string, format: EntryFormat): Reading {
+  return parseWithUnit(text, format, METRES_PER_UNIT[format.lengthUnit] ** 2, getSuffixArea);
 }
 
 /**

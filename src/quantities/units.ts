@@ -55,10 +55,17 @@ export const LENGTH_UNIT_SYMBOLS: Record<LengthUnit, string> = {
 };
 
 export const DEGREES_PER_GON = 0.9;
+export const SQUARE_METRES_PER_HECTARE = 10000;
+const SQUARE_FEET_PER_ACRE = 43560;
 
 /** Metres in the foot that acres, yards and a typed `ft` mean when the unit is `lengthUnit`. */
 export function getFootLength(lengthUnit: LengthUnit): number {
   return METRES_PER_UNIT[lengthUnit === 'us-ft' ? 'us-ft' : 'ft'];
+}
+
+/** Square metres in one acre. */
+export function getAcreArea(lengthUnit: LengthUnit): number {
+  return SQUARE_FEET_PER_ACRE * getFootLength(lengthUnit) ** 2;
 }
 
 /** Returns the easting and northing items in display order. */

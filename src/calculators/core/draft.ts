@@ -1,3 +1,4 @@
+import type { SpatialPoint } from '@/domain/geometry/plane';
 import type {
   CellValue,
   Draft,
@@ -57,11 +58,18 @@ export function createExampleDraft({ fields, example }: CalculatorDefinition): D
   );
 }
 
-export function createLinkedPoint(link: PointSnapshot, format: EntryFormat): PointValue {
+export function createTypedPoint(
+  point: SpatialPoint & { name: string },
+  format: EntryFormat,
+): PointValue {
   const formatCoordinate = (metres: number | null): string =>
     metres === null ? '' : formatTrimmed(metres / METRES_PER_UNIT[format.lengthUnit], 4);
-  const [e, n, z] = [link.e, link.n, link.z].map(formatCoordinate);
-  return { type: 'point', name: link.name, e, n, z, link };
+  const [e, n, z] = [point.e, point.n, point.z].map(formatCoordinate);
+  return { type: 'point', name: point.name, e, n, z, link: null };
+}
+
+export function createLinkedPoint(link: PointSnapshot, format: EntryFormat): PointValue {
+  return { ...createTypedPoint(link, format), link };
 }
 
 /** Choices and toggles do not count as typed. */

@@ -1,3 +1,4 @@
+import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -10,7 +11,7 @@ import { formatCount } from '@/quantities/formatText';
 import { Button } from '@/ui/Button';
 import { CheckMark } from '@/ui/CheckMark';
 import { EmptyState } from '@/ui/EmptyState';
-import { Column } from '@/ui/layout';
+import { Row } from '@/ui/layout';
 import { List } from '@/ui/List';
 import { Sheet } from '@/ui/Sheet';
 import { TextField } from '@/ui/TextField';
@@ -25,6 +26,8 @@ interface PointPickerProps {
   initialPointIds?: readonly string[];
   /** Called, after `onClose`, with the points in the order in which they were chosen. */
   onPick: (points: PlottedPoint[]) => void;
+  /** Offers the plan as another way to choose. */
+  onOpenPlan?: () => void;
   onClose: () => void;
 }
 
@@ -34,6 +37,7 @@ export function PointPicker({
   mode,
   initialPointIds,
   onPick,
+  onOpenPlan,
   onClose,
 }: PointPickerProps): ReactElement {
   const format = useDisplayFormat();
@@ -89,15 +93,24 @@ export function PointPicker({
 
   return (
     <Sheet title={title} isFullBleed actions={actions} onClose={onClose}>
-      <Column style={styles.search}>
+      <Row style={styles.search}>
         <TextField
           label="Search by name or code"
+          isExpanded
           autoCapitalize="none"
           autoCorrect={false}
           value={searchText}
           onChangeText={setSearchText}
         />
-      </Column>
+        {onOpenPlan && (
+          <Button
+            label="Plan"
+            accessibilityLabel="Pick on the plan"
+            icon={MapIcon}
+            onPress={onOpenPlan}
+          />
+        )}
+      </Row>
       <List
         items={matches}
         getKey={(point) => point.id}
@@ -134,5 +147,5 @@ export function PointPicker({
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  search: { alignItems: 'flex-end', paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
 });

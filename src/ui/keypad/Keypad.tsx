@@ -115,6 +115,12 @@ export const Keypad = memo(function Keypad(): ReactElement | null {
                 onPress={() => pressKey('symbol')}
               />
             )}
+            {(target.kind === 'length' || target.kind === 'area') && (
+              <Key
+                label="Unit"
+                onPress={() => pressKey(target.kind === 'area' ? 'areaUnit' : 'lengthUnit')}
+              />
+            )}
             {target.kind === 'chainage' && (
               <Key label="Plus" glyph="+" onPress={() => pressKey('+')} />
             )}

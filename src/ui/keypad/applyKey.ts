@@ -1,6 +1,14 @@
 export type QuadrantKey = 'NE' | 'SE' | 'SW' | 'NW';
 export type CharacterKey = `${number}` | '.' | '+';
-export type EditKey = CharacterKey | QuadrantKey | 'sign' | 'symbol' | 'backspace' | 'clear';
+export type EditKey =
+  | CharacterKey
+  | QuadrantKey
+  | 'sign'
+  | 'symbol'
+  | 'lengthUnit'
+  | 'areaUnit'
+  | 'backspace'
+  | 'clear';
 
 /** A field's text and its selection. */
 export interface EditState {
@@ -11,6 +19,12 @@ export interface EditState {
 
 const QUADRANT_PREFIX = /^\s*[NS-]?/i;
 const QUADRANT_SUFFIX = /[EW]?\s*$/i;
+
+/** Each press of a unit key selects the next suffix. No suffix means the field's own unit. */
+const UNIT_SUFFIXES = {
+  lengthUnit: ['', 'm', 'ft', 'ch', 'lk', 'rd'],
+  areaUnit: ['', 'ha', 'ac'],
+};
 
 export function insertText({ text, start, end }: EditState, insertion: string): EditState {
   const caret = start + insertion.length;
@@ -40,6 +54,13 @@ export function applyKey(state: EditState, key: EditKey): EditState {
         : placeCaret(`-${text}`, end + 1);
     case 'symbol':
       return insertText(state, getNextSymbol(text.slice(0, start)));
+    case 'lengthUnit':
+    case 'areaUnit': {
+      const suffixes = UNIT_SUFFIXES[key];
+      const digits = text.replace(/[a-z ]*$/i, '');
+      const suffixIndex = suffixes.indexOf(text.slice(digits.length).trim());
+      return placeCaret(digits + suffixes[(suffixIndex + 1) % suffixes.length], digits.length);
+    }
     case 'NE':
     case 'SE':
     case 'SW':

@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
-import { createLinkedPoint } from '@/calculators/core/draft';
+import { createLinkedPoint, createTypedPoint } from '@/calculators/core/draft';
+import { PlanPicker } from '@/features/plan/PlanPicker';
 import { PointPicker } from '@/features/points/PointPicker';
 import type { PointValue } from '@/model/draft';
-import { createSnapshot } from '@/model/point';
+import { createSnapshot, type PlottedPoint } from '@/model/point';
 
 import { useInputEnvironment } from './inputContext';
 
@@ -14,14 +15,28 @@ interface PointValuePickerProps {
   onClose: () => void;
 }
 
+/** Chooses from the point list or on the plan. A vertex of a line becomes typed coordinates. */
 export function PointValuePicker({ onPick, ...props }: PointValuePickerProps): ReactElement {
   const { entryFormat } = useInputEnvironment();
-  return (
+  const [isOnPlan, setIsOnPlan] = useState(false);
+  const linkPoint = (point: PlottedPoint): PointValue =>
+    createLinkedPoint(createSnapshot(point), entryFormat);
+  return isOnPlan ? (
+    <PlanPicker
+      {...props}
+      onPick={(picks) =>
+        onPick(
+          picks.map((pick) =>
+            pick.point ? linkPoint(pick.point) : createTypedPoint(pick, entryFormat),
+          ),
+        )
+      }
+    />
+  ) : (
     <PointPicker
       {...props}
-      onPick={(points) =>
-        onPick(points.map((point) => createLinkedPoint(createSnapshot(point), entryFormat)))
-      }
+      onPick={(points) => onPick(points.map(linkPoint))}
+      onOpenPlan={() => setIsOnPlan(true)}
     />
   );
 }

@@ -108,11 +108,11 @@ export const ReportDetails = memo(function ReportDetails({
     <>
       {report.sketches.length > 0 && <SketchPages sketches={report.sketches} format={format} />}
       {values.length > 0 && <ValueList values={values} />}
-      {report.tables.map((table) => (
-        <ReportTableView key={table.key} table={table} format={format} />
-      ))}
       {report.passages.map(({ title, text }) => (
         <Passage key={title} title={title} text={formatRichText(text, format)} />
+      ))}
+      {report.tables.map((table) => (
+        <ReportTableView key={table.key} table={table} format={format} />
       ))}
       <Section title="Method">
         <Text color="mutedText">{report.method}</Text>

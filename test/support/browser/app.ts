@@ -1,0 +1,80 @@
+import { expect } from '@playwright/test';
+
+export function clickButton(scope, name) {
+  return scope.getByRole('button', { name, exact: true }).click();
+}
+
+/** Clicks a list row or menu item, whose accessible name also holds its detail lines. */
+export function clickRow(scope, title) {
+  const page = scope.page?.() ?? scope;
+  return scope
+    .getByRole('button')
+    .filter({ has: page.getByText(title, { exact: true }) })
+    .click();
+}
+
+export function getField(scope, name) {
+  return scope.getByRole('textbox', { name, exact: true });
+}
+
+export function getDialog(page) {
+  return page.getByRole('dialog');
+}
+
+export function getResult(page) {
+  return page.getByRole('region', { name: 'Result' });
+}
+
+export function selectOption(scope, name) {
+  return scope.getByRole('radio', { name, exact: true }).click();
+}
+
+export function selectTab(page, name) {
+  return page.getByRole('tab', { name, exact: true }).click();
+}
+
+export async function selectMenuItem(page, menuName, itemTitle) {
+  await clickButton(page, menuName);
+  await clickRow(getDialog(page), itemTitle);
+}
+
+/** `texts` maps accessible field names to their text. */
+export async function fillFields(scope, texts) {
+  for (const [name, text] of Object.entries(texts)) await getField(scope, name).fill(String(text));
+}
+
+/** Creates a project from the Projects screen and opens it. */
+export async function createProject(page, name) {
+  await clickButton(page, 'Create project');
+  await fillFields(page, { 'Project name': name });
+  await clickButton(getDialog(page), 'Create');
+  await clickRow(page, name);
+  await expect(page.getByRole('tab', { name: 'Calculations' })).toBeVisible();
+}
+
+/** Opens a new calculation from the project's Calculations tab. */
+export async function openCalculator(page, label) {
+  await clickButton(page, 'New');
+  await clickRow(getDialog(page), label);
+  await expect(getField(page, 'Title')).toBeVisible();
+}
+
+/** Pastes rows into the table cell `fieldName`, as a spreadsheet copies them. */
+export async function pasteRows(page, fieldName, rows) {
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  const text = rows.map((cells) => `${cells.join('\t')}\r\n`).join('');
+  await getField(page, fieldName).focus();
+  await page.evaluate((clipboardText) => navigator.clipboard.writeText(clipboardText), text);
+  await page.keyboard.press('ControlOrMeta+V');
+}
+
+/** Calculates and returns the result region. */
+export async function calculateResult(page) {
+  await clickButton(page, 'Calculate');
+  await expect(getResult(page).getByText('Computed', { exact: true })).toBeVisible();
+  return getResult(page);
+}
+
+export function expectSaved(page) {
+  return expect(page.getByText('Saved', { exact: true })).toBeVisible();
+}
