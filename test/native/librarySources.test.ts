@@ -1,0 +1,68 @@
+// Native behaviour that the app depends on and no JavaScript test can observe. After a failure,
+// read the library's new source and correct the app before changing a pattern.
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+
+import { readText } from './commands';
+
+const ANDROID_LOCATION = 'expo-location/android/src/main/java/expo/modules/location';
+
+function assertSourceMatches(filePath, pattern) {
+  assert.ok(
+    pattern.test(readText('node_modules', filePath)),
+    `${filePath} does not match ${pattern}`,
+  );
+}
+
+describe('library sources', () => {
+  test('android: altitude is Location.getAltitude(), the ellipsoidal height', () => {
+    const filePath = `${ANDROID_LOCATION}/records/LocationResults.kt`;
+    assertSourceMatches(filePath, /\baltitude = location\.altitude,/);
+    assert.doesNotMatch(readText('node_modules', filePath), /mslAltitude/i);
+  });
+
+  test('android: distanceInterval overrides the distance filter', () => {
+    assertSourceMatches(
+      `${ANDROID_LOCATION}/LocationHelpers.kt`,
+      /options\.distanceInterval\?\.let \{\s+locationParams\.distance = it/,
+    );
+  });
+
+  test('ios: the altitude of a watch is CLLocation.altitude, the height above sea level', () => {
+    // EXLocation.m has a second converter that reports ellipsoidalAltitude.
+    assertSourceMatches(
+      'expo-location/ios/LocationModule.swift',
+      /"watchPositionImplAsync"((?!AsyncFunction).)+"location": exportLocation\(location\)/s,
+    );
+    assertSourceMatches(
+      'expo-location/ios/LocationUtils.swift',
+      /func exportLocation[^}]+"altitude": location\.altitude,[^}]+"altitudeAccuracy": location\.verticalAccuracy,/,
+    );
+  });
+
+  test('ios: React Native declares the RCTCxxBridge that WatermelonDB compiles against', () => {
+    assertSourceMatches(
+      '@nozbe/watermelondb/native/ios/WatermelonDB/JSIInstaller.h',
+      /RCTCxxBridge/,
+    );
+    // The declaration and its `runtime` property must be outside any preprocessor condition.
+    assertSourceMatches(
+      'react-native/React/Base/RCTBridge+Private.h',
+      /@end\s+@interface RCTCxxBridge : RCTBridge[^#]+void \*runtime;/,
+    );
+  });
+
+  test('ios: the database is in Documents, the directory that is excluded from backup', () => {
+    assertSourceMatches(
+      '@nozbe/watermelondb/native/ios/WatermelonDB/objc/WMDatabaseDriver.m',
+      /URLForDirectory:NSDocumentDirectory/,
+    );
+  });
+
+  test("reachabilityShouldRun controls NetInfo's probe", () => {
+    assertSourceMatches(
+      '@react-native-community/netinfo/src/internal/internetReachability.ts',
+      /if \(expectsConnection && this\._configuration\.reachabilityShouldRun\(\)\)/,
+    );
+  });
+});
