@@ -1,6 +1,6 @@
 // Usage: npm run preview -- [port]
 import { startSiteServer } from './siteServer';
 
-void startSiteServer('dist', Number(process.argv[2] ?? 8080)).then(({ origin }) =>
+void startSiteServer('dist', { port: Number(process.argv[2] ?? 8080) }).then(({ origin }) =>
   console.log(`Serving dist/ at ${origin}`),
 );

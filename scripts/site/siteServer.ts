@@ -9,10 +9,15 @@ export interface SiteServer {
   stop(): Promise<void>;
 }
 
-/** Serves `siteDirectory` on loopback, with index.html for every route. Port 0 is ephemeral. */
-export async function startSiteServer(siteDirectory: string, port = 0): Promise<SiteServer> {
+/** Serves `siteDirectory` on loopback. With `rewritesRoutes`, index.html answers every route. */
+export async function startSiteServer(
+  siteDirectory: string,
+  { port = 0, rewritesRoutes = true } = {},
+): Promise<SiteServer> {
   // `dev` reads the directory on each request, so a rebuild needs no restart.
-  const server = createServer(sirv(siteDirectory, { single: true, dev: true, etag: true }));
+  const server = createServer(
+    sirv(siteDirectory, { single: rewritesRoutes, dev: true, etag: true }),
+  );
   await once(server.listen(port, '127.0.0.1'), 'listening');
   return {
     origin: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,

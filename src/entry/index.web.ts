@@ -1,4 +1,5 @@
 import { createDeviceServices } from '@/platform/browser/device';
+import { enableOfflineUse } from '@/platform/browser/enableOfflineUse';
 import { createLocationServices } from '@/platform/browser/location';
 import { createMapServices } from '@/platform/browser/map';
 import { createStorageServices } from '@/platform/browser/storage';
@@ -14,3 +15,4 @@ const services = {
 
 // Lazy mode gives each route its own chunk. It must agree with `asyncRoutes` in app.json.
 registerApp(services, require.context('../app', true, /\.tsx?$/, 'lazy'));
+enableOfflineUse();
