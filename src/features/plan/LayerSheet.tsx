@@ -2,6 +2,7 @@ import Scan from 'lucide-react-native/icons/scan';
 import type { ReactElement } from 'react';
 
 import type { Bounds } from '@/domain/geometry/plane';
+import { useCurrentProject } from '@/features/projects/currentProject';
 import { formatCount } from '@/quantities/formatText';
 import { IconButton } from '@/ui/Button';
 import { CheckMark } from '@/ui/CheckMark';
@@ -26,6 +27,7 @@ interface LayerEntry {
 }
 
 export function LayerSheet({ scene, onZoom, onClose }: LayerSheetProps): ReactElement {
+  const projectId = useCurrentProject().id;
   const { pointTree, pointBounds, layers, hiddenIds } = scene;
   const pointSummary = {
     detail: formatCount(pointTree.points.length, 'point'),
@@ -46,7 +48,7 @@ export function LayerSheet({ scene, onZoom, onClose }: LayerSheetProps): ReactEl
         label={`Zoom to ${name}`}
         icon={Scan}
         onPress={() => {
-          setLayerVisibility(id, true);
+          setLayerVisibility(projectId, id, true);
           onZoom(bounds);
           onClose();
         }}
@@ -59,7 +61,7 @@ export function LayerSheet({ scene, onZoom, onClose }: LayerSheetProps): ReactEl
         leading={<CheckMark isChecked={isVisible} />}
         isChecked={isVisible}
         accessory={zoomButton}
-        onPress={() => setLayerVisibility(id, !isVisible)}
+        onPress={() => setLayerVisibility(projectId, id, !isVisible)}
       />
     );
   };

@@ -1,11 +1,13 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, Stack, useLocalSearchParams } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { usePoints } from '@/features/data';
 import { useCurrentProject } from '@/features/projects/currentProject';
 import { isPlotted } from '@/model/point';
 import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
+import { useIsWideLayout } from '@/ui/theme';
 
 import { PlanView } from './PlanView';
 import { createPointPick, isPick, updateSelection, type PlanTarget } from './scene/planTarget';
@@ -15,6 +17,7 @@ import { SelectionPanel } from './SelectionPanel';
 /** `?pointId=` opens the plan with that point selected and centred. */
 export function PlanScreen(): ReactElement {
   const project = useCurrentProject();
+  const isWide = useIsWideLayout();
   const { pointId } = useLocalSearchParams<{ pointId?: string }>();
   const points = usePoints(project.id).data;
   const [tapped, setTapped] = useState<{ targets: PlanTarget[]; updatedAt: number } | null>(null);
@@ -42,25 +45,29 @@ export function PlanScreen(): ReactElement {
       actions={hasSelection && <SelectionActions selection={selection} onChange={setSelection} />}
       isFullBleed
     >
-      <PlanView
-        selection={selection}
-        canPickLines
-        onSelect={(target) => setSelection(updateSelection(selection, target))}
-        emptyActions={
-          <>
-            <Button
-              label="Capture a point"
-              variant="primary"
-              onPress={() => router.push(`/project/${project.id}/capture`)}
-            />
-            <Button
-              label="Import a file"
-              onPress={() => router.push(`/project/${project.id}/import`)}
-            />
-          </>
-        }
-      />
-      {hasSelection && <SelectionPanel selection={selection} onClear={() => setSelection([])} />}
+      {/* From iOS 26 a swipe anywhere goes back, which would end every drag to the right. */}
+      <Stack.Screen options={{ gestureEnabled: false }} />
+      <View style={{ flex: 1, flexDirection: isWide ? 'row' : 'column' }}>
+        <PlanView
+          selection={selection}
+          canPickLines
+          onSelect={(target) => setSelection(updateSelection(selection, target))}
+          emptyActions={
+            <>
+              <Button
+                label="Capture a point"
+                variant="primary"
+                onPress={() => router.push(`/project/${project.id}/capture`)}
+              />
+              <Button
+                label="Import a file"
+                onPress={() => router.push(`/project/${project.id}/import`)}
+              />
+            </>
+          }
+        />
+        {hasSelection && <SelectionPanel selection={selection} onClear={() => setSelection([])} />}
+      </View>
     </Screen>
   );
 }

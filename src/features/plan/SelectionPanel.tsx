@@ -8,7 +8,7 @@ import { formatQuantity } from '@/quantities/formatQuantity';
 import { IconButton } from '@/ui/Button';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
-import { createStyleHook, MAX_CONTENT_WIDTH, SPACING } from '@/ui/theme';
+import { createStyleHook, SPACING, useIsWideLayout } from '@/ui/theme';
 
 import { describeSelection, type LabelledQuantity } from './scene/describeSelection';
 import { isPick, type PlanTarget } from './scene/planTarget';
@@ -21,6 +21,7 @@ interface SelectionPanelProps {
 /** The coordinates of one position, or the measurements of a line. */
 export function SelectionPanel({ selection, onClear }: SelectionPanelProps): ReactElement {
   const styles = useStyles();
+  const isWide = useIsWideLayout();
   const format = useDisplayFormat();
   const grid = useProjectGrid(useCurrentProject().georeference);
   const { title, mainValues, otherValues } = describeSelection(selection, format.axisOrder, grid);
@@ -33,7 +34,11 @@ export function SelectionPanel({ selection, onClear }: SelectionPanelProps): Rea
     </View>
   );
   return (
-    <ScrollView tabIndex={0} style={styles.panel} contentContainerStyle={styles.content}>
+    <ScrollView
+      tabIndex={0}
+      style={isWide ? styles.sidePanel : styles.panel}
+      contentContainerStyle={styles.content}
+    >
       <View role="status" aria-live="polite">
         <Row style={styles.header}>
           <Text variant="heading" role="heading" aria-level={2} numberOfLines={2}>
@@ -57,10 +62,8 @@ export function SelectionPanel({ selection, onClear }: SelectionPanelProps): Rea
 
 const useStyles = createStyleHook((colors) => ({
   panel: { flexGrow: 0, maxHeight: '50%', borderTopWidth: 1, borderColor: colors.rule },
+  sidePanel: { flexGrow: 0, width: 340, borderLeftWidth: 1, borderColor: colors.rule },
   content: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.xs,
     paddingBottom: SPACING.md,

@@ -14,16 +14,16 @@ import type { PlanLayer } from './scene/planLayer';
 import type { PlanScene } from './scene/planScene';
 import { createPointTree } from './scene/pointTree';
 
-/** Shared by the plan and its pickers, and kept until the app closes. */
-const useLayerStore = create<{ hiddenIds: ReadonlySet<string> }>(() => ({
-  hiddenIds: new Set(['codes', 'elevations']),
-}));
+const DEFAULT_HIDDEN_IDS: ReadonlySet<string> = new Set(['codes', 'elevations']);
 
-export function setLayerVisibility(id: string, isVisible: boolean): void {
-  const hiddenIds = new Set(useLayerStore.getState().hiddenIds);
-  if (isVisible) hiddenIds.delete(id);
-  else hiddenIds.add(id);
-  useLayerStore.setState({ hiddenIds });
+/** Hidden layers by project: shared by the plan and its pickers, and kept until the app closes. */
+const useLayerStore = create<Partial<Record<string, ReadonlySet<string>>>>(() => ({}));
+
+export function setLayerVisibility(projectId: string, layerId: string, isVisible: boolean): void {
+  const hiddenIds = new Set(useLayerStore.getState()[projectId] ?? DEFAULT_HIDDEN_IDS);
+  if (isVisible) hiddenIds.delete(layerId);
+  else hiddenIds.add(layerId);
+  useLayerStore.setState({ [projectId]: hiddenIds });
 }
 
 /** An unreadable record, which the store reports elsewhere, does not hide the rest of the plan. */
@@ -49,7 +49,7 @@ export function usePlanScene(): { scene: PlanScene | null; error: Error | null }
   const store = useStore();
   const projectId = useCurrentProject().id;
   const format = useDisplayFormat();
-  const { hiddenIds } = useLayerStore();
+  const hiddenIds = useLayerStore((state) => state[projectId] ?? DEFAULT_HIDDEN_IDS);
   const points = usePoints(projectId);
   const figures = useQuery({
     queryKey: ['calculations', projectId, 'planLayers', format],

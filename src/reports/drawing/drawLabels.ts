@@ -9,6 +9,7 @@ import {
 } from './labelPositions';
 import { listCorners, type OccupancyGrid } from './occupancyGrid';
 import { traceLine, tracePolygon } from './pathData';
+import { LABEL_MASK_STYLE } from './styles';
 import { drawLines, measureLine, measureLines, truncateLine, wrapText } from './text';
 
 export type LabelTarget =
@@ -102,7 +103,7 @@ export function drawLabels(labels: readonly Label[], grid: OccupancyGrid): Graph
   });
   return {
     paths: [
-      { data: maskData, fill: 'background', fillOpacity: 0.88 },
+      { ...LABEL_MASK_STYLE, data: maskData },
       { data: leaderData, stroke: 'construction', strokeWidth: 0.75 },
     ],
     texts,

@@ -54,10 +54,10 @@ export interface Graphics {
 /** A finished layout, which the SVG and PDF renderers paint without further decisions. */
 export type Drawing = Graphics & Rectangle;
 
-export function mergeGraphics(...parts: Graphics[]): Graphics {
+export function mergeGraphics(...parts: Partial<Graphics>[]): Graphics {
   return {
-    paths: parts.flatMap((part) => part.paths).filter((path) => path.data !== ''),
-    texts: parts.flatMap((part) => part.texts),
+    paths: parts.flatMap((part) => part.paths ?? []).filter((path) => path.data !== ''),
+    texts: parts.flatMap((part) => part.texts ?? []),
   };
 }
 

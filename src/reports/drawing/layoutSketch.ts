@@ -78,9 +78,9 @@ export function layoutSketch(sketch: Sketch, options: SketchLayoutOptions): Sket
     viewport,
     ...mergeGraphics(
       graphics,
-      { paths: shapes.linePaths, texts: [] },
+      { paths: shapes.linePaths },
       drawLabels(shapes.labels, grid),
-      { paths: shapes.markerPaths, texts: [] },
+      { paths: shapes.markerPaths },
       legend,
     ),
   };

@@ -51,6 +51,9 @@ export const MARKER_STYLES: Record<ShapeRole, PathStyle> = {
   majorContour: { fill: 'majorContour' },
 };
 
+/** Fades whatever lies under a label. */
+export const LABEL_MASK_STYLE: PathStyle = { fill: 'background', fillOpacity: 0.85 };
+
 export const ANNOTATION_TEXT: TextStyle = { fontSize: 11, color: 'mutedText' };
 
 const SHADE_LEVEL_COUNT = 20;

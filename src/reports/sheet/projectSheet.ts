@@ -2,6 +2,7 @@ import { findCalculator } from '@/calculators/registry';
 import type { Calculation } from '@/model/calculation';
 import type { Note } from '@/model/note';
 import { isPlotted, type SurveyPoint } from '@/model/point';
+import { formatCount, formatDateTime } from '@/quantities/formatText';
 import type { DisplayFormat } from '@/quantities/units';
 
 import { listFigureShapes } from '../planFigure';
@@ -9,7 +10,7 @@ import type { Report, ReportTable } from '../report';
 import type { Shape } from '../sketch';
 import { buildCalculationSheet, createTableBlock, formatReportValues } from './calculationSheet';
 import { createSection, createTextColumn, type Block, type Sheet } from './sheet';
-import { buildTitleBlock, formatSheetDate, type SheetContext } from './sheetContext';
+import { buildTitleBlock, type SheetContext } from './sheetContext';
 
 export interface ReportContents {
   /** A draft or stale calculation is listed, but its result is not printed. */
@@ -36,7 +37,7 @@ function summarizeChecks({ checks, warnings }: Report): string {
   const verdict = checks.every(({ isPassed }) => isPassed) ? 'Pass' : 'FAIL';
   return [
     ...(checks.length > 0 ? [verdict] : []),
-    ...(warnings.length > 0 ? [`${warnings.length} warning${warnings.length > 1 ? 's' : ''}`] : []),
+    ...(warnings.length > 0 ? [formatCount(warnings.length, 'warning')] : []),
   ].join(', ');
 }
 
@@ -115,7 +116,7 @@ export function buildProjectSheets(
     formatRow: (index) => summarizeCalculation(calculations[index], format),
   };
   const noteBlocks = notes.map(({ title, body, updatedAt }): Block => {
-    return { type: 'paragraph', title: `${title} (${formatSheetDate(updatedAt)})`, text: body };
+    return { type: 'paragraph', title: `${title} (${formatDateTime(updatedAt)})`, text: body };
   });
   const summary: Sheet = {
     subject: 'Project report',

@@ -1,5 +1,6 @@
 import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
 import type { Project } from '@/model/project';
+import { formatDateTime } from '@/quantities/formatText';
 import type { AngleFormat, DisplayFormat, LengthUnit } from '@/quantities/units';
 
 import type { LabelledText } from './sheet';
@@ -23,17 +24,6 @@ const ANGLE_FORMAT_NAMES: Record<AngleFormat, string> = {
   quadrant: 'quadrant bearings',
 };
 
-/** The month is a word, so that British and American readers read the same date. */
-export function formatSheetDate(time: number): string {
-  return new Date(time).toLocaleString('en-GB', {
-    day: 'numeric',
-    month: 'short',
-    year: 'numeric',
-    hour: '2-digit',
-    minute: '2-digit',
-  });
-}
-
 function describeCoordinateSystem({ name, code, isCalibrated }: SheetContext['grid']): string {
   if (code === '') return 'Not set; coordinates as entered';
   const fullName = code.startsWith('EPSG') ? `${name} (${code})` : name;
@@ -49,7 +39,7 @@ export function buildTitleBlock(
   return [
     [
       { label: 'Project', text: project.name },
-      { label: 'Date', text: formatSheetDate(time) },
+      { label: 'Date', text: formatDateTime(time) },
     ],
     [
       { label: 'Coordinate system', text: describeCoordinateSystem(grid) },

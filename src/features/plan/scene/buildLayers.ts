@@ -1,13 +1,12 @@
 import { findCalculator } from '@/calculators/registry';
 import { buildAlignmentPolyline } from '@/domain/alignment/alignmentPolyline';
 import { createCentreline } from '@/domain/alignment/centreline';
-import { listStations } from '@/domain/alignment/stations';
+import { listStations, MAX_STATION_COUNT } from '@/domain/alignment/stations';
 import type { Job } from '@/domain/job';
 import type { Calculation } from '@/model/calculation';
 import type { Dataset } from '@/model/dataset';
 import { formatRichText, formatValue, getDisplayUnit } from '@/quantities/formatQuantity';
 import type { DisplayFormat } from '@/quantities/units';
-import { roundUpStep } from '@/reports/drawing/ticks';
 import { listFigureShapes } from '@/reports/planFigure';
 
 import { createLayers, type LayerShape, type PlanLayer } from './planLayer';
@@ -15,7 +14,9 @@ import { traceSurfaceOutline } from './surfaceOutline';
 
 type DatasetOf<Kind> = Extract<Dataset, { kind: Kind }>;
 
-const MAX_CHAINAGE_MARK_COUNT = 20;
+/** In display units, descending. A mark shows once those of its roundness are far enough apart. */
+const CHAINAGE_STEPS = [50_000, 10_000, 5000, 1000, 500, 100, 50, 10];
+const MIN_CHAINAGE_MARK_SPACING = 56;
 const LINES_PER_STEP = 1000;
 
 /** A stale figure is drawn as a dashed outline, and none of its positions can be picked. */
@@ -85,12 +86,17 @@ function listAlignmentShapes(
 ): LayerShape[] {
   const { length, zones, computePosition } = createCentreline(content);
   const { size } = getDisplayUnit('chainage', format);
-  const interval = roundUpStep(Math.max(length / size / MAX_CHAINAGE_MARK_COUNT, 1)) * size;
+  const steps = CHAINAGE_STEPS.filter((step) => length / (step * size) < MAX_STATION_COUNT);
+  const interval = Math.min(...steps) * size;
   const stations = listStations({ zones, interval, keyPoints: [] });
   const marks = (stations.ok ? stations.value : []).map(({ distance, chainage }): LayerShape => {
     const { e, n } = computePosition(distance);
     const label = `Ch ${formatValue({ kind: 'chainage', value: chainage }, { ...format, decimals: 0 })}`;
-    return { shape: { type: 'marker', role: 'construction', e, n, label } };
+    const spacing = (steps.find((step) => Math.round(chainage / size) % step === 0) ?? 0) * size;
+    return {
+      shape: { type: 'marker', role: 'construction', e, n, label },
+      minScale: MIN_CHAINAGE_MARK_SPACING / spacing,
+    };
   });
   const centreline: LayerShape = {
     shape: { type: 'path', role: 'result', label: name, ...buildAlignmentPolyline(content) },

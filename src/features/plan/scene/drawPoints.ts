@@ -12,9 +12,13 @@ import type { PointSample } from './pointTree';
 
 const NAME_STYLE: TextStyle = { fontSize: 13, color: 'text', isBold: true };
 const LABEL_GAP = 4;
-/** With more points than this, only those with no neighbour in their cell are named. */
+/** With more points than this, only those with no neighbour in or around their cell are named. */
 const MAX_LABEL_COUNT = 120;
-const LABEL_CELL_SIZE = 32;
+const LABEL_CELL_SIZE = 26;
+const CELL_ROW_LENGTH = 0x1000;
+const NEIGHBOUR_OFFSETS = [-1, 0, 1].flatMap((row) =>
+  [-1, 0, 1].map((column) => row * CELL_ROW_LENGTH + column),
+);
 
 function getDotRadius(pointCount: number): number {
   if (pointCount > 400) return 1.75;
@@ -42,13 +46,14 @@ export function drawPoints(
   scene: PlanScene,
   { viewport, grid, format }: DrawingContext,
 ): { path: DrawnPath; labels: Label[] } {
-  const dots = singles.concat(representatives).map((point) => {
-    // Cells are fixed to the ground, so that panning does not change which points are named.
-    const [column, row] = [point.e, point.n].map(
-      (value) => Math.floor((value * viewport.scaleX) / LABEL_CELL_SIZE) & 0xfff,
-    );
-    return { point, anchor: projectPoint(viewport, point), cellKey: (row << 12) | column };
-  });
+  // Cells are fixed to the ground, so that panning does not change which points are named.
+  const getCellIndex = (metres: number): number =>
+    Math.floor((metres * viewport.scaleX) / LABEL_CELL_SIZE) & (CELL_ROW_LENGTH - 1);
+  const dots = singles.concat(representatives).map((point) => ({
+    point,
+    anchor: projectPoint(viewport, point),
+    cellKey: getCellIndex(point.n) * CELL_ROW_LENGTH + getCellIndex(point.e),
+  }));
   const radius = getDotRadius(dots.length);
   const cellCounts = new Map<number, number>();
   let data = '';
@@ -61,8 +66,12 @@ export function drawPoints(
     .slice(0, singles.length)
     .filter(({ point, anchor }) => containsPoint(grid.area, anchor) && !selectedKeys.has(point.id));
   const isCrowded = candidates.length + representatives.length > MAX_LABEL_COUNT;
+  const isIsolated = (cellKey: number): boolean =>
+    NEIGHBOUR_OFFSETS.every(
+      (offset) => (cellCounts.get(cellKey + offset) ?? 0) === (offset === 0 ? 1 : 0),
+    );
   const labels = candidates
-    .filter(({ cellKey }) => !isCrowded || cellCounts.get(cellKey) === 1)
+    .filter(({ cellKey }) => !isCrowded || isIsolated(cellKey))
     .map(({ point, anchor }): Label => ({
       text: formatLabel(point, scene, format),
       style: NAME_STYLE,

@@ -87,12 +87,13 @@ export function layoutPlan(scene: PlanScene, options: PlanLayoutOptions): PlanLa
   const grid = new OccupancyGrid(insetRectangle(view, 2));
   for (const coveredArea of coveredAreas) grid.reserveBox(createBox(coveredArea));
   const context = { viewport, area, grid, format };
+  const gridGraphics = isShown(scene, 'grid') ? [drawGrid(context, view)] : [];
 
   const sample = isShown(scene, 'points')
     ? samplePoints(scene.pointTree, bounds, MAX_POINT_COUNT)
     : { singles: [], representatives: [] };
   const points = sample.singles.concat(sample.representatives);
-  const inView = selectItems(scene, bounds);
+  const inView = selectItems(scene, bounds, viewport.scaleX);
   const items = removeCoveredMarkers(inView.items, points, viewport.scaleX);
 
   const figures = drawShapes(
@@ -102,13 +103,13 @@ export function layoutPlan(scene: PlanScene, options: PlanLayoutOptions): PlanLa
   const selected = drawSelection(selection, context);
   const dots = drawPoints(sample, new Set(selection.map(({ key }) => key)), scene, context);
   const graphics = mergeGraphics(
-    ...(isShown(scene, 'grid') ? [drawGrid(context, view)] : []),
+    { paths: gridGraphics.map(({ lines }) => lines) },
     {
       paths: [...figures.linePaths, ...selected.linePaths, ...drawVertexHandles(items, context)],
-      texts: [],
     },
     drawLabels([...selected.labels, ...dots.labels, ...figures.labels], grid),
-    { paths: [...figures.markerPaths, dots.path, ...selected.markerPaths], texts: [] },
+    { paths: [...figures.markerPaths, dots.path, ...selected.markerPaths] },
+    ...gridGraphics.map(({ labels }) => labels),
   );
   const isThinned = inView.isThinned || sample.representatives.length > 0;
   return { drawing: { ...area, ...graphics }, viewport, points, items, isThinned };

@@ -12,6 +12,8 @@ export type ShapeSource =
 export interface LayerShape {
   shape: Shape;
   source?: ShapeSource;
+  /** The shape is hidden below this scale, in dp per metre. */
+  minScale?: number;
 }
 
 export interface PlanItem extends LayerShape {

@@ -56,6 +56,7 @@ export function computeSiteBounds(scene: PlanScene): Bounds | null {
 export function selectItems(
   scene: PlanScene,
   view: Bounds,
+  scale: number,
 ): { items: PlanItem[]; isThinned: boolean } {
   const items: PlanItem[] = [];
   // Lines are grouped by how many times their extent halves that of the view, which needs no sort.
@@ -64,7 +65,7 @@ export function selectItems(
   for (const layer of listShownLayers(scene)) {
     if (!intersectsBounds(layer.bounds, view)) continue;
     for (const item of layer.items) {
-      if (!intersectsBounds(item.bounds, view)) continue;
+      if (!intersectsBounds(item.bounds, view) || scale < (item.minScale ?? 0)) continue;
       if (item.source?.type !== 'line') {
         items.push(item);
         continue;
