@@ -5,13 +5,14 @@ import { memo, useMemo, useState, useSyncExternalStore, type ReactElement } from
 
 import { locateSystem } from '@/domain/geodesy/adoptPosition';
 import type { GeographicPosition } from '@/domain/geodesy/projectGrid';
+import type { PlanePoint } from '@/domain/geometry/plane';
 import { clampValue, type BoundingBox } from '@/domain/tiles/mercator';
 import { computeCentreOffset, MIN_ZOOM, type Viewport } from '@/domain/tiles/viewport';
 import { usePoints } from '@/features/data';
 import { useProjectGrid } from '@/features/georeference/useProjectGrid';
 import { useCurrentProject } from '@/features/projects/currentProject';
 import type { Georeference } from '@/model/georeference';
-import type { SurveyPoint } from '@/model/point';
+import { createPoint, type SurveyPoint } from '@/model/point';
 import { IconButton } from '@/ui/Button';
 import { showToast } from '@/ui/overlay/toast';
 
@@ -37,6 +38,8 @@ interface ProjectMapProps {
   positionFeed: PositionFeed;
   /** The point to ring and to join to the marker. */
   targetPointId?: string | null;
+  /** A target that is not a project point. It must keep its identity between fixes. */
+  targetPeg?: (PlanePoint & { name: string }) | null;
   onPointPress?: (pointId: string) => void;
 }
 
@@ -59,7 +62,7 @@ function chooseFollowZoom(viewport: Viewport, target: GeographicPosition | null)
 
 /** The current project's grid, linework and points, and the live position. It fills its parent. */
 export const ProjectMap = memo(function ProjectMap(props: ProjectMapProps): ReactElement {
-  const { positionFeed, targetPointId, onPointPress } = props;
+  const { positionFeed, targetPointId, targetPeg, onPointPress } = props;
   const { id: projectId, units, georeference: storedGeoreference } = useCurrentProject();
   const georeference = useLocatedGeoreference(storedGeoreference, positionFeed);
   const grid = useProjectGrid(georeference);
@@ -74,7 +77,17 @@ export const ProjectMap = memo(function ProjectMap(props: ProjectMapProps): Reac
   const { viewport, setView } = control;
   const [followState, setFollowState] = useState<'off' | 'requested' | 'on'>('requested');
 
-  const target = targetPointId ? pointList?.findById(targetPointId) : undefined;
+  const target = useMemo(() => {
+    if (!targetPeg) return targetPointId ? pointList?.findById(targetPointId) : undefined;
+    const { name, e, n } = targetPeg;
+    return createPoint({ projectId, name, e, n, source: 'computed', createdAt: 0 });
+  }, [targetPeg, targetPointId, pointList, projectId]);
+  const [targetName, setTargetName] = useState(target?.name);
+  if (targetName !== target?.name) {
+    setTargetName(target?.name);
+    // Zooms to show the next target.
+    if (followState === 'on') setFollowState('requested');
+  }
   const targetPosition = useMemo(() => (target ? locatePoint(target, grid) : null), [target, grid]);
   const pointFeatures = usePointFeatures(points, target, grid, viewport);
   const gridFeatures = useMemo(

@@ -1,8 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { buildAlignmentPolyline } from '@/domain/alignment/alignmentPolyline';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
+import type { Polyline } from '@/domain/geometry/polyline';
 import { runJob } from '@/domain/job';
 import { useStore } from '@/features/data';
+import type { Dataset } from '@/model/dataset';
 import type { Georeference } from '@/model/georeference';
 
 import { convertLinework, type MapLinework } from './convertLinework';
@@ -10,7 +13,12 @@ import { createCollection } from './geoJson';
 
 const NO_LINEWORK: MapLinework = { data: createCollection([]), box: null };
 
-/** All imported linework of a project. It is converted once, and MapLibre then tiles it. */
+function listLines(dataset: Dataset | null): Polyline[] {
+  if (dataset?.kind === 'alignment') return [buildAlignmentPolyline(dataset.content)];
+  return dataset?.kind === 'linework' ? dataset.content.lines : [];
+}
+
+/** A project's linework and alignments. They are converted once, and MapLibre then tiles them. */
 export function useLinework(projectId: string, georeference: Georeference): MapLinework {
   const store = useStore();
   const { data } = useQuery({
@@ -18,11 +26,9 @@ export function useLinework(projectId: string, georeference: Georeference): MapL
     async queryFn({ signal }) {
       const summaries = await store.listDatasets(projectId);
       const datasets = await Promise.all(
-        summaries.filter(({ kind }) => kind === 'linework').map(({ id }) => store.getDataset(id)),
+        summaries.filter(({ kind }) => kind !== 'surface').map(({ id }) => store.getDataset(id)),
       );
-      const lines = datasets.flatMap((dataset) =>
-        dataset?.kind === 'linework' ? dataset.content.lines : [],
-      );
+      const lines = datasets.flatMap(listLines);
       if (lines.length === 0) return NO_LINEWORK;
       return runJob(convertLinework(lines, await loadProjectGrid(georeference)), { signal });
     },

@@ -49,10 +49,9 @@ export function usePointFeatures(
     const viewBounds = grid && computeGridBounds(viewport, grid);
     const bounds = viewBounds ? expandBounds(viewBounds, VIEW_MARGIN) : UNBOUNDED;
     const selection = selectPoints(index, bounds, MAX_DRAWN_POINT_COUNT);
-    const targetFeatures = (target ? getFeatures(target) : []).map((feature): Feature => ({
-      ...feature,
-      properties: { ...feature.properties, isTarget: true },
-    }));
+    const targetFeatures = (target ? getFeatures(target) : []).map(({ geometry }) =>
+      createFeature(geometry, { label: target?.name, isTarget: true }),
+    );
     const features = selection.points.filter((point) => point !== target).flatMap(getFeatures);
     // A sample stands for several points, so it has no name and cannot be pressed.
     const sampleFeatures = selection.samples

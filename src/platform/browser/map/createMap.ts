@@ -25,6 +25,8 @@ export function createMap(container: HTMLElement): MapLibreMap {
     touchPitch: false,
     boxZoom: false,
     attributionControl: false,
+    // Grid labels move after each pan, and would blink if they faded.
+    fadeDuration: 0,
   });
   map.touchZoomRotate.disableRotation();
   map.keyboard.disableRotation();
