@@ -122,6 +122,7 @@ export function TextField({
         onBlur={() => changeFocus(false)}
         style={[
           styles.input,
+          isLabelHidden && styles.cell,
           isNumeric && styles.numeric,
           isTinted && styles.tinted,
           inputProps.multiline && styles.multiline,
@@ -138,7 +139,7 @@ export function TextField({
 
 const useStyles = createStyleHook((colors) => ({
   field: { gap: SPACING.xs },
-  expanded: { flex: 1 },
+  expanded: { flex: 1, minWidth: 96 },
   input: {
     // A line height would move the text off centre on iOS.
     fontFamily: TEXT_STYLES.body.fontFamily,
@@ -154,7 +155,8 @@ const useStyles = createStyleHook((colors) => ({
     backgroundColor: colors.background,
     color: colors.text,
   },
-  numeric: { textAlign: 'right', paddingLeft: SPACING.xs, paddingRight: SPACING.sm },
+  cell: { paddingLeft: SPACING.sm, paddingRight: 0 },
+  numeric: { textAlign: 'right', paddingLeft: 0, paddingRight: SPACING.sm },
   multiline: { flexGrow: 1, minHeight: 160, paddingVertical: SPACING.md, textAlignVertical: 'top' },
   tinted: { borderColor: colors.accent, backgroundColor: colors.accentSurface },
   focused: {

@@ -135,10 +135,15 @@ export function listVisibleColumns(table: TableField, scope: Scope): [string, Co
   });
 }
 
-export function hasAngleField(fields: Fields): boolean {
-  return Object.values(fields).some((field) =>
-    field.kind === 'table'
-      ? hasAngleField(field.columns)
-      : field.kind === 'bearing' || field.kind === 'angle',
-  );
+/**
+ * True when the form takes an angle. An angle among the main fields counts even while a mode hides
+ * it, so that the answer does not change as the user switches modes.
+ */
+export function hasAngleField(scope: Scope): boolean {
+  const isAngle = ({ kind }: Field): boolean => kind === 'bearing' || kind === 'angle';
+  return Object.values(scope.fields).some((field) => {
+    if (field.section && !isFieldVisible(field, scope)) return false;
+    if (field.kind !== 'table') return isAngle(field);
+    return listVisibleColumns(field, scope).some(([, column]) => isAngle(column));
+  });
 }

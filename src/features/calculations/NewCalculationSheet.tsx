@@ -66,7 +66,7 @@ export function NewCalculationSheet({ onSelect, onClose }: NewCalculationSheetPr
 const useStyles = createStyleHook((colors) => ({
   tile: {
     flexGrow: 1,
-    minWidth: '45%',
+    flexBasis: '45%',
     gap: SPACING.md,
     padding: SPACING.lg,
     borderRadius: RADIUS.panel,

@@ -10,9 +10,9 @@ import type { Draft } from '@/model/draft';
 import { formatRichText } from '@/quantities/formatQuantity';
 import type { DisplayFormat } from '@/quantities/units';
 import { runWithProgress } from '@/ui/overlay/runWithProgress';
-import { showToast } from '@/ui/overlay/toast';
 
 import { computeInProject } from './computeInProject';
+import { offerDraftUndo, withdrawDraftUndo } from './draftUndo';
 import { buildErrorTree } from './errorTree';
 import { useCalculationSaver } from './useCalculationSaver';
 import {
@@ -82,6 +82,7 @@ export function useCalculationEditor(options: EditorOptions): CalculationEditor 
 
   const calculateResult = async (): Promise<void> => {
     Keyboard.dismiss();
+    withdrawDraftUndo();
     const typedDraft = form.getValues().draft;
     const computed = await runWithProgress('Calculating', (jobOptions) =>
       computeInProject(store, project, definition, typedDraft, jobOptions),
@@ -110,11 +111,7 @@ export function useCalculationEditor(options: EditorOptions): CalculationEditor 
     const previousDraft = form.getValues().draft;
     form.updateDraft(() => draft);
     void calculateResult();
-    if (!undoMessage) return;
-    showToast({
-      message: undoMessage,
-      action: { label: 'Undo', onPress: () => applyDraft(previousDraft) },
-    });
+    if (undoMessage) offerDraftUndo(undoMessage, () => applyDraft(previousDraft));
   };
 
   return { form, autosave, format, resultCount, getCalculation, calculateResult, applyDraft };

@@ -1,10 +1,11 @@
 import { useFormik } from 'formik';
-import { useCallback, useMemo, useRef } from 'react';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
 
 import type { CalculationResult, CalculationStatus } from '@/model/calculation';
 import type { DatasetPayload } from '@/model/dataset';
 import type { Draft } from '@/model/draft';
 
+import { withdrawDraftUndo } from './draftUndo';
 import { clearErrors, type ErrorTree } from './errorTree';
 
 /** Everything on the calculator screen that is saved. */
@@ -48,6 +49,7 @@ export function useDraftForm(initialValues: CalculationValues): DraftForm {
   const { values: formState, setValues: setFormState } = useFormik<Partial<FormState>>(FORM_CONFIG);
   const initialState = useMemo(() => ({ values: initialValues, errors: {} }), [initialValues]);
   const stateRef = useRef<FormState>(initialState);
+  useEffect(() => withdrawDraftUndo, []);
 
   const setState = useCallback(
     (change: Partial<FormState>) => {
@@ -62,6 +64,7 @@ export function useDraftForm(initialValues: CalculationValues): DraftForm {
       setValues: (change) => setState({ values: { ...stateRef.current.values, ...change } }),
       setErrors: (errors) => setState({ errors }),
       updateDraft: (update, path = []) => {
+        withdrawDraftUndo();
         const { values, errors } = stateRef.current;
         setState({
           values: { ...values, draft: update(values.draft) },

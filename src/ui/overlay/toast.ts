@@ -3,6 +3,8 @@ import { create } from 'zustand';
 export interface Toast {
   message: string;
   isError?: boolean;
+  /** Lets its owner dismiss the toast once the action no longer applies. */
+  tag?: string;
   action?: { label: string; onPress: () => void };
 }
 
@@ -15,4 +17,8 @@ export function showToast(toast: Toast): void {
 
 export function dismissToast(): void {
   useToastStore.setState({ toast: null });
+}
+
+export function dismissTaggedToast(tag: string): void {
+  if (useToastStore.getState().toast?.tag === tag) dismissToast();
 }

@@ -1,5 +1,5 @@
-import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { convertDraft } from '@/calculators/core/convertDraft';
 import type { CalculatorDefinition } from '@/calculators/core/definition';
@@ -19,7 +19,7 @@ import { createSnapshot, isPlotted } from '@/model/point';
 import { LENGTH_UNIT_SYMBOLS, type EntryFormat } from '@/quantities/units';
 import { Button } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
-import { Column } from '@/ui/layout';
+import { Column, Row } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
 import { showToast } from '@/ui/overlay/toast';
 import { TextField } from '@/ui/TextField';
@@ -95,12 +95,16 @@ export function CalculatorInputs({ definition, editor }: CalculatorInputsProps):
   return (
     <InputContext value={environment}>
       <Column>
-        <TextField
-          label="Title"
-          maxLength={MAX_CALCULATION_TITLE_LENGTH}
-          value={title}
-          onChangeText={(text) => form.setValues({ title: text })}
-        />
+        <Row style={styles.titleRow}>
+          <TextField
+            label="Title"
+            isExpanded
+            maxLength={MAX_CALCULATION_TITLE_LENGTH}
+            value={title}
+            onChangeText={(text) => form.setValues({ title: text })}
+          />
+          {isBlankDraft(fields, draft) && <Button label="Try an example" onPress={loadExample} />}
+        </Row>
         {draft.format.lengthUnit !== format.lengthUnit && (
           <Notice
             status="info"
@@ -112,7 +116,7 @@ export function CalculatorInputs({ definition, editor }: CalculatorInputsProps):
             />
           </Notice>
         )}
-        {hasAngleField(fields) && (
+        {hasAngleField({ fields, values: draft.values }) && (
           <Choice
             label="Angle format"
             options={UNIT_CHOICES.angleFormat.options}
@@ -130,9 +134,8 @@ export function CalculatorInputs({ definition, editor }: CalculatorInputsProps):
           <Notice status="danger" message={errors.message} />
         </ErrorAnchor>
       )}
-      {isBlankDraft(fields, draft) && (
-        <Button label="Try an example" icon={Lightbulb} onPress={loadExample} />
-      )}
     </InputContext>
   );
 }
+
+const styles = StyleSheet.create({ titleRow: { alignItems: 'flex-end' } });

@@ -21,7 +21,7 @@ import { TextField } from '@/ui/TextField';
 import type { ErrorTree } from '../errorTree';
 import { useInputEnvironment } from './inputContext';
 import { PointValuePicker } from './PointValuePicker';
-import { getSlotStyle, getSlotWidth, SLOT_GAP } from './slotLayout';
+import { AXIS_PAIR_WIDTH, getSlotStyle, getSlotWidth, SLOT_GAP } from './slotLayout';
 
 interface PointInputProps {
   field: PointField;
@@ -96,6 +96,11 @@ export function PointInput({
     );
   };
 
+  const [firstAxis, secondAxis, elevation] = listCoordinateParts(
+    field,
+    displayFormat.axisOrder,
+  ).map(renderPart);
+
   return (
     <Column gap="xs">
       {!isLabelHidden && (
@@ -111,7 +116,17 @@ export function PointInput({
         </Row>
       )}
       <View style={styles.parts}>
-        {['name' as const, ...listCoordinateParts(field, displayFormat.axisOrder)].map(renderPart)}
+        {renderPart('name')}
+        {isLabelHidden ? (
+          [firstAxis, secondAxis]
+        ) : (
+          // The two coordinates wrap as one, so that they stay side by side on a narrow screen.
+          <View style={[styles.parts, getSlotStyle(AXIS_PAIR_WIDTH, fontScale)]}>
+            {firstAxis}
+            {secondAxis}
+          </View>
+        )}
+        {elevation}
       </View>
       {errors?.message && <FieldError message={errors.message} />}
       {namedPoint && (

@@ -7,7 +7,9 @@ import { SPACING } from '@/ui/theme';
 export const SLOT_GAP = SPACING.xs + 2;
 
 /** Widths in dp, at normal text size, that show a typical value whole: a northing has 11 characters. */
-const PART_WIDTHS: Record<PointPart, number> = { name: 62, e: 116, n: 116, z: 92 };
+const PART_WIDTHS: Record<PointPart, number> = { name: 48, e: 102, n: 112, z: 88 };
+
+export const AXIS_PAIR_WIDTH = 2 * PART_WIDTHS.n + 2 * SLOT_GAP;
 
 export function getSlotWidth(column: ColumnField, part: PointPart | null): number {
   if (part) return PART_WIDTHS[part];

@@ -15,8 +15,8 @@ import { readPastedRows } from '@/calculators/core/readPastedRows';
 import type { DraftRow } from '@/model/draft';
 import { formatRichText } from '@/quantities/formatQuantity';
 import { formatCount } from '@/quantities/formatText';
-import { showToast } from '@/ui/overlay/toast';
 
+import { offerDraftUndo } from '../draftUndo';
 import type { ErrorTree } from '../errorTree';
 import { useInputEnvironment } from './inputContext';
 import type { FocusedCell } from './TableRow';
@@ -56,8 +56,6 @@ export function useTableEditor(
     showRow(shownIndex);
     return true;
   };
-  const offerUndo = (message: string, onPress: () => void): void =>
-    showToast({ message, action: { label: 'Undo', onPress } });
 
   return {
     refusal,
@@ -67,7 +65,7 @@ export function useTableEditor(
     deleteRow: (index) => {
       const row = readRows()[index];
       writeRows(removeRow(readRows(), index), index);
-      offerUndo(`${table.rowLabel} ${index + 1} deleted`, () =>
+      offerDraftUndo(`${table.rowLabel} ${index + 1} deleted`, () =>
         writeRows(insertRow(readRows(), index, row), index),
       );
     },
@@ -87,7 +85,7 @@ export function useTableEditor(
       const rows = readRows();
       const rowIndex = cell?.rowIndex ?? findAppendIndex(table, rows);
       if (writeRows(fillRows(table, rows, rowIndex, pasted.value, findPointValue), rowIndex)) {
-        offerUndo(`${formatCount(pasted.value.rows.length, 'row')} pasted`, () =>
+        offerDraftUndo(`${formatCount(pasted.value.rows.length, 'row')} pasted`, () =>
           writeRows(rows, rowIndex),
         );
       }

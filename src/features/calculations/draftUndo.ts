@@ -1,0 +1,12 @@
+import { dismissTaggedToast, showToast } from '@/ui/overlay/toast';
+
+const TOAST_TAG = 'draftUndo';
+
+export function offerDraftUndo(message: string, undoEdit: () => void): void {
+  showToast({ message, tag: TOAST_TAG, action: { label: 'Undo', onPress: undoEdit } });
+}
+
+/** Called on any later edit, which the undo would discard, and on leaving the screen. */
+export function withdrawDraftUndo(): void {
+  dismissTaggedToast(TOAST_TAG);
+}
