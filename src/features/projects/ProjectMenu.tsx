@@ -1,7 +1,9 @@
+import Archive from 'lucide-react-native/icons/archive';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 
+import { useBackUpProjects } from '@/features/backup/useBackUpProjects';
 import { useStore } from '@/features/data';
 import type { ProjectSummary } from '@/model/project';
 import { formatCount } from '@/quantities/formatText';
@@ -34,6 +36,7 @@ export function ProjectMenu({
   onDelete,
 }: ProjectMenuProps): ReactElement {
   const store = useStore();
+  const backUpProjects = useBackUpProjects();
   const [openSheet, setOpenSheet] = useState<'rename' | 'delete' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const [calculations, notes, points] = listProjectCounts(project);
@@ -44,6 +47,7 @@ export function ProjectMenu({
         title={project.name}
         items={[
           ...items,
+          { label: 'Back up', icon: Archive, onPress: () => backUpProjects([project.id]) },
           { label: 'Rename', icon: Pencil, onPress: () => setOpenSheet('rename') },
           {
             label: 'Delete',

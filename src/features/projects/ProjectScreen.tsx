@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getSystemName } from '@/domain/geodesy/systemNames';
+import { UnreadableRecordsNotice } from '@/features/backup/UnreadableRecordsNotice';
 import { CalculationsActions, CalculationsTab } from '@/features/calculations/CalculationsTab';
 import { NotesActions, NotesTab } from '@/features/notes/NotesTab';
 import { PointsActions, PointsTab } from '@/features/points/PointsTab';
@@ -79,6 +80,7 @@ export function ProjectScreen(): ReactElement {
             value={tab.value}
             onChange={(value) => router.setParams({ tab: value })}
           />
+          <UnreadableRecordsNotice projectId={project.id} />
         </View>
         <tab.Content />
       </Screen>

@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
 import { useState, type ReactElement } from 'react';
 
+import { UnreadableRecordsNotice } from '@/features/backup/UnreadableRecordsNotice';
 import { useProjects, useSettings, useStore } from '@/features/data';
 import { QueryFallbackScreen } from '@/features/shell/MessageScreen';
 import { createProject, type ProjectSummary } from '@/model/project';
@@ -65,6 +66,7 @@ export function ProjectsScreen(): ReactElement {
         items={projects.data}
         getKey={(project) => project.id}
         renderItem={(project) => <ProjectRow project={project} />}
+        header={<UnreadableRecordsNotice />}
         empty={
           <EmptyState
             icon={Crosshair}

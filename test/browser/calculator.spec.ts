@@ -1,0 +1,148 @@
+import traverseCases from '../reference/cases/traverse.json';
+import {
+  calculateResult,
+  clickButton,
+  clickRow,
+  createProject,
+  expectSaved,
+  fillFields,
+  getField,
+  getResult,
+  openCalculator,
+  pasteRows,
+  selectMenuItem,
+  selectOption,
+} from '../support/browser/app';
+import { captureDownload } from '../support/browser/files';
+import { expect, test } from '../support/browser/fixtures';
+import { parseCsvRecords } from '../support/csvRecords';
+
+const KEY_NAMES = { '.': 'Decimal point', ' ': 'Next' };
+
+function buildLegs(legCount) {
+  return Array.from({ length: legCount }, (_, index) => [index, 100 + index]);
+}
+
+test.beforeEach(async ({ page }) => {
+  await page.goto('/');
+  await createProject(page, 'Road A');
+  await openCalculator(page, 'Traverse');
+});
+
+test('the published traverse geoeasy-link is typed, survives a reload and exports', async ({
+  page,
+}) => {
+  const { input, expected } = traverseCases.find(({ id }) => id === 'geoeasy-link');
+  await page.getByRole('switch', { name: 'Closed on start' }).click();
+  await fillFields(page, { 'Closing point E': input.closeE, 'Closing point N': input.closeN });
+  await getField(page, 'Start E').focus();
+  const legTexts = input.legs.flatMap(({ bearing, distance }) => [bearing, distance]);
+  await page.keyboard.type([input.startE, input.startN, ...legTexts].join('\n'));
+  await calculateResult(page);
+  await expectSaved(page);
+  await page.reload();
+  const file = await captureDownload(page, () => clickButton(page, 'Export CSV'));
+  const records = parseCsvRecords(file.text);
+  expected.stations.forEach(({ adjE, adjN }, index) => {
+    expect(Math.abs(records[index].adjusted_e_m - adjE)).toBeLessThan(0.002);
+    expect(Math.abs(records[index].adjusted_n_m - adjN)).toBeLessThan(0.002);
+  });
+});
+
+test('a 5-leg traverse is entered on the keypad alone', async ({ page }) => {
+  await getField(page, 'Start E').tap();
+  const keypad = page.getByRole('group', { name: 'Keypad' });
+  // A rectangle of 40 by 30 with its north side in two legs, which closes 0.02 too far west.
+  for (const character of '0 0 0 30 90 15 90 25 180 30 270 40.02') {
+    await keypad
+      .getByRole('button', { name: KEY_NAMES[character] ?? character, exact: true })
+      .tap();
+  }
+  await expect(getField(page, 'Leg 5 Distance')).toBeInViewport({ ratio: 1 });
+  await expect(await calculateResult(page)).toContainText('1:7001, within 1:5000');
+});
+
+test('a half-typed 13th leg comes back after a reload', async ({ page }) => {
+  await pasteRows(page, 'Leg 1 Bearing', buildLegs(12));
+  await getField(page, 'Leg 12 Distance').press('Enter');
+  await page.keyboard.type('45°3');
+  await expectSaved(page);
+  await page.reload();
+  await expect(getField(page, 'Leg 13 Bearing')).toHaveValue('45°3');
+});
+
+test('row 201 is refused, and Calculate turns to the first error', async ({ page }) => {
+  await fillFields(page, { 'Start E': 0, 'Start N': 0 });
+  await pasteRows(page, 'Leg 1 Bearing', [...buildLegs(199), ['10.75', '5']]);
+  await clickButton(page, 'Add leg');
+  await expect(page.getByText('This table holds at most 200 legs')).toBeInViewport();
+  await clickButton(page, 'Calculate');
+  await expect(page.getByText('Minutes must be below 60')).toBeInViewport();
+});
+
+test('legs are converted, reordered, deleted and restored', async ({ page }) => {
+  await pasteRows(page, 'Leg 1 Bearing', [
+    ['45.3', '134,164'],
+    ['90', '20'],
+  ]);
+  await clickButton(page, '134.164');
+  await selectOption(page, 'Decimal');
+  await selectMenuItem(page, 'Actions for Leg 1', 'Move down');
+  await expect(getField(page, 'Leg 2 Bearing')).toHaveValue('45.5');
+  await selectMenuItem(page, 'Actions for Leg 2', 'Delete');
+  await expect(getField(page, 'Leg 2 Bearing')).toHaveCount(0);
+  await clickButton(page, 'Undo');
+  await expect(getField(page, 'Leg 2 Distance')).toHaveValue('134.164');
+});
+
+test('a calculation is duplicated, deleted and restored', async ({ page }) => {
+  await fillFields(page, { Title: 'Loop', 'Start E': '12.5' });
+  await selectMenuItem(page, 'Calculation menu', 'Duplicate');
+  await expect(getField(page, 'Title')).toHaveValue('Loop (copy)');
+  await selectMenuItem(page, 'Calculation menu', 'Delete');
+  await expect(page.getByText('Calculation deleted')).toBeVisible();
+  await expect(page.getByText('Loop (copy)')).toHaveCount(0);
+  await clickButton(page, 'Undo');
+  await clickRow(page, 'Loop (copy)');
+  await expect(getField(page, 'Start E')).toHaveValue('12.5');
+});
+
+test('a new tolerance makes a result stale, and a new unit does not move it', async ({ page }) => {
+  await fillFields(page, { 'Start E': '304.8', 'Start N': '0' });
+  await pasteRows(page, 'Leg 1 Bearing', [
+    [90, 100],
+    [270, 100.02],
+  ]);
+  await calculateResult(page);
+  await clickButton(page, 'Back');
+  await selectMenuItem(page, 'Project menu', 'Units and tolerances');
+  await fillFields(page, { 'Closure, 1 in': 20000 });
+  await selectOption(page, 'Int. foot');
+  await clickButton(page, 'Back');
+  await clickRow(page, 'Traverse 1');
+  await expect(getResult(page).getByText('Stale', { exact: true })).toBeVisible();
+  await expect(await calculateResult(page)).toContainText('1:10001, outside 1:20000');
+  const file = await captureDownload(page, () => clickButton(page, 'Export CSV'));
+  expect(parseCsvRecords(file.text)[0].adjusted_e_ft).toBe('1000.0000');
+});
+
+test('settings apply to new calculations only, and can bring back the system keyboard', async ({
+  page,
+}) => {
+  await fillFields(page, { 'Leg 1 Bearing': '45.3' });
+  await clickButton(page, 'Back');
+  await expect(page.getByRole('tablist')).toBeVisible();
+  await clickButton(page, 'Back');
+  await clickButton(page, 'Settings');
+  await selectOption(page, 'Decimal');
+  await page.getByRole('switch', { name: 'Use the system keyboard' }).click();
+  await clickButton(page, 'Back');
+  await clickRow(page, 'Road A');
+  await clickRow(page, 'Traverse 1');
+  await expect(page.getByText('45°30\'00"')).toBeVisible();
+  await clickButton(page, 'Back');
+  await openCalculator(page, 'Traverse');
+  await expect(page.getByRole('radio', { name: 'Decimal' })).toBeChecked();
+  await getField(page, 'Start E').tap();
+  await expect(page.getByRole('group', { name: 'Keypad' })).toHaveCount(0);
+});
