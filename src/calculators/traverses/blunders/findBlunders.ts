@@ -70,31 +70,6 @@ function describeDoubts(
   return doubts;
 }
 
-/** Names the value whose free change closes best. It has no edit, which would force the closure. */
-function suggestLikelyValue(search: BlunderSearch): Suggestion[] {
-  const [best] = [...search.suspects, ...(search.derivedSuspects ?? [])]
-    .flatMap((suspect) => {
-      const value = suspect.bestValue;
-      if (value === undefined || (suspect.kind === 'length' && value <= 0)) return [];
-      const trial = suspect.tryValue(value);
-      return trial
-        ? [{ suspect, value, trial, score: computeLikelihood(trial, search.legs.length) }]
-        : [];
-    })
-    .sort((first, second) => second.score - first.score);
-  if (!best) return [];
-  const { suspect, value, trial } = best;
-  const detail: Phrase = [
-    'No single typing error explains the misclosure, but this value fits it best. With ',
-    { kind: suspect.kind, value },
-    ' the ',
-    ...describeTrial(trial),
-    ...(search.isAccepted(trial) ? [] : [' That still fails, so there may be several errors.']),
-    ...describeDoubts(search, suspect, trial, []),
-  ];
-  return [{ title: `${suspect.label} is the most likely error`, detail, edits: [] }];
-}
-
 function suggestMissingLeg(search: BlunderSearch): Suggestion[] {
   const { missingLeg, closure, legs, legNoun, tableKey, draft } = search;
   if (
@@ -123,10 +98,38 @@ function suggestMissingLeg(search: BlunderSearch): Suggestion[] {
   ];
 }
 
+/** Names the value whose free change closes best, and the missing leg, in order of probability. */
+function suggestOtherCauses(search: BlunderSearch): Suggestion[] {
+  const [best] = [...search.suspects, ...(search.derivedSuspects ?? [])]
+    .flatMap((suspect) => {
+      const value = suspect.bestValue;
+      if (value === undefined || (suspect.kind === 'length' && value <= 0)) return [];
+      const trial = suspect.tryValue(value);
+      return trial
+        ? [{ suspect, value, trial, score: computeLikelihood(trial, search.legs.length) }]
+        : [];
+    })
+    .sort((first, second) => second.score - first.score);
+  const missingLegs = suggestMissingLeg(search);
+  if (!best) return missingLegs;
+  const { suspect, value, trial } = best;
+  const detail: Phrase = [
+    'No single typing error explains the misclosure, but this value fits it best. With ',
+    { kind: suspect.kind, value },
+    ' the ',
+    ...describeTrial(trial),
+    ...(search.isAccepted(trial) ? [] : [' That still fails, so there may be several errors.']),
+    ...describeDoubts(search, suspect, trial, []),
+  ];
+  // An edit would force the closure with a value that nobody measured.
+  const likelyValue = { title: `${suspect.label} is the most likely error`, detail, edits: [] };
+  return search.isAccepted(trial) ? [likelyValue, ...missingLegs] : [...missingLegs, likelyValue];
+}
+
 /** Entry errors that explain a failed closure, or else the most likely value and missing leg. */
 export function findBlunders(search: BlunderSearch): Suggestion[] {
   const proposals = findProposals(search);
-  if (proposals.length === 0) return [...suggestLikelyValue(search), ...suggestMissingLeg(search)];
+  if (proposals.length === 0) return suggestOtherCauses(search);
   return proposals.map((proposal) => {
     const { title, cause, trial, rowIndex, columnKey, text } = proposal;
     return {

@@ -20,6 +20,8 @@ const DENOMINATOR = `(?: one-|[ -])(${Object.keys(DENOMINATORS).join('|')})s?\\b
 const CARDINAL = `${DIGIT_WORD}(?:[ -]+(?:${DIGIT_WORD}|hundred\\b|thousand\\b))*`;
 const SPELLED_FRACTION = new RegExp(` and (a|${CARDINAL}?)${DENOMINATOR}`, 'g');
 const SPELLED_INTEGER = new RegExp(`\\b${CARDINAL}`, 'g');
+const FIGURE_FRACTION =
+  /(?<!\d)(?:(\d+)(?: and | +|-))?(\d+)\/(2|3|4|8|10|100|1000)(?:ths)?(?!\d)/g;
 const JOINING_AND = new RegExp(`\\b(hundred|thousand),? and (?=${DIGIT_WORD})`, 'g');
 
 function parseCardinal(words: string): number {
@@ -49,9 +51,7 @@ export function replaceNumberWords(text: string): string {
     .replace(SPELLED_INTEGER, (words) => `#${parseCardinal(words)}`)
     .replace(/#\d+(?:(?: and)? \d+\/\d+)? ?\((\d[\d.,/ ]*)['°"]?\)/g, '$1')
     .replace(/#(?=\d)/g, '')
-    .replace(
-      /(\d+)(?: and | +|-)(\d+)\/(2|3|4|8|10|100|1000)(?:ths)?(?!\d)/g,
-      (_, whole, numerator, denominator) =>
-        formatTrimmed(Number(whole) + numerator / denominator, 6),
+    .replace(FIGURE_FRACTION, (_, whole = 0, numerator, denominator) =>
+      formatTrimmed(Number(whole) + numerator / denominator, 6),
     );
 }

@@ -10,7 +10,8 @@ const OTHER_LENGTHS = new RegExp(
   [
     String.raw`L\d+ (?:wide|in width|(?:public |private )?(?:roadway|road|street|alley|lane|easement|strip))`,
     String.raw`L\d+ (?:distant |perpendicular )?(?:(?:north|south|east|west)[a-z]* )?(?:of|from|therefrom)\b`,
-    String.raw`(?:width of|\bat(?: a distance of)?) L\d+`,
+    String.raw`(?:width of|\bto an?) L\d+`,
+    String.raw`\bat(?: a distance of)? L\d+(?=.* L\d)`,
   ].join('|'),
   'g',
 );
@@ -19,11 +20,13 @@ const OTHER_BEARINGS =
 /** In order of preference. */
 const LENGTH_PATTERNS = [
   /(?:total (?:distance|length)|in all)(?: a(?: total)? distance)?(?: of)? [LN]\d+|L\d+ in all/,
+  /(?<!\bto an? .*)distance of L\d+/,
   /L\d+|(?:distance of|[BA]\d+) N\d+(?= ?(?:$|[.;"]|to\b|along\b))/,
 ];
 /** A cardinal direction that is the course, not part of a name such as "the north line". */
 const CARDINAL_COURSE =
   /(?:^|\b(?:then|thence|due|run|running|continue|continuing) )(north|east|south|west) (?![BAN]\d|line|side|of\b)|\b(north|east|south|west) (?:(?:for )?a distance of )?L\d|^(?:thence )?L\d+ (north|east|south|west)\b/;
+const TWO_COURSES = /B\d+.* B\d+ (?:a distance of )?L\d/;
 const DEFLECTION = /\b(?:deflect|turn)[a-z]* (?:[a-z]+ ){0,6}A\d+/;
 const CONTINUATION = /\btangent (?:to|with|thereto)\b|\b(?:same|last described) (?:course|bearing)/;
 
@@ -70,6 +73,8 @@ export function readLine(
     .replace(/ ?(?:\([^()]*\)|\[[^[\]]*\])/g, '')
     .replace(OTHER_BEARINGS, '')
     .replace(OTHER_LENGTHS, '');
+  // Reading one of two courses would hide the other.
+  if (TWO_COURSES.test(text)) return null;
   const bearing = readBearing(clause, text, entryBearing, format);
   const length = LENGTH_PATTERNS.map((pattern) => pattern.exec(text)?.[0]).find(Boolean);
   if (bearing === null || !length) return null;

@@ -4,7 +4,7 @@ const CURVE_START = String.raw`(?:[a-z]+erly\s+)?(?:(?:along|with|on)\s+(?:the\s
 const ITEM_START = String.raw`(?=${ITEM_NUMBER}(?:${BEARING_START}|${CURVE_START}))`;
 
 const THENCE = /(?=\bthen(?:ce)?\b)/i;
-const AFTER_SEMICOLON = new RegExp(String.raw`;\s*${ITEM_START}`, 'gi');
+const IN_SENTENCE = new RegExp(String.raw`(?:;\s*|(?:feet|['’]),?\s+(?=and\s))${ITEM_START}`, 'gi');
 const IN_LIST = new RegExp(String.raw`(?:[;:,]\s*|\s(?=and\s|\(\d))${ITEM_START}`, 'gi');
 const LIST_INTRODUCTION = /\b(?:courses|calls|bearings\s+and\s+distances)\b/i;
 /** A bearing after these words belongs to the curve before it. */
@@ -30,7 +30,7 @@ export function splitClauses(text: string): string[] {
   const isProse = THENCE.test(text);
   return (isProse ? text.split(THENCE) : splitAfter(text, /[;\n]\s*/g))
     .flatMap((part) =>
-      splitAfter(part, !isProse || LIST_INTRODUCTION.test(part) ? IN_LIST : AFTER_SEMICOLON),
+      splitAfter(part, !isProse || LIST_INTRODUCTION.test(part) ? IN_LIST : IN_SENTENCE),
     )
     .filter((part) => part !== '');
 }

@@ -18,6 +18,8 @@ const NUMBER = String.raw`\d+(?:\.\d+)?`;
 const QUADRANT_BEARING =
   /\b(north|south|n|s)[., ]*(\d[\d°'"dms.,: -]{0,30}?)[., ]*(east|west|e|w)(?![a-z])\.?/g;
 const ANGLE = new RegExp(`\\b${NUMBER}(?: gon\\b|°(?:,? ?\\d\\d?'(?:,? ?${NUMBER}")?)?)`, 'g');
+const DEGREE_FRACTION = /([½¼¾]|\d\/\d|half|quarters?|fourths?) ?(?=(?:east|west|e|w)\b)/g;
+const FEET_AND_INCHES = new RegExp(`(?<!\\d)(\\d+)'[ -]?(${NUMBER})"`, 'g');
 const LENGTH = /\b(\d+(?:[.,]\d+)?)[ -]*(us ft|ft|m|ch|lk|rd|yd|')(?![a-z])/g;
 
 const UNIT_WORDS: [pattern: string, replacement: string][] = [
@@ -47,8 +49,9 @@ const COMPOUND_UNITS = [
 ] as const;
 
 function normalizeProse(prose: string): string {
-  let text = replaceNumberWords(normalizeText(prose).toLowerCase())
+  let text = replaceNumberWords(normalizeText(prose).toLowerCase().replace(DEGREE_FRACTION, '$1° '))
     .replace(/(\d) \.(\d)/g, '$1.$2')
+    .replace(/([a-z]{2})(?=\d)/g, '$1 ')
     .replace(/(^|[ (])\.(?=\d)/g, '$10.');
   for (const [pattern, replacement] of UNIT_PATTERNS) text = text.replace(pattern, replacement);
   // "134,164 m" keeps its comma, so that the field asks which number is meant.
@@ -56,7 +59,7 @@ function normalizeProse(prose: string): string {
   for (const [major, minor, ratio] of COMPOUND_UNITS) {
     text = text.replace(
       new RegExp(
-        `(${NUMBER}) ${major},?(?: and)? (${NUMBER}) ${minor}\\b(?! (?:iron|pipe|rebar|rod|pin|dia))`,
+        `(?<!\\d)(${NUMBER}) ${major},?(?: and)? (${NUMBER}) ${minor}\\b(?! (?:iron|pipe|rebar|rod|pin|dia))`,
         'g',
       ),
       (_, majorCount, minorCount) =>
@@ -91,6 +94,10 @@ export function tokenizeClause(prose: string, format: EntryFormat): Clause {
       addToken('B', (from[0] + formatAngleParts(angle) + to[0]).toUpperCase()),
     )
     .replace(ANGLE, (angle) => addToken('A', formatAngleParts(angle)))
+    .replace(
+      FEET_AND_INCHES,
+      (_, feet, inches) => `${formatTrimmed(Number(feet) + inches / 12, 6)}'`,
+    )
     .replace(LENGTH, (_, digits: string, unit: string) =>
       addToken('L', formatLength(digits, unit, format)),
     )
