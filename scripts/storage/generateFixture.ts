@@ -1,4 +1,4 @@
-// Usage: npm run generate:fixture -- VERSION
+// Usage: npx tsx scripts/storage/generateFixture.ts VERSION
 // Writes the SQLite files and the backup of the current build to test/fixtures/storage.
 
 import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
