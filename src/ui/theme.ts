@@ -1,51 +1,9 @@
 import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 
-const LIGHT_COLORS = {
-  background: '#FFFFFF',
-  surface: '#F2F3F9',
-  rule: '#D9DBE8',
-  outline: '#7C8199',
-  text: '#0C0E1A',
-  mutedText: '#454A60',
-  accent: '#1E22C4',
-  onAccent: '#FFFFFF',
-  accentSurface: '#E7E8FD',
-  readout: '#14179B',
-  onReadout: '#FFFFFF',
-  onReadoutMuted: '#D3D6FF',
-  success: '#07521F',
-  successSurface: '#E1F6E6',
-  warning: '#673B00',
-  warningSurface: '#FFF0CC',
-  danger: '#93100F',
-  dangerSurface: '#FEE9E7',
-  scrim: '#0C0E1A99',
-};
+import { DARK_COLORS, LIGHT_COLORS, type Colors } from './colors';
 
-export type Colors = typeof LIGHT_COLORS;
+export type { Colors };
 export type ColorName = keyof Colors;
-
-const DARK_COLORS: Colors = {
-  background: '#0A0C14',
-  surface: '#181B29',
-  rule: '#2D3146',
-  outline: '#767C99',
-  text: '#F4F5FB',
-  mutedText: '#B7BBD0',
-  accent: '#B0B8FF',
-  onAccent: '#0A0C14',
-  accentSurface: '#1F2350',
-  readout: '#1B1F8C',
-  onReadout: '#FFFFFF',
-  onReadoutMuted: '#D3D6FF',
-  success: '#86E3A1',
-  successSurface: '#0D2A17',
-  warning: '#FFCE73',
-  warningSurface: '#31230A',
-  danger: '#FFB1AA',
-  dangerSurface: '#391312',
-  scrim: '#000000B3',
-};
 
 export interface Theme {
   isDark: boolean;

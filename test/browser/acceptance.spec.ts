@@ -106,7 +106,7 @@ test.describe(() => {
     await clickButton(page, 'Capture');
     await expect(page.getByText('334368.634')).toBeVisible();
     await clickButton(page, 'Capture');
-    await clickButton(page, 'Save point');
+    await clickButton(page, 'Save');
     await expect(page.getByRole('status').filter({ hasText: 'P1' })).toBeVisible();
     await expect(page.locator('canvas.maplibregl-canvas')).toBeVisible();
     await expect(page.getByText('Map unavailable')).toHaveCount(0);

@@ -103,7 +103,7 @@ test('acceptance check 12: offline', async () => {
   await pressButton('Capture');
   await expectText(/334368\.634/);
   await pressButton('Capture');
-  await pressButton('Save point');
+  await pressButton('Save');
   await waitFor(async () => expect((await store.getPoints('site')).all).toHaveLength(1));
   await expectText('P1');
 });

@@ -1,4 +1,4 @@
-import { DARK_THEME, LIGHT_THEME } from '@/ui/theme';
+import { DARK_COLORS, LIGHT_COLORS } from '@/ui/colors';
 
 /** WCAG 2 relative luminance of `#RRGGBB`. */
 function computeLuminance(color) {
@@ -23,9 +23,9 @@ const TEXT_BACKGROUNDS = {
 };
 
 test.each([
-  ['light', LIGHT_THEME],
-  ['dark', DARK_THEME],
-])('text in the %s theme has a contrast of 7:1', (_name, { colors }) => {
+  ['light', LIGHT_COLORS],
+  ['dark', DARK_COLORS],
+])('text in the %s theme has a contrast of 7:1', (_name, colors) => {
   const failingPairs = Object.entries(TEXT_BACKGROUNDS)
     .flatMap(([text, backgrounds]) => backgrounds.map((background) => [text, background]))
     .filter((pair) => {
