@@ -1,4 +1,4 @@
-import { act, fireEvent, renderHook, screen, waitFor } from '@testing-library/react-native';
+import { act, renderHook, screen, waitFor } from '@testing-library/react-native';
 import { onlineManager } from '@tanstack/react-query';
 
 import { DataProvider, useNotes, usePoints, useSettings } from '@/features/data';
@@ -16,14 +16,13 @@ import {
   RECORD_TIME,
 } from '../support/records';
 import { renderApp } from '../support/renderApp';
+import { pressButton } from '../support/screenSteps';
 
 const ROAD = buildProjectContents({
   project: buildProject({ id: 'road' }),
   points: buildPoints('road', 3),
 });
 const PLOT = buildProjectContents({ project: buildProject({ id: 'plot', name: 'Plot 5' }) });
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 async function createServices(projects) {
   const services = createFakeServices();
