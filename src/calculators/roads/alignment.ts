@@ -108,7 +108,7 @@ export const alignmentCalculator = defineCalculator({
         { chainage: '0', level: '42.5' },
         { chainage: '250', level: '50', length: '100' },
         { chainage: '550', level: '44', length: '120' },
-        { chainage: '760', level: '46.1' },
+        { chainage: '740', level: '45.9' },
       ],
     },
   },

@@ -35,7 +35,7 @@ const FIELDS = {
   from: { kind: 'chainage', label: 'From chainage', isOptional: true, section },
   to: { kind: 'chainage', label: 'To chainage', isOptional: true, section },
   ...DESIGN_LEVEL_FIELDS,
-  hasEquations: ZONE_TOGGLE_FIELD,
+  hasEquations: { ...ZONE_TOGGLE_FIELD, visibleWhen: { centreline: ['alignment'] } },
   fromZone: { ...ZONE_FIELD, label: 'From zone', section: ZONE_TOGGLE_FIELD.section },
   toZone: { ...ZONE_FIELD, label: 'To zone', section: ZONE_TOGGLE_FIELD.section },
 } as const satisfies Fields;

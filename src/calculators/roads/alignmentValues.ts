@@ -14,7 +14,7 @@ export function describeAlignment(
 ): ReportValue[] {
   return [
     createValue('centreline', 'Centreline', 'text', name),
-    createValue('distance_basis', 'Distances', 'text', scaleFactor === 1 ? 'grid' : 'ground'),
+    createValue('distance_basis', 'Distances', 'text', scaleFactor === 1 ? 'unscaled' : 'ground'),
     createValue('scale_factor', 'Factor applied', 'factor', scaleFactor),
   ];
 }

@@ -10,7 +10,7 @@ export const EARTHWORKS_FIELDS = {
   cutSlope: {
     kind: 'number',
     label: 'Cut slope, 1 in',
-    hint: '2 is 2 across for 1 up. 0 is vertical.',
+    hint: 'Distance across for 1 up. Enter 0 for a vertical face.',
     sign: 'nonNegative',
   },
   fillSlope: { kind: 'number', label: 'Fill slope, 1 in', sign: 'nonNegative' },
@@ -59,8 +59,8 @@ export const CROSS_SECTION_FIELDS = {
     columns: {
       chainage: { kind: 'chainage', label: 'Chainage', isOptional: true },
       offset: { kind: 'length', label: 'Offset' },
-      level: { kind: 'length', label: 'Ground level' },
-      formationLevel: { kind: 'length', label: 'Formation level', isOptional: true },
+      level: { kind: 'length', label: 'Ground' },
+      formationLevel: { kind: 'length', label: 'Formation', isOptional: true },
       zone: ZONE_FIELD,
     },
   },

@@ -150,7 +150,7 @@ describe('alignment writer', () => {
     expect(name).toBe('Rue "A" <Ø> &  B');
     expect(outcome).toMatchObject({ warnings: [] });
     const [original, copy] = [road.content, getValue(outcome)].map(createCentreline);
-    for (let distance = 5; distance < 760; distance += 25) {
+    for (let distance = 5; distance < 735; distance += 25) {
       const expected = original.computePosition(distance);
       const actual = copy.projectPoint(expected);
       expect(actual.offset).toBeCloseTo(0, 6);
