@@ -9,8 +9,7 @@ import { buildFileName } from '@/formats/fileName';
 import type { Calculation } from '@/model/calculation';
 import type { Project } from '@/model/project';
 import type { Settings } from '@/model/settings';
-import { buildCalculationSheet } from '@/reports/sheet/calculationSheet';
-import { buildProjectSheets, type ReportContents } from '@/reports/sheet/projectSheet';
+import type { ReportContents } from '@/reports/sheet/projectSheet';
 import type { Sheet } from '@/reports/sheet/sheet';
 import type { SheetContext } from '@/reports/sheet/sheetContext';
 import type { DeviceServices, OutputFile } from '@/services/device';
@@ -22,13 +21,15 @@ export interface PdfRequest {
   jobOptions?: JobOptions;
 }
 
+type PdfModule = typeof import('@/reports/pdf');
+
 async function createPdfFile(
   type: string,
-  buildSheets: (context: SheetContext, time: number) => Sheet[],
+  buildSheets: (pdf: PdfModule, context: SheetContext, time: number) => Sheet[],
   { project, settings, readAsset, jobOptions }: PdfRequest,
 ): Promise<OutputFile> {
-  const [{ renderPdf }, grid, regular, bold] = await Promise.all([
-    import('@/reports/pdf/renderPdf'),
+  const [pdf, grid, regular, bold] = await Promise.all([
+    import('@/reports/pdf'),
     loadProjectGrid(project.georeference),
     readAsset(FiraSans_400Regular),
     readAsset(FiraSans_600SemiBold),
@@ -45,7 +46,11 @@ async function createPdfFile(
   return {
     name: buildFileName({ projectName, type, time, extension: 'pdf' }),
     mimeType: 'application/pdf',
-    content: await renderPdf(buildSheets({ project, grid, format }, time), options, jobOptions),
+    content: await pdf.renderPdf(
+      buildSheets(pdf, { project, grid, format }, time),
+      options,
+      jobOptions,
+    ),
   };
 }
 
@@ -59,7 +64,7 @@ export async function createCalculationPdf(
   const definition = requireValue(findCalculator(type), `Calculator ${type}`);
   return createPdfFile(
     type,
-    (context) => [buildCalculationSheet(calculation, definition, context)],
+    (pdf, context) => [pdf.buildCalculationSheet(calculation, definition, context)],
     request,
   );
 }
@@ -71,7 +76,7 @@ export function createProjectPdf(
 ): Promise<OutputFile> {
   return createPdfFile(
     'report',
-    (context, time) => buildProjectSheets(contents, context, time),
+    (pdf, context, time) => pdf.buildProjectSheets(contents, context, time),
     request,
   );
 }

@@ -46,7 +46,7 @@ export function PlanScreen(): ReactElement {
       isFullBleed
     >
       {/* From iOS 26 a swipe anywhere goes back, which would end every drag to the right. */}
-      <Stack.Screen options={{ gestureEnabled: false }} />
+      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       <View style={{ flex: 1, flexDirection: isWide ? 'row' : 'column' }}>
         <PlanView
           selection={selection}

@@ -54,7 +54,10 @@ export function writeTitle(flow: PageFlow, { title, titleBlock }: Sheet): void {
   flow.writeText(title, SHEET_TEXT.title);
   flow.y += BLOCK_GAP / 2;
   for (const cells of titleBlock) {
-    flow.y += drawCells(flow, flow.page, cells, { y: flow.y, fractions: TITLE_BLOCK_FRACTIONS });
+    flow.y += drawCells(flow, flow.page, cells, {
+      y: flow.y,
+      fractions: cells.length === 1 ? [1] : TITLE_BLOCK_FRACTIONS,
+    });
   }
   flow.y += BLOCK_GAP;
 }

@@ -10,6 +10,7 @@ import {
   setTextMatrix,
   showText,
   type PDFName,
+  type PDFOperator,
   type PDFPage,
   type RGB,
 } from '@cantoo/pdf-lib';
@@ -68,24 +69,19 @@ export class SheetPage {
   }
 
   drawText(style: TextStyle, runs: readonly TextRun[]): void {
-    const font = selectFont(this.fonts, style);
-    this.page.pushOperators(
-      beginText(),
-      setFillingColor(resolveColor(style.color)),
-      setFontAndSize(this.fontKeys[style.isBold ? 'bold' : 'regular'], style.fontSize),
-    );
-    for (const { text, x, y, alignment = 'left', rotation = 0 } of runs) {
-      if (text === '') continue;
-      const { sin, cos } = computeSinCos(rotation);
-      const shift = font.measureText(text, style.fontSize) * ALIGNMENT_FRACTIONS[alignment];
-      const startX = roundOperand(x - shift * cos);
-      const startY = roundOperand(this.height - y + shift * sin);
-      this.page.pushOperators(
-        setTextMatrix(cos, -sin, sin, cos, startX, startY),
-        showText(font.encodeText(text)),
-      );
-    }
-    this.page.pushOperators(endText());
+    for (const operator of this.createTextOperators(style, runs)) this.page.pushOperators(operator);
+  }
+
+  /**
+   * Draws over the rest of the page, in a stream that is compressed at once. pdf-lib otherwise
+   * holds every operator as objects until the file is saved: hundreds of MB for 50,000 rows.
+   */
+  drawCompressedText(style: TextStyle, runs: readonly TextRun[]): void {
+    const { context } = this.page.doc;
+    const bytes = context
+      .contentStream(this.createTextOperators(style, runs))
+      .getUnencodedContents();
+    this.page.node.addContentStream(context.register(context.flateStream(bytes)));
   }
 
   /** `scale` is the number of points in one unit of the path. */
@@ -110,5 +106,26 @@ export class SheetPage {
         { text, x: origin.x + x * scale, y: origin.y + y * scale, alignment: 'centre', rotation },
       ]);
     }
+  }
+
+  private createTextOperators(style: TextStyle, runs: readonly TextRun[]): PDFOperator[] {
+    const font = selectFont(this.fonts, style);
+    const operators = [
+      beginText(),
+      setFillingColor(resolveColor(style.color)),
+      setFontAndSize(this.fontKeys[style.isBold ? 'bold' : 'regular'], style.fontSize),
+    ];
+    for (const { text, x, y, alignment = 'left', rotation = 0 } of runs) {
+      if (text === '') continue;
+      const { sin, cos } = computeSinCos(rotation);
+      const shift = font.measureText(text, style.fontSize) * ALIGNMENT_FRACTIONS[alignment];
+      const startX = roundOperand(x - shift * cos);
+      const startY = roundOperand(this.height - y + shift * sin);
+      operators.push(
+        setTextMatrix(cos, -sin, sin, cos, startX, startY),
+        showText(font.encodeText(text)),
+      );
+    }
+    return [...operators, endText()];
   }
 }

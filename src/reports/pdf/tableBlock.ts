@@ -24,7 +24,8 @@ const ROW_PADDING = 1.6;
 const WIDTH_TOLERANCE = 0.01;
 /** A row of more lines than this can be split between pages. */
 const MAX_UNBROKEN_LINE_COUNT = 12;
-const MIN_ROWS_UNDER_HEADER = 3;
+/** A table starts where this many rows fit, so a short one is never split. */
+const MIN_ROWS_UNDER_HEADER = 8;
 const ROWS_PER_STEP = 25;
 /** The fraction of the job that formats and measures the cells. */
 const FORMATTING_SHARE = 0.3;
@@ -88,7 +89,7 @@ function* writeRows(
   let runs: TextRun[] = [];
   let ruleData = '';
   const flushPage = (): void => {
-    flow.page.drawText(style, runs);
+    flow.page.drawCompressedText(style, runs);
     if (ruleData) flow.page.drawPath({ data: ruleData, stroke: 'grid', strokeWidth: 0.5 });
     [runs, ruleData] = [[], ''];
   };

@@ -87,7 +87,10 @@ export function buildCalculationSheet(
   return {
     subject: `Computation sheet: ${definition.label}`,
     title: calculation.title.trim() || definition.label,
-    titleBlock: buildTitleBlock(context, calculation.updatedAt),
+    titleBlock: [
+      ...buildTitleBlock(context, calculation.updatedAt),
+      [{ label: 'Method', text: report.method }],
+    ],
     blocks: [
       ...createSection('Result', buildResultBlocks(report, format)),
       ...buildSketchBlocks(report.sketches.slice(0, 1)),
@@ -102,7 +105,6 @@ export function buildCalculationSheet(
       ...report.passages.flatMap(({ title, text }) =>
         createSection(title, [{ type: 'paragraph', text: formatRichText(text, format) }]),
       ),
-      ...createSection('Method', [{ type: 'paragraph', text: report.method }]),
     ],
   };
 }

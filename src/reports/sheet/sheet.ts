@@ -42,7 +42,7 @@ export interface Sheet {
   /** For example "Computation sheet: Traverse". */
   subject: string;
   title: string;
-  /** The cells of the title block, by row. */
+  /** The rows of the title block, each of one or two cells. */
   titleBlock: LabelledText[][];
   blocks: Block[];
 }

@@ -1,0 +1,22 @@
+import { METRIC_UNITS } from '@/quantities/units';
+import type { Report } from '@/reports/report';
+
+export const METRIC_DISPLAY_FORMAT = { ...METRIC_UNITS, decimals: 3 };
+
+/** An empty report unless `values` says otherwise. */
+export function buildReport(values: Partial<Report> = {}): Report {
+  return {
+    headline: [],
+    values: [],
+    checks: [],
+    warnings: [],
+    suggestions: [],
+    sketches: [],
+    tables: [],
+    passages: [],
+    points: [],
+    levels: [],
+    method: 'By inspection.',
+    ...values,
+  };
+}
