@@ -25,6 +25,7 @@ export function getSiteCoords(east, north, altitude = 52) {
  */
 export function buildSite(capture = {}) {
   const project = buildProject({
+    id: 'site',
     name: 'Harbour Street depot',
     georeference: { system: { kind: 'utm', zone: { number: 56, hemisphere: 'S' } } },
     capture: {

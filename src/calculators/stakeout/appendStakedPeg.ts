@@ -19,6 +19,8 @@ export interface StakedPeg {
   chainage: number | null;
   offset: number | null;
   comparesLevel: boolean;
+  /** A shot on a surface has a design level but no design position. */
+  isLevelOnly: boolean;
 }
 
 /** The report reads neither the closure tolerances nor the scale factor. */
@@ -66,6 +68,7 @@ function createPegRow(peg: StakedPeg, format: EntryFormat): DraftRow {
     chainage,
     offset,
     comparesLevel: peg.comparesLevel,
+    isLevelOnly: peg.isLevelOnly,
   });
   if ('pointId' in design) row.cells.design = createLinkedPoint(design, format);
   row.cells.staked = createLinkedPoint(peg.staked, format);

@@ -1,18 +1,19 @@
 import { createSuccess } from '@/domain/outcome';
 import { computeDeviation, isWithinTolerance, type Deviation } from '@/domain/stakeout/deviation';
-import type { Cell, Check, Column, ReportTable } from '@/reports/report';
+import type { Cell, Check, Column, ReportTable, ReportValue } from '@/reports/report';
 import type { Shape } from '@/reports/sketch';
 
 import { defineCalculator } from '../core/definition';
 import type { Fields, InputOf } from '../core/fields';
 
 export const AS_STAKED_FIELDS = {
-  tolerance: { kind: 'length', label: 'Position tolerance', sign: 'positive' },
+  tolerance: { kind: 'length', label: 'Tolerance', sign: 'positive' },
   levelTolerance: { kind: 'length', label: 'Level tolerance', sign: 'positive', isOptional: true },
   pegs: {
     kind: 'table',
     label: 'Pegs',
     hint: 'Stakeout adds a row each time you store a point as staked.',
+    section: 'Pegs and their coordinates',
     rowLabel: 'Peg',
     minRows: 1,
     maxRows: 200,
@@ -22,12 +23,17 @@ export const AS_STAKED_FIELDS = {
       chainage: { kind: 'chainage', label: 'Chainage', isOptional: true },
       offset: { kind: 'length', label: 'Offset', isOptional: true },
       comparesLevel: { kind: 'toggle', label: 'Cut or fill', defaultValue: true },
+      isLevelOnly: { kind: 'toggle', label: 'Level only' },
     },
   },
 } as const satisfies Fields;
 
 type Peg = InputOf<typeof AS_STAKED_FIELDS>['pegs'][number] &
-  Deviation & { name: string; isPassed: boolean };
+  Record<keyof Deviation, number | null> & {
+    name: string;
+    /** Null when neither the position nor the level can be tested. */
+    isPassed: boolean | null;
+  };
 
 type PegColumn = [column: Column, getCell: (peg: Peg) => Cell];
 
@@ -43,7 +49,9 @@ function defineColumn(
 const PEG_COLUMNS = [
   defineColumn('design_point', 'Peg', 'text', (peg) => peg.name),
   defineColumn('difference', 'Off by', 'length', (peg) => peg.distance),
-  defineColumn('result', 'Result', 'text', (peg) => (peg.isPassed ? 'pass' : 'fail')),
+  defineColumn('result', 'Result', 'text', (peg) =>
+    peg.isPassed === null ? null : peg.isPassed ? 'pass' : 'fail',
+  ),
   defineColumn('cut', 'Cut', 'length', ({ deltaZ }) =>
     deltaZ !== null && deltaZ >= 0 ? deltaZ : null,
   ),
@@ -77,21 +85,35 @@ function buildPegTable(pegs: Peg[]): ReportTable {
   };
 }
 
-function buildCheck(key: string, label: string, differences: number[], tolerance: number): Check {
+/** One check, or none without `differences`. */
+function buildChecks(
+  key: string,
+  label: string,
+  differences: number[],
+  tolerance: number,
+): Check[] {
+  if (differences.length === 0) return [];
   const passCount = differences.filter((value) => isWithinTolerance(value, tolerance)).length;
-  return {
-    key,
-    label,
-    isPassed: passCount === differences.length,
-    detail: [`${passCount} of ${differences.length} within `, { kind: 'length', value: tolerance }],
-  };
+  const isPassed = passCount === differences.length;
+  const countText = `${passCount} of ${differences.length} within `;
+  return [{ key, label, isPassed, detail: [countText, { kind: 'length', value: tolerance }] }];
+}
+
+function summarizeDistances(distances: number[]): ReportValue[] {
+  if (distances.length === 0) return [];
+  const maximum = Math.max(...distances);
+  const rootMeanSquare = Math.hypot(...distances) / Math.sqrt(distances.length);
+  return [
+    { key: 'max_difference', label: 'Largest difference in plan', kind: 'length', value: maximum },
+    { key: 'rms_difference', label: 'RMS difference', kind: 'length', value: rootMeanSquare },
+  ];
 }
 
 function buildShapes({ design, staked, name, isPassed }: Peg): Shape[] {
   const vertices = [design, staked].map(({ e, n }) => ({ e, n }));
   return [
     { type: 'path', role: 'error', vertices, isClosed: false },
-    { type: 'marker', role: isPassed ? 'result' : 'error', ...vertices[1], label: name },
+    { type: 'marker', role: isPassed === false ? 'error' : 'result', ...vertices[1], label: name },
   ];
 }
 
@@ -106,15 +128,22 @@ export const asStakedCalculator = defineCalculator({
     const pegs = rows.map((row, index): Peg => {
       const staked = row.comparesLevel ? row.staked : { ...row.staked, z: null };
       const deviation = computeDeviation(row.design, staked);
+      const name = row.design.name || String(index + 1);
+      if (row.isLevelOnly) {
+        const { deltaZ } = deviation;
+        const isPassed =
+          deltaZ === null ? null : isWithinTolerance(deltaZ, levelTolerance ?? tolerance);
+        return { ...row, name, deltaE: null, deltaN: null, distance: null, deltaZ, isPassed };
+      }
       const isPassed =
         isWithinTolerance(deviation.distance, tolerance) &&
         isWithinTolerance(deviation.deltaZ ?? 0, levelTolerance ?? Infinity);
-      return { ...row, ...deviation, name: row.design.name || String(index + 1), isPassed };
+      return { ...row, ...deviation, name, isPassed };
     });
     const warnings = [
       {
         code: 'accuracyExceedsTolerance',
-        subject: 'GPS accuracy was worse than the position tolerance',
+        subject: 'GPS accuracy was worse than the tolerance',
         count: pegs.filter((peg) => (peg.staked.sigma ?? 0) > tolerance).length,
       },
       {
@@ -129,22 +158,21 @@ export const asStakedCalculator = defineCalculator({
   },
 
   buildReport(pegs, { tolerance, levelTolerance }) {
-    const distances = pegs.map((peg) => peg.distance);
-    const levelDifferences = pegs.flatMap((peg) => peg.deltaZ ?? []);
-    const checks = [buildCheck('position_check', 'Position', distances, tolerance)];
-    if (levelTolerance !== null && levelDifferences.length > 0) {
-      checks.push(buildCheck('level_check', 'Level', levelDifferences, levelTolerance));
-    }
-    const maxDistance = Math.max(...distances);
-    const rmsDistance = Math.hypot(...distances) / Math.sqrt(pegs.length);
+    const distances = pegs.flatMap((peg) => peg.distance ?? []);
+    const levelDifferences = pegs
+      .filter((peg) => peg.isLevelOnly || levelTolerance !== null)
+      .flatMap((peg) => peg.deltaZ ?? []);
+    const checks = [
+      ...buildChecks('position_check', 'Position', distances, tolerance),
+      ...buildChecks('level_check', 'Level', levelDifferences, levelTolerance ?? tolerance),
+    ];
+    const statistics = summarizeDistances(distances);
     return {
       headline: [
-        { key: 'max_difference', label: 'Largest difference', kind: 'length', value: maxDistance },
+        ...statistics.slice(0, 1),
         { key: 'peg_count', label: 'Pegs staked', kind: 'count', value: pegs.length },
       ],
-      values: [
-        { key: 'rms_difference', label: 'RMS difference', kind: 'length', value: rmsDistance },
-      ],
+      values: statistics.slice(1),
       checks,
       sketches: [
         { title: 'Staked pegs', frame: { type: 'project' }, shapes: pegs.flatMap(buildShapes) },

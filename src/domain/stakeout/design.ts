@@ -39,7 +39,7 @@ export interface StakeSolution {
   linePosition: LinePosition | null;
 }
 
-export function computePegPoint(
+function computePegPoint(
   { line, offset, crossfall }: LineDesign,
   station: LineStation,
 ): SpatialPoint {
@@ -57,6 +57,13 @@ function locateOnLine(line: StakeLine, position: PlanePoint): LinePosition {
   return { station, offset: (side * computeDistance(station, position)) / line.scaleFactor };
 }
 
+/** The target of a design that does not depend on the pole's position; otherwise null. */
+export function findFixedTarget(design: StakeDesign): SpatialPoint | null {
+  if (design.kind === 'point') return design.point;
+  if (design.kind === 'surface' || design.distance === null) return null;
+  return computePegPoint(design, design.line.computeStation(design.distance));
+}
+
 export function solveDesign(design: StakeDesign, position: PlanePoint): StakeSolution {
   switch (design.kind) {
     case 'point':
@@ -67,10 +74,9 @@ export function solveDesign(design: StakeDesign, position: PlanePoint): StakeSol
       return { target, linePosition: null };
     }
     case 'line': {
-      const { line, distance } = design;
-      const linePosition = locateOnLine(line, position);
-      const station = distance === null ? linePosition.station : line.computeStation(distance);
-      return { target: computePegPoint(design, station), linePosition };
+      const linePosition = locateOnLine(design.line, position);
+      const target = findFixedTarget(design) ?? computePegPoint(design, linePosition.station);
+      return { target, linePosition };
     }
   }
 }

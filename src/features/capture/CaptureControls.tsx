@@ -19,7 +19,7 @@ import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { Toggle } from '@/ui/Toggle';
 
-import { CapturedPointsSheet } from './CapturedPointsSheet';
+import { CapturedPointsSheet } from './CapturedPoints';
 import { CodeChoice } from './CodeChoice';
 import { planObservedPoint, reduceShot, type PointLabel, type Shot } from './observedPoint';
 import { PointNameSheet } from './PointNameSheet';
@@ -75,6 +75,7 @@ export function CaptureControls({ points }: { points: PointList }): ReactElement
 
   const history = useMemo(() => readCaptureHistory(points), [points]);
   const nextLabel: PointLabel = { name: history.nextName, code: history.lastCode, ...chosenLabel };
+  if (points.findByName(nextLabel.name)) nextLabel.name = history.nextName;
   const recentCodes = [...new Set([nextLabel.code ?? [], history.recentCodes].flat())];
 
   async function savePoint(observation: Observation, label: PointLabel): Promise<boolean> {
@@ -83,8 +84,8 @@ export function CaptureControls({ points }: { points: PointList }): ReactElement
       { undoMessage: `Captured ${label.name}${label.code ? ` · ${label.code}` : ''}` },
     );
     haptics.playFeedback(isSaved ? 'success' : 'error');
-    // A label chosen while the write was in progress is for the next point, and stays.
-    if (isSaved) setChosenLabel((current) => (current === chosenLabel ? {} : current));
+    // The label is kept so that Undo offers it again, unless another was chosen during the write.
+    if (isSaved) setChosenLabel((current) => (current === chosenLabel ? label : current));
     return isSaved;
   }
 
@@ -181,9 +182,7 @@ export function CaptureControls({ points }: { points: PointList }): ReactElement
           onClose={closeSheet}
         />
       )}
-      {openSheet === 'points' && (
-        <CapturedPointsSheet points={points} recentCodes={recentCodes} onClose={closeSheet} />
-      )}
+      {openSheet === 'points' && <CapturedPointsSheet points={points} onClose={closeSheet} />}
     </>
   );
 }

@@ -9,8 +9,10 @@ import { QueryFallbackScreen } from '@/features/shell/MessageScreen';
 import { IconButton } from '@/ui/Button';
 import { showToast } from '@/ui/overlay/toast';
 import { Screen } from '@/ui/Screen';
+import { useIsWideLayout } from '@/ui/theme';
 
 import { CaptureControls } from './CaptureControls';
+import { RecentPoints } from './CapturedPoints';
 import { CaptureMenu } from './CaptureMenu';
 import { FieldLayout } from './FieldLayout';
 import { LiveMap } from './LiveMap';
@@ -19,6 +21,7 @@ import { usePointsCsvExport } from './usePointsCsvExport';
 
 export function CaptureScreen(): ReactElement {
   const store = useStore();
+  const isWide = useIsWideLayout();
   const { id: projectId, name: projectName } = useCurrentProject();
   const format = useDisplayFormat();
   const pointsQuery = usePoints(projectId);
@@ -60,6 +63,7 @@ export function CaptureScreen(): ReactElement {
     >
       <FieldLayout view={<LiveMap onPointPress={showPoint} />}>
         <PositionReadout />
+        {isWide && <RecentPoints points={points} />}
       </FieldLayout>
     </Screen>
   );

@@ -15,10 +15,12 @@ export interface DeviationResult {
   observation: Observation;
   /** The labels of a level above and of a level below the design. */
   levelLabels: readonly [string, string];
+  /** The design has no position, so the tolerance applies to the level. */
+  isLevelOnly?: boolean;
 }
 
 export function describeDeviation(
-  { deviation, observation, levelLabels }: DeviationResult,
+  { deviation, observation, levelLabels, isLevelOnly }: DeviationResult,
   format: DisplayFormat,
 ): { headline: LabelledValue[]; details: LabelledValue[] } {
   const describeLength = (label: string, value: number): LabelledValue => ({
@@ -30,13 +32,15 @@ export function describeDeviation(
   const accuracy = observation.horizontalAccuracy;
   return {
     headline: [
-      describeLength('Off by', distance),
+      ...(isLevelOnly ? [] : [describeLength('Off by', distance)]),
       ...(deltaZ === null
         ? []
         : [describeLength(levelLabels[deltaZ < 0 ? 1 : 0], Math.abs(deltaZ))]),
     ],
     details: [
-      ...orderAxes(format.axisOrder, describeLength('ΔE', deltaE), describeLength('ΔN', deltaN)),
+      ...(isLevelOnly
+        ? []
+        : orderAxes(format.axisOrder, describeLength('ΔE', deltaE), describeLength('ΔN', deltaN))),
       describeLength('Pole height', observation.poleHeight),
       {
         label: 'GPS accuracy',
@@ -51,7 +55,13 @@ export function DeviationSummary(result: DeviationResult): ReactElement {
   const { stakeTolerance } = useCurrentProject().capture;
   const format = useDisplayFormat();
   const { headline, details } = describeDeviation(result, format);
-  const isPassed = isWithinTolerance(result.deviation.distance, stakeTolerance);
+  const difference = result.isLevelOnly ? result.deviation.deltaZ : result.deviation.distance;
+  if (difference === null) {
+    return (
+      <Notice status="warning" message="Without a calibrated height there is no cut or fill." />
+    );
+  }
+  const isPassed = isWithinTolerance(difference, stakeTolerance);
   const isConclusive = isAccuracyWithin(result.observation.horizontalAccuracy, stakeTolerance);
   const toleranceText = formatQuantity({ kind: 'length', value: stakeTolerance }, format);
   return (

@@ -16,6 +16,13 @@ interface FieldLayoutProps {
   children: ReactNode;
 }
 
+/** Below this window height, in dp, full-size numerals leave too little room for the dial. */
+const MIN_FULL_SIZE_HEIGHT = 700;
+
+export function useIsShortWindow(): boolean {
+  return useWindowDimensions().height < MIN_FULL_SIZE_HEIGHT;
+}
+
 /** The body of capture and stakeout. It keeps the screen awake. */
 export function FieldLayout({ view, children }: FieldLayoutProps): ReactElement {
   useScreenAwake();
@@ -56,5 +63,5 @@ const useStyles = createStyleHook((colors) => ({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
-  view: { flex: 1, minHeight: 160 },
+  view: { flex: 1, minHeight: 136 },
 }));

@@ -37,7 +37,7 @@ function describeFix(
   const value = formatAccuracy(accuracy, units);
   if (isRefused) return { status: 'danger', label: `Over limit ${value}` };
   return isAccuracyWithin(accuracy, POOR_ACCURACY_THRESHOLD)
-    ? { status: 'success', label: `Accuracy ${value}` }
+    ? { status: 'success', label: `GPS ${value}` }
     : { status: 'warning', label: `Poor accuracy ${value}` };
 }
 

@@ -9,7 +9,7 @@ import { FONTS, useTheme } from '@/ui/theme';
 /** Lengths in this file are units of the 300 × 300 view box, whose origin is the centre. */
 const RIM_RADIUS = 134;
 const FACE_RADIUS = 116;
-const ARROW_PATH = 'M0 -92 L60 66 L0 34 L-60 66 Z';
+const ARROW_PATH = 'M0 -98 L46 76 L0 46 L-46 76 Z';
 const CROSS_PATH = `M0 ${-FACE_RADIUS} V${FACE_RADIUS} M${-FACE_RADIUS} 0 H${FACE_RADIUS}`;
 const TICK_PATH = Array.from({ length: 36 }, (_, index) => {
   const { sin, cos } = computeSinCos(index * 10);
@@ -163,4 +163,4 @@ export function GuidanceDial({ guidance, heading, bullseye }: GuidanceDialProps)
   );
 }
 
-const styles = StyleSheet.create({ frame: { flex: 1 } });
+const styles = StyleSheet.create({ frame: { flex: 1, minHeight: 120 } });

@@ -7,6 +7,7 @@ import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useIsShortWindow } from '@/features/capture/FieldLayout';
 import { LivePanel, LiveValue } from '@/features/capture/LivePanel';
 import { useDisplayFormat } from '@/features/projects/currentProject';
 import { METRES_PER_UNIT } from '@/quantities/units';
@@ -24,6 +25,8 @@ interface CellProps extends Partial<Pick<ComponentProps<typeof LiveValue>, 'kind
   /** Drops decimals from a long move, where they would only flicker and crowd the line. */
   isMove?: boolean;
 }
+
+const MAX_MOVE_DIGIT_COUNT = 5;
 
 type Heading = Pick<CellProps, 'label' | 'icon'>;
 
@@ -57,8 +60,18 @@ function describeSigned(key: keyof typeof SIGNED_HEADINGS, value: number | null)
   return { ...SIGNED_HEADINGS[key][value < 0 ? 1 : 0], value: Math.abs(value) };
 }
 
-function Cell({ label, icon, kind = 'length', variant, value, isMove }: CellProps): ReactElement {
+const SHORT_WINDOW_VARIANTS = { readout: 'title', title: 'heading', heading: 'heading' } as const;
+
+function Cell({
+  label,
+  icon,
+  kind = 'length',
+  variant = 'title',
+  value,
+  isMove,
+}: CellProps): ReactElement {
   const { lengthUnit, decimals } = useDisplayFormat();
+  const isShort = useIsShortWindow();
   const digitCount = ((value ?? 0) / METRES_PER_UNIT[lengthUnit]).toFixed(0).length;
   return (
     <Column accessible testID={`guidance-${label}`} gap="none" style={styles.cell}>
@@ -70,9 +83,11 @@ function Cell({ label, icon, kind = 'length', variant, value, isMove }: CellProp
       </Row>
       <LiveValue
         kind={kind}
-        variant={variant}
+        variant={isShort ? SHORT_WINDOW_VARIANTS[variant] : variant}
         value={value}
-        decimals={isMove ? Math.max(0, Math.min(decimals, 4 - digitCount)) : decimals}
+        decimals={
+          isMove ? Math.max(0, Math.min(decimals, MAX_MOVE_DIGIT_COUNT - digitCount)) : decimals
+        }
       />
     </Column>
   );
@@ -139,5 +154,5 @@ export function GuidanceReadout({
 
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start' },
-  cell: { flexGrow: 1, minWidth: '48%' },
+  cell: { flexGrow: 1, minWidth: '46%' },
 });

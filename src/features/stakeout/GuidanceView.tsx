@@ -7,12 +7,13 @@ import { StyleSheet } from 'react-native';
 import { isAccuracyWithin } from '@/domain/gnss/fix';
 import { isWithinTolerance } from '@/domain/stakeout/deviation';
 import { selectBullseyeRange } from '@/domain/stakeout/guidance';
+import { useIsShortWindow } from '@/features/capture/FieldLayout';
 import { useCaptureSettingsWriter } from '@/features/capture/useCaptureSettingsWriter';
 import { useCurrentProject, useEntryFormat } from '@/features/projects/currentProject';
 import { describeEntry } from '@/quantities/formatEntry';
 import { METRES_PER_UNIT } from '@/quantities/units';
 import { Button } from '@/ui/Button';
-import { Column, Row } from '@/ui/layout';
+import { Column } from '@/ui/layout';
 import { MenuSheet } from '@/ui/MenuSheet';
 import { Badge } from '@/ui/Notice';
 import { Text } from '@/ui/Text';
@@ -63,6 +64,7 @@ export function GuidanceView({ state }: { state: StakeState }): ReactElement {
   const { position, direction, solution, guidance } = state;
   const tolerance = useCurrentProject().capture.stakeTolerance;
   const format = useEntryFormat();
+  const isShort = useIsShortWindow();
   const accuracy = position?.fix.horizontalAccuracy ?? null;
   const distance = guidance?.distance ?? Infinity;
   const unitLength = METRES_PER_UNIT[format.lengthUnit];
@@ -77,27 +79,35 @@ export function GuidanceView({ state }: { state: StakeState }): ReactElement {
   const lineBearing = solution?.linePosition?.station.bearing ?? null;
   const bullseye: Bullseye | null =
     range === null ? null : { range, tolerance, accuracy, lineBearing, isOnTarget };
+  const rangeText = range !== null && `Radius ${describeEntry(range, 'length', format)}`;
   return (
-    <Column gap="none" isExpanded>
+    <Column gap="none" isExpanded style={isShort && styles.sideBySide}>
       <GuidanceDial guidance={guidance} heading={direction.heading ?? 0} bullseye={bullseye} />
-      <Row gap="none" style={styles.footer}>
+      <Column gap="none" style={isShort ? styles.sideCaption : styles.bottomCaption}>
         <DirectionButton label={direction.label} />
-        <Column gap="none" style={styles.scale}>
+        <Column gap="none" style={!isShort && styles.scale}>
           {isOnTarget && <Badge status="success" label="Within tolerance" />}
           {isUnresolved && <Badge status="warning" label="Within GPS error" />}
-          {range !== null && (
-            <Text
-              variant="label"
-              align="right"
-            >{`Radius ${describeEntry(range, 'length', format)}`}</Text>
+          {rangeText && (
+            <Text variant="label" align={isShort ? 'center' : 'right'}>
+              {rangeText}
+            </Text>
           )}
         </Column>
-      </Row>
+      </Column>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  footer: { justifyContent: 'space-between', paddingRight: SPACING.lg, paddingBottom: SPACING.xs },
+  sideBySide: { flexDirection: 'row', paddingHorizontal: SPACING.sm, paddingBottom: SPACING.xs },
+  sideCaption: { width: 148, alignItems: 'center', justifyContent: 'center' },
+  bottomCaption: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingRight: SPACING.lg,
+    paddingBottom: SPACING.xs,
+  },
   scale: { maxWidth: '55%' },
 });

@@ -5,9 +5,11 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Navigation from 'lucide-react-native/icons/navigation';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import type { PlanePoint } from '@/domain/geometry/plane';
+import { findFixedTarget } from '@/domain/stakeout/design';
 import { LiveMap } from '@/features/capture/LiveMap';
 import { useCalculations } from '@/features/data';
 import { useCurrentProject } from '@/features/projects/currentProject';
@@ -18,6 +20,7 @@ import { Screen } from '@/ui/Screen';
 import { useIsWideLayout } from '@/ui/theme';
 
 import { LiveGuidance } from './LiveGuidance';
+import { getPegName } from './pegName';
 import { isAsStakedReport } from './planStakedPoint';
 import { selectTarget, type StakeTarget } from './stakeTarget';
 import { StoreStakedButton } from './StoreStakedButton';
@@ -39,6 +42,13 @@ interface StakeoutFrameProps {
 
 function selectPoint(pointId: string): void {
   selectTarget({ pointId });
+}
+
+/** The target for the map, with a stable identity; null when it moves with the pole. */
+function useTargetPeg(target: StakeTarget): (PlanePoint & { name: string }) | null {
+  const name = getPegName(target, null, useCurrentProject().units);
+  const { e, n } = findFixedTarget(target.design) ?? {};
+  return useMemo(() => (e === undefined || n === undefined ? null : { name, e, n }), [name, e, n]);
 }
 
 function StakeoutMenu(): ReactElement {
@@ -71,6 +81,7 @@ export function StakeoutFrame({
 }: StakeoutFrameProps): ReactElement {
   const [isMapShown, setIsMapShown] = useState(false);
   const { design, designPoint } = target;
+  const targetPeg = useTargetPeg(target);
   const canToggleMap = !useIsWideLayout() && design.kind !== 'surface';
   const headerActions = (
     <>
@@ -108,7 +119,13 @@ export function StakeoutFrame({
       <StoreStakedButton target={target} onNext={stepper?.onNext} />
     </>
   );
-  const map = <LiveMap targetPointId={designPoint?.id} onPointPress={designPoint && selectPoint} />;
+  const map = (
+    <LiveMap
+      targetPointId={designPoint?.id}
+      targetPeg={designPoint ? null : targetPeg}
+      onPointPress={designPoint && selectPoint}
+    />
+  );
   return (
     <Screen
       title={`Stake out ${target.name}`}

@@ -17,7 +17,7 @@ import { Button } from '@/ui/Button';
 import { showToast } from '@/ui/overlay/toast';
 import { Sheet } from '@/ui/Sheet';
 
-import { formatPegName } from './pegName';
+import { getPegName } from './pegName';
 import { planStakedPoint } from './planStakedPoint';
 import type { StakeTarget } from './stakeTarget';
 
@@ -25,17 +25,6 @@ interface StakedShot {
   observation: Observation;
   peg: Omit<StakedPeg, 'staked'>;
   deviation: Deviation;
-}
-
-function getPegName(
-  { name, design }: StakeTarget,
-  stakedChainage: number | null,
-  units: Units,
-): string {
-  if (design.kind !== 'line') return name;
-  const { line, distance, offset } = design;
-  const chainage = distance === null ? stakedChainage : line.computeStation(distance).chainage;
-  return `${name} ${formatPegName(chainage, offset, units)}`;
 }
 
 /** Null where the shot has no grid position or the design does not exist. */
@@ -55,7 +44,13 @@ function compareShot(
     : { name: getPegName(target, chainage, units), e, n, z };
   return {
     observation,
-    peg: { design, chainage, offset: linePosition?.offset ?? null, comparesLevel },
+    peg: {
+      design,
+      chainage,
+      offset: linePosition?.offset ?? null,
+      comparesLevel,
+      isLevelOnly: target.design.kind === 'surface',
+    },
     deviation: computeDeviation(position, comparesLevel ? point : { ...point, z: null }),
   };
 }
@@ -140,6 +135,7 @@ export function StoreStakedButton({ target, onNext }: StoreStakedButtonProps): R
             deviation={shot.deviation}
             observation={shot.observation}
             levelLabels={['Cut', 'Fill']}
+            isLevelOnly={shot.peg.isLevelOnly}
           />
         </Sheet>
       )}

@@ -25,6 +25,7 @@ const PEG = {
   chainage: null,
   offset: null,
   comparesLevel: true,
+  isLevelOnly: false,
 };
 
 const readRows = ({ result }) =>
@@ -64,6 +65,12 @@ test('withholds cut and fill without a common datum, and warns of a weak fix', (
   const [row] = readRows(appendStakedPeg(createReport(), peg, 1));
   expect(row).not.toHaveProperty('fill_m');
   expect(row.warnings).toMatch(/GPS accuracy was worse.*No cut or fill/);
+});
+
+test('a shot on a surface passes or fails on its level alone', () => {
+  const [row] = readRows(appendStakedPeg(createReport(), { ...PEG, isLevelOnly: true }, 1));
+  expect(row).toMatchObject({ fill_m: '0.2000', result: 'fail', level_check: 'fail' });
+  expect(row).not.toHaveProperty('position_check');
 });
 
 test('a report takes no peg of another tolerance, and none when it is full', () => {

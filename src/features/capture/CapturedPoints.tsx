@@ -1,0 +1,107 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { readCaptureHistory } from '@/domain/gnss/captureHistory';
+import { PointRow } from '@/features/points/PointRow';
+import { useDisplayFormat } from '@/features/projects/currentProject';
+import { useProjectWriter } from '@/features/projects/useProjectWriter';
+import type { SurveyPoint } from '@/model/point';
+import type { PointList } from '@/model/pointList';
+import { IconButton } from '@/ui/Button';
+import { EmptyState } from '@/ui/EmptyState';
+import { List } from '@/ui/List';
+import { Sheet } from '@/ui/Sheet';
+
+import { PointNameSheet } from './PointNameSheet';
+
+const RECENT_POINT_COUNT = 4;
+
+function CapturedPointRow({
+  point,
+  points,
+}: {
+  point: SurveyPoint;
+  points: PointList;
+}): ReactElement {
+  const format = useDisplayFormat();
+  const writeChanges = useProjectWriter();
+  const [isRenaming, setIsRenaming] = useState(false);
+  const { id, name } = point;
+  const accessory = (
+    <>
+      <IconButton label={`Rename ${name}`} icon={Pencil} onPress={() => setIsRenaming(true)} />
+      <IconButton
+        label={`Delete ${name}`}
+        icon={Trash}
+        onPress={() =>
+          writeChanges({ points: { removeIds: [id] } }, { undoMessage: `Deleted ${name}` })
+        }
+      />
+    </>
+  );
+  return (
+    <>
+      <PointRow point={point} format={format} accessory={accessory} />
+      {isRenaming && (
+        <PointNameSheet
+          title={`Edit ${name}`}
+          initialLabel={point}
+          points={points}
+          pointId={id}
+          recentCodes={readCaptureHistory(points).recentCodes}
+          onSave={(label) =>
+            writeChanges(
+              { points: { put: [{ ...point, ...label }] } },
+              { undoMessage: `Saved ${label.name}` },
+            )
+          }
+          onClose={() => setIsRenaming(false)}
+        />
+      )}
+    </>
+  );
+}
+
+/** The project's points, newest first, with rename and delete. */
+export function CapturedPointsSheet({
+  points,
+  onClose,
+}: {
+  points: PointList;
+  onClose: () => void;
+}): ReactElement {
+  const newestFirst = useMemo(() => points.all.slice().reverse(), [points]);
+  return (
+    <Sheet title="Points" isFullBleed onClose={onClose}>
+      <List
+        items={newestFirst}
+        getKey={(point) => point.id}
+        renderItem={(point) => <CapturedPointRow point={point} points={points} />}
+        empty={
+          <EmptyState
+            icon={MapPin}
+            title="No points yet"
+            message="Stand on a mark and tap Capture."
+          />
+        }
+      />
+    </Sheet>
+  );
+}
+
+/** The start of the same list, for the side panel of a wide window. */
+export function RecentPoints({ points }: { points: PointList }): ReactElement {
+  return (
+    <View>
+      {points.all
+        .slice(-RECENT_POINT_COUNT)
+        .reverse()
+        .map((point) => (
+          <CapturedPointRow key={point.id} point={point} points={points} />
+        ))}
+    </View>
+  );
+}
