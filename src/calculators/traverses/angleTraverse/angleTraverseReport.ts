@@ -96,7 +96,7 @@ function buildFaceChecks({ setups }: AngleTraverse, limit: number): Check[] {
   const value = spreads.reduce((max, spread) => Math.max(max, spread));
   const check = buildLimitCheck('face_spread', 'Face spread', 'smallAngle', { value, limit });
   return [
-    { ...check, detail: [`Largest at setup ${spreads.indexOf(value) + 1}: `, ...check.detail] },
+    { ...check, detail: [...check.detail, ` (largest, at setup ${spreads.indexOf(value) + 1})`] },
   ];
 }
 

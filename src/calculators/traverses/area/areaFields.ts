@@ -27,9 +27,13 @@ export const AREA_FIELDS = {
         kind: 'length',
         label: 'Radius',
         sign: 'positive',
-        visibleWhen: { turn: ['left', 'right'] },
+        visibleWhen: { hasArcs: [true], turn: ['left', 'right'] },
       },
-      isMajor: { kind: 'toggle', label: 'Over 180°', visibleWhen: { turn: ['left', 'right'] } },
+      isMajor: {
+        kind: 'toggle',
+        label: 'Over 180°',
+        visibleWhen: { hasArcs: [true], turn: ['left', 'right'] },
+      },
     },
   },
   cutRule: {

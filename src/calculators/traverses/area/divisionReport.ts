@@ -18,13 +18,17 @@ export function buildDivisionReport(
   scaleFactor: number,
 ): Pick<Report, 'values' | 'tables' | 'points'> & { shapes: Shape[] } {
   const knownPoints = cutPoint?.pointId ? [...parcel.corners, cutPoint] : parcel.corners;
+  const matches = ends.map((end) =>
+    knownPoints.find((point) => computeDistance(point, end) < COINCIDENCE_DISTANCE),
+  );
   const marks = ends.map((end, index) => {
-    const known = knownPoints.find((point) => computeDistance(point, end) < COINCIDENCE_DISTANCE);
+    const known = matches[index];
+    const newCount = matches.slice(0, index + 1).filter((match) => !match).length;
     const sideLength = parcel.sides[end.sideIndex].length / scaleFactor;
     return {
       ...end,
       key: `cut-${index + 1}`,
-      name: known?.name ?? `X${index + 1}`,
+      name: known?.name ?? `X${newCount}`,
       isNew: !known,
       sideLength,
     };

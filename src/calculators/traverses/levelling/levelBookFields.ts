@@ -27,10 +27,10 @@ export const LEVEL_BOOK_FIELDS = {
     minRows: 2,
     maxRows: 500,
     columns: {
+      name: { kind: 'text', label: 'Point' },
       backsight: { kind: 'length', label: 'Backsight', isOptional: true },
       intermediate: { kind: 'length', label: 'Intermediate', isOptional: true },
       foresight: { kind: 'length', label: 'Foresight', isOptional: true },
-      name: { kind: 'text', label: 'Point' },
       setupLength: {
         kind: 'length',
         label: 'Setup length',
@@ -68,8 +68,8 @@ export const LEVEL_BOOK_FIELDS = {
     label: 'Design levels',
     options: [
       { value: 'none', label: 'None' },
-      { value: 'typed', label: 'Typed in the rows' },
-      { value: 'points', label: 'From project points' },
+      { value: 'typed', label: 'Typed' },
+      { value: 'points', label: 'Project points' },
     ],
     section: CUT_SHEET_SECTION,
   },

@@ -5,7 +5,7 @@ import {
   createValue,
   type RowColumn,
 } from '@/calculators/core/reportParts';
-import type { Quantity } from '@/domain/quantity';
+import type { RichText } from '@/domain/quantity';
 import { getNameKey } from '@/model/pointNames';
 import type { Check, OutputLevel, Report, ReportTable } from '@/reports/report';
 import type { Shape, Sketch } from '@/reports/sketch';
@@ -22,15 +22,14 @@ function buildArithmeticCheck(
   label: string,
   terms: [name: string, value: number][],
 ): Check {
-  return {
-    key,
-    label,
-    isPassed: terms.every(([, value]) => Math.abs(value - terms[0][1]) < SUM_TOLERANCE),
-    detail: terms.flatMap(([name, value], index): (string | Quantity)[] => [
-      `${index > 0 ? '; ' : ''}${name} `,
-      { kind: 'length', value },
-    ]),
-  };
+  const [[, firstValue]] = terms;
+  const isPassed = terms.every(([, value]) => Math.abs(value - firstValue) < SUM_TOLERANCE);
+  const detail: RichText = isPassed
+    ? [...terms.map(([name]) => `${name} = `), { kind: 'length', value: firstValue }]
+    : terms
+        .flatMap(([name, value]) => [`${name} = `, { kind: 'length', value } as const, '; '])
+        .slice(0, -1);
+  return { key, label, isPassed, detail };
 }
 
 function buildChecks(
