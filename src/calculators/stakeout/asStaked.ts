@@ -13,7 +13,6 @@ export const AS_STAKED_FIELDS = {
     kind: 'table',
     label: 'Pegs',
     hint: 'Stakeout adds a row each time you store a point as staked.',
-    section: 'Pegs and their coordinates',
     rowLabel: 'Peg',
     minRows: 1,
     maxRows: 200,

@@ -155,7 +155,6 @@ export function CaptureControls({ points }: { points: PointList }): ReactElement
         <PointNameSheet
           title="Name this point"
           initialLabel={nextLabel}
-          points={points}
           recentCodes={recentCodes}
           onSave={(label) => savePoint(pendingShot.observation, label)}
           onClose={() => setPendingShot(null)}
@@ -173,7 +172,6 @@ export function CaptureControls({ points }: { points: PointList }): ReactElement
         <PointNameSheet
           title="Next point"
           initialLabel={nextLabel}
-          points={points}
           recentCodes={recentCodes}
           onSave={(label) => {
             setChosenLabel(label);

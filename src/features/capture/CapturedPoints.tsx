@@ -49,7 +49,6 @@ function CapturedPointRow({
         <PointNameSheet
           title={`Edit ${name}`}
           initialLabel={point}
-          points={points}
           pointId={id}
           recentCodes={readCaptureHistory(points).recentCodes}
           onSave={(label) =>

@@ -1,7 +1,8 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 
+import { useStore } from '@/features/data';
+import { useCurrentProject } from '@/features/projects/currentProject';
 import { MAX_POINT_CODE_LENGTH, MAX_POINT_NAME_LENGTH } from '@/model/point';
-import type { PointList } from '@/model/pointList';
 import { findSuffixedName } from '@/model/pointNames';
 import { Button } from '@/ui/Button';
 import { Sheet } from '@/ui/Sheet';
@@ -12,10 +13,14 @@ import type { PointLabel } from './observedPoint';
 
 const MAX_CODE_OPTION_COUNT = 10;
 
+interface NameError {
+  message: string;
+  suffixedName?: string;
+}
+
 interface PointNameSheetProps {
   title: string;
   initialLabel: PointLabel;
-  points: PointList;
   /** The point being renamed, whose own name is not a duplicate. */
   pointId?: string;
   recentCodes: string[];
@@ -30,36 +35,41 @@ interface PointNameSheetProps {
 export function PointNameSheet({
   title,
   initialLabel,
-  points,
   pointId,
   recentCodes,
   onSave,
   onClose,
   children,
 }: PointNameSheetProps): ReactElement {
+  const store = useStore();
+  const { id: projectId } = useCurrentProject();
   const [name, setName] = useState(initialLabel.name);
   const [code, setCode] = useState(initialLabel.code ?? '');
-  const [error, setError] = useState<{ message: string; suffixedName?: string } | null>(null);
+  const [error, setError] = useState<NameError | null>(null);
   const isSavingRef = useRef(false);
 
-  function isTaken(candidate: string): boolean {
-    const owner = points.findByName(candidate);
-    return owner !== undefined && owner.id !== pointId;
+  async function findNameError(chosenName: string): Promise<NameError | null> {
+    if (chosenName === '') return { message: 'Enter a name' };
+    const points = await store.getPoints(projectId);
+    const isTaken = (candidate: string): boolean => {
+      const owner = points.findByName(candidate);
+      return owner !== undefined && owner.id !== pointId;
+    };
+    if (!isTaken(chosenName)) return null;
+    const message = `${chosenName} is already in this project`;
+    const freeName = findSuffixedName(chosenName, isTaken);
+    return freeName.length > MAX_POINT_NAME_LENGTH
+      ? { message }
+      : { message, suffixedName: freeName };
   }
 
   async function saveLabel(chosenName = name.trim()): Promise<void> {
     if (isSavingRef.current) return;
-    if (chosenName === '') return setError({ message: 'Enter a name' });
-    if (isTaken(chosenName)) {
-      const suffixedName = findSuffixedName(chosenName, isTaken);
-      return setError({
-        message: `${chosenName} is already in this project`,
-        suffixedName: suffixedName.length <= MAX_POINT_NAME_LENGTH ? suffixedName : undefined,
-      });
-    }
     isSavingRef.current = true;
-    if (await onSave({ name: chosenName, code: code.trim() || null })) onClose();
-    else isSavingRef.current = false;
+    const nameError = await findNameError(chosenName);
+    if (nameError) setError(nameError);
+    else if (await onSave({ name: chosenName, code: code.trim() || null })) return onClose();
+    isSavingRef.current = false;
   }
 
   const suffixedName = error?.suffixedName;

@@ -43,8 +43,10 @@ export function LocationAccessNotice(): ReactElement | null {
 
   const { title, message } = ACCESS_TEXTS[access];
   const status = access === 'approximate' ? 'warning' : 'danger';
-  const openSettings = async (): Promise<void> =>
-    setCanOpenSettings(await openLocationSettings(access === 'servicesOff' ? 'device' : 'app'));
+  const openSettings = async (): Promise<void> => {
+    const isOpened = await openLocationSettings(access === 'servicesOff' ? 'device' : 'app');
+    if (!isOpened) setCanOpenSettings(false);
+  };
   const remedy = canOpenSettings ? (
     <Button label="Open Settings" onPress={openSettings} />
   ) : (

@@ -66,7 +66,7 @@ function StakeoutMenu(): ReactElement {
       detail: report?.title,
       icon: ClipboardList,
       disabledReason: report ? null : 'Store a point as staked first',
-      onPress: () => router.navigate(`/project/${projectId}/calculation/${report?.id}`),
+      onPress: () => router.navigate(`/project/${projectId}/calculation/${report?.id}?view=result`),
     },
   ];
   return <MenuButton label="Stakeout menu" title="Stakeout" items={items} />;
