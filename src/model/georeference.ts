@@ -15,7 +15,7 @@ const areaSchema = z.object({
 });
 
 const datumShiftSchema = z.object({
-  /** The EPSG operation codes, joined by `+`; `custom` for a shift in a pasted definition. */
+  /** For example `EPSG:1284`. A shift that has no code of its own uses its name. */
   id: z.string(),
   name: z.string(),
   /** The publisher's stated accuracy in metres; null when none is stated. */
@@ -63,10 +63,13 @@ const calibrationPairSchema = z.object({
   usesVertical: z.boolean(),
 });
 
-const calibrationSchema = z.object({
+export const calibrationSchema = z.object({
   pairs: z.array(calibrationPairSchema),
-  /** `rigid` adds a rotation to the shift; `similarity` also fits a scale. Both need two pairs. */
-  horizontalModel: z.enum(['shift', 'rigid', 'similarity']),
+  /**
+   * `rigid` adds a rotation to the shift, and `similarity` also a scale; both need two pairs.
+   * `automatic` fits only what the accuracy of the observations can resolve.
+   */
+  horizontalModel: z.enum(['automatic', 'shift', 'rigid', 'similarity']),
   /** `plane` needs three pairs that are not collinear. */
   verticalModel: z.enum(['shift', 'plane']),
 });
@@ -82,6 +85,8 @@ export const georeferenceSchema = z.object({
     projectedSystemSchema,
   ]),
   calibration: z.optional(calibrationSchema),
+  /** Edits that are not applied yet. They affect no coordinates, and survive leaving the app. */
+  calibrationDraft: z.optional(calibrationSchema),
   /** The first observed position, to 0.01°. */
   site: z.optional(z.object({ latitude: z.number(), longitude: z.number() })),
   /** The height in metres at which distances are scaled for a point that has no elevation. */

@@ -2,11 +2,20 @@ import type { CoordinateSystem, Georeference } from '@/model/georeference';
 import type { Observation } from '@/model/observation';
 
 import { selectDatumShift } from './datumShift';
+import { isFarOutsideArea } from './geographicArea';
 import type { GeographicPosition } from './projectGrid';
 import { findUtmZone, isFarOutsideZone, isInUtmRange } from './utmZone';
 
 type AdoptedPosition = GeographicPosition &
   Partial<Pick<Observation, 'rawHeight' | 'heightReference' | 'poleHeight'>>;
+
+/** Whether `position` is more than 3° outside the area of an EPSG or pasted system. */
+export function isFarOutsideSystem(
+  system: CoordinateSystem,
+  position: GeographicPosition,
+): boolean {
+  return system.kind === 'projected' && isFarOutsideArea(system.area, position);
+}
 
 /** Sets the zone or the datum shift for `position`, where `system` has none yet. */
 export function locateSystem(
@@ -30,6 +39,7 @@ export function locateSystem(
  * itself when nothing changes.
  */
 export function adoptPosition(georeference: Georeference, position: AdoptedPosition): Georeference {
+  if (isFarOutsideSystem(georeference.system, position)) return georeference;
   let adopted = georeference;
   const system = locateSystem(georeference.system, position);
   if (system !== georeference.system) adopted = { ...adopted, system };
@@ -44,6 +54,29 @@ export function adoptPosition(georeference: Georeference, position: AdoptedPosit
     adopted = { ...adopted, siteHeight: { value, reference } };
   }
   return adopted;
+}
+
+/**
+ * The georeference to store with typed or imported `points`: their median elevation becomes the site
+ * height, where none is set. Returns `georeference` itself when nothing changes.
+ */
+export function adoptElevations(
+  georeference: Georeference,
+  points: readonly { z: number | null }[],
+): Georeference {
+  if (georeference.siteHeight) return georeference;
+  // Files write 0 or -9999 for a missing elevation.
+  const elevations = Float64Array.from(points, (point) => point.z ?? 0)
+    .filter((z) => z !== 0 && isSiteHeightInRange(z))
+    .sort();
+  if (elevations.length === 0) return georeference;
+  const value = Math.round(elevations[Math.floor(elevations.length / 2)]);
+  return { ...georeference, siteHeight: { value, reference: 'seaLevel' } };
+}
+
+/** Whether `height`, in metres, lies between the Dead Sea and Everest. */
+export function isSiteHeightInRange(height: number): boolean {
+  return height >= -500 && height <= 9000;
 }
 
 /** Whether a fix is more than 3° of longitude outside the project's UTM zone. */

@@ -1,53 +1,129 @@
 import type { Georeference } from '@/model/georeference';
 
+import { normalizeSignedAngle } from '../geometry/angles';
 import type { PlanePoint, SpatialPoint } from '../geometry/plane';
+import { applySimilarity } from '../geometry/similarity';
 import { requireValue } from '../outcome';
-import { createUtmGrid } from './baseGrid';
+import { createLocalGrid, createUtmGrid, type BaseGrid } from './baseGrid';
+import {
+  EMPTY_CALIBRATION_FIT,
+  fitCalibration,
+  isHorizontalPair,
+} from './calibration/fitCalibration';
+import { applyInverseFit } from './calibration/horizontalFit';
+import { isDatumShiftUnknown } from './datumShift';
 import { computeHeightFactor } from './ellipsoid';
 import { isNearSite } from './geographicArea';
 import { computeMarkElevation, type Geoid } from './geoid';
+import { createProjectedGrid } from './projectedGrid';
 import type { GeographicPosition, ProjectGrid, ScaleFactors } from './projectGrid';
+import type { ProjectionFactory } from './projection';
 import { getSystemCode, getSystemName } from './systemNames';
 
-/** `geoid` may be null only for a georeference that has no position on the earth yet. */
-export function createProjectGrid(georeference: Georeference, geoid: Geoid | null): ProjectGrid {
-  const { system, site, siteHeight } = georeference;
-  const base = system.kind === 'utm' && system.zone ? createUtmGrid(system.zone) : null;
+/** The data that loads on demand. Each may be null for a georeference that does not need it. */
+export interface GridResources {
+  geoid: Geoid | null;
+  createProjection: ProjectionFactory | null;
+}
 
-  function convertToGeographic(point: PlanePoint): GeographicPosition | null {
-    const position = base?.convertToGeographic(point);
+/** Assumed origins, such as 1000/1000 or 10000/10000, and the jobs around them stay under this. */
+const MAX_ASSUMED_COORDINATE_METRES = 15_000;
+
+function createBaseGrid(
+  { system, site, calibration }: Georeference,
+  { geoid, createProjection }: GridResources,
+): BaseGrid | null {
+  if (system.kind === 'utm') return system.zone && createUtmGrid(system.zone);
+  if (system.kind === 'projected') {
+    const projection = requireValue(createProjection, 'createProjection')(system.definition);
+    // Without a shift the projection still gives scale factors, and a base for a calibration.
+    const isReceiverOnDatum = system.isReceiverOnDatum || isDatumShiftUnknown(system, site);
+    return createProjectedGrid({ ...system, isReceiverOnDatum }, projection);
+  }
+  const origin = calibration?.pairs.find(isHorizontalPair)?.observation;
+  if (!origin || !geoid) return null;
+  const elevation = computeMarkElevation(origin, geoid) ?? 0;
+  return createLocalGrid(origin, elevation + geoid.getHeight(origin));
+}
+
+export function createProjectGrid(
+  georeference: Georeference,
+  resources: GridResources,
+): ProjectGrid {
+  const { system, calibration, site, siteHeight } = georeference;
+  const { geoid } = resources;
+  const base = createBaseGrid(georeference, resources);
+  const isLocal = system.kind === 'local';
+  const calibrationFit =
+    calibration && geoid
+      ? fitCalibration(calibration, { base, geoid, isOriented: !isLocal })
+      : EMPTY_CALIBRATION_FIT;
+  const { horizontal, vertical } = calibrationFit;
+  const needsCalibration =
+    !horizontal && (isLocal || (system.kind === 'projected' && isDatumShiftUnknown(system, site)));
+
+  function convertToGrid(position: GeographicPosition): PlanePoint | null {
+    const point = base && !needsCalibration ? base.convertToGrid(position) : null;
+    return point && horizontal ? applySimilarity(horizontal.similarity, point) : point;
+  }
+
+  /** Like `convertToGeographic`, but only approximate where the datum shift is unknown. */
+  function locatePoint(point: PlanePoint): GeographicPosition | null {
+    const basePoint = horizontal ? applyInverseFit(horizontal, point) : point;
+    const position = base?.convertToGeographic(basePoint);
     if (!base || !position) return null;
-    return base.isInArea(position, point) || isNearSite(site, position) ? position : null;
+    return base.isInArea(position, basePoint) || isNearSite(site, position) ? position : null;
+  }
+
+  /** Height above the WGS 84 ellipsoid of a point whose elevation is `z`. */
+  function computeEllipsoidalHeight(position: GeographicPosition, z: number | null): number {
+    if (z === null && siteHeight?.reference === 'ellipsoid') return siteHeight.value;
+    const correction = (vertical.seaLevel ?? vertical.projectDatum)?.getCorrection(position) ?? 0;
+    const elevation = z === null ? (siteHeight?.value ?? 0) : z - correction;
+    return elevation + requireValue(geoid, 'geoid').getHeight(position);
   }
 
   function getScaleFactors(point: SpatialPoint): ScaleFactors | null {
-    const position = convertToGeographic(point);
+    const position = isLocal ? null : locatePoint(point);
     const distortion = position && base?.computeDistortion(position);
-    if (!position || !distortion) return null;
-    const isEllipsoidal = point.z === null && siteHeight?.reference === 'ellipsoid';
-    const geoidHeight = isEllipsoidal ? 0 : requireValue(geoid, 'geoid').getHeight(position);
-    const height = (point.z ?? siteHeight?.value ?? 0) + geoidHeight;
+    if (!base || !position || !distortion) return null;
+    // Some systems, such as the British National Grid, have their zero inside their area of use.
+    const isNearZero =
+      Math.max(Math.abs(point.e), Math.abs(point.n)) < MAX_ASSUMED_COORDINATE_METRES;
+    if (isNearZero && !isNearSite(site, position)) return null;
+    const height =
+      computeEllipsoidalHeight(position, point.z) + base.computeEllipsoidSeparation(position);
     const heightFactor = computeHeightFactor(position.latitude, height);
-    const gridFactor = distortion.scaleFactor;
+    const gridFactor = distortion.scaleFactor * (horizontal?.scale ?? 1);
     return { gridFactor, heightFactor, combinedFactor: gridFactor * heightFactor };
   }
 
   return {
     name: getSystemName(system),
     code: getSystemCode(system),
-    heightDatumName: 'EGM96',
-    needsCalibration: system.kind !== 'utm',
-    isCalibrated: false,
-    isHeightOnDatum: (heightReference) => heightReference === 'projectDatum',
-    convertToGrid: (position) => base?.convertToGrid(position) ?? null,
-    convertToGeographic,
+    heightDatumName: (vertical.seaLevel ?? vertical.projectDatum) ? 'Site datum' : 'EGM96',
+    needsCalibration,
+    isCalibrated: horizontal !== null,
+    calibrationFit,
+    isHeightOnDatum: (reference) => reference === 'projectDatum' || vertical[reference] !== null,
+    convertToGrid,
+    convertToGeographic: (point) => (needsCalibration ? null : locatePoint(point)),
     reduceObservation(observation) {
-      const point = base?.convertToGrid(observation);
-      const z = geoid && computeMarkElevation(observation, geoid);
-      return { e: point?.e ?? null, n: point?.n ?? null, z };
+      const point = convertToGrid(observation);
+      const elevation = geoid && computeMarkElevation(observation, geoid);
+      const correction = vertical[observation.heightReference]?.getCorrection(observation) ?? 0;
+      return {
+        e: point?.e ?? null,
+        n: point?.n ?? null,
+        z: elevation === null ? null : elevation + correction,
+      };
     },
     getCombinedFactor: (point) => getScaleFactors(point)?.combinedFactor ?? null,
     getScaleFactors,
-    getConvergence: (position) => base?.computeDistortion(position)?.convergence ?? null,
+    getConvergence(position) {
+      const distortion = base?.computeDistortion(position);
+      if (!distortion) return null;
+      return normalizeSignedAngle(distortion.convergence - (horizontal?.rotation ?? 0));
+    },
   };
 }

@@ -5,6 +5,8 @@ import type { GeographicPosition } from './projectGrid';
 
 /** About 55 km: farther than one job extends, and nearer than a false origin usually lies. */
 const SITE_RADIUS_DEGREES = 0.5;
+/** The same allowance as a UTM zone has. */
+const MAX_AREA_OVERRUN_DEGREES = 3;
 
 function getLongitudeSpan({ west, east }: GeographicArea): number {
   return east >= west ? east - west : east - west + 360;
@@ -21,6 +23,14 @@ export function containsPosition(
     latitude <= area.north + margin &&
     normalizeBearing(longitude - area.west + margin) <= getLongitudeSpan(area) + 2 * margin
   );
+}
+
+/** Whether `position` is too far from a system's `area` for its coordinates to mean anything. */
+export function isFarOutsideArea(
+  area: GeographicArea | null,
+  position: GeographicPosition,
+): boolean {
+  return area !== null && !containsPosition(area, position, MAX_AREA_OVERRUN_DEGREES);
 }
 
 /** The position at the given fractions of the width and height; the centre by default. */

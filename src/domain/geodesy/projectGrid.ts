@@ -1,6 +1,7 @@
 import type { HeightReference, Observation } from '@/model/observation';
 
 import type { PlanePoint, SpatialPoint } from '../geometry/plane';
+import type { CalibrationFit } from './calibration/fitCalibration';
 
 /** Decimal degrees, on the datum of the project's GNSS positions. */
 export interface GeographicPosition {
@@ -33,6 +34,7 @@ export interface ProjectGrid {
   needsCalibration: boolean;
   /** A horizontal calibration applies, so the grid differs from the system that `code` names. */
   isCalibrated: boolean;
+  calibrationFit: CalibrationFit;
   /**
    * Whether an elevation reduced from this kind of height can be compared with typed or imported
    * levels: after a vertical calibration, or when the user stated it (`projectDatum`).

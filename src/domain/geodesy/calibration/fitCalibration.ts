@@ -1,0 +1,74 @@
+import type { Calibration, CalibrationPair } from '@/model/georeference';
+import type { HeightReference, Observation } from '@/model/observation';
+
+import type { BaseGrid } from '../baseGrid';
+import { computeMarkElevation, type Geoid } from '../geoid';
+import { fitHorizontal, type HorizontalFit } from './horizontalFit';
+import { fitVertical, type VerticalFit } from './verticalFit';
+
+export interface CalibrationFit {
+  horizontal: HorizontalFit | null;
+  /**
+   * By the kind of raw height. A correction from EGM96 to the site's datum must not be added to
+   * heights that are already on that datum, so those have a fit of their own.
+   */
+  vertical: Record<HeightReference, VerticalFit | null>;
+}
+
+export const EMPTY_CALIBRATION: Calibration = {
+  pairs: [],
+  horizontalModel: 'automatic',
+  verticalModel: 'shift',
+};
+
+export const EMPTY_CALIBRATION_FIT: CalibrationFit = {
+  horizontal: null,
+  vertical: { ellipsoid: null, seaLevel: null, projectDatum: null },
+};
+
+/** A phone in the open. */
+const DEFAULT_ACCURACY_METRES = 5;
+
+/** Standard deviation of each horizontal axis, in metres. */
+export function getHorizontalSigma(observation: Pick<Observation, 'horizontalAccuracy'>): number {
+  return observation.horizontalAccuracy ?? DEFAULT_ACCURACY_METRES;
+}
+
+export function isHorizontalPair(
+  pair: CalibrationPair,
+): pair is CalibrationPair & { e: number; n: number } {
+  return pair.usesHorizontal && pair.e !== null && pair.n !== null;
+}
+
+export function isVerticalPair(pair: CalibrationPair): pair is CalibrationPair & { z: number } {
+  return pair.usesVertical && pair.z !== null && pair.observation.rawHeight !== null;
+}
+
+export function fitCalibration(
+  { pairs, horizontalModel, verticalModel }: Calibration,
+  { base, geoid, isOriented }: { base: BaseGrid | null; geoid: Geoid; isOriented: boolean },
+): CalibrationFit {
+  const horizontalPairs = pairs.filter(isHorizontalPair).flatMap(({ observation, e, n }) => {
+    const source = base?.convertToGrid(observation);
+    return source ? { source, target: { e, n }, sigma: getHorizontalSigma(observation) } : [];
+  });
+
+  function fitHeights(isOnProjectDatum: boolean): VerticalFit | null {
+    const verticalPairs = pairs.filter(isVerticalPair).flatMap(({ observation, z }) => {
+      const elevation = computeMarkElevation(observation, geoid);
+      const isIncluded = (observation.heightReference === 'projectDatum') === isOnProjectDatum;
+      if (!isIncluded || elevation === null) return [];
+      return { position: observation, difference: z - elevation };
+    });
+    return fitVertical(verticalPairs, verticalModel);
+  }
+
+  const geoidFit = fitHeights(false);
+  const hasHorizontalPairs = horizontalPairs.length > 0;
+  return {
+    horizontal: hasHorizontalPairs
+      ? fitHorizontal(horizontalPairs, horizontalModel, isOriented)
+      : null,
+    vertical: { ellipsoid: geoidFit, seaLevel: geoidFit, projectDatum: fitHeights(true) },
+  };
+}

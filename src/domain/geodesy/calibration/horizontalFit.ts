@@ -1,0 +1,102 @@
+import { RADIANS_PER_DEGREE } from '@/domain/geometry/angles';
+import { computeDistance, type PlanePoint } from '@/domain/geometry/plane';
+import {
+  computeCentroid,
+  fitSimilarity,
+  type PointPair,
+  type Similarity,
+} from '@/domain/geometry/similarity';
+import type { Calibration } from '@/model/georeference';
+
+export interface HorizontalPair extends PointPair {
+  /** Standard deviation of each axis of `source`, in metres. */
+  sigma: number;
+}
+
+export interface HorizontalFit {
+  model: Exclude<Calibration['horizontalModel'], 'automatic'>;
+  similarity: Similarity;
+  /** The movement of the centroid of the sources, in metres. */
+  shift: PlanePoint;
+  /** Added to every bearing, in degrees. */
+  rotation: number;
+  /** Standard deviation of `rotation`, in degrees; 0 when no rotation is fitted. */
+  rotationSigma: number;
+  scale: number;
+}
+
+/** A rotation or scale is fitted automatically when it exceeds this many standard deviations. */
+const SIGNIFICANCE_RATIO = 3;
+
+/** Standard deviation of a fitted rotation in radians, which equals that of a fitted scale. */
+function computeParameterSigma(pairs: readonly HorizontalPair[]): number {
+  const centroid = computeCentroid(pairs.map((pair) => pair.source));
+  let squareSum = 0;
+  let varianceSum = 0;
+  for (const { source, sigma } of pairs) {
+    const radiusSquared = computeDistance(centroid, source) ** 2;
+    squareSum += radiusSquared;
+    varianceSum += radiusSquared * sigma ** 2;
+  }
+  return Math.sqrt(varianceSum) / squareSum;
+}
+
+/**
+ * Two phone fixes 30 m apart suggest a rotation of several degrees that is only noise, and would
+ * turn a grid that was already oriented. A scale needs a third pair, or nothing would check it.
+ */
+function selectModel(
+  pairs: readonly HorizontalPair[],
+  isOriented: boolean,
+): HorizontalFit['model'] {
+  const freeFit = fitSimilarity(pairs);
+  if (!freeFit) return 'shift';
+  const threshold = SIGNIFICANCE_RATIO * computeParameterSigma(pairs);
+  const hasScale = Math.abs(Math.hypot(freeFit.a, freeFit.b) - 1) > threshold;
+  if (hasScale && pairs.length >= 3) return 'similarity';
+  return !isOriented || Math.abs(Math.atan2(freeFit.b, freeFit.a)) > threshold ? 'rigid' : 'shift';
+}
+
+/**
+ * Least-squares fit of the sources onto the targets; `pairs` must not be empty. It falls back to a
+ * shift when the pairs define no rotation. `isOriented` is false when the north of the targets is
+ * arbitrary.
+ */
+export function fitHorizontal(
+  pairs: readonly HorizontalPair[],
+  requestedModel: Calibration['horizontalModel'],
+  isOriented: boolean,
+): HorizontalFit {
+  const model = requestedModel === 'automatic' ? selectModel(pairs, isOriented) : requestedModel;
+  const similarity = model === 'shift' ? null : fitSimilarity(pairs, model === 'rigid' ? 1 : null);
+  const source = computeCentroid(pairs.map((pair) => pair.source));
+  const target = computeCentroid(pairs.map((pair) => pair.target));
+  const shift = { e: target.e - source.e, n: target.n - source.n };
+  if (!similarity) {
+    const translation = { a: 1, b: 0, translationE: shift.e, translationN: shift.n };
+    return {
+      model: 'shift',
+      similarity: translation,
+      shift,
+      rotation: 0,
+      rotationSigma: 0,
+      scale: 1,
+    };
+  }
+  return {
+    model,
+    similarity,
+    shift,
+    rotation: -Math.atan2(similarity.b, similarity.a) / RADIANS_PER_DEGREE,
+    rotationSigma: computeParameterSigma(pairs) / RADIANS_PER_DEGREE,
+    scale: Math.hypot(similarity.a, similarity.b),
+  };
+}
+
+/** The source point that `fit` maps to `point`. */
+export function applyInverseFit({ similarity }: HorizontalFit, point: PlanePoint): PlanePoint {
+  const { a, b, translationE, translationN } = similarity;
+  const e = (point.e - translationE) / (a * a + b * b);
+  const n = (point.n - translationN) / (a * a + b * b);
+  return { e: a * e + b * n, n: a * n - b * e };
+}

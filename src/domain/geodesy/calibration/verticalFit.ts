@@ -1,0 +1,81 @@
+import { normalizeSignedAngle, RADIANS_PER_DEGREE } from '@/domain/geometry/angles';
+import type { PlanePoint } from '@/domain/geometry/plane';
+import { computeCentroid } from '@/domain/geometry/similarity';
+import type { Calibration } from '@/model/georeference';
+
+import { computeRadii, WGS84 } from '../ellipsoid';
+import type { GeographicPosition } from '../projectGrid';
+
+export interface VerticalPair {
+  position: GeographicPosition;
+  /** Known minus observed elevation, in metres. */
+  difference: number;
+}
+
+export interface VerticalFit {
+  model: Calibration['verticalModel'];
+  /** The correction at the centroid of the pairs, in metres. */
+  offset: number;
+  /** The steepest gradient of the correction, in metres per metre. */
+  tilt: number;
+  /** Metres to add to an elevation observed at `position`. */
+  getCorrection(position: GeographicPosition): number;
+}
+
+/** Pairs whose spread across their line is under 5% of that along it define no cross tilt. */
+const MIN_SPREAD_RATIO = 0.05;
+
+/** Metres east and north of `origin`, to the accuracy that a tilt of a few ppm needs. */
+function computeLocalOffset(origin: GeographicPosition, position: GeographicPosition): PlanePoint {
+  const { meridian, primeVertical } = computeRadii(WGS84, origin.latitude);
+  const parallelRadius = primeVertical * Math.cos(origin.latitude * RADIANS_PER_DEGREE);
+  const longitudeOffset = normalizeSignedAngle(position.longitude - origin.longitude);
+  return {
+    e: longitudeOffset * RADIANS_PER_DEGREE * parallelRadius,
+    n: (position.latitude - origin.latitude) * RADIANS_PER_DEGREE * meridian,
+  };
+}
+
+function fitPlane(pairs: readonly VerticalPair[], offset: number): VerticalFit | null {
+  const origin = pairs[0].position;
+  const points = pairs.map(({ position }) => computeLocalOffset(origin, position));
+  const centroid = computeCentroid(points);
+  const sums = { ee: 0, en: 0, nn: 0, ez: 0, nz: 0 };
+  points.forEach((point, index) => {
+    const e = point.e - centroid.e;
+    const n = point.n - centroid.n;
+    const z = pairs[index].difference - offset;
+    sums.ee += e * e;
+    sums.en += e * n;
+    sums.nn += n * n;
+    sums.ez += e * z;
+    sums.nz += n * z;
+  });
+  const determinant = sums.ee * sums.nn - sums.en ** 2;
+  if (determinant <= (MIN_SPREAD_RATIO * (sums.ee + sums.nn)) ** 2) return null;
+  const gradientE = (sums.ez * sums.nn - sums.nz * sums.en) / determinant;
+  const gradientN = (sums.nz * sums.ee - sums.ez * sums.en) / determinant;
+  return {
+    model: 'plane',
+    offset,
+    tilt: Math.hypot(gradientE, gradientN),
+    getCorrection(position) {
+      const { e, n } = computeLocalOffset(origin, position);
+      return offset + gradientE * (e - centroid.e) + gradientN * (n - centroid.n);
+    },
+  };
+}
+
+/**
+ * Least-squares height correction; null without pairs. A plane falls back to a shift when the pairs
+ * are fewer than three or nearly collinear.
+ */
+export function fitVertical(
+  pairs: readonly VerticalPair[],
+  model: Calibration['verticalModel'],
+): VerticalFit | null {
+  if (pairs.length === 0) return null;
+  const offset = pairs.reduce((sum, pair) => sum + pair.difference, 0) / pairs.length;
+  const plane = model === 'plane' ? fitPlane(pairs, offset) : null;
+  return plane ?? { model: 'shift', offset, tilt: 0, getCorrection: () => offset };
+}

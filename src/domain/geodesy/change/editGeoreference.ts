@@ -1,0 +1,111 @@
+import {
+  calibrationSchema,
+  type Calibration,
+  type CalibrationPair,
+  type CoordinateSystem,
+  type Georeference,
+} from '@/model/georeference';
+import { createId } from '@/model/id';
+import type { PointList } from '@/model/pointList';
+
+import { adoptPosition, isFarOutsideSystem, locateSystem } from '../adoptPosition';
+import { EMPTY_CALIBRATION } from '../calibration/fitCalibration';
+import { getSystemCode } from '../systemNames';
+import { findUtmZoneByEpsgCode } from '../utmZone';
+
+/** WGS 84 / UTM from the catalogue becomes the app's own UTM, so that it has one representation. */
+export function normalizeSystem(system: CoordinateSystem): CoordinateSystem {
+  const zone = system.kind === 'projected' && findUtmZoneByEpsgCode(system.epsgCode ?? 0);
+  return zone ? { kind: 'utm', zone } : system;
+}
+
+/** Whether both are the same grid, whatever their datum shifts. */
+export function isSameSystem(first: CoordinateSystem, second: CoordinateSystem): boolean {
+  const getDefinition = (system: CoordinateSystem): string =>
+    system.kind === 'projected' ? system.definition : '';
+  return (
+    getSystemCode(first) === getSystemCode(second) && getDefinition(first) === getDefinition(second)
+  );
+}
+
+/**
+ * `georeference` on another system. The known coordinates of a horizontal calibration belong to the
+ * previous grid, so its pairs are switched off, unless they now define a local grid. A height
+ * calibration stays.
+ */
+export function replaceSystem(georeference: Georeference, system: CoordinateSystem): Georeference {
+  const { site, calibration } = georeference;
+  const replaced = { ...georeference, system: normalizeSystem(system) };
+  if (site && isFarOutsideSystem(replaced.system, site)) {
+    delete replaced.site;
+    delete replaced.siteHeight;
+  } else if (site) {
+    replaced.system = locateSystem(replaced.system, site);
+  }
+  const keepsPairs = system.kind === 'local' || isSameSystem(georeference.system, replaced.system);
+  if (!calibration || keepsPairs) return replaced;
+  const pairs = calibration.pairs.map((pair) => ({ ...pair, usesHorizontal: false }));
+  return { ...replaced, calibration: { ...calibration, pairs } };
+}
+
+/** `georeference` with `calibration` applied. Its first mark counts as an observed point. */
+export function replaceCalibration(
+  georeference: Georeference,
+  calibration: Calibration,
+): Georeference {
+  const replaced: Georeference = { ...georeference, calibration };
+  delete replaced.calibrationDraft;
+  if (calibration.pairs.length > 0)
+    return adoptPosition(replaced, calibration.pairs[0].observation);
+  delete replaced.calibration;
+  return replaced;
+}
+
+/**
+ * The calibration as the user last left it. A pair follows its stored point, whose pole height may
+ * have been corrected since.
+ */
+export function getEditedCalibration(
+  { calibration, calibrationDraft }: Georeference,
+  points: PointList | undefined,
+): Calibration {
+  const edited = calibrationDraft ?? calibration ?? EMPTY_CALIBRATION;
+  const pairs = edited.pairs.map((pair) => {
+    const observation = pair.observedPointId && points?.findById(pair.observedPointId)?.observation;
+    return observation ? { ...pair, observation } : pair;
+  });
+  return { ...edited, pairs };
+}
+
+/** Whether `georeference` already has the pairs and models of `edited`. */
+export function isCalibrationApplied(georeference: Georeference, edited: Calibration): boolean {
+  // Parsing puts the keys in the order of the schema.
+  const serialize = (calibration?: Calibration): string =>
+    calibration?.pairs.length ? JSON.stringify(calibrationSchema.parse(calibration)) : '';
+  return serialize(georeference.calibration) === serialize(edited);
+}
+
+/** `calibration` with `pair` added, or in place of the pair that has its `id`. */
+export function putPair(calibration: Calibration, pair: CalibrationPair): Calibration {
+  const pairs = calibration.pairs.map((other) => (other.id === pair.id ? pair : other));
+  return { ...calibration, pairs: pairs.includes(pair) ? pairs : [...pairs, pair] };
+}
+
+/** Applies one more pair, and leaves any unapplied edits pending. */
+export function addAppliedPair(georeference: Georeference, pair: CalibrationPair): Georeference {
+  const { calibration = EMPTY_CALIBRATION, calibrationDraft } = georeference;
+  const added = replaceCalibration(georeference, putPair(calibration, pair));
+  return calibrationDraft ? { ...added, calibrationDraft: putPair(calibrationDraft, pair) } : added;
+}
+
+/** A pair that uses every known coordinate that it has. */
+export function createCalibrationPair(
+  values: Omit<CalibrationPair, 'id' | 'usesHorizontal' | 'usesVertical'>,
+): CalibrationPair {
+  return {
+    ...values,
+    id: createId(),
+    usesHorizontal: values.e !== null && values.n !== null,
+    usesVertical: values.z !== null && values.observation.rawHeight !== null,
+  };
+}

@@ -1,0 +1,96 @@
+import {
+  computeBearing,
+  computeDistance,
+  computePolarPoint,
+  type PlanePoint,
+} from '@/domain/geometry/plane';
+import type { Job } from '@/domain/job';
+import type { DatasetPayload } from '@/model/dataset';
+import type { Alignment } from '@/model/datasets/alignment';
+import type { Linework } from '@/model/datasets/linework';
+import type { Surface } from '@/model/datasets/surface';
+
+import type { ProjectGrid } from '../projectGrid';
+
+/** Gives the coordinates of the same place in another grid; null where either grid has none. */
+export type GridConversion = (point: PlanePoint) => PlanePoint | null;
+
+/** Conversions between two yields: a few milliseconds without a JIT. */
+export const CONVERSION_BATCH_SIZE = 100;
+
+export function createGridConversion(source: ProjectGrid, target: ProjectGrid): GridConversion {
+  return (point) => {
+    const position = source.convertToGeographic(point);
+    return position && target.convertToGrid(position);
+  };
+}
+
+/** Arcs keep their bulge, which a conformal conversion preserves. */
+function* convertLinework(linework: Linework, convertPoint: GridConversion): Job<Linework | null> {
+  const lines: Linework['lines'] = [];
+  let vertexCount = 0;
+  for (const line of linework.lines) {
+    const vertices: typeof line.vertices = [];
+    for (const vertex of line.vertices) {
+      const point = convertPoint(vertex);
+      if (!point) return null;
+      vertices.push({ ...vertex, ...point });
+      if (++vertexCount % CONVERSION_BATCH_SIZE === 0) yield lines.length / linework.lines.length;
+    }
+    lines.push({ ...line, vertices });
+  }
+  return { ...linework, lines };
+}
+
+function* convertSurface(surface: Surface, convertPoint: GridConversion): Job<Surface | null> {
+  const coordinates = surface.coordinates.slice();
+  for (let index = 0; index < coordinates.length; index += 3) {
+    const point = convertPoint({ e: coordinates[index], n: coordinates[index + 1] });
+    if (!point) return null;
+    coordinates[index] = point.e;
+    coordinates[index + 1] = point.n;
+    if (index % CONVERSION_BATCH_SIZE === 0) yield index / coordinates.length;
+  }
+  return { ...surface, coordinates };
+}
+
+/**
+ * Moves and turns each element. The mean change of scale goes into `scaleFactor`, so chainages and
+ * radii keep their design values.
+ */
+function convertAlignment(alignment: Alignment, convertPoint: GridConversion): Alignment | null {
+  const elements: Alignment['elements'] = [];
+  let designLength = 0;
+  let gridLength = 0;
+  for (const element of alignment.elements) {
+    const tangentLength = element.length * alignment.scaleFactor;
+    const start = convertPoint(element);
+    const tangentEnd = convertPoint(computePolarPoint(element, element.bearing, tangentLength));
+    if (!start || !tangentEnd) return null;
+    elements.push({ ...element, ...start, bearing: computeBearing(start, tangentEnd) });
+    designLength += element.length;
+    gridLength += computeDistance(start, tangentEnd);
+  }
+  return { ...alignment, elements, scaleFactor: gridLength / designLength };
+}
+
+/** Null when any part of the dataset cannot be converted. Elevations do not change. */
+export function* convertDataset(
+  dataset: DatasetPayload,
+  convertPoint: GridConversion,
+): Job<DatasetPayload | null> {
+  switch (dataset.kind) {
+    case 'linework': {
+      const content = yield* convertLinework(dataset.content, convertPoint);
+      return content && { kind: dataset.kind, content };
+    }
+    case 'surface': {
+      const content = yield* convertSurface(dataset.content, convertPoint);
+      return content && { kind: dataset.kind, content };
+    }
+    case 'alignment': {
+      const content = convertAlignment(dataset.content, convertPoint);
+      return content && { kind: dataset.kind, content };
+    }
+  }
+}

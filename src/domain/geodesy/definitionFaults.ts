@@ -1,0 +1,71 @@
+/**
+ * proj4 ignores a parameter that it does not know and takes WGS 84 for an unknown ellipsoid, so a
+ * typing error would give plausible, wrong coordinates. These checks refuse such a definition.
+ */
+import { WGS84 } from './ellipsoid';
+import type { ParsedProjection } from './projection';
+
+const UNPROJECTED_METHODS = ['longlat', 'identity', 'geocent'];
+
+const NUMERIC_PARAMETER =
+  /^(lat_[012]|lat_ts|lon_[012]|lonc|alpha|gamma|[xyhk]_0|[kabR]|rf|zone|to_meter|vto_meter)$/;
+const TEXT_PARAMETER =
+  /^(proj|ellps|datum|units|vunits|pm|axis|nadgrids|geoidgrids|geoid_crs|type)$/;
+const FLAG_PARAMETER =
+  /^(south|no_defs|wktext|no_uoff|no_off|no_rot|czech|approx|hyperbolic|R_A|over)$/;
+
+function isNumberText(text: string): boolean {
+  return text.trim() !== '' && Number.isFinite(Number(text));
+}
+
+function findParameterFault(parameter: string): string | null {
+  const [name, value = ''] = parameter.trim().split('=');
+  if (name === 'towgs84') {
+    const values = value.split(',');
+    const isValid = (values.length === 3 || values.length === 7) && values.every(isNumberText);
+    return isValid ? null : '+towgs84 needs 3 or 7 numbers';
+  }
+  if (NUMERIC_PARAMETER.test(name)) {
+    return isNumberText(value) ? null : `+${name} needs a decimal number`;
+  }
+  const isKnown = TEXT_PARAMETER.test(name) || FLAG_PARAMETER.test(name);
+  return isKnown ? null : `The parameter +${name} is not supported`;
+}
+
+function findProjStringFault(definition: string, parsed: ParsedProjection): string | null {
+  const parameterFault = definition.split('+').slice(1).map(findParameterFault).find(Boolean);
+  if (parameterFault) return parameterFault;
+  const isOnWgs84 =
+    parsed.a === WGS84.semiMajorAxis && Math.abs(parsed.es - WGS84.eccentricitySquared) < 1e-14;
+  if (isOnWgs84 && !/\+(a=|(ellps|datum)=WGS84)/i.test(definition)) {
+    return 'The ellipsoid is missing or not known. Give +ellps, or +a and +rf.';
+  }
+  if (parsed.units && parsed.units !== 'm' && !parsed.to_meter) {
+    return `The unit ${parsed.units} is not known. Give +to_meter.`;
+  }
+  return null;
+}
+
+/** Why `definition`, which proj4 parsed as `parsed`, cannot be a project's grid; else null. */
+export function findDefinitionFault(definition: string, parsed: ParsedProjection): string | null {
+  if (UNPROJECTED_METHODS.includes(parsed.projName ?? '')) {
+    return 'This defines latitude and longitude, not a grid. Paste a projected system.';
+  }
+  if (/^(wn|nw|es|se)/.test(parsed.axis)) {
+    return 'Grids with one reversed axis are not supported, because bearings would run anticlockwise.';
+  }
+  const fault = definition.startsWith('+') ? findProjStringFault(definition, parsed) : null;
+  if (fault) return fault;
+
+  const sample = parsed.forward({
+    x: parsed.longc ?? parsed.long0 ?? 0,
+    y: parsed.lat1 || parsed.lat0 || 0,
+  });
+  const shiftSum = String(parsed.datum_params ?? 0)
+    .split(',')
+    .reduce((sum, text) => sum + Number(text), 0);
+  const isUsable =
+    Number.isFinite(sample.x + sample.y + shiftSum + (parsed.from_greenwich ?? 0)) &&
+    (parsed.to_meter ?? 1) > 0;
+  return isUsable ? null : 'A parameter of this definition is missing or out of range.';
+}

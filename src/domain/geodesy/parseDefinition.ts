@@ -1,0 +1,135 @@
+import type { DatumShift, GeographicArea, ProjectedSystem } from '@/model/georeference';
+
+import { computeDistance } from '../geometry/plane';
+import { createFailure, createSuccess, type Outcome, type Warning } from '../outcome';
+import { loadCatalogue, padShiftParameters, type Catalogue } from './catalogue/catalogue';
+import { compareDatumShifts } from './datumShift';
+import { findDefinitionFault } from './definitionFaults';
+import { interpolateArea } from './geographicArea';
+import type { ParsedProjection, ProjectionFactory } from './projection';
+
+/** Several times the length of the longest WKT that PROJ prints. */
+export const MAX_DEFINITION_LENGTH = 20_000;
+
+const MAX_NAME_LENGTH = 100;
+const EQUIVALENCE_TOLERANCE_METRES = 0.001;
+
+/** Makes EPSG's, Esri's and PROJ's spellings equal: `NAD83`, `GCS_North_American_1983`. */
+function normalizeDatumName(name: string): string {
+  return name
+    .toLowerCase()
+    .replace(/^gcs_|[^a-z0-9+]/g, '')
+    .replace('northamerican', 'nad')
+    .replace(/19(\d\d)/, '$1');
+}
+
+/** The catalogue's shifts for the datum that `definition` names. */
+function findCatalogueShifts(definition: string, catalogue: Catalogue): DatumShift[] {
+  const match = /(?:GEOGCS|BASEGEO[GD]CRS)\s*\[\s*"([^"]+)"|\+datum=(\S+)/i.exec(definition);
+  if (!match) return [];
+  const datumName = normalizeDatumName(match[1] ?? match[2]);
+  const shifts = catalogue.entries
+    .filter((entry) => normalizeDatumName(entry.name.split(' / ')[0]) === datumName)
+    .flatMap((entry) => catalogue.createSystem(entry.epsgCode)?.datumShifts ?? []);
+  return [...new Map(shifts.map((shift) => [shift.id, shift])).values()].sort(compareDatumShifts);
+}
+
+/** proj4 also supplies parameters of its own for some datum names; those are not used. */
+function readStatedShift(definition: string, parsed: ParsedProjection): DatumShift | null {
+  if (!/towgs84|BOUNDCRS/i.test(definition) || !parsed.datum_params) return null;
+  const name = 'As stated in the definition';
+  const parameters = padShiftParameters(String(parsed.datum_params).split(',').map(Number));
+  return { id: name, name, accuracy: null, area: null, areaName: '', parameters };
+}
+
+function readArea(definition: string): GeographicArea | null {
+  const bounds = /BBOX\s*\[([^\]]+)\]/i.exec(definition)?.[1].split(',').map(Number);
+  if (bounds?.length !== 4 || !bounds.every(Number.isFinite)) return null;
+  const [south, west, north, east] = bounds;
+  return { west, south, east, north };
+}
+
+/** The catalogue's system for the EPSG code with which a WKT ends. */
+function findCitedSystem(definition: string, catalogue: Catalogue): ProjectedSystem | null {
+  const match = /(?:AUTHORITY|ID)\s*\[\s*"EPSG"\s*,\s*"?(\d+)"?\s*\]\s*\]$/i.exec(definition);
+  return match && catalogue.createSystem(Number(match[1]));
+}
+
+function isEquivalent(
+  system: ProjectedSystem,
+  cited: ProjectedSystem,
+  createProjection: ProjectionFactory,
+): boolean {
+  // Off the centre, which often lies on the central meridian and would hide a different scale.
+  const position = cited.area && interpolateArea(cited.area, 0.2, 0.8);
+  const point = position && createProjection(system.definition).convertToGrid(position);
+  const citedPoint = position && createProjection(cited.definition).convertToGrid(position);
+  if (!point || !citedPoint) return false;
+  return computeDistance(point, citedPoint) <= EQUIVALENCE_TOLERANCE_METRES;
+}
+
+/** Reads a PROJ string, WKT 1 or 2 (the text of a .prj file), or an EPSG code. */
+export async function parseDefinition(text: string): Promise<Outcome<ProjectedSystem>> {
+  // proj4 splits a PROJ string at every `+`, including that of an exponent.
+  const definition = text
+    .trim()
+    .replace(/\s+/g, ' ')
+    .replace(/(\d)e\+(?=\d)/gi, '$1e');
+  if (definition === '') return createFailure('blank', [], 'Paste a PROJ string or WKT');
+  if (definition.length > MAX_DEFINITION_LENGTH) {
+    return createFailure('length', [], 'This text is too long to be one definition');
+  }
+  const [catalogue, { createProjection, parseProjection }] = await Promise.all([
+    loadCatalogue(),
+    import('./projection'),
+  ]);
+
+  const epsgCode = /^(?:(?:\+init=)?epsg: ?)?(\d+)$/i.exec(definition)?.[1];
+  if (epsgCode) {
+    const listed = catalogue.createSystem(Number(epsgCode));
+    const message = `EPSG:${epsgCode} is not a projected system in the catalogue`;
+    return listed ? createSuccess(listed) : createFailure('code', [], message);
+  }
+
+  let parsed: ParsedProjection;
+  try {
+    parsed = parseProjection(definition);
+    const fault = findDefinitionFault(definition, parsed);
+    if (fault) return createFailure('definition', [], fault);
+  } catch {
+    const message =
+      'This definition cannot be read, or its projection is not supported. It should start with +proj=, PROJCS or PROJCRS.';
+    return createFailure('syntax', [], message);
+  }
+
+  const statedShift = readStatedShift(definition, parsed);
+  const name = /PROJCR?S\s*\[\s*"([^"]+)"/i.exec(definition)?.[1].replace(/_/g, ' ');
+  const system: ProjectedSystem = {
+    kind: 'projected',
+    epsgCode: null,
+    name: name?.slice(0, MAX_NAME_LENGTH) ?? 'Custom grid',
+    definition,
+    metresPerUnit: parsed.to_meter ?? 1,
+    area: readArea(definition),
+    datumShifts: [
+      ...(statedShift ? [statedShift] : []),
+      ...findCatalogueShifts(definition, catalogue),
+    ],
+    datumShiftId: null,
+    isReceiverOnDatum: false,
+  };
+
+  const warnings: Warning[] = [];
+  if (/nadgrids=(?!@null)|PROJ4_GRIDS|PARAMETERFILE/i.test(definition)) {
+    const message = 'The definition names a grid-shift file, which the app does not use.';
+    warnings.push({ code: 'grid-file', message });
+  }
+  const cited = findCitedSystem(definition, catalogue);
+  if (!cited) return createSuccess(system, warnings);
+  if (isEquivalent(system, cited, createProjection)) {
+    const datumShifts = statedShift ? [statedShift, ...cited.datumShifts] : cited.datumShifts;
+    return createSuccess({ ...cited, datumShifts }, warnings);
+  }
+  const message = `The definition cites EPSG:${cited.epsgCode} but gives other coordinates. Check it on a known mark.`;
+  return createSuccess(system, [...warnings, { code: 'modified', message }]);
+}

@@ -1,0 +1,76 @@
+/** The only module that imports proj4. Load it with `import()`. */
+import proj4, { type ProjectionDefinition } from 'proj4';
+
+import { normalizeSignedAngle, RADIANS_PER_DEGREE } from '../geometry/angles';
+import type { PlanePoint } from '../geometry/plane';
+import { WGS84, type Ellipsoid } from './ellipsoid';
+import type { GeographicPosition } from './projectGrid';
+
+/**
+ * A map projection without its datum shift. Longitudes are from Greenwich and coordinates are in
+ * metres, whatever the definition's prime meridian and unit.
+ */
+export interface Projection {
+  ellipsoid: Ellipsoid;
+  convertToGrid(position: GeographicPosition): PlanePoint | null;
+  convertToGeographic(point: PlanePoint): GeographicPosition | null;
+}
+
+export type ProjectionFactory = (definition: string) => Projection;
+
+/** proj4 copies the parsed definition onto its projection object. */
+export type ParsedProjection = Omit<ProjectionDefinition, 'forward' | 'inverse'> &
+  InstanceType<typeof proj4.Proj>;
+
+/** An inverse is accepted when its forward projection is this close to the given coordinates. */
+const INVERSE_TOLERANCE_METRES = 1e-4;
+const MAX_INVERSE_ITERATION_COUNT = 6;
+
+/** Parses PROJ or WKT text. Throws when proj4 cannot read it or lacks its method. */
+export function parseProjection(definition: string): ParsedProjection {
+  return new proj4.Proj(definition);
+}
+
+export function createProjection(definition: string): Projection {
+  const parsed = parseProjection(definition);
+  const primeMeridian = parsed.from_greenwich ?? 0;
+  // A south-oriented grid keeps its westing in `e` and its southing in `n`. That is a half turn,
+  // so plane geometry still holds and bearings count from south, as they do on its plans.
+  const sign = parsed.axis.includes('w') && parsed.axis.includes('s') ? -1 : 1;
+
+  function convertToGrid({ latitude, longitude }: GeographicPosition): PlanePoint | null {
+    const x = longitude * RADIANS_PER_DEGREE - primeMeridian;
+    const result = parsed.forward({ x, y: latitude * RADIANS_PER_DEGREE });
+    if (!result || !Number.isFinite(result.x + result.y)) return null;
+    return { e: sign * result.x, n: sign * result.y };
+  }
+
+  // Some inverses are truncated series (Cassini), and most return an arbitrary position for
+  // coordinates off the map, so the result is corrected until it projects back onto `point`.
+  function convertToGeographic(point: PlanePoint): GeographicPosition | null {
+    let { e, n } = point;
+    for (let iteration = 0; iteration < MAX_INVERSE_ITERATION_COUNT; iteration++) {
+      const result = parsed.inverse({ x: sign * e, y: sign * n });
+      if (!result || !Number.isFinite(result.x) || !(Math.abs(result.y) <= Math.PI / 2)) break;
+      const position = {
+        latitude: result.y / RADIANS_PER_DEGREE,
+        longitude: normalizeSignedAngle((result.x + primeMeridian) / RADIANS_PER_DEGREE),
+      };
+      const projected = convertToGrid(position);
+      if (!projected) break;
+      const errorE = point.e - projected.e;
+      const errorN = point.n - projected.n;
+      if (Math.hypot(errorE, errorN) <= INVERSE_TOLERANCE_METRES) return position;
+      e += errorE;
+      n += errorN;
+    }
+    return null;
+  }
+
+  // Web Mercator applies the formulas of a sphere to latitudes on the WGS 84 ellipsoid.
+  const isAuxiliarySphere = parsed.es === 0 && parsed.a === WGS84.semiMajorAxis;
+  const ellipsoid = isAuxiliarySphere
+    ? WGS84
+    : { semiMajorAxis: Number(parsed.a), eccentricitySquared: parsed.es };
+  return { ellipsoid, convertToGrid, convertToGeographic };
+}

@@ -1,0 +1,14 @@
+import { adoptPosition } from '@/domain/geodesy/adoptPosition';
+import { loadEpsgSystem } from '@/domain/geodesy/loadEpsgSystem';
+import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
+
+export async function runCase({ input }) {
+  const { epsgCode, positionDatum, ...position } = input;
+  const listed = await loadEpsgSystem(epsgCode);
+  if (!listed) throw new Error(`EPSG:${epsgCode} is not in the catalogue`);
+  const system = { ...listed, isReceiverOnDatum: positionDatum === 'project' };
+  const grid = await loadProjectGrid(adoptPosition({ system }, position));
+  const point = grid.convertToGrid(position);
+  const metresPerUnit = system.metresPerUnit ?? 1;
+  return { easting: point && point.e / metresPerUnit, northing: point && point.n / metresPerUnit };
+}
