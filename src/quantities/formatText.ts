@@ -16,3 +16,12 @@ export function formatDateTime(time: number): string {
 export function formatCount(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
+
+const MAX_LISTED_NAME_COUNT = 5;
+
+/** "P1, P2, P3, P4, P5 and 12 more". */
+export function formatNameList(names: readonly string[]): string {
+  const listed = names.slice(0, MAX_LISTED_NAME_COUNT).join(', ');
+  const omittedCount = names.length - MAX_LISTED_NAME_COUNT;
+  return omittedCount > 0 ? `${listed} and ${omittedCount} more` : listed;
+}

@@ -1,16 +1,7 @@
-import type {
-  CellValue,
-  Draft,
-  DraftRow,
-  DraftValue,
-  PointSnapshot,
-  PointValue,
-  TableValue,
-} from '@/model/draft';
-import type { EntryFormat } from '@/quantities/units';
+import type { CellValue, Draft, DraftRow, DraftValue, PointValue, TableValue } from '@/model/draft';
 import type { DraftEdit } from '@/reports/report';
 
-import { createLinkedPoint, createRow, isBlankRow } from './draft';
+import { createRow, isBlankRow } from './draft';
 import type { Fields, TableField } from './fields';
 
 /** Locates a top-level value, or a table cell by an identifier that survives reordering. */
@@ -51,15 +42,6 @@ export function findAppendIndex(table: TableField, rows: DraftRow[]): number {
 /** Adds `newRows` in place of the table's trailing blank rows. */
 export function appendRows(table: TableField, rows: DraftRow[], newRows: DraftRow[]): DraftRow[] {
   return [...rows.slice(0, findAppendIndex(table, rows)), ...newRows];
-}
-
-export function createPointRows(
-  table: TableField,
-  columnKey: string,
-  points: PointSnapshot[],
-  format: EntryFormat,
-): DraftRow[] {
-  return points.map((point) => createRow(table, { [columnKey]: createLinkedPoint(point, format) }));
 }
 
 export function applyDraftEdit(fields: Fields, draft: Draft, edit: DraftEdit): Draft {

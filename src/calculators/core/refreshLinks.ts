@@ -1,21 +1,43 @@
 import type { DatasetSummary } from '@/model/dataset';
 import type { Draft, PointSnapshot } from '@/model/draft';
 import { createSnapshot, isPlotted, type SurveyPoint } from '@/model/point';
+import type { PointList } from '@/model/pointList';
 
 import { createLinkedPoint } from './draft';
 import type { Fields } from './fields';
 import { mapDraft, mapPreserving } from './mapDraft';
 
 export interface LinkTargets {
-  findPoint(pointId: string): SurveyPoint | undefined;
+  findPoint(snapshot: PointSnapshot): SurveyPoint | undefined;
   findDataset(datasetId: string): DatasetSummary | undefined;
+}
+
+/** A link to a deleted point passes to a new point of the same name, as after observing it again. */
+export function createLinkTargets(
+  points: PointList,
+  datasets: readonly DatasetSummary[],
+): LinkTargets {
+  return {
+    findPoint: ({ pointId, name }) => points.findById(pointId) ?? points.findByName(name),
+    findDataset: (datasetId) => datasets.find(({ id }) => id === datasetId),
+  };
+}
+
+export function listLinkedPointIds(fields: Fields, draft: Draft): Set<string> {
+  const pointIds = new Set<string>();
+  refreshLinks(fields, draft, {
+    findPoint: ({ pointId }) => void pointIds.add(pointId),
+    findDataset: () => undefined,
+  });
+  return pointIds;
 }
 
 /** A deleted point, or one that has lost its grid position, keeps its last snapshot. */
 function refreshSnapshot(snapshot: PointSnapshot, targets: LinkTargets): PointSnapshot {
-  const point = targets.findPoint(snapshot.pointId);
+  const point = targets.findPoint(snapshot);
   if (!point || !isPlotted(point)) return snapshot;
   const isUnchanged =
+    point.id === snapshot.pointId &&
     point.e === snapshot.e &&
     point.n === snapshot.n &&
     point.z === snapshot.z &&

@@ -9,6 +9,8 @@ import { useState, type ReactElement } from 'react';
 import { findCalculator } from '@/calculators/registry';
 import { useCalculations } from '@/features/data';
 import { useCurrentProject } from '@/features/projects/currentProject';
+import { UpdateNotice } from '@/features/updates/UpdateNotice';
+import { useStaleness } from '@/features/updates/useStaleness';
 import type { CalculationSummary } from '@/model/calculation';
 import { createId } from '@/model/id';
 import { formatDateTime } from '@/quantities/formatText';
@@ -46,12 +48,22 @@ function CalculationRow({ calculation }: { calculation: CalculationSummary }): R
 
 export function CalculationsTab(): ReactElement {
   const calculations = useCalculations(useCurrentProject().id).data;
+  const staleness = useStaleness();
   if (!calculations) return <Spinner />;
   return (
     <List
       items={calculations}
       getKey={(calculation) => calculation.id}
-      renderItem={(calculation) => <CalculationRow calculation={calculation} />}
+      header={<UpdateNotice staleness={staleness} />}
+      renderItem={(calculation) => (
+        <CalculationRow
+          calculation={
+            staleness.staleIds.has(calculation.id)
+              ? { ...calculation, status: 'stale' }
+              : calculation
+          }
+        />
+      )}
       empty={
         <EmptyState
           icon={Calculator}

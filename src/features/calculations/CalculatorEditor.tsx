@@ -7,6 +7,8 @@ import { SaveGuard } from '@/features/autosave/SaveGuard';
 import { describeSaveState } from '@/features/autosave/useAutosave';
 import { useCurrentProject } from '@/features/projects/currentProject';
 import { useFileExport } from '@/features/sharing/useFileExport';
+import { UpdateNotice } from '@/features/updates/UpdateNotice';
+import { useStaleness } from '@/features/updates/useStaleness';
 import { CSV_MIME_TYPE } from '@/formats/csv/writeCsv';
 import { buildFileName } from '@/formats/fileName';
 import { renderReportCsv } from '@/reports/renderReportCsv';
@@ -22,22 +24,29 @@ import { getCalculatorIcon } from './calculatorIcons';
 import { CalculatorMenu } from './CalculatorMenu';
 import { CalculatorInputs } from './inputs/CalculatorInputs';
 import { ResultView } from './result/ResultView';
+import { StoreActions } from './result/StoreActions';
 import { useCalculationEditor, type EditorOptions } from './useCalculationEditor';
 import { useStaleReason } from './useStaleReason';
 
 /** The one screen that serves every calculator definition. */
 export function CalculatorEditor(options: EditorOptions): ReactElement {
-  const { definition, createdAt } = options;
+  const { calculationId, definition, createdAt } = options;
   const styles = useStyles();
   const isWide = useIsWideLayout();
   const projectName = useCurrentProject().name;
   const exportFile = useFileExport();
   const editor = useCalculationEditor(options);
   const { form, autosave, format } = editor;
-  const { draft, result } = form.values;
-  const staleReason = useStaleReason(definition, form.values);
+  const { draft, computedDraft, result } = form.values;
+  const ownStaleReason = useStaleReason(definition, form.values);
+  const staleness = useStaleness(autosave.isSaved && draft === computedDraft);
+  const staleReason =
+    ownStaleReason ??
+    (staleness.staleIds.has(calculationId)
+      ? 'It uses the result of another calculation that is out of date.'
+      : null);
   const exportDisabledReason = result
-    ? staleReason && 'The result is stale. Calculate again to export it.'
+    ? staleReason && `The result is stale. ${staleReason}`
     : 'Calculate first, then export.';
 
   const exportCsv = (): void => {
@@ -69,7 +78,12 @@ export function CalculatorEditor(options: EditorOptions): ReactElement {
       staleReason={staleReason}
       resultCount={editor.resultCount}
       onApplySuggestion={applySuggestion}
-    />
+    >
+      {!ownStaleReason && <UpdateNotice staleness={staleness} />}
+      {!staleReason && (
+        <StoreActions fields={definition.fields} report={result.report} editor={editor} />
+      )}
+    </ResultView>
   );
   return (
     <Screen

@@ -3,17 +3,21 @@ import { useState, type ReactElement } from 'react';
 
 import type { CalculatorDefinition } from '@/calculators/core/definition';
 import { createDraft } from '@/calculators/core/draft';
+import { fillPoints } from '@/calculators/core/fillPoints';
 import { migrateDraft } from '@/calculators/core/migrateDraft';
 import { findCalculator } from '@/calculators/registry';
-import { useCalculation, useCalculations } from '@/features/data';
+import { useCalculation, useCalculations, usePoints } from '@/features/data';
+import { listSelectedPoints, useSelectionStore } from '@/features/points/selection';
 import { useCurrentProject, useEntryFormat } from '@/features/projects/currentProject';
 import { MessageScreen, NotFoundScreen, QueryFallbackScreen } from '@/features/shell/MessageScreen';
 import type { CalculationSummary } from '@/model/calculation';
+import type { Draft } from '@/model/draft';
+import { createSnapshot, isPlotted } from '@/model/point';
 
 import { CalculatorEditor } from './CalculatorEditor';
 
 /** "Traverse 1", "Traverse 2", and so on. */
-export function findDefaultTitle(
+function findDefaultTitle(
   { label }: CalculatorDefinition,
   calculations: readonly CalculationSummary[],
 ): string {
@@ -25,10 +29,16 @@ export function findDefaultTitle(
 
 /** Opens the stored calculation, or a new one of the route's `type` that is stored once edited. */
 export function CalculatorScreen(): ReactElement {
-  const { calculationId, type } = useLocalSearchParams<{ calculationId: string; type?: string }>();
+  const {
+    calculationId,
+    type,
+    points: pointSource,
+  } = useLocalSearchParams<{ calculationId: string; type?: string; points?: 'selection' }>();
   const format = useEntryFormat();
   const query = useCalculation(calculationId);
-  const summaries = useCalculations(useCurrentProject().id);
+  const projectId = useCurrentProject().id;
+  const summaries = useCalculations(projectId);
+  const points = usePoints(projectId).data;
   const stored = query.data;
 
   // The editor restarts when anything else, such as an update of dependents, writes the record.
@@ -52,6 +62,15 @@ export function CalculatorScreen(): ReactElement {
       />
     );
   }
+  const createNewDraft = (): Draft => {
+    const draft = createDraft(definition.fields, format);
+    if (pointSource !== 'selection') return draft;
+    const selectedPoints = listSelectedPoints(useSelectionStore.getState().selection, points);
+    return (
+      fillPoints(definition.fields, draft, selectedPoints.filter(isPlotted).map(createSnapshot)) ??
+      draft
+    );
+  };
   return (
     <CalculatorEditor
       key={`${calculationId} ${externalWriteTime}`}
@@ -60,7 +79,7 @@ export function CalculatorScreen(): ReactElement {
       createdAt={stored?.createdAt ?? null}
       getInitialValues={() => ({
         title: stored?.title ?? findDefaultTitle(definition, summaries.data),
-        draft: storedDraft ?? createDraft(definition.fields, format),
+        draft: storedDraft ?? createNewDraft(),
         result: stored?.result ?? null,
         computedDraft: stored?.status === 'computed' ? (storedDraft ?? null) : null,
       })}

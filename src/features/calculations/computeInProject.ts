@@ -1,24 +1,25 @@
 import { computeCalculation, type Computation } from '@/calculators/core/computeCalculation';
 import { listLinkedDatasetIds } from '@/calculators/core/datasetChanges';
 import type { CalculatorDefinition } from '@/calculators/core/definition';
-import { refreshLinks, type LinkTargets } from '@/calculators/core/refreshLinks';
+import { createLinkTargets, refreshLinks } from '@/calculators/core/refreshLinks';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 import { runJob, type JobOptions } from '@/domain/job';
 import type { Failure } from '@/domain/outcome';
-import type { Dataset, DatasetSummary } from '@/model/dataset';
+import type { Dataset } from '@/model/dataset';
 import type { Draft } from '@/model/draft';
-import type { PointList } from '@/model/pointList';
 import type { Project } from '@/model/project';
 import type { Store } from '@/storage/store';
 
-export function createLinkTargets(
-  points: PointList,
-  datasets: readonly DatasetSummary[],
-): LinkTargets {
-  return {
-    findPoint: (pointId) => points.findById(pointId),
-    findDataset: (datasetId) => datasets.find(({ id }) => id === datasetId),
-  };
+export async function readLinkedDatasets(
+  store: Store,
+  drafts: Draft[],
+): Promise<Map<string, Dataset>> {
+  const datasets = new Map<string, Dataset>();
+  for (const datasetId of new Set(drafts.flatMap(listLinkedDatasetIds))) {
+    const dataset = await store.getDataset(datasetId);
+    if (dataset) datasets.set(datasetId, dataset);
+  }
+  return datasets;
 }
 
 /** Computes a draft with the project's current points, datasets and settings. */
@@ -35,11 +36,7 @@ export async function computeInProject(
     loadProjectGrid(project.georeference),
   ]);
   const draft = refreshLinks(definition.fields, typedDraft, createLinkTargets(points, summaries));
-  const datasets = new Map<string, Dataset>();
-  for (const datasetId of listLinkedDatasetIds(draft)) {
-    const dataset = await store.getDataset(datasetId);
-    if (dataset) datasets.set(datasetId, dataset);
-  }
+  const datasets = await readLinkedDatasets(store, [draft]);
   const context = { tolerances: project.tolerances, getCombinedFactor: grid.getCombinedFactor };
   const outcome = await runJob(computeCalculation(definition, draft, context, datasets), options);
   return { draft, outcome };

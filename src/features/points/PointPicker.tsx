@@ -1,27 +1,21 @@
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useMemo, useState, type ReactElement } from 'react';
 
 import { usePoints } from '@/features/data';
-import { useCurrentProject, useDisplayFormat } from '@/features/projects/currentProject';
+import { useCurrentProject } from '@/features/projects/currentProject';
 import { isPlotted, type PlottedPoint } from '@/model/point';
-import { getNameKey } from '@/model/pointNames';
 import { formatCount } from '@/quantities/formatText';
 import { Button } from '@/ui/Button';
-import { CheckMark } from '@/ui/CheckMark';
 import { EmptyState } from '@/ui/EmptyState';
-import { Row } from '@/ui/layout';
-import { List } from '@/ui/List';
 import { Sheet } from '@/ui/Sheet';
-import { TextField } from '@/ui/TextField';
-import { SPACING } from '@/ui/theme';
 
-import { PointRow } from './PointRow';
+import { PointListView } from './PointListView';
+import { PointSearchBar, usePointSearch } from './PointSearchBar';
+import { listSelectedPoints, type Selection } from './selection';
 
 interface PointPickerProps {
   title: string;
-  /** `ordered` numbers the points as they are chosen. */
   mode: 'single' | 'ordered' | 'set';
   initialPointIds?: readonly string[];
   /** Called, after `onClose`, with the points in the order in which they were chosen. */
@@ -40,68 +34,26 @@ export function PointPicker({
   onOpenPlan,
   onClose,
 }: PointPickerProps): ReactElement {
-  const format = useDisplayFormat();
   const points = usePoints(useCurrentProject().id).data;
-  const [searchText, setSearchText] = useState('');
-  const [selectedIds, setSelectedIds] = useState(initialPointIds ?? []);
-  const searchKey = getNameKey(useDeferredValue(searchText));
-  const matches = useMemo(
-    () =>
-      (points?.all ?? [])
-        .filter(isPlotted)
-        .filter(
-          ({ name, code }) =>
-            !searchKey || `${name} ${code ?? ''}`.toLowerCase().includes(searchKey),
-        ),
-    [points, searchKey],
+  const search = usePointSearch(useMemo(() => points?.all.filter(isPlotted) ?? [], [points]));
+  const [selection, setSelection] = useState<Selection | null>(() =>
+    mode === 'single' ? null : new Set(initialPointIds),
   );
-  const positions = useMemo(
-    () => new Map(selectedIds.map((id, index) => [id, index + 1])),
-    [selectedIds],
-  );
-
-  const pickPoints = (pointIds: readonly string[]): void => {
+  const pickPoints = (pickedPoints: PlottedPoint[]): void => {
     onClose();
-    onPick(pointIds.flatMap((id) => points?.findById(id) ?? []).filter(isPlotted));
+    onPick(pickedPoints);
   };
-  const pressPoint = ({ id }: PlottedPoint): void => {
-    if (mode === 'single') pickPoints([id]);
-    else
-      setSelectedIds(
-        positions.has(id) ? selectedIds.filter((other) => other !== id) : [...selectedIds, id],
-      );
-  };
-  const areAllSelected = matches.every(({ id }) => positions.has(id));
-  const actions = mode !== 'single' && (
-    <>
-      <Button
-        label={areAllSelected ? 'Clear' : 'Select all'}
-        onPress={() =>
-          setSelectedIds(
-            areAllSelected ? [] : [...new Set([...selectedIds, ...matches.map(({ id }) => id)])],
-          )
-        }
-      />
-      <Button
-        label={`Use ${formatCount(selectedIds.length, 'point')}`}
-        variant="primary"
-        isExpanded
-        onPress={() => pickPoints(selectedIds)}
-      />
-    </>
+  const actions = selection && (
+    <Button
+      label={`Use ${formatCount(selection.size, 'point')}`}
+      variant="primary"
+      isExpanded
+      onPress={() => pickPoints(listSelectedPoints(selection, points).filter(isPlotted))}
+    />
   );
-
   return (
     <Sheet title={title} isFullBleed actions={actions} onClose={onClose}>
-      <Row style={styles.search}>
-        <TextField
-          label="Search by name or code"
-          isExpanded
-          autoCapitalize="none"
-          autoCorrect={false}
-          value={searchText}
-          onChangeText={setSearchText}
-        />
+      <PointSearchBar search={search}>
         {onOpenPlan && (
           <Button
             label="Plan"
@@ -110,42 +62,21 @@ export function PointPicker({
             onPress={onOpenPlan}
           />
         )}
-      </Row>
-      <List
-        items={matches}
-        getKey={(point) => point.id}
-        renderItem={(point) => {
-          const position = positions.get(point.id);
-          const isChecked = mode === 'single' ? undefined : position !== undefined;
-          const mark = isChecked !== undefined && (
-            <CheckMark isChecked={isChecked} position={mode === 'ordered' ? position : undefined} />
-          );
-          return (
-            <PointRow
-              point={point}
-              format={format}
-              leading={mark}
-              isChecked={isChecked}
-              onPress={() => pressPoint(point)}
-            />
-          );
-        }}
-        empty={
-          <EmptyState
-            icon={MapPin}
-            title={searchKey ? 'No point matches' : 'No points yet'}
-            message={
-              searchKey
-                ? 'Try part of a name or a code.'
-                : 'Capture, add or import points on the Points tab.'
-            }
-          />
-        }
-      />
+      </PointSearchBar>
+      {search.points.length === 0 ? (
+        <EmptyState
+          icon={MapPin}
+          title="No points yet"
+          message="Capture, add or import points on the Points tab."
+        />
+      ) : (
+        <PointListView
+          points={search.matches}
+          selection={selection}
+          onSelect={setSelection}
+          onOpen={(point) => pickPoints([point])}
+        />
+      )}
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { alignItems: 'flex-end', paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
-});

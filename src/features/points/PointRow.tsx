@@ -6,7 +6,10 @@ import { LENGTH_UNIT_SYMBOLS, orderAxes, type DisplayFormat } from '@/quantities
 import { ListRow } from '@/ui/ListRow';
 
 /** "E 334368.634  N 6250948.345  Elev 35.580 m", or latitude and longitude off the grid. */
-export function describePosition(point: SurveyPoint, format: DisplayFormat): string {
+export function describePosition(
+  point: Pick<SurveyPoint, 'e' | 'n' | 'z' | 'observation'>,
+  format: DisplayFormat,
+): string {
   const { e, n, z, observation } = point;
   const formatCoordinate = (label: string, value: number): string =>
     `${label}\u00a0${formatValue({ kind: 'length', value }, format)}`;

@@ -1,40 +1,110 @@
 import { router } from 'expo-router';
+import Import from 'lucide-react-native/icons/import';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import type { ReactElement } from 'react';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useEffect, useState, type ReactElement } from 'react';
 
+import { usePointsCsvExport } from '@/features/capture/usePointsCsvExport';
 import { usePoints } from '@/features/data';
-import { useCurrentProject, useDisplayFormat } from '@/features/projects/currentProject';
+import { useCurrentProject } from '@/features/projects/currentProject';
+import { UpdateNotice } from '@/features/updates/UpdateNotice';
+import { useStaleness } from '@/features/updates/useStaleness';
+import type { PointList } from '@/model/pointList';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
-import { List } from '@/ui/List';
+import { MenuSheet } from '@/ui/MenuSheet';
 import { Spinner } from '@/ui/Spinner';
 
-import { PointRow } from './PointRow';
+import { PointListView } from './PointListView';
+import { PointSearchBar, usePointSearch } from './PointSearchBar';
+import { setSelection, useSelectionStore } from './selection';
+import { SelectionActions } from './SelectionActions';
+
+function ProjectPoints({
+  projectId,
+  points,
+}: {
+  projectId: string;
+  points: PointList;
+}): ReactElement {
+  const { selection } = useSelectionStore();
+  const search = usePointSearch(points.all);
+  const staleness = useStaleness();
+  useEffect(() => () => setSelection(null), []);
+  return (
+    <>
+      <PointSearchBar search={search}>
+        <Button
+          label={selection ? 'Done' : 'Select'}
+          onPress={() => setSelection(selection ? null : new Set())}
+        />
+      </PointSearchBar>
+      <PointListView
+        points={search.matches}
+        selection={selection}
+        header={<UpdateNotice staleness={staleness} />}
+        onSelect={setSelection}
+        onOpen={({ id }) => router.navigate(`/project/${projectId}/point/${id}`)}
+      />
+    </>
+  );
+}
 
 export function PointsTab(): ReactElement {
-  const format = useDisplayFormat();
-  const points = usePoints(useCurrentProject().id).data;
+  const projectId = useCurrentProject().id;
+  const points = usePoints(projectId).data;
   if (!points) return <Spinner />;
+  if (points.all.length > 0) return <ProjectPoints projectId={projectId} points={points} />;
   return (
-    <List
-      items={points.all}
-      getKey={(point) => point.id}
-      renderItem={(point) => <PointRow point={point} format={format} />}
-      empty={<EmptyState icon={MapPin} title="No points yet" message="Capture points with GPS." />}
+    <EmptyState
+      icon={MapPin}
+      title="No points yet"
+      message="Capture points with GPS, or tap Add to type or import them. Every calculator can use them."
     />
   );
 }
 
 export function PointsActions(): ReactElement {
-  const projectId = useCurrentProject().id;
+  const { id: projectId, pointCount } = useCurrentProject();
+  const { selection } = useSelectionStore();
+  const exportCsv = usePointsCsvExport();
+  const [isAdding, setIsAdding] = useState(false);
+  const openRoute = (name: string): void => router.navigate(`/project/${projectId}/${name}`);
+  if (selection) return <SelectionActions selection={selection} />;
   return (
-    <Button
-      label="Capture"
-      icon={LocateFixed}
-      variant="primary"
-      isExpanded
-      onPress={() => router.navigate(`/project/${projectId}/capture`)}
-    />
+    <>
+      <Button label="Add" onPress={() => setIsAdding(true)} />
+      {pointCount > 0 && (
+        <Button label="Export" accessibilityLabel="Export CSV" onPress={() => exportCsv()} />
+      )}
+      <Button
+        label="Capture"
+        icon={LocateFixed}
+        variant="primary"
+        isExpanded
+        onPress={() => openRoute('capture')}
+      />
+      {isAdding && (
+        <MenuSheet
+          title="Add points"
+          items={[
+            {
+              label: 'Type a point',
+              detail: 'Grid coordinates, or latitude and longitude',
+              icon: Pencil,
+              onPress: () => openRoute('point/new'),
+            },
+            {
+              label: 'Import',
+              detail: 'CSV, DXF, LandXML, GeoJSON, KML or GPX',
+              icon: Import,
+              onPress: () => openRoute('import'),
+            },
+          ]}
+          onClose={() => setIsAdding(false)}
+        />
+      )}
+    </>
   );
 }

@@ -1,9 +1,11 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Globe from 'lucide-react-native/icons/globe';
+import Import from 'lucide-react-native/icons/import';
 import MapIcon from 'lucide-react-native/icons/map';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Ruler from 'lucide-react-native/icons/ruler';
+import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -46,6 +48,13 @@ export function ProjectScreen(): ReactElement {
         label="Project menu"
         items={[
           { label: 'Stake out', icon: Navigation, onPress: () => openRoute('stakeout') },
+          { label: 'Import', icon: Import, onPress: () => openRoute('import') },
+          {
+            label: 'Export',
+            detail: 'CAD, GIS and instrument files, and the project report',
+            icon: Share,
+            onPress: () => openRoute('export'),
+          },
           {
             label: 'Coordinate system',
             detail: systemName,

@@ -52,6 +52,7 @@ function useEnvironment(
           ? createLinkedPoint(createSnapshot(point), entryFormat)
           : null;
       },
+      isPointDeleted: (pointId) => points !== undefined && !points.findById(pointId),
       getDraft: () => getValues().draft,
       updateDraft,
       changeValue: (path, value) => updateDraft((draft) => setValue(draft, path, value), path),

@@ -14,6 +14,7 @@ import { MAX_POINT_NAME_LENGTH } from '@/model/point';
 import { Button } from '@/ui/Button';
 import { FieldError } from '@/ui/FieldError';
 import { Column, Row } from '@/ui/layout';
+import { Badge } from '@/ui/Notice';
 import { NumberField } from '@/ui/NumberField';
 import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
@@ -46,7 +47,7 @@ export function PointInput({
   onChange,
   onFocusChange,
 }: PointInputProps): ReactElement {
-  const { entryFormat, displayFormat, findPointValue } = useInputEnvironment();
+  const { entryFormat, displayFormat, findPointValue, isPointDeleted } = useInputEnvironment();
   const { fontScale } = useWindowDimensions();
   const [isPicking, setIsPicking] = useState(false);
   const [isNameEdited, setIsNameEdited] = useState(false);
@@ -129,6 +130,12 @@ export function PointInput({
         {elevation}
       </View>
       {errors?.message && <FieldError message={errors.message} />}
+      {value.link && isPointDeleted(value.link.pointId) && (
+        <Badge
+          status="warning"
+          label={`${value.link.name} was deleted. Its coordinates are kept.`}
+        />
+      )}
       {namedPoint && (
         <Button
           label={`Use project point ${namedPoint.name}`}

@@ -7,7 +7,7 @@ import { useCurrentProject } from '@/features/projects/currentProject';
 import type { DatasetKind } from '@/model/dataset';
 import type { DatasetLink, DatasetValue, PointSetValue } from '@/model/draft';
 import { createSnapshot } from '@/model/point';
-import { formatCount } from '@/quantities/formatText';
+import { formatCount, formatNameList } from '@/quantities/formatText';
 import { Button } from '@/ui/Button';
 import { FieldError } from '@/ui/FieldError';
 import { Column, Row } from '@/ui/layout';
@@ -29,8 +29,6 @@ interface ChooserProps {
   error: string | undefined;
   renderSheet: (onClose: () => void) => ReactNode;
 }
-
-const MAX_LISTED_NAME_COUNT = 3;
 
 const DATASET_SOURCES: Record<DatasetKind, string> = {
   alignment: 'Calculate an Alignment, or import one from a LandXML file.',
@@ -62,8 +60,7 @@ function Chooser({ field, summary, error, renderSheet }: ChooserProps): ReactEle
 
 function describePointSet({ points }: PointSetValue): string {
   if (points.length === 0) return 'None chosen';
-  const names = points.slice(0, MAX_LISTED_NAME_COUNT).map(({ name }) => name);
-  return `${formatCount(points.length, 'point')}: ${names.join(', ')}${points.length > names.length ? '…' : ''}`;
+  return `${formatCount(points.length, 'point')}: ${formatNameList(points.map(({ name }) => name))}`;
 }
 
 export function PointSetInput({

@@ -1,23 +1,22 @@
 import Copy from 'lucide-react-native/icons/copy';
-import { memo, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { SketchView } from '@/features/sketch/SketchView';
 import { formatRichText } from '@/quantities/formatQuantity';
 import type { DisplayFormat } from '@/quantities/units';
-import { orderTable } from '@/reports/axisOrder';
-import type { Cell, Report, ReportTable } from '@/reports/report';
+import type { Report } from '@/reports/report';
 import type { Sketch } from '@/reports/sketch';
 import { useServices } from '@/services/services';
 import { Button } from '@/ui/Button';
-import { DataTable } from '@/ui/DataTable';
 import { Column, Section } from '@/ui/layout';
 import { showToast } from '@/ui/overlay/toast';
 import { Pager } from '@/ui/Pager';
 import { ValueList } from '@/ui/Readout';
 import { Text } from '@/ui/Text';
 
-import { formatCell, formatReportValues, getColumnUnit } from './formatReport';
+import { formatReportValues } from './formatReport';
+import { ReportTableView } from './ReportTableView';
 
 const SKETCHES_PER_PAGE = 3;
 
@@ -44,32 +43,6 @@ function SketchPages({
         onChange={setPageIndex}
       />
     </Column>
-  );
-}
-
-export function ReportTableView({
-  table,
-  format,
-}: {
-  table: ReportTable;
-  format: DisplayFormat;
-}): ReactElement {
-  const { columns, rows } = useMemo(() => {
-    const ordered = orderTable(table, format.axisOrder);
-    return {
-      rows: ordered.rows,
-      columns: ordered.columns.map((column, index) => ({
-        label: column.label,
-        unit: getColumnUnit(column, format),
-        isText: column.kind === 'text',
-        formatCell: (row: Cell[]) => formatCell(row[index], column, format),
-      })),
-    };
-  }, [table, format]);
-  return (
-    <Section title={table.title}>
-      <DataTable label={table.title} columns={columns} items={rows} />
-    </Section>
   );
 }
 

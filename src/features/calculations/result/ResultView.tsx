@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import type { View } from 'react-native';
 
 import { formatRichText } from '@/quantities/formatQuantity';
@@ -21,6 +21,8 @@ interface ResultViewProps {
   /** The view scrolls to the result whenever this count increases. */
   resultCount: number;
   onApplySuggestion: (suggestion: Suggestion) => void;
+  /** What the user can do with the result; shown under its checks. */
+  children: ReactNode;
 }
 
 export function ResultView({
@@ -29,6 +31,7 @@ export function ResultView({
   staleReason,
   resultCount,
   onApplySuggestion,
+  children,
 }: ResultViewProps): ReactElement {
   const viewRef = useRef<View>(null);
   const revealView = useRevealView();
@@ -39,9 +42,7 @@ export function ResultView({
   return (
     <Column ref={viewRef} collapsable={false} role="region" aria-label="Result" gap="xl">
       <Section title="Result" accessory={<StatusBadge status={isStale ? 'stale' : 'computed'} />}>
-        {isStale && (
-          <Notice status="warning" message={`${staleReason} Calculate again before you use it.`} />
-        )}
+        {isStale && <Notice status="warning" message={staleReason} />}
         <Readout values={formatReportValues(report.headline, format)} isMuted={isStale} />
         {report.checks.map(({ key, label, isPassed, detail }) => (
           <Notice
@@ -74,6 +75,7 @@ export function ResultView({
               </Notice>
             );
           })}
+        {children}
       </Section>
       <ReportDetails report={report} format={format} />
     </Column>

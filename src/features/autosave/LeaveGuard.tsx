@@ -1,0 +1,33 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import { useState, type ReactElement } from 'react';
+
+import { ConfirmSheet } from '@/ui/ConfirmSheet';
+
+interface LeaveGuardProps {
+  isActive: boolean;
+  /** Runs when the user leaves. Unless it resolves to true, they are asked first. */
+  canLeave: () => Promise<boolean>;
+  message: string;
+}
+
+/** Keeps a screen with unsaved entries open until they are saved or given up. */
+export function LeaveGuard({ isActive, canLeave, message }: LeaveGuardProps): ReactElement | null {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(isActive, async ({ data: { action } }) => {
+    if (await canLeave()) navigation.dispatch(action);
+    else setBlockedAction(action);
+  });
+  if (!blockedAction) return null;
+  return (
+    <ConfirmSheet
+      title="Leave without saving?"
+      message={message}
+      confirmLabel="Leave"
+      isDestructive
+      onConfirm={() => navigation.dispatch(blockedAction)}
+      onClose={() => setBlockedAction(null)}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import { useMemo, type ReactElement } from 'react';
+
+import type { DisplayFormat } from '@/quantities/units';
+import { orderTable } from '@/reports/axisOrder';
+import type { Cell, ReportTable } from '@/reports/report';
+import { DataTable } from '@/ui/DataTable';
+import { Section } from '@/ui/layout';
+
+import { formatCell, getColumnUnit } from './formatReport';
+
+export function ReportTableView({
+  table,
+  format,
+}: {
+  table: ReportTable;
+  format: DisplayFormat;
+}): ReactElement {
+  const { columns, rows } = useMemo(() => {
+    const ordered = orderTable(table, format.axisOrder);
+    return {
+      rows: ordered.rows,
+      columns: ordered.columns.map((column, index) => ({
+        label: column.label,
+        unit: getColumnUnit(column, format),
+        isText: column.kind === 'text',
+        formatCell: (row: Cell[]) => formatCell(row[index], column, format),
+      })),
+    };
+  }, [table, format]);
+  return (
+    <Section title={table.title}>
+      <DataTable label={table.title} columns={columns} items={rows} />
+    </Section>
+  );
+}

@@ -1,0 +1,93 @@
+import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
+import { useState, type ReactElement } from 'react';
+
+import type { Fields } from '@/calculators/core/fields';
+import { listLinkedPointIds } from '@/calculators/core/refreshLinks';
+import { planStoredLevels, type StoreRequest } from '@/calculators/propagation/storeOutputs';
+import { useStore } from '@/features/data';
+import { useProjectWriter } from '@/features/projects/useProjectWriter';
+import type { SurveyPoint } from '@/model/point';
+import { formatRichText } from '@/quantities/formatQuantity';
+import { formatCount, formatNameList } from '@/quantities/formatText';
+import type { Report } from '@/reports/report';
+import { Button } from '@/ui/Button';
+import { ConfirmSheet } from '@/ui/ConfirmSheet';
+import { showToast } from '@/ui/overlay/toast';
+
+import type { CalculationEditor } from '../useCalculationEditor';
+import { StorePointsSheet } from './StorePointsSheet';
+
+interface StoreActionsProps {
+  fields: Fields;
+  report: Report;
+  editor: CalculationEditor;
+}
+
+/** Stores a result's coordinates as project points, or writes its levels to them. */
+export function StoreActions({ fields, report, editor }: StoreActionsProps): ReactElement {
+  const store = useStore();
+  const writeChanges = useProjectWriter();
+  const [request, setRequest] = useState<StoreRequest | null>(null);
+  const [levelledPoints, setLevelledPoints] = useState<SurveyPoint[] | null>(null);
+  const failedCheck = report.checks.find(({ isPassed }) => !isPassed);
+  const failure = failedCheck
+    ? `${failedCheck.label} fails: ${formatRichText(failedCheck.detail, editor.format)}.`
+    : null;
+
+  const buildRequest = async (): Promise<StoreRequest> => {
+    const { id: calculationId, projectId, draft, updatedAt: time } = editor.getCalculation();
+    const points = await store.getPoints(projectId);
+    return {
+      projectId,
+      calculationId,
+      points,
+      inputPointIds: listLinkedPointIds(fields, draft),
+      time,
+    };
+  };
+  const reviewLevels = async (): Promise<void> => {
+    const points = planStoredLevels(report.levels, await buildRequest());
+    if (points.length > 0) setLevelledPoints(points);
+    else showToast({ message: 'No levelled row has the name of a project point.' });
+  };
+  const savePoints = async (points: SurveyPoint[], undoMessage: string): Promise<boolean> =>
+    (await editor.autosave.saveNow()) && writeChanges({ points: { put: points } }, { undoMessage });
+
+  return (
+    <>
+      {report.points.length > 0 && (
+        <Button
+          label={`Store ${formatCount(report.points.length, 'point')}`}
+          icon={MapPinPlus}
+          onPress={async () => setRequest(await buildRequest())}
+        />
+      )}
+      {report.levels.length > 0 && (
+        <Button label="Write levels to points" icon={MapPinPlus} onPress={reviewLevels} />
+      )}
+      {request && (
+        <StorePointsSheet
+          outputs={report.points}
+          request={request}
+          failure={failure}
+          savePoints={(points) =>
+            savePoints(points, `${formatCount(points.length, 'point')} stored`)
+          }
+          onClose={() => setRequest(null)}
+        />
+      )}
+      {levelledPoints && (
+        <ConfirmSheet
+          title="Write levels to points"
+          message={`${failure ? `${failure} ` : ''}This sets the elevation of ${formatNameList(levelledPoints.map(({ name }) => name))}.`}
+          confirmLabel={failure ? 'Write anyway' : 'Write levels'}
+          isDestructive={failure !== null}
+          onConfirm={() =>
+            savePoints(levelledPoints, `${formatCount(levelledPoints.length, 'level')} written`)
+          }
+          onClose={() => setLevelledPoints(null)}
+        />
+      )}
+    </>
+  );
+}

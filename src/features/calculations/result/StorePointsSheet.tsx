@@ -1,0 +1,148 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import {
+  planStoredPoints,
+  type ClashPolicy,
+  type StoreRequest,
+} from '@/calculators/propagation/storeOutputs';
+import { describePosition } from '@/features/points/PointRow';
+import { useDisplayFormat } from '@/features/projects/currentProject';
+import { MAX_POINT_CODE_LENGTH, type SurveyPoint } from '@/model/point';
+import { formatCount, formatNameList } from '@/quantities/formatText';
+import type { OutputPoint } from '@/reports/report';
+import { Button } from '@/ui/Button';
+import { CheckMark } from '@/ui/CheckMark';
+import { Choice, type ChoiceOption } from '@/ui/Choice';
+import { Row } from '@/ui/layout';
+import { ListRow } from '@/ui/ListRow';
+import { Notice } from '@/ui/Notice';
+import { runWithProgress } from '@/ui/overlay/runWithProgress';
+import { Sheet } from '@/ui/Sheet';
+import { Text } from '@/ui/Text';
+import { TextField } from '@/ui/TextField';
+
+export const CLASH_OPTIONS: ChoiceOption<ClashPolicy>[] = [
+  { value: 'rename', label: 'Rename' },
+  { value: 'replace', label: 'Replace' },
+  { value: 'skip', label: 'Skip' },
+];
+
+const CLASH_HINTS: Record<ClashPolicy, string> = {
+  rename: 'The new points get a suffix, such as _2.',
+  replace: 'The existing points move to the new coordinates.',
+  skip: 'The existing points stay, and these new ones are not stored.',
+};
+
+/** Longer results are stored whole. */
+const MAX_LISTED_COUNT = 12;
+const MAX_TYPED_NAME_LENGTH = 30;
+
+interface StorePointsSheetProps {
+  outputs: OutputPoint[];
+  request: StoreRequest;
+  /** Describes a failed check, which the user must accept. */
+  failure: string | null;
+  savePoints: (points: SurveyPoint[]) => Promise<boolean>;
+  onClose: () => void;
+}
+
+export function StorePointsSheet({
+  outputs,
+  request,
+  failure,
+  savePoints,
+  onClose,
+}: StorePointsSheetProps): ReactElement {
+  const format = useDisplayFormat();
+  const isSingle = outputs.length === 1;
+  const [nameText, setNameText] = useState(isSingle ? outputs[0].name : '');
+  const [code, setCode] = useState('');
+  const [policy, setPolicy] = useState<ClashPolicy>('rename');
+  const [omittedKeys, setOmittedKeys] = useState<string[]>([]);
+
+  const namedOutputs = outputs.map((output) => ({
+    ...output,
+    name: isSingle ? nameText.trim() || output.name : nameText.trimStart() + output.name,
+    code: code.trim() || output.code,
+  }));
+  const plan = planStoredPoints(
+    namedOutputs.filter(({ key }) => !omittedKeys.includes(key)),
+    policy,
+    request,
+  );
+
+  const storeButton = (
+    <Button
+      label={failure ? 'Store anyway' : 'Store'}
+      variant={failure ? 'danger' : 'primary'}
+      isExpanded
+      disabledReason={plan.points.length === 0 ? 'No point is left to store' : null}
+      onPress={async () =>
+        (await runWithProgress('Storing', () => savePoints(plan.points))) && onClose()
+      }
+    />
+  );
+  const renderOutput = (output: OutputPoint): ReactElement => {
+    const isChecked = !omittedKeys.includes(output.key);
+    return (
+      <ListRow
+        key={output.key}
+        title={output.name}
+        detail={describePosition({ ...output, observation: null }, format)}
+        leading={<CheckMark isChecked={isChecked} />}
+        isChecked={isChecked}
+        onPress={() =>
+          setOmittedKeys(
+            isChecked
+              ? [...omittedKeys, output.key]
+              : omittedKeys.filter((key) => key !== output.key),
+          )
+        }
+      />
+    );
+  };
+  return (
+    <Sheet
+      title={`Store ${formatCount(plan.points.length, 'point')}`}
+      actions={storeButton}
+      onClose={onClose}
+    >
+      {failure && (
+        <Notice status="danger" title={failure} message="These coordinates may be wrong." />
+      )}
+      {plan.clashingNames.length > 0 && (
+        <Choice
+          label={`Already in this project: ${formatNameList(plan.clashingNames)}`}
+          hint={CLASH_HINTS[policy]}
+          options={CLASH_OPTIONS}
+          value={policy}
+          onChange={setPolicy}
+        />
+      )}
+      <Row>
+        <TextField
+          label={isSingle ? 'Name' : 'Name prefix'}
+          isExpanded
+          autoCorrect={false}
+          maxLength={MAX_TYPED_NAME_LENGTH}
+          value={nameText}
+          onChangeText={setNameText}
+        />
+        <TextField
+          label="Code"
+          isExpanded
+          autoCorrect={false}
+          maxLength={MAX_POINT_CODE_LENGTH}
+          value={code}
+          onChangeText={setCode}
+        />
+      </Row>
+      {outputs.length <= MAX_LISTED_COUNT ? (
+        <View>{namedOutputs.map(renderOutput)}</View>
+      ) : (
+        <Text color="mutedText">{formatNameList(plan.points.map(({ name }) => name))}</Text>
+      )}
+    </Sheet>
+  );
+}

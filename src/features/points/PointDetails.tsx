@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+
+import type { QuantityKind } from '@/domain/quantity';
+import { useCalculations } from '@/features/data';
+import { useProjectGrid } from '@/features/georeference/useProjectGrid';
+import { useCurrentProject, useDisplayFormat } from '@/features/projects/currentProject';
+import { isPlotted, type OutputLink, type SurveyPoint } from '@/model/point';
+import { formatQuantity } from '@/quantities/formatQuantity';
+import { formatDateTime } from '@/quantities/formatText';
+import { Section } from '@/ui/layout';
+import { ValueList } from '@/ui/Readout';
+
+const SOURCE_LABELS: Record<SurveyPoint['source'], string> = {
+  gnss: 'GPS',
+  typed: 'Typed',
+  imported: 'Imported',
+  computed: 'Calculated',
+};
+
+/** Where a point came from and how good it is. */
+export function PointDetails({ point }: { point: SurveyPoint }): ReactElement {
+  const format = useDisplayFormat();
+  const grid = useProjectGrid(useCurrentProject().georeference);
+  const calculations = useCalculations(point.projectId).data;
+  const { observation } = point;
+  const position = observation ?? (isPlotted(point) ? grid?.convertToGeographic(point) : null);
+  const findTitle = (link: OutputLink | null): string | undefined =>
+    calculations?.find(({ id }) => id === link?.calculationId)?.title;
+  const formatOptional = (kind: QuantityKind, value: number | null | undefined): string | null =>
+    typeof value === 'number' ? formatQuantity({ kind, value }, format) : null;
+  const lines = {
+    Source: observation?.mocked ? "GPS, from a receiver's app" : SOURCE_LABELS[point.source],
+    'Position from': findTitle(point.positionOrigin),
+    'Level from': findTitle(point.levelOrigin),
+    Added: formatDateTime(point.createdAt),
+    Latitude: formatOptional('degrees', position?.latitude),
+    Longitude: formatOptional('degrees', position?.longitude),
+    'Horizontal accuracy': formatOptional('length', observation?.horizontalAccuracy),
+    'Vertical accuracy': formatOptional('length', observation?.verticalAccuracy),
+    'Pole height': formatOptional('length', observation?.poleHeight || null),
+    'Fixes averaged':
+      observation && observation.sampleCount > 1 ? String(observation.sampleCount) : null,
+    Spread: formatOptional('length', observation?.spread),
+  };
+  return (
+    <Section title="Details">
+      <ValueList
+        values={Object.entries(lines).flatMap(([label, value]) => (value ? { label, value } : []))}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,87 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useMemo, type ReactElement } from 'react';
+
+import { useDisplayFormat } from '@/features/projects/currentProject';
+import type { SurveyPoint } from '@/model/point';
+import { Button } from '@/ui/Button';
+import { CheckMark } from '@/ui/CheckMark';
+import { EmptyState } from '@/ui/EmptyState';
+import { Row } from '@/ui/layout';
+import { List } from '@/ui/List';
+
+import { PointRow } from './PointRow';
+import { areAllSelected, fillRange, togglePoints, type Selection } from './selection';
+
+/** Above the largest table, order no longer matters and a position would not fit its mark. */
+const MAX_NUMBERED_COUNT = 500;
+
+interface PointListViewProps<Point> {
+  points: readonly Point[];
+  /** While set, a press toggles the point. */
+  selection: Selection | null;
+  header?: ReactElement;
+  onSelect: (selection: Selection) => void;
+  onOpen: (point: Point) => void;
+}
+
+export function PointListView<Point extends SurveyPoint>({
+  points,
+  selection,
+  header,
+  onSelect,
+  onOpen,
+}: PointListViewProps<Point>): ReactElement {
+  const format = useDisplayFormat();
+  const orderedIds = useMemo(
+    () => (selection && selection.size <= MAX_NUMBERED_COUNT ? [...selection] : []),
+    [selection],
+  );
+  const renderPoint = (point: Point): ReactElement => {
+    if (!selection) return <PointRow point={point} format={format} onPress={() => onOpen(point)} />;
+    const isChecked = selection.has(point.id);
+    return (
+      <PointRow
+        point={point}
+        format={format}
+        isChecked={isChecked}
+        leading={
+          <CheckMark
+            isChecked={isChecked}
+            position={orderedIds.indexOf(point.id) + 1 || undefined}
+          />
+        }
+        onPress={() => onSelect(togglePoints(selection, [point]))}
+      />
+    );
+  };
+  const selectionHeader = selection && points.length > 0 && (
+    <Row isWrapping>
+      <Button
+        label={areAllSelected(selection, points) ? 'Select none' : 'Select all'}
+        variant="plain"
+        onPress={() => onSelect(togglePoints(selection, points))}
+      />
+      <Button
+        label="Select between"
+        variant="plain"
+        disabledReason={selection.size < 2 ? 'Select the first and the last point of a run' : null}
+        onPress={() => onSelect(fillRange(selection, points))}
+      />
+    </Row>
+  );
+  return (
+    <List
+      items={points}
+      getKey={(point) => point.id}
+      renderItem={renderPoint}
+      header={selectionHeader || header}
+      empty={
+        <EmptyState
+          icon={SearchX}
+          title="No point matches"
+          message="Try part of a name or a code."
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,159 @@
+import ListFilter from 'lucide-react-native/icons/list-filter';
+import X from 'lucide-react-native/icons/x';
+import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { SurveyPoint } from '@/model/point';
+import { countCodes, filterPoints, sortPoints, type PointOrder } from '@/model/pointSearch';
+import { formatCount } from '@/quantities/formatText';
+import { Button, IconButton } from '@/ui/Button';
+import { CheckMark } from '@/ui/CheckMark';
+import { Choice, type ChoiceOption } from '@/ui/Choice';
+import { Column, Row } from '@/ui/layout';
+import { List } from '@/ui/List';
+import { ListRow } from '@/ui/ListRow';
+import { Sheet } from '@/ui/Sheet';
+import { Text } from '@/ui/Text';
+import { TextField } from '@/ui/TextField';
+import { MAX_CONTENT_WIDTH, SPACING } from '@/ui/theme';
+
+interface SearchCriteria {
+  searchText: string;
+  code: string | null;
+  order: PointOrder;
+}
+
+interface PointSearch<Point> {
+  points: readonly Point[];
+  matches: readonly Point[];
+  criteria: SearchCriteria;
+  changeCriteria: (change: Partial<SearchCriteria>) => void;
+}
+
+const ORDER_OPTIONS: ChoiceOption<PointOrder>[] = [
+  { value: 'name', label: 'Name' },
+  { value: 'code', label: 'Code' },
+  { value: 'newest', label: 'Newest' },
+  { value: 'oldest', label: 'Oldest' },
+  { value: 'elevation', label: 'Level' },
+];
+
+/** A longer list opens in its stored order, which needs no sort. */
+const MAX_SORTED_BY_DEFAULT = 3000;
+
+export function usePointSearch<Point extends SurveyPoint>(
+  points: readonly Point[],
+): PointSearch<Point> {
+  const [chosen, setChosen] = useState<Partial<SearchCriteria>>({});
+  const defaultOrder = points.length > MAX_SORTED_BY_DEFAULT ? 'oldest' : 'name';
+  const criteria: SearchCriteria = { searchText: '', code: null, order: defaultOrder, ...chosen };
+  const { code, order } = criteria;
+  const searchText = useDeferredValue(criteria.searchText);
+  const sorted = useMemo(() => sortPoints(points, order), [points, order]);
+  const matches = useMemo(() => filterPoints(sorted, searchText, code), [sorted, searchText, code]);
+  return {
+    points,
+    matches,
+    criteria,
+    changeCriteria: (change) => setChosen({ ...chosen, ...change }),
+  };
+}
+
+function FilterSheet({
+  search,
+  onClose,
+}: {
+  search: PointSearch<SurveyPoint>;
+  onClose: () => void;
+}): ReactElement {
+  const { points, criteria, changeCriteria } = search;
+  const codes = useMemo(() => countCodes(points), [points]);
+  const applyChange = (change: Partial<SearchCriteria>): void => {
+    changeCriteria(change);
+    onClose();
+  };
+  return (
+    <Sheet title="Sort and filter" isFullBleed onClose={onClose}>
+      <List
+        header={
+          <Column gap="lg">
+            <Choice
+              label="Sort by"
+              options={ORDER_OPTIONS}
+              value={criteria.order}
+              onChange={(order) => applyChange({ order })}
+            />
+            <Text variant="label">
+              {codes.length > 0 ? 'Show one code' : 'No point has a code to filter by.'}
+            </Text>
+          </Column>
+        }
+        items={codes}
+        getKey={([code]) => code}
+        renderItem={([code, count]) => (
+          <ListRow
+            title={code}
+            detail={formatCount(count, 'point')}
+            leading={<CheckMark isChecked={code === criteria.code} />}
+            isChecked={code === criteria.code}
+            onPress={() => applyChange({ code: code === criteria.code ? null : code })}
+          />
+        )}
+      />
+    </Sheet>
+  );
+}
+
+/** Search, sort and code filter for a point list. `children` follow on the same line. */
+export function PointSearchBar({
+  search,
+  children,
+}: {
+  search: PointSearch<SurveyPoint>;
+  children?: ReactNode;
+}): ReactElement {
+  const { criteria, changeCriteria } = search;
+  const [isFiltering, setIsFiltering] = useState(false);
+  return (
+    <Column gap="sm" style={styles.bar}>
+      <Row gap="xs">
+        <TextField
+          label="Search points"
+          placeholder="Name or code"
+          isLabelHidden
+          isExpanded
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="search"
+          value={criteria.searchText}
+          onChangeText={(searchText) => changeCriteria({ searchText })}
+        />
+        <IconButton
+          label="Sort and filter"
+          icon={ListFilter}
+          onPress={() => setIsFiltering(true)}
+        />
+        {children}
+      </Row>
+      {criteria.code !== null && (
+        <Button
+          label={`Code ${criteria.code}`}
+          accessibilityLabel={`Clear the filter Code ${criteria.code}`}
+          icon={X}
+          onPress={() => changeCriteria({ code: null })}
+        />
+      )}
+      {isFiltering && <FilterSheet search={search} onClose={() => setIsFiltering(false)} />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
+  },
+});
