@@ -1,33 +1,24 @@
-import Papa from 'papaparse';
-
+import {
+  clickButton,
+  clickRow,
+  createProject,
+  fillFields,
+  getDialog,
+  getResult,
+  openCalculator,
+} from '../support/browser/app';
 import { captureDownload } from '../support/browser/files';
 import { expect, test } from '../support/browser/fixtures';
-
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
-const getResult = (page) => page.getByRole('region', { name: 'Result' });
-
-async function openCalculator(page, label) {
-  await pressButton(page, 'New');
-  await page.getByRole('dialog').getByText(label, { exact: true }).click();
-}
-
-async function fillFields(page, texts) {
-  for (const [name, text] of Object.entries(texts)) {
-    await page.getByRole('textbox', { name, exact: true }).fill(text);
-  }
-}
+import { parseCsvRecords } from '../support/csvRecords';
 
 async function chooseAlignment(page, name) {
-  await pressButton(page, 'Choose Alignment');
-  await page.getByRole('dialog').getByText(name, { exact: true }).click();
+  await clickButton(page, 'Choose Alignment');
+  await clickRow(getDialog(page), name);
 }
 
 test.beforeEach(async ({ page }) => {
   await page.goto('/');
-  await pressButton(page, 'Create project');
-  await fillFields(page, { 'Project name': 'Road A' });
-  await pressButton(page, 'Create');
-  await page.getByText('Road A', { exact: true }).click();
+  await createProject(page, 'Road A');
 });
 
 test('a curve and a vertical curve give pegs with levels', async ({ page }) => {
@@ -38,13 +29,13 @@ test('a curve and a vertical curve give pegs with levels', async ({ page }) => {
     'Radius R': '200',
     'PI chainage': '500',
   });
-  await pressButton(page, 'Set-out table');
+  await clickButton(page, 'Set-out table');
   await fillFields(page, { 'Peg interval': '20' });
-  await pressButton(page, 'Peg coordinates');
+  await clickButton(page, 'Peg coordinates');
   await fillFields(page, { 'PI E': '1000', 'PI N': '2000', 'Bearing to the PI': '0' });
-  await pressButton(page, 'Calculate');
+  await clickButton(page, 'Calculate');
   await expect(getResult(page)).toContainText(`7°40'34"`);
-  await pressButton(page, 'Back');
+  await clickButton(page, 'Back');
 
   await openCalculator(page, 'Vertical curve');
   await fillFields(page, {
@@ -55,19 +46,19 @@ test('a curve and a vertical curve give pegs with levels', async ({ page }) => {
     'Grade out': '-2',
     'Curve length': '100',
   });
-  await pressButton(page, 'Levels for an alignment');
+  await clickButton(page, 'Levels for an alignment');
   await chooseAlignment(page, 'Bend');
-  await pressButton(page, 'Calculate');
+  await clickButton(page, 'Calculate');
   await expect(getResult(page)).toContainText('49.400');
-  await pressButton(page, 'Back');
+  await clickButton(page, 'Back');
 
   await openCalculator(page, 'Alignment pegs');
   await chooseAlignment(page, 'Crest');
   await fillFields(page, { 'Peg interval': '20' });
-  await pressButton(page, 'Calculate');
+  await clickButton(page, 'Calculate');
   await expect(getResult(page)).toContainText('49.375');
-  const file = await captureDownload(page, () => pressButton(page, 'Export CSV'));
-  const rows = Papa.parse<Record<string, string>>(file.text, { header: true }).data;
+  const file = await captureDownload(page, () => clickButton(page, 'Export CSV'));
+  const rows = parseCsvRecords(file.text) as Record<string, string>[];
   // 53.590 m of arc from BC at N 1946.410, on a radius of 200.
   expect(rows.find((row) => row.peg === 'CH500')).toMatchObject({
     easting_m: '1007.1368',
@@ -86,8 +77,8 @@ test('a zero section is added with one tap', async ({ page }) => {
     'Section 2 Cut area': '0',
     'Section 2 Fill area': '10',
   });
-  await pressButton(page, 'Calculate');
-  await pressButton(page, 'Apply: Add a zero section at 15.000 m');
+  await clickButton(page, 'Calculate');
+  await clickButton(page, 'Apply: Add a zero section at 15.000 m');
   await expect(page.getByRole('textbox', { name: 'Section 2 Chainage' })).toHaveValue('15');
   await expect(getResult(page)).not.toContainText('zero section');
   await expect(getResult(page)).toContainText('225.000');
