@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import type { View } from 'react-native';
 
@@ -35,9 +36,10 @@ export function ResultView({
 }: ResultViewProps): ReactElement {
   const viewRef = useRef<View>(null);
   const revealView = useRevealView();
+  const { view } = useLocalSearchParams<{ view?: 'result' }>();
   useEffect(() => {
-    if (resultCount > 0) revealView(viewRef.current, 'start');
-  }, [resultCount, revealView]);
+    if (resultCount > 0 || view === 'result') revealView(viewRef.current, 'start');
+  }, [resultCount, view, revealView]);
   const isStale = staleReason !== null;
   return (
     <Column ref={viewRef} collapsable={false} role="region" aria-label="Result" gap="xl">

@@ -1,0 +1,96 @@
+import {
+  calculateResult,
+  clickButton,
+  clickRow,
+  createProject,
+  fillFields,
+  getDialog,
+  getField,
+  openCalculator,
+  pasteRows,
+  selectMenuItem,
+  selectOption,
+  selectTab,
+} from '../support/browser/app';
+import { captureDownload } from '../support/browser/files';
+import { expect, test } from '../support/browser/fixtures';
+import { restoreProjects } from '../support/browser/restoreProjects';
+import { parseCsvRecords } from '../support/csvRecords';
+import { buildPoints, buildProject } from '../support/records';
+
+async function openNewPoint(page) {
+  await page.goto('/');
+  await createProject(page, 'Road A');
+  await selectTab(page, 'Points');
+  await selectMenuItem(page, 'Add', 'Type a point');
+}
+
+async function exportPoints(page) {
+  return parseCsvRecords((await captureDownload(page, () => clickButton(page, 'Export CSV'))).text);
+}
+
+test('points are typed by latitude and longitude or on the grid', async ({ page }) => {
+  await openNewPoint(page);
+  await selectOption(page, 'Latitude, longitude');
+  await fillFields(page, { Name: 'CP9', Latitude: '33 52 07.68 S', Longitude: '151.2093' });
+  await clickButton(page, 'Save and next');
+  await expect(getField(page, 'Name')).toHaveValue('CP10');
+  await selectOption(page, 'Grid');
+  await fillFields(page, { Name: ' cp9', E: '334400', N: '6251000', Elevation: '0' });
+  await clickButton(page, 'Back');
+  await clickButton(getDialog(page), 'Cancel');
+  await clickButton(page, 'Save');
+  await clickButton(page, 'Name it cp9_2');
+  await clickButton(page, 'Save');
+  const [observed, typed] = await exportPoints(page);
+  expect(Number(observed.easting)).toBeCloseTo(334368.634, 2);
+  expect(observed).toMatchObject({
+    name: 'CP9',
+    northing: '6250948.3454',
+    zone: '56S',
+    elevation: '',
+  });
+  expect(typed).toMatchObject({ name: 'cp9_2', easting: '334400.0000', elevation: '0.0000' });
+});
+
+test('points are searched, filtered, deleted together and restored', async ({ page }) => {
+  await restoreProjects(page, [
+    { project: buildProject({ id: 'site' }), points: buildPoints('site', 20) },
+  ]);
+  await page.goto('/project/site?tab=points');
+  await fillFields(page, { 'Search points': 'p1' });
+  await clickButton(page, 'Sort and filter');
+  await page.getByRole('checkbox', { name: /^GND/ }).click();
+  await clickButton(page, 'Select');
+  await clickButton(page, 'Select all');
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveText([/P1 /, /P11 /, /P16 /]);
+  await selectMenuItem(page, 'More', 'Delete');
+  expect(await exportPoints(page)).toHaveLength(17);
+  await clickButton(page, 'Undo');
+  await expect(page.getByText('P11 · GND')).toBeVisible();
+});
+
+test('the stations of a failing traverse are stored only after confirmation', async ({ page }) => {
+  await openNewPoint(page);
+  await fillFields(page, { Name: 'T1', E: '500', N: '500' });
+  await clickButton(page, 'Save');
+  await selectTab(page, 'Calculations');
+  await openCalculator(page, 'Traverse');
+  await fillFields(page, { 'Start Name': 'A', 'Start E': '0', 'Start N': '0' });
+  await pasteRows(page, 'Leg 1 Bearing', [
+    [90, 101],
+    [270, 99],
+  ]);
+  await calculateResult(page);
+  await clickButton(page, 'Store 2 points');
+  await expect(getDialog(page)).toContainText('Closure fails: 1:100, outside 1:5000');
+  await selectOption(page, 'Replace');
+  await clickButton(page, 'Store anyway');
+  await expect(page.getByText('2 points stored')).toBeVisible();
+  await clickButton(page, 'Back');
+  await selectTab(page, 'Points');
+  // Bowditch: 101 − 2 × 101 / 200.
+  expect(await exportPoints(page)).toContainEqual(
+    expect.objectContaining({ name: 'T1', easting: '99.9900' }),
+  );
+});
