@@ -73,7 +73,7 @@ export const twoPegCalculator = defineCalculator({
     const setups = [
       { name: 'Middle', readingA: input.middleA, readingB: input.middleB },
       { name: 'Second', readingA: input.endA, readingB: input.endB },
-      { name: 'Second, corrected', readingA: test.correctA, readingB: test.correctB },
+      { name: 'Corrected', readingA: test.correctA, readingB: test.correctB },
     ];
     return {
       headline: [
