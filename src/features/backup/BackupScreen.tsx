@@ -94,7 +94,7 @@ export function BackupScreen(): ReactElement {
     </Column>
   );
   return (
-    <Screen title="Backup and restore" isFullBleed actions={actions}>
+    <Screen title="Back up and restore" isFullBleed actions={actions}>
       <List
         // A new key scrolls back to the header, which shows the outcome of a restore.
         key={state.status}
