@@ -10,9 +10,7 @@ import type { PlottedPoint } from '@/model/point';
 import { formatCount } from '@/quantities/formatText';
 import type { ScreenPoint, Size } from '@/reports/drawing/drawing';
 import { projectPoint, unprojectPoint, type Viewport } from '@/reports/drawing/viewport';
-import { Badge } from '@/ui/Notice';
 import { Sheet } from '@/ui/Sheet';
-import { SPACING, TARGET_SIZE } from '@/ui/theme';
 
 import { GestureSurface } from './GestureSurface';
 import { LayerSheet } from './LayerSheet';
@@ -61,7 +59,7 @@ export function PlanCanvas({
 }: PlanCanvasProps): ReactElement {
   const format = useDisplayFormat();
   const [openSheet, setOpenSheet] = useState<'layers' | 'find' | PlottedPoint[] | null>(null);
-  const { live, drawn, ...view } = usePlanViewport(
+  const [{ live, drawn }, view] = usePlanViewport(
     size,
     siteBounds,
     selection.filter(isPick).at(-1),
@@ -99,16 +97,11 @@ export function PlanCanvas({
         onTap={selectAt}
       />
       <PlanSymbols scale={live.scaleX} format={format} />
-      {layout.isThinned && (
-        <View style={styles.notice}>
-          <Badge status="info" label="Zoom in to see everything" />
-        </View>
-      )}
       <PlanControls
-        onFind={() => setOpenSheet('find')}
-        onShowLayers={() => setOpenSheet('layers')}
-        onFit={() => view.fitBounds(siteBounds)}
-        onStep={view.stepView}
+        view={view}
+        siteBounds={siteBounds}
+        isThinned={layout.isThinned}
+        onOpenSheet={setOpenSheet}
       />
       {openSheet === 'layers' && (
         <LayerSheet scene={scene} onZoom={view.fitBounds} onClose={closeSheet} />
@@ -142,11 +135,5 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
     // Gives the drawing its own layer in the browser, so that moving it does not repaint it.
     backfaceVisibility: 'hidden',
-  },
-  notice: {
-    position: 'absolute',
-    right: SPACING.sm,
-    bottom: TARGET_SIZE + SPACING.lg,
-    pointerEvents: 'none',
   },
 });

@@ -8,20 +8,23 @@ import Move from 'lucide-react-native/icons/move';
 import Plus from 'lucide-react-native/icons/plus';
 import Scan from 'lucide-react-native/icons/scan';
 import Search from 'lucide-react-native/icons/search';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
+import type { Bounds } from '@/domain/geometry/plane';
 import type { Rectangle, Size } from '@/reports/drawing/drawing';
 import { IconButton } from '@/ui/Button';
 import { Column, Row } from '@/ui/layout';
+import { Badge } from '@/ui/Notice';
 import { createStyleHook, RADIUS, SPACING, TARGET_SIZE } from '@/ui/theme';
 
-import type { PlanViewport } from './usePlanViewport';
+import type { ViewActions } from './usePlanViewport';
 
 interface PlanControlsProps {
-  onFind: () => void;
-  onShowLayers: () => void;
-  onFit: () => void;
-  onStep: PlanViewport['stepView'];
+  view: ViewActions;
+  siteBounds: Bounds;
+  isThinned: boolean;
+  onOpenSheet: (name: 'find' | 'layers') => void;
 }
 
 const BUTTON_COUNT = 6;
@@ -40,39 +43,44 @@ export function getControlsArea(size: Size): Rectangle {
   return { x: size.width - width, y: size.height - height, width, height };
 }
 
-export function PlanControls({
-  onFind,
-  onShowLayers,
-  onFit,
-  onStep,
+export const PlanControls = memo(function PlanControls({
+  view,
+  siteBounds,
+  isThinned,
+  onOpenSheet,
 }: PlanControlsProps): ReactElement {
   const styles = useStyles();
   const [hasPanButtons, setHasPanButtons] = useState(false);
   return (
     <Column gap="sm" style={styles.controls}>
       <Row gap="none" style={styles.group}>
-        <IconButton label="Find a point" icon={Search} onPress={onFind} />
-        <IconButton label="Layers" icon={Layers} onPress={onShowLayers} />
+        <IconButton label="Find a point" icon={Search} onPress={() => onOpenSheet('find')} />
+        <IconButton label="Layers" icon={Layers} onPress={() => onOpenSheet('layers')} />
         <IconButton
           label={hasPanButtons ? 'Hide pan buttons' : 'Show pan buttons'}
           icon={Move}
           variant={hasPanButtons ? 'secondary' : 'plain'}
           onPress={() => setHasPanButtons(!hasPanButtons)}
         />
-        <IconButton label="Fit all" icon={Scan} onPress={onFit} />
-        <IconButton label="Zoom in" icon={Plus} onPress={() => onStep({ factor: 2 })} />
-        <IconButton label="Zoom out" icon={Minus} onPress={() => onStep({ factor: 0.5 })} />
+        <IconButton label="Fit all" icon={Scan} onPress={() => view.fitBounds(siteBounds)} />
+        <IconButton label="Zoom in" icon={Plus} onPress={() => view.stepView({ factor: 2 })} />
+        <IconButton label="Zoom out" icon={Minus} onPress={() => view.stepView({ factor: 0.5 })} />
       </Row>
       {hasPanButtons && (
         <Row gap="none" style={styles.group}>
           {PAN_BUTTONS.map(({ label, icon, step }) => (
-            <IconButton key={label} label={label} icon={icon} onPress={() => onStep(step)} />
+            <IconButton key={label} label={label} icon={icon} onPress={() => view.stepView(step)} />
           ))}
         </Row>
       )}
+      {isThinned && (
+        <View style={styles.notice}>
+          <Badge status="info" label="Zoom in to see everything" />
+        </View>
+      )}
     </Column>
   );
-}
+});
 
 const useStyles = createStyleHook((colors) => ({
   controls: {
@@ -83,6 +91,7 @@ const useStyles = createStyleHook((colors) => ({
     alignItems: 'flex-end',
     pointerEvents: 'box-none',
   },
+  notice: { pointerEvents: 'none' },
   group: {
     borderRadius: RADIUS.pill,
     borderWidth: 1,

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState, type Dispatch, type SetStateAction } from 'react';
 
 import type { Bounds, PlanePoint } from '@/domain/geometry/plane';
 import {
@@ -15,11 +15,15 @@ import {
   type Viewport,
 } from '@/reports/drawing/viewport';
 
-export interface PlanViewport {
+interface ViewState {
   /** Follows a gesture. */
   live: Viewport;
   /** What the plan was last laid out for. It catches up when a gesture ends or pauses. */
   drawn: Viewport;
+  size: Size;
+}
+
+export interface ViewActions {
   /** One step of a gesture: moves by `shift`, then magnifies by `factor` about `focus`. */
   moveView(shift: ScreenPoint, factor: number, focus: ScreenPoint): void;
   commitView(): void;
@@ -33,7 +37,7 @@ export interface PlanViewport {
 const SCALE_LIMITS = { min: 5e-5, max: 20_000 };
 /** Separates points that are 2 m apart by a finger's width. */
 const CLOSE_SCALE = 12;
-const REDRAW_DELAY_MS = 150;
+const REDRAW_DELAY_MS = 200;
 /** Leaves room for labels, and at the bottom for the buttons. */
 const MARGIN = { top: 44, side: 40, bottom: 84 };
 
@@ -66,15 +70,51 @@ function centreViewport(viewport: Viewport, point: PlanePoint, area: Rectangle):
   return zoomViewport(centred, Math.max(CLOSE_SCALE / viewport.scaleX, 1), centre);
 }
 
+function isInView({ live, size }: ViewState, point: PlanePoint): boolean {
+  return containsPoint({ x: 0, y: 0, ...size }, projectPoint(live, point));
+}
+
+function createActions(
+  setState: Dispatch<SetStateAction<ViewState>>,
+  subject?: PlanePoint,
+): ViewActions {
+  const redrawView = (getViewport: (state: ViewState, area: Rectangle) => Viewport): void =>
+    setState((state) => {
+      const live = getViewport(state, getClearArea(state.size));
+      return { ...state, live, drawn: live };
+    });
+  return {
+    moveView: (shift, factor, focus) =>
+      setState((state) => ({
+        ...state,
+        live: zoomWithinLimits(panViewport(state.live, shift), factor, focus),
+      })),
+    commitView: () => redrawView(({ live }) => live),
+    fitBounds: (bounds) => redrawView((_state, area) => fitViewport(bounds, area)),
+    stepView: ({ x = 0, y = 0, factor = 1 }) =>
+      redrawView((state, area) => {
+        const moved = panViewport(state.live, {
+          x: x * state.size.width,
+          y: y * state.size.height,
+        });
+        const focus =
+          subject && isInView(state, subject) ? projectPoint(moved, subject) : getCentre(area);
+        return zoomWithinLimits(moved, factor, focus);
+      }),
+    centrePoint: (point) => redrawView(({ live }, area) => centreViewport(live, point, area)),
+  };
+}
+
 /**
  * The view starts on `initialBounds`, or on `subject`, the selected position. A visible subject
- * stays visible when the view shrinks to make room for its details.
+ * stays visible when the view shrinks to make room for its details. The actions keep their identity
+ * during a gesture.
  */
 export function usePlanViewport(
   size: Size,
   initialBounds: Bounds,
   subject?: PlanePoint,
-): PlanViewport {
+): [ViewState, ViewActions] {
   const area = getClearArea(size);
   const [state, setState] = useState(() => {
     const fitted = fitViewport(initialBounds, area);
@@ -82,37 +122,15 @@ export function usePlanViewport(
     return { live, drawn: live, size };
   });
   const { live, drawn } = state;
-  const isInView = (point: PlanePoint): boolean =>
-    containsPoint({ x: 0, y: 0, ...state.size }, projectPoint(live, point));
-  const showViewport = (viewport: Viewport): void =>
-    setState({ live: viewport, drawn: viewport, size });
-  if (state.size !== size)
-    showViewport(subject && isInView(subject) ? revealPoint(live, subject, area) : live);
-
+  if (state.size !== size) {
+    const resized = subject && isInView(state, subject) ? revealPoint(live, subject, area) : live;
+    setState({ live: resized, drawn: resized, size });
+  }
+  const actions = useMemo(() => createActions(setState, subject), [subject]);
   useEffect(() => {
     if (live === drawn) return;
-    const timer = setTimeout(
-      () => setState((current) => ({ ...current, drawn: live })),
-      REDRAW_DELAY_MS,
-    );
+    const timer = setTimeout(actions.commitView, REDRAW_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [live, drawn]);
-
-  return {
-    live,
-    drawn,
-    moveView: (shift, factor, focus) =>
-      setState((current) => ({
-        ...current,
-        live: zoomWithinLimits(panViewport(current.live, shift), factor, focus),
-      })),
-    commitView: () => setState((current) => ({ ...current, drawn: current.live })),
-    fitBounds: (bounds) => showViewport(fitViewport(bounds, area)),
-    stepView({ x = 0, y = 0, factor = 1 }) {
-      const moved = panViewport(live, { x: x * size.width, y: y * size.height });
-      const focus = subject && isInView(subject) ? projectPoint(moved, subject) : getCentre(area);
-      showViewport(zoomWithinLimits(moved, factor, focus));
-    },
-    centrePoint: (point) => showViewport(centreViewport(live, point, area)),
-  };
+  }, [live, drawn, actions]);
+  return [state, actions];
 }

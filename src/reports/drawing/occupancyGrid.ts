@@ -95,7 +95,7 @@ export class OccupancyGrid {
     return overlap;
   }
 
-  /** Visits the cells that a convex polygon touches, row by row, until `visitRow` returns false. */
+  /** Visits the cells that a box's `corners` enclose, row by row, until `visitRow` returns false. */
   private scanRows(
     corners: readonly ScreenPoint[],
     visitRow: (startIndex: number, endIndex: number) => boolean,
@@ -104,10 +104,11 @@ export class OccupancyGrid {
     const xs = corners.map(({ x }) => (x - area.x) / CELL_SIZE);
     const ys = corners.map(({ y }) => (y - area.y) / CELL_SIZE);
     const lastRow = Math.min(Math.max(...ys), this.cells.length / columnCount - 1);
+    const isUpright = ys[0] === ys[1];
     for (let row = Math.max(Math.floor(Math.min(...ys)), 0); row <= lastRow; row++) {
-      let minX = Infinity;
-      let maxX = -Infinity;
-      for (let start = xs.length - 1, end = 0; end < xs.length; start = end++) {
+      let minX = isUpright ? xs[0] : Infinity;
+      let maxX = isUpright ? xs[1] : -Infinity;
+      for (let start = xs.length - 1, end = 0; !isUpright && end < xs.length; start = end++) {
         const top = Math.max(Math.min(ys[start], ys[end]), row);
         const bottom = Math.min(Math.max(ys[start], ys[end]), row + 1);
         if (top > bottom || ys[start] === ys[end]) continue;

@@ -10,20 +10,15 @@ import { parseEntry } from '@/quantities/parseEntry';
 import { METRIC_UNITS } from '@/quantities/units';
 import { renderReportCsv } from '@/reports/renderReportCsv';
 
+import { parseCsvRecords } from '../../support/csvRecords';
 import { buildReport } from '../../support/reports';
 import { METRIC_ENTRY_FORMAT, runCalculator } from '../../support/runCalculator';
 
 const awkwardText = fc.string({ unit: fc.constantFrom(...`'=+-@\t\r\n", aØ測./\\`) });
 
-function parseRecords(text) {
-  const { data, errors } = Papa.parse(text, { header: true, skipEmptyLines: true, delimiter: ',' });
-  expect(errors).toEqual([]);
-  return data;
-}
-
 function exportValue(kind, value, units) {
   const report = buildReport({ headline: [{ key: 'x', label: 'X', kind, value }] });
-  return parseRecords(renderReportCsv(report, { ...METRIC_UNITS, ...units }))[0];
+  return parseCsvRecords(renderReportCsv(report, { ...METRIC_UNITS, ...units }))[0];
 }
 
 describe('writeCsv', () => {
@@ -161,6 +156,6 @@ describe('renderReportCsv', () => {
     const header = text.split('\r\n')[0].split(',');
     expect(text).toMatch(/^[ -~\r\n]+$/);
     expect(new Set(header).size).toBe(header.length);
-    expect(parseRecords(text).length).toBeGreaterThan(0);
+    expect(parseCsvRecords(text).length).toBeGreaterThan(0);
   });
 });

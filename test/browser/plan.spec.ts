@@ -1,0 +1,166 @@
+import { PDFDocument } from '@cantoo/pdf-lib';
+
+import { expectAccessible } from '../support/browser/accessibility';
+import {
+  calculateResult,
+  clickButton,
+  openCalculator,
+  selectMenuItem,
+} from '../support/browser/app';
+import { captureDownload } from '../support/browser/files';
+import { expect, test } from '../support/browser/fixtures';
+import { restoreProjects } from '../support/browser/restoreProjects';
+import { buildPlanProject } from '../support/planProject';
+
+async function openProject(page, route) {
+  const contents = buildPlanProject();
+  await restoreProjects(page, [contents]);
+  await page.goto(`/project/${contents.project.id}${route}`);
+  return contents;
+}
+
+/** The page position of point A and the scale, from the path that draws the dots of A and B. */
+function measurePlan(page) {
+  return page
+    .getByTestId('plan')
+    .locator('path[d*="h"]')
+    .first()
+    .evaluate(async (path) => {
+      // A change of size reaches the plan through a resize observer and then a render.
+      for (let frame = 0; frame < 3; frame++) await new Promise(requestAnimationFrame);
+      const { left, bottom, width } = path.getBoundingClientRect();
+      return { x: left, y: bottom, scale: width / 90 };
+    });
+}
+
+async function tapPosition(page, e, n) {
+  const { x, y, scale } = await measurePlan(page);
+  await page.touchscreen.tap(x + (e - 1000) * scale, y - (n - 2000) * scale);
+}
+
+/** Each step lists the position of every finger. */
+async function moveFingers(page, steps) {
+  const session = await page.context().newCDPSession(page);
+  for (const [index, fingers] of steps.entries()) {
+    const touchPoints = fingers.map(([x, y], id) => ({ x, y, id }));
+    await session.send('Input.dispatchTouchEvent', {
+      type: index === 0 ? 'touchStart' : 'touchMove',
+      touchPoints,
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+function expectPlan(page, expectedValues) {
+  const matchers = Object.entries(expectedValues).map(([key, value]) => [
+    key,
+    expect.closeTo(value, 1),
+  ]);
+  return expect.poll(() => measurePlan(page)).toMatchObject(Object.fromEntries(matchers));
+}
+
+test('one tap shows a point, and a second the bearing, distance and grade', async ({ page }) => {
+  const { points } = await openProject(page, '/plan');
+  await tapPosition(page, 1000, 2000);
+  await expect(page.getByText('2000.000 m')).toBeVisible();
+  await tapPosition(page, 1090, 2120);
+  for (const text of [`36°52'12"`, '150.000 m', '2.000%'])
+    await expect(page.getByText(text)).toBeVisible();
+  await expectAccessible(page);
+  await clickButton(page, 'Reverse');
+  await expect(page.getByText(`216°52'12"`)).toBeVisible();
+  await clickButton(page, 'Stake out line');
+  await expect(page).toHaveURL(
+    new RegExp(`stakeout\\?fromPointId=${points[1].id}&toPointId=${points[0].id}`),
+  );
+});
+
+test('linework is measured, stored as a point and hidden', async ({ page }) => {
+  await openProject(page, '/plan');
+  await tapPosition(page, 1040, 2060);
+  await expect(page.getByRole('heading', { name: 'Lot 4, segment 3' })).toBeVisible();
+  await expect(page.getByText('60.000 m')).toBeVisible();
+  await tapPosition(page, 1010, 2110);
+  await clickButton(page, 'Store point');
+  await expect(page.getByText('Stored Lot 4-2')).toBeVisible();
+  await expect(page.getByRole('img', { name: /^Plan of 3 points/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Edit' })).toBeVisible();
+  await clickButton(page, 'Undo');
+  await expect(page.getByRole('button', { name: 'Edit' })).toBeHidden();
+
+  await expect(page.getByText('Lot 4', { exact: true })).toBeVisible();
+  await clickButton(page, 'Layers');
+  await page.getByRole('checkbox', { name: 'BOUNDARY' }).click();
+  await clickButton(page, 'Close');
+  await expect(page.getByText('Lot 4', { exact: true })).toBeHidden();
+});
+
+test('drag, pinch, wheel and buttons move the plan', async ({ page }) => {
+  await openProject(page, '/plan');
+  const { x, y, scale } = await measurePlan(page);
+  const resetView = async () => {
+    await clickButton(page, 'Fit all');
+    await expectPlan(page, { x, y, scale });
+  };
+
+  await moveFingers(page, [[[200, 300]], [[220, 280]], [[240, 250]]]);
+  await expectPlan(page, { x: x + 40, y: y - 50, scale });
+  await resetView();
+
+  await moveFingers(page, [
+    [
+      [100, 400],
+      [300, 400],
+    ],
+    [
+      [150, 400],
+      [250, 400],
+    ],
+  ]);
+  await expectPlan(page, { x: (x + 200) / 2, y: (y + 400) / 2, scale: scale / 2 });
+  await resetView();
+
+  await page.mouse.move(100, 200);
+  await page.mouse.wheel(0, 300);
+  await expectPlan(page, { x: (x + 100) / 2, y: (y + 200) / 2, scale: scale / 2 });
+  await resetView();
+
+  await page.mouse.move(100, 200);
+  await page.mouse.down();
+  await page.mouse.move(130, 220);
+  await page.mouse.up();
+  await expectPlan(page, { x: x + 30, y: y + 20 });
+  await resetView();
+
+  await clickButton(page, 'Zoom out');
+  await clickButton(page, 'Show pan buttons');
+  await clickButton(page, 'Pan west');
+  await expectPlan(page, { x: (x + 195) / 2 + 130, scale: scale / 2 });
+});
+
+test('corners picked on the plan become an area with a sketch and a PDF sheet', async ({
+  page,
+}) => {
+  await openProject(page, '');
+  await openCalculator(page, 'Area');
+  await clickButton(page, 'From project');
+  await clickButton(page, 'Pick on the plan');
+  for (const [e, n] of [
+    [1000, 2000],
+    [1010, 2060],
+    [1070, 2060],
+  ])
+    await tapPosition(page, e, n);
+  await clickButton(page, 'Use 3 points');
+  const result = await calculateResult(page);
+  await expect(result.getByText('1800.000 m²').first()).toBeVisible();
+  await expect(
+    result.getByRole('img', { name: /Sketch to scale, showing A, Lot 4-1, Lot 4-3/ }),
+  ).toBeVisible();
+
+  const { name, bytes } = await captureDownload(page, () =>
+    selectMenuItem(page, 'Calculation menu', 'Export PDF'),
+  );
+  expect(name).toMatch(/^Road-A_area_\d{8}-\d{4}\.pdf$/);
+  expect((await PDFDocument.load(bytes)).getTitle()).toContain('Computation sheet: Area');
+});
