@@ -69,7 +69,7 @@ function PointEditor({ point, points }: { point?: SurveyPoint; points: PointList
   const initialValues = getFormValues(point ?? firstBlankPoint, format);
   const form = useFormik<PointFormValues>({
     initialValues,
-    enableReinitialize: true,
+    enableReinitialize: point !== undefined,
     validate: (values) => ({
       ...validateName(values.name.trim()),
       ...validateCoordinates(values, format),

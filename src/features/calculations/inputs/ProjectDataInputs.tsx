@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 
 import type { DatasetField, PointSetField } from '@/calculators/core/fields';
@@ -98,8 +99,9 @@ export function DatasetInput({
   error,
 }: ProjectDataProps<DatasetField, DatasetValue>): ReactElement {
   const { changeValue } = useInputEnvironment();
+  const ownId = useLocalSearchParams<{ calculationId: string }>().calculationId;
   const datasets = (useDatasets(useCurrentProject().id).data ?? []).filter(
-    ({ kind }) => kind === field.datasetKind,
+    ({ kind, calculationId }) => kind === field.datasetKind && calculationId !== ownId,
   );
   const setLink = (link: DatasetLink | null): void =>
     changeValue([fieldKey], { type: 'dataset', link });
