@@ -27,10 +27,10 @@ const REPLIES = {
 };
 
 /**
- * Serves `buildTile({ z, x, y })` on loopback. Set `chooseReply` to a function of the request's
+ * Serves `tile` at every path on loopback. Set `chooseReply` to a function of the request's
  * index that returns a key of `REPLIES`, an HTTP status, or `{ status, headers }`.
  */
-export async function startTileServer(buildTile = (_address) => MINIMAL_VECTOR_TILE) {
+export async function startTileServer(tile = MINIMAL_VECTOR_TILE) {
   let openCount = 0;
   const httpServer = createServer((request, response) => {
     server.maxOpenCount = Math.max(server.maxOpenCount, ++openCount);
@@ -39,13 +39,13 @@ export async function startTileServer(buildTile = (_address) => MINIMAL_VECTOR_T
     response.setHeader('Cache-Control', 'no-store');
     const reply = server.chooseReply(server.requestedPaths.length);
     server.requestedPaths.push(request.url);
-    const [z, x, y] = request.url.slice(1).split('/').map(Number);
-    if (typeof reply === 'string') REPLIES[reply](response, buildTile({ z, x, y }));
+    if (typeof reply === 'string') REPLIES[reply](response, server.tile);
     else response.writeHead(reply.status ?? reply, reply.headers).end();
   });
   await new Promise((resolve) => httpServer.listen(0, '127.0.0.1', resolve));
   const server = {
     url: `http://127.0.0.1:${httpServer.address().port}/{z}/{x}/{y}`,
+    tile,
     requestedPaths: [],
     maxOpenCount: 0,
     chooseReply: (_requestIndex) => 'tile',

@@ -1,6 +1,6 @@
 import type { Position } from 'geojson';
 import { createContext, use, type ReactElement, type ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Text } from 'react-native-svg';
 
 import type { GeographicPosition } from '@/domain/geodesy/projectGrid';
@@ -28,11 +28,11 @@ interface PlainMapProps {
 /** Draws the grid, the points and the marker where MapLibre cannot start. */
 export function PlainMap({ viewport, onPress, children }: PlainMapProps): ReactElement {
   return (
-    <Pressable
+    <View
       aria-hidden
-      tabIndex={-1}
       style={StyleSheet.absoluteFill}
-      onPressOut={({ nativeEvent: { locationX, locationY } }) =>
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={({ nativeEvent: { locationX, locationY } }) =>
         onPress(convertFromPixel(viewport, { x: locationX, y: locationY }))
       }
     >
@@ -44,7 +44,7 @@ export function PlainMap({ viewport, onPress, children }: PlainMapProps): ReactE
       >
         <ViewportContext value={viewport}>{children}</ViewportContext>
       </Svg>
-    </Pressable>
+    </View>
   );
 }
 

@@ -76,7 +76,7 @@ export function RegionRow({ region, onShow, onDelete }: RegionRowProps): ReactEl
         onPress={onShow}
         accessory={
           <MenuButton
-            label={`Options for ${name}`}
+            label={`Actions for ${name}`}
             title={name}
             items={[
               { label: 'Rename', icon: Pencil, onPress: () => setOpenSheet('rename') },

@@ -39,7 +39,11 @@ export function TileSourceSheet({ onClose }: { onClose: () => void }): ReactElem
   const [{ customSource }, saveChanges] = useMapSettings();
 
   async function saveSource(source: typeof customSource): Promise<void> {
-    if (await saveChanges({ customSource: source, usesCustomSource: source !== null })) onClose();
+    // Consent to online requests to the removed server does not extend to the default provider.
+    const changes = source
+      ? { usesCustomSource: true }
+      : { usesCustomSource: false, isOnlineMapEnabled: false };
+    if (await saveChanges({ ...changes, customSource: source })) onClose();
   }
 
   /** A default shows as a placeholder, so that it follows a change of the tile type. */
