@@ -28,3 +28,30 @@ export type HeightReference = z.infer<typeof heightReferenceSchema>;
 
 /** A geographic position as measured, typed or imported, before any conversion. */
 export type Observation = z.infer<typeof observationSchema>;
+
+/** A latitude and longitude that the user typed, with an elevation on the project's datum. */
+export function createTypedObservation(
+  { latitude, longitude }: Pick<Observation, 'latitude' | 'longitude'>,
+  elevation: number | null,
+): Observation {
+  return {
+    latitude,
+    longitude,
+    rawHeight: elevation,
+    heightReference: 'projectDatum',
+    poleHeight: 0,
+    horizontalAccuracy: null,
+    verticalAccuracy: null,
+    mocked: false,
+    fixTime: null,
+    sampleCount: 1,
+    spread: null,
+  };
+}
+
+/** Whether the height is a typed or imported level, which no calibration of a receiver may change. */
+export function isStatedLevel(observation: Observation): boolean {
+  const { heightReference, mocked, fixTime, horizontalAccuracy } = observation;
+  const isFromReceiver = mocked || (fixTime !== null && horizontalAccuracy !== null);
+  return heightReference === 'projectDatum' && !isFromReceiver;
+}

@@ -1,4 +1,5 @@
 import type { Georeference } from '@/model/georeference';
+import { isStatedLevel } from '@/model/observation';
 
 import { normalizeSignedAngle } from '../geometry/angles';
 import type { PlanePoint, SpatialPoint } from '../geometry/plane';
@@ -111,7 +112,8 @@ export function createProjectGrid(
     reduceObservation(observation) {
       const point = convertToGrid(observation);
       const elevation = geoid && computeMarkElevation(observation, geoid);
-      const correction = vertical[observation.heightReference]?.getCorrection(observation) ?? 0;
+      const heightFit = isStatedLevel(observation) ? null : vertical[observation.heightReference];
+      const correction = heightFit?.getCorrection(observation) ?? 0;
       return {
         e: point?.e ?? null,
         n: point?.n ?? null,

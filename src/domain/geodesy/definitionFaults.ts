@@ -4,15 +4,33 @@
  */
 import { WGS84 } from './ellipsoid';
 import type { ParsedProjection } from './projection';
+import { validateZoneNumber } from './utmZone';
 
 const UNPROJECTED_METHODS = ['longlat', 'identity', 'geocent'];
 
 const NUMERIC_PARAMETER =
-  /^(lat_[012]|lat_ts|lon_[012]|lonc|alpha|gamma|[xyhk]_0|[kabR]|rf|zone|to_meter|vto_meter)$/;
+  /^(lat_[012]|lat_ts|lon_[012]|lonc|azi|alpha|gamma|[xyhk]_0|[kabR]|rf|zone|to_meter|vto_meter)$/;
 const TEXT_PARAMETER =
   /^(proj|ellps|datum|units|vunits|pm|axis|nadgrids|geoidgrids|geoid_crs|type)$/;
 const FLAG_PARAMETER =
-  /^(south|no_defs|wktext|no_uoff|no_off|no_rot|czech|approx|hyperbolic|R_A|over)$/;
+  /^(south|no_defs|wktext|no_uoff|no_off|no_rot|czech|guam|approx|hyperbolic|R_A|over)$/;
+
+/**
+ * The methods for which proj4 reads WKT as PROJ does. It misreads some parameters of the oblique
+ * Mercator, Mercator, Krovak, Laborde and New Zealand Map Grid methods, by up to kilometres.
+ */
+const RELIABLE_WKT_METHOD =
+  /transverse.mercator|gauss.kruger|conformal.conic|conic.conformal|albers|cassini|stereographic|lambert.azimuthal|polyconic|colombia|igac|auxiliary.sphere/i;
+
+export function isWkt(definition: string): boolean {
+  return /PROJCR?S\s*\[/i.test(definition);
+}
+
+/** Whether proj4 can be trusted with the projection method of the WKT `definition`. */
+export function hasReliableWktMethod(definition: string): boolean {
+  const method = /(?:PROJECTION|METHOD)\s*\[\s*"([^"]+)"/i.exec(definition)?.[1];
+  return RELIABLE_WKT_METHOD.test(method ?? '');
+}
 
 function isNumberText(text: string): boolean {
   return text.trim() !== '' && Number.isFinite(Number(text));
@@ -35,6 +53,9 @@ function findParameterFault(parameter: string): string | null {
 function findProjStringFault(definition: string, parsed: ParsedProjection): string | null {
   const parameterFault = definition.split('+').slice(1).map(findParameterFault).find(Boolean);
   if (parameterFault) return parameterFault;
+  if (parsed.projName === 'utm' && validateZoneNumber(parsed.zone ?? 0)) {
+    return 'UTM needs +zone, from 1 to 60';
+  }
   const isOnWgs84 =
     parsed.a === WGS84.semiMajorAxis && Math.abs(parsed.es - WGS84.eccentricitySquared) < 1e-14;
   if (isOnWgs84 && !/\+(a=|(ellps|datum)=WGS84)/i.test(definition)) {

@@ -53,6 +53,9 @@ const FRAME_SIGMA_METRES = 0.5;
 /** Typical of the three-parameter shifts that do state an accuracy. */
 const UNSTATED_SHIFT_SIGMA_METRES = 10;
 const MAX_UNMATCHED_COUNT = 8;
+const MIN_LISTED_COUNT = 3;
+/** No datum differs from WGS 84 by more. */
+const MAX_LISTED_DISTANCE_METRES = 5000;
 /** Distances that differ by less than this come from equivalent definitions. */
 const DISTANCE_RESOLUTION_METRES = 0.005;
 
@@ -142,7 +145,23 @@ export async function identifyGrid(
     .filter((candidate, _, candidates) => !isRedundant(candidate, candidates))
     .sort(compareCandidates);
   const matchCount = ranked.filter((candidate) => candidate.isMatch).length;
-  const candidates = ranked.slice(0, matchCount + MAX_UNMATCHED_COUNT);
+  const candidates = ranked
+    .slice(0, matchCount + MAX_UNMATCHED_COUNT)
+    .filter(
+      ({ distance, isMatch }, index) =>
+        isMatch || index < MIN_LISTED_COUNT || distance <= MAX_LISTED_DISTANCE_METRES,
+    );
   if (matchCount === 0) return { verdict: 'unidentified', candidates };
   return { verdict: matchCount === 1 ? 'identified' : 'ambiguous', candidates };
+}
+
+/**
+ * Whether calibrating on the mark is likely to improve positions. It replaces the error of the datum
+ * shift with that of `fix`, which a phone also makes at nearby points for some minutes; so it is
+ * advised unless the fix is more than twice as uncertain as the shift.
+ */
+export function isCalibrationWorthwhile(candidate: GridCandidate, fix: MarkFix): boolean {
+  if (!candidate.isMatch || !candidate.datumShift) return true;
+  const shiftSigma = Math.hypot(FRAME_SIGMA_METRES, getShiftSigma(candidate.datumShift));
+  return getHorizontalSigma(fix) <= 2 * shiftSigma;
 }

@@ -4,7 +4,7 @@ import { computeDistance } from '../geometry/plane';
 import { createFailure, createSuccess, type Outcome, type Warning } from '../outcome';
 import { loadCatalogue, padShiftParameters, type Catalogue } from './catalogue/catalogue';
 import { compareDatumShifts } from './datumShift';
-import { findDefinitionFault } from './definitionFaults';
+import { findDefinitionFault, hasReliableWktMethod, isWkt } from './definitionFaults';
 import { interpolateArea } from './geographicArea';
 import type { ParsedProjection, ProjectionFactory } from './projection';
 
@@ -15,7 +15,7 @@ const MAX_NAME_LENGTH = 100;
 const EQUIVALENCE_TOLERANCE_METRES = 0.001;
 
 /** Makes EPSG's, Esri's and PROJ's spellings equal: `NAD83`, `GCS_North_American_1983`. */
-function normalizeDatumName(name: string): string {
+function normalizeName(name: string): string {
   return name
     .toLowerCase()
     .replace(/^gcs_|[^a-z0-9+]/g, '')
@@ -27,9 +27,9 @@ function normalizeDatumName(name: string): string {
 function findCatalogueShifts(definition: string, catalogue: Catalogue): DatumShift[] {
   const match = /(?:GEOGCS|BASEGEO[GD]CRS)\s*\[\s*"([^"]+)"|\+datum=(\S+)/i.exec(definition);
   if (!match) return [];
-  const datumName = normalizeDatumName(match[1] ?? match[2]);
+  const datumName = normalizeName(match[1] ?? match[2]);
   const shifts = catalogue.entries
-    .filter((entry) => normalizeDatumName(entry.name.split(' / ')[0]) === datumName)
+    .filter((entry) => normalizeName(entry.name.split(' / ')[0]) === datumName)
     .flatMap((entry) => catalogue.createSystem(entry.epsgCode)?.datumShifts ?? []);
   return [...new Map(shifts.map((shift) => [shift.id, shift])).values()].sort(compareDatumShifts);
 }
@@ -53,6 +53,29 @@ function readArea(definition: string): GeographicArea | null {
 function findCitedSystem(definition: string, catalogue: Catalogue): ProjectedSystem | null {
   const match = /(?:AUTHORITY|ID)\s*\[\s*"EPSG"\s*,\s*"?(\d+)"?\s*\]\s*\]$/i.exec(definition);
   return match && catalogue.createSystem(Number(match[1]));
+}
+
+function readName(definition: string): string | undefined {
+  return /PROJCR?S\s*\[\s*"([^"]+)"/i.exec(definition)?.[1].replace(/_/g, ' ');
+}
+
+/** For WKT whose parameters cannot be read: the catalogue's system with its code or name. */
+function substituteListedSystem(
+  definition: string,
+  catalogue: Catalogue,
+): Outcome<ProjectedSystem> {
+  const name = normalizeName(readName(definition) ?? '');
+  const namesake = catalogue.entries.find((entry) => normalizeName(entry.name) === name);
+  const listed =
+    findCitedSystem(definition, catalogue) ??
+    (namesake && catalogue.createSystem(namesake.epsgCode));
+  if (!listed) {
+    const message =
+      'This projection cannot be read reliably from WKT. Paste its PROJ string, or search for it.';
+    return createFailure('method', [], message);
+  }
+  const message = `Read as EPSG:${listed.epsgCode}, which the text names. The parameters in the text are not used.`;
+  return createSuccess(listed, [{ code: 'substituted', message }]);
 }
 
 function isEquivalent(
@@ -91,6 +114,10 @@ export async function parseDefinition(text: string): Promise<Outcome<ProjectedSy
     return listed ? createSuccess(listed) : createFailure('code', [], message);
   }
 
+  if (isWkt(definition) && !hasReliableWktMethod(definition)) {
+    return substituteListedSystem(definition, catalogue);
+  }
+
   let parsed: ParsedProjection;
   try {
     parsed = parseProjection(definition);
@@ -103,11 +130,10 @@ export async function parseDefinition(text: string): Promise<Outcome<ProjectedSy
   }
 
   const statedShift = readStatedShift(definition, parsed);
-  const name = /PROJCR?S\s*\[\s*"([^"]+)"/i.exec(definition)?.[1].replace(/_/g, ' ');
   const system: ProjectedSystem = {
     kind: 'projected',
     epsgCode: null,
-    name: name?.slice(0, MAX_NAME_LENGTH) ?? 'Custom grid',
+    name: readName(definition)?.slice(0, MAX_NAME_LENGTH) ?? 'Custom grid',
     definition,
     metresPerUnit: parsed.to_meter ?? 1,
     area: readArea(definition),

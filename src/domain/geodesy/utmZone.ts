@@ -69,3 +69,9 @@ export function findUtmZoneByEpsgCode(epsgCode: number): UtmZone | null {
   if (number < 1 || number > UTM_ZONE_COUNT || (series !== 32600 && series !== 32700)) return null;
   return { number, hemisphere: series === 32600 ? 'N' : 'S' };
 }
+
+/** The message for a typed zone number that does not exist; otherwise null. */
+export function validateZoneNumber(number: number): string | null {
+  const isValid = Number.isInteger(number) && number >= 1 && number <= UTM_ZONE_COUNT;
+  return isValid ? null : `Enter a zone from 1 to ${UTM_ZONE_COUNT}`;
+}

@@ -47,6 +47,11 @@ function buildSearchTexts({ epsgCode, name, area }: CatalogueEntry): SearchTexts
   return { name: nameWords + joinedWords, all: `${words}${joinedWords}${aliases.join(' ')}` };
 }
 
+/** EPSG assigns codes in rising order, except that those from 20000 are its oldest. */
+function getRecency({ epsgCode }: CatalogueEntry): number {
+  return epsgCode < 20000 ? epsgCode : 0;
+}
+
 function getSearchTexts(catalogue: Catalogue): SearchTexts[] {
   const texts = searchTextsByCatalogue.get(catalogue) ?? catalogue.entries.map(buildSearchTexts);
   searchTextsByCatalogue.set(catalogue, texts);
@@ -56,7 +61,7 @@ function getSearchTexts(catalogue: Catalogue): SearchTexts[] {
 /**
  * The entries in whose name, code or area every word of `query` starts a word. An exact code comes
  * first, then the systems that cover `position`, then those whose name has the whole words. Covering
- * systems run from the most local; the others from the newest code.
+ * systems run from the most local; the others from the newest.
  */
 export function searchCatalogue(
   catalogue: Catalogue,
@@ -73,7 +78,10 @@ export function searchCatalogue(
     const coversPosition = position !== null && containsPosition(entry.area.bounds, position);
     const nameWordCount = prefixes.filter((word) => texts[index].name.includes(`${word} `)).length;
     const tier = entry.epsgCode === queryCode ? 2 : Number(coversPosition);
-    const areaSize = coversPosition ? computeAreaSize(entry.area.bounds) : 0;
+    // Areas of the same order of magnitude count as equal, so that the newer datum leads.
+    const areaSize = coversPosition
+      ? Math.round(Math.log10(computeAreaSize(entry.area.bounds)))
+      : 0;
     return { entry, coversPosition, tier, nameWordCount, areaSize };
   });
   return matches.sort(
@@ -81,6 +89,6 @@ export function searchCatalogue(
       second.tier - first.tier ||
       second.nameWordCount - first.nameWordCount ||
       first.areaSize - second.areaSize ||
-      second.entry.epsgCode - first.entry.epsgCode,
+      getRecency(second.entry) - getRecency(first.entry),
   );
 }

@@ -98,14 +98,22 @@ export function addAppliedPair(georeference: Georeference, pair: CalibrationPair
   return calibrationDraft ? { ...added, calibrationDraft: putPair(calibrationDraft, pair) } : added;
 }
 
-/** A pair that uses every known coordinate that it has. */
+/**
+ * A pair that uses every known coordinate that it has. An edit of `previous` keeps its `id` and what
+ * the user switched off.
+ */
 export function createCalibrationPair(
   values: Omit<CalibrationPair, 'id' | 'usesHorizontal' | 'usesVertical'>,
+  previous: CalibrationPair | null = null,
 ): CalibrationPair {
+  const hasPosition = ({ e, n }: typeof values): boolean => e !== null && n !== null;
+  const hasHeight = ({ z, observation }: typeof values): boolean =>
+    z !== null && observation.rawHeight !== null;
   return {
     ...values,
-    id: createId(),
-    usesHorizontal: values.e !== null && values.n !== null,
-    usesVertical: values.z !== null && values.observation.rawHeight !== null,
+    id: previous?.id ?? createId(),
+    usesHorizontal:
+      hasPosition(values) && (!previous || !hasPosition(previous) || previous.usesHorizontal),
+    usesVertical: hasHeight(values) && (!previous || !hasHeight(previous) || previous.usesVertical),
   };
 }

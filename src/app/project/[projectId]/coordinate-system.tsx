@@ -1,0 +1,1 @@
+export { CoordinateSystemScreen as default } from '@/features/georeference/system/CoordinateSystemScreen';

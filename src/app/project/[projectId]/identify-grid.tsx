@@ -1,0 +1,1 @@
+export { IdentifyGridScreen as default } from '@/features/georeference/identify/IdentifyGridScreen';

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+
+import type { ScaleFactors } from '@/domain/geodesy/projectGrid';
+import { useDisplayFormat } from '@/features/projects/currentProject';
+import { LENGTH_UNIT_SYMBOLS, METRES_PER_UNIT } from '@/quantities/units';
+import { ValueList, type LabelledValue } from '@/ui/Readout';
+
+import { labelQuantity } from './labels';
+
+interface GridFactorListProps {
+  convergence: number | null;
+  factors: ScaleFactors | null;
+}
+
+/** In the project's unit. */
+const EXAMPLE_DISTANCE = 1000;
+
+export function GridFactorList({ convergence, factors }: GridFactorListProps): ReactElement {
+  const format = useDisplayFormat();
+  const { lengthUnit } = format;
+  const values: LabelledValue[] = [];
+  if (convergence !== null) {
+    values.push(labelQuantity('Convergence', { kind: 'angle', value: convergence }, format));
+  }
+  if (factors) {
+    const { gridFactor, heightFactor, combinedFactor } = factors;
+    values.push(
+      labelQuantity('Grid scale factor', { kind: 'factor', value: gridFactor }, format),
+      labelQuantity('Height factor', { kind: 'factor', value: heightFactor }, format),
+      labelQuantity('Combined factor', { kind: 'factor', value: combinedFactor }, format),
+      labelQuantity(
+        `${EXAMPLE_DISTANCE} ${LENGTH_UNIT_SYMBOLS[lengthUnit]} ground, on the grid`,
+        { kind: 'length', value: EXAMPLE_DISTANCE * METRES_PER_UNIT[lengthUnit] * combinedFactor },
+        format,
+      ),
+    );
+  }
+  return <ValueList values={values} />;
+}

@@ -1,0 +1,168 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import Crosshair from 'lucide-react-native/icons/crosshair';
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo, useState, type ReactElement } from 'react';
+
+import { checkCalibration } from '@/domain/geodesy/calibration/checkCalibration';
+import { EMPTY_CALIBRATION } from '@/domain/geodesy/calibration/fitCalibration';
+import {
+  getEditedCalibration,
+  isCalibrationApplied,
+  putPair,
+  replaceCalibration,
+} from '@/domain/geodesy/change/editGeoreference';
+import { getSystemName } from '@/domain/geodesy/systemNames';
+import { usePoints } from '@/features/data';
+import { useCurrentProject } from '@/features/projects/currentProject';
+import type { Calibration, CalibrationPair } from '@/model/georeference';
+import { Button } from '@/ui/Button';
+import { ConfirmSheet } from '@/ui/ConfirmSheet';
+import { EmptyState } from '@/ui/EmptyState';
+import { Section } from '@/ui/layout';
+import { Badge, Notice } from '@/ui/Notice';
+import { Screen } from '@/ui/Screen';
+import { Spinner } from '@/ui/Spinner';
+import { Text } from '@/ui/Text';
+
+import { useChangeReview } from '../review/useChangeReview';
+import { useGeoreferenceWriter } from '../useGeoreferenceWriter';
+import { useProjectGrid } from '../useProjectGrid';
+import { CalibrationModels } from './CalibrationModels';
+import { CalibrationSummary } from './CalibrationSummary';
+import { PairRow } from './PairRow';
+import { PairSheet } from './PairSheet';
+
+/** Stops the user from walking on in the belief that an unapplied calibration is in use. */
+function UnappliedGuard({ isApplied }: { isApplied: boolean }): ReactElement | null {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(!isApplied, ({ data }) => setBlockedAction(data.action));
+  if (!blockedAction) return null;
+  return (
+    <ConfirmSheet
+      title="Leave without applying?"
+      message="Your marks are saved, but GPS positions do not use these changes until you apply them."
+      confirmLabel="Leave"
+      onConfirm={() => navigation.dispatch(blockedAction)}
+      onClose={() => setBlockedAction(null)}
+    />
+  );
+}
+
+export function CalibrationScreen(): ReactElement {
+  const { id: projectId, georeference } = useCurrentProject();
+  const points = usePoints(projectId).data;
+  const writeGeoreference = useGeoreferenceWriter();
+  const review = useChangeReview();
+  const [openPair, setOpenPair] = useState<CalibrationPair | 'new' | null>(null);
+  const calibration = useMemo(
+    () => getEditedCalibration(georeference, points),
+    [georeference, points],
+  );
+  const preview = useMemo(
+    () => replaceCalibration(georeference, calibration),
+    [georeference, calibration],
+  );
+  const grid = useProjectGrid(preview);
+  const check = useMemo(() => grid && checkCalibration(preview, grid), [preview, grid]);
+  const isApplied = isCalibrationApplied(georeference, calibration);
+  const hasPairs = calibration.pairs.length > 0;
+
+  const editDraft = (
+    edit: (draft: Calibration) => Calibration,
+    undoMessage?: string,
+  ): Promise<boolean> =>
+    writeGeoreference(
+      (current) => ({ ...current, calibrationDraft: edit(getEditedCalibration(current, points)) }),
+      undoMessage,
+    );
+  const removePair = ({ id, name }: CalibrationPair): void =>
+    void editDraft(
+      (draft) => ({ ...draft, pairs: draft.pairs.filter((pair) => pair.id !== id) }),
+      `Removed ${name}`,
+    );
+  const discardDraft = (): void =>
+    void writeGeoreference(
+      (current) => replaceCalibration(current, current.calibration ?? EMPTY_CALIBRATION),
+      'Changes discarded',
+    );
+  const applyDraft = (): void =>
+    void review.reviewChange({
+      title: hasPairs ? 'Apply the calibration?' : 'Remove the calibration?',
+      undoMessage: hasPairs ? 'Calibration applied' : 'Calibration removed',
+      editGeoreference: (current) =>
+        replaceCalibration(current, getEditedCalibration(current, points)),
+    });
+
+  const actions = (
+    <>
+      <Button
+        label="Add mark"
+        icon={Plus}
+        variant={isApplied ? 'primary' : 'secondary'}
+        isExpanded
+        onPress={() => setOpenPair('new')}
+      />
+      {!isApplied && <Button label="Apply" variant="primary" isExpanded onPress={applyDraft} />}
+    </>
+  );
+  return (
+    <Screen title="Site calibration" subtitle={getSystemName(preview.system)} actions={actions}>
+      {!hasPairs && isApplied && (
+        <EmptyState
+          icon={Crosshair}
+          title="Not calibrated"
+          message="Measure a mark whose coordinates or level you know. One mark shifts GPS onto it, a second checks it, and a benchmark alone corrects heights."
+        />
+      )}
+      {!hasPairs && !isApplied && (
+        <Notice status="warning" message="No marks are left. Apply to remove the calibration." />
+      )}
+      {hasPairs && !check && <Spinner />}
+      {hasPairs && check && (
+        <>
+          <CalibrationSummary check={check} isLocalGrid={preview.system.kind === 'local'}>
+            <Badge
+              status={isApplied ? 'success' : 'warning'}
+              label={isApplied ? 'In use' : 'Not applied yet'}
+            />
+          </CalibrationSummary>
+          <Section title="Marks">
+            <Text variant="label">
+              Residuals are calibrated GPS minus known. A mark that is switched off is a check.
+            </Text>
+            {check.residuals.map((residual) => (
+              <PairRow
+                key={residual.pair.id}
+                residual={residual}
+                onChange={(pair) => editDraft((draft) => putPair(draft, pair))}
+                onEdit={() => setOpenPair(residual.pair)}
+                onRemove={() => removePair(residual.pair)}
+              />
+            ))}
+          </Section>
+          {calibration.pairs.length > 1 && (
+            <CalibrationModels
+              calibration={calibration}
+              onChange={(change) => editDraft((draft) => ({ ...draft, ...change }))}
+            />
+          )}
+        </>
+      )}
+      {!isApplied && georeference.calibrationDraft && (
+        <Button label="Discard changes" variant="plain" onPress={discardDraft} />
+      )}
+      {openPair && (
+        <PairSheet
+          pair={openPair === 'new' ? null : openPair}
+          defaultName={`Mark ${calibration.pairs.length + 1}`}
+          onSave={(pair) => editDraft((draft) => putPair(draft, pair))}
+          onClose={() => setOpenPair(null)}
+        />
+      )}
+      {review.sheet}
+      <UnappliedGuard isApplied={isApplied} />
+    </Screen>
+  );
+}

@@ -1,0 +1,76 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import type { CalibrationCheck } from '@/domain/geodesy/calibration/checkCalibration';
+import type { QuantityKind } from '@/domain/quantity';
+import { useDisplayFormat } from '@/features/projects/currentProject';
+import { formatFixed } from '@/quantities/formatNumber';
+import { formatRichText } from '@/quantities/formatQuantity';
+import { Row } from '@/ui/layout';
+import { Notice } from '@/ui/Notice';
+import { Readout, ValueList, type LabelledValue } from '@/ui/Readout';
+
+import { labelQuantity } from '../labels';
+
+interface CalibrationSummaryProps {
+  check: CalibrationCheck;
+  /** The shift of a local grid is only its arbitrary origin, so it is not shown. */
+  isLocalGrid: boolean;
+  /** Shown at the foot of the readout. */
+  children: ReactNode;
+}
+
+const FULL_WIDTH_STYLE = { width: '100%' } as const;
+
+function describeMissingCheck(check: CalibrationCheck): string | null {
+  const uncheckedParts = [
+    check.horizontal && check.maxHorizontalResidual === null && 'position',
+    check.vertical && check.maxVerticalResidual === null && 'height',
+  ].filter(Boolean);
+  if (uncheckedParts.length === 0) return null;
+  return `Nothing checks the ${uncheckedParts.join(' or ')} yet. Add another mark if you have one.`;
+}
+
+export function CalibrationSummary({
+  check,
+  isLocalGrid,
+  children,
+}: CalibrationSummaryProps): ReactElement {
+  const format = useDisplayFormat();
+  const { horizontal, vertical } = check;
+  const listValue = (label: string, kind: QuantityKind, value?: number | null): LabelledValue[] =>
+    typeof value === 'number' ? [labelQuantity(label, { kind, value }, format)] : [];
+  const shift = isLocalGrid ? null : horizontal?.shift;
+
+  const headline = [
+    ...listValue('Largest position residual', 'length', check.maxHorizontalResidual),
+    ...listValue('Largest height residual', 'length', check.maxVerticalResidual),
+    ...listValue('Position shift', 'length', shift && Math.hypot(shift.e, shift.n)),
+    ...listValue('Height shift', 'length', vertical?.offset),
+  ];
+  const parameters = [
+    ...listValue('Shift E', 'length', shift?.e),
+    ...listValue('Shift N', 'length', shift?.n),
+    ...listValue('Rotation', 'angle', horizontal?.model === 'shift' ? null : horizontal?.rotation),
+    ...listValue('Scale', 'factor', horizontal?.model === 'similarity' ? horizontal.scale : null),
+  ];
+  if (vertical?.model === 'plane') {
+    parameters.push({ label: 'Tilt', value: formatFixed(vertical.tilt * 1e6, 0), unit: 'ppm' });
+  }
+  const fallback = {
+    label: 'Calibration',
+    value: horizontal ? 'Fixed on one mark' : 'No mark is in use',
+  };
+  const missingCheck = describeMissingCheck(check);
+  return (
+    <>
+      <Readout values={headline.length > 0 ? headline : [fallback]}>
+        <Row style={FULL_WIDTH_STYLE}>{children}</Row>
+      </Readout>
+      {check.warnings.map(({ code, message }) => (
+        <Notice key={code} status="warning" message={formatRichText(message, format)} />
+      ))}
+      {missingCheck && <Notice status="info" message={missingCheck} />}
+      {parameters.length > 0 && <ValueList values={parameters} />}
+    </>
+  );
+}

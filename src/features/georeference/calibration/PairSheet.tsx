@@ -1,0 +1,136 @@
+import Crosshair from 'lucide-react-native/icons/crosshair';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import X from 'lucide-react-native/icons/x';
+import { useRef, useState, type ReactElement } from 'react';
+
+import { createCalibrationPair } from '@/domain/geodesy/change/editGeoreference';
+import { useMeasurement } from '@/features/capture/useMeasurement';
+import { usePoints } from '@/features/data';
+import { useCurrentProject, useDisplayFormat } from '@/features/projects/currentProject';
+import type { CalibrationPair } from '@/model/georeference';
+import { MAX_POINT_NAME_LENGTH } from '@/model/point';
+import { Button, IconButton } from '@/ui/Button';
+import { Section } from '@/ui/layout';
+import { ListRow } from '@/ui/ListRow';
+import { NumberField } from '@/ui/NumberField';
+import { showToast } from '@/ui/overlay/toast';
+import { Sheet } from '@/ui/Sheet';
+import { TextField } from '@/ui/TextField';
+
+import { GridFields, PickPointButton } from '../CoordinateInputs';
+import { describeObservation } from '../labels';
+import { MeasurementStatus } from '../MeasurementStatus';
+import { useCoordinateFields } from '../useCoordinateFields';
+import { ObservedPointPicker } from './ObservedPointPicker';
+
+interface PairSheetProps {
+  /** Null adds a pair. */
+  pair: CalibrationPair | null;
+  defaultName: string;
+  /** Resolves to true on success, which closes the sheet. */
+  onSave: (pair: CalibrationPair) => Promise<boolean>;
+  onClose: () => void;
+}
+
+type ObservationSource = Pick<CalibrationPair, 'observation' | 'observedPointId'>;
+
+export function PairSheet({ pair, defaultName, onSave, onClose }: PairSheetProps): ReactElement {
+  const format = useDisplayFormat();
+  const points = usePoints(useCurrentProject().id).data;
+  const measurement = useMeasurement();
+  const fields = useCoordinateFields(pair ?? {});
+  const [name, setName] = useState(pair?.name ?? defaultName);
+  const [source, setSource] = useState<ObservationSource | null>(pair);
+  const [isPickingObservation, setIsPickingObservation] = useState(false);
+  const isSavingRef = useRef(false);
+
+  async function savePair(): Promise<void> {
+    // A benchmark has only an elevation. Any other mark needs both grid coordinates.
+    const isBenchmark = fields.isBlank('e') && fields.isBlank('n') && !fields.isBlank('z');
+    if (!fields.validateFields(isBenchmark ? ['z'] : ['e', 'n'], ['z'])) return;
+    const observation = source?.observation ?? (await measurement.measurePosition());
+    if (!observation) return;
+    if (isBenchmark && observation.rawHeight === null) {
+      showToast({ message: 'This GPS position has no height to calibrate', isError: true });
+      return;
+    }
+    const observedPointId = source?.observedPointId ?? null;
+    // A failed save must not cost the measurement.
+    setSource({ observation, observedPointId });
+    const { e, n, z } = fields.values;
+    const values = { name: name.trim() || defaultName, observation, observedPointId, e, n, z };
+    if (await onSave(createCalibrationPair(values, pair))) onClose();
+  }
+
+  async function submitPair(): Promise<void> {
+    if (isSavingRef.current) return;
+    isSavingRef.current = true;
+    await savePair().finally(() => (isSavingRef.current = false));
+  }
+
+  const action = (
+    <Button
+      label={source ? 'Save mark' : 'Measure here'}
+      icon={source ? undefined : Crosshair}
+      variant="primary"
+      isExpanded
+      disabledReason={source ? null : measurement.disabledReason}
+      onPress={submitPair}
+    />
+  );
+  return (
+    <Sheet title={pair ? `Edit ${pair.name}` : 'Add a mark'} actions={action} onClose={onClose}>
+      <Section
+        title="Known values"
+        accessory={
+          <PickPointButton
+            onPick={(point) => {
+              fields.fillFields({ e: point.e, n: point.n, z: point.z });
+              setName(point.name);
+            }}
+          />
+        }
+      >
+        <TextField
+          label="Name"
+          maxLength={MAX_POINT_NAME_LENGTH}
+          value={name}
+          onChangeText={setName}
+        />
+        <GridFields fields={fields} />
+        <NumberField
+          label="Elevation"
+          hint="Optional. For a benchmark, give only the elevation."
+          {...fields.getFieldProps('z')}
+        />
+      </Section>
+      <Section title="GPS position">
+        {source ? (
+          <ListRow
+            title={points?.findById(source.observedPointId ?? '')?.name ?? 'Measured on the mark'}
+            detail={describeObservation(source.observation, format)}
+            accessory={
+              <IconButton label="Clear the GPS position" icon={X} onPress={() => setSource(null)} />
+            }
+          />
+        ) : (
+          <>
+            <MeasurementStatus />
+            <Button
+              label="Use a captured point"
+              icon={MapPin}
+              onPress={() => setIsPickingObservation(true)}
+            />
+          </>
+        )}
+      </Section>
+      {isPickingObservation && (
+        <ObservedPointPicker
+          onPick={(observedPointId, observation) => setSource({ observedPointId, observation })}
+          onClose={() => setIsPickingObservation(false)}
+        />
+      )}
+      {measurement.sheet}
+    </Sheet>
+  );
+}

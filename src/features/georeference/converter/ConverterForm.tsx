@@ -1,0 +1,91 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+
+import { validateZoneNumber } from '@/domain/geodesy/utmZone';
+import { useLivePosition, type LivePosition } from '@/features/capture/useLivePosition';
+import { LocationStatus } from '@/features/location/LocationStatus';
+import { Button } from '@/ui/Button';
+import { Choice, type ChoiceOption } from '@/ui/Choice';
+import { Column, Row } from '@/ui/layout';
+import { NumberField } from '@/ui/NumberField';
+
+import { FieldPair, GridFields, PickPointButton } from '../CoordinateInputs';
+import { HEMISPHERE_OPTIONS } from '../labels';
+import type { ConverterInput, InputKind } from './useConverterInput';
+
+const KIND_OPTIONS: ChoiceOption<InputKind>[] = [
+  { value: 'geographic', label: 'Lat, lon' },
+  { value: 'utm', label: 'UTM' },
+  { value: 'grid', label: 'Project grid' },
+];
+
+/** Runs the location watch only while mounted, so that the converter asks for no permission unbidden. */
+function PositionRequest({
+  onPosition,
+}: {
+  onPosition: (position: LivePosition) => void;
+}): ReactElement {
+  const position = useLivePosition();
+  const reportPosition = useEffectEvent(onPosition);
+  useEffect(() => {
+    if (position) reportPosition(position);
+  }, [position]);
+  return <LocationStatus />;
+}
+
+export function ConverterForm({ input }: { input: ConverterInput }): ReactElement {
+  const { kind, fields } = input;
+  const { zoneNumber } = fields.values;
+  const [isLocating, setIsLocating] = useState(false);
+
+  function fillPosition({ fix: { latitude, longitude }, elevation }: LivePosition): void {
+    setIsLocating(false);
+    const z = elevation === null ? null : Number(elevation.toFixed(3));
+    input.fillInput('geographic', { latitude, longitude, z });
+  }
+
+  return (
+    <Column>
+      <Choice label="Convert from" options={KIND_OPTIONS} value={kind} onChange={input.setKind} />
+      {kind === 'utm' && (
+        <FieldPair>
+          <NumberField
+            label="Zone"
+            {...fields.getFieldProps('zoneNumber')}
+            error={zoneNumber === null ? null : validateZoneNumber(zoneNumber)}
+          />
+          <Choice
+            label="Hemisphere"
+            options={HEMISPHERE_OPTIONS}
+            value={input.hemisphere}
+            onChange={input.setHemisphere}
+          />
+        </FieldPair>
+      )}
+      {kind === 'geographic' ? (
+        <FieldPair>
+          <NumberField label="Latitude" {...fields.getFieldProps('latitude')} />
+          <NumberField label="Longitude" {...fields.getFieldProps('longitude')} />
+        </FieldPair>
+      ) : (
+        <GridFields fields={fields} labelSuffix={kind === 'utm' ? ' (m)' : ''} />
+      )}
+      <NumberField
+        label="Elevation"
+        hint="Optional, for the height factor"
+        {...fields.getFieldProps('z')}
+      />
+      <Row isWrapping>
+        <Button label="My position" icon={LocateFixed} onPress={() => setIsLocating(!isLocating)} />
+        <PickPointButton
+          onPick={({ e, n, z, observation }) =>
+            observation
+              ? input.fillInput('geographic', { ...observation, z })
+              : input.fillInput('grid', { e, n, z })
+          }
+        />
+      </Row>
+      {isLocating && <PositionRequest onPosition={fillPosition} />}
+    </Column>
+  );
+}

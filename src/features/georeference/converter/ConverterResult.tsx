@@ -1,0 +1,106 @@
+import Copy from 'lucide-react-native/icons/copy';
+import type { ReactElement } from 'react';
+
+import type { ConvertedCoordinates } from '@/domain/geodesy/convertCoordinates';
+import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
+import { useCurrentProject, useDisplayFormat } from '@/features/projects/currentProject';
+import { useServices } from '@/services/services';
+import { IconButton } from '@/ui/Button';
+import { Column, Section } from '@/ui/layout';
+import { Notice } from '@/ui/Notice';
+import { showToast } from '@/ui/overlay/toast';
+import { Readout, ValueList } from '@/ui/Readout';
+import { Text } from '@/ui/Text';
+
+import { GridFactorList } from '../GridFactorList';
+import { describeCoordinates, type CoordinateGroup } from './describeCoordinates';
+import type { InputKind } from './useConverterInput';
+
+interface ConverterResultProps {
+  converted: ConvertedCoordinates;
+  inputKind: InputKind;
+  grid: ProjectGrid;
+}
+
+function describeFault({ converted, inputKind, grid }: ConverterResultProps): string | null {
+  const { position, gridPoint, utm } = converted;
+  if (!position && inputKind === 'utm') return 'Outside UTM range';
+  if (grid.needsCalibration) return `${grid.name} needs a calibration before it can be converted.`;
+  if (position && !utm && !gridPoint) return 'Outside UTM range';
+  if (grid.code === '')
+    return 'The project has no UTM zone yet. Convert from UTM and give the zone.';
+  const isInArea = gridPoint !== null && grid.convertToGeographic(gridPoint) !== null;
+  return isInArea ? null : `This is outside the area of ${grid.name}.`;
+}
+
+/** Both coordinates at one size, since neither is the answer without the other. */
+function CoordinateReadout({ values }: Pick<CoordinateGroup, 'values'>): ReactElement {
+  return (
+    <Readout values={[]}>
+      {values.map(({ label, value, unit }) => (
+        <Column key={label} gap="none" accessible>
+          <Text variant="label" color="onReadoutMuted">
+            {label}
+          </Text>
+          <Text variant="title" color="onReadout" maxFontSizeMultiplier={1.2} selectable>
+            {unit ? `${value} ${unit}` : value}
+          </Text>
+        </Column>
+      ))}
+    </Readout>
+  );
+}
+
+export function ConverterResult(props: ConverterResultProps): ReactElement {
+  const { converted, inputKind, grid } = props;
+  const { system } = useCurrentProject().georeference;
+  const { clipboard } = useServices();
+  const groups = describeCoordinates(converted, inputKind, grid, useDisplayFormat());
+  const fault = describeFault(props);
+
+  const copyGroup = ({ values }: CoordinateGroup): Promise<void> =>
+    clipboard.writeText(values.map(({ value }) => value).join('\t')).then(
+      () => showToast({ message: 'Copied' }),
+      () =>
+        showToast({ message: 'Allow access to the clipboard, then copy again.', isError: true }),
+    );
+
+  return (
+    <Column gap="lg" role="region" aria-label="Result">
+      {fault && <Notice status="warning" message={fault} />}
+      {groups.map((group, index) => (
+        <Section
+          key={group.title}
+          title={group.title}
+          accessory={
+            <IconButton
+              label={`Copy ${group.title}`}
+              icon={Copy}
+              onPress={() => copyGroup(group)}
+            />
+          }
+        >
+          {index === 0 ? (
+            <CoordinateReadout values={group.values} />
+          ) : (
+            <ValueList values={group.values} />
+          )}
+        </Section>
+      ))}
+      {system.kind === 'projected' && system.isReceiverOnDatum && (
+        <Notice
+          status="info"
+          message="No datum shift is applied: latitude, longitude and UTM are on the datum of the project's grid, as its receiver is."
+        />
+      )}
+      {(converted.convergence !== null || converted.factors) && (
+        <Section title="Grid and ground">
+          <Column gap="none">
+            <Text variant="label">{`For ${grid.name}. True bearing = grid bearing + convergence.`}</Text>
+            <GridFactorList convergence={converted.convergence} factors={converted.factors} />
+          </Column>
+        </Section>
+      )}
+    </Column>
+  );
+}

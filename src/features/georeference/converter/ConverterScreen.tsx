@@ -1,0 +1,75 @@
+import { useState, type ReactElement } from 'react';
+
+import { locateSystem } from '@/domain/geodesy/adoptPosition';
+import { convertCoordinates, getInputPosition } from '@/domain/geodesy/convertCoordinates';
+import { getSystemName } from '@/domain/geodesy/systemNames';
+import { useCurrentProject } from '@/features/projects/currentProject';
+import { Button } from '@/ui/Button';
+import { Row } from '@/ui/layout';
+import { Screen } from '@/ui/Screen';
+import { ScrollArea } from '@/ui/ScrollArea';
+import { Text } from '@/ui/Text';
+import { useIsWideLayout } from '@/ui/theme';
+
+import { useProjectGrid } from '../useProjectGrid';
+import { ConverterForm } from './ConverterForm';
+import { ConverterResult } from './ConverterResult';
+import { StoreCoordinatesSheet } from './StoreCoordinatesSheet';
+import { useConverterInput } from './useConverterInput';
+
+const PANES_STYLE = { alignItems: 'stretch' } as const;
+
+export function ConverterScreen(): ReactElement {
+  const { georeference } = useCurrentProject();
+  const isWide = useIsWideLayout();
+  const input = useConverterInput();
+  const [isStoring, setIsStoring] = useState(false);
+  const { coordinates } = input;
+  const elevation = input.fields.values.z;
+  // A project with no zone or datum shift yet converts as if this were its first point.
+  const position = coordinates && getInputPosition(coordinates);
+  const system = position ? locateSystem(georeference.system, position) : georeference.system;
+  const grid = useProjectGrid({ ...georeference, system });
+  const converted = coordinates && grid && convertCoordinates(coordinates, elevation, grid);
+  const canStore = Boolean(converted?.position ?? converted?.gridPoint);
+
+  const result =
+    converted && grid ? (
+      <ConverterResult converted={converted} inputKind={input.kind} grid={grid} />
+    ) : (
+      <Text color="mutedText">
+        The other coordinates, the convergence and the combined factor appear as you type.
+      </Text>
+    );
+  return (
+    <Screen
+      title="Convert coordinates"
+      subtitle={getSystemName(system)}
+      isFullBleed
+      actions={
+        <Button
+          label="Store as point"
+          variant="primary"
+          isExpanded
+          disabledReason={canStore ? null : 'Enter the coordinates first'}
+          onPress={() => setIsStoring(true)}
+        />
+      }
+    >
+      <Row gap="none" isExpanded style={PANES_STYLE}>
+        <ScrollArea>
+          <ConverterForm input={input} />
+          {!isWide && result}
+        </ScrollArea>
+        {isWide && <ScrollArea>{result}</ScrollArea>}
+      </Row>
+      {isStoring && coordinates && (
+        <StoreCoordinatesSheet
+          coordinates={coordinates}
+          elevation={elevation}
+          onClose={() => setIsStoring(false)}
+        />
+      )}
+    </Screen>
+  );
+}

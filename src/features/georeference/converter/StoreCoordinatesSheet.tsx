@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+
+import { adoptElevations } from '@/domain/geodesy/adoptPosition';
+import { getInputPosition, type CoordinateInput } from '@/domain/geodesy/convertCoordinates';
+import { requireValue } from '@/domain/outcome';
+import { reduceShot, type PointLabel } from '@/features/capture/observedPoint';
+import { PointNameSheet } from '@/features/capture/PointNameSheet';
+import { usePoints, useStore } from '@/features/data';
+import { useCurrentProject } from '@/features/projects/currentProject';
+import { useProjectWriter } from '@/features/projects/useProjectWriter';
+import type { ChangeSet } from '@/model/changeSet';
+import { createTypedObservation } from '@/model/observation';
+import { createPoint } from '@/model/point';
+import { findNextName } from '@/model/pointNames';
+
+interface StoreCoordinatesSheetProps {
+  coordinates: CoordinateInput;
+  elevation: number | null;
+  onClose: () => void;
+}
+
+/** Stores the coordinates in the form in which they were typed, which then stays authoritative. */
+export function StoreCoordinatesSheet({
+  coordinates,
+  elevation,
+  onClose,
+}: StoreCoordinatesSheetProps): ReactElement | null {
+  const store = useStore();
+  const projectId = useCurrentProject().id;
+  const points = usePoints(projectId).data;
+  const writeChanges = useProjectWriter();
+
+  async function buildChanges(label: PointLabel): Promise<ChangeSet> {
+    const project = requireValue(await store.getProject(projectId), 'project');
+    if (coordinates.kind === 'grid') {
+      const values = { ...coordinates.point, ...label, z: elevation, projectId };
+      const point = createPoint({ ...values, source: 'typed', createdAt: Date.now() });
+      const georeference = adoptElevations(project.georeference, [point]);
+      return { project: { georeference }, points: { put: [point] } };
+    }
+    const position = requireValue(getInputPosition(coordinates), 'position');
+    const { georeference, point } = await reduceShot(
+      project,
+      createTypedObservation(position, elevation),
+    );
+    return {
+      project: { georeference },
+      points: { put: [{ ...point, ...label, source: 'typed' }] },
+    };
+  }
+
+  if (!points) return null;
+  return (
+    <PointNameSheet
+      title="Store as point"
+      initialLabel={{
+        name: findNextName(null, (name) => Boolean(points.findByName(name))),
+        code: null,
+      }}
+      recentCodes={[]}
+      onSave={(label) =>
+        writeChanges(() => buildChanges(label), { undoMessage: `Stored ${label.name}` })
+      }
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+
+import type { GridCandidate } from '@/domain/geodesy/identifyGrid';
+import { useDisplayFormat } from '@/features/projects/currentProject';
+import { formatQuantity } from '@/quantities/formatQuantity';
+import type { DisplayFormat } from '@/quantities/units';
+import { CheckMark } from '@/ui/CheckMark';
+import { ListRow } from '@/ui/ListRow';
+import { Text } from '@/ui/Text';
+
+import { describeShiftAccuracy, describeUnit } from '../labels';
+
+interface CandidateRowProps {
+  candidate: GridCandidate;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+/** To the precision that a datum shift supports. */
+export function formatDistance(distance: number, format: DisplayFormat): string {
+  const decimals = distance < 100 ? 1 : 0;
+  return formatQuantity({ kind: 'length', value: distance }, { ...format, decimals });
+}
+
+function describeCandidate({ entry, metresPerUnit, axisOrder, datumShift }: GridCandidate): string {
+  const parts = [`EPSG:${entry.epsgCode}`, describeUnit(metresPerUnit)];
+  if (axisOrder === 'ne') parts.push('E and N swapped');
+  if (!datumShift) parts.push('no datum shift known');
+  else if (datumShift.accuracy !== 0)
+    parts.push(`datum shift: ${describeShiftAccuracy(datumShift)}`);
+  return parts.join(' · ');
+}
+
+export function CandidateRow({ candidate, isSelected, onPress }: CandidateRowProps): ReactElement {
+  const distance = formatDistance(candidate.distance, useDisplayFormat());
+  return (
+    <ListRow
+      title={candidate.entry.name}
+      detail={describeCandidate(candidate)}
+      isChecked={isSelected}
+      leading={<CheckMark isChecked={isSelected} />}
+      onPress={onPress}
+    >
+      <Text variant="strongLabel" color={candidate.isMatch ? 'accent' : 'text'}>
+        {candidate.isMatch ? `Fits: ${distance} away` : `${distance} away`}
+      </Text>
+    </ListRow>
+  );
+}

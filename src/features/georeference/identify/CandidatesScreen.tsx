@@ -1,0 +1,164 @@
+import { useState, type ReactElement } from 'react';
+
+import {
+  addAppliedPair,
+  createCalibrationPair,
+  replaceSystem,
+} from '@/domain/geodesy/change/editGeoreference';
+import {
+  isCalibrationWorthwhile,
+  type GridCandidate,
+  type GridIdentification,
+} from '@/domain/geodesy/identifyGrid';
+import { findLengthUnit } from '@/domain/geodesy/systemUnit';
+import { usePoints } from '@/features/data';
+import { useCurrentProject, useDisplayFormat } from '@/features/projects/currentProject';
+import type { Observation } from '@/model/observation';
+import { createPoint, MAX_POINT_NAME_LENGTH } from '@/model/point';
+import { Button } from '@/ui/Button';
+import { Column, Section } from '@/ui/layout';
+import { Notice } from '@/ui/Notice';
+import { Readout } from '@/ui/Readout';
+import { Screen, useGoBack } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+import { TextField } from '@/ui/TextField';
+import { Toggle } from '@/ui/Toggle';
+
+import { describeObservation } from '../labels';
+import { useChangeReview } from '../review/useChangeReview';
+import { CandidateRow, formatDistance } from './CandidateRow';
+
+interface CandidatesScreenProps {
+  identification: GridIdentification;
+  observation: Observation;
+  onEdit: () => void;
+}
+
+function VerdictNotice({ verdict, candidates }: GridIdentification): ReactElement {
+  if (verdict === 'identified') return <Notice status="success" title="Only one system fits" />;
+  if (verdict === 'ambiguous') {
+    return (
+      <Notice
+        status="warning"
+        title={`This fix cannot separate the best ${candidates.filter(({ isMatch }) => isMatch).length}`}
+        message="Choose the one that the plan names or that suits its date. Calibrated on this mark, they agree nearby."
+      />
+    );
+  }
+  return (
+    <Notice
+      status="warning"
+      title="No system fits"
+      message="Check the numbers and that you are on the right mark. A system with no known datum shift can be a few hundred metres out and still be right. For a site grid, choose Local and calibrate."
+    />
+  );
+}
+
+export function CandidatesScreen({
+  identification,
+  observation,
+  onEdit,
+}: CandidatesScreenProps): ReactElement {
+  const { id: projectId, name: projectName, units } = useCurrentProject();
+  const format = useDisplayFormat();
+  const points = usePoints(projectId).data;
+  const review = useChangeReview();
+  const goBack = useGoBack();
+  const { candidates } = identification;
+  const [selected, setSelected] = useState(candidates.find(({ isMatch }) => isMatch) ?? null);
+  const [calibrationAnswer, setCalibrationAnswer] = useState<boolean | null>(null);
+  const [markName, setMarkName] = useState('');
+  const isWorthwhile = selected !== null && isCalibrationWorthwhile(selected, observation);
+  const shouldCalibrate = calibrationAnswer ?? isWorthwhile;
+  const nameError = points?.findByName(markName) ? 'Another point has this name' : null;
+
+  function applyCandidate({ system, point, metresPerUnit, axisOrder }: GridCandidate): void {
+    const name = markName.trim();
+    const pair = createCalibrationPair({
+      ...point,
+      z: null,
+      name: name || 'Known mark',
+      observation,
+      observedPointId: null,
+    });
+    const otherAxisOrder = units.axisOrder === 'en' ? 'ne' : 'en';
+    void review.reviewChange({
+      title: `Change to ${system.name}?`,
+      undoMessage: shouldCalibrate ? 'System changed and calibrated' : 'Coordinate system changed',
+      editGeoreference(current) {
+        const replaced = replaceSystem(current, system);
+        return shouldCalibrate ? addAppliedPair(replaced, pair) : replaced;
+      },
+      unitOffer: {
+        lengthUnit: findLengthUnit(metresPerUnit),
+        axisOrder: axisOrder === 'ne' ? otherAxisOrder : null,
+      },
+      addedPoint: name
+        ? createPoint({ ...point, projectId, name, source: 'typed', createdAt: Date.now() })
+        : undefined,
+      onApplied: goBack,
+    });
+  }
+
+  const actions = (
+    <>
+      <Button label="Edit" accessibilityLabel="Edit the coordinates" onPress={onEdit} />
+      <Button
+        label={shouldCalibrate ? 'Use and calibrate' : 'Use this system'}
+        variant="primary"
+        isExpanded
+        disabledReason={selected ? nameError : 'Choose a system from the list'}
+        onPress={() => selected && applyCandidate(selected)}
+      />
+    </>
+  );
+  return (
+    <Screen title="Identify the grid" subtitle={projectName} actions={actions}>
+      {selected && (
+        <Readout
+          values={[
+            { label: `EPSG:${selected.entry.epsgCode}`, value: selected.entry.name },
+            { label: 'From your position', value: formatDistance(selected.distance, format) },
+          ]}
+        />
+      )}
+      <VerdictNotice {...identification} />
+      {selected && (
+        <Column>
+          <Toggle
+            label="Calibrate on this mark"
+            hint={
+              isWorthwhile
+                ? 'GPS then reads the plan coordinates here'
+                : 'This fix is less accurate than the datum shift, so a calibration may add error'
+            }
+            value={shouldCalibrate}
+            onChange={setCalibrationAnswer}
+          />
+          <TextField
+            label="Name of the mark"
+            hint="Optional. With a name, the mark is also stored as a point."
+            maxLength={MAX_POINT_NAME_LENGTH}
+            value={markName}
+            error={nameError}
+            onChangeText={setMarkName}
+          />
+        </Column>
+      )}
+      <Section title="Nearest systems">
+        <Column gap="none">
+          <Text variant="label">{describeObservation(observation, format)}</Text>
+          {candidates.map((candidate) => (
+            <CandidateRow
+              key={`${candidate.entry.epsgCode} ${candidate.metresPerUnit} ${candidate.axisOrder}`}
+              candidate={candidate}
+              isSelected={candidate === selected}
+              onPress={() => setSelected(candidate)}
+            />
+          ))}
+        </Column>
+      </Section>
+      {review.sheet}
+    </Screen>
+  );
+}

@@ -1,0 +1,99 @@
+import { useMutation } from '@tanstack/react-query';
+import ScanSearch from 'lucide-react-native/icons/scan-search';
+import { useState, type ReactElement } from 'react';
+
+import { identifyGrid } from '@/domain/geodesy/identifyGrid';
+import { useMeasurement } from '@/features/capture/useMeasurement';
+import { useCurrentProject } from '@/features/projects/currentProject';
+import type { Observation } from '@/model/observation';
+import { METRES_PER_UNIT } from '@/quantities/units';
+import { Button } from '@/ui/Button';
+import { Section } from '@/ui/layout';
+import { Screen } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+import { Toggle } from '@/ui/Toggle';
+
+import { GridFields, PickPointButton } from '../CoordinateInputs';
+import { MeasurementStatus } from '../MeasurementStatus';
+import { useCoordinateFields } from '../useCoordinateFields';
+import { CandidatesScreen } from './CandidatesScreen';
+
+export function IdentifyGridScreen(): ReactElement {
+  const { name: projectName, units } = useCurrentProject();
+  const measurement = useMeasurement();
+  // The unit of the plan is one of the unknowns, so the fields hold bare numbers.
+  const fields = useCoordinateFields({}, { e: 'number', n: 'number' });
+  const [lastObservation, setLastObservation] = useState<Observation | null>(null);
+  const [shouldMeasureAgain, setShouldMeasureAgain] = useState(false);
+  const search = useMutation({
+    mutationFn: ({ observation, values }: { observation: Observation; values: [number, number] }) =>
+      identifyGrid(observation, values),
+    throwOnError: true,
+  });
+  // An average takes minutes, so correcting a typing error does not repeat it.
+  const lastAverage = lastObservation && lastObservation.sampleCount > 1 ? lastObservation : null;
+  const keptObservation = shouldMeasureAgain ? null : lastAverage;
+
+  async function startSearch(): Promise<void> {
+    const { e, n } = fields.values;
+    if (!fields.validateFields(['e', 'n']) || e === null || n === null) return;
+    const observation = keptObservation ?? (await measurement.measurePosition());
+    if (!observation) return;
+    setLastObservation(observation);
+    search.mutate({ observation, values: [e, n] });
+  }
+
+  if (search.isSuccess) {
+    return (
+      <CandidatesScreen
+        identification={search.data}
+        observation={search.variables.observation}
+        onEdit={search.reset}
+      />
+    );
+  }
+  const metresPerUnit = METRES_PER_UNIT[units.lengthUnit];
+  return (
+    <Screen
+      title="Identify the grid"
+      subtitle={projectName}
+      actions={
+        <Button
+          label={search.isPending ? 'Searching…' : 'Identify'}
+          icon={ScanSearch}
+          variant="primary"
+          isExpanded
+          disabledReason={keptObservation ? null : measurement.disabledReason}
+          onPress={startSearch}
+        />
+      }
+    >
+      <Text>
+        Stand on a mark whose coordinates you know, and type them as the plan shows them, in any
+        unit.
+      </Text>
+      <Section
+        title="Plan coordinates"
+        accessory={
+          <PickPointButton
+            onPick={({ e, n }) => fields.fillFields({ e: e / metresPerUnit, n: n / metresPerUnit })}
+          />
+        }
+      >
+        <GridFields fields={fields} />
+      </Section>
+      <Section title="GPS position">
+        {lastAverage && (
+          <Toggle
+            label="Measure again"
+            hint="Otherwise the average that you just took is used"
+            value={shouldMeasureAgain}
+            onChange={setShouldMeasureAgain}
+          />
+        )}
+        {!keptObservation && <MeasurementStatus />}
+      </Section>
+      {measurement.sheet}
+    </Screen>
+  );
+}

@@ -1,0 +1,85 @@
+import { useQuery } from '@tanstack/react-query';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+
+import { loadCatalogue } from '@/domain/geodesy/catalogue/catalogue';
+import { searchCatalogue } from '@/domain/geodesy/catalogue/searchCatalogue';
+import { requireValue } from '@/domain/outcome';
+import type { ProjectedSystem } from '@/model/georeference';
+import { formatCount } from '@/quantities/formatText';
+import { EmptyState } from '@/ui/EmptyState';
+import { Column } from '@/ui/layout';
+import { List } from '@/ui/List';
+import { ListRow } from '@/ui/ListRow';
+import { Spinner } from '@/ui/Spinner';
+import { Text } from '@/ui/Text';
+import { TextField } from '@/ui/TextField';
+import { SPACING } from '@/ui/theme';
+
+import { useCoarsePosition } from '../useCoarsePosition';
+
+const SEARCH_STYLE = {
+  paddingHorizontal: SPACING.lg,
+  paddingTop: SPACING.md,
+  paddingBottom: SPACING.xs,
+};
+
+export function CatalogueSearch({
+  onPick,
+}: {
+  onPick: (system: ProjectedSystem) => void;
+}): ReactElement {
+  const { data: catalogue } = useQuery({
+    queryKey: ['epsgCatalogue'],
+    queryFn: loadCatalogue,
+    throwOnError: true,
+  });
+  const position = useCoarsePosition();
+  const [searchText, setSearchText] = useState('');
+  const query = useDeferredValue(searchText);
+  const matches = useMemo(
+    () => (catalogue ? searchCatalogue(catalogue, query, position) : []),
+    [catalogue, query, position],
+  );
+  if (!catalogue) return <Spinner />;
+  return (
+    <>
+      <Column style={SEARCH_STYLE}>
+        <TextField
+          label="Name, EPSG code or country"
+          hint={`${formatCount(matches.length, 'system')} · EPSG Dataset ${catalogue.versions.epsg} © IOGP`}
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="search"
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      </Column>
+      <List
+        key={query}
+        items={matches}
+        getKey={({ entry }) => String(entry.epsgCode)}
+        renderItem={({ entry, coversPosition }) => (
+          <ListRow
+            title={entry.name}
+            detail={`EPSG:${entry.epsgCode} · ${entry.unitName} · ${entry.area.name}`}
+            onPress={() => onPick(requireValue(catalogue.createSystem(entry.epsgCode), 'system'))}
+          >
+            {coversPosition && (
+              <Text variant="strongLabel" color="accent">
+                Covers this area
+              </Text>
+            )}
+          </ListRow>
+        )}
+        empty={
+          <EmptyState
+            icon={SearchX}
+            title="No system found"
+            message="Try fewer words or the EPSG code, or paste the text of the job's .prj file."
+          />
+        }
+      />
+    </>
+  );
+}

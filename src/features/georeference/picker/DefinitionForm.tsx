@@ -1,0 +1,87 @@
+import { useQuery } from '@tanstack/react-query';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import { useState, type ReactElement } from 'react';
+
+import { parseDefinition } from '@/domain/geodesy/parseDefinition';
+import { useDisplayFormat } from '@/features/projects/currentProject';
+import type { ProjectedSystem } from '@/model/georeference';
+import { formatRichText } from '@/quantities/formatQuantity';
+import { useServices } from '@/services/services';
+import { Button } from '@/ui/Button';
+import { Notice } from '@/ui/Notice';
+import { readClipboard } from '@/ui/readClipboard';
+import { ValueList } from '@/ui/Readout';
+import { ScrollArea } from '@/ui/ScrollArea';
+import { TextField } from '@/ui/TextField';
+
+import { describeUnit } from '../labels';
+
+interface DefinitionFormProps {
+  text: string;
+  onChangeText: (text: string) => void;
+  onPick: (system: ProjectedSystem) => void;
+}
+
+function describeShifts({ datumShifts }: ProjectedSystem): string {
+  if (datumShifts.length === 0) return 'None known';
+  const isFixed = datumShifts.length === 1 || datumShifts[0].area === null;
+  return isFixed ? datumShifts[0].name : 'From EPSG, by location';
+}
+
+/** Shows how a definition was read before it can be used. */
+export function DefinitionForm({ text, onChangeText, onPick }: DefinitionFormProps): ReactElement {
+  const { clipboard } = useServices();
+  const format = useDisplayFormat();
+  const [submittedText, setSubmittedText] = useState<string | null>(null);
+  const isSubmitted = submittedText === text;
+  const { data } = useQuery({
+    queryKey: ['parsedDefinition', submittedText],
+    queryFn: () => parseDefinition(submittedText ?? ''),
+    enabled: isSubmitted,
+    throwOnError: true,
+  });
+  const outcome = isSubmitted ? data : undefined;
+
+  async function pasteDefinition(): Promise<void> {
+    const pastedText = await readClipboard(clipboard);
+    if (pastedText === null) return;
+    onChangeText(pastedText);
+    setSubmittedText(pastedText);
+  }
+
+  if (outcome?.ok) {
+    const system = outcome.value;
+    return (
+      <ScrollArea>
+        <ValueList
+          values={[
+            { label: 'Name', value: system.name },
+            { label: 'Unit', value: describeUnit(system.metresPerUnit) },
+            { label: 'Datum shift', value: describeShifts(system) },
+          ]}
+        />
+        {outcome.warnings.map(({ code, message }) => (
+          <Notice key={code} status="warning" message={formatRichText(message, format)} />
+        ))}
+        <Button label="Edit the text" onPress={() => setSubmittedText(null)} />
+        <Button label="Use this definition" variant="primary" onPress={() => onPick(system)} />
+      </ScrollArea>
+    );
+  }
+  return (
+    <ScrollArea>
+      <Button label="Paste from clipboard" icon={ClipboardPaste} onPress={pasteDefinition} />
+      <TextField
+        label="PROJ string or WKT"
+        hint="For example the text of a .prj file"
+        multiline
+        autoCapitalize="none"
+        autoCorrect={false}
+        value={text}
+        error={outcome && formatRichText(outcome.errors[0].message, format)}
+        onChangeText={onChangeText}
+      />
+      <Button label="Read definition" variant="primary" onPress={() => setSubmittedText(text)} />
+    </ScrollArea>
+  );
+}

@@ -1,0 +1,125 @@
+import type { ReactElement } from 'react';
+
+import {
+  MIN_CHANGE_METRES,
+  type Conversion,
+  type Recomputation,
+} from '@/domain/geodesy/change/planGeoreferenceChange';
+import { useDisplayFormat } from '@/features/projects/currentProject';
+import { formatQuantity } from '@/quantities/formatQuantity';
+import { formatCount } from '@/quantities/formatText';
+import { CheckMark } from '@/ui/CheckMark';
+import { Column, Section } from '@/ui/layout';
+import { ListRow } from '@/ui/ListRow';
+import { Notice } from '@/ui/Notice';
+import { ValueList } from '@/ui/Readout';
+import { Text } from '@/ui/Text';
+
+import { labelQuantity } from '../labels';
+
+const MAX_LISTED_NAME_COUNT = 4;
+
+function listRecords(pointCount: number, datasetNames: string[]): string {
+  const items = datasetNames.slice(0, MAX_LISTED_NAME_COUNT).map((name) => `“${name}”`);
+  if (pointCount > 0) items.unshift(formatCount(pointCount, 'grid point'));
+  const unlistedCount = datasetNames.length - MAX_LISTED_NAME_COUNT;
+  return items.join(', ') + (unlistedCount > 0 ? ` and ${unlistedCount} more` : '');
+}
+
+export function RecomputationEffect({
+  recomputation,
+}: {
+  recomputation: Recomputation;
+}): ReactElement | null {
+  const format = useDisplayFormat();
+  const { points, gainedPositionCount, lostPositionCount } = recomputation;
+  if (points.length === 0) return null;
+  const values = [
+    { label: 'E, N change by up to', value: recomputation.maxDistance },
+    { label: 'Elevations change by up to', value: recomputation.maxElevationChange },
+  ]
+    .filter(({ value }) => Math.abs(value) >= MIN_CHANGE_METRES)
+    .map(({ label, value }) => labelQuantity(label, { kind: 'length', value }, format));
+  if (gainedPositionCount > 0) {
+    values.push({ label: 'Now get E and N', value: formatCount(gainedPositionCount, 'point') });
+  }
+  return (
+    <Section title={formatCount(points.length, 'observed point')}>
+      <Column gap="none">
+        <Text variant="label">Recomputed from the latitude, longitude and height as measured.</Text>
+        {values.length > 0 && <ValueList values={values} />}
+      </Column>
+      {lostPositionCount > 0 && (
+        <Notice
+          status="warning"
+          message={`${formatCount(lostPositionCount, 'point')} will have no E and N, because the new grid needs a calibration or does not reach the site. Latitude and longitude are kept.`}
+        />
+      )}
+    </Section>
+  );
+}
+
+interface ConversionQuestionProps {
+  conversion: Conversion;
+  shouldConvert: boolean | null;
+  onChange: (shouldConvert: boolean) => void;
+}
+
+export function ConversionQuestion({
+  conversion,
+  shouldConvert,
+  onChange,
+}: ConversionQuestionProps): ReactElement {
+  const distance = formatQuantity(
+    { kind: 'length', value: conversion.maxDistance },
+    useDisplayFormat(),
+  );
+  const options = [
+    {
+      value: false,
+      title: 'Keep',
+      detail: 'The numbers are already right for the new grid, like control from a plan.',
+    },
+    {
+      value: true,
+      title: 'Convert',
+      detail: `Same place on the ground. E and N change by up to ${distance}; elevations do not.`,
+    },
+  ];
+  const datasetNames = conversion.datasets.map(({ name }) => name);
+  return (
+    <Section title={listRecords(conversion.points.length, datasetNames)}>
+      <Column gap="none">
+        <Text variant="label">Typed, imported or computed as E and N.</Text>
+        {options.map(({ value, ...option }) => (
+          <ListRow
+            key={option.title}
+            {...option}
+            isChecked={shouldConvert === value}
+            leading={<CheckMark isChecked={shouldConvert === value} />}
+            onPress={() => onChange(value)}
+          />
+        ))}
+      </Column>
+    </Section>
+  );
+}
+
+export function UnconvertibleNotice({
+  conversion,
+}: {
+  conversion: Conversion;
+}): ReactElement | null {
+  const records = listRecords(
+    conversion.unconvertiblePointCount,
+    conversion.unconvertibleDatasetNames,
+  );
+  if (records === '') return null;
+  return (
+    <Notice
+      status="info"
+      title={`Kept as they are: ${records}`}
+      message="No conversion to the new grid is known for these coordinates, so they are taken to be in it already."
+    />
+  );
+}

@@ -1,0 +1,118 @@
+import { adoptElevations } from '@/domain/geodesy/adoptPosition';
+import { isSameSystem } from '@/domain/geodesy/change/editGeoreference';
+import {
+  buildChangeSet,
+  planGeoreferenceChange,
+  type ChangePlan,
+} from '@/domain/geodesy/change/planGeoreferenceChange';
+import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
+import { runJob, type JobOptions } from '@/domain/job';
+import { requireValue } from '@/domain/outcome';
+import type { ChangeSet } from '@/model/changeSet';
+import type { SurveyPoint } from '@/model/point';
+import type { ProjectSummary } from '@/model/project';
+import type { AxisOrder, LengthUnit, Units } from '@/quantities/units';
+import type { Store } from '@/storage/store';
+
+import type { GeoreferenceEdit } from '../useGeoreferenceWriter';
+
+/** Settings of a grid or a plan that the project may adopt with it. */
+export interface UnitOffer {
+  lengthUnit?: LengthUnit | null;
+  axisOrder?: AxisOrder | null;
+}
+
+export interface ChangeRequest {
+  /** The question that heads the review. */
+  title: string;
+  undoMessage: string;
+  editGeoreference: GeoreferenceEdit;
+  unitOffer?: UnitOffer;
+  /** A point in the new grid to store in the same write. */
+  addedPoint?: SurveyPoint;
+  onApplied?: () => void;
+}
+
+export interface PreparedChange {
+  request: ChangeRequest;
+  /** The project as it was when `plan` was made. */
+  project: ProjectSummary;
+  plan: ChangePlan;
+  /** The parts of the request's offer that differ from the project's settings. */
+  unitOffer: UnitOffer;
+  changesSystem: boolean;
+  endsCalibration: boolean;
+}
+
+export interface ChangeAnswers {
+  shouldConvert: boolean;
+  acceptedOffer: UnitOffer;
+}
+
+export async function prepareChange(
+  store: Store,
+  projectId: string,
+  request: ChangeRequest,
+  jobOptions: JobOptions,
+): Promise<PreparedChange> {
+  const project = requireValue(await store.getProject(projectId), 'project');
+  const points = (await store.getPoints(projectId)).all;
+  const summaries = await store.listDatasets(projectId);
+  const datasets = await Promise.all(summaries.map(({ id }) => store.getDataset(id)));
+  const georeference = adoptElevations(request.editGeoreference(project.georeference), points);
+  const previousGrid = await loadProjectGrid(project.georeference);
+  const grid = await loadProjectGrid(georeference);
+  const job = planGeoreferenceChange({
+    georeference,
+    previousGrid,
+    grid,
+    points,
+    datasets: datasets.filter((dataset) => dataset !== null),
+  });
+  const { lengthUnit, axisOrder } = request.unitOffer ?? {};
+  return {
+    request,
+    project,
+    plan: await runJob(job, jobOptions),
+    unitOffer: {
+      lengthUnit: lengthUnit === project.units.lengthUnit ? null : lengthUnit,
+      axisOrder: axisOrder === project.units.axisOrder ? null : axisOrder,
+    },
+    changesSystem: !isSameSystem(project.georeference.system, georeference.system),
+    endsCalibration: previousGrid.isCalibrated && !grid.isCalibrated,
+  };
+}
+
+/** Whether the change has any effect to show or question to ask. */
+export function needsReview(change: PreparedChange): boolean {
+  const { recomputation, conversion } = change.plan;
+  const movedCount =
+    recomputation.points.length + conversion.points.length + conversion.datasets.length;
+  const unconvertibleCount =
+    conversion.unconvertiblePointCount + conversion.unconvertibleDatasetNames.length;
+  return (
+    movedCount > 0 ||
+    Boolean(change.unitOffer.lengthUnit ?? change.unitOffer.axisOrder) ||
+    (change.changesSystem && (change.endsCalibration || unconvertibleCount > 0))
+  );
+}
+
+function applyUnitOffer(units: Units, { lengthUnit, axisOrder }: UnitOffer): Units {
+  const ordered = { ...units, axisOrder: axisOrder ?? units.axisOrder };
+  if (!lengthUnit) return ordered;
+  return lengthUnit === 'm'
+    ? { ...ordered, lengthUnit, landAreaUnit: 'ha', volumeUnit: 'm3' }
+    : { ...ordered, lengthUnit, landAreaUnit: 'acre', volumeUnit: 'yd3' };
+}
+
+export function buildReviewedChanges(change: PreparedChange, answers: ChangeAnswers): ChangeSet {
+  const changes = buildChangeSet(change.plan, answers.shouldConvert);
+  return {
+    ...changes,
+    project: {
+      ...changes.project,
+      units: applyUnitOffer(change.project.units, answers.acceptedOffer),
+    },
+    points: { put: changes.points?.put?.concat(change.request.addedPoint ?? []) },
+  };
+}

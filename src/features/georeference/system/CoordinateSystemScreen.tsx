@@ -1,0 +1,148 @@
+import { router } from 'expo-router';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Crosshair from 'lucide-react-native/icons/crosshair';
+import Globe from 'lucide-react-native/icons/globe';
+import ScanSearch from 'lucide-react-native/icons/scan-search';
+import { useState, type ReactElement } from 'react';
+
+import {
+  getEditedCalibration,
+  isCalibrationApplied,
+  replaceSystem,
+} from '@/domain/geodesy/change/editGeoreference';
+import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
+import { getSystemName } from '@/domain/geodesy/systemNames';
+import { findLengthUnit } from '@/domain/geodesy/systemUnit';
+import { getUtmEpsgCode } from '@/domain/geodesy/utmZone';
+import { usePoints } from '@/features/data';
+import { useCurrentProject } from '@/features/projects/currentProject';
+import type { CoordinateSystem } from '@/model/georeference';
+import { Button } from '@/ui/Button';
+import { Column } from '@/ui/layout';
+import { ListRow } from '@/ui/ListRow';
+import { Badge } from '@/ui/Notice';
+import { Readout } from '@/ui/Readout';
+import { Screen } from '@/ui/Screen';
+import { Spinner } from '@/ui/Spinner';
+
+import { SystemPicker, type SystemPickerTab } from '../picker/SystemPicker';
+import { useChangeReview } from '../review/useChangeReview';
+import { useProjectGrid } from '../useProjectGrid';
+import { DatumShiftRow } from './DatumShiftRow';
+import { GridGroundSection } from './GridGroundSection';
+import { SystemNotices } from './SystemNotices';
+
+function describeSystem(system: CoordinateSystem): string {
+  if (system.kind === 'local') return 'Site or assumed coordinates';
+  if (system.kind === 'utm') {
+    return system.zone ? `WGS 84 · EPSG:${getUtmEpsgCode(system.zone)}` : 'WGS 84';
+  }
+  return system.epsgCode === null ? 'Pasted definition' : `EPSG:${system.epsgCode}`;
+}
+
+function describeCalibration({ calibrationFit }: ProjectGrid): string {
+  const hasVertical = Object.values(calibrationFit.vertical).some(Boolean);
+  if (calibrationFit.horizontal) {
+    return hasVertical ? 'Position and height are calibrated' : 'Position is calibrated';
+  }
+  return hasVertical ? 'Height is calibrated' : 'Fit GPS to known marks or a benchmark';
+}
+
+export function CoordinateSystemScreen(): ReactElement {
+  const { id: projectId, name: projectName, georeference } = useCurrentProject();
+  const { system } = georeference;
+  const grid = useProjectGrid(georeference);
+  const points = usePoints(projectId).data;
+  const review = useChangeReview();
+  const [pickerTab, setPickerTab] = useState<SystemPickerTab | null>(null);
+  const openRoute = (name: string): void => router.navigate(`/project/${projectId}/${name}`);
+
+  function changeSystem(picked: CoordinateSystem): void {
+    void review.reviewChange({
+      title: `Change to ${getSystemName(picked)}?`,
+      undoMessage: 'Coordinate system changed',
+      editGeoreference: (current) => replaceSystem(current, picked),
+      unitOffer: {
+        lengthUnit: picked.kind === 'projected' ? findLengthUnit(picked.metresPerUnit) : null,
+      },
+    });
+  }
+
+  return (
+    <Screen
+      title="Coordinate system"
+      subtitle={projectName}
+      actions={
+        <Button
+          label="Change system"
+          variant="primary"
+          isExpanded
+          onPress={() => setPickerTab('catalogue')}
+        />
+      }
+    >
+      {grid ? (
+        <>
+          <Readout
+            values={[
+              { label: describeSystem(system), value: grid.name },
+              { label: 'GPS heights', value: grid.heightDatumName },
+            ]}
+          />
+          <SystemNotices grid={grid} onCalibrate={() => openRoute('calibration')} />
+          <Column gap="none">
+            {system.kind === 'utm' && (
+              <ListRow
+                icon={Globe}
+                title="UTM zone"
+                detail={
+                  system.zone
+                    ? 'Every point is held in one zone'
+                    : 'The first observed point sets the zone'
+                }
+                onPress={() => setPickerTab('utm')}
+              />
+            )}
+            {system.kind === 'projected' && (
+              <DatumShiftRow system={system} onChange={review.reviewChange} />
+            )}
+            <ListRow
+              icon={Crosshair}
+              title="Site calibration"
+              detail={describeCalibration(grid)}
+              onPress={() => openRoute('calibration')}
+            >
+              {!isCalibrationApplied(georeference, getEditedCalibration(georeference, points)) && (
+                <Badge status="warning" label="Changes not applied" />
+              )}
+            </ListRow>
+            <ListRow
+              icon={ScanSearch}
+              title="Identify the grid"
+              detail="Stand on a known mark to find the system of a plan"
+              onPress={() => openRoute('identify-grid')}
+            />
+            <ListRow
+              icon={ArrowLeftRight}
+              title="Convert coordinates"
+              detail="Latitude and longitude, UTM and this grid"
+              onPress={() => openRoute('converter')}
+            />
+          </Column>
+          <GridGroundSection grid={grid} points={points?.all} />
+        </>
+      ) : (
+        <Spinner />
+      )}
+      {pickerTab && (
+        <SystemPicker
+          title="Choose a system"
+          initialTab={pickerTab}
+          onPick={changeSystem}
+          onClose={() => setPickerTab(null)}
+        />
+      )}
+      {review.sheet}
+    </Screen>
+  );
+}

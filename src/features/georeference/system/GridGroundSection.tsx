@@ -1,0 +1,124 @@
+import Mountain from 'lucide-react-native/icons/mountain';
+import { useMemo, useState, type ReactElement } from 'react';
+
+import { isSiteHeightInRange } from '@/domain/geodesy/adoptPosition';
+import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
+import type { SpatialPoint } from '@/domain/geometry/plane';
+import { useNumberForm } from '@/features/capture/useNumberForm';
+import { useCurrentProject, useDisplayFormat } from '@/features/projects/currentProject';
+import type { Georeference } from '@/model/georeference';
+import { isPlotted, type SurveyPoint } from '@/model/point';
+import { formatQuantity } from '@/quantities/formatQuantity';
+import type { DisplayFormat } from '@/quantities/units';
+import { Button } from '@/ui/Button';
+import { Column, Section } from '@/ui/layout';
+import { ListRow } from '@/ui/ListRow';
+import { NumberField } from '@/ui/NumberField';
+import { Sheet } from '@/ui/Sheet';
+import { Text } from '@/ui/Text';
+
+import { GridFactorList } from '../GridFactorList';
+import { useGeoreferenceWriter } from '../useGeoreferenceWriter';
+
+interface GridGroundSectionProps {
+  grid: ProjectGrid;
+  points: readonly SurveyPoint[] | undefined;
+}
+
+/** Bounds the search in a large project whose coordinates are all outside the grid's area. */
+const MAX_SEARCHED_POINT_COUNT = 200;
+
+/** The first point that has scale factors, else the site. */
+function findReferencePoint(
+  { site }: Georeference,
+  grid: ProjectGrid,
+  points: readonly SurveyPoint[] = [],
+): (SpatialPoint & { name: string }) | null {
+  const sitePoint = site && grid.convertToGrid(site);
+  const candidates = [
+    ...points.slice(0, MAX_SEARCHED_POINT_COUNT).filter(isPlotted),
+    ...(sitePoint ? [{ ...sitePoint, z: null, name: 'the site' }] : []),
+  ];
+  return candidates.find((point) => grid.getScaleFactors(point) !== null) ?? null;
+}
+
+function describeSiteHeight({ siteHeight }: Georeference, format: DisplayFormat): string {
+  if (!siteHeight) return 'Not set: coordinates without an elevation are scaled at sea level';
+  const height = formatQuantity(
+    { kind: 'length', value: siteHeight.value },
+    { ...format, decimals: 0 },
+  );
+  const reference = siteHeight.reference === 'ellipsoid' ? 'the ellipsoid' : 'sea level';
+  return `${height} above ${reference}, for coordinates without an elevation`;
+}
+
+function SiteHeightSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { siteHeight } = useCurrentProject().georeference;
+  const writeGeoreference = useGeoreferenceWriter();
+  const form = useNumberForm(
+    {
+      value: {
+        kind: 'length',
+        initialValue: siteHeight?.reference === 'seaLevel' ? siteHeight.value : null,
+        validateValue: (value) => (isSiteHeightInRange(value) ? null : 'No land is at this height'),
+      },
+    },
+    async ({ value }) => {
+      const isSaved = await writeGeoreference((current) => ({
+        ...current,
+        siteHeight: { value, reference: 'seaLevel' },
+      }));
+      if (isSaved) onClose();
+    },
+  );
+  return (
+    <Sheet
+      title="Site height"
+      actions={<Button label="Save" variant="primary" isExpanded onPress={form.submitForm} />}
+      onClose={onClose}
+    >
+      <NumberField
+        label="Height above sea level"
+        hint="A rough value is enough: 30 m or 100 ft changes distances by 5 ppm."
+        autoFocus
+        {...form.getFieldProps('value')}
+      />
+    </Sheet>
+  );
+}
+
+export function GridGroundSection({ grid, points }: GridGroundSectionProps): ReactElement | null {
+  const { georeference } = useCurrentProject();
+  const format = useDisplayFormat();
+  const [isEditing, setIsEditing] = useState(false);
+  const point = useMemo(
+    () => findReferencePoint(georeference, grid, points),
+    [georeference, grid, points],
+  );
+  if (georeference.system.kind === 'local') return null;
+  const position = point && grid.convertToGeographic(point);
+  return (
+    <Section title="Grid and ground">
+      <Column gap="none">
+        <Text variant="label">
+          {point
+            ? `At ${point.name}. True bearing = grid bearing + convergence.`
+            : 'Convergence and scale factors appear once the project has a point on this grid.'}
+        </Text>
+        {point && (
+          <GridFactorList
+            convergence={position && grid.getConvergence(position)}
+            factors={grid.getScaleFactors(point)}
+          />
+        )}
+        <ListRow
+          icon={Mountain}
+          title="Site height"
+          detail={describeSiteHeight(georeference, format)}
+          onPress={() => setIsEditing(true)}
+        />
+      </Column>
+      {isEditing && <SiteHeightSheet onClose={() => setIsEditing(false)} />}
+    </Section>
+  );
+}

@@ -1,0 +1,29 @@
+import { requireValue } from '@/domain/outcome';
+import { useStore } from '@/features/data';
+import { useCurrentProject } from '@/features/projects/currentProject';
+import { useProjectWriter } from '@/features/projects/useProjectWriter';
+import type { Georeference } from '@/model/georeference';
+import { dismissToast } from '@/ui/overlay/toast';
+
+export type GeoreferenceEdit = (current: Georeference) => Georeference;
+
+/** Saves an edit that moves no point. Any other edit goes through `useChangeReview`. */
+export function useGeoreferenceWriter(): (
+  edit: GeoreferenceEdit,
+  undoMessage?: string,
+) => Promise<boolean> {
+  const store = useStore();
+  const projectId = useCurrentProject().id;
+  const writeChanges = useProjectWriter();
+  return (editGeoreference, undoMessage) => {
+    // An undo restores the whole georeference, so an earlier one would also revert this edit.
+    dismissToast();
+    return writeChanges(
+      async () => {
+        const { georeference } = requireValue(await store.getProject(projectId), 'project');
+        return { project: { georeference: editGeoreference(georeference) } };
+      },
+      { undoMessage },
+    );
+  };
+}
