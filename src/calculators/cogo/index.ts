@@ -1,3 +1,11 @@
-import type { CalculatorDefinition } from '../core/definition';
+import type { CalculatorDefinition } from '@/calculators/core/definition';
 
-export const COGO_CALCULATORS: CalculatorDefinition[] = [];
+import { inverseCalculator } from './inverse';
+import { radiationCalculator } from './radiation';
+import { setOutCalculator } from './setOut';
+
+export const COGO_CALCULATORS: CalculatorDefinition[] = [
+  inverseCalculator,
+  radiationCalculator,
+  setOutCalculator,
+];

@@ -2,6 +2,8 @@ import { computeSinCos, normalizeBearing, normalizeSignedAngle } from '@/domain/
 
 const EARTH_RADIUS = 6371000;
 
+export const DEFAULT_REFRACTION_COEFFICIENT = 0.13;
+
 /** The readings at one station. Null marks a reading that was not taken. */
 export interface BookedSetup {
   /** Horizontal circle on the backsight; 0 when there is no reading. */
@@ -51,6 +53,14 @@ export function computeMeanZenith(left: number | null, right: number | null): Fa
   return { value: reducedLeft + (spread ?? 0) / 2, spread };
 }
 
+/** Metres added to the height difference of a sight of `horizontalDistance` metres. */
+export function computeCurvatureAndRefraction(
+  horizontalDistance: number,
+  refractionCoefficient: number,
+): number {
+  return ((1 - refractionCoefficient) * horizontalDistance ** 2) / (2 * EARTH_RADIUS);
+}
+
 export function reduceSetup(setup: BookedSetup, refractionCoefficient: number): ReducedSetup {
   const { distance } = setup;
   const backsight = computeMeanDirection(setup.backsightLeft, setup.backsightRight);
@@ -75,7 +85,7 @@ export function reduceSetup(setup: BookedSetup, refractionCoefficient: number): 
   if (zenith === null || distance === null) return reduced;
 
   const { sin, cos } = computeSinCos(zenith.value);
-  const correction = ((1 - refractionCoefficient) * (distance * sin) ** 2) / (2 * EARTH_RADIUS);
+  const correction = computeCurvatureAndRefraction(distance * sin, refractionCoefficient);
   reduced.horizontalDistance = distance * sin;
   reduced.curvatureAndRefraction = correction;
   reduced.heightDifference =

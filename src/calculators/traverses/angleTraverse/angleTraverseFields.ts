@@ -1,8 +1,7 @@
 import type { Fields, InputOf } from '@/calculators/core/fields';
+import { DEFAULT_REFRACTION_COEFFICIENT } from '@/domain/traverse/reduction';
 
 const BOOKING_SECTION = 'Two faces, slope distances and heights';
-
-export const DEFAULT_REFRACTION_COEFFICIENT = 0.13;
 
 export const ANGLE_TRAVERSE_FIELDS = {
   shape: {

@@ -7,8 +7,9 @@ import {
   type AngleTraverse,
   type AngleTraverseInput,
 } from '@/domain/traverse/angleTraverse';
+import { DEFAULT_REFRACTION_COEFFICIENT } from '@/domain/traverse/reduction';
 
-import { DEFAULT_REFRACTION_COEFFICIENT, type AngleTraverseForm } from './angleTraverseFields';
+import { type AngleTraverseForm } from './angleTraverseFields';
 
 /** A reference closer than this many metres to its station gives no bearing. */
 const MIN_SIGHT_LENGTH = 0.001;

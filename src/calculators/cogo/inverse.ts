@@ -1,0 +1,113 @@
+import { defineCalculator } from '@/calculators/core/definition';
+import { getAppliedFactor, type DistanceScale } from '@/calculators/core/distanceScale';
+import { buildTable, createMarker, createPath, createValue } from '@/calculators/core/reportParts';
+import { includeIf } from '@/calculators/traverses/reportParts';
+import { computeInverse, type Inverse } from '@/domain/cogo/inverse';
+import type { ReportValue } from '@/reports/report';
+
+import {
+  createOutputPoint,
+  createPlanSketch,
+  NAME_COLUMN,
+  omitEmptyValues,
+  POSITION_COLUMNS,
+} from './reportParts';
+
+const DISTANCE_LABELS = { grid: 'Grid distance', ground: 'Ground distance' };
+
+/** The distance on the basis that was not chosen, and the factor where the report omits it. */
+function describeOtherBasis(
+  { gridDistance }: Inverse,
+  { basis, combinedFactor }: DistanceScale,
+): ReportValue[] {
+  if (combinedFactor === null) return [];
+  if (basis === 'ground')
+    return [createValue('grid_distance', DISTANCE_LABELS.grid, 'length', gridDistance)];
+  return [
+    createValue('ground_distance', DISTANCE_LABELS.ground, 'length', gridDistance / combinedFactor),
+    createValue('combined_factor', 'Combined factor', 'factor', combinedFactor),
+  ];
+}
+
+export const inverseCalculator = defineCalculator({
+  type: 'inverse',
+  label: 'Inverse',
+  summary: 'Bearing, distance and grade between two points',
+  inputVersion: 1,
+  usesScale: 'choice',
+  fields: {
+    from: { kind: 'point', label: 'From', elevation: 'optional' },
+    to: { kind: 'point', label: 'To', elevation: 'optional' },
+  },
+  computeResult: ({ from, to }, { scale }) => computeInverse(from, to, getAppliedFactor(scale)),
+  buildReport(inverse, { from, to }, { scale }) {
+    const { slope, sigma, delta } = inverse;
+    const ends = [
+      { ...from, name: from.name || 'From' },
+      { ...to, name: to.name || 'To' },
+    ];
+    const midpoint = createOutputPoint('midpoint', 'Midpoint', inverse.midpoint);
+    const distanceLabel =
+      scale.combinedFactor === null ? 'Horizontal distance' : DISTANCE_LABELS[scale.basis];
+    const leadingValues = omitEmptyValues([
+      createValue('bearing', 'Bearing', 'bearing', inverse.bearing),
+      createValue('distance', distanceLabel, 'length', inverse.distance),
+      createValue(
+        'distance_uncertainty_1_sigma',
+        'Distance ± (1σ, 68%)',
+        'length',
+        sigma && sigma.distance,
+      ),
+      createValue(
+        'height_difference',
+        'Height difference',
+        'length',
+        slope && slope.heightDifference,
+      ),
+    ]);
+    return {
+      headline: leadingValues.slice(0, 3),
+      values: omitEmptyValues([
+        createValue(
+          'bearing_uncertainty_1_sigma',
+          'Bearing ± (1σ, 68%)',
+          'angle',
+          sigma && sigma.bearing,
+        ),
+        ...describeOtherBasis(inverse, scale),
+        ...leadingValues.slice(3),
+        createValue('slope_distance', 'Slope distance', 'length', slope && slope.distance),
+        createValue('grade', 'Grade', 'percent', slope && slope.grade),
+        createValue('slope_angle', 'Slope angle', 'angle', slope && slope.angle),
+        createValue('back_bearing', 'Back bearing', 'bearing', inverse.backBearing),
+        createValue('delta_e', 'ΔE', 'easting', delta.e),
+        createValue('delta_n', 'ΔN', 'northing', delta.n),
+      ]),
+      sketches: [
+        createPlanSketch('Inverse', [
+          ...ends.map((end) => createMarker('known', end, end.name)),
+          createPath('result', ends, [{ kind: 'length', value: inverse.distance }]),
+          createPath('construction', [from, { e: to.e, n: from.n }, to]),
+        ]),
+      ],
+      tables: [
+        buildTable('points', 'Points', [...ends, midpoint], [NAME_COLUMN, ...POSITION_COLUMNS]),
+      ],
+      points: [midpoint],
+      method: [
+        'The bearing is from grid north. Slope distance and grade are from mark to mark.',
+        ...includeIf(
+          sigma !== null,
+          'The ± values are at 68% confidence, from the accuracy of the observed points, whose errors are taken as independent. Other points are taken as exact.',
+        ),
+      ].join(' '),
+    };
+  },
+  example: {
+    title: 'Sewer run MH1 to MH2',
+    texts: {
+      from: { name: 'MH1', e: '1000', n: '1000', z: '52.4' },
+      to: { name: 'MH2', e: '1072.315', n: '1041.88', z: '51.355' },
+    },
+  },
+});

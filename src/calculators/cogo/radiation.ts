@@ -1,0 +1,154 @@
+import { defineCalculator } from '@/calculators/core/definition';
+import { getAppliedFactor } from '@/calculators/core/distanceScale';
+import type { Fields } from '@/calculators/core/fields';
+import { buildTable, createMarker, createPath, createValue } from '@/calculators/core/reportParts';
+import { includeIf } from '@/calculators/traverses/reportParts';
+import { computeRadiation } from '@/domain/cogo/radiation';
+import { findMaximum } from '@/domain/cogo/strength';
+import { requireValue } from '@/domain/outcome';
+import { findNextName, getNameKey } from '@/model/pointNames';
+
+import {
+  createOutputPoint,
+  createPlanSketch,
+  createPositionValues,
+  NAME_COLUMN,
+  POSITION_COLUMNS,
+} from './reportParts';
+import {
+  describeSetup,
+  drawSetup,
+  HEIGHT_METHOD,
+  INSTRUMENT_FIELDS,
+  REDUCTION_COLUMNS,
+  SETUP_FIELDS,
+  SLOPE_COLUMN_FIELDS,
+} from './setupParts';
+
+const FIELDS = {
+  ...SETUP_FIELDS,
+  ...INSTRUMENT_FIELDS,
+  shots: {
+    kind: 'table',
+    label: 'Shots',
+    hint: 'A blank name continues the numbering',
+    rowLabel: 'Shot',
+    minRows: 1,
+    maxRows: 500,
+    columns: {
+      name: { kind: 'text', label: 'Name' },
+      bearing: { kind: 'bearing', label: 'Bearing', visibleWhen: { orientation: ['none'] } },
+      angle: {
+        kind: 'angle',
+        label: 'Angle',
+        hint: 'the clockwise circle reading',
+        visibleWhen: { orientation: ['point', 'bearing'] },
+      },
+      distance: { kind: 'length', label: 'Distance', sign: 'positive' },
+      ...SLOPE_COLUMN_FIELDS,
+      code: { kind: 'text', label: 'Code', visibleWhen: { hasCodes: [true] } },
+    },
+  },
+  hasCodes: { kind: 'toggle', label: 'A code for each shot', section: 'Options' },
+} as const satisfies Fields;
+
+/** A blank name follows the last name that ends in a number. The first series is S1, S2, and so on. */
+function nameShots(shots: readonly { name: string }[]): string[] {
+  const usedKeys = new Set(shots.map(({ name }) => getNameKey(name)));
+  let numberedName = 'S0';
+  return shots.map((shot) => {
+    const name = shot.name || findNextName(numberedName, (next) => usedKeys.has(getNameKey(next)));
+    usedKeys.add(getNameKey(name));
+    if (/\d$/.test(name)) numberedName = name;
+    return name;
+  });
+}
+
+export const radiationCalculator = defineCalculator({
+  type: 'radiation',
+  label: 'Radiation',
+  summary: 'Coordinates of side shots from a station',
+  inputVersion: 1,
+  usesScale: 'choice',
+  fields: FIELDS,
+  computeResult: (input, { scale }) =>
+    computeRadiation(
+      input,
+      input.shots.map((shot) => ({
+        ...shot,
+        angle: requireValue(shot.angle ?? shot.bearing, 'angle'),
+      })),
+      getAppliedFactor(scale),
+    ),
+  buildReport({ orientation, points }, input, { scale }) {
+    const { station, shots } = input;
+    const scaleFactor = getAppliedFactor(scale);
+    const rows = nameShots(shots).map((name, index) => ({
+      ...shots[index],
+      ...points[index],
+      name,
+    }));
+    const longest = findMaximum(rows, (row) => row.gridDistance);
+    return {
+      headline:
+        rows.length === 1
+          ? createPositionValues('shot', 'Shot', rows[0])
+          : [
+              createValue('shot_count', 'Shots', 'count', rows.length),
+              createValue('longest_shot', 'Longest shot', 'length', longest.horizontalDistance),
+            ],
+      values: [
+        ...describeSetup(input, orientation, scaleFactor),
+        ...createPositionValues('station', 'Station', station),
+      ],
+      sketches: [
+        createPlanSketch('Radiation', [
+          ...rows.map((row) => createPath('construction', [station, row])),
+          ...drawSetup(input),
+          ...rows.map((row) => createMarker('result', row, row.name)),
+        ]),
+      ],
+      tables: [
+        buildTable('shots', 'Shots', rows, [
+          NAME_COLUMN,
+          ...POSITION_COLUMNS,
+          ['code', 'Code', 'text', (row) => row.code || null],
+          ['angle', 'Angle', 'angle', (row) => row.angle],
+          ['bearing', 'Bearing', 'bearing', (row) => row.bearing],
+          ['distance', 'Horizontal distance', 'length', (row) => row.horizontalDistance],
+          [
+            'grid_distance',
+            'Grid distance',
+            'length',
+            (row) => (scaleFactor === 1 ? null : row.gridDistance),
+          ],
+          ['delta_e', 'ΔE', 'easting', (row) => row.e - station.e],
+          ['delta_n', 'ΔN', 'northing', (row) => row.n - station.n],
+          ...REDUCTION_COLUMNS,
+        ]),
+      ],
+      points: rows.map((row) => createOutputPoint(row.rowId, row.name, row, row.code || null)),
+      method: [
+        'Each point is set off from the station by its bearing and horizontal distance. Nothing checks a single shot.',
+        ...includeIf(
+          input.orientation !== 'none',
+          'Bearing is backsight bearing plus angle, less the reading on the backsight.',
+        ),
+        ...includeIf(input.hasHeights, HEIGHT_METHOD),
+      ].join(' '),
+    };
+  },
+  example: {
+    title: 'Side shots from CP1',
+    texts: {
+      station: { name: 'CP1', e: '1000', n: '1000' },
+      backsight: { name: 'CP2', e: '970', n: '1060' },
+      shots: [
+        { name: 'S1', angle: '52.1430', distance: '48.215' },
+        { angle: '88.4205', distance: '66.43' },
+        { angle: '131.0750', distance: '54.872' },
+        { angle: '274.2515', distance: '31.506' },
+      ],
+    },
+  },
+});

@@ -1,0 +1,147 @@
+import { defineCalculator } from '@/calculators/core/definition';
+import { getAppliedFactor } from '@/calculators/core/distanceScale';
+import { buildTable, createMarker, createPath, createValue } from '@/calculators/core/reportParts';
+import { includeIf } from '@/calculators/traverses/reportParts';
+import { computeSetOut } from '@/domain/cogo/setOut';
+import { findMaximum } from '@/domain/cogo/strength';
+
+import {
+  createOutputPoint,
+  createPlanSketch,
+  createPositionValues,
+  NAME_COLUMN,
+  POSITION_COLUMNS,
+  readRowPoint,
+} from './reportParts';
+import {
+  describeSetup,
+  drawSetup,
+  ELEVATION_COLUMN_FIELD,
+  HEIGHT_METHOD,
+  INSTRUMENT_FIELDS,
+  INSTRUMENT_SECTION,
+  SETUP_FIELDS,
+  WITH_HEIGHTS,
+} from './setupParts';
+
+export const setOutCalculator = defineCalculator({
+  type: 'set-out',
+  label: 'Set-out list',
+  summary: 'Angles and distances from a station to known points',
+  inputVersion: 1,
+  usesScale: 'choice',
+  fields: {
+    ...SETUP_FIELDS,
+    ...INSTRUMENT_FIELDS,
+    targetHeight: {
+      kind: 'length',
+      label: 'Target height',
+      ...WITH_HEIGHTS,
+      section: INSTRUMENT_SECTION,
+    },
+    targets: {
+      kind: 'table',
+      label: 'Points to set out',
+      rowLabel: 'Point',
+      minRows: 1,
+      maxRows: 500,
+      columns: { point: { kind: 'point', label: 'Point' }, elevation: ELEVATION_COLUMN_FIELD },
+    },
+  },
+  computeResult: (input, { scale }) =>
+    computeSetOut(input, input.targets.map(readRowPoint), getAppliedFactor(scale)),
+  buildReport({ orientation, sights }, input, { scale }) {
+    const { station, hasHeights } = input;
+    const scaleFactor = getAppliedFactor(scale);
+    const hasBacksight = input.orientation !== 'none';
+    const rows = input.targets.map((row, index) => ({
+      rowId: row.rowId,
+      ...readRowPoint(row, index),
+      ...sights[index],
+    }));
+    const longest = findMaximum(rows, (row) => row.distance);
+    const direction = hasBacksight
+      ? createValue('sight_angle', 'Angle', 'angle', longest.angle)
+      : createValue('sight_bearing', 'Bearing', 'bearing', longest.bearing);
+    return {
+      headline:
+        rows.length === 1
+          ? [
+              direction,
+              createValue('sight_distance', 'Horizontal distance', 'length', longest.distance),
+            ]
+          : [
+              createValue('point_count', 'Points to set out', 'count', rows.length),
+              createValue('longest_sight', 'Longest sight', 'length', longest.distance),
+            ],
+      values: [
+        ...describeSetup(input, orientation, scaleFactor),
+        ...includeIf(
+          hasHeights,
+          createValue('target_height', 'Target height', 'length', input.targetHeight ?? 0),
+        ),
+        ...createPositionValues('station', 'Station', station),
+      ],
+      sketches: [
+        createPlanSketch('Set-out', [
+          ...rows.map((row) => createPath('construction', [station, row])),
+          ...drawSetup(input),
+          ...rows.map((row) => createMarker('result', row, row.name)),
+        ]),
+      ],
+      tables: [
+        buildTable('set_out', 'Set-out list', rows, [
+          NAME_COLUMN,
+          ['angle', 'Angle', 'angle', (row) => (hasBacksight ? row.angle : null)],
+          ['distance', 'Distance', 'length', (row) => row.distance],
+          ['bearing', 'Bearing', 'bearing', (row) => row.bearing],
+          ['zenith', 'Zenith', 'angle', (row) => (hasHeights ? row.vertical?.zenith : null)],
+          [
+            'slope_distance',
+            'Slope distance',
+            'length',
+            (row) => (hasHeights ? row.vertical?.slopeDistance : null),
+          ],
+          [
+            'height_difference',
+            'Height difference',
+            'length',
+            (row) => row.vertical?.heightDifference,
+          ],
+          [
+            'grid_distance',
+            'Grid distance',
+            'length',
+            (row) => (scaleFactor === 1 ? null : row.gridDistance),
+          ],
+          ['delta_e', 'ΔE', 'easting', (row) => row.e - station.e],
+          ['delta_n', 'ΔN', 'northing', (row) => row.n - station.n],
+          ...POSITION_COLUMNS,
+        ]),
+      ],
+      points: rows
+        .filter((row) => !row.pointId)
+        .map((row) => createOutputPoint(row.rowId, row.name, row)),
+      method: [
+        hasBacksight
+          ? 'Sight the backsight with its reading on the circle, then turn clockwise to each angle.'
+          : 'Bearings are from grid north.',
+        'Distances are horizontal, and height differences are from mark to mark.',
+        ...includeIf(hasHeights, HEIGHT_METHOD),
+      ].join(' '),
+    };
+  },
+  example: {
+    title: 'Slab corners from CP1',
+    texts: {
+      station: { name: 'CP1', e: '1000', n: '1000' },
+      backsight: { name: 'CP2', e: '970', n: '1060' },
+      targets: [
+        { point: { name: 'A1', e: '1018', n: '1022' } },
+        { point: { name: 'A2', e: '1042', n: '1015' } },
+        { point: { name: 'B2', e: '1046.2', n: '1029.4' } },
+        { point: { name: 'B1', e: '1022.2', n: '1036.4' } },
+      ],
+    },
+  },
+});

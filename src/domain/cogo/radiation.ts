@@ -1,0 +1,72 @@
+import { normalizeBearing } from '@/domain/geometry/angles';
+import { computePolarPoint, type SpatialPoint } from '@/domain/geometry/plane';
+import { createFailure, createSuccess, requireValue, type Outcome } from '@/domain/outcome';
+
+import { checkBacksightLength, orientSetup, type Orientation, type Setup } from './setup';
+import { reduceSights, type ReducedSight, type Sight } from './sight';
+
+export interface Shot extends Sight {
+  /** The clockwise horizontal circle reading in degrees; negative turns left. */
+  angle: number;
+  distance: number;
+}
+
+export interface RadiatedPoint extends SpatialPoint, ReducedSight {
+  bearing: number;
+  gridDistance: number;
+}
+
+export interface Radiation {
+  orientation: Orientation;
+  points: RadiatedPoint[];
+}
+
+/** `scaleFactor` multiplies horizontal distances to give grid distances. `shots` is not empty. */
+export function computeRadiation(
+  setup: Setup,
+  shots: readonly Shot[],
+  scaleFactor: number,
+): Outcome<Radiation> {
+  const { station } = setup;
+  const orientation = orientSetup(setup);
+  if (!orientation.ok) return orientation;
+  const invalidIndex = shots.findIndex(({ angle }) => Math.abs(angle) > 360);
+  if (invalidIndex >= 0) {
+    return createFailure(
+      'range',
+      ['shots', invalidIndex, 'angle'],
+      'This is more than a full circle',
+    );
+  }
+  const sights = reduceSights(shots, setup.instrumentHeight, 'shots');
+  if (!sights.ok) return sights;
+
+  const points = sights.value.map((sight, index): RadiatedPoint => {
+    const bearing = normalizeBearing(orientation.value.zeroBearing + shots[index].angle);
+    const gridDistance = requireValue(sight.horizontalDistance, 'horizontalDistance') * scaleFactor;
+    const z =
+      sight.vertical && station.z !== null ? station.z + sight.vertical.heightDifference : null;
+    return {
+      ...sight,
+      ...computePolarPoint(station, bearing, gridDistance),
+      z,
+      bearing,
+      gridDistance,
+    };
+  });
+  const warnings = [...checkBacksightLength(orientation.value, points), ...sights.warnings];
+  if (points.some((point) => point.vertical)) {
+    if (station.z === null) {
+      warnings.push({
+        code: 'noElevation',
+        message: 'The station has no elevation, so the shots have none.',
+      });
+    } else if (setup.instrumentHeight === null && shots.some((shot) => shot.targetHeight)) {
+      warnings.push({
+        code: 'noInstrumentHeight',
+        message: 'The instrument height is blank, and is taken as 0.',
+      });
+    }
+  }
+  return createSuccess({ orientation: orientation.value, points }, warnings);
+}

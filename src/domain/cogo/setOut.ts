@@ -1,0 +1,66 @@
+import { normalizeBearing } from '@/domain/geometry/angles';
+import { computeBearing, computeDistance, type SpatialPoint } from '@/domain/geometry/plane';
+import { createFailure, createSuccess, type Outcome } from '@/domain/outcome';
+
+import { checkBacksightLength, orientSetup, type Orientation, type Setup } from './setup';
+import { computeSlopeReadings } from './sight';
+import { areCoincident } from './strength';
+
+export interface SetOutSight {
+  /** The clockwise horizontal circle reading. */
+  angle: number;
+  bearing: number;
+  /** Horizontal: grid distance ÷ scale factor. */
+  distance: number;
+  gridDistance: number;
+  /** Null unless the station and the target have elevations. */
+  vertical: { heightDifference: number; zenith: number; slopeDistance: number } | null;
+}
+
+export interface SetOut {
+  orientation: Orientation;
+  sights: SetOutSight[];
+}
+
+/** The inverse of `computeRadiation`. `targets` is not empty. */
+export function computeSetOut(
+  setup: Setup & { targetHeight: number | null },
+  targets: readonly SpatialPoint[],
+  scaleFactor: number,
+): Outcome<SetOut> {
+  const { station } = setup;
+  const orientation = orientSetup(setup);
+  if (!orientation.ok) return orientation;
+  const stationIndex = targets.findIndex((target) => areCoincident(station, target));
+  if (stationIndex >= 0) {
+    return createFailure(
+      'coincidentPoints',
+      ['targets', stationIndex, 'point'],
+      'This point is at the same position as the station',
+    );
+  }
+  const targetAboveAxis = (setup.targetHeight ?? 0) - (setup.instrumentHeight ?? 0);
+  const sights = targets.map((target): SetOutSight => {
+    const bearing = computeBearing(station, target);
+    const gridDistance = computeDistance(station, target);
+    const distance = gridDistance / scaleFactor;
+    const heightDifference = station.z === null || target.z === null ? null : target.z - station.z;
+    return {
+      angle: normalizeBearing(bearing - orientation.value.zeroBearing),
+      bearing,
+      distance,
+      gridDistance,
+      vertical:
+        heightDifference === null
+          ? null
+          : {
+              heightDifference,
+              ...computeSlopeReadings(distance, heightDifference + targetAboveAxis),
+            },
+    };
+  });
+  return createSuccess(
+    { orientation: orientation.value, sights },
+    checkBacksightLength(orientation.value, sights),
+  );
+}
