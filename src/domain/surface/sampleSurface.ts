@@ -40,12 +40,9 @@ function interpolateTriangle(
   return isLeftOfAnEdge === isRightOfAnEdge || weightSum === 0 ? null : elevationSum / weightSum;
 }
 
-/** Indexes the triangles of `surface`, after which a sample costs O(log n). */
-export function* createSurfaceSampler(surface: Surface): Job<SurfaceSampler> {
-  const { coordinates, triangles } = surface;
+/** A spatial index of the bounding boxes of the triangles, of which there must be at least one. */
+export function* indexTriangles({ coordinates, triangles }: Surface): Job<Flatbush> {
   const triangleCount = triangles.length / 3;
-  if (triangleCount === 0) return () => null;
-
   const spatialIndex = new Flatbush(triangleCount);
   for (let index = 0; index < triangleCount; index++) {
     if (index % TRIANGLES_PER_STEP === 0) yield index / triangleCount;
@@ -60,7 +57,13 @@ export function* createSurfaceSampler(surface: Surface): Job<SurfaceSampler> {
     );
   }
   spatialIndex.finish();
+  return spatialIndex;
+}
 
+/** Indexes the triangles of `surface`, after which a sample costs O(log n). */
+export function* createSurfaceSampler(surface: Surface): Job<SurfaceSampler> {
+  if (surface.triangles.length === 0) return () => null;
+  const spatialIndex = yield* indexTriangles(surface);
   return (point) => {
     const candidateIndices = spatialIndex.search(
       point.e - EDGE_TOLERANCE,

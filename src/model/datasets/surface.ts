@@ -5,6 +5,8 @@ export const surfaceSchema = z.object({
   coordinates: z.array(z.number()),
   /** Three vertex indices for each triangle. */
   triangles: z.array(z.number()),
+  /** Metres. Set by the calculation that built the surface, so that exports draw its contours. */
+  contourInterval: z.optional(z.number()),
 });
 
 /** A triangulated irregular network in project coordinates. */
