@@ -65,7 +65,7 @@ test('acceptance check 9: GPS capture', async ({ page }) => {
   await expectText(page, 'Captured P1');
   await clickButton(page, 'Dismiss');
   // The map is centred on the fix, so a tap on its centre selects the new point.
-  await page.locator('canvas').click();
+  await page.locator('canvas[aria-busy=false]').click();
   await expect(page.getByText(/P1\sE.334368\.634\s+N.6250948\.345/)).toBeVisible();
   await expectAccessible(page);
   await setPosition(page, {});
