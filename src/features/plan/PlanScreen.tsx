@@ -41,7 +41,7 @@ export function PlanScreen(): ReactElement {
   return (
     <Screen
       title="Plan"
-      subtitle={hasSelection ? project.name : 'Tap a point for details, or two to measure'}
+      subtitle={hasSelection ? project.name : 'Tap a point, or two to measure'}
       actions={hasSelection && <SelectionActions selection={selection} onChange={setSelection} />}
       isFullBleed
     >

@@ -5,7 +5,8 @@ import { isPlotted, type SurveyPoint } from '@/model/point';
 import { formatCount, formatDateTime } from '@/quantities/formatText';
 import type { DisplayFormat } from '@/quantities/units';
 
-import { listFigureShapes } from '../planFigure';
+import { computeFigureBounds } from '../drawing/viewport';
+import { isOnSameSite, listFigureShapes } from '../planFigure';
 import type { Report, ReportTable } from '../report';
 import type { Shape } from '../sketch';
 import { buildCalculationSheet, createTableBlock, formatReportValues } from './calculationSheet';
@@ -61,9 +62,16 @@ function buildPlanBlocks({ calculations, points }: ReportContents): Block[] {
     .map(({ e, n, name }): Shape => ({ type: 'marker', role: 'result', e, n, label: name }));
   const figures = calculations
     .map(getCurrentReport)
-    .flatMap((report) => (report ? listFigureShapes(report) : []))
-    .filter((shape) => shape.type !== 'marker');
-  const shapes = [...markers, ...figures];
+    .map((report) =>
+      (report ? listFigureShapes(report) : []).filter(({ type }) => type !== 'marker'),
+    );
+  const groups = [markers, ...figures].flatMap((group) => {
+    const bounds = computeFigureBounds(group);
+    return bounds ? [{ group, bounds }] : [];
+  });
+  const shapes = groups.flatMap(({ group, bounds }) =>
+    isOnSameSite(bounds, groups[0].bounds) ? group : [],
+  );
   if (shapes.length === 0) return [];
   const caption =
     stride > 1 ? `${markers.length} of ${plotted.length} points are drawn.` : undefined;

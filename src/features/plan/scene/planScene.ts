@@ -1,6 +1,7 @@
 import type { Bounds } from '@/domain/geometry/plane';
 import type { PlottedPoint } from '@/model/point';
 import { mergeBounds } from '@/reports/drawing/viewport';
+import { isOnSameSite } from '@/reports/planFigure';
 
 import { intersectsBounds, measureExtent, type PlanItem, type PlanLayer } from './planLayer';
 import type { PointTree } from './pointTree';
@@ -22,8 +23,6 @@ export const BUILT_IN_LAYERS = {
   grid: 'Grid',
 };
 
-/** In metres. A figure this far from the rest is on assumed coordinates, not on the same site. */
-const SITE_RADIUS = 20_000;
 /** Bounds the time of one redraw of a large drawing. */
 const MAX_LINEWORK_VERTEX_COUNT = 12_000;
 
@@ -40,15 +39,8 @@ export function computeSiteBounds(scene: PlanScene): Bounds | null {
   const candidates = listShownLayers(scene).map(({ bounds }) => bounds);
   if (scene.pointBounds && isShown(scene, 'points')) candidates.unshift(scene.pointBounds);
   if (candidates.length === 0) return scene.pointBounds ?? scene.layers[0]?.bounds ?? null;
-  const { minE, minN, maxE, maxN } = candidates[0];
-  const site = {
-    minE: minE - SITE_RADIUS,
-    minN: minN - SITE_RADIUS,
-    maxE: maxE + SITE_RADIUS,
-    maxN: maxN + SITE_RADIUS,
-  };
   return candidates
-    .filter((bounds) => intersectsBounds(bounds, site))
+    .filter((bounds) => isOnSameSite(bounds, candidates[0]))
     .reduce<Bounds | null>(mergeBounds, null);
 }
 
