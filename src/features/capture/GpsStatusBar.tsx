@@ -2,10 +2,11 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { FixStatus } from '@/features/location/FixStatus';
+import { FixStatus, getShortUnit } from '@/features/location/FixStatus';
 import { LocationAccessNotice } from '@/features/location/LocationAccessNotice';
-import { useCurrentProject, useEntryFormat } from '@/features/projects/currentProject';
-import { describeEntry } from '@/quantities/formatEntry';
+import { useCurrentProject } from '@/features/projects/currentProject';
+import { formatTrimmed } from '@/quantities/formatNumber';
+import { METRES_PER_UNIT } from '@/quantities/units';
 import { Button } from '@/ui/Button';
 import { Column, Row } from '@/ui/layout';
 
@@ -14,14 +15,15 @@ import { GpsSettingsSheet } from './GpsSettingsSheet';
 
 /** The top of capture and stakeout: the state of the fix, the pole height, and what needs attention. */
 export function GpsStatusBar(): ReactElement {
-  const { poleHeight, accuracyLimit } = useCurrentProject().capture;
-  const poleLabel = `Pole ${describeEntry(poleHeight, 'length', useEntryFormat())}`;
+  const { capture, units } = useCurrentProject();
+  const unit = getShortUnit(units);
+  const poleLabel = `Pole ${formatTrimmed(capture.poleHeight / METRES_PER_UNIT[unit], 3)} ${unit}`;
   const [isEditing, setIsEditing] = useState(false);
   return (
     <>
       <Row>
         <Column isExpanded>
-          <FixStatus accuracyLimit={accuracyLimit} />
+          <FixStatus accuracyLimit={capture.accuracyLimit} />
         </Column>
         <Column style={styles.settings}>
           <Button

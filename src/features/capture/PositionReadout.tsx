@@ -70,7 +70,7 @@ export function PositionReadout(): ReactElement {
         )}
         <CoordinateLine
           label="Elevation"
-          note={isHeightOnDatum ? 'site datum' : grid?.heightDatumName}
+          note={isHeightOnDatum ? 'Site datum' : grid?.heightDatumName}
           value={elevation}
         />
       </Column>

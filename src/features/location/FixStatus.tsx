@@ -3,8 +3,8 @@ import { use, useEffect, useReducer, type ReactElement } from 'react';
 import { isAccuracyWithin, POOR_ACCURACY_THRESHOLD, type Fix } from '@/domain/gnss/fix';
 import { useSettings } from '@/features/data';
 import { CurrentProjectContext } from '@/features/projects/currentProject';
-import { formatQuantity } from '@/quantities/formatQuantity';
-import type { Units } from '@/quantities/units';
+import { formatFixed } from '@/quantities/formatNumber';
+import { METRES_PER_UNIT, type Units } from '@/quantities/units';
 import { useServices } from '@/services/services';
 import { Column } from '@/ui/layout';
 import { Badge, type Status } from '@/ui/Notice';
@@ -15,10 +15,16 @@ import { useLiveFix } from './useLiveFix';
 
 const AGE_REFRESH_INTERVAL_MS = 1000;
 
+/** The two feet differ by 2 ppm, so an accuracy or a pole height takes the shorter symbol. */
+export function getShortUnit({ lengthUnit }: Units): 'm' | 'ft' {
+  return lengthUnit === 'm' ? 'm' : 'ft';
+}
+
 /** An accuracy is an estimate, so it shows about two significant digits whatever the setting. */
 export function formatAccuracy(accuracy: number, units: Units): string {
   const decimals = accuracy < 0.1 ? 3 : accuracy < 1 ? 2 : 1;
-  return `±${formatQuantity({ kind: 'length', value: accuracy }, { ...units, decimals })}`;
+  const unit = getShortUnit(units);
+  return `±${formatFixed(accuracy / METRES_PER_UNIT[unit], decimals)} ${unit}`;
 }
 
 function describeFix(

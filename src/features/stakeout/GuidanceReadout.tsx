@@ -118,7 +118,7 @@ function listCellRows(kind: StakeTarget['design']['kind'], state: StakeState): C
   ];
   if (kind === 'line') {
     const { station, offset } = solution?.linePosition ?? {};
-    const label = station?.isBeyondEnd ? 'Chainage, off the end' : 'Chainage';
+    const label = station?.isBeyondEnd ? 'Ch, off the end' : 'Chainage';
     rows.push([
       { label, kind: 'chainage', value: station?.chainage ?? null, variant: 'heading' },
       {
