@@ -1,8 +1,9 @@
 import type { InputPoint } from '@/calculators/core/fields';
 import { createValue, type RowColumn } from '@/calculators/core/reportParts';
-import type { PlanePoint } from '@/domain/geometry/plane';
+import { computePolarPoint, type PlanePoint } from '@/domain/geometry/plane';
+import { computeBulge, type Arc } from '@/domain/geometry/polyline';
 import type { OutputPoint, ReportValue } from '@/reports/report';
-import type { Shape, Sketch } from '@/reports/sketch';
+import type { Shape, ShapeRole, Sketch } from '@/reports/sketch';
 
 type Position = PlanePoint & { z?: number | null };
 
@@ -55,4 +56,17 @@ export function readRowPoint(
   index: number,
 ): InputPoint {
   return { ...point, name: point.name || `Point ${index + 1}`, z: elevation ?? point.z };
+}
+
+/** `arc.sweep` can be a full turn. */
+export function drawArc(role: ShapeRole, { centre, radius, startBearing, sweep }: Arc): Shape {
+  const getPoint = (fraction: number): PlanePoint =>
+    computePolarPoint(centre, startBearing + sweep * fraction, radius);
+  const bulge = computeBulge(sweep / 2);
+  return {
+    type: 'path',
+    role,
+    vertices: [{ ...getPoint(0), bulge }, { ...getPoint(0.5), bulge }, getPoint(1)],
+    isClosed: false,
+  };
 }

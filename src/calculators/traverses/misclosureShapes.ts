@@ -8,8 +8,9 @@ const ENLARGED_FRACTION = 0.15;
 /** A misclosure that needs less enlargement than this is visible at its true size. */
 const MIN_ENLARGEMENT = 5;
 
-/** The largest of 1, 2 and 5 times a power of ten that does not exceed `limit`. */
-function chooseEnlargement(limit: number): number {
+/** The factor, 1, 2 or 5 times a power of ten, at which an error shows on a figure of size `extent`. */
+export function chooseEnlargement(extent: number, errorLength: number): number {
+  const limit = (extent * ENLARGED_FRACTION) / errorLength;
   if (limit < MIN_ENLARGEMENT) return 1;
   const power = 10 ** Math.floor(Math.log10(limit));
   return power * ([5, 2].find((multiple) => multiple * power <= limit) ?? 1);
@@ -24,7 +25,7 @@ export function drawMisclosure(
   if (!closure || computePrecision(closure) === null) return { shapes: [] };
   const { minE, minN, maxE, maxN } = requireValue(computeBounds(path), 'bounds');
   const extent = Math.max(maxE - minE, maxN - minN);
-  const enlargement = chooseEnlargement((extent * ENLARGED_FRACTION) / closure.linearMisclosure);
+  const enlargement = chooseEnlargement(extent, closure.linearMisclosure);
   const end = path[path.length - 1];
   const { e, n } = known;
   const tip = { e: e + (end.e - e) * enlargement, n: n + (end.n - n) * enlargement };

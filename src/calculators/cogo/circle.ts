@@ -1,0 +1,99 @@
+import { defineCalculator } from '@/calculators/core/definition';
+import { getAppliedFactor } from '@/calculators/core/distanceScale';
+import { buildTable, createMarker, createPath, createValue } from '@/calculators/core/reportParts';
+import { computeCircle } from '@/domain/cogo/circle';
+import { RADIANS_PER_DEGREE } from '@/domain/geometry/angles';
+import { computeBearing, computeDistance } from '@/domain/geometry/plane';
+
+import {
+  createOutputPoint,
+  createPlanSketch,
+  createPositionValues,
+  drawArc,
+  NAME_COLUMN,
+  POSITION_COLUMNS,
+  readRowPoint,
+} from './reportParts';
+
+export const circleCalculator = defineCalculator({
+  type: 'circle',
+  label: 'Circle from three points',
+  summary: 'Centre and radius of a tank, pile or kerb',
+  inputVersion: 1,
+  usesScale: 'choice',
+  fields: {
+    start: { kind: 'point', label: 'Point 1' },
+    middle: { kind: 'point', label: 'Point 2' },
+    end: { kind: 'point', label: 'Point 3' },
+  },
+  computeResult: ({ start, middle, end }) => computeCircle(start, middle, end),
+  buildReport(circle, { start, middle, end }, { scale }) {
+    const scaleFactor = getAppliedFactor(scale);
+    const { centre, sweep } = circle;
+    const radius = circle.radius / scaleFactor;
+    const points = [start, middle, end].map((point, index) => readRowPoint({ point }, index));
+    const arc = { ...circle, startBearing: computeBearing(centre, start) };
+    return {
+      headline: [
+        createValue('radius', 'Radius', 'length', radius),
+        ...createPositionValues('centre', 'Centre', centre),
+      ],
+      values: [
+        createValue('diameter', 'Diameter', 'length', 2 * radius),
+        createValue('circumference', 'Circumference', 'length', 2 * Math.PI * radius),
+        createValue('area', 'Area', 'area', Math.PI * radius ** 2),
+        createValue('arc_angle', 'Angle, first to last', 'angle', Math.abs(sweep)),
+        createValue(
+          'arc_length',
+          'Arc, first to last',
+          'length',
+          radius * Math.abs(sweep) * RADIANS_PER_DEGREE,
+        ),
+        createValue(
+          'chord',
+          'Chord, first to last',
+          'length',
+          computeDistance(start, end) / scaleFactor,
+        ),
+      ],
+      sketches: [
+        createPlanSketch('Circle', [
+          drawArc('construction', { ...arc, sweep: sweep - 360 * Math.sign(sweep) }),
+          drawArc('result', arc),
+          createMarker('result', centre, 'Centre'),
+          ...points.map((point) => createMarker('known', point, point.name)),
+          createPath('construction', [centre, middle], ['R ', { kind: 'length', value: radius }]),
+        ]),
+      ],
+      tables: [
+        buildTable('points', 'Points', points, [
+          NAME_COLUMN,
+          [
+            'bearing_from_centre',
+            'Bearing from centre',
+            'bearing',
+            (point) => computeBearing(centre, point),
+          ],
+          [
+            'distance_from_centre',
+            'Distance',
+            'length',
+            (point) => computeDistance(centre, point) / scaleFactor,
+          ],
+          ...POSITION_COLUMNS,
+        ]),
+      ],
+      points: [createOutputPoint('centre', 'Centre', centre)],
+      method:
+        'The centre is equally far from all three points. Three points always fit a circle, so nothing checks them.',
+    };
+  },
+  example: {
+    title: 'Tank base',
+    texts: {
+      start: { name: 'T1', e: '1002.41', n: '1014.87' },
+      middle: { name: 'T2', e: '1016.93', n: '1021.06' },
+      end: { name: 'T3', e: '1019.72', n: '1005.18' },
+    },
+  },
+});

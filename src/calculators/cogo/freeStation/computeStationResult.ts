@@ -1,0 +1,59 @@
+import { computeFreeStation, type FreeStation } from '@/domain/cogo/freeStation';
+import { reduceSights, type ReducedSight } from '@/domain/cogo/sight';
+import { computeStationHeight, type StationHeight } from '@/domain/cogo/stationHeight';
+import { createFailure, createSuccess, type Outcome } from '@/domain/outcome';
+
+import { readRowPoint } from '../reportParts';
+import { DEFAULT_PRECISION, type FreeStationInput } from './freeStationFields';
+
+export interface StationResult {
+  station: FreeStation;
+  reducedSights: ReducedSight[];
+  height: StationHeight | null;
+}
+
+export function computeStationResult(
+  input: FreeStationInput,
+  scaleFactor: number,
+): Outcome<StationResult> {
+  if (input.method === 'resection' && input.sights.length !== 3) {
+    return createFailure(
+      'sightCount',
+      ['sights'],
+      'A resection takes exactly 3 sights. For any other number, choose Free station.',
+    );
+  }
+  const reduced = reduceSights(input.sights, input.instrumentHeight, 'sights');
+  if (!reduced.ok) return reduced;
+  const precision = {
+    ...DEFAULT_PRECISION,
+    direction: input.directionSigma ?? DEFAULT_PRECISION.direction,
+    distance: input.distanceSigma ?? DEFAULT_PRECISION.distance,
+    point: input.pointSigma ?? DEFAULT_PRECISION.point,
+  };
+  const sights = input.sights.map((row, index) => {
+    const sight = reduced.value[index];
+    const point = readRowPoint(row, index);
+    const gridDistance = sight.horizontalDistance && sight.horizontalDistance * scaleFactor;
+    return {
+      ...sight,
+      point,
+      z: point.z,
+      pointSigma: point.sigma,
+      direction: row.direction,
+      gridDistance,
+    };
+  });
+  const station = computeFreeStation(sights, precision);
+  if (!station.ok) return station;
+  const height = computeStationHeight(sights, precision);
+  const warnings = [...station.warnings, ...reduced.warnings];
+  if (input.hasHeights && !height) {
+    warnings.push({
+      code: 'noElevation',
+      message:
+        'No sight has both a zenith angle and a known elevation, so the station has no elevation.',
+    });
+  }
+  return createSuccess({ station: station.value, reducedSights: reduced.value, height }, warnings);
+}

@@ -1,0 +1,163 @@
+import { buildTable, createMarker, createPath, createValue } from '@/calculators/core/reportParts';
+import { includeIf } from '@/calculators/traverses/reportParts';
+import { computeCircle } from '@/domain/cogo/circle';
+import type { AdjustedSight, Residual } from '@/domain/cogo/freeStation';
+import type { ReducedSight } from '@/domain/cogo/sight';
+import { findMaximum } from '@/domain/cogo/strength';
+import type { SpatialPoint } from '@/domain/geometry/plane';
+import type { Check, Report, ReportTable } from '@/reports/report';
+import type { Sketch } from '@/reports/sketch';
+
+import {
+  createOutputPoint,
+  createPlanSketch,
+  createPositionValues,
+  drawArc,
+  NAME_COLUMN,
+  omitEmptyValues,
+  POSITION_COLUMNS,
+  readRowPoint,
+} from '../reportParts';
+import { HEIGHT_METHOD, REDUCTION_COLUMNS } from '../setupParts';
+import type { StationResult } from './computeStationResult';
+import type { FreeStationInput } from './freeStationFields';
+
+/** The two-sided normal limit at 0.1%: a sound observation fails once in 1000. */
+const MAX_STANDARDIZED_RESIDUAL = 3.29;
+/** A danger circle whose radius exceeds this many sight lengths would dwarf the figure. */
+const MAX_DRAWN_RADIUS_RATIO = 2;
+
+type SightRow = FreeStationInput['sights'][number] &
+  SpatialPoint &
+  ReducedSight &
+  AdjustedSight & { name: string; heightResidual: Residual | null };
+
+function buildResidualCheck(rows: SightRow[]): Check {
+  const residuals = rows.flatMap((row) =>
+    (['direction', 'distance', 'height'] as const).flatMap((noun) => {
+      const residual = row[`${noun}Residual`];
+      return residual ? [{ ...residual, subject: `${noun} to ${row.name}` }] : [];
+    }),
+  );
+  const { subject, length, standardized } = findMaximum(
+    residuals,
+    (residual) => residual.standardized,
+  );
+  const isPassed = standardized <= MAX_STANDARDIZED_RESIDUAL;
+  return {
+    key: 'residuals',
+    label: 'Residuals',
+    isPassed,
+    detail: [
+      `The worst is the ${subject}: `,
+      { kind: 'length', value: Math.abs(length) },
+      `, or ${standardized.toFixed(2)} standard deviations, ${isPassed ? 'within' : 'outside'} ${MAX_STANDARDIZED_RESIDUAL}`,
+    ],
+  };
+}
+
+function buildTables(rows: SightRow[], isChecked: boolean, scaleFactor: number): ReportTable[] {
+  return [
+    ...includeIf(
+      isChecked,
+      buildTable('residuals', 'Residuals', rows, [
+        NAME_COLUMN,
+        ['direction_residual', 'Direction', 'smallAngle', (row) => row.directionResidual.angle],
+        ['across_residual', 'Across', 'length', (row) => row.directionResidual.length],
+        [
+          'distance_residual',
+          'Distance',
+          'length',
+          (row) => row.distanceResidual && row.distanceResidual.length / scaleFactor,
+        ],
+        ['height_residual', 'Height', 'length', (row) => row.heightResidual?.length],
+      ]),
+    ),
+    buildTable('sights', 'Sights', rows, [
+      NAME_COLUMN,
+      ['direction', 'Direction', 'angle', (row) => row.direction],
+      ['adjusted_bearing', 'Computed bearing', 'bearing', (row) => row.bearing],
+      ['distance', 'Measured horizontal', 'length', (row) => row.horizontalDistance],
+      ['adjusted_distance', 'Computed distance', 'length', (row) => row.gridDistance / scaleFactor],
+      [
+        'grid_distance',
+        'Grid distance',
+        'length',
+        (row) => (scaleFactor === 1 ? null : row.gridDistance),
+      ],
+      ...REDUCTION_COLUMNS,
+      ...POSITION_COLUMNS,
+    ]),
+  ];
+}
+
+function drawStation(station: SpatialPoint, rows: SightRow[], isChecked: boolean): Sketch {
+  const sketch = createPlanSketch('Station', [
+    ...rows.map((row) => createPath('construction', [station, row])),
+    createMarker('result', station, 'Station'),
+    ...rows.map((row) => createMarker('known', row, row.name)),
+  ]);
+  if (isChecked) return sketch;
+  const circle = computeCircle(rows[0], rows[1], rows[2]);
+  const longestSight = findMaximum(rows, (row) => row.gridDistance).gridDistance;
+  if (!circle.ok || circle.value.radius > MAX_DRAWN_RADIUS_RATIO * longestSight) return sketch;
+  return {
+    ...sketch,
+    shapes: [drawArc('error', { ...circle.value, startBearing: 0, sweep: 360 }), ...sketch.shapes],
+    legend: [{ role: 'error', label: 'Danger circle' }],
+  };
+}
+
+export function buildFreeStationReport(
+  { station, reducedSights, height }: StationResult,
+  input: FreeStationInput,
+  scaleFactor: number,
+): Omit<Report, 'warnings' | 'suggestions' | 'passages' | 'levels'> {
+  const rows = input.sights.map((row, index): SightRow => ({
+    ...row,
+    ...readRowPoint(row, index),
+    ...reducedSights[index],
+    ...station.sights[index],
+    heightResidual: height?.residuals[index] ?? null,
+  }));
+  const point = createOutputPoint('station', 'Station', { ...station, z: height?.z });
+  const [easting, northing, ...elevation] = createPositionValues('station', 'Station', point);
+  const isChecked = station.redundancy > 0;
+  return {
+    headline: [
+      easting,
+      northing,
+      createValue('orientation', 'Orientation', 'bearing', station.orientation),
+    ],
+    values: omitEmptyValues([
+      ...elevation,
+      createValue(
+        'instrument_height',
+        'Instrument height',
+        'length',
+        height && (input.instrumentHeight ?? 0),
+      ),
+      createValue('e_uncertainty_1_sigma', 'E ± (1σ, 68%)', 'easting', station.sigma.e),
+      createValue('n_uncertainty_1_sigma', 'N ± (1σ, 68%)', 'northing', station.sigma.n),
+      createValue(
+        'orientation_uncertainty_1_sigma',
+        'Orientation ± (1σ, 68%)',
+        'smallAngle',
+        station.sigma.orientation,
+      ),
+      createValue('redundancy', 'Redundant observations', 'count', station.redundancy),
+      createValue('unit_sigma', 'Standard error of unit weight', 'number', station.unitSigma),
+    ]),
+    checks: includeIf(isChecked, buildResidualCheck(rows)),
+    sketches: [drawStation(point, rows, isChecked)],
+    tables: buildTables(rows, isChecked, scaleFactor),
+    points: [point],
+    method: [
+      isChecked
+        ? 'Weighted least squares for position and orientation, with the known points and the scale held. Residuals are adjusted minus observed.'
+        : 'Three-point resection: the one position that sees the known points at the observed angles.',
+      'Add the orientation to a circle reading to get its grid bearing.',
+      ...includeIf(height !== null, `The elevation is a weighted mean. ${HEIGHT_METHOD}`),
+    ].join(' '),
+  };
+}

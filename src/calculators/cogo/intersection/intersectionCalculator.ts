@@ -1,0 +1,150 @@
+import { defineCalculator } from '@/calculators/core/definition';
+import { getAppliedFactor } from '@/calculators/core/distanceScale';
+import {
+  buildTable,
+  createMarker,
+  createPath,
+  createValue,
+  type RowColumn,
+} from '@/calculators/core/reportParts';
+import type { Solution } from '@/domain/cogo/intersection';
+import { areCoincident } from '@/domain/cogo/strength';
+import { computeBearing, computeDistance, type PlanePoint } from '@/domain/geometry/plane';
+import type { Shape } from '@/reports/sketch';
+
+import {
+  createOutputPoint,
+  createPlanSketch,
+  createPositionValues,
+  drawArc,
+  NAME_COLUMN,
+  omitEmptyValues,
+  POSITION_COLUMNS,
+} from '../reportParts';
+import { computeIntersection, type Locus } from './computeIntersection';
+import { INTERSECTION_FIELDS, type IntersectionInput } from './intersectionFields';
+
+/** Degrees of a circle drawn through a solution. The whole circle would dwarf the figure. */
+const DRAWN_SWEEP = 36;
+
+const SOLUTION_NAMES: Record<Solution['key'], string> = {
+  only: 'Intersection',
+  first: 'First',
+  second: 'Second',
+  left: 'Left',
+  right: 'Right',
+};
+
+const METHODS: Record<IntersectionInput['method'], string> = {
+  'bearing-bearing': 'The point where the lines through A and B on their bearings cross.',
+  'bearing-distance':
+    'The points where the line from A crosses the circle about B, in the order met along the bearing.',
+  'distance-distance':
+    'The points where the circles about A and B cross. Left and right are as seen from A, facing B.',
+  'line-line': 'The point where the two lines cross, extended if necessary.',
+};
+
+function findBearing(from: PlanePoint, to: PlanePoint): number | null {
+  return areCoincident(from, to) ? null : computeBearing(from, to);
+}
+
+function drawLocus({ letter, point, end, line, circle }: Locus, solutions: Solution[]): Shape[] {
+  const shapes: Shape[] = solutions.flatMap((solution) => [
+    createPath('construction', line ? [point, line.origin, solution] : [point, solution]),
+    ...(circle
+      ? [
+          drawArc('construction', {
+            ...circle,
+            startBearing: computeBearing(point, solution) - DRAWN_SWEEP / 2,
+            sweep: DRAWN_SWEEP,
+          }),
+        ]
+      : []),
+  ]);
+  if (end) shapes.push(createPath('known', [point, end]), createMarker('known', end, end.name));
+  return [...shapes, createMarker('known', point, point.name || letter)];
+}
+
+function createTieColumns({ letter, point }: Locus, scaleFactor: number): RowColumn<PlanePoint>[] {
+  const suffix = letter.toLowerCase();
+  return [
+    [
+      `bearing_from_${suffix}`,
+      `Bearing from ${letter}`,
+      'bearing',
+      (row) => findBearing(point, row),
+    ],
+    [
+      `distance_from_${suffix}`,
+      `Distance from ${letter}`,
+      'length',
+      (row) => computeDistance(point, row) / scaleFactor,
+    ],
+  ];
+}
+
+export const intersectionCalculator = defineCalculator({
+  type: 'intersection',
+  label: 'Intersection',
+  summary: 'A point from two bearings, distances or lines',
+  inputVersion: 1,
+  usesScale: 'choice',
+  fields: INTERSECTION_FIELDS,
+  computeResult: (input, { scale }) => computeIntersection(input, getAppliedFactor(scale)),
+  buildReport(
+    { solutions, cutAngle, loci },
+    { method, pointA, pointB, offsetA, offsetB },
+    { scale },
+  ) {
+    const scaleFactor = getAppliedFactor(scale);
+    const points = solutions.map((solution) =>
+      createOutputPoint(solution.key, SOLUTION_NAMES[solution.key], solution),
+    );
+    const coordinates = points.flatMap((point) =>
+      createPositionValues(point.name.toLowerCase(), point.name, point),
+    );
+    return {
+      headline:
+        points.length === 1
+          ? coordinates
+          : [createValue('solution_count', 'Solutions', 'count', points.length), ...coordinates],
+      values: omitEmptyValues([
+        createValue('cut_angle', 'Angle of cut', 'angle', cutAngle),
+        createValue('base_bearing', 'Bearing A to B', 'bearing', findBearing(pointA, pointB)),
+        createValue(
+          'base_distance',
+          'Distance A to B',
+          'length',
+          computeDistance(pointA, pointB) / scaleFactor,
+        ),
+        createValue('offset_a', 'Offset from A', 'length', offsetA),
+        createValue('offset_b', 'Offset from B', 'length', offsetB),
+      ]),
+      sketches: [
+        createPlanSketch('Intersection', [
+          ...points.map((point) => createMarker('result', point, point.name)),
+          ...loci.flatMap((locus) => drawLocus(locus, solutions)),
+        ]),
+      ],
+      tables: [
+        buildTable('solutions', 'Solutions', points, [
+          NAME_COLUMN,
+          ...POSITION_COLUMNS,
+          ...loci.flatMap((locus) => createTieColumns(locus, scaleFactor)),
+        ]),
+      ],
+      points,
+      method: `${METHODS[method]} The table's bearings and distances are worked back from the coordinates.`,
+    };
+  },
+  example: {
+    title: 'Corner from two tape ties',
+    texts: {
+      method: 'distance-distance',
+      pointA: { name: 'RM1', e: '1000', n: '1000' },
+      distanceA: '18.42',
+      pointB: { name: 'RM2', e: '1024.6', n: '1007.35' },
+      distanceB: '15.875',
+    },
+  },
+});

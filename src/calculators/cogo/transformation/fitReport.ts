@@ -1,0 +1,88 @@
+import { buildTable, createMarker, createPath } from '@/calculators/core/reportParts';
+import { chooseEnlargement } from '@/calculators/traverses/misclosureShapes';
+import { createPointColumns, includeIf } from '@/calculators/traverses/reportParts';
+import { COINCIDENCE_TOLERANCE, findMaximum } from '@/domain/cogo/strength';
+import type { HelmertFit } from '@/domain/cogo/transformation';
+import { isWithinLimit } from '@/domain/traverse/closure';
+import type { Check, ReportTable } from '@/reports/report';
+import type { Sketch } from '@/reports/sketch';
+
+import { NAME_COLUMN } from '../reportParts';
+import type { TransformationInput } from './transformationFields';
+
+type Pairs = NonNullable<TransformationInput['pairs']>;
+type PairRow = Pairs[number] & { name: string; residual: HelmertFit['residuals'][number] };
+
+export interface FitReport {
+  checks: Check[];
+  table: ReportTable;
+  sketch: Pick<Sketch, 'shapes' | 'caption'>;
+}
+
+/** The project's closure ratio, applied to the longest line between control points. */
+function buildFitCheck(rows: PairRow[], span: number, closureDenominator: number): Check {
+  const { name, residual } = findMaximum(
+    rows.filter((row) => row.isUsed),
+    (row) => row.residual.length,
+  );
+  const limit = span / closureDenominator;
+  const isPassed = isWithinLimit(residual.length, limit);
+  return {
+    key: 'fit',
+    label: 'Fit',
+    isPassed,
+    detail: [
+      'The largest residual is ',
+      { kind: 'length', value: residual.length },
+      ` at ${name}, ${isPassed ? 'within' : 'outside'} `,
+      { kind: 'length', value: limit },
+      ' (',
+      { kind: 'ratio', value: closureDenominator },
+      ' across the control)',
+    ],
+  };
+}
+
+function drawResiduals(rows: PairRow[], span: number): FitReport['sketch'] {
+  const markers = rows.map(({ target, name }) => createMarker('known', target, name));
+  const largest = findMaximum(rows, (row) => row.residual.length).residual.length;
+  if (largest < COINCIDENCE_TOLERANCE) return { shapes: markers };
+  const enlargement = chooseEnlargement(span, largest);
+  const vectors = rows.map(({ target, residual }) =>
+    createPath('error', [
+      target,
+      { e: target.e + residual.e * enlargement, n: target.n + residual.n * enlargement },
+    ]),
+  );
+  return {
+    shapes: [...vectors, ...markers],
+    caption:
+      enlargement === 1
+        ? 'Residuals are drawn to scale.'
+        : `Residuals are drawn ${enlargement} times their size.`,
+  };
+}
+
+export function buildFitReport(
+  fit: HelmertFit,
+  pairs: Pairs,
+  closureDenominator: number,
+): FitReport {
+  const rows = pairs.map((pair, index): PairRow => ({
+    ...pair,
+    name: pair.target.name || pair.source.name || `Pair ${index + 1}`,
+    residual: fit.residuals[index],
+  }));
+  return {
+    checks: includeIf(fit.redundancy > 0, buildFitCheck(rows, fit.span, closureDenominator)),
+    table: buildTable('residuals', 'Residuals', rows, [
+      NAME_COLUMN,
+      ['residual', 'Residual', 'length', (row) => row.residual.length],
+      ...createPointColumns<PairRow>('residual', 'Δ', (row) => row.residual),
+      ['note', 'Note', 'text', (row) => (row.isUsed ? null : 'Not in the fit')],
+      ...createPointColumns<PairRow>('old', 'Old ', (row) => row.source),
+      ...createPointColumns<PairRow>('control', 'Control ', (row) => row.target),
+    ]),
+    sketch: drawResiduals(rows, fit.span),
+  };
+}

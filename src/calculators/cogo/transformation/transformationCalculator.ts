@@ -1,0 +1,140 @@
+import { defineCalculator } from '@/calculators/core/definition';
+import { buildTable, createMarker, createPath, createValue } from '@/calculators/core/reportParts';
+import { createPointColumns, includeIf } from '@/calculators/traverses/reportParts';
+import { getRotation } from '@/domain/cogo/transformation';
+import { computeBounds, computeDistance, type PlanePoint } from '@/domain/geometry/plane';
+import { applySimilarity } from '@/domain/geometry/similarity';
+import type { OutputPoint, Report } from '@/reports/report';
+import type { Shape } from '@/reports/sketch';
+
+import {
+  createOutputPoint,
+  createPlanSketch,
+  createPositionValues,
+  NAME_COLUMN,
+  omitEmptyValues,
+  POSITION_COLUMNS,
+  readRowPoint,
+} from '../reportParts';
+import { computeTransformation, type Transformation } from './computeTransformation';
+import { buildFitReport } from './fitReport';
+import { TRANSFORMATION_FIELDS } from './transformationFields';
+
+/** Movements longer than this many times the extent of the points would shrink them to a dot. */
+const MAX_DRAWN_MOVEMENT_RATIO = 3;
+
+const FORMULA =
+  'E = translation E + a × old E - b × old N, and N = translation N + b × old E + a × old N. Rotation is clockwise.';
+
+type MovedPoint = OutputPoint & { source: PlanePoint };
+
+function drawMovements(rows: MovedPoint[]): Shape[] {
+  const bounds = computeBounds(rows);
+  if (!bounds) return [];
+  const extent = Math.hypot(bounds.maxE - bounds.minE, bounds.maxN - bounds.minN) || Infinity;
+  if (rows.some((row) => computeDistance(row.source, row) > MAX_DRAWN_MOVEMENT_RATIO * extent))
+    return [];
+  return rows.map((row) => createPath('construction', [row.source, row]));
+}
+
+function describeParameters(
+  { similarity, pivot, fit }: Transformation,
+  shiftZ: number | null,
+): Pick<Report, 'headline' | 'values'> {
+  const { a, b, translationE, translationN } = similarity;
+  const origin = pivot ?? { e: 0, n: 0 };
+  const moved = applySimilarity(similarity, origin);
+  const shift = createPositionValues('shift', 'Shift', {
+    e: moved.e - origin.e,
+    n: moved.n - origin.n,
+  });
+  const rotation = createValue('rotation', 'Rotation', 'angle', getRotation(similarity));
+  const scale = createValue('scale', 'Scale', 'factor', Math.hypot(a, b));
+  return {
+    headline: fit
+      ? [
+          createValue('rms_residual', 'RMS residual', 'length', fit.rmsResidual),
+          rotation,
+          scale,
+        ].slice(fit.redundancy > 0 ? 0 : 1)
+      : [...shift, rotation],
+    values: omitEmptyValues([
+      ...(fit ? shift : [scale]),
+      createValue('scale_ppm', 'Scale change, ppm', 'number', (Math.hypot(a, b) - 1) * 1e6),
+      ...(pivot ? createPositionValues('pivot', fit ? 'Old centroid' : 'About', pivot) : []),
+      createValue('elevation_shift', 'Elevation shift', 'length', shiftZ),
+      createValue('a', 'Coefficient a', 'factor', a),
+      createValue('b', 'Coefficient b', 'factor', b),
+      ...createPositionValues('translation', 'Translation', { e: translationE, n: translationN }),
+    ]),
+  };
+}
+
+export const transformationCalculator = defineCalculator({
+  type: 'transformation',
+  label: 'Transform points',
+  summary: 'Shift, rotate and scale, or a Helmert fit to control',
+  inputVersion: 1,
+  usesTolerances: true,
+  usesScale: 'factor',
+  fields: TRANSFORMATION_FIELDS,
+  computeResult: (input, { scale }) => computeTransformation(input, scale.combinedFactor),
+  buildReport(transformation, input, { tolerances }) {
+    const { similarity, fit } = transformation;
+    const points = input.points.map((row, index) => {
+      const { name, code, z } = readRowPoint(row, index);
+      const position = {
+        ...applySimilarity(similarity, row.point),
+        z: z === null ? null : z + (input.shiftZ ?? 0),
+      };
+      return createOutputPoint(row.rowId, name, position, code);
+    });
+    const rows = points.map((point, index): MovedPoint => ({
+      ...point,
+      source: input.points[index].point,
+    }));
+    const fitReport =
+      fit && input.pairs && buildFitReport(fit, input.pairs, tolerances.closureDenominator);
+    const movements = fit ? [] : drawMovements(rows);
+    const shapes = [
+      ...movements,
+      ...(fitReport?.sketch.shapes ?? []),
+      ...rows.map((row) => createMarker('result', row, row.name)),
+    ];
+    const legend = includeIf(movements.length > 0, {
+      role: 'construction',
+      label: 'From the old position',
+    } as const);
+    const pointTable = buildTable('points', 'Transformed points', rows, [
+      NAME_COLUMN,
+      ...POSITION_COLUMNS,
+      ...createPointColumns<MovedPoint>('old', 'Old ', (row) => row.source),
+    ]);
+    return {
+      ...describeParameters(transformation, input.shiftZ),
+      checks: fitReport?.checks ?? [],
+      sketches: [{ ...fitReport?.sketch, ...createPlanSketch('Transformation', shapes), legend }],
+      tables: [...(fitReport ? [fitReport.table] : []), ...includeIf(rows.length > 0, pointTable)],
+      points,
+      method: fit
+        ? `Least-squares Helmert fit with equal weights. Residuals are transformed minus control. ${FORMULA}`
+        : `The points are scaled and rotated, then shifted. ${FORMULA}`,
+    };
+  },
+  example: {
+    title: 'Site grid to control',
+    texts: {
+      method: 'helmert',
+      pairs: [
+        { source: { e: '100', n: '100' }, target: { name: 'CP1', e: '5000.004', n: '2999.997' } },
+        { source: { e: '220', n: '110' }, target: { name: 'CP2', e: '5117.995', n: '2976.006' } },
+        { source: { e: '150', n: '200' }, target: { name: 'CP3', e: '5076.003', n: '3081.992' } },
+      ],
+      points: [
+        { point: { name: 'A1', e: '140', n: '125' } },
+        { point: { name: 'A2', e: '180', n: '125' } },
+        { point: { name: 'B2', e: '180', n: '150' } },
+      ],
+    },
+  },
+});

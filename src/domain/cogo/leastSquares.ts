@@ -1,0 +1,77 @@
+export type Vector3 = [number, number, number];
+
+/** coefficients · unknowns = constant, with the standard deviation `sigma`. */
+export interface ObservationEquation {
+  coefficients: Vector3;
+  constant: number;
+  sigma: number;
+}
+
+export interface LeastSquaresSolution {
+  unknowns: Vector3;
+  /** The inverse of the normal matrix. */
+  covariance: Vector3[];
+}
+
+/** Determinant ÷ product of the diagonal, below which fewer than three digits of a solution are right. */
+const MIN_RELATIVE_DETERMINANT = 1e-13;
+
+function computeDotProduct(first: Vector3, second: Vector3): number {
+  return first[0] * second[0] + first[1] * second[1] + first[2] * second[2];
+}
+
+function computeCrossProduct([a, b, c]: Vector3, [d, e, f]: Vector3): Vector3 {
+  return [b * f - c * e, c * d - a * f, a * e - b * d];
+}
+
+function multiplyMatrix(matrix: Vector3[], vector: Vector3): Vector3 {
+  return matrix.map((row) => computeDotProduct(row, vector)) as Vector3;
+}
+
+/** Weighted least squares in three unknowns. Null when the normal matrix is singular. */
+export function solveLeastSquares(
+  equations: readonly ObservationEquation[],
+): LeastSquaresSolution | null {
+  const sumProducts = (getFactor: (equation: ObservationEquation) => number): Vector3 =>
+    [0, 1, 2].map((index) =>
+      equations.reduce(
+        (sum, equation) =>
+          sum + (equation.coefficients[index] * getFactor(equation)) / equation.sigma ** 2,
+        0,
+      ),
+    ) as Vector3;
+  const normal = [0, 1, 2].map((index) => sumProducts(({ coefficients }) => coefficients[index]));
+  const adjugate = normal.map((_, index) =>
+    computeCrossProduct(normal[(index + 1) % 3], normal[(index + 2) % 3]),
+  );
+  const determinant = computeDotProduct(normal[0], adjugate[0]);
+  if (!(determinant > MIN_RELATIVE_DETERMINANT * normal[0][0] * normal[1][1] * normal[2][2]))
+    return null;
+  const covariance = adjugate.map((row) => row.map((value) => value / determinant) as Vector3);
+  return {
+    unknowns: multiplyMatrix(
+      covariance,
+      sumProducts(({ constant }) => constant),
+    ),
+    covariance,
+  };
+}
+
+/** The fraction of an error in the observation that appears in its own residual, from 0 to 1. */
+export function computeRedundancyNumber(
+  { coefficients, sigma }: ObservationEquation,
+  covariance: Vector3[],
+): number {
+  return 1 - computeDotProduct(coefficients, multiplyMatrix(covariance, coefficients)) / sigma ** 2;
+}
+
+/**
+ * RMS error of the position in the first two unknowns for a unit error in every equation, as in
+ * GNSS's HDOP. Infinite when the equations fix no position.
+ */
+export function computeMagnification(coefficientRows: readonly Vector3[]): number {
+  const solution = solveLeastSquares(
+    coefficientRows.map((coefficients) => ({ coefficients, constant: 0, sigma: 1 })),
+  );
+  return solution ? Math.sqrt(solution.covariance[0][0] + solution.covariance[1][1]) : Infinity;
+}

@@ -1,0 +1,36 @@
+import { RADIANS_PER_DEGREE } from '@/domain/geometry/angles';
+
+import type { Residual, SightPrecision } from './freeStation';
+import type { ReducedSight } from './sight';
+
+export interface StationHeight {
+  z: number;
+  /** Mean elevation minus that from the sight alone; null for a sight that gives none. */
+  residuals: (Residual | null)[];
+}
+
+/** Weighted mean of the sights that have a zenith angle and a known `z`. Null when none has. */
+export function computeStationHeight(
+  sights: readonly (ReducedSight & { z: number | null })[],
+  precision: SightPrecision,
+): StationHeight | null {
+  const estimates = sights.map(({ z, vertical, horizontalDistance }) => {
+    if (z === null || vertical === null || horizontalDistance === null) return null;
+    const sigma = Math.hypot(
+      precision.direction * RADIANS_PER_DEGREE * horizontalDistance,
+      precision.point,
+    );
+    return { z: z - vertical.heightDifference, weight: sigma ** -2 };
+  });
+  const used = estimates.filter((estimate) => estimate !== null);
+  if (used.length === 0) return null;
+  const totalWeight = used.reduce((sum, { weight }) => sum + weight, 0);
+  const z = used.reduce((sum, estimate) => sum + estimate.z * estimate.weight, 0) / totalWeight;
+  const residuals = estimates.map((estimate): Residual | null => {
+    if (!estimate) return null;
+    const variance = 1 / estimate.weight - 1 / totalWeight;
+    const length = z - estimate.z;
+    return { length, standardized: variance > 0 ? Math.abs(length) / Math.sqrt(variance) : 0 };
+  });
+  return { z, residuals };
+}

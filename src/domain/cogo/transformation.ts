@@ -1,0 +1,157 @@
+import { computeSinCos, RADIANS_PER_DEGREE } from '@/domain/geometry/angles';
+import { computeDistance, type PlanePoint } from '@/domain/geometry/plane';
+import {
+  applySimilarity,
+  computeCentroid,
+  fitSimilarity,
+  type PointPair,
+  type Similarity,
+} from '@/domain/geometry/similarity';
+import { createFailure, createSuccess, type Outcome, type Warning } from '@/domain/outcome';
+
+import { checkMagnification, COINCIDENCE_TOLERANCE, findRepeatedIndex } from './strength';
+
+/** UTM departs from true scale by up to 1000 ppm, and 5 km of height adds 800 ppm. */
+const MAX_SCALE_DIFFERENCE_PPM = 2000;
+/** A mirror image is reported when its RMS residual is this many times smaller. */
+const MIRROR_RESIDUAL_RATIO = 10;
+
+export interface ControlPair extends PointPair {
+  /** Takes part in the fit; otherwise it is only compared. */
+  isUsed: boolean;
+}
+
+export interface HelmertFit {
+  similarity: Similarity;
+  /** Transformed minus target, for every pair. */
+  residuals: (PlanePoint & { length: number })[];
+  /** Of the used pairs, as are the other values. */
+  rmsResidual: number;
+  redundancy: number;
+  sourceCentroid: PlanePoint;
+  /** The longest distance between two targets. */
+  span: number;
+}
+
+/** Scales and turns clockwise by `rotation` degrees about `source`, which moves to `target`. */
+export function createSimilarity(
+  { source, target }: PointPair,
+  rotation: number,
+  scale: number,
+): Similarity {
+  const { sin, cos } = computeSinCos(rotation);
+  const linear = { a: scale * cos, b: 0 - scale * sin, translationE: 0, translationN: 0 };
+  const moved = applySimilarity(linear, source);
+  return { ...linear, translationE: target.e - moved.e, translationN: target.n - moved.n };
+}
+
+/** Degrees that `similarity` adds to every bearing, from −180 to 180. */
+export function getRotation({ a, b }: Similarity): number {
+  return 0 - Math.atan2(b, a) / RADIANS_PER_DEGREE;
+}
+
+function computeRmsResidual(similarity: Similarity, pairs: readonly PointPair[]): number {
+  const squareSum = pairs.reduce(
+    (sum, { source, target }) =>
+      sum + computeDistance(applySimilarity(similarity, source), target) ** 2,
+    0,
+  );
+  return Math.sqrt(squareSum / pairs.length);
+}
+
+/** Finds swapped axes and mixed units from the free fit, whatever scale the user holds. */
+function diagnosePairs(pairs: readonly PointPair[], freeFit: Similarity): Warning[] {
+  const mirroredPairs = pairs.map(({ source, target }) => ({
+    source: { e: source.n, n: source.e },
+    target,
+  }));
+  const mirroredFit = fitSimilarity(mirroredPairs);
+  const mirroredResidual = mirroredFit ? computeRmsResidual(mirroredFit, mirroredPairs) : Infinity;
+  if (
+    computeRmsResidual(freeFit, pairs) >
+    MIRROR_RESIDUAL_RATIO * (mirroredResidual + COINCIDENCE_TOLERANCE)
+  ) {
+    return [
+      {
+        code: 'mirroredControl',
+        message:
+          'A mirror image fits far better. Check whether E and N are swapped in one set of coordinates.',
+      },
+    ];
+  }
+  const scale = Math.hypot(freeFit.a, freeFit.b);
+  if (Math.abs(scale - 1) * 1e6 <= MAX_SCALE_DIFFERENCE_PPM) return [];
+  return [
+    {
+      code: 'unusualScale',
+      message: [
+        'The control gives a scale of ',
+        { kind: 'factor', value: scale },
+        `, over ${MAX_SCALE_DIFFERENCE_PPM} ppm from 1. Check the units, and that the pairs match.`,
+      ],
+    },
+  ];
+}
+
+/** `points` are the sources that will be transformed; they only affect the warnings. */
+export function fitHelmert(
+  pairs: readonly ControlPair[],
+  fixedScale: number | null,
+  points: readonly PlanePoint[],
+): Outcome<HelmertFit> {
+  const usedPairs = pairs.filter((pair) => pair.isUsed);
+  if (usedPairs.length < 2)
+    return createFailure('tooFewPairs', ['pairs'], 'Use at least 2 pairs in the fit');
+  for (const side of ['source', 'target'] as const) {
+    const repeatedIndex = findRepeatedIndex(usedPairs.map((pair) => pair[side]));
+    if (repeatedIndex < 0) continue;
+    return createFailure(
+      'coincidentPoints',
+      ['pairs', pairs.indexOf(usedPairs[repeatedIndex]), side],
+      'This point is at the same position as that of an earlier pair',
+    );
+  }
+  const freeFit = fitSimilarity(usedPairs);
+  const similarity = fitSimilarity(usedPairs, fixedScale);
+  if (!freeFit || !similarity) {
+    return createFailure(
+      'noRotation',
+      ['pairs'],
+      'No rotation fits these pairs. Check that they match, and whether E and N are swapped.',
+    );
+  }
+
+  const sourceCentroid = computeCentroid(usedPairs.map((pair) => pair.source));
+  const getSquaredRadius = (point: PlanePoint): number =>
+    computeDistance(sourceCentroid, point) ** 2;
+  const polarMoment = usedPairs.reduce((sum, { source }) => sum + getSquaredRadius(source), 0);
+  const squaredReach = points.reduce((max, point) => Math.max(max, getSquaredRadius(point)), 0);
+  const redundancy = 2 * usedPairs.length - (fixedScale === null ? 4 : 3);
+  const warnings = [
+    ...diagnosePairs(usedPairs, freeFit),
+    ...checkMagnification(
+      Math.sqrt(1 / usedPairs.length + squaredReach / polarMoment),
+      'Some points lie far outside the control.',
+      'the farthest point',
+    ),
+  ];
+  if (redundancy === 0) {
+    warnings.push({
+      code: 'noRedundancy',
+      message:
+        'Two pairs with a free scale always fit exactly. Add a pair or fix the scale to get a check.',
+    });
+  }
+  const residuals = pairs.map(({ source, target }) => {
+    const moved = applySimilarity(similarity, source);
+    return { e: moved.e - target.e, n: moved.n - target.n, length: computeDistance(target, moved) };
+  });
+  const span = usedPairs
+    .flatMap((first) => usedPairs.map((second) => computeDistance(first.target, second.target)))
+    .reduce((max, distance) => Math.max(max, distance));
+  const rmsResidual = computeRmsResidual(similarity, usedPairs);
+  return createSuccess(
+    { similarity, residuals, rmsResidual, redundancy, sourceCentroid, span },
+    warnings,
+  );
+}
