@@ -1,12 +1,23 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
-/** The URL pattern of each screen in src/app, such as `/project/[projectId]/plan`. */
-export function listRoutePatterns(): string[] {
+/** Every file of src/app as a `require.context` key, such as `./project/[projectId]/plan.tsx`. */
+export function listRouteKeys(): string[] {
   return readdirSync('src/app', { recursive: true, encoding: 'utf8' })
-    .filter((filePath) => /^[^_+].*\.tsx?$/.test(path.basename(filePath)))
-    .map((filePath) => {
-      const segments = filePath.replace(/\.tsx?$/, '').split(path.sep);
+    .filter((filePath) => /\.tsx?$/.test(filePath))
+    .map((filePath) => `./${filePath.replaceAll(path.sep, '/')}`)
+    .sort();
+}
+
+/** The URL pattern of each screen, such as `/project/[projectId]/plan`. */
+export function listRoutePatterns(): string[] {
+  return listRouteKeys()
+    .filter((key) => !/^[_+]/.test(path.basename(key)))
+    .map((key) => {
+      const segments = key
+        .replace(/\.tsx?$/, '')
+        .split('/')
+        .slice(1);
       // A name in parentheses is a route group, which adds no segment.
       return `/${segments.filter((segment) => !/^(index|\(.*\))$/.test(segment)).join('/')}`;
     })

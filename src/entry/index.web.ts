@@ -4,6 +4,7 @@ import { createLocationServices } from '@/platform/browser/location';
 import { createMapServices } from '@/platform/browser/map';
 import { createStorageServices } from '@/platform/browser/storage';
 
+import { browserRoutes } from './browserRoutes';
 import { registerApp } from './registerApp';
 
 const services = {
@@ -13,6 +14,5 @@ const services = {
   ...createStorageServices(),
 };
 
-// Lazy mode gives each route its own chunk. It must agree with `asyncRoutes` in app.json.
-registerApp(services, require.context('../app', true, /\.tsx?$/, 'lazy'));
+registerApp(services, browserRoutes);
 enableOfflineUse();

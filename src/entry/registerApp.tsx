@@ -4,9 +4,9 @@ import type { ComponentProps } from 'react';
 
 import { type Services, ServicesContext } from '@/services/services';
 
-type RouteContext = ComponentProps<typeof ExpoRoot>['context'];
+export type RouteContext = ComponentProps<typeof ExpoRoot>['context'];
 
-/** `routeContext` is the entry point's `require.context` of src/app, in sync or lazy mode. */
+/** `routeContext` loads the files of src/app, as `require.context` does. */
 export function registerApp(services: Services, routeContext: RouteContext): void {
   registerRootComponent(() => (
     <ServicesContext value={services}>

@@ -1,0 +1,23 @@
+import type { RouteContext } from './registerApp';
+
+// expo-router loads every layout at start, to read its settings.
+const startRoutes = require.context('../app', true, /^\.\/index\.tsx$|\/_layout\.tsx$/);
+
+// Written by scripts/site/prepareSite.ts: `require.context` cannot list files without bundling them.
+const routeKeys: string[] = require('./routeKeys.generated.json');
+
+async function loadRoute(key: string): Promise<unknown> {
+  if (startRoutes.keys().includes(key)) return startRoutes(key);
+  return (await import('./deferredRoutes')).deferredRoutes(key);
+}
+
+/**
+ * The start screen in the entry chunk and every other route in one lazy chunk, for `asyncRoutes`
+ * in app.json. A chunk for each route would load most of the app at start, because Metro moves
+ * any module that two lazy chunks share into `__common`, which index.html loads.
+ */
+export const browserRoutes = Object.assign(loadRoute, {
+  id: 'browserRoutes',
+  keys: () => routeKeys,
+  resolve: (key: string) => key,
+}) as RouteContext;

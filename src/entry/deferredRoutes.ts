@@ -1,0 +1,1 @@
+export const deferredRoutes = require.context('../app');
