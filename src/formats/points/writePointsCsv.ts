@@ -1,10 +1,12 @@
-import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
+import type { GeographicPosition, ProjectGrid } from '@/domain/geodesy/projectGrid';
 import type { Job } from '@/domain/job';
 import { isPlotted, type SurveyPoint } from '@/model/point';
 import type { LengthUnit, Units } from '@/quantities/units';
 
 import { createNumberCell } from '../csv/exportNumber';
-import { writeCsvRecords } from '../csv/writeCsv';
+import { writeCsvRecords, type CsvCell } from '../csv/writeCsv';
+
+type PointGrid = Pick<ProjectGrid, 'code' | 'convertToGeographic'>;
 
 export const POINTS_CSV_HEADER = [
   'name',
@@ -25,20 +27,23 @@ export function formatZoneCell(gridCode: string, lengthUnit: LengthUnit): string
 }
 
 /** A browser's fix can be much older than its capture; an imported point keeps its file's time. */
-function getRecordTime({ source, observation, createdAt }: SurveyPoint): number {
+export function getRecordTime({ source, observation, createdAt }: SurveyPoint): number {
   return source === 'gnss' ? createdAt : (observation?.fixTime ?? createdAt);
 }
 
-/** The nine columns, in the project's unit. Their order does not follow the axis order setting. */
-export function writePointsCsv(
-  points: readonly SurveyPoint[],
-  grid: Pick<ProjectGrid, 'code' | 'convertToGeographic'>,
+/** An observed position is authoritative, so it is not recomputed from the grid. */
+export function locatePoint(point: SurveyPoint, grid: PointGrid): GeographicPosition | null {
+  return point.observation ?? (isPlotted(point) ? grid.convertToGeographic(point) : null);
+}
+
+/** Returns the function that gives the cells under `POINTS_CSV_HEADER`. */
+export function createPointRowBuilder(
+  grid: PointGrid,
   units: Units,
-): Job<string> {
+): (point: SurveyPoint) => CsvCell[] {
   const zone = formatZoneCell(grid.code, units.lengthUnit);
-  return writeCsvRecords(POINTS_CSV_HEADER, points, (point) => {
-    const position =
-      point.observation ?? (isPlotted(point) ? grid.convertToGeographic(point) : null);
+  return (point) => {
+    const position = locatePoint(point, grid);
     return [
       point.name,
       point.code,
@@ -50,5 +55,14 @@ export function writePointsCsv(
       isPlotted(point) ? zone : null,
       new Date(getRecordTime(point)).toISOString(),
     ];
-  });
+  };
+}
+
+/** The nine columns, in the project's unit. Their order does not follow the axis order setting. */
+export function writePointsCsv(
+  points: readonly SurveyPoint[],
+  grid: PointGrid,
+  units: Units,
+): Job<string> {
+  return writeCsvRecords(POINTS_CSV_HEADER, points, createPointRowBuilder(grid, units));
 }

@@ -7,14 +7,15 @@ import { createCentreline } from '@/domain/alignment/centreline';
 import { computeElementPose } from '@/domain/alignment/elements';
 import { evaluateProfile, listGradeChanges } from '@/domain/alignment/profile';
 import { computeDistance } from '@/domain/geometry/plane';
+import { completeJob } from '@/domain/job';
 import { readStatedElement } from '@/formats/landxml/alignmentElements';
 import { readAlignments } from '@/formats/landxml/alignmentReader';
 import {
   buildAlignmentContent,
   listAlignmentExportWarnings,
-} from '@/formats/landxml/alignmentWriter';
+} from '@/formats/export/landxml/alignmentWriter';
 import { parseLandXml, readAngle } from '@/formats/landxml/document';
-import { writeLandXml } from '@/formats/landxml/writeDocument';
+import { writeLandXml } from '@/formats/export/landxml/writeDocument';
 import { createElement, findChild, listElements, parseXml } from '@/formats/landxml/xml';
 import { alignmentSchema } from '@/model/datasets/alignment';
 
@@ -49,9 +50,11 @@ function createRoad(options = {}) {
 }
 
 const writeRoads = (roads, lengthUnit) =>
-  writeLandXml(
-    { projectName: 'true', lengthUnit, time: 0 },
-    buildAlignmentContent(roads, lengthUnit),
+  completeJob(
+    writeLandXml(
+      { projectName: 'true', lengthUnit, time: 0 },
+      buildAlignmentContent(roads, lengthUnit),
+    ),
   );
 
 describe('document', () => {

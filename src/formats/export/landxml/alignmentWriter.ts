@@ -12,22 +12,23 @@ import { listGradeChanges, type GradeChange } from '@/domain/alignment/profile';
 import { computeTangentOffset } from '@/domain/curves/clothoid';
 import { computePolarPoint, type PlanePoint } from '@/domain/geometry/plane';
 import type { Warning } from '@/domain/outcome';
-import { findSuffixedName } from '@/model/pointNames';
 import type { LengthUnit } from '@/quantities/units';
 
+import { createNameRegistry } from '../nameRegistry';
+import { createElement, type XmlNode } from '../writeXml';
 import { formatLength, formatPoint } from './writeDocument';
-import { createElement, type XmlElement } from './xml';
 
 /** An alignment dataset has this shape. */
 export interface NamedAlignment {
   name: string;
   content: Alignment;
+  description?: string;
 }
 
 /** No `dir` attribute is written, because programs disagree on its origin and sense. */
-function buildGeometry(element: AlignmentElement, unit: LengthUnit): XmlElement {
+function buildGeometry(element: AlignmentElement, unit: LengthUnit): XmlNode {
   const { bearing, startCurvature, endCurvature } = element;
-  const buildPoint = (name: string, point: PlanePoint): XmlElement =>
+  const buildPoint = (name: string, point: PlanePoint): XmlNode =>
     createElement(name, {}, formatPoint(point, unit));
   const formatRadius = (curvature: number): string =>
     curvature === 0 ? 'INF' : formatLength(1 / Math.abs(curvature), unit);
@@ -69,7 +70,7 @@ function buildGeometry(element: AlignmentElement, unit: LengthUnit): XmlElement 
   }
 }
 
-function buildPvi(change: GradeChange, startStation: number, unit: LengthUnit): XmlElement {
+function buildPvi(change: GradeChange, startStation: number, unit: LengthUnit): XmlNode {
   const { distance, z, curve } = change.pvi;
   const text = `${formatLength(startStation + distance, unit)} ${formatLength(z, unit)}`;
   if (!curve) return createElement('PVI', {}, text);
@@ -92,7 +93,8 @@ function buildPvi(change: GradeChange, startStation: number, unit: LengthUnit): 
   return createElement('UnsymParaCurve', lengths, text);
 }
 
-function buildAlignment(name: string, alignment: Alignment, unit: LengthUnit): XmlElement {
+function buildAlignment({ name, content, description }: NamedAlignment, unit: LengthUnit): XmlNode {
+  const alignment = convertToGrid(content);
   const { startChainage, elements, profile } = alignment;
   const zones = listChainageZones(alignment);
   const equations = alignment.equations.map(({ distance, aheadChainage }, index) =>
@@ -105,6 +107,7 @@ function buildAlignment(name: string, alignment: Alignment, unit: LengthUnit): X
   const pvis = listGradeChanges(profile).map((change) => buildPvi(change, startChainage, unit));
   const attributes = {
     name,
+    desc: description,
     length: formatLength(computeAlignmentLength(alignment), unit),
     staStart: formatLength(startChainage, unit),
   };
@@ -125,15 +128,13 @@ function buildAlignment(name: string, alignment: Alignment, unit: LengthUnit): X
 export function buildAlignmentContent(
   alignments: readonly NamedAlignment[],
   unit: LengthUnit,
-): XmlElement[] {
+): XmlNode[] {
   if (alignments.length === 0) return [];
   // The schema requires unique names.
-  const usedNames = new Set<string>();
-  const children = alignments.map(({ name, content }) => {
-    const uniqueName = findSuffixedName(name, (candidate) => usedNames.has(candidate));
-    usedNames.add(uniqueName);
-    return buildAlignment(uniqueName, convertToGrid(content), unit);
-  });
+  const reserveName = createNameRegistry();
+  const children = alignments.map((alignment) =>
+    buildAlignment({ ...alignment, name: reserveName(alignment.name) }, unit),
+  );
   return [createElement('Alignments', {}, children)];
 }
 

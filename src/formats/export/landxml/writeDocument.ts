@@ -1,8 +1,9 @@
 import type { PlanePoint } from '@/domain/geometry/plane';
+import type { Job } from '@/domain/job';
 import { formatTrimmed } from '@/quantities/formatNumber';
 import { METRES_PER_UNIT, type LengthUnit } from '@/quantities/units';
 
-import { createElement, writeXml, type XmlElement } from './xml';
+import { createElement, writeXml, type XmlNode } from '../writeXml';
 
 export interface LandXmlHeader {
   projectName: string;
@@ -28,7 +29,7 @@ export function formatPoint(
     .join(' ');
 }
 
-function buildUnits(lengthUnit: LengthUnit): XmlElement {
+function buildUnits(lengthUnit: LengthUnit): XmlNode {
   const angleUnits = { angularUnit: 'decimal degrees', directionUnit: 'decimal degrees' };
   const system =
     lengthUnit === 'm'
@@ -54,8 +55,8 @@ function buildUnits(lengthUnit: LengthUnit): XmlElement {
 /** A LandXML 1.2 document around `content`, which must use the header's length unit. */
 export function writeLandXml(
   { projectName, lengthUnit, time }: LandXmlHeader,
-  content: XmlElement[],
-): string {
+  content: XmlNode[],
+): Job<string> {
   const timestamp = new Date(time).toISOString();
   const attributes = {
     xmlns: 'http://www.landxml.org/schema/LandXML-1.2',
