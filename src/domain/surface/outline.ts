@@ -1,0 +1,52 @@
+import type { Surface } from '@/model/datasets/surface';
+
+import type { PlanePoint } from '../geometry/plane';
+import type { Job } from '../job';
+import { EdgeTable } from './edgeTable';
+
+export interface SurfaceVertex extends PlanePoint {
+  z: number;
+}
+
+const EDGES_PER_STEP = 6000;
+
+/** The outer boundaries and holes of a surface: rings of the edges that only one triangle has. */
+export function* traceOutline({ coordinates, triangles }: Surface): Job<SurfaceVertex[][]> {
+  const edges = new EdgeTable(coordinates.length / 3, triangles.length);
+  const parities = new Uint8Array(triangles.length);
+  for (let index = 0; index < triangles.length; index++) {
+    if (index % EDGES_PER_STEP === 0) yield index / triangles.length;
+    const start = triangles[index];
+    const end = triangles[index % 3 === 2 ? index - 2 : index + 1];
+    parities[start < end ? edges.addEdge(start, end) : edges.addEdge(end, start)] ^= 1;
+  }
+
+  const neighbours = new Map<number, Set<number>>();
+  for (let edge = parities.indexOf(1); edge >= 0; edge = parities.indexOf(1, edge + 1)) {
+    const [start, end] = [edges.starts[edge], edges.ends[edge]];
+    neighbours.set(start, (neighbours.get(start) ?? new Set<number>()).add(end));
+    neighbours.set(end, (neighbours.get(end) ?? new Set<number>()).add(start));
+  }
+
+  // Every vertex has an even number of such edges, so each walk returns to its start.
+  const rings: SurfaceVertex[][] = [];
+  for (const [first, remaining] of neighbours) {
+    while (remaining.size > 0) {
+      const ring: SurfaceVertex[] = [];
+      let current = first;
+      do {
+        ring.push({
+          e: coordinates[3 * current],
+          n: coordinates[3 * current + 1],
+          z: coordinates[3 * current + 2],
+        });
+        const [next = first] = neighbours.get(current) ?? [];
+        neighbours.get(current)?.delete(next);
+        neighbours.get(next)?.delete(current);
+        current = next;
+      } while (current !== first);
+      if (ring.length > 2) rings.push(ring);
+    }
+  }
+  return rings;
+}
