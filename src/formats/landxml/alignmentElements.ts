@@ -10,7 +10,7 @@ import {
   requirePoint,
   type LandXmlDocument,
 } from './document';
-import { findChild, type XmlElement } from './xml';
+import { findChild, type XmlElement } from '../xml/element';
 
 export interface StatedElement {
   name: string;

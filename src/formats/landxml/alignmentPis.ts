@@ -12,7 +12,7 @@ import {
   requirePoint,
   type LandXmlDocument,
 } from './document';
-import { findChild, type XmlElement } from './xml';
+import { findChild, type XmlElement } from '../xml/element';
 
 interface PiCurve extends PiInput {
   startStation: number;

@@ -2,7 +2,7 @@ import type { ProfileCurve, Pvi } from '@/domain/alignment/alignment';
 import { findProfileFault } from '@/domain/alignment/profile';
 
 import { LandXmlError, readNumbers, requireLength, type LandXmlDocument } from './document';
-import type { XmlElement } from './xml';
+import type { XmlElement } from '../xml/element';
 
 function readCurve(source: XmlElement, document: LandXmlDocument): ProfileCurve | null {
   const readSize = (attribute: string): number =>

@@ -14,7 +14,7 @@ import { readStatedElement, type StatedElement } from './alignmentElements';
 import { readAlignPis, readPiCurves } from './alignmentPis';
 import { readProfile } from './alignmentProfile';
 import { LandXmlError, readLength, requireLength, type LandXmlDocument } from './document';
-import { findChild, listElements, type XmlElement } from './xml';
+import { findChild, listElements, type XmlElement } from '../xml/element';
 
 /** One `Alignment` of a file. A refused one does not affect the others. */
 export interface AlignmentReading {

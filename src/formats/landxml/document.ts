@@ -5,7 +5,7 @@ import type { RichText } from '@/domain/quantity';
 import { parseAngle } from '@/quantities/parseAngle';
 import { DEGREES_PER_GON, METRES_PER_UNIT } from '@/quantities/units';
 
-import { findChild, parseXml, type XmlElement } from './xml';
+import { findChild, type XmlElement } from '../xml/element';
 
 export interface LandXmlDocument {
   root: XmlElement;
@@ -56,16 +56,14 @@ function indexPoints(
 ): Map<string, XmlElement> {
   for (const child of parent.children) {
     const { name } = child.attributes;
-    if (child.name === 'CgPoints') indexPoints(child, pointsByName);
+    if (child.name === 'CgPoints' || child.name === 'Survey') indexPoints(child, pointsByName);
     else if (child.name === 'CgPoint' && name && child.text !== '') pointsByName.set(name, child);
   }
   return pointsByName;
 }
 
-export function parseLandXml(text: string): Outcome<LandXmlDocument> {
-  const parsed = parseXml(text);
-  if (!parsed.ok) return parsed;
-  const root = parsed.value;
+/** Reads the units of the parsed document `root` and indexes its points. */
+export function parseLandXml(root: XmlElement): Outcome<LandXmlDocument> {
   if (root.name !== 'LandXML') return createFailure('notLandXml', [], 'This is not a LandXML file');
   const unitList = findChild(root, 'Units');
   const units = findChild(unitList, 'Metric') ?? findChild(unitList, 'Imperial');
