@@ -1,0 +1,144 @@
+import type { SpatialPoint } from '@/domain/geometry/plane';
+import type { Job } from '@/domain/job';
+
+import { createContents, ImportError, type FileContents } from '../import/fileContents';
+import { parseHeaderCell, type HeaderCell } from '../points/headerNames';
+import { parseHeightReference } from '../points/tableDeclarations';
+import {
+  addLine,
+  addPoint,
+  FEATURES_PER_STEP,
+  isInDegreeRange,
+  parseDecimal,
+  reportFeature,
+  type FeatureLabel,
+} from './geometry';
+
+type JsonObject = Partial<Record<string, unknown>>;
+
+/**
+ * WGS 84, and the frames that GNSS corrections are broadcast in: ETRS89, NAD83, NAD83(2011), GDA94,
+ * GDA2020, NZGD2000 and SIRGAS 2000. Positions on them are taken as the receiver's own.
+ */
+const GNSS_DATUM = /(CRS:?84h?|\b(4326|4979|4258|4937|4269|6318|4283|7844|4167|4674))$/i;
+const SAMPLE_SIZE = 100;
+
+function toObject(value: unknown): JsonObject {
+  return typeof value === 'object' && value !== null ? value : {};
+}
+
+function toArray(value: unknown): unknown[] {
+  return Array.isArray(value) ? value : [];
+}
+
+function toText(value: unknown): string {
+  return typeof value === 'string' || typeof value === 'number' ? String(value).trim() : '';
+}
+
+function toNumber(value: unknown): number {
+  return typeof value === 'number' ? value : parseDecimal(toText(value));
+}
+
+function readPosition(value: unknown): SpatialPoint {
+  const [e, n, z = null] = toArray(value);
+  return { e: toNumber(e), n: toNumber(n), z: z === null ? null : toNumber(z) };
+}
+
+function listGeometries(feature: JsonObject): JsonObject[] {
+  const geometry = 'geometry' in feature ? toObject(feature.geometry) : feature;
+  const members = toArray(geometry.geometries);
+  return members.length > 0 ? members.map(toObject) : [geometry];
+}
+
+function findFirstPosition(feature: JsonObject): SpatialPoint {
+  let value = listGeometries(feature)[0].coordinates;
+  while (Array.isArray(toArray(value)[0])) [value] = toArray(value);
+  return readPosition(value);
+}
+
+function addGeometry(contents: FileContents, label: FeatureLabel, geometry: JsonObject): void {
+  const [, multiPrefix, type] =
+    /^(Multi)?(Point|LineString|Polygon)$/.exec(toText(geometry.type)) ?? [];
+  if (!type || toArray(geometry.coordinates).length === 0) {
+    reportFeature(contents, label, 'It has no point, line or polygon');
+    return;
+  }
+  for (const part of multiPrefix ? toArray(geometry.coordinates) : [geometry.coordinates]) {
+    if (type === 'Point') addPoint(contents, label, readPosition(part));
+    else {
+      for (const path of type === 'Polygon' ? toArray(part) : [part]) {
+        addLine(contents, label, toArray(path).map(readPosition), type === 'Polygon');
+      }
+    }
+  }
+}
+
+/** Property names are matched like the headers of a point file. */
+function createLabelReader(): (feature: JsonObject, index: number) => FeatureLabel {
+  const cellsByKey = new Map<string, HeaderCell | null>();
+  function findProperty(properties: JsonObject, meaning: 'name' | 'code'): string {
+    let best = { text: '', rank: Infinity };
+    for (const key in properties) {
+      if (!cellsByKey.has(key)) cellsByKey.set(key, parseHeaderCell(key));
+      const cell = cellsByKey.get(key);
+      if (cell?.meaning !== meaning || cell.rank >= best.rank) continue;
+      const text = toText(properties[key]);
+      if (text !== '') best = { text, rank: cell.rank };
+    }
+    return best.text;
+  }
+  return (feature, index) => {
+    const properties = toObject(feature.properties);
+    const name = findProperty(properties, 'name') || toText(feature.id);
+    const code = findProperty(properties, 'code');
+    const layer = toText(properties.layer ?? properties.Layer) || code;
+    return { name, code, layer, subject: `Feature ${index + 1}`, lineNumber: null };
+  };
+}
+
+/** Honours the `crs` member of the 2008 specification, which GDAL and QGIS still write. */
+function readSystem(root: JsonObject, features: JsonObject[]): Partial<FileContents> {
+  const { name, code } = toObject(toObject(root.crs).properties);
+  const declaredSystem = toText(name ?? code ?? root.crs) || null;
+  const sample = features.slice(0, SAMPLE_SIZE).map(findFirstPosition);
+  const positions = sample.filter(({ e, n }) => !Number.isNaN(e + n));
+  const hasDegrees = positions.filter(isInDegreeRange).length * 2 >= positions.length;
+  if (declaredSystem === null ? hasDegrees : GNSS_DATUM.test(declaredSystem)) {
+    return { isGeographic: true, metresPerUnit: 1 };
+  }
+  if (hasDegrees && positions.length > 0) {
+    throw new ImportError(
+      `The file has latitudes and longitudes on ${declaredSystem}. Export it on WGS 84 or a grid`,
+    );
+  }
+  return { declaredSystem };
+}
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text.trim());
+  } catch {
+    throw new ImportError('The file is damaged or incomplete: it is not valid JSON');
+  }
+}
+
+export function* readGeoJson(text: string): Job<FileContents> {
+  const json = parseJson(text);
+  const root = Array.isArray(json) ? { features: json } : toObject(json);
+  if (!['features', 'geometry', 'geometries', 'coordinates'].some((key) => key in root)) {
+    throw new ImportError('This JSON file is not GeoJSON');
+  }
+  const features = ('features' in root ? toArray(root.features) : [root]).map(toObject);
+  const contents = createContents('GeoJSON', {
+    ...readSystem(root, features),
+    // RFC 7946 says ellipsoidal, but most programs write elevations: only this member settles it.
+    heightReference: parseHeightReference(toText(toObject(root).height_reference)),
+  });
+  const readLabel = createLabelReader();
+  for (const [index, feature] of features.entries()) {
+    if (index % FEATURES_PER_STEP === 0) yield index / features.length;
+    const label = readLabel(feature, index);
+    for (const geometry of listGeometries(feature)) addGeometry(contents, label, geometry);
+  }
+  return contents;
+}

@@ -1,0 +1,45 @@
+import type { SpatialPoint } from '@/domain/geometry/plane';
+import type { Job } from '@/domain/job';
+
+import { createContents, type FileContents } from '../import/fileContents';
+import { findChild, listElements, type XmlElement } from '../xml/element';
+import { addLine, addPoint, FEATURES_PER_STEP, parseDecimal, type FeatureLabel } from './geometry';
+
+function readPosition(element: XmlElement): SpatialPoint {
+  const { lat, lon } = element.attributes;
+  const elevation = findChild(element, 'ele')?.text;
+  return { e: parseDecimal(lon), n: parseDecimal(lat), z: elevation ? Number(elevation) : null };
+}
+
+function readLabel(element: XmlElement, subject: string): FeatureLabel {
+  const [name, ...descriptions] = ['name', 'desc', 'cmt', 'type'].map(
+    (childName) => findChild(element, childName)?.text ?? '',
+  );
+  const code = descriptions.find(Boolean) ?? '';
+  return { name, code, layer: `${subject}s`, subject, lineNumber: element.lineNumber ?? null };
+}
+
+/** Waypoints become points; routes and track segments become lines. */
+export function* readGpx(root: XmlElement): Job<FileContents> {
+  const contents = createContents('GPX', {
+    isGeographic: true,
+    metresPerUnit: 1,
+    heightReference: 'seaLevel',
+  });
+  for (const [index, element] of root.children.entries()) {
+    if (index % FEATURES_PER_STEP === 0) yield index / root.children.length;
+    if (element.name === 'wpt') {
+      addPoint(contents, readLabel(element, 'Waypoint'), readPosition(element));
+    } else if (element.name === 'rte') {
+      const positions = listElements(element, 'rtept').map(readPosition);
+      addLine(contents, readLabel(element, 'Route'), positions);
+    } else if (element.name === 'trk') {
+      const label = readLabel(element, 'Track');
+      for (const segment of listElements(element, 'trkseg')) {
+        addLine(contents, label, listElements(segment, 'trkpt').map(readPosition));
+        yield index / root.children.length;
+      }
+    }
+  }
+  return contents;
+}

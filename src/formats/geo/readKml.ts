@@ -1,0 +1,132 @@
+import type { SpatialPoint } from '@/domain/geometry/plane';
+import type { Job } from '@/domain/job';
+
+import { createContents, type FileContents } from '../import/fileContents';
+import { findChild, listDescendants, listElements, type XmlElement } from '../xml/element';
+import {
+  addLine,
+  addPoint,
+  FEATURES_PER_STEP,
+  parseDecimal,
+  reportFeature,
+  type FeatureLabel,
+} from './geometry';
+
+interface KmlFeature {
+  element: XmlElement;
+  folderName: string;
+}
+
+const CONTAINER_NAMES = ['kml', 'Document', 'Folder'];
+const UNREAD_FEATURE_REASONS = new Map([
+  ['NetworkLink', 'Links to other files are not followed'],
+  ['GroundOverlay', 'Images are not imported'],
+  ['PhotoOverlay', 'Images are not imported'],
+]);
+const HTML_MARKUP = /<\/\w+>|<(br|img)\b/i;
+
+function getText(parent: XmlElement | undefined, name: string): string {
+  return findChild(parent, name)?.text ?? '';
+}
+
+function collectFeatures(container: XmlElement, features: KmlFeature[]): KmlFeature[] {
+  const folderName = getText(container, 'name');
+  for (const element of container.children) {
+    if (CONTAINER_NAMES.includes(element.name)) collectFeatures(element, features);
+    else if (element.name === 'Placemark' || UNREAD_FEATURE_REASONS.has(element.name)) {
+      features.push({ element, folderName });
+    }
+  }
+  return features;
+}
+
+function readCode(placemark: XmlElement): string {
+  const field = listElements(placemark, 'ExtendedData', 'Data')
+    .concat(listElements(placemark, 'ExtendedData', 'SchemaData', 'SimpleData'))
+    .find(({ attributes }) => attributes.name?.toLowerCase() === 'code');
+  if (field) return field.text || getText(field, 'value');
+  const description = getText(placemark, 'description');
+  return HTML_MARKUP.test(description) ? '' : description;
+}
+
+/**
+ * An altitude above the ground is not an elevation, and neither is the 0 that programs write for
+ * geometry clamped to the ground.
+ */
+function readTuple(values: string[], altitudeMode: string): SpatialPoint {
+  // Decimal commas give more than three values.
+  if (values.length > 3) return { e: NaN, n: NaN, z: null };
+  const altitude = values[2] ? Number(values[2]) : null;
+  const isElevation =
+    altitudeMode === 'absolute' || (altitude !== 0 && !altitudeMode.startsWith('relative'));
+  const z = isElevation ? altitude : null;
+  return { e: parseDecimal(values[0]), n: parseDecimal(values[1]), z };
+}
+
+function readCoordinates(geometry: XmlElement, altitudeMode: string): SpatialPoint[] {
+  const text = getText(geometry, 'coordinates').replace(/\s+/g, ' ').replace(/ ?, ?/g, ',');
+  return text.split(' ').map((tuple) => readTuple(tuple.split(','), altitudeMode));
+}
+
+/** Adds the geometries among the children of `parent`, and returns how many it found. */
+function addGeometries(contents: FileContents, label: FeatureLabel, parent: XmlElement): number {
+  let geometryCount = 0;
+  const parentMode = getText(parent, 'altitudeMode');
+  for (const geometry of parent.children) {
+    const mode = getText(geometry, 'altitudeMode') || parentMode;
+    switch (geometry.name) {
+      case 'Point':
+        addPoint(contents, label, readCoordinates(geometry, mode)[0]);
+        break;
+      case 'LineString':
+      case 'LinearRing':
+        addLine(contents, label, readCoordinates(geometry, mode), geometry.name === 'LinearRing');
+        break;
+      case 'Polygon':
+        for (const ring of listDescendants(geometry, 'LinearRing')) {
+          addLine(contents, label, readCoordinates(ring, mode), true);
+        }
+        break;
+      case 'Track': {
+        const positions = listElements(geometry, 'coord')
+          .filter(({ text }) => text !== '')
+          .map(({ text }) => readTuple(text.split(/\s+/), mode));
+        addLine(contents, label, positions);
+        break;
+      }
+      case 'MultiGeometry':
+      case 'MultiTrack':
+        geometryCount += addGeometries(contents, label, geometry);
+        continue;
+      default:
+        continue;
+    }
+    geometryCount++;
+  }
+  return geometryCount;
+}
+
+/** The folder of a line becomes its layer. */
+export function* readKml(root: XmlElement): Job<FileContents> {
+  const contents = createContents('KML', {
+    isGeographic: true,
+    metresPerUnit: 1,
+    heightReference: 'seaLevel',
+  });
+  const features = collectFeatures(root, []);
+  for (const [index, { element, folderName }] of features.entries()) {
+    if (index % FEATURES_PER_STEP === 0) yield index / features.length;
+    const label: FeatureLabel = {
+      name: getText(element, 'name'),
+      code: readCode(element),
+      layer: folderName,
+      subject: element.name,
+      lineNumber: element.lineNumber ?? null,
+    };
+    const reason = UNREAD_FEATURE_REASONS.get(element.name);
+    if (reason || addGeometries(contents, label, element) === 0) {
+      reportFeature(contents, label, reason ?? 'It has no point, line or polygon');
+    }
+  }
+  return contents;
+}

@@ -1,0 +1,82 @@
+import Papa from 'papaparse';
+
+import { hasCoordinates } from './cellValues';
+import { isHeaderRow } from './headerNames';
+import { DELIMITERS, type Delimiter } from './tableLayout';
+
+export interface TableRow {
+  lineNumber: number;
+  /** Trimmed, and without the empty cells at the end. */
+  cells: string[];
+}
+
+const SPACE_SEPARATED_CELL = /"(?:[^"]|"")*"(?=\s|$)|[^ \t]+/g;
+const QUOTED_CELL = /^"(?:[^"]|"")*"$/;
+const MAX_LINES_PER_ROW = 20;
+const DETECTION_LINE_COUNT = 200;
+/** A preferred delimiter wins when it yields this share of the best count of coordinate rows. */
+const MIN_SCORE_RATIO = 0.6;
+
+function removeQuotes(cell: string): string {
+  return QUOTED_CELL.test(cell) ? cell.slice(1, -1).replace(/""/g, '"') : cell;
+}
+
+/** Null when a quoted cell is not closed. */
+function splitCells(text: string, delimiter: Delimiter): string[] | null {
+  if (delimiter === ' ') return (text.match(SPACE_SEPARATED_CELL) ?? []).map(removeQuotes);
+  if (!text.includes('"')) return text.split(delimiter);
+  const { data, errors } = Papa.parse<string[]>(text.trimEnd(), { delimiter, newline: '\n' });
+  if (data.length !== 1 || errors.some(({ code }) => code === 'MissingQuotes')) return null;
+  // Papa treats a quote as text when a space comes before it.
+  return data[0].map((cell) => (cell.startsWith(' ') ? removeQuotes(cell.trim()) : cell));
+}
+
+/**
+ * Splits the row that starts at `lines[index]` with an open quote. The quote is a ditto or inch
+ * mark when it never closes, or when closing it would merge two points into one.
+ */
+function splitQuotedRow(
+  lines: readonly string[],
+  index: number,
+  delimiter: Delimiter,
+): { cells: string[]; lineCount: number } {
+  const plainCells = lines[index].split(delimiter);
+  const maxLineCount = Math.min(MAX_LINES_PER_ROW, lines.length - index);
+  for (let lineCount = 2; lineCount <= maxLineCount; lineCount++) {
+    const lastLine = lines[index + lineCount - 1];
+    const textInQuotes = lastLine.split('"')[0];
+    if (hasCoordinates(plainCells) && hasCoordinates(textInQuotes.split(delimiter))) break;
+    const cells = splitCells(lines.slice(index, index + lineCount).join('\n'), delimiter);
+    if (cells) return { cells, lineCount };
+  }
+  return { cells: plainCells, lineCount: 1 };
+}
+
+/** Yields each row that has a value. */
+export function* iterateRows(lines: readonly string[], delimiter: Delimiter): Generator<TableRow> {
+  for (let index = 0; index < lines.length; index++) {
+    const lineNumber = index + 1;
+    let cells = splitCells(lines[index], delimiter);
+    if (!cells) {
+      const row = splitQuotedRow(lines, index, delimiter);
+      cells = row.cells;
+      index += row.lineCount - 1;
+    }
+    cells = cells.map((cell) => cell.trim());
+    while (cells[cells.length - 1] === '') cells.pop();
+    if (cells.length > 0) yield { lineNumber, cells };
+  }
+}
+
+/** The delimiter that gives a known header, or else the most rows with coordinates. */
+export function inferDelimiter(lines: readonly string[]): Delimiter {
+  const sample = lines.slice(0, DETECTION_LINE_COUNT);
+  const trials = DELIMITERS.map((delimiter) => {
+    const rows = Array.from(iterateRows(sample, delimiter), ({ cells }) => cells);
+    const score = rows.filter(hasCoordinates).length;
+    return { delimiter, score, hasHeader: delimiter !== ' ' && rows.some(isHeaderRow) };
+  });
+  const minScore = MIN_SCORE_RATIO * Math.max(...trials.map(({ score }) => score));
+  const candidates = trials.filter(({ score }) => score >= minScore);
+  return (candidates.find(({ hasHeader }) => hasHeader) ?? candidates[0]).delimiter;
+}

@@ -1,0 +1,90 @@
+import type { HeightReference } from '@/model/observation';
+import { METRES_PER_UNIT, type LengthUnit } from '@/quantities/units';
+
+import { ImportError, type FileContents } from '../import/fileContents';
+import { normalizeHeader, parseHeaderCell, parseUnitSuffix } from './headerNames';
+import type { TableStructure } from './inferLayout';
+import type { ColumnRole } from './tableLayout';
+
+/** The inverse of `formatZoneCell`. */
+const ZONE_CELL = /^(\d{1,2}[NS]|EPSG:\d+|local|custom)(?: (m|ft|us-ft))?$/i;
+
+const HEIGHT_REFERENCES = new Map<string, HeightReference>([
+  ['ellipsoid', 'ellipsoid'],
+  ['ellipsoidal', 'ellipsoid'],
+  ['sea level', 'seaLevel'],
+  ['egm96', 'seaLevel'],
+  ['project datum', 'projectDatum'],
+]);
+
+export function parseHeightReference(text: string): HeightReference | null {
+  return text === '' ? null : (HEIGHT_REFERENCES.get(normalizeHeader(text)) ?? null);
+}
+
+function getHeader({ layout }: TableStructure, role: ColumnRole): string {
+  return layout.header?.[layout.columns[role] ?? -1] ?? '';
+}
+
+function findFirstValue({ layout, sample }: TableStructure, role: ColumnRole): string {
+  const index = layout.columns[role] ?? -1;
+  return sample.find((cells) => cells[index])?.[index] ?? '';
+}
+
+/** The text that names the coordinate system; empty when `zone` is the user's own attribute. */
+export function findSystemCell(structure: TableStructure): string {
+  const text = findFirstValue(structure, 'system');
+  const isZoneColumn = normalizeHeader(getHeader(structure, 'system')).endsWith('zone');
+  return isZoneColumn && !ZONE_CELL.test(text) ? '' : text;
+}
+
+function findHeaderUnit(structure: TableStructure): number | null {
+  const units = (['easting', 'northing', 'height'] as const).flatMap(
+    (role) => parseHeaderCell(getHeader(structure, role))?.metresPerUnit ?? [],
+  );
+  if (new Set(units).size > 1) {
+    throw new ImportError('The coordinates and elevations are in different units. Use one unit');
+  }
+  // The unit of a height alone says nothing about the grid coordinates beside it.
+  const hasGrid = findFirstValue(structure, 'easting') !== '';
+  return hasGrid && units.length === 1 ? null : (units[0] ?? null);
+}
+
+function findHeightReference(structure: TableStructure): HeightReference | null {
+  const { header, columns } = structure.layout;
+  const { height } = columns;
+  if (!header || height === undefined) return null;
+  const meanings = header.map((text) => parseHeaderCell(text)?.meaning);
+  if (meanings[height] === 'ellipsoidalHeight') return 'ellipsoid';
+  if (meanings[height] === 'seaLevelHeight') return 'seaLevel';
+
+  const names = header.map(normalizeHeader);
+  const isSwMaps = names.includes('ortho height') || names.includes('instrument ht');
+  if (isSwMaps && names[height] === 'elevation') return 'ellipsoid';
+  // With no vertical datum selected, Emlid Flow repeats the ellipsoidal height as Elevation.
+  const ellipsoidalIndex = meanings.indexOf('ellipsoidalHeight');
+  const isRepeated = (cells: string[]): boolean => cells[height] === cells[ellipsoidalIndex];
+  if (ellipsoidalIndex >= 0 && structure.sample.every(isRepeated)) return 'ellipsoid';
+  if (columns.rawHeight === undefined && columns.heightReference !== undefined) {
+    return parseHeightReference(findFirstValue(structure, 'heightReference'));
+  }
+  const isOwnFile = ['elevation', 'easting', 'zone', 'timestamp'].every((name) =>
+    names.includes(name),
+  );
+  return isOwnFile ? 'projectDatum' : null;
+}
+
+/** The unit, coordinate system and height reference that the header and cells state. */
+export function readDeclarations(
+  structure: TableStructure,
+): Pick<FileContents, 'metresPerUnit' | 'declaredSystem' | 'heightReference'> {
+  const systemCell = findSystemCell(structure);
+  const [, gridCode, unit] = ZONE_CELL.exec(systemCell) ?? [];
+  const zoneUnit = unit?.toLowerCase() ?? (/^\d/.test(gridCode ?? '') ? 'm' : null);
+  return {
+    metresPerUnit: zoneUnit
+      ? METRES_PER_UNIT[zoneUnit as LengthUnit]
+      : (findHeaderUnit(structure) ?? parseUnitSuffix(findFirstValue(structure, 'unit'))),
+    declaredSystem: gridCode ?? (systemCell || null),
+    heightReference: findHeightReference(structure),
+  };
+}

@@ -1,0 +1,1 @@
+export { countContents as runFile } from '../../../support/importFile';
