@@ -6,7 +6,7 @@ import type { LengthUnit, Units } from '@/quantities/units';
 import { createNumberCell } from '../csv/exportNumber';
 import { writeCsvRecords, type CsvCell } from '../csv/writeCsv';
 
-type PointGrid = Pick<ProjectGrid, 'code' | 'convertToGeographic'>;
+type PointGrid = Pick<ProjectGrid, 'code' | 'isCalibrated' | 'convertToGeographic'>;
 
 export const POINTS_CSV_HEADER = [
   'name',
@@ -41,7 +41,8 @@ export function createPointRowBuilder(
   grid: PointGrid,
   units: Units,
 ): (point: SurveyPoint) => CsvCell[] {
-  const zone = formatZoneCell(grid.code, units.lengthUnit);
+  // Calibrated coordinates are no longer those of the system that `grid.code` names.
+  const zone = formatZoneCell(grid.isCalibrated ? 'local' : grid.code, units.lengthUnit);
   return (point) => {
     const position = locatePoint(point, grid);
     return [

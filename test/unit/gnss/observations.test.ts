@@ -25,7 +25,7 @@ const FIX = {
 const SETTINGS = { poleHeight: 0, receiverHeightReference: null };
 const GRID = createProjectGrid(
   { system: { kind: 'utm', zone: { number: 56, hemisphere: 'S' } } },
-  { getHeight: () => 47.48 },
+  { geoid: { getHeight: () => 47.48 }, createProjection: null },
 );
 
 const createSample = (values) => createObservation({ ...FIX, ...values }, SETTINGS);
@@ -172,6 +172,15 @@ describe('writePointsCsv', () => {
       `'=A1||334400.0000|6251000.0000|-1.5000|-33.8683392754|151.2096486918|56S|${time}`,
       `P1|||||85.0000000000|151.2093000000||${time}`,
     ]);
+  });
+
+  test('names a calibrated grid as local', () => {
+    const job = writePointsCsv(
+      [createObservedPoint()],
+      { ...GRID, isCalibrated: true },
+      METRIC_UNITS,
+    );
+    expect(Papa.parse(completeJob(job)).data[1][7]).toBe('local m');
   });
 
   test('writes lengths in the project unit', () => {
