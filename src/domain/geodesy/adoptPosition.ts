@@ -1,5 +1,6 @@
 import type { CoordinateSystem, Georeference } from '@/model/georeference';
 import type { Observation } from '@/model/observation';
+import type { SurveyPoint } from '@/model/point';
 
 import { selectDatumShift } from './datumShift';
 import { isFarOutsideArea } from './geographicArea';
@@ -8,6 +9,11 @@ import { findUtmZone, isFarOutsideZone, isInUtmRange } from './utmZone';
 
 type AdoptedPosition = GeographicPosition &
   Partial<Pick<Observation, 'rawHeight' | 'heightReference' | 'poleHeight'>>;
+
+/** Rounds down to 0.01°, which never crosses the edge of a UTM zone or the equator. */
+export function coarsenDegrees(degrees: number): number {
+  return Math.floor(degrees * 100) / 100;
+}
 
 /** Whether `position` is more than 3° outside the area of an EPSG or pasted system. */
 export function isFarOutsideSystem(
@@ -44,8 +50,8 @@ export function adoptPosition(georeference: Georeference, position: AdoptedPosit
   const system = locateSystem(georeference.system, position);
   if (system !== georeference.system) adopted = { ...adopted, system };
   if (!adopted.site) {
-    const latitude = Math.round(position.latitude * 100) / 100;
-    const longitude = Math.round(position.longitude * 100) / 100;
+    const latitude = coarsenDegrees(position.latitude);
+    const longitude = coarsenDegrees(position.longitude);
     adopted = { ...adopted, site: { latitude, longitude } };
   }
   if (!adopted.siteHeight && typeof position.rawHeight === 'number') {
@@ -72,6 +78,16 @@ export function adoptElevations(
   if (elevations.length === 0) return georeference;
   const value = Math.round(elevations[Math.floor(elevations.length / 2)]);
   return { ...georeference, siteHeight: { value, reference: 'seaLevel' } };
+}
+
+/** `georeference` as the stored `points` would have set it up, had it been chosen before them. */
+export function adoptPoints(
+  georeference: Georeference,
+  points: readonly SurveyPoint[],
+): Georeference {
+  const firstObservation = points.find((point) => point.observation)?.observation;
+  const located = firstObservation ? adoptPosition(georeference, firstObservation) : georeference;
+  return adoptElevations(located, points);
 }
 
 /** Whether `height`, in metres, lies between the Dead Sea and Everest. */

@@ -27,7 +27,7 @@ export function describeUnit(metresPerUnit: number): string {
 
 /** In metres whatever the project's unit, as EPSG publishes it. */
 export function describeShiftAccuracy({ accuracy }: DatumShift): string {
-  return accuracy === null ? 'accuracy not stated' : `stated accuracy ${accuracy} m`;
+  return accuracy === null ? 'accuracy not stated' : `stated accuracy ${accuracy}\u00a0m`;
 }
 
 export function labelQuantity(

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { createAlignment, createLineShape } from '@/domain/alignment/alignment';
+import { adoptPoints } from '@/domain/geodesy/adoptPosition';
 import { checkCalibration } from '@/domain/geodesy/calibration/checkCalibration';
 import { EMPTY_CALIBRATION } from '@/domain/geodesy/calibration/fitCalibration';
 import {
@@ -270,6 +271,14 @@ describe('changing the georeference', () => {
       ['Observed', 1679],
       ['Levelled', 1681.234],
     ]);
+  });
+
+  test('returning to automatic UTM from a system of another continent restores the zone', async () => {
+    const distant = adoptPoints(replaceSystem(previous, await loadEpsgSystem(6428)), points);
+    expect((await planChange(distant)).recomputation.lostPositionCount).toBe(2);
+    expect(adoptPoints(replaceSystem(distant, DEFAULT_GEOREFERENCE.system), points).system).toEqual(
+      UTM_37S,
+    );
   });
 
   test('another system switches the horizontal pairs off and keeps the benchmark', async () => {

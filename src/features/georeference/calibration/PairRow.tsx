@@ -69,5 +69,5 @@ export function PairRow({ residual, onChange, onEdit, onRemove }: PairRowProps):
 }
 
 const useStyles = createStyleHook((colors) => ({
-  row: { paddingBottom: SPACING.md, borderBottomWidth: 1, borderColor: colors.rule },
+  row: { paddingTop: SPACING.md, borderTopWidth: 1, borderColor: colors.rule },
 }));

@@ -85,7 +85,8 @@ export function PairSheet({ pair, defaultName, onSave, onClose }: PairSheetProps
         accessory={
           <PickPointButton
             onPick={(point) => {
-              fields.fillFields({ e: point.e, n: point.n, z: point.z });
+              // Control files often hold 0 for a mark that has no level.
+              fields.fillFields({ e: point.e, n: point.n, z: point.z || null });
               setName(point.name);
             }}
           />

@@ -6,7 +6,7 @@ import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
 import { useCurrentProject, useDisplayFormat } from '@/features/projects/currentProject';
 import { useServices } from '@/services/services';
 import { IconButton } from '@/ui/Button';
-import { Column, Section } from '@/ui/layout';
+import { Column, Row, Section } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
 import { showToast } from '@/ui/overlay/toast';
 import { Readout, ValueList } from '@/ui/Readout';
@@ -69,23 +69,25 @@ export function ConverterResult(props: ConverterResultProps): ReactElement {
     <Column gap="lg" role="region" aria-label="Result">
       {fault && <Notice status="warning" message={fault} />}
       {groups.map((group, index) => (
-        <Section
-          key={group.title}
-          title={group.title}
-          accessory={
+        <Column key={group.title} gap="xs">
+          <Row>
+            <Column isExpanded>
+              <Text variant="heading" role="heading" aria-level={2}>
+                {group.title}
+              </Text>
+            </Column>
             <IconButton
               label={`Copy ${group.title}`}
               icon={Copy}
               onPress={() => copyGroup(group)}
             />
-          }
-        >
+          </Row>
           {index === 0 ? (
             <CoordinateReadout values={group.values} />
           ) : (
             <ValueList values={group.values} />
           )}
-        </Section>
+        </Column>
       ))}
       {system.kind === 'projected' && system.isReceiverOnDatum && (
         <Notice

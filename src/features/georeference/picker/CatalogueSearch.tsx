@@ -59,6 +59,11 @@ export function CatalogueSearch({
         key={query}
         items={matches}
         getKey={({ entry }) => String(entry.epsgCode)}
+        header={
+          matches[0]?.coversPosition ? (
+            <Text variant="label">Neighbouring zones overlap. Use the one that the job names.</Text>
+          ) : null
+        }
         renderItem={({ entry, coversPosition }) => (
           <ListRow
             title={entry.name}

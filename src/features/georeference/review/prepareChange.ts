@@ -1,4 +1,4 @@
-import { adoptElevations } from '@/domain/geodesy/adoptPosition';
+import { adoptPoints } from '@/domain/geodesy/adoptPosition';
 import { isSameSystem } from '@/domain/geodesy/change/editGeoreference';
 import {
   buildChangeSet,
@@ -59,7 +59,7 @@ export async function prepareChange(
   const points = (await store.getPoints(projectId)).all;
   const summaries = await store.listDatasets(projectId);
   const datasets = await Promise.all(summaries.map(({ id }) => store.getDataset(id)));
-  const georeference = adoptElevations(request.editGeoreference(project.georeference), points);
+  const georeference = adoptPoints(request.editGeoreference(project.georeference), points);
   const previousGrid = await loadProjectGrid(project.georeference);
   const grid = await loadProjectGrid(georeference);
   const job = planGeoreferenceChange({
@@ -69,6 +69,7 @@ export async function prepareChange(
     points,
     datasets: datasets.filter((dataset) => dataset !== null),
   });
+  const setsFirstZone = previousGrid.code === '' && georeference.system.kind === 'utm';
   const { lengthUnit, axisOrder } = request.unitOffer ?? {};
   return {
     request,
@@ -78,7 +79,8 @@ export async function prepareChange(
       lengthUnit: lengthUnit === project.units.lengthUnit ? null : lengthUnit,
       axisOrder: axisOrder === project.units.axisOrder ? null : axisOrder,
     },
-    changesSystem: !isSameSystem(project.georeference.system, georeference.system),
+    changesSystem:
+      !setsFirstZone && !isSameSystem(project.georeference.system, georeference.system),
     endsCalibration: previousGrid.isCalibrated && !grid.isCalibrated,
   };
 }

@@ -49,7 +49,7 @@ function describeCalibration({ calibrationFit }: ProjectGrid): string {
 }
 
 export function CoordinateSystemScreen(): ReactElement {
-  const { id: projectId, name: projectName, georeference } = useCurrentProject();
+  const { id: projectId, name: projectName, georeference, capture } = useCurrentProject();
   const { system } = georeference;
   const grid = useProjectGrid(georeference);
   const points = usePoints(projectId).data;
@@ -86,7 +86,13 @@ export function CoordinateSystemScreen(): ReactElement {
           <Readout
             values={[
               { label: describeSystem(system), value: grid.name },
-              { label: 'GPS heights', value: grid.heightDatumName },
+              {
+                label: 'GPS heights',
+                value:
+                  capture.receiverHeightReference === 'projectDatum'
+                    ? 'Site datum'
+                    : grid.heightDatumName,
+              },
             ]}
           />
           <SystemNotices grid={grid} onCalibrate={() => openRoute('calibration')} />

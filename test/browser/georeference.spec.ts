@@ -1,0 +1,200 @@
+import { expectAccessible } from '../support/browser/accessibility';
+import {
+  clickButton,
+  clickRow,
+  createProject,
+  fillFields,
+  getDialog,
+  getResult,
+  selectMenuItem,
+  selectOption,
+  selectTab,
+} from '../support/browser/app';
+import { expect, test } from '../support/browser/fixtures';
+import { setPosition } from '../support/browser/location';
+import { restoreProjects } from '../support/browser/restoreProjects';
+import {
+  buildObservation,
+  NAIROBI,
+  NAIROBI_WGS84_UTM,
+  RECTANGLE_CORNERS,
+  UTM_37S,
+} from '../support/geodesy';
+import { buildPoint, buildProject } from '../support/records';
+
+const expectText = (page, text) =>
+  expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+
+async function openNewProject(page, coords) {
+  await setPosition(page, coords);
+  await page.goto('/');
+  await createProject(page, 'Plot 5');
+  await selectMenuItem(page, 'Project menu', 'Coordinate system');
+}
+
+async function pickSystem(page, query, name) {
+  await clickButton(page, 'Change system');
+  await fillFields(page, { 'Name, EPSG code or country': query });
+  await clickRow(getDialog(page), name);
+}
+
+test('a beacon identifies its grid and calibrates it with nothing retyped', async ({ page }) => {
+  // The phone reads 2.2 m north of the beacon, which is 315 m from its WGS 84 / UTM position.
+  const fix = { ...NAIROBI, latitude: -1.29208, accuracy: 3, altitude: 1680, altitudeAccuracy: 5 };
+  await openNewProject(page, fix);
+  await clickRow(page, 'Identify the grid');
+  await fillFields(page, { Easting: '257537.46', Northing: '9857379.23' });
+  await clickButton(page, 'Identify');
+  await expect(page.getByRole('checkbox', { checked: true })).toContainText(
+    'Arc 1960 / UTM zone 37S',
+  );
+  await expect(page.getByRole('checkbox', { name: 'WGS 84 / UTM zone 37S' })).toContainText(
+    '313 m away',
+  );
+  await expectAccessible(page);
+  await fillFields(page, { 'Name of the mark': 'Beacon' });
+  await clickButton(page, 'Use and calibrate');
+  await expectText(page, 'Arc 1960 to WGS 84 (2), stated accuracy 6 m');
+  await expectText(page, 'At Beacon.');
+  await expectAccessible(page);
+
+  await clickRow(page, 'Convert coordinates');
+  await clickButton(page, 'My position');
+  await expect(getResult(page)).toContainText('Easting257537.460 mNorthing9857379.230 m');
+  await expectAccessible(page);
+});
+
+test('a system in feet offers its unit, and an unknown shift asks for a calibration', async ({
+  page,
+}) => {
+  await openNewProject(page, { latitude: 39.7392, longitude: -104.9903, accuracy: 3 });
+  await clickButton(page, 'Change system');
+  await expect(getDialog(page).getByRole('button', { name: 'EPSG:' }).first()).toContainText(
+    /Colorado.*Covers this area/,
+  );
+  await expectAccessible(page);
+  await fillFields(page, { 'Name, EPSG code or country': '6428' });
+  await clickRow(getDialog(page), 'NAD83(2011) / Colorado Central (ftUS)');
+  await expect(page.getByRole('switch', { name: 'Work in US survey feet' })).toBeChecked();
+  await clickButton(page, 'Apply');
+  await clickRow(page, 'Convert coordinates');
+  await fillFields(page, { Latitude: '39 44 21.12 N', Longitude: '104.9903 W' });
+  // From cs2cs and `proj -V`.
+  await expect(getResult(page)).toContainText('Easting3143339.807 US ftNorthing1694535.460 US ft');
+  await expect(getResult(page)).toContainText(/Convergence0°19.17.Grid scale factor0\.99999788/);
+
+  await page.goBack();
+  await clickButton(page, 'Change system');
+  await selectTab(page, 'Paste');
+  await fillFields(page, { 'PROJ string or WKT': '+proj=utm +zone=13 +ellps=GRS8O +units=us-ft' });
+  await clickButton(page, 'Read definition');
+  await expectText(page, 'The ellipsoid is missing or not known');
+  await fillFields(page, { 'PROJ string or WKT': '+proj=utm +zone=13 +ellps=GRS80 +units=us-ft' });
+  await clickButton(page, 'Read definition');
+  await clickButton(page, 'Use this definition');
+  await expectText(page, 'GPS needs a calibration');
+  await clickRow(page, 'Datum shift');
+  await page.getByRole('switch', { name: 'Receiver is on this datum' }).click();
+  await expect(page.getByText('GPS needs a calibration')).toBeHidden();
+});
+
+test('changing the system shows its effect, converts on request and can be undone', async ({
+  page,
+}) => {
+  const project = buildProject({ id: 'site', georeference: { system: UTM_37S, site: NAIROBI } });
+  const points = [
+    buildPoint('site', 'P1', {
+      ...NAIROBI_WGS84_UTM,
+      source: 'gnss',
+      observation: buildObservation(NAIROBI),
+    }),
+    buildPoint('site', 'CP1', { e: 257700, n: 9857100 }),
+  ];
+  async function expectPoints(...patterns) {
+    await clickRow(page, 'Convert coordinates');
+    await clickButton(page, 'Pick a point');
+    for (const pattern of patterns) await expect(getDialog(page)).toContainText(pattern);
+    await clickButton(page, 'Close');
+    await page.goBack();
+  }
+  await restoreProjects(page, [{ project, points }]);
+  await page.goto('/project/site/coordinate-system');
+
+  await clickRow(page, 'UTM zone');
+  await fillFields(page, { Zone: '36' });
+  await clickButton(page, 'Use this zone');
+  await page.getByRole('checkbox', { name: 'Convert' }).click();
+  await clickButton(page, 'Apply');
+  await expectText(page, 'EPSG:32736');
+  await clickButton(page, 'Undo');
+  await expectText(page, 'EPSG:32737');
+  await expectPoints(/P1E.257634\.502/, /CP1E.257700\.000/);
+
+  await pickSystem(page, 'kenya', 'Arc 1960 / UTM zone 37S');
+  await expect(getDialog(page)).toContainText('E, N change by up to314.605 m');
+  await expect(
+    page.getByRole('button', { name: 'Apply. Choose Keep or Convert first' }),
+  ).toBeVisible();
+  await page.getByRole('checkbox', { name: 'Convert' }).click();
+  await expectAccessible(page);
+  await clickButton(page, 'Apply');
+  await expectPoints(/P1E.257537\.458/, /CP1E.257602\.956/);
+
+  await clickRow(page, 'Convert coordinates');
+  await selectOption(page, 'UTM');
+  await fillFields(page, { Easting: '257700', Northing: '9857100' });
+  await expect(getResult(page)).toContainText('Easting257602.956 m');
+  await clickButton(page, 'Store as point');
+  await clickButton(page, 'Save');
+  await expectText(page, 'Stored P2');
+});
+
+test('a local grid is calibrated on captured and live marks, which survive a reload', async ({
+  page,
+}) => {
+  const [first, second, third] = RECTANGLE_CORNERS;
+  const project = buildProject({ id: 'site', georeference: { system: { kind: 'local' } } });
+  const points = [
+    ...[first, second].map((corner, index) => {
+      const observation = buildObservation(corner, { rawHeight: 1000 });
+      return buildPoint('site', `G${index + 1}`, { e: null, n: null, source: 'gnss', observation });
+    }),
+    buildPoint('site', 'CP1', { e: 1000, n: 5000, z: 100 }),
+  ];
+  async function saveCapturedMark(pointName) {
+    await clickButton(page, 'Use a captured point');
+    await clickRow(page, pointName);
+    await clickButton(page, 'Save mark');
+    await clickButton(page, 'Add mark');
+  }
+  await restoreProjects(page, [{ project, points }]);
+  await setPosition(page, { latitude: third.latitude, longitude: third.longitude, accuracy: 0.01 });
+  await page.goto('/project/site/calibration');
+
+  await clickButton(page, 'Add mark');
+  await clickButton(page, 'Pick a point');
+  await clickRow(page, 'CP1');
+  await saveCapturedMark('G1');
+  // The site grid is turned by 90°: true east is its south. The third mark is 0.3 m wrong.
+  await fillFields(page, { Name: 'CP2', Easting: '1000', Northing: '4700' });
+  await saveCapturedMark('G2');
+  await fillFields(page, { Name: 'CP3', Easting: '1400.3', Northing: '4700' });
+  await clickButton(page, 'Measure here');
+  await expectText(page, 'The marks disagree');
+  await expectAccessible(page);
+
+  await page.goto('/project/site/coordinate-system');
+  await expectText(page, 'Changes not applied');
+  await clickRow(page, 'Site calibration');
+  await page.getByRole('switch', { name: 'CP3: Use for position' }).click();
+  await expect(page.getByRole('group', { name: 'CP3' })).toContainText(/ΔE.-0\.300 m/);
+  await expectText(page, /90°00.00/);
+  await clickButton(page, 'Back');
+  await clickButton(getDialog(page), 'Cancel');
+  await clickButton(page, 'Apply');
+  await expect(getDialog(page)).toContainText('Now get E and N2 points');
+  await clickButton(getDialog(page), 'Apply');
+  await expectText(page, 'In use');
+  await clickButton(page, 'Back');
+  await expectText(page, 'Position and height are calibrated');
+});
