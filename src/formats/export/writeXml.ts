@@ -23,7 +23,7 @@ export function createElement(
 }
 
 /** One element that holds `text`, or none when `text` is empty. */
-export function createOptionalElement(name: string, text: string | null): XmlNode[] {
+export function createOptionalElement(name: string, text: string | undefined): XmlNode[] {
   return text ? [createElement(name, {}, text)] : [];
 }
 

@@ -1,0 +1,99 @@
+import Share from 'lucide-react-native/icons/share';
+import { useState, type ReactElement } from 'react';
+
+import { useProjectGrid } from '@/features/georeference/useProjectGrid';
+import { useCurrentProject } from '@/features/projects/currentProject';
+import { UpdateNotice } from '@/features/updates/UpdateNotice';
+import { describeCoordinateSystem, LENGTH_UNIT_NAMES } from '@/formats/referenceNames';
+import { formatCount, formatNameList } from '@/quantities/formatText';
+import { EmptyState } from '@/ui/EmptyState';
+import { Column } from '@/ui/layout';
+import { ListRow } from '@/ui/ListRow';
+import { Notice } from '@/ui/Notice';
+import { Screen } from '@/ui/Screen';
+import { Spinner } from '@/ui/Spinner';
+import { Text } from '@/ui/Text';
+
+import { EXPORT_FORMATS, type ExportFormat } from './exportFormats';
+import { getCalculationName, listExportItems, type ExportScope } from './exportItems';
+import { ExportSheet } from './ExportSheet';
+import { useExportScope, type LoadedScope } from './useExportScope';
+
+const NO_CONTENTS_REASONS: Record<ExportFormat['contentKind'], string> = {
+  points: 'Needs points',
+  geometry: 'Needs points or a figure with coordinates',
+  records: 'Needs points, notes or a calculation',
+};
+
+function findEmptyReason({ scope, isCalculationUnavailable }: LoadedScope): string | null {
+  if (isCalculationUnavailable)
+    return 'This calculation has no current result. Calculate it, then export.';
+  if (scope.isSelection && scope.points.length === 0)
+    return 'Select points on the Points tab, then export.';
+  const hasContents = EXPORT_FORMATS.some((format) => listExportItems(scope, format).length > 0);
+  return hasContents ? null : 'Capture or import points, or save a calculation, then export.';
+}
+
+function describeSubject({ calculation, isSelection, points }: ExportScope): string | null {
+  if (calculation) return getCalculationName(calculation);
+  return isSelection ? formatCount(points.length, 'selected point') : null;
+}
+
+function FormatList({ scope }: { scope: ExportScope }): ReactElement {
+  const { georeference, units } = useCurrentProject();
+  const grid = useProjectGrid(georeference);
+  const [openFormat, setOpenFormat] = useState<ExportFormat | null>(null);
+  const staleNames = scope.summaries
+    .filter(({ status }) => status === 'stale')
+    .map(getCalculationName);
+  const isWholeProject = !scope.calculation && !scope.isSelection;
+  return (
+    <>
+      {isWholeProject && staleNames.length > 0 && (
+        <Notice
+          status="info"
+          message={`Stale, so left out until calculated again: ${formatNameList(staleNames)}`}
+        />
+      )}
+      <Column gap="none">
+        <Text variant="label">
+          {LENGTH_UNIT_NAMES[units.lengthUnit]}
+          {grid?.code ? ` · ${describeCoordinateSystem(grid)}` : ''}
+        </Text>
+        {EXPORT_FORMATS.map((format) => {
+          const isEmpty = listExportItems(scope, format).length === 0;
+          return (
+            <ListRow
+              key={format.id}
+              title={format.label}
+              detail={isEmpty ? NO_CONTENTS_REASONS[format.contentKind] : format.purpose}
+              icon={format.icon}
+              isDisabled={isEmpty}
+              onPress={() => setOpenFormat(format)}
+            />
+          );
+        })}
+      </Column>
+      {openFormat && (
+        <ExportSheet scope={scope} format={openFormat} onClose={() => setOpenFormat(null)} />
+      )}
+    </>
+  );
+}
+
+export function ExportScreen(): ReactElement {
+  const projectName = useCurrentProject().name;
+  const loaded = useExportScope();
+  const emptyReason = loaded && findEmptyReason(loaded);
+  return (
+    <Screen title="Export" subtitle={(loaded && describeSubject(loaded.scope)) ?? projectName}>
+      {!loaded && <Spinner />}
+      {loaded && !loaded.scope.calculation && <UpdateNotice staleness={loaded.staleness} />}
+      {emptyReason ? (
+        <EmptyState icon={Share} title="Nothing to export" message={emptyReason} />
+      ) : (
+        loaded && <FormatList scope={loaded.scope} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,116 @@
+import Share from 'lucide-react-native/icons/share';
+import { useMemo, useState, type ReactElement } from 'react';
+
+import { useSettings, useStore } from '@/features/data';
+import { useCurrentProject, useDisplayFormat } from '@/features/projects/currentProject';
+import { useFileExport } from '@/features/sharing/useFileExport';
+import type { DxfOptions } from '@/formats/export/exportRequest';
+import { formatRichText } from '@/quantities/formatQuantity';
+import { useServices } from '@/services/services';
+import { Button } from '@/ui/Button';
+import { CheckMark } from '@/ui/CheckMark';
+import { Column } from '@/ui/layout';
+import { ListRow } from '@/ui/ListRow';
+import { Notice } from '@/ui/Notice';
+import { ProgressBar } from '@/ui/ProgressBar';
+import { Sheet } from '@/ui/Sheet';
+import { Toggle } from '@/ui/Toggle';
+
+import type { ExportFormat } from './exportFormats';
+import { listExportItems, type ExportScope } from './exportItems';
+import { usePreparedFile } from './usePreparedFile';
+
+interface ExportSheetProps {
+  scope: ExportScope;
+  format: ExportFormat;
+  onClose: () => void;
+}
+
+/** Chooses the contents of one file, and shows what its format cannot hold before it is shared. */
+export function ExportSheet({ scope, format, onClose }: ExportSheetProps): ReactElement {
+  const store = useStore();
+  const project = useCurrentProject();
+  const settings = useSettings();
+  const displayFormat = useDisplayFormat();
+  const { readAsset } = useServices();
+  const exportFile = useFileExport();
+  const allItems = useMemo(() => listExportItems(scope, format), [scope, format]);
+  const [excludedIds, setExcludedIds] = useState(() =>
+    scope.isSelection ? allItems.filter(({ kind }) => kind !== 'points').map(({ id }) => id) : [],
+  );
+  const [dxfOptions, setDxfOptions] = useState<DxfOptions>({ hasLabels: true, hasFaces: true });
+  const request = useMemo(() => {
+    const items = allItems.filter(({ id }) => !excludedIds.includes(id));
+    return { store, project, settings, readAsset, scope, format, items, dxfOptions };
+  }, [store, project, settings, readAsset, scope, format, allItems, excludedIds, dxfOptions]);
+  const { outcome, isPreparing, progress } = usePreparedFile(request);
+
+  const failure =
+    outcome && !outcome.ok ? formatRichText(outcome.errors[0].message, displayFormat) : null;
+  const limitations = (outcome?.ok ? outcome.warnings : []).map(({ message }) =>
+    formatRichText(message, displayFormat),
+  );
+  const hasSurface = request.items.some(({ dataset }) => dataset?.kind === 'surface');
+  const toggleItem = (id: string): void =>
+    setExcludedIds((ids) =>
+      ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id],
+    );
+  const shareFile = async (): Promise<void> => {
+    if (outcome?.ok && (await exportFile(() => outcome.value))) onClose();
+  };
+
+  return (
+    <Sheet
+      title={`Export ${format.label}`}
+      onClose={onClose}
+      actions={
+        <Column gap="sm" isExpanded>
+          {isPreparing && progress !== null && (
+            <ProgressBar label="Preparing the file" fraction={progress} />
+          )}
+          <Button
+            label="Export"
+            accessibilityLabel={`Export ${format.label}`}
+            icon={Share}
+            variant="primary"
+            disabledReason={isPreparing ? 'The file is being prepared' : failure}
+            onPress={shareFile}
+          />
+        </Column>
+      }
+    >
+      {failure ? <Notice status="danger" message={failure} /> : null}
+      {limitations.length > 0 && (
+        <Notice status="warning" title="Before you send it" message={limitations.join('\n\n')} />
+      )}
+      <Column gap="none">
+        {allItems.map(({ id, title, detail }) => (
+          <ListRow
+            key={id}
+            title={title}
+            detail={detail}
+            leading={<CheckMark isChecked={!excludedIds.includes(id)} />}
+            isChecked={!excludedIds.includes(id)}
+            onPress={() => toggleItem(id)}
+          />
+        ))}
+      </Column>
+      {format.id === 'dxf' && (
+        <Toggle
+          label="Point labels"
+          hint="Names and elevations, on their own layers"
+          value={dxfOptions.hasLabels}
+          onChange={(hasLabels) => setDxfOptions({ ...dxfOptions, hasLabels })}
+        />
+      )}
+      {format.id === 'dxf' && hasSurface && (
+        <Toggle
+          label="Surface triangles"
+          hint="3D faces as well as contours"
+          value={dxfOptions.hasFaces}
+          onChange={(hasFaces) => setDxfOptions({ ...dxfOptions, hasFaces })}
+        />
+      )}
+    </Sheet>
+  );
+}

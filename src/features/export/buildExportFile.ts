@@ -1,0 +1,99 @@
+import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
+import { runJob, type JobOptions } from '@/domain/job';
+import { createSuccess, requireValue, type Outcome } from '@/domain/outcome';
+import { createCalculationPdf, createProjectPdf, type PdfRequest } from '@/features/pdf/pdfFiles';
+import type { FigureSource } from '@/formats/export/collectContents';
+import type { DxfOptions } from '@/formats/export/exportRequest';
+import { writeExport } from '@/formats/export/writeExport';
+import { buildFileName } from '@/formats/fileName';
+import type { SurveyPoint } from '@/model/point';
+import type { OutputFile } from '@/services/device';
+import type { Store } from '@/storage/store';
+
+import type { ExportFormat } from './exportFormats';
+import type { ExportItem, ExportScope } from './exportItems';
+
+export interface FileRequest extends Omit<PdfRequest, 'jobOptions'> {
+  store: Store;
+  scope: ExportScope;
+  format: ExportFormat;
+  /** The included items. */
+  items: readonly ExportItem[];
+  dxfOptions: DxfOptions;
+}
+
+function listIncludedPoints({ items, scope }: FileRequest): readonly SurveyPoint[] {
+  return items.some(({ kind }) => kind === 'points') ? scope.points : [];
+}
+
+async function buildPdf(request: FileRequest, jobOptions: JobOptions): Promise<OutputFile> {
+  const { store, scope, items, project } = request;
+  if (scope.calculation) return createCalculationPdf(scope.calculation, { ...request, jobOptions });
+  const calculations = await Promise.all(
+    scope.summaries
+      .filter(({ id }) => items.some((item) => item.id === id))
+      .sort((first, second) => first.createdAt - second.createdAt)
+      .map(async ({ id, status }) => ({
+        ...requireValue(await store.getCalculation(id), `Calculation ${id}`),
+        status,
+      })),
+  );
+  const notes = items.some(({ kind }) => kind === 'notes') ? await store.listNotes(project.id) : [];
+  const points = listIncludedPoints(request);
+  return createProjectPdf({ calculations, points, notes }, { ...request, jobOptions });
+}
+
+async function loadSource(
+  { title, calculation, dataset }: ExportItem,
+  store: Store,
+): Promise<FigureSource> {
+  return {
+    name: title,
+    report: calculation?.result?.report ?? null,
+    dataset: dataset
+      ? requireValue(await store.getDataset(dataset.id), `Dataset ${dataset.id}`)
+      : null,
+    time: calculation?.updatedAt ?? Date.now(),
+  };
+}
+
+function getFileType({ format, scope: { calculation } }: FileRequest): string {
+  if (!calculation) return format.fileType;
+  return format.contentKind === 'points'
+    ? `${calculation.type}-${format.fileType}`
+    : calculation.type;
+}
+
+/** The outcome's warnings say what the format could not hold. */
+export async function buildExportFile(
+  request: FileRequest,
+  jobOptions: JobOptions,
+): Promise<Outcome<OutputFile>> {
+  const { store, scope, format, items, project, dxfOptions } = request;
+  if (format.id === 'pdf') return createSuccess(await buildPdf(request, jobOptions));
+  const loadSources = (kind: ExportItem['kind']): Promise<FigureSource[]> =>
+    Promise.all(items.filter((item) => item.kind === kind).map((item) => loadSource(item, store)));
+  const [grid, sources, [outputSource = null]] = await Promise.all([
+    loadProjectGrid(project.georeference),
+    loadSources('figure'),
+    loadSources('outputs'),
+  ]);
+  const reports = new Map(
+    scope.currentCalculations.flatMap(({ id, result }) => (result ? [[id, result.report]] : [])),
+  );
+  const time = Date.now();
+  const selection = { points: listIncludedPoints(request), sources, outputSource, reports };
+  const outcome = await runJob(
+    writeExport(format.id, selection, { project, grid, dxfOptions, time }),
+    jobOptions,
+  );
+  if (!outcome.ok) return outcome;
+  const { extension, mimeType } = format;
+  const name = buildFileName({
+    projectName: project.name,
+    type: getFileType(request),
+    time,
+    extension,
+  });
+  return createSuccess({ name, mimeType, content: outcome.value }, outcome.warnings);
+}

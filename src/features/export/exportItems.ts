@@ -1,0 +1,107 @@
+import { findCalculator } from '@/calculators/registry';
+import type { Calculation, CalculationSummary } from '@/model/calculation';
+import type { DatasetKind, DatasetSummary } from '@/model/dataset';
+import type { SurveyPoint } from '@/model/point';
+import { formatCount } from '@/quantities/formatText';
+import { listFigureShapes } from '@/reports/planFigure';
+
+import type { ExportFormat } from './exportFormats';
+
+/** What the Export screen was opened for, with the project data that it needs. */
+export interface ExportScope {
+  /** All of the project's points, or the selected ones. */
+  points: readonly SurveyPoint[];
+  isSelection: boolean;
+  /** Set when one calculation is exported. */
+  calculation: Calculation | null;
+  /** Computed, and not stale. */
+  currentCalculations: readonly Calculation[];
+  /** Every calculation. A derived staleness is included in `status`. */
+  summaries: readonly CalculationSummary[];
+  datasets: readonly DatasetSummary[];
+  noteCount: number;
+}
+
+/** One row of contents that the user can include or leave out. */
+export interface ExportItem {
+  id: string;
+  kind: 'points' | 'outputs' | 'figure' | 'calculation' | 'notes';
+  title: string;
+  detail: string;
+  calculation?: Calculation;
+  dataset?: DatasetSummary;
+}
+
+const DATASET_DETAILS: Record<DatasetKind, string> = {
+  linework: 'Linework',
+  alignment: 'Alignment',
+  surface: 'Surface',
+};
+
+function getToolLabel({ type }: CalculationSummary): string {
+  return findCalculator(type)?.label ?? type;
+}
+
+export function getCalculationName(calculation: CalculationSummary): string {
+  return calculation.title.trim() || getToolLabel(calculation);
+}
+
+function listPointItems({ points, isSelection, calculation }: ExportScope): ExportItem[] {
+  if (calculation) {
+    const detail = 'As computed, whether stored or not';
+    return calculation.result?.report.points.length
+      ? [{ id: 'outputs', kind: 'outputs', title: 'Computed points', detail, calculation }]
+      : [];
+  }
+  const title = isSelection ? 'Selected points' : 'All points';
+  const detail = formatCount(points.length, 'point');
+  return points.length > 0 ? [{ id: 'points', kind: 'points', title, detail }] : [];
+}
+
+/** A calculation's dataset is exported only with that calculation, and so never while it is stale. */
+function listFigureItems(scope: ExportScope): ExportItem[] {
+  const { datasets, summaries } = scope;
+  const calculations = scope.calculation ? [scope.calculation] : scope.currentCalculations;
+  const computedItems = calculations.flatMap((calculation): ExportItem[] => {
+    const { id, result } = calculation;
+    const dataset = datasets.find(({ calculationId }) => calculationId === id);
+    if (!dataset && !(result && listFigureShapes(result.report).length > 0)) return [];
+    const [title, detail] = [getCalculationName(calculation), getToolLabel(calculation)];
+    return [{ id, kind: 'figure', title, detail, calculation, dataset }];
+  });
+  if (scope.calculation) return computedItems;
+  const importedItems = datasets
+    .filter(({ calculationId }) => !summaries.some(({ id }) => id === calculationId))
+    .map((dataset): ExportItem => {
+      const { id, name, kind } = dataset;
+      return { id, kind: 'figure', title: name, detail: DATASET_DETAILS[kind], dataset };
+    });
+  return [...computedItems, ...importedItems];
+}
+
+function listRecordItems(scope: ExportScope): ExportItem[] {
+  const { calculation, summaries, noteCount } = scope;
+  const calculationItems = (calculation ? [calculation] : summaries).map((summary): ExportItem => {
+    const { id, status } = summary;
+    const detail = {
+      computed: `${getToolLabel(summary)} computation sheet`,
+      stale: 'Stale: listed without a result',
+      draft: 'Draft: listed without a result',
+    }[status];
+    return { id, kind: 'calculation', title: getCalculationName(summary), detail };
+  });
+  if (calculation) return calculationItems;
+  const notes: ExportItem = {
+    id: 'notes',
+    kind: 'notes',
+    title: 'Field notes',
+    detail: formatCount(noteCount, 'note'),
+  };
+  return [...listPointItems(scope), ...(noteCount > 0 ? [notes] : []), ...calculationItems];
+}
+
+/** What `format` can hold of `scope`. */
+export function listExportItems(scope: ExportScope, { contentKind }: ExportFormat): ExportItem[] {
+  if (contentKind === 'records') return listRecordItems(scope);
+  return [...listPointItems(scope), ...(contentKind === 'geometry' ? listFigureItems(scope) : [])];
+}

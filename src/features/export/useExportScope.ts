@@ -1,0 +1,53 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useMemo } from 'react';
+
+import {
+  buildDependencyGraph,
+  findStaleness,
+  type Staleness,
+} from '@/calculators/propagation/dependencyGraph';
+import { useCalculations } from '@/features/data';
+import { listSelectedPoints, useSelectionStore } from '@/features/points/selection';
+import { useCurrentProject } from '@/features/projects/currentProject';
+import { useProjectState } from '@/features/updates/useStaleness';
+import type { CalculationSummary } from '@/model/calculation';
+
+import type { ExportScope } from './exportItems';
+
+export interface LoadedScope {
+  scope: ExportScope;
+  staleness: Staleness;
+  /** The route names a calculation that is missing, a draft or stale. */
+  isCalculationUnavailable: boolean;
+}
+
+/** Null until staleness is known, so that a stale result is never offered. */
+export function useExportScope(): LoadedScope | null {
+  const { points, calculationId } = useLocalSearchParams<{
+    points?: string;
+    calculationId?: string;
+  }>();
+  const { id: projectId, noteCount } = useCurrentProject();
+  const selection = useSelectionStore((store) => store.selection);
+  const summaries = useCalculations(projectId).data;
+  const state = useProjectState();
+  const isSelection = points === 'selection';
+  return useMemo(() => {
+    if (!state || !summaries) return null;
+    const staleness = findStaleness(buildDependencyGraph(state));
+    const currentCalculations = state.calculations.filter(({ id }) => !staleness.staleIds.has(id));
+    const calculation = currentCalculations.find(({ id }) => id === calculationId) ?? null;
+    const scope: ExportScope = {
+      points: isSelection ? listSelectedPoints(selection, state.points) : state.points.all,
+      isSelection,
+      calculation,
+      currentCalculations,
+      summaries: summaries.map((summary): CalculationSummary =>
+        staleness.staleIds.has(summary.id) ? { ...summary, status: 'stale' } : summary,
+      ),
+      datasets: state.datasets,
+      noteCount,
+    };
+    return { scope, staleness, isCalculationUnavailable: Boolean(calculationId) && !calculation };
+  }, [state, summaries, selection, isSelection, calculationId, noteCount]);
+}

@@ -1,0 +1,45 @@
+import { useEffect, useState } from 'react';
+
+import { createFailure, type Outcome } from '@/domain/outcome';
+import type { OutputFile } from '@/services/device';
+
+import { buildExportFile, type FileRequest } from './buildExportFile';
+
+export interface PreparedFile {
+  /** While `isPreparing`, this is the outcome of the previous request, or null. */
+  outcome: Outcome<OutputFile> | null;
+  isPreparing: boolean;
+  /** From 0 to 1. Null until the work has taken more than one slice. */
+  progress: number | null;
+}
+
+const NO_CONTENTS = createFailure('noContents', [], 'Tick at least one item to export');
+const BUILD_FAILURE = createFailure(
+  'buildFailed',
+  [],
+  'Export failed. Try again, or leave some items out.',
+);
+
+/** Builds the file ahead of sharing, so that the user first sees what it lacks. A change cancels it. */
+export function usePreparedFile(request: FileRequest): PreparedFile {
+  const [result, setResult] = useState<{
+    request: FileRequest;
+    outcome: Outcome<OutputFile>;
+  } | null>(null);
+  const [progress, setProgress] = useState<number | null>(null);
+  useEffect(() => {
+    const controller = new AbortController();
+    const { signal } = controller;
+    const build =
+      request.items.length === 0
+        ? Promise.resolve(NO_CONTENTS)
+        : buildExportFile(request, { signal, onProgress: setProgress }).catch(() => BUILD_FAILURE);
+    void build.then((outcome) => {
+      if (signal.aborted) return;
+      setResult({ request, outcome });
+      setProgress(null);
+    });
+    return () => controller.abort();
+  }, [request]);
+  return { outcome: result?.outcome ?? null, isPreparing: result?.request !== request, progress };
+}

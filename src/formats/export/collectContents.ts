@@ -1,0 +1,129 @@
+import type { PlanePoint } from '@/domain/geometry/plane';
+import type { Job } from '@/domain/job';
+import type { Dataset } from '@/model/dataset';
+import { createPoint, isPlotted, type SurveyPoint } from '@/model/point';
+import type { Units } from '@/quantities/units';
+import { formatAsciiText } from '@/reports/csv/asciiText';
+import { isContourRole } from '@/reports/drawing/styles';
+import { listFigureShapes } from '@/reports/planFigure';
+import type { OutputPoint, Report } from '@/reports/report';
+
+import type { ExportContents, ExportFigure, ExportLine, ExportPoint } from './exportRequest';
+import { createNameRegistry } from './nameRegistry';
+import { mapInSlices } from './slices';
+
+/** A current result with the dataset that it produces, or an imported dataset. */
+export interface FigureSource {
+  name: string;
+  report: Report | null;
+  dataset: Dataset | null;
+  /** When the result was computed, in milliseconds since the Unix epoch. */
+  time: number;
+}
+
+export interface ContentsSelection {
+  points: readonly SurveyPoint[];
+  sources: readonly FigureSource[];
+  /** Its output points are exported like stored points. */
+  outputSource: FigureSource | null;
+  /** By calculation id, for the warnings of the stored points that follow them. */
+  reports: ReadonlyMap<string, Report>;
+  units: Units;
+}
+
+type Station = Omit<OutputPoint, 'key'>;
+
+/** Equal for positions that round to the same 0.1 mm. */
+function getPositionKey({ e, n }: PlanePoint): string {
+  return `${Math.round(e * 1e4)} ${Math.round(n * 1e4)}`;
+}
+
+function listWarnings(report: Report | null, units: Units): string[] {
+  if (!report) return [];
+  return [
+    ...report.checks.flatMap(({ label, isPassed, detail }) =>
+      isPassed ? [] : `${formatAsciiText(label, units)} FAILS: ${formatAsciiText(detail, units)}`,
+    ),
+    ...report.warnings.map(({ message }) => formatAsciiText(message, units)),
+  ];
+}
+
+/** A loop lists its start twice, so a station that repeats a name and a position is dropped. */
+function convertStations(stations: Station[], source: FigureSource, units: Units): ExportPoint[] {
+  const warnings = listWarnings(source.report, units);
+  const reserveName = createNameRegistry();
+  const distinct = new Map<string, Station>();
+  for (const station of stations) {
+    const key = `${getPositionKey(station)} ${station.name}`;
+    if (!distinct.has(key)) distinct.set(key, station);
+  }
+  return [...distinct].map(([id, station]) => {
+    const identity = { id, projectId: '', name: reserveName(station.name), createdAt: source.time };
+    return { ...createPoint({ ...station, ...identity, source: 'computed' }), warnings };
+  });
+}
+
+function listStations({ name, report }: FigureSource, units: Units): Station[] {
+  if (!report) return [];
+  const outputs = new Map(report.points.map((point) => [getPositionKey(point), point]));
+  return listFigureShapes(report)
+    .filter((shape) => shape.type === 'marker')
+    .map(
+      ({ e, n, label }, index) =>
+        outputs.get(getPositionKey({ e, n })) ?? {
+          name: formatAsciiText(label ?? '', units) || `${name}-${index + 1}`,
+          code: null,
+          e,
+          n,
+          z: null,
+        },
+    );
+}
+
+/** A sketch simplifies its dataset, contours and colour map, so those paths are not exported. */
+function listLines({ name, report, dataset }: FigureSource): readonly ExportLine[] {
+  if (dataset) return dataset.kind === 'linework' ? dataset.content.lines : [];
+  const reserveName = createNameRegistry();
+  return (report ? listFigureShapes(report) : []).flatMap((shape) => {
+    if (shape.type !== 'path' || shape.isBorderless || isContourRole(shape.role)) return [];
+    const { role, vertices, isClosed } = shape;
+    const layer = role === 'result' ? name : `${name}-${role.toUpperCase()}`;
+    return { name: reserveName(layer), layer, vertices, isClosed };
+  });
+}
+
+export function* collectContents(selection: ContentsSelection): Job<ExportContents> {
+  const { sources, outputSource, reports, units } = selection;
+  const warningsById = new Map(
+    [...reports].map(([id, report]) => [id, listWarnings(report, units)]),
+  );
+  const outputs = outputSource?.report
+    ? convertStations(outputSource.report.points, outputSource, units)
+    : [];
+  const exportedPositions = new Set<string>();
+  const hasStations = sources.some(({ report }) => report);
+  const points = yield* mapInSlices([...selection.points, ...outputs], (point): ExportPoint => {
+    if (hasStations && isPlotted(point)) exportedPositions.add(getPositionKey(point));
+    const { positionOrigin, levelOrigin } = point;
+    if (!positionOrigin && !levelOrigin) return point;
+    const originIds = new Set([positionOrigin?.calculationId, levelOrigin?.calculationId]);
+    return { ...point, warnings: [...originIds].flatMap((id) => warningsById.get(id ?? '') ?? []) };
+  });
+  const reserveName = createNameRegistry();
+  const figures = sources.map((original): ExportFigure => {
+    const source = { ...original, name: reserveName(original.name) };
+    const { name, report, dataset } = source;
+    const stations = listStations(source, units).filter(
+      (station) => !exportedPositions.has(getPositionKey(station)),
+    );
+    return {
+      name,
+      warnings: listWarnings(report, units),
+      lines: listLines(source).filter(({ vertices }) => vertices.length > 1),
+      stations: convertStations(stations, source, units),
+      alignment: dataset?.kind === 'alignment' ? dataset.content : null,
+      surface: dataset?.kind === 'surface' ? dataset.content : null,
+    };
+  });
+  return { points, figures };
+}

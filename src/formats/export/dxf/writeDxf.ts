@@ -1,0 +1,133 @@
+import { getElementType } from '@/domain/alignment/alignment';
+import { computeBounds, type Bounds, type PlanePoint } from '@/domain/geometry/plane';
+import { scaleProgress } from '@/domain/job';
+import type { Warning } from '@/domain/outcome';
+import { roundUpStep } from '@/domain/surface/contourInterval';
+import { isPlotted } from '@/model/point';
+import { METRES_PER_UNIT } from '@/quantities/units';
+
+import { describeCoordinateSystem, LENGTH_UNIT_NAMES } from '../../referenceNames';
+import type { ExportFigure, ExportJob, ExportRequest } from '../exportRequest';
+import { hasArcs, hasPartialElevations, listPlanLines } from '../figureLines';
+import { createGridOutcome, describeLimitation, describeProfiles } from '../limitations';
+import { mapWithJobs } from '../slices';
+import { drawFigure, drawPoints, isSloping } from './drawEntities';
+import { DxfDrawing } from './DxfDrawing';
+import { sanitizeLayerName } from './dxfText';
+
+/** In metres: 2 mm on paper at 1:25 and at 1:1000. */
+const MIN_TEXT_HEIGHT = 0.05;
+const MAX_TEXT_HEIGHT = 2;
+const NOTE_LINE_SPACING = 1.7;
+const NOTE_LINE_PATTERN = /\S.{0,99}(?=\s|$)|\S{100}/gsu;
+const RED = 1;
+const WHITE = 7;
+const EMPTY_BOUNDS: Bounds = { minE: 0, minN: 0, maxE: 0, maxN: 0 };
+
+function listCorners(bounds: Bounds | null): PlanePoint[] {
+  if (!bounds) return [];
+  return [
+    { e: bounds.minE, n: bounds.minN },
+    { e: bounds.maxE, n: bounds.maxN },
+  ];
+}
+
+function computeFigureBounds(figure: ExportFigure): Bounds | null {
+  const coordinates = figure.surface?.coordinates ?? [];
+  const positions: PlanePoint[] = [
+    ...figure.stations.filter(isPlotted),
+    ...listPlanLines(figure).flatMap(({ vertices }) => listCorners(computeBounds(vertices))),
+  ];
+  for (let index = 0; index < coordinates.length; index += 3) {
+    positions.push({ e: coordinates[index], n: coordinates[index + 1] });
+  }
+  return computeBounds(positions);
+}
+
+/** Sized for the largest part, since parts on assumed coordinates can be far from the rest. */
+function chooseTextHeight(parts: (Bounds | null)[], { points, project }: ExportRequest): number {
+  const size = parts.reduce(
+    (largest, part) =>
+      part ? Math.max(largest, part.maxE - part.minE, part.maxN - part.minN) : largest,
+    0,
+  );
+  // Evenly spread points are then about 15 text heights apart.
+  const height = size / Math.max(120, 15 * Math.sqrt(points.length));
+  return roundUpStep(
+    Math.min(Math.max(height, MIN_TEXT_HEIGHT), MAX_TEXT_HEIGHT),
+    METRES_PER_UNIT[project.units.lengthUnit],
+  );
+}
+
+function listLimitations({ points, figures }: ExportRequest): Warning[] {
+  const drawnPoints = [...points.filter(isPlotted), ...figures.flatMap(({ stations }) => stations)];
+  const codes = [...new Set(drawnPoints.flatMap(({ code }) => code ?? []))];
+  return [
+    ...describeLimitation(
+      'noElevation',
+      'No elevation, so drawn at Z = 0 with no elevation label',
+      drawnPoints.filter(({ z }) => z === null),
+    ),
+    ...describeLimitation(
+      'layerName',
+      'Layer names differ from the codes that CAD does not allow',
+      codes.filter((code) => sanitizeLayerName(code) !== code).map((name) => ({ name })),
+    ),
+    ...describeLimitation(
+      'partialElevations',
+      'Lines that lack some elevations are drawn at Z = 0 in',
+      figures.filter(({ lines }) => lines.some(hasPartialElevations)),
+    ),
+    ...describeLimitation(
+      'slopingArcs',
+      'Sloping arcs are drawn twice, as true arcs at Z = 0 and as chords on a -3D layer, in',
+      figures.filter(({ lines }) => lines.some((line) => hasArcs(line) && isSloping(line))),
+    ),
+    ...describeLimitation(
+      'clothoids',
+      'Transitions are drawn as arcs, within 0.5 mm, in',
+      figures.filter(({ alignment }) =>
+        alignment?.elements.some((element) => getElementType(element) === 'clothoid'),
+      ),
+    ),
+    ...describeProfiles(figures),
+  ];
+}
+
+/** An AutoCAD 2007 drawing, whose text is UTF-8, in the project's grid and unit. */
+export function* writeDxf(request: ExportRequest): ExportJob {
+  const { points, figures, project, grid } = request;
+  const { lengthUnit } = project.units;
+  const figureBounds = figures.map(computeFigureBounds);
+  const parts = [computeBounds(points.filter(isPlotted)), ...figureBounds];
+  const firstBounds = parts.find((part) => part) ?? EMPTY_BOUNDS;
+  const drawing = new DxfDrawing(lengthUnit, chooseTextHeight(parts, request));
+
+  const pointShare = figures.length > 0 ? 0.4 : 1;
+  yield* scaleProgress(drawPoints(drawing, points, 'POINTS', request), 0, pointShare);
+  const figureJob = mapWithJobs(figures, (figure) => drawFigure(drawing, figure, request));
+  yield* scaleProgress(figureJob, pointShare, 1);
+
+  // The count continues across figures, so that the notes of coincident figures do not overlap.
+  let lineCount = 2;
+  const drawNote = (layer: string, { minE, minN }: Bounds, text: string): void => {
+    for (const line of text.match(NOTE_LINE_PATTERN) ?? []) {
+      const n = minN - ++lineCount * NOTE_LINE_SPACING * drawing.textHeight;
+      drawing.addText(layer, { e: minE, n }, line);
+    }
+  };
+  drawNote(
+    drawing.getLayer('NOTES', '', WHITE),
+    firstBounds,
+    `${project.name}. Coordinate system: ${describeCoordinateSystem(grid)}. ${LENGTH_UNIT_NAMES[lengthUnit]}.`,
+  );
+  figures.forEach(({ name, warnings }, index) => {
+    for (const warning of warnings) {
+      const layer = drawing.getLayer('WARNINGS', '', RED);
+      drawNote(layer, figureBounds[index] ?? firstBounds, `${name}: ${warning}`);
+    }
+  });
+
+  const text = drawing.serialize(computeBounds(parts.flatMap(listCorners)) ?? EMPTY_BOUNDS);
+  return createGridOutcome(request, text, listLimitations(request));
+}

@@ -1,0 +1,54 @@
+import type { Alignment } from '@/domain/alignment/alignment';
+import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
+import type { Polyline } from '@/domain/geometry/polyline';
+import type { Job } from '@/domain/job';
+import type { Outcome } from '@/domain/outcome';
+import type { Surface } from '@/model/datasets/surface';
+import type { SurveyPoint } from '@/model/point';
+import type { Project } from '@/model/project';
+
+export interface ExportPoint extends SurveyPoint {
+  /** Those of the calculations that the point follows. */
+  warnings?: string[];
+}
+
+export interface ExportLine extends Polyline {
+  name: string;
+  layer: string;
+}
+
+/** The geometry of one calculation or imported dataset, in project coordinates. */
+export interface ExportFigure {
+  name: string;
+  /** Warnings and failed checks. Every format that holds the figure also holds these. */
+  warnings: string[];
+  lines: readonly ExportLine[];
+  /** Marked positions that are not among the exported points. */
+  stations: readonly ExportPoint[];
+  alignment: Alignment | null;
+  surface: Surface | null;
+}
+
+export interface ExportContents {
+  points: readonly ExportPoint[];
+  figures: readonly ExportFigure[];
+}
+
+export interface DxfOptions {
+  hasLabels: boolean;
+  hasFaces: boolean;
+}
+
+export interface ExportRequest extends ExportContents {
+  project: Pick<Project, 'name' | 'units' | 'georeference'>;
+  grid: ProjectGrid;
+  dxfOptions: DxfOptions;
+  /** Milliseconds since the Unix epoch. */
+  time: number;
+}
+
+/**
+ * Gives the file's text. The warnings say what the format could not hold, and are shown before the
+ * file is shared. It fails when the file would be empty.
+ */
+export type ExportJob = Job<Outcome<string>>;

@@ -1,0 +1,30 @@
+import type { Job } from '@/domain/job';
+
+import type { ExportRequest } from '../exportRequest';
+import { mapInSlices, mapWithJobs } from '../slices';
+import type { FeatureGroup, MapFeature } from './locateFeatures';
+import type { MapFormat } from './writeMapFile';
+
+function serializeFeature(
+  { geometryType, positions, ...properties }: MapFeature,
+  figureName: string | undefined,
+): string {
+  const path = positions.map((position) => position.map(Number));
+  const coordinates = { Point: path[0], LineString: path, Polygon: [path] }[geometryType];
+  return JSON.stringify({
+    type: 'Feature',
+    properties: { ...properties, figure: figureName },
+    geometry: { type: geometryType, coordinates },
+  });
+}
+
+/** RFC 7946, with one feature on each line. */
+function* serializeGeoJson(groups: FeatureGroup[], { project }: ExportRequest): Job<string> {
+  const lines = yield* mapWithJobs(groups, ({ figure, features }) =>
+    mapInSlices(features, (feature) => serializeFeature(feature, figure?.name)),
+  );
+  const name = JSON.stringify(project.name);
+  return `{"type":"FeatureCollection","name":${name},"features":[\n${lines.flat().join(',\n')}\n]}\n`;
+}
+
+export const GEOJSON_FORMAT: MapFormat = { isXml: false, serialize: serializeGeoJson };

@@ -1,0 +1,51 @@
+import { scaleProgress, type Job } from '@/domain/job';
+
+import type { ExportRequest } from '../exportRequest';
+import { mapInSlices, mapWithJobs } from '../slices';
+import { createElement, createOptionalElement, writeXml, type XmlNode } from '../writeXml';
+import type { FeatureGroup, MapFeature } from './locateFeatures';
+import type { MapFormat } from './writeMapFile';
+
+const ROOT_ATTRIBUTES = {
+  xmlns: 'http://www.topografix.com/GPX/1/1',
+  version: '1.1',
+  creator: 'Field Surveying Calculator',
+};
+
+function buildWaypoint({ positions, name, code, timestamp, warnings }: MapFeature): XmlNode {
+  const [[lon, lat, elevation]] = positions;
+  return createElement('wpt', { lat, lon }, [
+    ...createOptionalElement('ele', elevation),
+    ...createOptionalElement('time', timestamp),
+    ...createOptionalElement('name', name),
+    ...createOptionalElement('cmt', warnings),
+    ...createOptionalElement('desc', code),
+  ]);
+}
+
+function* buildTrack({ positions, name, layer, warnings }: MapFeature): Job<XmlNode> {
+  const trackPoints = yield* mapInSlices(positions, ([lon, lat, elevation]) =>
+    createElement('trkpt', { lat, lon }, createOptionalElement('ele', elevation)),
+  );
+  return createElement('trk', {}, [
+    ...createOptionalElement('name', name),
+    ...createOptionalElement('cmt', warnings),
+    ...createOptionalElement('type', layer),
+    createElement('trkseg', {}, trackPoints),
+  ]);
+}
+
+/** GPX 1.1: points are waypoints, and lines are tracks. */
+function* serializeGpx(groups: FeatureGroup[], { project }: ExportRequest): Job<string> {
+  const features = groups.flatMap((group) => group.features);
+  const points = features.filter(({ geometryType }) => geometryType === 'Point');
+  const lines = features.filter(({ geometryType }) => geometryType !== 'Point');
+  const root = createElement('gpx', ROOT_ATTRIBUTES, [
+    createElement('metadata', {}, [createElement('name', {}, project.name)]),
+    ...(yield* scaleProgress(mapInSlices(points, buildWaypoint), 0, 0.2)),
+    ...(yield* scaleProgress(mapWithJobs(lines, buildTrack), 0.2, 0.3)),
+  ]);
+  return yield* scaleProgress(writeXml(root), 0.3, 1);
+}
+
+export const GPX_FORMAT: MapFormat = { isXml: true, serialize: serializeGpx };

@@ -1,0 +1,72 @@
+import { escapeText } from 'entities/escape';
+
+import { scaleProgress, type Job } from '@/domain/job';
+
+import type { ExportRequest } from '../exportRequest';
+import { mapInSlices, mapWithJobs } from '../slices';
+import { createElement, createOptionalElement, writeXml, type XmlNode } from '../writeXml';
+import type { FeatureGroup, MapFeature } from './locateFeatures';
+import type { MapFormat } from './writeMapFile';
+
+/** Yellow shows on aerial imagery. KML colours are `aabbggrr`. */
+const LINE_STYLE = createElement('Style', { id: 'line' }, [
+  createElement('LineStyle', {}, [
+    createElement('color', {}, 'ff00ffff'),
+    createElement('width', {}, '2'),
+  ]),
+  createElement('PolyStyle', {}, [createElement('color', {}, '3300ffff')]),
+]);
+
+/** The default altitude mode drapes the geometry, so a low GPS height cannot hide it underground. */
+function buildGeometry({ geometryType, positions }: MapFeature): XmlNode {
+  const coordinates = createElement(
+    'coordinates',
+    {},
+    positions.map((position) => position.join(',')).join(' '),
+  );
+  if (geometryType === 'Point') return createElement('Point', {}, [coordinates]);
+  const path =
+    geometryType === 'Polygon'
+      ? createElement('outerBoundaryIs', {}, [createElement('LinearRing', {}, [coordinates])])
+      : coordinates;
+  return createElement(geometryType, {}, [createElement('tessellate', {}, '1'), path]);
+}
+
+function buildPlacemark(feature: MapFeature): XmlNode {
+  const { name, warnings, geometryType } = feature;
+  const data = (['code', 'layer'] as const).flatMap((key) =>
+    feature[key]
+      ? createElement('Data', { name: key }, [createElement('value', {}, feature[key])])
+      : [],
+  );
+  return createElement('Placemark', {}, [
+    ...createOptionalElement('name', name),
+    // Viewers render a description as HTML, and a warning can quote a point's name.
+    ...createOptionalElement('description', warnings && escapeText(warnings)),
+    ...createOptionalElement('styleUrl', geometryType === 'Point' ? undefined : '#line'),
+    ...(data.length > 0 ? [createElement('ExtendedData', {}, data)] : []),
+    buildGeometry(feature),
+  ]);
+}
+
+function* buildFolder({ figure, features }: FeatureGroup): Job<XmlNode> {
+  return createElement('Folder', {}, [
+    createElement('name', {}, figure?.name ?? 'Points'),
+    ...(yield* mapInSlices(features, buildPlacemark)),
+  ]);
+}
+
+/** KML 2.2, with a folder for the points and one for each figure. */
+function* serializeKml(groups: FeatureGroup[], { project }: ExportRequest): Job<string> {
+  const folders = yield* scaleProgress(mapWithJobs(groups, buildFolder), 0, 0.3);
+  const root = createElement('kml', { xmlns: 'http://www.opengis.net/kml/2.2' }, [
+    createElement('Document', {}, [
+      createElement('name', {}, project.name),
+      LINE_STYLE,
+      ...folders,
+    ]),
+  ]);
+  return yield* scaleProgress(writeXml(root), 0.3, 1);
+}
+
+export const KML_FORMAT: MapFormat = { isXml: true, serialize: serializeKml };

@@ -1,0 +1,76 @@
+import { scaleProgress, type Job } from '@/domain/job';
+import { createFailure, createSuccess, type Warning } from '@/domain/outcome';
+
+import type { ExportJob, ExportRequest } from '../exportRequest';
+import { hasArcs, hasPartialElevations, listPlanLines } from '../figureLines';
+import { describeControlCharacters, describeLimitation, describeProfiles } from '../limitations';
+import { locateFeatures, type FeatureGroup } from './locateFeatures';
+
+export interface MapFormat {
+  isXml: boolean;
+  serialize(groups: FeatureGroup[], request: ExportRequest): Job<string>;
+}
+
+function describeDatum({ project }: ExportRequest): Warning[] {
+  const { system } = project.georeference;
+  if (system.kind !== 'projected' || !system.isReceiverOnDatum) return [];
+  const message = `Latitudes and longitudes are on the datum of ${system.name}, as the receiver gives them. Other software will take them as WGS 84.`;
+  return [{ code: 'notWgs84', message }];
+}
+
+function listLimitations([pointGroup, ...figureGroups]: FeatureGroup[]): Warning[] {
+  const figures = figureGroups.flatMap(({ figure, features }) =>
+    figure && features.length > 0 ? figure : [],
+  );
+  const omittedFigures = figureGroups.flatMap(({ figure, features, omitted }) =>
+    figure && omitted.length > 0
+      ? { name: features.length > 0 ? `part of ${figure.name}` : figure.name }
+      : [],
+  );
+  return [
+    ...describeLimitation(
+      'noLatitude',
+      'Left out, because local or assumed coordinates have no latitude and longitude',
+      [...omittedFigures, ...pointGroup.omitted],
+    ),
+    ...describeLimitation(
+      'noElevation',
+      'No elevation. Written in 2D, which some software reads as 0',
+      pointGroup.features.filter(({ positions }) => positions[0].length < 3),
+    ),
+    ...describeLimitation(
+      'partialElevations',
+      'Lines that lack some elevations are written in 2D in',
+      figures.filter(({ lines }) => lines.some(hasPartialElevations)),
+    ),
+    ...describeLimitation(
+      'arcs',
+      'Curves become short chords, within 1 mm, in',
+      figures.filter((figure) => listPlanLines(figure).some(hasArcs)),
+    ),
+    ...describeLimitation(
+      'contoursOnly',
+      'Contours only. Use DXF or LandXML for the triangles of',
+      figures.filter(({ surface }) => surface),
+    ),
+    ...describeProfiles(figures),
+  ];
+}
+
+/** A file of latitudes and longitudes, with the project's elevations in metres. */
+export function* writeMapFile(request: ExportRequest, format: MapFormat): ExportJob {
+  const groups = yield* scaleProgress(locateFeatures(request), 0, 0.5);
+  const filledGroups = groups.filter(({ features }) => features.length > 0);
+  if (filledGroups.length === 0) {
+    return createFailure(
+      'noLatitude',
+      [],
+      'Nothing here has a latitude and longitude. Set the coordinate system or calibrate the site, or export DXF.',
+    );
+  }
+  return createSuccess(yield* scaleProgress(format.serialize(filledGroups, request), 0.5, 1), [
+    ...listLimitations(groups),
+    ...describeDatum(request),
+    ...(format.isXml ? describeControlCharacters(request) : []),
+  ]);
+}

@@ -1,0 +1,63 @@
+import { createFailure, createSuccess, type Outcome, type Warning } from '@/domain/outcome';
+import { isPlotted } from '@/model/point';
+import { formatNameList } from '@/quantities/formatText';
+
+import type { ExportContents, ExportFigure, ExportPoint } from './exportRequest';
+import { NON_XML_PATTERN } from './writeXml';
+
+/** One warning that ends with the names of `subjects`, or none when there are no subjects. */
+export function describeLimitation(
+  code: string,
+  text: string,
+  subjects: readonly { name: string }[],
+): Warning[] {
+  if (subjects.length === 0) return [];
+  return [{ code, message: `${text}: ${formatNameList(subjects.map(({ name }) => name))}` }];
+}
+
+export function describeUnplottedPoints(points: readonly ExportPoint[]): Warning[] {
+  const unplotted = points.filter((point) => !isPlotted(point));
+  return describeLimitation('noGridPosition', 'Left out, with no easting and northing', unplotted);
+}
+
+export function describeProfiles(figures: readonly ExportFigure[]): Warning[] {
+  return describeLimitation(
+    'planOnly',
+    'Centreline in plan only. Use LandXML for the levels of',
+    figures.filter(({ alignment }) => alignment && alignment.profile.length > 0),
+  );
+}
+
+export function listPointsWithText(points: readonly ExportPoint[], pattern: RegExp): ExportPoint[] {
+  return points.filter(
+    ({ name, code }) => name.search(pattern) >= 0 || (code ?? '').search(pattern) >= 0,
+  );
+}
+
+export function describeControlCharacters({ points, figures }: ExportContents): Warning[] {
+  return describeLimitation('controlCharacters', 'Unprintable characters become spaces in', [
+    ...listPointsWithText(points, NON_XML_PATTERN),
+    ...figures.filter(({ name }) => name.search(NON_XML_PATTERN) >= 0),
+  ]);
+}
+
+/** Undefined when there are none, so that the attribute or property is omitted. */
+export function joinWarnings({ warnings }: { warnings?: string[] }): string | undefined {
+  return warnings?.join(' | ') || undefined;
+}
+
+/** The outcome of a format that holds grid coordinates. */
+export function createGridOutcome(
+  { points, figures }: ExportContents,
+  text: string,
+  limitations: Warning[],
+): Outcome<string> {
+  if (figures.length === 0 && !points.some(isPlotted)) {
+    return createFailure(
+      'noGridPosition',
+      [],
+      'No point has an easting and northing yet. Calibrate the site, or export CSV, KML, GeoJSON or GPX.',
+    );
+  }
+  return createSuccess(text, [...describeUnplottedPoints(points), ...limitations]);
+}

@@ -1,0 +1,53 @@
+import Papa from 'papaparse';
+
+import { isPlotted } from '@/model/point';
+import { orderAxes, type AxisOrder } from '@/quantities/units';
+
+import { formatExportNumber } from '../csv/exportNumber';
+import type { ExportJob, ExportRequest } from './exportRequest';
+import { createGridOutcome, describeLimitation, listPointsWithText } from './limitations';
+import { mapInSlices } from './slices';
+
+const NEEDS_QUOTES_PATTERN = /[,\r\n]|^"/;
+const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
+
+/** Instruments do not all remove quotes, so an inch mark inside the text stays bare. */
+function encodeText(text: string): string {
+  return NEEDS_QUOTES_PATTERN.test(text) ? Papa.unparse([[text]]) : text;
+}
+
+/** PNEZD or PENZD in the project's unit: no header, no byte order mark and no formula escapes. */
+export function* writeInstrumentPoints(
+  { points, project: { units } }: ExportRequest,
+  axisOrder: AxisOrder,
+): ExportJob {
+  const plotted = points.filter(isPlotted);
+  const formatLength = (metres: number): string => formatExportNumber(metres, 'length', units);
+  const rows = yield* mapInSlices(plotted, ({ name, code, e, n, z }) => {
+    const [first, second] = orderAxes(axisOrder, formatLength(e), formatLength(n));
+    const elevation = z === null ? '' : formatLength(z);
+    return `${encodeText(name)},${first},${second},${elevation},${encodeText(code ?? '')}\r\n`;
+  });
+  return createGridOutcome({ points, figures: [] }, rows.join(''), [
+    ...describeLimitation(
+      'noElevation',
+      'No elevation. The field is left empty, which some software reads as 0',
+      plotted.filter(({ z }) => z === null),
+    ),
+    ...describeLimitation(
+      'quotedText',
+      'A name or code with a comma, line break or opening quote is put in quotes, which some instruments misread',
+      listPointsWithText(plotted, NEEDS_QUOTES_PATTERN),
+    ),
+    ...describeLimitation(
+      'nonAsciiText',
+      'Accents and symbols are written as UTF-8, which older instruments garble',
+      listPointsWithText(plotted, NON_ASCII_PATTERN),
+    ),
+    ...describeLimitation(
+      'lostWarnings',
+      'Computed with a warning or failed check, which this format cannot carry',
+      points.filter(({ warnings }) => warnings?.length),
+    ),
+  ]);
+}
