@@ -82,7 +82,13 @@ export async function buildExportFile(
     scope.currentCalculations.flatMap(({ id, result }) => (result ? [[id, result.report]] : [])),
   );
   const time = Date.now();
-  const selection = { points: listIncludedPoints(request), sources, outputSource, reports };
+  const selection = {
+    points: listIncludedPoints(request),
+    projectPoints: scope.projectPoints,
+    sources,
+    outputSource,
+    reports,
+  };
   const outcome = await runJob(
     writeExport(format.id, selection, { project, grid, dxfOptions, time }),
     jobOptions,

@@ -12,6 +12,7 @@ export interface ExportScope {
   /** All of the project's points, or the selected ones. */
   points: readonly SurveyPoint[];
   isSelection: boolean;
+  projectPoints: readonly SurveyPoint[];
   /** Set when one calculation is exported. */
   calculation: Calculation | null;
   /** Computed, and not stale. */

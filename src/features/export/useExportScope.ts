@@ -40,6 +40,7 @@ export function useExportScope(): LoadedScope | null {
     const scope: ExportScope = {
       points: isSelection ? listSelectedPoints(selection, state.points) : state.points.all,
       isSelection,
+      projectPoints: state.points.all,
       calculation,
       currentCalculations,
       summaries: summaries.map((summary): CalculationSummary =>

@@ -1,5 +1,5 @@
 import type { PlanePoint } from '@/domain/geometry/plane';
-import type { Job } from '@/domain/job';
+import { scaleProgress, type Job } from '@/domain/job';
 import type { Dataset } from '@/model/dataset';
 import { createPoint, isPlotted, type SurveyPoint } from '@/model/point';
 import type { Units } from '@/quantities/units';
@@ -10,7 +10,7 @@ import type { OutputPoint, Report } from '@/reports/report';
 
 import type { ExportContents, ExportFigure, ExportLine, ExportPoint } from './exportRequest';
 import { createNameRegistry } from './nameRegistry';
-import { mapInSlices } from './slices';
+import { mapInSlices, repeatInSlices } from './slices';
 
 /** A current result with the dataset that it produces, or an imported dataset. */
 export interface FigureSource {
@@ -23,6 +23,8 @@ export interface FigureSource {
 
 export interface ContentsSelection {
   points: readonly SurveyPoint[];
+  /** Exported or not. A figure's marker takes the name, code and elevation of the point under it. */
+  projectPoints: readonly SurveyPoint[];
   sources: readonly FigureSource[];
   /** Its output points are exported like stored points. */
   outputSource: FigureSource | null;
@@ -57,20 +59,25 @@ function convertStations(stations: Station[], source: FigureSource, units: Units
     const key = `${getPositionKey(station)} ${station.name}`;
     if (!distinct.has(key)) distinct.set(key, station);
   }
-  return [...distinct].map(([id, station]) => {
-    const identity = { id, projectId: '', name: reserveName(station.name), createdAt: source.time };
-    return { ...createPoint({ ...station, ...identity, source: 'computed' }), warnings };
+  return [...distinct].map(([id, { name, code, e, n, z }]) => {
+    const identity = { id, projectId: '', name: reserveName(name), createdAt: source.time };
+    return { ...createPoint({ ...identity, code, e, n, z, source: 'computed' }), warnings };
   });
 }
 
-function listStations({ name, report }: FigureSource, units: Units): Station[] {
+function listStations(
+  { name, report }: FigureSource,
+  storedStations: ReadonlyMap<string, Station>,
+  units: Units,
+): Station[] {
   if (!report) return [];
   const outputs = new Map(report.points.map((point) => [getPositionKey(point), point]));
   return listFigureShapes(report)
     .filter((shape) => shape.type === 'marker')
     .map(
       ({ e, n, label }, index) =>
-        outputs.get(getPositionKey({ e, n })) ?? {
+        outputs.get(getPositionKey({ e, n })) ??
+        storedStations.get(getPositionKey({ e, n })) ?? {
           name: formatAsciiText(label ?? '', units) || `${name}-${index + 1}`,
           code: null,
           e,
@@ -92,28 +99,43 @@ function listLines({ name, report, dataset }: FigureSource): readonly ExportLine
   });
 }
 
+function* indexByPosition(points: readonly SurveyPoint[]): Job<Map<string, Station>> {
+  const stations = new Map<string, Station>();
+  yield* repeatInSlices(points.length, (index) => {
+    const point = points[index];
+    if (isPlotted(point)) stations.set(getPositionKey(point), point);
+  });
+  return stations;
+}
+
 export function* collectContents(selection: ContentsSelection): Job<ExportContents> {
-  const { sources, outputSource, reports, units } = selection;
+  const { projectPoints, sources, outputSource, reports, units } = selection;
   const warningsById = new Map(
     [...reports].map(([id, report]) => [id, listWarnings(report, units)]),
   );
   const outputs = outputSource?.report
     ? convertStations(outputSource.report.points, outputSource, units)
     : [];
-  const exportedPositions = new Set<string>();
-  const hasStations = sources.some(({ report }) => report);
-  const points = yield* mapInSlices([...selection.points, ...outputs], (point): ExportPoint => {
-    if (hasStations && isPlotted(point)) exportedPositions.add(getPositionKey(point));
+  const pointJob = mapInSlices([...selection.points, ...outputs], (point): ExportPoint => {
     const { positionOrigin, levelOrigin } = point;
     if (!positionOrigin && !levelOrigin) return point;
     const originIds = new Set([positionOrigin?.calculationId, levelOrigin?.calculationId]);
     return { ...point, warnings: [...originIds].flatMap((id) => warningsById.get(id ?? '') ?? []) };
   });
+  const points = yield* scaleProgress(pointJob, 0, 0.2);
+  const hasStations = sources.some(({ report }) => report);
+  const exportedPositions = yield* scaleProgress(
+    indexByPosition(hasStations ? points : []),
+    0.2,
+    0.6,
+  );
+  const otherPoints = hasStations && projectPoints !== selection.points ? projectPoints : [];
+  const storedStations = yield* scaleProgress(indexByPosition(otherPoints), 0.6, 1);
   const reserveName = createNameRegistry();
   const figures = sources.map((original): ExportFigure => {
     const source = { ...original, name: reserveName(original.name) };
     const { name, report, dataset } = source;
-    const stations = listStations(source, units).filter(
+    const stations = listStations(source, storedStations, units).filter(
       (station) => !exportedPositions.has(getPositionKey(station)),
     );
     return {

@@ -123,12 +123,11 @@ export class DxfDrawing {
   private setHeader({ minE, minN, maxE, maxN }: Bounds): void {
     const { document } = this;
     const { header } = document;
-    const min = this.convertPosition({ e: minE, n: minN });
-    const max = this.convertPosition({ e: maxE, n: maxN });
+
     document.setUnits(UNIT_CODES[this.lengthUnit]);
+    // The version implies UTF-8, but ezdxf's recovery mode reads it only beside a code page.
+    header.setVariable('$DWGCODEPAGE', { 3: 'ANSI_1252' });
     header.setVariable('$MEASUREMENT', { 70: this.lengthUnit === 'm' ? 1 : 0 });
-    header.setVariable('$EXTMIN', { 10: min.x, 20: min.y, 30: 0 });
-    header.setVariable('$EXTMAX', { 10: max.x, 20: max.y, 30: 0 });
     header.setVariable('$PDMODE', { 70: CROSS_POINT_MODE });
     header.setVariable('$PDSIZE', { 40: this.convertLength(this.textHeight / 2) });
     // The handle of an entity that is never written exceeds every handle in the file.

@@ -10,11 +10,9 @@ function escapeControlCharacters(text: string): string {
   );
 }
 
-/** Also stops `%%d` and `\U+00B0` in a TEXT entity from being drawn as symbols. */
+/** A space stops `%%d` and `\U+00B0` from being drawn as symbols: readers share no escape for them. */
 export function encodeLabel(text: string): string {
-  return escapeControlCharacters(text)
-    .replace(/%{2,}/g, (signs) => '%%%'.repeat(signs.length))
-    .replace(/\\(?=[UM]\+)/gi, '\\U+005C');
+  return escapeControlCharacters(text).replace(/%(?=%)|\\(?=[UM]\+)/gi, '$& ');
 }
 
 /** `key=value` strings. A long value is divided between several that repeat the key. */

@@ -20,6 +20,7 @@ const MIN_TEXT_HEIGHT = 0.05;
 const MAX_TEXT_HEIGHT = 2;
 const NOTE_LINE_SPACING = 1.7;
 const NOTE_LINE_PATTERN = /\S.{0,99}(?=\s|$)|\S{100}/gsu;
+const SITE_RADIUS_METRES = 2000;
 const RED = 1;
 const WHITE = 7;
 const EMPTY_BOUNDS: Bounds = { minE: 0, minN: 0, maxE: 0, maxN: 0 };
@@ -42,6 +43,15 @@ function computeFigureBounds(figure: ExportFigure): Bounds | null {
     positions.push({ e: coordinates[index], n: coordinates[index + 1] });
   }
   return computeBounds(positions);
+}
+
+/** The bounds of `subject` and the parts near it. */
+function computeSiteBounds(subject: Bounds, parts: (Bounds | null)[]): Bounds {
+  const nearParts = parts.filter(
+    (part) =>
+      part && Math.hypot(part.minE - subject.minE, part.minN - subject.minN) < SITE_RADIUS_METRES,
+  );
+  return computeBounds(nearParts.flatMap(listCorners)) ?? subject;
 }
 
 /** Sized for the largest part, since parts on assumed coordinates can be far from the rest. */
@@ -70,7 +80,7 @@ function listLimitations({ points, figures }: ExportRequest): Warning[] {
     ),
     ...describeLimitation(
       'layerName',
-      'Layer names differ from the codes that CAD does not allow',
+      'CAD forbids some characters in layer names, so _ replaces them for the codes',
       codes.filter((code) => sanitizeLayerName(code) !== code).map((name) => ({ name })),
     ),
     ...describeLimitation(
@@ -110,7 +120,8 @@ export function* writeDxf(request: ExportRequest): ExportJob {
 
   // The count continues across figures, so that the notes of coincident figures do not overlap.
   let lineCount = 2;
-  const drawNote = (layer: string, { minE, minN }: Bounds, text: string): void => {
+  const drawNote = (layer: string, subject: Bounds, text: string): void => {
+    const { minE, minN } = computeSiteBounds(subject, parts);
     for (const line of text.match(NOTE_LINE_PATTERN) ?? []) {
       const n = minN - ++lineCount * NOTE_LINE_SPACING * drawing.textHeight;
       drawing.addText(layer, { e: minE, n }, line);
@@ -128,6 +139,6 @@ export function* writeDxf(request: ExportRequest): ExportJob {
     }
   });
 
-  const text = drawing.serialize(computeBounds(parts.flatMap(listCorners)) ?? EMPTY_BOUNDS);
+  const text = drawing.serialize(computeSiteBounds(firstBounds, parts));
   return createGridOutcome(request, text, listLimitations(request));
 }

@@ -1,0 +1,110 @@
+import { PDFDocument } from '@cantoo/pdf-lib';
+
+import { expectAccessible } from '../support/browser/accessibility';
+import {
+  clickButton,
+  clickRow,
+  getDialog,
+  selectMenuItem,
+  selectTab,
+} from '../support/browser/app';
+import { confirmExport, exportFormat } from '../support/browser/exportSteps';
+import { expect, test } from '../support/browser/fixtures';
+import { restoreProjects } from '../support/browser/restoreProjects';
+import {
+  buildCrossedArea,
+  buildLinework,
+  buildPyramid,
+  buildRoad,
+  buildSitePoints,
+  buildSiteProject,
+} from '../support/exportSite';
+import { buildProjectContents } from '../support/records';
+import { buildTraverseChain } from '../support/traverseChain';
+
+async function openProject(page, route, contents) {
+  await restoreProjects(page, [buildProjectContents({ project: buildSiteProject(), ...contents })]);
+  await page.goto(`/project/site${route}`);
+}
+
+async function countPages({ bytes }) {
+  return (await PDFDocument.load(bytes)).getPageCount();
+}
+
+test('a project is exported in every format', async ({ page }) => {
+  await openProject(page, '', {
+    points: buildSitePoints().slice(0, 2),
+    calculations: [buildCrossedArea()],
+    datasets: [buildLinework(), buildPyramid(), buildRoad()],
+  });
+  await selectMenuItem(page, 'Project menu', 'Export');
+  await expect(page.getByText('Metres · UTM zone 56S')).toBeVisible();
+  await expectAccessible(page);
+
+  await clickRow(page, 'DXF');
+  await expect(getDialog(page)).toContainText('drawn at Z = 0 with no elevation label: NOZ');
+  await expectAccessible(page);
+  await page.getByRole('checkbox', { name: /^Plan/ }).click();
+  await page.getByRole('switch', { name: 'Surface triangles' }).click();
+  const dxf = await confirmExport(page, 'DXF');
+  expect(dxf.text).toMatch(/Pile-CONTOUR-MAJOR.*Polygon crosses itself/s);
+  expect(dxf.text).not.toMatch(/BOUNDARY|3DFACE/);
+
+  for (const [label, namePattern, textPattern] of [
+    ['PNEZD', /_PNEZD_.*\.txt$/, /^CP1,6250948\.3454,334368\.633\d,25\.1234,CTRL\r\n/],
+    ['PENZD', /_PENZD_.*\.txt$/, /^CP1,334368\.633\d,6250948\.3454,/],
+    ['Full CSV', /\.csv$/, /^name,.*horizontal_accuracy/],
+    ['LandXML', /\.xml$/, /<Surface name="Pile".*<Alignment name="Road"/s],
+    ['KML', /\.kml$/, /<name>Lot 4<\/name>/],
+    ['GeoJSON', /\.geojson$/, /"name":"Lot 4".*"Polygon"/],
+    ['GPX', /\.gpx$/, /<wpt lat="-33\.868/],
+  ]) {
+    const { name, text } = await exportFormat(page, label);
+    expect(name).toMatch(namePattern);
+    expect(text).toMatch(textPattern);
+  }
+  expect(await countPages(await exportFormat(page, 'PDF'))).toBeGreaterThan(1);
+});
+
+test('only the selected points are exported', async ({ page }) => {
+  await openProject(page, '', {
+    points: buildSitePoints().slice(0, 2),
+    datasets: [buildLinework()],
+  });
+  await selectTab(page, 'Points');
+  await clickButton(page, 'Select');
+  await page.getByRole('checkbox', { name: /NOZ/ }).click();
+  await selectMenuItem(page, 'More', 'Export in another format');
+  const { features } = JSON.parse((await exportFormat(page, 'GeoJSON')).text);
+  expect(features.map(({ properties }) => properties.name)).toEqual(['NOZ']);
+});
+
+test('one calculation exports its points, but no map file from assumed coordinates', async ({
+  page,
+}) => {
+  const chain = buildTraverseChain(2);
+  await openProject(page, `/export?calculationId=${chain.calculations[1].id}`, chain);
+  const { name, text } = await exportFormat(page, 'PENZD');
+  expect(name).toMatch(/^Road-A_traverse-PENZD_/);
+  expect(text).toMatch(/,200\.0000,0\.0000,,.*\r\n$/);
+  expect(text).not.toContain('S0');
+  expect((await exportFormat(page, 'PDF')).name).toMatch(/^Road-A_traverse_.*\.pdf$/);
+
+  await clickRow(page, 'KML');
+  await expect(getDialog(page).getByRole('alert')).toContainText('Nothing here has a latitude');
+});
+
+test('a calculation whose start has moved is never exported, nor is its dataset', async ({
+  page,
+}) => {
+  const { points, calculations } = buildTraverseChain(1);
+  points[0].e = 5;
+  const datasets = [{ ...buildPyramid(), calculationId: calculations[0].id }];
+  await openProject(page, '/export', { points, calculations, datasets });
+  await expect(page.getByText('Stale, so left out until calculated again: To S1')).toBeVisible();
+  expect((await exportFormat(page, 'DXF')).text).not.toMatch(/To S1|Pile/);
+  expect(await countPages(await exportFormat(page, 'PDF'))).toBe(1);
+
+  await page.goto(`/project/site/export?calculationId=${calculations[0].id}`);
+  await expect(page.getByText('This calculation has no current result')).toBeVisible();
+});
