@@ -66,7 +66,7 @@ export function Sheet({
               </Row>
               <View style={heightStyle}>
                 {isFullBleed ? children : <ScrollArea isCompact>{children}</ScrollArea>}
-                <OverlayHost />
+                <OverlayHost isInSheet />
               </View>
             </Frame>
           </FocusBoundaryContext>

@@ -61,15 +61,16 @@ export function createExampleDraft({ fields, example }: CalculatorDefinition): D
 export function createTypedPoint(
   point: SpatialPoint & { name: string },
   format: EntryFormat,
+  decimals = 4,
 ): PointValue {
   const formatCoordinate = (metres: number | null): string =>
-    metres === null ? '' : formatTrimmed(metres / METRES_PER_UNIT[format.lengthUnit], 4);
+    metres === null ? '' : formatTrimmed(metres / METRES_PER_UNIT[format.lengthUnit], decimals);
   const [e, n, z] = [point.e, point.n, point.z].map(formatCoordinate);
   return { type: 'point', name: point.name, e, n, z, link: null };
 }
 
 export function createLinkedPoint(link: PointSnapshot, format: EntryFormat): PointValue {
-  return { ...createTypedPoint(link, format), link };
+  return { ...createTypedPoint(link, format, 3), link };
 }
 
 /** Choices and toggles do not count as typed. */

@@ -24,6 +24,7 @@ function ProjectRow({ project }: { project: ProjectSummary }): ReactElement {
   return (
     <ListRow
       title={name}
+      icon={Crosshair}
       accessory={<ProjectMenu project={project} label={`Actions for ${name}`} />}
       onPress={() => router.navigate(`/project/${id}`)}
     >

@@ -2,8 +2,10 @@ import { useCallback } from 'react';
 
 import { JobCancelledError, type JobOptions } from '@/domain/job';
 import { describeWriteError, useStore } from '@/features/data';
-import type { ChangeSource } from '@/storage/store';
-import { showToast } from '@/ui/overlay/toast';
+import type { ChangeSet } from '@/model/changeSet';
+import { createId } from '@/model/id';
+import type { ChangeSource, Store } from '@/storage/store';
+import { dismissTaggedToast, showToast, useToastStore } from '@/ui/overlay/toast';
 
 import { useCurrentProject } from './currentProject';
 
@@ -30,6 +32,19 @@ export async function reportWrite(write: Promise<unknown>): Promise<boolean> {
   }
 }
 
+/** The offer ends when a calculation that the undo would overwrite is saved again. */
+function offerUndo(store: Store, projectId: string, inverse: ChangeSet, message: string): void {
+  const tag = createId();
+  const onPress = (): void => void reportWrite(store.write(projectId, inverse));
+  showToast({ message, tag, action: { label: 'Undo', onPress } });
+  const calculationIds = new Set<unknown>(inverse.calculations?.put?.map(({ id }) => id));
+  if (calculationIds.size === 0) return;
+  const unsubscribe = store.subscribe((changedKeys) => {
+    if (changedKeys.some(([, id]) => calculationIds.has(id))) dismissTaggedToast(tag);
+    if (useToastStore.getState().toast?.tag !== tag) unsubscribe();
+  });
+}
+
 export function useProjectWriter(): WriteChanges {
   const store = useStore();
   const projectId = useCurrentProject().id;
@@ -37,9 +52,7 @@ export function useProjectWriter(): WriteChanges {
     (changes, { undoMessage, jobOptions } = {}) =>
       reportWrite(
         store.write(projectId, changes, jobOptions).then((inverse) => {
-          if (!undoMessage) return;
-          const undoWrite = (): void => void reportWrite(store.write(projectId, inverse));
-          showToast({ message: undoMessage, action: { label: 'Undo', onPress: undoWrite } });
+          if (undoMessage) offerUndo(store, projectId, inverse, undoMessage);
         }),
       ),
     [store, projectId],

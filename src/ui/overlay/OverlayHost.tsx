@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useId, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { create } from 'zustand';
 
 import { Button, IconButton } from '../Button';
@@ -13,21 +13,11 @@ import { createStyleHook, RADIUS, SPACING } from '../theme';
 import { useProgressStore } from './runWithProgress';
 import { dismissToast, useToastStore, type Toast } from './toast';
 
-const MESSAGE_DURATION_MS = 4000;
-/** Long enough to put down a pole and reach Undo. */
-const ACTION_DURATION_MS = 12000;
-
 const useHostStore = create<{ hostIds: string[] }>(() => ({ hostIds: [] }));
 
 function ToastBanner({ toast }: { toast: Toast }): ReactElement {
   const styles = useStyles();
   const { message, isError, action } = toast;
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const duration = toast.action || toast.isError ? ACTION_DURATION_MS : MESSAGE_DURATION_MS;
-    const timer = setTimeout(dismissToast, duration);
-    return () => clearTimeout(timer);
-  }, [toast]);
   return (
     <Row role={isError ? 'alert' : 'status'} style={[styles.banner, isError && styles.error]}>
       {isError && <Icon source={CircleAlert} color="danger" />}
@@ -48,8 +38,11 @@ function ToastBanner({ toast }: { toast: Toast }): ReactElement {
   );
 }
 
-/** Shows the toast and the progress bar. Only the most recently mounted host shows them. */
-export function OverlayHost(): ReactElement | null {
+/**
+ * Shows the toast and the progress bar. Only the most recently mounted host shows them. A sheet
+ * leaves out a toast from before it opened, which would cover its controls.
+ */
+export function OverlayHost({ isInSheet }: { isInSheet?: boolean }): ReactElement | null {
   const styles = useStyles();
   const hostId = useId();
   useEffect(() => {
@@ -58,7 +51,8 @@ export function OverlayHost(): ReactElement | null {
       useHostStore.setState(({ hostIds }) => ({ hostIds: hostIds.filter((id) => id !== hostId) }));
   }, [hostId]);
   const isTopmost = useHostStore(({ hostIds }) => hostIds.at(-1) === hostId);
-  const { toast } = useToastStore();
+  const [earlierToast] = useState(isInSheet ? useToastStore.getState().toast : null);
+  const toast = useToastStore((state) => (state.toast === earlierToast ? null : state.toast));
   const { progress } = useProgressStore();
   if (!isTopmost || (!toast && !progress)) return null;
   return (
