@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 
 import { DARK_COLORS, LIGHT_COLORS, type Colors } from './colors';
@@ -26,7 +27,14 @@ export const PRESSED_STYLE = { opacity: 0.6 } as const;
 
 const WIDE_LAYOUT_WIDTH = 840;
 
+export const ThemeContext = createContext(LIGHT_THEME);
+
 export function useTheme(): Theme {
+  return use(ThemeContext);
+}
+
+/** Called once, at the root: in a browser each caller subscribes again on every render. */
+export function useSystemTheme(): Theme {
   return useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
 }
 

@@ -10,7 +10,7 @@ import { EmptyState } from '@/ui/EmptyState';
 import { KeypadEnabledContext } from '@/ui/keypad/keypadStore';
 import { Column } from '@/ui/layout';
 import { Spinner } from '@/ui/Spinner';
-import { useTheme } from '@/ui/theme';
+import { ThemeContext, useSystemTheme } from '@/ui/theme';
 import { useAppFonts } from '@/ui/useAppFonts';
 
 import { ScreenStack } from './ScreenStack';
@@ -47,14 +47,16 @@ function AppStack(): ReactElement {
 }
 
 export function RootLayout(): ReactElement {
-  const { colors } = useTheme();
+  const theme = useSystemTheme();
   const areFontsReady = useAppFonts();
   return (
-    <Column isExpanded style={{ backgroundColor: colors.background }}>
-      <StatusBar style="auto" />
-      <DataProvider renderFallback={renderDataFallback}>
-        {areFontsReady ? <AppStack /> : <Spinner />}
-      </DataProvider>
-    </Column>
+    <ThemeContext value={theme}>
+      <Column isExpanded style={{ backgroundColor: theme.colors.background }}>
+        <StatusBar style="auto" />
+        <DataProvider renderFallback={renderDataFallback}>
+          {areFontsReady ? <AppStack /> : <Spinner />}
+        </DataProvider>
+      </Column>
+    </ThemeContext>
   );
 }
