@@ -1,21 +1,16 @@
 import type { Alignment } from '@/domain/alignment/alignment';
 import { createCentreline } from '@/domain/alignment/centreline';
-import { resolveDistance } from '@/domain/alignment/chainage';
 import { listPlanKeyPoints, listProfileKeyPoints } from '@/domain/alignment/keyPoints';
 import { listStations } from '@/domain/alignment/stations';
-import { createFailure, createSuccess, type Outcome } from '@/domain/outcome';
+import { createSuccess, type Outcome } from '@/domain/outcome';
 
 import { defineCalculator, type CalculationContext } from '../core/definition';
 import type { Fields, InputOf } from '../core/fields';
-import {
-  DESIGN_LEVEL_FIELDS,
-  readDesignSection,
-  ZONE_FIELD,
-  ZONE_TOGGLE_FIELD,
-} from './alignmentFields';
+import { DESIGN_LEVEL_FIELDS, readDesignSection } from './alignmentFields';
 import { drawCentreline } from './alignmentSketches';
 import { describeAlignment, describeDesignSection, warnByName } from './alignmentValues';
 import { CENTRELINE_FIELDS, EXAMPLE_CENTRELINE, resolveAlignment } from './centrelineSource';
+import { RANGE_FIELDS, RANGE_ZONE_FIELDS, resolveRange } from './chainageRange';
 import {
   buildPegRows,
   drawPegs,
@@ -26,18 +21,13 @@ import {
 } from './pegs';
 import { buildTable, createValue } from '../core/reportParts';
 
-const section = 'Part of the alignment';
-
 const FIELDS = {
   ...CENTRELINE_FIELDS,
   ...PEG_FIELDS,
   hasKeyPoints: { kind: 'toggle', label: 'Peg tangent, high and low points', defaultValue: true },
-  from: { kind: 'chainage', label: 'From chainage', isOptional: true, section },
-  to: { kind: 'chainage', label: 'To chainage', isOptional: true, section },
+  ...RANGE_FIELDS,
   ...DESIGN_LEVEL_FIELDS,
-  hasEquations: { ...ZONE_TOGGLE_FIELD, visibleWhen: { centreline: ['alignment'] } },
-  fromZone: { ...ZONE_FIELD, label: 'From zone', section: ZONE_TOGGLE_FIELD.section },
-  toZone: { ...ZONE_FIELD, label: 'To zone', section: ZONE_TOGGLE_FIELD.section },
+  ...RANGE_ZONE_FIELDS,
 } as const satisfies Fields;
 
 function computePegs(
@@ -48,28 +38,15 @@ function computePegs(
   if (!source.ok) return source;
   const alignment = source.value;
   const centreline = createCentreline(alignment);
-  const { zones } = centreline;
-  const resolveLimit = (key: 'from' | 'to', defaultDistance: number): Outcome<number> => {
-    const chainage = input[key];
-    if (chainage === null) return createSuccess(defaultDistance);
-    return resolveDistance(zones, { chainage, zone: input[`${key}Zone`] }, [key]);
-  };
-  const from = resolveLimit('from', 0);
-  if (!from.ok) return from;
-  const to = resolveLimit('to', centreline.length);
-  if (!to.ok) return to;
-  if (to.value < from.value)
-    return createFailure('range', ['to'], 'Must be after the From chainage');
+  const range = resolveRange(centreline, input);
+  if (!range.ok) return range;
 
   const stations = listStations({
-    zones,
+    ...range.value,
     interval: input.interval,
     keyPoints: input.hasKeyPoints
       ? [...listPlanKeyPoints(alignment), ...listProfileKeyPoints(alignment)]
       : [],
-    extraDistances: [from.value, to.value],
-    fromDistance: from.value,
-    toDistance: to.value,
   });
   if (!stations.ok) return stations;
   const rows = buildPegRows(centreline, stations.value, {

@@ -53,7 +53,7 @@ interface Ordinate extends SectionPoint {
 const MIN_DEPTH = 1e-9;
 
 /** Linear between the points, and level beyond the first and last. */
-function interpolateLevel(ground: readonly SectionPoint[], offset: number): number {
+export function interpolateLevel(ground: readonly SectionPoint[], offset: number): number {
   const index = ground.findIndex((point) => point.offset >= offset);
   if (index === 0) return ground[0].level;
   if (index < 0) return ground[ground.length - 1].level;

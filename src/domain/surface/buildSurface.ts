@@ -1,6 +1,6 @@
 import type { Surface } from '@/model/datasets/surface';
 
-import { computeDistance, interpolatePoint, type SpatialPoint } from '../geometry/plane';
+import type { SpatialPoint } from '../geometry/plane';
 import { scaleProgress, type Job } from '../job';
 import {
   splitAtCrossings,
@@ -10,7 +10,7 @@ import {
 } from './lineCrossings';
 import { buildTriangles, type VertexPath } from './mesh/buildTriangles';
 import { traceOutline, type SurfaceVertex } from './outline';
-import { createProfileTracer } from './profile';
+import { drapeRing } from './profile';
 import { VertexSet } from './vertexSet';
 
 export interface SurfacePoint extends SpatialPoint {
@@ -104,10 +104,7 @@ function* compactSurface({ coordinates, triangles }: Surface): Job<Surface> {
   return compact;
 }
 
-/**
- * Triangulates inside a boundary that takes its heights from the unbounded surface, at every edge
- * that it crosses. Its corners outside that surface get NaN heights.
- */
+/** Triangulates inside a boundary that takes its heights from the unbounded surface. */
 function* buildDrapedTriangles(
   vertices: VertexSet,
   breaklines: VertexPath[],
@@ -117,28 +114,10 @@ function* buildDrapedTriangles(
   const triangles = yield* scaleProgress(buildTriangles(coordinates, breaklines, []), 0, 0.35);
   if (triangles.length === 0) return triangles;
   const [hull] = yield* scaleProgress(traceOutline({ coordinates, triangles }), 0.35, 0.4);
-  const traceProfile = yield* scaleProgress(
-    createProfileTracer({ coordinates, triangles }),
-    0.4,
-    0.55,
-  );
-  const ring: VertexPath = [];
-  for (const [index, start] of boundary.entries()) {
-    yield 0.55;
-    const end = boundary[(index + 1) % boundary.length];
-    const length = computeDistance(start, end);
-    const side = traceProfile(start, end)
-      .flat()
-      .map(({ distance, z }) => {
-        const { e, n } = interpolatePoint(start, end, distance / length);
-        return vertices.addVertex(e, n, z);
-      });
-    // A corner on the surface already has its vertex, from the profile.
-    ring.push(vertices.addVertex(start.e, start.n, NaN));
-    for (const vertex of side) ring.push(vertex);
-  }
+  const draped = yield* scaleProgress(drapeRing({ coordinates, triangles }, boundary), 0.4, 0.55);
   const paths = [...breaklines, addRing(vertices, hull)];
-  return yield* scaleProgress(buildTriangles(coordinates, paths, [[...ring, ring[0]]]), 0.55, 1);
+  const ring = addRing(vertices, draped);
+  return yield* scaleProgress(buildTriangles(coordinates, paths, [ring]), 0.55, 1);
 }
 
 /**

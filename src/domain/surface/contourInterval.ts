@@ -7,6 +7,7 @@ const MAX_LEVEL_COUNT = 500;
 const MAX_SEGMENT_COUNT = 1_000_000;
 /** In the user's unit. A finer step shows only measurement noise. */
 const MIN_STEP = 0.01;
+const MIN_INTERVAL = 0.001;
 
 /** Rounds `length` up to 1, 2 or 5 times a power of ten, in a unit of `unitLength` metres. */
 export function roundUpStep(length: number, unitLength: number): number {
@@ -32,5 +33,9 @@ export function computeMinContourInterval({
   maxLevel,
   totalRise,
 }: SurfaceMeasures): number {
-  return Math.max((maxLevel - minLevel) / MAX_LEVEL_COUNT, totalRise / MAX_SEGMENT_COUNT);
+  return Math.max(
+    (maxLevel - minLevel) / MAX_LEVEL_COUNT,
+    totalRise / MAX_SEGMENT_COUNT,
+    MIN_INTERVAL,
+  );
 }

@@ -6,6 +6,9 @@ import type { SurfaceVertex } from './outline';
 /** A convex, planar, counter-clockwise polygon. It is empty when it has fewer than three vertices. */
 export type Facet = SurfaceVertex[];
 
+/** Square metres. The plane of a smaller facet is rounding error. */
+export const MIN_FACET_AREA = 1e-9;
+
 /** Twice the plan area, positive when `point` is to the left of the line from `start` to `end`. */
 export function computeSide(start: PlanePoint, end: PlanePoint, point: PlanePoint): number {
   return (end.e - start.e) * (point.n - start.n) - (end.n - start.n) * (point.e - start.e);
@@ -59,6 +62,10 @@ export function clipAboveLevel(facet: Facet, level: number): Facet {
 
 export function clipBelowLevel(facet: Facet, level: number): Facet {
   return clipFacet(facet, 0, 0, -1, -level);
+}
+
+export function clipToEastings(facet: Facet, minE: number, maxE: number): Facet {
+  return clipFacet(clipFacet(facet, 1, 0, 0, minE), -1, 0, 0, -maxE);
 }
 
 /** The part of `facet` that lies within `triangle` in plan. */

@@ -1,7 +1,8 @@
 import type { Surface } from '@/model/datasets/surface';
 
-import { computeDistance, type PlanePoint } from '../geometry/plane';
-import type { Job } from '../job';
+import { computeDistance, interpolatePoint, type PlanePoint } from '../geometry/plane';
+import { scaleProgress, type Job } from '../job';
+import type { SurfaceVertex } from './outline';
 import { indexTriangles } from './sampleSurface';
 import { POSITION_TOLERANCE } from './vertexSet';
 
@@ -110,4 +111,21 @@ export function* createProfileTracer(surface: Surface): Job<ProfileTracer> {
     }
     return joinSpans(spans);
   };
+}
+
+/** The ring on the surface, with a vertex at every edge that it crosses. A corner off it has z = NaN. */
+export function* drapeRing(surface: Surface, ring: readonly PlanePoint[]): Job<SurfaceVertex[]> {
+  const traceProfile = yield* scaleProgress(createProfileTracer(surface), 0, 0.5);
+  const draped: SurfaceVertex[] = [];
+  for (const [index, start] of ring.entries()) {
+    yield 0.5 + (0.5 * index) / ring.length;
+    const end = ring[(index + 1) % ring.length];
+    const length = computeDistance(start, end);
+    const profile = traceProfile(start, end).flat();
+    if (!(profile[0]?.distance <= POSITION_TOLERANCE))
+      draped.push({ e: start.e, n: start.n, z: NaN });
+    for (const { distance, z } of profile)
+      draped.push({ ...interpolatePoint(start, end, distance / length), z });
+  }
+  return draped;
 }

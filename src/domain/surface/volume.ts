@@ -1,18 +1,18 @@
 import type { Surface } from '@/model/datasets/surface';
 
-import { computeBounds, type PlanePoint } from '../geometry/plane';
+import type { PlanePoint } from '../geometry/plane';
 import { scaleProgress, type Job } from '../job';
 import {
   clipAboveLevel,
   clipBelowLevel,
   clipToTriangle,
-  computeSide,
   interpolateHeight,
   measureFacet,
+  MIN_FACET_AREA,
   readFacet,
   type Facet,
 } from './facet';
-import { indexTriangles } from './sampleSurface';
+import { createFacetFinder } from './facetFinder';
 
 export interface VolumeRequest {
   surface: Surface;
@@ -35,33 +35,12 @@ export interface SurfaceVolume {
   maxFillDepth: number;
 }
 
-/** Lists the triangles whose bounding boxes meet that of `facet`. */
-type TriangleFinder = (facet: Facet) => number[];
-
-/** Square metres. The plane of a smaller triangle is rounding error. */
-const MIN_AREA = 1e-9;
 /** Metres. A smaller depth is rounding error between coincident surfaces. */
 const MIN_DEPTH = 1e-7;
 const CLIPS_PER_STEP = 500;
 
 export function getFacetOrigin({ coordinates, triangles }: Surface): PlanePoint {
   return { e: coordinates[3 * triangles[0]], n: coordinates[3 * triangles[0] + 1] };
-}
-
-function* createTriangleFinder(surface: Surface, { e, n }: PlanePoint): Job<TriangleFinder> {
-  const spatialIndex = yield* indexTriangles(surface);
-  return (facet) => {
-    const bounds = computeBounds(facet);
-    return bounds
-      ? spatialIndex.search(bounds.minE + e, bounds.minN + n, bounds.maxE + e, bounds.maxN + n)
-      : [];
-  };
-}
-
-function intersectFacet(facet: Facet, triangle: Facet): Facet {
-  return computeSide(triangle[0], triangle[1], triangle[2]) < MIN_AREA
-    ? []
-    : clipToTriangle(facet, triangle);
 }
 
 function subtractPlane(facet: Facet, [first, second, third]: Facet): Facet {
@@ -75,7 +54,7 @@ function subtractPlane(facet: Facet, [first, second, third]: Facet): Facet {
 /** Adds a facet of depths to `totals`, split at the zero line. Returns false if it has no area. */
 function accumulateFacet(totals: SurfaceVolume, facet: Facet): boolean {
   const whole = measureFacet(facet);
-  if (whole.area < MIN_AREA) return false;
+  if (whole.area < MIN_FACET_AREA) return false;
   let cutDepth = 0;
   let fillDepth = 0;
   for (let index = 0; index < facet.length; index++) {
@@ -101,8 +80,7 @@ function accumulateFacet(totals: SurfaceVolume, facet: Facet): boolean {
 
 /**
  * Exact volumes where the surface, the base and the region overlap. The depth is linear over the
- * intersection of a surface triangle with a base triangle, so each is a truncated prism. Every
- * surface must have at least one triangle.
+ * intersection of a surface triangle with a base triangle, so each is a truncated prism.
  */
 export function* computeSurfaceVolume({
   surface,
@@ -112,11 +90,9 @@ export function* computeSurfaceVolume({
 }: VolumeRequest): Job<SurfaceVolume> {
   const origin = getFacetOrigin(surface);
   const findInBase =
-    typeof base === 'number'
-      ? null
-      : yield* scaleProgress(createTriangleFinder(base, origin), 0, 0.1);
+    typeof base === 'number' ? null : yield* scaleProgress(createFacetFinder(base, origin), 0, 0.1);
   const findInRegion =
-    region && (yield* scaleProgress(createTriangleFinder(region, origin), 0.1, 0.1));
+    region && (yield* scaleProgress(createFacetFinder(region, origin), 0.1, 0.1));
   const totals = {
     cutVolume: 0,
     fillVolume: 0,
@@ -130,9 +106,7 @@ export function* computeSurfaceVolume({
     if (accumulateFacet(totals, facet)) onFacet?.(facet);
   };
   const clipToRegion = (facet: Facet): Facet[] =>
-    region && findInRegion
-      ? findInRegion(facet).map((index) => intersectFacet(facet, readFacet(region, index, origin)))
-      : [facet];
+    findInRegion?.(facet).map((triangle) => clipToTriangle(facet, triangle)) ?? [facet];
 
   const triangleCount = surface.triangles.length / 3;
   let clipCount = 0;
@@ -146,10 +120,9 @@ export function* computeSurfaceVolume({
         addDepths(facet.map(({ e, n, z }) => ({ e, n, z: z - base })));
         continue;
       }
-      for (const baseIndex of findInBase?.(facet) ?? []) {
+      for (const baseTriangle of findInBase?.(facet) ?? []) {
         if (++clipCount % CLIPS_PER_STEP === 0) yield progress;
-        const baseTriangle = readFacet(base, baseIndex, origin);
-        const overlap = intersectFacet(facet, baseTriangle);
+        const overlap = clipToTriangle(facet, baseTriangle);
         if (overlap.length > 2) addDepths(subtractPlane(overlap, baseTriangle));
       }
     }

@@ -1,0 +1,94 @@
+import { scaleProgress, type Job } from '@/domain/job';
+import { createFailure, createSuccess, type Outcome } from '@/domain/outcome';
+import {
+  chooseContourInterval,
+  computeMinContourInterval,
+  roundUpStep,
+} from '@/domain/surface/contourInterval';
+import { traceContours, type Contour } from '@/domain/surface/contours';
+import type { SurfaceVertex } from '@/domain/surface/outline';
+import type { PathShape, Sketch } from '@/reports/sketch';
+
+import { createMarker, createPath } from '../core/reportParts';
+import type { ResolvedSurface } from './resolveSurface';
+import { createRingPath, reducePaths } from './sketchPaths';
+
+export interface ContourDrawing {
+  /** Metres. */
+  interval: number;
+  sketch: Sketch;
+}
+
+/** About 500 KB of stored report. */
+const MAX_VERTEX_COUNT = 14_000;
+const MAX_CONFLICT_MARKER_COUNT = 50;
+/** Bounds the time to lay out labels. Major and long contours come first. */
+const MAX_LABEL_COUNT = 120;
+
+function createContourPaths(contours: Contour[]): PathShape[] {
+  return [...contours]
+    .sort(
+      (first, second) =>
+        Number(second.isMajor) - Number(first.isMajor) ||
+        second.vertices.length - first.vertices.length,
+    )
+    .map(({ level, isMajor, vertices, isClosed }, index) => ({
+      type: 'path',
+      role: isMajor ? 'majorContour' : 'contour',
+      vertices,
+      isClosed,
+      ...(index < MAX_LABEL_COUNT && { label: [{ kind: 'length', value: level }] }),
+    }));
+}
+
+/** A null `typedInterval` gives a round one in a unit of `unitLength` metres. */
+export function* drawContours(
+  { surface, measures, breaklines, conflicts }: ResolvedSurface,
+  outline: SurfaceVertex[][],
+  typedInterval: number | null,
+  unitLength: number,
+): Job<Outcome<ContourDrawing>> {
+  const interval =
+    typedInterval ?? surface.contourInterval ?? chooseContourInterval(measures, unitLength);
+  const minInterval = computeMinContourInterval(measures);
+  if (interval < minInterval) {
+    return createFailure(
+      'tooManyContours',
+      ['contourInterval'],
+      [
+        'This gives too many contours. Use an interval of at least ',
+        { kind: 'length', value: roundUpStep(minInterval, unitLength) },
+      ],
+    );
+  }
+  const contours = yield* scaleProgress(traceContours(surface, interval), 0, 0.6);
+  const fullPaths = [
+    ...outline.map((ring) => createRingPath('result', ring)),
+    ...breaklines.map(({ vertices }) => createPath('known', vertices)),
+    ...createContourPaths(contours),
+  ];
+  const { paths, isSimplified } = yield* scaleProgress(
+    reducePaths(fullPaths, MAX_VERTEX_COUNT),
+    0.6,
+    1,
+  );
+  const markers = conflicts
+    .slice(0, MAX_CONFLICT_MARKER_COUNT)
+    .map((conflict) => createMarker('error', conflict));
+  const legend: Sketch['legend'] = [
+    { role: 'contour', label: ['Contours every ', { kind: 'length', value: interval }] },
+    { role: 'result', label: 'Edge' },
+  ];
+  if (breaklines.length > 0) legend.push({ role: 'known', label: 'Breakline' });
+  if (markers.length > 0) legend.push({ role: 'error', label: 'Height conflict' });
+  const sketch: Sketch = {
+    title: 'Contours',
+    frame: { type: 'project' },
+    shapes: [...paths, ...markers],
+    legend,
+    ...(isSimplified && {
+      caption: 'Simplified for display. Volumes and exported contours use the full surface.',
+    }),
+  };
+  return createSuccess({ interval, sketch });
+}

@@ -1,0 +1,56 @@
+import type { PlanePoint } from '@/domain/geometry/plane';
+import { scaleProgress, type Job } from '@/domain/job';
+import { roundUpStep } from '@/domain/surface/contourInterval';
+import type { DepthMap } from '@/domain/surface/depthMap';
+import type { SurfaceVolume } from '@/domain/surface/volume';
+import type { PathShape, Sketch } from '@/reports/sketch';
+
+import { reducePaths, roundVertex } from './sketchPaths';
+
+/** More shades of one colour cannot be told apart in sunlight. */
+const MAX_BAND_COUNT = 5;
+const MAX_OUTLINE_VERTEX_COUNT = 2000;
+
+/** `origin` is that of the facets in `depthMap`. */
+export function* drawCutFill(
+  depthMap: DepthMap,
+  origin: PlanePoint,
+  { maxCutDepth, maxFillDepth }: SurfaceVolume,
+  outlines: PathShape[],
+  unitLength: number,
+): Job<Sketch> {
+  const step = roundUpStep(Math.max(maxCutDepth, maxFillDepth) / MAX_BAND_COUNT, unitLength);
+  const { polygons, cellSize } = yield* depthMap.listPolygons(step);
+  const bands = [...new Set(polygons.map(({ band }) => band))].sort(
+    (first, second) => second - first,
+  );
+  const bandCount = Math.max(2, ...bands.map(Math.abs));
+  const getStyle = (band: number): { role: 'cut' | 'fill'; shade: number } => ({
+    role: band > 0 ? 'cut' : 'fill',
+    shade: Math.round((90 * Math.abs(band)) / bandCount) / 100,
+  });
+  const shades = polygons.map(({ band, vertices }): PathShape => ({
+    type: 'path',
+    ...getStyle(band),
+    isBorderless: true,
+    isClosed: true,
+    vertices: vertices.map(({ e, n }) => roundVertex({ e: origin.e + e, n: origin.n + n })),
+  }));
+  const { paths } = yield* scaleProgress(reducePaths(outlines, MAX_OUTLINE_VERTEX_COUNT), 1, 1);
+  return {
+    title: 'Cut and fill',
+    frame: { type: 'project' },
+    shapes: [...shades, ...paths],
+    legend: bands.map((band) => ({
+      ...getStyle(band),
+      label: [band > 0 ? 'Cut to ' : 'Fill to ', { kind: 'length', value: Math.abs(band) * step }],
+    })),
+    ...(cellSize !== null && {
+      caption: [
+        'Shaded in cells of ',
+        { kind: 'length', value: cellSize },
+        '. The volumes use the full surface.',
+      ],
+    }),
+  };
+}

@@ -1,0 +1,99 @@
+import { scaleProgress, type Job } from '@/domain/job';
+import { createFailure, createSuccess, type Outcome, type Warning } from '@/domain/outcome';
+import {
+  buildSurface,
+  type BuiltSurface,
+  type HeightConflict,
+} from '@/domain/surface/buildSurface';
+import { measureSurface, type SurfaceMeasures } from '@/domain/surface/measureSurface';
+import type { Surface } from '@/model/datasets/surface';
+
+import { warnByName } from '../roads/alignmentValues';
+import type { SurfaceInput } from './surfaceFields';
+import { listRowPoints, readBoundary, readBreaklines } from './surfaceLines';
+
+export interface ResolvedSurface extends BuiltSurface {
+  measures: SurfaceMeasures;
+}
+
+/** Square metres. Less is the rounding error of points on one line. */
+export const MIN_PLAN_AREA = 1e-4;
+
+function listDataWarnings({ heightlessNames, conflicts }: BuiltSurface): Warning[] {
+  const listPairs = (type: HeightConflict['type']): string[] => [
+    ...new Set(
+      conflicts
+        .filter((conflict) => conflict.type === type)
+        .map(
+          ({ usedName, otherName }) =>
+            `${usedName} with ${otherName === usedName ? 'itself' : otherName}`,
+        ),
+    ),
+  ];
+  return [
+    ...warnByName('noHeight', 'Left out, with no height', heightlessNames),
+    ...warnByName(
+      'duplicate',
+      'Same position but different heights, so the first is used',
+      listPairs('duplicate'),
+    ),
+    ...warnByName(
+      'crossingBreaklines',
+      'Breaklines cross, and the first gives the height there',
+      listPairs('crossing'),
+    ),
+  ];
+}
+
+/** A linked surface with its faces as they are. One without area fails at `fieldKey`. */
+export function* resolveSavedSurface(
+  surface: Surface,
+  fieldKey: string,
+  scaleFactor: number,
+): Job<Outcome<ResolvedSurface>> {
+  const measures = yield* measureSurface(surface, scaleFactor);
+  // The area is NaN when a face names a vertex that does not exist.
+  return measures.planArea >= MIN_PLAN_AREA
+    ? createSuccess({ surface, measures, breaklines: [], heightlessNames: [], conflicts: [] })
+    : createFailure('noArea', [fieldKey], 'This surface has no usable triangles');
+}
+
+/** Builds or reads the surface of `input`. Its areas are in grid lengths divided by `scaleFactor`. */
+export function* resolveSurface(
+  input: SurfaceInput,
+  scaleFactor: number,
+): Job<Outcome<ResolvedSurface>> {
+  if (input.surface)
+    return yield* resolveSavedSurface(input.surface.content, 'surface', scaleFactor);
+
+  const points = input.points ?? listRowPoints(input.typedPoints ?? [], 'Point');
+  const pointsPath = [input.points ? 'points' : 'typedPoints'];
+  const breaklines = yield* scaleProgress(readBreaklines(input, points), 0, 0.05);
+  if (!breaklines.ok) return breaklines;
+  const boundary = readBoundary(input, points);
+  if (!boundary.ok) return boundary;
+  const data = { points, breaklines: breaklines.value, boundary: boundary.value };
+  const built = yield* scaleProgress(buildSurface(data), 0.05, 0.85);
+  const measures = yield* scaleProgress(measureSurface(built.surface, scaleFactor), 0.85, 1);
+  if (measures.planArea >= MIN_PLAN_AREA) {
+    return createSuccess({ ...built, measures }, [
+      ...listDataWarnings(built),
+      ...breaklines.warnings,
+    ]);
+  }
+  if (points.filter(({ z }) => z !== null).length < 3) {
+    const [warning] = warnByName('noHeight', 'These have none', built.heightlessNames);
+    return createFailure(
+      'tooFewPoints',
+      pointsPath,
+      `A surface needs at least 3 points with heights${warning ? `. ${warning.message}` : ''}`,
+    );
+  }
+  return boundary.value
+    ? createFailure('noArea', ['boundary'], 'None of the ground is inside this boundary')
+    : createFailure(
+        'collinear',
+        pointsPath,
+        'These points are in one line. Add a point to one side.',
+      );
+}

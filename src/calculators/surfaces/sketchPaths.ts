@@ -1,0 +1,57 @@
+import { computeBounds, type PlanePoint } from '@/domain/geometry/plane';
+import type { Job } from '@/domain/job';
+import { simplifyLine } from '@/domain/surface/simplifyLine';
+import type { PathShape, ShapeRole } from '@/reports/sketch';
+
+/** The first tolerance, as a fraction of the figure's size: under a pixel at 2× zoom on a desktop. */
+const INITIAL_TOLERANCE_RATIO = 1 / 4000;
+/** A path costs about as much to store and label as this many vertices. */
+const PATH_COST = 4;
+
+/** Rounds to 0.1 mm, which halves the stored text of a coordinate. */
+export function roundVertex({ e, n }: PlanePoint): PlanePoint {
+  return { e: Math.round(e * 1e4) / 1e4, n: Math.round(n * 1e4) / 1e4 };
+}
+
+export function createRingPath(role: ShapeRole, vertices: PlanePoint[]): PathShape {
+  return { type: 'path', role, vertices, isClosed: true };
+}
+
+function measureSize(points: PlanePoint[]): number {
+  const bounds = computeBounds(points);
+  return bounds ? Math.max(bounds.maxE - bounds.minE, bounds.maxN - bounds.minN) : 0;
+}
+
+/** Null when the path is too small to show at this tolerance. */
+function simplifyPath(path: PathShape, tolerance: number): PathShape | null {
+  const vertices = simplifyLine(path.vertices, tolerance);
+  return measureSize(vertices) > 2 * tolerance ? { ...path, vertices } : null;
+}
+
+/** Rounds the paths, after simplifying them with a growing tolerance until they fit `maxVertexCount`. */
+export function* reducePaths(
+  paths: PathShape[],
+  maxVertexCount: number,
+): Job<{ paths: PathShape[]; isSimplified: boolean }> {
+  let reduced = paths;
+  let tolerance = 0;
+  while (
+    reduced.reduce((cost, { vertices }) => cost + vertices.length + PATH_COST, 0) > maxVertexCount
+  ) {
+    tolerance =
+      2 * tolerance ||
+      INITIAL_TOLERANCE_RATIO *
+        paths.reduce((size, { vertices }) => Math.max(size, measureSize(vertices)), 0);
+    const simplified: PathShape[] = [];
+    for (const path of reduced) {
+      yield 0;
+      const simplePath = simplifyPath(path, tolerance);
+      if (simplePath) simplified.push(simplePath);
+    }
+    reduced = simplified;
+  }
+  return {
+    paths: reduced.map((path) => ({ ...path, vertices: path.vertices.map(roundVertex) })),
+    isSimplified: reduced !== paths,
+  };
+}

@@ -1,0 +1,89 @@
+import { scaleProgress, type Job } from '@/domain/job';
+import { createSuccess, type Outcome } from '@/domain/outcome';
+import { traceOutline } from '@/domain/surface/outline';
+import type { DatasetPayload } from '@/model/dataset';
+import { METRES_PER_UNIT } from '@/quantities/units';
+
+import { defineCalculator, type CalculationContext } from '../core/definition';
+import { getAppliedFactor } from '../core/distanceScale';
+import type { Fields, InputOf } from '../core/fields';
+import { createValue } from '../core/reportParts';
+import { drawContours, type ContourDrawing } from './contourSketch';
+import { EXAMPLE_HILLSIDE } from './examples';
+import { resolveSurface, type ResolvedSurface } from './resolveSurface';
+import {
+  BASIS_FIELD,
+  CONTOUR_INTERVAL_FIELD,
+  SHAPING_FIELDS,
+  SOURCE_FIELDS,
+} from './surfaceFields';
+import {
+  buildDataTables,
+  buildSurfaceDataset,
+  describeAreaScale,
+  describeSurface,
+  describeSurfaceMethod,
+} from './surfaceReport';
+
+const FIELDS = {
+  ...SOURCE_FIELDS,
+  contourInterval: CONTOUR_INTERVAL_FIELD,
+  basis: { ...BASIS_FIELD, label: 'Areas' },
+  ...SHAPING_FIELDS,
+} as const satisfies Fields;
+
+interface SurfaceResult {
+  ground: ResolvedSurface;
+  contours: ContourDrawing;
+  dataset: DatasetPayload | null;
+}
+
+function* computeSurface(
+  input: InputOf<typeof FIELDS>,
+  { scale, format }: CalculationContext,
+): Job<Outcome<SurfaceResult>> {
+  const scaleFactor = getAppliedFactor({ ...scale, basis: input.basis });
+  const resolved = yield* scaleProgress(resolveSurface(input, scaleFactor), 0, 0.6);
+  if (!resolved.ok) return resolved;
+  const ground = resolved.value;
+  const outline = yield* scaleProgress(traceOutline(ground.surface), 0.6, 0.7);
+  const contours = yield* scaleProgress(
+    drawContours(ground, outline, input.contourInterval, METRES_PER_UNIT[format.lengthUnit]),
+    0.7,
+    1,
+  );
+  if (!contours.ok) return contours;
+  const dataset = buildSurfaceDataset(ground, contours.value, input);
+  return createSuccess({ ground, contours: contours.value, dataset }, resolved.warnings);
+}
+
+export const surfaceCalculator = defineCalculator({
+  type: 'surface',
+  label: 'Surface',
+  summary: 'A ground model with contours, from points, breaklines and a boundary',
+  inputVersion: 1,
+  fields: FIELDS,
+  usesScale: 'factor',
+  computeResult: computeSurface,
+  buildReport({ ground, contours }, input, { scale }) {
+    const { planArea, slopeArea, minLevel, maxLevel } = ground.measures;
+    return {
+      headline: [
+        createValue('plan_area', 'Plan area', 'area', planArea),
+        createValue('lowest_level', 'Lowest level', 'length', minLevel),
+        createValue('highest_level', 'Highest level', 'length', maxLevel),
+      ],
+      values: [
+        createValue('slope_area', 'Slope area', 'area', slopeArea),
+        ...describeSurface(ground, input),
+        createValue('contour_interval', 'Contour interval', 'length', contours.interval),
+        ...describeAreaScale(scale, input.basis),
+      ],
+      sketches: [contours.sketch],
+      tables: buildDataTables(ground),
+      method: `${describeSurfaceMethod(input)} Contours are straight across each triangle.`,
+    };
+  },
+  buildDataset: ({ dataset }) => dataset,
+  example: { title: 'Hillside', texts: EXAMPLE_HILLSIDE },
+});
