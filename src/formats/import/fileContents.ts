@@ -116,3 +116,12 @@ export function createFilePoint(values: Partial<FilePoint>): FilePoint {
 export function hasGeometry({ points, lines, alignments, surfaces }: FileContents): boolean {
   return points.length + lines.length + alignments.length + surfaces.length > 0;
 }
+
+/** Every name, code and layer that an import would store. */
+export function listStoredTexts({ points, lines, alignments, surfaces }: FileContents): string[] {
+  return [
+    ...[...points, ...lines, ...alignments, ...surfaces].map(({ name }) => name),
+    ...points.map(({ code }) => code),
+    ...lines.map(({ layer }) => layer),
+  ];
+}

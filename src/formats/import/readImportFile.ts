@@ -15,7 +15,7 @@ import { readPointTable } from '../points/readPointTable';
 import type { TableOptions } from '../points/tableLayout';
 import { createElement, type XmlElement } from '../xml/element';
 import { parseXml } from '../xml/parseXml';
-import { hasGeometry, ImportError, type FileContents } from './fileContents';
+import { hasGeometry, ImportError, listStoredTexts, type FileContents } from './fileContents';
 import { assertFileSize, assertPointCount, assertVertexCount } from './limits';
 
 export interface ReadOptions extends TableOptions {
@@ -81,14 +81,6 @@ function findGarbledExcerpt(texts: readonly string[]): string | null {
   const lines = text.slice(Math.max(0, index - EXCERPT_RADIUS), index + EXCERPT_RADIUS);
   const line = lines.split(/[\r\n]/).find((part) => GARBLED_CHARACTER.test(part)) ?? lines;
   return line.replace(/\0/g, '\ufffd');
-}
-
-function listStoredTexts({ points, lines, alignments, surfaces }: FileContents): string[] {
-  return [
-    ...points.map(({ name, code }) => `${name} ${code}`),
-    ...lines.map(({ name, layer }) => `${name} ${layer}`),
-    ...[...alignments, ...surfaces].map(({ name }) => name),
-  ];
 }
 
 function assertContentLimits({ points, lines, surfaces }: FileContents): void {

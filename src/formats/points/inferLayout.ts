@@ -1,5 +1,3 @@
-import type { DecimalSeparator } from '@/quantities/units';
-
 import { ImportError } from '../import/fileContents';
 import { hasCoordinates, inferDecimalSeparator, isMarkedAngle } from './cellValues';
 import { isHeaderRow } from './headerNames';
@@ -11,7 +9,6 @@ export interface TableStructure {
   layout: TableLayout;
   /** The index of the header in the rows; -1 when there is none. */
   headerIndex: number;
-  decimalSeparator: DecimalSeparator;
   /** The number of cells in the header, or else in a typical row. */
   columnCount: number;
   /** Rows with coordinates, from the whole length of the file. */
@@ -72,9 +69,16 @@ export function inferLayout(
   );
   const sampleRows = sample.slice(0, SHOWN_ROW_COUNT);
   return {
-    layout: { delimiter, header, sampleRows, columns, unlabelledPair, ambiguousNumber },
+    layout: {
+      delimiter,
+      decimalSeparator: options.decimalSeparator ?? separator,
+      header,
+      sampleRows,
+      columns,
+      unlabelledPair,
+      ambiguousNumber,
+    },
     headerIndex,
-    decimalSeparator: options.decimalSeparator ?? separator,
     columnCount: header?.length ?? widths[Math.floor((widths.length - 1) / 2)],
     sample,
   };

@@ -32,7 +32,7 @@ function parseTime(text: string): number | null {
 
 function readMeasurement(
   cells: readonly string[],
-  { layout: { columns }, decimalSeparator }: TableStructure,
+  { layout: { columns, decimalSeparator } }: TableStructure,
 ): FileMeasurement {
   const readNumber = (index: number | undefined): number | null =>
     index === undefined ? null : parseCellNumber(getCell(cells, index), decimalSeparator);
@@ -59,8 +59,8 @@ function readMeasurement(
 }
 
 export function createRowReader(structure: TableStructure): RowReader {
-  const { layout, decimalSeparator, columnCount } = structure;
-  const { columns, delimiter, header, ambiguousNumber } = layout;
+  const { layout, columnCount } = structure;
+  const { columns, delimiter, decimalSeparator, header, ambiguousNumber } = layout;
   const numericIndices = NUMERIC_ROLES.map((role) => columns[role]);
   const lastNumericIndex = Math.max(...numericIndices.map((index) => index ?? -1));
   const lastIndex = Math.max(...Object.values(columns).map((index) => index ?? -1));

@@ -60,6 +60,7 @@ export interface UnlabelledPair {
 /** How a delimited file was read. */
 export interface TableLayout {
   delimiter: Delimiter;
+  decimalSeparator: DecimalSeparator;
   header: string[] | null;
   /** The first rows that hold coordinates. */
   sampleRows: string[][];

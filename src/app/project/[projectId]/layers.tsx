@@ -1,0 +1,1 @@
+export { ImportedLayersScreen as default } from '@/features/datasets/ImportedLayersScreen';

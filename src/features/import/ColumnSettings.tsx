@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import {
+  DELIMITERS,
+  MAIN_ROLES,
+  type ColumnMap,
+  type Delimiter,
+  type MainRole,
+  type TableLayout,
+} from '@/formats/points/tableLayout';
+import { Button } from '@/ui/Button';
+import { Disclosure } from '@/ui/Disclosure';
+import { Section } from '@/ui/layout';
+
+import { listColumnNames, ROLE_LABELS, SampleRows } from './PreviewTables';
+import { SettingRow, type AnswerProps, type Option } from './Question';
+
+const DELIMITER_LABELS: Record<Delimiter, string> = {
+  ',': 'Comma',
+  ';': 'Semicolon',
+  '\t': 'Tab',
+  '|': 'Vertical bar',
+  ' ': 'Spaces',
+};
+
+/** The role that had the column takes the previous column of `role`, so E and N swap in one step. */
+function assignColumn(columns: ColumnMap, role: MainRole, index: number | undefined): ColumnMap {
+  const otherRole = MAIN_ROLES.find((other) => index !== undefined && columns[other] === index);
+  return { ...columns, ...(otherRole && { [otherRole]: columns[role] }), [role]: index };
+}
+
+/** The first rows of a point file under the meaning of each column, and the means to change it. */
+export function ColumnSettings({
+  layout,
+  answers: { readOptions },
+  onChange,
+}: AnswerProps & { layout: TableLayout }): ReactElement {
+  const { columns, sampleRows } = layout;
+  const { encoding } = readOptions;
+  const names = listColumnNames(layout);
+  const listColumnOptions = (role: MainRole): Option[] =>
+    [...names.keys(), undefined].map((index) => ({
+      label: index === undefined ? 'None' : names[index],
+      detail: index === undefined ? undefined : sampleRows[0][index],
+      isSelected: columns[role] === index,
+      onSelect: () =>
+        onChange({
+          readOptions: { ...readOptions, columns: assignColumn(columns, role, index) },
+          isGeographic: undefined,
+        }),
+    }));
+  const delimiterOptions = DELIMITERS.map((delimiter) => ({
+    label: DELIMITER_LABELS[delimiter],
+    isSelected: delimiter === layout.delimiter,
+    onSelect: () => onChange({ readOptions: { encoding, delimiter } }),
+  }));
+  const isChanged = readOptions.columns ?? readOptions.delimiter ?? readOptions.coordinateOrder;
+  const resetButton = (
+    <Button
+      label="Reset"
+      accessibilityLabel="Reset columns"
+      variant="plain"
+      onPress={() => onChange({ readOptions: { encoding } })}
+    />
+  );
+  return (
+    <Section title="Columns" accessory={isChanged ? resetButton : null}>
+      <SampleRows layout={layout} showsRoles />
+      <Disclosure title="Change columns">
+        <View>
+          {MAIN_ROLES.map((role) => (
+            <SettingRow key={role} title={ROLE_LABELS[role]} options={listColumnOptions(role)} />
+          ))}
+          <SettingRow title="Separator" options={delimiterOptions} />
+        </View>
+      </Disclosure>
+    </Section>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+
+import { MIN_CHANGE_METRES } from '@/domain/geodesy/change/planGeoreferenceChange';
+import { useDisplayFormat } from '@/features/projects/currentProject';
+import type { DuplicateAction } from '@/formats/import/resolveNames';
+import { formatQuantity } from '@/quantities/formatQuantity';
+import { formatCount, formatNameList } from '@/quantities/formatText';
+
+import { countDuplicates } from './planSummary';
+import { Question, type PlanProps } from './Question';
+
+const ACTIONS: [DuplicateAction, string, string][] = [
+  ['skip', 'Skip', 'Keep the point that had the name first'],
+  ['replace', 'Replace', 'Give that point the new coordinates and code'],
+  ['rename', 'Rename', 'Keep both, and add _2 to the new name'],
+];
+
+export function DuplicatesQuestion({ plan, answers, onChange }: PlanProps): ReactElement | null {
+  const format = useDisplayFormat();
+  const duplicateCount = countDuplicates(plan);
+  if (duplicateCount === 0) return null;
+  const { existingNames, repeatedNames, maxDistance, maxHeightDifference } = plan.names;
+  const formatLength = (value: number): string => formatQuantity({ kind: 'length', value }, format);
+  const sentences = [
+    existingNames.length > 0 && `Already in the project: ${formatNameList(existingNames)}.`,
+    repeatedNames.length > 0 && `Repeated in the file: ${formatNameList(repeatedNames)}.`,
+    Math.max(maxDistance, maxHeightDifference) >= MIN_CHANGE_METRES &&
+      `They differ by up to ${formatLength(maxDistance)} in plan and ${formatLength(maxHeightDifference)} in elevation.`,
+  ];
+  return (
+    <Question
+      title={formatCount(duplicateCount, 'duplicate name')}
+      hint={sentences.filter(Boolean).join(' ')}
+      options={ACTIONS.map(([duplicateAction, label, detail]) => ({
+        label,
+        detail,
+        isSelected: duplicateAction === answers.duplicateAction,
+        onSelect: () => onChange({ duplicateAction }),
+      }))}
+    />
+  );
+}

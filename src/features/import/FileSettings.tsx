@@ -1,0 +1,88 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { SystemPicker } from '@/features/georeference/picker/SystemPicker';
+import { useCurrentProject } from '@/features/projects/currentProject';
+import { Section } from '@/ui/layout';
+
+import { Question, SettingRow, type PlanProps } from './Question';
+import {
+  listHeightOptions,
+  listPositionOptions,
+  listSystemOptions,
+  listUnitOptions,
+} from './settingOptions';
+
+/**
+ * The coordinate system, unit and height reference. Each is a question in the `asked` group where
+ * the file is ambiguous, and otherwise a row in the `assumed` group.
+ */
+export function FileSettings({
+  group,
+  ...props
+}: PlanProps & { group: 'asked' | 'assumed' }): ReactElement {
+  const { contents, plan, onChange } = props;
+  const { isGeographic, hasHeights, questions } = plan.converter.settings;
+  const projectSystem = useCurrentProject().georeference.system;
+  const [isPicking, setIsPicking] = useState(false);
+  const settings = [
+    {
+      key: 'system' as const,
+      isUsed: !isGeographic,
+      title: 'Coordinate system',
+      question: 'Which coordinate system is it on?',
+      hint: contents.declaredSystem
+        ? `The file says "${contents.declaredSystem}", which the app does not recognise.`
+        : 'The project has none yet, and will use this one.',
+      options: listSystemOptions(props, projectSystem, () => setIsPicking(true)),
+    },
+    {
+      key: 'unit' as const,
+      isUsed: !isGeographic || hasHeights,
+      title: isGeographic ? 'Unit of heights' : 'Unit',
+      question: isGeographic ? 'Which unit are the heights in?' : 'Which unit is it in?',
+      hint: contents.metresPerUnit
+        ? 'The file says feet, which programs also write for US survey feet.'
+        : 'The file does not say.',
+      options: listUnitOptions(props),
+    },
+    {
+      key: 'heightReference' as const,
+      isUsed: hasHeights,
+      title: 'Heights measured from',
+      question: 'What are the heights measured from?',
+      hint: 'The file does not say. Sea level and the ellipsoid can be 100 m apart.',
+      options: listHeightOptions(props),
+    },
+  ].filter(({ key, isUsed }) => isUsed && questions.includes(key) === (group === 'asked'));
+  const hasBothPairs = contents.points.some(({ e, latitude }) => e !== null && latitude !== null);
+
+  return (
+    <>
+      {group === 'asked'
+        ? settings.map(({ key, question, hint, options }) => (
+            <Question key={key} title={question} hint={hint} options={options} />
+          ))
+        : (settings.length > 0 || hasBothPairs) && (
+            <Section title="Read as">
+              <View>
+                {hasBothPairs && (
+                  <SettingRow title="Positions" options={listPositionOptions(props)} />
+                )}
+                {settings.map(({ key, title, options }) => (
+                  <SettingRow key={key} title={title} options={options} />
+                ))}
+              </View>
+            </Section>
+          )}
+      {isPicking && (
+        <SystemPicker
+          title="The file's coordinate system"
+          isForFile
+          onPick={(system) => onChange({ system })}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+    </>
+  );
+}

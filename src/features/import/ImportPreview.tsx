@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useDisplayFormat } from '@/features/projects/currentProject';
+import { SketchView } from '@/features/sketch/SketchView';
+import { formatRichText } from '@/quantities/formatQuantity';
+import { Column, Row } from '@/ui/layout';
+import { Notice } from '@/ui/Notice';
+import { ScrollArea } from '@/ui/ScrollArea';
+import { useIsWideLayout } from '@/ui/theme';
+
+import { ColumnSettings } from './ColumnSettings';
+import { DuplicatesQuestion } from './DuplicatesQuestion';
+import { EncodingQuestion } from './EncodingQuestion';
+import { FileSettings } from './FileSettings';
+import { PlanNotices, PlanReadout } from './PlanOverview';
+import type { Preview } from './preparePreview';
+import { PreviewPoints, UnreadList } from './PreviewTables';
+import type { AnswerProps } from './Question';
+import { TableQuestions } from './TableQuestions';
+
+/** Questions come first, then what would be stored. On a wide screen they sit side by side. */
+export function ImportPreview({
+  preview: { reading, plan, sketch },
+  ...answerProps
+}: AnswerProps & { preview: Preview }): ReactElement {
+  const format = useDisplayFormat();
+  const isWide = useIsWideLayout();
+  const { contents, failure, garbledText } = reading;
+  const planProps = contents && plan && { contents, plan, ...answerProps };
+
+  const questions = (
+    <>
+      {failure && (
+        <Notice status="danger" title="Cannot import" message={formatRichText(failure, format)} />
+      )}
+      {planProps && <PlanReadout {...planProps} />}
+      <EncodingQuestion reading={reading} {...answerProps} />
+      {planProps && (
+        <>
+          <TableQuestions {...planProps} />
+          <FileSettings {...planProps} group="asked" />
+          <DuplicatesQuestion {...planProps} />
+          <PlanNotices {...planProps} />
+        </>
+      )}
+      {!garbledText && <UnreadList items={plan?.unreadItems ?? contents?.unreadItems ?? []} />}
+    </>
+  );
+  const settings = (
+    <>
+      {planProps && <FileSettings {...planProps} group="assumed" />}
+      {contents?.layout && !garbledText && (
+        <ColumnSettings layout={contents.layout} {...answerProps} />
+      )}
+    </>
+  );
+  const points = plan && <PreviewPoints points={plan.names.points} />;
+  const figure = sketch && <SketchView sketch={sketch} format={format} />;
+
+  if (!isWide || !plan) {
+    return (
+      <ScrollArea>
+        {questions}
+        {points}
+        {figure}
+        {settings}
+      </ScrollArea>
+    );
+  }
+  return (
+    <Row gap="none" isExpanded style={styles.panes}>
+      <Column isExpanded>
+        <ScrollArea>
+          {questions}
+          {settings}
+        </ScrollArea>
+      </Column>
+      <Column isExpanded>
+        <ScrollArea>
+          {points}
+          {figure}
+        </ScrollArea>
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ panes: { alignItems: 'stretch' } });

@@ -1,0 +1,103 @@
+import { router, useIsFocused } from 'expo-router';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import Import from 'lucide-react-native/icons/import';
+import Layers from 'lucide-react-native/icons/layers';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+
+import { useDatasets } from '@/features/data';
+import { useCurrentProject, useDisplayFormat } from '@/features/projects/currentProject';
+import { formatRichText } from '@/quantities/formatQuantity';
+import { useServices } from '@/services/services';
+import { Button } from '@/ui/Button';
+import { EmptyState } from '@/ui/EmptyState';
+import { Notice } from '@/ui/Notice';
+import { readClipboard } from '@/ui/readClipboard';
+import { Screen } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+
+import { ImportPreview } from './ImportPreview';
+import { findBlockingReason } from './planSummary';
+import { useImport } from './useImport';
+
+export function ImportScreen(): ReactElement {
+  const project = useCurrentProject();
+  const format = useDisplayFormat();
+  const { clipboard } = useServices();
+  const hasDatasets = useDatasets(project.id).data?.some((item) => item.calculationId === null);
+  const { preview, answers, isPreparing, failure, ...actions } = useImport();
+
+  const canPaste = useIsFocused() && !preview;
+  const handlePaste = useEffectEvent((text: string) => {
+    if (text.trim() !== '') actions.openText(text);
+    return true;
+  });
+  useEffect(
+    () => (canPaste ? clipboard.interceptPaste((text) => handlePaste(text)) : undefined),
+    [canPaste, clipboard],
+  );
+
+  if (preview) {
+    const previewActions = (
+      <>
+        <Button label="Change file" onPress={actions.closePreview} />
+        <Button
+          label="Import"
+          variant="primary"
+          isExpanded
+          disabledReason={
+            isPreparing ? 'The file is still being read' : findBlockingReason(preview)
+          }
+          onPress={actions.writeImport}
+        />
+      </>
+    );
+    return (
+      <Screen
+        title="Import"
+        subtitle={preview.request.source.name}
+        actions={previewActions}
+        isFullBleed
+      >
+        <ImportPreview preview={preview} answers={answers} onChange={actions.changeAnswers} />
+      </Screen>
+    );
+  }
+
+  async function pasteText(): Promise<void> {
+    const text = await readClipboard(clipboard);
+    if (text !== null) actions.openText(text);
+  }
+  const startActions = (
+    <>
+      <Button label="Paste" icon={ClipboardPaste} onPress={pasteText} />
+      <Button label="Choose file" variant="primary" isExpanded onPress={actions.chooseFile} />
+    </>
+  );
+  return (
+    <Screen title="Import" subtitle={project.name} actions={startActions}>
+      {failure && (
+        <Notice status="danger" title="Cannot import" message={formatRichText(failure, format)} />
+      )}
+      <EmptyState
+        icon={Import}
+        title="Points and drawings"
+        message="Choose a file, or paste rows from a spreadsheet or message. You see a preview before anything is stored."
+      >
+        <Text variant="strongLabel" align="center">
+          CSV · TXT · DXF · LandXML · GeoJSON · KML · KMZ · GPX
+        </Text>
+        <Text variant="label" align="center">
+          Up to 50 MB and 200,000 points
+        </Text>
+        {hasDatasets && (
+          <Button
+            label="Imported layers"
+            icon={Layers}
+            variant="plain"
+            onPress={() => router.navigate(`/project/${project.id}/layers`)}
+          />
+        )}
+      </EmptyState>
+    </Screen>
+  );
+}

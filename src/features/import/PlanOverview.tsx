@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+
+import { getSystemName } from '@/domain/geodesy/systemNames';
+import { useDisplayFormat } from '@/features/projects/currentProject';
+import { isSystemSet } from '@/formats/import/importSettings';
+import { formatRichText } from '@/quantities/formatQuantity';
+import { formatCount } from '@/quantities/formatText';
+import { Column, Row } from '@/ui/layout';
+import { Badge, Notice } from '@/ui/Notice';
+import { Readout } from '@/ui/Readout';
+import { Text } from '@/ui/Text';
+
+import { countDuplicates, listPlanCounts } from './planSummary';
+import type { PlanProps } from './Question';
+import { getUnitLabel } from './settingOptions';
+
+const MAX_NOTE_COUNT = 20;
+const FULL_WIDTH_STYLE = { width: '100%' } as const;
+
+/** What would be stored, and whether anything needs the user's attention further down. */
+export function PlanReadout({ contents, plan, answers }: PlanProps): ReactElement {
+  const { isGeographic, system, metresPerUnit, openQuestions } = plan.converter.settings;
+  const counts = listPlanCounts(plan);
+  const values = counts.map(({ noun, count }) => ({
+    label: `${noun[0].toUpperCase()}${noun.slice(1)}s`,
+    value: String(count),
+  }));
+  const facts = [
+    contents.format,
+    isGeographic ? 'Latitude and longitude' : isSystemSet(system) && getSystemName(system),
+    !isGeographic && !openQuestions.includes('unit') && getUnitLabel(metresPerUnit),
+  ];
+  const questionCount =
+    openQuestions.length + Number(countDuplicates(plan) > 0 && !answers.duplicateAction);
+  const warningCount = openQuestions.length > 0 ? 0 : plan.warnings.length;
+  const flags = [
+    questionCount > 0 && `${formatCount(questionCount, 'question')} to answer`,
+    warningCount > 0 && formatCount(warningCount, 'warning'),
+    plan.unreadItems.length > 0 && `${plan.unreadItems.length} left out`,
+  ].filter((flag) => flag !== false);
+  return (
+    <Readout values={counts.length > 0 ? values : [{ label: 'Points', value: '0' }]}>
+      <Column gap="sm" style={FULL_WIDTH_STYLE}>
+        <Text color="onReadout">{facts.filter(Boolean).join(' · ')}</Text>
+        <Row isWrapping>
+          {counts.length === 0 && <Badge status="danger" label="Nothing to import" />}
+          {counts.length > 0 && flags.length === 0 && (
+            <Badge status="success" label="Ready to import" />
+          )}
+          {flags.map((label) => (
+            <Badge key={label} status="warning" label={label} />
+          ))}
+        </Row>
+      </Column>
+    </Readout>
+  );
+}
+
+/** Hidden while a question is open, because they would describe a provisional reading. */
+export function PlanNotices({ plan }: PlanProps): ReactElement | null {
+  const format = useDisplayFormat();
+  if (plan.converter.settings.openQuestions.length > 0) return null;
+  const notes = plan.notes
+    .slice(0, MAX_NOTE_COUNT)
+    .map((note) => `${formatRichText(note, format)}.`);
+  if (plan.notes.length > notes.length) notes.push(`And ${plan.notes.length - notes.length} more.`);
+  return (
+    <>
+      {plan.warnings.map(({ code, message }) => (
+        <Notice key={code} status="warning" message={`${formatRichText(message, format)}.`} />
+      ))}
+      {notes.length > 0 && <Notice status="info" message={notes.join('\n')} />}
+    </>
+  );
+}

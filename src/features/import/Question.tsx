@@ -1,0 +1,97 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { FileContents } from '@/formats/import/fileContents';
+import type { ImportAnswers } from '@/formats/import/importSettings';
+import type { ImportPlan } from '@/formats/import/planImport';
+import { IconButton } from '@/ui/Button';
+import { CheckMark } from '@/ui/CheckMark';
+import { Section } from '@/ui/layout';
+import { ListRow } from '@/ui/ListRow';
+import { Sheet } from '@/ui/Sheet';
+import { Text } from '@/ui/Text';
+
+import type { ChangeAnswers } from './useImport';
+
+export interface AnswerProps {
+  answers: ImportAnswers;
+  onChange: ChangeAnswers;
+}
+
+export interface PlanProps extends AnswerProps {
+  contents: FileContents;
+  plan: ImportPlan;
+}
+
+export interface Option {
+  label: string;
+  detail?: string;
+  isSelected: boolean;
+  onSelect: () => void;
+}
+
+function OptionList({ options, onDone }: { options: Option[]; onDone?: () => void }): ReactElement {
+  return (
+    <View>
+      {options.map(({ label, detail, isSelected, onSelect }, index) => (
+        <ListRow
+          key={index}
+          title={label}
+          detail={detail}
+          leading={<CheckMark isChecked={isSelected} />}
+          isChecked={isSelected}
+          onPress={() => {
+            onDone?.();
+            // iOS cannot present a dialog in the commit that dismisses another.
+            if (onDone) setTimeout(onSelect, 0);
+            else onSelect();
+          }}
+        />
+      ))}
+    </View>
+  );
+}
+
+interface QuestionProps {
+  title: string;
+  hint?: string;
+  options: Option[];
+  children?: ReactNode;
+}
+
+/** Something that the file leaves open, with every answer in view. */
+export function Question({ title, hint, options, children }: QuestionProps): ReactElement {
+  return (
+    <Section title={title}>
+      {hint ? <Text color="mutedText">{hint}</Text> : null}
+      {children}
+      <OptionList options={options} />
+    </Section>
+  );
+}
+
+/** A value that is already settled. Its other options open in a sheet. */
+export function SettingRow({
+  title,
+  options,
+}: Pick<QuestionProps, 'title' | 'options'>): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  const openSheet = (): void => setIsOpen(true);
+  const closeSheet = (): void => setIsOpen(false);
+  return (
+    <>
+      <ListRow
+        title={title}
+        detail={options.find(({ isSelected }) => isSelected)?.label}
+        accessory={<IconButton label={`Change ${title}`} icon={ChevronDown} onPress={openSheet} />}
+        onPress={openSheet}
+      />
+      {isOpen && (
+        <Sheet title={title} onClose={closeSheet}>
+          <OptionList options={options} onDone={closeSheet} />
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,104 @@
+import type { ReactElement } from 'react';
+
+import { useDisplayFormat } from '@/features/projects/currentProject';
+import { hasKnownArea, measureBoundsDistance } from '@/formats/import/checkPositions';
+import { convertPlanePoint } from '@/formats/import/convertPoints';
+import type { ImportPlan } from '@/formats/import/planImport';
+import { parseCellNumber } from '@/formats/points/cellValues';
+import type { CoordinateOrder, TableLayout } from '@/formats/points/tableLayout';
+import { formatFixed } from '@/quantities/formatNumber';
+import { formatQuantity } from '@/quantities/formatQuantity';
+import { orderAxes, type DisplayFormat } from '@/quantities/units';
+
+import { SampleRows } from './PreviewTables';
+import { Question, type PlanProps } from './Question';
+
+const ORDER_LABELS: Record<CoordinateOrder, string> = {
+  en: 'Easting first',
+  ne: 'Northing first',
+  latLon: 'Latitude first',
+  lonLat: 'Longitude first',
+};
+
+/** How the two cells of `texts` read in `order`, and where that puts their point. */
+function describeOrder(
+  order: CoordinateOrder,
+  [first, second]: string[],
+  { decimalSeparator }: TableLayout,
+  { converter, projectBounds }: ImportPlan,
+  format: DisplayFormat,
+): string {
+  if (order === 'latLon') return `Latitude ${first}, longitude ${second}`;
+  if (order === 'lonLat') return `Latitude ${second}, longitude ${first}`;
+  const texts = orderAxes(order, first, second);
+  const lines = [`E ${texts[0]}, N ${texts[1]}`];
+  const [e, n] = texts.map((text) => parseCellNumber(text, decimalSeparator));
+  if (e === null || n === null || converter.settings.isGeographic) return lines[0];
+  const point = convertPlanePoint(converter, { e, n });
+  const position = point && converter.grid.convertToGeographic(point);
+  if (position) {
+    const { latitude, longitude } = position;
+    lines.push(`Latitude ${formatFixed(latitude, 4)}°, longitude ${formatFixed(longitude, 4)}°`);
+  } else if (hasKnownArea(converter.georeference, converter.grid)) {
+    lines.push(`Outside the area of ${converter.grid.name}`);
+  }
+  if (point && projectBounds) {
+    const value = measureBoundsDistance(projectBounds, point);
+    const distance = formatQuantity({ kind: 'length', value }, { ...format, decimals: 0 });
+    lines.push(`${distance} from the project`);
+  }
+  return lines.join('\n');
+}
+
+/** The decimal separator and the order of the coordinates, where a point file does not tell. */
+export function TableQuestions({
+  contents: { layout },
+  plan,
+  answers: { readOptions },
+  onChange,
+}: PlanProps): ReactElement | null {
+  const format = useDisplayFormat();
+  if (!layout) return null;
+  const { ambiguousNumber, unlabelledPair: pair, sampleRows } = layout;
+  const orders = (Object.keys(ORDER_LABELS) as CoordinateOrder[]).slice(
+    0,
+    pair?.canBeDegrees ? 4 : 2,
+  );
+  const pairTexts = pair?.indices.map((index) => sampleRows[0][index] ?? '') ?? [];
+  return (
+    <>
+      {ambiguousNumber !== null && (
+        <Question
+          title={`What does ${ambiguousNumber} mean?`}
+          options={([',', '.'] as const).map((decimalSeparator) => ({
+            label: String(parseCellNumber(ambiguousNumber, decimalSeparator)),
+            detail:
+              decimalSeparator === ','
+                ? 'The file has decimal commas'
+                : 'The file has decimal points',
+            isSelected: decimalSeparator === readOptions.decimalSeparator,
+            onSelect: () => onChange({ readOptions: { ...readOptions, decimalSeparator } }),
+          }))}
+        />
+      )}
+      {pair && plan.converter.settings.questions.includes('coordinateOrder') && (
+        <Question
+          title="Which coordinate comes first?"
+          hint={
+            pair.order && !readOptions.coordinateOrder
+              ? 'The file does not say. Your last answer is selected.'
+              : 'The file does not say.'
+          }
+          options={orders.map((coordinateOrder) => ({
+            label: ORDER_LABELS[coordinateOrder],
+            detail: describeOrder(coordinateOrder, pairTexts, layout, plan, format),
+            isSelected: coordinateOrder === (readOptions.coordinateOrder ?? pair.order),
+            onSelect: () => onChange({ readOptions: { ...readOptions, coordinateOrder } }),
+          }))}
+        >
+          <SampleRows layout={layout} />
+        </Question>
+      )}
+    </>
+  );
+}

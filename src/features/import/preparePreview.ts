@@ -1,0 +1,72 @@
+import { runJob, type JobOptions } from '@/domain/job';
+import type { ImportAnswers } from '@/formats/import/importSettings';
+import { planImport, type ImportPlan } from '@/formats/import/planImport';
+import type { FileReading } from '@/formats/import/readImportFile';
+import type { Project } from '@/model/project';
+import type { Sketch } from '@/reports/sketch';
+import type { Store } from '@/storage/store';
+
+import { buildPreviewSketch } from './previewSketch';
+
+export interface ImportSource {
+  name: string;
+  /** The bytes of a file, or pasted text. */
+  content: Uint8Array | string;
+}
+
+export interface PreviewRequest {
+  source: ImportSource;
+  answers: ImportAnswers;
+  project: Project;
+}
+
+export interface Preview {
+  request: PreviewRequest;
+  reading: FileReading;
+  /** Null when the reading failed or has garbled text. */
+  plan: ImportPlan | null;
+  sketch: Sketch | null;
+}
+
+const READING_SHARE = 0.6;
+
+/** Reads the file again only when an answer that affects reading has changed since `previous`. */
+export async function preparePreview(
+  store: Store,
+  request: PreviewRequest,
+  previous: Preview | null,
+  { signal, onProgress }: JobOptions,
+): Promise<Preview> {
+  const { source, answers, project } = request;
+  const createOptions = (start: number, end: number): JobOptions => ({
+    signal,
+    onProgress: (fraction) => onProgress?.(start + fraction * (end - start)),
+  });
+  const isRead =
+    previous?.request.source === source &&
+    previous.request.answers.readOptions === answers.readOptions;
+  let reading = isRead ? previous.reading : null;
+  if (!reading) {
+    const { readImportFile } = await import('@/formats/import/readImportFile');
+    const options = { ...answers.readOptions, rememberedOrder: project.importAxisOrder };
+    reading = await runJob(
+      readImportFile(source.content, options),
+      createOptions(0, READING_SHARE),
+    );
+  }
+  const { contents, failure, garbledText } = reading;
+  if (!contents || failure || garbledText) return { request, reading, plan: null, sketch: null };
+  const plan = await planImport(
+    {
+      fileName: source.name,
+      contents,
+      answers,
+      project,
+      projectPoints: await store.getPoints(project.id),
+      projectDatasets: await store.listDatasets(project.id),
+      time: Date.now(),
+    },
+    createOptions(isRead ? 0 : READING_SHARE, 1),
+  );
+  return { request, reading, plan, sketch: await runJob(buildPreviewSketch(plan), { signal }) };
+}

@@ -1,0 +1,129 @@
+import { router } from 'expo-router';
+import { useRef, useState } from 'react';
+
+import type { RichText } from '@/domain/quantity';
+import { useStore } from '@/features/data';
+import { useCurrentProject } from '@/features/projects/currentProject';
+import { useProjectWriter } from '@/features/projects/useProjectWriter';
+import { ImportError } from '@/formats/import/fileContents';
+import type { ImportAnswers } from '@/formats/import/importSettings';
+import { assertFileSize } from '@/formats/import/limits';
+import { formatCount } from '@/quantities/formatText';
+import { useServices } from '@/services/services';
+import { runWithProgress } from '@/ui/overlay/runWithProgress';
+import { showToast } from '@/ui/overlay/toast';
+
+import { listPlanCounts } from './planSummary';
+import {
+  preparePreview,
+  type ImportSource,
+  type Preview,
+  type PreviewRequest,
+} from './preparePreview';
+
+export type ChangeAnswers = (change: Partial<ImportAnswers>) => void;
+
+interface Import {
+  preview: Preview | null;
+  /** The latest answers. `preview` lags behind them while `isPreparing`. */
+  answers: ImportAnswers;
+  isPreparing: boolean;
+  /** Why the last chosen file could not be opened. */
+  failure: RichText | null;
+  chooseFile: () => Promise<void>;
+  openText: (text: string) => void;
+  changeAnswers: ChangeAnswers;
+  closePreview: () => void;
+  writeImport: () => Promise<void>;
+}
+
+const NO_ANSWERS: ImportAnswers = { readOptions: {} };
+const READ_FAILURE = 'The file could not be read. Save it on this device, then choose it again';
+
+export function useImport(): Import {
+  const store = useStore();
+  const project = useCurrentProject();
+  const writeChanges = useProjectWriter();
+  const { filePicker } = useServices();
+  const [preview, setPreview] = useState<Preview | null>(null);
+  const [pendingRequest, setPendingRequest] = useState<PreviewRequest | null>(null);
+  const [failure, setFailure] = useState<RichText | null>(null);
+  const latestRequestRef = useRef<PreviewRequest | null>(null);
+  const queueRef = useRef(Promise.resolve());
+  const request = pendingRequest ?? preview?.request;
+
+  function reportFailure(error: unknown): void {
+    setFailure(error instanceof ImportError ? error.reason : READ_FAILURE);
+    closePreview();
+  }
+
+  function closePreview(): void {
+    latestRequestRef.current = null;
+    setPendingRequest(null);
+    setPreview(null);
+  }
+
+  /** Requests run in turn, and only the latest is shown. Cancelling keeps the previous preview. */
+  function requestPreview(source: ImportSource, answers: ImportAnswers): void {
+    const newRequest = { source, answers, project };
+    latestRequestRef.current = newRequest;
+    setPendingRequest(newRequest);
+    setFailure(null);
+    queueRef.current = queueRef.current
+      .then(async () => {
+        if (latestRequestRef.current !== newRequest) return;
+        const result = await runWithProgress('Reading the file', (options) =>
+          preparePreview(store, newRequest, preview, options),
+        );
+        if (latestRequestRef.current !== newRequest) return;
+        if (result) setPreview(result);
+        setPendingRequest(null);
+      })
+      .catch(reportFailure);
+  }
+
+  async function chooseFile(): Promise<void> {
+    try {
+      const file = await filePicker.pickFile();
+      if (!file) return;
+      assertFileSize(file.size);
+      requestPreview({ name: file.name, content: await file.readBytes() }, NO_ANSWERS);
+    } catch (error) {
+      reportFailure(error);
+    }
+  }
+
+  const changeAnswers: ChangeAnswers = (change) => {
+    if (request) requestPreview(request.source, { ...request.answers, ...change });
+  };
+
+  async function writeImport(): Promise<void> {
+    if (!preview?.plan) return;
+    const { plan } = preview;
+    // The Undo of an earlier write can be pressed while the preview is open.
+    if (preview.request.project.updatedAt !== project.updatedAt) {
+      showToast({ message: 'The project has changed. Check the preview, then import.' });
+      changeAnswers({});
+      return;
+    }
+    const counts = listPlanCounts(plan).map(({ noun, count }) => formatCount(count, noun));
+    const isWritten = await runWithProgress('Importing', (jobOptions) =>
+      writeChanges(plan.changes, { undoMessage: `Imported ${counts.join(', ')}`, jobOptions }),
+    );
+    if (!isWritten) return;
+    if (plan.datasets.length > 0) router.replace(`/project/${project.id}/plan`);
+    else router.dismissTo(`/project/${project.id}?tab=points`);
+  }
+
+  return {
+    preview,
+    answers: request?.answers ?? NO_ANSWERS,
+    isPreparing: pendingRequest !== null,
+    failure,
+    chooseFile,
+    openText: (content) => requestPreview({ name: 'Pasted text', content }, NO_ANSWERS),
+    changeAnswers,
+    closePreview,
+    writeImport,
+  };
+}

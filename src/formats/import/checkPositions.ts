@@ -1,0 +1,107 @@
+import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
+import { computeDistance, type Bounds, type PlanePoint } from '@/domain/geometry/plane';
+import type { Job } from '@/domain/job';
+import type { Warning } from '@/domain/outcome';
+import type { Georeference } from '@/model/georeference';
+import { isPlotted, type SurveyPoint } from '@/model/point';
+import { formatNameList } from '@/quantities/formatText';
+
+import { isSystemSet } from './importSettings';
+
+export interface NamedPosition extends PlanePoint {
+  name: string;
+}
+
+/** Farther than control is usually brought from. A larger site gets a larger limit. */
+const MIN_FAR_DISTANCE_METRES = 10_000;
+const FAR_DISTANCE_PER_DIAGONAL = 5;
+const SAMPLE_SIZE = 500;
+/** A grid's area of use has a margin of tens of kilometres, so one test serves a whole cell. */
+const AREA_CELL_METRES = 1000;
+const POSITIONS_PER_STEP = 200;
+
+/** The box between the quartiles of each axis, which stray points do not stretch. */
+export function findCoreBounds(positions: readonly PlanePoint[]): Bounds | null {
+  if (positions.length === 0) return null;
+  const stride = Math.ceil(positions.length / SAMPLE_SIZE);
+  const sample = positions.filter((_, index) => index % stride === 0);
+  const eastings = Float64Array.from(sample, ({ e }) => e).sort();
+  const northings = Float64Array.from(sample, ({ n }) => n).sort();
+  const low = Math.floor((sample.length + 1) / 4);
+  const high = sample.length - 1 - low;
+  return { minE: eastings[low], maxE: eastings[high], minN: northings[low], maxN: northings[high] };
+}
+
+/** Where the project lies before the import: its points, or else its site. */
+export function findProjectBounds(
+  points: readonly SurveyPoint[],
+  { site }: Georeference,
+  grid: ProjectGrid,
+): Bounds | null {
+  const sitePoint = site && grid.convertToGrid(site);
+  return findCoreBounds(points.filter(isPlotted)) ?? findCoreBounds(sitePoint ? [sitePoint] : []);
+}
+
+export function measureBoundsDistance(bounds: Bounds, point: PlanePoint): number {
+  const e = Math.min(Math.max(point.e, bounds.minE), bounds.maxE);
+  const n = Math.min(Math.max(point.n, bounds.minN), bounds.maxN);
+  return computeDistance(point, { e, n });
+}
+
+/** Whether the grid can tell that a point is outside its area of use. */
+export function hasKnownArea({ system }: Georeference, grid: ProjectGrid): boolean {
+  return isSystemSet(system) && !grid.needsCalibration;
+}
+
+function createAreaTest(grid: ProjectGrid): (point: PlanePoint) => boolean {
+  const resultsByCell = new Map<string, boolean>();
+  return (point) => {
+    const key = `${Math.floor(point.e / AREA_CELL_METRES)} ${Math.floor(point.n / AREA_CELL_METRES)}`;
+    const isInside = resultsByCell.get(key) ?? grid.convertToGeographic(point) !== null;
+    resultsByCell.set(key, isInside);
+    return isInside;
+  };
+}
+
+/** Flags what lands outside the grid's area, or far from the project or the rest of the file. */
+export function* checkPositions(
+  positions: readonly NamedPosition[],
+  projectBounds: Bounds | null,
+  { georeference, grid }: { georeference: Georeference; grid: ProjectGrid },
+): Job<Warning[]> {
+  const bounds = projectBounds ?? findCoreBounds(positions);
+  if (!bounds) return [];
+  const diagonal = Math.hypot(bounds.maxE - bounds.minE, bounds.maxN - bounds.minN);
+  const limit = Math.max(MIN_FAR_DISTANCE_METRES, FAR_DISTANCE_PER_DIAGONAL * diagonal);
+  const isInArea = hasKnownArea(georeference, grid) ? createAreaTest(grid) : (): boolean => true;
+  const isNear = (point: PlanePoint): boolean => measureBoundsDistance(bounds, point) <= limit;
+  const outside: NamedPosition[] = [];
+  const far: NamedPosition[] = [];
+  for (let index = 0; index < positions.length; index++) {
+    if (index % POSITIONS_PER_STEP === 0) yield index / positions.length;
+    if (!isInArea(positions[index])) outside.push(positions[index]);
+    else if (!isNear(positions[index])) far.push(positions[index]);
+  }
+
+  function describeFlagged(flagged: NamedPosition[]): string {
+    const swapped = { e: flagged[0].n, n: flagged[0].e };
+    const isWholeFile = !projectBounds && flagged.length === positions.length;
+    const advice =
+      isInArea(swapped) && (isWholeFile || isNear(swapped))
+        ? 'Easting and northing look swapped'
+        : 'Check the column order, the unit and the coordinate system';
+    return `${formatNameList(flagged.map(({ name }) => name))}. ${advice}`;
+  }
+  const warnings: Warning[] = [];
+  if (outside.length > 0) {
+    const message = `Outside the area of ${grid.name}: ${describeFlagged(outside)}`;
+    warnings.push({ code: 'outsideArea', message });
+  }
+  if (far.length > 0) {
+    const kilometres = Math.round(measureBoundsDistance(bounds, far[0]) / 1000);
+    const origin = projectBounds ? 'the project' : 'the rest of the file';
+    const message = `Far from ${origin} (${kilometres} km): ${describeFlagged(far)}`;
+    warnings.push({ code: 'far', message });
+  }
+  return warnings;
+}

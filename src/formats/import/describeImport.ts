@@ -1,0 +1,100 @@
+import { isSameSystem } from '@/domain/geodesy/change/editGeoreference';
+import { getSystemName } from '@/domain/geodesy/systemNames';
+import { findLengthUnit } from '@/domain/geodesy/systemUnit';
+import { computeDistance } from '@/domain/geometry/plane';
+import type { Warning } from '@/domain/outcome';
+import type { RichText } from '@/domain/quantity';
+import { isPlotted, type SurveyPoint } from '@/model/point';
+import type { Project } from '@/model/project';
+import { formatCount, formatNameList } from '@/quantities/formatText';
+
+import { convertPlanePoint } from './convertPoints';
+import type { FileContents } from './fileContents';
+import { isSystemSet } from './importSettings';
+import type { Converter } from './loadConverter';
+import type { NameResolution } from './resolveNames';
+
+/** Above the error of a published datum shift, and below the effect of a wrong datum or zone. */
+const MAX_PAIR_DISAGREEMENT_METRES = 10;
+/** Instruments write -999, -9999 and the like for a point with no elevation. */
+const MAX_PLACEHOLDER_HEIGHT = -999;
+
+/** Compares the first point that has both grid coordinates and a latitude and longitude. */
+function checkCoordinatePairs({ points }: FileContents, converter: Converter): Warning[] {
+  const source = points.find((point) => point.e !== null && point.latitude !== null);
+  if (!source || converter.settings.isGeographic) return [];
+  const { e, n, latitude, longitude } = source;
+  if (e === null || n === null || latitude === null || longitude === null) return [];
+  const stated = convertPlanePoint(converter, { e, n });
+  const projected = converter.grid.convertToGrid({ latitude, longitude });
+  const distance = stated && projected ? computeDistance(stated, projected) : 0;
+  if (distance <= MAX_PAIR_DISAGREEMENT_METRES) return [];
+  const message: RichText = [
+    "The file's grid coordinates are ",
+    { kind: 'length', value: distance },
+    ' from its own latitude and longitude. Check the unit and the coordinate system',
+  ];
+  return [{ code: 'pairsDisagree', message }];
+}
+
+export function listWarnings(
+  contents: FileContents,
+  points: readonly SurveyPoint[],
+  converter: Converter,
+  project: Project,
+): Warning[] {
+  const { settings, grid } = converter;
+  const warnings = checkCoordinatePairs(contents, converter);
+  const listNames = (items: readonly { name: string }[]): string =>
+    formatNameList(items.map(({ name }) => name));
+  const unplotted = points.filter((point) => !isPlotted(point));
+  if (grid.needsCalibration && (settings.isGeographic || converter.convertGrid)) {
+    const message = `These positions have no coordinates on ${grid.name} until the site is calibrated`;
+    warnings.push({ code: 'needsCalibration', message });
+  } else if (unplotted.length > 0) {
+    const message = `Outside the area of ${grid.name}, so only latitude and longitude are kept: ${listNames(unplotted)}`;
+    warnings.push({ code: 'unplotted', message });
+  }
+  const placeholders = contents.points.filter(
+    ({ height }) => height !== null && height <= MAX_PLACEHOLDER_HEIGHT,
+  );
+  if (placeholders.length > 0) {
+    const message = `An elevation of ${placeholders[0].height} often stands for none, but is stored as it is: ${listNames(placeholders)}`;
+    warnings.push({ code: 'placeholderHeight', message });
+  }
+  const isDrawingUnit =
+    contents.format === 'DXF' && contents.metresPerUnit === settings.metresPerUnit;
+  if (isDrawingUnit && findLengthUnit(settings.metresPerUnit) !== project.units.lengthUnit) {
+    const message =
+      "The drawing's unit is not the project's. CAD templates often state the wrong unit, so check the coordinates below";
+    warnings.push({ code: 'drawingUnit', message });
+  }
+  if (converter.convertGrid) {
+    const message = `Converted from ${getSystemName(settings.system)} to ${grid.name}. Check a known point before setting out`;
+    warnings.push({ code: 'converted', message });
+  }
+  return warnings;
+}
+
+export function listNotes(
+  contents: FileContents,
+  { unnamedCount, shortenedCount }: NameResolution,
+  { georeference, grid, settings }: Converter,
+  project: Project,
+): RichText[] {
+  const isAdopted = !isSystemSet(project.georeference.system) && isSystemSet(georeference.system);
+  const isForeignLocal =
+    settings.system.kind === 'local' && !isSameSystem(settings.system, georeference.system);
+  return [
+    isAdopted && `The project's coordinate system becomes ${grid.name}`,
+    isForeignLocal && 'The file is on a local grid, so its numbers are kept as they are',
+    settings.hasHeights &&
+      settings.heightReference === 'ellipsoid' &&
+      `Ellipsoidal heights are converted to elevations (${grid.heightDatumName})`,
+    unnamedCount > 0 &&
+      `Names from P1 on are given to ${formatCount(unnamedCount, 'unnamed point')}`,
+    shortenedCount > 0 &&
+      `The long name or code of ${formatCount(shortenedCount, 'point')} is cut short`,
+    ...contents.notes,
+  ].filter((note) => note !== false);
+}

@@ -1,0 +1,133 @@
+import { loadCatalogue } from '@/domain/geodesy/catalogue/catalogue';
+import { isSameSystem } from '@/domain/geodesy/change/editGeoreference';
+import { loadEpsgSystem } from '@/domain/geodesy/loadEpsgSystem';
+import { findLengthUnit } from '@/domain/geodesy/systemUnit';
+import { parseUtmZone } from '@/domain/geodesy/utmZone';
+import type { CoordinateSystem } from '@/model/georeference';
+import type { HeightReference } from '@/model/observation';
+import type { Project } from '@/model/project';
+import { METRES_PER_UNIT } from '@/quantities/units';
+
+import type { FileContents } from './fileContents';
+import type { ReadOptions } from './readImportFile';
+import type { DuplicateAction } from './resolveNames';
+
+/** What the user has chosen. Each replaces what the file declares or the app assumes. */
+export interface ImportAnswers {
+  readOptions: ReadOptions;
+  isGeographic?: boolean;
+  /** Automatic UTM means that the user does not know. */
+  system?: CoordinateSystem;
+  metresPerUnit?: number;
+  heightReference?: HeightReference;
+  duplicateAction?: DuplicateAction;
+}
+
+export type Question =
+  'decimalSeparator' | 'coordinateOrder' | 'system' | 'unit' | 'heightReference';
+
+/** How a file's values are interpreted. A value is provisional while its question is open. */
+export interface ImportSettings {
+  isGeographic: boolean;
+  /** The system of the file's grid coordinates. */
+  system: CoordinateSystem;
+  metresPerUnit: number;
+  heightReference: HeightReference;
+  hasHeights: boolean;
+  /** What the file leaves ambiguous, whether or not it is answered. */
+  questions: Question[];
+  openQuestions: Question[];
+}
+
+export function isSystemSet(system: CoordinateSystem): boolean {
+  return system.kind !== 'utm' || system.zone !== null;
+}
+
+/** Resolves `FileContents.declaredSystem`; null when the app does not know the system. */
+export async function loadDeclaredSystem(text: string): Promise<CoordinateSystem | null> {
+  const zone = parseUtmZone(text);
+  if (zone) return { kind: 'utm', zone };
+  if (/^local( grid)?$/i.test(text)) return { kind: 'local' };
+  const code = /(?:^|EPSG.*?\b)(\d{4,5})$/i.exec(text.slice(0, 100))?.[1];
+  if (code) return loadEpsgSystem(Number(code));
+  // The name of a compound system continues with " + " and its height datum.
+  const name = text.split(' + ')[0].toLowerCase();
+  const entry = (await loadCatalogue()).entries.find((item) => item.name.toLowerCase() === name);
+  return entry ? loadEpsgSystem(entry.epsgCode) : null;
+}
+
+function getSystemUnit(system: CoordinateSystem): number | null {
+  if (system.kind === 'projected') return system.metresPerUnit;
+  return system.kind === 'utm' && system.zone ? 1 : null;
+}
+
+/** The unit to assume, and whether the user must confirm it. */
+function inferUnit(
+  contents: FileContents,
+  project: Project,
+  settings: Pick<ImportSettings, 'isGeographic' | 'system' | 'hasHeights'>,
+  isSystemDeclared: boolean,
+): [metresPerUnit: number, isAmbiguous: boolean] {
+  const projectUnit = METRES_PER_UNIT[project.units.lengthUnit];
+  const systemUnit = getSystemUnit(settings.system) ?? projectUnit;
+  if (contents.metresPerUnit !== null) {
+    // Programs write "foot" for either foot, and the two differ by 1.2 m at 2,000,000 ft.
+    const usesSurveyFoot = [projectUnit, systemUnit].map(findLengthUnit).includes('us-ft');
+    const isFoot = contents.metresPerUnit === METRES_PER_UNIT.ft;
+    return [contents.metresPerUnit, isFoot && usesSurveyFoot && !settings.isGeographic];
+  }
+  if (settings.isGeographic) return [1, settings.hasHeights && projectUnit !== 1];
+  if (isSystemDeclared) return [systemUnit, false];
+  const isProjectSystem = isSameSystem(settings.system, project.georeference.system);
+  return [projectUnit, !isProjectSystem && findLengthUnit(systemUnit) !== project.units.lengthUnit];
+}
+
+function hasAnyHeight({ points, lines, surfaces }: FileContents): boolean {
+  return (
+    surfaces.length > 0 ||
+    points.some(({ height }) => height !== null) ||
+    lines.some(({ vertices }) => vertices.some(({ z }) => typeof z === 'number'))
+  );
+}
+
+export function resolveSettings(
+  contents: FileContents,
+  declaredSystem: CoordinateSystem | null,
+  project: Project,
+  answers: ImportAnswers,
+): ImportSettings {
+  const projectSystem = project.georeference.system;
+  const isGeographic = answers.isGeographic ?? contents.isGeographic;
+  const system = isGeographic ? projectSystem : (answers.system ?? declaredSystem ?? projectSystem);
+  const hasHeights = hasAnyHeight(contents);
+  const basis = { isGeographic, system, hasHeights };
+  const [unit, isUnitAmbiguous] = inferUnit(contents, project, basis, system === declaredSystem);
+  const isSystemAmbiguous =
+    !isGeographic &&
+    !declaredSystem &&
+    (contents.declaredSystem !== null || !isSystemSet(projectSystem));
+  const pair = contents.layout?.unlabelledPair;
+  const candidates: [Question, isAsked: boolean, answer: unknown][] = [
+    [
+      'decimalSeparator',
+      Boolean(contents.layout?.ambiguousNumber),
+      answers.readOptions.decimalSeparator,
+    ],
+    ['coordinateOrder', pair ? pair.canBeDegrees || !isGeographic : false, pair?.order],
+    ['system', isSystemAmbiguous, answers.system],
+    ['unit', isUnitAmbiguous, answers.metresPerUnit],
+    [
+      'heightReference',
+      isGeographic && hasHeights && contents.heightReference === null,
+      answers.heightReference,
+    ],
+  ];
+  const asked = candidates.filter(([, isAsked]) => isAsked);
+  return {
+    ...basis,
+    metresPerUnit: answers.metresPerUnit ?? unit,
+    heightReference: answers.heightReference ?? contents.heightReference ?? 'projectDatum',
+    questions: asked.map(([question]) => question),
+    openQuestions: asked.filter(([, , answer]) => !answer).map(([question]) => question),
+  };
+}

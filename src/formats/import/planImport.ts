@@ -1,0 +1,125 @@
+import { adoptElevations } from '@/domain/geodesy/adoptPosition';
+import type { Bounds } from '@/domain/geometry/plane';
+import { runJob, scaleProgress, type Job, type JobOptions } from '@/domain/job';
+import type { Warning } from '@/domain/outcome';
+import type { RichText } from '@/domain/quantity';
+import type { ChangeSet } from '@/model/changeSet';
+import type { Dataset, DatasetSummary } from '@/model/dataset';
+import { createId } from '@/model/id';
+import { isPlotted } from '@/model/point';
+import type { PointList } from '@/model/pointList';
+import { findSuffixedName } from '@/model/pointNames';
+import type { Project } from '@/model/project';
+
+import { checkPositions, findProjectBounds, type NamedPosition } from './checkPositions';
+import { convertDatasets, type NamedPayload } from './convertDatasets';
+import { convertPoints } from './convertPoints';
+import { listNotes, listWarnings } from './describeImport';
+import type { FileContents, UnreadItem } from './fileContents';
+import { loadDeclaredSystem, resolveSettings, type ImportAnswers } from './importSettings';
+import { loadConverter, type Converter } from './loadConverter';
+import { resolveNames, type NameResolution } from './resolveNames';
+
+export interface ImportRequest {
+  fileName: string;
+  contents: FileContents;
+  answers: ImportAnswers;
+  project: Project;
+  projectPoints: PointList;
+  projectDatasets: readonly DatasetSummary[];
+  time: number;
+}
+
+/** Everything that an import would do, in project coordinates. */
+export interface ImportPlan {
+  converter: Converter;
+  projectBounds: Bounds | null;
+  names: NameResolution;
+  datasets: Dataset[];
+  warnings: Warning[];
+  notes: RichText[];
+  unreadItems: UnreadItem[];
+  /** The one write that applies the plan. */
+  changes: ChangeSet;
+}
+
+function buildDatasets(payloads: NamedPayload[], request: ImportRequest): Dataset[] {
+  const keys = new Set(request.projectDatasets.map(({ kind, name }) => `${kind} ${name}`));
+  return payloads.map((payload) => {
+    const name = findSuffixedName(payload.name, (other) => keys.has(`${payload.kind} ${other}`));
+    keys.add(`${payload.kind} ${name}`);
+    return {
+      ...payload,
+      name,
+      id: createId(),
+      projectId: request.project.id,
+      revision: createId(),
+      calculationId: null,
+      createdAt: request.time,
+    };
+  });
+}
+
+/** The first vertex of each line, alignment and surface. */
+function listStartPositions(dataset: Dataset): NamedPosition[] {
+  const { name } = dataset;
+  if (dataset.kind === 'alignment') return [{ ...dataset.content.elements[0], name }];
+  if (dataset.kind === 'surface') {
+    const [e, n] = dataset.content.coordinates;
+    return [{ e, n, name }];
+  }
+  return dataset.content.lines.map((line, index) => ({
+    ...line.vertices[0],
+    name: line.name || `Line ${index + 1}`,
+  }));
+}
+
+function* buildPlan(request: ImportRequest, converter: Converter): Job<ImportPlan> {
+  const { fileName, contents, answers, project, projectPoints, time } = request;
+  const unreadItems = contents.unreadItems.slice();
+  const record = { projectId: project.id, createdAt: time };
+  const pointJob = convertPoints(converter, contents.points, record, unreadItems);
+  const converted = yield* scaleProgress(pointJob, 0, 0.5);
+  const nameJob = resolveNames(converted, projectPoints, answers.duplicateAction ?? 'rename');
+  const names = yield* scaleProgress(nameJob, 0.5, 0.65);
+  const { points } = names;
+  const lineworkName = fileName.replace(/(.)\.\w+$/, '$1');
+  const datasetJob = convertDatasets(converter, contents, lineworkName, unreadItems);
+  const datasets = buildDatasets(yield* scaleProgress(datasetJob, 0.65, 0.9), request);
+
+  const projectBounds = findProjectBounds(projectPoints.all, project.georeference, converter.grid);
+  const positions = [...points.filter(isPlotted), ...datasets.flatMap(listStartPositions)];
+  const flags = yield* scaleProgress(checkPositions(positions, projectBounds, converter), 0.9, 1);
+  const order = contents.layout?.unlabelledPair?.order;
+  return {
+    converter,
+    projectBounds,
+    names,
+    datasets,
+    warnings: flags.concat(listWarnings(contents, points, converter, project)),
+    notes: listNotes(contents, names, converter, project),
+    unreadItems: unreadItems.sort((a, b) => (a.lineNumber ?? 0) - (b.lineNumber ?? 0)),
+    changes: {
+      project: {
+        georeference: adoptElevations(converter.georeference, points),
+        importAxisOrder: order === 'en' || order === 'ne' ? order : project.importAxisOrder,
+      },
+      points: { put: points },
+      datasets: { put: datasets },
+    },
+  };
+}
+
+/** Works out an import without writing it. */
+export async function planImport(
+  request: ImportRequest,
+  options?: JobOptions,
+): Promise<ImportPlan> {
+  const { contents, answers, project } = request;
+  const { declaredSystem } = contents;
+  const usesGrid = !(answers.isGeographic ?? contents.isGeographic);
+  const system = declaredSystem && usesGrid ? await loadDeclaredSystem(declaredSystem) : null;
+  const settings = resolveSettings(contents, system, project, answers);
+  const converter = await loadConverter(contents, settings, project.georeference);
+  return runJob(buildPlan(request, converter), options);
+}

@@ -1,0 +1,127 @@
+import { computeDistance } from '@/domain/geometry/plane';
+import type { Job } from '@/domain/job';
+import {
+  isPlotted,
+  MAX_POINT_CODE_LENGTH,
+  MAX_POINT_NAME_LENGTH,
+  type SurveyPoint,
+} from '@/model/point';
+import type { PointList } from '@/model/pointList';
+import { findNextName, getNameKey } from '@/model/pointNames';
+
+export type DuplicateAction = 'skip' | 'replace' | 'rename';
+
+export interface NameResolution {
+  /** The records to write. One that replaces a project point has that point's `id`. */
+  points: SurveyPoint[];
+  /** Names that the project already has. */
+  existingNames: string[];
+  /** Names that an earlier point of the file has. */
+  repeatedNames: string[];
+  /** The largest differences between two points of one name, in metres. */
+  maxDistance: number;
+  maxHeightDifference: number;
+  unnamedCount: number;
+  shortenedCount: number;
+}
+
+const POINTS_PER_STEP = 500;
+/** Leaves room for a suffix such as `_200000`. */
+const MAX_STEM_LENGTH = MAX_POINT_NAME_LENGTH - 7;
+
+/** Never ends on half of a surrogate pair, which cannot be written as UTF-8. */
+function truncateText(text: string, maxLength: number): string {
+  return text
+    .slice(0, maxLength)
+    .replace(/[\ud800-\udbff]$/, '')
+    .trim();
+}
+
+function shortenPoint(point: SurveyPoint): SurveyPoint {
+  const { name, code } = point;
+  if (name.length <= MAX_POINT_NAME_LENGTH && (code ?? '').length <= MAX_POINT_CODE_LENGTH) {
+    return point;
+  }
+  return {
+    ...point,
+    name: truncateText(name, MAX_POINT_NAME_LENGTH),
+    code: code && truncateText(code, MAX_POINT_CODE_LENGTH),
+  };
+}
+
+function recordDifference(result: NameResolution, first: SurveyPoint, second: SurveyPoint): void {
+  if (isPlotted(first) && isPlotted(second)) {
+    result.maxDistance = Math.max(result.maxDistance, computeDistance(first, second));
+  }
+  if (first.z !== null && second.z !== null) {
+    result.maxHeightDifference = Math.max(result.maxHeightDifference, Math.abs(first.z - second.z));
+  }
+}
+
+/**
+ * Makes every name unique. `action` applies alike to a name in the project and to one repeated in
+ * the file. Unnamed points become P1, P2 and so on.
+ */
+export function* resolveNames(
+  sources: readonly SurveyPoint[],
+  projectPoints: PointList,
+  action: DuplicateAction,
+): Job<NameResolution> {
+  const result: NameResolution = {
+    points: [],
+    existingNames: [],
+    repeatedNames: [],
+    maxDistance: 0,
+    maxHeightDifference: 0,
+    unnamedCount: 0,
+    shortenedCount: 0,
+  };
+  const { points } = result;
+  const indicesByKey = new Map<string, number>();
+  // A generated name must not take the name of a point later in the file.
+  let reservedKeys: Set<string> | undefined;
+  // Each series resumes where it stopped, so that n equal names cost n steps and not n².
+  const lastNamesBySeries = new Map<string, string>();
+  function generateName(seriesStart: string): string {
+    const keys = (reservedKeys ??= new Set(
+      sources.map((source) => getNameKey(shortenPoint(source).name)),
+    ));
+    const name = findNextName(
+      lastNamesBySeries.get(seriesStart) ?? seriesStart,
+      (candidate) => keys.has(getNameKey(candidate)) || !!projectPoints.findByName(candidate),
+    );
+    lastNamesBySeries.set(seriesStart, name);
+    keys.add(getNameKey(name));
+    return name;
+  }
+
+  for (let index = 0; index < sources.length; index++) {
+    if (index % POINTS_PER_STEP === 0) yield index / sources.length;
+    const point = shortenPoint(sources[index]);
+    if (point !== sources[index]) result.shortenedCount++;
+    if (point.name === '') {
+      result.unnamedCount++;
+      points.push({ ...point, name: generateName('P0') });
+      continue;
+    }
+    const key = getNameKey(point.name);
+    const earlierIndex = indicesByKey.get(key);
+    const existing = projectPoints.findByName(point.name);
+    const duplicate = earlierIndex === undefined ? existing : points[earlierIndex];
+    if (!duplicate) {
+      indicesByKey.set(key, points.push(point) - 1);
+      continue;
+    }
+    (existing ? result.existingNames : result.repeatedNames).push(point.name);
+    recordDifference(result, point, existing ?? duplicate);
+    if (action === 'rename') {
+      const stem = truncateText(point.name, MAX_STEM_LENGTH).replace(/\s+/g, ' ');
+      points.push({ ...point, name: generateName(`${stem}_1`) });
+    } else if (action === 'replace') {
+      const targetIndex = earlierIndex ?? points.length;
+      points[targetIndex] = { ...point, id: duplicate.id };
+      indicesByKey.set(key, targetIndex);
+    }
+  }
+  return result;
+}
