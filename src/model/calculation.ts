@@ -29,6 +29,8 @@ const usedContextSchema = z.object({
   scale: z.nullable(
     z.object({ basis: distanceBasisSchema, combinedFactor: z.nullable(z.number()) }),
   ),
+  /** Locates the factor of a linked surface, so that it can be checked without reading the surface. */
+  surfaceCentre: z.optional(z.object({ e: z.number(), n: z.number(), z: z.number() })),
 });
 
 export const calculationResultSchema = z.object({

@@ -52,7 +52,8 @@ export function formatEntry(value: number, kind: EntryKind, format: EntryFormat)
     case 'area':
       return formatTrimmed(value / unitLength ** 2, 6);
     default:
-      return formatTrimmed(value, 10);
+      // A double holds 15 significant digits.
+      return formatTrimmed(value, Math.abs(value) < 1e4 ? 10 : 6);
   }
 }
 

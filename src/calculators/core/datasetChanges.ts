@@ -4,6 +4,10 @@ import type { Dataset, DatasetPayload, DatasetSummary } from '@/model/dataset';
 import type { Draft } from '@/model/draft';
 import { createId } from '@/model/id';
 
+import { isFieldVisible } from './draft';
+import type { Fields } from './fields';
+import { mapDraft } from './mapDraft';
+
 export function listLinkedDatasetIds(draft: Draft): string[] {
   return Object.values(draft.values).flatMap((value) =>
     typeof value === 'object' && value.type === 'dataset' && value.link
@@ -30,4 +34,24 @@ export function buildDatasetChanges(
     ...payload,
   };
   return { put: [dataset] };
+}
+
+/** Fills each required dataset field of a new draft for which the project has one candidate. */
+export function linkSoleDatasets(
+  fields: Fields,
+  draft: Draft,
+  projectDatasets: readonly DatasetSummary[],
+): Draft {
+  return mapDraft(fields, draft, (value, field) => {
+    if (
+      field.kind !== 'dataset' ||
+      field.isOptional ||
+      !isFieldVisible(field, { fields, values: draft.values })
+    )
+      return value;
+    const candidates = projectDatasets.filter(({ kind }) => kind === field.datasetKind);
+    if (candidates.length !== 1) return value;
+    const [{ id, name, revision }] = candidates;
+    return { type: 'dataset', link: { datasetId: id, name, revision } };
+  });
 }

@@ -41,6 +41,7 @@ function refreshSnapshot(snapshot: PointSnapshot, targets: LinkTargets): PointSn
     point.e === snapshot.e &&
     point.n === snapshot.n &&
     point.z === snapshot.z &&
+    point.code === snapshot.code &&
     point.name === snapshot.name;
   return isUnchanged ? snapshot : createSnapshot(point);
 }

@@ -6,7 +6,7 @@ import type { Tolerances } from '@/model/project';
 
 import type { CalculatorDefinition } from './definition';
 import type { DistanceScale } from './distanceScale';
-import type { Fields } from './fields';
+import type { Fields, InputDataset } from './fields';
 
 /** What a calculation can read from its project's settings. */
 export interface ProjectContext {
@@ -29,6 +29,22 @@ function collectPointGroups(fields: Fields, input: Record<string, unknown>): Spa
   return groups
     .map((group) => group.filter(Boolean) as SpatialPoint[])
     .filter((group) => group.length > 0);
+}
+
+/** The mean vertex of the input's first linked surface. */
+function findSurfaceCentre(
+  fields: Fields,
+  input: Record<string, unknown>,
+): UsedContext['surfaceCentre'] {
+  for (const [key, field] of Object.entries(fields)) {
+    if (field.kind !== 'dataset' || field.datasetKind !== 'surface' || !input[key]) continue;
+    const { coordinates } = (input[key] as InputDataset<'surface'>).content;
+    const sums = [0, 0, 0];
+    for (let index = 0; index < coordinates.length; index++) sums[index % 3] += coordinates[index];
+    const [e, n, z] = sums.map((sum) => sum / Math.max(1, coordinates.length / 3));
+    return { e, n, z };
+  }
+  return undefined;
 }
 
 function computeMean(values: (number | null)[]): number | null {
@@ -58,9 +74,12 @@ export function resolveUsedContext(
   input: Record<string, unknown>,
   chosenBasis: DistanceBasis | null,
   project: ProjectContext,
+  surfaceCentre = definition.usesScale && findSurfaceCentre(definition.fields, input),
 ): UsedContext {
   const groups = definition.usesScale ? collectPointGroups(definition.fields, input) : [];
+  if (surfaceCentre) groups.push([surfaceCentre]);
   return {
+    ...(surfaceCentre && { surfaceCentre }),
     tolerances: definition.usesTolerances ? project.tolerances : null,
     scale: groups.length > 0 ? resolveScale(groups, chosenBasis, project) : null,
   };

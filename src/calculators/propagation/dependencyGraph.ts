@@ -43,7 +43,13 @@ export function hasContextChanged(
 ): boolean {
   const input = definition.usesScale ? parseInput(definition.fields, draft).input : {};
   return !isSameContext(
-    resolveUsedContext(definition, input, draft.distanceBasis, context),
+    resolveUsedContext(
+      definition,
+      input,
+      draft.distanceBasis,
+      context,
+      result.context.surfaceCentre,
+    ),
     result.context,
   );
 }

@@ -1,12 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
+import { linkSoleDatasets } from '@/calculators/core/datasetChanges';
 import type { CalculatorDefinition } from '@/calculators/core/definition';
 import { createDraft } from '@/calculators/core/draft';
 import { fillPoints } from '@/calculators/core/fillPoints';
 import { migrateDraft } from '@/calculators/core/migrateDraft';
 import { findCalculator } from '@/calculators/registry';
-import { useCalculation, useCalculations, usePoints } from '@/features/data';
+import { useCalculation, useCalculations, useDatasets, usePoints } from '@/features/data';
 import { listSelectedPoints, useSelectionStore } from '@/features/points/selection';
 import { useCurrentProject, useEntryFormat } from '@/features/projects/currentProject';
 import { MessageScreen, NotFoundScreen, QueryFallbackScreen } from '@/features/shell/MessageScreen';
@@ -38,6 +39,7 @@ export function CalculatorScreen(): ReactElement {
   const query = useCalculation(calculationId);
   const projectId = useCurrentProject().id;
   const summaries = useCalculations(projectId);
+  const datasets = useDatasets(projectId);
   const points = usePoints(projectId).data;
   const stored = query.data;
 
@@ -51,6 +53,7 @@ export function CalculatorScreen(): ReactElement {
 
   if (stored === undefined) return <QueryFallbackScreen query={query} />;
   if (!summaries.data) return <QueryFallbackScreen query={summaries} />;
+  if (!datasets.data) return <QueryFallbackScreen query={datasets} />;
   const definition = findCalculator(stored?.type ?? type ?? '');
   if (!definition && !stored) return <NotFoundScreen />;
   const storedDraft = definition && stored && migrateDraft(definition, stored);
@@ -63,7 +66,11 @@ export function CalculatorScreen(): ReactElement {
     );
   }
   const createNewDraft = (): Draft => {
-    const draft = createDraft(definition.fields, format);
+    const draft = linkSoleDatasets(
+      definition.fields,
+      createDraft(definition.fields, format),
+      datasets.data,
+    );
     if (pointSource !== 'selection') return draft;
     const selectedPoints = listSelectedPoints(useSelectionStore.getState().selection, points);
     return (

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { create } from 'zustand';
 
@@ -6,6 +6,7 @@ import { computeBounds } from '@/domain/geometry/plane';
 import { runJob, type Job } from '@/domain/job';
 import { usePoints, useStore } from '@/features/data';
 import { useCurrentProject, useDisplayFormat } from '@/features/projects/currentProject';
+import { useStaleness } from '@/features/updates/useStaleness';
 import { isPlotted } from '@/model/point';
 import { UnreadableRecordError } from '@/storage/errors';
 
@@ -51,13 +52,19 @@ export function usePlanScene(): { scene: PlanScene | null; error: Error | null }
   const format = useDisplayFormat();
   const hiddenIds = useLayerStore((state) => state[projectId] ?? DEFAULT_HIDDEN_IDS);
   const points = usePoints(projectId);
+  const { staleIds } = useStaleness();
   const figures = useQuery({
-    queryKey: ['calculations', projectId, 'planLayers', format],
+    queryKey: ['calculations', projectId, 'planLayers', format, [...staleIds]],
+    placeholderData: keepPreviousData,
     queryFn: async ({ signal }) =>
       loadLayers(
         await store.listCalculations(projectId),
         store.getCalculation,
-        (calculation) => buildCalculationLayers(calculation, format),
+        (calculation) =>
+          buildCalculationLayers(
+            staleIds.has(calculation.id) ? { ...calculation, status: 'stale' } : calculation,
+            format,
+          ),
         signal,
       ),
   });

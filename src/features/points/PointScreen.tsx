@@ -5,6 +5,7 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import Trash from 'lucide-react-native/icons/trash';
 import { useRef, useState, type ReactElement } from 'react';
 
+import { adoptElevations } from '@/domain/geodesy/adoptPosition';
 import { LeaveGuard } from '@/features/autosave/LeaveGuard';
 import { reduceShot } from '@/features/capture/observedPoint';
 import { usePoints } from '@/features/data';
@@ -34,8 +35,10 @@ async function buildChanges(
   original: SurveyPoint,
   point: SurveyPoint,
 ): Promise<ChangeSet> {
-  if (!point.observation || point.observation === original.observation)
-    return { points: { put: [point] } };
+  if (!point.observation || point.observation === original.observation) {
+    const georeference = adoptElevations(project.georeference, [point]);
+    return { project: { georeference }, points: { put: [point] } };
+  }
   const { georeference, point: reduced } = await reduceShot(project, point.observation);
   const z = point.levelOrigin ? point.z : reduced.z;
   return {

@@ -1,5 +1,9 @@
 import { requireValue } from '@/domain/outcome';
-import type { HeightReference, Observation } from '@/model/observation';
+import {
+  createTypedObservation,
+  type HeightReference,
+  type Observation,
+} from '@/model/observation';
 import type { SurveyPoint } from '@/model/point';
 import { formatEntry } from '@/quantities/formatEntry';
 import { formatTrimmed } from '@/quantities/formatNumber';
@@ -28,16 +32,6 @@ const MODE_KEYS: Record<PointFormValues['mode'], CoordinateKey[]> = {
   grid: ['e', 'n', 'z'],
   geographic: ['latitude', 'longitude', 'rawHeight'],
 };
-
-const TYPED_OBSERVATION = {
-  poleHeight: 0,
-  horizontalAccuracy: null,
-  verticalAccuracy: null,
-  mocked: false,
-  fixTime: null,
-  sampleCount: 1,
-  spread: null,
-} satisfies Partial<Observation>;
 
 function getCoordinate(point: SurveyPoint, key: CoordinateKey): number | null {
   return key === 'e' || key === 'n' || key === 'z'
@@ -127,10 +121,13 @@ export function applyFormValues(
     };
     return { ...edited, e: first, n: second, z: height, observation };
   }
-  const observation: Observation = {
-    ...(kept ?? { ...TYPED_OBSERVATION, poleHeight: point.observation?.poleHeight ?? 0 }),
+  const position = {
     latitude: requireValue(first, 'latitude'),
     longitude: requireValue(second, 'longitude'),
+  };
+  const observation: Observation = {
+    ...(kept ?? createTypedObservation(position, height)),
+    poleHeight: point.observation?.poleHeight ?? 0,
     rawHeight: height,
     heightReference: values.heightReference,
   };

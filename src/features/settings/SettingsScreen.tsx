@@ -84,6 +84,13 @@ export function SettingsScreen(): ReactElement {
           you share and, if you turn on the online map or download an area, requests for map tiles.
         </Text>
       </Section>
+      <Section title="Credits">
+        <Text color="mutedText">
+          Coordinate systems: EPSG Geodetic Parameter Dataset, IOGP, through PROJ. Geoid: EGM96,
+          NASA and NGA. World outline: Natural Earth. Street map: OpenFreeMap, © OpenMapTiles, ©
+          OpenStreetMap contributors.
+        </Text>
+      </Section>
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import { create } from 'zustand';
 
 import { Button, IconButton } from '../Button';
 import { Icon } from '../Icon';
+import { useKeypadTarget } from '../keypad/keypadStore';
 import { Column, Row } from '../layout';
 import { ProgressBar } from '../ProgressBar';
 import { Text } from '../Text';
@@ -54,9 +55,11 @@ export function OverlayHost({ isInSheet }: { isInSheet?: boolean }): ReactElemen
   const [earlierToast] = useState(isInSheet ? useToastStore.getState().toast : null);
   const toast = useToastStore((state) => (state.toast === earlierToast ? null : state.toast));
   const { progress } = useProgressStore();
+  // The focused field is kept just above the keypad, so a banner moves out of its way.
+  const isKeypadOpen = useKeypadTarget() !== null;
   if (!isTopmost || (!toast && !progress)) return null;
   return (
-    <View style={styles.host}>
+    <View style={[styles.host, isKeypadOpen ? styles.top : styles.bottom]}>
       {toast && <ToastBanner toast={toast} />}
       {progress && (
         <Row gap="lg" style={styles.banner}>
@@ -76,11 +79,12 @@ const useStyles = createStyleHook((colors) => ({
     position: 'absolute',
     left: SPACING.md,
     right: SPACING.md,
-    bottom: SPACING.sm,
     alignItems: 'center',
     gap: SPACING.sm,
     pointerEvents: 'box-none',
   },
+  top: { top: SPACING.sm },
+  bottom: { bottom: SPACING.sm },
   banner: {
     width: '100%',
     maxWidth: 520,
