@@ -1,0 +1,151 @@
+import {
+  calculateResult,
+  clickButton,
+  clickRow,
+  createProject,
+  fillFields,
+  getDialog,
+  openCalculator,
+  pasteRows,
+  selectMenuItem,
+  selectOption,
+  selectTab,
+} from '../support/browser/app';
+import { captureDownload } from '../support/browser/files';
+import { expect, test } from '../support/browser/fixtures';
+import { setPosition } from '../support/browser/location';
+import { restoreProjects } from '../support/browser/restoreProjects';
+import { parseCsvRecords } from '../support/csvRecords';
+import { buildPoint, buildProject } from '../support/records';
+import { buildSite, getSiteCoords } from '../support/site';
+
+async function exportRecords(page) {
+  return parseCsvRecords((await captureDownload(page, () => clickButton(page, 'Export CSV'))).text);
+}
+
+async function storePoints(page, pointCount) {
+  await calculateResult(page);
+  await clickButton(page, `Store ${pointCount} points`);
+  await clickButton(getDialog(page), 'Store');
+  await expect(page.getByText(`${pointCount} points stored`)).toBeVisible();
+  await clickButton(page, 'Back');
+}
+
+test('four captured points become an area with nothing typed', async ({ page }) => {
+  const corners = [
+    [0, 0],
+    [30, 0],
+    [30, 15],
+    [0, 15],
+  ].map(([east, north]) => ({ ...getSiteCoords(east, north), accuracy: 3 }));
+  await setPosition(page, corners[0]);
+  await page.goto('/');
+  await createProject(page, 'Plot 5');
+  await selectTab(page, 'Points');
+  await clickButton(page, 'Capture');
+  for (const [index, coords] of corners.entries()) {
+    await setPosition(page, coords);
+    await expect(page.getByRole('group', { name: 'Position' })).toContainText(
+      coords.longitude.toFixed(8),
+    );
+    await clickButton(page, 'Capture');
+    await clickButton(page, 'Save');
+    await expect(page.getByText(`Captured P${index + 1}`, { exact: true })).toBeVisible();
+  }
+  await clickButton(page, 'Back');
+  await clickButton(page, 'Select');
+  await clickButton(page, 'Select all');
+  await selectMenuItem(page, 'Calculate with 4 points', 'Area');
+  await expect(await calculateResult(page)).toContainText('450 ± 100 m² (1σ)');
+  const sides = await exportRecords(page);
+  expect(sides.map(({ point }) => point)).toEqual(['P1', 'P2', 'P3', 'P4']);
+  expect(Number(sides[0].area_m2)).toBeCloseTo(450, 2);
+});
+
+test('two selected points become an inverse on the ground or the grid', async ({ page }) => {
+  await restoreProjects(page, [buildSite()]);
+  await page.goto('/project/site?tab=points');
+  await clickButton(page, 'Select');
+  for (const name of [/^A1/, /^A2/]) await page.getByRole('checkbox', { name }).click();
+  await selectMenuItem(page, 'Calculate with 2 points', 'Inverse');
+  // 20 m ÷ (0.999938 grid factor × 0.999989 for 73 m of ellipsoidal height).
+  await expect(await calculateResult(page)).toContainText(
+    /Bearing90°00'00"Ground distance20\.001 m.*Grid distance20\.000 m/,
+  );
+  await selectOption(page, 'Grid');
+  await expect(await calculateResult(page)).toContainText(
+    /Grid distance20\.000 m.*Ground distance20\.001 m/,
+  );
+});
+
+test('a changed control point carries through a traverse and a radiation to an area', async ({
+  page,
+}) => {
+  const points = [
+    buildPoint('site', 'CP1', { e: 1000, n: 1000 }),
+    buildPoint('site', 'IP', { e: 1050, n: 1000 }),
+  ];
+  await restoreProjects(page, [{ project: buildProject({ id: 'site' }), points }]);
+  await page.goto('/project/site');
+
+  await openCalculator(page, 'Traverse');
+  await fillFields(page, { 'Start Name': 'CP1' });
+  await pasteRows(
+    page,
+    'Leg 1 Bearing',
+    [90, 180, 270, 0].map((bearing) => [bearing, 100]),
+  );
+  await storePoints(page, 3);
+
+  // T1 is at E 1100, N 1000, so the shots fall 20 m north and south of it.
+  await openCalculator(page, 'Radiation');
+  await fillFields(page, { 'Station Name': 'T1', 'Backsight point Name': 'CP1' });
+  await pasteRows(
+    page,
+    'Shot 1 Angle',
+    [90, 270].map((angle) => [angle, 20]),
+  );
+  await storePoints(page, 2);
+
+  // A triangle of base 40 m, whose apex IP does not depend on CP1.
+  await openCalculator(page, 'Area');
+  await fillFields(page, {
+    Title: 'Plot',
+    'Point 1 Name': 'IP',
+    'Point 2 Name': 'S1',
+    'Point 3 Name': 'S2',
+  });
+  await expect(await calculateResult(page)).toContainText('1000.000 m²');
+  await clickButton(page, 'Back');
+
+  const expectState = async (easting, area) => {
+    await selectTab(page, 'Points');
+    await expect(page.getByRole('button', { name: /^S1/ })).toContainText(easting);
+    await selectTab(page, 'Calculations');
+    await clickRow(page, 'Plot');
+    await expect(page.getByRole('region', { name: 'Result' })).toContainText(area);
+    await clickButton(page, 'Back');
+  };
+  const updateAll = async () => {
+    await clickButton(page, 'Review update');
+    await expect(page.getByText('Area: 1000.000 → 1010.000 m²')).toBeVisible();
+    await clickButton(page, 'Update all');
+    await expect(page.getByText('Results and points updated')).toBeVisible();
+  };
+
+  await selectTab(page, 'Points');
+  await clickRow(page, 'CP1');
+  await fillFields(page, { E: '1000.5' });
+  await clickButton(page, 'Save');
+  await expect(page.getByRole('button', { name: /^CP1/ })).toContainText('1000.500');
+  await expect(page.getByRole('button', { name: /^S1/ })).toContainText('1100.000');
+
+  await updateAll();
+  await expect(page.getByRole('button', { name: /^S1/ })).toContainText('1100.500');
+  await clickButton(page, 'Undo');
+  await expectState('1100.000', '1000.000 m²');
+
+  await updateAll();
+  await expectState('1100.500', '1010.000 m²');
+  await expect(page.getByRole('button', { name: 'Review update' })).toBeHidden();
+});
