@@ -18,6 +18,7 @@ import {
   buildRoad,
   buildSitePoints,
   buildSiteProject,
+  computeOnSiteGrid,
 } from '../support/exportSite';
 import { buildProjectContents } from '../support/records';
 import { buildTraverseChain } from '../support/traverseChain';
@@ -34,7 +35,7 @@ async function countPages({ bytes }) {
 test('a project is exported in every format', async ({ page }) => {
   await openProject(page, '', {
     points: buildSitePoints().slice(0, 2),
-    calculations: [buildCrossedArea()],
+    calculations: [await computeOnSiteGrid(buildCrossedArea())],
     datasets: [buildLinework(), buildPyramid(), buildRoad()],
   });
   await selectMenuItem(page, 'Project menu', 'Export');
@@ -42,7 +43,7 @@ test('a project is exported in every format', async ({ page }) => {
   await expectAccessible(page);
 
   await clickRow(page, 'DXF');
-  await expect(getDialog(page)).toContainText('drawn at Z = 0 with no elevation label: NOZ');
+  await expect(getDialog(page)).toContainText('NOZ: no elevation, so drawn at Z = 0');
   await expectAccessible(page);
   await page.getByRole('checkbox', { name: /^Plan/ }).click();
   await page.getByRole('switch', { name: 'Surface triangles' }).click();
@@ -107,4 +108,16 @@ test('a calculation whose start has moved is never exported, nor is its dataset'
 
   await page.goto(`/project/site/export?calculationId=${calculations[0].id}`);
   await expect(page.getByText('This calculation has no current result')).toBeVisible();
+});
+
+test('the surface of a volume is exported with its contours and faces', async ({ page }) => {
+  await openProject(page, '', {});
+  await openCalculator(page, 'Surface volume');
+  await clickButton(page, 'Try an example');
+  await expect(getResult(page)).toContainText('m³');
+  await expectSaved(page);
+  await clickButton(page, 'Back');
+  await selectMenuItem(page, 'Project menu', 'Export');
+  expect((await exportFormat(page, 'DXF')).text).toMatch(/-CONTOUR-MINOR.*3DFACE/s);
+  expect((await exportFormat(page, 'LandXML')).text).toContain('<Definition surfType="TIN">');
 });

@@ -18,7 +18,7 @@ test('a DXF is shared after its limitations are shown, and a failed share can be
   const pressExport = async () =>
     fireEvent.press(await screen.findByRole('button', { name: 'Export DXF' }));
   await pressText('DXF');
-  await expectText(/drawn at Z = 0 with no elevation label: NOZ/);
+  await expectText(/NOZ: no elevation, so drawn at Z = 0/);
   await pressText('Pile');
 
   fileSharer.failNextShare();

@@ -1,3 +1,5 @@
+import { computeCalculation } from '@/calculators/core/computeCalculation';
+import { findCalculator } from '@/calculators/registry';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 import { completeJob } from '@/domain/job';
 import { writeExport } from '@/formats/export/writeExport';
@@ -132,6 +134,17 @@ export function buildCrossedArea() {
     [40, 0],
     [0, 20],
   ]);
+}
+
+/** Recomputes with the grid's combined factor, without which the app finds the result stale. */
+export async function computeOnSiteGrid(calculation) {
+  const { georeference, tolerances } = buildSiteProject();
+  const { getCombinedFactor } = await loadProjectGrid(georeference);
+  const job = computeCalculation(findCalculator(calculation.type), calculation.draft, {
+    tolerances,
+    getCombinedFactor,
+  });
+  return { ...calculation, result: completeJob(job).result };
 }
 
 export function buildSource({ name, title = name, result, ...dataset }) {

@@ -14,6 +14,7 @@ import { ListRow } from '@/ui/ListRow';
 import { Notice } from '@/ui/Notice';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Sheet } from '@/ui/Sheet';
+import { SPACING } from '@/ui/theme';
 import { Toggle } from '@/ui/Toggle';
 
 import type { ExportFormat } from './exportFormats';
@@ -25,6 +26,9 @@ interface ExportSheetProps {
   format: ExportFormat;
   onClose: () => void;
 }
+
+/** In the bar's padding, so that the rows do not move under a finger when it appears. */
+const PROGRESS_STYLE = { position: 'absolute', top: -SPACING.md, left: 0, right: 0 } as const;
 
 /** Chooses the contents of one file, and shows what its format cannot hold before it is shared. */
 export function ExportSheet({ scope, format, onClose }: ExportSheetProps): ReactElement {
@@ -64,9 +68,11 @@ export function ExportSheet({ scope, format, onClose }: ExportSheetProps): React
       title={`Export ${format.label}`}
       onClose={onClose}
       actions={
-        <Column gap="sm" isExpanded>
+        <Column gap="none" isExpanded>
           {isPreparing && progress !== null && (
-            <ProgressBar label="Preparing the file" fraction={progress} />
+            <Column style={PROGRESS_STYLE}>
+              <ProgressBar label="Preparing the file" fraction={progress} />
+            </Column>
           )}
           <Button
             label="Export"

@@ -1,9 +1,10 @@
+import { listLinkedDatasetIds } from '@/calculators/core/datasetChanges';
 import { findCalculator } from '@/calculators/registry';
+import { listExactShapes } from '@/formats/export/collectContents';
 import type { Calculation, CalculationSummary } from '@/model/calculation';
 import type { DatasetKind, DatasetSummary } from '@/model/dataset';
 import type { SurveyPoint } from '@/model/point';
 import { formatCount } from '@/quantities/formatText';
-import { listFigureShapes } from '@/reports/planFigure';
 
 import type { ExportFormat } from './exportFormats';
 
@@ -62,22 +63,28 @@ function listPointItems({ points, isSelection, calculation }: ExportScope): Expo
 /** A calculation's dataset is exported only with that calculation, and so never while it is stale. */
 function listFigureItems(scope: ExportScope): ExportItem[] {
   const { datasets, summaries } = scope;
-  const calculations = scope.calculation ? [scope.calculation] : scope.currentCalculations;
-  const computedItems = calculations.flatMap((calculation): ExportItem[] => {
+  const computedItems = scope.currentCalculations.flatMap((calculation): ExportItem[] => {
     const { id, result } = calculation;
     const dataset = datasets.find(({ calculationId }) => calculationId === id);
-    if (!dataset && !(result && listFigureShapes(result.report).length > 0)) return [];
+    if (!dataset && !(result && listExactShapes(result.report).length > 0)) return [];
     const [title, detail] = [getCalculationName(calculation), getToolLabel(calculation)];
     return [{ id, kind: 'figure', title, detail, calculation, dataset }];
   });
-  if (scope.calculation) return computedItems;
+
   const importedItems = datasets
     .filter(({ calculationId }) => !summaries.some(({ id }) => id === calculationId))
     .map((dataset): ExportItem => {
       const { id, name, kind } = dataset;
       return { id, kind: 'figure', title: name, detail: DATASET_DETAILS[kind], dataset };
     });
-  return [...computedItems, ...importedItems];
+  const items = [...computedItems, ...importedItems];
+  if (!scope.calculation) return items;
+  // One calculation is exported with the alignments and surfaces that it reads.
+  const { id, draft } = scope.calculation;
+  const readIds = listLinkedDatasetIds(draft);
+  return items.filter(
+    (item) => item.id === id || (item.dataset && readIds.includes(item.dataset.id)),
+  );
 }
 
 function listRecordItems(scope: ExportScope): ExportItem[] {

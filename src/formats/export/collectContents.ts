@@ -7,6 +7,7 @@ import { formatAsciiText } from '@/reports/csv/asciiText';
 import { isContourRole } from '@/reports/drawing/styles';
 import { listFigureShapes } from '@/reports/planFigure';
 import type { OutputPoint, Report } from '@/reports/report';
+import type { Shape } from '@/reports/sketch';
 
 import type { ExportContents, ExportFigure, ExportLine, ExportPoint } from './exportRequest';
 import { createNameRegistry } from './nameRegistry';
@@ -65,6 +66,15 @@ function convertStations(stations: Station[], source: FigureSource, units: Units
   });
 }
 
+/** Every path in the sketch of a surface is simplified for display, including its outline. */
+export function listExactShapes(report: Report): Shape[] {
+  const shapes = listFigureShapes(report);
+  const isSimplified = shapes.some(
+    (shape) => shape.type === 'path' && (shape.isBorderless || isContourRole(shape.role)),
+  );
+  return shapes.filter(({ type }) => type === 'marker' || (type === 'path' && !isSimplified));
+}
+
 function listStations(
   { name, report }: FigureSource,
   storedStations: ReadonlyMap<string, Station>,
@@ -87,12 +97,12 @@ function listStations(
     );
 }
 
-/** A sketch simplifies its dataset, contours and colour map, so those paths are not exported. */
+/** The sketch of a calculation that has a dataset only depicts it. */
 function listLines({ name, report, dataset }: FigureSource): readonly ExportLine[] {
   if (dataset) return dataset.kind === 'linework' ? dataset.content.lines : [];
   const reserveName = createNameRegistry();
-  return (report ? listFigureShapes(report) : []).flatMap((shape) => {
-    if (shape.type !== 'path' || shape.isBorderless || isContourRole(shape.role)) return [];
+  return (report ? listExactShapes(report) : []).flatMap((shape) => {
+    if (shape.type !== 'path') return [];
     const { role, vertices, isClosed } = shape;
     const layer = role === 'result' ? name : `${name}-${role.toUpperCase()}`;
     return { name: reserveName(layer), layer, vertices, isClosed };

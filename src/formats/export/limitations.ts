@@ -5,25 +5,25 @@ import { formatNameList } from '@/quantities/formatText';
 import type { ExportContents, ExportFigure, ExportPoint } from './exportRequest';
 import { NON_XML_PATTERN } from './writeXml';
 
-/** One warning that ends with the names of `subjects`, or none when there are no subjects. */
+/** One warning that starts with the names of `subjects`, or none when there are no subjects. */
 export function describeLimitation(
   code: string,
   text: string,
   subjects: readonly { name: string }[],
 ): Warning[] {
   if (subjects.length === 0) return [];
-  return [{ code, message: `${text}: ${formatNameList(subjects.map(({ name }) => name))}` }];
+  return [{ code, message: `${formatNameList(subjects.map(({ name }) => name))}: ${text}.` }];
 }
 
 export function describeUnplottedPoints(points: readonly ExportPoint[]): Warning[] {
   const unplotted = points.filter((point) => !isPlotted(point));
-  return describeLimitation('noGridPosition', 'Left out, with no easting and northing', unplotted);
+  return describeLimitation('noGridPosition', 'no easting and northing, so left out', unplotted);
 }
 
 export function describeProfiles(figures: readonly ExportFigure[]): Warning[] {
   return describeLimitation(
     'planOnly',
-    'Centreline in plan only. Use LandXML for the levels of',
+    'centreline in plan only. LandXML holds its levels',
     figures.filter(({ alignment }) => alignment && alignment.profile.length > 0),
   );
 }
@@ -35,7 +35,7 @@ export function listPointsWithText(points: readonly ExportPoint[], pattern: RegE
 }
 
 export function describeControlCharacters({ points, figures }: ExportContents): Warning[] {
-  return describeLimitation('controlCharacters', 'Unprintable characters become spaces in', [
+  return describeLimitation('controlCharacters', 'unprintable characters become spaces', [
     ...listPointsWithText(points, NON_XML_PATTERN),
     ...figures.filter(({ name }) => name.search(NON_XML_PATTERN) >= 0),
   ]);

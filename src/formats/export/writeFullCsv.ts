@@ -74,7 +74,7 @@ export function* writeFullCsv({ points, grid, project: { units } }: ExportReques
     text,
     describeLimitation(
       'noLatitude',
-      'Latitude and longitude are left empty for local or assumed coordinates',
+      'on local or assumed coordinates, so latitude and longitude are empty',
       unlocatedPoints,
     ),
   );

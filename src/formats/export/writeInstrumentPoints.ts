@@ -31,22 +31,22 @@ export function* writeInstrumentPoints(
   return createGridOutcome({ points, figures: [] }, rows.join(''), [
     ...describeLimitation(
       'noElevation',
-      'No elevation. The field is left empty, which some software reads as 0',
+      'no elevation. The field is empty, which some software reads as 0',
       plotted.filter(({ z }) => z === null),
     ),
     ...describeLimitation(
       'quotedText',
-      'A name or code with a comma, line break or opening quote is put in quotes, which some instruments misread',
+      'the name or code has a comma, line break or opening quote, so it is put in quotes. Some instruments misread that',
       listPointsWithText(plotted, NEEDS_QUOTES_PATTERN),
     ),
     ...describeLimitation(
       'nonAsciiText',
-      'Accents and symbols are written as UTF-8, which older instruments garble',
+      'accents and symbols are written as UTF-8, which older instruments garble',
       listPointsWithText(plotted, NON_ASCII_PATTERN),
     ),
     ...describeLimitation(
       'lostWarnings',
-      'Computed with a warning or failed check, which this format cannot carry',
+      'computed with a warning or failed check, which this format cannot carry',
       points.filter(({ warnings }) => warnings?.length),
     ),
   ]);

@@ -1,7 +1,8 @@
 import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
+import { describeCoordinateSystem, LENGTH_UNIT_NAMES } from '@/formats/referenceNames';
 import type { Project } from '@/model/project';
 import { formatDateTime } from '@/quantities/formatText';
-import type { AngleFormat, DisplayFormat, LengthUnit } from '@/quantities/units';
+import type { AngleFormat, DisplayFormat } from '@/quantities/units';
 
 import type { LabelledText } from './sheet';
 
@@ -11,24 +12,12 @@ export interface SheetContext {
   format: DisplayFormat;
 }
 
-const LENGTH_UNIT_NAMES: Record<LengthUnit, string> = {
-  m: 'Metres',
-  ft: 'International feet',
-  'us-ft': 'US survey feet',
-};
-
 const ANGLE_FORMAT_NAMES: Record<AngleFormat, string> = {
   dms: 'degrees, minutes, seconds',
   decimal: 'decimal degrees',
   gon: 'gon',
   quadrant: 'quadrant bearings',
 };
-
-function describeCoordinateSystem({ name, code, isCalibrated }: SheetContext['grid']): string {
-  if (code === '') return 'Not set; coordinates as entered';
-  const fullName = code.startsWith('EPSG') ? `${name} (${code})` : name;
-  return isCalibrated ? `${fullName}, calibrated to site` : fullName;
-}
 
 /** `time` is when the content was computed or compiled. */
 export function buildTitleBlock(

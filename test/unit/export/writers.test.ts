@@ -106,7 +106,7 @@ test('the full CSV states how each point was measured, and the warnings of its c
     },
   ]);
   expect(outcome.warnings).toEqual([
-    { code: 'noLatitude', message: expect.stringMatching(/: T1$/) },
+    { code: 'noLatitude', message: expect.stringMatching(/^T1: /) },
   ]);
 });
 
@@ -184,7 +184,7 @@ describe('limitations', () => {
         figures: [buildLinework()],
       });
       expect(outcome.warnings).toEqual([
-        { code: 'noLatitude', message: expect.stringMatching(/: Plan, L1$/) },
+        { code: 'noLatitude', message: expect.stringMatching(/^Plan, L1: /) },
       ]);
       expect(outcome.value).not.toContain('L1');
       expect((await exportSite(writerId, { points: [assumed] })).ok).toBe(false);
@@ -196,7 +196,7 @@ describe('limitations', () => {
     async (writerId) => {
       const outcome = await exportSite(writerId, { points: [unplotted, assumed] });
       expect(outcome.warnings).toEqual([
-        { code: 'noGridPosition', message: expect.stringMatching(/: G1$/) },
+        { code: 'noGridPosition', message: expect.stringMatching(/^G1: /) },
       ]);
       expect(outcome.value).not.toContain('G1');
       expect((await exportSite(writerId, { points: [unplotted] })).ok).toBe(false);

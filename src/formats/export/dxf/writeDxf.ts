@@ -75,27 +75,27 @@ function listLimitations({ points, figures }: ExportRequest): Warning[] {
   return [
     ...describeLimitation(
       'noElevation',
-      'No elevation, so drawn at Z = 0 with no elevation label',
+      'no elevation, so drawn at Z = 0',
       drawnPoints.filter(({ z }) => z === null),
     ),
     ...describeLimitation(
       'layerName',
-      'CAD forbids some characters in layer names, so _ replaces them for the codes',
+      'in the layer name, _ replaces the characters that CAD forbids',
       codes.filter((code) => sanitizeLayerName(code) !== code).map((name) => ({ name })),
     ),
     ...describeLimitation(
       'partialElevations',
-      'Lines that lack some elevations are drawn at Z = 0 in',
+      'lines that lack some elevations are drawn at Z = 0',
       figures.filter(({ lines }) => lines.some(hasPartialElevations)),
     ),
     ...describeLimitation(
       'slopingArcs',
-      'Sloping arcs are drawn twice, as true arcs at Z = 0 and as chords on a -3D layer, in',
+      'sloping arcs are drawn twice, as true arcs at Z = 0 and as chords on a -3D layer',
       figures.filter(({ lines }) => lines.some((line) => hasArcs(line) && isSloping(line))),
     ),
     ...describeLimitation(
       'clothoids',
-      'Transitions are drawn as arcs, within 0.5 mm, in',
+      'transitions are drawn as arcs, within 0.5\u00a0mm',
       figures.filter(({ alignment }) =>
         alignment?.elements.some((element) => getElementType(element) === 'clothoid'),
       ),

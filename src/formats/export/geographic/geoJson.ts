@@ -18,13 +18,13 @@ function serializeFeature(
   });
 }
 
-/** RFC 7946, with one feature on each line. */
+/** RFC 7946, except that heights are not ellipsoidal, which `height_reference` declares. */
 function* serializeGeoJson(groups: FeatureGroup[], { project }: ExportRequest): Job<string> {
   const lines = yield* mapWithJobs(groups, ({ figure, features }) =>
     mapInSlices(features, (feature) => serializeFeature(feature, figure?.name)),
   );
   const name = JSON.stringify(project.name);
-  return `{"type":"FeatureCollection","name":${name},"features":[\n${lines.flat().join(',\n')}\n]}\n`;
+  return `{"type":"FeatureCollection","name":${name},"height_reference":"sea level","features":[\n${lines.flat().join(',\n')}\n]}\n`;
 }
 
 export const GEOJSON_FORMAT: MapFormat = { isXml: false, serialize: serializeGeoJson };

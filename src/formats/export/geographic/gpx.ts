@@ -1,8 +1,9 @@
 import { scaleProgress, type Job } from '@/domain/job';
 
+import { createElement, type XmlElement } from '../../xml/element';
 import type { ExportRequest } from '../exportRequest';
 import { mapInSlices, mapWithJobs } from '../slices';
-import { createElement, createOptionalElement, writeXml, type XmlNode } from '../writeXml';
+import { createOptionalElement, writeXml } from '../writeXml';
 import type { FeatureGroup, MapFeature } from './locateFeatures';
 import type { MapFormat } from './writeMapFile';
 
@@ -12,7 +13,7 @@ const ROOT_ATTRIBUTES = {
   creator: 'Field Surveying Calculator',
 };
 
-function buildWaypoint({ positions, name, code, timestamp, warnings }: MapFeature): XmlNode {
+function buildWaypoint({ positions, name, code, timestamp, warnings }: MapFeature): XmlElement {
   const [[lon, lat, elevation]] = positions;
   return createElement('wpt', { lat, lon }, [
     ...createOptionalElement('ele', elevation),
@@ -23,7 +24,7 @@ function buildWaypoint({ positions, name, code, timestamp, warnings }: MapFeatur
   ]);
 }
 
-function* buildTrack({ positions, name, layer, warnings }: MapFeature): Job<XmlNode> {
+function* buildTrack({ positions, name, layer, warnings }: MapFeature): Job<XmlElement> {
   const trackPoints = yield* mapInSlices(positions, ([lon, lat, elevation]) =>
     createElement('trkpt', { lat, lon }, createOptionalElement('ele', elevation)),
   );

@@ -2,9 +2,10 @@ import { escapeText } from 'entities/escape';
 
 import { scaleProgress, type Job } from '@/domain/job';
 
+import { createElement, type XmlElement } from '../../xml/element';
 import type { ExportRequest } from '../exportRequest';
 import { mapInSlices, mapWithJobs } from '../slices';
-import { createElement, createOptionalElement, writeXml, type XmlNode } from '../writeXml';
+import { createOptionalElement, writeXml } from '../writeXml';
 import type { FeatureGroup, MapFeature } from './locateFeatures';
 import type { MapFormat } from './writeMapFile';
 
@@ -18,7 +19,7 @@ const LINE_STYLE = createElement('Style', { id: 'line' }, [
 ]);
 
 /** The default altitude mode drapes the geometry, so a low GPS height cannot hide it underground. */
-function buildGeometry({ geometryType, positions }: MapFeature): XmlNode {
+function buildGeometry({ geometryType, positions }: MapFeature): XmlElement {
   const coordinates = createElement(
     'coordinates',
     {},
@@ -32,12 +33,13 @@ function buildGeometry({ geometryType, positions }: MapFeature): XmlNode {
   return createElement(geometryType, {}, [createElement('tessellate', {}, '1'), path]);
 }
 
-function buildPlacemark(feature: MapFeature): XmlNode {
-  const { name, warnings, geometryType } = feature;
-  const data = (['code', 'layer'] as const).flatMap((key) =>
-    feature[key]
-      ? createElement('Data', { name: key }, [createElement('value', {}, feature[key])])
-      : [],
+function buildPlacemark(feature: MapFeature): XmlElement {
+  const { name, code, layer, warnings, geometryType, positions } = feature;
+  // Distinguishes an elevation of 0 from the 0 that other programs write for draped geometry.
+  const heightReference = positions[0].length > 2 ? 'sea level' : undefined;
+  const data = Object.entries({ code, layer, height_reference: heightReference }).flatMap(
+    ([key, value]) =>
+      value ? createElement('Data', { name: key }, [createElement('value', {}, value)]) : [],
   );
   return createElement('Placemark', {}, [
     ...createOptionalElement('name', name),
@@ -49,7 +51,7 @@ function buildPlacemark(feature: MapFeature): XmlNode {
   ]);
 }
 
-function* buildFolder({ figure, features }: FeatureGroup): Job<XmlNode> {
+function* buildFolder({ figure, features }: FeatureGroup): Job<XmlElement> {
   return createElement('Folder', {}, [
     createElement('name', {}, figure?.name ?? 'Points'),
     ...(yield* mapInSlices(features, buildPlacemark)),

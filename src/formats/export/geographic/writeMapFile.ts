@@ -30,27 +30,27 @@ function listLimitations([pointGroup, ...figureGroups]: FeatureGroup[]): Warning
   return [
     ...describeLimitation(
       'noLatitude',
-      'Left out, because local or assumed coordinates have no latitude and longitude',
+      'left out, because local or assumed coordinates have no latitude and longitude',
       [...omittedFigures, ...pointGroup.omitted],
     ),
     ...describeLimitation(
       'noElevation',
-      'No elevation. Written in 2D, which some software reads as 0',
+      'no elevation, which some software reads as 0',
       pointGroup.features.filter(({ positions }) => positions[0].length < 3),
     ),
     ...describeLimitation(
       'partialElevations',
-      'Lines that lack some elevations are written in 2D in',
+      'lines that lack some elevations are written in 2D',
       figures.filter(({ lines }) => lines.some(hasPartialElevations)),
     ),
     ...describeLimitation(
       'arcs',
-      'Curves become short chords, within 1 mm, in',
+      'curves become short chords, within 1\u00a0mm',
       figures.filter((figure) => listPlanLines(figure).some(hasArcs)),
     ),
     ...describeLimitation(
       'contoursOnly',
-      'Contours only. Use DXF or LandXML for the triangles of',
+      'contours only. DXF and LandXML hold its triangles',
       figures.filter(({ surface }) => surface),
     ),
     ...describeProfiles(figures),

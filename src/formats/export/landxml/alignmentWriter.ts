@@ -14,8 +14,8 @@ import { computePolarPoint, type PlanePoint } from '@/domain/geometry/plane';
 import type { Warning } from '@/domain/outcome';
 import type { LengthUnit } from '@/quantities/units';
 
+import { createElement, type XmlElement } from '../../xml/element';
 import { createNameRegistry } from '../nameRegistry';
-import { createElement, type XmlNode } from '../writeXml';
 import { formatLength, formatPoint } from './writeDocument';
 
 /** An alignment dataset has this shape. */
@@ -26,9 +26,9 @@ export interface NamedAlignment {
 }
 
 /** No `dir` attribute is written, because programs disagree on its origin and sense. */
-function buildGeometry(element: AlignmentElement, unit: LengthUnit): XmlNode {
+function buildGeometry(element: AlignmentElement, unit: LengthUnit): XmlElement {
   const { bearing, startCurvature, endCurvature } = element;
-  const buildPoint = (name: string, point: PlanePoint): XmlNode =>
+  const buildPoint = (name: string, point: PlanePoint): XmlElement =>
     createElement(name, {}, formatPoint(point, unit));
   const formatRadius = (curvature: number): string =>
     curvature === 0 ? 'INF' : formatLength(1 / Math.abs(curvature), unit);
@@ -70,7 +70,7 @@ function buildGeometry(element: AlignmentElement, unit: LengthUnit): XmlNode {
   }
 }
 
-function buildPvi(change: GradeChange, startStation: number, unit: LengthUnit): XmlNode {
+function buildPvi(change: GradeChange, startStation: number, unit: LengthUnit): XmlElement {
   const { distance, z, curve } = change.pvi;
   const text = `${formatLength(startStation + distance, unit)} ${formatLength(z, unit)}`;
   if (!curve) return createElement('PVI', {}, text);
@@ -93,7 +93,10 @@ function buildPvi(change: GradeChange, startStation: number, unit: LengthUnit): 
   return createElement('UnsymParaCurve', lengths, text);
 }
 
-function buildAlignment({ name, content, description }: NamedAlignment, unit: LengthUnit): XmlNode {
+function buildAlignment(
+  { name, content, description }: NamedAlignment,
+  unit: LengthUnit,
+): XmlElement {
   const alignment = convertToGrid(content);
   const { startChainage, elements, profile } = alignment;
   const zones = listChainageZones(alignment);
@@ -128,7 +131,7 @@ function buildAlignment({ name, content, description }: NamedAlignment, unit: Le
 export function buildAlignmentContent(
   alignments: readonly NamedAlignment[],
   unit: LengthUnit,
-): XmlNode[] {
+): XmlElement[] {
   if (alignments.length === 0) return [];
   // The schema requires unique names.
   const reserveName = createNameRegistry();

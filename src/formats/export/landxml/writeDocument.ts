@@ -3,7 +3,8 @@ import type { Job } from '@/domain/job';
 import { formatTrimmed } from '@/quantities/formatNumber';
 import { METRES_PER_UNIT, type LengthUnit } from '@/quantities/units';
 
-import { createElement, writeXml, type XmlNode } from '../writeXml';
+import { createElement, type XmlElement } from '../../xml/element';
+import { writeXml } from '../writeXml';
 
 export interface LandXmlHeader {
   projectName: string;
@@ -29,7 +30,7 @@ export function formatPoint(
     .join(' ');
 }
 
-function buildUnits(lengthUnit: LengthUnit): XmlNode {
+function buildUnits(lengthUnit: LengthUnit): XmlElement {
   const angleUnits = { angularUnit: 'decimal degrees', directionUnit: 'decimal degrees' };
   const system =
     lengthUnit === 'm'
@@ -55,7 +56,7 @@ function buildUnits(lengthUnit: LengthUnit): XmlNode {
 /** A LandXML 1.2 document around `content`, which must use the header's length unit. */
 export function writeLandXml(
   { projectName, lengthUnit, time }: LandXmlHeader,
-  content: XmlNode[],
+  content: XmlElement[],
 ): Job<string> {
   const timestamp = new Date(time).toISOString();
   const attributes = {

@@ -6,6 +6,7 @@ import type { CoordinateSystem } from '@/model/georeference';
 import { isPlotted } from '@/model/point';
 import type { LengthUnit } from '@/quantities/units';
 
+import { createElement, type XmlElement } from '../../xml/element';
 import { describeCoordinateSystem } from '../../referenceNames';
 import type {
   ExportFigure,
@@ -22,7 +23,6 @@ import {
 } from '../limitations';
 import { createNameRegistry } from '../nameRegistry';
 import { mapInSlices, mapWithJobs, repeatInSlices } from '../slices';
-import { createElement, type XmlNode } from '../writeXml';
 import { buildAlignmentContent, listAlignmentExportWarnings } from './alignmentWriter';
 import { formatLength, formatPoint, writeLandXml } from './writeDocument';
 
@@ -42,7 +42,7 @@ function getEpsgCode(system: CoordinateSystem): number | null {
 }
 
 /** A calibrated grid differs from its EPSG system, so it has no code. */
-function buildCoordinateSystem({ grid, project }: ExportRequest): XmlNode[] {
+function buildCoordinateSystem({ grid, project }: ExportRequest): XmlElement[] {
   if (grid.code === '') return [];
   const epsgCode = grid.isCalibrated ? null : getEpsgCode(project.georeference.system);
   const attributes = { desc: describeCoordinateSystem(grid), epsgCode: epsgCode?.toString() };
@@ -52,7 +52,7 @@ function buildCoordinateSystem({ grid, project }: ExportRequest): XmlNode[] {
 function buildPoints(
   points: readonly ExportPoint[],
   { unit, reservePointName }: DocumentContext,
-): Job<XmlNode[]> {
+): Job<XmlElement[]> {
   return mapInSlices(points.filter(isPlotted), (point) => {
     // Some programs read `code` and others `desc`.
     const code = point.code ?? undefined;
@@ -61,8 +61,8 @@ function buildPoints(
   });
 }
 
-function buildSegments({ vertices, isClosed }: ExportLine, unit: LengthUnit): XmlNode[] {
-  const buildPosition = (name: string, position: Vertex): XmlNode =>
+function buildSegments({ vertices, isClosed }: ExportLine, unit: LengthUnit): XmlElement[] {
+  const buildPosition = (name: string, position: Vertex): XmlElement =>
     createElement(name, {}, formatPoint(position, unit));
   return (isClosed ? vertices : vertices.slice(0, -1)).map((from, index) => {
     const to = vertices[(index + 1) % vertices.length];
@@ -85,7 +85,7 @@ function* buildLineGroup(
   lines: ExportLine[],
   figure: ExportFigure,
   { unit, reserveLineName }: DocumentContext,
-): Job<XmlNode[]> {
+): Job<XmlElement[]> {
   if (lines.length === 0) return [];
   const children = yield* mapInSlices(lines, (line) => {
     const attributes = {
@@ -103,13 +103,13 @@ function* buildSurface(
   { coordinates, triangles }: Surface,
   figure: ExportFigure,
   unit: LengthUnit,
-): Job<XmlNode> {
-  const vertices: XmlNode[] = [];
+): Job<XmlElement> {
+  const vertices: XmlElement[] = [];
   const vertexJob = repeatInSlices(coordinates.length / 3, (index) => {
     const [e, n, z] = coordinates.slice(3 * index, 3 * index + 3);
     vertices.push(createElement('P', { id: String(index + 1) }, formatPoint({ e, n, z }, unit)));
   });
-  const faces: XmlNode[] = [];
+  const faces: XmlElement[] = [];
   const faceJob = repeatInSlices(triangles.length / 3, (index) => {
     const ids = triangles.slice(3 * index, 3 * index + 3).map((vertexIndex) => vertexIndex + 1);
     faces.push(createElement('F', {}, ids.join(' ')));
@@ -124,7 +124,7 @@ function* buildSurface(
   return createElement('Surfaces', {}, [createElement('Surface', attributes, [definition])]);
 }
 
-function* buildFigure(figure: ExportFigure, context: DocumentContext): Job<XmlNode[]> {
+function* buildFigure(figure: ExportFigure, context: DocumentContext): Job<XmlElement[]> {
   const { name, lines, stations, surface, warnings } = figure;
   const stationElements = yield* scaleProgress(buildPoints(stations, context), 0, 0);
   const closedLines = lines.filter((line) => line.isClosed);
@@ -165,7 +165,7 @@ export function* writeProjectLandXml(request: ExportRequest): ExportJob {
   return createGridOutcome(request, yield* scaleProgress(documentJob, 0.6, 1), [
     ...describeLimitation(
       'noElevation',
-      'No elevation. Written in 2D, which some software reads as 0',
+      'no elevation, which some software reads as 0',
       points.filter((point) => isPlotted(point) && point.z === null),
     ),
     ...describeControlCharacters(request),
