@@ -1,7 +1,6 @@
 import {
   calculateResult,
   clickButton,
-  clickRow,
   createProject,
   fillFields,
   getDialog,

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
 import FileText from 'lucide-react-native/icons/file-text';
+import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
@@ -36,6 +37,13 @@ export function CalculatorMenu({
     exportFile((jobOptions) =>
       createCalculationPdf(getCalculation(), { project, settings, readAsset, jobOptions }),
     );
+  const report = editor.form.values.result?.report;
+  const hasCoordinates =
+    report?.points.length || report?.sketches.some(({ frame }) => frame.type === 'project');
+  const openExport = async (): Promise<void> => {
+    if (!autosave.isSaved && !(await autosave.saveNow())) return;
+    router.push(`/project/${project.id}/export?calculationId=${getCalculation().id}`);
+  };
   const openDuplicate = async (): Promise<void> => {
     const copyId = (await autosave.saveNow()) && (await duplicateCalculation(getCalculation().id));
     if (copyId) router.replace(`/project/${project.id}/calculation/${copyId}`);
@@ -58,6 +66,14 @@ export function CalculatorMenu({
           icon: FileText,
           disabledReason: exportDisabledReason,
           onPress: exportPdf,
+        },
+        {
+          label: 'Export for CAD or GIS',
+          detail: 'The figure and its points as DXF, LandXML, KML and more',
+          icon: Share,
+          disabledReason:
+            exportDisabledReason ?? (hasCoordinates ? null : 'This result has no coordinates.'),
+          onPress: openExport,
         },
         { label: 'Duplicate', icon: Copy, onPress: openDuplicate },
         { label: 'Delete', icon: Trash, isDestructive: true, onPress: leaveAndDelete },

@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Globe from 'lucide-react-native/icons/globe';
 import Import from 'lucide-react-native/icons/import';
+import Layers from 'lucide-react-native/icons/layers';
 import MapIcon from 'lucide-react-native/icons/map';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Ruler from 'lucide-react-native/icons/ruler';
@@ -12,6 +13,7 @@ import { StyleSheet, View } from 'react-native';
 import { getSystemName } from '@/domain/geodesy/systemNames';
 import { UnreadableRecordsNotice } from '@/features/backup/UnreadableRecordsNotice';
 import { CalculationsActions, CalculationsTab } from '@/features/calculations/CalculationsTab';
+import { useDatasets } from '@/features/data';
 import { NotesActions, NotesTab } from '@/features/notes/NotesTab';
 import { PointsActions, PointsTab } from '@/features/points/PointsTab';
 import { LENGTH_UNIT_SYMBOLS } from '@/quantities/units';
@@ -39,6 +41,9 @@ export function ProjectScreen(): ReactElement {
   const parameters = useLocalSearchParams<{ tab?: string }>();
   const tab = TABS.find(({ value }) => value === parameters.tab) ?? TABS[0];
   const systemName = getSystemName(project.georeference.system);
+  const hasImportedLayers = useDatasets(project.id).data?.some(
+    ({ calculationId }) => !calculationId,
+  );
   const openRoute = (name: string): void => router.navigate(`/project/${project.id}/${name}`);
   const headerActions = (
     <>
@@ -55,6 +60,9 @@ export function ProjectScreen(): ReactElement {
             icon: Share,
             onPress: () => openRoute('export'),
           },
+          ...(hasImportedLayers
+            ? [{ label: 'Imported layers', icon: Layers, onPress: () => openRoute('layers') }]
+            : []),
           {
             label: 'Coordinate system',
             detail: systemName,
