@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useTheme, type ColorName } from './theme';
@@ -13,11 +13,15 @@ interface IconProps {
 }
 
 /** A decorative icon; the control or text beside it carries the meaning. */
-export function Icon({ source: Source, color = 'text', size = 22 }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  source: Source,
+  color = 'text',
+  size = 22,
+}: IconProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
       <Source color={colors[color]} size={size} />
     </View>
   );
-}
+});
