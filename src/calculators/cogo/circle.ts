@@ -17,7 +17,7 @@ import {
 
 export const circleCalculator = defineCalculator({
   type: 'circle',
-  label: 'Circle from three points',
+  label: '3-point circle',
   summary: 'Centre and radius of a tank, pile or kerb',
   inputVersion: 1,
   usesScale: 'choice',

@@ -95,7 +95,7 @@ export const inverseCalculator = defineCalculator({
       ],
       points: [midpoint],
       method: [
-        'The bearing is from grid north. Slope distance and grade are from mark to mark.',
+        'The bearing is from grid north. Slope distance and grade are from mark to mark. The point to store is the midpoint.',
         ...includeIf(
           sigma !== null,
           'The ± values are at 68% confidence, from the accuracy of the observed points, whose errors are taken as independent. Other points are taken as exact.',

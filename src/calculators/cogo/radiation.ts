@@ -16,7 +16,7 @@ import {
   POSITION_COLUMNS,
 } from './reportParts';
 import {
-  describeSetup,
+  buildSetupTable,
   drawSetup,
   HEIGHT_METHOD,
   INSTRUMENT_FIELDS,
@@ -97,10 +97,6 @@ export const radiationCalculator = defineCalculator({
               createValue('shot_count', 'Shots', 'count', rows.length),
               createValue('longest_shot', 'Longest shot', 'length', longest.horizontalDistance),
             ],
-      values: [
-        ...describeSetup(input, orientation, scaleFactor),
-        ...createPositionValues('station', 'Station', station),
-      ],
       sketches: [
         createPlanSketch('Radiation', [
           ...rows.map((row) => createPath('construction', [station, row])),
@@ -126,6 +122,7 @@ export const radiationCalculator = defineCalculator({
           ['delta_n', 'ΔN', 'northing', (row) => row.n - station.n],
           ...REDUCTION_COLUMNS,
         ]),
+        buildSetupTable(input, orientation, scaleFactor),
       ],
       points: rows.map((row) => createOutputPoint(row.rowId, row.name, row, row.code || null)),
       method: [

@@ -8,13 +8,12 @@ import { findMaximum } from '@/domain/cogo/strength';
 import {
   createOutputPoint,
   createPlanSketch,
-  createPositionValues,
   NAME_COLUMN,
   POSITION_COLUMNS,
   readRowPoint,
 } from './reportParts';
 import {
-  describeSetup,
+  buildSetupTable,
   drawSetup,
   ELEVATION_COLUMN_FIELD,
   HEIGHT_METHOD,
@@ -74,14 +73,10 @@ export const setOutCalculator = defineCalculator({
               createValue('point_count', 'Points to set out', 'count', rows.length),
               createValue('longest_sight', 'Longest sight', 'length', longest.distance),
             ],
-      values: [
-        ...describeSetup(input, orientation, scaleFactor),
-        ...includeIf(
-          hasHeights,
-          createValue('target_height', 'Target height', 'length', input.targetHeight ?? 0),
-        ),
-        ...createPositionValues('station', 'Station', station),
-      ],
+      values: includeIf(
+        hasHeights,
+        createValue('target_height', 'Target height', 'length', input.targetHeight ?? 0),
+      ),
       sketches: [
         createPlanSketch('Set-out', [
           ...rows.map((row) => createPath('construction', [station, row])),
@@ -118,6 +113,7 @@ export const setOutCalculator = defineCalculator({
           ['delta_n', 'ΔN', 'northing', (row) => row.n - station.n],
           ...POSITION_COLUMNS,
         ]),
+        buildSetupTable(input, orientation, scaleFactor),
       ],
       points: rows
         .filter((row) => !row.pointId)

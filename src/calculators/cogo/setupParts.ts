@@ -1,17 +1,15 @@
-import type { Fields, InputOf } from '@/calculators/core/fields';
+import type { Fields, InputOf, InputPoint } from '@/calculators/core/fields';
 import {
   createMarker,
   createPath,
-  createValue,
+  buildTable,
   type RowColumn,
 } from '@/calculators/core/reportParts';
 import type { Orientation } from '@/domain/cogo/setup';
 import type { ReducedSight, Sight } from '@/domain/cogo/sight';
 import { DEFAULT_REFRACTION_COEFFICIENT } from '@/domain/traverse/reduction';
-import type { ReportValue } from '@/reports/report';
+import type { ReportTable } from '@/reports/report';
 import type { Shape } from '@/reports/sketch';
-
-import { omitEmptyValues } from './reportParts';
 
 export const WITH_HEIGHTS = { isOptional: true, visibleWhen: { hasHeights: [true] } } as const;
 
@@ -93,41 +91,50 @@ export const REDUCTION_COLUMNS: RowColumn<ReducedSight & Pick<Sight, 'distance' 
   ['height_difference', 'Height difference', 'length', (row) => row.vertical?.heightDifference],
 ];
 
+interface SetupRow {
+  role: string;
+  point: InputPoint | null;
+  instrumentHeight?: number | null;
+  reading?: number;
+  bearing?: number;
+  distance?: number | null;
+}
+
 type SetupInput = InputOf<typeof SETUP_FIELDS & typeof INSTRUMENT_FIELDS>;
 
-export function describeSetup(
+/** The station, then the backsight with the values to check in the field. */
+export function buildSetupTable(
   input: SetupInput,
-  { backsightBearing, backsightGridDistance, zeroBearing }: Orientation,
+  { backsightBearing, backsightGridDistance }: Orientation,
   scaleFactor: number,
-): ReportValue[] {
-  return omitEmptyValues([
-    createValue('station', 'Station', 'text', input.station.name || null),
-    createValue('backsight', 'Backsight', 'text', input.backsight?.name || null),
-    createValue('backsight_bearing', 'Backsight bearing', 'bearing', backsightBearing),
-    createValue(
-      'backsight_distance',
-      'Backsight distance',
-      'length',
-      backsightGridDistance && backsightGridDistance / scaleFactor,
-    ),
-    createValue(
-      'backsight_reading',
-      'Backsight reading',
-      'angle',
-      backsightBearing === null ? null : (input.backsightReading ?? 0),
-    ),
-    createValue(
-      'orientation',
-      'Orientation',
-      'bearing',
-      input.backsightReading ? zeroBearing : null,
-    ),
-    createValue(
-      'instrument_height',
-      'Instrument height',
-      'length',
-      input.hasHeights ? (input.instrumentHeight ?? 0) : null,
-    ),
+): ReportTable {
+  const { station, backsight, hasHeights, instrumentHeight } = input;
+  const rows: SetupRow[] = [
+    {
+      role: 'Station',
+      point: station,
+      instrumentHeight: hasHeights ? (instrumentHeight ?? 0) : null,
+    },
+  ];
+  if (backsightBearing !== null) {
+    rows.push({
+      role: 'Backsight',
+      point: backsight,
+      reading: input.backsightReading ?? 0,
+      bearing: backsightBearing,
+      distance: backsightGridDistance && backsightGridDistance / scaleFactor,
+    });
+  }
+  return buildTable('setup', 'Setup', rows, [
+    ['role', 'Role', 'text', (row) => row.role],
+    ['point', 'Point', 'text', (row) => row.point?.name || null],
+    ['angle', 'Reading', 'angle', (row) => row.reading],
+    ['distance', 'Distance', 'length', (row) => row.distance],
+    ['bearing', 'Bearing', 'bearing', (row) => row.bearing],
+    ['easting', 'E', 'easting', (row) => row.point?.e],
+    ['northing', 'N', 'northing', (row) => row.point?.n],
+    ['elevation', 'Elevation', 'length', (row) => row.point?.z],
+    ['instrument_height', 'Instrument height', 'length', (row) => row.instrumentHeight],
   ]);
 }
 

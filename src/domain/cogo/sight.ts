@@ -6,6 +6,7 @@ import {
   type Outcome,
   type Warning,
 } from '@/domain/outcome';
+import type { RichText } from '@/domain/quantity';
 import {
   computeCurvatureAndRefraction,
   DEFAULT_REFRACTION_COEFFICIENT,
@@ -20,7 +21,7 @@ const NO_DIRECTIONS = { backsightLeft: null, backsightRight: null, angle: null, 
 export interface Sight {
   /** Slope distance when there is a zenith angle, otherwise horizontal distance. */
   distance: number | null;
-  /** Degrees; a reading over 180° is on face right. */
+  /** Degrees, on face left. */
   zenith: number | null;
   /** Null repeats the previous sight's height, or is 0 in the first sight. */
   targetHeight: number | null;
@@ -38,8 +39,12 @@ export interface ReducedSight {
 
 function validateSight({ zenith, distance }: Sight, tableKey: string, index: number): InputError[] {
   if (zenith === null) return [];
-  if (zenith <= 0 || zenith >= 360 || zenith === 180) {
-    const message = 'A zenith angle must be less than a full circle, and not straight up or down';
+  if (zenith <= 0 || zenith >= 180) {
+    // A face-right zenith leaves it unknown whether the horizontal reading is also turned by 180°.
+    const message: RichText = [
+      'Enter face-left readings: the zenith angle must be less than ',
+      { kind: 'angle', value: 180 },
+    ];
     return [{ code: 'range', path: [tableKey, index, 'zenith'], message }];
   }
   if (distance !== null) return [];

@@ -7,8 +7,8 @@ import { buildFreeStationReport } from './freeStationReport';
 
 export const freeStationCalculator = defineCalculator({
   type: 'free-station',
-  label: 'Free station and resection',
-  summary: 'Position and orient an instrument from known points',
+  label: 'Free station',
+  summary: 'Resection or least squares from known points',
   inputVersion: 1,
   usesScale: 'choice',
   fields: FREE_STATION_FIELDS,

@@ -23,8 +23,9 @@ import { TRANSFORMATION_FIELDS } from './transformationFields';
 /** Movements longer than this many times the extent of the points would shrink them to a dot. */
 const MAX_DRAWN_MOVEMENT_RATIO = 3;
 
+/** Stated about the pivot, because a and b to 8 decimals are 5 cm out at a northing of 10,000 km. */
 const FORMULA =
-  'E = translation E + a × old E - b × old N, and N = translation N + b × old E + a × old N. Rotation is clockwise.';
+  'Offsets (e, n) from that point become (a × e - b × n, b × e + a × n), and the shift is added. Rotation is clockwise.';
 
 type MovedPoint = OutputPoint & { source: PlanePoint };
 
@@ -117,8 +118,8 @@ export const transformationCalculator = defineCalculator({
       tables: [...(fitReport ? [fitReport.table] : []), ...includeIf(rows.length > 0, pointTable)],
       points,
       method: fit
-        ? `Least-squares Helmert fit with equal weights. Residuals are transformed minus control. ${FORMULA}`
-        : `The points are scaled and rotated, then shifted. ${FORMULA}`,
+        ? `Least-squares Helmert fit with equal weights, about the old centroid. ${FORMULA} Residuals are transformed minus control.`
+        : `Any rotation and scale are about the given point. ${FORMULA}`,
     };
   },
   example: {
