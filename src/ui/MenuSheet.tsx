@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from './Button';
+import { runAfterDismissal } from './dialogQueue';
 import type { IconSource } from './Icon';
 import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
@@ -26,8 +27,7 @@ interface MenuSheetProps {
 export function MenuSheet({ title, items, onClose }: MenuSheetProps): ReactElement {
   const selectItem = (item: MenuItem): void => {
     onClose();
-    // iOS cannot present a dialog in the commit that dismisses another.
-    setTimeout(item.onPress, 0);
+    runAfterDismissal(item.onPress);
   };
   return (
     <Sheet title={title} onClose={onClose}>

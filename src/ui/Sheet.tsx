@@ -1,9 +1,10 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './Button';
+import { Dialog } from './Dialog';
 import { FocusBoundaryContext } from './focusChain';
 import { Frame } from './Frame';
 import { Row } from './layout';
@@ -22,7 +23,10 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** A dialog at the bottom of a phone, or centred in a wide window. It is open while mounted. */
+/**
+ * A dialog at the bottom of a phone, or centred in a wide window. It is open while mounted. iOS
+ * cannot dismiss it together with a sheet or share sheet above it; see `runAfterDismissal`.
+ */
 export function Sheet({
   title,
   actions,
@@ -35,20 +39,21 @@ export function Sheet({
   const isWide = useIsWideLayout();
   const heightStyle = isFullBleed ? styles.fullHeight : styles.contentHeight;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, isWide && styles.wideScrim]}>
+    <Dialog label={title} onClose={onClose}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[
+          styles.scrim,
+          { paddingLeft: insets.left, paddingRight: insets.right },
+          isWide && styles.wideScrim,
+        ]}
+      >
         {/* A sheet with actions holds input, which a stray touch beside it must not discard. */}
         {!actions && (
           <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
         )}
         <View
+          onAccessibilityEscape={onClose}
           style={[
             styles.sheet,
             heightStyle,
@@ -72,7 +77,7 @@ export function Sheet({
           </FocusBoundaryContext>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Dialog>
   );
 }
 

@@ -8,17 +8,19 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Keyboard, TextInput, View, type TextInputProps } from 'react-native';
 
 import { FieldError } from './FieldError';
 import { FocusBoundaryContext, FocusChainContext, type FocusMove } from './focusChain';
 import { useRevealView } from './ScrollArea';
 import { Text, TEXT_STYLES } from './Text';
 import { createStyleHook, RADIUS, SPACING, TARGET_SIZE, useTheme } from './theme';
+import { useAutoFocus } from './useAutoFocus';
 
 export interface TextFieldHandle {
   moveFocus: (move: FocusMove) => void;
   revealField: () => void;
+  focusField: () => void;
   blurField: () => void;
 }
 
@@ -57,6 +59,7 @@ export function TextField({
   maxLength = Infinity,
   isNumeric = false,
   isTinted,
+  autoFocus = false,
   onChangeText,
   isExpanded,
   onFocusChange,
@@ -72,18 +75,28 @@ export function TextField({
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const [isTooLong, setIsTooLong] = useState(false);
+  const isFocusedOnMount = useAutoFocus(inputRef, autoFocus);
   const error = isTooLong ? `Not added: this holds at most ${maxLength} characters` : givenError;
 
   useEffect(
     () => (inputRef.current ? focusChain.addInput(inputRef.current, isNumeric) : undefined),
     [focusChain, isNumeric],
   );
+  useEffect(() => {
+    if (!isFocused || inputProps.multiline) return undefined;
+    // iOS does not scroll to the focused input when the keyboard shortens its scroll view.
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      revealView(containerRef.current),
+    );
+    return () => subscription.remove();
+  }, [isFocused, inputProps.multiline, revealView]);
   const moveFocus = (move: FocusMove): void => {
     if (inputRef.current) focusChain.moveFocus(inputRef.current, move, focusBoundary);
   };
   useImperativeHandle(ref, () => ({
     moveFocus,
     revealField: () => revealView(containerRef.current),
+    focusField: () => inputRef.current?.focus(),
     blurField: () => inputRef.current?.blur(),
   }));
   const changeFocus = (hasFocus: boolean): void => {
@@ -114,6 +127,8 @@ export function TextField({
         aria-label={accessibilityLabel}
         aria-invalid={Boolean(error)}
         autoComplete="off"
+        autoFocus={isFocusedOnMount}
+        disableFullscreenUI
         placeholderTextColor={colors.mutedText}
         {...(!inputProps.multiline && singleLineProps)}
         {...inputProps}

@@ -35,6 +35,15 @@ export function useKeypadTarget(): KeypadTarget | null {
   return useKeypadStore(({ target }) => (target?.chain === chain ? target : null));
 }
 
+/** Blurs the keypad's field. Returns whether the keypad was open, as a Back handler must. */
+export function closeKeypad(): boolean {
+  const { target } = useKeypadStore.getState();
+  if (!target) return false;
+  target.blurField();
+  releaseKeypad(target);
+  return true;
+}
+
 /** Closes the keypad unless another field takes it over within the same focus change. */
 export function releaseKeypad(target: KeypadTarget): void {
   setTimeout(() => {

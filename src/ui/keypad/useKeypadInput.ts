@@ -1,16 +1,24 @@
 import { use, useEffect, useLayoutEffect, useRef, useState, type RefObject } from 'react';
-import type { TextInputProps } from 'react-native';
+import { BackHandler, Platform, type TextInputProps } from 'react-native';
 
 import type { EntryKind } from '@/quantities/parseEntry';
 
 import { FocusChainContext } from '../focusChain';
 import type { TextFieldHandle } from '../TextField';
+import { hideSystemKeyboard } from './hideSystemKeyboard';
 import {
+  closeKeypad,
   KeypadEnabledContext,
   releaseKeypad,
   useKeypadStore,
   type KeypadTarget,
 } from './keypadStore';
+
+/**
+ * How long the keypad controls the selection after a key or on focus. A native input reports each
+ * edit's selection some frames later; taken as the caret, a late report would reorder quick digits.
+ */
+const SELECTION_HOLD_MS = 250;
 
 interface KeypadInput {
   fieldRef: RefObject<TextFieldHandle | null>;
@@ -33,14 +41,19 @@ export function useKeypadInput({
   onChangeText,
 }: KeypadInput): Pick<
   TextInputProps,
-  'inputMode' | 'keyboardType' | 'selection' | 'selectTextOnFocus' | 'onSelectionChange'
+  | 'inputMode'
+  | 'keyboardType'
+  | 'selection'
+  | 'selectTextOnFocus'
+  | 'onChange'
+  | 'onSelectionChange'
 > {
   const isEnabled = use(KeypadEnabledContext);
   const chain = use(FocusChainContext);
   const isActive = isEnabled && isFocused;
   const latestRef = useRef({ value, onChangeText });
   const selectionRef = useRef({ start: 0, end: 0 });
-  // Controls the caret for the one render that follows a key; otherwise the input owns it.
+  // Undefined while the input owns the selection.
   const [selection, setSelection] = useState<{ start: number; end: number }>();
 
   useLayoutEffect(() => {
@@ -50,13 +63,16 @@ export function useKeypadInput({
 
   useEffect(() => {
     if (!selection) return undefined;
-    const frame = requestAnimationFrame(() => setSelection(undefined));
-    return () => cancelAnimationFrame(frame);
+    const timer = setTimeout(() => setSelection(undefined), SELECTION_HOLD_MS);
+    return () => clearTimeout(timer);
   }, [selection]);
 
   useEffect(() => {
     if (!isActive) return undefined;
     selectionRef.current = { start: 0, end: latestRef.current.value.length };
+    // iOS applies `selectTextOnFocus` to a `focus()` call but not to a tap.
+    if (Platform.OS === 'ios') setSelection(selectionRef.current);
+    if (fieldRef.current) hideSystemKeyboard(fieldRef.current);
     const target: KeypadTarget = {
       chain,
       kind,
@@ -79,12 +95,20 @@ export function useKeypadInput({
     return () => releaseKeypad(target);
   }, [isActive, chain, kind, fieldRef]);
 
+  useEffect(() => {
+    if (!isActive || Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', closeKeypad);
+    return () => subscription.remove();
+  }, [isActive]);
+
   // The system's number pads lack a minus sign or a point, so the full keyboard is requested.
   if (!isEnabled) return { keyboardType: 'numbers-and-punctuation' };
   return {
     inputMode: 'none',
     selection,
     selectTextOnFocus: !isFocused && value !== '',
+    // An edit from a hardware keyboard returns the selection to the input.
+    onChange: () => setSelection(undefined),
     onSelectionChange: ({ nativeEvent }) => {
       if (!selection) selectionRef.current = nativeEvent.selection;
     },
