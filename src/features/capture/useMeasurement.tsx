@@ -12,6 +12,7 @@ import { useLiveFixSelector, useLocationTracker } from '@/features/location/useL
 import { useCurrentProject, useDisplayFormat } from '@/features/projects/currentProject';
 import type { Observation } from '@/model/observation';
 import { useServices } from '@/services/services';
+import { runAfterDismissal } from '@/ui/dialogQueue';
 import { showToast } from '@/ui/overlay/toast';
 
 import { AveragingSheet } from './AveragingSheet';
@@ -50,8 +51,8 @@ export function useMeasurement(): Measurement {
       setSheet(
         renderSheet((result) => {
           setSheet(null);
-          // iOS cannot present a dialog in the commit that dismisses another.
-          setTimeout(() => resolve(result), 0);
+          // The caller may close its own sheet next, which iOS cannot do during this dismissal.
+          runAfterDismissal(() => resolve(result));
         }),
       ),
     );
