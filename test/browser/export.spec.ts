@@ -4,7 +4,10 @@ import { expectAccessible } from '../support/browser/accessibility';
 import {
   clickButton,
   clickRow,
+  expectSaved,
   getDialog,
+  getResult,
+  openCalculator,
   selectMenuItem,
   selectTab,
 } from '../support/browser/app';
@@ -43,7 +46,7 @@ test('a project is exported in every format', async ({ page }) => {
   await expectAccessible(page);
 
   await clickRow(page, 'DXF');
-  await expect(getDialog(page)).toContainText('NOZ: no elevation, so drawn at Z = 0');
+  await expect(getDialog(page)).toContainText('NOZ, B, C, D: no elevation, so drawn at Z = 0');
   await expectAccessible(page);
   await page.getByRole('checkbox', { name: /^Plan/ }).click();
   await page.getByRole('switch', { name: 'Surface triangles' }).click();

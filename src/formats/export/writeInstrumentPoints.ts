@@ -31,7 +31,7 @@ export function* writeInstrumentPoints(
   return createGridOutcome({ points, figures: [] }, rows.join(''), [
     ...describeLimitation(
       'noElevation',
-      'no elevation. The field is empty, which some software reads as 0',
+      'no elevation. Some software reads the empty field as zero',
       plotted.filter(({ z }) => z === null),
     ),
     ...describeLimitation(

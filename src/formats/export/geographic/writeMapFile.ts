@@ -19,8 +19,8 @@ function describeDatum({ project }: ExportRequest): Warning[] {
 }
 
 function listLimitations([pointGroup, ...figureGroups]: FeatureGroup[]): Warning[] {
-  const figures = figureGroups.flatMap(({ figure, features }) =>
-    figure && features.length > 0 ? figure : [],
+  const figures = figureGroups.flatMap(({ figure, features, omitted }) =>
+    figure && (features.length > 0 || omitted.length === 0) ? figure : [],
   );
   const omittedFigures = figureGroups.flatMap(({ figure, features, omitted }) =>
     figure && omitted.length > 0
