@@ -9,6 +9,7 @@ import { formatRichText } from '@/quantities/formatQuantity';
 import { useServices } from '@/services/services';
 import { Button } from '@/ui/Button';
 import { CheckMark } from '@/ui/CheckMark';
+import { runAfterDismissal } from '@/ui/dialogQueue';
 import { Column } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';
 import { Notice } from '@/ui/Notice';
@@ -59,8 +60,10 @@ export function ExportSheet({ scope, format, onClose }: ExportSheetProps): React
     setExcludedIds((ids) =>
       ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id],
     );
-  const shareFile = async (): Promise<void> => {
-    if (outcome?.ok && (await exportFile(() => outcome.value))) onClose();
+  const shareFile = (): void => {
+    if (!outcome?.ok) return;
+    onClose();
+    runAfterDismissal(() => void exportFile(() => outcome.value));
   };
 
   return (

@@ -119,14 +119,13 @@ describe('figures', () => {
     expect(value).toContain('FAILS: 1:401');
   });
 
-  test('omit misclosures, construction lines, display contours and local sketches', async () => {
+  test('omit misclosures, construction lines and local sketches', async () => {
     const loop = buildFailedLoop();
     const [sketch] = loop.result.report.sketches;
     expect(sketch.shapes.map(({ role }) => role)).toEqual(
       expect.arrayContaining(['error', 'construction']),
     );
     const path = { type: 'path', ...PARCEL };
-    sketch.shapes.push({ ...path, role: 'contour' }, { ...path, role: 'cut', isBorderless: true });
     loop.result.report.sketches.push({
       frame: { type: 'local' },
       shapes: [{ ...path, role: 'result' }],
@@ -140,6 +139,16 @@ describe('figures', () => {
       'Polygon',
     ]);
   });
+
+  test.each([{ role: 'contour' }, { role: 'cut', isBorderless: true }])(
+    'omit the simplified paths of a sketch with a $role path',
+    async (style) => {
+      const loop = buildFailedLoop();
+      loop.result.report.sketches[0].shapes.push({ type: 'path', ...PARCEL, ...style });
+      const features = await readFeatures({ figures: [loop] });
+      expect(features.filter(({ geometry }) => geometry.type !== 'Point')).toEqual([]);
+    },
+  );
 
   test('a corner on a stored point is written once, with its name and elevation', async () => {
     const figures = [
