@@ -1,5 +1,9 @@
 import { completeJob } from '@/domain/job';
+import { planImport } from '@/formats/import/planImport';
 import { readImportFile } from '@/formats/import/readImportFile';
+import { getNameKey } from '@/model/pointNames';
+
+import { buildProject, RECORD_TIME } from './records';
 
 /** Reads text, as a UTF-8 file, or bytes. */
 export function readFile(content, options = {}) {
@@ -20,4 +24,21 @@ export function countContents({ bytes, encoding }) {
   if (!contents) throw new Error(`The file was refused: ${JSON.stringify(failure)}`);
   const { points, parcelCount, alignmentCount, surfaceCount } = contents;
   return { pointCount: points.length, parcelCount, alignmentCount, surfaceCount };
+}
+
+/** Reads `content` and plans its import into a project with the given values and `points`. */
+export function planFile(
+  content,
+  { project = {}, points = [], readOptions = {}, ...answers } = {},
+) {
+  const pointsByName = new Map(points.map((point) => [getNameKey(point.name), point]));
+  return planImport({
+    fileName: 'site.dat',
+    contents: readContents(content, readOptions),
+    answers: { readOptions, ...answers },
+    project: buildProject({ id: 'site', ...project }),
+    projectPoints: { all: points, findByName: (name) => pointsByName.get(getNameKey(name)) },
+    projectDatasets: [],
+    time: RECORD_TIME,
+  });
 }

@@ -62,7 +62,12 @@ function DatasetRow({ dataset }: { dataset: DatasetSummary }): ReactElement {
 export function ImportedLayersScreen(): ReactElement {
   const project = useCurrentProject();
   const { data, error, isPending } = useDatasets(project.id);
-  const datasets = data?.filter(({ calculationId }) => calculationId === null);
+  const datasets = data
+    ?.filter(({ calculationId }) => calculationId === null)
+    .sort(
+      (first, second) =>
+        second.createdAt - first.createdAt || first.name.localeCompare(second.name),
+    );
   const openImport = (): void => router.dismissTo(`/project/${project.id}/import`);
   return (
     <Screen

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import {
   DELIMITERS,
   MAIN_ROLES,
-  type ColumnMap,
+  reassignColumn,
   type Delimiter,
   type MainRole,
   type TableLayout,
@@ -24,12 +24,6 @@ const DELIMITER_LABELS: Record<Delimiter, string> = {
   ' ': 'Spaces',
 };
 
-/** The role that had the column takes the previous column of `role`, so E and N swap in one step. */
-function assignColumn(columns: ColumnMap, role: MainRole, index: number | undefined): ColumnMap {
-  const otherRole = MAIN_ROLES.find((other) => index !== undefined && columns[other] === index);
-  return { ...columns, ...(otherRole && { [otherRole]: columns[role] }), [role]: index };
-}
-
 /** The first rows of a point file under the meaning of each column, and the means to change it. */
 export function ColumnSettings({
   layout,
@@ -46,7 +40,7 @@ export function ColumnSettings({
       isSelected: columns[role] === index,
       onSelect: () =>
         onChange({
-          readOptions: { ...readOptions, columns: assignColumn(columns, role, index) },
+          readOptions: { ...readOptions, ...reassignColumn(layout, role, index) },
           isGeographic: undefined,
         }),
     }));

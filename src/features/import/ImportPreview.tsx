@@ -63,8 +63,8 @@ export function ImportPreview({
       <ScrollArea>
         {questions}
         {points}
-        {figure}
         {settings}
+        {figure}
       </ScrollArea>
     );
   }

@@ -84,7 +84,7 @@ export function ImportScreen(): ReactElement {
         message="Choose a file, or paste rows from a spreadsheet or message. You see a preview before anything is stored."
       >
         <Text variant="strongLabel" align="center">
-          CSV · TXT · DXF · LandXML · GeoJSON · KML · KMZ · GPX
+          {'CSV · TXT · DXF · LandXML\nGeoJSON · KML · KMZ · GPX'}
         </Text>
         <Text variant="label" align="center">
           Up to 50 MB and 200,000 points

@@ -69,7 +69,7 @@ export function PlanNotices({ plan }: PlanProps): ReactElement | null {
       {plan.warnings.map(({ code, message }) => (
         <Notice key={code} status="warning" message={`${formatRichText(message, format)}.`} />
       ))}
-      {notes.length > 0 && <Notice status="info" message={notes.join('\n')} />}
+      {notes.length > 0 && <Notice status="info" message={notes.join('\n\n')} />}
     </>
   );
 }

@@ -1,6 +1,7 @@
 import type { Question } from '@/formats/import/importSettings';
 import type { ImportPlan } from '@/formats/import/planImport';
 import type { DatasetKind } from '@/model/dataset';
+import { formatCount } from '@/quantities/formatText';
 
 import type { Preview } from './preparePreview';
 
@@ -27,6 +28,14 @@ export function listPlanCounts({ names, datasets }: ImportPlan): { noun: string;
     { noun: 'alignment', count: countKind('alignment') },
     { noun: 'surface', count: countKind('surface') },
   ].filter(({ count }) => count > 0);
+}
+
+export function describeImported({ names: { points }, datasets }: ImportPlan): string {
+  const counts = [
+    points.length > 0 && formatCount(points.length, 'point'),
+    datasets.length > 0 && formatCount(datasets.length, 'layer'),
+  ];
+  return `Imported ${counts.filter(Boolean).join(' and ')}`;
 }
 
 /** Why the preview cannot be imported yet; null when it can. */

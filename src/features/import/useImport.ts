@@ -8,12 +8,11 @@ import { useProjectWriter } from '@/features/projects/useProjectWriter';
 import { ImportError } from '@/formats/import/fileContents';
 import type { ImportAnswers } from '@/formats/import/importSettings';
 import { assertFileSize } from '@/formats/import/limits';
-import { formatCount } from '@/quantities/formatText';
 import { useServices } from '@/services/services';
 import { runWithProgress } from '@/ui/overlay/runWithProgress';
 import { showToast } from '@/ui/overlay/toast';
 
-import { listPlanCounts } from './planSummary';
+import { describeImported } from './planSummary';
 import {
   preparePreview,
   type ImportSource,
@@ -106,9 +105,8 @@ export function useImport(): Import {
       changeAnswers({});
       return;
     }
-    const counts = listPlanCounts(plan).map(({ noun, count }) => formatCount(count, noun));
     const isWritten = await runWithProgress('Importing', (jobOptions) =>
-      writeChanges(plan.changes, { undoMessage: `Imported ${counts.join(', ')}`, jobOptions }),
+      writeChanges(plan.changes, { undoMessage: describeImported(plan), jobOptions }),
     );
     if (!isWritten) return;
     if (plan.datasets.length > 0) router.replace(`/project/${project.id}/plan`);

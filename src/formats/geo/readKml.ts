@@ -40,11 +40,15 @@ function collectFeatures(container: XmlElement, features: KmlFeature[]): KmlFeat
   return features;
 }
 
-function readCode(placemark: XmlElement): string {
+/** The value in `ExtendedData` whose lower-case name is `name`; null when there is none. */
+function readField(placemark: XmlElement, name: string): string | null {
   const field = listElements(placemark, 'ExtendedData', 'Data')
     .concat(listElements(placemark, 'ExtendedData', 'SchemaData', 'SimpleData'))
-    .find(({ attributes }) => attributes.name?.toLowerCase() === 'code');
-  if (field) return field.text || getText(field, 'value');
+    .find(({ attributes }) => attributes.name?.toLowerCase() === name);
+  return field ? field.text || getText(field, 'value') : null;
+}
+
+function readDescription(placemark: XmlElement): string {
   const description = getText(placemark, 'description');
   return HTML_MARKUP.test(description) ? '' : description;
 }
@@ -69,9 +73,13 @@ function readCoordinates(geometry: XmlElement, altitudeMode: string): SpatialPoi
 }
 
 /** Adds the geometries among the children of `parent`, and returns how many it found. */
-function addGeometries(contents: FileContents, label: FeatureLabel, parent: XmlElement): number {
+function addGeometries(
+  contents: FileContents,
+  label: FeatureLabel,
+  parent: XmlElement,
+  parentMode: string,
+): number {
   let geometryCount = 0;
-  const parentMode = getText(parent, 'altitudeMode');
   for (const geometry of parent.children) {
     const mode = getText(geometry, 'altitudeMode') || parentMode;
     switch (geometry.name) {
@@ -96,7 +104,7 @@ function addGeometries(contents: FileContents, label: FeatureLabel, parent: XmlE
       }
       case 'MultiGeometry':
       case 'MultiTrack':
-        geometryCount += addGeometries(contents, label, geometry);
+        geometryCount += addGeometries(contents, label, geometry, mode);
         continue;
       default:
         continue;
@@ -118,13 +126,15 @@ export function* readKml(root: XmlElement): Job<FileContents> {
     if (index % FEATURES_PER_STEP === 0) yield index / features.length;
     const label: FeatureLabel = {
       name: getText(element, 'name'),
-      code: readCode(element),
+      code: readField(element, 'code') ?? readDescription(element),
       layer: folderName,
       subject: element.name,
       lineNumber: element.lineNumber ?? null,
     };
+    // The app's own files are clamped to the ground, and mark their altitudes as elevations.
+    const mode = readField(element, 'height_reference') === 'sea level' ? 'absolute' : '';
     const reason = UNREAD_FEATURE_REASONS.get(element.name);
-    if (reason || addGeometries(contents, label, element) === 0) {
+    if (reason || addGeometries(contents, label, element, mode) === 0) {
       reportFeature(contents, label, reason ?? 'It has no point, line or polygon');
     }
   }

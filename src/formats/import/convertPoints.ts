@@ -33,7 +33,7 @@ export function convertGridPoint(
   const point = convertPlanePoint(converter, source);
   if (!point) return UNCONVERTIBLE_POSITION;
   const { e, n } = point;
-  const height = source.z === null ? null : source.z * settings.metresPerUnit;
+  const height = source.z === null ? null : source.z * settings.metresPerHeightUnit;
   if (height === null || settings.heightReference !== 'ellipsoid') return { e, n, z: height };
   const position = statedPosition ?? grid.convertToGeographic(point);
   const observation = position && createTypedObservation(position, height);

@@ -88,6 +88,8 @@ export function listNotes(
   return [
     isAdopted && `The project's coordinate system becomes ${grid.name}`,
     isForeignLocal && 'The file is on a local grid, so its numbers are kept as they are',
+    settings.metresPerHeightUnit !== settings.metresPerUnit &&
+      'Elevations are read in the unit that their header states',
     settings.hasHeights &&
       settings.heightReference === 'ellipsoid' &&
       `Ellipsoidal heights are converted to elevations (${grid.heightDatumName})`,

@@ -61,6 +61,8 @@ export interface FileContents {
   /** `EPSG:27700`, `56S`, `local`, or a system's name. */
   declaredSystem: string | null;
   heightReference: HeightReference | null;
+  /** Set when the file declares a separate unit for its heights. */
+  metresPerHeightUnit: number | null;
   /** Set for a delimited file. */
   layout: TableLayout | null;
 }
@@ -94,6 +96,7 @@ export function createContents(
     metresPerUnit: null,
     declaredSystem: null,
     heightReference: null,
+    metresPerHeightUnit: null,
     layout: null,
     ...values,
   };

@@ -32,6 +32,7 @@ export interface ImportSettings {
   /** The system of the file's grid coordinates. */
   system: CoordinateSystem;
   metresPerUnit: number;
+  metresPerHeightUnit: number;
   heightReference: HeightReference;
   hasHeights: boolean;
   /** What the file leaves ambiguous, whether or not it is answered. */
@@ -70,6 +71,8 @@ function inferUnit(
 ): [metresPerUnit: number, isAmbiguous: boolean] {
   const projectUnit = METRES_PER_UNIT[project.units.lengthUnit];
   const systemUnit = getSystemUnit(settings.system) ?? projectUnit;
+  const { metresPerHeightUnit } = contents;
+  if (settings.isGeographic && metresPerHeightUnit) return [metresPerHeightUnit, false];
   if (contents.metresPerUnit !== null) {
     // Programs write "foot" for either foot, and the two differ by 1.2 m at 2,000,000 ft.
     const usesSurveyFoot = [projectUnit, systemUnit].map(findLengthUnit).includes('us-ft');
@@ -123,9 +126,11 @@ export function resolveSettings(
     ],
   ];
   const asked = candidates.filter(([, isAsked]) => isAsked);
+  const metresPerUnit = answers.metresPerUnit ?? unit;
   return {
     ...basis,
-    metresPerUnit: answers.metresPerUnit ?? unit,
+    metresPerUnit,
+    metresPerHeightUnit: (isGeographic ? null : contents.metresPerHeightUnit) ?? metresPerUnit,
     heightReference: answers.heightReference ?? contents.heightReference ?? 'projectDatum',
     questions: asked.map(([question]) => question),
     openQuestions: asked.filter(([, , answer]) => !answer).map(([question]) => question),

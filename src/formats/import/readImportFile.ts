@@ -51,6 +51,7 @@ function readXmlRoot(root: XmlElement): Job<FileContents> {
 
 /** The format comes from the content, because a file's extension is often wrong or missing. */
 function* readText(text: string, options: ReadOptions): Job<FileContents> {
+  if (!/\S/.test(text)) throw new ImportError('The file is empty');
   const start = text.slice(0, SIGNATURE_LENGTH);
   if (/^(AutoCAD Binary DXF|AC10\d\d\0)/.test(start)) {
     throw new ImportError('This is a DWG or binary DXF drawing. Save it from CAD as ASCII DXF');

@@ -20,13 +20,15 @@ export function parseCellNumber(text: string, separator: DecimalSeparator): numb
   const reading = parseNumber(isGrouped ? text.replace(/[.,]/, '') : text, ',');
   if (reading.ok) return reading.value;
   const scientific = SCIENTIFIC_NUMBER.exec(text);
-  // A spreadsheet shortens 6250948.345 to 6.25E+06, so the digits must reach two decimals.
-  if (!scientific || (scientific[1] ?? '').length - Number(scientific[2]) < 2) return null;
+  // A spreadsheet shortens 6250948.345 to 6.25E+06, so the digits must reach the units.
+  if (!scientific || (scientific[1] ?? '').length - Number(scientific[2]) < 0) return null;
   const value = Number(text.replace(',', '.'));
   return isCoordinate(value) ? value : null;
 }
 
 export function parseCellAngle(text: string, axis: 'latitude' | 'longitude'): number | null {
+  // The angle parser would take the trailing minus of `33.8688-` for a separator.
+  if (/[-−–]$/.test(text)) return null;
   const isScientific = SCIENTIFIC_NUMBER.test(text);
   const plainText = isScientific ? String(parseCellNumber(text, '.')) : text;
   const reading = parseGeographicAngle(plainText, axis);
@@ -41,6 +43,10 @@ export function isMarkedAngle(text: string): boolean {
 
 export function isNumericCell(text: string): boolean {
   return parseNumber(text, ',').ok || SCIENTIFIC_NUMBER.test(text) || isMarkedAngle(text);
+}
+
+export function isScientificCell(text: string): boolean {
+  return SCIENTIFIC_NUMBER.test(text);
 }
 
 export function isIntegerCell(text: string): boolean {

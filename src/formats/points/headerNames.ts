@@ -48,7 +48,7 @@ const HEADER_NAMES: Record<HeaderMeaning, string> = {
 
 const QUALIFIERS = new Set(
   `point pt punkt punto ponto punt grid local global utm wgs wgs84 84 gps coord coordinate koordinate
-  coordonnee coordenada de du del do in decimal deg degrees dd dms`.split(/\s+/),
+  coordonnee coordenada de du del do in decimal deg degrees dd ddd dms mmss`.split(/\s+/),
 );
 
 const UNIT_NAMES: [RegExp, number][] = [

@@ -24,8 +24,11 @@ function findColumns(
   sample: string[][],
   options: TableOptions,
 ): Pick<TableLayout, 'columns' | 'unlabelledPair'> {
-  if (options.columns) return { columns: options.columns, unlabelledPair: null };
-  const inference = header ? matchHeader(header, sample) : guessColumns(sample);
+  const inference = options.columns
+    ? { columns: options.columns, pairIndices: options.pairIndices, isUncertain: false }
+    : header
+      ? matchHeader(header, sample)
+      : guessColumns(sample);
   const { columns, pairIndices: indices, isUncertain } = inference;
   if (!indices) return { columns, unlabelledPair: null };
   const canBeDegrees = canHoldDegrees(sample, indices);

@@ -18,6 +18,8 @@ const MAX_SUBJECT_LENGTH = 80;
 export function* readPointTable(text: string, options: TableOptions): Job<FileContents> {
   // DOS programs end a file with Ctrl-Z.
   const lines = (text.endsWith('\x1a') ? text.slice(0, -1) : text).split(/\r\n|\r|\n/);
+  // Excel's `sep=;` line is not data.
+  if (/^"?sep=."?$/i.test(lines[0])) lines[0] = '';
   const delimiter = options.delimiter ?? inferDelimiter(lines);
   const rows: TableRow[] = [];
   for (const row of iterateRows(lines, delimiter)) {

@@ -1,21 +1,25 @@
+import { parseAngle } from '@/quantities/parseAngle';
+
 import { unescapeFormula } from '../csv/formulaEscape';
 import type { FileMeasurement, FilePoint } from '../import/fileContents';
 import {
   isIntegerCell,
   isMissingValue,
   isNumericCell,
+  isScientificCell,
   parseCellAngle,
   parseCellNumber,
 } from './cellValues';
 import type { TableStructure } from './inferLayout';
 import type { TableRow } from './splitRows';
-import { findSystemCell, parseHeightReference } from './tableDeclarations';
+import { findFirstValue, findSystemCell, parseHeightReference } from './tableDeclarations';
 
 /** Returns the point, or the reason why the row is left out. */
 type RowReader = (row: TableRow) => FilePoint | string;
 
 const NUMERIC_ROLES = ['easting', 'northing', 'latitude', 'longitude', 'height'] as const;
 const ROLE_NOUNS = ['easting', 'northing', 'latitude', 'longitude', 'elevation'];
+const TOTAL_ROW_NAME = /^((grand |sub)?total[es]?|sum|summe|gesamt):?$/i;
 /** ISO 8601, and Emlid's `2024-04-25 12:25:00.6 UTC-06:00`. A time with no zone is not read. */
 const ZONED_TIME = /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d:\d\d)(\.\d+)? ?(?:UTC)?(Z|[+-]\d\d:\d\d)$/;
 
@@ -52,8 +56,7 @@ function readMeasurement(
       : parseTime(getCell(cells, columns.time)),
   };
   const heightReference = parseHeightReference(getCell(cells, columns.heightReference));
-  if (!heightReference) return measurement;
-  if (columns.rawHeight === undefined) return { ...measurement, heightReference };
+  if (!heightReference || columns.rawHeight === undefined) return measurement;
   const poleHeight = readNumber(columns.poleHeight) ?? 0;
   return { ...measurement, heightReference, rawHeight: readNumber(columns.rawHeight), poleHeight };
 }
@@ -65,6 +68,10 @@ export function createRowReader(structure: TableStructure): RowReader {
   const lastNumericIndex = Math.max(...numericIndices.map((index) => index ?? -1));
   const lastIndex = Math.max(...Object.values(columns).map((index) => index ?? -1));
   const systemCell = findSystemCell(structure);
+  // Without a raw height, the stated reference is that of the elevation, and must not vary.
+  const referenceCell =
+    columns.rawHeight === undefined ? findFirstValue(structure, 'heightReference') : '';
+  const hasPackedAngles = /dms|mmss/i.test(getCell(header ?? [], columns.latitude));
   const canSplitValues = delimiter === ',' || delimiter === ' ';
   // An unquoted description continues into the cells after it.
   const isCodeOpen =
@@ -83,7 +90,11 @@ export function createRowReader(structure: TableStructure): RowReader {
   }
 
   function parseValue(text: string, role: (typeof NUMERIC_ROLES)[number]): number | null {
-    if (role === 'latitude' || role === 'longitude') return parseCellAngle(text, role);
+    if (role === 'latitude' || role === 'longitude') {
+      if (!hasPackedAngles || !/^[+-]?\d+[.,]\d+$/.test(text)) return parseCellAngle(text, role);
+      const reading = parseAngle(text, 'dms');
+      return reading.ok ? parseCellAngle(reading.value.toFixed(12), role) : null;
+    }
     const value = parseCellNumber(text, decimalSeparator);
     if (ambiguousNumber !== null || text.includes(decimalSeparator)) return value;
     // The sample had no such value, so the user has not said what its separator means.
@@ -103,7 +114,8 @@ export function createRowReader(structure: TableStructure): RowReader {
       const text = getCell(cells, numericIndices[roleIndex]);
       const value = text === '' ? null : parseValue(text, NUMERIC_ROLES[roleIndex]);
       if (value === null && text !== '' && !isMissingValue(text)) {
-        return `"${text.slice(0, 40)}" cannot be read as the ${ROLE_NOUNS[roleIndex]}`;
+        const advice = isScientificCell(text) ? '. A spreadsheet may have rounded it' : '';
+        return `"${text.slice(0, 40)}" cannot be read as the ${ROLE_NOUNS[roleIndex]}${advice}`;
       }
       values.push(value);
     }
@@ -115,6 +127,11 @@ export function createRowReader(structure: TableStructure): RowReader {
     if (hasGrid && systemCell && rowSystem && rowSystem !== systemCell) {
       return `It is on ${rowSystem}, and the first row is on ${systemCell}`;
     }
+    const rowReference = getCell(cells, columns.heightReference);
+    if (referenceCell && rowReference && rowReference !== referenceCell) {
+      return `Its height reference is ${rowReference}, and that of the first row is ${referenceCell}`;
+    }
+    if (TOTAL_ROW_NAME.test(getCell(cells, columns.name))) return "It is a spreadsheet's total row";
     return {
       name: unescapeFormula(getCell(cells, columns.name)),
       code: unescapeFormula(readCode(cells)),

@@ -1,7 +1,7 @@
 import type { HeightReference } from '@/model/observation';
 import { METRES_PER_UNIT, type LengthUnit } from '@/quantities/units';
 
-import { ImportError, type FileContents } from '../import/fileContents';
+import type { FileContents } from '../import/fileContents';
 import { normalizeHeader, parseHeaderCell, parseUnitSuffix } from './headerNames';
 import type { TableStructure } from './inferLayout';
 import type { ColumnRole } from './tableLayout';
@@ -25,7 +25,7 @@ function getHeader({ layout }: TableStructure, role: ColumnRole): string {
   return layout.header?.[layout.columns[role] ?? -1] ?? '';
 }
 
-function findFirstValue({ layout, sample }: TableStructure, role: ColumnRole): string {
+export function findFirstValue({ layout, sample }: TableStructure, role: ColumnRole): string {
   const index = layout.columns[role] ?? -1;
   return sample.find((cells) => cells[index])?.[index] ?? '';
 }
@@ -37,16 +37,8 @@ export function findSystemCell(structure: TableStructure): string {
   return isZoneColumn && !ZONE_CELL.test(text) ? '' : text;
 }
 
-function findHeaderUnit(structure: TableStructure): number | null {
-  const units = (['easting', 'northing', 'height'] as const).flatMap(
-    (role) => parseHeaderCell(getHeader(structure, role))?.metresPerUnit ?? [],
-  );
-  if (new Set(units).size > 1) {
-    throw new ImportError('The coordinates and elevations are in different units. Use one unit');
-  }
-  // The unit of a height alone says nothing about the grid coordinates beside it.
-  const hasGrid = findFirstValue(structure, 'easting') !== '';
-  return hasGrid && units.length === 1 ? null : (units[0] ?? null);
+function findHeaderUnit(structure: TableStructure, role: ColumnRole): number | null {
+  return parseHeaderCell(getHeader(structure, role))?.metresPerUnit ?? null;
 }
 
 function findHeightReference(structure: TableStructure): HeightReference | null {
@@ -76,14 +68,20 @@ function findHeightReference(structure: TableStructure): HeightReference | null 
 /** The unit, coordinate system and height reference that the header and cells state. */
 export function readDeclarations(
   structure: TableStructure,
-): Pick<FileContents, 'metresPerUnit' | 'declaredSystem' | 'heightReference'> {
+): Pick<
+  FileContents,
+  'metresPerUnit' | 'metresPerHeightUnit' | 'declaredSystem' | 'heightReference'
+> {
   const systemCell = findSystemCell(structure);
   const [, gridCode, unit] = ZONE_CELL.exec(systemCell) ?? [];
   const zoneUnit = unit?.toLowerCase() ?? (/^\d/.test(gridCode ?? '') ? 'm' : null);
+  const metresPerUnit = zoneUnit
+    ? METRES_PER_UNIT[zoneUnit as LengthUnit]
+    : (findHeaderUnit(structure, 'easting') ?? parseUnitSuffix(findFirstValue(structure, 'unit')));
+  const heightUnit = findHeaderUnit(structure, 'height');
   return {
-    metresPerUnit: zoneUnit
-      ? METRES_PER_UNIT[zoneUnit as LengthUnit]
-      : (findHeaderUnit(structure) ?? parseUnitSuffix(findFirstValue(structure, 'unit'))),
+    metresPerUnit,
+    metresPerHeightUnit: heightUnit === metresPerUnit ? null : heightUnit,
     declaredSystem: gridCode ?? (systemCell || null),
     heightReference: findHeightReference(structure),
   };

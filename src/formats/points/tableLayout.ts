@@ -47,6 +47,8 @@ export interface TableOptions {
   /** The answer for an earlier file. It applies only where the axis order is the sole doubt. */
   rememberedOrder?: AxisOrder | null;
   columns?: ColumnMap;
+  /** With `columns`, which then omit them: the coordinate columns that are still unlabelled. */
+  pairIndices?: [number, number];
 }
 
 /** Two coordinate columns that the file does not identify. */
@@ -68,4 +70,22 @@ export interface TableLayout {
   unlabelledPair: UnlabelledPair | null;
   /** A value such as `134,164` whose separator the rest of the file does not explain. */
   ambiguousNumber: string | null;
+}
+
+/**
+ * The options that give `role` the column at `index`. The role that had that column takes the
+ * previous column of `role`, so E and N swap in one step.
+ */
+export function reassignColumn(
+  { columns: previous, unlabelledPair }: TableLayout,
+  role: MainRole,
+  index: number | undefined,
+): Pick<TableOptions, 'columns' | 'pairIndices'> {
+  const otherRole = MAIN_ROLES.find((other) => index !== undefined && previous[other] === index);
+  const columns = { ...previous, ...(otherRole && { [otherRole]: previous[role] }), [role]: index };
+  const isInPair = (value = -1): boolean => unlabelledPair?.indices.includes(value) ?? false;
+  if (isInPair(index) || isInPair(previous[role])) return { columns, pairIndices: undefined };
+  // A change to another column must not confirm the provisional order of the pair.
+  for (const other of MAIN_ROLES) if (isInPair(columns[other])) columns[other] = undefined;
+  return { columns, pairIndices: unlabelledPair?.indices };
 }
