@@ -66,12 +66,19 @@ function convertStations(stations: Station[], source: FigureSource, units: Units
   });
 }
 
+/** Contours, or a colour map with no computed line: a parcel is also shaded, but has its boundary. */
+function depictsSurface(shapes: Shape[]): boolean {
+  const paths = shapes.filter((shape) => shape.type === 'path');
+  if (paths.some(({ role }) => isContourRole(role))) return true;
+  return (
+    paths.some(({ isBorderless }) => isBorderless) && paths.every(({ role }) => role !== 'result')
+  );
+}
+
 /** Every path in the sketch of a surface is simplified for display, including its outline. */
 export function listExactShapes(report: Report): Shape[] {
   const shapes = listFigureShapes(report);
-  const isSimplified = shapes.some(
-    (shape) => shape.type === 'path' && (shape.isBorderless || isContourRole(shape.role)),
-  );
+  const isSimplified = depictsSurface(shapes);
   return shapes.filter(({ type }) => type === 'marker' || (type === 'path' && !isSimplified));
 }
 

@@ -144,11 +144,44 @@ describe('figures', () => {
     'omit the simplified paths of a sketch with a $role path',
     async (style) => {
       const loop = buildFailedLoop();
-      loop.result.report.sketches[0].shapes.push({ type: 'path', ...PARCEL, ...style });
+      const outline = { type: 'path', role: 'known', ...PARCEL };
+      loop.result.report.sketches[0].shapes = [outline, { ...outline, ...style }];
       const features = await readFeatures({ figures: [loop] });
       expect(features.filter(({ geometry }) => geometry.type !== 'Point')).toEqual([]);
     },
   );
+
+  test('a placed deed is a parcel with its true arc', async () => {
+    const calls = [
+      { bearing: '0', distance: '150' },
+      { type: 'right', radius: '50', arc: '78.54' },
+      { bearing: '90', distance: '100' },
+      { bearing: '180', distance: '200' },
+      { bearing: '270', distance: '150' },
+    ];
+    const deed = buildComputedCalculation('deed', 'Lot', {
+      calls,
+      placement: 'start',
+      start: { e: '1000', n: '2000' },
+    });
+    const { value } = await exportSite('landXml', { figures: [deed] });
+    expect(value).toMatch(
+      /<Parcel .*<Curve [^>]*rot="cw" radius="50".*<Center>2150 1050<.*<\/Parcel>/s,
+    );
+  });
+
+  test('the shaded part cut off an area is a parcel of its own', async () => {
+    const area = buildCrossedArea();
+    area.result.report.sketches[0].shapes.push({
+      type: 'path',
+      role: 'cut',
+      isBorderless: true,
+      ...PARCEL,
+    });
+    expect((await exportSite('landXml', { figures: [area] })).value).toMatch(
+      /<Parcel name="Bow tie".*<Parcel name="Bow tie-CUT"/s,
+    );
+  });
 
   test('a corner on a stored point is written once, with its name and elevation', async () => {
     const figures = [
