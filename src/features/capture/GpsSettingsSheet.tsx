@@ -11,7 +11,7 @@ import { Toggle } from '@/ui/Toggle';
 import { POLE_HEIGHT_RULE } from './heightOptions';
 import { HeightReferenceList } from './HeightReferenceSheet';
 import { useCaptureSettingsWriter } from './useCaptureSettingsWriter';
-import { useNumberForm } from './useNumberForm';
+import { useNumberForm } from '@/features/forms/useNumberForm';
 
 const AVERAGING_OPTIONS = [
   { value: 0, label: 'Off' },

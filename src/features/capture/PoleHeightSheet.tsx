@@ -20,7 +20,7 @@ import { Sheet } from '@/ui/Sheet';
 
 import { POLE_HEIGHT_RULE } from './heightOptions';
 import { HeightReferenceList } from './HeightReferenceSheet';
-import { useNumberForm } from './useNumberForm';
+import { useNumberForm } from '@/features/forms/useNumberForm';
 
 interface PoleHeightSheetProps {
   /** Points without an observation are left unchanged. */

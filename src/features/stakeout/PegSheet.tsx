@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import type { StakeLine } from '@/domain/stakeout/stakeLine';
-import { useNumberForm } from '@/features/capture/useNumberForm';
+import { useNumberForm } from '@/features/forms/useNumberForm';
 import { useDisplayFormat } from '@/features/projects/currentProject';
 import type { DistanceBasis } from '@/model/draft';
 import { formatValue } from '@/quantities/formatQuantity';

@@ -47,7 +47,10 @@ export function PairSheet({ pair, defaultName, onSave, onClose }: PairSheetProps
   async function savePair(): Promise<void> {
     // A benchmark has only an elevation. Any other mark needs both grid coordinates.
     const isBenchmark = fields.isBlank('e') && fields.isBlank('n') && !fields.isBlank('z');
-    if (!fields.validateFields(isBenchmark ? ['z'] : ['e', 'n'], ['z'])) return;
+    const usedKeys = (['e', 'n', 'z'] as const).filter((key) =>
+      key === 'z' ? !fields.isBlank(key) : !isBenchmark,
+    );
+    if (!fields.validateFields(usedKeys)) return;
     const observation = source?.observation ?? (await measurement.measurePosition());
     if (!observation) return;
     if (isBenchmark && observation.rawHeight === null) {

@@ -48,7 +48,7 @@ export function useConverterInput(): ConverterInput {
   const fieldsByKind = {
     geographic: useCoordinateFields({}),
     // UTM is in metres whatever the project's unit.
-    utm: useCoordinateFields({ zoneNumber: zone?.number }, { e: 'number', n: 'number' }),
+    utm: useCoordinateFields({ zoneNumber: zone?.number }, 'number'),
     grid: useCoordinateFields({}),
   };
   return {

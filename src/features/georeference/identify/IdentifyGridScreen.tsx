@@ -22,7 +22,7 @@ export function IdentifyGridScreen(): ReactElement {
   const { name: projectName, units } = useCurrentProject();
   const measurement = useMeasurement();
   // The unit of the plan is one of the unknowns, so the fields hold bare numbers.
-  const fields = useCoordinateFields({}, { e: 'number', n: 'number' });
+  const fields = useCoordinateFields({}, 'number');
   const [lastObservation, setLastObservation] = useState<Observation | null>(null);
   const [shouldMeasureAgain, setShouldMeasureAgain] = useState(false);
   const search = useMutation({

@@ -2,7 +2,7 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useState, type ReactElement } from 'react';
 
 import { findUtmZone, formatUtmZone, validateZoneNumber } from '@/domain/geodesy/utmZone';
-import { useNumberForm } from '@/features/capture/useNumberForm';
+import { useNumberForm } from '@/features/forms/useNumberForm';
 import { useCurrentProject } from '@/features/projects/currentProject';
 import type { CoordinateSystem, UtmZone } from '@/model/georeference';
 import { Button } from '@/ui/Button';

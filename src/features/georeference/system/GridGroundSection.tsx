@@ -4,7 +4,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { isSiteHeightInRange } from '@/domain/geodesy/adoptPosition';
 import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
 import type { SpatialPoint } from '@/domain/geometry/plane';
-import { useNumberForm } from '@/features/capture/useNumberForm';
+import { useNumberForm } from '@/features/forms/useNumberForm';
 import { useCurrentProject, useDisplayFormat } from '@/features/projects/currentProject';
 import type { Georeference } from '@/model/georeference';
 import { isPlotted, type SurveyPoint } from '@/model/point';

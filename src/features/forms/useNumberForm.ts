@@ -10,7 +10,7 @@ interface NumberRule {
   sign?: SignRule;
   /** Blank parses to null. */
   isOptional?: true;
-  initialValue: number | null;
+  initialValue?: number | null;
   /** Returns the message for a value that is well formed but not acceptable. */
   validateValue?: (value: number) => string | null;
 }
@@ -19,20 +19,27 @@ type ValuesOf<Rules> = {
   -readonly [Key in keyof Rules]: Rules[Key] extends { isOptional: true } ? number | null : number;
 };
 
-interface NumberForm<Key> {
+export interface NumberForm<Key extends string> {
+  /** Base units, as typed so far; null for a field that is blank or cannot be read. */
+  values: Record<Key, number | null>;
   getFieldProps(key: Key): Pick<NumberRule, 'kind' | 'sign'> & {
     format: EntryFormat;
     value: string;
     error: string | undefined;
     onChangeText: (text: string) => void;
   };
+  isBlank(key: Key): boolean;
+  /** Replaces the text of every field. A field that `values` omits becomes blank. */
+  fillFields(values: Partial<Record<Key, number | null>>): void;
+  /** Shows the errors of these fields only, and returns whether there is none. */
+  validateFields(keys: readonly Key[]): boolean;
   submitForm(): void;
 }
 
 /** A form of `NumberField`s. `onSubmit` receives base units, and only when every field is valid. */
 export function useNumberForm<const Rules extends Record<string, NumberRule>>(
   rules: Rules,
-  onSubmit: (values: ValuesOf<Rules>) => void | Promise<void>,
+  onSubmit?: (values: ValuesOf<Rules>) => void | Promise<void>,
 ): NumberForm<keyof Rules & string> {
   const format = useEntryFormat();
 
@@ -52,19 +59,28 @@ export function useNumberForm<const Rules extends Record<string, NumberRule>>(
     return { values: values as ValuesOf<Rules>, errors };
   }
 
+  function formatTexts(
+    getValue: (key: string) => number | null | undefined,
+  ): Record<string, string> {
+    return Object.fromEntries(
+      Object.entries(rules).map(([key, { kind }]) => {
+        const value = getValue(key) ?? null;
+        return [key, value === null ? '' : formatEntry(value, kind, format)];
+      }),
+    );
+  }
+
   const formik = useFormik<Record<string, string>>({
-    initialValues: Object.fromEntries(
-      Object.entries(rules).map(([key, { kind, initialValue }]) => [
-        key,
-        initialValue === null ? '' : formatEntry(initialValue, kind, format),
-      ]),
-    ),
+    initialValues: formatTexts((key) => rules[key].initialValue),
     validateOnChange: false,
     validate: (texts) => parseTexts(texts).errors,
-    onSubmit: async (texts) => onSubmit(parseTexts(texts).values),
+    onSubmit: async (texts) => onSubmit?.(parseTexts(texts).values),
   });
 
+  const parsed = parseTexts(formik.values);
+
   return {
+    values: parsed.values,
     getFieldProps: (key) => ({
       kind: rules[key].kind,
       sign: rules[key].sign,
@@ -76,6 +92,13 @@ export function useNumberForm<const Rules extends Record<string, NumberRule>>(
         void formik.setFieldValue(key, text);
       },
     }),
+    isBlank: (key) => formik.values[key].trim() === '',
+    fillFields: (values) => formik.resetForm({ values: formatTexts((key) => values[key]) }),
+    validateFields(keys) {
+      const invalidKeys = keys.filter((key) => key in parsed.errors);
+      formik.setErrors(Object.fromEntries(invalidKeys.map((key) => [key, parsed.errors[key]])));
+      return invalidKeys.length === 0;
+    },
     submitForm: formik.submitForm,
   };
 }
