@@ -250,3 +250,54 @@ test('the segments cover any text exactly', () => {
     { seed: 7, numRuns: 200 },
   );
 });
+
+describe('abbreviated, scanned and old descriptions', () => {
+  test.each([
+    [
+      'COM AT NE COR, TH S 80 DEG 10 MIN W 30 FT TO POB, TH S 20 FT TH E .5 FT TO BEG.',
+      ['S0.0000E 20', 'N90.0000E 0.5'],
+    ],
+    [
+      `W 9 FT; ALONG A CURVE TO L (CHORD BEARS: N 5 DEG 3' E 10 FT, RADIUS = 30 FT); E 8 FT`,
+      ['N90.0000W 9', `left radius=30 chord=10 chordBearing=N5°3'E`, 'N90.0000E 8'],
+    ],
+    [
+      'Beginning at an elm & runs N 8 W 2 chains & 50 links thence S 5 W 4. poles + 5 links thence S 9 E two chains and a half',
+      ['N8°W 2.5 ch', 'S5°W 4.2 rd', 'S9°E 2.5 ch'],
+    ],
+    [
+      `THENCE N10¦20'30"E 12. 34 FEET; THENCES790 09' 26" W 56FT`,
+      [`N10°20'30"E 12.34`, `S79°09'26"W 56`],
+    ],
+    [
+      'thence north ten degrees west forty-\ntwo feet; south six degrees east nine and ten one-hun-\ndredths feet',
+      ['N10°W 42', 'S6°E 9.1'],
+    ],
+    [
+      '1) N 10° E, 40 feet to a rod\nset,\n2) With said curve to the left, having a radius of\n15 feet, an arc length of 16 feet,\n3) N 50° W, 9 feet',
+      ['N10°E 40', 'left radius=15 arc=16', 'N50°W 9'],
+    ],
+    [
+      'thence the following courses: North 10 degrees, East 50 feet, South 5 degrees, West 9 feet',
+      ['N10°E 50', 'S5°W 9'],
+    ],
+    [
+      'Commence at a pipe; thence N 1 E 9 feet to the point of beginning; from said point of beginning, run S 2 E 8 feet to a point of cusp on a curve to the left having a radius of 65 feet; thence along said curve 20 feet',
+      ['S2°E 8'],
+    ],
+  ])('%s', (text, expected) => {
+    expect(readCalls(text)).toEqual(expected);
+  });
+
+  test.each([
+    `S 47° 4T 38" E 6 feet to a point, for reference a rod bears N 41° E for a distance of 19 feet`,
+    `North 8%21'10" East, 46 feet`,
+    'S 60 E 475 varas to a stone 20 feet past the creek',
+    'S 85 E 34 chains & 50 [illegible] to a hickory',
+    'S 77 W, at 42 feet crossing a road, in all a distance of E4.5 feet',
+    'N 10 E 50 feet to a pipe; TH~NCE S 20 E along the fence for 30 feet',
+    'along a curve to the left of radius 20 feet, chord N 3 E 10 feet; TH~NCE N 18 W for 23 feet',
+  ])('stays unread instead of being misread: thence %s', (words) => {
+    expect(readCalls(`thence ${words}`)).toEqual([]);
+  });
+});

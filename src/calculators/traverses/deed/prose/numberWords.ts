@@ -15,7 +15,7 @@ const DENOMINATORS: Record<string, number> = {
 };
 const FRACTION_SYMBOLS: Record<string, string> = { '½': ' 1/2', '¼': ' 1/4', '¾': ' 3/4' };
 
-const DIGIT_WORD = `(?:${[...TENS, ...SMALL_NUMBERS].join('|')})\\b`;
+export const DIGIT_WORD = `(?:${[...TENS, ...SMALL_NUMBERS].join('|')})\\b`;
 const DENOMINATOR = `(?: one-|[ -])(${Object.keys(DENOMINATORS).join('|')})s?\\b`;
 const CARDINAL = `${DIGIT_WORD}(?:[ -]+(?:${DIGIT_WORD}|hundred\\b|thousand\\b))*`;
 const SPELLED_FRACTION = new RegExp(` and (a|${CARDINAL}?)${DENOMINATOR}`, 'g');

@@ -71,6 +71,7 @@ const ELEMENT_PATTERNS = (
   ] satisfies [string, ...Element[]][]
 ).map(([source, ...elements]) => ({ pattern: new RegExp(source), elements }));
 
+const FOLLOWING_COURSE = /B\d+.*; (?:(?!chord|\bc[bh]|bear)[^B;])*B\d+ [^B]*L\d/;
 const CONCAVITY = new RegExp(`concaved? (?:to(?:wards?)? )?(?:the )?${COMPASS_POINT}`);
 const HEADING = new RegExp(
   `(?:^|\\b(?:thence|run|running|continue|continuing|in an?) )${COMPASS_POINT}|${COMPASS_POINT}(?:erly)? (?:L\\d+ )?along`,
@@ -131,6 +132,8 @@ function findSide(heading: number | null, towardsCentre: number | null): Turn | 
 export function readCurve(clause: Clause, context: CurveContext): Record<string, string> | null {
   const { introduction, previousCells, entryBearing, format } = context;
   const own = readElements(clause);
+  // A further bearing and length are a straight call whose "thence" is missing or damaged.
+  if (own.elements.chordBearing && FOLLOWING_COURSE.test(clause.text)) return null;
   // An unlabelled length in the introduction belongs to the description of the corner.
   const introduced = introduction ? readElements(introduction).elements : {};
   if (!/\barc (?:length|distance)/.test(introduction?.text ?? '')) delete introduced.arc;
@@ -150,7 +153,8 @@ export function readCurve(clause: Clause, context: CurveContext): Record<string,
   const concavity = findCompassBearing(text, CONCAVITY);
   const statedCentre = findCentreBearing(elements, concavity, format);
   const tangentBearing = parseBearingText(elements.tangentBearing, format);
-  const isTangent = !/\bno[nt][ -]?tangent/.test(text) && !unlabelledBearing && !elements.radial;
+  const isTangent =
+    !/\b(?:no[nt][ -]?tangent|cusp)/.test(text) && !unlabelledBearing && !elements.radial;
   const turn =
     findStatedTurn(continuesCurve ? `${text} compound` : text, previousCells?.type) ??
     findSide(parseBearingText(chordBearing, format), concavity ?? statedCentre) ??

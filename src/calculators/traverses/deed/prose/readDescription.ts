@@ -21,10 +21,10 @@ interface ReadClause extends ProseSegment {
 const OPENING =
   /\b(?:commenc(?:e|ing)|(?<!of )begin(?:ning)? (?:at|on|in|for)|start(?:ing)? (?:at|from))\b/;
 const ARRIVAL =
-  /\b(?:to|being|is|for|at|and|as) (?:also )?(?:the |a |said )?(true |real |actual )?(?:(?:point|place) (?:(?:and|or) place )?of (?:beginning|commencement)|p\.?o\.?b\b|beginning(?! of))/;
+  /\b(?:to|being|is|for|at|and|as) (?:also )?(?:the |a |said )?(true |real |actual )?(?:(?:point|place) (?:(?:and|or) place )?of (true )?(?:beginning|commencement)|p\.?o\.?b\b|beginning(?! of))/;
 /** The words with which the end of one call introduces the curve of the next. */
 const CURVE_INTRODUCTION =
-  /\b(?:(?:beginning|start|point|p\.?c\.?|being|lying|is) (?:of|on|in|for)|to|with) (?:the arc of )?an? (?:[\w-]+ ){0,4}(?:curve|circle)|\bpoint of (?:[a-z-]+ )?curv/g;
+  /\b(?:(?:beginning|start|point|cusp|p\.?c\.?|being|lying|is) (?:of|on|in|for)|to|with) (?:the arc of )?an? (?:[\w-]+ ){0,4}(?:curve|circle)|\bpoint of (?:[a-z-]+ )?curv/g;
 /** References to a curve in a straight call. */
 const CURVE_REFERENCE =
   /\b(?:(?:tangent|radial(?:ly)?) (?:to|with|from)|leaving|(?:end|tangency) of) (?:the |said )(?:[a-z-]+ ){0,2}(?:curve|arc)/g;
@@ -33,7 +33,7 @@ const CURVE_WORD = /\b(?:curv|arc\b|radius|chord|r [LN]\d)/;
 /** Separates the call from the description of its start and the introduction of the next curve. */
 function divideClause({ text, values }: Clause): { call: Clause; introduction: Clause | null } {
   const isOpening = !text.startsWith('then') && OPENING.test(text);
-  const runIndex = isOpening ? text.search(/\brun(?:ning)?\b/) : 0;
+  const runIndex = isOpening ? text.search(/\brun(?:s|ning)?\b/) : 0;
   const valueIndex = runIndex < 0 ? -1 : text.search(/L\d/);
   const next = [...text.matchAll(CURVE_INTRODUCTION)].find(
     (match) =>
@@ -110,6 +110,7 @@ function findBoundaryRange(clauses: readonly ReadClause[]): { first: number; las
   const isTie =
     arrival &&
     (arrival[1] ||
+      arrival[2] ||
       clauses.slice(0, arrivalIndex + 1).some(({ words }) => /\b(?:commenc|start)/.test(words))) &&
     !OPENING.test(arrival.input.slice(arrival.index)) &&
     (next.cells || next.words.startsWith('then'));

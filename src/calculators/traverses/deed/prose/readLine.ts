@@ -16,7 +16,7 @@ const OTHER_LENGTHS = new RegExp(
   'g',
 );
 const OTHER_BEARINGS =
-  /\b(?:which|whence|witness)\b[^B]{0,80}bears B\d+(?: (?:a distance of )?L\d+)?/g;
+  /\b(?:which|whence|witness|reference)\b[^B]{0,240}bears B\d+(?: (?:(?:for )?a distance of )?L\d+)?/g;
 /** In order of preference. */
 const LENGTH_PATTERNS = [
   /(?:total (?:distance|length)|in all)(?: a(?: total)? distance)?(?: of)? [LN]\d+|L\d+ in all/,
@@ -26,7 +26,19 @@ const LENGTH_PATTERNS = [
 /** A cardinal direction that is the course, not part of a name such as "the north line". */
 const CARDINAL_COURSE =
   /(?:^|\b(?:then|thence|due|run|running|continue|continuing) )(north|east|south|west) (?![BAN]\d|line|side|of\b)|\b(north|east|south|west) (?:(?:for )?a distance of )?L\d|^(?:thence )?L\d+ (north|east|south|west)\b/;
-const TWO_COURSES = /B\d+.* B\d+ (?:a distance of )?L\d/;
+/** A partial reading of these would be a plausible but wrong call. */
+const UNREADABLE_PATTERNS = [
+  // Two courses.
+  /B\d+.* B\d+ (?:a distance of )?L\d/,
+  /L\d+ [^L]*(?:\bB\d+ [^BL]*|(?<!the )\b(?:north|south|east|west|[nsew]) )L\d/,
+  // A quadrant bearing with a damaged figure.
+  /^[^B]*(?<!the |said )\b(?:north|south|[ns])\.? [NA]\d+ [^B]{0,24}\b(?:east|west|[ew])\b/,
+  // A length in a unit that has no single definition, or whose second part has no unit.
+  /^[^L]*N\d+ (?:varas?|vrs?|arpents?|paces|steps)\b/,
+  /^[^L]*L\d+ and N\d/,
+  // A damaged total, after the distance to a mark that the course passes.
+  /(?<!L\d+ )\b(?:in all|total distance)\b(?![a-z ]{0,24}(?:L\d|(?:of|all) N\d))/,
+];
 const DEFLECTION = /\b(?:deflect|turn)[a-z]* (?:[a-z]+ ){0,6}A\d+/;
 const CONTINUATION = /\btangent (?:to|with|thereto)\b|\b(?:same|last described) (?:course|bearing)/;
 
@@ -73,8 +85,7 @@ export function readLine(
     .replace(/ ?(?:\([^()]*\)|\[[^[\]]*\])/g, '')
     .replace(OTHER_BEARINGS, '')
     .replace(OTHER_LENGTHS, '');
-  // Reading one of two courses would hide the other.
-  if (TWO_COURSES.test(text)) return null;
+  if (UNREADABLE_PATTERNS.some((pattern) => pattern.test(text))) return null;
   const bearing = readBearing(clause, text, entryBearing, format);
   const length = LENGTH_PATTERNS.map((pattern) => pattern.exec(text)?.[0]).find(Boolean);
   if (bearing === null || !length) return null;

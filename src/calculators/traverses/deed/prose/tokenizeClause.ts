@@ -1,8 +1,8 @@
 import { formatTrimmed } from '@/quantities/formatNumber';
-import { normalizeText } from '@/quantities/reading';
 import type { EntryFormat } from '@/quantities/units';
 
 import { replaceNumberWords } from './numberWords';
+import { repairProse } from './repairProse';
 
 /**
  * Lowercase prose in which each value is replaced by a capital letter and its index in `values`:
@@ -21,6 +21,8 @@ const ANGLE = new RegExp(`\\b${NUMBER}(?: gon\\b|°(?:,? ?\\d\\d?'(?:,? ?${NUMBE
 const DEGREE_FRACTION = /([½¼¾]|\d\/\d|half|quarters?|fourths?) ?(?=(?:east|west|e|w)\b)/g;
 const FEET_AND_INCHES = new RegExp(`(?<!\\d)(\\d+)'[ -]?(${NUMBER})"`, 'g');
 const LENGTH = /\b(\d+(?:[.,]\d+)?)[ -]*(us ft|ft|m|ch|lk|rd|yd|')(?![a-z])/g;
+const CARDINAL_LETTER = /(?<=^|\b(?:thence|due) )([nsew])\.? (?=L\d|along\b|alg\b)/g;
+const CARDINAL_NAMES: Record<string, string> = { n: 'north', e: 'east', s: 'south', w: 'west' };
 
 const UNIT_WORDS: [pattern: string, replacement: string][] = [
   [String.raw`°|\*|degrees?|degs?\.?`, '°'],
@@ -49,7 +51,7 @@ const COMPOUND_UNITS = [
 ] as const;
 
 function normalizeProse(prose: string): string {
-  let text = replaceNumberWords(normalizeText(prose).toLowerCase().replace(DEGREE_FRACTION, '$1° '))
+  let text = replaceNumberWords(repairProse(prose).replace(DEGREE_FRACTION, '$1° '))
     .replace(/(\d) \.(\d)/g, '$1.$2')
     .replace(/([a-z]{2})(?=\d)/g, '$1 ')
     .replace(/(^|[ (])\.(?=\d)/g, '$10.');
@@ -105,7 +107,8 @@ export function tokenizeClause(prose: string, format: EntryFormat): Clause {
     .replace(/right[ -]of[ -]way|r\/w/g, 'roadway')
     .replace(/\b(north|south)[ -](?=east|west)/g, '$1')
     .replace(/[\s,:=]+/g, ' ')
-    .trim();
+    .trim()
+    .replace(CARDINAL_LETTER, (_, letter: string) => `${CARDINAL_NAMES[letter]} `);
   return { text, values };
 }
 
