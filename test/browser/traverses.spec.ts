@@ -49,7 +49,7 @@ test('a pasted description is closed and fitted to monuments', async ({ page }) 
     Text: `Beginning at an iron pin; thence North 150.00 metres; thence along a curve to the right having a radius of 50.00 metres, an arc length of 78.54 metres; thence East 100.00 metres; thence South 200.00 metres; thence West 150.00 metres to the point of beginning.`,
   });
   await clickButton(getDialog(page), 'Add 5 calls');
-  await selectOption(page, 'Fit to monuments');
+  await selectOption(page, 'Monuments');
   await pasteRows(page, 'Monument 1 Corner', [
     [1, 'IP1', 5000, 8000],
     [4, 'IP4', 5200.08, 7849.94],

@@ -1,16 +1,29 @@
-import { computeSinCos, normalizeSignedAngle, RADIANS_PER_DEGREE } from '@/domain/geometry/angles';
+import {
+  computeSinCos,
+  normalizeBearing,
+  normalizeSignedAngle,
+  RADIANS_PER_DEGREE,
+} from '@/domain/geometry/angles';
 import { computeBearing, computePolarPoint, type PlanePoint } from '@/domain/geometry/plane';
 
 import type { AngleTraverse } from './angleTraverse';
 import { countCorrectedAngles } from './bearings';
 import type { Trial } from './blunder';
-import { ORIGIN } from './traverse';
+import { ORIGIN, type Leg } from './traverse';
+
+/** A setup that is absent from the book. Its `distance` is horizontal. */
+export interface MissingSetup extends Leg {
+  angle: number;
+  trial: Trial;
+}
 
 export interface AngleTrials {
   /** The closure after a change to the angle and the horizontal distance of one setup. */
   trySetup(setupIndex: number, angleChange: number, distanceChange: number): Trial;
   /** The change to the angle of one setup that closes best, in degrees. */
   findBestAngleChange(setupIndex: number): number;
+  /** The setup that closes best when inserted at `setupIndex`; null when none can go there. */
+  findMissingSetup(setupIndex: number): MissingSetup | null;
 }
 
 /** `sums[index]` plus the remainder of the last sum, rotated clockwise. */
@@ -72,6 +85,24 @@ export function createAngleTrials(result: AngleTraverse, close: PlanePoint): Ang
         totalLength: totalLength + distanceChange,
         angularMisclosure: remainder,
       };
+    },
+    // The angular misclosure gives the angle, and the linear misclosure along the new leg gives the
+    // distance. The misclosure across the leg remains, and tests the position.
+    findMissingSetup(setupIndex) {
+      if (angularMisclosure === null || (setupIndex === 0 && chain.isFirstBearingFixed))
+        return null;
+      const entryBearing = rawBearings[setupIndex - 1] ?? input.orientation.bearing + 180;
+      const bearing = normalizeBearing(entryBearing - angularMisclosure);
+      const end = rotateRemainder(positions, setupIndex, computeSinCos(-angularMisclosure));
+      const { sin, cos } = computeSinCos(bearing);
+      const [gapE, gapN] = [target.e - end.e, target.n - end.n];
+      const distance = (gapE * sin + gapN * cos) / scaleFactor;
+      if (distance <= 0) return null;
+      const trial = {
+        linearMisclosure: Math.abs(gapE * cos - gapN * sin),
+        totalLength: totalLength + distance,
+      };
+      return { angle: normalizeBearing(180 - angularMisclosure), bearing, distance, trial };
     },
     findBestAngleChange(setupIndex) {
       if (

@@ -69,7 +69,7 @@ describe('area', () => {
       { values: { points: { type: 'table', rows } } },
     );
     expect(values.area_uncertainty_1_sigma).toBeCloseTo(3 * Math.hypot(15, 30), 9);
-    expect(report.passages[0].text).toMatch(/^450 ± 100 m² \(1σ\)/);
+    expect(report.warnings[0].message).toMatch(/^450 ± 100 m² \(1σ\)/);
   });
 
   test.each([

@@ -210,6 +210,29 @@ describe('angle traverse', () => {
     ]);
   });
 
+  test.each([
+    [0, 63.2606, 134.164],
+    [2, 263.3002, 161.555],
+    [4, 250.4649, 143.178],
+  ])('omitted setup index %i is given with its angle and distance', (rowIndex, angle, distance) => {
+    const setups = BOOKING.setups.filter((_, index) => index !== rowIndex);
+    const [{ edits }] = computeReport(angleTraverseCalculator, { ...BOOKING, setups }).suggestions;
+    expect(edits).toMatchObject([{ type: 'insertRow', rowIndex, cells: { angle: String(angle) } }]);
+    expect(Number(edits[0].cells.distance)).toBeCloseTo(distance, 2);
+    setups.splice(rowIndex, 0, edits[0].cells);
+    expect(computeReport(angleTraverseCalculator, { ...BOOKING, setups }).suggestions).toEqual([]);
+  });
+
+  test('a loop that stops one leg short is given its last leg', () => {
+    const setups = BOOKING.setups.slice(0, 4);
+    const [{ title, detail }] = computeReport(angleTraverseCalculator, {
+      ...BOOKING,
+      setups,
+    }).suggestions;
+    expect(title).toMatch(/^A leg may be missing: 347°54'(19|20)", 143\.17\d m$/);
+    expect(detail).toMatch(/setup 5, with an angle of 250°46'(49|50)"/);
+  });
+
   test('a wrong target on both faces names the station', () => {
     const { suggestions } = computeChanged(3, { angle: '258.4410', angleRight: '78.4414' });
     expect(suggestions).toMatchObject([

@@ -120,6 +120,17 @@ describe('fit to monuments', () => {
     expect(report.points[1].e - report.points[0].e).toBeCloseTo((150 * 0.9997 * 1200) / 3937, 6);
   });
 
+  test('a monument on the wrong corner fails the fit', () => {
+    expect(computeFit(MONUMENTS).checks.monument_fit.isPassed).toBe(true);
+    // (250.1 − hypot(50, 200)) ÷ 2, against 678.54 ÷ 5000.
+    expect(
+      computeFit([MONUMENTS[0], { ...MONUMENTS[1], corner: '3' }]).checks.monument_fit,
+    ).toEqual({
+      isPassed: false,
+      detail: 'Off by up to 21.972 US ft, outside 0.136 US ft. Check the corner numbers',
+    });
+  });
+
   test('a monument that is not in the fit is only compared', () => {
     const { tables } = computeFit([
       ...MONUMENTS,

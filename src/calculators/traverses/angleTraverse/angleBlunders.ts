@@ -1,7 +1,11 @@
 import { computeSinCos, normalizeBearing, normalizeSignedAngle } from '@/domain/geometry/angles';
 import type { AngleTraverse } from '@/domain/traverse/angleTraverse';
 import { createAngleTrials, type AngleTrials } from '@/domain/traverse/angleTrial';
-import { computeBestValues, computeClosingDelta } from '@/domain/traverse/blunder';
+import {
+  computeBestValues,
+  computeClosingDelta,
+  computeMissingLeg,
+} from '@/domain/traverse/blunder';
 import { isClosureAccepted, isWithinLimit, type Closure } from '@/domain/traverse/closure';
 import { getLargestSpread, reduceSetup } from '@/domain/traverse/reduction';
 import type { Draft } from '@/model/draft';
@@ -9,7 +13,7 @@ import type { Tolerances } from '@/model/project';
 import type { Suggestion } from '@/reports/report';
 
 import { findBlunders } from '../blunders/findBlunders';
-import type { Suspect } from '../blunders/search';
+import type { MissingLeg, Suspect } from '../blunders/search';
 import { computeLimits, type AngleTraverseLimits } from './limits';
 
 const READING_NAMES = {
@@ -135,6 +139,34 @@ function listMeanAngles({ result, limits, trials }: FailedTraverse): Suspect[] {
   });
 }
 
+function findMissingLeg(
+  { result, closure, limits, trials }: FailedTraverse,
+  closureDenominator: number,
+): MissingLeg | null {
+  const { angularMisclosure, setups } = result;
+  const { legs, scaleFactor } = result.traverse;
+  const levelSight = setups[0].zenith && { zenith: 90 };
+  if (angularMisclosure === null) {
+    // Without a closing angle any position closes, so the leg is offered as the last one.
+    const { bearing, distance } = computeMissingLeg(closure);
+    const angle = normalizeBearing(bearing - legs[legs.length - 1].bearing + 180);
+    const setup = { rowIndex: legs.length, angles: { angle, ...levelSight } };
+    return { bearing, distance: distance / scaleFactor, setup };
+  }
+  if (isWithinLimit(angularMisclosure, limits.angularMisclosure)) return null;
+  const [best] = result.traverse.stations
+    .flatMap((_, rowIndex) => {
+      const setup = trials.findMissingSetup(rowIndex);
+      return setup && isClosureAccepted(setup.trial, closureDenominator)
+        ? { ...setup, rowIndex }
+        : [];
+    })
+    .sort((first, second) => first.trial.linearMisclosure - second.trial.linearMisclosure);
+  if (!best) return null;
+  const { bearing, distance, angle, rowIndex } = best;
+  return { bearing, distance, setup: { rowIndex, angles: { angle, ...levelSight } } };
+}
+
 export function findAngleBlunders(
   result: AngleTraverse,
   draft: Draft,
@@ -161,7 +193,6 @@ export function findAngleBlunders(
     isAccepted: (trial) =>
       isWithinLimit(trial.angularMisclosure ?? 0, limits.angularMisclosure) &&
       isClosureAccepted(trial, closureDenominator),
-    // An omitted setup also rotates the later legs, so the misclosure is not its leg.
-    missingLeg: null,
+    missingLeg: findMissingLeg(failed, closureDenominator),
   });
 }

@@ -1,6 +1,8 @@
 import type { Fields, InputOf } from '@/calculators/core/fields';
 import { DEFAULT_REFRACTION_COEFFICIENT } from '@/domain/traverse/reduction';
 
+import { STATION_NAME_FIELDS } from '../traverse/stations';
+
 const BOOKING_SECTION = 'Two faces, slope distances and heights';
 
 export const ANGLE_TRAVERSE_FIELDS = {
@@ -34,7 +36,12 @@ export const ANGLE_TRAVERSE_FIELDS = {
     label: 'Bearing of the first leg',
     visibleWhen: { orientation: ['firstLeg'] },
   },
-  hasTwoFaces: { kind: 'toggle', label: 'Two faces', section: BOOKING_SECTION },
+  hasTwoFaces: {
+    kind: 'toggle',
+    label: 'Two faces',
+    hint: 'Adds the face right (FR) readings',
+    section: BOOKING_SECTION,
+  },
   hasBacksightReadings: {
     kind: 'toggle',
     label: 'Backsight readings',
@@ -44,6 +51,7 @@ export const ANGLE_TRAVERSE_FIELDS = {
   hasSlopeDistances: {
     kind: 'toggle',
     label: 'Slope distances with zenith angles',
+    hint: 'Distance is then along the slope. A level sight is 90° (100 gon).',
     section: BOOKING_SECTION,
   },
   carriesHeights: {
@@ -163,7 +171,7 @@ export const ANGLE_TRAVERSE_FIELDS = {
     visibleWhen: { shape: ['loop', 'link'] },
     section: 'Options',
   },
-  hasNames: { kind: 'toggle', label: 'Name the stations', section: 'Options' },
+  ...STATION_NAME_FIELDS,
 } as const satisfies Fields;
 
 export type AngleTraverseForm = InputOf<typeof ANGLE_TRAVERSE_FIELDS>;

@@ -3,9 +3,6 @@ import { buildTable, createMarker, createValue } from '@/calculators/core/report
 import { getSideName, type Parcel } from '@/domain/area/area';
 import { computeCrossProduct, computeSegmentArea, scaleCourse } from '@/domain/area/ring';
 import { writeDescription } from '@/domain/deed/writeDescription';
-import { getEntryUnit } from '@/quantities/formatEntry';
-import { formatFixed } from '@/quantities/formatNumber';
-import { METRES_PER_UNIT, type EntryFormat } from '@/quantities/units';
 import type { Report, ReportTable, ReportValue } from '@/reports/report';
 import type { Shape } from '@/reports/sketch';
 
@@ -13,6 +10,7 @@ import { createCurveColumns } from '../curveColumns';
 import { createPointColumns, includeIf } from '../reportParts';
 import type { AreaInput } from './areaFields';
 import type { AreaResult } from './computeAreaResult';
+import { describeUncertainty } from './describeUncertainty';
 import { buildDivisionReport } from './divisionReport';
 
 const HEADLINE_COUNT = 3;
@@ -50,19 +48,6 @@ function buildValues({ area, perimeter, areaSigma }: Parcel, factor: number | nu
   ];
 }
 
-/** States `sigma` to two significant figures and `area` to the same decimal position. */
-function describeUncertainty(area: number, sigma: number, format: EntryFormat): string {
-  const unitArea = METRES_PER_UNIT[format.lengthUnit] ** 2;
-  const exponent = Math.max(-4, Math.floor(Math.log10(sigma / unitArea)) - 1);
-  const formatRounded = (value: number): string =>
-    formatFixed(
-      Math.round(value / unitArea / 10 ** exponent) * 10 ** exponent,
-      Math.max(0, -exponent),
-    );
-  const statement = `${formatRounded(area)} ± ${formatRounded(sigma)} ${getEntryUnit('area', format)}`;
-  return `${statement} (1σ). This is 68% confidence, from the accuracy of the observed points, whose errors are taken as independent.`;
-}
-
 function buildSideTable(
   { corners, ring, sides, isClockwise }: Parcel,
   factor: number | null,
@@ -98,16 +83,12 @@ function drawCrossings({ ring, crossings }: Parcel): Shape[] {
 function buildPassages(
   { parcel, scaleFactor }: AreaResult,
   input: AreaInput,
-  { scale, format }: CalculationContext,
+  context: CalculationContext,
 ): Report['passages'] {
   const passages: Report['passages'] = [];
-  if (parcel.areaSigma !== null) {
-    const factor = scale.combinedFactor ?? 1;
-    passages.push({
-      title: 'Area with its uncertainty',
-      text: describeUncertainty(parcel.area / factor ** 2, parcel.areaSigma / factor, format),
-    });
-  }
+  const uncertainty = describeUncertainty(parcel, context);
+  if (uncertainty && !uncertainty.isWarning)
+    passages.push({ title: 'Area with its uncertainty', text: uncertainty.text });
   if (input.hasDescription) {
     const text = writeDescription({
       start: parcel.ring[0],

@@ -7,6 +7,7 @@ import { createFailure, createSuccess, requireValue, type Outcome } from '@/doma
 import { getNameKey } from '@/model/pointNames';
 
 import type { AreaInput } from './areaFields';
+import { describeUncertainty } from './describeUncertainty';
 
 export interface Division extends CutOff {
   rule: CutOffRule;
@@ -51,12 +52,15 @@ function createCutOffRule(input: AreaInput, { corners, ring }: Parcel): CutOffRu
 
 export function* computeAreaResult(
   input: AreaInput,
-  { scale }: CalculationContext,
+  context: CalculationContext,
 ): Job<Outcome<AreaResult>> {
-  const scaleFactor = getAppliedFactor({ ...scale, basis: input.basis });
+  const scaleFactor = getAppliedFactor({ ...context.scale, basis: input.basis });
   const outcome = computeArea(input.points.map(createCorner), scaleFactor);
   if (!outcome.ok) return outcome;
-  const { value: parcel, warnings } = outcome;
+  const parcel = outcome.value;
+  const warnings = [...outcome.warnings];
+  const uncertainty = describeUncertainty(parcel, context);
+  if (uncertainty?.isWarning) warnings.push({ code: 'uncertainArea', message: uncertainty.text });
   if (input.cutArea === null)
     return createSuccess({ parcel, division: null, scaleFactor }, warnings);
 

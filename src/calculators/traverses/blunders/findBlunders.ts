@@ -77,12 +77,21 @@ function suggestMissingLeg(search: BlunderSearch): Suggestion[] {
     missingLeg.distance < (closure.totalLength / legs.length) * MIN_MISSING_LEG_FRACTION
   )
     return [];
-  const { bearing, distance } = missingLeg;
+  const { bearing, distance, setup } = missingLeg;
   const increment = METRES_PER_UNIT[draft.format.lengthUnit] / 1000;
-  const cells = {
-    bearing: formatEntry(Math.round(bearing * 3600) / 3600, 'bearing', draft.format),
+  const cells: Record<string, string> = {
     distance: formatEntry(Math.round(distance / increment) * increment, 'length', draft.format),
   };
+  for (const [key, degrees] of Object.entries(setup?.angles ?? { bearing })) {
+    const rounded = Math.round(degrees * 3600) / 3600;
+    cells[key] = formatEntry(rounded, setup ? 'angle' : 'bearing', draft.format);
+  }
+  const position: Phrase = setup
+    ? [
+        `It fits as setup ${setup.rowIndex + 1}, with an angle of `,
+        { kind: 'angle', value: setup.angles.angle },
+      ]
+    : ['It could belong anywhere in the table'];
   return [
     {
       title: [
@@ -91,9 +100,8 @@ function suggestMissingLeg(search: BlunderSearch): Suggestion[] {
         ', ',
         { kind: 'length', value: distance },
       ],
-      detail:
-        'It could belong anywhere in the table. Adding it forces the closure, which then checks nothing.',
-      edits: [{ type: 'insertRow', tableKey, rowIndex: legs.length, cells }],
+      detail: [...position, '. Adding it forces the closure, which then checks nothing.'],
+      edits: [{ type: 'insertRow', tableKey, rowIndex: setup?.rowIndex ?? legs.length, cells }],
     },
   ];
 }

@@ -35,6 +35,16 @@ export interface Proposal {
   score: number;
 }
 
+/** A row that would close the figure. */
+export interface MissingLeg extends Leg {
+  /** Present for a table of angles, in which the leg closes at one position only. */
+  setup?: {
+    rowIndex: number;
+    /** In degrees, by column key. */
+    angles: { angle: number; zenith?: number };
+  };
+}
+
 /** A traverse or deed that fails its tolerance. */
 export interface BlunderSearch {
   draft: Draft;
@@ -50,6 +60,5 @@ export interface BlunderSearch {
   isAccepted(trial: Trial): boolean;
   /** Proposals for cells that are not numbers. */
   extraProposals?: readonly Proposal[];
-  /** The leg that would close the figure, for the table's `bearing` and `distance` columns. */
-  missingLeg: Leg | null;
+  missingLeg: MissingLeg | null;
 }

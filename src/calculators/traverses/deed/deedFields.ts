@@ -89,11 +89,11 @@ export const DEED_FIELDS = {
   },
   placement: {
     kind: 'choice',
-    label: 'Position on the ground',
+    label: 'Place it on the ground by',
     options: [
-      { value: 'none', label: 'None' },
-      { value: 'start', label: 'Point of beginning' },
-      { value: 'monuments', label: 'Fit to monuments' },
+      { value: 'none', label: 'Nothing' },
+      { value: 'start', label: 'Beginning' },
+      { value: 'monuments', label: 'Monuments' },
     ],
   },
   start: { kind: 'point', label: 'Point of beginning', visibleWhen: { placement: ['start'] } },

@@ -5,7 +5,7 @@ import { compareMonuments, type Placement } from '@/domain/deed/monuments';
 import { writeDescription } from '@/domain/deed/writeDescription';
 import { computeDistance, computePolarPoint } from '@/domain/geometry/plane';
 import { ORIGIN } from '@/domain/traverse/traverse';
-import type { OutputPoint, Report, ReportTable, ReportValue } from '@/reports/report';
+import type { Check, OutputPoint, Report, ReportTable, ReportValue } from '@/reports/report';
 import type { Shape, Sketch } from '@/reports/sketch';
 
 import { createCurveColumns } from '../curveColumns';
@@ -13,6 +13,7 @@ import { drawMisclosure } from '../misclosureShapes';
 import {
   buildClosureCheck,
   buildClosureHeadline,
+  buildLimitCheck,
   buildMisclosureValues,
   createPointColumns,
   includeIf,
@@ -103,47 +104,62 @@ function buildFitTables(
   ];
 }
 
-function buildFitValues({ monuments }: DeedResult, { path, rotation }: Placement): ReportValue[] {
-  const largestResidual = monuments.reduce(
+function findLargestResidual(monuments: readonly FoundMonument[], { path }: Placement): number {
+  return monuments.reduce(
     (max, monument) => Math.max(max, computeDistance(path[monument.cornerIndex], monument)),
     0,
   );
+}
+
+function buildFitValues({ monuments }: DeedResult, placement: Placement): ReportValue[] {
+  const largestResidual = findLargestResidual(monuments, placement);
   return [
-    createValue('rotation', 'Rotation, record to grid', 'angle', rotation),
+    createValue('rotation', 'Rotation, record to grid', 'angle', placement.rotation),
     createValue('largest_residual', 'Largest distance from a monument', 'length', largestResidual),
   ];
 }
 
-function drawDeed({ deed, cornerNames, monuments, placement }: DeedResult): Sketch {
+/** The limit on the residual of a held monument is the misclosure that the deed is allowed. */
+function buildFitChecks({ deed, monuments, placement }: DeedResult, denominator: number): Check[] {
+  const held = monuments.filter((monument) => monument.isHeld);
+  if (!placement || held.length < 2) return [];
+  const check = buildLimitCheck('monument_fit', 'Fit to monuments', 'length', {
+    value: findLargestResidual(held, placement),
+    limit: deed.closure.totalLength / denominator,
+  });
+  const advice = includeIf(!check.isPassed, '. Check the corner numbers');
+  return [{ ...check, detail: ['Off by up to ', ...check.detail, ...advice] }];
+}
+
+/** A deed outside its tolerance stays an open path, so that no export forces it to close. */
+function drawDeed(
+  { deed, cornerNames, monuments, placement }: DeedResult,
+  isClosureAccepted: boolean,
+): Sketch {
   const { path } = placement ?? deed;
   const misclosure = drawMisclosure(path, path[0], deed.closure);
-  const callShapes = deed.courses.map(({ curve, length }, index): Shape => {
+  const boundary: Shape = isClosureAccepted
+    ? { type: 'path', role: 'result', vertices: path.slice(0, -1), isClosed: true, shade: 0.1 }
+    : { type: 'path', role: 'result', vertices: path, isClosed: false };
+  // These paths are not stroked: they only position the labels.
+  const callShapes = deed.courses.map(({ curve, bearing, length }, index): Shape => {
     const { e, n } = path[index + 1];
-    const label = [
-      ...includeIf(curve !== null, 'Arc '),
-      { kind: 'length', value: length } as const,
-    ];
+    const direction = curve ? 'Arc' : ({ kind: 'bearing', value: bearing } as const);
     return {
       type: 'path',
-      role: 'result',
+      role: 'construction',
       vertices: [path[index], { e, n }],
       isClosed: false,
-      label,
+      isBorderless: true,
+      label: [direction, ' ', { kind: 'length', value: length }],
     };
   });
   return {
-    title: 'Deed',
+    title: 'Deed, with record calls',
     frame: { type: placement ? 'project' : 'local' },
     ...misclosure,
     shapes: [
-      {
-        type: 'path',
-        role: 'result',
-        vertices: path.slice(0, cornerNames.length),
-        isClosed: true,
-        shade: 0.1,
-        isBorderless: true,
-      },
+      boundary,
       ...cornerNames.map((name, index) => createMarker('result', path[index], name)),
       ...misclosure.shapes,
       ...callShapes,
@@ -199,6 +215,7 @@ export function buildDeedReport(
   const fit = monuments.length > 1 ? placement : null;
   const [precision, misclosure] = buildClosureHeadline(closure);
   const start = placement?.path[0] ?? null;
+  const closureCheck = buildClosureCheck(closure, tolerances.closureDenominator);
   return {
     headline: [
       createValue('area', 'Area', 'area', area),
@@ -211,8 +228,8 @@ export function buildDeedReport(
       createValue('perimeter', 'Perimeter', 'length', closure.totalLength),
       ...(fit ? buildFitValues(result, fit) : []),
     ],
-    checks: [buildClosureCheck(closure, tolerances.closureDenominator)],
-    sketches: [drawDeed(result)],
+    checks: [closureCheck, ...buildFitChecks(result, tolerances.closureDenominator)],
+    sketches: [drawDeed(result, closureCheck.isPassed)],
     tables: [...(fit ? buildFitTables(result, fit) : []), buildCallTable(result)],
     passages: input.hasDescription
       ? [

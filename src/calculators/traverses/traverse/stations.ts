@@ -1,6 +1,16 @@
-import type { InputPoint } from '@/calculators/core/fields';
+import type { Fields, InputPoint } from '@/calculators/core/fields';
 import type { Traverse } from '@/domain/traverse/traverse';
 import type { OutputPoint } from '@/reports/report';
+
+export const STATION_NAME_FIELDS = {
+  stationPrefix: {
+    kind: 'text',
+    label: 'Station names start with',
+    defaultText: 'T',
+    section: 'Options',
+  },
+  hasNames: { kind: 'toggle', label: 'Name the stations', section: 'Options' },
+} as const satisfies Fields;
 
 export interface StationIdentity {
   /** Identifies the station across recomputations. */
@@ -10,20 +20,20 @@ export interface StationIdentity {
   known: InputPoint | null;
 }
 
-/** The start, then the station at the end of each leg. Unnamed stations are T1, T2, and so on. */
+/** The start, then the station at the end of each leg. Unnamed stations are numbered from 1. */
 export function identifyStations(
   traverse: Traverse,
-  ends: { start: InputPoint; close: InputPoint | null },
+  input: { start: InputPoint; close: InputPoint | null; stationPrefix: string },
   rows: readonly { rowId: string; name: string | null }[],
 ): StationIdentity[] {
-  const { start, close } = ends;
+  const { start, close, stationPrefix } = input;
   const first = { key: 'start', name: start.name || 'Start', known: start };
   const others = traverse.legs.map((_, index): StationIdentity => {
     const { rowId, name } = rows[index];
     const isLast = index === traverse.legs.length - 1;
     if (isLast && traverse.isLoop) return first;
     if (isLast && close) return { key: 'close', name: close.name || name || 'Close', known: close };
-    return { key: rowId, name: name || `T${index + 1}`, known: null };
+    return { key: rowId, name: name || `${stationPrefix}${index + 1}`, known: null };
   });
   return [first, ...others];
 }

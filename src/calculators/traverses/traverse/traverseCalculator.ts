@@ -2,7 +2,7 @@ import { defineCalculator } from '@/calculators/core/definition';
 import { getAppliedFactor } from '@/calculators/core/distanceScale';
 import { computeTraverse } from '@/domain/traverse/traverse';
 
-import { buildStationPoints, identifyStations } from './stations';
+import { buildStationPoints, identifyStations, STATION_NAME_FIELDS } from './stations';
 import { findTraverseBlunders } from './traverseBlunders';
 import { buildStationTable, summarizeTraverse } from './traverseReport';
 
@@ -35,7 +35,7 @@ export const traverseCalculator = defineCalculator({
       isOptional: true,
       visibleWhen: { closeOnStart: [false] },
     },
-    hasNames: { kind: 'toggle', label: 'Name the stations', section: 'Options' },
+    ...STATION_NAME_FIELDS,
   },
   computeResult: ({ start, legs, closeOnStart, close }, { scale }) =>
     computeTraverse({
