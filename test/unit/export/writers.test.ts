@@ -146,7 +146,7 @@ describe('figures', () => {
       const loop = buildFailedLoop();
       const outline = { type: 'path', role: 'known', ...PARCEL };
       loop.result.report.sketches[0].shapes = [outline, { ...outline, ...style }];
-      const features = await readFeatures({ figures: [loop] });
+      const features = await readFeatures({ points: buildSitePoints(), figures: [loop] });
       expect(features.filter(({ geometry }) => geometry.type !== 'Point')).toEqual([]);
     },
   );
