@@ -43,9 +43,7 @@ function OptionList({ options, onDone }: { options: Option[]; onDone?: () => voi
           isChecked={isSelected}
           onPress={() => {
             onDone?.();
-            // iOS cannot present a dialog in the commit that dismisses another.
-            if (onDone) setTimeout(onSelect, 0);
-            else onSelect();
+            onSelect();
           }}
         />
       ))}

@@ -22,6 +22,8 @@ export interface DxfShape {
 /** `isPlanar` means that the vertices are in the entity's object coordinate system. */
 type ShapeReader = (entity: DxfEntity) => (DxfShape & { isPlanar: boolean }) | string;
 
+/** A sweep of 359.9998°. More gives a radius too large to draw. */
+const MAX_BULGE = 1e6;
 const CLOSED_FLAG = 1;
 const POLYLINE_3D_FLAG = 8;
 const MESH_FLAGS = 16 | 64;
@@ -106,7 +108,7 @@ const SHAPE_READERS = new Map<string, ShapeReader>([
 ]);
 
 function isValidVertex({ e, n, z, bulge = 0 }: DxfVertex): boolean {
-  return isCoordinate(e) && isCoordinate(n) && isCoordinate(z) && isCoordinate(bulge);
+  return isCoordinate(e) && isCoordinate(n) && isCoordinate(z) && Math.abs(bulge) < MAX_BULGE;
 }
 
 /** The geometry of `entity` in world coordinates, or the reason why it is left out. */
