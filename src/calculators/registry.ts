@@ -6,7 +6,6 @@ import { SURFACE_CALCULATORS } from './surfaces';
 import { TRAVERSE_CALCULATORS } from './traverses';
 
 export interface CalculatorGroup {
-  key: 'cogo' | 'control' | 'roads' | 'surfaces';
   title: string;
   calculators: CalculatorDefinition[];
 }
@@ -15,14 +14,13 @@ export interface CalculatorGroup {
 export const PRIMARY_TYPES = ['traverse', 'area', 'curve', 'volume'];
 
 export const CALCULATOR_GROUPS: CalculatorGroup[] = [
-  { key: 'cogo', title: 'Coordinate geometry', calculators: COGO_CALCULATORS },
-  { key: 'control', title: 'Control, boundaries and levels', calculators: TRAVERSE_CALCULATORS },
+  { title: 'Coordinate geometry', calculators: COGO_CALCULATORS },
+  { title: 'Control, boundaries and levels', calculators: TRAVERSE_CALCULATORS },
   {
-    key: 'roads',
     title: 'Roads and setting out',
     calculators: [...ROAD_CALCULATORS, asStakedCalculator],
   },
-  { key: 'surfaces', title: 'Surfaces', calculators: SURFACE_CALCULATORS },
+  { title: 'Surfaces', calculators: SURFACE_CALCULATORS },
 ];
 
 export const CALCULATORS = CALCULATOR_GROUPS.flatMap((group) => group.calculators);

@@ -66,7 +66,7 @@ export interface Suggestion {
 
 /** The stored result of a calculation. The screen, CSV, PDF, plan and CAD exports all render it. */
 export interface Report {
-  /** The answer, in large type: one to three values. */
+  /** The answer, in large type. Values after the first are shown in pairs. */
   headline: ReportValue[];
   /** Secondary single values. */
   values: ReportValue[];

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Column } from './layout';
+import { createPressProps } from './pressProps';
 import { Text } from './Text';
 import { createStyleHook, PRESSED_STYLE, RADIUS, SPACING, TARGET_SIZE } from './theme';
 
@@ -52,7 +53,7 @@ export function Choice<Value extends string | number>({
               role={role}
               aria-checked={isTab ? undefined : isSelected}
               aria-selected={isTab ? isSelected : undefined}
-              onPress={() => isSelected || onChange(option.value)}
+              {...createPressProps(() => isSelected || onChange(option.value))}
               style={({ pressed }) => [
                 styles.option,
                 isSelected && styles.selected,

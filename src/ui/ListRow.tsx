@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import { Icon, type IconSource } from './Icon';
 import { Column, Row } from './layout';
+import { createPressProps } from './pressProps';
 import { Text } from './Text';
 import { createStyleHook, PRESSED_STYLE, RADIUS, SPACING } from './theme';
 
@@ -61,7 +62,7 @@ export function ListRow({
           role={isChecked === undefined ? 'button' : 'checkbox'}
           aria-checked={isChecked}
           disabled={isDisabled}
-          onPress={onPress}
+          {...(isChecked === undefined ? { onPress } : createPressProps(onPress))}
           style={({ pressed }) => [styles.content, pressed && PRESSED_STYLE]}
         >
           {content}

@@ -79,7 +79,7 @@ const useStyles = createStyleHook((colors) => ({
   },
   muted: { backgroundColor: colors.surface },
   firstValue: { width: '100%' },
-  value: { flexGrow: 1, maxWidth: '100%' },
+  value: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
   line: {
     columnGap: SPACING.md,
     paddingVertical: SPACING.sm + 2,

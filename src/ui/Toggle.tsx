@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 
 import { Icon } from './Icon';
 import { Column } from './layout';
+import { createPressProps } from './pressProps';
 import { Text } from './Text';
 import { createStyleHook, PRESSED_STYLE, RADIUS, SPACING, TARGET_SIZE } from './theme';
 
@@ -29,7 +30,7 @@ export function Toggle({
       role="switch"
       aria-label={accessibilityLabel}
       aria-checked={value}
-      onPress={() => onChange(!value)}
+      {...createPressProps(() => onChange(!value))}
       style={({ pressed }) => [styles.row, pressed && PRESSED_STYLE]}
     >
       <Column gap="none" isExpanded>

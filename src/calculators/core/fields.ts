@@ -23,6 +23,8 @@ export interface NumberField extends FieldBase {
   /** Blank parses to null. */
   isOptional?: true;
   sign?: SignRule;
+  /** Marks an east component that precedes its north one. A northing-first project swaps the two. */
+  isEastComponent?: true;
   /** Initial text. A length is in the draft's unit. */
   defaultText?: string;
 }

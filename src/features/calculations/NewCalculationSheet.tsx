@@ -42,8 +42,8 @@ export function NewCalculationSheet({ onSelect, onClose }: NewCalculationSheetPr
           </Pressable>
         ))}
       </Row>
-      {CALCULATOR_GROUPS.map(({ key, title, calculators }) => (
-        <Section key={key} title={title}>
+      {CALCULATOR_GROUPS.map(({ title, calculators }) => (
+        <Section key={title} title={title}>
           <View>
             {calculators
               .filter(({ type }) => !PRIMARY_TYPES.includes(type))

@@ -1,32 +1,62 @@
-import Compass from 'lucide-react-native/icons/drafting-compass';
+import AlignEndHorizontal from 'lucide-react-native/icons/align-end-horizontal';
+import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
+import Blend from 'lucide-react-native/icons/blend';
+import BookOpenText from 'lucide-react-native/icons/book-open-text';
+import Calculator from 'lucide-react-native/icons/calculator';
+import ChartArea from 'lucide-react-native/icons/chart-area';
+import ChartSpline from 'lucide-react-native/icons/chart-spline';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import FlagTriangleRight from 'lucide-react-native/icons/flag-triangle-right';
 import Layers from 'lucide-react-native/icons/layers';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
+import Locate from 'lucide-react-native/icons/locate';
+import Milestone from 'lucide-react-native/icons/milestone';
 import Mountain from 'lucide-react-native/icons/mountain';
+import MoveDiagonal from 'lucide-react-native/icons/move-diagonal';
 import Pentagon from 'lucide-react-native/icons/pentagon';
+import Pyramid from 'lucide-react-native/icons/pyramid';
+import Radar from 'lucide-react-native/icons/radar';
+import Radius from 'lucide-react-native/icons/radius';
 import Route from 'lucide-react-native/icons/route';
+import RulerDimensionLine from 'lucide-react-native/icons/ruler-dimension-line';
+import Scaling from 'lucide-react-native/icons/scaling';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import Slice from 'lucide-react-native/icons/slice';
 import Spline from 'lucide-react-native/icons/spline';
-import Triangle from 'lucide-react-native/icons/triangle';
+import TriangleRight from 'lucide-react-native/icons/triangle-right';
 import Waypoints from 'lucide-react-native/icons/waypoints';
 
-import { CALCULATOR_GROUPS, type CalculatorGroup } from '@/calculators/registry';
 import type { IconSource } from '@/ui/Icon';
 
-const PRIMARY_ICONS = new Map([
+const ICONS = new Map([
   ['traverse', Waypoints],
   ['area', Pentagon],
   ['curve', Spline],
   ['volume', Layers],
+  ['inverse', MoveDiagonal],
+  ['radiation', Radar],
+  ['set-out', ListOrdered],
+  ['intersection', Blend],
+  ['free-station', Locate],
+  ['line-arc', RulerDimensionLine],
+  ['circle', Radius],
+  ['transformation', Scaling],
+  ['angle-traverse', TriangleRight],
+  ['deed', ScrollText],
+  ['level-book', BookOpenText],
+  ['two-peg-test', AlignEndHorizontal],
+  ['vertical-curve', ChartSpline],
+  ['alignment', Route],
+  ['alignment-pegs', FlagTriangleRight],
+  ['chainage-offset', Milestone],
+  ['cut-sheet', ArrowDownUp],
+  ['cross-sections', ChartArea],
+  ['as-staked', ClipboardCheck],
+  ['surface', Mountain],
+  ['surface-volume', Pyramid],
+  ['surface-sections', Slice],
 ]);
 
-const GROUP_ICONS: Record<CalculatorGroup['key'], IconSource> = {
-  cogo: Compass,
-  control: Triangle,
-  roads: Route,
-  surfaces: Mountain,
-};
-
 export function getCalculatorIcon(type: string): IconSource {
-  const group = CALCULATOR_GROUPS.find(({ calculators }) =>
-    calculators.some((definition) => definition.type === type),
-  );
-  return PRIMARY_ICONS.get(type) ?? GROUP_ICONS[group?.key ?? 'cogo'];
+  return ICONS.get(type) ?? Calculator;
 }

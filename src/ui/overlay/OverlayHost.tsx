@@ -41,7 +41,7 @@ function ToastBanner({ toast }: { toast: Toast }): ReactElement {
 
 /**
  * Shows the toast and the progress bar. Only the most recently mounted host shows them. A sheet
- * leaves out a toast from before it opened, which would cover its controls.
+ * leaves out a confirmation from before it opened, which would cover its controls.
  */
 export function OverlayHost({ isInSheet }: { isInSheet?: boolean }): ReactElement | null {
   const styles = useStyles();
@@ -53,7 +53,9 @@ export function OverlayHost({ isInSheet }: { isInSheet?: boolean }): ReactElemen
   }, [hostId]);
   const isTopmost = useHostStore(({ hostIds }) => hostIds.at(-1) === hostId);
   const [earlierToast] = useState(isInSheet ? useToastStore.getState().toast : null);
-  const toast = useToastStore((state) => (state.toast === earlierToast ? null : state.toast));
+  const toast = useToastStore((state) =>
+    state.toast === earlierToast && !state.toast?.isError ? null : state.toast,
+  );
   const { progress } = useProgressStore();
   // The focused field is kept just above the keypad, so a banner moves out of its way.
   const isKeypadOpen = useKeypadTarget() !== null;

@@ -24,6 +24,7 @@ export const TRANSFORMATION_FIELDS = {
   shiftE: {
     kind: 'length',
     label: 'Shift E',
+    isEastComponent: true,
     isOptional: true,
     visibleWhen: { shiftMode: ['delta'] },
   },

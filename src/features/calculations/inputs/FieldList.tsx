@@ -11,12 +11,14 @@ import type {
   PointSetValue,
   TableValue,
 } from '@/model/draft';
+import { orderAxes, type AxisOrder } from '@/quantities/units';
 import { Disclosure } from '@/ui/Disclosure';
 import { Column } from '@/ui/layout';
 
 import { findFirstError, type ErrorTree } from '../errorTree';
 import { CellInput } from './CellInput';
 import { ErrorAnchor } from './ErrorAnchor';
+import { useInputEnvironment } from './inputContext';
 import { DatasetInput, PointSetInput } from './ProjectDataInputs';
 import { TableInput } from './TableInput';
 
@@ -89,6 +91,15 @@ function groupRuns<Item>(items: Item[], getKey: (item: Item) => unknown): Item[]
   return runs;
 }
 
+function orderFieldKeys(fields: Fields, axisOrder: AxisOrder): string[] {
+  const keys = Object.keys(fields);
+  Object.values(fields).forEach((field, index) => {
+    if ('isEastComponent' in field)
+      keys.splice(index, 2, ...orderAxes(axisOrder, keys[index], keys[index + 1]));
+  });
+  return keys;
+}
+
 /** A scope with only the choices and toggles, which keeps its identity while text is typed. */
 function useVisibilityScope(fields: Fields, values: Draft['values']): Scope {
   const switchKeys = Object.keys(fields).filter((key) =>
@@ -110,6 +121,7 @@ interface FieldListProps {
 
 export function FieldList({ fields, values, errors, previews }: FieldListProps): ReactElement {
   const scope = useVisibilityScope(fields, values);
+  const { axisOrder } = useInputEnvironment().displayFormat;
   const getSection = (key: string): string | undefined => fields[key].section;
   const renderField = (key: string): ReactElement => (
     <FieldInput
@@ -132,7 +144,9 @@ export function FieldList({ fields, values, errors, previews }: FieldListProps):
       {keys.map(renderField)}
     </Disclosure>
   );
-  const visibleKeys = Object.keys(fields).filter((key) => isFieldVisible(fields[key], scope));
+  const visibleKeys = orderFieldKeys(fields, axisOrder).filter((key) =>
+    isFieldVisible(fields[key], scope),
+  );
   return (
     <Column gap="lg">
       {groupRuns(visibleKeys, (key) => getSection(key) === undefined).flatMap((keys) =>

@@ -22,7 +22,13 @@ import { TextField } from '@/ui/TextField';
 import type { ErrorTree } from '../errorTree';
 import { useInputEnvironment } from './inputContext';
 import { PointValuePicker } from './PointValuePicker';
-import { AXIS_PAIR_WIDTH, getSlotStyle, getSlotWidth, SLOT_GAP } from './slotLayout';
+import {
+  AXIS_PAIR_WIDTH,
+  getSlotStyle,
+  getSlotWidth,
+  LABELLED_NAME_WIDTH,
+  SLOT_GAP,
+} from './slotLayout';
 
 interface PointInputProps {
   field: PointField;
@@ -75,8 +81,10 @@ export function PointInput({
       error: errors?.children?.[part]?.message,
       onFocusChange: (isFocused: boolean) => onFocusChange?.(isFocused, part),
     };
+    const width =
+      part === 'name' && !isLabelHidden ? LABELLED_NAME_WIDTH : getSlotWidth(field, part);
     return (
-      <View key={part} style={getSlotStyle(getSlotWidth(field, part), fontScale)}>
+      <View key={part} style={getSlotStyle(width, fontScale)}>
         {part === 'name' ? (
           <TextField
             {...props}

@@ -16,7 +16,7 @@ import { findFirstError, type ErrorTree } from '../errorTree';
 import { CellInput } from './CellInput';
 import { ErrorAnchor } from './ErrorAnchor';
 import { useInputEnvironment } from './inputContext';
-import { getSlotStyle, getSlotWidth, SLOT_GAP } from './slotLayout';
+import { getSlotStyle, getSlotWidth, LABELLED_CELL_WIDTH, SLOT_GAP } from './slotLayout';
 import type { TableLayout } from './useTableLayout';
 
 export interface FocusedCell {
@@ -35,9 +35,6 @@ interface TableRowProps {
   onOpenMenu: (rowIndex: number) => void;
   onFocusChange: (cell: FocusedCell | null) => void;
 }
-
-/** Under its own label, a cell needs room for the label and its unit. */
-const LABELLED_CELL_WIDTH = 112;
 
 function getCellStyle({ slots, isGrid, fontScale }: TableLayout, columnKey: string): ViewStyle {
   const cellSlots = slots.filter((slot) => slot.columnKey === columnKey);

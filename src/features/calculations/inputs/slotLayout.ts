@@ -9,6 +9,9 @@ export const SLOT_GAP = SPACING.xs + 2;
 /** Widths in dp, at normal text size, that show a typical value whole: a northing has 11 characters. */
 const PART_WIDTHS: Record<PointPart, number> = { name: 48, e: 102, n: 112, z: 88 };
 
+/** Under its own label, a cell needs room for the label and its unit. */
+export const LABELLED_CELL_WIDTH = 112;
+export const LABELLED_NAME_WIDTH = 84;
 export const AXIS_PAIR_WIDTH = 2 * PART_WIDTHS.n + 2 * SLOT_GAP;
 
 export function getSlotWidth(column: ColumnField, part: PointPart | null): number {
