@@ -26,9 +26,10 @@ export function* writeInstrumentPoints(
   const rows = yield* mapInSlices(plotted, ({ name, code, e, n, z }) => {
     const [first, second] = orderAxes(axisOrder, formatLength(e), formatLength(n));
     const elevation = z === null ? '' : formatLength(z);
-    return `${encodeText(name)},${first},${second},${elevation},${encodeText(code ?? '')}\r\n`;
+    // `join` gives a flat string; a template would keep each of its parts alive.
+    return [encodeText(name), first, second, elevation, encodeText(code ?? '')].join(',');
   });
-  return createGridOutcome({ points, figures: [] }, rows.join(''), [
+  return createGridOutcome({ points, figures: [] }, `${rows.join('\r\n')}\r\n`, [
     ...describeLimitation(
       'noElevation',
       'no elevation. Some software reads the empty field as zero',
