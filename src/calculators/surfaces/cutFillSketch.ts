@@ -8,7 +8,7 @@ import type { PathShape, Sketch } from '@/reports/sketch';
 import { reducePaths, roundVertex } from './sketchPaths';
 
 /** More shades of one colour cannot be told apart in sunlight. */
-const MAX_BAND_COUNT = 5;
+const MAX_BAND_COUNT = 6;
 const MAX_OUTLINE_VERTEX_COUNT = 2000;
 
 /** `origin` is that of the facets in `depthMap`. */

@@ -44,7 +44,7 @@ const BREAKLINE_FIELDS = {
   breaklineCodes: {
     kind: 'text',
     label: 'Codes of open lines',
-    hint: 'Ground points with one of these codes are joined in name order, for example TOP, KERB1',
+    hint: 'Each code joins its ground points into one line, in name order. For example TOP, KERB1',
     section: 'Breaklines',
     visibleWhen,
   },

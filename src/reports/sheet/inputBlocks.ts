@@ -27,6 +27,8 @@ type InputFormat = EntryFormat & { axisOrder: AxisOrder };
 type SingleField = Exclude<ColumnField, PointField>;
 
 const LINKED_COORDINATE_DECIMALS = 4;
+/** About 11 pages. All 50,000 points of a large surface would take over 1,000. */
+const MAX_LISTED_POINT_COUNT = 500;
 
 function listPointColumns(label: string, format: InputFormat): SheetColumn[] {
   const unit = getEntryUnit('length', format);
@@ -131,11 +133,13 @@ export function buildInputBlocks(fields: Fields, draft: Draft, axisOrder: AxisOr
       tables.push(buildTableBlock(field, value as TableValue, scope, format));
     } else if (field.kind === 'pointSet') {
       const { points } = value as PointSetValue;
+      const rowCount = Math.min(points.length, MAX_LISTED_POINT_COUNT);
       tables.push({
         type: 'table',
-        title: label,
+        title:
+          rowCount < points.length ? `${label} (first ${rowCount} of ${points.length})` : label,
         columns: listPointColumns('Name', format),
-        rowCount: points.length,
+        rowCount,
         formatRow: (index) => formatSnapshot(points[index], format),
       });
     } else if (field.kind === 'point') {

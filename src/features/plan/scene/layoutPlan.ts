@@ -10,7 +10,7 @@ import {
   type Rectangle,
   type Size,
 } from '@/reports/drawing/drawing';
-import { drawLabels } from '@/reports/drawing/drawLabels';
+import { drawLabels, type Label } from '@/reports/drawing/drawLabels';
 import { drawShapes, type DrawingContext } from '@/reports/drawing/drawShapes';
 import { createBox, OccupancyGrid } from '@/reports/drawing/occupancyGrid';
 import { traceRectangle } from '@/reports/drawing/pathData';
@@ -48,6 +48,10 @@ export interface PlanLayout {
 export const OVERSCAN = 96;
 
 const MAX_POINT_COUNT = 2000;
+/** More points leave no room between them for a contour label, which then covers some of them. */
+const MAX_SPARSE_POINT_COUNT = 120;
+/** This many contour labels are placed before the point names, which would leave them no room. */
+const PRIORITY_CONTOUR_COUNT = 6;
 const MAX_VERTEX_HANDLE_COUNT = 150;
 
 /** Drops a figure's marker where a project point, or another figure's marker, is already drawn. */
@@ -101,14 +105,24 @@ export function layoutPlan(scene: PlanScene, options: PlanLayoutOptions): PlanLa
     context,
   );
   const selected = drawSelection(selection, context);
+  const isAbovePoints = ({ target }: Label): boolean =>
+    target.type === 'contour' && points.length > MAX_SPARSE_POINT_COUNT;
+  const topLabels = drawLabels(figures.labels.filter(isAbovePoints), grid);
+  const figureLabels = figures.labels.filter((label) => !isAbovePoints(label));
+  const priorityLabels = figureLabels
+    .filter(({ target }) => target.type === 'contour')
+    .slice(0, PRIORITY_CONTOUR_COUNT);
+  const otherLabels = figureLabels.filter((label) => !priorityLabels.includes(label));
   const dots = drawPoints(sample, new Set(selection.map(({ key }) => key)), scene, context);
   const graphics = mergeGraphics(
     { paths: gridGraphics.map(({ lines }) => lines) },
     {
       paths: [...figures.linePaths, ...selected.linePaths, ...drawVertexHandles(items, context)],
     },
-    drawLabels([...selected.labels, ...dots.labels, ...figures.labels], grid),
-    { paths: [...figures.markerPaths, dots.path, ...selected.markerPaths] },
+    drawLabels([...selected.labels, ...priorityLabels, ...dots.labels, ...otherLabels], grid),
+    { paths: [...figures.markerPaths, dots.path] },
+    topLabels,
+    { paths: selected.markerPaths },
     ...gridGraphics.map(({ labels }) => labels),
   );
   const isThinned = inView.isThinned || sample.representatives.length > 0;
