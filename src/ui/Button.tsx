@@ -6,6 +6,7 @@ import { showToast } from './overlay/toast';
 import { Text } from './Text';
 import {
   LARGE_TARGET_SIZE,
+  MAX_BAR_FONT_SCALE,
   PRESSED_STYLE,
   RADIUS,
   SPACING,
@@ -67,7 +68,12 @@ export function Button({
     >
       {icon && <Icon source={icon} color={labelColor} />}
       {!isIconOnly && (
-        <Text variant="strong" color={labelColor} align="center">
+        <Text
+          variant="strong"
+          color={labelColor}
+          align="center"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {label}
         </Text>
       )}

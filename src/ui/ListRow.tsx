@@ -47,7 +47,7 @@ export function ListRow({
         </View>
       )}
       <Column gap="none" isExpanded>
-        <Text variant="strong" color={stateColor || 'text'} numberOfLines={2}>
+        <Text variant="strong" color={stateColor || 'text'} numberOfLines={3}>
           {title}
         </Text>
         {detail ? <Text variant="label">{detail}</Text> : null}

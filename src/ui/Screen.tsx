@@ -10,7 +10,7 @@ import { Column, Row } from './layout';
 import { OverlayHost } from './overlay/OverlayHost';
 import { ScrollArea } from './ScrollArea';
 import { Text } from './Text';
-import { createStyleHook, SPACING } from './theme';
+import { createStyleHook, MAX_BAR_FONT_SCALE, SPACING } from './theme';
 
 /** Where Back leads when the screen was opened by its address and has no history. */
 export const ParentRouteContext = createContext<Href>('/');
@@ -53,11 +53,16 @@ export function Screen({
           <Row gap="xs" style={[styles.header, isRoot && styles.rootHeader]}>
             {!isRoot && <IconButton label="Back" icon={ArrowLeft} onPress={goBack} />}
             <Column gap="none" isExpanded>
-              <Text variant={isRoot ? 'title' : 'heading'} role="heading" numberOfLines={1}>
+              <Text
+                variant={isRoot ? 'title' : 'heading'}
+                role="heading"
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              >
                 {title}
               </Text>
               {subtitle ? (
-                <Text variant="label" numberOfLines={1}>
+                <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
                   {subtitle}
                 </Text>
               ) : null}

@@ -23,6 +23,8 @@ export const TARGET_SIZE = 48;
 /** Minimum size of the main action and of a keypad key, in dp. */
 export const LARGE_TARGET_SIZE = 56;
 export const MAX_CONTENT_WIDTH = 720;
+/** Limits the text of bars and buttons, which do not scroll, so that they leave room for content. */
+export const MAX_BAR_FONT_SCALE = 1.4;
 export const PRESSED_STYLE = { opacity: 0.6 } as const;
 
 const WIDE_LAYOUT_WIDTH = 840;

@@ -8,7 +8,7 @@ import { Row, Section } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
-import { createStyleHook, PRESSED_STYLE, RADIUS, SPACING } from '@/ui/theme';
+import { createStyleHook, MAX_BAR_FONT_SCALE, PRESSED_STYLE, RADIUS, SPACING } from '@/ui/theme';
 
 import { getCalculatorIcon } from './calculatorIcons';
 
@@ -36,7 +36,7 @@ export function NewCalculationSheet({ onSelect, onClose }: NewCalculationSheetPr
             style={({ pressed }) => [styles.tile, pressed && PRESSED_STYLE]}
           >
             <Icon source={getCalculatorIcon(definition.type)} color="onReadout" size={32} />
-            <Text variant="heading" color="onReadout">
+            <Text variant="heading" color="onReadout" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
               {definition.label}
             </Text>
           </Pressable>

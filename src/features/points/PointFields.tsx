@@ -7,7 +7,7 @@ import { MAX_POINT_CODE_LENGTH, MAX_POINT_NAME_LENGTH } from '@/model/point';
 import { orderAxes } from '@/quantities/units';
 import { Button } from '@/ui/Button';
 import { Choice, type ChoiceOption } from '@/ui/Choice';
-import { Column, Row } from '@/ui/layout';
+import { Column, Pair } from '@/ui/layout';
 import { NumberField } from '@/ui/NumberField';
 import { TextField, type TextFieldProps } from '@/ui/TextField';
 
@@ -24,8 +24,6 @@ const HEIGHT_OPTIONS: ChoiceOption<HeightReference>[] = [
   { value: 'ellipsoid', label: 'Ellipsoid' },
 ];
 
-const TOP_ALIGNED = { alignItems: 'flex-start' } as const;
-
 interface PointFieldsProps {
   form: FormikProps<PointFormValues>;
   /** A free name to offer in place of a duplicate. */
@@ -38,10 +36,9 @@ export function PointFields({ form, suffixedName }: PointFieldsProps): ReactElem
   const { mode, name, heightReference } = form.values;
   const getTextProps = (
     key: keyof PointFormValues,
-  ): Pick<TextFieldProps, 'value' | 'error' | 'onChangeText' | 'isExpanded'> => ({
+  ): Pick<TextFieldProps, 'value' | 'error' | 'onChangeText'> => ({
     value: form.values[key],
     error: form.submitCount > 0 ? form.errors[key] : null,
-    isExpanded: true,
     onChangeText: form.handleChange(key),
   });
   const renderCoordinate = (key: CoordinateKey): ReactElement => {
@@ -54,7 +51,7 @@ export function PointFields({ form, suffixedName }: PointFieldsProps): ReactElem
     mode === 'grid' ? orderAxes<CoordinateKey>(axisOrder, 'e', 'n') : ['latitude', 'longitude'];
   return (
     <Column gap="lg">
-      <Row style={TOP_ALIGNED}>
+      <Pair>
         <TextField
           label="Name"
           autoCorrect={false}
@@ -67,7 +64,7 @@ export function PointFields({ form, suffixedName }: PointFieldsProps): ReactElem
           maxLength={MAX_POINT_CODE_LENGTH}
           {...getTextProps('code')}
         />
-      </Row>
+      </Pair>
       {form.submitCount > 0 && form.errors.name && suffixedName !== name.trim() && (
         <Button
           label={`Name it ${suffixedName}`}
@@ -80,8 +77,8 @@ export function PointFields({ form, suffixedName }: PointFieldsProps): ReactElem
         value={mode}
         onChange={(value) => form.setFieldValue('mode', value)}
       />
-      <Row style={TOP_ALIGNED}>{horizontalKeys.map(renderCoordinate)}</Row>
-      <Row>{renderCoordinate(mode === 'grid' ? 'z' : 'rawHeight')}</Row>
+      <Pair>{horizontalKeys.map(renderCoordinate)}</Pair>
+      {renderCoordinate(mode === 'grid' ? 'z' : 'rawHeight')}
       {mode === 'geographic' && (
         <Choice
           label="Height above"

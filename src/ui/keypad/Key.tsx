@@ -39,7 +39,7 @@ export function Key({ label, glyph, icon, variant = 'function', onPress }: KeyPr
         <Text
           variant={variant === 'digit' ? 'title' : 'heading'}
           color={color}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={1.2}
           selectable={false}
         >
           {glyph ?? label}

@@ -14,7 +14,7 @@ import type { OutputPoint } from '@/reports/report';
 import { Button } from '@/ui/Button';
 import { CheckMark } from '@/ui/CheckMark';
 import { Choice, type ChoiceOption } from '@/ui/Choice';
-import { Row } from '@/ui/layout';
+import { Pair } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';
 import { Notice } from '@/ui/Notice';
 import { runWithProgress } from '@/ui/overlay/runWithProgress';
@@ -22,7 +22,7 @@ import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
 
-export const CLASH_OPTIONS: ChoiceOption<ClashPolicy>[] = [
+const CLASH_OPTIONS: ChoiceOption<ClashPolicy>[] = [
   { value: 'rename', label: 'Rename' },
   { value: 'replace', label: 'Replace' },
   { value: 'skip', label: 'Skip' },
@@ -120,10 +120,9 @@ export function StorePointsSheet({
           onChange={setPolicy}
         />
       )}
-      <Row>
+      <Pair>
         <TextField
           label={isSingle ? 'Name' : 'Name prefix'}
-          isExpanded
           autoCorrect={false}
           maxLength={MAX_TYPED_NAME_LENGTH}
           value={nameText}
@@ -131,13 +130,12 @@ export function StorePointsSheet({
         />
         <TextField
           label="Code"
-          isExpanded
           autoCorrect={false}
           maxLength={MAX_POINT_CODE_LENGTH}
           value={code}
           onChangeText={setCode}
         />
-      </Row>
+      </Pair>
       {outputs.length <= MAX_LISTED_COUNT ? (
         <View>{namedOutputs.map(renderOutput)}</View>
       ) : (
