@@ -10,6 +10,9 @@ import {
 import { ORIGIN } from '@/domain/traverse/traverse';
 import type { Check, ReportValue } from '@/reports/report';
 
+/** In degrees. A larger misclosure is a blunder, which a count of seconds would disguise. */
+const MAX_SMALL_ANGLE = 5 / 60;
+
 /** An easting and a northing column, with the keys `<key>_e` and `<key>_n`. */
 export function createPointColumns<Row>(
   key: string,
@@ -70,8 +73,9 @@ export function buildLimitCheck(
   { value, limit }: { value: number; limit: number },
 ): Check {
   const isPassed = isWithinLimit(value, limit);
+  const isLargeAngle = kind === 'smallAngle' && Math.abs(value) > MAX_SMALL_ANGLE;
   const detail: RichText = [
-    { kind, value: Math.abs(value) },
+    { kind: isLargeAngle ? 'angle' : kind, value: Math.abs(value) },
     isPassed ? ', within ' : ', outside ',
     { kind, value: limit },
   ];

@@ -121,6 +121,9 @@ function suggestOtherCauses(search: BlunderSearch): Suggestion[] {
   const missingLegs = suggestMissingLeg(search);
   if (!best) return missingLegs;
   const { suspect, value, trial } = best;
+  // With a closing angle, a missing setup is offered only when it restores both closures.
+  const isMissingSetupTested = missingLegs.length > 0 && trial.angularMisclosure !== undefined;
+  if (isMissingSetupTested && !search.isAccepted(trial)) return missingLegs;
   const detail: Phrase = [
     'No single typing error explains the misclosure, but this value fits it best. With ',
     { kind: suspect.kind, value },
