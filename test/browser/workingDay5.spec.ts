@@ -1,0 +1,160 @@
+import { DOMParser } from '@xmldom/xmldom';
+
+import { expectAccessible } from '../support/browser/accessibility';
+import {
+  calculateResult,
+  clickButton,
+  clickRow,
+  createProject,
+  fillFields,
+  getDialog,
+  getResult,
+  selectMenuItem,
+  selectOption,
+  selectTab,
+} from '../support/browser/app';
+import { exportFormat } from '../support/browser/exportSteps';
+import { captureDownload, chooseFile } from '../support/browser/files';
+import { expect, test } from '../support/browser/fixtures';
+import { setPosition } from '../support/browser/location';
+
+const BEACON = [-1.2921, 36.8219];
+/** Latitude and longitude. GeographicLib's Planimeter gives 449.9 m² on the ellipsoid. */
+const CORNERS = [
+  [-1.292, 36.822],
+  [-1.292, 36.82226954],
+  [-1.29186437, 36.82226954],
+  [-1.29186437, 36.822],
+];
+/** In degrees: the phone reads 2.2 m north all day, which the calibration removes. */
+const LATITUDE_BIAS = 0.00002;
+/** In degrees: the two fixes of an average are 1.1 m either side of the corner. */
+const LONGITUDE_NOISE = 0.00001;
+const EXPECTED_AREA = '450 ± 100 m² (1σ)';
+const EXPECTED_BEACON = 'E257537.460 mN9857379.230 m';
+
+const getReadout = (page) => page.getByRole('group', { name: 'Position' });
+
+function moveTo(page, [latitude, longitude], longitudeError = 0) {
+  return setPosition(page, {
+    latitude: latitude + LATITUDE_BIAS,
+    longitude: longitude + longitudeError,
+    accuracy: 3,
+    altitude: 1680,
+    altitudeAccuracy: 5,
+  });
+}
+
+async function exportPoints(page) {
+  await selectTab(page, 'Points');
+  return (await captureDownload(page, () => clickButton(page, 'Export CSV'))).text;
+}
+
+test('working day 5: a plot on a local datum with only a phone', async ({
+  page,
+  browser,
+  guard,
+}) => {
+  await test.step('identify the grid and calibrate on the beacon', async () => {
+    await page.clock.install();
+    await moveTo(page, BEACON);
+    await page.goto('/');
+    await createProject(page, 'Plot 5');
+    await selectMenuItem(page, 'Project menu', 'Coordinate system');
+    await clickRow(page, 'Identify the grid');
+    await fillFields(page, { Easting: '257,537.46', Northing: '9,857,379.23' });
+    await clickButton(page, 'Identify');
+    await expect(page.getByRole('checkbox', { checked: true })).toContainText(
+      'Arc 1960 / UTM zone 37S',
+    );
+    // 315 m less the bias.
+    await expect(page.getByRole('checkbox', { name: 'WGS 84 / UTM zone 37S' })).toContainText(
+      '313 m away',
+    );
+    await expectAccessible(page);
+    await fillFields(page, { 'Name of the mark': 'Beacon' });
+    await clickButton(page, 'Use and calibrate');
+    await expect(page.getByText('Arc 1960 to WGS 84 (2), stated accuracy 6 m')).toBeVisible();
+    await expectAccessible(page);
+    await clickButton(page, 'Back');
+  });
+
+  await test.step('average the corners', async () => {
+    await clickButton(page, 'Capture');
+    await expect(getReadout(page)).toContainText(EXPECTED_BEACON);
+    await clickButton(page, 'Pole 0 m, GPS settings');
+    await selectOption(page, '1 min');
+    await clickButton(page, 'Save');
+    for (const [index, corner] of CORNERS.entries()) {
+      await moveTo(page, corner, -LONGITUDE_NOISE);
+      await expect(getReadout(page)).toContainText((corner[1] - LONGITUDE_NOISE).toFixed(8));
+      await clickButton(page, 'Capture');
+      await expect(getDialog(page)).toContainText('Fixes1');
+      await moveTo(page, corner, LONGITUDE_NOISE);
+      await expect(getDialog(page)).toContainText(/Fixes2.*Accuracy of the average±3\.0 m/);
+      if (index > 0) await clickButton(page, 'Finish now');
+      // A jump of more than 2 s would count as a suspension.
+      else for (let step = 0; step < 30; step++) await page.clock.fastForward(2000);
+      await expect(page.getByText('average of 2 fixes')).toBeVisible();
+      await clickButton(page, 'Save');
+      await expect(page.getByText(`Captured P${index + 1}`)).toBeVisible();
+    }
+    await clickButton(page, 'Back');
+  });
+
+  const expectedPoints = await exportPoints(page);
+  // From cs2cs, with the 2 mm by which the beacon's plan coordinates differ from it.
+  expect(expectedPoints).toMatch(/P1,,257548\.583\d,9857390\.300\d,/);
+
+  await test.step('send them to Area with nothing typed, and deliver a KML', async () => {
+    await clickButton(page, 'Select');
+    await clickButton(page, 'Select all');
+    await page.getByRole('checkbox', { name: /^Beacon/ }).click();
+    await selectMenuItem(page, 'Calculate with 4 points', 'Area');
+    await expect(await calculateResult(page)).toContainText(EXPECTED_AREA);
+    await selectMenuItem(page, 'Calculation menu', 'Export for CAD or GIS');
+    const { text } = await exportFormat(page, 'KML');
+    const [ring] = new DOMParser()
+      .parseFromString(text, 'text/xml')
+      .getElementsByTagName('LinearRing');
+    const vertices = ring.textContent
+      .trim()
+      .split(/\s+/)
+      .map((tuple) => tuple.split(',', 2).map(Number));
+    expect(vertices).toEqual(
+      [...CORNERS, CORNERS[0]].map(([latitude, longitude]) => [
+        expect.closeTo(longitude, 7),
+        expect.closeTo(latitude + LATITUDE_BIAS, 7),
+      ]),
+    );
+    expect(text).toContain('450 +/- 100 m2');
+    await clickButton(page, 'Back');
+    await clickButton(page, 'Back');
+  });
+
+  await test.step('restore a backup on another device', async () => {
+    const { name, bytes } = await captureDownload(page, () =>
+      selectMenuItem(page, 'Project menu', 'Back up'),
+    );
+    const otherContext = await browser.newContext();
+    guard.watchContext(otherContext);
+    const otherPage = await otherContext.newPage();
+    await moveTo(otherPage, BEACON);
+    await otherPage.goto('/');
+    await clickButton(otherPage, 'Restore a backup');
+    await chooseFile(otherPage, () => clickButton(otherPage, 'Restore from a file'), {
+      name,
+      content: bytes,
+    });
+    await clickButton(otherPage, 'Restore 1 project');
+    await clickButton(otherPage, 'Open project');
+    await clickRow(otherPage, 'Area 1');
+    await expect(getResult(otherPage)).toContainText('Computed');
+    await expect(getResult(otherPage)).toContainText(EXPECTED_AREA);
+    await clickButton(otherPage, 'Back');
+    expect(await exportPoints(otherPage)).toBe(expectedPoints);
+    await clickButton(otherPage, 'Capture');
+    await expect(getReadout(otherPage)).toContainText(EXPECTED_BEACON);
+    await otherContext.close();
+  });
+});
