@@ -1,0 +1,25 @@
+import { useMemo } from 'react';
+
+import type { StepSource } from '@/calculators/nextSteps';
+import { useDatasets, usePoints } from '@/features/data';
+import { useCurrentProject } from '@/features/projects/currentProject';
+import { isPlotted } from '@/model/point';
+
+/** The dataset and the points that a calculation has added to the project. */
+export function useStoredOutputs(calculationId: string): Pick<StepSource, 'dataset' | 'points'> {
+  const projectId = useCurrentProject().id;
+  const datasets = useDatasets(projectId).data;
+  const projectPoints = usePoints(projectId).data;
+  const points = useMemo(
+    () =>
+      (projectPoints?.all ?? [])
+        .filter(
+          ({ positionOrigin, levelOrigin }) =>
+            positionOrigin?.calculationId === calculationId ||
+            levelOrigin?.calculationId === calculationId,
+        )
+        .filter(isPlotted),
+    [projectPoints, calculationId],
+  );
+  return { dataset: datasets?.find((dataset) => dataset.calculationId === calculationId), points };
+}
