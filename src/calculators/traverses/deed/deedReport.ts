@@ -177,16 +177,15 @@ function drawDeed(
 /** A corner that is held alone on a project point is that point, so it is not an output. */
 function buildCornerPoints(
   { cornerNames, monuments, placement }: DeedResult,
-  { calls }: DeedInput,
+  { calls, start }: DeedInput,
 ): OutputPoint[] {
   if (!placement) return [];
   const held = monuments.filter((monument) => monument.isHeld);
   const linkedIndex = held.length === 1 && held[0].pointId ? held[0].cornerIndex : null;
   return cornerNames.flatMap((name, index) => {
     const { e, n } = placement.path[index];
-    return index === linkedIndex
-      ? []
-      : [{ key: calls[index]?.rowId ?? 'end', name, code: null, e, n, z: null }];
+    const key = start && index === 0 ? 'start' : (calls[index]?.rowId ?? 'end');
+    return index === linkedIndex ? [] : [{ key, name, code: null, e, n, z: null }];
   });
 }
 
