@@ -86,8 +86,7 @@ export function CaptureMenu(): ReactElement {
         <PointPicker
           title="Points to correct"
           mode="set"
-          // iOS cannot present a dialog in the commit that dismisses another.
-          onPick={(points) => setTimeout(() => setOpenSheet({ kind: 'poleHeight', points }), 0)}
+          onPick={(points) => setOpenSheet({ kind: 'poleHeight', points })}
           onClose={closeSheet}
         />
       )}

@@ -56,8 +56,7 @@ export function useChangeReview(): ChangeReview {
         prepareChange(store, projectId, request, jobOptions),
       );
       if (!change) return;
-      // iOS cannot present a dialog in the commit that dismisses the caller's.
-      if (needsReview(change)) setTimeout(() => setOpenChange(change), 0);
+      if (needsReview(change)) setOpenChange(change);
       else await applyChange(change, { shouldConvert: false, acceptedOffer: {} });
     } catch (error) {
       showToast({ message: describeReadError(error), isError: true });
