@@ -12,7 +12,7 @@ export interface LabelledValue {
 }
 
 /** The longest value that fits a 320 dp screen in the largest type. */
-const MAX_LARGE_VALUE_LENGTH = 11;
+const MAX_LARGE_VALUE_LENGTH = 10;
 
 /** The screen's answer. The first value is the largest. Children use the `onReadout` colours. */
 export function Readout({

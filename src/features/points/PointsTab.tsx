@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import Import from 'lucide-react-native/icons/import';
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useEffect, useState, type ReactElement } from 'react';
@@ -78,13 +77,7 @@ export function PointsActions(): ReactElement {
       {pointCount > 0 && (
         <Button label="Export" accessibilityLabel="Export CSV" onPress={() => exportCsv()} />
       )}
-      <Button
-        label="Capture"
-        icon={LocateFixed}
-        variant="primary"
-        isExpanded
-        onPress={() => openRoute('capture')}
-      />
+      <Button label="Capture" variant="primary" isExpanded onPress={() => openRoute('capture')} />
       {isAdding && (
         <MenuSheet
           title="Add points"

@@ -7,6 +7,7 @@ import type { ColumnField } from '@/calculators/core/fields';
 import type { PointPart } from '@/calculators/core/tableSlots';
 import type { DraftRow } from '@/model/draft';
 import { getEntryUnit } from '@/quantities/formatEntry';
+import type { EntryFormat } from '@/quantities/units';
 import { FieldError } from '@/ui/FieldError';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
@@ -16,7 +17,7 @@ import { findFirstError, type ErrorTree } from '../errorTree';
 import { CellInput } from './CellInput';
 import { ErrorAnchor } from './ErrorAnchor';
 import { useInputEnvironment } from './inputContext';
-import { getSlotStyle, getSlotWidth, LABELLED_CELL_WIDTH, SLOT_GAP } from './slotLayout';
+import { getLabelledWidth, getSlotStyle, getSlotWidth, SLOT_GAP } from './slotLayout';
 import type { TableLayout } from './useTableLayout';
 
 export interface FocusedCell {
@@ -36,13 +37,17 @@ interface TableRowProps {
   onFocusChange: (cell: FocusedCell | null) => void;
 }
 
-function getCellStyle({ slots, isGrid, fontScale }: TableLayout, columnKey: string): ViewStyle {
+function getCellStyle(
+  { slots, isGrid, fontScale }: TableLayout,
+  columnKey: string,
+  format: EntryFormat,
+): ViewStyle {
   const cellSlots = slots.filter((slot) => slot.columnKey === columnKey);
   const width = cellSlots.reduce((sum, { column, part }) => sum + getSlotWidth(column, part), 0);
   const gapWidth = SLOT_GAP * (cellSlots.length - 1);
   if (isGrid) return { ...getSlotStyle(width, fontScale), flexBasis: width * fontScale + gapWidth };
   if (cellSlots.length > 1) return { width: '100%' };
-  return getSlotStyle(Math.max(width, LABELLED_CELL_WIDTH), fontScale);
+  return getSlotStyle(getLabelledWidth(cellSlots[0], format), fontScale);
 }
 
 export const TableHeader = memo(function TableHeader({
@@ -84,11 +89,12 @@ export const TableRow = memo(function TableRow({
 }: TableRowProps): ReactElement {
   const styles = useStyles();
   const { tableKey, table, columns, isGrid } = layout;
+  const { entryFormat } = useInputEnvironment();
   const rowName = `${table.rowLabel} ${rowIndex + 1}`;
   const scope = { fields: table.columns, values: row.cells, parent: layout.scope };
 
   const renderCell = ([columnKey, column]: [string, ColumnField]): ReactElement => (
-    <View key={columnKey} style={getCellStyle(layout, columnKey)}>
+    <View key={columnKey} style={getCellStyle(layout, columnKey, entryFormat)}>
       <CellInput
         path={[tableKey, row.rowId, columnKey]}
         field={column}

@@ -1,7 +1,9 @@
 import type { ViewStyle } from 'react-native';
 
 import type { ColumnField } from '@/calculators/core/fields';
-import type { PointPart } from '@/calculators/core/tableSlots';
+import type { PointPart, TableSlot } from '@/calculators/core/tableSlots';
+import { getEntryUnit } from '@/quantities/formatEntry';
+import type { EntryFormat } from '@/quantities/units';
 import { SPACING } from '@/ui/theme';
 
 export const SLOT_GAP = SPACING.xs + 2;
@@ -9,10 +11,8 @@ export const SLOT_GAP = SPACING.xs + 2;
 /** Widths in dp, at normal text size, that show a typical value whole: a northing has 11 characters. */
 const PART_WIDTHS: Record<PointPart, number> = { name: 48, e: 102, n: 112, z: 88 };
 
-/** Under its own label, a cell needs room for the label and its unit. */
-export const LABELLED_CELL_WIDTH = 112;
-export const LABELLED_NAME_WIDTH = 84;
-export const AXIS_PAIR_WIDTH = 2 * PART_WIDTHS.n + 2 * SLOT_GAP;
+export const LABELLED_NAME_WIDTH = 72;
+export const AXIS_PAIR_WIDTH = PART_WIDTHS.e + PART_WIDTHS.n + 2 * SLOT_GAP;
 
 export function getSlotWidth(column: ColumnField, part: PointPart | null): number {
   if (part) return PART_WIDTHS[part];
@@ -31,6 +31,18 @@ export function getSlotWidth(column: ColumnField, part: PointPart | null): numbe
     default:
       return 72;
   }
+}
+
+/** Mean advance of a character in the label style, in dp. */
+const LABEL_CHARACTER_WIDTH = 7;
+
+/** Under its own label, a cell also needs room for that label and its unit on one line. */
+export function getLabelledWidth(
+  { column, label, entryKind }: TableSlot,
+  format: EntryFormat,
+): number {
+  const text = entryKind ? `${label} (${getEntryUnit(entryKind, format)})` : label;
+  return Math.max(getSlotWidth(column, null), text.length * LABEL_CHARACTER_WIDTH);
 }
 
 /** Slots share a line in proportion to their widths, and wrap where the line is too short. */
