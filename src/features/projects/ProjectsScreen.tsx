@@ -74,6 +74,7 @@ export function ProjectsScreen(): ReactElement {
             title="No projects yet"
             message="A project holds one job's points, calculations and notes. Everything stays on this device."
           >
+            <Button label="Open a sample project" onPress={() => router.navigate('/sample')} />
             <Button
               label="Restore a backup"
               variant="plain"

@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+import Crosshair from 'lucide-react-native/icons/crosshair';
+import { useEffect, useState, type ReactElement } from 'react';
+
+import { describeWriteError, useStore } from '@/features/data';
+import { MessageScreen } from '@/features/shell/MessageScreen';
+import { EmptyState } from '@/ui/EmptyState';
+import { ProgressBar } from '@/ui/ProgressBar';
+import { Screen } from '@/ui/Screen';
+
+import { buildSampleProject } from './buildSampleProject';
+
+/**
+ * Adds the sample project and gives way to it. Leaving the screen cancels. It is a route because a
+ * lazy chunk of its own would share the calculators with the routes' chunk, and Metro would move
+ * them into the start-up bundle.
+ */
+export function SampleScreen(): ReactElement {
+  const store = useStore();
+  const [fraction, setFraction] = useState(0);
+  const [failure, setFailure] = useState<string | null>(null);
+
+  useEffect(() => {
+    const controller = new AbortController();
+    const { signal } = controller;
+    async function openSample(): Promise<void> {
+      const contents = await buildSampleProject(Date.now(), { signal, onProgress: setFraction });
+      await store.addProjectContents([contents], { signal });
+      if (!signal.aborted) router.replace(`/project/${contents.project.id}`);
+    }
+    openSample().catch((error: unknown) => {
+      if (!signal.aborted) setFailure(describeWriteError(error));
+    });
+    return () => controller.abort();
+  }, [store]);
+
+  if (failure) return <MessageScreen title="Cannot open the sample" message={failure} />;
+  return (
+    <Screen title="Sample project">
+      <EmptyState
+        icon={Crosshair}
+        title="Calculating the sample"
+        message="One site with a worked example of every tool."
+      />
+      <ProgressBar label="Calculating the sample" fraction={fraction} />
+    </Screen>
+  );
+}

@@ -1,0 +1,84 @@
+import { buildDependencyGraph, findStaleness } from '@/calculators/propagation/dependencyGraph';
+import { planUpdate } from '@/calculators/propagation/planUpdate';
+import { CALCULATORS } from '@/calculators/registry';
+import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
+import { completeJob } from '@/domain/job';
+import { buildSampleProject } from '@/features/sample/buildSampleProject';
+import { createPagedPoints } from '@/storage/points/pagedPoints';
+
+import { createLocationServices } from '../../../dev/location';
+import { RECORD_TIME } from '../../support/records';
+
+let sample;
+let grid;
+
+beforeAll(async () => {
+  sample = await buildSampleProject(RECORD_TIME);
+  grid = await loadProjectGrid(sample.project.georeference);
+});
+
+function buildState(points) {
+  return {
+    ...sample,
+    points: createPagedPoints([points]).list,
+    context: { tolerances: sample.project.tolerances, getCombinedFactor: grid.getCombinedFactor },
+    linkedDatasets: new Map(sample.datasets.map((dataset) => [dataset.id, dataset])),
+    time: RECORD_TIME,
+  };
+}
+
+function listFaults(calculations) {
+  return calculations.flatMap(({ title, result: { report } }) =>
+    [
+      ...report.checks.filter(({ isPassed }) => !isPassed),
+      ...report.warnings,
+      ...report.suggestions,
+    ].map((fault) => ({ title, fault })),
+  );
+}
+
+const findPoint = (points, name) => points.find((point) => point.name === name);
+
+test('has a sample of every registered calculator', () => {
+  expect(new Set(sample.calculations.map(({ type }) => type))).toEqual(
+    new Set(CALCULATORS.map(({ type }) => type)),
+  );
+});
+
+test('has no failed check, warning or suggestion', () => {
+  expect(listFaults(sample.calculations)).toEqual([]);
+});
+
+test('has nothing stale', () => {
+  expect(findStaleness(buildDependencyGraph(buildState(sample.points)))).toEqual({
+    staleIds: new Set(),
+    laggingPointCount: 0,
+  });
+});
+
+test('a shift of CP1 moves the stations and the fence by the same amount', () => {
+  const points = sample.points.map((point) =>
+    point.name === 'CP1' ? { ...point, e: point.e + 0.01 } : point,
+  );
+  const { changes, blocked } = completeJob(planUpdate(buildState(points)));
+  expect(blocked).toEqual([]);
+  expect(listFaults(changes.calculations.put)).toEqual([]);
+  for (const name of ['T3', 'S1', 'S3', 'F1']) {
+    expect(findPoint(changes.points.put, name).e - findPoint(points, name).e).toBeCloseTo(0.01, 5);
+  }
+});
+
+test('the scripted track starts on the ground beside the stockpile', () => {
+  const onReading = jest.fn();
+  createLocationServices().locationSource.watchPosition({ onAccessChange() {}, onReading })();
+  const { coords } = onReading.mock.calls[0][0];
+  const start = grid.reduceObservation({
+    ...coords,
+    rawHeight: coords.altitude,
+    heightReference: 'ellipsoid',
+    poleHeight: sample.project.capture.poleHeight,
+  });
+  const isBesideStart = ({ code, e, n, z }) =>
+    code === 'TOE' && Math.hypot(e - start.e, n - start.n) < 10 && Math.abs(z - start.z) < 0.5;
+  expect(sample.points.some(isBesideStart)).toBe(true);
+});
