@@ -22,14 +22,14 @@ export const LEVEL_BOOK_FIELDS = {
   readings: {
     kind: 'table',
     label: 'Staff readings',
-    hint: 'A change point has its foresight and backsight on one row. An inverted staff is negative.',
+    hint: 'Inter is an intermediate sight. A change point has its foresight and backsight on one row. An inverted staff is negative.',
     rowLabel: 'Reading',
     minRows: 2,
     maxRows: 500,
     columns: {
       name: { kind: 'text', label: 'Point' },
       backsight: { kind: 'length', label: 'Backsight', isOptional: true },
-      intermediate: { kind: 'length', label: 'Intermediate', isOptional: true },
+      intermediate: { kind: 'length', label: 'Inter', isOptional: true },
       foresight: { kind: 'length', label: 'Foresight', isOptional: true },
       setupLength: {
         kind: 'length',
