@@ -8,7 +8,7 @@ test('reduced levels appear while the readings are typed', async ({ page }) => {
   await fillFields(page, {
     'Benchmark level': '50.000',
     'Reading 1 Backsight': '1.500',
-    'Reading 2 Intermediate': '-2.100',
+    'Reading 2 Inter': '-2.100',
   });
   await expect(page.getByText('Reduced level 53.600 m')).toBeVisible();
 });
