@@ -1,6 +1,8 @@
+import type { CalibrationPair, Georeference } from '@/model/georeference';
 import type { Observation } from '@/model/observation';
 import type { SurveyPoint } from '@/model/point';
 
+import { isVerticalPair } from '../geodesy/calibration/fitCalibration';
 import type { ProjectGrid } from '../geodesy/projectGrid';
 import type { Job } from '../job';
 
@@ -8,28 +10,83 @@ export type HeightCorrection = Partial<Pick<Observation, 'poleHeight' | 'heightR
 
 const POINTS_PER_STEP = 100;
 
+/** Returns `observation` itself when `correction` changes nothing. */
+function applyCorrection(observation: Observation, correction: HeightCorrection): Observation {
+  const { poleHeight = observation.poleHeight, heightReference = observation.heightReference } =
+    correction;
+  return poleHeight === observation.poleHeight && heightReference === observation.heightReference
+    ? observation
+    : { ...observation, poleHeight, heightReference };
+}
+
 /**
  * Replaces the pole height or the height reference of observed points and reduces their elevations
  * again. Returns only the points that change. A levelled elevation is kept.
  */
 export function* correctHeights(
   points: readonly SurveyPoint[],
-  correction: HeightCorrection,
+  getCorrection: (point: SurveyPoint) => HeightCorrection,
   grid: Pick<ProjectGrid, 'reduceObservation'>,
 ): Job<SurveyPoint[]> {
   const correctedPoints: SurveyPoint[] = [];
   for (let index = 0; index < points.length; index++) {
     if (index % POINTS_PER_STEP === 0) yield index / points.length;
     const point = points[index];
-    const previous = point.observation;
-    if (!previous) continue;
-    const { poleHeight = previous.poleHeight, heightReference = previous.heightReference } =
-      correction;
-    if (poleHeight === previous.poleHeight && heightReference === previous.heightReference)
-      continue;
-    const observation = { ...previous, poleHeight, heightReference };
+    if (!point.observation) continue;
+    const observation = applyCorrection(point.observation, getCorrection(point));
     const z = point.levelOrigin ? point.z : grid.reduceObservation(observation).z;
-    correctedPoints.push({ ...point, observation, z });
+    if (observation !== point.observation || z !== point.z)
+      correctedPoints.push({ ...point, observation, z });
   }
   return correctedPoints;
+}
+
+function changesObservation(observation: Observation, correction: HeightCorrection): boolean {
+  return applyCorrection(observation, correction) !== observation;
+}
+
+/**
+ * The height calibration marks, other than `points` themselves, that were recorded with a value
+ * that `correction` replaces. If such a mark has the same error, the calibration has cancelled it,
+ * and correcting only the points would make their elevations wrong.
+ */
+export function listSuspectMarks(
+  { calibration }: Georeference,
+  points: readonly SurveyPoint[],
+  correction: HeightCorrection,
+): CalibrationPair[] {
+  const sharesReplacedValue = (mark: Observation): boolean =>
+    (['poleHeight', 'heightReference'] as const).some(
+      (key) =>
+        changesObservation(mark, { [key]: correction[key] }) &&
+        points.some(({ observation }) => observation?.[key] === mark[key]),
+    );
+  return (calibration?.pairs ?? []).filter(
+    (pair) =>
+      isVerticalPair(pair) &&
+      !points.some(({ id }) => id === pair.observedPointId) &&
+      sharesReplacedValue(pair.observation),
+  );
+}
+
+/** Corrects the marks that `isSelected` accepts. Returns `georeference` itself if none changes. */
+export function correctMarks(
+  georeference: Georeference,
+  isSelected: (pair: CalibrationPair) => boolean,
+  correction: HeightCorrection,
+): Georeference {
+  const isChanged = (pair: CalibrationPair): boolean =>
+    isSelected(pair) && changesObservation(pair.observation, correction);
+  let corrected = georeference;
+  for (const key of ['calibration', 'calibrationDraft'] as const) {
+    const calibration = georeference[key];
+    if (!calibration?.pairs.some(isChanged)) continue;
+    const pairs = calibration.pairs.map((pair) =>
+      isChanged(pair)
+        ? { ...pair, observation: applyCorrection(pair.observation, correction) }
+        : pair,
+    );
+    corrected = { ...corrected, [key]: { ...calibration, pairs } };
+  }
+  return corrected;
 }

@@ -68,7 +68,12 @@ export function CaptureMenu(): ReactElement {
       onPress: () => setOpenSheet({ kind: 'picker' }),
     },
     { label: 'Stake out', icon: Navigation, onPress: () => openRoute('stakeout') },
-    { label: 'Site calibration', icon: Crosshair, onPress: () => openRoute('calibration') },
+    {
+      label: 'Site calibration',
+      detail: 'Fit heights to a benchmark, or positions to known marks',
+      icon: Crosshair,
+      onPress: () => openRoute('calibration'),
+    },
     {
       label: 'Coordinate system',
       detail: getSystemName(project.georeference.system),

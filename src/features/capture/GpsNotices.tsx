@@ -87,7 +87,7 @@ export function OffGridNotice(): ReactElement | null {
       <Notice
         status="warning"
         title="This grid needs a calibration"
-        message="Points captured now get E and N once you calibrate."
+        message="GPS has no E and N until you calibrate. Points captured now get them then."
       >
         <Button label="Calibrate" onPress={() => router.navigate(`/project/${id}/calibration`)} />
       </Notice>

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { useNumberForm } from '@/features/forms/useNumberForm';
 import { useCurrentProject } from '@/features/projects/currentProject';
 import { Button } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
@@ -8,10 +9,10 @@ import { NumberField } from '@/ui/NumberField';
 import { Sheet } from '@/ui/Sheet';
 import { Toggle } from '@/ui/Toggle';
 
+import { CalibrationCaution } from './CalibrationCaution';
 import { POLE_HEIGHT_RULE } from './heightOptions';
 import { HeightReferenceList } from './HeightReferenceSheet';
 import { useCaptureSettingsWriter } from './useCaptureSettingsWriter';
-import { useNumberForm } from '@/features/forms/useNumberForm';
 
 const AVERAGING_OPTIONS = [
   { value: 0, label: 'Off' },
@@ -21,6 +22,9 @@ const AVERAGING_OPTIONS = [
   { value: 60, label: '1 min' },
   { value: 180, label: '3 min' },
 ];
+
+/** Metres. More than the rounding of a height that is shown in another unit. */
+const MIN_POLE_CHANGE = 0.0005;
 
 const OWN_RECEIVER_OPTION = {
   label: 'No external receiver',
@@ -47,6 +51,7 @@ export function GpsSettingsSheet({ onClose }: { onClose: () => void }): ReactEle
       if (await writeSettings({ ...settings, ...values })) onClose();
     },
   );
+  const poleChange = (form.values.poleHeight ?? capture.poleHeight) - capture.poleHeight;
   const action = <Button label="Save" variant="primary" isExpanded onPress={form.submitForm} />;
   return (
     <Sheet title="GPS settings" actions={action} onClose={onClose}>
@@ -55,6 +60,12 @@ export function GpsSettingsSheet({ onClose }: { onClose: () => void }): ReactEle
         label="Pole height"
         hint="Leave at 0 if the receiver's app already subtracts it."
       />
+      {Math.abs(poleChange) > MIN_POLE_CHANGE && (
+        <CalibrationCaution
+          settingName="pole height"
+          hasPreviousValue={({ poleHeight }) => poleHeight === capture.poleHeight}
+        />
+      )}
       <NumberField
         {...form.getFieldProps('accuracyLimit')}
         label="Accuracy limit"
@@ -80,6 +91,14 @@ export function GpsSettingsSheet({ onClose }: { onClose: () => void }): ReactEle
         title="Height sent by the receiver"
         shouldOpen={capture.receiverHeightReference !== null}
       >
+        {settings.receiverHeightReference !== capture.receiverHeightReference && (
+          <CalibrationCaution
+            settingName="kind of height"
+            hasPreviousValue={({ heightReference }) =>
+              heightReference !== settings.receiverHeightReference
+            }
+          />
+        )}
         <HeightReferenceList
           defaultOption={OWN_RECEIVER_OPTION}
           value={settings.receiverHeightReference}

@@ -1,17 +1,16 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
-import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
-import { correctHeights } from '@/domain/gnss/correctHeights';
-import { runJob } from '@/domain/job';
+import { listSuspectMarks, type HeightCorrection } from '@/domain/gnss/correctHeights';
 import { useStore } from '@/features/data';
+import { useNumberForm } from '@/features/forms/useNumberForm';
 import { useCurrentProject, useDisplayFormat } from '@/features/projects/currentProject';
 import { useProjectWriter } from '@/features/projects/useProjectWriter';
-import type { ChangeSet } from '@/model/changeSet';
 import type { HeightReference } from '@/model/observation';
 import type { SurveyPoint } from '@/model/point';
 import { formatQuantity } from '@/quantities/formatQuantity';
-import { formatCount } from '@/quantities/formatText';
+import { formatCount, formatNameList } from '@/quantities/formatText';
 import { Button } from '@/ui/Button';
+import { Choice } from '@/ui/Choice';
 import { Disclosure } from '@/ui/Disclosure';
 import { Notice } from '@/ui/Notice';
 import { NumberField } from '@/ui/NumberField';
@@ -20,7 +19,12 @@ import { Sheet } from '@/ui/Sheet';
 
 import { POLE_HEIGHT_RULE } from './heightOptions';
 import { HeightReferenceList } from './HeightReferenceSheet';
-import { useNumberForm } from '@/features/forms/useNumberForm';
+import { planHeightCorrection } from './planHeightCorrection';
+
+const MARK_OPTIONS = [
+  { value: 'keep', label: 'It was right' },
+  { value: 'correct', label: 'Correct it too' },
+] as const;
 
 interface PoleHeightSheetProps {
   /** Points without an observation are left unchanged. */
@@ -35,35 +39,34 @@ export function PoleHeightSheet({ points, onClose }: PoleHeightSheetProps): Reac
   const format = useDisplayFormat();
   const writeChanges = useProjectWriter();
   const [heightReference, setHeightReference] = useState<HeightReference | null>(null);
+  const [markAnswer, setMarkAnswer] = useState<'keep' | 'correct' | null>(null);
   const heights = useMemo(
     () => Float64Array.from(points.flatMap((point) => point.observation?.poleHeight ?? [])).sort(),
     [points],
   );
   const observedCountText = formatCount(heights.length, 'point');
 
+  const buildCorrection = (poleHeight: number | null): HeightCorrection => ({
+    poleHeight: poleHeight ?? undefined,
+    heightReference: heightReference ?? undefined,
+  });
+
   const form = useNumberForm(
     { poleHeight: { ...POLE_HEIGHT_RULE, isOptional: true, initialValue: null } },
     async ({ poleHeight }) => {
-      const correction = {
-        poleHeight: poleHeight ?? undefined,
-        heightReference: heightReference ?? undefined,
+      const correction = buildCorrection(poleHeight);
+      const request = {
+        projectId,
+        pointIds: points.map(({ id }) => id),
+        marks: markAnswer === 'correct' ? listSuspectMarks(georeference, points, correction) : [],
+        correction,
       };
-      const isSaved = await runWithProgress('Correcting heights', (jobOptions) => {
-        const planChanges = async (): Promise<ChangeSet> => {
-          const storedPoints = await store.getPoints(projectId);
-          const currentPoints = points.flatMap(({ id }) => storedPoints.findById(id) ?? []);
-          const job = correctHeights(
-            currentPoints,
-            correction,
-            await loadProjectGrid(georeference),
-          );
-          return { points: { put: await runJob(job, jobOptions) } };
-        };
-        return writeChanges(planChanges, {
-          undoMessage: `Corrected ${observedCountText}`,
+      const isSaved = await runWithProgress('Correcting heights', (jobOptions) =>
+        writeChanges(() => planHeightCorrection(store, request, jobOptions), {
+          undoMessage: `Corrected ${observedCountText}${request.marks.length > 0 ? ' and the calibration' : ''}`,
           jobOptions,
-        });
-      });
+        }),
+      );
       if (isSaved) onClose();
     },
   );
@@ -84,14 +87,21 @@ export function PoleHeightSheet({ points, onClose }: PoleHeightSheetProps): Reac
     .map((value) => formatQuantity({ kind: 'length', value }, format))
     .join(' to ');
   const skippedCount = points.length - heights.length;
+  const markNames = listSuspectMarks(
+    georeference,
+    points,
+    buildCorrection(form.values.poleHeight),
+  ).map(({ name }) => name);
+  const getDisabledReason = (): string | null => {
+    if (form.isBlank('poleHeight') && !heightReference) return 'Enter the correct pole height';
+    return markNames.length > 0 && !markAnswer ? 'Say whether the calibration was right' : null;
+  };
   const action = (
     <Button
       label={`Correct ${observedCountText}`}
       variant="primary"
       isExpanded
-      disabledReason={
-        fieldProps.value.trim() || heightReference ? null : 'Enter the correct pole height'
-      }
+      disabledReason={getDisabledReason()}
       onPress={form.submitForm}
     />
   );
@@ -102,6 +112,15 @@ export function PoleHeightSheet({ points, onClose }: PoleHeightSheetProps): Reac
         label="Pole height"
         hint={`Recorded as ${recordedText}. A longer pole gives lower elevations.`}
       />
+      {markNames.length > 0 && (
+        <Choice
+          label={`The calibration on ${formatNameList(markNames)} used the same setting`}
+          hint="Correcting it too recomputes every GPS elevation."
+          options={MARK_OPTIONS}
+          value={markAnswer}
+          onChange={setMarkAnswer}
+        />
+      )}
       {skippedCount > 0 && (
         <Notice
           status="info"

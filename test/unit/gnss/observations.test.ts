@@ -135,9 +135,9 @@ describe('heights', () => {
       createObservedPoint({ z: 449, levelOrigin: { calculationId: 'run', key: 'row' } }),
       createObservedPoint({ observation: null, source: 'typed' }),
     ];
-    const corrected = completeJob(correctHeights(points, { poleHeight: 2.134 }, GRID));
+    const corrected = completeJob(correctHeights(points, () => ({ poleHeight: 2.134 }), GRID));
     expect(corrected.map((point) => point.z.toFixed(6))).toEqual(['448.836000', '449.000000']);
-    expect(completeJob(correctHeights(corrected, { poleHeight: 2.134 }, GRID))).toEqual([]);
+    expect(completeJob(correctHeights(corrected, () => ({ poleHeight: 2.134 }), GRID))).toEqual([]);
   });
 });
 

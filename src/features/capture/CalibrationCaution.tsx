@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+
+import { isVerticalPair } from '@/domain/geodesy/calibration/fitCalibration';
+import { useCurrentProject } from '@/features/projects/currentProject';
+import type { Observation } from '@/model/observation';
+import { formatNameList } from '@/quantities/formatText';
+import { Notice } from '@/ui/Notice';
+
+interface CalibrationCautionProps {
+  /** The setting that is being changed, as it reads in a sentence. */
+  settingName: string;
+  hasPreviousValue: (observation: Observation) => boolean;
+}
+
+/** A height calibration cancels a wrong setting, so correcting only the setting adds an error. */
+export function CalibrationCaution({
+  settingName,
+  hasPreviousValue,
+}: CalibrationCautionProps): ReactElement | null {
+  const markNames = (useCurrentProject().georeference.calibration?.pairs ?? [])
+    .filter((pair) => isVerticalPair(pair) && hasPreviousValue(pair.observation))
+    .map(({ name }) => name);
+  if (markNames.length === 0) return null;
+  return (
+    <Notice
+      status="warning"
+      message={`Heights were calibrated on ${formatNameList(markNames)} with the previous ${settingName}. If it was already wrong then, calibrate again.`}
+    />
+  );
+}
