@@ -12,6 +12,8 @@ export const pointSnapshotSchema = z.object({
   n: z.number(),
   z: z.nullable(z.number()),
   sigma: z.nullable(z.number()),
+  /** Set for a peg that has not been levelled: `z` is its design level. */
+  isDesign: z.optional(z.literal(true)),
 });
 
 const pointValueSchema = z.object({

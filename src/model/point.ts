@@ -9,7 +9,12 @@ export const POINT_SOURCES = ['gnss', 'typed', 'imported', 'computed'] as const;
 export const MAX_POINT_NAME_LENGTH = 80;
 export const MAX_POINT_CODE_LENGTH = 500;
 
-const outputLinkSchema = z.object({ calculationId: z.string(), key: z.string() });
+const outputLinkSchema = z.object({
+  calculationId: z.string(),
+  key: z.string(),
+  /** Set when the output is a peg, with a design level. */
+  isDesign: z.optional(z.literal(true)),
+});
 
 export const pointSchema = z.object({
   id: z.string(),
@@ -68,5 +73,19 @@ export function createPoint(
  */
 export function createSnapshot(point: PlottedPoint): PointSnapshot {
   const { id, name, code, e, n, z, observation } = point;
-  return { pointId: id, name, code, e, n, z, sigma: observation?.horizontalAccuracy ?? null };
+  return {
+    pointId: id,
+    name,
+    code,
+    e,
+    n,
+    z,
+    sigma: observation?.horizontalAccuracy ?? null,
+    ...(point.positionOrigin?.isDesign && !point.levelOrigin && { isDesign: true }),
+  };
+}
+
+/** The elevation of `point`, or null when it has none or only a design level. */
+export function getMeasuredLevel(point: Pick<PointSnapshot, 'z' | 'isDesign'>): number | null {
+  return point.isDesign ? null : point.z;
 }

@@ -124,6 +124,7 @@ export const reportSchema: z.ZodMiniType<Report> = z.looseObject({
       code: z.nullable(z.string()),
       ...positionShape,
       z: z.nullable(z.number()),
+      isDesign: z.optional(z.literal(true)),
     }),
   ),
   levels: z.array(z.looseObject({ key: z.string(), name: z.string(), z: z.number() })),

@@ -43,6 +43,8 @@ export interface OutputPoint extends SpatialPoint {
   key: string;
   name: string;
   code: string | null;
+  /** Set for a peg, whose `z` is a design level and not a measurement. */
+  isDesign?: true;
 }
 
 /** A computed elevation that the user can write to the project point called `name`. */

@@ -192,7 +192,7 @@ export const chainageOffsetCalculator = defineCalculator({
         ]),
       ],
       points: findsCoordinates
-        ? rows.map(({ key, name, e, n, z }) => ({ key, name, code: null, e, n, z }))
+        ? rows.map(({ key, name, e, n, z }) => ({ key, name, code: null, e, n, z, isDesign: true }))
         : [],
       method:
         'Offsets are square to the nearest part of the centreline, and are positive to the right ' +

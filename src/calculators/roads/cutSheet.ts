@@ -10,6 +10,7 @@ import {
   type Outcome,
   type Warning,
 } from '@/domain/outcome';
+import { getMeasuredLevel } from '@/model/point';
 import type { Shape } from '@/reports/sketch';
 
 import { defineCalculator, type CalculationContext } from '../core/definition';
@@ -99,17 +100,18 @@ function* computeCutSheet(
   const projected = yield* projectPoints(createCentreline(alignment.value), points);
   const rows = projected.map(({ point, position }, index): Row => {
     const designLevel = position.isBeyondEnd ? null : computeDesignLevel(position, design);
+    const level = getMeasuredLevel(point);
     return {
       ...position,
       name: point.name || `Peg ${index + 1}`,
       isStored: point.pointId !== null,
-      level: point.z,
+      level,
       designLevel,
-      cut: point.z === null || designLevel === null ? null : point.z - designLevel,
+      cut: level === null || designLevel === null ? null : level - designLevel,
     };
   });
   if (rows.every((row) => row.cut === null)) {
-    const message = 'None of these pegs has a level and lies beside the design';
+    const message = 'None of these pegs has a measured level and lies beside the design';
     return createFailure('noCut', [input.points ? 'points' : 'pegs'], message);
   }
   // Rounding keeps the pegs of one chainage together, from left to right.

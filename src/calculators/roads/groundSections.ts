@@ -6,6 +6,7 @@ import type { SectionPoint } from '@/domain/earthworks/crossSection';
 import { groupSections, type GroundShot, type ShotGroup } from '@/domain/earthworks/groupSections';
 import type { Job } from '@/domain/job';
 import { createFailure, createSuccess, requireValue, type Outcome } from '@/domain/outcome';
+import { getMeasuredLevel } from '@/model/point';
 
 import { warnByName } from './alignmentValues';
 import type { CrossSectionInput } from './crossSectionFields';
@@ -120,9 +121,10 @@ export function* readSurveyedSections(
     requireValue(input.points, 'points'),
   )) {
     const { distance, offset } = position;
-    if (point.z === null) levellessNames.push(point.name);
+    const level = getMeasuredLevel(point);
+    if (level === null) levellessNames.push(point.name);
     else if (position.isBeyondEnd || position.z === null) outsideNames.push(point.name);
-    else shots.push({ name: point.name, distance, offset, level: point.z });
+    else shots.push({ name: point.name, distance, offset, level });
   }
   const groups = groupSections(shots, tolerance);
   const scattered = groups.find((group) => group.spread > 2 * tolerance);
@@ -155,14 +157,14 @@ export function* readSurveyedSections(
     return createFailure(
       'noSections',
       ['points'],
-      'None of these points has a level and lies on the design',
+      'None of these points has a measured level and lies on the design',
     );
   }
   const strayNames = groups
     .filter(isStray)
     .flatMap((group) => group.shots.map((shot) => shot.name));
   return createSuccess(sections, [
-    ...warnByName('noLevel', 'Left out, with no level', levellessNames),
+    ...warnByName('noLevel', 'Left out, with no measured level', levellessNames),
     ...warnByName('beyondEnd', 'Left out, beyond the end of the design', outsideNames),
     ...warnByName('strayPoint', 'Left out, on no section', strayNames),
   ]);

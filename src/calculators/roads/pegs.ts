@@ -63,7 +63,7 @@ export function buildPegRows(
       const key = side ? `${stem}-${side}` : stem;
       const code = side ? `OS ${formatNameLength(Math.abs(offset), format)} ${side}` : 'CL';
       const z = design ? computeDesignLevel(position, design) : null;
-      return { key, name: namePrefix + key, code, e: position.e, n: position.n, z };
+      return { key, name: namePrefix + key, code, e: position.e, n: position.n, z, isDesign: true };
     };
     return {
       ...station,

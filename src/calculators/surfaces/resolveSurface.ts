@@ -7,7 +7,9 @@ import {
 } from '@/domain/surface/buildSurface';
 import { measureSurface, type SurfaceMeasures } from '@/domain/surface/measureSurface';
 import type { Surface } from '@/model/datasets/surface';
+import { getMeasuredLevel } from '@/model/point';
 
+import type { InputPoint } from '../core/fields';
 import { warnByName } from '../roads/alignmentValues';
 import type { SurfaceInput } from './surfaceFields';
 import { listRowPoints, readBoundary, readBreaklines } from './surfaceLines';
@@ -18,6 +20,15 @@ export interface ResolvedSurface extends BuiltSurface {
 
 /** Square metres. Less is the rounding error of points on one line. */
 export const MIN_PLAN_AREA = 1e-4;
+
+/** Pegs alone make a design surface, but among measured points they distort the ground. */
+function listDesignLevelWarnings(points: readonly InputPoint[]): Warning[] {
+  if (points.every((point) => getMeasuredLevel(point) === null)) return [];
+  const names = points
+    .filter((point) => getMeasuredLevel(point) !== point.z)
+    .map(({ name }) => name);
+  return warnByName('designLevel', 'Used with design levels, not measured ones', names);
+}
 
 function listDataWarnings({ heightlessNames, conflicts }: BuiltSurface): Warning[] {
   const listPairs = (type: HeightConflict['type']): string[] => [
@@ -79,6 +90,7 @@ export function* resolveSurface(
     return createSuccess({ ...built, measures }, [
       ...listDataWarnings(built),
       ...breaklines.warnings,
+      ...listDesignLevelWarnings(input.points ?? []),
     ]);
   }
   if (points.filter(({ z }) => z !== null).length < 3) {

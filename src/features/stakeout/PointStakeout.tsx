@@ -14,6 +14,7 @@ import { showToast } from '@/ui/overlay/toast';
 
 import { StakeoutFrame } from './StakeoutFrame';
 import { selectTarget, type StakeTarget } from './stakeTarget';
+import { useDesignLevel } from './useDesignLevel';
 
 export function PointStakeout({
   point,
@@ -25,14 +26,15 @@ export function PointStakeout({
   const format = useDisplayFormat();
   const readPosition = usePositionReader();
   const [isPicking, setIsPicking] = useState(false);
+  const z = useDesignLevel(point);
   const target = useMemo(
     (): StakeTarget => ({
       name: point.name,
-      design: { kind: 'point', point },
+      design: { kind: 'point', point: { ...point, z } },
       designPoint: point,
       hasGnssLevels: hasGnssLevel(point),
     }),
-    [point],
+    [point, z],
   );
 
   function createStepHandler(direction: 1 | -1): (() => void) | undefined {
@@ -52,9 +54,9 @@ export function PointStakeout({
 
   const details = [
     isStaked(points, point.name) && 'Staked',
-    point.z === null
+    z === null
       ? 'No design level'
-      : `Level ${formatQuantity({ kind: 'length', value: point.z }, format)}`,
+      : `Level ${formatQuantity({ kind: 'length', value: z }, format)}`,
     point.code,
   ];
   return (

@@ -39,9 +39,11 @@ function compareShot(
   const { e, n, z } = position;
   const chainage = linePosition?.station.chainage ?? null;
   const comparesLevel = target.hasGnssLevels || grid.isHeightOnDatum(observation.heightReference);
-  const design = target.designPoint
-    ? createSnapshot(target.designPoint)
-    : { name: getPegName(target, chainage, units), e, n, z };
+  // A link would follow the point's measured level once a level run has replaced its design level.
+  const design =
+    target.designPoint && !target.designPoint.positionOrigin?.isDesign
+      ? createSnapshot(target.designPoint)
+      : { name: getPegName(target, chainage, units), e, n, z };
   return {
     observation,
     peg: {

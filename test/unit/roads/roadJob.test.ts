@@ -34,7 +34,7 @@ describe('a road job from the curve to the cut sheet and volumes', () => {
   const road = alignmentSchema.parse(vertical.dataset.content);
   const pegTexts = { interval: '20', leftOffset: '10', rightOffset: '10' };
   const pegs = computeValid(alignmentPegsCalculator, pegTexts, linkAlignment(road)).report.points;
-  const levelledPegs = pegs.map((peg) => ({ ...peg, z: peg.z + 1 }));
+  const levelledPegs = pegs.map((peg) => ({ ...peg, z: peg.z + 1, isDesign: undefined }));
 
   test('deflections and chords from BC', () => {
     const rows = getTableRows(curve.report, 'pegs').slice(1, 4);
@@ -75,12 +75,30 @@ describe('a road job from the curve to the cut sheet and volumes', () => {
   });
 
   test('the cut sheet reports pegs that were not levelled, and an alignment without levels', () => {
-    const points = [pegs[0], { ...pegs[1], z: null }, levelledPegs[2]];
+    const points = [{ ...pegs[0], isDesign: undefined }, { ...pegs[1], z: null }, levelledPegs[2]];
     const { report } = computeValid(cutSheetCalculator, {}, linkAlignment(road, points));
     expect(report.warnings.map(({ code }) => code)).toEqual(['noLevel', 'notLevelled']);
     expect(
       listErrors(cutSheetCalculator, {}, linkAlignment(curve.dataset.content, points)),
     ).toEqual(['alignment: noProfile']);
+  });
+
+  test('the design level of a peg is never taken for a measured one', () => {
+    const links = linkAlignment(road, [...levelledPegs.slice(0, -3), ...pegs.slice(-3)]);
+    const cutSheet = computeValid(cutSheetCalculator, { depth: '0.45' }, links).report;
+    expect(getTableRows(cutSheet, 'pegs').at(-1)).toMatchObject({ peg: 'END-R', cut: null });
+    const texts = {
+      centreline: 'alignment',
+      source: 'points',
+      formationWidth: '8',
+      cutSlope: '2',
+      fillSlope: '2',
+    };
+    const { report } = computeValid(crossSectionsCalculator, texts, links);
+    expect(getTableRows(report, 'sections').at(-1).chainage).toBeCloseTo(550, 6);
+    expect(report.warnings).toMatchObject([
+      { message: 'Left out, with no measured level: END, END-L, END-R' },
+    ]);
   });
 
   test('section volumes come from the levelled pegs', () => {
