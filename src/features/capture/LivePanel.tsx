@@ -8,6 +8,9 @@ import { createStyleHook, RADIUS, SPACING } from '@/ui/theme';
 
 export const NO_VALUE = '–';
 
+/** A larger 7-digit northing does not fit a window of 320 dp. */
+const MAX_VALUE_FONT_SCALE = 1.2;
+
 /** A compact readout with a fixed layout, so that changing values do not move what is under it. */
 export function LivePanel({
   label,
@@ -40,7 +43,12 @@ export function LiveValue({
 }: LiveValueProps): ReactElement {
   const format = useDisplayFormat();
   return (
-    <Text variant={variant} color="onReadout" maxFontSizeMultiplier={1.2} style={useStyles().value}>
+    <Text
+      variant={variant}
+      color="onReadout"
+      maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE}
+      style={useStyles().value}
+    >
       {value === null
         ? NO_VALUE
         : formatValue({ kind, value }, { ...format, decimals: decimals ?? format.decimals })}
@@ -48,6 +56,7 @@ export function LiveValue({
         <Text
           variant="strongLabel"
           color="onReadoutMuted"
+          maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE}
           style={UNIT_STYLE}
         >{` ${getDisplayUnit(kind, format).symbol}`}</Text>
       )}

@@ -8,6 +8,7 @@ import { formatValue } from '@/quantities/formatQuantity';
 import { orderAxes } from '@/quantities/units';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
+import { MAX_BAR_FONT_SCALE } from '@/ui/theme';
 
 import { LivePanel, LiveValue, NO_VALUE } from './LivePanel';
 import { useLivePosition } from './useLivePosition';
@@ -22,10 +23,16 @@ function CoordinateLine({
   value: number | null;
 }): ReactElement {
   return (
-    <Row accessible testID={`readout-${label}`} style={styles.line}>
-      <Text variant="strong" color="onReadoutMuted">
+    <Row isWrapping gap="none" accessible testID={`readout-${label}`} style={styles.line}>
+      <Text variant="strong" color="onReadoutMuted" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {label}
-        {note ? <Text variant="label" color="onReadoutMuted">{` ${note}`}</Text> : null}
+        {note ? (
+          <Text
+            variant="label"
+            color="onReadoutMuted"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >{` ${note}`}</Text>
+        ) : null}
       </Text>
       <LiveValue kind="length" value={value} />
     </Row>
@@ -36,7 +43,12 @@ function DetailLine({ texts }: { texts: string[] }): ReactElement {
   return (
     <Row isWrapping gap="none" style={styles.line}>
       {texts.map((text, index) => (
-        <Text key={index} variant="label" color="onReadoutMuted">
+        <Text
+          key={index}
+          variant="label"
+          color="onReadoutMuted"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {text}
         </Text>
       ))}

@@ -14,6 +14,7 @@ import { METRES_PER_UNIT } from '@/quantities/units';
 import { Icon, type IconSource } from '@/ui/Icon';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
+import { MAX_BAR_FONT_SCALE } from '@/ui/theme';
 
 import type { StakeTarget } from './stakeTarget';
 import type { StakeState } from './useStakeState';
@@ -77,7 +78,11 @@ function Cell({
     <Column accessible testID={`guidance-${label}`} gap="none" style={styles.cell}>
       <Row gap="xs">
         {icon && <Icon source={icon} color="onReadout" size={16} />}
-        <Text variant="strongLabel" color="onReadoutMuted">
+        <Text
+          variant="strongLabel"
+          color="onReadoutMuted"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {label}
         </Text>
       </Row>

@@ -2,7 +2,7 @@ import Compass from 'lucide-react-native/icons/compass';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Navigation from 'lucide-react-native/icons/navigation-2';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { isAccuracyWithin } from '@/domain/gnss/fix';
 import { isWithinTolerance } from '@/domain/stakeout/deviation';
@@ -17,7 +17,7 @@ import { Column } from '@/ui/layout';
 import { MenuSheet } from '@/ui/MenuSheet';
 import { Badge } from '@/ui/Notice';
 import { Text } from '@/ui/Text';
-import { SPACING } from '@/ui/theme';
+import { MAX_BAR_FONT_SCALE, SPACING } from '@/ui/theme';
 
 import { GuidanceDial, type Bullseye } from './GuidanceDial';
 import type { StakeState } from './useStakeState';
@@ -64,7 +64,9 @@ export function GuidanceView({ state }: { state: StakeState }): ReactElement {
   const { position, direction, solution, guidance } = state;
   const tolerance = useCurrentProject().capture.stakeTolerance;
   const format = useEntryFormat();
-  const isShort = useIsShortWindow();
+  // Large text leaves the dial as little height as a short window does.
+  const hasLargeText = useWindowDimensions().fontScale > MAX_BAR_FONT_SCALE;
+  const isShort = useIsShortWindow() || hasLargeText;
   const accuracy = position?.fix.horizontalAccuracy ?? null;
   const distance = guidance?.distance ?? Infinity;
   const unitLength = METRES_PER_UNIT[format.lengthUnit];
@@ -89,7 +91,11 @@ export function GuidanceView({ state }: { state: StakeState }): ReactElement {
           {isOnTarget && <Badge status="success" label="Within tolerance" />}
           {isUnresolved && <Badge status="warning" label="Within GPS error" />}
           {rangeText && (
-            <Text variant="label" align={isShort ? 'center' : 'right'}>
+            <Text
+              variant="label"
+              align={isShort ? 'center' : 'right'}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
               {rangeText}
             </Text>
           )}
