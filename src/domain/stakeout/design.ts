@@ -1,4 +1,4 @@
-import { applyCrossfall } from '../earthworks/crossfall';
+import { computeDesignLevel, type DesignSection } from '../earthworks/crossfall';
 import {
   computeDistance,
   computeLineOffset,
@@ -9,7 +9,7 @@ import {
 import type { SurfaceSampler } from '../surface/sampleSurface';
 import type { LineStation, StakeLine } from './stakeLine';
 
-export interface LineDesign {
+export interface LineDesign extends Omit<DesignSection, 'crossfall'> {
   kind: 'line';
   line: StakeLine;
   /** Metres from the start of the line; null guides to the nearest position on it. */
@@ -24,7 +24,7 @@ export interface LineDesign {
 export type StakeDesign =
   | { kind: 'point'; point: SpatialPoint }
   | LineDesign
-  | { kind: 'surface'; sampleElevation: SurfaceSampler };
+  | { kind: 'surface'; sampleElevation: SurfaceSampler; depth: number };
 
 /** The pole's position relative to a line. */
 export interface LinePosition {
@@ -39,14 +39,16 @@ export interface StakeSolution {
   linePosition: LinePosition | null;
 }
 
+/** The level is that of the design at `levelOffset`. */
 function computePegPoint(
-  { line, offset, crossfall }: LineDesign,
+  { line, offset, crossfall, edgeOffset, depth }: LineDesign,
   station: LineStation,
+  levelOffset = offset,
 ): SpatialPoint {
-  const slopes = { left: crossfall, right: crossfall };
+  const section = { crossfall: { left: crossfall, right: crossfall }, edgeOffset, depth };
   return {
     ...computePolarPoint(station, station.bearing + 90, offset * line.scaleFactor),
-    z: station.z === null ? null : applyCrossfall(station.z, offset, slopes),
+    z: computeDesignLevel({ z: station.z, offset: levelOffset }, section),
   };
 }
 
@@ -70,12 +72,15 @@ export function solveDesign(design: StakeDesign, position: PlanePoint): StakeSol
       return { target: design.point, linePosition: null };
     case 'surface': {
       const z = design.sampleElevation(position);
-      const target = z === null ? null : { e: position.e, n: position.n, z };
+      const target = z === null ? null : { e: position.e, n: position.n, z: z - design.depth };
       return { target, linePosition: null };
     }
     case 'line': {
       const linePosition = locateOnLine(design.line, position);
-      const target = findFixedTarget(design) ?? computePegPoint(design, linePosition.station);
+      // With neither a chainage nor an offset, the cut or fill is to the design under the pole.
+      const levelOffset = design.offset || linePosition.offset;
+      const target =
+        findFixedTarget(design) ?? computePegPoint(design, linePosition.station, levelOffset);
       return { target, linePosition };
     }
   }

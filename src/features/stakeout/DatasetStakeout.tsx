@@ -1,41 +1,21 @@
-import { useQuery } from '@tanstack/react-query';
 import { useMemo, type ReactElement } from 'react';
 
 import type { Polyline } from '@/domain/geometry/polyline';
-import { runJob } from '@/domain/job';
-import { createSurfaceSampler } from '@/domain/surface/sampleSurface';
 import { useDataset } from '@/features/data';
 import { QueryFallbackScreen } from '@/features/shell/MessageScreen';
-import type { Dataset } from '@/model/dataset';
 import { Button } from '@/ui/Button';
 
 import { getLineName, LineChooser } from './LineChooser';
 import { LineStakeout } from './LineStakeout';
 import { StakeoutFrame } from './StakeoutFrame';
 import { selectTarget, type StakeParameters } from './stakeTarget';
+import { SurfaceStakeout } from './SurfaceStakeout';
 import { MISSING_TARGET_MESSAGE, TargetChooser } from './TargetChooser';
 
 interface LineworkProps {
   name: string;
   polyline: Polyline;
   parameters: StakeParameters;
-}
-
-function SurfaceStakeout({ dataset }: { dataset: Dataset & { kind: 'surface' } }): ReactElement {
-  const samplerQuery = useQuery({
-    queryKey: ['surfaceSampler', dataset.id, dataset.revision],
-    queryFn: ({ signal }) => runJob(createSurfaceSampler(dataset.content), { signal }),
-  });
-  if (!samplerQuery.data) return <QueryFallbackScreen query={samplerQuery} />;
-  return (
-    <StakeoutFrame
-      target={{
-        name: dataset.name,
-        design: { kind: 'surface', sampleElevation: samplerQuery.data },
-      }}
-      subtitle="Cut or fill to the surface"
-    />
-  );
 }
 
 function VertexStakeout({ name, polyline: { vertices }, parameters }: LineworkProps): ReactElement {

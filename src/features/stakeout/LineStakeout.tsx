@@ -12,11 +12,12 @@ import {
 } from '@/domain/stakeout/stakeLine';
 import { useLocatedGeoreference, usePositionReader } from '@/features/capture/useLivePosition';
 import { useProjectGrid } from '@/features/georeference/useProjectGrid';
-import { useCurrentProject } from '@/features/projects/currentProject';
+import { useCurrentProject, useDisplayFormat } from '@/features/projects/currentProject';
 import type { Alignment } from '@/model/datasets/alignment';
 import { METRES_PER_UNIT, type LengthUnit } from '@/quantities/units';
 import { Button } from '@/ui/Button';
 
+import { describeDepth } from './DepthField';
 import { formatPegName } from './pegName';
 import { PegSheet, type PegSettings } from './PegSheet';
 import { StakeoutFrame } from './StakeoutFrame';
@@ -31,7 +32,7 @@ interface LineStakeoutProps {
 
 function createDefaultSettings(lengthUnit: LengthUnit): PegSettings {
   const interval = (lengthUnit === 'm' ? 10 : 25) * METRES_PER_UNIT[lengthUnit];
-  return { offset: 0, interval, crossfall: 0, basis: 'ground' };
+  return { offset: 0, interval, crossfall: 0, edgeOffset: null, depth: 0, basis: 'ground' };
 }
 
 /** Null for an alignment, whose design already fixes its scale. */
@@ -49,12 +50,13 @@ function useCombinedFactor(geometry: Polyline | Alignment): number | null {
 /** Stakes a line, an arc, a polyline or an alignment by chainage and offset. */
 export function LineStakeout({ name, geometry, hasGnssLevels }: LineStakeoutProps): ReactElement {
   const { units } = useCurrentProject();
+  const format = useDisplayFormat();
   const readPosition = usePositionReader();
   const combinedFactor = useCombinedFactor(geometry);
   const [settings, setSettings] = useState(() => createDefaultSettings(units.lengthUnit));
   const [distance, setDistance] = useState<number | null>(null);
   const [isEditing, setIsEditing] = useState(false);
-  const { offset, interval, crossfall, basis } = settings;
+  const { offset, interval, crossfall, edgeOffset, depth, basis } = settings;
   const scaleFactor = getAppliedFactor({ basis, combinedFactor });
   const line = useMemo(
     (): StakeLine | null =>
@@ -94,10 +96,15 @@ export function LineStakeout({ name, geometry, hasGnssLevels }: LineStakeoutProp
   const chainage = distance === null ? null : line.computeStation(distance).chainage;
   const pegLabel =
     `${chainage === null ? 'Any chainage' : 'Ch'} ${formatPegName(chainage, offset, units)}`.trim();
+  const basisText = line.scaleFactor === 1 ? 'Grid distances' : 'Ground distances';
   return (
     <StakeoutFrame
-      target={{ name, hasGnssLevels, design: { kind: 'line', line, distance, offset, crossfall } }}
-      subtitle={line.scaleFactor === 1 ? 'Grid distances' : 'Ground distances'}
+      target={{
+        name,
+        hasGnssLevels,
+        design: { kind: 'line', line, distance, offset, crossfall, edgeOffset, depth },
+      }}
+      subtitle={[describeDepth(depth, format), basisText].filter(Boolean).join(' · ')}
       stepper={{ noun: 'peg', onPrevious: createStepHandler(-1), onNext: createStepHandler(1) }}
     >
       <Button

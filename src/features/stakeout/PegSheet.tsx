@@ -7,8 +7,11 @@ import type { DistanceBasis } from '@/model/draft';
 import { formatValue } from '@/quantities/formatQuantity';
 import { Button } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
+import { Disclosure } from '@/ui/Disclosure';
 import { NumberField } from '@/ui/NumberField';
 import { Sheet } from '@/ui/Sheet';
+
+import { DepthField } from './DepthField';
 
 export interface PegSettings {
   /** Metres to the right of the line. */
@@ -17,6 +20,10 @@ export interface PegSettings {
   interval: number;
   /** Percent slope away from the line; negative falls. */
   crossfall: number;
+  /** Metres. Further from the line, the level at this offset is held. */
+  edgeOffset: number | null;
+  /** Metres below the design level. */
+  depth: number;
   basis: DistanceBasis;
 }
 
@@ -24,6 +31,8 @@ const BASIS_OPTIONS = [
   { value: 'ground', label: 'Ground' },
   { value: 'grid', label: 'Grid' },
 ] as const;
+
+const LEVEL_KEYS = ['crossfall', 'edgeOffset', 'depth'] as const;
 
 interface PegSheetProps {
   line: StakeLine;
@@ -65,6 +74,13 @@ export function PegSheet({
       offset: { kind: 'length', isOptional: true, initialValue: settings.offset || null },
       interval: { kind: 'length', sign: 'positive', initialValue: settings.interval },
       crossfall: { kind: 'percent', isOptional: true, initialValue: settings.crossfall || null },
+      edgeOffset: {
+        kind: 'length',
+        sign: 'positive',
+        isOptional: true,
+        initialValue: settings.edgeOffset,
+      },
+      depth: { kind: 'length', isOptional: true, initialValue: settings.depth || null },
     },
     (values) => {
       onClose();
@@ -72,6 +88,8 @@ export function PegSheet({
         offset: values.offset ?? 0,
         interval: values.interval,
         crossfall: values.crossfall ?? 0,
+        edgeOffset: values.edgeOffset,
+        depth: values.depth ?? 0,
         basis,
       });
     },
@@ -90,11 +108,23 @@ export function PegSheet({
         hint="Right is positive, left is negative."
       />
       <NumberField {...form.getFieldProps('interval')} label="Peg interval" />
-      <NumberField
-        {...form.getFieldProps('crossfall')}
-        label="Crossfall"
-        hint="Negative falls away. Blank keeps the level of the line."
-      />
+      <Disclosure
+        title="Design levels"
+        shouldOpen={LEVEL_KEYS.some((key) => !form.isBlank(key))}
+        isForcedOpen={LEVEL_KEYS.some((key) => form.getFieldProps(key).error)}
+      >
+        <NumberField
+          {...form.getFieldProps('crossfall')}
+          label="Crossfall"
+          hint="Negative falls away. Blank keeps the level of the line."
+        />
+        <NumberField
+          {...form.getFieldProps('edgeOffset')}
+          label="Edge offset"
+          hint="Pegs further out take the level of the edge."
+        />
+        <DepthField form={form} />
+      </Disclosure>
       {combinedFactor !== null && (
         <Choice
           label="Distances"

@@ -36,8 +36,8 @@ interface StakeoutFrameProps {
   target: StakeTarget;
   subtitle: string;
   stepper?: TargetStepper;
-  /** Controls between Previous and Next. */
-  children?: ReactNode;
+  /** Controls above the main action, between Previous and Next where there is a `stepper`. */
+  children: ReactNode;
 }
 
 function selectPoint(pointId: string): void {
@@ -116,6 +116,7 @@ export function StakeoutFrame({
           />
         </Row>
       )}
+      {!stepper && <Row style={styles.stepper}>{children}</Row>}
       <StoreStakedButton target={target} onNext={stepper?.onNext} />
     </>
   );

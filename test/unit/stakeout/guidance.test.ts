@@ -16,7 +16,16 @@ function expectClose(actual, expected) {
 
 function createDesign(vertices, { isClosed = false, scaleFactor = 1, ...values } = {}) {
   const line = createPolylineStakeLine({ vertices, isClosed }, scaleFactor);
-  return { kind: 'line', line, distance: null, offset: 0, crossfall: 0, ...values };
+  return {
+    kind: 'line',
+    line,
+    distance: null,
+    offset: 0,
+    crossfall: 0,
+    edgeOffset: null,
+    depth: 0,
+    ...values,
+  };
 }
 
 test.each([
@@ -80,6 +89,17 @@ describe('lines', () => {
     });
     const { target } = solveDesign(design, ORIGIN);
     expectClose(target, { e: 22 * 0.9996, n: 46 * 0.9996, z: 10.9996 - 0.25 });
+  });
+
+  test.each([
+    ['under the pole when no peg is chosen', {}, 10 - 0.1],
+    ['at the chosen offset', { offset: -2 }, 10 - 0.05],
+    ['on the line at a chosen chainage', { distance: 50 }, 10],
+    ['of the edge, less the depth', { offset: 5, edgeOffset: 3, depth: 0.45 }, 10 - 0.075 - 0.45],
+  ])('gives the level %s', (_name, values, expectedLevel) => {
+    const vertices = [0, 100].map((n) => ({ e: 0, n, z: 10 }));
+    const design = createDesign(vertices, { crossfall: -2.5, ...values });
+    expect(solveDesign(design, { e: 4, n: 50 }).target.z).toBeCloseTo(expectedLevel, 9);
   });
 
   test('follows a right-hand quarter circle of radius 50', () => {

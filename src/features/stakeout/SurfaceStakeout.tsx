@@ -1,0 +1,73 @@
+import { useQuery } from '@tanstack/react-query';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState, type ReactElement } from 'react';
+
+import { runJob } from '@/domain/job';
+import { createSurfaceSampler } from '@/domain/surface/sampleSurface';
+import { useNumberForm } from '@/features/forms/useNumberForm';
+import { useDisplayFormat } from '@/features/projects/currentProject';
+import { QueryFallbackScreen } from '@/features/shell/MessageScreen';
+import type { Dataset } from '@/model/dataset';
+import { Button } from '@/ui/Button';
+import { Sheet } from '@/ui/Sheet';
+
+import { DepthField, describeDepth } from './DepthField';
+import { StakeoutFrame } from './StakeoutFrame';
+
+interface DepthSheetProps {
+  depth: number;
+  onApply: (depth: number) => void;
+  onClose: () => void;
+}
+
+function DepthSheet({ depth, onApply, onClose }: DepthSheetProps): ReactElement {
+  const form = useNumberForm(
+    { depth: { kind: 'length', isOptional: true, initialValue: depth || null } },
+    (values) => {
+      onClose();
+      onApply(values.depth ?? 0);
+    },
+  );
+  const action = <Button label="Apply" variant="primary" isExpanded onPress={form.submitForm} />;
+  return (
+    <Sheet title="Level to stake" actions={action} onClose={onClose}>
+      <DepthField form={form} />
+    </Sheet>
+  );
+}
+
+export function SurfaceStakeout({
+  dataset,
+}: {
+  dataset: Dataset & { kind: 'surface' };
+}): ReactElement {
+  const format = useDisplayFormat();
+  const [depth, setDepth] = useState(0);
+  const [isEditing, setIsEditing] = useState(false);
+  const samplerQuery = useQuery({
+    queryKey: ['surfaceSampler', dataset.id, dataset.revision],
+    queryFn: ({ signal }) => runJob(createSurfaceSampler(dataset.content), { signal }),
+  });
+  if (!samplerQuery.data) return <QueryFallbackScreen query={samplerQuery} />;
+  const depthLabel = describeDepth(depth, format) ?? 'At design level';
+  return (
+    <StakeoutFrame
+      target={{
+        name: dataset.name,
+        design: { kind: 'surface', sampleElevation: samplerQuery.data, depth },
+      }}
+      subtitle="Cut or fill to the surface"
+    >
+      <Button
+        label={depthLabel}
+        accessibilityLabel={`${depthLabel}, change depth`}
+        icon={Pencil}
+        isExpanded
+        onPress={() => setIsEditing(true)}
+      />
+      {isEditing && (
+        <DepthSheet depth={depth} onApply={setDepth} onClose={() => setIsEditing(false)} />
+      )}
+    </StakeoutFrame>
+  );
+}
