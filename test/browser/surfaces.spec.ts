@@ -35,7 +35,7 @@ test('selected points give a volume, contours and a surface for other tools', as
   await expectSaved(page);
 
   await page.goto(`/project/${project.id}/plan`);
-  await expect(page.getByText('Cut to 6.000 m')).toBeVisible();
+  await expect(page.getByText('Cut under 6.000 m')).toBeVisible();
 
   await page.goto(`/project/${project.id}`);
   await openCalculator(page, 'Surface volume');

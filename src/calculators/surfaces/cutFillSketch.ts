@@ -43,7 +43,10 @@ export function* drawCutFill(
     shapes: [...shades, ...paths],
     legend: bands.map((band) => ({
       ...getStyle(band),
-      label: [band > 0 ? 'Cut to ' : 'Fill to ', { kind: 'length', value: Math.abs(band) * step }],
+      label: [
+        band > 0 ? 'Cut under ' : 'Fill under ',
+        { kind: 'length', value: Math.abs(band) * step },
+      ],
     })),
     ...(cellSize !== null && {
       caption: [

@@ -84,6 +84,14 @@ export function buildCalculationSheet(
   const { format } = context;
   const { report } = requireValue(calculation.result, 'calculation.result');
   const tables = report.tables.filter(({ rows }) => rows.length > 0);
+  const inputBlocks = createSection(
+    'Inputs as typed',
+    buildInputBlocks(definition.fields, calculation.draft, format.axisOrder),
+  );
+  // A list of picked points is for reference, and would push a cut sheet off the first page.
+  const hasPointSet = Object.values(calculation.draft.values).some(
+    (value) => typeof value === 'object' && value.type === 'pointSet' && value.points.length > 0,
+  );
   return {
     subject: `Computation sheet: ${definition.label}`,
     title: calculation.title.trim() || definition.label,
@@ -94,14 +102,12 @@ export function buildCalculationSheet(
     blocks: [
       ...createSection('Result', buildResultBlocks(report, format)),
       ...buildSketchBlocks(report.sketches.slice(0, 1)),
-      ...createSection(
-        'Inputs as typed',
-        buildInputBlocks(definition.fields, calculation.draft, format.axisOrder),
-      ),
+      ...(hasPointSet ? [] : inputBlocks),
       ...createSection('Computation', [
         ...tables.map((table) => createTableBlock(table, format)),
         ...buildSketchBlocks(report.sketches.slice(1)),
       ]),
+      ...(hasPointSet ? inputBlocks : []),
       ...report.passages.flatMap(({ title, text }) =>
         createSection(title, [{ type: 'paragraph', text: formatRichText(text, format) }]),
       ),
