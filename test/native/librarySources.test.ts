@@ -6,6 +6,7 @@ import { describe, test } from 'node:test';
 import { readText } from './commands';
 
 const ANDROID_LOCATION = 'expo-location/android/src/main/java/expo/modules/location';
+const ANDROID_REACT = 'react-native/ReactAndroid/src/main/java/com/facebook/react';
 
 function assertSourceMatches(filePath, pattern) {
   assert.ok(
@@ -50,6 +51,25 @@ describe('library sources', () => {
       'react-native/React/Base/RCTBridge+Private.h',
       /@end\s+@interface RCTCxxBridge : RCTBridge[^#]+void \*runtime;/,
     );
+  });
+
+  test('android: React Native keeps the deprecated APIs that WatermelonDB uses', () => {
+    assertSourceMatches(
+      `${ANDROID_REACT}/bridge/NativeModule.java`,
+      /void onCatalystInstanceDestroy\(\)/,
+    );
+    assertSourceMatches(
+      `${ANDROID_REACT}/bridge/ReactContext.java`,
+      /CatalystInstance getCatalystInstance\(\)/,
+    );
+    assertSourceMatches(
+      `${ANDROID_REACT}/internal/featureflags/ReactNativeNewArchitectureFeatureFlagsDefaults.kt`,
+      /useTurboModuleInterop\(\): Boolean = true/,
+    );
+  });
+
+  test('Expo installs structuredClone, which Hermes lacks and fontkit calls', () => {
+    assertSourceMatches('expo/src/winter/runtime.native.ts', /^install\('structuredClone'/m);
   });
 
   test('ios: the database is in Documents, the directory that is excluded from backup', () => {
