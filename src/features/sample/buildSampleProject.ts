@@ -9,7 +9,7 @@ import { completeJob, runJob, type Job, type JobOptions } from '@/domain/job';
 import { requireValue } from '@/domain/outcome';
 import type { Calculation } from '@/model/calculation';
 import { DEFAULT_CAPTURE_SETTINGS } from '@/model/captureSettings';
-import type { Georeference } from '@/model/georeference';
+import type { Calibration, Georeference } from '@/model/georeference';
 import { createId } from '@/model/id';
 import type { Observation } from '@/model/observation';
 import { createPoint, isPlotted, type SurveyPoint } from '@/model/point';
@@ -22,9 +22,15 @@ import { CONSTRUCTION_SAMPLES } from './constructionSamples';
 import { CONTROL_SAMPLES } from './controlSamples';
 import { createSampleDraft, type SampleCalculation } from './sampleCalculation';
 import { SAMPLE_NOTES } from './sampleNotes';
-import { CAPTURED_POINTS, SITE_ORIGIN, TYPED_POINTS, type SamplePoint } from './samplePoints';
+import {
+  BENCHMARK,
+  CAPTURED_POINTS,
+  SITE_ORIGIN,
+  TYPED_POINTS,
+  type SamplePoint,
+} from './samplePoints';
 
-const GEOREFERENCE: Georeference = {
+const UTM_GEOREFERENCE: Georeference = {
   system: { kind: 'utm', zone: { number: 56, hemisphere: 'S' } },
   site: { latitude: -33.87, longitude: 151.2 },
   siteHeight: { value: 35, reference: 'seaLevel' },
@@ -51,6 +57,22 @@ function createObservation(point: SamplePoint, grid: ProjectGrid, time: number):
     sampleCount: 1,
     spread: null,
   };
+}
+
+/** Ties GNSS heights to the benchmark, without which stakeout gives no cut or fill. */
+function createCalibration(grid: ProjectGrid, time: number): Calibration {
+  const pair = {
+    id: createId(),
+    name: BENCHMARK.name,
+    observedPointId: null,
+    observation: createObservation(moveToGrid(BENCHMARK), grid, time),
+    e: null,
+    n: null,
+    z: BENCHMARK.z,
+    usesHorizontal: false,
+    usesVertical: true,
+  };
+  return { pairs: [pair], horizontalModel: 'automatic', verticalModel: 'shift' };
 }
 
 function buildPoints({ id: projectId, createdAt }: Project, grid: ProjectGrid): SurveyPoint[] {
@@ -144,10 +166,12 @@ export async function buildSampleProject(
   time: number,
   options?: JobOptions,
 ): Promise<ProjectContents> {
+  const calibration = createCalibration(await loadProjectGrid(UTM_GEOREFERENCE), time);
+  const georeference = { ...UTM_GEOREFERENCE, calibration };
   const project: Project = {
     ...createProject('Sample: Lot 12 depot', METRIC_UNITS, time),
-    georeference: GEOREFERENCE,
+    georeference,
     capture: { ...DEFAULT_CAPTURE_SETTINGS, poleHeight: POLE_HEIGHT, stakeTolerance: 0.02 },
   };
-  return runJob(computeContents(project, await loadProjectGrid(GEOREFERENCE)), options);
+  return runJob(computeContents(project, await loadProjectGrid(georeference)), options);
 }

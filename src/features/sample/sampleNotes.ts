@@ -4,7 +4,7 @@ export const SAMPLE_NOTES: Pick<Note, 'title' | 'body'>[] = [
   {
     title: 'Things to try',
     body: [
-      'This site is made up. Change anything, and delete the project when you have finished with it.',
+      'This site is made up. Change anything, and delete the project when you have finished with it. Its grid is in Sydney, so create your own project to try GPS where you are.',
       '1. Open Control loop, change leg 2 from 92.449 to 29.449 and tap Calculate. The app finds the slip.',
       '2. On the Points tab, add 0.010 to the easting of CP1. The stations, fence and set-out that depend on it are offered for update.',
       '3. Open the plan and tap two points for the bearing and distance between them.',
@@ -16,7 +16,7 @@ export const SAMPLE_NOTES: Pick<Note, 'title' | 'body'>[] = [
     body: [
       'Grid: UTM zone 56S. Booked distances are ground distances.',
       'CP1: brass bolt in the kerb, south-west of the lot.',
-      'BM1: cut mark on the headwall, RL 32.267.',
+      'BM1: cut mark on the headwall, RL 32.267. GPS heights are calibrated on it.',
       'T1 to T5: nails outside the fence. S1 and S2: pegs, which the earthworks will take out.',
     ].join('\n'),
   },

@@ -57,10 +57,12 @@ function listStockpileShots(ring: {
   });
 }
 
+export const BENCHMARK: SamplePoint = { name: 'BM1', code: 'BM', e: 62.4, n: 4.3, z: 32.267 };
+
 /** Published control and design coordinates. */
 export const TYPED_POINTS: SamplePoint[] = [
   { name: 'CP1', code: 'CONTROL', e: -8.214, n: 0.562, z: 31.06 },
-  { name: 'BM1', code: 'BM', e: 62.4, n: 4.3, z: 32.267 },
+  BENCHMARK,
   { name: 'IP1', code: 'ROAD', e: 34, n: 21, z: null },
   { name: 'IP2', code: 'ROAD', e: 26, n: 70, z: null },
   { name: 'IP3', code: 'ROAD', e: 47, n: 118, z: null },
