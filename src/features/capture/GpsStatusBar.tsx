@@ -12,12 +12,14 @@ import { Column, Row } from '@/ui/layout';
 
 import { FarZoneNotice, HeightReferenceNotice, OffGridNotice } from './GpsNotices';
 import { GpsSettingsSheet } from './GpsSettingsSheet';
+import { useHasLargeText } from './useHasLargeText';
 
 /** The top of capture and stakeout: the state of the fix, the pole height, and what needs attention. */
 export function GpsStatusBar(): ReactElement {
   const { capture, units } = useCurrentProject();
   const unit = getShortUnit(units);
   const poleLabel = `Pole ${formatTrimmed(capture.poleHeight / METRES_PER_UNIT[unit], 3)} ${unit}`;
+  const hasLargeText = useHasLargeText();
   const [isEditing, setIsEditing] = useState(false);
   return (
     <>
@@ -29,7 +31,7 @@ export function GpsStatusBar(): ReactElement {
           <Button
             label={poleLabel}
             accessibilityLabel={`${poleLabel}, GPS settings`}
-            icon={SlidersHorizontal}
+            icon={hasLargeText ? undefined : SlidersHorizontal}
             onPress={() => setIsEditing(true)}
           />
         </Column>

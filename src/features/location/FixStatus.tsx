@@ -9,6 +9,7 @@ import { useServices } from '@/services/services';
 import { Column } from '@/ui/layout';
 import { Badge, type Status } from '@/ui/Notice';
 import { Text } from '@/ui/Text';
+import { MAX_BAR_FONT_SCALE } from '@/ui/theme';
 
 import { isAccessBlocked, type LiveFix } from './locationTracker';
 import { useLiveFix } from './useLiveFix';
@@ -79,7 +80,11 @@ export function FixStatus({
   return (
     <Column gap="none">
       <Badge {...describeFix(liveFix, accuracyLimit, units)} />
-      {details.length > 0 && <Text variant="label">{details.join(' · ')}</Text>}
+      {details.length > 0 && (
+        <Text variant="label" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          {details.join(' · ')}
+        </Text>
+      )}
     </Column>
   );
 }

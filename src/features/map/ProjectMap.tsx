@@ -23,6 +23,7 @@ import { Overlay } from './overlays/Overlay';
 import { PositionOverlay } from './overlays/PositionOverlay';
 import { useLinework } from './overlays/useLinework';
 import { findPressedPointId, usePointFeatures } from './overlays/usePointFeatures';
+import { useTargetLine, type TargetLine } from './overlays/useTargetLine';
 import type { PositionFeed } from './positionFeed';
 import { computeProjectBox, locatePoint } from './projectBox';
 import { useViewport } from './useViewport';
@@ -40,6 +41,8 @@ interface ProjectMapProps {
   targetPointId?: string | null;
   /** A target that is not a project point. It must keep its identity between fixes. */
   targetPeg?: (PlanePoint & { name: string }) | null;
+  /** The line to highlight. It must keep its identity between fixes. */
+  targetLine?: TargetLine;
   onPointPress?: (pointId: string) => void;
 }
 
@@ -69,6 +72,7 @@ export const ProjectMap = memo(function ProjectMap(props: ProjectMapProps): Reac
   const pointList = usePoints(projectId).data;
   const points = pointList?.all ?? NO_POINTS;
   const linework = useLinework(projectId, georeference);
+  const targetLineFeatures = useTargetLine(props.targetLine, grid);
 
   // Undefined until the points and the grid have loaded.
   const [initialBox, setInitialBox] = useState<BoundingBox | null>();
@@ -142,6 +146,7 @@ export const ProjectMap = memo(function ProjectMap(props: ProjectMapProps): Reac
     >
       <Overlay id="grid" data={gridFeatures.lines} />
       <Overlay id="linework" data={linework.data} />
+      <Overlay id="targetLine" data={targetLineFeatures} />
       <Overlay id="point" data={pointFeatures.data} />
       <Overlay id="gridLabel" data={gridFeatures.labels} />
       <PositionOverlay feed={positionFeed} target={targetPosition} onPosition={followPosition} />

@@ -159,5 +159,5 @@ export function GuidanceReadout({
 
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start' },
-  cell: { flexGrow: 1, minWidth: '46%' },
+  cell: { minWidth: '48%' },
 });

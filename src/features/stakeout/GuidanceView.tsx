@@ -2,13 +2,14 @@ import Compass from 'lucide-react-native/icons/compass';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Navigation from 'lucide-react-native/icons/navigation-2';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { isAccuracyWithin } from '@/domain/gnss/fix';
 import { isWithinTolerance } from '@/domain/stakeout/deviation';
 import { selectBullseyeRange } from '@/domain/stakeout/guidance';
 import { useIsShortWindow } from '@/features/capture/FieldLayout';
 import { useCaptureSettingsWriter } from '@/features/capture/useCaptureSettingsWriter';
+import { useHasLargeText } from '@/features/capture/useHasLargeText';
 import { useCurrentProject, useEntryFormat } from '@/features/projects/currentProject';
 import { describeEntry } from '@/quantities/formatEntry';
 import { METRES_PER_UNIT } from '@/quantities/units';
@@ -40,6 +41,7 @@ const DIRECTION_OPTIONS = [
 
 function DirectionButton({ label }: { label: string }): ReactElement {
   const writeSettings = useCaptureSettingsWriter();
+  const hasLargeText = useHasLargeText();
   const [isOpen, setIsOpen] = useState(false);
   const items = DIRECTION_OPTIONS.map(({ value, ...item }) => ({
     ...item,
@@ -50,7 +52,7 @@ function DirectionButton({ label }: { label: string }): ReactElement {
       <Button
         label={label}
         accessibilityLabel={`Direction: ${label}`}
-        icon={Compass}
+        icon={hasLargeText ? undefined : Compass}
         variant="plain"
         onPress={() => setIsOpen(true)}
       />
@@ -65,7 +67,7 @@ export function GuidanceView({ state }: { state: StakeState }): ReactElement {
   const tolerance = useCurrentProject().capture.stakeTolerance;
   const format = useEntryFormat();
   // Large text leaves the dial as little height as a short window does.
-  const hasLargeText = useWindowDimensions().fontScale > MAX_BAR_FONT_SCALE;
+  const hasLargeText = useHasLargeText();
   const isShort = useIsShortWindow() || hasLargeText;
   const accuracy = position?.fix.horizontalAccuracy ?? null;
   const distance = guidance?.distance ?? Infinity;

@@ -10,6 +10,7 @@ import {
   findAdjacentPeg,
   type StakeLine,
 } from '@/domain/stakeout/stakeLine';
+import { useHasLargeText } from '@/features/capture/useHasLargeText';
 import { useLocatedGeoreference, usePositionReader } from '@/features/capture/useLivePosition';
 import { useProjectGrid } from '@/features/georeference/useProjectGrid';
 import { useCurrentProject, useDisplayFormat } from '@/features/projects/currentProject';
@@ -51,6 +52,7 @@ function useCombinedFactor(geometry: Polyline | Alignment): number | null {
 export function LineStakeout({ name, geometry, hasGnssLevels }: LineStakeoutProps): ReactElement {
   const { units } = useCurrentProject();
   const format = useDisplayFormat();
+  const hasLargeText = useHasLargeText();
   const readPosition = usePositionReader();
   const combinedFactor = useCombinedFactor(geometry);
   const [settings, setSettings] = useState(() => createDefaultSettings(units.lengthUnit));
@@ -105,12 +107,13 @@ export function LineStakeout({ name, geometry, hasGnssLevels }: LineStakeoutProp
         design: { kind: 'line', line, distance, offset, crossfall, edgeOffset, depth },
       }}
       subtitle={[describeDepth(depth, format), basisText].filter(Boolean).join(' · ')}
+      targetLine={geometry}
       stepper={{ noun: 'peg', onPrevious: createStepHandler(-1), onNext: createStepHandler(1) }}
     >
       <Button
         label={pegLabel}
         accessibilityLabel={`${pegLabel}, change chainage and offset`}
-        icon={Pencil}
+        icon={hasLargeText ? undefined : Pencil}
         isExpanded
         onPress={() => setIsEditing(true)}
       />

@@ -12,6 +12,7 @@ import type { PlanePoint } from '@/domain/geometry/plane';
 import { findFixedTarget } from '@/domain/stakeout/design';
 import { LiveMap } from '@/features/capture/LiveMap';
 import { useCalculations } from '@/features/data';
+import type { TargetLine } from '@/features/map/overlays/useTargetLine';
 import { useCurrentProject } from '@/features/projects/currentProject';
 import { IconButton } from '@/ui/Button';
 import { Row } from '@/ui/layout';
@@ -35,6 +36,8 @@ interface TargetStepper {
 interface StakeoutFrameProps {
   target: StakeTarget;
   subtitle: string;
+  /** Highlighted on the map. */
+  targetLine?: TargetLine;
   stepper?: TargetStepper;
   /** Controls above the main action, between Previous and Next where there is a `stepper`. */
   children: ReactNode;
@@ -76,6 +79,7 @@ function StakeoutMenu(): ReactElement {
 export function StakeoutFrame({
   target,
   subtitle,
+  targetLine,
   stepper,
   children,
 }: StakeoutFrameProps): ReactElement {
@@ -124,6 +128,7 @@ export function StakeoutFrame({
     <LiveMap
       targetPointId={designPoint?.id}
       targetPeg={designPoint ? null : targetPeg}
+      targetLine={targetLine}
       onPointPress={designPoint && selectPoint}
     />
   );

@@ -5,7 +5,8 @@ import { DARK_THEME, LIGHT_THEME, useTheme, type Colors } from '@/ui/theme';
 
 import { REGULAR_FONT, SEMIBOLD_FONT } from '../style/fontNames';
 
-export type OverlayId = 'grid' | 'gridLabel' | 'linework' | 'point' | 'position' | 'region';
+export type OverlayId =
+  'grid' | 'gridLabel' | 'linework' | 'targetLine' | 'point' | 'position' | 'region';
 
 const IS_POINT: ExpressionSpecification = ['==', ['geometry-type'], 'Point'];
 const IS_LINE: ExpressionSpecification = ['==', ['geometry-type'], 'LineString'];
@@ -46,6 +47,14 @@ export function buildOverlayLayers(colors: Colors): Record<OverlayId, OverlayLay
         type: 'line',
         layout: { 'line-join': 'round' },
         paint: { 'line-color': colors.mutedText, 'line-width': 1.5 },
+      },
+    ],
+    targetLine: [
+      {
+        id: 'target-line',
+        type: 'line',
+        layout: { 'line-join': 'round' },
+        paint: { 'line-color': colors.accent, 'line-width': 3 },
       },
     ],
     point: [
