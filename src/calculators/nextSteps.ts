@@ -43,7 +43,7 @@ export const NEXT_STEPS: Readonly<Record<string, readonly NextStep[] | undefined
   ],
   'vertical-curve': ALIGNMENT_STEPS,
   alignment: ALIGNMENT_STEPS,
-  'alignment-pegs': [{ type: 'level-book' }],
+  'alignment-pegs': [{ type: 'level-book', input: 'points' }],
   'level-book': [
     { type: 'cut-sheet', input: 'points' },
     {

@@ -35,8 +35,6 @@ function drawVerticalCurve(curve: VerticalCurve): Sketch {
   ]);
 }
 
-const section = 'Levels for an alignment';
-
 export const verticalCurveCalculator = defineCalculator({
   type: 'vertical-curve',
   label: 'Vertical curve',
@@ -86,10 +84,10 @@ export const verticalCurveCalculator = defineCalculator({
       ...ALIGNMENT_FIELD,
       hint: 'Saves a copy with these levels, for pegs, cut sheets and cross-sections',
       isOptional: true,
-      section,
+      section: 'Levels for an alignment',
     },
-    hasEquations: { ...ZONE_TOGGLE_FIELD, section },
-    pviZone: { ...ZONE_FIELD, label: 'PVI zone', section },
+    hasEquations: ZONE_TOGGLE_FIELD,
+    pviZone: { ...ZONE_FIELD, label: 'PVI zone', section: ZONE_TOGGLE_FIELD.section },
   },
   computeResult: (input) =>
     computeVerticalCurve({

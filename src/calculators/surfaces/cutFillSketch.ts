@@ -44,7 +44,7 @@ export function* drawCutFill(
     legend: bands.map((band) => ({
       ...getStyle(band),
       label: [
-        band > 0 ? 'Cut under ' : 'Fill under ',
+        band > 0 ? 'Cut up to ' : 'Fill up to ',
         { kind: 'length', value: Math.abs(band) * step },
       ],
     })),

@@ -86,7 +86,7 @@ export function resolveDistance(
   if (distances.length === 1) return createSuccess(distances[0]);
   if (distances.length > 1) {
     const message =
-      'A station equation repeats this chainage. Give its zone: 1 is before the first equation.';
+      'A station equation repeats this chainage. Turn on zones under Station equations, and give its zone.';
     return createFailure('repeatedChainage', path, message);
   }
   const first = candidates[0];
