@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { applyDraftEdit } from '@/calculators/core/editDraft';
 import { SaveGuard } from '@/features/autosave/SaveGuard';
 import { describeSaveState } from '@/features/autosave/useAutosave';
+import { NextStepButton } from '@/features/nextStep/NextStepButton';
 import { useCurrentProject } from '@/features/projects/currentProject';
 import { useFileExport } from '@/features/sharing/useFileExport';
 import { UpdateNotice } from '@/features/updates/UpdateNotice';
@@ -82,6 +83,9 @@ export function CalculatorEditor(options: EditorOptions): ReactElement {
       {!ownStaleReason && <UpdateNotice staleness={staleness} />}
       {!staleReason && (
         <StoreActions fields={definition.fields} report={result.report} editor={editor} />
+      )}
+      {!staleReason && (
+        <NextStepButton calculationId={calculationId} type={definition.type} draft={draft} />
       )}
     </ResultView>
   );

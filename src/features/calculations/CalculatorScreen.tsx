@@ -8,6 +8,7 @@ import { fillPoints } from '@/calculators/core/fillPoints';
 import { migrateDraft } from '@/calculators/core/migrateDraft';
 import { findCalculator } from '@/calculators/registry';
 import { useCalculation, useCalculations, useDatasets, usePoints } from '@/features/data';
+import { getPreparedDraft } from '@/features/nextStep/preparedDraft';
 import { listSelectedPoints, useSelectionStore } from '@/features/points/selection';
 import { useCurrentProject, useEntryFormat } from '@/features/projects/currentProject';
 import { MessageScreen, NotFoundScreen, QueryFallbackScreen } from '@/features/shell/MessageScreen';
@@ -86,7 +87,7 @@ export function CalculatorScreen(): ReactElement {
       createdAt={stored?.createdAt ?? null}
       getInitialValues={() => ({
         title: stored?.title ?? findDefaultTitle(definition, summaries.data),
-        draft: storedDraft ?? createNewDraft(),
+        draft: storedDraft ?? getPreparedDraft(calculationId) ?? createNewDraft(),
         result: stored?.result ?? null,
         computedDraft: stored?.status === 'computed' ? (storedDraft ?? null) : null,
       })}
