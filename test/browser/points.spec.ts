@@ -75,6 +75,9 @@ test('the stations of a failing traverse are stored only after confirmation', as
   await clickButton(page, 'Save');
   await selectTab(page, 'Calculations');
   await openCalculator(page, 'Traverse');
+  await clickButton(page, 'Options');
+  await expect(getField(page, 'Station names start with')).toHaveValue('TB');
+  await fillFields(page, { 'Station names start with': 'T' });
   await fillFields(page, { 'Start Name': 'A', 'Start E': '0', 'Start N': '0' });
   await pasteRows(page, 'Leg 1 Bearing', [
     [90, 101],

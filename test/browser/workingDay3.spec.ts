@@ -62,13 +62,13 @@ test('working day 3: a control traverse with a total station', async ({ page }) 
   await test.step('book the loop', async () => {
     await page.goto('/');
     await createProject(page, 'Control');
-    await selectTab(page, 'Points');
-    await selectMenuItem(page, 'Add', 'Type a point');
-    await fillFields(page, { Name: 'CP1', E: 1000, N: 1000, Elevation: 50 });
-    await clickButton(page, 'Save');
-    await selectTab(page, 'Calculations');
     await openCalculator(page, 'Angle traverse');
-    await fillFields(page, { 'Start Name': 'CP1' });
+    await fillFields(page, {
+      'Start Name': 'CP1',
+      'Start E': 1000,
+      'Start N': 1000,
+      'Start Elevation': 50,
+    });
     await selectOption(page, 'Backsight bearing');
     await fillFields(page, { 'Bearing to the backsight': 0 });
     await clickButton(page, 'Two faces, slope distances and heights');
@@ -83,7 +83,9 @@ test('working day 3: a control traverse with a total station', async ({ page }) 
     await clickButton(result, 'Apply: Leg 2 distance: 147.648 m instead of 174.648 m');
     await expect(getField(page, 'Setup 2 Distance')).toHaveValue('147.648');
     await expect(result).toContainText(/Misclosure0\.001 m.*Closure: pass.*Height closure: pass/);
-    await storePoints(page, 4);
+    await storePoints(page, 5);
+    // The start is now read from its point.
+    await expect(page.getByRole('button', { name: 'Store 4 points' })).toBeVisible();
   });
 
   await test.step('deliver the computation sheet', async () => {

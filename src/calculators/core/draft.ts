@@ -73,10 +73,11 @@ export function createLinkedPoint(link: PointSnapshot, format: EntryFormat): Poi
   return { ...createTypedPoint(link, format, 3), link };
 }
 
-/** Choices and toggles do not count as typed. */
+/** Choices, toggles and name prefixes do not count as typed. */
 function isBlankValue(field: Field, value: DraftValue): boolean {
   if (typeof value !== 'object') {
     if (field.kind === 'choice' || typeof value === 'boolean') return true;
+    if (field.kind === 'text' && field.isNamePrefix) return true;
     return value.trim() === '' || ('defaultText' in field && value === field.defaultText);
   }
   switch (value.type) {

@@ -33,6 +33,8 @@ export interface NumberField extends FieldBase {
 export interface TextField extends FieldBase {
   kind: 'text';
   defaultText?: string;
+  /** Starts the names of outputs numbered from 1. A new draft gets a prefix that no point uses. */
+  isNamePrefix?: boolean;
 }
 
 /** The first option is the default. */

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
+import { assignNamePrefixes } from '@/calculators/core/assignNamePrefixes';
 import { linkSoleDatasets } from '@/calculators/core/datasetChanges';
 import type { CalculatorDefinition } from '@/calculators/core/definition';
 import { createDraft } from '@/calculators/core/draft';
@@ -69,7 +70,9 @@ export function CalculatorScreen(): ReactElement {
   const createNewDraft = (): Draft => {
     const draft = linkSoleDatasets(
       definition.fields,
-      createDraft(definition.fields, format),
+      assignNamePrefixes(definition.fields, createDraft(definition.fields, format), (name) =>
+        Boolean(points?.findByName(name)),
+      ),
       datasets.data,
     );
     if (pointSource !== 'selection') return draft;

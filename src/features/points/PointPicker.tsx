@@ -4,7 +4,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 
 import { usePoints } from '@/features/data';
 import { useCurrentProject } from '@/features/projects/currentProject';
-import { isPlotted, type PlottedPoint } from '@/model/point';
+import { isPlotted, type PlottedPoint, type SurveyPoint } from '@/model/point';
 import { formatCount } from '@/quantities/formatText';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
@@ -14,32 +14,39 @@ import { PointListView } from './PointListView';
 import { PointSearchBar, usePointSearch } from './PointSearchBar';
 import { listSelectedPoints, type Selection } from './selection';
 
-interface PointPickerProps {
+interface PointPickerProps<Point extends SurveyPoint> {
   title: string;
   mode: 'single' | 'ordered' | 'set';
   initialPointIds?: readonly string[];
+  /** Defaults to the points that have grid coordinates. */
+  isEligible?: (point: SurveyPoint) => point is Point;
+  emptyMessage?: string;
   /** Called, after `onClose`, with the points in the order in which they were chosen. */
-  onPick: (points: PlottedPoint[]) => void;
+  onPick: (points: NoInfer<Point>[]) => void;
   /** Offers the plan as another way to choose. */
   onOpenPlan?: () => void;
   onClose: () => void;
 }
 
-/** Chooses among the project's points that have grid coordinates. */
-export function PointPicker({
+/** Chooses among the project's points. */
+export function PointPicker<Point extends SurveyPoint = PlottedPoint>({
   title,
   mode,
   initialPointIds,
+  isEligible = isPlotted as (point: SurveyPoint) => point is Point & PlottedPoint,
+  emptyMessage = 'Capture, add or import points on the Points tab.',
   onPick,
   onOpenPlan,
   onClose,
-}: PointPickerProps): ReactElement {
+}: PointPickerProps<Point>): ReactElement {
   const points = usePoints(useCurrentProject().id).data;
-  const search = usePointSearch(useMemo(() => points?.all.filter(isPlotted) ?? [], [points]));
+  const search = usePointSearch(
+    useMemo(() => points?.all.filter(isEligible) ?? [], [points, isEligible]),
+  );
   const [selection, setSelection] = useState<Selection | null>(() =>
     mode === 'single' ? null : new Set(initialPointIds),
   );
-  const pickPoints = (pickedPoints: PlottedPoint[]): void => {
+  const pickPoints = (pickedPoints: Point[]): void => {
     onClose();
     onPick(pickedPoints);
   };
@@ -48,7 +55,7 @@ export function PointPicker({
       label={`Use ${formatCount(selection.size, 'point')}`}
       variant="primary"
       isExpanded
-      onPress={() => pickPoints(listSelectedPoints(selection, points).filter(isPlotted))}
+      onPress={() => pickPoints(listSelectedPoints(selection, points).filter(isEligible))}
     />
   );
   return (
@@ -64,11 +71,7 @@ export function PointPicker({
         )}
       </PointSearchBar>
       {search.points.length === 0 ? (
-        <EmptyState
-          icon={MapPin}
-          title="No points yet"
-          message="Capture, add or import points on the Points tab."
-        />
+        <EmptyState icon={MapPin} title="No points yet" message={emptyMessage} />
       ) : (
         <PointListView
           points={search.matches}

@@ -23,7 +23,7 @@ export function describePosition(
     formatCoordinate('N', n),
   );
   if (z !== null) parts.push(formatCoordinate('Elev', z));
-  return `${parts.join('  ')}\u00a0${LENGTH_UNIT_SYMBOLS[format.lengthUnit]}`;
+  return `${parts.join('  ')}\u00a0${LENGTH_UNIT_SYMBOLS[format.lengthUnit].replace(' ', '\u00a0')}`;
 }
 
 interface PointRowProps extends Omit<ComponentProps<typeof ListRow>, 'title' | 'detail'> {

@@ -115,6 +115,7 @@ export const DEED_FIELDS = {
     kind: 'text',
     label: 'Corner names start with',
     defaultText: 'C',
+    isNamePrefix: true,
     section: 'Options',
   },
   hasDescription: { kind: 'toggle', label: 'Write a description', section: 'Options' },

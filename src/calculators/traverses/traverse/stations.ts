@@ -7,6 +7,7 @@ export const STATION_NAME_FIELDS = {
     kind: 'text',
     label: 'Station names start with',
     defaultText: 'T',
+    isNamePrefix: true,
     section: 'Options',
   },
   hasNames: { kind: 'toggle', label: 'Name the stations', section: 'Options' },

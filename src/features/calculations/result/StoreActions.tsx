@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 
 import type { Fields } from '@/calculators/core/fields';
 import { listLinkedPointIds } from '@/calculators/core/refreshLinks';
+import { linkStoredInputs } from '@/calculators/propagation/linkStoredInputs';
 import { planStoredLevels, type StoreRequest } from '@/calculators/propagation/storeOutputs';
 import { useStore } from '@/features/data';
 import { useProjectWriter } from '@/features/projects/useProjectWriter';
@@ -50,8 +51,18 @@ export function StoreActions({ fields, report, editor }: StoreActionsProps): Rea
     if (points.length > 0) setLevelledPoints(points);
     else showToast({ message: 'No levelled row has the name of a project point.' });
   };
-  const savePoints = async (points: SurveyPoint[], undoMessage: string): Promise<boolean> =>
-    (await editor.autosave.saveNow()) && writeChanges({ points: { put: points } }, { undoMessage });
+  const savePoints = async (
+    plannedPoints: SurveyPoint[],
+    undoMessage: string,
+  ): Promise<boolean> => {
+    const typedDraft = editor.getCalculation().draft;
+    const { draft, points } = linkStoredInputs(typedDraft, plannedPoints);
+    const isSaved =
+      (await editor.autosave.saveNow()) &&
+      (await writeChanges({ points: { put: points } }, { undoMessage }));
+    if (isSaved && draft !== typedDraft) editor.applyDraft(draft);
+    return isSaved;
+  };
 
   return (
     <>

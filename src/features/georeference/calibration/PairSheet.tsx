@@ -6,9 +6,11 @@ import { useRef, useState, type ReactElement } from 'react';
 import { createCalibrationPair } from '@/domain/geodesy/change/editGeoreference';
 import { useMeasurement } from '@/features/capture/useMeasurement';
 import { usePoints } from '@/features/data';
+import { PointPicker } from '@/features/points/PointPicker';
 import { useCurrentProject, useDisplayFormat } from '@/features/projects/currentProject';
 import type { CalibrationPair } from '@/model/georeference';
-import { MAX_POINT_NAME_LENGTH } from '@/model/point';
+import type { Observation } from '@/model/observation';
+import { MAX_POINT_NAME_LENGTH, type SurveyPoint } from '@/model/point';
 import { Button, IconButton } from '@/ui/Button';
 import { Section } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';
@@ -21,7 +23,6 @@ import { GridFields, PickPointButton } from '../CoordinateInputs';
 import { describeObservation } from '../labels';
 import { MeasurementStatus } from '../MeasurementStatus';
 import { useCoordinateFields } from '../useCoordinateFields';
-import { ObservedPointPicker } from './ObservedPointPicker';
 
 interface PairSheetProps {
   /** Null adds a pair. */
@@ -33,6 +34,10 @@ interface PairSheetProps {
 }
 
 type ObservationSource = Pick<CalibrationPair, 'observation' | 'observedPointId'>;
+
+function isObserved(point: SurveyPoint): point is SurveyPoint & { observation: Observation } {
+  return point.observation !== null;
+}
 
 export function PairSheet({ pair, defaultName, onSave, onClose }: PairSheetProps): ReactElement {
   const format = useDisplayFormat();
@@ -129,8 +134,12 @@ export function PairSheet({ pair, defaultName, onSave, onClose }: PairSheetProps
         )}
       </Section>
       {isPickingObservation && (
-        <ObservedPointPicker
-          onPick={(observedPointId, observation) => setSource({ observedPointId, observation })}
+        <PointPicker
+          title="Point captured on the mark"
+          mode="single"
+          isEligible={isObserved}
+          emptyMessage="Stand on the mark and use Measure here."
+          onPick={([{ id, observation }]) => setSource({ observedPointId: id, observation })}
           onClose={() => setIsPickingObservation(false)}
         />
       )}
