@@ -1,11 +1,13 @@
 import { expectAccessible } from '../support/browser/accessibility';
 import {
+  calculateResult,
   clickButton,
   clickRow,
   createProject,
   fillFields,
   getDialog,
   getResult,
+  openCalculator,
   selectMenuItem,
   selectOption,
   selectTab,
@@ -171,4 +173,28 @@ test('a local grid is calibrated on captured and live marks, which survive a rel
   await expectText(page, 'In use');
   await clickButton(page, 'Back');
   await expectText(page, 'Position and height are calibrated');
+});
+
+test('a typed start warns of a sea-level factor, and storing it can be undone', async ({
+  page,
+}) => {
+  await openNewProject(page, {});
+  await pickSystem(page, '6428', 'NAD83(2011) / Colorado Central (ftUS)');
+  await clickButton(page, 'Apply');
+  await clickButton(page, 'Back');
+  await openCalculator(page, 'Traverse');
+  await page.getByRole('switch', { name: 'Closed on start' }).click();
+  await fillFields(page, {
+    'Start E': 3143300,
+    'Start N': 1694500,
+    'Leg 1 Bearing': 90,
+    'Leg 1 Distance': 100,
+  });
+  await expectText(page, 'This factor is for sea level');
+  await calculateResult(page);
+  await clickButton(page, 'Store 2 points');
+  await clickButton(getDialog(page), 'Store');
+  await expect(page.getByRole('button', { name: 'Store 1 point' })).toBeVisible();
+  await clickButton(page, 'Undo');
+  await expect(page.getByRole('button', { name: 'Store 2 points' })).toBeVisible();
 });

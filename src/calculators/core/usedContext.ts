@@ -31,6 +31,10 @@ function collectPointGroups(fields: Fields, input: Record<string, unknown>): Spa
     .filter((group) => group.length > 0);
 }
 
+export function hasElevation(fields: Fields, input: Record<string, unknown>): boolean {
+  return collectPointGroups(fields, input).some((group) => group.some(({ z }) => z !== null));
+}
+
 /** The mean vertex of the input's first linked surface. */
 function findSurfaceCentre(
   fields: Fields,

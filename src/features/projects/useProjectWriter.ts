@@ -12,6 +12,8 @@ import { useCurrentProject } from './currentProject';
 interface WriteOptions {
   /** Confirms the write in a toast that offers Undo. */
   undoMessage?: string;
+  /** Called once the undo is saved. */
+  onUndo?: () => void;
   jobOptions?: JobOptions;
 }
 
@@ -33,9 +35,15 @@ export async function reportWrite(write: Promise<unknown>): Promise<boolean> {
 }
 
 /** The offer ends when a calculation that the undo would overwrite is saved again. */
-function offerUndo(store: Store, projectId: string, inverse: ChangeSet, message: string): void {
+function offerUndo(
+  store: Store,
+  projectId: string,
+  inverse: ChangeSet,
+  message: string,
+  onUndo?: () => void,
+): void {
   const tag = createId();
-  const onPress = (): void => void reportWrite(store.write(projectId, inverse));
+  const onPress = (): void => void reportWrite(store.write(projectId, inverse).then(onUndo));
   showToast({ message, tag, action: { label: 'Undo', onPress } });
   const calculationIds = new Set<unknown>(inverse.calculations?.put?.map(({ id }) => id));
   if (calculationIds.size === 0) return;
@@ -49,10 +57,10 @@ export function useProjectWriter(): WriteChanges {
   const store = useStore();
   const projectId = useCurrentProject().id;
   return useCallback(
-    (changes, { undoMessage, jobOptions } = {}) =>
+    (changes, { undoMessage, onUndo, jobOptions } = {}) =>
       reportWrite(
         store.write(projectId, changes, jobOptions).then((inverse) => {
-          if (undoMessage) offerUndo(store, projectId, inverse, undoMessage);
+          if (undoMessage) offerUndo(store, projectId, inverse, undoMessage, onUndo);
         }),
       ),
     [store, projectId],

@@ -3,12 +3,13 @@ import { useDebounce } from 'use-debounce';
 
 import type { CalculatorDefinition } from '@/calculators/core/definition';
 import { parseInput } from '@/calculators/core/parseInput';
-import { resolveUsedContext } from '@/calculators/core/usedContext';
+import { hasElevation, resolveUsedContext } from '@/calculators/core/usedContext';
 import { useProjectGrid } from '@/features/georeference/useProjectGrid';
 import { useCurrentProject } from '@/features/projects/currentProject';
 import type { DistanceBasis, Draft } from '@/model/draft';
 import { formatValue } from '@/quantities/formatQuantity';
 import { Choice, type ChoiceOption } from '@/ui/Choice';
+import { Notice } from '@/ui/Notice';
 
 import { useInputEnvironment } from './inputContext';
 
@@ -32,20 +33,33 @@ export function DistanceBasisChoice({
   const { georeference, tolerances } = useCurrentProject();
   const grid = useProjectGrid(georeference);
   const [settledDraft] = useDebounce(draft, FACTOR_DELAY_MS);
-  const factor = useMemo(() => {
+  const scaling = useMemo(() => {
     if (!grid) return null;
     const { input } = parseInput(definition.fields, settledDraft);
     const project = { tolerances, getCombinedFactor: grid.getCombinedFactor };
-    return resolveUsedContext(definition, input, null, project).scale?.combinedFactor;
-  }, [definition, settledDraft, grid, tolerances]);
-  if (!factor) return null;
+    const factor = resolveUsedContext(definition, input, null, project).scale?.combinedFactor;
+    const isHeightKnown =
+      Boolean(georeference.siteHeight) || hasElevation(definition.fields, input);
+    return factor ? { factor, isHeightKnown } : null;
+  }, [definition, settledDraft, grid, tolerances, georeference.siteHeight]);
+  if (!scaling) return null;
+  const { factor, isHeightKnown } = scaling;
   return (
-    <Choice
-      label="Distances"
-      hint={`Grid = ground × ${formatValue({ kind: 'factor', value: factor }, displayFormat)}, the combined scale factor here`}
-      options={BASIS_OPTIONS}
-      value={draft.distanceBasis ?? 'ground'}
-      onChange={(distanceBasis) => updateDraft((current) => ({ ...current, distanceBasis }))}
-    />
+    <>
+      <Choice
+        label="Distances"
+        hint={`Grid = ground × ${formatValue({ kind: 'factor', value: factor }, displayFormat)}, the combined scale factor here`}
+        options={BASIS_OPTIONS}
+        value={draft.distanceBasis ?? 'ground'}
+        onChange={(distanceBasis) => updateDraft((current) => ({ ...current, distanceBasis }))}
+      />
+      {!isHeightKnown && draft.distanceBasis !== 'grid' && (
+        <Notice
+          status="warning"
+          title="This factor is for sea level"
+          message="On higher ground it is wrong by 1 part in 64,000 for every 100 m (330 ft). Set the site height under Coordinate system in the project menu."
+        />
+      )}
+    </>
   );
 }

@@ -57,9 +57,13 @@ export function StoreActions({ fields, report, editor }: StoreActionsProps): Rea
   ): Promise<boolean> => {
     const typedDraft = editor.getCalculation().draft;
     const { draft, points } = linkStoredInputs(typedDraft, plannedPoints);
+    const onUndo = (): void => {
+      if (draft !== typedDraft && editor.getCalculation().draft === draft)
+        editor.applyDraft(typedDraft);
+    };
     const isSaved =
       (await editor.autosave.saveNow()) &&
-      (await writeChanges({ points: { put: points } }, { undoMessage }));
+      (await writeChanges({ points: { put: points } }, { undoMessage, onUndo }));
     if (isSaved && draft !== typedDraft) editor.applyDraft(draft);
     return isSaved;
   };
