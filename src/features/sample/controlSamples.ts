@@ -78,11 +78,8 @@ export const CONTROL_SAMPLES: SampleCalculation[] = [
         { bearing: '267.3000', distance: '115' },
       ],
       placement: 'monuments',
-      monuments: [
-        { corner: '1', point: 'C1' },
-        { corner: '4', point: 'C4' },
-        { corner: '5', point: 'C5' },
-      ],
+      monuments: ['1', '2', '3', '4', '5'].map((corner) => ({ corner, point: `C${corner}` })),
+      cornerPrefix: 'R',
     },
   },
   {

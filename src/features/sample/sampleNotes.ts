@@ -5,7 +5,7 @@ export const SAMPLE_NOTES: Pick<Note, 'title' | 'body'>[] = [
     title: 'Things to try',
     body: [
       'This site is made up. Change anything, and delete the project when you have finished with it. Its grid is in Sydney, so create your own project to try GPS where you are.',
-      '1. Open Control loop, change leg 2 from 92.449 to 29.449 and tap Calculate. The app finds the slip.',
+      '1. Open Control loop, change leg 2 from 92.449 to 29.449 and tap Calculate. The app finds the slip; tap Apply to correct it.',
       '2. On the Points tab, add 0.010 to the easting of CP1. The stations, fence and set-out that depend on it are offered for update.',
       '3. Open the plan and tap two points for the bearing and distance between them.',
       '4. Choose Export in the project menu for a DXF or the project report.',
