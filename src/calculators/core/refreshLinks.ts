@@ -36,14 +36,16 @@ export function listLinkedPointIds(fields: Fields, draft: Draft): Set<string> {
 function refreshSnapshot(snapshot: PointSnapshot, targets: LinkTargets): PointSnapshot {
   const point = targets.findPoint(snapshot);
   if (!point || !isPlotted(point)) return snapshot;
+  const current = createSnapshot(point);
   const isUnchanged =
+    current.isDesign === snapshot.isDesign &&
     point.id === snapshot.pointId &&
     point.e === snapshot.e &&
     point.n === snapshot.n &&
     point.z === snapshot.z &&
     point.code === snapshot.code &&
     point.name === snapshot.name;
-  return isUnchanged ? snapshot : createSnapshot(point);
+  return isUnchanged ? snapshot : current;
 }
 
 /** Reads every linked point and dataset again. Returns `draft` itself when none has changed. */

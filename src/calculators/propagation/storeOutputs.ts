@@ -42,7 +42,8 @@ export function planStoredPoints(
     plannedNames.has(getNameKey(name)) || points.findByName(name) !== undefined;
 
   for (const output of outputs) {
-    const positionOrigin = { calculationId, key: output.key };
+    const { key, isDesign } = output;
+    const positionOrigin = { calculationId, key, ...(isDesign && { isDesign }) };
     const stored = storedByKey.get(output.key);
     const clashing =
       !stored && !plannedNames.has(getNameKey(output.name)) && points.findByName(output.name);

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import MapIcon from 'lucide-react-native/icons/map';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -46,6 +47,12 @@ export function SettingsScreen(): ReactElement {
           detail="Street maps for sites with no signal"
           icon={MapIcon}
           onPress={() => router.navigate('/offline-maps')}
+        />
+        <ListRow
+          title="Add the sample project"
+          detail="A small site with an example of every tool"
+          icon={Lightbulb}
+          onPress={() => router.replace('/sample')}
         />
       </View>
       <Section title="Entry and display">
