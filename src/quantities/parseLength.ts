@@ -10,13 +10,14 @@ import {
 } from './units';
 
 const UNIT_SUFFIX = / ?([a-z][a-z -]*|')$/i;
-const STATION = /^(-?)(\d+)\+(\d+)(?:[.,](\d*))?$/;
+const STATION = /^(-?)(\d+)\+(\d+)(?:[.,](\d*))?([a-z][a-z-]*)?$/i;
 
 /** Metres in the unit that `suffix` names, or null for an unknown suffix. */
 function getSuffixLength(suffix: string, lengthUnit: LengthUnit): number | null {
   const footLength = getFootLength(lengthUnit);
   if (suffix === 'm') return 1;
   if (suffix === 'mm') return 0.001;
+  if (suffix === 'cm') return 0.01;
   if (suffix === 'km') return 1000;
   if (/^(ft|feet|foot|')$/.test(suffix)) return footLength;
   if (/^(us[ -]?ft|sft)$/.test(suffix)) return METRES_PER_UNIT['us-ft'];
@@ -30,7 +31,9 @@ function getSuffixLength(suffix: string, lengthUnit: LengthUnit): number | null 
 /** Square metres in the unit that `suffix` names, or null for an unknown suffix. */
 function getSuffixArea(suffix: string, lengthUnit: LengthUnit): number | null {
   if (suffix === 'ha') return SQUARE_METRES_PER_HECTARE;
-  return /^(ac|acres?)$/.test(suffix) ? getAcreArea(lengthUnit) : null;
+  if (/^(ac|acres?)$/.test(suffix)) return getAcreArea(lengthUnit);
+  const length = suffix.startsWith('sq ') ? getSuffixLength(suffix.slice(3), lengthUnit) : null;
+  return length && length ** 2;
 }
 
 /** Parses a number with an optional unit suffix. `unitSize` applies when there is none. */
@@ -57,7 +60,7 @@ export function parseLength(text: string, format: EntryFormat): Reading {
   return parseWithUnit(text, format, METRES_PER_UNIT[format.lengthUnit], getSuffixLength);
 }
 
-/** Parses an area in square `format.lengthUnit`, hectares or acres to square metres. */
+/** Parses an area in square `format.lengthUnit`, or in the unit of its suffix, to square metres. */
 export function parseArea(text: string, format: EntryFormat): Reading {
   return parseWithUnit(text, format, METRES_PER_UNIT[format.lengthUnit] ** 2, getSuffixArea);
 }
@@ -71,6 +74,6 @@ export function parseChainage(text: string, format: EntryFormat): Reading {
   if (compact.lastIndexOf('+') <= 0) return parseLength(text, format);
   const station = STATION.exec(compact);
   if (!station) return rejectText('syntax', 'Enter a chainage, such as 1234.56 or 1+234.56');
-  const [, sign, stationCount, remainder, fraction = ''] = station;
-  return parseLength(`${sign}${stationCount}${remainder}.${fraction}`, format);
+  const [, sign, stationCount, remainder, fraction = '', suffix = ''] = station;
+  return parseLength(`${sign}${stationCount}${remainder}.${fraction}${suffix}`, format);
 }

@@ -13,7 +13,9 @@ function fillCell(current: CellValue, { column, part }: TableSlot, text: string)
   if (column.kind === 'toggle') return /^(y|yes|true|1|x)$/i.test(text);
   if (column.kind !== 'choice') return text;
   const prefix = text.toLowerCase();
-  const option = column.options.find(({ label }) => label.toLowerCase().startsWith(prefix));
+  const option = column.options.find(({ label, value }) =>
+    [label, value].some((name) => name.toLowerCase().startsWith(prefix)),
+  );
   return option?.value ?? current;
 }
 

@@ -2,6 +2,8 @@ import { BLANK_POINT } from '@/calculators/core/draft';
 import { fillRows } from '@/calculators/core/fillRows';
 import { readPastedRows } from '@/calculators/core/readPastedRows';
 import { listTableSlots } from '@/calculators/core/tableSlots';
+import { findCalculator } from '@/calculators/registry';
+import { parseEntry } from '@/quantities/parseEntry';
 
 import { METRIC_ENTRY_FORMAT } from '../../support/runCalculator';
 
@@ -10,11 +12,13 @@ const LEG_COLUMNS = {
   distance: { kind: 'length', label: 'Distance' },
 };
 const POINT_COLUMNS = { point: { kind: 'point', label: 'Point' } };
+const LEVEL_COLUMNS = findCalculator('level-book').fields.readings.columns;
+const SECTION_COLUMNS = findCalculator('volume').fields.sections.columns;
 const PROJECT_POINT = { ...BLANK_POINT, name: 'CP1', e: '5', n: '6', link: { pointId: 'cp1' } };
 
-function pasteText(columns, text, axisOrder = 'en') {
+function pasteText(columns, text, axisOrder = 'en', format = {}) {
   const slots = listTableSlots(Object.entries(columns), axisOrder);
-  const pasted = readPastedRows(text, slots, 0, METRIC_ENTRY_FORMAT);
+  const pasted = readPastedRows(text, slots, 0, { ...METRIC_ENTRY_FORMAT, ...format });
   if (!pasted.ok) return pasted.errors[0].message;
   const findPointValue = (name) => (name === 'CP1' ? PROJECT_POINT : null);
   return fillRows({ columns }, [], 0, pasted.value, findPointValue).map(({ cells }) => cells);
@@ -27,6 +31,9 @@ test.each([
   ['aligned spaces', '  90.3015   100.5\n  180       50'],
   ['a title and a header', 'Job 12 loop\t\nBearing\tDistance (m)\n90.3015\t100.5\n180\t50'],
   ['reordered and extra columns', 'Leg,DIST,bearing\n1,100.5,90.3015\n2,50,180'],
+  ['mixed line ends', '90.3015,100.5\r\n180,50\n'],
+  ['field book names', 'Length\tAzimuth\n100.5\t90.3015\n50\t180'],
+  ['units and a total', 'Bearing;Distance\nddd.mmss;m\n90.3015;100.5\n180;50\nTotal;150.5'],
   ['an unknown header', 'Richtung;Strecke\n90.3015;100.5\n180;50'],
 ])('reads legs with %s', (_name, text) => {
   expect(pasteText(LEG_COLUMNS, text)).toEqual([
@@ -48,6 +55,7 @@ test.each([
   ['A\t20\t10', 'ne', 'A'],
   ['007\t10\t20', 'en', '007'],
   ['10\t20', 'en', ''],
+  ['Punkt\tHochwert\tRechtswert\nA\t20\t10', 'en', 'A'],
   ['Northing\tEasting\tPoint\n20\t10\tA', 'en', 'A'],
 ])('reads the point %j in a project with the order %s', (text, axisOrder, name) => {
   expect(pasteText(POINT_COLUMNS, text, axisOrder)[0].point).toMatchObject({
@@ -67,4 +75,48 @@ test('links a pasted name to the project point', () => {
 test('refuses columns that it cannot place', () => {
   expect(pasteText(LEG_COLUMNS, '1\t90\t100')).toMatch(/3 columns. Copy only Bearing, Distance/);
   expect(pasteText(POINT_COLUMNS, '10.25\t20.50\t5.75')).toMatch(/3 columns. Copy only E, N/);
+});
+
+test.each([
+  ['Bearing (gon)\tDistance (ft)\n50\t100', LEG_COLUMNS, {}, [45, 30.48]],
+  ['bearing_deg,distance_us_ft\n45.5,3937', LEG_COLUMNS, {}, [45.5, 1200]],
+  ['Bearing\tDistance\n(DMS)\t(cm)\n45.3\t250', LEG_COLUMNS, { angleFormat: 'gon' }, [45.5, 2.5]],
+  ['Bearing\tDistance (ft)\n45.3\t3937', LEG_COLUMNS, { lengthUnit: 'us-ft' }, [45.5, 1200]],
+  ['Station (ft)\tCut (sq ft)\tFill ft²\n1+00\t100\t0', SECTION_COLUMNS, {}, [30.48, 9.290304, 0]],
+  ['Ch;Cut (m³);Fill (m³);Cut (m²);Fill (m²)\n20;300;50;20;5', SECTION_COLUMNS, {}, [20, 20, 5]],
+])('reads %j in the units of its header', (text, columns, format, expectedValues) => {
+  const [cells] = pasteText(columns, text, 'en', format);
+  const values = Object.entries(columns).map(
+    ([key, { kind }]) => parseEntry(cells[key], kind, { ...METRIC_ENTRY_FORMAT, ...format }).value,
+  );
+  expect(values).toEqual(expectedValues.map((value) => expect.closeTo(value, 9)));
+});
+
+test.each(['Point\tBS\tFS\n\t1.525\t\n\t\t1.210', '1.525\t\t\n\t\t1.210'])(
+  'keeps each level reading of %j in its column',
+  (text) => {
+    expect(pasteText(LEVEL_COLUMNS, text)).toMatchObject([
+      { name: '', backsight: '1.525', foresight: '' },
+      { intermediate: '', foresight: '1.210' },
+    ]);
+  },
+);
+
+test('keeps a single column whole', () => {
+  const legs = pasteText(LEG_COLUMNS, '90,3015\r\n180\r\n', 'en', { decimalSeparator: ',' });
+  expect(legs.map(({ bearing }) => bearing)).toEqual(['90,3015', '180']);
+  const eastings = pasteText(POINT_COLUMNS, '1,234.56\n987.50').map(({ point }) => point.e);
+  expect(eastings).toEqual(['1,234.56', '987.50']);
+  const names = pasteText(POINT_COLUMNS, 'CP 1\nB\n101').map(({ point }) => point.name);
+  expect(names).toEqual(['CP 1', 'B', '101']);
+});
+
+test.each([
+  ['Distance\tRichtung\n100.25\t90', LEG_COLUMNS, /Distance column would go under Bearing/],
+  ['1\t90.3015\t100.25', findCalculator('traverse').fields.legs.columns, /in place of names/],
+  ['Pt\tY\tX\nA\t20\t10', POINT_COLUMNS, /either axis/],
+  ['Name\tLat\tLon\nA\t-33.1\t151.2', POINT_COLUMNS, /takes grid coordinates/],
+  ['Bearing\tDistance\r\n', LEG_COLUMNS, /no values/],
+])('refuses %j', (text, columns, expectedMessage) => {
+  expect(pasteText(columns, text)).toMatch(expectedMessage);
 });

@@ -1,0 +1,139 @@
+import { normalizeHeader, parseHeaderCell, type HeaderMeaning } from '@/formats/points/headerNames';
+import { describeEntry } from '@/quantities/formatEntry';
+import { parseEntry, type EntryKind } from '@/quantities/parseEntry';
+import type { AngleFormat, EntryFormat } from '@/quantities/units';
+
+import type { PointPart, TableSlot } from './tableSlots';
+
+const PART_MEANINGS: Record<PointPart, HeaderMeaning> = {
+  name: 'name',
+  e: 'easting',
+  n: 'northing',
+  z: 'height',
+};
+
+/** Field book names of a column, by its normalized label. An earlier name is preferred. */
+const LABEL_SYNONYMS: Record<string, string[] | undefined> = {
+  bearing: ['azimuth', 'az', 'brg', 'wcb', 'direction'],
+  distance: ['horizontal distance', 'hd', 'length'],
+  angle: ['horizontal angle', 'ha', 'hz', 'direction'],
+  direction: ['horizontal angle', 'ha', 'hz', 'angle'],
+  zenith: ['zenith angle', 'za', 'va', 'v'],
+  'instrument height': ['hi', 'ih'],
+  'target height': ['ht', 'th', 'hr', 'rod height'],
+  chainage: ['ch', 'station', 'sta', 'stn'],
+  backsight: ['bs', 'b s', 'back sight'],
+  intermediate: ['is', 'i s', 'intermediate sight'],
+  foresight: ['fs', 'f s', 'fore sight'],
+  level: ['rl', 'elevation', 'elev'],
+  ground: ['ground level', 'level', 'rl', 'elevation', 'elev'],
+  name: ['point', 'pt', 'id', 'no'],
+  point: ['name', 'pt', 'station', 'stn', 'remarks'],
+  'to station': ['to', 'name', 'point'],
+  code: ['description', 'desc'],
+};
+/** Beside a zenith angle, the distance is a slope distance. */
+const SLOPE_DISTANCE_SYNONYMS = ['slope distance', 'sd'];
+
+/** The last words of a normalized header, and the angle format or entry suffix that they name. */
+const UNIT_PATTERNS = Object.entries({
+  dms: 'dms|d m s|deg min sec|(d+|deg) mm ?ss',
+  decimal: '(decimal )?deg(rees)?|decimal|dd',
+  gon: 'gons?|grads',
+  volume: '(m|ft|yd) ?3|cu (m|ft|yd)|cy',
+  'us-ft': '(sq )?(us ?(survey )?(ft|feet)|ft us)2?',
+  ft: '(sq )?(ft|feet)2?|sf',
+  m: '(sq )?(m|metres|meters)2?',
+  cm: 'cm',
+  mm: 'mm',
+}).map(([unit, source]) => [unit, new RegExp(`(^| )(${source})$`)] as const);
+
+function splitHeader(text: string): { name: string; unit: string | null } {
+  const header = normalizeHeader(text.replace('²', '2').replace('³', '3'));
+  const [unit = null, pattern = ''] = UNIT_PATTERNS.find(([, item]) => item.test(header)) ?? [];
+  const hasBrackets = /[([]/.test(text);
+  const name = hasBrackets
+    ? normalizeHeader(text.replace(/[([].*/s, ''))
+    : header.replace(pattern, '');
+  return { name, unit };
+}
+
+/** How well `text` names `slot`: lower is better, and Infinity is no match. */
+function rankHeader(text: string, { part, label }: TableSlot, hasZenith: boolean): number {
+  const { name, unit } = splitHeader(text);
+  if (unit === 'volume') return Infinity;
+  if (part) {
+    const header = parseHeaderCell(text) ?? parseHeaderCell(name);
+    return header?.meaning === PART_MEANINGS[part] ? header.rank : Infinity;
+  }
+  const labelName = normalizeHeader(label);
+  if (name.length > 2 && labelName.startsWith(name)) return 0;
+  const synonyms =
+    hasZenith && labelName === 'distance' ? SLOPE_DISTANCE_SYNONYMS : LABEL_SYNONYMS[labelName];
+  return (synonyms ?? []).indexOf(name) + 1 || Infinity;
+}
+
+/** The slot that each cell names, or null. */
+export function matchHeader(cells: string[], slots: TableSlot[]): (TableSlot | null)[] {
+  const hasZenith = slots.some(({ columnKey }) => columnKey === 'zenith');
+  const matchedSlots = cells.map((): TableSlot | null => null);
+  for (const slot of slots) {
+    const ranks = cells.map((text, index) =>
+      matchedSlots[index] ? Infinity : rankHeader(text, slot, hasZenith),
+    );
+    const bestRank = ranks.reduce((first, second) => Math.min(first, second), Infinity);
+    if (bestRank < Infinity) matchedSlots[ranks.indexOf(bestRank)] = slot;
+  }
+  return matchedSlots;
+}
+
+/** Returns the function that marks a cell with its header's unit, unless `format` has that unit. */
+export function createUnitMarker(
+  header: string,
+  kind: EntryKind | null | undefined,
+  format: EntryFormat,
+): (text: string) => string {
+  const { unit } = splitHeader(header);
+  const isAngleUnit = unit === 'dms' || unit === 'decimal' || unit === 'gon';
+  const angleFormat: AngleFormat = format.angleFormat === 'quadrant' ? 'dms' : format.angleFormat;
+  if (isAngleUnit && unit !== angleFormat && (kind === 'bearing' || kind === 'angle')) {
+    const headerFormat: EntryFormat = { ...format, angleFormat: unit };
+    return (text) => {
+      const reading = parseEntry(text, kind, headerFormat);
+      // The suffix keeps an invalid value from being read in the table's format.
+      return reading.ok
+        ? describeEntry(reading.value, kind, headerFormat)
+        : text && `${text} ${unit}`;
+    };
+  }
+  const isMeasure = kind === 'length' || kind === 'chainage' || kind === 'area';
+  // A plain "ft" is the project's own foot.
+  if (!unit || isAngleUnit || !isMeasure || format.lengthUnit.endsWith(unit)) return (text) => text;
+  const suffix = kind === 'area' ? `sq ${unit}` : unit;
+  return (text) => (/\d$/.test(text) ? `${text} ${suffix}` : text);
+}
+
+/** Why columns under this header cannot fill `slots` from left to right; null when they can. */
+export function findHeaderConflict(
+  cells: string[],
+  slots: (TableSlot | null)[],
+  tableSlots: TableSlot[],
+): string | null {
+  const matchedSlots = matchHeader(cells, tableSlots);
+  for (const [index, text] of cells.entries()) {
+    const slot = slots[index];
+    if (!slot?.entryKind) continue;
+    const meaning = slot.part && parseHeaderCell(text)?.meaning;
+    if (meaning === 'latitude' || meaning === 'longitude') {
+      return 'This table takes grid coordinates. Import latitudes and longitudes on the Points tab, then choose the points here.';
+    }
+    if ((meaning === 'x' && slot.part !== 'e') || (meaning === 'y' && slot.part !== 'n')) {
+      return 'X and Y can each mean either axis. Head the columns E and N, then paste again.';
+    }
+    if (matchedSlots[index] && matchedSlots[index] !== slot) {
+      const labels = tableSlots.map(({ label }) => label).join(', ');
+      return `The ${text} column would go under ${slot.label}. Head the columns ${labels}, then paste again.`;
+    }
+  }
+  return null;
+}
