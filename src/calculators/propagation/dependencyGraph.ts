@@ -19,7 +19,7 @@ export interface ProjectState {
   context: ProjectContext;
 }
 
-/** A computed calculation, with what it reads and writes. */
+/** A calculation that has a result, with what it reads and writes. */
 export interface DependencyNode {
   calculation: Calculation;
   definition: CalculatorDefinition;
@@ -31,6 +31,8 @@ export interface DependencyNode {
   /** The calculations that wrote the points and datasets that this one reads. */
   sourceIds: Set<string>;
   storedPoints: SurveyPoint[];
+  /** Its inputs were edited after `result`, so only the user can recompute it. */
+  isEdited: boolean;
   hasChangedLinks: boolean;
   hasChangedContext: boolean;
 }
@@ -54,7 +56,7 @@ export function hasContextChanged(
   );
 }
 
-/** Drafts, and calculations with edits that the user has not calculated, are left out. */
+/** Drafts are left out, and so are edited calculations that no point or dataset follows. */
 export function buildDependencyGraph({
   calculations,
   points,
@@ -68,7 +70,11 @@ export function buildDependencyGraph({
     const { id, type, status, result } = calculation;
     const definition = findCalculator(type);
     const draft = definition && migrateDraft(definition, calculation);
-    if (status !== 'computed' || !result || !definition || !draft) continue;
+    if (status === 'draft' || !result || !definition || !draft) continue;
+    pointsByOrigin ??= groupPointsByOrigin(points.all);
+    const isEdited = status === 'stale';
+    const isFollowed = pointsByOrigin.has(id) || datasets.some((item) => item.calculationId === id);
+    if (isEdited && !isFollowed) continue;
     const readPointIds = new Set<string>();
     const sourceIds = new Set<string>();
     const refreshedDraft = refreshLinks(definition.fields, draft, {
@@ -86,7 +92,6 @@ export function buildDependencyGraph({
         return dataset;
       },
     });
-    pointsByOrigin ??= groupPointsByOrigin(points.all);
     graph.set(id, {
       calculation,
       definition,
@@ -95,8 +100,9 @@ export function buildDependencyGraph({
       readPointIds,
       sourceIds,
       storedPoints: pointsByOrigin.get(id) ?? [],
+      isEdited,
       hasChangedLinks: refreshedDraft !== draft,
-      hasChangedContext: hasContextChanged({ definition, draft, result }, context),
+      hasChangedContext: !isEdited && hasContextChanged({ definition, draft, result }, context),
     });
   }
   return graph;
@@ -121,7 +127,7 @@ export function sortFromSources(
 }
 
 export interface Staleness {
-  /** Computed calculations whose inputs have changed, or will once their sources are updated. */
+  /** Calculations whose inputs have changed, or will once their sources are updated. */
   staleIds: ReadonlySet<string>;
   /** Stored points that differ from the current result of their calculation. */
   laggingPointCount: number;
@@ -129,8 +135,8 @@ export interface Staleness {
 
 export function findStaleness(graph: DependencyGraph): Staleness {
   const nodes = [...graph.values()];
-  const laggingPoints = nodes.flatMap(({ calculation, result, storedPoints }) =>
-    listMovedPoints(calculation.id, result.report, storedPoints),
+  const laggingPoints = nodes.flatMap(({ calculation, result, storedPoints, isEdited }) =>
+    isEdited ? [] : listMovedPoints(calculation.id, result.report, storedPoints),
   );
   const staleIds = new Set<string>();
   for (const { calculation, hasChangedLinks, hasChangedContext, readPointIds } of nodes) {

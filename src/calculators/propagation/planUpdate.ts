@@ -45,6 +45,9 @@ const MAX_PASS_COUNT = 5;
 const CYCLE_REASON =
   'It depends on its own result, so each update would move its points again. Type one of its input points as coordinates to break the loop.';
 
+const EDITED_REASON =
+  'Its inputs were edited after it was last calculated. Open it, check them and choose Calculate.';
+
 function createOverlayTargets({ points, datasets }: UpdateRequest, overlay: Overlay): LinkTargets {
   const stored = createLinkTargets(points, datasets);
   return {
@@ -70,6 +73,10 @@ function* updateNode(node: DependencyNode, request: UpdateRequest, overlay: Over
     createOverlayTargets(request, overlay),
   );
   const isStale = draft !== previousDraft || (!updated && node.hasChangedContext);
+  if (node.isEdited) {
+    if (isStale) overlay.failures.set(node, EDITED_REASON);
+    return false;
+  }
   let result = updated?.result ?? node.result;
   if (isStale) {
     const datasets = new Map([...request.linkedDatasets, ...overlay.datasets]);

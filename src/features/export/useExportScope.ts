@@ -35,7 +35,9 @@ export function useExportScope(): LoadedScope | null {
   return useMemo(() => {
     if (!state || !summaries) return null;
     const staleness = findStaleness(buildDependencyGraph(state));
-    const currentCalculations = state.calculations.filter(({ id }) => !staleness.staleIds.has(id));
+    const currentCalculations = state.calculations.filter(
+      ({ id, status }) => status === 'computed' && !staleness.staleIds.has(id),
+    );
     const calculation = currentCalculations.find(({ id }) => id === calculationId) ?? null;
     const scope: ExportScope = {
       points: isSelection ? listSelectedPoints(selection, state.points) : state.points.all,

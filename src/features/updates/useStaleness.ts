@@ -17,9 +17,12 @@ import type { Store } from '@/storage/store';
 const NO_STALENESS: Staleness = { staleIds: new Set(), laggingPointCount: 0 };
 
 /** An unreadable calculation is left out; the store reports it. */
-async function readComputedCalculations(store: Store, projectId: string): Promise<Calculation[]> {
+async function readCalculationsWithResults(
+  store: Store,
+  projectId: string,
+): Promise<Calculation[]> {
   const summaries = (await store.listCalculations(projectId)).filter(
-    ({ status }) => status === 'computed',
+    ({ status }) => status !== 'draft',
   );
   const reads = await Promise.allSettled(summaries.map(({ id }) => store.getCalculation(id)));
   return reads.flatMap((read) => (read.status === 'fulfilled' && read.value) || []);
@@ -47,8 +50,8 @@ export function useProjectState(isEnabled = true): ProjectState | null {
   const inputs = useProjectInputs();
   const enabled = useIsFocused() && isEnabled;
   const { data: calculations, isStale } = useQuery({
-    queryKey: ['calculations', projectId, 'computed'],
-    queryFn: () => readComputedCalculations(store, projectId),
+    queryKey: ['calculations', projectId, 'withResults'],
+    queryFn: () => readCalculationsWithResults(store, projectId),
     enabled,
   });
   return useMemo(

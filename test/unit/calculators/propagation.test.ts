@@ -45,6 +45,17 @@ test('a correction reaches every later station, in any order of the calculations
   fc.assert(property, { seed: 3, numRuns: 20 });
 });
 
+test('an edited calculation blocks a correction, and its dependents become stale', () => {
+  const chain = buildTraverseChain(3);
+  chain.calculations[1].status = 'stale';
+  expect(analyseProject(chain)).toEqual({ staleCount: 0, positions: {}, blockedTitles: [] });
+  expect(analyseProject(movePoint(chain, 0, { n: 5 }))).toEqual({
+    staleCount: 3,
+    positions: { S1: [100, 5] },
+    blockedTitles: ['To S2'],
+  });
+});
+
 test('a point that the user retyped stays, and only its dependents move', () => {
   const chain = movePoint(buildTraverseChain(3), 2, { n: 1, positionOrigin: null });
   expect(analyseProject(chain)).toEqual({
