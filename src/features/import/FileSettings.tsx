@@ -7,6 +7,7 @@ import { Section } from '@/ui/layout';
 
 import { Question, SettingRow, type PlanProps } from './Question';
 import {
+  describeStatedUnit,
   listHeightOptions,
   listPositionOptions,
   listSystemOptions,
@@ -41,9 +42,7 @@ export function FileSettings({
       isUsed: !isGeographic || hasHeights,
       title: isGeographic ? 'Unit of heights' : 'Unit',
       question: isGeographic ? 'Which unit are the heights in?' : 'Which unit is it in?',
-      hint: contents.metresPerUnit
-        ? 'The file says feet, which programs also write for US survey feet.'
-        : 'The file does not say.',
+      hint: describeStatedUnit(contents.metresPerUnit),
       options: listUnitOptions(props),
     },
     {

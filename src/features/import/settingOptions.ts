@@ -34,6 +34,13 @@ export function getUnitLabel(metresPerUnit: number): string {
   return match?.[1] ?? `In ${describeUnit(metresPerUnit)}`;
 }
 
+export function describeStatedUnit(metresPerUnit: number | null): string {
+  if (metresPerUnit === null) return 'The file does not say.';
+  return metresPerUnit === METRES_PER_UNIT.ft
+    ? 'The file says feet, which programs also write for US survey feet.'
+    : 'CAD and GIS programs often state inches or millimetres, whatever the drawing is in.';
+}
+
 export function listUnitOptions({ contents, plan, answers, onChange }: PlanProps): Option[] {
   const { metresPerUnit, system, questions } = plan.converter.settings;
   const selected = answers.metresPerUnit ?? (questions.includes('unit') ? NaN : metresPerUnit);

@@ -2,6 +2,7 @@ import type { SpatialPoint } from '@/domain/geometry/plane';
 import type { Job } from '@/domain/job';
 
 import { createContents, type FileContents } from '../import/fileContents';
+import { parseHeightReference } from '../points/tableDeclarations';
 import { findChild, listElements, type XmlElement } from '../xml/element';
 import { addLine, addPoint, FEATURES_PER_STEP, parseDecimal, type FeatureLabel } from './geometry';
 
@@ -21,10 +22,12 @@ function readLabel(element: XmlElement, subject: string): FeatureLabel {
 
 /** Waypoints become points; routes and track segments become lines. */
 export function* readGpx(root: XmlElement): Job<FileContents> {
+  const keywords = findChild(findChild(root, 'metadata'), 'keywords')?.text ?? '';
   const contents = createContents('GPX', {
     isGeographic: true,
     metresPerUnit: 1,
-    heightReference: 'seaLevel',
+    heightReference:
+      parseHeightReference(keywords.split('height_reference=')[1] ?? '') ?? 'seaLevel',
   });
   for (const [index, element] of root.children.entries()) {
     if (index % FEATURES_PER_STEP === 0) yield index / root.children.length;

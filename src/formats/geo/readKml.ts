@@ -2,6 +2,7 @@ import type { SpatialPoint } from '@/domain/geometry/plane';
 import type { Job } from '@/domain/job';
 
 import { createContents, type FileContents } from '../import/fileContents';
+import { parseHeightReference } from '../points/tableDeclarations';
 import { findChild, listDescendants, listElements, type XmlElement } from '../xml/element';
 import {
   addLine,
@@ -132,7 +133,9 @@ export function* readKml(root: XmlElement): Job<FileContents> {
       lineNumber: element.lineNumber ?? null,
     };
     // The app's own files are clamped to the ground, and mark their altitudes as elevations.
-    const mode = readField(element, 'height_reference') === 'sea level' ? 'absolute' : '';
+    const heightReference = parseHeightReference(readField(element, 'height_reference') ?? '');
+    contents.heightReference = heightReference ?? contents.heightReference;
+    const mode = heightReference ? 'absolute' : '';
     const reason = UNREAD_FEATURE_REASONS.get(element.name);
     if (reason || addGeometries(contents, label, element, mode) === 0) {
       reportFeature(contents, label, reason ?? 'It has no point, line or polygon');

@@ -74,6 +74,10 @@ function inferUnit(
   const { metresPerHeightUnit } = contents;
   if (settings.isGeographic && metresPerHeightUnit) return [metresPerHeightUnit, false];
   if (contents.metresPerUnit !== null) {
+    // CAD templates and GDAL state inches or millimetres whatever the drawing holds.
+    if (contents.format === 'DXF' && !findLengthUnit(contents.metresPerUnit)) {
+      return [contents.metresPerUnit, true];
+    }
     // Programs write "foot" for either foot, and the two differ by 1.2 m at 2,000,000 ft.
     const usesSurveyFoot = [projectUnit, systemUnit].map(findLengthUnit).includes('us-ft');
     const isFoot = contents.metresPerUnit === METRES_PER_UNIT.ft;

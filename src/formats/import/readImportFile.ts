@@ -56,6 +56,9 @@ function* readText(text: string, options: ReadOptions): Job<FileContents> {
   if (/^(AutoCAD Binary DXF|AC10\d\d\0)/.test(start)) {
     throw new ImportError('This is a DWG or binary DXF drawing. Save it from CAD as ASCII DXF');
   }
+  if (/^(SQLite format 3\0|\0\0'\n)/.test(start)) {
+    throw new ImportError('This is a GeoPackage or shapefile. Save it from GIS as GeoJSON');
+  }
   if (/^\s*<([?!]|(\w+:)?(LandXML|kml|gpx|Document|Folder)\b)/.test(start)) {
     const root = requireSuccess(yield* scaleProgress(parseXml(text), 0, 0.7));
     return yield* scaleProgress(readXmlRoot(root), 0.7, 1);

@@ -29,6 +29,9 @@ const POINTS_PER_STEP = 500;
 /** Leaves room for a suffix such as `_200000`. */
 const MAX_STEM_LENGTH = MAX_POINT_NAME_LENGTH - 7;
 
+/** Metres. Covers the rounding of exported coordinates to 4 decimals. */
+const MAX_ROUNDING_DIFFERENCE = 1e-4;
+
 /** Never ends on half of a surrogate pair, which cannot be written as UTF-8. */
 function truncateText(text: string, maxLength: number): string {
   return text
@@ -56,6 +59,23 @@ function recordDifference(result: NameResolution, first: SurveyPoint, second: Su
   if (first.z !== null && second.z !== null) {
     result.maxHeightDifference = Math.max(result.maxHeightDifference, Math.abs(first.z - second.z));
   }
+}
+
+/**
+ * A point that returns unmoved keeps its record, and so its observation and its calculation. A code
+ * or an elevation that the file lacks is kept.
+ */
+function replacePoint(previous: SurveyPoint, point: SurveyPoint): SurveyPoint {
+  const code = point.code ?? previous.code;
+  const isUnmoved =
+    isPlotted(previous) &&
+    isPlotted(point) &&
+    computeDistance(previous, point) < MAX_ROUNDING_DIFFERENCE &&
+    (point.z === null || Math.abs(point.z - (previous.z ?? Infinity)) < MAX_ROUNDING_DIFFERENCE);
+  if (isUnmoved) return { ...previous, code };
+  // The elevation of a point with an observation derives from that observation.
+  const { z, levelOrigin } = point.z === null && !point.observation ? previous : point;
+  return { ...point, id: previous.id, code, z, levelOrigin };
 }
 
 /**
@@ -119,7 +139,7 @@ export function* resolveNames(
       points.push({ ...point, name: generateName(`${stem}_1`) });
     } else if (action === 'replace') {
       const targetIndex = earlierIndex ?? points.length;
-      points[targetIndex] = { ...point, id: duplicate.id };
+      points[targetIndex] = replacePoint(existing ?? duplicate, point);
       indicesByKey.set(key, targetIndex);
     }
   }

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 import { completeJob } from '@/domain/job';
 import { writePointsCsv } from '@/formats/points/writePointsCsv';
+import { createTypedObservation } from '@/model/observation';
 
 import {
   buildLinework,
@@ -13,9 +14,10 @@ import {
   exportSite,
   KERB,
   offsetOrigin,
+  ORIGIN,
   PARCEL,
 } from '../../support/exportSite';
-import { readContents } from '../../support/importFile';
+import { planFile, readContents } from '../../support/importFile';
 import { buildPoint, buildPoints } from '../../support/records';
 
 const UNIT_LENGTHS = { m: 1, ft: 0.3048, 'us-ft': 1200 / 3937 };
@@ -133,3 +135,30 @@ describe.each(Object.keys(UNIT_LENGTHS))('figures in %s', (lengthUnit) => {
     );
   });
 });
+
+test.each(['geoJson', 'kml', 'gpx'])(
+  '%s keeps the levels of a calibrated site',
+  async (writerId) => {
+    const observation = { ...createTypedObservation(ORIGIN, 50), heightReference: 'ellipsoid' };
+    const benchmark = {
+      id: 'bm',
+      name: 'BM',
+      observation,
+      e: null,
+      n: null,
+      z: 100,
+      usesVertical: true,
+    };
+    const project = buildSiteProject();
+    project.georeference.calibration = {
+      pairs: [benchmark],
+      horizontalModel: 'shift',
+      verticalModel: 'shift',
+    };
+    const { value } = await exportSite(writerId, {
+      project,
+      points: buildSitePoints().slice(0, 1),
+    });
+    expect((await planFile(value, { project })).names.points[0].z).toBeCloseTo(25.1234, 4);
+  },
+);

@@ -16,6 +16,11 @@ const UNSET = { georeference: { system: { kind: 'utm', zone: null } } };
 const SYDNEY = { georeference: { system: ZONE_56S } };
 const LOCAL = { georeference: { system: { kind: 'local' } } };
 const IN_SURVEY_FEET = { ...LOCAL, units: { ...METRIC_UNITS, lengthUnit: 'us-ft' } };
+const INCH_DRAWING =
+  '0 SECTION 2 HEADER 9 $INSUNITS 70 1 0 ENDSEC 0 SECTION 2 ENTITIES 0 POINT 10 5 20 6 0 ENDSEC 0 EOF'.replaceAll(
+    ' ',
+    '\n',
+  );
 const GRID_FILE = 'P,E,N,Z\nA,334368.634,6250948.345,50';
 /** (−33.8688, 151.2093) by PROJ. EGM96 is 22.42 m above the ellipsoid there. */
 const SYDNEY_POINT = { e: expect.closeTo(334368.634, 3), n: expect.closeTo(6250948.345, 3) };
@@ -24,6 +29,7 @@ const listWarningCodes = ({ warnings }) => warnings.map(({ code }) => code);
 test.each([
   [GRID_FILE, SYDNEY, []],
   [GRID_FILE, UNSET, ['system']],
+  [INCH_DRAWING, SYDNEY, ['unit']],
   ['1;119,197;118,827', SYDNEY, ['decimalSeparator', 'coordinateOrder']],
   ['P,E,N,CS name\nA,1.5,2.5,Quarry 2019', SYDNEY, ['system']],
   ['P,lat,lon,height\nA,-33.8,151.2,50', IN_SURVEY_FEET, ['unit', 'heightReference']],
@@ -163,4 +169,24 @@ describe('duplicate names', () => {
     expect(names).toMatchObject({ existingNames: ['A'], repeatedNames: ['B'], maxDistance: 5 });
     expect(names.points[0].id === 'old').toBe(duplicateAction === 'replace');
   });
+});
+
+test('Replace keeps the record of an unmoved point, and what the file lacks of a moved one', async () => {
+  const values = {
+    e: 10.00004,
+    n: 20,
+    z: 5,
+    code: 'IP',
+    positionOrigin: { calculationId: 'c', key: 'k' },
+  };
+  const points = ['A', 'B'].map((name) => buildPoint('site', name, values));
+  const { names } = await planFile('P,E,N\nA,10.0000,20.0000\nB,10.5,20', {
+    project: LOCAL,
+    points,
+    duplicateAction: 'replace',
+  });
+  expect(names.points).toMatchObject([
+    points[0],
+    { id: points[1].id, e: 10.5, z: 5, code: 'IP', positionOrigin: null },
+  ]);
 });

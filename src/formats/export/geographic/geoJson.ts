@@ -2,7 +2,7 @@ import type { Job } from '@/domain/job';
 
 import type { ExportRequest } from '../exportRequest';
 import { mapInSlices, mapWithJobs } from '../slices';
-import type { FeatureGroup, MapFeature } from './locateFeatures';
+import { describeHeightReference, type FeatureGroup, type MapFeature } from './locateFeatures';
 import type { MapFormat } from './writeMapFile';
 
 function serializeFeature(
@@ -19,12 +19,12 @@ function serializeFeature(
 }
 
 /** RFC 7946, except that heights are not ellipsoidal, which `height_reference` declares. */
-function* serializeGeoJson(groups: FeatureGroup[], { project }: ExportRequest): Job<string> {
+function* serializeGeoJson(groups: FeatureGroup[], { project, grid }: ExportRequest): Job<string> {
   const lines = yield* mapWithJobs(groups, ({ figure, features }) =>
     mapInSlices(features, (feature) => serializeFeature(feature, figure?.name)),
   );
   const name = JSON.stringify(project.name);
-  return `{"type":"FeatureCollection","name":${name},"height_reference":"sea level","features":[\n${lines.flat().join(',\n')}\n]}\n`;
+  return `{"type":"FeatureCollection","name":${name},"height_reference":"${describeHeightReference(grid)}","features":[\n${lines.flat().join(',\n')}\n]}\n`;
 }
 
 export const GEOJSON_FORMAT: MapFormat = { isXml: false, serialize: serializeGeoJson };

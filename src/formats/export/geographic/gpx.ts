@@ -4,7 +4,7 @@ import { createElement, type XmlElement } from '../../xml/element';
 import type { ExportRequest } from '../exportRequest';
 import { mapInSlices, mapWithJobs } from '../slices';
 import { createOptionalElement, writeXml } from '../writeXml';
-import type { FeatureGroup, MapFeature } from './locateFeatures';
+import { describeHeightReference, type FeatureGroup, type MapFeature } from './locateFeatures';
 import type { MapFormat } from './writeMapFile';
 
 const ROOT_ATTRIBUTES = {
@@ -37,12 +37,15 @@ function* buildTrack({ positions, name, layer, warnings }: MapFeature): Job<XmlE
 }
 
 /** GPX 1.1: points are waypoints, and lines are tracks. */
-function* serializeGpx(groups: FeatureGroup[], { project }: ExportRequest): Job<string> {
+function* serializeGpx(groups: FeatureGroup[], { project, grid }: ExportRequest): Job<string> {
   const features = groups.flatMap((group) => group.features);
   const points = features.filter(({ geometryType }) => geometryType === 'Point');
   const lines = features.filter(({ geometryType }) => geometryType !== 'Point');
   const root = createElement('gpx', ROOT_ATTRIBUTES, [
-    createElement('metadata', {}, [createElement('name', {}, project.name)]),
+    createElement('metadata', {}, [
+      createElement('name', {}, project.name),
+      createElement('keywords', {}, `height_reference=${describeHeightReference(grid)}`),
+    ]),
     ...(yield* scaleProgress(mapInSlices(points, buildWaypoint), 0, 0.2)),
     ...(yield* scaleProgress(mapWithJobs(lines, buildTrack), 0.2, 0.3)),
   ]);

@@ -6,7 +6,7 @@ import { createElement, type XmlElement } from '../../xml/element';
 import type { ExportRequest } from '../exportRequest';
 import { mapInSlices, mapWithJobs } from '../slices';
 import { createOptionalElement, writeXml } from '../writeXml';
-import type { FeatureGroup, MapFeature } from './locateFeatures';
+import { describeHeightReference, type FeatureGroup, type MapFeature } from './locateFeatures';
 import type { MapFormat } from './writeMapFile';
 
 /** Yellow shows on aerial imagery. KML colours are `aabbggrr`. */
@@ -33,10 +33,10 @@ function buildGeometry({ geometryType, positions }: MapFeature): XmlElement {
   return createElement(geometryType, {}, [createElement('tessellate', {}, '1'), path]);
 }
 
-function buildPlacemark(feature: MapFeature): XmlElement {
+function buildPlacemark(feature: MapFeature, fileReference: string): XmlElement {
   const { name, code, layer, warnings, geometryType, positions } = feature;
   // Distinguishes an elevation of 0 from the 0 that other programs write for draped geometry.
-  const heightReference = positions[0].length > 2 ? 'sea level' : undefined;
+  const heightReference = positions[0].length > 2 ? fileReference : undefined;
   const data = Object.entries({ code, layer, height_reference: heightReference }).flatMap(
     ([key, value]) =>
       value ? createElement('Data', { name: key }, [createElement('value', {}, value)]) : [],
@@ -51,16 +51,22 @@ function buildPlacemark(feature: MapFeature): XmlElement {
   ]);
 }
 
-function* buildFolder({ figure, features }: FeatureGroup): Job<XmlElement> {
+function* buildFolder(
+  { figure, features }: FeatureGroup,
+  heightReference: string,
+): Job<XmlElement> {
   return createElement('Folder', {}, [
     createElement('name', {}, figure?.name ?? 'Points'),
-    ...(yield* mapInSlices(features, buildPlacemark)),
+    ...(yield* mapInSlices(features, (feature) => buildPlacemark(feature, heightReference))),
   ]);
 }
 
 /** KML 2.2, with a folder for the points and one for each figure. */
-function* serializeKml(groups: FeatureGroup[], { project }: ExportRequest): Job<string> {
-  const folders = yield* scaleProgress(mapWithJobs(groups, buildFolder), 0, 0.3);
+function* serializeKml(groups: FeatureGroup[], { project, grid }: ExportRequest): Job<string> {
+  const folderJob = mapWithJobs(groups, (group) =>
+    buildFolder(group, describeHeightReference(grid)),
+  );
+  const folders = yield* scaleProgress(folderJob, 0, 0.3);
   const root = createElement('kml', { xmlns: 'http://www.opengis.net/kml/2.2' }, [
     createElement('Document', {}, [
       createElement('name', {}, project.name),

@@ -39,6 +39,12 @@ export interface FeatureGroup {
 const DEGREE_DECIMALS = EXPORT_DECIMALS.degrees;
 const ELEVATION_DECIMALS = EXPORT_DECIMALS.length;
 
+/** After a vertical calibration, elevations can be any distance from sea level. */
+export function describeHeightReference(grid: ProjectGrid): string {
+  const isCalibrated = grid.isHeightOnDatum('seaLevel') || grid.isHeightOnDatum('ellipsoid');
+  return isCalibrated ? 'project datum' : 'sea level';
+}
+
 function formatPosition({ latitude, longitude }: GeographicPosition, z?: number | null): Position {
   const position = [
     formatFixed(longitude, DEGREE_DECIMALS),
