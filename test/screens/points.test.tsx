@@ -1,4 +1,4 @@
-import { waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   expectText,
@@ -20,6 +20,37 @@ test('an edited point updates its dependents after review', async () => {
   expect(await readNorthings()).toEqual([0.25, 0, 0]);
   await pressButton('Update all');
   await waitFor(async () => expect(await readNorthings()).toEqual([0.25, 0.25, 0.25]));
+});
+
+test('a station with a typed elevation still follows its traverse', async () => {
+  const chain = buildTraverseChain(1);
+  const { store } = await renderProject(`/point/${chain.points[1].id}`, chain);
+  await fillFields({ Elevation: '12.5' });
+  await pressButton('Save');
+  await expectText('S1 saved');
+  expect((await store.getPoints('site')).all[1]).toEqual({ ...chain.points[1], z: 12.5 });
+});
+
+test('a point that was left unsaved can be reopened', async () => {
+  await renderProject('?tab=points', buildTraverseChain(0));
+  await pressText('S0');
+  await fillFields({ N: '0.25' });
+  await pressButton('Back');
+  await pressButton('Leave');
+  await pressButton('Reopen');
+  expect(await screen.findByDisplayValue('0.25')).toBeOnTheScreen();
+});
+
+test('an invalid tolerance does not leave its valid prefix in force', async () => {
+  const { store } = await renderProject('/settings');
+  const expectTolerance = (value) =>
+    waitFor(async () =>
+      expect((await store.getProject('site')).tolerances.closureDenominator).toBe(value),
+    );
+  await fillFields({ 'Closure, 1 in': '1' });
+  await expectTolerance(1);
+  await fillFields({ 'Closure, 1 in': '1:10000' });
+  await expectTolerance(5000);
 });
 
 test('a note is saved while it is typed', async () => {

@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
 
 import { describeWriteError } from '@/features/data';
+import { showToast } from '@/ui/overlay/toast';
 
 const SAVE_DELAY_MS = 250;
 /** Bounds what continuous typing can lose when the operating system ends the app. */
@@ -15,6 +16,17 @@ export interface Autosave {
   errorMessage: string | null;
   /** Resolves to whether the values were saved. */
   saveNow: () => Promise<boolean>;
+}
+
+/** For a screen that has closed, as the browser's Back button does without asking. */
+function saveWithRetryOffer(writeValues: () => Promise<unknown>): void {
+  writeValues().catch((error: unknown) =>
+    showToast({
+      message: describeWriteError(error),
+      isError: true,
+      action: { label: 'Try again', onPress: () => saveWithRetryOffer(writeValues) },
+    }),
+  );
 }
 
 /** Saves `values` at each pause in typing, on backgrounding and on unmount. Compares by identity. */
@@ -52,11 +64,15 @@ export function useAutosave<Values>(
   const savePendingValues = useEffectEvent(() => {
     if (!isSaved) void saveNow();
   });
+  const saveOnUnmount = useEffectEvent(() => {
+    scheduleSave.cancel();
+    if (!isSaved) saveWithRetryOffer(() => saveValues(values));
+  });
   useEffect(() => {
     const subscription = AppState.addEventListener('change', () => savePendingValues());
     return () => {
       subscription.remove();
-      savePendingValues();
+      saveOnUnmount();
     };
   }, []);
 

@@ -8,7 +8,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { adoptElevations } from '@/domain/geodesy/adoptPosition';
 import { LeaveGuard } from '@/features/autosave/LeaveGuard';
 import { reduceShot } from '@/features/capture/observedPoint';
-import { usePoints } from '@/features/data';
+import { useCalculation, usePoints } from '@/features/data';
 import { useCurrentProject, useEntryFormat } from '@/features/projects/currentProject';
 import { useProjectWriter } from '@/features/projects/useProjectWriter';
 import { NotFoundScreen, QueryFallbackScreen } from '@/features/shell/MessageScreen';
@@ -29,6 +29,7 @@ import {
   validateCoordinates,
   type PointFormValues,
 } from './pointForm';
+import { useReopenOffer } from './useReopenOffer';
 
 async function buildChanges(
   project: Project,
@@ -47,12 +48,20 @@ async function buildChanges(
   };
 }
 
+/** Whether the calculation that gives the point its position also gives it an elevation. */
+function useIsHeightComputed(point: SurveyPoint | undefined): boolean {
+  const origin = point?.positionOrigin;
+  const outputs = useCalculation(origin?.calculationId ?? '').data?.result?.report.points ?? [];
+  return outputs.some(({ key, z }) => key === origin?.key && z !== null);
+}
+
 function PointEditor({ point, points }: { point?: SurveyPoint; points: PointList }): ReactElement {
   const project = useCurrentProject();
   const format = useEntryFormat();
   const writeChanges = useProjectWriter();
   const goBack = useGoBack();
   const isLeavingRef = useRef(false);
+  const isHeightComputed = useIsHeightComputed(point);
   const isTaken = (name: string): boolean => (points.findByName(name) ?? point)?.id !== point?.id;
   const createBlankPoint = (previousName: string | null): SurveyPoint =>
     createPoint({
@@ -79,12 +88,13 @@ function PointEditor({ point, points }: { point?: SurveyPoint; points: PointList
     }),
     onSubmit: (values) => {
       const original = point ?? createBlankPoint(null);
-      const edited = applyFormValues(original, values, format);
+      const edited = applyFormValues(original, values, format, isHeightComputed);
       return writeChanges(() => buildChanges(project, original, edited), {
         undoMessage: `${edited.name} saved`,
       });
     },
   });
+  useReopenOffer(`/project/${project.id}/point/${point?.id ?? 'new'}`, form, isLeavingRef);
   const savePoint = async (): Promise<boolean> =>
     !form.isSubmitting && Boolean(await form.submitForm());
   const leaveScreen = (): void => {
@@ -110,7 +120,8 @@ function PointEditor({ point, points }: { point?: SurveyPoint; points: PointList
   const openRoute = (name: string): void =>
     router.push(`/project/${project.id}/${name}?pointId=${point?.id}`);
   const offGridReason = point && !isPlotted(point) ? 'This point has no grid coordinates' : null;
-  const isMoved = form.values.e !== initialValues.e || form.values.n !== initialValues.n;
+  const isEdited = (key: 'e' | 'n' | 'z'): boolean => form.values[key] !== initialValues[key];
+  const isDetached = isEdited('e') || isEdited('n') || (isHeightComputed && isEdited('z'));
 
   return (
     <Screen
@@ -151,7 +162,7 @@ function PointEditor({ point, points }: { point?: SurveyPoint; points: PointList
       }
     >
       <PointFields form={form} suffixedName={findSuffixedName(form.values.name.trim(), isTaken)} />
-      {isMoved && (point?.observation || point?.positionOrigin) && (
+      {isDetached && (point?.observation || point?.positionOrigin) && (
         <Notice
           status="warning"
           message={`Once saved, this point no longer follows its ${point.observation ? 'latitude and longitude' : 'calculation'}.`}

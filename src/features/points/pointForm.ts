@@ -82,12 +82,14 @@ export function validateCoordinates(
 /**
  * Applies valid form values. A coordinate whose text is unchanged keeps its unrounded value. An
  * edited position no longer follows its observation or calculation, and an edited height no longer
- * follows its level run. The caller reduces a changed observation to the grid.
+ * follows its level run. It detaches the position too only if `isHeightComputed` with it, since the
+ * next update would overwrite it. The caller reduces a changed observation to the grid.
  */
 export function applyFormValues(
   point: SurveyPoint,
   values: PointFormValues,
   format: EntryFormat,
+  isHeightComputed: boolean,
 ): SurveyPoint {
   const initialValues = getFormValues(point, format);
   const keys = MODE_KEYS[values.mode];
@@ -107,7 +109,7 @@ export function applyFormValues(
   const edited: SurveyPoint = {
     ...named,
     source: isMoved ? 'typed' : point.source,
-    positionOrigin: null,
+    positionOrigin: isMoved || isHeightComputed ? null : point.positionOrigin,
     levelOrigin: isHeightEdited ? null : point.levelOrigin,
   };
   const kept = isMoved ? null : point.observation;

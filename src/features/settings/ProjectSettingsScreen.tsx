@@ -43,7 +43,10 @@ const TOLERANCE_FIELDS: ToleranceField[] = [
   },
 ];
 
-/** Saves each valid value as it is typed. */
+/**
+ * Saves each valid value as it is typed. Blank or invalid text restores the value from before the
+ * edit: the last valid prefix of `1:10000` or `10,000` is a tolerance that passes anything.
+ */
 function ToleranceInput({
   field,
   onChange,
@@ -53,12 +56,18 @@ function ToleranceInput({
 }): ReactElement {
   const { key, kind, label, hint } = field;
   const format = useEntryFormat();
-  const savedText = formatEntry(useCurrentProject().tolerances[key], kind, format);
-  const [text, setText] = useState(savedText);
+  const savedValue = useCurrentProject().tolerances[key];
+  const [text, setText] = useState(formatEntry(savedValue, kind, format));
+  const [previousValue, setPreviousValue] = useState(savedValue);
   const changeText = (newText: string): void => {
     setText(newText);
     const reading = parseEntry(newText, kind, format, 'positive');
-    if (reading.ok) onChange(reading.value);
+    onChange(reading.ok ? reading.value : previousValue);
+  };
+  const finishEdit = (): void => {
+    const reading = parseEntry(text, kind, format, 'positive');
+    if (reading.ok) setPreviousValue(reading.value);
+    else if (reading.code === 'blank') setText(formatEntry(previousValue, kind, format));
   };
   return (
     <NumberField
@@ -69,7 +78,7 @@ function ToleranceInput({
       format={format}
       value={text}
       onChangeText={changeText}
-      onFocusChange={(isFocused) => !isFocused && text.trim() === '' && setText(savedText)}
+      onFocusChange={(isFocused) => !isFocused && finishEdit()}
     />
   );
 }

@@ -1,0 +1,40 @@
+import { router } from 'expo-router';
+import type { FormikProps } from 'formik';
+import { useEffect, useEffectEvent, type RefObject } from 'react';
+
+import { showToast } from '@/ui/overlay/toast';
+
+import type { PointFormValues } from './pointForm';
+
+/** Values on their way from the toast to the editor that it opens, by the editor's route. */
+const reopenedValues = new Map<string, PointFormValues>();
+
+/**
+ * Offers to reopen a form that closes with unsaved entries, unless `isFinishedRef` is set. The
+ * browser's Back button closes a screen without consulting its `LeaveGuard`.
+ */
+export function useReopenOffer(
+  route: string,
+  form: FormikProps<PointFormValues>,
+  isFinishedRef: RefObject<boolean>,
+): void {
+  const restoreValues = useEffectEvent(() => {
+    const values = reopenedValues.get(route);
+    reopenedValues.delete(route);
+    if (values) void form.setValues(values);
+  });
+  const offerReopen = useEffectEvent(() => {
+    const { dirty, values } = form;
+    if (!dirty || isFinishedRef.current) return;
+    const onPress = (): void => {
+      reopenedValues.set(route, values);
+      router.push(route);
+    };
+    const message = `${values.name.trim() || 'The point'} was not saved`;
+    showToast({ message, action: { label: 'Reopen', onPress } });
+  });
+  useEffect(() => {
+    restoreValues();
+    return () => offerReopen();
+  }, []);
+}
