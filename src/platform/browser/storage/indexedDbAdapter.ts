@@ -31,6 +31,11 @@ class CheckedPersistenceAdapter extends IncrementalIndexedDBAdapter {
       callback(result instanceof Event ? convertEventToError(result) : result),
     );
   }
+
+  /** Deletes nothing. WatermelonDB calls it before it sets up a database that is already empty. */
+  override deleteDatabase(_name: string, callback: (result: { success: boolean }) => void): void {
+    callback({ success: true });
+  }
 }
 
 /** Returns a function that builds the operations that restore the rows that `operations` changes. */
