@@ -6,6 +6,18 @@ const startRoutes = require.context('../app', true, /^\.\/index\.tsx$|\/_layout\
 // Written by scripts/site/prepareSite.ts: `require.context` cannot list files without bundling them.
 const routeKeys: string[] = require('./routeKeys.generated.json');
 
+/** Longer than a slow start, so that the chunk never competes with the first screen. */
+const PRELOAD_DELAY_MS = 3000;
+
+/** Loads the other screens at the first sign of use, so that the first navigation does not wait. */
+export function preloadRoutes(): void {
+  // A navigation repeats a failed load and reports it.
+  const loadChunk = (): void => void import('./deferredRoutes').catch(() => undefined);
+  setTimeout(loadChunk, PRELOAD_DELAY_MS);
+  for (const type of ['pointerdown', 'pointermove', 'keydown'])
+    addEventListener(type, loadChunk, { once: true });
+}
+
 async function loadRoute(key: string): Promise<unknown> {
   if (startRoutes.keys().includes(key)) return startRoutes(key);
   return (await import('./deferredRoutes')).deferredRoutes(key);

@@ -4,7 +4,7 @@ import { createLocationServices } from '@/platform/browser/location';
 import { createMapServices } from '@/platform/browser/map';
 import { createStorageServices } from '@/platform/browser/storage';
 
-import { browserRoutes } from './browserRoutes';
+import { browserRoutes, preloadRoutes } from './browserRoutes';
 import { registerApp } from './registerApp';
 
 const services = {
@@ -15,4 +15,5 @@ const services = {
 };
 
 registerApp(services, browserRoutes);
+preloadRoutes();
 enableOfflineUse();
