@@ -96,7 +96,15 @@ export function buildAlignmentReport(
       ]),
       ...buildCurveTables(bends, pis),
     ],
-    points: rows.map(({ label, e, n, z }) => ({ key: label, name: label, code: 'CL', e, n, z })),
+    points: rows.map(({ label, e, n, z }) => ({
+      key: label,
+      name: label,
+      code: 'CL',
+      e,
+      n,
+      z,
+      isDesign: true,
+    })),
     method:
       'Straights between the PIs, joined by circular arcs and clothoid transitions. ' +
       'Chainage is measured along the centreline.',
