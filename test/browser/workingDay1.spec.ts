@@ -14,6 +14,7 @@ import { exportFormat } from '../support/browser/exportSteps';
 import { captureDownload } from '../support/browser/files';
 import { expect, test } from '../support/browser/fixtures';
 import { setPosition } from '../support/browser/location';
+import { parseDxfEntities } from '../support/dxfEntities';
 import { readPdfText } from '../support/pdfText';
 
 // Expected values are from NumPy and PROJ. The lot is turned 1°30′ on EPSG:6428, at 1,583 m of
@@ -37,18 +38,6 @@ const ALTITUDE_OFFSET = process.platform === 'darwin' ? 16.98 : 0;
 
 const moveTo = (page, position) =>
   setPosition(page, { ...RTK_FIX, ...position, altitude: RTK_FIX.altitude + ALTITUDE_OFFSET });
-
-/** Each entity of a DXF file as its type and its values by group code. */
-function parseDxfEntities(text) {
-  const lines = text.split(/\r?\n/).map((line) => line.trim());
-  const entities = [];
-  for (let index = lines.indexOf('ENTITIES') + 1; lines[index + 1] !== 'ENDSEC'; index += 2) {
-    const [code, value] = [lines[index], lines[index + 1]];
-    if (code === '0') entities.push({ type: value });
-    else (entities.at(-1)[code] ??= []).push(value);
-  }
-  return entities;
-}
 
 test('working day 1: a boundary retracement in US survey feet', async ({ page }) => {
   await test.step('set up the project', async () => {
