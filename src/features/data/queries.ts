@@ -5,6 +5,7 @@ import type { Calculation, CalculationSummary } from '@/model/calculation';
 import type { Dataset, DatasetSummary } from '@/model/dataset';
 import type { Note } from '@/model/note';
 import type { PointList } from '@/model/pointList';
+import { getNameSortKey } from '@/model/pointNames';
 import type { ProjectSummary } from '@/model/project';
 import type { Settings } from '@/model/settings';
 import type { ReadKey, UnreadableRecord } from '@/storage/store';
@@ -17,10 +18,12 @@ function useQueryById<Data>(
   subject: ReadKey[0],
   id: string | null,
   readData: (id: string) => Promise<Data>,
+  select?: (data: Data) => Data,
 ): UseQueryResult<Data> {
   return useQuery({
     queryKey: [subject, id],
     queryFn: id === null ? skipToken : () => readData(id),
+    select,
   });
 }
 
@@ -54,8 +57,17 @@ export function usePoints(projectId: string | null): UseQueryResult<PointList> {
   return useQueryById('points', projectId, useStore().getPoints);
 }
 
+/** The datasets of one import share a time, and are listed by kind and name. */
+function sortDatasets(datasets: DatasetSummary[]): DatasetSummary[] {
+  const getKey = ({ kind, name }: DatasetSummary): string => `${kind} ${getNameSortKey(name)}`;
+  return [...datasets].sort(
+    (first, second) =>
+      first.createdAt - second.createdAt || (getKey(first) < getKey(second) ? -1 : 1),
+  );
+}
+
 export function useDatasets(projectId: string | null): UseQueryResult<DatasetSummary[]> {
-  return useQueryById('datasets', projectId, useStore().listDatasets);
+  return useQueryById('datasets', projectId, useStore().listDatasets, sortDatasets);
 }
 
 export function useDataset(datasetId: string | null): UseQueryResult<Dataset | null> {

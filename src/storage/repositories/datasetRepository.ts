@@ -1,7 +1,6 @@
 import { completeJob } from '@/domain/job';
 import type { RecordChanges } from '@/model/changeSet';
 import type { Dataset, DatasetSummary } from '@/model/dataset';
-import { getNameSortKey } from '@/model/pointNames';
 
 import { validateRecord } from '../records/recordCodec';
 import { skipUnreadable } from '../records/recordReader';
@@ -14,22 +13,12 @@ import {
   type ReadContext,
 } from './repository';
 
-/** The datasets of one import share a time, and are listed by kind and name. */
-function compareDatasets(first: DatasetSummary, second: DatasetSummary): number {
-  const [firstKey, secondKey] = [first, second].map(
-    ({ kind, name }) => `${kind} ${getNameSortKey(name)}`,
-  );
-  if (first.createdAt !== second.createdAt || firstKey === secondKey)
-    return compareByCreation(first, second);
-  return firstKey < secondKey ? -1 : 1;
-}
-
 export function listDatasets(
   { cache, reader }: ReadContext,
   projectId: string,
 ): Promise<DatasetSummary[]> {
   return cache.readValue(['datasets', projectId], async () =>
-    (await reader.listRecords('datasets', projectId)).sort(compareDatasets),
+    (await reader.listRecords('datasets', projectId)).sort(compareByCreation),
   );
 }
 
@@ -68,6 +57,6 @@ export async function planDatasetChanges(
     }
     plan.setReadResult(['dataset', id], dataset);
   }
-  plan.setReadResult(['datasets', projectId], summaries.sort(compareDatasets));
+  plan.setReadResult(['datasets', projectId], summaries.sort(compareByCreation));
   return { inverse: invertUpdates(updates, replacedDatasets), recordCount: summaries.length };
 }
