@@ -35,7 +35,7 @@ async function countPages({ bytes }) {
 test('a project is exported in every format', async ({ page }) => {
   await openProject(page, '', {
     points: buildSitePoints().slice(0, 2),
-    calculations: [await computeOnSiteGrid(buildCrossedArea())],
+    calculations: [computeOnSiteGrid(buildCrossedArea())],
     datasets: [buildLinework(), buildPyramid(), buildRoad()],
   });
   await selectMenuItem(page, 'Project menu', 'Export');

@@ -123,7 +123,7 @@ test('the layer sheet leads to a download of the area around the project', async
 test('a tile address without its placeholders is refused beside the field', async () => {
   renderApp({ url: '/offline-maps' });
   await pressText('Tile address');
-  fireEvent.changeText(screen.getByDisplayValue(''), 'http://127.0.0.1/tiles.json');
+  fireEvent.changeText(await screen.findByDisplayValue(''), 'http://127.0.0.1/tiles.json');
   await pressSave();
   expect(await screen.findByText('The address needs {z}, {x} and {y}.')).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import { computeCalculation } from '@/calculators/core/computeCalculation';
 import { findCalculator } from '@/calculators/registry';
+import { createProjectGrid } from '@/domain/geodesy/createProjectGrid';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 import { completeJob } from '@/domain/job';
 import { writeExport } from '@/formats/export/writeExport';
@@ -137,9 +138,13 @@ export function buildCrossedArea() {
 }
 
 /** Recomputes with the grid's combined factor, without which the app finds the result stale. */
-export async function computeOnSiteGrid(calculation) {
+export function computeOnSiteGrid(calculation) {
   const { georeference, tolerances } = buildSiteProject();
-  const { getCombinedFactor } = await loadProjectGrid(georeference);
+  // Playwright's module loader rejects the dynamic import of the geoid's JSON.
+  const { getCombinedFactor } = createProjectGrid(georeference, {
+    geoid: { getHeight: () => 22.42 },
+    createProjection: null,
+  });
   const job = computeCalculation(findCalculator(calculation.type), calculation.draft, {
     tolerances,
     getCombinedFactor,
