@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
 import { Icon, type IconSource } from './Icon';
@@ -14,6 +14,7 @@ import {
   useTheme,
   type ColorName,
 } from './theme';
+import { useStableCallback } from './useStableCallback';
 
 type ButtonVariant = 'primary' | 'secondary' | 'plain' | 'danger';
 
@@ -40,7 +41,7 @@ interface ButtonProps {
   onPress: () => void;
 }
 
-export function Button({
+const ButtonView = memo(function ButtonView({
   label,
   accessibilityLabel = label,
   icon,
@@ -79,6 +80,11 @@ export function Button({
       )}
     </Pressable>
   );
+});
+
+/** A new `onPress` alone does not redraw the button, so typing beside it stays fast. */
+export function Button({ onPress, ...props }: ButtonProps): ReactElement {
+  return <ButtonView {...props} onPress={useStableCallback(onPress)} />;
 }
 
 /** A round button whose `label` is given only to screen readers. */

@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Column } from './layout';
 import { createPressProps } from './pressProps';
 import { Text } from './Text';
 import { createStyleHook, PRESSED_STYLE, RADIUS, SPACING, TARGET_SIZE } from './theme';
+import { useStableCallback } from './useStableCallback';
 
 export interface ChoiceOption<Value> {
   value: Value;
@@ -24,6 +25,30 @@ interface ChoiceProps<Value> {
   onChange: (value: Value) => void;
 }
 
+interface SegmentProps {
+  option: ChoiceOption<unknown>;
+  role: 'radio' | 'tab';
+  isSelected: boolean;
+  onSelect: (value: unknown) => void;
+}
+
+const Segment = memo(function Segment({ option, role, isSelected, onSelect }: SegmentProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role={role}
+      aria-checked={role === 'radio' ? isSelected : undefined}
+      aria-selected={role === 'tab' ? isSelected : undefined}
+      {...createPressProps(() => isSelected || onSelect(option.value))}
+      style={({ pressed }) => [styles.option, isSelected && styles.selected, pressed && PRESSED_STYLE]}
+    >
+      <Text variant="strong" color={isSelected ? 'background' : 'text'} align="center" style={styles.label}>
+        {option.label}
+      </Text>
+    </Pressable>
+  );
+});
+
 /** A segmented control. Options wrap onto further lines where they do not fit. */
 export function Choice<Value extends string | number>({
   label,
@@ -37,6 +62,7 @@ export function Choice<Value extends string | number>({
 }: ChoiceProps<Value>): ReactElement {
   const styles = useStyles();
   const isTab = role === 'tab';
+  const selectValue = useStableCallback((selected: unknown) => onChange(selected as Value));
   return (
     <Column gap="xs">
       {!isLabelHidden && !isTab && <Text variant="label">{label}</Text>}
@@ -45,32 +71,7 @@ export function Choice<Value extends string | number>({
         aria-label={accessibilityLabel}
         style={styles.track}
       >
-        {options.map((option) => {
-          const isSelected = option.value === value;
-          return (
-            <Pressable
-              key={option.value}
-              role={role}
-              aria-checked={isTab ? undefined : isSelected}
-              aria-selected={isTab ? isSelected : undefined}
-              {...createPressProps(() => isSelected || onChange(option.value))}
-              style={({ pressed }) => [
-                styles.option,
-                isSelected && styles.selected,
-                pressed && PRESSED_STYLE,
-              ]}
-            >
-              <Text
-                variant="strong"
-                color={isSelected ? 'background' : 'text'}
-                align="center"
-                style={styles.label}
-              >
-                {option.label}
-              </Text>
-            </Pressable>
-          );
-        })}
+{options.map((option) => (<Segment key={option.value} option={option} role={role} isSelected={option.value === value} onSelect={selectValue} />))}
       </View>
       {hint ? <Text variant="label">{hint}</Text> : null}
     </Column>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import { FONTS, useTheme, type ColorName } from './theme';
@@ -23,9 +23,9 @@ interface TextProps extends NativeTextProps {
   align?: 'center' | 'right';
 }
 
-export function Text({ variant = 'body', color, align, style, ...props }: TextProps): ReactElement {
+export const Text = memo(function Text({ variant = 'body', color, align, style, ...props }: TextProps): ReactElement {
   const { colors } = useTheme();
   const colorName = color ?? (variant === 'label' ? 'mutedText' : 'text');
   const textStyle = { color: colors[colorName], textAlign: align, flexShrink: 1 };
   return <NativeText {...props} style={[TEXT_STYLES[variant], textStyle, style]} />;
-}
+});

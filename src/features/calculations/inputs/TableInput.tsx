@@ -10,7 +10,6 @@ import {
   useState,
   type ReactElement,
 } from 'react';
-import { View } from 'react-native';
 
 import { createRow, isBlankRow, type Scope } from '@/calculators/core/draft';
 import type { RowPreviews, TableField } from '@/calculators/core/fields';
@@ -125,12 +124,7 @@ export function TableInput({
           {page.rows.map(({ row, rowIndex }) => {
             const preview = previews?.get(row.rowId);
             return (
-              <View
-                key={row.rowId}
-                ref={rowIndex === requestedRowIndex ? requestedRowRef : null}
-                collapsable={false}
-              >
-                <TableRow
+              <TableRow key={row.rowId} ref={rowIndex === requestedRowIndex ? requestedRowRef : null}
                   layout={layout}
                   row={row}
                   rowIndex={rowIndex}
@@ -141,7 +135,6 @@ export function TableInput({
                   onOpenMenu={openMenu}
                   onFocusChange={setFocusedCell}
                 />
-              </View>
             );
           })}
         </Column>

@@ -1,5 +1,5 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type Ref } from 'react';
 import { Pressable, View, type ViewStyle } from 'react-native';
 
 import { isFieldVisible } from '@/calculators/core/draft';
@@ -27,6 +27,7 @@ export interface FocusedCell {
 }
 
 interface TableRowProps {
+  ref: Ref<View>;
   layout: TableLayout;
   row: DraftRow;
   rowIndex: number;
@@ -79,6 +80,7 @@ export const TableHeader = memo(function TableHeader({
 });
 
 export const TableRow = memo(function TableRow({
+  ref,
   layout,
   row,
   rowIndex,
@@ -113,7 +115,7 @@ export const TableRow = memo(function TableRow({
 
   return (
     <ErrorAnchor firstError={findFirstError(errors)} style={!isGrid && styles.labelledRow}>
-      <View style={styles.row}>
+      <View ref={ref} collapsable={false} style={styles.row}>
         <Pressable
           role="button"
           aria-label={`Actions for ${rowName}`}

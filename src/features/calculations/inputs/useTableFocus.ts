@@ -1,7 +1,8 @@
-import { use, useEffect, useLayoutEffect, useMemo, useRef, useState, type RefObject } from 'react';
+import { use, useEffect, useMemo, useRef, useState, type RefObject } from 'react';
 import type { View } from 'react-native';
 
 import { FocusChainContext, type FocusBoundary, type FocusMove } from '@/ui/focusChain';
+import { useStableCallback } from '@/ui/useStableCallback';
 
 interface FocusRequest {
   rowIndex: number;
@@ -27,11 +28,8 @@ export function useTableFocus(
   const focusChain = use(FocusChainContext);
   const viewRef = useRef<View>(null);
   const requestedRowRef = useRef<View>(null);
-  const findRowRef = useRef(findRow);
+  const findTargetRow = useStableCallback(findRow);
   const [request, requestFocus] = useState<FocusRequest>();
-  useLayoutEffect(() => {
-    findRowRef.current = findRow;
-  });
   useEffect(() => {
     if (request) focusChain.focusWithin(requestedRowRef.current, request.move);
   }, [request, focusChain]);
@@ -39,12 +37,12 @@ export function useTableFocus(
     (): FocusBoundary => ({
       viewRef,
       onExit: (move) => {
-        const rowIndex = findRowRef.current(move.direction);
+        const rowIndex = findTargetRow(move.direction);
         if (rowIndex !== null) requestFocus({ rowIndex, move });
         return rowIndex !== null;
       },
     }),
-    [],
+    [findTargetRow],
   );
   return { boundary, requestedRowIndex: request?.rowIndex, requestedRowRef, requestFocus };
 }
