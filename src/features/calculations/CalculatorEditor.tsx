@@ -1,5 +1,5 @@
 import Share from 'lucide-react-native/icons/share';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { applyDraftEdit } from '@/calculators/core/editDraft';
@@ -24,6 +24,7 @@ import { createStyleHook, useIsWideLayout } from '@/ui/theme';
 import { getCalculatorIcon } from './calculatorIcons';
 import { CalculatorMenu } from './CalculatorMenu';
 import { CalculatorInputs } from './inputs/CalculatorInputs';
+import { ResultLink } from './result/ResultLink';
 import { ResultView } from './result/ResultView';
 import { StoreActions } from './result/StoreActions';
 import { useCalculationEditor, type EditorOptions } from './useCalculationEditor';
@@ -39,6 +40,7 @@ export function CalculatorEditor(options: EditorOptions): ReactElement {
   const editor = useCalculationEditor(options);
   const { form, autosave, format } = editor;
   const { draft, computedDraft, result } = form.values;
+  const [wasOpenedWithResult] = useState(result !== null);
   const ownStaleReason = useStaleReason(definition, form.values);
   const staleness = useStaleness(autosave.isSaved && draft === computedDraft);
   const staleReason =
@@ -77,12 +79,17 @@ export function CalculatorEditor(options: EditorOptions): ReactElement {
       report={result.report}
       format={format}
       staleReason={staleReason}
-      resultCount={editor.resultCount}
+      revealCount={editor.revealCount}
       onApplySuggestion={applySuggestion}
     >
       {!ownStaleReason && <UpdateNotice staleness={staleness} />}
       {!staleReason && (
-        <StoreActions fields={definition.fields} report={result.report} editor={editor} />
+        <StoreActions
+          calculationId={calculationId}
+          fields={definition.fields}
+          report={result.report}
+          editor={editor}
+        />
       )}
       {!staleReason && (
         <NextStepButton calculationId={calculationId} type={definition.type} draft={draft} />
@@ -115,6 +122,14 @@ export function CalculatorEditor(options: EditorOptions): ReactElement {
       <SaveGuard autosave={autosave} />
       <View style={styles.panes}>
         <ScrollArea>
+          {!isWide && wasOpenedWithResult && result && (
+            <ResultLink
+              report={result.report}
+              format={format}
+              isStale={staleReason !== null}
+              onPress={editor.revealResult}
+            />
+          )}
           <CalculatorInputs definition={definition} editor={editor} />
           {!isWide && resultView}
         </ScrollArea>

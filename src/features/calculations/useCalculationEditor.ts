@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState } from 'react';
+import { useMemo, useReducer, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import type { CalculatorDefinition } from '@/calculators/core/definition';
@@ -37,8 +37,9 @@ export interface CalculationEditor {
   autosave: Autosave;
   /** The project's units, with angles in the draft's format. */
   format: DisplayFormat;
-  /** Counts successful calculations, so that the screen can scroll to each new result. */
-  resultCount: number;
+  /** Increases each time that the screen should scroll to the result. */
+  revealCount: number;
+  revealResult: () => void;
   getCalculation: () => Calculation;
   calculateResult: () => Promise<void>;
   /** Replaces the draft, calculates, and offers to restore the previous draft. */
@@ -52,7 +53,7 @@ export function useCalculationEditor(options: EditorOptions): CalculationEditor 
   const saveCalculation = useCalculationSaver(definition);
   const [initialValues] = useState(getInitialValues);
   const form = useDraftForm(initialValues);
-  const [resultCount, setResultCount] = useState(0);
+  const [revealCount, revealResult] = useReducer((count: number) => count + 1, 0);
   const createdAtRef = useRef(createdAt);
   const projectFormat = useDisplayFormat();
   const { angleFormat } = form.values.draft.format;
@@ -104,7 +105,7 @@ export function useCalculationEditor(options: EditorOptions): CalculationEditor 
     const { result, dataset } = outcome;
     form.setValues({ result, dataset, computedDraft: draft, ...(!isEdited && { draft }) });
     form.setErrors({});
-    setResultCount((count) => count + 1);
+    revealResult();
   };
 
   const applyDraft = (draft: Draft, undoMessage?: string): void => {
@@ -114,5 +115,14 @@ export function useCalculationEditor(options: EditorOptions): CalculationEditor 
     if (undoMessage) offerDraftUndo(undoMessage, () => applyDraft(previousDraft));
   };
 
-  return { form, autosave, format, resultCount, getCalculation, calculateResult, applyDraft };
+  return {
+    form,
+    autosave,
+    format,
+    revealCount,
+    revealResult,
+    getCalculation,
+    calculateResult,
+    applyDraft,
+  };
 }

@@ -20,7 +20,7 @@ interface ResultViewProps {
   format: DisplayFormat;
   staleReason: string | null;
   /** The view scrolls to the result whenever this count increases. */
-  resultCount: number;
+  revealCount: number;
   onApplySuggestion: (suggestion: Suggestion) => void;
   /** What the user can do with the result; shown under its checks. */
   children: ReactNode;
@@ -30,7 +30,7 @@ export function ResultView({
   report,
   format,
   staleReason,
-  resultCount,
+  revealCount,
   onApplySuggestion,
   children,
 }: ResultViewProps): ReactElement {
@@ -38,8 +38,8 @@ export function ResultView({
   const revealView = useRevealView();
   const { view } = useLocalSearchParams<{ view?: 'result' }>();
   useEffect(() => {
-    if (resultCount > 0 || view === 'result') revealView(viewRef.current, 'start');
-  }, [resultCount, view, revealView]);
+    if (revealCount > 0 || view === 'result') revealView(viewRef.current, 'start');
+  }, [revealCount, view, revealView]);
   const isStale = staleReason !== null;
   return (
     <Column ref={viewRef} collapsable={false} role="region" aria-label="Result" gap="xl">

@@ -1,11 +1,13 @@
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 
 import type { Fields } from '@/calculators/core/fields';
 import { listLinkedPointIds } from '@/calculators/core/refreshLinks';
 import { linkStoredInputs } from '@/calculators/propagation/linkStoredInputs';
+import { groupPointsByOrigin } from '@/calculators/propagation/storedOutputs';
 import { planStoredLevels, type StoreRequest } from '@/calculators/propagation/storeOutputs';
-import { useStore } from '@/features/data';
+import { usePoints, useStore } from '@/features/data';
+import { useCurrentProject } from '@/features/projects/currentProject';
 import { useProjectWriter } from '@/features/projects/useProjectWriter';
 import type { SurveyPoint } from '@/model/point';
 import { formatRichText } from '@/quantities/formatQuantity';
@@ -14,29 +16,41 @@ import type { Report } from '@/reports/report';
 import { Button } from '@/ui/Button';
 import { ConfirmSheet } from '@/ui/ConfirmSheet';
 import { showToast } from '@/ui/overlay/toast';
+import { Text } from '@/ui/Text';
 
 import type { CalculationEditor } from '../useCalculationEditor';
 import { StorePointsSheet } from './StorePointsSheet';
 
 interface StoreActionsProps {
+  calculationId: string;
   fields: Fields;
   report: Report;
   editor: CalculationEditor;
 }
 
 /** Stores a result's coordinates as project points, or writes its levels to them. */
-export function StoreActions({ fields, report, editor }: StoreActionsProps): ReactElement {
+export function StoreActions({
+  calculationId,
+  fields,
+  report,
+  editor,
+}: StoreActionsProps): ReactElement {
   const store = useStore();
   const writeChanges = useProjectWriter();
   const [request, setRequest] = useState<StoreRequest | null>(null);
   const [levelledPoints, setLevelledPoints] = useState<SurveyPoint[] | null>(null);
+  const projectPoints = usePoints(useCurrentProject().id).data?.all;
+  const storedCount = useMemo(
+    () => groupPointsByOrigin(projectPoints ?? []).get(calculationId)?.length ?? 0,
+    [projectPoints, calculationId],
+  );
   const failedCheck = report.checks.find(({ isPassed }) => !isPassed);
   const failure = failedCheck
     ? `${failedCheck.label} fails: ${formatRichText(failedCheck.detail, editor.format)}.`
     : null;
 
   const buildRequest = async (): Promise<StoreRequest> => {
-    const { id: calculationId, projectId, draft, updatedAt: time } = editor.getCalculation();
+    const { projectId, draft, updatedAt: time } = editor.getCalculation();
     const points = await store.getPoints(projectId);
     return {
       projectId,
@@ -79,6 +93,12 @@ export function StoreActions({ fields, report, editor }: StoreActionsProps): Rea
       )}
       {report.levels.length > 0 && (
         <Button label="Write levels to points" icon={MapPinPlus} onPress={reviewLevels} />
+      )}
+      {storedCount > 0 && (
+        <Text
+          variant="label"
+          align="center"
+        >{`This result is stored in ${formatCount(storedCount, 'project point')}`}</Text>
       )}
       {request && (
         <StorePointsSheet

@@ -1,0 +1,28 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import type { ReactElement } from 'react';
+
+import type { DisplayFormat } from '@/quantities/units';
+import type { Report } from '@/reports/report';
+import { Button } from '@/ui/Button';
+
+import { formatReportValues } from './formatReport';
+
+interface ResultLinkProps {
+  report: Report;
+  format: DisplayFormat;
+  isStale: boolean;
+  onPress: () => void;
+}
+
+/** Gives the answer above the inputs of a reopened calculation, and leads to the whole result. */
+export function ResultLink({ report, format, isStale, onPress }: ResultLinkProps): ReactElement {
+  const [answer] = formatReportValues(report.headline, format);
+  // An answer is not shown apart from a failed check or a warning.
+  const isClean =
+    !isStale && report.warnings.length === 0 && report.checks.every(({ isPassed }) => isPassed);
+  const label =
+    answer && isClean
+      ? `${answer.label}: ${answer.value} ${answer.unit}`.trim()
+      : 'View the result';
+  return <Button label={label} icon={ArrowDown} onPress={onPress} />;
+}
