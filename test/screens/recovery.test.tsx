@@ -78,3 +78,9 @@ test('a save that fails as its screen closes can be repeated from the next scree
   await expectText('Rod missing');
   expect(await store.listNotes('site')).toMatchObject([{ body: 'Rod missing' }]);
 });
+
+test('a tolerance that was not saved says so beside its field', async () => {
+  await renderWithFullStorage('/settings');
+  await fillFields({ 'Closure, 1 in': '20000' });
+  await expectText('Not saved. Type it again.');
+});

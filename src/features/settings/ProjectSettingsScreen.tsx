@@ -52,17 +52,19 @@ function ToleranceInput({
   onChange,
 }: {
   field: ToleranceField;
-  onChange: (value: number) => void;
+  /** Resolves to whether the value was saved. */
+  onChange: (value: number) => Promise<boolean>;
 }): ReactElement {
   const { key, kind, label, hint } = field;
   const format = useEntryFormat();
   const savedValue = useCurrentProject().tolerances[key];
   const [text, setText] = useState(formatEntry(savedValue, kind, format));
   const [previousValue, setPreviousValue] = useState(savedValue);
+  const [isSaved, setIsSaved] = useState(true);
   const changeText = (newText: string): void => {
     setText(newText);
     const reading = parseEntry(newText, kind, format, 'positive');
-    onChange(reading.ok ? reading.value : previousValue);
+    void onChange(reading.ok ? reading.value : previousValue).then(setIsSaved);
   };
   const finishEdit = (): void => {
     const reading = parseEntry(text, kind, format, 'positive');
@@ -77,6 +79,7 @@ function ToleranceInput({
       sign="positive"
       format={format}
       value={text}
+      error={isSaved ? null : 'Not saved. Type it again.'}
       onChangeText={changeText}
       onFocusChange={(isFocused) => !isFocused && finishEdit()}
     />
@@ -87,8 +90,10 @@ export function ProjectSettingsScreen(): ReactElement {
   const store = useStore();
   const project = useCurrentProject();
   const writeChanges = useProjectWriter();
-  const changeProject = (buildChange: (current: Project) => ChangeSet['project']): void =>
-    void writeChanges(async () => ({
+  const changeProject = (
+    buildChange: (current: Project) => ChangeSet['project'],
+  ): Promise<boolean> =>
+    writeChanges(async () => ({
       project: buildChange(requireValue(await store.getProject(project.id), 'project')),
     }));
   return (
