@@ -4,6 +4,7 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { MapView as PhoneMapView } from '@/platform/phone/map/MapView';
 
 import { FakeMapOverlay, FakeMapView } from '../fakes/map/FakeMapView';
+import { buildCrossedArea, buildSiteProject, computeOnSiteGrid } from '../support/exportSite';
 import { buildPoint, buildProject } from '../support/records';
 import { renderApp } from '../support/renderApp';
 import { fillFields, pressButton, pressText, renderProject } from '../support/screenSteps';
@@ -64,6 +65,13 @@ test('draws the kerb and the road of the site', async () => {
   await openCapture();
   const getLines = () => screen.UNSAFE_getAllByProps({ id: 'linework' })[0].props.data.features;
   await waitFor(() => expect(getLines()).toHaveLength(2));
+});
+
+test('draws the outline of a computed area', async () => {
+  const calculations = [computeOnSiteGrid(buildCrossedArea())];
+  await renderProject('/capture', { project: buildSiteProject(), calculations });
+  const getLines = () => screen.UNSAFE_getAllByProps({ id: 'figure' })[0].props.data.features;
+  await waitFor(() => expect(getLines()).not.toHaveLength(0));
 });
 
 test('Fit shows every point and stops following until Follow is pressed', async () => {

@@ -21,7 +21,7 @@ import { MapSurface } from './MapSurface';
 import { buildGridFeatures } from './overlays/gridLines';
 import { Overlay } from './overlays/Overlay';
 import { PositionOverlay } from './overlays/PositionOverlay';
-import { useLinework } from './overlays/useLinework';
+import { useFigures, useLinework } from './overlays/useLinework';
 import { findPressedPointId, usePointFeatures } from './overlays/usePointFeatures';
 import { useTargetLine, type TargetLine } from './overlays/useTargetLine';
 import type { PositionFeed } from './positionFeed';
@@ -63,7 +63,7 @@ function chooseFollowZoom(viewport: Viewport, target: GeographicPosition | null)
   return clampValue(zoom, MIN_ZOOM, FOLLOW_ZOOM + 2);
 }
 
-/** The current project's grid, linework and points, and the live position. It fills its parent. */
+/** The current project's grid, figures, linework and points, and the live position. It fills its parent. */
 export const ProjectMap = memo(function ProjectMap(props: ProjectMapProps): ReactElement {
   const { positionFeed, targetPointId, targetPeg, onPointPress } = props;
   const { id: projectId, units, georeference: storedGeoreference } = useCurrentProject();
@@ -72,6 +72,7 @@ export const ProjectMap = memo(function ProjectMap(props: ProjectMapProps): Reac
   const pointList = usePoints(projectId).data;
   const points = pointList?.all ?? NO_POINTS;
   const linework = useLinework(projectId, georeference);
+  const figures = useFigures(projectId, georeference);
   const targetLineFeatures = useTargetLine(props.targetLine, grid);
 
   // Undefined until the points and the grid have loaded.
@@ -145,6 +146,7 @@ export const ProjectMap = memo(function ProjectMap(props: ProjectMapProps): Reac
       }
     >
       <Overlay id="grid" data={gridFeatures.lines} />
+      <Overlay id="figure" data={figures.data} />
       <Overlay id="linework" data={linework.data} />
       <Overlay id="targetLine" data={targetLineFeatures} />
       <Overlay id="point" data={pointFeatures.data} />

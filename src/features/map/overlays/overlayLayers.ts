@@ -6,7 +6,7 @@ import { DARK_THEME, LIGHT_THEME, useTheme, type Colors } from '@/ui/theme';
 import { REGULAR_FONT, SEMIBOLD_FONT } from '../style/fontNames';
 
 export type OverlayId =
-  'grid' | 'gridLabel' | 'linework' | 'targetLine' | 'point' | 'position' | 'region';
+  'grid' | 'gridLabel' | 'figure' | 'linework' | 'targetLine' | 'point' | 'position' | 'region';
 
 const IS_POINT: ExpressionSpecification = ['==', ['geometry-type'], 'Point'];
 const IS_LINE: ExpressionSpecification = ['==', ['geometry-type'], 'LineString'];
@@ -35,6 +35,13 @@ export function buildOverlayLayers(colors: Colors): Record<OverlayId, OverlayLay
       },
     ],
     gridLabel: [buildGridLabels('E'), buildGridLabels('N')],
+    figure: [
+      {
+        id: 'figure-line',
+        type: 'line',
+        paint: { 'line-color': colors.accent, 'line-width': 1.5, 'line-opacity': 0.6 },
+      },
+    ],
     linework: [
       {
         id: 'linework-halo',
@@ -87,11 +94,24 @@ export function buildOverlayLayers(colors: Colors): Record<OverlayId, OverlayLay
           'text-field': ['get', 'label'],
           'text-font': [SEMIBOLD_FONT],
           'text-size': 14,
-          'text-padding': 4,
-          'text-anchor': 'bottom-left',
-          'text-offset': [0.6, -0.3],
+          'text-padding': 3,
+          'text-variable-anchor': ['left', 'right', 'bottom', 'top'],
+          'text-radial-offset': 0.65,
         },
         paint: { 'text-color': colors.text, ...halo },
+      },
+      {
+        // MapLibre keeps labels clear of symbols only, so each dot has an invisible one.
+        id: 'point-collision',
+        type: 'symbol',
+        layout: {
+          'text-field': 'M',
+          'text-font': [SEMIBOLD_FONT],
+          'text-size': 4,
+          'text-padding': 0,
+          'text-allow-overlap': true,
+        },
+        paint: { 'text-opacity': 0 },
       },
     ],
     position: [
