@@ -94,12 +94,9 @@ test('text shown as saved survives a reload or a killed browser in 50 of 50 tria
   await page.context().close();
 });
 
-test('a write beyond the quota never looks saved, and no later write stores it', async ({
-  page,
-  context,
-  baseURL,
-}) => {
-  const session = await context.newCDPSession(page);
+/** Opens the note from its list on a full quota, and returns the function that lifts the quota. */
+async function openNoteWithFullStorage(page, baseURL) {
+  const session = await page.context().newCDPSession(page);
   // Chromium caches the free space, so the limit must precede the first write.
   await session.send('Storage.overrideQuotaForOrigin', { origin: baseURL, quotaSize: 1e6 });
   await restoreProjects(page, [PROJECT]);
@@ -107,6 +104,25 @@ test('a write beyond the quota never looks saved, and no later write stores it',
   await page.getByText(/^Notes/).click();
   await page.getByRole('button', { name: /^Control/ }).click();
   await page.evaluate(fillQuota);
+  return () => session.send('Storage.overrideQuotaForOrigin', { origin: baseURL });
+}
+
+test("a save that fails after the browser's Back can be repeated", async ({ page, baseURL }) => {
+  const liftQuota = await openNoteWithFullStorage(page, baseURL);
+  await getBodyField(page).fill('Rod missing');
+  await page.goBack();
+  await page.getByRole('button', { name: 'New note' }).waitFor();
+  await expect(page.getByRole('alert')).toContainText('storage is full');
+  await liftQuota();
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(page.getByText('Rod missing')).toBeVisible();
+});
+
+test('a write beyond the quota never looks saved, and no later write stores it', async ({
+  page,
+  baseURL,
+}) => {
+  const liftQuota = await openNoteWithFullStorage(page, baseURL);
 
   await getBodyField(page).fill('Unsaved');
   await expect(page.getByRole('alert')).toContainText('storage is full');
@@ -118,7 +134,7 @@ test('a write beyond the quota never looks saved, and no later write stores it',
   await page.getByRole('button', { name: 'New note' }).click();
   await getBodyField(page).fill('Saved on the second attempt');
   await expect(page.getByRole('alert')).toContainText('storage is full');
-  await session.send('Storage.overrideQuotaForOrigin', { origin: baseURL });
+  await liftQuota();
   await page.getByRole('button', { name: 'Try again' }).click();
   await expect(page.getByText('Saved', { exact: true })).toBeVisible();
 

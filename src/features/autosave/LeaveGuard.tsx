@@ -9,10 +9,16 @@ interface LeaveGuardProps {
   /** Runs when the user leaves. Unless it resolves to true, they are asked first. */
   canLeave: () => Promise<boolean>;
   message: string;
+  onDiscard?: () => void;
 }
 
 /** Keeps a screen with unsaved entries open until they are saved or given up. */
-export function LeaveGuard({ isActive, canLeave, message }: LeaveGuardProps): ReactElement | null {
+export function LeaveGuard({
+  isActive,
+  canLeave,
+  message,
+  onDiscard,
+}: LeaveGuardProps): ReactElement | null {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(isActive, async ({ data: { action } }) => {
@@ -26,7 +32,10 @@ export function LeaveGuard({ isActive, canLeave, message }: LeaveGuardProps): Re
       message={message}
       confirmLabel="Leave"
       isDestructive
-      onConfirm={() => navigation.dispatch(blockedAction)}
+      onConfirm={() => {
+        onDiscard?.();
+        navigation.dispatch(blockedAction);
+      }}
       onClose={() => setBlockedAction(null)}
     />
   );

@@ -10,7 +10,7 @@ import type { Autosave } from './useAutosave';
 
 /** Shows a failed save, and saves before the screen closes. */
 export function SaveGuard({ autosave }: { autosave: Autosave }): ReactElement {
-  const { isSaved, errorMessage, saveNow } = autosave;
+  const { isSaved, errorMessage, saveNow, discardChanges } = autosave;
   return (
     <>
       {errorMessage && (
@@ -23,6 +23,7 @@ export function SaveGuard({ autosave }: { autosave: Autosave }): ReactElement {
       <LeaveGuard
         isActive={!isSaved}
         canLeave={saveNow}
+        onDiscard={discardChanges}
         message="Your latest entries could not be saved. They are lost if you leave this screen."
       />
     </>

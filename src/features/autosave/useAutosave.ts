@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
 
@@ -16,6 +16,8 @@ export interface Autosave {
   errorMessage: string | null;
   /** Resolves to whether the values were saved. */
   saveNow: () => Promise<boolean>;
+  /** Cancels the save on unmount. */
+  discardChanges: () => void;
 }
 
 /** For a screen that has closed, as the browser's Back button does without asking. */
@@ -36,6 +38,7 @@ export function useAutosave<Values>(
 ): Autosave {
   const [savedValues, setSavedValues] = useState(values);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const isDiscardedRef = useRef(false);
   const isSaved = values === savedValues;
 
   const writeValues = async (): Promise<boolean> => {
@@ -66,7 +69,7 @@ export function useAutosave<Values>(
   });
   const saveOnUnmount = useEffectEvent(() => {
     scheduleSave.cancel();
-    if (!isSaved) saveWithRetryOffer(() => saveValues(values));
+    if (!isSaved && !isDiscardedRef.current) saveWithRetryOffer(() => saveValues(values));
   });
   useEffect(() => {
     const subscription = AppState.addEventListener('change', () => savePendingValues());
@@ -76,7 +79,10 @@ export function useAutosave<Values>(
     };
   }, []);
 
-  return { isSaved, errorMessage, saveNow };
+  const discardChanges = (): void => {
+    isDiscardedRef.current = true;
+  };
+  return { isSaved, errorMessage, saveNow, discardChanges };
 }
 
 export function describeSaveState({ isSaved, errorMessage }: Autosave, isStored: boolean): string {
