@@ -88,6 +88,7 @@ test('one calculation exports its points, but no map file from assumed coordinat
   const { name, text } = await exportFormat(page, 'PENZD');
   expect(name).toMatch(/^Road-A_traverse-PENZD_/);
   expect(text).toMatch(/,200\.0000,0\.0000,,.*\r\n$/);
+  expect(text).toMatch(/^S1,100\.0000,/);
   expect(text).not.toContain('S0');
   expect((await exportFormat(page, 'PDF')).name).toMatch(/^Road-A_traverse_.*\.pdf$/);
 

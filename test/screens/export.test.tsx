@@ -21,7 +21,8 @@ test('a DXF is shared after its limitations are shown, and a failed share is rep
   };
   await pressText('DXF');
   await expectText(/NOZ: no elevation, so drawn at Z = 0/);
-  await pressText('Pile');
+  await act(async () => fireEvent.press(screen.getByText('Clear all')));
+  await pressText('Plan');
 
   await pressExport();
   await waitFor(() => expect(fileSharer.sharedFiles).toHaveLength(1));

@@ -31,6 +31,9 @@ interface ExportSheetProps {
 /** In the bar's padding, so that the rows do not move under a finger when it appears. */
 const PROGRESS_STYLE = { position: 'absolute', top: -SPACING.md, left: 0, right: 0 } as const;
 
+/** A shorter list is as quick to change row by row. */
+const MIN_BULK_ITEM_COUNT = 3;
+
 /** Chooses the contents of one file, and shows what its format cannot hold before it is shared. */
 export function ExportSheet({ scope, format, onClose }: ExportSheetProps): ReactElement {
   const store = useStore();
@@ -91,6 +94,14 @@ export function ExportSheet({ scope, format, onClose }: ExportSheetProps): React
       {failure ? <Notice status="danger" message={failure} /> : null}
       {limitations.length > 0 && (
         <Notice status="warning" title="Before you send it" message={limitations.join('\n\n')} />
+      )}
+      {allItems.length >= MIN_BULK_ITEM_COUNT && (
+        <Button
+          label={request.items.length > 0 ? 'Clear all' : 'Select all'}
+          onPress={() =>
+            setExcludedIds(request.items.length > 0 ? allItems.map(({ id }) => id) : [])
+          }
+        />
       )}
       <Column gap="none">
         {allItems.map(({ id, title, detail }) => (

@@ -1,16 +1,20 @@
 import { listLinkedDatasetIds } from '@/calculators/core/datasetChanges';
+import { listLinkedPointIds } from '@/calculators/core/refreshLinks';
+import type { DependencyNode } from '@/calculators/propagation/dependencyGraph';
 import { findCalculator } from '@/calculators/registry';
 import { listExactShapes } from '@/formats/export/collectContents';
 import type { Calculation, CalculationSummary } from '@/model/calculation';
 import type { DatasetKind, DatasetSummary } from '@/model/dataset';
 import type { SurveyPoint } from '@/model/point';
+import type { PointList } from '@/model/pointList';
+import { getNameKey } from '@/model/pointNames';
 import { formatCount } from '@/quantities/formatText';
 
 import type { ExportFormat } from './exportFormats';
 
 /** What the Export screen was opened for, with the project data that it needs. */
 export interface ExportScope {
-  /** All of the project's points, or the selected ones. */
+  /** All of the project's points, the selected ones, or the inputs of `calculation`. */
   points: readonly SurveyPoint[];
   isSelection: boolean;
   projectPoints: readonly SurveyPoint[];
@@ -48,16 +52,33 @@ export function getCalculationName(calculation: CalculationSummary): string {
   return calculation.title.trim() || getToolLabel(calculation);
 }
 
+/** The project points that a calculation reads, except those that it outputs under the same name. */
+export function listInputPoints(
+  { definition, draft, result }: DependencyNode,
+  points: PointList,
+): SurveyPoint[] {
+  const outputKeys = new Set(result.report.points.map(({ name }) => getNameKey(name)));
+  return [...listLinkedPointIds(definition.fields, draft)]
+    .flatMap((id) => points.findById(id) ?? [])
+    .filter(({ name }) => !outputKeys.has(getNameKey(name)));
+}
+
 function listPointItems({ points, isSelection, calculation }: ExportScope): ExportItem[] {
-  if (calculation) {
-    const detail = 'As computed, whether stored or not';
-    return calculation.result?.report.points.length
-      ? [{ id: 'outputs', kind: 'outputs', title: 'Computed points', detail, calculation }]
-      : [];
+  const items: ExportItem[] = [];
+  if (points.length > 0) {
+    const title = calculation ? 'Input points' : isSelection ? 'Selected points' : 'All points';
+    items.push({
+      id: 'points',
+      kind: 'points',
+      title,
+      detail: formatCount(points.length, 'point'),
+    });
   }
-  const title = isSelection ? 'Selected points' : 'All points';
-  const detail = formatCount(points.length, 'point');
-  return points.length > 0 ? [{ id: 'points', kind: 'points', title, detail }] : [];
+  if (calculation?.result?.report.points.length) {
+    const detail = 'As computed, whether stored or not';
+    items.push({ id: 'outputs', kind: 'outputs', title: 'Computed points', detail, calculation });
+  }
+  return items;
 }
 
 /** A calculation's dataset is exported only with that calculation, and so never while it is stale. */

@@ -12,7 +12,7 @@ import { useCurrentProject } from '@/features/projects/currentProject';
 import { useProjectState } from '@/features/updates/useStaleness';
 import type { CalculationSummary } from '@/model/calculation';
 
-import type { ExportScope } from './exportItems';
+import { listInputPoints, type ExportScope } from './exportItems';
 
 export interface LoadedScope {
   scope: ExportScope;
@@ -34,13 +34,16 @@ export function useExportScope(): LoadedScope | null {
   const isSelection = points === 'selection';
   return useMemo(() => {
     if (!state || !summaries) return null;
-    const staleness = findStaleness(buildDependencyGraph(state));
+    const graph = buildDependencyGraph(state);
+    const staleness = findStaleness(graph);
     const currentCalculations = state.calculations.filter(
       ({ id, status }) => status === 'computed' && !staleness.staleIds.has(id),
     );
     const calculation = currentCalculations.find(({ id }) => id === calculationId) ?? null;
+    const node = calculation && graph.get(calculation.id);
+    const routePoints = node ? listInputPoints(node, state.points) : state.points.all;
     const scope: ExportScope = {
-      points: isSelection ? listSelectedPoints(selection, state.points) : state.points.all,
+      points: isSelection ? listSelectedPoints(selection, state.points) : routePoints,
       isSelection,
       projectPoints: state.points.all,
       calculation,

@@ -53,7 +53,7 @@ function describeResultChange(
     const oldValue = oldValues.find((item) => item.label === label)?.value ?? 'none';
     return oldValue === value ? [] : `${label}: ${oldValue} → ${value} ${unit}`;
   });
-  return lines.join('\n') || `Unchanged: ${newValues.map(({ label }) => label).join(', ')}`;
+  return lines.join('\n') || 'Same answer';
 }
 
 /** What an update would move and recalculate, largest movement first. */
