@@ -68,6 +68,14 @@ export function getAcreArea(lengthUnit: LengthUnit): number {
   return SQUARE_FEET_PER_ACRE * getFootLength(lengthUnit) ** 2;
 }
 
+/** A change between metres and feet also changes the units of land area and volume. */
+export function applyLengthUnit(units: Units, lengthUnit: LengthUnit): Units {
+  if ((lengthUnit === 'm') === (units.lengthUnit === 'm')) return { ...units, lengthUnit };
+  return lengthUnit === 'm'
+    ? { ...units, lengthUnit, landAreaUnit: 'ha', volumeUnit: 'm3' }
+    : { ...units, lengthUnit, landAreaUnit: 'acre', volumeUnit: 'yd3' };
+}
+
 /** Returns the easting and northing items in display order. */
 export function orderAxes<Item>(axisOrder: AxisOrder, easting: Item, northing: Item): [Item, Item] {
   return axisOrder === 'en' ? [easting, northing] : [northing, easting];

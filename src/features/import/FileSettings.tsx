@@ -3,7 +3,9 @@ import { View } from 'react-native';
 
 import { SystemPicker } from '@/features/georeference/picker/SystemPicker';
 import { useCurrentProject } from '@/features/projects/currentProject';
+import { LENGTH_UNIT_NAMES } from '@/formats/referenceNames';
 import { Section } from '@/ui/layout';
+import { Toggle } from '@/ui/Toggle';
 
 import { Question, SettingRow, type PlanProps } from './Question';
 import {
@@ -74,6 +76,14 @@ export function FileSettings({
               </View>
             </Section>
           )}
+      {group === 'asked' && plan.offeredUnit && (
+        <Toggle
+          label="Work in the file's unit"
+          hint={`${LENGTH_UNIT_NAMES[plan.offeredUnit]} become the project's unit`}
+          value={props.answers.adoptsUnit ?? false}
+          onChange={(adoptsUnit) => onChange({ adoptsUnit })}
+        />
+      )}
       {isPicking && (
         <SystemPicker
           title="The file's coordinate system"

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { Units } from '@/quantities/units';
+import { applyLengthUnit, type LengthUnit, type Units } from '@/quantities/units';
 import { Choice, type ChoiceOption } from '@/ui/Choice';
 
 type UnitChoiceTable = {
@@ -65,12 +65,17 @@ interface UnitChoicesProps {
 }
 
 export function UnitChoices({ units, omittedKey, onChange }: UnitChoicesProps): ReactElement[] {
+  const changeUnit = (key: keyof Units, value: string): void => {
+    if (key !== 'lengthUnit') return onChange({ [key]: value });
+    const { lengthUnit, landAreaUnit, volumeUnit } = applyLengthUnit(units, value as LengthUnit);
+    onChange({ lengthUnit, landAreaUnit, volumeUnit });
+  };
   return UNIT_KEYS.filter((key) => key !== omittedKey).map((key) => (
     <Choice<string>
       key={key}
       {...UNIT_CHOICES[key]}
       value={units[key]}
-      onChange={(value) => onChange({ [key]: value })}
+      onChange={(value) => changeUnit(key, value)}
     />
   ));
 }

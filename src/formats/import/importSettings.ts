@@ -21,6 +21,8 @@ export interface ImportAnswers {
   metresPerUnit?: number;
   heightReference?: HeightReference;
   duplicateAction?: DuplicateAction;
+  /** Whether the project takes `ImportPlan.offeredUnit`. */
+  adoptsUnit?: boolean;
 }
 
 export type Question =

@@ -1,4 +1,5 @@
 import { adoptElevations } from '@/domain/geodesy/adoptPosition';
+import { findLengthUnit } from '@/domain/geodesy/systemUnit';
 import type { Bounds } from '@/domain/geometry/plane';
 import { runJob, scaleProgress, type Job, type JobOptions } from '@/domain/job';
 import type { Warning } from '@/domain/outcome';
@@ -10,6 +11,7 @@ import { isPlotted } from '@/model/point';
 import type { PointList } from '@/model/pointList';
 import { findSuffixedName } from '@/model/pointNames';
 import type { Project } from '@/model/project';
+import { applyLengthUnit, type LengthUnit } from '@/quantities/units';
 
 import { checkPositions, findProjectBounds, type NamedPosition } from './checkPositions';
 import { convertDatasets, type NamedPayload } from './convertDatasets';
@@ -39,6 +41,8 @@ export interface ImportPlan {
   warnings: Warning[];
   notes: RichText[];
   unreadItems: UnreadItem[];
+  /** The file's unit, when a project without points is in another. */
+  offeredUnit: LengthUnit | null;
   /** The one write that applies the plan. */
   changes: ChangeSet;
 }
@@ -74,6 +78,16 @@ function listStartPositions(dataset: Dataset): NamedPosition[] {
   }));
 }
 
+function findOfferedUnit(
+  { project, projectPoints }: ImportRequest,
+  { settings }: Converter,
+): LengthUnit | null {
+  const { isGeographic, openQuestions, metresPerUnit } = settings;
+  if (projectPoints.all.length > 0 || isGeographic || openQuestions.includes('unit')) return null;
+  const unit = findLengthUnit(metresPerUnit);
+  return unit === project.units.lengthUnit ? null : unit;
+}
+
 function* buildPlan(request: ImportRequest, converter: Converter): Job<ImportPlan> {
   const { fileName, contents, answers, project, projectPoints, time } = request;
   const unreadItems = contents.unreadItems.slice();
@@ -91,8 +105,10 @@ function* buildPlan(request: ImportRequest, converter: Converter): Job<ImportPla
   const positions = [...points.filter(isPlotted), ...datasets.flatMap(listStartPositions)];
   const flags = yield* scaleProgress(checkPositions(positions, projectBounds, converter), 0.9, 1);
   const order = contents.layout?.unlabelledPair?.order;
+  const offeredUnit = findOfferedUnit(request, converter);
   return {
     converter,
+    offeredUnit,
     projectBounds,
     names,
     datasets,
@@ -103,6 +119,8 @@ function* buildPlan(request: ImportRequest, converter: Converter): Job<ImportPla
       project: {
         georeference: adoptElevations(converter.georeference, points),
         importAxisOrder: order === 'en' || order === 'ne' ? order : project.importAxisOrder,
+        ...(offeredUnit &&
+          answers.adoptsUnit && { units: applyLengthUnit(project.units, offeredUnit) }),
       },
       points: { put: points },
       datasets: { put: datasets },

@@ -190,3 +190,17 @@ test('Replace keeps the record of an unmoved point, and what the file lacks of a
     { id: points[1].id, e: 10.5, z: 5, code: 'IP', positionOrigin: null },
   ]);
 });
+
+test("a project without points takes the file's unit on request", async () => {
+  const planUnits = async (options) =>
+    (await planFile('P,E (US ft),N (US ft)\nA,1.5,2.5', { project: LOCAL, ...options })).changes
+      .project.units;
+  expect(await planUnits({ adoptsUnit: true })).toEqual({
+    ...METRIC_UNITS,
+    lengthUnit: 'us-ft',
+    landAreaUnit: 'acre',
+    volumeUnit: 'yd3',
+  });
+  expect(await planUnits({})).toBeUndefined();
+  expect(await planUnits({ adoptsUnit: true, points: [buildPoint('site', 'B')] })).toBeUndefined();
+});

@@ -11,7 +11,7 @@ import { requireValue } from '@/domain/outcome';
 import type { ChangeSet } from '@/model/changeSet';
 import type { SurveyPoint } from '@/model/point';
 import type { ProjectSummary } from '@/model/project';
-import type { AxisOrder, LengthUnit, Units } from '@/quantities/units';
+import { applyLengthUnit, type AxisOrder, type LengthUnit, type Units } from '@/quantities/units';
 import type { Store } from '@/storage/store';
 
 import type { GeoreferenceEdit } from '../useGeoreferenceWriter';
@@ -102,9 +102,7 @@ export function needsReview(change: PreparedChange): boolean {
 function applyUnitOffer(units: Units, { lengthUnit, axisOrder }: UnitOffer): Units {
   const ordered = { ...units, axisOrder: axisOrder ?? units.axisOrder };
   if (!lengthUnit) return ordered;
-  return lengthUnit === 'm'
-    ? { ...ordered, lengthUnit, landAreaUnit: 'ha', volumeUnit: 'm3' }
-    : { ...ordered, lengthUnit, landAreaUnit: 'acre', volumeUnit: 'yd3' };
+  return applyLengthUnit(ordered, lengthUnit);
 }
 
 export function buildReviewedChanges(change: PreparedChange, answers: ChangeAnswers): ChangeSet {
