@@ -5,7 +5,6 @@ const UNTRANSPILED_PACKAGES = [
   '@mapbox',
   '@maplibre',
   '@react-native',
-  '@shopify/flash-list',
   '@tanstack/(react-table|table-core|react-store)',
   'd3-',
   'delaunator',

@@ -53,6 +53,8 @@ export interface DeviceServices {
   clipboard: Clipboard;
   /** Reads a bundled file, given the value of its `require` call or default import. */
   readAsset(assetModule: number | string): Promise<Uint8Array>;
+  /** Makes a browser ask before it reloads or closes the app. Returns the function that ends this. */
+  guardUnload(): () => void;
   /** True when the primary pointer is a finger, so numeric fields use the app's keypad. */
   isTouchDevice: boolean;
   decimalSeparator: DecimalSeparator;

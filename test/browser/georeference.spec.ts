@@ -56,7 +56,7 @@ test('a system in feet offers its unit, and an unknown shift asks for a calibrat
   await clickRow(page, 'Convert coordinates');
   await fillFields(page, { Latitude: '39 44 21.12 N', Longitude: '104.9903 W' });
   // From cs2cs and `proj -V`.
-  await expect(getResult(page)).toContainText('Easting3143339.807 US ftNorthing1694535.460 US ft');
+  await expect(getResult(page)).toContainText('E3143339.807 US ftN1694535.460 US ft');
   await expect(getResult(page)).toContainText(/Convergence0°19.17.Grid scale factor0\.99999788/);
 
   await page.goBack();
@@ -88,7 +88,7 @@ test('changing the system shows its effect, converts on request and can be undon
   ];
   async function expectPoints(...patterns) {
     await clickRow(page, 'Convert coordinates');
-    await clickButton(page, 'Pick a point');
+    await clickButton(page, 'Choose a point');
     for (const pattern of patterns) await expect(getDialog(page)).toContainText(pattern);
     await clickButton(page, 'Close');
     await page.goBack();
@@ -118,8 +118,8 @@ test('changing the system shows its effect, converts on request and can be undon
 
   await clickRow(page, 'Convert coordinates');
   await selectOption(page, 'UTM');
-  await fillFields(page, { Easting: '257700', Northing: '9857100' });
-  await expect(getResult(page)).toContainText('Easting257602.956 m');
+  await fillFields(page, { E: '257700', N: '9857100' });
+  await expect(getResult(page)).toContainText('E257602.956 m');
   await clickButton(page, 'Store as point');
   await clickButton(page, 'Save');
   await expectText(page, 'Stored P2');
@@ -148,13 +148,13 @@ test('a local grid is calibrated on captured and live marks, which survive a rel
   await page.goto('/project/site/calibration');
 
   await clickButton(page, 'Add mark');
-  await clickButton(page, 'Pick a point');
+  await clickButton(page, 'Choose a point');
   await clickRow(page, 'CP1');
   await saveCapturedMark('G1');
   // The site grid is turned by 90°: true east is its south. The third mark is 0.3 m wrong.
-  await fillFields(page, { Name: 'CP2', Easting: '1000', Northing: '4700' });
+  await fillFields(page, { Name: 'CP2', E: '1000', N: '4700' });
   await saveCapturedMark('G2');
-  await fillFields(page, { Name: 'CP3', Easting: '1400.3', Northing: '4700' });
+  await fillFields(page, { Name: 'CP3', E: '1400.3', N: '4700' });
   await clickButton(page, 'Measure here');
   await expectText(page, 'The marks disagree');
   await expectAccessible(page);

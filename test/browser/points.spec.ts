@@ -38,6 +38,9 @@ test('points are typed by latitude and longitude or on the grid', async ({ page 
   await fillFields(page, { Name: ' cp9', E: '334400', N: '6251000', Elevation: '0' });
   await clickButton(page, 'Back');
   await clickButton(getDialog(page), 'Cancel');
+  const unloadQuestion = page.waitForEvent('dialog');
+  await page.close({ runBeforeUnload: true });
+  await (await unloadQuestion).dismiss();
   await clickButton(page, 'Save');
   await clickButton(page, 'Name it cp9_2');
   await clickButton(page, 'Save');

@@ -62,7 +62,7 @@ test('working day 5: a plot on a local datum with only a phone', async ({
     await createProject(page, 'Plot 5');
     await selectMenuItem(page, 'Project menu', 'Coordinate system');
     await clickRow(page, 'Identify the grid');
-    await fillFields(page, { Easting: '257,537.46', Northing: '9,857,379.23' });
+    await fillFields(page, { E: '257,537.46', N: '9,857,379.23' });
     await clickButton(page, 'Identify');
     await expect(page.getByRole('checkbox', { checked: true })).toContainText(
       'Arc 1960 / UTM zone 37S',

@@ -15,6 +15,7 @@ export function createDeviceServices() {
     clipboard: createClipboard(),
     // Under Jest an asset module is its file path; see test/support/jest/assetTransformer.js.
     readAsset: async (assetPath) => new Uint8Array(readFileSync(assetPath)),
+    guardUnload: () => () => undefined,
     isTouchDevice: true,
     decimalSeparator: '.',
   };

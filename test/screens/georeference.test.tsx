@@ -25,7 +25,7 @@ test('identifying the grid and calibrating on a benchmark recompute an observed 
   );
 
   await pressText('Identify the grid');
-  await fillFields({ Easting: '257539.46', Northing: '9857378.23' });
+  await fillFields({ E: '257539.46', N: '9857378.23' });
   await pressButton('Identify');
   await expectText('Only one system fits');
   await pressButton('Use and calibrate');

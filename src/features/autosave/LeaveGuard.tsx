@@ -1,7 +1,8 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
+import { useServices } from '@/services/services';
 import { ConfirmSheet } from '@/ui/ConfirmSheet';
 
 interface LeaveGuardProps {
@@ -21,6 +22,8 @@ export function LeaveGuard({
 }: LeaveGuardProps): ReactElement | null {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const { guardUnload } = useServices();
+  useEffect(() => (isActive ? guardUnload() : undefined), [isActive, guardUnload]);
   usePreventRemove(isActive, async ({ data: { action } }) => {
     if (await canLeave()) navigation.dispatch(action);
     else setBlockedAction(action);

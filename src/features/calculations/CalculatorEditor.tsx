@@ -89,10 +89,9 @@ export function CalculatorEditor(options: EditorOptions): ReactElement {
           fields={definition.fields}
           report={result.report}
           editor={editor}
-        />
-      )}
-      {!staleReason && (
-        <NextStepButton calculationId={calculationId} type={definition.type} draft={draft} />
+        >
+          <NextStepButton calculationId={calculationId} type={definition.type} draft={draft} />
+        </StoreActions>
       )}
     </ResultView>
   );

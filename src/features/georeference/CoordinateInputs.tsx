@@ -37,8 +37,8 @@ export function GridFields({
 }): ReactElement {
   const axes = orderAxes<['e' | 'n', string]>(
     useCurrentProject().units.axisOrder,
-    ['e', 'Easting'],
-    ['n', 'Northing'],
+    ['e', 'E'],
+    ['n', 'N'],
   );
   return (
     <FieldPair>
@@ -62,10 +62,10 @@ export function PickPointButton({
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <Button label="Pick a point" icon={MapPin} onPress={() => setIsOpen(true)} />
+      <Button label="Choose a point" icon={MapPin} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <PointPicker
-          title="Pick a point"
+          title="Choose a point"
           mode="single"
           onPick={([point]) => onPick(point)}
           onClose={() => setIsOpen(false)}

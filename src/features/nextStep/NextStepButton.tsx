@@ -54,7 +54,7 @@ export function NextStepButton({
   if (items.length === 0) return null;
   return (
     <>
-      <Button label="Next step" icon={ArrowRight} onPress={() => setIsOpen(true)} />
+      <Button label="Next step" icon={ArrowRight} isExpanded onPress={() => setIsOpen(true)} />
       {isOpen && <MenuSheet title="Next step" items={items} onClose={() => setIsOpen(false)} />}
     </>
   );

@@ -41,7 +41,7 @@ function ToastBanner({ toast }: { toast: Toast }): ReactElement {
 
 /**
  * Shows the toast and the progress bar. Only the most recently mounted host shows them. A sheet
- * leaves out a confirmation from before it opened, which would cover its controls.
+ * leaves out a confirmation from before it opened, and makes room for the others.
  */
 export function OverlayHost({ isInSheet }: { isInSheet?: boolean }): ReactElement | null {
   const styles = useStyles();
@@ -61,7 +61,7 @@ export function OverlayHost({ isInSheet }: { isInSheet?: boolean }): ReactElemen
   const isKeypadOpen = useKeypadTarget() !== null;
   if (!isTopmost || (!toast && !progress)) return null;
   return (
-    <View style={[styles.host, isKeypadOpen ? styles.top : styles.bottom]}>
+    <View style={[styles.host, !isInSheet && (isKeypadOpen ? styles.top : styles.bottom)]}>
       {toast && <ToastBanner toast={toast} />}
       {progress && (
         <Row gap="lg" style={styles.banner}>
@@ -78,15 +78,15 @@ export function OverlayHost({ isInSheet }: { isInSheet?: boolean }): ReactElemen
 
 const useStyles = createStyleHook((colors) => ({
   host: {
-    position: 'absolute',
-    left: SPACING.md,
-    right: SPACING.md,
+    width: '100%',
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
     alignItems: 'center',
     gap: SPACING.sm,
     pointerEvents: 'box-none',
   },
-  top: { top: SPACING.sm },
-  bottom: { bottom: SPACING.sm },
+  top: { position: 'absolute', top: 0 },
+  bottom: { position: 'absolute', bottom: 0 },
   banner: {
     width: '100%',
     maxWidth: 520,

@@ -14,7 +14,7 @@ import { describeRowLimit } from '@/calculators/core/parseInput';
 import { readPastedRows } from '@/calculators/core/readPastedRows';
 import type { DraftRow } from '@/model/draft';
 import { formatRichText } from '@/quantities/formatQuantity';
-import { formatCount } from '@/quantities/formatText';
+import { formatCount, formatNameList } from '@/quantities/formatText';
 
 import { offerDraftUndo } from '../draftUndo';
 import type { ErrorTree } from '../errorTree';
@@ -85,7 +85,9 @@ export function useTableEditor(
       const rows = readRows();
       const rowIndex = cell?.rowIndex ?? findAppendIndex(table, rows);
       if (writeRows(fillRows(table, rows, rowIndex, pasted.value, findPointValue), rowIndex)) {
-        offerDraftUndo(`${formatCount(pasted.value.rows.length, 'row')} pasted`, () =>
+        const skippedList = formatNameList(pasted.value.skippedHeaders);
+        const remark = skippedList && `. Columns left out: ${skippedList}`;
+        offerDraftUndo(`${formatCount(pasted.value.rows.length, 'row')} pasted${remark}`, () =>
           writeRows(rows, rowIndex),
         );
       }

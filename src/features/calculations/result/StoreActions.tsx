@@ -1,5 +1,5 @@
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
 import type { Fields } from '@/calculators/core/fields';
 import { listLinkedPointIds } from '@/calculators/core/refreshLinks';
@@ -15,6 +15,7 @@ import { formatCount, formatNameList } from '@/quantities/formatText';
 import type { Report } from '@/reports/report';
 import { Button } from '@/ui/Button';
 import { ConfirmSheet } from '@/ui/ConfirmSheet';
+import { Row } from '@/ui/layout';
 import { showToast } from '@/ui/overlay/toast';
 import { Text } from '@/ui/Text';
 
@@ -26,6 +27,8 @@ interface StoreActionsProps {
   fields: Fields;
   report: Report;
   editor: CalculationEditor;
+  /** Further buttons for the same row. */
+  children: ReactNode;
 }
 
 /** Stores a result's coordinates as project points, or writes its levels to them. */
@@ -34,6 +37,7 @@ export function StoreActions({
   fields,
   report,
   editor,
+  children,
 }: StoreActionsProps): ReactElement {
   const store = useStore();
   const writeChanges = useProjectWriter();
@@ -75,25 +79,38 @@ export function StoreActions({
       if (draft !== typedDraft && editor.getCalculation().draft === draft)
         editor.applyDraft(typedDraft);
     };
-    const isSaved =
-      (await editor.autosave.saveNow()) &&
-      (await writeChanges({ points: { put: points } }, { undoMessage, onUndo }));
+    if (!(await editor.autosave.saveNow())) {
+      // The open sheet covers the calculator's own notice.
+      const message = 'Nothing was stored, because the calculation could not be saved.';
+      showToast({ message, isError: true });
+      return false;
+    }
+    const isSaved = await writeChanges({ points: { put: points } }, { undoMessage, onUndo });
     if (isSaved && draft !== typedDraft) editor.applyDraft(draft);
     return isSaved;
   };
 
   return (
     <>
-      {report.points.length > 0 && (
-        <Button
-          label={`Store ${formatCount(report.points.length, 'point')}`}
-          icon={MapPinPlus}
-          onPress={async () => setRequest(await buildRequest())}
-        />
-      )}
-      {report.levels.length > 0 && (
-        <Button label="Write levels to points" icon={MapPinPlus} onPress={reviewLevels} />
-      )}
+      <Row isWrapping>
+        {report.points.length > 0 && (
+          <Button
+            label={`Store ${formatCount(report.points.length, 'point')}`}
+            icon={MapPinPlus}
+            isExpanded
+            onPress={async () => setRequest(await buildRequest())}
+          />
+        )}
+        {report.levels.length > 0 && (
+          <Button
+            label="Write levels to points"
+            icon={MapPinPlus}
+            isExpanded
+            onPress={reviewLevels}
+          />
+        )}
+        {children}
+      </Row>
       {storedCount > 0 && (
         <Text
           variant="label"

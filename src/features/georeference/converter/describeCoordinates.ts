@@ -29,8 +29,8 @@ function formatSexagesimal(
 function listGridValues({ e, n }: PlanePoint, format: DisplayFormat): LabelledValue[] {
   return orderAxes(
     format.axisOrder,
-    labelQuantity('Easting', { kind: 'easting', value: e }, format),
-    labelQuantity('Northing', { kind: 'northing', value: n }, format),
+    labelQuantity('E', { kind: 'easting', value: e }, format),
+    labelQuantity('N', { kind: 'northing', value: n }, format),
   );
 }
 

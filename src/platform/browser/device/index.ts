@@ -24,6 +24,12 @@ function interceptPaste(handler: (text: string) => boolean): () => void {
   return () => document.removeEventListener('paste', handlePaste);
 }
 
+function guardUnload(): () => void {
+  const requestConfirmation = (event: BeforeUnloadEvent): void => event.preventDefault();
+  addEventListener('beforeunload', requestConfirmation);
+  return () => removeEventListener('beforeunload', requestConfirmation);
+}
+
 export function createDeviceServices(): DeviceServices {
   const isTouchDevice = matchMedia('(pointer: coarse)').matches;
   return {
@@ -33,6 +39,7 @@ export function createDeviceServices(): DeviceServices {
     haptics: { playFeedback: () => undefined },
     clipboard: { ...clipboardAccess, interceptPaste },
     readAsset,
+    guardUnload,
     isTouchDevice,
     decimalSeparator: getDecimalSeparator(),
   };

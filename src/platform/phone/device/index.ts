@@ -23,6 +23,7 @@ export function createDeviceServices(): DeviceServices {
     haptics,
     clipboard: { ...clipboardAccess, interceptPaste: () => () => undefined },
     readAsset,
+    guardUnload: () => () => undefined,
     isTouchDevice: true,
     decimalSeparator: getDecimalSeparator(),
   };
