@@ -4,8 +4,8 @@ import type { Fields } from '@/calculators/core/fields';
 import { buildTable, createMarker, createPath, createValue } from '@/calculators/core/reportParts';
 import { includeIf } from '@/calculators/traverses/reportParts';
 import { computeRadiation } from '@/domain/cogo/radiation';
-import { findMaximum } from '@/domain/cogo/strength';
 import { requireValue } from '@/domain/outcome';
+import { findMaximum } from '@/domain/statistics';
 import { findNextName, getNameKey } from '@/model/pointNames';
 
 import {

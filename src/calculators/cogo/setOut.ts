@@ -3,7 +3,7 @@ import { getAppliedFactor } from '@/calculators/core/distanceScale';
 import { buildTable, createMarker, createPath, createValue } from '@/calculators/core/reportParts';
 import { includeIf } from '@/calculators/traverses/reportParts';
 import { computeSetOut } from '@/domain/cogo/setOut';
-import { findMaximum } from '@/domain/cogo/strength';
+import { findMaximum } from '@/domain/statistics';
 
 import {
   createOutputPoint,

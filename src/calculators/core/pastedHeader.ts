@@ -1,3 +1,4 @@
+import { computeMinimum } from '@/domain/statistics';
 import { normalizeHeader, parseHeaderCell, type HeaderMeaning } from '@/formats/points/headerNames';
 import { describeEntry } from '@/quantities/formatEntry';
 import { parseEntry, type EntryKind } from '@/quantities/parseEntry';
@@ -81,7 +82,7 @@ export function matchHeader(cells: string[], slots: TableSlot[]): (TableSlot | n
     const ranks = cells.map((text, index) =>
       matchedSlots[index] ? Infinity : rankHeader(text, slot, hasZenith),
     );
-    const bestRank = ranks.reduce((first, second) => Math.min(first, second), Infinity);
+    const bestRank = computeMinimum(ranks, (rank) => rank);
     if (bestRank < Infinity) matchedSlots[ranks.indexOf(bestRank)] = slot;
   }
   return matchedSlots;

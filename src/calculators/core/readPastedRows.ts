@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 
 import { createFailure, createSuccess, type Outcome } from '@/domain/outcome';
+import { computeMaximum } from '@/domain/statistics';
 import { parseEntry } from '@/quantities/parseEntry';
 import type { EntryFormat } from '@/quantities/units';
 
@@ -40,7 +41,10 @@ function splitCells(text: string, delimiter: string): string[][] {
 }
 
 function countColumns(rows: string[][]): number {
-  return rows.reduce((count, cells) => Math.max(count, cells.findLastIndex(Boolean) + 1), 0);
+  return Math.max(
+    0,
+    computeMaximum(rows, (cells) => cells.findLastIndex(Boolean) + 1),
+  );
 }
 
 function assignByPosition(rows: string[][], slots: TableSlot[]): Outcome<TableSlot[]> {

@@ -1,5 +1,6 @@
 import type { SpatialPoint } from '@/domain/geometry/plane';
 import { computeCentroid } from '@/domain/geometry/similarity';
+import { computeMean } from '@/domain/statistics';
 import type { UsedContext } from '@/model/calculation';
 import type { DistanceBasis } from '@/model/draft';
 import type { Tolerances } from '@/model/project';
@@ -51,9 +52,9 @@ function findSurfaceCentre(
   return undefined;
 }
 
-function computeMean(values: (number | null)[]): number | null {
+function averageKnownValues(values: (number | null)[]): number | null {
   const numbers = values.filter((value) => value !== null);
-  return numbers.length === 0 ? null : numbers.reduce((sum, value) => sum + value) / numbers.length;
+  return numbers.length === 0 ? null : computeMean(numbers, (value) => value);
 }
 
 /**
@@ -65,8 +66,8 @@ function resolveScale(
   chosenBasis: DistanceBasis | null,
   project: ProjectContext,
 ): DistanceScale {
-  const z = computeMean(groups.flat().map((point) => point.z));
-  const combinedFactor = computeMean(
+  const z = averageKnownValues(groups.flat().map((point) => point.z));
+  const combinedFactor = averageKnownValues(
     groups.map((group) => project.getCombinedFactor({ ...computeCentroid(group), z })),
   );
   return { basis: combinedFactor === null ? 'grid' : (chosenBasis ?? 'ground'), combinedFactor };

@@ -4,6 +4,7 @@ import type { AlignmentPosition } from '@/domain/alignment/centreline';
 import { sliceElements } from '@/domain/alignment/elements';
 import { evaluateProfile, listGradeChanges } from '@/domain/alignment/profile';
 import { computePolarPoint } from '@/domain/geometry/plane';
+import { computeMaximum, computeMinimum } from '@/domain/statistics';
 import type { PathShape, Shape, Sketch } from '@/reports/sketch';
 
 import { createPath } from '../core/reportParts';
@@ -17,8 +18,8 @@ export function drawCentreline(
   alignment: Alignment,
   positions: readonly { distance: number }[],
 ): PathShape {
-  const from = positions.reduce((min, { distance }) => Math.min(min, distance), Infinity);
-  const to = positions.reduce((max, { distance }) => Math.max(max, distance), -Infinity);
+  const from = computeMinimum(positions, ({ distance }) => distance);
+  const to = computeMaximum(positions, ({ distance }) => distance);
   const nearby = sliceElements(alignment, from - CONTEXT_LENGTH, to + CONTEXT_LENGTH);
   const elements = nearby.length > 0 ? nearby : alignment.elements;
   return { type: 'path', role: 'known', ...buildAlignmentPolyline({ ...alignment, elements }) };

@@ -10,6 +10,7 @@ import {
   type Outcome,
   type Warning,
 } from '@/domain/outcome';
+import { computeMaximum } from '@/domain/statistics';
 import { getMeasuredLevel } from '@/model/point';
 import type { Shape } from '@/reports/sketch';
 
@@ -140,7 +141,7 @@ export const cutSheetCalculator = defineCalculator({
   computeResult: computeCutSheet,
   buildReport({ alignment, rows }, input) {
     const findDeepest = (sign: number): number =>
-      rows.reduce((deepest, { cut }) => Math.max(deepest, sign * (cut ?? 0)), 0);
+      computeMaximum(rows, ({ cut }) => Math.max(0, sign * (cut ?? 0)));
     return {
       headline: [
         createValue('greatest_cut', 'Greatest cut', 'length', findDeepest(1)),

@@ -7,6 +7,7 @@ import {
   type Outcome,
   type Warning,
 } from '@/domain/outcome';
+import { computeSum } from '@/domain/statistics';
 import { buildBaseSurface } from '@/domain/surface/baseSurface';
 import { buildSurface, type SurfacePoint } from '@/domain/surface/buildSurface';
 import { DepthMap } from '@/domain/surface/depthMap';
@@ -95,9 +96,8 @@ function scaleVolume(volume: SurfaceVolume, scaleFactor: number): SurfaceVolume 
 }
 
 function measurePerimeter(ring: PlanePoint[]): number {
-  return ring.reduce(
-    (sum, vertex, index) => sum + computeDistance(vertex, ring[(index + 1) % ring.length]),
-    0,
+  return computeSum(ring, (vertex, index) =>
+    computeDistance(vertex, ring[(index + 1) % ring.length]),
   );
 }
 
@@ -166,7 +166,7 @@ export function* computeVolumeResult(
 
   const requestedArea = (region ?? ground.measures).planArea;
   const limits: PlanePoint[][] = region ? [region.ring] : outline;
-  const perimeter = limits.reduce((sum, limit) => sum + measurePerimeter(limit), 0);
+  const perimeter = computeSum(limits, (limit) => measurePerimeter(limit));
   const depthMap = new DepthMap(Math.min(requestedArea, ground.measures.planArea), perimeter);
   const volumeJob = computeSurfaceVolume({
     surface,

@@ -1,5 +1,6 @@
 import { computeBounds, type PlanePoint } from '@/domain/geometry/plane';
 import type { Job } from '@/domain/job';
+import { computeMaximum, computeSum } from '@/domain/statistics';
 import { simplifyLine } from '@/domain/surface/simplifyLine';
 import type { PathShape, ShapeRole } from '@/reports/sketch';
 
@@ -35,13 +36,10 @@ export function* reducePaths(
 ): Job<{ paths: PathShape[]; isSimplified: boolean }> {
   let reduced = paths;
   let tolerance = 0;
-  while (
-    reduced.reduce((cost, { vertices }) => cost + vertices.length + PATH_COST, 0) > maxVertexCount
-  ) {
+  while (computeSum(reduced, ({ vertices }) => vertices.length + PATH_COST) > maxVertexCount) {
     tolerance =
       2 * tolerance ||
-      INITIAL_TOLERANCE_RATIO *
-        paths.reduce((size, { vertices }) => Math.max(size, measureSize(vertices)), 0);
+      INITIAL_TOLERANCE_RATIO * computeMaximum(paths, ({ vertices }) => measureSize(vertices));
     const simplified: PathShape[] = [];
     for (const path of reduced) {
       yield 0;

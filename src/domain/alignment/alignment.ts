@@ -1,4 +1,5 @@
 import type { PlanePoint } from '@/domain/geometry/plane';
+import { computeSum } from '@/domain/statistics';
 
 /** Lengths closer than this are one position: half of the millimetre to which plans are rounded. */
 export const LENGTH_TOLERANCE = 0.0005;
@@ -58,7 +59,7 @@ export function createAlignment(
 }
 
 export function computeAlignmentLength({ elements }: Pick<Alignment, 'elements'>): number {
-  return elements.reduce((sum, element) => sum + element.length, 0);
+  return computeSum(elements, (element) => element.length);
 }
 
 export function getElementType(shape: ElementShape): 'line' | 'arc' | 'clothoid' {

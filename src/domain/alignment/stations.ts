@@ -1,4 +1,5 @@
 import { createFailure, createSuccess, type Outcome } from '@/domain/outcome';
+import { computeSum } from '@/domain/statistics';
 
 import { LENGTH_TOLERANCE } from './alignment';
 import { computeChainage, type ChainageZone } from './chainage';
@@ -63,7 +64,7 @@ export function listStations(request: StationRequest): Outcome<Station[]> {
     from: startChainage + Math.max(0, fromDistance - startDistance),
     to: Math.min(endChainage, startChainage + (toDistance - startDistance)),
   }));
-  const length = ranges.reduce((sum, { from, to }) => sum + Math.max(0, to - from), 0);
+  const length = computeSum(ranges, ({ from, to }) => Math.max(0, to - from));
   const minInterval = Math.max(1, Math.ceil((length / MAX_STATION_COUNT) * 100 - 1e-6)) / 100;
   if (interval < minInterval) {
     return createFailure(

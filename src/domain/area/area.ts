@@ -8,6 +8,7 @@ import {
   type Outcome,
   type Warning,
 } from '@/domain/outcome';
+import { computeSum } from '@/domain/statistics';
 
 import { findCrossings, type Crossing } from './crossings';
 import { computeCourse, computeSignedArea, type Course, type Ring } from './ring';
@@ -138,7 +139,7 @@ export function computeArea(points: readonly Corner[], radiusFactor = 1): Outcom
     ring,
     sides,
     area: Math.abs(signedArea),
-    perimeter: sides.reduce((sum, side) => sum + side.length, 0),
+    perimeter: computeSum(sides, (side) => side.length),
     isClockwise: signedArea < 0,
     areaSigma: computeAreaSigma(corners),
     crossings,

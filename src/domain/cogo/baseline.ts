@@ -16,9 +16,10 @@ import {
 } from '@/domain/outcome';
 import { createPolylineStakeLine } from '@/domain/stakeout/polylineStakeLine';
 import type { LineStation, StakeLine } from '@/domain/stakeout/stakeLine';
+import { findMaximum } from '@/domain/statistics';
 
 import { computeCircle } from './circle';
-import { areCoincident, checkMagnification, COINCIDENCE_TOLERANCE, findMaximum } from './strength';
+import { areCoincident, checkMagnification, COINCIDENCE_TOLERANCE } from './strength';
 
 export const MAX_PART_COUNT = 500;
 

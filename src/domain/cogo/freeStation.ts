@@ -12,6 +12,7 @@ import {
 } from '@/domain/geometry/plane';
 import { fitSimilarity } from '@/domain/geometry/similarity';
 import { createFailure, createSuccess, type Failure, type Outcome } from '@/domain/outcome';
+import { computeSum, findMaximum } from '@/domain/statistics';
 
 import {
   computeMagnification,
@@ -26,7 +27,7 @@ import {
   type Direction,
   type OrientedStation,
 } from './resection';
-import { areCoincident, checkMagnification, findMaximum, findRepeatedIndex } from './strength';
+import { areCoincident, checkMagnification, findRepeatedIndex } from './strength';
 import { getRotation } from './transformation';
 
 const MAX_ITERATION_COUNT = 100;
@@ -180,10 +181,7 @@ function summarizeAdjustment(
   });
   const equations = sights.flatMap((sight) => sight.equations);
   const redundancy = equations.length - 3;
-  const squareSum = equations.reduce(
-    (sum, { constant, sigma }) => sum + (constant / sigma) ** 2,
-    0,
-  );
+  const squareSum = computeSum(equations, ({ constant, sigma }) => (constant / sigma) ** 2);
   const unitSigma = redundancy > 0 ? Math.sqrt(squareSum / redundancy) : null;
   const [e, n, radians] = covariance.map(
     (row, index) => Math.sqrt(row[index]) * Math.max(1, unitSigma ?? 1),

@@ -1,3 +1,5 @@
+import { computeSum } from '../statistics';
+
 export type Vector3 = [number, number, number];
 
 /** coefficients · unknowns = constant, with the standard deviation `sigma`. */
@@ -34,10 +36,9 @@ export function solveLeastSquares(
 ): LeastSquaresSolution | null {
   const sumProducts = (getFactor: (equation: ObservationEquation) => number): Vector3 =>
     [0, 1, 2].map((index) =>
-      equations.reduce(
-        (sum, equation) =>
-          sum + (equation.coefficients[index] * getFactor(equation)) / equation.sigma ** 2,
-        0,
+      computeSum(
+        equations,
+        (equation) => (equation.coefficients[index] * getFactor(equation)) / equation.sigma ** 2,
       ),
     ) as Vector3;
   const normal = [0, 1, 2].map((index) => sumProducts(({ coefficients }) => coefficients[index]));

@@ -6,8 +6,9 @@ import {
   type SpatialPoint,
 } from '@/domain/geometry/plane';
 import { createFailure, createSuccess, type Outcome, type Warning } from '@/domain/outcome';
+import { findMaximum } from '@/domain/statistics';
 
-import { areCoincident, checkMagnification, findMaximum } from './strength';
+import { areCoincident, checkMagnification } from './strength';
 
 /** An instrument on a known point. With no backsight, its circle reads grid bearings. */
 export interface Setup {

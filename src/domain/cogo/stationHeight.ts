@@ -1,4 +1,5 @@
 import { RADIANS_PER_DEGREE } from '@/domain/geometry/angles';
+import { computeSum } from '@/domain/statistics';
 
 import type { Residual, SightPrecision } from './freeStation';
 import type { ReducedSight } from './sight';
@@ -24,8 +25,8 @@ export function computeStationHeight(
   });
   const used = estimates.filter((estimate) => estimate !== null);
   if (used.length === 0) return null;
-  const totalWeight = used.reduce((sum, { weight }) => sum + weight, 0);
-  const z = used.reduce((sum, estimate) => sum + estimate.z * estimate.weight, 0) / totalWeight;
+  const totalWeight = computeSum(used, ({ weight }) => weight);
+  const z = computeSum(used, (estimate) => estimate.z * estimate.weight) / totalWeight;
   const residuals = estimates.map((estimate): Residual | null => {
     if (!estimate) return null;
     const variance = 1 / estimate.weight - 1 / totalWeight;

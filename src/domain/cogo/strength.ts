@@ -32,9 +32,3 @@ export function checkMagnification(
   const message = `Weak geometry. ${cause} A small error moves ${subject} ${multiple} times as far; the limit is ${MAX_MAGNIFICATION}.`;
   return [{ code: 'weakGeometry', message }];
 }
-
-/** The first of the items with the highest score. `items` must not be empty. */
-export function findMaximum<Item>(items: readonly Item[], getScore: (item: Item) => number): Item {
-  const scores = items.map(getScore);
-  return items[scores.reduce((best, score, index) => (score > scores[best] ? index : best), 0)];
-}

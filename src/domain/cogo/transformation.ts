@@ -8,6 +8,7 @@ import {
   type Similarity,
 } from '@/domain/geometry/similarity';
 import { createFailure, createSuccess, type Outcome, type Warning } from '@/domain/outcome';
+import { computeMaximum, computeMean, computeSum } from '@/domain/statistics';
 
 import { checkMagnification, COINCIDENCE_TOLERANCE, findRepeatedIndex } from './strength';
 
@@ -51,12 +52,12 @@ export function getRotation({ a, b }: Similarity): number {
 }
 
 function computeRmsResidual(similarity: Similarity, pairs: readonly PointPair[]): number {
-  const squareSum = pairs.reduce(
-    (sum, { source, target }) =>
-      sum + computeDistance(applySimilarity(similarity, source), target) ** 2,
-    0,
+  return Math.sqrt(
+    computeMean(
+      pairs,
+      ({ source, target }) => computeDistance(applySimilarity(similarity, source), target) ** 2,
+    ),
   );
-  return Math.sqrt(squareSum / pairs.length);
 }
 
 /** Finds swapped axes and mixed units from the free fit, whatever scale the user holds. */
@@ -124,8 +125,8 @@ export function fitHelmert(
   const sourceCentroid = computeCentroid(usedPairs.map((pair) => pair.source));
   const getSquaredRadius = (point: PlanePoint): number =>
     computeDistance(sourceCentroid, point) ** 2;
-  const polarMoment = usedPairs.reduce((sum, { source }) => sum + getSquaredRadius(source), 0);
-  const squaredReach = points.reduce((max, point) => Math.max(max, getSquaredRadius(point)), 0);
+  const polarMoment = computeSum(usedPairs, ({ source }) => getSquaredRadius(source));
+  const squaredReach = Math.max(0, computeMaximum(points, getSquaredRadius));
   const redundancy = 2 * usedPairs.length - (fixedScale === null ? 4 : 3);
   const warnings = [
     ...diagnosePairs(usedPairs, freeFit),
@@ -146,9 +147,9 @@ export function fitHelmert(
     const moved = applySimilarity(similarity, source);
     return { e: moved.e - target.e, n: moved.n - target.n, length: computeDistance(target, moved) };
   });
-  const span = usedPairs
-    .flatMap((first) => usedPairs.map((second) => computeDistance(first.target, second.target)))
-    .reduce((max, distance) => Math.max(max, distance));
+  const span = computeMaximum(usedPairs, (first) =>
+    computeMaximum(usedPairs, (second) => computeDistance(first.target, second.target)),
+  );
   const rmsResidual = computeRmsResidual(similarity, usedPairs);
   return createSuccess(
     { similarity, residuals, rmsResidual, redundancy, sourceCentroid, span },

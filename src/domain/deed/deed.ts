@@ -2,6 +2,7 @@ import { computeExitBearing, computeSignedArea, type Course } from '@/domain/are
 import { computeBearing, computePolarPoint } from '@/domain/geometry/plane';
 import { computeBulge, type Vertex } from '@/domain/geometry/polyline';
 import { createSuccess, type InputError, type Outcome } from '@/domain/outcome';
+import { computeSum } from '@/domain/statistics';
 import { computeClosure, type Closure } from '@/domain/traverse/closure';
 import { ORIGIN, type Leg } from '@/domain/traverse/traverse';
 
@@ -65,7 +66,7 @@ export function computeDeed(calls: readonly DeedCall[]): Outcome<Deed> {
     const curve = courses[index]?.curve;
     return curve ? { ...corner, bulge: computeBulge(curve.sweep) } : corner;
   });
-  const perimeter = courses.reduce((sum, course) => sum + course.length, 0);
+  const perimeter = computeSum(courses, (course) => course.length);
   return createSuccess({
     calls,
     courses,

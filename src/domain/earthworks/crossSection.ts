@@ -1,4 +1,5 @@
 import { LENGTH_TOLERANCE } from '@/domain/alignment/alignment';
+import { computeSum } from '@/domain/statistics';
 
 import { applyCrossfall, type Crossfall } from './crossfall';
 
@@ -156,7 +157,7 @@ export function computeCrossSection(
     });
   const regions = splitRegions(ordinates);
   const sumAreas = (type: SectionRegion['type']): number =>
-    regions.reduce((sum, region) => sum + (region.type === type ? region.area : 0), 0);
+    computeSum(regions, (region) => (region.type === type ? region.area : 0));
   const isLeftShort = leftCatch.offset < ground[0].offset - LENGTH_TOLERANCE;
   const isRightShort = rightCatch.offset > ground[ground.length - 1].offset + LENGTH_TOLERANCE;
   return {

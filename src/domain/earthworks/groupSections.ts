@@ -1,4 +1,5 @@
 import { LENGTH_TOLERANCE } from '@/domain/alignment/alignment';
+import { computeMean } from '@/domain/statistics';
 
 import type { SectionPoint } from './crossSection';
 
@@ -33,19 +34,15 @@ function clusterShots(
   return clusters;
 }
 
-function computeMean(shots: GroundShot[], key: 'distance' | 'offset' | 'level'): number {
-  return shots.reduce((sum, shot) => sum + shot[key], 0) / shots.length;
-}
-
 /** Groups shots into cross-sections: consecutive shots within `tolerance` belong to one. */
 export function groupSections(shots: readonly GroundShot[], tolerance: number): ShotGroup[] {
   return clusterShots(shots, 'distance', tolerance).map((group) => ({
-    distance: computeMean(group, 'distance'),
+    distance: computeMean(group, (shot) => shot.distance),
     spread: group[group.length - 1].distance - group[0].distance,
     shots: group,
     ground: clusterShots(group, 'offset', 2 * LENGTH_TOLERANCE).map((cluster) => ({
-      offset: computeMean(cluster, 'offset'),
-      level: computeMean(cluster, 'level'),
+      offset: computeMean(cluster, (shot) => shot.offset),
+      level: computeMean(cluster, (shot) => shot.level),
     })),
   }));
 }

@@ -1,4 +1,5 @@
 import { createSuccess, type InputError, type Outcome, type Warning } from '@/domain/outcome';
+import { computeSum } from '@/domain/statistics';
 
 /** Areas are in square metres and are 0 or more. */
 export interface SectionAreas {
@@ -107,8 +108,11 @@ export function computeVolumes(
     const last = group[prismoidWeights ? 2 : 1];
     const length = computeSpacing(group[0], last);
     const weights = prismoidWeights ?? [length / 2, length / 2];
-    const cut = weights.reduce((sum, weight, at) => sum + weight * group[at].cutArea, 0);
-    const fill = weights.reduce((sum, weight, at) => sum + weight * group[at].fillArea, 0);
+    const cut = computeSum(weights, (weight, sectionIndex) => weight * group[sectionIndex].cutArea);
+    const fill = computeSum(
+      weights,
+      (weight, sectionIndex) => weight * group[sectionIndex].fillArea,
+    );
     totalCut += cut;
     totalFill += fill;
     intervals.push({

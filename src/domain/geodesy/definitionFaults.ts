@@ -2,6 +2,7 @@
  * proj4 ignores a parameter that it does not know and takes WGS 84 for an unknown ellipsoid, so a
  * typing error would give plausible, wrong coordinates. These checks refuse such a definition.
  */
+import { computeSum } from '../statistics';
 import { WGS84 } from './ellipsoid';
 import type { ParsedProjection } from './projection';
 import { validateZoneNumber } from './utmZone';
@@ -82,9 +83,7 @@ export function findDefinitionFault(definition: string, parsed: ParsedProjection
     x: parsed.longc ?? parsed.long0 ?? 0,
     y: parsed.lat1 || parsed.lat0 || 0,
   });
-  const shiftSum = String(parsed.datum_params ?? 0)
-    .split(',')
-    .reduce((sum, text) => sum + Number(text), 0);
+  const shiftSum = computeSum(String(parsed.datum_params ?? 0).split(','), Number);
   const isUsable =
     Number.isFinite(sample.x + sample.y + shiftSum + (parsed.from_greenwich ?? 0)) &&
     (parsed.to_meter ?? 1) > 0;

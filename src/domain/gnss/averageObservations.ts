@@ -1,17 +1,18 @@
 import type { Observation } from '@/model/observation';
 
+import { computeSum } from '../statistics';
 import { applyLocalOffset, computeLocalOffset } from './localOffset';
 
 /** Inverse-variance weights that sum to 1; equal weights when any accuracy is unknown. */
 function computeWeights(accuracies: (number | null)[]): number[] {
   const isWeighted = accuracies.every(Boolean);
   const weights = accuracies.map((accuracy) => (isWeighted && accuracy ? accuracy ** -2 : 1));
-  const weightSum = weights.reduce((sum, weight) => sum + weight, 0);
+  const weightSum = computeSum(weights, (weight) => weight);
   return weights.map((weight) => weight / weightSum);
 }
 
 function computeWeightedMean(values: number[], weights: number[]): number {
-  return values.reduce((sum, value, index) => sum + value * weights[index], 0);
+  return computeSum(values, (value, index) => value * weights[index]);
 }
 
 function computeWeightedVariance(values: number[], weights: number[]): number {

@@ -5,6 +5,7 @@ import {
   type InputError,
   type Outcome,
 } from '@/domain/outcome';
+import { computeRunningTotals } from '@/domain/statistics';
 
 import { reduceLevels, type ReducedRow, type StaffReadings } from './reduceLevels';
 
@@ -116,13 +117,11 @@ export function computeLevelRun(input: LevelRunInput): Outcome<LevelRun> {
   const { level: lastLevel, setupNumber: setupCount } = reduction.rows[readings.length - 1];
   const misclosure = closeLevel === null ? null : lastLevel - closeLevel;
   // Entry k is the total weight of the first k setups.
-  const weights = [0];
-  for (const { foresight, setupLength } of readings) {
-    if (foresight === null) continue;
-    weights.push(
-      weights[weights.length - 1] + (tolerance.basis === 'setupLengths' ? (setupLength ?? 0) : 1),
-    );
-  }
+  const weights = computeRunningTotals(
+    readings
+      .filter(({ foresight }) => foresight !== null)
+      .map(({ setupLength }) => (tolerance.basis === 'setupLengths' ? (setupLength ?? 0) : 1)),
+  );
   const totalWeight = weights[weights.length - 1];
   const rows = reduction.rows.map((row, index): LevelRow => {
     const correction =

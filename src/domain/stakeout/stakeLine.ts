@@ -2,6 +2,7 @@ import { findSpanIndex, LENGTH_TOLERANCE, type Alignment } from '../alignment/al
 import { createCentreline } from '../alignment/centreline';
 import type { ChainageZone } from '../alignment/chainage';
 import type { PlanePoint, SpatialPoint } from '../geometry/plane';
+import { computeRunningTotals } from '../statistics';
 
 /** A position on a line, with the design level there and the grid bearing of the line. */
 export interface LineStation extends SpatialPoint {
@@ -27,10 +28,7 @@ export interface StakeLine {
 
 export function createAlignmentStakeLine(alignment: Alignment): StakeLine {
   const { zones, findDistances, computePosition, projectPoint } = createCentreline(alignment);
-  const keyDistances = [0];
-  alignment.elements.forEach(({ length }, index) =>
-    keyDistances.push(keyDistances[index] + length),
-  );
+  const keyDistances = computeRunningTotals(alignment.elements.map(({ length }) => length));
   return {
     scaleFactor: alignment.scaleFactor,
     zones,

@@ -2,6 +2,7 @@ import type { Surface } from '@/model/datasets/surface';
 
 import { interpolatePoint, type PlanePoint } from '../geometry/plane';
 import type { Job } from '../job';
+import { computeSum } from '../statistics';
 import { addRing } from './buildSurface';
 import { buildTriangles, type VertexPath } from './mesh/buildTriangles';
 import type { SurfaceVertex } from './outline';
@@ -23,7 +24,7 @@ function isInsideRing({ e, n }: PlanePoint, ring: readonly PlanePoint[]): boolea
  * is on the stockpile and not at its toe, so it is left out.
  */
 export function* buildBaseSurface(outline: SurfaceVertex[][]): Job<Surface> {
-  const vertices = new VertexSet(outline.reduce((count, ring) => count + ring.length, 0));
+  const vertices = new VertexSet(computeSum(outline, (ring) => ring.length));
   const paths: VertexPath[] = [];
   for (const ring of outline) {
     yield 0;

@@ -2,6 +2,7 @@ import type { Surface } from '@/model/datasets/surface';
 
 import type { SpatialPoint } from '../geometry/plane';
 import { scaleProgress, type Job } from '../job';
+import { computeSum } from '../statistics';
 import {
   splitAtCrossings,
   type HeightLine,
@@ -126,7 +127,7 @@ function* buildDrapedTriangles(
  */
 export function* buildSurface({ points, breaklines, boundary }: SurfaceData): Job<BuiltSurface> {
   const vertices = new VertexSet(
-    breaklines.reduce((count, line) => count + line.points.length, points.length),
+    points.length + computeSum(breaklines, (line) => line.points.length),
   );
   const { coordinates } = vertices;
   const vertexNames: string[] = [];

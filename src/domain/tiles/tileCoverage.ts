@@ -1,3 +1,4 @@
+import { computeSum } from '../statistics';
 import { clampValue, convertToMercator, type BoundingBox } from './mercator';
 
 /** A tile of the XYZ scheme, whose row 0 is the northernmost. */
@@ -40,7 +41,7 @@ function listRanges({ bbox: [west, south, east, north], maxZoom }: TileCoverage)
 }
 
 export function countTiles(coverage: TileCoverage): number {
-  return listRanges(coverage).reduce((sum, range) => sum + range.columnCount * range.rowCount, 0);
+  return computeSum(listRanges(coverage), (range) => range.columnCount * range.rowCount);
 }
 
 /** Lists the coarsest level first. Columns wrap at the antimeridian. */

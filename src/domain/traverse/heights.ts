@@ -1,3 +1,4 @@
+import { computeRunningTotals } from '../statistics';
 import type { Traverse } from './traverse';
 
 export interface StationHeights {
@@ -14,8 +15,7 @@ export function carryHeights(
   startElevation: number,
   closeElevation: number | null,
 ): StationHeights {
-  const raw = [startElevation];
-  heightDifferences.forEach((difference, index) => raw.push(raw[index] + difference));
+  const raw = computeRunningTotals(heightDifferences, startElevation);
   const misclosure = closeElevation === null ? null : raw[raw.length - 1] - closeElevation;
   const adjusted = raw.map(
     (elevation, index) =>

@@ -5,6 +5,7 @@ import {
   type PlanePoint,
 } from '@/domain/geometry/plane';
 import { createFailure, createSuccess, type Outcome } from '@/domain/outcome';
+import { computeRunningTotals } from '@/domain/statistics';
 
 import { computeClosure, type Closure } from './closure';
 
@@ -50,13 +51,6 @@ export interface Traverse {
   closure: Closure | null;
   isLoop: boolean;
   scaleFactor: number;
-}
-
-/** Running totals of `values`, starting with 0. */
-function computeRunningTotals(values: readonly number[]): number[] {
-  const totals = [0];
-  values.forEach((value, index) => totals.push(totals[index] + value));
-  return totals;
 }
 
 /** The share of the misclosure on `axis` that each station takes, from 0 to 1. */

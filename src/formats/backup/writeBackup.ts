@@ -2,6 +2,7 @@ import { utf8fromString } from '@exodus/bytes/utf8.js';
 
 import type { Job } from '@/domain/job';
 import { createFailure, createSuccess, type Outcome } from '@/domain/outcome';
+import { computeSum } from '@/domain/statistics';
 import type { DatasetPayload } from '@/model/dataset';
 import { convertToColumns } from '@/model/pointColumns';
 import type { ProjectContents } from '@/model/projectContents';
@@ -63,7 +64,7 @@ export function* writeBackup(
   backup: Backup,
   maxByteCount = MAX_BACKUP_BYTES,
 ): Job<Outcome<Uint8Array>> {
-  const lineCount = backup.projects.reduce((sum, contents) => sum + countEntries(contents), 1);
+  const lineCount = 1 + computeSum(backup.projects, countEntries);
   const lines: Uint8Array[] = [];
   const lineChecksums: number[] = [];
   let byteCount = 0;

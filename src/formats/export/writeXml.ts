@@ -1,6 +1,7 @@
 import { escapeUTF8 } from 'entities/escape';
 
 import type { Job } from '@/domain/job';
+import { computeSum } from '@/domain/statistics';
 
 import { createElement, type XmlElement } from '../xml/element';
 
@@ -24,7 +25,7 @@ function escapeText(text: string): string {
 
 function countLines({ children }: XmlElement): number {
   if (children.length === 0) return 1;
-  return children.reduce((count, child) => count + countLines(child), 2);
+  return 2 + computeSum(children, countLines);
 }
 
 /**

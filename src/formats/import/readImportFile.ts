@@ -3,6 +3,7 @@ import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { scaleProgress, type Job } from '@/domain/job';
 import type { Outcome } from '@/domain/outcome';
 import type { RichText } from '@/domain/quantity';
+import { computeSum } from '@/domain/statistics';
 
 import { readDxf } from '../dxf/readDxf';
 import { readGeoJson } from '../geo/readGeoJson';
@@ -90,8 +91,8 @@ function findGarbledExcerpt(texts: readonly string[]): string | null {
 function assertContentLimits({ points, lines, surfaces }: FileContents): void {
   assertPointCount(points.length);
   assertVertexCount(
-    lines.reduce((sum, { vertices }) => sum + vertices.length, 0) +
-      surfaces.reduce((sum, { content }) => sum + content.coordinates.length / 3, 0),
+    computeSum(lines, ({ vertices }) => vertices.length) +
+      computeSum(surfaces, ({ content }) => content.coordinates.length / 3),
   );
 }
 

@@ -9,6 +9,7 @@ import { computeElementPose } from '@/domain/alignment/elements';
 import { computeDistance } from '@/domain/geometry/plane';
 import { createFailure, createSuccess, type Outcome, type Warning } from '@/domain/outcome';
 import type { RichText } from '@/domain/quantity';
+import { findMaximum } from '@/domain/statistics';
 
 import { readStatedElement, type StatedElement } from './alignmentElements';
 import { readAlignPis, readPiCurves } from './alignmentPis';
@@ -45,7 +46,7 @@ function checkEnds(stated: StatedElement[], { warnings }: ReadContext): void {
       computeDistance(end, stated[index + 1]?.element ?? end),
     );
   });
-  const index = misses.reduce((worst, miss, at) => (miss > misses[worst] ? at : worst), 0);
+  const index = misses.indexOf(findMaximum(misses, (gap) => gap));
   if (misses[index] <= MAX_SILENT_MISS) return;
   const message: RichText = [
     `Element ${index + 1} (${stated[index].name}) misses its end point or the next element by `,

@@ -1,3 +1,5 @@
+import { findMaximum } from '@/domain/statistics';
+
 import type { Graphics, ScreenPoint, Size, TextStyle } from './drawing';
 import {
   listLeaderPositions,
@@ -51,9 +53,7 @@ function listPositions(target: LabelTarget, size: Size, isSparse: boolean): Labe
     const centred = { ...size, centre: target.anchor, rotation: 0, penalty: 0 };
     return [centred, ...listAround(target.anchor, 8)];
   }
-  const line = target.parts
-    .map(measurePath)
-    .reduce((longest, part) => (part.length > longest.length ? part : longest));
+  const line = findMaximum(target.parts.map(measurePath), (part) => part.length);
   const parallel = listLinePositions(line, size, target.type === 'contour');
   if (target.type === 'contour' || !isSparse) return parallel;
   const horizontal = listAround(line.locatePoint(line.length / 2), 8);

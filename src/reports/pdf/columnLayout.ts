@@ -1,3 +1,5 @@
+import { computeSum } from '@/domain/statistics';
+
 /** The widths that a column needs, including its padding, at a font size of 1. */
 export interface ColumnMetrics {
   /** With its heading and any text wrapped. */
@@ -22,10 +24,6 @@ const FONT_SIZES = [8.5, 8, 7.25];
 /** In points. More space than this between columns makes a row hard to follow. */
 const MAX_GAP = 60;
 
-function sumValues(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
-}
-
 function distributeWidth(
   metrics: ColumnMetrics[],
   fontSize: number,
@@ -35,7 +33,7 @@ function distributeWidth(
   const deficits = metrics.map(({ minWidth, maxWidth }) => (maxWidth - minWidth) * fontSize);
   // Small deficits are met first, so that one long text does not make every heading wrap.
   const indices = metrics.map((_, index) => index).sort((a, b) => deficits[a] - deficits[b]);
-  let freeWidth = width - sumValues(widths);
+  let freeWidth = width - computeSum(widths, (columnWidth) => columnWidth);
   indices.forEach((index, rank) => {
     const share = Math.min(deficits[index], freeWidth / (indices.length - rank));
     widths[index] += share;
@@ -67,7 +65,7 @@ export function layoutColumns(
   metrics: ColumnMetrics[],
   width: number,
 ): { fontSize: number; parts: TablePart[] } {
-  const minWidth = sumValues(metrics.map((column) => column.minWidth));
+  const minWidth = computeSum(metrics, (column) => column.minWidth);
   const fontSize = FONT_SIZES.find((size) => minWidth * size <= width) ?? FONT_SIZES[1];
   let capacity = width / fontSize;
   const partCount = groupColumns(metrics, capacity).length;

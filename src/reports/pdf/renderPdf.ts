@@ -2,6 +2,7 @@ import * as fontkit from '@cantoo/fontkit';
 import { PDFDocument, PrintScaling } from '@cantoo/pdf-lib';
 
 import { JobCancelledError, runJob, scaleProgress, type Job, type JobOptions } from '@/domain/job';
+import { computeSum } from '@/domain/statistics';
 import type { PaperSize } from '@/model/settings';
 import type { DisplayFormat } from '@/quantities/units';
 
@@ -57,9 +58,7 @@ function* writeSheets(
   sheets: Sheet[],
   { format, projectName }: PdfOptions,
 ): Job<void> {
-  const totalWeight = sheets
-    .flatMap(({ blocks }) => blocks)
-    .reduce((sum, block) => sum + getBlockWeight(block), 0);
+  const totalWeight = computeSum(sheets, ({ blocks }) => computeSum(blocks, getBlockWeight));
   const pageHeadings: string[] = [];
   let progress = 0;
   for (const sheet of sheets) {

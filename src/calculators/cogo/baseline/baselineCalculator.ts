@@ -8,8 +8,8 @@ import {
 } from '@/calculators/core/reportParts';
 import { createPointColumns } from '@/calculators/traverses/reportParts';
 import type { Baseline } from '@/domain/cogo/baseline';
-import { findMaximum } from '@/domain/cogo/strength';
 import { computeBearing } from '@/domain/geometry/plane';
+import { findMaximum } from '@/domain/statistics';
 import type { OutputPoint, ReportTable, ReportValue } from '@/reports/report';
 import type { Shape, Sketch } from '@/reports/sketch';
 

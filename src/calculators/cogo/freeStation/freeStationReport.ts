@@ -3,8 +3,8 @@ import { includeIf } from '@/calculators/traverses/reportParts';
 import { computeCircle } from '@/domain/cogo/circle';
 import type { AdjustedSight, Residual } from '@/domain/cogo/freeStation';
 import type { ReducedSight } from '@/domain/cogo/sight';
-import { findMaximum } from '@/domain/cogo/strength';
 import type { SpatialPoint } from '@/domain/geometry/plane';
+import { findMaximum } from '@/domain/statistics';
 import type { Check, Report, ReportTable } from '@/reports/report';
 import type { Sketch } from '@/reports/sketch';
 

@@ -7,6 +7,7 @@ import {
   type RowColumn,
 } from '@/calculators/core/reportParts';
 import { computeDistance, interpolatePoint } from '@/domain/geometry/plane';
+import { computeMaximum } from '@/domain/statistics';
 import type { AngleTraverse } from '@/domain/traverse/angleTraverse';
 import { countCorrectedAngles } from '@/domain/traverse/bearings';
 import { getLargestSpread } from '@/domain/traverse/reduction';
@@ -93,7 +94,7 @@ function buildFaceChecks({ setups }: AngleTraverse, limit: number): Check[] {
   if (setups.every(({ angle, zenith }) => (angle?.spread ?? zenith?.spread ?? null) === null))
     return [];
   const spreads = setups.map(getLargestSpread);
-  const value = spreads.reduce((max, spread) => Math.max(max, spread));
+  const value = computeMaximum(spreads, (spread) => spread);
   const check = buildLimitCheck('face_spread', 'Face spread', 'smallAngle', { value, limit });
   return [
     { ...check, detail: [...check.detail, ` (largest, at setup ${spreads.indexOf(value) + 1})`] },

@@ -1,6 +1,7 @@
 import { buildTable, createMarker, createPath, createValue } from '@/calculators/core/reportParts';
 import { getSideName, type Parcel } from '@/domain/area/area';
 import { computeDistance, computeLineOffset } from '@/domain/geometry/plane';
+import { computeSum } from '@/domain/statistics';
 import type { Report } from '@/reports/report';
 import type { Shape } from '@/reports/sketch';
 
@@ -37,7 +38,7 @@ export function buildDivisionReport(
     .filter((mark) => mark.isNew)
     .map(({ key, name, e, n }) => ({ key, name, code: null, e, n, z: null }));
   const stretches = ends.flatMap((end, index) => (index % 2 === 0 ? [[end, ends[index + 1]]] : []));
-  const length = stretches.reduce((sum, [start, end]) => sum + computeDistance(start, end), 0);
+  const length = computeSum(stretches, ([start, end]) => computeDistance(start, end));
 
   const basis = scaleFactor === 1 ? '' : ' (ground)';
   const values = [

@@ -4,6 +4,7 @@ import { computeSegmentArea, type Course } from '@/domain/area/ring';
 import { compareMonuments, type Placement } from '@/domain/deed/monuments';
 import { writeDescription } from '@/domain/deed/writeDescription';
 import { computeDistance, computePolarPoint } from '@/domain/geometry/plane';
+import { computeMaximum } from '@/domain/statistics';
 import { ORIGIN } from '@/domain/traverse/traverse';
 import type { Check, OutputPoint, Report, ReportTable, ReportValue } from '@/reports/report';
 import type { Shape, Sketch } from '@/reports/sketch';
@@ -105,9 +106,8 @@ function buildFitTables(
 }
 
 function findLargestResidual(monuments: readonly FoundMonument[], { path }: Placement): number {
-  return monuments.reduce(
-    (max, monument) => Math.max(max, computeDistance(path[monument.cornerIndex], monument)),
-    0,
+  return computeMaximum(monuments, (monument) =>
+    computeDistance(path[monument.cornerIndex], monument),
   );
 }
 

@@ -1,4 +1,5 @@
 import type { Warning } from '@/domain/outcome';
+import { computeMaximum } from '@/domain/statistics';
 import type { Calibration, CalibrationPair, Georeference } from '@/model/georeference';
 
 import type { ProjectGrid } from '../projectGrid';
@@ -122,7 +123,7 @@ function findVerticalWarnings(fit: VerticalFit, { verticalModel }: Calibration):
 
 function findMaxMagnitude(values: (number | null)[], requiredCount: number): number | null {
   if (values.length <= requiredCount) return null;
-  return values.reduce((max: number, value) => Math.max(max, Math.abs(value ?? 0)), 0);
+  return computeMaximum(values, (value) => Math.abs(value ?? 0));
 }
 
 /** Residuals and plausibility of the calibration of `georeference`, whose grid is `grid`. */

@@ -1,6 +1,7 @@
 import { normalizeSignedAngle, RADIANS_PER_DEGREE } from '@/domain/geometry/angles';
 import type { PlanePoint } from '@/domain/geometry/plane';
 import { computeCentroid } from '@/domain/geometry/similarity';
+import { computeMean } from '@/domain/statistics';
 import type { Calibration } from '@/model/georeference';
 
 import { computeRadii, WGS84 } from '../ellipsoid';
@@ -75,7 +76,7 @@ export function fitVertical(
   model: Calibration['verticalModel'],
 ): VerticalFit | null {
   if (pairs.length === 0) return null;
-  const offset = pairs.reduce((sum, pair) => sum + pair.difference, 0) / pairs.length;
+  const offset = computeMean(pairs, (pair) => pair.difference);
   const plane = model === 'plane' ? fitPlane(pairs, offset) : null;
   return plane ?? { model: 'shift', offset, tilt: 0, getCorrection: () => offset };
 }
