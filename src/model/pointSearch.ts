@@ -1,17 +1,9 @@
+import { sortByKey } from '@/domain/lists';
+
 import type { SurveyPoint } from './point';
 import { getNameSortKey } from './pointNames';
 
 export type PointOrder = 'name' | 'code' | 'oldest' | 'newest' | 'elevation';
-
-function sortByKey<Point>(
-  points: readonly Point[],
-  getKey: (point: Point) => string | number,
-): Point[] {
-  return points
-    .map((point) => ({ point, key: getKey(point) }))
-    .sort((first, second) => (first.key < second.key ? -1 : Number(first.key > second.key)))
-    .map(({ point }) => point);
-}
 
 /** `points` must be in order of creation. */
 export function sortPoints<Point extends SurveyPoint>(

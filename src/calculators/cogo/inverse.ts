@@ -1,8 +1,8 @@
 import { defineCalculator } from '@/calculators/core/definition';
 import { getAppliedFactor, type DistanceScale } from '@/calculators/core/distanceScale';
 import { buildTable, createMarker, createPath, createValue } from '@/calculators/core/reportParts';
-import { includeIf } from '@/calculators/traverses/reportParts';
 import { computeInverse, type Inverse } from '@/domain/cogo/inverse';
+import { includeIf } from '@/domain/lists';
 import type { ReportValue } from '@/reports/report';
 
 import {

@@ -1,8 +1,8 @@
 import { defineCalculator } from '@/calculators/core/definition';
 import { getAppliedFactor } from '@/calculators/core/distanceScale';
 import { buildTable, createMarker, createPath, createValue } from '@/calculators/core/reportParts';
-import { includeIf } from '@/calculators/traverses/reportParts';
 import { computeSetOut } from '@/domain/cogo/setOut';
+import { includeIf } from '@/domain/lists';
 import { findMaximum } from '@/domain/statistics';
 
 import {

@@ -2,6 +2,7 @@ import { findCrossings } from '@/domain/area/crossings';
 import { computeDistance } from '@/domain/geometry/plane';
 import { flattenPolyline } from '@/domain/geometry/polyline';
 import type { Job } from '@/domain/job';
+import { sortByKey } from '@/domain/lists';
 import { createFailure, createSuccess, requireValue, type Outcome } from '@/domain/outcome';
 import type { Breakline, SurfacePoint } from '@/domain/surface/buildSurface';
 import { POSITION_TOLERANCE } from '@/domain/surface/vertexSet';
@@ -27,11 +28,8 @@ function splitList(text: string | null): string[] {
 
 function listCodedPoints(points: readonly InputPoint[], code: string): InputPoint[] {
   const codeKey = getNameKey(code);
-  return points
-    .filter((point) => point.code !== null && getNameKey(point.code) === codeKey)
-    .map((point) => ({ point, sortKey: getNameSortKey(point.name) }))
-    .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
-    .map(({ point }) => point);
+  const coded = points.filter((point) => point.code !== null && getNameKey(point.code) === codeKey);
+  return sortByKey(coded, ({ name }) => getNameSortKey(name));
 }
 
 /** The points of a table. An unnamed one is called after its row. */

@@ -1,12 +1,9 @@
 import { createValue, type RowColumn } from '@/calculators/core/reportParts';
 import { computeBearing, type PlanePoint } from '@/domain/geometry/plane';
+import { includeIf } from '@/domain/lists';
+import { isWithinLimit } from '@/domain/numbers';
 import type { RichText } from '@/domain/quantity';
-import {
-  computePrecision,
-  isClosureAccepted,
-  isWithinLimit,
-  type Closure,
-} from '@/domain/traverse/closure';
+import { computePrecision, isClosureAccepted, type Closure } from '@/domain/traverse/closure';
 import { ORIGIN } from '@/domain/traverse/traverse';
 import type { Check, ReportValue } from '@/reports/report';
 
@@ -23,11 +20,6 @@ export function createPointColumns<Row>(
     [`${key}_e`, `${labelPrefix}E`, 'easting', (row, index) => getPoint(row, index)?.e],
     [`${key}_n`, `${labelPrefix}N`, 'northing', (row, index) => getPoint(row, index)?.n],
   ];
-}
-
-/** `items` when `condition` holds and otherwise nothing, for spreading into a list. */
-export function includeIf<Item>(condition: boolean | null, ...items: Item[]): Item[] {
-  return condition ? items : [];
 }
 
 export function buildClosureHeadline(closure: Closure): ReportValue[] {

@@ -4,6 +4,7 @@ import {
   computePolarPoint,
   type PlanePoint,
 } from '@/domain/geometry/plane';
+import { clampValue } from '@/domain/numbers';
 
 import {
   computeAlignmentLength,
@@ -69,7 +70,7 @@ function listSegments({ elements, scaleFactor }: Alignment): Segment[] {
   for (const whole of elements) {
     const curvature = Math.max(Math.abs(whole.startCurvature), Math.abs(whole.endCurvature));
     const flatCount = Math.ceil((curvature * whole.length) / MAX_SEGMENT_RADIANS);
-    const count = Math.min(Math.max(flatCount, 1), MAX_SEGMENTS_PER_ELEMENT);
+    const count = clampValue(flatCount, 1, MAX_SEGMENTS_PER_ELEMENT);
     divideElement(whole, count, scaleFactor).forEach((element, index) => {
       segments.push({
         element,
@@ -169,7 +170,7 @@ export function createCentreline(alignment: Alignment): Centreline {
     zones,
     findDistances: (chainage) => findDistances(zones, chainage),
     computePosition(distance, offset = 0) {
-      const clamped = Math.min(Math.max(distance, 0), length);
+      const clamped = clampValue(distance, 0, length);
       const { element, startDistance } = segments[findSpanIndex(segments, clamped)];
       const pose = computeElementPose(element, clamped - startDistance, scaleFactor);
       const centre = computePolarPoint(pose, pose.bearing, (distance - clamped) * scaleFactor);

@@ -7,11 +7,11 @@ import {
   type PlanePoint,
 } from '@/domain/geometry/plane';
 import type { Job } from '@/domain/job';
+import { bisectInterval } from '@/domain/numbers';
 import { createFailure, createSuccess, type Outcome, type Warning } from '@/domain/outcome';
 
 import type { Parcel } from './area';
 import { findBoundaryHits, sliceRing, type BoundaryPoint, type Line } from './boundaryHits';
-import { findTransition } from './findTransition';
 import { computeSignedArea, type Ring } from './ring';
 
 /** A point within this many metres of the pivot is the pivot. */
@@ -59,7 +59,7 @@ function cutOnBearing(parcel: Parcel, area: number, bearing: number, partSide: L
   };
   // The interval is asymmetric so that no trial line passes through the first corner, where a
   // line without hits could be on either edge of the parcel.
-  const solution = findTransition(-parcel.perimeter, parcel.perimeter / 2, (shift) => {
+  const solution = bisectInterval(-parcel.perimeter, parcel.perimeter / 2, (shift) => {
     const cut = cutAtShift(shift);
     return cut ? cut.area < area : shift < 0;
   });
@@ -140,7 +140,7 @@ function* cutThroughPivot(
     if (lowSign === highSign) continue;
     const isBelow = (bearing: number): boolean =>
       lowSign === 0 ? compareArea(bearing) !== highSign : compareArea(bearing) === lowSign;
-    const cut = cutAtBearing(findTransition(bearings[index - 1], bearings[index], isBelow));
+    const cut = cutAtBearing(bisectInterval(bearings[index - 1], bearings[index], isBelow));
     if (cut && Math.abs(cut.area - area) < AREA_TOLERANCE) solutions.push(cut);
   }
   const sumDistances = ({ ends }: CutOff): number =>

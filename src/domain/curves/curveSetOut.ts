@@ -7,6 +7,7 @@ import { chainShapes } from '@/domain/alignment/elements';
 import type { KeyPoint } from '@/domain/alignment/stations';
 import { RADIANS_PER_DEGREE } from '@/domain/geometry/angles';
 import { computePolarPoint, type PlanePoint } from '@/domain/geometry/plane';
+import { clampValue } from '@/domain/numbers';
 
 import { computeTangentOffset, type TangentOffset } from './clothoid';
 import { listCurveShapes, type HorizontalCurve } from './horizontalCurve';
@@ -73,7 +74,7 @@ function createSighting(origin: string, { along, offset }: TangentOffset): Sight
 export function computeSighting(curve: HorizontalCurve, distance: number): Sighting | null {
   const { entry, exit, circular, length } = curve;
   if (distance < -LENGTH_TOLERANCE || distance > length + LENGTH_TOLERANCE) return null;
-  const run = Math.min(Math.max(distance, 0), length);
+  const run = clampValue(distance, 0, length);
   if (entry && run <= entry.length + LENGTH_TOLERANCE) {
     return createSighting('TS', computeTangentOffset(0, entry.parameter ** -2, run));
   }

@@ -1,5 +1,4 @@
 import { computeCentralAngle } from '@/domain/area/area';
-import { findTransition } from '@/domain/area/findTransition';
 import type { Course } from '@/domain/area/ring';
 import {
   computeSinCos,
@@ -7,6 +6,7 @@ import {
   normalizeSignedAngle,
   RADIANS_PER_DEGREE,
 } from '@/domain/geometry/angles';
+import { bisectInterval } from '@/domain/numbers';
 import { createFailure, createSuccess, type Outcome } from '@/domain/outcome';
 import type { Quantity } from '@/domain/quantity';
 
@@ -67,7 +67,7 @@ function solveSize({
   if (arc !== null && chord !== null) {
     if (chord >= arc) return createFailure('range', ['chord'], 'Must be shorter than the arc');
     const getRadius = (angle: number): number => arc / (angle * RADIANS_PER_DEGREE);
-    const angle = findTransition(0, 360, (trial) => computeChord(getRadius(trial), trial) > chord);
+    const angle = bisectInterval(0, 360, (trial) => computeChord(getRadius(trial), trial) > chord);
     return createSuccess({ radius: getRadius(angle), delta: angle });
   }
   const message = 'A curve needs two of radius, arc, central angle and chord';

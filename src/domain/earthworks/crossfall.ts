@@ -1,3 +1,5 @@
+import { clampValue } from '../numbers';
+
 /** Percent slope on each side of the centreline; negative falls away from it. */
 export interface Crossfall {
   left: number;
@@ -26,5 +28,5 @@ export function computeDesignLevel(
 ): number | null {
   if (z === null) return null;
   const limit = edgeOffset ?? Infinity;
-  return applyCrossfall(z - depth, Math.min(Math.max(offset, -limit), limit), crossfall);
+  return applyCrossfall(z - depth, clampValue(offset, -limit, limit), crossfall);
 }

@@ -5,6 +5,7 @@ import {
   computeLineOffset,
   type PlanePoint,
 } from '../geometry/plane';
+import { roundUpToPreferred } from '../numbers';
 
 /** The move from the pole to the target, in metres and degrees. */
 export interface Guidance {
@@ -68,12 +69,6 @@ export function updateCourse(
 const MIN_BULLSEYE_RANGE = 1;
 /** A smaller range is entered only inside this fraction of it, so noise cannot flip the view. */
 const ZOOM_IN_FRACTION = 0.85;
-
-/** The smallest number of the form 1, 2 or 5 × 10^k that is at least `value`. */
-function roundUpToPreferred(value: number): number {
-  const decade = 10 ** Math.floor(Math.log10(value));
-  return decade * ([1, 2, 5].find((multiple) => multiple * decade >= value * (1 - 1e-9)) ?? 10);
-}
 
 export interface BullseyeInput {
   distance: number;

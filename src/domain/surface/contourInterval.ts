@@ -1,3 +1,4 @@
+import { roundUpToPreferred } from '../numbers';
 import type { SurfaceMeasures } from './measureSurface';
 
 const DEFAULT_LEVEL_COUNT = 20;
@@ -11,10 +12,7 @@ const MIN_INTERVAL = 0.001;
 
 /** Rounds `length` up to 1, 2 or 5 times a power of ten, in a unit of `unitLength` metres. */
 export function roundUpStep(length: number, unitLength: number): number {
-  const step = Math.max(length / unitLength, MIN_STEP);
-  const power = 10 ** Math.floor(Math.log10(step));
-  const multiple = [1, 2, 5].find((candidate) => candidate * power >= step * (1 - 1e-9)) ?? 10;
-  return multiple * power * unitLength;
+  return roundUpToPreferred(Math.max(length / unitLength, MIN_STEP)) * unitLength;
 }
 
 /** A round interval in metres that gives 8 to 20 levels, or fewer on very rough ground. */

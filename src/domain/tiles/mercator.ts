@@ -1,5 +1,6 @@
 import type { GeographicPosition } from '../geodesy/projectGrid';
 import { RADIANS_PER_DEGREE } from '../geometry/angles';
+import { clampValue } from '../numbers';
 
 /** Web Mercator coordinates: (0, 0) is the world's north-west corner and (1, 1) its south-east. */
 export interface MercatorPoint {
@@ -14,10 +15,6 @@ export const EQUATOR_LENGTH = 2 * Math.PI * 6378137;
 
 /** The latitude at which the projected world is square. */
 const MAX_LATITUDE = 85.0511287798;
-
-export function clampValue(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
-}
 
 /** The equivalent of `longitude` within 180° of `reference`. */
 export function unwrapLongitude(longitude: number, reference: number): number {

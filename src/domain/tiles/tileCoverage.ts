@@ -1,5 +1,6 @@
+import { clampValue } from '../numbers';
 import { computeSum } from '../statistics';
-import { clampValue, convertToMercator, type BoundingBox } from './mercator';
+import { convertToMercator, type BoundingBox } from './mercator';
 
 /** A tile of the XYZ scheme, whose row 0 is the northernmost. */
 export interface TileAddress {

@@ -1,7 +1,7 @@
 import type { GeographicPosition } from '../geodesy/projectGrid';
 import { RADIANS_PER_DEGREE } from '../geometry/angles';
+import { clampValue } from '../numbers';
 import {
-  clampValue,
   convertFromMercator,
   convertToMercator,
   EQUATOR_LENGTH,

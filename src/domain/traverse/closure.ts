@@ -1,4 +1,5 @@
 import type { PlanePoint } from '@/domain/geometry/plane';
+import { isWithinLimit } from '@/domain/numbers';
 
 /** A linear misclosure below this many metres is a perfect closure. */
 const PERFECT_MISCLOSURE = 0.0005;
@@ -23,11 +24,6 @@ export function computeClosure(end: PlanePoint, known: PlanePoint, totalLength: 
 /** The unrounded N of 1:N; null for a perfect closure. */
 export function computePrecision({ linearMisclosure, totalLength }: LinearClosure): number | null {
   return linearMisclosure < PERFECT_MISCLOSURE ? null : totalLength / linearMisclosure;
-}
-
-/** Compares with a margin of 1e-9, so that rounding cannot fail a value equal to its limit. */
-export function isWithinLimit(value: number, limit: number): boolean {
-  return Math.abs(value) <= limit + 1e-9;
 }
 
 /** True for a perfect closure, or a precision of 1:`denominator` or better. */

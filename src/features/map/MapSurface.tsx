@@ -8,7 +8,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { GeographicPosition } from '@/domain/geodesy/projectGrid';
-import { clampValue } from '@/domain/tiles/mercator';
+import { clampValue } from '@/domain/numbers';
 import { MAX_ZOOM, MIN_ZOOM } from '@/domain/tiles/viewport';
 import type { LengthUnit } from '@/quantities/units';
 import { useServices } from '@/services/services';

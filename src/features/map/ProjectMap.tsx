@@ -6,7 +6,8 @@ import { memo, useMemo, useState, useSyncExternalStore, type ReactElement } from
 import { locateSystem } from '@/domain/geodesy/adoptPosition';
 import type { GeographicPosition } from '@/domain/geodesy/projectGrid';
 import type { PlanePoint } from '@/domain/geometry/plane';
-import { clampValue, type BoundingBox } from '@/domain/tiles/mercator';
+import { clampValue } from '@/domain/numbers';
+import type { BoundingBox } from '@/domain/tiles/mercator';
 import { computeCentreOffset, MIN_ZOOM, type Viewport } from '@/domain/tiles/viewport';
 import { usePoints } from '@/features/data';
 import { useProjectGrid } from '@/features/georeference/useProjectGrid';

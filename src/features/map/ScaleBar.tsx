@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { roundUpToPreferred } from '@/domain/numbers';
 import { computeMetresPerPixel, type MapCamera } from '@/domain/tiles/viewport';
 import { formatTrimmed } from '@/quantities/formatNumber';
 import type { LengthUnit } from '@/quantities/units';
-import { roundUpStep } from '@/reports/drawing/ticks';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { createStyleHook } from '@/ui/theme';
@@ -22,7 +22,7 @@ export function ScaleBar({ camera, lengthUnit }: ScaleBarProps): ReactElement {
   const styles = useStyles();
   const metresPerPixel = computeMetresPerPixel(camera);
   const { size, symbol } = chooseDistanceUnit(MIN_BAR_WIDTH * metresPerPixel, lengthUnit);
-  const length = roundUpStep((MIN_BAR_WIDTH * metresPerPixel) / size);
+  const length = roundUpToPreferred((MIN_BAR_WIDTH * metresPerPixel) / size);
   const label = `${formatTrimmed(length, 3)} ${symbol}`;
   return (
     <Row accessible role="img" aria-label={`Scale bar: ${label}`}>

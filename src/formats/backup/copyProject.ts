@@ -1,10 +1,9 @@
 import type { Job } from '@/domain/job';
+import { mapInSlices } from '@/domain/slices';
 import type { Draft } from '@/model/draft';
 import { createId } from '@/model/id';
-import type { OutputLink, SurveyPoint } from '@/model/point';
+import type { OutputLink } from '@/model/point';
 import type { ProjectContents } from '@/model/projectContents';
-
-const POINTS_PER_STEP = 1000;
 
 type IdMapper = (id: string) => string;
 
@@ -38,16 +37,12 @@ function copyDraft(draft: Draft, mapId: IdMapper): Draft {
 export function* copyProject(contents: ProjectContents, name: string): Job<ProjectContents> {
   const mapId = createIdMapper();
   const projectId = mapId(contents.project.id);
-  const points: SurveyPoint[] = [];
-  for (const point of contents.points) {
-    points.push({
-      ...point,
-      projectId,
-      positionOrigin: copyOutputLink(point.positionOrigin, mapId),
-      levelOrigin: copyOutputLink(point.levelOrigin, mapId),
-    });
-    if (points.length % POINTS_PER_STEP === 0) yield points.length / contents.points.length;
-  }
+  const points = yield* mapInSlices(contents.points, (point) => ({
+    ...point,
+    projectId,
+    positionOrigin: copyOutputLink(point.positionOrigin, mapId),
+    levelOrigin: copyOutputLink(point.levelOrigin, mapId),
+  }));
   return {
     project: { ...contents.project, id: projectId, name },
     points,

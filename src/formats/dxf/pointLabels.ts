@@ -2,6 +2,7 @@ import Flatbush from 'flatbush';
 
 import { computeDistance, type PlanePoint } from '@/domain/geometry/plane';
 import { scaleProgress, type Job } from '@/domain/job';
+import { sampleItems } from '@/domain/lists';
 
 import type { FilePoint } from '../import/fileContents';
 
@@ -41,8 +42,7 @@ export function parseHeightLabel(text: string): number | null {
 
 /** The offset from a point to its label that most of `labels` share; zero when there is none. */
 function findCommonOffset(labels: Label[], points: DxfPoint[], tree: Flatbush): PlanePoint {
-  const stride = Math.ceil(labels.length / OFFSET_SAMPLE_SIZE);
-  const sample = labels.filter((_, index) => index % stride === 0);
+  const sample = sampleItems(labels, OFFSET_SAMPLE_SIZE);
   const votes = new Map<string, { offset: PlanePoint; labels: Set<Label> }>();
   for (const label of sample) {
     const { e, n, textHeight } = label;

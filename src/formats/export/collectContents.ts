@@ -1,5 +1,6 @@
 import type { PlanePoint } from '@/domain/geometry/plane';
 import { scaleProgress, type Job } from '@/domain/job';
+import { mapInSlices, repeatInSlices } from '@/domain/slices';
 import type { Dataset } from '@/model/dataset';
 import { createPoint, isPlotted, type SurveyPoint } from '@/model/point';
 import type { Units } from '@/quantities/units';
@@ -11,7 +12,6 @@ import type { Shape } from '@/reports/sketch';
 
 import type { ExportContents, ExportFigure, ExportLine, ExportPoint } from './exportRequest';
 import { createNameRegistry } from './nameRegistry';
-import { mapInSlices, repeatInSlices } from './slices';
 
 /** A current result with the dataset that it produces, or an imported dataset. */
 export interface FigureSource {

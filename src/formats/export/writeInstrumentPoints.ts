@@ -1,12 +1,12 @@
 import Papa from 'papaparse';
 
+import { mapInSlices } from '@/domain/slices';
 import { isPlotted } from '@/model/point';
 import { orderAxes, type AxisOrder } from '@/quantities/units';
 
 import { formatExportNumber } from '../csv/exportNumber';
 import type { ExportJob, ExportRequest } from './exportRequest';
 import { createGridOutcome, describeLimitation, listPointsWithText } from './limitations';
-import { mapInSlices } from './slices';
 
 const NEEDS_QUOTES_PATTERN = /[,\r\n]|^"/;
 const NON_ASCII_PATTERN = /[\u0080-\uffff]/;

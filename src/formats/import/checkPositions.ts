@@ -1,6 +1,7 @@
 import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
 import { computeDistance, type Bounds, type PlanePoint } from '@/domain/geometry/plane';
 import type { Job } from '@/domain/job';
+import { sampleItems } from '@/domain/lists';
 import type { Warning } from '@/domain/outcome';
 import type { Georeference } from '@/model/georeference';
 import { isPlotted, type SurveyPoint } from '@/model/point';
@@ -23,8 +24,7 @@ const POSITIONS_PER_STEP = 200;
 /** The box between the quartiles of each axis, which stray points do not stretch. */
 export function findCoreBounds(positions: readonly PlanePoint[]): Bounds | null {
   if (positions.length === 0) return null;
-  const stride = Math.ceil(positions.length / SAMPLE_SIZE);
-  const sample = positions.filter((_, index) => index % stride === 0);
+  const sample = sampleItems(positions, SAMPLE_SIZE);
   const eastings = Float64Array.from(sample, ({ e }) => e).sort();
   const northings = Float64Array.from(sample, ({ n }) => n).sort();
   const low = Math.floor((sample.length + 1) / 4);

@@ -3,6 +3,7 @@ import { isSameSystem, replaceSystem } from '@/domain/geodesy/change/editGeorefe
 import { createGridConversion, type GridConversion } from '@/domain/geodesy/change/gridConversion';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 import type { GeographicPosition, ProjectGrid } from '@/domain/geodesy/projectGrid';
+import { sampleItems } from '@/domain/lists';
 import type { CoordinateSystem, Georeference } from '@/model/georeference';
 
 import type { FileContents } from './fileContents';
@@ -18,19 +19,18 @@ export interface Converter {
   convertGrid: GridConversion | null;
 }
 
+const SAMPLE_SIZE = 100;
+
 /** The median by longitude, so that a stray position at 0°, 0° cannot set the project's zone. */
 function findTypicalPosition({
   points,
   lines,
   isGeographic,
 }: FileContents): GeographicPosition | null {
-  const stride = Math.ceil(points.length / 100);
-  const positions = points
-    .filter((_, index) => index % stride === 0)
-    .flatMap(({ latitude, longitude }) =>
-      latitude === null || longitude === null ? [] : [{ latitude, longitude }],
-    );
-  for (const { vertices } of isGeographic ? lines.slice(0, 100) : []) {
+  const positions = sampleItems(points, SAMPLE_SIZE).flatMap(({ latitude, longitude }) =>
+    latitude === null || longitude === null ? [] : [{ latitude, longitude }],
+  );
+  for (const { vertices } of isGeographic ? lines.slice(0, SAMPLE_SIZE) : []) {
     positions.push({ latitude: vertices[0].n, longitude: vertices[0].e });
   }
   positions.sort((first, second) => Math.abs(first.longitude) - Math.abs(second.longitude));

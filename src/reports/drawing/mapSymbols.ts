@@ -1,3 +1,4 @@
+import { roundUpToPreferred } from '@/domain/numbers';
 import { formatTrimmed } from '@/quantities/formatNumber';
 import { getDisplayUnit } from '@/quantities/formatQuantity';
 import type { Units } from '@/quantities/units';
@@ -6,7 +7,6 @@ import type { Graphics, Rectangle, ScreenPoint } from './drawing';
 import { tracePolygon, traceRectangle } from './pathData';
 import { ANNOTATION_TEXT } from './styles';
 import { drawLines, measureLine } from './text';
-import { roundUpStep } from './ticks';
 
 export interface MapSymbol extends Graphics {
   /** The space that labels must leave free. */
@@ -35,7 +35,7 @@ export function drawNorthArrow({ x, y }: ScreenPoint): MapSymbol {
 /** `start` is the bar's lower left corner and `scale` is in drawing units per metre. */
 export function drawScaleBar(start: ScreenPoint, scale: number, units: Units): MapSymbol {
   const { size, symbol } = getDisplayUnit('length', units);
-  const distance = roundUpStep(MIN_SCALE_BAR_LENGTH / scale / size);
+  const distance = roundUpToPreferred(MIN_SCALE_BAR_LENGTH / scale / size);
   const length = distance * size * scale;
   const label = `${formatTrimmed(distance, 8)} ${symbol}`;
   const labelWidth = measureLine(label, ANNOTATION_TEXT.fontSize);

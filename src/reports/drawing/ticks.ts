@@ -1,3 +1,4 @@
+import { roundUpToPreferred } from '@/domain/numbers';
 import type { QuantityKind } from '@/domain/quantity';
 import { formatChainage, formatFixed } from '@/quantities/formatNumber';
 import { getDisplayUnit } from '@/quantities/formatQuantity';
@@ -9,14 +10,6 @@ export interface Tick {
   label: string;
 }
 
-const ROUND_MANTISSAS = [1, 2, 5, 10];
-
-/** The smallest of 1, 2 and 5 times a power of ten that is at least `value`, which is positive. */
-export function roundUpStep(value: number): number {
-  const magnitude = 10 ** Math.floor(Math.log10(value));
-  return (ROUND_MANTISSAS.find((mantissa) => mantissa * magnitude >= value) ?? 10) * magnitude;
-}
-
 /** Ticks from `min` to `max` that are round in the display unit and at least `minStep` apart. */
 export function listTicks(
   { min, max, minStep }: { min: number; max: number; minStep: number },
@@ -24,7 +17,7 @@ export function listTicks(
   units: Units,
 ): Tick[] {
   const { size } = getDisplayUnit(kind, units);
-  const step = roundUpStep(Math.max(minStep / size, kind === 'count' ? 1 : 1e-6));
+  const step = roundUpToPreferred(Math.max(minStep / size, kind === 'count' ? 1 : 1e-6));
   const decimals = Math.max(0, -Math.floor(Math.log10(step) + 1e-9));
   const firstIndex = Math.ceil(min / size / step - 1e-9);
   const tickCount = Math.floor(max / size / step + 1e-9) - firstIndex + 1;

@@ -1,11 +1,12 @@
+import { roundUpToPreferred } from '@/domain/numbers';
 import { formatTrimmed } from '@/quantities/formatNumber';
 import type { LengthUnit } from '@/quantities/units';
 
 const POINTS_PER_METRE = 72 / 0.0254;
 const INCHES_PER_FOOT = 12;
 /** The graduations of a metric scale rule, and of an engineer's scale in feet to the inch. */
-const METRIC_MANTISSAS = [1, 1.25, 1.5, 2, 2.5, 3, 4, 5, 7.5, 10];
-const FOOT_MANTISSAS = [1, 1.5, 2, 3, 4, 5, 6, 8, 10];
+const METRIC_MANTISSAS = [1, 1.25, 1.5, 2, 2.5, 3, 4, 5, 7.5];
+const FOOT_MANTISSAS = [1, 1.5, 2, 3, 4, 5, 6, 8];
 
 export interface PrintScale {
   /** Points on paper for each metre on the ground. */
@@ -17,10 +18,8 @@ export interface PrintScale {
 export function choosePrintScale(maxPointsPerMetre: number, lengthUnit: LengthUnit): PrintScale {
   const isMetric = lengthUnit === 'm';
   const ratioPerStep = isMetric ? 1 : INCHES_PER_FOOT;
-  const minStep = (POINTS_PER_METRE / maxPointsPerMetre / ratioPerStep) * (1 - 1e-9);
-  const magnitude = 10 ** Math.floor(Math.log10(minStep));
-  const mantissas = isMetric ? METRIC_MANTISSAS : FOOT_MANTISSAS;
-  const step = (mantissas.find((mantissa) => mantissa * magnitude >= minStep) ?? 10) * magnitude;
+  const minStep = POINTS_PER_METRE / maxPointsPerMetre / ratioPerStep;
+  const step = roundUpToPreferred(minStep, isMetric ? METRIC_MANTISSAS : FOOT_MANTISSAS);
   const stepText = formatTrimmed(step, 8);
   return {
     pointsPerMetre: POINTS_PER_METRE / (step * ratioPerStep),

@@ -9,6 +9,7 @@ import {
 import { createPointColumns } from '@/calculators/traverses/reportParts';
 import type { Baseline } from '@/domain/cogo/baseline';
 import { computeBearing } from '@/domain/geometry/plane';
+import { clampValue } from '@/domain/numbers';
 import { findMaximum } from '@/domain/statistics';
 import type { OutputPoint, ReportTable, ReportValue } from '@/reports/report';
 import type { Shape, Sketch } from '@/reports/sketch';
@@ -93,7 +94,7 @@ function drawExtensions({ line, length, arc }: Baseline, rows: BaselineRow[]): S
       drawArc('construction', {
         ...arc,
         startBearing,
-        sweep: Math.max(-360, Math.min(360, sweep)),
+        sweep: clampValue(sweep, -360, 360),
       }),
     ];
   });

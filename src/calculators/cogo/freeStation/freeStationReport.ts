@@ -1,9 +1,9 @@
 import { buildTable, createMarker, createPath, createValue } from '@/calculators/core/reportParts';
-import { includeIf } from '@/calculators/traverses/reportParts';
 import { computeCircle } from '@/domain/cogo/circle';
 import type { AdjustedSight, Residual } from '@/domain/cogo/freeStation';
 import type { ReducedSight } from '@/domain/cogo/sight';
 import type { SpatialPoint } from '@/domain/geometry/plane';
+import { includeIf } from '@/domain/lists';
 import { findMaximum } from '@/domain/statistics';
 import type { Check, Report, ReportTable } from '@/reports/report';
 import type { Sketch } from '@/reports/sketch';

@@ -1,10 +1,11 @@
 import { buildTable, createMarker, createPath } from '@/calculators/core/reportParts';
 import { chooseEnlargement } from '@/calculators/traverses/misclosureShapes';
-import { createPointColumns, includeIf } from '@/calculators/traverses/reportParts';
+import { createPointColumns } from '@/calculators/traverses/reportParts';
 import { COINCIDENCE_TOLERANCE } from '@/domain/cogo/strength';
 import type { HelmertFit } from '@/domain/cogo/transformation';
+import { includeIf } from '@/domain/lists';
+import { isWithinLimit } from '@/domain/numbers';
 import { findMaximum } from '@/domain/statistics';
-import { isWithinLimit } from '@/domain/traverse/closure';
 import type { Check, ReportTable } from '@/reports/report';
 import type { Sketch } from '@/reports/sketch';
 

@@ -1,9 +1,10 @@
 import { defineCalculator } from '@/calculators/core/definition';
 import { buildTable, createMarker, createPath, createValue } from '@/calculators/core/reportParts';
-import { createPointColumns, includeIf } from '@/calculators/traverses/reportParts';
+import { createPointColumns } from '@/calculators/traverses/reportParts';
 import { getRotation } from '@/domain/cogo/transformation';
 import { computeBounds, computeDistance, type PlanePoint } from '@/domain/geometry/plane';
 import { applySimilarity } from '@/domain/geometry/similarity';
+import { includeIf } from '@/domain/lists';
 import type { OutputPoint, Report } from '@/reports/report';
 import type { Shape } from '@/reports/sketch';
 

@@ -1,4 +1,5 @@
 import { computeSinCos, normalizeBearing, normalizeSignedAngle } from '@/domain/geometry/angles';
+import { isWithinLimit } from '@/domain/numbers';
 import type { AngleTraverse } from '@/domain/traverse/angleTraverse';
 import { createAngleTrials, type AngleTrials } from '@/domain/traverse/angleTrial';
 import {
@@ -6,7 +7,7 @@ import {
   computeClosingDelta,
   computeMissingLeg,
 } from '@/domain/traverse/blunder';
-import { isClosureAccepted, isWithinLimit, type Closure } from '@/domain/traverse/closure';
+import { isClosureAccepted, type Closure } from '@/domain/traverse/closure';
 import { getLargestSpread, reduceSetup } from '@/domain/traverse/reduction';
 import type { Draft } from '@/model/draft';
 import type { Tolerances } from '@/model/project';

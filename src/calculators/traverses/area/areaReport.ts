@@ -3,11 +3,12 @@ import { buildTable, createMarker, createValue } from '@/calculators/core/report
 import { getSideName, type Parcel } from '@/domain/area/area';
 import { computeCrossProduct, computeSegmentArea, scaleCourse } from '@/domain/area/ring';
 import { writeDescription } from '@/domain/deed/writeDescription';
+import { includeIf } from '@/domain/lists';
 import type { Report, ReportTable, ReportValue } from '@/reports/report';
 import type { Shape } from '@/reports/sketch';
 
 import { createCurveColumns } from '../curveColumns';
-import { createPointColumns, includeIf } from '../reportParts';
+import { createPointColumns } from '../reportParts';
 import type { AreaInput } from './areaFields';
 import type { AreaResult } from './computeAreaResult';
 import { describeUncertainty } from './describeUncertainty';

@@ -4,6 +4,7 @@ import { computeSegmentArea, type Course } from '@/domain/area/ring';
 import { compareMonuments, type Placement } from '@/domain/deed/monuments';
 import { writeDescription } from '@/domain/deed/writeDescription';
 import { computeDistance, computePolarPoint } from '@/domain/geometry/plane';
+import { includeIf } from '@/domain/lists';
 import { computeMaximum } from '@/domain/statistics';
 import { ORIGIN } from '@/domain/traverse/traverse';
 import type { Check, OutputPoint, Report, ReportTable, ReportValue } from '@/reports/report';
@@ -17,7 +18,6 @@ import {
   buildLimitCheck,
   buildMisclosureValues,
   createPointColumns,
-  includeIf,
 } from '../reportParts';
 import type { DeedResult, FoundMonument } from './computeDeedResult';
 import type { DeedInput } from './deedFields';

@@ -5,12 +5,13 @@ import {
   createValue,
   type RowColumn,
 } from '@/calculators/core/reportParts';
+import { includeIf } from '@/domain/lists';
 import type { RichText } from '@/domain/quantity';
 import { getNameKey } from '@/model/pointNames';
 import type { Check, OutputLevel, Report, ReportTable } from '@/reports/report';
 import type { Shape, Sketch } from '@/reports/sketch';
 
-import { buildLimitCheck, includeIf } from '../reportParts';
+import { buildLimitCheck } from '../reportParts';
 import type { BookRow, LevelBook } from './computeLevelBook';
 import type { LevelBookInput } from './levelBookFields';
 

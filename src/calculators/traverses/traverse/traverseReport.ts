@@ -7,6 +7,7 @@ import {
 } from '@/calculators/core/reportParts';
 import { findCrossings } from '@/domain/area/crossings';
 import { computeSignedArea } from '@/domain/area/ring';
+import { includeIf } from '@/domain/lists';
 import { isClosureAccepted } from '@/domain/traverse/closure';
 import type { AdjustmentRule, Traverse } from '@/domain/traverse/traverse';
 import type { Report, ReportTable, ReportValue } from '@/reports/report';
@@ -18,7 +19,6 @@ import {
   buildClosureHeadline,
   buildMisclosureValues,
   createPointColumns,
-  includeIf,
 } from '../reportParts';
 import type { StationIdentity } from './stations';
 

@@ -1,5 +1,6 @@
 import { flattenPolyline, type Vertex } from '@/domain/geometry/polyline';
 import { scaleProgress, type Job } from '@/domain/job';
+import { repeatInSlices } from '@/domain/slices';
 import { traceDefaultContours } from '@/domain/surface/contours';
 import type { Surface } from '@/model/datasets/surface';
 import { isPlotted } from '@/model/point';
@@ -8,7 +9,6 @@ import { METRES_PER_UNIT } from '@/quantities/units';
 
 import type { ExportFigure, ExportLine, ExportPoint, ExportRequest } from '../exportRequest';
 import { CHORD_TOLERANCE, hasAllElevations, hasArcs, listPlanLines } from '../figureLines';
-import { repeatInSlices } from '../slices';
 import type { DxfDrawing } from './DxfDrawing';
 import { encodeExtendedData } from './dxfText';
 

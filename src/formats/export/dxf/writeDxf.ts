@@ -1,7 +1,9 @@
 import { getElementType } from '@/domain/alignment/alignment';
 import { computeBounds, type Bounds, type PlanePoint } from '@/domain/geometry/plane';
 import { scaleProgress } from '@/domain/job';
+import { clampValue } from '@/domain/numbers';
 import type { Warning } from '@/domain/outcome';
+import { mapWithJobs } from '@/domain/slices';
 import { roundUpStep } from '@/domain/surface/contourInterval';
 import { isPlotted } from '@/model/point';
 import { METRES_PER_UNIT } from '@/quantities/units';
@@ -10,7 +12,6 @@ import { describeCoordinateSystem, LENGTH_UNIT_NAMES } from '../../referenceName
 import type { ExportFigure, ExportJob, ExportRequest } from '../exportRequest';
 import { hasArcs, hasPartialElevations, listPlanLines } from '../figureLines';
 import { createGridOutcome, describeLimitation, describeProfiles } from '../limitations';
-import { mapWithJobs } from '../slices';
 import { drawFigure, drawPoints, isSloping } from './drawEntities';
 import { DxfDrawing } from './DxfDrawing';
 import { sanitizeLayerName } from './dxfText';
@@ -64,7 +65,7 @@ function chooseTextHeight(parts: (Bounds | null)[], { points, project }: ExportR
   // Evenly spread points are then about 15 text heights apart.
   const height = size / Math.max(120, 15 * Math.sqrt(points.length));
   return roundUpStep(
-    Math.min(Math.max(height, MIN_TEXT_HEIGHT), MAX_TEXT_HEIGHT),
+    clampValue(height, MIN_TEXT_HEIGHT, MAX_TEXT_HEIGHT),
     METRES_PER_UNIT[project.units.lengthUnit],
   );
 }

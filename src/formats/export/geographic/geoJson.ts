@@ -1,7 +1,7 @@
 import type { Job } from '@/domain/job';
+import { mapInSlices, mapWithJobs } from '@/domain/slices';
 
 import type { ExportRequest } from '../exportRequest';
-import { mapInSlices, mapWithJobs } from '../slices';
 import { describeHeightReference, type FeatureGroup, type MapFeature } from './locateFeatures';
 import type { MapFormat } from './writeMapFile';
 

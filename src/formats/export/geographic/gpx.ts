@@ -1,8 +1,8 @@
 import { scaleProgress, type Job } from '@/domain/job';
+import { mapInSlices, mapWithJobs } from '@/domain/slices';
 
 import { createElement, type XmlElement } from '../../xml/element';
 import type { ExportRequest } from '../exportRequest';
-import { mapInSlices, mapWithJobs } from '../slices';
 import { createOptionalElement, writeXml } from '../writeXml';
 import { describeHeightReference, type FeatureGroup, type MapFeature } from './locateFeatures';
 import type { MapFormat } from './writeMapFile';

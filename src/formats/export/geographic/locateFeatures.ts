@@ -2,6 +2,7 @@ import { computeSignedArea } from '@/domain/area/ring';
 import type { GeographicPosition, ProjectGrid } from '@/domain/geodesy/projectGrid';
 import { flattenPolyline, type Polyline } from '@/domain/geometry/polyline';
 import { scaleProgress, type Job } from '@/domain/job';
+import { mapInSlices, mapWithJobs } from '@/domain/slices';
 import { traceDefaultContours } from '@/domain/surface/contours';
 import { formatFixed, formatTrimmed } from '@/quantities/formatNumber';
 import { LENGTH_UNIT_SYMBOLS, METRES_PER_UNIT } from '@/quantities/units';
@@ -11,7 +12,6 @@ import { getRecordTime, locatePoint } from '../../points/writePointsCsv';
 import type { ExportFigure, ExportLine, ExportPoint, ExportRequest } from '../exportRequest';
 import { CHORD_TOLERANCE, hasAllElevations, listPlanLines } from '../figureLines';
 import { joinWarnings } from '../limitations';
-import { mapInSlices, mapWithJobs } from '../slices';
 
 /** Longitude and latitude in degrees, then the elevation in metres if it is known, as text. */
 export type Position = string[];

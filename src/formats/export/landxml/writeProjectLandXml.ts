@@ -1,6 +1,7 @@
 import { computeDistance } from '@/domain/geometry/plane';
 import { computeArc, type Vertex } from '@/domain/geometry/polyline';
 import { scaleProgress, type Job } from '@/domain/job';
+import { mapInSlices, mapWithJobs, repeatInSlices } from '@/domain/slices';
 import type { Surface } from '@/model/datasets/surface';
 import type { CoordinateSystem } from '@/model/georeference';
 import { isPlotted } from '@/model/point';
@@ -22,7 +23,6 @@ import {
   joinWarnings,
 } from '../limitations';
 import { createNameRegistry } from '../nameRegistry';
-import { mapInSlices, mapWithJobs, repeatInSlices } from '../slices';
 import { buildAlignmentContent, listAlignmentExportWarnings } from './alignmentWriter';
 import { formatLength, formatPoint, writeLandXml } from './writeDocument';
 

@@ -1,4 +1,4 @@
-import { scaleProgress, type Job } from '@/domain/job';
+import { scaleProgress, type Job } from './job';
 
 const ITEMS_PER_STEP = 200;
 
