@@ -2,7 +2,7 @@ import { defineCalculator } from '@/calculators/core/definition';
 import { getAppliedFactor } from '@/calculators/core/distanceScale';
 import { buildTable, createMarker, createPath, createValue } from '@/calculators/core/reportParts';
 import { computeCircle } from '@/domain/cogo/circle';
-import { RADIANS_PER_DEGREE } from '@/domain/geometry/angles';
+import { computeArcLength } from '@/domain/geometry/arc';
 import { computeBearing, computeDistance } from '@/domain/geometry/plane';
 
 import {
@@ -47,7 +47,7 @@ export const circleCalculator = defineCalculator({
           'arc_length',
           'Arc, first to last',
           'length',
-          radius * Math.abs(sweep) * RADIANS_PER_DEGREE,
+          computeArcLength({ radius, sweep }),
         ),
         createValue(
           'chord',

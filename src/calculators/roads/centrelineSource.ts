@@ -1,9 +1,5 @@
-import {
-  createAlignment,
-  createLineShape,
-  LENGTH_TOLERANCE,
-  type Alignment,
-} from '@/domain/alignment/alignment';
+import { createAlignment, createLineShape, type Alignment } from '@/domain/alignment/alignment';
+import { LENGTH_TOLERANCE } from '@/domain/geometry/coincidence';
 import { computeBearing, computeDistance } from '@/domain/geometry/plane';
 import { createFailure, createSuccess, requireValue, type Outcome } from '@/domain/outcome';
 

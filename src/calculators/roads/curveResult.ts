@@ -1,4 +1,4 @@
-import { createAlignment, LENGTH_TOLERANCE, type Alignment } from '@/domain/alignment/alignment';
+import { createAlignment, type Alignment } from '@/domain/alignment/alignment';
 import { createCentreline } from '@/domain/alignment/centreline';
 import { listStations, type KeyPoint } from '@/domain/alignment/stations';
 import { solveCircularCurve } from '@/domain/curves/circularCurve';
@@ -10,7 +10,8 @@ import {
   type Sighting,
 } from '@/domain/curves/curveSetOut';
 import { solveHorizontalCurve, type HorizontalCurve } from '@/domain/curves/horizontalCurve';
-import { computeBearing, computeDistance } from '@/domain/geometry/plane';
+import { areCoincident } from '@/domain/geometry/coincidence';
+import { computeBearing, ORIGIN } from '@/domain/geometry/plane';
 import { createFailure, createSuccess, type Outcome, type Warning } from '@/domain/outcome';
 
 import type { CalculationContext } from '../core/definition';
@@ -44,7 +45,7 @@ function resolvePlacement(
     }
     // The long chord runs across the sketch.
     const localBearing = 90 - (turnSign * delta) / 2;
-    return createSuccess({ pi: { e: 0, n: 0 }, bearing: localBearing, turnSign, scaleFactor: 1 });
+    return createSuccess({ pi: ORIGIN, bearing: localBearing, turnSign, scaleFactor: 1 });
   }
   if (!backPoint) {
     return bearing === null
@@ -54,7 +55,7 @@ function resolvePlacement(
   if (bearing !== null) {
     return createFailure('conflict', ['bearing'], 'Enter a bearing or a back point, not both');
   }
-  if (computeDistance(backPoint, pi) < LENGTH_TOLERANCE) {
+  if (areCoincident(backPoint, pi)) {
     return createFailure('coincident', ['backPoint', 'e'], 'Choose a point away from the PI');
   }
   return createSuccess({ pi, bearing: computeBearing(backPoint, pi), turnSign, scaleFactor });

@@ -4,7 +4,7 @@ import { computeDistance } from '@/domain/geometry/plane';
 import { scaleProgress, type Job } from '@/domain/job';
 import { createFailure, createSuccess, type Outcome, type Warning } from '@/domain/outcome';
 import { createProfileTracer, type ProfileTracer } from '@/domain/surface/profile';
-import { POSITION_TOLERANCE } from '@/domain/surface/vertexSet';
+import { POSITION_TOLERANCE } from '@/domain/surface/tolerance';
 import type { Surface } from '@/model/datasets/surface';
 import { formatCount } from '@/quantities/formatText';
 

@@ -1,4 +1,4 @@
-import { computeBounds, type PlanePoint } from '@/domain/geometry/plane';
+import { computeBounds, computeExtent, type PlanePoint } from '@/domain/geometry/plane';
 import type { Job } from '@/domain/job';
 import { computeMaximum, computeSum } from '@/domain/statistics';
 import { simplifyLine } from '@/domain/surface/simplifyLine';
@@ -20,7 +20,7 @@ export function createRingPath(role: ShapeRole, vertices: PlanePoint[]): PathSha
 
 function measureSize(points: PlanePoint[]): number {
   const bounds = computeBounds(points);
-  return bounds ? Math.max(bounds.maxE - bounds.minE, bounds.maxN - bounds.minN) : 0;
+  return bounds ? computeExtent(bounds) : 0;
 }
 
 /** Null when the path is too small to show at this tolerance. */

@@ -5,7 +5,7 @@ import type { Job } from '@/domain/job';
 import { sortByKey } from '@/domain/lists';
 import { createFailure, createSuccess, requireValue, type Outcome } from '@/domain/outcome';
 import type { Breakline, SurfacePoint } from '@/domain/surface/buildSurface';
-import { POSITION_TOLERANCE } from '@/domain/surface/vertexSet';
+import { POSITION_TOLERANCE } from '@/domain/surface/tolerance';
 import type { Linework } from '@/model/datasets/linework';
 import { getNameKey, getNameSortKey } from '@/model/pointNames';
 import { formatNameList } from '@/quantities/formatText';

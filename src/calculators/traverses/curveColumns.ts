@@ -1,5 +1,5 @@
 import { type RowColumn } from '@/calculators/core/reportParts';
-import type { Course } from '@/domain/area/ring';
+import type { Course } from '@/domain/geometry/course';
 
 /** The elements of a curved course; the cells of a straight course are empty. */
 export function createCurveColumns(lengthSuffix = ''): RowColumn<Course>[] {

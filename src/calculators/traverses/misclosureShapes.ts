@@ -1,4 +1,4 @@
-import { computeBounds, type PlanePoint } from '@/domain/geometry/plane';
+import { computeBounds, computeExtent, type PlanePoint } from '@/domain/geometry/plane';
 import { requireValue } from '@/domain/outcome';
 import { computePrecision, type LinearClosure } from '@/domain/traverse/closure';
 import type { Sketch } from '@/reports/sketch';
@@ -23,8 +23,7 @@ export function drawMisclosure(
   closure: LinearClosure | null,
 ): Pick<Sketch, 'shapes' | 'caption'> {
   if (!closure || computePrecision(closure) === null) return { shapes: [] };
-  const { minE, minN, maxE, maxN } = requireValue(computeBounds(path), 'bounds');
-  const extent = Math.max(maxE - minE, maxN - minN);
+  const extent = computeExtent(requireValue(computeBounds(path), 'bounds'));
   const enlargement = chooseEnlargement(extent, closure.linearMisclosure);
   const end = path[path.length - 1];
   const { e, n } = known;

@@ -1,10 +1,9 @@
 import { createValue, type RowColumn } from '@/calculators/core/reportParts';
-import { computeBearing, type PlanePoint } from '@/domain/geometry/plane';
+import { computeBearing, ORIGIN, type PlanePoint } from '@/domain/geometry/plane';
 import { includeIf } from '@/domain/lists';
 import { isWithinLimit } from '@/domain/numbers';
 import type { RichText } from '@/domain/quantity';
 import { computePrecision, isClosureAccepted, type Closure } from '@/domain/traverse/closure';
-import { ORIGIN } from '@/domain/traverse/traverse';
 import type { Check, ReportValue } from '@/reports/report';
 
 /** In degrees. A larger misclosure is a blunder, which a count of seconds would disguise. */

@@ -1,9 +1,6 @@
 import type { PlanePoint } from '@/domain/geometry/plane';
 import { computeSum } from '@/domain/statistics';
 
-/** Lengths closer than this are one position: half of the millimetre to which plans are rounded. */
-export const LENGTH_TOLERANCE = 0.0005;
-
 export interface Pose extends PlanePoint {
   /** Direction of increasing chainage, in degrees. */
   bearing: number;

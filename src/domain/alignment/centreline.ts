@@ -1,3 +1,4 @@
+import { LENGTH_TOLERANCE } from '@/domain/geometry/coincidence';
 import {
   computeDistance,
   computeLineOffset,
@@ -9,13 +10,12 @@ import { clampValue } from '@/domain/numbers';
 import {
   computeAlignmentLength,
   findSpanIndex,
-  LENGTH_TOLERANCE,
   type Alignment,
   type AlignmentElement,
   type Pose,
 } from './alignment';
 import { computeChainage, findDistances, listChainageZones, type ChainageZone } from './chainage';
-import { computeElementPose, divideElement, getCurvatureRate } from './elements';
+import { computeElementPose, divideElement, getCurvatureRate, getMaxCurvature } from './elements';
 import { evaluateProfile, listGradeChanges } from './profile';
 
 /** One position in both grid and alignment terms. `bearing` and `z` are the centreline's. */
@@ -68,8 +68,7 @@ function listSegments({ elements, scaleFactor }: Alignment): Segment[] {
   const segments: Segment[] = [];
   let elementDistance = 0;
   for (const whole of elements) {
-    const curvature = Math.max(Math.abs(whole.startCurvature), Math.abs(whole.endCurvature));
-    const flatCount = Math.ceil((curvature * whole.length) / MAX_SEGMENT_RADIANS);
+    const flatCount = Math.ceil((getMaxCurvature(whole) * whole.length) / MAX_SEGMENT_RADIANS);
     const count = clampValue(flatCount, 1, MAX_SEGMENTS_PER_ELEMENT);
     divideElement(whole, count, scaleFactor).forEach((element, index) => {
       segments.push({

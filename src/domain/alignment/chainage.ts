@@ -1,11 +1,7 @@
+import { LENGTH_TOLERANCE } from '@/domain/geometry/coincidence';
 import { createFailure, createSuccess, type FieldPath, type Outcome } from '@/domain/outcome';
 
-import {
-  computeAlignmentLength,
-  findSpanIndex,
-  LENGTH_TOLERANCE,
-  type Alignment,
-} from './alignment';
+import { computeAlignmentLength, findSpanIndex, type Alignment } from './alignment';
 
 /** A stretch between station equations, in which chainage is continuous. */
 export interface ChainageZone {

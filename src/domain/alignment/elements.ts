@@ -7,6 +7,11 @@ export function getCurvatureRate(shape: ElementShape): number {
   return (shape.endCurvature - shape.startCurvature) / shape.length;
 }
 
+/** The largest magnitude of curvature on the shape, in 1/m. */
+export function getMaxCurvature({ startCurvature, endCurvature }: ElementShape): number {
+  return Math.max(Math.abs(startCurvature), Math.abs(endCurvature));
+}
+
 /** Change of bearing along the shape in degrees, positive to the right. */
 export function computeSweep({ length, startCurvature, endCurvature }: ElementShape): number {
   return (((startCurvature + endCurvature) / 2) * length) / RADIANS_PER_DEGREE;

@@ -1,6 +1,7 @@
 import { placeCurve } from '@/domain/curves/curveSetOut';
 import { solveHorizontalCurve, type HorizontalCurve } from '@/domain/curves/horizontalCurve';
 import { normalizeSignedAngle } from '@/domain/geometry/angles';
+import { LENGTH_TOLERANCE } from '@/domain/geometry/coincidence';
 import {
   computeBearing,
   computeDistance,
@@ -9,7 +10,7 @@ import {
 } from '@/domain/geometry/plane';
 import { createFailure, createSuccess, type Outcome } from '@/domain/outcome';
 
-import { createLineShape, LENGTH_TOLERANCE, type AlignmentElement } from './alignment';
+import { createLineShape, type AlignmentElement } from './alignment';
 
 export interface PiInput {
   point: PlanePoint;

@@ -1,4 +1,5 @@
-import { findSpanIndex, LENGTH_TOLERANCE, type Pvi } from './alignment';
+import { LENGTH_TOLERANCE } from '../geometry/coincidence';
+import { findSpanIndex, type Pvi } from './alignment';
 
 /** A stretch of a profile that one formula describes. Grades are rise ÷ run. */
 export interface ProfileSpan {

@@ -1,7 +1,7 @@
+import { LENGTH_TOLERANCE } from '@/domain/geometry/coincidence';
 import { createFailure, createSuccess, type Outcome } from '@/domain/outcome';
 import { computeSum } from '@/domain/statistics';
 
-import { LENGTH_TOLERANCE } from './alignment';
 import { computeChainage, type ChainageZone } from './chainage';
 
 /** 20 km at 10 m: more than a crew pegs from one list. */

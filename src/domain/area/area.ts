@@ -1,4 +1,5 @@
-import { RADIANS_PER_DEGREE } from '@/domain/geometry/angles';
+import { computeCentralAngle } from '@/domain/geometry/arc';
+import { computeCourse, type Course } from '@/domain/geometry/course';
 import { computeDistance, type PlanePoint } from '@/domain/geometry/plane';
 import { computeBulge, type Vertex } from '@/domain/geometry/polyline';
 import {
@@ -11,12 +12,10 @@ import {
 import { computeSum } from '@/domain/statistics';
 
 import { findCrossings, type Crossing } from './crossings';
-import { computeCourse, computeSignedArea, type Course, type Ring } from './ring';
+import { computeSignedArea, type Ring } from './ring';
 
 /** Points closer than this many metres are the same point: half of the last exported decimal. */
 const DUPLICATE_DISTANCE = 0.00005;
-/** A radius up to this many metres below half of its chord is a rounded semicircle. */
-const SEMICIRCLE_MARGIN = 0.002;
 const MAX_NAMED_CROSSING_COUNT = 4;
 
 export interface ArcSide {
@@ -50,17 +49,6 @@ export interface Parcel {
 
 export function getSideName(corners: readonly { name: string }[], index: number): string {
   return `${corners[index].name} to ${corners[(index + 1) % corners.length].name}`;
-}
-
-/** Central angle in degrees of the arc on `chord`; null when `radius` is too small to span it. */
-export function computeCentralAngle(
-  chord: number,
-  radius: number,
-  isMajor: boolean,
-): number | null {
-  if (radius < chord / 2 - SEMICIRCLE_MARGIN) return null;
-  const minorAngle = (2 * Math.asin(Math.min(1, chord / (2 * radius)))) / RADIANS_PER_DEGREE;
-  return isMajor ? 360 - minorAngle : minorAngle;
 }
 
 /** First-order propagation of independent errors: σ² = ¼ Σ σᵢ² |Pᵢ₊₁ − Pᵢ₋₁|². */

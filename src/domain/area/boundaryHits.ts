@@ -4,16 +4,12 @@ import {
   computeLineOffset,
   computePolarPoint,
   interpolatePoint,
+  type Line,
   type PlanePoint,
 } from '@/domain/geometry/plane';
 import { computeArc, type Arc, type Vertex } from '@/domain/geometry/polyline';
 
 import type { Ring } from './ring';
-
-export interface Line {
-  origin: PlanePoint;
-  bearing: number;
-}
 
 export interface BoundaryPoint extends PlanePoint {
   sideIndex: number;

@@ -1,6 +1,7 @@
+import { computeCourse } from '@/domain/geometry/course';
 import { flattenPolyline, type Vertex } from '@/domain/geometry/polyline';
 
-import { computeCourse, type Ring } from './ring';
+import type { Ring } from './ring';
 
 /** Sides closer than this many metres touch. It exceeds the rounding error of any coordinate. */
 const CONTACT_DISTANCE = 1e-6;

@@ -4,6 +4,7 @@ import {
   computeDistance,
   computePolarPoint,
   interpolatePoint,
+  type Line,
   type PlanePoint,
 } from '@/domain/geometry/plane';
 import type { Job } from '@/domain/job';
@@ -11,7 +12,7 @@ import { bisectInterval } from '@/domain/numbers';
 import { createFailure, createSuccess, type Outcome, type Warning } from '@/domain/outcome';
 
 import type { Parcel } from './area';
-import { findBoundaryHits, sliceRing, type BoundaryPoint, type Line } from './boundaryHits';
+import { findBoundaryHits, sliceRing, type BoundaryPoint } from './boundaryHits';
 import { computeSignedArea, type Ring } from './ring';
 
 /** A point within this many metres of the pivot is the pivot. */

@@ -1,4 +1,5 @@
 import { RADIANS_PER_DEGREE } from '@/domain/geometry/angles';
+import { areCoincident, LENGTH_TOLERANCE } from '@/domain/geometry/coincidence';
 import {
   computeDistance,
   computeLineOffset,
@@ -19,7 +20,7 @@ import type { LineStation, StakeLine } from '@/domain/stakeout/stakeLine';
 import { findMaximum } from '@/domain/statistics';
 
 import { computeCircle } from './circle';
-import { areCoincident, checkMagnification, COINCIDENCE_TOLERANCE } from './strength';
+import { checkMagnification } from './strength';
 
 export const MAX_PART_COUNT = 500;
 
@@ -59,7 +60,7 @@ function resolveSweep(
   }
   if (radius === null) return createSuccess(0);
   const halfChord = computeDistance(start, end) / scaleFactor / 2;
-  if (halfChord - radius >= COINCIDENCE_TOLERANCE) {
+  if (halfChord - radius >= LENGTH_TOLERANCE) {
     return createFailure(
       'radiusTooSmall',
       ['radius'],
@@ -69,7 +70,7 @@ function resolveSweep(
   const halfSweep = Math.asin(Math.min(1, halfChord / radius));
   // The mid-ordinate changes by sec(Δ/2) − 1 per unit of radius. That is unbounded at a semicircle,
   // so it is evaluated at the largest radius that rounds to the given one.
-  const sensitivity = 1 / Math.sqrt(1 - (halfChord / (radius + COINCIDENCE_TOLERANCE)) ** 2) - 1;
+  const sensitivity = 1 / Math.sqrt(1 - (halfChord / (radius + LENGTH_TOLERANCE)) ** 2) - 1;
   return createSuccess(
     ((turn === 'left' ? -2 : 2) * halfSweep) / RADIANS_PER_DEGREE,
     checkMagnification(
@@ -122,7 +123,7 @@ export function computeOffsetPositions(
   const { line, arc } = baseline;
   const invalidIndex = requests.findIndex(
     ({ offset }) =>
-      arc && offset * line.scaleFactor * Math.sign(arc.sweep) - arc.radius >= COINCIDENCE_TOLERANCE,
+      arc && offset * line.scaleFactor * Math.sign(arc.sweep) - arc.radius >= LENGTH_TOLERANCE,
   );
   if (invalidIndex >= 0) {
     return createFailure(
@@ -169,7 +170,7 @@ export function measureOffsets(
 
 /** Distances from 0 to `length` inclusive. The last part is the remainder. */
 export function divideByInterval(length: number, interval: number): Outcome<number[]> {
-  const partCount = Math.max(1, Math.ceil((length - COINCIDENCE_TOLERANCE) / interval));
+  const partCount = Math.max(1, Math.ceil((length - LENGTH_TOLERANCE) / interval));
   if (partCount > MAX_PART_COUNT) {
     return createFailure(
       'tooManyParts',

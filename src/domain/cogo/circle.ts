@@ -1,4 +1,5 @@
 import { computeSinCos, normalizeSignedAngle } from '@/domain/geometry/angles';
+import { findRepeatedIndex, LENGTH_TOLERANCE } from '@/domain/geometry/coincidence';
 import {
   computeBearing,
   computeDistance,
@@ -10,7 +11,7 @@ import {
 import { createFailure, createSuccess, type Outcome } from '@/domain/outcome';
 
 import type { Circle } from './intersection';
-import { checkMagnification, COINCIDENCE_TOLERANCE, findRepeatedIndex } from './strength';
+import { checkMagnification } from './strength';
 
 export interface ThreePointCircle extends Circle {
   /** Degrees, from `start` through `middle` to `end`; positive clockwise. */
@@ -38,7 +39,7 @@ export function computeCircle(
   ];
   const chordBearing = computeBearing(start, end);
   const doubleArea = sides[0] * Math.abs(computeLineOffset(start, chordBearing, middle).offset);
-  if (doubleArea / Math.max(...sides) < COINCIDENCE_TOLERANCE) {
+  if (doubleArea / Math.max(...sides) < LENGTH_TOLERANCE) {
     return createFailure(
       'collinearPoints',
       ['middle'],

@@ -4,10 +4,12 @@ import {
   normalizeSignedAngle,
   RADIANS_PER_DEGREE,
 } from '@/domain/geometry/angles';
+import { areCoincident, findRepeatedIndex } from '@/domain/geometry/coincidence';
 import {
   computeBearing,
   computeDistance,
   computePolarPoint,
+  ORIGIN,
   type PlanePoint,
 } from '@/domain/geometry/plane';
 import { fitSimilarity } from '@/domain/geometry/similarity';
@@ -27,7 +29,7 @@ import {
   type Direction,
   type OrientedStation,
 } from './resection';
-import { areCoincident, checkMagnification, findRepeatedIndex } from './strength';
+import { checkMagnification } from './strength';
 import { getRotation } from './transformation';
 
 const MAX_ITERATION_COUNT = 100;
@@ -89,7 +91,7 @@ function estimateStation(sights: readonly StationSight[]): Outcome<OrientedStati
     sights.flatMap(({ point, direction, gridDistance }) =>
       gridDistance === null
         ? []
-        : [{ source: computePolarPoint({ e: 0, n: 0 }, direction, gridDistance), target: point }],
+        : [{ source: computePolarPoint(ORIGIN, direction, gridDistance), target: point }],
     ),
     1,
   );

@@ -1,9 +1,11 @@
 import { computeSinCos, normalizeSignedAngle } from '@/domain/geometry/angles';
+import { areCoincident, LENGTH_TOLERANCE } from '@/domain/geometry/coincidence';
 import {
   computeBearing,
   computeDistance,
   computeLineOffset,
   computePolarPoint,
+  type Line,
   type PlanePoint,
 } from '@/domain/geometry/plane';
 import {
@@ -14,19 +16,11 @@ import {
   type Warning,
 } from '@/domain/outcome';
 
-import { areCoincident, COINCIDENCE_TOLERANCE } from './strength';
-
 /** Degrees. Bearings are booked to 1″, so two that differ by 1″ can be the same bearing. */
 const PARALLEL_TOLERANCE = 1.5 / 3600;
 
 /** Degrees. Position error varies as 1 ÷ sin(cut angle), so it is twice that of a square cut here. */
 export const MIN_CUT_ANGLE = 30;
-
-/** An infinite line. */
-export interface Line {
-  origin: PlanePoint;
-  bearing: number;
-}
 
 export interface Circle {
   centre: PlanePoint;
@@ -91,7 +85,7 @@ export function intersectLines(
     return acceptSolutions([{ key: 'only', ...computeLineCrossing(first, second) }], cutAngle);
   }
   const gap = Math.abs(computeLineOffset(first.origin, first.bearing, second.origin).offset);
-  return gap < COINCIDENCE_TOLERANCE
+  return gap < LENGTH_TOLERANCE
     ? createFailure(
         'coincidentLines',
         errorPath,
@@ -111,7 +105,7 @@ export function intersectLineAndCircle(
 ): Outcome<Intersection> {
   const { along, offset } = computeLineOffset(origin, bearing, centre);
   const gap = Math.abs(offset) - radius;
-  if (gap >= COINCIDENCE_TOLERANCE) {
+  if (gap >= LENGTH_TOLERANCE) {
     return createFailure('circleMissesLine', errorPath, [
       'The circle misses the line: this distance is ',
       { kind: 'length', value: gap },
@@ -139,7 +133,7 @@ export function intersectCircles(
   const base = computeDistance(first.centre, second.centre);
   const sum = first.radius + second.radius;
   const difference = first.radius - second.radius;
-  if (base - sum >= COINCIDENCE_TOLERANCE) {
+  if (base - sum >= LENGTH_TOLERANCE) {
     return createFailure('circlesApart', errorPath, [
       'The circles miss: together the distances are ',
       { kind: 'length', value: base - sum },
@@ -147,7 +141,7 @@ export function intersectCircles(
     ]);
   }
   const innerGap = Math.abs(difference) - base;
-  if (innerGap >= COINCIDENCE_TOLERANCE) {
+  if (innerGap >= LENGTH_TOLERANCE) {
     return createFailure('nestedCircles', errorPath, [
       'The circles miss: one lies inside the other, by ',
       { kind: 'length', value: innerGap },

@@ -1,4 +1,5 @@
 import { normalizeBearing, RADIANS_PER_DEGREE } from '@/domain/geometry/angles';
+import { areCoincident } from '@/domain/geometry/coincidence';
 import {
   computeBearing,
   computeDistance,
@@ -7,8 +8,6 @@ import {
   type SpatialPoint,
 } from '@/domain/geometry/plane';
 import { createFailure, createSuccess, type Outcome, type Warning } from '@/domain/outcome';
-
-import { areCoincident } from './strength';
 
 /** A shorter line has a bearing uncertain by over 5.7° (1σ), and a visibly biased distance. */
 const MIN_LENGTH_IN_SIGMAS = 10;

@@ -4,12 +4,12 @@ import {
   normalizeSignedAngle,
   RADIANS_PER_DEGREE,
 } from '@/domain/geometry/angles';
+import { areCoincident } from '@/domain/geometry/coincidence';
 import { computeBearing, computeLineOffset, type PlanePoint } from '@/domain/geometry/plane';
 import { createFailure, createSuccess, type Outcome } from '@/domain/outcome';
 import { findMaximum } from '@/domain/statistics';
 
 import { computeCutAngle, computeLineCrossing } from './intersection';
-import { areCoincident } from './strength';
 
 /** Degrees. At this cut, a pointing error of 5″ moves the station by over 1% of a sight's length. */
 export const MIN_CIRCLE_CUT = 0.1;

@@ -1,10 +1,10 @@
 import { normalizeBearing } from '@/domain/geometry/angles';
+import { areCoincident } from '@/domain/geometry/coincidence';
 import { computeBearing, computeDistance, type SpatialPoint } from '@/domain/geometry/plane';
 import { createFailure, createSuccess, type Outcome } from '@/domain/outcome';
 
 import { checkBacksightLength, orientSetup, type Orientation, type Setup } from './setup';
 import { computeSlopeReadings } from './sight';
-import { areCoincident } from './strength';
 
 export interface SetOutSight {
   /** The clockwise horizontal circle reading. */

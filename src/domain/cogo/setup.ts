@@ -1,4 +1,5 @@
 import { normalizeBearing } from '@/domain/geometry/angles';
+import { areCoincident } from '@/domain/geometry/coincidence';
 import {
   computeBearing,
   computeDistance,
@@ -8,7 +9,7 @@ import {
 import { createFailure, createSuccess, type Outcome, type Warning } from '@/domain/outcome';
 import { findMaximum } from '@/domain/statistics';
 
-import { areCoincident, checkMagnification } from './strength';
+import { checkMagnification } from './strength';
 
 /** An instrument on a known point. With no backsight, its circle reads grid bearings. */
 export interface Setup {

@@ -1,4 +1,5 @@
 import { computeSinCos, RADIANS_PER_DEGREE } from '@/domain/geometry/angles';
+import { findRepeatedIndex, LENGTH_TOLERANCE } from '@/domain/geometry/coincidence';
 import { computeDistance, type PlanePoint } from '@/domain/geometry/plane';
 import {
   applySimilarity,
@@ -10,7 +11,7 @@ import {
 import { createFailure, createSuccess, type Outcome, type Warning } from '@/domain/outcome';
 import { computeMaximum, computeMean, computeSum } from '@/domain/statistics';
 
-import { checkMagnification, COINCIDENCE_TOLERANCE, findRepeatedIndex } from './strength';
+import { checkMagnification } from './strength';
 
 /** UTM departs from true scale by up to 1000 ppm, and 5 km of height adds 800 ppm. */
 const MAX_SCALE_DIFFERENCE_PPM = 2000;
@@ -70,7 +71,7 @@ function diagnosePairs(pairs: readonly PointPair[], freeFit: Similarity): Warnin
   const mirroredResidual = mirroredFit ? computeRmsResidual(mirroredFit, mirroredPairs) : Infinity;
   if (
     computeRmsResidual(freeFit, pairs) >
-    MIRROR_RESIDUAL_RATIO * (mirroredResidual + COINCIDENCE_TOLERANCE)
+    MIRROR_RESIDUAL_RATIO * (mirroredResidual + LENGTH_TOLERANCE)
   ) {
     return [
       {

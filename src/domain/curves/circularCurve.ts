@@ -1,4 +1,5 @@
 import { computeSinCos, RADIANS_PER_DEGREE } from '@/domain/geometry/angles';
+import { computeArcLength, computeChord } from '@/domain/geometry/arc';
 import { createFailure, createSuccess, requireValue, type Outcome } from '@/domain/outcome';
 
 /** Only the two values that `mode` names are read. Lengths are positive. */
@@ -29,10 +30,10 @@ export function computeCircularCurve(delta: number, radius: number): CircularCur
     delta,
     radius,
     tangent: (radius * sin) / cos,
-    arc: radius * delta * RADIANS_PER_DEGREE,
+    arc: computeArcLength({ radius, sweep: delta }),
     external: middleOrdinate / cos,
     middleOrdinate,
-    longChord: 2 * radius * sin,
+    longChord: computeChord(radius, delta),
   };
 }
 

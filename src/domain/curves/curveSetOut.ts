@@ -1,11 +1,8 @@
-import {
-  createLineShape,
-  LENGTH_TOLERANCE,
-  type AlignmentElement,
-} from '@/domain/alignment/alignment';
+import { createLineShape, type AlignmentElement } from '@/domain/alignment/alignment';
 import { chainShapes } from '@/domain/alignment/elements';
 import type { KeyPoint } from '@/domain/alignment/stations';
 import { RADIANS_PER_DEGREE } from '@/domain/geometry/angles';
+import { LENGTH_TOLERANCE } from '@/domain/geometry/coincidence';
 import { computePolarPoint, type PlanePoint } from '@/domain/geometry/plane';
 import { clampValue } from '@/domain/numbers';
 

@@ -1,5 +1,6 @@
-import { LENGTH_TOLERANCE, type ElementShape } from '@/domain/alignment/alignment';
+import type { ElementShape } from '@/domain/alignment/alignment';
 import { computeSinCos, RADIANS_PER_DEGREE } from '@/domain/geometry/angles';
+import { LENGTH_TOLERANCE } from '@/domain/geometry/coincidence';
 import { createFailure, createSuccess, type FieldPath, type Outcome } from '@/domain/outcome';
 
 import { computeCircularCurve, type CircularCurve } from './circularCurve';

@@ -1,11 +1,10 @@
-import { computeCentralAngle } from '@/domain/area/area';
-import type { Course } from '@/domain/area/ring';
 import {
-  computeSinCos,
   normalizeBearing,
   normalizeSignedAngle,
   RADIANS_PER_DEGREE,
 } from '@/domain/geometry/angles';
+import { computeArcLength, computeCentralAngle, computeChord } from '@/domain/geometry/arc';
+import type { Course } from '@/domain/geometry/course';
 import { bisectInterval } from '@/domain/numbers';
 import { createFailure, createSuccess, type Outcome } from '@/domain/outcome';
 import type { Quantity } from '@/domain/quantity';
@@ -32,10 +31,6 @@ export interface CurveDiscrepancy {
   element: 'delta' | 'chord' | 'radialBearing';
   stated: Quantity;
   computed: Quantity;
-}
-
-export function computeChord(radius: number, delta: number): number {
-  return 2 * radius * computeSinCos(delta / 2).sin;
 }
 
 /** Uses the first two elements that are given, in the order radius, arc, delta, chord. */
@@ -94,7 +89,7 @@ export function resolveCurveCall(call: CurveCall, entryBearing: number | null): 
   return createSuccess({
     bearing: normalizeBearing(bearing),
     distance: computeChord(radius, delta),
-    length: radius * delta * RADIANS_PER_DEGREE,
+    length: computeArcLength({ radius, sweep: delta }),
     curve: { radius, sweep: sign * delta },
   });
 }

@@ -1,10 +1,11 @@
-import { computeExitBearing, computeSignedArea, type Course } from '@/domain/area/ring';
-import { computeBearing, computePolarPoint } from '@/domain/geometry/plane';
+import { computeSignedArea } from '@/domain/area/ring';
+import { computeExitBearing, type Course } from '@/domain/geometry/course';
+import { computeBearing, computePolarPoint, ORIGIN } from '@/domain/geometry/plane';
 import { computeBulge, type Vertex } from '@/domain/geometry/polyline';
 import { createSuccess, type InputError, type Outcome } from '@/domain/outcome';
 import { computeSum } from '@/domain/statistics';
 import { computeClosure, type Closure } from '@/domain/traverse/closure';
-import { ORIGIN, type Leg } from '@/domain/traverse/traverse';
+import type { Leg } from '@/domain/traverse/traverse';
 
 import {
   findCurveDiscrepancies,

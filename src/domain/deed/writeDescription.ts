@@ -1,5 +1,5 @@
-import { computeExitBearing, type Course } from '@/domain/area/ring';
 import { normalizeSignedAngle } from '@/domain/geometry/angles';
+import { computeExitBearing, type Course } from '@/domain/geometry/course';
 import type { PlanePoint } from '@/domain/geometry/plane';
 import type { Quantity, RichText } from '@/domain/quantity';
 

@@ -1,4 +1,4 @@
-import { LENGTH_TOLERANCE } from '@/domain/alignment/alignment';
+import { LENGTH_TOLERANCE } from '@/domain/geometry/coincidence';
 import { computeSum } from '@/domain/statistics';
 
 import { applyCrossfall, type Crossfall } from './crossfall';

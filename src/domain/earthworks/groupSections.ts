@@ -1,4 +1,4 @@
-import { LENGTH_TOLERANCE } from '@/domain/alignment/alignment';
+import { LENGTH_TOLERANCE } from '@/domain/geometry/coincidence';
 import { computeMean } from '@/domain/statistics';
 
 import type { SectionPoint } from './crossSection';

@@ -1,4 +1,4 @@
-import { LENGTH_TOLERANCE } from '@/domain/alignment/alignment';
+import { LENGTH_TOLERANCE } from '@/domain/geometry/coincidence';
 
 import { getSectionDistance, type SectionAreas } from './volume';
 

@@ -18,6 +18,14 @@ export interface Bounds {
   maxN: number;
 }
 
+/** An infinite line. */
+export interface Line {
+  origin: PlanePoint;
+  bearing: number;
+}
+
+export const ORIGIN: PlanePoint = { e: 0, n: 0 };
+
 export function computeDistance(from: PlanePoint, to: PlanePoint): number {
   const deltaE = to.e - from.e;
   const deltaN = to.n - from.n;
@@ -67,4 +75,13 @@ export function computeBounds(points: readonly PlanePoint[]): Bounds | null {
     if (n > bounds.maxN) bounds.maxN = n;
   }
   return bounds;
+}
+
+/** The longer side of `bounds`. */
+export function computeExtent({ minE, minN, maxE, maxN }: Bounds): number {
+  return Math.max(maxE - minE, maxN - minN);
+}
+
+export function computeDiagonal({ minE, minN, maxE, maxN }: Bounds): number {
+  return Math.hypot(maxE - minE, maxN - minN);
 }

@@ -1,6 +1,8 @@
-import { findSpanIndex, LENGTH_TOLERANCE } from '../alignment/alignment';
+import { findSpanIndex } from '../alignment/alignment';
 import { findDistances } from '../alignment/chainage';
-import { normalizeBearing, normalizeSignedAngle, RADIANS_PER_DEGREE } from '../geometry/angles';
+import { normalizeBearing, normalizeSignedAngle } from '../geometry/angles';
+import { computeArcLength } from '../geometry/arc';
+import { LENGTH_TOLERANCE } from '../geometry/coincidence';
 import {
   computeBearing,
   computeDistance,
@@ -42,7 +44,7 @@ function createArcShape(start: Vertex, end: Vertex, bulge: number): SegmentShape
   const { centre, radius, startBearing, sweep } = computeArc(start, end, bulge);
   const middleBearing = startBearing + sweep / 2;
   return {
-    length: radius * Math.abs(sweep) * RADIANS_PER_DEGREE,
+    length: computeArcLength({ radius, sweep }),
     computePoint: (fraction) => computePolarPoint(centre, startBearing + sweep * fraction, radius),
     computeTangentBearing: (fraction) =>
       normalizeBearing(startBearing + sweep * fraction + 90 * Math.sign(sweep)),

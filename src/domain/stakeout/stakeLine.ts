@@ -1,6 +1,7 @@
-import { findSpanIndex, LENGTH_TOLERANCE, type Alignment } from '../alignment/alignment';
+import { findSpanIndex, type Alignment } from '../alignment/alignment';
 import { createCentreline } from '../alignment/centreline';
 import type { ChainageZone } from '../alignment/chainage';
+import { LENGTH_TOLERANCE } from '../geometry/coincidence';
 import type { PlanePoint, SpatialPoint } from '../geometry/plane';
 import { computeRunningTotals } from '../statistics';
 

@@ -1,5 +1,6 @@
 import type { Surface } from '@/model/datasets/surface';
 
+import { isSamePosition } from '../geometry/coincidence';
 import type { PlanePoint } from '../geometry/plane';
 import { scaleProgress, type Job } from '../job';
 import { chooseContourInterval } from './contourInterval';
@@ -100,10 +101,6 @@ function* createNodes({ coordinates, triangles }: Surface, interval: number): Jo
     }
   }
   return nodes;
-}
-
-function isSamePosition(first: PlanePoint, second: PlanePoint): boolean {
-  return first.e === second.e && first.n === second.n;
 }
 
 /** Nodes coincide where a contour passes through a vertex; only one of them is kept. */

@@ -3,7 +3,7 @@ import Flatbush from 'flatbush';
 import { computeDistance, interpolatePoint } from '../geometry/plane';
 import type { Job } from '../job';
 import type { SurfaceVertex } from './outline';
-import { POSITION_TOLERANCE } from './vertexSet';
+import { computeSearchBox, POSITION_TOLERANCE } from './tolerance';
 
 export interface NamedVertex extends SurfaceVertex {
   name: string;
@@ -68,15 +68,6 @@ function intersectSegments(first: Segment, second: Segment): LineCrossing | null
   };
 }
 
-function computeSearchBox({ start, end }: Segment): [number, number, number, number] {
-  return [
-    Math.min(start.e, end.e) - POSITION_TOLERANCE,
-    Math.min(start.n, end.n) - POSITION_TOLERANCE,
-    Math.max(start.e, end.e) + POSITION_TOLERANCE,
-    Math.max(start.n, end.n) + POSITION_TOLERANCE,
-  ];
-}
-
 /** Gives lines that cross a common vertex there, at the height of the earlier line. */
 export function* splitAtCrossings(
   lines: readonly HeightLine[],
@@ -91,12 +82,12 @@ export function* splitAtCrossings(
   if (segments.length === 0) return { lines: splitLines, crossings };
 
   const spatialIndex = new Flatbush(segments.length);
-  for (const segment of segments) spatialIndex.add(...computeSearchBox(segment));
+  for (const segment of segments) spatialIndex.add(...computeSearchBox(segment.start, segment.end));
   spatialIndex.finish();
   for (const [index, segment] of segments.entries()) {
     yield index / segments.length;
     const { lineIndex, start, end, insertions } = segment;
-    for (const otherIndex of spatialIndex.search(...computeSearchBox(segment))) {
+    for (const otherIndex of spatialIndex.search(...computeSearchBox(segment.start, segment.end))) {
       const crossing = otherIndex > index && intersectSegments(segment, segments[otherIndex]);
       if (!crossing) continue;
       crossings.push(crossing);

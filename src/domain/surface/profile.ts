@@ -4,7 +4,7 @@ import { computeDistance, interpolatePoint, type PlanePoint } from '../geometry/
 import { scaleProgress, type Job } from '../job';
 import type { SurfaceVertex } from './outline';
 import { indexTriangles } from './sampleSurface';
-import { POSITION_TOLERANCE } from './vertexSet';
+import { computeSearchBox, POSITION_TOLERANCE } from './tolerance';
 
 export interface ProfilePoint {
   /** Grid metres from the start of the line. */
@@ -97,12 +97,7 @@ export function* createProfileTracer(surface: Surface): Job<ProfileTracer> {
   return (from, to) => {
     const length = computeDistance(from, to);
     const direction = { e: (to.e - from.e) / length, n: (to.n - from.n) / length };
-    const candidateIndices = spatialIndex.search(
-      Math.min(from.e, to.e) - POSITION_TOLERANCE,
-      Math.min(from.n, to.n) - POSITION_TOLERANCE,
-      Math.max(from.e, to.e) + POSITION_TOLERANCE,
-      Math.max(from.n, to.n) + POSITION_TOLERANCE,
-    );
+    const candidateIndices = spatialIndex.search(...computeSearchBox(from, to));
     const spans: Span[] = [];
     for (const triangleIndex of candidateIndices) {
       const span = intersectTriangle(surface, triangleIndex, from, direction);

@@ -1,5 +1,4 @@
-/** Metres. Positions this close in plan are one vertex, and a vertex this close to a line is on it. */
-export const POSITION_TOLERANCE = 0.001;
+import { POSITION_TOLERANCE } from './tolerance';
 
 const CELL_SIZE = 0.125;
 /** Moves cell borders off round coordinates, where a search would have to cover four cells. */

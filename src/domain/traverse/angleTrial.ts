@@ -4,12 +4,17 @@ import {
   normalizeSignedAngle,
   RADIANS_PER_DEGREE,
 } from '@/domain/geometry/angles';
-import { computeBearing, computePolarPoint, type PlanePoint } from '@/domain/geometry/plane';
+import {
+  computeBearing,
+  computePolarPoint,
+  ORIGIN,
+  type PlanePoint,
+} from '@/domain/geometry/plane';
 
 import type { AngleTraverse } from './angleTraverse';
 import { countCorrectedAngles } from './bearings';
 import type { Trial } from './blunder';
-import { ORIGIN, type Leg } from './traverse';
+import type { Leg } from './traverse';
 
 /** A setup that is absent from the book. Its `distance` is horizontal. */
 export interface MissingSetup extends Leg {

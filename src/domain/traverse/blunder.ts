@@ -1,8 +1,13 @@
 import { computeSinCos, RADIANS_PER_DEGREE } from '@/domain/geometry/angles';
-import { computeBearing, computeLineOffset, type PlanePoint } from '@/domain/geometry/plane';
+import {
+  computeBearing,
+  computeLineOffset,
+  ORIGIN,
+  type PlanePoint,
+} from '@/domain/geometry/plane';
 
 import type { Closure, LinearClosure } from './closure';
-import { ORIGIN, type Leg } from './traverse';
+import type { Leg } from './traverse';
 
 /** Standard deviations of ordinary total-station work: 5 mm and 10". */
 const DISTANCE_SIGMA = 0.005;

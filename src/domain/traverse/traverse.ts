@@ -1,15 +1,15 @@
+import { isSamePosition } from '@/domain/geometry/coincidence';
 import {
   computeBearing,
   computeDistance,
   computePolarPoint,
+  ORIGIN,
   type PlanePoint,
 } from '@/domain/geometry/plane';
 import { createFailure, createSuccess, type Outcome } from '@/domain/outcome';
 import { computeRunningTotals } from '@/domain/statistics';
 
 import { computeClosure, type Closure } from './closure';
-
-export const ORIGIN: PlanePoint = { e: 0, n: 0 };
 
 export type AdjustmentRule = 'bowditch' | 'transit';
 
@@ -69,7 +69,7 @@ function computeShares(
 
 export function computeTraverse(input: TraverseInput): Outcome<Traverse> {
   const { start, close, legs, scaleFactor, rule } = input;
-  const isLoop = close !== null && close.e === start.e && close.n === start.n;
+  const isLoop = close !== null && isSamePosition(start, close);
   if (isLoop && legs.length < 2) {
     return createFailure('tooFewLegs', ['legs'], 'A loop needs at least 2 legs');
   }

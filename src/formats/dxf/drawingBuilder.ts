@@ -1,3 +1,4 @@
+import { isSamePosition } from '@/domain/geometry/coincidence';
 import type { Job } from '@/domain/job';
 import type { Surface } from '@/model/datasets/surface';
 import { formatCount } from '@/quantities/formatText';
@@ -17,10 +18,6 @@ import type { DxfVertex } from './transform';
 
 /** What the attributes or extended data of an entity say about its point. */
 export type PointFields = Partial<Record<LabelKind, string>>;
-
-function isSamePosition(first: DxfVertex, second: DxfVertex | undefined): boolean {
-  return first.e === second?.e && first.n === second.n;
-}
 
 /** Collects the geometry of a drawing in world coordinates. */
 export class DrawingBuilder {
@@ -55,8 +52,11 @@ export class DrawingBuilder {
 
   /** Returns false when the shape has no length in plan. */
   addLine({ vertices: path, isClosed }: DxfShape, layer: string): boolean {
-    const vertices = path.filter((vertex, index) => !isSamePosition(vertex, path[index + 1]));
-    const isLoop = vertices.length > 2 && isSamePosition(vertices[0], vertices.at(-1));
+    const vertices = path.filter(
+      (vertex, index) => index === path.length - 1 || !isSamePosition(vertex, path[index + 1]),
+    );
+    const isLoop =
+      vertices.length > 2 && isSamePosition(vertices[0], vertices[vertices.length - 1]);
     if (isLoop) vertices.pop();
     if (vertices.length < 2) return false;
     const isFlat = vertices.every(({ z }) => z === 0);

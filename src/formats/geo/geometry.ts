@@ -1,3 +1,4 @@
+import { isSamePosition } from '@/domain/geometry/coincidence';
 import type { SpatialPoint } from '@/domain/geometry/plane';
 
 import { createFilePoint, type FileContents } from '../import/fileContents';
@@ -70,7 +71,7 @@ export function addLine(
     reportFeature(contents, label, 'A line needs at least two points');
   } else {
     const last = positions[positions.length - 1];
-    const isLoop = positions.length > 3 && last.e === positions[0].e && last.n === positions[0].n;
+    const isLoop = positions.length > 3 && isSamePosition(positions[0], last);
     contents.lines.push({
       name: label.name,
       layer: label.layer,

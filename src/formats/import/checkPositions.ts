@@ -1,5 +1,10 @@
 import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
-import { computeDistance, type Bounds, type PlanePoint } from '@/domain/geometry/plane';
+import {
+  computeDiagonal,
+  computeDistance,
+  type Bounds,
+  type PlanePoint,
+} from '@/domain/geometry/plane';
 import type { Job } from '@/domain/job';
 import { sampleItems } from '@/domain/lists';
 import type { Warning } from '@/domain/outcome';
@@ -71,7 +76,7 @@ export function* checkPositions(
 ): Job<Warning[]> {
   const bounds = projectBounds ?? findCoreBounds(positions);
   if (!bounds) return [];
-  const diagonal = Math.hypot(bounds.maxE - bounds.minE, bounds.maxN - bounds.minN);
+  const diagonal = computeDiagonal(bounds);
   const limit = Math.max(MIN_FAR_DISTANCE_METRES, FAR_DISTANCE_PER_DIAGONAL * diagonal);
   const isInArea = hasKnownArea(georeference, grid) ? createAreaTest(grid) : (): boolean => true;
   const isNear = (point: PlanePoint): boolean => measureBoundsDistance(bounds, point) <= limit;

@@ -1,5 +1,7 @@
 import { createLineShape, type AlignmentElement } from '@/domain/alignment/alignment';
-import { normalizeBearing, RADIANS_PER_DEGREE } from '@/domain/geometry/angles';
+import { getMaxCurvature } from '@/domain/alignment/elements';
+import { normalizeBearing } from '@/domain/geometry/angles';
+import { computeArcLength } from '@/domain/geometry/arc';
 import { computeBearing, computeDistance, type PlanePoint } from '@/domain/geometry/plane';
 
 import {
@@ -63,7 +65,7 @@ const readCurve: GeometryReader = (source, start, end, document) => {
       : requireLength(source, 'radius', document),
   );
   if (radius === 0) throw new LandXmlError('Curve has a radius of 0');
-  const length = readLength(source, 'length', document) ?? radius * sweep * RADIANS_PER_DEGREE;
+  const length = readLength(source, 'length', document) ?? computeArcLength({ radius, sweep });
   return { bearing, length, startCurvature: sign / radius, endCurvature: sign / radius };
 };
 
@@ -102,7 +104,7 @@ export function readStatedElement(source: XmlElement, document: LandXmlDocument)
   const { e, n } = requirePoint(source, 'Start', document);
   const statedEnd = requirePoint(source, 'End', document);
   const element = { e, n, ...readGeometry(source, { e, n }, statedEnd, document) };
-  const curvature = Math.max(Math.abs(element.startCurvature), Math.abs(element.endCurvature));
+  const curvature = getMaxCurvature(element);
   if (!(element.length >= 0 && curvature * element.length <= MAX_TURN_RADIANS)) {
     throw new LandXmlError(`${source.name} has an impossible length or radius`);
   }

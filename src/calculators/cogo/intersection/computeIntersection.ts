@@ -5,15 +5,16 @@ import {
   intersectLines,
   type Circle,
   type Intersection,
-  type Line,
   type Solution,
 } from '@/domain/cogo/intersection';
-import { areCoincident, checkMagnification, COINCIDENCE_TOLERANCE } from '@/domain/cogo/strength';
+import { checkMagnification } from '@/domain/cogo/strength';
+import { areCoincident, LENGTH_TOLERANCE } from '@/domain/geometry/coincidence';
 import {
   computeBearing,
   computeDistance,
   computeLineOffset,
   computePolarPoint,
+  type Line,
 } from '@/domain/geometry/plane';
 import {
   createFailure,
@@ -80,11 +81,11 @@ function checkSolution({ letter, point, end, line }: Locus, solution: Solution):
   const subject = solution.key === 'only' ? 'The intersection' : `The ${solution.key} solution`;
   if (!end) {
     const message = `${subject} is behind ${letter}, on the reverse of its bearing.`;
-    return along <= -COINCIDENCE_TOLERANCE ? [{ code: 'behindPoint', message }] : [];
+    return along <= -LENGTH_TOLERANCE ? [{ code: 'behindPoint', message }] : [];
   }
   const length = computeDistance(point, end);
   const reach = Math.max(along, length - along);
-  if (reach - length < COINCIDENCE_TOLERANCE) return [];
+  if (reach - length < LENGTH_TOLERANCE) return [];
   return [
     {
       code: 'beyondEnd',

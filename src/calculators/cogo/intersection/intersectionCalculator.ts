@@ -8,7 +8,7 @@ import {
   type RowColumn,
 } from '@/calculators/core/reportParts';
 import type { Solution } from '@/domain/cogo/intersection';
-import { areCoincident } from '@/domain/cogo/strength';
+import { areCoincident } from '@/domain/geometry/coincidence';
 import { computeBearing, computeDistance, type PlanePoint } from '@/domain/geometry/plane';
 import type { Shape } from '@/reports/sketch';
 

@@ -1,5 +1,5 @@
 import { createSimilarity, fitHelmert, type HelmertFit } from '@/domain/cogo/transformation';
-import type { PlanePoint } from '@/domain/geometry/plane';
+import { ORIGIN, type PlanePoint } from '@/domain/geometry/plane';
 import type { Similarity } from '@/domain/geometry/similarity';
 import { createFailure, createSuccess, type Outcome } from '@/domain/outcome';
 
@@ -40,7 +40,7 @@ function computeManual(input: TransformationInput, scale: number): Outcome<Trans
   if (!pivot && (rotation !== 0 || scale !== 1)) {
     return createFailure('blank', ['pivot'], 'Enter the point to rotate and scale about');
   }
-  const source = pivot ?? { e: 0, n: 0 };
+  const source = pivot ?? ORIGIN;
   const target = input.destination ?? {
     e: source.e + (input.shiftE ?? 0),
     n: source.n + (input.shiftN ?? 0),

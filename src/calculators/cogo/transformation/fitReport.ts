@@ -1,8 +1,8 @@
 import { buildTable, createMarker, createPath } from '@/calculators/core/reportParts';
 import { chooseEnlargement } from '@/calculators/traverses/misclosureShapes';
 import { createPointColumns } from '@/calculators/traverses/reportParts';
-import { COINCIDENCE_TOLERANCE } from '@/domain/cogo/strength';
 import type { HelmertFit } from '@/domain/cogo/transformation';
+import { LENGTH_TOLERANCE } from '@/domain/geometry/coincidence';
 import { includeIf } from '@/domain/lists';
 import { isWithinLimit } from '@/domain/numbers';
 import { findMaximum } from '@/domain/statistics';
@@ -48,7 +48,7 @@ function buildFitCheck(rows: PairRow[], span: number, closureDenominator: number
 function drawResiduals(rows: PairRow[], span: number): FitReport['sketch'] {
   const markers = rows.map(({ target, name }) => createMarker('known', target, name));
   const largest = findMaximum(rows, (row) => row.residual.length).residual.length;
-  if (largest < COINCIDENCE_TOLERANCE) return { shapes: markers };
+  if (largest < LENGTH_TOLERANCE) return { shapes: markers };
   const enlargement = chooseEnlargement(span, largest);
   const vectors = rows.map(({ target, residual }) =>
     createPath('error', [

@@ -2,7 +2,13 @@ import { defineCalculator } from '@/calculators/core/definition';
 import { buildTable, createMarker, createPath, createValue } from '@/calculators/core/reportParts';
 import { createPointColumns } from '@/calculators/traverses/reportParts';
 import { getRotation } from '@/domain/cogo/transformation';
-import { computeBounds, computeDistance, type PlanePoint } from '@/domain/geometry/plane';
+import {
+  computeBounds,
+  computeDiagonal,
+  computeDistance,
+  ORIGIN,
+  type PlanePoint,
+} from '@/domain/geometry/plane';
 import { applySimilarity } from '@/domain/geometry/similarity';
 import { includeIf } from '@/domain/lists';
 import type { OutputPoint, Report } from '@/reports/report';
@@ -33,7 +39,7 @@ type MovedPoint = OutputPoint & { source: PlanePoint };
 function drawMovements(rows: MovedPoint[]): Shape[] {
   const bounds = computeBounds(rows);
   if (!bounds) return [];
-  const extent = Math.hypot(bounds.maxE - bounds.minE, bounds.maxN - bounds.minN) || Infinity;
+  const extent = computeDiagonal(bounds) || Infinity;
   if (rows.some((row) => computeDistance(row.source, row) > MAX_DRAWN_MOVEMENT_RATIO * extent))
     return [];
   return rows.map((row) => createPath('construction', [row.source, row]));
@@ -44,7 +50,7 @@ function describeParameters(
   shiftZ: number | null,
 ): Pick<Report, 'headline' | 'values'> {
   const { a, b, translationE, translationN } = similarity;
-  const origin = pivot ?? { e: 0, n: 0 };
+  const origin = pivot ?? ORIGIN;
   const moved = applySimilarity(similarity, origin);
   const shift = createPositionValues('shift', 'Shift', {
     e: moved.e - origin.e,

@@ -1,8 +1,10 @@
 import type { CalculationContext } from '@/calculators/core/definition';
 import { buildTable, createMarker, createValue } from '@/calculators/core/reportParts';
 import { getSideName, type Parcel } from '@/domain/area/area';
-import { computeCrossProduct, computeSegmentArea, scaleCourse } from '@/domain/area/ring';
+import { computeCrossProduct } from '@/domain/area/ring';
 import { writeDescription } from '@/domain/deed/writeDescription';
+import { computeSegmentArea } from '@/domain/geometry/arc';
+import { scaleCourse } from '@/domain/geometry/course';
 import { includeIf } from '@/domain/lists';
 import type { Report, ReportTable, ReportValue } from '@/reports/report';
 import type { Shape } from '@/reports/sketch';

@@ -1,5 +1,6 @@
 import { buildTable, createMarker, createPath, createValue } from '@/calculators/core/reportParts';
 import { getSideName, type Parcel } from '@/domain/area/area';
+import { areCoincident } from '@/domain/geometry/coincidence';
 import { computeDistance, computeLineOffset } from '@/domain/geometry/plane';
 import { computeSum } from '@/domain/statistics';
 import type { Report } from '@/reports/report';
@@ -9,9 +10,6 @@ import { createPointColumns } from '../reportParts';
 import type { AreaInput } from './areaFields';
 import type { Division } from './computeAreaResult';
 
-/** An end of the line within this many metres of an input point is that point. */
-const COINCIDENCE_DISTANCE = 0.0005;
-
 export function buildDivisionReport(
   parcel: Parcel,
   { part, area, bearing, ends, rule }: Division,
@@ -19,9 +17,7 @@ export function buildDivisionReport(
   scaleFactor: number,
 ): Pick<Report, 'values' | 'tables' | 'points'> & { shapes: Shape[] } {
   const knownPoints = cutPoint?.pointId ? [...parcel.corners, cutPoint] : parcel.corners;
-  const matches = ends.map((end) =>
-    knownPoints.find((point) => computeDistance(point, end) < COINCIDENCE_DISTANCE),
-  );
+  const matches = ends.map((end) => knownPoints.find((point) => areCoincident(point, end)));
   const marks = ends.map((end, index) => {
     const known = matches[index];
     const newCount = matches.slice(0, index + 1).filter((match) => !match).length;
@@ -78,7 +74,7 @@ export function buildDivisionReport(
     ...stretches.map((stretch) => createPath('cut', stretch)),
     ...points.map((point) => createMarker('result', point, point.name)),
   ];
-  if (cutPoint && ends.every((end) => computeDistance(end, cutPoint) >= COINCIDENCE_DISTANCE)) {
+  if (cutPoint && ends.every((end) => !areCoincident(end, cutPoint))) {
     shapes.push(createMarker('known', cutPoint, cutPoint.name));
   }
   return { values, tables: [table], points, shapes };

@@ -1,9 +1,8 @@
-import { computeCentralAngle } from '@/domain/area/area';
-import { computeArcLength } from '@/domain/area/ring';
-import { computeChord, type CurveCall } from '@/domain/deed/curveCall';
+import type { CurveCall } from '@/domain/deed/curveCall';
 import { computeBestRotation, tryCall, type Deed, type LineCall } from '@/domain/deed/deed';
 import { normalizeBearing, RADIANS_PER_DEGREE } from '@/domain/geometry/angles';
-import { computePolarPoint } from '@/domain/geometry/plane';
+import { computeArcLength, computeCentralAngle, computeChord } from '@/domain/geometry/arc';
+import { computePolarPoint, ORIGIN } from '@/domain/geometry/plane';
 import {
   computeBestValues,
   computeClosingDelta,
@@ -11,7 +10,6 @@ import {
   computeMissingLeg,
 } from '@/domain/traverse/blunder';
 import { isClosureAccepted } from '@/domain/traverse/closure';
-import { ORIGIN } from '@/domain/traverse/traverse';
 import type { Draft } from '@/model/draft';
 import { formatTrimmed } from '@/quantities/formatNumber';
 import { METRES_PER_UNIT, type EntryFormat } from '@/quantities/units';

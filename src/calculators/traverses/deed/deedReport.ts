@@ -1,12 +1,12 @@
 import type { CalculationContext } from '@/calculators/core/definition';
 import { buildTable, createMarker, createPath, createValue } from '@/calculators/core/reportParts';
-import { computeSegmentArea, type Course } from '@/domain/area/ring';
 import { compareMonuments, type Placement } from '@/domain/deed/monuments';
 import { writeDescription } from '@/domain/deed/writeDescription';
-import { computeDistance, computePolarPoint } from '@/domain/geometry/plane';
+import { computeSegmentArea } from '@/domain/geometry/arc';
+import type { Course } from '@/domain/geometry/course';
+import { computeDistance, computePolarPoint, ORIGIN } from '@/domain/geometry/plane';
 import { includeIf } from '@/domain/lists';
 import { computeMaximum } from '@/domain/statistics';
-import { ORIGIN } from '@/domain/traverse/traverse';
 import type { Check, OutputPoint, Report, ReportTable, ReportValue } from '@/reports/report';
 import type { Shape, Sketch } from '@/reports/sketch';
 

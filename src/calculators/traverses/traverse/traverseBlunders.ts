@@ -1,4 +1,4 @@
-import { computeDistance, computePolarPoint } from '@/domain/geometry/plane';
+import { computeDistance, computePolarPoint, ORIGIN } from '@/domain/geometry/plane';
 import {
   computeBestValues,
   computeClosingDelta,
@@ -6,7 +6,7 @@ import {
   type Trial,
 } from '@/domain/traverse/blunder';
 import { isClosureAccepted } from '@/domain/traverse/closure';
-import { ORIGIN, type Traverse } from '@/domain/traverse/traverse';
+import type { Traverse } from '@/domain/traverse/traverse';
 import type { Draft } from '@/model/draft';
 import type { Suggestion } from '@/reports/report';
 

@@ -1,4 +1,4 @@
-import { POSITION_TOLERANCE } from '../vertexSet';
+import { POSITION_TOLERANCE } from '../tolerance';
 import {
   computeOrientation,
   flipEdge,

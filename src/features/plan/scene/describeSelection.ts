@@ -1,5 +1,5 @@
-import { computeCourse } from '@/domain/area/ring';
 import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
+import { computeCourse } from '@/domain/geometry/course';
 import { interpolatePoint } from '@/domain/geometry/plane';
 import type { Vertex } from '@/domain/geometry/polyline';
 import type { Quantity } from '@/domain/quantity';

@@ -1,9 +1,15 @@
 import { getElementType } from '@/domain/alignment/alignment';
-import { computeBounds, type Bounds, type PlanePoint } from '@/domain/geometry/plane';
+import {
+  computeBounds,
+  computeExtent,
+  type Bounds,
+  type PlanePoint,
+} from '@/domain/geometry/plane';
 import { scaleProgress } from '@/domain/job';
 import { clampValue } from '@/domain/numbers';
 import type { Warning } from '@/domain/outcome';
 import { mapWithJobs } from '@/domain/slices';
+import { computeMaximum } from '@/domain/statistics';
 import { roundUpStep } from '@/domain/surface/contourInterval';
 import { isPlotted } from '@/model/point';
 import { METRES_PER_UNIT } from '@/quantities/units';
@@ -57,11 +63,7 @@ function computeSiteBounds(subject: Bounds, parts: (Bounds | null)[]): Bounds {
 
 /** Sized for the largest part, since parts on assumed coordinates can be far from the rest. */
 function chooseTextHeight(parts: (Bounds | null)[], { points, project }: ExportRequest): number {
-  const size = parts.reduce(
-    (largest, part) =>
-      part ? Math.max(largest, part.maxE - part.minE, part.maxN - part.minN) : largest,
-    0,
-  );
+  const size = computeMaximum(parts, (part) => (part ? computeExtent(part) : 0));
   // Evenly spread points are then about 15 text heights apart.
   const height = size / Math.max(120, 15 * Math.sqrt(points.length));
   return roundUpStep(

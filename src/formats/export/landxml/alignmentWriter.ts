@@ -1,7 +1,6 @@
 import {
   computeAlignmentLength,
   getElementType,
-  LENGTH_TOLERANCE,
   type Alignment,
   type AlignmentElement,
 } from '@/domain/alignment/alignment';
@@ -10,6 +9,7 @@ import { convertToGrid } from '@/domain/alignment/convertToGrid';
 import { computeElementPose, getCurvatureRate } from '@/domain/alignment/elements';
 import { listGradeChanges, type GradeChange } from '@/domain/alignment/profile';
 import { computeTangentOffset } from '@/domain/curves/clothoid';
+import { LENGTH_TOLERANCE } from '@/domain/geometry/coincidence';
 import { computePolarPoint, type PlanePoint } from '@/domain/geometry/plane';
 import type { Warning } from '@/domain/outcome';
 import type { LengthUnit } from '@/quantities/units';

@@ -1,6 +1,6 @@
 import type { ProseSegment } from '@/calculators/core/fields';
-import { computeExitBearing } from '@/domain/area/ring';
 import { resolveCurveCall } from '@/domain/deed/curveCall';
+import { computeExitBearing } from '@/domain/geometry/course';
 import { formatEntry } from '@/quantities/formatEntry';
 import { parseEntry, type EntryKind } from '@/quantities/parseEntry';
 import type { EntryFormat } from '@/quantities/units';
