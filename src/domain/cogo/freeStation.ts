@@ -12,7 +12,7 @@ import {
   ORIGIN,
   type PlanePoint,
 } from '@/domain/geometry/plane';
-import { fitSimilarity } from '@/domain/geometry/similarity';
+import { fitSimilarity, getRotation } from '@/domain/geometry/similarity';
 import { createFailure, createSuccess, type Failure, type Outcome } from '@/domain/outcome';
 import { computeSum, findMaximum } from '@/domain/statistics';
 
@@ -30,7 +30,6 @@ import {
   type OrientedStation,
 } from './resection';
 import { checkMagnification } from './strength';
-import { getRotation } from './transformation';
 
 const MAX_ITERATION_COUNT = 100;
 /** Metres. */

@@ -1,10 +1,10 @@
-import { computeSinCos, RADIANS_PER_DEGREE } from '@/domain/geometry/angles';
 import { findRepeatedIndex, LENGTH_TOLERANCE } from '@/domain/geometry/coincidence';
 import { computeDistance, type PlanePoint } from '@/domain/geometry/plane';
 import {
   applySimilarity,
   computeCentroid,
   fitSimilarity,
+  getScale,
   type PointPair,
   type Similarity,
 } from '@/domain/geometry/similarity';
@@ -33,23 +33,6 @@ export interface HelmertFit {
   sourceCentroid: PlanePoint;
   /** The longest distance between two targets. */
   span: number;
-}
-
-/** Scales and turns clockwise by `rotation` degrees about `source`, which moves to `target`. */
-export function createSimilarity(
-  { source, target }: PointPair,
-  rotation: number,
-  scale: number,
-): Similarity {
-  const { sin, cos } = computeSinCos(rotation);
-  const linear = { a: scale * cos, b: 0 - scale * sin, translationE: 0, translationN: 0 };
-  const moved = applySimilarity(linear, source);
-  return { ...linear, translationE: target.e - moved.e, translationN: target.n - moved.n };
-}
-
-/** Degrees that `similarity` adds to every bearing, from −180 to 180. */
-export function getRotation({ a, b }: Similarity): number {
-  return 0 - Math.atan2(b, a) / RADIANS_PER_DEGREE;
 }
 
 function computeRmsResidual(similarity: Similarity, pairs: readonly PointPair[]): number {
@@ -81,7 +64,7 @@ function diagnosePairs(pairs: readonly PointPair[], freeFit: Similarity): Warnin
       },
     ];
   }
-  const scale = Math.hypot(freeFit.a, freeFit.b);
+  const scale = getScale(freeFit);
   if (Math.abs(scale - 1) * 1e6 <= MAX_SCALE_DIFFERENCE_PPM) return [];
   return [
     {

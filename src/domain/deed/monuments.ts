@@ -1,11 +1,11 @@
-import { normalizeSignedAngle, RADIANS_PER_DEGREE } from '@/domain/geometry/angles';
+import { normalizeSignedAngle } from '@/domain/geometry/angles';
 import { computeBearing, computeDistance, type PlanePoint } from '@/domain/geometry/plane';
 import type { Vertex } from '@/domain/geometry/polyline';
 import {
   applySimilarity,
+  createSimilarity,
   fitSimilarity,
-  type PointPair,
-  type Similarity,
+  getRotation,
 } from '@/domain/geometry/similarity';
 import { createFailure, createSuccess, type Outcome } from '@/domain/outcome';
 import type { Leg } from '@/domain/traverse/traverse';
@@ -34,15 +34,6 @@ export interface LineComparison {
   bearingDifference: number;
 }
 
-function createTranslation({ source, target }: PointPair, scaleFactor: number): Similarity {
-  return {
-    a: scaleFactor,
-    b: 0,
-    translationE: target.e - scaleFactor * source.e,
-    translationN: target.n - scaleFactor * source.n,
-  };
-}
-
 /**
  * Moves the record figure onto the held monuments without changing its shape; the scale is fixed at
  * `scaleFactor`. One monument keeps the record bearings, and more also rotate the figure.
@@ -59,7 +50,7 @@ export function placeDeed(
     return createFailure('noMonument', ['monuments'], 'Use at least one monument in the fit');
   const similarity =
     pairs.length === 1
-      ? createTranslation(pairs[0], scaleFactor)
+      ? createSimilarity(pairs[0], 0, scaleFactor)
       : fitSimilarity(pairs, scaleFactor);
   if (!similarity) {
     return createFailure(
@@ -70,7 +61,7 @@ export function placeDeed(
   }
   return createSuccess({
     path: path.map((vertex) => ({ ...vertex, ...applySimilarity(similarity, vertex) })),
-    rotation: 0 - Math.atan2(similarity.b, similarity.a) / RADIANS_PER_DEGREE,
+    rotation: getRotation(similarity),
   });
 }
 

@@ -3,7 +3,7 @@ import { isStatedLevel } from '@/model/observation';
 
 import { normalizeSignedAngle } from '../geometry/angles';
 import type { PlanePoint, SpatialPoint } from '../geometry/plane';
-import { applySimilarity } from '../geometry/similarity';
+import { applyInverseSimilarity, applySimilarity } from '../geometry/similarity';
 import { requireValue } from '../outcome';
 import { createLocalGrid, createUtmGrid, type BaseGrid } from './baseGrid';
 import {
@@ -11,7 +11,6 @@ import {
   fitCalibration,
   isHorizontalPair,
 } from './calibration/fitCalibration';
-import { applyInverseFit } from './calibration/horizontalFit';
 import { isDatumShiftUnknown } from './datumShift';
 import { computeHeightFactor } from './ellipsoid';
 import { isNearSite } from './geographicArea';
@@ -70,7 +69,7 @@ export function createProjectGrid(
 
   /** Like `convertToGeographic`, but only approximate where the datum shift is unknown. */
   function locatePoint(point: PlanePoint): GeographicPosition | null {
-    const basePoint = horizontal ? applyInverseFit(horizontal, point) : point;
+    const basePoint = horizontal ? applyInverseSimilarity(horizontal.similarity, point) : point;
     const position = base?.convertToGeographic(basePoint);
     if (!base || !position) return null;
     return base.isInArea(position, basePoint) || isNearSite(site, position) ? position : null;

@@ -1,3 +1,4 @@
+import { computeSinCos, RADIANS_PER_DEGREE } from './angles';
 import type { PlanePoint } from './plane';
 
 /** E = translationE + a·e − b·n; N = translationN + b·e + a·n. */
@@ -16,6 +17,14 @@ export interface PointPair {
 export function applySimilarity(similarity: Similarity, { e, n }: PlanePoint): PlanePoint {
   const { a, b, translationE, translationN } = similarity;
   return { e: translationE + a * e - b * n, n: translationN + b * e + a * n };
+}
+
+/** The point that `similarity` maps to `point`. */
+export function applyInverseSimilarity(similarity: Similarity, point: PlanePoint): PlanePoint {
+  const { a, b, translationE, translationN } = similarity;
+  const e = (point.e - translationE) / (a * a + b * b);
+  const n = (point.n - translationN) / (a * a + b * b);
+  return { e: a * e + b * n, n: a * n - b * e };
 }
 
 /** Mean position of `points`, which must not be empty. */
@@ -63,4 +72,25 @@ export function fitSimilarity(
     translationE: targetCentroid.e - a * sourceCentroid.e + b * sourceCentroid.n,
     translationN: targetCentroid.n - b * sourceCentroid.e - a * sourceCentroid.n,
   };
+}
+
+/** Scales and turns clockwise by `rotation` degrees about `source`, which moves to `target`. */
+export function createSimilarity(
+  { source, target }: PointPair,
+  rotation: number,
+  scale: number,
+): Similarity {
+  const { sin, cos } = computeSinCos(rotation);
+  const linear = { a: scale * cos, b: 0 - scale * sin, translationE: 0, translationN: 0 };
+  const moved = applySimilarity(linear, source);
+  return { ...linear, translationE: target.e - moved.e, translationN: target.n - moved.n };
+}
+
+/** Degrees that `similarity` adds to every bearing, from −180 to 180. */
+export function getRotation({ a, b }: Similarity): number {
+  return 0 - Math.atan2(b, a) / RADIANS_PER_DEGREE;
+}
+
+export function getScale({ a, b }: Similarity): number {
+  return Math.hypot(a, b);
 }

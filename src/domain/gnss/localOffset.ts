@@ -1,19 +1,16 @@
+import { computeRadii, WGS84 } from '../geodesy/ellipsoid';
 import type { GeographicPosition } from '../geodesy/projectGrid';
-import { computeSinCos, normalizeSignedAngle, RADIANS_PER_DEGREE } from '../geometry/angles';
+import { normalizeSignedAngle, RADIANS_PER_DEGREE } from '../geometry/angles';
 import type { PlanePoint } from '../geometry/plane';
-
-const SEMI_MAJOR_AXIS = 6378137;
-const ECCENTRICITY_SQUARED = 0.00669437999014;
 
 /** From the WGS 84 radii of curvature in the prime vertical and in the meridian. */
 function computeMetresPerDegree(latitude: number): PlanePoint {
-  const { sin, cos } = computeSinCos(latitude);
-  const denominator = 1 - ECCENTRICITY_SQUARED * sin * sin;
-  const primeVerticalArc = (SEMI_MAJOR_AXIS / Math.sqrt(denominator)) * RADIANS_PER_DEGREE;
+  const { meridian, primeVertical } = computeRadii(WGS84, latitude);
+  const cos = Math.cos(latitude * RADIANS_PER_DEGREE);
   return {
     // The floor keeps the inverse finite at a pole.
-    e: primeVerticalArc * Math.max(cos, Number.EPSILON),
-    n: (primeVerticalArc * (1 - ECCENTRICITY_SQUARED)) / denominator,
+    e: primeVertical * RADIANS_PER_DEGREE * Math.max(cos, Number.EPSILON),
+    n: meridian * RADIANS_PER_DEGREE,
   };
 }
 

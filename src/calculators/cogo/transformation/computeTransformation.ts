@@ -1,6 +1,6 @@
-import { createSimilarity, fitHelmert, type HelmertFit } from '@/domain/cogo/transformation';
+import { fitHelmert, type HelmertFit } from '@/domain/cogo/transformation';
 import { ORIGIN, type PlanePoint } from '@/domain/geometry/plane';
-import type { Similarity } from '@/domain/geometry/similarity';
+import { createSimilarity, type Similarity } from '@/domain/geometry/similarity';
 import { createFailure, createSuccess, type Outcome } from '@/domain/outcome';
 
 import type { TransformationInput } from './transformationFields';

@@ -1,7 +1,6 @@
 import { defineCalculator } from '@/calculators/core/definition';
 import { buildTable, createMarker, createPath, createValue } from '@/calculators/core/reportParts';
 import { createPointColumns } from '@/calculators/traverses/reportParts';
-import { getRotation } from '@/domain/cogo/transformation';
 import {
   computeBounds,
   computeDiagonal,
@@ -9,7 +8,7 @@ import {
   ORIGIN,
   type PlanePoint,
 } from '@/domain/geometry/plane';
-import { applySimilarity } from '@/domain/geometry/similarity';
+import { applySimilarity, getRotation, getScale } from '@/domain/geometry/similarity';
 import { includeIf } from '@/domain/lists';
 import type { OutputPoint, Report } from '@/reports/report';
 import type { Shape } from '@/reports/sketch';
@@ -57,7 +56,7 @@ function describeParameters(
     n: moved.n - origin.n,
   });
   const rotation = createValue('rotation', 'Rotation', 'angle', getRotation(similarity));
-  const scale = createValue('scale', 'Scale', 'factor', Math.hypot(a, b));
+  const scale = createValue('scale', 'Scale', 'factor', getScale(similarity));
   return {
     headline: fit
       ? [
@@ -68,7 +67,7 @@ function describeParameters(
       : [...shift, rotation],
     values: omitEmptyValues([
       ...(fit ? shift : [scale]),
-      createValue('scale_ppm', 'Scale change, ppm', 'number', (Math.hypot(a, b) - 1) * 1e6),
+      createValue('scale_ppm', 'Scale change, ppm', 'number', (getScale(similarity) - 1) * 1e6),
       ...(pivot ? createPositionValues('pivot', fit ? 'Old centroid' : 'About', pivot) : []),
       createValue('elevation_shift', 'Elevation shift', 'length', shiftZ),
       createValue('a', 'Coefficient a', 'factor', a),

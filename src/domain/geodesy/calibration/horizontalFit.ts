@@ -3,6 +3,8 @@ import { computeDistance, type PlanePoint } from '@/domain/geometry/plane';
 import {
   computeCentroid,
   fitSimilarity,
+  getRotation,
+  getScale,
   type PointPair,
   type Similarity,
 } from '@/domain/geometry/similarity';
@@ -52,7 +54,7 @@ function selectModel(
   const freeFit = fitSimilarity(pairs);
   if (!freeFit) return 'shift';
   const threshold = SIGNIFICANCE_RATIO * computeParameterSigma(pairs);
-  const hasScale = Math.abs(Math.hypot(freeFit.a, freeFit.b) - 1) > threshold;
+  const hasScale = Math.abs(getScale(freeFit) - 1) > threshold;
   if (hasScale && pairs.length >= 3) return 'similarity';
   return !isOriented || Math.abs(Math.atan2(freeFit.b, freeFit.a)) > threshold ? 'rigid' : 'shift';
 }
@@ -87,16 +89,8 @@ export function fitHorizontal(
     model,
     similarity,
     shift,
-    rotation: -Math.atan2(similarity.b, similarity.a) / RADIANS_PER_DEGREE,
+    rotation: getRotation(similarity),
     rotationSigma: computeParameterSigma(pairs) / RADIANS_PER_DEGREE,
-    scale: Math.hypot(similarity.a, similarity.b),
+    scale: getScale(similarity),
   };
-}
-
-/** The source point that `fit` maps to `point`. */
-export function applyInverseFit({ similarity }: HorizontalFit, point: PlanePoint): PlanePoint {
-  const { a, b, translationE, translationN } = similarity;
-  const e = (point.e - translationE) / (a * a + b * b);
-  const n = (point.n - translationN) / (a * a + b * b);
-  return { e: a * e + b * n, n: a * n - b * e };
 }

@@ -1,10 +1,8 @@
-import { normalizeSignedAngle, RADIANS_PER_DEGREE } from '@/domain/geometry/angles';
-import type { PlanePoint } from '@/domain/geometry/plane';
 import { computeCentroid } from '@/domain/geometry/similarity';
+import { computeLocalOffset } from '@/domain/gnss/localOffset';
 import { computeMean } from '@/domain/statistics';
 import type { Calibration } from '@/model/georeference';
 
-import { computeRadii, WGS84 } from '../ellipsoid';
 import type { GeographicPosition } from '../projectGrid';
 
 export interface VerticalPair {
@@ -25,17 +23,6 @@ export interface VerticalFit {
 
 /** Pairs whose spread across their line is under 5% of that along it define no cross tilt. */
 const MIN_SPREAD_RATIO = 0.05;
-
-/** Metres east and north of `origin`, to the accuracy that a tilt of a few ppm needs. */
-function computeLocalOffset(origin: GeographicPosition, position: GeographicPosition): PlanePoint {
-  const { meridian, primeVertical } = computeRadii(WGS84, origin.latitude);
-  const parallelRadius = primeVertical * Math.cos(origin.latitude * RADIANS_PER_DEGREE);
-  const longitudeOffset = normalizeSignedAngle(position.longitude - origin.longitude);
-  return {
-    e: longitudeOffset * RADIANS_PER_DEGREE * parallelRadius,
-    n: (position.latitude - origin.latitude) * RADIANS_PER_DEGREE * meridian,
-  };
-}
 
 function fitPlane(pairs: readonly VerticalPair[], offset: number): VerticalFit | null {
   const origin = pairs[0].position;

@@ -1,3 +1,4 @@
+import { getUtmEpsgCode } from '@/domain/geodesy/utmZone';
 import { computeDistance } from '@/domain/geometry/plane';
 import { computeArc, type Vertex } from '@/domain/geometry/polyline';
 import { scaleProgress, type Job } from '@/domain/job';
@@ -33,12 +34,9 @@ interface DocumentContext {
   reserveLineName: (name: string) => string;
 }
 
-const WGS84_UTM_BASE_CODES = { N: 32600, S: 32700 };
-
 function getEpsgCode(system: CoordinateSystem): number | null {
   if (system.kind === 'projected') return system.epsgCode;
-  if (system.kind === 'local' || !system.zone) return null;
-  return WGS84_UTM_BASE_CODES[system.zone.hemisphere] + system.zone.number;
+  return system.kind === 'utm' && system.zone ? getUtmEpsgCode(system.zone) : null;
 }
 
 /** A calibrated grid differs from its EPSG system, so it has no code. */
