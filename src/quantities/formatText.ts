@@ -17,11 +17,9 @@ export function formatCount(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
 
-const MAX_LISTED_NAME_COUNT = 5;
-
 /** "P1, P2, P3, P4, P5 and 12 more". */
-export function formatNameList(names: readonly string[]): string {
-  const listed = names.slice(0, MAX_LISTED_NAME_COUNT).join(', ');
-  const omittedCount = names.length - MAX_LISTED_NAME_COUNT;
+export function formatNameList(names: readonly string[], maxCount = 5): string {
+  const listed = names.slice(0, maxCount).join(', ');
+  const omittedCount = names.length - maxCount;
   return omittedCount > 0 ? `${listed} and ${omittedCount} more` : listed;
 }

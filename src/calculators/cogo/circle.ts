@@ -1,19 +1,21 @@
 import { defineCalculator } from '@/calculators/core/definition';
 import { getAppliedFactor } from '@/calculators/core/distanceScale';
-import { buildTable, createMarker, createPath, createValue } from '@/calculators/core/reportParts';
+import { readRowPoint } from '@/calculators/core/outputNames';
+import {
+  createOutputPoint,
+  createPositionValues,
+  createValue,
+} from '@/calculators/core/reportParts';
+import { buildTable, NAME_COLUMN, POSITION_COLUMNS } from '@/calculators/core/reportTables';
+import {
+  createMarker,
+  createPath,
+  createPlanSketch,
+  drawArc,
+} from '@/calculators/core/sketchParts';
 import { computeCircle } from '@/domain/cogo/circle';
 import { computeArcLength } from '@/domain/geometry/arc';
 import { computeBearing, computeDistance } from '@/domain/geometry/plane';
-
-import {
-  createOutputPoint,
-  createPlanSketch,
-  createPositionValues,
-  drawArc,
-  NAME_COLUMN,
-  POSITION_COLUMNS,
-  readRowPoint,
-} from './reportParts';
 
 export const circleCalculator = defineCalculator({
   type: 'circle',

@@ -1,17 +1,11 @@
 import { defineCalculator } from '@/calculators/core/definition';
 import { getAppliedFactor, type DistanceScale } from '@/calculators/core/distanceScale';
-import { buildTable, createMarker, createPath, createValue } from '@/calculators/core/reportParts';
+import { createOutputPoint, createValue, omitEmptyValues } from '@/calculators/core/reportParts';
+import { buildTable, NAME_COLUMN, POSITION_COLUMNS } from '@/calculators/core/reportTables';
+import { createMarker, createPath, createPlanSketch } from '@/calculators/core/sketchParts';
 import { computeInverse, type Inverse } from '@/domain/cogo/inverse';
 import { includeIf } from '@/domain/lists';
 import type { ReportValue } from '@/reports/report';
-
-import {
-  createOutputPoint,
-  createPlanSketch,
-  NAME_COLUMN,
-  omitEmptyValues,
-  POSITION_COLUMNS,
-} from './reportParts';
 
 const DISTANCE_LABELS = { grid: 'Grid distance', ground: 'Ground distance' };
 

@@ -1,29 +1,25 @@
 import { defineCalculator } from '@/calculators/core/definition';
 import { getAppliedFactor } from '@/calculators/core/distanceScale';
 import type { Fields } from '@/calculators/core/fields';
-import { buildTable, createMarker, createPath, createValue } from '@/calculators/core/reportParts';
+import {
+  createOutputPoint,
+  createPositionValues,
+  createValue,
+} from '@/calculators/core/reportParts';
+import {
+  buildTable,
+  createGridDistanceColumn,
+  NAME_COLUMN,
+  POSITION_COLUMNS,
+} from '@/calculators/core/reportTables';
 import { computeRadiation } from '@/domain/cogo/radiation';
 import { includeIf } from '@/domain/lists';
 import { requireValue } from '@/domain/outcome';
 import { findMaximum } from '@/domain/statistics';
 import { findNextName, getNameKey } from '@/model/pointNames';
 
-import {
-  createOutputPoint,
-  createPlanSketch,
-  createPositionValues,
-  NAME_COLUMN,
-  POSITION_COLUMNS,
-} from './reportParts';
-import {
-  buildSetupTable,
-  drawSetup,
-  HEIGHT_METHOD,
-  INSTRUMENT_FIELDS,
-  REDUCTION_COLUMNS,
-  SETUP_FIELDS,
-  SLOPE_COLUMN_FIELDS,
-} from './setupParts';
+import { INSTRUMENT_FIELDS, SETUP_FIELDS, SLOPE_COLUMN_FIELDS } from './setupFields';
+import { buildSetupTable, drawSights, HEIGHT_METHOD, REDUCTION_COLUMNS } from './setupReport';
 
 const FIELDS = {
   ...SETUP_FIELDS,
@@ -97,13 +93,7 @@ export const radiationCalculator = defineCalculator({
               createValue('shot_count', 'Shots', 'count', rows.length),
               createValue('longest_shot', 'Longest shot', 'length', longest.horizontalDistance),
             ],
-      sketches: [
-        createPlanSketch('Radiation', [
-          ...rows.map((row) => createPath('construction', [station, row])),
-          ...drawSetup(input),
-          ...rows.map((row) => createMarker('result', row, row.name)),
-        ]),
-      ],
+      sketches: [drawSights('Radiation', input, rows)],
       tables: [
         buildTable('shots', 'Shots', rows, [
           NAME_COLUMN,
@@ -112,12 +102,7 @@ export const radiationCalculator = defineCalculator({
           ['angle', 'Angle', 'angle', (row) => row.angle],
           ['bearing', 'Bearing', 'bearing', (row) => row.bearing],
           ['distance', 'Horizontal distance', 'length', (row) => row.horizontalDistance],
-          [
-            'grid_distance',
-            'Grid distance',
-            'length',
-            (row) => (scaleFactor === 1 ? null : row.gridDistance),
-          ],
+          createGridDistanceColumn(scaleFactor),
           ['delta_e', 'ΔE', 'easting', (row) => row.e - station.e],
           ['delta_n', 'ΔN', 'northing', (row) => row.n - station.n],
           ...REDUCTION_COLUMNS,

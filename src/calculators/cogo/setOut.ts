@@ -1,27 +1,25 @@
 import { defineCalculator } from '@/calculators/core/definition';
 import { getAppliedFactor } from '@/calculators/core/distanceScale';
-import { buildTable, createMarker, createPath, createValue } from '@/calculators/core/reportParts';
+import { readRowPoint } from '@/calculators/core/outputNames';
+import { createOutputPoint, createValue } from '@/calculators/core/reportParts';
+import {
+  buildTable,
+  createGridDistanceColumn,
+  NAME_COLUMN,
+  POSITION_COLUMNS,
+} from '@/calculators/core/reportTables';
 import { computeSetOut } from '@/domain/cogo/setOut';
 import { includeIf } from '@/domain/lists';
 import { findMaximum } from '@/domain/statistics';
 
 import {
-  createOutputPoint,
-  createPlanSketch,
-  NAME_COLUMN,
-  POSITION_COLUMNS,
-  readRowPoint,
-} from './reportParts';
-import {
-  buildSetupTable,
-  drawSetup,
   ELEVATION_COLUMN_FIELD,
-  HEIGHT_METHOD,
   INSTRUMENT_FIELDS,
   INSTRUMENT_SECTION,
   SETUP_FIELDS,
   WITH_HEIGHTS,
-} from './setupParts';
+} from './setupFields';
+import { buildSetupTable, drawSights, HEIGHT_METHOD } from './setupReport';
 
 export const setOutCalculator = defineCalculator({
   type: 'set-out',
@@ -77,13 +75,7 @@ export const setOutCalculator = defineCalculator({
         hasHeights,
         createValue('target_height', 'Target height', 'length', input.targetHeight ?? 0),
       ),
-      sketches: [
-        createPlanSketch('Set-out', [
-          ...rows.map((row) => createPath('construction', [station, row])),
-          ...drawSetup(input),
-          ...rows.map((row) => createMarker('result', row, row.name)),
-        ]),
-      ],
+      sketches: [drawSights('Set-out', input, rows)],
       tables: [
         buildTable('set_out', 'Set-out list', rows, [
           NAME_COLUMN,
@@ -103,12 +95,7 @@ export const setOutCalculator = defineCalculator({
             'length',
             (row) => row.vertical?.heightDifference,
           ],
-          [
-            'grid_distance',
-            'Grid distance',
-            'length',
-            (row) => (scaleFactor === 1 ? null : row.gridDistance),
-          ],
+          createGridDistanceColumn(scaleFactor),
           ['delta_e', 'ΔE', 'easting', (row) => row.e - station.e],
           ['delta_n', 'ΔN', 'northing', (row) => row.n - station.n],
           ...POSITION_COLUMNS,

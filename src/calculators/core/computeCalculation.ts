@@ -3,13 +3,14 @@ import type { Failure, FieldPath } from '@/domain/outcome';
 import type { CalculationResult } from '@/model/calculation';
 import type { Dataset, DatasetPayload } from '@/model/dataset';
 import type { Draft, TableValue } from '@/model/draft';
-import type { DraftEdit, Report, ReportValue } from '@/reports/report';
+import type { DraftEdit, Report } from '@/reports/report';
 
 import type { CalculationContext, CalculatorDefinition } from './definition';
-import { getAppliedFactor, IDENTITY_SCALE, type DistanceScale } from './distanceScale';
+import { IDENTITY_SCALE } from './distanceScale';
 import { isBlankRow } from './draft';
 import type { Fields, InputOf } from './fields';
 import { parseInput } from './parseInput';
+import { describeScale } from './reportParts';
 import { resolveUsedContext, type ProjectContext } from './usedContext';
 
 export interface Computation {
@@ -44,19 +45,6 @@ function mapToDraftEdit(fields: Fields, draft: Draft, edit: DraftEdit): DraftEdi
   if (edit.type === 'setText') return { ...edit, path: mapToDraftPath(fields, draft, edit.path) };
   const [, rowIndex] = mapToDraftPath(fields, draft, [edit.tableKey, edit.rowIndex]);
   return { ...edit, rowIndex: rowIndex as number };
-}
-
-function describeScale(scale: DistanceScale): ReportValue[] {
-  const basis = scale.combinedFactor === null ? 'unscaled' : scale.basis;
-  return [
-    { key: 'distance_basis', label: 'Distances', kind: 'text', value: basis },
-    {
-      key: 'scale_factor',
-      label: 'Factor applied',
-      kind: 'factor',
-      value: getAppliedFactor(scale),
-    },
-  ];
 }
 
 /** Takes a draft to its report. `datasets` holds the datasets that the draft links, by id. */

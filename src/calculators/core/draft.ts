@@ -29,7 +29,7 @@ export function createRow(table: TableField, texts: RowTexts = {}): DraftRow {
   return { rowId: createId(), cells };
 }
 
-export function createValue(field: Field, text?: DraftTexts[string]): DraftValue {
+export function createDraftValue(field: Field, text?: DraftTexts[string]): DraftValue {
   switch (field.kind) {
     case 'pointSet':
       return { type: 'pointSet', points: [] };
@@ -46,7 +46,7 @@ export function createValue(field: Field, text?: DraftTexts[string]): DraftValue
 
 export function createDraft(fields: Fields, format: EntryFormat, texts: DraftTexts = {}): Draft {
   const values: Draft['values'] = {};
-  for (const key in fields) values[key] = createValue(fields[key], texts[key]);
+  for (const key in fields) values[key] = createDraftValue(fields[key], texts[key]);
   return { format, distanceBasis: null, values };
 }
 
@@ -94,7 +94,7 @@ function isBlankValue(field: Field, value: DraftValue): boolean {
 
 export function isDefaultValue(field: Field, value: DraftValue): boolean {
   const isSwitch = field.kind === 'choice' || field.kind === 'toggle';
-  return isSwitch ? value === createValue(field) : isBlankValue(field, value);
+  return isSwitch ? value === createDraftValue(field) : isBlankValue(field, value);
 }
 
 function areValuesBlank(fields: Fields, values: Draft['values']): boolean {

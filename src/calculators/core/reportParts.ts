@@ -1,14 +1,9 @@
-import type { PlanePoint } from '@/domain/geometry/plane';
-import type { RichText } from '@/domain/quantity';
-import type { Cell, Column, ReportTable, ReportValue } from '@/reports/report';
-import type { MarkerShape, PathShape, ShapeRole } from '@/reports/sketch';
+import type { Vertex } from '@/domain/geometry/polyline';
+import type { Warning } from '@/domain/outcome';
+import { formatNameList } from '@/quantities/formatText';
+import type { Cell, Column, OutputPoint, ReportValue } from '@/reports/report';
 
-export type RowColumn<Row> = [
-  key: string,
-  label: string,
-  kind: Column['kind'],
-  getCell: (row: Row, index: number) => Cell | undefined,
-];
+import { getAppliedFactor, type DistanceScale } from './distanceScale';
 
 export function createValue(
   key: string,
@@ -19,35 +14,44 @@ export function createValue(
   return { key, label, kind, value };
 }
 
-/** Builds a table without the columns that are empty in every row. */
-export function buildTable<Row>(
-  tableKey: string,
-  title: string,
-  rows: readonly Row[],
-  columns: readonly RowColumn<Row>[],
-): ReportTable {
-  const filledColumns = columns.filter(([, , , getCell]) =>
-    rows.some((row, index) => (getCell(row, index) ?? null) !== null),
-  );
-  return {
-    key: tableKey,
-    title,
-    columns: filledColumns.map(([key, label, kind]) => ({ key, label, kind })),
-    rows: rows.map((row, index) =>
-      filledColumns.map(([, , , getCell]) => getCell(row, index) ?? null),
-    ),
-  };
+export function omitEmptyValues(values: ReportValue[]): ReportValue[] {
+  return values.filter(({ value }) => value !== null);
 }
 
-export function createPath(
-  role: ShapeRole,
-  points: readonly PlanePoint[],
-  label?: RichText,
-): PathShape {
-  const vertices = points.map(({ e, n }) => ({ e, n }));
-  return { type: 'path', role, vertices, isClosed: false, ...(label ? { label } : {}) };
+/** Values with the keys `<key>_e`, `<key>_n` and, where there is one, `<key>_elevation`. */
+export function createPositionValues(
+  key: string,
+  label: string,
+  { e, n, z }: Vertex,
+): ReportValue[] {
+  return omitEmptyValues([
+    createValue(`${key}_e`, `${label} E`, 'easting', e),
+    createValue(`${key}_n`, `${label} N`, 'northing', n),
+    createValue(`${key}_elevation`, `${label} elevation`, 'length', z ?? null),
+  ]);
 }
 
-export function createMarker(role: ShapeRole, { e, n }: PlanePoint, label?: RichText): MarkerShape {
-  return { type: 'marker', role, e, n, ...(label ? { label } : {}) };
+export function describeScale(scale: DistanceScale): ReportValue[] {
+  const basis = scale.combinedFactor === null ? 'unscaled' : scale.basis;
+  return [
+    createValue('distance_basis', 'Distances', 'text', basis),
+    createValue('scale_factor', 'Factor applied', 'factor', getAppliedFactor(scale)),
+  ];
+}
+
+export function createOutputPoint(
+  key: string,
+  name: string,
+  { e, n, z }: Vertex,
+  code: string | null = null,
+): OutputPoint {
+  return { key, name, code, e, n, z: z ?? null };
+}
+
+const MAX_WARNING_NAME_COUNT = 8;
+
+/** One warning that lists `names` after `reason`, or none when there are no names. */
+export function warnByName(code: string, reason: string, names: readonly string[]): Warning[] {
+  if (names.length === 0) return [];
+  return [{ code, message: `${reason}: ${formatNameList(names, MAX_WARNING_NAME_COUNT)}` }];
 }

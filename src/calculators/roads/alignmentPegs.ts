@@ -6,9 +6,11 @@ import { createSuccess, type Outcome } from '@/domain/outcome';
 
 import { defineCalculator, type CalculationContext } from '../core/definition';
 import type { Fields, InputOf } from '../core/fields';
+import { buildTable } from '../core/reportTables';
+import { createPlanSketch } from '../core/sketchParts';
 import { DESIGN_LEVEL_FIELDS, readDesignSection } from './alignmentFields';
 import { drawCentreline } from './alignmentSketches';
-import { describeAlignment, describeDesignSection, warnByName } from './alignmentValues';
+import { describeAlignment, describeDesignSection } from './alignmentValues';
 import { CENTRELINE_FIELDS, EXAMPLE_CENTRELINE, resolveAlignment } from './centrelineSource';
 import { RANGE_FIELDS, RANGE_ZONE_FIELDS, resolveRange } from './chainageRange';
 import {
@@ -19,7 +21,7 @@ import {
   PEG_FIELDS,
   type PegRow,
 } from './pegs';
-import { buildTable, createValue } from '../core/reportParts';
+import { createValue, warnByName } from '../core/reportParts';
 
 const FIELDS = {
   ...CENTRELINE_FIELDS,
@@ -81,13 +83,7 @@ export const alignmentPegsCalculator = defineCalculator({
         ...describeAlignment(alignment, input.alignment?.name),
         ...describeDesignSection(readDesignSection(input)),
       ],
-      sketches: [
-        {
-          title: 'Pegs',
-          frame: { type: 'project' },
-          shapes: [drawCentreline(alignment, rows), ...drawPegs(rows)],
-        },
-      ],
+      sketches: [createPlanSketch('Pegs', [drawCentreline(alignment, rows), ...drawPegs(rows)])],
       tables: [
         buildTable('pegs', 'Pegs', rows, [
           ['peg', 'Peg', 'text', (row) => row.centre.name],

@@ -8,8 +8,10 @@ import type { Report, ReportTable } from '@/reports/report';
 import type { Sketch } from '@/reports/sketch';
 
 import type { InputPoint } from '../core/fields';
+import { buildTable, COORDINATE_COLUMNS } from '../core/reportTables';
+import { createMarker, createPath, createPlanSketch } from '../core/sketchParts';
 import { drawProfile } from './alignmentSketches';
-import { buildTable, createMarker, createPath, createValue } from '../core/reportParts';
+import { createValue } from '../core/reportParts';
 
 function buildCurveTables(bends: PiBend[], pis: InputPoint[]): ReportTable[] {
   const rows = bends.slice(1, -1);
@@ -72,24 +74,19 @@ export function buildAlignmentReport(
       createValue('end_chainage', 'End chainage', 'chainage', endChainage),
     ],
     sketches: [
-      {
-        title: 'Plan',
-        frame: { type: 'project' },
-        shapes: [
-          createPath('construction', pis),
-          { type: 'path', role: 'result', ...buildAlignmentPolyline(alignment) },
-          ...pis.map((pi) => createMarker('known', pi, pi.name)),
-          ...planRows.map((row) => createMarker('result', row, row.label)),
-        ],
-      },
+      createPlanSketch('Plan', [
+        createPath('construction', pis),
+        { type: 'path', role: 'result', ...buildAlignmentPolyline(alignment) },
+        ...pis.map((pi) => createMarker('known', pi, pi.name)),
+        ...planRows.map((row) => createMarker('result', row, row.label)),
+      ]),
       ...drawLongSections(alignment),
     ],
     tables: [
       buildTable('key_points', 'Key points', rows, [
         ['point', 'Point', 'text', (row) => row.label],
         ['chainage', 'Chainage', 'chainage', (row) => row.chainage],
-        ['easting', 'E', 'easting', (row) => row.e],
-        ['northing', 'N', 'northing', (row) => row.n],
+        ...COORDINATE_COLUMNS,
         ['level', 'Level', 'length', (row) => row.z],
         ['bearing', 'Bearing', 'bearing', (row) => row.bearing],
         ['back_chainage', 'Back chainage', 'chainage', (row) => backChainages.get(row.distance)],

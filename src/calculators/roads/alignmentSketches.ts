@@ -7,7 +7,7 @@ import { computePolarPoint } from '@/domain/geometry/plane';
 import { computeMaximum, computeMinimum } from '@/domain/statistics';
 import type { PathShape, Shape, Sketch } from '@/reports/sketch';
 
-import { createPath } from '../core/reportParts';
+import { createPath } from '../core/sketchParts';
 
 const CHORDS_PER_VERTICAL_CURVE = 24;
 /** Centreline drawn before and after the positions of interest, in metres. */

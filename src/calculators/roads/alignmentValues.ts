@@ -1,11 +1,9 @@
 import type { Alignment } from '@/domain/alignment/alignment';
 import type { Crossfall, DesignSection } from '@/domain/earthworks/crossfall';
-import type { Warning } from '@/domain/outcome';
 import type { ReportValue } from '@/reports/report';
 
-import { createValue, type RowColumn } from '../core/reportParts';
-
-const MAX_LISTED_NAMES = 8;
+import { createValue, describeScale } from '../core/reportParts';
+import type { RowColumn } from '../core/reportTables';
 
 /** The alignment's name, and the grid or ground choice that was made where it was computed. */
 export function describeAlignment(
@@ -14,8 +12,7 @@ export function describeAlignment(
 ): ReportValue[] {
   return [
     createValue('centreline', 'Centreline', 'text', name),
-    createValue('distance_basis', 'Distances', 'text', scaleFactor === 1 ? 'unscaled' : 'ground'),
-    createValue('scale_factor', 'Factor applied', 'factor', scaleFactor),
+    ...describeScale({ basis: 'ground', combinedFactor: scaleFactor === 1 ? null : scaleFactor }),
   ];
 }
 
@@ -36,16 +33,6 @@ export function describeDesignSection({
     ...describeCrossfall(crossfall),
     ...(edgeOffset ? [createValue('edge_offset', 'Edge offset', 'length', edgeOffset)] : []),
     ...(depth ? [createValue('depth', 'Depth below profile', 'length', depth)] : []),
-  ];
-}
-
-/** One warning that lists `names` after `reason`, or none when there are no names. */
-export function warnByName(code: string, reason: string, names: readonly string[]): Warning[] {
-  if (names.length === 0) return [];
-  const unlistedCount = names.length - MAX_LISTED_NAMES;
-  const list = names.slice(0, MAX_LISTED_NAMES).join(', ');
-  return [
-    { code, message: `${reason}: ${list}${unlistedCount > 0 ? ` and ${unlistedCount} more` : ''}` },
   ];
 }
 

@@ -3,6 +3,7 @@ import { LENGTH_TOLERANCE } from '@/domain/geometry/coincidence';
 import { computeBearing, computeDistance } from '@/domain/geometry/plane';
 import { createFailure, createSuccess, requireValue, type Outcome } from '@/domain/outcome';
 
+import { DISTANCE_BASIS_OPTIONS } from '../core/commonFields';
 import type { DraftTexts } from '../core/definition';
 import { getAppliedFactor, type DistanceScale } from '../core/distanceScale';
 import type { Fields, InputOf } from '../core/fields';
@@ -35,10 +36,7 @@ export const CENTRELINE_FIELDS = {
     label: 'Distances',
     hint: "Ground distances are scaled only on the project's grid",
     visibleWhen,
-    options: [
-      { value: 'ground', label: 'Ground' },
-      { value: 'grid', label: 'Grid' },
-    ],
+    options: DISTANCE_BASIS_OPTIONS,
   },
 } as const satisfies Fields;
 

@@ -12,8 +12,12 @@ import { createSuccess, requireValue, type Outcome } from '@/domain/outcome';
 import type { EntryFormat } from '@/quantities/units';
 import type { ReportValue } from '@/reports/report';
 
+import { OFFSET_TABLE_FIELD, POINT_TABLE_FIELD } from '../core/commonFields';
 import { defineCalculator, type CalculationContext } from '../core/definition';
 import type { Fields, InputOf } from '../core/fields';
+import { formatOffsetSuffix } from '../core/outputNames';
+import { buildTable, COORDINATE_COLUMNS, NAME_COLUMN, type RowColumn } from '../core/reportTables';
+import { createMarker, createPlanSketch } from '../core/sketchParts';
 import {
   DESIGN_LEVEL_FIELDS,
   readDesignSection,
@@ -21,15 +25,10 @@ import {
   ZONE_TOGGLE_FIELD,
 } from './alignmentFields';
 import { drawCentreline, drawOffsetLine } from './alignmentSketches';
-import {
-  createZoneColumn,
-  describeAlignment,
-  describeDesignSection,
-  warnByName,
-} from './alignmentValues';
+import { createZoneColumn, describeAlignment, describeDesignSection } from './alignmentValues';
 import { CENTRELINE_FIELDS, EXAMPLE_CENTRELINE, resolveAlignment } from './centrelineSource';
-import { formatNameLength, formatStationName } from './pegs';
-import { buildTable, createMarker, createValue, type RowColumn } from '../core/reportParts';
+import { formatStationName } from './pegs';
+import { createValue, omitEmptyValues, warnByName } from '../core/reportParts';
 
 const FIELDS = {
   ...CENTRELINE_FIELDS,
@@ -42,27 +41,17 @@ const FIELDS = {
     ],
   },
   positions: {
-    kind: 'table',
-    label: 'Positions',
+    ...OFFSET_TABLE_FIELD,
     hint: 'Offsets to the left are negative. Blank is on the centreline.',
-    rowLabel: 'Position',
-    minRows: 1,
-    maxRows: 500,
     visibleWhen: { find: ['coordinates'] },
     columns: {
-      chainage: { kind: 'chainage', label: 'Chainage' },
-      offset: { kind: 'length', label: 'Offset', isOptional: true },
+      ...OFFSET_TABLE_FIELD.columns,
       zone: ZONE_FIELD,
     },
   },
   points: {
-    kind: 'table',
-    label: 'Points',
-    rowLabel: 'Point',
-    minRows: 1,
-    maxRows: 500,
+    ...POINT_TABLE_FIELD,
     visibleWhen: { find: ['chainage'] },
-    columns: { point: { kind: 'point', label: 'Point' } },
   },
   ...DESIGN_LEVEL_FIELDS,
   hasEquations: {
@@ -83,13 +72,10 @@ function locatePositions(
   if (!distances.ok) return distances;
   const rows = positions.map(({ offset, rowId }, index) => {
     const position = centreline.computePosition(distances.value[index], offset ?? 0);
-    const suffix = offset
-      ? `-${offset < 0 ? 'L' : 'R'}${formatNameLength(Math.abs(offset), format)}`
-      : '';
     return {
       ...position,
       key: rowId,
-      name: formatStationName(centreline, position, format) + suffix,
+      name: formatStationName(centreline, position, format) + formatOffsetSuffix(offset, format),
     };
   });
   return createSuccess(rows);
@@ -129,10 +115,6 @@ function* computeRows(
   return createSuccess({ alignment: alignment.value, rows }, located.warnings);
 }
 
-const COORDINATE_COLUMNS: RowColumn<Row>[] = [
-  ['easting', 'E', 'easting', (row) => row.e],
-  ['northing', 'N', 'northing', (row) => row.n],
-];
 const CHAINAGE_COLUMNS: RowColumn<Row>[] = [
   ['chainage', 'Chainage', 'chainage', (row) => row.chainage],
   ['offset', 'Offset', 'length', (row) => row.offset],
@@ -142,11 +124,11 @@ const LEVEL_COLUMN: RowColumn<Row> = ['design_level', 'Design level', 'length', 
 /** The answer itself for one position, otherwise their number. */
 function buildHeadline(rows: Row[], columns: RowColumn<Row>[]): ReportValue[] {
   if (rows.length > 1) return [createValue('position_count', 'Positions', 'count', rows.length)];
-  return columns
-    .map(([key, label, kind, getCell]) =>
+  return omitEmptyValues(
+    columns.map(([key, label, kind, getCell]) =>
       createValue(`result_${key}`, label, kind, getCell(rows[0], 0) ?? null),
-    )
-    .filter(({ value }) => value !== null);
+    ),
+  );
 }
 
 export const chainageOffsetCalculator = defineCalculator({
@@ -170,21 +152,15 @@ export const chainageOffsetCalculator = defineCalculator({
         ...describeDesignSection(readDesignSection(input)),
       ],
       sketches: [
-        {
-          title: 'Plan',
-          frame: { type: 'project' },
-          shapes: [
-            drawCentreline(alignment, rows),
-            ...rows.map((row) => drawOffsetLine(alignment, row)),
-            ...rows.map((row) =>
-              createMarker(findsCoordinates ? 'result' : 'known', row, row.name),
-            ),
-          ],
-        },
+        createPlanSketch('Plan', [
+          drawCentreline(alignment, rows),
+          ...rows.map((row) => drawOffsetLine(alignment, row)),
+          ...rows.map((row) => createMarker(findsCoordinates ? 'result' : 'known', row, row.name)),
+        ]),
       ],
       tables: [
         buildTable('positions', 'Positions', rows, [
-          ['point', 'Point', 'text', (row) => row.name],
+          NAME_COLUMN,
           ...answerColumns,
           ...(findsCoordinates ? CHAINAGE_COLUMNS : COORDINATE_COLUMNS),
           createZoneColumn(alignment),

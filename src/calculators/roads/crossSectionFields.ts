@@ -1,7 +1,7 @@
 import type { Fields, InputOf } from '../core/fields';
 import { CROSSFALL_FIELDS, ZONE_FIELD, ZONE_TOGGLE_FIELD } from './alignmentFields';
 import { CENTRELINE_FIELDS } from './centrelineSource';
-import { VOLUME_OPTION_FIELDS } from './volumeReport';
+import { VOLUME_OPTION_FIELDS } from './volumeFields';
 
 /** The formation, its side slopes and the volume options. */
 export const EARTHWORKS_FIELDS = {

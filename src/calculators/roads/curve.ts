@@ -3,11 +3,12 @@ import { computeDistance } from '@/domain/geometry/plane';
 import type { ReportTable, ReportValue } from '@/reports/report';
 
 import { defineCalculator } from '../core/definition';
+import { buildTable } from '../core/reportTables';
 import { CURVE_FIELDS } from './curveFields';
 import { computeCurveResult, type CurveResult, type SetOutRow } from './curveResult';
 import { drawCurve } from './curveSketch';
 import { listPegPoints, PEG_COORDINATE_COLUMNS } from './pegs';
-import { buildTable, createValue } from '../core/reportParts';
+import { createValue } from '../core/reportParts';
 
 function describeTransition(transition: Transition | null, title: string): ReportValue[] {
   if (!transition) return [];

@@ -3,9 +3,9 @@ import { createCentreline, type Centreline } from '@/domain/alignment/centreline
 import type { RichText } from '@/domain/quantity';
 import type { Shape, Sketch } from '@/reports/sketch';
 
+import { createMarker, createPath } from '../core/sketchParts';
 import type { CurveResult } from './curveResult';
 import { drawPegs } from './pegs';
-import { createMarker, createPath } from '../core/reportParts';
 
 function labelLength(symbol: string, value: number): RichText {
   return [`${symbol} `, { kind: 'length', value }];

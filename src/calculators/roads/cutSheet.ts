@@ -16,16 +16,13 @@ import type { Shape } from '@/reports/sketch';
 
 import { defineCalculator, type CalculationContext } from '../core/definition';
 import type { Fields, InputOf } from '../core/fields';
+import { buildTable } from '../core/reportTables';
+import { createMarker, createPlanSketch } from '../core/sketchParts';
 import { DESIGN_LEVEL_FIELDS, readDesignSection } from './alignmentFields';
 import { drawCentreline } from './alignmentSketches';
-import {
-  createZoneColumn,
-  describeAlignment,
-  describeDesignSection,
-  warnByName,
-} from './alignmentValues';
+import { createZoneColumn, describeAlignment, describeDesignSection } from './alignmentValues';
 import { CENTRELINE_FIELDS, EXAMPLE_CENTRELINE, resolveGradedAlignment } from './centrelineSource';
-import { buildTable, createMarker, createValue } from '../core/reportParts';
+import { createValue, warnByName } from '../core/reportParts';
 
 const FIELDS = {
   ...CENTRELINE_FIELDS,
@@ -152,11 +149,7 @@ export const cutSheetCalculator = defineCalculator({
         ...describeDesignSection(readDesignSection(input)),
       ],
       sketches: [
-        {
-          title: 'Cut and fill',
-          frame: { type: 'project' },
-          shapes: [drawCentreline(alignment, rows), ...rows.map(drawCut)],
-        },
+        createPlanSketch('Cut and fill', [drawCentreline(alignment, rows), ...rows.map(drawCut)]),
       ],
       tables: [
         buildTable('pegs', 'Cut sheet', rows, [

@@ -10,6 +10,7 @@ import {
   type Outcome,
   type Warning,
 } from '@/domain/outcome';
+import { formatCount } from '@/quantities/formatText';
 
 import { readCrossfall } from './alignmentFields';
 import type { EarthworksInput } from './crossSectionFields';
@@ -33,14 +34,13 @@ export interface Earthworks {
 function listExtensionWarnings(sections: DesignedSection[]): Warning[] {
   const [first, ...others] = sections.filter((section) => section.isGroundExtended);
   if (!first) return [];
-  const plural = others.length === 1 ? '' : 's';
   return [
     {
       code: 'groundExtended',
       message: [
         'The ground levels stop short of a catch point at chainage ',
         { kind: 'chainage', value: first.chainage },
-        others.length > 0 ? ` and ${others.length} more section${plural}` : '',
+        others.length > 0 ? ` and ${formatCount(others.length, 'more section')}` : '',
         '. The ground is taken as level beyond the last point.',
       ],
     },

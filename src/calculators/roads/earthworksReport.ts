@@ -4,12 +4,15 @@ import type { EntryFormat } from '@/quantities/units';
 import type { OutputPoint, Report, ReportTable, ReportValue } from '@/reports/report';
 import type { Shape, Sketch } from '@/reports/sketch';
 
+import { formatNameLength } from '../core/outputNames';
+import { buildTable } from '../core/reportTables';
+import { createMarker, createPath } from '../core/sketchParts';
 import { readCrossfall } from './alignmentFields';
 import { describeCrossfall } from './alignmentValues';
 import type { EarthworksInput } from './crossSectionFields';
 import type { DesignedSection, Earthworks } from './earthworks';
-import { formatNameLength, formatStationName } from './pegs';
-import { buildTable, createMarker, createPath, createValue } from '../core/reportParts';
+import { formatStationName } from './pegs';
+import { createValue } from '../core/reportParts';
 import { buildVolumeReport, suggestZeroSections } from './volumeReport';
 
 const REGION_SHADE = 0.3;

@@ -8,7 +8,7 @@ import type { Job } from '@/domain/job';
 import { createFailure, createSuccess, requireValue, type Outcome } from '@/domain/outcome';
 import { getMeasuredLevel } from '@/model/point';
 
-import { warnByName } from './alignmentValues';
+import { warnByName } from '../core/reportParts';
 import type { CrossSectionInput } from './crossSectionFields';
 
 /** The ground and the formation's centreline level at one chainage. */

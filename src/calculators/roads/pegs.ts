@@ -2,13 +2,14 @@ import { findSpanIndex } from '@/domain/alignment/alignment';
 import type { Centreline } from '@/domain/alignment/centreline';
 import type { Station } from '@/domain/alignment/stations';
 import { computeDesignLevel, type DesignSection } from '@/domain/earthworks/crossfall';
-import { formatTrimmed } from '@/quantities/formatNumber';
-import { METRES_PER_UNIT, type EntryFormat } from '@/quantities/units';
+import type { EntryFormat } from '@/quantities/units';
 import type { OutputPoint } from '@/reports/report';
 import type { Shape } from '@/reports/sketch';
 
 import type { Fields } from '../core/fields';
-import { createMarker, createPath, type RowColumn } from '../core/reportParts';
+import { formatNameLength } from '../core/outputNames';
+import type { RowColumn } from '../core/reportTables';
+import { createMarker, createPath } from '../core/sketchParts';
 
 export const PEG_FIELDS = {
   interval: { kind: 'length', label: 'Peg interval', sign: 'positive' },
@@ -33,11 +34,6 @@ export interface PegRow extends Station {
   centre: OutputPoint;
   left: OutputPoint | null;
   right: OutputPoint | null;
-}
-
-/** A length as it appears in a point's name or code. */
-export function formatNameLength(metres: number, { lengthUnit }: EntryFormat): string {
-  return formatTrimmed(metres / METRES_PER_UNIT[lengthUnit], 3);
 }
 
 /** `CH460`, or `CH460/2` with the zone where a station equation repeats the chainage. */

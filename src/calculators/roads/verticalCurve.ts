@@ -8,9 +8,11 @@ import type { ReportValue } from '@/reports/report';
 import type { Shape, Sketch } from '@/reports/sketch';
 
 import { defineCalculator } from '../core/definition';
+import { buildTable } from '../core/reportTables';
+import { createMarker } from '../core/sketchParts';
 import { ALIGNMENT_FIELD, ZONE_FIELD, ZONE_TOGGLE_FIELD } from './alignmentFields';
 import { drawProfile } from './alignmentSketches';
-import { buildTable, createMarker, createValue } from '../core/reportParts';
+import { createValue } from '../core/reportParts';
 
 function describeLevel(key: string, label: string, { chainage, z }: CurveLevel): ReportValue[] {
   return [

@@ -4,7 +4,8 @@ import { formatEntry } from '@/quantities/formatEntry';
 import type { DraftEdit } from '@/reports/report';
 
 import { defineCalculator } from '../core/definition';
-import { buildVolumeReport, suggestZeroSections, VOLUME_OPTION_FIELDS } from './volumeReport';
+import { VOLUME_OPTION_FIELDS } from './volumeFields';
+import { buildVolumeReport, suggestZeroSections } from './volumeReport';
 
 export const volumeCalculator = defineCalculator({
   type: 'volume',

@@ -1,10 +1,13 @@
 import { createSuccess } from '@/domain/outcome';
 import { computeDeviation, isWithinTolerance, type Deviation } from '@/domain/stakeout/deviation';
-import type { Cell, Check, Column, ReportTable, ReportValue } from '@/reports/report';
+import type { Check, ReportValue } from '@/reports/report';
 import type { Shape } from '@/reports/sketch';
 
 import { defineCalculator } from '../core/definition';
 import type { Fields, InputOf } from '../core/fields';
+import { createValue } from '../core/reportParts';
+import { buildTable, createCutFillColumns, type RowColumn } from '../core/reportTables';
+import { createMarker, createPath, createPlanSketch } from '../core/sketchParts';
 
 export const AS_STAKED_FIELDS = {
   tolerance: { kind: 'length', label: 'Tolerance', sign: 'positive' },
@@ -34,55 +37,29 @@ type Peg = InputOf<typeof AS_STAKED_FIELDS>['pegs'][number] &
     isPassed: boolean | null;
   };
 
-type PegColumn = [column: Column, getCell: (peg: Peg) => Cell];
-
-function defineColumn(
-  key: string,
-  label: string,
-  kind: Column['kind'],
-  getCell: PegColumn[1],
-): PegColumn {
-  return [{ key, label, kind }, getCell];
-}
-
-const PEG_COLUMNS = [
-  defineColumn('design_point', 'Peg', 'text', (peg) => peg.name),
-  defineColumn('difference', 'Off by', 'length', (peg) => peg.distance),
-  defineColumn('result', 'Result', 'text', (peg) =>
-    peg.isPassed === null ? null : peg.isPassed ? 'pass' : 'fail',
-  ),
-  defineColumn('cut', 'Cut', 'length', ({ deltaZ }) =>
-    deltaZ !== null && deltaZ >= 0 ? deltaZ : null,
-  ),
-  defineColumn('fill', 'Fill', 'length', ({ deltaZ }) =>
-    deltaZ !== null && deltaZ < 0 ? -deltaZ : null,
-  ),
-  defineColumn('delta_e', 'ΔE', 'easting', (peg) => peg.deltaE),
-  defineColumn('delta_n', 'ΔN', 'northing', (peg) => peg.deltaN),
-  defineColumn('chainage', 'Chainage', 'chainage', (peg) => peg.chainage),
-  defineColumn('offset', 'Offset', 'length', (peg) => peg.offset),
-  defineColumn('design_e', 'Design E', 'easting', (peg) => peg.design.e),
-  defineColumn('design_n', 'Design N', 'northing', (peg) => peg.design.n),
-  defineColumn('design_level', 'Design level', 'length', (peg) => peg.design.z),
-  defineColumn('staked_point', 'Stored as', 'text', (peg) => peg.staked.name || null),
-  defineColumn('staked_e', 'Staked E', 'easting', (peg) => peg.staked.e),
-  defineColumn('staked_n', 'Staked N', 'northing', (peg) => peg.staked.n),
-  defineColumn('staked_level', 'Staked level', 'length', (peg) =>
-    peg.comparesLevel ? peg.staked.z : null,
-  ),
-  defineColumn('accuracy', 'GPS accuracy', 'length', (peg) => peg.staked.sigma),
+const PEG_COLUMNS: RowColumn<Peg>[] = [
+  ['design_point', 'Peg', 'text', (peg) => peg.name],
+  ['difference', 'Off by', 'length', (peg) => peg.distance],
+  [
+    'result',
+    'Result',
+    'text',
+    (peg) => (peg.isPassed === null ? null : peg.isPassed ? 'pass' : 'fail'),
+  ],
+  ...createCutFillColumns<Peg>((peg) => peg.deltaZ),
+  ['delta_e', 'ΔE', 'easting', (peg) => peg.deltaE],
+  ['delta_n', 'ΔN', 'northing', (peg) => peg.deltaN],
+  ['chainage', 'Chainage', 'chainage', (peg) => peg.chainage],
+  ['offset', 'Offset', 'length', (peg) => peg.offset],
+  ['design_e', 'Design E', 'easting', (peg) => peg.design.e],
+  ['design_n', 'Design N', 'northing', (peg) => peg.design.n],
+  ['design_level', 'Design level', 'length', (peg) => peg.design.z],
+  ['staked_point', 'Stored as', 'text', (peg) => peg.staked.name || null],
+  ['staked_e', 'Staked E', 'easting', (peg) => peg.staked.e],
+  ['staked_n', 'Staked N', 'northing', (peg) => peg.staked.n],
+  ['staked_level', 'Staked level', 'length', (peg) => (peg.comparesLevel ? peg.staked.z : null)],
+  ['accuracy', 'GPS accuracy', 'length', (peg) => peg.staked.sigma],
 ];
-
-/** Omits the columns that are empty for every peg. */
-function buildPegTable(pegs: Peg[]): ReportTable {
-  const columns = PEG_COLUMNS.filter(([, getCell]) => pegs.some((peg) => getCell(peg) !== null));
-  return {
-    key: 'pegs',
-    title: 'Pegs',
-    columns: columns.map(([column]) => column),
-    rows: pegs.map((peg) => columns.map(([, getCell]) => getCell(peg))),
-  };
-}
 
 /** One check, or none without `differences`. */
 function buildChecks(
@@ -103,16 +80,15 @@ function summarizeDistances(distances: number[]): ReportValue[] {
   const maximum = Math.max(...distances);
   const rootMeanSquare = Math.hypot(...distances) / Math.sqrt(distances.length);
   return [
-    { key: 'max_difference', label: 'Largest difference in plan', kind: 'length', value: maximum },
-    { key: 'rms_difference', label: 'RMS difference', kind: 'length', value: rootMeanSquare },
+    createValue('max_difference', 'Largest difference in plan', 'length', maximum),
+    createValue('rms_difference', 'RMS difference', 'length', rootMeanSquare),
   ];
 }
 
 function buildShapes({ design, staked, name, isPassed }: Peg): Shape[] {
-  const vertices = [design, staked].map(({ e, n }) => ({ e, n }));
   return [
-    { type: 'path', role: 'error', vertices, isClosed: false },
-    { type: 'marker', role: isPassed === false ? 'error' : 'result', ...vertices[1], label: name },
+    createPath('error', [design, staked]),
+    createMarker(isPassed === false ? 'error' : 'result', staked, name),
   ];
 }
 
@@ -169,14 +145,12 @@ export const asStakedCalculator = defineCalculator({
     return {
       headline: [
         ...statistics.slice(0, 1),
-        { key: 'peg_count', label: 'Pegs staked', kind: 'count', value: pegs.length },
+        createValue('peg_count', 'Pegs staked', 'count', pegs.length),
       ],
       values: statistics.slice(1),
       checks,
-      sketches: [
-        { title: 'Staked pegs', frame: { type: 'project' }, shapes: pegs.flatMap(buildShapes) },
-      ],
-      tables: [buildPegTable(pegs)],
+      sketches: [createPlanSketch('Staked pegs', pegs.flatMap(buildShapes))],
+      tables: [buildTable('pegs', 'Pegs', pegs, PEG_COLUMNS)],
       method:
         'Differences are staked minus design, on the grid. Cut is the height of the staked point above the design level. Chainage and offset are those of the staked point, with offsets positive to the right.',
     };

@@ -22,6 +22,7 @@ import type { Sketch } from '@/reports/sketch';
 
 import type { CalculationContext } from '../core/definition';
 import { getAppliedFactor } from '../core/distanceScale';
+import { createRingPath } from '../core/sketchParts';
 import { drawContours, type ContourDrawing } from './contourSketch';
 import { drawCutFill } from './cutFillSketch';
 import {
@@ -30,7 +31,6 @@ import {
   resolveSurface,
   type ResolvedSurface,
 } from './resolveSurface';
-import { createRingPath } from './sketchPaths';
 import type { VolumeInput } from './surfaceFields';
 import { readBoundary } from './surfaceLines';
 import { buildSurfaceDataset } from './surfaceReport';

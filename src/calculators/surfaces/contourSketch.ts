@@ -9,9 +9,9 @@ import { traceContours, type Contour } from '@/domain/surface/contours';
 import type { SurfaceVertex } from '@/domain/surface/outline';
 import type { PathShape, Sketch } from '@/reports/sketch';
 
-import { createMarker, createPath } from '../core/reportParts';
+import { createMarker, createPath, createRingPath } from '../core/sketchParts';
 import type { ResolvedSurface } from './resolveSurface';
-import { createRingPath, reducePaths } from './sketchPaths';
+import { reducePaths } from './sketchPaths';
 
 export interface ContourDrawing {
   /** Metres. */

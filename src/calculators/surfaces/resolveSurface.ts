@@ -10,7 +10,7 @@ import type { Surface } from '@/model/datasets/surface';
 import { getMeasuredLevel } from '@/model/point';
 
 import type { InputPoint } from '../core/fields';
-import { warnByName } from '../roads/alignmentValues';
+import { warnByName } from '../core/reportParts';
 import type { SurfaceInput } from './surfaceFields';
 import { listRowPoints, readBoundary, readBreaklines } from './surfaceLines';
 

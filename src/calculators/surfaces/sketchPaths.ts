@@ -2,7 +2,7 @@ import { computeBounds, computeExtent, type PlanePoint } from '@/domain/geometry
 import type { Job } from '@/domain/job';
 import { computeMaximum, computeSum } from '@/domain/statistics';
 import { simplifyLine } from '@/domain/surface/simplifyLine';
-import type { PathShape, ShapeRole } from '@/reports/sketch';
+import type { PathShape } from '@/reports/sketch';
 
 /** The first tolerance, as a fraction of the figure's size: under a pixel at 2× zoom on a desktop. */
 const INITIAL_TOLERANCE_RATIO = 1 / 4000;
@@ -12,10 +12,6 @@ const PATH_COST = 4;
 /** Rounds to 0.1 mm, which halves the stored text of a coordinate. */
 export function roundVertex({ e, n }: PlanePoint): PlanePoint {
   return { e: Math.round(e * 1e4) / 1e4, n: Math.round(n * 1e4) / 1e4 };
-}
-
-export function createRingPath(role: ShapeRole, vertices: PlanePoint[]): PathShape {
-  return { type: 'path', role, vertices, isClosed: true };
 }
 
 function measureSize(points: PlanePoint[]): number {

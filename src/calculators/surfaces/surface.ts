@@ -7,7 +7,7 @@ import { METRES_PER_UNIT } from '@/quantities/units';
 import { defineCalculator, type CalculationContext } from '../core/definition';
 import { getAppliedFactor } from '../core/distanceScale';
 import type { Fields, InputOf } from '../core/fields';
-import { createValue } from '../core/reportParts';
+import { createValue, describeScale } from '../core/reportParts';
 import { drawContours, type ContourDrawing } from './contourSketch';
 import { EXAMPLE_HILLSIDE } from './examples';
 import { resolveSurface, type ResolvedSurface } from './resolveSurface';
@@ -20,7 +20,6 @@ import {
 import {
   buildDataTables,
   buildSurfaceDataset,
-  describeAreaScale,
   describeSurface,
   describeSurfaceMethod,
 } from './surfaceReport';
@@ -77,7 +76,7 @@ export const surfaceCalculator = defineCalculator({
         createValue('slope_area', 'Slope area', 'area', slopeArea),
         ...describeSurface(ground, input),
         createValue('contour_interval', 'Contour interval', 'length', contours.interval),
-        ...describeAreaScale(scale, input.basis),
+        ...describeScale({ ...scale, basis: input.basis }),
       ],
       sketches: [contours.sketch],
       tables: buildDataTables(ground),

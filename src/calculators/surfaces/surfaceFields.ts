@@ -1,3 +1,4 @@
+import { DISTANCE_BASIS_OPTIONS } from '../core/commonFields';
 import type { Fields, InputOf } from '../core/fields';
 
 const SOURCE_OPTIONS = {
@@ -172,10 +173,7 @@ export const BASIS_FIELD = {
   kind: 'choice',
   label: 'Areas and volumes',
   hint: "Ground values are scaled only on the project's grid",
-  options: [
-    { value: 'ground', label: 'Ground' },
-    { value: 'grid', label: 'Grid' },
-  ],
+  options: DISTANCE_BASIS_OPTIONS,
 } as const;
 
 export type SurfaceInput = InputOf<typeof SOURCE_FIELDS & typeof SHAPING_FIELDS>;

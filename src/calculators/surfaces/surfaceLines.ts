@@ -11,7 +11,7 @@ import { getNameKey, getNameSortKey } from '@/model/pointNames';
 import { formatNameList } from '@/quantities/formatText';
 
 import type { InputPoint } from '../core/fields';
-import { warnByName } from '../roads/alignmentValues';
+import { warnByName } from '../core/reportParts';
 import type { SurfaceInput } from './surfaceFields';
 
 type ImportedLine = Linework['lines'][number];

@@ -1,9 +1,8 @@
 import type { DatasetPayload } from '@/model/dataset';
-import type { DistanceBasis } from '@/model/draft';
 import type { ReportTable, ReportValue } from '@/reports/report';
 
-import { getAppliedFactor, type DistanceScale } from '../core/distanceScale';
-import { buildTable, createValue } from '../core/reportParts';
+import { createValue } from '../core/reportParts';
+import { buildTable, COORDINATE_COLUMNS } from '../core/reportTables';
 import type { ContourDrawing } from './contourSketch';
 import type { ResolvedSurface } from './resolveSurface';
 import type { SurfaceInput } from './surfaceFields';
@@ -21,26 +20,6 @@ export function describeSurface(
     ...(breaklines.length > 0
       ? [createValue('breakline_count', 'Breaklines', 'count', breaklines.length)]
       : []),
-  ];
-}
-
-export function describeAreaScale(
-  { combinedFactor }: DistanceScale,
-  basis: DistanceBasis,
-): ReportValue[] {
-  return [
-    createValue(
-      'distance_basis',
-      'Distances',
-      'text',
-      combinedFactor === null ? 'unscaled' : basis,
-    ),
-    createValue(
-      'scale_factor',
-      'Factor applied',
-      'factor',
-      getAppliedFactor({ combinedFactor, basis }),
-    ),
   ];
 }
 
@@ -69,8 +48,7 @@ export function buildDataTables({ conflicts, heightlessNames }: ResolvedSurface)
         ['difference', 'Difference', 'length', (row) => row.otherLevel - row.usedLevel],
         ['used_level', 'Level used', 'length', (row) => row.usedLevel],
         ['cause', 'Cause', 'text', (row) => row.type],
-        ['easting', 'E', 'easting', (row) => row.e],
-        ['northing', 'N', 'northing', (row) => row.n],
+        ...COORDINATE_COLUMNS,
       ],
     ),
     buildTable(

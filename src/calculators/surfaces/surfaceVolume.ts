@@ -2,16 +2,11 @@ import type { SurfaceVolume } from '@/domain/surface/volume';
 import type { ReportValue } from '@/reports/report';
 
 import { defineCalculator } from '../core/definition';
-import { createValue } from '../core/reportParts';
+import { createValue, describeScale } from '../core/reportParts';
 import { computeVolumeResult } from './computeVolumeResult';
 import { EXAMPLE_STOCKPILE } from './examples';
 import { VOLUME_FIELDS, type VolumeInput } from './surfaceFields';
-import {
-  buildDataTables,
-  describeAreaScale,
-  describeSurface,
-  describeSurfaceMethod,
-} from './surfaceReport';
+import { buildDataTables, describeSurface, describeSurfaceMethod } from './surfaceReport';
 
 const BASE_METHODS: Record<VolumeInput['base'], string> = {
   own: 'a base triangulated through the points of the edge',
@@ -69,7 +64,7 @@ export const surfaceVolumeCalculator = defineCalculator({
         createValue('max_cut', 'Highest above base', 'length', volume.maxCutDepth),
         createValue('max_fill', 'Deepest below base', 'length', volume.maxFillDepth),
         ...describeSurface(ground, input),
-        ...describeAreaScale(scale, input.basis),
+        ...describeScale({ ...scale, basis: input.basis }),
       ],
       sketches: contours ? [contours.sketch, cutFillSketch] : [cutFillSketch],
       tables: buildDataTables(ground),

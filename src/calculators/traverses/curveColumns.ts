@@ -1,4 +1,4 @@
-import { type RowColumn } from '@/calculators/core/reportParts';
+import type { RowColumn } from '@/calculators/core/reportTables';
 import type { Course } from '@/domain/geometry/course';
 
 /** The elements of a curved course; the cells of a straight course are empty. */

@@ -3,18 +3,7 @@ import { requireValue } from '@/domain/outcome';
 import { computePrecision, type LinearClosure } from '@/domain/traverse/closure';
 import type { Sketch } from '@/reports/sketch';
 
-/** A misclosure is enlarged to at most this fraction of the figure's extent. */
-const ENLARGED_FRACTION = 0.15;
-/** A misclosure that needs less enlargement than this is visible at its true size. */
-const MIN_ENLARGEMENT = 5;
-
-/** The factor, 1, 2 or 5 times a power of ten, at which an error shows on a figure of size `extent`. */
-export function chooseEnlargement(extent: number, errorLength: number): number {
-  const limit = (extent * ENLARGED_FRACTION) / errorLength;
-  if (limit < MIN_ENLARGEMENT) return 1;
-  const power = 10 ** Math.floor(Math.log10(limit));
-  return power * ([5, 2].find((multiple) => multiple * power <= limit) ?? 1);
-}
+import { chooseEnlargement } from '../core/sketchParts';
 
 /** The line from `known` towards the last point of `path`, enlarged until it can be seen. */
 export function drawMisclosure(

@@ -1,5 +1,6 @@
 import { createSuccess, type InputError, type Outcome, type Warning } from '@/domain/outcome';
 import { computeSum } from '@/domain/statistics';
+import { formatCount } from '@/quantities/formatText';
 
 /** Areas are in square metres and are 0 or more. */
 export interface SectionAreas {
@@ -85,7 +86,7 @@ function listRuleWarnings(intervals: VolumeInterval[], rule: VolumeRule): Warnin
   const count = intervals.filter((interval) => interval.rule !== rule).length;
   if (count === 0) return [];
   const message =
-    `End areas were used for ${count} interval${count === 1 ? '' : 's'}, marked in the table. ` +
+    `End areas were used for ${formatCount(count, 'interval')}, marked in the table. ` +
     'The prismoidal rule needs three sections at similar spacing, with no zero section between.';
   return [{ code: 'endAreaUsed', message }];
 }

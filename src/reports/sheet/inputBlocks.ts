@@ -1,4 +1,4 @@
-import { createValue, isBlankRow, isFieldVisible, type Scope } from '@/calculators/core/draft';
+import { createDraftValue, isBlankRow, isFieldVisible, type Scope } from '@/calculators/core/draft';
 import type { ColumnField, Fields, PointField, TableField } from '@/calculators/core/fields';
 import type {
   CellValue,
@@ -110,7 +110,8 @@ function findUsedSections({ fields, values }: Scope): Set<string | undefined> {
     const isUsed =
       field.kind === 'table'
         ? (value as TableValue).rows.some((row) => !isBlankRow(field, row))
-        : 'defaultText' in field || JSON.stringify(value) !== JSON.stringify(createValue(field));
+        : 'defaultText' in field ||
+          JSON.stringify(value) !== JSON.stringify(createDraftValue(field));
     if (isUsed) sections.add(field.section);
   }
   return sections;

@@ -1,12 +1,23 @@
 import { defineCalculator } from '@/calculators/core/definition';
 import {
+  createOutputPoint,
+  createPositionValues,
+  createValue,
+  omitEmptyValues,
+} from '@/calculators/core/reportParts';
+import {
   buildTable,
+  createPointColumns,
+  NAME_COLUMN,
+  POSITION_COLUMNS,
+  type RowColumn,
+} from '@/calculators/core/reportTables';
+import {
   createMarker,
   createPath,
-  createValue,
-  type RowColumn,
-} from '@/calculators/core/reportParts';
-import { createPointColumns } from '@/calculators/traverses/reportParts';
+  createPlanSketch,
+  drawArc,
+} from '@/calculators/core/sketchParts';
 import type { Baseline } from '@/domain/cogo/baseline';
 import { computeBearing } from '@/domain/geometry/plane';
 import { clampValue } from '@/domain/numbers';
@@ -14,15 +25,6 @@ import { findMaximum } from '@/domain/statistics';
 import type { OutputPoint, ReportTable, ReportValue } from '@/reports/report';
 import type { Shape, Sketch } from '@/reports/sketch';
 
-import {
-  createOutputPoint,
-  createPlanSketch,
-  createPositionValues,
-  drawArc,
-  NAME_COLUMN,
-  omitEmptyValues,
-  POSITION_COLUMNS,
-} from '../reportParts';
 import { BASELINE_FIELDS, type BaselineForm } from './baselineFields';
 import { computeBaselineResult, type BaselineRow } from './computeBaselineResult';
 

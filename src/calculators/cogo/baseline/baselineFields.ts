@@ -1,3 +1,4 @@
+import { OFFSET_TABLE_FIELD, POINT_TABLE_FIELD } from '@/calculators/core/commonFields';
 import type { Fields, InputOf } from '@/calculators/core/fields';
 
 export const BASELINE_FIELDS = {
@@ -39,27 +40,17 @@ export const BASELINE_FIELDS = {
     ],
   },
   positions: {
-    kind: 'table',
-    label: 'Positions',
+    ...OFFSET_TABLE_FIELD,
     hint: 'Offsets to the left are negative. Blank is on the line.',
-    rowLabel: 'Position',
-    minRows: 1,
-    maxRows: 500,
     visibleWhen: { task: ['coordinates'] },
     columns: {
-      chainage: { kind: 'chainage', label: 'Chainage' },
-      offset: { kind: 'length', label: 'Offset', isOptional: true },
+      ...OFFSET_TABLE_FIELD.columns,
       name: { kind: 'text', label: 'Name' },
     },
   },
   points: {
-    kind: 'table',
-    label: 'Points',
-    rowLabel: 'Point',
-    minRows: 1,
-    maxRows: 500,
+    ...POINT_TABLE_FIELD,
     visibleWhen: { task: ['chainage'] },
-    columns: { point: { kind: 'point', label: 'Point' } },
   },
   division: {
     kind: 'choice',

@@ -1,6 +1,6 @@
 import type { CalculationContext } from '@/calculators/core/definition';
 import { getAppliedFactor } from '@/calculators/core/distanceScale';
-import { formatNameLength } from '@/calculators/roads/pegs';
+import { formatNameLength, formatOffsetSuffix, readRowPoint } from '@/calculators/core/outputNames';
 import {
   computeOffsetPositions,
   createBaseline,
@@ -13,7 +13,6 @@ import {
 import { createSuccess, requireValue, type Outcome } from '@/domain/outcome';
 import type { EntryFormat } from '@/quantities/units';
 
-import { readRowPoint } from '../reportParts';
 import type { BaselineForm } from './baselineFields';
 
 interface RowIdentity {
@@ -38,10 +37,7 @@ function identifyRows(
 }
 
 function formatPositionName(chainage: number, offset: number | null, format: EntryFormat): string {
-  const suffix = offset
-    ? `-${offset < 0 ? 'L' : 'R'}${formatNameLength(Math.abs(offset), format)}`
-    : '';
-  return `CH${formatNameLength(chainage, format)}${suffix}`;
+  return `CH${formatNameLength(chainage, format)}${formatOffsetSuffix(offset, format)}`;
 }
 
 function divideBaseline(baseline: Baseline, input: BaselineForm): Outcome<BaselineRow[]> {

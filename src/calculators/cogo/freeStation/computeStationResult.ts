@@ -3,7 +3,7 @@ import { reduceSights, type ReducedSight } from '@/domain/cogo/sight';
 import { computeStationHeight, type StationHeight } from '@/domain/cogo/stationHeight';
 import { createFailure, createSuccess, type Outcome } from '@/domain/outcome';
 
-import { readRowPoint } from '../reportParts';
+import { readRowPoint } from '../../core/outputNames';
 import { DEFAULT_PRECISION, type FreeStationInput } from './freeStationFields';
 
 export interface StationResult {

@@ -1,7 +1,7 @@
 import type { Fields, InputOf } from '@/calculators/core/fields';
 import type { SightPrecision } from '@/domain/cogo/freeStation';
 
-import { ELEVATION_COLUMN_FIELD, SLOPE_COLUMN_FIELDS, WITH_HEIGHTS } from '../setupParts';
+import { ELEVATION_COLUMN_FIELD, SLOPE_COLUMN_FIELDS, WITH_HEIGHTS } from '../setupFields';
 
 /** A 5″ construction total station, sighting a pole on ordinary site control. */
 export const DEFAULT_PRECISION: SightPrecision = {

@@ -1,4 +1,22 @@
-import { buildTable, createMarker, createPath, createValue } from '@/calculators/core/reportParts';
+import { readRowPoint } from '@/calculators/core/outputNames';
+import {
+  createOutputPoint,
+  createPositionValues,
+  createValue,
+  omitEmptyValues,
+} from '@/calculators/core/reportParts';
+import {
+  buildTable,
+  createGridDistanceColumn,
+  NAME_COLUMN,
+  POSITION_COLUMNS,
+} from '@/calculators/core/reportTables';
+import {
+  createMarker,
+  createPath,
+  createPlanSketch,
+  drawArc,
+} from '@/calculators/core/sketchParts';
 import { computeCircle } from '@/domain/cogo/circle';
 import type { AdjustedSight, Residual } from '@/domain/cogo/freeStation';
 import type { ReducedSight } from '@/domain/cogo/sight';
@@ -8,17 +26,7 @@ import { findMaximum } from '@/domain/statistics';
 import type { Check, Report, ReportTable } from '@/reports/report';
 import type { Sketch } from '@/reports/sketch';
 
-import {
-  createOutputPoint,
-  createPlanSketch,
-  createPositionValues,
-  drawArc,
-  NAME_COLUMN,
-  omitEmptyValues,
-  POSITION_COLUMNS,
-  readRowPoint,
-} from '../reportParts';
-import { HEIGHT_METHOD, REDUCTION_COLUMNS } from '../setupParts';
+import { HEIGHT_METHOD, REDUCTION_COLUMNS } from '../setupReport';
 import type { StationResult } from './computeStationResult';
 import type { FreeStationInput } from './freeStationFields';
 
@@ -79,12 +87,7 @@ function buildTables(rows: SightRow[], isChecked: boolean, scaleFactor: number):
       ['adjusted_bearing', 'Computed bearing', 'bearing', (row) => row.bearing],
       ['distance', 'Measured horizontal', 'length', (row) => row.horizontalDistance],
       ['adjusted_distance', 'Computed distance', 'length', (row) => row.gridDistance / scaleFactor],
-      [
-        'grid_distance',
-        'Grid distance',
-        'length',
-        (row) => (scaleFactor === 1 ? null : row.gridDistance),
-      ],
+      createGridDistanceColumn(scaleFactor),
       ...REDUCTION_COLUMNS,
       ...POSITION_COLUMNS,
     ]),

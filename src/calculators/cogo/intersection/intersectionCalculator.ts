@@ -1,26 +1,28 @@
 import { defineCalculator } from '@/calculators/core/definition';
 import { getAppliedFactor } from '@/calculators/core/distanceScale';
 import {
+  createOutputPoint,
+  createPositionValues,
+  createValue,
+  omitEmptyValues,
+} from '@/calculators/core/reportParts';
+import {
   buildTable,
+  NAME_COLUMN,
+  POSITION_COLUMNS,
+  type RowColumn,
+} from '@/calculators/core/reportTables';
+import {
   createMarker,
   createPath,
-  createValue,
-  type RowColumn,
-} from '@/calculators/core/reportParts';
+  createPlanSketch,
+  drawArc,
+} from '@/calculators/core/sketchParts';
 import type { Solution } from '@/domain/cogo/intersection';
 import { areCoincident } from '@/domain/geometry/coincidence';
 import { computeBearing, computeDistance, type PlanePoint } from '@/domain/geometry/plane';
 import type { Shape } from '@/reports/sketch';
 
-import {
-  createOutputPoint,
-  createPlanSketch,
-  createPositionValues,
-  drawArc,
-  NAME_COLUMN,
-  omitEmptyValues,
-  POSITION_COLUMNS,
-} from '../reportParts';
 import { computeIntersection, type Locus } from './computeIntersection';
 import { INTERSECTION_FIELDS, type IntersectionInput } from './intersectionFields';
 

@@ -1,6 +1,5 @@
-import { buildTable, createMarker, createPath } from '@/calculators/core/reportParts';
-import { chooseEnlargement } from '@/calculators/traverses/misclosureShapes';
-import { createPointColumns } from '@/calculators/traverses/reportParts';
+import { buildTable, createPointColumns, NAME_COLUMN } from '@/calculators/core/reportTables';
+import { chooseEnlargement, createMarker, createPath } from '@/calculators/core/sketchParts';
 import type { HelmertFit } from '@/domain/cogo/transformation';
 import { LENGTH_TOLERANCE } from '@/domain/geometry/coincidence';
 import { includeIf } from '@/domain/lists';
@@ -9,7 +8,6 @@ import { findMaximum } from '@/domain/statistics';
 import type { Check, ReportTable } from '@/reports/report';
 import type { Sketch } from '@/reports/sketch';
 
-import { NAME_COLUMN } from '../reportParts';
 import type { TransformationInput } from './transformationFields';
 
 type Pairs = NonNullable<TransformationInput['pairs']>;

@@ -1,6 +1,18 @@
 import { defineCalculator } from '@/calculators/core/definition';
-import { buildTable, createMarker, createPath, createValue } from '@/calculators/core/reportParts';
-import { createPointColumns } from '@/calculators/traverses/reportParts';
+import { readRowPoint } from '@/calculators/core/outputNames';
+import {
+  createOutputPoint,
+  createPositionValues,
+  createValue,
+  omitEmptyValues,
+} from '@/calculators/core/reportParts';
+import {
+  buildTable,
+  createPointColumns,
+  NAME_COLUMN,
+  POSITION_COLUMNS,
+} from '@/calculators/core/reportTables';
+import { createMarker, createPath, createPlanSketch } from '@/calculators/core/sketchParts';
 import {
   computeBounds,
   computeDiagonal,
@@ -13,15 +25,6 @@ import { includeIf } from '@/domain/lists';
 import type { OutputPoint, Report } from '@/reports/report';
 import type { Shape } from '@/reports/sketch';
 
-import {
-  createOutputPoint,
-  createPlanSketch,
-  createPositionValues,
-  NAME_COLUMN,
-  omitEmptyValues,
-  POSITION_COLUMNS,
-  readRowPoint,
-} from '../reportParts';
 import { computeTransformation, type Transformation } from './computeTransformation';
 import { buildFitReport } from './fitReport';
 import { TRANSFORMATION_FIELDS } from './transformationFields';

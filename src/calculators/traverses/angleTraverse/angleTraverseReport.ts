@@ -1,11 +1,7 @@
 import type { CalculationContext } from '@/calculators/core/definition';
-import {
-  buildTable,
-  createMarker,
-  createPath,
-  createValue,
-  type RowColumn,
-} from '@/calculators/core/reportParts';
+import { createValue } from '@/calculators/core/reportParts';
+import { buildTable, type RowColumn } from '@/calculators/core/reportTables';
+import { createMarker, createPath } from '@/calculators/core/sketchParts';
 import { computeDistance, interpolatePoint } from '@/domain/geometry/plane';
 import { computeMaximum } from '@/domain/statistics';
 import type { AngleTraverse } from '@/domain/traverse/angleTraverse';
@@ -14,7 +10,7 @@ import { getLargestSpread } from '@/domain/traverse/reduction';
 import type { Check, Report, ReportTable } from '@/reports/report';
 import type { Shape } from '@/reports/sketch';
 
-import { buildLimitCheck } from '../reportParts';
+import { buildLimitCheck } from '../closureReport';
 import { buildStationPoints, identifyStations, type StationIdentity } from '../traverse/stations';
 import { buildStationTable, summarizeTraverse } from '../traverse/traverseReport';
 import type { AngleTraverseForm } from './angleTraverseFields';

@@ -1,5 +1,7 @@
 import type { CalculationContext } from '@/calculators/core/definition';
-import { buildTable, createMarker, createValue } from '@/calculators/core/reportParts';
+import { createValue } from '@/calculators/core/reportParts';
+import { buildTable, createPointColumns } from '@/calculators/core/reportTables';
+import { createMarker } from '@/calculators/core/sketchParts';
 import { getSideName, type Parcel } from '@/domain/area/area';
 import { computeCrossProduct } from '@/domain/area/ring';
 import { writeDescription } from '@/domain/deed/writeDescription';
@@ -10,7 +12,6 @@ import type { Report, ReportTable, ReportValue } from '@/reports/report';
 import type { Shape } from '@/reports/sketch';
 
 import { createCurveColumns } from '../curveColumns';
-import { createPointColumns } from '../reportParts';
 import type { AreaInput } from './areaFields';
 import type { AreaResult } from './computeAreaResult';
 import { describeUncertainty } from './describeUncertainty';

@@ -1,4 +1,6 @@
-import { buildTable, createMarker, createPath, createValue } from '@/calculators/core/reportParts';
+import { createValue } from '@/calculators/core/reportParts';
+import { buildTable, createPointColumns, NAME_COLUMN } from '@/calculators/core/reportTables';
+import { createMarker, createPath } from '@/calculators/core/sketchParts';
 import { getSideName, type Parcel } from '@/domain/area/area';
 import { areCoincident } from '@/domain/geometry/coincidence';
 import { computeDistance, computeLineOffset } from '@/domain/geometry/plane';
@@ -6,7 +8,6 @@ import { computeSum } from '@/domain/statistics';
 import type { Report } from '@/reports/report';
 import type { Shape } from '@/reports/sketch';
 
-import { createPointColumns } from '../reportParts';
 import type { AreaInput } from './areaFields';
 import type { Division } from './computeAreaResult';
 
@@ -56,7 +57,7 @@ export function buildDivisionReport(
   }
 
   const table = buildTable('cut_off', 'Ends of the cut-off line', marks, [
-    ['point', 'Point', 'text', (mark) => mark.name],
+    NAME_COLUMN,
     ...createPointColumns('point', '', (_, index) => ends[index]),
     ['side', 'On side', 'text', (mark) => getSideName(parcel.corners, mark.sideIndex)],
     ['from_side_start', 'From its start', 'length', (mark) => mark.sideLength * mark.fraction],

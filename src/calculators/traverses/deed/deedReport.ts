@@ -1,5 +1,7 @@
 import type { CalculationContext } from '@/calculators/core/definition';
-import { buildTable, createMarker, createPath, createValue } from '@/calculators/core/reportParts';
+import { createValue } from '@/calculators/core/reportParts';
+import { buildTable, createPointColumns } from '@/calculators/core/reportTables';
+import { createMarker, createPath } from '@/calculators/core/sketchParts';
 import { compareMonuments, type Placement } from '@/domain/deed/monuments';
 import { writeDescription } from '@/domain/deed/writeDescription';
 import { computeSegmentArea } from '@/domain/geometry/arc';
@@ -10,15 +12,14 @@ import { computeMaximum } from '@/domain/statistics';
 import type { Check, OutputPoint, Report, ReportTable, ReportValue } from '@/reports/report';
 import type { Shape, Sketch } from '@/reports/sketch';
 
-import { createCurveColumns } from '../curveColumns';
-import { drawMisclosure } from '../misclosureShapes';
 import {
   buildClosureCheck,
   buildClosureHeadline,
   buildLimitCheck,
   buildMisclosureValues,
-  createPointColumns,
-} from '../reportParts';
+} from '../closureReport';
+import { createCurveColumns } from '../curveColumns';
+import { drawMisclosure } from '../misclosureShapes';
 import type { DeedResult, FoundMonument } from './computeDeedResult';
 import type { DeedInput } from './deedFields';
 

@@ -1,17 +1,13 @@
-import {
-  buildTable,
-  createMarker,
-  createPath,
-  createValue,
-  type RowColumn,
-} from '@/calculators/core/reportParts';
+import { createValue } from '@/calculators/core/reportParts';
+import { buildTable, type RowColumn } from '@/calculators/core/reportTables';
+import { createMarker, createPath } from '@/calculators/core/sketchParts';
 import { includeIf } from '@/domain/lists';
 import type { RichText } from '@/domain/quantity';
 import { getNameKey } from '@/model/pointNames';
 import type { Check, OutputLevel, Report, ReportTable } from '@/reports/report';
 import type { Shape, Sketch } from '@/reports/sketch';
 
-import { buildLimitCheck } from '../reportParts';
+import { buildLimitCheck } from '../closureReport';
 import type { BookRow, LevelBook } from './computeLevelBook';
 import type { LevelBookInput } from './levelBookFields';
 

@@ -1,5 +1,7 @@
 import { defineCalculator } from '@/calculators/core/definition';
-import { buildTable, createMarker, createPath, createValue } from '@/calculators/core/reportParts';
+import { createValue } from '@/calculators/core/reportParts';
+import { buildTable } from '@/calculators/core/reportTables';
+import { createMarker, createPath } from '@/calculators/core/sketchParts';
 import {
   computeTwoPegTest,
   type TwoPegInput,
@@ -8,7 +10,7 @@ import {
 import { createSuccess } from '@/domain/outcome';
 import type { Sketch } from '@/reports/sketch';
 
-import { buildLimitCheck } from '../reportParts';
+import { buildLimitCheck } from '../closureReport';
 
 /** The allowed error is typed in millimetres over a sight of this many metres. */
 const TOLERANCE_SIGHT_LENGTH = 20;

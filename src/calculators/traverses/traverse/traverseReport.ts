@@ -1,10 +1,6 @@
-import {
-  buildTable,
-  createMarker,
-  createPath,
-  createValue,
-  type RowColumn,
-} from '@/calculators/core/reportParts';
+import { createPositionValues, createValue } from '@/calculators/core/reportParts';
+import { buildTable, createPointColumns, type RowColumn } from '@/calculators/core/reportTables';
+import { createMarker, createPath } from '@/calculators/core/sketchParts';
 import { findCrossings } from '@/domain/area/crossings';
 import { computeSignedArea } from '@/domain/area/ring';
 import { includeIf } from '@/domain/lists';
@@ -13,13 +9,8 @@ import type { AdjustmentRule, Traverse } from '@/domain/traverse/traverse';
 import type { Report, ReportTable, ReportValue } from '@/reports/report';
 import type { Shape, Sketch } from '@/reports/sketch';
 
+import { buildClosureCheck, buildClosureHeadline, buildMisclosureValues } from '../closureReport';
 import { drawMisclosure } from '../misclosureShapes';
-import {
-  buildClosureCheck,
-  buildClosureHeadline,
-  buildMisclosureValues,
-  createPointColumns,
-} from '../reportParts';
 import type { StationIdentity } from './stations';
 
 const RULE_METHODS: Record<AdjustmentRule, string> = {
@@ -129,10 +120,7 @@ export function summarizeTraverse(
   if (!closure) {
     const end = stations[stations.length - 1].raw;
     return {
-      headline: [
-        createValue('end_e', 'End E', 'easting', end.e),
-        createValue('end_n', 'End N', 'northing', end.n),
-      ],
+      headline: createPositionValues('end', 'End', end),
       values: [totalLength],
       checks: [],
       sketches: [drawTraverse(traverse, identities, false)],

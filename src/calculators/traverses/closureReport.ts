@@ -1,5 +1,5 @@
-import { createValue, type RowColumn } from '@/calculators/core/reportParts';
-import { computeBearing, ORIGIN, type PlanePoint } from '@/domain/geometry/plane';
+import { createValue } from '@/calculators/core/reportParts';
+import { computeBearing, ORIGIN } from '@/domain/geometry/plane';
 import { includeIf } from '@/domain/lists';
 import { isWithinLimit } from '@/domain/numbers';
 import type { RichText } from '@/domain/quantity';
@@ -8,18 +8,6 @@ import type { Check, ReportValue } from '@/reports/report';
 
 /** In degrees. A larger misclosure is a blunder, which a count of seconds would disguise. */
 const MAX_SMALL_ANGLE = 5 / 60;
-
-/** An easting and a northing column, with the keys `<key>_e` and `<key>_n`. */
-export function createPointColumns<Row>(
-  key: string,
-  labelPrefix: string,
-  getPoint: (row: Row, index: number) => PlanePoint | null | undefined,
-): RowColumn<Row>[] {
-  return [
-    [`${key}_e`, `${labelPrefix}E`, 'easting', (row, index) => getPoint(row, index)?.e],
-    [`${key}_n`, `${labelPrefix}N`, 'northing', (row, index) => getPoint(row, index)?.n],
-  ];
-}
 
 export function buildClosureHeadline(closure: Closure): ReportValue[] {
   const precision = computePrecision(closure);

@@ -1,80 +1,14 @@
-import type { Fields, InputOf, InputPoint } from '@/calculators/core/fields';
-import {
-  createMarker,
-  createPath,
-  buildTable,
-  type RowColumn,
-} from '@/calculators/core/reportParts';
+import type { InputPoint } from '@/calculators/core/fields';
+import { buildTable, type RowColumn } from '@/calculators/core/reportTables';
+import { createMarker, createPath, createPlanSketch } from '@/calculators/core/sketchParts';
 import type { Orientation } from '@/domain/cogo/setup';
 import type { ReducedSight, Sight } from '@/domain/cogo/sight';
+import type { PlanePoint } from '@/domain/geometry/plane';
 import { DEFAULT_REFRACTION_COEFFICIENT } from '@/domain/traverse/reduction';
 import type { ReportTable } from '@/reports/report';
-import type { Shape } from '@/reports/sketch';
+import type { Shape, Sketch } from '@/reports/sketch';
 
-export const WITH_HEIGHTS = { isOptional: true, visibleWhen: { hasHeights: [true] } } as const;
-
-export const SETUP_FIELDS = {
-  station: { kind: 'point', label: 'Station', elevation: 'optional' },
-  orientation: {
-    kind: 'choice',
-    label: 'Backsight',
-    options: [
-      { value: 'point', label: 'Point' },
-      { value: 'bearing', label: 'Bearing' },
-      { value: 'none', label: 'None' },
-    ],
-    hint: 'With no backsight, directions are grid bearings',
-  },
-  backsight: { kind: 'point', label: 'Backsight point', visibleWhen: { orientation: ['point'] } },
-  backsightBearing: {
-    kind: 'bearing',
-    label: 'Bearing to the backsight',
-    visibleWhen: { orientation: ['bearing'] },
-  },
-} as const satisfies Fields;
-
-export const INSTRUMENT_SECTION = 'Heights and circle reading';
-
-export const INSTRUMENT_FIELDS = {
-  backsightReading: {
-    kind: 'angle',
-    label: 'Reading on the backsight',
-    hint: 'Leave blank if the circle is zeroed on it',
-    isOptional: true,
-    visibleWhen: { orientation: ['point', 'bearing'] },
-    section: INSTRUMENT_SECTION,
-  },
-  hasHeights: { kind: 'toggle', label: 'Zenith angles and heights', section: INSTRUMENT_SECTION },
-  instrumentHeight: {
-    kind: 'length',
-    label: 'Instrument height',
-    ...WITH_HEIGHTS,
-    section: INSTRUMENT_SECTION,
-  },
-} as const satisfies Fields;
-
-export const SLOPE_COLUMN_FIELDS = {
-  zenith: {
-    kind: 'angle',
-    label: 'Zenith',
-    hint: 'with one, the distance is a slope distance',
-    sign: 'positive',
-    ...WITH_HEIGHTS,
-  },
-  targetHeight: {
-    kind: 'length',
-    label: 'Target height',
-    hint: 'blank repeats the one above',
-    ...WITH_HEIGHTS,
-  },
-} as const satisfies Fields;
-
-export const ELEVATION_COLUMN_FIELD = {
-  kind: 'length',
-  label: 'Elevation',
-  hint: 'blank uses that of the project point',
-  ...WITH_HEIGHTS,
-} as const;
+import type { SetupInput } from './setupFields';
 
 export const HEIGHT_METHOD = `Heights allow for curvature and refraction (k = ${DEFAULT_REFRACTION_COEFFICIENT}).`;
 
@@ -99,8 +33,6 @@ interface SetupRow {
   bearing?: number;
   distance?: number | null;
 }
-
-type SetupInput = InputOf<typeof SETUP_FIELDS & typeof INSTRUMENT_FIELDS>;
 
 /** The station, then the backsight with the values to check in the field. */
 export function buildSetupTable(
@@ -138,7 +70,7 @@ export function buildSetupTable(
   ]);
 }
 
-export function drawSetup({ station, backsight }: SetupInput): Shape[] {
+function drawSetup({ station, backsight }: SetupInput): Shape[] {
   const stationMarker = createMarker('known', station, station.name || 'Station');
   if (!backsight) return [stationMarker];
   return [
@@ -146,4 +78,17 @@ export function drawSetup({ station, backsight }: SetupInput): Shape[] {
     stationMarker,
     createMarker('known', backsight, backsight.name || 'Backsight'),
   ];
+}
+
+/** The setup with a sight line to each of `targets`. */
+export function drawSights(
+  title: string,
+  input: SetupInput,
+  targets: readonly (PlanePoint & { name: string })[],
+): Sketch {
+  return createPlanSketch(title, [
+    ...targets.map((target) => createPath('construction', [input.station, target])),
+    ...drawSetup(input),
+    ...targets.map((target) => createMarker('result', target, target.name)),
+  ]);
 }

@@ -1,0 +1,81 @@
+import type { PlanePoint } from '@/domain/geometry/plane';
+import type { Vertex } from '@/domain/geometry/polyline';
+import type { Cell, Column, ReportTable } from '@/reports/report';
+
+export type RowColumn<Row> = [
+  key: string,
+  label: string,
+  kind: Column['kind'],
+  getCell: (row: Row, index: number) => Cell | undefined,
+];
+
+export const NAME_COLUMN: RowColumn<{ name: string }> = [
+  'point',
+  'Point',
+  'text',
+  (row) => row.name,
+];
+
+export const COORDINATE_COLUMNS: RowColumn<PlanePoint>[] = [
+  ['easting', 'E', 'easting', (row) => row.e],
+  ['northing', 'N', 'northing', (row) => row.n],
+];
+
+export const POSITION_COLUMNS: RowColumn<Vertex>[] = [
+  ...COORDINATE_COLUMNS,
+  ['elevation', 'Elevation', 'length', (row) => row.z],
+];
+
+/** An easting and a northing column, with the keys `<key>_e` and `<key>_n`. */
+export function createPointColumns<Row>(
+  key: string,
+  labelPrefix: string,
+  getPoint: (row: Row, index: number) => PlanePoint | null | undefined,
+): RowColumn<Row>[] {
+  return [
+    [`${key}_e`, `${labelPrefix}E`, 'easting', (row, index) => getPoint(row, index)?.e],
+    [`${key}_n`, `${labelPrefix}N`, 'northing', (row, index) => getPoint(row, index)?.n],
+  ];
+}
+
+/** A column that appears only when grid and ground distances differ. */
+export function createGridDistanceColumn(scaleFactor: number): RowColumn<{ gridDistance: number }> {
+  return [
+    'grid_distance',
+    'Grid distance',
+    'length',
+    (row) => (scaleFactor === 1 ? null : row.gridDistance),
+  ];
+}
+
+/** A cut and a fill column of magnitudes. `getDepth` is measured minus design level. */
+export function createCutFillColumns<Row>(getDepth: (row: Row) => number | null): RowColumn<Row>[] {
+  const getMagnitude = (row: Row, isFill: boolean): number | null => {
+    const depth = getDepth(row);
+    return depth !== null && depth < 0 === isFill ? Math.abs(depth) : null;
+  };
+  return [
+    ['cut', 'Cut', 'length', (row) => getMagnitude(row, false)],
+    ['fill', 'Fill', 'length', (row) => getMagnitude(row, true)],
+  ];
+}
+
+/** Builds a table without the columns that are empty in every row. */
+export function buildTable<Row>(
+  tableKey: string,
+  title: string,
+  rows: readonly Row[],
+  columns: readonly RowColumn<Row>[],
+): ReportTable {
+  const filledColumns = columns.filter(([, , , getCell]) =>
+    rows.some((row, index) => (getCell(row, index) ?? null) !== null),
+  );
+  return {
+    key: tableKey,
+    title,
+    columns: filledColumns.map(([key, label, kind]) => ({ key, label, kind })),
+    rows: rows.map((row, index) =>
+      filledColumns.map(([, , , getCell]) => getCell(row, index) ?? null),
+    ),
+  };
+}
