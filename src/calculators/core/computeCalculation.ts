@@ -2,12 +2,13 @@ import type { Job } from '@/domain/job';
 import type { Failure, FieldPath } from '@/domain/outcome';
 import type { CalculationResult } from '@/model/calculation';
 import type { Dataset, DatasetPayload } from '@/model/dataset';
-import type { Draft, TableValue } from '@/model/draft';
+import type { Draft } from '@/model/draft';
 import type { DraftEdit, Report } from '@/reports/report';
 
 import type { CalculationContext, CalculatorDefinition } from './definition';
 import { IDENTITY_SCALE } from './distanceScale';
 import { isBlankRow } from './draft';
+import { getRows } from './editDraft';
 import type { Fields, InputOf } from './fields';
 import { parseInput } from './parseInput';
 import { describeScale } from './reportParts';
@@ -25,7 +26,7 @@ export function removeBlankRows(fields: Fields, draft: Draft): Draft {
   const values = { ...draft.values };
   for (const [key, field] of Object.entries(fields)) {
     if (field.kind !== 'table') continue;
-    const rows = (values[key] as TableValue).rows.filter((row) => !isBlankRow(field, row));
+    const rows = getRows(draft, key).filter((row) => !isBlankRow(field, row));
     values[key] = { type: 'table', rows };
   }
   return { ...draft, values };
@@ -36,7 +37,7 @@ function mapToDraftPath(fields: Fields, draft: Draft, path: FieldPath): FieldPat
   const [key, inputIndex, ...rest] = path;
   const field = fields[key];
   if (field?.kind !== 'table' || typeof inputIndex !== 'number') return path;
-  const { rows } = draft.values[key] as TableValue;
+  const rows = getRows(draft, String(key));
   const filledIndices = rows.flatMap((row, index) => (isBlankRow(field, row) ? [] : [index]));
   return [key, filledIndices[inputIndex] ?? rows.length, ...rest];
 }

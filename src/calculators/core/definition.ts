@@ -2,6 +2,7 @@ import type { Job } from '@/domain/job';
 import type { Outcome } from '@/domain/outcome';
 import type { DatasetPayload } from '@/model/dataset';
 import type { Draft } from '@/model/draft';
+import type { Migrations } from '@/model/migrations';
 import type { Tolerances } from '@/model/project';
 import type { EntryFormat } from '@/quantities/units';
 import type { Report, Suggestion } from '@/reports/report';
@@ -36,7 +37,7 @@ export interface CalculatorDefinition<Schema extends Fields = Fields, Result = u
   summary: string;
   inputVersion: number;
   /** The entry at key N converts a draft of input version N to version N + 1. */
-  inputMigrations?: Readonly<Record<number, (draft: Draft) => Draft>>;
+  inputMigrations?: Migrations<Draft>;
   fields: Schema;
   /** Makes results stale when the project's tolerances change. */
   usesTolerances?: true;

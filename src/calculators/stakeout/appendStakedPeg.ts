@@ -1,7 +1,7 @@
 import type { SpatialPoint } from '@/domain/geometry/plane';
 import { completeJob } from '@/domain/job';
 import type { Calculation } from '@/model/calculation';
-import type { DraftRow, PointSnapshot, TableValue } from '@/model/draft';
+import type { DraftRow, PointSnapshot } from '@/model/draft';
 import { createId } from '@/model/id';
 import { DEFAULT_TOLERANCES } from '@/model/project';
 import { formatEntry } from '@/quantities/formatEntry';
@@ -10,6 +10,7 @@ import type { EntryFormat } from '@/quantities/units';
 
 import { computeCalculation } from '../core/computeCalculation';
 import { createDraft, createLinkedPoint, createRow, isBlankRow } from '../core/draft';
+import { getRows, setRows } from '../core/editDraft';
 import { AS_STAKED_FIELDS, asStakedCalculator } from './asStaked';
 
 export interface StakedPeg {
@@ -27,8 +28,7 @@ export interface StakedPeg {
 const UNUSED_CONTEXT = { tolerances: DEFAULT_TOLERANCES, getCombinedFactor: () => null };
 
 function listPegRows({ draft }: Calculation): DraftRow[] {
-  const { rows } = draft.values.pegs as TableValue;
-  return rows.filter((row) => !isBlankRow(AS_STAKED_FIELDS.pegs, row));
+  return getRows(draft, 'pegs').filter((row) => !isBlankRow(AS_STAKED_FIELDS.pegs, row));
 }
 
 export function createAsStakedReport(
@@ -78,8 +78,7 @@ function createPegRow(peg: StakedPeg, format: EntryFormat): DraftRow {
 /** Adds a row and recomputes. If the user has left another row invalid, the row is still kept. */
 export function appendStakedPeg(report: Calculation, peg: StakedPeg, time: number): Calculation {
   const rows = [...listPegRows(report), createPegRow(peg, report.draft.format)];
-  const pegs: TableValue = { type: 'table', rows };
-  const draft = { ...report.draft, values: { ...report.draft.values, pegs } };
+  const draft = setRows(report.draft, 'pegs', rows);
   const computation = completeJob(computeCalculation(asStakedCalculator, draft, UNUSED_CONTEXT));
   const changed = { ...report, draft, updatedAt: time };
   if (computation.ok) return { ...changed, status: 'computed', result: computation.result };

@@ -25,6 +25,7 @@ import { getAppliedFactor } from '../core/distanceScale';
 import { createRingPath } from '../core/sketchParts';
 import { drawContours, type ContourDrawing } from './contourSketch';
 import { drawCutFill } from './cutFillSketch';
+import { readBoundary } from './readBoundary';
 import {
   MIN_PLAN_AREA,
   resolveSavedSurface,
@@ -32,7 +33,6 @@ import {
   type ResolvedSurface,
 } from './resolveSurface';
 import type { VolumeInput } from './surfaceFields';
-import { readBoundary } from './surfaceLines';
 import { buildSurfaceDataset } from './surfaceReport';
 
 export interface VolumeResult {

@@ -11,8 +11,10 @@ import { getMeasuredLevel } from '@/model/point';
 
 import type { InputPoint } from '../core/fields';
 import { warnByName } from '../core/reportParts';
+import { listRowPoints } from './lineSources';
+import { readBoundary } from './readBoundary';
+import { readBreaklines } from './readBreaklines';
 import type { SurfaceInput } from './surfaceFields';
-import { listRowPoints, readBoundary, readBreaklines } from './surfaceLines';
 
 export interface ResolvedSurface extends BuiltSurface {
   measures: SurfaceMeasures;

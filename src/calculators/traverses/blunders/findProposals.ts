@@ -1,7 +1,7 @@
 import { computeLikelihood, type Trial } from '@/domain/traverse/blunder';
-import type { TableValue } from '@/model/draft';
 import { parseEntry } from '@/quantities/parseEntry';
 
+import { getRows } from '../../core/editDraft';
 import { listCorrections, trimLeadingZeros, type Correction } from './entryErrors';
 import type { BlunderSearch, Proposal, Suspect } from './search';
 
@@ -12,9 +12,9 @@ const MIN_RELATIVE_SCORE = 0.02;
 /** The most probable correction of one cell that restores the closure. */
 function findBestProposal(search: BlunderSearch, suspect: Suspect): Proposal | null {
   const { rowIndex, columnKey, label, kind, value } = suspect;
-  const { format, values } = search.draft;
+  const { format } = search.draft;
   const typedText = (
-    (values[search.tableKey] as TableValue).rows[rowIndex].cells[columnKey] as string
+    getRows(search.draft, search.tableKey)[rowIndex].cells[columnKey] as string
   ).trim();
   const matches: { correction: Correction; trial: Trial; score: number }[] = [];
   listCorrections({ kind, text: typedText, format }, value)

@@ -1,0 +1,62 @@
+import { flattenPolyline } from '@/domain/geometry/polyline';
+import { sortByKey } from '@/domain/lists';
+import { createFailure, createSuccess, type Outcome } from '@/domain/outcome';
+import type { SurfacePoint } from '@/domain/surface/buildSurface';
+import type { Linework } from '@/model/datasets/linework';
+import { getNameKey, getNameSortKey } from '@/model/pointNames';
+import { formatNameList } from '@/quantities/formatText';
+
+import type { InputPoint } from '../core/fields';
+
+type ImportedLine = Linework['lines'][number];
+
+/** Metres between an imported arc and its chords. */
+const ARC_TOLERANCE = 0.005;
+
+export function listCodedPoints(points: readonly InputPoint[], code: string): InputPoint[] {
+  const codeKey = getNameKey(code);
+  const coded = points.filter((point) => point.code !== null && getNameKey(point.code) === codeKey);
+  return sortByKey(coded, ({ name }) => getNameSortKey(name));
+}
+
+/** The points of a table. An unnamed one is called after its row. */
+export function listRowPoints(rows: { point: InputPoint }[], rowLabel: string): InputPoint[] {
+  return rows.map(({ point }, index) => ({
+    ...point,
+    name: point.name || `${rowLabel} ${index + 1}`,
+  }));
+}
+
+/** The lines whose layer or name is listed, or all when none is. Unnamed ones are numbered as on the plan. */
+export function selectLines(
+  { lines }: Linework,
+  filters: string[],
+  fieldKey: string,
+): Outcome<ImportedLine[]> {
+  const named = lines.map((line, index) => ({ ...line, name: line.name || `Line ${index + 1}` }));
+  const isMatch = ({ name, layer }: ImportedLine, filter: string): boolean =>
+    [name, layer].some((text) => getNameKey(text) === getNameKey(filter));
+  const unmatched = filters.find((filter) => !named.some((line) => isMatch(line, filter)));
+  if (unmatched) {
+    const choices = formatNameList([...new Set(named.map(({ name, layer }) => layer || name))]);
+    return createFailure(
+      'unknownLayer',
+      [fieldKey],
+      `No layer or line is called ${unmatched}. This linework has ${choices}.`,
+    );
+  }
+  return createSuccess(
+    filters.length === 0
+      ? named
+      : named.filter((line) => filters.some((filter) => isMatch(line, filter))),
+  );
+}
+
+export function listLinePoints(line: ImportedLine): SurfacePoint[] {
+  return flattenPolyline(line, ARC_TOLERANCE).map(({ e, n, z }) => ({
+    name: line.name,
+    e,
+    n,
+    z: z ?? null,
+  }));
+}

@@ -1,0 +1,89 @@
+import { getSideName } from '@/domain/area/area';
+import { findCrossings } from '@/domain/area/crossings';
+import { computeDistance } from '@/domain/geometry/plane';
+import { createFailure, createSuccess, requireValue, type Outcome } from '@/domain/outcome';
+import type { SurfacePoint } from '@/domain/surface/buildSurface';
+import { POSITION_TOLERANCE } from '@/domain/surface/tolerance';
+import type { Linework } from '@/model/datasets/linework';
+import { formatNameList } from '@/quantities/formatText';
+
+import type { InputPoint } from '../core/fields';
+import { listCodedPoints, listLinePoints, listRowPoints, selectLines } from './lineSources';
+import type { SurfaceInput } from './surfaceFields';
+
+/** Imported linework bounds the surface in plan only: its heights are often 0 or of another design. */
+function readImportedBoundary(linework: Linework, filter: string | null): Outcome<SurfacePoint[]> {
+  const selected = selectLines(linework, filter ? [filter] : [], 'boundaryLayer');
+  if (!selected.ok) return selected;
+  const closedLines = selected.value.filter(
+    ({ isClosed, vertices }) =>
+      isClosed ||
+      (vertices.length > 3 &&
+        computeDistance(vertices[0], vertices[vertices.length - 1]) < POSITION_TOLERANCE),
+  );
+  if (closedLines.length === 0) {
+    return createFailure(
+      'noClosedLine',
+      ['boundaryLayer'],
+      `${filter || 'This linework'} has no closed line`,
+    );
+  }
+  if (closedLines.length > 1) {
+    const names = formatNameList(
+      closedLines.map(({ name, layer }) => (layer ? `${name} (${layer})` : name)),
+    );
+    return createFailure('ambiguous', ['boundaryLayer'], `Name one of the closed lines: ${names}`);
+  }
+  return createSuccess(
+    listLinePoints(closedLines[0]).map(({ e, n }, index) => ({
+      name: `vertex ${index + 1}`,
+      e,
+      n,
+      z: null,
+    })),
+  );
+}
+
+/** Drops repeated corners, and refuses a ring that crosses itself. */
+function validateRing(corners: SurfacePoint[], fieldKey: string): Outcome<SurfacePoint[]> {
+  const ring = corners.filter(
+    (corner, index) =>
+      computeDistance(corner, corners[(index + 1) % corners.length]) >= POSITION_TOLERANCE,
+  );
+  if (ring.length < 3)
+    return createFailure(
+      'tooFewPoints',
+      [fieldKey],
+      'A boundary needs at least 3 different points',
+    );
+  const [crossing] = findCrossings(ring);
+  if (!crossing) return createSuccess(ring);
+  const [first, second] = crossing.map((index) => getSideName(ring, index));
+  return createFailure(
+    'selfCrossing',
+    [fieldKey],
+    `The boundary crosses itself: ${first} meets ${second}`,
+  );
+}
+
+export function readBoundary(
+  input: SurfaceInput,
+  points: readonly InputPoint[],
+): Outcome<SurfacePoint[] | null> {
+  if (input.boundaryPoints)
+    return validateRing(listRowPoints(input.boundaryPoints, 'Corner'), 'boundaryPoints');
+  if (input.boundaryLinework) {
+    const corners = readImportedBoundary(input.boundaryLinework.content, input.boundaryLayer);
+    return corners.ok ? validateRing(corners.value, 'boundaryLinework') : corners;
+  }
+  if (input.boundary !== 'code') return createSuccess(null);
+  const code = requireValue(input.boundaryCode, 'boundaryCode');
+  const path = ['boundaryCode'];
+  if (input.surface)
+    return createFailure('noCodes', path, 'A saved surface has no codes. Use points or linework.');
+  if (code === '') return createFailure('blank', path, 'Enter the code');
+  const coded = listCodedPoints(points, code);
+  if (coded.length === 0)
+    return createFailure('unknownCode', path, `None of the ground points has the code ${code}`);
+  return validateRing(coded, 'boundaryCode');
+}

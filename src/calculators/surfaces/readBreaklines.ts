@@ -1,0 +1,92 @@
+import type { Job } from '@/domain/job';
+import { createFailure, createSuccess, type Outcome } from '@/domain/outcome';
+import type { Breakline } from '@/domain/surface/buildSurface';
+import type { Linework } from '@/model/datasets/linework';
+
+import type { InputPoint } from '../core/fields';
+import { warnByName } from '../core/reportParts';
+import { listCodedPoints, listLinePoints, listRowPoints, selectLines } from './lineSources';
+import type { SurfaceInput } from './surfaceFields';
+
+function splitList(text: string | null): string[] {
+  return (text ?? '')
+    .split(/[,;]/)
+    .map((item) => item.trim())
+    .filter(Boolean);
+}
+
+function readPointLines(rows: NonNullable<SurfaceInput['breaklinePoints']>): Outcome<Breakline[]> {
+  const rowPoints = listRowPoints(rows, 'Line point');
+  const lines: Breakline[] = [];
+  let startIndex = 0;
+  for (const [index, { join }] of rows.entries()) {
+    if (join === 'continue' && index < rows.length - 1) continue;
+    if (index === startIndex) {
+      return createFailure(
+        'tooFewPoints',
+        ['breaklinePoints'],
+        `The line at ${rowPoints[index].name} needs a second point`,
+      );
+    }
+    const points = rowPoints.slice(startIndex, index + 1);
+    const name = `${points[0].name} to ${rowPoints[index].name}`;
+    lines.push({ name, points: join === 'close' ? [...points, points[0]] : points });
+    startIndex = index + 1;
+  }
+  return createSuccess(lines);
+}
+
+function* readImportedLines(linework: Linework, filters: string[]): Job<Outcome<Breakline[]>> {
+  const selected = selectLines(linework, filters, 'breaklineLayers');
+  if (!selected.ok) return selected;
+  const lines: Breakline[] = [];
+  const flatNames: string[] = [];
+  const zeroNames: string[] = [];
+  for (const [index, line] of selected.value.entries()) {
+    yield index / selected.value.length;
+    const points = listLinePoints(line);
+    // CAD writes a 2D line at height 0, so such a line is used only when the user names it.
+    const isAtZero = points.every(({ z }) => z === 0);
+    if (points.some(({ z }) => z === null) || (isAtZero && filters.length === 0)) {
+      flatNames.push(line.name);
+      continue;
+    }
+    if (isAtZero) zeroNames.push(line.name);
+    lines.push({ name: line.name, points });
+  }
+  return createSuccess(lines, [
+    ...warnByName('lineWithoutHeights', 'Lines left out, with no heights', flatNames),
+    ...warnByName('lineAtZero', 'Used at height 0, but may be 2D lines', zeroNames),
+  ]);
+}
+
+export function* readBreaklines(
+  input: SurfaceInput,
+  points: readonly InputPoint[],
+): Job<Outcome<Breakline[]>> {
+  const codedLines: Breakline[] = [];
+  for (const fieldKey of ['breaklineCodes', 'loopCodes'] as const) {
+    for (const code of splitList(input[fieldKey])) {
+      yield 0;
+      const coded = listCodedPoints(points, code);
+      if (coded.length < 2)
+        return createFailure(
+          'unknownCode',
+          [fieldKey],
+          `Fewer than 2 of the ground points have the code ${code}`,
+        );
+      codedLines.push({
+        name: code,
+        points: fieldKey === 'loopCodes' ? [...coded, coded[0]] : coded,
+      });
+    }
+  }
+  const pointLines = readPointLines(input.breaklinePoints ?? []);
+  if (!pointLines.ok) return pointLines;
+  const imported = yield* readImportedLines(
+    input.breaklineLinework?.content ?? { lines: [] },
+    splitList(input.breaklineLayers),
+  );
+  if (!imported.ok) return imported;
+  return createSuccess(codedLines.concat(pointLines.value, imported.value), imported.warnings);
+}
