@@ -36,5 +36,7 @@ export interface Quantity {
   value: number;
 }
 
+export type Phrase = (string | Quantity)[];
+
 /** Text whose quantities are formatted, with their units, only when it is shown or exported. */
-export type RichText = string | (string | Quantity)[];
+export type RichText = string | Phrase;

@@ -23,3 +23,8 @@ export function formatNameList(names: readonly string[], maxCount = 5): string {
   const omittedCount = names.length - maxCount;
   return omittedCount > 0 ? `${listed} and ${omittedCount} more` : listed;
 }
+
+/** Never ends on half of a surrogate pair, which cannot be written as UTF-8. */
+export function truncateText(text: string, maxLength: number): string {
+  return text.slice(0, maxLength).replace(/[\ud800-\udbff]$/, '');
+}

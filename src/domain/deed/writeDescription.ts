@@ -1,12 +1,10 @@
 import { normalizeSignedAngle } from '@/domain/geometry/angles';
 import { computeExitBearing, type Course } from '@/domain/geometry/course';
 import type { PlanePoint } from '@/domain/geometry/plane';
-import type { Quantity, RichText } from '@/domain/quantity';
+import type { Phrase, RichText } from '@/domain/quantity';
 
 /** A curve that starts within this many degrees (30") of the previous direction is tangent. */
 const TANGENCY_TOLERANCE = 30 / 3600;
-
-type Phrase = (string | Quantity)[];
 
 export interface DescribedParcel {
   /** Coordinates of the point of beginning; null when the parcel is not on the grid. */

@@ -5,6 +5,7 @@ import {
   type SurveyPoint,
 } from '@/model/point';
 import type { PointList } from '@/model/pointList';
+import { truncateText } from '@/quantities/formatText';
 
 import { computeDistance, type PlanePoint } from '../geometry/plane';
 
@@ -16,10 +17,7 @@ const STAKED_NAME_SUFFIX = '-STK';
 const MAX_DESIGN_NAME_LENGTH = MAX_POINT_NAME_LENGTH - 10;
 
 export function getStakedName(designName: string): string {
-  // Truncation must not leave half of a surrogate pair.
-  return (
-    designName.slice(0, MAX_DESIGN_NAME_LENGTH).replace(/[\ud800-\udbff]$/, '') + STAKED_NAME_SUFFIX
-  );
+  return truncateText(designName, MAX_DESIGN_NAME_LENGTH) + STAKED_NAME_SUFFIX;
 }
 
 export function isStaked(points: PointList, designName: string): boolean {

@@ -1,6 +1,7 @@
 import { scaleProgress, type Job } from '@/domain/job';
 import { MAX_PROJECT_NAME_LENGTH } from '@/model/project';
 import type { ProjectContents } from '@/model/projectContents';
+import { truncateText } from '@/quantities/formatText';
 
 import { copyProject } from './copyProject';
 
@@ -12,9 +13,8 @@ export interface RestoredProject extends ProjectContents {
 function findCopyName(name: string, takenNames: ReadonlySet<string>): string {
   for (let copyNumber = 1; ; copyNumber++) {
     const suffix = copyNumber === 1 ? ' (restored)' : ` (restored ${copyNumber})`;
-    const prefix = name.slice(0, MAX_PROJECT_NAME_LENGTH - suffix.length);
-    // Truncation can leave the first half of a surrogate pair.
-    const candidate = prefix.replace(/[\ud800-\udbff]$/, '').trimEnd() + suffix;
+    const candidate =
+      truncateText(name, MAX_PROJECT_NAME_LENGTH - suffix.length).trimEnd() + suffix;
     if (!takenNames.has(candidate)) return candidate;
   }
 }

@@ -16,7 +16,7 @@ export type CsvCell = string | CsvNumber | null;
 
 const LINE_ENDING = '\r\n';
 const BYTE_ORDER_MARK = '\ufeff';
-const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
+export const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
 const ROWS_PER_STEP = 250;
 
 function encodeCell(cell: CsvCell): string {

@@ -1,4 +1,5 @@
 import { ImportError } from '../import/fileContents';
+import { parseDecimal } from '../import/parseDecimal';
 
 /** The groups from one code 0 to the next. */
 export interface DxfEntity {
@@ -48,15 +49,10 @@ export function getText({ codes, values }: DxfEntity, code: number): string {
   return index < 0 ? '' : values[index];
 }
 
-/** NaN for blank text, which `Number` reads as 0. */
-export function parseValue(text: string): number {
-  return text.trim() === '' ? NaN : Number(text);
-}
-
 /** `defaultValue` when the group is absent, and NaN when it is not a number. */
 export function getNumber({ codes, values }: DxfEntity, code: number, defaultValue = 0): number {
   const index = codes.indexOf(code);
-  return index < 0 ? defaultValue : parseValue(values[index]);
+  return index < 0 ? defaultValue : parseDecimal(values[index]);
 }
 
 /** Yields the entities of an ASCII DXF file one by one, including its SECTION and BLOCK markers. */

@@ -2,7 +2,8 @@ import { computeSinCos, normalizeBearing } from '@/domain/geometry/angles';
 import { computeBulge } from '@/domain/geometry/polyline';
 
 import { isCoordinate } from '../import/limits';
-import { getNumber, GROUP, parseValue, type DxfEntity } from './entities';
+import { parseDecimal } from '../import/parseDecimal';
+import { getNumber, GROUP, type DxfEntity } from './entities';
 import {
   combineTransforms,
   IDENTITY,
@@ -34,9 +35,9 @@ const readLightPolyline: ShapeReader = (entity) => {
   const vertices: DxfVertex[] = [];
   entity.codes.forEach((code, index) => {
     const vertex = vertices.at(-1);
-    if (code === GROUP.x) vertices.push({ e: parseValue(entity.values[index]), n: NaN, z });
-    else if (code === GROUP.y && vertex) vertex.n = parseValue(entity.values[index]);
-    else if (code === GROUP.bulge && vertex) vertex.bulge = parseValue(entity.values[index]);
+    if (code === GROUP.x) vertices.push({ e: parseDecimal(entity.values[index]), n: NaN, z });
+    else if (code === GROUP.y && vertex) vertex.n = parseDecimal(entity.values[index]);
+    else if (code === GROUP.bulge && vertex) vertex.bulge = parseDecimal(entity.values[index]);
   });
   const isClosed = (getNumber(entity, GROUP.flags) & CLOSED_FLAG) !== 0;
   return { vertices, isClosed, isPlanar: true };

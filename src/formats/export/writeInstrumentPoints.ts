@@ -5,11 +5,11 @@ import { isPlotted } from '@/model/point';
 import { orderAxes, type AxisOrder } from '@/quantities/units';
 
 import { formatExportNumber } from '../csv/exportNumber';
+import { NON_ASCII_PATTERN } from '../csv/writeCsv';
 import type { ExportJob, ExportRequest } from './exportRequest';
 import { createGridOutcome, describeLimitation, listPointsWithText } from './limitations';
 
 const NEEDS_QUOTES_PATTERN = /[,\r\n]|^"/;
-const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
 
 /** Instruments do not all remove quotes, so an inch mark inside the text stays bare. */
 function encodeText(text: string): string {

@@ -22,11 +22,6 @@ export function isInDegreeRange({ e, n }: SpatialPoint): boolean {
   return Math.abs(e) <= 180 && Math.abs(n) <= 90;
 }
 
-/** NaN for missing or blank text, which `Number` reads as 0. */
-export function parseDecimal(text: string | undefined): number {
-  return text?.trim() ? Number(text) : NaN;
-}
-
 function isValidPosition(contents: FileContents, position: SpatialPoint): boolean {
   const { e, n, z } = position;
   if (z !== null && !isCoordinate(z)) return false;

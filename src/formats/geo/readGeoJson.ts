@@ -2,6 +2,7 @@ import type { SpatialPoint } from '@/domain/geometry/plane';
 import type { Job } from '@/domain/job';
 
 import { createContents, ImportError, type FileContents } from '../import/fileContents';
+import { parseDecimal } from '../import/parseDecimal';
 import { parseHeaderCell, type HeaderCell } from '../points/headerNames';
 import { parseHeightReference } from '../points/tableDeclarations';
 import {
@@ -9,7 +10,6 @@ import {
   addPoint,
   FEATURES_PER_STEP,
   isInDegreeRange,
-  parseDecimal,
   reportFeature,
   type FeatureLabel,
 } from './geometry';

@@ -2,19 +2,20 @@ import type { SpatialPoint } from '@/domain/geometry/plane';
 import type { Job } from '@/domain/job';
 
 import { createContents, type FileContents } from '../import/fileContents';
+import { parseDecimal } from '../import/parseDecimal';
 import { parseHeightReference } from '../points/tableDeclarations';
-import { findChild, listElements, type XmlElement } from '../xml/element';
-import { addLine, addPoint, FEATURES_PER_STEP, parseDecimal, type FeatureLabel } from './geometry';
+import { findChild, getChildText, listElements, type XmlElement } from '../xml/element';
+import { addLine, addPoint, FEATURES_PER_STEP, type FeatureLabel } from './geometry';
 
 function readPosition(element: XmlElement): SpatialPoint {
   const { lat, lon } = element.attributes;
-  const elevation = findChild(element, 'ele')?.text;
+  const elevation = getChildText(element, 'ele');
   return { e: parseDecimal(lon), n: parseDecimal(lat), z: elevation ? Number(elevation) : null };
 }
 
 function readLabel(element: XmlElement, subject: string): FeatureLabel {
-  const [name, ...descriptions] = ['name', 'desc', 'cmt', 'type'].map(
-    (childName) => findChild(element, childName)?.text ?? '',
+  const [name, ...descriptions] = ['name', 'desc', 'cmt', 'type'].map((childName) =>
+    getChildText(element, childName),
   );
   const code = descriptions.find(Boolean) ?? '';
   return { name, code, layer: `${subject}s`, subject, lineNumber: element.lineNumber ?? null };
@@ -22,7 +23,7 @@ function readLabel(element: XmlElement, subject: string): FeatureLabel {
 
 /** Waypoints become points; routes and track segments become lines. */
 export function* readGpx(root: XmlElement): Job<FileContents> {
-  const keywords = findChild(findChild(root, 'metadata'), 'keywords')?.text ?? '';
+  const keywords = getChildText(findChild(root, 'metadata'), 'keywords');
   const contents = createContents('GPX', {
     isGeographic: true,
     metresPerUnit: 1,

@@ -2,16 +2,10 @@ import type { SpatialPoint } from '@/domain/geometry/plane';
 import type { Job } from '@/domain/job';
 
 import { createContents, type FileContents } from '../import/fileContents';
+import { parseDecimal } from '../import/parseDecimal';
 import { parseHeightReference } from '../points/tableDeclarations';
-import { findChild, listDescendants, listElements, type XmlElement } from '../xml/element';
-import {
-  addLine,
-  addPoint,
-  FEATURES_PER_STEP,
-  parseDecimal,
-  reportFeature,
-  type FeatureLabel,
-} from './geometry';
+import { getChildText, listDescendants, listElements, type XmlElement } from '../xml/element';
+import { addLine, addPoint, FEATURES_PER_STEP, reportFeature, type FeatureLabel } from './geometry';
 
 interface KmlFeature {
   element: XmlElement;
@@ -26,12 +20,8 @@ const UNREAD_FEATURE_REASONS = new Map([
 ]);
 const HTML_MARKUP = /<\/\w+>|<(br|img)\b/i;
 
-function getText(parent: XmlElement | undefined, name: string): string {
-  return findChild(parent, name)?.text ?? '';
-}
-
 function collectFeatures(container: XmlElement, features: KmlFeature[]): KmlFeature[] {
-  const folderName = getText(container, 'name');
+  const folderName = getChildText(container, 'name');
   for (const element of container.children) {
     if (CONTAINER_NAMES.includes(element.name)) collectFeatures(element, features);
     else if (element.name === 'Placemark' || UNREAD_FEATURE_REASONS.has(element.name)) {
@@ -46,11 +36,11 @@ function readField(placemark: XmlElement, name: string): string | null {
   const field = listElements(placemark, 'ExtendedData', 'Data')
     .concat(listElements(placemark, 'ExtendedData', 'SchemaData', 'SimpleData'))
     .find(({ attributes }) => attributes.name?.toLowerCase() === name);
-  return field ? field.text || getText(field, 'value') : null;
+  return field ? field.text || getChildText(field, 'value') : null;
 }
 
 function readDescription(placemark: XmlElement): string {
-  const description = getText(placemark, 'description');
+  const description = getChildText(placemark, 'description');
   return HTML_MARKUP.test(description) ? '' : description;
 }
 
@@ -69,7 +59,7 @@ function readTuple(values: string[], altitudeMode: string): SpatialPoint {
 }
 
 function readCoordinates(geometry: XmlElement, altitudeMode: string): SpatialPoint[] {
-  const text = getText(geometry, 'coordinates').replace(/\s+/g, ' ').replace(/ ?, ?/g, ',');
+  const text = getChildText(geometry, 'coordinates').replace(/\s+/g, ' ').replace(/ ?, ?/g, ',');
   return text.split(' ').map((tuple) => readTuple(tuple.split(','), altitudeMode));
 }
 
@@ -82,7 +72,7 @@ function addGeometries(
 ): number {
   let geometryCount = 0;
   for (const geometry of parent.children) {
-    const mode = getText(geometry, 'altitudeMode') || parentMode;
+    const mode = getChildText(geometry, 'altitudeMode') || parentMode;
     switch (geometry.name) {
       case 'Point':
         addPoint(contents, label, readCoordinates(geometry, mode)[0]);
@@ -126,7 +116,7 @@ export function* readKml(root: XmlElement): Job<FileContents> {
   for (const [index, { element, folderName }] of features.entries()) {
     if (index % FEATURES_PER_STEP === 0) yield index / features.length;
     const label: FeatureLabel = {
-      name: getText(element, 'name'),
+      name: getChildText(element, 'name'),
       code: readField(element, 'code') ?? readDescription(element),
       layer: folderName,
       subject: element.name,

@@ -8,6 +8,7 @@ import {
 } from '@/model/point';
 import type { PointList } from '@/model/pointList';
 import { findNextName, getNameKey } from '@/model/pointNames';
+import { truncateText } from '@/quantities/formatText';
 
 export type DuplicateAction = 'skip' | 'replace' | 'rename';
 
@@ -32,14 +33,6 @@ const MAX_STEM_LENGTH = MAX_POINT_NAME_LENGTH - 7;
 /** Metres. Covers the rounding of exported coordinates to 4 decimals. */
 const MAX_ROUNDING_DIFFERENCE = 1e-4;
 
-/** Never ends on half of a surrogate pair, which cannot be written as UTF-8. */
-function truncateText(text: string, maxLength: number): string {
-  return text
-    .slice(0, maxLength)
-    .replace(/[\ud800-\udbff]$/, '')
-    .trim();
-}
-
 function shortenPoint(point: SurveyPoint): SurveyPoint {
   const { name, code } = point;
   if (name.length <= MAX_POINT_NAME_LENGTH && (code ?? '').length <= MAX_POINT_CODE_LENGTH) {
@@ -47,8 +40,8 @@ function shortenPoint(point: SurveyPoint): SurveyPoint {
   }
   return {
     ...point,
-    name: truncateText(name, MAX_POINT_NAME_LENGTH),
-    code: code && truncateText(code, MAX_POINT_CODE_LENGTH),
+    name: truncateText(name, MAX_POINT_NAME_LENGTH).trim(),
+    code: code && truncateText(code, MAX_POINT_CODE_LENGTH).trim(),
   };
 }
 
@@ -135,7 +128,7 @@ export function* resolveNames(
     (existing ? result.existingNames : result.repeatedNames).push(point.name);
     recordDifference(result, point, existing ?? duplicate);
     if (action === 'rename') {
-      const stem = truncateText(point.name, MAX_STEM_LENGTH).replace(/\s+/g, ' ');
+      const stem = truncateText(point.name, MAX_STEM_LENGTH).trim().replace(/\s+/g, ' ');
       points.push({ ...point, name: generateName(`${stem}_1`) });
     } else if (action === 'replace') {
       const targetIndex = earlierIndex ?? points.length;

@@ -43,3 +43,8 @@ export function listDescendants(parent: XmlElement, name: string): XmlElement[] 
   visitChildren(parent);
   return matches;
 }
+
+/** Empty when `parent` has no child called `name`. */
+export function getChildText(parent: XmlElement | undefined, name: string): string {
+  return findChild(parent, name)?.text ?? '';
+}

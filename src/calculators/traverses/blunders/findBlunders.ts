@@ -1,4 +1,4 @@
-import type { Quantity } from '@/domain/quantity';
+import type { Phrase } from '@/domain/quantity';
 import { computeLikelihood, findParallelLegs, type Trial } from '@/domain/traverse/blunder';
 import { computePrecision, isClosureAccepted } from '@/domain/traverse/closure';
 import { formatEntry } from '@/quantities/formatEntry';
@@ -12,8 +12,6 @@ import type { BlunderSearch, Proposal, Suspect } from './search';
 const MARGINAL_MULTIPLE = 3;
 /** A misclosure below this fraction of the mean leg is too short to be a missing leg. */
 const MIN_MISSING_LEG_FRACTION = 0.02;
-
-type Phrase = (string | Quantity)[];
 
 function describeTrial(trial: Trial): Phrase {
   const precision = computePrecision(trial);
