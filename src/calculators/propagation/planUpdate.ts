@@ -37,7 +37,7 @@ interface Overlay {
 }
 
 /**
- * One pass updates an acyclic project and the second finds no change. A cycle that settles, such as
+ * One pass updates an acyclic project and the second finds no change. A cycle that converges, such as
  * a level run that gives a height to the start of the traverse that it follows, needs up to two more.
  */
 const MAX_PASS_COUNT = 5;
@@ -107,21 +107,21 @@ function* updateNode(node: DependencyNode, request: UpdateRequest, overlay: Over
   return isStale || movedPoints.length > 0;
 }
 
-/** Updates `nodes` until nothing changes. `unsettled` holds those that changed in the last pass. */
+/** Updates `nodes` until nothing changes. `unconverged` holds those that changed in the last pass. */
 function* updateNodes(
   nodes: DependencyNode[],
   request: UpdateRequest,
-): Job<{ overlay: Overlay; unsettled: DependencyNode[] }> {
+): Job<{ overlay: Overlay; unconverged: DependencyNode[] }> {
   const overlay: Overlay = {
     calculations: new Map(),
     points: new Map(),
     datasets: new Map(),
     failures: new Map(),
   };
-  let unsettled = nodes;
-  for (let passIndex = 0; passIndex < MAX_PASS_COUNT && unsettled.length > 0; passIndex++) {
+  let unconverged = nodes;
+  for (let passIndex = 0; passIndex < MAX_PASS_COUNT && unconverged.length > 0; passIndex++) {
     const getProgress = (index: number): number => (passIndex === 0 ? index / nodes.length : 1);
-    unsettled = [];
+    unconverged = [];
     for (const [index, node] of nodes.entries()) {
       yield getProgress(index);
       const job = scaleProgress(
@@ -129,10 +129,10 @@ function* updateNodes(
         getProgress(index),
         getProgress(index + 1),
       );
-      if (yield* job) unsettled.push(node);
+      if (yield* job) unconverged.push(node);
     }
   }
-  return { overlay, unsettled };
+  return { overlay, unconverged };
 }
 
 /** Plans the recomputation of everything that depends on changed data. It writes nothing. */
@@ -140,7 +140,7 @@ export function* planUpdate(request: UpdateRequest): Job<UpdatePlan> {
   const graph = buildDependencyGraph(request);
   const nodes = sortFromSources(graph, graph.keys());
   const attempt = yield* updateNodes(nodes, request);
-  const cyclicNodes = attempt.unsettled.filter((node) =>
+  const cyclicNodes = attempt.unconverged.filter((node) =>
     sortFromSources(graph, node.sourceIds).includes(node),
   );
   const { overlay } =

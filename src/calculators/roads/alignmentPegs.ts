@@ -56,13 +56,14 @@ function computePegs(
     design: readDesignSection(input),
     format,
   });
-  const levelless = alignment.profile.length > 0 ? rows.filter((row) => row.centre.z === null) : [];
+  const rowsWithoutLevel =
+    alignment.profile.length > 0 ? rows.filter((row) => row.centre.z === null) : [];
   return createSuccess(
     { alignment, rows },
     warnByName(
       'noDesignLevel',
       'Outside the profile, so without a level',
-      levelless.map((row) => row.centre.name),
+      rowsWithoutLevel.map((row) => row.centre.name),
     ),
   );
 }

@@ -66,20 +66,20 @@ interface Row extends AlignmentPosition {
 const COPIED_LEVEL_TOLERANCE = 1e-7;
 
 function listWarnings(rows: Row[]): Warning[] {
-  const warn = (code: string, reason: string, isAffected: (row: Row) => boolean): Warning[] =>
+  const warnOfRows = (code: string, reason: string, isAffected: (row: Row) => boolean): Warning[] =>
     warnByName(
       code,
       reason,
       rows.filter(isAffected).map((row) => row.name),
     );
   return [
-    ...warn('noLevel', 'No measured level', (row) => row.level === null),
-    ...warn(
+    ...warnOfRows('noLevel', 'No measured level', (row) => row.level === null),
+    ...warnOfRows(
       'noDesignLevel',
       'Outside the design, so without a cut or fill',
       (row) => row.designLevel === null,
     ),
-    ...warn(
+    ...warnOfRows(
       'notLevelled',
       'Exactly on the design level, so perhaps not levelled yet',
       ({ isStored, cut }) => isStored && cut !== null && Math.abs(cut) < COPIED_LEVEL_TOLERANCE,
@@ -137,12 +137,12 @@ export const cutSheetCalculator = defineCalculator({
   usesScale: 'factor',
   computeResult: computeCutSheet,
   buildReport({ alignment, rows }, input) {
-    const findDeepest = (sign: number): number =>
+    const computeMaxDepth = (sign: number): number =>
       computeMaximum(rows, ({ cut }) => Math.max(0, sign * (cut ?? 0)));
     return {
       headline: [
-        createValue('greatest_cut', 'Greatest cut', 'length', findDeepest(1)),
-        createValue('greatest_fill', 'Greatest fill', 'length', findDeepest(-1)),
+        createValue('greatest_cut', 'Greatest cut', 'length', computeMaxDepth(1)),
+        createValue('greatest_fill', 'Greatest fill', 'length', computeMaxDepth(-1)),
       ],
       values: [
         ...describeAlignment(alignment, input.alignment?.name),

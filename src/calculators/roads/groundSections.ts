@@ -114,7 +114,7 @@ export function* readSurveyedSections(
 ): Job<Outcome<GroundSection[]>> {
   const tolerance = requireValue(input.tolerance, 'tolerance');
   const shots: GroundShot[] = [];
-  const levellessNames: string[] = [];
+  const namesWithoutLevel: string[] = [];
   const outsideNames: string[] = [];
   for (const { point, position } of yield* projectPoints(
     centreline,
@@ -122,7 +122,7 @@ export function* readSurveyedSections(
   )) {
     const { distance, offset } = position;
     const level = getMeasuredLevel(point);
-    if (level === null) levellessNames.push(point.name);
+    if (level === null) namesWithoutLevel.push(point.name);
     else if (position.isBeyondEnd || position.z === null) outsideNames.push(point.name);
     else shots.push({ name: point.name, distance, offset, level });
   }
@@ -164,7 +164,7 @@ export function* readSurveyedSections(
     .filter(isStray)
     .flatMap((group) => group.shots.map((shot) => shot.name));
   return createSuccess(sections, [
-    ...warnByName('noLevel', 'Left out, with no measured level', levellessNames),
+    ...warnByName('noLevel', 'Left out, with no measured level', namesWithoutLevel),
     ...warnByName('beyondEnd', 'Left out, beyond the end of the design', outsideNames),
     ...warnByName('strayPoint', 'Left out, on no section', strayNames),
   ]);

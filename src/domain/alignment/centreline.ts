@@ -67,10 +67,12 @@ const MAX_ITERATION_COUNT = 60;
 function listSegments({ elements, scaleFactor }: Alignment): Segment[] {
   const segments: Segment[] = [];
   let elementDistance = 0;
-  for (const whole of elements) {
-    const flatCount = Math.ceil((getMaxCurvature(whole) * whole.length) / MAX_SEGMENT_RADIANS);
+  for (const sourceElement of elements) {
+    const flatCount = Math.ceil(
+      (getMaxCurvature(sourceElement) * sourceElement.length) / MAX_SEGMENT_RADIANS,
+    );
     const count = clampValue(flatCount, 1, MAX_SEGMENTS_PER_ELEMENT);
-    divideElement(whole, count, scaleFactor).forEach((element, index) => {
+    divideElement(sourceElement, count, scaleFactor).forEach((element, index) => {
       segments.push({
         element,
         startDistance: elementDistance + element.length * index,
@@ -78,7 +80,7 @@ function listSegments({ elements, scaleFactor }: Alignment): Segment[] {
         end: computeElementPose(element, element.length, scaleFactor),
       });
     });
-    elementDistance += whole.length;
+    elementDistance += sourceElement.length;
   }
   return segments;
 }

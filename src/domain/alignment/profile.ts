@@ -138,16 +138,20 @@ export function findProfileFault(profile: readonly Pvi[]): ProfileFault | null {
   if (profile.length === 1) {
     return { code: 'tooFewPvis', index: 0, message: 'A profile needs at least 2 levels' };
   }
-  let index = profile.findIndex((pvi, at) => at > 0 && pvi.distance <= profile[at - 1].distance);
+  let index = profile.findIndex(
+    (pvi, pviIndex) => pviIndex > 0 && pvi.distance <= profile[pviIndex - 1].distance,
+  );
   if (index >= 0) return { code: 'notIncreasing', index, message: 'Chainage must increase' };
-  index = profile.findIndex((pvi, at) => pvi.curve && (at === 0 || at === profile.length - 1));
+  index = profile.findIndex(
+    (pvi, pviIndex) => pvi.curve && (pviIndex === 0 || pviIndex === profile.length - 1),
+  );
   if (index >= 0) {
     return { code: 'curveAtEnd', index, message: 'A vertical curve needs a grade on both sides' };
   }
   const changes = listGradeChanges(profile);
   index = changes.findIndex(
-    (change, at) =>
-      at > 0 && change.startDistance < changes[at - 1].endDistance - MAX_CURVE_OVERLAP,
+    (change, pviIndex) =>
+      pviIndex > 0 && change.startDistance < changes[pviIndex - 1].endDistance - MAX_CURVE_OVERLAP,
   );
   if (index < 0) return null;
   const message = 'The vertical curve is too long to fit between its neighbours';

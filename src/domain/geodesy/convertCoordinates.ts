@@ -10,7 +10,7 @@ export type CoordinateInput =
   | { kind: 'utm'; zone: UtmZone; point: PlanePoint }
   | { kind: 'grid'; point: PlanePoint };
 
-/** One place in every form; null for a form that it does not have. */
+/** One position in every form; null for a form that it does not have. */
 export interface ConvertedCoordinates {
   position: GeographicPosition | null;
   /** In the zone of the input, or else the standard zone of the position. */

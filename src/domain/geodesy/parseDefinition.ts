@@ -65,10 +65,10 @@ function substituteListedSystem(
   catalogue: Catalogue,
 ): Outcome<ProjectedSystem> {
   const name = normalizeName(readName(definition) ?? '');
-  const namesake = catalogue.entries.find((entry) => normalizeName(entry.name) === name);
+  const namedEntry = catalogue.entries.find((entry) => normalizeName(entry.name) === name);
   const listed =
     findCitedSystem(definition, catalogue) ??
-    (namesake && catalogue.createSystem(namesake.epsgCode));
+    (namedEntry && catalogue.createSystem(namedEntry.epsgCode));
   if (!listed) {
     const message =
       'This projection cannot be read reliably from WKT. Paste its PROJ string, or search for it.';

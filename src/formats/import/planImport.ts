@@ -128,7 +128,7 @@ function* buildPlan(request: ImportRequest, converter: Converter): Job<ImportPla
   };
 }
 
-/** Works out an import without writing it. */
+/** Computes the changes of an import without writing them. */
 export async function planImport(
   request: ImportRequest,
   options?: JobOptions,

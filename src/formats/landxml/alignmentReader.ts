@@ -31,34 +31,34 @@ interface ReadContext {
 }
 
 /** Coordinates rounded to the millimetre miss by less than this. */
-const MAX_SILENT_MISS = 0.002;
+const MAX_ROUNDING_GAP = 0.002;
 /** Coordinates rounded to the centimetre miss by less than this; more is a different geometry. */
-const MAX_ACCEPTED_MISS = 0.05;
+const MAX_ACCEPTED_GAP = 0.05;
 const MIN_ELEMENT_LENGTH = 1e-6;
 const UNREAD_CHILDREN = ['Cant', 'Superelevation', 'CrossSects'];
 
 /** Compares each computed end with the stated end and with the start of the next element. */
 function checkEnds(stated: StatedElement[], { warnings }: ReadContext): void {
-  const misses = stated.map(({ element, statedEnd }, index) => {
+  const gaps = stated.map(({ element, statedEnd }, index) => {
     const end = element.length > 0 ? computeElementPose(element, element.length, 1) : element;
     return Math.max(
       computeDistance(end, statedEnd),
       computeDistance(end, stated[index + 1]?.element ?? end),
     );
   });
-  const index = misses.indexOf(findMaximum(misses, (gap) => gap));
-  if (misses[index] <= MAX_SILENT_MISS) return;
+  const index = gaps.indexOf(findMaximum(gaps, (gap) => gap));
+  if (gaps[index] <= MAX_ROUNDING_GAP) return;
   const message: RichText = [
     `Element ${index + 1} (${stated[index].name}) misses its end point or the next element by `,
-    { kind: 'length', value: misses[index] },
+    { kind: 'length', value: gaps[index] },
   ];
-  if (misses[index] > MAX_ACCEPTED_MISS) throw new LandXmlError(message);
+  if (gaps[index] > MAX_ACCEPTED_GAP) throw new LandXmlError(message);
   warnings.push({ code: 'endMissed', message });
 }
 
 function checkLength({ source, document, warnings }: ReadContext, length: number): void {
   const statedLength = readLength(source, 'length', document) ?? length;
-  if (Math.abs(statedLength - length) <= MAX_ACCEPTED_MISS) return;
+  if (Math.abs(statedLength - length) <= MAX_ACCEPTED_GAP) return;
   const message: RichText = [
     'The file states a length of ',
     { kind: 'length', value: statedLength },
@@ -95,18 +95,18 @@ function readStationing(
       const internalStation = requireLength(equation, 'staInternal', document);
       const aheadChainage = requireLength(equation, 'staAhead', document);
       const distance = internalStation - startStation;
-      if (distance > -MAX_SILENT_MISS && distance < length + MAX_SILENT_MISS)
+      if (distance > -MAX_ROUNDING_GAP && distance < length + MAX_ROUNDING_GAP)
         return [{ distance, aheadChainage }];
       // FreeCAD records a junction as an equation that changes nothing, placed by its distance.
-      if (Math.abs(startStation + internalStation - aheadChainage) < MAX_SILENT_MISS) return [];
+      if (Math.abs(startStation + internalStation - aheadChainage) < MAX_ROUNDING_GAP) return [];
       throw new LandXmlError('StaEquation lies outside the alignment');
     })
     .sort((first, second) => first.distance - second.distance);
-  const atStart = equations.filter(({ distance }) => distance < MAX_SILENT_MISS).pop();
+  const atStart = equations.filter(({ distance }) => distance < MAX_ROUNDING_GAP).pop();
   return {
     startChainage: atStart ? atStart.aheadChainage - atStart.distance : startStation,
     equations: equations.filter(
-      ({ distance }) => distance >= MAX_SILENT_MISS && distance <= length - MAX_SILENT_MISS,
+      ({ distance }) => distance >= MAX_ROUNDING_GAP && distance <= length - MAX_ROUNDING_GAP,
     ),
   };
 }

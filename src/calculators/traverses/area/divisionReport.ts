@@ -34,8 +34,8 @@ export function buildDivisionReport(
   const points = marks
     .filter((mark) => mark.isNew)
     .map(({ key, name, e, n }) => ({ key, name, code: null, e, n, z: null }));
-  const stretches = ends.flatMap((end, index) => (index % 2 === 0 ? [[end, ends[index + 1]]] : []));
-  const length = computeSum(stretches, ([start, end]) => computeDistance(start, end));
+  const segments = ends.flatMap((end, index) => (index % 2 === 0 ? [[end, ends[index + 1]]] : []));
+  const length = computeSum(segments, ([start, end]) => computeDistance(start, end));
 
   const basis = scaleFactor === 1 ? '' : ' (ground)';
   const values = [
@@ -72,7 +72,7 @@ export function buildDivisionReport(
       shade: 0.25,
       isBorderless: true,
     },
-    ...stretches.map((stretch) => createPath('cut', stretch)),
+    ...segments.map((segment) => createPath('cut', segment)),
     ...points.map((point) => createMarker('result', point, point.name)),
   ];
   if (cutPoint && ends.every((end) => !areCoincident(end, cutPoint))) {

@@ -35,37 +35,40 @@ function describeTrial(trial: Trial): Phrase {
 }
 
 /** States why the closure alone may not identify the cell. */
-function describeDoubts(
+function describeAmbiguities(
   search: BlunderSearch,
   { rowIndex, columnKey }: Proposal | Suspect,
   trial: Trial,
-  rivals: readonly Proposal[],
+  proposals: readonly Proposal[],
 ): string[] {
   const { legs, legNoun, closure, closureDenominator } = search;
-  const doubts: string[] = [];
+  const sentences: string[] = [];
   const parallelNumbers = (
     columnKey === 'distance' || columnKey === 'bearing'
       ? findParallelLegs(legs, rowIndex, closure, closureDenominator)
       : []
   )
-    .filter((index) => columnKey === 'distance' || rivals.some((rival) => rival.rowIndex === index))
+    .filter(
+      (index) =>
+        columnKey === 'distance' || proposals.some((proposal) => proposal.rowIndex === index),
+    )
     .map((index) => index + 1);
   if (parallelNumbers.length > 0) {
     const subject =
       parallelNumbers.length === 1
         ? `${legNoun} ${parallelNumbers[0]} is`
         : `${legNoun}s ${parallelNumbers.join(', ')} are`;
-    doubts.push(
+    sentences.push(
       ` This is ambiguous: ${subject} parallel to it, so the error could be there instead.`,
     );
   }
   const isLinearEvidence = trial.angularMisclosure === undefined || columnKey === 'distance';
   if (isLinearEvidence && isClosureAccepted(closure, closureDenominator / MARGINAL_MULTIPLE)) {
-    doubts.push(
+    sentences.push(
       ' The misclosure is small enough to be ordinary measuring error, so check the original first.',
     );
   }
-  return doubts;
+  return sentences;
 }
 
 function suggestMissingLeg(search: BlunderSearch): Suggestion[] {
@@ -128,7 +131,7 @@ function suggestOtherCauses(search: BlunderSearch): Suggestion[] {
     ' the ',
     ...describeTrial(trial),
     ...(search.isAccepted(trial) ? [] : [' That still fails, so there may be several errors.']),
-    ...describeDoubts(search, suspect, trial, []),
+    ...describeAmbiguities(search, suspect, trial, []),
   ];
   // An edit would force the closure with a value that nobody measured.
   const likelyValue = { title: `${suspect.label} is the most likely error`, detail, edits: [] };
@@ -146,7 +149,7 @@ export function findBlunders(search: BlunderSearch): Suggestion[] {
       detail: [
         `${cause}. The `,
         ...describeTrial(trial),
-        ...describeDoubts(search, proposal, trial, proposals),
+        ...describeAmbiguities(search, proposal, trial, proposals),
       ],
       edits: [{ type: 'setText', path: [search.tableKey, rowIndex, columnKey], text }],
     };

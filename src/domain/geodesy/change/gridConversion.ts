@@ -12,7 +12,7 @@ import type { Surface } from '@/model/datasets/surface';
 
 import type { ProjectGrid } from '../projectGrid';
 
-/** Gives the coordinates of the same place in another grid; null where either grid has none. */
+/** Gives the coordinates of the same position in another grid; null where either grid has none. */
 export type GridConversion = (point: PlanePoint) => PlanePoint | null;
 
 /** Conversions between two yields: a few milliseconds without a JIT. */

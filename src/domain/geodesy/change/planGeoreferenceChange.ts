@@ -125,7 +125,7 @@ function* convertRecords(change: GeoreferenceChange): Job<Conversion> {
   return result.maxDistance < MIN_CHANGE_METRES ? { ...result, points: [], datasets: [] } : result;
 }
 
-/** Works out everything that a new georeference would change, without writing it. */
+/** Computes everything that a new georeference would change, without writing it. */
 export function* planGeoreferenceChange(change: GeoreferenceChange): Job<ChangePlan> {
   return {
     georeference: change.georeference,
