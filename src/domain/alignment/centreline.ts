@@ -6,6 +6,7 @@ import {
   type PlanePoint,
 } from '@/domain/geometry/plane';
 import { clampValue } from '@/domain/numbers';
+import { computeSum } from '@/domain/statistics';
 
 import {
   computeAlignmentLength,
@@ -134,12 +135,16 @@ function findNearestFoot(segments: Segment[], point: PlanePoint, scaleFactor: nu
   return nearest;
 }
 
-/** Beyond an acute corner one straight alone gives the wrong side; the sum over both does not. */
-function findCornerSide(segments: Segment[], { distance }: Foot, point: PlanePoint): number {
-  const before = segments[findSpanIndex(segments, distance - CONVERGENCE_METRES)].end;
-  const after = segments[findSpanIndex(segments, distance + CONVERGENCE_METRES)].element;
-  const [first, second] = [before, after].map((pose) => measureFoot(pose, distance, point).offset);
-  return first + second < 0 ? -1 : 1;
+/**
+ * The side, 1 for right and -1 for left, of a `point` whose nearest position is the corner between
+ * two poses. Beyond an acute corner one pose alone can give the wrong side; their sum does not.
+ */
+export function findCornerSide(before: Pose, after: Pose, point: PlanePoint): number {
+  const offsetSum = computeSum(
+    [before, after],
+    (pose) => computeLineOffset(pose, pose.bearing, point).offset,
+  );
+  return offsetSum < 0 ? -1 : 1;
 }
 
 export function createCentreline(alignment: Alignment): Centreline {
@@ -186,7 +191,9 @@ export function createCentreline(alignment: Alignment): Centreline {
         return createPosition(point, foot.bearing, distance, foot.offset / scaleFactor);
       }
       // Outside an angle point there is no perpendicular; the offset is the distance to the corner.
-      const offset = (findCornerSide(segments, foot, point) * foot.separation) / scaleFactor;
+      const before = segments[findSpanIndex(segments, foot.distance - CONVERGENCE_METRES)].end;
+      const after = segments[findSpanIndex(segments, foot.distance + CONVERGENCE_METRES)].element;
+      const offset = (findCornerSide(before, after, point) * foot.separation) / scaleFactor;
       return createPosition(point, foot.bearing, foot.distance, offset);
     },
   };

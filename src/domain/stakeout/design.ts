@@ -1,4 +1,6 @@
+import { findCornerSide } from '../alignment/centreline';
 import { computeDesignLevel, type DesignSection } from '../earthworks/crossfall';
+import { LENGTH_TOLERANCE } from '../geometry/coincidence';
 import {
   computeDistance,
   computeLineOffset,
@@ -39,6 +41,9 @@ export interface StakeSolution {
   linePosition: LinePosition | null;
 }
 
+/** Metres from a corner at which the direction of each adjacent segment is read. */
+const CORNER_STEP = 1e-6;
+
 /** The level is that of the design at `levelOffset`. */
 function computePegPoint(
   { line, offset, crossfall, edgeOffset, depth }: LineDesign,
@@ -52,10 +57,22 @@ function computePegPoint(
   };
 }
 
+/** 1 when `position` is to the right of `line`, and -1 to the left. `station` is nearest to it. */
+function findSide(line: StakeLine, station: LineStation, position: PlanePoint): number {
+  const { along, offset } = computeLineOffset(station, station.bearing, position);
+  if (Math.abs(along) < 2 * LENGTH_TOLERANCE) return Math.sign(offset) || 1;
+  // There is no perpendicular, so `station` is a corner. That of a closed line can be at its start.
+  const length = line.keyDistances[line.keyDistances.length - 1];
+  const [before, after] = [-CORNER_STEP, CORNER_STEP].map((step) =>
+    line.computeStation((station.distance + step + length) % length),
+  );
+  return findCornerSide(before, after, position);
+}
+
 function locateOnLine(line: StakeLine, position: PlanePoint): LinePosition {
   const station = line.findNearestStation(position);
   // Outside a corner the nearest station is the vertex, and the offset is the distance to it.
-  const side = Math.sign(computeLineOffset(station, station.bearing, position).offset) || 1;
+  const side = findSide(line, station, position);
   return { station, offset: (side * computeDistance(station, position)) / line.scaleFactor };
 }
 
