@@ -28,3 +28,8 @@ export function formatNameList(names: readonly string[], maxCount = 5): string {
 export function truncateText(text: string, maxLength: number): string {
   return text.slice(0, maxLength).replace(/[\ud800-\udbff]$/, '');
 }
+
+/** "Points (first 200 of 350)" when only `maxRowCount` rows are shown, otherwise `title`. */
+export function formatTableTitle(title: string, rowCount: number, maxRowCount: number): string {
+  return rowCount > maxRowCount ? `${title} (first ${maxRowCount} of ${rowCount})` : title;
+}

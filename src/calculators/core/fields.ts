@@ -72,6 +72,11 @@ export interface DatasetField extends FieldBase {
 
 export type ColumnField = NumberField | TextField | ChoiceField | ToggleField | PointField;
 
+export function isNumberField(field: ColumnField): field is NumberField {
+  const { kind } = field;
+  return kind !== 'text' && kind !== 'choice' && kind !== 'toggle' && kind !== 'point';
+}
+
 /** A run of pasted prose: the row that was read from it, or null when it was not read. */
 export interface ProseSegment {
   text: string;

@@ -1,7 +1,7 @@
 import type { EntryKind } from '@/quantities/parseEntry';
 import { orderAxes, type AxisOrder } from '@/quantities/units';
 
-import type { ColumnField, PointField } from './fields';
+import { isNumberField, type ColumnField, type PointField } from './fields';
 
 export type PointPart = 'name' | 'e' | 'n' | 'z';
 
@@ -41,8 +41,7 @@ export function listTableSlots(
         entryKind: part === 'name' ? null : 'length',
       }));
     }
-    const { kind, label } = column;
-    const entryKind = kind === 'text' || kind === 'choice' || kind === 'toggle' ? null : kind;
-    return [{ columnKey, column, part: null, label, entryKind }];
+    const entryKind = isNumberField(column) ? column.kind : null;
+    return [{ columnKey, column, part: null, label: column.label, entryKind }];
   });
 }

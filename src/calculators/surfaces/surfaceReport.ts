@@ -1,4 +1,5 @@
 import type { DatasetPayload } from '@/model/dataset';
+import { formatTableTitle } from '@/quantities/formatText';
 import type { ReportTable, ReportValue } from '@/reports/report';
 
 import { createValue } from '../core/reportParts';
@@ -29,18 +30,12 @@ export function describeSurfaceMethod(input: SurfaceInput): string {
   return `The points are joined in Delaunay triangles that follow any breaklines, within ${limit}.`;
 }
 
-function formatTableTitle(title: string, rowCount: number): string {
-  return rowCount > MAX_TABLE_ROW_COUNT
-    ? `${title} (first ${MAX_TABLE_ROW_COUNT} of ${rowCount})`
-    : title;
-}
-
 /** The details behind the warnings on the ground data. */
 export function buildDataTables({ conflicts, heightlessNames }: ResolvedSurface): ReportTable[] {
   return [
     buildTable(
       'conflicts',
-      formatTableTitle('Height conflicts', conflicts.length),
+      formatTableTitle('Height conflicts', conflicts.length, MAX_TABLE_ROW_COUNT),
       conflicts.slice(0, MAX_TABLE_ROW_COUNT),
       [
         ['used', 'Used', 'text', (row) => row.usedName],
@@ -53,7 +48,7 @@ export function buildDataTables({ conflicts, heightlessNames }: ResolvedSurface)
     ),
     buildTable(
       'left_out',
-      formatTableTitle('Points left out', heightlessNames.length),
+      formatTableTitle('Points left out', heightlessNames.length, MAX_TABLE_ROW_COUNT),
       heightlessNames.slice(0, MAX_TABLE_ROW_COUNT),
       [
         ['point', 'Point', 'text', (name) => name],

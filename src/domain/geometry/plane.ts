@@ -26,6 +26,8 @@ export interface Line {
 
 export const ORIGIN: PlanePoint = { e: 0, n: 0 };
 
+export const EMPTY_BOUNDS: Bounds = { minE: 0, minN: 0, maxE: 0, maxN: 0 };
+
 export function computeDistance(from: PlanePoint, to: PlanePoint): number {
   const deltaE = to.e - from.e;
   const deltaN = to.n - from.n;

@@ -1,4 +1,4 @@
-import type { Rectangle, ScreenPoint } from './drawing';
+import { interpolateScreenPoint, type Rectangle, type ScreenPoint } from './drawing';
 
 /** Liang–Barsky clipping. Unclipped ends keep their identity. Null when nothing is inside. */
 function clipSegment(
@@ -20,11 +20,10 @@ function clipSegment(
     exit = Math.min(exit, Math.max(toMin / delta, toMax / delta));
   }
   if (!(entry <= exit)) return null;
-  const interpolate = (fraction: number): ScreenPoint => ({
-    x: start.x + (end.x - start.x) * fraction,
-    y: start.y + (end.y - start.y) * fraction,
-  });
-  return [entry > 0 ? interpolate(entry) : start, exit < 1 ? interpolate(exit) : end];
+  return [
+    entry > 0 ? interpolateScreenPoint(start, end, entry) : start,
+    exit < 1 ? interpolateScreenPoint(start, end, exit) : end,
+  ];
 }
 
 /** The parts of a line that lie inside `area`. */
@@ -60,10 +59,7 @@ export function clipPolygon(
       if (startDistance >= 0) clipped.push(start);
       if (startDistance >= 0 === endDistance >= 0) return;
       const fraction = startDistance / (startDistance - endDistance);
-      clipped.push({
-        x: start.x + (end.x - start.x) * fraction,
-        y: start.y + (end.y - start.y) * fraction,
-      });
+      clipped.push(interpolateScreenPoint(start, end, fraction));
     });
     return clipped;
   }, points);

@@ -69,3 +69,12 @@ export function insetRectangle({ x, y, width, height }: Rectangle, inset: number
 export function containsPoint({ x, y, width, height }: Rectangle, point: ScreenPoint): boolean {
   return point.x >= x && point.x <= x + width && point.y >= y && point.y <= y + height;
 }
+
+/** The point at `fraction` of the segment: 0 gives `start` and 1 gives `end`. */
+export function interpolateScreenPoint(
+  start: ScreenPoint,
+  end: ScreenPoint,
+  fraction: number,
+): ScreenPoint {
+  return { x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction };
+}

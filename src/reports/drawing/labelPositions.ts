@@ -1,6 +1,7 @@
 import { computeSinCos, RADIANS_PER_DEGREE } from '@/domain/geometry/angles';
+import { clampValue } from '@/domain/numbers';
 
-import type { Rectangle, ScreenPoint, Size } from './drawing';
+import { interpolateScreenPoint, type Rectangle, type ScreenPoint, type Size } from './drawing';
 import type { Box } from './occupancyGrid';
 
 /** A candidate position for a label. */
@@ -68,7 +69,7 @@ export function slideIntoArea(position: LabelPosition, area: Rectangle): LabelPo
   const { centre, width, maxSlide } = position;
   if (!maxSlide) return position;
   const inset = width / 2 + 1;
-  const x = Math.min(Math.max(centre.x, area.x + inset), area.x + area.width - inset);
+  const x = clampValue(centre.x, area.x + inset, area.x + area.width - inset);
   return Math.abs(x - centre.x) > maxSlide ? position : { ...position, centre: { x, y: centre.y } };
 }
 
@@ -96,10 +97,7 @@ export function measurePath(points: readonly ScreenPoint[]): MeasuredLine {
       const end = points[index];
       const fraction =
         (distance - distances[index - 1]) / (distances[index] - distances[index - 1]);
-      return {
-        x: start.x + (end.x - start.x) * fraction,
-        y: start.y + (end.y - start.y) * fraction,
-      };
+      return interpolateScreenPoint(start, end, fraction);
     },
   };
 }

@@ -1,4 +1,4 @@
-import type { Bounds } from '@/domain/geometry/plane';
+import { EMPTY_BOUNDS, type Bounds } from '@/domain/geometry/plane';
 import type { DisplayFormat } from '@/quantities/units';
 
 import type { Sketch } from '../sketch';
@@ -24,7 +24,6 @@ export interface SketchLayout extends Drawing {
   viewport: Viewport;
 }
 
-const EMPTY_BOUNDS: Bounds = { minE: 0, minN: 0, maxE: 0, maxN: 0 };
 /** Room for labels around the figure, and below it for the scale bar and north arrow. */
 const FIGURE_MARGIN = { top: 36, side: 40, bottom: 58 };
 const EDGE_MARGIN = 18;

@@ -1,5 +1,11 @@
 import { createDraftValue, isBlankRow, isFieldVisible, type Scope } from '@/calculators/core/draft';
-import type { ColumnField, Fields, PointField, TableField } from '@/calculators/core/fields';
+import {
+  isNumberField,
+  type ColumnField,
+  type Fields,
+  type PointField,
+  type TableField,
+} from '@/calculators/core/fields';
 import type {
   CellValue,
   DatasetValue,
@@ -12,6 +18,7 @@ import type {
 } from '@/model/draft';
 import { describeEntry, getEntryUnit } from '@/quantities/formatEntry';
 import { formatFixed } from '@/quantities/formatNumber';
+import { formatTableTitle } from '@/quantities/formatText';
 import { parseEntry } from '@/quantities/parseEntry';
 import { METRES_PER_UNIT, orderAxes, type AxisOrder, type EntryFormat } from '@/quantities/units';
 
@@ -58,7 +65,7 @@ function formatTypedValue(field: SingleField, value: CellValue): string {
 /** Adds the unit to a plain number, and to anything else the way in which it was read. */
 function describeTypedValue(field: SingleField, value: CellValue, format: InputFormat): string {
   const text = formatTypedValue(field, value);
-  if (field.kind === 'toggle' || field.kind === 'choice' || field.kind === 'text') return text;
+  if (!isNumberField(field)) return text;
   const reading = parseEntry(text, field.kind, format);
   if (!reading.ok) return text;
   const description = describeEntry(reading.value, field.kind, format);
@@ -78,9 +85,7 @@ function buildTableBlock(
   const listColumns = (column: ColumnField): SheetColumn[] => {
     const { label } = column;
     if (column.kind === 'point') return listPointColumns(label, format);
-    if (column.kind === 'toggle' || column.kind === 'choice' || column.kind === 'text') {
-      return [createTextColumn(label)];
-    }
+    if (!isNumberField(column)) return [createTextColumn(label)];
     return [{ label, unit: getEntryUnit(column.kind, format), isText: false }];
   };
   const formatCells = ({ cells }: DraftRow): string[] =>
@@ -137,8 +142,7 @@ export function buildInputBlocks(fields: Fields, draft: Draft, axisOrder: AxisOr
       const rowCount = Math.min(points.length, MAX_LISTED_POINT_COUNT);
       tables.push({
         type: 'table',
-        title:
-          rowCount < points.length ? `${label} (first ${rowCount} of ${points.length})` : label,
+        title: formatTableTitle(label, points.length, MAX_LISTED_POINT_COUNT),
         columns: listPointColumns('Name', format),
         rowCount,
         formatRow: (index) => formatSnapshot(points[index], format),

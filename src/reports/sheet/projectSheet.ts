@@ -1,4 +1,5 @@
 import { findCalculator } from '@/calculators/registry';
+import { sampleItems } from '@/domain/lists';
 import type { Calculation } from '@/model/calculation';
 import type { Note } from '@/model/note';
 import { isPlotted, type SurveyPoint } from '@/model/point';
@@ -56,10 +57,13 @@ function summarizeCalculation(calculation: Calculation, format: DisplayFormat): 
 
 function buildPlanBlocks({ calculations, points }: ReportContents): Block[] {
   const plotted = points.filter(isPlotted);
-  const stride = Math.ceil(plotted.length / MAX_PLAN_POINT_COUNT);
-  const markers = plotted
-    .filter((_, index) => index % stride === 0)
-    .map(({ e, n, name }): Shape => ({ type: 'marker', role: 'result', e, n, label: name }));
+  const markers = sampleItems(plotted, MAX_PLAN_POINT_COUNT).map(({ e, n, name }): Shape => ({
+    type: 'marker',
+    role: 'result',
+    e,
+    n,
+    label: name,
+  }));
   const figures = calculations
     .map(getCurrentReport)
     .map((report) =>
@@ -74,7 +78,9 @@ function buildPlanBlocks({ calculations, points }: ReportContents): Block[] {
   );
   if (shapes.length === 0) return [];
   const caption =
-    stride > 1 ? `${markers.length} of ${plotted.length} points are drawn.` : undefined;
+    markers.length < plotted.length
+      ? `${markers.length} of ${plotted.length} points are drawn.`
+      : undefined;
   return [
     {
       type: 'sketches',

@@ -2,6 +2,7 @@ import { getElementType } from '@/domain/alignment/alignment';
 import {
   computeBounds,
   computeExtent,
+  EMPTY_BOUNDS,
   type Bounds,
   type PlanePoint,
 } from '@/domain/geometry/plane';
@@ -30,7 +31,6 @@ const NOTE_LINE_PATTERN = /\S.{0,99}(?=\s|$)|\S{100}/gsu;
 const SITE_RADIUS_METRES = 2000;
 const RED = 1;
 const WHITE = 7;
-const EMPTY_BOUNDS: Bounds = { minE: 0, minN: 0, maxE: 0, maxN: 0 };
 
 function listCorners(bounds: Bounds | null): PlanePoint[] {
   if (!bounds) return [];
