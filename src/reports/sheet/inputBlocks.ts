@@ -43,16 +43,22 @@ function listPointColumns(label: string, format: InputFormat): SheetColumn[] {
   return [createTextColumn(label), ...labels.map((axis) => ({ label: axis, unit, isText: false }))];
 }
 
-function formatSnapshot({ name, e, n, z }: PointSnapshot, format: InputFormat): string[] {
+function formatSnapshot(
+  { name, e, n, z }: PointSnapshot,
+  format: InputFormat,
+  typedElevation = '',
+): string[] {
   const unitLength = METRES_PER_UNIT[format.lengthUnit];
   const coordinates = [...orderAxes(format.axisOrder, e, n), z].map((value) =>
-    value === null ? '' : formatFixed(value / unitLength, LINKED_COORDINATE_DECIMALS),
+    value === null ? typedElevation : formatFixed(value / unitLength, LINKED_COORDINATE_DECIMALS),
   );
   return [name, ...coordinates];
 }
 
 function formatPoint({ name, e, n, z, link }: PointValue, format: InputFormat): string[] {
-  return link ? formatSnapshot(link, format) : [name, ...orderAxes(format.axisOrder, e, n), z];
+  if (!link) return [name, ...orderAxes(format.axisOrder, e, n), z];
+  // A linked point without an elevation accepts a typed one.
+  return formatSnapshot(link, format, z);
 }
 
 function formatTypedValue(field: SingleField, value: CellValue): string {
