@@ -5,7 +5,7 @@ import { createId } from './id';
 import { observationSchema } from './observation';
 import { idSchema, timeSchema } from './valueSchemas';
 
-export const POINT_SOURCES = ['gnss', 'typed', 'imported', 'computed'] as const;
+const POINT_SOURCES = ['gnss', 'typed', 'imported', 'computed'] as const;
 export const MAX_POINT_NAME_LENGTH = 80;
 export const MAX_POINT_CODE_LENGTH = 500;
 

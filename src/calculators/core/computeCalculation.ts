@@ -22,7 +22,7 @@ export interface Computation {
   dataset: DatasetPayload | null;
 }
 
-export function removeBlankRows(fields: Fields, draft: Draft): Draft {
+function removeBlankRows(fields: Fields, draft: Draft): Draft {
   const values = { ...draft.values };
   for (const [key, field] of Object.entries(fields)) {
     if (field.kind !== 'table') continue;

@@ -100,7 +100,7 @@ const BREAKLINE_FIELDS = {
   },
 } as const satisfies Fields;
 
-export const BOUNDARY_FIELDS = {
+const BOUNDARY_FIELDS = {
   boundary: {
     kind: 'choice',
     label: 'Boundary from',

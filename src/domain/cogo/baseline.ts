@@ -22,7 +22,7 @@ import { findMaximum } from '@/domain/statistics';
 import { computeCircle } from './circle';
 import { checkMagnification } from './strength';
 
-export const MAX_PART_COUNT = 500;
+const MAX_PART_COUNT = 500;
 
 /** An arc when it has a `middle` point or a `radius`; otherwise straight. */
 export interface BaselineInput {

@@ -20,7 +20,7 @@ import {
 const PARALLEL_TOLERANCE = 1.5 / 3600;
 
 /** Degrees. Position error varies as 1 ÷ sin(cut angle), so it is twice that of a square cut here. */
-export const MIN_CUT_ANGLE = 30;
+const MIN_CUT_ANGLE = 30;
 
 export interface Circle {
   centre: PlanePoint;

@@ -12,7 +12,7 @@ import { findMaximum } from '@/domain/statistics';
 import { computeCutAngle, computeLineCrossing } from './intersection';
 
 /** Degrees. At this cut, a pointing error of 5″ moves the station by over 1% of a sight's length. */
-export const MIN_CIRCLE_CUT = 0.1;
+const MIN_CIRCLE_CUT = 0.1;
 
 export interface Direction {
   point: PlanePoint;

@@ -4,7 +4,7 @@ import type { Warning } from '@/domain/outcome';
  * Error of a result ÷ error of its input, above which geometry is weak. At this limit, 5 mm of
  * control and centring error becomes 25 mm, which uses up an ordinary setting-out tolerance.
  */
-export const MAX_MAGNIFICATION = 5;
+const MAX_MAGNIFICATION = 5;
 
 /** `cause` is a sentence; `subject` names what the error moves. */
 export function checkMagnification(

@@ -50,7 +50,7 @@ export interface HorizontalCurve {
   length: number;
 }
 
-export function computeTransition(radius: number, length: number): Transition {
+function computeTransition(radius: number, length: number): Transition {
   const { along, offset, turn } = computeTangentOffset(0, 1 / (radius * length), length);
   return {
     length,

@@ -9,7 +9,7 @@ import { interpolateArea } from './geographicArea';
 import type { ParsedProjection, ProjectionFactory } from './projection';
 
 /** Several times the length of the longest WKT that PROJ prints. */
-export const MAX_DEFINITION_LENGTH = 20_000;
+const MAX_DEFINITION_LENGTH = 20_000;
 
 const MAX_NAME_LENGTH = 100;
 const EQUIVALENCE_TOLERANCE_METRES = 0.001;

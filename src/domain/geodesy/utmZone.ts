@@ -3,7 +3,7 @@ import type { UtmZone } from '@/model/georeference';
 import { normalizeSignedAngle } from '../geometry/angles';
 import type { GeographicPosition } from './projectGrid';
 
-export const UTM_ZONE_COUNT = 60;
+const UTM_ZONE_COUNT = 60;
 
 const ZONE_WIDTH_DEGREES = 6;
 /** How far outside its zone a project's grid is used without a warning. */

@@ -27,7 +27,7 @@ interface ContourNode {
 }
 
 /** Every fifth contour is a major one. */
-export const MAJOR_CONTOUR_RATIO = 5;
+const MAJOR_CONTOUR_RATIO = 5;
 
 /** Fraction of the interval. It puts a height of 0.3 on the contour 3 × 0.1 in spite of rounding. */
 const LEVEL_TOLERANCE = 1e-9;

@@ -10,7 +10,7 @@ export type Facet = SurfaceVertex[];
 export const MIN_FACET_AREA = 1e-9;
 
 /** Twice the plan area, positive when `point` is to the left of the line from `start` to `end`. */
-export function computeSide(start: PlanePoint, end: PlanePoint, point: PlanePoint): number {
+function computeSide(start: PlanePoint, end: PlanePoint, point: PlanePoint): number {
   return (end.e - start.e) * (point.n - start.n) - (end.n - start.n) * (point.e - start.e);
 }
 

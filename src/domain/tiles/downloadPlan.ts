@@ -5,7 +5,7 @@ import { countTiles, expandTileTemplate, listTiles } from './tileCoverage';
 import { getTileHost, getTilePathTemplate } from './tileSource';
 
 /** OpenFreeMap's limits for one user-started download. They apply to every source. */
-export const MAX_TILE_COUNT = 3000;
+const MAX_TILE_COUNT = 3000;
 export const MAX_DOWNLOAD_BYTES = 50e6;
 export const MAX_PARALLEL_REQUESTS = 4;
 

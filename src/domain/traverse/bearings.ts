@@ -23,7 +23,7 @@ export interface CarriedBearings {
 }
 
 /** The bearing of the next leg, after turning `angle` clockwise from the back bearing. */
-export function turnBearing(bearing: number, angle: number): number {
+function turnBearing(bearing: number, angle: number): number {
   return normalizeBearing(bearing + 180 + angle);
 }
 

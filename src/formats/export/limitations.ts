@@ -15,7 +15,7 @@ export function describeLimitation(
   return [{ code, message: `${formatNameList(subjects.map(({ name }) => name))}: ${text}.` }];
 }
 
-export function describeUnplottedPoints(points: readonly ExportPoint[]): Warning[] {
+function describeUnplottedPoints(points: readonly ExportPoint[]): Warning[] {
   const unplotted = points.filter((point) => !isPlotted(point));
   return describeLimitation('noGridPosition', 'no easting and northing, so left out', unplotted);
 }

@@ -27,7 +27,7 @@ const AREA_CELL_METRES = 1000;
 const POSITIONS_PER_STEP = 200;
 
 /** The box between the quartiles of each axis, which stray points do not stretch. */
-export function findCoreBounds(positions: readonly PlanePoint[]): Bounds | null {
+function findCoreBounds(positions: readonly PlanePoint[]): Bounds | null {
   if (positions.length === 0) return null;
   const sample = sampleItems(positions, SAMPLE_SIZE);
   const eastings = Float64Array.from(sample, ({ e }) => e).sort();

@@ -1,9 +1,9 @@
 import { ImportError } from './fileContents';
 
-export const MAX_FILE_BYTES = 50_000_000;
-export const MAX_POINT_COUNT = 200_000;
+const MAX_FILE_BYTES = 50_000_000;
+const MAX_POINT_COUNT = 200_000;
 /** Vertices of lines and surfaces together. Also bounds DXF entities after blocks are expanded. */
-export const MAX_VERTEX_COUNT = 1_000_000;
+const MAX_VERTEX_COUNT = 1_000_000;
 /** Larger than any coordinate on Earth in millimetres. */
 const MAX_COORDINATE = 1e11;
 
