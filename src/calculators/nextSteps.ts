@@ -3,7 +3,7 @@ import type { Draft } from '@/model/draft';
 import { createSnapshot, type PlottedPoint } from '@/model/point';
 
 import type { DraftTexts } from './core/definition';
-import { createDraft, isFieldVisible } from './core/draft';
+import { createDraft, createLinkedDataset, isFieldVisible } from './core/draft';
 import type { Field, Fields } from './core/fields';
 import { CROSSFALL_FIELDS } from './roads/alignmentFields';
 import { CENTRELINE_FIELDS } from './roads/centrelineSource';
@@ -85,9 +85,9 @@ export function createStepDraft(fields: Fields, step: NextStep, source: StepSour
       (key) => isMatch(fields[key]) && isFieldVisible(fields[key], { fields, values }),
     );
   if (step.input === 'dataset' && source.dataset) {
-    const { id, kind, name, revision } = source.dataset;
+    const { kind } = source.dataset;
     const key = findKey((field) => field.kind === 'dataset' && field.datasetKind === kind);
-    if (key) values[key] = { type: 'dataset', link: { datasetId: id, name, revision } };
+    if (key) values[key] = createLinkedDataset(source.dataset);
   }
   if (step.input === 'points') {
     const key = findKey((field) => field.kind === 'pointSet');

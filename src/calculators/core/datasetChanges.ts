@@ -4,7 +4,7 @@ import type { Dataset, DatasetPayload, DatasetSummary } from '@/model/dataset';
 import type { Draft } from '@/model/draft';
 import { createId } from '@/model/id';
 
-import { isFieldVisible } from './draft';
+import { createLinkedDataset, isFieldVisible } from './draft';
 import type { Fields } from './fields';
 import { mapDraft } from './mapDraft';
 
@@ -50,8 +50,6 @@ export function linkSoleDatasets(
     )
       return value;
     const candidates = projectDatasets.filter(({ kind }) => kind === field.datasetKind);
-    if (candidates.length !== 1) return value;
-    const [{ id, name, revision }] = candidates;
-    return { type: 'dataset', link: { datasetId: id, name, revision } };
+    return candidates.length === 1 ? createLinkedDataset(candidates[0]) : value;
   });
 }

@@ -1,6 +1,8 @@
 import type { SpatialPoint } from '@/domain/geometry/plane';
+import type { DatasetSummary } from '@/model/dataset';
 import type {
   CellValue,
+  DatasetValue,
   Draft,
   DraftRow,
   DraftValue,
@@ -71,6 +73,10 @@ export function createTypedPoint(
 
 export function createLinkedPoint(link: PointSnapshot, format: EntryFormat): PointValue {
   return { ...createTypedPoint(link, format, 3), link };
+}
+
+export function createLinkedDataset({ id, name, revision }: DatasetSummary): DatasetValue {
+  return { type: 'dataset', link: { datasetId: id, name, revision } };
 }
 
 /** Choices, toggles and name prefixes do not count as typed. */

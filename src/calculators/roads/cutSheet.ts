@@ -16,7 +16,7 @@ import type { Shape } from '@/reports/sketch';
 
 import { defineCalculator, type CalculationContext } from '../core/definition';
 import type { Fields, InputOf } from '../core/fields';
-import { buildTable } from '../core/reportTables';
+import { buildTable, createCutFillColumns } from '../core/reportTables';
 import { createMarker, createPlanSketch } from '../core/sketchParts';
 import { DESIGN_LEVEL_FIELDS, readDesignSection } from './alignmentFields';
 import { drawCentreline } from './alignmentSketches';
@@ -154,8 +154,7 @@ export const cutSheetCalculator = defineCalculator({
       tables: [
         buildTable('pegs', 'Cut sheet', rows, [
           ['peg', 'Peg', 'text', (row) => row.name],
-          ['cut', 'Cut', 'length', ({ cut }) => (cut !== null && cut >= 0 ? cut : null)],
-          ['fill', 'Fill', 'length', ({ cut }) => (cut !== null && cut < 0 ? -cut : null)],
+          ...createCutFillColumns<Row>((row) => row.cut),
           ['peg_level', 'Peg level', 'length', (row) => row.level],
           ['design_level', 'Design level', 'length', (row) => row.designLevel],
           ['chainage', 'Chainage', 'chainage', (row) => row.chainage],

@@ -1,6 +1,8 @@
 import { DISTANCE_BASIS_OPTIONS } from '../core/commonFields';
 import type { Fields, InputOf } from '../core/fields';
 
+const POINT_COLUMN = { kind: 'point', label: 'Point', elevation: 'optional' } as const;
+
 const SOURCE_OPTIONS = {
   points: { value: 'points', label: 'Project points' },
   saved: { value: 'saved', label: 'Saved surface' },
@@ -37,7 +39,7 @@ export const SOURCE_FIELDS = {
     minRows: 3,
     maxRows: 500,
     visibleWhen: { source: ['typed'] },
-    columns: { point: { kind: 'point', label: 'Point', elevation: 'optional' } },
+    columns: { point: POINT_COLUMN },
   },
 } as const satisfies Fields;
 
@@ -66,7 +68,7 @@ const BREAKLINE_FIELDS = {
     section: 'Breaklines',
     visibleWhen: { hasPointLines: [true] },
     columns: {
-      point: { kind: 'point', label: 'Point', elevation: 'optional' },
+      point: POINT_COLUMN,
       join: {
         kind: 'choice',
         label: 'Line',
@@ -128,7 +130,7 @@ const BOUNDARY_FIELDS = {
     maxRows: 500,
     section: 'Boundary',
     visibleWhen: { boundary: ['points'] },
-    columns: { point: { kind: 'point', label: 'Point', elevation: 'optional' } },
+    columns: { point: POINT_COLUMN },
   },
   boundaryLinework: {
     kind: 'dataset',

@@ -10,6 +10,15 @@ export interface SurfaceVertex extends PlanePoint {
 
 const EDGES_PER_STEP = 6000;
 
+/** The vertex at `index` of `Surface.coordinates`. */
+export function readVertex(coordinates: readonly number[], index: number): SurfaceVertex {
+  return {
+    e: coordinates[3 * index],
+    n: coordinates[3 * index + 1],
+    z: coordinates[3 * index + 2],
+  };
+}
+
 /** The outer boundaries and holes of a surface: rings of the edges that only one triangle has. */
 export function* traceOutline({ coordinates, triangles }: Surface): Job<SurfaceVertex[][]> {
   const edges = new EdgeTable(coordinates.length / 3, triangles.length);
@@ -35,11 +44,7 @@ export function* traceOutline({ coordinates, triangles }: Surface): Job<SurfaceV
       const ring: SurfaceVertex[] = [];
       let current = first;
       do {
-        ring.push({
-          e: coordinates[3 * current],
-          n: coordinates[3 * current + 1],
-          z: coordinates[3 * current + 2],
-        });
+        ring.push(readVertex(coordinates, current));
         const [next = first] = neighbours.get(current) ?? [];
         neighbours.get(current)?.delete(next);
         neighbours.get(next)?.delete(current);

@@ -1,4 +1,4 @@
-import { createValue } from '@/calculators/core/reportParts';
+import { createOutputPoint, createValue } from '@/calculators/core/reportParts';
 import { buildTable, createPointColumns, NAME_COLUMN } from '@/calculators/core/reportTables';
 import { createMarker, createPath } from '@/calculators/core/sketchParts';
 import { getSideName, type Parcel } from '@/domain/area/area';
@@ -33,7 +33,7 @@ export function buildDivisionReport(
   });
   const points = marks
     .filter((mark) => mark.isNew)
-    .map(({ key, name, e, n }) => ({ key, name, code: null, e, n, z: null }));
+    .map((mark) => createOutputPoint(mark.key, mark.name, mark));
   const segments = ends.flatMap((end, index) => (index % 2 === 0 ? [[end, ends[index + 1]]] : []));
   const length = computeSum(segments, ([start, end]) => computeDistance(start, end));
 

@@ -2,6 +2,7 @@ import { flattenPolyline, type Vertex } from '@/domain/geometry/polyline';
 import { scaleProgress, type Job } from '@/domain/job';
 import { repeatInSlices } from '@/domain/slices';
 import { traceDefaultContours } from '@/domain/surface/contours';
+import { readVertex } from '@/domain/surface/outline';
 import type { Surface } from '@/model/datasets/surface';
 import { isPlotted } from '@/model/point';
 import { formatFixed, formatTrimmed } from '@/quantities/formatNumber';
@@ -90,11 +91,7 @@ function drawFaces(
   name: string,
 ): Job<void> {
   const layer = drawing.getLayer(name, '-FACES', COLORS.face);
-  const getVertex = (index: number): Vertex => ({
-    e: coordinates[3 * index],
-    n: coordinates[3 * index + 1],
-    z: coordinates[3 * index + 2],
-  });
+  const getVertex = (index: number): Vertex => readVertex(coordinates, index);
   return repeatInSlices(triangles.length / 3, (index) =>
     drawing.addTriangle(layer, triangles.slice(3 * index, 3 * index + 3).map(getVertex)),
   );

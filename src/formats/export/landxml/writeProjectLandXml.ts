@@ -3,6 +3,7 @@ import { computeDistance } from '@/domain/geometry/plane';
 import { computeArc, type Vertex } from '@/domain/geometry/polyline';
 import { scaleProgress, type Job } from '@/domain/job';
 import { mapInSlices, mapWithJobs, repeatInSlices } from '@/domain/slices';
+import { readVertex } from '@/domain/surface/outline';
 import type { Surface } from '@/model/datasets/surface';
 import type { CoordinateSystem } from '@/model/georeference';
 import { isPlotted } from '@/model/point';
@@ -104,8 +105,8 @@ function* buildSurface(
 ): Job<XmlElement> {
   const vertices: XmlElement[] = [];
   const vertexJob = repeatInSlices(coordinates.length / 3, (index) => {
-    const [e, n, z] = coordinates.slice(3 * index, 3 * index + 3);
-    vertices.push(createElement('P', { id: String(index + 1) }, formatPoint({ e, n, z }, unit)));
+    const text = formatPoint(readVertex(coordinates, index), unit);
+    vertices.push(createElement('P', { id: String(index + 1) }, text));
   });
   const faces: XmlElement[] = [];
   const faceJob = repeatInSlices(triangles.length / 3, (index) => {
