@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 /** Name prefixes of packages that publish ES modules, Flow or JSX and so need Babel. */
 const UNTRANSPILED_PACKAGES = [
   '@exodus',
@@ -64,6 +66,8 @@ function createScreenProject(platform) {
 module.exports = {
   // The first screen test of a run also transpiles React Native.
   testTimeout: 120_000,
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: Math.min(availableParallelism(), 4),
   projects: [
     createProject(
       'unit',

@@ -12,6 +12,7 @@ import { parseCsvRecords } from '../support/csvRecords';
 import { renderApp } from '../support/renderApp';
 import {
   expectText,
+  exportFile,
   fillFields,
   pressButton,
   pressText,
@@ -31,12 +32,6 @@ async function enterCheck(services, { calculator, options = [], fields = {}, row
   await pressButton('Calculate');
 }
 
-async function exportCsv({ fileSharer }) {
-  await pressButton('Export CSV');
-  await waitFor(() => expect(fileSharer.sharedFiles).toHaveLength(1));
-  return fileSharer.sharedFiles.pop();
-}
-
 test('acceptance check 1: empty start', async () => {
   renderApp();
   await expectText('No projects yet');
@@ -51,7 +46,7 @@ test.each(CALCULATOR_CHECKS)('$name', async (check) => {
   const { services } = await renderProject();
   await enterCheck(services, check);
   for (const text of check.expectedTexts) await expectText(text);
-  const records = parseCsvRecords((await exportCsv(services)).content);
+  const records = parseCsvRecords((await exportFile(services, 'Export CSV')).content);
   expect(records).toHaveLength(check.expectedRowCount);
   expect(records.at(-1)).toMatchObject(check.expectedLastRow);
 });
@@ -60,14 +55,14 @@ test('acceptance check 7: invalid input', async () => {
   const { services } = await renderProject();
   await enterCheck(services, { ...TRAVERSE_CHECK, rows: [['361', '100']] });
   await expectText('Bearing must be from 0° to below 360°');
-  expect(screen.queryByText('Result')).toBeNull();
+  expect(screen.queryByText('Result')).not.toBeOnTheScreen();
   await pressButton('Back');
   await enterCheck(services, {
     ...VOLUME_CHECK,
     rows: [VOLUME_CHECK.rows[1], VOLUME_CHECK.rows[0]],
   });
   await expectText(/^Chainage must/);
-  expect(screen.queryByText('Result')).toBeNull();
+  expect(screen.queryByText('Result')).not.toBeOnTheScreen();
 });
 
 test('acceptance check 11: editing a saved calculation', async () => {
@@ -132,7 +127,7 @@ test.each(CALCULATORS)(
     const { services } = await renderProject(`/calculation/new?type=${type}`);
     await pressButton('Try an example');
     await expectText('Computed');
-    const file = await exportCsv(services);
+    const file = await exportFile(services, 'Export CSV');
     expect(file.name).toMatch(new RegExp(`^Road-A_${type}_\\d{8}-\\d{4}\\.csv$`));
     expect(file.content).toMatch(/^[ -~\r\n]+$/);
     expect(parseCsvRecords(file.content).length).toBeGreaterThan(0);
@@ -141,6 +136,6 @@ test.each(CALCULATORS)(
     await screen.findByLabelText('New');
     await pressText(example.title);
     await expectText('Computed');
-    expect((await exportCsv(services)).content).toBe(file.content);
+    expect((await exportFile(services, 'Export CSV')).content).toBe(file.content);
   },
 );

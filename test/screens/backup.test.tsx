@@ -1,4 +1,4 @@
-import { act, fireEvent, renderHook, screen, waitFor } from '@testing-library/react-native';
+import { act, renderHook, screen, waitFor } from '@testing-library/react-native';
 import { onlineManager } from '@tanstack/react-query';
 
 import { DataProvider, useNotes, usePoints, useSettings } from '@/features/data';
@@ -16,18 +16,13 @@ import {
   RECORD_TIME,
 } from '../support/records';
 import { renderApp } from '../support/renderApp';
+import { pressButton } from '../support/screenSteps';
 
 const ROAD = buildProjectContents({
   project: buildProject({ id: 'road' }),
   points: buildPoints('road', 3),
 });
 const PLOT = buildProjectContents({ project: buildProject({ id: 'plot', name: 'Plot 5' }) });
-
-/** Also waits for the button's asynchronous handler. */
-async function pressAndSettle(label) {
-  const button = await screen.findByLabelText(label);
-  await act(async () => fireEvent.press(button));
-}
 
 async function createServices(projects) {
   const services = createFakeServices();
@@ -37,17 +32,17 @@ async function createServices(projects) {
 
 async function chooseBackup(services, content) {
   services.filePicker.enqueueFile('backup.jsonl', content);
-  await pressAndSettle('Restore from a file');
+  await pressButton('Restore from a file');
 }
 
 test('a backup records its time only once the file is shared', async () => {
   const { services } = renderApp({ url: '/backup', services: await createServices([ROAD, PLOT]) });
   services.fileSharer.failNextShare();
-  await pressAndSettle('Back up Road A');
+  await pressButton('Back up Road A');
   await screen.findByText('Export failed');
   expect(screen.getAllByText('Never backed up')).toHaveLength(2);
 
-  await pressAndSettle('Back up Road A');
+  await pressButton('Back up Road A');
   await screen.findByText(/^Backed up /);
   const { createdAt, projects } = parseBackupFile(services.fileSharer.sharedFiles[0].content);
   expect(projects).toMatchObject([{ points: ROAD.points }]);
@@ -65,14 +60,14 @@ test('a restore refuses a bad file, stores nothing when storage is full, and nev
 
   services.database.isFull = true;
   await chooseBackup(services, content);
-  await pressAndSettle('Restore 2 projects');
+  await pressButton('Restore 2 projects');
   await screen.findByText(/storage is full/);
-  expect(screen.queryByText('Plot 5')).toBeNull();
+  expect(screen.queryByText('Plot 5')).not.toBeOnTheScreen();
 
   services.database.isFull = false;
   await chooseBackup(services, content);
   await screen.findByText('1 project already on this device');
-  await pressAndSettle('Restore 2 projects');
+  await pressButton('Restore 2 projects');
   await screen.findByText('2 projects restored');
   for (const name of ['Road A', 'Road A (restored)', 'Plot 5']) await screen.findByText(name);
 });
@@ -80,7 +75,7 @@ test('a restore refuses a bad file, stores nothing when storage is full, and nev
 test('an oversized file is refused before it is read', async () => {
   const file = { name: 'video.mp4', size: 2e9, readBytes: jest.fn() };
   renderApp({ url: '/backup', services: { filePicker: { pickFile: async () => file } } });
-  await pressAndSettle('Restore from a file');
+  await pressButton('Restore from a file');
   await screen.findByText('This file is 2000 MB. A backup can be up to 500 MB.');
   expect(file.readBytes).not.toHaveBeenCalled();
 });
@@ -94,7 +89,7 @@ test('an unreadable project is reported, and its backup is restored beside it', 
   await screen.findByText('Could not read 1 project');
 
   await chooseBackup(services, buildBackupFile([ROAD]).content);
-  await pressAndSettle('Restore 1 project');
+  await pressButton('Restore 1 project');
   await screen.findByText('1 project restored');
   expect(await connection.fetchByIds('projects', ['road'])).toMatchObject([{ json: '{' }]);
 });
@@ -105,7 +100,7 @@ test('a newer database is explained, and opening can be repeated', async () => {
     .mockRejectedValueOnce(new NewerDatabaseError(2, 1));
   renderApp({ services: { openStore } });
   await screen.findByText(/saved by a newer version/);
-  await pressAndSettle('Try again');
+  await pressButton('Try again');
   await screen.findByText('No projects yet');
 });
 

@@ -11,7 +11,9 @@ import { buildBackupFile, parseBackupFile } from '../support/backupFile';
 import { parseCsvRecords } from '../support/csvRecords';
 import { buildProject } from '../support/records';
 import {
+  advanceTime,
   expectText,
+  exportFile,
   fillFields,
   pressButton,
   pressText,
@@ -50,7 +52,7 @@ async function capturePoint(expectedMessage, texts = {}) {
   await fillFields(texts);
   await pressButton('Save');
   await expectText(expectedMessage);
-  await waitFor(() => expect(screen.queryByText('Name this point')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Name this point')).not.toBeOnTheScreen());
 }
 
 /** `texts` maps the labels of a readout to its values. */
@@ -61,8 +63,6 @@ async function expectValues(prefix, texts) {
     );
   }
 }
-
-const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 test('acceptance check 8: GPS denied', async () => {
   const { locationControl } = await renderCapture({ access: 'denied' });
@@ -102,9 +102,7 @@ test('acceptance check 10: points export', async () => {
   await capturePoint('Captured P1');
   await emitFix({ latitude: -33.8689, longitude: 151.2095, altitude: null });
   await capturePoint('Captured P2 · 5/8" IR', { 'Code (optional)': '5/8" IR' });
-  await pressButton('Export CSV');
-  await waitFor(() => expect(fileSharer.sharedFiles).toHaveLength(1));
-  const [{ name, content }] = fileSharer.sharedFiles;
+  const { name, content } = await exportFile({ fileSharer }, 'Export CSV');
   const records = parseCsvRecords(content);
   const timestamp = expect.stringMatching(/^\d{4}-\d\d-\d\dT[\d:.]+Z$/);
   expect(name).toMatch(/^Road-A_points_\d{8}-\d{4}\.csv$/);
@@ -136,7 +134,7 @@ test('waits for GPS, warns of poor accuracy and refuses an old fix', async () =>
   await advanceTime(6000);
   expect(screen.getByText('Age 6 s')).toBeOnTheScreen();
   await pressButton('Capture. There is no current GPS position');
-  expect(screen.queryByText('Name this point')).toBeNull();
+  expect(screen.queryByText('Name this point')).not.toBeOnTheScreen();
 });
 
 test('keeps the position of the tap, offers a suffix, renames and undoes a delete', async () => {

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 
 import { SAMPLE_FILES } from '../support/importSamples';
 import { expectText, pressButton, renderProject } from '../support/screenSteps';
@@ -21,8 +21,7 @@ test('a KMZ file is previewed, imported and undone', async () => {
 test('an oversized file is refused before it is read', async () => {
   const file = { name: 'scan.csv', size: 50_000_001, readBytes: jest.fn() };
   await renderProject('/import', {}, { filePicker: { pickFile: async () => file } });
-  const button = await screen.findByLabelText('Choose file');
-  await act(async () => fireEvent.press(button));
+  await pressButton('Choose file');
   await expectText(/larger than 50 MB/);
   expect(file.readBytes).not.toHaveBeenCalled();
 });

@@ -146,7 +146,7 @@ if (Platform.OS === 'android') {
     const handleBack = addListener.mock.calls[0][1] as () => boolean;
     expect(handleBack()).toBe(true);
     await advanceTime(1000);
-    expect(screen.queryByLabelText('Keypad')).toBeNull();
+    expect(screen.queryByLabelText('Keypad')).not.toBeOnTheScreen();
   });
 
   test('Back closes the keypad of a sheet before the sheet', async () => {

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   expectText,
@@ -35,7 +35,7 @@ test('a point that was left unsaved can be reopened', async () => {
   await renderProject('?tab=points', buildTraverseChain(0));
   await pressText('S0');
   await fillFields({ N: '0.25' });
-  await act(async () => fireEvent.press(screen.getByLabelText('Back')));
+  await pressButton('Back');
   await pressButton('Leave');
   await pressButton('Reopen');
   expect(await screen.findByDisplayValue('0.25')).toBeOnTheScreen();

@@ -1,10 +1,11 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createStorageServices } from '../fakes/storage';
 import { parseBackupFile } from '../support/backupFile';
 import { buildPoint } from '../support/records';
 import {
   expectText,
+  exportFile,
   fillFields,
   pressButton,
   pressText,
@@ -33,9 +34,7 @@ test('a crash in one screen leaves backup and the other screens usable', async (
   const { services } = await renderProject('/updates', { points });
   await expectText('This screen stopped working');
   await pressButton('Back up projects');
-  await pressButton('Back up Road A');
-  await waitFor(() => expect(services.fileSharer.sharedFiles).toHaveLength(1));
-  const backup = parseBackupFile(services.fileSharer.sharedFiles[0].content);
+  const backup = parseBackupFile((await exportFile(services, 'Back up Road A')).content);
   expect(backup.projects[0].points).toEqual(points);
   await pressButton('Back');
   await pressButton('Go to projects');
@@ -54,7 +53,7 @@ test('a failed calculator save keeps the entry, never looks saved and can be rep
   await fillFields({ 'Leg 1 Distance': '123.45' });
   await pressButton('Save');
   await expectText(STORAGE_FULL);
-  expect(screen.queryByText(/^Saved/)).toBeNull();
+  expect(screen.queryByText(/^Saved/)).not.toBeOnTheScreen();
   expect(screen.getByDisplayValue('123.45')).toBeOnTheScreen();
   expect(await readDistance()).toBe('100');
   database.isFull = false;

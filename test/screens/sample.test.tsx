@@ -13,7 +13,7 @@ test('the sample opens as an ordinary project, and Back returns to the list', as
   await screen.findByText('Notes');
   await pressButton('Back');
   await expectText('Never backed up');
-  expect(screen.queryByText('Open a sample project')).toBeNull();
+  expect(screen.queryByText('Open a sample project')).not.toBeOnTheScreen();
   expect(await (await services.openStore()).listProjects()).toHaveLength(1);
 });
 

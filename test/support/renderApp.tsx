@@ -1,6 +1,7 @@
 import { renderRouter } from 'expo-router/testing-library';
 
 import { ServicesContext } from '@/services/services';
+import { dismissToast } from '@/ui/overlay/toast';
 
 import { createFakeServices } from '../fakes/services';
 
@@ -10,6 +11,8 @@ import { createFakeServices } from '../fakes/services';
  * same device.
  */
 export function renderApp({ url = '/', services: overrides = {} } = {}) {
+  // The toast is module state, so that of an earlier test could satisfy an assertion.
+  dismissToast();
   const services = createFakeServices(overrides);
   const view = renderRouter('src/app', {
     initialUrl: url,

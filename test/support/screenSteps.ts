@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeServices } from '../fakes/services';
 import { buildProject, buildProjectContents } from './records';
@@ -14,14 +14,24 @@ export async function renderProject(path = '', contents = {}, overrides = {}) {
   return Object.assign(renderApp({ url: `/project/site${path}`, services }), { store });
 }
 
+export function advanceTime(durationMs) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Also runs the microtasks and zero-delay timers that follow, which deliver query updates. */
+function pressElement(element) {
+  fireEvent.press(element);
+  return advanceTime(0);
+}
+
 /** Presses the control with this accessibility label. */
 export async function pressButton(label) {
-  fireEvent.press(await screen.findByLabelText(label));
+  await pressElement(await screen.findByLabelText(label));
 }
 
 /** Presses the row, option or tab that shows this text. */
 export async function pressText(text) {
-  fireEvent.press(await screen.findByText(text));
+  await pressElement(await screen.findByText(text));
 }
 
 export async function fillFields(texts) {
@@ -31,4 +41,11 @@ export async function fillFields(texts) {
 
 export async function expectText(text) {
   expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
+}
+
+/** Presses the control with this accessibility label, and returns the one file that it shares. */
+export async function exportFile({ fileSharer }, label) {
+  await pressButton(label);
+  await waitFor(() => expect(fileSharer.sharedFiles).toHaveLength(1));
+  return fileSharer.sharedFiles.pop();
 }

@@ -2,6 +2,9 @@ import { TextDecoder } from 'node:util';
 
 import { configure } from '@testing-library/react-native';
 
+// A fixed date after `RECORD_TIME`. `renderRouter` keeps the time of a clock that is already fake.
+jest.useFakeTimers({ now: Date.UTC(2026, 5, 1, 12) });
+
 // Measured on Jest's fake clock, which `findBy` and `waitFor` advance.
 configure({ asyncUtilTimeout: 10_000 });
 
