@@ -15,6 +15,7 @@ export default defineConfig({
     ...PHONE_CONTEXT_OPTIONS,
     launchOptions: getLaunchOptions(),
     actionTimeout: 20_000,
+    navigationTimeout: 30_000,
     screenshot: 'only-on-failure',
     // Precaching the whole site in every test is slow. Offline tests set this to 'allow'.
     serviceWorkers: 'block',

@@ -12,14 +12,15 @@ import {
   fillFields,
   getField,
   getResult,
+  leaveScreen,
   openCalculator,
   pasteRows,
   selectOption,
 } from '../support/browser/app';
-import { captureDownload } from '../support/browser/files';
+import { exportCsvRecords } from '../support/browser/exportSteps';
 import { expect, test } from '../support/browser/fixtures';
+import { SYDNEY } from '../support/browser/location';
 import { waitForPrecache } from '../support/browser/offline';
-import { parseCsvRecords } from '../support/csvRecords';
 
 async function enterCheck(page, { calculator, options = [], fields = {}, firstCell, rows }) {
   await openCalculator(page, calculator);
@@ -33,7 +34,7 @@ test.beforeEach(({ page }) => page.goto('/'));
 test('acceptance check 1: empty start', async ({ page }) => {
   await expect(page.getByText('No projects yet')).toBeVisible();
   await createProject(page, 'Road A');
-  await clickButton(page, 'Back');
+  await leaveScreen(page);
   await expect(page.getByRole('button', { name: /^Road A/ })).toContainText(
     '0 calculations · 0 notes · 0 points',
   );
@@ -45,8 +46,7 @@ for (const check of CALCULATOR_CHECKS) {
     await enterCheck(page, check);
     const result = await calculateResult(page);
     for (const text of check.expectedTexts) await expect(result).toContainText(text);
-    const file = await captureDownload(page, () => clickButton(page, 'Export CSV'));
-    const records = parseCsvRecords(file.text);
+    const records = await exportCsvRecords(page);
     expect(records).toHaveLength(check.expectedRowCount);
     expect(records.at(-1)).toMatchObject(check.expectedLastRow);
   });
@@ -61,7 +61,7 @@ test('acceptance check 7: invalid input', async ({ page }) => {
   await createProject(page, 'Road A');
   await enterCheck(page, { ...TRAVERSE_CHECK, rows: [['361', '100']] });
   await expectFieldError('Leg 1 Bearing', 'Bearing must be from 0° to below 360°');
-  await clickButton(page, 'Back');
+  await leaveScreen(page);
   await enterCheck(page, { ...VOLUME_CHECK, rows: [VOLUME_CHECK.rows[1], VOLUME_CHECK.rows[0]] });
   await expectFieldError('Section 2 Chainage', /^Chainage must/);
 });
@@ -71,7 +71,7 @@ test('acceptance check 11: editing a saved calculation', async ({ page }) => {
   await createProject(page, 'Road A');
   await enterCheck(page, CURVE_CHECK);
   await calculateResult(page);
-  await clickButton(page, 'Back');
+  await leaveScreen(page);
   await expect(page.getByText(/^Curve · Jan 15, 2030, 9:0/)).toBeVisible();
 
   await page.clock.setSystemTime('2030-01-15T11:40:00Z');
@@ -82,7 +82,7 @@ test('acceptance check 11: editing a saved calculation', async ({ page }) => {
   await expect(getResult(page).getByText('Stale', { exact: true })).toBeVisible();
   await expect(await calculateResult(page)).toContainText('107.180 m');
   await clickButton(page, 'Save');
-  await clickButton(page, 'Back');
+  await leaveScreen(page);
   await expect(page.getByText(/^Curve · Jan 15, 2030, 11:4/)).toBeVisible();
 });
 
@@ -90,7 +90,7 @@ test.describe(() => {
   test.use({
     serviceWorkers: 'allow',
     permissions: ['geolocation'],
-    geolocation: { latitude: -33.8688, longitude: 151.2093, accuracy: 3 },
+    geolocation: SYDNEY,
   });
 
   test('acceptance check 12: offline', async ({ page, context }) => {
@@ -101,7 +101,7 @@ test.describe(() => {
     for (const check of CALCULATOR_CHECKS) {
       await enterCheck(page, check);
       await expect(await calculateResult(page)).toContainText(check.expectedTexts[0]);
-      await clickButton(page, 'Back');
+      await leaveScreen(page);
     }
     await clickButton(page, 'Capture');
     await expect(page.getByText('334368.634')).toBeVisible();

@@ -6,10 +6,13 @@ import {
   getDialog,
   getField,
   getResult,
+  leaveScreen,
   selectTab,
+  waitForElement,
 } from '../support/browser/app';
 import { DESKTOP_CONTEXT_OPTIONS } from '../support/browser/chromium';
 import { expect, test } from '../support/browser/fixtures';
+import { SYDNEY } from '../support/browser/location';
 import { restoreProjects } from '../support/browser/restoreProjects';
 import { buildExampleProject } from '../support/exampleProject';
 
@@ -18,10 +21,11 @@ const CALCULATOR_TYPES = ['traverse', 'deed', 'level-book', 'surface-volume'];
 
 test.use({
   permissions: ['geolocation'],
-  geolocation: { latitude: -33.8688, longitude: 151.2093, accuracy: 3 },
+  geolocation: SYDNEY,
 });
 
 async function expectUsableScreen(page) {
+  await waitForElement(page, '[role=heading]');
   await expect(page.getByRole('heading').first()).toBeVisible();
   await expect(page.getByLabel('Loading')).toHaveCount(0);
   await expectAccessible(page);
@@ -65,7 +69,7 @@ test('tabs, sheets, results, errors and the keypad pass axe', async ({ page }) =
     await clickRow(page, title);
     await expect(page.getByRole('heading', { name: 'Method' })).toBeVisible();
     await expectUsableScreen(page);
-    await clickButton(page, 'Back');
+    await leaveScreen(page);
   }
   await clickButton(page, 'New');
   await clickRow(getDialog(page), 'Curve');

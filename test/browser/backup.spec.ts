@@ -1,8 +1,9 @@
 import { parseBackupFile } from '../support/backupFile';
 import { expectAccessible } from '../support/browser/accessibility';
-import { captureDownload, chooseFile } from '../support/browser/files';
+import { clickButton } from '../support/browser/app';
+import { captureDownload } from '../support/browser/files';
 import { expect, test } from '../support/browser/fixtures';
-import { restoreProjects } from '../support/browser/restoreProjects';
+import { chooseBackupFile, restoreProjects } from '../support/browser/restoreProjects';
 import {
   buildCalculation,
   buildDataset,
@@ -25,9 +26,7 @@ test('a project goes through restore, a reload and backup with nothing changed',
   await page.reload();
   await expect(page.getByText('Never backed up')).toBeVisible();
 
-  const { name, bytes } = await captureDownload(page, () =>
-    page.getByRole('button', { name: 'Back up all' }).click(),
-  );
+  const { name, bytes } = await captureDownload(page, () => clickButton(page, 'Back up all'));
   expect(name).toMatch(/^Road-A_backup_\d{8}-\d{4}\.jsonl$/);
   const { createdAt, projects } = parseBackupFile(bytes);
   expect(projects).toEqual([
@@ -36,9 +35,8 @@ test('a project goes through restore, a reload and backup with nothing changed',
   await expect(page.getByText('Up to date')).toBeVisible();
   await expectAccessible(page);
 
-  const openPicker = () => page.getByRole('button', { name: 'Restore from a file' }).click();
-  await chooseFile(page, openPicker, { name, content: bytes });
-  await page.getByRole('button', { name: 'Restore 1 project' }).click();
-  await page.getByRole('button', { name: 'Open project' }).click();
+  await chooseBackupFile(page, { name, content: bytes });
+  await clickButton(page, 'Restore 1 project');
+  await clickButton(page, 'Open project');
   await expect(page.getByRole('heading', { name: 'Road A (restored)' })).toBeVisible();
 });

@@ -8,14 +8,15 @@ import {
   fillFields,
   getField,
   getResult,
+  leaveScreen,
   openCalculator,
   pasteRows,
   selectMenuItem,
   selectOption,
+  toggleSwitch,
 } from '../support/browser/app';
-import { captureDownload } from '../support/browser/files';
+import { exportCsvRecords } from '../support/browser/exportSteps';
 import { expect, test } from '../support/browser/fixtures';
-import { parseCsvRecords } from '../support/csvRecords';
 
 const KEY_NAMES = { '.': 'Decimal point', ' ': 'Next' };
 
@@ -33,7 +34,7 @@ test('the published traverse geoeasy-link is typed, survives a reload and export
   page,
 }) => {
   const { input, expected } = traverseCases.find(({ id }) => id === 'geoeasy-link');
-  await page.getByRole('switch', { name: 'Closed on start' }).click();
+  await toggleSwitch(page, 'Closed on start');
   await fillFields(page, { 'Closing point E': input.closeE, 'Closing point N': input.closeN });
   await getField(page, 'Start E').focus();
   const legTexts = input.legs.flatMap(({ bearing, distance }) => [bearing, distance]);
@@ -41,8 +42,7 @@ test('the published traverse geoeasy-link is typed, survives a reload and export
   await calculateResult(page);
   await expectSaved(page);
   await page.reload();
-  const file = await captureDownload(page, () => clickButton(page, 'Export CSV'));
-  const records = parseCsvRecords(file.text);
+  const records = await exportCsvRecords(page);
   expected.stations.forEach(({ adjE, adjN }, index) => {
     expect(Math.abs(records[index].adjusted_e_m - adjE)).toBeLessThan(0.002);
     expect(Math.abs(records[index].adjusted_n_m - adjN)).toBeLessThan(0.002);
@@ -114,33 +114,32 @@ test('a new tolerance makes a result stale, and a new unit does not move it', as
     [270, 100.02],
   ]);
   await calculateResult(page);
-  await clickButton(page, 'Back');
+  await leaveScreen(page);
   await selectMenuItem(page, 'Project menu', 'Units and tolerances');
   await fillFields(page, { 'Closure, 1 in': 20000 });
   await selectOption(page, 'Int. foot');
-  await clickButton(page, 'Back');
+  await leaveScreen(page);
   await clickRow(page, 'Traverse 1');
   await expect(getResult(page).getByText('Stale', { exact: true })).toBeVisible();
   await expect(await calculateResult(page)).toContainText('1:10001, outside 1:20000');
-  const file = await captureDownload(page, () => clickButton(page, 'Export CSV'));
-  expect(parseCsvRecords(file.text)[0].adjusted_e_ft).toBe('1000.0000');
+  expect((await exportCsvRecords(page))[0].adjusted_e_ft).toBe('1000.0000');
 });
 
 test('settings apply to new calculations only, and can bring back the system keyboard', async ({
   page,
 }) => {
   await fillFields(page, { 'Leg 1 Bearing': '45.3' });
-  await clickButton(page, 'Back');
+  await leaveScreen(page);
   await expect(page.getByRole('tablist')).toBeVisible();
-  await clickButton(page, 'Back');
+  await leaveScreen(page);
   await clickButton(page, 'Settings');
   await selectOption(page, 'Decimal');
-  await page.getByRole('switch', { name: 'Use the system keyboard' }).click();
-  await clickButton(page, 'Back');
+  await toggleSwitch(page, 'Use the system keyboard');
+  await leaveScreen(page);
   await clickRow(page, 'Road A');
   await clickRow(page, 'Traverse 1');
   await expect(page.getByText('45°30\'00"')).toBeVisible();
-  await clickButton(page, 'Back');
+  await leaveScreen(page);
   await openCalculator(page, 'Traverse');
   await expect(page.getByRole('radio', { name: 'Decimal' })).toBeChecked();
   await getField(page, 'Start E').tap();

@@ -3,6 +3,7 @@ import {
   clickButton,
   clickRow,
   createProject,
+  expectText,
   fillFields,
   getDialog,
   getResult,
@@ -13,15 +14,16 @@ import {
 import { exportCsvRecords } from '../support/browser/exportSteps';
 import { captureDownload } from '../support/browser/files';
 import { expect, test } from '../support/browser/fixtures';
-import { setPosition } from '../support/browser/location';
-import { restoreProjects } from '../support/browser/restoreProjects';
+import {
+  advanceAveraging,
+  getGuidance,
+  getReadout,
+  moveToPosition,
+  setPosition,
+  SYDNEY,
+} from '../support/browser/location';
+import { openProject } from '../support/browser/restoreProjects';
 import { buildSite, getSiteCoords } from '../support/site';
-
-const SYDNEY = { latitude: -33.8688, longitude: 151.2093, accuracy: 4 };
-
-const getReadout = (page) => page.getByRole('group', { name: 'Position' });
-const getGuidance = (page) => page.getByRole('group', { name: 'Guidance' });
-const expectText = (page, text) => expect(page.getByText(text, { exact: true })).toBeVisible();
 
 async function openCapture(page) {
   await page.goto('/');
@@ -30,15 +32,9 @@ async function openCapture(page) {
   await clickButton(page, 'Capture');
 }
 
-async function moveTo(page, coords) {
-  await setPosition(page, coords);
-  await expect(getReadout(page)).toContainText(`Lon ${coords.longitude.toFixed(8)}°`);
-}
-
 async function openSite(page, path, coords) {
-  await restoreProjects(page, [buildSite()]);
   await setPosition(page, coords);
-  await page.goto(`/project/site/${path}`);
+  await openProject(page, `/${path}`, buildSite());
 }
 
 test('acceptance check 8: GPS denied', async ({ page, context }) => {
@@ -47,7 +43,7 @@ test('acceptance check 8: GPS denied', async ({ page, context }) => {
   await expect(page.getByRole('alert')).toContainText('Location permission denied');
   await clickButton(page, 'Open Settings');
   await expect(page.getByRole('alert')).toContainText('tap the icon beside the address');
-  await moveTo(page, SYDNEY);
+  await moveToPosition(page, SYDNEY);
   await expect(page.getByRole('alert')).toBeHidden();
 });
 
@@ -75,7 +71,7 @@ test('acceptance check 10: points export', async ({ page }) => {
     { latitude: -33.8689, longitude: 151.2095, accuracy: 4, altitude: 80 },
   ];
   for (const [index, coords] of positions.entries()) {
-    await moveTo(page, coords);
+    await moveToPosition(page, coords);
     await clickButton(page, 'Capture');
     await clickButton(page, 'Save');
     await expectText(page, `Captured P${index + 1}`);
@@ -128,8 +124,7 @@ test('averaging stores the mean after the chosen time and keeps the accuracy', a
   await expect(getDialog(page)).toContainText(
     'Fixes2Spread (RMS)1.000 mAccuracy of the average±3.0 m',
   );
-  // A jump of more than 2 s would count as a suspension.
-  for (let step = 0; step < 30; step++) await page.clock.fastForward(2000);
+  await advanceAveraging(page, 60_000);
   await expectText(page, 'UTM zone 56S · ±3.0 m · average of 2 fixes');
   await clickButton(page, 'Save');
   await expectText(page, 'Captured P1');

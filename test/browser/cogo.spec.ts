@@ -3,29 +3,22 @@ import {
   clickButton,
   clickRow,
   fillFields,
-  getDialog,
+  getResult,
+  leaveScreen,
   openCalculator,
   pasteRows,
   selectMenuItem,
   selectOption,
   selectTab,
+  storePoints,
 } from '../support/browser/app';
 import { expect, test } from '../support/browser/fixtures';
-import { restoreProjects } from '../support/browser/restoreProjects';
+import { openProject } from '../support/browser/restoreProjects';
 import { buildPoint, buildProject } from '../support/records';
 import { buildSite } from '../support/site';
 
-async function storePoints(page, pointCount) {
-  await calculateResult(page);
-  await clickButton(page, `Store ${pointCount} points`);
-  await clickButton(getDialog(page), 'Store');
-  await expect(page.getByText(`${pointCount} points stored`)).toBeVisible();
-  await clickButton(page, 'Back');
-}
-
 test('two selected points become an inverse on the ground or the grid', async ({ page }) => {
-  await restoreProjects(page, [buildSite()]);
-  await page.goto('/project/site?tab=points');
+  await openProject(page, '?tab=points', buildSite());
   await clickButton(page, 'Select');
   for (const name of [/^A1/, /^A2/]) await page.getByRole('checkbox', { name }).click();
   await selectMenuItem(page, 'Calculate with 2 points', 'Inverse');
@@ -46,8 +39,7 @@ test('a changed control point carries through a traverse and a radiation to an a
     buildPoint('site', 'CP1', { e: 1000, n: 1000 }),
     buildPoint('site', 'IP', { e: 1050, n: 1000 }),
   ];
-  await restoreProjects(page, [{ project: buildProject({ id: 'site' }), points }]);
-  await page.goto('/project/site');
+  await openProject(page, '', { project: buildProject({ id: 'site' }), points });
 
   await openCalculator(page, 'Traverse');
   await fillFields(page, { 'Start Name': 'CP1' });
@@ -56,7 +48,9 @@ test('a changed control point carries through a traverse and a radiation to an a
     'Leg 1 Bearing',
     [90, 180, 270, 0].map((bearing) => [bearing, 100]),
   );
+  await calculateResult(page);
   await storePoints(page, 3);
+  await leaveScreen(page);
 
   // T1 is at E 1100, N 1000, so the shots fall 20 m north and south of it.
   await openCalculator(page, 'Radiation');
@@ -66,7 +60,9 @@ test('a changed control point carries through a traverse and a radiation to an a
     'Shot 1 Angle',
     [90, 270].map((angle) => [angle, 20]),
   );
+  await calculateResult(page);
   await storePoints(page, 2);
+  await leaveScreen(page);
 
   // A triangle of base 40 m, whose apex IP does not depend on CP1.
   await openCalculator(page, 'Area');
@@ -77,15 +73,15 @@ test('a changed control point carries through a traverse and a radiation to an a
     'Point 3 Name': 'S2',
   });
   await expect(await calculateResult(page)).toContainText('1000.000 m²');
-  await clickButton(page, 'Back');
+  await leaveScreen(page);
 
   const expectState = async (easting, area) => {
     await selectTab(page, 'Points');
     await expect(page.getByRole('button', { name: /^S1/ })).toContainText(easting);
     await selectTab(page, 'Calculations');
     await clickRow(page, 'Plot');
-    await expect(page.getByRole('region', { name: 'Result' })).toContainText(area);
-    await clickButton(page, 'Back');
+    await expect(getResult(page)).toContainText(area);
+    await leaveScreen(page);
   };
   const updateAll = async () => {
     await clickButton(page, 'Review update');
@@ -97,7 +93,7 @@ test('a changed control point carries through a traverse and a radiation to an a
   await selectTab(page, 'Points');
   await clickRow(page, 'CP1');
   await fillFields(page, { E: '1000.5' });
-  await clickButton(page, 'Save');
+  await leaveScreen(page, 'Save');
   await expect(page.getByRole('button', { name: /^CP1/ })).toContainText('1000.500');
   await expect(page.getByRole('button', { name: /^S1/ })).toContainText('1100.000');
 

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 
 import { chromium } from '@playwright/test';
 
+import { clickButton, getField, leaveScreen, waitForElement } from '../support/browser/app';
 import { getLaunchOptions, PHONE_CONTEXT_OPTIONS } from '../support/browser/chromium';
 import { expect, test } from '../support/browser/fixtures';
 import { restoreProjects } from '../support/browser/restoreProjects';
@@ -17,7 +18,7 @@ const PROJECT = {
   notes: [buildNote('project', { id: 'note', body: 'Original' })],
 };
 
-const getBodyField = (page) => page.getByRole('textbox', { name: 'Note', exact: true });
+const getBodyField = (page) => getField(page, 'Note');
 
 /** Resolves as soon as the screen shows "Saved" for `text`, with no polling delay. */
 async function typeAndWaitForSave(page, text) {
@@ -89,32 +90,37 @@ test('text shown as saved survives a reload or a killed browser in 50 of 50 tria
     } else {
       await page.reload();
     }
+    await waitForElement(page, 'textarea');
     await expect(getBodyField(page)).toHaveValue(`Trial ${trial}`);
   }
   await page.context().close();
 });
 
-/** Opens the note from its list on a full quota, and returns the function that lifts the quota. */
+/** Opens the note from its list on a full quota, and returns the function that resets the quota. */
 async function openNoteWithFullStorage(page, baseURL) {
   const session = await page.context().newCDPSession(page);
+  const setQuota = (quotaSize?) =>
+    session.send('Storage.overrideQuotaForOrigin', { origin: baseURL, quotaSize });
   // Chromium caches the free space, so the limit must precede the first write.
-  await session.send('Storage.overrideQuotaForOrigin', { origin: baseURL, quotaSize: 1e6 });
+  await setQuota(1e6);
   await restoreProjects(page, [PROJECT]);
-  await page.getByRole('button', { name: 'Open project' }).click();
+  await clickButton(page, 'Open project');
   await page.getByText(/^Notes/).click();
   await page.getByRole('button', { name: /^Control/ }).click();
+  // Once the cached space is used, no compaction can bring the usage under a quota of 1 byte.
+  await setQuota(1);
   await page.evaluate(fillQuota);
-  return () => session.send('Storage.overrideQuotaForOrigin', { origin: baseURL });
+  return () => setQuota();
 }
 
 test("a save that fails after the browser's Back can be repeated", async ({ page, baseURL }) => {
-  const liftQuota = await openNoteWithFullStorage(page, baseURL);
+  const resetQuota = await openNoteWithFullStorage(page, baseURL);
   await getBodyField(page).fill('Rod missing');
   await page.goBack();
   await page.getByRole('button', { name: 'New note' }).waitFor();
   await expect(page.getByRole('alert')).toContainText('storage is full');
-  await liftQuota();
-  await page.getByRole('button', { name: 'Try again' }).click();
+  await resetQuota();
+  await clickButton(page, 'Try again');
   await expect(page.getByText('Rod missing')).toBeVisible();
 });
 
@@ -122,20 +128,20 @@ test('a write beyond the quota never looks saved, and no later write stores it',
   page,
   baseURL,
 }) => {
-  const liftQuota = await openNoteWithFullStorage(page, baseURL);
+  const resetQuota = await openNoteWithFullStorage(page, baseURL);
 
   await getBodyField(page).fill('Unsaved');
   await expect(page.getByRole('alert')).toContainText('storage is full');
   await expect(page.getByText('Not saved', { exact: true })).toBeVisible();
   await expect(getBodyField(page)).toHaveValue('Unsaved');
 
-  await page.getByRole('button', { name: 'Done' }).click();
-  await page.getByRole('button', { name: 'Leave', exact: true }).click();
-  await page.getByRole('button', { name: 'New note' }).click();
+  await clickButton(page, 'Done');
+  await leaveScreen(page, 'Leave');
+  await clickButton(page, 'New note');
   await getBodyField(page).fill('Saved on the second attempt');
   await expect(page.getByRole('alert')).toContainText('storage is full');
-  await liftQuota();
-  await page.getByRole('button', { name: 'Try again' }).click();
+  await resetQuota();
+  await clickButton(page, 'Try again');
   await expect(page.getByText('Saved', { exact: true })).toBeVisible();
 
   await page.reload();
@@ -178,6 +184,6 @@ test('a read error at the start erases nothing', async ({ page }) => {
   });
   await page.goto(NOTE_URL);
   await expect(page.getByText('Nothing has been erased')).toBeVisible();
-  await page.getByRole('button', { name: 'Try again' }).click();
+  await clickButton(page, 'Try again');
   await expect(getBodyField(page)).toHaveValue('Original');
 });

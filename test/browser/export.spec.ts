@@ -7,10 +7,11 @@ import {
   getDialog,
   selectMenuItem,
   selectTab,
+  toggleSwitch,
 } from '../support/browser/app';
 import { confirmExport, exportFormat } from '../support/browser/exportSteps';
 import { expect, test } from '../support/browser/fixtures';
-import { restoreProjects } from '../support/browser/restoreProjects';
+import { openProject } from '../support/browser/restoreProjects';
 import {
   buildCrossedArea,
   buildLinework,
@@ -20,12 +21,10 @@ import {
   buildSiteProject,
   computeOnSiteGrid,
 } from '../support/exportSite';
-import { buildProjectContents } from '../support/records';
 import { buildTraverseChain } from '../support/traverseChain';
 
-async function openProject(page, route, contents) {
-  await restoreProjects(page, [buildProjectContents({ project: buildSiteProject(), ...contents })]);
-  await page.goto(`/project/site${route}`);
+function openSite(page, path, contents) {
+  return openProject(page, path, { project: buildSiteProject(), ...contents });
 }
 
 async function countPages({ bytes }) {
@@ -33,7 +32,7 @@ async function countPages({ bytes }) {
 }
 
 test('a project is exported in every format', async ({ page }) => {
-  await openProject(page, '', {
+  await openSite(page, '', {
     points: buildSitePoints().slice(0, 2),
     calculations: [computeOnSiteGrid(buildCrossedArea())],
     datasets: [buildLinework(), buildPyramid(), buildRoad()],
@@ -46,7 +45,7 @@ test('a project is exported in every format', async ({ page }) => {
   await expect(getDialog(page)).toContainText('NOZ, B, C, D: no elevation, so drawn at Z = 0');
   await expectAccessible(page);
   await page.getByRole('checkbox', { name: /^Plan/ }).click();
-  await page.getByRole('switch', { name: 'Surface triangles' }).click();
+  await toggleSwitch(page, 'Surface triangles');
   const dxf = await confirmExport(page, 'DXF');
   expect(dxf.text).toMatch(/Pile-CONTOUR-MAJOR.*Polygon crosses itself/s);
   expect(dxf.text).not.toMatch(/BOUNDARY|3DFACE/);
@@ -68,7 +67,7 @@ test('a project is exported in every format', async ({ page }) => {
 });
 
 test('only the selected points are exported', async ({ page }) => {
-  await openProject(page, '', {
+  await openSite(page, '', {
     points: buildSitePoints().slice(0, 2),
     datasets: [buildLinework()],
   });
@@ -84,7 +83,7 @@ test('one calculation exports its points, but no map file from assumed coordinat
   page,
 }) => {
   const chain = buildTraverseChain(2);
-  await openProject(page, `/export?calculationId=${chain.calculations[1].id}`, chain);
+  await openSite(page, `/export?calculationId=${chain.calculations[1].id}`, chain);
   const { name, text } = await exportFormat(page, 'PENZD');
   expect(name).toMatch(/^Road-A_traverse-PENZD_/);
   expect(text).toMatch(/,200\.0000,0\.0000,,.*\r\n$/);
@@ -102,7 +101,7 @@ test('a calculation whose start has moved is never exported, nor is its dataset'
   const { points, calculations } = buildTraverseChain(1);
   points[0].e = 5;
   const datasets = [{ ...buildPyramid(), calculationId: calculations[0].id }];
-  await openProject(page, '/export', { points, calculations, datasets });
+  await openSite(page, '/export', { points, calculations, datasets });
   await expect(page.getByText('Stale, so left out until calculated again: To S1')).toBeVisible();
   expect((await exportFormat(page, 'DXF')).text).not.toMatch(/To S1|Pile/);
   expect(await countPages(await exportFormat(page, 'PDF'))).toBe(1);

@@ -7,14 +7,16 @@ import {
   fillFields,
   getDialog,
   getResult,
+  leaveScreen,
   openCalculator,
   selectMenuItem,
   selectOption,
   selectTab,
+  toggleSwitch,
 } from '../support/browser/app';
 import { expect, test } from '../support/browser/fixtures';
 import { setPosition } from '../support/browser/location';
-import { restoreProjects } from '../support/browser/restoreProjects';
+import { openProject } from '../support/browser/restoreProjects';
 import {
   buildObservation,
   NAIROBI,
@@ -24,7 +26,7 @@ import {
 } from '../support/geodesy';
 import { buildPoint, buildProject } from '../support/records';
 
-const expectText = (page, text) =>
+const expectPartialText = (page, text) =>
   expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
 
 async function openNewProject(page, coords) {
@@ -64,13 +66,13 @@ test('a system in feet offers its unit, and an unknown shift asks for a calibrat
   await selectTab(page, 'Paste');
   await fillFields(page, { 'PROJ string or WKT': '+proj=utm +zone=13 +ellps=GRS8O +units=us-ft' });
   await clickButton(page, 'Read definition');
-  await expectText(page, 'The ellipsoid is missing or not known');
+  await expectPartialText(page, 'The ellipsoid is missing or not known');
   await fillFields(page, { 'PROJ string or WKT': '+proj=utm +zone=13 +ellps=GRS80 +units=us-ft' });
   await clickButton(page, 'Read definition');
   await clickButton(page, 'Use this definition');
-  await expectText(page, 'GPS needs a calibration');
+  await expectPartialText(page, 'GPS needs a calibration');
   await clickRow(page, 'Datum shift');
-  await page.getByRole('switch', { name: 'Receiver is on this datum' }).click();
+  await toggleSwitch(page, 'Receiver is on this datum');
   await expect(page.getByText('GPS needs a calibration')).toBeHidden();
 });
 
@@ -93,17 +95,16 @@ test('changing the system shows its effect, converts on request and can be undon
     await clickButton(page, 'Close');
     await page.goBack();
   }
-  await restoreProjects(page, [{ project, points }]);
-  await page.goto('/project/site/coordinate-system');
+  await openProject(page, '/coordinate-system', { project, points });
 
   await clickRow(page, 'UTM zone');
   await fillFields(page, { Zone: '36' });
   await clickButton(page, 'Use this zone');
   await page.getByRole('checkbox', { name: 'Convert' }).click();
   await clickButton(page, 'Apply');
-  await expectText(page, 'EPSG:32736');
+  await expectPartialText(page, 'EPSG:32736');
   await clickButton(page, 'Undo');
-  await expectText(page, 'EPSG:32737');
+  await expectPartialText(page, 'EPSG:32737');
   await expectPoints(/P1E.257634\.502/, /CP1E.257700\.000/);
 
   await pickSystem(page, 'kenya', 'Arc 1960 / UTM zone 37S');
@@ -122,7 +123,7 @@ test('changing the system shows its effect, converts on request and can be undon
   await expect(getResult(page)).toContainText('E257602.956 m');
   await clickButton(page, 'Store as point');
   await clickButton(page, 'Save');
-  await expectText(page, 'Stored P2');
+  await expectPartialText(page, 'Stored P2');
 });
 
 test('a local grid is calibrated on captured and live marks, which survive a reload', async ({
@@ -143,9 +144,8 @@ test('a local grid is calibrated on captured and live marks, which survive a rel
     await clickButton(page, 'Save mark');
     await clickButton(page, 'Add mark');
   }
-  await restoreProjects(page, [{ project, points }]);
   await setPosition(page, { latitude: third.latitude, longitude: third.longitude, accuracy: 0.01 });
-  await page.goto('/project/site/calibration');
+  await openProject(page, '/calibration', { project, points });
 
   await clickButton(page, 'Add mark');
   await clickButton(page, 'Choose a point');
@@ -156,23 +156,23 @@ test('a local grid is calibrated on captured and live marks, which survive a rel
   await saveCapturedMark('G2');
   await fillFields(page, { Name: 'CP3', E: '1400.3', N: '4700' });
   await clickButton(page, 'Measure here');
-  await expectText(page, 'The marks disagree');
+  await expectPartialText(page, 'The marks disagree');
   await expectAccessible(page);
 
   await page.goto('/project/site/coordinate-system');
-  await expectText(page, 'Changes not applied');
+  await expectPartialText(page, 'Changes not applied');
   await clickRow(page, 'Site calibration');
-  await page.getByRole('switch', { name: 'CP3: Use for position' }).click();
+  await toggleSwitch(page, 'CP3: Use for position');
   await expect(page.getByRole('group', { name: 'CP3' })).toContainText(/ΔE.-0\.300 m/);
-  await expectText(page, /90°00.00/);
+  await expectPartialText(page, /90°00.00/);
   await clickButton(page, 'Back');
   await clickButton(getDialog(page), 'Cancel');
   await clickButton(page, 'Apply');
   await expect(getDialog(page)).toContainText('Now get E and N2 points');
   await clickButton(getDialog(page), 'Apply');
-  await expectText(page, 'In use');
-  await clickButton(page, 'Back');
-  await expectText(page, 'Position and height are calibrated');
+  await expectPartialText(page, 'In use');
+  await leaveScreen(page);
+  await expectPartialText(page, 'Position and height are calibrated');
 });
 
 test('a typed start warns of a sea-level factor, and storing it can be undone', async ({
@@ -181,16 +181,16 @@ test('a typed start warns of a sea-level factor, and storing it can be undone', 
   await openNewProject(page, {});
   await pickSystem(page, '6428', 'NAD83(2011) / Colorado Central (ftUS)');
   await clickButton(page, 'Apply');
-  await clickButton(page, 'Back');
+  await leaveScreen(page);
   await openCalculator(page, 'Traverse');
-  await page.getByRole('switch', { name: 'Closed on start' }).click();
+  await toggleSwitch(page, 'Closed on start');
   await fillFields(page, {
     'Start E': 3143300,
     'Start N': 1694500,
     'Leg 1 Bearing': 90,
     'Leg 1 Distance': 100,
   });
-  await expectText(page, 'This factor is for sea level');
+  await expectPartialText(page, 'This factor is for sea level');
   await calculateResult(page);
   await clickButton(page, 'Store 2 points');
   await clickButton(getDialog(page), 'Store');

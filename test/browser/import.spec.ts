@@ -4,21 +4,23 @@ import {
   createProject,
   fillFields,
   getDialog,
+  leaveScreen,
   selectMenuItem,
 } from '../support/browser/app';
-import { captureDownload } from '../support/browser/files';
+import { exportCsvRecords } from '../support/browser/exportSteps';
 import { expect, test } from '../support/browser/fixtures';
 import { chooseImportFile, getAnswer } from '../support/browser/importSteps';
-import { restoreProjects } from '../support/browser/restoreProjects';
-import { parseCsvRecords } from '../support/csvRecords';
+import { openProject } from '../support/browser/restoreProjects';
 import { buildPointFile, SAMPLE_FILES } from '../support/importSamples';
 import { buildPoint, buildProject } from '../support/records';
 
 async function openImport(page) {
   const georeference = { system: { kind: 'utm', zone: { number: 56, hemisphere: 'S' } } };
   const points = [buildPoint('site', 'CP1', { e: 334368, n: 6250948, z: 10 })];
-  await restoreProjects(page, [{ project: buildProject({ id: 'site', georeference }), points }]);
-  await page.goto('/project/site/import');
+  await openProject(page, '/import', {
+    project: buildProject({ id: 'site', georeference }),
+    points,
+  });
 }
 
 async function openImportInNewProject(page) {
@@ -29,7 +31,7 @@ async function openImportInNewProject(page) {
 
 async function exportPoints(page) {
   await page.goto(new URL(page.url()).pathname.replace(/(\/project\/\w+).*/, '$1/capture'));
-  return parseCsvRecords((await captureDownload(page, () => clickButton(page, 'Export CSV'))).text);
+  return exportCsvRecords(page);
 }
 
 test('a clean file takes two taps, and Undo also restores the coordinate system', async ({
@@ -38,7 +40,7 @@ test('a clean file takes two taps, and Undo also restores the coordinate system'
   await openImportInNewProject(page);
   await expectAccessible(page);
   await chooseImportFile(page, 'marks.csv', SAMPLE_FILES['CSV with a header']);
-  await clickButton(page, 'Import');
+  await leaveScreen(page, 'Import');
   await expect(page.getByText('Imported 2 points')).toBeVisible();
   await expect(page.getByText('UTM zone 56S · m')).toBeVisible();
   await expect(page.getByText('8 · 5/8" IR')).toBeVisible();
@@ -64,7 +66,7 @@ test('the encoding, axis order and duplicates are asked, and the order is rememb
   await expect(page.getByText('Line 3: 8;x;1;2')).toBeVisible();
   await getAnswer(page, 'Replace').click();
   await expectAccessible(page);
-  await clickButton(page, 'Import');
+  await leaveScreen(page, 'Import');
   await expect(page.getByText('Imported 2 points')).toBeVisible();
 
   await selectMenuItem(page, 'Project menu', 'Import');
@@ -75,7 +77,7 @@ test('the encoding, axis order and duplicates are asked, and the order is rememb
   await clickButton(page, 'Change Unit');
   await getAnswer(page, 'International feet').click();
   await expect(page.getByText('Ready to import')).toBeVisible();
-  await clickButton(page, 'Import');
+  await leaveScreen(page, 'Import');
   await expect(page.getByText('Imported 1 point')).toBeVisible();
   expect(await exportPoints(page)).toMatchObject([
     { name: 'CP1', code: 'Clôture', easting: '334368.6340', northing: '6250948.3450' },
@@ -88,9 +90,9 @@ test('layers open on the plan, and can be renamed, deleted and restored', async 
   await openImportInNewProject(page);
   await chooseImportFile(page, 'estate.xml', SAMPLE_FILES.LandXML);
   await getAnswer(page, 'Local grid').click();
-  await clickButton(page, 'Import');
+  await leaveScreen(page, 'Import');
   await expect(page.getByLabel('Plan of 2 points and 3 layers')).toBeVisible();
-  await clickButton(page, 'Back');
+  await leaveScreen(page);
   await selectMenuItem(page, 'Project menu', 'Import');
   await clickButton(page, 'Imported layers');
   await selectMenuItem(page, 'Actions for Ground', 'Rename');
@@ -104,18 +106,31 @@ test('layers open on the plan, and can be renamed, deleted and restored', async 
   await expectAccessible(page);
 });
 
-test('a damaged file and a cancelled one store nothing', async ({ page }) => {
+/** Runs in the page, so that the click lands between two slices of the job at any CPU speed. */
+function clickOnProgress(button) {
+  const progressBar = document.querySelector('[role=progressbar]');
+  new MutationObserver(() => button.click()).observe(progressBar, {
+    attributeFilter: ['aria-valuenow'],
+  });
+}
+
+test('a cancelled file and a damaged one store nothing', async ({ page }) => {
   await openImport(page);
+  // The job cannot start until its chunk has loaded, which waits until Cancel is on screen.
+  await page.route('**/readImportFile-*.js', async (route) => {
+    await page.getByRole('button', { name: 'Cancel' }).evaluate(clickOnProgress);
+    await route.continue();
+  });
+  const chunkResponse = page.waitForResponse('**/readImportFile-*.js');
+  await chooseImportFile(page, 'large.csv', buildPointFile(100_000, 1));
+  await chunkResponse;
+  await expect(page.getByRole('progressbar')).toBeHidden();
+  await expect(page.getByRole('button', { name: 'Choose file' })).toBeVisible();
+  await expect(page.getByRole('alert')).toBeHidden();
+
   await chooseImportFile(page, 'site.kmz', SAMPLE_FILES.KMZ.slice(0, 100));
   await expect(page.getByRole('alert')).toContainText('damaged or incomplete');
   await clickButton(page, 'Change file');
-  // A slow processor keeps the progress bar up long enough to press Cancel.
-  const session = await page.context().newCDPSession(page);
-  await session.send('Emulation.setCPUThrottlingRate', { rate: 6 });
-  await chooseImportFile(page, 'large.csv', buildPointFile(200_000, 1));
-  await clickButton(page, 'Cancel');
-  await session.send('Emulation.setCPUThrottlingRate', { rate: 1 });
-  await expect(page.getByRole('progressbar')).toBeHidden();
   await expect(page.getByRole('button', { name: 'Choose file' })).toBeVisible();
   expect(await exportPoints(page)).toHaveLength(1);
 });

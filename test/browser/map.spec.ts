@@ -1,14 +1,15 @@
 import { DARK_PALETTE, LIGHT_PALETTE } from '@/features/map/style/palette';
 
 import { expectAccessible } from '../support/browser/accessibility';
-import { clickButton } from '../support/browser/app';
+import { clickButton, toggleSwitch } from '../support/browser/app';
 import { expect, test as baseTest } from '../support/browser/fixtures';
+import { SYDNEY } from '../support/browser/location';
 import { restoreProjects } from '../support/browser/restoreProjects';
 import { buildStreetTile } from '../support/browser/streetTile';
-import { buildPoint, buildProject, buildProjectContents } from '../support/records';
+import { buildPoint, buildProject } from '../support/records';
 import { startTileServer } from '../support/tileServer';
 
-const IMAGERY_COLOUR = '#5A7D3C';
+const IMAGERY_COLOR = '#5A7D3C';
 const STREET_TILE = buildStreetTile();
 
 const project = buildProject({
@@ -31,7 +32,7 @@ const test = baseTest.extend({
 
 test.use({
   permissions: ['geolocation'],
-  geolocation: { latitude: -33.8688, longitude: 151.2093, accuracy: 4 },
+  geolocation: SYDNEY,
 });
 
 /** Must precede turning the online map on, so that the real provider is never requested. */
@@ -45,11 +46,11 @@ async function setTileUrl(page, url, type = 'Vector') {
 }
 
 /** The number of pixels on screen that have exactly the colour `#RRGGBB`. */
-async function countPixels(page, colour) {
+async function countPixels(page, color) {
   const screenshot = (await page.screenshot()).toString('base64');
   return page.evaluate(
     async ([base64, expectedValue]) => {
-      const bytes = Uint8Array.from(atob(base64), (letter) => letter.charCodeAt(0));
+      const bytes = Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
       const image = await createImageBitmap(new Blob([bytes]));
       const context = new OffscreenCanvas(image.width, image.height).getContext('2d');
       context.drawImage(image, 0, 0);
@@ -62,19 +63,19 @@ async function countPixels(page, colour) {
       }
       return pixelCount;
     },
-    [screenshot, parseInt(colour.slice(1), 16)],
+    [screenshot, parseInt(color.slice(1), 16)],
   );
 }
 
-function expectColourDrawn(page, colour) {
-  return expect.poll(() => countPixels(page, colour)).toBeGreaterThan(2000);
+function expectColorDrawn(page, color) {
+  return expect.poll(() => countPixels(page, color)).toBeGreaterThan(2000);
 }
 
 test('a download survives faults, a cancel and a reload, and draws without its server', async ({
   page,
   tileServer,
 }) => {
-  await restoreProjects(page, [buildProjectContents({ project, points })]);
+  await restoreProjects(page, [{ project, points }]);
   await setTileUrl(page, tileServer.url);
   await clickButton(page, 'Choose an area');
   await clickButton(page, 'Project: frame its points');
@@ -103,10 +104,10 @@ test('a download survives faults, a cancel and a reload, and draws without its s
   await page.goto(CAPTURE_URL);
   await expect(page.getByLabel('Scale bar: 10 m')).toBeVisible();
   await clickButton(page, 'Fit all points');
-  await expectColourDrawn(page, LIGHT_PALETTE.vegetation);
+  await expectColorDrawn(page, LIGHT_PALETTE.vegetation);
   await expect(page.getByText('© OpenStreetMap')).toBeVisible();
   await page.emulateMedia({ colorScheme: 'dark' });
-  await expectColourDrawn(page, DARK_PALETTE.vegetation);
+  await expectColorDrawn(page, DARK_PALETTE.vegetation);
   await expect(page.getByText('Map unavailable')).toBeHidden();
 
   await page.goto('/offline-maps');
@@ -123,7 +124,7 @@ test('the online map is opt-in, and capture continues when it fails', async ({
   context,
   tileServer,
 }) => {
-  await restoreProjects(page, [buildProjectContents({ project, points })]);
+  await restoreProjects(page, [{ project, points }]);
   await setTileUrl(page, tileServer.url);
   await page.goto(CAPTURE_URL);
   await expect(page.getByLabel('Scale bar: 10 m')).toBeVisible();
@@ -134,7 +135,7 @@ test('the online map is opt-in, and capture continues when it fails', async ({
   tileServer.chooseReply = () => 500;
   await clickButton(page, 'Map layers');
   await expect(page.getByText('Tile requests reveal the area you are viewing')).toBeVisible();
-  await page.getByRole('switch', { name: 'Online map' }).click();
+  await toggleSwitch(page, 'Online map');
   await clickButton(page, 'Close');
   await expect(page.getByText('Map unavailable')).toBeVisible();
   await clickButton(page, 'Capture');
@@ -145,7 +146,7 @@ test('the online map is opt-in, and capture continues when it fails', async ({
   tileServer.chooseReply = () => 'tile';
   await clickButton(page, 'Fit all points');
   await clickButton(page, 'Load the map again');
-  await expectColourDrawn(page, LIGHT_PALETTE.vegetation);
+  await expectColorDrawn(page, LIGHT_PALETTE.vegetation);
   await expect(page.getByText('Map unavailable')).toBeHidden();
 
   await context.setOffline(true);
@@ -153,7 +154,7 @@ test('the online map is opt-in, and capture continues when it fails', async ({
 });
 
 test('raster imagery downloads around the position', async ({ page, tileServer }) => {
-  await page.setContent(`<body style="background: ${IMAGERY_COLOUR}">`);
+  await page.setContent(`<body style="background: ${IMAGERY_COLOR}">`);
   tileServer.tile = await page.screenshot({ clip: { x: 0, y: 0, width: 256, height: 256 } });
   await setTileUrl(page, tileServer.url, 'Raster imagery');
   await clickButton(page, 'Choose an area');
@@ -165,12 +166,12 @@ test('raster imagery downloads around the position', async ({ page, tileServer }
 
   await tileServer.stop();
   await clickButton(page, /^Area 1/);
-  await expectColourDrawn(page, IMAGERY_COLOUR);
+  await expectColorDrawn(page, IMAGERY_COLOR);
 });
 
 test('without WebGL the points show on a plain grid', async ({ page }) => {
   await page.addInitScript(() => (HTMLCanvasElement.prototype.getContext = () => null));
-  await restoreProjects(page, [buildProjectContents({ project, points })]);
+  await restoreProjects(page, [{ project, points }]);
   await page.goto(CAPTURE_URL);
   await expect(page.getByText('Map unavailable')).toBeVisible();
   await expect(page.getByText('E 334360')).toBeInViewport();

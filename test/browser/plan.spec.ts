@@ -9,15 +9,8 @@ import {
 } from '../support/browser/app';
 import { captureDownload } from '../support/browser/files';
 import { expect, test } from '../support/browser/fixtures';
-import { restoreProjects } from '../support/browser/restoreProjects';
+import { openProject } from '../support/browser/restoreProjects';
 import { buildPlanProject } from '../support/planProject';
-
-async function openProject(page, route) {
-  const contents = buildPlanProject();
-  await restoreProjects(page, [contents]);
-  await page.goto(`/project/${contents.project.id}${route}`);
-  return contents;
-}
 
 /** The page position of point A and the scale, from the path that draws the dots of A and B. */
 function measurePlan(page) {
@@ -38,11 +31,11 @@ async function tapPosition(page, e, n) {
   await page.touchscreen.tap(x + (e - 1000) * scale, y - (n - 2000) * scale);
 }
 
-/** Each step lists the position of every finger. */
-async function moveFingers(page, steps) {
+/** Each step lists the position of every touch point. */
+async function dispatchTouches(page, steps) {
   const session = await page.context().newCDPSession(page);
-  for (const [index, fingers] of steps.entries()) {
-    const touchPoints = fingers.map(([x, y], id) => ({ x, y, id }));
+  for (const [index, positions] of steps.entries()) {
+    const touchPoints = positions.map(([x, y], id) => ({ x, y, id }));
     await session.send('Input.dispatchTouchEvent', {
       type: index === 0 ? 'touchStart' : 'touchMove',
       touchPoints,
@@ -60,7 +53,9 @@ function expectPlan(page, expectedValues) {
 }
 
 test('one tap shows a point, and a second the bearing, distance and grade', async ({ page }) => {
-  const { points } = await openProject(page, '/plan');
+  const contents = buildPlanProject();
+  const { points } = contents;
+  await openProject(page, '/plan', contents);
   await tapPosition(page, 1000, 2000);
   await expect(page.getByText('2000.000 m')).toBeVisible();
   await tapPosition(page, 1090, 2120);
@@ -76,7 +71,7 @@ test('one tap shows a point, and a second the bearing, distance and grade', asyn
 });
 
 test('linework is measured, stored as a point and hidden', async ({ page }) => {
-  await openProject(page, '/plan');
+  await openProject(page, '/plan', buildPlanProject());
   await tapPosition(page, 1040, 2060);
   await expect(page.getByRole('heading', { name: 'Lot 4, segment 3' })).toBeVisible();
   await expect(page.getByText('60.000 m')).toBeVisible();
@@ -96,18 +91,18 @@ test('linework is measured, stored as a point and hidden', async ({ page }) => {
 });
 
 test('drag, pinch, wheel and buttons move the plan', async ({ page }) => {
-  await openProject(page, '/plan');
+  await openProject(page, '/plan', buildPlanProject());
   const { x, y, scale } = await measurePlan(page);
   const resetView = async () => {
     await clickButton(page, 'Fit all');
     await expectPlan(page, { x, y, scale });
   };
 
-  await moveFingers(page, [[[200, 300]], [[220, 280]], [[240, 250]]]);
+  await dispatchTouches(page, [[[200, 300]], [[220, 280]], [[240, 250]]]);
   await expectPlan(page, { x: x + 40, y: y - 50, scale });
   await resetView();
 
-  await moveFingers(page, [
+  await dispatchTouches(page, [
     [
       [100, 400],
       [300, 400],
@@ -141,7 +136,7 @@ test('drag, pinch, wheel and buttons move the plan', async ({ page }) => {
 test('corners picked on the plan become an area with a sketch and a PDF sheet', async ({
   page,
 }) => {
-  await openProject(page, '');
+  await openProject(page, '', buildPlanProject());
   await openCalculator(page, 'Area');
   await clickButton(page, 'From project');
   await clickButton(page, 'Pick on the plan');

@@ -5,16 +5,16 @@ import {
   fillFields,
   getDialog,
   getField,
+  leaveScreen,
   openCalculator,
   pasteRows,
   selectMenuItem,
   selectOption,
   selectTab,
 } from '../support/browser/app';
-import { captureDownload } from '../support/browser/files';
+import { exportCsvRecords } from '../support/browser/exportSteps';
 import { expect, test } from '../support/browser/fixtures';
-import { restoreProjects } from '../support/browser/restoreProjects';
-import { parseCsvRecords } from '../support/csvRecords';
+import { openProject } from '../support/browser/restoreProjects';
 import { buildPoints, buildProject } from '../support/records';
 
 async function openNewPoint(page) {
@@ -22,10 +22,6 @@ async function openNewPoint(page) {
   await createProject(page, 'Road A');
   await selectTab(page, 'Points');
   await selectMenuItem(page, 'Add', 'Type a point');
-}
-
-async function exportPoints(page) {
-  return parseCsvRecords((await captureDownload(page, () => clickButton(page, 'Export CSV'))).text);
 }
 
 test('points are typed by latitude and longitude or on the grid', async ({ page }) => {
@@ -38,13 +34,13 @@ test('points are typed by latitude and longitude or on the grid', async ({ page 
   await fillFields(page, { Name: ' cp9', E: '334400', N: '6251000', Elevation: '0' });
   await clickButton(page, 'Back');
   await clickButton(getDialog(page), 'Cancel');
-  const unloadQuestion = page.waitForEvent('dialog');
+  const unloadDialog = page.waitForEvent('dialog');
   await page.close({ runBeforeUnload: true });
-  await (await unloadQuestion).dismiss();
+  await (await unloadDialog).dismiss();
   await clickButton(page, 'Save');
   await clickButton(page, 'Name it cp9_2');
-  await clickButton(page, 'Save');
-  const [observed, typed] = await exportPoints(page);
+  await leaveScreen(page, 'Save');
+  const [observed, typed] = await exportCsvRecords(page);
   expect(Number(observed.easting)).toBeCloseTo(334368.634, 2);
   expect(observed).toMatchObject({
     name: 'CP9',
@@ -56,10 +52,10 @@ test('points are typed by latitude and longitude or on the grid', async ({ page 
 });
 
 test('points are searched, filtered, deleted together and restored', async ({ page }) => {
-  await restoreProjects(page, [
-    { project: buildProject({ id: 'site' }), points: buildPoints('site', 20) },
-  ]);
-  await page.goto('/project/site?tab=points');
+  await openProject(page, '?tab=points', {
+    project: buildProject({ id: 'site' }),
+    points: buildPoints('site', 20),
+  });
   await fillFields(page, { 'Search points': 'p1' });
   await clickButton(page, 'Sort and filter');
   await page.getByRole('checkbox', { name: /^GND/ }).click();
@@ -67,7 +63,7 @@ test('points are searched, filtered, deleted together and restored', async ({ pa
   await clickButton(page, 'Select all');
   await expect(page.getByRole('checkbox', { checked: true })).toHaveText([/P1 /, /P11 /, /P16 /]);
   await selectMenuItem(page, 'More', 'Delete');
-  expect(await exportPoints(page)).toHaveLength(17);
+  expect(await exportCsvRecords(page)).toHaveLength(17);
   await clickButton(page, 'Undo');
   await expect(page.getByText('P11 · GND')).toBeVisible();
 });
@@ -75,7 +71,7 @@ test('points are searched, filtered, deleted together and restored', async ({ pa
 test('the stations of a failing traverse are stored only after confirmation', async ({ page }) => {
   await openNewPoint(page);
   await fillFields(page, { Name: 'T1', E: '500', N: '500' });
-  await clickButton(page, 'Save');
+  await leaveScreen(page, 'Save');
   await selectTab(page, 'Calculations');
   await openCalculator(page, 'Traverse');
   await clickButton(page, 'Options');
@@ -92,10 +88,10 @@ test('the stations of a failing traverse are stored only after confirmation', as
   await selectOption(page, 'Replace');
   await clickButton(page, 'Store anyway');
   await expect(page.getByText('2 points stored')).toBeVisible();
-  await clickButton(page, 'Back');
+  await leaveScreen(page);
   await selectTab(page, 'Points');
   // Bowditch: 101 − 2 × 101 / 200.
-  expect(await exportPoints(page)).toContainEqual(
+  expect(await exportCsvRecords(page)).toContainEqual(
     expect.objectContaining({ name: 'T1', easting: '99.9900' }),
   );
 });

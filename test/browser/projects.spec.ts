@@ -5,6 +5,7 @@ import {
   fillFields,
   getDialog,
   getField,
+  leaveScreen,
   selectMenuItem,
   selectTab,
 } from '../support/browser/app';
@@ -38,12 +39,12 @@ test('a note is saved on leaving, exported, deleted and restored', async ({ page
   await fillFields(page, { Note: 'x'.repeat(20001) });
   await expect(page.getByText('this holds at most 20000 characters')).toBeVisible();
   await fillFields(page, { Title: 'North corner' });
-  await clickButton(page, 'Back');
+  await leaveScreen(page);
 
   const file = await captureDownload(page, () => clickButton(page, 'Export'));
   expect(file.text).toMatch(/North corner\n.*\n\nFound 5\/8" rod\n$/);
   await clickRow(page, 'North corner');
-  await clickButton(page, 'Delete note');
+  await leaveScreen(page, 'Delete note');
   await expect(page.getByText('No notes yet')).toBeVisible();
   await clickButton(page, 'Undo');
   await clickRow(page, 'North corner');

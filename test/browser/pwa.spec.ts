@@ -4,6 +4,7 @@ import path from 'node:path';
 import { listRoutePatterns } from '../../scripts/site/routes';
 import { writeServiceWorker } from '../../scripts/site/serviceWorker';
 import { startSiteServer } from '../../scripts/site/siteServer';
+import { clickButton, waitForElement } from '../support/browser/app';
 import { test as baseTest, expect } from '../support/browser/fixtures';
 import { waitForPrecache } from '../support/browser/offline';
 
@@ -47,17 +48,18 @@ function fetchFiles(page, files) {
 
 async function enterProjectName(page) {
   await page.goto('/');
-  await page.getByRole('button', { name: 'Create project' }).click();
+  await clickButton(page, 'Create project');
   await page.getByRole('textbox').fill('Road A');
 }
 
 async function submitProjectName(page) {
-  await page.getByRole('button', { name: 'Create', exact: true }).click();
+  await clickButton(page, 'Create');
   await page.getByText('Road A').click();
   await page.waitForURL('/project/*');
 }
 
 async function expectScreen(page) {
+  await waitForElement(page, '[role=heading]');
   await expect(page.getByRole('heading').first()).toBeVisible();
   await expect(page.getByText('This screen stopped working')).toHaveCount(0);
 }

@@ -5,17 +5,16 @@ import {
   createProject,
   fillFields,
   getDialog,
+  leaveScreen,
   openCalculator,
   selectMenuItem,
   selectOption,
   selectTab,
 } from '../support/browser/app';
-import { exportFormat } from '../support/browser/exportSteps';
-import { captureDownload } from '../support/browser/files';
+import { exportFormat, exportPdfText } from '../support/browser/exportSteps';
 import { expect, test } from '../support/browser/fixtures';
-import { setPosition } from '../support/browser/location';
+import { getGuidance, moveToPosition, setPosition } from '../support/browser/location';
 import { parseDxfEntities } from '../support/dxfEntities';
-import { readPdfText } from '../support/pdfText';
 
 // Expected values are from NumPy and PROJ. The lot is turned 1°30′ on EPSG:6428, at 1,583 m of
 // ellipsoidal height, and its monuments are 0.04 ft further apart on the ground than the record.
@@ -36,12 +35,15 @@ const EXPECTED_CORNERS = [
 /** macOS browsers report heights above sea level. EGM96 is 16.98 m below the ellipsoid here. */
 const ALTITUDE_OFFSET = process.platform === 'darwin' ? 16.98 : 0;
 
-const moveTo = (page, position) =>
-  setPosition(page, { ...RTK_FIX, ...position, altitude: RTK_FIX.altitude + ALTITUDE_OFFSET });
+const buildFix = (position) => ({
+  ...RTK_FIX,
+  ...position,
+  altitude: RTK_FIX.altitude + ALTITUDE_OFFSET,
+});
 
 test('working day 1: a boundary retracement in US survey feet', async ({ page }) => {
   await test.step('set up the project', async () => {
-    await moveTo(page, MONUMENTS.IP1);
+    await setPosition(page, buildFix(MONUMENTS.IP1));
     await page.goto('/');
     await createProject(page, 'Lot 4');
     await selectMenuItem(page, 'Project menu', 'Coordinate system');
@@ -49,26 +51,23 @@ test('working day 1: a boundary retracement in US survey feet', async ({ page })
     await fillFields(page, { 'Name, EPSG code or country': '6428' });
     await clickRow(getDialog(page), 'NAD83(2011) / Colorado Central (ftUS)');
     await clickButton(page, 'Apply');
-    await clickButton(page, 'Back');
+    await leaveScreen(page);
     await selectMenuItem(page, 'Project menu', 'Units and tolerances');
     await selectOption(page, 'Quadrant');
     await selectOption(page, 'N, E');
-    await clickButton(page, 'Back');
+    await leaveScreen(page);
   });
 
   await test.step('capture the found monuments', async () => {
     await clickButton(page, 'Capture');
     for (const [name, position] of Object.entries(MONUMENTS)) {
-      await moveTo(page, position);
-      await expect(page.getByRole('group', { name: 'Position' })).toContainText(
-        position.latitude.toFixed(8),
-      );
+      await moveToPosition(page, buildFix(position));
       await clickButton(page, 'Capture');
       await fillFields(page, { 'Point name': name, 'Code (optional)': 'IPF' });
       await clickButton(page, 'Save');
       await expect(page.getByText(`Captured ${name}`)).toBeVisible();
     }
-    await clickButton(page, 'Back');
+    await leaveScreen(page);
   });
 
   await test.step('close the deed', async () => {
@@ -102,27 +101,22 @@ test('working day 1: a boundary retracement in US survey feet', async ({ page })
   });
 
   await test.step('deliver the closure sheet', async () => {
-    const { bytes } = await captureDownload(page, () =>
-      selectMenuItem(page, 'Calculation menu', 'Export PDF'),
-    );
-    const text = await readPdfText(bytes);
+    const text = await exportPdfText(page);
     expect(text).toMatch(/EPSG:6428.*29463\.5\d+ US ft².*0\.6764 acres.*0\.9997496/);
     expect(text).toMatch(/250\.000 250\.040 0\.040 N36°52'12"E N38°22'12"E/);
     expect(text).toContain('1694649.927 3143303.938');
-    await clickButton(page, 'Back');
+    await leaveScreen(page);
   });
 
   await test.step('navigate to a missing corner', async () => {
     await selectTab(page, 'Points');
     await clickRow(page, 'C5');
     await clickButton(page, 'Stake out');
-    await expect(page.getByRole('group', { name: 'Guidance' })).toContainText(
-      /South199\.9\d+ US ftWest5\.24\d US ft/,
-    );
-    await moveTo(page, MISSING_CORNER);
+    await expect(getGuidance(page)).toContainText(/South199\.9\d+ US ftWest5\.24\d US ft/);
+    await setPosition(page, buildFix(MISSING_CORNER));
     await expect(page.getByText('Within tolerance', { exact: true })).toBeVisible();
-    await clickButton(page, 'Back');
-    await clickButton(page, 'Back');
+    await leaveScreen(page);
+    await leaveScreen(page);
   });
 
   await test.step('deliver PNEZD and DXF', async () => {

@@ -6,6 +6,7 @@ import {
   fillFields,
   getDialog,
   getResult,
+  leaveScreen,
   openCalculator,
   pasteRows,
   selectMenuItem,
@@ -50,7 +51,7 @@ test('working day 2: road set-out and levels on the British National Grid', asyn
     await getAnswer(page, 'Choose a system').click();
     await fillFields(page, { 'Name, EPSG code or country': 'british national' });
     await clickRow(getDialog(page), 'OSGB36 / British National Grid');
-    await clickButton(page, 'Import');
+    await leaveScreen(page, 'Import');
     await expect(page.getByText('Imported 3 points')).toBeVisible();
   });
 
@@ -159,7 +160,7 @@ test('working day 2: road set-out and levels on the British National Grid', asyn
   });
 
   await test.step('stake a levelled peg to its design level', async () => {
-    await clickButton(page, 'Back');
+    await leaveScreen(page);
     await expect(page.getByText('Stale', { exact: true })).toHaveCount(0);
     await selectMenuItem(page, 'Project menu', 'Stake out');
     await clickRow(page, 'Point');

@@ -4,18 +4,19 @@ import {
   clickRow,
   createProject,
   fillFields,
-  getDialog,
   getField,
+  leaveScreen,
   openCalculator,
   pasteRows,
-  selectMenuItem,
   selectOption,
   selectTab,
+  storePoints,
+  toggleSwitch,
 } from '../support/browser/app';
+import { exportPdfText } from '../support/browser/exportSteps';
 import { captureDownload } from '../support/browser/files';
 import { expect, test } from '../support/browser/fixtures';
 import { parseCsvRecords } from '../support/csvRecords';
-import { readPdfText } from '../support/pdfText';
 
 /** Angle and zenith on both faces, slope distance, instrument and target heights. */
 const SETUPS = [
@@ -36,14 +37,6 @@ const EXPECTED_POINTS = {
   S1: [1053.1729, 1193.6533, 74.3139],
   S2: [1139.8685, 1062.2864, 61.2391],
 };
-
-const toggleSwitch = (page, name) => page.getByRole('switch', { name }).click();
-
-async function storePoints(page, pointCount) {
-  await clickButton(page, `Store ${pointCount} points`);
-  await clickButton(getDialog(page), 'Store');
-  await expect(page.getByText(`${pointCount} points stored`)).toBeVisible();
-}
 
 async function expectPoints(page, shift) {
   const { text } = await captureDownload(page, () => clickButton(page, 'Export CSV'));
@@ -89,15 +82,12 @@ test('working day 3: a control traverse with a total station', async ({ page }) 
   });
 
   await test.step('deliver the computation sheet', async () => {
-    const { bytes } = await captureDownload(page, () =>
-      selectMenuItem(page, 'Calculation menu', 'Export PDF'),
-    );
-    const text = await readPdfText(bytes);
+    const text = await exportPdfText(page);
     expect(text).toMatch(
       /63°26'06" 134\.164.*118°18'03" 147\.648.*201°48'05" 161\.555.*277°07'30" 161\.245.*347°54'19" 143\.178/,
     );
     expect(text).not.toMatch(/174\.648|FAIL/);
-    await clickButton(page, 'Back');
+    await leaveScreen(page);
   });
 
   await test.step('radiate side shots', async () => {
@@ -121,7 +111,7 @@ test('working day 3: a control traverse with a total station', async ({ page }) 
     });
     await expect(await calculateResult(page)).toContainText('149.429');
     await storePoints(page, 2);
-    await clickButton(page, 'Back');
+    await leaveScreen(page);
   });
 
   await test.step('correct the start and update its dependents', async () => {
@@ -129,7 +119,7 @@ test('working day 3: a control traverse with a total station', async ({ page }) 
     await expectPoints(page, [0, 0, 0]);
     await clickRow(page, 'CP1');
     await fillFields(page, { E: 1000.5, Elevation: 50.25 });
-    await clickButton(page, 'Save');
+    await leaveScreen(page, 'Save');
     await expect(page.getByRole('button', { name: /^S1/ })).toContainText('1053.173');
     await clickButton(page, 'Review update');
     await clickButton(page, 'Update all');

@@ -2,16 +2,19 @@ import {
   calculateResult,
   clickButton,
   createProject,
+  expectText,
   fillFields,
   getDialog,
   getResult,
+  leaveScreen,
   openCalculator,
   selectMenuItem,
   selectOption,
+  toggleSwitch,
 } from '../support/browser/app';
 import { exportFormat, exportPdfText } from '../support/browser/exportSteps';
 import { expect, test } from '../support/browser/fixtures';
-import { setPosition } from '../support/browser/location';
+import { getReadout, moveToPosition, setPosition } from '../support/browser/location';
 import { parseDxfEntities } from '../support/dxfEntities';
 import { getSiteCoords } from '../support/site';
 
@@ -27,16 +30,6 @@ const RINGS = [
 const EXPECTED_GRID_VOLUME = 623.576;
 /** Divided by the square of the combined scale factor, 0.999926. */
 const GROUND_VOLUME_PATTERN = /Volume above base ?623\.6[67]\d\sm³/;
-
-const getReadout = (page) => page.getByRole('group', { name: 'Position' });
-const expectText = (page, text) => expect(page.getByText(text, { exact: true })).toBeVisible();
-
-async function moveTo(page, coords) {
-  await setPosition(page, coords);
-  await expect(getReadout(page)).toContainText(
-    `Lat ${coords.latitude.toFixed(8)}°Lon ${coords.longitude.toFixed(8)}°`,
-  );
-}
 
 /** Each face as three [northing, easting, elevation] vertices, read by the browser's XML parser. */
 function parseLandXmlFaces(page, text) {
@@ -65,7 +58,7 @@ test('working day 4: an RTK survey of a stockpile', async ({ page }) => {
     await createProject(page, 'Quarry');
     await clickButton(page, 'Capture');
     await clickButton(page, 'Pole 0 m, GPS settings');
-    await page.getByRole('switch', { name: 'Quick capture' }).click();
+    await toggleSwitch(page, 'Quick capture');
     await clickButton(page, 'Height sent by the receiver');
     await page.getByRole('checkbox', { name: 'Ellipsoidal height' }).click();
     await fillFields(page, { 'Pole height': 2, 'Accuracy limit': 0.05 });
@@ -80,7 +73,7 @@ test('working day 4: an RTK survey of a stockpile', async ({ page }) => {
     await clickButton(page, 'Measure here');
     await clickButton(page, 'Apply');
     await expectText(page, 'In use');
-    await clickButton(page, 'Back');
+    await leaveScreen(page);
     await expect(getReadout(page)).toContainText('Site datum49.500 m');
   });
 
@@ -93,7 +86,7 @@ test('working day 4: an RTK survey of a stockpile', async ({ page }) => {
       const altitude = DATUM_HEIGHT + 56 - 0.6 * radius + poleHeight;
       for (let index = 0; index < pointCount; index++) {
         const angle = (2 * Math.PI * index) / pointCount;
-        await moveTo(
+        await moveToPosition(
           page,
           getSiteCoords(radius * Math.cos(angle), radius * Math.sin(angle), altitude),
         );
@@ -104,7 +97,7 @@ test('working day 4: an RTK survey of a stockpile', async ({ page }) => {
   });
 
   await test.step('refuse a fix outside the limit', async () => {
-    await moveTo(page, { ...getSiteCoords(1, 1, 90), accuracy: 0.4 });
+    await moveToPosition(page, { ...getSiteCoords(1, 1, 90), accuracy: 0.4 });
     await clickButton(page, 'Capture P61');
     await expectText(page, 'Fix refused: accuracy is ±0.40 m and the limit is ±0.050 m');
   });
@@ -120,7 +113,7 @@ test('working day 4: an RTK survey of a stockpile', async ({ page }) => {
     await selectOption(page, 'It was right');
     await clickButton(page, 'Correct 20 points');
     await expectText(page, 'Corrected 20 points');
-    await clickButton(page, 'Back');
+    await leaveScreen(page);
   });
 
   await test.step('build the surface and measure its volume', async () => {
@@ -138,7 +131,7 @@ test('working day 4: an RTK survey of a stockpile', async ({ page }) => {
 
   await test.step('deliver a PDF, a DXF and a LandXML surface', async () => {
     expect(await exportPdfText(page)).toMatch(GROUND_VOLUME_PATTERN);
-    await clickButton(page, 'Back');
+    await leaveScreen(page);
     await selectMenuItem(page, 'Project menu', 'Export');
 
     const entities = parseDxfEntities((await exportFormat(page, 'DXF')).text);
@@ -163,7 +156,7 @@ test('working day 4: an RTK survey of a stockpile', async ({ page }) => {
   });
 
   await test.step('see the contours and the depths on the plan', async () => {
-    await clickButton(page, 'Back');
+    await leaveScreen(page);
     await clickButton(page, 'Plan');
     await expectText(page, 'Cut up to 6.000 m');
     await expect(page.getByText('52.500 m').last()).toBeVisible();

@@ -1,5 +1,3 @@
-import { DOMParser } from '@xmldom/xmldom';
-
 import { expectAccessible } from '../support/browser/accessibility';
 import {
   calculateResult,
@@ -9,14 +7,21 @@ import {
   fillFields,
   getDialog,
   getResult,
+  leaveScreen,
   selectMenuItem,
   selectOption,
   selectTab,
 } from '../support/browser/app';
 import { exportFormat } from '../support/browser/exportSteps';
-import { captureDownload, chooseFile } from '../support/browser/files';
+import { captureDownload } from '../support/browser/files';
 import { expect, test } from '../support/browser/fixtures';
-import { setPosition } from '../support/browser/location';
+import {
+  advanceAveraging,
+  getReadout,
+  moveToPosition,
+  setPosition,
+} from '../support/browser/location';
+import { chooseBackupFile } from '../support/browser/restoreProjects';
 
 const BEACON = [-1.2921, 36.8219];
 /** Latitude and longitude. GeographicLib's Planimeter gives 449.9 m² on the ellipsoid. */
@@ -33,16 +38,14 @@ const LONGITUDE_NOISE = 0.00001;
 const EXPECTED_AREA = '450 ± 100 m² (1σ)';
 const EXPECTED_BEACON = 'E257537.460 mN9857379.230 m';
 
-const getReadout = (page) => page.getByRole('group', { name: 'Position' });
-
-function moveTo(page, [latitude, longitude], longitudeError = 0) {
-  return setPosition(page, {
+function buildFix([latitude, longitude], longitudeError = 0) {
+  return {
     latitude: latitude + LATITUDE_BIAS,
     longitude: longitude + longitudeError,
     accuracy: 3,
     altitude: 1680,
     altitudeAccuracy: 5,
-  });
+  };
 }
 
 async function exportPoints(page) {
@@ -57,7 +60,7 @@ test('working day 5: a plot on a local datum with only a phone', async ({
 }) => {
   await test.step('identify the grid and calibrate on the beacon', async () => {
     await page.clock.install();
-    await moveTo(page, BEACON);
+    await setPosition(page, buildFix(BEACON));
     await page.goto('/');
     await createProject(page, 'Plot 5');
     await selectMenuItem(page, 'Project menu', 'Coordinate system');
@@ -76,7 +79,7 @@ test('working day 5: a plot on a local datum with only a phone', async ({
     await clickButton(page, 'Use and calibrate');
     await expect(page.getByText('Arc 1960 to WGS 84 (2), stated accuracy 6 m')).toBeVisible();
     await expectAccessible(page);
-    await clickButton(page, 'Back');
+    await leaveScreen(page);
   });
 
   await test.step('average the corners', async () => {
@@ -86,20 +89,18 @@ test('working day 5: a plot on a local datum with only a phone', async ({
     await selectOption(page, '1 min');
     await clickButton(page, 'Save');
     for (const [index, corner] of CORNERS.entries()) {
-      await moveTo(page, corner, -LONGITUDE_NOISE);
-      await expect(getReadout(page)).toContainText((corner[1] - LONGITUDE_NOISE).toFixed(8));
+      await moveToPosition(page, buildFix(corner, -LONGITUDE_NOISE));
       await clickButton(page, 'Capture');
       await expect(getDialog(page)).toContainText('Fixes1');
-      await moveTo(page, corner, LONGITUDE_NOISE);
+      await setPosition(page, buildFix(corner, LONGITUDE_NOISE));
       await expect(getDialog(page)).toContainText(/Fixes2.*Accuracy of the average±3\.0 m/);
       if (index > 0) await clickButton(page, 'Finish now');
-      // A jump of more than 2 s would count as a suspension.
-      else for (let step = 0; step < 30; step++) await page.clock.fastForward(2000);
+      else await advanceAveraging(page, 60_000);
       await expect(page.getByText('average of 2 fixes')).toBeVisible();
       await clickButton(page, 'Save');
       await expect(page.getByText(`Captured P${index + 1}`)).toBeVisible();
     }
-    await clickButton(page, 'Back');
+    await leaveScreen(page);
   });
 
   const expectedPoints = await exportPoints(page);
@@ -114,10 +115,12 @@ test('working day 5: a plot on a local datum with only a phone', async ({
     await expect(await calculateResult(page)).toContainText(EXPECTED_AREA);
     await selectMenuItem(page, 'Calculation menu', 'Export for CAD or GIS');
     const { text } = await exportFormat(page, 'KML');
-    const [ring] = new DOMParser()
-      .parseFromString(text, 'text/xml')
-      .getElementsByTagName('LinearRing');
-    const vertices = ring.textContent
+    const ringText = await page.evaluate(
+      (xml) =>
+        new DOMParser().parseFromString(xml, 'text/xml').querySelector('LinearRing').textContent,
+      text,
+    );
+    const vertices = ringText
       .trim()
       .split(/\s+/)
       .map((tuple) => tuple.split(',', 2).map(Number));
@@ -128,8 +131,8 @@ test('working day 5: a plot on a local datum with only a phone', async ({
       ]),
     );
     expect(text).toContain('450 +/- 100 m2');
-    await clickButton(page, 'Back');
-    await clickButton(page, 'Back');
+    await leaveScreen(page);
+    await leaveScreen(page);
   });
 
   await test.step('restore a backup on another device', async () => {
@@ -139,19 +142,16 @@ test('working day 5: a plot on a local datum with only a phone', async ({
     const otherContext = await browser.newContext();
     guard.watchContext(otherContext);
     const otherPage = await otherContext.newPage();
-    await moveTo(otherPage, BEACON);
+    await setPosition(otherPage, buildFix(BEACON));
     await otherPage.goto('/');
     await clickButton(otherPage, 'Restore a backup');
-    await chooseFile(otherPage, () => clickButton(otherPage, 'Restore from a file'), {
-      name,
-      content: bytes,
-    });
+    await chooseBackupFile(otherPage, { name, content: bytes });
     await clickButton(otherPage, 'Restore 1 project');
     await clickButton(otherPage, 'Open project');
     await clickRow(otherPage, 'Area 1');
     await expect(getResult(otherPage)).toContainText('Computed');
     await expect(getResult(otherPage)).toContainText(EXPECTED_AREA);
-    await clickButton(otherPage, 'Back');
+    await leaveScreen(otherPage);
     expect(await exportPoints(otherPage)).toBe(expectedPoints);
     await clickButton(otherPage, 'Capture');
     await expect(getReadout(otherPage)).toContainText(EXPECTED_BEACON);

@@ -1,11 +1,10 @@
 import { METRES_PER_UNIT } from '@/quantities/units';
 
-import { runCalculator } from './runCalculator';
+import { createPointSet, runCalculator, runValidCalculator } from './runCalculator';
 
 /** Runs a calculator, and throws if it reports input errors. */
 export function computeValid(definition, texts, options = {}) {
-  const outcome = runCalculator(definition, texts, options);
-  if (!outcome.ok) throw new Error(`${definition.type} failed: ${JSON.stringify(outcome.errors)}`);
+  const outcome = runValidCalculator(definition, texts, options);
   const { report } = outcome.result;
   const entries = [...report.headline, ...report.values].map(({ key, value }) => [key, value]);
   return { report, values: Object.fromEntries(entries), dataset: outcome.dataset };
@@ -26,16 +25,10 @@ export function getTableRows(report, tableKey) {
 /** Options for `runCalculator` that link the `alignment` field, and optionally `points`. */
 export function linkAlignment(content, points = []) {
   const link = { datasetId: 'road', name: 'Road', revision: '1' };
-  const snapshots = points.map((point) => ({
-    code: null,
-    sigma: null,
-    pointId: point.name,
-    ...point,
-  }));
   return {
     values: {
       alignment: { type: 'dataset', link },
-      ...(points.length > 0 && { points: { type: 'pointSet', points: snapshots } }),
+      ...(points.length > 0 && { points: createPointSet(points) }),
     },
     datasets: new Map([['road', { name: 'Road', kind: 'alignment', content }]]),
   };

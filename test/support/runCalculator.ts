@@ -23,3 +23,18 @@ export function runCalculator(definition, texts, options = {}) {
   };
   return completeJob(computeCalculation(definition, draft, project, options.datasets));
 }
+
+/** Like `runCalculator`, but throws if the calculator reports input errors. */
+export function runValidCalculator(definition, texts, options = {}) {
+  const outcome = runCalculator(definition, texts, options);
+  if (!outcome.ok) throw new Error(`${definition.type} failed: ${JSON.stringify(outcome.errors)}`);
+  return outcome;
+}
+
+/** The draft value of a point set field. Each point's name is also its id. */
+export function createPointSet(points) {
+  return {
+    type: 'pointSet',
+    points: points.map((point) => ({ code: null, sigma: null, pointId: point.name, ...point })),
+  };
+}

@@ -1,6 +1,8 @@
 import { completeJob } from '@/domain/job';
 import { buildSurface } from '@/domain/surface/buildSurface';
 
+import { createPointSet } from './runCalculator';
+
 export const SITE_ORIGIN = { e: 334_000, n: 6_250_000 };
 
 /** Points P1, P2, ... from rows of `[x, y, z, code]`, where x and y are relative to `SITE_ORIGIN`. */
@@ -50,13 +52,7 @@ export function generateTerrain({ nextUniform, nextGaussian }, layout, pointCoun
 
 /** Options for `runCalculator` that fill `points`, and link each dataset to the field of its key. */
 export function linkGround(points, contentsByField = {}) {
-  const snapshots = points.map((point) => ({
-    code: null,
-    sigma: null,
-    pointId: point.name,
-    ...point,
-  }));
-  const values = { points: { type: 'pointSet', points: snapshots } };
+  const values = { points: createPointSet(points) };
   const datasets = new Map();
   for (const [name, content] of Object.entries(contentsByField)) {
     values[name] = { type: 'dataset', link: { datasetId: name, name, revision: '1' } };

@@ -38,6 +38,21 @@ export async function selectMenuItem(page, menuName, itemTitle) {
   await clickRow(getDialog(page), itemTitle);
 }
 
+export function toggleSwitch(scope, name) {
+  return scope.getByRole('switch', { name }).click();
+}
+
+/**
+ * Clicks the button that closes the screen, and waits for the history traversal. The screen may save
+ * first, and the router takes a `popstate` that is over 100 ms late for the browser's Back button,
+ * which would revert the next navigation.
+ */
+export async function leaveScreen(page, buttonName = 'Back') {
+  const pathname = await page.evaluate(() => location.pathname);
+  await clickButton(page, buttonName);
+  await page.waitForURL((url) => url.pathname !== pathname);
+}
+
 /** `texts` maps accessible field names to their text. */
 export async function fillFields(scope, texts) {
   for (const [name, text] of Object.entries(texts)) await getField(scope, name).fill(String(text));
@@ -75,6 +90,22 @@ export async function calculateResult(page) {
   return getResult(page);
 }
 
+/** Stores the points of the current result. */
+export async function storePoints(page, pointCount) {
+  await clickButton(page, `Store ${pointCount} points`);
+  await clickButton(getDialog(page), 'Store');
+  await expect(page.getByText(`${pointCount} points stored`)).toBeVisible();
+}
+
+/** Checks on every frame, for loops of page loads: a locator's polling backs off to 500 ms. */
+export function waitForElement(page, selector) {
+  return page.waitForFunction((query) => document.querySelector(query) !== null, selector);
+}
+
+export function expectText(page, text) {
+  return expect(page.getByText(text, { exact: true })).toBeVisible();
+}
+
 export function expectSaved(page) {
-  return expect(page.getByText('Saved', { exact: true })).toBeVisible();
+  return expectText(page, 'Saved');
 }

@@ -2,7 +2,7 @@ import { createLinkedPoint } from '@/calculators/core/draft';
 import { formatRichText, getDisplayUnit } from '@/quantities/formatQuantity';
 import { METRIC_UNITS } from '@/quantities/units';
 
-import { METRIC_ENTRY_FORMAT, runCalculator } from '../runCalculator';
+import { METRIC_ENTRY_FORMAT, runCalculator, runValidCalculator } from '../runCalculator';
 
 export function formatText(text, units = {}) {
   return formatRichText(text, { ...METRIC_UNITS, decimals: 3, ...units });
@@ -13,8 +13,7 @@ export function formatText(text, units = {}) {
  * checks by key, in the length unit of `options.format`; small angles are in arc seconds.
  */
 export function computeReport(definition, texts, options = {}) {
-  const outcome = runCalculator(definition, texts, options);
-  if (!outcome.ok) throw new Error(`${definition.type} failed: ${JSON.stringify(outcome.errors)}`);
+  const outcome = runValidCalculator(definition, texts, options);
   const { report } = outcome.result;
   const units = { ...METRIC_UNITS, lengthUnit: options.format?.lengthUnit ?? 'm' };
   const createEntry = ({ key, kind }, cell) => [
