@@ -12,11 +12,11 @@ import { parseCsvRecords } from '../support/csvRecords';
 import { renderApp } from '../support/renderApp';
 import {
   expectText,
-  exportFile,
   fillFields,
   pressButton,
   pressText,
   renderProject,
+  takeSharedFile,
 } from '../support/screenSteps';
 
 async function enterCheck(services, { calculator, options = [], fields = {}, rows }) {
@@ -30,6 +30,11 @@ async function enterCheck(services, { calculator, options = [], fields = {}, row
     await expectText(/rows? pasted/);
   }
   await pressButton('Calculate');
+}
+
+async function exportCsv(services) {
+  await pressButton('Export CSV');
+  return takeSharedFile(services);
 }
 
 test('acceptance check 1: empty start', async () => {
@@ -46,7 +51,7 @@ test.each(CALCULATOR_CHECKS)('$name', async (check) => {
   const { services } = await renderProject();
   await enterCheck(services, check);
   for (const text of check.expectedTexts) await expectText(text);
-  const records = parseCsvRecords((await exportFile(services, 'Export CSV')).content);
+  const records = parseCsvRecords((await exportCsv(services)).content);
   expect(records).toHaveLength(check.expectedRowCount);
   expect(records.at(-1)).toMatchObject(check.expectedLastRow);
 });
@@ -127,7 +132,7 @@ test.each(CALCULATORS)(
     const { services } = await renderProject(`/calculation/new?type=${type}`);
     await pressButton('Try an example');
     await expectText('Computed');
-    const file = await exportFile(services, 'Export CSV');
+    const file = await exportCsv(services);
     expect(file.name).toMatch(new RegExp(`^Road-A_${type}_\\d{8}-\\d{4}\\.csv$`));
     expect(file.content).toMatch(/^[ -~\r\n]+$/);
     expect(parseCsvRecords(file.content).length).toBeGreaterThan(0);
@@ -136,6 +141,6 @@ test.each(CALCULATORS)(
     await screen.findByLabelText('New');
     await pressText(example.title);
     await expectText('Computed');
-    expect((await exportFile(services, 'Export CSV')).content).toBe(file.content);
+    expect((await exportCsv(services)).content).toBe(file.content);
   },
 );

@@ -13,11 +13,11 @@ import { buildProject } from '../support/records';
 import {
   advanceTime,
   expectText,
-  exportFile,
   fillFields,
   pressButton,
   pressText,
   renderProject,
+  takeSharedFile,
 } from '../support/screenSteps';
 import { buildSite, getSiteCoords } from '../support/site';
 
@@ -102,7 +102,8 @@ test('acceptance check 10: points export', async () => {
   await capturePoint('Captured P1');
   await emitFix({ latitude: -33.8689, longitude: 151.2095, altitude: null });
   await capturePoint('Captured P2 · 5/8" IR', { 'Code (optional)': '5/8" IR' });
-  const { name, content } = await exportFile({ fileSharer }, 'Export CSV');
+  await pressButton('Export CSV');
+  const { name, content } = await takeSharedFile({ fileSharer });
   const records = parseCsvRecords(content);
   const timestamp = expect.stringMatching(/^\d{4}-\d\d-\d\dT[\d:.]+Z$/);
   expect(name).toMatch(/^Road-A_points_\d{8}-\d{4}\.csv$/);

@@ -1,3 +1,5 @@
+import { screen } from '@testing-library/react-native';
+
 import {
   buildLinework,
   buildPyramid,
@@ -6,11 +8,16 @@ import {
 } from '../support/exportSite';
 import {
   expectText,
-  exportFile,
-  pressButton,
+  pressElement,
   pressText,
   renderProject,
+  takeSharedFile,
 } from '../support/screenSteps';
+
+/** By role, because the sheet has the same label as its button. */
+async function pressExport() {
+  await pressElement(await screen.findByRole('button', { name: 'Export DXF' }));
+}
 
 test('a DXF is shared after its limitations are shown, and a failed share is reported', async () => {
   const { services } = await renderProject('/export', {
@@ -23,13 +30,14 @@ test('a DXF is shared after its limitations are shown, and a failed share is rep
   await pressText('Clear all');
   await pressText('Plan');
 
-  const { name, content } = await exportFile(services, 'Export DXF');
+  await pressExport();
+  const { name, content } = await takeSharedFile(services);
   expect(name).toMatch(/^Road-A_survey_\d{8}-\d{4}\.dxf$/);
   expect(content).toContain('BOUNDARY');
   expect(content).not.toContain('3DFACE');
 
   services.fileSharer.failNextShare();
   await pressText('DXF');
-  await pressButton('Export DXF');
+  await pressExport();
   await expectText('Export failed');
 });

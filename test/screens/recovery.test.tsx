@@ -5,11 +5,11 @@ import { parseBackupFile } from '../support/backupFile';
 import { buildPoint } from '../support/records';
 import {
   expectText,
-  exportFile,
   fillFields,
   pressButton,
   pressText,
   renderProject,
+  takeSharedFile,
 } from '../support/screenSteps';
 import { buildTraverseChain } from '../support/traverseChain';
 
@@ -34,7 +34,8 @@ test('a crash in one screen leaves backup and the other screens usable', async (
   const { services } = await renderProject('/updates', { points });
   await expectText('This screen stopped working');
   await pressButton('Back up projects');
-  const backup = parseBackupFile((await exportFile(services, 'Back up Road A')).content);
+  await pressButton('Back up Road A');
+  const backup = parseBackupFile((await takeSharedFile(services)).content);
   expect(backup.projects[0].points).toEqual(points);
   await pressButton('Back');
   await pressButton('Go to projects');

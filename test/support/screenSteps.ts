@@ -19,7 +19,7 @@ export function advanceTime(durationMs) {
 }
 
 /** Also runs the microtasks and zero-delay timers that follow, which deliver query updates. */
-function pressElement(element) {
+export function pressElement(element) {
   fireEvent.press(element);
   return advanceTime(0);
 }
@@ -43,9 +43,8 @@ export async function expectText(text) {
   expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
 }
 
-/** Presses the control with this accessibility label, and returns the one file that it shares. */
-export async function exportFile({ fileSharer }, label) {
-  await pressButton(label);
+/** Waits for exactly one shared file, and removes it from the fake. */
+export async function takeSharedFile({ fileSharer }) {
   await waitFor(() => expect(fileSharer.sharedFiles).toHaveLength(1));
   return fileSharer.sharedFiles.pop();
 }
