@@ -1,5 +1,5 @@
-import { Children, type ComponentPropsWithRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ComponentPropsWithRef, ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Text } from './Text';
 import { SPACING } from './theme';
@@ -22,21 +22,6 @@ export function Row({
   ...props
 }: ColumnProps & { isWrapping?: boolean }): ReactElement {
   return <Column {...props} gap={gap} style={[styles.row, isWrapping && styles.wrapping, style]} />;
-}
-
-/** Shows a northing with 4 decimals whole, and fits twice in 320 dp. */
-const MIN_PAIR_CELL_WIDTH = 136;
-
-/** Two children side by side in equal widths, or stacked when the text size leaves no room. */
-export function Pair({ children }: { children: ReactNode }): ReactElement {
-  const flexBasis = MIN_PAIR_CELL_WIDTH * useWindowDimensions().fontScale;
-  return (
-    <Row isWrapping style={styles.pair}>
-      {Children.map(children, (child) => (
-        <View style={[styles.pairCell, { flexBasis }]}>{child}</View>
-      ))}
-    </Row>
-  );
 }
 
 interface SectionProps {
@@ -64,7 +49,5 @@ const styles = StyleSheet.create({
   expanded: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'center' },
   wrapping: { flexWrap: 'wrap' },
-  pair: { alignItems: 'flex-start' },
-  pairCell: { flexGrow: 1, flexShrink: 1 },
   sectionHeader: { justifyContent: 'space-between' },
 });

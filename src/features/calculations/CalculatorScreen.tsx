@@ -9,7 +9,6 @@ import { fillPoints } from '@/calculators/core/fillPoints';
 import { migrateDraft } from '@/calculators/core/migrateDraft';
 import { findCalculator } from '@/calculators/registry';
 import { useCalculation, useCalculations, useDatasets, usePoints } from '@/features/data';
-import { getPreparedDraft } from '@/features/nextStep/preparedDraft';
 import { listSelectedPoints, useSelectionStore } from '@/features/points/selection';
 import { useCurrentProject, useEntryFormat } from '@/features/projects/currentProject';
 import { MessageScreen, NotFoundScreen, QueryFallbackScreen } from '@/features/shell/MessageScreen';
@@ -17,7 +16,8 @@ import type { CalculationSummary } from '@/model/calculation';
 import type { Draft } from '@/model/draft';
 import { createSnapshot, isPlotted } from '@/model/point';
 
-import { CalculatorEditor } from './CalculatorEditor';
+import { CalculatorEditor } from './editor/CalculatorEditor';
+import { getPreparedDraft } from './nextStep/preparedDraft';
 
 /** "Traverse 1", "Traverse 2", and so on. */
 function findDefaultTitle(

@@ -5,10 +5,19 @@ import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { readCaptureHistory } from '@/domain/gnss/captureHistory';
-import { computeLocalOffset } from '@/domain/gnss/localOffset';
 import { useStore } from '@/features/data';
-import { formatAccuracy } from '@/features/location/FixStatus';
-import { describePosition } from '@/features/points/PointRow';
+import { formatAccuracy } from '@/features/location/formatAccuracy';
+import {
+  planObservedPoint,
+  reduceShot,
+  type PointLabel,
+  type Shot,
+} from '@/features/measurement/observedPoint';
+import { useCaptureSettingsWriter } from '@/features/measurement/useCaptureSettingsWriter';
+import { useMeasurement } from '@/features/measurement/useMeasurement';
+import { CodeChoice } from '@/features/points/CodeChoice';
+import { describePosition } from '@/features/points/describePosition';
+import { PointNameSheet } from '@/features/points/PointNameSheet';
 import { useCurrentProject, useDisplayFormat } from '@/features/projects/currentProject';
 import { useProjectWriter } from '@/features/projects/useProjectWriter';
 import type { Observation } from '@/model/observation';
@@ -20,27 +29,9 @@ import { Text } from '@/ui/Text';
 import { Toggle } from '@/ui/Toggle';
 
 import { CapturedPointsSheet } from './CapturedPoints';
-import { CodeChoice } from './CodeChoice';
-import { planObservedPoint, reduceShot, type PointLabel, type Shot } from './observedPoint';
-import { PointNameSheet } from './PointNameSheet';
-import { useCaptureSettingsWriter } from './useCaptureSettingsWriter';
-import { useMeasurement } from './useMeasurement';
+import { isDoubleTap, type QuickTap } from './doubleTap';
 
 const QUICK_CODE_COUNT = 4;
-const DOUBLE_TAP_INTERVAL_MS = 600;
-/** Metres. More than consecutive fixes of a stationary antenna differ by. */
-const DOUBLE_TAP_DISTANCE = 0.5;
-
-interface QuickTap {
-  observation: Observation;
-  time: number;
-}
-
-function isDoubleTap(previous: QuickTap | null, tap: QuickTap): boolean {
-  if (!previous || tap.time - previous.time > DOUBLE_TAP_INTERVAL_MS) return false;
-  const { e, n } = computeLocalOffset(previous.observation, tap.observation);
-  return Math.hypot(e, n) < DOUBLE_TAP_DISTANCE;
-}
 
 function ShotSummary({ shot: { observation, grid, point } }: { shot: Shot }): ReactElement {
   const format = useDisplayFormat();

@@ -10,6 +10,9 @@ import { useState, type ReactElement } from 'react';
 import { getSystemName } from '@/domain/geodesy/systemNames';
 import { findNearestPoint } from '@/domain/stakeout/pointOrder';
 import { useStore } from '@/features/data';
+import { GpsSettingsSheet } from '@/features/measurement/GpsSettingsSheet';
+import { reduceShot } from '@/features/measurement/observedPoint';
+import { useMeasurement } from '@/features/measurement/useMeasurement';
 import { PointPicker } from '@/features/points/PointPicker';
 import { useCurrentProject } from '@/features/projects/currentProject';
 import { isPlotted, type SurveyPoint } from '@/model/point';
@@ -17,10 +20,7 @@ import { MenuButton, type MenuItem } from '@/ui/MenuSheet';
 import { showToast } from '@/ui/overlay/toast';
 
 import { CheckShotSheet, type CheckShot } from './CheckShotSheet';
-import { GpsSettingsSheet } from './GpsSettingsSheet';
-import { reduceShot } from './observedPoint';
 import { PoleHeightSheet } from './PoleHeightSheet';
-import { useMeasurement } from './useMeasurement';
 
 type OpenSheet =
   | { kind: 'settings' | 'picker' }

@@ -3,7 +3,9 @@ import Share from 'lucide-react-native/icons/share';
 import { useCallback, type ReactElement } from 'react';
 
 import { usePoints, useStore } from '@/features/data';
-import { describePosition } from '@/features/points/PointRow';
+import { LiveLayout } from '@/features/liveView/LiveLayout';
+import { describePosition } from '@/features/points/describePosition';
+import { usePointsCsvExport } from '@/features/points/usePointsCsvExport';
 import { useCurrentProject, useDisplayFormat } from '@/features/projects/currentProject';
 import { QueryFallbackScreen } from '@/features/shell/MessageScreen';
 import { IconButton } from '@/ui/Button';
@@ -14,10 +16,8 @@ import { useIsWideLayout } from '@/ui/theme';
 import { CaptureControls } from './CaptureControls';
 import { RecentPoints } from './CapturedPoints';
 import { CaptureMenu } from './CaptureMenu';
-import { FieldLayout } from './FieldLayout';
 import { LiveMap } from './LiveMap';
 import { PositionReadout } from './PositionReadout';
-import { usePointsCsvExport } from './usePointsCsvExport';
 
 export function CaptureScreen(): ReactElement {
   const store = useStore();
@@ -61,10 +61,10 @@ export function CaptureScreen(): ReactElement {
       actions={<CaptureControls points={points} />}
       isFullBleed
     >
-      <FieldLayout view={<LiveMap onPointPress={showPoint} />}>
+      <LiveLayout view={<LiveMap onPointPress={showPoint} />}>
         <PositionReadout />
         {isWide && <RecentPoints points={points} />}
-      </FieldLayout>
+      </LiveLayout>
     </Screen>
   );
 }

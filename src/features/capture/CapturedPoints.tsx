@@ -5,6 +5,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { readCaptureHistory } from '@/domain/gnss/captureHistory';
+import { PointNameSheet } from '@/features/points/PointNameSheet';
 import { PointRow } from '@/features/points/PointRow';
 import { useDisplayFormat } from '@/features/projects/currentProject';
 import { useProjectWriter } from '@/features/projects/useProjectWriter';
@@ -14,8 +15,6 @@ import { IconButton } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { List } from '@/ui/List';
 import { Sheet } from '@/ui/Sheet';
-
-import { PointNameSheet } from './PointNameSheet';
 
 const RECENT_POINT_COUNT = 4;
 

@@ -1,8 +1,14 @@
 import { useState, type ReactElement } from 'react';
 
 import { computeDeviation, hasGnssLevel } from '@/domain/stakeout/deviation';
+import {
+  describeDeviation,
+  DeviationSummary,
+  type DeviationResult,
+} from '@/features/measurement/DeviationSummary';
+import type { Shot } from '@/features/measurement/observedPoint';
+import { describePosition } from '@/features/points/describePosition';
 import { PointPicker } from '@/features/points/PointPicker';
-import { describePosition } from '@/features/points/PointRow';
 import { useDisplayFormat } from '@/features/projects/currentProject';
 import { useProjectWriter } from '@/features/projects/useProjectWriter';
 import type { Note } from '@/model/note';
@@ -10,9 +16,6 @@ import type { PlottedPoint } from '@/model/point';
 import { Button } from '@/ui/Button';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
-
-import { describeDeviation, DeviationSummary, type DeviationResult } from './DeviationSummary';
-import type { Shot } from './observedPoint';
 
 export interface CheckShot {
   shot: Shot & { point: PlottedPoint };

@@ -3,6 +3,8 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { listSuspectMarks, type HeightCorrection } from '@/domain/gnss/correctHeights';
 import { useStore } from '@/features/data';
 import { useNumberForm } from '@/features/forms/useNumberForm';
+import { POLE_HEIGHT_RULE } from '@/features/measurement/heightOptions';
+import { HeightReferenceList } from '@/features/measurement/HeightReferenceList';
 import { useCurrentProject, useDisplayFormat } from '@/features/projects/currentProject';
 import { useProjectWriter } from '@/features/projects/useProjectWriter';
 import type { HeightReference } from '@/model/observation';
@@ -17,8 +19,6 @@ import { NumberField } from '@/ui/NumberField';
 import { runWithProgress } from '@/ui/overlay/runWithProgress';
 import { Sheet } from '@/ui/Sheet';
 
-import { POLE_HEIGHT_RULE } from './heightOptions';
-import { HeightReferenceList } from './HeightReferenceSheet';
 import { planHeightCorrection } from './planHeightCorrection';
 
 const MARK_OPTIONS = [

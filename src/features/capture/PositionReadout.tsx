@@ -2,16 +2,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { getSystemName } from '@/domain/geodesy/systemNames';
-import { formatAccuracy } from '@/features/location/FixStatus';
+import { LivePanel, LiveValue, NO_VALUE } from '@/features/liveView/LivePanel';
+import { formatAccuracy } from '@/features/location/formatAccuracy';
+import { useLivePosition } from '@/features/location/useLivePosition';
 import { useCurrentProject, useDisplayFormat } from '@/features/projects/currentProject';
 import { formatValue } from '@/quantities/formatQuantity';
 import { orderAxes } from '@/quantities/units';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { MAX_BAR_FONT_SCALE } from '@/ui/theme';
-
-import { LivePanel, LiveValue, NO_VALUE } from './LivePanel';
-import { useLivePosition } from './useLivePosition';
 
 function CoordinateLine({
   label,

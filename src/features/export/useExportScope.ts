@@ -9,7 +9,7 @@ import {
 import { useCalculations } from '@/features/data';
 import { listSelectedPoints, useSelectionStore } from '@/features/points/selection';
 import { useCurrentProject } from '@/features/projects/currentProject';
-import { useProjectState } from '@/features/updates/useStaleness';
+import { useProjectState } from '@/features/updates/useProjectState';
 import type { CalculationSummary } from '@/model/calculation';
 
 import { listInputPoints, type ExportScope } from './exportItems';

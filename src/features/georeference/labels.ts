@@ -1,6 +1,6 @@
 import { findLengthUnit } from '@/domain/geodesy/systemUnit';
 import type { Quantity } from '@/domain/quantity';
-import { formatAccuracy } from '@/features/location/FixStatus';
+import { formatAccuracy } from '@/features/location/formatAccuracy';
 import type { DatumShift, UtmZone } from '@/model/georeference';
 import type { Observation } from '@/model/observation';
 import { formatTrimmed } from '@/quantities/formatNumber';

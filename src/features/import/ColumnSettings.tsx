@@ -14,7 +14,8 @@ import { Disclosure } from '@/ui/Disclosure';
 import { Section } from '@/ui/layout';
 
 import { listColumnNames, ROLE_LABELS, SampleRows } from './PreviewTables';
-import { SettingRow, type AnswerProps, type Option } from './Question';
+import { SettingRow } from './Question';
+import type { AnswerProps, Option } from './questionProps';
 
 const DELIMITER_LABELS: Record<Delimiter, string> = {
   ',': 'Comma',

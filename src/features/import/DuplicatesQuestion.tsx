@@ -7,7 +7,8 @@ import { formatQuantity } from '@/quantities/formatQuantity';
 import { formatCount, formatNameList } from '@/quantities/formatText';
 
 import { countDuplicates } from './planSummary';
-import { Question, type PlanProps } from './Question';
+import { Question } from './Question';
+import type { PlanProps } from './questionProps';
 
 const ACTIONS: [DuplicateAction, string, string][] = [
   ['skip', 'Skip', 'Keep the point that had the name first'],

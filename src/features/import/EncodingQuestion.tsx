@@ -6,7 +6,8 @@ import { formatNameList } from '@/quantities/formatText';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 
-import { Question, SettingRow, type AnswerProps } from './Question';
+import { Question, SettingRow } from './Question';
+import type { AnswerProps } from './questionProps';
 
 const ENCODINGS = [
   ['windows-1252', 'Windows-1252', 'Western Europe and the Americas'],

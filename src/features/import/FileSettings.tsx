@@ -7,7 +7,8 @@ import { LENGTH_UNIT_NAMES } from '@/formats/referenceNames';
 import { Section } from '@/ui/layout';
 import { Toggle } from '@/ui/Toggle';
 
-import { Question, SettingRow, type PlanProps } from './Question';
+import { Question, SettingRow } from './Question';
+import type { PlanProps } from './questionProps';
 import {
   describeStatedUnit,
   listHeightOptions,

@@ -16,7 +16,7 @@ import { FileSettings } from './FileSettings';
 import { PlanNotices, PlanReadout } from './PlanOverview';
 import type { Preview } from './preparePreview';
 import { PreviewPoints, UnreadList } from './PreviewTables';
-import type { AnswerProps } from './Question';
+import type { AnswerProps } from './questionProps';
 import { TableQuestions } from './TableQuestions';
 
 /** Questions come first, then what would be stored. On a wide screen they sit side by side. */

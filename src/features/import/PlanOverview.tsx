@@ -11,7 +11,7 @@ import { Readout } from '@/ui/Readout';
 import { Text } from '@/ui/Text';
 
 import { countDuplicates, listPlanCounts } from './planSummary';
-import type { PlanProps } from './Question';
+import type { PlanProps } from './questionProps';
 import { getUnitLabel } from './settingOptions';
 
 const MAX_NOTE_COUNT = 20;

@@ -2,9 +2,6 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { FileContents } from '@/formats/import/fileContents';
-import type { ImportAnswers } from '@/formats/import/importSettings';
-import type { ImportPlan } from '@/formats/import/planImport';
 import { IconButton } from '@/ui/Button';
 import { CheckMark } from '@/ui/CheckMark';
 import { Section } from '@/ui/layout';
@@ -12,24 +9,7 @@ import { ListRow } from '@/ui/ListRow';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 
-import type { ChangeAnswers } from './useImport';
-
-export interface AnswerProps {
-  answers: ImportAnswers;
-  onChange: ChangeAnswers;
-}
-
-export interface PlanProps extends AnswerProps {
-  contents: FileContents;
-  plan: ImportPlan;
-}
-
-export interface Option {
-  label: string;
-  detail?: string;
-  isSelected: boolean;
-  onSelect: () => void;
-}
+import type { Option } from './questionProps';
 
 function OptionList({ options, onDone }: { options: Option[]; onDone?: () => void }): ReactElement {
   return (

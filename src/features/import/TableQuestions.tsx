@@ -11,7 +11,8 @@ import { formatQuantity } from '@/quantities/formatQuantity';
 import { orderAxes, type DisplayFormat } from '@/quantities/units';
 
 import { SampleRows } from './PreviewTables';
-import { Question, type PlanProps } from './Question';
+import { Question } from './Question';
+import type { PlanProps } from './questionProps';
 
 const ORDER_LABELS: Record<CoordinateOrder, string> = {
   en: 'Easting first',

@@ -6,7 +6,7 @@ import { DEFAULT_GEOREFERENCE, type CoordinateSystem } from '@/model/georeferenc
 import type { HeightReference } from '@/model/observation';
 import { METRES_PER_UNIT } from '@/quantities/units';
 
-import type { Option, PlanProps } from './Question';
+import type { Option, PlanProps } from './questionProps';
 
 const UNIT_LABELS: [number, string][] = [
   [1, 'Metres'],

@@ -3,30 +3,18 @@ import { use, useEffect, useReducer, type ReactElement } from 'react';
 import { isAccuracyWithin, POOR_ACCURACY_THRESHOLD, type Fix } from '@/domain/gnss/fix';
 import { useSettings } from '@/features/data';
 import { CurrentProjectContext } from '@/features/projects/currentProject';
-import { formatFixed } from '@/quantities/formatNumber';
-import { METRES_PER_UNIT, type Units } from '@/quantities/units';
+import type { Units } from '@/quantities/units';
 import { useServices } from '@/services/services';
 import { Column } from '@/ui/layout';
 import { Badge, type Status } from '@/ui/Notice';
 import { Text } from '@/ui/Text';
 import { MAX_BAR_FONT_SCALE } from '@/ui/theme';
 
+import { formatAccuracy } from './formatAccuracy';
 import { isAccessBlocked, type LiveFix } from './locationTracker';
 import { useLiveFix } from './useLiveFix';
 
 const AGE_REFRESH_INTERVAL_MS = 1000;
-
-/** The two feet differ by 2 ppm, so an accuracy or a pole height takes the shorter symbol. */
-export function getShortUnit({ lengthUnit }: Units): 'm' | 'ft' {
-  return lengthUnit === 'm' ? 'm' : 'ft';
-}
-
-/** An accuracy is an estimate, so it shows about two significant digits whatever the setting. */
-export function formatAccuracy(accuracy: number, units: Units): string {
-  const decimals = accuracy < 0.1 ? 3 : accuracy < 1 ? 2 : 1;
-  const unit = getShortUnit(units);
-  return `±${formatFixed(accuracy / METRES_PER_UNIT[unit], decimals)} ${unit}`;
-}
 
 function describeFix(
   { access, status, fix }: LiveFix,

@@ -1,5 +1,4 @@
-import { useSettings, useStore } from '@/features/data';
-import { reportWrite } from '@/features/projects/useProjectWriter';
+import { reportWrite, useSettings, useStore } from '@/features/data';
 import type { MapSettings } from '@/model/mapSettings';
 
 import { updateMapSettings } from './updateMapSettings';

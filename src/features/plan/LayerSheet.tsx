@@ -10,8 +10,8 @@ import { List } from '@/ui/List';
 import { ListRow } from '@/ui/ListRow';
 import { Sheet } from '@/ui/Sheet';
 
+import { setLayerVisibility } from './layerVisibility';
 import { BUILT_IN_LAYERS, type PlanScene } from './scene/planScene';
-import { setLayerVisibility } from './usePlanScene';
 
 interface LayerSheetProps {
   scene: PlanScene;

@@ -9,9 +9,9 @@ import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
 import { useIsWideLayout } from '@/ui/theme';
 
+import { PlanSelectionActions } from './PlanSelectionActions';
 import { PlanView } from './PlanView';
 import { createPointPick, isPick, updateSelection, type PlanTarget } from './scene/planTarget';
-import { SelectionActions } from './SelectionActions';
 import { SelectionPanel } from './SelectionPanel';
 
 /** `?pointId=` opens the plan with that point selected and centred. */
@@ -42,7 +42,9 @@ export function PlanScreen(): ReactElement {
     <Screen
       title="Plan"
       subtitle={hasSelection ? project.name : 'Tap a point, or two to measure'}
-      actions={hasSelection && <SelectionActions selection={selection} onChange={setSelection} />}
+      actions={
+        hasSelection && <PlanSelectionActions selection={selection} onChange={setSelection} />
+      }
       isFullBleed
     >
       {/* From iOS 26 a swipe anywhere goes back, which would end every drag to the right. */}

@@ -1,6 +1,5 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { create } from 'zustand';
 
 import { computeBounds } from '@/domain/geometry/plane';
 import { runJob, type Job } from '@/domain/job';
@@ -10,22 +9,11 @@ import { useStaleness } from '@/features/updates/useStaleness';
 import { isPlotted } from '@/model/point';
 import { UnreadableRecordError } from '@/storage/errors';
 
+import { useHiddenLayerIds } from './layerVisibility';
 import { buildCalculationLayers, buildDatasetLayers } from './scene/buildLayers';
 import type { PlanLayer } from './scene/planLayer';
 import type { PlanScene } from './scene/planScene';
 import { createPointTree } from './scene/pointTree';
-
-const DEFAULT_HIDDEN_IDS: ReadonlySet<string> = new Set(['codes', 'elevations']);
-
-/** Hidden layers by project: shared by the plan and its pickers, and kept until the app closes. */
-const useLayerStore = create<Partial<Record<string, ReadonlySet<string>>>>(() => ({}));
-
-export function setLayerVisibility(projectId: string, layerId: string, isVisible: boolean): void {
-  const hiddenIds = new Set(useLayerStore.getState()[projectId] ?? DEFAULT_HIDDEN_IDS);
-  if (isVisible) hiddenIds.delete(layerId);
-  else hiddenIds.add(layerId);
-  useLayerStore.setState({ [projectId]: hiddenIds });
-}
 
 /** An unreadable record, which the store reports elsewhere, does not hide the rest of the plan. */
 async function loadLayers<Item>(
@@ -50,7 +38,7 @@ export function usePlanScene(): { scene: PlanScene | null; error: Error | null }
   const store = useStore();
   const projectId = useCurrentProject().id;
   const format = useDisplayFormat();
-  const hiddenIds = useLayerStore((state) => state[projectId] ?? DEFAULT_HIDDEN_IDS);
+  const hiddenIds = useHiddenLayerIds(projectId);
   const points = usePoints(projectId);
   const { staleIds } = useStaleness();
   const figures = useQuery({

@@ -11,8 +11,9 @@ import { EmptyState } from '@/ui/EmptyState';
 import { Sheet } from '@/ui/Sheet';
 
 import { PointListView } from './PointListView';
-import { PointSearchBar, usePointSearch } from './PointSearchBar';
+import { PointSearchBar } from './PointSearchBar';
 import { listSelectedPoints, type Selection } from './selection';
+import { usePointSearch } from './usePointSearch';
 
 interface PointPickerProps<Point extends SurveyPoint> {
   title: string;

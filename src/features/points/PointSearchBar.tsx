@@ -1,10 +1,10 @@
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import X from 'lucide-react-native/icons/x';
-import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { SurveyPoint } from '@/model/point';
-import { countCodes, filterPoints, sortPoints, type PointOrder } from '@/model/pointSearch';
+import { countCodes, type PointOrder } from '@/model/pointSearch';
 import { formatCount } from '@/quantities/formatText';
 import { Button, IconButton } from '@/ui/Button';
 import { CheckMark } from '@/ui/CheckMark';
@@ -17,18 +17,7 @@ import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
 import { MAX_CONTENT_WIDTH, SPACING } from '@/ui/theme';
 
-interface SearchCriteria {
-  searchText: string;
-  code: string | null;
-  order: PointOrder;
-}
-
-interface PointSearch<Point> {
-  points: readonly Point[];
-  matches: readonly Point[];
-  criteria: SearchCriteria;
-  changeCriteria: (change: Partial<SearchCriteria>) => void;
-}
+import type { PointSearch, SearchCriteria } from './usePointSearch';
 
 const ORDER_OPTIONS: ChoiceOption<PointOrder>[] = [
   { value: 'name', label: 'Name' },
@@ -37,27 +26,6 @@ const ORDER_OPTIONS: ChoiceOption<PointOrder>[] = [
   { value: 'oldest', label: 'Oldest' },
   { value: 'elevation', label: 'Level' },
 ];
-
-/** A longer list opens in its stored order, which needs no sort. */
-const MAX_SORTED_BY_DEFAULT = 3000;
-
-export function usePointSearch<Point extends SurveyPoint>(
-  points: readonly Point[],
-): PointSearch<Point> {
-  const [chosen, setChosen] = useState<Partial<SearchCriteria>>({});
-  const defaultOrder = points.length > MAX_SORTED_BY_DEFAULT ? 'oldest' : 'name';
-  const criteria: SearchCriteria = { searchText: '', code: null, order: defaultOrder, ...chosen };
-  const { code, order } = criteria;
-  const searchText = useDeferredValue(criteria.searchText);
-  const sorted = useMemo(() => sortPoints(points, order), [points, order]);
-  const matches = useMemo(() => filterPoints(sorted, searchText, code), [sorted, searchText, code]);
-  return {
-    points,
-    matches,
-    criteria,
-    changeCriteria: (change) => setChosen({ ...chosen, ...change }),
-  };
-}
 
 function FilterSheet({
   search,

@@ -4,7 +4,6 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useEffect, useState, type ReactElement } from 'react';
 
-import { usePointsCsvExport } from '@/features/capture/usePointsCsvExport';
 import { usePoints } from '@/features/data';
 import { useCurrentProject } from '@/features/projects/currentProject';
 import { UpdateNotice } from '@/features/updates/UpdateNotice';
@@ -16,9 +15,11 @@ import { MenuSheet } from '@/ui/MenuSheet';
 import { Spinner } from '@/ui/Spinner';
 
 import { PointListView } from './PointListView';
-import { PointSearchBar, usePointSearch } from './PointSearchBar';
+import { PointSearchBar } from './PointSearchBar';
+import { PointSelectionActions } from './PointSelectionActions';
 import { setSelection, useSelectionStore } from './selection';
-import { SelectionActions } from './SelectionActions';
+import { usePointsCsvExport } from './usePointsCsvExport';
+import { usePointSearch } from './usePointSearch';
 
 function ProjectPoints({
   projectId,
@@ -70,7 +71,7 @@ export function PointsActions(): ReactElement {
   const exportCsv = usePointsCsvExport();
   const [isAdding, setIsAdding] = useState(false);
   const openRoute = (name: string): void => router.navigate(`/project/${projectId}/${name}`);
-  if (selection) return <SelectionActions selection={selection} />;
+  if (selection) return <PointSelectionActions selection={selection} />;
   return (
     <>
       <Button label="Add" onPress={() => setIsAdding(true)} />

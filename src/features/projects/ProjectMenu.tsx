@@ -4,14 +4,13 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 
 import { useBackUpProjects } from '@/features/backup/useBackUpProjects';
-import { useStore } from '@/features/data';
+import { reportWrite, useStore } from '@/features/data';
 import type { ProjectSummary } from '@/model/project';
-import { formatCount } from '@/quantities/formatText';
 import { ConfirmSheet } from '@/ui/ConfirmSheet';
 import { MenuButton, type MenuItem } from '@/ui/MenuSheet';
 
+import { listProjectCounts } from './projectCounts';
 import { ProjectNameSheet } from './ProjectNameSheet';
-import { reportWrite } from './useProjectWriter';
 
 interface ProjectMenuProps {
   project: ProjectSummary;
@@ -19,14 +18,6 @@ interface ProjectMenuProps {
   /** Listed before the actions that every project menu has. */
   items?: MenuItem[];
   onDelete?: () => void;
-}
-
-export function listProjectCounts(project: ProjectSummary): string[] {
-  return [
-    formatCount(project.calculationCount, 'calculation'),
-    formatCount(project.noteCount, 'note'),
-    formatCount(project.pointCount, 'point'),
-  ];
 }
 
 export function ProjectMenu({

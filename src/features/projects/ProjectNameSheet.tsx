@@ -1,12 +1,11 @@
 import { useFormik } from 'formik';
 import type { ReactElement } from 'react';
 
+import { reportWrite } from '@/features/data';
 import { MAX_PROJECT_NAME_LENGTH } from '@/model/project';
 import { Button } from '@/ui/Button';
 import { Sheet } from '@/ui/Sheet';
 import { TextField } from '@/ui/TextField';
-
-import { reportWrite } from './useProjectWriter';
 
 interface ProjectNameSheetProps {
   title: string;

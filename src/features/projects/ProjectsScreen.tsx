@@ -16,7 +16,8 @@ import { ListRow } from '@/ui/ListRow';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 
-import { listProjectCounts, ProjectMenu } from './ProjectMenu';
+import { listProjectCounts } from './projectCounts';
+import { ProjectMenu } from './ProjectMenu';
 import { ProjectNameSheet } from './ProjectNameSheet';
 
 function ProjectRow({ project }: { project: ProjectSummary }): ReactElement {

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 
-import { JobCancelledError, type JobOptions } from '@/domain/job';
-import { describeWriteError, useStore } from '@/features/data';
+import type { JobOptions } from '@/domain/job';
+import { reportWrite, useStore } from '@/features/data';
 import type { ChangeSet } from '@/model/changeSet';
 import { createId } from '@/model/id';
 import type { ChangeSource, Store } from '@/storage/store';
@@ -19,20 +19,6 @@ interface WriteOptions {
 
 /** Resolves to whether the changes were saved. */
 export type WriteChanges = (changes: ChangeSource, options?: WriteOptions) => Promise<boolean>;
-
-/** Resolves to whether `write` succeeded, after showing the user why if it did not. */
-export async function reportWrite(write: Promise<unknown>): Promise<boolean> {
-  try {
-    await write;
-    return true;
-  } catch (error) {
-    showToast({
-      message: describeWriteError(error),
-      isError: !(error instanceof JobCancelledError),
-    });
-    return false;
-  }
-}
 
 /** The offer ends when a calculation that the undo would overwrite is saved again. */
 function offerUndo(

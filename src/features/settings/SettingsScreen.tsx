@@ -5,8 +5,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useSettings, useStore } from '@/features/data';
-import { reportWrite } from '@/features/projects/useProjectWriter';
+import { reportWrite, useSettings, useStore } from '@/features/data';
 import type { PaperSize, Settings } from '@/model/settings';
 import type { Units } from '@/quantities/units';
 import { Choice, type ChoiceOption } from '@/ui/Choice';

@@ -7,10 +7,10 @@ import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useIsShortWindow } from '@/features/capture/FieldLayout';
-import { LivePanel, LiveValue } from '@/features/capture/LivePanel';
+import { LivePanel, LiveValue } from '@/features/liveView/LivePanel';
 import { useDisplayFormat } from '@/features/projects/currentProject';
 import { METRES_PER_UNIT } from '@/quantities/units';
+import { useIsShortWindow } from '@/ui/compactLayout';
 import { Icon, type IconSource } from '@/ui/Icon';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';

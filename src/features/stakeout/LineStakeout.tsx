@@ -10,13 +10,13 @@ import {
   findAdjacentPeg,
   type StakeLine,
 } from '@/domain/stakeout/stakeLine';
-import { useHasLargeText } from '@/features/capture/useHasLargeText';
-import { useLocatedGeoreference, usePositionReader } from '@/features/capture/useLivePosition';
 import { useProjectGrid } from '@/features/georeference/useProjectGrid';
+import { useLocatedGeoreference, usePositionReader } from '@/features/location/useLivePosition';
 import { useCurrentProject, useDisplayFormat } from '@/features/projects/currentProject';
 import type { Alignment } from '@/model/datasets/alignment';
 import { METRES_PER_UNIT, type LengthUnit } from '@/quantities/units';
 import { Button } from '@/ui/Button';
+import { useHasLargeText } from '@/ui/compactLayout';
 
 import { describeDepth } from './DepthField';
 import { formatPegName } from './pegName';

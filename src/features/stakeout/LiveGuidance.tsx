@@ -1,7 +1,7 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 
 import { isWithinTolerance } from '@/domain/stakeout/deviation';
-import { FieldLayout } from '@/features/capture/FieldLayout';
+import { LiveLayout } from '@/features/liveView/LiveLayout';
 import { useCurrentProject } from '@/features/projects/currentProject';
 import { useServices } from '@/services/services';
 import { useIsWideLayout } from '@/ui/theme';
@@ -58,10 +58,10 @@ export function LiveGuidance({ target, map, isMapShown }: LiveGuidanceProps): Re
   useDestination(state, isGuiding);
   const dial = isGuiding ? <GuidanceView state={state} /> : null;
   return (
-    <FieldLayout view={isWide || isMapShown ? map : (dial ?? map)}>
+    <LiveLayout view={isWide || isMapShown ? map : (dial ?? map)}>
       <GuidanceReadout target={target} state={state} />
       <StakeNotice state={state} />
       {isWide && dial}
-    </FieldLayout>
+    </LiveLayout>
   );
 }

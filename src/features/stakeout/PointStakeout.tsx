@@ -3,7 +3,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 
 import { hasGnssLevel } from '@/domain/stakeout/deviation';
 import { findAdjacentPoint, findNearestPoint, isStaked } from '@/domain/stakeout/pointOrder';
-import { usePositionReader } from '@/features/capture/useLivePosition';
+import { usePositionReader } from '@/features/location/useLivePosition';
 import { PointPicker } from '@/features/points/PointPicker';
 import { useDisplayFormat } from '@/features/projects/currentProject';
 import type { PlottedPoint } from '@/model/point';

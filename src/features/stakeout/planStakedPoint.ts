@@ -6,7 +6,7 @@ import {
 } from '@/calculators/stakeout/appendStakedPeg';
 import { asStakedCalculator } from '@/calculators/stakeout/asStaked';
 import { getStakedName, STAKED_POINT_CODE } from '@/domain/stakeout/pointOrder';
-import { planObservedPoint } from '@/features/capture/observedPoint';
+import { planObservedPoint } from '@/features/measurement/observedPoint';
 import type { Calculation, CalculationSummary } from '@/model/calculation';
 import type { ChangeSet } from '@/model/changeSet';
 import type { Observation } from '@/model/observation';

@@ -3,7 +3,7 @@ import { useCallback, useState } from 'react';
 
 import { normalizeBearing, normalizeSignedAngle } from '@/domain/geometry/angles';
 import { updateCourse, type Course } from '@/domain/stakeout/guidance';
-import type { LivePosition } from '@/features/capture/useLivePosition';
+import type { LivePosition } from '@/features/location/useLivePosition';
 import type { CaptureSettings } from '@/model/captureSettings';
 import type { CompassReading } from '@/services/location';
 import { useServices } from '@/services/services';

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { solveDesign, type StakeSolution } from '@/domain/stakeout/design';
 import { computeDeviation, type Deviation } from '@/domain/stakeout/deviation';
 import { computeGuidance, type Guidance } from '@/domain/stakeout/guidance';
-import { useLivePosition, type LivePosition } from '@/features/capture/useLivePosition';
+import { useLivePosition, type LivePosition } from '@/features/location/useLivePosition';
 import { useCurrentProject } from '@/features/projects/currentProject';
 
 import type { StakeTarget } from './stakeTarget';

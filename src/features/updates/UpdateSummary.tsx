@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import type { ProjectState } from '@/calculators/propagation/dependencyGraph';
 import { getCalculatorIcon } from '@/features/calculations/calculatorIcons';
-import { formatReportValues } from '@/features/calculations/result/formatReport';
-import { ReportTableView } from '@/features/calculations/result/ReportTableView';
 import { useDisplayFormat } from '@/features/projects/currentProject';
+import { formatReportValues } from '@/features/report/formatReport';
+import { ReportTableView } from '@/features/report/ReportTableView';
 import type { Calculation } from '@/model/calculation';
 import type { ChangeSet } from '@/model/changeSet';
 import type { SurveyPoint } from '@/model/point';

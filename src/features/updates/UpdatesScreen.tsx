@@ -15,7 +15,7 @@ import { ProgressBar } from '@/ui/ProgressBar';
 import { Screen, useGoBack } from '@/ui/Screen';
 
 import { UpdateSummary } from './UpdateSummary';
-import { useProjectState } from './useStaleness';
+import { useProjectState } from './useProjectState';
 import { useUpdatePlan } from './useUpdatePlan';
 
 export function UpdatesScreen(): ReactElement {

@@ -4,8 +4,8 @@ import { useErrorBoundary } from 'react-error-boundary';
 import type { ProjectState } from '@/calculators/propagation/dependencyGraph';
 import { planUpdate, type UpdatePlan } from '@/calculators/propagation/planUpdate';
 import { JobCancelledError, runJob } from '@/domain/job';
-import { readLinkedDatasets } from '@/features/calculations/computeInProject';
 import { useStore } from '@/features/data';
+import { readLinkedDatasets } from '@/features/data/readRecords';
 
 /** Plans in slices, again whenever `state` changes. Leaving the screen cancels the work. */
 export function useUpdatePlan(state: ProjectState | null): {

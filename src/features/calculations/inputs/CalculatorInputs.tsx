@@ -24,7 +24,7 @@ import { Notice } from '@/ui/Notice';
 import { showToast } from '@/ui/overlay/toast';
 import { TextField } from '@/ui/TextField';
 
-import type { CalculationEditor } from '../useCalculationEditor';
+import type { CalculationEditor } from '../editor/useCalculationEditor';
 import { DistanceBasisChoice } from './DistanceBasisChoice';
 import { ErrorAnchor } from './ErrorAnchor';
 import { FieldList } from './FieldList';

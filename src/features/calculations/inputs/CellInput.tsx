@@ -10,7 +10,7 @@ import { NumberField } from '@/ui/NumberField';
 import { TextField } from '@/ui/TextField';
 import { Toggle } from '@/ui/Toggle';
 
-import type { ErrorTree } from '../errorTree';
+import type { ErrorTree } from '../editor/errorTree';
 import { useInputEnvironment } from './inputContext';
 import { PointInput } from './PointInput';
 

@@ -4,7 +4,7 @@ import type { View } from 'react-native';
 import { Column } from '@/ui/layout';
 import { useRevealView } from '@/ui/ScrollArea';
 
-import type { ErrorTree } from '../errorTree';
+import type { ErrorTree } from '../editor/errorTree';
 
 interface ErrorAnchorProps extends ComponentProps<typeof Column> {
   /** The first error of a calculation, when it is shown inside this view. */

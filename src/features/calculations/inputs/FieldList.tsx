@@ -15,12 +15,12 @@ import { orderAxes, type AxisOrder } from '@/quantities/units';
 import { Disclosure } from '@/ui/Disclosure';
 import { Column } from '@/ui/layout';
 
-import { findFirstError, type ErrorTree } from '../errorTree';
+import { findFirstError, type ErrorTree } from '../editor/errorTree';
+import { TableInput } from '../table/TableInput';
 import { CellInput } from './CellInput';
 import { ErrorAnchor } from './ErrorAnchor';
 import { useInputEnvironment } from './inputContext';
 import { DatasetInput, PointSetInput } from './ProjectDataInputs';
-import { TableInput } from './TableInput';
 
 interface FieldInputProps {
   fieldKey: string;

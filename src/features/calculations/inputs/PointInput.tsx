@@ -19,7 +19,7 @@ import { NumberField } from '@/ui/NumberField';
 import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
 
-import type { ErrorTree } from '../errorTree';
+import type { ErrorTree } from '../editor/errorTree';
 import { useInputEnvironment } from './inputContext';
 import { PointValuePicker } from './PointValuePicker';
 import {

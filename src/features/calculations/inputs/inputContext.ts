@@ -6,7 +6,7 @@ import { requireValue } from '@/domain/outcome';
 import type { Draft, DraftValue } from '@/model/draft';
 import type { DisplayFormat, EntryFormat } from '@/quantities/units';
 
-import type { DraftForm } from '../useDraftForm';
+import type { DraftForm } from '../editor/useDraftForm';
 
 /** What every input needs. It does not change as the user types, so rows can be memoized. */
 export interface InputEnvironment {

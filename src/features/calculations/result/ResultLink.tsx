@@ -1,11 +1,10 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import type { ReactElement } from 'react';
 
+import { formatReportValues } from '@/features/report/formatReport';
 import type { DisplayFormat } from '@/quantities/units';
 import type { Report } from '@/reports/report';
 import { Button } from '@/ui/Button';
-
-import { formatReportValues } from './formatReport';
 
 interface ResultLinkProps {
   report: Report;

@@ -2,6 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import type { View } from 'react-native';
 
+import { formatReportValues } from '@/features/report/formatReport';
+import { ReportDetails } from '@/features/report/ReportDetails';
 import { formatRichText } from '@/quantities/formatQuantity';
 import type { DisplayFormat } from '@/quantities/units';
 import type { Report, Suggestion } from '@/reports/report';
@@ -12,8 +14,6 @@ import { Readout } from '@/ui/Readout';
 import { useRevealView } from '@/ui/ScrollArea';
 
 import { StatusBadge } from '../StatusBadge';
-import { formatReportValues } from './formatReport';
-import { ReportDetails } from './ReportDetails';
 
 interface ResultViewProps {
   report: Report;

@@ -19,7 +19,7 @@ import { Row } from '@/ui/layout';
 import { showToast } from '@/ui/overlay/toast';
 import { Text } from '@/ui/Text';
 
-import type { CalculationEditor } from '../useCalculationEditor';
+import type { CalculationEditor } from '../editor/useCalculationEditor';
 import { StorePointsSheet } from './StorePointsSheet';
 
 interface StoreActionsProps {

@@ -6,7 +6,7 @@ import {
   type ClashPolicy,
   type StoreRequest,
 } from '@/calculators/propagation/storeOutputs';
-import { describePosition } from '@/features/points/PointRow';
+import { describePosition } from '@/features/points/describePosition';
 import { useDisplayFormat } from '@/features/projects/currentProject';
 import { MAX_POINT_CODE_LENGTH, type SurveyPoint } from '@/model/point';
 import { formatCount, formatNameList } from '@/quantities/formatText';
@@ -14,10 +14,10 @@ import type { OutputPoint } from '@/reports/report';
 import { Button } from '@/ui/Button';
 import { CheckMark } from '@/ui/CheckMark';
 import { Choice, type ChoiceOption } from '@/ui/Choice';
-import { Pair } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';
 import { Notice } from '@/ui/Notice';
 import { runWithProgress } from '@/ui/overlay/runWithProgress';
+import { Pair } from '@/ui/Pair';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';

@@ -4,8 +4,9 @@ import X from 'lucide-react-native/icons/x';
 import { useRef, useState, type ReactElement } from 'react';
 
 import { createCalibrationPair } from '@/domain/geodesy/change/editGeoreference';
-import { useMeasurement } from '@/features/capture/useMeasurement';
 import { usePoints } from '@/features/data';
+import { MeasurementStatus } from '@/features/measurement/MeasurementStatus';
+import { useMeasurement } from '@/features/measurement/useMeasurement';
 import { PointPicker } from '@/features/points/PointPicker';
 import { useCurrentProject, useDisplayFormat } from '@/features/projects/currentProject';
 import type { CalibrationPair } from '@/model/georeference';
@@ -21,7 +22,6 @@ import { TextField } from '@/ui/TextField';
 
 import { GridFields, PickPointButton } from '../CoordinateInputs';
 import { describeObservation } from '../labels';
-import { MeasurementStatus } from '../MeasurementStatus';
 import { useCoordinateFields } from '../useCoordinateFields';
 
 interface PairSheetProps {

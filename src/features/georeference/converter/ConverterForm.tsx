@@ -2,8 +2,8 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 
 import { validateZoneNumber } from '@/domain/geodesy/utmZone';
-import { useLivePosition, type LivePosition } from '@/features/capture/useLivePosition';
 import { LocationStatus } from '@/features/location/LocationStatus';
+import { useLivePosition, type LivePosition } from '@/features/location/useLivePosition';
 import { Button } from '@/ui/Button';
 import { Choice, type ChoiceOption } from '@/ui/Choice';
 import { Column, Row } from '@/ui/layout';

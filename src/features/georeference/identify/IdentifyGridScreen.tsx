@@ -3,7 +3,8 @@ import ScanSearch from 'lucide-react-native/icons/scan-search';
 import { useState, type ReactElement } from 'react';
 
 import { identifyGrid } from '@/domain/geodesy/identifyGrid';
-import { useMeasurement } from '@/features/capture/useMeasurement';
+import { MeasurementStatus } from '@/features/measurement/MeasurementStatus';
+import { useMeasurement } from '@/features/measurement/useMeasurement';
 import { useCurrentProject } from '@/features/projects/currentProject';
 import type { Observation } from '@/model/observation';
 import { METRES_PER_UNIT } from '@/quantities/units';
@@ -14,7 +15,6 @@ import { Text } from '@/ui/Text';
 import { Toggle } from '@/ui/Toggle';
 
 import { GridFields, PickPointButton } from '../CoordinateInputs';
-import { MeasurementStatus } from '../MeasurementStatus';
 import { useCoordinateFields } from '../useCoordinateFields';
 import { CandidatesScreen } from './CandidatesScreen';
 

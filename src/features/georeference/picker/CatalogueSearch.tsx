@@ -5,6 +5,7 @@ import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { loadCatalogue } from '@/domain/geodesy/catalogue/catalogue';
 import { searchCatalogue } from '@/domain/geodesy/catalogue/searchCatalogue';
 import { requireValue } from '@/domain/outcome';
+import { useCoarsePosition } from '@/features/location/useCoarsePosition';
 import type { ProjectedSystem } from '@/model/georeference';
 import { formatCount } from '@/quantities/formatText';
 import { EmptyState } from '@/ui/EmptyState';
@@ -15,8 +16,6 @@ import { Spinner } from '@/ui/Spinner';
 import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
 import { SPACING } from '@/ui/theme';
-
-import { useCoarsePosition } from '../useCoarsePosition';
 
 const SEARCH_STYLE = {
   paddingHorizontal: SPACING.lg,

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 
 import { findUtmZone, formatUtmZone, validateZoneNumber } from '@/domain/geodesy/utmZone';
 import { useNumberForm } from '@/features/forms/useNumberForm';
+import { useCoarsePosition } from '@/features/location/useCoarsePosition';
 import { useCurrentProject } from '@/features/projects/currentProject';
 import type { CoordinateSystem, UtmZone } from '@/model/georeference';
 import { Button } from '@/ui/Button';
@@ -14,7 +15,6 @@ import { ScrollArea } from '@/ui/ScrollArea';
 import { Text } from '@/ui/Text';
 
 import { HEMISPHERE_OPTIONS } from '../labels';
-import { useCoarsePosition } from '../useCoarsePosition';
 
 interface UtmZoneFormProps {
   hasAutomaticOption: boolean;

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 
 import { selectDatumShift } from '@/domain/geodesy/datumShift';
 import { containsPosition } from '@/domain/geodesy/geographicArea';
+import { useCoarsePosition } from '@/features/location/useCoarsePosition';
 import { useCurrentProject } from '@/features/projects/currentProject';
 import type { DatumShift, ProjectedSystem } from '@/model/georeference';
 import { CheckMark } from '@/ui/CheckMark';
@@ -14,7 +15,6 @@ import { Text } from '@/ui/Text';
 import { Toggle } from '@/ui/Toggle';
 
 import { describeShiftAccuracy } from '../labels';
-import { useCoarsePosition } from '../useCoarsePosition';
 import type { ChangeRequest } from '../review/prepareChange';
 
 interface DatumShiftRowProps {

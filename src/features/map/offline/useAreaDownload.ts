@@ -1,8 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { JobCancelledError } from '@/domain/job';
-import { useStore } from '@/features/data';
-import { reportWrite } from '@/features/projects/useProjectWriter';
+import { reportWrite, useStore } from '@/features/data';
 import type { MapArea } from '@/model/mapSettings';
 import { useServices } from '@/services/services';
 import { showToast } from '@/ui/overlay/toast';

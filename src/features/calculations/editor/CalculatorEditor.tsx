@@ -1,0 +1,156 @@
+import Share from 'lucide-react-native/icons/share';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { applyDraftEdit } from '@/calculators/core/editDraft';
+import { SaveGuard } from '@/features/autosave/SaveGuard';
+import { describeSaveState } from '@/features/autosave/useAutosave';
+import { useCurrentProject } from '@/features/projects/currentProject';
+import { useFileExport } from '@/features/sharing/useFileExport';
+import { UpdateNotice } from '@/features/updates/UpdateNotice';
+import { useStaleness } from '@/features/updates/useStaleness';
+import { CSV_MIME_TYPE } from '@/formats/csv/writeCsv';
+import { buildFileName } from '@/formats/fileName';
+import { renderReportCsv } from '@/reports/renderReportCsv';
+import type { Suggestion } from '@/reports/report';
+import { Button } from '@/ui/Button';
+import { EmptyState } from '@/ui/EmptyState';
+import { showToast } from '@/ui/overlay/toast';
+import { Screen } from '@/ui/Screen';
+import { ScrollArea } from '@/ui/ScrollArea';
+import { createStyleHook, useIsWideLayout } from '@/ui/theme';
+
+import { getCalculatorIcon } from '../calculatorIcons';
+import { CalculatorInputs } from '../inputs/CalculatorInputs';
+import { NextStepButton } from '../nextStep/NextStepButton';
+import { ResultLink } from '../result/ResultLink';
+import { ResultView } from '../result/ResultView';
+import { StoreActions } from '../result/StoreActions';
+import { CalculatorMenu } from './CalculatorMenu';
+import { useCalculationEditor, type EditorOptions } from './useCalculationEditor';
+import { useStaleReason } from './useStaleReason';
+
+/** The one screen that serves every calculator definition. */
+export function CalculatorEditor(options: EditorOptions): ReactElement {
+  const { calculationId, definition, createdAt } = options;
+  const styles = useStyles();
+  const isWide = useIsWideLayout();
+  const projectName = useCurrentProject().name;
+  const exportFile = useFileExport();
+  const editor = useCalculationEditor(options);
+  const { form, autosave, format } = editor;
+  const { draft, computedDraft, result } = form.values;
+  const [wasOpenedWithResult] = useState(result !== null);
+  const ownStaleReason = useStaleReason(definition, form.values);
+  const staleness = useStaleness(autosave.isSaved && draft === computedDraft);
+  const staleReason =
+    ownStaleReason ??
+    (staleness.staleIds.has(calculationId)
+      ? 'It uses the result of another calculation that is out of date.'
+      : null);
+  const exportDisabledReason = result
+    ? staleReason && `The result is stale. ${staleReason}`
+    : 'Calculate first, then export.';
+
+  const exportCsv = (): void => {
+    if (!result) return;
+    void exportFile(() => ({
+      name: buildFileName({
+        projectName,
+        type: definition.type,
+        time: Date.now(),
+        extension: 'csv',
+      }),
+      mimeType: CSV_MIME_TYPE,
+      content: renderReportCsv(result.report, format),
+    }));
+  };
+  const saveCalculation = async (): Promise<void> => {
+    if (await autosave.saveNow()) showToast({ message: `Saved in ${projectName}` });
+  };
+  const applySuggestion = ({ edits }: Suggestion): void =>
+    editor.applyDraft(
+      edits.reduce((edited, edit) => applyDraftEdit(definition.fields, edited, edit), draft),
+      'Change applied',
+    );
+
+  const resultView = result && (
+    <ResultView
+      report={result.report}
+      format={format}
+      staleReason={staleReason}
+      revealCount={editor.revealCount}
+      onApplySuggestion={applySuggestion}
+    >
+      {!ownStaleReason && <UpdateNotice staleness={staleness} />}
+      {!staleReason && (
+        <StoreActions
+          calculationId={calculationId}
+          fields={definition.fields}
+          report={result.report}
+          editor={editor}
+        >
+          <NextStepButton calculationId={calculationId} type={definition.type} draft={draft} />
+        </StoreActions>
+      )}
+    </ResultView>
+  );
+  return (
+    <Screen
+      title={definition.label}
+      subtitle={describeSaveState(autosave, createdAt !== null)}
+      isFullBleed
+      headerActions={
+        <>
+          <Button label="Save" variant="plain" onPress={saveCalculation} />
+          <CalculatorMenu editor={editor} exportDisabledReason={exportDisabledReason} />
+        </>
+      }
+      actions={
+        <>
+          <Button
+            label="Export CSV"
+            icon={Share}
+            disabledReason={exportDisabledReason}
+            onPress={exportCsv}
+          />
+          <Button label="Calculate" variant="primary" isExpanded onPress={editor.calculateResult} />
+        </>
+      }
+    >
+      <SaveGuard autosave={autosave} />
+      <View style={styles.panes}>
+        <ScrollArea>
+          {!isWide && wasOpenedWithResult && result && (
+            <ResultLink
+              report={result.report}
+              format={format}
+              isStale={staleReason !== null}
+              onPress={editor.revealResult}
+            />
+          )}
+          <CalculatorInputs definition={definition} editor={editor} />
+          {!isWide && resultView}
+        </ScrollArea>
+        {isWide && (
+          <View style={styles.resultPane}>
+            <ScrollArea>
+              {resultView ?? (
+                <EmptyState
+                  icon={getCalculatorIcon(definition.type)}
+                  title="No result yet"
+                  message="Fill in the inputs and choose Calculate."
+                />
+              )}
+            </ScrollArea>
+          </View>
+        )}
+      </View>
+    </Screen>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  panes: { flex: 1, flexDirection: 'row' },
+  resultPane: { flex: 1, borderLeftWidth: 1, borderColor: colors.rule },
+}));

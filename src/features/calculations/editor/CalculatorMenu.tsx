@@ -1,0 +1,83 @@
+import { router } from 'expo-router';
+import Copy from 'lucide-react-native/icons/copy';
+import FileText from 'lucide-react-native/icons/file-text';
+import Share from 'lucide-react-native/icons/share';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+
+import { useSettings } from '@/features/data';
+import { createCalculationPdf } from '@/features/pdf/pdfFiles';
+import { useCurrentProject } from '@/features/projects/currentProject';
+import { useFileExport } from '@/features/sharing/useFileExport';
+import { useServices } from '@/services/services';
+import { MenuButton } from '@/ui/MenuSheet';
+import { useGoBack } from '@/ui/Screen';
+
+import { useCalculationActions } from '../useCalculationActions';
+import type { CalculationEditor } from './useCalculationEditor';
+
+interface CalculatorMenuProps {
+  editor: CalculationEditor;
+  exportDisabledReason: string | null;
+}
+
+export function CalculatorMenu({
+  editor,
+  exportDisabledReason,
+}: CalculatorMenuProps): ReactElement {
+  const { autosave, getCalculation } = editor;
+  const project = useCurrentProject();
+  const settings = useSettings();
+  const { readAsset } = useServices();
+  const exportFile = useFileExport();
+  const goBack = useGoBack();
+  const { duplicateCalculation, deleteCalculation } = useCalculationActions();
+
+  const exportPdf = (): Promise<boolean> =>
+    exportFile((jobOptions) =>
+      createCalculationPdf(getCalculation(), { project, settings, readAsset, jobOptions }),
+    );
+  const report = editor.form.values.result?.report;
+  const hasCoordinates =
+    report?.points.length || report?.sketches.some(({ frame }) => frame.type === 'project');
+  const openExport = async (): Promise<void> => {
+    if (!autosave.isSaved && !(await autosave.saveNow())) return;
+    router.push(`/project/${project.id}/export?calculationId=${getCalculation().id}`);
+  };
+  const openDuplicate = async (): Promise<void> => {
+    const copyId = (await autosave.saveNow()) && (await duplicateCalculation(getCalculation().id));
+    if (copyId) router.replace(`/project/${project.id}/calculation/${copyId}`);
+  };
+  const leaveAndDelete = async (): Promise<void> => {
+    // Saving first lets Undo bring back the latest entries.
+    if (!autosave.isSaved && !(await autosave.saveNow())) return;
+    goBack();
+    await deleteCalculation(getCalculation().id);
+  };
+
+  return (
+    <MenuButton
+      label="Calculation menu"
+      title={editor.form.values.title || 'Calculation'}
+      items={[
+        {
+          label: 'Export PDF',
+          detail: 'A computation sheet to check and sign',
+          icon: FileText,
+          disabledReason: exportDisabledReason,
+          onPress: exportPdf,
+        },
+        {
+          label: 'Export for CAD or GIS',
+          detail: 'The figure and its points as DXF, LandXML, KML and more',
+          icon: Share,
+          disabledReason:
+            exportDisabledReason ?? (hasCoordinates ? null : 'This result has no coordinates.'),
+          onPress: openExport,
+        },
+        { label: 'Duplicate', icon: Copy, onPress: openDuplicate },
+        { label: 'Delete', icon: Trash, isDestructive: true, onPress: leaveAndDelete },
+      ]}
+    />
+  );
+}

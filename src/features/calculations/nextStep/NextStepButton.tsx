@@ -1,0 +1,61 @@
+import { router } from 'expo-router';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Navigation from 'lucide-react-native/icons/navigation';
+import { useState, type ReactElement } from 'react';
+
+import { createStepDraft, listNextSteps, type StepSource } from '@/calculators/nextSteps';
+import { findCalculator } from '@/calculators/registry';
+import { requireValue } from '@/domain/outcome';
+import { useCurrentProject } from '@/features/projects/currentProject';
+import type { Draft } from '@/model/draft';
+import { createId } from '@/model/id';
+import { Button } from '@/ui/Button';
+import { MenuSheet, type MenuItem } from '@/ui/MenuSheet';
+
+import { getCalculatorIcon } from '../calculatorIcons';
+import { prepareDraft } from './preparedDraft';
+import { useStoredOutputs } from './useStoredOutputs';
+
+interface NextStepButtonProps {
+  calculationId: string;
+  type: string;
+  draft: Draft;
+}
+
+/** Takes a result into stakeout or into the calculators that continue from it. */
+export function NextStepButton({
+  calculationId,
+  type,
+  draft,
+}: NextStepButtonProps): ReactElement | null {
+  const projectId = useCurrentProject().id;
+  const source: StepSource = { type, draft, ...useStoredOutputs(calculationId) };
+  const [isOpen, setIsOpen] = useState(false);
+
+  const items = listNextSteps(source).map((step): MenuItem => {
+    const { label, summary, fields } = requireValue(findCalculator(step.type), step.type);
+    const onPress = (): void => {
+      const id = createId();
+      prepareDraft(id, createStepDraft(fields, step, source));
+      // Back then leads to the project, however many steps were taken.
+      router.replace(`/project/${projectId}/calculation/${id}?type=${step.type}`);
+    };
+    return { label, detail: summary, icon: getCalculatorIcon(step.type), onPress };
+  });
+  const addStakeout = (label: string, query: string): void => {
+    const onPress = (): void => router.push(`/project/${projectId}/stakeout?${query}`);
+    items.push({ label, icon: Navigation, onPress });
+  };
+  const { dataset, points } = source;
+  const firstPoint = points.find((point) => point.positionOrigin?.calculationId === calculationId);
+  if (firstPoint) addStakeout('Stake out the points', `pointId=${firstPoint.id}`);
+  if (dataset) addStakeout(`Stake out the ${dataset.kind}`, `datasetId=${dataset.id}`);
+
+  if (items.length === 0) return null;
+  return (
+    <>
+      <Button label="Next step" icon={ArrowRight} isExpanded onPress={() => setIsOpen(true)} />
+      {isOpen && <MenuSheet title="Next step" items={items} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}

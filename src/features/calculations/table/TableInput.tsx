@@ -1,0 +1,199 @@
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Plus from 'lucide-react-native/icons/plus';
+import {
+  use,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+
+import { createRow, isBlankRow, type Scope } from '@/calculators/core/draft';
+import type { RowPreviews, TableField } from '@/calculators/core/fields';
+import { formatRowNoun } from '@/calculators/core/parseInput';
+import type { DraftRow, PointValue } from '@/model/draft';
+import { formatQuantity } from '@/quantities/formatQuantity';
+import { useServices } from '@/services/services';
+import { Button } from '@/ui/Button';
+import { FieldError } from '@/ui/FieldError';
+import { FocusBoundaryContext } from '@/ui/focusChain';
+import { KeypadEnabledContext } from '@/ui/keypad/keypadStore';
+import { Column, Row } from '@/ui/layout';
+import { Pager } from '@/ui/Pager';
+import { readClipboard } from '@/ui/readClipboard';
+import { Text } from '@/ui/Text';
+
+import type { ErrorTree } from '../editor/errorTree';
+import { ErrorAnchor } from '../inputs/ErrorAnchor';
+import { useInputEnvironment } from '../inputs/inputContext';
+import { PointValuePicker } from '../inputs/PointValuePicker';
+import { ProseSheet } from './ProseSheet';
+import { RowMenu } from './RowMenu';
+import { TableHeader, TableRow, type FocusedCell } from './TableRow';
+import { useTableEditor } from './useTableEditor';
+import { useTableFocus } from './useTableFocus';
+import { useTableLayout } from './useTableLayout';
+import { useTablePage } from './useTablePage';
+
+interface TableInputProps {
+  tableKey: string;
+  table: TableField;
+  rows: DraftRow[];
+  errors: ErrorTree | undefined;
+  scope: Scope;
+  previews: RowPreviews | undefined;
+}
+
+type OpenSheet = { kind: 'menu' | 'point'; rowIndex: number } | { kind: 'points' | 'prose' };
+
+export function TableInput({
+  tableKey,
+  table,
+  rows,
+  errors,
+  scope,
+  previews,
+}: TableInputProps): ReactElement {
+  const { clipboard } = useServices();
+  const { displayFormat, changeValue } = useInputEnvironment();
+  const isNumericOnly = use(KeypadEnabledContext);
+  const layout = useTableLayout(tableKey, table, scope);
+  const page = useTablePage(rows, layout.isGrid ? 20 : 10, errors);
+  const editor = useTableEditor(layout, page.showRow);
+  const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const closeSheet = (): void => setSheet(null);
+  const openMenu = useCallback((rowIndex: number) => setSheet({ kind: 'menu', rowIndex }), []);
+
+  const { boundary, requestedRowIndex, requestedRowRef, requestFocus } = useTableFocus(
+    (direction) => {
+      const rowIndex =
+        direction === 'next' ? page.startIndex + page.rows.length : page.startIndex - 1;
+      if (rowIndex < 0) return null;
+      if (rowIndex < rows.length) page.showRow(rowIndex);
+      else if (isBlankRow(table, rows[rowIndex - 1]) || !editor.addBlankRow(rowIndex)) return null;
+      return rowIndex;
+    },
+  );
+  const addRow = (): void => {
+    const rowIndex = rows.length;
+    if (editor.addBlankRow(rowIndex))
+      requestFocus({ rowIndex, move: { direction: 'next', isNumericOnly } });
+  };
+
+  const focusedCellRef = useRef<FocusedCell | null>(null);
+  const setFocusedCell = useCallback((cell: FocusedCell | null) => {
+    focusedCellRef.current = cell;
+  }, []);
+  const interceptPaste = useEffectEvent((text: string) => {
+    const isTable = focusedCellRef.current !== null && /[\t\r\n]/.test(text.trim());
+    if (isTable) editor.pasteRows(text, focusedCellRef.current);
+    return isTable;
+  });
+  useEffect(() => clipboard.interceptPaste((text) => interceptPaste(text)), [clipboard]);
+  const pasteClipboard = async (): Promise<void> => {
+    const text = await readClipboard(clipboard);
+    if (text) editor.pasteRows(text, null);
+  };
+
+  const pointKey = layout.columns.find(([, { kind }]) => kind === 'point')?.[0];
+  const pickPoints = (columnKey: string, points: PointValue[]): void => {
+    if (sheet?.kind === 'point')
+      changeValue([tableKey, rows[sheet.rowIndex].rowId, columnKey], points[0]);
+    else editor.addRows(points.map((point) => createRow(table, { [columnKey]: point })));
+  };
+
+  const hints = [
+    table.hint,
+    ...layout.columns.map(([, { label, hint }]) => hint && `${label}: ${hint}`),
+  ];
+  const tableError = editor.refusal ?? errors;
+  return (
+    <Column gap="sm" role="group" aria-label={table.label}>
+      <Text variant="strong">{table.label}</Text>
+      {hints.filter(Boolean).map((hint) => (
+        <Text key={hint} variant="label">
+          {hint}
+        </Text>
+      ))}
+      {layout.isGrid && <TableHeader layout={layout} />}
+      <FocusBoundaryContext value={boundary}>
+        <Column ref={boundary.viewRef} collapsable={false} gap="sm">
+          {page.rows.map(({ row, rowIndex }) => {
+            const preview = previews?.get(row.rowId);
+            return (
+              <TableRow
+                key={row.rowId}
+                ref={rowIndex === requestedRowIndex ? requestedRowRef : null}
+                layout={layout}
+                row={row}
+                rowIndex={rowIndex}
+                errors={errors?.children?.[row.rowId]}
+                preview={
+                  preview && `${preview.label} ${formatQuantity(preview.quantity, displayFormat)}`
+                }
+                onOpenMenu={openMenu}
+                onFocusChange={setFocusedCell}
+              />
+            );
+          })}
+        </Column>
+      </FocusBoundaryContext>
+      <Pager label={table.label} {...page.pagerProps} />
+      {tableError?.message && (
+        <ErrorAnchor firstError={tableError}>
+          <FieldError message={tableError.message} />
+        </ErrorAnchor>
+      )}
+      <Row isWrapping>
+        <Button label={`Add ${formatRowNoun(table)}`} icon={Plus} isExpanded onPress={addRow} />
+        {pointKey && (
+          <Button
+            label="From project"
+            icon={MapPin}
+            isExpanded
+            onPress={() => setSheet({ kind: 'points' })}
+          />
+        )}
+        <Button label="Paste rows" icon={ClipboardPaste} isExpanded onPress={pasteClipboard} />
+        {table.proseReader && (
+          <Button
+            label={table.proseReader.label}
+            isExpanded
+            onPress={() => setSheet({ kind: 'prose' })}
+          />
+        )}
+      </Row>
+      {sheet?.kind === 'menu' && (
+        <RowMenu
+          rowLabel={table.rowLabel}
+          rowIndex={sheet.rowIndex}
+          rowCount={rows.length}
+          editor={editor}
+          onChoosePoint={
+            pointKey && layout.isGrid ? () => setSheet({ ...sheet, kind: 'point' }) : undefined
+          }
+          onClose={closeSheet}
+        />
+      )}
+      {pointKey && (sheet?.kind === 'point' || sheet?.kind === 'points') && (
+        <PointValuePicker
+          title={table.label}
+          mode={sheet.kind === 'point' ? 'single' : 'ordered'}
+          onPick={(points) => pickPoints(pointKey, points)}
+          onClose={closeSheet}
+        />
+      )}
+      {table.proseReader && sheet?.kind === 'prose' && (
+        <ProseSheet
+          table={table}
+          reader={table.proseReader}
+          onAddRows={editor.addRows}
+          onClose={closeSheet}
+        />
+      )}
+    </Column>
+  );
+}

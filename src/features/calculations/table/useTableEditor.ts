@@ -1,0 +1,96 @@
+import { useState } from 'react';
+
+import { createRow } from '@/calculators/core/draft';
+import {
+  appendRows,
+  findAppendIndex,
+  getRows,
+  insertRow,
+  removeRow,
+  setRows,
+} from '@/calculators/core/editDraft';
+import { fillRows } from '@/calculators/core/fillRows';
+import { describeRowLimit } from '@/calculators/core/parseInput';
+import { readPastedRows } from '@/calculators/core/readPastedRows';
+import type { DraftRow } from '@/model/draft';
+import { formatRichText } from '@/quantities/formatQuantity';
+import { formatCount, formatNameList } from '@/quantities/formatText';
+
+import { offerDraftUndo } from '../editor/draftUndo';
+import type { ErrorTree } from '../editor/errorTree';
+import { useInputEnvironment } from '../inputs/inputContext';
+import type { FocusedCell } from './TableRow';
+import type { TableLayout } from './useTableLayout';
+
+export interface TableEditor {
+  /** Why the last operation changed nothing. */
+  refusal: ErrorTree | undefined;
+  /** Returns false when the table is full. */
+  addBlankRow: (index: number) => boolean;
+  addRows: (rows: DraftRow[]) => void;
+  deleteRow: (index: number) => void;
+  moveRow: (index: number, newIndex: number) => void;
+  /** Pastes from `cell` on, or after the last filled row. */
+  pasteRows: (text: string, cell: FocusedCell | null) => void;
+}
+
+/** The row operations of an input table. `showRow` turns to the page that holds a row. */
+export function useTableEditor(
+  { tableKey, table, slots }: TableLayout,
+  showRow: (index: number) => void,
+): TableEditor {
+  const { entryFormat, displayFormat, getDraft, updateDraft, findPointValue } =
+    useInputEnvironment();
+  const [refusal, setRefusal] = useState<ErrorTree>();
+  const readRows = (): DraftRow[] => getRows(getDraft(), tableKey);
+  const refuseChange = (message: string): void => setRefusal({ message, isFirst: true });
+
+  const writeRows = (rows: DraftRow[], shownIndex: number): boolean => {
+    if (rows.length > table.maxRows) {
+      refuseChange(`${describeRowLimit(table)}. Nothing was added.`);
+      return false;
+    }
+    setRefusal(undefined);
+    // The path names no row, so the errors of the remaining rows stay.
+    updateDraft((draft) => setRows(draft, tableKey, rows), [tableKey, '']);
+    showRow(shownIndex);
+    return true;
+  };
+
+  return {
+    refusal,
+    addBlankRow: (index) => writeRows(insertRow(readRows(), index, createRow(table)), index),
+    addRows: (rows) =>
+      void writeRows(appendRows(table, readRows(), rows), findAppendIndex(table, readRows())),
+    deleteRow: (index) => {
+      const row = readRows()[index];
+      writeRows(removeRow(readRows(), index), index);
+      offerDraftUndo(`${table.rowLabel} ${index + 1} deleted`, () =>
+        writeRows(insertRow(readRows(), index, row), index),
+      );
+    },
+    moveRow: (index, newIndex) =>
+      void writeRows(
+        insertRow(removeRow(readRows(), index), newIndex, readRows()[index]),
+        newIndex,
+      ),
+    pasteRows: (text, cell) => {
+      const slotIndex = cell
+        ? slots.findIndex(
+            ({ columnKey, part }) => columnKey === cell.columnKey && part === cell.part,
+          )
+        : 0;
+      const pasted = readPastedRows(text, slots, slotIndex, entryFormat);
+      if (!pasted.ok) return refuseChange(formatRichText(pasted.errors[0].message, displayFormat));
+      const rows = readRows();
+      const rowIndex = cell?.rowIndex ?? findAppendIndex(table, rows);
+      if (writeRows(fillRows(table, rows, rowIndex, pasted.value, findPointValue), rowIndex)) {
+        const skippedList = formatNameList(pasted.value.skippedHeaders);
+        const remark = skippedList && `. Columns left out: ${skippedList}`;
+        offerDraftUndo(`${formatCount(pasted.value.rows.length, 'row')} pasted${remark}`, () =>
+          writeRows(rows, rowIndex),
+        );
+      }
+    },
+  };
+}

@@ -1,0 +1,18 @@
+import { computeLocalOffset } from '@/domain/gnss/localOffset';
+import type { Observation } from '@/model/observation';
+
+const DOUBLE_TAP_INTERVAL_MS = 600;
+
+/** Metres. More than consecutive fixes of a stationary antenna differ by. */
+const DOUBLE_TAP_DISTANCE = 0.5;
+
+export interface QuickTap {
+  observation: Observation;
+  time: number;
+}
+
+export function isDoubleTap(previous: QuickTap | null, tap: QuickTap): boolean {
+  if (!previous || tap.time - previous.time > DOUBLE_TAP_INTERVAL_MS) return false;
+  const { e, n } = computeLocalOffset(previous.observation, tap.observation);
+  return Math.hypot(e, n) < DOUBLE_TAP_DISTANCE;
+}

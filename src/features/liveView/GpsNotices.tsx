@@ -1,0 +1,103 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+
+import { isFarOutsideProjectZone } from '@/domain/geodesy/adoptPosition';
+import { getSystemName } from '@/domain/geodesy/systemNames';
+import { isInUtmRange } from '@/domain/geodesy/utmZone';
+import { needsHeightReference } from '@/domain/gnss/fix';
+import { useStore } from '@/features/data';
+import { useLiveFixSelector } from '@/features/location/useLiveFix';
+import { useLivePosition } from '@/features/location/useLivePosition';
+import { HeightReferenceSheet } from '@/features/measurement/HeightReferenceSheet';
+import { useCurrentProject } from '@/features/projects/currentProject';
+import { ProjectNameSheet } from '@/features/projects/ProjectNameSheet';
+import { createProject } from '@/model/project';
+import { Button } from '@/ui/Button';
+import { Notice } from '@/ui/Notice';
+
+export function HeightReferenceNotice(): ReactElement {
+  const { capture } = useCurrentProject();
+  const isUnanswered = useLiveFixSelector(
+    ({ fix }) => fix !== null && needsHeightReference(fix, capture),
+  );
+  const [isAsking, setIsAsking] = useState(false);
+  return (
+    <>
+      {isUnanswered && (
+        <Notice
+          status="warning"
+          title="External receiver"
+          message="Elevations need the kind of height that it sends."
+        >
+          <Button label="Choose kind of height" onPress={() => setIsAsking(true)} />
+        </Notice>
+      )}
+      {isAsking && <HeightReferenceSheet onClose={() => setIsAsking(false)} />}
+    </>
+  );
+}
+
+export function FarZoneNotice(): ReactElement {
+  const store = useStore();
+  const { georeference, units, capture } = useCurrentProject();
+  const isFarOutside = useLiveFixSelector(
+    ({ fix }) => fix !== null && isFarOutsideProjectZone(georeference, fix),
+  );
+  const [isNaming, setIsNaming] = useState(false);
+
+  async function startProject(name: string): Promise<void> {
+    const project = { ...createProject(name, units, Date.now()), capture };
+    await store.addProject(project);
+    router.dismissTo('/');
+    router.push(`/project/${project.id}/capture`);
+  }
+
+  return (
+    <>
+      {isFarOutside && (
+        <Notice
+          status="warning"
+          title={`Far outside ${getSystemName(georeference.system)}`}
+          message="This project's grid is distorted here. A new project gets the right zone."
+        >
+          <Button label="New project" onPress={() => setIsNaming(true)} />
+        </Notice>
+      )}
+      {isNaming && (
+        <ProjectNameSheet
+          title="New project"
+          submitLabel="Create"
+          saveName={startProject}
+          onClose={() => setIsNaming(false)}
+        />
+      )}
+    </>
+  );
+}
+
+/** Says why the current fix has no easting and northing. */
+export function OffGridNotice(): ReactElement | null {
+  const { id, georeference } = useCurrentProject();
+  const position = useLivePosition();
+  if (!position || position.point || isFarOutsideProjectZone(georeference, position.fix))
+    return null;
+  if (position.grid.needsCalibration) {
+    return (
+      <Notice
+        status="warning"
+        title="This grid needs a calibration"
+        message="GPS has no E and N until you calibrate. Points captured now get them then."
+      >
+        <Button label="Calibrate" onPress={() => router.navigate(`/project/${id}/calibration`)} />
+      </Notice>
+    );
+  }
+  const isPolar = georeference.system.kind === 'utm' && !isInUtmRange(position.fix.latitude);
+  return (
+    <Notice
+      status="warning"
+      title={isPolar ? 'Outside UTM range' : `Outside ${position.grid.name}`}
+      message="Points here have latitude and longitude only."
+    />
+  );
+}

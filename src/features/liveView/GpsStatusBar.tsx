@@ -1,0 +1,51 @@
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { FixStatus } from '@/features/location/FixStatus';
+import { getShortUnit } from '@/features/location/formatAccuracy';
+import { LocationAccessNotice } from '@/features/location/LocationAccessNotice';
+import { GpsSettingsSheet } from '@/features/measurement/GpsSettingsSheet';
+import { useCurrentProject } from '@/features/projects/currentProject';
+import { formatTrimmed } from '@/quantities/formatNumber';
+import { METRES_PER_UNIT } from '@/quantities/units';
+import { Button } from '@/ui/Button';
+import { useHasLargeText } from '@/ui/compactLayout';
+import { Column, Row } from '@/ui/layout';
+
+import { FarZoneNotice, HeightReferenceNotice, OffGridNotice } from './GpsNotices';
+
+/** The top of capture and stakeout: the state of the fix, the pole height, and what needs attention. */
+export function GpsStatusBar(): ReactElement {
+  const { capture, units } = useCurrentProject();
+  const unit = getShortUnit(units);
+  const poleLabel = `Pole ${formatTrimmed(capture.poleHeight / METRES_PER_UNIT[unit], 3)} ${unit}`;
+  const hasLargeText = useHasLargeText();
+  const [isEditing, setIsEditing] = useState(false);
+  return (
+    <>
+      <Row>
+        <Column isExpanded>
+          <FixStatus accuracyLimit={capture.accuracyLimit} />
+        </Column>
+        <Column style={styles.settings}>
+          <Button
+            label={poleLabel}
+            accessibilityLabel={`${poleLabel}, GPS settings`}
+            icon={hasLargeText ? undefined : SlidersHorizontal}
+            onPress={() => setIsEditing(true)}
+          />
+        </Column>
+      </Row>
+      <LocationAccessNotice />
+      <HeightReferenceNotice />
+      <FarZoneNotice />
+      <OffGridNotice />
+      {isEditing && <GpsSettingsSheet onClose={() => setIsEditing(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  settings: { maxWidth: '48%' },
+});

@@ -1,0 +1,60 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+
+import { useScreenAwake } from '@/features/location/useScreenAwake';
+import { createStyleHook, SPACING, useIsWideLayout } from '@/ui/theme';
+
+import { GpsStatusBar } from './GpsStatusBar';
+
+/** A constant element, because stakeout renders the layout on every fix. */
+const STATUS_BAR = <GpsStatusBar />;
+
+interface LiveLayoutProps {
+  /** The map or the guidance dial, which takes the space that the readout leaves. */
+  view: ReactNode;
+  /** The readout, under the GPS status. */
+  children: ReactNode;
+}
+
+/** The body of capture and stakeout. It keeps the screen awake. */
+export function LiveLayout({ view, children }: LiveLayoutProps): ReactElement {
+  useScreenAwake();
+  const styles = useStyles();
+  const { width, height } = useWindowDimensions();
+  const isSideBySide = useIsWideLayout() || width > 1.5 * height;
+  return (
+    <View style={[styles.body, isSideBySide && styles.row]}>
+      <ScrollView
+        // Sheets are descendants, and the default would spend their first tap on closing the keyboard.
+        keyboardShouldPersistTaps="handled"
+        style={isSideBySide ? styles.sidePanel : styles.topPanel}
+        contentContainerStyle={styles.panelContent}
+      >
+        {STATUS_BAR}
+        {children}
+      </ScrollView>
+      <View style={styles.view}>{view}</View>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  body: { flex: 1 },
+  row: { flexDirection: 'row' },
+  topPanel: { flexGrow: 0, flexShrink: 1 },
+  sidePanel: {
+    flexGrow: 0,
+    flexShrink: 0,
+    width: '50%',
+    maxWidth: 440,
+    borderRightWidth: 1,
+    borderColor: colors.rule,
+  },
+  panelContent: {
+    flexGrow: 1,
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
+  view: { flex: 1, minHeight: 136 },
+}));

@@ -1,0 +1,69 @@
+import { useMemo } from 'react';
+
+import { adoptPosition } from '@/domain/geodesy/adoptPosition';
+import { getLoadedProjectGrid } from '@/domain/geodesy/loadProjectGrid';
+import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
+import type { PlanePoint, SpatialPoint } from '@/domain/geometry/plane';
+import { createObservation, needsHeightReference, type Fix } from '@/domain/gnss/fix';
+import { useProjectGrid } from '@/features/georeference/useProjectGrid';
+import { useCurrentProject } from '@/features/projects/currentProject';
+import type { Georeference } from '@/model/georeference';
+
+import { useLiveFixSelector, useLocationTracker } from './useLiveFix';
+
+export interface LivePosition {
+  fix: Fix;
+  grid: ProjectGrid;
+  /** The mark under the pole; null where the fix has no grid coordinates. */
+  point: SpatialPoint | null;
+  /** Null until the user has stated the kind of height that a receiver's app sends. */
+  elevation: number | null;
+  isHeightOnDatum: boolean;
+}
+
+/** The height is left out: it changes with every fix, and each change would build another grid. */
+function adoptFix(georeference: Georeference, { latitude, longitude }: Fix): Georeference {
+  return adoptPosition(georeference, { latitude, longitude });
+}
+
+/**
+ * The current fix on the grid that a point captured now would have; null without a current fix.
+ * Re-renders on every fix.
+ */
+export function useLivePosition(): LivePosition | null {
+  const { georeference, capture } = useCurrentProject();
+  const fix = useLiveFixSelector((state) => (state.status === 'current' ? state.fix : null));
+  const grid = useProjectGrid(
+    useMemo(() => (fix ? adoptFix(georeference, fix) : georeference), [georeference, fix]),
+  );
+  return useMemo(() => {
+    if (!fix || !grid) return null;
+    const observation = createObservation(fix, capture);
+    const { e, n, z } = grid.reduceObservation(observation);
+    const elevation = needsHeightReference(fix, capture) ? null : z;
+    const point = e === null || n === null ? null : { e, n, z: elevation };
+    const isHeightOnDatum = grid.isHeightOnDatum(observation.heightReference);
+    return { fix, grid, point, elevation, isHeightOnDatum };
+  }, [fix, grid, capture]);
+}
+
+/** The project's georeference, with the zone or datum shift that the first fix would give it. */
+export function useLocatedGeoreference(): Georeference {
+  const { georeference } = useCurrentProject();
+  const { store } = useLocationTracker();
+  const hasFix = useLiveFixSelector((state) => state.fix !== null);
+  return useMemo(() => {
+    const fix = hasFix && store.getState().fix;
+    return fix ? adoptFix(georeference, fix) : georeference;
+  }, [georeference, store, hasFix]);
+}
+
+/** Returns a function that reads the pole's grid position. A fix does not re-render the caller. */
+export function usePositionReader(): () => PlanePoint | null {
+  const { georeference } = useCurrentProject();
+  const tracker = useLocationTracker();
+  return () => {
+    const fix = tracker.getCurrentFix();
+    return (fix && getLoadedProjectGrid(adoptFix(georeference, fix))?.convertToGrid(fix)) ?? null;
+  };
+}

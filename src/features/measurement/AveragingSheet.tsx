@@ -1,0 +1,95 @@
+import { useEffect, useEffectEvent, useMemo, useState, type ReactElement } from 'react';
+
+import { averageObservations } from '@/domain/gnss/averageObservations';
+import { advanceAveraging, startAveraging } from '@/domain/gnss/averaging';
+import { createObservation, type Fix } from '@/domain/gnss/fix';
+import { FixStatus } from '@/features/location/FixStatus';
+import { formatAccuracy } from '@/features/location/formatAccuracy';
+import { useLocationTracker } from '@/features/location/useLiveFix';
+import { useDisplayFormat } from '@/features/projects/currentProject';
+import type { CaptureSettings } from '@/model/captureSettings';
+import type { Observation } from '@/model/observation';
+import { formatQuantity } from '@/quantities/formatQuantity';
+import { useServices } from '@/services/services';
+import { Button } from '@/ui/Button';
+import { Notice } from '@/ui/Notice';
+import { ProgressBar } from '@/ui/ProgressBar';
+import { Readout, ValueList } from '@/ui/Readout';
+import { Sheet } from '@/ui/Sheet';
+
+/** Twice the rate of a phone's fixes, so that none is missed. */
+const SAMPLE_INTERVAL_MS = 500;
+
+interface AveragingSheetProps {
+  firstFix: Fix;
+  settings: CaptureSettings;
+  /** Receives null when the user cancels. */
+  onClose: (average: Observation | null) => void;
+}
+
+export function AveragingSheet({ firstFix, settings, onClose }: AveragingSheetProps): ReactElement {
+  const { getMonotonicTime } = useServices();
+  const format = useDisplayFormat();
+  const tracker = useLocationTracker();
+  const { accuracyLimit, averagingSeconds } = settings;
+  const [{ fixes, elapsedMs, isPaused }, setAveraging] = useState(() =>
+    startAveraging(firstFix, getMonotonicTime()),
+  );
+  useEffect(() => {
+    const timer = setInterval(() => {
+      const [fix, time] = [tracker.getCurrentFix(), getMonotonicTime()];
+      setAveraging((averaging) => advanceAveraging(averaging, fix, time, accuracyLimit));
+    }, SAMPLE_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [tracker, getMonotonicTime, accuracyLimit]);
+
+  const average = useMemo(
+    () => averageObservations(fixes.map((fix) => createObservation(fix, settings))),
+    [fixes, settings],
+  );
+  const fraction = Math.min(1, elapsedMs / (averagingSeconds * 1000));
+  const acceptAverage = useEffectEvent(() => onClose(average));
+  useEffect(() => {
+    if (fraction === 1) acceptAverage();
+  }, [fraction]);
+
+  const { spread, horizontalAccuracy } = average;
+  const remainingSeconds = Math.max(0, Math.ceil(averagingSeconds - elapsedMs / 1000));
+  const actions = (
+    <>
+      <Button label="Cancel" isExpanded onPress={() => onClose(null)} />
+      <Button label="Finish now" variant="primary" isExpanded onPress={() => onClose(average)} />
+    </>
+  );
+  return (
+    <Sheet title="Averaging" actions={actions} onClose={() => onClose(null)}>
+      {isPaused && (
+        <Notice
+          status="warning"
+          title="Paused"
+          message="Stay on the mark. Averaging goes on with the next good fix."
+        />
+      )}
+      <Readout values={[{ label: 'Hold still for', value: String(remainingSeconds), unit: 's' }]} />
+      <ProgressBar label="Averaging" fraction={fraction} />
+      <ValueList
+        values={[
+          { label: 'Fixes', value: String(fixes.length) },
+          {
+            label: 'Spread (RMS)',
+            value:
+              spread === null
+                ? 'Needs 2 fixes'
+                : formatQuantity({ kind: 'length', value: spread }, format),
+          },
+          {
+            label: 'Accuracy of the average',
+            value:
+              horizontalAccuracy === null ? 'Unknown' : formatAccuracy(horizontalAccuracy, format),
+          },
+        ]}
+      />
+      <FixStatus accuracyLimit={accuracyLimit} />
+    </Sheet>
+  );
+}

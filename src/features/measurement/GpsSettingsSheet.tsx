@@ -1,0 +1,112 @@
+import { useState, type ReactElement } from 'react';
+
+import { useNumberForm } from '@/features/forms/useNumberForm';
+import { useCurrentProject } from '@/features/projects/currentProject';
+import { Button } from '@/ui/Button';
+import { Choice } from '@/ui/Choice';
+import { Disclosure } from '@/ui/Disclosure';
+import { NumberField } from '@/ui/NumberField';
+import { Sheet } from '@/ui/Sheet';
+import { Toggle } from '@/ui/Toggle';
+
+import { CalibrationCaution } from './CalibrationCaution';
+import { POLE_HEIGHT_RULE } from './heightOptions';
+import { HeightReferenceList } from './HeightReferenceList';
+import { useCaptureSettingsWriter } from './useCaptureSettingsWriter';
+
+const AVERAGING_OPTIONS = [
+  { value: 0, label: 'Off' },
+  { value: 5, label: '5 s' },
+  { value: 15, label: '15 s' },
+  { value: 30, label: '30 s' },
+  { value: 60, label: '1 min' },
+  { value: 180, label: '3 min' },
+];
+
+/** Metres. More than the rounding of a height that is shown in another unit. */
+const MIN_POLE_CHANGE = 0.0005;
+
+const OWN_RECEIVER_OPTION = {
+  label: 'No external receiver',
+  detail: 'Heights come from this device and are converted to sea level.',
+};
+
+/** The project's settings for capture, check shots and stakeout. */
+export function GpsSettingsSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { capture } = useCurrentProject();
+  const writeSettings = useCaptureSettingsWriter();
+  const [settings, setSettings] = useState(capture);
+  const form = useNumberForm(
+    {
+      poleHeight: { ...POLE_HEIGHT_RULE, initialValue: capture.poleHeight },
+      accuracyLimit: {
+        kind: 'length',
+        sign: 'positive',
+        isOptional: true,
+        initialValue: capture.accuracyLimit,
+      },
+      stakeTolerance: { kind: 'length', sign: 'positive', initialValue: capture.stakeTolerance },
+    },
+    async (values) => {
+      if (await writeSettings({ ...settings, ...values })) onClose();
+    },
+  );
+  const poleChange = (form.values.poleHeight ?? capture.poleHeight) - capture.poleHeight;
+  const action = <Button label="Save" variant="primary" isExpanded onPress={form.submitForm} />;
+  return (
+    <Sheet title="GPS settings" actions={action} onClose={onClose}>
+      <NumberField
+        {...form.getFieldProps('poleHeight')}
+        label="Pole height"
+        hint="Leave at 0 if the receiver's app already subtracts it."
+      />
+      {Math.abs(poleChange) > MIN_POLE_CHANGE && (
+        <CalibrationCaution
+          settingName="pole height"
+          hasPreviousValue={({ poleHeight }) => poleHeight === capture.poleHeight}
+        />
+      )}
+      <NumberField
+        {...form.getFieldProps('accuracyLimit')}
+        label="Accuracy limit"
+        hint="A worse fix is refused. Leave blank for no limit."
+      />
+      <NumberField
+        {...form.getFieldProps('stakeTolerance')}
+        label="Stakeout and check shot tolerance"
+      />
+      <Choice
+        label="Average each point for"
+        options={AVERAGING_OPTIONS}
+        value={settings.averagingSeconds}
+        onChange={(averagingSeconds) => setSettings({ ...settings, averagingSeconds })}
+      />
+      <Toggle
+        label="Quick capture"
+        hint="One tap, with the next name and the last code"
+        value={settings.isQuickCapture}
+        onChange={(isQuickCapture) => setSettings({ ...settings, isQuickCapture })}
+      />
+      <Disclosure
+        title="Height sent by the receiver"
+        shouldOpen={capture.receiverHeightReference !== null}
+      >
+        {settings.receiverHeightReference !== capture.receiverHeightReference && (
+          <CalibrationCaution
+            settingName="kind of height"
+            hasPreviousValue={({ heightReference }) =>
+              heightReference !== settings.receiverHeightReference
+            }
+          />
+        )}
+        <HeightReferenceList
+          defaultOption={OWN_RECEIVER_OPTION}
+          value={settings.receiverHeightReference}
+          onChange={(receiverHeightReference) =>
+            setSettings({ ...settings, receiverHeightReference })
+          }
+        />
+      </Disclosure>
+    </Sheet>
+  );
+}

@@ -1,0 +1,29 @@
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useState, type ReactElement } from 'react';
+
+import { LocationStatus } from '@/features/location/LocationStatus';
+import { useCurrentProject, useEntryFormat } from '@/features/projects/currentProject';
+import { describeEntry } from '@/quantities/formatEntry';
+import { Column } from '@/ui/layout';
+import { ListRow } from '@/ui/ListRow';
+
+import { GpsSettingsSheet } from './GpsSettingsSheet';
+
+/** The state of the fix and the settings under which a mark is about to be measured. */
+export function MeasurementStatus(): ReactElement {
+  const { poleHeight, averagingSeconds } = useCurrentProject().capture;
+  const poleText = describeEntry(poleHeight, 'length', useEntryFormat());
+  const [isEditing, setIsEditing] = useState(false);
+  return (
+    <Column gap="xs">
+      <LocationStatus />
+      <ListRow
+        icon={SlidersHorizontal}
+        title="GPS settings"
+        detail={`Pole ${poleText} · ${averagingSeconds > 0 ? `average for ${averagingSeconds} s` : 'single fix'}`}
+        onPress={() => setIsEditing(true)}
+      />
+      {isEditing && <GpsSettingsSheet onClose={() => setIsEditing(false)} />}
+    </Column>
+  );
+}

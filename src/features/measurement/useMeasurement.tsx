@@ -1,0 +1,103 @@
+import { useRef, useState, type ReactElement } from 'react';
+
+import {
+  createObservation,
+  isAccuracyWithin,
+  needsHeightReference,
+  type Fix,
+} from '@/domain/gnss/fix';
+import { formatAccuracy } from '@/features/location/formatAccuracy';
+import { isAccessBlocked, type LiveFix } from '@/features/location/locationTracker';
+import { useLiveFixSelector, useLocationTracker } from '@/features/location/useLiveFix';
+import { useCurrentProject, useDisplayFormat } from '@/features/projects/currentProject';
+import type { Observation } from '@/model/observation';
+import { useServices } from '@/services/services';
+import { runAfterDismissal } from '@/ui/dialogQueue';
+import { showToast } from '@/ui/overlay/toast';
+
+import { AveragingSheet } from './AveragingSheet';
+import { HeightReferenceSheet } from './HeightReferenceSheet';
+
+export interface Measurement {
+  /** Resolves to null when the fix is refused, which the user is told, or when the user cancels. */
+  measurePosition(): Promise<Observation | null>;
+  /** For the button that calls `measurePosition`; null while there is a current fix. */
+  disabledReason: string | null;
+  /** The sheet of the step in progress, which the caller renders. */
+  sheet: ReactElement | null;
+}
+
+const NO_FIX_MESSAGE = 'There is no current GPS position';
+
+function selectDisabledReason({ access, status }: LiveFix): string | null {
+  if (isAccessBlocked(access)) return 'Location is not available';
+  return status === 'current' ? null : NO_FIX_MESSAGE;
+}
+
+/** Takes an observation under the project's pole height, accuracy limit and averaging time. */
+export function useMeasurement(): Measurement {
+  const { haptics } = useServices();
+  const { capture } = useCurrentProject();
+  const format = useDisplayFormat();
+  const tracker = useLocationTracker();
+  const disabledReason = useLiveFixSelector(selectDisabledReason);
+  const [sheet, setSheet] = useState<ReactElement | null>(null);
+  const isMeasuringRef = useRef(false);
+
+  function showSheet<Result>(
+    renderSheet: (onClose: (result: Result | null) => void) => ReactElement,
+  ): Promise<Result | null> {
+    return new Promise((resolve) =>
+      setSheet(
+        renderSheet((result) => {
+          setSheet(null);
+          // The caller may close its own sheet next, which iOS cannot do during this dismissal.
+          runAfterDismissal(() => resolve(result));
+        }),
+      ),
+    );
+  }
+
+  function refuseFix(message: string): null {
+    haptics.playFeedback('error');
+    showToast({ message, isError: true });
+    return null;
+  }
+
+  async function observeFrom(fix: Fix): Promise<Observation | null> {
+    const settings = { ...capture };
+    if (needsHeightReference(fix, settings)) {
+      settings.receiverHeightReference = await showSheet<Observation['heightReference']>(
+        (onClose) => <HeightReferenceSheet onClose={onClose} />,
+      );
+      if (settings.receiverHeightReference === null) return null;
+    }
+    if (settings.averagingSeconds <= 0) return createObservation(fix, settings);
+    const average = await showSheet<Observation>((onClose) => (
+      <AveragingSheet firstFix={fix} settings={settings} onClose={onClose} />
+    ));
+    if (average) haptics.playFeedback('key');
+    return average;
+  }
+
+  async function measurePosition(): Promise<Observation | null> {
+    if (isMeasuringRef.current) return null;
+    const fix = tracker.getCurrentFix();
+    if (!fix) return refuseFix(NO_FIX_MESSAGE);
+    const [accuracy, limit] = [fix.horizontalAccuracy, capture.accuracyLimit];
+    if (limit !== null && !isAccuracyWithin(accuracy, limit)) {
+      const accuracyText = accuracy === null ? 'unknown' : formatAccuracy(accuracy, format);
+      return refuseFix(
+        `Fix refused: accuracy is ${accuracyText} and the limit is ${formatAccuracy(limit, format)}`,
+      );
+    }
+    isMeasuringRef.current = true;
+    try {
+      return await observeFrom(fix);
+    } finally {
+      isMeasuringRef.current = false;
+    }
+  }
+
+  return { measurePosition, disabledReason, sheet };
+}

@@ -1,0 +1,115 @@
+import { router } from 'expo-router';
+import MoveVertical from 'lucide-react-native/icons/move-vertical';
+import Share from 'lucide-react-native/icons/share';
+import Trash from 'lucide-react-native/icons/trash';
+import { useMemo, useState, type ReactElement } from 'react';
+
+import { createDraft } from '@/calculators/core/draft';
+import { fillPoints } from '@/calculators/core/fillPoints';
+import { CALCULATORS, PRIMARY_TYPES } from '@/calculators/registry';
+import { getCalculatorIcon } from '@/features/calculations/calculatorIcons';
+import { PoleHeightSheet } from '@/features/capture/PoleHeightSheet';
+import { usePoints } from '@/features/data';
+import { useCurrentProject, useEntryFormat } from '@/features/projects/currentProject';
+import { useProjectWriter } from '@/features/projects/useProjectWriter';
+import { createId } from '@/model/id';
+import { createSnapshot, isPlotted, type SurveyPoint } from '@/model/point';
+import { formatCount } from '@/quantities/formatText';
+import { Button } from '@/ui/Button';
+import { MenuSheet, type MenuItem } from '@/ui/MenuSheet';
+import { runWithProgress } from '@/ui/overlay/runWithProgress';
+
+import { listSelectedPoints, setSelection, type Selection } from './selection';
+import { usePointsCsvExport } from './usePointsCsvExport';
+
+/** Lists the calculators that can take the selected points, the primary ones first. */
+function SendSheet({
+  points,
+  onClose,
+}: {
+  points: SurveyPoint[];
+  onClose: () => void;
+}): ReactElement {
+  const projectId = useCurrentProject().id;
+  const format = useEntryFormat();
+  const snapshots = points.filter(isPlotted).map(createSnapshot);
+  const items = CALCULATORS.filter(({ fields }) =>
+    fillPoints(fields, createDraft(fields, format), snapshots),
+  )
+    .sort(
+      (first, second) =>
+        Number(PRIMARY_TYPES.includes(second.type)) - Number(PRIMARY_TYPES.includes(first.type)),
+    )
+    .map(({ type, label, summary }) => ({
+      label,
+      detail: summary,
+      icon: getCalculatorIcon(type),
+      onPress: () =>
+        router.navigate(
+          `/project/${projectId}/calculation/${createId()}?type=${type}&points=selection`,
+        ),
+    }));
+  return (
+    <MenuSheet
+      title={`Send ${formatCount(snapshots.length, 'point')} to`}
+      items={items}
+      onClose={onClose}
+    />
+  );
+}
+
+export function PointSelectionActions({ selection }: { selection: Selection }): ReactElement {
+  const projectId = useCurrentProject().id;
+  const pointList = usePoints(projectId).data;
+  const writeChanges = useProjectWriter();
+  const exportCsv = usePointsCsvExport();
+  const [sheet, setSheet] = useState<'more' | 'send' | 'poleHeight' | null>(null);
+  const closeSheet = (): void => setSheet(null);
+  const points = useMemo(() => listSelectedPoints(selection, pointList), [selection, pointList]);
+  const subject = formatCount(points.length, 'point');
+  const disabledReason = points.length === 0 ? 'Select points first' : null;
+
+  const deletePoints = async (): Promise<void> => {
+    const changes = { points: { removeIds: points.map(({ id }) => id) } };
+    const undoMessage = `${subject} deleted`;
+    if (
+      await runWithProgress('Deleting', (jobOptions) =>
+        writeChanges(changes, { undoMessage, jobOptions }),
+      )
+    )
+      setSelection(null);
+  };
+  const menuItems: MenuItem[] = [
+    { label: 'Export CSV', icon: Share, onPress: () => exportCsv(points) },
+    {
+      label: 'Export in another format',
+      icon: Share,
+      onPress: () => router.navigate(`/project/${projectId}/export?points=selection`),
+    },
+    {
+      label: 'Correct pole height',
+      icon: MoveVertical,
+      disabledReason: points.some(({ observation }) => observation)
+        ? null
+        : 'Only for points captured with GPS',
+      onPress: () => setSheet('poleHeight'),
+    },
+    { label: 'Delete', icon: Trash, isDestructive: true, onPress: deletePoints },
+  ];
+
+  return (
+    <>
+      <Button label="More" disabledReason={disabledReason} onPress={() => setSheet('more')} />
+      <Button
+        label={`Calculate with ${subject}`}
+        variant="primary"
+        isExpanded
+        disabledReason={disabledReason}
+        onPress={() => setSheet('send')}
+      />
+      {sheet === 'more' && <MenuSheet title={subject} items={menuItems} onClose={closeSheet} />}
+      {sheet === 'send' && <SendSheet points={points} onClose={closeSheet} />}
+      {sheet === 'poleHeight' && <PoleHeightSheet points={points} onClose={closeSheet} />}
+    </>
+  );
+}
