@@ -44,3 +44,13 @@ export class UnreadableRecordError extends Error {
     this.record = record;
   }
 }
+
+/** Resolves to null in place of an `UnreadableRecordError`, which the reader has reported. */
+export async function skipUnreadable<Value>(read: Promise<Value>): Promise<Value | null> {
+  try {
+    return await read;
+  } catch (error) {
+    if (error instanceof UnreadableRecordError) return null;
+    throw error;
+  }
+}

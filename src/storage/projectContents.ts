@@ -2,9 +2,9 @@ import type { JobOptions } from '@/domain/job';
 import { projectSchema, type ProjectSummary } from '@/model/project';
 import type { ProjectContents } from '@/model/projectContents';
 
+import { skipUnreadable } from './errors';
 import { planChangeSet } from './planChangeSet';
 import { createCheckpoint, scaleJobOptions } from './progress';
-import { skipUnreadable } from './records/recordReader';
 import type { WritePlan } from './records/writePlan';
 import { listCalculations, readCalculation } from './repositories/calculationRepository';
 import { listDatasets, readDataset } from './repositories/datasetRepository';

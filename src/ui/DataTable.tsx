@@ -1,11 +1,12 @@
 import { tableFeatures, useTable } from '@tanstack/react-table';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { ScrollView, Text, View } from 'react-native';
 
 import { Column } from './layout';
 import { Pager } from './Pager';
 import { TEXT_STYLES } from './Text';
 import { createStyleHook, SPACING } from './theme';
+import { usePage } from './usePage';
 
 export interface DataColumn<Item> {
   label: string;
@@ -37,14 +38,10 @@ export function DataTable<Item extends object>({
   items,
 }: DataTableProps<Item>): ReactElement {
   const styles = useStyles();
-  const [requestedPageIndex, setPageIndex] = useState(0);
-  const pageIndex = requestedPageIndex * PAGE_SIZE < items.length ? requestedPageIndex : 0;
+  const page = usePage(items, PAGE_SIZE);
   const table = useTable({
     features,
-    data: useMemo(
-      () => items.slice(pageIndex * PAGE_SIZE, (pageIndex + 1) * PAGE_SIZE),
-      [items, pageIndex],
-    ),
+    data: page.items,
     columns: useMemo(
       () => columns.map((column, index) => ({ id: String(index), accessorFn: column.formatCell })),
       [columns],
@@ -109,13 +106,7 @@ export function DataTable<Item extends object>({
           {otherColumns}
         </ScrollView>
       </View>
-      <Pager
-        label={label}
-        rowCount={items.length}
-        pageSize={PAGE_SIZE}
-        pageIndex={pageIndex}
-        onChange={setPageIndex}
-      />
+      <Pager label={label} {...page.pagerProps} />
     </Column>
   );
 }

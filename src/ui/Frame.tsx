@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { FocusChain, FocusChainContext } from './focusChain';
 import { Keypad } from './keypad/Keypad';
 import { useKeypadTarget } from './keypad/keypadStore';
-import { createStyleHook, MAX_CONTENT_WIDTH, SPACING } from './theme';
+import { CONTENT_COLUMN_STYLE, createStyleHook, SPACING } from './theme';
 
 /** Below this window height, the keypad replaces the action bar so that the field stays visible. */
 const MIN_HEIGHT_FOR_BAR_AND_KEYPAD = 640;
@@ -40,14 +40,12 @@ export function Frame({
 }
 
 const useStyles = createStyleHook((colors) => ({
-  bar: { alignItems: 'center', borderTopWidth: 1, borderColor: colors.rule },
+  bar: { borderTopWidth: 1, borderColor: colors.rule },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: SPACING.sm,
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    paddingHorizontal: SPACING.lg,
+    ...CONTENT_COLUMN_STYLE,
     paddingVertical: SPACING.sm + 2,
   },
 }));

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { MAX_CONTENT_WIDTH, SPACING } from './theme';
+import { CONTENT_COLUMN_STYLE } from './theme';
 
 interface ListProps<Item> {
   items: readonly Item[];
@@ -36,10 +36,7 @@ export function List<Item>({
 const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    paddingHorizontal: SPACING.lg,
+    ...CONTENT_COLUMN_STYLE,
     paddingBottom: 80,
   },
 });

@@ -11,7 +11,7 @@ interface ListRowProps {
   title: string;
   detail?: string | null;
   icon?: IconSource;
-  /** Shown in place of `icon`, for example a `CheckMark`. */
+  /** Shown in place of `icon`, as in an `OptionRow`. */
   leading?: ReactNode;
   /** Makes the row a checkbox for screen readers. */
   isChecked?: boolean;

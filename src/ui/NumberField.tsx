@@ -34,7 +34,7 @@ interface NumberFieldProps extends SharedProps {
 }
 
 /** True when the text already states its value, so that a reading under it would only repeat it. */
-function isSelfEvident(text: string, kind: EntryKind, format: EntryFormat): boolean {
+function isPlainNumber(text: string, kind: EntryKind, format: EntryFormat): boolean {
   const isAngle = kind === 'bearing' || kind === 'angle';
   const isPacked = format.angleFormat === 'dms' || format.angleFormat === 'quadrant';
   return !(isAngle && isPacked) && /^-?\d*\.?\d*$/.test(text);
@@ -57,7 +57,7 @@ export function NumberField({
   const unit = getEntryUnit(kind, format);
   const parsed = parseEntry(value, kind, format, sign);
   const reading = parsed.ok ? describeEntry(parsed.value, kind, format) : '';
-  const fault = parsed.ok || parsed.code === 'blank' || (isFocused && !error) ? null : parsed;
+  const parseError = parsed.ok || parsed.code === 'blank' || (isFocused && !error) ? null : parsed;
   const keypadProps = useKeypadInput({
     fieldRef,
     isFocused,
@@ -73,7 +73,7 @@ export function NumberField({
       {...keypadProps}
       ref={fieldRef}
       unit={unit}
-      error={fault?.message ?? error}
+      error={parseError?.message ?? error}
       isNumeric
       autoCapitalize="none"
       autoCorrect={false}
@@ -82,14 +82,14 @@ export function NumberField({
         props.onFocusChange?.(hasFocus);
       }}
     >
-      {reading !== '' && !isSelfEvident(value, kind, format) && (
+      {reading !== '' && !isPlainNumber(value, kind, format) && (
         <Text variant="label" align="right" style={styles.reading}>
           {reading}
         </Text>
       )}
-      {fault?.alternatives && (
+      {parseError?.alternatives && (
         <Row isWrapping>
-          {fault.alternatives.map((text) => (
+          {parseError.alternatives.map((text) => (
             <Button key={text} label={text} isExpanded onPress={() => onChangeText(text)} />
           ))}
         </Row>

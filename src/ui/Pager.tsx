@@ -9,13 +9,16 @@ import type { IconSource } from './Icon';
 import { Column, Row } from './layout';
 import { Text } from './Text';
 
-interface PagerProps {
-  /** Names the table for screen readers. */
-  label: string;
+export interface PageState {
   rowCount: number;
   pageSize: number;
   pageIndex: number;
   onChange: (pageIndex: number) => void;
+}
+
+interface PagerProps extends PageState {
+  /** Names the table for screen readers. */
+  label: string;
 }
 
 /** Turns the pages of a long table. Renders nothing for a single page. */

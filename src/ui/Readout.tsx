@@ -1,15 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { appendUnit, type LabelledValue } from './labelledValue';
 import { Row } from './layout';
 import { Text } from './Text';
-import { createStyleHook, RADIUS, SPACING } from './theme';
-
-export interface LabelledValue {
-  label: string;
-  value: string;
-  unit?: string;
-}
+import { createStyleHook, MAX_NUMERAL_FONT_SCALE, RADIUS, SPACING } from './theme';
 
 /** The longest value that fits a 320 dp screen in the largest type. */
 const MAX_LARGE_VALUE_LENGTH = 10;
@@ -37,7 +32,7 @@ export function Readout({
           <Text
             variant={index === 0 && value.length <= MAX_LARGE_VALUE_LENGTH ? 'readout' : 'title'}
             color={isMuted ? 'mutedText' : 'onReadout'}
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={MAX_NUMERAL_FONT_SCALE}
             selectable
           >
             {value}
@@ -59,7 +54,7 @@ export function ValueList({ values }: { values: LabelledValue[] }): ReactElement
         <Row key={label} role="listitem" accessible isWrapping gap="none" style={styles.line}>
           <Text color="mutedText">{label}</Text>
           <Text variant="strong" align="right" selectable style={styles.lineValue}>
-            {unit ? `${value} ${unit}` : value}
+            {appendUnit(value, unit)}
           </Text>
         </Row>
       ))}

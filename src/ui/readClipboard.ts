@@ -1,6 +1,6 @@
 import type { Clipboard } from '@/services/device';
 
-import { showToast } from './overlay/toast';
+import { showErrorToast, showToast } from './overlay/toast';
 
 /** Resolves to the clipboard's text, or to null after telling the user why there is none. */
 export async function readClipboard(clipboard: Clipboard): Promise<string | null> {
@@ -9,7 +9,7 @@ export async function readClipboard(clipboard: Clipboard): Promise<string | null
     if (text.trim() !== '') return text;
     showToast({ message: 'Nothing to paste. Copy the values first.' });
   } catch {
-    showToast({ message: 'Allow access to the clipboard, then paste again.', isError: true });
+    showErrorToast('Allow access to the clipboard, then paste again.');
   }
   return null;
 }

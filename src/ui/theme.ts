@@ -25,6 +25,15 @@ export const LARGE_TARGET_SIZE = 56;
 export const MAX_CONTENT_WIDTH = 720;
 /** Limits the text of bars and buttons, which do not scroll, so that they leave room for content. */
 export const MAX_BAR_FONT_SCALE = 1.4;
+/** Limits keys and large numerals: a larger 7-digit northing does not fit a window of 320 dp. */
+export const MAX_NUMERAL_FONT_SCALE = 1.2;
+/** Centres content at a readable width, inside the screen margin. */
+export const CONTENT_COLUMN_STYLE = {
+  alignSelf: 'center',
+  width: '100%',
+  maxWidth: MAX_CONTENT_WIDTH,
+  paddingHorizontal: SPACING.lg,
+} as const;
 export const PRESSED_STYLE = { opacity: 0.6 } as const;
 
 const WIDE_LAYOUT_WIDTH = 840;

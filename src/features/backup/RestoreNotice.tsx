@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { getProjectRoute } from '@/features/projects/projectRoute';
 import { formatCount } from '@/quantities/formatText';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
@@ -16,7 +17,10 @@ export function RestoreNotice({ state }: { state: RestoreState }): ReactElement 
   return (
     <Notice status="success" title={`${formatCount(projectIds.length, 'project')} restored`}>
       {projectIds.length === 1 ? (
-        <Button label="Open project" onPress={() => router.replace(`/project/${projectIds[0]}`)} />
+        <Button
+          label="Open project"
+          onPress={() => router.replace(getProjectRoute(projectIds[0]))}
+        />
       ) : (
         <Button label="Go to Projects" onPress={() => router.dismissTo('/')} />
       )}

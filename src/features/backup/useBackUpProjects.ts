@@ -6,13 +6,9 @@ import { formatCount } from '@/quantities/formatText';
 import type { OutputFile } from '@/services/device';
 import type { Store } from '@/storage/store';
 import { runWithProgress } from '@/ui/overlay/runWithProgress';
-import { showToast } from '@/ui/overlay/toast';
+import { showErrorToast } from '@/ui/overlay/toast';
 
 import { describeFailure } from './describeFailure';
-
-function showError(message: string): void {
-  showToast({ message, isError: true });
-}
 
 /** Resolves to null if the user cancels, or after showing a failure. */
 async function buildFile(
@@ -26,9 +22,9 @@ async function buildFile(
       return createBackupFile(store, projectIds, time, options);
     });
     if (outcome?.ok) return outcome.value;
-    if (outcome) showError(describeFailure(outcome));
+    if (outcome) showErrorToast(describeFailure(outcome));
   } catch {
-    showError('The backup could not be made. Try again, one project at a time.');
+    showErrorToast('The backup could not be made. Try again, one project at a time.');
   }
   return null;
 }
@@ -48,12 +44,12 @@ export function useBackUpProjects(): (projectIds: readonly string[]) => Promise<
 
       await store
         .recordBackup(projectIds, time)
-        .catch(() => showError('The backup was made, but its time could not be saved.'));
+        .catch(() => showErrorToast('The backup was made, but its time could not be saved.'));
       const omittedRecords = (await store.listUnreadableRecords()).filter(({ projectId }) =>
         projectIds.includes(projectId),
       );
       if (omittedRecords.length > 0) {
-        showError(
+        showErrorToast(
           `The backup leaves out ${formatCount(omittedRecords.length, 'unreadable item')}.`,
         );
       }

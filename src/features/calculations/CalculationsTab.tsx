@@ -6,11 +6,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 
-import { findCalculator } from '@/calculators/registry';
 import { useCalculations } from '@/features/data';
 import { useCurrentProject } from '@/features/projects/currentProject';
+import { getProjectRoute } from '@/features/projects/projectRoute';
 import { UpdateNotice } from '@/features/updates/UpdateNotice';
-import { useStaleness } from '@/features/updates/useStaleness';
+import { applyStaleness, useStaleness } from '@/features/updates/useStaleness';
 import type { CalculationSummary } from '@/model/calculation';
 import { createId } from '@/model/id';
 import { formatDateTime } from '@/quantities/formatText';
@@ -21,6 +21,7 @@ import { ListRow } from '@/ui/ListRow';
 import { MenuButton } from '@/ui/MenuSheet';
 import { Spinner } from '@/ui/Spinner';
 
+import { getCalculatorLabel } from './calculationNames';
 import { getCalculatorIcon } from './calculatorIcons';
 import { NewCalculationSheet } from './NewCalculationSheet';
 import { StatusBadge } from './StatusBadge';
@@ -36,10 +37,10 @@ function CalculationRow({ calculation }: { calculation: CalculationSummary }): R
   return (
     <ListRow
       title={title}
-      detail={`${findCalculator(type)?.label ?? type} · ${formatDateTime(updatedAt)}`}
+      detail={`${getCalculatorLabel(calculation)} · ${formatDateTime(updatedAt)}`}
       icon={getCalculatorIcon(type)}
       accessory={<MenuButton label={`Actions for ${title}`} title={title} items={menuItems} />}
-      onPress={() => router.navigate(`/project/${projectId}/calculation/${id}`)}
+      onPress={() => router.navigate(getProjectRoute(projectId, `calculation/${id}`))}
     >
       {status !== 'computed' && <StatusBadge status={status} />}
     </ListRow>
@@ -56,13 +57,7 @@ export function CalculationsTab(): ReactElement {
       getKey={(calculation) => calculation.id}
       header={<UpdateNotice staleness={staleness} />}
       renderItem={(calculation) => (
-        <CalculationRow
-          calculation={
-            staleness.staleIds.has(calculation.id)
-              ? { ...calculation, status: 'stale' }
-              : calculation
-          }
-        />
+        <CalculationRow calculation={applyStaleness(calculation, staleness.staleIds)} />
       )}
       empty={
         <EmptyState
@@ -83,7 +78,7 @@ export function CalculationsActions(): ReactElement {
       <Button
         label="Capture"
         icon={LocateFixed}
-        onPress={() => router.navigate(`/project/${projectId}/capture`)}
+        onPress={() => router.navigate(getProjectRoute(projectId, 'capture'))}
       />
       <Button
         label="New"
@@ -95,7 +90,7 @@ export function CalculationsActions(): ReactElement {
       {isChoosing && (
         <NewCalculationSheet
           onSelect={({ type }) =>
-            router.navigate(`/project/${projectId}/calculation/${createId()}?type=${type}`)
+            router.navigate(getProjectRoute(projectId, `calculation/${createId()}?type=${type}`))
           }
           onClose={() => setIsChoosing(false)}
         />

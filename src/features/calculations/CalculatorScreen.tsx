@@ -3,32 +3,20 @@ import { useState, type ReactElement } from 'react';
 
 import { assignNamePrefixes } from '@/calculators/core/assignNamePrefixes';
 import { linkSoleDatasets } from '@/calculators/core/datasetChanges';
-import type { CalculatorDefinition } from '@/calculators/core/definition';
 import { createDraft } from '@/calculators/core/draft';
 import { fillPoints } from '@/calculators/core/fillPoints';
 import { migrateDraft } from '@/calculators/core/migrateDraft';
 import { findCalculator } from '@/calculators/registry';
 import { useCalculation, useCalculations, useDatasets, usePoints } from '@/features/data';
+import { findNumberedName } from '@/features/forms/findNumberedName';
 import { listSelectedPoints, useSelectionStore } from '@/features/points/selection';
 import { useCurrentProject, useEntryFormat } from '@/features/projects/currentProject';
 import { MessageScreen, NotFoundScreen, QueryFallbackScreen } from '@/features/shell/MessageScreen';
-import type { CalculationSummary } from '@/model/calculation';
 import type { Draft } from '@/model/draft';
 import { createSnapshot, isPlotted } from '@/model/point';
 
 import { CalculatorEditor } from './editor/CalculatorEditor';
 import { getPreparedDraft } from './nextStep/preparedDraft';
-
-/** "Traverse 1", "Traverse 2", and so on. */
-function findDefaultTitle(
-  { label }: CalculatorDefinition,
-  calculations: readonly CalculationSummary[],
-): string {
-  const titles = new Set(calculations.map(({ title }) => title));
-  let number = 1;
-  while (titles.has(`${label} ${number}`)) number++;
-  return `${label} ${number}`;
-}
 
 /** Opens the stored calculation, or a new one of the route's `type` that is stored once edited. */
 export function CalculatorScreen(): ReactElement {
@@ -89,7 +77,12 @@ export function CalculatorScreen(): ReactElement {
       definition={definition}
       createdAt={stored?.createdAt ?? null}
       getInitialValues={() => ({
-        title: stored?.title ?? findDefaultTitle(definition, summaries.data),
+        title:
+          stored?.title ??
+          findNumberedName(
+            definition.label,
+            summaries.data.map(({ title }) => title),
+          ),
         draft: storedDraft ?? getPreparedDraft(calculationId) ?? createNewDraft(),
         result: stored?.result ?? null,
         computedDraft: stored?.status === 'computed' ? (storedDraft ?? null) : null,

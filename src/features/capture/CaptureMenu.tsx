@@ -15,9 +15,10 @@ import { reduceShot } from '@/features/measurement/observedPoint';
 import { useMeasurement } from '@/features/measurement/useMeasurement';
 import { PointPicker } from '@/features/points/PointPicker';
 import { useCurrentProject } from '@/features/projects/currentProject';
+import { getProjectRoute, type ProjectPath } from '@/features/projects/projectRoute';
 import { isPlotted, type SurveyPoint } from '@/model/point';
 import { MenuButton, type MenuItem } from '@/ui/MenuSheet';
-import { showToast } from '@/ui/overlay/toast';
+import { showErrorToast } from '@/ui/overlay/toast';
 
 import { CheckShotSheet, type CheckShot } from './CheckShotSheet';
 import { PoleHeightSheet } from './PoleHeightSheet';
@@ -33,7 +34,7 @@ export function CaptureMenu(): ReactElement {
   const { measurePosition, disabledReason, sheet } = useMeasurement();
   const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
-  const openRoute = (name: string): void => router.navigate(`/project/${project.id}/${name}`);
+  const openRoute = (path: ProjectPath): void => router.navigate(getProjectRoute(project.id, path));
 
   async function takeCheckShot(): Promise<void> {
     const observation = await measurePosition();
@@ -42,7 +43,7 @@ export function CaptureMenu(): ReactElement {
     const nearestPoint =
       isPlotted(point) && findNearestPoint(await store.getPoints(project.id), point);
     if (nearestPoint) setOpenSheet({ kind: 'checkShot', shot: { ...shot, point }, nearestPoint });
-    else showToast({ message: 'A check shot needs E and N for both points', isError: true });
+    else showErrorToast('A check shot needs E and N for both points');
   }
 
   const emptyReason = project.pointCount === 0 ? 'This project has no points yet' : null;

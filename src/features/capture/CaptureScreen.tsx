@@ -4,9 +4,11 @@ import { useCallback, type ReactElement } from 'react';
 
 import { usePoints, useStore } from '@/features/data';
 import { LiveLayout } from '@/features/liveView/LiveLayout';
+import { ProjectMap } from '@/features/map/ProjectMap';
 import { describePosition } from '@/features/points/describePosition';
 import { usePointsCsvExport } from '@/features/points/usePointsCsvExport';
 import { useCurrentProject, useDisplayFormat } from '@/features/projects/currentProject';
+import { getProjectRoute } from '@/features/projects/projectRoute';
 import { QueryFallbackScreen } from '@/features/shell/MessageScreen';
 import { IconButton } from '@/ui/Button';
 import { showToast } from '@/ui/overlay/toast';
@@ -16,7 +18,6 @@ import { useIsWideLayout } from '@/ui/theme';
 import { CaptureControls } from './CaptureControls';
 import { RecentPoints } from './CapturedPoints';
 import { CaptureMenu } from './CaptureMenu';
-import { LiveMap } from './LiveMap';
 import { PositionReadout } from './PositionReadout';
 
 export function CaptureScreen(): ReactElement {
@@ -31,7 +32,7 @@ export function CaptureScreen(): ReactElement {
       const point = (await store.getPoints(projectId)).findById(pointId);
       if (!point) return;
       const onPress = (): void =>
-        router.navigate(`/project/${projectId}/stakeout?pointId=${pointId}`);
+        router.navigate(getProjectRoute(projectId, `stakeout?pointId=${pointId}`));
       showToast({
         message: `${point.name}\n${describePosition(point, format)}`,
         action: { label: 'Stake out', onPress },
@@ -61,7 +62,7 @@ export function CaptureScreen(): ReactElement {
       actions={<CaptureControls points={points} />}
       isFullBleed
     >
-      <LiveLayout view={<LiveMap onPointPress={showPoint} />}>
+      <LiveLayout view={<ProjectMap onPointPress={showPoint} />}>
         <PositionReadout />
         {isWide && <RecentPoints points={points} />}
       </LiveLayout>

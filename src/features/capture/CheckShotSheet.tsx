@@ -14,6 +14,7 @@ import { useProjectWriter } from '@/features/projects/useProjectWriter';
 import type { Note } from '@/model/note';
 import type { PlottedPoint } from '@/model/point';
 import { Button } from '@/ui/Button';
+import { formatLabelledValue } from '@/ui/labelledValue';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 
@@ -52,9 +53,7 @@ export function CheckShotSheet({
     const lines = [
       `Known: ${describePosition(knownPoint, format)}`,
       `Measured: ${describePosition(point, format)}`,
-      ...[...headline, ...details].map(({ label, value, unit = '' }) =>
-        `${label}: ${value} ${unit}`.trim(),
-      ),
+      ...[...headline, ...details].map(formatLabelledValue),
       `Time: ${new Date(point.createdAt).toISOString()}`,
       caution,
     ];

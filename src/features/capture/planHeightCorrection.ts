@@ -1,7 +1,7 @@
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 import { correctHeights, correctMarks, type HeightCorrection } from '@/domain/gnss/correctHeights';
 import { runJob, type JobOptions } from '@/domain/job';
-import { requireValue } from '@/domain/outcome';
+import { readProject } from '@/features/data/readRecords';
 import type { ChangeSet } from '@/model/changeSet';
 import type { CalibrationPair } from '@/model/georeference';
 import type { Store } from '@/storage/store';
@@ -20,7 +20,7 @@ export async function planHeightCorrection(
   { projectId, pointIds, marks, correction }: HeightCorrectionRequest,
   jobOptions: JobOptions,
 ): Promise<ChangeSet> {
-  const project = requireValue(await store.getProject(projectId), 'project');
+  const project = await readProject(store, projectId);
   const selectedIds = new Set(pointIds.concat(marks.flatMap((mark) => mark.observedPointId ?? [])));
   const georeference = correctMarks(
     project.georeference,

@@ -1,7 +1,40 @@
 import { listLinkedDatasetIds } from '@/calculators/core/datasetChanges';
+import { requireValue } from '@/domain/outcome';
+import type { Calculation } from '@/model/calculation';
 import type { Dataset } from '@/model/dataset';
 import type { Draft } from '@/model/draft';
+import type { ProjectSummary } from '@/model/project';
+import { skipUnreadable } from '@/storage/errors';
 import type { Store } from '@/storage/store';
+
+/** For a project that must exist, as it does inside one of its writes. */
+export async function readProject(
+  store: Pick<Store, 'getProject'>,
+  projectId: string,
+): Promise<ProjectSummary> {
+  return requireValue(await store.getProject(projectId), 'project');
+}
+
+/** Omits a record that is missing or unreadable; the store reports the latter. */
+export async function readRecords<Item>(
+  summaries: readonly { id: string }[],
+  readRecord: (id: string) => Promise<Item | null>,
+): Promise<Item[]> {
+  const records = await Promise.all(summaries.map(({ id }) => skipUnreadable(readRecord(id))));
+  return records.filter((record) => record !== null);
+}
+
+/** Every readable calculation that is computed or stale. */
+export async function readCalculationsWithResults(
+  store: Store,
+  projectId: string,
+): Promise<Calculation[]> {
+  const summaries = await store.listCalculations(projectId);
+  return readRecords(
+    summaries.filter(({ status }) => status !== 'draft'),
+    store.getCalculation,
+  );
+}
 
 export async function readLinkedDatasets(
   store: Store,

@@ -1,34 +1,26 @@
 import { router } from 'expo-router';
 import Layers from 'lucide-react-native/icons/layers';
-import Mountain from 'lucide-react-native/icons/mountain';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Route from 'lucide-react-native/icons/route';
 import Trash from 'lucide-react-native/icons/trash';
-import Waypoints from 'lucide-react-native/icons/waypoints';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { describeReadError, useDatasets } from '@/features/data';
 import { useCurrentProject } from '@/features/projects/currentProject';
+import { getProjectRoute } from '@/features/projects/projectRoute';
 import { useProjectWriter } from '@/features/projects/useProjectWriter';
-import type { DatasetKind, DatasetSummary } from '@/model/dataset';
+import type { DatasetSummary } from '@/model/dataset';
 import { formatDateTime } from '@/quantities/formatText';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
-import type { IconSource } from '@/ui/Icon';
 import { ListRow } from '@/ui/ListRow';
 import { MenuButton } from '@/ui/MenuSheet';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { Spinner } from '@/ui/Spinner';
 
+import { DATASET_KIND_DISPLAY } from './datasetKinds';
 import { RenameDatasetSheet } from './RenameDatasetSheet';
-
-const KINDS: Record<DatasetKind, { label: string; icon: IconSource }> = {
-  linework: { label: 'Linework', icon: Waypoints },
-  alignment: { label: 'Alignment', icon: Route },
-  surface: { label: 'Surface', icon: Mountain },
-};
 
 function DatasetRow({ dataset }: { dataset: DatasetSummary }): ReactElement {
   const writeChanges = useProjectWriter();
@@ -40,8 +32,8 @@ function DatasetRow({ dataset }: { dataset: DatasetSummary }): ReactElement {
     <>
       <ListRow
         title={name}
-        detail={`${KINDS[kind].label} · ${formatDateTime(createdAt)}`}
-        icon={KINDS[kind].icon}
+        detail={`${DATASET_KIND_DISPLAY[kind].label} · ${formatDateTime(createdAt)}`}
+        icon={DATASET_KIND_DISPLAY[kind].icon}
         accessory={
           <MenuButton
             label={`Actions for ${name}`}
@@ -68,7 +60,7 @@ export function ImportedLayersScreen(): ReactElement {
       (first, second) =>
         second.createdAt - first.createdAt || first.name.localeCompare(second.name),
     );
-  const openImport = (): void => router.dismissTo(`/project/${project.id}/import`);
+  const openImport = (): void => router.dismissTo(getProjectRoute(project.id, 'import'));
   return (
     <Screen
       title="Imported layers"

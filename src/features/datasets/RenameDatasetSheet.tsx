@@ -1,13 +1,9 @@
-import { useFormik } from 'formik';
 import type { ReactElement } from 'react';
 
 import { useStore } from '@/features/data';
 import { useProjectWriter } from '@/features/projects/useProjectWriter';
-import type { ChangeSet } from '@/model/changeSet';
 import type { DatasetSummary } from '@/model/dataset';
-import { Button } from '@/ui/Button';
-import { Sheet } from '@/ui/Sheet';
-import { TextField } from '@/ui/TextField';
+import { NameSheet } from '@/ui/NameSheet';
 
 const MAX_NAME_LENGTH = 255;
 
@@ -19,37 +15,23 @@ interface RenameDatasetSheetProps {
 export function RenameDatasetSheet({ dataset, onClose }: RenameDatasetSheetProps): ReactElement {
   const store = useStore();
   const writeChanges = useProjectWriter();
-  const form = useFormik({
-    initialValues: { name: dataset.name },
-    validate: ({ name }) => (name.trim() === '' ? { name: 'Enter a name' } : {}),
-    onSubmit: async (values) => {
-      const name = values.name.trim();
-      const buildChanges = async (): Promise<ChangeSet> => {
+  const saveName = (name: string): Promise<boolean> =>
+    writeChanges(
+      async () => {
         const stored = await store.getDataset(dataset.id);
         return { datasets: { put: stored ? [{ ...stored, name }] : [] } };
-      };
-      if (await writeChanges(buildChanges, { undoMessage: `Renamed to ${name}` })) onClose();
-    },
-  });
-  const submitName = (): void => {
-    if (!form.isSubmitting) form.handleSubmit();
-  };
+      },
+      { undoMessage: `Renamed to ${name}` },
+    );
   return (
-    <Sheet
+    <NameSheet
       title="Rename layer"
-      actions={<Button label="Rename" variant="primary" isExpanded onPress={submitName} />}
+      label="Layer name"
+      submitLabel="Rename"
+      initialName={dataset.name}
+      maxLength={MAX_NAME_LENGTH}
+      onSave={saveName}
       onClose={onClose}
-    >
-      <TextField
-        label="Layer name"
-        autoFocus
-        enterKeyHint="done"
-        maxLength={MAX_NAME_LENGTH}
-        value={form.values.name}
-        error={form.submitCount > 0 ? form.errors.name : null}
-        onChangeText={form.handleChange('name')}
-        onSubmitEditing={submitName}
-      />
-    </Sheet>
+    />
   );
 }

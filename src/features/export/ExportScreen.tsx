@@ -1,6 +1,7 @@
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 
+import { getCalculationName } from '@/features/calculations/calculationNames';
 import { useProjectGrid } from '@/features/georeference/useProjectGrid';
 import { useCurrentProject } from '@/features/projects/currentProject';
 import { UpdateNotice } from '@/features/updates/UpdateNotice';
@@ -15,7 +16,7 @@ import { Spinner } from '@/ui/Spinner';
 import { Text } from '@/ui/Text';
 
 import { EXPORT_FORMATS, type ExportFormat } from './exportFormats';
-import { getCalculationName, listExportItems, type ExportScope } from './exportItems';
+import { listExportItems, type ExportScope } from './exportItems';
 import { ExportSheet } from './ExportSheet';
 import { useExportScope, type LoadedScope } from './useExportScope';
 

@@ -8,11 +8,10 @@ import type { DxfOptions } from '@/formats/export/exportRequest';
 import { formatRichText } from '@/quantities/formatQuantity';
 import { useServices } from '@/services/services';
 import { Button } from '@/ui/Button';
-import { CheckMark } from '@/ui/CheckMark';
 import { runAfterDismissal } from '@/ui/dialogQueue';
 import { Column } from '@/ui/layout';
-import { ListRow } from '@/ui/ListRow';
 import { Notice } from '@/ui/Notice';
+import { OptionRow } from '@/ui/OptionRow';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Sheet } from '@/ui/Sheet';
 import { SPACING } from '@/ui/theme';
@@ -105,11 +104,10 @@ export function ExportSheet({ scope, format, onClose }: ExportSheetProps): React
       )}
       <Column gap="none">
         {allItems.map(({ id, title, detail }) => (
-          <ListRow
+          <OptionRow
             key={id}
             title={title}
             detail={detail}
-            leading={<CheckMark isChecked={!excludedIds.includes(id)} />}
             isChecked={!excludedIds.includes(id)}
             onPress={() => toggleItem(id)}
           />

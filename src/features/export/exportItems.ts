@@ -1,10 +1,11 @@
 import { listLinkedDatasetIds } from '@/calculators/core/datasetChanges';
 import { listLinkedPointIds } from '@/calculators/core/refreshLinks';
 import type { DependencyNode } from '@/calculators/propagation/dependencyGraph';
-import { findCalculator } from '@/calculators/registry';
+import { getCalculationName, getCalculatorLabel } from '@/features/calculations/calculationNames';
+import { DATASET_KIND_DISPLAY } from '@/features/datasets/datasetKinds';
 import { listExactShapes } from '@/formats/export/collectContents';
 import type { Calculation, CalculationSummary } from '@/model/calculation';
-import type { DatasetKind, DatasetSummary } from '@/model/dataset';
+import type { DatasetSummary } from '@/model/dataset';
 import type { SurveyPoint } from '@/model/point';
 import type { PointList } from '@/model/pointList';
 import { getNameKey } from '@/model/pointNames';
@@ -36,20 +37,6 @@ export interface ExportItem {
   detail: string;
   calculation?: Calculation;
   dataset?: DatasetSummary;
-}
-
-const DATASET_DETAILS: Record<DatasetKind, string> = {
-  linework: 'Linework',
-  alignment: 'Alignment',
-  surface: 'Surface',
-};
-
-function getToolLabel({ type }: CalculationSummary): string {
-  return findCalculator(type)?.label ?? type;
-}
-
-export function getCalculationName(calculation: CalculationSummary): string {
-  return calculation.title.trim() || getToolLabel(calculation);
 }
 
 /** The project points that a calculation reads, except those that it outputs under the same name. */
@@ -88,7 +75,7 @@ function listFigureItems(scope: ExportScope): ExportItem[] {
     const { id, result } = calculation;
     const dataset = datasets.find(({ calculationId }) => calculationId === id);
     if (!dataset && !(result && listExactShapes(result.report).length > 0)) return [];
-    const [title, detail] = [getCalculationName(calculation), getToolLabel(calculation)];
+    const [title, detail] = [getCalculationName(calculation), getCalculatorLabel(calculation)];
     return [{ id, kind: 'figure', title, detail, calculation, dataset }];
   });
 
@@ -96,7 +83,7 @@ function listFigureItems(scope: ExportScope): ExportItem[] {
     .filter(({ calculationId }) => !summaries.some(({ id }) => id === calculationId))
     .map((dataset): ExportItem => {
       const { id, name, kind } = dataset;
-      return { id, kind: 'figure', title: name, detail: DATASET_DETAILS[kind], dataset };
+      return { id, kind: 'figure', title: name, detail: DATASET_KIND_DISPLAY[kind].label, dataset };
     });
   const items = [...computedItems, ...importedItems];
   if (!scope.calculation) return items;
@@ -113,7 +100,7 @@ function listRecordItems(scope: ExportScope): ExportItem[] {
   const calculationItems = (calculation ? [calculation] : summaries).map((summary): ExportItem => {
     const { id, status } = summary;
     const detail = {
-      computed: `${getToolLabel(summary)} computation sheet`,
+      computed: `${getCalculatorLabel(summary)} computation sheet`,
       stale: 'Stale: listed without a result',
       draft: 'Draft: listed without a result',
     }[status];

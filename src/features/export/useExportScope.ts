@@ -10,7 +10,7 @@ import { useCalculations } from '@/features/data';
 import { listSelectedPoints, useSelectionStore } from '@/features/points/selection';
 import { useCurrentProject } from '@/features/projects/currentProject';
 import { useProjectState } from '@/features/updates/useProjectState';
-import type { CalculationSummary } from '@/model/calculation';
+import { applyStaleness } from '@/features/updates/useStaleness';
 
 import { listInputPoints, type ExportScope } from './exportItems';
 
@@ -48,9 +48,7 @@ export function useExportScope(): LoadedScope | null {
       projectPoints: state.points.all,
       calculation,
       currentCalculations,
-      summaries: summaries.map((summary): CalculationSummary =>
-        staleness.staleIds.has(summary.id) ? { ...summary, status: 'stale' } : summary,
-      ),
+      summaries: summaries.map((summary) => applyStaleness(summary, staleness.staleIds)),
       datasets: state.datasets,
       noteCount,
     };

@@ -1,31 +1,15 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { Children, useState, type ReactElement, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useState, type ReactElement } from 'react';
 
 import { PointPicker } from '@/features/points/PointPicker';
 import { useCurrentProject } from '@/features/projects/currentProject';
 import type { PlottedPoint } from '@/model/point';
 import { orderAxes } from '@/quantities/units';
 import { Button } from '@/ui/Button';
-import { Column, Row } from '@/ui/layout';
 import { NumberField } from '@/ui/NumberField';
+import { Pair } from '@/ui/Pair';
 
 import type { CoordinateFields } from './useCoordinateFields';
-
-/** Fits a seven-digit northing with its decimals at the default text size. */
-const MIN_FIELD_WIDTH = 160;
-
-/** Two fields, side by side where both fit and otherwise stacked. */
-export function FieldPair({ children }: { children: ReactNode }): ReactElement {
-  const flexBasis = MIN_FIELD_WIDTH * useWindowDimensions().fontScale;
-  return (
-    <Row gap="md" isWrapping style={{ alignItems: 'flex-start' }}>
-      {Children.map(children, (child) => (
-        <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis }}>{child}</Column>
-      ))}
-    </Row>
-  );
-}
 
 /** Easting and northing, in the project's order. `labelSuffix` names a unit other than the project's. */
 export function GridFields({
@@ -41,7 +25,7 @@ export function GridFields({
     ['n', 'N'],
   );
   return (
-    <FieldPair>
+    <Pair>
       {axes.map(([key, label]) => (
         <NumberField
           key={key}
@@ -50,7 +34,7 @@ export function GridFields({
           {...fields.getFieldProps(key)}
         />
       ))}
-    </FieldPair>
+    </Pair>
   );
 }
 

@@ -3,9 +3,8 @@ import type { ReactElement } from 'react';
 import type { ScaleFactors } from '@/domain/geodesy/projectGrid';
 import { useDisplayFormat } from '@/features/projects/currentProject';
 import { LENGTH_UNIT_SYMBOLS, METRES_PER_UNIT } from '@/quantities/units';
-import { ValueList, type LabelledValue } from '@/ui/Readout';
-
-import { labelQuantity } from './labels';
+import { labelQuantity, type LabelledValue } from '@/ui/labelledValue';
+import { ValueList } from '@/ui/Readout';
 
 interface GridFactorListProps {
   convergence: number | null;

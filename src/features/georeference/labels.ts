@@ -1,18 +1,10 @@
 import { findLengthUnit } from '@/domain/geodesy/systemUnit';
-import type { Quantity } from '@/domain/quantity';
 import { formatAccuracy } from '@/features/location/formatAccuracy';
-import type { DatumShift, UtmZone } from '@/model/georeference';
+import type { DatumShift } from '@/model/georeference';
 import type { Observation } from '@/model/observation';
 import { formatTrimmed } from '@/quantities/formatNumber';
-import { formatQuantity, formatValue, getDisplayUnit } from '@/quantities/formatQuantity';
+import { formatQuantity } from '@/quantities/formatQuantity';
 import type { DisplayFormat, LengthUnit } from '@/quantities/units';
-import type { ChoiceOption } from '@/ui/Choice';
-import type { LabelledValue } from '@/ui/Readout';
-
-export const HEMISPHERE_OPTIONS: ChoiceOption<UtmZone['hemisphere']>[] = [
-  { value: 'N', label: 'North' },
-  { value: 'S', label: 'South' },
-];
 
 export const LENGTH_UNIT_NAMES: Record<LengthUnit, string> = {
   m: 'metres',
@@ -28,15 +20,6 @@ export function describeUnit(metresPerUnit: number): string {
 /** In metres whatever the project's unit, as EPSG publishes it. */
 export function describeShiftAccuracy({ accuracy }: DatumShift): string {
   return accuracy === null ? 'accuracy not stated' : `stated accuracy ${accuracy}\u00a0m`;
-}
-
-export function labelQuantity(
-  label: string,
-  quantity: Quantity,
-  format: DisplayFormat,
-): LabelledValue {
-  const unit = getDisplayUnit(quantity.kind, format).symbol;
-  return { label, value: formatValue(quantity, format), unit };
 }
 
 /** For example "GPS ±0.012 m · pole 2.000 m". */

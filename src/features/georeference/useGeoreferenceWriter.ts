@@ -1,5 +1,5 @@
-import { requireValue } from '@/domain/outcome';
 import { useStore } from '@/features/data';
+import { readProject } from '@/features/data/readRecords';
 import { useCurrentProject } from '@/features/projects/currentProject';
 import { useProjectWriter } from '@/features/projects/useProjectWriter';
 import type { Georeference } from '@/model/georeference';
@@ -20,7 +20,7 @@ export function useGeoreferenceWriter(): (
     dismissToast();
     return writeChanges(
       async () => {
-        const { georeference } = requireValue(await store.getProject(projectId), 'project');
+        const { georeference } = await readProject(store, projectId);
         return { project: { georeference: editGeoreference(georeference) } };
       },
       { undoMessage },

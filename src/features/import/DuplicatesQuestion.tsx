@@ -1,20 +1,14 @@
 import type { ReactElement } from 'react';
 
 import { MIN_CHANGE_METRES } from '@/domain/geodesy/change/planGeoreferenceChange';
+import { NAME_CLASH_OPTIONS } from '@/features/forms/options';
 import { useDisplayFormat } from '@/features/projects/currentProject';
-import type { DuplicateAction } from '@/formats/import/resolveNames';
 import { formatQuantity } from '@/quantities/formatQuantity';
 import { formatCount, formatNameList } from '@/quantities/formatText';
 
 import { countDuplicates } from './planSummary';
 import { Question } from './Question';
 import type { PlanProps } from './questionProps';
-
-const ACTIONS: [DuplicateAction, string, string][] = [
-  ['skip', 'Skip', 'Keep the point that had the name first'],
-  ['replace', 'Replace', 'Give that point the new coordinates and code'],
-  ['rename', 'Rename', 'Keep both, and add _2 to the new name'],
-];
 
 export function DuplicatesQuestion({ plan, answers, onChange }: PlanProps): ReactElement | null {
   const format = useDisplayFormat();
@@ -32,7 +26,7 @@ export function DuplicatesQuestion({ plan, answers, onChange }: PlanProps): Reac
     <Question
       title={formatCount(duplicateCount, 'duplicate name')}
       hint={sentences.filter(Boolean).join(' ')}
-      options={ACTIONS.map(([duplicateAction, label, detail]) => ({
+      options={NAME_CLASH_OPTIONS.map(({ value: duplicateAction, label, detail }) => ({
         label,
         detail,
         isSelected: duplicateAction === answers.duplicateAction,

@@ -6,6 +6,7 @@ import { useEffect, useEffectEvent, type ReactElement } from 'react';
 
 import { useDatasets } from '@/features/data';
 import { useCurrentProject, useDisplayFormat } from '@/features/projects/currentProject';
+import { getProjectRoute } from '@/features/projects/projectRoute';
 import { formatRichText } from '@/quantities/formatQuantity';
 import { useServices } from '@/services/services';
 import { Button } from '@/ui/Button';
@@ -94,7 +95,7 @@ export function ImportScreen(): ReactElement {
             label="Imported layers"
             icon={Layers}
             variant="plain"
-            onPress={() => router.navigate(`/project/${project.id}/layers`)}
+            onPress={() => router.navigate(getProjectRoute(project.id, 'layers'))}
           />
         )}
       </EmptyState>

@@ -14,6 +14,7 @@ import { Disclosure } from '@/ui/Disclosure';
 import { Section } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';
 import { Pager } from '@/ui/Pager';
+import { usePage } from '@/ui/usePage';
 
 export const ROLE_LABELS: Record<MainRole, string> = {
   name: 'Name',
@@ -103,14 +104,12 @@ export function PreviewPoints({ points }: { points: SurveyPoint[] }): ReactEleme
 
 export function UnreadList({ items }: { items: UnreadItem[] }): ReactElement | null {
   const format = useDisplayFormat();
-  const [requestedPageIndex, setPageIndex] = useState(0);
+  const page = usePage(items, UNREAD_PAGE_SIZE);
   if (items.length === 0) return null;
-  const pageIndex = requestedPageIndex * UNREAD_PAGE_SIZE < items.length ? requestedPageIndex : 0;
-  const page = items.slice(pageIndex * UNREAD_PAGE_SIZE, (pageIndex + 1) * UNREAD_PAGE_SIZE);
   return (
     <Disclosure title={`Left out (${items.length})`} shouldOpen={items.length <= UNREAD_PAGE_SIZE}>
       <View>
-        {page.map(({ lineNumber, subject, reason }, index) => (
+        {page.items.map(({ lineNumber, subject, reason }, index) => (
           <ListRow
             key={index}
             title={lineNumber === null ? subject : `Line ${lineNumber}: ${subject}`}
@@ -118,13 +117,7 @@ export function UnreadList({ items }: { items: UnreadItem[] }): ReactElement | n
           />
         ))}
       </View>
-      <Pager
-        label="Left out"
-        rowCount={items.length}
-        pageSize={UNREAD_PAGE_SIZE}
-        pageIndex={pageIndex}
-        onChange={setPageIndex}
-      />
+      <Pager label="Left out" {...page.pagerProps} />
     </Disclosure>
   );
 }

@@ -3,9 +3,9 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from '@/ui/Button';
-import { CheckMark } from '@/ui/CheckMark';
 import { Section } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';
+import { OptionRow } from '@/ui/OptionRow';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 
@@ -15,11 +15,10 @@ function OptionList({ options, onDone }: { options: Option[]; onDone?: () => voi
   return (
     <View>
       {options.map(({ label, detail, isSelected, onSelect }, index) => (
-        <ListRow
+        <OptionRow
           key={index}
           title={label}
           detail={detail}
-          leading={<CheckMark isChecked={isSelected} />}
           isChecked={isSelected}
           onPress={() => {
             onDone?.();

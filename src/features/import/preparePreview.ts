@@ -4,6 +4,7 @@ import { planImport, type ImportPlan } from '@/formats/import/planImport';
 import type { FileReading } from '@/formats/import/readImportFile';
 import type { Project } from '@/model/project';
 import type { Sketch } from '@/reports/sketch';
+import { scaleJobOptions } from '@/storage/progress';
 import type { Store } from '@/storage/store';
 
 import { buildPreviewSketch } from './previewSketch';
@@ -35,13 +36,10 @@ export async function preparePreview(
   store: Store,
   request: PreviewRequest,
   previous: Preview | null,
-  { signal, onProgress }: JobOptions,
+  jobOptions: JobOptions,
 ): Promise<Preview> {
   const { source, answers, project } = request;
-  const createOptions = (start: number, end: number): JobOptions => ({
-    signal,
-    onProgress: (fraction) => onProgress?.(start + fraction * (end - start)),
-  });
+
   const isRead =
     previous?.request.source === source &&
     previous.request.answers.readOptions === answers.readOptions;
@@ -51,7 +49,7 @@ export async function preparePreview(
     const options = { ...answers.readOptions, rememberedOrder: project.importAxisOrder };
     reading = await runJob(
       readImportFile(source.content, options),
-      createOptions(0, READING_SHARE),
+      scaleJobOptions(jobOptions, 0, READING_SHARE),
     );
   }
   const { contents, failure, garbledText } = reading;
@@ -66,7 +64,8 @@ export async function preparePreview(
       projectDatasets: await store.listDatasets(project.id),
       time: Date.now(),
     },
-    createOptions(isRead ? 0 : READING_SHARE, 1),
+    scaleJobOptions(jobOptions, isRead ? 0 : READING_SHARE, 1),
   );
-  return { request, reading, plan, sketch: await runJob(buildPreviewSketch(plan), { signal }) };
+  const sketch = await runJob(buildPreviewSketch(plan), { signal: jobOptions.signal });
+  return { request, reading, plan, sketch };
 }

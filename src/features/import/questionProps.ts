@@ -2,11 +2,11 @@ import type { FileContents } from '@/formats/import/fileContents';
 import type { ImportAnswers } from '@/formats/import/importSettings';
 import type { ImportPlan } from '@/formats/import/planImport';
 
-import type { ChangeAnswers } from './useImport';
+import type { AnswerChangeHandler } from './useImport';
 
 export interface AnswerProps {
   answers: ImportAnswers;
-  onChange: ChangeAnswers;
+  onChange: AnswerChangeHandler;
 }
 
 export interface PlanProps extends AnswerProps {

@@ -4,6 +4,7 @@ import { useRef, useState } from 'react';
 import type { RichText } from '@/domain/quantity';
 import { useStore } from '@/features/data';
 import { useCurrentProject } from '@/features/projects/currentProject';
+import { getProjectRoute } from '@/features/projects/projectRoute';
 import { useProjectWriter } from '@/features/projects/useProjectWriter';
 import { ImportError } from '@/formats/import/fileContents';
 import type { ImportAnswers } from '@/formats/import/importSettings';
@@ -20,7 +21,7 @@ import {
   type PreviewRequest,
 } from './preparePreview';
 
-export type ChangeAnswers = (change: Partial<ImportAnswers>) => void;
+export type AnswerChangeHandler = (change: Partial<ImportAnswers>) => void;
 
 interface Import {
   preview: Preview | null;
@@ -31,7 +32,7 @@ interface Import {
   failure: RichText | null;
   chooseFile: () => Promise<void>;
   openText: (text: string) => void;
-  changeAnswers: ChangeAnswers;
+  changeAnswers: AnswerChangeHandler;
   closePreview: () => void;
   writeImport: () => Promise<void>;
 }
@@ -92,7 +93,7 @@ export function useImport(): Import {
     }
   }
 
-  const changeAnswers: ChangeAnswers = (change) => {
+  const changeAnswers: AnswerChangeHandler = (change) => {
     if (request) requestPreview(request.source, { ...request.answers, ...change });
   };
 
@@ -109,8 +110,8 @@ export function useImport(): Import {
       writeChanges(plan.changes, { undoMessage: describeImported(plan), jobOptions }),
     );
     if (!isWritten) return;
-    if (plan.datasets.length > 0) router.replace(`/project/${project.id}/plan`);
-    else router.dismissTo(`/project/${project.id}?tab=points`);
+    if (plan.datasets.length > 0) router.replace(getProjectRoute(project.id, 'plan'));
+    else router.dismissTo(`${getProjectRoute(project.id)}?tab=points`);
   }
 
   return {

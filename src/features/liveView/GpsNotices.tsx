@@ -11,6 +11,7 @@ import { useLivePosition } from '@/features/location/useLivePosition';
 import { HeightReferenceSheet } from '@/features/measurement/HeightReferenceSheet';
 import { useCurrentProject } from '@/features/projects/currentProject';
 import { ProjectNameSheet } from '@/features/projects/ProjectNameSheet';
+import { getProjectRoute } from '@/features/projects/projectRoute';
 import { createProject } from '@/model/project';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
@@ -49,7 +50,7 @@ export function FarZoneNotice(): ReactElement {
     const project = { ...createProject(name, units, Date.now()), capture };
     await store.addProject(project);
     router.dismissTo('/');
-    router.push(`/project/${project.id}/capture`);
+    router.push(getProjectRoute(project.id, 'capture'));
   }
 
   return (
@@ -88,7 +89,10 @@ export function OffGridNotice(): ReactElement | null {
         title="This grid needs a calibration"
         message="GPS has no E and N until you calibrate. Points captured now get them then."
       >
-        <Button label="Calibrate" onPress={() => router.navigate(`/project/${id}/calibration`)} />
+        <Button
+          label="Calibrate"
+          onPress={() => router.navigate(getProjectRoute(id, 'calibration'))}
+        />
       </Notice>
     );
   }

@@ -4,12 +4,9 @@ import { useDisplayFormat } from '@/features/projects/currentProject';
 import { formatValue, getDisplayUnit } from '@/quantities/formatQuantity';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/Text';
-import { createStyleHook, RADIUS, SPACING } from '@/ui/theme';
+import { createStyleHook, MAX_NUMERAL_FONT_SCALE, RADIUS, SPACING } from '@/ui/theme';
 
 export const NO_VALUE = '–';
-
-/** A larger 7-digit northing does not fit a window of 320 dp. */
-const MAX_VALUE_FONT_SCALE = 1.2;
 
 /** A compact readout with a fixed layout, so that changing values do not move what is under it. */
 export function LivePanel({
@@ -46,7 +43,7 @@ export function LiveValue({
     <Text
       variant={variant}
       color="onReadout"
-      maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_NUMERAL_FONT_SCALE}
       style={useStyles().value}
     >
       {value === null
@@ -56,7 +53,7 @@ export function LiveValue({
         <Text
           variant="strongLabel"
           color="onReadoutMuted"
-          maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_NUMERAL_FONT_SCALE}
           style={UNIT_STYLE}
         >{` ${getDisplayUnit(kind, format).symbol}`}</Text>
       )}

@@ -1,7 +1,7 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
 import { useStore } from 'zustand';
 
+import type { Fix } from '@/domain/gnss/fix';
 import type { LocationServices, LocationSource } from '@/services/location';
 import { useServices } from '@/services/services';
 
@@ -16,27 +16,24 @@ function getTracker({ locationSource, getMonotonicTime }: LocationServices): Loc
   return tracker;
 }
 
-/**
- * Runs the location watch while the caller's screen is focused and `isWatching` is true. A fix does
- * not re-render the caller.
- */
-export function useLocationTracker(isWatching = true): LocationTracker {
+/** Runs the location watch while the caller's screen is focused. A fix causes no render. */
+export function useLocationTracker(): LocationTracker {
   const tracker = getTracker(useServices());
-  useFocusEffect(
-    useCallback(() => (isWatching ? tracker.retainWatch() : undefined), [tracker, isWatching]),
-  );
+  useFocusEffect(tracker.retainWatch);
   return tracker;
 }
 
-/**
- * Re-renders on every fix, so it belongs in the leaf component that shows the position. With
- * `isWatching` false it asks for no permission and reports only a watch that another caller runs.
- */
-export function useLiveFix(isWatching = true): LiveFix {
-  return useStore(useLocationTracker(isWatching).store);
+/** Re-renders on every fix, so it belongs in the leaf component that shows the position. */
+export function useLiveFix(): LiveFix {
+  return useStore(useLocationTracker().store);
 }
 
 /** Re-renders only when the selected value changes, by `Object.is`. */
 export function useLiveFixSelector<Value>(selectValue: (state: LiveFix) => Value): Value {
   return useStore(useLocationTracker().store, selectValue);
+}
+
+/** The last fix, or null once it is stale. Re-renders on every fix. */
+export function useCurrentFix(): Fix | null {
+  return useLiveFixSelector(({ status, fix }) => (status === 'current' ? fix : null));
 }

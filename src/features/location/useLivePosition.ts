@@ -9,7 +9,7 @@ import { useProjectGrid } from '@/features/georeference/useProjectGrid';
 import { useCurrentProject } from '@/features/projects/currentProject';
 import type { Georeference } from '@/model/georeference';
 
-import { useLiveFixSelector, useLocationTracker } from './useLiveFix';
+import { useCurrentFix, useLiveFixSelector, useLocationTracker } from './useLiveFix';
 
 export interface LivePosition {
   fix: Fix;
@@ -32,7 +32,7 @@ function adoptFix(georeference: Georeference, { latitude, longitude }: Fix): Geo
  */
 export function useLivePosition(): LivePosition | null {
   const { georeference, capture } = useCurrentProject();
-  const fix = useLiveFixSelector((state) => (state.status === 'current' ? state.fix : null));
+  const fix = useCurrentFix();
   const grid = useProjectGrid(
     useMemo(() => (fix ? adoptFix(georeference, fix) : georeference), [georeference, fix]),
   );

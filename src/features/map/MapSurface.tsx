@@ -16,7 +16,7 @@ import { IconButton } from '@/ui/Button';
 import { Row } from '@/ui/layout';
 import { Badge } from '@/ui/Notice';
 import { Text } from '@/ui/Text';
-import { createStyleHook, RADIUS, SPACING } from '@/ui/theme';
+import { createStyleHook, MAX_BAR_FONT_SCALE, RADIUS, SPACING } from '@/ui/theme';
 
 import { OverlayRendererContext } from './overlays/Overlay';
 import { PlainMap, PlainMapOverlay } from './PlainMap';
@@ -109,7 +109,12 @@ export function MapSurface(props: MapSurfaceProps): ReactElement {
       </View>
       <Row style={styles.footer}>
         <ScaleBar camera={camera} lengthUnit={lengthUnit} />
-        <Text variant="label" align="right" maxFontSizeMultiplier={1.4} style={styles.attribution}>
+        <Text
+          variant="label"
+          align="right"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.attribution}
+        >
           {attribution}
         </Text>
       </Row>

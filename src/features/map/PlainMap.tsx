@@ -52,7 +52,7 @@ export function PlainMap({ viewport, onPress, children }: PlainMapProps): ReactE
 export function PlainMapOverlay({ id, data }: MapOverlayProps): ReactElement {
   const viewport = requireValue(use(ViewportContext), 'ViewportContext');
   const { colors } = useTheme();
-  const colour = { position: colors.accent, point: colors.text }[id] ?? colors.outline;
+  const color = { position: colors.accent, point: colors.text }[id] ?? colors.outline;
   const findPixel = ([longitude, latitude]: Position): Pixel =>
     convertToPixel(viewport, { latitude, longitude });
   const tracePath = (line: Position[]): string =>
@@ -65,11 +65,11 @@ export function PlainMapOverlay({ id, data }: MapOverlayProps): ReactElement {
   const shapes = data.features.map(({ geometry, properties }, index) => {
     if (geometry.type === 'LineString') {
       const path = tracePath(geometry.coordinates);
-      return <Path key={index} d={path} stroke={colour} strokeOpacity={0.5} fill="none" />;
+      return <Path key={index} d={path} stroke={color} strokeOpacity={0.5} fill="none" />;
     }
     if (geometry.type === 'Polygon') {
       const path = tracePath(geometry.coordinates[0]);
-      return <Path key={index} d={path} stroke={colour} fill={colour} fillOpacity={0.1} />;
+      return <Path key={index} d={path} stroke={color} fill={color} fillOpacity={0.1} />;
     }
     if (geometry.type !== 'Point') return null;
     const { x, y } = findPixel(geometry.coordinates);
@@ -94,9 +94,9 @@ export function PlainMapOverlay({ id, data }: MapOverlayProps): ReactElement {
     labelledCells.add(cell);
     return (
       <G key={index}>
-        <Circle cx={x} cy={y} r={id === 'position' ? 7 : 4} fill={colour} />
+        <Circle cx={x} cy={y} r={id === 'position' ? 7 : 4} fill={color} />
         {label && (
-          <Text x={x + 8} y={y - 8} fontFamily={FONTS.semibold} fontSize={14} fill={colour}>
+          <Text x={x + 8} y={y - 8} fontFamily={FONTS.semibold} fontSize={14} fill={color}>
             {label}
           </Text>
         )}

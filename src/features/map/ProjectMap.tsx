@@ -1,9 +1,8 @@
 import Locate from 'lucide-react-native/icons/locate';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Maximize from 'lucide-react-native/icons/maximize';
-import { memo, useMemo, useState, useSyncExternalStore, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 
-import { locateSystem } from '@/domain/geodesy/adoptPosition';
 import type { GeographicPosition } from '@/domain/geodesy/projectGrid';
 import type { PlanePoint } from '@/domain/geometry/plane';
 import { clampValue } from '@/domain/numbers';
@@ -11,8 +10,8 @@ import type { BoundingBox } from '@/domain/tiles/mercator';
 import { computeCentreOffset, MIN_ZOOM, type Viewport } from '@/domain/tiles/viewport';
 import { usePoints } from '@/features/data';
 import { useProjectGrid } from '@/features/georeference/useProjectGrid';
+import { useLocatedGeoreference } from '@/features/location/useLivePosition';
 import { useCurrentProject } from '@/features/projects/currentProject';
-import type { Georeference } from '@/model/georeference';
 import { createPoint, type SurveyPoint } from '@/model/point';
 import { IconButton } from '@/ui/Button';
 import { showToast } from '@/ui/overlay/toast';
@@ -25,7 +24,6 @@ import { PositionOverlay } from './overlays/PositionOverlay';
 import { useFigures, useLinework } from './overlays/useLinework';
 import { findPressedPointId, usePointFeatures } from './overlays/usePointFeatures';
 import { useTargetLine, type TargetLine } from './overlays/useTargetLine';
-import type { PositionFeed } from './positionFeed';
 import { computeProjectBox, locatePoint } from './projectBox';
 import { useViewport } from './useViewport';
 
@@ -37,7 +35,6 @@ const MAX_FOLLOW_OFFSET = 0.2;
 const TARGET_OFFSET = 0.3;
 
 interface ProjectMapProps {
-  positionFeed: PositionFeed;
   /** The point to ring and to join to the marker. */
   targetPointId?: string | null;
   /** A target that is not a project point. It must keep its identity between fixes. */
@@ -45,16 +42,6 @@ interface ProjectMapProps {
   /** The line to highlight. It must keep its identity between fixes. */
   targetLine?: TargetLine;
   onPointPress?: (pointId: string) => void;
-}
-
-/** Before the first point sets the zone, the map shows the grid that a capture here would set. */
-function useLocatedGeoreference(georeference: Georeference, feed: PositionFeed): Georeference {
-  const hasPosition = useSyncExternalStore(feed.subscribe, () => feed.getPosition() !== null);
-  return useMemo(() => {
-    const position = hasPosition && feed.getPosition();
-    if (!position) return georeference;
-    return { ...georeference, system: locateSystem(georeference.system, position) };
-  }, [georeference, feed, hasPosition]);
 }
 
 /** With a target, the zoom at which it just shows; otherwise `FOLLOW_ZOOM` or closer. */
@@ -66,9 +53,9 @@ function chooseFollowZoom(viewport: Viewport, target: GeographicPosition | null)
 
 /** The current project's grid, figures, linework and points, and the live position. It fills its parent. */
 export const ProjectMap = memo(function ProjectMap(props: ProjectMapProps): ReactElement {
-  const { positionFeed, targetPointId, targetPeg, onPointPress } = props;
-  const { id: projectId, units, georeference: storedGeoreference } = useCurrentProject();
-  const georeference = useLocatedGeoreference(storedGeoreference, positionFeed);
+  const { targetPointId, targetPeg, onPointPress } = props;
+  const { id: projectId, units } = useCurrentProject();
+  const georeference = useLocatedGeoreference();
   const grid = useProjectGrid(georeference);
   const pointList = usePoints(projectId).data;
   const points = pointList?.all ?? NO_POINTS;
@@ -152,7 +139,7 @@ export const ProjectMap = memo(function ProjectMap(props: ProjectMapProps): Reac
       <Overlay id="targetLine" data={targetLineFeatures} />
       <Overlay id="point" data={pointFeatures.data} />
       <Overlay id="gridLabel" data={gridFeatures.labels} />
-      <PositionOverlay feed={positionFeed} target={targetPosition} onPosition={followPosition} />
+      <PositionOverlay target={targetPosition} onPosition={followPosition} />
     </MapSurface>
   );
 });

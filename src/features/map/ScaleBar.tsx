@@ -7,7 +7,7 @@ import { formatTrimmed } from '@/quantities/formatNumber';
 import type { LengthUnit } from '@/quantities/units';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
-import { createStyleHook } from '@/ui/theme';
+import { createStyleHook, MAX_BAR_FONT_SCALE } from '@/ui/theme';
 
 import { chooseDistanceUnit } from './distanceUnit';
 
@@ -27,7 +27,7 @@ export function ScaleBar({ camera, lengthUnit }: ScaleBarProps): ReactElement {
   return (
     <Row accessible role="img" aria-label={`Scale bar: ${label}`}>
       <View style={[styles.bar, { width: (length * size) / metresPerPixel }]} />
-      <Text variant="strongLabel" maxFontSizeMultiplier={1.4}>
+      <Text variant="strongLabel" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {label}
       </Text>
     </Row>

@@ -42,7 +42,7 @@ export function useBaseMap(): BaseMap {
 
   const [hasStartFailure, setHasStartFailure] = useState(false);
   const [failedTemplate, setFailedTemplate] = useState<string | null>(null);
-  // A new source or a new connection deserves a new attempt.
+  // A change of source or connection clears the failure.
   if (failedTemplate && !(isOnlineRequested && failedTemplate === pathTemplate)) {
     setFailedTemplate(null);
   }

@@ -5,10 +5,11 @@ import { isWithinTolerance, type Deviation } from '@/domain/stakeout/deviation';
 import { formatAccuracy } from '@/features/location/formatAccuracy';
 import { useCurrentProject, useDisplayFormat } from '@/features/projects/currentProject';
 import type { Observation } from '@/model/observation';
-import { formatQuantity, formatValue } from '@/quantities/formatQuantity';
-import { LENGTH_UNIT_SYMBOLS, orderAxes, type DisplayFormat } from '@/quantities/units';
+import { formatQuantity } from '@/quantities/formatQuantity';
+import { orderAxes, type DisplayFormat } from '@/quantities/units';
+import { labelQuantity, type LabelledValue } from '@/ui/labelledValue';
 import { Notice } from '@/ui/Notice';
-import { Readout, ValueList, type LabelledValue } from '@/ui/Readout';
+import { Readout, ValueList } from '@/ui/Readout';
 
 export interface DeviationResult {
   deviation: Deviation;
@@ -23,11 +24,8 @@ export function describeDeviation(
   { deviation, observation, levelLabels, isLevelOnly }: DeviationResult,
   format: DisplayFormat,
 ): { headline: LabelledValue[]; details: LabelledValue[] } {
-  const describeLength = (label: string, value: number): LabelledValue => ({
-    label,
-    value: formatValue({ kind: 'length', value }, format),
-    unit: LENGTH_UNIT_SYMBOLS[format.lengthUnit],
-  });
+  const describeLength = (label: string, value: number): LabelledValue =>
+    labelQuantity(label, { kind: 'length', value }, format);
   const { distance, deltaE, deltaN, deltaZ } = deviation;
   const accuracy = observation.horizontalAccuracy;
   return {

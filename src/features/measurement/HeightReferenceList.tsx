@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { HeightReference } from '@/model/observation';
-import { CheckMark } from '@/ui/CheckMark';
-import { ListRow } from '@/ui/ListRow';
+import { OptionRow } from '@/ui/OptionRow';
 
 import { HEIGHT_REFERENCE_OPTIONS } from './heightOptions';
 
@@ -22,11 +21,10 @@ export function HeightReferenceList({
   return (
     <View>
       {[{ ...defaultOption, value: null }, ...HEIGHT_REFERENCE_OPTIONS].map((option) => (
-        <ListRow
+        <OptionRow
           key={option.label}
           title={option.label}
           detail={option.detail}
-          leading={<CheckMark isChecked={option.value === value} />}
           isChecked={option.value === value}
           onPress={() => onChange(option.value)}
         />

@@ -1,7 +1,7 @@
 import { adoptPosition } from '@/domain/geodesy/adoptPosition';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
-import { requireValue } from '@/domain/outcome';
+import { readProject } from '@/features/data/readRecords';
 import type { ChangeSet } from '@/model/changeSet';
 import type { Georeference } from '@/model/georeference';
 import type { Observation } from '@/model/observation';
@@ -43,7 +43,7 @@ export async function planObservedPoint(
   observation: Observation,
   label: PointLabel,
 ): Promise<{ point: SurveyPoint; changes: ChangeSet }> {
-  const project = requireValue(await store.getProject(projectId), 'project');
+  const project = await readProject(store, projectId);
   const { georeference, point: unnamedPoint } = await reduceShot(project, observation);
   const point = { ...unnamedPoint, ...label };
   const changes: ChangeSet = { points: { put: [point] } };

@@ -1,5 +1,5 @@
-import { requireValue } from '@/domain/outcome';
 import { useStore } from '@/features/data';
+import { readProject } from '@/features/data/readRecords';
 import { useCurrentProject } from '@/features/projects/currentProject';
 import { useProjectWriter } from '@/features/projects/useProjectWriter';
 import type { CaptureSettings } from '@/model/captureSettings';
@@ -13,7 +13,7 @@ export function useCaptureSettingsWriter(): (
   const writeChanges = useProjectWriter();
   return (changed) =>
     writeChanges(async () => {
-      const { capture } = requireValue(await store.getProject(projectId), 'project');
+      const { capture } = await readProject(store, projectId);
       return { project: { capture: { ...capture, ...changed } } };
     });
 }

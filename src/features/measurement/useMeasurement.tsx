@@ -13,7 +13,7 @@ import { useCurrentProject, useDisplayFormat } from '@/features/projects/current
 import type { Observation } from '@/model/observation';
 import { useServices } from '@/services/services';
 import { runAfterDismissal } from '@/ui/dialogQueue';
-import { showToast } from '@/ui/overlay/toast';
+import { showErrorToast } from '@/ui/overlay/toast';
 
 import { AveragingSheet } from './AveragingSheet';
 import { HeightReferenceSheet } from './HeightReferenceSheet';
@@ -60,7 +60,7 @@ export function useMeasurement(): Measurement {
 
   function refuseFix(message: string): null {
     haptics.playFeedback('error');
-    showToast({ message, isError: true });
+    showErrorToast(message);
     return null;
   }
 

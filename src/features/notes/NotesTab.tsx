@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 
 import { useNotes } from '@/features/data';
 import { useCurrentProject } from '@/features/projects/currentProject';
+import { getProjectRoute } from '@/features/projects/projectRoute';
 import { createId } from '@/model/id';
 import type { Note } from '@/model/note';
 import { formatDateTime } from '@/quantities/formatText';
@@ -35,7 +36,7 @@ function NoteRow({ note }: { note: Note }): ReactElement {
       accessory={
         <MenuButton label={`Actions for ${note.title}`} title={note.title} items={menuItems} />
       }
-      onPress={() => router.navigate(`/project/${note.projectId}/note/${note.id}`)}
+      onPress={() => router.navigate(getProjectRoute(note.projectId, `note/${note.id}`))}
     >
       {note.body !== '' && (
         <Text numberOfLines={2}>{note.body.slice(0, PREVIEW_LENGTH).replace(/\s+/g, ' ')}</Text>
@@ -77,7 +78,7 @@ export function NotesActions(): ReactElement {
         icon={Plus}
         variant="primary"
         isExpanded
-        onPress={() => router.navigate(`/project/${projectId}/note/${createId()}`)}
+        onPress={() => router.navigate(getProjectRoute(projectId, `note/${createId()}`))}
       />
     </>
   );

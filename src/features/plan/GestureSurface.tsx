@@ -13,13 +13,13 @@ interface GestureSurfaceProps {
 }
 
 /** The middle and separation of the first two touches, in page coordinates. */
-interface Grip extends ScreenPoint {
+interface TouchState extends ScreenPoint {
   spread: number;
   touchCount: number;
 }
 
 interface Gesture {
-  grip: Grip;
+  touchState: TouchState;
   /** The page coordinates of the surface's top left corner. */
   origin: ScreenPoint;
   isTap: boolean;
@@ -32,7 +32,7 @@ const PIXELS_PER_WHEEL_LINE = 33;
 /** A touchpad pinch arrives as small wheel steps with the Control key set. */
 const PINCH_WHEEL_GAIN = 4;
 
-function measureGrip({ nativeEvent: { touches } }: GestureResponderEvent): Grip | null {
+function measureTouches({ nativeEvent: { touches } }: GestureResponderEvent): TouchState | null {
   const [first, second = first] = touches;
   if (!first) return null;
   return {
@@ -70,26 +70,30 @@ export function GestureSurface({
 
   const startGesture = (event: GestureResponderEvent): void => {
     const { pageX, pageY, locationX, locationY } = event.nativeEvent;
-    const grip = measureGrip(event);
+    const touchState = measureTouches(event);
     const origin = { x: pageX - locationX, y: pageY - locationY };
-    gestureRef.current = grip && { grip, origin, isTap: grip.touchCount === 1 };
+    gestureRef.current = touchState && { touchState, origin, isTap: touchState.touchCount === 1 };
   };
   const followGesture = (event: GestureResponderEvent): void => {
-    const grip = measureGrip(event);
-    if (!gestureRef.current || !grip) return;
-    const { grip: previous, origin, isTap } = gestureRef.current;
-    const shift = { x: grip.x - previous.x, y: grip.y - previous.y };
-    const isSameGrip = grip.touchCount === previous.touchCount;
-    if (isTap && isSameGrip && Math.hypot(shift.x, shift.y) < TAP_TOLERANCE) return;
-    gestureRef.current = { grip, origin, isTap: false };
-    if (!isSameGrip) return;
-    const factor = grip.spread > 0 && previous.spread > 0 ? grip.spread / previous.spread : 1;
-    onMove(shift, factor, { x: grip.x - origin.x, y: grip.y - origin.y });
+    const touchState = measureTouches(event);
+    if (!gestureRef.current || !touchState) return;
+    const { touchState: previous, origin, isTap } = gestureRef.current;
+    const shift = { x: touchState.x - previous.x, y: touchState.y - previous.y };
+    const hasSameTouchCount = touchState.touchCount === previous.touchCount;
+    if (isTap && hasSameTouchCount && Math.hypot(shift.x, shift.y) < TAP_TOLERANCE) return;
+    gestureRef.current = { touchState, origin, isTap: false };
+    if (!hasSameTouchCount) return;
+    const factor =
+      touchState.spread > 0 && previous.spread > 0 ? touchState.spread / previous.spread : 1;
+    onMove(shift, factor, { x: touchState.x - origin.x, y: touchState.y - origin.y });
   };
   const endGesture = (): void => {
     const gesture = gestureRef.current;
     if (gesture?.isTap)
-      onTap({ x: gesture.grip.x - gesture.origin.x, y: gesture.grip.y - gesture.origin.y });
+      onTap({
+        x: gesture.touchState.x - gesture.origin.x,
+        y: gesture.touchState.y - gesture.origin.y,
+      });
     else onMoveEnd();
   };
 

@@ -5,9 +5,8 @@ import type { Bounds } from '@/domain/geometry/plane';
 import { useCurrentProject } from '@/features/projects/currentProject';
 import { formatCount } from '@/quantities/formatText';
 import { IconButton } from '@/ui/Button';
-import { CheckMark } from '@/ui/CheckMark';
 import { List } from '@/ui/List';
-import { ListRow } from '@/ui/ListRow';
+import { OptionRow } from '@/ui/OptionRow';
 import { Sheet } from '@/ui/Sheet';
 
 import { setLayerVisibility } from './layerVisibility';
@@ -55,10 +54,9 @@ export function LayerSheet({ scene, onZoom, onClose }: LayerSheetProps): ReactEl
       />
     );
     return (
-      <ListRow
+      <OptionRow
         title={name}
         detail={detail}
-        leading={<CheckMark isChecked={isVisible} />}
         isChecked={isVisible}
         accessory={zoomButton}
         onPress={() => setLayerVisibility(projectId, id, !isVisible)}

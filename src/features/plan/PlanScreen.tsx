@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { usePoints } from '@/features/data';
 import { useCurrentProject } from '@/features/projects/currentProject';
+import { getProjectRoute } from '@/features/projects/projectRoute';
 import { isPlotted } from '@/model/point';
 import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
@@ -59,11 +60,11 @@ export function PlanScreen(): ReactElement {
               <Button
                 label="Capture a point"
                 variant="primary"
-                onPress={() => router.push(`/project/${project.id}/capture`)}
+                onPress={() => router.push(getProjectRoute(project.id, 'capture'))}
               />
               <Button
                 label="Import a file"
-                onPress={() => router.push(`/project/${project.id}/import`)}
+                onPress={() => router.push(getProjectRoute(project.id, 'import'))}
               />
             </>
           }

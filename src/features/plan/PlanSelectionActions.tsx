@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { useStore } from '@/features/data';
 import { useCurrentProject } from '@/features/projects/currentProject';
+import { getProjectRoute, type ProjectPath } from '@/features/projects/projectRoute';
 import { useProjectWriter } from '@/features/projects/useProjectWriter';
 import {
   createPoint,
@@ -50,7 +51,7 @@ export function PlanSelectionActions({
   const picks = selection.filter(isPick);
   const pick = picks.length === 1 ? picks[0] : null;
   const stakeoutQuery = buildStakeoutQuery(selection);
-  const openRoute = (path: string): void => router.push(`/project/${projectId}/${path}`);
+  const openRoute = (path: ProjectPath): void => router.push(getProjectRoute(projectId, path));
 
   const storePick = async ({ name: baseName, code, e, n, z }: PlanPick): Promise<void> => {
     const points = await store.getPoints(projectId);

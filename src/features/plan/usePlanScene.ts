@@ -4,10 +4,10 @@ import { useMemo } from 'react';
 import { computeBounds } from '@/domain/geometry/plane';
 import { runJob, type Job } from '@/domain/job';
 import { usePoints, useStore } from '@/features/data';
+import { readCalculationsWithResults, readRecords } from '@/features/data/readRecords';
 import { useCurrentProject, useDisplayFormat } from '@/features/projects/currentProject';
-import { useStaleness } from '@/features/updates/useStaleness';
+import { applyStaleness, useStaleness } from '@/features/updates/useStaleness';
 import { isPlotted } from '@/model/point';
-import { UnreadableRecordError } from '@/storage/errors';
 
 import { useHiddenLayerIds } from './layerVisibility';
 import { buildCalculationLayers, buildDatasetLayers } from './scene/buildLayers';
@@ -15,21 +15,13 @@ import type { PlanLayer } from './scene/planLayer';
 import type { PlanScene } from './scene/planScene';
 import { createPointTree } from './scene/pointTree';
 
-/** An unreadable record, which the store reports elsewhere, does not hide the rest of the plan. */
-async function loadLayers<Item>(
-  summaries: { id: string }[],
-  readRecord: (id: string) => Promise<Item | null>,
+async function buildAllLayers<Item>(
+  records: Item[],
   buildLayers: (record: Item) => Job<PlanLayer[]>,
   signal: AbortSignal,
 ): Promise<PlanLayer[]> {
   const layers: PlanLayer[][] = [];
-  for (const { id } of summaries) {
-    const record = await readRecord(id).catch((error: unknown) => {
-      if (error instanceof UnreadableRecordError) return null;
-      throw error;
-    });
-    if (record) layers.push(await runJob(buildLayers(record), { signal }));
-  }
+  for (const record of records) layers.push(await runJob(buildLayers(record), { signal }));
   return layers.flat();
 }
 
@@ -45,23 +37,17 @@ export function usePlanScene(): { scene: PlanScene | null; error: Error | null }
     queryKey: ['calculations', projectId, 'planLayers', format, [...staleIds]],
     placeholderData: keepPreviousData,
     queryFn: async ({ signal }) =>
-      loadLayers(
-        await store.listCalculations(projectId),
-        store.getCalculation,
-        (calculation) =>
-          buildCalculationLayers(
-            staleIds.has(calculation.id) ? { ...calculation, status: 'stale' } : calculation,
-            format,
-          ),
+      buildAllLayers(
+        await readCalculationsWithResults(store, projectId),
+        (calculation) => buildCalculationLayers(applyStaleness(calculation, staleIds), format),
         signal,
       ),
   });
   const datasets = useQuery({
     queryKey: ['datasets', projectId, 'planLayers', format],
     queryFn: async ({ signal }) =>
-      loadLayers(
-        await store.listDatasets(projectId),
-        store.getDataset,
+      buildAllLayers(
+        await readRecords(await store.listDatasets(projectId), store.getDataset),
         (dataset) => buildDatasetLayers(dataset, format),
         signal,
       ),

@@ -4,7 +4,6 @@ import { useMemo, type ReactElement } from 'react';
 import { useDisplayFormat } from '@/features/projects/currentProject';
 import type { SurveyPoint } from '@/model/point';
 import { Button } from '@/ui/Button';
-import { CheckMark } from '@/ui/CheckMark';
 import { EmptyState } from '@/ui/EmptyState';
 import { Row } from '@/ui/layout';
 import { List } from '@/ui/List';
@@ -38,18 +37,12 @@ export function PointListView<Point extends SurveyPoint>({
   );
   const renderPoint = (point: Point): ReactElement => {
     if (!selection) return <PointRow point={point} format={format} onPress={() => onOpen(point)} />;
-    const isChecked = selection.has(point.id);
     return (
       <PointRow
         point={point}
         format={format}
-        isChecked={isChecked}
-        leading={
-          <CheckMark
-            isChecked={isChecked}
-            position={orderedIds.indexOf(point.id) + 1 || undefined}
-          />
-        }
+        isChecked={selection.has(point.id)}
+        position={orderedIds.indexOf(point.id) + 1 || undefined}
         onPress={() => onSelect(togglePoints(selection, [point]))}
       />
     );

@@ -7,15 +7,14 @@ import type { SurveyPoint } from '@/model/point';
 import { countCodes, type PointOrder } from '@/model/pointSearch';
 import { formatCount } from '@/quantities/formatText';
 import { Button, IconButton } from '@/ui/Button';
-import { CheckMark } from '@/ui/CheckMark';
 import { Choice, type ChoiceOption } from '@/ui/Choice';
 import { Column, Row } from '@/ui/layout';
 import { List } from '@/ui/List';
-import { ListRow } from '@/ui/ListRow';
+import { OptionRow } from '@/ui/OptionRow';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
-import { MAX_CONTENT_WIDTH, SPACING } from '@/ui/theme';
+import { CONTENT_COLUMN_STYLE, SPACING } from '@/ui/theme';
 
 import type { PointSearch, SearchCriteria } from './usePointSearch';
 
@@ -59,10 +58,9 @@ function FilterSheet({
         items={codes}
         getKey={([code]) => code}
         renderItem={([code, count]) => (
-          <ListRow
+          <OptionRow
             title={code}
             detail={formatCount(count, 'point')}
-            leading={<CheckMark isChecked={code === criteria.code} />}
             isChecked={code === criteria.code}
             onPress={() => applyChange({ code: code === criteria.code ? null : code })}
           />
@@ -118,10 +116,7 @@ export function PointSearchBar({
 
 const styles = StyleSheet.create({
   bar: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    paddingHorizontal: SPACING.lg,
+    ...CONTENT_COLUMN_STYLE,
     paddingVertical: SPACING.xs,
   },
 });

@@ -11,6 +11,7 @@ import { getCalculatorIcon } from '@/features/calculations/calculatorIcons';
 import { PoleHeightSheet } from '@/features/capture/PoleHeightSheet';
 import { usePoints } from '@/features/data';
 import { useCurrentProject, useEntryFormat } from '@/features/projects/currentProject';
+import { getProjectRoute } from '@/features/projects/projectRoute';
 import { useProjectWriter } from '@/features/projects/useProjectWriter';
 import { createId } from '@/model/id';
 import { createSnapshot, isPlotted, type SurveyPoint } from '@/model/point';
@@ -23,7 +24,7 @@ import { listSelectedPoints, setSelection, type Selection } from './selection';
 import { usePointsCsvExport } from './usePointsCsvExport';
 
 /** Lists the calculators that can take the selected points, the primary ones first. */
-function SendSheet({
+function CalculatorChoiceSheet({
   points,
   onClose,
 }: {
@@ -46,7 +47,7 @@ function SendSheet({
       icon: getCalculatorIcon(type),
       onPress: () =>
         router.navigate(
-          `/project/${projectId}/calculation/${createId()}?type=${type}&points=selection`,
+          getProjectRoute(projectId, `calculation/${createId()}?type=${type}&points=selection`),
         ),
     }));
   return (
@@ -84,7 +85,7 @@ export function PointSelectionActions({ selection }: { selection: Selection }): 
     {
       label: 'Export in another format',
       icon: Share,
-      onPress: () => router.navigate(`/project/${projectId}/export?points=selection`),
+      onPress: () => router.navigate(getProjectRoute(projectId, 'export?points=selection')),
     },
     {
       label: 'Correct pole height',
@@ -108,7 +109,7 @@ export function PointSelectionActions({ selection }: { selection: Selection }): 
         onPress={() => setSheet('send')}
       />
       {sheet === 'more' && <MenuSheet title={subject} items={menuItems} onClose={closeSheet} />}
-      {sheet === 'send' && <SendSheet points={points} onClose={closeSheet} />}
+      {sheet === 'send' && <CalculatorChoiceSheet points={points} onClose={closeSheet} />}
       {sheet === 'poleHeight' && <PoleHeightSheet points={points} onClose={closeSheet} />}
     </>
   );

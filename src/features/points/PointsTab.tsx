@@ -6,6 +6,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 
 import { usePoints } from '@/features/data';
 import { useCurrentProject } from '@/features/projects/currentProject';
+import { getProjectRoute, type ProjectPath } from '@/features/projects/projectRoute';
 import { UpdateNotice } from '@/features/updates/UpdateNotice';
 import { useStaleness } from '@/features/updates/useStaleness';
 import type { PointList } from '@/model/pointList';
@@ -45,7 +46,7 @@ function ProjectPoints({
         selection={selection}
         header={<UpdateNotice staleness={staleness} />}
         onSelect={setSelection}
-        onOpen={({ id }) => router.navigate(`/project/${projectId}/point/${id}`)}
+        onOpen={({ id }) => router.navigate(getProjectRoute(projectId, `point/${id}`))}
       />
     </>
   );
@@ -70,7 +71,7 @@ export function PointsActions(): ReactElement {
   const { selection } = useSelectionStore();
   const exportCsv = usePointsCsvExport();
   const [isAdding, setIsAdding] = useState(false);
-  const openRoute = (name: string): void => router.navigate(`/project/${projectId}/${name}`);
+  const openRoute = (path: ProjectPath): void => router.navigate(getProjectRoute(projectId, path));
   if (selection) return <PointSelectionActions selection={selection} />;
   return (
     <>

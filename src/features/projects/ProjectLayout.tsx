@@ -7,6 +7,7 @@ import { ScreenStack } from '@/features/shell/ScreenStack';
 import { ParentRouteContext } from '@/ui/Screen';
 
 import { CurrentProjectContext } from './currentProject';
+import { getProjectRoute } from './projectRoute';
 
 /** A constant element, so that a change to the project does not render the navigator again. */
 const SCREEN_STACK = <ScreenStack />;
@@ -31,7 +32,7 @@ export function ProjectLayout(): ReactElement {
   return (
     <CurrentProjectContext value={project}>
       <PointLoader projectId={projectId} />
-      <ParentRouteContext value={`/project/${projectId}`}>{SCREEN_STACK}</ParentRouteContext>
+      <ParentRouteContext value={getProjectRoute(projectId)}>{SCREEN_STACK}</ParentRouteContext>
     </CurrentProjectContext>
   );
 }

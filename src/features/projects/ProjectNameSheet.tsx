@@ -1,11 +1,8 @@
-import { useFormik } from 'formik';
 import type { ReactElement } from 'react';
 
 import { reportWrite } from '@/features/data';
 import { MAX_PROJECT_NAME_LENGTH } from '@/model/project';
-import { Button } from '@/ui/Button';
-import { Sheet } from '@/ui/Sheet';
-import { TextField } from '@/ui/TextField';
+import { NameSheet } from '@/ui/NameSheet';
 
 interface ProjectNameSheetProps {
   title: string;
@@ -15,45 +12,20 @@ interface ProjectNameSheetProps {
   onClose: () => void;
 }
 
-function validateName({ name }: { name: string }): { name?: string } {
-  const characterCount = [...name.trim()].length;
-  if (characterCount === 0) return { name: 'Enter a project name' };
-  if (characterCount <= MAX_PROJECT_NAME_LENGTH) return {};
-  return { name: `Use at most ${MAX_PROJECT_NAME_LENGTH} characters (now ${characterCount})` };
+function validateName(name: string): string | null {
+  const characterCount = [...name].length;
+  if (characterCount === 0) return 'Enter a project name';
+  if (characterCount <= MAX_PROJECT_NAME_LENGTH) return null;
+  return `Use at most ${MAX_PROJECT_NAME_LENGTH} characters (now ${characterCount})`;
 }
 
-export function ProjectNameSheet({
-  title,
-  submitLabel,
-  initialName = '',
-  saveName,
-  onClose,
-}: ProjectNameSheetProps): ReactElement {
-  const form = useFormik({
-    initialValues: { name: initialName },
-    validate: validateName,
-    onSubmit: async ({ name }) => {
-      if (await reportWrite(saveName(name.trim()))) onClose();
-    },
-  });
-  const submitName = (): void => {
-    if (!form.isSubmitting) form.handleSubmit();
-  };
+export function ProjectNameSheet({ saveName, ...props }: ProjectNameSheetProps): ReactElement {
   return (
-    <Sheet
-      title={title}
-      actions={<Button label={submitLabel} variant="primary" isExpanded onPress={submitName} />}
-      onClose={onClose}
-    >
-      <TextField
-        label="Project name"
-        autoFocus
-        enterKeyHint="done"
-        value={form.values.name}
-        error={form.submitCount > 0 ? form.errors.name : null}
-        onChangeText={form.handleChange('name')}
-        onSubmitEditing={submitName}
-      />
-    </Sheet>
+    <NameSheet
+      {...props}
+      label="Project name"
+      validateName={validateName}
+      onSave={(name) => reportWrite(saveName(name))}
+    />
   );
 }

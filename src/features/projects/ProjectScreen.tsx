@@ -20,10 +20,11 @@ import { LENGTH_UNIT_SYMBOLS } from '@/quantities/units';
 import { IconButton } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
 import { ParentRouteContext, Screen } from '@/ui/Screen';
-import { MAX_CONTENT_WIDTH, SPACING } from '@/ui/theme';
+import { CONTENT_COLUMN_STYLE, SPACING } from '@/ui/theme';
 
 import { useCurrentProject } from './currentProject';
 import { ProjectMenu } from './ProjectMenu';
+import { getProjectRoute, type ProjectPath } from './projectRoute';
 
 const TABS = [
   {
@@ -44,7 +45,7 @@ export function ProjectScreen(): ReactElement {
   const hasImportedLayers = useDatasets(project.id).data?.some(
     ({ calculationId }) => !calculationId,
   );
-  const openRoute = (name: string): void => router.navigate(`/project/${project.id}/${name}`);
+  const openRoute = (path: ProjectPath): void => router.navigate(getProjectRoute(project.id, path));
   const headerActions = (
     <>
       <IconButton label="Plan" icon={MapIcon} onPress={() => openRoute('plan')} />
@@ -107,10 +108,7 @@ export function ProjectScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   tabs: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    paddingHorizontal: SPACING.lg,
+    ...CONTENT_COLUMN_STYLE,
     paddingTop: SPACING.md,
     paddingBottom: SPACING.sm,
   },

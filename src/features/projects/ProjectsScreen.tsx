@@ -19,6 +19,7 @@ import { Text } from '@/ui/Text';
 import { listProjectCounts } from './projectCounts';
 import { ProjectMenu } from './ProjectMenu';
 import { ProjectNameSheet } from './ProjectNameSheet';
+import { getProjectRoute } from './projectRoute';
 
 function ProjectRow({ project }: { project: ProjectSummary }): ReactElement {
   const { id, name, updatedAt, lastBackupAt } = project;
@@ -27,7 +28,7 @@ function ProjectRow({ project }: { project: ProjectSummary }): ReactElement {
       title={name}
       icon={Crosshair}
       accessory={<ProjectMenu project={project} label={`Actions for ${name}`} />}
-      onPress={() => router.navigate(`/project/${id}`)}
+      onPress={() => router.navigate(getProjectRoute(id))}
     >
       <Text variant="strongLabel" color="accent">
         {listProjectCounts(project).join(' · ')}

@@ -1,5 +1,5 @@
 import Copy from 'lucide-react-native/icons/copy';
-import { memo, useDeferredValue, useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { SketchView } from '@/features/sketch/SketchView';
@@ -10,10 +10,11 @@ import type { Sketch } from '@/reports/sketch';
 import { useServices } from '@/services/services';
 import { Button } from '@/ui/Button';
 import { Column, Section } from '@/ui/layout';
-import { showToast } from '@/ui/overlay/toast';
 import { Pager } from '@/ui/Pager';
 import { ValueList } from '@/ui/Readout';
 import { Text } from '@/ui/Text';
+import { usePage } from '@/ui/usePage';
+import { writeClipboard } from '@/ui/writeClipboard';
 
 import { formatReportValues } from './formatReport';
 import { ReportTableView } from './ReportTableView';
@@ -27,32 +28,20 @@ function SketchPages({
   sketches: Sketch[];
   format: DisplayFormat;
 }): ReactElement {
-  const [requestedIndex, setPageIndex] = useState(0);
-  const pageIndex = requestedIndex * SKETCHES_PER_PAGE < sketches.length ? requestedIndex : 0;
-  const startIndex = pageIndex * SKETCHES_PER_PAGE;
+  const page = usePage(sketches, SKETCHES_PER_PAGE);
   return (
     <Column>
-      {sketches.slice(startIndex, startIndex + SKETCHES_PER_PAGE).map((sketch, index) => (
+      {page.items.map((sketch, index) => (
         <SketchView key={index} sketch={sketch} format={format} />
       ))}
-      <Pager
-        label="sketches"
-        rowCount={sketches.length}
-        pageSize={SKETCHES_PER_PAGE}
-        pageIndex={pageIndex}
-        onChange={setPageIndex}
-      />
+      <Pager label="sketches" {...page.pagerProps} />
     </Column>
   );
 }
 
 function Passage({ title, text }: { title: string; text: string }): ReactElement {
   const { clipboard } = useServices();
-  const copyText = (): Promise<void> =>
-    clipboard.writeText(text).then(
-      () => showToast({ message: 'Copied' }),
-      () => showToast({ message: 'Copy failed. Select the text and copy it.', isError: true }),
-    );
+  const copyText = (): Promise<void> => writeClipboard(clipboard, text);
   return (
     <Section
       title={title}

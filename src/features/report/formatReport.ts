@@ -2,7 +2,7 @@ import { formatValue, getDisplayUnit } from '@/quantities/formatQuantity';
 import type { DisplayFormat } from '@/quantities/units';
 import { orderColumns } from '@/reports/axisOrder';
 import type { Cell, Column, ReportValue } from '@/reports/report';
-import type { LabelledValue } from '@/ui/Readout';
+import type { LabelledValue } from '@/ui/labelledValue';
 
 export function formatCell(cell: Cell, { kind }: Column, format: DisplayFormat): string {
   if (typeof cell !== 'number' || kind === 'text') return String(cell ?? '');

@@ -3,6 +3,7 @@ import Crosshair from 'lucide-react-native/icons/crosshair';
 import { useEffect, useState, type ReactElement } from 'react';
 
 import { describeWriteError, useStore } from '@/features/data';
+import { getProjectRoute } from '@/features/projects/projectRoute';
 import { MessageScreen } from '@/features/shell/MessageScreen';
 import { EmptyState } from '@/ui/EmptyState';
 import { ProgressBar } from '@/ui/ProgressBar';
@@ -26,7 +27,7 @@ export function SampleScreen(): ReactElement {
     async function openSample(): Promise<void> {
       const contents = await buildSampleProject(Date.now(), { signal, onProgress: setFraction });
       await store.addProjectContents([contents], { signal });
-      if (!signal.aborted) router.replace(`/project/${contents.project.id}`);
+      if (!signal.aborted) router.replace(getProjectRoute(contents.project.id));
     }
     openSample().catch((error: unknown) => {
       if (!signal.aborted) setFailure(describeWriteError(error));

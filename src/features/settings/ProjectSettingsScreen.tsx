@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
-import { requireValue } from '@/domain/outcome';
 import { useStore } from '@/features/data';
+import { readProject } from '@/features/data/readRecords';
 import { useCurrentProject, useEntryFormat } from '@/features/projects/currentProject';
 import { useProjectWriter } from '@/features/projects/useProjectWriter';
 import type { ChangeSet } from '@/model/changeSet';
@@ -94,7 +94,7 @@ export function ProjectSettingsScreen(): ReactElement {
     buildChange: (current: Project) => ChangeSet['project'],
   ): Promise<boolean> =>
     writeChanges(async () => ({
-      project: buildChange(requireValue(await store.getProject(project.id), 'project')),
+      project: buildChange(await readProject(store, project.id)),
     }));
   return (
     <Screen title="Units and tolerances" subtitle={project.name}>

@@ -4,7 +4,7 @@ import type { JobOptions } from '@/domain/job';
 import type { OutputFile } from '@/services/device';
 import { useServices } from '@/services/services';
 import { runWithProgress } from '@/ui/overlay/runWithProgress';
-import { showToast } from '@/ui/overlay/toast';
+import { showErrorToast } from '@/ui/overlay/toast';
 
 export type BuildFile = (options: JobOptions) => OutputFile | Promise<OutputFile>;
 
@@ -21,7 +21,7 @@ export function useFileExport(): (buildFile: BuildFile) => Promise<boolean> {
         if (file) await fileSharer.shareFile(file);
         return file !== undefined;
       } catch {
-        showToast({ message: 'Export failed', isError: true });
+        showErrorToast('Export failed');
         return false;
       }
     },

@@ -19,7 +19,7 @@ const MAX_HEIGHT = 460;
 const MAX_ASPECT_RATIO = 1.1;
 /** Larger labels would leave no room for the figure. */
 const MAX_MAGNIFICATION = 1.3;
-const MAX_SPOKEN_LABEL_COUNT = 12;
+const MAX_DESCRIBED_LABEL_COUNT = 12;
 
 function describeSketch({ title, frame, shapes }: Sketch, format: DisplayFormat): string {
   const kind =
@@ -27,11 +27,12 @@ function describeSketch({ title, frame, shapes }: Sketch, format: DisplayFormat)
       ? `Diagram of ${frame.verticalAxis.label} against ${frame.horizontalAxis.label}`
       : 'Sketch to scale';
   const labels = shapes.flatMap(({ label }) => (label ? [label] : []));
-  const spoken = labels
-    .slice(0, MAX_SPOKEN_LABEL_COUNT)
+  const labelTexts = labels
+    .slice(0, MAX_DESCRIBED_LABEL_COUNT)
     .map((label) => formatRichText(label, format));
-  if (labels.length > spoken.length) spoken.push(`and ${labels.length - spoken.length} more`);
-  return `${title}. ${kind}${spoken.length > 0 ? `, showing ${spoken.join(', ')}` : ''}.`;
+  if (labels.length > labelTexts.length)
+    labelTexts.push(`and ${labels.length - labelTexts.length} more`);
+  return `${title}. ${kind}${labelTexts.length > 0 ? `, showing ${labelTexts.join(', ')}` : ''}.`;
 }
 
 /** A sketch in a panel of its parent's width, with its title, legend and caption. */

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 
 import { useCurrentProject } from '@/features/projects/currentProject';
+import { getProjectRoute } from '@/features/projects/projectRoute';
 import type { Dataset } from '@/model/dataset';
 import type { Linework } from '@/model/datasets/linework';
 import { Button } from '@/ui/Button';
@@ -53,7 +54,7 @@ export function LineChooser({
       <Button
         label="Pick on the plan"
         isExpanded
-        onPress={() => router.replace(`/project/${projectId}/plan`)}
+        onPress={() => router.replace(getProjectRoute(projectId, 'plan'))}
       />
     </>
   );

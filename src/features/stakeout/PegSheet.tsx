@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import type { StakeLine } from '@/domain/stakeout/stakeLine';
+import { DISTANCE_BASIS_OPTIONS } from '@/features/forms/options';
 import { useNumberForm } from '@/features/forms/useNumberForm';
 import { useDisplayFormat } from '@/features/projects/currentProject';
 import type { DistanceBasis } from '@/model/draft';
@@ -26,11 +27,6 @@ export interface PegSettings {
   depth: number;
   basis: DistanceBasis;
 }
-
-const BASIS_OPTIONS = [
-  { value: 'ground', label: 'Ground' },
-  { value: 'grid', label: 'Grid' },
-] as const;
 
 const LEVEL_KEYS = ['crossfall', 'edgeOffset', 'depth'] as const;
 
@@ -129,7 +125,7 @@ export function PegSheet({
         <Choice
           label="Distances"
           hint={`Combined scale factor ${formatValue({ kind: 'factor', value: combinedFactor }, format)}`}
-          options={BASIS_OPTIONS}
+          options={DISTANCE_BASIS_OPTIONS}
           value={basis}
           onChange={setBasis}
         />

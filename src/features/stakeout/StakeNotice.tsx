@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useCurrentProject } from '@/features/projects/currentProject';
+import { getProjectRoute } from '@/features/projects/projectRoute';
 import { Button } from '@/ui/Button';
 import { Column, Row } from '@/ui/layout';
 import { Badge, Notice } from '@/ui/Notice';
@@ -22,7 +23,7 @@ export function StakeNotice({ state }: { state: StakeState }): ReactElement | nu
   const calibrateButton = (
     <Button
       label="Calibrate"
-      onPress={() => router.navigate(`/project/${projectId}/calibration`)}
+      onPress={() => router.navigate(getProjectRoute(projectId, 'calibration'))}
     />
   );
   if (guidance.distance > MAX_PLAUSIBLE_DISTANCE) {
@@ -34,7 +35,7 @@ export function StakeNotice({ state }: { state: StakeState }): ReactElement | nu
       >
         <Button
           label="Change grid"
-          onPress={() => router.navigate(`/project/${projectId}/coordinate-system`)}
+          onPress={() => router.navigate(getProjectRoute(projectId, 'coordinate-system'))}
         />
         {calibrateButton}
       </Notice>

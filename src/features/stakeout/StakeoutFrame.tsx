@@ -10,10 +10,11 @@ import { StyleSheet } from 'react-native';
 
 import type { PlanePoint } from '@/domain/geometry/plane';
 import { findFixedTarget } from '@/domain/stakeout/design';
-import { LiveMap } from '@/features/capture/LiveMap';
 import { useCalculations } from '@/features/data';
 import type { TargetLine } from '@/features/map/overlays/useTargetLine';
+import { ProjectMap } from '@/features/map/ProjectMap';
 import { useCurrentProject } from '@/features/projects/currentProject';
+import { getProjectRoute } from '@/features/projects/projectRoute';
 import { IconButton } from '@/ui/Button';
 import { Row } from '@/ui/layout';
 import { MenuButton } from '@/ui/MenuSheet';
@@ -69,7 +70,8 @@ function StakeoutMenu(): ReactElement {
       detail: report?.title,
       icon: ClipboardList,
       disabledReason: report ? null : 'Store a point as staked first',
-      onPress: () => router.navigate(`/project/${projectId}/calculation/${report?.id}?view=result`),
+      onPress: () =>
+        router.navigate(getProjectRoute(projectId, `calculation/${report?.id}?view=result`)),
     },
   ];
   return <MenuButton label="Stakeout menu" title="Stakeout" items={items} />;
@@ -125,7 +127,7 @@ export function StakeoutFrame({
     </>
   );
   const map = (
-    <LiveMap
+    <ProjectMap
       targetPointId={designPoint?.id}
       targetPeg={designPoint ? null : targetPeg}
       targetLine={targetLine}

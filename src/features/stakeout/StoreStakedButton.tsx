@@ -8,7 +8,7 @@ import { useCurrentProject, useEntryFormat } from '@/features/projects/currentPr
 import { useProjectWriter } from '@/features/projects/useProjectWriter';
 import { useServices } from '@/services/services';
 import { Button } from '@/ui/Button';
-import { showToast } from '@/ui/overlay/toast';
+import { showErrorToast } from '@/ui/overlay/toast';
 import { Sheet } from '@/ui/Sheet';
 
 import { compareShot, type StakedShot } from './compareShot';
@@ -36,7 +36,7 @@ export function StoreStakedButton({ target, onNext }: StoreStakedButtonProps): R
     const observation = await measurePosition();
     if (!observation) return;
     const stakedShot = compareShot(target, await reduceShot(project, observation), project.units);
-    if (!stakedShot) showToast({ message: 'There is no design at this position', isError: true });
+    if (!stakedShot) showErrorToast('There is no design at this position');
     isStoringRef.current = false;
     setShot(stakedShot);
   }

@@ -1,21 +1,19 @@
 import { router } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import Mountain from 'lucide-react-native/icons/mountain';
 import Navigation from 'lucide-react-native/icons/navigation';
-import Route from 'lucide-react-native/icons/route';
 import Ruler from 'lucide-react-native/icons/ruler';
-import Spline from 'lucide-react-native/icons/spline';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useDatasets } from '@/features/data';
+import { DATASET_KIND_DISPLAY } from '@/features/datasets/datasetKinds';
 import { PointPicker } from '@/features/points/PointPicker';
 import { useCurrentProject } from '@/features/projects/currentProject';
+import { getProjectRoute } from '@/features/projects/projectRoute';
 import type { DatasetKind } from '@/model/dataset';
 import type { PlottedPoint } from '@/model/point';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
-import type { IconSource } from '@/ui/Icon';
 import { ListRow } from '@/ui/ListRow';
 import { Notice } from '@/ui/Notice';
 import { showToast } from '@/ui/overlay/toast';
@@ -25,10 +23,10 @@ import { selectTarget } from './stakeTarget';
 
 export const MISSING_TARGET_MESSAGE = 'That target is no longer in the project.';
 
-const DATASET_ROWS: Record<DatasetKind, { icon: IconSource; detail: string }> = {
-  alignment: { icon: Route, detail: 'Alignment: chainage, offset and cut or fill' },
-  surface: { icon: Mountain, detail: 'Surface: cut or fill wherever you stand' },
-  linework: { icon: Spline, detail: 'Linework: lines, arcs and vertices' },
+const DATASET_HINTS: Record<DatasetKind, string> = {
+  alignment: 'chainage, offset and cut or fill',
+  surface: 'cut or fill wherever you stand',
+  linework: 'lines, arcs and vertices',
 };
 
 function selectLine(points: PlottedPoint[]): void {
@@ -51,7 +49,10 @@ export function TargetChooser({ problem }: { problem?: string }): ReactElement {
           title="Nothing to stake out yet"
           message="Import a design, add points, or store the points of a calculation."
         >
-          <Button label="Import" onPress={() => router.navigate(`/project/${projectId}/import`)} />
+          <Button
+            label="Import"
+            onPress={() => router.navigate(getProjectRoute(projectId, 'import'))}
+          />
         </EmptyState>
       ) : (
         <View>
@@ -77,7 +78,8 @@ export function TargetChooser({ problem }: { problem?: string }): ReactElement {
             <ListRow
               key={id}
               title={name}
-              {...DATASET_ROWS[kind]}
+              detail={`${DATASET_KIND_DISPLAY[kind].label}: ${DATASET_HINTS[kind]}`}
+              icon={DATASET_KIND_DISPLAY[kind].icon}
               onPress={() => selectTarget({ datasetId: id })}
             />
           ))}

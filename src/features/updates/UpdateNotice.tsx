@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import type { Staleness } from '@/calculators/propagation/dependencyGraph';
 import { useCurrentProject } from '@/features/projects/currentProject';
+import { getProjectRoute } from '@/features/projects/projectRoute';
 import { formatCount } from '@/quantities/formatText';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
@@ -23,7 +24,7 @@ export function UpdateNotice({ staleness }: { staleness: Staleness }): ReactElem
     >
       <Button
         label="Review update"
-        onPress={() => router.navigate(`/project/${projectId}/updates`)}
+        onPress={() => router.navigate(getProjectRoute(projectId, 'updates'))}
       />
     </Notice>
   );

@@ -3,6 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 
 import { useCurrentProject, useDisplayFormat } from '@/features/projects/currentProject';
+import { getProjectRoute } from '@/features/projects/projectRoute';
 import { useProjectWriter } from '@/features/projects/useProjectWriter';
 import type { ChangeSet } from '@/model/changeSet';
 import { formatRichText } from '@/quantities/formatQuantity';
@@ -70,7 +71,7 @@ export function UpdatesScreen(): ReactElement {
           <Button
             label="Open"
             accessibilityLabel={`Open ${title}`}
-            onPress={() => router.push(`/project/${project.id}/calculation/${id}`)}
+            onPress={() => router.push(getProjectRoute(project.id, `calculation/${id}`))}
           />
         </Notice>
       ))}

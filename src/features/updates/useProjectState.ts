@@ -4,22 +4,9 @@ import { useMemo } from 'react';
 
 import type { ProjectState } from '@/calculators/propagation/dependencyGraph';
 import { useDatasets, usePoints, useStore } from '@/features/data';
+import { readCalculationsWithResults } from '@/features/data/readRecords';
 import { useProjectGrid } from '@/features/georeference/useProjectGrid';
 import { useCurrentProject } from '@/features/projects/currentProject';
-import type { Calculation } from '@/model/calculation';
-import type { Store } from '@/storage/store';
-
-/** An unreadable calculation is left out; the store reports it. */
-async function readCalculationsWithResults(
-  store: Store,
-  projectId: string,
-): Promise<Calculation[]> {
-  const summaries = (await store.listCalculations(projectId)).filter(
-    ({ status }) => status !== 'draft',
-  );
-  const reads = await Promise.allSettled(summaries.map(({ id }) => store.getCalculation(id)));
-  return reads.flatMap((read) => (read.status === 'fulfilled' && read.value) || []);
-}
 
 /** The project's points, datasets and settings as calculations see them; null while they load. */
 export function useProjectInputs(): Omit<ProjectState, 'calculations'> | null {

@@ -5,6 +5,7 @@ import {
   findStaleness,
   type Staleness,
 } from '@/calculators/propagation/dependencyGraph';
+import type { CalculationSummary } from '@/model/calculation';
 
 import { useProjectState } from './useProjectState';
 
@@ -16,4 +17,12 @@ export function useStaleness(isEnabled = true): Staleness {
     () => (state ? findStaleness(buildDependencyGraph(state)) : NO_STALENESS),
     [state],
   );
+}
+
+/** `calculation` with its derived staleness included in `status`. */
+export function applyStaleness<Item extends CalculationSummary>(
+  calculation: Item,
+  staleIds: Staleness['staleIds'],
+): Item {
+  return staleIds.has(calculation.id) ? { ...calculation, status: 'stale' } : calculation;
 }

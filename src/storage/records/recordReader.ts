@@ -3,21 +3,11 @@ import { runJob } from '@/domain/job';
 import { readBlob } from '../database/blobs';
 import type { Connection } from '../database/connection';
 import type { RecordRow, RecordTable } from '../database/schema';
-import { UnreadableRecordError } from '../errors';
+import { skipUnreadable, UnreadableRecordError } from '../errors';
 import { createCheckpoint } from '../progress';
 import type { UnreadableRecord } from '../store';
 import { decodeRecord, RECORD_VERSION, type RecordValue } from './recordCodec';
 import type { UnreadableRecords } from './unreadableRecords';
-
-/** Resolves to null in place of an `UnreadableRecordError`, which the reader has reported. */
-export async function skipUnreadable<Value>(read: Promise<Value>): Promise<Value | null> {
-  try {
-    return await read;
-  } catch (error) {
-    if (error instanceof UnreadableRecordError) return null;
-    throw error;
-  }
-}
 
 /** Reads validated records, and reports those that are unreadable. */
 export class RecordReader {

@@ -3,8 +3,8 @@ import type { Calculation, CalculationSummary } from '@/model/calculation';
 import type { RecordChanges } from '@/model/changeSet';
 import type { Draft, PointSetValue } from '@/model/draft';
 
+import { skipUnreadable } from '../errors';
 import { validateRecord } from '../records/recordCodec';
-import { skipUnreadable } from '../records/recordReader';
 import type { RecordAddress, WritePlan } from '../records/writePlan';
 import {
   compareByUpdate,

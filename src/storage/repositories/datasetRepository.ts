@@ -2,8 +2,8 @@ import { completeJob } from '@/domain/job';
 import type { RecordChanges } from '@/model/changeSet';
 import type { Dataset, DatasetSummary } from '@/model/dataset';
 
+import { skipUnreadable } from '../errors';
 import { validateRecord } from '../records/recordCodec';
-import { skipUnreadable } from '../records/recordReader';
 import type { WritePlan } from '../records/writePlan';
 import {
   compareByCreation,

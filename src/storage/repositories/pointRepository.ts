@@ -3,10 +3,10 @@ import type { RecordChanges } from '@/model/changeSet';
 import type { SurveyPoint } from '@/model/point';
 import { convertToColumns, convertToPoints } from '@/model/pointColumns';
 
+import { skipUnreadable } from '../errors';
 import { applyPointUpdates } from '../points/applyPointUpdates';
 import { createPagedPoints, type PagedPoints, type PointPage } from '../points/pagedPoints';
 import { createCheckpoint } from '../progress';
-import { skipUnreadable } from '../records/recordReader';
 import type { WritePlan } from '../records/writePlan';
 import { indexChanges, type PlannedChanges, type ReadContext } from './repository';
 

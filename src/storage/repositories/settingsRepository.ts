@@ -1,7 +1,7 @@
 import { createId } from '@/model/id';
 import { DEFAULT_SETTINGS, type Settings } from '@/model/settings';
 
-import { skipUnreadable } from '../records/recordReader';
+import { skipUnreadable } from '../errors';
 import type { WritePlan } from '../records/writePlan';
 import type { ReadContext } from './repository';
 

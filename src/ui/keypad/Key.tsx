@@ -5,7 +5,13 @@ import { useServices } from '@/services/services';
 
 import { Icon, type IconSource } from '../Icon';
 import { Text } from '../Text';
-import { createStyleHook, LARGE_TARGET_SIZE, PRESSED_STYLE, RADIUS } from '../theme';
+import {
+  createStyleHook,
+  LARGE_TARGET_SIZE,
+  MAX_NUMERAL_FONT_SCALE,
+  PRESSED_STYLE,
+  RADIUS,
+} from '../theme';
 
 const LABEL_COLORS = { digit: 'text', function: 'accent', primary: 'onAccent' } as const;
 
@@ -39,7 +45,7 @@ export function Key({ label, glyph, icon, variant = 'function', onPress }: KeyPr
         <Text
           variant={variant === 'digit' ? 'title' : 'heading'}
           color={color}
-          maxFontSizeMultiplier={1.2}
+          maxFontSizeMultiplier={MAX_NUMERAL_FONT_SCALE}
           selectable={false}
         >
           {glyph ?? label}

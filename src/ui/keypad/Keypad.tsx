@@ -11,7 +11,7 @@ import { IconButton } from '../Button';
 import { Row } from '../layout';
 import { readClipboard } from '../readClipboard';
 import { Text } from '../Text';
-import { createStyleHook, SPACING } from '../theme';
+import { createStyleHook, MAX_NUMERAL_FONT_SCALE, SPACING } from '../theme';
 import {
   applyKey,
   insertText,
@@ -43,10 +43,15 @@ function KeypadReading(): ReactElement {
   const { label, reading } = useKeypadStore();
   return (
     <>
-      <Text variant="label" numberOfLines={2} maxFontSizeMultiplier={1.2} style={styles.label}>
+      <Text
+        variant="label"
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_NUMERAL_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
-      <Text variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+      <Text variant="heading" numberOfLines={1} maxFontSizeMultiplier={MAX_NUMERAL_FONT_SCALE}>
         {reading}
       </Text>
     </>

@@ -31,7 +31,7 @@ export function insertText({ text, start, end }: EditState, insertion: string): 
   return { text: text.slice(0, start) + insertion + text.slice(end), start: caret, end: caret };
 }
 
-function placeCaret(text: string, caret: number): EditState {
+function createCaretState(text: string, caret: number): EditState {
   return { text, start: caret, end: caret };
 }
 
@@ -45,13 +45,13 @@ export function applyKey(state: EditState, key: EditKey): EditState {
   const { text, start, end } = state;
   switch (key) {
     case 'clear':
-      return placeCaret('', 0);
+      return createCaretState('', 0);
     case 'backspace':
       return insertText({ text, start: start === end ? Math.max(0, start - 1) : start, end }, '');
     case 'sign':
       return text.startsWith('-')
-        ? placeCaret(text.slice(1), Math.max(0, end - 1))
-        : placeCaret(`-${text}`, end + 1);
+        ? createCaretState(text.slice(1), Math.max(0, end - 1))
+        : createCaretState(`-${text}`, end + 1);
     case 'symbol':
       return insertText(state, getNextSymbol(text.slice(0, start)));
     case 'lengthUnit':
@@ -59,7 +59,10 @@ export function applyKey(state: EditState, key: EditKey): EditState {
       const suffixes = UNIT_SUFFIXES[key];
       const digits = text.replace(/[a-z ]*$/i, '');
       const suffixIndex = suffixes.indexOf(text.slice(digits.length).trim());
-      return placeCaret(digits + suffixes[(suffixIndex + 1) % suffixes.length], digits.length);
+      return createCaretState(
+        digits + suffixes[(suffixIndex + 1) % suffixes.length],
+        digits.length,
+      );
     }
     case 'NE':
     case 'SE':
@@ -67,7 +70,7 @@ export function applyKey(state: EditState, key: EditKey): EditState {
     case 'NW': {
       // The caret stays between the letters, so the quadrant can come before or after the digits.
       const angleText = text.replace(QUADRANT_PREFIX, '').replace(QUADRANT_SUFFIX, '');
-      return placeCaret(key[0] + angleText + key[1], angleText.length + 1);
+      return createCaretState(key[0] + angleText + key[1], angleText.length + 1);
     }
     default:
       return insertText(state, key);

@@ -28,6 +28,10 @@ export function showToast(toast: Toast): void {
   useToastStore.setState({ toast });
 }
 
+export function showErrorToast(message: string): void {
+  showToast({ message, isError: true });
+}
+
 export function dismissToast(): void {
   clearTimeout(dismissTimer);
   useToastStore.setState({ toast: null });

@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 import { useSettings } from '@/features/data';
 import { createCalculationPdf } from '@/features/pdf/pdfFiles';
 import { useCurrentProject } from '@/features/projects/currentProject';
+import { getProjectRoute } from '@/features/projects/projectRoute';
 import { useFileExport } from '@/features/sharing/useFileExport';
 import { useServices } from '@/services/services';
 import { MenuButton } from '@/ui/MenuSheet';
@@ -42,11 +43,11 @@ export function CalculatorMenu({
     report?.points.length || report?.sketches.some(({ frame }) => frame.type === 'project');
   const openExport = async (): Promise<void> => {
     if (!autosave.isSaved && !(await autosave.saveNow())) return;
-    router.push(`/project/${project.id}/export?calculationId=${getCalculation().id}`);
+    router.push(getProjectRoute(project.id, `export?calculationId=${getCalculation().id}`));
   };
   const openDuplicate = async (): Promise<void> => {
     const copyId = (await autosave.saveNow()) && (await duplicateCalculation(getCalculation().id));
-    if (copyId) router.replace(`/project/${project.id}/calculation/${copyId}`);
+    if (copyId) router.replace(getProjectRoute(project.id, `calculation/${copyId}`));
   };
   const leaveAndDelete = async (): Promise<void> => {
     // Saving first lets Undo bring back the latest entries.

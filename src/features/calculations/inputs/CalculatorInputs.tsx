@@ -21,7 +21,7 @@ import { Button } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
 import { Column, Row } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
-import { showToast } from '@/ui/overlay/toast';
+import { showErrorToast } from '@/ui/overlay/toast';
 import { TextField } from '@/ui/TextField';
 
 import type { CalculationEditor } from '../editor/useCalculationEditor';
@@ -82,10 +82,7 @@ export function CalculatorInputs({ definition, editor }: CalculatorInputsProps):
     const converted = convertDraft(fields, draft, { ...draft.format, ...change });
     if (converted.blockingText === null) form.updateDraft(() => converted.draft);
     else
-      showToast({
-        message: `Correct or clear ${converted.blockingText} first: it cannot be converted.`,
-        isError: true,
-      });
+      showErrorToast(`Correct or clear ${converted.blockingText} first: it cannot be converted.`);
   };
   const loadExample = (): void => {
     form.setValues({ title: definition.example.title });

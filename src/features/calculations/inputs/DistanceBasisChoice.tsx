@@ -4,19 +4,15 @@ import { useDebounce } from 'use-debounce';
 import type { CalculatorDefinition } from '@/calculators/core/definition';
 import { parseInput } from '@/calculators/core/parseInput';
 import { hasElevation, resolveUsedContext } from '@/calculators/core/usedContext';
+import { DISTANCE_BASIS_OPTIONS } from '@/features/forms/options';
 import { useProjectGrid } from '@/features/georeference/useProjectGrid';
 import { useCurrentProject } from '@/features/projects/currentProject';
-import type { DistanceBasis, Draft } from '@/model/draft';
+import type { Draft } from '@/model/draft';
 import { formatValue } from '@/quantities/formatQuantity';
-import { Choice, type ChoiceOption } from '@/ui/Choice';
+import { Choice } from '@/ui/Choice';
 import { Notice } from '@/ui/Notice';
 
 import { useInputEnvironment } from './inputContext';
-
-const BASIS_OPTIONS: ChoiceOption<DistanceBasis>[] = [
-  { value: 'ground', label: 'Ground' },
-  { value: 'grid', label: 'Grid' },
-];
 
 /** The factor needs the whole draft parsed, which waits for a pause in typing. */
 const FACTOR_DELAY_MS = 200;
@@ -32,16 +28,16 @@ export function DistanceBasisChoice({
   const { displayFormat, updateDraft } = useInputEnvironment();
   const { georeference, tolerances } = useCurrentProject();
   const grid = useProjectGrid(georeference);
-  const [settledDraft] = useDebounce(draft, FACTOR_DELAY_MS);
+  const [debouncedDraft] = useDebounce(draft, FACTOR_DELAY_MS);
   const scaling = useMemo(() => {
     if (!grid) return null;
-    const { input } = parseInput(definition.fields, settledDraft);
+    const { input } = parseInput(definition.fields, debouncedDraft);
     const project = { tolerances, getCombinedFactor: grid.getCombinedFactor };
     const factor = resolveUsedContext(definition, input, null, project).scale?.combinedFactor;
     const isHeightKnown =
       Boolean(georeference.siteHeight) || hasElevation(definition.fields, input);
     return factor ? { factor, isHeightKnown } : null;
-  }, [definition, settledDraft, grid, tolerances, georeference.siteHeight]);
+  }, [definition, debouncedDraft, grid, tolerances, georeference.siteHeight]);
   if (!scaling) return null;
   const { factor, isHeightKnown } = scaling;
   return (
@@ -49,7 +45,7 @@ export function DistanceBasisChoice({
       <Choice
         label="Distances"
         hint={`Grid = ground × ${formatValue({ kind: 'factor', value: factor }, displayFormat)}, the combined scale factor here`}
-        options={BASIS_OPTIONS}
+        options={DISTANCE_BASIS_OPTIONS}
         value={draft.distanceBasis ?? 'ground'}
         onChange={(distanceBasis) => updateDraft((current) => ({ ...current, distanceBasis }))}
       />

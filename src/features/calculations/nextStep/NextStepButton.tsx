@@ -7,6 +7,7 @@ import { createStepDraft, listNextSteps, type StepSource } from '@/calculators/n
 import { findCalculator } from '@/calculators/registry';
 import { requireValue } from '@/domain/outcome';
 import { useCurrentProject } from '@/features/projects/currentProject';
+import { getProjectRoute } from '@/features/projects/projectRoute';
 import type { Draft } from '@/model/draft';
 import { createId } from '@/model/id';
 import { Button } from '@/ui/Button';
@@ -38,12 +39,12 @@ export function NextStepButton({
       const id = createId();
       prepareDraft(id, createStepDraft(fields, step, source));
       // Back then leads to the project, however many steps were taken.
-      router.replace(`/project/${projectId}/calculation/${id}?type=${step.type}`);
+      router.replace(getProjectRoute(projectId, `calculation/${id}?type=${step.type}`));
     };
     return { label, detail: summary, icon: getCalculatorIcon(step.type), onPress };
   });
   const addStakeout = (label: string, query: string): void => {
-    const onPress = (): void => router.push(`/project/${projectId}/stakeout?${query}`);
+    const onPress = (): void => router.push(getProjectRoute(projectId, `stakeout?${query}`));
     items.push({ label, icon: Navigation, onPress });
   };
   const { dataset, points } = source;

@@ -5,6 +5,7 @@ import { formatReportValues } from '@/features/report/formatReport';
 import type { DisplayFormat } from '@/quantities/units';
 import type { Report } from '@/reports/report';
 import { Button } from '@/ui/Button';
+import { formatLabelledValue } from '@/ui/labelledValue';
 
 interface ResultLinkProps {
   report: Report;
@@ -19,9 +20,6 @@ export function ResultLink({ report, format, isStale, onPress }: ResultLinkProps
   // An answer is not shown apart from a failed check or a warning.
   const isClean =
     !isStale && report.warnings.length === 0 && report.checks.every(({ isPassed }) => isPassed);
-  const label =
-    answer && isClean
-      ? `${answer.label}: ${answer.value} ${answer.unit}`.trim()
-      : 'View the result';
+  const label = answer && isClean ? formatLabelledValue(answer) : 'View the result';
   return <Button label={label} icon={ArrowDown} onPress={onPress} />;
 }

@@ -16,7 +16,7 @@ import type { Report } from '@/reports/report';
 import { Button } from '@/ui/Button';
 import { ConfirmSheet } from '@/ui/ConfirmSheet';
 import { Row } from '@/ui/layout';
-import { showToast } from '@/ui/overlay/toast';
+import { showErrorToast, showToast } from '@/ui/overlay/toast';
 import { Text } from '@/ui/Text';
 
 import type { CalculationEditor } from '../editor/useCalculationEditor';
@@ -82,7 +82,7 @@ export function StoreActions({
     if (!(await editor.autosave.saveNow())) {
       // The open sheet covers the calculator's own notice.
       const message = 'Nothing was stored, because the calculation could not be saved.';
-      showToast({ message, isError: true });
+      showErrorToast(message);
       return false;
     }
     const isSaved = await writeChanges({ points: { put: points } }, { undoMessage, onUndo });

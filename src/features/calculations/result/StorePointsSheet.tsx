@@ -6,33 +6,21 @@ import {
   type ClashPolicy,
   type StoreRequest,
 } from '@/calculators/propagation/storeOutputs';
+import { NAME_CLASH_OPTIONS } from '@/features/forms/options';
 import { describePosition } from '@/features/points/describePosition';
 import { useDisplayFormat } from '@/features/projects/currentProject';
 import { MAX_POINT_CODE_LENGTH, type SurveyPoint } from '@/model/point';
 import { formatCount, formatNameList } from '@/quantities/formatText';
 import type { OutputPoint } from '@/reports/report';
 import { Button } from '@/ui/Button';
-import { CheckMark } from '@/ui/CheckMark';
-import { Choice, type ChoiceOption } from '@/ui/Choice';
-import { ListRow } from '@/ui/ListRow';
+import { Choice } from '@/ui/Choice';
 import { Notice } from '@/ui/Notice';
+import { OptionRow } from '@/ui/OptionRow';
 import { runWithProgress } from '@/ui/overlay/runWithProgress';
 import { Pair } from '@/ui/Pair';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
-
-const CLASH_OPTIONS: ChoiceOption<ClashPolicy>[] = [
-  { value: 'rename', label: 'Rename' },
-  { value: 'replace', label: 'Replace' },
-  { value: 'skip', label: 'Skip' },
-];
-
-const CLASH_HINTS: Record<ClashPolicy, string> = {
-  rename: 'The new points get a suffix, such as _2.',
-  replace: 'The existing points move to the new coordinates.',
-  skip: 'The existing points stay, and these new ones are not stored.',
-};
 
 /** Longer results are stored whole. */
 const MAX_LISTED_COUNT = 12;
@@ -86,11 +74,10 @@ export function StorePointsSheet({
   const renderOutput = (output: OutputPoint): ReactElement => {
     const isChecked = !omittedKeys.includes(output.key);
     return (
-      <ListRow
+      <OptionRow
         key={output.key}
         title={output.name}
         detail={describePosition({ ...output, observation: null }, format)}
-        leading={<CheckMark isChecked={isChecked} />}
         isChecked={isChecked}
         onPress={() =>
           setOmittedKeys(
@@ -114,8 +101,8 @@ export function StorePointsSheet({
       {plan.clashingNames.length > 0 && (
         <Choice
           label={`Already in this project: ${formatNameList(plan.clashingNames)}`}
-          hint={CLASH_HINTS[policy]}
-          options={CLASH_OPTIONS}
+          hint={NAME_CLASH_OPTIONS.find(({ value }) => value === policy)?.detail}
+          options={NAME_CLASH_OPTIONS}
           value={policy}
           onChange={setPolicy}
         />

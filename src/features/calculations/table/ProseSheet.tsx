@@ -46,10 +46,10 @@ function describeCells(
 export function ProseSheet({ table, reader, onAddRows, onClose }: ProseSheetProps): ReactElement {
   const { entryFormat } = useInputEnvironment();
   const [text, setText] = useState('');
-  const settledText = useDeferredValue(text);
+  const deferredText = useDeferredValue(text);
   const segments = useMemo(
-    () => reader.readProse(settledText, entryFormat).filter((segment) => /\w/.test(segment.text)),
-    [reader, settledText, entryFormat],
+    () => reader.readProse(deferredText, entryFormat).filter((segment) => /\w/.test(segment.text)),
+    [reader, deferredText, entryFormat],
   );
   const rowCells = segments.flatMap(({ cells }) => (cells ? [cells] : []));
   const noun = table.rowLabel.toLowerCase();

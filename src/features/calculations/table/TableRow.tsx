@@ -11,7 +11,14 @@ import type { EntryFormat } from '@/quantities/units';
 import { FieldError } from '@/ui/FieldError';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
-import { createStyleHook, PRESSED_STYLE, RADIUS, SPACING, TARGET_SIZE } from '@/ui/theme';
+import {
+  createStyleHook,
+  MAX_NUMERAL_FONT_SCALE,
+  PRESSED_STYLE,
+  RADIUS,
+  SPACING,
+  TARGET_SIZE,
+} from '@/ui/theme';
 
 import { findFirstError, type ErrorTree } from '../editor/errorTree';
 import { CellInput } from '../inputs/CellInput';
@@ -122,7 +129,7 @@ export const TableRow = memo(function TableRow({
           onPress={() => onOpenMenu(rowIndex)}
           style={({ pressed }) => [styles.rowButton, pressed && PRESSED_STYLE]}
         >
-          <Text variant="strongLabel" maxFontSizeMultiplier={1.2}>
+          <Text variant="strongLabel" maxFontSizeMultiplier={MAX_NUMERAL_FONT_SCALE}>
             {rowIndex + 1}
           </Text>
           <Icon source={Ellipsis} color="accent" size={16} />

@@ -1,15 +1,15 @@
 import { tableFeatures, useTable } from '@tanstack/react-table';
-import { useMemo, useState, type ComponentProps } from 'react';
+import { useMemo, useState } from 'react';
 
 import type { DraftRow } from '@/model/draft';
-import type { Pager } from '@/ui/Pager';
+import type { PageState } from '@/ui/Pager';
 
 import { findFirstError, type ErrorTree } from '../editor/errorTree';
 
 interface TablePage {
   startIndex: number;
   rows: { row: DraftRow; rowIndex: number }[];
-  pagerProps: Omit<ComponentProps<typeof Pager>, 'label'>;
+  pagerProps: PageState;
   showRow: (rowIndex: number) => void;
 }
 

@@ -33,7 +33,7 @@ import { CalibrationSummary } from './CalibrationSummary';
 import { PairRow } from './PairRow';
 import { PairSheet } from './PairSheet';
 
-/** Stops the user from walking on in the belief that an unapplied calibration is in use. */
+/** Asks before the screen closes with a calibration that is not applied. */
 function UnappliedGuard({ isApplied }: { isApplied: boolean }): ReactElement | null {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);

@@ -5,11 +5,10 @@ import type { QuantityKind } from '@/domain/quantity';
 import { useDisplayFormat } from '@/features/projects/currentProject';
 import { formatFixed } from '@/quantities/formatNumber';
 import { formatRichText } from '@/quantities/formatQuantity';
+import { labelQuantity, type LabelledValue } from '@/ui/labelledValue';
 import { Row } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
-import { Readout, ValueList, type LabelledValue } from '@/ui/Readout';
-
-import { labelQuantity } from '../labels';
+import { Readout, ValueList } from '@/ui/Readout';
 
 interface CalibrationSummaryProps {
   check: CalibrationCheck;

@@ -16,7 +16,7 @@ import { Button, IconButton } from '@/ui/Button';
 import { Section } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';
 import { NumberField } from '@/ui/NumberField';
-import { showToast } from '@/ui/overlay/toast';
+import { showErrorToast } from '@/ui/overlay/toast';
 import { Sheet } from '@/ui/Sheet';
 import { TextField } from '@/ui/TextField';
 
@@ -59,11 +59,11 @@ export function PairSheet({ pair, defaultName, onSave, onClose }: PairSheetProps
     const observation = source?.observation ?? (await measurement.measurePosition());
     if (!observation) return;
     if (isBenchmark && observation.rawHeight === null) {
-      showToast({ message: 'This GPS position has no height to calibrate', isError: true });
+      showErrorToast('This GPS position has no height to calibrate');
       return;
     }
     const observedPointId = source?.observedPointId ?? null;
-    // A failed save must not cost the measurement.
+    // The observation is kept for a retry if the save fails.
     setSource({ observation, observedPointId });
     const { e, n, z } = fields.values;
     const values = { name: name.trim() || defaultName, observation, observedPointId, e, n, z };

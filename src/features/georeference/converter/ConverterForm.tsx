@@ -2,15 +2,16 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 
 import { validateZoneNumber } from '@/domain/geodesy/utmZone';
+import { HEMISPHERE_OPTIONS } from '@/features/forms/options';
 import { LocationStatus } from '@/features/location/LocationStatus';
 import { useLivePosition, type LivePosition } from '@/features/location/useLivePosition';
 import { Button } from '@/ui/Button';
 import { Choice, type ChoiceOption } from '@/ui/Choice';
 import { Column, Row } from '@/ui/layout';
 import { NumberField } from '@/ui/NumberField';
+import { Pair } from '@/ui/Pair';
 
-import { FieldPair, GridFields, PickPointButton } from '../CoordinateInputs';
-import { HEMISPHERE_OPTIONS } from '../labels';
+import { GridFields, PickPointButton } from '../CoordinateInputs';
 import type { ConverterInput, InputKind } from './useConverterInput';
 
 const KIND_OPTIONS: ChoiceOption<InputKind>[] = [
@@ -19,7 +20,7 @@ const KIND_OPTIONS: ChoiceOption<InputKind>[] = [
   { value: 'grid', label: 'Project grid' },
 ];
 
-/** Runs the location watch only while mounted, so that the converter asks for no permission unbidden. */
+/** Runs the location watch only while mounted, so that permission is requested only on demand. */
 function PositionRequest({
   onPosition,
 }: {
@@ -48,7 +49,7 @@ export function ConverterForm({ input }: { input: ConverterInput }): ReactElemen
     <Column>
       <Choice label="Convert from" options={KIND_OPTIONS} value={kind} onChange={input.setKind} />
       {kind === 'utm' && (
-        <FieldPair>
+        <Pair>
           <NumberField
             label="Zone"
             {...fields.getFieldProps('zoneNumber')}
@@ -60,13 +61,13 @@ export function ConverterForm({ input }: { input: ConverterInput }): ReactElemen
             value={input.hemisphere}
             onChange={input.setHemisphere}
           />
-        </FieldPair>
+        </Pair>
       )}
       {kind === 'geographic' ? (
-        <FieldPair>
+        <Pair>
           <NumberField label="Latitude" {...fields.getFieldProps('latitude')} />
           <NumberField label="Longitude" {...fields.getFieldProps('longitude')} />
-        </FieldPair>
+        </Pair>
       ) : (
         <GridFields fields={fields} labelSuffix={kind === 'utm' ? ' (m)' : ''} />
       )}

@@ -6,11 +6,13 @@ import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
 import { useCurrentProject, useDisplayFormat } from '@/features/projects/currentProject';
 import { useServices } from '@/services/services';
 import { IconButton } from '@/ui/Button';
+import { appendUnit } from '@/ui/labelledValue';
 import { Column, Row, Section } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
-import { showToast } from '@/ui/overlay/toast';
 import { Readout, ValueList } from '@/ui/Readout';
 import { Text } from '@/ui/Text';
+import { MAX_NUMERAL_FONT_SCALE } from '@/ui/theme';
+import { writeClipboard } from '@/ui/writeClipboard';
 
 import { GridFactorList } from '../GridFactorList';
 import { describeCoordinates, type CoordinateGroup } from './describeCoordinates';
@@ -22,7 +24,7 @@ interface ConverterResultProps {
   grid: ProjectGrid;
 }
 
-function describeFault({ converted, inputKind, grid }: ConverterResultProps): string | null {
+function describeWarning({ converted, inputKind, grid }: ConverterResultProps): string | null {
   const { position, gridPoint, utm } = converted;
   if (!position && inputKind === 'utm') return 'Outside UTM range';
   if (grid.needsCalibration) return `${grid.name} needs a calibration before it can be converted.`;
@@ -42,8 +44,13 @@ function CoordinateReadout({ values }: Pick<CoordinateGroup, 'values'>): ReactEl
           <Text variant="label" color="onReadoutMuted">
             {label}
           </Text>
-          <Text variant="title" color="onReadout" maxFontSizeMultiplier={1.2} selectable>
-            {unit ? `${value} ${unit}` : value}
+          <Text
+            variant="title"
+            color="onReadout"
+            maxFontSizeMultiplier={MAX_NUMERAL_FONT_SCALE}
+            selectable
+          >
+            {appendUnit(value, unit)}
           </Text>
         </Column>
       ))}
@@ -56,18 +63,14 @@ export function ConverterResult(props: ConverterResultProps): ReactElement {
   const { system } = useCurrentProject().georeference;
   const { clipboard } = useServices();
   const groups = describeCoordinates(converted, inputKind, grid, useDisplayFormat());
-  const fault = describeFault(props);
+  const warning = describeWarning(props);
 
   const copyGroup = ({ values }: CoordinateGroup): Promise<void> =>
-    clipboard.writeText(values.map(({ value }) => value).join('\t')).then(
-      () => showToast({ message: 'Copied' }),
-      () =>
-        showToast({ message: 'Allow access to the clipboard, then copy again.', isError: true }),
-    );
+    writeClipboard(clipboard, values.map(({ value }) => value).join('\t'));
 
   return (
     <Column gap="lg" role="region" aria-label="Result">
-      {fault && <Notice status="warning" message={fault} />}
+      {warning && <Notice status="warning" message={warning} />}
       {groups.map((group, index) => (
         <Column key={group.title} gap="xs">
           <Row>

@@ -4,6 +4,7 @@ import { adoptElevations } from '@/domain/geodesy/adoptPosition';
 import { getInputPosition, type CoordinateInput } from '@/domain/geodesy/convertCoordinates';
 import { requireValue } from '@/domain/outcome';
 import { usePoints, useStore } from '@/features/data';
+import { readProject } from '@/features/data/readRecords';
 import { reduceShot, type PointLabel } from '@/features/measurement/observedPoint';
 import { PointNameSheet } from '@/features/points/PointNameSheet';
 import { useCurrentProject } from '@/features/projects/currentProject';
@@ -31,7 +32,7 @@ export function StoreCoordinatesSheet({
   const writeChanges = useProjectWriter();
 
   async function buildChanges(label: PointLabel): Promise<ChangeSet> {
-    const project = requireValue(await store.getProject(projectId), 'project');
+    const project = await readProject(store, projectId);
     if (coordinates.kind === 'grid') {
       const values = { ...coordinates.point, ...label, z: elevation, projectId };
       const point = createPoint({ ...values, source: 'typed', createdAt: Date.now() });

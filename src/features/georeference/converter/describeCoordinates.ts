@@ -4,9 +4,8 @@ import { formatUtmZone } from '@/domain/geodesy/utmZone';
 import type { PlanePoint } from '@/domain/geometry/plane';
 import { formatAngle } from '@/quantities/formatAngle';
 import { orderAxes, type DisplayFormat } from '@/quantities/units';
-import type { LabelledValue } from '@/ui/Readout';
+import { labelQuantity, type LabelledValue } from '@/ui/labelledValue';
 
-import { labelQuantity } from '../labels';
 import type { InputKind } from './useConverterInput';
 
 export interface CoordinateGroup {
@@ -34,7 +33,7 @@ function listGridValues({ e, n }: PlanePoint, format: DisplayFormat): LabelledVa
   );
 }
 
-/** The forms of one place other than the one typed, with the most useful first. */
+/** The forms of one position other than the one typed, with the most useful first. */
 export function describeCoordinates(
   { position, utm, gridPoint }: ConvertedCoordinates,
   inputKind: InputKind,

@@ -4,8 +4,7 @@ import type { GridCandidate } from '@/domain/geodesy/identifyGrid';
 import { useDisplayFormat } from '@/features/projects/currentProject';
 import { formatQuantity } from '@/quantities/formatQuantity';
 import type { DisplayFormat } from '@/quantities/units';
-import { CheckMark } from '@/ui/CheckMark';
-import { ListRow } from '@/ui/ListRow';
+import { OptionRow } from '@/ui/OptionRow';
 import { Text } from '@/ui/Text';
 
 import { describeShiftAccuracy, describeUnit } from '../labels';
@@ -34,16 +33,15 @@ function describeCandidate({ entry, metresPerUnit, axisOrder, datumShift }: Grid
 export function CandidateRow({ candidate, isSelected, onPress }: CandidateRowProps): ReactElement {
   const distance = formatDistance(candidate.distance, useDisplayFormat());
   return (
-    <ListRow
+    <OptionRow
       title={candidate.entry.name}
       detail={describeCandidate(candidate)}
       isChecked={isSelected}
-      leading={<CheckMark isChecked={isSelected} />}
       onPress={onPress}
     >
       <Text variant="strongLabel" color={candidate.isMatch ? 'accent' : 'text'}>
         {candidate.isMatch ? `Fits: ${distance} away` : `${distance} away`}
       </Text>
-    </ListRow>
+    </OptionRow>
   );
 }

@@ -2,6 +2,7 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useState, type ReactElement } from 'react';
 
 import { findUtmZone, formatUtmZone, validateZoneNumber } from '@/domain/geodesy/utmZone';
+import { HEMISPHERE_OPTIONS } from '@/features/forms/options';
 import { useNumberForm } from '@/features/forms/useNumberForm';
 import { useCoarsePosition } from '@/features/location/useCoarsePosition';
 import { useCurrentProject } from '@/features/projects/currentProject';
@@ -13,8 +14,6 @@ import { ListRow } from '@/ui/ListRow';
 import { NumberField } from '@/ui/NumberField';
 import { ScrollArea } from '@/ui/ScrollArea';
 import { Text } from '@/ui/Text';
-
-import { HEMISPHERE_OPTIONS } from '../labels';
 
 interface UtmZoneFormProps {
   hasAutomaticOption: boolean;

@@ -8,14 +8,12 @@ import {
 import { useDisplayFormat } from '@/features/projects/currentProject';
 import { formatQuantity } from '@/quantities/formatQuantity';
 import { formatCount } from '@/quantities/formatText';
-import { CheckMark } from '@/ui/CheckMark';
+import { labelQuantity } from '@/ui/labelledValue';
 import { Column, Section } from '@/ui/layout';
-import { ListRow } from '@/ui/ListRow';
 import { Notice } from '@/ui/Notice';
+import { OptionRow } from '@/ui/OptionRow';
 import { ValueList } from '@/ui/Readout';
 import { Text } from '@/ui/Text';
-
-import { labelQuantity } from '../labels';
 
 const MAX_LISTED_NAME_COUNT = 4;
 
@@ -92,11 +90,10 @@ export function ConversionQuestion({
       <Column gap="none">
         <Text variant="label">Typed, imported or computed as E and N.</Text>
         {options.map(({ value, ...option }) => (
-          <ListRow
+          <OptionRow
             key={option.title}
             {...option}
             isChecked={shouldConvert === value}
-            leading={<CheckMark isChecked={shouldConvert === value} />}
             onPress={() => onChange(value)}
           />
         ))}

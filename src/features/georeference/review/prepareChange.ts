@@ -7,7 +7,7 @@ import {
 } from '@/domain/geodesy/change/planGeoreferenceChange';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 import { runJob, type JobOptions } from '@/domain/job';
-import { requireValue } from '@/domain/outcome';
+import { readProject } from '@/features/data/readRecords';
 import type { ChangeSet } from '@/model/changeSet';
 import type { SurveyPoint } from '@/model/point';
 import type { ProjectSummary } from '@/model/project';
@@ -55,7 +55,7 @@ export async function prepareChange(
   request: ChangeRequest,
   jobOptions: JobOptions,
 ): Promise<PreparedChange> {
-  const project = requireValue(await store.getProject(projectId), 'project');
+  const project = await readProject(store, projectId);
   const points = (await store.getPoints(projectId)).all;
   const summaries = await store.listDatasets(projectId);
   const datasets = await Promise.all(summaries.map(({ id }) => store.getDataset(id)));

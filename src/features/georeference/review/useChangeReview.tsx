@@ -5,7 +5,7 @@ import { useCurrentProject } from '@/features/projects/currentProject';
 import { useProjectWriter } from '@/features/projects/useProjectWriter';
 import type { ChangeSet } from '@/model/changeSet';
 import { runWithProgress } from '@/ui/overlay/runWithProgress';
-import { dismissToast, showToast } from '@/ui/overlay/toast';
+import { dismissToast, showErrorToast } from '@/ui/overlay/toast';
 
 import { ChangeReviewSheet } from './ChangeReviewSheet';
 import {
@@ -59,7 +59,7 @@ export function useChangeReview(): ChangeReview {
       if (needsReview(change)) setOpenChange(change);
       else await applyChange(change, { shouldConvert: false, acceptedOffer: {} });
     } catch (error) {
-      showToast({ message: describeReadError(error), isError: true });
+      showErrorToast(describeReadError(error));
     }
   }
 

@@ -16,6 +16,7 @@ import { findLengthUnit } from '@/domain/geodesy/systemUnit';
 import { getUtmEpsgCode } from '@/domain/geodesy/utmZone';
 import { usePoints } from '@/features/data';
 import { useCurrentProject } from '@/features/projects/currentProject';
+import { getProjectRoute, type ProjectPath } from '@/features/projects/projectRoute';
 import type { CoordinateSystem } from '@/model/georeference';
 import { Button } from '@/ui/Button';
 import { Column } from '@/ui/layout';
@@ -55,7 +56,7 @@ export function CoordinateSystemScreen(): ReactElement {
   const points = usePoints(projectId).data;
   const review = useChangeReview();
   const [pickerTab, setPickerTab] = useState<SystemPickerTab | null>(null);
-  const openRoute = (name: string): void => router.navigate(`/project/${projectId}/${name}`);
+  const openRoute = (path: ProjectPath): void => router.navigate(getProjectRoute(projectId, path));
 
   function changeSystem(picked: CoordinateSystem): void {
     void review.reviewChange({

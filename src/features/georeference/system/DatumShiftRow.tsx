@@ -6,10 +6,10 @@ import { containsPosition } from '@/domain/geodesy/geographicArea';
 import { useCoarsePosition } from '@/features/location/useCoarsePosition';
 import { useCurrentProject } from '@/features/projects/currentProject';
 import type { DatumShift, ProjectedSystem } from '@/model/georeference';
-import { CheckMark } from '@/ui/CheckMark';
 import { Column } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';
 import { Badge } from '@/ui/Notice';
+import { OptionRow } from '@/ui/OptionRow';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { Toggle } from '@/ui/Toggle';
@@ -49,12 +49,11 @@ export function DatumShiftRow({ system, onChange }: DatumShiftRowProps): ReactEl
   function renderShift(shift: DatumShift): ReactElement {
     const isChecked = !isReceiverOnDatum && shift === selectedShift;
     return (
-      <ListRow
+      <OptionRow
         key={shift.id}
         title={shift.name}
         detail={[shift.areaName, describeShiftAccuracy(shift)].filter(Boolean).join(' · ')}
         isChecked={isChecked}
-        leading={<CheckMark isChecked={isChecked} />}
         onPress={() =>
           changeDatum(`Use ${shift.name}?`, { datumShiftId: shift.id, isReceiverOnDatum: false })
         }
@@ -62,7 +61,7 @@ export function DatumShiftRow({ system, onChange }: DatumShiftRowProps): ReactEl
         {position && shift.area && !containsPosition(shift.area, position) && (
           <Badge status="warning" label="For another area" />
         )}
-      </ListRow>
+      </OptionRow>
     );
   }
 

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import type { GeographicPosition } from '@/domain/geodesy/projectGrid';
 import { expandBoundingBox, getBoxCentre } from '@/domain/tiles/mercator';
 import { useSettings } from '@/features/data';
+import { isAccessBlocked } from '@/features/location/locationTracker';
 import { useLiveFix } from '@/features/location/useLiveFix';
 import { IconButton } from '@/ui/Button';
 import { showToast } from '@/ui/overlay/toast';
@@ -41,7 +42,7 @@ function PositionRequest({
   const { access, status, fix } = useLiveFix();
   useEffect(() => {
     if (status === 'current') onEnd(fix);
-    else if (access && access !== 'precise' && access !== 'approximate') onEnd(null);
+    else if (isAccessBlocked(access)) onEnd(null);
   }, [access, status, fix, onEnd]);
   return null;
 }

@@ -7,12 +7,13 @@ import { getBoxCentre } from '@/domain/tiles/mercator';
 import { getActiveSource, getTileHost } from '@/domain/tiles/tileSource';
 import { computeCentreOffset, getViewportBox } from '@/domain/tiles/viewport';
 import { describeReadError, useProjects, useSettings, useStore } from '@/features/data';
+import { findNumberedName } from '@/features/forms/findNumberedName';
 import { createId } from '@/model/id';
 import type { MapArea } from '@/model/mapSettings';
 import { Button } from '@/ui/Button';
 import { Column } from '@/ui/layout';
 import { MenuSheet } from '@/ui/MenuSheet';
-import { showToast } from '@/ui/overlay/toast';
+import { showErrorToast, showToast } from '@/ui/overlay/toast';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { SPACING } from '@/ui/theme';
@@ -28,12 +29,6 @@ interface AreaSheetProps {
   disabledReason: string | null;
   onDownload: (area: MapArea) => void;
   onClose: () => void;
-}
-
-function findFreeName(areas: readonly MapArea[]): string {
-  let number = 1;
-  while (areas.some(({ name }) => name === `Area ${number}`)) number++;
-  return `Area ${number}`;
 }
 
 /** Chooses the box to download: the frame in the middle of the map. */
@@ -62,14 +57,15 @@ export function AreaSheet(props: AreaSheetProps): ReactElement {
       setSite(projectArea);
       control.setView(projectArea.bbox);
     } catch (error) {
-      showToast({ message: describeReadError(error), isError: true });
+      showErrorToast(describeReadError(error));
     }
   }
 
   /** The site's name for as long as the frame holds the site. */
   function chooseName(): string {
     const isFramed = site && computeCentreOffset(frame, getBoxCentre(site.bbox)) < 0.5;
-    return isFramed ? site.name : findFreeName(settings.regions);
+    const usedNames = settings.regions.map(({ name }) => name);
+    return isFramed ? site.name : findNumberedName('Area', usedNames);
   }
 
   let advice = `Downloading reveals this area to ${getTileHost(source.url)}.`;

@@ -8,52 +8,14 @@ import { getActiveSource, getTileHost, getTilePathTemplate } from '@/domain/tile
 import { useSettings } from '@/features/data';
 import { MAX_AREA_NAME_LENGTH, type OfflineRegion } from '@/model/mapSettings';
 import { formatDateTime } from '@/quantities/formatText';
-import { Button } from '@/ui/Button';
 import { ConfirmSheet } from '@/ui/ConfirmSheet';
 import { ListRow } from '@/ui/ListRow';
 import { MenuButton } from '@/ui/MenuSheet';
-import { Sheet } from '@/ui/Sheet';
+import { NameSheet } from '@/ui/NameSheet';
 import { Text } from '@/ui/Text';
-import { TextField } from '@/ui/TextField';
 
 import { useMapSettings } from '../useMapSettings';
 import { formatAreaSize, formatByteCount } from './describeArea';
-
-function RenameSheet({
-  region,
-  onClose,
-}: {
-  region: OfflineRegion;
-  onClose: () => void;
-}): ReactElement {
-  const [settings, saveChanges] = useMapSettings();
-  const [text, setText] = useState(region.name);
-  async function saveName(): Promise<void> {
-    const name = text.trim() || region.name;
-    const regions = settings.regions.map((other) =>
-      other.id === region.id ? { ...other, name } : other,
-    );
-    if (await saveChanges({ regions })) onClose();
-  }
-  return (
-    <Sheet
-      title="Rename area"
-      actions={<Button label="Save" variant="primary" isExpanded onPress={saveName} />}
-      onClose={onClose}
-    >
-      <TextField
-        label="Area name"
-        autoFocus
-        selectTextOnFocus
-        enterKeyHint="done"
-        maxLength={MAX_AREA_NAME_LENGTH}
-        value={text}
-        onChangeText={setText}
-        onSubmitEditing={saveName}
-      />
-    </Sheet>
-  );
-}
 
 interface RegionRowProps {
   region: OfflineRegion;
@@ -63,9 +25,16 @@ interface RegionRowProps {
 
 export function RegionRow({ region, onShow, onDelete }: RegionRowProps): ReactElement {
   const { name, bbox, source, byteCount, downloadedAt } = region;
-  const { map: settings, units } = useSettings();
+  const { units } = useSettings();
+  const [settings, saveChanges] = useMapSettings();
   const [openSheet, setOpenSheet] = useState<'rename' | 'delete' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
+  const saveName = (newName: string): Promise<boolean> =>
+    saveChanges({
+      regions: settings.regions.map((other) =>
+        other.id === region.id ? { ...other, name: newName } : other,
+      ),
+    });
   const isShown = getTilePathTemplate(source) === getTilePathTemplate(getActiveSource(settings));
   return (
     <>
@@ -97,7 +66,18 @@ export function RegionRow({ region, onShow, onDelete }: RegionRowProps): ReactEl
           </Text>
         )}
       </ListRow>
-      {openSheet === 'rename' && <RenameSheet region={region} onClose={closeSheet} />}
+      {openSheet === 'rename' && (
+        <NameSheet
+          title="Rename area"
+          label="Area name"
+          submitLabel="Save"
+          initialName={name}
+          selectTextOnFocus
+          maxLength={MAX_AREA_NAME_LENGTH}
+          onSave={saveName}
+          onClose={closeSheet}
+        />
+      )}
       {openSheet === 'delete' && (
         <ConfirmSheet
           title={`Delete ${name}?`}

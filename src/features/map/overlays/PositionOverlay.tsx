@@ -1,11 +1,12 @@
 import type { Feature } from 'geojson';
-import { useEffect, useMemo, useSyncExternalStore, type ReactElement } from 'react';
+import { useEffect, useMemo, type ReactElement } from 'react';
 
 import type { GeographicPosition } from '@/domain/geodesy/projectGrid';
 import { computeSinCos } from '@/domain/geometry/angles';
+import type { Fix } from '@/domain/gnss/fix';
 import { offsetPosition, unwrapLongitude } from '@/domain/tiles/mercator';
+import { useCurrentFix } from '@/features/location/useLiveFix';
 
-import type { LivePosition, PositionFeed } from '../positionFeed';
 import {
   convertToCoordinates,
   createCollection,
@@ -16,7 +17,7 @@ import { Overlay } from './Overlay';
 
 const CIRCLE_SEGMENT_COUNT = 72;
 
-function buildFeatures(position: LivePosition, target: GeographicPosition | null): Feature[] {
+function buildFeatures(position: Fix, target: GeographicPosition | null): Feature[] {
   const features: Feature[] = [];
   const radius = position.horizontalAccuracy;
   if (radius) {
@@ -36,15 +37,14 @@ function buildFeatures(position: LivePosition, target: GeographicPosition | null
 }
 
 interface PositionOverlayProps {
-  feed: PositionFeed;
   target: GeographicPosition | null;
   /** Called with the position after each fix, and after each render of the map. */
-  onPosition: (position: LivePosition) => void;
+  onPosition: (position: Fix) => void;
 }
 
 /** The live marker: the only part of the map that subscribes to each fix. */
-export function PositionOverlay({ feed, target, onPosition }: PositionOverlayProps): ReactElement {
-  const position = useSyncExternalStore(feed.subscribe, feed.getPosition);
+export function PositionOverlay({ target, onPosition }: PositionOverlayProps): ReactElement {
+  const position = useCurrentFix();
   const data = useMemo(
     () => createCollection(position ? buildFeatures(position, target) : []),
     [position, target],

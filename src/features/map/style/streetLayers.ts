@@ -52,11 +52,11 @@ export function buildStreetLayers(source: string, palette: MapPalette): LayerSpe
 
   const createLabel = (
     layout: SymbolLayerSpecification['layout'],
-    colour = palette.label,
+    color = palette.label,
   ): Pick<SymbolLayerSpecification, 'type' | 'layout' | 'paint'> => ({
     type: 'symbol',
     layout: { 'text-field': NAME, 'text-font': [REGULAR_FONT], 'text-size': 12, ...layout },
-    paint: { 'text-color': colour, 'text-halo-color': palette.land, 'text-halo-width': 1.5 },
+    paint: { 'text-color': color, 'text-halo-color': palette.land, 'text-halo-width': 1.5 },
   });
 
   const buildRoads = (isEdge: boolean): LayerSpecification[] =>

@@ -1,8 +1,8 @@
-import { findCalculator } from '@/calculators/registry';
 import { buildAlignmentPolyline } from '@/domain/alignment/alignmentPolyline';
 import { createCentreline } from '@/domain/alignment/centreline';
 import { listStations, MAX_STATION_COUNT } from '@/domain/alignment/stations';
 import type { Job } from '@/domain/job';
+import { getCalculationName, getCalculatorLabel } from '@/features/calculations/calculationNames';
 import type { Calculation } from '@/model/calculation';
 import type { Dataset } from '@/model/dataset';
 import { formatRichText, formatValue, getDisplayUnit } from '@/quantities/formatQuantity';
@@ -24,10 +24,10 @@ export function* buildCalculationLayers(
   calculation: Calculation,
   format: DisplayFormat,
 ): Job<PlanLayer[]> {
-  const { id, type, title, status, result } = calculation;
+  const { id, status, result } = calculation;
   if (!result) return [];
-  const tool = findCalculator(type)?.label ?? type;
-  const name = title.trim() || tool;
+  const calculatorLabel = getCalculatorLabel(calculation);
+  const name = getCalculationName(calculation);
   const shapes = listFigureShapes(result.report);
   if (status !== 'computed') {
     const outlines = shapes.flatMap((shape): LayerShape[] =>
@@ -35,7 +35,7 @@ export function* buildCalculationLayers(
         ? [{ shape: { ...shape, role: 'construction', shade: 0, label: undefined } }]
         : [],
     );
-    return yield* createLayers({ id, name, detail: `${tool}, stale` }, outlines);
+    return yield* createLayers({ id, name, detail: `${calculatorLabel}, stale` }, outlines);
   }
   const outputs = new Map(result.report.points.map((point) => [`${point.e} ${point.n}`, point]));
   const layerShapes = shapes.map((shape): LayerShape => {
@@ -51,7 +51,7 @@ export function* buildCalculationLayers(
       frame.type === 'project' &&
       legend?.some(({ role, shade }) => shade && (role === 'cut' || role === 'fill')),
   );
-  return yield* createLayers({ id, name, detail: tool, colorMap }, layerShapes);
+  return yield* createLayers({ id, name, detail: calculatorLabel, colorMap }, layerShapes);
 }
 
 /** One plan layer for each layer of the drawing. */

@@ -9,7 +9,7 @@ import { createPointPick, isPick, type PlanTarget } from './planTarget';
 
 /** In dp: half of the minimum touch target. */
 const PICK_RADIUS = 24;
-/** A line is never farther from a tap than its own vertex, so it competes with this handicap. */
+/** A line is never farther from a tap than its own vertex, so this is added to its distance. */
 const LINE_PENALTY = 16;
 /** A project point is preferred to the vertex or station that it was stored from. */
 const VERTEX_PENALTY = 2;
@@ -82,12 +82,12 @@ export function findTargets(
   const radius = PICK_RADIUS / scale;
   const position = unprojectPoint(viewport, tap);
   const { e, n } = position;
-  const reach = { minE: e - radius, minN: n - radius, maxE: e + radius, maxN: n + radius };
+  const searchBounds = { minE: e - radius, minN: n - radius, maxE: e + radius, maxN: n + radius };
   const pointPicks = points
     .filter((point) => computeDistance(point, position) <= radius)
     .map(createPointPick);
   const itemTargets = items
-    .filter(({ bounds }) => intersectsBounds(bounds, reach))
+    .filter(({ bounds }) => intersectsBounds(bounds, searchBounds))
     .flatMap(listItemTargets);
 
   let best: PlanTarget | null = null;

@@ -10,6 +10,7 @@ import { LeaveGuard } from '@/features/autosave/LeaveGuard';
 import { useCalculation } from '@/features/data';
 import { reduceShot } from '@/features/measurement/observedPoint';
 import { useCurrentProject, useEntryFormat } from '@/features/projects/currentProject';
+import { getProjectRoute } from '@/features/projects/projectRoute';
 import { useProjectWriter } from '@/features/projects/useProjectWriter';
 import type { ChangeSet } from '@/model/changeSet';
 import { createPoint, isPlotted, type SurveyPoint } from '@/model/point';
@@ -50,7 +51,7 @@ async function buildChanges(
 /** Whether the calculation that gives the point its position also gives it an elevation. */
 function useIsHeightComputed(point: SurveyPoint | undefined): boolean {
   const origin = point?.positionOrigin;
-  const outputs = useCalculation(origin?.calculationId ?? '').data?.result?.report.points ?? [];
+  const outputs = useCalculation(origin?.calculationId ?? null).data?.result?.report.points ?? [];
   return outputs.some(({ key, z }) => key === origin?.key && z !== null);
 }
 
@@ -99,7 +100,7 @@ export function PointEditor({
       });
     },
   });
-  useReopenOffer(`/project/${project.id}/point/${point?.id ?? 'new'}`, form, isLeavingRef);
+  useReopenOffer(getProjectRoute(project.id, `point/${point?.id ?? 'new'}`), form, isLeavingRef);
   const savePoint = async (): Promise<boolean> =>
     !form.isSubmitting && Boolean(await form.submitForm());
   const leaveScreen = (): void => {
@@ -122,8 +123,8 @@ export function PointEditor({
     leaveScreen();
     void writeChanges({ points: { removeIds: [id] } }, { undoMessage: `${name} deleted` });
   };
-  const openRoute = (name: string): void =>
-    router.push(`/project/${project.id}/${name}?pointId=${point?.id}`);
+  const openRoute = (path: 'plan' | 'stakeout'): void =>
+    router.push(getProjectRoute(project.id, `${path}?pointId=${point?.id}`));
   const offGridReason = point && !isPlotted(point) ? 'This point has no grid coordinates' : null;
   const isEdited = (key: 'e' | 'n' | 'z'): boolean => form.values[key] !== initialValues[key];
   const isDetached = isEdited('e') || isEdited('n') || (isHeightComputed && isEdited('z'));

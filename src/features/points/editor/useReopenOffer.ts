@@ -6,7 +6,7 @@ import { showToast } from '@/ui/overlay/toast';
 
 import type { PointFormValues } from './pointForm';
 
-/** Values on their way from the toast to the editor that it opens, by the editor's route. */
+/** Unsaved values for the editor that the toast reopens, by the editor's route. */
 const reopenedValues = new Map<string, PointFormValues>();
 
 /**

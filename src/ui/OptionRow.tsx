@@ -1,8 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from './Icon';
+import { ListRow } from './ListRow';
 import { Text } from './Text';
 import { createStyleHook, RADIUS } from './theme';
 
@@ -12,8 +13,7 @@ interface CheckMarkProps {
   position?: number;
 }
 
-/** The selection mark of a `ListRow`. */
-export function CheckMark({ isChecked, position }: CheckMarkProps): ReactElement {
+function CheckMark({ isChecked, position }: CheckMarkProps): ReactElement {
   const styles = useStyles();
   return (
     <View aria-hidden style={[styles.mark, isChecked && styles.checked]}>
@@ -24,6 +24,15 @@ export function CheckMark({ isChecked, position }: CheckMarkProps): ReactElement
         </Text>
       )}
     </View>
+  );
+}
+
+type OptionRowProps = CheckMarkProps & Omit<ComponentProps<typeof ListRow>, 'icon' | 'leading'>;
+
+/** A `ListRow` that leads with its selection mark. */
+export function OptionRow({ position, ...props }: OptionRowProps): ReactElement {
+  return (
+    <ListRow {...props} leading={<CheckMark isChecked={props.isChecked} position={position} />} />
   );
 }
 

@@ -1,0 +1,27 @@
+import type { Quantity } from '@/domain/quantity';
+import { formatValue, getDisplayUnit } from '@/quantities/formatQuantity';
+import type { DisplayFormat } from '@/quantities/units';
+
+export interface LabelledValue {
+  label: string;
+  value: string;
+  unit?: string;
+}
+
+export function labelQuantity(
+  label: string,
+  quantity: Quantity,
+  format: DisplayFormat,
+): LabelledValue {
+  const unit = getDisplayUnit(quantity.kind, format).symbol;
+  return { label, value: formatValue(quantity, format), unit };
+}
+
+export function appendUnit(value: string, unit: string | undefined): string {
+  return unit ? `${value} ${unit}` : value;
+}
+
+/** For example "Off by: 0.012 m". */
+export function formatLabelledValue({ label, value, unit }: LabelledValue): string {
+  return `${label}: ${appendUnit(value, unit)}`;
+}

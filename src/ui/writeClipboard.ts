@@ -1,0 +1,11 @@
+import type { Clipboard } from '@/services/device';
+
+import { showErrorToast, showToast } from './overlay/toast';
+
+/** Copies `text`, and tells the user whether that succeeded. */
+export function writeClipboard(clipboard: Clipboard, text: string): Promise<void> {
+  return clipboard.writeText(text).then(
+    () => showToast({ message: 'Copied' }),
+    () => showErrorToast('Allow access to the clipboard, then copy again.'),
+  );
+}
