@@ -21,7 +21,8 @@ import { MapSurface } from './MapSurface';
 import { buildGridFeatures } from './overlays/gridLines';
 import { Overlay } from './overlays/Overlay';
 import { PositionOverlay } from './overlays/PositionOverlay';
-import { useFigures, useLinework } from './overlays/useLinework';
+import { useFigures } from './overlays/useFigures';
+import { useLinework } from './overlays/useLinework';
 import { findPressedPointId, usePointFeatures } from './overlays/usePointFeatures';
 import { useTargetLine, type TargetLine } from './overlays/useTargetLine';
 import { computeProjectBox, locatePoint } from './projectBox';
@@ -134,7 +135,7 @@ export const ProjectMap = memo(function ProjectMap(props: ProjectMapProps): Reac
       }
     >
       <Overlay id="grid" data={gridFeatures.lines} />
-      <Overlay id="figure" data={figures.data} />
+      <Overlay id="figure" data={figures} />
       <Overlay id="linework" data={linework.data} />
       <Overlay id="targetLine" data={targetLineFeatures} />
       <Overlay id="point" data={pointFeatures.data} />

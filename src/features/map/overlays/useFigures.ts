@@ -1,0 +1,75 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import type { Feature, FeatureCollection } from 'geojson';
+import { useDeferredValue, useMemo, useState } from 'react';
+
+import { buildDependencyGraph, findStaleness } from '@/calculators/propagation/dependencyGraph';
+import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
+import type { Polyline } from '@/domain/geometry/polyline';
+import { runJob } from '@/domain/job';
+import { useStore } from '@/features/data';
+import { readCalculationsWithResults } from '@/features/data/readRecords';
+import { useProjectState } from '@/features/updates/useProjectState';
+import type { Calculation } from '@/model/calculation';
+import type { Georeference } from '@/model/georeference';
+import { listFigureShapes } from '@/reports/planFigure';
+
+import { convertLinework } from './convertLinework';
+import { createCollection } from './geoJson';
+
+interface Figure {
+  calculationId: string;
+  features: Feature[];
+}
+
+function listOutlines(calculation: Calculation): Polyline[] {
+  const shapes = calculation.result ? listFigureShapes(calculation.result.report) : [];
+  return shapes.flatMap((shape) =>
+    shape.type === 'path' && shape.role === 'result' && !shape.isBorderless ? shape : [],
+  );
+}
+
+async function convertFigures(
+  calculations: Calculation[],
+  georeference: Georeference,
+  signal: AbortSignal,
+): Promise<Figure[]> {
+  const figures: Figure[] = [];
+  for (const calculation of calculations) {
+    const outlines = calculation.status === 'computed' ? listOutlines(calculation) : [];
+    if (outlines.length === 0) continue;
+    const grid = await loadProjectGrid(georeference);
+    const { data } = await runJob(convertLinework(outlines, grid), { signal });
+    figures.push({ calculationId: calculation.id, features: data.features });
+  }
+  return figures;
+}
+
+/** Null until first known. It keeps its value during a reload, and its identity while unchanged. */
+function useStaleIds(isEnabled: boolean): string[] | null {
+  // Deferred, so that a capture is painted before every point is read again.
+  const state = useDeferredValue(useProjectState(isEnabled));
+  const latestIds = useMemo(
+    () => state && [...findStaleness(buildDependencyGraph(state)).staleIds],
+    [state],
+  );
+  const [staleIds, setStaleIds] = useState(latestIds);
+  if (latestIds && latestIds.join() !== staleIds?.join()) setStaleIds(latestIds);
+  return staleIds;
+}
+
+/** The outlines of the project's calculations that are computed and not stale. */
+export function useFigures(projectId: string, georeference: Georeference): FeatureCollection {
+  const store = useStore();
+  const { data: figures } = useQuery({
+    queryKey: ['calculations', projectId, 'mapFigures', georeference],
+    placeholderData: keepPreviousData,
+    queryFn: async ({ signal }) =>
+      convertFigures(await readCalculationsWithResults(store, projectId), georeference, signal),
+  });
+  const staleIds = useStaleIds(Boolean(figures?.length));
+  return useMemo(() => {
+    const currentFigures =
+      staleIds && figures?.filter(({ calculationId }) => !staleIds.includes(calculationId));
+    return createCollection(currentFigures?.flatMap(({ features }) => features) ?? []);
+  }, [figures, staleIds]);
+}
