@@ -5,7 +5,7 @@ import type { OutputFile } from '@/services/device';
 
 import { buildExportFile, type FileRequest } from './buildExportFile';
 
-export interface PreparedFile {
+interface PreparedFile {
   /** While `isPreparing`, this is the outcome of the previous request, or null. */
   outcome: Outcome<OutputFile> | null;
   isPreparing: boolean;

@@ -19,7 +19,7 @@ const UNIT_LABELS: [number, string][] = [
 /** The units after these occur only in drawings. */
 const SURVEY_UNIT_COUNT = 3;
 
-export const HEIGHT_LABELS: Record<HeightReference, { label: string; detail: string }> = {
+const HEIGHT_LABELS: Record<HeightReference, { label: string; detail: string }> = {
   projectDatum: { label: "The project's datum", detail: 'Reduced levels' },
   seaLevel: { label: 'Sea level', detail: 'A geoid model has already been applied' },
   ellipsoid: { label: 'The ellipsoid', detail: 'Raw GPS heights, to be converted with EGM96' },

@@ -4,7 +4,7 @@ import type { Fix } from '@/domain/gnss/fix';
 import type { LocationAccess, LocationReading, LocationSource } from '@/services/location';
 
 /** Without a fix for this long, `searching` becomes `waiting`. */
-export const FIRST_FIX_TIMEOUT_MS = 30_000;
+const FIRST_FIX_TIMEOUT_MS = 30_000;
 
 export interface LiveFix {
   /** Null until the source has reported it. */

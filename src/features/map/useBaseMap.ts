@@ -11,7 +11,7 @@ import { buildMapStyle, ONLINE_SOURCE_ID } from './style/buildMapStyle';
 import { DARK_PALETTE, LIGHT_PALETTE } from './style/palette';
 import { useIsConnected } from './useIsConnected';
 
-export interface BaseMap {
+interface BaseMap {
   /** Null while the world outline loads. */
   mapStyle: StyleSpecification | null;
   /** `cached`: the online map is on, but there is no network. */

@@ -10,8 +10,6 @@ import { SPACING } from '@/ui/theme';
 import { PlanView } from './PlanView';
 import { isPick, type PlanPick, type PlanTarget } from './scene/planTarget';
 
-export type { PlanPick };
-
 interface PlanPickerProps {
   title: string;
   /** `ordered` joins the positions as they are tapped. */

@@ -18,7 +18,7 @@ interface WriteOptions {
 }
 
 /** Resolves to whether the changes were saved. */
-export type WriteChanges = (changes: ChangeSource, options?: WriteOptions) => Promise<boolean>;
+type WriteChanges = (changes: ChangeSource, options?: WriteOptions) => Promise<boolean>;
 
 /** The offer ends when a calculation that the undo would overwrite is saved again. */
 function offerUndo(

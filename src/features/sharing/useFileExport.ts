@@ -6,7 +6,7 @@ import { useServices } from '@/services/services';
 import { runWithProgress } from '@/ui/overlay/runWithProgress';
 import { showErrorToast } from '@/ui/overlay/toast';
 
-export type BuildFile = (options: JobOptions) => OutputFile | Promise<OutputFile>;
+type BuildFile = (options: JobOptions) => OutputFile | Promise<OutputFile>;
 
 /**
  * Returns a function that builds a file, with progress and cancel, and opens the share sheet. It

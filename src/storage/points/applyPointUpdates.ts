@@ -6,7 +6,7 @@ import { getNameKey } from '@/model/pointNames';
 import { DuplicatePointNameError } from '../errors';
 import { derivePagedPoints, type PagedPoints, type PointPage } from './pagedPoints';
 
-export const PAGE_SIZE = 500;
+const PAGE_SIZE = 500;
 
 /** The last page takes new points up to this size, so that a capture rewrites one short row. */
 const APPENDABLE_PAGE_SIZE = 32;

@@ -73,7 +73,7 @@ async function decompressTile(bytes: Uint8Array<ArrayBuffer>): Promise<Uint8Arra
   throw new DownloadError('content');
 }
 
-export interface TileRequest extends Pick<MapServices, 'requestTile'> {
+interface TileRequest extends Pick<MapServices, 'requestTile'> {
   url: string;
   kind: TileSource['kind'];
   signal: AbortSignal;

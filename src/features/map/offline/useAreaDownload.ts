@@ -13,7 +13,7 @@ import { deleteArea, downloadRegion } from './regions';
 export type DownloadState =
   { status: 'stopped'; error?: DownloadError } | { status: 'running'; progress?: DownloadProgress };
 
-export interface AreaDownload {
+interface AreaDownload {
   state: DownloadState;
   startDownload: (area: MapArea) => void;
   cancelDownload: () => void;

@@ -20,7 +20,7 @@ import {
   createPointFeature,
 } from './geoJson';
 
-export interface GridFeatures {
+interface GridFeatures {
   lines: FeatureCollection;
   labels: FeatureCollection;
 }

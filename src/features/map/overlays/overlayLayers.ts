@@ -12,7 +12,7 @@ const IS_POINT: ExpressionSpecification = ['==', ['geometry-type'], 'Point'];
 const IS_LINE: ExpressionSpecification = ['==', ['geometry-type'], 'LineString'];
 const IS_POLYGON: ExpressionSpecification = ['==', ['geometry-type'], 'Polygon'];
 
-export function buildOverlayLayers(colors: Colors): Record<OverlayId, OverlayLayer[]> {
+function buildOverlayLayers(colors: Colors): Record<OverlayId, OverlayLayer[]> {
   const halo = { 'text-halo-color': colors.surface, 'text-halo-width': 1.8 };
   const buildGridLabels = (axis: 'E' | 'N'): OverlayLayer => ({
     id: `grid-label-${axis}`,

@@ -11,7 +11,7 @@ interface TreeNode {
 }
 
 /** A tree of the points at one time, and the few changes since. */
-export interface PointIndex {
+interface PointIndex {
   points: readonly SurveyPoint[];
   roots: TreeNode[];
   /** Points outside the tree: those written since it was built, and those with no grid position. */
@@ -20,7 +20,7 @@ export interface PointIndex {
   changeCount: number;
 }
 
-export interface PointSelection {
+interface PointSelection {
   points: SurveyPoint[];
   /** One point from each group that is too dense to draw whole. */
   samples: SurveyPoint[];

@@ -11,7 +11,7 @@ export const ONLINE_SOURCE_ID = 'online';
 
 type TileSet = Pick<TileSource, 'kind' | 'url' | 'maxZoom'>;
 
-export interface MapStyleOptions {
+interface MapStyleOptions {
   palette: MapPalette;
   worldOutline: FeatureCollection;
   /** Downloaded tiles, with a `url` from the `TileStore`. */

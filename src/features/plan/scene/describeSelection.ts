@@ -11,7 +11,7 @@ export interface LabelledQuantity extends Quantity {
   label: string;
 }
 
-export interface SelectionDetails {
+interface SelectionDetails {
   title: string;
   mainValues: LabelledQuantity[];
   otherValues: LabelledQuantity[];

@@ -24,7 +24,7 @@ import { isShown, selectItems, type PlanScene } from './planScene';
 import type { PlanTarget } from './planTarget';
 import { samplePoints } from './pointTree';
 
-export interface PlanLayoutOptions {
+interface PlanLayoutOptions {
   viewport: Viewport;
   size: Size;
   selection: readonly PlanTarget[];

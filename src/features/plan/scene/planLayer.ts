@@ -20,7 +20,7 @@ export interface PlanItem extends LayerShape {
   bounds: Bounds;
 }
 
-export interface LayerDescription {
+interface LayerDescription {
   id: string;
   name: string;
   /** What the layer is or where it comes from, for the layer list. */
