@@ -1,6 +1,7 @@
 import { buildAlignmentPolyline } from '@/domain/alignment/alignmentPolyline';
 import type { Polyline } from '@/domain/geometry/polyline';
 import type { Job } from '@/domain/job';
+import { sampleItems } from '@/domain/lists';
 import { traceSurfaceOutline } from '@/features/plan/scene/surfaceOutline';
 import type { ImportPlan } from '@/formats/import/planImport';
 import { isPlotted } from '@/model/point';
@@ -11,15 +12,10 @@ const MAX_LABELLED_MARKER_COUNT = 30;
 const MAX_PATH_COUNT = 300;
 const MAX_PATH_VERTEX_COUNT = 300;
 
-function takeSample<Item>(items: Item[], maxCount: number): Item[] {
-  const stride = Math.ceil(items.length / maxCount);
-  return items.filter((_, index) => index % stride === 0);
-}
-
 function createPath({ vertices, isClosed }: Polyline, role: ShapeRole): PathShape {
   const shownVertices =
     vertices.length > MAX_PATH_VERTEX_COUNT
-      ? takeSample(vertices, MAX_PATH_VERTEX_COUNT).map(({ e, n }) => ({ e, n }))
+      ? sampleItems(vertices, MAX_PATH_VERTEX_COUNT).map(({ e, n }) => ({ e, n }))
       : vertices;
   return { type: 'path', role, vertices: shownVertices, isClosed };
 }
@@ -29,14 +25,14 @@ export function* buildPreviewSketch({ names, datasets }: ImportPlan): Job<Sketch
   const points = names.points.filter(isPlotted);
   const hasLabels = points.length <= MAX_LABELLED_MARKER_COUNT;
   let isSampled = points.length > MAX_MARKER_COUNT;
-  const shapes = takeSample(points, MAX_MARKER_COUNT).map(({ e, n, name }): Shape => ({
+  const shapes = sampleItems(points, MAX_MARKER_COUNT).map(({ e, n, name }): Shape => ({
     type: 'marker',
     role: 'result',
     e,
     n,
     label: hasLabels ? name : undefined,
   }));
-  for (const dataset of takeSample(datasets, MAX_PATH_COUNT)) {
+  for (const dataset of sampleItems(datasets, MAX_PATH_COUNT)) {
     if (dataset.kind === 'alignment') {
       shapes.push(createPath(buildAlignmentPolyline(dataset.content), 'result'));
       continue;
@@ -44,7 +40,7 @@ export function* buildPreviewSketch({ names, datasets }: ImportPlan): Job<Sketch
     const isLinework = dataset.kind === 'linework';
     const lines = isLinework ? dataset.content.lines : yield* traceSurfaceOutline(dataset.content);
     isSampled ||= lines.length > MAX_PATH_COUNT;
-    for (const line of takeSample(lines, MAX_PATH_COUNT)) {
+    for (const line of sampleItems(lines, MAX_PATH_COUNT)) {
       shapes.push(createPath(line, isLinework ? 'known' : 'construction'));
     }
   }

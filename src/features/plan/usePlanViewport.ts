@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useState, type Dispatch, type SetStateAction } from 'react';
 
 import type { Bounds, PlanePoint } from '@/domain/geometry/plane';
+import { clampValue } from '@/domain/numbers';
 import {
   containsPoint,
   type Rectangle,
@@ -51,7 +52,7 @@ function getCentre({ x, y, width, height }: Rectangle): ScreenPoint {
 }
 
 function zoomWithinLimits(viewport: Viewport, factor: number, focus: ScreenPoint): Viewport {
-  const scale = Math.min(Math.max(viewport.scaleX * factor, SCALE_LIMITS.min), SCALE_LIMITS.max);
+  const scale = clampValue(viewport.scaleX * factor, SCALE_LIMITS.min, SCALE_LIMITS.max);
   return zoomViewport(viewport, scale / viewport.scaleX, focus);
 }
 
@@ -59,8 +60,8 @@ function zoomWithinLimits(viewport: Viewport, factor: number, focus: ScreenPoint
 function revealPoint(viewport: Viewport, point: PlanePoint, area: Rectangle): Viewport {
   const { x, y } = projectPoint(viewport, point);
   return panViewport(viewport, {
-    x: Math.min(Math.max(x, area.x), area.x + area.width) - x,
-    y: Math.min(Math.max(y, area.y), area.y + area.height) - y,
+    x: clampValue(x, area.x, area.x + area.width) - x,
+    y: clampValue(y, area.y, area.y + area.height) - y,
   });
 }
 

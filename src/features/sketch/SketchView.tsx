@@ -1,6 +1,7 @@
 import { memo, useMemo, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { clampValue } from '@/domain/numbers';
 import { formatRichText } from '@/quantities/formatQuantity';
 import type { DisplayFormat } from '@/quantities/units';
 import { layoutSketch } from '@/reports/drawing/layoutSketch';
@@ -46,7 +47,7 @@ export const SketchView = memo(function SketchView({
   const [width, setWidth] = useState(
     Math.floor(Math.min(windowWidth, MAX_CONTENT_WIDTH)) - 2 * SPACING.lg,
   );
-  const magnification = Math.min(Math.max(fontScale, 1), MAX_MAGNIFICATION);
+  const magnification = clampValue(fontScale, 1, MAX_MAGNIFICATION);
   const drawing = useMemo(() => {
     const maxHeight = Math.min(MAX_HEIGHT, width * MAX_ASPECT_RATIO);
     return layoutSketch(sketch, { width: width / magnification, maxHeight, format });

@@ -1,4 +1,9 @@
-import { computeBounds, type Bounds, type PlanePoint } from '@/domain/geometry/plane';
+import {
+  computeBounds,
+  computeExtent,
+  type Bounds,
+  type PlanePoint,
+} from '@/domain/geometry/plane';
 import { isPlotted, type PlottedPoint, type SurveyPoint } from '@/model/point';
 
 /** A node of a k-d tree. It is split when a query first needs its children. */
@@ -34,8 +39,7 @@ const MIN_EXTENT = 0.001;
 function createNodes(points: PlottedPoint[]): TreeNode[] {
   const bounds = computeBounds(points);
   if (!bounds) return [];
-  const extent = Math.max(bounds.maxE - bounds.minE, bounds.maxN - bounds.minN);
-  return [{ points, bounds, extent }];
+  return [{ points, bounds, extent: computeExtent(bounds) }];
 }
 
 function splitNode({ points, bounds, extent }: TreeNode): TreeNode[] {

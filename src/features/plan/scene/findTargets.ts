@@ -1,5 +1,6 @@
 import { computeDistance, interpolatePoint, type PlanePoint } from '@/domain/geometry/plane';
 import { flattenPolyline, type Polyline } from '@/domain/geometry/polyline';
+import { clampValue } from '@/domain/numbers';
 import type { ScreenPoint } from '@/reports/drawing/drawing';
 import { unprojectPoint } from '@/reports/drawing/viewport';
 
@@ -23,7 +24,7 @@ function computePolylineDistance(polyline: Polyline, point: PlanePoint, toleranc
     const [start, end] = [vertices[index - 1], vertices[index]];
     const product =
       (point.e - start.e) * (end.e - start.e) + (point.n - start.n) * (end.n - start.n);
-    const fraction = Math.min(Math.max(product / computeDistance(start, end) ** 2 || 0, 0), 1);
+    const fraction = clampValue(product / computeDistance(start, end) ** 2 || 0, 0, 1);
     minDistance = Math.min(
       minDistance,
       computeDistance(point, interpolatePoint(start, end, fraction)),

@@ -60,7 +60,3 @@ export function intersectsBounds(first: Bounds, second: Bounds): boolean {
     first.maxN >= second.minN
   );
 }
-
-export function measureExtent({ minE, minN, maxE, maxN }: Bounds): number {
-  return Math.max(maxE - minE, maxN - minN);
-}

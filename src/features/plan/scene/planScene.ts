@@ -1,9 +1,10 @@
-import type { Bounds } from '@/domain/geometry/plane';
+import { computeExtent, type Bounds } from '@/domain/geometry/plane';
+import { clampValue } from '@/domain/numbers';
 import type { PlottedPoint } from '@/model/point';
 import { mergeBounds } from '@/reports/drawing/viewport';
 import { isOnSameSite } from '@/reports/planFigure';
 
-import { intersectsBounds, measureExtent, type PlanItem, type PlanLayer } from './planLayer';
+import { intersectsBounds, type PlanItem, type PlanLayer } from './planLayer';
 import type { PointTree } from './pointTree';
 
 /** Everything that the plan can show. */
@@ -53,7 +54,7 @@ export function selectItems(
   const items: PlanItem[] = [];
   // Lines are grouped by how many times their extent halves that of the view, which needs no sort.
   const linesByOctave: PlanItem[][] = Array.from({ length: 16 }, () => []);
-  const viewExtent = measureExtent(view);
+  const viewExtent = computeExtent(view);
   for (const layer of listShownLayers(scene)) {
     if (!intersectsBounds(layer.bounds, view)) continue;
     for (const item of layer.items) {
@@ -62,8 +63,8 @@ export function selectItems(
         items.push(item);
         continue;
       }
-      const octave = Math.floor(Math.log2(viewExtent / measureExtent(item.bounds)));
-      linesByOctave[Math.min(Math.max(octave, 0), linesByOctave.length - 1)].push(item);
+      const octave = Math.floor(Math.log2(viewExtent / computeExtent(item.bounds)));
+      linesByOctave[clampValue(octave, 0, linesByOctave.length - 1)].push(item);
     }
   }
   let vertexCount = 0;
