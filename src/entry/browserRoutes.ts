@@ -9,18 +9,26 @@ const routeKeys: string[] = require('./routeKeys.generated.json');
 /** Longer than a slow start, so that the chunk never competes with the first screen. */
 const PRELOAD_DELAY_MS = 3000;
 
+let loadedRoutes: RouteContext | undefined;
+
+async function loadDeferredRoutes(): Promise<RouteContext> {
+  loadedRoutes = (await import('./deferredRoutes')).deferredRoutes;
+  return loadedRoutes;
+}
+
 /** Loads the other screens at the first sign of use, so that the first navigation does not wait. */
 export function preloadRoutes(): void {
   // A navigation repeats a failed load and reports it.
-  const loadChunk = (): void => void import('./deferredRoutes').catch(() => undefined);
+  const loadChunk = (): void => void loadDeferredRoutes().catch(() => undefined);
   setTimeout(loadChunk, PRELOAD_DELAY_MS);
   for (const type of ['pointerdown', 'pointermove', 'keydown'])
     addEventListener(type, loadChunk, { once: true });
 }
 
-async function loadRoute(key: string): Promise<unknown> {
+/** Synchronous once loaded: a promise suspends, and React shows a fallback for at least 300 ms. */
+function loadRoute(key: string): unknown {
   if (startRoutes.keys().includes(key)) return startRoutes(key);
-  return (await import('./deferredRoutes')).deferredRoutes(key);
+  return loadedRoutes ? loadedRoutes(key) : loadDeferredRoutes().then((routes) => routes(key));
 }
 
 /**
