@@ -33,7 +33,9 @@ export function DataProvider({ renderFallback, children }: DataProviderProps): R
     let unsubscribe: (() => void) | undefined;
 
     async function connectStore(): Promise<void> {
-      const store = await openStore(() => setState({ status: 'waiting' }));
+      const store = await openStore(() =>
+        setState((current) => (current.status === 'opening' ? { status: 'waiting' } : current)),
+      );
       const settings = await store.getSettings();
       if (!isMounted) return;
       queryClient.setQueryData(SETTINGS_KEY, settings);
