@@ -67,11 +67,17 @@ test('draws the kerb and the road of the site', async () => {
   await waitFor(() => expect(getLines()).toHaveLength(2));
 });
 
-test('draws the outline of a computed area', async () => {
+test('draws the outline of a computed area until it is stale', async () => {
+  const project = buildSiteProject();
   const calculations = [computeOnSiteGrid(buildCrossedArea())];
-  await renderProject('/capture', { project: buildSiteProject(), calculations });
+  const { store } = await renderProject('/capture', { project, calculations });
   const getLines = () => screen.UNSAFE_getAllByProps({ id: 'figure' })[0].props.data.features;
   await waitFor(() => expect(getLines()).not.toHaveLength(0));
+
+  const siteHeight = { value: 2000, reference: 'seaLevel' };
+  const georeference = { ...project.georeference, siteHeight };
+  act(() => void store.write(project.id, { project: { georeference } }));
+  await waitFor(() => expect(getLines()).toHaveLength(0));
 });
 
 test('Fit shows every point and stops following until Follow is pressed', async () => {
