@@ -130,7 +130,7 @@ export interface Staleness {
   /** Calculations whose inputs have changed, or will once their sources are updated. */
   staleIds: ReadonlySet<string>;
   /** Stored points that differ from the current result of their calculation. */
-  laggingPointCount: number;
+  laggingPointIds: ReadonlySet<string>;
 }
 
 export function findStaleness(graph: DependencyGraph): Staleness {
@@ -138,9 +138,10 @@ export function findStaleness(graph: DependencyGraph): Staleness {
   const laggingPoints = nodes.flatMap(({ calculation, result, storedPoints, isEdited }) =>
     isEdited ? [] : listMovedPoints(calculation.id, result.report, storedPoints),
   );
+  const laggingPointIds = new Set(laggingPoints.map(({ id }) => id));
   const staleIds = new Set<string>();
   for (const { calculation, hasChangedLinks, hasChangedContext, readPointIds } of nodes) {
-    const readsLaggingPoint = laggingPoints.some(({ id }) => readPointIds.has(id));
+    const readsLaggingPoint = [...readPointIds].some((id) => laggingPointIds.has(id));
     if (hasChangedLinks || hasChangedContext || readsLaggingPoint) staleIds.add(calculation.id);
   }
   // Iteration also visits the ids that are added during it.
@@ -149,5 +150,5 @@ export function findStaleness(graph: DependencyGraph): Staleness {
       if (sourceIds.has(staleId)) staleIds.add(calculation.id);
     }
   }
-  return { staleIds, laggingPointCount: laggingPoints.length };
+  return { staleIds, laggingPointIds };
 }

@@ -1,6 +1,6 @@
 import Copy from 'lucide-react-native/icons/copy';
 import { memo, useDeferredValue, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { SketchView } from '@/features/sketch/SketchView';
 import { formatRichText } from '@/quantities/formatQuantity';
@@ -54,17 +54,15 @@ function Passage({ title, text }: { title: string; text: string }): ReactElement
   );
 }
 
-/** Everything under the answer. It renders after the answer has been painted. */
-export const ReportDetails = memo(function ReportDetails({
-  report,
-  format,
-}: {
+interface ReportDetailsProps {
   report: Report;
   format: DisplayFormat;
-}): ReactElement {
-  const { height } = useWindowDimensions();
-  // The spacer lets the answer scroll to the top before the details exist.
-  if (useDeferredValue<Report | null>(report, null) !== report) return <View style={{ height }} />;
+}
+
+const DetailSections = memo(function DetailSections({
+  report,
+  format,
+}: ReportDetailsProps): ReactElement {
   const values = formatReportValues(report.values, format);
   return (
     <>
@@ -82,3 +80,16 @@ export const ReportDetails = memo(function ReportDetails({
     </>
   );
 });
+
+/** Everything under the answer. It renders after the answer has been painted. */
+export function ReportDetails({ report, format }: ReportDetailsProps): ReactElement {
+  const { height } = useWindowDimensions();
+  const shownReport = useDeferredValue<Report | null>(report, null);
+  // Outdated details are hidden, which is cheaper than unmounting them. The minimum height lets the
+  // answer scroll to the top before the first details exist.
+  return (
+    <Column gap="xl" style={shownReport !== report && { minHeight: height, opacity: 0 }}>
+      {shownReport && <DetailSections report={shownReport} format={format} />}
+    </Column>
+  );
+}

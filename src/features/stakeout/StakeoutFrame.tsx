@@ -22,6 +22,7 @@ import { Screen } from '@/ui/Screen';
 import { useIsWideLayout } from '@/ui/theme';
 
 import { LiveGuidance } from './LiveGuidance';
+import { OutdatedTargetNotice } from './OutdatedTargetNotice';
 import { getPegName } from './pegName';
 import { isAsStakedReport } from './planStakedPoint';
 import { selectTarget, type StakeTarget } from './stakeTarget';
@@ -142,6 +143,7 @@ export function StakeoutFrame({
       actions={actions}
       isFullBleed
     >
+      <OutdatedTargetNotice />
       <LiveGuidance target={target} map={map} isMapShown={isMapShown} />
     </Screen>
   );

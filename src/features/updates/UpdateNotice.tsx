@@ -11,10 +11,10 @@ import { Notice } from '@/ui/Notice';
 /** Says that results or stored points are out of date, and leads to the Updates screen. */
 export function UpdateNotice({ staleness }: { staleness: Staleness }): ReactElement | null {
   const projectId = useCurrentProject().id;
-  const { staleIds, laggingPointCount } = staleness;
+  const { staleIds, laggingPointIds } = staleness;
   const subjects = [
     staleIds.size > 0 && formatCount(staleIds.size, 'calculation'),
-    laggingPointCount > 0 && formatCount(laggingPointCount, 'stored point'),
+    laggingPointIds.size > 0 && formatCount(laggingPointIds.size, 'stored point'),
   ].filter(Boolean);
   if (subjects.length === 0) return null;
   return (

@@ -9,7 +9,7 @@ import type { CalculationSummary } from '@/model/calculation';
 
 import { useProjectState } from './useProjectState';
 
-const NO_STALENESS: Staleness = { staleIds: new Set(), laggingPointCount: 0 };
+const NO_STALENESS: Staleness = { staleIds: new Set(), laggingPointIds: new Set() };
 
 export function useStaleness(isEnabled = true): Staleness {
   const state = useProjectState(isEnabled);

@@ -52,7 +52,7 @@ test('has no failed check, warning or suggestion', () => {
 test('has nothing stale', () => {
   expect(findStaleness(buildDependencyGraph(buildState(sample.points)))).toEqual({
     staleIds: new Set(),
-    laggingPointCount: 0,
+    laggingPointIds: new Set(),
   });
 });
 

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
 import type { CalculatorDefinition } from '@/calculators/core/definition';
 import { createLinkTargets, refreshLinks } from '@/calculators/core/refreshLinks';
@@ -13,10 +13,12 @@ export function useStaleReason(
   { draft, result, computedDraft }: CalculationValues,
 ): string | null {
   const inputs = useProjectInputs();
+  // A new result is current, so it is painted before the whole draft is read again.
+  const isNewResult = useDeferredValue(result) !== result;
   return useMemo(() => {
     if (!result) return null;
     if (draft !== computedDraft) return 'The inputs have changed. Calculate again.';
-    if (!inputs) return null;
+    if (!inputs || isNewResult) return null;
     if (
       refreshLinks(definition.fields, draft, createLinkTargets(inputs.points, inputs.datasets)) !==
       draft
@@ -26,5 +28,5 @@ export function useStaleReason(
     return hasContextChanged({ definition, draft, result }, inputs.context)
       ? "The project's settings have changed. Calculate again."
       : null;
-  }, [definition, draft, result, computedDraft, inputs]);
+  }, [definition, draft, result, computedDraft, inputs, isNewResult]);
 }
