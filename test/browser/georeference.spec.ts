@@ -123,7 +123,7 @@ test('changing the system shows its effect, converts on request and can be undon
   await expect(getResult(page)).toContainText('E257602.956 m');
   await clickButton(page, 'Store as point');
   await clickButton(page, 'Save');
-  await expectPartialText(page, 'Stored P2');
+  await expectPartialText(page, 'P2 stored');
 });
 
 test('a local grid is calibrated on captured and live marks, which survive a reload', async ({

@@ -99,7 +99,7 @@ test('layers open on the plan, and can be renamed, deleted and restored', async 
   await fillFields(page, { 'Layer name': 'Formation' });
   await clickButton(getDialog(page), 'Rename');
   await selectMenuItem(page, 'Actions for Formation', 'Delete');
-  await expect(page.getByText('Deleted Formation')).toBeVisible();
+  await expect(page.getByText('Formation deleted')).toBeVisible();
   await expect(page.getByText('Formation', { exact: true })).toBeHidden();
   await clickButton(page, 'Undo');
   await expect(page.getByText('Formation', { exact: true })).toBeVisible();

@@ -77,7 +77,7 @@ test('linework is measured, stored as a point and hidden', async ({ page }) => {
   await expect(page.getByText('60.000 m')).toBeVisible();
   await tapPosition(page, 1010, 2110);
   await clickButton(page, 'Store point');
-  await expect(page.getByText('Stored Lot 4-2')).toBeVisible();
+  await expect(page.getByText('Lot 4-2 stored')).toBeVisible();
   await expect(page.getByRole('img', { name: /^Plan of 3 points/ })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Edit' })).toBeVisible();
   await clickButton(page, 'Undo');

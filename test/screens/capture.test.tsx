@@ -153,7 +153,7 @@ test('keeps the position of the tap, offers a suffix, renames and undoes a delet
   await fillFields({ 'Point name': 'BM' });
   await pressButton('Save');
   await pressButton('Delete BM');
-  await expectText('Deleted BM');
+  await expectText('BM deleted');
   await pressButton('Undo');
   await screen.findByLabelText('Delete BM');
   const rows = (await listPoints()).map(({ name, observation }) => [name, observation.latitude]);

@@ -61,3 +61,14 @@ test('a note is saved while it is typed', async () => {
     { title: 'Untitled note', body: 'Rod found 0.3 m' },
   ]);
 });
+
+test('stakeout warns of a target that a correction has overtaken, until it is updated', async () => {
+  const chain = buildTraverseChain(2);
+  chain.points[0] = { ...chain.points[0], n: 0.25 };
+  await renderProject(`/stakeout?pointId=${chain.points[2].id}`, chain);
+  await expectText('This design is out of date');
+  await pressButton('Review update');
+  await pressButton('Update all');
+  await expectText('Stake out S2');
+  expect(screen.queryByText('This design is out of date')).toBeNull();
+});

@@ -36,7 +36,7 @@ function CapturedPointRow({
         label={`Delete ${name}`}
         icon={Trash}
         onPress={() =>
-          writeChanges({ points: { removeIds: [id] } }, { undoMessage: `Deleted ${name}` })
+          writeChanges({ points: { removeIds: [id] } }, { undoMessage: `${name} deleted` })
         }
       />
     </>

@@ -27,7 +27,7 @@ function DatasetRow({ dataset }: { dataset: DatasetSummary }): ReactElement {
   const [isRenaming, setIsRenaming] = useState(false);
   const { id, name, kind, createdAt } = dataset;
   const deleteDataset = (): void =>
-    void writeChanges({ datasets: { removeIds: [id] } }, { undoMessage: `Deleted ${name}` });
+    void writeChanges({ datasets: { removeIds: [id] } }, { undoMessage: `${name} deleted` });
   return (
     <>
       <ListRow

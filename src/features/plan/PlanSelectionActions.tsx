@@ -71,7 +71,7 @@ export function PlanSelectionActions({
     });
     const isSaved = await writeChanges(
       { points: { put: [point] } },
-      { undoMessage: `Stored ${point.name}` },
+      { undoMessage: `${point.name} stored` },
     );
     if (isSaved && isPlotted(point)) onChange([createPointPick(point)]);
   };

@@ -60,7 +60,7 @@ export function StoreCoordinatesSheet({
       }}
       recentCodes={[]}
       onSave={(label) =>
-        writeChanges(() => buildChanges(label), { undoMessage: `Stored ${label.name}` })
+        writeChanges(() => buildChanges(label), { undoMessage: `${label.name} stored` })
       }
       onClose={onClose}
     />
