@@ -1,7 +1,8 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
 import { Icon, type IconSource } from './Icon';
+import { memoizeControl } from './memoizeControl';
 import { showToast } from './overlay/toast';
 import { Text } from './Text';
 import {
@@ -14,7 +15,6 @@ import {
   useTheme,
   type ColorName,
 } from './theme';
-import { useStableCallback } from './useStableCallback';
 
 type ButtonVariant = 'primary' | 'secondary' | 'plain' | 'danger';
 
@@ -41,7 +41,7 @@ interface ButtonProps {
   onPress: () => void;
 }
 
-const ButtonView = memo(function ButtonView({
+export const Button = memoizeControl(function Button({
   label,
   accessibilityLabel = label,
   icon,
@@ -81,11 +81,6 @@ const ButtonView = memo(function ButtonView({
     </Pressable>
   );
 });
-
-/** A new `onPress` alone does not redraw the button, so typing beside it stays fast. */
-export function Button({ onPress, ...props }: ButtonProps): ReactElement {
-  return <ButtonView {...props} onPress={useStableCallback(onPress)} />;
-}
 
 /** A round button whose `label` is given only to screen readers. */
 export function IconButton({

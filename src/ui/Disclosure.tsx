@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { Pressable } from 'react-native';
 
 import { Icon } from './Icon';
@@ -16,6 +16,31 @@ interface DisclosureProps {
   isForcedOpen?: boolean;
   children: ReactNode;
 }
+
+interface DisclosureHeaderProps {
+  title: string;
+  isOpen: boolean;
+  onChange: (isOpen: boolean) => void;
+}
+
+const DisclosureHeader = memo(function DisclosureHeader({
+  title,
+  isOpen,
+  onChange,
+}: DisclosureHeaderProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role="button"
+      aria-expanded={isOpen}
+      onPress={() => onChange(!isOpen)}
+      style={({ pressed }) => [styles.header, pressed && PRESSED_STYLE]}
+    >
+      <Text variant="strong">{title}</Text>
+      <Icon source={isOpen ? ChevronUp : ChevronDown} color="accent" />
+    </Pressable>
+  );
+});
 
 /** A collapsed section for options that most users never need. */
 export function Disclosure({
@@ -34,15 +59,7 @@ export function Disclosure({
   if (isForcedOpen && !isOpen) setIsOpen(true);
   return (
     <Column gap="none" style={styles.section}>
-      <Pressable
-        role="button"
-        aria-expanded={isOpen}
-        onPress={() => setIsOpen(!isOpen)}
-        style={({ pressed }) => [styles.header, pressed && PRESSED_STYLE]}
-      >
-        <Text variant="strong">{title}</Text>
-        <Icon source={isOpen ? ChevronUp : ChevronDown} color="accent" />
-      </Pressable>
+      <DisclosureHeader title={title} isOpen={isOpen} onChange={setIsOpen} />
       {isOpen && (
         <Column gap="lg" style={styles.content}>
           {children}

@@ -8,6 +8,7 @@ import type { EntryFormat } from '@/quantities/units';
 import { Button } from './Button';
 import { useKeypadInput } from './keypad/useKeypadInput';
 import { Row } from './layout';
+import { memoizeControl } from './memoizeControl';
 import { Text } from './Text';
 import { TextField, type TextFieldHandle, type TextFieldProps } from './TextField';
 import { SPACING } from './theme';
@@ -44,7 +45,7 @@ function isPlainNumber(text: string, kind: EntryKind, format: EntryFormat): bool
  * A field for any typed quantity. It shows how the text was read and, once focus leaves, why it
  * could not be. The owner reads the value with `parseEntry` and reports a blank through `error`.
  */
-export function NumberField({
+export const NumberField = memoizeControl(function NumberField({
   kind,
   format,
   sign,
@@ -96,6 +97,6 @@ export function NumberField({
       )}
     </TextField>
   );
-}
+});
 
 const styles = StyleSheet.create({ reading: { paddingRight: SPACING.sm } });

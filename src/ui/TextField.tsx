@@ -12,6 +12,7 @@ import { Keyboard, TextInput, View, type TextInputProps } from 'react-native';
 
 import { FieldError } from './FieldError';
 import { FocusBoundaryContext, FocusChainContext, type FocusMove } from './focusChain';
+import { memoizeControl } from './memoizeControl';
 import { useRevealView } from './ScrollArea';
 import { Text, TEXT_STYLES } from './Text';
 import { createStyleHook, RADIUS, SPACING, TARGET_SIZE, useTheme } from './theme';
@@ -48,7 +49,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus'
 }
 
 /** A labelled input with its error beside it. Enter moves to the next field by default. */
-export function TextField({
+export const TextField = memoizeControl(function TextField({
   ref,
   label,
   accessibilityLabel = label,
@@ -150,7 +151,7 @@ export function TextField({
       {hint ? <Text variant="label">{hint}</Text> : null}
     </View>
   );
-}
+});
 
 const useStyles = createStyleHook((colors) => ({
   field: { gap: SPACING.xs },

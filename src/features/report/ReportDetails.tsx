@@ -1,6 +1,6 @@
 import Copy from 'lucide-react-native/icons/copy';
 import { memo, useDeferredValue, type ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { SketchView } from '@/features/sketch/SketchView';
 import { formatRichText } from '@/quantities/formatQuantity';
@@ -85,11 +85,14 @@ const DetailSections = memo(function DetailSections({
 export function ReportDetails({ report, format }: ReportDetailsProps): ReactElement {
   const { height } = useWindowDimensions();
   const shownReport = useDeferredValue<Report | null>(report, null);
-  // Outdated details are hidden, which is cheaper than unmounting them. The minimum height lets the
-  // answer scroll to the top before the first details exist.
+  const isPending = shownReport !== report;
+  // Outdated details are clipped, which is cheaper than unmounting or painting them. The margin lets
+  // the answer scroll to the top meanwhile.
   return (
-    <Column gap="xl" style={shownReport !== report && { minHeight: height, opacity: 0 }}>
-      {shownReport && <DetailSections report={shownReport} format={format} />}
-    </Column>
+    <View style={isPending && { height: 0, overflow: 'hidden', marginBottom: height }}>
+      <Column gap="xl">
+        {shownReport && <DetailSections report={shownReport} format={format} />}
+      </Column>
+    </View>
   );
 }

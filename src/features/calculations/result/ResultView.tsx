@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import type { View } from 'react-native';
 
 import { formatReportValues } from '@/features/report/formatReport';
@@ -40,6 +40,7 @@ export function ResultView({
   useEffect(() => {
     if (revealCount > 0 || view === 'result') revealView(viewRef.current, 'start');
   }, [revealCount, view, revealView]);
+  const isAnswerPainted = useDeferredValue<Report | null>(report, null) === report;
   const isStale = staleReason !== null;
   return (
     <Column ref={viewRef} collapsable={false} role="region" aria-label="Result" gap="xl">
@@ -77,7 +78,7 @@ export function ResultView({
               </Notice>
             );
           })}
-        {children}
+        {isAnswerPainted && children}
       </Section>
       <ReportDetails report={report} format={format} />
     </Column>

@@ -1,13 +1,11 @@
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 
 import type { Fields } from '@/calculators/core/fields';
 import { listLinkedPointIds } from '@/calculators/core/refreshLinks';
 import { linkStoredInputs } from '@/calculators/propagation/linkStoredInputs';
-import { groupPointsByOrigin } from '@/calculators/propagation/storedOutputs';
 import { planStoredLevels, type StoreRequest } from '@/calculators/propagation/storeOutputs';
-import { usePoints, useStore } from '@/features/data';
-import { useCurrentProject } from '@/features/projects/currentProject';
+import { useStore } from '@/features/data';
 import { useProjectWriter } from '@/features/projects/useProjectWriter';
 import type { SurveyPoint } from '@/model/point';
 import { formatRichText } from '@/quantities/formatQuantity';
@@ -20,6 +18,7 @@ import { showErrorToast, showToast } from '@/ui/overlay/toast';
 import { Text } from '@/ui/Text';
 
 import type { CalculationEditor } from '../editor/useCalculationEditor';
+import { useStoredOutputs } from '../nextStep/useStoredOutputs';
 import { StorePointsSheet } from './StorePointsSheet';
 
 interface StoreActionsProps {
@@ -43,11 +42,7 @@ export function StoreActions({
   const writeChanges = useProjectWriter();
   const [request, setRequest] = useState<StoreRequest | null>(null);
   const [levelledPoints, setLevelledPoints] = useState<SurveyPoint[] | null>(null);
-  const projectPoints = usePoints(useCurrentProject().id).data?.all;
-  const storedCount = useMemo(
-    () => groupPointsByOrigin(projectPoints ?? []).get(calculationId)?.length ?? 0,
-    [projectPoints, calculationId],
-  );
+  const storedCount = useStoredOutputs(calculationId).points.length;
   const failedCheck = report.checks.find(({ isPassed }) => !isPassed);
   const failure = failedCheck
     ? `${failedCheck.label} fails: ${formatRichText(failedCheck.detail, editor.format)}.`

@@ -47,6 +47,10 @@ interface TableInputProps {
   previews: RowPreviews | undefined;
 }
 
+/** About 45 inputs each. More of them slow the layout and paint of every keystroke. */
+const GRID_PAGE_SIZE = 15;
+const LABELLED_PAGE_SIZE = 10;
+
 type OpenSheet = { kind: 'menu' | 'point'; rowIndex: number } | { kind: 'points' | 'prose' };
 
 export function TableInput({
@@ -61,7 +65,7 @@ export function TableInput({
   const { displayFormat, changeValue } = useInputEnvironment();
   const isNumericOnly = use(KeypadEnabledContext);
   const layout = useTableLayout(tableKey, table, scope);
-  const page = useTablePage(rows, layout.isGrid ? 20 : 10, errors);
+  const page = useTablePage(rows, layout.isGrid ? GRID_PAGE_SIZE : LABELLED_PAGE_SIZE, errors);
   const editor = useTableEditor(layout, page.showRow);
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const closeSheet = (): void => setSheet(null);

@@ -86,6 +86,27 @@ export const TableHeader = memo(function TableHeader({
   );
 });
 
+const RowButton = memo(function RowButton({
+  rowName,
+  rowIndex,
+  onOpenMenu,
+}: Pick<TableRowProps, 'rowIndex' | 'onOpenMenu'> & { rowName: string }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role="button"
+      aria-label={`Actions for ${rowName}`}
+      onPress={() => onOpenMenu(rowIndex)}
+      style={({ pressed }) => [styles.rowButton, pressed && PRESSED_STYLE]}
+    >
+      <Text variant="strongLabel" maxFontSizeMultiplier={MAX_NUMERAL_FONT_SCALE}>
+        {rowIndex + 1}
+      </Text>
+      <Icon source={Ellipsis} color="accent" size={16} />
+    </Pressable>
+  );
+});
+
 export const TableRow = memo(function TableRow({
   ref,
   layout,
@@ -123,17 +144,7 @@ export const TableRow = memo(function TableRow({
   return (
     <ErrorAnchor firstError={findFirstError(errors)} style={!isGrid && styles.labelledRow}>
       <View ref={ref} collapsable={false} style={styles.row}>
-        <Pressable
-          role="button"
-          aria-label={`Actions for ${rowName}`}
-          onPress={() => onOpenMenu(rowIndex)}
-          style={({ pressed }) => [styles.rowButton, pressed && PRESSED_STYLE]}
-        >
-          <Text variant="strongLabel" maxFontSizeMultiplier={MAX_NUMERAL_FONT_SCALE}>
-            {rowIndex + 1}
-          </Text>
-          <Icon source={Ellipsis} color="accent" size={16} />
-        </Pressable>
+        <RowButton rowName={rowName} rowIndex={rowIndex} onOpenMenu={onOpenMenu} />
         <View style={[styles.cells, !isGrid && styles.wrappingCells]}>
           {columns.filter(([, column]) => isFieldVisible(column, scope)).map(renderCell)}
         </View>
