@@ -14,12 +14,14 @@ import {
   type DependencyNode,
   type ProjectState,
 } from './dependencyGraph';
-import { listMovedPoints } from './storedOutputs';
+import { listMovedPoints, listOriginIds } from './storedOutputs';
 
 export interface UpdatePlan {
   changes: ChangeSet;
   /** Calculations that are left as they are, with their stored points, and why. */
   blocked: { calculation: Calculation; reason: RichText }[];
+  /** Calculations that would move points although their result fails a check. */
+  failing: Calculation[];
 }
 
 export interface UpdateRequest extends ProjectState {
@@ -151,7 +153,15 @@ export function* planUpdate(request: UpdateRequest): Job<UpdatePlan> {
           request,
         );
   for (const node of cyclicNodes) overlay.failures.set(node, CYCLE_REASON);
+  const originIds = new Set([...overlay.points.values()].flatMap(listOriginIds));
+  const failing = request.calculations
+    .map((calculation) => overlay.calculations.get(calculation.id) ?? calculation)
+    .filter(
+      ({ id, result }) =>
+        originIds.has(id) && result?.report.checks.some(({ isPassed }) => !isPassed),
+    );
   return {
+    failing,
     changes: {
       calculations: { put: [...overlay.calculations.values()] },
       points: { put: [...overlay.points.values()] },

@@ -45,8 +45,8 @@ export function UpdatesScreen(): ReactElement {
         plan ? (
           hasChanges && (
             <Button
-              label="Update all"
-              variant="primary"
+              label={plan.failing.length > 0 ? 'Update anyway' : 'Update all'}
+              variant={plan.failing.length > 0 ? 'danger' : 'primary'}
               isExpanded
               onPress={() => applyChanges(plan.changes)}
             />
@@ -61,6 +61,14 @@ export function UpdatesScreen(): ReactElement {
           <ProgressBar label="Working out what would move" fraction={progress} />
         </Section>
       )}
+      {plan?.failing.map(({ id, title }) => (
+        <Notice
+          key={id}
+          status="danger"
+          title={`${title} fails its check`}
+          message="Its points would move to positions that may be wrong."
+        />
+      ))}
       {plan?.blocked.map(({ calculation: { id, title }, reason }) => (
         <Notice
           key={id}

@@ -104,6 +104,33 @@ test('a calculation that the change breaks is blocked, and the others are update
   });
 });
 
+test('a traverse that would move its stations while it fails its tolerance is named', () => {
+  const start = buildPoint('site', 'A', { e: 0, n: 0 });
+  const end = buildPoint('site', 'B', { e: 200, n: 0 });
+  const leg = { bearing: '90', distance: '100' };
+  const calculation = buildComputedCalculation('traverse', 'Link', {
+    start: linkPoint(start),
+    legs: [leg, leg],
+    closeOnStart: false,
+    close: linkPoint(end),
+  });
+  const positionOrigin = {
+    calculationId: calculation.id,
+    key: calculation.result.report.points[0].key,
+  };
+  const station = buildPoint('site', 'T1', { e: 100, n: 0, positionOrigin });
+  const listFailingTitles = (n) => {
+    const request = buildUpdateRequest({
+      calculations: [calculation],
+      points: [start, { ...end, n }, station],
+    });
+    return completeJob(planUpdate(request)).failing.map(({ title }) => title);
+  };
+  // 200 m at 1:5000 allows 0.04 m.
+  expect(listFailingTitles(0.03)).toEqual([]);
+  expect(listFailingTitles(0.05)).toEqual(['Link']);
+});
+
 describe('storing outputs', () => {
   const existing = buildPoint('site', 'T1', { e: 1, n: 1, z: 9 });
   const request = {

@@ -110,7 +110,7 @@ export function StoreActions({
         <Text
           variant="label"
           align="center"
-        >{`This result is stored in ${formatCount(storedCount, 'project point')}`}</Text>
+        >{`${formatCount(storedCount, 'project point')} came from this calculation`}</Text>
       )}
       {request && (
         <StorePointsSheet
