@@ -1,7 +1,7 @@
 import { JobCancelledError } from '@/domain/job';
 import { showToast } from '@/ui/overlay/toast';
 
-import { describeWriteError } from '.';
+import { describeWriteError } from './describeError';
 
 /** Resolves to whether `write` succeeded, after showing the user why if it did not. */
 export async function reportWrite(write: Promise<unknown>): Promise<boolean> {
