@@ -32,7 +32,12 @@ interface SegmentProps {
   onSelect: (value: unknown) => void;
 }
 
-const Segment = memo(function Segment({ option, role, isSelected, onSelect }: SegmentProps): ReactElement {
+const Segment = memo(function Segment({
+  option,
+  role,
+  isSelected,
+  onSelect,
+}: SegmentProps): ReactElement {
   const styles = useStyles();
   return (
     <Pressable
@@ -40,9 +45,18 @@ const Segment = memo(function Segment({ option, role, isSelected, onSelect }: Se
       aria-checked={role === 'radio' ? isSelected : undefined}
       aria-selected={role === 'tab' ? isSelected : undefined}
       {...createPressProps(() => isSelected || onSelect(option.value))}
-      style={({ pressed }) => [styles.option, isSelected && styles.selected, pressed && PRESSED_STYLE]}
+      style={({ pressed }) => [
+        styles.option,
+        isSelected && styles.selected,
+        pressed && PRESSED_STYLE,
+      ]}
     >
-      <Text variant="strong" color={isSelected ? 'background' : 'text'} align="center" style={styles.label}>
+      <Text
+        variant="strong"
+        color={isSelected ? 'background' : 'text'}
+        align="center"
+        style={styles.label}
+      >
         {option.label}
       </Text>
     </Pressable>
@@ -71,7 +85,15 @@ export function Choice<Value extends string | number>({
         aria-label={accessibilityLabel}
         style={styles.track}
       >
-{options.map((option) => (<Segment key={option.value} option={option} role={role} isSelected={option.value === value} onSelect={selectValue} />))}
+        {options.map((option) => (
+          <Segment
+            key={option.value}
+            option={option}
+            role={role}
+            isSelected={option.value === value}
+            onSelect={selectValue}
+          />
+        ))}
       </View>
       {hint ? <Text variant="label">{hint}</Text> : null}
     </Column>

@@ -23,7 +23,13 @@ interface TextProps extends NativeTextProps {
   align?: 'center' | 'right';
 }
 
-export const Text = memo(function Text({ variant = 'body', color, align, style, ...props }: TextProps): ReactElement {
+export const Text = memo(function Text({
+  variant = 'body',
+  color,
+  align,
+  style,
+  ...props
+}: TextProps): ReactElement {
   const { colors } = useTheme();
   const colorName = color ?? (variant === 'label' ? 'mutedText' : 'text');
   const textStyle = { color: colors[colorName], textAlign: align, flexShrink: 1 };
