@@ -297,6 +297,9 @@ describe('abbreviated, scanned and old descriptions', () => {
     'S 77 W, at 42 feet crossing a road, in all a distance of E4.5 feet',
     'N 10 E 50 feet to a pipe; TH~NCE S 20 E along the fence for 30 feet',
     'along a curve to the left of radius 20 feet, chord N 3 E 10 feet; TH~NCE N 18 W for 23 feet',
+    `N 27'5 1" E 150.00 feet`,
+    `N 89°27'51" E 1 50.00 feet`,
+    `N 89°27'51" E, a distance of 1 50.00 feet`,
   ])('stays unread instead of being misread: thence %s', (words) => {
     expect(readCalls(`thence ${words}`)).toEqual([]);
   });

@@ -30,6 +30,11 @@ const CURVE_REFERENCE =
   /\b(?:(?:tangent|radial(?:ly)?) (?:to|with|from)|leaving|(?:end|tangency) of) (?:the |said )(?:[a-z-]+ ){0,2}(?:curve|arc)/g;
 const CURVE_WORD = /\b(?:curv|arc\b|radius|chord|r [LN]\d)/;
 
+/** Scanned text can hold a space inside a number, as in `27'5 1"` or `1 50.00 feet`. */
+function hasSplitNumber(prose: string, call: Clause): boolean {
+  return /['′’] ?\d \d["″”]/.test(prose) || /(?:B\d+|distance(?: of)?) N\d+ L\d/.test(call.text);
+}
+
 /** Separates the call from the description of its start and the introduction of the next curve. */
 function divideClause({ text, values }: Clause): { call: Clause; introduction: Clause | null } {
   const isOpening = !text.startsWith('then') && OPENING.test(text);
@@ -81,7 +86,8 @@ function readClauses(text: string, format: EntryFormat): ReadClause[] {
     const { call, introduction } = divideClause(clause);
     const { entryBearing } = context;
     const isCurve = CURVE_WORD.test(call.text.replace(CURVE_REFERENCE, ''));
-    const cells = isCurve ? readCurve(call, context) : readLine(call, entryBearing, format);
+    const readCells = isCurve ? readCurve(call, context) : readLine(call, entryBearing, format);
+    const cells = hasSplitNumber(part, call) ? null : readCells;
     // Words without a value, such as "thence the following courses", do not break the sequence.
     if (cells || introduction || /[BAL]\d|\bto\b/.test(clause.text)) {
       context = {
