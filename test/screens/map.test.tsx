@@ -4,7 +4,7 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { MapView as PhoneMapView } from '@/platform/phone/map/MapView';
 
 import { FakeMapOverlay, FakeMapView } from '../fakes/map/FakeMapView';
-import { buildCrossedArea, buildSiteProject, computeOnSiteGrid } from '../support/exportSite';
+import { buildComputedRoadContents, STALENESS_CAUSES } from '../support/exportSite';
 import { buildPoint, buildProject } from '../support/records';
 import { renderApp } from '../support/renderApp';
 import { fillFields, pressButton, pressText, renderProject } from '../support/screenSteps';
@@ -67,18 +67,21 @@ test('draws the kerb and the road of the site', async () => {
   await waitFor(() => expect(getLines()).toHaveLength(2));
 });
 
-test('draws the outline of a computed area until it is stale', async () => {
-  const project = buildSiteProject();
-  const calculations = [computeOnSiteGrid(buildCrossedArea())];
-  const { store } = await renderProject('/capture', { project, calculations });
-  const getLines = () => screen.UNSAFE_getAllByProps({ id: 'figure' })[0].props.data.features;
-  await waitFor(() => expect(getLines()).not.toHaveLength(0));
+test.each(STALENESS_CAUSES)(
+  '%s removes the outline and alignment of a calculation',
+  async (_cause, buildChanges) => {
+    const contents = buildComputedRoadContents();
+    const { store } = await renderProject('/capture', contents);
+    const countLines = () =>
+      ['figure', 'linework'].map(
+        (id) => screen.UNSAFE_getAllByProps({ id })[0].props.data.features.length,
+      );
+    await waitFor(() => expect(countLines()).not.toContain(0));
 
-  const siteHeight = { value: 2000, reference: 'seaLevel' };
-  const georeference = { ...project.georeference, siteHeight };
-  act(() => void store.write(project.id, { project: { georeference } }));
-  await waitFor(() => expect(getLines()).toHaveLength(0));
-});
+    act(() => void store.write('site', buildChanges(contents)));
+    await waitFor(() => expect(countLines()).toEqual([0, 0]));
+  },
+);
 
 test('Fit shows every point and stops following until Follow is pressed', async () => {
   const { locationControl } = await openCapture();

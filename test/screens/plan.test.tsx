@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { buildComputedRoadContents, STALENESS_CAUSES } from '../support/exportSite';
 import { buildPlanProject } from '../support/planProject';
-import { renderProject } from '../support/screenSteps';
+import { expectText, pressButton, renderProject } from '../support/screenSteps';
 
 /** With the plan's margins this fits the site at 3 dp per metre, with point A at (40, 404). */
 const PLAN_LAYOUT = { width: 350, height: 488 };
@@ -33,3 +34,19 @@ test('the plan measures between two points and stores a vertex', async () => {
     code: 'BOUNDARY',
   });
 });
+
+test.each(STALENESS_CAUSES)(
+  '%s marks the alignment of a calculation as stale',
+  async (_cause, buildChanges) => {
+    const contents = buildComputedRoadContents();
+    const { store } = await renderProject('/plan', contents);
+    fireEvent(await screen.findByTestId('plan'), 'layout', {
+      nativeEvent: { layout: PLAN_LAYOUT },
+    });
+    await pressButton('Layers');
+    await expectText('Centreline');
+
+    act(() => void store.write('site', buildChanges(contents)));
+    await expectText('Centreline, stale');
+  },
+);

@@ -152,6 +152,28 @@ export function computeOnSiteGrid(calculation) {
   return { ...calculation, result: completeJob(job).result };
 }
 
+/** A project whose road, `buildRoad()`, is the dataset of its one calculation. */
+export function buildComputedRoadContents() {
+  const calculation = { ...computeOnSiteGrid(buildCrossedArea()), projectId: 'site' };
+  const datasets = [{ ...buildRoad(), calculationId: calculation.id }];
+  return { project: buildSiteProject(), calculations: [calculation], datasets };
+}
+
+/** The two ways in which the calculation of `buildComputedRoadContents()` becomes stale. */
+export const STALENESS_CAUSES = [
+  [
+    'an edit',
+    ({ calculations }) => ({ calculations: { put: [{ ...calculations[0], status: 'stale' }] } }),
+  ],
+  [
+    'a changed scale factor',
+    ({ project }) => {
+      const siteHeight = { value: 2000, reference: 'seaLevel' };
+      return { project: { georeference: { ...project.georeference, siteHeight } } };
+    },
+  ],
+];
+
 export function buildSource({ name, title = name, result, ...dataset }) {
   return {
     name: title,

@@ -12,6 +12,7 @@ import { usePoints } from '@/features/data';
 import { useProjectGrid } from '@/features/georeference/useProjectGrid';
 import { useLocatedGeoreference } from '@/features/location/useLivePosition';
 import { useCurrentProject } from '@/features/projects/currentProject';
+import { useStaleIds } from '@/features/updates/useStaleIds';
 import { createPoint, type SurveyPoint } from '@/model/point';
 import { IconButton } from '@/ui/Button';
 import { showToast } from '@/ui/overlay/toast';
@@ -60,8 +61,9 @@ export const ProjectMap = memo(function ProjectMap(props: ProjectMapProps): Reac
   const grid = useProjectGrid(georeference);
   const pointList = usePoints(projectId).data;
   const points = pointList?.all ?? NO_POINTS;
-  const linework = useLinework(projectId, georeference);
-  const figures = useFigures(projectId, georeference);
+  const staleIds = useStaleIds();
+  const linework = useLinework(projectId, georeference, staleIds);
+  const figures = useFigures(projectId, georeference, staleIds);
   const targetLineFeatures = useTargetLine(props.targetLine, grid);
 
   // Undefined until the points and the grid have loaded.

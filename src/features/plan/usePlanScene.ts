@@ -6,7 +6,8 @@ import { runJob, type Job } from '@/domain/job';
 import { usePoints, useStore } from '@/features/data';
 import { readCalculationsWithResults, readRecords } from '@/features/data/readRecords';
 import { useCurrentProject, useDisplayFormat } from '@/features/projects/currentProject';
-import { applyStaleness, useStaleness } from '@/features/updates/useStaleness';
+import { useStaleIds } from '@/features/updates/useStaleIds';
+import { applyStaleness } from '@/features/updates/useStaleness';
 import { isPlotted } from '@/model/point';
 
 import { useHiddenLayerIds } from './layerVisibility';
@@ -32,23 +33,26 @@ export function usePlanScene(): { scene: PlanScene | null; error: Error | null }
   const format = useDisplayFormat();
   const hiddenIds = useHiddenLayerIds(projectId);
   const points = usePoints(projectId);
-  const { staleIds } = useStaleness();
+  const { calculationIds: staleCalculationIds = [], datasetIds: staleDatasetIds = [] } =
+    useStaleIds() ?? {};
   const figures = useQuery({
-    queryKey: ['calculations', projectId, 'planLayers', format, [...staleIds]],
+    queryKey: ['calculations', projectId, 'planLayers', format, staleCalculationIds],
     placeholderData: keepPreviousData,
     queryFn: async ({ signal }) =>
       buildAllLayers(
         await readCalculationsWithResults(store, projectId),
-        (calculation) => buildCalculationLayers(applyStaleness(calculation, staleIds), format),
+        (calculation) =>
+          buildCalculationLayers(applyStaleness(calculation, new Set(staleCalculationIds)), format),
         signal,
       ),
   });
   const datasets = useQuery({
-    queryKey: ['datasets', projectId, 'planLayers', format],
+    queryKey: ['datasets', projectId, 'planLayers', format, staleDatasetIds],
+    placeholderData: keepPreviousData,
     queryFn: async ({ signal }) =>
       buildAllLayers(
         await readRecords(await store.listDatasets(projectId), store.getDataset),
-        (dataset) => buildDatasetLayers(dataset, format),
+        (dataset) => buildDatasetLayers(dataset, format, staleDatasetIds.includes(dataset.id)),
         signal,
       ),
   });

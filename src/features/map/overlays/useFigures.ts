@@ -1,14 +1,13 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { Feature, FeatureCollection } from 'geojson';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
-import { buildDependencyGraph, findStaleness } from '@/calculators/propagation/dependencyGraph';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 import type { Polyline } from '@/domain/geometry/polyline';
 import { runJob } from '@/domain/job';
 import { useStore } from '@/features/data';
 import { readCalculationsWithResults } from '@/features/data/readRecords';
-import { useProjectState } from '@/features/updates/useProjectState';
+import type { StaleIds } from '@/features/updates/useStaleIds';
 import type { Calculation } from '@/model/calculation';
 import type { Georeference } from '@/model/georeference';
 import { listFigureShapes } from '@/reports/planFigure';
@@ -44,21 +43,12 @@ async function convertFigures(
   return figures;
 }
 
-/** Null until first known. It keeps its value during a reload, and its identity while unchanged. */
-function useStaleIds(isEnabled: boolean): string[] | null {
-  // Deferred, so that a capture is painted before every point is read again.
-  const state = useDeferredValue(useProjectState(isEnabled));
-  const latestIds = useMemo(
-    () => state && [...findStaleness(buildDependencyGraph(state)).staleIds],
-    [state],
-  );
-  const [staleIds, setStaleIds] = useState(latestIds);
-  if (latestIds && latestIds.join() !== staleIds?.join()) setStaleIds(latestIds);
-  return staleIds;
-}
-
 /** The outlines of the project's calculations that are computed and not stale. */
-export function useFigures(projectId: string, georeference: Georeference): FeatureCollection {
+export function useFigures(
+  projectId: string,
+  georeference: Georeference,
+  staleIds: StaleIds | null,
+): FeatureCollection {
   const store = useStore();
   const { data: figures } = useQuery({
     queryKey: ['calculations', projectId, 'mapFigures', georeference],
@@ -66,10 +56,10 @@ export function useFigures(projectId: string, georeference: Georeference): Featu
     queryFn: async ({ signal }) =>
       convertFigures(await readCalculationsWithResults(store, projectId), georeference, signal),
   });
-  const staleIds = useStaleIds(Boolean(figures?.length));
   return useMemo(() => {
     const currentFigures =
-      staleIds && figures?.filter(({ calculationId }) => !staleIds.includes(calculationId));
+      staleIds &&
+      figures?.filter(({ calculationId }) => !staleIds.calculationIds.includes(calculationId));
     return createCollection(currentFigures?.flatMap(({ features }) => features) ?? []);
   }, [figures, staleIds]);
 }

@@ -6,6 +6,7 @@ import type { Polyline } from '@/domain/geometry/polyline';
 import { runJob } from '@/domain/job';
 import { useStore } from '@/features/data';
 import { readRecords } from '@/features/data/readRecords';
+import type { StaleIds } from '@/features/updates/useStaleIds';
 import type { Dataset } from '@/model/dataset';
 import type { Georeference } from '@/model/georeference';
 
@@ -19,16 +20,21 @@ function listLines(dataset: Dataset): Polyline[] {
   return dataset.kind === 'linework' ? dataset.content.lines : [];
 }
 
-/** A project's linework and alignments. They are converted once, and MapLibre then tiles them. */
-export function useLinework(projectId: string, georeference: Georeference): MapLinework {
+/** Linework, and alignments that are not stale. They are converted once; MapLibre then tiles them. */
+export function useLinework(
+  projectId: string,
+  georeference: Georeference,
+  staleIds: StaleIds | null,
+): MapLinework {
   const store = useStore();
+  const staleDatasetIds = staleIds?.datasetIds ?? [];
   const { data } = useQuery({
-    queryKey: ['datasets', projectId, 'mapLinework', georeference],
+    queryKey: ['datasets', projectId, 'mapLinework', georeference, staleDatasetIds],
     placeholderData: keepPreviousData,
     async queryFn({ signal }) {
       const summaries = await store.listDatasets(projectId);
       const datasets = await readRecords(
-        summaries.filter(({ kind }) => kind !== 'surface'),
+        summaries.filter(({ id, kind }) => kind !== 'surface' && !staleDatasetIds.includes(id)),
         store.getDataset,
       );
       const lines = datasets.flatMap(listLines);

@@ -20,6 +20,18 @@ const MIN_CHAINAGE_MARK_SPACING = 56;
 const LINES_PER_STEP = 1000;
 
 /** A stale figure is drawn as a dashed outline, and none of its positions can be picked. */
+function createStaleLayers(
+  description: Pick<PlanLayer, 'id' | 'name' | 'detail'>,
+  shapes: LayerShape[],
+): Job<PlanLayer[]> {
+  const outlines = shapes.flatMap(({ shape }): LayerShape[] =>
+    shape.type === 'path' && !shape.isBorderless
+      ? [{ shape: { ...shape, role: 'construction', shade: 0, label: undefined } }]
+      : [],
+  );
+  return createLayers({ ...description, detail: `${description.detail}, stale` }, outlines);
+}
+
 export function* buildCalculationLayers(
   calculation: Calculation,
   format: DisplayFormat,
@@ -30,12 +42,10 @@ export function* buildCalculationLayers(
   const name = getCalculationName(calculation);
   const shapes = listFigureShapes(result.report);
   if (status !== 'computed') {
-    const outlines = shapes.flatMap((shape): LayerShape[] =>
-      shape.type === 'path' && !shape.isBorderless
-        ? [{ shape: { ...shape, role: 'construction', shade: 0, label: undefined } }]
-        : [],
+    return yield* createStaleLayers(
+      { id, name, detail: calculatorLabel },
+      shapes.map((shape) => ({ shape })),
     );
-    return yield* createLayers({ id, name, detail: `${calculatorLabel}, stale` }, outlines);
   }
   const outputs = new Map(result.report.points.map((point) => [`${point.e} ${point.n}`, point]));
   const layerShapes = shapes.map((shape): LayerShape => {
@@ -105,17 +115,22 @@ function listAlignmentShapes(
   return [centreline, ...marks];
 }
 
-export function* buildDatasetLayers(dataset: Dataset, format: DisplayFormat): Job<PlanLayer[]> {
+export function* buildDatasetLayers(
+  dataset: Dataset,
+  format: DisplayFormat,
+  isStale = false,
+): Job<PlanLayer[]> {
   const { id, name } = dataset;
   if (dataset.kind === 'linework') return yield* buildLineworkLayers(dataset);
+  const createDatasetLayers = isStale ? createStaleLayers : createLayers;
   if (dataset.kind === 'alignment') {
-    return yield* createLayers(
+    return yield* createDatasetLayers(
       { id: `${id}/`, name, detail: 'Centreline' },
       listAlignmentShapes(dataset, format),
     );
   }
   const rings = yield* traceSurfaceOutline(dataset.content);
-  return yield* createLayers(
+  return yield* createDatasetLayers(
     { id: `${id}/`, name, detail: 'Surface outline' },
     rings.map((ring) => ({ shape: { type: 'path', role: 'construction', label: name, ...ring } })),
   );
