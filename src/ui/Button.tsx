@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Icon, type IconSource } from './Icon';
 import { memoizeControl } from './memoizeControl';
@@ -8,13 +8,13 @@ import { Text } from './Text';
 import {
   LARGE_TARGET_SIZE,
   MAX_BAR_FONT_SCALE,
-  PRESSED_STYLE,
   RADIUS,
   SPACING,
   TARGET_SIZE,
   useTheme,
   type ColorName,
 } from './theme';
+import { Touchable } from './Touchable';
 
 type ButtonVariant = 'primary' | 'secondary' | 'plain' | 'danger';
 
@@ -54,17 +54,16 @@ export const Button = memoizeControl(function Button({
   const { colors } = useTheme();
   const { fill, label: labelColor } = VARIANT_COLORS[disabledReason ? 'disabled' : variant];
   return (
-    <Pressable
+    <Touchable
       role="button"
       aria-label={disabledReason ? `${accessibilityLabel}. ${disabledReason}` : accessibilityLabel}
       onPress={() => (disabledReason ? showToast({ message: disabledReason }) : onPress())}
-      style={({ pressed }) => [
+      style={[
         styles.button,
         !isIconOnly && styles.labelled,
         variant === 'primary' && styles.large,
         isExpanded && styles.expanded,
         fill && { backgroundColor: colors[fill] },
-        pressed && PRESSED_STYLE,
       ]}
     >
       {icon && <Icon source={icon} color={labelColor} />}
@@ -78,7 +77,7 @@ export const Button = memoizeControl(function Button({
           {label}
         </Text>
       )}
-    </Pressable>
+    </Touchable>
   );
 });
 

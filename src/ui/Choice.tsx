@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Column } from './layout';
-import { createPressProps } from './pressProps';
 import { Text } from './Text';
-import { createStyleHook, PRESSED_STYLE, RADIUS, SPACING, TARGET_SIZE } from './theme';
+import { createStyleHook, RADIUS, SPACING, TARGET_SIZE } from './theme';
+import { Touchable } from './Touchable';
 import { useStableCallback } from './useStableCallback';
 
 export interface ChoiceOption<Value> {
@@ -40,16 +40,12 @@ const Segment = memo(function Segment({
 }: SegmentProps): ReactElement {
   const styles = useStyles();
   return (
-    <Pressable
+    <Touchable
       role={role}
       aria-checked={role === 'radio' ? isSelected : undefined}
       aria-selected={role === 'tab' ? isSelected : undefined}
-      {...createPressProps(() => isSelected || onSelect(option.value))}
-      style={({ pressed }) => [
-        styles.option,
-        isSelected && styles.selected,
-        pressed && PRESSED_STYLE,
-      ]}
+      onPress={() => isSelected || onSelect(option.value)}
+      style={[styles.option, isSelected && styles.selected]}
     >
       <Text
         variant="strong"
@@ -59,7 +55,7 @@ const Segment = memo(function Segment({
       >
         {option.label}
       </Text>
-    </Pressable>
+    </Touchable>
   );
 });
 

@@ -1,12 +1,12 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { memo, useState, type ReactElement, type ReactNode } from 'react';
-import { Pressable } from 'react-native';
 
 import { Icon } from './Icon';
 import { Column } from './layout';
 import { Text } from './Text';
-import { createStyleHook, LARGE_TARGET_SIZE, PRESSED_STYLE, SPACING } from './theme';
+import { createStyleHook, LARGE_TARGET_SIZE, SPACING } from './theme';
+import { Touchable } from './Touchable';
 
 interface DisclosureProps {
   title: string;
@@ -30,15 +30,15 @@ const DisclosureHeader = memo(function DisclosureHeader({
 }: DisclosureHeaderProps): ReactElement {
   const styles = useStyles();
   return (
-    <Pressable
+    <Touchable
       role="button"
       aria-expanded={isOpen}
       onPress={() => onChange(!isOpen)}
-      style={({ pressed }) => [styles.header, pressed && PRESSED_STYLE]}
+      style={styles.header}
     >
       <Text variant="strong">{title}</Text>
       <Icon source={isOpen ? ChevronUp : ChevronDown} color="accent" />
-    </Pressable>
+    </Touchable>
   );
 });
 

@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon, type IconSource } from './Icon';
 import { Column, Row } from './layout';
-import { createPressProps } from './pressProps';
 import { Text } from './Text';
-import { createStyleHook, PRESSED_STYLE, RADIUS, SPACING } from './theme';
+import { createStyleHook, RADIUS, SPACING } from './theme';
+import { Touchable } from './Touchable';
 
 interface ListRowProps {
   title: string;
@@ -58,15 +58,15 @@ export function ListRow({
   return (
     <Row gap="xs" style={styles.row}>
       {onPress ? (
-        <Pressable
+        <Touchable
           role={isChecked === undefined ? 'button' : 'checkbox'}
           aria-checked={isChecked}
           disabled={isDisabled}
-          {...(isChecked === undefined ? { onPress } : createPressProps(onPress))}
-          style={({ pressed }) => [styles.content, pressed && PRESSED_STYLE]}
+          onPress={onPress}
+          style={styles.content}
         >
           {content}
-        </Pressable>
+        </Touchable>
       ) : (
         <View style={styles.content}>{content}</View>
       )}

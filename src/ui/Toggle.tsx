@@ -1,12 +1,12 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon } from './Icon';
 import { Column } from './layout';
-import { createPressProps } from './pressProps';
 import { Text } from './Text';
-import { createStyleHook, PRESSED_STYLE, RADIUS, SPACING, TARGET_SIZE } from './theme';
+import { createStyleHook, RADIUS, SPACING, TARGET_SIZE } from './theme';
+import { Touchable } from './Touchable';
 
 interface ToggleProps {
   label: string;
@@ -26,12 +26,12 @@ export function Toggle({
 }: ToggleProps): ReactElement {
   const styles = useStyles();
   return (
-    <Pressable
+    <Touchable
       role="switch"
       aria-label={accessibilityLabel}
       aria-checked={value}
-      {...createPressProps(() => onChange(!value))}
-      style={({ pressed }) => [styles.row, pressed && PRESSED_STYLE]}
+      onPress={() => onChange(!value)}
+      style={styles.row}
     >
       <Column gap="none" isExpanded>
         <Text>{label}</Text>
@@ -42,7 +42,7 @@ export function Toggle({
           {value && <Icon source={Check} color="accent" size={16} />}
         </View>
       </View>
-    </Pressable>
+    </Touchable>
   );
 }
 

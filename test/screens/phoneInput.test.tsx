@@ -1,10 +1,11 @@
-// Sheets and the keypad, under the event sequences that React Native's native sources produce.
+// Buttons, sheets and the keypad, under the event sequences that React Native's native sources produce.
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { BackHandler, DeviceEventEmitter, Modal, Platform, TextInput } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { ServicesContext } from '@/services/services';
+import { Button } from '@/ui/Button';
 import { Frame } from '@/ui/Frame';
 import { KeypadEnabledContext } from '@/ui/keypad/keypadStore';
 import { MenuButton } from '@/ui/MenuSheet';
@@ -171,3 +172,22 @@ if (Platform.OS === 'android') {
     expect(TextInput.prototype.focus).toHaveBeenCalledTimes(1);
   });
 }
+
+test('the second tap of a double tap reaches the same action, and no other', () => {
+  const onPress = jest.fn();
+  const renderButton = (label) => <Button label={label} onPress={() => onPress(label)} />;
+  const tapButton = (timestamp, pageX = 200) =>
+    fireEvent.press(screen.getByRole('button'), { nativeEvent: { timestamp, pageX, pageY: 800 } });
+  render(renderButton('Calculate'));
+  tapButton(1000);
+  tapButton(1150);
+  screen.rerender(renderButton('Export CSV'));
+  tapButton(1300, 210);
+  expect(onPress.mock.calls.flat()).toEqual(['Calculate', 'Calculate']);
+
+  tapButton(1500);
+  expect(onPress).toHaveBeenLastCalledWith('Export CSV');
+  screen.rerender(renderButton('Save'));
+  tapButton(1600, 100);
+  expect(onPress).toHaveBeenLastCalledWith('Save');
+});

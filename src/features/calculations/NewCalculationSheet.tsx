@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { CalculatorDefinition } from '@/calculators/core/definition';
 import { CALCULATOR_GROUPS, findCalculator, PRIMARY_TYPES } from '@/calculators/registry';
@@ -8,7 +8,8 @@ import { Row, Section } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
-import { createStyleHook, MAX_BAR_FONT_SCALE, PRESSED_STYLE, RADIUS, SPACING } from '@/ui/theme';
+import { createStyleHook, MAX_BAR_FONT_SCALE, RADIUS, SPACING } from '@/ui/theme';
+import { Touchable } from '@/ui/Touchable';
 
 import { getCalculatorIcon } from './calculatorIcons';
 
@@ -29,17 +30,17 @@ export function NewCalculationSheet({ onSelect, onClose }: NewCalculationSheetPr
     <Sheet title="New calculation" onClose={onClose}>
       <Row isWrapping>
         {PRIMARY_CALCULATORS.map((definition) => (
-          <Pressable
+          <Touchable
             key={definition.type}
             role="button"
             onPress={() => selectCalculator(definition)}
-            style={({ pressed }) => [styles.tile, pressed && PRESSED_STYLE]}
+            style={styles.tile}
           >
             <Icon source={getCalculatorIcon(definition.type)} color="onReadout" size={32} />
             <Text variant="heading" color="onReadout" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
               {definition.label}
             </Text>
-          </Pressable>
+          </Touchable>
         ))}
       </Row>
       {CALCULATOR_GROUPS.map(({ title, calculators }) => (

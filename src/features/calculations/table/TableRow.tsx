@@ -1,6 +1,6 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical';
 import { memo, type ReactElement, type Ref } from 'react';
-import { Pressable, View, type ViewStyle } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 
 import { isFieldVisible } from '@/calculators/core/draft';
 import type { ColumnField } from '@/calculators/core/fields';
@@ -11,14 +11,8 @@ import type { EntryFormat } from '@/quantities/units';
 import { FieldError } from '@/ui/FieldError';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
-import {
-  createStyleHook,
-  MAX_NUMERAL_FONT_SCALE,
-  PRESSED_STYLE,
-  RADIUS,
-  SPACING,
-  TARGET_SIZE,
-} from '@/ui/theme';
+import { createStyleHook, MAX_NUMERAL_FONT_SCALE, RADIUS, SPACING, TARGET_SIZE } from '@/ui/theme';
+import { Touchable } from '@/ui/Touchable';
 
 import { findFirstError, type ErrorTree } from '../editor/errorTree';
 import { CellInput } from '../inputs/CellInput';
@@ -93,17 +87,17 @@ const RowButton = memo(function RowButton({
 }: Pick<TableRowProps, 'rowIndex' | 'onOpenMenu'> & { rowName: string }): ReactElement {
   const styles = useStyles();
   return (
-    <Pressable
+    <Touchable
       role="button"
       aria-label={`Actions for ${rowName}`}
       onPress={() => onOpenMenu(rowIndex)}
-      style={({ pressed }) => [styles.rowButton, pressed && PRESSED_STYLE]}
+      style={styles.rowButton}
     >
       <Text variant="strongLabel" maxFontSizeMultiplier={MAX_NUMERAL_FONT_SCALE}>
         {rowIndex + 1}
       </Text>
       <Icon source={Ellipsis} color="accent" size={16} />
-    </Pressable>
+    </Touchable>
   );
 });
 

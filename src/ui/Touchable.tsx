@@ -1,0 +1,33 @@
+import { useId, type KeyboardEvent, type ReactElement } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+
+import { acceptPress } from './doubleTap';
+import { PRESSED_STYLE } from './theme';
+
+interface TouchableProps extends Omit<PressableProps, 'role' | 'style' | 'onPress'> {
+  role: 'button' | 'checkbox' | 'radio' | 'switch' | 'tab';
+  style: StyleProp<ViewStyle>;
+  onPress: () => void;
+}
+
+/** The base of every control except keypad keys, which must take each tap of a fast typist. */
+export function Touchable({ style, onPress, ...props }: TouchableProps): ReactElement {
+  // A new label means a new action, as when Calculate becomes Export CSV.
+  const controlId = `${useId()}${props['aria-label'] ?? ''}`;
+  // react-native-web handles Space only for the role `button`.
+  const keyProps = props.role !== 'button' && {
+    onKeyDown: (event: KeyboardEvent): void => {
+      if (event.key !== ' ') return;
+      event.preventDefault();
+      onPress();
+    },
+  };
+  return (
+    <Pressable
+      {...props}
+      {...keyProps}
+      onPress={(event) => acceptPress(controlId, event) && onPress()}
+      style={({ pressed }) => [style, pressed && PRESSED_STYLE]}
+    />
+  );
+}
