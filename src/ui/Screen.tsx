@@ -56,7 +56,7 @@ export function Screen({
               <Text
                 variant={isRoot ? 'title' : 'heading'}
                 role="heading"
-                numberOfLines={1}
+                numberOfLines={2}
                 maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
               >
                 {title}

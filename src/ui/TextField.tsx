@@ -13,6 +13,7 @@ import { Keyboard, TextInput, View, type TextInputProps } from 'react-native';
 import { FieldError } from './FieldError';
 import { FocusBoundaryContext, FocusChainContext, type FocusMove } from './focusChain';
 import { memoizeControl } from './memoizeControl';
+import { OverflowText } from './OverflowText';
 import { useRevealView } from './ScrollArea';
 import { Text, TEXT_STYLES } from './Text';
 import { createStyleHook, RADIUS, SPACING, TARGET_SIZE, useTheme } from './theme';
@@ -47,6 +48,10 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus'
   /** Shown under the input. */
   children?: ReactNode;
 }
+
+/** The narrowest cell shows this many characters whole. */
+const MIN_VISIBLE_CHARACTER_COUNT = { text: 3, numeric: 6 };
+const BORDER_WIDTH = 1;
 
 /** A labelled input with its error beside it. Enter moves to the next field by default. */
 export const TextField = memoizeControl(function TextField({
@@ -109,6 +114,10 @@ export const TextField = memoizeControl(function TextField({
     setIsTooLong(isRefused);
     if (!isRefused) onChangeText(text);
   };
+  const mayOverflow =
+    !inputProps.multiline &&
+    inputProps.value.length > MIN_VISIBLE_CHARACTER_COUNT[isNumeric ? 'numeric' : 'text'];
+  const paddingWidth = isNumeric || isLabelHidden ? SPACING.sm : 2 * SPACING.md;
   const singleLineProps: TextInputProps = {
     enterKeyHint: 'next',
     // react-native-web does not read `submitBehavior`.
@@ -146,6 +155,13 @@ export const TextField = memoizeControl(function TextField({
           Boolean(error) && styles.invalid,
         ]}
       />
+      {mayOverflow && (
+        <OverflowText
+          text={inputProps.value}
+          insetWidth={paddingWidth + 2 * BORDER_WIDTH}
+          align={isNumeric ? 'right' : undefined}
+        />
+      )}
       {error ? <FieldError message={error} /> : null}
       {children}
       {hint ? <Text variant="label">{hint}</Text> : null}
@@ -166,7 +182,7 @@ const useStyles = createStyleHook((colors) => ({
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.field,
-    borderWidth: 1,
+    borderWidth: BORDER_WIDTH,
     borderColor: colors.outline,
     backgroundColor: colors.background,
     color: colors.text,

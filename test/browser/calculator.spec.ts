@@ -5,6 +5,7 @@ import {
   clickRow,
   createProject,
   expectSaved,
+  expectText,
   fillFields,
   getField,
   getResult,
@@ -60,6 +61,24 @@ test('a 5-leg traverse is entered on the keypad alone', async ({ page }) => {
   }
   await expect(getField(page, 'Leg 5 Distance')).toBeInViewport({ ratio: 1 });
   await expect(await calculateResult(page)).toContainText('1:7001, within 1:5000');
+});
+
+test('a name or number that its field clips is repeated whole under it', async ({ page }) => {
+  const isClipped = (name) =>
+    getField(page, name).evaluate((input) => input.scrollWidth > input.clientWidth);
+  await fillFields(page, {
+    'Start Name': 'CH1460-L',
+    'Start E': '334368.634',
+    'Start N': '13906250.94812',
+  });
+  expect(await Promise.all(['Start Name', 'Start E', 'Start N'].map(isClipped))).toEqual([
+    true,
+    false,
+    true,
+  ]);
+  await expectText(page, 'CH1460-L');
+  await expectText(page, '13906250.94812');
+  await expect(page.getByText('334368.634')).toHaveCount(0);
 });
 
 test('a half-typed 13th leg comes back after a reload', async ({ page }) => {
