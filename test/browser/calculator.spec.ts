@@ -164,3 +164,13 @@ test('settings apply to new calculations only, and can bring back the system key
   await getField(page, 'Start E').tap();
   await expect(page.getByRole('group', { name: 'Keypad' })).toHaveCount(0);
 });
+
+test('a row of the level book fits on one line of a 360 dp phone', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 800 });
+  await leaveScreen(page);
+  await openCalculator(page, 'Level book');
+  const [first, last] = await Promise.all(
+    ['Point', 'Foresight'].map((label) => getField(page, `Reading 1 ${label}`).boundingBox()),
+  );
+  expect(last.y).toBe(first.y);
+});

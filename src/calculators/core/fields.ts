@@ -16,6 +16,8 @@ interface FieldBase {
   visibleWhen?: Readonly<Record<string, readonly (string | boolean)[]>>;
   /** Consecutive top-level fields with the same `section` are collapsed under that title. */
   section?: string;
+  /** Narrows a text or number column whose values have few characters, such as staff readings. */
+  isNarrow?: true;
 }
 
 export interface NumberField extends FieldBase {

@@ -57,8 +57,8 @@ export const CROSS_SECTION_FIELDS = {
     maxRows: 500,
     visibleWhen: { source: ['typed'] },
     columns: {
-      chainage: { kind: 'chainage', label: 'Chainage', isOptional: true },
-      offset: { kind: 'length', label: 'Offset' },
+      chainage: { kind: 'chainage', label: 'Chainage', isOptional: true, isNarrow: true },
+      offset: { kind: 'length', label: 'Offset', isNarrow: true },
       level: { kind: 'length', label: 'Ground' },
       formationLevel: { kind: 'length', label: 'Formation', isOptional: true },
       zone: ZONE_FIELD,

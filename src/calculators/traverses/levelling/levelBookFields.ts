@@ -27,10 +27,10 @@ export const LEVEL_BOOK_FIELDS = {
     minRows: 2,
     maxRows: 500,
     columns: {
-      name: { kind: 'text', label: 'Point' },
-      backsight: { kind: 'length', label: 'Backsight', isOptional: true },
-      intermediate: { kind: 'length', label: 'Inter', isOptional: true },
-      foresight: { kind: 'length', label: 'Foresight', isOptional: true },
+      name: { kind: 'text', label: 'Point', isNarrow: true },
+      backsight: { kind: 'length', label: 'Backsight', isOptional: true, isNarrow: true },
+      intermediate: { kind: 'length', label: 'Inter', isOptional: true, isNarrow: true },
+      foresight: { kind: 'length', label: 'Foresight', isOptional: true, isNarrow: true },
       setupLength: {
         kind: 'length',
         label: 'Setup length',

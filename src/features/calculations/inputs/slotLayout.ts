@@ -22,14 +22,14 @@ export function getSlotWidth(column: ColumnField, part: PointPart | null): numbe
     case 'toggle':
       return 220;
     case 'text':
-      return 66;
+      return column.isNarrow ? 58 : 66;
     case 'bearing':
     case 'angle':
       return 108;
     case 'chainage':
-      return 84;
+      return column.isNarrow ? 72 : 84;
     default:
-      return 72;
+      return column.isNarrow ? 66 : 72;
   }
 }
 

@@ -21,5 +21,6 @@ export function ResultLink({ report, format, isStale, onPress }: ResultLinkProps
   const isClean =
     !isStale && report.warnings.length === 0 && report.checks.every(({ isPassed }) => isPassed);
   const label = answer && isClean ? formatLabelledValue(answer) : 'View the result';
-  return <Button label={label} icon={ArrowDown} onPress={onPress} />;
+  // A no-break space keeps a unit on the line of its number.
+  return <Button label={label.replace(/(\d) /g, '$1\u00a0')} icon={ArrowDown} onPress={onPress} />;
 }
