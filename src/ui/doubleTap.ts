@@ -5,7 +5,7 @@ const DOUBLE_TAP_TIMEOUT_MS = 300;
 /** In dp: half a touch target. */
 const DOUBLE_TAP_RADIUS = 24;
 
-/** A phone reports a touch and a browser a click. A key or a screen reader may give no position. */
+/** A phone reports a touch and a browser a click. A screen reader may give no position. */
 type PressEvent = Partial<
   Pick<NativeTouchEvent, 'pageX' | 'pageY' | 'timestamp'> &
     Pick<PointerEvent, 'pointerType' | 'detail' | 'timeStamp'>
@@ -22,8 +22,9 @@ export function acceptPress(controlId: string, event?: GestureResponderEvent): b
   const { pageX: x = NaN, pageY: y = NaN, pointerType, detail: clickCount = 1 } = press;
   // The event's own time, because rendering the first tap delays the second one's handler.
   const timeMs = press.timestamp ?? press.timeStamp ?? NaN;
+  // A mouse counts its own clicks. A key sends a click with a count of 0, always at (0, 0).
   const isSecondTap =
-    pointerType === 'mouse'
+    pointerType === 'mouse' || clickCount === 0
       ? clickCount > 1
       : timeMs - previousPress.timeMs < DOUBLE_TAP_TIMEOUT_MS &&
         Math.hypot(x - previousPress.x, y - previousPress.y) < DOUBLE_TAP_RADIUS;
