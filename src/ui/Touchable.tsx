@@ -12,7 +12,7 @@ interface TouchableProps extends Omit<PressableProps, 'role' | 'style' | 'onPres
 
 /** The base of every control except keypad keys, which must take each tap of a fast typist. */
 export function Touchable({ style, onPress, ...props }: TouchableProps): ReactElement {
-  // A new label means a new action, as when Calculate becomes Export CSV.
+  // A new label means a new action, so it counts as another control.
   const controlId = `${useId()}${props['aria-label'] ?? ''}`;
   // react-native-web handles Space only for the role `button`.
   const keyProps = props.role !== 'button' && {

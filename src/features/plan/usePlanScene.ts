@@ -38,13 +38,14 @@ export function usePlanScene(): { scene: PlanScene | null; error: Error | null }
   const figures = useQuery({
     queryKey: ['calculations', projectId, 'planLayers', format, staleCalculationIds],
     placeholderData: keepPreviousData,
-    queryFn: async ({ signal }) =>
-      buildAllLayers(
+    queryFn: async ({ signal }) => {
+      const staleIds = new Set(staleCalculationIds);
+      return buildAllLayers(
         await readCalculationsWithResults(store, projectId),
-        (calculation) =>
-          buildCalculationLayers(applyStaleness(calculation, new Set(staleCalculationIds)), format),
+        (calculation) => buildCalculationLayers(applyStaleness(calculation, staleIds), format),
         signal,
-      ),
+      );
+    },
   });
   const datasets = useQuery({
     queryKey: ['datasets', projectId, 'planLayers', format, staleDatasetIds],
