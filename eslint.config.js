@@ -1,45 +1,9 @@
 const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
+const simpleImportSort = require('eslint-plugin-simple-import-sort');
 const globals = require('globals');
 
-const PURE_LAYERS = ['domain', 'model', 'quantities', 'formats', 'reports', 'calculators'];
-
-function createZone(targetLayers, forbiddenLayers, message) {
-  const getDirectory = (layer) => `./src/${layer}`;
-  return {
-    target: targetLayers.map(getDirectory),
-    from: forbiddenLayers.map(getDirectory),
-    message,
-  };
-}
-
-const LAYER_ZONES = [
-  {
-    target: './src',
-    from: ['./dev', './test', './bench', './scripts'],
-    message: 'The app must build without development code.',
-  },
-  createZone(
-    PURE_LAYERS,
-    ['app', 'features', 'ui', 'storage', 'services'],
-    'A pure layer imports only pure layers.',
-  ),
-  createZone(
-    [...PURE_LAYERS, 'app', 'features', 'ui', 'storage', 'services'],
-    ['platform', 'entry'],
-    'Only entry points import platform. Call useServices.',
-  ),
-  createZone(
-    ['ui'],
-    ['app', 'features', 'storage', 'model', 'calculators'],
-    'ui does not depend on project data.',
-  ),
-  createZone(
-    ['storage', 'services'],
-    ['app', 'features', 'ui'],
-    'storage and services do not depend on screens.',
-  ),
-];
+const { LAYER_ZONES, PURE_LAYERS } = require('./scripts/lint/layers');
 
 const REACT_PACKAGES = {
   regex: '^(react|react-dom|react-native.*|expo.*|@expo.*|@tanstack/react-.*|formik|zustand)(/|$)',
@@ -103,6 +67,13 @@ module.exports = defineConfig([
   globalIgnores(['android', 'ios', 'dist', 'test-results', '**/public', '**/.expo']),
   expoConfig,
   { rules: Object.fromEntries(slowRuleNames.map((name) => [name, 'off'])) },
+  {
+    plugins: { 'simple-import-sort': simpleImportSort },
+    rules: {
+      'simple-import-sort/imports': 'error',
+      'import/no-duplicates': ['error', { 'prefer-inline': true }],
+    },
+  },
   {
     ignores: ['src/**'],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },

@@ -4,6 +4,7 @@ const { availableParallelism } = require('node:os');
 const UNTRANSPILED_PACKAGES = [
   '@exodus',
   '@expo',
+  '@formatjs',
   '@mapbox',
   '@maplibre',
   '@react-native',
@@ -14,6 +15,7 @@ const UNTRANSPILED_PACKAGES = [
   'flatbush',
   'flatqueue',
   'internmap',
+  'intl-messageformat',
   'kdbush',
   'lucide-react-native',
   'nanoid',

@@ -1,8 +1,9 @@
+import { convertToGeocentric, WGS84 } from '@/domain/geodesy/ellipsoid';
 import { interpolateArea } from '@/domain/geodesy/geographicArea';
 import type { GeographicPosition } from '@/domain/geodesy/projectGrid';
 import { createProjection, type Projection } from '@/domain/geodesy/projection';
-import { computeDistance, type PlanePoint } from '@/domain/geometry/plane';
-import { convertToGeocentric, WGS84 } from '@/domain/geodesy/ellipsoid';
+import { computeDistance } from '@/domain/geometry/plane';
+import type { PlanePoint } from '@/model/geometry';
 import type { GeographicArea } from '@/model/georeference';
 
 import { parseCoordinateRows, type ProjInstallation } from './projCommands';

@@ -1,13 +1,13 @@
 // Usage: npm run screenshots [-- NAME...]. Writes the images of the README and the user guide.
 import { mkdir, writeFile } from 'node:fs/promises';
 
-import { chromium, type Browser, type Page } from '@playwright/test';
+import { type Browser, chromium, type Page } from '@playwright/test';
 import UPNG from 'upng-js';
 
 import { clickButton } from '../../test/support/browser/app';
 import { getLaunchOptions, PHONE_CONTEXT_OPTIONS } from '../../test/support/browser/chromium';
 import { startSiteServer } from '../site/siteServer';
-import { SCENES, type Scene } from './scenes';
+import { type Scene, SCENES } from './scenes';
 
 const OUTPUT_DIRECTORY = 'docs/images';
 /** Keeps the dates on screen the same from run to run. */

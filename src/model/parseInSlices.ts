@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-import type { Job } from '@/domain/job';
+import type { Job } from '@/core/job';
 
 /** The elements of an array up to this length are visited one by one, since each can be large. */
 const SHORT_ARRAY_LENGTH = 16;

@@ -1,4 +1,4 @@
-import { sortByKey } from '@/domain/lists';
+import { sortByKey } from '@/core/lists';
 
 import type { SurveyPoint } from './point';
 import { getNameSortKey } from './pointNames';

@@ -1,21 +1,17 @@
 import * as z from 'zod/mini';
 
-import { QUANTITY_KINDS } from '@/domain/quantity';
-import type { Report } from '@/reports/report';
-import { SHAPE_ROLES, type Sketch } from '@/reports/sketch';
+import { QUANTITY_KINDS } from '@/core/quantity';
 
 import { vertexSchema } from './datasets/linework';
+import type { Report } from './report';
+import { SHAPE_ROLES, type Sketch } from './sketch';
+import { richTextSchema } from './textSchemas';
 
 // The type annotations detect a missing required property but not a missing optional one, so
 // objects that can have optional properties are loose: they keep the keys that they do not list.
 
 const quantityKindSchema = z.enum(QUANTITY_KINDS);
 const roleSchema = z.enum(SHAPE_ROLES);
-
-const richTextSchema = z.union([
-  z.string(),
-  z.array(z.union([z.string(), z.looseObject({ kind: quantityKindSchema, value: z.number() })])),
-]);
 
 const positionShape = { e: z.number(), n: z.number() };
 const axisSchema = z.looseObject({ label: z.string(), kind: quantityKindSchema });

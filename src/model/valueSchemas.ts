@@ -4,11 +4,11 @@ import {
   ANGLE_FORMATS,
   AXIS_ORDERS,
   CHAINAGE_FORMATS,
+  type EntryFormat,
   LAND_AREA_UNITS,
   LENGTH_UNITS,
-  VOLUME_UNITS,
-  type EntryFormat,
   type Units,
+  VOLUME_UNITS,
 } from '@/quantities/units';
 
 /** The largest time that a `Date` can hold. */

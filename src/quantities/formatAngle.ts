@@ -1,7 +1,7 @@
-import { normalizeBearing } from '@/domain/geometry/angles';
+import { normalizeBearing } from '@/core/angles';
 
 import { formatFixed } from './formatNumber';
-import { DEGREES_PER_GON, type AngleFormat } from './units';
+import { type AngleFormat, DEGREES_PER_GON } from './units';
 
 /** Decimal degrees and gon show 4 decimals, about a third of an arc second. */
 const BASE_DECIMALS = 4;

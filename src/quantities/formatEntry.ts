@@ -1,7 +1,7 @@
 import { formatAngle, formatBearing } from './formatAngle';
 import { formatTrimmed } from './formatNumber';
 import type { EntryKind } from './parseEntry';
-import { LENGTH_UNIT_SYMBOLS, METRES_PER_UNIT, type AngleFormat, type EntryFormat } from './units';
+import { type AngleFormat, type EntryFormat, LENGTH_UNIT_SYMBOLS, METRES_PER_UNIT } from './units';
 
 const ANGLE_ENTRY_UNITS: Record<AngleFormat, string> = {
   dms: 'ddd.mmss',

@@ -1,15 +1,16 @@
-import type { Quantity, QuantityKind, RichText } from '@/domain/quantity';
+import { renderText, type RichText } from '@/core/message';
+import type { Quantity, QuantityKind } from '@/core/quantity';
 
 import { formatAngle, formatBearing } from './formatAngle';
 import { formatChainage, formatFixed } from './formatNumber';
 import {
   DEGREES_PER_GON,
+  type DisplayFormat,
   getAcreArea,
   getFootLength,
   LENGTH_UNIT_SYMBOLS,
   METRES_PER_UNIT,
   SQUARE_METRES_PER_HECTARE,
-  type DisplayFormat,
   type Units,
 } from './units';
 
@@ -96,8 +97,5 @@ export function formatQuantity(quantity: Quantity, format: DisplayFormat): strin
 }
 
 export function formatRichText(text: RichText, format: DisplayFormat): string {
-  if (typeof text === 'string') return text;
-  return text
-    .map((part) => (typeof part === 'string' ? part : formatQuantity(part, format)))
-    .join('');
+  return renderText(text, (quantity) => formatQuantity(quantity, format));
 }

@@ -2,11 +2,11 @@ import {
   acceptValue,
   BLANK_READING,
   normalizeText,
+  type Reading,
   rejectText,
   scaleReading,
-  type Reading,
 } from './reading';
-import { DEGREES_PER_GON, type AngleFormat } from './units';
+import { type AngleFormat, DEGREES_PER_GON } from './units';
 
 const DECIMAL = String.raw`(\d+(?:\.\d*)?|\.\d+)`;
 const BARE_NUMBER = new RegExp(`^${DECIMAL}$`);

@@ -1,7 +1,7 @@
 import { parseAngle, parseBearing, parseGeographicAngle } from './parseAngle';
 import { parseArea, parseChainage, parseLength } from './parseLength';
 import { parseNumber } from './parseNumber';
-import { rejectText, type Reading } from './reading';
+import { type Reading, rejectText } from './reading';
 import type { EntryFormat } from './units';
 
 /** The quantities that a user can type. */

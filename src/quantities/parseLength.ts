@@ -1,12 +1,12 @@
 import { parseNumber } from './parseNumber';
-import { normalizeText, rejectText, scaleReading, type Reading } from './reading';
+import { normalizeText, type Reading, rejectText, scaleReading } from './reading';
 import {
+  type EntryFormat,
   getAcreArea,
   getFootLength,
+  type LengthUnit,
   METRES_PER_UNIT,
   SQUARE_METRES_PER_HECTARE,
-  type EntryFormat,
-  type LengthUnit,
 } from './units';
 
 const UNIT_SUFFIX = / ?([a-z][a-z -]*|')$/i;

@@ -1,4 +1,4 @@
-import { acceptValue, BLANK_READING, normalizeText, rejectText, type Reading } from './reading';
+import { acceptValue, BLANK_READING, normalizeText, type Reading, rejectText } from './reading';
 import type { DecimalSeparator } from './units';
 
 /** Above any coordinate in feet, and low enough that a double keeps 4 decimals. */

@@ -1,6 +1,5 @@
+import type { Column, ReportTable } from '@/model/report';
 import type { AxisOrder } from '@/quantities/units';
-
-import type { Column, ReportTable } from './report';
 
 /** Indices of `columns` in display order: northing first swaps each adjacent easting and northing. */
 function orderIndices(columns: readonly Column[], axisOrder: AxisOrder): number[] {

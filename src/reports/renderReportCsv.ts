@@ -1,11 +1,11 @@
-import { writeCsv, type CsvCell } from '@/formats/csv/writeCsv';
+import { formatAsciiText } from '@/formats/csv/asciiText';
+import { type CsvCell, writeCsv } from '@/formats/csv/writeCsv';
 import { findSuffixedName } from '@/model/pointNames';
+import type { Report, ReportTable } from '@/model/report';
 import type { Units } from '@/quantities/units';
 
 import { orderColumns, orderTable } from './axisOrder';
-import { formatAsciiText } from './csv/asciiText';
 import { createCsvFields } from './csv/csvFields';
-import type { Report, ReportTable } from './report';
 
 type NamedCell = [name: string, cell: CsvCell];
 

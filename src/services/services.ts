@@ -1,6 +1,6 @@
 import { createContext, use } from 'react';
 
-import { requireValue } from '@/domain/outcome';
+import { requireValue } from '@/core/outcome';
 
 import type { DeviceServices } from './device';
 import type { LocationServices } from './location';

@@ -1,4 +1,4 @@
-import { runJob, type JobOptions } from '@/domain/job';
+import { type JobOptions, runJob } from '@/core/job';
 import type { ChangeSet } from '@/model/changeSet';
 import type { Project, ProjectSummary } from '@/model/project';
 

@@ -1,4 +1,4 @@
-import { JobCancelledError, type JobOptions } from '@/domain/job';
+import { JobCancelledError, type JobOptions } from '@/core/job';
 
 const SLICE_DURATION_MS = 40;
 

@@ -1,4 +1,4 @@
-import type { JobOptions } from '@/domain/job';
+import type { JobOptions } from '@/core/job';
 import { projectSchema, type ProjectSummary } from '@/model/project';
 import type { ProjectContents } from '@/model/projectContents';
 

@@ -1,4 +1,4 @@
-import type { JobOptions } from '@/domain/job';
+import type { JobOptions } from '@/core/job';
 import type { Calculation, CalculationSummary } from '@/model/calculation';
 import type { ChangeSet } from '@/model/changeSet';
 import type { Dataset, DatasetSummary } from '@/model/dataset';

@@ -1,4 +1,4 @@
-import type { JobOptions } from '@/domain/job';
+import type { JobOptions } from '@/core/job';
 
 import { deleteStagedBlobs } from './database/blobs';
 import type { Connection } from './database/connection';

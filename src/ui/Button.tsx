@@ -6,13 +6,13 @@ import { memoizeControl } from './memoizeControl';
 import { showToast } from './overlay/toast';
 import { Text } from './Text';
 import {
+  type ColorName,
   LARGE_TARGET_SIZE,
   MAX_BAR_FONT_SCALE,
   RADIUS,
   SPACING,
   TARGET_SIZE,
   useTheme,
-  type ColorName,
 } from './theme';
 import { Touchable } from './Touchable';
 

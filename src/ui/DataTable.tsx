@@ -1,5 +1,5 @@
 import { tableFeatures, useTable } from '@tanstack/react-table';
-import { useMemo, type ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { ScrollView, Text, View } from 'react-native';
 
 import { Column } from './layout';

@@ -1,11 +1,11 @@
 import {
   createContext,
+  type ReactElement,
+  type ReactNode,
   use,
   useId,
   useLayoutEffect,
   useState,
-  type ReactElement,
-  type ReactNode,
 } from 'react';
 import { Keyboard, Modal, Platform } from 'react-native';
 

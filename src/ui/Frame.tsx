@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { FocusChain, FocusChainContext } from './focusChain';

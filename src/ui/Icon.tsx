@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useTheme, type ColorName } from './theme';
+import { type ColorName, useTheme } from './theme';
 
 export type IconSource = LucideIcon;
 

@@ -1,5 +1,5 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from './Button';

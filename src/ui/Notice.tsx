@@ -8,7 +8,7 @@ import { StyleSheet } from 'react-native';
 import { Icon, type IconSource } from './Icon';
 import { Column, Row } from './layout';
 import { Text } from './Text';
-import { RADIUS, SPACING, useTheme, type ColorName } from './theme';
+import { type ColorName, RADIUS, SPACING, useTheme } from './theme';
 
 export type Status = 'info' | 'success' | 'warning' | 'danger';
 

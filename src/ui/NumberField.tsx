@@ -1,8 +1,8 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { describeEntry, getEntryUnit } from '@/quantities/formatEntry';
-import { parseEntry, type EntryKind, type SignRule } from '@/quantities/parseEntry';
+import { type EntryKind, parseEntry, type SignRule } from '@/quantities/parseEntry';
 import type { EntryFormat } from '@/quantities/units';
 
 import { Button } from './Button';

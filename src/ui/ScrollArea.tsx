@@ -1,4 +1,4 @@
-import { createContext, use, useCallback, useRef, type ReactElement, type ReactNode } from 'react';
+import { createContext, type ReactElement, type ReactNode, use, useCallback, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { MAX_CONTENT_WIDTH, SPACING } from './theme';

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { FONTS, useTheme, type ColorName } from './theme';
+import { type ColorName, FONTS, useTheme } from './theme';
 
 const regular = { fontFamily: FONTS.regular, fontVariant: ['tabular-nums' as const] };
 const semibold = { ...regular, fontFamily: FONTS.semibold };

@@ -1,14 +1,14 @@
 import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
   use,
   useEffect,
   useImperativeHandle,
   useRef,
   useState,
-  type ReactElement,
-  type ReactNode,
-  type Ref,
 } from 'react';
-import { Keyboard, TextInput, View, type TextInputProps } from 'react-native';
+import { Keyboard, TextInput, type TextInputProps, View } from 'react-native';
 
 import { FieldError } from './FieldError';
 import { FocusBoundaryContext, FocusChainContext, type FocusMove } from './focusChain';

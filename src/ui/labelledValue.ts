@@ -1,4 +1,4 @@
-import type { Quantity } from '@/domain/quantity';
+import type { Quantity } from '@/core/quantity';
 import { formatValue, getDisplayUnit } from '@/quantities/formatQuantity';
 import type { DisplayFormat } from '@/quantities/units';
 

@@ -1,4 +1,4 @@
-import { memo, useState, type ComponentType, type ReactElement } from 'react';
+import { type ComponentType, memo, type ReactElement, useState } from 'react';
 
 import { useStableCallback } from './useStableCallback';
 

@@ -1,7 +1,7 @@
 import { createContext, use } from 'react';
 import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 
-import { DARK_COLORS, LIGHT_COLORS, type Colors } from './colors';
+import { type Colors, DARK_COLORS, LIGHT_COLORS } from './colors';
 
 export type { Colors };
 export type ColorName = keyof Colors;

@@ -1,4 +1,4 @@
-import { createContext, use, useEffect, type RefObject } from 'react';
+import { createContext, type RefObject, use, useEffect } from 'react';
 import { Platform, type TextInput } from 'react-native';
 
 /** False inside a dialog that is not on screen yet. */

@@ -5,7 +5,7 @@ import { listRoutePatterns } from '../../scripts/site/routes';
 import { writeServiceWorker } from '../../scripts/site/serviceWorker';
 import { startSiteServer } from '../../scripts/site/siteServer';
 import { clickButton, waitForElement } from '../support/browser/app';
-import { test as baseTest, expect } from '../support/browser/fixtures';
+import { expect, test as baseTest } from '../support/browser/fixtures';
 import { waitForPrecache } from '../support/browser/offline';
 
 /** Files that only the host or the browser reads. */

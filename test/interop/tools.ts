@@ -1,5 +1,5 @@
-import { spawnSync } from 'node:child_process';
 import assert from 'node:assert/strict';
+import { spawnSync } from 'node:child_process';
 
 /** GDAL 3.6 prints this for every 3DFACE, from any writer, before it closes the ring itself. */
 const FACE_WARNING_PATTERN = /^Warning 1: Non closed ring detected.*\n/gm;

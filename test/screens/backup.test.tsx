@@ -1,5 +1,5 @@
-import { act, renderHook, screen, waitFor } from '@testing-library/react-native';
 import { onlineManager } from '@tanstack/react-query';
+import { act, renderHook, screen, waitFor } from '@testing-library/react-native';
 
 import { DataProvider, useNotes, usePoints, useSettings } from '@/features/data';
 import { ServicesContext } from '@/services/services';

@@ -1,4 +1,4 @@
-import { completeJob } from '@/domain/job';
+import { completeJob } from '@/core/job';
 import { readBackup } from '@/formats/backup/readBackup';
 import { writeBackup } from '@/formats/backup/writeBackup';
 import type { ProjectContents } from '@/model/projectContents';

@@ -1,7 +1,7 @@
 import { computeCalculation } from '@/calculators/core/computeCalculation';
 import { createDraft } from '@/calculators/core/draft';
 import { CALCULATORS } from '@/calculators/registry';
-import { completeJob } from '@/domain/job';
+import { completeJob } from '@/core/job';
 import { createSnapshot } from '@/model/point';
 
 import {

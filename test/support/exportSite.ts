@@ -1,8 +1,8 @@
 import { computeCalculation } from '@/calculators/core/computeCalculation';
 import { findCalculator } from '@/calculators/registry';
+import { completeJob } from '@/core/job';
 import { createProjectGrid } from '@/domain/geodesy/createProjectGrid';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
-import { completeJob } from '@/domain/job';
 import { writeExport } from '@/formats/export/writeExport';
 import { METRIC_UNITS } from '@/quantities/units';
 

@@ -1,4 +1,4 @@
-import { completeJob } from '@/domain/job';
+import { completeJob } from '@/core/job';
 import { planImport } from '@/formats/import/planImport';
 import { readImportFile } from '@/formats/import/readImportFile';
 import { getNameKey } from '@/model/pointNames';

@@ -1,5 +1,5 @@
+import type { Report } from '@/model/report';
 import { METRIC_UNITS } from '@/quantities/units';
-import type { Report } from '@/reports/report';
 
 export const METRIC_DISPLAY_FORMAT = { ...METRIC_UNITS, decimals: 3 };
 

@@ -1,6 +1,6 @@
 import { computeCalculation } from '@/calculators/core/computeCalculation';
 import { createDraft } from '@/calculators/core/draft';
-import { completeJob } from '@/domain/job';
+import { completeJob } from '@/core/job';
 import { DEFAULT_TOLERANCES } from '@/model/project';
 
 export const METRIC_ENTRY_FORMAT = { angleFormat: 'dms', lengthUnit: 'm', decimalSeparator: '.' };

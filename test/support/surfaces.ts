@@ -1,4 +1,4 @@
-import { completeJob } from '@/domain/job';
+import { completeJob } from '@/core/job';
 import { buildSurface } from '@/domain/surface/buildSurface';
 
 import { createPointSet } from './runCalculator';

@@ -1,7 +1,7 @@
 import { computeCalculation } from '@/calculators/core/computeCalculation';
 import { createDraft, createLinkedPoint } from '@/calculators/core/draft';
 import { findCalculator } from '@/calculators/registry';
-import { completeJob } from '@/domain/job';
+import { completeJob } from '@/core/job';
 import { createSnapshot } from '@/model/point';
 import { getNameKey } from '@/model/pointNames';
 import { DEFAULT_TOLERANCES } from '@/model/project';

@@ -1,11 +1,11 @@
 import { defineCalculator } from '@/calculators/core/definition';
-import { getAppliedFactor, type DistanceScale } from '@/calculators/core/distanceScale';
+import { type DistanceScale, getAppliedFactor } from '@/calculators/core/distanceScale';
 import { createOutputPoint, createValue, omitEmptyValues } from '@/calculators/core/reportParts';
 import { buildTable, NAME_COLUMN, POSITION_COLUMNS } from '@/calculators/core/reportTables';
 import { createMarker, createPath, createPlanSketch } from '@/calculators/core/sketchParts';
+import { includeIf } from '@/core/lists';
 import { computeInverse, type Inverse } from '@/domain/cogo/inverse';
-import { includeIf } from '@/domain/lists';
-import type { ReportValue } from '@/reports/report';
+import type { ReportValue } from '@/model/report';
 
 const DISTANCE_LABELS = { grid: 'Grid distance', ground: 'Ground distance' };
 

@@ -12,10 +12,10 @@ import {
   NAME_COLUMN,
   POSITION_COLUMNS,
 } from '@/calculators/core/reportTables';
+import { includeIf } from '@/core/lists';
+import { requireValue } from '@/core/outcome';
+import { findMaximum } from '@/core/statistics';
 import { computeRadiation } from '@/domain/cogo/radiation';
-import { includeIf } from '@/domain/lists';
-import { requireValue } from '@/domain/outcome';
-import { findMaximum } from '@/domain/statistics';
 import { findNextName, getNameKey } from '@/model/pointNames';
 
 import { INSTRUMENT_FIELDS, SETUP_FIELDS, SLOPE_COLUMN_FIELDS } from './setupFields';

@@ -8,9 +8,9 @@ import {
   NAME_COLUMN,
   POSITION_COLUMNS,
 } from '@/calculators/core/reportTables';
+import { includeIf } from '@/core/lists';
+import { findMaximum } from '@/core/statistics';
 import { computeSetOut } from '@/domain/cogo/setOut';
-import { includeIf } from '@/domain/lists';
-import { findMaximum } from '@/domain/statistics';
 
 import {
   ELEVATION_COLUMN_FIELD,

@@ -3,10 +3,10 @@ import { buildTable, type RowColumn } from '@/calculators/core/reportTables';
 import { createMarker, createPath, createPlanSketch } from '@/calculators/core/sketchParts';
 import type { Orientation } from '@/domain/cogo/setup';
 import type { ReducedSight, Sight } from '@/domain/cogo/sight';
-import type { PlanePoint } from '@/domain/geometry/plane';
 import { DEFAULT_REFRACTION_COEFFICIENT } from '@/domain/traverse/reduction';
-import type { ReportTable } from '@/reports/report';
-import type { Shape, Sketch } from '@/reports/sketch';
+import type { PlanePoint } from '@/model/geometry';
+import type { ReportTable } from '@/model/report';
+import type { Shape, Sketch } from '@/model/sketch';
 
 import type { SetupInput } from './setupFields';
 

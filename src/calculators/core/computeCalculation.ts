@@ -1,9 +1,9 @@
-import type { Job } from '@/domain/job';
-import type { Failure, FieldPath } from '@/domain/outcome';
+import type { Job } from '@/core/job';
+import type { Failure, FieldPath } from '@/core/outcome';
 import type { CalculationResult } from '@/model/calculation';
 import type { Dataset, DatasetPayload } from '@/model/dataset';
 import type { Draft } from '@/model/draft';
-import type { DraftEdit, Report } from '@/reports/report';
+import type { DraftEdit, Report } from '@/model/report';
 
 import type { CalculationContext, CalculatorDefinition } from './definition';
 import { IDENTITY_SCALE } from './distanceScale';
@@ -12,7 +12,7 @@ import { getRows } from './editDraft';
 import type { Fields, InputOf } from './fields';
 import { parseInput } from './parseInput';
 import { describeScale } from './reportParts';
-import { resolveUsedContext, type ProjectContext } from './usedContext';
+import { type ProjectContext, resolveUsedContext } from './usedContext';
 
 export interface Computation {
   ok: true;

@@ -1,6 +1,6 @@
 import type { Draft, PointValue } from '@/model/draft';
 import { formatEntry } from '@/quantities/formatEntry';
-import { parseEntry, type EntryKind } from '@/quantities/parseEntry';
+import { type EntryKind, parseEntry } from '@/quantities/parseEntry';
 import type { EntryFormat } from '@/quantities/units';
 
 import { createLinkedPoint } from './draft';

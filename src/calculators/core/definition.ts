@@ -1,11 +1,11 @@
-import type { Job } from '@/domain/job';
-import type { Outcome } from '@/domain/outcome';
+import type { Job } from '@/core/job';
+import type { Outcome } from '@/core/outcome';
 import type { DatasetPayload } from '@/model/dataset';
 import type { Draft } from '@/model/draft';
 import type { Migrations } from '@/model/migrations';
 import type { Tolerances } from '@/model/project';
+import type { Report, Suggestion } from '@/model/report';
 import type { EntryFormat } from '@/quantities/units';
-import type { Report, Suggestion } from '@/reports/report';
 
 import type { DistanceScale } from './distanceScale';
 import type { Fields, InputOf, PartialInputOf, RowPreviews } from './fields';

@@ -1,4 +1,3 @@
-import type { SpatialPoint } from '@/domain/geometry/plane';
 import type { DatasetSummary } from '@/model/dataset';
 import type {
   CellValue,
@@ -9,9 +8,10 @@ import type {
   PointSnapshot,
   PointValue,
 } from '@/model/draft';
+import type { SpatialPoint } from '@/model/geometry';
 import { createId } from '@/model/id';
 import { formatTrimmed } from '@/quantities/formatNumber';
-import { METRES_PER_UNIT, type EntryFormat } from '@/quantities/units';
+import { type EntryFormat, METRES_PER_UNIT } from '@/quantities/units';
 
 import type { CalculatorDefinition, DraftTexts, PointTexts, RowTexts } from './definition';
 import type { ColumnField, Field, Fields, TableField } from './fields';

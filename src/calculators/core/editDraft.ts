@@ -1,5 +1,5 @@
 import type { CellValue, Draft, DraftRow, DraftValue, PointValue, TableValue } from '@/model/draft';
-import type { DraftEdit } from '@/reports/report';
+import type { DraftEdit } from '@/model/report';
 
 import { createRow, isBlankRow } from './draft';
 import type { Fields, TableField } from './fields';

@@ -1,6 +1,6 @@
-import type { SpatialPoint } from '@/domain/geometry/plane';
-import type { Quantity } from '@/domain/quantity';
+import type { Quantity } from '@/core/quantity';
 import type { DatasetContents, DatasetKind } from '@/model/dataset';
+import type { SpatialPoint } from '@/model/geometry';
 import type { EntryKind, SignRule } from '@/quantities/parseEntry';
 import type { EntryFormat } from '@/quantities/units';
 

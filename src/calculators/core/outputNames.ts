@@ -1,5 +1,5 @@
 import { formatTrimmed } from '@/quantities/formatNumber';
-import { METRES_PER_UNIT, type EntryFormat } from '@/quantities/units';
+import { type EntryFormat, METRES_PER_UNIT } from '@/quantities/units';
 
 import type { InputPoint } from './fields';
 

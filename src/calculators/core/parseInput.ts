@@ -1,4 +1,4 @@
-import type { FieldPath, InputError } from '@/domain/outcome';
+import type { FieldPath, InputError } from '@/core/outcome';
 import type { Dataset } from '@/model/dataset';
 import type {
   DatasetValue,

@@ -1,9 +1,9 @@
-import type { Vertex } from '@/domain/geometry/polyline';
-import type { Warning } from '@/domain/outcome';
+import type { Warning } from '@/core/outcome';
+import type { Vertex } from '@/model/geometry';
+import type { Cell, Column, OutputPoint, ReportValue } from '@/model/report';
 import { formatNameList } from '@/quantities/formatText';
-import type { Cell, Column, OutputPoint, ReportValue } from '@/reports/report';
 
-import { getAppliedFactor, type DistanceScale } from './distanceScale';
+import { type DistanceScale, getAppliedFactor } from './distanceScale';
 
 export function createValue(
   key: string,

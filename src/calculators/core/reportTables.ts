@@ -1,6 +1,5 @@
-import type { PlanePoint } from '@/domain/geometry/plane';
-import type { Vertex } from '@/domain/geometry/polyline';
-import type { Cell, Column, ReportTable } from '@/reports/report';
+import { type PlanePoint, type Vertex } from '@/model/geometry';
+import type { Cell, Column, ReportTable } from '@/model/report';
 
 export type RowColumn<Row> = [
   key: string,

@@ -1,7 +1,8 @@
-import { computePolarPoint, type PlanePoint } from '@/domain/geometry/plane';
-import { computeBulge, type Arc } from '@/domain/geometry/polyline';
-import type { RichText } from '@/domain/quantity';
-import type { MarkerShape, PathShape, Shape, ShapeRole, Sketch } from '@/reports/sketch';
+import type { RichText } from '@/core/message';
+import { computePolarPoint } from '@/domain/geometry/plane';
+import { type Arc, computeBulge } from '@/domain/geometry/polyline';
+import type { PlanePoint } from '@/model/geometry';
+import type { MarkerShape, PathShape, Shape, ShapeRole, Sketch } from '@/model/sketch';
 
 /** A misclosure is enlarged to at most this fraction of the figure's extent. */
 const ENLARGED_FRACTION = 0.15;

@@ -1,7 +1,7 @@
 import type { EntryKind } from '@/quantities/parseEntry';
-import { orderAxes, type AxisOrder } from '@/quantities/units';
+import { type AxisOrder, orderAxes } from '@/quantities/units';
 
-import { isNumberField, type ColumnField, type PointField } from './fields';
+import { type ColumnField, isNumberField, type PointField } from './fields';
 
 export type PointPart = 'name' | 'e' | 'n' | 'z';
 

@@ -1,8 +1,8 @@
-import type { SpatialPoint } from '@/domain/geometry/plane';
+import { computeMean } from '@/core/statistics';
 import { computeCentroid } from '@/domain/geometry/similarity';
-import { computeMean } from '@/domain/statistics';
 import type { UsedContext } from '@/model/calculation';
 import type { DistanceBasis } from '@/model/draft';
+import type { SpatialPoint } from '@/model/geometry';
 import type { Tolerances } from '@/model/project';
 
 import type { CalculatorDefinition } from './definition';

@@ -8,7 +8,7 @@ import type { CalculatorDefinition } from '../core/definition';
 import { migrateDraft } from '../core/migrateDraft';
 import { parseInput } from '../core/parseInput';
 import { createLinkTargets, refreshLinks } from '../core/refreshLinks';
-import { isSameContext, resolveUsedContext, type ProjectContext } from '../core/usedContext';
+import { isSameContext, type ProjectContext, resolveUsedContext } from '../core/usedContext';
 import { findCalculator } from '../registry';
 import { groupPointsByOrigin, listMovedPoints, listOriginIds } from './storedOutputs';
 

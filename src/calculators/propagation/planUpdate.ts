@@ -1,5 +1,5 @@
-import { scaleProgress, type Job } from '@/domain/job';
-import type { RichText } from '@/domain/quantity';
+import { type Job, scaleProgress } from '@/core/job';
+import type { RichText } from '@/core/message';
 import type { Calculation } from '@/model/calculation';
 import type { ChangeSet } from '@/model/changeSet';
 import type { Dataset } from '@/model/dataset';
@@ -7,12 +7,12 @@ import type { SurveyPoint } from '@/model/point';
 
 import { computeCalculation } from '../core/computeCalculation';
 import { buildDatasetChanges } from '../core/datasetChanges';
-import { createLinkTargets, refreshLinks, type LinkTargets } from '../core/refreshLinks';
+import { createLinkTargets, type LinkTargets, refreshLinks } from '../core/refreshLinks';
 import {
   buildDependencyGraph,
-  sortFromSources,
   type DependencyNode,
   type ProjectState,
+  sortFromSources,
 } from './dependencyGraph';
 import { listMovedPoints, listOriginIds } from './storedOutputs';
 

@@ -1,7 +1,7 @@
 import { createPoint, type SurveyPoint } from '@/model/point';
 import type { PointList } from '@/model/pointList';
 import { findSuffixedName, getNameKey } from '@/model/pointNames';
-import type { OutputLevel, OutputPoint } from '@/reports/report';
+import type { OutputLevel, OutputPoint } from '@/model/report';
 
 import { moveToOutput } from './storedOutputs';
 

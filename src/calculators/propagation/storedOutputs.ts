@@ -1,5 +1,5 @@
 import type { SurveyPoint } from '@/model/point';
-import type { OutputPoint, Report } from '@/reports/report';
+import type { OutputPoint, Report } from '@/model/report';
 
 /** A stored point follows its output only for a change above this, in metres. */
 const MIN_MOVEMENT = 1e-6;

@@ -1,11 +1,12 @@
-import type { Alignment } from '@/domain/alignment/alignment';
+import { createSuccess, type Outcome } from '@/core/outcome';
 import { createCentreline } from '@/domain/alignment/centreline';
 import { listPlanKeyPoints, listProfileKeyPoints } from '@/domain/alignment/keyPoints';
 import { listStations } from '@/domain/alignment/stations';
-import { createSuccess, type Outcome } from '@/domain/outcome';
+import type { Alignment } from '@/model/datasets/alignment';
 
-import { defineCalculator, type CalculationContext } from '../core/definition';
+import { type CalculationContext, defineCalculator } from '../core/definition';
 import type { Fields, InputOf } from '../core/fields';
+import { createValue, warnByName } from '../core/reportParts';
 import { buildTable } from '../core/reportTables';
 import { createPlanSketch } from '../core/sketchParts';
 import { DESIGN_LEVEL_FIELDS, readDesignSection } from './alignmentFields';
@@ -21,7 +22,6 @@ import {
   PEG_FIELDS,
   type PegRow,
 } from './pegs';
-import { createValue, warnByName } from '../core/reportParts';
 
 const FIELDS = {
   ...CENTRELINE_FIELDS,

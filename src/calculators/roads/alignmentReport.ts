@@ -1,17 +1,17 @@
-import type { Alignment } from '@/domain/alignment/alignment';
 import { buildAlignmentPolyline } from '@/domain/alignment/alignmentPolyline';
 import { createCentreline } from '@/domain/alignment/centreline';
 import type { AlignmentDesign } from '@/domain/alignment/designAlignment';
 import { listPlanKeyPoints, listProfileKeyPoints } from '@/domain/alignment/keyPoints';
 import type { PiBend } from '@/domain/alignment/piLayout';
-import type { Report, ReportTable } from '@/reports/report';
-import type { Sketch } from '@/reports/sketch';
+import type { Alignment } from '@/model/datasets/alignment';
+import type { Report, ReportTable } from '@/model/report';
+import type { Sketch } from '@/model/sketch';
 
 import type { InputPoint } from '../core/fields';
+import { createValue } from '../core/reportParts';
 import { buildTable, COORDINATE_COLUMNS } from '../core/reportTables';
 import { createMarker, createPath, createPlanSketch } from '../core/sketchParts';
 import { drawProfile } from './alignmentSketches';
-import { createValue } from '../core/reportParts';
 
 function buildCurveTables(bends: PiBend[], pis: InputPoint[]): ReportTable[] {
   const rows = bends.slice(1, -1);

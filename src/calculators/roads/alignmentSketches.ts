@@ -1,11 +1,11 @@
-import type { Alignment, Pvi } from '@/domain/alignment/alignment';
+import { computeMaximum, computeMinimum } from '@/core/statistics';
 import { buildAlignmentPolyline } from '@/domain/alignment/alignmentPolyline';
 import type { AlignmentPosition } from '@/domain/alignment/centreline';
 import { sliceElements } from '@/domain/alignment/elements';
 import { evaluateProfile, listGradeChanges } from '@/domain/alignment/profile';
 import { computePolarPoint } from '@/domain/geometry/plane';
-import { computeMaximum, computeMinimum } from '@/domain/statistics';
-import type { PathShape, Shape, Sketch } from '@/reports/sketch';
+import type { Alignment, Pvi } from '@/model/datasets/alignment';
+import type { PathShape, Shape, Sketch } from '@/model/sketch';
 
 import { createPath } from '../core/sketchParts';
 

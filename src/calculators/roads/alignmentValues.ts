@@ -1,6 +1,6 @@
-import type { Alignment } from '@/domain/alignment/alignment';
 import type { Crossfall, DesignSection } from '@/domain/earthworks/crossfall';
-import type { ReportValue } from '@/reports/report';
+import type { Alignment } from '@/model/datasets/alignment';
+import type { ReportValue } from '@/model/report';
 
 import { createValue, describeScale } from '../core/reportParts';
 import type { RowColumn } from '../core/reportTables';

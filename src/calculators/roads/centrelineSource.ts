@@ -1,11 +1,12 @@
-import { createAlignment, createLineShape, type Alignment } from '@/domain/alignment/alignment';
+import { createFailure, createSuccess, type Outcome, requireValue } from '@/core/outcome';
+import { createAlignment, createLineShape } from '@/domain/alignment/alignment';
 import { LENGTH_TOLERANCE } from '@/domain/geometry/coincidence';
 import { computeBearing, computeDistance } from '@/domain/geometry/plane';
-import { createFailure, createSuccess, requireValue, type Outcome } from '@/domain/outcome';
+import type { Alignment } from '@/model/datasets/alignment';
 
 import { DISTANCE_BASIS_OPTIONS } from '../core/commonFields';
 import type { DraftTexts } from '../core/definition';
-import { getAppliedFactor, type DistanceScale } from '../core/distanceScale';
+import { type DistanceScale, getAppliedFactor } from '../core/distanceScale';
 import type { Fields, InputOf } from '../core/fields';
 import { ALIGNMENT_FIELD } from './alignmentFields';
 

@@ -1,21 +1,22 @@
-import type { Alignment } from '@/domain/alignment/alignment';
+import type { Job } from '@/core/job';
+import { createSuccess, type Outcome, requireValue } from '@/core/outcome';
 import {
-  createCentreline,
   type AlignmentPosition,
   type Centreline,
+  createCentreline,
 } from '@/domain/alignment/centreline';
 import { resolveDistances } from '@/domain/alignment/chainage';
 import { projectPoints } from '@/domain/alignment/projectPoints';
 import { computeDesignLevel } from '@/domain/earthworks/crossfall';
-import type { Job } from '@/domain/job';
-import { createSuccess, requireValue, type Outcome } from '@/domain/outcome';
+import type { Alignment } from '@/model/datasets/alignment';
+import type { ReportValue } from '@/model/report';
 import type { EntryFormat } from '@/quantities/units';
-import type { ReportValue } from '@/reports/report';
 
 import { OFFSET_TABLE_FIELD, POINT_TABLE_FIELD } from '../core/commonFields';
-import { defineCalculator, type CalculationContext } from '../core/definition';
+import { type CalculationContext, defineCalculator } from '../core/definition';
 import type { Fields, InputOf } from '../core/fields';
 import { formatOffsetSuffix } from '../core/outputNames';
+import { createValue, omitEmptyValues, warnByName } from '../core/reportParts';
 import { buildTable, COORDINATE_COLUMNS, NAME_COLUMN, type RowColumn } from '../core/reportTables';
 import { createMarker, createPlanSketch } from '../core/sketchParts';
 import {
@@ -28,7 +29,6 @@ import { drawCentreline, drawOffsetLine } from './alignmentSketches';
 import { createZoneColumn, describeAlignment, describeDesignSection } from './alignmentValues';
 import { CENTRELINE_FIELDS, EXAMPLE_CENTRELINE, resolveAlignment } from './centrelineSource';
 import { formatStationName } from './pegs';
-import { createValue, omitEmptyValues, warnByName } from '../core/reportParts';
 
 const FIELDS = {
   ...CENTRELINE_FIELDS,

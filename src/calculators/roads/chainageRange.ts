@@ -1,7 +1,7 @@
+import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
 import type { Centreline } from '@/domain/alignment/centreline';
 import { resolveDistance } from '@/domain/alignment/chainage';
 import type { StationRequest } from '@/domain/alignment/stations';
-import { createFailure, createSuccess, type Outcome } from '@/domain/outcome';
 
 import type { Fields, InputOf } from '../core/fields';
 import { ZONE_FIELD, ZONE_TOGGLE_FIELD } from './alignmentFields';

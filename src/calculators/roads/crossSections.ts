@@ -1,9 +1,9 @@
-import type { Alignment } from '@/domain/alignment/alignment';
+import { type Job, scaleProgress } from '@/core/job';
+import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
 import { createCentreline } from '@/domain/alignment/centreline';
-import { scaleProgress, type Job } from '@/domain/job';
-import { createFailure, createSuccess, type Outcome } from '@/domain/outcome';
+import type { Alignment } from '@/model/datasets/alignment';
 
-import { defineCalculator, type CalculationContext } from '../core/definition';
+import { type CalculationContext, defineCalculator } from '../core/definition';
 import type { DistanceScale } from '../core/distanceScale';
 import { describeAlignment } from './alignmentValues';
 import { resolveAlignment, resolveGradedAlignment } from './centrelineSource';

@@ -1,14 +1,14 @@
 import type { HorizontalCurve, Transition } from '@/domain/curves/horizontalCurve';
 import { computeDistance } from '@/domain/geometry/plane';
-import type { ReportTable, ReportValue } from '@/reports/report';
+import type { ReportTable, ReportValue } from '@/model/report';
 
 import { defineCalculator } from '../core/definition';
+import { createValue } from '../core/reportParts';
 import { buildTable } from '../core/reportTables';
 import { CURVE_FIELDS } from './curveFields';
 import { computeCurveResult, type CurveResult, type SetOutRow } from './curveResult';
 import { drawCurve } from './curveSketch';
 import { listPegPoints, PEG_COORDINATE_COLUMNS } from './pegs';
-import { createValue } from '../core/reportParts';
 
 function describeTransition(transition: Transition | null, title: string): ReportValue[] {
   if (!transition) return [];

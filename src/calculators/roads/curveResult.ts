@@ -1,18 +1,19 @@
-import { createAlignment, type Alignment } from '@/domain/alignment/alignment';
+import { createFailure, createSuccess, type Outcome, type Warning } from '@/core/outcome';
+import { createAlignment } from '@/domain/alignment/alignment';
 import { createCentreline } from '@/domain/alignment/centreline';
-import { listStations, type KeyPoint } from '@/domain/alignment/stations';
+import { type KeyPoint, listStations } from '@/domain/alignment/stations';
 import { solveCircularCurve } from '@/domain/curves/circularCurve';
 import {
   computeSighting,
+  type CurvePlacement,
   listTangentPoints,
   placeCurve,
-  type CurvePlacement,
   type Sighting,
 } from '@/domain/curves/curveSetOut';
-import { solveHorizontalCurve, type HorizontalCurve } from '@/domain/curves/horizontalCurve';
+import { type HorizontalCurve, solveHorizontalCurve } from '@/domain/curves/horizontalCurve';
 import { areCoincident } from '@/domain/geometry/coincidence';
 import { computeBearing, ORIGIN } from '@/domain/geometry/plane';
-import { createFailure, createSuccess, type Outcome, type Warning } from '@/domain/outcome';
+import type { Alignment } from '@/model/datasets/alignment';
 
 import type { CalculationContext } from '../core/definition';
 import { getAppliedFactor } from '../core/distanceScale';

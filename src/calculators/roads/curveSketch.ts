@@ -1,7 +1,7 @@
+import type { RichText } from '@/core/message';
 import { buildAlignmentPolyline } from '@/domain/alignment/alignmentPolyline';
-import { createCentreline, type Centreline } from '@/domain/alignment/centreline';
-import type { RichText } from '@/domain/quantity';
-import type { Shape, Sketch } from '@/reports/sketch';
+import { type Centreline, createCentreline } from '@/domain/alignment/centreline';
+import type { Shape, Sketch } from '@/model/sketch';
 
 import { createMarker, createPath } from '../core/sketchParts';
 import type { CurveResult } from './curveResult';

@@ -1,28 +1,28 @@
-import type { Alignment } from '@/domain/alignment/alignment';
-import { createCentreline, type AlignmentPosition } from '@/domain/alignment/centreline';
-import { projectPoints } from '@/domain/alignment/projectPoints';
-import { computeDesignLevel } from '@/domain/earthworks/crossfall';
-import type { Job } from '@/domain/job';
+import type { Job } from '@/core/job';
 import {
   createFailure,
   createSuccess,
-  requireValue,
   type Outcome,
+  requireValue,
   type Warning,
-} from '@/domain/outcome';
-import { computeMaximum } from '@/domain/statistics';
+} from '@/core/outcome';
+import { computeMaximum } from '@/core/statistics';
+import { type AlignmentPosition, createCentreline } from '@/domain/alignment/centreline';
+import { projectPoints } from '@/domain/alignment/projectPoints';
+import { computeDesignLevel } from '@/domain/earthworks/crossfall';
+import type { Alignment } from '@/model/datasets/alignment';
 import { getMeasuredLevel } from '@/model/point';
-import type { Shape } from '@/reports/sketch';
+import type { Shape } from '@/model/sketch';
 
-import { defineCalculator, type CalculationContext } from '../core/definition';
+import { type CalculationContext, defineCalculator } from '../core/definition';
 import type { Fields, InputOf } from '../core/fields';
+import { createValue, warnByName } from '../core/reportParts';
 import { buildTable, createCutFillColumns } from '../core/reportTables';
 import { createMarker, createPlanSketch } from '../core/sketchParts';
 import { DESIGN_LEVEL_FIELDS, readDesignSection } from './alignmentFields';
 import { drawCentreline } from './alignmentSketches';
 import { createZoneColumn, describeAlignment, describeDesignSection } from './alignmentValues';
 import { CENTRELINE_FIELDS, EXAMPLE_CENTRELINE, resolveGradedAlignment } from './centrelineSource';
-import { createValue, warnByName } from '../core/reportParts';
 
 const FIELDS = {
   ...CENTRELINE_FIELDS,

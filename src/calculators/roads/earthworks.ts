@@ -1,15 +1,15 @@
-import type { Centreline } from '@/domain/alignment/centreline';
-import { computeCrossSection, type CrossSection } from '@/domain/earthworks/crossSection';
-import { computeVolumes, type SectionAreas, type Volumes } from '@/domain/earthworks/volume';
-import { insertZeroSections } from '@/domain/earthworks/zeroSections';
-import type { Job } from '@/domain/job';
+import type { Job } from '@/core/job';
 import {
   createFailure,
   createSuccess,
   type FieldPath,
   type Outcome,
   type Warning,
-} from '@/domain/outcome';
+} from '@/core/outcome';
+import type { Centreline } from '@/domain/alignment/centreline';
+import { computeCrossSection, type CrossSection } from '@/domain/earthworks/crossSection';
+import { computeVolumes, type SectionAreas, type Volumes } from '@/domain/earthworks/volume';
+import { insertZeroSections } from '@/domain/earthworks/zeroSections';
 import { formatCount } from '@/quantities/formatText';
 
 import { readCrossfall } from './alignmentFields';

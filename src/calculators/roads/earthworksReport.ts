@@ -1,10 +1,11 @@
 import type { CatchPoint, SectionPoint } from '@/domain/earthworks/crossSection';
-import type { PlanePoint } from '@/domain/geometry/plane';
+import type { PlanePoint } from '@/model/geometry';
+import type { OutputPoint, Report, ReportTable, ReportValue } from '@/model/report';
+import type { Shape, Sketch } from '@/model/sketch';
 import type { EntryFormat } from '@/quantities/units';
-import type { OutputPoint, Report, ReportTable, ReportValue } from '@/reports/report';
-import type { Shape, Sketch } from '@/reports/sketch';
 
 import { formatNameLength } from '../core/outputNames';
+import { createValue } from '../core/reportParts';
 import { buildTable } from '../core/reportTables';
 import { createMarker, createPath } from '../core/sketchParts';
 import { readCrossfall } from './alignmentFields';
@@ -12,7 +13,6 @@ import { describeCrossfall } from './alignmentValues';
 import type { EarthworksInput } from './crossSectionFields';
 import type { DesignedSection, Earthworks } from './earthworks';
 import { formatStationName } from './pegs';
-import { createValue } from '../core/reportParts';
 import { buildVolumeReport, suggestZeroSections } from './volumeReport';
 
 const REGION_SHADE = 0.3;

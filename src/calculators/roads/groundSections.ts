@@ -1,11 +1,11 @@
+import type { Job } from '@/core/job';
+import { createFailure, createSuccess, type Outcome, requireValue } from '@/core/outcome';
 import type { Centreline } from '@/domain/alignment/centreline';
 import { resolveDistance } from '@/domain/alignment/chainage';
 import { projectPoints } from '@/domain/alignment/projectPoints';
 import type { SectionPoint } from '@/domain/earthworks/crossSection';
-import { groupSections, type GroundShot, type ShotGroup } from '@/domain/earthworks/groupSections';
+import { type GroundShot, groupSections, type ShotGroup } from '@/domain/earthworks/groupSections';
 import { LENGTH_TOLERANCE } from '@/domain/geometry/coincidence';
-import type { Job } from '@/domain/job';
-import { createFailure, createSuccess, requireValue, type Outcome } from '@/domain/outcome';
 import { getMeasuredLevel } from '@/model/point';
 
 import { warnByName } from '../core/reportParts';

@@ -2,9 +2,9 @@ import { findSpanIndex } from '@/domain/alignment/alignment';
 import type { Centreline } from '@/domain/alignment/centreline';
 import type { Station } from '@/domain/alignment/stations';
 import { computeDesignLevel, type DesignSection } from '@/domain/earthworks/crossfall';
+import type { OutputPoint } from '@/model/report';
+import type { Shape } from '@/model/sketch';
 import type { EntryFormat } from '@/quantities/units';
-import type { OutputPoint } from '@/reports/report';
-import type { Shape } from '@/reports/sketch';
 
 import type { Fields } from '../core/fields';
 import { formatNameLength } from '../core/outputNames';

@@ -1,18 +1,18 @@
+import { requireValue } from '@/core/outcome';
 import {
   computeVerticalCurve,
   type CurveLevel,
   type VerticalCurve,
 } from '@/domain/curves/verticalCurve';
-import { requireValue } from '@/domain/outcome';
-import type { ReportValue } from '@/reports/report';
-import type { Shape, Sketch } from '@/reports/sketch';
+import type { ReportValue } from '@/model/report';
+import type { Shape, Sketch } from '@/model/sketch';
 
 import { defineCalculator } from '../core/definition';
+import { createValue } from '../core/reportParts';
 import { buildTable } from '../core/reportTables';
 import { createMarker } from '../core/sketchParts';
 import { ALIGNMENT_FIELD, ZONE_FIELD, ZONE_TOGGLE_FIELD } from './alignmentFields';
 import { drawProfile } from './alignmentSketches';
-import { createValue } from '../core/reportParts';
 
 function describeLevel(key: string, label: string, { chainage, z }: CurveLevel): ReportValue[] {
   return [

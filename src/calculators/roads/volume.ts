@@ -1,7 +1,7 @@
 import { computeVolumes } from '@/domain/earthworks/volume';
 import { findZeroSections } from '@/domain/earthworks/zeroSections';
+import type { DraftEdit } from '@/model/report';
 import { formatEntry } from '@/quantities/formatEntry';
-import type { DraftEdit } from '@/reports/report';
 
 import { defineCalculator } from '../core/definition';
 import { VOLUME_OPTION_FIELDS } from './volumeFields';

@@ -1,3 +1,4 @@
+import type { RichText } from '@/core/message';
 import {
   computeVolumes,
   getSectionDistance,
@@ -7,9 +8,8 @@ import {
   type Volumes,
 } from '@/domain/earthworks/volume';
 import { insertZeroSections } from '@/domain/earthworks/zeroSections';
-import type { RichText } from '@/domain/quantity';
-import type { DraftEdit, Report, ReportValue, Suggestion } from '@/reports/report';
-import type { Shape, Sketch, SketchAxis } from '@/reports/sketch';
+import type { DraftEdit, Report, ReportValue, Suggestion } from '@/model/report';
+import type { Shape, Sketch, SketchAxis } from '@/model/sketch';
 
 import { createValue } from '../core/reportParts';
 import { buildTable, type RowColumn } from '../core/reportTables';

@@ -1,7 +1,7 @@
-import type { SpatialPoint } from '@/domain/geometry/plane';
-import { completeJob } from '@/domain/job';
+import { completeJob } from '@/core/job';
 import type { Calculation } from '@/model/calculation';
 import type { DraftRow, PointSnapshot } from '@/model/draft';
+import type { SpatialPoint } from '@/model/geometry';
 import { createId } from '@/model/id';
 import { DEFAULT_TOLERANCES } from '@/model/project';
 import { formatEntry } from '@/quantities/formatEntry';

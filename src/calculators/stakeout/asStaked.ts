@@ -1,7 +1,7 @@
-import { createSuccess } from '@/domain/outcome';
-import { computeDeviation, isWithinTolerance, type Deviation } from '@/domain/stakeout/deviation';
-import type { Check, ReportValue } from '@/reports/report';
-import type { Shape } from '@/reports/sketch';
+import { createSuccess } from '@/core/outcome';
+import { computeDeviation, type Deviation, isWithinTolerance } from '@/domain/stakeout/deviation';
+import type { Check, ReportValue } from '@/model/report';
+import type { Shape } from '@/model/sketch';
 
 import { defineCalculator } from '../core/definition';
 import type { Fields, InputOf } from '../core/fields';

@@ -1,36 +1,37 @@
-import { computeDistance, type PlanePoint } from '@/domain/geometry/plane';
-import { scaleProgress, type Job } from '@/domain/job';
+import { type Job, scaleProgress } from '@/core/job';
 import {
   createFailure,
   createSuccess,
-  requireValue,
   type Outcome,
+  requireValue,
   type Warning,
-} from '@/domain/outcome';
-import { computeSum } from '@/domain/statistics';
+} from '@/core/outcome';
+import { computeSum } from '@/core/statistics';
+import { computeDistance } from '@/domain/geometry/plane';
 import { buildBaseSurface } from '@/domain/surface/baseSurface';
 import { buildSurface, type SurfacePoint } from '@/domain/surface/buildSurface';
 import { DepthMap } from '@/domain/surface/depthMap';
 import { measureSurface } from '@/domain/surface/measureSurface';
-import { traceOutline, type SurfaceVertex } from '@/domain/surface/outline';
+import { type SurfaceVertex, traceOutline } from '@/domain/surface/outline';
 import { drapeRing } from '@/domain/surface/profile';
 import { computeSurfaceVolume, getFacetOrigin, type SurfaceVolume } from '@/domain/surface/volume';
 import type { DatasetPayload } from '@/model/dataset';
 import type { Surface } from '@/model/datasets/surface';
+import type { PlanePoint } from '@/model/geometry';
+import type { Sketch } from '@/model/sketch';
 import { METRES_PER_UNIT } from '@/quantities/units';
-import type { Sketch } from '@/reports/sketch';
 
 import type { CalculationContext } from '../core/definition';
 import { getAppliedFactor } from '../core/distanceScale';
 import { createRingPath } from '../core/sketchParts';
-import { drawContours, type ContourDrawing } from './contourSketch';
+import { type ContourDrawing, drawContours } from './contourSketch';
 import { drawCutFill } from './cutFillSketch';
 import { readBoundary } from './readBoundary';
 import {
   MIN_PLAN_AREA,
+  type ResolvedSurface,
   resolveSavedSurface,
   resolveSurface,
-  type ResolvedSurface,
 } from './resolveSurface';
 import type { VolumeInput } from './surfaceFields';
 import { buildSurfaceDataset } from './surfaceReport';

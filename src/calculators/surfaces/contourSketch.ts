@@ -1,13 +1,13 @@
-import { scaleProgress, type Job } from '@/domain/job';
-import { createFailure, createSuccess, type Outcome } from '@/domain/outcome';
+import { type Job, scaleProgress } from '@/core/job';
+import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
 import {
   chooseContourInterval,
   computeMinContourInterval,
   roundUpStep,
 } from '@/domain/surface/contourInterval';
-import { traceContours, type Contour } from '@/domain/surface/contours';
+import { type Contour, traceContours } from '@/domain/surface/contours';
 import type { SurfaceVertex } from '@/domain/surface/outline';
-import type { PathShape, Sketch } from '@/reports/sketch';
+import type { PathShape, Sketch } from '@/model/sketch';
 
 import { createMarker, createPath, createRingPath } from '../core/sketchParts';
 import type { ResolvedSurface } from './resolveSurface';

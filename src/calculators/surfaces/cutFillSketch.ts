@@ -1,9 +1,9 @@
-import type { PlanePoint } from '@/domain/geometry/plane';
-import { scaleProgress, type Job } from '@/domain/job';
+import { type Job, scaleProgress } from '@/core/job';
 import { roundUpStep } from '@/domain/surface/contourInterval';
 import type { DepthMap } from '@/domain/surface/depthMap';
 import type { SurfaceVolume } from '@/domain/surface/volume';
-import type { PathShape, Sketch } from '@/reports/sketch';
+import type { PlanePoint } from '@/model/geometry';
+import type { PathShape, Sketch } from '@/model/sketch';
 
 import { reducePaths, roundVertex } from './sketchPaths';
 

@@ -1,8 +1,8 @@
+import { type Job, scaleProgress } from '@/core/job';
+import { createFailure, createSuccess, type Outcome, type Warning } from '@/core/outcome';
 import type { Centreline } from '@/domain/alignment/centreline';
 import type { Station } from '@/domain/alignment/stations';
 import { computeDistance } from '@/domain/geometry/plane';
-import { scaleProgress, type Job } from '@/domain/job';
-import { createFailure, createSuccess, type Outcome, type Warning } from '@/domain/outcome';
 import { createProfileTracer, type ProfileTracer } from '@/domain/surface/profile';
 import { POSITION_TOLERANCE } from '@/domain/surface/tolerance';
 import type { Surface } from '@/model/datasets/surface';

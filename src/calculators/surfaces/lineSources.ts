@@ -1,6 +1,6 @@
+import { sortByKey } from '@/core/lists';
+import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
 import { flattenPolyline } from '@/domain/geometry/polyline';
-import { sortByKey } from '@/domain/lists';
-import { createFailure, createSuccess, type Outcome } from '@/domain/outcome';
 import type { SurfacePoint } from '@/domain/surface/buildSurface';
 import type { Linework } from '@/model/datasets/linework';
 import { getNameKey, getNameSortKey } from '@/model/pointNames';

@@ -1,7 +1,7 @@
+import { createFailure, createSuccess, type Outcome, requireValue } from '@/core/outcome';
 import { getSideName } from '@/domain/area/area';
 import { findCrossings } from '@/domain/area/crossings';
 import { computeDistance } from '@/domain/geometry/plane';
-import { createFailure, createSuccess, requireValue, type Outcome } from '@/domain/outcome';
 import type { SurfacePoint } from '@/domain/surface/buildSurface';
 import { POSITION_TOLERANCE } from '@/domain/surface/tolerance';
 import type { Linework } from '@/model/datasets/linework';

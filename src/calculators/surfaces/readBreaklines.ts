@@ -1,5 +1,5 @@
-import type { Job } from '@/domain/job';
-import { createFailure, createSuccess, type Outcome } from '@/domain/outcome';
+import type { Job } from '@/core/job';
+import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
 import type { Breakline } from '@/domain/surface/buildSurface';
 import type { Linework } from '@/model/datasets/linework';
 

@@ -1,5 +1,5 @@
-import { scaleProgress, type Job } from '@/domain/job';
-import { createFailure, createSuccess, type Outcome, type Warning } from '@/domain/outcome';
+import { type Job, scaleProgress } from '@/core/job';
+import { createFailure, createSuccess, type Outcome, type Warning } from '@/core/outcome';
 import {
   buildSurface,
   type BuiltSurface,

@@ -1,8 +1,9 @@
-import { computeBounds, computeExtent, type PlanePoint } from '@/domain/geometry/plane';
-import type { Job } from '@/domain/job';
-import { computeMaximum, computeSum } from '@/domain/statistics';
+import type { Job } from '@/core/job';
+import { computeMaximum, computeSum } from '@/core/statistics';
+import { computeBounds, computeExtent } from '@/domain/geometry/plane';
 import { simplifyLine } from '@/domain/surface/simplifyLine';
-import type { PathShape } from '@/reports/sketch';
+import type { PlanePoint } from '@/model/geometry';
+import type { PathShape } from '@/model/sketch';
 
 /** The first tolerance, as a fraction of the figure's size: under a pixel at 2× zoom on a desktop. */
 const INITIAL_TOLERANCE_RATIO = 1 / 4000;

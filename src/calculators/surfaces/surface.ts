@@ -1,16 +1,16 @@
-import { scaleProgress, type Job } from '@/domain/job';
-import { createSuccess, type Outcome } from '@/domain/outcome';
+import { type Job, scaleProgress } from '@/core/job';
+import { createSuccess, type Outcome } from '@/core/outcome';
 import { traceOutline } from '@/domain/surface/outline';
 import type { DatasetPayload } from '@/model/dataset';
 import { METRES_PER_UNIT } from '@/quantities/units';
 
-import { defineCalculator, type CalculationContext } from '../core/definition';
+import { type CalculationContext, defineCalculator } from '../core/definition';
 import { getAppliedFactor } from '../core/distanceScale';
 import type { Fields, InputOf } from '../core/fields';
 import { createValue, describeScale } from '../core/reportParts';
-import { drawContours, type ContourDrawing } from './contourSketch';
+import { type ContourDrawing, drawContours } from './contourSketch';
 import { EXAMPLE_HILLSIDE } from './examples';
-import { resolveSurface, type ResolvedSurface } from './resolveSurface';
+import { type ResolvedSurface, resolveSurface } from './resolveSurface';
 import {
   BASIS_FIELD,
   CONTOUR_INTERVAL_FIELD,

@@ -1,6 +1,6 @@
 import type { DatasetPayload } from '@/model/dataset';
+import type { ReportTable, ReportValue } from '@/model/report';
 import { formatTableTitle } from '@/quantities/formatText';
-import type { ReportTable, ReportValue } from '@/reports/report';
 
 import { createValue } from '../core/reportParts';
 import { buildTable, COORDINATE_COLUMNS } from '../core/reportTables';

@@ -1,13 +1,13 @@
-import type { Alignment } from '@/domain/alignment/alignment';
+import { type Job, scaleProgress } from '@/core/job';
+import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
 import { createCentreline } from '@/domain/alignment/centreline';
 import { listPlanKeyPoints } from '@/domain/alignment/keyPoints';
 import { listStations } from '@/domain/alignment/stations';
 import { interpolateLevel, type SectionPoint } from '@/domain/earthworks/crossSection';
-import { scaleProgress, type Job } from '@/domain/job';
-import { createFailure, createSuccess, type Outcome } from '@/domain/outcome';
 import { simplifyLine } from '@/domain/surface/simplifyLine';
+import type { Alignment } from '@/model/datasets/alignment';
 
-import { defineCalculator, type CalculationContext } from '../core/definition';
+import { type CalculationContext, defineCalculator } from '../core/definition';
 import type { Fields, InputOf } from '../core/fields';
 import { describeAlignment } from '../roads/alignmentValues';
 import {
@@ -19,14 +19,14 @@ import { RANGE_FIELDS, RANGE_ZONE_FIELDS, resolveRange } from '../roads/chainage
 import { EARTHWORKS_FIELDS } from '../roads/crossSectionFields';
 import {
   computeEarthworks,
-  MAX_SECTION_COUNT,
   type DesignedSection,
   type Earthworks,
+  MAX_SECTION_COUNT,
 } from '../roads/earthworks';
 import { buildEarthworksReport } from '../roads/earthworksReport';
 import { cutSections } from './cutSections';
 import { EXAMPLE_HILLSIDE } from './examples';
-import { resolveSurface, type ResolvedSurface } from './resolveSurface';
+import { type ResolvedSurface, resolveSurface } from './resolveSurface';
 import { SAVED_SOURCE_FIELDS, SHAPING_FIELDS } from './surfaceFields';
 import { buildDataTables, describeSurface } from './surfaceReport';
 

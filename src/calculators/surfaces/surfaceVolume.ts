@@ -1,5 +1,5 @@
 import type { SurfaceVolume } from '@/domain/surface/volume';
-import type { ReportValue } from '@/reports/report';
+import type { ReportValue } from '@/model/report';
 
 import { defineCalculator } from '../core/definition';
 import { createValue, describeScale } from '../core/reportParts';

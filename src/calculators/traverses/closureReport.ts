@@ -1,10 +1,10 @@
 import { createValue } from '@/calculators/core/reportParts';
+import { includeIf } from '@/core/lists';
+import type { RichText } from '@/core/message';
+import { isWithinLimit } from '@/core/numbers';
 import { computeBearing, ORIGIN } from '@/domain/geometry/plane';
-import { includeIf } from '@/domain/lists';
-import { isWithinLimit } from '@/domain/numbers';
-import type { RichText } from '@/domain/quantity';
-import { computePrecision, isClosureAccepted, type Closure } from '@/domain/traverse/closure';
-import type { Check, ReportValue } from '@/reports/report';
+import { type Closure, computePrecision, isClosureAccepted } from '@/domain/traverse/closure';
+import type { Check, ReportValue } from '@/model/report';
 
 /** In degrees. A larger misclosure is a blunder, which a count of seconds would disguise. */
 const MAX_SMALL_ANGLE = 5 / 60;

@@ -1,7 +1,8 @@
-import { computeBounds, computeExtent, type PlanePoint } from '@/domain/geometry/plane';
-import { requireValue } from '@/domain/outcome';
+import { requireValue } from '@/core/outcome';
+import { computeBounds, computeExtent } from '@/domain/geometry/plane';
 import { computePrecision, type LinearClosure } from '@/domain/traverse/closure';
-import type { Sketch } from '@/reports/sketch';
+import type { PlanePoint } from '@/model/geometry';
+import type { Sketch } from '@/model/sketch';
 
 import { chooseEnlargement } from '../core/sketchParts';
 

@@ -1,6 +1,7 @@
-import { computeBulge, type Polyline, type Vertex } from '@/domain/geometry/polyline';
+import { computeBulge } from '@/domain/geometry/polyline';
+import type { Alignment } from '@/model/datasets/alignment';
+import type { Polyline, Vertex } from '@/model/geometry';
 
-import type { Alignment } from './alignment';
 import { computeElementPose, computeSweep, divideElement, getCurvatureRate } from './elements';
 
 const MAX_DEVIATION_METRES = 0.0005;

@@ -1,21 +1,12 @@
+import { clampValue } from '@/core/numbers';
+import { computeSum } from '@/core/statistics';
 import { LENGTH_TOLERANCE } from '@/domain/geometry/coincidence';
-import {
-  computeDistance,
-  computeLineOffset,
-  computePolarPoint,
-  type PlanePoint,
-} from '@/domain/geometry/plane';
-import { clampValue } from '@/domain/numbers';
-import { computeSum } from '@/domain/statistics';
+import { computeDistance, computeLineOffset, computePolarPoint } from '@/domain/geometry/plane';
+import type { Alignment, AlignmentElement, Pose } from '@/model/datasets/alignment';
+import type { PlanePoint } from '@/model/geometry';
 
-import {
-  computeAlignmentLength,
-  findSpanIndex,
-  type Alignment,
-  type AlignmentElement,
-  type Pose,
-} from './alignment';
-import { computeChainage, findDistances, listChainageZones, type ChainageZone } from './chainage';
+import { computeAlignmentLength, findSpanIndex } from './alignment';
+import { type ChainageZone, computeChainage, findDistances, listChainageZones } from './chainage';
 import { computeElementPose, divideElement, getCurvatureRate, getMaxCurvature } from './elements';
 import { evaluateProfile, listGradeChanges } from './profile';
 

@@ -1,7 +1,8 @@
+import { createFailure, createSuccess, type FieldPath, type Outcome } from '@/core/outcome';
 import { LENGTH_TOLERANCE } from '@/domain/geometry/coincidence';
-import { createFailure, createSuccess, type FieldPath, type Outcome } from '@/domain/outcome';
+import type { Alignment } from '@/model/datasets/alignment';
 
-import { computeAlignmentLength, findSpanIndex, type Alignment } from './alignment';
+import { computeAlignmentLength, findSpanIndex } from './alignment';
 
 /** A stretch between station equations, in which chainage is continuous. */
 export interface ChainageZone {

@@ -1,4 +1,4 @@
-import type { Alignment, ProfileCurve } from './alignment';
+import type { Alignment, ProfileCurve } from '@/model/datasets/alignment';
 
 function scaleCurve(curve: ProfileCurve, factor: number): ProfileCurve {
   // Levels are not scaled, so a vertical radius changes by the square of the factor.

@@ -1,14 +1,8 @@
-import { createFailure, createSuccess, type Outcome, type Warning } from '@/domain/outcome';
+import { createFailure, createSuccess, type Outcome, type Warning } from '@/core/outcome';
+import type { Alignment, ProfileCurve, Pvi, StationEquation } from '@/model/datasets/alignment';
 
-import {
-  computeAlignmentLength,
-  createAlignment,
-  type Alignment,
-  type ProfileCurve,
-  type Pvi,
-  type StationEquation,
-} from './alignment';
-import { listChainageZones, resolveDistances, type ChainageEntry } from './chainage';
+import { computeAlignmentLength, createAlignment } from './alignment';
+import { type ChainageEntry, listChainageZones, resolveDistances } from './chainage';
 import { layOutPis, type PiBend, type PiInput } from './piLayout';
 import { evaluateProfile, findProfileFault, listGradeChanges } from './profile';
 

@@ -1,7 +1,6 @@
+import { computeSinCos, normalizeBearing, RADIANS_PER_DEGREE } from '@/core/angles';
 import { computeTangentOffset } from '@/domain/curves/clothoid';
-import { computeSinCos, normalizeBearing, RADIANS_PER_DEGREE } from '@/domain/geometry/angles';
-
-import type { Alignment, AlignmentElement, ElementShape, Pose } from './alignment';
+import type { Alignment, AlignmentElement, ElementShape, Pose } from '@/model/datasets/alignment';
 
 export function getCurvatureRate(shape: ElementShape): number {
   return (shape.endCurvature - shape.startCurvature) / shape.length;

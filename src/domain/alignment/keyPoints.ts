@@ -1,10 +1,7 @@
-import {
-  computeAlignmentLength,
-  getElementType,
-  type Alignment,
-  type ElementShape,
-} from './alignment';
-import { findTurningPoint, listGradeChanges, type GradeChange } from './profile';
+import type { Alignment, ElementShape } from '@/model/datasets/alignment';
+
+import { computeAlignmentLength, getElementType } from './alignment';
+import { findTurningPoint, type GradeChange, listGradeChanges } from './profile';
 import type { KeyPoint } from './stations';
 
 const JOINT_LABELS = {

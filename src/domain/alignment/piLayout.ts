@@ -1,16 +1,13 @@
+import { normalizeSignedAngle } from '@/core/angles';
+import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
 import { placeCurve } from '@/domain/curves/curveSetOut';
-import { solveHorizontalCurve, type HorizontalCurve } from '@/domain/curves/horizontalCurve';
-import { normalizeSignedAngle } from '@/domain/geometry/angles';
+import { type HorizontalCurve, solveHorizontalCurve } from '@/domain/curves/horizontalCurve';
 import { LENGTH_TOLERANCE } from '@/domain/geometry/coincidence';
-import {
-  computeBearing,
-  computeDistance,
-  computePolarPoint,
-  type PlanePoint,
-} from '@/domain/geometry/plane';
-import { createFailure, createSuccess, type Outcome } from '@/domain/outcome';
+import { computeBearing, computeDistance, computePolarPoint } from '@/domain/geometry/plane';
+import type { AlignmentElement } from '@/model/datasets/alignment';
+import type { PlanePoint } from '@/model/geometry';
 
-import { createLineShape, type AlignmentElement } from './alignment';
+import { createLineShape } from './alignment';
 
 export interface PiInput {
   point: PlanePoint;

@@ -1,5 +1,7 @@
+import type { Pvi } from '@/model/datasets/alignment';
+
 import { LENGTH_TOLERANCE } from '../geometry/coincidence';
-import { findSpanIndex, type Pvi } from './alignment';
+import { findSpanIndex } from './alignment';
 
 /** A stretch of a profile that one formula describes. Grades are rise ÷ run. */
 export interface ProfileSpan {

@@ -1,5 +1,5 @@
-import type { PlanePoint } from '@/domain/geometry/plane';
-import type { Job } from '@/domain/job';
+import type { Job } from '@/core/job';
+import type { PlanePoint } from '@/model/geometry';
 
 import type { AlignmentPosition, Centreline } from './centreline';
 

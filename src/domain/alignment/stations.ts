@@ -1,8 +1,8 @@
+import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
+import { computeSum } from '@/core/statistics';
 import { LENGTH_TOLERANCE } from '@/domain/geometry/coincidence';
-import { createFailure, createSuccess, type Outcome } from '@/domain/outcome';
-import { computeSum } from '@/domain/statistics';
 
-import { computeChainage, type ChainageZone } from './chainage';
+import { type ChainageZone, computeChainage } from './chainage';
 
 /** 20 km at 10 m: more than a crew pegs from one list. */
 export const MAX_STATION_COUNT = 2000;

@@ -1,17 +1,18 @@
-import { computeCentralAngle } from '@/domain/geometry/arc';
-import { computeCourse, type Course } from '@/domain/geometry/course';
-import { computeDistance, type PlanePoint } from '@/domain/geometry/plane';
-import { computeBulge, type Vertex } from '@/domain/geometry/polyline';
 import {
   createFailure,
   createSuccess,
   type InputError,
   type Outcome,
   type Warning,
-} from '@/domain/outcome';
-import { computeSum } from '@/domain/statistics';
+} from '@/core/outcome';
+import { computeSum } from '@/core/statistics';
+import { computeCentralAngle } from '@/domain/geometry/arc';
+import { computeCourse, type Course } from '@/domain/geometry/course';
+import { computeDistance } from '@/domain/geometry/plane';
+import { computeBulge } from '@/domain/geometry/polyline';
+import { type PlanePoint, type Vertex } from '@/model/geometry';
 
-import { findCrossings, type Crossing } from './crossings';
+import { type Crossing, findCrossings } from './crossings';
 import { computeSignedArea, type Ring } from './ring';
 
 /** Points closer than this many metres are the same point: half of the last exported decimal. */

@@ -1,13 +1,13 @@
-import { computeSinCos, normalizeBearing, normalizeSignedAngle } from '@/domain/geometry/angles';
+import { computeSinCos, normalizeBearing, normalizeSignedAngle } from '@/core/angles';
 import {
   computeBearing,
   computeLineOffset,
   computePolarPoint,
   interpolatePoint,
   type Line,
-  type PlanePoint,
 } from '@/domain/geometry/plane';
-import { computeArc, type Arc, type Vertex } from '@/domain/geometry/polyline';
+import { type Arc, computeArc } from '@/domain/geometry/polyline';
+import { type PlanePoint, type Vertex } from '@/model/geometry';
 
 import type { Ring } from './ring';
 

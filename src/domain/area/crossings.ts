@@ -1,5 +1,6 @@
 import { computeCourse } from '@/domain/geometry/course';
-import { flattenPolyline, type Vertex } from '@/domain/geometry/polyline';
+import { flattenPolyline } from '@/domain/geometry/polyline';
+import type { Vertex } from '@/model/geometry';
 
 import type { Ring } from './ring';
 

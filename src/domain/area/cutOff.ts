@@ -1,18 +1,18 @@
-import { normalizeBearing } from '@/domain/geometry/angles';
+import { normalizeBearing } from '@/core/angles';
+import type { Job } from '@/core/job';
+import { bisectInterval } from '@/core/numbers';
+import { createFailure, createSuccess, type Outcome, type Warning } from '@/core/outcome';
 import {
   computeBearing,
   computeDistance,
   computePolarPoint,
   interpolatePoint,
   type Line,
-  type PlanePoint,
 } from '@/domain/geometry/plane';
-import type { Job } from '@/domain/job';
-import { bisectInterval } from '@/domain/numbers';
-import { createFailure, createSuccess, type Outcome, type Warning } from '@/domain/outcome';
+import type { PlanePoint } from '@/model/geometry';
 
 import type { Parcel } from './area';
-import { findBoundaryHits, sliceRing, type BoundaryPoint } from './boundaryHits';
+import { type BoundaryPoint, findBoundaryHits, sliceRing } from './boundaryHits';
 import { computeSignedArea, type Ring } from './ring';
 
 /** A point within this many metres of the pivot is the pivot. */

@@ -1,5 +1,6 @@
 import { computeSegmentArea } from '@/domain/geometry/arc';
-import { computeArc, type Vertex } from '@/domain/geometry/polyline';
+import { computeArc } from '@/domain/geometry/polyline';
+import type { Vertex } from '@/model/geometry';
 
 /** The vertices of a closed boundary, without a repeat of the first. */
 export type Ring = readonly Vertex[];

@@ -1,23 +1,18 @@
-import { RADIANS_PER_DEGREE } from '@/domain/geometry/angles';
-import { areCoincident, LENGTH_TOLERANCE } from '@/domain/geometry/coincidence';
-import {
-  computeDistance,
-  computeLineOffset,
-  computePolarPoint,
-  type PlanePoint,
-  type SpatialPoint,
-} from '@/domain/geometry/plane';
-import { computeArc, computeBulge, type Arc, type Polyline } from '@/domain/geometry/polyline';
+import { RADIANS_PER_DEGREE } from '@/core/angles';
 import {
   createFailure,
   createSuccess,
   type FieldPath,
   type Outcome,
   type Warning,
-} from '@/domain/outcome';
+} from '@/core/outcome';
+import { findMaximum } from '@/core/statistics';
+import { areCoincident, LENGTH_TOLERANCE } from '@/domain/geometry/coincidence';
+import { computeDistance, computeLineOffset, computePolarPoint } from '@/domain/geometry/plane';
+import { type Arc, computeArc, computeBulge } from '@/domain/geometry/polyline';
 import { createPolylineStakeLine } from '@/domain/stakeout/polylineStakeLine';
 import type { LineStation, StakeLine } from '@/domain/stakeout/stakeLine';
-import { findMaximum } from '@/domain/statistics';
+import { type PlanePoint, type Polyline, type SpatialPoint } from '@/model/geometry';
 
 import { computeCircle } from './circle';
 import { checkMagnification } from './strength';

@@ -1,4 +1,5 @@
-import { computeSinCos, normalizeSignedAngle } from '@/domain/geometry/angles';
+import { computeSinCos, normalizeSignedAngle } from '@/core/angles';
+import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
 import { findRepeatedIndex, LENGTH_TOLERANCE } from '@/domain/geometry/coincidence';
 import {
   computeBearing,
@@ -6,9 +7,8 @@ import {
   computeLineOffset,
   computePolarPoint,
   interpolatePoint,
-  type PlanePoint,
 } from '@/domain/geometry/plane';
-import { createFailure, createSuccess, type Outcome } from '@/domain/outcome';
+import type { PlanePoint } from '@/model/geometry';
 
 import type { Circle } from './intersection';
 import { checkMagnification } from './strength';

@@ -3,31 +3,31 @@ import {
   normalizeBearing,
   normalizeSignedAngle,
   RADIANS_PER_DEGREE,
-} from '@/domain/geometry/angles';
+} from '@/core/angles';
+import { createFailure, createSuccess, type Failure, type Outcome } from '@/core/outcome';
+import { computeSum, findMaximum } from '@/core/statistics';
 import { areCoincident, findRepeatedIndex } from '@/domain/geometry/coincidence';
 import {
   computeBearing,
   computeDistance,
   computePolarPoint,
   ORIGIN,
-  type PlanePoint,
 } from '@/domain/geometry/plane';
 import { fitSimilarity, getRotation } from '@/domain/geometry/similarity';
-import { createFailure, createSuccess, type Failure, type Outcome } from '@/domain/outcome';
-import { computeSum, findMaximum } from '@/domain/statistics';
+import type { PlanePoint } from '@/model/geometry';
 
 import {
   computeMagnification,
   computeRedundancyNumber,
-  solveLeastSquares,
   type ObservationEquation,
+  solveLeastSquares,
   type Vector3,
 } from './leastSquares';
 import {
   computeCircleCut,
-  solveResection,
   type Direction,
   type OrientedStation,
+  solveResection,
 } from './resection';
 import { checkMagnification } from './strength';
 

@@ -1,4 +1,11 @@
-import { computeSinCos, normalizeSignedAngle } from '@/domain/geometry/angles';
+import { computeSinCos, normalizeSignedAngle } from '@/core/angles';
+import {
+  createFailure,
+  createSuccess,
+  type FieldPath,
+  type Outcome,
+  type Warning,
+} from '@/core/outcome';
 import { areCoincident, LENGTH_TOLERANCE } from '@/domain/geometry/coincidence';
 import {
   computeBearing,
@@ -6,15 +13,8 @@ import {
   computeLineOffset,
   computePolarPoint,
   type Line,
-  type PlanePoint,
 } from '@/domain/geometry/plane';
-import {
-  createFailure,
-  createSuccess,
-  type FieldPath,
-  type Outcome,
-  type Warning,
-} from '@/domain/outcome';
+import type { PlanePoint } from '@/model/geometry';
 
 /** Degrees. Bearings are booked to 1″, so two that differ by 1″ can be the same bearing. */
 const PARALLEL_TOLERANCE = 1.5 / 3600;

@@ -1,13 +1,8 @@
-import { normalizeBearing, RADIANS_PER_DEGREE } from '@/domain/geometry/angles';
+import { normalizeBearing, RADIANS_PER_DEGREE } from '@/core/angles';
+import { createFailure, createSuccess, type Outcome, type Warning } from '@/core/outcome';
 import { areCoincident } from '@/domain/geometry/coincidence';
-import {
-  computeBearing,
-  computeDistance,
-  interpolatePoint,
-  type PlanePoint,
-  type SpatialPoint,
-} from '@/domain/geometry/plane';
-import { createFailure, createSuccess, type Outcome, type Warning } from '@/domain/outcome';
+import { computeBearing, computeDistance, interpolatePoint } from '@/domain/geometry/plane';
+import type { PlanePoint, SpatialPoint } from '@/model/geometry';
 
 /** A shorter line has a bearing uncertain by over 5.7° (1σ), and a visibly biased distance. */
 const MIN_LENGTH_IN_SIGMAS = 10;

@@ -1,4 +1,4 @@
-import { computeSum } from '../statistics';
+import { computeSum } from '@/core/statistics';
 
 export type Vector3 = [number, number, number];
 

@@ -1,9 +1,10 @@
-import { normalizeBearing } from '@/domain/geometry/angles';
-import { computePolarPoint, type SpatialPoint } from '@/domain/geometry/plane';
-import { createFailure, createSuccess, requireValue, type Outcome } from '@/domain/outcome';
+import { normalizeBearing } from '@/core/angles';
+import { createFailure, createSuccess, type Outcome, requireValue } from '@/core/outcome';
+import { computePolarPoint } from '@/domain/geometry/plane';
+import type { SpatialPoint } from '@/model/geometry';
 
-import { checkBacksightLength, orientSetup, type Orientation, type Setup } from './setup';
-import { reduceSights, type ReducedSight, type Sight } from './sight';
+import { checkBacksightLength, type Orientation, orientSetup, type Setup } from './setup';
+import { type ReducedSight, reduceSights, type Sight } from './sight';
 
 export interface Shot extends Sight {
   /** The clockwise horizontal circle reading in degrees; negative turns left. */

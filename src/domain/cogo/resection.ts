@@ -3,11 +3,12 @@ import {
   normalizeBearing,
   normalizeSignedAngle,
   RADIANS_PER_DEGREE,
-} from '@/domain/geometry/angles';
+} from '@/core/angles';
+import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
+import { findMaximum } from '@/core/statistics';
 import { areCoincident } from '@/domain/geometry/coincidence';
-import { computeBearing, computeLineOffset, type PlanePoint } from '@/domain/geometry/plane';
-import { createFailure, createSuccess, type Outcome } from '@/domain/outcome';
-import { findMaximum } from '@/domain/statistics';
+import { computeBearing, computeLineOffset } from '@/domain/geometry/plane';
+import type { PlanePoint } from '@/model/geometry';
 
 import { computeCutAngle, computeLineCrossing } from './intersection';
 

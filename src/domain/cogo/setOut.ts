@@ -1,9 +1,10 @@
-import { normalizeBearing } from '@/domain/geometry/angles';
+import { normalizeBearing } from '@/core/angles';
+import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
 import { areCoincident } from '@/domain/geometry/coincidence';
-import { computeBearing, computeDistance, type SpatialPoint } from '@/domain/geometry/plane';
-import { createFailure, createSuccess, type Outcome } from '@/domain/outcome';
+import { computeBearing, computeDistance } from '@/domain/geometry/plane';
+import type { SpatialPoint } from '@/model/geometry';
 
-import { checkBacksightLength, orientSetup, type Orientation, type Setup } from './setup';
+import { checkBacksightLength, type Orientation, orientSetup, type Setup } from './setup';
 import { computeSlopeReadings } from './sight';
 
 export interface SetOutSight {

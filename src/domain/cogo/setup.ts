@@ -1,13 +1,9 @@
-import { normalizeBearing } from '@/domain/geometry/angles';
+import { normalizeBearing } from '@/core/angles';
+import { createFailure, createSuccess, type Outcome, type Warning } from '@/core/outcome';
+import { findMaximum } from '@/core/statistics';
 import { areCoincident } from '@/domain/geometry/coincidence';
-import {
-  computeBearing,
-  computeDistance,
-  type PlanePoint,
-  type SpatialPoint,
-} from '@/domain/geometry/plane';
-import { createFailure, createSuccess, type Outcome, type Warning } from '@/domain/outcome';
-import { findMaximum } from '@/domain/statistics';
+import { computeBearing, computeDistance } from '@/domain/geometry/plane';
+import type { PlanePoint, SpatialPoint } from '@/model/geometry';
 
 import { checkMagnification } from './strength';
 

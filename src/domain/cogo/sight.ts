@@ -1,12 +1,12 @@
-import { RADIANS_PER_DEGREE } from '@/domain/geometry/angles';
+import { RADIANS_PER_DEGREE } from '@/core/angles';
+import type { RichText } from '@/core/message';
 import {
   createSuccess,
-  requireValue,
   type InputError,
   type Outcome,
+  requireValue,
   type Warning,
-} from '@/domain/outcome';
-import type { RichText } from '@/domain/quantity';
+} from '@/core/outcome';
 import {
   computeCurvatureAndRefraction,
   DEFAULT_REFRACTION_COEFFICIENT,

@@ -1,5 +1,5 @@
-import { RADIANS_PER_DEGREE } from '@/domain/geometry/angles';
-import { computeSum } from '@/domain/statistics';
+import { RADIANS_PER_DEGREE } from '@/core/angles';
+import { computeSum } from '@/core/statistics';
 
 import type { Residual, SightPrecision } from './freeStation';
 import type { ReducedSight } from './sight';

@@ -1,4 +1,4 @@
-import type { Warning } from '@/domain/outcome';
+import type { Warning } from '@/core/outcome';
 
 /**
  * Error of a result ÷ error of its input, above which geometry is weak. At this limit, 5 mm of

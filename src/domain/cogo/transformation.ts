@@ -1,5 +1,7 @@
+import { createFailure, createSuccess, type Outcome, type Warning } from '@/core/outcome';
+import { computeMaximum, computeMean, computeSum } from '@/core/statistics';
 import { findRepeatedIndex, LENGTH_TOLERANCE } from '@/domain/geometry/coincidence';
-import { computeDistance, type PlanePoint } from '@/domain/geometry/plane';
+import { computeDistance } from '@/domain/geometry/plane';
 import {
   applySimilarity,
   computeCentroid,
@@ -8,8 +10,7 @@ import {
   type PointPair,
   type Similarity,
 } from '@/domain/geometry/similarity';
-import { createFailure, createSuccess, type Outcome, type Warning } from '@/domain/outcome';
-import { computeMaximum, computeMean, computeSum } from '@/domain/statistics';
+import type { PlanePoint } from '@/model/geometry';
 
 import { checkMagnification } from './strength';
 

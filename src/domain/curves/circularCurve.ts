@@ -1,6 +1,6 @@
-import { computeSinCos, RADIANS_PER_DEGREE } from '@/domain/geometry/angles';
+import { computeSinCos, RADIANS_PER_DEGREE } from '@/core/angles';
+import { createFailure, createSuccess, type Outcome, requireValue } from '@/core/outcome';
 import { computeArcLength, computeChord } from '@/domain/geometry/arc';
-import { createFailure, createSuccess, requireValue, type Outcome } from '@/domain/outcome';
 
 /** Only the two values that `mode` names are read. Lengths are positive. */
 export interface CircularCurveInput {

@@ -1,13 +1,15 @@
-import { createLineShape, type AlignmentElement } from '@/domain/alignment/alignment';
+import { RADIANS_PER_DEGREE } from '@/core/angles';
+import { clampValue } from '@/core/numbers';
+import { createLineShape } from '@/domain/alignment/alignment';
 import { chainShapes } from '@/domain/alignment/elements';
 import type { KeyPoint } from '@/domain/alignment/stations';
-import { RADIANS_PER_DEGREE } from '@/domain/geometry/angles';
 import { LENGTH_TOLERANCE } from '@/domain/geometry/coincidence';
-import { computePolarPoint, type PlanePoint } from '@/domain/geometry/plane';
-import { clampValue } from '@/domain/numbers';
+import { computePolarPoint } from '@/domain/geometry/plane';
+import type { AlignmentElement } from '@/model/datasets/alignment';
+import type { PlanePoint } from '@/model/geometry';
 
 import { computeTangentOffset, type TangentOffset } from './clothoid';
-import { listCurveShapes, type HorizontalCurve } from './horizontalCurve';
+import { type HorizontalCurve, listCurveShapes } from './horizontalCurve';
 
 export interface CurvePlacement {
   pi: PlanePoint;

@@ -1,9 +1,9 @@
-import type { ElementShape } from '@/domain/alignment/alignment';
-import { computeSinCos, RADIANS_PER_DEGREE } from '@/domain/geometry/angles';
+import { computeSinCos, RADIANS_PER_DEGREE } from '@/core/angles';
+import { createFailure, createSuccess, type FieldPath, type Outcome } from '@/core/outcome';
 import { LENGTH_TOLERANCE } from '@/domain/geometry/coincidence';
-import { createFailure, createSuccess, type FieldPath, type Outcome } from '@/domain/outcome';
+import type { ElementShape } from '@/model/datasets/alignment';
 
-import { computeCircularCurve, type CircularCurve } from './circularCurve';
+import { type CircularCurve, computeCircularCurve } from './circularCurve';
 import { computeTangentOffset } from './clothoid';
 
 /** A clothoid from a straight to an arc. Angles are in degrees. */

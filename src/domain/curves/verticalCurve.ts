@@ -1,11 +1,18 @@
-import { computeAlignmentLength, type Alignment, type Pvi } from '@/domain/alignment/alignment';
 import {
+  createFailure,
+  createSuccess,
+  type Outcome,
+  requireValue,
+  type Warning,
+} from '@/core/outcome';
+import { computeAlignmentLength } from '@/domain/alignment/alignment';
+import {
+  type ChainageEntry,
   computeChainage,
   extendZones,
   listChainageZones,
   resolveDistance,
   resolveDistances,
-  type ChainageEntry,
 } from '@/domain/alignment/chainage';
 import { listGradeChangeKeyPoints } from '@/domain/alignment/keyPoints';
 import {
@@ -15,13 +22,7 @@ import {
   type ProfilePoint,
 } from '@/domain/alignment/profile';
 import { listStations } from '@/domain/alignment/stations';
-import {
-  createFailure,
-  createSuccess,
-  requireValue,
-  type Outcome,
-  type Warning,
-} from '@/domain/outcome';
+import type { Alignment, Pvi } from '@/model/datasets/alignment';
 
 /** A symmetric parabola. Grades are in percent, and positive rises with chainage. */
 export interface VerticalCurveInput {

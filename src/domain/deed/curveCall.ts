@@ -1,13 +1,9 @@
-import {
-  normalizeBearing,
-  normalizeSignedAngle,
-  RADIANS_PER_DEGREE,
-} from '@/domain/geometry/angles';
+import { normalizeBearing, normalizeSignedAngle, RADIANS_PER_DEGREE } from '@/core/angles';
+import { bisectInterval } from '@/core/numbers';
+import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
+import type { Quantity } from '@/core/quantity';
 import { computeArcLength, computeCentralAngle, computeChord } from '@/domain/geometry/arc';
 import type { Course } from '@/domain/geometry/course';
-import { bisectInterval } from '@/domain/numbers';
-import { createFailure, createSuccess, type Outcome } from '@/domain/outcome';
-import type { Quantity } from '@/domain/quantity';
 
 /** Records state lengths to 0.01 ft or 0.01 m, so stated elements can differ by this many metres. */
 const ROUNDING_DISTANCE = 0.012;

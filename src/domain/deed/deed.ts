@@ -1,17 +1,18 @@
+import { createSuccess, type InputError, type Outcome } from '@/core/outcome';
+import { computeSum } from '@/core/statistics';
 import { computeSignedArea } from '@/domain/area/ring';
 import { computeExitBearing, type Course } from '@/domain/geometry/course';
 import { computeBearing, computePolarPoint, ORIGIN } from '@/domain/geometry/plane';
-import { computeBulge, type Vertex } from '@/domain/geometry/polyline';
-import { createSuccess, type InputError, type Outcome } from '@/domain/outcome';
-import { computeSum } from '@/domain/statistics';
-import { computeClosure, type Closure } from '@/domain/traverse/closure';
+import { computeBulge } from '@/domain/geometry/polyline';
+import { type Closure, computeClosure } from '@/domain/traverse/closure';
 import type { Leg } from '@/domain/traverse/traverse';
+import type { Vertex } from '@/model/geometry';
 
 import {
-  findCurveDiscrepancies,
-  resolveCurveCall,
   type CurveCall,
   type CurveDiscrepancy,
+  findCurveDiscrepancies,
+  resolveCurveCall,
 } from './curveCall';
 
 export interface LineCall extends Leg {

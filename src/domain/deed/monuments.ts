@@ -1,14 +1,14 @@
-import { normalizeSignedAngle } from '@/domain/geometry/angles';
-import { computeBearing, computeDistance, type PlanePoint } from '@/domain/geometry/plane';
-import type { Vertex } from '@/domain/geometry/polyline';
+import { normalizeSignedAngle } from '@/core/angles';
+import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
+import { computeBearing, computeDistance } from '@/domain/geometry/plane';
 import {
   applySimilarity,
   createSimilarity,
   fitSimilarity,
   getRotation,
 } from '@/domain/geometry/similarity';
-import { createFailure, createSuccess, type Outcome } from '@/domain/outcome';
 import type { Leg } from '@/domain/traverse/traverse';
+import { type PlanePoint, type Vertex } from '@/model/geometry';
 
 export interface Monument extends PlanePoint {
   /** Index of the corner in the deed's path. */

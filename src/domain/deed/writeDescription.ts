@@ -1,7 +1,7 @@
-import { normalizeSignedAngle } from '@/domain/geometry/angles';
+import { normalizeSignedAngle } from '@/core/angles';
+import type { Phrase, RichText } from '@/core/message';
 import { computeExitBearing, type Course } from '@/domain/geometry/course';
-import type { PlanePoint } from '@/domain/geometry/plane';
-import type { Phrase, RichText } from '@/domain/quantity';
+import type { PlanePoint } from '@/model/geometry';
 
 /** A curve that starts within this many degrees (30") of the previous direction is tangent. */
 const TANGENCY_TOLERANCE = 30 / 3600;

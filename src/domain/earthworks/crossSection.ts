@@ -1,5 +1,5 @@
+import { computeSum } from '@/core/statistics';
 import { LENGTH_TOLERANCE } from '@/domain/geometry/coincidence';
-import { computeSum } from '@/domain/statistics';
 
 import { applyCrossfall, type Crossfall } from './crossfall';
 

@@ -1,4 +1,4 @@
-import { clampValue } from '../numbers';
+import { clampValue } from '@/core/numbers';
 
 /** Percent slope on each side of the centreline; negative falls away from it. */
 export interface Crossfall {

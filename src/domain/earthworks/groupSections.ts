@@ -1,5 +1,5 @@
+import { computeMean } from '@/core/statistics';
 import { LENGTH_TOLERANCE } from '@/domain/geometry/coincidence';
-import { computeMean } from '@/domain/statistics';
 
 import type { SectionPoint } from './crossSection';
 

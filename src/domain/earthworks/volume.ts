@@ -1,5 +1,5 @@
-import { createSuccess, type InputError, type Outcome, type Warning } from '@/domain/outcome';
-import { computeSum } from '@/domain/statistics';
+import { createSuccess, type InputError, type Outcome, type Warning } from '@/core/outcome';
+import { computeSum } from '@/core/statistics';
 import { formatCount } from '@/quantities/formatText';
 
 /** Areas are in square metres and are 0 or more. */

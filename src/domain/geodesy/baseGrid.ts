@@ -1,7 +1,7 @@
+import { normalizeSignedAngle } from '@/core/angles';
+import type { PlanePoint } from '@/model/geometry';
 import type { UtmZone } from '@/model/georeference';
 
-import { normalizeSignedAngle } from '../geometry/angles';
-import type { PlanePoint } from '../geometry/plane';
 import { computeHeightFactor } from './ellipsoid';
 import type { GeographicPosition } from './projectGrid';
 import { computeUtmDistortion, convertFromUtm, convertToUtm, UTM_FALSE_EASTING } from './utm';

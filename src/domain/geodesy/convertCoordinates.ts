@@ -1,6 +1,6 @@
+import type { PlanePoint } from '@/model/geometry';
 import type { UtmZone } from '@/model/georeference';
 
-import type { PlanePoint } from '../geometry/plane';
 import type { GeographicPosition, ProjectGrid, ScaleFactors } from './projectGrid';
 import { convertFromUtm, convertToUtm } from './utm';
 import { findUtmZone } from './utmZone';

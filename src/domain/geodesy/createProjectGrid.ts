@@ -1,11 +1,11 @@
+import { normalizeSignedAngle } from '@/core/angles';
+import { requireValue } from '@/core/outcome';
+import type { PlanePoint, SpatialPoint } from '@/model/geometry';
 import type { Georeference } from '@/model/georeference';
 import { isStatedLevel } from '@/model/observation';
 
-import { normalizeSignedAngle } from '../geometry/angles';
-import type { PlanePoint, SpatialPoint } from '../geometry/plane';
 import { applyInverseSimilarity, applySimilarity } from '../geometry/similarity';
-import { requireValue } from '../outcome';
-import { createLocalGrid, createUtmGrid, type BaseGrid } from './baseGrid';
+import { type BaseGrid, createLocalGrid, createUtmGrid } from './baseGrid';
 import {
   EMPTY_CALIBRATION_FIT,
   fitCalibration,

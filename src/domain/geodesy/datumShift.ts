@@ -1,13 +1,13 @@
+import { RADIANS_PER_DEGREE } from '@/core/angles';
 import type { DatumShift, ProjectedSystem } from '@/model/georeference';
 
-import { RADIANS_PER_DEGREE } from '../geometry/angles';
 import {
   convertFromGeocentric,
   convertToGeocentric,
-  WGS84,
   type Ellipsoid,
   type GeocentricVector,
   type GeodeticPosition,
+  WGS84,
 } from './ellipsoid';
 import { containsPosition } from './geographicArea';
 import type { GeographicPosition } from './projectGrid';

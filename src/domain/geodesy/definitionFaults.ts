@@ -2,7 +2,8 @@
  * proj4 ignores a parameter that it does not know and takes WGS 84 for an unknown ellipsoid, so a
  * typing error would give plausible, wrong coordinates. These checks refuse such a definition.
  */
-import { computeSum } from '../statistics';
+import { computeSum } from '@/core/statistics';
+
 import { WGS84 } from './ellipsoid';
 import type { ParsedProjection } from './projection';
 import { validateZoneNumber } from './utmZone';

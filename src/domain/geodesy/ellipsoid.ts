@@ -1,4 +1,5 @@
-import { RADIANS_PER_DEGREE } from '../geometry/angles';
+import { RADIANS_PER_DEGREE } from '@/core/angles';
+
 import type { GeographicPosition } from './projectGrid';
 
 export interface Ellipsoid {

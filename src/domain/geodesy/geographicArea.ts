@@ -1,6 +1,6 @@
+import { normalizeBearing, normalizeSignedAngle, RADIANS_PER_DEGREE } from '@/core/angles';
 import type { GeographicArea } from '@/model/georeference';
 
-import { normalizeBearing, normalizeSignedAngle, RADIANS_PER_DEGREE } from '../geometry/angles';
 import type { GeographicPosition } from './projectGrid';
 
 /** About 55 km: farther than one job extends, and nearer than a false origin usually lies. */

@@ -1,16 +1,17 @@
+import type { PlanePoint } from '@/model/geometry';
 import type { DatumShift, ProjectedSystem } from '@/model/georeference';
 import type { Observation } from '@/model/observation';
 import {
   AXIS_ORDERS,
+  type AxisOrder,
   LENGTH_UNITS,
   METRES_PER_UNIT,
   orderAxes,
-  type AxisOrder,
 } from '@/quantities/units';
 
-import { computeDistance, type PlanePoint } from '../geometry/plane';
+import { computeDistance } from '../geometry/plane';
 import { getHorizontalSigma } from './calibration/fitCalibration';
-import { loadCatalogue, type CatalogueEntry } from './catalogue/catalogue';
+import { type CatalogueEntry, loadCatalogue } from './catalogue/catalogue';
 import { selectDatumShift } from './datumShift';
 import { computeAreaSize, containsPosition } from './geographicArea';
 import { createProjectedGrid } from './projectedGrid';

@@ -1,8 +1,8 @@
+import { requireValue } from '@/core/outcome';
 import type { Georeference } from '@/model/georeference';
 
-import { requireValue } from '../outcome';
 import { createProjectGrid } from './createProjectGrid';
-import { loadGeoid, type Geoid } from './geoid';
+import { type Geoid, loadGeoid } from './geoid';
 import type { ProjectGrid } from './projectGrid';
 import type { ProjectionFactory } from './projection';
 

@@ -1,8 +1,8 @@
+import { createFailure, createSuccess, type Outcome, type Warning } from '@/core/outcome';
 import type { DatumShift, GeographicArea, ProjectedSystem } from '@/model/georeference';
 
 import { computeDistance } from '../geometry/plane';
-import { createFailure, createSuccess, type Outcome, type Warning } from '../outcome';
-import { loadCatalogue, padShiftParameters, type Catalogue } from './catalogue/catalogue';
+import { type Catalogue, loadCatalogue, padShiftParameters } from './catalogue/catalogue';
 import { compareDatumShifts } from './datumShift';
 import { findDefinitionFault, hasReliableWktMethod, isWkt } from './definitionFaults';
 import { interpolateArea } from './geographicArea';

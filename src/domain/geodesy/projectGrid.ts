@@ -1,6 +1,6 @@
+import type { PlanePoint, SpatialPoint } from '@/model/geometry';
 import type { HeightReference, Observation } from '@/model/observation';
 
-import type { PlanePoint, SpatialPoint } from '../geometry/plane';
 import type { CalibrationFit } from './calibration/fitCalibration';
 
 /** Decimal degrees, on the datum of the project's GNSS positions. */

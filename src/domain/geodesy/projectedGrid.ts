@@ -1,6 +1,6 @@
+import { RADIANS_PER_DEGREE } from '@/core/angles';
 import type { ProjectedSystem } from '@/model/georeference';
 
-import { RADIANS_PER_DEGREE } from '../geometry/angles';
 import type { BaseGrid, Distortion } from './baseGrid';
 import { selectDatumShift, shiftFromWgs84, shiftToWgs84 } from './datumShift';
 import { computeRadii, type GeodeticPosition } from './ellipsoid';

@@ -1,9 +1,10 @@
 /** The only module that imports proj4. Load it with `import()`. */
 import proj4, { type ProjectionDefinition } from 'proj4';
 
-import { normalizeSignedAngle, RADIANS_PER_DEGREE } from '../geometry/angles';
-import type { PlanePoint } from '../geometry/plane';
-import { WGS84, type Ellipsoid } from './ellipsoid';
+import { normalizeSignedAngle, RADIANS_PER_DEGREE } from '@/core/angles';
+import type { PlanePoint } from '@/model/geometry';
+
+import { type Ellipsoid, WGS84 } from './ellipsoid';
 import type { GeographicPosition } from './projectGrid';
 
 /**

@@ -1,4 +1,4 @@
-import { LENGTH_UNITS, METRES_PER_UNIT, type LengthUnit } from '@/quantities/units';
+import { LENGTH_UNITS, type LengthUnit, METRES_PER_UNIT } from '@/quantities/units';
 
 /** The project unit of that length; null for a historical unit such as Clarke's foot. */
 export function findLengthUnit(metresPerUnit: number): LengthUnit | null {

@@ -3,10 +3,10 @@
  * Karney, "Transverse Mercator with an accuracy of a few nanometers" (2011). `xi` and `eta` are
  * northing and easting in units of the rectifying radius.
  */
+import { normalizeSignedAngle, RADIANS_PER_DEGREE } from '@/core/angles';
+import type { PlanePoint } from '@/model/geometry';
 import type { UtmZone } from '@/model/georeference';
 
-import { normalizeSignedAngle, RADIANS_PER_DEGREE } from '../geometry/angles';
-import type { PlanePoint } from '../geometry/plane';
 import { WGS84, WGS84_FLATTENING } from './ellipsoid';
 import type { GeographicPosition } from './projectGrid';
 import { getCentralMeridian, isInUtmRange } from './utmZone';

@@ -1,6 +1,6 @@
+import { normalizeSignedAngle } from '@/core/angles';
 import type { UtmZone } from '@/model/georeference';
 
-import { normalizeSignedAngle } from '../geometry/angles';
 import type { GeographicPosition } from './projectGrid';
 
 const UTM_ZONE_COUNT = 60;

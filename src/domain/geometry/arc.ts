@@ -1,4 +1,4 @@
-import { computeSinCos, RADIANS_PER_DEGREE } from './angles';
+import { computeSinCos, RADIANS_PER_DEGREE } from '@/core/angles';
 
 /** A radius up to this many metres below half of its chord is a rounded semicircle. */
 const SEMICIRCLE_MARGIN = 0.002;

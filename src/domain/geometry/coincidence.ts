@@ -1,4 +1,6 @@
-import { computeDistance, type PlanePoint } from './plane';
+import type { PlanePoint } from '@/model/geometry';
+
+import { computeDistance } from './plane';
 
 /** Lengths closer than this are one position: half of the millimetre to which plans are rounded. */
 export const LENGTH_TOLERANCE = 0.0005;

@@ -1,6 +1,8 @@
+import type { Vertex } from '@/model/geometry';
+
 import { computeArcLength, type Curve } from './arc';
 import { computeBearing, computeDistance } from './plane';
-import { computeArc, type Vertex } from './polyline';
+import { computeArc } from './polyline';
 
 /** A straight side or a circular arc. `bearing` and `distance` describe the chord of an arc. */
 export interface Course {

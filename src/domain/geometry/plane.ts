@@ -1,15 +1,5 @@
-import { computeSinCos, normalizeBearing, RADIANS_PER_DEGREE } from './angles';
-
-/** Grid coordinates in metres. */
-export interface PlanePoint {
-  e: number;
-  n: number;
-}
-
-export interface SpatialPoint extends PlanePoint {
-  /** Elevation in metres; null when unknown. */
-  z: number | null;
-}
+import { computeSinCos, normalizeBearing, RADIANS_PER_DEGREE } from '@/core/angles';
+import type { PlanePoint } from '@/model/geometry';
 
 export interface Bounds {
   minE: number;

@@ -1,20 +1,7 @@
-import { RADIANS_PER_DEGREE } from './angles';
-import { computeBearing, computeDistance, computePolarPoint, type PlanePoint } from './plane';
+import { RADIANS_PER_DEGREE } from '@/core/angles';
+import { type PlanePoint, type Polyline, type Vertex } from '@/model/geometry';
 
-export interface Vertex extends PlanePoint {
-  z?: number | null;
-  /**
-   * Makes the segment to the next vertex a circular arc, by the DXF convention: tan(sweep / 4),
-   * positive when the arc turns left (counter-clockwise).
-   */
-  bulge?: number;
-}
-
-export interface Polyline {
-  /** A closed polyline does not repeat its first vertex. */
-  vertices: Vertex[];
-  isClosed: boolean;
-}
+import { computeBearing, computeDistance, computePolarPoint } from './plane';
 
 export interface Arc {
   centre: PlanePoint;

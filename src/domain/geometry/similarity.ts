@@ -1,5 +1,5 @@
-import { computeSinCos, RADIANS_PER_DEGREE } from './angles';
-import type { PlanePoint } from './plane';
+import { computeSinCos, RADIANS_PER_DEGREE } from '@/core/angles';
+import type { PlanePoint } from '@/model/geometry';
 
 /** E = translationE + a·e − b·n; N = translationN + b·e + a·n. */
 export interface Similarity {

@@ -1,6 +1,6 @@
+import { computeSum } from '@/core/statistics';
 import type { Observation } from '@/model/observation';
 
-import { computeSum } from '../statistics';
 import { applyLocalOffset, computeLocalOffset } from './localOffset';
 
 /** Inverse-variance weights that sum to 1; equal weights when any accuracy is unknown. */

@@ -1,4 +1,4 @@
-import { isAccuracyWithin, type Fix } from './fix';
+import { type Fix, isAccuracyWithin } from './fix';
 
 /** An occupation in progress. Times are milliseconds on the monotonic clock. */
 export interface Averaging {

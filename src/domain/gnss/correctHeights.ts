@@ -1,10 +1,10 @@
+import type { Job } from '@/core/job';
 import type { CalibrationPair, Georeference } from '@/model/georeference';
 import type { Observation } from '@/model/observation';
 import type { SurveyPoint } from '@/model/point';
 
 import { isVerticalPair } from '../geodesy/calibration/fitCalibration';
 import type { ProjectGrid } from '../geodesy/projectGrid';
-import type { Job } from '../job';
 
 export type HeightCorrection = Partial<Pick<Observation, 'poleHeight' | 'heightReference'>>;
 

@@ -1,7 +1,8 @@
+import { normalizeSignedAngle, RADIANS_PER_DEGREE } from '@/core/angles';
+import type { PlanePoint } from '@/model/geometry';
+
 import { computeRadii, WGS84 } from '../geodesy/ellipsoid';
 import type { GeographicPosition } from '../geodesy/projectGrid';
-import { normalizeSignedAngle, RADIANS_PER_DEGREE } from '../geometry/angles';
-import type { PlanePoint } from '../geometry/plane';
 
 /** From the WGS 84 radii of curvature in the prime vertical and in the meridian. */
 function computeMetresPerDegree(latitude: number): PlanePoint {

@@ -4,10 +4,10 @@ import {
   type Failure,
   type InputError,
   type Outcome,
-} from '@/domain/outcome';
-import { computeRunningTotals } from '@/domain/statistics';
+} from '@/core/outcome';
+import { computeRunningTotals } from '@/core/statistics';
 
-import { reduceLevels, type ReducedRow, type StaffReadings } from './reduceLevels';
+import { type ReducedRow, reduceLevels, type StaffReadings } from './reduceLevels';
 
 export interface LevelReadings extends StaffReadings {
   /** Backsight plus foresight distance of the setup that this row's foresight ends. */

@@ -1,4 +1,4 @@
-import type { InputError } from '@/domain/outcome';
+import type { InputError } from '@/core/outcome';
 
 /** One line of a level book. A reading on an inverted staff is negative. */
 export interface StaffReadings {

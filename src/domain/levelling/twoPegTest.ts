@@ -1,4 +1,4 @@
-import { RADIANS_PER_DEGREE } from '@/domain/geometry/angles';
+import { RADIANS_PER_DEGREE } from '@/core/angles';
 
 export interface TwoPegInput {
   pegDistance: number;

@@ -1,13 +1,9 @@
+import type { PlanePoint, SpatialPoint } from '@/model/geometry';
+
 import { findCornerSide } from '../alignment/centreline';
 import { computeDesignLevel, type DesignSection } from '../earthworks/crossfall';
 import { LENGTH_TOLERANCE } from '../geometry/coincidence';
-import {
-  computeDistance,
-  computeLineOffset,
-  computePolarPoint,
-  type PlanePoint,
-  type SpatialPoint,
-} from '../geometry/plane';
+import { computeDistance, computeLineOffset, computePolarPoint } from '../geometry/plane';
 import type { SurfaceSampler } from '../surface/sampleSurface';
 import type { LineStation, StakeLine } from './stakeLine';
 

@@ -1,6 +1,7 @@
+import type { SpatialPoint } from '@/model/geometry';
 import type { SurveyPoint } from '@/model/point';
 
-import { computeDistance, type SpatialPoint } from '../geometry/plane';
+import { computeDistance } from '../geometry/plane';
 
 /** Measured minus design, in metres. */
 export interface Deviation {

@@ -1,11 +1,8 @@
-import { normalizeBearing } from '../geometry/angles';
-import {
-  computeBearing,
-  computeDistance,
-  computeLineOffset,
-  type PlanePoint,
-} from '../geometry/plane';
-import { roundUpToPreferred } from '../numbers';
+import { normalizeBearing } from '@/core/angles';
+import { roundUpToPreferred } from '@/core/numbers';
+import type { PlanePoint } from '@/model/geometry';
+
+import { computeBearing, computeDistance, computeLineOffset } from '../geometry/plane';
 
 /** The move from the pole to the target, in metres and degrees. */
 export interface Guidance {

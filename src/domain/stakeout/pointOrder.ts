@@ -1,3 +1,4 @@
+import type { PlanePoint } from '@/model/geometry';
 import {
   isPlotted,
   MAX_POINT_NAME_LENGTH,
@@ -7,7 +8,7 @@ import {
 import type { PointList } from '@/model/pointList';
 import { truncateText } from '@/quantities/formatText';
 
-import { computeDistance, type PlanePoint } from '../geometry/plane';
+import { computeDistance } from '../geometry/plane';
 
 /** The code of every point that stakeout stores. */
 export const STAKED_POINT_CODE = 'STAKED';

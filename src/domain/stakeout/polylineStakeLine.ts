@@ -1,6 +1,8 @@
+import { normalizeBearing, normalizeSignedAngle } from '@/core/angles';
+import { type PlanePoint, type Polyline, type Vertex } from '@/model/geometry';
+
 import { findSpanIndex } from '../alignment/alignment';
 import { findDistances } from '../alignment/chainage';
-import { normalizeBearing, normalizeSignedAngle } from '../geometry/angles';
 import { computeArcLength } from '../geometry/arc';
 import { LENGTH_TOLERANCE } from '../geometry/coincidence';
 import {
@@ -9,9 +11,8 @@ import {
   computeLineOffset,
   computePolarPoint,
   interpolatePoint,
-  type PlanePoint,
 } from '../geometry/plane';
-import { computeArc, type Polyline, type Vertex } from '../geometry/polyline';
+import { computeArc } from '../geometry/polyline';
 import type { LineStation, StakeLine } from './stakeLine';
 
 /** A straight or circular segment. A fraction is 0 at its start and 1 at its end. */

@@ -1,9 +1,11 @@
-import { findSpanIndex, type Alignment } from '../alignment/alignment';
+import { computeRunningTotals } from '@/core/statistics';
+import type { Alignment } from '@/model/datasets/alignment';
+import type { PlanePoint, SpatialPoint } from '@/model/geometry';
+
+import { findSpanIndex } from '../alignment/alignment';
 import { createCentreline } from '../alignment/centreline';
 import type { ChainageZone } from '../alignment/chainage';
 import { LENGTH_TOLERANCE } from '../geometry/coincidence';
-import type { PlanePoint, SpatialPoint } from '../geometry/plane';
-import { computeRunningTotals } from '../statistics';
 
 /** A position on a line, with the design level there and the grid bearing of the line. */
 export interface LineStation extends SpatialPoint {

@@ -1,8 +1,9 @@
+import type { Job } from '@/core/job';
+import { computeSum } from '@/core/statistics';
 import type { Surface } from '@/model/datasets/surface';
+import type { PlanePoint } from '@/model/geometry';
 
-import { interpolatePoint, type PlanePoint } from '../geometry/plane';
-import type { Job } from '../job';
-import { computeSum } from '../statistics';
+import { interpolatePoint } from '../geometry/plane';
 import { addRing } from './buildSurface';
 import { buildTriangles, type VertexPath } from './mesh/buildTriangles';
 import type { SurfaceVertex } from './outline';

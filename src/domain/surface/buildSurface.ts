@@ -1,16 +1,16 @@
+import { type Job, scaleProgress } from '@/core/job';
+import { computeSum } from '@/core/statistics';
 import type { Surface } from '@/model/datasets/surface';
+import type { SpatialPoint } from '@/model/geometry';
 
-import type { SpatialPoint } from '../geometry/plane';
-import { scaleProgress, type Job } from '../job';
-import { computeSum } from '../statistics';
 import {
-  splitAtCrossings,
   type HeightLine,
   type LineCrossing,
   type NamedVertex,
+  splitAtCrossings,
 } from './lineCrossings';
 import { buildTriangles, type VertexPath } from './mesh/buildTriangles';
-import { traceOutline, type SurfaceVertex } from './outline';
+import { type SurfaceVertex, traceOutline } from './outline';
 import { drapeRing } from './profile';
 import { VertexSet } from './vertexSet';
 

@@ -1,4 +1,5 @@
-import { roundUpToPreferred } from '../numbers';
+import { roundUpToPreferred } from '@/core/numbers';
+
 import type { SurfaceMeasures } from './measureSurface';
 
 const DEFAULT_LEVEL_COUNT = 20;

@@ -1,8 +1,8 @@
+import { type Job, scaleProgress } from '@/core/job';
 import type { Surface } from '@/model/datasets/surface';
+import type { PlanePoint } from '@/model/geometry';
 
 import { isSamePosition } from '../geometry/coincidence';
-import type { PlanePoint } from '../geometry/plane';
-import { scaleProgress, type Job } from '../job';
 import { chooseContourInterval } from './contourInterval';
 import { EdgeTable } from './edgeTable';
 import { measureSurface } from './measureSurface';

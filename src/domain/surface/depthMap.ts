@@ -1,6 +1,7 @@
-import type { PlanePoint } from '../geometry/plane';
-import type { Job } from '../job';
-import { clipAboveLevel, clipBelowLevel, measureFacet, type Facet } from './facet';
+import type { Job } from '@/core/job';
+import type { PlanePoint } from '@/model/geometry';
+
+import { clipAboveLevel, clipBelowLevel, type Facet, measureFacet } from './facet';
 
 /** Band k holds the depths from k − 1 steps to k steps of cut; band −k holds those of fill. */
 export interface DepthPolygon {

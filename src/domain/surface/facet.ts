@@ -1,6 +1,6 @@
 import type { Surface } from '@/model/datasets/surface';
+import type { PlanePoint } from '@/model/geometry';
 
-import type { PlanePoint } from '../geometry/plane';
 import type { SurfaceVertex } from './outline';
 
 /** A convex, planar, counter-clockwise polygon. It is empty when it has fewer than three vertices. */

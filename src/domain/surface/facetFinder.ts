@@ -1,10 +1,11 @@
 import Flatbush from 'flatbush';
 
+import type { Job } from '@/core/job';
 import type { Surface } from '@/model/datasets/surface';
+import type { PlanePoint } from '@/model/geometry';
 
-import { computeBounds, type Bounds, type PlanePoint } from '../geometry/plane';
-import type { Job } from '../job';
-import { clipToEastings, measureFacet, MIN_FACET_AREA, readFacet, type Facet } from './facet';
+import { type Bounds, computeBounds } from '../geometry/plane';
+import { clipToEastings, type Facet, measureFacet, MIN_FACET_AREA, readFacet } from './facet';
 
 /** Lists, once each, the triangles that may overlap `facet` in plan. */
 export type FacetFinder = (facet: Facet) => Facet[];

@@ -1,7 +1,8 @@
 import Flatbush from 'flatbush';
 
+import type { Job } from '@/core/job';
+
 import { computeDistance, interpolatePoint } from '../geometry/plane';
-import type { Job } from '../job';
 import type { SurfaceVertex } from './outline';
 import { computeSearchBox, POSITION_TOLERANCE } from './tolerance';
 

@@ -1,6 +1,5 @@
+import type { Job } from '@/core/job';
 import type { Surface } from '@/model/datasets/surface';
-
-import type { Job } from '../job';
 
 export interface SurfaceMeasures {
   planArea: number;

@@ -1,7 +1,7 @@
+import type { Job } from '@/core/job';
 import type { Surface } from '@/model/datasets/surface';
+import type { PlanePoint } from '@/model/geometry';
 
-import type { PlanePoint } from '../geometry/plane';
-import type { Job } from '../job';
 import { EdgeTable } from './edgeTable';
 
 export interface SurfaceVertex extends PlanePoint {

@@ -1,7 +1,8 @@
+import { type Job, scaleProgress } from '@/core/job';
 import type { Surface } from '@/model/datasets/surface';
+import type { PlanePoint } from '@/model/geometry';
 
-import { computeDistance, interpolatePoint, type PlanePoint } from '../geometry/plane';
-import { scaleProgress, type Job } from '../job';
+import { computeDistance, interpolatePoint } from '../geometry/plane';
 import type { SurfaceVertex } from './outline';
 import { indexTriangles } from './sampleSurface';
 import { computeSearchBox, POSITION_TOLERANCE } from './tolerance';

@@ -1,9 +1,8 @@
 import Flatbush from 'flatbush';
 
+import type { Job } from '@/core/job';
 import type { Surface } from '@/model/datasets/surface';
-
-import type { PlanePoint } from '../geometry/plane';
-import type { Job } from '../job';
+import type { PlanePoint } from '@/model/geometry';
 
 /** Elevation in metres at a grid position; null outside the surface or in one of its holes. */
 export type SurfaceSampler = (point: PlanePoint) => number | null;

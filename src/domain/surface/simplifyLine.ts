@@ -1,4 +1,4 @@
-import type { PlanePoint } from '../geometry/plane';
+import type { PlanePoint } from '@/model/geometry';
 
 /** Douglas–Peucker: keeps both ends, and no removed point is further than `tolerance` from the result. */
 export function simplifyLine<Point extends PlanePoint>(

@@ -1,4 +1,4 @@
-import type { PlanePoint } from '../geometry/plane';
+import type { PlanePoint } from '@/model/geometry';
 
 /** Metres. Positions this close in plan are one vertex, and a vertex this close to a line is on it. */
 export const POSITION_TOLERANCE = 0.001;

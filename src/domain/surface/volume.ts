@@ -1,16 +1,16 @@
+import { type Job, scaleProgress } from '@/core/job';
 import type { Surface } from '@/model/datasets/surface';
+import type { PlanePoint } from '@/model/geometry';
 
-import type { PlanePoint } from '../geometry/plane';
-import { scaleProgress, type Job } from '../job';
 import {
   clipAboveLevel,
   clipBelowLevel,
   clipToTriangle,
+  type Facet,
   interpolateHeight,
   measureFacet,
   MIN_FACET_AREA,
   readFacet,
-  type Facet,
 } from './facet';
 import { createFacetFinder } from './facetFinder';
 

@@ -1,6 +1,7 @@
+import { RADIANS_PER_DEGREE } from '@/core/angles';
+import { clampValue } from '@/core/numbers';
+
 import type { GeographicPosition } from '../geodesy/projectGrid';
-import { RADIANS_PER_DEGREE } from '../geometry/angles';
-import { clampValue } from '../numbers';
 
 /** Web Mercator coordinates: (0, 0) is the world's north-west corner and (1, 1) its south-east. */
 export interface MercatorPoint {

@@ -1,6 +1,7 @@
-import { clampValue } from '../numbers';
-import { computeSum } from '../statistics';
-import { convertToMercator, type BoundingBox } from './mercator';
+import { clampValue } from '@/core/numbers';
+import { computeSum } from '@/core/statistics';
+
+import { type BoundingBox, convertToMercator } from './mercator';
 
 /** A tile of the XYZ scheme, whose row 0 is the northernmost. */
 export interface TileAddress {

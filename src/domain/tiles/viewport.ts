@@ -1,12 +1,13 @@
+import { RADIANS_PER_DEGREE } from '@/core/angles';
+import { clampValue } from '@/core/numbers';
+
 import type { GeographicPosition } from '../geodesy/projectGrid';
-import { RADIANS_PER_DEGREE } from '../geometry/angles';
-import { clampValue } from '../numbers';
 import {
+  type BoundingBox,
   convertFromMercator,
   convertToMercator,
   EQUATOR_LENGTH,
   unwrapLongitude,
-  type BoundingBox,
 } from './mercator';
 
 /** The map is never rotated or tilted. */

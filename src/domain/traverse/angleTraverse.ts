@@ -1,16 +1,16 @@
-import type { SpatialPoint } from '@/domain/geometry/plane';
 import {
   createSuccess,
-  requireValue,
   type InputError,
   type Outcome,
+  requireValue,
   type Warning,
-} from '@/domain/outcome';
+} from '@/core/outcome';
+import type { SpatialPoint } from '@/model/geometry';
 
-import { carryBearings, type AngleChain, type CarriedBearings } from './bearings';
+import { type AngleChain, type CarriedBearings, carryBearings } from './bearings';
 import { carryHeights, type StationHeights } from './heights';
-import { reduceSetup, type BookedSetup, type ReducedSetup } from './reduction';
-import { computeTraverse, type AdjustmentRule, type Traverse } from './traverse';
+import { type BookedSetup, type ReducedSetup, reduceSetup } from './reduction';
+import { type AdjustmentRule, computeTraverse, type Traverse } from './traverse';
 
 export interface AngleTraverseInput {
   start: SpatialPoint;

@@ -3,13 +3,9 @@ import {
   normalizeBearing,
   normalizeSignedAngle,
   RADIANS_PER_DEGREE,
-} from '@/domain/geometry/angles';
-import {
-  computeBearing,
-  computePolarPoint,
-  ORIGIN,
-  type PlanePoint,
-} from '@/domain/geometry/plane';
+} from '@/core/angles';
+import { computeBearing, computePolarPoint, ORIGIN } from '@/domain/geometry/plane';
+import type { PlanePoint } from '@/model/geometry';
 
 import type { AngleTraverse } from './angleTraverse';
 import { countCorrectedAngles } from './bearings';

@@ -1,4 +1,4 @@
-import { normalizeBearing, normalizeSignedAngle } from '@/domain/geometry/angles';
+import { normalizeBearing, normalizeSignedAngle } from '@/core/angles';
 
 export interface AngleChain {
   /** Bearing of the first leg before adjustment. */

@@ -1,10 +1,6 @@
-import { computeSinCos, RADIANS_PER_DEGREE } from '@/domain/geometry/angles';
-import {
-  computeBearing,
-  computeLineOffset,
-  ORIGIN,
-  type PlanePoint,
-} from '@/domain/geometry/plane';
+import { computeSinCos, RADIANS_PER_DEGREE } from '@/core/angles';
+import { computeBearing, computeLineOffset, ORIGIN } from '@/domain/geometry/plane';
+import type { PlanePoint } from '@/model/geometry';
 
 import type { Closure, LinearClosure } from './closure';
 import type { Leg } from './traverse';

@@ -1,5 +1,5 @@
-import type { PlanePoint } from '@/domain/geometry/plane';
-import { isWithinLimit } from '@/domain/numbers';
+import { isWithinLimit } from '@/core/numbers';
+import type { PlanePoint } from '@/model/geometry';
 
 /** A linear misclosure below this many metres is a perfect closure. */
 const PERFECT_MISCLOSURE = 0.0005;

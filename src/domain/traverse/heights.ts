@@ -1,4 +1,5 @@
-import { computeRunningTotals } from '../statistics';
+import { computeRunningTotals } from '@/core/statistics';
+
 import type { Traverse } from './traverse';
 
 export interface StationHeights {

@@ -1,4 +1,4 @@
-import { computeSinCos, normalizeBearing, normalizeSignedAngle } from '@/domain/geometry/angles';
+import { computeSinCos, normalizeBearing, normalizeSignedAngle } from '@/core/angles';
 
 const EARTH_RADIUS = 6371000;
 

@@ -1,15 +1,15 @@
+import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
+import { computeRunningTotals } from '@/core/statistics';
 import { isSamePosition } from '@/domain/geometry/coincidence';
 import {
   computeBearing,
   computeDistance,
   computePolarPoint,
   ORIGIN,
-  type PlanePoint,
 } from '@/domain/geometry/plane';
-import { createFailure, createSuccess, type Outcome } from '@/domain/outcome';
-import { computeRunningTotals } from '@/domain/statistics';
+import type { PlanePoint } from '@/model/geometry';
 
-import { computeClosure, type Closure } from './closure';
+import { type Closure, computeClosure } from './closure';
 
 export type AdjustmentRule = 'bowditch' | 'transit';
 

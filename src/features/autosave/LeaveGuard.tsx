@@ -1,6 +1,6 @@
 import { useNavigation } from 'expo-router';
-import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
-import { useEffect, useState, type ReactElement } from 'react';
+import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
+import { type ReactElement, useEffect, useState } from 'react';
 
 import { useServices } from '@/services/services';
 import { ConfirmSheet } from '@/ui/ConfirmSheet';

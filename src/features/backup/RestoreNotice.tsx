@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { getProjectRoute } from '@/features/projects/projectRoute';
+import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { formatCount } from '@/quantities/formatText';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { listProjectCounts } from '@/features/projects/projectCounts';
+import { listProjectCounts } from '@/features/currentProject/projectCounts';
 import type { RestoredProject } from '@/formats/backup/planRestore';
 import { formatCount, formatDateTime } from '@/quantities/formatText';
 import { Button } from '@/ui/Button';

@@ -1,5 +1,5 @@
-import { runJob, type JobOptions } from '@/domain/job';
-import { createSuccess, type Outcome } from '@/domain/outcome';
+import { type JobOptions, runJob } from '@/core/job';
+import { createSuccess, type Outcome } from '@/core/outcome';
 import { BACKUP_EXTENSION, BACKUP_MIME_TYPE } from '@/formats/backup/backupFormat';
 import { planRestore, type RestoredProject } from '@/formats/backup/planRestore';
 import { checkBackupSize, readBackup } from '@/formats/backup/readBackup';

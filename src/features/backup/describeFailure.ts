@@ -1,4 +1,4 @@
-import type { Failure } from '@/domain/outcome';
+import type { Failure } from '@/core/outcome';
 import { DEFAULT_SETTINGS } from '@/model/settings';
 import { formatRichText } from '@/quantities/formatQuantity';
 

@@ -4,11 +4,13 @@ import Copy from 'lucide-react-native/icons/copy';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
+import { getCalculatorLabel } from '@/calculators/calculationNames';
+import { useCurrentProject } from '@/features/currentProject/currentProject';
+import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { useCalculations } from '@/features/data';
-import { useCurrentProject } from '@/features/projects/currentProject';
-import { getProjectRoute } from '@/features/projects/projectRoute';
+import { getCalculatorIcon } from '@/features/report/calculatorIcons';
 import { UpdateNotice } from '@/features/updates/UpdateNotice';
 import { applyStaleness, useStaleness } from '@/features/updates/useStaleness';
 import type { CalculationSummary } from '@/model/calculation';
@@ -21,8 +23,6 @@ import { ListRow } from '@/ui/ListRow';
 import { MenuButton } from '@/ui/MenuSheet';
 import { Spinner } from '@/ui/Spinner';
 
-import { getCalculatorLabel } from './calculationNames';
-import { getCalculatorIcon } from './calculatorIcons';
 import { NewCalculationSheet } from './NewCalculationSheet';
 import { StatusBadge } from './StatusBadge';
 import { useCalculationActions } from './useCalculationActions';

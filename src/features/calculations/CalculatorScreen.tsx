@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { assignNamePrefixes } from '@/calculators/core/assignNamePrefixes';
 import { linkSoleDatasets } from '@/calculators/core/datasetChanges';
@@ -7,12 +7,12 @@ import { createDraft } from '@/calculators/core/draft';
 import { fillPoints } from '@/calculators/core/fillPoints';
 import { migrateDraft } from '@/calculators/core/migrateDraft';
 import { findCalculator } from '@/calculators/registry';
+import { useCurrentProject, useEntryFormat } from '@/features/currentProject/currentProject';
 import { useCalculation, useCalculations, useDatasets, usePoints } from '@/features/data';
-import { findNumberedName } from '@/features/forms/findNumberedName';
 import { listSelectedPoints, useSelectionStore } from '@/features/points/selection';
-import { useCurrentProject, useEntryFormat } from '@/features/projects/currentProject';
 import { MessageScreen, NotFoundScreen, QueryFallbackScreen } from '@/features/shell/MessageScreen';
 import type { Draft } from '@/model/draft';
+import { findNumberedName } from '@/model/findNumberedName';
 import { createSnapshot, isPlotted } from '@/model/point';
 
 import { CalculatorEditor } from './editor/CalculatorEditor';

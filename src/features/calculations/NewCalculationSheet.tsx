@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { CalculatorDefinition } from '@/calculators/core/definition';
 import { CALCULATOR_GROUPS, findCalculator, PRIMARY_TYPES } from '@/calculators/registry';
+import { getCalculatorIcon } from '@/features/report/calculatorIcons';
 import { Icon } from '@/ui/Icon';
 import { Row, Section } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';
@@ -10,8 +11,6 @@ import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { createStyleHook, MAX_BAR_FONT_SCALE, RADIUS, SPACING } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
-
-import { getCalculatorIcon } from './calculatorIcons';
 
 interface NewCalculationSheetProps {
   onSelect: (definition: CalculatorDefinition) => void;

@@ -1,7 +1,7 @@
-import { requireValue } from '@/domain/outcome';
+import { requireValue } from '@/core/outcome';
+import { useCurrentProject } from '@/features/currentProject/currentProject';
+import { useProjectWriter } from '@/features/currentProject/useProjectWriter';
 import { useStore } from '@/features/data';
-import { useCurrentProject } from '@/features/projects/currentProject';
-import { useProjectWriter } from '@/features/projects/useProjectWriter';
 import { MAX_CALCULATION_TITLE_LENGTH } from '@/model/calculation';
 import { createId } from '@/model/id';
 

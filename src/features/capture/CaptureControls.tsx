@@ -1,16 +1,18 @@
 import ListIcon from 'lucide-react-native/icons/list';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Timer from 'lucide-react-native/icons/timer';
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { readCaptureHistory } from '@/domain/gnss/captureHistory';
+import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
+import { useProjectWriter } from '@/features/currentProject/useProjectWriter';
 import { useStore } from '@/features/data';
 import { formatAccuracy } from '@/features/location/formatAccuracy';
 import {
   planObservedPoint,
-  reduceShot,
   type PointLabel,
+  reduceShot,
   type Shot,
 } from '@/features/measurement/observedPoint';
 import { useCaptureSettingsWriter } from '@/features/measurement/useCaptureSettingsWriter';
@@ -18,8 +20,6 @@ import { useMeasurement } from '@/features/measurement/useMeasurement';
 import { CodeChoice } from '@/features/points/CodeChoice';
 import { describePosition } from '@/features/points/describePosition';
 import { PointNameSheet } from '@/features/points/PointNameSheet';
-import { useCurrentProject, useDisplayFormat } from '@/features/projects/currentProject';
-import { useProjectWriter } from '@/features/projects/useProjectWriter';
 import type { Observation } from '@/model/observation';
 import type { PointList } from '@/model/pointList';
 import { useServices } from '@/services/services';

@@ -5,23 +5,23 @@ import Globe from 'lucide-react-native/icons/globe';
 import MoveVertical from 'lucide-react-native/icons/move-vertical';
 import Navigation from 'lucide-react-native/icons/navigation';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { getSystemName } from '@/domain/geodesy/systemNames';
 import { findNearestPoint } from '@/domain/stakeout/pointOrder';
+import { useCurrentProject } from '@/features/currentProject/currentProject';
+import { getProjectRoute, type ProjectPath } from '@/features/currentProject/projectRoute';
 import { useStore } from '@/features/data';
 import { GpsSettingsSheet } from '@/features/measurement/GpsSettingsSheet';
 import { reduceShot } from '@/features/measurement/observedPoint';
 import { useMeasurement } from '@/features/measurement/useMeasurement';
 import { PointPicker } from '@/features/points/PointPicker';
-import { useCurrentProject } from '@/features/projects/currentProject';
-import { getProjectRoute, type ProjectPath } from '@/features/projects/projectRoute';
+import { PoleHeightSheet } from '@/features/points/PoleHeightSheet';
 import { isPlotted, type SurveyPoint } from '@/model/point';
 import { MenuButton, type MenuItem } from '@/ui/MenuSheet';
 import { showErrorToast } from '@/ui/overlay/toast';
 
-import { CheckShotSheet, type CheckShot } from './CheckShotSheet';
-import { PoleHeightSheet } from './PoleHeightSheet';
+import { type CheckShot, CheckShotSheet } from './CheckShotSheet';
 
 type OpenSheet =
   | { kind: 'settings' | 'picker' }

@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
-import { useCallback, type ReactElement } from 'react';
+import { type ReactElement, useCallback } from 'react';
 
+import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
+import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { usePoints, useStore } from '@/features/data';
 import { LiveLayout } from '@/features/liveView/LiveLayout';
 import { ProjectMap } from '@/features/map/ProjectMap';
 import { describePosition } from '@/features/points/describePosition';
 import { usePointsCsvExport } from '@/features/points/usePointsCsvExport';
-import { useCurrentProject, useDisplayFormat } from '@/features/projects/currentProject';
-import { getProjectRoute } from '@/features/projects/projectRoute';
 import { QueryFallbackScreen } from '@/features/shell/MessageScreen';
 import { IconButton } from '@/ui/Button';
 import { showToast } from '@/ui/overlay/toast';

@@ -1,14 +1,14 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import { useMemo, useState, type ReactElement } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { readCaptureHistory } from '@/domain/gnss/captureHistory';
+import { useDisplayFormat } from '@/features/currentProject/currentProject';
+import { useProjectWriter } from '@/features/currentProject/useProjectWriter';
 import { PointNameSheet } from '@/features/points/PointNameSheet';
 import { PointRow } from '@/features/points/PointRow';
-import { useDisplayFormat } from '@/features/projects/currentProject';
-import { useProjectWriter } from '@/features/projects/useProjectWriter';
 import type { SurveyPoint } from '@/model/point';
 import type { PointList } from '@/model/pointList';
 import { IconButton } from '@/ui/Button';

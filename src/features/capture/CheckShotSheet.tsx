@@ -1,16 +1,16 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { computeDeviation, hasGnssLevel } from '@/domain/stakeout/deviation';
+import { useDisplayFormat } from '@/features/currentProject/currentProject';
+import { useProjectWriter } from '@/features/currentProject/useProjectWriter';
 import {
   describeDeviation,
-  DeviationSummary,
   type DeviationResult,
+  DeviationSummary,
 } from '@/features/measurement/DeviationSummary';
 import type { Shot } from '@/features/measurement/observedPoint';
 import { describePosition } from '@/features/points/describePosition';
 import { PointPicker } from '@/features/points/PointPicker';
-import { useDisplayFormat } from '@/features/projects/currentProject';
-import { useProjectWriter } from '@/features/projects/useProjectWriter';
 import type { Note } from '@/model/note';
 import type { PlottedPoint } from '@/model/point';
 import { Button } from '@/ui/Button';

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { getSystemName } from '@/domain/geodesy/systemNames';
+import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
 import { LivePanel, LiveValue, NO_VALUE } from '@/features/liveView/LivePanel';
 import { formatAccuracy } from '@/features/location/formatAccuracy';
 import { useLivePosition } from '@/features/location/useLivePosition';
-import { useCurrentProject, useDisplayFormat } from '@/features/projects/currentProject';
 import { formatValue } from '@/quantities/formatQuantity';
 import { orderAxes } from '@/quantities/units';
 import { Column, Row } from '@/ui/layout';

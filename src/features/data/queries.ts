@@ -1,6 +1,6 @@
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { requireValue } from '@/domain/outcome';
+import { requireValue } from '@/core/outcome';
 import type { Calculation, CalculationSummary } from '@/model/calculation';
 import type { Dataset, DatasetSummary } from '@/model/dataset';
 import type { Note } from '@/model/note';

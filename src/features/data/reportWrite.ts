@@ -1,4 +1,4 @@
-import { JobCancelledError } from '@/domain/job';
+import { JobCancelledError } from '@/core/job';
 import { showToast } from '@/ui/overlay/toast';
 
 import { describeWriteError } from './describeError';

@@ -1,6 +1,6 @@
 import { createContext, use } from 'react';
 
-import { requireValue } from '@/domain/outcome';
+import { requireValue } from '@/core/outcome';
 import type { Store } from '@/storage/store';
 
 export const StoreContext = createContext<Store | null>(null);

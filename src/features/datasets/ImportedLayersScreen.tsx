@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import Layers from 'lucide-react-native/icons/layers';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
+import { useCurrentProject } from '@/features/currentProject/currentProject';
+import { getProjectRoute } from '@/features/currentProject/projectRoute';
+import { useProjectWriter } from '@/features/currentProject/useProjectWriter';
 import { describeReadError, useDatasets } from '@/features/data';
-import { useCurrentProject } from '@/features/projects/currentProject';
-import { getProjectRoute } from '@/features/projects/projectRoute';
-import { useProjectWriter } from '@/features/projects/useProjectWriter';
 import type { DatasetSummary } from '@/model/dataset';
 import { formatDateTime } from '@/quantities/formatText';
 import { Button } from '@/ui/Button';

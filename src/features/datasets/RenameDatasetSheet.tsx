@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { useProjectWriter } from '@/features/currentProject/useProjectWriter';
 import { useStore } from '@/features/data';
-import { useProjectWriter } from '@/features/projects/useProjectWriter';
 import type { DatasetSummary } from '@/model/dataset';
 import { NameSheet } from '@/ui/NameSheet';
 

@@ -1,9 +1,9 @@
 import Share from 'lucide-react-native/icons/share';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
-import { getCalculationName } from '@/features/calculations/calculationNames';
-import { useProjectGrid } from '@/features/georeference/useProjectGrid';
-import { useCurrentProject } from '@/features/projects/currentProject';
+import { getCalculationName } from '@/calculators/calculationNames';
+import { useCurrentProject } from '@/features/currentProject/currentProject';
+import { useProjectGrid } from '@/features/currentProject/useProjectGrid';
 import { UpdateNotice } from '@/features/updates/UpdateNotice';
 import { describeCoordinateSystem, LENGTH_UNIT_NAMES } from '@/formats/referenceNames';
 import { formatCount, formatNameList } from '@/quantities/formatText';
@@ -16,9 +16,9 @@ import { Spinner } from '@/ui/Spinner';
 import { Text } from '@/ui/Text';
 
 import { EXPORT_FORMATS, type ExportFormat } from './exportFormats';
-import { listExportItems, type ExportScope } from './exportItems';
+import { type ExportScope, listExportItems } from './exportItems';
 import { ExportSheet } from './ExportSheet';
-import { useExportScope, type LoadedScope } from './useExportScope';
+import { type LoadedScope, useExportScope } from './useExportScope';
 
 const NO_CONTENTS_REASONS: Record<ExportFormat['contentKind'], string> = {
   points: 'Needs points',

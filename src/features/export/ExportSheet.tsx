@@ -1,8 +1,8 @@
 import Share from 'lucide-react-native/icons/share';
-import { useMemo, useState, type ReactElement } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 
+import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
 import { useSettings, useStore } from '@/features/data';
-import { useCurrentProject, useDisplayFormat } from '@/features/projects/currentProject';
 import { useFileExport } from '@/features/sharing/useFileExport';
 import type { DxfOptions } from '@/formats/export/exportRequest';
 import { formatRichText } from '@/quantities/formatQuantity';
@@ -18,7 +18,7 @@ import { SPACING } from '@/ui/theme';
 import { Toggle } from '@/ui/Toggle';
 
 import type { ExportFormat } from './exportFormats';
-import { listExportItems, type ExportScope } from './exportItems';
+import { type ExportScope, listExportItems } from './exportItems';
 import { usePreparedFile } from './usePreparedFile';
 
 interface ExportSheetProps {

@@ -1,6 +1,6 @@
+import { type JobOptions, runJob } from '@/core/job';
+import { createSuccess, type Outcome, requireValue } from '@/core/outcome';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
-import { runJob, type JobOptions } from '@/domain/job';
-import { createSuccess, requireValue, type Outcome } from '@/domain/outcome';
 import { createCalculationPdf, createProjectPdf, type PdfRequest } from '@/features/pdf/pdfFiles';
 import type { FigureSource } from '@/formats/export/collectContents';
 import type { DxfOptions } from '@/formats/export/exportRequest';

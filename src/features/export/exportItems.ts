@@ -1,7 +1,7 @@
+import { getCalculationName, getCalculatorLabel } from '@/calculators/calculationNames';
 import { listLinkedDatasetIds } from '@/calculators/core/datasetChanges';
 import { listLinkedPointIds } from '@/calculators/core/refreshLinks';
 import type { DependencyNode } from '@/calculators/propagation/dependencyGraph';
-import { getCalculationName, getCalculatorLabel } from '@/features/calculations/calculationNames';
 import { DATASET_KIND_DISPLAY } from '@/features/datasets/datasetKinds';
 import { listExactShapes } from '@/formats/export/collectContents';
 import type { Calculation, CalculationSummary } from '@/model/calculation';

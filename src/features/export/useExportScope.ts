@@ -6,13 +6,13 @@ import {
   findStaleness,
   type Staleness,
 } from '@/calculators/propagation/dependencyGraph';
+import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { useCalculations } from '@/features/data';
 import { listSelectedPoints, useSelectionStore } from '@/features/points/selection';
-import { useCurrentProject } from '@/features/projects/currentProject';
 import { useProjectState } from '@/features/updates/useProjectState';
 import { applyStaleness } from '@/features/updates/useStaleness';
 
-import { listInputPoints, type ExportScope } from './exportItems';
+import { type ExportScope, listInputPoints } from './exportItems';
 
 export interface LoadedScope {
   scope: ExportScope;

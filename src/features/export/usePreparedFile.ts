@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { createFailure, type Outcome } from '@/domain/outcome';
+import { createFailure, type Outcome } from '@/core/outcome';
 import type { OutputFile } from '@/services/device';
 
 import { buildExportFile, type FileRequest } from './buildExportFile';

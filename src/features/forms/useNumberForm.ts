@@ -1,8 +1,8 @@
 import { useFormik } from 'formik';
 
-import { useEntryFormat } from '@/features/projects/currentProject';
+import { useEntryFormat } from '@/features/currentProject/currentProject';
 import { formatEntry } from '@/quantities/formatEntry';
-import { parseEntry, type EntryKind, type SignRule } from '@/quantities/parseEntry';
+import { type EntryKind, parseEntry, type SignRule } from '@/quantities/parseEntry';
 import type { EntryFormat } from '@/quantities/units';
 
 interface NumberRule {

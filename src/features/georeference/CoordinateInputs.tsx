@@ -1,8 +1,8 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
+import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { PointPicker } from '@/features/points/PointPicker';
-import { useCurrentProject } from '@/features/projects/currentProject';
 import type { PlottedPoint } from '@/model/point';
 import { orderAxes } from '@/quantities/units';
 import { Button } from '@/ui/Button';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import type { ScaleFactors } from '@/domain/geodesy/projectGrid';
-import { useDisplayFormat } from '@/features/projects/currentProject';
+import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import { LENGTH_UNIT_SYMBOLS, METRES_PER_UNIT } from '@/quantities/units';
-import { labelQuantity, type LabelledValue } from '@/ui/labelledValue';
+import { type LabelledValue, labelQuantity } from '@/ui/labelledValue';
 import { ValueList } from '@/ui/Readout';
 
 interface GridFactorListProps {

@@ -1,4 +1,4 @@
-import { useNumberForm, type NumberForm } from '@/features/forms/useNumberForm';
+import { type NumberForm, useNumberForm } from '@/features/forms/useNumberForm';
 
 export type CoordinateFields = NumberForm<
   'e' | 'n' | 'z' | 'latitude' | 'longitude' | 'zoneNumber'

@@ -1,7 +1,7 @@
+import { readProject } from '@/application/readRecords';
+import { useCurrentProject } from '@/features/currentProject/currentProject';
+import { useProjectWriter } from '@/features/currentProject/useProjectWriter';
 import { useStore } from '@/features/data';
-import { readProject } from '@/features/data/readRecords';
-import { useCurrentProject } from '@/features/projects/currentProject';
-import { useProjectWriter } from '@/features/projects/useProjectWriter';
 import type { Georeference } from '@/model/georeference';
 import { dismissToast } from '@/ui/overlay/toast';
 

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import {
+  type Delimiter,
   DELIMITERS,
   MAIN_ROLES,
-  reassignColumn,
-  type Delimiter,
   type MainRole,
+  reassignColumn,
   type TableLayout,
 } from '@/formats/points/tableLayout';
 import { Button } from '@/ui/Button';

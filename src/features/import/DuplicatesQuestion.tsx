@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { MIN_CHANGE_METRES } from '@/domain/geodesy/change/planGeoreferenceChange';
+import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import { NAME_CLASH_OPTIONS } from '@/features/forms/options';
-import { useDisplayFormat } from '@/features/projects/currentProject';
 import { formatQuantity } from '@/quantities/formatQuantity';
 import { formatCount, formatNameList } from '@/quantities/formatText';
 

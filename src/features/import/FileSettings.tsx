@@ -1,8 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
+import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { SystemPicker } from '@/features/georeference/picker/SystemPicker';
-import { useCurrentProject } from '@/features/projects/currentProject';
 import { LENGTH_UNIT_NAMES } from '@/formats/referenceNames';
 import { Section } from '@/ui/layout';
 import { Toggle } from '@/ui/Toggle';

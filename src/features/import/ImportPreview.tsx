@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useDisplayFormat } from '@/features/projects/currentProject';
+import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import { SketchView } from '@/features/sketch/SketchView';
 import { formatRichText } from '@/quantities/formatQuantity';
 import { Column, Row } from '@/ui/layout';

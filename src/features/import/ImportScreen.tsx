@@ -2,11 +2,11 @@ import { router, useIsFocused } from 'expo-router';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Import from 'lucide-react-native/icons/import';
 import Layers from 'lucide-react-native/icons/layers';
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
 
+import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
+import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { useDatasets } from '@/features/data';
-import { useCurrentProject, useDisplayFormat } from '@/features/projects/currentProject';
-import { getProjectRoute } from '@/features/projects/projectRoute';
 import { formatRichText } from '@/quantities/formatQuantity';
 import { useServices } from '@/services/services';
 import { Button } from '@/ui/Button';

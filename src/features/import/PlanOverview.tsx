@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { getSystemName } from '@/domain/geodesy/systemNames';
-import { useDisplayFormat } from '@/features/projects/currentProject';
+import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import { isSystemSet } from '@/formats/import/importSettings';
 import { formatRichText } from '@/quantities/formatQuantity';
 import { formatCount } from '@/quantities/formatText';

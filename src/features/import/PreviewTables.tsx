@@ -1,15 +1,15 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import type { QuantityKind } from '@/domain/quantity';
-import { useDisplayFormat } from '@/features/projects/currentProject';
+import type { QuantityKind } from '@/core/quantity';
+import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import type { UnreadItem } from '@/formats/import/fileContents';
 import { MAIN_ROLES, type MainRole, type TableLayout } from '@/formats/points/tableLayout';
 import type { SurveyPoint } from '@/model/point';
 import { formatRichText, formatValue, getDisplayUnit } from '@/quantities/formatQuantity';
 import { orderAxes } from '@/quantities/units';
 import { Button } from '@/ui/Button';
-import { DataTable, type DataColumn } from '@/ui/DataTable';
+import { type DataColumn, DataTable } from '@/ui/DataTable';
 import { Disclosure } from '@/ui/Disclosure';
 import { Section } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useDisplayFormat } from '@/features/projects/currentProject';
+import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import { hasKnownArea, measureBoundsDistance } from '@/formats/import/checkPositions';
 import { convertPlanePoint } from '@/formats/import/convertPoints';
 import type { ImportPlan } from '@/formats/import/planImport';
@@ -8,7 +8,7 @@ import { parseCellNumber } from '@/formats/points/cellValues';
 import type { CoordinateOrder, TableLayout } from '@/formats/points/tableLayout';
 import { formatFixed } from '@/quantities/formatNumber';
 import { formatQuantity } from '@/quantities/formatQuantity';
-import { orderAxes, type DisplayFormat } from '@/quantities/units';
+import { type DisplayFormat, orderAxes } from '@/quantities/units';
 
 import { SampleRows } from './PreviewTables';
 import { Question } from './Question';

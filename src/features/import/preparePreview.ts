@@ -1,9 +1,9 @@
-import { runJob, type JobOptions } from '@/domain/job';
+import { type JobOptions, runJob } from '@/core/job';
 import type { ImportAnswers } from '@/formats/import/importSettings';
-import { planImport, type ImportPlan } from '@/formats/import/planImport';
+import { type ImportPlan, planImport } from '@/formats/import/planImport';
 import type { FileReading } from '@/formats/import/readImportFile';
 import type { Project } from '@/model/project';
-import type { Sketch } from '@/reports/sketch';
+import type { Sketch } from '@/model/sketch';
 import { scaleJobOptions } from '@/storage/progress';
 import type { Store } from '@/storage/store';
 

@@ -1,11 +1,11 @@
+import type { Job } from '@/core/job';
+import { sampleItems } from '@/core/lists';
 import { buildAlignmentPolyline } from '@/domain/alignment/alignmentPolyline';
-import type { Polyline } from '@/domain/geometry/polyline';
-import type { Job } from '@/domain/job';
-import { sampleItems } from '@/domain/lists';
 import { traceSurfaceOutline } from '@/features/plan/scene/surfaceOutline';
 import type { ImportPlan } from '@/formats/import/planImport';
+import type { Polyline } from '@/model/geometry';
 import { isPlotted } from '@/model/point';
-import type { PathShape, Shape, ShapeRole, Sketch } from '@/reports/sketch';
+import type { PathShape, Shape, ShapeRole, Sketch } from '@/model/sketch';
 
 const MAX_MARKER_COUNT = 80;
 const MAX_LABELLED_MARKER_COUNT = 30;

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useRef, useState } from 'react';
 
-import type { RichText } from '@/domain/quantity';
+import type { RichText } from '@/core/message';
+import { useCurrentProject } from '@/features/currentProject/currentProject';
+import { getProjectRoute } from '@/features/currentProject/projectRoute';
+import { useProjectWriter } from '@/features/currentProject/useProjectWriter';
 import { useStore } from '@/features/data';
-import { useCurrentProject } from '@/features/projects/currentProject';
-import { getProjectRoute } from '@/features/projects/projectRoute';
-import { useProjectWriter } from '@/features/projects/useProjectWriter';
 import { ImportError } from '@/formats/import/fileContents';
 import type { ImportAnswers } from '@/formats/import/importSettings';
 import { assertFileSize } from '@/formats/import/limits';
@@ -15,8 +15,8 @@ import { showToast } from '@/ui/overlay/toast';
 
 import { describeImported } from './planSummary';
 import {
-  preparePreview,
   type ImportSource,
+  preparePreview,
   type Preview,
   type PreviewRequest,
 } from './preparePreview';

@@ -1,17 +1,17 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { isFarOutsideProjectZone } from '@/domain/geodesy/adoptPosition';
 import { getSystemName } from '@/domain/geodesy/systemNames';
 import { isInUtmRange } from '@/domain/geodesy/utmZone';
 import { needsHeightReference } from '@/domain/gnss/fix';
+import { useCurrentProject } from '@/features/currentProject/currentProject';
+import { ProjectNameSheet } from '@/features/currentProject/ProjectNameSheet';
+import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { useStore } from '@/features/data';
 import { useLiveFixSelector } from '@/features/location/useLiveFix';
 import { useLivePosition } from '@/features/location/useLivePosition';
 import { HeightReferenceSheet } from '@/features/measurement/HeightReferenceSheet';
-import { useCurrentProject } from '@/features/projects/currentProject';
-import { ProjectNameSheet } from '@/features/projects/ProjectNameSheet';
-import { getProjectRoute } from '@/features/projects/projectRoute';
 import { createProject } from '@/model/project';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';

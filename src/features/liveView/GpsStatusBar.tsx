@@ -1,12 +1,12 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { FixStatus } from '@/features/location/FixStatus';
 import { getShortUnit } from '@/features/location/formatAccuracy';
 import { LocationAccessNotice } from '@/features/location/LocationAccessNotice';
 import { GpsSettingsSheet } from '@/features/measurement/GpsSettingsSheet';
-import { useCurrentProject } from '@/features/projects/currentProject';
 import { formatTrimmed } from '@/quantities/formatNumber';
 import { METRES_PER_UNIT } from '@/quantities/units';
 import { Button } from '@/ui/Button';

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { useDisplayFormat } from '@/features/projects/currentProject';
+import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import { formatValue, getDisplayUnit } from '@/quantities/formatQuantity';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/Text';

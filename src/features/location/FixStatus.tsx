@@ -1,8 +1,8 @@
-import { use, useEffect, useReducer, type ReactElement } from 'react';
+import { type ReactElement, use, useEffect, useReducer } from 'react';
 
-import { isAccuracyWithin, POOR_ACCURACY_THRESHOLD, type Fix } from '@/domain/gnss/fix';
+import { type Fix, isAccuracyWithin, POOR_ACCURACY_THRESHOLD } from '@/domain/gnss/fix';
+import { CurrentProjectContext } from '@/features/currentProject/currentProject';
 import { useSettings } from '@/features/data';
-import { CurrentProjectContext } from '@/features/projects/currentProject';
 import type { Units } from '@/quantities/units';
 import { useServices } from '@/services/services';
 import { Column } from '@/ui/layout';

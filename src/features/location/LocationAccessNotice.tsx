@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import type { LocationAccess } from '@/services/location';
 import { useServices } from '@/services/services';

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import { coarsenDegrees } from '@/domain/geodesy/adoptPosition';
 import type { GeographicPosition } from '@/domain/geodesy/projectGrid';
-import { useCurrentProject } from '@/features/projects/currentProject';
+import { useCurrentProject } from '@/features/currentProject/currentProject';
 
 import { useLiveFixSelector } from './useLiveFix';
 

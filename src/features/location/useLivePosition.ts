@@ -3,10 +3,10 @@ import { useMemo } from 'react';
 import { adoptPosition } from '@/domain/geodesy/adoptPosition';
 import { getLoadedProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
-import type { PlanePoint, SpatialPoint } from '@/domain/geometry/plane';
-import { createObservation, needsHeightReference, type Fix } from '@/domain/gnss/fix';
-import { useProjectGrid } from '@/features/georeference/useProjectGrid';
-import { useCurrentProject } from '@/features/projects/currentProject';
+import { createObservation, type Fix, needsHeightReference } from '@/domain/gnss/fix';
+import { useCurrentProject } from '@/features/currentProject/currentProject';
+import { useProjectGrid } from '@/features/currentProject/useProjectGrid';
+import type { PlanePoint, SpatialPoint } from '@/model/geometry';
 import type { Georeference } from '@/model/georeference';
 
 import { useCurrentFix, useLiveFixSelector, useLocationTracker } from './useLiveFix';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import Layers from 'lucide-react-native/icons/layers';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { Button, IconButton } from '@/ui/Button';
 import { Sheet } from '@/ui/Sheet';

@@ -7,8 +7,8 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { clampValue } from '@/core/numbers';
 import type { GeographicPosition } from '@/domain/geodesy/projectGrid';
-import { clampValue } from '@/domain/numbers';
 import { MAX_ZOOM, MIN_ZOOM } from '@/domain/tiles/viewport';
 import type { LengthUnit } from '@/quantities/units';
 import { useServices } from '@/services/services';

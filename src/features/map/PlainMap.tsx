@@ -1,10 +1,10 @@
 import type { Position } from 'geojson';
-import { createContext, use, type ReactElement, type ReactNode } from 'react';
+import { createContext, type ReactElement, type ReactNode, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Text } from 'react-native-svg';
 
+import { requireValue } from '@/core/outcome';
 import type { GeographicPosition } from '@/domain/geodesy/projectGrid';
-import { requireValue } from '@/domain/outcome';
 import {
   convertFromPixel,
   convertToPixel,

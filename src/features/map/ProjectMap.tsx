@@ -1,18 +1,18 @@
 import Locate from 'lucide-react-native/icons/locate';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Maximize from 'lucide-react-native/icons/maximize';
-import { memo, useMemo, useState, type ReactElement } from 'react';
+import { memo, type ReactElement, useMemo, useState } from 'react';
 
+import { clampValue } from '@/core/numbers';
 import type { GeographicPosition } from '@/domain/geodesy/projectGrid';
-import type { PlanePoint } from '@/domain/geometry/plane';
-import { clampValue } from '@/domain/numbers';
 import type { BoundingBox } from '@/domain/tiles/mercator';
 import { computeCentreOffset, MIN_ZOOM, type Viewport } from '@/domain/tiles/viewport';
+import { useCurrentProject } from '@/features/currentProject/currentProject';
+import { useProjectGrid } from '@/features/currentProject/useProjectGrid';
 import { usePoints } from '@/features/data';
-import { useProjectGrid } from '@/features/georeference/useProjectGrid';
 import { useLocatedGeoreference } from '@/features/location/useLivePosition';
-import { useCurrentProject } from '@/features/projects/currentProject';
 import { useStaleIds } from '@/features/updates/useStaleIds';
+import type { PlanePoint } from '@/model/geometry';
 import { createPoint, type SurveyPoint } from '@/model/point';
 import { IconButton } from '@/ui/Button';
 import { showToast } from '@/ui/overlay/toast';
@@ -25,7 +25,7 @@ import { PositionOverlay } from './overlays/PositionOverlay';
 import { useFigures } from './overlays/useFigures';
 import { useLinework } from './overlays/useLinework';
 import { findPressedPointId, usePointFeatures } from './overlays/usePointFeatures';
-import { useTargetLine, type TargetLine } from './overlays/useTargetLine';
+import { type TargetLine, useTargetLine } from './overlays/useTargetLine';
 import { computeProjectBox, locatePoint } from './projectBox';
 import { useViewport } from './useViewport';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { roundUpToPreferred } from '@/domain/numbers';
+import { roundUpToPreferred } from '@/core/numbers';
 import { computeMetresPerPixel, type MapCamera } from '@/domain/tiles/viewport';
 import { formatTrimmed } from '@/quantities/formatNumber';
 import type { LengthUnit } from '@/quantities/units';

@@ -1,4 +1,4 @@
-import { LENGTH_UNIT_SYMBOLS, METRES_PER_UNIT, type LengthUnit } from '@/quantities/units';
+import { LENGTH_UNIT_SYMBOLS, type LengthUnit, METRES_PER_UNIT } from '@/quantities/units';
 
 const FEET_PER_MILE = 5280;
 

@@ -1,6 +1,7 @@
 import type { GeographicPosition, ProjectGrid } from '@/domain/geodesy/projectGrid';
-import { computeBounds, type PlanePoint } from '@/domain/geometry/plane';
-import { computeBoundingBox, type BoundingBox } from '@/domain/tiles/mercator';
+import { computeBounds } from '@/domain/geometry/plane';
+import { type BoundingBox, computeBoundingBox } from '@/domain/tiles/mercator';
+import type { PlanePoint } from '@/model/geometry';
 import { isPlotted, type SurveyPoint } from '@/model/point';
 
 const MAX_SAMPLE_COUNT = 500;

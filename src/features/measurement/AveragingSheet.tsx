@@ -1,12 +1,12 @@
-import { useEffect, useEffectEvent, useMemo, useState, type ReactElement } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useMemo, useState } from 'react';
 
 import { averageObservations } from '@/domain/gnss/averageObservations';
 import { advanceAveraging, startAveraging } from '@/domain/gnss/averaging';
 import { createObservation, type Fix } from '@/domain/gnss/fix';
+import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import { FixStatus } from '@/features/location/FixStatus';
 import { formatAccuracy } from '@/features/location/formatAccuracy';
 import { useLocationTracker } from '@/features/location/useLiveFix';
-import { useDisplayFormat } from '@/features/projects/currentProject';
 import type { CaptureSettings } from '@/model/captureSettings';
 import type { Observation } from '@/model/observation';
 import { formatQuantity } from '@/quantities/formatQuantity';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { isVerticalPair } from '@/domain/geodesy/calibration/fitCalibration';
-import { useCurrentProject } from '@/features/projects/currentProject';
+import { useCurrentProject } from '@/features/currentProject/currentProject';
 import type { Observation } from '@/model/observation';
 import { formatNameList } from '@/quantities/formatText';
 import { Notice } from '@/ui/Notice';

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { isAccuracyWithin } from '@/domain/gnss/fix';
-import { isWithinTolerance, type Deviation } from '@/domain/stakeout/deviation';
+import { type Deviation, isWithinTolerance } from '@/domain/stakeout/deviation';
+import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
 import { formatAccuracy } from '@/features/location/formatAccuracy';
-import { useCurrentProject, useDisplayFormat } from '@/features/projects/currentProject';
 import type { Observation } from '@/model/observation';
 import { formatQuantity } from '@/quantities/formatQuantity';
-import { orderAxes, type DisplayFormat } from '@/quantities/units';
-import { labelQuantity, type LabelledValue } from '@/ui/labelledValue';
+import { type DisplayFormat, orderAxes } from '@/quantities/units';
+import { type LabelledValue, labelQuantity } from '@/ui/labelledValue';
 import { Notice } from '@/ui/Notice';
 import { Readout, ValueList } from '@/ui/Readout';
 

@@ -1,8 +1,8 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
+import { useCurrentProject, useEntryFormat } from '@/features/currentProject/currentProject';
 import { LocationStatus } from '@/features/location/LocationStatus';
-import { useCurrentProject, useEntryFormat } from '@/features/projects/currentProject';
 import { describeEntry } from '@/quantities/formatEntry';
 import { Column } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';

@@ -1,7 +1,7 @@
+import { readProject } from '@/application/readRecords';
 import { adoptPosition } from '@/domain/geodesy/adoptPosition';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
-import { readProject } from '@/features/data/readRecords';
 import type { ChangeSet } from '@/model/changeSet';
 import type { Georeference } from '@/model/georeference';
 import type { Observation } from '@/model/observation';

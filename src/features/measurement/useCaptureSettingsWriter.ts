@@ -1,7 +1,7 @@
+import { readProject } from '@/application/readRecords';
+import { useCurrentProject } from '@/features/currentProject/currentProject';
+import { useProjectWriter } from '@/features/currentProject/useProjectWriter';
 import { useStore } from '@/features/data';
-import { readProject } from '@/features/data/readRecords';
-import { useCurrentProject } from '@/features/projects/currentProject';
-import { useProjectWriter } from '@/features/projects/useProjectWriter';
 import type { CaptureSettings } from '@/model/captureSettings';
 
 /** Returns a function that saves some of the project's capture settings and reports success. */

@@ -1,15 +1,15 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 
 import {
   createObservation,
+  type Fix,
   isAccuracyWithin,
   needsHeightReference,
-  type Fix,
 } from '@/domain/gnss/fix';
+import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
 import { formatAccuracy } from '@/features/location/formatAccuracy';
 import { isAccessBlocked, type LiveFix } from '@/features/location/locationTracker';
 import { useLiveFixSelector, useLocationTracker } from '@/features/location/useLiveFix';
-import { useCurrentProject, useDisplayFormat } from '@/features/projects/currentProject';
 import type { Observation } from '@/model/observation';
 import { useServices } from '@/services/services';
 import { runAfterDismissal } from '@/ui/dialogQueue';

@@ -1,13 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useFormik, type FormikErrors } from 'formik';
+import { type FormikErrors, useFormik } from 'formik';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
-import { useRef, useState, type ReactElement } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 
 import { SaveGuard } from '@/features/autosave/SaveGuard';
 import { describeSaveState, useAutosave } from '@/features/autosave/useAutosave';
+import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { useNotes, useStore } from '@/features/data';
-import { useCurrentProject } from '@/features/projects/currentProject';
 import { QueryFallbackScreen } from '@/features/shell/MessageScreen';
 import { MAX_NOTE_BODY_LENGTH, MAX_NOTE_TITLE_LENGTH, type Note } from '@/model/note';
 import { Button, IconButton } from '@/ui/Button';

@@ -1,5 +1,5 @@
-import { useCurrentProject } from '@/features/projects/currentProject';
-import { useProjectWriter } from '@/features/projects/useProjectWriter';
+import { useCurrentProject } from '@/features/currentProject/currentProject';
+import { useProjectWriter } from '@/features/currentProject/useProjectWriter';
 import { useFileExport } from '@/features/sharing/useFileExport';
 import { buildFileName } from '@/formats/fileName';
 import { writeNotesText } from '@/formats/writeNotesText';

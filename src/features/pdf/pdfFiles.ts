@@ -2,9 +2,9 @@ import { FiraSans_400Regular } from '@expo-google-fonts/fira-sans/400Regular';
 import { FiraSans_600SemiBold } from '@expo-google-fonts/fira-sans/600SemiBold';
 
 import { findCalculator } from '@/calculators/registry';
+import type { JobOptions } from '@/core/job';
+import { requireValue } from '@/core/outcome';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
-import type { JobOptions } from '@/domain/job';
-import { requireValue } from '@/domain/outcome';
 import { buildFileName } from '@/formats/fileName';
 import type { Calculation } from '@/model/calculation';
 import type { Project } from '@/model/project';

@@ -1,5 +1,5 @@
-import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
-import { StyleSheet, View, type GestureResponderEvent, type ViewStyle } from 'react-native';
+import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
+import { type GestureResponderEvent, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { ScreenPoint } from '@/reports/drawing/drawing';
 

@@ -2,7 +2,7 @@ import Scan from 'lucide-react-native/icons/scan';
 import type { ReactElement } from 'react';
 
 import type { Bounds } from '@/domain/geometry/plane';
-import { useCurrentProject } from '@/features/projects/currentProject';
+import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { formatCount } from '@/quantities/formatText';
 import { IconButton } from '@/ui/Button';
 import { List } from '@/ui/List';

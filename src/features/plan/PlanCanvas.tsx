@@ -1,10 +1,10 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { Bounds } from '@/domain/geometry/plane';
+import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import { PointPicker } from '@/features/points/PointPicker';
 import { PointRow } from '@/features/points/PointRow';
-import { useDisplayFormat } from '@/features/projects/currentProject';
 import { DrawingView } from '@/features/sketch/DrawingView';
 import type { PlottedPoint } from '@/model/point';
 import { formatCount } from '@/quantities/formatText';

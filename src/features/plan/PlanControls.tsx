@@ -8,7 +8,7 @@ import Move from 'lucide-react-native/icons/move';
 import Plus from 'lucide-react-native/icons/plus';
 import Scan from 'lucide-react-native/icons/scan';
 import Search from 'lucide-react-native/icons/search';
-import { memo, useState, type ReactElement } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import type { Bounds } from '@/domain/geometry/plane';

@@ -2,9 +2,9 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { DrawingView } from '@/features/sketch/DrawingView';
+import type { Sketch } from '@/model/sketch';
 import type { DisplayFormat } from '@/quantities/units';
 import { drawLegend } from '@/reports/drawing/legend';
-import type { Sketch } from '@/reports/sketch';
 import { createStyleHook, SPACING } from '@/ui/theme';
 
 interface PlanLegendProps {

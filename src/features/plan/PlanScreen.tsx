@@ -1,10 +1,10 @@
 import { router, Stack, useLocalSearchParams } from 'expo-router';
-import { useMemo, useState, type ReactElement } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
+import { useCurrentProject } from '@/features/currentProject/currentProject';
+import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { usePoints } from '@/features/data';
-import { useCurrentProject } from '@/features/projects/currentProject';
-import { getProjectRoute } from '@/features/projects/projectRoute';
 import { isPlotted } from '@/model/point';
 import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
@@ -12,7 +12,7 @@ import { useIsWideLayout } from '@/ui/theme';
 
 import { PlanSelectionActions } from './PlanSelectionActions';
 import { PlanView } from './PlanView';
-import { createPointPick, isPick, updateSelection, type PlanTarget } from './scene/planTarget';
+import { createPointPick, isPick, type PlanTarget, updateSelection } from './scene/planTarget';
 import { SelectionPanel } from './SelectionPanel';
 
 /** `?pointId=` opens the plan with that point selected and centred. */

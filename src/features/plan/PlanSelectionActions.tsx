@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactElement } from 'react';
 
+import { useCurrentProject } from '@/features/currentProject/currentProject';
+import { getProjectRoute, type ProjectPath } from '@/features/currentProject/projectRoute';
+import { useProjectWriter } from '@/features/currentProject/useProjectWriter';
 import { useStore } from '@/features/data';
-import { useCurrentProject } from '@/features/projects/currentProject';
-import { getProjectRoute, type ProjectPath } from '@/features/projects/projectRoute';
-import { useProjectWriter } from '@/features/projects/useProjectWriter';
 import {
   createPoint,
   isPlotted,

@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { DrawingView } from '@/features/sketch/DrawingView';
 import type { DisplayFormat } from '@/quantities/units';
 import { insetRectangle, type Rectangle, type Size } from '@/reports/drawing/drawing';
 import { drawNorthArrow, drawScaleBar, type MapSymbol } from '@/reports/drawing/mapSymbols';
-import { DrawingView } from '@/features/sketch/DrawingView';
 import { Row } from '@/ui/layout';
 import { createStyleHook, SPACING } from '@/ui/theme';
 

@@ -1,9 +1,9 @@
 import MapIcon from 'lucide-react-native/icons/map';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
+import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import { describeReadError } from '@/features/data';
-import { useDisplayFormat } from '@/features/projects/currentProject';
 import type { Size } from '@/reports/drawing/drawing';
 import { EmptyState } from '@/ui/EmptyState';
 import { Spinner } from '@/ui/Spinner';

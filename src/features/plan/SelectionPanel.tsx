@@ -2,8 +2,8 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { useProjectGrid } from '@/features/georeference/useProjectGrid';
-import { useCurrentProject, useDisplayFormat } from '@/features/projects/currentProject';
+import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
+import { useProjectGrid } from '@/features/currentProject/useProjectGrid';
 import { formatQuantity } from '@/quantities/formatQuantity';
 import { IconButton } from '@/ui/Button';
 import { Row } from '@/ui/layout';

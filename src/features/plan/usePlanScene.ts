@@ -1,11 +1,11 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
+import { readCalculationsWithResults, readRecords } from '@/application/readRecords';
+import { type Job, runJob } from '@/core/job';
 import { computeBounds } from '@/domain/geometry/plane';
-import { runJob, type Job } from '@/domain/job';
+import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
 import { usePoints, useStore } from '@/features/data';
-import { readCalculationsWithResults, readRecords } from '@/features/data/readRecords';
-import { useCurrentProject, useDisplayFormat } from '@/features/projects/currentProject';
 import { useStaleIds } from '@/features/updates/useStaleIds';
 import { applyStaleness } from '@/features/updates/useStaleness';
 import { isPlotted } from '@/model/point';

@@ -1,7 +1,8 @@
-import { useEffect, useMemo, useState, type Dispatch, type SetStateAction } from 'react';
+import { type Dispatch, type SetStateAction, useEffect, useMemo, useState } from 'react';
 
-import type { Bounds, PlanePoint } from '@/domain/geometry/plane';
-import { clampValue } from '@/domain/numbers';
+import { clampValue } from '@/core/numbers';
+import type { Bounds } from '@/domain/geometry/plane';
+import type { PlanePoint } from '@/model/geometry';
 import {
   containsPoint,
   type Rectangle,
@@ -12,8 +13,8 @@ import {
   fitViewport,
   panViewport,
   projectPoint,
-  zoomViewport,
   type Viewport,
+  zoomViewport,
 } from '@/reports/drawing/viewport';
 
 interface ViewState {

@@ -1,7 +1,7 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useMemo, type ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 
-import { useDisplayFormat } from '@/features/projects/currentProject';
+import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import type { SurveyPoint } from '@/model/point';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
@@ -9,7 +9,7 @@ import { Row } from '@/ui/layout';
 import { List } from '@/ui/List';
 
 import { PointRow } from './PointRow';
-import { areAllSelected, fillRange, togglePoints, type Selection } from './selection';
+import { areAllSelected, fillRange, type Selection, togglePoints } from './selection';
 
 /** Above the largest table, order no longer matters and a position would not fit its mark. */
 const MAX_NUMBERED_COUNT = 500;

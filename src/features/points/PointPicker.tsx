@@ -1,9 +1,9 @@
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { useMemo, useState, type ReactElement } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 
+import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { usePoints } from '@/features/data';
-import { useCurrentProject } from '@/features/projects/currentProject';
 import { isPlotted, type PlottedPoint, type SurveyPoint } from '@/model/point';
 import { formatCount } from '@/quantities/formatText';
 import { Button } from '@/ui/Button';

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { usePoints } from '@/features/data';
-import { useCurrentProject } from '@/features/projects/currentProject';
 import { NotFoundScreen, QueryFallbackScreen } from '@/features/shell/MessageScreen';
 
 import { PointEditor } from './editor/PointEditor';

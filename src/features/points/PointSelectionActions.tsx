@@ -2,25 +2,25 @@ import { router } from 'expo-router';
 import MoveVertical from 'lucide-react-native/icons/move-vertical';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
-import { useMemo, useState, type ReactElement } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 
 import { createDraft } from '@/calculators/core/draft';
 import { fillPoints } from '@/calculators/core/fillPoints';
 import { CALCULATORS, PRIMARY_TYPES } from '@/calculators/registry';
-import { getCalculatorIcon } from '@/features/calculations/calculatorIcons';
-import { PoleHeightSheet } from '@/features/capture/PoleHeightSheet';
+import { useCurrentProject, useEntryFormat } from '@/features/currentProject/currentProject';
+import { getProjectRoute } from '@/features/currentProject/projectRoute';
+import { useProjectWriter } from '@/features/currentProject/useProjectWriter';
 import { usePoints } from '@/features/data';
-import { useCurrentProject, useEntryFormat } from '@/features/projects/currentProject';
-import { getProjectRoute } from '@/features/projects/projectRoute';
-import { useProjectWriter } from '@/features/projects/useProjectWriter';
+import { getCalculatorIcon } from '@/features/report/calculatorIcons';
 import { createId } from '@/model/id';
 import { createSnapshot, isPlotted, type SurveyPoint } from '@/model/point';
 import { formatCount } from '@/quantities/formatText';
 import { Button } from '@/ui/Button';
-import { MenuSheet, type MenuItem } from '@/ui/MenuSheet';
+import { type MenuItem, MenuSheet } from '@/ui/MenuSheet';
 import { runWithProgress } from '@/ui/overlay/runWithProgress';
 
-import { listSelectedPoints, setSelection, type Selection } from './selection';
+import { PoleHeightSheet } from './PoleHeightSheet';
+import { listSelectedPoints, type Selection, setSelection } from './selection';
 import { usePointsCsvExport } from './usePointsCsvExport';
 
 /** Lists the calculators that can take the selected points, the primary ones first. */

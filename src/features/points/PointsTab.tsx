@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import Import from 'lucide-react-native/icons/import';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useEffect, useState, type ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
+import { useCurrentProject } from '@/features/currentProject/currentProject';
+import { getProjectRoute, type ProjectPath } from '@/features/currentProject/projectRoute';
 import { usePoints } from '@/features/data';
-import { useCurrentProject } from '@/features/projects/currentProject';
-import { getProjectRoute, type ProjectPath } from '@/features/projects/projectRoute';
 import { UpdateNotice } from '@/features/updates/UpdateNotice';
 import { useStaleness } from '@/features/updates/useStaleness';
 import type { PointList } from '@/model/pointList';

@@ -1,6 +1,6 @@
 import type { SurveyPoint } from '@/model/point';
 import { formatQuantity, formatValue } from '@/quantities/formatQuantity';
-import { LENGTH_UNIT_SYMBOLS, orderAxes, type DisplayFormat } from '@/quantities/units';
+import { type DisplayFormat, LENGTH_UNIT_SYMBOLS, orderAxes } from '@/quantities/units';
 
 /** "E 334368.634  N 6250948.345  Elev 35.580 m", or latitude and longitude off the grid. */
 export function describePosition(

@@ -1,7 +1,7 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 
 import type { SurveyPoint } from '@/model/point';
-import { filterPoints, sortPoints, type PointOrder } from '@/model/pointSearch';
+import { filterPoints, type PointOrder, sortPoints } from '@/model/pointSearch';
 
 export interface SearchCriteria {
   searchText: string;

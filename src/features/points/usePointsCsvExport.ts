@@ -1,7 +1,7 @@
+import { runJob } from '@/core/job';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
-import { runJob } from '@/domain/job';
+import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { useStore } from '@/features/data';
-import { useCurrentProject } from '@/features/projects/currentProject';
 import { useFileExport } from '@/features/sharing/useFileExport';
 import { CSV_MIME_TYPE } from '@/formats/csv/writeCsv';
 import { buildFileName } from '@/formats/fileName';

@@ -1,13 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useMemo, type ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 
+import { CurrentProjectContext } from '@/features/currentProject/currentProject';
+import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { usePoints, useProject, useSettings } from '@/features/data';
 import { QueryFallbackScreen } from '@/features/shell/MessageScreen';
 import { ScreenStack } from '@/features/shell/ScreenStack';
 import { ParentRouteContext } from '@/ui/Screen';
-
-import { CurrentProjectContext } from './currentProject';
-import { getProjectRoute } from './projectRoute';
 
 /** A constant element, so that a change to the project does not render the navigator again. */
 const SCREEN_STACK = <ScreenStack />;

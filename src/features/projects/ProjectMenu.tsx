@@ -1,16 +1,15 @@
 import Archive from 'lucide-react-native/icons/archive';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { useBackUpProjects } from '@/features/backup/useBackUpProjects';
+import { listProjectCounts } from '@/features/currentProject/projectCounts';
+import { ProjectNameSheet } from '@/features/currentProject/ProjectNameSheet';
 import { reportWrite, useStore } from '@/features/data';
 import type { ProjectSummary } from '@/model/project';
 import { ConfirmSheet } from '@/ui/ConfirmSheet';
 import { MenuButton, type MenuItem } from '@/ui/MenuSheet';
-
-import { listProjectCounts } from './projectCounts';
-import { ProjectNameSheet } from './ProjectNameSheet';
 
 interface ProjectMenuProps {
   project: ProjectSummary;

@@ -13,6 +13,8 @@ import { StyleSheet, View } from 'react-native';
 import { getSystemName } from '@/domain/geodesy/systemNames';
 import { UnreadableRecordsNotice } from '@/features/backup/UnreadableRecordsNotice';
 import { CalculationsActions, CalculationsTab } from '@/features/calculations/CalculationsTab';
+import { useCurrentProject } from '@/features/currentProject/currentProject';
+import { getProjectRoute, type ProjectPath } from '@/features/currentProject/projectRoute';
 import { useDatasets } from '@/features/data';
 import { NotesActions, NotesTab } from '@/features/notes/NotesTab';
 import { PointsActions, PointsTab } from '@/features/points/PointsTab';
@@ -22,9 +24,7 @@ import { Choice } from '@/ui/Choice';
 import { ParentRouteContext, Screen } from '@/ui/Screen';
 import { CONTENT_COLUMN_STYLE, SPACING } from '@/ui/theme';
 
-import { useCurrentProject } from './currentProject';
 import { ProjectMenu } from './ProjectMenu';
-import { getProjectRoute, type ProjectPath } from './projectRoute';
 
 const TABS = [
   {

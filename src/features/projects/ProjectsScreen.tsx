@@ -2,9 +2,12 @@ import { router } from 'expo-router';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { UnreadableRecordsNotice } from '@/features/backup/UnreadableRecordsNotice';
+import { listProjectCounts } from '@/features/currentProject/projectCounts';
+import { ProjectNameSheet } from '@/features/currentProject/ProjectNameSheet';
+import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { useProjects, useSettings, useStore } from '@/features/data';
 import { QueryFallbackScreen } from '@/features/shell/MessageScreen';
 import { createProject, type ProjectSummary } from '@/model/project';
@@ -16,10 +19,7 @@ import { ListRow } from '@/ui/ListRow';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 
-import { listProjectCounts } from './projectCounts';
 import { ProjectMenu } from './ProjectMenu';
-import { ProjectNameSheet } from './ProjectNameSheet';
-import { getProjectRoute } from './projectRoute';
 
 function ProjectRow({ project }: { project: ProjectSummary }): ReactElement {
   const { id, name, updatedAt, lastBackupAt } = project;

@@ -1,12 +1,12 @@
 import Copy from 'lucide-react-native/icons/copy';
-import { memo, useDeferredValue, type ReactElement } from 'react';
+import { memo, type ReactElement, useDeferredValue } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { SketchView } from '@/features/sketch/SketchView';
+import type { Report } from '@/model/report';
+import type { Sketch } from '@/model/sketch';
 import { formatRichText } from '@/quantities/formatQuantity';
 import type { DisplayFormat } from '@/quantities/units';
-import type { Report } from '@/reports/report';
-import type { Sketch } from '@/reports/sketch';
 import { useServices } from '@/services/services';
 import { Button } from '@/ui/Button';
 import { Column, Section } from '@/ui/layout';

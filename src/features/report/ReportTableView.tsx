@@ -1,8 +1,8 @@
-import { useMemo, type ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 
+import type { Cell, ReportTable } from '@/model/report';
 import type { DisplayFormat } from '@/quantities/units';
 import { orderTable } from '@/reports/axisOrder';
-import type { Cell, ReportTable } from '@/reports/report';
 import { DataTable } from '@/ui/DataTable';
 import { Section } from '@/ui/layout';
 

@@ -1,7 +1,7 @@
+import type { Cell, Column, ReportValue } from '@/model/report';
 import { formatValue, getDisplayUnit } from '@/quantities/formatQuantity';
 import type { DisplayFormat } from '@/quantities/units';
 import { orderColumns } from '@/reports/axisOrder';
-import type { Cell, Column, ReportValue } from '@/reports/report';
 import type { LabelledValue } from '@/ui/labelledValue';
 
 export function formatCell(cell: Cell, { kind }: Column, format: DisplayFormat): string {

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import Crosshair from 'lucide-react-native/icons/crosshair';
-import { useEffect, useState, type ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
+import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { describeWriteError, useStore } from '@/features/data';
-import { getProjectRoute } from '@/features/projects/projectRoute';
 import { MessageScreen } from '@/features/shell/MessageScreen';
 import { EmptyState } from '@/ui/EmptyState';
 import { ProgressBar } from '@/ui/ProgressBar';

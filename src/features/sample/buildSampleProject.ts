@@ -3,10 +3,10 @@ import { buildDatasetChanges } from '@/calculators/core/datasetChanges';
 import { listLinkedPointIds } from '@/calculators/core/refreshLinks';
 import { planStoredLevels, planStoredPoints } from '@/calculators/propagation/storeOutputs';
 import { findCalculator } from '@/calculators/registry';
+import { completeJob, type Job, type JobOptions, runJob } from '@/core/job';
+import { requireValue } from '@/core/outcome';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
-import { completeJob, runJob, type Job, type JobOptions } from '@/domain/job';
-import { requireValue } from '@/domain/outcome';
 import type { Calculation } from '@/model/calculation';
 import { DEFAULT_CAPTURE_SETTINGS } from '@/model/captureSettings';
 import type { Calibration, Georeference } from '@/model/georeference';
@@ -25,9 +25,9 @@ import { SAMPLE_NOTES } from './sampleNotes';
 import {
   BENCHMARK,
   CAPTURED_POINTS,
+  type SamplePoint,
   SITE_ORIGIN,
   TYPED_POINTS,
-  type SamplePoint,
 } from './samplePoints';
 
 const UTM_GEOREFERENCE: Georeference = {

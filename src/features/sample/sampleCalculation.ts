@@ -1,7 +1,7 @@
 import type { CalculatorDefinition, DraftTexts, RowTexts } from '@/calculators/core/definition';
 import { createDraft, createLinkedPoint } from '@/calculators/core/draft';
 import type { Fields } from '@/calculators/core/fields';
-import { requireValue } from '@/domain/outcome';
+import { requireValue } from '@/core/outcome';
 import type { Dataset } from '@/model/dataset';
 import type { Draft } from '@/model/draft';
 import { createSnapshot, type PlottedPoint } from '@/model/point';

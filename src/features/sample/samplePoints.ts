@@ -1,5 +1,6 @@
-import { computeSinCos } from '@/domain/geometry/angles';
-import { computePolarPoint, type PlanePoint, type SpatialPoint } from '@/domain/geometry/plane';
+import { computeSinCos } from '@/core/angles';
+import { computePolarPoint } from '@/domain/geometry/plane';
+import type { PlanePoint, SpatialPoint } from '@/model/geometry';
 
 /** In UTM zone 56S. The coordinates in this file are metres from it. */
 export const SITE_ORIGIN: PlanePoint = { e: 334_300, n: 6_250_900 };

@@ -1,13 +1,13 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
+import { readProject } from '@/application/readRecords';
+import { useCurrentProject, useEntryFormat } from '@/features/currentProject/currentProject';
+import { useProjectWriter } from '@/features/currentProject/useProjectWriter';
 import { useStore } from '@/features/data';
-import { readProject } from '@/features/data/readRecords';
-import { useCurrentProject, useEntryFormat } from '@/features/projects/currentProject';
-import { useProjectWriter } from '@/features/projects/useProjectWriter';
 import type { ChangeSet } from '@/model/changeSet';
 import type { Project, Tolerances } from '@/model/project';
 import { formatEntry } from '@/quantities/formatEntry';
-import { parseEntry, type EntryKind } from '@/quantities/parseEntry';
+import { type EntryKind, parseEntry } from '@/quantities/parseEntry';
 import { Section } from '@/ui/layout';
 import { NumberField } from '@/ui/NumberField';
 import { Screen } from '@/ui/Screen';

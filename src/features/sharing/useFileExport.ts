@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 
-import type { JobOptions } from '@/domain/job';
+import type { JobOptions } from '@/core/job';
 import type { OutputFile } from '@/services/device';
 import { useServices } from '@/services/services';
 import { runWithProgress } from '@/ui/overlay/runWithProgress';

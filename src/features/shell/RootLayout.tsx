@@ -3,7 +3,7 @@ import AppWindow from 'lucide-react-native/icons/app-window';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 
-import { DataProvider, useSettings, type PendingDataState } from '@/features/data';
+import { DataProvider, type PendingDataState, useSettings } from '@/features/data';
 import { useServices } from '@/services/services';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';

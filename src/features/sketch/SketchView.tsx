@@ -1,11 +1,11 @@
-import { memo, useMemo, useState, type ReactElement } from 'react';
+import { memo, type ReactElement, useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { clampValue } from '@/domain/numbers';
+import { clampValue } from '@/core/numbers';
+import type { Sketch } from '@/model/sketch';
 import { formatRichText } from '@/quantities/formatQuantity';
 import type { DisplayFormat } from '@/quantities/units';
 import { layoutSketch } from '@/reports/drawing/layoutSketch';
-import type { Sketch } from '@/reports/sketch';
 import { Text } from '@/ui/Text';
 import { createStyleHook, MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/ui/theme';
 

@@ -1,8 +1,8 @@
-import { useMemo, type ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 
-import type { Polyline } from '@/domain/geometry/polyline';
 import { useDataset } from '@/features/data';
 import { QueryFallbackScreen } from '@/features/shell/MessageScreen';
+import type { Polyline } from '@/model/geometry';
 import { Button } from '@/ui/Button';
 
 import { getLineName, LineChooser } from './LineChooser';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, ClipPath, Defs, G, Path, Text as SvgText } from 'react-native-svg';
 
-import { computeSinCos } from '@/domain/geometry/angles';
+import { computeSinCos } from '@/core/angles';
 import type { Guidance } from '@/domain/stakeout/guidance';
 import { FONTS, useTheme } from '@/ui/theme';
 

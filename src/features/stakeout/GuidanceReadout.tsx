@@ -7,8 +7,8 @@ import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import { LivePanel, LiveValue } from '@/features/liveView/LivePanel';
-import { useDisplayFormat } from '@/features/projects/currentProject';
 import { METRES_PER_UNIT } from '@/quantities/units';
 import { useIsShortWindow } from '@/ui/compactLayout';
 import { Icon, type IconSource } from '@/ui/Icon';

@@ -1,14 +1,14 @@
 import Compass from 'lucide-react-native/icons/compass';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Navigation from 'lucide-react-native/icons/navigation-2';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { isAccuracyWithin } from '@/domain/gnss/fix';
 import { isWithinTolerance } from '@/domain/stakeout/deviation';
 import { selectBullseyeRange } from '@/domain/stakeout/guidance';
+import { useCurrentProject, useEntryFormat } from '@/features/currentProject/currentProject';
 import { useCaptureSettingsWriter } from '@/features/measurement/useCaptureSettingsWriter';
-import { useCurrentProject, useEntryFormat } from '@/features/projects/currentProject';
 import { describeEntry } from '@/quantities/formatEntry';
 import { METRES_PER_UNIT } from '@/quantities/units';
 import { Button } from '@/ui/Button';
@@ -19,7 +19,7 @@ import { Badge } from '@/ui/Notice';
 import { Text } from '@/ui/Text';
 import { MAX_BAR_FONT_SCALE, SPACING } from '@/ui/theme';
 
-import { GuidanceDial, type Bullseye } from './GuidanceDial';
+import { type Bullseye, GuidanceDial } from './GuidanceDial';
 import type { StakeState } from './useStakeState';
 
 const DIRECTION_OPTIONS = [

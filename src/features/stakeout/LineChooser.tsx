@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
-import { useMemo, type ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 
-import { useCurrentProject } from '@/features/projects/currentProject';
-import { getProjectRoute } from '@/features/projects/projectRoute';
+import { useCurrentProject } from '@/features/currentProject/currentProject';
+import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import type { Dataset } from '@/model/dataset';
 import type { Linework } from '@/model/datasets/linework';
 import { Button } from '@/ui/Button';

@@ -1,8 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useMemo, useState, type ReactElement } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 
 import { getAppliedFactor } from '@/calculators/core/distanceScale';
-import type { Polyline } from '@/domain/geometry/polyline';
 import { computeCentroid } from '@/domain/geometry/similarity';
 import { createPolylineStakeLine } from '@/domain/stakeout/polylineStakeLine';
 import {
@@ -10,17 +9,18 @@ import {
   findAdjacentPeg,
   type StakeLine,
 } from '@/domain/stakeout/stakeLine';
-import { useProjectGrid } from '@/features/georeference/useProjectGrid';
+import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
+import { useProjectGrid } from '@/features/currentProject/useProjectGrid';
 import { useLocatedGeoreference, usePositionReader } from '@/features/location/useLivePosition';
-import { useCurrentProject, useDisplayFormat } from '@/features/projects/currentProject';
 import type { Alignment } from '@/model/datasets/alignment';
-import { METRES_PER_UNIT, type LengthUnit } from '@/quantities/units';
+import type { Polyline } from '@/model/geometry';
+import { type LengthUnit, METRES_PER_UNIT } from '@/quantities/units';
 import { Button } from '@/ui/Button';
 import { useHasLargeText } from '@/ui/compactLayout';
 
 import { describeDepth } from './DepthField';
 import { formatPegName } from './pegName';
-import { PegSheet, type PegSettings } from './PegSheet';
+import { type PegSettings, PegSheet } from './PegSheet';
 import { StakeoutFrame } from './StakeoutFrame';
 import { TargetChooser } from './TargetChooser';
 

@@ -1,8 +1,8 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 
 import { isWithinTolerance } from '@/domain/stakeout/deviation';
+import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { LiveLayout } from '@/features/liveView/LiveLayout';
-import { useCurrentProject } from '@/features/projects/currentProject';
 import { useServices } from '@/services/services';
 import { useIsWideLayout } from '@/ui/theme';
 
@@ -10,7 +10,7 @@ import { GuidanceReadout } from './GuidanceReadout';
 import { GuidanceView } from './GuidanceView';
 import { StakeNotice } from './StakeNotice';
 import type { StakeTarget } from './stakeTarget';
-import { useStakeState, type StakeState } from './useStakeState';
+import { type StakeState, useStakeState } from './useStakeState';
 
 /** The pole must leave this multiple of the tolerance before the phone vibrates again. */
 const REARM_FACTOR = 1.5;

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { listOriginIds } from '@/calculators/propagation/storedOutputs';
+import { useCurrentProject } from '@/features/currentProject/currentProject';
+import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { useCalculations, useDatasets, usePoints } from '@/features/data';
-import { useCurrentProject } from '@/features/projects/currentProject';
-import { getProjectRoute } from '@/features/projects/projectRoute';
 import { useStaleness } from '@/features/updates/useStaleness';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';

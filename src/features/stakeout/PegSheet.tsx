@@ -1,9 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import type { StakeLine } from '@/domain/stakeout/stakeLine';
+import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import { DISTANCE_BASIS_OPTIONS } from '@/features/forms/options';
 import { useNumberForm } from '@/features/forms/useNumberForm';
-import { useDisplayFormat } from '@/features/projects/currentProject';
 import type { DistanceBasis } from '@/model/draft';
 import { formatValue } from '@/quantities/formatQuantity';
 import { Button } from '@/ui/Button';

@@ -1,11 +1,11 @@
 import ListIcon from 'lucide-react-native/icons/list';
-import { useMemo, useState, type ReactElement } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 
 import { hasGnssLevel } from '@/domain/stakeout/deviation';
 import { findAdjacentPoint, findNearestPoint, isStaked } from '@/domain/stakeout/pointOrder';
+import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import { usePositionReader } from '@/features/location/useLivePosition';
 import { PointPicker } from '@/features/points/PointPicker';
-import { useDisplayFormat } from '@/features/projects/currentProject';
 import type { PlottedPoint } from '@/model/point';
 import type { PointList } from '@/model/pointList';
 import { formatQuantity } from '@/quantities/formatQuantity';

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useMemo, type ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 
 import { hasGnssLevel } from '@/domain/stakeout/deviation';
+import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { usePoints } from '@/features/data';
-import { useCurrentProject } from '@/features/projects/currentProject';
 import { QueryFallbackScreen } from '@/features/shell/MessageScreen';
 import { isPlotted, type PlottedPoint } from '@/model/point';
 

@@ -1,11 +1,11 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 
+import { useCurrentProject, useEntryFormat } from '@/features/currentProject/currentProject';
+import { useProjectWriter } from '@/features/currentProject/useProjectWriter';
 import { useStore } from '@/features/data';
 import { DeviationSummary } from '@/features/measurement/DeviationSummary';
 import { reduceShot } from '@/features/measurement/observedPoint';
 import { useMeasurement } from '@/features/measurement/useMeasurement';
-import { useCurrentProject, useEntryFormat } from '@/features/projects/currentProject';
-import { useProjectWriter } from '@/features/projects/useProjectWriter';
 import { useServices } from '@/services/services';
 import { Button } from '@/ui/Button';
 import { showErrorToast } from '@/ui/overlay/toast';

@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
-import { runJob } from '@/domain/job';
+import { runJob } from '@/core/job';
 import { createSurfaceSampler } from '@/domain/surface/sampleSurface';
+import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import { useNumberForm } from '@/features/forms/useNumberForm';
-import { useDisplayFormat } from '@/features/projects/currentProject';
 import { QueryFallbackScreen } from '@/features/shell/MessageScreen';
 import type { Dataset } from '@/model/dataset';
 import { Button } from '@/ui/Button';

@@ -2,14 +2,14 @@ import { router } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Ruler from 'lucide-react-native/icons/ruler';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
+import { useCurrentProject } from '@/features/currentProject/currentProject';
+import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { useDatasets } from '@/features/data';
 import { DATASET_KIND_DISPLAY } from '@/features/datasets/datasetKinds';
 import { PointPicker } from '@/features/points/PointPicker';
-import { useCurrentProject } from '@/features/projects/currentProject';
-import { getProjectRoute } from '@/features/projects/projectRoute';
 import type { DatasetKind } from '@/model/dataset';
 import type { PlottedPoint } from '@/model/point';
 import { Button } from '@/ui/Button';

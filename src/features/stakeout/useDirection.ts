@@ -1,8 +1,8 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 
-import { normalizeBearing, normalizeSignedAngle } from '@/domain/geometry/angles';
-import { updateCourse, type Course } from '@/domain/stakeout/guidance';
+import { normalizeBearing, normalizeSignedAngle } from '@/core/angles';
+import { type Course, updateCourse } from '@/domain/stakeout/guidance';
 import type { LivePosition } from '@/features/location/useLivePosition';
 import type { CaptureSettings } from '@/model/captureSettings';
 import type { CompassReading } from '@/services/location';

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import type { Staleness } from '@/calculators/propagation/dependencyGraph';
-import { useCurrentProject } from '@/features/projects/currentProject';
-import { getProjectRoute } from '@/features/projects/projectRoute';
+import { useCurrentProject } from '@/features/currentProject/currentProject';
+import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { formatCount } from '@/quantities/formatText';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';

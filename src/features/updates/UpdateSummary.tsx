@@ -1,18 +1,18 @@
-import { useMemo, type ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
 import type { ProjectState } from '@/calculators/propagation/dependencyGraph';
-import { getCalculatorIcon } from '@/features/calculations/calculatorIcons';
-import { useDisplayFormat } from '@/features/projects/currentProject';
+import { useDisplayFormat } from '@/features/currentProject/currentProject';
+import { getCalculatorIcon } from '@/features/report/calculatorIcons';
 import { formatReportValues } from '@/features/report/formatReport';
 import { ReportTableView } from '@/features/report/ReportTableView';
 import type { Calculation } from '@/model/calculation';
 import type { ChangeSet } from '@/model/changeSet';
 import type { SurveyPoint } from '@/model/point';
 import type { PointList } from '@/model/pointList';
+import type { ReportTable, ReportValue } from '@/model/report';
 import { formatRichText } from '@/quantities/formatQuantity';
 import type { DisplayFormat } from '@/quantities/units';
-import type { ReportTable, ReportValue } from '@/reports/report';
 import { Section } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';
 import { Badge } from '@/ui/Notice';

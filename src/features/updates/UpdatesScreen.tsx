@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 
-import { useCurrentProject, useDisplayFormat } from '@/features/projects/currentProject';
-import { getProjectRoute } from '@/features/projects/projectRoute';
-import { useProjectWriter } from '@/features/projects/useProjectWriter';
+import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
+import { getProjectRoute } from '@/features/currentProject/projectRoute';
+import { useProjectWriter } from '@/features/currentProject/useProjectWriter';
 import type { ChangeSet } from '@/model/changeSet';
 import { formatRichText } from '@/quantities/formatQuantity';
 import { Button } from '@/ui/Button';

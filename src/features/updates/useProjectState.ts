@@ -2,11 +2,11 @@ import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
 
+import { readCalculationsWithResults } from '@/application/readRecords';
 import type { ProjectState } from '@/calculators/propagation/dependencyGraph';
+import { useCurrentProject } from '@/features/currentProject/currentProject';
+import { useProjectGrid } from '@/features/currentProject/useProjectGrid';
 import { useDatasets, usePoints, useStore } from '@/features/data';
-import { readCalculationsWithResults } from '@/features/data/readRecords';
-import { useProjectGrid } from '@/features/georeference/useProjectGrid';
-import { useCurrentProject } from '@/features/projects/currentProject';
 
 /** The project's points, datasets and settings as calculations see them; null while they load. */
 export function useProjectInputs(): Omit<ProjectState, 'calculations'> | null {

@@ -5,8 +5,8 @@ import {
   findStaleness,
   type ProjectState,
 } from '@/calculators/propagation/dependencyGraph';
+import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { useCalculations } from '@/features/data';
-import { useCurrentProject } from '@/features/projects/currentProject';
 
 import { useProjectState } from './useProjectState';
 

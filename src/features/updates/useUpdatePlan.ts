@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 
+import { readLinkedDatasets } from '@/application/readRecords';
 import type { ProjectState } from '@/calculators/propagation/dependencyGraph';
 import { planUpdate, type UpdatePlan } from '@/calculators/propagation/planUpdate';
-import { JobCancelledError, runJob } from '@/domain/job';
+import { JobCancelledError, runJob } from '@/core/job';
 import { useStore } from '@/features/data';
-import { readLinkedDatasets } from '@/features/data/readRecords';
 
 /** Plans in slices, again whenever `state` changes. Leaving the screen cancels the work. */
 export function useUpdatePlan(state: ProjectState | null): {

@@ -1,5 +1,5 @@
-import type { Job } from '@/domain/job';
-import { mapInSlices } from '@/domain/slices';
+import type { Job } from '@/core/job';
+import { mapInSlices } from '@/core/slices';
 import type { Draft } from '@/model/draft';
 import { createId } from '@/model/id';
 import type { OutputLink } from '@/model/point';

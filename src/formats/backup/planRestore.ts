@@ -1,4 +1,4 @@
-import { scaleProgress, type Job } from '@/domain/job';
+import { type Job, scaleProgress } from '@/core/job';
 import { MAX_PROJECT_NAME_LENGTH } from '@/model/project';
 import type { ProjectContents } from '@/model/projectContents';
 import { truncateText } from '@/quantities/formatText';

@@ -1,14 +1,17 @@
 import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 
-import { scaleProgress, type Job } from '@/domain/job';
-import { createFailure, createSuccess, type Failure, type Outcome } from '@/domain/outcome';
+import { type Job, scaleProgress } from '@/core/job';
+import { createFailure, createSuccess, type Failure, type Outcome } from '@/core/outcome';
 import { applyMigrations } from '@/model/migrations';
 import { parseInSlices } from '@/model/parseInSlices';
 
 import {
+  type Backup,
   BACKUP_EXTENSION,
   BACKUP_MIGRATIONS,
   BACKUP_VERSION,
+  type BackupEntry,
+  type BackupHeader,
   combineChecksums,
   computeLineChecksum,
   entrySchema,
@@ -16,9 +19,6 @@ import {
   MAX_BACKUP_BYTES,
   MAX_BACKUP_MEGABYTES,
   signatureSchema,
-  type Backup,
-  type BackupEntry,
-  type BackupHeader,
 } from './backupFormat';
 import { ProjectCollector } from './projectCollector';
 

@@ -1,22 +1,22 @@
 import { utf8fromString } from '@exodus/bytes/utf8.js';
 
-import type { Job } from '@/domain/job';
-import { createFailure, createSuccess, type Outcome } from '@/domain/outcome';
-import { computeSum } from '@/domain/statistics';
+import type { Job } from '@/core/job';
+import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
+import { computeSum } from '@/core/statistics';
 import type { DatasetPayload } from '@/model/dataset';
 import { convertToColumns } from '@/model/pointColumns';
 import type { ProjectContents } from '@/model/projectContents';
 
 import {
+  type Backup,
   BACKUP_FORMAT_NAME,
   BACKUP_VERSION,
+  type BackupEntry,
+  type BackupHeader,
   combineChecksums,
   computeLineChecksum,
   MAX_BACKUP_BYTES,
   MAX_BACKUP_MEGABYTES,
-  type Backup,
-  type BackupEntry,
-  type BackupHeader,
 } from './backupFormat';
 
 const POINTS_PER_ENTRY = 500;

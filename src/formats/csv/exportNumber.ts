@@ -1,4 +1,4 @@
-import type { QuantityKind } from '@/domain/quantity';
+import type { QuantityKind } from '@/core/quantity';
 import { formatFixed } from '@/quantities/formatNumber';
 import { getDisplayUnit } from '@/quantities/formatQuantity';
 import type { Units } from '@/quantities/units';

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 
-import { completeJob, type Job } from '@/domain/job';
+import { completeJob, type Job } from '@/core/job';
 
 import { escapeFormula } from './formulaEscape';
 

@@ -1,4 +1,4 @@
-import { getText, GROUP, type DxfEntity } from './entities';
+import { type DxfEntity, getText, GROUP } from './entities';
 
 const SYMBOLS: Partial<Record<string, string>> = { c: 'Ø', d: '°', p: '±', '%': '%' };
 const STRING_ESCAPE = /\\U\+([0-9A-Fa-f]{4})|\^([ @-_])/g;

@@ -1,5 +1,5 @@
+import type { Job } from '@/core/job';
 import { isSamePosition } from '@/domain/geometry/coincidence';
-import type { Job } from '@/domain/job';
 import type { Surface } from '@/model/datasets/surface';
 import { formatCount } from '@/quantities/formatText';
 
@@ -8,10 +8,10 @@ import { createContents, createFilePoint, type FileContents } from '../import/fi
 import { assertPointCount } from '../import/limits';
 import {
   applyLabels,
-  parseHeightLabel,
   type DxfPoint,
   type Label,
   type LabelKind,
+  parseHeightLabel,
 } from './pointLabels';
 import type { DxfShape } from './readShape';
 import type { DxfVertex } from './transform';

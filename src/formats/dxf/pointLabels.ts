@@ -1,8 +1,9 @@
 import Flatbush from 'flatbush';
 
-import { computeDistance, type PlanePoint } from '@/domain/geometry/plane';
-import { scaleProgress, type Job } from '@/domain/job';
-import { sampleItems } from '@/domain/lists';
+import { type Job, scaleProgress } from '@/core/job';
+import { sampleItems } from '@/core/lists';
+import { computeDistance } from '@/domain/geometry/plane';
+import type { PlanePoint } from '@/model/geometry';
 
 import type { FilePoint } from '../import/fileContents';
 

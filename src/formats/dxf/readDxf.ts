@@ -1,13 +1,13 @@
-import { scaleProgress, type Job } from '@/domain/job';
+import { type Job, scaleProgress } from '@/core/job';
 import { METRES_PER_UNIT } from '@/quantities/units';
 
-import { ImportError, type FileContents } from '../import/fileContents';
+import { type FileContents, ImportError } from '../import/fileContents';
 import { assertVertexCount } from '../import/limits';
 import { decodeString, readEntityText } from './decodeText';
 import { DrawingBuilder, type PointFields } from './drawingBuilder';
-import { getNumber, getText, GROUP, iterateEntities, type DxfEntity } from './entities';
+import { type DxfEntity, getNumber, getText, GROUP, iterateEntities } from './entities';
 import { findLabelKind } from './pointLabels';
-import { readShape, type DxfShape } from './readShape';
+import { type DxfShape, readShape } from './readShape';
 import {
   combineTransforms,
   IDENTITY,

@@ -1,18 +1,18 @@
-import { computeSinCos, normalizeBearing } from '@/domain/geometry/angles';
+import { computeSinCos, normalizeBearing } from '@/core/angles';
 import { computeBulge } from '@/domain/geometry/polyline';
 
 import { isCoordinate } from '../import/limits';
 import { parseDecimal } from '../import/parseDecimal';
-import { getNumber, GROUP, type DxfEntity } from './entities';
+import { type DxfEntity, getNumber, GROUP } from './entities';
 import {
   combineTransforms,
+  type DxfVertex,
   IDENTITY,
   isConformal,
   readPlaneTransform,
   readPosition,
-  transformVertex,
-  type DxfVertex,
   type Transform,
+  transformVertex,
 } from './transform';
 
 export interface DxfShape {

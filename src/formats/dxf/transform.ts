@@ -1,6 +1,6 @@
-import { computeSinCos } from '@/domain/geometry/angles';
+import { computeSinCos } from '@/core/angles';
 
-import { getNumber, GROUP, type DxfEntity } from './entities';
+import { type DxfEntity, getNumber, GROUP } from './entities';
 
 /** A DXF position always has a Z, which is 0 in a 2D drawing. */
 export interface DxfVertex {

@@ -1,15 +1,14 @@
-import type { PlanePoint } from '@/domain/geometry/plane';
-import { scaleProgress, type Job } from '@/domain/job';
-import { mapInSlices, repeatInSlices } from '@/domain/slices';
+import { type Job, scaleProgress } from '@/core/job';
+import { mapInSlices, repeatInSlices } from '@/core/slices';
+import { listFigureShapes } from '@/domain/geometry/planFigure';
 import type { Dataset } from '@/model/dataset';
+import type { PlanePoint } from '@/model/geometry';
 import { createPoint, isPlotted, type SurveyPoint } from '@/model/point';
+import type { OutputPoint, Report } from '@/model/report';
+import { isContourRole, type Shape } from '@/model/sketch';
 import type { Units } from '@/quantities/units';
-import { formatAsciiText } from '@/reports/csv/asciiText';
-import { isContourRole } from '@/reports/drawing/styles';
-import { listFigureShapes } from '@/reports/planFigure';
-import type { OutputPoint, Report } from '@/reports/report';
-import type { Shape } from '@/reports/sketch';
 
+import { formatAsciiText } from '../csv/asciiText';
 import type { ExportContents, ExportFigure, ExportLine, ExportPoint } from './exportRequest';
 import { createNameRegistry } from './nameRegistry';
 

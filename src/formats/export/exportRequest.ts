@@ -1,9 +1,9 @@
-import type { Alignment } from '@/domain/alignment/alignment';
+import type { Job } from '@/core/job';
+import type { Outcome } from '@/core/outcome';
 import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
-import type { Polyline } from '@/domain/geometry/polyline';
-import type { Job } from '@/domain/job';
-import type { Outcome } from '@/domain/outcome';
+import type { Alignment } from '@/model/datasets/alignment';
 import type { Surface } from '@/model/datasets/surface';
+import type { Polyline } from '@/model/geometry';
 import type { SurveyPoint } from '@/model/point';
 import type { Project } from '@/model/project';
 

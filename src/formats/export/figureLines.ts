@@ -1,5 +1,5 @@
 import { buildAlignmentPolyline } from '@/domain/alignment/alignmentPolyline';
-import type { Polyline } from '@/domain/geometry/polyline';
+import type { Polyline } from '@/model/geometry';
 
 import type { ExportFigure, ExportLine } from './exportRequest';
 

@@ -1,4 +1,4 @@
-import { createFailure, createSuccess, type Outcome, type Warning } from '@/domain/outcome';
+import { createFailure, createSuccess, type Outcome, type Warning } from '@/core/outcome';
 import { isPlotted } from '@/model/point';
 import { formatNameList } from '@/quantities/formatText';
 

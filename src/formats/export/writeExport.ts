@@ -1,4 +1,4 @@
-import { scaleProgress } from '@/domain/job';
+import { scaleProgress } from '@/core/job';
 
 import { collectContents, type ContentsSelection } from './collectContents';
 import { writeDxf } from './dxf/writeDxf';

@@ -1,8 +1,8 @@
-import { createSuccess } from '@/domain/outcome';
+import { createSuccess } from '@/core/outcome';
 import type { HeightReference } from '@/model/observation';
 
 import { createNumberCell } from '../csv/exportNumber';
-import { writeCsvRecords, type CsvCell } from '../csv/writeCsv';
+import { type CsvCell, writeCsvRecords } from '../csv/writeCsv';
 import { createPointRowBuilder, POINTS_CSV_HEADER } from '../points/writePointsCsv';
 import { describeCoordinateSystem } from '../referenceNames';
 import type { ExportJob, ExportPoint, ExportRequest } from './exportRequest';

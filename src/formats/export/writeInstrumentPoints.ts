@@ -1,8 +1,8 @@
 import Papa from 'papaparse';
 
-import { mapInSlices } from '@/domain/slices';
+import { mapInSlices } from '@/core/slices';
 import { isPlotted } from '@/model/point';
-import { orderAxes, type AxisOrder } from '@/quantities/units';
+import { type AxisOrder, orderAxes } from '@/quantities/units';
 
 import { formatExportNumber } from '../csv/exportNumber';
 import { NON_ASCII_PATTERN } from '../csv/writeCsv';

@@ -1,7 +1,7 @@
 import { escapeUTF8 } from 'entities/escape';
 
-import type { Job } from '@/domain/job';
-import { computeSum } from '@/domain/statistics';
+import type { Job } from '@/core/job';
+import { computeSum } from '@/core/statistics';
 
 import { createElement, type XmlElement } from '../xml/element';
 

@@ -1,5 +1,5 @@
 import { isSamePosition } from '@/domain/geometry/coincidence';
-import type { SpatialPoint } from '@/domain/geometry/plane';
+import type { SpatialPoint } from '@/model/geometry';
 
 import { createFilePoint, type FileContents } from '../import/fileContents';
 import { isCoordinate } from '../import/limits';

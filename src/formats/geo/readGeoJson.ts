@@ -1,17 +1,17 @@
-import type { SpatialPoint } from '@/domain/geometry/plane';
-import type { Job } from '@/domain/job';
+import type { Job } from '@/core/job';
+import type { SpatialPoint } from '@/model/geometry';
 
-import { createContents, ImportError, type FileContents } from '../import/fileContents';
+import { createContents, type FileContents, ImportError } from '../import/fileContents';
 import { parseDecimal } from '../import/parseDecimal';
-import { parseHeaderCell, type HeaderCell } from '../points/headerNames';
+import { type HeaderCell, parseHeaderCell } from '../points/headerNames';
 import { parseHeightReference } from '../points/tableDeclarations';
 import {
   addLine,
   addPoint,
+  type FeatureLabel,
   FEATURES_PER_STEP,
   isInDegreeRange,
   reportFeature,
-  type FeatureLabel,
 } from './geometry';
 
 type JsonObject = Partial<Record<string, unknown>>;

@@ -1,11 +1,11 @@
-import type { SpatialPoint } from '@/domain/geometry/plane';
-import type { Job } from '@/domain/job';
+import type { Job } from '@/core/job';
+import type { SpatialPoint } from '@/model/geometry';
 
 import { createContents, type FileContents } from '../import/fileContents';
 import { parseDecimal } from '../import/parseDecimal';
 import { parseHeightReference } from '../points/tableDeclarations';
 import { findChild, getChildText, listElements, type XmlElement } from '../xml/element';
-import { addLine, addPoint, FEATURES_PER_STEP, type FeatureLabel } from './geometry';
+import { addLine, addPoint, type FeatureLabel, FEATURES_PER_STEP } from './geometry';
 
 function readPosition(element: XmlElement): SpatialPoint {
   const { lat, lon } = element.attributes;

@@ -1,4 +1,4 @@
-import { unzipSync, type UnzipFileInfo } from 'fflate';
+import { type UnzipFileInfo, unzipSync } from 'fflate';
 
 import { ImportError } from '../import/fileContents';
 import { assertUnzippedSize } from '../import/limits';

@@ -1,13 +1,9 @@
+import type { Job } from '@/core/job';
+import { sampleItems } from '@/core/lists';
+import type { Warning } from '@/core/outcome';
 import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
-import {
-  computeDiagonal,
-  computeDistance,
-  type Bounds,
-  type PlanePoint,
-} from '@/domain/geometry/plane';
-import type { Job } from '@/domain/job';
-import { sampleItems } from '@/domain/lists';
-import type { Warning } from '@/domain/outcome';
+import { type Bounds, computeDiagonal, computeDistance } from '@/domain/geometry/plane';
+import type { PlanePoint } from '@/model/geometry';
 import type { Georeference } from '@/model/georeference';
 import { isPlotted, type SurveyPoint } from '@/model/point';
 import { formatNameList } from '@/quantities/formatText';

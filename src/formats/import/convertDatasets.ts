@@ -1,10 +1,9 @@
-import type { Alignment, Pvi } from '@/domain/alignment/alignment';
+import { type Job, scaleProgress } from '@/core/job';
 import { CONVERSION_BATCH_SIZE, convertDataset } from '@/domain/geodesy/change/gridConversion';
-import type { SpatialPoint } from '@/domain/geometry/plane';
-import type { Vertex } from '@/domain/geometry/polyline';
-import { scaleProgress, type Job } from '@/domain/job';
 import type { DatasetPayload } from '@/model/dataset';
+import type { Alignment, Pvi } from '@/model/datasets/alignment';
 import type { Surface } from '@/model/datasets/surface';
+import { type SpatialPoint, type Vertex } from '@/model/geometry';
 
 import { buildObservation, convertGridPoint, UNCONVERTIBLE_POSITION } from './convertPoints';
 import type { FileContents, FileLine, UnreadItem } from './fileContents';

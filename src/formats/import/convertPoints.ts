@@ -1,7 +1,7 @@
+import type { Job } from '@/core/job';
 import { MIN_CHANGE_METRES } from '@/domain/geodesy/change/planGeoreferenceChange';
 import type { GeographicPosition } from '@/domain/geodesy/projectGrid';
-import type { PlanePoint, SpatialPoint } from '@/domain/geometry/plane';
-import type { Job } from '@/domain/job';
+import type { PlanePoint, SpatialPoint } from '@/model/geometry';
 import { createTypedObservation, type Observation } from '@/model/observation';
 import { createPoint, type SurveyPoint } from '@/model/point';
 

@@ -1,9 +1,9 @@
+import type { RichText } from '@/core/message';
+import type { Warning } from '@/core/outcome';
 import { isSameSystem } from '@/domain/geodesy/change/editGeoreference';
 import { getSystemName } from '@/domain/geodesy/systemNames';
 import { findLengthUnit } from '@/domain/geodesy/systemUnit';
 import { computeDistance } from '@/domain/geometry/plane';
-import type { Warning } from '@/domain/outcome';
-import type { RichText } from '@/domain/quantity';
 import { isPlotted, type SurveyPoint } from '@/model/point';
 import type { Project } from '@/model/project';
 import { formatCount, formatNameList } from '@/quantities/formatText';

@@ -1,5 +1,5 @@
-import type { Alignment } from '@/domain/alignment/alignment';
-import type { RichText } from '@/domain/quantity';
+import type { RichText } from '@/core/message';
+import type { Alignment } from '@/model/datasets/alignment';
 import type { Linework } from '@/model/datasets/linework';
 import type { Surface } from '@/model/datasets/surface';
 import type { HeightReference, Observation } from '@/model/observation';

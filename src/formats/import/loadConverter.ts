@@ -1,13 +1,13 @@
+import { sampleItems } from '@/core/lists';
 import { adoptPosition, isFarOutsideProjectZone } from '@/domain/geodesy/adoptPosition';
 import { isSameSystem, replaceSystem } from '@/domain/geodesy/change/editGeoreference';
 import { createGridConversion, type GridConversion } from '@/domain/geodesy/change/gridConversion';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 import type { GeographicPosition, ProjectGrid } from '@/domain/geodesy/projectGrid';
-import { sampleItems } from '@/domain/lists';
 import type { CoordinateSystem, Georeference } from '@/model/georeference';
 
 import type { FileContents } from './fileContents';
-import { isSystemSet, type ImportSettings } from './importSettings';
+import { type ImportSettings, isSystemSet } from './importSettings';
 
 /** Takes a file's coordinates to the project's. */
 export interface Converter {

@@ -1,9 +1,9 @@
+import { type Job, type JobOptions, runJob, scaleProgress } from '@/core/job';
+import type { RichText } from '@/core/message';
+import type { Warning } from '@/core/outcome';
 import { adoptElevations } from '@/domain/geodesy/adoptPosition';
 import { findLengthUnit } from '@/domain/geodesy/systemUnit';
 import type { Bounds } from '@/domain/geometry/plane';
-import { runJob, scaleProgress, type Job, type JobOptions } from '@/domain/job';
-import type { Warning } from '@/domain/outcome';
-import type { RichText } from '@/domain/quantity';
 import type { ChangeSet } from '@/model/changeSet';
 import type { Dataset, DatasetSummary } from '@/model/dataset';
 import { createId } from '@/model/id';
@@ -18,9 +18,9 @@ import { convertDatasets, type NamedPayload } from './convertDatasets';
 import { convertPoints } from './convertPoints';
 import { listNotes, listWarnings } from './describeImport';
 import type { FileContents, UnreadItem } from './fileContents';
-import { loadDeclaredSystem, resolveSettings, type ImportAnswers } from './importSettings';
-import { loadConverter, type Converter } from './loadConverter';
-import { resolveNames, type NameResolution } from './resolveNames';
+import { type ImportAnswers, loadDeclaredSystem, resolveSettings } from './importSettings';
+import { type Converter, loadConverter } from './loadConverter';
+import { type NameResolution, resolveNames } from './resolveNames';
 
 export interface ImportRequest {
   fileName: string;

@@ -1,9 +1,9 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 
-import { scaleProgress, type Job } from '@/domain/job';
-import type { Outcome } from '@/domain/outcome';
-import type { RichText } from '@/domain/quantity';
-import { computeSum } from '@/domain/statistics';
+import { type Job, scaleProgress } from '@/core/job';
+import type { RichText } from '@/core/message';
+import type { Outcome } from '@/core/outcome';
+import { computeSum } from '@/core/statistics';
 
 import { readDxf } from '../dxf/readDxf';
 import { readGeoJson } from '../geo/readGeoJson';
@@ -16,7 +16,7 @@ import { readPointTable } from '../points/readPointTable';
 import type { TableOptions } from '../points/tableLayout';
 import { createElement, type XmlElement } from '../xml/element';
 import { parseXml } from '../xml/parseXml';
-import { hasGeometry, ImportError, listStoredTexts, type FileContents } from './fileContents';
+import { type FileContents, hasGeometry, ImportError, listStoredTexts } from './fileContents';
 import { assertFileSize, assertPointCount, assertVertexCount } from './limits';
 
 export interface ReadOptions extends TableOptions {

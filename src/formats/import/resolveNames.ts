@@ -1,5 +1,5 @@
+import type { Job } from '@/core/job';
 import { computeDistance } from '@/domain/geometry/plane';
-import type { Job } from '@/domain/job';
 import {
   isPlotted,
   MAX_POINT_CODE_LENGTH,

@@ -1,18 +1,20 @@
-import { createLineShape, type AlignmentElement } from '@/domain/alignment/alignment';
+import { normalizeBearing } from '@/core/angles';
+import { createLineShape } from '@/domain/alignment/alignment';
 import { getMaxCurvature } from '@/domain/alignment/elements';
-import { normalizeBearing } from '@/domain/geometry/angles';
 import { computeArcLength } from '@/domain/geometry/arc';
-import { computeBearing, computeDistance, type PlanePoint } from '@/domain/geometry/plane';
+import { computeBearing, computeDistance } from '@/domain/geometry/plane';
+import type { AlignmentElement } from '@/model/datasets/alignment';
+import type { PlanePoint } from '@/model/geometry';
 
+import { findChild, type XmlElement } from '../xml/element';
 import {
+  type LandXmlDocument,
   LandXmlError,
   readLength,
   readPoint,
   requireLength,
   requirePoint,
-  type LandXmlDocument,
 } from './document';
-import { findChild, type XmlElement } from '../xml/element';
 
 export interface StatedElement {
   name: string;

@@ -1,18 +1,19 @@
-import type { AlignmentElement } from '@/domain/alignment/alignment';
+import { normalizeSignedAngle, RADIANS_PER_DEGREE } from '@/core/angles';
 import { layOutPis, type PiInput } from '@/domain/alignment/piLayout';
 import { computeCircularCurve } from '@/domain/curves/circularCurve';
-import { normalizeSignedAngle, RADIANS_PER_DEGREE } from '@/domain/geometry/angles';
-import { computeBearing, computePolarPoint, type PlanePoint } from '@/domain/geometry/plane';
+import { computeBearing, computePolarPoint } from '@/domain/geometry/plane';
+import type { AlignmentElement } from '@/model/datasets/alignment';
+import type { PlanePoint } from '@/model/geometry';
 
+import { findChild, type XmlElement } from '../xml/element';
 import { assertSupportedType, readTurnSign } from './alignmentElements';
 import {
+  type LandXmlDocument,
   LandXmlError,
   readAngle,
   requireLength,
   requirePoint,
-  type LandXmlDocument,
 } from './document';
-import { findChild, type XmlElement } from '../xml/element';
 
 interface PiCurve extends PiInput {
   startStation: number;

@@ -1,8 +1,8 @@
-import type { ProfileCurve, Pvi } from '@/domain/alignment/alignment';
 import { findProfileFault } from '@/domain/alignment/profile';
+import type { ProfileCurve, Pvi } from '@/model/datasets/alignment';
 
-import { LandXmlError, readNumbers, requireLength, type LandXmlDocument } from './document';
 import type { XmlElement } from '../xml/element';
+import { type LandXmlDocument, LandXmlError, readNumbers, requireLength } from './document';
 
 function readCurve(source: XmlElement, document: LandXmlDocument): ProfileCurve | null {
   const readSize = (attribute: string): number =>

@@ -1,21 +1,16 @@
-import {
-  computeAlignmentLength,
-  createAlignment,
-  type Alignment,
-  type AlignmentElement,
-  type Pvi,
-} from '@/domain/alignment/alignment';
+import type { RichText } from '@/core/message';
+import { createFailure, createSuccess, type Outcome, type Warning } from '@/core/outcome';
+import { findMaximum } from '@/core/statistics';
+import { computeAlignmentLength, createAlignment } from '@/domain/alignment/alignment';
 import { computeElementPose } from '@/domain/alignment/elements';
 import { computeDistance } from '@/domain/geometry/plane';
-import { createFailure, createSuccess, type Outcome, type Warning } from '@/domain/outcome';
-import type { RichText } from '@/domain/quantity';
-import { findMaximum } from '@/domain/statistics';
+import type { Alignment, AlignmentElement, Pvi } from '@/model/datasets/alignment';
 
+import { findChild, listElements, type XmlElement } from '../xml/element';
 import { readStatedElement, type StatedElement } from './alignmentElements';
 import { readAlignPis, readPiCurves } from './alignmentPis';
 import { readProfile } from './alignmentProfile';
-import { LandXmlError, readLength, requireLength, type LandXmlDocument } from './document';
-import { findChild, listElements, type XmlElement } from '../xml/element';
+import { type LandXmlDocument, LandXmlError, readLength, requireLength } from './document';
 
 /** One `Alignment` of a file. A refused one does not affect the others. */
 export interface AlignmentReading {

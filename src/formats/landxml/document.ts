@@ -1,7 +1,7 @@
-import { RADIANS_PER_DEGREE } from '@/domain/geometry/angles';
-import type { SpatialPoint } from '@/domain/geometry/plane';
-import { createFailure, createSuccess, type Outcome } from '@/domain/outcome';
-import type { RichText } from '@/domain/quantity';
+import { RADIANS_PER_DEGREE } from '@/core/angles';
+import type { RichText } from '@/core/message';
+import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
+import type { SpatialPoint } from '@/model/geometry';
 import { parseAngle } from '@/quantities/parseAngle';
 import { DEGREES_PER_GON, METRES_PER_UNIT } from '@/quantities/units';
 

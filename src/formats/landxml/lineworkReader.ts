@@ -1,20 +1,16 @@
-import { normalizeBearing } from '@/domain/geometry/angles';
-import {
-  computeBearing,
-  computeDistance,
-  computePolarPoint,
-  type SpatialPoint,
-} from '@/domain/geometry/plane';
-import { computeBulge, type Polyline, type Vertex } from '@/domain/geometry/polyline';
+import { normalizeBearing } from '@/core/angles';
+import { computeBearing, computeDistance, computePolarPoint } from '@/domain/geometry/plane';
+import { computeBulge } from '@/domain/geometry/polyline';
+import { type Polyline, type SpatialPoint, type Vertex } from '@/model/geometry';
 
 import { findChild, listElements, type XmlElement } from '../xml/element';
 import { readTurnSign } from './alignmentElements';
 import {
+  type LandXmlDocument,
   LandXmlError,
   readNumbers,
   readPoint,
   requirePoint,
-  type LandXmlDocument,
 } from './document';
 
 /** In the unit of the coordinates: ends rounded to three decimals still join. */

@@ -1,10 +1,10 @@
-import { scaleProgress, type Job } from '@/domain/job';
-import type { RichText } from '@/domain/quantity';
+import { type Job, scaleProgress } from '@/core/job';
+import type { RichText } from '@/core/message';
 
 import { createContents, createFilePoint, type FileContents } from '../import/fileContents';
 import { findChild, listDescendants, listElements, type XmlElement } from '../xml/element';
 import { readAlignments } from './alignmentReader';
-import { LandXmlError, readPoint, type LandXmlDocument } from './document';
+import { type LandXmlDocument, LandXmlError, readPoint } from './document';
 import { readPolylines } from './lineworkReader';
 import { readSurface } from './surfaceReader';
 

@@ -1,9 +1,9 @@
-import type { Job } from '@/domain/job';
+import type { Job } from '@/core/job';
 import type { Surface } from '@/model/datasets/surface';
 
 import { addFace } from '../import/addFace';
 import { listElements, type XmlElement } from '../xml/element';
-import { LandXmlError, readNumbers, readPoint, type LandXmlDocument } from './document';
+import { type LandXmlDocument, LandXmlError, readNumbers, readPoint } from './document';
 
 const ELEMENTS_PER_STEP = 500;
 

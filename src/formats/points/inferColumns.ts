@@ -5,7 +5,7 @@ import {
   isNumericCell,
   parseCellAngle,
 } from './cellValues';
-import { parseHeaderCell, type HeaderMeaning } from './headerNames';
+import { type HeaderMeaning, parseHeaderCell } from './headerNames';
 import type { ColumnMap, ColumnRole, CoordinateOrder } from './tableLayout';
 
 type Rows = readonly (readonly string[])[];

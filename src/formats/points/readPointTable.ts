@@ -1,4 +1,4 @@
-import type { Job } from '@/domain/job';
+import type { Job } from '@/core/job';
 
 import { createContents, type FileContents } from '../import/fileContents';
 import { assertPointCount } from '../import/limits';

@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 
 import { hasCoordinates } from './cellValues';
 import { isHeaderRow } from './headerNames';
-import { DELIMITERS, type Delimiter } from './tableLayout';
+import { type Delimiter, DELIMITERS } from './tableLayout';
 
 export interface TableRow {
   lineNumber: number;

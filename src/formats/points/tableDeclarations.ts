@@ -1,5 +1,5 @@
 import type { HeightReference } from '@/model/observation';
-import { METRES_PER_UNIT, type LengthUnit } from '@/quantities/units';
+import { type LengthUnit, METRES_PER_UNIT } from '@/quantities/units';
 
 import type { FileContents } from '../import/fileContents';
 import { normalizeHeader, parseHeaderCell, parseUnitSuffix } from './headerNames';

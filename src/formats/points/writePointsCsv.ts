@@ -1,10 +1,10 @@
+import type { Job } from '@/core/job';
 import type { GeographicPosition, ProjectGrid } from '@/domain/geodesy/projectGrid';
-import type { Job } from '@/domain/job';
 import { isPlotted, type SurveyPoint } from '@/model/point';
 import type { LengthUnit, Units } from '@/quantities/units';
 
 import { createNumberCell } from '../csv/exportNumber';
-import { writeCsvRecords, type CsvCell } from '../csv/writeCsv';
+import { type CsvCell, writeCsvRecords } from '../csv/writeCsv';
 
 type PointGrid = Pick<ProjectGrid, 'code' | 'isCalibrated' | 'convertToGeographic'>;
 

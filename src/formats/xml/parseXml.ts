@@ -1,7 +1,7 @@
 import { SaxesParser } from 'saxes';
 
-import type { Job } from '@/domain/job';
-import { createFailure, createSuccess, type Outcome } from '@/domain/outcome';
+import type { Job } from '@/core/job';
+import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
 
 import { createElement, type XmlElement } from './element';
 

@@ -1,13 +1,12 @@
-import { normalizeBearing } from '@/domain/geometry/angles';
+import { normalizeBearing } from '@/core/angles';
+import { replaceDegreeSign } from '@/formats/csv/asciiText';
 import { createNumberCell, EXPORT_DECIMALS } from '@/formats/csv/exportNumber';
 import type { CsvCell } from '@/formats/csv/writeCsv';
+import type { Cell, Column } from '@/model/report';
 import { formatAngle, formatBearing } from '@/quantities/formatAngle';
 import { formatFixed } from '@/quantities/formatNumber';
 import { getDisplayUnit } from '@/quantities/formatQuantity';
 import { DEGREES_PER_GON, type Units } from '@/quantities/units';
-
-import type { Cell, Column } from '../report';
-import { replaceDegreeSign } from './asciiText';
 
 /** One CSV column that derives from a report column. */
 export interface CsvField {

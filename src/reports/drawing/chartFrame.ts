@@ -1,8 +1,8 @@
 import type { Bounds } from '@/domain/geometry/plane';
+import type { SketchAxis, SketchFrame } from '@/model/sketch';
 import { getDisplayUnit } from '@/quantities/formatQuantity';
 import type { Units } from '@/quantities/units';
 
-import type { SketchAxis, SketchFrame } from '../sketch';
 import type { Graphics, Rectangle, Size } from './drawing';
 import { traceLine } from './pathData';
 import { ANNOTATION_TEXT } from './styles';

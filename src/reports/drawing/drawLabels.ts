@@ -1,13 +1,13 @@
-import { findMaximum } from '@/domain/statistics';
+import { findMaximum } from '@/core/statistics';
 
 import type { Graphics, ScreenPoint, Size, TextStyle } from './drawing';
 import {
+  type LabelPosition,
   listLeaderPositions,
   listLinePositions,
   listPointPositions,
   measurePath,
   slideIntoArea,
-  type LabelPosition,
 } from './labelPositions';
 import { listCorners, type OccupancyGrid } from './occupancyGrid';
 import { traceLine, tracePolygon } from './pathData';

@@ -1,11 +1,11 @@
+import { isContourRole, type Shape, type ShapeRole } from '@/model/sketch';
 import { formatRichText } from '@/quantities/formatQuantity';
 import type { DisplayFormat } from '@/quantities/units';
 
-import type { Shape, ShapeRole } from '../sketch';
 import {
   containsPoint,
-  insetRectangle,
   type DrawnPath,
+  insetRectangle,
   type PathStyle,
   type Rectangle,
 } from './drawing';
@@ -15,7 +15,6 @@ import { traceMarker } from './pathData';
 import {
   getLabelStyle,
   getShadeStyle,
-  isContourRole,
   LINE_STYLES,
   MARKER_STYLES,
   ROLE_PAINT_ORDER,

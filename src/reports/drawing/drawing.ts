@@ -1,4 +1,4 @@
-import type { ShapeRole } from '../sketch';
+import type { ShapeRole } from '@/model/sketch';
 
 /** A position in drawing units (dp on screen), with y increasing downwards. */
 export interface ScreenPoint {

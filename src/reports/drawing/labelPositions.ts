@@ -1,5 +1,5 @@
-import { computeSinCos, RADIANS_PER_DEGREE } from '@/domain/geometry/angles';
-import { clampValue } from '@/domain/numbers';
+import { computeSinCos, RADIANS_PER_DEGREE } from '@/core/angles';
+import { clampValue } from '@/core/numbers';
 
 import { interpolateScreenPoint, type Rectangle, type ScreenPoint, type Size } from './drawing';
 import type { Box } from './occupancyGrid';

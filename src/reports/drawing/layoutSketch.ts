@@ -1,15 +1,15 @@
-import { EMPTY_BOUNDS, type Bounds } from '@/domain/geometry/plane';
+import { type Bounds, EMPTY_BOUNDS } from '@/domain/geometry/plane';
+import type { Sketch } from '@/model/sketch';
 import type { DisplayFormat } from '@/quantities/units';
 
-import type { Sketch } from '../sketch';
-import { layoutChartFrame, type FrameLayout } from './chartFrame';
-import { insetRectangle, mergeGraphics, type Drawing } from './drawing';
+import { type FrameLayout, layoutChartFrame } from './chartFrame';
+import { type Drawing, insetRectangle, mergeGraphics } from './drawing';
 import { drawLabels } from './drawLabels';
 import { drawShapes } from './drawShapes';
 import { drawLegend } from './legend';
 import { drawNorthArrow, drawScaleBar } from './mapSymbols';
 import { createBox, OccupancyGrid } from './occupancyGrid';
-import { computeFigureBounds, fitViewport, zoomViewport, type Viewport } from './viewport';
+import { computeFigureBounds, fitViewport, type Viewport, zoomViewport } from './viewport';
 
 export interface SketchLayoutOptions {
   width: number;

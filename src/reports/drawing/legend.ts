@@ -1,7 +1,7 @@
+import type { Sketch } from '@/model/sketch';
 import { formatRichText } from '@/quantities/formatQuantity';
 import type { DisplayFormat } from '@/quantities/units';
 
-import type { Sketch } from '../sketch';
 import type { DrawnPath, Graphics, ScreenPoint } from './drawing';
 import { traceLine, traceMarker, traceRectangle } from './pathData';
 import { ANNOTATION_TEXT, getShadeStyle, LINE_STYLES, MARKER_STYLES } from './styles';

@@ -1,4 +1,4 @@
-import { roundUpToPreferred } from '@/domain/numbers';
+import { roundUpToPreferred } from '@/core/numbers';
 import { formatTrimmed } from '@/quantities/formatNumber';
 import { getDisplayUnit } from '@/quantities/formatQuantity';
 import type { Units } from '@/quantities/units';

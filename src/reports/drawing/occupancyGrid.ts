@@ -1,4 +1,4 @@
-import { computeSinCos } from '@/domain/geometry/angles';
+import { computeSinCos } from '@/core/angles';
 
 import { containsPoint, type Rectangle, type ScreenPoint, type Size } from './drawing';
 

@@ -1,4 +1,5 @@
-import type { ShapeRole } from '../sketch';
+import type { ShapeRole } from '@/model/sketch';
+
 import type { Rectangle, ScreenPoint } from './drawing';
 
 /** A hundredth of a drawing unit is below the resolution of any screen or printer. */

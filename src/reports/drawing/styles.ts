@@ -1,4 +1,5 @@
-import type { ShapeRole } from '../sketch';
+import { isContourRole, type ShapeRole } from '@/model/sketch';
+
 import type { Palette, PathStyle, TextStyle } from './drawing';
 
 /** For white paper. Cut and fill avoid green, amber and red, which mean status. */
@@ -64,10 +65,6 @@ const MAX_SHADE_OPACITY = 0.7;
 export function getShadeStyle(role: ShapeRole, shade: number): PathStyle {
   const level = Math.max(1, Math.round(Math.min(shade, 1) * SHADE_LEVEL_COUNT));
   return { fill: role, fillOpacity: (level / SHADE_LEVEL_COUNT) * MAX_SHADE_OPACITY };
-}
-
-export function isContourRole(role: ShapeRole): boolean {
-  return role === 'contour' || role === 'majorContour';
 }
 
 export function getLabelStyle(role: ShapeRole, isMarkerLabel: boolean): TextStyle {

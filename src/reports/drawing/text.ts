@@ -1,4 +1,4 @@
-import { computeSinCos } from '@/domain/geometry/angles';
+import { computeSinCos } from '@/core/angles';
 
 import type { DrawnText, ScreenPoint, Size, TextStyle } from './drawing';
 

@@ -1,5 +1,5 @@
-import { roundUpToPreferred } from '@/domain/numbers';
-import type { QuantityKind } from '@/domain/quantity';
+import { roundUpToPreferred } from '@/core/numbers';
+import type { QuantityKind } from '@/core/quantity';
 import { formatChainage, formatFixed } from '@/quantities/formatNumber';
 import { getDisplayUnit } from '@/quantities/formatQuantity';
 import type { Units } from '@/quantities/units';

@@ -1,4 +1,5 @@
-import { computeArc, flattenPolyline, type Polyline } from '@/domain/geometry/polyline';
+import { computeArc, flattenPolyline } from '@/domain/geometry/polyline';
+import type { Polyline } from '@/model/geometry';
 
 import { clipLine, clipPolygon } from './clip';
 import { containsPoint, type Rectangle, type ScreenPoint } from './drawing';

@@ -1,13 +1,9 @@
-import { normalizeBearing } from '@/domain/geometry/angles';
-import {
-  computeBounds,
-  computePolarPoint,
-  type Bounds,
-  type PlanePoint,
-} from '@/domain/geometry/plane';
-import { computeArc, type Polyline } from '@/domain/geometry/polyline';
+import { normalizeBearing } from '@/core/angles';
+import { type Bounds, computeBounds, computePolarPoint } from '@/domain/geometry/plane';
+import { computeArc } from '@/domain/geometry/polyline';
+import { type PlanePoint, type Polyline } from '@/model/geometry';
+import type { Shape } from '@/model/sketch';
 
-import type { Shape } from '../sketch';
 import type { Rectangle, ScreenPoint } from './drawing';
 
 /** Maps base units to drawing units. */

@@ -1,4 +1,4 @@
-import { computeSum } from '@/domain/statistics';
+import { computeSum } from '@/core/statistics';
 
 /** The widths that a column needs, including its padding, at a font size of 1. */
 export interface ColumnMetrics {

@@ -5,7 +5,7 @@ import type { PaperSize } from '@/model/settings';
 import type { ColorName, TextStyle } from '../drawing/drawing';
 import { traceLine } from '../drawing/pathData';
 import { wrapText } from '../drawing/text';
-import { selectFont, SheetPage, type Alignment, type SheetFonts } from './sheetPage';
+import { type Alignment, selectFont, type SheetFonts, SheetPage } from './sheetPage';
 
 /** In points. The left margin leaves room for punched holes, and the bottom for the signatures. */
 export const PAGE_MARGIN = { top: 54, right: 40, bottom: 84, left: 56 };

@@ -1,7 +1,7 @@
 import { traceRectangle } from '../drawing/pathData';
 import { truncateLine } from '../drawing/text';
 import type { LabelledText, Sheet } from '../sheet/sheet';
-import { BLOCK_GAP, getLineHeight, PAGE_MARGIN, SHEET_TEXT, type PageFlow } from './pageFlow';
+import { BLOCK_GAP, getLineHeight, PAGE_MARGIN, type PageFlow, SHEET_TEXT } from './pageFlow';
 import type { SheetPage } from './sheetPage';
 
 const CELL_PADDING = 6;

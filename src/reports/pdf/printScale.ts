@@ -1,4 +1,4 @@
-import { roundUpToPreferred } from '@/domain/numbers';
+import { roundUpToPreferred } from '@/core/numbers';
 import { formatTrimmed } from '@/quantities/formatNumber';
 import type { LengthUnit } from '@/quantities/units';
 

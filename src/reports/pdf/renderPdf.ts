@@ -1,8 +1,8 @@
 import * as fontkit from '@cantoo/fontkit';
 import { PDFDocument, PrintScaling } from '@cantoo/pdf-lib';
 
-import { JobCancelledError, runJob, scaleProgress, type Job, type JobOptions } from '@/domain/job';
-import { computeSum } from '@/domain/statistics';
+import { type Job, JobCancelledError, type JobOptions, runJob, scaleProgress } from '@/core/job';
+import { computeSum } from '@/core/statistics';
 import type { PaperSize } from '@/model/settings';
 import type { DisplayFormat } from '@/quantities/units';
 

@@ -1,4 +1,4 @@
-import { PDFHexString, type PDFDocument, type PDFFont } from '@cantoo/pdf-lib';
+import { type PDFDocument, type PDFFont, PDFHexString } from '@cantoo/pdf-lib';
 
 /** Characters that the font lacks, or that have no glyph, and an equivalent that it has. */
 const EQUIVALENTS: Record<string, string> = {

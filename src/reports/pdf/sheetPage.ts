@@ -3,19 +3,19 @@ import {
   endText,
   LineCapStyle,
   LineJoinStyle,
+  type PDFName,
+  type PDFOperator,
+  type PDFPage,
+  type RGB,
   rgb,
   setFillingColor,
   setFontAndSize,
   setLineJoin,
   setTextMatrix,
   showText,
-  type PDFName,
-  type PDFOperator,
-  type PDFPage,
-  type RGB,
 } from '@cantoo/pdf-lib';
 
-import { computeSinCos } from '@/domain/geometry/angles';
+import { computeSinCos } from '@/core/angles';
 
 import type { ColorName, DrawnPath, Graphics, ScreenPoint, TextStyle } from '../drawing/drawing';
 import { PRINT_PALETTE } from '../drawing/styles';

@@ -1,12 +1,12 @@
-import type { RichText } from '@/domain/quantity';
+import type { RichText } from '@/core/message';
 import type { PaperSize } from '@/model/settings';
+import type { Sketch } from '@/model/sketch';
 import { formatRichText } from '@/quantities/formatQuantity';
 import type { DisplayFormat } from '@/quantities/units';
 
 import { layoutSketch, type SketchLayout } from '../drawing/layoutSketch';
 import { traceRectangle } from '../drawing/pathData';
-import type { Sketch } from '../sketch';
-import { BLOCK_GAP, getLineHeight, SHEET_TEXT, type PageFlow } from './pageFlow';
+import { BLOCK_GAP, getLineHeight, type PageFlow, SHEET_TEXT } from './pageFlow';
 import { choosePrintScale } from './printScale';
 
 interface Panel {

@@ -1,10 +1,10 @@
-import { scaleProgress, type Job } from '@/domain/job';
+import { type Job, scaleProgress } from '@/core/job';
 
 import type { TextStyle } from '../drawing/drawing';
 import { traceLine } from '../drawing/pathData';
 import type { SheetColumn, TableBlock } from '../sheet/sheet';
-import { layoutColumns, type ColumnMetrics } from './columnLayout';
-import { BLOCK_GAP, getLineHeight, SHEET_TEXT, type PageFlow } from './pageFlow';
+import { type ColumnMetrics, layoutColumns } from './columnLayout';
+import { BLOCK_GAP, getLineHeight, type PageFlow, SHEET_TEXT } from './pageFlow';
 import type { Alignment, TextRun } from './sheetPage';
 
 interface PlacedColumn extends SheetColumn {

@@ -1,7 +1,7 @@
 import type { ColorName } from '../drawing/drawing';
 import { traceRectangle } from '../drawing/pathData';
 import type { LabelledText, StatusBlock } from '../sheet/sheet';
-import { BLOCK_GAP, getLineHeight, SHEET_TEXT, type PageFlow } from './pageFlow';
+import { BLOCK_GAP, getLineHeight, type PageFlow, SHEET_TEXT } from './pageFlow';
 
 const COLUMN_GAP = 22;
 const ROW_PADDING = 2;

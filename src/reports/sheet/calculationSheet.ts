@@ -1,19 +1,19 @@
 import type { CalculatorDefinition } from '@/calculators/core/definition';
-import { requireValue } from '@/domain/outcome';
+import { requireValue } from '@/core/outcome';
 import type { Calculation } from '@/model/calculation';
+import type { Report, ReportTable, ReportValue } from '@/model/report';
+import type { Sketch } from '@/model/sketch';
 import {
   formatQuantity,
   formatRichText,
   formatValue,
   getDisplayUnit,
 } from '@/quantities/formatQuantity';
-import { orderAxes, type DisplayFormat } from '@/quantities/units';
+import { type DisplayFormat, orderAxes } from '@/quantities/units';
 
 import { orderColumns, orderTable } from '../axisOrder';
-import type { Report, ReportTable, ReportValue } from '../report';
-import type { Sketch } from '../sketch';
 import { buildInputBlocks } from './inputBlocks';
-import { createSection, type Block, type LabelledText, type Sheet, type TableBlock } from './sheet';
+import { type Block, createSection, type LabelledText, type Sheet, type TableBlock } from './sheet';
 import { buildTitleBlock, type SheetContext } from './sheetContext';
 
 export function formatReportValues(values: ReportValue[], format: DisplayFormat): LabelledText[] {

@@ -1,8 +1,8 @@
 import { createDraftValue, isBlankRow, isFieldVisible, type Scope } from '@/calculators/core/draft';
 import {
-  isNumberField,
   type ColumnField,
   type Fields,
+  isNumberField,
   type PointField,
   type TableField,
 } from '@/calculators/core/fields';
@@ -20,11 +20,11 @@ import { describeEntry, getEntryUnit } from '@/quantities/formatEntry';
 import { formatFixed } from '@/quantities/formatNumber';
 import { formatTableTitle } from '@/quantities/formatText';
 import { parseEntry } from '@/quantities/parseEntry';
-import { METRES_PER_UNIT, orderAxes, type AxisOrder, type EntryFormat } from '@/quantities/units';
+import { type AxisOrder, type EntryFormat, METRES_PER_UNIT, orderAxes } from '@/quantities/units';
 
 import {
-  createTextColumn,
   type Block,
+  createTextColumn,
   type LabelledText,
   type SheetColumn,
   type TableBlock,

@@ -1,17 +1,17 @@
 import { findCalculator } from '@/calculators/registry';
-import { sampleItems } from '@/domain/lists';
+import { sampleItems } from '@/core/lists';
+import { isOnSameSite, listFigureShapes } from '@/domain/geometry/planFigure';
 import type { Calculation } from '@/model/calculation';
 import type { Note } from '@/model/note';
 import { isPlotted, type SurveyPoint } from '@/model/point';
+import type { Report, ReportTable } from '@/model/report';
+import type { Shape } from '@/model/sketch';
 import { formatCount, formatDateTime } from '@/quantities/formatText';
 import type { DisplayFormat } from '@/quantities/units';
 
 import { computeFigureBounds } from '../drawing/viewport';
-import { isOnSameSite, listFigureShapes } from '../planFigure';
-import type { Report, ReportTable } from '../report';
-import type { Shape } from '../sketch';
 import { buildCalculationSheet, createTableBlock, formatReportValues } from './calculationSheet';
-import { createSection, createTextColumn, type Block, type Sheet } from './sheet';
+import { type Block, createSection, createTextColumn, type Sheet } from './sheet';
 import { buildTitleBlock, type SheetContext } from './sheetContext';
 
 export interface ReportContents {

@@ -1,4 +1,4 @@
-import type { Sketch } from '../sketch';
+import type { Sketch } from '@/model/sketch';
 
 export interface LabelledText {
   label: string;

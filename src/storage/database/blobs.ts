@@ -1,5 +1,5 @@
 import { buildDeleteOperation, type Connection, type Operation } from './connection';
-import { CHUNK_TABLE, STAGED_BLOB_TABLE, type ChunkRow, type StagedBlobRow } from './schema';
+import { CHUNK_TABLE, type ChunkRow, STAGED_BLOB_TABLE, type StagedBlobRow } from './schema';
 
 /**
  * In UTF-16 code units. Android cannot read a row near 2 MB, and the browser adapter rewrites 100

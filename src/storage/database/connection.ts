@@ -1,4 +1,4 @@
-import { Database, Model, Q, type AppSchema, type DatabaseAdapter } from '@nozbe/watermelondb';
+import { type AppSchema, Database, type DatabaseAdapter, Model, Q } from '@nozbe/watermelondb';
 import type { SchemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
 
 import { StorageFullError } from '../errors';

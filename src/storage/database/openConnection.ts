@@ -3,9 +3,9 @@ import { schemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
 
 import { NewerDatabaseError } from '../errors';
 import {
+  type AdapterOpener,
   buildRowOperation,
   Connection,
-  type AdapterOpener,
   type DatabaseDefinition,
 } from './connection';
 

@@ -7,7 +7,7 @@ import {
   type Connection,
   type Operation,
 } from './connection';
-import { CHUNK_TABLE, STAGED_BLOB_TABLE, type RecordRow, type RecordTable } from './schema';
+import { CHUNK_TABLE, type RecordRow, type RecordTable, STAGED_BLOB_TABLE } from './schema';
 
 /**
  * An atomic write of any size. One batch cannot be sliced or cancelled, so blobs are staged in

@@ -1,4 +1,4 @@
-import { scaleProgress, type Job } from '@/domain/job';
+import { type Job, scaleProgress } from '@/core/job';
 import type { RecordChanges } from '@/model/changeSet';
 import type { SurveyPoint } from '@/model/point';
 import { getNameKey } from '@/model/pointNames';

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-import type { Job } from '@/domain/job';
+import type { Job } from '@/core/job';
 import { calculationResultSchema, calculationSummarySchema } from '@/model/calculation';
 import { datasetPayloadSchema, datasetSummarySchema } from '@/model/dataset';
 import { draftSchema, pointSnapshotSchema } from '@/model/draft';

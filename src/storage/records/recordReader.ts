@@ -1,4 +1,4 @@
-import { runJob } from '@/domain/job';
+import { runJob } from '@/core/job';
 
 import { readBlob } from '../database/blobs';
 import type { Connection } from '../database/connection';

@@ -1,4 +1,4 @@
-import { runJob, type JobOptions } from '@/domain/job';
+import { type JobOptions, runJob } from '@/core/job';
 
 import type { Connection } from '../database/connection';
 import type { RecordRow, RecordTable } from '../database/schema';

@@ -1,4 +1,4 @@
-import { completeJob } from '@/domain/job';
+import { completeJob } from '@/core/job';
 import type { Calculation, CalculationSummary } from '@/model/calculation';
 import type { RecordChanges } from '@/model/changeSet';
 import type { Draft, PointSetValue } from '@/model/draft';

@@ -1,4 +1,4 @@
-import { completeJob } from '@/domain/job';
+import { completeJob } from '@/core/job';
 import type { RecordChanges } from '@/model/changeSet';
 import type { Dataset, DatasetSummary } from '@/model/dataset';
 

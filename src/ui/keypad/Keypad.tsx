@@ -14,9 +14,9 @@ import { Text } from '../Text';
 import { createStyleHook, MAX_NUMERAL_FONT_SCALE, SPACING } from '../theme';
 import {
   applyKey,
-  insertText,
   type CharacterKey,
   type EditKey,
+  insertText,
   type QuadrantKey,
 } from './applyKey';
 import { Key } from './Key';

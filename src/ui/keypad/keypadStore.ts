@@ -3,7 +3,7 @@ import { create } from 'zustand';
 
 import type { EntryKind } from '@/quantities/parseEntry';
 
-import { FocusChainContext, type FocusChain, type FocusMove } from '../focusChain';
+import { type FocusChain, FocusChainContext, type FocusMove } from '../focusChain';
 import type { EditState } from './applyKey';
 
 /** The focused numeric field, as the keypad controls it. */

@@ -1,4 +1,4 @@
-import { use, useEffect, useLayoutEffect, useRef, useState, type RefObject } from 'react';
+import { type RefObject, use, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { BackHandler, Platform, type TextInputProps } from 'react-native';
 
 import type { EntryKind } from '@/quantities/parseEntry';
@@ -9,9 +9,9 @@ import { hideSystemKeyboard } from './hideSystemKeyboard';
 import {
   closeKeypad,
   KeypadEnabledContext,
+  type KeypadTarget,
   releaseKeypad,
   useKeypadStore,
-  type KeypadTarget,
 } from './keypadStore';
 
 /**

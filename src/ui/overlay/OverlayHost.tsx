@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useId, useState, type ReactElement } from 'react';
+import { type ReactElement, useEffect, useId, useState } from 'react';
 import { View } from 'react-native';
 import { create } from 'zustand';
 
@@ -12,7 +12,7 @@ import { ProgressBar } from '../ProgressBar';
 import { Text } from '../Text';
 import { createStyleHook, RADIUS, SPACING } from '../theme';
 import { useProgressStore } from './runWithProgress';
-import { dismissToast, useToastStore, type Toast } from './toast';
+import { dismissToast, type Toast, useToastStore } from './toast';
 
 const useHostStore = create<{ hostIds: string[] }>(() => ({ hostIds: [] }));
 

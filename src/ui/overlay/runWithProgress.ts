@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import { JobCancelledError, type JobOptions } from '@/domain/job';
+import { JobCancelledError, type JobOptions } from '@/core/job';
 
 interface Progress {
   label: string;

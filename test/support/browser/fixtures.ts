@@ -1,4 +1,4 @@
-import { test as baseTest, expect } from '@playwright/test';
+import { expect, test as baseTest } from '@playwright/test';
 
 import { startSiteServer } from '../../../scripts/site/siteServer';
 import { createBrowserGuard } from './browserGuard';

@@ -2,7 +2,7 @@ import { crc32 } from 'node:zlib';
 
 import fc from 'fast-check';
 
-import { completeJob } from '@/domain/job';
+import { completeJob } from '@/core/job';
 import { BACKUP_VERSION, MAX_BACKUP_BYTES } from '@/formats/backup/backupFormat';
 import { planRestore } from '@/formats/backup/planRestore';
 import { checkBackupSize, readBackup } from '@/formats/backup/readBackup';

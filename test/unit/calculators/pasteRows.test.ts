@@ -1,8 +1,8 @@
 import { BLANK_POINT } from '@/calculators/core/draft';
-import { fillRows } from '@/calculators/core/fillRows';
-import { readPastedRows } from '@/calculators/core/readPastedRows';
 import { listTableSlots } from '@/calculators/core/tableSlots';
 import { findCalculator } from '@/calculators/registry';
+import { fillRows } from '@/formats/paste/fillRows';
+import { readPastedRows } from '@/formats/paste/readPastedRows';
 import { parseEntry } from '@/quantities/parseEntry';
 
 import { METRIC_ENTRY_FORMAT } from '../../support/runCalculator';

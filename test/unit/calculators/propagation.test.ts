@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { buildDependencyGraph, findStaleness } from '@/calculators/propagation/dependencyGraph';
 import { planUpdate } from '@/calculators/propagation/planUpdate';
 import { planStoredLevels, planStoredPoints } from '@/calculators/propagation/storeOutputs';
-import { completeJob } from '@/domain/job';
+import { completeJob } from '@/core/job';
 
 import { buildPoint } from '../../support/records';
 import {

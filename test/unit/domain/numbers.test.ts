@@ -1,4 +1,4 @@
-import { bisectInterval, roundUpToPreferred } from '@/domain/numbers';
+import { bisectInterval, roundUpToPreferred } from '@/core/numbers';
 
 test.each([
   [0.11, 0.2],

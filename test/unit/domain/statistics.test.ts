@@ -5,7 +5,7 @@ import {
   computeRunningTotals,
   computeSum,
   findMaximum,
-} from '@/domain/statistics';
+} from '@/core/statistics';
 
 const getLength = (text) => text.length;
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
+import { completeJob } from '@/core/job';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
-import { completeJob } from '@/domain/job';
 import { writePointsCsv } from '@/formats/points/writePointsCsv';
 import { createTypedObservation } from '@/model/observation';
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 
-import { JobCancelledError, runJob } from '@/domain/job';
+import { JobCancelledError, runJob } from '@/core/job';
 import { createNameRegistry } from '@/formats/export/nameRegistry';
 
 import {

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { completeJob } from '@/core/job';
 import { createAlignment, createLineShape } from '@/domain/alignment/alignment';
 import { adoptPoints } from '@/domain/geodesy/adoptPosition';
 import { checkCalibration } from '@/domain/geodesy/calibration/checkCalibration';
@@ -16,7 +17,6 @@ import {
 } from '@/domain/geodesy/change/planGeoreferenceChange';
 import { loadEpsgSystem } from '@/domain/geodesy/loadEpsgSystem';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
-import { completeJob } from '@/domain/job';
 import { DEFAULT_GEOREFERENCE } from '@/model/georeference';
 import { createTypedObservation } from '@/model/observation';
 

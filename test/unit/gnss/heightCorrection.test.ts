@@ -1,6 +1,6 @@
+import { planHeightCorrection } from '@/application/measurement/planHeightCorrection';
 import { listSuspectMarks } from '@/domain/gnss/correctHeights';
 import { createObservation } from '@/domain/gnss/fix';
-import { planHeightCorrection } from '@/features/capture/planHeightCorrection';
 
 import { buildPoint } from '../../support/records';
 

@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 
+import { completeJob } from '@/core/job';
 import { createProjectGrid } from '@/domain/geodesy/createProjectGrid';
 import { averageObservations } from '@/domain/gnss/averageObservations';
 import { correctHeights } from '@/domain/gnss/correctHeights';
 import { createObservation, isAccuracyWithin, needsHeightReference } from '@/domain/gnss/fix';
 import { computeLocalOffset } from '@/domain/gnss/localOffset';
-import { completeJob } from '@/domain/job';
 import { formatZoneCell, writePointsCsv } from '@/formats/points/writePointsCsv';
 import { createPoint } from '@/model/point';
 import { METRIC_UNITS } from '@/quantities/units';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { completeJob } from '@/domain/job';
+import { completeJob } from '@/core/job';
 import { reassignColumn } from '@/formats/points/tableLayout';
 import { writePointsCsv } from '@/formats/points/writePointsCsv';
 import { METRIC_UNITS } from '@/quantities/units';

@@ -1,6 +1,6 @@
 import { gzipSync } from 'node:zlib';
 
-import { JobCancelledError } from '@/domain/job';
+import { JobCancelledError } from '@/core/job';
 import { downloadArea } from '@/features/map/offline/downloadArea';
 import { deleteArea, downloadRegion } from '@/features/map/offline/regions';
 import { DEFAULT_SETTINGS } from '@/model/settings';

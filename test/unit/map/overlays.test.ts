@@ -1,7 +1,7 @@
 import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
 
+import { completeJob } from '@/core/job';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
-import { completeJob } from '@/domain/job';
 import { convertToPixel } from '@/domain/tiles/viewport';
 import { convertLinework } from '@/features/map/overlays/convertLinework';
 import { buildGridFeatures } from '@/features/map/overlays/gridLines';

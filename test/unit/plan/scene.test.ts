@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
+import { completeJob } from '@/core/job';
 import { computeBounds } from '@/domain/geometry/plane';
-import { completeJob } from '@/domain/job';
 import { buildCalculationLayers, buildDatasetLayers } from '@/features/plan/scene/buildLayers';
 import { describeSelection } from '@/features/plan/scene/describeSelection';
 import { findTargets } from '@/features/plan/scene/findTargets';

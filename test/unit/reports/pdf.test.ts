@@ -5,7 +5,7 @@ import { PDFDocument } from '@cantoo/pdf-lib';
 
 import { createDraft } from '@/calculators/core/draft';
 import { findCalculator } from '@/calculators/registry';
-import { JobCancelledError } from '@/domain/job';
+import { JobCancelledError } from '@/core/job';
 import { createCalculationPdf, createProjectPdf } from '@/features/pdf/pdfFiles';
 import { choosePrintScale } from '@/reports/pdf/printScale';
 

@@ -3,19 +3,19 @@ import fs from 'node:fs';
 import path from 'node:path';
 
 import { alignmentCalculator } from '@/calculators/roads/alignment';
+import { completeJob } from '@/core/job';
 import { createCentreline } from '@/domain/alignment/centreline';
 import { computeElementPose } from '@/domain/alignment/elements';
 import { evaluateProfile, listGradeChanges } from '@/domain/alignment/profile';
 import { computeDistance } from '@/domain/geometry/plane';
-import { completeJob } from '@/domain/job';
-import { readStatedElement } from '@/formats/landxml/alignmentElements';
-import { readAlignments } from '@/formats/landxml/alignmentReader';
 import {
   buildAlignmentContent,
   listAlignmentExportWarnings,
 } from '@/formats/export/landxml/alignmentWriter';
-import { parseLandXml, readAngle } from '@/formats/landxml/document';
 import { writeLandXml } from '@/formats/export/landxml/writeDocument';
+import { readStatedElement } from '@/formats/landxml/alignmentElements';
+import { readAlignments } from '@/formats/landxml/alignmentReader';
+import { parseLandXml, readAngle } from '@/formats/landxml/document';
 import { createElement, findChild, listElements } from '@/formats/xml/element';
 import { parseXml } from '@/formats/xml/parseXml';
 import { alignmentSchema } from '@/model/datasets/alignment';

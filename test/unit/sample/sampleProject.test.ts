@@ -1,8 +1,8 @@
 import { buildDependencyGraph, findStaleness } from '@/calculators/propagation/dependencyGraph';
 import { planUpdate } from '@/calculators/propagation/planUpdate';
 import { CALCULATORS } from '@/calculators/registry';
+import { completeJob } from '@/core/job';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
-import { completeJob } from '@/domain/job';
 import { buildSampleProject } from '@/features/sample/buildSampleProject';
 import { createPagedPoints } from '@/storage/points/pagedPoints';
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
+import { completeJob } from '@/core/job';
 import { createAlignment } from '@/domain/alignment/alignment';
-import { completeJob } from '@/domain/job';
 import { solveDesign } from '@/domain/stakeout/design';
 import { computeGuidance, selectBullseyeRange, updateCourse } from '@/domain/stakeout/guidance';
 import { createPolylineStakeLine } from '@/domain/stakeout/polylineStakeLine';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import * as z from 'zod/mini';
 
-import { completeJob } from '@/domain/job';
+import { completeJob } from '@/core/job';
 import { parseInSlices, SchemaError } from '@/model/parseInSlices';
 
 const schema = z.object({

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { JobCancelledError } from '@/domain/job';
+import { JobCancelledError } from '@/core/job';
 import { createSnapshot } from '@/model/point';
 import { DEFAULT_SETTINGS } from '@/model/settings';
 import { SURVEY_DATABASE } from '@/storage/database/schema';

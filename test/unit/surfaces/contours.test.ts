@@ -1,7 +1,7 @@
 import { tricontour } from 'd3-tricontour';
 
+import { completeJob } from '@/core/job';
 import { computeDistance } from '@/domain/geometry/plane';
-import { completeJob } from '@/domain/job';
 import { traceContours, traceDefaultContours } from '@/domain/surface/contours';
 import { createSurfaceSampler } from '@/domain/surface/sampleSurface';
 

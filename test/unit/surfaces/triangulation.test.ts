@@ -1,7 +1,7 @@
 import Delaunator from 'delaunator';
 
+import { completeJob } from '@/core/job';
 import { interpolatePoint } from '@/domain/geometry/plane';
-import { completeJob } from '@/domain/job';
 import { buildSurface } from '@/domain/surface/buildSurface';
 import { measureSurface } from '@/domain/surface/measureSurface';
 import { createSurfaceSampler } from '@/domain/surface/sampleSurface';

@@ -1,4 +1,4 @@
-import { completeJob } from '@/domain/job';
+import { completeJob } from '@/core/job';
 import { computeSurfaceVolume } from '@/domain/surface/volume';
 
 import { createRandom } from '../../support/random';

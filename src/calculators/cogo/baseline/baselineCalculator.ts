@@ -18,15 +18,15 @@ import {
   createPlanSketch,
   drawArc,
 } from '@/calculators/core/sketchParts';
+import { clampValue } from '@/core/numbers';
+import { findMaximum } from '@/core/statistics';
 import type { Baseline } from '@/domain/cogo/baseline';
 import { computeBearing } from '@/domain/geometry/plane';
-import { clampValue } from '@/domain/numbers';
-import { findMaximum } from '@/domain/statistics';
-import type { OutputPoint, ReportTable, ReportValue } from '@/reports/report';
-import type { Shape, Sketch } from '@/reports/sketch';
+import type { OutputPoint, ReportTable, ReportValue } from '@/model/report';
+import type { Shape, Sketch } from '@/model/sketch';
 
 import { BASELINE_FIELDS, type BaselineForm } from './baselineFields';
-import { computeBaselineResult, type BaselineRow } from './computeBaselineResult';
+import { type BaselineRow, computeBaselineResult } from './computeBaselineResult';
 
 function buildHeadline(rows: BaselineRow[], input: BaselineForm): ReportValue[] {
   const [first] = rows;

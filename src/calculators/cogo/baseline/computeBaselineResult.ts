@@ -1,16 +1,16 @@
 import type { CalculationContext } from '@/calculators/core/definition';
 import { getAppliedFactor } from '@/calculators/core/distanceScale';
 import { formatNameLength, formatOffsetSuffix, readRowPoint } from '@/calculators/core/outputNames';
+import { createSuccess, type Outcome, requireValue } from '@/core/outcome';
 import {
+  type Baseline,
   computeOffsetPositions,
   createBaseline,
   divideByInterval,
   divideEqually,
   measureOffsets,
-  type Baseline,
   type OffsetPosition,
 } from '@/domain/cogo/baseline';
-import { createSuccess, requireValue, type Outcome } from '@/domain/outcome';
 import type { EntryFormat } from '@/quantities/units';
 
 import type { BaselineForm } from './baselineFields';

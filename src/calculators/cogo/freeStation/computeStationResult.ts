@@ -1,7 +1,7 @@
+import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
 import { computeFreeStation, type FreeStation } from '@/domain/cogo/freeStation';
-import { reduceSights, type ReducedSight } from '@/domain/cogo/sight';
+import { type ReducedSight, reduceSights } from '@/domain/cogo/sight';
 import { computeStationHeight, type StationHeight } from '@/domain/cogo/stationHeight';
-import { createFailure, createSuccess, type Outcome } from '@/domain/outcome';
 
 import { readRowPoint } from '../../core/outputNames';
 import { DEFAULT_PRECISION, type FreeStationInput } from './freeStationFields';

@@ -17,14 +17,14 @@ import {
   createPlanSketch,
   drawArc,
 } from '@/calculators/core/sketchParts';
+import { includeIf } from '@/core/lists';
+import { findMaximum } from '@/core/statistics';
 import { computeCircle } from '@/domain/cogo/circle';
 import type { AdjustedSight, Residual } from '@/domain/cogo/freeStation';
 import type { ReducedSight } from '@/domain/cogo/sight';
-import type { SpatialPoint } from '@/domain/geometry/plane';
-import { includeIf } from '@/domain/lists';
-import { findMaximum } from '@/domain/statistics';
-import type { Check, Report, ReportTable } from '@/reports/report';
-import type { Sketch } from '@/reports/sketch';
+import type { SpatialPoint } from '@/model/geometry';
+import type { Check, Report, ReportTable } from '@/model/report';
+import type { Sketch } from '@/model/sketch';
 
 import { HEIGHT_METHOD, REDUCTION_COLUMNS } from '../setupReport';
 import type { StationResult } from './computeStationResult';

@@ -1,10 +1,17 @@
 import type { InputPoint } from '@/calculators/core/fields';
 import {
+  createFailure,
+  createSuccess,
+  type Outcome,
+  requireValue,
+  type Warning,
+} from '@/core/outcome';
+import {
+  type Circle,
   intersectCircles,
+  type Intersection,
   intersectLineAndCircle,
   intersectLines,
-  type Circle,
-  type Intersection,
   type Solution,
 } from '@/domain/cogo/intersection';
 import { checkMagnification } from '@/domain/cogo/strength';
@@ -16,13 +23,6 @@ import {
   computePolarPoint,
   type Line,
 } from '@/domain/geometry/plane';
-import {
-  createFailure,
-  createSuccess,
-  requireValue,
-  type Outcome,
-  type Warning,
-} from '@/domain/outcome';
 
 import type { IntersectionInput } from './intersectionFields';
 

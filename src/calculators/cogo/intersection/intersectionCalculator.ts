@@ -20,8 +20,9 @@ import {
 } from '@/calculators/core/sketchParts';
 import type { Solution } from '@/domain/cogo/intersection';
 import { areCoincident } from '@/domain/geometry/coincidence';
-import { computeBearing, computeDistance, type PlanePoint } from '@/domain/geometry/plane';
-import type { Shape } from '@/reports/sketch';
+import { computeBearing, computeDistance } from '@/domain/geometry/plane';
+import type { PlanePoint } from '@/model/geometry';
+import type { Shape } from '@/model/sketch';
 
 import { computeIntersection, type Locus } from './computeIntersection';
 import { INTERSECTION_FIELDS, type IntersectionInput } from './intersectionFields';

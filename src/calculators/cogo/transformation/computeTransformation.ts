@@ -1,7 +1,8 @@
+import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
 import { fitHelmert, type HelmertFit } from '@/domain/cogo/transformation';
-import { ORIGIN, type PlanePoint } from '@/domain/geometry/plane';
+import { ORIGIN } from '@/domain/geometry/plane';
 import { createSimilarity, type Similarity } from '@/domain/geometry/similarity';
-import { createFailure, createSuccess, type Outcome } from '@/domain/outcome';
+import type { PlanePoint } from '@/model/geometry';
 
 import type { TransformationInput } from './transformationFields';
 

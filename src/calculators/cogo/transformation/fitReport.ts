@@ -1,12 +1,12 @@
 import { buildTable, createPointColumns, NAME_COLUMN } from '@/calculators/core/reportTables';
 import { chooseEnlargement, createMarker, createPath } from '@/calculators/core/sketchParts';
+import { includeIf } from '@/core/lists';
+import { isWithinLimit } from '@/core/numbers';
+import { findMaximum } from '@/core/statistics';
 import type { HelmertFit } from '@/domain/cogo/transformation';
 import { LENGTH_TOLERANCE } from '@/domain/geometry/coincidence';
-import { includeIf } from '@/domain/lists';
-import { isWithinLimit } from '@/domain/numbers';
-import { findMaximum } from '@/domain/statistics';
-import type { Check, ReportTable } from '@/reports/report';
-import type { Sketch } from '@/reports/sketch';
+import type { Check, ReportTable } from '@/model/report';
+import type { Sketch } from '@/model/sketch';
 
 import type { TransformationInput } from './transformationFields';
 

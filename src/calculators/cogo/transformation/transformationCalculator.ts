@@ -13,17 +13,12 @@ import {
   POSITION_COLUMNS,
 } from '@/calculators/core/reportTables';
 import { createMarker, createPath, createPlanSketch } from '@/calculators/core/sketchParts';
-import {
-  computeBounds,
-  computeDiagonal,
-  computeDistance,
-  ORIGIN,
-  type PlanePoint,
-} from '@/domain/geometry/plane';
+import { includeIf } from '@/core/lists';
+import { computeBounds, computeDiagonal, computeDistance, ORIGIN } from '@/domain/geometry/plane';
 import { applySimilarity, getRotation, getScale } from '@/domain/geometry/similarity';
-import { includeIf } from '@/domain/lists';
-import type { OutputPoint, Report } from '@/reports/report';
-import type { Shape } from '@/reports/sketch';
+import type { PlanePoint } from '@/model/geometry';
+import type { OutputPoint, Report } from '@/model/report';
+import type { Shape } from '@/model/sketch';
 
 import { computeTransformation, type Transformation } from './computeTransformation';
 import { buildFitReport } from './fitReport';

@@ -1,21 +1,21 @@
-import { computeSinCos, normalizeBearing, normalizeSignedAngle } from '@/domain/geometry/angles';
-import { isWithinLimit } from '@/domain/numbers';
+import { computeSinCos, normalizeBearing, normalizeSignedAngle } from '@/core/angles';
+import { isWithinLimit } from '@/core/numbers';
 import type { AngleTraverse } from '@/domain/traverse/angleTraverse';
-import { createAngleTrials, type AngleTrials } from '@/domain/traverse/angleTrial';
+import { type AngleTrials, createAngleTrials } from '@/domain/traverse/angleTrial';
 import {
   computeBestValues,
   computeClosingDelta,
   computeMissingLeg,
 } from '@/domain/traverse/blunder';
-import { isClosureAccepted, type Closure } from '@/domain/traverse/closure';
+import { type Closure, isClosureAccepted } from '@/domain/traverse/closure';
 import { getLargestSpread, reduceSetup } from '@/domain/traverse/reduction';
 import type { Draft } from '@/model/draft';
 import type { Tolerances } from '@/model/project';
-import type { Suggestion } from '@/reports/report';
+import type { Suggestion } from '@/model/report';
 
 import { findBlunders } from '../blunders/findBlunders';
 import type { MissingLeg, Suspect } from '../blunders/search';
-import { computeLimits, type AngleTraverseLimits } from './limits';
+import { type AngleTraverseLimits, computeLimits } from './limits';
 
 const READING_NAMES = {
   backsightLeft: 'backsight reading',

@@ -2,19 +2,19 @@ import type { CalculationContext } from '@/calculators/core/definition';
 import { createValue } from '@/calculators/core/reportParts';
 import { buildTable, type RowColumn } from '@/calculators/core/reportTables';
 import { createMarker, createPath } from '@/calculators/core/sketchParts';
+import { computeMaximum } from '@/core/statistics';
 import { computeDistance, interpolatePoint } from '@/domain/geometry/plane';
-import { computeMaximum } from '@/domain/statistics';
 import type { AngleTraverse } from '@/domain/traverse/angleTraverse';
 import { countCorrectedAngles } from '@/domain/traverse/bearings';
 import { getLargestSpread } from '@/domain/traverse/reduction';
-import type { Check, Report, ReportTable } from '@/reports/report';
-import type { Shape } from '@/reports/sketch';
+import type { Check, Report, ReportTable } from '@/model/report';
+import type { Shape } from '@/model/sketch';
 
 import { buildLimitCheck } from '../closureReport';
 import { buildStationPoints, identifyStations, type StationIdentity } from '../traverse/stations';
 import { buildStationTable, summarizeTraverse } from '../traverse/traverseReport';
 import type { AngleTraverseForm } from './angleTraverseFields';
-import { computeLimits, type AngleTraverseLimits } from './limits';
+import { type AngleTraverseLimits, computeLimits } from './limits';
 
 function buildSetupTable(
   result: AngleTraverse,
@@ -93,7 +93,10 @@ function buildFaceChecks({ setups }: AngleTraverse, limit: number): Check[] {
   const value = computeMaximum(spreads, (spread) => spread);
   const check = buildLimitCheck('face_spread', 'Face spread', 'smallAngle', { value, limit });
   return [
-    { ...check, detail: [...check.detail, ` (largest, at setup ${spreads.indexOf(value) + 1})`] },
+    {
+      ...check,
+      detail: [...[check.detail].flat(), ` (largest, at setup ${spreads.indexOf(value) + 1})`],
+    },
   ];
 }
 

@@ -1,11 +1,11 @@
 import type { CalculationContext } from '@/calculators/core/definition';
 import { getAppliedFactor } from '@/calculators/core/distanceScale';
+import { type InputError, type Outcome, requireValue } from '@/core/outcome';
 import { computeBearing, computeDistance } from '@/domain/geometry/plane';
-import { requireValue, type InputError, type Outcome } from '@/domain/outcome';
 import {
-  computeAngleTraverse,
   type AngleTraverse,
   type AngleTraverseInput,
+  computeAngleTraverse,
 } from '@/domain/traverse/angleTraverse';
 import { DEFAULT_REFRACTION_COEFFICIENT } from '@/domain/traverse/reduction';
 

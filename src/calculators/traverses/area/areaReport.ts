@@ -2,14 +2,14 @@ import type { CalculationContext } from '@/calculators/core/definition';
 import { createValue } from '@/calculators/core/reportParts';
 import { buildTable, createPointColumns } from '@/calculators/core/reportTables';
 import { createMarker } from '@/calculators/core/sketchParts';
+import { includeIf } from '@/core/lists';
 import { getSideName, type Parcel } from '@/domain/area/area';
 import { computeCrossProduct } from '@/domain/area/ring';
 import { writeDescription } from '@/domain/deed/writeDescription';
 import { computeSegmentArea } from '@/domain/geometry/arc';
 import { scaleCourse } from '@/domain/geometry/course';
-import { includeIf } from '@/domain/lists';
-import type { Report, ReportTable, ReportValue } from '@/reports/report';
-import type { Shape } from '@/reports/sketch';
+import type { Report, ReportTable, ReportValue } from '@/model/report';
+import type { Shape } from '@/model/sketch';
 
 import { createCurveColumns } from '../curveColumns';
 import type { AreaInput } from './areaFields';

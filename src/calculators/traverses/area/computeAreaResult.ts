@@ -1,9 +1,9 @@
 import type { CalculationContext } from '@/calculators/core/definition';
 import { getAppliedFactor } from '@/calculators/core/distanceScale';
+import type { Job } from '@/core/job';
+import { createFailure, createSuccess, type Outcome, requireValue } from '@/core/outcome';
 import { computeArea, type Corner, type Parcel } from '@/domain/area/area';
 import { computeCutOff, type CutOff, type CutOffRule } from '@/domain/area/cutOff';
-import type { Job } from '@/domain/job';
-import { createFailure, createSuccess, requireValue, type Outcome } from '@/domain/outcome';
 import { getNameKey } from '@/model/pointNames';
 
 import type { AreaInput } from './areaFields';

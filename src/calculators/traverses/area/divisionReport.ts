@@ -1,12 +1,12 @@
 import { createOutputPoint, createValue } from '@/calculators/core/reportParts';
 import { buildTable, createPointColumns, NAME_COLUMN } from '@/calculators/core/reportTables';
 import { createMarker, createPath } from '@/calculators/core/sketchParts';
+import { computeSum } from '@/core/statistics';
 import { getSideName, type Parcel } from '@/domain/area/area';
 import { areCoincident } from '@/domain/geometry/coincidence';
 import { computeDistance, computeLineOffset } from '@/domain/geometry/plane';
-import { computeSum } from '@/domain/statistics';
-import type { Report } from '@/reports/report';
-import type { Shape } from '@/reports/sketch';
+import type { Report } from '@/model/report';
+import type { Shape } from '@/model/sketch';
 
 import type { AreaInput } from './areaFields';
 import type { Division } from './computeAreaResult';

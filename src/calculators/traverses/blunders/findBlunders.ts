@@ -1,9 +1,9 @@
-import type { Phrase } from '@/domain/quantity';
+import type { Phrase } from '@/core/message';
 import { computeLikelihood, findParallelLegs, type Trial } from '@/domain/traverse/blunder';
 import { computePrecision, isClosureAccepted } from '@/domain/traverse/closure';
+import type { Suggestion } from '@/model/report';
 import { formatEntry } from '@/quantities/formatEntry';
 import { METRES_PER_UNIT } from '@/quantities/units';
-import type { Suggestion } from '@/reports/report';
 
 import { findProposals } from './findProposals';
 import type { BlunderSearch, Proposal, Suspect } from './search';

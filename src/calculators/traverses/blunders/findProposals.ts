@@ -2,7 +2,7 @@ import { computeLikelihood, type Trial } from '@/domain/traverse/blunder';
 import { parseEntry } from '@/quantities/parseEntry';
 
 import { getRows } from '../../core/editDraft';
-import { listCorrections, trimLeadingZeros, type Correction } from './entryErrors';
+import { type Correction, listCorrections, trimLeadingZeros } from './entryErrors';
 import type { BlunderSearch, Proposal, Suspect } from './search';
 
 const MAX_PROPOSAL_COUNT = 3;

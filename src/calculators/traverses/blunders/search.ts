@@ -1,4 +1,4 @@
-import type { RichText } from '@/domain/quantity';
+import type { RichText } from '@/core/message';
 import type { Trial } from '@/domain/traverse/blunder';
 import type { LinearClosure } from '@/domain/traverse/closure';
 import type { Leg } from '@/domain/traverse/traverse';

@@ -1,16 +1,16 @@
 import type { CalculationContext } from '@/calculators/core/definition';
 import { getAppliedFactor } from '@/calculators/core/distanceScale';
+import {
+  createSuccess,
+  type InputError,
+  type Outcome,
+  requireValue,
+  type Warning,
+} from '@/core/outcome';
 import { describeCrossings } from '@/domain/area/area';
 import { findCrossings } from '@/domain/area/crossings';
 import { computeDeed, type Deed, type DeedCall } from '@/domain/deed/deed';
-import { placeDeed, type Monument, type Placement } from '@/domain/deed/monuments';
-import {
-  createSuccess,
-  requireValue,
-  type InputError,
-  type Outcome,
-  type Warning,
-} from '@/domain/outcome';
+import { type Monument, placeDeed, type Placement } from '@/domain/deed/monuments';
 import { isClosureAccepted } from '@/domain/traverse/closure';
 
 import { DEED_FIELDS, type DeedInput } from './deedFields';

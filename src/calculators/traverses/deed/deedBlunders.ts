@@ -1,6 +1,6 @@
+import { normalizeBearing, RADIANS_PER_DEGREE } from '@/core/angles';
 import type { CurveCall } from '@/domain/deed/curveCall';
-import { computeBestRotation, tryCall, type Deed, type LineCall } from '@/domain/deed/deed';
-import { normalizeBearing, RADIANS_PER_DEGREE } from '@/domain/geometry/angles';
+import { computeBestRotation, type Deed, type LineCall, tryCall } from '@/domain/deed/deed';
 import { computeArcLength, computeCentralAngle, computeChord } from '@/domain/geometry/arc';
 import { computePolarPoint, ORIGIN } from '@/domain/geometry/plane';
 import {
@@ -11,9 +11,9 @@ import {
 } from '@/domain/traverse/blunder';
 import { isClosureAccepted } from '@/domain/traverse/closure';
 import type { Draft } from '@/model/draft';
+import type { Suggestion } from '@/model/report';
 import { formatTrimmed } from '@/quantities/formatNumber';
-import { METRES_PER_UNIT, type EntryFormat } from '@/quantities/units';
-import type { Suggestion } from '@/reports/report';
+import { type EntryFormat, METRES_PER_UNIT } from '@/quantities/units';
 
 import type { Correction } from '../blunders/entryErrors';
 import { findBlunders } from '../blunders/findBlunders';

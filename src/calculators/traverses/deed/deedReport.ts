@@ -2,15 +2,15 @@ import type { CalculationContext } from '@/calculators/core/definition';
 import { createValue } from '@/calculators/core/reportParts';
 import { buildTable, createPointColumns } from '@/calculators/core/reportTables';
 import { createMarker, createPath } from '@/calculators/core/sketchParts';
+import { includeIf } from '@/core/lists';
+import { computeMaximum } from '@/core/statistics';
 import { compareMonuments, type Placement } from '@/domain/deed/monuments';
 import { writeDescription } from '@/domain/deed/writeDescription';
 import { computeSegmentArea } from '@/domain/geometry/arc';
 import type { Course } from '@/domain/geometry/course';
 import { computeDistance, computePolarPoint, ORIGIN } from '@/domain/geometry/plane';
-import { includeIf } from '@/domain/lists';
-import { computeMaximum } from '@/domain/statistics';
-import type { Check, OutputPoint, Report, ReportTable, ReportValue } from '@/reports/report';
-import type { Shape, Sketch } from '@/reports/sketch';
+import type { Check, OutputPoint, Report, ReportTable, ReportValue } from '@/model/report';
+import type { Shape, Sketch } from '@/model/sketch';
 
 import {
   buildClosureCheck,
@@ -129,7 +129,7 @@ function buildFitChecks({ deed, monuments, placement }: DeedResult, denominator:
     limit: deed.closure.totalLength / denominator,
   });
   const advice = includeIf(!check.isPassed, '. Check the corner numbers');
-  return [{ ...check, detail: ['Off by up to ', ...check.detail, ...advice] }];
+  return [{ ...check, detail: ['Off by up to ', ...[check.detail].flat(), ...advice] }];
 }
 
 /** A deed outside its tolerance stays an open path, so that no export forces it to close. */

@@ -1,4 +1,5 @@
 import type { PartialInputOf, RowPreviews } from '@/calculators/core/fields';
+import { createSuccess, type Outcome, requireValue, type Warning } from '@/core/outcome';
 import {
   computeLevelRun,
   type LevelRow,
@@ -6,7 +7,6 @@ import {
   type LevelTolerance,
 } from '@/domain/levelling/levelRun';
 import { reduceLevels } from '@/domain/levelling/reduceLevels';
-import { createSuccess, requireValue, type Outcome, type Warning } from '@/domain/outcome';
 import { getNameKey } from '@/model/pointNames';
 
 import type { LEVEL_BOOK_FIELDS, LevelBookInput } from './levelBookFields';

@@ -1,11 +1,11 @@
 import { createValue } from '@/calculators/core/reportParts';
 import { buildTable, type RowColumn } from '@/calculators/core/reportTables';
 import { createMarker, createPath } from '@/calculators/core/sketchParts';
-import { includeIf } from '@/domain/lists';
-import type { RichText } from '@/domain/quantity';
+import { includeIf } from '@/core/lists';
+import type { RichText } from '@/core/message';
 import { getNameKey } from '@/model/pointNames';
-import type { Check, OutputLevel, Report, ReportTable } from '@/reports/report';
-import type { Shape, Sketch } from '@/reports/sketch';
+import type { Check, OutputLevel, Report, ReportTable } from '@/model/report';
+import type { Shape, Sketch } from '@/model/sketch';
 
 import { buildLimitCheck } from '../closureReport';
 import type { BookRow, LevelBook } from './computeLevelBook';

@@ -2,13 +2,13 @@ import { defineCalculator } from '@/calculators/core/definition';
 import { createValue } from '@/calculators/core/reportParts';
 import { buildTable } from '@/calculators/core/reportTables';
 import { createMarker, createPath } from '@/calculators/core/sketchParts';
+import { createSuccess } from '@/core/outcome';
 import {
   computeTwoPegTest,
   type TwoPegInput,
   type TwoPegTest,
 } from '@/domain/levelling/twoPegTest';
-import { createSuccess } from '@/domain/outcome';
-import type { Sketch } from '@/reports/sketch';
+import type { Sketch } from '@/model/sketch';
 
 import { buildLimitCheck } from '../closureReport';
 

@@ -1,6 +1,6 @@
 import type { Fields, InputPoint } from '@/calculators/core/fields';
 import type { Traverse } from '@/domain/traverse/traverse';
-import type { OutputPoint } from '@/reports/report';
+import type { OutputPoint } from '@/model/report';
 
 export const STATION_NAME_FIELDS = {
   stationPrefix: {

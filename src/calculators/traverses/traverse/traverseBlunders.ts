@@ -8,7 +8,7 @@ import {
 import { isClosureAccepted } from '@/domain/traverse/closure';
 import type { Traverse } from '@/domain/traverse/traverse';
 import type { Draft } from '@/model/draft';
-import type { Suggestion } from '@/reports/report';
+import type { Suggestion } from '@/model/report';
 
 import { findBlunders } from '../blunders/findBlunders';
 import type { Suspect } from '../blunders/search';

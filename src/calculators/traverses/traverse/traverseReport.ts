@@ -1,13 +1,13 @@
 import { createPositionValues, createValue } from '@/calculators/core/reportParts';
 import { buildTable, createPointColumns, type RowColumn } from '@/calculators/core/reportTables';
 import { createMarker, createPath } from '@/calculators/core/sketchParts';
+import { includeIf } from '@/core/lists';
 import { findCrossings } from '@/domain/area/crossings';
 import { computeSignedArea } from '@/domain/area/ring';
-import { includeIf } from '@/domain/lists';
 import { isClosureAccepted } from '@/domain/traverse/closure';
 import type { AdjustmentRule, Traverse } from '@/domain/traverse/traverse';
-import type { Report, ReportTable, ReportValue } from '@/reports/report';
-import type { Shape, Sketch } from '@/reports/sketch';
+import type { Report, ReportTable, ReportValue } from '@/model/report';
+import type { Shape, Sketch } from '@/model/sketch';
 
 import { buildClosureCheck, buildClosureHeadline, buildMisclosureValues } from '../closureReport';
 import { drawMisclosure } from '../misclosureShapes';

@@ -1,5 +1,5 @@
-import type { Warning } from '@/domain/outcome';
-import { computeMaximum } from '@/domain/statistics';
+import type { Warning } from '@/core/outcome';
+import { computeMaximum } from '@/core/statistics';
 import type { Calibration, CalibrationPair, Georeference } from '@/model/georeference';
 
 import type { ProjectGrid } from '../projectGrid';

@@ -1,5 +1,5 @@
-import { RADIANS_PER_DEGREE } from '@/domain/geometry/angles';
-import { computeDistance, type PlanePoint } from '@/domain/geometry/plane';
+import { RADIANS_PER_DEGREE } from '@/core/angles';
+import { computeDistance } from '@/domain/geometry/plane';
 import {
   computeCentroid,
   fitSimilarity,
@@ -8,6 +8,7 @@ import {
   type PointPair,
   type Similarity,
 } from '@/domain/geometry/similarity';
+import type { PlanePoint } from '@/model/geometry';
 import type { Calibration } from '@/model/georeference';
 
 export interface HorizontalPair extends PointPair {

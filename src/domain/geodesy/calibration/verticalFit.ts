@@ -1,6 +1,6 @@
+import { computeMean } from '@/core/statistics';
 import { computeCentroid } from '@/domain/geometry/similarity';
 import { computeLocalOffset } from '@/domain/gnss/localOffset';
-import { computeMean } from '@/domain/statistics';
 import type { Calibration } from '@/model/georeference';
 
 import type { GeographicPosition } from '../projectGrid';

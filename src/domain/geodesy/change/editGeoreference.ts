@@ -1,7 +1,7 @@
 import {
-  calibrationSchema,
   type Calibration,
   type CalibrationPair,
+  calibrationSchema,
   type CoordinateSystem,
   type Georeference,
 } from '@/model/georeference';

@@ -1,14 +1,10 @@
-import {
-  computeBearing,
-  computeDistance,
-  computePolarPoint,
-  type PlanePoint,
-} from '@/domain/geometry/plane';
-import type { Job } from '@/domain/job';
+import type { Job } from '@/core/job';
+import { computeBearing, computeDistance, computePolarPoint } from '@/domain/geometry/plane';
 import type { DatasetPayload } from '@/model/dataset';
 import type { Alignment } from '@/model/datasets/alignment';
 import type { Linework } from '@/model/datasets/linework';
 import type { Surface } from '@/model/datasets/surface';
+import type { PlanePoint } from '@/model/geometry';
 
 import type { ProjectGrid } from '../projectGrid';
 

@@ -1,7 +1,8 @@
-import { computeDistance, type PlanePoint } from '@/domain/geometry/plane';
-import { scaleProgress, type Job } from '@/domain/job';
+import { type Job, scaleProgress } from '@/core/job';
+import { computeDistance } from '@/domain/geometry/plane';
 import type { ChangeSet } from '@/model/changeSet';
 import type { Dataset } from '@/model/dataset';
+import type { PlanePoint } from '@/model/geometry';
 import type { Georeference } from '@/model/georeference';
 import { createId } from '@/model/id';
 import { isPlotted, type SurveyPoint } from '@/model/point';

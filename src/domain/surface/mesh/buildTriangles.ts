@@ -1,4 +1,4 @@
-import { scaleProgress, type Job } from '@/domain/job';
+import { type Job, scaleProgress } from '@/core/job';
 
 import { MeshConstraints } from './constraints';
 import { INFINITE_VERTEX, type Mesh } from './mesh';

@@ -1,4 +1,4 @@
-import type { Job } from '@/domain/job';
+import type { Job } from '@/core/job';
 
 /** A sort key holds a 30-bit Morton code and a 23-bit vertex index, which a double keeps exactly. */
 const MAX_CELL = 2 ** 15 - 1;

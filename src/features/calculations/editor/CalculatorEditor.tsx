@@ -1,18 +1,19 @@
 import Share from 'lucide-react-native/icons/share';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { applyDraftEdit } from '@/calculators/core/editDraft';
 import { SaveGuard } from '@/features/autosave/SaveGuard';
 import { describeSaveState } from '@/features/autosave/useAutosave';
-import { useCurrentProject } from '@/features/projects/currentProject';
+import { useCurrentProject } from '@/features/currentProject/currentProject';
+import { getCalculatorIcon } from '@/features/report/calculatorIcons';
 import { useFileExport } from '@/features/sharing/useFileExport';
 import { UpdateNotice } from '@/features/updates/UpdateNotice';
 import { useStaleness } from '@/features/updates/useStaleness';
 import { CSV_MIME_TYPE } from '@/formats/csv/writeCsv';
 import { buildFileName } from '@/formats/fileName';
+import type { Suggestion } from '@/model/report';
 import { renderReportCsv } from '@/reports/renderReportCsv';
-import type { Suggestion } from '@/reports/report';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { showToast } from '@/ui/overlay/toast';
@@ -20,14 +21,13 @@ import { Screen } from '@/ui/Screen';
 import { ScrollArea } from '@/ui/ScrollArea';
 import { createStyleHook, useIsWideLayout } from '@/ui/theme';
 
-import { getCalculatorIcon } from '../calculatorIcons';
 import { CalculatorInputs } from '../inputs/CalculatorInputs';
 import { NextStepButton } from '../nextStep/NextStepButton';
 import { ResultLink } from '../result/ResultLink';
 import { ResultView } from '../result/ResultView';
 import { StoreActions } from '../result/StoreActions';
 import { CalculatorMenu } from './CalculatorMenu';
-import { useCalculationEditor, type EditorOptions } from './useCalculationEditor';
+import { type EditorOptions, useCalculationEditor } from './useCalculationEditor';
 import { useStaleReason } from './useStaleReason';
 
 /** The one screen that serves every calculator definition. */

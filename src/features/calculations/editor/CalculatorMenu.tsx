@@ -5,10 +5,10 @@ import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
+import { useCurrentProject } from '@/features/currentProject/currentProject';
+import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { useSettings } from '@/features/data';
 import { createCalculationPdf } from '@/features/pdf/pdfFiles';
-import { useCurrentProject } from '@/features/projects/currentProject';
-import { getProjectRoute } from '@/features/projects/projectRoute';
 import { useFileExport } from '@/features/sharing/useFileExport';
 import { useServices } from '@/services/services';
 import { MenuButton } from '@/ui/MenuSheet';

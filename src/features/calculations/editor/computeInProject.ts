@@ -1,10 +1,10 @@
-import { computeCalculation, type Computation } from '@/calculators/core/computeCalculation';
+import { readLinkedDatasets } from '@/application/readRecords';
+import { type Computation, computeCalculation } from '@/calculators/core/computeCalculation';
 import type { CalculatorDefinition } from '@/calculators/core/definition';
 import { createLinkTargets, refreshLinks } from '@/calculators/core/refreshLinks';
+import { type JobOptions, runJob } from '@/core/job';
+import type { Failure } from '@/core/outcome';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
-import { runJob, type JobOptions } from '@/domain/job';
-import type { Failure } from '@/domain/outcome';
-import { readLinkedDatasets } from '@/features/data/readRecords';
 import type { Draft } from '@/model/draft';
 import type { Project } from '@/model/project';
 import type { Store } from '@/storage/store';

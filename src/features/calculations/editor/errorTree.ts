@@ -1,7 +1,7 @@
 import { isFieldVisible, type Scope } from '@/calculators/core/draft';
 import { getRows } from '@/calculators/core/editDraft';
 import type { Fields } from '@/calculators/core/fields';
-import type { FieldPath } from '@/domain/outcome';
+import type { FieldPath } from '@/core/outcome';
 import type { Draft } from '@/model/draft';
 
 /** Messages by field key, then row id, column key and coordinate. Unchanged branches keep identity. */

@@ -2,9 +2,9 @@ import { useMemo, useReducer, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import type { CalculatorDefinition } from '@/calculators/core/definition';
-import { useAutosave, type Autosave } from '@/features/autosave/useAutosave';
+import { type Autosave, useAutosave } from '@/features/autosave/useAutosave';
+import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
 import { useStore } from '@/features/data';
-import { useCurrentProject, useDisplayFormat } from '@/features/projects/currentProject';
 import type { Calculation } from '@/model/calculation';
 import type { Draft } from '@/model/draft';
 import { formatRichText } from '@/quantities/formatQuantity';
@@ -16,10 +16,10 @@ import { offerDraftUndo, withdrawDraftUndo } from './draftUndo';
 import { buildErrorTree } from './errorTree';
 import { useCalculationSaver } from './useCalculationSaver';
 import {
-  getStoredStatus,
-  useDraftForm,
   type CalculationValues,
   type DraftForm,
+  getStoredStatus,
+  useDraftForm,
 } from './useDraftForm';
 
 export interface EditorOptions {

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import { type ReactElement, useDeferredValue, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { convertDraft } from '@/calculators/core/convertDraft';
@@ -11,12 +11,12 @@ import {
 } from '@/calculators/core/draft';
 import { setValue } from '@/calculators/core/editDraft';
 import { parseInput } from '@/calculators/core/parseInput';
+import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { usePoints } from '@/features/data';
-import { useCurrentProject } from '@/features/projects/currentProject';
 import { UNIT_CHOICES } from '@/features/settings/UnitChoices';
 import { MAX_CALCULATION_TITLE_LENGTH } from '@/model/calculation';
 import { createSnapshot, isPlotted } from '@/model/point';
-import { LENGTH_UNIT_SYMBOLS, type EntryFormat } from '@/quantities/units';
+import { type EntryFormat, LENGTH_UNIT_SYMBOLS } from '@/quantities/units';
 import { Button } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
 import { Column, Row } from '@/ui/layout';

@@ -1,12 +1,12 @@
-import { useMemo, type ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useDebounce } from 'use-debounce';
 
 import type { CalculatorDefinition } from '@/calculators/core/definition';
 import { parseInput } from '@/calculators/core/parseInput';
 import { hasElevation, resolveUsedContext } from '@/calculators/core/usedContext';
+import { useCurrentProject } from '@/features/currentProject/currentProject';
+import { useProjectGrid } from '@/features/currentProject/useProjectGrid';
 import { DISTANCE_BASIS_OPTIONS } from '@/features/forms/options';
-import { useProjectGrid } from '@/features/georeference/useProjectGrid';
-import { useCurrentProject } from '@/features/projects/currentProject';
 import type { Draft } from '@/model/draft';
 import { formatValue } from '@/quantities/formatQuantity';
 import { Choice } from '@/ui/Choice';

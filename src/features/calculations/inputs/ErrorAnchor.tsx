@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ComponentProps, type ReactElement } from 'react';
+import { type ComponentProps, type ReactElement, useEffect, useRef } from 'react';
 import type { View } from 'react-native';
 
 import { Column } from '@/ui/layout';

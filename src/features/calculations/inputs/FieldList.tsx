@@ -1,4 +1,4 @@
-import { memo, useMemo, type ReactElement } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { isDefaultValue, isFieldVisible, type Scope } from '@/calculators/core/draft';
@@ -11,11 +11,11 @@ import type {
   PointSetValue,
   TableValue,
 } from '@/model/draft';
-import { orderAxes, type AxisOrder } from '@/quantities/units';
+import { type AxisOrder, orderAxes } from '@/quantities/units';
 import { Disclosure } from '@/ui/Disclosure';
 import { Column } from '@/ui/layout';
 
-import { findFirstError, type ErrorTree } from '../editor/errorTree';
+import { type ErrorTree, findFirstError } from '../editor/errorTree';
 import { TableInput } from '../table/TableInput';
 import { CellInput } from './CellInput';
 import { ErrorAnchor } from './ErrorAnchor';

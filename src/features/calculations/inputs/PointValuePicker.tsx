@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { createLinkedPoint, createTypedPoint } from '@/calculators/core/draft';
 import { PlanPicker } from '@/features/plan/PlanPicker';

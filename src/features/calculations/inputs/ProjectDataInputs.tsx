@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 
 import type { DatasetField, PointSetField } from '@/calculators/core/fields';
+import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { useDatasets } from '@/features/data';
 import { PointPicker } from '@/features/points/PointPicker';
-import { useCurrentProject } from '@/features/projects/currentProject';
 import type { DatasetKind } from '@/model/dataset';
 import type { DatasetLink, DatasetValue, PointSetValue } from '@/model/draft';
 import { createSnapshot } from '@/model/point';
@@ -12,7 +12,7 @@ import { formatCount, formatNameList } from '@/quantities/formatText';
 import { Button } from '@/ui/Button';
 import { FieldError } from '@/ui/FieldError';
 import { Column, Row } from '@/ui/layout';
-import { MenuSheet, type MenuItem } from '@/ui/MenuSheet';
+import { type MenuItem, MenuSheet } from '@/ui/MenuSheet';
 import { Text } from '@/ui/Text';
 
 import { useInputEnvironment } from './inputContext';

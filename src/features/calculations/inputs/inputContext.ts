@@ -1,8 +1,8 @@
 import { createContext, use } from 'react';
 
 import type { ValuePath } from '@/calculators/core/editDraft';
-import type { FindPointValue } from '@/calculators/core/fillRows';
-import { requireValue } from '@/domain/outcome';
+import { requireValue } from '@/core/outcome';
+import type { FindPointValue } from '@/formats/paste/fillRows';
 import type { Draft, DraftValue } from '@/model/draft';
 import type { DisplayFormat, EntryFormat } from '@/quantities/units';
 

@@ -1,19 +1,19 @@
 import { router } from 'expo-router';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Navigation from 'lucide-react-native/icons/navigation';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { createStepDraft, listNextSteps, type StepSource } from '@/calculators/nextSteps';
 import { findCalculator } from '@/calculators/registry';
-import { requireValue } from '@/domain/outcome';
-import { useCurrentProject } from '@/features/projects/currentProject';
-import { getProjectRoute } from '@/features/projects/projectRoute';
+import { requireValue } from '@/core/outcome';
+import { useCurrentProject } from '@/features/currentProject/currentProject';
+import { getProjectRoute } from '@/features/currentProject/projectRoute';
+import { getCalculatorIcon } from '@/features/report/calculatorIcons';
 import type { Draft } from '@/model/draft';
 import { createId } from '@/model/id';
 import { Button } from '@/ui/Button';
-import { MenuSheet, type MenuItem } from '@/ui/MenuSheet';
+import { type MenuItem, MenuSheet } from '@/ui/MenuSheet';
 
-import { getCalculatorIcon } from '../calculatorIcons';
 import { prepareDraft } from './preparedDraft';
 import { useStoredOutputs } from './useStoredOutputs';
 

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
 import type { StepSource } from '@/calculators/nextSteps';
+import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { useDatasets, usePoints } from '@/features/data';
-import { useCurrentProject } from '@/features/projects/currentProject';
 import { isPlotted } from '@/model/point';
 
 /** The dataset and the points that a calculation has added to the project. */

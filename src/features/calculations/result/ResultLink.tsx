@@ -2,8 +2,8 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import type { ReactElement } from 'react';
 
 import { formatReportValues } from '@/features/report/formatReport';
+import type { Report } from '@/model/report';
 import type { DisplayFormat } from '@/quantities/units';
-import type { Report } from '@/reports/report';
 import { Button } from '@/ui/Button';
 import { formatLabelledValue } from '@/ui/labelledValue';
 

@@ -1,12 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useDeferredValue, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useDeferredValue, useEffect, useRef } from 'react';
 import type { View } from 'react-native';
 
 import { formatReportValues } from '@/features/report/formatReport';
 import { ReportDetails } from '@/features/report/ReportDetails';
+import type { Report, Suggestion } from '@/model/report';
 import { formatRichText } from '@/quantities/formatQuantity';
 import type { DisplayFormat } from '@/quantities/units';
-import type { Report, Suggestion } from '@/reports/report';
 import { Button } from '@/ui/Button';
 import { Column, Section } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';

@@ -1,16 +1,16 @@
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 
 import type { Fields } from '@/calculators/core/fields';
 import { listLinkedPointIds } from '@/calculators/core/refreshLinks';
 import { linkStoredInputs } from '@/calculators/propagation/linkStoredInputs';
 import { planStoredLevels, type StoreRequest } from '@/calculators/propagation/storeOutputs';
+import { useProjectWriter } from '@/features/currentProject/useProjectWriter';
 import { useStore } from '@/features/data';
-import { useProjectWriter } from '@/features/projects/useProjectWriter';
 import type { SurveyPoint } from '@/model/point';
+import type { Report } from '@/model/report';
 import { formatRichText } from '@/quantities/formatQuantity';
 import { formatCount, formatNameList } from '@/quantities/formatText';
-import type { Report } from '@/reports/report';
 import { Button } from '@/ui/Button';
 import { ConfirmSheet } from '@/ui/ConfirmSheet';
 import { Row } from '@/ui/layout';

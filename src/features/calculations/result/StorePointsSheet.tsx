@@ -1,17 +1,17 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import {
-  planStoredPoints,
   type ClashPolicy,
+  planStoredPoints,
   type StoreRequest,
 } from '@/calculators/propagation/storeOutputs';
+import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import { NAME_CLASH_OPTIONS } from '@/features/forms/options';
 import { describePosition } from '@/features/points/describePosition';
-import { useDisplayFormat } from '@/features/projects/currentProject';
 import { MAX_POINT_CODE_LENGTH, type SurveyPoint } from '@/model/point';
+import type { OutputPoint } from '@/model/report';
 import { formatCount, formatNameList } from '@/quantities/formatText';
-import type { OutputPoint } from '@/reports/report';
 import { Button } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
 import { Notice } from '@/ui/Notice';

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 
 import { createRow } from '@/calculators/core/draft';
 import type { ProseSegment, TableField } from '@/calculators/core/fields';

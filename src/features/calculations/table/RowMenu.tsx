@@ -5,7 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
-import { MenuSheet, type MenuItem } from '@/ui/MenuSheet';
+import { type MenuItem, MenuSheet } from '@/ui/MenuSheet';
 
 import type { TableEditor } from './useTableEditor';
 

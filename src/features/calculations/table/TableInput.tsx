@@ -2,13 +2,13 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
 import {
+  type ReactElement,
   use,
   useCallback,
   useEffect,
   useEffectEvent,
   useRef,
   useState,
-  type ReactElement,
 } from 'react';
 
 import { createRow, isBlankRow, type Scope } from '@/calculators/core/draft';
@@ -32,7 +32,7 @@ import { useInputEnvironment } from '../inputs/inputContext';
 import { PointValuePicker } from '../inputs/PointValuePicker';
 import { ProseSheet } from './ProseSheet';
 import { RowMenu } from './RowMenu';
-import { TableHeader, TableRow, type FocusedCell } from './TableRow';
+import { type FocusedCell, TableHeader, TableRow } from './TableRow';
 import { useTableEditor } from './useTableEditor';
 import { useTableFocus } from './useTableFocus';
 import { useTableLayout } from './useTableLayout';

@@ -14,7 +14,7 @@ import { Text } from '@/ui/Text';
 import { createStyleHook, MAX_NUMERAL_FONT_SCALE, RADIUS, SPACING, TARGET_SIZE } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 
-import { findFirstError, type ErrorTree } from '../editor/errorTree';
+import { type ErrorTree, findFirstError } from '../editor/errorTree';
 import { CellInput } from '../inputs/CellInput';
 import { ErrorAnchor } from '../inputs/ErrorAnchor';
 import { useInputEnvironment } from '../inputs/inputContext';

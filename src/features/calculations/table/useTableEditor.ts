@@ -9,9 +9,9 @@ import {
   removeRow,
   setRows,
 } from '@/calculators/core/editDraft';
-import { fillRows } from '@/calculators/core/fillRows';
 import { describeRowLimit } from '@/calculators/core/parseInput';
-import { readPastedRows } from '@/calculators/core/readPastedRows';
+import { fillRows } from '@/formats/paste/fillRows';
+import { readPastedRows } from '@/formats/paste/readPastedRows';
 import type { DraftRow } from '@/model/draft';
 import { formatRichText } from '@/quantities/formatQuantity';
 import { formatCount, formatNameList } from '@/quantities/formatText';

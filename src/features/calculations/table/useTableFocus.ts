@@ -1,7 +1,7 @@
-import { use, useEffect, useMemo, useRef, useState, type RefObject } from 'react';
+import { type RefObject, use, useEffect, useMemo, useRef, useState } from 'react';
 import type { View } from 'react-native';
 
-import { FocusChainContext, type FocusBoundary, type FocusMove } from '@/ui/focusChain';
+import { type FocusBoundary, FocusChainContext, type FocusMove } from '@/ui/focusChain';
 import { useStableCallback } from '@/ui/useStableCallback';
 
 interface FocusRequest {

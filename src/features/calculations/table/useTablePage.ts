@@ -4,7 +4,7 @@ import { useMemo, useState } from 'react';
 import type { DraftRow } from '@/model/draft';
 import type { PageState } from '@/ui/Pager';
 
-import { findFirstError, type ErrorTree } from '../editor/errorTree';
+import { type ErrorTree, findFirstError } from '../editor/errorTree';
 
 interface TablePage {
   startIndex: number;

@@ -1,8 +1,8 @@
 import { useNavigation } from 'expo-router';
-import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, useState, type ReactElement } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 
 import { checkCalibration } from '@/domain/geodesy/calibration/checkCalibration';
 import { EMPTY_CALIBRATION } from '@/domain/geodesy/calibration/fitCalibration';
@@ -13,8 +13,9 @@ import {
   replaceCalibration,
 } from '@/domain/geodesy/change/editGeoreference';
 import { getSystemName } from '@/domain/geodesy/systemNames';
+import { useCurrentProject } from '@/features/currentProject/currentProject';
+import { useProjectGrid } from '@/features/currentProject/useProjectGrid';
 import { usePoints } from '@/features/data';
-import { useCurrentProject } from '@/features/projects/currentProject';
 import type { Calibration, CalibrationPair } from '@/model/georeference';
 import { Button } from '@/ui/Button';
 import { ConfirmSheet } from '@/ui/ConfirmSheet';
@@ -27,7 +28,6 @@ import { Text } from '@/ui/Text';
 
 import { useChangeReview } from '../review/useChangeReview';
 import { useGeoreferenceWriter } from '../useGeoreferenceWriter';
-import { useProjectGrid } from '../useProjectGrid';
 import { CalibrationModels } from './CalibrationModels';
 import { CalibrationSummary } from './CalibrationSummary';
 import { PairRow } from './PairRow';

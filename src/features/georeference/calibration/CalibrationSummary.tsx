@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import type { QuantityKind } from '@/core/quantity';
 import type { CalibrationCheck } from '@/domain/geodesy/calibration/checkCalibration';
-import type { QuantityKind } from '@/domain/quantity';
-import { useDisplayFormat } from '@/features/projects/currentProject';
+import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import { formatFixed } from '@/quantities/formatNumber';
 import { formatRichText } from '@/quantities/formatQuantity';
-import { labelQuantity, type LabelledValue } from '@/ui/labelledValue';
+import { type LabelledValue, labelQuantity } from '@/ui/labelledValue';
 import { Row } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
 import { Readout, ValueList } from '@/ui/Readout';

@@ -3,7 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
 import type { PairResidual } from '@/domain/geodesy/calibration/checkCalibration';
-import { useDisplayFormat } from '@/features/projects/currentProject';
+import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import type { CalibrationPair } from '@/model/georeference';
 import { formatQuantity } from '@/quantities/formatQuantity';
 import { orderAxes } from '@/quantities/units';

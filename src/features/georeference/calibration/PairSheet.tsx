@@ -1,14 +1,14 @@
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import X from 'lucide-react-native/icons/x';
-import { useRef, useState, type ReactElement } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 
 import { createCalibrationPair } from '@/domain/geodesy/change/editGeoreference';
+import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
 import { usePoints } from '@/features/data';
 import { MeasurementStatus } from '@/features/measurement/MeasurementStatus';
 import { useMeasurement } from '@/features/measurement/useMeasurement';
 import { PointPicker } from '@/features/points/PointPicker';
-import { useCurrentProject, useDisplayFormat } from '@/features/projects/currentProject';
 import type { CalibrationPair } from '@/model/georeference';
 import type { Observation } from '@/model/observation';
 import { MAX_POINT_NAME_LENGTH, type SurveyPoint } from '@/model/point';

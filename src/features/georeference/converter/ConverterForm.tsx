@@ -1,10 +1,10 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 
 import { validateZoneNumber } from '@/domain/geodesy/utmZone';
 import { HEMISPHERE_OPTIONS } from '@/features/forms/options';
 import { LocationStatus } from '@/features/location/LocationStatus';
-import { useLivePosition, type LivePosition } from '@/features/location/useLivePosition';
+import { type LivePosition, useLivePosition } from '@/features/location/useLivePosition';
 import { Button } from '@/ui/Button';
 import { Choice, type ChoiceOption } from '@/ui/Choice';
 import { Column, Row } from '@/ui/layout';

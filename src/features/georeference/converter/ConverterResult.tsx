@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import type { ConvertedCoordinates } from '@/domain/geodesy/convertCoordinates';
 import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
-import { useCurrentProject, useDisplayFormat } from '@/features/projects/currentProject';
+import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
 import { useServices } from '@/services/services';
 import { IconButton } from '@/ui/Button';
 import { appendUnit } from '@/ui/labelledValue';
@@ -15,7 +15,7 @@ import { MAX_NUMERAL_FONT_SCALE } from '@/ui/theme';
 import { writeClipboard } from '@/ui/writeClipboard';
 
 import { GridFactorList } from '../GridFactorList';
-import { describeCoordinates, type CoordinateGroup } from './describeCoordinates';
+import { type CoordinateGroup, describeCoordinates } from './describeCoordinates';
 import type { InputKind } from './useConverterInput';
 
 interface ConverterResultProps {

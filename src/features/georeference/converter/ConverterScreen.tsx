@@ -1,9 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { locateSystem } from '@/domain/geodesy/adoptPosition';
 import { convertCoordinates, getInputPosition } from '@/domain/geodesy/convertCoordinates';
 import { getSystemName } from '@/domain/geodesy/systemNames';
-import { useCurrentProject } from '@/features/projects/currentProject';
+import { useCurrentProject } from '@/features/currentProject/currentProject';
+import { useProjectGrid } from '@/features/currentProject/useProjectGrid';
 import { Button } from '@/ui/Button';
 import { Row } from '@/ui/layout';
 import { Screen } from '@/ui/Screen';
@@ -11,7 +12,6 @@ import { ScrollArea } from '@/ui/ScrollArea';
 import { Text } from '@/ui/Text';
 import { useIsWideLayout } from '@/ui/theme';
 
-import { useProjectGrid } from '../useProjectGrid';
 import { ConverterForm } from './ConverterForm';
 import { ConverterResult } from './ConverterResult';
 import { StoreCoordinatesSheet } from './StoreCoordinatesSheet';

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 
+import { readProject } from '@/application/readRecords';
+import { requireValue } from '@/core/outcome';
 import { adoptElevations } from '@/domain/geodesy/adoptPosition';
-import { getInputPosition, type CoordinateInput } from '@/domain/geodesy/convertCoordinates';
-import { requireValue } from '@/domain/outcome';
+import { type CoordinateInput, getInputPosition } from '@/domain/geodesy/convertCoordinates';
+import { useCurrentProject } from '@/features/currentProject/currentProject';
+import { useProjectWriter } from '@/features/currentProject/useProjectWriter';
 import { usePoints, useStore } from '@/features/data';
-import { readProject } from '@/features/data/readRecords';
-import { reduceShot, type PointLabel } from '@/features/measurement/observedPoint';
+import { type PointLabel, reduceShot } from '@/features/measurement/observedPoint';
 import { PointNameSheet } from '@/features/points/PointNameSheet';
-import { useCurrentProject } from '@/features/projects/currentProject';
-import { useProjectWriter } from '@/features/projects/useProjectWriter';
 import type { ChangeSet } from '@/model/changeSet';
 import { createTypedObservation } from '@/model/observation';
 import { createPoint } from '@/model/point';

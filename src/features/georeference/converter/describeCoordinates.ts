@@ -1,10 +1,10 @@
 import type { ConvertedCoordinates } from '@/domain/geodesy/convertCoordinates';
 import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
 import { formatUtmZone } from '@/domain/geodesy/utmZone';
-import type { PlanePoint } from '@/domain/geometry/plane';
+import type { PlanePoint } from '@/model/geometry';
 import { formatAngle } from '@/quantities/formatAngle';
-import { orderAxes, type DisplayFormat } from '@/quantities/units';
-import { labelQuantity, type LabelledValue } from '@/ui/labelledValue';
+import { type DisplayFormat, orderAxes } from '@/quantities/units';
+import { type LabelledValue, labelQuantity } from '@/ui/labelledValue';
 
 import type { InputKind } from './useConverterInput';
 

@@ -2,10 +2,10 @@ import { useState } from 'react';
 
 import type { CoordinateInput } from '@/domain/geodesy/convertCoordinates';
 import { findUtmZone, validateZoneNumber } from '@/domain/geodesy/utmZone';
-import { useCurrentProject } from '@/features/projects/currentProject';
+import { useCurrentProject } from '@/features/currentProject/currentProject';
 import type { UtmZone } from '@/model/georeference';
 
-import { useCoordinateFields, type CoordinateFields } from '../useCoordinateFields';
+import { type CoordinateFields, useCoordinateFields } from '../useCoordinateFields';
 
 export type InputKind = CoordinateInput['kind'];
 

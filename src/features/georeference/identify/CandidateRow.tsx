@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { GridCandidate } from '@/domain/geodesy/identifyGrid';
-import { useDisplayFormat } from '@/features/projects/currentProject';
+import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import { formatQuantity } from '@/quantities/formatQuantity';
 import type { DisplayFormat } from '@/quantities/units';
 import { OptionRow } from '@/ui/OptionRow';

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import {
   addAppliedPair,
@@ -6,13 +6,13 @@ import {
   replaceSystem,
 } from '@/domain/geodesy/change/editGeoreference';
 import {
-  isCalibrationWorthwhile,
   type GridCandidate,
   type GridIdentification,
+  isCalibrationWorthwhile,
 } from '@/domain/geodesy/identifyGrid';
 import { findLengthUnit } from '@/domain/geodesy/systemUnit';
+import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
 import { usePoints } from '@/features/data';
-import { useCurrentProject, useDisplayFormat } from '@/features/projects/currentProject';
 import type { Observation } from '@/model/observation';
 import { createPoint, MAX_POINT_NAME_LENGTH } from '@/model/point';
 import { Button } from '@/ui/Button';

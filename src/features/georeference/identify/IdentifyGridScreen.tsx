@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { identifyGrid } from '@/domain/geodesy/identifyGrid';
+import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { MeasurementStatus } from '@/features/measurement/MeasurementStatus';
 import { useMeasurement } from '@/features/measurement/useMeasurement';
-import { useCurrentProject } from '@/features/projects/currentProject';
 import type { Observation } from '@/model/observation';
 import { METRES_PER_UNIT } from '@/quantities/units';
 import { Button } from '@/ui/Button';

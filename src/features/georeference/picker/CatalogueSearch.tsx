@@ -1,10 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 
+import { requireValue } from '@/core/outcome';
 import { loadCatalogue } from '@/domain/geodesy/catalogue/catalogue';
 import { searchCatalogue } from '@/domain/geodesy/catalogue/searchCatalogue';
-import { requireValue } from '@/domain/outcome';
 import { useCoarsePosition } from '@/features/location/useCoarsePosition';
 import type { ProjectedSystem } from '@/model/georeference';
 import { formatCount } from '@/quantities/formatText';

@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { parseDefinition } from '@/domain/geodesy/parseDefinition';
-import { useDisplayFormat } from '@/features/projects/currentProject';
+import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import type { ProjectedSystem } from '@/model/georeference';
 import { formatRichText } from '@/quantities/formatQuantity';
 import { useServices } from '@/services/services';

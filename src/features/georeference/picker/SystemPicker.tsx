@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { normalizeSystem } from '@/domain/geodesy/change/editGeoreference';
 import type { CoordinateSystem } from '@/model/georeference';

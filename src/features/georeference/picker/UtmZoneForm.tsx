@@ -1,11 +1,11 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { findUtmZone, formatUtmZone, validateZoneNumber } from '@/domain/geodesy/utmZone';
+import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { HEMISPHERE_OPTIONS } from '@/features/forms/options';
 import { useNumberForm } from '@/features/forms/useNumberForm';
 import { useCoarsePosition } from '@/features/location/useCoarsePosition';
-import { useCurrentProject } from '@/features/projects/currentProject';
 import type { CoordinateSystem, UtmZone } from '@/model/georeference';
 import { Button } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';

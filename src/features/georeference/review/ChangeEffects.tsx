@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
 import {
-  MIN_CHANGE_METRES,
   type Conversion,
+  MIN_CHANGE_METRES,
   type Recomputation,
 } from '@/domain/geodesy/change/planGeoreferenceChange';
-import { useDisplayFormat } from '@/features/projects/currentProject';
+import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import { formatQuantity } from '@/quantities/formatQuantity';
 import { formatCount } from '@/quantities/formatText';
 import { labelQuantity } from '@/ui/labelledValue';

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { formatCount } from '@/quantities/formatText';
 import { Button } from '@/ui/Button';

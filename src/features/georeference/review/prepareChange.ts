@@ -1,13 +1,13 @@
+import { readProject } from '@/application/readRecords';
+import { type JobOptions, runJob } from '@/core/job';
 import { adoptPoints } from '@/domain/geodesy/adoptPosition';
 import { isSameSystem } from '@/domain/geodesy/change/editGeoreference';
 import {
   buildChangeSet,
-  planGeoreferenceChange,
   type ChangePlan,
+  planGeoreferenceChange,
 } from '@/domain/geodesy/change/planGeoreferenceChange';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
-import { runJob, type JobOptions } from '@/domain/job';
-import { readProject } from '@/features/data/readRecords';
 import type { ChangeSet } from '@/model/changeSet';
 import type { SurveyPoint } from '@/model/point';
 import type { ProjectSummary } from '@/model/project';

@@ -1,8 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
+import { useCurrentProject } from '@/features/currentProject/currentProject';
+import { useProjectWriter } from '@/features/currentProject/useProjectWriter';
 import { describeReadError, useStore } from '@/features/data';
-import { useCurrentProject } from '@/features/projects/currentProject';
-import { useProjectWriter } from '@/features/projects/useProjectWriter';
 import type { ChangeSet } from '@/model/changeSet';
 import { runWithProgress } from '@/ui/overlay/runWithProgress';
 import { dismissToast, showErrorToast } from '@/ui/overlay/toast';
@@ -10,10 +10,10 @@ import { dismissToast, showErrorToast } from '@/ui/overlay/toast';
 import { ChangeReviewSheet } from './ChangeReviewSheet';
 import {
   buildReviewedChanges,
-  needsReview,
-  prepareChange,
   type ChangeAnswers,
   type ChangeRequest,
+  needsReview,
+  prepareChange,
   type PreparedChange,
 } from './prepareChange';
 

@@ -3,7 +3,7 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import Globe from 'lucide-react-native/icons/globe';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import {
   getEditedCalibration,
@@ -14,9 +14,10 @@ import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
 import { getSystemName } from '@/domain/geodesy/systemNames';
 import { findLengthUnit } from '@/domain/geodesy/systemUnit';
 import { getUtmEpsgCode } from '@/domain/geodesy/utmZone';
+import { useCurrentProject } from '@/features/currentProject/currentProject';
+import { getProjectRoute, type ProjectPath } from '@/features/currentProject/projectRoute';
+import { useProjectGrid } from '@/features/currentProject/useProjectGrid';
 import { usePoints } from '@/features/data';
-import { useCurrentProject } from '@/features/projects/currentProject';
-import { getProjectRoute, type ProjectPath } from '@/features/projects/projectRoute';
 import type { CoordinateSystem } from '@/model/georeference';
 import { Button } from '@/ui/Button';
 import { Column } from '@/ui/layout';
@@ -28,7 +29,6 @@ import { Spinner } from '@/ui/Spinner';
 
 import { SystemPicker, type SystemPickerTab } from '../picker/SystemPicker';
 import { useChangeReview } from '../review/useChangeReview';
-import { useProjectGrid } from '../useProjectGrid';
 import { DatumShiftRow } from './DatumShiftRow';
 import { GridGroundSection } from './GridGroundSection';
 import { SystemNotices } from './SystemNotices';

@@ -1,10 +1,10 @@
 import Globe from 'lucide-react-native/icons/globe';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { selectDatumShift } from '@/domain/geodesy/datumShift';
 import { containsPosition } from '@/domain/geodesy/geographicArea';
+import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { useCoarsePosition } from '@/features/location/useCoarsePosition';
-import { useCurrentProject } from '@/features/projects/currentProject';
 import type { DatumShift, ProjectedSystem } from '@/model/georeference';
 import { Column } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';

@@ -1,11 +1,11 @@
 import Mountain from 'lucide-react-native/icons/mountain';
-import { useMemo, useState, type ReactElement } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 
 import { isSiteHeightInRange } from '@/domain/geodesy/adoptPosition';
 import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
-import type { SpatialPoint } from '@/domain/geometry/plane';
+import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
 import { useNumberForm } from '@/features/forms/useNumberForm';
-import { useCurrentProject, useDisplayFormat } from '@/features/projects/currentProject';
+import type { SpatialPoint } from '@/model/geometry';
 import type { Georeference } from '@/model/georeference';
 import { isPlotted, type SurveyPoint } from '@/model/point';
 import { formatQuantity } from '@/quantities/formatQuantity';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
 import { findLengthUnit } from '@/domain/geodesy/systemUnit';
-import { useCurrentProject } from '@/features/projects/currentProject';
+import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 

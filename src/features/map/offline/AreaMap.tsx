@@ -1,6 +1,6 @@
 import type { Feature } from 'geojson';
 import Locate from 'lucide-react-native/icons/locate';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import type { GeographicPosition } from '@/domain/geodesy/projectGrid';
@@ -17,7 +17,7 @@ import { MapSurface } from '../MapSurface';
 import { createCollection, createFeature, createPointFeature } from '../overlays/geoJson';
 import { Overlay } from '../overlays/Overlay';
 import { getFitSize, type ViewportControl } from '../useViewport';
-import { SITE_MARGIN, type NamedBox } from './loadProjectArea';
+import { type NamedBox, SITE_MARGIN } from './loadProjectArea';
 
 /** From further out, a tap also zooms in. */
 const DISTRICT_ZOOM = 9;

@@ -1,5 +1,5 @@
 import Download from 'lucide-react-native/icons/download';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { MAX_DOWNLOAD_BYTES, planDownload } from '@/domain/tiles/downloadPlan';
@@ -7,7 +7,7 @@ import { getBoxCentre } from '@/domain/tiles/mercator';
 import { getActiveSource, getTileHost } from '@/domain/tiles/tileSource';
 import { computeCentreOffset, getViewportBox } from '@/domain/tiles/viewport';
 import { describeReadError, useProjects, useSettings, useStore } from '@/features/data';
-import { findNumberedName } from '@/features/forms/findNumberedName';
+import { findNumberedName } from '@/model/findNumberedName';
 import { createId } from '@/model/id';
 import type { MapArea } from '@/model/mapSettings';
 import { Button } from '@/ui/Button';

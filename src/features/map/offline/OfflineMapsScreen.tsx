@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import Link from 'lucide-react-native/icons/link';
-import { useEffect, useState, type ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { getTileHost } from '@/domain/tiles/tileSource';

@@ -2,7 +2,7 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import MapIcon from 'lucide-react-native/icons/map';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { getActiveSource, getTileHost, getTilePathTemplate } from '@/domain/tiles/tileSource';
 import { useSettings } from '@/features/data';

@@ -1,4 +1,4 @@
-import { measureBoundingBox, type BoundingBox } from '@/domain/tiles/mercator';
+import { type BoundingBox, measureBoundingBox } from '@/domain/tiles/mercator';
 import { formatFixed } from '@/quantities/formatNumber';
 import type { LengthUnit } from '@/quantities/units';
 

@@ -1,4 +1,4 @@
-import { JobCancelledError } from '@/domain/job';
+import { JobCancelledError } from '@/core/job';
 import {
   listAreaTiles,
   MAX_DOWNLOAD_BYTES,

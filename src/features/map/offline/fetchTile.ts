@@ -1,5 +1,5 @@
-import { isCompleteTile } from '@/domain/tiles/tileContent';
 import { MAX_DOWNLOAD_BYTES } from '@/domain/tiles/downloadPlan';
+import { isCompleteTile } from '@/domain/tiles/tileContent';
 import type { TileSource } from '@/model/mapSettings';
 import type { MapServices, TileResponse } from '@/services/map';
 

@@ -1,5 +1,5 @@
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
-import { expandBoundingBox, type BoundingBox } from '@/domain/tiles/mercator';
+import { type BoundingBox, expandBoundingBox } from '@/domain/tiles/mercator';
 import type { Store } from '@/storage/store';
 
 import { computeProjectBox } from '../projectBox';

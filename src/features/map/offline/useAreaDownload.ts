@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { JobCancelledError } from '@/domain/job';
+import { JobCancelledError } from '@/core/job';
 import { reportWrite, useStore } from '@/features/data';
 import type { MapArea } from '@/model/mapSettings';
 import { useServices } from '@/services/services';

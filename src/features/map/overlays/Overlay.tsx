@@ -1,10 +1,10 @@
 import type { FeatureCollection } from 'geojson';
-import { createContext, createElement, use, type ComponentType, type ReactElement } from 'react';
+import { type ComponentType, createContext, createElement, type ReactElement, use } from 'react';
 
-import { requireValue } from '@/domain/outcome';
+import { requireValue } from '@/core/outcome';
 import type { MapOverlayProps } from '@/services/map';
 
-import { useOverlayLayers, type OverlayId } from './overlayLayers';
+import { type OverlayId, useOverlayLayers } from './overlayLayers';
 
 export const OverlayRendererContext = createContext<ComponentType<MapOverlayProps> | null>(null);
 

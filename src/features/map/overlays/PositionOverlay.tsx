@@ -1,8 +1,8 @@
 import type { Feature } from 'geojson';
-import { useEffect, useMemo, type ReactElement } from 'react';
+import { type ReactElement, useEffect, useMemo } from 'react';
 
+import { computeSinCos } from '@/core/angles';
 import type { GeographicPosition } from '@/domain/geodesy/projectGrid';
-import { computeSinCos } from '@/domain/geometry/angles';
 import type { Fix } from '@/domain/gnss/fix';
 import { offsetPosition, unwrapLongitude } from '@/domain/tiles/mercator';
 import { useCurrentFix } from '@/features/location/useLiveFix';

@@ -1,9 +1,10 @@
 import type { Feature, FeatureCollection, Position } from 'geojson';
 
+import type { Job } from '@/core/job';
 import type { GeographicPosition, ProjectGrid } from '@/domain/geodesy/projectGrid';
-import { flattenPolyline, type Polyline } from '@/domain/geometry/polyline';
-import type { Job } from '@/domain/job';
-import { computeBoundingBox, unwrapLongitude, type BoundingBox } from '@/domain/tiles/mercator';
+import { flattenPolyline } from '@/domain/geometry/polyline';
+import { type BoundingBox, computeBoundingBox, unwrapLongitude } from '@/domain/tiles/mercator';
+import type { Polyline } from '@/model/geometry';
 
 import { createCollection, createFeature } from './geoJson';
 

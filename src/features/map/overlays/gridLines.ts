@@ -1,7 +1,7 @@
 import type { Feature, FeatureCollection } from 'geojson';
 
 import type { GeographicPosition, ProjectGrid } from '@/domain/geodesy/projectGrid';
-import { computeBounds, type Bounds, type PlanePoint } from '@/domain/geometry/plane';
+import { type Bounds, computeBounds } from '@/domain/geometry/plane';
 import { unwrapLongitude } from '@/domain/tiles/mercator';
 import {
   computeMetresPerPixel,
@@ -10,6 +10,7 @@ import {
   type Pixel,
   type Viewport,
 } from '@/domain/tiles/viewport';
+import type { PlanePoint } from '@/model/geometry';
 import type { Units } from '@/quantities/units';
 import { listTicks } from '@/reports/drawing/ticks';
 

@@ -1,7 +1,7 @@
 import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
 
 import type { OverlayLayer } from '@/services/map';
-import { DARK_THEME, LIGHT_THEME, useTheme, type Colors } from '@/ui/theme';
+import { type Colors, DARK_THEME, LIGHT_THEME, useTheme } from '@/ui/theme';
 
 import { REGULAR_FONT, SEMIBOLD_FONT } from '../style/fontNames';
 

@@ -1,9 +1,5 @@
-import {
-  computeBounds,
-  computeExtent,
-  type Bounds,
-  type PlanePoint,
-} from '@/domain/geometry/plane';
+import { type Bounds, computeBounds, computeExtent } from '@/domain/geometry/plane';
+import type { PlanePoint } from '@/model/geometry';
 import { isPlotted, type PlottedPoint, type SurveyPoint } from '@/model/point';
 
 /** A node of a k-d tree. It is split when a query first needs its children. */

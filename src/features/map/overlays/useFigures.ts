@@ -2,15 +2,15 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { Feature, FeatureCollection } from 'geojson';
 import { useMemo } from 'react';
 
+import { readCalculationsWithResults } from '@/application/readRecords';
+import { runJob } from '@/core/job';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
-import type { Polyline } from '@/domain/geometry/polyline';
-import { runJob } from '@/domain/job';
+import { listFigureShapes } from '@/domain/geometry/planFigure';
 import { useStore } from '@/features/data';
-import { readCalculationsWithResults } from '@/features/data/readRecords';
 import type { StaleIds } from '@/features/updates/useStaleIds';
 import type { Calculation } from '@/model/calculation';
+import type { Polyline } from '@/model/geometry';
 import type { Georeference } from '@/model/georeference';
-import { listFigureShapes } from '@/reports/planFigure';
 
 import { convertLinework } from './convertLinework';
 import { createCollection } from './geoJson';

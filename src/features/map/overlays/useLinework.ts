@@ -1,13 +1,13 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
+import { readRecords } from '@/application/readRecords';
+import { runJob } from '@/core/job';
 import { buildAlignmentPolyline } from '@/domain/alignment/alignmentPolyline';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
-import type { Polyline } from '@/domain/geometry/polyline';
-import { runJob } from '@/domain/job';
 import { useStore } from '@/features/data';
-import { readRecords } from '@/features/data/readRecords';
 import type { StaleIds } from '@/features/updates/useStaleIds';
 import type { Dataset } from '@/model/dataset';
+import type { Polyline } from '@/model/geometry';
 import type { Georeference } from '@/model/georeference';
 
 import { convertLinework, type MapLinework } from './convertLinework';

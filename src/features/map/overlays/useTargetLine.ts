@@ -1,11 +1,11 @@
 import type { FeatureCollection } from 'geojson';
 import { useEffect, useState } from 'react';
 
+import { runJob } from '@/core/job';
 import { buildAlignmentPolyline } from '@/domain/alignment/alignmentPolyline';
 import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
-import type { Polyline } from '@/domain/geometry/polyline';
-import { runJob } from '@/domain/job';
 import type { Alignment } from '@/model/datasets/alignment';
+import type { Polyline } from '@/model/geometry';
 
 import { convertLinework } from './convertLinework';
 import { createCollection } from './geoJson';

@@ -1,13 +1,13 @@
+import { getCalculationName, getCalculatorLabel } from '@/calculators/calculationNames';
+import type { Job } from '@/core/job';
 import { buildAlignmentPolyline } from '@/domain/alignment/alignmentPolyline';
 import { createCentreline } from '@/domain/alignment/centreline';
 import { listStations, MAX_STATION_COUNT } from '@/domain/alignment/stations';
-import type { Job } from '@/domain/job';
-import { getCalculationName, getCalculatorLabel } from '@/features/calculations/calculationNames';
+import { listFigureShapes } from '@/domain/geometry/planFigure';
 import type { Calculation } from '@/model/calculation';
 import type { Dataset } from '@/model/dataset';
 import { formatRichText, formatValue, getDisplayUnit } from '@/quantities/formatQuantity';
 import type { DisplayFormat } from '@/quantities/units';
-import { listFigureShapes } from '@/reports/planFigure';
 
 import { createLayers, type LayerShape, type PlanLayer } from './planLayer';
 import { traceSurfaceOutline } from './surfaceOutline';

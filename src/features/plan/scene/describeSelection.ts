@@ -1,9 +1,9 @@
+import type { Quantity } from '@/core/quantity';
 import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
 import { computeCourse } from '@/domain/geometry/course';
 import { interpolatePoint } from '@/domain/geometry/plane';
-import type { Vertex } from '@/domain/geometry/polyline';
-import type { Quantity } from '@/domain/quantity';
-import { orderAxes, type AxisOrder } from '@/quantities/units';
+import type { Vertex } from '@/model/geometry';
+import { type AxisOrder, orderAxes } from '@/quantities/units';
 
 import { isPick, type PlanPick, type PlanTarget } from './planTarget';
 

@@ -1,6 +1,7 @@
-import { computeDistance, interpolatePoint, type PlanePoint } from '@/domain/geometry/plane';
-import { flattenPolyline, type Polyline } from '@/domain/geometry/polyline';
-import { clampValue } from '@/domain/numbers';
+import { clampValue } from '@/core/numbers';
+import { computeDistance, interpolatePoint } from '@/domain/geometry/plane';
+import { flattenPolyline } from '@/domain/geometry/polyline';
+import { type PlanePoint, type Polyline } from '@/model/geometry';
 import type { ScreenPoint } from '@/reports/drawing/drawing';
 import { unprojectPoint } from '@/reports/drawing/viewport';
 

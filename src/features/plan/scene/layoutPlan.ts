@@ -1,17 +1,17 @@
-import type { PlanePoint } from '@/domain/geometry/plane';
+import type { PlanePoint } from '@/model/geometry';
 import type { PlottedPoint } from '@/model/point';
 import type { DisplayFormat } from '@/quantities/units';
 import {
   containsPoint,
-  insetRectangle,
-  mergeGraphics,
   type Drawing,
   type DrawnPath,
+  insetRectangle,
+  mergeGraphics,
   type Rectangle,
   type Size,
 } from '@/reports/drawing/drawing';
 import { drawLabels, type Label } from '@/reports/drawing/drawLabels';
-import { drawShapes, type DrawingContext } from '@/reports/drawing/drawShapes';
+import { type DrawingContext, drawShapes } from '@/reports/drawing/drawShapes';
 import { createBox, OccupancyGrid } from '@/reports/drawing/occupancyGrid';
 import { traceRectangle } from '@/reports/drawing/pathData';
 import { projectPoint, unprojectRectangle, type Viewport } from '@/reports/drawing/viewport';
@@ -20,7 +20,7 @@ import { drawGrid } from './drawGrid';
 import { drawPoints } from './drawPoints';
 import { drawSelection } from './drawSelection';
 import type { PlanItem } from './planLayer';
-import { isShown, selectItems, type PlanScene } from './planScene';
+import { isShown, type PlanScene, selectItems } from './planScene';
 import type { PlanTarget } from './planTarget';
 import { samplePoints } from './pointTree';
 

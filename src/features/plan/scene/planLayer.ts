@@ -1,7 +1,8 @@
-import type { Bounds, SpatialPoint } from '@/domain/geometry/plane';
-import type { Job } from '@/domain/job';
+import type { Job } from '@/core/job';
+import type { Bounds } from '@/domain/geometry/plane';
+import type { SpatialPoint } from '@/model/geometry';
+import type { Shape, Sketch } from '@/model/sketch';
 import { computeShapeBounds, mergeBounds } from '@/reports/drawing/viewport';
-import type { Shape, Sketch } from '@/reports/sketch';
 
 /** The record behind a shape that can be picked. */
 export type ShapeSource =

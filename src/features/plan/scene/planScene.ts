@@ -1,8 +1,8 @@
-import { computeExtent, type Bounds } from '@/domain/geometry/plane';
-import { clampValue } from '@/domain/numbers';
+import { clampValue } from '@/core/numbers';
+import { type Bounds, computeExtent } from '@/domain/geometry/plane';
+import { isOnSameSite } from '@/domain/geometry/planFigure';
 import type { PlottedPoint } from '@/model/point';
 import { mergeBounds } from '@/reports/drawing/viewport';
-import { isOnSameSite } from '@/reports/planFigure';
 
 import { intersectsBounds, type PlanItem, type PlanLayer } from './planLayer';
 import type { PointTree } from './pointTree';

@@ -1,5 +1,4 @@
-import type { SpatialPoint } from '@/domain/geometry/plane';
-import type { Polyline } from '@/domain/geometry/polyline';
+import { type Polyline, type SpatialPoint } from '@/model/geometry';
 import type { PlottedPoint } from '@/model/point';
 
 export interface VertexAddress {

@@ -1,4 +1,5 @@
-import { computeBounds, type Bounds, type PlanePoint } from '@/domain/geometry/plane';
+import { type Bounds, computeBounds } from '@/domain/geometry/plane';
+import type { PlanePoint } from '@/model/geometry';
 
 /** A square cell of a quadtree. It is divided when a query first needs its parts. */
 export interface PointTree<Item extends PlanePoint> {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import type { QuantityKind } from '@/domain/quantity';
+import type { QuantityKind } from '@/core/quantity';
+import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
+import { useProjectGrid } from '@/features/currentProject/useProjectGrid';
 import { useCalculations } from '@/features/data';
-import { useProjectGrid } from '@/features/georeference/useProjectGrid';
-import { useCurrentProject, useDisplayFormat } from '@/features/projects/currentProject';
 import { isPlotted, type OutputLink, type SurveyPoint } from '@/model/point';
 import { formatQuantity } from '@/quantities/formatQuantity';
 import { formatDateTime } from '@/quantities/formatText';

@@ -3,15 +3,15 @@ import { useFormik } from 'formik';
 import MapIcon from 'lucide-react-native/icons/map';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Trash from 'lucide-react-native/icons/trash';
-import { useRef, useState, type ReactElement } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 
 import { adoptElevations } from '@/domain/geodesy/adoptPosition';
 import { LeaveGuard } from '@/features/autosave/LeaveGuard';
+import { useCurrentProject, useEntryFormat } from '@/features/currentProject/currentProject';
+import { getProjectRoute } from '@/features/currentProject/projectRoute';
+import { useProjectWriter } from '@/features/currentProject/useProjectWriter';
 import { useCalculation } from '@/features/data';
 import { reduceShot } from '@/features/measurement/observedPoint';
-import { useCurrentProject, useEntryFormat } from '@/features/projects/currentProject';
-import { getProjectRoute } from '@/features/projects/projectRoute';
-import { useProjectWriter } from '@/features/projects/useProjectWriter';
 import type { ChangeSet } from '@/model/changeSet';
 import { createPoint, isPlotted, type SurveyPoint } from '@/model/point';
 import type { PointList } from '@/model/pointList';
@@ -26,8 +26,8 @@ import { PointFields } from './PointFields';
 import {
   applyFormValues,
   getFormValues,
-  validateCoordinates,
   type PointFormValues,
+  validateCoordinates,
 } from './pointForm';
 import { useReopenOffer } from './useReopenOffer';
 

@@ -1,7 +1,7 @@
 import type { FormikProps } from 'formik';
 import type { ReactElement } from 'react';
 
-import { useDisplayFormat, useEntryFormat } from '@/features/projects/currentProject';
+import { useDisplayFormat, useEntryFormat } from '@/features/currentProject/currentProject';
 import type { HeightReference } from '@/model/observation';
 import { MAX_POINT_CODE_LENGTH, MAX_POINT_NAME_LENGTH } from '@/model/point';
 import { orderAxes } from '@/quantities/units';

@@ -1,4 +1,4 @@
-import { requireValue } from '@/domain/outcome';
+import { requireValue } from '@/core/outcome';
 import {
   createTypedObservation,
   type HeightReference,
@@ -7,8 +7,8 @@ import {
 import type { SurveyPoint } from '@/model/point';
 import { formatEntry } from '@/quantities/formatEntry';
 import { formatTrimmed } from '@/quantities/formatNumber';
-import { parseEntry, type EntryKind } from '@/quantities/parseEntry';
-import { METRES_PER_UNIT, type EntryFormat } from '@/quantities/units';
+import { type EntryKind, parseEntry } from '@/quantities/parseEntry';
+import { type EntryFormat, METRES_PER_UNIT } from '@/quantities/units';
 
 export const COORDINATE_FIELDS = {
   e: { label: 'E', kind: 'length', isOptional: false },

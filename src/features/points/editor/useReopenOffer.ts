@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { FormikProps } from 'formik';
-import { useEffect, useEffectEvent, type RefObject } from 'react';
+import { type RefObject, useEffect, useEffectEvent } from 'react';
 
 import { showToast } from '@/ui/overlay/toast';
 

@@ -15,8 +15,8 @@ import {
 } from '@tarikjabiri/dxf';
 
 import type { Bounds } from '@/domain/geometry/plane';
-import type { Polyline, Vertex } from '@/domain/geometry/polyline';
-import { METRES_PER_UNIT, type LengthUnit } from '@/quantities/units';
+import type { Polyline, Vertex } from '@/model/geometry';
+import { type LengthUnit, METRES_PER_UNIT } from '@/quantities/units';
 
 import { encodeLabel, sanitizeLayerName } from './dxfText';
 

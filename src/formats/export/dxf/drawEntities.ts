@@ -1,9 +1,10 @@
-import { flattenPolyline, type Vertex } from '@/domain/geometry/polyline';
-import { scaleProgress, type Job } from '@/domain/job';
-import { repeatInSlices } from '@/domain/slices';
+import { type Job, scaleProgress } from '@/core/job';
+import { repeatInSlices } from '@/core/slices';
+import { flattenPolyline } from '@/domain/geometry/polyline';
 import { traceDefaultContours } from '@/domain/surface/contours';
 import { readVertex } from '@/domain/surface/outline';
 import type { Surface } from '@/model/datasets/surface';
+import type { Vertex } from '@/model/geometry';
 import { isPlotted } from '@/model/point';
 import { formatFixed, formatTrimmed } from '@/quantities/formatNumber';
 import { METRES_PER_UNIT } from '@/quantities/units';

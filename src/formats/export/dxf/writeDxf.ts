@@ -1,17 +1,12 @@
+import { scaleProgress } from '@/core/job';
+import { clampValue } from '@/core/numbers';
+import type { Warning } from '@/core/outcome';
+import { mapWithJobs } from '@/core/slices';
+import { computeMaximum } from '@/core/statistics';
 import { getElementType } from '@/domain/alignment/alignment';
-import {
-  computeBounds,
-  computeExtent,
-  EMPTY_BOUNDS,
-  type Bounds,
-  type PlanePoint,
-} from '@/domain/geometry/plane';
-import { scaleProgress } from '@/domain/job';
-import { clampValue } from '@/domain/numbers';
-import type { Warning } from '@/domain/outcome';
-import { mapWithJobs } from '@/domain/slices';
-import { computeMaximum } from '@/domain/statistics';
+import { type Bounds, computeBounds, computeExtent, EMPTY_BOUNDS } from '@/domain/geometry/plane';
 import { roundUpStep } from '@/domain/surface/contourInterval';
+import type { PlanePoint } from '@/model/geometry';
 import { isPlotted } from '@/model/point';
 import { METRES_PER_UNIT } from '@/quantities/units';
 

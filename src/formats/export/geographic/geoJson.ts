@@ -1,5 +1,5 @@
-import type { Job } from '@/domain/job';
-import { mapInSlices, mapWithJobs } from '@/domain/slices';
+import type { Job } from '@/core/job';
+import { mapInSlices, mapWithJobs } from '@/core/slices';
 
 import type { ExportRequest } from '../exportRequest';
 import { describeHeightReference, type FeatureGroup, type MapFeature } from './locateFeatures';

@@ -1,5 +1,5 @@
-import { scaleProgress, type Job } from '@/domain/job';
-import { mapInSlices, mapWithJobs } from '@/domain/slices';
+import { type Job, scaleProgress } from '@/core/job';
+import { mapInSlices, mapWithJobs } from '@/core/slices';
 
 import { createElement, type XmlElement } from '../../xml/element';
 import type { ExportRequest } from '../exportRequest';

@@ -1,7 +1,7 @@
 import { escapeText } from 'entities/escape';
 
-import { scaleProgress, type Job } from '@/domain/job';
-import { mapInSlices, mapWithJobs } from '@/domain/slices';
+import { type Job, scaleProgress } from '@/core/job';
+import { mapInSlices, mapWithJobs } from '@/core/slices';
 
 import { createElement, type XmlElement } from '../../xml/element';
 import type { ExportRequest } from '../exportRequest';

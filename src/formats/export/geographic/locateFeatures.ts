@@ -1,9 +1,10 @@
+import { type Job, scaleProgress } from '@/core/job';
+import { mapInSlices, mapWithJobs } from '@/core/slices';
 import { computeSignedArea } from '@/domain/area/ring';
 import type { GeographicPosition, ProjectGrid } from '@/domain/geodesy/projectGrid';
-import { flattenPolyline, type Polyline } from '@/domain/geometry/polyline';
-import { scaleProgress, type Job } from '@/domain/job';
-import { mapInSlices, mapWithJobs } from '@/domain/slices';
+import { flattenPolyline } from '@/domain/geometry/polyline';
 import { traceDefaultContours } from '@/domain/surface/contours';
+import type { Polyline } from '@/model/geometry';
 import { formatFixed, formatTrimmed } from '@/quantities/formatNumber';
 import { LENGTH_UNIT_SYMBOLS, METRES_PER_UNIT } from '@/quantities/units';
 

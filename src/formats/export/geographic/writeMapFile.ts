@@ -1,10 +1,10 @@
-import { scaleProgress, type Job } from '@/domain/job';
-import { createFailure, createSuccess, type Warning } from '@/domain/outcome';
+import { type Job, scaleProgress } from '@/core/job';
+import { createFailure, createSuccess, type Warning } from '@/core/outcome';
 
 import type { ExportJob, ExportRequest } from '../exportRequest';
 import { hasArcs, hasPartialElevations, listPlanLines } from '../figureLines';
 import { describeControlCharacters, describeLimitation, describeProfiles } from '../limitations';
-import { locateFeatures, type FeatureGroup } from './locateFeatures';
+import { type FeatureGroup, locateFeatures } from './locateFeatures';
 
 export interface MapFormat {
   isXml: boolean;

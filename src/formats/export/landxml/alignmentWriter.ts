@@ -1,17 +1,14 @@
-import {
-  computeAlignmentLength,
-  getElementType,
-  type Alignment,
-  type AlignmentElement,
-} from '@/domain/alignment/alignment';
+import type { Warning } from '@/core/outcome';
+import { computeAlignmentLength, getElementType } from '@/domain/alignment/alignment';
 import { listChainageZones } from '@/domain/alignment/chainage';
 import { convertToGrid } from '@/domain/alignment/convertToGrid';
 import { computeElementPose, getCurvatureRate } from '@/domain/alignment/elements';
-import { listGradeChanges, type GradeChange } from '@/domain/alignment/profile';
+import { type GradeChange, listGradeChanges } from '@/domain/alignment/profile';
 import { computeTangentOffset } from '@/domain/curves/clothoid';
 import { LENGTH_TOLERANCE } from '@/domain/geometry/coincidence';
-import { computePolarPoint, type PlanePoint } from '@/domain/geometry/plane';
-import type { Warning } from '@/domain/outcome';
+import { computePolarPoint } from '@/domain/geometry/plane';
+import type { Alignment, AlignmentElement } from '@/model/datasets/alignment';
+import type { PlanePoint } from '@/model/geometry';
 import type { LengthUnit } from '@/quantities/units';
 
 import { createElement, type XmlElement } from '../../xml/element';

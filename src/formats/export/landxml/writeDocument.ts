@@ -1,7 +1,7 @@
-import type { PlanePoint } from '@/domain/geometry/plane';
-import type { Job } from '@/domain/job';
+import type { Job } from '@/core/job';
+import type { PlanePoint } from '@/model/geometry';
 import { formatTrimmed } from '@/quantities/formatNumber';
-import { METRES_PER_UNIT, type LengthUnit } from '@/quantities/units';
+import { type LengthUnit, METRES_PER_UNIT } from '@/quantities/units';
 
 import { createElement, type XmlElement } from '../../xml/element';
 import { writeXml } from '../writeXml';

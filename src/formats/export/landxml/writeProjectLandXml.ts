@@ -1,16 +1,17 @@
+import { type Job, scaleProgress } from '@/core/job';
+import { mapInSlices, mapWithJobs, repeatInSlices } from '@/core/slices';
 import { getUtmEpsgCode } from '@/domain/geodesy/utmZone';
 import { computeDistance } from '@/domain/geometry/plane';
-import { computeArc, type Vertex } from '@/domain/geometry/polyline';
-import { scaleProgress, type Job } from '@/domain/job';
-import { mapInSlices, mapWithJobs, repeatInSlices } from '@/domain/slices';
+import { computeArc } from '@/domain/geometry/polyline';
 import { readVertex } from '@/domain/surface/outline';
 import type { Surface } from '@/model/datasets/surface';
+import type { Vertex } from '@/model/geometry';
 import type { CoordinateSystem } from '@/model/georeference';
 import { isPlotted } from '@/model/point';
 import type { LengthUnit } from '@/quantities/units';
 
-import { createElement, type XmlElement } from '../../xml/element';
 import { describeCoordinateSystem } from '../../referenceNames';
+import { createElement, type XmlElement } from '../../xml/element';
 import type {
   ExportFigure,
   ExportJob,

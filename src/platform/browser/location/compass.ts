@@ -1,4 +1,4 @@
-import { normalizeBearing } from '@/domain/geometry/angles';
+import { normalizeBearing } from '@/core/angles';
 import type { CompassReading } from '@/services/location';
 
 /** Safari's additions to the event: degrees from magnetic north, and -1 when uncalibrated. */

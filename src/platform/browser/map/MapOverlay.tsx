@@ -6,7 +6,7 @@ import type {
 } from 'maplibre-gl';
 import { createContext, use, useEffect } from 'react';
 
-import { requireValue } from '@/domain/outcome';
+import { requireValue } from '@/core/outcome';
 import { MAX_ZOOM } from '@/domain/tiles/viewport';
 import type { MapOverlayProps } from '@/services/map';
 

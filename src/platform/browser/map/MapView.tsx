@@ -1,6 +1,6 @@
 import { Asset } from 'expo-asset';
 import type { Map as MapLibreMap, StyleSpecification } from 'maplibre-gl';
-import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import type { MapCamera } from '@/domain/tiles/viewport';
 import type { MapViewProps } from '@/services/map';

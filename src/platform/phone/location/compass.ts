@@ -1,6 +1,6 @@
 import * as Location from 'expo-location';
 
-import { normalizeBearing } from '@/domain/geometry/angles';
+import { normalizeBearing } from '@/core/angles';
 import type { CompassReading } from '@/services/location';
 
 /** Android gives other negative values where the declination is west, and they are valid. */

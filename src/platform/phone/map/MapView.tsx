@@ -1,15 +1,15 @@
 import {
   Camera,
-  LogManager,
-  Map as MapLibreMap,
   type CameraRef,
   type LngLat,
+  LogManager,
+  Map as MapLibreMap,
 } from '@maplibre/maplibre-react-native';
 import { Asset } from 'expo-asset';
-import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { MAX_ZOOM, MIN_ZOOM, type MapCamera } from '@/domain/tiles/viewport';
+import { type MapCamera, MAX_ZOOM, MIN_ZOOM } from '@/domain/tiles/viewport';
 import { createId } from '@/model/id';
 import type { MapViewProps } from '@/services/map';
 

@@ -1,5 +1,5 @@
-import Constants from 'expo-constants';
 import { fetch } from 'expo/fetch';
+import Constants from 'expo-constants';
 
 import type { MapServices } from '@/services/map';
 

@@ -1,10 +1,10 @@
-import { computeSinCos } from '@/domain/geometry/angles';
+import { computeSinCos } from '@/core/angles';
 import { formatEntry } from '@/quantities/formatEntry';
 import { parseEntry } from '@/quantities/parseEntry';
 import type { EntryFormat } from '@/quantities/units';
 
 import { COMPASS_POINT, findCompassBearing } from './compassWords';
-import { getTokenValue, type Clause } from './tokenizeClause';
+import { type Clause, getTokenValue } from './tokenizeClause';
 
 type Turn = 'left' | 'right';
 

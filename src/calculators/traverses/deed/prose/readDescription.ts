@@ -2,13 +2,13 @@ import type { ProseSegment } from '@/calculators/core/fields';
 import { resolveCurveCall } from '@/domain/deed/curveCall';
 import { computeExitBearing } from '@/domain/geometry/course';
 import { formatEntry } from '@/quantities/formatEntry';
-import { parseEntry, type EntryKind } from '@/quantities/parseEntry';
+import { type EntryKind, parseEntry } from '@/quantities/parseEntry';
 import type { EntryFormat } from '@/quantities/units';
 
-import { readCurve, type CurveContext } from './readCurve';
+import { type CurveContext, readCurve } from './readCurve';
 import { readLine } from './readLine';
 import { splitClauses } from './splitClauses';
-import { tokenizeClause, type Clause } from './tokenizeClause';
+import { type Clause, tokenizeClause } from './tokenizeClause';
 
 type Cells = Record<string, string>;
 

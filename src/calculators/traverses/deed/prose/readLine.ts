@@ -3,7 +3,7 @@ import { parseEntry } from '@/quantities/parseEntry';
 import type { EntryFormat } from '@/quantities/units';
 
 import { findCompassBearing } from './compassWords';
-import { getTokenValue, type Clause } from './tokenizeClause';
+import { type Clause, getTokenValue } from './tokenizeClause';
 
 /** Lengths that are not the length of the course: widths, offsets and marks that it passes. */
 const OTHER_LENGTHS = new RegExp(

@@ -1,7 +1,8 @@
-import type { SpatialPoint } from '@/domain/geometry/plane';
-import type { FieldPath, Warning } from '@/domain/outcome';
-import type { QuantityKind, RichText } from '@/domain/quantity';
+import type { RichText } from '@/core/message';
+import type { FieldPath, Warning } from '@/core/outcome';
+import type { QuantityKind } from '@/core/quantity';
 
+import type { SpatialPoint } from './geometry';
 import type { Sketch } from './sketch';
 
 /** An unrounded number in base units, a text, or null for an empty cell. */

@@ -1,12 +1,12 @@
 import Papa from 'papaparse';
 
-import { createFailure, createSuccess, type Outcome } from '@/domain/outcome';
-import { computeMaximum } from '@/domain/statistics';
+import type { TableSlot } from '@/calculators/core/tableSlots';
+import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
+import { computeMaximum } from '@/core/statistics';
 import { parseEntry } from '@/quantities/parseEntry';
 import type { EntryFormat } from '@/quantities/units';
 
 import { createUnitMarker, findHeaderConflict, matchHeader } from './pastedHeader';
-import type { TableSlot } from './tableSlots';
 
 /** Pasted cells, and the slot that each of their columns fills. Null skips a column. */
 export interface PastedRows {

@@ -1,10 +1,10 @@
-import { computeMinimum } from '@/domain/statistics';
-import { normalizeHeader, parseHeaderCell, type HeaderMeaning } from '@/formats/points/headerNames';
+import type { PointPart, TableSlot } from '@/calculators/core/tableSlots';
+import { computeMinimum } from '@/core/statistics';
 import { describeEntry } from '@/quantities/formatEntry';
-import { parseEntry, type EntryKind } from '@/quantities/parseEntry';
+import { type EntryKind, parseEntry } from '@/quantities/parseEntry';
 import type { AngleFormat, EntryFormat } from '@/quantities/units';
 
-import type { PointPart, TableSlot } from './tableSlots';
+import { type HeaderMeaning, normalizeHeader, parseHeaderCell } from '../points/headerNames';
 
 const PART_MEANINGS: Record<PointPart, HeaderMeaning> = {
   name: 'name',

@@ -1,12 +1,13 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 
-import { listSuspectMarks, type HeightCorrection } from '@/domain/gnss/correctHeights';
+import { planHeightCorrection } from '@/application/measurement/planHeightCorrection';
+import { type HeightCorrection, listSuspectMarks } from '@/domain/gnss/correctHeights';
+import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
+import { useProjectWriter } from '@/features/currentProject/useProjectWriter';
 import { useStore } from '@/features/data';
 import { useNumberForm } from '@/features/forms/useNumberForm';
 import { POLE_HEIGHT_RULE } from '@/features/measurement/heightOptions';
 import { HeightReferenceList } from '@/features/measurement/HeightReferenceList';
-import { useCurrentProject, useDisplayFormat } from '@/features/projects/currentProject';
-import { useProjectWriter } from '@/features/projects/useProjectWriter';
 import type { HeightReference } from '@/model/observation';
 import type { SurveyPoint } from '@/model/point';
 import { formatQuantity } from '@/quantities/formatQuantity';
@@ -18,8 +19,6 @@ import { Notice } from '@/ui/Notice';
 import { NumberField } from '@/ui/NumberField';
 import { runWithProgress } from '@/ui/overlay/runWithProgress';
 import { Sheet } from '@/ui/Sheet';
-
-import { planHeightCorrection } from './planHeightCorrection';
 
 const MARK_OPTIONS = [
   { value: 'keep', label: 'It was right' },

@@ -1,5 +1,5 @@
 import { listLinkedDatasetIds } from '@/calculators/core/datasetChanges';
-import { requireValue } from '@/domain/outcome';
+import { requireValue } from '@/core/outcome';
 import type { Calculation } from '@/model/calculation';
 import type { Dataset } from '@/model/dataset';
 import type { Draft } from '@/model/draft';

@@ -1,8 +1,7 @@
-import type { Bounds } from '@/domain/geometry/plane';
+import type { Report } from '@/model/report';
+import { isContourRole, type Shape } from '@/model/sketch';
 
-import { isContourRole } from './drawing/styles';
-import type { Report } from './report';
-import type { Shape } from './sketch';
+import type { Bounds } from './plane';
 
 /** In metres. A figure this far from the rest is on assumed coordinates, not on the same site. */
 const MAX_SITE_GAP = 20_000;

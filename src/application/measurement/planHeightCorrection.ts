@@ -1,10 +1,11 @@
+import { type JobOptions, runJob } from '@/core/job';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 import { correctHeights, correctMarks, type HeightCorrection } from '@/domain/gnss/correctHeights';
-import { runJob, type JobOptions } from '@/domain/job';
-import { readProject } from '@/features/data/readRecords';
 import type { ChangeSet } from '@/model/changeSet';
 import type { CalibrationPair } from '@/model/georeference';
 import type { Store } from '@/storage/store';
+
+import { readProject } from '../readRecords';
 
 interface HeightCorrectionRequest {
   projectId: string;

@@ -1,7 +1,8 @@
-import type { Quantity, RichText } from '@/domain/quantity';
-import { EXPORT_DECIMALS } from '@/formats/csv/exportNumber';
-import { formatQuantity } from '@/quantities/formatQuantity';
+import type { RichText } from '@/core/message';
+import { formatRichText } from '@/quantities/formatQuantity';
 import type { Units } from '@/quantities/units';
+
+import { EXPORT_DECIMALS } from './exportNumber';
 
 /** The symbols that the app's own messages use. Letters in point names are not replaced. */
 const ASCII_SYMBOLS: Record<string, string> = {
@@ -39,16 +40,8 @@ export function replaceDegreeSign(text: string): string {
 
 /** Formats a message at export precision, with ASCII in place of the app's symbols. */
 export function formatAsciiText(text: RichText, units: Units): string {
-  const formatPart = (part: string | Quantity): string =>
-    typeof part === 'string'
-      ? part
-      : formatQuantity(part, {
-          ...units,
-          chainageFormat: 'plain',
-          decimals: EXPORT_DECIMALS.length,
-        });
-  const joined = typeof text === 'string' ? text : text.map(formatPart).join('');
-  return replaceDegreeSign(joined)
+  const format = { ...units, chainageFormat: 'plain', decimals: EXPORT_DECIMALS.length } as const;
+  return replaceDegreeSign(formatRichText(text, format))
     .replace(SYMBOL_PATTERN, (symbol) => ASCII_SYMBOLS[symbol])
     .replace(/(^|[\s(])Δ(?=$|[\s),.])/g, '$1Delta')
     .replace(/(^|[\s(\d])σ(?=$|[\s),.])/g, '$1sigma');

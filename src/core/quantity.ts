@@ -35,8 +35,3 @@ export interface Quantity {
   kind: QuantityKind;
   value: number;
 }
-
-export type Phrase = (string | Quantity)[];
-
-/** Text whose quantities are formatted, with their units, only when it is shown or exported. */
-export type RichText = string | Phrase;

@@ -1,9 +1,9 @@
+import { createRow } from '@/calculators/core/draft';
+import type { TableField } from '@/calculators/core/fields';
+import type { TableSlot } from '@/calculators/core/tableSlots';
 import type { CellValue, DraftRow, PointValue } from '@/model/draft';
 
-import { createRow } from './draft';
-import type { TableField } from './fields';
 import type { PastedRows } from './readPastedRows';
-import type { TableSlot } from './tableSlots';
 
 /** Returns the linked value of the project point called `name`, if there is one. */
 export type FindPointValue = (name: string) => PointValue | null;

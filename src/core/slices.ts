@@ -1,4 +1,4 @@
-import { scaleProgress, type Job } from './job';
+import { type Job, scaleProgress } from './job';
 
 const ITEMS_PER_STEP = 200;
 

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 
-import type { JobOptions } from '@/domain/job';
+import type { JobOptions } from '@/core/job';
 import { reportWrite, useStore } from '@/features/data';
 import type { ChangeSet } from '@/model/changeSet';
 import { createId } from '@/model/id';

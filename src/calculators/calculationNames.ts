@@ -1,5 +1,6 @@
-import { findCalculator } from '@/calculators/registry';
 import type { CalculationSummary } from '@/model/calculation';
+
+import { findCalculator } from './registry';
 
 export function getCalculatorLabel({ type }: CalculationSummary): string {
   return findCalculator(type)?.label ?? type;

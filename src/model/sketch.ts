@@ -1,6 +1,7 @@
-import type { PlanePoint } from '@/domain/geometry/plane';
-import type { Polyline } from '@/domain/geometry/polyline';
-import type { QuantityKind, RichText } from '@/domain/quantity';
+import type { RichText } from '@/core/message';
+import type { QuantityKind } from '@/core/quantity';
+
+import { type PlanePoint, type Polyline } from './geometry';
 
 /** What a shape means. Each renderer maps a role to its own colour, weight and dash pattern. */
 export const SHAPE_ROLES = [
@@ -19,6 +20,10 @@ export const SHAPE_ROLES = [
 ] as const;
 
 export type ShapeRole = (typeof SHAPE_ROLES)[number];
+
+export function isContourRole(role: ShapeRole): boolean {
+  return role === 'contour' || role === 'majorContour';
+}
 
 export interface PathShape extends Polyline {
   type: 'path';

@@ -1,6 +1,6 @@
 import { createContext, use, useMemo } from 'react';
 
-import { requireValue } from '@/domain/outcome';
+import { requireValue } from '@/core/outcome';
 import { useSettings } from '@/features/data';
 import type { ProjectSummary } from '@/model/project';
 import type { DisplayFormat, EntryFormat } from '@/quantities/units';

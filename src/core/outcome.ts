@@ -1,4 +1,4 @@
-import type { RichText } from './quantity';
+import type { RichText } from './message';
 
 /** Locates a value in an input, for example `['legs', 2, 'distance']`. Empty for the whole input. */
 export type FieldPath = (string | number)[];

@@ -1,0 +1,83 @@
+import { type Formatters, IntlMessageFormat } from 'intl-messageformat';
+import PluralRules from 'intl-pluralrules/plural-rules';
+
+import type { Quantity } from './quantity';
+
+/**
+ * Interface text that has not been formatted yet. As in gettext, `id` is the English source, here in
+ * ICU MessageFormat, so a stored message stays readable after the app stops using it.
+ */
+export interface Message {
+  id: string;
+  values?: Record<string, Label | number>;
+}
+
+/** A message whose quantities take the project's units when it is shown or exported. */
+export interface RichMessage {
+  id: string;
+  values?: Record<string, RichText | Quantity | number>;
+}
+
+/** A string is shown verbatim: it is the user's own text, or text that is already formatted. */
+export type Label = string | Message;
+
+/** Independent parts, such as whole sentences, that are shown one after another. */
+export type Phrase = (string | Quantity | RichMessage)[];
+
+export type RichText = string | RichMessage | Phrase;
+
+const LOCALE = 'en';
+
+let numberFormat: Intl.NumberFormat | undefined;
+let pluralRules: Intl.PluralRules | undefined;
+
+const formatters: Formatters = {
+  // A group separator would be ambiguous beside coordinates that have a decimal comma.
+  getNumberFormat: () => (numberFormat ??= new Intl.NumberFormat(LOCALE, { useGrouping: false })),
+  getDateTimeFormat: (locales, options) => new Intl.DateTimeFormat(locales, options),
+  // Hermes has no Intl.PluralRules.
+  getPluralRules: () => (pluralRules ??= new PluralRules(LOCALE) as Intl.PluralRules),
+};
+
+const compiledMessages = new Map<string, IntlMessageFormat>();
+
+function compileMessage(id: string): IntlMessageFormat {
+  let compiledMessage = compiledMessages.get(id);
+  if (!compiledMessage) {
+    compiledMessage = new IntlMessageFormat(id, LOCALE, undefined, { formatters, ignoreTag: true });
+    compiledMessages.set(id, compiledMessage);
+  }
+  return compiledMessage;
+}
+
+/** Declares a message. `id` must be a literal, so that it can be extracted for translation. */
+export function msg(id: string, values?: Message['values']): Message;
+export function msg(id: string, values: RichMessage['values']): RichMessage;
+export function msg(id: string, values?: RichMessage['values']): RichMessage {
+  return values ? { id, values } : { id };
+}
+
+export function renderText(
+  text: RichText | Quantity,
+  formatQuantity: (quantity: Quantity) => string,
+): string {
+  if (typeof text === 'string') return text;
+  if (Array.isArray(text)) return text.map((part) => renderText(part, formatQuantity)).join('');
+  if ('kind' in text) return formatQuantity(text);
+  const values: Record<string, string | number> = {};
+  for (const [name, value] of Object.entries(text.values ?? {})) {
+    values[name] = typeof value === 'number' ? value : renderText(value, formatQuantity);
+  }
+  return compileMessage(text.id).format(values) as string;
+}
+
+export function formatLabel(label: Label): string {
+  return renderText(label, ({ kind }) => {
+    throw new Error(`label holds a quantity of kind ${kind}; call formatRichText`);
+  });
+}
+
+/** Declares a message and formats it at once, for text that is shown and not stored. */
+export function t(id: string, values?: Message['values']): string {
+  return formatLabel({ id, values });
+}
