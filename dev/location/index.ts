@@ -23,7 +23,7 @@ export function createLocationServices(): LocationServices {
       watchPosition(listener) {
         listener.onAccessChange('precise');
         return startInterval(() => {
-          listener.onReading(track.getReading());
+          listener.onSample(track.getSample());
           track.advanceStep();
         });
       },

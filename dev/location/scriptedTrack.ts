@@ -1,7 +1,7 @@
 import type { GeographicPosition } from '@/domain/geodesy/projectGrid';
 import { computeBearing, computeDistance, computePolarPoint } from '@/domain/geometry/plane';
 import { applyLocalOffset, computeLocalOffset } from '@/domain/gnss/localOffset';
-import type { LocationReading } from '@/services/location';
+import type { LocationSample } from '@/services/location';
 
 const ZERO_OFFSET = { e: 0, n: 0 };
 /** Corners of a plot, in metres from the centre of the track. */
@@ -22,7 +22,7 @@ const NOISE_AMPLITUDE = 0.004;
 interface ScriptedTrack {
   /** Walks for one second. */
   advanceStep(): void;
-  getReading(): LocationReading;
+  getSample(): LocationSample;
   /** Direction of the last step, in degrees from true north. */
   getHeading(): number;
   setDestination(position: GeographicPosition | null): void;
@@ -71,7 +71,7 @@ export function createScriptedTrack(start: GeographicPosition): ScriptedTrack {
         waypointIndex = (waypointIndex + 1) % WAYPOINTS.length;
       }
     },
-    getReading() {
+    getSample() {
       const { e, n } = computeLocalOffset(centre, position);
       const noise = {
         e: NOISE_AMPLITUDE * computeNoise(stepIndex, 1.3),

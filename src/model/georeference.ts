@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-import { observationSchema } from './observation';
+import { gnssObservationSchema } from './observation';
 
 const utmZoneSchema = z.object({
   number: z.int().check(z.minimum(1), z.maximum(60)),
@@ -54,7 +54,7 @@ const calibrationPairSchema = z.object({
   name: z.string(),
   /** The stored point that `observation` was copied from; null for a live position. */
   observedPointId: z.nullable(z.string()),
-  observation: observationSchema,
+  observation: gnssObservationSchema,
   /** The known coordinates in metres. A benchmark has only `z`. */
   e: z.nullable(z.number()),
   n: z.nullable(z.number()),

@@ -6,7 +6,7 @@ import * as z from 'zod/mini';
  */
 export const heightReferenceSchema = z.enum(['ellipsoid', 'seaLevel', 'projectDatum']);
 
-export const observationSchema = z.object({
+export const gnssObservationSchema = z.object({
   latitude: z.number(),
   longitude: z.number(),
   /** Antenna height as reported, in metres. */
@@ -27,13 +27,13 @@ export const observationSchema = z.object({
 export type HeightReference = z.infer<typeof heightReferenceSchema>;
 
 /** A geographic position as measured, typed or imported, before any conversion. */
-export type Observation = z.infer<typeof observationSchema>;
+export type GnssObservation = z.infer<typeof gnssObservationSchema>;
 
 /** A latitude and longitude that the user typed, with an elevation on the project's datum. */
 export function createTypedObservation(
-  { latitude, longitude }: Pick<Observation, 'latitude' | 'longitude'>,
+  { latitude, longitude }: Pick<GnssObservation, 'latitude' | 'longitude'>,
   elevation: number | null,
-): Observation {
+): GnssObservation {
   return {
     latitude,
     longitude,
@@ -50,7 +50,7 @@ export function createTypedObservation(
 }
 
 /** Whether the height is a typed or imported level, which no calibration of a receiver may change. */
-export function isStatedLevel(observation: Observation): boolean {
+export function isStatedLevel(observation: GnssObservation): boolean {
   const { heightReference, mocked, fixTime, horizontalAccuracy } = observation;
   const isFromReceiver = mocked || (fixTime !== null && horizontalAccuracy !== null);
   return heightReference === 'projectDatum' && !isFromReceiver;

@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 
 import type { PointSnapshot } from './draft';
 import { createId } from './id';
-import { observationSchema } from './observation';
+import { gnssObservationSchema } from './observation';
 import { idSchema, timeSchema } from './valueSchemas';
 
 const POINT_SOURCES = ['gnss', 'typed', 'imported', 'computed'] as const;
@@ -28,7 +28,7 @@ export const pointSchema = z.object({
   z: z.nullable(z.number()),
   source: z.enum(POINT_SOURCES),
   /** When set, it is authoritative and `e`, `n` and `z` derive from it. Null for a grid point. */
-  observation: z.nullable(observationSchema),
+  observation: z.nullable(gnssObservationSchema),
   /** Set while the coordinates follow a calculation. Editing them clears it. */
   positionOrigin: z.nullable(outputLinkSchema),
   /** Set while `z` follows a level run; it then overrides an observed height. */

@@ -1,11 +1,11 @@
 import {
-  acceptValue,
-  BLANK_READING,
+  BLANK_PARSE_FAILURE,
+  createParseFailure,
+  createParseSuccess,
   normalizeText,
-  type Reading,
-  rejectText,
-  scaleReading,
-} from './reading';
+  type ParseResult,
+  scaleParseResult,
+} from './parseResult';
 import { type AngleFormat, DEGREES_PER_GON } from './units';
 
 const DECIMAL = String.raw`(\d+(?:\.\d*)?|\.\d+)`;
@@ -31,34 +31,34 @@ const SYNTAX_MESSAGES: Record<AngleFormat, string> = {
   gon: 'Enter gon, such as 50.5602',
 };
 
-function combineParts(degrees: number, minutes: number, seconds: number): Reading {
-  if (minutes >= 60) return rejectText('range', 'Minutes must be below 60');
-  if (seconds >= 60) return rejectText('range', 'Seconds must be below 60');
-  return acceptValue(degrees + minutes / 60 + seconds / 3600);
+function combineParts(degrees: number, minutes: number, seconds: number): ParseResult {
+  if (minutes >= 60) return createParseFailure('range', 'Minutes must be below 60');
+  if (seconds >= 60) return createParseFailure('range', 'Seconds must be below 60');
+  return createParseSuccess(degrees + minutes / 60 + seconds / 3600);
 }
 
 /** Splits `ddd.mmss` as text: in binary floating point, 20.2 has 19.999… minutes. */
-function parsePackedParts(text: string): Reading {
+function parsePackedParts(text: string): ParseResult {
   const [degrees, fraction = ''] = text.split('.');
   const digits = fraction.padEnd(4, '0');
   const seconds = `${digits.slice(2, 4)}.${digits.slice(4)}`;
   return combineParts(Number(degrees), Number(digits.slice(0, 2)), Number(seconds));
 }
 
-function parseMagnitude(unsignedText: string, angleFormat: AngleFormat): Reading {
+function parseMagnitude(unsignedText: string, angleFormat: AngleFormat): ParseResult {
   const text = unsignedText.trim().replace(',', '.');
   if (BARE_NUMBER.test(text)) {
-    if (angleFormat === 'decimal') return acceptValue(Number(text));
+    if (angleFormat === 'decimal') return createParseSuccess(Number(text));
     return angleFormat === 'gon'
-      ? acceptValue(Number(text) * DEGREES_PER_GON)
+      ? createParseSuccess(Number(text) * DEGREES_PER_GON)
       : parsePackedParts(text);
   }
   const gon = GON_NUMBER.exec(text);
-  if (gon) return acceptValue(Number(gon[1]) * DEGREES_PER_GON);
+  if (gon) return createParseSuccess(Number(gon[1]) * DEGREES_PER_GON);
   const parts = SEPARATED_PARTS.exec(text)?.slice(1).filter(Boolean);
   // Only the last part can have a fraction.
   if (!parts || parts.slice(0, -1).some((part) => part.includes('.'))) {
-    return rejectText('syntax', SYNTAX_MESSAGES[angleFormat]);
+    return createParseFailure('syntax', SYNTAX_MESSAGES[angleFormat]);
   }
   const [degrees, minutes = 0, seconds = 0] = parts.map(Number);
   return combineParts(degrees, minutes, seconds);
@@ -68,40 +68,45 @@ function parseMagnitude(unsignedText: string, angleFormat: AngleFormat): Reading
  * Parses a signed angle of at most one full turn to degrees. `angleFormat` applies to a bare number
  * only; symbols and separators are accepted in every format.
  */
-export function parseAngle(text: string, angleFormat: AngleFormat): Reading {
-  const reading = parseSignedAngle(normalizeText(text), angleFormat);
-  if (!reading.ok || Math.abs(reading.value) <= 360) return reading;
-  return rejectText('range', `Angle must be within ${angleFormat === 'gon' ? '400 gon' : '360°'}`);
+export function parseAngle(text: string, angleFormat: AngleFormat): ParseResult {
+  const parseResult = parseSignedAngle(normalizeText(text), angleFormat);
+  if (!parseResult.ok || Math.abs(parseResult.value) <= 360) return parseResult;
+  return createParseFailure(
+    'range',
+    `Angle must be within ${angleFormat === 'gon' ? '400 gon' : '360°'}`,
+  );
 }
 
-function parseSignedAngle(normalized: string, angleFormat: AngleFormat): Reading {
-  if (normalized === '') return BLANK_READING;
+function parseSignedAngle(normalized: string, angleFormat: AngleFormat): ParseResult {
+  if (normalized === '') return BLANK_PARSE_FAILURE;
   const magnitude = parseMagnitude(normalized.replace(/^[+-]/, ''), angleFormat);
-  return scaleReading(magnitude, normalized.startsWith('-') ? -1 : 1);
+  return scaleParseResult(magnitude, normalized.startsWith('-') ? -1 : 1);
 }
 
-function parseQuadrantBearing(match: RegExpExecArray, angleFormat: AngleFormat): Reading {
+function parseQuadrantBearing(match: RegExpExecArray, angleFormat: AngleFormat): ParseResult {
   const angle = parseMagnitude(match[2], angleFormat);
   if (!angle.ok) return angle;
-  if (angle.value > 90) return rejectText('range', 'A quadrant bearing must be 90° or less');
+  if (angle.value > 90)
+    return createParseFailure('range', 'A quadrant bearing must be 90° or less');
   const isNorth = match[1].toUpperCase() === 'N';
   const isEast = match[3].toUpperCase() === 'E';
-  if (isNorth) return acceptValue(isEast ? angle.value : (360 - angle.value) % 360);
-  return acceptValue(isEast ? 180 - angle.value : 180 + angle.value);
+  if (isNorth) return createParseSuccess(isEast ? angle.value : (360 - angle.value) % 360);
+  return createParseSuccess(isEast ? 180 - angle.value : 180 + angle.value);
 }
 
 /** Parses a whole-circle or quadrant bearing to degrees in [0, 360). */
-export function parseBearing(text: string, angleFormat: AngleFormat): Reading {
+export function parseBearing(text: string, angleFormat: AngleFormat): ParseResult {
   const normalized = normalizeText(text);
   const cardinalBearing = CARDINAL_BEARINGS.get(normalized.toUpperCase());
-  if (cardinalBearing !== undefined) return acceptValue(cardinalBearing);
+  if (cardinalBearing !== undefined) return createParseSuccess(cardinalBearing);
   const quadrant = QUADRANT_BEARING.exec(normalized);
   if (quadrant) return parseQuadrantBearing(quadrant, angleFormat);
-  if (/^[NS]/i.test(normalized)) return rejectText('syntax', 'End a quadrant bearing with E or W');
-  const reading = parseSignedAngle(normalized, angleFormat);
-  if (!reading.ok || (reading.value >= 0 && reading.value < 360)) return reading;
+  if (/^[NS]/i.test(normalized))
+    return createParseFailure('syntax', 'End a quadrant bearing with E or W');
+  const parseResult = parseSignedAngle(normalized, angleFormat);
+  if (!parseResult.ok || (parseResult.value >= 0 && parseResult.value < 360)) return parseResult;
   const range = angleFormat === 'gon' ? '0 to below 400 gon' : '0° to below 360°';
-  return rejectText('range', `Bearing must be from ${range}`);
+  return createParseFailure('range', `Bearing must be from ${range}`);
 }
 
 const GEOGRAPHIC_AXES = {
@@ -110,17 +115,17 @@ const GEOGRAPHIC_AXES = {
 };
 
 /** Parses a latitude or longitude with a sign or a hemisphere letter. A bare number is decimal. */
-export function parseGeographicAngle(text: string, axis: 'latitude' | 'longitude'): Reading {
+export function parseGeographicAngle(text: string, axis: 'latitude' | 'longitude'): ParseResult {
   const { label, limit, letter } = GEOGRAPHIC_AXES[axis];
   // In `33d52m08s` the final letter is the seconds symbol, not a hemisphere.
   const normalized = normalizeText(text).replace(/(m ?[\d.,]+)s$/, '$1');
   const hemisphere = letter.exec(normalized)?.[0];
-  const reading = hemisphere
-    ? scaleReading(
+  const parseResult = hemisphere
+    ? scaleParseResult(
         parseMagnitude(normalized.replace(letter, ''), 'decimal'),
         /[SW]/i.test(hemisphere) ? -1 : 1,
       )
     : parseSignedAngle(normalized, 'decimal');
-  if (!reading.ok || Math.abs(reading.value) <= limit) return reading;
-  return rejectText('range', `${label} must be within ±${limit}°`);
+  if (!parseResult.ok || Math.abs(parseResult.value) <= limit) return parseResult;
+  return createParseFailure('range', `${label} must be within ±${limit}°`);
 }

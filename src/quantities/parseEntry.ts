@@ -1,7 +1,7 @@
 import { parseAngle, parseBearing, parseGeographicAngle } from './parseAngle';
 import { parseArea, parseChainage, parseLength } from './parseLength';
 import { parseNumber } from './parseNumber';
-import { type Reading, rejectText } from './reading';
+import { createParseFailure, type ParseResult } from './parseResult';
 import type { EntryFormat } from './units';
 
 /** The quantities that a user can type. */
@@ -21,7 +21,7 @@ export type SignRule = 'positive' | 'nonNegative';
 /** Longer than any real value; bounds the work done on pasted text. */
 const MAX_ENTRY_LENGTH = 60;
 
-function parseQuantity(text: string, kind: EntryKind, format: EntryFormat): Reading {
+function parseQuantity(text: string, kind: EntryKind, format: EntryFormat): ParseResult {
   switch (kind) {
     case 'bearing':
       return parseBearing(text, format.angleFormat);
@@ -49,12 +49,14 @@ export function parseEntry(
   kind: EntryKind,
   format: EntryFormat,
   sign?: SignRule,
-): Reading {
-  if (text.length > MAX_ENTRY_LENGTH) return rejectText('syntax', 'This is too long for one value');
-  const reading = parseQuantity(text, kind, format);
-  if (!reading.ok) return reading;
-  if (sign === 'positive' && reading.value <= 0)
-    return rejectText('range', 'Must be greater than 0');
-  if (sign === 'nonNegative' && reading.value < 0) return rejectText('range', 'Must be 0 or more');
-  return reading;
+): ParseResult {
+  if (text.length > MAX_ENTRY_LENGTH)
+    return createParseFailure('syntax', 'This is too long for one value');
+  const parseResult = parseQuantity(text, kind, format);
+  if (!parseResult.ok) return parseResult;
+  if (sign === 'positive' && parseResult.value <= 0)
+    return createParseFailure('range', 'Must be greater than 0');
+  if (sign === 'nonNegative' && parseResult.value < 0)
+    return createParseFailure('range', 'Must be 0 or more');
+  return parseResult;
 }

@@ -1,5 +1,10 @@
 import { parseNumber } from './parseNumber';
-import { normalizeText, type Reading, rejectText, scaleReading } from './reading';
+import {
+  createParseFailure,
+  normalizeText,
+  type ParseResult,
+  scaleParseResult,
+} from './parseResult';
 import {
   type EntryFormat,
   getAcreArea,
@@ -42,26 +47,26 @@ function parseWithUnit(
   { decimalSeparator, lengthUnit }: EntryFormat,
   unitSize: number,
   getSuffixSize: (suffix: string, lengthUnit: LengthUnit) => number | null,
-): Reading {
+): ParseResult {
   const unsuffixed = parseNumber(text, decimalSeparator);
-  if (unsuffixed.ok) return scaleReading(unsuffixed, unitSize);
+  if (unsuffixed.ok) return scaleParseResult(unsuffixed, unitSize);
   const normalized = normalizeText(text);
   const suffix = UNIT_SUFFIX.exec(normalized);
   if (!suffix || suffix.index === 0) return unsuffixed;
   const suffixSize = getSuffixSize(suffix[1].toLowerCase(), lengthUnit);
   if (suffixSize === null) return unsuffixed;
   const number = parseNumber(normalized.slice(0, suffix.index), decimalSeparator);
-  if (number.ok || !number.alternatives) return scaleReading(number, suffixSize);
+  if (number.ok || !number.alternatives) return scaleParseResult(number, suffixSize);
   return { ...number, alternatives: number.alternatives.map((digits) => digits + suffix[0]) };
 }
 
 /** Parses a length in `format.lengthUnit`, or in the unit of its suffix, to metres. */
-export function parseLength(text: string, format: EntryFormat): Reading {
+export function parseLength(text: string, format: EntryFormat): ParseResult {
   return parseWithUnit(text, format, METRES_PER_UNIT[format.lengthUnit], getSuffixLength);
 }
 
 /** Parses an area in square `format.lengthUnit`, or in the unit of its suffix, to square metres. */
-export function parseArea(text: string, format: EntryFormat): Reading {
+export function parseArea(text: string, format: EntryFormat): ParseResult {
   return parseWithUnit(text, format, METRES_PER_UNIT[format.lengthUnit] ** 2, getSuffixArea);
 }
 
@@ -69,11 +74,12 @@ export function parseArea(text: string, format: EntryFormat): Reading {
  * Parses a plain length or a station to metres. The digit count after `+` sets the station length,
  * so `1+234.56` and `12+34.56` are equal.
  */
-export function parseChainage(text: string, format: EntryFormat): Reading {
+export function parseChainage(text: string, format: EntryFormat): ParseResult {
   const compact = normalizeText(text).replace(/ /g, '');
   if (compact.lastIndexOf('+') <= 0) return parseLength(text, format);
   const station = STATION.exec(compact);
-  if (!station) return rejectText('syntax', 'Enter a chainage, such as 1234.56 or 1+234.56');
+  if (!station)
+    return createParseFailure('syntax', 'Enter a chainage, such as 1234.56 or 1+234.56');
   const [, sign, stationCount, remainder, fraction = '', suffix = ''] = station;
   return parseLength(`${sign}${stationCount}${remainder}.${fraction}${suffix}`, format);
 }

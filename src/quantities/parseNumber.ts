@@ -1,4 +1,10 @@
-import { acceptValue, BLANK_READING, normalizeText, type Reading, rejectText } from './reading';
+import {
+  BLANK_PARSE_FAILURE,
+  createParseFailure,
+  createParseSuccess,
+  normalizeText,
+  type ParseResult,
+} from './parseResult';
 import type { DecimalSeparator } from './units';
 
 /** Above any coordinate in feet, and low enough that a double keeps 4 decimals. */
@@ -10,29 +16,32 @@ const AMBIGUOUS_COMMA = /^[+-]?[1-9]\d{0,2},\d{3}$/;
 /** Captures the integer part, its group separator, the decimal separator and the fraction. */
 const GROUPED_NUMBER = /^([+-]?[1-9]\d{0,2}([,.' ])\d{3}(?:\2\d{3})*)(?:(?!\2)([.,])(\d*))?$/;
 
-function convertDigits(digits: string): Reading {
+function convertDigits(digits: string): ParseResult {
   const value = Number(digits);
   return Math.abs(value) < MAX_MAGNITUDE
-    ? acceptValue(value)
-    : rejectText('range', 'This number is too large');
+    ? createParseSuccess(value)
+    : createParseFailure('range', 'This number is too large');
 }
 
 /**
  * Parses the whole of `text` as a decimal number. A single point is always a decimal point.
  * `decimalSeparator` only resolves text such as `134,164`.
  */
-export function parseNumber(text: string, decimalSeparator: DecimalSeparator): Reading {
+export function parseNumber(text: string, decimalSeparator: DecimalSeparator): ParseResult {
   if (PLAIN_NUMBER.test(text)) return convertDigits(text);
   const normalized = normalizeText(text);
-  if (normalized === '') return BLANK_READING;
+  if (normalized === '') return BLANK_PARSE_FAILURE;
   if (decimalSeparator === '.' && AMBIGUOUS_COMMA.test(normalized)) {
     const alternatives = [normalized.replace(',', '.'), normalized.replace(',', '')];
-    return { ...rejectText('ambiguous', `Is this ${alternatives.join(' or ')}?`), alternatives };
+    return {
+      ...createParseFailure('ambiguous', `Is this ${alternatives.join(' or ')}?`),
+      alternatives,
+    };
   }
   if (PLAIN_NUMBER.test(normalized) || COMMA_NUMBER.test(normalized)) {
     return convertDigits(normalized.replace(',', '.'));
   }
   const grouped = GROUPED_NUMBER.exec(normalized);
   if (grouped) return convertDigits(`${grouped[1].split(grouped[2]).join('')}.${grouped[4] ?? ''}`);
-  return rejectText('syntax', 'Enter a number, such as 12.345');
+  return createParseFailure('syntax', 'Enter a number, such as 12.345');
 }

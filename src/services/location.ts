@@ -1,7 +1,7 @@
 import type { GeographicPosition } from '@/domain/geodesy/projectGrid';
 
 /** Degrees and metres. A value that the device does not know is null, never 0. */
-export interface LocationReading {
+export interface LocationSample {
   coords: GeographicPosition & {
     altitude: number | null;
     accuracy: number | null;
@@ -17,7 +17,7 @@ export interface LocationReading {
 export type LocationAccess = 'precise' | 'approximate' | 'denied' | 'servicesOff' | 'unsupported';
 
 export interface LocationListener {
-  onReading(reading: LocationReading): void;
+  onSample(reading: LocationSample): void;
   onAccessChange(access: LocationAccess): void;
   /** The last reading no longer describes the position. The source resumes by itself. */
   onInterruption(): void;
@@ -36,7 +36,7 @@ export interface LocationSource {
   setDestination?(position: GeographicPosition | null): void;
 }
 
-export interface CompassReading {
+export interface CompassSample {
   /** Direction of the top of the screen, in degrees clockwise from `north`, in [0, 360). */
   heading: number;
   north: 'true' | 'magnetic';
@@ -45,7 +45,7 @@ export interface CompassReading {
 
 export interface Compass {
   /** Never calls `listener` on a device without a compass. Returns the function that stops it. */
-  watchHeading(listener: (reading: CompassReading) => void): () => void;
+  watchHeading(listener: (reading: CompassSample) => void): () => void;
 }
 
 export interface LocationServices {

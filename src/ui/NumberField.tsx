@@ -57,14 +57,14 @@ export const NumberField = memoizeControl(function NumberField({
   const [isFocused, setIsFocused] = useState(false);
   const unit = getEntryUnit(kind, format);
   const parsed = parseEntry(value, kind, format, sign);
-  const reading = parsed.ok ? describeEntry(parsed.value, kind, format) : '';
+  const parseResult = parsed.ok ? describeEntry(parsed.value, kind, format) : '';
   const parseError = parsed.ok || parsed.code === 'blank' || (isFocused && !error) ? null : parsed;
   const keypadProps = useKeypadInput({
     fieldRef,
     isFocused,
     kind,
     label: accessibilityLabel,
-    reading,
+    reading: parseResult,
     value,
     onChangeText,
   });
@@ -83,9 +83,9 @@ export const NumberField = memoizeControl(function NumberField({
         props.onFocusChange?.(hasFocus);
       }}
     >
-      {reading !== '' && !isPlainNumber(value, kind, format) && (
+      {parseResult !== '' && !isPlainNumber(value, kind, format) && (
         <Text variant="label" align="right" style={styles.reading}>
-          {reading}
+          {parseResult}
         </Text>
       )}
       {parseError?.alternatives && (

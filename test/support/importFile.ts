@@ -12,9 +12,9 @@ export function readFile(content, options = {}) {
 
 /** Like `readFile`, but throws unless the file can be imported. */
 export function readContents(content, options = {}) {
-  const { contents, failure, garbledText } = readFile(content, options);
+  const { contents, failure, undecodableExcerpt } = readFile(content, options);
   if (failure) throw new Error(`The file was refused: ${JSON.stringify(failure)}`);
-  if (garbledText) throw new Error(`The file has undecodable text: ${garbledText}`);
+  if (undecodableExcerpt) throw new Error(`The file has undecodable text: ${undecodableExcerpt}`);
   return contents;
 }
 

@@ -26,8 +26,8 @@ export function convertDraft(
 ): { draft: Draft; blockingText: string | null } {
   let blockingText: string | null = null;
   const convertText = (text: string, kind: EntryKind): string => {
-    const reading = parseEntry(text, kind, draft.format);
-    if (reading.ok) return formatEntry(reading.value, kind, format);
+    const parseResult = parseEntry(text, kind, draft.format);
+    if (parseResult.ok) return formatEntry(parseResult.value, kind, format);
     if (parseEntry(text, kind, format).ok) blockingText ??= text;
     return text;
   };

@@ -36,10 +36,10 @@ function parseNumberValue(
   path: FieldPath,
   state: ParseState,
 ): number | null {
-  const reading = parseEntry(text, field.kind, state.format, field.sign);
-  if (reading.ok) return reading.value;
-  if (reading.code !== 'blank' || !field.isOptional) {
-    state.errors.push({ code: reading.code, path, message: reading.message });
+  const parseResult = parseEntry(text, field.kind, state.format, field.sign);
+  if (parseResult.ok) return parseResult.value;
+  if (parseResult.code !== 'blank' || !field.isOptional) {
+    state.errors.push({ code: parseResult.code, path, message: parseResult.message });
   }
   return null;
 }

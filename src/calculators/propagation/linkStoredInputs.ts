@@ -11,8 +11,8 @@ function isTypedInput(draft: Draft, key: string, point: PlottedPoint): boolean {
   const value = draft.values[key];
   if (typeof value !== 'object' || value.type !== 'point' || value.link) return false;
   return (['e', 'n'] as const).every((axis) => {
-    const reading = parseEntry(value[axis], 'length', draft.format);
-    return reading.ok && Math.abs(reading.value - point[axis]) < MAX_DIFFERENCE;
+    const parseResult = parseEntry(value[axis], 'length', draft.format);
+    return parseResult.ok && Math.abs(parseResult.value - point[axis]) < MAX_DIFFERENCE;
   });
 }
 

@@ -53,8 +53,8 @@ export function createAsStakedReport(
 /** A report has one tolerance, so a peg staked to another starts a new report. */
 export function canAppendPeg(report: Calculation, tolerance: number): boolean {
   const { values, format } = report.draft;
-  const reading = parseEntry(values.tolerance as string, 'length', format);
-  const hasSameTolerance = reading.ok && Math.abs(reading.value - tolerance) < 1e-6;
+  const parseResult = parseEntry(values.tolerance as string, 'length', format);
+  const hasSameTolerance = parseResult.ok && Math.abs(parseResult.value - tolerance) < 1e-6;
   return hasSameTolerance && listPegRows(report).length < AS_STAKED_FIELDS.pegs.maxRows;
 }
 

@@ -4,7 +4,7 @@ import type { Alignment, ProfileCurve, Pvi, StationEquation } from '@/model/data
 import { computeAlignmentLength, createAlignment } from './alignment';
 import { type ChainageEntry, listChainageZones, resolveDistances } from './chainage';
 import { layOutPis, type PiBend, type PiInput } from './piLayout';
-import { evaluateProfile, findProfileFault, listGradeChanges } from './profile';
+import { evaluateProfile, findProfileError, listGradeChanges } from './profile';
 
 /** At most one of `length`, for a parabola, and `radius`, for a circle, is set. */
 export interface PviInput extends ChainageEntry {
@@ -62,7 +62,7 @@ function locateProfile(rows: PviInput[], alignment: Alignment): Outcome<Pvi[]> {
     z: row.level,
     curve: createProfileCurve(row),
   }));
-  const fault = findProfileFault(profile);
+  const fault = findProfileError(profile);
   if (fault) {
     const isCurveFault = fault.code === 'curveAtEnd' || fault.code === 'curvesOverlap';
     const curveKey = rows[fault.index].radius ? 'radius' : 'length';

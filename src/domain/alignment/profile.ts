@@ -126,7 +126,7 @@ export function findTurningPoint({
   return evaluateSpan(span, span.startDistance - span.startGrade / span.gradeRate);
 }
 
-export interface ProfileFault {
+export interface ProfileError {
   code: 'tooFewPvis' | 'notIncreasing' | 'curveAtEnd' | 'curvesOverlap';
   index: number;
   message: string;
@@ -136,7 +136,7 @@ export interface ProfileFault {
 const MAX_CURVE_OVERLAP = 0.01;
 
 /** The first reason why `profile` cannot be evaluated, or null. */
-export function findProfileFault(profile: readonly Pvi[]): ProfileFault | null {
+export function findProfileError(profile: readonly Pvi[]): ProfileError | null {
   if (profile.length === 1) {
     return { code: 'tooFewPvis', index: 0, message: 'A profile needs at least 2 levels' };
   }

@@ -70,7 +70,7 @@ function findProjStringFault(definition: string, parsed: ParsedProjection): stri
 }
 
 /** Why `definition`, which proj4 parsed as `parsed`, cannot be a project's grid; else null. */
-export function findDefinitionFault(definition: string, parsed: ParsedProjection): string | null {
+export function findDefinitionError(definition: string, parsed: ParsedProjection): string | null {
   if (UNPROJECTED_METHODS.includes(parsed.projName ?? '')) {
     return 'This defines latitude and longitude, not a grid. Paste a projected system.';
   }

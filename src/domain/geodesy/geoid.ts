@@ -1,4 +1,4 @@
-import type { Observation } from '@/model/observation';
+import type { GnssObservation } from '@/model/observation';
 
 import type { GeographicPosition } from './projectGrid';
 
@@ -45,7 +45,7 @@ export async function loadGeoid(): Promise<Geoid> {
 }
 
 /** Elevation of the mark under the pole in metres, before any calibration. */
-export function computeMarkElevation(observation: Observation, geoid: Geoid): number | null {
+export function computeMarkElevation(observation: GnssObservation, geoid: Geoid): number | null {
   const { rawHeight, heightReference, poleHeight } = observation;
   if (rawHeight === null) return null;
   const geoidHeight = heightReference === 'ellipsoid' ? geoid.getHeight(observation) : 0;

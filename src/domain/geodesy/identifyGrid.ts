@@ -1,6 +1,6 @@
 import type { PlanePoint } from '@/model/geometry';
 import type { DatumShift, ProjectedSystem } from '@/model/georeference';
-import type { Observation } from '@/model/observation';
+import type { GnssObservation } from '@/model/observation';
 import {
   AXIS_ORDERS,
   type AxisOrder,
@@ -17,7 +17,7 @@ import { computeAreaSize, containsPosition } from './geographicArea';
 import { createProjectedGrid } from './projectedGrid';
 import { findLengthUnit } from './systemUnit';
 
-export type MarkFix = Pick<Observation, 'latitude' | 'longitude' | 'horizontalAccuracy'>;
+export type MarkFix = Pick<GnssObservation, 'latitude' | 'longitude' | 'horizontalAccuracy'>;
 
 /** One way to read the two numbers on a plan. */
 interface Interpretation {
@@ -40,7 +40,7 @@ export interface GridCandidate extends Interpretation {
 
 export interface GridIdentification {
   /** `ambiguous` when several candidates match, so that the fix cannot separate them. */
-  verdict: 'identified' | 'ambiguous' | 'unidentified';
+  matchStatus: 'identified' | 'ambiguous' | 'unidentified';
   /** Matches first, each group in order of distance. */
   candidates: GridCandidate[];
 }
@@ -152,8 +152,8 @@ export async function identifyGrid(
       ({ distance, isMatch }, index) =>
         isMatch || index < MIN_LISTED_COUNT || distance <= MAX_LISTED_DISTANCE_METRES,
     );
-  if (matchCount === 0) return { verdict: 'unidentified', candidates };
-  return { verdict: matchCount === 1 ? 'identified' : 'ambiguous', candidates };
+  if (matchCount === 0) return { matchStatus: 'unidentified', candidates };
+  return { matchStatus: matchCount === 1 ? 'identified' : 'ambiguous', candidates };
 }
 
 /**
@@ -161,7 +161,7 @@ export async function identifyGrid(
  * shift with that of `fix`, which a phone also makes at nearby points for some minutes; so it is
  * advised unless the fix is more than twice as uncertain as the shift.
  */
-export function isCalibrationWorthwhile(candidate: GridCandidate, fix: MarkFix): boolean {
+export function isCalibrationRecommended(candidate: GridCandidate, fix: MarkFix): boolean {
   if (!candidate.isMatch || !candidate.datumShift) return true;
   const shiftSigma = Math.hypot(FRAME_SIGMA_METRES, getShiftSigma(candidate.datumShift));
   return getHorizontalSigma(fix) <= 2 * shiftSigma;

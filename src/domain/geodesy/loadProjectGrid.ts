@@ -40,7 +40,7 @@ export function getLoadedProjectGrid(georeference: Georeference): ProjectGrid | 
 
 /**
  * Equal georeferences give the same object. One with no zone, system or site loads no data and
- * reduces every observation to nulls, so pass an observation through `adoptPosition` first.
+ * reduces every observation to nulls, so pass an observation through `initializeGeoreference` first.
  */
 export async function loadProjectGrid(georeference: Georeference): Promise<ProjectGrid> {
   if (needsGeoid(georeference)) geoid ??= await loadGeoid();

@@ -4,7 +4,7 @@ import type { DatumShift, GeographicArea, ProjectedSystem } from '@/model/georef
 import { computeDistance } from '../geometry/plane';
 import { type Catalogue, loadCatalogue, padShiftParameters } from './catalogue/catalogue';
 import { compareDatumShifts } from './datumShift';
-import { findDefinitionFault, hasReliableWktMethod, isWkt } from './definitionFaults';
+import { findDefinitionError, hasReliableWktMethod, isWkt } from './definitionFaults';
 import { interpolateArea } from './geographicArea';
 import type { ParsedProjection, ProjectionFactory } from './projection';
 
@@ -121,7 +121,7 @@ export async function parseDefinition(text: string): Promise<Outcome<ProjectedSy
   let parsed: ParsedProjection;
   try {
     parsed = parseProjection(definition);
-    const fault = findDefinitionFault(definition, parsed);
+    const fault = findDefinitionError(definition, parsed);
     if (fault) return createFailure('definition', [], fault);
   } catch {
     const message =

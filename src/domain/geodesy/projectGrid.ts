@@ -1,5 +1,5 @@
 import type { PlanePoint, SpatialPoint } from '@/model/geometry';
-import type { HeightReference, Observation } from '@/model/observation';
+import type { GnssObservation, HeightReference } from '@/model/observation';
 
 import type { CalibrationFit } from './calibration/fitCalibration';
 
@@ -45,7 +45,7 @@ export interface ProjectGrid {
   /** Null where the grid is not tied to the earth, or the point lies outside the grid's area. */
   convertToGeographic(point: PlanePoint): GeographicPosition | null;
   /** Grid coordinates and elevation of the mark under the pole, in metres. */
-  reduceObservation(observation: Observation): {
+  reduceObservation(observation: GnssObservation): {
     e: number | null;
     n: number | null;
     z: number | null;

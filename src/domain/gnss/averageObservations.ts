@@ -1,5 +1,5 @@
 import { computeSum } from '@/core/statistics';
-import type { Observation } from '@/model/observation';
+import type { GnssObservation } from '@/model/observation';
 
 import { applyLocalOffset, computeLocalOffset } from './localOffset';
 
@@ -36,8 +36,8 @@ function combineAccuracies(
 }
 
 function averageHeights(
-  samples: readonly Observation[],
-): Pick<Observation, 'rawHeight' | 'verticalAccuracy'> {
+  samples: readonly GnssObservation[],
+): Pick<GnssObservation, 'rawHeight' | 'verticalAccuracy'> {
   const heights = samples.flatMap((sample) => sample.rawHeight ?? []);
   if (heights.length === 0) return { rawHeight: null, verticalAccuracy: null };
   const accuracies = samples
@@ -55,7 +55,7 @@ function averageHeights(
  * The weighted mean of single fixes of one mark. `samples` must not be empty, and must share one
  * pole height and one height reference.
  */
-export function averageObservations(samples: readonly Observation[]): Observation {
+export function averageGnssObservations(samples: readonly GnssObservation[]): GnssObservation {
   const last = samples[samples.length - 1];
   if (samples.length === 1) return last;
   const accuracies = samples.map((sample) => sample.horizontalAccuracy);

@@ -1,17 +1,20 @@
 import type { Job } from '@/core/job';
 import type { CalibrationPair, Georeference } from '@/model/georeference';
-import type { Observation } from '@/model/observation';
+import type { GnssObservation } from '@/model/observation';
 import type { SurveyPoint } from '@/model/point';
 
 import { isVerticalPair } from '../geodesy/calibration/fitCalibration';
 import type { ProjectGrid } from '../geodesy/projectGrid';
 
-export type HeightCorrection = Partial<Pick<Observation, 'poleHeight' | 'heightReference'>>;
+export type HeightCorrection = Partial<Pick<GnssObservation, 'poleHeight' | 'heightReference'>>;
 
 const POINTS_PER_STEP = 100;
 
 /** Returns `observation` itself when `correction` changes nothing. */
-function applyCorrection(observation: Observation, correction: HeightCorrection): Observation {
+function applyCorrection(
+  observation: GnssObservation,
+  correction: HeightCorrection,
+): GnssObservation {
   const { poleHeight = observation.poleHeight, heightReference = observation.heightReference } =
     correction;
   return poleHeight === observation.poleHeight && heightReference === observation.heightReference
@@ -41,7 +44,7 @@ export function* correctHeights(
   return correctedPoints;
 }
 
-function changesObservation(observation: Observation, correction: HeightCorrection): boolean {
+function changesObservation(observation: GnssObservation, correction: HeightCorrection): boolean {
   return applyCorrection(observation, correction) !== observation;
 }
 
@@ -50,12 +53,12 @@ function changesObservation(observation: Observation, correction: HeightCorrecti
  * that `correction` replaces. If such a mark has the same error, the calibration has cancelled it,
  * and correcting only the points would make their elevations wrong.
  */
-export function listSuspectMarks(
+export function listCandidateMarks(
   { calibration }: Georeference,
   points: readonly SurveyPoint[],
   correction: HeightCorrection,
 ): CalibrationPair[] {
-  const sharesReplacedValue = (mark: Observation): boolean =>
+  const sharesReplacedValue = (mark: GnssObservation): boolean =>
     (['poleHeight', 'heightReference'] as const).some(
       (key) =>
         changesObservation(mark, { [key]: correction[key] }) &&

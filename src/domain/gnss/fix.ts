@@ -1,5 +1,5 @@
 import type { CaptureSettings } from '@/model/captureSettings';
-import type { HeightReference, Observation } from '@/model/observation';
+import type { GnssObservation, HeightReference } from '@/model/observation';
 
 import type { GeographicPosition } from '../geodesy/projectGrid';
 
@@ -35,7 +35,7 @@ export function needsHeightReference(fix: Fix, settings: AntennaSettings): boole
 }
 
 /** The stated kind of height applies to every fix that is not known to be the device's own. */
-export function createObservation(fix: Fix, settings: AntennaSettings): Observation {
+export function createObservation(fix: Fix, settings: AntennaSettings): GnssObservation {
   const statedReference = fix.mocked === false ? null : settings.receiverHeightReference;
   return {
     latitude: fix.latitude,

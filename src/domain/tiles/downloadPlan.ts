@@ -16,18 +16,22 @@ export interface DownloadPlan {
   tileCount: number;
   estimatedByteCount: number;
   /** Why the download cannot start; null when it can. */
-  refusal: string | null;
+  validationError: string | null;
 }
 
 export function planDownload(bbox: BoundingBox, source: TileSource): DownloadPlan {
   const tileCount = countTiles({ bbox, maxZoom: source.maxZoom });
-  let refusal: string | null = null;
+  let validationError: string | null = null;
   if (/(^|\.)(openstreetmap|osm)\.org\.?$/.test(getTileHost(source.url))) {
-    refusal = 'OpenStreetMap does not allow downloads from its own tile servers.';
+    validationError = 'OpenStreetMap does not allow downloads from its own tile servers.';
   } else if (tileCount > MAX_TILE_COUNT) {
-    refusal = `Zoom in: one download holds at most ${MAX_TILE_COUNT} tiles.`;
+    validationError = `Zoom in: one download holds at most ${MAX_TILE_COUNT} tiles.`;
   }
-  return { tileCount, estimatedByteCount: tileCount * ESTIMATED_TILE_BYTES[source.kind], refusal };
+  return {
+    tileCount,
+    estimatedByteCount: tileCount * ESTIMATED_TILE_BYTES[source.kind],
+    validationError,
+  };
 }
 
 /** The URL and the `TileStore` path of each tile of an area. */

@@ -21,12 +21,12 @@ export interface Autosave {
 }
 
 /** For a screen that has closed, as the browser's Back button does without asking. */
-function saveWithRetryOffer(writeValues: () => Promise<unknown>): void {
+function saveWithRetryToast(writeValues: () => Promise<unknown>): void {
   writeValues().catch((error: unknown) =>
     showToast({
       message: describeWriteError(error),
       isError: true,
-      action: { label: 'Try again', onPress: () => saveWithRetryOffer(writeValues) },
+      action: { label: 'Try again', onPress: () => saveWithRetryToast(writeValues) },
     }),
   );
 }
@@ -69,7 +69,7 @@ export function useAutosave<Values>(
   });
   const saveOnUnmount = useEffectEvent(() => {
     scheduleSave.cancel();
-    if (!isSaved && !isDiscardedRef.current) saveWithRetryOffer(() => saveValues(values));
+    if (!isSaved && !isDiscardedRef.current) saveWithRetryToast(() => saveValues(values));
   });
   useEffect(() => {
     const subscription = AppState.addEventListener('change', () => savePendingValues());

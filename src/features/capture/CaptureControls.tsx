@@ -20,7 +20,7 @@ import { useMeasurement } from '@/features/measurement/useMeasurement';
 import { CodeChoice } from '@/features/points/CodeChoice';
 import { describePosition } from '@/features/points/describePosition';
 import { PointNameSheet } from '@/features/points/PointNameSheet';
-import type { Observation } from '@/model/observation';
+import type { GnssObservation } from '@/model/observation';
 import type { PointList } from '@/model/pointList';
 import { useServices } from '@/services/services';
 import { Button } from '@/ui/Button';
@@ -69,7 +69,7 @@ export function CaptureControls({ points }: { points: PointList }): ReactElement
   if (points.findByName(nextLabel.name)) nextLabel.name = history.nextName;
   const recentCodes = [...new Set([nextLabel.code ?? [], history.recentCodes].flat())];
 
-  async function savePoint(observation: Observation, label: PointLabel): Promise<boolean> {
+  async function savePoint(observation: GnssObservation, label: PointLabel): Promise<boolean> {
     const isSaved = await writeChanges(
       async () => (await planObservedPoint(store, projectId, observation, label)).changes,
       { undoMessage: `Captured ${label.name}${label.code ? ` · ${label.code}` : ''}` },
@@ -81,7 +81,7 @@ export function CaptureControls({ points }: { points: PointList }): ReactElement
   }
 
   /** A failed write opens the name dialog, so that the observation can be saved again. */
-  async function saveQuickPoint(observation: Observation): Promise<void> {
+  async function saveQuickPoint(observation: GnssObservation): Promise<void> {
     const storedPoints = await store.getPoints(projectId);
     const name = storedPoints.findByName(nextLabel.name)
       ? readCaptureHistory(storedPoints).nextName

@@ -1,5 +1,5 @@
 import { computeLocalOffset } from '@/domain/gnss/localOffset';
-import type { Observation } from '@/model/observation';
+import type { GnssObservation } from '@/model/observation';
 
 const DOUBLE_TAP_INTERVAL_MS = 600;
 
@@ -7,7 +7,7 @@ const DOUBLE_TAP_INTERVAL_MS = 600;
 const DOUBLE_TAP_DISTANCE = 0.5;
 
 export interface QuickTap {
-  observation: Observation;
+  observation: GnssObservation;
   time: number;
 }
 

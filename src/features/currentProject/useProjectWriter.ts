@@ -21,7 +21,7 @@ interface WriteOptions {
 type WriteChanges = (changes: ChangeSource, options?: WriteOptions) => Promise<boolean>;
 
 /** The offer ends when a calculation that the undo would overwrite is saved again. */
-function offerUndo(
+function showUndoToast(
   store: Store,
   projectId: string,
   inverse: ChangeSet,
@@ -46,7 +46,7 @@ export function useProjectWriter(): WriteChanges {
     (changes, { undoMessage, onUndo, jobOptions } = {}) =>
       reportWrite(
         store.write(projectId, changes, jobOptions).then((inverse) => {
-          if (undoMessage) offerUndo(store, projectId, inverse, undoMessage, onUndo);
+          if (undoMessage) showUndoToast(store, projectId, inverse, undoMessage, onUndo);
         }),
       ),
     [store, projectId],

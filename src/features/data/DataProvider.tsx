@@ -45,13 +45,14 @@ export function DataProvider({ renderFallback, children }: DataProviderProps): R
       setState({ status: 'open', store });
     }
 
-    function retry(): void {
+    function retryOpenStore(): void {
       setState({ status: 'opening' });
       setAttemptIndex(attemptIndex + 1);
     }
 
     connectStore().catch((error: unknown) => {
-      if (isMounted) setState({ status: 'failed', reason: describeOpenError(error), retry });
+      if (isMounted)
+        setState({ status: 'failed', reason: describeOpenError(error), retry: retryOpenStore });
     });
     return () => {
       isMounted = false;

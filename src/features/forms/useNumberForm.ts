@@ -50,10 +50,10 @@ export function useNumberForm<const Rules extends Record<string, NumberRule>>(
     const values: Record<string, number | null> = {};
     const errors: Record<string, string> = {};
     for (const [key, { kind, sign, isOptional, validateValue }] of Object.entries(rules)) {
-      const reading = parseEntry(texts[key], kind, format, sign);
-      values[key] = reading.ok ? reading.value : null;
-      if (!reading.ok && reading.code === 'blank' && isOptional) continue;
-      const error = reading.ok ? validateValue?.(reading.value) : reading.message;
+      const parseResult = parseEntry(texts[key], kind, format, sign);
+      values[key] = parseResult.ok ? parseResult.value : null;
+      if (!parseResult.ok && parseResult.code === 'blank' && isOptional) continue;
+      const error = parseResult.ok ? validateValue?.(parseResult.value) : parseResult.message;
       if (error) errors[key] = error;
     }
     return { values: values as ValuesOf<Rules>, errors };

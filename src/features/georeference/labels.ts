@@ -1,7 +1,7 @@
 import { findLengthUnit } from '@/domain/geodesy/systemUnit';
 import { formatAccuracy } from '@/features/location/formatAccuracy';
 import type { DatumShift } from '@/model/georeference';
-import type { Observation } from '@/model/observation';
+import type { GnssObservation } from '@/model/observation';
 import { formatTrimmed } from '@/quantities/formatNumber';
 import { formatQuantity } from '@/quantities/formatQuantity';
 import type { DisplayFormat, LengthUnit } from '@/quantities/units';
@@ -23,7 +23,7 @@ export function describeShiftAccuracy({ accuracy }: DatumShift): string {
 }
 
 /** For example "GPS ±0.012 m · pole 2.000 m". */
-export function describeObservation(observation: Observation, format: DisplayFormat): string {
+export function describeObservation(observation: GnssObservation, format: DisplayFormat): string {
   const { horizontalAccuracy, rawHeight, poleHeight } = observation;
   const accuracy =
     horizontalAccuracy === null ? 'accuracy unknown' : formatAccuracy(horizontalAccuracy, format);

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { listStoredTexts } from '@/formats/import/fileContents';
-import type { FileReading } from '@/formats/import/readImportFile';
+import type { FileReadResult } from '@/formats/import/readImportFile';
 import { formatNameList } from '@/quantities/formatText';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/Text';
@@ -31,21 +31,21 @@ const ENCODINGS = [
 
 /** Asks for the encoding of text that is not UTF-8, then shows how the answer reads. */
 export function EncodingQuestion({
-  reading: { garbledText, contents },
+  reading: { undecodableExcerpt, contents },
   answers: { readOptions },
   onChange,
-}: AnswerProps & { reading: FileReading }): ReactElement | null {
+}: AnswerProps & { reading: FileReadResult }): ReactElement | null {
   const options = ENCODINGS.map(([encoding, label, detail]) => ({
     label,
     detail,
     isSelected: encoding === readOptions.encoding,
     onSelect: () => onChange({ readOptions: { ...readOptions, encoding } }),
   }));
-  if (garbledText !== null) {
+  if (undecodableExcerpt !== null) {
     return (
       <Question
         title="Which text encoding is it?"
-        hint={`The file is not saved as UTF-8, so some letters cannot be read: "${garbledText}".`}
+        hint={`The file is not saved as UTF-8, so some letters cannot be read: "${undecodableExcerpt}".`}
         options={options}
       />
     );

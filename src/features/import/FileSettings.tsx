@@ -77,12 +77,12 @@ export function FileSettings({
               </View>
             </Section>
           )}
-      {group === 'asked' && plan.offeredUnit && (
+      {group === 'asked' && plan.suggestedUnit && (
         <Toggle
           label="Work in the file's unit"
-          hint={`${LENGTH_UNIT_NAMES[plan.offeredUnit]} become the project's unit`}
-          value={props.answers.adoptsUnit ?? false}
-          onChange={(adoptsUnit) => onChange({ adoptsUnit })}
+          hint={`${LENGTH_UNIT_NAMES[plan.suggestedUnit]} become the project's unit`}
+          value={props.answers.shouldApplyUnit ?? false}
+          onChange={(shouldApplyUnit) => onChange({ shouldApplyUnit })}
         />
       )}
       {isPicking && (

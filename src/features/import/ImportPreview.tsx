@@ -26,7 +26,7 @@ export function ImportPreview({
 }: AnswerProps & { preview: Preview }): ReactElement {
   const format = useDisplayFormat();
   const isWide = useIsWideLayout();
-  const { contents, failure, garbledText } = reading;
+  const { contents, failure, undecodableExcerpt } = reading;
   const planProps = contents && plan && { contents, plan, ...answerProps };
 
   const questions = (
@@ -44,13 +44,15 @@ export function ImportPreview({
           <PlanNotices {...planProps} />
         </>
       )}
-      {!garbledText && <UnreadList items={plan?.unreadItems ?? contents?.unreadItems ?? []} />}
+      {!undecodableExcerpt && (
+        <UnreadList items={plan?.unreadItems ?? contents?.unreadItems ?? []} />
+      )}
     </>
   );
   const settings = (
     <>
       {planProps && <FileSettings {...planProps} group="assumed" />}
-      {contents?.layout && !garbledText && (
+      {contents?.layout && !undecodableExcerpt && (
         <ColumnSettings layout={contents.layout} {...answerProps} />
       )}
     </>

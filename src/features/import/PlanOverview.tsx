@@ -25,7 +25,7 @@ export function PlanReadout({ contents, plan, answers }: PlanProps): ReactElemen
     label: `${noun[0].toUpperCase()}${noun.slice(1)}s`,
     value: String(count),
   }));
-  const facts = [
+  const summaryLabels = [
     contents.format,
     isGeographic ? 'Latitude and longitude' : isSystemSet(system) && getSystemName(system),
     !isGeographic && !openQuestions.includes('unit') && getUnitLabel(metresPerUnit),
@@ -41,7 +41,7 @@ export function PlanReadout({ contents, plan, answers }: PlanProps): ReactElemen
   return (
     <Readout values={counts.length > 0 ? values : [{ label: 'Points', value: '0' }]}>
       <Column gap="sm" style={FULL_WIDTH_STYLE}>
-        <Text color="onReadout">{facts.filter(Boolean).join(' · ')}</Text>
+        <Text color="onReadout">{summaryLabels.filter(Boolean).join(' · ')}</Text>
         <Row isWrapping>
           {counts.length === 0 && <Badge status="danger" label="Nothing to import" />}
           {counts.length > 0 && flags.length === 0 && (

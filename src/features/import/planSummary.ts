@@ -41,7 +41,9 @@ export function describeImported({ names: { points }, datasets }: ImportPlan): s
 /** Why the preview cannot be imported yet; null when it can. */
 export function findBlockingReason({ request, reading, plan }: Preview): string | null {
   if (!plan) {
-    return reading.garbledText ? 'First choose the text encoding' : 'There is nothing to import';
+    return reading.undecodableExcerpt
+      ? 'First choose the text encoding'
+      : 'There is nothing to import';
   }
   const [question] = plan.converter.settings.openQuestions;
   if (question) return OPEN_QUESTION_REASONS[question];

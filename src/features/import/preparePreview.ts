@@ -1,7 +1,7 @@
 import { type JobOptions, runJob } from '@/core/job';
 import type { ImportAnswers } from '@/formats/import/importSettings';
 import { type ImportPlan, planImport } from '@/formats/import/planImport';
-import type { FileReading } from '@/formats/import/readImportFile';
+import type { FileReadResult } from '@/formats/import/readImportFile';
 import type { Project } from '@/model/project';
 import type { Sketch } from '@/model/sketch';
 import { scaleJobOptions } from '@/storage/progress';
@@ -23,7 +23,7 @@ export interface PreviewRequest {
 
 export interface Preview {
   request: PreviewRequest;
-  reading: FileReading;
+  reading: FileReadResult;
   /** Null when the reading failed or has garbled text. */
   plan: ImportPlan | null;
   sketch: Sketch | null;
@@ -43,17 +43,18 @@ export async function preparePreview(
   const isRead =
     previous?.request.source === source &&
     previous.request.answers.readOptions === answers.readOptions;
-  let reading = isRead ? previous.reading : null;
-  if (!reading) {
+  let readResult = isRead ? previous.reading : null;
+  if (!readResult) {
     const { readImportFile } = await import('@/formats/import/readImportFile');
     const options = { ...answers.readOptions, rememberedOrder: project.importAxisOrder };
-    reading = await runJob(
+    readResult = await runJob(
       readImportFile(source.content, options),
       scaleJobOptions(jobOptions, 0, READING_SHARE),
     );
   }
-  const { contents, failure, garbledText } = reading;
-  if (!contents || failure || garbledText) return { request, reading, plan: null, sketch: null };
+  const { contents, failure, undecodableExcerpt } = readResult;
+  if (!contents || failure || undecodableExcerpt)
+    return { request, reading: readResult, plan: null, sketch: null };
   const plan = await planImport(
     {
       fileName: source.name,
@@ -67,5 +68,5 @@ export async function preparePreview(
     scaleJobOptions(jobOptions, isRead ? 0 : READING_SHARE, 1),
   );
   const sketch = await runJob(buildPreviewSketch(plan), { signal: jobOptions.signal });
-  return { request, reading, plan, sketch };
+  return { request, reading: readResult, plan, sketch };
 }

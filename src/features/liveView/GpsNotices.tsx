@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
-import { isFarOutsideProjectZone } from '@/domain/geodesy/adoptPosition';
+import { isFarOutsideProjectZone } from '@/domain/geodesy/initializeGeoreference';
 import { getSystemName } from '@/domain/geodesy/systemNames';
 import { isInUtmRange } from '@/domain/geodesy/utmZone';
 import { needsHeightReference } from '@/domain/gnss/fix';

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Fix } from '@/domain/gnss/fix';
-import type { LocationAccess, LocationReading, LocationSource } from '@/services/location';
+import type { LocationAccess, LocationSample, LocationSource } from '@/services/location';
 
 /** Without a fix for this long, `searching` becomes `waiting`. */
 const FIRST_FIX_TIMEOUT_MS = 30_000;
@@ -45,7 +45,7 @@ export function createLocationTracker(
     if (delayMs !== null) statusTimer = setTimeout(() => store.setState({ status }), delayMs);
   }
 
-  function handleReading({ coords, timestamp, mocked }: LocationReading): void {
+  function handleSample({ coords, timestamp, mocked }: LocationSample): void {
     // The negated comparison also rejects NaN.
     if (!(Math.abs(coords.latitude) <= 90 && Math.abs(coords.longitude) <= 180)) return;
     const fix: Fix = {
@@ -78,7 +78,7 @@ export function createLocationTracker(
   function startWatch(): void {
     scheduleStatus('waiting', FIRST_FIX_TIMEOUT_MS);
     stopSource = source.watchPosition({
-      onReading: handleReading,
+      onSample: handleSample,
       onAccessChange: handleAccessChange,
       onInterruption() {
         if (store.getState().status === 'current') store.setState({ status: 'stale' });

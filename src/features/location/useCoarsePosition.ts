@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { coarsenDegrees } from '@/domain/geodesy/adoptPosition';
+import { coarsenDegrees } from '@/domain/geodesy/initializeGeoreference';
 import type { GeographicPosition } from '@/domain/geodesy/projectGrid';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 

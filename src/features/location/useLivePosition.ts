@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { adoptPosition } from '@/domain/geodesy/adoptPosition';
+import { initializeGeoreference } from '@/domain/geodesy/initializeGeoreference';
 import { getLoadedProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
 import { createObservation, type Fix, needsHeightReference } from '@/domain/gnss/fix';
@@ -22,8 +22,8 @@ export interface LivePosition {
 }
 
 /** The height is left out: it changes with every fix, and each change would build another grid. */
-function adoptFix(georeference: Georeference, { latitude, longitude }: Fix): Georeference {
-  return adoptPosition(georeference, { latitude, longitude });
+function initializeFromFix(georeference: Georeference, { latitude, longitude }: Fix): Georeference {
+  return initializeGeoreference(georeference, { latitude, longitude });
 }
 
 /**
@@ -34,7 +34,7 @@ export function useLivePosition(): LivePosition | null {
   const { georeference, capture } = useCurrentProject();
   const fix = useCurrentFix();
   const grid = useProjectGrid(
-    useMemo(() => (fix ? adoptFix(georeference, fix) : georeference), [georeference, fix]),
+    useMemo(() => (fix ? initializeFromFix(georeference, fix) : georeference), [georeference, fix]),
   );
   return useMemo(() => {
     if (!fix || !grid) return null;
@@ -54,7 +54,7 @@ export function useLocatedGeoreference(): Georeference {
   const hasFix = useLiveFixSelector((state) => state.fix !== null);
   return useMemo(() => {
     const fix = hasFix && store.getState().fix;
-    return fix ? adoptFix(georeference, fix) : georeference;
+    return fix ? initializeFromFix(georeference, fix) : georeference;
   }, [georeference, store, hasFix]);
 }
 
@@ -64,6 +64,9 @@ export function usePositionReader(): () => PlanePoint | null {
   const tracker = useLocationTracker();
   return () => {
     const fix = tracker.getCurrentFix();
-    return (fix && getLoadedProjectGrid(adoptFix(georeference, fix))?.convertToGrid(fix)) ?? null;
+    return (
+      (fix && getLoadedProjectGrid(initializeFromFix(georeference, fix))?.convertToGrid(fix)) ??
+      null
+    );
   };
 }

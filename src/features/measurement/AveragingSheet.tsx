@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useEffectEvent, useMemo, useState } from 'react';
 
-import { averageObservations } from '@/domain/gnss/averageObservations';
+import { averageGnssObservations } from '@/domain/gnss/averageObservations';
 import { advanceAveraging, startAveraging } from '@/domain/gnss/averaging';
 import { createObservation, type Fix } from '@/domain/gnss/fix';
 import { useDisplayFormat } from '@/features/currentProject/currentProject';
@@ -8,7 +8,7 @@ import { FixStatus } from '@/features/location/FixStatus';
 import { formatAccuracy } from '@/features/location/formatAccuracy';
 import { useLocationTracker } from '@/features/location/useLiveFix';
 import type { CaptureSettings } from '@/model/captureSettings';
-import type { Observation } from '@/model/observation';
+import type { GnssObservation } from '@/model/observation';
 import { formatQuantity } from '@/quantities/formatQuantity';
 import { useServices } from '@/services/services';
 import { Button } from '@/ui/Button';
@@ -24,7 +24,7 @@ interface AveragingSheetProps {
   firstFix: Fix;
   settings: CaptureSettings;
   /** Receives null when the user cancels. */
-  onClose: (average: Observation | null) => void;
+  onClose: (average: GnssObservation | null) => void;
 }
 
 export function AveragingSheet({ firstFix, settings, onClose }: AveragingSheetProps): ReactElement {
@@ -44,7 +44,7 @@ export function AveragingSheet({ firstFix, settings, onClose }: AveragingSheetPr
   }, [tracker, getMonotonicTime, accuracyLimit]);
 
   const average = useMemo(
-    () => averageObservations(fixes.map((fix) => createObservation(fix, settings))),
+    () => averageGnssObservations(fixes.map((fix) => createObservation(fix, settings))),
     [fixes, settings],
   );
   const fraction = Math.min(1, elapsedMs / (averagingSeconds * 1000));

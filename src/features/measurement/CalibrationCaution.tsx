@@ -2,18 +2,18 @@ import type { ReactElement } from 'react';
 
 import { isVerticalPair } from '@/domain/geodesy/calibration/fitCalibration';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
-import type { Observation } from '@/model/observation';
+import type { GnssObservation } from '@/model/observation';
 import { formatNameList } from '@/quantities/formatText';
 import { Notice } from '@/ui/Notice';
 
 interface CalibrationCautionProps {
   /** The setting that is being changed, as it reads in a sentence. */
   settingName: string;
-  hasPreviousValue: (observation: Observation) => boolean;
+  hasPreviousValue: (observation: GnssObservation) => boolean;
 }
 
 /** A height calibration cancels a wrong setting, so correcting only the setting adds an error. */
-export function CalibrationCaution({
+export function CalibrationWarning({
   settingName,
   hasPreviousValue,
 }: CalibrationCautionProps): ReactElement | null {

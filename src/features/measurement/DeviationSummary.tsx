@@ -4,7 +4,7 @@ import { isAccuracyWithin } from '@/domain/gnss/fix';
 import { type Deviation, isWithinTolerance } from '@/domain/stakeout/deviation';
 import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
 import { formatAccuracy } from '@/features/location/formatAccuracy';
-import type { Observation } from '@/model/observation';
+import type { GnssObservation } from '@/model/observation';
 import { formatQuantity } from '@/quantities/formatQuantity';
 import { type DisplayFormat, orderAxes } from '@/quantities/units';
 import { type LabelledValue, labelQuantity } from '@/ui/labelledValue';
@@ -13,7 +13,7 @@ import { Readout, ValueList } from '@/ui/Readout';
 
 export interface DeviationResult {
   deviation: Deviation;
-  observation: Observation;
+  observation: GnssObservation;
   /** The labels of a level above and of a level below the design. */
   levelLabels: readonly [string, string];
   /** The design has no position, so the tolerance applies to the level. */

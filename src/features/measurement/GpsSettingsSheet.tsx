@@ -9,7 +9,7 @@ import { NumberField } from '@/ui/NumberField';
 import { Sheet } from '@/ui/Sheet';
 import { Toggle } from '@/ui/Toggle';
 
-import { CalibrationCaution } from './CalibrationCaution';
+import { CalibrationWarning } from './CalibrationCaution';
 import { POLE_HEIGHT_RULE } from './heightOptions';
 import { HeightReferenceList } from './HeightReferenceList';
 import { useCaptureSettingsWriter } from './useCaptureSettingsWriter';
@@ -61,7 +61,7 @@ export function GpsSettingsSheet({ onClose }: { onClose: () => void }): ReactEle
         hint="Leave at 0 if the receiver's app already subtracts it."
       />
       {Math.abs(poleChange) > MIN_POLE_CHANGE && (
-        <CalibrationCaution
+        <CalibrationWarning
           settingName="pole height"
           hasPreviousValue={({ poleHeight }) => poleHeight === capture.poleHeight}
         />
@@ -92,7 +92,7 @@ export function GpsSettingsSheet({ onClose }: { onClose: () => void }): ReactEle
         shouldOpen={capture.receiverHeightReference !== null}
       >
         {settings.receiverHeightReference !== capture.receiverHeightReference && (
-          <CalibrationCaution
+          <CalibrationWarning
             settingName="kind of height"
             hasPreviousValue={({ heightReference }) =>
               heightReference !== settings.receiverHeightReference

@@ -1,10 +1,10 @@
 import { readProject } from '@/application/readRecords';
-import { adoptPosition } from '@/domain/geodesy/adoptPosition';
+import { initializeGeoreference } from '@/domain/geodesy/initializeGeoreference';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
 import type { ChangeSet } from '@/model/changeSet';
 import type { Georeference } from '@/model/georeference';
-import type { Observation } from '@/model/observation';
+import type { GnssObservation } from '@/model/observation';
 import { createPoint, type SurveyPoint } from '@/model/point';
 import type { Project } from '@/model/project';
 import type { Store } from '@/storage/store';
@@ -13,14 +13,14 @@ export type PointLabel = Pick<SurveyPoint, 'name' | 'code'>;
 
 /** An observation as it would be stored. `point` has no name yet. */
 export interface Shot {
-  observation: Observation;
+  observation: GnssObservation;
   georeference: Georeference;
   grid: ProjectGrid;
   point: SurveyPoint;
 }
 
-export async function reduceShot(project: Project, observation: Observation): Promise<Shot> {
-  const georeference = adoptPosition(project.georeference, observation);
+export async function reduceShot(project: Project, observation: GnssObservation): Promise<Shot> {
+  const georeference = initializeGeoreference(project.georeference, observation);
   const grid = await loadProjectGrid(georeference);
   const point = createPoint({
     ...grid.reduceObservation(observation),
@@ -40,7 +40,7 @@ export async function reduceShot(project: Project, observation: Observation): Pr
 export async function planObservedPoint(
   store: Store,
   projectId: string,
-  observation: Observation,
+  observation: GnssObservation,
   label: PointLabel,
 ): Promise<{ point: SurveyPoint; changes: ChangeSet }> {
   const project = await readProject(store, projectId);

@@ -10,7 +10,7 @@ import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/c
 import { formatAccuracy } from '@/features/location/formatAccuracy';
 import { isAccessBlocked, type LiveFix } from '@/features/location/locationTracker';
 import { useLiveFixSelector, useLocationTracker } from '@/features/location/useLiveFix';
-import type { Observation } from '@/model/observation';
+import type { GnssObservation } from '@/model/observation';
 import { useServices } from '@/services/services';
 import { runAfterDismissal } from '@/ui/dialogQueue';
 import { showErrorToast } from '@/ui/overlay/toast';
@@ -20,7 +20,7 @@ import { HeightReferenceSheet } from './HeightReferenceSheet';
 
 export interface Measurement {
   /** Resolves to null when the fix is refused, which the user is told, or when the user cancels. */
-  measurePosition(): Promise<Observation | null>;
+  measurePosition(): Promise<GnssObservation | null>;
   /** For the button that calls `measurePosition`; null while there is a current fix. */
   disabledReason: string | null;
   /** The sheet of the step in progress, which the caller renders. */
@@ -64,23 +64,23 @@ export function useMeasurement(): Measurement {
     return null;
   }
 
-  async function observeFrom(fix: Fix): Promise<Observation | null> {
+  async function observeFrom(fix: Fix): Promise<GnssObservation | null> {
     const settings = { ...capture };
     if (needsHeightReference(fix, settings)) {
-      settings.receiverHeightReference = await showSheet<Observation['heightReference']>(
+      settings.receiverHeightReference = await showSheet<GnssObservation['heightReference']>(
         (onClose) => <HeightReferenceSheet onClose={onClose} />,
       );
       if (settings.receiverHeightReference === null) return null;
     }
     if (settings.averagingSeconds <= 0) return createObservation(fix, settings);
-    const average = await showSheet<Observation>((onClose) => (
+    const average = await showSheet<GnssObservation>((onClose) => (
       <AveragingSheet firstFix={fix} settings={settings} onClose={onClose} />
     ));
     if (average) haptics.playFeedback('key');
     return average;
   }
 
-  async function measurePosition(): Promise<Observation | null> {
+  async function measurePosition(): Promise<GnssObservation | null> {
     if (isMeasuringRef.current) return null;
     const fix = tracker.getCurrentFix();
     if (!fix) return refuseFix(NO_FIX_MESSAGE);

@@ -9,9 +9,9 @@ import { buildFileName } from '@/formats/fileName';
 import type { Calculation } from '@/model/calculation';
 import type { Project } from '@/model/project';
 import type { Settings } from '@/model/settings';
-import type { ReportContents } from '@/reports/sheet/projectSheet';
-import type { Sheet } from '@/reports/sheet/sheet';
-import type { SheetContext } from '@/reports/sheet/sheetContext';
+import type { DocumentContext } from '@/reports/document/documentContext';
+import type { ReportContents } from '@/reports/document/projectDocuments';
+import type { ReportDocument } from '@/reports/document/reportDocument';
 import type { DeviceServices, OutputFile } from '@/services/device';
 
 export interface PdfRequest {
@@ -25,7 +25,7 @@ type PdfModule = typeof import('@/reports/pdf');
 
 async function createPdfFile(
   type: string,
-  buildSheets: (pdf: PdfModule, context: SheetContext, time: number) => Sheet[],
+  buildDocuments: (pdf: PdfModule, context: DocumentContext, time: number) => ReportDocument[],
   { project, settings, readAsset, jobOptions }: PdfRequest,
 ): Promise<OutputFile> {
   const [pdf, grid, regular, bold] = await Promise.all([
@@ -47,7 +47,7 @@ async function createPdfFile(
     name: buildFileName({ projectName, type, time, extension: 'pdf' }),
     mimeType: 'application/pdf',
     content: await pdf.renderPdf(
-      buildSheets(pdf, { project, grid, format }, time),
+      buildDocuments(pdf, { project, grid, format }, time),
       options,
       jobOptions,
     ),
@@ -64,7 +64,7 @@ export async function createCalculationPdf(
   const definition = requireValue(findCalculator(type), `Calculator ${type}`);
   return createPdfFile(
     type,
-    (pdf, context) => [pdf.buildCalculationSheet(calculation, definition, context)],
+    (pdf, context) => [pdf.buildCalculationDocument(calculation, definition, context)],
     request,
   );
 }
@@ -76,7 +76,7 @@ export function createProjectPdf(
 ): Promise<OutputFile> {
   return createPdfFile(
     'report',
-    (pdf, context, time) => pdf.buildProjectSheets(contents, context, time),
+    (pdf, context, time) => pdf.buildProjectDocuments(contents, context, time),
     request,
   );
 }

@@ -63,9 +63,9 @@ export function GestureSurface({
   useEffect(() => {
     // In the browser the view is an element. React's own wheel listener cannot prevent page zoom.
     const element = viewRef.current as Partial<HTMLElement> | null;
-    const listener = (event: WheelEvent): void => zoomByWheel(event);
-    element?.addEventListener?.('wheel', listener, { passive: false });
-    return () => element?.removeEventListener?.('wheel', listener);
+    const handleWheel = (event: WheelEvent): void => zoomByWheel(event);
+    element?.addEventListener?.('wheel', handleWheel, { passive: false });
+    return () => element?.removeEventListener?.('wheel', handleWheel);
   }, []);
 
   const startGesture = (event: GestureResponderEvent): void => {

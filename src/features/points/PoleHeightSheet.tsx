@@ -1,7 +1,7 @@
 import { type ReactElement, useMemo, useState } from 'react';
 
 import { planHeightCorrection } from '@/application/measurement/planHeightCorrection';
-import { type HeightCorrection, listSuspectMarks } from '@/domain/gnss/correctHeights';
+import { type HeightCorrection, listCandidateMarks } from '@/domain/gnss/correctHeights';
 import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
 import { useProjectWriter } from '@/features/currentProject/useProjectWriter';
 import { useStore } from '@/features/data';
@@ -57,7 +57,7 @@ export function PoleHeightSheet({ points, onClose }: PoleHeightSheetProps): Reac
       const request = {
         projectId,
         pointIds: points.map(({ id }) => id),
-        marks: markAnswer === 'correct' ? listSuspectMarks(georeference, points, correction) : [],
+        marks: markAnswer === 'correct' ? listCandidateMarks(georeference, points, correction) : [],
         correction,
       };
       const isSaved = await runWithProgress('Correcting heights', (jobOptions) =>
@@ -86,7 +86,7 @@ export function PoleHeightSheet({ points, onClose }: PoleHeightSheetProps): Reac
     .map((value) => formatQuantity({ kind: 'length', value }, format))
     .join(' to ');
   const skippedCount = points.length - heights.length;
-  const markNames = listSuspectMarks(
+  const markNames = listCandidateMarks(
     georeference,
     points,
     buildCorrection(form.values.poleHeight),

@@ -11,7 +11,7 @@ import type { Calculation } from '@/model/calculation';
 import { DEFAULT_CAPTURE_SETTINGS } from '@/model/captureSettings';
 import type { Calibration, Georeference } from '@/model/georeference';
 import { createId } from '@/model/id';
-import type { Observation } from '@/model/observation';
+import type { GnssObservation } from '@/model/observation';
 import { createPoint, isPlotted, type SurveyPoint } from '@/model/point';
 import { createProject, type Project } from '@/model/project';
 import type { ProjectContents } from '@/model/projectContents';
@@ -44,7 +44,7 @@ function moveToGrid(point: SamplePoint): SamplePoint {
 }
 
 /** The RTK fix that reduces to `point`. */
-function createObservation(point: SamplePoint, grid: ProjectGrid, time: number): Observation {
+function createObservation(point: SamplePoint, grid: ProjectGrid, time: number): GnssObservation {
   return {
     ...requireValue(grid.convertToGeographic(point), 'position'),
     rawHeight: requireValue(point.z, 'point.z') + GEOID_HEIGHT + POLE_HEIGHT,

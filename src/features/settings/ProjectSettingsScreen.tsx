@@ -63,13 +63,13 @@ function ToleranceInput({
   const [isSaved, setIsSaved] = useState(true);
   const changeText = (newText: string): void => {
     setText(newText);
-    const reading = parseEntry(newText, kind, format, 'positive');
-    void onChange(reading.ok ? reading.value : previousValue).then(setIsSaved);
+    const parseResult = parseEntry(newText, kind, format, 'positive');
+    void onChange(parseResult.ok ? parseResult.value : previousValue).then(setIsSaved);
   };
   const finishEdit = (): void => {
-    const reading = parseEntry(text, kind, format, 'positive');
-    if (reading.ok) setPreviousValue(reading.value);
-    else if (reading.code === 'blank') setText(formatEntry(previousValue, kind, format));
+    const parseResult = parseEntry(text, kind, format, 'positive');
+    if (parseResult.ok) setPreviousValue(parseResult.value);
+    else if (parseResult.code === 'blank') setText(formatEntry(previousValue, kind, format));
   };
   return (
     <NumberField

@@ -2,7 +2,7 @@ import type { StakedPeg } from '@/calculators/stakeout/appendStakedPeg';
 import { solveDesign } from '@/domain/stakeout/design';
 import { computeDeviation, type Deviation } from '@/domain/stakeout/deviation';
 import type { Shot } from '@/features/measurement/observedPoint';
-import type { Observation } from '@/model/observation';
+import type { GnssObservation } from '@/model/observation';
 import { createSnapshot, isPlotted } from '@/model/point';
 import type { Units } from '@/quantities/units';
 
@@ -10,7 +10,7 @@ import { getPegName } from './pegName';
 import type { StakeTarget } from './stakeTarget';
 
 export interface StakedShot {
-  observation: Observation;
+  observation: GnssObservation;
   peg: Omit<StakedPeg, 'staked'>;
   deviation: Deviation;
 }

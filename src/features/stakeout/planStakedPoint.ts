@@ -9,7 +9,7 @@ import { getStakedName, STAKED_POINT_CODE } from '@/domain/stakeout/pointOrder';
 import { planObservedPoint } from '@/features/measurement/observedPoint';
 import type { Calculation, CalculationSummary } from '@/model/calculation';
 import type { ChangeSet } from '@/model/changeSet';
-import type { Observation } from '@/model/observation';
+import type { GnssObservation } from '@/model/observation';
 import { createSnapshot, isPlotted } from '@/model/point';
 import { findSuffixedName } from '@/model/pointNames';
 import type { Project } from '@/model/project';
@@ -42,7 +42,7 @@ async function selectReport(
 interface StakedPointRequest {
   project: Project;
   format: EntryFormat;
-  observation: Observation;
+  observation: GnssObservation;
   peg: Omit<StakedPeg, 'staked'>;
 }
 

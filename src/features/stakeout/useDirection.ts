@@ -5,7 +5,7 @@ import { normalizeBearing, normalizeSignedAngle } from '@/core/angles';
 import { type Course, updateCourse } from '@/domain/stakeout/guidance';
 import type { LivePosition } from '@/features/location/useLivePosition';
 import type { CaptureSettings } from '@/model/captureSettings';
-import type { CompassReading } from '@/services/location';
+import type { CompassSample } from '@/services/location';
 import { useServices } from '@/services/services';
 
 export interface Direction {
@@ -18,7 +18,7 @@ export interface Direction {
 /** Degrees. A compass reports up to 60 times a second; smaller changes are not rendered. */
 const MIN_HEADING_CHANGE = 1;
 
-function isSameReading(previous: CompassReading | null, reading: CompassReading): boolean {
+function isSameSample(previous: CompassSample | null, reading: CompassSample): boolean {
   return (
     previous?.north === reading.north &&
     previous.needsCalibration === reading.needsCalibration &&
@@ -26,14 +26,14 @@ function isSameReading(previous: CompassReading | null, reading: CompassReading)
   );
 }
 
-function useCompassReading(isWatching: boolean): CompassReading | null {
+function useCompassReading(isWatching: boolean): CompassSample | null {
   const { compass } = useServices();
-  const [reading, setReading] = useState<CompassReading | null>(null);
+  const [reading, setReading] = useState<CompassSample | null>(null);
   useFocusEffect(
     useCallback(() => {
       if (!isWatching) return undefined;
       const stopWatch = compass.watchHeading((next) =>
-        setReading((previous) => (isSameReading(previous, next) ? previous : next)),
+        setReading((previous) => (isSameSample(previous, next) ? previous : next)),
       );
       return () => {
         stopWatch();

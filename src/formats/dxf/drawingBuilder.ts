@@ -8,8 +8,8 @@ import { createContents, createFilePoint, type FileContents } from '../import/fi
 import { assertPointCount } from '../import/limits';
 import {
   applyLabels,
+  type DxfLabel,
   type DxfPoint,
-  type Label,
   type LabelKind,
   parseHeightLabel,
 } from './pointLabels';
@@ -22,7 +22,7 @@ export type PointFields = Partial<Record<LabelKind, string>>;
 /** Collects the geometry of a drawing in world coordinates. */
 export class DrawingBuilder {
   readonly contents = createContents('DXF');
-  readonly labels: Label[] = [];
+  readonly labels: DxfLabel[] = [];
   private readonly points: DxfPoint[] = [];
   private readonly blockPoints: DxfPoint[] = [];
   private readonly meshes = new Map<string, { surface: Surface; indices: Map<string, number> }>();

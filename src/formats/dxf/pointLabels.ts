@@ -10,7 +10,7 @@ import type { FilePoint } from '../import/fileContents';
 export type DxfPoint = FilePoint & PlanePoint;
 export type LabelKind = 'name' | 'height' | 'code';
 
-export interface Label extends PlanePoint {
+export interface DxfLabel extends PlanePoint {
   text: string;
   layer: string;
   textHeight: number;
@@ -42,9 +42,9 @@ export function parseHeightLabel(text: string): number | null {
 }
 
 /** The offset from a point to its label that most of `labels` share; zero when there is none. */
-function findCommonOffset(labels: Label[], points: DxfPoint[], tree: Flatbush): PlanePoint {
+function findCommonOffset(labels: DxfLabel[], points: DxfPoint[], tree: Flatbush): PlanePoint {
   const sample = sampleItems(labels, OFFSET_SAMPLE_SIZE);
-  const votes = new Map<string, { offset: PlanePoint; labels: Set<Label> }>();
+  const votes = new Map<string, { offset: PlanePoint; labels: Set<DxfLabel> }>();
   for (const label of sample) {
     const { e, n, textHeight } = label;
     const cellSize = textHeight * OFFSET_TOLERANCE;
@@ -68,11 +68,15 @@ function findCommonOffset(labels: Label[], points: DxfPoint[], tree: Flatbush): 
  * Pairs each point with at most one of `labels`. Among dense points the nearest is often not the
  * labelled one, so distances are measured after removing the labels' common offset.
  */
-function* pairLabels(labels: Label[], points: DxfPoint[], tree: Flatbush): Job<Map<number, Label>> {
+function* pairLabels(
+  labels: DxfLabel[],
+  points: DxfPoint[],
+  tree: Flatbush,
+): Job<Map<number, DxfLabel>> {
   const offset = findCommonOffset(labels, points, tree);
-  const labelsByPointIndex = new Map<number, Label>();
+  const labelsByPointIndex = new Map<number, DxfLabel>();
   const isFree = (index: number): boolean => !labelsByPointIndex.has(index);
-  const candidates: { label: Label; pointIndex: number; distance: number }[] = [];
+  const candidates: { label: DxfLabel; pointIndex: number; distance: number }[] = [];
   for (const [index, label] of labels.entries()) {
     if (index % LABELS_PER_STEP === 0) yield index / labels.length;
     const e = label.e - offset.e;
@@ -99,8 +103,8 @@ function* pairLabels(labels: Label[], points: DxfPoint[], tree: Flatbush): Job<M
   return labelsByPointIndex;
 }
 
-function groupLabels(labels: Label[]): Record<LabelKind, Label[]> {
-  const groups: Record<LabelKind, Label[]> = { name: [], height: [], code: [] };
+function groupLabels(labels: DxfLabel[]): Record<LabelKind, DxfLabel[]> {
+  const groups: Record<LabelKind, DxfLabel[]> = { name: [], height: [], code: [] };
   const kindsByLayer = new Map<string, LabelKind | null>();
   for (const label of labels) {
     const { layer, text } = label;
@@ -121,15 +125,15 @@ function groupLabels(labels: Label[]): Record<LabelKind, Label[]> {
  */
 export function* applyLabels(
   points: DxfPoint[],
-  labels: Label[],
-): Job<{ unusedLabels: Label[]; heightCount: number }> {
+  labels: DxfLabel[],
+): Job<{ unusedLabels: DxfLabel[]; heightCount: number }> {
   if (points.length === 0 || labels.length === 0) return { unusedLabels: labels, heightCount: 0 };
   const tree = new Flatbush(points.length);
   for (const { e, n } of points) tree.add(e, n);
   tree.finish();
   const isNamed = points.map(({ name }) => name !== '');
   const groups = groupLabels(labels);
-  const usedLabels = new Set<Label>();
+  const usedLabels = new Set<DxfLabel>();
   let heightCount = 0;
   for (const [index, kind] of (['name', 'height', 'code'] as const).entries()) {
     const job = pairLabels(groups[kind], points, tree);

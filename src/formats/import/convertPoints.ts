@@ -2,7 +2,7 @@ import type { Job } from '@/core/job';
 import { MIN_CHANGE_METRES } from '@/domain/geodesy/change/planGeoreferenceChange';
 import type { GeographicPosition } from '@/domain/geodesy/projectGrid';
 import type { PlanePoint, SpatialPoint } from '@/model/geometry';
-import { createTypedObservation, type Observation } from '@/model/observation';
+import { createTypedObservation, type GnssObservation } from '@/model/observation';
 import { createPoint, type SurveyPoint } from '@/model/point';
 
 import type { FilePoint, UnreadItem } from './fileContents';
@@ -46,7 +46,7 @@ export function buildObservation(
   { settings: { metresPerUnit, heightReference } }: Converter,
   { latitude, longitude }: GeographicPosition,
   { height, measurement }: Pick<FilePoint, 'height' | 'measurement'>,
-): Observation {
+): GnssObservation {
   const toMetres = (value: number | null = null): number | null =>
     value === null ? null : value * metresPerUnit;
   return {

@@ -82,11 +82,12 @@ export function listNotes(
   { georeference, grid, settings }: Converter,
   project: Project,
 ): RichText[] {
-  const isAdopted = !isSystemSet(project.georeference.system) && isSystemSet(georeference.system);
+  const isSystemInitialized =
+    !isSystemSet(project.georeference.system) && isSystemSet(georeference.system);
   const isForeignLocal =
     settings.system.kind === 'local' && !isSameSystem(settings.system, georeference.system);
   return [
-    isAdopted && `The project's coordinate system becomes ${grid.name}`,
+    isSystemInitialized && `The project's coordinate system becomes ${grid.name}`,
     isForeignLocal && 'The file is on a local grid, so its numbers are kept as they are',
     settings.metresPerHeightUnit !== settings.metresPerUnit &&
       'Elevations are read in the unit that their header states',

@@ -2,14 +2,14 @@ import type { RichText } from '@/core/message';
 import type { Alignment } from '@/model/datasets/alignment';
 import type { Linework } from '@/model/datasets/linework';
 import type { Surface } from '@/model/datasets/surface';
-import type { HeightReference, Observation } from '@/model/observation';
+import type { GnssObservation, HeightReference } from '@/model/observation';
 
 import type { TableLayout } from '../points/tableLayout';
 
 export type FileFormat = 'Point file' | 'DXF' | 'LandXML' | 'GeoJSON' | 'KML' | 'KMZ' | 'GPX';
 
 /** What a file records about how a point was observed. Lengths are in the file's unit. */
-export type FileMeasurement = Partial<Omit<Observation, 'latitude' | 'longitude'>>;
+export type FileMeasurement = Partial<Omit<GnssObservation, 'latitude' | 'longitude'>>;
 
 /** A point as the file has it. At least one of its two coordinate pairs is complete. */
 export interface FilePoint {

@@ -21,8 +21,8 @@ export interface ImportAnswers {
   metresPerUnit?: number;
   heightReference?: HeightReference;
   duplicateAction?: DuplicateAction;
-  /** Whether the project takes `ImportPlan.offeredUnit`. */
-  adoptsUnit?: boolean;
+  /** Whether the project takes `ImportPlan.suggestedUnit`. */
+  shouldApplyUnit?: boolean;
 }
 
 export type Question =

@@ -1,7 +1,10 @@
 import { sampleItems } from '@/core/lists';
-import { adoptPosition, isFarOutsideProjectZone } from '@/domain/geodesy/adoptPosition';
 import { isSameSystem, replaceSystem } from '@/domain/geodesy/change/editGeoreference';
 import { createGridConversion, type GridConversion } from '@/domain/geodesy/change/gridConversion';
+import {
+  initializeGeoreference,
+  isFarOutsideProjectZone,
+} from '@/domain/geodesy/initializeGeoreference';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 import type { GeographicPosition, ProjectGrid } from '@/domain/geodesy/projectGrid';
 import type { CoordinateSystem, Georeference } from '@/model/georeference';
@@ -82,9 +85,9 @@ export async function loadConverter(
     georeference = replaceSystem(georeference, settings.system);
   }
   const position = findTypicalPosition(contents);
-  const canAdopt = settings.isGeographic || isSystemSet(georeference.system);
-  if (position && canAdopt && !isFarOutsideProjectZone(georeference, position)) {
-    georeference = adoptPosition(georeference, position);
+  const canInitialize = settings.isGeographic || isSystemSet(georeference.system);
+  if (position && canInitialize && !isFarOutsideProjectZone(georeference, position)) {
+    georeference = initializeGeoreference(georeference, position);
   }
   return {
     settings,

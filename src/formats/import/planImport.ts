@@ -1,7 +1,7 @@
 import { type Job, type JobOptions, runJob, scaleProgress } from '@/core/job';
 import type { RichText } from '@/core/message';
 import type { Warning } from '@/core/outcome';
-import { adoptElevations } from '@/domain/geodesy/adoptPosition';
+import { initializeSiteHeight } from '@/domain/geodesy/initializeGeoreference';
 import { findLengthUnit } from '@/domain/geodesy/systemUnit';
 import type { Bounds } from '@/domain/geometry/plane';
 import type { ChangeSet } from '@/model/changeSet';
@@ -42,7 +42,7 @@ export interface ImportPlan {
   notes: RichText[];
   unreadItems: UnreadItem[];
   /** The file's unit, when a project without points is in another. */
-  offeredUnit: LengthUnit | null;
+  suggestedUnit: LengthUnit | null;
   /** The one write that applies the plan. */
   changes: ChangeSet;
 }
@@ -78,7 +78,7 @@ function listStartPositions(dataset: Dataset): NamedPosition[] {
   }));
 }
 
-function findOfferedUnit(
+function findSuggestedUnit(
   { project, projectPoints }: ImportRequest,
   { settings }: Converter,
 ): LengthUnit | null {
@@ -105,10 +105,10 @@ function* buildPlan(request: ImportRequest, converter: Converter): Job<ImportPla
   const positions = [...points.filter(isPlotted), ...datasets.flatMap(listStartPositions)];
   const flags = yield* scaleProgress(checkPositions(positions, projectBounds, converter), 0.9, 1);
   const order = contents.layout?.unlabelledPair?.order;
-  const offeredUnit = findOfferedUnit(request, converter);
+  const suggestedUnit = findSuggestedUnit(request, converter);
   return {
     converter,
-    offeredUnit,
+    suggestedUnit,
     projectBounds,
     names,
     datasets,
@@ -117,10 +117,10 @@ function* buildPlan(request: ImportRequest, converter: Converter): Job<ImportPla
     unreadItems: unreadItems.sort((a, b) => (a.lineNumber ?? 0) - (b.lineNumber ?? 0)),
     changes: {
       project: {
-        georeference: adoptElevations(converter.georeference, points),
+        georeference: initializeSiteHeight(converter.georeference, points),
         importAxisOrder: order === 'en' || order === 'ne' ? order : project.importAxisOrder,
-        ...(offeredUnit &&
-          answers.adoptsUnit && { units: applyLengthUnit(project.units, offeredUnit) }),
+        ...(suggestedUnit &&
+          answers.shouldApplyUnit && { units: applyLengthUnit(project.units, suggestedUnit) }),
       },
       points: { put: points },
       datasets: { put: datasets },

@@ -24,12 +24,12 @@ export interface ReadOptions extends TableOptions {
   encoding?: string;
 }
 
-export interface FileReading {
+export interface FileReadResult {
   /** Kept with a `failure` when it explains the failure or has columns to reassign. */
   contents: FileContents | null;
   failure: RichText | null;
   /** An example of text that the encoding cannot decode. Nothing may be stored while it is set. */
-  garbledText: string | null;
+  undecodableExcerpt: string | null;
 }
 
 const SIGNATURE_LENGTH = 4096;
@@ -79,7 +79,7 @@ function* readKmz(texts: string[]): Job<FileContents> {
   return { ...contents, format: 'KMZ' };
 }
 
-function findGarbledExcerpt(texts: readonly string[]): string | null {
+function findUndecodableExcerpt(texts: readonly string[]): string | null {
   const text = texts.find((candidate) => GARBLED_CHARACTER.test(candidate));
   if (text === undefined) return null;
   const index = text.search(GARBLED_CHARACTER);
@@ -100,9 +100,9 @@ function assertContentLimits({ points, lines, surfaces }: FileContents): void {
 export function* readImportFile(
   content: Uint8Array | string,
   options: ReadOptions = {},
-): Job<FileReading> {
+): Job<FileReadResult> {
   const decodeBytes = (bytes: Uint8Array): string => legacyHookDecode(bytes, options.encoding);
-  const reading: FileReading = { contents: null, failure: null, garbledText: null };
+  const readResult: FileReadResult = { contents: null, failure: null, undecodableExcerpt: null };
   try {
     assertFileSize(content.length);
     const isZipped = typeof content !== 'string' && isZipArchive(content);
@@ -110,20 +110,21 @@ export function* readImportFile(
       typeof content === 'string'
         ? [content]
         : (isZipped ? unzipKmlFiles(content) : [content]).map(decodeBytes);
-    reading.garbledText = findGarbledExcerpt(texts);
+    readResult.undecodableExcerpt = findUndecodableExcerpt(texts);
     const contents = yield* isZipped ? readKmz(texts) : readText(texts[0], options);
     assertContentLimits(contents);
-    reading.contents = contents;
+    readResult.contents = contents;
     // Outside a table's header, only text that is stored matters.
-    if (reading.garbledText !== null && !contents.layout) {
-      reading.garbledText = findGarbledExcerpt(listStoredTexts(contents));
+    if (readResult.undecodableExcerpt !== null && !contents.layout) {
+      readResult.undecodableExcerpt = findUndecodableExcerpt(listStoredTexts(contents));
     }
-    if (!hasGeometry(contents)) reading.failure = 'No points or lines could be read from the file';
+    if (!hasGeometry(contents))
+      readResult.failure = 'No points or lines could be read from the file';
   } catch (error) {
     if (!(error instanceof ImportError)) throw error;
-    reading.failure = error.reason;
+    readResult.failure = error.reason;
   }
   // By choosing UTF-8 the user states that the file itself holds the replacement character.
-  if (options.encoding === 'utf-8') reading.garbledText = null;
-  return reading;
+  if (options.encoding === 'utf-8') readResult.undecodableExcerpt = null;
+  return readResult;
 }

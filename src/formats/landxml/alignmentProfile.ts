@@ -1,4 +1,4 @@
-import { findProfileFault } from '@/domain/alignment/profile';
+import { findProfileError } from '@/domain/alignment/profile';
 import type { ProfileCurve, Pvi } from '@/model/datasets/alignment';
 
 import type { XmlElement } from '../xml/element';
@@ -37,7 +37,7 @@ export function readProfile(
       if (values.length < 2) throw new LandXmlError(`${source.name} has no station and elevation`);
       return { distance: values[0] - startStation, z: values[1], curve };
     });
-  const fault = findProfileFault(profile);
+  const fault = findProfileError(profile);
   if (!fault) return profile;
   const station = startStation + profile[fault.index].distance;
   throw new LandXmlError([`${fault.message} at `, { kind: 'chainage', value: station }]);

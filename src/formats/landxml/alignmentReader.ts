@@ -13,7 +13,7 @@ import { readProfile } from './alignmentProfile';
 import { type LandXmlDocument, LandXmlError, readLength, requireLength } from './document';
 
 /** One `Alignment` of a file. A refused one does not affect the others. */
-export interface AlignmentReading {
+export interface AlignmentReadResult {
   name: string;
   outcome: Outcome<Alignment>;
 }
@@ -154,7 +154,7 @@ function readAlignment(source: XmlElement, document: LandXmlDocument): Outcome<A
 }
 
 /** Reads every alignment of the document, in metres. */
-export function readAlignments(document: LandXmlDocument): AlignmentReading[] {
+export function readAlignments(document: LandXmlDocument): AlignmentReadResult[] {
   return listElements(document.root, 'Alignments', 'Alignment').map((source, index) => ({
     name: source.attributes.name || `Alignment ${index + 1}`,
     outcome: readAlignment(source, document),

@@ -128,10 +128,10 @@ export function readAngle(element: XmlElement, attribute: string, unit: string):
   const value = parseDouble(text, element);
   const degreesPerUnit = DEGREES_PER_ANGULAR_UNIT.get(unit);
   if (degreesPerUnit) return value * degreesPerUnit;
-  const reading = unit === 'decimal dd.mm.ss' ? parseAngle(text, 'dms') : null;
-  if (!reading?.ok)
+  const parseResult = unit === 'decimal dd.mm.ss' ? parseAngle(text, 'dms') : null;
+  if (!parseResult?.ok)
     throw new LandXmlError(`${element.name} has an unreadable angle: ${text} ${unit}`);
-  return reading.value;
+  return parseResult.value;
 }
 
 /** "northing easting [elevation]", or a `pntRef`, in metres. Null for a missing or empty element. */

@@ -4,9 +4,9 @@ import { describeEntry } from '@/quantities/formatEntry';
 import { type EntryKind, parseEntry } from '@/quantities/parseEntry';
 import type { AngleFormat, EntryFormat } from '@/quantities/units';
 
-import { type HeaderMeaning, normalizeHeader, parseHeaderCell } from '../points/headerNames';
+import { type HeaderRole, normalizeHeader, parseHeaderCell } from '../points/headerNames';
 
-const PART_MEANINGS: Record<PointPart, HeaderMeaning> = {
+const PART_MEANINGS: Record<PointPart, HeaderRole> = {
   name: 'name',
   e: 'easting',
   n: 'northing',
@@ -100,10 +100,10 @@ export function createUnitMarker(
   if (isAngleUnit && unit !== angleFormat && (kind === 'bearing' || kind === 'angle')) {
     const headerFormat: EntryFormat = { ...format, angleFormat: unit };
     return (text) => {
-      const reading = parseEntry(text, kind, headerFormat);
+      const parseResult = parseEntry(text, kind, headerFormat);
       // The suffix keeps an invalid value from being read in the table's format.
-      return reading.ok
-        ? describeEntry(reading.value, kind, headerFormat)
+      return parseResult.ok
+        ? describeEntry(parseResult.value, kind, headerFormat)
         : text && `${text} ${unit}`;
     };
   }

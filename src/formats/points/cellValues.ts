@@ -17,8 +17,8 @@ export function isMissingValue(text: string): boolean {
 /** Null unless the whole of `text` is a number. */
 export function parseCellNumber(text: string, separator: DecimalSeparator): number | null {
   const isGrouped = !text.includes(separator) && AMBIGUOUS_NUMBER.test(text);
-  const reading = parseNumber(isGrouped ? text.replace(/[.,]/, '') : text, ',');
-  if (reading.ok) return reading.value;
+  const parseResult = parseNumber(isGrouped ? text.replace(/[.,]/, '') : text, ',');
+  if (parseResult.ok) return parseResult.value;
   const scientific = SCIENTIFIC_NUMBER.exec(text);
   // A spreadsheet shortens 6250948.345 to 6.25E+06, so the digits must reach the units.
   if (!scientific || (scientific[1] ?? '').length - Number(scientific[2]) < 0) return null;
@@ -31,8 +31,8 @@ export function parseCellAngle(text: string, axis: 'latitude' | 'longitude'): nu
   if (/[-−–]$/.test(text)) return null;
   const isScientific = SCIENTIFIC_NUMBER.test(text);
   const plainText = isScientific ? String(parseCellNumber(text, '.')) : text;
-  const reading = parseGeographicAngle(plainText, axis);
-  return reading.ok ? reading.value : null;
+  const parseResult = parseGeographicAngle(plainText, axis);
+  return parseResult.ok ? parseResult.value : null;
 }
 
 /** Whether `text` is a latitude or longitude with a degree sign or a hemisphere letter. */
@@ -64,9 +64,9 @@ export function inferDecimalSeparator(texts: readonly string[]): {
   ambiguousNumber: string | null;
 } {
   const ambiguous = texts.filter((text) => AMBIGUOUS_NUMBER.test(text));
-  const decisive = texts.filter((text) => !AMBIGUOUS_NUMBER.test(text));
-  const hasDecimalComma = decisive.some((text) => /^[^,]*,\d+$/.test(text));
-  const hasDecimalPoint = decisive.some((text) => /^[^.]*\.\d+$/.test(text));
+  const unambiguousTexts = texts.filter((text) => !AMBIGUOUS_NUMBER.test(text));
+  const hasDecimalComma = unambiguousTexts.some((text) => /^[^,]*,\d+$/.test(text));
+  const hasDecimalPoint = unambiguousTexts.some((text) => /^[^.]*\.\d+$/.test(text));
   const withComma = ambiguous.find((text) => text.includes(',')) ?? null;
   const withPoint = ambiguous.find((text) => text.includes('.')) ?? null;
   if (hasDecimalComma && !hasDecimalPoint) return { separator: ',', ambiguousNumber: withPoint };

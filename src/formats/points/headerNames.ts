@@ -3,13 +3,13 @@ import { METRES_PER_UNIT } from '@/quantities/units';
 import { hasCoordinates } from './cellValues';
 import type { ColumnRole } from './tableLayout';
 
-export type HeaderMeaning = ColumnRole | 'x' | 'y' | 'seaLevelHeight' | 'ellipsoidalHeight';
+export type HeaderRole = ColumnRole | 'x' | 'y' | 'seaLevelHeight' | 'ellipsoidalHeight';
 
 /**
  * Lower case, without accents, spaces, units or `QUALIFIERS`. Where a file has several columns of
  * one meaning, an earlier name is preferred.
  */
-const HEADER_NAMES: Record<HeaderMeaning, string> = {
+const HEADER_NAMES: Record<HeaderRole, string> = {
   name: `name nom nombre nome naam navn namn nimi nazwa nazev nev имя point pt pnt p punkt punto
     ponto punt piste bod pont точка punktname punktnummer punktnr pktnr pkt pnr puntnummer puntnr
     matricule pontszam psz cislobodu nrpunktu number no nr num numero nummer numer cislo номер
@@ -60,7 +60,7 @@ const UNIT_NAMES: [RegExp, number][] = [
 ];
 
 export interface HeaderCell {
-  meaning: HeaderMeaning;
+  meaning: HeaderRole;
   /** Lower is preferred. */
   rank: number;
   metresPerUnit: number | null;
@@ -70,7 +70,7 @@ const MEANINGS_BY_NAME = new Map(
   Object.entries(HEADER_NAMES).flatMap(([meaning, names]) =>
     names
       .split(/\s+/)
-      .map((name, rank) => [name, { meaning: meaning as HeaderMeaning, rank }] as const),
+      .map((name, rank) => [name, { meaning: meaning as HeaderRole, rank }] as const),
   ),
 );
 const MAX_HEADER_LENGTH = 80;

@@ -5,7 +5,7 @@ import {
   isNumericCell,
   parseCellAngle,
 } from './cellValues';
-import { type HeaderMeaning, parseHeaderCell } from './headerNames';
+import { type HeaderRole, parseHeaderCell } from './headerNames';
 import type { ColumnMap, ColumnRole, CoordinateOrder } from './tableLayout';
 
 type Rows = readonly (readonly string[])[];
@@ -57,12 +57,12 @@ export function matchHeader(header: readonly string[], rows: Rows): ColumnInfere
     })
     .sort((a, b) => Number(a.isEmpty) - Number(b.isEmpty) || a.rank - b.rank || a.index - b.index);
   // A leading N is the point's number when it has no E, or when another column is the northing.
-  const countMatches = (meaning: HeaderMeaning): number =>
+  const countMatches = (meaning: HeaderRole): number =>
     matches.filter((match) => match.meaning === meaning).length;
   const isNumberFirst =
     /^n$/i.test(header[0]) && (countMatches('northing') > 1 || countMatches('easting') === 0);
 
-  const indices: Partial<Record<HeaderMeaning, number>> = {};
+  const indices: Partial<Record<HeaderRole, number>> = {};
   for (const { meaning, index } of matches) {
     indices[isNumberFirst && index === 0 ? 'name' : meaning] ??= index;
   }
@@ -104,7 +104,7 @@ function classifyColumn(rows: Rows, index: number): ColumnType {
 }
 
 /** Finds [name] [code] coordinate coordinate [height] [code] in a file with no known header. */
-export function guessColumns(rows: Rows): ColumnInference {
+export function inferColumnsFromValues(rows: Rows): ColumnInference {
   const types = Array.from({ length: MAX_GUESSED_COLUMN_COUNT }, (_, index) =>
     classifyColumn(rows, index),
   );

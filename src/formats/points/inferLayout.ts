@@ -1,7 +1,7 @@
 import { ImportError } from '../import/fileContents';
 import { hasCoordinates, inferDecimalSeparator, isMarkedAngle } from './cellValues';
 import { isHeaderRow } from './headerNames';
-import { assignPair, canHoldDegrees, guessColumns, matchHeader } from './inferColumns';
+import { assignPair, canHoldDegrees, inferColumnsFromValues, matchHeader } from './inferColumns';
 import type { TableRow } from './splitRows';
 import type { Delimiter, TableLayout, TableOptions } from './tableLayout';
 
@@ -28,7 +28,7 @@ function findColumns(
     ? { columns: options.columns, pairIndices: options.pairIndices, isUncertain: false }
     : header
       ? matchHeader(header, sample)
-      : guessColumns(sample);
+      : inferColumnsFromValues(sample);
   const { columns, pairIndices: indices, isUncertain } = inference;
   if (!indices) return { columns, unlabelledPair: null };
   const canBeDegrees = canHoldDegrees(sample, indices);

@@ -92,8 +92,8 @@ export function createRowReader(structure: TableStructure): RowReader {
   function parseValue(text: string, role: (typeof NUMERIC_ROLES)[number]): number | null {
     if (role === 'latitude' || role === 'longitude') {
       if (!hasPackedAngles || !/^[+-]?\d+[.,]\d+$/.test(text)) return parseCellAngle(text, role);
-      const reading = parseAngle(text, 'dms');
-      return reading.ok ? parseCellAngle(reading.value.toFixed(12), role) : null;
+      const parseResult = parseAngle(text, 'dms');
+      return parseResult.ok ? parseCellAngle(parseResult.value.toFixed(12), role) : null;
     }
     const value = parseCellNumber(text, decimalSeparator);
     if (ambiguousNumber !== null || text.includes(decimalSeparator)) return value;

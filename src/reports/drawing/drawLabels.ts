@@ -2,12 +2,12 @@ import { findMaximum } from '@/core/statistics';
 
 import type { Graphics, ScreenPoint, Size, TextStyle } from './drawing';
 import {
+  clampToArea,
   type LabelPosition,
   listLeaderPositions,
   listLinePositions,
   listPointPositions,
   measurePath,
-  slideIntoArea,
 } from './labelPositions';
 import { listCorners, type OccupancyGrid } from './occupancyGrid';
 import { traceLine, tracePolygon } from './pathData';
@@ -19,7 +19,7 @@ export type LabelTarget =
   | { type: 'position'; anchor: ScreenPoint }
   | { type: 'line' | 'contour'; parts: ScreenPoint[][] };
 
-export interface Label {
+export interface LabelRequest {
   text: string;
   style: TextStyle;
   target: LabelTarget;
@@ -33,7 +33,7 @@ const MAX_SPARSE_LABEL_COUNT = 30;
 /** Clear space around each label of a dense figure, so that it is plain what it names. */
 const DENSE_LABEL_SPACING = 7;
 
-function breakLabel({ text, style: { fontSize } }: Label): string[] {
+function breakLabel({ text, style: { fontSize } }: LabelRequest): string[] {
   const lines = wrapText(text, MAX_LABEL_WIDTH, (line) => measureLine(line, fontSize));
   if (lines.length <= MAX_LINE_COUNT) return lines;
   const remainder = lines.slice(MAX_LINE_COUNT - 1).join(' ');
@@ -65,7 +65,7 @@ function findBestPosition(positions: LabelPosition[], grid: OccupancyGrid): Labe
   let bestCost = Infinity;
   for (const candidate of positions) {
     if (candidate.penalty >= bestCost) break;
-    const position = slideIntoArea(candidate, grid.area);
+    const position = clampToArea(candidate, grid.area);
     const cost = position.penalty + grid.measureOverlap(position);
     if (cost < bestCost) [best, bestCost] = [position, cost];
   }
@@ -76,7 +76,7 @@ function findBestPosition(positions: LabelPosition[], grid: OccupancyGrid): Labe
  * Places labels in order, each where it covers the fewest lines, and masks the lines under it. A
  * label that would cover a symbol or another label, or leave the grid's area, is omitted.
  */
-export function drawLabels(labels: readonly Label[], grid: OccupancyGrid): Graphics {
+export function drawLabels(labels: readonly LabelRequest[], grid: OccupancyGrid): Graphics {
   const isSparse = labels.length <= MAX_SPARSE_LABEL_COUNT;
   let leaderData = '';
   let maskData = '';

@@ -9,7 +9,7 @@ import {
   type PathStyle,
   type Rectangle,
 } from './drawing';
-import type { Label, LabelTarget } from './drawLabels';
+import type { LabelRequest, LabelTarget } from './drawLabels';
 import type { OccupancyGrid } from './occupancyGrid';
 import { traceMarker } from './pathData';
 import {
@@ -36,7 +36,7 @@ export interface DrawnShapes {
   linePaths: DrawnPath[];
   markerPaths: DrawnPath[];
   /** For `drawLabels`, in the order of their shapes. */
-  labels: Label[];
+  labels: LabelRequest[];
 }
 
 type DataByRole = Partial<Record<ShapeRole, string>>;
@@ -65,7 +65,7 @@ export function drawShapes(shapes: readonly Shape[], context: DrawingContext): D
   const shades = new Map<string, DrawnPath>();
   const lineData: DataByRole = {};
   const markerData: DataByRole = {};
-  const labels: Label[] = [];
+  const labels: LabelRequest[] = [];
 
   const drawShape = (shape: Shape): LabelTarget | null => {
     const { role } = shape;

@@ -65,7 +65,7 @@ export function listLeaderPositions(anchor: ScreenPoint, size: Size): LabelPosit
 }
 
 /** Moves a label that overhangs a side of `area` inwards, by at most its `maxSlide`. */
-export function slideIntoArea(position: LabelPosition, area: Rectangle): LabelPosition {
+export function clampToArea(position: LabelPosition, area: Rectangle): LabelPosition {
   const { centre, width, maxSlide } = position;
   if (!maxSlide) return position;
   const inset = width / 2 + 1;

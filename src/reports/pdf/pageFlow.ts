@@ -5,12 +5,12 @@ import type { PaperSize } from '@/model/settings';
 import type { ColorName, TextStyle } from '../drawing/drawing';
 import { traceLine } from '../drawing/pathData';
 import { wrapText } from '../drawing/text';
-import { type Alignment, selectFont, type SheetFonts, SheetPage } from './sheetPage';
+import { type Alignment, type DocumentFonts, DocumentPage, selectFont } from './documentPage';
 
 /** In points. The left margin leaves room for punched holes, and the bottom for the signatures. */
 export const PAGE_MARGIN = { top: 54, right: 40, bottom: 84, left: 56 };
 
-export const SHEET_TEXT = {
+export const DOCUMENT_TEXT = {
   title: { fontSize: 19, color: 'text', isBold: true },
   answer: { fontSize: 16, color: 'result', isBold: true },
   heading: { fontSize: 11, color: 'result', isBold: true },
@@ -36,8 +36,8 @@ export function getLineHeight({ fontSize }: TextStyle): number {
 /** A cursor that moves down the pages of a document and adds pages as they fill. */
 export class PageFlow {
   readonly paperSize: PaperSize;
-  readonly fonts: SheetFonts;
-  readonly pages: SheetPage[] = [];
+  readonly fonts: DocumentFonts;
+  readonly pages: DocumentPage[] = [];
   readonly left = PAGE_MARGIN.left;
   readonly width: number;
   readonly bottom: number;
@@ -46,7 +46,7 @@ export class PageFlow {
   private readonly document: PDFDocument;
   private pendingHeading: string | null = null;
 
-  constructor(document: PDFDocument, fonts: SheetFonts, paperSize: PaperSize) {
+  constructor(document: PDFDocument, fonts: DocumentFonts, paperSize: PaperSize) {
     const [pageWidth, pageHeight] = PAPER_DIMENSIONS[paperSize];
     this.document = document;
     this.fonts = fonts;
@@ -55,7 +55,7 @@ export class PageFlow {
     this.bottom = pageHeight - PAGE_MARGIN.bottom;
   }
 
-  get page(): SheetPage {
+  get page(): DocumentPage {
     return this.pages[this.pages.length - 1];
   }
 
@@ -65,7 +65,7 @@ export class PageFlow {
 
   addPage(): void {
     this.pages.push(
-      new SheetPage(this.document.addPage(PAPER_DIMENSIONS[this.paperSize]), this.fonts),
+      new DocumentPage(this.document.addPage(PAPER_DIMENSIONS[this.paperSize]), this.fonts),
     );
     this.y = PAGE_MARGIN.top;
   }
@@ -80,7 +80,7 @@ export class PageFlow {
     const needsPage = height > this.freeHeight;
     if (needsPage) this.addPage();
     if (this.pendingHeading !== null) {
-      this.drawLines([this.pendingHeading], SHEET_TEXT.heading, this.left, this.y + 4);
+      this.drawLines([this.pendingHeading], DOCUMENT_TEXT.heading, this.left, this.y + 4);
       this.drawRule(this.y + HEADING_HEIGHT - 5, 'result');
       this.y += HEADING_HEIGHT;
       this.pendingHeading = null;

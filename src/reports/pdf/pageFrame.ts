@@ -1,8 +1,8 @@
+import type { LabelledText, ReportDocument } from '../document/reportDocument';
 import { traceRectangle } from '../drawing/pathData';
 import { truncateLine } from '../drawing/text';
-import type { LabelledText, Sheet } from '../sheet/sheet';
-import { BLOCK_GAP, getLineHeight, PAGE_MARGIN, type PageFlow, SHEET_TEXT } from './pageFlow';
-import type { SheetPage } from './sheetPage';
+import type { DocumentPage } from './documentPage';
+import { BLOCK_GAP, DOCUMENT_TEXT, getLineHeight, PAGE_MARGIN, type PageFlow } from './pageFlow';
 
 const CELL_PADDING = 6;
 const LABEL_HEIGHT = 13;
@@ -16,11 +16,11 @@ const MISSING_CHARACTER_NOTE =
 /** Draws a row of boxed cells whose widths are `fractions` of the page, and returns its height. */
 function drawCells(
   flow: PageFlow,
-  page: SheetPage,
+  page: DocumentPage,
   cells: LabelledText[],
   { y, fractions, minHeight = 0 }: { y: number; fractions: number[]; minHeight?: number },
 ): number {
-  const { label: labelStyle, strong } = SHEET_TEXT;
+  const { label: labelStyle, strong } = DOCUMENT_TEXT;
   const lineHeight = getLineHeight(strong);
   const widths = fractions.map((fraction) => fraction * flow.width);
   const texts = cells.map(({ text }, index) =>
@@ -49,9 +49,9 @@ function drawCells(
   return height;
 }
 
-export function writeTitle(flow: PageFlow, { title, titleBlock }: Sheet): void {
+export function writeTitle(flow: PageFlow, { title, titleBlock }: ReportDocument): void {
   flow.y -= BLOCK_GAP;
-  flow.writeText(title, SHEET_TEXT.title);
+  flow.writeText(title, DOCUMENT_TEXT.title);
   flow.y += BLOCK_GAP / 2;
   for (const cells of titleBlock) {
     flow.y += drawCells(flow, flow.page, cells, {
@@ -71,7 +71,7 @@ export function drawPageFrame(
 ): void {
   const page = flow.pages[pageIndex];
   const { regular, bold } = flow.fonts;
-  const { label } = SHEET_TEXT;
+  const { label } = DOCUMENT_TEXT;
   const fitText = (text: string, fraction: number): string =>
     truncateLine(regular.replaceMissing(text), label.fontSize, flow.width * fraction);
   const headerY = PAGE_MARGIN.top - 16;

@@ -6,10 +6,10 @@ import { computeSum } from '@/core/statistics';
 import type { PaperSize } from '@/model/settings';
 import type { DisplayFormat } from '@/quantities/units';
 
-import type { Block, Sheet } from '../sheet/sheet';
+import type { Block, ReportDocument } from '../document/reportDocument';
+import { DocumentFont } from './documentFont';
 import { PageFlow } from './pageFlow';
 import { drawPageFrame, writeTitle } from './pageFrame';
-import { SheetFont } from './sheetFont';
 import { writeSketches } from './sketchBlock';
 import { writeTable } from './tableBlock';
 import { writeHeadline, writeParagraph, writeStatus, writeValues } from './textBlocks';
@@ -53,25 +53,27 @@ function* writeBlock(flow: PageFlow, block: Block, format: DisplayFormat): Job<v
   }
 }
 
-function* writeSheets(
+function* writeDocuments(
   flow: PageFlow,
-  sheets: Sheet[],
+  reportDocuments: ReportDocument[],
   { format, projectName }: PdfOptions,
 ): Job<void> {
-  const totalWeight = computeSum(sheets, ({ blocks }) => computeSum(blocks, getBlockWeight));
+  const totalWeight = computeSum(reportDocuments, ({ blocks }) =>
+    computeSum(blocks, getBlockWeight),
+  );
   const pageHeadings: string[] = [];
   let progress = 0;
-  for (const sheet of sheets) {
+  for (const reportDocument of reportDocuments) {
     flow.addPage();
-    pageHeadings.push(sheet.subject);
-    writeTitle(flow, sheet);
-    for (const block of sheet.blocks) {
+    pageHeadings.push(reportDocument.subject);
+    writeTitle(flow, reportDocument);
+    for (const block of reportDocument.blocks) {
       const start = progress;
       progress += getBlockWeight(block) / totalWeight;
       yield* scaleProgress(writeBlock(flow, block, format), start, progress);
     }
     while (pageHeadings.length < flow.pages.length)
-      pageHeadings.push(`${sheet.subject} · ${sheet.title}`);
+      pageHeadings.push(`${reportDocument.subject} · ${reportDocument.title}`);
   }
   for (const [pageIndex, heading] of pageHeadings.entries()) {
     yield 1;
@@ -81,23 +83,26 @@ function* writeSheets(
 
 /** Renders one or more sheets as a PDF with subset fonts. The work runs in slices. */
 export async function renderPdf(
-  sheets: Sheet[],
+  reportDocuments: ReportDocument[],
   options: PdfOptions,
   jobOptions?: JobOptions,
 ): Promise<Uint8Array> {
   const document = await PDFDocument.create();
   document.registerFontkit(fontkit);
-  document.setTitle(`${sheets[0].title} (${sheets[0].subject})`);
+  document.setTitle(`${reportDocuments[0].title} (${reportDocuments[0].subject})`);
   document.setSubject(options.projectName);
   document.setLanguage('en-GB');
   // The stated scale of a sketch holds only when the page is printed at its own size.
   document.catalog.getOrCreateViewerPreferences().setPrintScaling(PrintScaling.None);
   const fonts = {
-    regular: await SheetFont.embedFont(document, options.fontBytes.regular),
-    bold: await SheetFont.embedFont(document, options.fontBytes.bold),
+    regular: await DocumentFont.embedFont(document, options.fontBytes.regular),
+    bold: await DocumentFont.embedFont(document, options.fontBytes.bold),
   };
   const flow = new PageFlow(document, fonts, options.paperSize);
-  await runJob(scaleProgress(writeSheets(flow, sheets, options), 0, LAYOUT_SHARE), jobOptions);
+  await runJob(
+    scaleProgress(writeDocuments(flow, reportDocuments, options), 0, LAYOUT_SHARE),
+    jobOptions,
+  );
   const bytes = await document.save({ objectsPerTick: OBJECTS_PER_TICK });
   if (jobOptions?.signal?.aborted) throw new JobCancelledError();
   return bytes;

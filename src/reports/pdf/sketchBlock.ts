@@ -6,7 +6,7 @@ import type { DisplayFormat } from '@/quantities/units';
 
 import { layoutSketch, type SketchLayout } from '../drawing/layoutSketch';
 import { traceRectangle } from '../drawing/pathData';
-import { BLOCK_GAP, getLineHeight, type PageFlow, SHEET_TEXT } from './pageFlow';
+import { BLOCK_GAP, DOCUMENT_TEXT, getLineHeight, type PageFlow } from './pageFlow';
 import { choosePrintScale } from './printScale';
 
 interface Panel {
@@ -47,9 +47,9 @@ function layoutPanel(flow: PageFlow, sketch: Sketch, width: number, format: Disp
     },
   );
   const captionLines = sketch.caption
-    ? flow.wrapText(formatLabel(sketch.caption), SHEET_TEXT.label, width - 2 * PADDING)
+    ? flow.wrapText(formatLabel(sketch.caption), DOCUMENT_TEXT.label, width - 2 * PADDING)
     : [];
-  const captionHeight = captionLines.length * getLineHeight(SHEET_TEXT.label);
+  const captionHeight = captionLines.length * getLineHeight(DOCUMENT_TEXT.label);
   const height =
     TITLE_HEIGHT + drawing.height * UNIT_SIZE + (captionHeight && captionHeight + PADDING);
   return { sketch, drawing, captionLines, height };
@@ -70,15 +70,15 @@ export function writeSketches(flow: PageFlow, sketches: Sketch[], format: Displa
       strokeWidth: 0.5,
     });
     page.drawGraphics(drawing, { x, y: y + TITLE_HEIGHT }, UNIT_SIZE);
-    flow.drawLines([sketch.title], SHEET_TEXT.strong, x + PADDING, y + 4);
+    flow.drawLines([sketch.title], DOCUMENT_TEXT.strong, x + PADDING, y + 4);
     if (sketch.frame.type !== 'chart') {
       const { label } = choosePrintScale(drawing.viewport.scaleX * UNIT_SIZE, format.lengthUnit);
       const scaleText = `Scale ${label} on ${PAPER_NAMES[flow.paperSize]}`;
-      flow.drawLines([scaleText], SHEET_TEXT.label, x + width - PADDING, y + 5.5, 'right');
+      flow.drawLines([scaleText], DOCUMENT_TEXT.label, x + width - PADDING, y + 5.5, 'right');
     }
     flow.drawLines(
       captionLines,
-      SHEET_TEXT.label,
+      DOCUMENT_TEXT.label,
       x + PADDING,
       y + TITLE_HEIGHT + drawing.height * UNIT_SIZE,
     );

@@ -1,13 +1,13 @@
 import { type Job, scaleProgress } from '@/core/job';
 
+import type { DocumentColumn, TableBlock } from '../document/reportDocument';
 import type { TextStyle } from '../drawing/drawing';
 import { traceLine } from '../drawing/pathData';
-import type { SheetColumn, TableBlock } from '../sheet/sheet';
 import { type ColumnMetrics, layoutColumns } from './columnLayout';
-import { BLOCK_GAP, getLineHeight, type PageFlow, SHEET_TEXT } from './pageFlow';
-import type { Alignment, TextRun } from './sheetPage';
+import type { Alignment, TextRun } from './documentPage';
+import { BLOCK_GAP, DOCUMENT_TEXT, getLineHeight, type PageFlow } from './pageFlow';
 
-interface PlacedColumn extends SheetColumn {
+interface PlacedColumn extends DocumentColumn {
   cellIndex: number;
   /** The edge that the text is aligned to. */
   x: number;
@@ -30,9 +30,13 @@ const ROWS_PER_STEP = 25;
 /** The fraction of the job that formats and measures the cells. */
 const FORMATTING_SHARE = 0.3;
 
-function measureColumn(flow: PageFlow, column: SheetColumn, contentWidth: number): ColumnMetrics {
+function measureColumn(
+  flow: PageFlow,
+  column: DocumentColumn,
+  contentWidth: number,
+): ColumnMetrics {
   const measureHeading = (text: string): number =>
-    flow.measureText(text, { ...SHEET_TEXT.strong, fontSize: 1 });
+    flow.measureText(text, { ...DOCUMENT_TEXT.strong, fontSize: 1 });
   const minWidth = Math.max(
     Math.min(contentWidth, column.isText ? WRAPPED_TEXT_WIDTH : MAX_NUMBER_WIDTH),
     ...[...column.label.split(' '), column.unit].map(measureHeading),
@@ -58,10 +62,10 @@ function writeHeader(
   const labels = columns.map(({ label, textWidth }) => flow.wrapText(label, labelStyle, textWidth));
   const labelHeight = Math.max(...labels.map((lines) => lines.length)) * lineHeight;
   const height = labelHeight + (columns.some(({ unit }) => unit) ? lineHeight : 0) + ROW_PADDING;
-  const titleHeight = title ? getLineHeight(SHEET_TEXT.subheading) + 4 : 0;
+  const titleHeight = title ? getLineHeight(DOCUMENT_TEXT.subheading) + 4 : 0;
   const rowsHeight = Math.min(rowCount, MIN_ROWS_UNDER_HEADER) * (lineHeight + 2 * ROW_PADDING);
   flow.reserveHeight(titleHeight + height + rowsHeight);
-  if (title) flow.drawLines([title], SHEET_TEXT.subheading, flow.left, flow.y);
+  if (title) flow.drawLines([title], DOCUMENT_TEXT.subheading, flow.left, flow.y);
   const unitTop = flow.y + titleHeight + labelHeight;
   columns.forEach(({ unit, x, alignment }, index) => {
     flow.drawLines(
@@ -125,7 +129,7 @@ function* writeRows(
 
 /** Writes a table with its header on every page. Columns that hold no value are omitted. */
 export function* writeTable(flow: PageFlow, table: TableBlock): Job<void> {
-  const unitStyle = { ...SHEET_TEXT.body, fontSize: 1 };
+  const unitStyle = { ...DOCUMENT_TEXT.body, fontSize: 1 };
   const contentWidths = table.columns.map(() => 0);
   const rows: string[][] = [];
   for (let rowIndex = 0; rowIndex < table.rowCount; rowIndex++) {
@@ -165,7 +169,7 @@ export function* writeTable(flow: PageFlow, table: TableBlock): Job<void> {
       flow,
       (table.title + suffix).trim(),
       columns,
-      { ...SHEET_TEXT.body, fontSize },
+      { ...DOCUMENT_TEXT.body, fontSize },
       rows,
     );
     yield* scaleProgress(job, getProgress(partIndex), getProgress(partIndex + 1));

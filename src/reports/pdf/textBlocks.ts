@@ -1,7 +1,7 @@
+import type { LabelledText, StatusBlock } from '../document/reportDocument';
 import type { ColorName } from '../drawing/drawing';
 import { traceRectangle } from '../drawing/pathData';
-import type { LabelledText, StatusBlock } from '../sheet/sheet';
-import { BLOCK_GAP, getLineHeight, type PageFlow, SHEET_TEXT } from './pageFlow';
+import { BLOCK_GAP, DOCUMENT_TEXT, getLineHeight, type PageFlow } from './pageFlow';
 
 const COLUMN_GAP = 22;
 const ROW_PADDING = 2;
@@ -16,21 +16,21 @@ const STAMPS: Record<StatusBlock['status'], { word: string; color: ColorName; sy
 
 export function writeParagraph(flow: PageFlow, title: string | undefined, text: string): void {
   if (title) {
-    flow.reserveHeight(3 * getLineHeight(SHEET_TEXT.body));
-    flow.writeText(title, SHEET_TEXT.strong);
+    flow.reserveHeight(3 * getLineHeight(DOCUMENT_TEXT.body));
+    flow.writeText(title, DOCUMENT_TEXT.strong);
   }
-  flow.writeText(text, SHEET_TEXT.body);
+  flow.writeText(text, DOCUMENT_TEXT.body);
   flow.y += BLOCK_GAP;
 }
 
 export function writeHeadline(flow: PageFlow, values: LabelledText[]): void {
   const columnWidth = flow.width / values.length;
-  flow.reserveHeight(3 * getLineHeight(SHEET_TEXT.answer));
+  flow.reserveHeight(3 * getLineHeight(DOCUMENT_TEXT.answer));
   const bottoms = values.map(({ label, text }, index) => {
     let y = flow.y;
     for (const [content, style] of [
-      [label, SHEET_TEXT.muted],
-      [text, SHEET_TEXT.answer],
+      [label, DOCUMENT_TEXT.muted],
+      [text, DOCUMENT_TEXT.answer],
     ] as const) {
       const lines = flow.wrapText(content, style, columnWidth - BLOCK_GAP);
       y += flow.drawLines(lines, style, flow.left + index * columnWidth, y);
@@ -50,14 +50,14 @@ export function writeStatus(flow: PageFlow, { status, label, text }: StatusBlock
   flow.page.drawPath({ data, stroke: color, strokeWidth: 0.9, fill: isFilled ? color : undefined });
   flow.page.drawPath({ data: symbol, stroke: contentColor, strokeWidth: 1.5 }, origin);
   flow.y += 1.6;
-  flow.drawLines([word], { ...SHEET_TEXT.strong, color: contentColor }, origin.x + 19, flow.y);
-  flow.writeText(label ? `${label}: ${text}` : text, SHEET_TEXT.strong, STAMP.width + BLOCK_GAP);
+  flow.drawLines([word], { ...DOCUMENT_TEXT.strong, color: contentColor }, origin.x + 19, flow.y);
+  flow.writeText(label ? `${label}: ${text}` : text, DOCUMENT_TEXT.strong, STAMP.width + BLOCK_GAP);
   flow.y += 6;
 }
 
 /** Two ruled columns, read across. A value too long for its column takes the whole row. */
 export function writeValues(flow: PageFlow, values: LabelledText[]): void {
-  const { muted, strong } = SHEET_TEXT;
+  const { muted, strong } = DOCUMENT_TEXT;
   const columnWidth = (flow.width - COLUMN_GAP) / 2;
   const rowHeight = getLineHeight(strong) + 2 * ROW_PADDING;
   let isSecondColumnFree = false;

@@ -38,7 +38,7 @@ const KEY_GAP = 6;
 /** In a browser, the default action of a press would move focus out of the field. */
 const KEEP_FOCUS_PROPS = { onMouseDown: (event: SyntheticEvent) => event.preventDefault() };
 
-function KeypadReading(): ReactElement {
+function KeypadPreview(): ReactElement {
   const styles = useStyles();
   const { label, reading } = useKeypadStore();
   return (
@@ -87,7 +87,7 @@ export const Keypad = memo(function Keypad(): ReactElement | null {
       {...KEEP_FOCUS_PROPS}
     >
       <Row style={styles.content}>
-        <KeypadReading />
+        <KeypadPreview />
         <IconButton label="Hide keypad" icon={ChevronDown} onPress={target.blurField} />
       </Row>
       <View style={[styles.content, styles.keyRow]}>

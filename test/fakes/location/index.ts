@@ -23,7 +23,7 @@ export function createLocationServices(options = {}) {
   function notifyListener(listener) {
     listener.onAccessChange(access);
     if (coords && (access === 'precise' || access === 'approximate')) {
-      listener.onReading({ coords, timestamp: Date.now(), mocked });
+      listener.onSample({ coords, timestamp: Date.now(), mocked });
     }
   }
 

@@ -1,4 +1,4 @@
-import { adoptPosition } from '@/domain/geodesy/adoptPosition';
+import { initializeGeoreference } from '@/domain/geodesy/initializeGeoreference';
 import { loadEpsgSystem } from '@/domain/geodesy/loadEpsgSystem';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 
@@ -7,7 +7,7 @@ export async function runCase({ input }) {
   const listed = await loadEpsgSystem(epsgCode);
   if (!listed) throw new Error(`EPSG:${epsgCode} is not in the catalogue`);
   const system = { ...listed, isReceiverOnDatum: positionDatum === 'project' };
-  const grid = await loadProjectGrid(adoptPosition({ system }, position));
+  const grid = await loadProjectGrid(initializeGeoreference({ system }, position));
   const point = grid.convertToGrid(position);
   const metresPerUnit = system.metresPerUnit ?? 1;
   return { easting: point && point.e / metresPerUnit, northing: point && point.n / metresPerUnit };

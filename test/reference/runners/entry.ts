@@ -9,6 +9,9 @@ export function runCase({ input: { quantity, format, text } }) {
     ...METRIC_ENTRY_FORMAT,
     [unitLength ? 'lengthUnit' : 'angleFormat']: format,
   };
-  const reading = parseEntry(text, quantity, entryFormat);
-  return { isValid: reading.ok, value: reading.ok ? reading.value / (unitLength ?? 1) : null };
+  const parseResult = parseEntry(text, quantity, entryFormat);
+  return {
+    isValid: parseResult.ok,
+    value: parseResult.ok ? parseResult.value / (unitLength ?? 1) : null,
+  };
 }

@@ -1,10 +1,10 @@
-import { adoptPosition } from '@/domain/geodesy/adoptPosition';
+import { initializeGeoreference } from '@/domain/geodesy/initializeGeoreference';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 
 export async function runCase({ input }) {
   const { utmZone, hemisphere, ...position } = input;
   const zone = utmZone ? { number: utmZone, hemisphere } : null;
-  const georeference = adoptPosition({ system: { kind: 'utm', zone } }, position);
+  const georeference = initializeGeoreference({ system: { kind: 'utm', zone } }, position);
   const grid = await loadProjectGrid(georeference);
   const point = grid.convertToGrid(position);
   return {

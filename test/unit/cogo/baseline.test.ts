@@ -112,7 +112,7 @@ test('minor and major arcs of either hand agree with polar coordinates in both d
   const { nextUniform } = createRandom(6);
   const options = { combinedFactor: 0.9996 };
   for (let run = 0; run < 100; run++) {
-    const [hand, radius, bearing, sweep] = [
+    const [turnSign, radius, bearing, sweep] = [
       (-1) ** run,
       nextUniform(20, 500),
       nextUniform(0, 360),
@@ -122,8 +122,8 @@ test('minor and major arcs of either hand agree with polar coordinates in both d
     const getPoint = (arcFraction, right = 0) =>
       computePolar(
         UTM_ORIGIN,
-        bearing + hand * sweep * arcFraction,
-        (radius - hand * right) * options.combinedFactor,
+        bearing + turnSign * sweep * arcFraction,
+        (radius - turnSign * right) * options.combinedFactor,
       );
     const arc = {
       shape: 'threePoints',

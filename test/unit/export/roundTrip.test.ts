@@ -26,11 +26,13 @@ const MAP_WRITERS = ['geoJson', 'kml', 'gpx'];
 const WRITERS = ['pointsCsv', 'fullCsv', 'pnezd', 'penzd', 'dxf', 'landXml', ...MAP_WRITERS];
 
 /** Matches `value` with each of its numbers to 0.1 mm. */
-function approximate(value) {
+function createToleranceMatcher(value) {
   if (typeof value === 'number') return expect.closeTo(value, -Math.log10(2e-4));
-  if (Array.isArray(value)) return value.map(approximate);
+  if (Array.isArray(value)) return value.map(createToleranceMatcher);
   if (value === null || typeof value !== 'object') return value;
-  return Object.fromEntries(Object.entries(value).map(([key, item]) => [key, approximate(item)]));
+  return Object.fromEntries(
+    Object.entries(value).map(([key, item]) => [key, createToleranceMatcher(item)]),
+  );
 }
 
 /** Exports and imports. Positions return to the grid, in metres, by what the file declares. */
@@ -72,7 +74,7 @@ async function runRoundTrip(writerId, lengthUnit, exported) {
 async function expectPointsRestored(writerId, lengthUnit, points) {
   const imported = await runRoundTrip(writerId, lengthUnit, { points });
   expect(imported.points).toEqual(
-    approximate(points.map(({ name, code, e, n, z }) => ({ name, code, e, n, z }))),
+    createToleranceMatcher(points.map(({ name, code, e, n, z }) => ({ name, code, e, n, z }))),
   );
 }
 
@@ -107,21 +109,23 @@ describe.each(Object.keys(UNIT_LENGTHS))('figures in %s', (lengthUnit) => {
       figures: [buildLinework(), pyramid],
     });
     expect(lines.slice(0, 2)).toMatchObject(
-      approximate([PARCEL, KERB].map(({ vertices, isClosed }) => ({ vertices, isClosed }))),
+      createToleranceMatcher(
+        [PARCEL, KERB].map(({ vertices, isClosed }) => ({ vertices, isClosed })),
+      ),
     );
     const listCorners = ({ coordinates, triangles }, unitLength) =>
       triangles.map((index) =>
         coordinates.slice(3 * index, 3 * index + 3).map((value) => value * unitLength),
       );
     expect(listCorners(surfaces[0].content, UNIT_LENGTHS[lengthUnit])).toEqual(
-      approximate(listCorners(pyramid.content, 1)),
+      createToleranceMatcher(listCorners(pyramid.content, 1)),
     );
   });
 
   test('landXml restores an alignment', async () => {
     const { name, content } = buildRoad();
     const { alignments } = await runRoundTrip('landXml', lengthUnit, { figures: [buildRoad()] });
-    expect(alignments).toMatchObject([approximate({ name, content })]);
+    expect(alignments).toMatchObject([createToleranceMatcher({ name, content })]);
   });
 
   test.each(MAP_WRITERS)('%s restores lines', async (writerId) => {
@@ -131,7 +135,7 @@ describe.each(Object.keys(UNIT_LENGTHS))('figures in %s', (lengthUnit) => {
       figures: [buildLinework([triangle, KERB])],
     });
     expect(lines.map((line) => [line.name, line.vertices.slice(0, 3)])).toMatchObject(
-      approximate([triangle, KERB].map((line) => [line.name, line.vertices])),
+      createToleranceMatcher([triangle, KERB].map((line) => [line.name, line.vertices])),
     );
   });
 });

@@ -2,7 +2,6 @@ import fc from 'fast-check';
 
 import { completeJob } from '@/core/job';
 import { createAlignment, createLineShape } from '@/domain/alignment/alignment';
-import { adoptPoints } from '@/domain/geodesy/adoptPosition';
 import { checkCalibration } from '@/domain/geodesy/calibration/checkCalibration';
 import { EMPTY_CALIBRATION } from '@/domain/geodesy/calibration/fitCalibration';
 import {
@@ -15,6 +14,7 @@ import {
   buildChangeSet,
   planGeoreferenceChange,
 } from '@/domain/geodesy/change/planGeoreferenceChange';
+import { initializeFromPoints } from '@/domain/geodesy/initializeGeoreference';
 import { loadEpsgSystem } from '@/domain/geodesy/loadEpsgSystem';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 import { DEFAULT_GEOREFERENCE } from '@/model/georeference';
@@ -274,11 +274,14 @@ describe('changing the georeference', () => {
   });
 
   test('returning to automatic UTM from a system of another continent restores the zone', async () => {
-    const distant = adoptPoints(replaceSystem(previous, await loadEpsgSystem(6428)), points);
-    expect((await planChange(distant)).recomputation.lostPositionCount).toBe(2);
-    expect(adoptPoints(replaceSystem(distant, DEFAULT_GEOREFERENCE.system), points).system).toEqual(
-      UTM_37S,
+    const distant = initializeFromPoints(
+      replaceSystem(previous, await loadEpsgSystem(6428)),
+      points,
     );
+    expect((await planChange(distant)).recomputation.lostPositionCount).toBe(2);
+    expect(
+      initializeFromPoints(replaceSystem(distant, DEFAULT_GEOREFERENCE.system), points).system,
+    ).toEqual(UTM_37S);
   });
 
   test('another system switches the horizontal pairs off and keeps the benchmark', async () => {

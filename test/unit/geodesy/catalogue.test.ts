@@ -68,8 +68,8 @@ describe('identify the grid', () => {
   const phoneFix = { ...NAIROBI, horizontalAccuracy: 4 };
 
   test('the Nairobi beacon is on Arc 1960, and WGS 84 / UTM is 315 m away', async () => {
-    const { verdict, candidates } = await identifyGrid(phoneFix, [257537.46, 9857379.23]);
-    expect(verdict).toBe('identified');
+    const { matchStatus, candidates } = await identifyGrid(phoneFix, [257537.46, 9857379.23]);
+    expect(matchStatus).toBe('identified');
     expect(candidates[0]).toMatchObject({
       entry: { epsgCode: 21037 },
       axisOrder: 'en',
@@ -91,19 +91,19 @@ describe('identify the grid', () => {
 
   test('realizations of NAD83 cannot be separated, and each is listed once', async () => {
     const fix = { latitude: 39.7392, longitude: -104.9903, horizontalAccuracy: 0.02 };
-    const { verdict, candidates } = await identifyGrid(fix, [3143339.81, 1694535.46]);
+    const { matchStatus, candidates } = await identifyGrid(fix, [3143339.81, 1694535.46]);
     const codes = candidates
       .filter(({ distance }) => distance < 0.01)
       .map(({ entry }) => entry.epsgCode);
-    expect(verdict).toBe('ambiguous');
+    expect(matchStatus).toBe('ambiguous');
     expect(codes).toEqual(expect.arrayContaining([2232, 6428]));
     expect(codes).not.toContain(6427);
   });
 
   test('a poor fix cannot separate datums, and site coordinates match nothing', async () => {
     const poorFix = { ...NAIROBI, horizontalAccuracy: 150 };
-    expect((await identifyGrid(poorFix, [257537.46, 9857379.23])).verdict).toBe('ambiguous');
-    expect((await identifyGrid(phoneFix, [1000, 1000])).verdict).toBe('unidentified');
+    expect((await identifyGrid(poorFix, [257537.46, 9857379.23])).matchStatus).toBe('ambiguous');
+    expect((await identifyGrid(phoneFix, [1000, 1000])).matchStatus).toBe('unidentified');
   });
 });
 

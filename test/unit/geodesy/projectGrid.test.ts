@@ -1,5 +1,8 @@
-import { adoptElevations, adoptPosition } from '@/domain/geodesy/adoptPosition';
 import { convertCoordinates } from '@/domain/geodesy/convertCoordinates';
+import {
+  initializeGeoreference,
+  initializeSiteHeight,
+} from '@/domain/geodesy/initializeGeoreference';
 import { loadEpsgSystem } from '@/domain/geodesy/loadEpsgSystem';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 import { DEFAULT_GEOREFERENCE } from '@/model/georeference';
@@ -20,7 +23,7 @@ const US_FOOT = 1200 / 3937;
 
 async function loadEpsgGrid(epsgCode, position = null, systemValues = {}) {
   const georeference = { system: { ...(await loadEpsgSystem(epsgCode)), ...systemValues } };
-  return loadProjectGrid(position ? adoptPosition(georeference, position) : georeference);
+  return loadProjectGrid(position ? initializeGeoreference(georeference, position) : georeference);
 }
 
 describe('automatic UTM', () => {
@@ -35,12 +38,12 @@ describe('automatic UTM', () => {
   });
 
   test('the first point sets the zone, and a point across the boundary is held in it', async () => {
-    const georeference = adoptPosition(DEFAULT_GEOREFERENCE, {
+    const georeference = initializeGeoreference(DEFAULT_GEOREFERENCE, {
       latitude: -0.3,
       longitude: 35.9995,
     });
     const second = { latitude: -0.3, longitude: 36.0005 };
-    expect(adoptPosition(georeference, second)).toBe(georeference);
+    expect(initializeGeoreference(georeference, second)).toBe(georeference);
     const grid = await loadProjectGrid(georeference);
     expect(grid.code).toBe('36S');
     expect(grid.convertToGrid(second).e).toBeCloseTo(834029.715, 3);
@@ -51,7 +54,7 @@ describe('automatic UTM', () => {
       { latitude: 85, longitude: 0 },
       { rawHeight: 12, heightReference: 'seaLevel' },
     );
-    const grid = await loadProjectGrid(adoptPosition(DEFAULT_GEOREFERENCE, observation));
+    const grid = await loadProjectGrid(initializeGeoreference(DEFAULT_GEOREFERENCE, observation));
     expect(grid.reduceObservation(observation)).toEqual({ e: null, n: null, z: 12 });
   });
 
@@ -67,7 +70,7 @@ describe('automatic UTM', () => {
         poleHeight: 2,
         heightReference,
       });
-      const grid = await loadProjectGrid(adoptPosition(DEFAULT_GEOREFERENCE, observation));
+      const grid = await loadProjectGrid(initializeGeoreference(DEFAULT_GEOREFERENCE, observation));
       expect(grid.reduceObservation(observation).z).toBeCloseTo(z, 1);
       expect(grid.isHeightOnDatum(heightReference)).toBe(isOnDatum);
       expect(grid.reduceObservation({ ...observation, rawHeight: null }).z).toBeNull();
@@ -121,7 +124,7 @@ describe('EPSG systems', () => {
   });
 
   test('the shift of the first point also applies across the edge of its area', async () => {
-    const georeference = adoptPosition({ system: await loadEpsgSystem(21037) }, NAIROBI);
+    const georeference = initializeGeoreference({ system: await loadEpsgSystem(21037) }, NAIROBI);
     expect(georeference.system.datumShiftId).toBe('EPSG:1284');
     const grid = await loadProjectGrid(georeference);
     const [inside, outside] = [-4.7199, -4.7201].map((latitude) =>
@@ -144,7 +147,7 @@ describe('EPSG systems', () => {
 
   test('a position on another continent has no coordinates and does not become the site', async () => {
     const georeference = { system: await loadEpsgSystem(6428) };
-    expect(adoptPosition(georeference, SYDNEY)).toBe(georeference);
+    expect(initializeGeoreference(georeference, SYDNEY)).toBe(georeference);
     expect((await loadEpsgGrid(6428, DENVER)).convertToGrid(SYDNEY)).toBeNull();
   });
 });
@@ -187,16 +190,16 @@ describe('grid and ground', () => {
   test.each([SYDNEY, { latitude: 47.5, longitude: 19 }, { latitude: 0.3, longitude: 36.1 }])(
     '89562/3587 has no factor in a UTM project at %j',
     async (position) => {
-      const grid = await loadProjectGrid(adoptPosition(DEFAULT_GEOREFERENCE, position));
+      const grid = await loadProjectGrid(initializeGeoreference(DEFAULT_GEOREFERENCE, position));
       expect(grid.getCombinedFactor({ e: 89562, n: 3587, z: null })).toBeNull();
     },
   );
 
   test('the site height is the median of the plausible elevations, and is set once', () => {
     const points = [0, null, -9999, 1612, 1590, 1800].map((z) => ({ z }));
-    const georeference = adoptElevations(DEFAULT_GEOREFERENCE, points);
+    const georeference = initializeSiteHeight(DEFAULT_GEOREFERENCE, points);
     expect(georeference.siteHeight).toEqual({ value: 1612, reference: 'seaLevel' });
-    expect(adoptElevations(georeference, [{ z: 5 }])).toBe(georeference);
+    expect(initializeSiteHeight(georeference, [{ z: 5 }])).toBe(georeference);
   });
 });
 

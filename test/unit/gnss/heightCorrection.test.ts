@@ -1,5 +1,5 @@
 import { planHeightCorrection } from '@/application/measurement/planHeightCorrection';
-import { listSuspectMarks } from '@/domain/gnss/correctHeights';
+import { listCandidateMarks } from '@/domain/gnss/correctHeights';
 import { createObservation } from '@/domain/gnss/fix';
 
 import { buildPoint } from '../../support/records';
@@ -55,7 +55,7 @@ test.each([{ poleHeight: 1.8 }, { heightReference: 'seaLevel' }])(
   'an error that the benchmark shares cancels out: %j',
   async (correction) => {
     const { mark, georeference, points, correctLevels } = buildSurvey();
-    expect(listSuspectMarks(georeference, points, correction)).toEqual([mark]);
+    expect(listCandidateMarks(georeference, points, correction)).toEqual([mark]);
     expect(await correctLevels(['BM1', 'A', 'B'], [mark], correction)).toEqual([
       '50.000',
       '51.000',
@@ -66,7 +66,7 @@ test.each([{ poleHeight: 1.8 }, { heightReference: 'seaLevel' }])(
 
 test('correcting the stored point of a mark corrects the calibration without a question', async () => {
   const { georeference, points, correctLevels } = buildSurvey('BM1');
-  expect(listSuspectMarks(georeference, points, { poleHeight: 1.8 })).toEqual([]);
+  expect(listCandidateMarks(georeference, points, { poleHeight: 1.8 })).toEqual([]);
   expect(await correctLevels(['BM1'], [], { poleHeight: 1.8 })).toEqual([
     '50.000',
     '50.800',
@@ -76,5 +76,5 @@ test('correcting the stored point of a mark corrects the calibration without a q
 
 test('a mark that had another pole height is not suspect', () => {
   const points = [{ id: 'C', observation: { ...observeHeight(80), poleHeight: 3 } }];
-  expect(listSuspectMarks(buildSurvey().georeference, points, { poleHeight: 1.8 })).toEqual([]);
+  expect(listCandidateMarks(buildSurvey().georeference, points, { poleHeight: 1.8 })).toEqual([]);
 });

@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 
 import { completeJob } from '@/core/job';
 import { createProjectGrid } from '@/domain/geodesy/createProjectGrid';
-import { averageObservations } from '@/domain/gnss/averageObservations';
+import { averageGnssObservations } from '@/domain/gnss/averageObservations';
 import { correctHeights } from '@/domain/gnss/correctHeights';
 import { createObservation, isAccuracyWithin, needsHeightReference } from '@/domain/gnss/fix';
 import { computeLocalOffset } from '@/domain/gnss/localOffset';
@@ -55,16 +55,16 @@ test.each([
   expect(Math.hypot(e - expectedE, n - expectedN)).toBeLessThan(0.001);
 });
 
-describe('averageObservations', () => {
+describe('averageGnssObservations', () => {
   test('does not divide the accuracy by the root of the count', () => {
-    const average = averageObservations(Array.from({ length: 100 }, () => createSample()));
+    const average = averageGnssObservations(Array.from({ length: 100 }, () => createSample()));
     expect(average.horizontalAccuracy).toBeCloseTo(3, 9);
     expect(average.verticalAccuracy).toBeCloseTo(5, 9);
     expect(average).toMatchObject({ sampleCount: 100, spread: 0 });
   });
 
   test('averages across the antimeridian and reports a spread larger than the accuracy', () => {
-    const average = averageObservations(
+    const average = averageGnssObservations(
       [179.9999, -179.9999].map((longitude) => createSample({ latitude: 0, longitude })),
     );
     expect(Math.abs(average.longitude)).toBeCloseTo(180, 10);
@@ -74,7 +74,7 @@ describe('averageObservations', () => {
   });
 
   test('weights by inverse variance and skips missing heights', () => {
-    const average = averageObservations([
+    const average = averageGnssObservations([
       createSample({ rawHeight: 10, verticalAccuracy: 1 }),
       createSample({ rawHeight: 15, verticalAccuracy: 2 }),
       createSample({ rawHeight: null, verticalAccuracy: null }),
@@ -86,7 +86,7 @@ describe('averageObservations', () => {
     const samples = [null, 3].map((horizontalAccuracy) =>
       createSample({ rawHeight: null, horizontalAccuracy }),
     );
-    expect(averageObservations(samples)).toMatchObject({
+    expect(averageGnssObservations(samples)).toMatchObject({
       rawHeight: null,
       horizontalAccuracy: null,
     });
@@ -98,7 +98,7 @@ describe('averageObservations', () => {
       horizontalAccuracy: fc.double({ min: 0.005, max: 30, noNaN: true }),
     });
     const property = fc.property(fc.array(sampleArbitrary, { minLength: 1 }), (samples) => {
-      const average = averageObservations(samples.map(createSample));
+      const average = averageGnssObservations(samples.map(createSample));
       const latitudes = samples.map((sample) => sample.latitude);
       const bestAccuracy = Math.min(...samples.map((sample) => sample.horizontalAccuracy));
       expect(average.latitude).toBeGreaterThan(Math.min(...latitudes) - 1e-12);

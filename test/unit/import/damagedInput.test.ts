@@ -29,8 +29,8 @@ const TOKENS = [
 
 /** A file is either refused with a reason, or planned as records that storage accepts. */
 async function expectRefusedOrValid(bytes) {
-  const { failure, garbledText } = readFile(bytes);
-  if (failure || garbledText) return;
+  const { failure, undecodableExcerpt } = readFile(bytes);
+  if (failure || undecodableExcerpt) return;
   const { names, datasets } = await planFile(bytes);
   for (const point of names.points) pointSchema.parse(point);
   for (const dataset of datasets) datasetPayloadSchema.parse(dataset);

@@ -195,12 +195,14 @@ test("a project without points takes the file's unit on request", async () => {
   const planUnits = async (options) =>
     (await planFile('P,E (US ft),N (US ft)\nA,1.5,2.5', { project: LOCAL, ...options })).changes
       .project.units;
-  expect(await planUnits({ adoptsUnit: true })).toEqual({
+  expect(await planUnits({ shouldApplyUnit: true })).toEqual({
     ...METRIC_UNITS,
     lengthUnit: 'us-ft',
     landAreaUnit: 'acre',
     volumeUnit: 'yd3',
   });
   expect(await planUnits({})).toBeUndefined();
-  expect(await planUnits({ adoptsUnit: true, points: [buildPoint('site', 'B')] })).toBeUndefined();
+  expect(
+    await planUnits({ shouldApplyUnit: true, points: [buildPoint('site', 'B')] }),
+  ).toBeUndefined();
 });

@@ -134,10 +134,10 @@ test.each([
 test('legacy text is flagged until its encoding is chosen, and UTF-16 is read', () => {
   const text = 'P,E,N,D\n1,1.5,2.5,Ø300';
   const bytes = Buffer.from(text, 'latin1');
-  expect(readFile(bytes).garbledText).toContain('\ufffd300');
+  expect(readFile(bytes).undecodableExcerpt).toContain('\ufffd300');
   expect(readRows(bytes, { encoding: 'windows-1252' })[0][4]).toBe('Ø300');
   expect(readRows(Buffer.from(`\ufeff${text}`, 'utf16le'))[0][4]).toBe('Ø300');
-  expect(readFile(Buffer.from(text, 'utf16le')).garbledText).not.toBeNull();
+  expect(readFile(Buffer.from(text, 'utf16le')).undecodableExcerpt).not.toBeNull();
 });
 
 test('a row on another zone than the first is left out', () => {

@@ -38,7 +38,7 @@ function setPermission(response) {
 
 async function startWatch(os = 'android') {
   Object.assign(Platform, { OS: os });
-  const listener = { onReading: jest.fn(), onAccessChange: jest.fn(), onInterruption: jest.fn() };
+  const listener = { onSample: jest.fn(), onAccessChange: jest.fn(), onInterruption: jest.fn() };
   const source = createLocationServices().locationSource;
   const stopWatch = source.watchPosition(listener);
   await jest.advanceTimersByTimeAsync(0);
@@ -100,36 +100,36 @@ test.each([
   ['ios', { altitudeAccuracy: -1 }, { altitude: null, altitudeAccuracy: null }],
   ['ios', { altitude: 0 }, { altitude: 0, altitudeAccuracy: 6 }],
 ])('%s reads %j as %j', async (os, coords, expectedCoords) => {
-  const { onReading } = await startWatch(os);
+  const { onSample } = await startWatch(os);
   emitLocation(coords);
-  expect(onReading.mock.lastCall[0].coords).toMatchObject(expectedCoords);
+  expect(onSample.mock.lastCall[0].coords).toMatchObject(expectedCoords);
 });
 
 test('records a mocked location and does not reject it', async () => {
-  const { onReading } = await startWatch();
+  const { onSample } = await startWatch();
   emitLocation({}, { mocked: true });
-  expect(onReading.mock.lastCall[0].mocked).toBe(true);
+  expect(onSample.mock.lastCall[0].mocked).toBe(true);
 });
 
 test('drops cached, repeated and invalid fixes', async () => {
-  const { onReading } = await startWatch('ios');
+  const { onSample } = await startWatch('ios');
   emitLocation({}, { timestamp: Date.now() - 60_000 });
   emitLocation({}, { timestamp: Date.now() - 30_000 });
   emitLocation({ accuracy: -1 });
-  expect(onReading).not.toHaveBeenCalled();
+  expect(onSample).not.toHaveBeenCalled();
   const timestamp = Date.now() + 1000;
   emitLocation({}, { timestamp });
   emitLocation({}, { timestamp });
-  expect(onReading).toHaveBeenCalledTimes(1);
+  expect(onSample).toHaveBeenCalledTimes(1);
 });
 
 test("delivers fixes when the phone's clock is an hour fast", async () => {
-  const { onReading } = await startWatch();
+  const { onSample } = await startWatch();
   for (let second = 0; second < 3; second++) {
     await jest.advanceTimersByTimeAsync(1000);
     emitLocation({}, { timestamp: Date.now() - 3_600_000 });
   }
-  expect(onReading).toHaveBeenCalledTimes(2);
+  expect(onSample).toHaveBeenCalledTimes(2);
 });
 
 test.each([
@@ -167,13 +167,13 @@ test('notices location being switched off and on without an event', async () => 
 });
 
 test('restarts an iOS watch that ended with an error', async () => {
-  const { onInterruption, onReading } = await startWatch('ios');
+  const { onInterruption, onSample } = await startWatch('ios');
   nativeWatches[0].onError('Location unavailable');
   expect(onInterruption).toHaveBeenCalledTimes(1);
   await jest.advanceTimersByTimeAsync(2000);
   emitLocation();
   expect(nativeWatches).toHaveLength(2);
-  expect(onReading).toHaveBeenCalledTimes(1);
+  expect(onSample).toHaveBeenCalledTimes(1);
 });
 
 test('ends the fix and the native watch in the background', async () => {

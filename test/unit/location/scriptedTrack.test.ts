@@ -11,6 +11,6 @@ test.each([
   const track = createScriptedTrack(START);
   track.setDestination(destination);
   for (let second = 0; second < 30; second++) track.advanceStep();
-  const { e, n } = computeLocalOffset(destination, track.getReading().coords);
+  const { e, n } = computeLocalOffset(destination, track.getSample().coords);
   expect(Math.hypot(e, n)).toBeLessThan(0.01);
 });

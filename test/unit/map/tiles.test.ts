@@ -51,8 +51,8 @@ test('a site across the antimeridian takes the last and the first column', () =>
 
 test("OpenStreetMap's own servers are refused", () => {
   const source = { ...STREET_SOURCE, url: 'https://a.tile.OpenStreetMap.org/{z}/{x}/{y}.png' };
-  expect(planDownload([0, 0, 0.01, 0.01], source).refusal).toMatch('does not allow');
-  expect(planDownload([0, 0, 0.01, 0.01], STREET_SOURCE).refusal).toBeNull();
+  expect(planDownload([0, 0, 0.01, 0.01], source).validationError).toMatch('does not allow');
+  expect(planDownload([0, 0, 0.01, 0.01], STREET_SOURCE).validationError).toBeNull();
 });
 
 test.each([

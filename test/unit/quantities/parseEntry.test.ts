@@ -108,8 +108,10 @@ test('any text gives a finite value or a message', () => {
   });
   const kinds = fc.constantFrom('bearing', 'angle', 'latitude', 'length', 'chainage', 'area');
   const property = fc.property(texts, kinds, (text, kind) => {
-    const reading = parseText(text, kind);
-    expect(reading.ok ? Number.isFinite(reading.value) : reading.message.length > 0).toBe(true);
+    const parseResult = parseText(text, kind);
+    expect(
+      parseResult.ok ? Number.isFinite(parseResult.value) : parseResult.message.length > 0,
+    ).toBe(true);
   });
   fc.assert(property, { ...PROPERTY_OPTIONS, numRuns: 3000 });
 });

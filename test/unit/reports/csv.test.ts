@@ -14,7 +14,7 @@ import { parseCsvRecords } from '../../support/csvRecords';
 import { buildReport } from '../../support/reports';
 import { METRIC_ENTRY_FORMAT, runCalculator } from '../../support/runCalculator';
 
-const awkwardText = fc.string({ unit: fc.constantFrom(...`'=+-@\t\r\n", aØ測./\\`) });
+const specialCharacterArbitrary = fc.string({ unit: fc.constantFrom(...`'=+-@\t\r\n", aØ測./\\`) });
 
 function exportValue(kind, value, units) {
   const report = buildReport({ headline: [{ key: 'x', label: 'X', kind, value }] });
@@ -39,7 +39,7 @@ describe('writeCsv', () => {
 
   test('any text is written as a non-formula and reads back unchanged', () => {
     fc.assert(
-      fc.property(awkwardText, (text) => {
+      fc.property(specialCharacterArbitrary, (text) => {
         const cell = Papa.parse(writeCsv(['a', 'b'], [[text, 'end']]), {
           delimiter: ',',
           newline: '\r\n',
@@ -71,7 +71,10 @@ describe('buildFileName', () => {
   test('any project name gives one short, visible, encodable path segment', () => {
     fc.assert(
       fc.property(
-        fc.oneof(awkwardText, fc.string({ unit: 'binary', maxLength: 80, size: 'max' })),
+        fc.oneof(
+          specialCharacterArbitrary,
+          fc.string({ unit: 'binary', maxLength: 80, size: 'max' }),
+        ),
         (text) => {
           const name = buildName(`${text}\ud83d`);
           expect(name).not.toMatch(/^[.-]|[\\/:*?"<>|#%\s]|\.\./);
@@ -134,11 +137,11 @@ describe('renderReportCsv', () => {
     (angleFormat, bearing, expectedCells) => {
       const record = exportValue('bearing', bearing, { angleFormat });
       expect(record).toMatchObject(expectedCells);
-      const reading = parseEntry(record[`x_${angleFormat}`], 'bearing', {
+      const parseResult = parseEntry(record[`x_${angleFormat}`], 'bearing', {
         ...METRIC_ENTRY_FORMAT,
         angleFormat,
       });
-      expect(reading.value).toBeCloseTo(Number(expectedCells.x_deg), 9);
+      expect(parseResult.value).toBeCloseTo(Number(expectedCells.x_deg), 9);
     },
   );
 

@@ -1,5 +1,5 @@
 import { createDraft, createLinkedPoint } from '@/calculators/core/draft';
-import { buildInputBlocks } from '@/reports/sheet/inputBlocks';
+import { buildInputBlocks } from '@/reports/document/inputBlocks';
 
 const FORMAT = { angleFormat: 'dms', lengthUnit: 'm', decimalSeparator: '.' };
 const FIELDS = { benchmark: { kind: 'point', label: 'Benchmark', elevation: 'required' } };

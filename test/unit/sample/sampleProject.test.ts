@@ -69,9 +69,9 @@ test('a shift of CP1 moves the stations and the fence by the same amount', () =>
 });
 
 test('the scripted track starts on the ground beside the stockpile', () => {
-  const onReading = jest.fn();
-  createLocationServices().locationSource.watchPosition({ onAccessChange() {}, onReading })();
-  const { coords } = onReading.mock.calls[0][0];
+  const onSample = jest.fn();
+  createLocationServices().locationSource.watchPosition({ onAccessChange() {}, onSample })();
+  const { coords } = onSample.mock.calls[0][0];
   const start = grid.reduceObservation({
     ...coords,
     rawHeight: coords.altitude,

@@ -14,7 +14,7 @@ import type { Tolerances } from '@/model/project';
 import type { Suggestion } from '@/model/report';
 
 import { findBlunders } from '../blunders/findBlunders';
-import type { MissingLeg, Suspect } from '../blunders/search';
+import type { BlunderCandidate, MissingLeg } from '../blunders/search';
 import { type AngleTraverseLimits, computeLimits } from './limits';
 
 const READING_NAMES = {
@@ -41,7 +41,7 @@ function createReadingTrial(
   { result, limits, trials }: FailedTraverse,
   index: number,
   key: ReadingKey,
-): Suspect['tryValue'] {
+): BlunderCandidate['computeTrialClosure'] {
   const booked = { ...result.input.setups[index] };
   const original = result.setups[index];
   const heightMisclosure = result.heights?.misclosure ?? null;
@@ -64,7 +64,7 @@ function createReadingTrial(
 }
 
 /** The readings of one setup that can hold the blunder. Two faces that agree confirm each other. */
-function listSuspectKeys({ result, limits }: FailedTraverse, index: number): ReadingKey[] {
+function listCandidateKeys({ result, limits }: FailedTraverse, index: number): ReadingKey[] {
   const { angularMisclosure, setups } = result;
   const { angle, zenith, horizontalDistance } = setups[index];
   const isConfirmed = (spread: number | null = null): boolean =>
@@ -99,9 +99,9 @@ function findBestReading(
   );
 }
 
-function listSuspects(failed: FailedTraverse): Suspect[] {
+function listCandidates(failed: FailedTraverse): BlunderCandidate[] {
   return failed.result.input.setups.flatMap((setup, rowIndex) =>
-    listSuspectKeys(failed, rowIndex).flatMap((key): Suspect[] => {
+    listCandidateKeys(failed, rowIndex).flatMap((key): BlunderCandidate[] => {
       const value = setup[key];
       if (value === null) return [];
       return [
@@ -112,7 +112,7 @@ function listSuspects(failed: FailedTraverse): Suspect[] {
           kind: key === 'distance' ? 'length' : 'angle',
           value,
           bestValue: findBestReading(failed, rowIndex, key, value),
-          tryValue: createReadingTrial(failed, rowIndex, key),
+          computeTrialClosure: createReadingTrial(failed, rowIndex, key),
         },
       ];
     }),
@@ -120,11 +120,11 @@ function listSuspects(failed: FailedTraverse): Suspect[] {
 }
 
 /** The mean of two faces is wrong as a whole when both were read on the wrong target. */
-function listMeanAngles({ result, limits, trials }: FailedTraverse): Suspect[] {
+function listMeanAngles({ result, limits, trials }: FailedTraverse): BlunderCandidate[] {
   const { angularMisclosure, setups } = result;
   if (angularMisclosure !== null && isWithinLimit(angularMisclosure, limits.angularMisclosure))
     return [];
-  return setups.flatMap(({ angle }, rowIndex): Suspect[] => {
+  return setups.flatMap(({ angle }, rowIndex): BlunderCandidate[] => {
     if (!angle || angle.spread === null) return [];
     return [
       {
@@ -134,7 +134,7 @@ function listMeanAngles({ result, limits, trials }: FailedTraverse): Suspect[] {
         kind: 'angle',
         value: angle.value,
         bestValue: normalizeBearing(angle.value + trials.findBestAngleChange(rowIndex)),
-        tryValue: (value) => trials.trySetup(rowIndex, value - angle.value, 0),
+        computeTrialClosure: (value) => trials.trySetup(rowIndex, value - angle.value, 0),
       },
     ];
   });
@@ -189,8 +189,8 @@ export function findAngleBlunders(
     legs,
     closure,
     closureDenominator,
-    suspects: listSuspects(failed),
-    derivedSuspects: listMeanAngles(failed),
+    candidates: listCandidates(failed),
+    derivedCandidates: listMeanAngles(failed),
     isAccepted: (trial) =>
       isWithinLimit(trial.angularMisclosure ?? 0, limits.angularMisclosure) &&
       isClosureAccepted(trial, closureDenominator),

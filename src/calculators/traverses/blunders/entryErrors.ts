@@ -25,8 +25,8 @@ export interface Correction {
 }
 
 function readValue({ kind, format }: Entry, text: string): number | null {
-  const reading = parseEntry(text, kind, format);
-  return reading.ok ? reading.value : null;
+  const parseResult = parseEntry(text, kind, format);
+  return parseResult.ok ? parseResult.value : null;
 }
 
 function readCorrections(

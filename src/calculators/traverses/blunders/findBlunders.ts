@@ -6,7 +6,7 @@ import { formatEntry } from '@/quantities/formatEntry';
 import { METRES_PER_UNIT } from '@/quantities/units';
 
 import { findProposals } from './findProposals';
-import type { BlunderSearch, Proposal, Suspect } from './search';
+import type { BlunderCandidate, BlunderSearch, Proposal } from './search';
 
 /** A misclosure within this multiple of its tolerance can be accumulated measuring error. */
 const MARGINAL_MULTIPLE = 3;
@@ -37,7 +37,7 @@ function describeTrial(trial: Trial): Phrase {
 /** States why the closure alone may not identify the cell. */
 function describeAmbiguities(
   search: BlunderSearch,
-  { rowIndex, columnKey }: Proposal | Suspect,
+  { rowIndex, columnKey }: Proposal | BlunderCandidate,
   trial: Trial,
   proposals: readonly Proposal[],
 ): string[] {
@@ -109,32 +109,39 @@ function suggestMissingLeg(search: BlunderSearch): Suggestion[] {
 
 /** Names the value whose free change closes best, and the missing leg, in order of probability. */
 function suggestOtherCauses(search: BlunderSearch): Suggestion[] {
-  const [best] = [...search.suspects, ...(search.derivedSuspects ?? [])]
-    .flatMap((suspect) => {
-      const value = suspect.bestValue;
-      if (value === undefined || (suspect.kind === 'length' && value <= 0)) return [];
-      const trial = suspect.tryValue(value);
+  const [best] = [...search.candidates, ...(search.derivedCandidates ?? [])]
+    .flatMap((candidate) => {
+      const value = candidate.bestValue;
+      if (value === undefined || (candidate.kind === 'length' && value <= 0)) return [];
+      const trial = candidate.computeTrialClosure(value);
       return trial
-        ? [{ suspect, value, trial, score: computeLikelihood(trial, search.legs.length) }]
+        ? [
+            {
+              candidate: candidate,
+              value,
+              trial,
+              score: computeLikelihood(trial, search.legs.length),
+            },
+          ]
         : [];
     })
     .sort((first, second) => second.score - first.score);
   const missingLegs = suggestMissingLeg(search);
   if (!best) return missingLegs;
-  const { suspect, value, trial } = best;
+  const { candidate, value, trial } = best;
   // With a closing angle, a missing setup is offered only when it restores both closures.
   const isMissingSetupTested = missingLegs.length > 0 && trial.angularMisclosure !== undefined;
   if (isMissingSetupTested && !search.isAccepted(trial)) return missingLegs;
   const detail: Phrase = [
     'No single typing error explains the misclosure, but this value fits it best. With ',
-    { kind: suspect.kind, value },
+    { kind: candidate.kind, value },
     ' the ',
     ...describeTrial(trial),
     ...(search.isAccepted(trial) ? [] : [' That still fails, so there may be several errors.']),
-    ...describeAmbiguities(search, suspect, trial, []),
+    ...describeAmbiguities(search, candidate, trial, []),
   ];
   // An edit would force the closure with a value that nobody measured.
-  const likelyValue = { title: `${suspect.label} is the most likely error`, detail, edits: [] };
+  const likelyValue = { title: `${candidate.label} is the most likely error`, detail, edits: [] };
   return search.isAccepted(trial) ? [likelyValue, ...missingLegs] : [...missingLegs, likelyValue];
 }
 

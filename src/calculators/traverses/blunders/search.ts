@@ -7,7 +7,7 @@ import type { Draft } from '@/model/draft';
 import type { Correction, Entry } from './entryErrors';
 
 /** A typed value that may hold the blunder. */
-export interface Suspect {
+export interface BlunderCandidate {
   rowIndex: number;
   columnKey: string;
   /** Names the value for the user: "Leg 2 distance". */
@@ -15,7 +15,7 @@ export interface Suspect {
   kind: Entry['kind'];
   value: number;
   /** The closure with another value in this cell; null when that value is impossible. */
-  tryValue(value: number): Trial | null;
+  computeTrialClosure(value: number): Trial | null;
   /** The value that gives the best closure, where it has a closed form. */
   bestValue?: number;
   /** Corrections that apply to this cell only, such as an arc typed for a chord. */
@@ -54,9 +54,9 @@ export interface BlunderSearch {
   legs: readonly Leg[];
   closure: LinearClosure;
   closureDenominator: number;
-  suspects: readonly Suspect[];
+  candidates: readonly BlunderCandidate[];
   /** Values that are computed from several cells: they can be named but not corrected. */
-  derivedSuspects?: readonly Suspect[];
+  derivedCandidates?: readonly BlunderCandidate[];
   isAccepted(trial: Trial): boolean;
   /** Proposals for cells that are not numbers. */
   extraProposals?: readonly Proposal[];

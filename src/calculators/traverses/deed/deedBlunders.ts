@@ -17,19 +17,19 @@ import { type EntryFormat, METRES_PER_UNIT } from '@/quantities/units';
 
 import type { Correction } from '../blunders/entryErrors';
 import { findBlunders } from '../blunders/findBlunders';
-import type { Proposal, Suspect } from '../blunders/search';
+import type { BlunderCandidate, Proposal } from '../blunders/search';
 import { DEED_FIELDS } from './deedFields';
 
 const CURVE_KEYS = ['radius', 'arc', 'delta', 'chord', 'chordBearing', 'radialBearing'] as const;
 
 type CurveKey = (typeof CURVE_KEYS)[number];
 
-function createSuspect(
+function createCandidate(
   deed: Deed,
   rowIndex: number,
   columnKey: CurveKey | 'bearing' | 'distance',
   value: number,
-): Suspect {
+): BlunderCandidate {
   const { kind, label } = DEED_FIELDS.calls.columns[columnKey];
   const call = { ...deed.calls[rowIndex] };
   return {
@@ -38,20 +38,24 @@ function createSuspect(
     label: `Call ${rowIndex + 1} ${label.toLowerCase()}`,
     kind,
     value,
-    tryValue: (trialValue) =>
+    computeTrialClosure: (trialValue) =>
       tryCall(deed, rowIndex, Object.assign(call, { [columnKey]: trialValue })),
   };
 }
 
-function listLineSuspects(deed: Deed, { bearing, distance }: LineCall, index: number): Suspect[] {
+function listLineCandidates(
+  deed: Deed,
+  { bearing, distance }: LineCall,
+  index: number,
+): BlunderCandidate[] {
   const delta = computePolarPoint(ORIGIN, bearing, distance);
   const best = computeBestValues(computeClosingDelta(delta, deed.closure), bearing);
   return [
     {
-      ...createSuspect(deed, index, 'bearing', bearing),
+      ...createCandidate(deed, index, 'bearing', bearing),
       bestValue: normalizeBearing(bearing + computeBestRotation(deed, index)),
     },
-    { ...createSuspect(deed, index, 'distance', distance), bestValue: best.distance },
+    { ...createCandidate(deed, index, 'distance', distance), bestValue: best.distance },
   ];
 }
 
@@ -78,19 +82,19 @@ function listArcChordErrors(
   ];
 }
 
-function listCurveSuspects(
+function listCurveCandidates(
   deed: Deed,
   call: CurveCall,
   index: number,
   format: EntryFormat,
-): Suspect[] {
+): BlunderCandidate[] {
   return CURVE_KEYS.flatMap((key) => {
     const value = call[key];
     if (value === null) return [];
-    const suspect = createSuspect(deed, index, key, value);
-    return suspect.kind === 'bearing'
-      ? { ...suspect, bestValue: normalizeBearing(value + computeBestRotation(deed, index)) }
-      : { ...suspect, extraCorrections: listArcChordErrors(call, key, value, format) };
+    const candidate = createCandidate(deed, index, key, value);
+    return candidate.kind === 'bearing'
+      ? { ...candidate, bestValue: normalizeBearing(value + computeBestRotation(deed, index)) }
+      : { ...candidate, extraCorrections: listArcChordErrors(call, key, value, format) };
   });
 }
 
@@ -131,10 +135,10 @@ export function findDeedBlunders(
     legs: courses,
     closure,
     closureDenominator,
-    suspects: calls.flatMap((call, index) =>
+    candidates: calls.flatMap((call, index) =>
       call.type === 'line'
-        ? listLineSuspects(deed, call, index)
-        : listCurveSuspects(deed, call, index, draft.format),
+        ? listLineCandidates(deed, call, index)
+        : listCurveCandidates(deed, call, index, draft.format),
     ),
     isAccepted: (trial) => isClosureAccepted(trial, closureDenominator),
     extraProposals: listTurnProposals(deed, closureDenominator),

@@ -11,7 +11,7 @@ import type { Draft } from '@/model/draft';
 import type { Suggestion } from '@/model/report';
 
 import { findBlunders } from '../blunders/findBlunders';
-import type { Suspect } from '../blunders/search';
+import type { BlunderCandidate } from '../blunders/search';
 
 export function findTraverseBlunders(
   { legs, closure, scaleFactor }: Traverse,
@@ -19,7 +19,7 @@ export function findTraverseBlunders(
   closureDenominator: number,
 ): Suggestion[] {
   if (!closure || isClosureAccepted(closure, closureDenominator)) return [];
-  const suspects = legs.flatMap((leg, rowIndex): Suspect[] => {
+  const candidates = legs.flatMap((leg, rowIndex): BlunderCandidate[] => {
     const closingDelta = computeClosingDelta(leg.delta, closure);
     const best = computeBestValues(closingDelta, leg.bearing);
     const tryLeg = (bearing: number, distance: number): Trial => ({
@@ -37,7 +37,7 @@ export function findTraverseBlunders(
         kind: 'bearing',
         value: leg.bearing,
         bestValue: best.bearing,
-        tryValue: (bearing) => tryLeg(bearing, leg.distance),
+        computeTrialClosure: (bearing) => tryLeg(bearing, leg.distance),
       },
       {
         rowIndex,
@@ -46,7 +46,7 @@ export function findTraverseBlunders(
         kind: 'length',
         value: leg.distance,
         bestValue: best.distance / scaleFactor,
-        tryValue: (distance) => tryLeg(leg.bearing, distance),
+        computeTrialClosure: (distance) => tryLeg(leg.bearing, distance),
       },
     ];
   });
@@ -58,7 +58,7 @@ export function findTraverseBlunders(
     legs,
     closure,
     closureDenominator,
-    suspects,
+    candidates: candidates,
     isAccepted: (trial) => isClosureAccepted(trial, closureDenominator),
     missingLeg: { bearing, distance: distance / scaleFactor },
   });

@@ -1,5 +1,5 @@
 import type { Calibration, CalibrationPair } from '@/model/georeference';
-import type { HeightReference, Observation } from '@/model/observation';
+import type { GnssObservation, HeightReference } from '@/model/observation';
 
 import type { BaseGrid } from '../baseGrid';
 import { computeMarkElevation, type Geoid } from '../geoid';
@@ -30,7 +30,9 @@ export const EMPTY_CALIBRATION_FIT: CalibrationFit = {
 const DEFAULT_ACCURACY_METRES = 5;
 
 /** Standard deviation of each horizontal axis, in metres. */
-export function getHorizontalSigma(observation: Pick<Observation, 'horizontalAccuracy'>): number {
+export function getHorizontalSigma(
+  observation: Pick<GnssObservation, 'horizontalAccuracy'>,
+): number {
   return observation.horizontalAccuracy ?? DEFAULT_ACCURACY_METRES;
 }
 

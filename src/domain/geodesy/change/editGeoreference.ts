@@ -8,8 +8,12 @@ import {
 import { createId } from '@/model/id';
 import type { PointList } from '@/model/pointList';
 
-import { adoptPosition, isFarOutsideSystem, locateSystem } from '../adoptPosition';
 import { EMPTY_CALIBRATION } from '../calibration/fitCalibration';
+import {
+  initializeGeoreference,
+  isFarOutsideSystem,
+  locateSystem,
+} from '../initializeGeoreference';
 import { getSystemCode } from '../systemNames';
 import { findUtmZoneByEpsgCode } from '../utmZone';
 
@@ -56,7 +60,7 @@ export function replaceCalibration(
   const replaced: Georeference = { ...georeference, calibration };
   delete replaced.calibrationDraft;
   if (calibration.pairs.length > 0)
-    return adoptPosition(replaced, calibration.pairs[0].observation);
+    return initializeGeoreference(replaced, calibration.pairs[0].observation);
   delete replaced.calibration;
   return replaced;
 }

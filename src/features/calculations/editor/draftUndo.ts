@@ -2,11 +2,11 @@ import { dismissTaggedToast, showToast } from '@/ui/overlay/toast';
 
 const TOAST_TAG = 'draftUndo';
 
-export function offerDraftUndo(message: string, undoEdit: () => void): void {
+export function showDraftUndoToast(message: string, undoEdit: () => void): void {
   showToast({ message, tag: TOAST_TAG, action: { label: 'Undo', onPress: undoEdit } });
 }
 
 /** Called on any later edit, which the undo would discard, and on leaving the screen. */
-export function withdrawDraftUndo(): void {
+export function dismissDraftUndoToast(): void {
   dismissTaggedToast(TOAST_TAG);
 }

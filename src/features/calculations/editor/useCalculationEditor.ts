@@ -12,7 +12,7 @@ import type { DisplayFormat } from '@/quantities/units';
 import { runWithProgress } from '@/ui/overlay/runWithProgress';
 
 import { computeInProject } from './computeInProject';
-import { offerDraftUndo, withdrawDraftUndo } from './draftUndo';
+import { dismissDraftUndoToast, showDraftUndoToast } from './draftUndo';
 import { buildErrorTree } from './errorTree';
 import { useCalculationSaver } from './useCalculationSaver';
 import {
@@ -83,7 +83,7 @@ export function useCalculationEditor(options: EditorOptions): CalculationEditor 
 
   const calculateResult = async (): Promise<void> => {
     Keyboard.dismiss();
-    withdrawDraftUndo();
+    dismissDraftUndoToast();
     const typedDraft = form.getValues().draft;
     const computed = await runWithProgress('Calculating', (jobOptions) =>
       computeInProject(store, project, definition, typedDraft, jobOptions),
@@ -112,7 +112,7 @@ export function useCalculationEditor(options: EditorOptions): CalculationEditor 
     const previousDraft = form.getValues().draft;
     form.updateDraft(() => draft);
     void calculateResult();
-    if (undoMessage) offerDraftUndo(undoMessage, () => applyDraft(previousDraft));
+    if (undoMessage) showDraftUndoToast(undoMessage, () => applyDraft(previousDraft));
   };
 
   return {

@@ -5,7 +5,7 @@ import type { CalculationResult, CalculationStatus } from '@/model/calculation';
 import type { DatasetPayload } from '@/model/dataset';
 import type { Draft } from '@/model/draft';
 
-import { withdrawDraftUndo } from './draftUndo';
+import { dismissDraftUndoToast } from './draftUndo';
 import { clearErrors, type ErrorTree } from './errorTree';
 
 /** Everything on the calculator screen that is saved. */
@@ -49,7 +49,7 @@ export function useDraftForm(initialValues: CalculationValues): DraftForm {
   const { values: formState, setValues: setFormState } = useFormik<Partial<FormState>>(FORM_CONFIG);
   const initialState = useMemo(() => ({ values: initialValues, errors: {} }), [initialValues]);
   const stateRef = useRef<FormState>(initialState);
-  useEffect(() => withdrawDraftUndo, []);
+  useEffect(() => dismissDraftUndoToast, []);
 
   const setState = useCallback(
     (change: Partial<FormState>) => {
@@ -64,7 +64,7 @@ export function useDraftForm(initialValues: CalculationValues): DraftForm {
       setValues: (change) => setState({ values: { ...stateRef.current.values, ...change } }),
       setErrors: (errors) => setState({ errors }),
       updateDraft: (update, path = []) => {
-        withdrawDraftUndo();
+        dismissDraftUndoToast();
         const { values, errors } = stateRef.current;
         setState({
           values: { ...values, draft: update(values.draft) },

@@ -113,7 +113,7 @@ export function TableInput({
     table.hint,
     ...layout.columns.map(([, { label, hint }]) => hint && `${label}: ${hint}`),
   ];
-  const tableError = editor.refusal ?? errors;
+  const tableError = editor.validationError ?? errors;
   return (
     <Column gap="sm" role="group" aria-label={table.label}>
       <Text variant="strong">{table.label}</Text>

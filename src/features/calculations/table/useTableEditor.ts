@@ -16,7 +16,7 @@ import type { DraftRow } from '@/model/draft';
 import { formatRichText } from '@/quantities/formatQuantity';
 import { formatCount, formatNameList } from '@/quantities/formatText';
 
-import { offerDraftUndo } from '../editor/draftUndo';
+import { showDraftUndoToast } from '../editor/draftUndo';
 import type { ErrorTree } from '../editor/errorTree';
 import { useInputEnvironment } from '../inputs/inputContext';
 import type { FocusedCell } from './TableRow';
@@ -24,7 +24,7 @@ import type { TableLayout } from './useTableLayout';
 
 export interface TableEditor {
   /** Why the last operation changed nothing. */
-  refusal: ErrorTree | undefined;
+  validationError: ErrorTree | undefined;
   /** Returns false when the table is full. */
   addBlankRow: (index: number) => boolean;
   addRows: (rows: DraftRow[]) => void;
@@ -41,16 +41,16 @@ export function useTableEditor(
 ): TableEditor {
   const { entryFormat, displayFormat, getDraft, updateDraft, findPointValue } =
     useInputEnvironment();
-  const [refusal, setRefusal] = useState<ErrorTree>();
+  const [validationError, setValidationError] = useState<ErrorTree>();
   const readRows = (): DraftRow[] => getRows(getDraft(), tableKey);
-  const refuseChange = (message: string): void => setRefusal({ message, isFirst: true });
+  const refuseChange = (message: string): void => setValidationError({ message, isFirst: true });
 
   const writeRows = (rows: DraftRow[], shownIndex: number): boolean => {
     if (rows.length > table.maxRows) {
       refuseChange(`${describeRowLimit(table)}. Nothing was added.`);
       return false;
     }
-    setRefusal(undefined);
+    setValidationError(undefined);
     // The path names no row, so the errors of the remaining rows stay.
     updateDraft((draft) => setRows(draft, tableKey, rows), [tableKey, '']);
     showRow(shownIndex);
@@ -58,14 +58,14 @@ export function useTableEditor(
   };
 
   return {
-    refusal,
+    validationError,
     addBlankRow: (index) => writeRows(insertRow(readRows(), index, createRow(table)), index),
     addRows: (rows) =>
       void writeRows(appendRows(table, readRows(), rows), findAppendIndex(table, readRows())),
     deleteRow: (index) => {
       const row = readRows()[index];
       writeRows(removeRow(readRows(), index), index);
-      offerDraftUndo(`${table.rowLabel} ${index + 1} deleted`, () =>
+      showDraftUndoToast(`${table.rowLabel} ${index + 1} deleted`, () =>
         writeRows(insertRow(readRows(), index, row), index),
       );
     },
@@ -87,7 +87,7 @@ export function useTableEditor(
       if (writeRows(fillRows(table, rows, rowIndex, pasted.value, findPointValue), rowIndex)) {
         const skippedList = formatNameList(pasted.value.skippedHeaders);
         const remark = skippedList && `. Columns left out: ${skippedList}`;
-        offerDraftUndo(`${formatCount(pasted.value.rows.length, 'row')} pasted${remark}`, () =>
+        showDraftUndoToast(`${formatCount(pasted.value.rows.length, 'row')} pasted${remark}`, () =>
           writeRows(rows, rowIndex),
         );
       }

@@ -10,7 +10,7 @@ import { MeasurementStatus } from '@/features/measurement/MeasurementStatus';
 import { useMeasurement } from '@/features/measurement/useMeasurement';
 import { PointPicker } from '@/features/points/PointPicker';
 import type { CalibrationPair } from '@/model/georeference';
-import type { Observation } from '@/model/observation';
+import type { GnssObservation } from '@/model/observation';
 import { MAX_POINT_NAME_LENGTH, type SurveyPoint } from '@/model/point';
 import { Button, IconButton } from '@/ui/Button';
 import { Section } from '@/ui/layout';
@@ -35,7 +35,7 @@ interface PairSheetProps {
 
 type ObservationSource = Pick<CalibrationPair, 'observation' | 'observedPointId'>;
 
-function isObserved(point: SurveyPoint): point is SurveyPoint & { observation: Observation } {
+function isObserved(point: SurveyPoint): point is SurveyPoint & { observation: GnssObservation } {
   return point.observation !== null;
 }
 

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
-import { locateSystem } from '@/domain/geodesy/adoptPosition';
 import { convertCoordinates, getInputPosition } from '@/domain/geodesy/convertCoordinates';
+import { locateSystem } from '@/domain/geodesy/initializeGeoreference';
 import { getSystemName } from '@/domain/geodesy/systemNames';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { useProjectGrid } from '@/features/currentProject/useProjectGrid';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { readProject } from '@/application/readRecords';
 import { requireValue } from '@/core/outcome';
-import { adoptElevations } from '@/domain/geodesy/adoptPosition';
 import { type CoordinateInput, getInputPosition } from '@/domain/geodesy/convertCoordinates';
+import { initializeSiteHeight } from '@/domain/geodesy/initializeGeoreference';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { useProjectWriter } from '@/features/currentProject/useProjectWriter';
 import { usePoints, useStore } from '@/features/data';
@@ -36,7 +36,7 @@ export function StoreCoordinatesSheet({
     if (coordinates.kind === 'grid') {
       const values = { ...coordinates.point, ...label, z: elevation, projectId };
       const point = createPoint({ ...values, source: 'typed', createdAt: Date.now() });
-      const georeference = adoptElevations(project.georeference, [point]);
+      const georeference = initializeSiteHeight(project.georeference, [point]);
       return { project: { georeference }, points: { put: [point] } };
     }
     const position = requireValue(getInputPosition(coordinates), 'position');

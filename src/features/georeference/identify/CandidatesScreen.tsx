@@ -8,12 +8,12 @@ import {
 import {
   type GridCandidate,
   type GridIdentification,
-  isCalibrationWorthwhile,
+  isCalibrationRecommended,
 } from '@/domain/geodesy/identifyGrid';
 import { findLengthUnit } from '@/domain/geodesy/systemUnit';
 import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
 import { usePoints } from '@/features/data';
-import type { Observation } from '@/model/observation';
+import type { GnssObservation } from '@/model/observation';
 import { createPoint, MAX_POINT_NAME_LENGTH } from '@/model/point';
 import { Button } from '@/ui/Button';
 import { Column, Section } from '@/ui/layout';
@@ -30,13 +30,13 @@ import { CandidateRow, formatDistance } from './CandidateRow';
 
 interface CandidatesScreenProps {
   identification: GridIdentification;
-  observation: Observation;
+  observation: GnssObservation;
   onEdit: () => void;
 }
 
-function VerdictNotice({ verdict, candidates }: GridIdentification): ReactElement {
-  if (verdict === 'identified') return <Notice status="success" title="Only one system fits" />;
-  if (verdict === 'ambiguous') {
+function MatchStatusNotice({ matchStatus, candidates }: GridIdentification): ReactElement {
+  if (matchStatus === 'identified') return <Notice status="success" title="Only one system fits" />;
+  if (matchStatus === 'ambiguous') {
     return (
       <Notice
         status="warning"
@@ -68,7 +68,7 @@ export function CandidatesScreen({
   const [selected, setSelected] = useState(candidates.find(({ isMatch }) => isMatch) ?? null);
   const [calibrationAnswer, setCalibrationAnswer] = useState<boolean | null>(null);
   const [markName, setMarkName] = useState('');
-  const isWorthwhile = selected !== null && isCalibrationWorthwhile(selected, observation);
+  const isWorthwhile = selected !== null && isCalibrationRecommended(selected, observation);
   const shouldCalibrate = calibrationAnswer ?? isWorthwhile;
   const nameError = points?.findByName(markName) ? 'Another point has this name' : null;
 
@@ -89,7 +89,7 @@ export function CandidatesScreen({
         const replaced = replaceSystem(current, system);
         return shouldCalibrate ? addAppliedPair(replaced, pair) : replaced;
       },
-      unitOffer: {
+      suggestedUnits: {
         lengthUnit: findLengthUnit(metresPerUnit),
         axisOrder: axisOrder === 'ne' ? otherAxisOrder : null,
       },
@@ -122,7 +122,7 @@ export function CandidatesScreen({
           ]}
         />
       )}
-      <VerdictNotice {...identification} />
+      <MatchStatusNotice {...identification} />
       {selected && (
         <Column>
           <Toggle

@@ -6,7 +6,7 @@ import { identifyGrid } from '@/domain/geodesy/identifyGrid';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { MeasurementStatus } from '@/features/measurement/MeasurementStatus';
 import { useMeasurement } from '@/features/measurement/useMeasurement';
-import type { Observation } from '@/model/observation';
+import type { GnssObservation } from '@/model/observation';
 import { METRES_PER_UNIT } from '@/quantities/units';
 import { Button } from '@/ui/Button';
 import { Section } from '@/ui/layout';
@@ -23,11 +23,16 @@ export function IdentifyGridScreen(): ReactElement {
   const measurement = useMeasurement();
   // The unit of the plan is one of the unknowns, so the fields hold bare numbers.
   const fields = useCoordinateFields({}, 'number');
-  const [lastObservation, setLastObservation] = useState<Observation | null>(null);
+  const [lastObservation, setLastObservation] = useState<GnssObservation | null>(null);
   const [shouldMeasureAgain, setShouldMeasureAgain] = useState(false);
   const search = useMutation({
-    mutationFn: ({ observation, values }: { observation: Observation; values: [number, number] }) =>
-      identifyGrid(observation, values),
+    mutationFn: ({
+      observation,
+      values,
+    }: {
+      observation: GnssObservation;
+      values: [number, number];
+    }) => identifyGrid(observation, values),
     throwOnError: true,
   });
   // An average takes minutes, so correcting a typing error does not repeat it.

@@ -22,11 +22,11 @@ export function ChangeReviewSheet({
   onClose,
 }: ChangeReviewSheetProps): ReactElement {
   const { request, project, plan, changesSystem } = change;
-  const { lengthUnit, axisOrder } = change.unitOffer;
+  const { lengthUnit, axisOrder } = change.suggestedUnits;
   const canConvert = plan.conversion.points.length + plan.conversion.datasets.length > 0;
   // Either answer is common for a new system. A calibration normally fits GPS to the control.
   const [shouldConvert, setShouldConvert] = useState(canConvert && changesSystem ? null : false);
-  const [acceptedOffer, setAcceptedOffer] = useState(change.unitOffer);
+  const [acceptedUnits, setAcceptedUnits] = useState(change.suggestedUnits);
 
   const actions = (
     <>
@@ -36,7 +36,7 @@ export function ChangeReviewSheet({
         variant="primary"
         isExpanded
         disabledReason={shouldConvert === null ? 'Choose Keep or Convert first' : null}
-        onPress={() => onApply({ shouldConvert: shouldConvert === true, acceptedOffer })}
+        onPress={() => onApply({ shouldConvert: shouldConvert === true, acceptedUnits })}
       />
     </>
   );
@@ -46,9 +46,9 @@ export function ChangeReviewSheet({
         <Toggle
           label={`Work in ${LENGTH_UNIT_NAMES[lengthUnit]}`}
           hint={`With ${lengthUnit === 'm' ? 'hectares and cubic metres' : 'acres and cubic yards'}. The project is in ${LENGTH_UNIT_NAMES[project.units.lengthUnit]} now.`}
-          value={Boolean(acceptedOffer.lengthUnit)}
+          value={Boolean(acceptedUnits.lengthUnit)}
           onChange={(isOn) =>
-            setAcceptedOffer({ ...acceptedOffer, lengthUnit: isOn ? lengthUnit : null })
+            setAcceptedUnits({ ...acceptedUnits, lengthUnit: isOn ? lengthUnit : null })
           }
         />
       )}
@@ -56,9 +56,9 @@ export function ChangeReviewSheet({
         <Toggle
           label={`Put the ${axisOrder === 'ne' ? 'northing' : 'easting'} first`}
           hint="In the order that you typed from the plan"
-          value={Boolean(acceptedOffer.axisOrder)}
+          value={Boolean(acceptedUnits.axisOrder)}
           onChange={(isOn) =>
-            setAcceptedOffer({ ...acceptedOffer, axisOrder: isOn ? axisOrder : null })
+            setAcceptedUnits({ ...acceptedUnits, axisOrder: isOn ? axisOrder : null })
           }
         />
       )}

@@ -1,12 +1,12 @@
 import { readProject } from '@/application/readRecords';
 import { type JobOptions, runJob } from '@/core/job';
-import { adoptPoints } from '@/domain/geodesy/adoptPosition';
 import { isSameSystem } from '@/domain/geodesy/change/editGeoreference';
 import {
   buildChangeSet,
   type ChangePlan,
   planGeoreferenceChange,
 } from '@/domain/geodesy/change/planGeoreferenceChange';
+import { initializeFromPoints } from '@/domain/geodesy/initializeGeoreference';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 import type { ChangeSet } from '@/model/changeSet';
 import type { SurveyPoint } from '@/model/point';
@@ -17,7 +17,7 @@ import type { Store } from '@/storage/store';
 import type { GeoreferenceEdit } from '../useGeoreferenceWriter';
 
 /** Settings of a grid or a plan that the project may adopt with it. */
-export interface UnitOffer {
+export interface SuggestedUnits {
   lengthUnit?: LengthUnit | null;
   axisOrder?: AxisOrder | null;
 }
@@ -27,7 +27,7 @@ export interface ChangeRequest {
   title: string;
   undoMessage: string;
   editGeoreference: GeoreferenceEdit;
-  unitOffer?: UnitOffer;
+  suggestedUnits?: SuggestedUnits;
   /** A point in the new grid to store in the same write. */
   addedPoint?: SurveyPoint;
   onApplied?: () => void;
@@ -39,14 +39,14 @@ export interface PreparedChange {
   project: ProjectSummary;
   plan: ChangePlan;
   /** The parts of the request's offer that differ from the project's settings. */
-  unitOffer: UnitOffer;
+  suggestedUnits: SuggestedUnits;
   changesSystem: boolean;
   endsCalibration: boolean;
 }
 
 export interface ChangeAnswers {
   shouldConvert: boolean;
-  acceptedOffer: UnitOffer;
+  acceptedUnits: SuggestedUnits;
 }
 
 export async function prepareChange(
@@ -59,7 +59,7 @@ export async function prepareChange(
   const points = (await store.getPoints(projectId)).all;
   const summaries = await store.listDatasets(projectId);
   const datasets = await Promise.all(summaries.map(({ id }) => store.getDataset(id)));
-  const georeference = adoptPoints(request.editGeoreference(project.georeference), points);
+  const georeference = initializeFromPoints(request.editGeoreference(project.georeference), points);
   const previousGrid = await loadProjectGrid(project.georeference);
   const grid = await loadProjectGrid(georeference);
   const job = planGeoreferenceChange({
@@ -70,12 +70,12 @@ export async function prepareChange(
     datasets: datasets.filter((dataset) => dataset !== null),
   });
   const setsFirstZone = previousGrid.code === '' && georeference.system.kind === 'utm';
-  const { lengthUnit, axisOrder } = request.unitOffer ?? {};
+  const { lengthUnit, axisOrder } = request.suggestedUnits ?? {};
   return {
     request,
     project,
     plan: await runJob(job, jobOptions),
-    unitOffer: {
+    suggestedUnits: {
       lengthUnit: lengthUnit === project.units.lengthUnit ? null : lengthUnit,
       axisOrder: axisOrder === project.units.axisOrder ? null : axisOrder,
     },
@@ -94,12 +94,12 @@ export function needsReview(change: PreparedChange): boolean {
     conversion.unconvertiblePointCount + conversion.unconvertibleDatasetNames.length;
   return (
     movedCount > 0 ||
-    Boolean(change.unitOffer.lengthUnit ?? change.unitOffer.axisOrder) ||
+    Boolean(change.suggestedUnits.lengthUnit ?? change.suggestedUnits.axisOrder) ||
     (change.changesSystem && (change.endsCalibration || unconvertibleCount > 0))
   );
 }
 
-function applyUnitOffer(units: Units, { lengthUnit, axisOrder }: UnitOffer): Units {
+function applySuggestedUnits(units: Units, { lengthUnit, axisOrder }: SuggestedUnits): Units {
   const ordered = { ...units, axisOrder: axisOrder ?? units.axisOrder };
   if (!lengthUnit) return ordered;
   return applyLengthUnit(ordered, lengthUnit);
@@ -111,7 +111,7 @@ export function buildReviewedChanges(change: PreparedChange, answers: ChangeAnsw
     ...changes,
     project: {
       ...changes.project,
-      units: applyUnitOffer(change.project.units, answers.acceptedOffer),
+      units: applySuggestedUnits(change.project.units, answers.acceptedUnits),
     },
     points: { put: changes.points?.put?.concat(change.request.addedPoint ?? []) },
   };

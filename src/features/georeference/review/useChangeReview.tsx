@@ -57,7 +57,7 @@ export function useChangeReview(): ChangeReview {
       );
       if (!change) return;
       if (needsReview(change)) setOpenChange(change);
-      else await applyChange(change, { shouldConvert: false, acceptedOffer: {} });
+      else await applyChange(change, { shouldConvert: false, acceptedUnits: {} });
     } catch (error) {
       showErrorToast(describeReadError(error));
     }

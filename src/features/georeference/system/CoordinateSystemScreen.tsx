@@ -63,7 +63,7 @@ export function CoordinateSystemScreen(): ReactElement {
       title: `Change to ${getSystemName(picked)}?`,
       undoMessage: 'Coordinate system changed',
       editGeoreference: (current) => replaceSystem(current, picked),
-      unitOffer: {
+      suggestedUnits: {
         lengthUnit: picked.kind === 'projected' ? findLengthUnit(picked.metresPerUnit) : null,
       },
     });

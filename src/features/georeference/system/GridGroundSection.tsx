@@ -1,7 +1,7 @@
 import Mountain from 'lucide-react-native/icons/mountain';
 import { type ReactElement, useMemo, useState } from 'react';
 
-import { isSiteHeightInRange } from '@/domain/geodesy/adoptPosition';
+import { isSiteHeightInRange } from '@/domain/geodesy/initializeGeoreference';
 import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
 import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
 import { useNumberForm } from '@/features/forms/useNumberForm';

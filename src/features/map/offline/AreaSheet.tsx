@@ -44,7 +44,7 @@ export function AreaSheet(props: AreaSheetProps): ReactElement {
   const source = getActiveSource(settings);
   const frame = { ...control.camera, ...getFitSize(control.viewport) };
   const bbox = getViewportBox(frame);
-  const { tileCount, estimatedByteCount, refusal } = planDownload(bbox, source);
+  const { tileCount, estimatedByteCount, validationError } = planDownload(bbox, source);
 
   async function showProject(projectId: string): Promise<void> {
     try {
@@ -91,7 +91,7 @@ export function AreaSheet(props: AreaSheetProps): ReactElement {
             icon={Download}
             variant="primary"
             isExpanded
-            disabledReason={refusal ?? disabledReason}
+            disabledReason={validationError ?? disabledReason}
             onPress={() => onDownload({ id: createId(), name: chooseName(), bbox, source })}
           />
         </>
@@ -101,9 +101,11 @@ export function AreaSheet(props: AreaSheetProps): ReactElement {
       <Column gap="xs" style={styles.summary}>
         <Text variant="strong" role="status">
           {formatAreaSize(bbox, units.lengthUnit)}
-          {refusal ? '' : ` · ${tileCount} tiles · about ${formatByteCount(estimatedByteCount)}`}
+          {validationError
+            ? ''
+            : ` · ${tileCount} tiles · about ${formatByteCount(estimatedByteCount)}`}
         </Text>
-        <Text variant="label">Tap the map to move the frame. {refusal ?? advice}</Text>
+        <Text variant="label">Tap the map to move the frame. {validationError ?? advice}</Text>
       </Column>
       {isChoosingProject && (
         <MenuSheet

@@ -57,8 +57,9 @@ export async function downloadArea(
     idleTimeoutMs = 15_000,
     retryDelayMs = 1000,
   } = options;
-  const { refusal } = planDownload(area.bbox, area.source);
-  if (refusal) throw new RangeError(`area.bbox [${area.bbox}] cannot be downloaded: ${refusal}`);
+  const { validationError } = planDownload(area.bbox, area.source);
+  if (validationError)
+    throw new RangeError(`area.bbox [${area.bbox}] cannot be downloaded: ${validationError}`);
 
   const queue = listAreaTiles(area).reverse();
   const progress = { totalCount: queue.length, completedCount: 0, storedCount: 0, byteCount: 0 };
@@ -66,7 +67,7 @@ export async function downloadArea(
   const { signal } = controller;
   const abortWorkers = (): void => controller.abort();
   let firstError: unknown;
-  // Shared, so that one refusal pauses every worker.
+  // Shared, so that one rate-limit response pauses every worker.
   let backoff: Promise<unknown> = Promise.resolve();
 
   async function fetchWithRetries(url: string): ReturnType<typeof fetchTile> {

@@ -2,7 +2,7 @@ import type { PlottedPoint } from '@/model/point';
 import { formatValue } from '@/quantities/formatQuantity';
 import type { DisplayFormat } from '@/quantities/units';
 import { containsPoint, type DrawnPath, type TextStyle } from '@/reports/drawing/drawing';
-import type { Label } from '@/reports/drawing/drawLabels';
+import type { LabelRequest } from '@/reports/drawing/drawLabels';
 import type { DrawingContext } from '@/reports/drawing/drawShapes';
 import { traceDot } from '@/reports/drawing/pathData';
 import { projectPoint } from '@/reports/drawing/viewport';
@@ -45,7 +45,7 @@ export function drawPoints(
   selectedKeys: ReadonlySet<string>,
   scene: PlanScene,
   { viewport, grid, format }: DrawingContext,
-): { path: DrawnPath; labels: Label[] } {
+): { path: DrawnPath; labels: LabelRequest[] } {
   // Cells are fixed to the ground, so that panning does not change which points are named.
   const getCellIndex = (metres: number): number =>
     Math.floor((metres * viewport.scaleX) / LABEL_CELL_SIZE) & (CELL_ROW_LENGTH - 1);
@@ -65,14 +65,14 @@ export function drawPoints(
   const candidates = dots
     .slice(0, singles.length)
     .filter(({ point, anchor }) => containsPoint(grid.area, anchor) && !selectedKeys.has(point.id));
-  const isCrowded = candidates.length + representatives.length > MAX_LABEL_COUNT;
+  const exceedsLabelLimit = candidates.length + representatives.length > MAX_LABEL_COUNT;
   const isIsolated = (cellKey: number): boolean =>
     NEIGHBOUR_OFFSETS.every(
       (offset) => (cellCounts.get(cellKey + offset) ?? 0) === (offset === 0 ? 1 : 0),
     );
   const labels = candidates
-    .filter(({ cellKey }) => !isCrowded || isIsolated(cellKey))
-    .map(({ point, anchor }): Label => ({
+    .filter(({ cellKey }) => !exceedsLabelLimit || isIsolated(cellKey))
+    .map(({ point, anchor }): LabelRequest => ({
       text: formatLabel(point, scene, format),
       style: NAME_STYLE,
       target: { type: 'marker', anchor, clearance: radius + LABEL_GAP },

@@ -1,5 +1,5 @@
 import { containsPoint, type DrawnPath, type TextStyle } from '@/reports/drawing/drawing';
-import type { Label } from '@/reports/drawing/drawLabels';
+import type { LabelRequest } from '@/reports/drawing/drawLabels';
 import type { DrawingContext } from '@/reports/drawing/drawShapes';
 import { traceCircle, traceDot } from '@/reports/drawing/pathData';
 import { tracePolyline } from '@/reports/drawing/tracePolyline';
@@ -14,7 +14,7 @@ const NAME_STYLE: TextStyle = { fontSize: 15, color: 'result', isBold: true };
 export function drawSelection(
   selection: readonly PlanTarget[],
   { viewport, area, grid }: DrawingContext,
-): { linePaths: DrawnPath[]; markerPaths: DrawnPath[]; labels: Label[] } {
+): { linePaths: DrawnPath[]; markerPaths: DrawnPath[]; labels: LabelRequest[] } {
   const picks = selection.filter(isPick);
   const lines = [
     { vertices: picks, isClosed: false },

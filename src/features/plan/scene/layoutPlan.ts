@@ -10,7 +10,7 @@ import {
   type Rectangle,
   type Size,
 } from '@/reports/drawing/drawing';
-import { drawLabels, type Label } from '@/reports/drawing/drawLabels';
+import { drawLabels, type LabelRequest } from '@/reports/drawing/drawLabels';
 import { type DrawingContext, drawShapes } from '@/reports/drawing/drawShapes';
 import { createBox, OccupancyGrid } from '@/reports/drawing/occupancyGrid';
 import { traceRectangle } from '@/reports/drawing/pathData';
@@ -105,7 +105,7 @@ export function layoutPlan(scene: PlanScene, options: PlanLayoutOptions): PlanLa
     context,
   );
   const selected = drawSelection(selection, context);
-  const isAbovePoints = ({ target }: Label): boolean =>
+  const isAbovePoints = ({ target }: LabelRequest): boolean =>
     target.type === 'contour' && points.length > MAX_SPARSE_POINT_COUNT;
   const topLabels = drawLabels(figures.labels.filter(isAbovePoints), grid);
   const figureLabels = figures.labels.filter((label) => !isAbovePoints(label));

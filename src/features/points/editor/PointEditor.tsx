@@ -5,7 +5,7 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useRef, useState } from 'react';
 
-import { adoptElevations } from '@/domain/geodesy/adoptPosition';
+import { initializeSiteHeight } from '@/domain/geodesy/initializeGeoreference';
 import { LeaveGuard } from '@/features/autosave/LeaveGuard';
 import { useCurrentProject, useEntryFormat } from '@/features/currentProject/currentProject';
 import { getProjectRoute } from '@/features/currentProject/projectRoute';
@@ -29,7 +29,7 @@ import {
   type PointFormValues,
   validateCoordinates,
 } from './pointForm';
-import { useReopenOffer } from './useReopenOffer';
+import { useReopenToast } from './useReopenToast';
 
 async function buildChanges(
   project: Project,
@@ -37,7 +37,7 @@ async function buildChanges(
   point: SurveyPoint,
 ): Promise<ChangeSet> {
   if (!point.observation || point.observation === original.observation) {
-    const georeference = adoptElevations(project.georeference, [point]);
+    const georeference = initializeSiteHeight(project.georeference, [point]);
     return { project: { georeference }, points: { put: [point] } };
   }
   const { georeference, point: reduced } = await reduceShot(project, point.observation);
@@ -100,7 +100,7 @@ export function PointEditor({
       });
     },
   });
-  useReopenOffer(getProjectRoute(project.id, `point/${point?.id ?? 'new'}`), form, isLeavingRef);
+  useReopenToast(getProjectRoute(project.id, `point/${point?.id ?? 'new'}`), form, isLeavingRef);
   const savePoint = async (): Promise<boolean> =>
     !form.isSubmitting && Boolean(await form.submitForm());
   const leaveScreen = (): void => {

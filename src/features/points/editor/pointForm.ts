@@ -1,8 +1,8 @@
 import { requireValue } from '@/core/outcome';
 import {
   createTypedObservation,
+  type GnssObservation,
   type HeightReference,
-  type Observation,
 } from '@/model/observation';
 import type { SurveyPoint } from '@/model/point';
 import { formatEntry } from '@/quantities/formatEntry';
@@ -73,8 +73,9 @@ export function validateCoordinates(
   const errors: Partial<Record<CoordinateKey, string>> = {};
   for (const key of MODE_KEYS[values.mode]) {
     const { kind, isOptional } = COORDINATE_FIELDS[key];
-    const reading = parseEntry(values[key], kind, format);
-    if (!reading.ok && !(isOptional && reading.code === 'blank')) errors[key] = reading.message;
+    const parseResult = parseEntry(values[key], kind, format);
+    if (!parseResult.ok && !(isOptional && parseResult.code === 'blank'))
+      errors[key] = parseResult.message;
   }
   return errors;
 }
@@ -96,8 +97,8 @@ export function applyFormValues(
   const editFlags = keys.map((key) => values[key] !== initialValues[key]);
   const [first, second, height] = keys.map((key, index) => {
     if (!editFlags[index]) return getCoordinate(point, key);
-    const reading = parseEntry(values[key], COORDINATE_FIELDS[key].kind, format);
-    return reading.ok ? reading.value : null;
+    const parseResult = parseEntry(values[key], COORDINATE_FIELDS[key].kind, format);
+    return parseResult.ok ? parseResult.value : null;
   });
   const isGrid = values.mode === 'grid';
   const isMoved = editFlags[0] || editFlags[1];
@@ -114,7 +115,7 @@ export function applyFormValues(
   };
   const kept = isMoved ? null : point.observation;
   if (isGrid) {
-    const observation: Observation | null = kept && {
+    const observation: GnssObservation | null = kept && {
       ...kept,
       rawHeight: height,
       heightReference: 'projectDatum',
@@ -127,7 +128,7 @@ export function applyFormValues(
     latitude: requireValue(first, 'latitude'),
     longitude: requireValue(second, 'longitude'),
   };
-  const observation: Observation = {
+  const observation: GnssObservation = {
     ...(kept ?? createTypedObservation(position, height)),
     poleHeight: point.observation?.poleHeight ?? 0,
     rawHeight: height,

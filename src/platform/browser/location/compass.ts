@@ -1,5 +1,5 @@
 import { normalizeBearing } from '@/core/angles';
-import type { CompassReading } from '@/services/location';
+import type { CompassSample } from '@/services/location';
 
 /** Safari's additions to the event: degrees from magnetic north, and -1 when uncalibrated. */
 interface CompassEvent extends DeviceOrientationEvent {
@@ -16,7 +16,7 @@ function readDeviceHeading(event: CompassEvent): number | null {
   );
 }
 
-export function watchHeading(listener: (reading: CompassReading) => void): () => void {
+export function watchHeading(listener: (reading: CompassSample) => void): () => void {
   function handleOrientation(event: CompassEvent): void {
     const heading = readDeviceHeading(event);
     if (heading === null) return;

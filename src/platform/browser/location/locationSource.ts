@@ -1,9 +1,9 @@
-import type { LocationListener, LocationReading, LocationSource } from '@/services/location';
+import type { LocationListener, LocationSample, LocationSource } from '@/services/location';
 
 /** No timeout: a browser reports only changes, so silence means that the device is stationary. */
 const WATCH_OPTIONS: PositionOptions = { enableHighAccuracy: true, maximumAge: 0 };
 
-function convertPosition({ coords, timestamp }: GeolocationPosition): LocationReading {
+function convertPosition({ coords, timestamp }: GeolocationPosition): LocationSample {
   return {
     coords: {
       latitude: coords.latitude,
@@ -30,7 +30,7 @@ function watchPosition(listener: LocationListener): () => void {
 
   function handlePosition(position: GeolocationPosition): void {
     listener.onAccessChange('precise');
-    listener.onReading(convertPosition(position));
+    listener.onSample(convertPosition(position));
   }
 
   function handleError(error: GeolocationPositionError): void {

@@ -1,7 +1,7 @@
 import * as Location from 'expo-location';
 
 import { normalizeBearing } from '@/core/angles';
-import type { CompassReading } from '@/services/location';
+import type { CompassSample } from '@/services/location';
 
 /** Android gives other negative values where the declination is west, and they are valid. */
 const UNKNOWN_TRUE_HEADING = -1;
@@ -9,7 +9,7 @@ const UNKNOWN_TRUE_HEADING = -1;
 const MIN_CALIBRATION_LEVEL = 2;
 
 /** Needs the location permission to have been granted. */
-export function watchHeading(listener: (reading: CompassReading) => void): () => void {
+export function watchHeading(listener: (reading: CompassSample) => void): () => void {
   const pendingSubscription = Location.watchHeadingAsync(
     ({ trueHeading, magHeading, accuracy }) => {
       const isTrue = trueHeading !== UNKNOWN_TRUE_HEADING;

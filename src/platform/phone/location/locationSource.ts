@@ -4,7 +4,7 @@ import { AppState, Platform } from 'react-native';
 import type {
   LocationAccess,
   LocationListener,
-  LocationReading,
+  LocationSample,
   LocationSource,
 } from '@/services/location';
 
@@ -38,7 +38,7 @@ function normalizeAccuracy(accuracy: number | null): number | null {
   return accuracy !== null && accuracy > 0 ? accuracy : null;
 }
 
-function convertLocation({ coords, timestamp, mocked }: Location.LocationObject): LocationReading {
+function convertLocation({ coords, timestamp, mocked }: Location.LocationObject): LocationSample {
   const hasAltitude =
     Platform.OS === 'android' ? coords.altitude !== 0 : (coords.altitudeAccuracy ?? 0) > 0;
   return {
@@ -56,7 +56,7 @@ function convertLocation({ coords, timestamp, mocked }: Location.LocationObject)
 
 /** One native watch, without its cached, repeated and invalid fixes. */
 function startNativeWatch(
-  onReading: (reading: LocationReading) => void,
+  onSample: (reading: LocationSample) => void,
   onError: () => void,
 ): () => void {
   const startTime = Date.now();
@@ -72,7 +72,7 @@ function startNativeWatch(
     // Core Location marks invalid coordinates with a negative horizontal accuracy.
     const isInvalid = (location.coords.accuracy ?? 0) < 0;
     previousTimestamp = location.timestamp;
-    if (!isStopped && !isCached && !isRepeated && !isInvalid) onReading(convertLocation(location));
+    if (!isStopped && !isCached && !isRepeated && !isInvalid) onSample(convertLocation(location));
   }
 
   function handleError(): void {
@@ -96,11 +96,11 @@ function watchPosition(listener: LocationListener): () => void {
   let isInBackground = false;
   let isCheckingAccess = false;
   let hasPrompted = false;
-  let hasRecentReading = false;
+  let hasRecentSample = false;
 
-  function handleReading(reading: LocationReading): void {
-    hasRecentReading = true;
-    listener.onReading(reading);
+  function handleSample(reading: LocationSample): void {
+    hasRecentSample = true;
+    listener.onSample(reading);
   }
 
   /** An iOS watch ends after an error; the next poll starts another. */
@@ -119,7 +119,7 @@ function watchPosition(listener: LocationListener): () => void {
       if (isStopped) return;
       listener.onAccessChange(access);
       if (access !== 'precise' && access !== 'approximate') interruptWatch();
-      else if (!isInBackground) stopNativeWatch ??= startNativeWatch(handleReading, interruptWatch);
+      else if (!isInBackground) stopNativeWatch ??= startNativeWatch(handleSample, interruptWatch);
     } catch {
       interruptWatch();
     } finally {
@@ -128,8 +128,8 @@ function watchPosition(listener: LocationListener): () => void {
   }
 
   const pollTimer = setInterval(() => {
-    if (!hasRecentReading || !stopNativeWatch) void refreshWatch();
-    hasRecentReading = false;
+    if (!hasRecentSample || !stopNativeWatch) void refreshWatch();
+    hasRecentSample = false;
   }, ACCESS_POLL_INTERVAL_MS);
   // The monotonic clock can stop while the phone sleeps, so age alone cannot expire the last fix.
   const appStateSubscription = AppState.addEventListener('change', (state) => {

@@ -1,4 +1,4 @@
-import { normalizeText } from '@/quantities/reading';
+import { normalizeText } from '@/quantities/parseResult';
 
 import { DIGIT_WORD } from './numberWords';
 

@@ -15,7 +15,7 @@ const PLAIN_TEXT_PATTERN = /^[ -~\r\n]*$/;
  * An embedded font that shapes each character once. Shaping every string, as pdf-lib's `drawText`
  * does, would take most of the time of a long table.
  */
-export class SheetFont {
+export class DocumentFont {
   readonly pdfFont: PDFFont;
   /** True once a character has been replaced by its code point. */
   hasMissingCharacters = false;
@@ -27,9 +27,9 @@ export class SheetFont {
     this.codePoints = new Set(pdfFont.getCharacterSet());
   }
 
-  static async embedFont(document: PDFDocument, fontBytes: Uint8Array): Promise<SheetFont> {
+  static async embedFont(document: PDFDocument, fontBytes: Uint8Array): Promise<DocumentFont> {
     const options = { subset: true, features: { tnum: true } };
-    return new SheetFont(await document.embedFont(fontBytes, options));
+    return new DocumentFont(await document.embedFont(fontBytes, options));
   }
 
   /** Replaces each character that the font lacks by an equivalent, or by `[U+6E2C]`. */

@@ -12,9 +12,15 @@ import {
 import { type DisplayFormat, orderAxes } from '@/quantities/units';
 
 import { orderColumns, orderTable } from '../axisOrder';
+import { buildTitleBlock, type DocumentContext } from './documentContext';
 import { buildInputBlocks } from './inputBlocks';
-import { type Block, createSection, type LabelledText, type Sheet, type TableBlock } from './sheet';
-import { buildTitleBlock, type SheetContext } from './sheetContext';
+import {
+  type Block,
+  createSection,
+  type LabelledText,
+  type ReportDocument,
+  type TableBlock,
+} from './reportDocument';
 
 export function formatReportValues(values: ReportValue[], format: DisplayFormat): LabelledText[] {
   return orderColumns(values, format.axisOrder).flatMap(({ label, kind, value }) => {
@@ -76,11 +82,11 @@ function buildSketchBlocks(sketches: Sketch[]): Block[] {
 }
 
 /** The answer and its checks come first, then everything needed to repeat the work by hand. */
-export function buildCalculationSheet(
+export function buildCalculationDocument(
   calculation: Calculation,
   definition: CalculatorDefinition,
-  context: SheetContext,
-): Sheet {
+  context: DocumentContext,
+): ReportDocument {
   const { format } = context;
   const { report } = requireValue(calculation.result, 'calculation.result');
   const tables = report.tables.filter(({ rows }) => rows.length > 0);

@@ -25,10 +25,10 @@ import { type AxisOrder, type EntryFormat, METRES_PER_UNIT, orderAxes } from '@/
 import {
   type Block,
   createTextColumn,
+  type DocumentColumn,
   type LabelledText,
-  type SheetColumn,
   type TableBlock,
-} from './sheet';
+} from './reportDocument';
 
 type InputFormat = EntryFormat & { axisOrder: AxisOrder };
 type SingleField = Exclude<ColumnField, PointField>;
@@ -37,7 +37,7 @@ const LINKED_COORDINATE_DECIMALS = 4;
 /** About 11 pages. All 50,000 points of a large surface would take over 1,000. */
 const MAX_LISTED_POINT_COUNT = 500;
 
-function listPointColumns(label: string, format: InputFormat): SheetColumn[] {
+function listPointColumns(label: string, format: InputFormat): DocumentColumn[] {
   const unit = getEntryUnit('length', format);
   const labels = [...orderAxes(format.axisOrder, 'E', 'N'), 'Elevation'];
   return [createTextColumn(label), ...labels.map((axis) => ({ label: axis, unit, isText: false }))];
@@ -72,9 +72,9 @@ function formatTypedValue(field: SingleField, value: CellValue): string {
 function describeTypedValue(field: SingleField, value: CellValue, format: InputFormat): string {
   const text = formatTypedValue(field, value);
   if (!isNumberField(field)) return text;
-  const reading = parseEntry(text, field.kind, format);
-  if (!reading.ok) return text;
-  const description = describeEntry(reading.value, field.kind, format);
+  const parseResult = parseEntry(text, field.kind, format);
+  if (!parseResult.ok) return text;
+  const description = describeEntry(parseResult.value, field.kind, format);
   const unit = getEntryUnit(field.kind, format);
   if (description === `${Number(text)} ${unit}`.trim()) return `${text} ${unit}`.trim();
   return description === text ? text : `${text} = ${description}`;
@@ -88,7 +88,7 @@ function buildTableBlock(
 ): TableBlock {
   const rows = value.rows.filter((row) => !isBlankRow(table, row));
   const columns = Object.entries(table.columns);
-  const listColumns = (column: ColumnField): SheetColumn[] => {
+  const listColumns = (column: ColumnField): DocumentColumn[] => {
     const { label } = column;
     if (column.kind === 'point') return listPointColumns(label, format);
     if (!isNumberField(column)) return [createTextColumn(label)];

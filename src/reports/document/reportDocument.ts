@@ -5,7 +5,7 @@ export interface LabelledText {
   text: string;
 }
 
-export interface SheetColumn {
+export interface DocumentColumn {
   label: string;
   unit: string;
   /** Text is left-aligned and wraps. Numbers are right-aligned and stay on one line. */
@@ -17,7 +17,7 @@ export interface SheetColumn {
 export interface TableBlock {
   type: 'table';
   title: string;
-  columns: SheetColumn[];
+  columns: DocumentColumn[];
   rowCount: number;
   /** Called from the rendering job, so that a long table is formatted in slices. */
   formatRow(rowIndex: number): string[];
@@ -38,7 +38,7 @@ export type Block =
   | TableBlock;
 
 /** The content of a printed document, before it is broken into pages. It starts on a new page. */
-export interface Sheet {
+export interface ReportDocument {
   /** For example "Computation sheet: Traverse". */
   subject: string;
   title: string;
@@ -52,6 +52,6 @@ export function createSection(heading: string, blocks: Block[]): Block[] {
   return blocks.length === 0 ? [] : [{ type: 'heading', text: heading }, ...blocks];
 }
 
-export function createTextColumn(label: string): SheetColumn {
+export function createTextColumn(label: string): DocumentColumn {
   return { label, unit: '', isText: true };
 }

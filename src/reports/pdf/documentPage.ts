@@ -19,11 +19,11 @@ import { computeSinCos } from '@/core/angles';
 
 import type { ColorName, DrawnPath, Graphics, ScreenPoint, TextStyle } from '../drawing/drawing';
 import { PRINT_PALETTE } from '../drawing/styles';
-import type { SheetFont } from './sheetFont';
+import type { DocumentFont } from './documentFont';
 
-export interface SheetFonts {
-  regular: SheetFont;
-  bold: SheetFont;
+export interface DocumentFonts {
+  regular: DocumentFont;
+  bold: DocumentFont;
 }
 
 export type Alignment = 'left' | 'centre' | 'right';
@@ -47,19 +47,19 @@ function roundOperand(value: number): number {
   return Math.round(value * 1000) / 1000;
 }
 
-export function selectFont(fonts: SheetFonts, style: TextStyle): SheetFont {
+export function selectFont(fonts: DocumentFonts, style: TextStyle): DocumentFont {
   return style.isBold ? fonts.bold : fonts.regular;
 }
 
 /** A PDF page whose coordinates are points from its top left corner. */
-export class SheetPage {
+export class DocumentPage {
   private readonly page: PDFPage;
   private readonly height: number;
-  private readonly fonts: SheetFonts;
-  private readonly fontKeys: Record<keyof SheetFonts, PDFName>;
+  private readonly fonts: DocumentFonts;
+  private readonly fontKeys: Record<keyof DocumentFonts, PDFName>;
 
-  constructor(page: PDFPage, fonts: SheetFonts) {
-    const registerFont = ({ pdfFont }: SheetFont): PDFName =>
+  constructor(page: PDFPage, fonts: DocumentFonts) {
+    const registerFont = ({ pdfFont }: DocumentFont): PDFName =>
       page.node.newFontDictionary(pdfFont.name, pdfFont.ref);
     this.page = page;
     this.height = page.getHeight();

@@ -1,5 +1,5 @@
 import type { CoordinateSystem, Georeference } from '@/model/georeference';
-import type { Observation } from '@/model/observation';
+import type { GnssObservation } from '@/model/observation';
 import type { SurveyPoint } from '@/model/point';
 
 import { selectDatumShift } from './datumShift';
@@ -7,8 +7,8 @@ import { isFarOutsideArea } from './geographicArea';
 import type { GeographicPosition } from './projectGrid';
 import { findUtmZone, isFarOutsideZone, isInUtmRange } from './utmZone';
 
-type AdoptedPosition = GeographicPosition &
-  Partial<Pick<Observation, 'rawHeight' | 'heightReference' | 'poleHeight'>>;
+type InitialPosition = GeographicPosition &
+  Partial<Pick<GnssObservation, 'rawHeight' | 'heightReference' | 'poleHeight'>>;
 
 /** Rounds down to 0.01°, which never crosses the edge of a UTM zone or the equator. */
 export function coarsenDegrees(degrees: number): number {
@@ -44,29 +44,32 @@ export function locateSystem(
  * datum shift and the site; the first with a height sets the site height. Returns `georeference`
  * itself when nothing changes.
  */
-export function adoptPosition(georeference: Georeference, position: AdoptedPosition): Georeference {
+export function initializeGeoreference(
+  georeference: Georeference,
+  position: InitialPosition,
+): Georeference {
   if (isFarOutsideSystem(georeference.system, position)) return georeference;
-  let adopted = georeference;
+  let nextGeoreference = georeference;
   const system = locateSystem(georeference.system, position);
-  if (system !== georeference.system) adopted = { ...adopted, system };
-  if (!adopted.site) {
+  if (system !== georeference.system) nextGeoreference = { ...nextGeoreference, system };
+  if (!nextGeoreference.site) {
     const latitude = coarsenDegrees(position.latitude);
     const longitude = coarsenDegrees(position.longitude);
-    adopted = { ...adopted, site: { latitude, longitude } };
+    nextGeoreference = { ...nextGeoreference, site: { latitude, longitude } };
   }
-  if (!adopted.siteHeight && typeof position.rawHeight === 'number') {
+  if (!nextGeoreference.siteHeight && typeof position.rawHeight === 'number') {
     const value = Math.round(position.rawHeight - (position.poleHeight ?? 0));
     const reference = position.heightReference === 'ellipsoid' ? 'ellipsoid' : 'seaLevel';
-    adopted = { ...adopted, siteHeight: { value, reference } };
+    nextGeoreference = { ...nextGeoreference, siteHeight: { value, reference } };
   }
-  return adopted;
+  return nextGeoreference;
 }
 
 /**
  * The georeference to store with typed or imported `points`: their median elevation becomes the site
  * height, where none is set. Returns `georeference` itself when nothing changes.
  */
-export function adoptElevations(
+export function initializeSiteHeight(
   georeference: Georeference,
   points: readonly { z: number | null }[],
 ): Georeference {
@@ -81,13 +84,15 @@ export function adoptElevations(
 }
 
 /** `georeference` as the stored `points` would have set it up, had it been chosen before them. */
-export function adoptPoints(
+export function initializeFromPoints(
   georeference: Georeference,
   points: readonly SurveyPoint[],
 ): Georeference {
   const firstObservation = points.find((point) => point.observation)?.observation;
-  const located = firstObservation ? adoptPosition(georeference, firstObservation) : georeference;
-  return adoptElevations(located, points);
+  const located = firstObservation
+    ? initializeGeoreference(georeference, firstObservation)
+    : georeference;
+  return initializeSiteHeight(located, points);
 }
 
 /** Whether `height`, in metres, lies between the Dead Sea and Everest. */

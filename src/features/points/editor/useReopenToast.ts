@@ -13,7 +13,7 @@ const reopenedValues = new Map<string, PointFormValues>();
  * Offers to reopen a form that closes with unsaved entries, unless `isFinishedRef` is set. The
  * browser's Back button closes a screen without consulting its `LeaveGuard`.
  */
-export function useReopenOffer(
+export function useReopenToast(
   route: string,
   form: FormikProps<PointFormValues>,
   isFinishedRef: RefObject<boolean>,
@@ -23,7 +23,7 @@ export function useReopenOffer(
     reopenedValues.delete(route);
     if (values) void form.setValues(values);
   });
-  const offerReopen = useEffectEvent(() => {
+  const showReopenToast = useEffectEvent(() => {
     const { dirty, values } = form;
     if (!dirty || isFinishedRef.current) return;
     const onPress = (): void => {
@@ -35,6 +35,6 @@ export function useReopenOffer(
   });
   useEffect(() => {
     restoreValues();
-    return () => offerReopen();
+    return () => showReopenToast();
   }, []);
 }

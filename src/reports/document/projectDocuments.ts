@@ -10,9 +10,13 @@ import { formatCount, formatDateTime } from '@/quantities/formatText';
 import type { DisplayFormat } from '@/quantities/units';
 
 import { computeFigureBounds } from '../drawing/viewport';
-import { buildCalculationSheet, createTableBlock, formatReportValues } from './calculationSheet';
-import { type Block, createSection, createTextColumn, type Sheet } from './sheet';
-import { buildTitleBlock, type SheetContext } from './sheetContext';
+import {
+  buildCalculationDocument,
+  createTableBlock,
+  formatReportValues,
+} from './calculationDocument';
+import { buildTitleBlock, type DocumentContext } from './documentContext';
+import { type Block, createSection, createTextColumn, type ReportDocument } from './reportDocument';
 
 export interface ReportContents {
   /** A draft or stale calculation is listed, but its result is not printed. */
@@ -36,9 +40,9 @@ function getCurrentReport({ status, result }: Calculation): Report | null {
 }
 
 function summarizeChecks({ checks, warnings }: Report): string {
-  const verdict = checks.every(({ isPassed }) => isPassed) ? 'Pass' : 'FAIL';
+  const checkStatus = checks.every(({ isPassed }) => isPassed) ? 'Pass' : 'FAIL';
   return [
-    ...(checks.length > 0 ? [verdict] : []),
+    ...(checks.length > 0 ? [checkStatus] : []),
     ...(warnings.length > 0 ? [formatCount(warnings.length, 'warning')] : []),
   ].join(', ');
 }
@@ -115,11 +119,11 @@ function buildPointTable(points: readonly SurveyPoint[]): ReportTable {
 }
 
 /** A summary of the project, followed by the computation sheet of each computed calculation. */
-export function buildProjectSheets(
+export function buildProjectDocuments(
   contents: ReportContents,
-  context: SheetContext,
+  context: DocumentContext,
   time: number,
-): Sheet[] {
+): ReportDocument[] {
   const { calculations, points, notes } = contents;
   const { project, grid, format } = context;
   const calculationTable: Block = {
@@ -132,7 +136,7 @@ export function buildProjectSheets(
   const noteBlocks = notes.map(({ title, body, updatedAt }): Block => {
     return { type: 'paragraph', title: `${title} (${formatDateTime(updatedAt)})`, text: body };
   });
-  const summary: Sheet = {
+  const summary: ReportDocument = {
     subject: 'Project report',
     title: project.name,
     titleBlock: [
@@ -152,11 +156,11 @@ export function buildProjectSheets(
       ),
     ],
   };
-  const sheets = calculations.flatMap((calculation) => {
+  const reportDocuments = calculations.flatMap((calculation) => {
     const definition = findCalculator(calculation.type);
     return definition && getCurrentReport(calculation)
-      ? [buildCalculationSheet(calculation, definition, context)]
+      ? [buildCalculationDocument(calculation, definition, context)]
       : [];
   });
-  return [summary, ...sheets];
+  return [summary, ...reportDocuments];
 }

@@ -4,9 +4,9 @@ import type { Project } from '@/model/project';
 import { formatDateTime } from '@/quantities/formatText';
 import type { AngleFormat, DisplayFormat } from '@/quantities/units';
 
-import type { LabelledText } from './sheet';
+import type { LabelledText } from './reportDocument';
 
-export interface SheetContext {
+export interface DocumentContext {
   project: Project;
   grid: Pick<ProjectGrid, 'name' | 'code' | 'heightDatumName' | 'isCalibrated'>;
   format: DisplayFormat;
@@ -21,7 +21,7 @@ const ANGLE_FORMAT_NAMES: Record<AngleFormat, string> = {
 
 /** `time` is when the content was computed or compiled. */
 export function buildTitleBlock(
-  { project, grid, format }: SheetContext,
+  { project, grid, format }: DocumentContext,
   time: number,
 ): LabelledText[][] {
   const units = `${LENGTH_UNIT_NAMES[format.lengthUnit]}; ${ANGLE_FORMAT_NAMES[format.angleFormat]}`;

@@ -1,4 +1,4 @@
-export interface InvalidReading {
+export interface ParseFailure {
   ok: false;
   code: 'blank' | 'syntax' | 'range' | 'ambiguous';
   message: string;
@@ -7,21 +7,25 @@ export interface InvalidReading {
 }
 
 /** The result of parsing one field's text. */
-export type Reading = { ok: true; value: number } | InvalidReading;
+export type ParseResult = { ok: true; value: number } | ParseFailure;
 
-export const BLANK_READING: InvalidReading = { ok: false, code: 'blank', message: 'Enter a value' };
+export const BLANK_PARSE_FAILURE: ParseFailure = {
+  ok: false,
+  code: 'blank',
+  message: 'Enter a value',
+};
 
-export function acceptValue(value: number): Reading {
+export function createParseSuccess(value: number): ParseResult {
   // Adding 0 converts -0 to 0.
   return { ok: true, value: value + 0 };
 }
 
-export function rejectText(code: InvalidReading['code'], message: string): InvalidReading {
+export function createParseFailure(code: ParseFailure['code'], message: string): ParseFailure {
   return { ok: false, code, message };
 }
 
-export function scaleReading(reading: Reading, factor: number): Reading {
-  return reading.ok ? acceptValue(reading.value * factor) : reading;
+export function scaleParseResult(parseResult: ParseResult, factor: number): ParseResult {
+  return parseResult.ok ? createParseSuccess(parseResult.value * factor) : parseResult;
 }
 
 /** Trims `text` and maps typographic dashes, quotes, degree signs and spaces to one form each. */
