@@ -16,6 +16,9 @@ const outputLinkSchema = z.object({
   isDesign: z.optional(z.literal(true)),
 });
 
+/** A list and not an object, so that any name is safe and the order of a file's columns is kept. */
+export const attributesSchema = z.array(z.tuple([z.string(), z.string()]));
+
 export const pointSchema = z.object({
   id: z.string(),
   projectId: idSchema,
@@ -33,8 +36,12 @@ export const pointSchema = z.object({
   positionOrigin: z.nullable(outputLinkSchema),
   /** Set while `z` follows a level run; it then overrides an observed height. */
   levelOrigin: z.nullable(outputLinkSchema),
+  /** Further columns of an imported table, or GIS attributes. Undefined when there are none. */
+  attributes: z.optional(attributesSchema),
   createdAt: timeSchema,
 });
+
+export type PointAttribute = [name: string, value: string];
 
 /** The output of a calculation that a point was stored from. */
 export type OutputLink = z.infer<typeof outputLinkSchema>;
@@ -63,6 +70,7 @@ export function createPoint(
     observation: values.observation ?? null,
     positionOrigin: values.positionOrigin ?? null,
     levelOrigin: values.levelOrigin ?? null,
+    ...(values.attributes?.length ? { attributes: values.attributes } : null),
     createdAt: values.createdAt,
   };
 }
