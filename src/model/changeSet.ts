@@ -1,4 +1,5 @@
 import type { Calculation } from './calculation';
+import { type CollectionItem, type CollectionName } from './collections';
 import type { Dataset } from './dataset';
 import type { Note } from './note';
 import type { SurveyPoint } from './point';
@@ -10,6 +11,8 @@ export interface RecordChanges<Item> {
   removeIds?: readonly string[];
 }
 
+export type CollectionChanges = { [Name in CollectionName]?: RecordChanges<CollectionItem<Name>> };
+
 /** One atomic change to one project. */
 export interface ChangeSet {
   project?: Partial<Omit<Project, 'id' | 'createdAt' | 'updatedAt'>>;
@@ -17,4 +20,20 @@ export interface ChangeSet {
   notes?: RecordChanges<Note>;
   points?: RecordChanges<SurveyPoint>;
   datasets?: RecordChanges<Dataset>;
+  records?: CollectionChanges;
+}
+
+export function hasChanges<Item>(changes?: RecordChanges<Item>): changes is RecordChanges<Item> {
+  return Boolean(changes?.put?.length || changes?.removeIds?.length);
+}
+
+/** Maps each changed id to its new record, or to null for a deletion. A put overrides a removal. */
+export function indexUpdates<Item extends { id: string }>({
+  put = [],
+  removeIds = [],
+}: RecordChanges<Item> = {}): Map<string, Item | null> {
+  const updates = new Map<string, Item | null>();
+  for (const id of removeIds) updates.set(id, null);
+  for (const item of put) updates.set(item.id, item);
+  return updates;
 }

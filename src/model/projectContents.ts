@@ -1,4 +1,5 @@
 import type { Calculation } from './calculation';
+import type { Collections } from './collections';
 import type { Dataset } from './dataset';
 import type { Note } from './note';
 import type { SurveyPoint } from './point';
@@ -12,4 +13,5 @@ export interface ProjectContents {
   /** In order of creation. */
   points: readonly SurveyPoint[];
   datasets: readonly Dataset[];
+  records?: Collections;
 }

@@ -1,9 +1,12 @@
+import { type CollectionItem, type CollectionName } from '@/model/collections';
+
 import type { AdapterOpener } from './database/connection';
 import { openConnection } from './database/openConnection';
 import { SURVEY_DATABASE } from './database/schema';
 import { planChangeSet } from './planChangeSet';
 import { planProjectContents, readProjectContents } from './projectContents';
 import { listCalculations, readCalculation } from './repositories/calculationRepository';
+import { readCollection } from './repositories/collectionRepository';
 import { listDatasets, readDataset } from './repositories/datasetRepository';
 import { listNotes } from './repositories/noteRepository';
 import { readPoints } from './repositories/pointRepository';
@@ -38,6 +41,9 @@ export async function openStore(openAdapter: AdapterOpener): Promise<Store> {
     getPoints: async (projectId) => (await readPoints(engine, projectId)).list,
     listDatasets: (projectId) => listDatasets(engine, projectId),
     getDataset: (datasetId) => readDataset(engine, datasetId),
+
+    listRecords: async <Name extends CollectionName>(projectId: string, name: Name) =>
+      (await readCollection(engine, projectId, name)).items as CollectionItem<Name>[],
 
     write: (projectId, source, writeOptions) =>
       engine.runWrite(async (plan, options) => {

@@ -1,13 +1,14 @@
 import { type JobOptions, runJob } from '@/core/job';
-import type { ChangeSet } from '@/model/changeSet';
+import { type ChangeSet, hasChanges } from '@/model/changeSet';
 import type { Project, ProjectSummary } from '@/model/project';
 
 import type { WritePlan } from './records/writePlan';
 import { planCalculationChanges } from './repositories/calculationRepository';
+import { planCollectionChanges } from './repositories/collectionRepository';
 import { planDatasetChanges } from './repositories/datasetRepository';
 import { planNoteChanges } from './repositories/noteRepository';
 import { planPointChanges, readPoints } from './repositories/pointRepository';
-import { hasChanges, type ReadContext } from './repositories/repository';
+import { type ReadContext } from './repositories/repository';
 
 /**
  * Adds the record changes to `plan`. Returns the changed project, which the caller writes, and the
@@ -49,5 +50,7 @@ export async function planChangeSet(
   if (hasChanges(changes.datasets)) {
     inverse.datasets = (await planDatasetChanges(context, plan, id, changes.datasets)).inverse;
   }
+  const records = await planCollectionChanges(context, plan, id, changes.records ?? {});
+  if (Object.keys(records).length > 0) inverse.records = records;
   return { project, inverse };
 }

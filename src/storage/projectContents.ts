@@ -1,4 +1,12 @@
 import type { JobOptions } from '@/core/job';
+import type { CollectionChanges } from '@/model/changeSet';
+import {
+  COLLECTION_NAMES,
+  type CollectionItem,
+  type CollectionName,
+  type Collections,
+  mapCollections,
+} from '@/model/collections';
 import { projectSchema, type ProjectSummary } from '@/model/project';
 import type { ProjectContents } from '@/model/projectContents';
 
@@ -7,6 +15,7 @@ import { planChangeSet } from './planChangeSet';
 import { createCheckpoint, scaleJobOptions } from './progress';
 import type { WritePlan } from './records/writePlan';
 import { listCalculations, readCalculation } from './repositories/calculationRepository';
+import { readCollection } from './repositories/collectionRepository';
 import { listDatasets, readDataset } from './repositories/datasetRepository';
 import { listNotes } from './repositories/noteRepository';
 import { readPoints } from './repositories/pointRepository';
@@ -33,7 +42,15 @@ export async function readProjectContents(
   projectId: string,
   options: JobOptions,
 ): Promise<ProjectContents> {
+  const collections = new Map<CollectionName, readonly CollectionItem[]>();
+  for (const name of COLLECTION_NAMES) {
+    const { items } = await readCollection(context, projectId, name);
+    if (items.length > 0) collections.set(name, items);
+  }
   return {
+    ...(collections.size > 0 && {
+      records: mapCollections<Collections>((name) => collections.get(name)),
+    }),
     project: projectSchema.parse(await requireProject(context, projectId)),
     notes: await listNotes(context, projectId),
     points: (await readPoints(context, projectId)).list.all,
@@ -58,7 +75,8 @@ export async function planProjectContents(
 ): Promise<void> {
   const passCheckpoint = createCheckpoint(options);
   const summaries: ProjectSummary[] = [];
-  for (const [index, { project, calculations, notes, points, datasets }] of projects.entries()) {
+  for (const [index, contents] of projects.entries()) {
+    const { project, calculations, notes, points, datasets, records } = contents;
     await passCheckpoint(index / projects.length);
     const planned = await planChangeSet(
       context,
@@ -69,6 +87,7 @@ export async function planProjectContents(
         notes: { put: notes },
         points: { put: points },
         datasets: { put: datasets },
+        records: mapCollections<CollectionChanges>((name) => ({ put: records?.[name] })),
       },
       scaleJobOptions(options, index / projects.length, (index + 1) / projects.length),
     );

@@ -1,6 +1,7 @@
 import type { JobOptions } from '@/core/job';
 import type { Calculation, CalculationSummary } from '@/model/calculation';
 import type { ChangeSet } from '@/model/changeSet';
+import { COLLECTION_NAMES, type CollectionItem, type CollectionName } from '@/model/collections';
 import type { Dataset, DatasetSummary } from '@/model/dataset';
 import type { Note } from '@/model/note';
 import type { PointList } from '@/model/pointList';
@@ -11,10 +12,19 @@ import type { Settings } from '@/model/settings';
 /** A function runs inside the write queue, so what it reads cannot change before the commit. */
 export type ChangeSource = ChangeSet | (() => ChangeSet | Promise<ChangeSet>);
 
+export const PROJECT_SUBJECTS = [
+  'project',
+  'calculations',
+  'notes',
+  'points',
+  'datasets',
+  ...COLLECTION_NAMES,
+] as const;
+
 /** Identifies the result of one read method: its subject, then its argument. */
 export type ReadKey =
   | readonly ['settings' | 'projects' | 'unreadableRecords']
-  | readonly ['project' | 'calculations' | 'notes' | 'points' | 'datasets', projectId: string]
+  | readonly [(typeof PROJECT_SUBJECTS)[number], projectId: string]
   | readonly ['calculation' | 'dataset', recordId: string];
 
 export type ChangeListener = (changedKeys: readonly ReadKey[]) => void | Promise<void>;
@@ -47,6 +57,11 @@ export interface Store {
   getPoints(projectId: string): Promise<PointList>;
   listDatasets(projectId: string): Promise<DatasetSummary[]>;
   getDataset(datasetId: string): Promise<Dataset | null>;
+  /** In order of creation. */
+  listRecords<Name extends CollectionName>(
+    projectId: string,
+    name: Name,
+  ): Promise<readonly CollectionItem<Name>[]>;
 
   /**
    * Applies the changes atomically, updates the project's `updatedAt` and returns the inverse

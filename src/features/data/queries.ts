@@ -2,6 +2,7 @@ import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query'
 
 import { requireValue } from '@/core/outcome';
 import type { Calculation, CalculationSummary } from '@/model/calculation';
+import { type CollectionItem, type CollectionName } from '@/model/collections';
 import type { Dataset, DatasetSummary } from '@/model/dataset';
 import type { Note } from '@/model/note';
 import type { PointList } from '@/model/pointList';
@@ -72,6 +73,14 @@ export function useDatasets(projectId: string | null): UseQueryResult<DatasetSum
 
 export function useDataset(datasetId: string | null): UseQueryResult<Dataset | null> {
   return useQueryById('dataset', datasetId, useStore().getDataset);
+}
+
+export function useRecords<Name extends CollectionName>(
+  projectId: string | null,
+  name: Name,
+): UseQueryResult<readonly CollectionItem<Name>[]> {
+  const store = useStore();
+  return useQueryById(name, projectId, (id) => store.listRecords(id, name));
 }
 
 export function useUnreadableRecords(): UseQueryResult<UnreadableRecord[]> {

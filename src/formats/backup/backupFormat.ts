@@ -3,6 +3,7 @@ import { utf8fromString } from '@exodus/bytes/utf8.js';
 import * as z from 'zod/mini';
 
 import { calculationSchema } from '@/model/calculation';
+import { recordPageSchema } from '@/model/collections';
 import { datasetPayloadSchema, datasetSummarySchema } from '@/model/dataset';
 import type { Migrations } from '@/model/migrations';
 import { noteSchema } from '@/model/note';
@@ -21,10 +22,13 @@ export const MAX_BACKUP_MEGABYTES = 500;
 export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1e6;
 
 /** Increment it when `entrySchema` or a schema inside it changes. */
-export const BACKUP_VERSION = 1;
+export const BACKUP_VERSION = 2;
 
 /** Applied to each entry of an older file before it is validated. */
-export const BACKUP_MIGRATIONS: Migrations<unknown> = {};
+export const BACKUP_MIGRATIONS: Migrations<unknown> = {
+  // Version 2 adds only optional properties and entry types.
+  1: (entry) => entry,
+};
 
 export interface Backup {
   createdAt: number;
@@ -49,6 +53,7 @@ export const entrySchema = z.discriminatedUnion('type', [
     value: datasetSummarySchema,
     payload: datasetPayloadSchema,
   }),
+  z.object({ type: z.literal('records'), value: recordPageSchema }),
   z.object({ type: z.literal('end'), checksum: z.int() }),
 ]);
 

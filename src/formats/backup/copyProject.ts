@@ -1,8 +1,6 @@
 import type { Job } from '@/core/job';
 import { mapInSlices } from '@/core/slices';
-import type { Draft } from '@/model/draft';
 import { createId } from '@/model/id';
-import type { OutputLink } from '@/model/point';
 import type { ProjectContents } from '@/model/projectContents';
 
 type IdMapper = (id: string) => string;
@@ -17,17 +15,19 @@ function createIdMapper(): IdMapper {
   };
 }
 
-function copyOutputLink(link: OutputLink | null, mapId: IdMapper): OutputLink | null {
-  return link && { ...link, calculationId: mapId(link.calculationId) };
-}
+const LINK_KEYS = new Set(['calculationId', 'datasetId']);
 
-function copyDraft(draft: Draft, mapId: IdMapper): Draft {
-  const values = { ...draft.values };
-  for (const [key, value] of Object.entries(values)) {
-    if (typeof value !== 'object' || value.type !== 'dataset' || !value.link) continue;
-    values[key] = { ...value, link: { ...value.link, datasetId: mapId(value.link.datasetId) } };
-  }
-  return { ...draft, values };
+/** Copies `value`, with each link to a calculation or dataset redirected. */
+function copyLinks<Value>(value: Value, mapId: IdMapper): Value {
+  if (typeof value !== 'object' || value === null) return value;
+  if (Array.isArray(value)) return value.map((item) => copyLinks(item, mapId)) as Value;
+  const entries = Object.entries(value).map(([key, property]) => [
+    key,
+    LINK_KEYS.has(key) && typeof property === 'string'
+      ? mapId(property)
+      : copyLinks(property, mapId),
+  ]);
+  return Object.fromEntries(entries);
 }
 
 /**
@@ -40,18 +40,19 @@ export function* copyProject(contents: ProjectContents, name: string): Job<Proje
   const points = yield* mapInSlices(contents.points, (point) => ({
     ...point,
     projectId,
-    positionOrigin: copyOutputLink(point.positionOrigin, mapId),
-    levelOrigin: copyOutputLink(point.levelOrigin, mapId),
+    positionOrigin: copyLinks(point.positionOrigin, mapId),
+    levelOrigin: copyLinks(point.levelOrigin, mapId),
   }));
   return {
-    project: { ...contents.project, id: projectId, name },
+    project: { ...copyLinks(contents.project, mapId), id: projectId, name },
     points,
+    ...(contents.records && { records: copyLinks(contents.records, mapId) }),
     notes: contents.notes.map((note) => ({ ...note, id: mapId(note.id), projectId })),
     calculations: contents.calculations.map((calculation) => ({
       ...calculation,
       id: mapId(calculation.id),
       projectId,
-      draft: copyDraft(calculation.draft, mapId),
+      draft: copyLinks(calculation.draft, mapId),
     })),
     datasets: contents.datasets.map((dataset) => ({
       ...dataset,

@@ -1,16 +1,16 @@
+import { type CollectionItem, type RecordPage } from '@/model/collections';
 import { convertToPoints } from '@/model/pointColumns';
 import { getNameKey } from '@/model/pointNames';
-import type { Project } from '@/model/project';
 import type { ProjectContents } from '@/model/projectContents';
 
 import type { BackupEntry } from './backupFormat';
 
-type ListKey = Exclude<keyof ProjectContents, 'project'>;
+type ListKey = Exclude<keyof ProjectContents, 'project' | 'records'>;
 type RecordLists = { [Key in ListKey]: ProjectContents[Key][number][] };
 
 /** Groups valid entries by project, and checks the rules that span entries. */
 export class ProjectCollector {
-  readonly projects: (RecordLists & { project: Project })[] = [];
+  readonly projects: (RecordLists & Pick<ProjectContents, 'project' | 'records'>)[] = [];
   private readonly recordKeys = new Set<string>();
   private readonly pointIds = new Set<string>();
   private readonly pointNameKeys = new Set<string>();
@@ -36,6 +36,8 @@ export class ProjectCollector {
             addUniqueKey(this.pointNameKeys, getNameKey(point.name)) &&
             this.appendRecord('points', point),
         );
+      case 'records':
+        return this.addRecordPage(entry.value);
       case 'note':
         return this.addRecord('notes', entry.value);
       case 'calculation':
@@ -43,6 +45,17 @@ export class ProjectCollector {
       case 'dataset':
         return this.addRecord('datasets', { ...entry.value, ...entry.payload });
     }
+  }
+
+  private addRecordPage({ collection, items }: RecordPage): boolean {
+    const contents = this.projects.at(-1);
+    if (!contents) return false;
+    const { project, records } = contents;
+    const previousItems: readonly CollectionItem[] = records?.[collection] ?? [];
+    contents.records = { ...records, [collection]: previousItems.concat(items) };
+    return items.every(({ id }) =>
+      addUniqueKey(this.recordKeys, `${collection}/${project.id}/${id}`),
+    );
   }
 
   private addRecord<Key extends ListKey>(

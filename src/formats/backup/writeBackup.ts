@@ -3,6 +3,7 @@ import { utf8fromString } from '@exodus/bytes/utf8.js';
 import type { Job } from '@/core/job';
 import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
 import { computeSum } from '@/core/statistics';
+import { COLLECTION_NAMES } from '@/model/collections';
 import type { DatasetPayload } from '@/model/dataset';
 import { convertToColumns } from '@/model/pointColumns';
 import type { ProjectContents } from '@/model/projectContents';
@@ -19,11 +20,13 @@ import {
   MAX_BACKUP_MEGABYTES,
 } from './backupFormat';
 
-const POINTS_PER_ENTRY = 500;
+const ITEMS_PER_ENTRY = 500;
 
-function countEntries({ points, notes, calculations, datasets }: ProjectContents): number {
-  const pointEntryCount = Math.ceil(points.length / POINTS_PER_ENTRY);
-  return 1 + pointEntryCount + notes.length + calculations.length + datasets.length;
+function countEntries({ points, notes, calculations, datasets, records }: ProjectContents): number {
+  const pageCount = computeSum([points, ...Object.values(records ?? {})], ({ length }) =>
+    Math.ceil(length / ITEMS_PER_ENTRY),
+  );
+  return 1 + pageCount + notes.length + calculations.length + datasets.length;
 }
 
 function* generateLineValues({
@@ -31,11 +34,20 @@ function* generateLineValues({
   projects,
 }: Backup): Generator<BackupHeader | BackupEntry> {
   yield { format: BACKUP_FORMAT_NAME, version: BACKUP_VERSION, createdAt };
-  for (const { project, points, notes, calculations, datasets } of projects) {
+  for (const { project, points, notes, calculations, datasets, records } of projects) {
     yield { type: 'project', value: project };
-    for (let start = 0; start < points.length; start += POINTS_PER_ENTRY) {
-      const page = points.slice(start, start + POINTS_PER_ENTRY);
+    for (let start = 0; start < points.length; start += ITEMS_PER_ENTRY) {
+      const page = points.slice(start, start + ITEMS_PER_ENTRY);
       yield { type: 'points', value: convertToColumns(page) };
+    }
+    for (const collection of COLLECTION_NAMES) {
+      const items = records?.[collection] ?? [];
+      for (let start = 0; start < items.length; start += ITEMS_PER_ENTRY) {
+        yield {
+          type: 'records',
+          value: { collection, items: items.slice(start, start + ITEMS_PER_ENTRY) },
+        };
+      }
     }
     for (const value of notes) yield { type: 'note', value };
     for (const value of calculations) yield { type: 'calculation', value };

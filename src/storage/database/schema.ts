@@ -1,9 +1,10 @@
 import { appSchema, tableSchema } from '@nozbe/watermelondb';
-import { schemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
+import type { ColumnSchema } from '@nozbe/watermelondb/Schema';
+import { createTable, schemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
 
 import type { DatabaseDefinition } from './connection';
 
-export const RECORD_TABLES = [
+const VERSION_1_TABLES = [
   'settings',
   'projects',
   'calculations',
@@ -15,6 +16,10 @@ export const RECORD_TABLES = [
   'datasets',
   'dataset_payloads',
 ] as const;
+
+const VERSION_2_TABLES = ['record_pages'] as const;
+
+export const RECORD_TABLES = [...VERSION_1_TABLES, ...VERSION_2_TABLES] as const;
 
 export const CHUNK_TABLE = 'chunks';
 
@@ -47,26 +52,30 @@ export interface StagedBlobRow {
   chunk_count: number;
 }
 
+const RECORD_COLUMNS: ColumnSchema[] = [
+  { name: 'project_id', type: 'string', isIndexed: true },
+  { name: 'version', type: 'number' },
+  { name: 'json', type: 'string' },
+  { name: 'blob_id', type: 'string' },
+  { name: 'chunk_count', type: 'number' },
+];
+
 export const SURVEY_DATABASE: DatabaseDefinition = {
   name: 'survey',
   schema: appSchema({
-    version: 1,
+    version: 2,
     tables: [
-      ...RECORD_TABLES.map((name) =>
-        tableSchema({
-          name,
-          columns: [
-            { name: 'project_id', type: 'string', isIndexed: true },
-            { name: 'version', type: 'number' },
-            { name: 'json', type: 'string' },
-            { name: 'blob_id', type: 'string' },
-            { name: 'chunk_count', type: 'number' },
-          ],
-        }),
-      ),
+      ...RECORD_TABLES.map((name) => tableSchema({ name, columns: RECORD_COLUMNS })),
       tableSchema({ name: CHUNK_TABLE, columns: [{ name: 'text', type: 'string' }] }),
       tableSchema({ name: STAGED_BLOB_TABLE, columns: [{ name: 'chunk_count', type: 'number' }] }),
     ],
   }),
-  migrations: schemaMigrations({ migrations: [] }),
+  migrations: schemaMigrations({
+    migrations: [
+      {
+        toVersion: 2,
+        steps: VERSION_2_TABLES.map((name) => createTable({ name, columns: RECORD_COLUMNS })),
+      },
+    ],
+  }),
 };

@@ -2,10 +2,10 @@ import type { SurveyPoint } from '@/model/point';
 import type { PointList } from '@/model/pointList';
 import { getNameKey } from '@/model/pointNames';
 
+import { joinPages, type Page } from '../records/pages';
 import { PointIndex } from './pointIndex';
 
-/** The points of one row. Empty where no row exists, and null where the row is unreadable. */
-export type PointPage = readonly SurveyPoint[] | null;
+type PointPage = Page<SurveyPoint>;
 
 /** An immutable state of a project's points. */
 export interface PagedPoints {
@@ -13,13 +13,6 @@ export interface PagedPoints {
   list: PointList;
   idIndex: PointIndex;
   nameIndex: PointIndex;
-}
-
-function joinPages(pages: readonly PointPage[]): SurveyPoint[] {
-  const points: SurveyPoint[] = [];
-  // A page holds a few hundred points, far below any engine's argument limit.
-  for (const page of pages) if (page) points.push(...page);
-  return points;
 }
 
 function buildPagedPoints(

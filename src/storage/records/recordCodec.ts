@@ -2,6 +2,7 @@ import * as z from 'zod/mini';
 
 import type { Job } from '@/core/job';
 import { calculationResultSchema, calculationSummarySchema } from '@/model/calculation';
+import { recordPageSchema } from '@/model/collections';
 import { datasetPayloadSchema, datasetSummarySchema } from '@/model/dataset';
 import { draftSchema, pointSnapshotSchema } from '@/model/draft';
 import { applyMigrations, type Migrations } from '@/model/migrations';
@@ -15,10 +16,13 @@ import type { RecordTable } from '../database/schema';
 import { InvalidRecordError } from '../errors';
 
 /** The version of the JSON in every row. Increment it when a schema below changes. */
-export const RECORD_VERSION = 1;
+export const RECORD_VERSION = 2;
 
 /** Applied on read; a row keeps its version until its record is next written. */
-export const RECORD_MIGRATIONS: Migrations<{ table: RecordTable; value: unknown }> = {};
+export const RECORD_MIGRATIONS: Migrations<{ table: RecordTable; value: unknown }> = {
+  // Version 2 adds only optional properties.
+  1: (record) => record,
+};
 
 const RECORD_SCHEMAS = {
   settings: settingsSchema,
@@ -31,6 +35,7 @@ const RECORD_SCHEMAS = {
   point_pages: pointColumnsSchema,
   datasets: datasetSummarySchema,
   dataset_payloads: datasetPayloadSchema,
+  record_pages: recordPageSchema,
 } satisfies Record<RecordTable, z.ZodMiniType>;
 
 export type RecordValue<Table extends RecordTable> = z.infer<(typeof RECORD_SCHEMAS)[Table]>;

@@ -12,6 +12,7 @@ const SUBJECTS: Record<RecordTable, UnreadableRecord['subject']> = {
   point_pages: 'points',
   datasets: 'dataset',
   dataset_payloads: 'dataset',
+  record_pages: 'points',
 };
 
 /** The unreadable rows found so far, each listed once. */

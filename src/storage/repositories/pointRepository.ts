@@ -3,10 +3,9 @@ import type { RecordChanges } from '@/model/changeSet';
 import type { SurveyPoint } from '@/model/point';
 import { convertToColumns, convertToPoints } from '@/model/pointColumns';
 
-import { skipUnreadable } from '../errors';
 import { applyPointUpdates } from '../points/applyPointUpdates';
-import { createPagedPoints, type PagedPoints, type PointPage } from '../points/pagedPoints';
-import { createCheckpoint } from '../progress';
+import { createPagedPoints, type PagedPoints } from '../points/pagedPoints';
+import { readPages } from '../records/pages';
 import type { WritePlan } from '../records/writePlan';
 import { indexChanges, type PlannedChanges, type ReadContext } from './repository';
 
@@ -14,24 +13,15 @@ function getPageId(projectId: string, pageIndex: number): string {
   return `${projectId}/${pageIndex}`;
 }
 
-function parsePageIndex(pageId: string): number {
-  return Number(pageId.split('/')[1]);
-}
-
 export function readPoints(
   { cache, reader }: ReadContext,
   projectId: string,
 ): Promise<PagedPoints> {
   return cache.readValue(['points', projectId], async () => {
-    const passCheckpoint = createCheckpoint();
-    const pages: PointPage[] = [];
-    for (const row of await reader.listRows('point_pages', projectId)) {
-      const pageIndex = parsePageIndex(row.id);
-      const columns = await skipUnreadable(reader.decodeRow('point_pages', row));
-      while (pages.length < pageIndex) pages.push([]);
-      pages[pageIndex] = columns && convertToPoints(columns);
-      await passCheckpoint();
-    }
+    const rows = await reader.listRows('point_pages', projectId);
+    const pages = await readPages(rows, async (row) =>
+      convertToPoints(await reader.decodeRow('point_pages', row)),
+    );
     return createPagedPoints(pages);
   });
 }

@@ -3,6 +3,7 @@ import type { ProjectSummary } from '@/model/project';
 import { RECORD_TABLES } from '../database/schema';
 import { MissingProjectError } from '../errors';
 import type { WritePlan } from '../records/writePlan';
+import { PROJECT_SUBJECTS } from '../store';
 import { compareByUpdate, type ReadContext } from './repository';
 
 export function listProjects({ cache, reader }: ReadContext): Promise<ProjectSummary[]> {
@@ -58,7 +59,7 @@ export async function planProjectDeletion(
       if (table === 'datasets') plan.invalidateReadResult(['dataset', id]);
     }
   }
-  for (const subject of ['project', 'calculations', 'notes', 'points', 'datasets'] as const) {
+  for (const subject of PROJECT_SUBJECTS) {
     plan.invalidateReadResult([subject, projectId]);
   }
   const otherProjects = (await listProjects(context)).filter(({ id }) => id !== projectId);

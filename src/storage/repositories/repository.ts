@@ -1,4 +1,4 @@
-import type { RecordChanges } from '@/model/changeSet';
+import { indexUpdates, type RecordChanges } from '@/model/changeSet';
 
 import { InvalidRecordError } from '../errors';
 import type { ReadCache } from '../readCache';
@@ -16,26 +16,19 @@ export interface PlannedChanges<Item> {
   recordCount: number;
 }
 
-export function hasChanges<Item>(changes?: RecordChanges<Item>): changes is RecordChanges<Item> {
-  return Boolean(changes?.put?.length || changes?.removeIds?.length);
-}
-
-/** Maps each changed id to its new record, or to null for a deletion. A put overrides a removal. */
+/** Like `indexUpdates`, but throws for a record of another project. */
 export function indexChanges<Item extends RecordAddress>(
   projectId: string,
-  { put = [], removeIds = [] }: RecordChanges<Item>,
+  changes: RecordChanges<Item>,
 ): Map<string, Item | null> {
-  const updates = new Map<string, Item | null>();
-  for (const id of removeIds) updates.set(id, null);
-  for (const item of put) {
+  for (const item of changes.put ?? []) {
     if (item.projectId !== projectId) {
       throw new InvalidRecordError(
         `Record "${item.id}" has projectId "${item.projectId}", not "${projectId}"`,
       );
     }
-    updates.set(item.id, item);
   }
-  return updates;
+  return indexUpdates(changes);
 }
 
 /** `previousItems` are the records that `updates` replaces or deletes. */

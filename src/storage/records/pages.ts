@@ -1,0 +1,95 @@
+import type { Job } from '@/core/job';
+
+import type { RecordRow } from '../database/schema';
+import { skipUnreadable } from '../errors';
+import { createCheckpoint } from '../progress';
+
+const PAGE_SIZE = 500;
+
+/** The last page takes new items up to this size, so that a capture rewrites one short row. */
+const APPENDABLE_PAGE_SIZE = 32;
+
+/** The items of one row. Empty where no row exists, and null where the row is unreadable. */
+export type Page<Item> = readonly Item[] | null;
+
+/** Where each deleted item was. Undo puts the same object, which then returns to its position. */
+const deletedPositions = new WeakMap<object, { pageIndex: number; offset: number }>();
+
+export function joinPages<Item>(pages: readonly Page<Item>[]): Item[] {
+  const items: Item[] = [];
+  // A page holds a few hundred items, far below any engine's argument limit.
+  for (const page of pages) if (page) items.push(...page);
+  return items;
+}
+
+/** The id of each row ends with `/` and the index of its page. */
+export async function readPages<Item>(
+  rows: readonly RecordRow[],
+  decodeRow: (row: RecordRow) => Promise<readonly Item[]>,
+): Promise<Page<Item>[]> {
+  const passCheckpoint = createCheckpoint();
+  const pages: Page<Item>[] = [];
+  for (const row of rows) {
+    const pageIndex = Number(row.id.split('/').at(-1));
+    while (pages.length < pageIndex) pages.push([]);
+    pages[pageIndex] = await skipUnreadable(decodeRow(row));
+    await passCheckpoint();
+  }
+  return pages;
+}
+
+function appendItems<Item>(pages: Page<Item>[], items: readonly Item[]): void {
+  const lastPage = pages.at(-1);
+  if (lastPage && lastPage.length + items.length <= APPENDABLE_PAGE_SIZE) {
+    pages[pages.length - 1] = lastPage.concat(items);
+    return;
+  }
+  for (let start = 0; start < items.length; start += PAGE_SIZE) {
+    pages.push(items.slice(start, start + PAGE_SIZE));
+  }
+}
+
+function insertItems<Item extends object>(pages: Page<Item>[], items: readonly Item[]): void {
+  const appendedItems: Item[] = [];
+  const restoredPages = new Map<number, Item[]>();
+  for (const item of items) {
+    const position = deletedPositions.get(item);
+    const page = position && pages[position.pageIndex];
+    if (!page) {
+      appendedItems.push(item);
+      continue;
+    }
+    const restoredPage = restoredPages.get(position.pageIndex) ?? [...page];
+    restoredPage.splice(position.offset, 0, item);
+    restoredPages.set(position.pageIndex, restoredPage);
+  }
+  for (const [pageIndex, page] of restoredPages) pages[pageIndex] = page;
+  if (appendedItems.length > 0) appendItems(pages, appendedItems);
+}
+
+/** `updates` maps an id to its new item, or to null for a deletion. Unaffected pages keep identity. */
+export function* updatePages<Item extends { id: string }>(
+  previousPages: readonly Page<Item>[],
+  updates: ReadonlyMap<string, Item | null>,
+): Job<{ pages: Page<Item>[]; inverse: { put: Item[]; removeIds: string[] } }> {
+  const pages = [...previousPages];
+  const oldItems: Item[] = [];
+  for (const [pageIndex, page] of pages.entries()) {
+    yield pageIndex / pages.length;
+    if (!page?.some(({ id }) => updates.has(id))) continue;
+    const newPage: Item[] = [];
+    page.forEach((item, offset) => {
+      const update = updates.get(item.id);
+      if (update !== undefined) oldItems.push(item);
+      if (update === null) deletedPositions.set(item, { pageIndex, offset });
+      else newPage.push(update ?? item);
+    });
+    pages[pageIndex] = newPage;
+  }
+  const oldIds = new Set(oldItems.map(({ id }) => id));
+  const addedItems = [...updates.values()].filter(
+    (item): item is Item => item !== null && !oldIds.has(item.id),
+  );
+  insertItems(pages, addedItems);
+  return { pages, inverse: { put: oldItems, removeIds: addedItems.map(({ id }) => id) } };
+}
