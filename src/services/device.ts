@@ -1,3 +1,4 @@
+import type { ByteSource } from '@/core/byteSource';
 import type { DecimalSeparator } from '@/quantities/units';
 
 export interface OutputFile {
@@ -13,11 +14,9 @@ export interface FileSharer {
   shareFile(file: OutputFile): Promise<void>;
 }
 
-export interface PickedFile {
+/** Read a large file with `readChunks`, or in ranges with `slice`. */
+export interface PickedFile extends ByteSource {
   name: string;
-  /** In bytes; known before the content is read, so that an oversized file is refused at once. */
-  size: number;
-  readBytes(): Promise<Uint8Array>;
 }
 
 export interface FilePicker {

@@ -6,6 +6,18 @@ export class StorageFullError extends Error {
   }
 }
 
+/**
+ * A full disk as worded by SQLite, POSIX, Foundation and IndexedDB. SQLite rolls back by itself on
+ * SQLITE_FULL, so the phone's driver reports the failure of its own rollback instead.
+ */
+const STORAGE_FULL_PATTERN =
+  /disk is full|SQLITE_FULL|cannot rollback - no transaction is active|ENOSPC|No space left|out of space|enough space|QuotaExceeded/i;
+
+/** Returns a `StorageFullError` if `error` reports a full disk, and otherwise `error`. */
+export function convertStorageError(error: unknown): unknown {
+  return STORAGE_FULL_PATTERN.test(String(error)) ? new StorageFullError(error) : error;
+}
+
 export class StorageUnavailableError extends Error {
   constructor(apiName: string, cause?: unknown) {
     super(`${apiName} is unavailable, so writes cannot be made durable`, { cause });

@@ -1,5 +1,7 @@
 import { readFileSync } from 'node:fs';
 
+import { wrapBytes } from '@/core/byteSource';
+
 /**
  * In-memory device services. Tests read `fileSharer.sharedFiles`, `haptics.playedKinds` and
  * `clipboard.text`, and call `fileSharer.failNextShare`, `filePicker.enqueueFile`,
@@ -45,7 +47,7 @@ function createFilePicker() {
   return {
     enqueueFile(name, content) {
       const bytes = new Uint8Array(Buffer.from(content));
-      queue.push({ name, size: bytes.length, readBytes: async () => bytes });
+      queue.push({ ...wrapBytes(bytes), name });
     },
     pickFile: async () => queue.shift() ?? null,
   };

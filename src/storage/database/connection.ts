@@ -1,7 +1,7 @@
 import { type AppSchema, Database, type DatabaseAdapter, Model, Q } from '@nozbe/watermelondb';
 import type { SchemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
 
-import { StorageFullError } from '../errors';
+import { convertStorageError } from '../errors';
 
 export interface DatabaseDefinition {
   name: string;
@@ -13,9 +13,6 @@ export interface DatabaseDefinition {
 export type AdapterOpener = (definition: DatabaseDefinition) => Promise<DatabaseAdapter>;
 
 export type Operation = Parameters<DatabaseAdapter['batch']>[0][number];
-
-/** SQLITE_FULL as worded by SQLite on every platform, and IndexedDB's error name. */
-const STORAGE_FULL_PATTERN = /disk is full|SQLITE_FULL|QuotaExceeded/i;
 
 export function buildRowOperation<Row extends { id: string }>(
   type: 'create' | 'update',
@@ -68,7 +65,7 @@ export class Connection {
     try {
       await this.database.adapter.batch(operations);
     } catch (error) {
-      throw STORAGE_FULL_PATTERN.test(String(error)) ? new StorageFullError(error) : error;
+      throw convertStorageError(error);
     }
   }
 }

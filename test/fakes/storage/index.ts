@@ -9,5 +9,9 @@ export { TestDatabase };
 export function createStorageServices(
   database = new TestDatabase(),
 ): StorageServices & { database: TestDatabase } {
-  return { openStore: shareStore(() => database.openStore()), database };
+  return {
+    openStore: shareStore(() => database.openStore()),
+    blobStore: database.blobStore,
+    database,
+  };
 }

@@ -7,14 +7,19 @@ import { openConnection } from '@/storage/database/openConnection';
 import { SURVEY_DATABASE } from '@/storage/database/schema';
 import { openStore } from '@/storage/openStore';
 
+import { createMemoryBlobStore } from './memoryBlobStore';
+
 logger.silence();
 
 /** The phone's adapter on real SQLite, through WatermelonDB's better-sqlite3 driver. */
 export class TestDatabase {
-  /** While true, every batch fails with SQLite's SQLITE_FULL message. */
+  /** While true, every batch and blob write fails as on a full disk. */
   isFull = false;
   /** Called before each batch. The batch fails if it throws. */
   onBatch: (operations: Operation[]) => void = () => {};
+  readonly blobStore = createMemoryBlobStore(() => {
+    if (this.isFull) throw new Error('ENOSPC (No space left on device)');
+  });
   private readonly id = createId();
 
   /** Without `directory`, the database is in memory. */

@@ -1,9 +1,11 @@
 import type { StorageServices } from '@/services/storage';
+import { createBlobStore } from '@/storage/blobStore/blobStore';
 import { StorageUnavailableError } from '@/storage/errors';
 import { openStore } from '@/storage/openStore';
 import { shareStore } from '@/storage/shareStore';
 import type { Store } from '@/storage/store';
 
+import { blobBackend } from './blobBackend';
 import { openIndexedDbAdapter } from './indexedDbAdapter';
 
 const LOCK_NAME = 'survey-database';
@@ -34,5 +36,5 @@ function openLockedStore(onWaiting?: () => void): Promise<Store> {
 }
 
 export function createStorageServices(): StorageServices {
-  return { openStore: shareStore(openLockedStore) };
+  return { openStore: shareStore(openLockedStore), blobStore: createBlobStore(blobBackend) };
 }
