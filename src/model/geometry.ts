@@ -1,3 +1,5 @@
+import type { RichText } from '@/core/message';
+
 /** Grid coordinates in metres. */
 export interface PlanePoint {
   e: number;
@@ -23,3 +25,96 @@ export interface Polyline {
   vertices: Vertex[];
   isClosed: boolean;
 }
+
+export interface Bounds {
+  minE: number;
+  minN: number;
+  maxE: number;
+  maxN: number;
+}
+
+/** What a line is on the ground. Each renderer chooses its own style for a kind. */
+export const LINE_KINDS = [
+  /** Of a parcel. It is open when a deed does not close. */
+  'boundary',
+  /** Divides a parcel. */
+  'division',
+  'traverse',
+  'centreline',
+  /** Any other computed line: an inverse, a fitted arc or an offset. */
+  'computed',
+  /** A given line that the calculation measures from. */
+  'reference',
+  /** From an instrument to a target. */
+  'sight',
+  /** A line of a drawing: imported, or joined from coded points. */
+  'feature',
+] as const;
+
+export type LineKind = (typeof LINE_KINDS)[number];
+
+interface Layered {
+  /** The `name` of one of the figure's layers. Omitted in a figure that has one layer. */
+  layer?: string;
+}
+
+/** Exact, with its arcs and heights. */
+export interface GeometryLine extends Polyline, Layered {
+  kind: LineKind;
+  name?: string;
+}
+
+/** A named position of a result. With neither link it was typed, or is a key point of a line. */
+export interface Station extends SpatialPoint {
+  kind: 'known' | 'computed';
+  /** Empty for an unnamed typed point. */
+  name: string;
+  code: string | null;
+  /** The `key` of the result's output point that this station is. */
+  outputKey: string | null;
+  /** The project point that this station is. */
+  pointId: string | null;
+}
+
+/** Drawn to scale, such as the trunk or the spread of a tree. */
+export interface GeometryCircle extends SpatialPoint, Layered {
+  /** In metres. */
+  radius: number;
+}
+
+export interface GeometryText extends PlanePoint, Layered {
+  text: RichText;
+}
+
+export interface ReliefContour extends Polyline {
+  level: number;
+  isMajor: boolean;
+}
+
+/** The regions in which the depth of cut or fill is within one band. */
+export interface DepthBand {
+  /** The band's greatest depth in metres: positive for cut and negative for fill. */
+  depth: number;
+  rings: PlanePoint[][];
+}
+
+/** A surface, generalized for display. Exact contours are traced from the surface dataset. */
+export interface Relief {
+  edges: Polyline[];
+  breaklines: Polyline[];
+  /** Major contours first, then the longest. */
+  contours: ReliefContour[];
+  /** From the deepest cut to the deepest fill. */
+  depthBands: DepthBand[];
+}
+
+/** What a result or a drawing is on the ground, in project coordinates. */
+export interface Geometry {
+  lines: GeometryLine[];
+  stations: Station[];
+  circles?: GeometryCircle[];
+  texts?: GeometryText[];
+  relief?: Relief;
+}
+
+export const EMPTY_GEOMETRY: Geometry = { lines: [], stations: [] };

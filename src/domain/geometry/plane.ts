@@ -1,12 +1,7 @@
 import { computeSinCos, normalizeBearing, RADIANS_PER_DEGREE } from '@/core/angles';
-import type { PlanePoint } from '@/model/geometry';
+import { type Bounds, type PlanePoint } from '@/model/geometry';
 
-export interface Bounds {
-  minE: number;
-  minN: number;
-  maxE: number;
-  maxN: number;
-}
+export type { Bounds };
 
 /** An infinite line. */
 export interface Line {

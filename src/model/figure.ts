@@ -1,0 +1,33 @@
+import type { DatasetSummary } from './dataset';
+import type { Alignment } from './datasets/alignment';
+import type { Surface } from './datasets/surface';
+import type { Bounds, Geometry } from './geometry';
+import type { Layer } from './layer';
+
+/** What is known of a calculation's or an imported dataset's geometry without reading it. */
+export interface FigureSummary {
+  /** The id of the calculation, or of the imported dataset. */
+  id: string;
+  name: string;
+  /** Null for an imported dataset. */
+  calculationType: string | null;
+  /** The imported dataset, or the one that the calculation produces. */
+  dataset: DatasetSummary | null;
+  bounds: Bounds;
+  /** At least one, with the user's changes of style applied. */
+  layers: Layer[];
+  /** A stale figure is marked on the map, and is never measured, staked or exported. */
+  isStale: boolean;
+  /** When it was computed or imported, in milliseconds since the Unix epoch. */
+  time: number;
+}
+
+export interface Figure extends FigureSummary {
+  /**
+   * A station has a `pointId` exactly when it is a project point, read or stored by the
+   * calculation, and then has that point's name and code. Stations of deleted points are omitted.
+   */
+  geometry: Geometry;
+  alignment: Alignment | null;
+  surface: Surface | null;
+}
