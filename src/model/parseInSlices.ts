@@ -81,7 +81,7 @@ function* parseNode(schema: z.core.$ZodType, value: unknown, path: Path): Job<un
     !schema.def.checks?.length;
   if (!isDivisible) return parseValue(schema, value, path);
 
-  if (schema instanceof z.ZodMiniNullable)
+  if (schema instanceof z.ZodMiniNullable || schema instanceof z.ZodMiniOptional)
     return yield* parseNode(schema.def.innerType, value, path);
   if (schema instanceof z.ZodMiniArray && Array.isArray(value))
     return yield* parseArray(schema, value, path);

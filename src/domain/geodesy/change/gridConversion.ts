@@ -1,8 +1,10 @@
-import type { Job } from '@/core/job';
+import { normalizeSignedAngle } from '@/core/angles';
+import { type Job, scaleProgress } from '@/core/job';
+import { mapInSlices } from '@/core/slices';
 import { computeBearing, computeDistance, computePolarPoint } from '@/domain/geometry/plane';
 import type { DatasetPayload } from '@/model/dataset';
 import type { Alignment } from '@/model/datasets/alignment';
-import type { Linework } from '@/model/datasets/linework';
+import type { BlockInstance, Linework, LineworkText } from '@/model/datasets/linework';
 import type { Surface } from '@/model/datasets/surface';
 import type { PlanePoint } from '@/model/geometry';
 
@@ -21,6 +23,40 @@ export function createGridConversion(source: ProjectGrid, target: ProjectGrid): 
   };
 }
 
+/** Takes the local scale and rotation of `convertPoint` from the position one unit east. */
+export function convertInstance(
+  instance: BlockInstance,
+  convertPoint: GridConversion,
+): BlockInstance | null {
+  const { e, n, ee, en, ne, nn } = instance;
+  const origin = convertPoint(instance);
+  const east = convertPoint({ e: e + 1, n });
+  if (!origin || !east) return null;
+  const [cos, sin] = [east.e - origin.e, east.n - origin.n];
+  return {
+    ...instance,
+    e: origin.e,
+    n: origin.n,
+    ee: cos * ee - sin * ne,
+    en: cos * en - sin * nn,
+    ne: sin * ee + cos * ne,
+    nn: sin * en + cos * nn,
+  };
+}
+
+export function convertText(text: LineworkText, convertPoint: GridConversion): LineworkText | null {
+  const origin = convertPoint(text);
+  const top = convertPoint(computePolarPoint(text, -text.rotation, 1));
+  if (!origin || !top) return null;
+  return {
+    ...text,
+    e: origin.e,
+    n: origin.n,
+    height: text.height * computeDistance(origin, top),
+    rotation: normalizeSignedAngle(-computeBearing(origin, top)),
+  };
+}
+
 /** Arcs keep their bulge, which a conformal conversion preserves. */
 function* convertLinework(linework: Linework, convertPoint: GridConversion): Job<Linework | null> {
   const lines: Linework['lines'] = [];
@@ -35,7 +71,20 @@ function* convertLinework(linework: Linework, convertPoint: GridConversion): Job
     }
     lines.push({ ...line, vertices });
   }
-  return { ...linework, lines };
+  const converted = { ...linework, lines };
+  if (linework.texts) {
+    const job = mapInSlices(linework.texts, (text) => convertText(text, convertPoint));
+    const texts = yield* scaleProgress(job, 1, 1);
+    if (!texts.every((text) => text !== null)) return null;
+    converted.texts = texts;
+  }
+  if (linework.instances) {
+    const job = mapInSlices(linework.instances, (item) => convertInstance(item, convertPoint));
+    const instances = yield* scaleProgress(job, 1, 1);
+    if (!instances.every((instance) => instance !== null)) return null;
+    converted.instances = instances;
+  }
+  return converted;
 }
 
 function* convertSurface(surface: Surface, convertPoint: GridConversion): Job<Surface | null> {
