@@ -87,7 +87,8 @@ export interface GeometryText extends PlanePoint, Layered {
 }
 
 export interface ReliefContour extends Polyline {
-  level: number;
+  /** Null for a contour that format version 1 stored without its label. */
+  level: number | null;
   isMajor: boolean;
 }
 

@@ -1,6 +1,7 @@
 import { findCalculator } from '@/calculators/registry';
 import { sampleItems } from '@/core/lists';
-import { isOnSameSite, listFigureShapes } from '@/domain/geometry/planFigure';
+import { isOnSameSite } from '@/domain/geometry/bounds';
+import { listFigureShapes } from '@/domain/geometry/planFigure';
 import type { Calculation } from '@/model/calculation';
 import type { Note } from '@/model/note';
 import { isPlotted, type SurveyPoint } from '@/model/point';

@@ -1,3 +1,4 @@
+import type { LayerColor } from '@/model/layer';
 import type { ShapeRole } from '@/model/sketch';
 
 /** A position in drawing units (dp on screen), with y increasing downwards. */
@@ -15,7 +16,8 @@ export interface Size {
 export type Rectangle = ScreenPoint & Size;
 
 /** A colour by purpose. Each renderer resolves it through a `Palette`. */
-export type ColorName = ShapeRole | 'text' | 'mutedText' | 'grid' | 'background';
+export type ColorName =
+  ShapeRole | LayerColor | 'stale' | 'text' | 'mutedText' | 'grid' | 'background';
 
 export type Palette = Record<ColorName, string>;
 

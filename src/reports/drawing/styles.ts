@@ -1,3 +1,4 @@
+import type { LineType } from '@/model/layer';
 import { isContourRole, type ShapeRole } from '@/model/sketch';
 
 import type { Palette, PathStyle, TextStyle } from './drawing';
@@ -12,6 +13,16 @@ export const PRINT_PALETTE: Palette = {
   fill: '#00627F',
   contour: '#938A84',
   majorContour: '#544A44',
+  black: '#0C0E1A',
+  grey: '#666B84',
+  red: '#C21807',
+  orange: '#B85400',
+  brown: '#7A4A21',
+  green: '#14752F',
+  cyan: '#00758F',
+  blue: '#1E22C4',
+  magenta: '#A3169A',
+  stale: '#9A5B00',
   text: '#0C0E1A',
   mutedText: '#454A60',
   grid: '#D9DBE8',
@@ -39,6 +50,13 @@ export const LINE_STYLES: Record<ShapeRole, PathStyle> = {
   fill: { stroke: 'fill', strokeWidth: 1.5 },
   contour: { stroke: 'contour', strokeWidth: 0.7 },
   majorContour: { stroke: 'majorContour', strokeWidth: 1.25 },
+};
+
+export const DASH_PATTERNS: Record<LineType, readonly number[] | undefined> = {
+  solid: undefined,
+  dashed: [8, 6],
+  dotted: [0.5, 5],
+  dashDot: [12, 5, 0.5, 5],
 };
 
 export const MARKER_STYLES: Record<ShapeRole, PathStyle> = {

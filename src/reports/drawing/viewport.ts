@@ -1,7 +1,6 @@
-import { normalizeBearing } from '@/core/angles';
-import { type Bounds, computeBounds, computePolarPoint } from '@/domain/geometry/plane';
-import { computeArc } from '@/domain/geometry/polyline';
-import { type PlanePoint, type Polyline } from '@/model/geometry';
+import { computePolylineBounds, mergeAllBounds } from '@/domain/geometry/bounds';
+import { type Bounds, computeBounds } from '@/domain/geometry/plane';
+import { type PlanePoint } from '@/model/geometry';
 import type { Shape } from '@/model/sketch';
 
 import type { Rectangle, ScreenPoint } from './drawing';
@@ -61,38 +60,12 @@ export function zoomViewport(viewport: Viewport, factor: number, focus: ScreenPo
   return { origin: { e: e - focus.x / scaleX, n: n + focus.y / scaleY }, scaleX, scaleY };
 }
 
-/** The points at which the arcs of a polyline are farthest north, east, south or west. */
-function listArcExtremes({ vertices, isClosed }: Polyline): PlanePoint[] {
-  const extremes: PlanePoint[] = [];
-  for (let index = 0; index < vertices.length - (isClosed ? 0 : 1); index++) {
-    const start = vertices[index];
-    if (!start.bulge) continue;
-    const arc = computeArc(start, vertices[(index + 1) % vertices.length], start.bulge);
-    for (const bearing of [0, 90, 180, 270]) {
-      const turn = normalizeBearing((bearing - arc.startBearing) * Math.sign(arc.sweep));
-      if (turn < Math.abs(arc.sweep))
-        extremes.push(computePolarPoint(arc.centre, bearing, arc.radius));
-    }
-  }
-  return extremes;
-}
-
-export function mergeBounds(first: Bounds | null, second: Bounds | null): Bounds | null {
-  if (!first || !second) return first ?? second;
-  return {
-    minE: Math.min(first.minE, second.minE),
-    minN: Math.min(first.minN, second.minN),
-    maxE: Math.max(first.maxE, second.maxE),
-    maxN: Math.max(first.maxN, second.maxN),
-  };
-}
-
 /** Includes the bulge of arcs. Returns null for a path with no vertices. */
 export function computeShapeBounds(shape: Shape): Bounds | null {
   if (shape.type !== 'path') return computeBounds([shape]);
-  return mergeBounds(computeBounds(shape.vertices), computeBounds(listArcExtremes(shape)));
+  return computePolylineBounds(shape);
 }
 
 export function computeFigureBounds(shapes: readonly Shape[]): Bounds | null {
-  return shapes.map(computeShapeBounds).reduce(mergeBounds, null);
+  return mergeAllBounds(shapes.map(computeShapeBounds));
 }

@@ -1,8 +1,9 @@
 import type { Job } from '@/core/job';
+import { mergeBounds } from '@/domain/geometry/bounds';
 import type { Bounds } from '@/domain/geometry/plane';
 import type { SpatialPoint } from '@/model/geometry';
 import type { Shape, Sketch } from '@/model/sketch';
-import { computeShapeBounds, mergeBounds } from '@/reports/drawing/viewport';
+import { computeShapeBounds } from '@/reports/drawing/viewport';
 
 /** The record behind a shape that can be picked. */
 export type ShapeSource =

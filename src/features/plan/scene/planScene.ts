@@ -1,8 +1,7 @@
 import { clampValue } from '@/core/numbers';
+import { isOnSameSite, mergeBounds } from '@/domain/geometry/bounds';
 import { type Bounds, computeExtent } from '@/domain/geometry/plane';
-import { isOnSameSite } from '@/domain/geometry/planFigure';
 import type { PlottedPoint } from '@/model/point';
-import { mergeBounds } from '@/reports/drawing/viewport';
 
 import { intersectsBounds, type PlanItem, type PlanLayer } from './planLayer';
 import type { PointTree } from './pointTree';
