@@ -1,5 +1,5 @@
+import { planImport } from '@/application/import/planImport';
 import { completeJob } from '@/core/job';
-import { planImport } from '@/formats/import/planImport';
 import { readImportFile } from '@/formats/import/readImportFile';
 import { getNameKey } from '@/model/pointNames';
 
@@ -29,16 +29,23 @@ export function countContents({ bytes, encoding }) {
 /** Reads `content` and plans its import into a project with the given values and `points`. */
 export function planFile(
   content,
-  { project = {}, points = [], readOptions = {}, ...answers } = {},
+  { project = {}, points = [], datasets = [], readOptions = {}, ...answers } = {},
 ) {
   const pointsByName = new Map(points.map((point) => [getNameKey(point.name), point]));
-  return planImport({
+  const reader = {
+    getProject: async () => buildProject({ id: 'site', ...project }),
+    getPoints: async () => ({
+      all: points,
+      findByName: (name) => pointsByName.get(getNameKey(name)),
+    }),
+    listDatasets: async () => datasets,
+    getDataset: async (datasetId) => datasets.find(({ id }) => id === datasetId),
+  };
+  return planImport(reader, {
+    projectId: project.id ?? 'site',
     fileName: 'site.dat',
     contents: readContents(content, readOptions),
     answers: { readOptions, ...answers },
-    project: buildProject({ id: 'site', ...project }),
-    projectPoints: { all: points, findByName: (name) => pointsByName.get(getNameKey(name)) },
-    projectDatasets: [],
     time: RECORD_TIME,
   });
 }

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { planLayerRename, validateLayerName } from '@/application/import/planLayerRename';
+import { formatLabel } from '@/core/message';
 import { useProjectWriter } from '@/features/currentProject/useProjectWriter';
-import { useStore } from '@/features/data';
+import { useDatasets, useStore } from '@/features/data';
 import type { DatasetSummary } from '@/model/dataset';
 import { NameSheet } from '@/ui/NameSheet';
 
@@ -15,14 +17,15 @@ interface RenameDatasetSheetProps {
 export function RenameDatasetSheet({ dataset, onClose }: RenameDatasetSheetProps): ReactElement {
   const store = useStore();
   const writeChanges = useProjectWriter();
+  const summaries = useDatasets(dataset.projectId).data ?? [];
+  const validateName = (name: string): string | null => {
+    const error = validateLayerName(summaries, dataset.id, name);
+    return error && formatLabel(error);
+  };
   const saveName = (name: string): Promise<boolean> =>
-    writeChanges(
-      async () => {
-        const stored = await store.getDataset(dataset.id);
-        return { datasets: { put: stored ? [{ ...stored, name }] : [] } };
-      },
-      { undoMessage: `Renamed to ${name}` },
-    );
+    writeChanges(() => planLayerRename(store, dataset.id, name), {
+      undoMessage: `Renamed to ${name}`,
+    });
   return (
     <NameSheet
       title="Rename layer"
@@ -30,6 +33,7 @@ export function RenameDatasetSheet({ dataset, onClose }: RenameDatasetSheetProps
       submitLabel="Rename"
       initialName={dataset.name}
       maxLength={MAX_NAME_LENGTH}
+      validateName={validateName}
       onSave={saveName}
       onClose={onClose}
     />

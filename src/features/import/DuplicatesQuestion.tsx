@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { formatLabel, msg, t } from '@/core/message';
 import { MIN_CHANGE_METRES } from '@/domain/geodesy/change/planGeoreferenceChange';
 import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import { NAME_CLASH_OPTIONS } from '@/features/forms/options';
@@ -31,6 +32,41 @@ export function DuplicatesQuestion({ plan, answers, onChange }: PlanProps): Reac
         detail,
         isSelected: duplicateAction === answers.duplicateAction,
         onSelect: () => onChange({ duplicateAction }),
+      }))}
+    />
+  );
+}
+
+const LAYER_OPTIONS = [
+  {
+    value: 'replace',
+    label: msg('Replace the layer'),
+    detail: msg('This file is a newer revision'),
+  },
+  { value: 'rename', label: msg('Keep both layers'), detail: msg('Add _2 to the new name') },
+  { value: 'skip', label: msg('Keep the old layer'), detail: msg('Leave the new one out') },
+] as const;
+
+export function DuplicateLayersQuestion({
+  plan,
+  answers,
+  onChange,
+}: PlanProps): ReactElement | null {
+  const { existingNames } = plan.layers;
+  if (existingNames.length === 0) return null;
+  return (
+    <Question
+      title={t('{count, plural, one {# layer was} other {# layers were}} imported before', {
+        count: existingNames.length,
+      })}
+      hint={t('The file differs from what the project has under the same name: {names}.', {
+        names: formatNameList(existingNames),
+      })}
+      options={LAYER_OPTIONS.map(({ value, label, detail }) => ({
+        label: formatLabel(label),
+        detail: formatLabel(detail),
+        isSelected: value === answers.duplicateLayerAction,
+        onSelect: () => onChange({ duplicateLayerAction: value }),
       }))}
     />
   );

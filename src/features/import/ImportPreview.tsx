@@ -10,7 +10,7 @@ import { ScrollArea } from '@/ui/ScrollArea';
 import { useIsWideLayout } from '@/ui/theme';
 
 import { ColumnSettings } from './ColumnSettings';
-import { DuplicatesQuestion } from './DuplicatesQuestion';
+import { DuplicateLayersQuestion, DuplicatesQuestion } from './DuplicatesQuestion';
 import { EncodingQuestion } from './EncodingQuestion';
 import { FileSettings } from './FileSettings';
 import { PlanNotices, PlanReadout } from './PlanOverview';
@@ -41,6 +41,7 @@ export function ImportPreview({
           <TableQuestions {...planProps} />
           <FileSettings {...planProps} group="asked" />
           <DuplicatesQuestion {...planProps} />
+          <DuplicateLayersQuestion {...planProps} />
           <PlanNotices {...planProps} />
         </>
       )}

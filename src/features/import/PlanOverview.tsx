@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { isSystemSet } from '@/application/import/importSettings';
 import { getSystemName } from '@/domain/geodesy/systemNames';
 import { useDisplayFormat } from '@/features/currentProject/currentProject';
-import { isSystemSet } from '@/formats/import/importSettings';
 import { formatRichText } from '@/quantities/formatQuantity';
 import { formatCount } from '@/quantities/formatText';
 import { Column, Row } from '@/ui/layout';
@@ -10,7 +10,7 @@ import { Badge, Notice } from '@/ui/Notice';
 import { Readout } from '@/ui/Readout';
 import { Text } from '@/ui/Text';
 
-import { countDuplicates, listPlanCounts } from './planSummary';
+import { listOpenQuestions, listPlanCounts } from './planSummary';
 import type { PlanProps } from './questionProps';
 import { getUnitLabel } from './settingOptions';
 
@@ -30,8 +30,7 @@ export function PlanReadout({ contents, plan, answers }: PlanProps): ReactElemen
     isGeographic ? 'Latitude and longitude' : isSystemSet(system) && getSystemName(system),
     !isGeographic && !openQuestions.includes('unit') && getUnitLabel(metresPerUnit),
   ];
-  const questionCount =
-    openQuestions.length + Number(countDuplicates(plan) > 0 && !answers.duplicateAction);
+  const questionCount = listOpenQuestions(plan, answers).length;
   const warningCount = openQuestions.length > 0 ? 0 : plan.warnings.length;
   const flags = [
     questionCount > 0 && `${formatCount(questionCount, 'question')} to answer`,

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { hasKnownArea, measureBoundsDistance } from '@/application/import/checkPositions';
+import { convertPlanePoint } from '@/application/import/convertPoints';
+import type { ImportPlan } from '@/application/import/planImport';
 import { useDisplayFormat } from '@/features/currentProject/currentProject';
-import { hasKnownArea, measureBoundsDistance } from '@/formats/import/checkPositions';
-import { convertPlanePoint } from '@/formats/import/convertPoints';
-import type { ImportPlan } from '@/formats/import/planImport';
 import { parseCellNumber } from '@/formats/points/cellValues';
 import type { CoordinateOrder, TableLayout } from '@/formats/points/tableLayout';
 import { formatFixed } from '@/quantities/formatNumber';

@@ -1,5 +1,6 @@
-import type { Question } from '@/formats/import/importSettings';
-import type { ImportPlan } from '@/formats/import/planImport';
+import { type ImportAnswers, type Question } from '@/application/import/importSettings';
+import type { ImportPlan } from '@/application/import/planImport';
+import { t } from '@/core/message';
 import type { DatasetKind } from '@/model/dataset';
 import { formatCount } from '@/quantities/formatText';
 
@@ -18,7 +19,10 @@ export function countDuplicates({ names }: ImportPlan): number {
 }
 
 /** What the plan stores, without the kinds of which it has none. */
-export function listPlanCounts({ names, datasets }: ImportPlan): { noun: string; count: number }[] {
+export function listPlanCounts({
+  names,
+  layers: { datasets },
+}: ImportPlan): { noun: string; count: number }[] {
   const countKind = (kind: DatasetKind): number =>
     datasets.filter((dataset) => dataset.kind === kind).length;
   const linework = datasets.find((dataset) => dataset.kind === 'linework');
@@ -30,12 +34,25 @@ export function listPlanCounts({ names, datasets }: ImportPlan): { noun: string;
   ].filter(({ count }) => count > 0);
 }
 
-export function describeImported({ names: { points }, datasets }: ImportPlan): string {
+export function describeImported({ names: { points }, layers: { datasets } }: ImportPlan): string {
   const counts = [
     points.length > 0 && formatCount(points.length, 'point'),
     datasets.length > 0 && formatCount(datasets.length, 'layer'),
   ];
   return `Imported ${counts.filter(Boolean).join(' and ')}`;
+}
+
+/** For each unanswered question, the reason why it blocks the import. */
+export function listOpenQuestions(plan: ImportPlan, answers: ImportAnswers): string[] {
+  return [
+    ...plan.converter.settings.openQuestions.map((question) => OPEN_QUESTION_REASONS[question]),
+    countDuplicates(plan) > 0 &&
+      !answers.duplicateAction &&
+      t('First choose what to do with the duplicate names'),
+    plan.layers.existingNames.length > 0 &&
+      !answers.duplicateLayerAction &&
+      t('First choose what to do with the layers that were imported before'),
+  ].filter((reason) => reason !== false);
 }
 
 /** Why the preview cannot be imported yet; null when it can. */
@@ -45,10 +62,7 @@ export function findBlockingReason({ request, reading, plan }: Preview): string 
       ? 'First choose the text encoding'
       : 'There is nothing to import';
   }
-  const [question] = plan.converter.settings.openQuestions;
-  if (question) return OPEN_QUESTION_REASONS[question];
-  if (countDuplicates(plan) > 0 && !request.answers.duplicateAction) {
-    return 'First choose what to do with the duplicate names';
-  }
+  const [reason] = listOpenQuestions(plan, request.answers);
+  if (reason) return reason;
   return listPlanCounts(plan).length === 0 ? 'There is nothing to import' : null;
 }

@@ -1,6 +1,6 @@
+import type { ImportAnswers } from '@/application/import/importSettings';
+import { type ImportPlan, planImport } from '@/application/import/planImport';
 import { type JobOptions, runJob } from '@/core/job';
-import type { ImportAnswers } from '@/formats/import/importSettings';
-import { type ImportPlan, planImport } from '@/formats/import/planImport';
 import type { FileReadResult } from '@/formats/import/readImportFile';
 import type { Project } from '@/model/project';
 import type { Sketch } from '@/model/sketch';
@@ -56,15 +56,8 @@ export async function preparePreview(
   if (!contents || failure || undecodableExcerpt)
     return { request, reading: readResult, plan: null, sketch: null };
   const plan = await planImport(
-    {
-      fileName: source.name,
-      contents,
-      answers,
-      project,
-      projectPoints: await store.getPoints(project.id),
-      projectDatasets: await store.listDatasets(project.id),
-      time: Date.now(),
-    },
+    store,
+    { projectId: project.id, fileName: source.name, contents, answers, time: Date.now() },
     scaleJobOptions(jobOptions, isRead ? 0 : READING_SHARE, 1),
   );
   const sketch = await runJob(buildPreviewSketch(plan), { signal: jobOptions.signal });

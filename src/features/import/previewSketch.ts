@@ -1,8 +1,8 @@
+import type { ImportPlan } from '@/application/import/planImport';
 import type { Job } from '@/core/job';
 import { sampleItems } from '@/core/lists';
 import { buildAlignmentPolyline } from '@/domain/alignment/alignmentPolyline';
 import { traceSurfaceOutline } from '@/features/plan/scene/surfaceOutline';
-import type { ImportPlan } from '@/formats/import/planImport';
 import type { Polyline } from '@/model/geometry';
 import { isPlotted } from '@/model/point';
 import type { PathShape, Shape, ShapeRole, Sketch } from '@/model/sketch';
@@ -21,7 +21,10 @@ function createPath({ vertices, isClosed }: Polyline, role: ShapeRole): PathShap
 }
 
 /** Enough of the file to recognise its shape: a swap of the axes shows as a mirror image. */
-export function* buildPreviewSketch({ names, datasets }: ImportPlan): Job<Sketch | null> {
+export function* buildPreviewSketch({
+  names,
+  layers: { datasets },
+}: ImportPlan): Job<Sketch | null> {
   const points = names.points.filter(isPlotted);
   const hasLabels = points.length <= MAX_LABELLED_MARKER_COUNT;
   let isSampled = points.length > MAX_MARKER_COUNT;

@@ -1,6 +1,6 @@
+import type { ImportAnswers } from '@/application/import/importSettings';
+import type { ImportPlan } from '@/application/import/planImport';
 import type { FileContents } from '@/formats/import/fileContents';
-import type { ImportAnswers } from '@/formats/import/importSettings';
-import type { ImportPlan } from '@/formats/import/planImport';
 
 import type { AnswerChangeHandler } from './useImport';
 

@@ -1,7 +1,7 @@
+import { isSystemSet } from '@/application/import/importSettings';
 import { isSameSystem } from '@/domain/geodesy/change/editGeoreference';
 import { getSystemName } from '@/domain/geodesy/systemNames';
 import { describeUnit } from '@/features/georeference/labels';
-import { isSystemSet } from '@/formats/import/importSettings';
 import { type CoordinateSystem, DEFAULT_GEOREFERENCE } from '@/model/georeference';
 import type { HeightReference } from '@/model/observation';
 import { METRES_PER_UNIT } from '@/quantities/units';

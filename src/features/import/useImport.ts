@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import { useRef, useState } from 'react';
 
+import type { ImportAnswers } from '@/application/import/importSettings';
 import type { RichText } from '@/core/message';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { useProjectWriter } from '@/features/currentProject/useProjectWriter';
 import { useStore } from '@/features/data';
 import { ImportError } from '@/formats/import/fileContents';
-import type { ImportAnswers } from '@/formats/import/importSettings';
 import { assertFileSize } from '@/formats/import/limits';
 import { useServices } from '@/services/services';
 import { runWithProgress } from '@/ui/overlay/runWithProgress';
@@ -110,7 +110,7 @@ export function useImport(): Import {
       writeChanges(plan.changes, { undoMessage: describeImported(plan), jobOptions }),
     );
     if (!isWritten) return;
-    if (plan.datasets.length > 0) router.replace(getProjectRoute(project.id, 'plan'));
+    if (plan.layers.datasets.length > 0) router.replace(getProjectRoute(project.id, 'plan'));
     else router.dismissTo(`${getProjectRoute(project.id)}?tab=points`);
   }
 

@@ -2,6 +2,7 @@ import type { Job } from '@/core/job';
 import type { SpatialPoint } from '@/model/geometry';
 
 import { createContents, type FileContents, ImportError } from '../import/fileContents';
+import type { FormatReader } from '../import/formatReader';
 import { parseDecimal } from '../import/parseDecimal';
 import { type HeaderCell, parseHeaderCell } from '../points/headerNames';
 import { parseHeightReference } from '../points/tableDeclarations';
@@ -122,7 +123,7 @@ function parseJson(text: string): unknown {
   }
 }
 
-export function* readGeoJson(text: string): Job<FileContents> {
+function* readGeoJson(text: string): Job<FileContents> {
   const json = parseJson(text);
   const root = Array.isArray(json) ? { features: json } : toObject(json);
   if (!['features', 'geometry', 'geometries', 'coordinates'].some((key) => key in root)) {
@@ -142,3 +143,8 @@ export function* readGeoJson(text: string): Job<FileContents> {
   }
   return contents;
 }
+
+export const geoJsonReader: FormatReader = {
+  detectFormat: ({ head }) => /^\s*(\[\s*)?\{\s*"/.test(head),
+  readFile: (file) => readGeoJson(file.decodeText()),
+};

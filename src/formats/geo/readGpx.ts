@@ -5,6 +5,7 @@ import { createContents, type FileContents } from '../import/fileContents';
 import { parseDecimal } from '../import/parseDecimal';
 import { parseHeightReference } from '../points/tableDeclarations';
 import { findChild, getChildText, listElements, type XmlElement } from '../xml/element';
+import { createXmlReader } from '../xml/xmlFile';
 import { addLine, addPoint, type FeatureLabel, FEATURES_PER_STEP } from './geometry';
 
 function readPosition(element: XmlElement): SpatialPoint {
@@ -22,7 +23,7 @@ function readLabel(element: XmlElement, subject: string): FeatureLabel {
 }
 
 /** Waypoints become points; routes and track segments become lines. */
-export function* readGpx(root: XmlElement): Job<FileContents> {
+function* readGpx(root: XmlElement): Job<FileContents> {
   const keywords = getChildText(findChild(root, 'metadata'), 'keywords');
   const contents = createContents('GPX', {
     isGeographic: true,
@@ -47,3 +48,5 @@ export function* readGpx(root: XmlElement): Job<FileContents> {
   }
   return contents;
 }
+
+export const gpxReader = createXmlReader(['gpx'], readGpx);

@@ -1,10 +1,18 @@
-import type { Job } from '@/core/job';
+import { type Job, scaleProgress } from '@/core/job';
 import type { SpatialPoint } from '@/model/geometry';
 
 import { createContents, type FileContents } from '../import/fileContents';
+import type { FormatReader } from '../import/formatReader';
 import { parseDecimal } from '../import/parseDecimal';
 import { parseHeightReference } from '../points/tableDeclarations';
-import { getChildText, listDescendants, listElements, type XmlElement } from '../xml/element';
+import {
+  createElement,
+  getChildText,
+  listDescendants,
+  listElements,
+  type XmlElement,
+} from '../xml/element';
+import { createXmlReader, parseXmlFile, XML_PARSING_SHARE } from '../xml/xmlFile';
 import { addLine, addPoint, type FeatureLabel, FEATURES_PER_STEP, reportFeature } from './geometry';
 
 interface KmlFeature {
@@ -106,7 +114,7 @@ function addGeometries(
 }
 
 /** The folder of a line becomes its layer. */
-export function* readKml(root: XmlElement): Job<FileContents> {
+function* readKml(root: XmlElement): Job<FileContents> {
   const contents = createContents('KML', {
     isGeographic: true,
     metresPerUnit: 1,
@@ -133,3 +141,23 @@ export function* readKml(root: XmlElement): Job<FileContents> {
   }
   return contents;
 }
+
+export const kmlReader = createXmlReader(CONTAINER_NAMES, readKml);
+
+const KML_ENTRY = /\.kml$/i;
+
+export const kmzReader: FormatReader = {
+  detectFormat: (file) => file.hasEntry(KML_ENTRY),
+  *readFile(file) {
+    const entries = Object.values(file.readEntries(KML_ENTRY));
+    const share = XML_PARSING_SHARE / entries.length;
+    const roots: XmlElement[] = [];
+    for (const [index, bytes] of entries.entries()) {
+      roots.push(
+        yield* scaleProgress(parseXmlFile(file, bytes), index * share, (index + 1) * share),
+      );
+    }
+    const job = readKml(createElement('kml', {}, roots));
+    return { ...(yield* scaleProgress(job, XML_PARSING_SHARE, 1)), format: 'KMZ' };
+  },
+};

@@ -3,8 +3,9 @@ import type { RichText } from '@/core/message';
 
 import { createContents, createFilePoint, type FileContents } from '../import/fileContents';
 import { findChild, listDescendants, listElements, type XmlElement } from '../xml/element';
+import { createXmlReader, requireSuccess } from '../xml/xmlFile';
 import { readAlignments } from './alignmentReader';
-import { type LandXmlDocument, LandXmlError, readPoint } from './document';
+import { type LandXmlDocument, LandXmlError, parseLandXml, readPoint } from './document';
 import { readPolylines } from './lineworkReader';
 import { readSurface } from './surfaceReader';
 
@@ -105,7 +106,7 @@ function* addSurfaces(contents: FileContents, document: LandXmlDocument): Job<vo
 }
 
 /** Reads points, parcels, plan features, alignments and surfaces. */
-export function* readLandXml(document: LandXmlDocument): Job<FileContents> {
+function* readLandXml(document: LandXmlDocument): Job<FileContents> {
   const { root, metresPerUnit } = document;
   const declaredSystem = readDeclaredSystem(root);
   const contents = createContents('LandXML', { metresPerUnit, declaredSystem });
@@ -120,3 +121,7 @@ export function* readLandXml(document: LandXmlDocument): Job<FileContents> {
   }
   return contents;
 }
+
+export const landXmlReader = createXmlReader(['LandXML'], (root) =>
+  readLandXml(requireSuccess(parseLandXml(root))),
+);

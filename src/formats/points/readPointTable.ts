@@ -1,6 +1,7 @@
 import type { Job } from '@/core/job';
 
 import { createContents, type FileContents } from '../import/fileContents';
+import type { FormatReader } from '../import/formatReader';
 import { assertPointCount } from '../import/limits';
 import { hasCoordinates } from './cellValues';
 import { inferLayout } from './inferLayout';
@@ -15,7 +16,7 @@ const MAX_EXTRA_ROW_COUNT = 1000;
 const MAX_SUBJECT_LENGTH = 80;
 
 /** Reads a delimited point file. */
-export function* readPointTable(text: string, options: TableOptions): Job<FileContents> {
+function* readPointTable(text: string, options: TableOptions): Job<FileContents> {
   // DOS programs end a file with Ctrl-Z.
   const lines = (text.endsWith('\x1a') ? text.slice(0, -1) : text).split(/\r\n|\r|\n/);
   // Excel's `sep=;` line is not data.
@@ -54,3 +55,8 @@ export function* readPointTable(text: string, options: TableOptions): Job<FileCo
     !hasLabelledGrid && contents.points.some(({ latitude }) => latitude !== null);
   return contents;
 }
+
+export const pointTableReader: FormatReader = {
+  detectFormat: ({ head }) => /\S/.test(head) && !/[\x01-\x08]/.test(head),
+  readFile: (file, options) => readPointTable(file.decodeText(), options),
+};

@@ -31,7 +31,10 @@ const TOKENS = [
 async function expectRefusedOrValid(bytes) {
   const { failure, undecodableExcerpt } = readFile(bytes);
   if (failure || undecodableExcerpt) return;
-  const { names, datasets } = await planFile(bytes);
+  const {
+    names,
+    layers: { datasets },
+  } = await planFile(bytes);
   for (const point of names.points) pointSchema.parse(point);
   for (const dataset of datasets) datasetPayloadSchema.parse(dataset);
   const keys = new Set(names.points.map(({ name }) => getNameKey(name)).filter(Boolean));

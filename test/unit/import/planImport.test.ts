@@ -1,3 +1,4 @@
+import { validateLayerName } from '@/application/import/planLayerRename';
 import { loadEpsgSystem } from '@/domain/geodesy/loadEpsgSystem';
 import { METRIC_UNITS } from '@/quantities/units';
 
@@ -86,7 +87,7 @@ test('points and lines on another zone are converted as PROJ converts them', asy
   );
   const plan = await planFile(text, { project: SYDNEY });
   expect(plan.names.points).toMatchObject([SYDNEY_POINT]);
-  expect(plan.datasets[0].content.lines[0].vertices[0]).toMatchObject(SYDNEY_POINT);
+  expect(plan.layers.datasets[0].content.lines[0].vertices[0]).toMatchObject(SYDNEY_POINT);
   expect(listWarningCodes(plan)).toEqual(['converted']);
 });
 
@@ -103,7 +104,10 @@ test("a system's name gives its unit, and grids on one datum convert as in PROJ"
 
 test('a changed unit scales points, lines, alignments and surfaces alike', async () => {
   const text = buildLandXml(SITE_LANDXML_CONTENT, 'foot');
-  const { names, datasets } = await planFile(text, { project: LOCAL, metresPerUnit: US_FOOT });
+  const {
+    names,
+    layers: { datasets },
+  } = await planFile(text, { project: LOCAL, metresPerUnit: US_FOOT });
   const [linework, alignment, surface] = datasets.map(({ content }) => content);
   expect([
     names.points[0].n,
@@ -171,7 +175,7 @@ describe('duplicate names', () => {
   });
 });
 
-test('Replace keeps the record of an unmoved point, and what the file lacks of a moved one', async () => {
+test('Replace keeps the record of an unmoved point, and the level of the same mark only', async () => {
   const values = {
     e: 10.00004,
     n: 20,
@@ -179,16 +183,18 @@ test('Replace keeps the record of an unmoved point, and what the file lacks of a
     code: 'IP',
     positionOrigin: { calculationId: 'c', key: 'k' },
   };
-  const points = ['A', 'B'].map((name) => buildPoint('site', name, values));
-  const { names } = await planFile('P,E,N\nA,10.0000,20.0000\nB,10.5,20', {
+  const points = ['A', 'B', 'C'].map((name) => buildPoint('site', name, values));
+  const { names } = await planFile('P,E,N\nA,10.0000,20.0000\nB,10.05,20\nC,20,20', {
     project: LOCAL,
     points,
     duplicateAction: 'replace',
   });
   expect(names.points).toMatchObject([
     points[0],
-    { id: points[1].id, e: 10.5, z: 5, code: 'IP', positionOrigin: null },
+    { id: points[1].id, e: 10.05, z: 5, code: 'IP', positionOrigin: null },
+    { id: points[2].id, e: 20, z: null, code: 'IP' },
   ]);
+  expect(names.unlevelledNames).toEqual(['C']);
 });
 
 test("a project without points takes the file's unit on request", async () => {
@@ -205,4 +211,50 @@ test("a project without points takes the file's unit on request", async () => {
   expect(
     await planUnits({ shouldApplyUnit: true, points: [buildPoint('site', 'B')] }),
   ).toBeUndefined();
+});
+
+describe('importing a file again', () => {
+  const buildFile = (e) =>
+    buildGeoJson([
+      [
+        'LineString',
+        [
+          [e, 2000],
+          [1100, 2000],
+        ],
+      ],
+    ]);
+  const planLayers = async (e, options) =>
+    (await planFile(buildFile(e), { project: LOCAL, ...options })).layers;
+
+  test('adds no second copy of unchanged linework, even after it was renamed', async () => {
+    const datasets = [{ ...(await planLayers(1000)).datasets[0], name: 'Fence' }];
+    expect(await planLayers(1000, { datasets })).toEqual({
+      datasets: [],
+      unchangedNames: ['Fence'],
+      existingNames: [],
+    });
+  });
+
+  test.each([
+    ['replace', [{ name: 'site', isSameRecord: true }]],
+    ['rename', [{ name: 'site_2', isSameRecord: false }]],
+    ['skip', []],
+  ])('%s applies to changed linework', async (duplicateLayerAction, expected) => {
+    const { datasets } = await planLayers(1000);
+    const layers = await planLayers(1001, { datasets, duplicateLayerAction });
+    expect(layers.existingNames).toEqual(['site']);
+    expect(
+      layers.datasets.map(({ id, name }) => ({ name, isSameRecord: id === datasets[0].id })),
+    ).toEqual(expected);
+  });
+});
+
+test('a layer cannot take the name of another', () => {
+  const summaries = [
+    { id: 'a', name: 'Fence' },
+    { id: 'b', name: 'Road' },
+  ];
+  expect(validateLayerName(summaries, 'b', 'FENCE')).toEqual({ id: 'Another layer has this name' });
+  expect(validateLayerName(summaries, 'a', 'FENCE')).toBeNull();
 });

@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import { zipSync } from 'fflate';
 
+import { formatLabel } from '@/core/message';
 import { computeSignedArea } from '@/domain/area/ring';
 
 import { readContents, readFile } from '../../support/importFile';
@@ -149,5 +150,5 @@ test.each([
   ['when unzipped', () => buildKmzWithStatedSize(50_000_001)],
   ['200,000 points', () => '1,2\n'.repeat(202_000)],
 ])('a file is refused with "%s"', (reason, buildContent) => {
-  expect(readFile(buildContent()).failure).toContain(reason);
+  expect(formatLabel(readFile(buildContent()).failure)).toContain(reason);
 });

@@ -7,9 +7,9 @@ import {
 } from '@/domain/geodesy/initializeGeoreference';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 import type { GeographicPosition, ProjectGrid } from '@/domain/geodesy/projectGrid';
+import type { FileContents } from '@/formats/import/fileContents';
 import type { CoordinateSystem, Georeference } from '@/model/georeference';
 
-import type { FileContents } from './fileContents';
 import { type ImportSettings, isSystemSet } from './importSettings';
 
 /** Takes a file's coordinates to the project's. */

@@ -1,11 +1,11 @@
 import type { Job } from '@/core/job';
 import { MIN_CHANGE_METRES } from '@/domain/geodesy/change/planGeoreferenceChange';
 import type { GeographicPosition } from '@/domain/geodesy/projectGrid';
+import type { FilePoint, UnreadItem } from '@/formats/import/fileContents';
 import type { PlanePoint, SpatialPoint } from '@/model/geometry';
 import { createTypedObservation, type GnssObservation } from '@/model/observation';
 import { createPoint, type SurveyPoint } from '@/model/point';
 
-import type { FilePoint, UnreadItem } from './fileContents';
 import type { Converter } from './loadConverter';
 
 type Coordinates = Pick<SurveyPoint, 'e' | 'n' | 'z' | 'observation'>;

@@ -1,17 +1,18 @@
-import type { RichText } from '@/core/message';
+import { msg, type RichText } from '@/core/message';
 import type { Warning } from '@/core/outcome';
 import { isSameSystem } from '@/domain/geodesy/change/editGeoreference';
 import { getSystemName } from '@/domain/geodesy/systemNames';
 import { findLengthUnit } from '@/domain/geodesy/systemUnit';
 import { computeDistance } from '@/domain/geometry/plane';
+import type { FileContents } from '@/formats/import/fileContents';
 import { isPlotted, type SurveyPoint } from '@/model/point';
 import type { Project } from '@/model/project';
 import { formatCount, formatNameList } from '@/quantities/formatText';
 
 import { convertPlanePoint } from './convertPoints';
-import type { FileContents } from './fileContents';
 import { isSystemSet } from './importSettings';
 import type { Converter } from './loadConverter';
+import type { LayerResolution } from './resolveLayers';
 import type { NameResolution } from './resolveNames';
 
 /** Above the error of a published datum shift, and below the effect of a wrong datum or zone. */
@@ -78,10 +79,15 @@ export function listWarnings(
 
 export function listNotes(
   contents: FileContents,
-  { unnamedCount, shortenedCount }: NameResolution,
-  { georeference, grid, settings }: Converter,
+  {
+    names,
+    layers,
+    converter,
+  }: { names: NameResolution; layers: LayerResolution; converter: Converter },
   project: Project,
 ): RichText[] {
+  const { unnamedCount, shortenedCount, unlevelledNames } = names;
+  const { georeference, grid, settings } = converter;
   const isSystemInitialized =
     !isSystemSet(project.georeference.system) && isSystemSet(georeference.system);
   const isForeignLocal =
@@ -98,6 +104,14 @@ export function listNotes(
       `Names from P1 on are given to ${formatCount(unnamedCount, 'unnamed point')}`,
     shortenedCount > 0 &&
       `The long name or code of ${formatCount(shortenedCount, 'point')} is cut short`,
+    unlevelledNames.length > 0 &&
+      msg('Moved to another location, so the old elevation is removed: {names}', {
+        names: formatNameList(unlevelledNames),
+      }),
+    layers.unchangedNames.length > 0 &&
+      msg('Already in the project, unchanged, and not added again: {names}', {
+        names: formatNameList(layers.unchangedNames),
+      }),
     ...contents.notes,
   ].filter((note) => note !== false);
 }

@@ -3,13 +3,13 @@ import { isSameSystem } from '@/domain/geodesy/change/editGeoreference';
 import { loadEpsgSystem } from '@/domain/geodesy/loadEpsgSystem';
 import { findLengthUnit } from '@/domain/geodesy/systemUnit';
 import { parseUtmZone } from '@/domain/geodesy/utmZone';
+import type { FileContents } from '@/formats/import/fileContents';
+import type { ReadOptions } from '@/formats/import/formatReader';
 import type { CoordinateSystem } from '@/model/georeference';
 import type { HeightReference } from '@/model/observation';
 import type { Project } from '@/model/project';
 import { METRES_PER_UNIT } from '@/quantities/units';
 
-import type { FileContents } from './fileContents';
-import type { ReadOptions } from './readImportFile';
 import type { DuplicateAction } from './resolveNames';
 
 /** What the user has chosen. Each replaces what the file declares or the app assumes. */
@@ -21,6 +21,8 @@ export interface ImportAnswers {
   metresPerUnit?: number;
   heightReference?: HeightReference;
   duplicateAction?: DuplicateAction;
+  /** For linework, alignments and surfaces that have the name of an imported layer. */
+  duplicateLayerAction?: DuplicateAction;
   /** Whether the project takes `ImportPlan.suggestedUnit`. */
   shouldApplyUnit?: boolean;
 }

@@ -19,6 +19,8 @@ export interface NameResolution {
   existingNames: string[];
   /** Names that an earlier point of the file has. */
   repeatedNames: string[];
+  /** Replaced points that lose their elevation, because they move and the file gives none. */
+  unlevelledNames: string[];
   /** The largest differences between two points of one name, in metres. */
   maxDistance: number;
   maxHeightDifference: number;
@@ -32,6 +34,8 @@ const MAX_STEM_LENGTH = MAX_POINT_NAME_LENGTH - 7;
 
 /** Metres. Covers the rounding of exported coordinates to 4 decimals. */
 const MAX_ROUNDING_DIFFERENCE = 1e-4;
+/** Metres. A larger move is another location, and not a correction of the same mark. */
+const MAX_CORRECTION_DISTANCE = 0.1;
 
 function shortenPoint(point: SurveyPoint): SurveyPoint {
   const { name, code } = point;
@@ -54,21 +58,31 @@ function recordDifference(result: NameResolution, first: SurveyPoint, second: Su
   }
 }
 
+/** The file's value wins where both have an attribute of one name. */
+function mergeAttributes(
+  previous: SurveyPoint,
+  point: SurveyPoint,
+): Pick<SurveyPoint, 'attributes'> {
+  const attributes = [...new Map([...(previous.attributes ?? []), ...(point.attributes ?? [])])];
+  return attributes.length > 0 ? { attributes } : {};
+}
+
 /**
  * A point that returns unmoved keeps its record, and so its observation and its calculation. A code
- * or an elevation that the file lacks is kept.
+ * or attribute that the file lacks is kept. So is the elevation, while the point is the same mark.
  */
 function replacePoint(previous: SurveyPoint, point: SurveyPoint): SurveyPoint {
-  const code = point.code ?? previous.code;
+  const description = { code: point.code ?? previous.code, ...mergeAttributes(previous, point) };
+  const distance =
+    isPlotted(previous) && isPlotted(point) ? computeDistance(previous, point) : Infinity;
   const isUnmoved =
-    isPlotted(previous) &&
-    isPlotted(point) &&
-    computeDistance(previous, point) < MAX_ROUNDING_DIFFERENCE &&
+    distance < MAX_ROUNDING_DIFFERENCE &&
     (point.z === null || Math.abs(point.z - (previous.z ?? Infinity)) < MAX_ROUNDING_DIFFERENCE);
-  if (isUnmoved) return { ...previous, code };
+  if (isUnmoved) return { ...previous, ...description };
   // The elevation of a point with an observation derives from that observation.
-  const { z, levelOrigin } = point.z === null && !point.observation ? previous : point;
-  return { ...point, id: previous.id, code, z, levelOrigin };
+  const keepsLevel = point.z === null && !point.observation && distance <= MAX_CORRECTION_DISTANCE;
+  const { z, levelOrigin } = keepsLevel ? previous : point;
+  return { ...point, ...description, id: previous.id, z, levelOrigin };
 }
 
 /**
@@ -84,6 +98,7 @@ export function* resolveNames(
     points: [],
     existingNames: [],
     repeatedNames: [],
+    unlevelledNames: [],
     maxDistance: 0,
     maxHeightDifference: 0,
     unnamedCount: 0,
@@ -134,6 +149,8 @@ export function* resolveNames(
       const targetIndex = earlierIndex ?? points.length;
       points[targetIndex] = replacePoint(existing ?? duplicate, point);
       indicesByKey.set(key, targetIndex);
+      if (existing && existing.z !== null && points[targetIndex].z === null)
+        result.unlevelledNames.push(point.name);
     }
   }
   return result;

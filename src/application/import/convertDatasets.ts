@@ -1,12 +1,12 @@
 import { type Job, scaleProgress } from '@/core/job';
 import { CONVERSION_BATCH_SIZE, convertDataset } from '@/domain/geodesy/change/gridConversion';
+import type { FileContents, FileLine, UnreadItem } from '@/formats/import/fileContents';
 import type { DatasetPayload } from '@/model/dataset';
 import type { Alignment, Pvi } from '@/model/datasets/alignment';
 import type { Surface } from '@/model/datasets/surface';
 import { type SpatialPoint, type Vertex } from '@/model/geometry';
 
 import { buildObservation, convertGridPoint, UNCONVERTIBLE_POSITION } from './convertPoints';
-import type { FileContents, FileLine, UnreadItem } from './fileContents';
 import type { Converter } from './loadConverter';
 
 export type NamedPayload = DatasetPayload & { name: string };

@@ -4,32 +4,35 @@ import type { Warning } from '@/core/outcome';
 import { initializeSiteHeight } from '@/domain/geodesy/initializeGeoreference';
 import { findLengthUnit } from '@/domain/geodesy/systemUnit';
 import type { Bounds } from '@/domain/geometry/plane';
+import type { FileContents, UnreadItem } from '@/formats/import/fileContents';
 import type { ChangeSet } from '@/model/changeSet';
-import type { Dataset, DatasetSummary } from '@/model/dataset';
-import { createId } from '@/model/id';
 import { isPlotted } from '@/model/point';
 import type { PointList } from '@/model/pointList';
-import { findSuffixedName } from '@/model/pointNames';
 import type { Project } from '@/model/project';
 import { applyLengthUnit, type LengthUnit } from '@/quantities/units';
+import type { Store } from '@/storage/store';
 
+import { readProject } from '../readRecords';
 import { checkPositions, findProjectBounds, type NamedPosition } from './checkPositions';
 import { convertDatasets, type NamedPayload } from './convertDatasets';
 import { convertPoints } from './convertPoints';
 import { listNotes, listWarnings } from './describeImport';
-import type { FileContents, UnreadItem } from './fileContents';
 import { type ImportAnswers, loadDeclaredSystem, resolveSettings } from './importSettings';
 import { type Converter, loadConverter } from './loadConverter';
+import { type LayerResolution, resolveLayers } from './resolveLayers';
 import { type NameResolution, resolveNames } from './resolveNames';
 
 export interface ImportRequest {
+  projectId: string;
   fileName: string;
   contents: FileContents;
   answers: ImportAnswers;
+  time: number;
+}
+
+interface ImportContext extends ImportRequest {
   project: Project;
   projectPoints: PointList;
-  projectDatasets: readonly DatasetSummary[];
-  time: number;
 }
 
 /** Everything that an import would do, in project coordinates. */
@@ -37,7 +40,7 @@ export interface ImportPlan {
   converter: Converter;
   projectBounds: Bounds | null;
   names: NameResolution;
-  datasets: Dataset[];
+  layers: LayerResolution;
   warnings: Warning[];
   notes: RichText[];
   unreadItems: UnreadItem[];
@@ -47,25 +50,8 @@ export interface ImportPlan {
   changes: ChangeSet;
 }
 
-function buildDatasets(payloads: NamedPayload[], request: ImportRequest): Dataset[] {
-  const keys = new Set(request.projectDatasets.map(({ kind, name }) => `${kind} ${name}`));
-  return payloads.map((payload) => {
-    const name = findSuffixedName(payload.name, (other) => keys.has(`${payload.kind} ${other}`));
-    keys.add(`${payload.kind} ${name}`);
-    return {
-      ...payload,
-      name,
-      id: createId(),
-      projectId: request.project.id,
-      revision: createId(),
-      calculationId: null,
-      createdAt: request.time,
-    };
-  });
-}
-
 /** The first vertex of each line, alignment and surface. */
-function listStartPositions(dataset: Dataset): NamedPosition[] {
+function listStartPositions(dataset: NamedPayload): NamedPosition[] {
   const { name } = dataset;
   if (dataset.kind === 'alignment') return [{ ...dataset.content.elements[0], name }];
   if (dataset.kind === 'surface') {
@@ -79,7 +65,7 @@ function listStartPositions(dataset: Dataset): NamedPosition[] {
 }
 
 function findSuggestedUnit(
-  { project, projectPoints }: ImportRequest,
+  { project, projectPoints }: ImportContext,
   { settings }: Converter,
 ): LengthUnit | null {
   const { isGeographic, openQuestions, metresPerUnit } = settings;
@@ -88,56 +74,82 @@ function findSuggestedUnit(
   return unit === project.units.lengthUnit ? null : unit;
 }
 
-function* buildPlan(request: ImportRequest, converter: Converter): Job<ImportPlan> {
-  const { fileName, contents, answers, project, projectPoints, time } = request;
+/** Without its extension, and without the " (1)" that a browser adds to a second download. */
+function getLineworkName(fileName: string): string {
+  return fileName.replace(/(.)\.\w+$/, '$1').replace(/(.) \(\d+\)$/, '$1');
+}
+
+type Conversion = Pick<ImportPlan, 'projectBounds' | 'names' | 'warnings' | 'unreadItems'> & {
+  payloads: NamedPayload[];
+};
+
+function* convertContents(context: ImportContext, converter: Converter): Job<Conversion> {
+  const { fileName, contents, answers, project, projectPoints, time } = context;
   const unreadItems = contents.unreadItems.slice();
   const record = { projectId: project.id, createdAt: time };
   const pointJob = convertPoints(converter, contents.points, record, unreadItems);
-  const converted = yield* scaleProgress(pointJob, 0, 0.5);
-  const nameJob = resolveNames(converted, projectPoints, answers.duplicateAction ?? 'rename');
+  const convertedPoints = yield* scaleProgress(pointJob, 0, 0.5);
+  const nameJob = resolveNames(convertedPoints, projectPoints, answers.duplicateAction ?? 'rename');
   const names = yield* scaleProgress(nameJob, 0.5, 0.65);
-  const { points } = names;
-  const lineworkName = fileName.replace(/(.)\.\w+$/, '$1');
-  const datasetJob = convertDatasets(converter, contents, lineworkName, unreadItems);
-  const datasets = buildDatasets(yield* scaleProgress(datasetJob, 0.65, 0.9), request);
+  const datasetJob = convertDatasets(converter, contents, getLineworkName(fileName), unreadItems);
+  const payloads = yield* scaleProgress(datasetJob, 0.65, 0.9);
 
   const projectBounds = findProjectBounds(projectPoints.all, project.georeference, converter.grid);
-  const positions = [...points.filter(isPlotted), ...datasets.flatMap(listStartPositions)];
+  const positions = [...names.points.filter(isPlotted), ...payloads.flatMap(listStartPositions)];
   const flags = yield* scaleProgress(checkPositions(positions, projectBounds, converter), 0.9, 1);
-  const order = contents.layout?.unlabelledPair?.order;
-  const suggestedUnit = findSuggestedUnit(request, converter);
   return {
-    converter,
-    suggestedUnit,
     projectBounds,
     names,
-    datasets,
-    warnings: flags.concat(listWarnings(contents, points, converter, project)),
-    notes: listNotes(contents, names, converter, project),
+    payloads,
+    warnings: flags.concat(listWarnings(contents, names.points, converter, project)),
     unreadItems: unreadItems.sort((a, b) => (a.lineNumber ?? 0) - (b.lineNumber ?? 0)),
-    changes: {
-      project: {
-        georeference: initializeSiteHeight(converter.georeference, points),
-        importAxisOrder: order === 'en' || order === 'ne' ? order : project.importAxisOrder,
-        ...(suggestedUnit &&
-          answers.shouldApplyUnit && { units: applyLengthUnit(project.units, suggestedUnit) }),
-      },
-      points: { put: points },
-      datasets: { put: datasets },
-    },
+  };
+}
+
+function planProjectChanges(
+  { contents, answers, project }: ImportContext,
+  { converter, names, suggestedUnit }: Pick<ImportPlan, 'converter' | 'names' | 'suggestedUnit'>,
+): ChangeSet['project'] {
+  const order = contents.layout?.unlabelledPair?.order;
+  return {
+    georeference: initializeSiteHeight(converter.georeference, names.points),
+    importAxisOrder: order === 'en' || order === 'ne' ? order : project.importAxisOrder,
+    ...(suggestedUnit &&
+      answers.shouldApplyUnit && { units: applyLengthUnit(project.units, suggestedUnit) }),
   };
 }
 
 /** Computes the changes of an import without writing them. */
 export async function planImport(
+  reader: Pick<Store, 'getProject' | 'getPoints' | 'listDatasets' | 'getDataset'>,
   request: ImportRequest,
   options?: JobOptions,
 ): Promise<ImportPlan> {
-  const { contents, answers, project } = request;
+  const { projectId, contents, answers, time } = request;
+  const project = await readProject(reader, projectId);
+  const context = { ...request, project, projectPoints: await reader.getPoints(projectId) };
   const { declaredSystem } = contents;
   const usesGrid = !(answers.isGeographic ?? contents.isGeographic);
   const system = declaredSystem && usesGrid ? await loadDeclaredSystem(declaredSystem) : null;
   const settings = resolveSettings(contents, system, project, answers);
   const converter = await loadConverter(contents, settings, project.georeference);
-  return runJob(buildPlan(request, converter), options);
+
+  const { payloads, ...conversion } = await runJob(convertContents(context, converter), options);
+  const action = answers.duplicateLayerAction ?? 'rename';
+  const layers = await resolveLayers(reader, payloads, { projectId, time, action });
+  const plan = {
+    ...conversion,
+    converter,
+    layers,
+    suggestedUnit: findSuggestedUnit(context, converter),
+  };
+  return {
+    ...plan,
+    notes: listNotes(contents, plan, project),
+    changes: {
+      project: planProjectChanges(context, plan),
+      points: { put: plan.names.points },
+      datasets: { put: layers.datasets },
+    },
+  };
 }
