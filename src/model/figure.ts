@@ -1,5 +1,6 @@
 import type { DatasetSummary } from './dataset';
 import type { Alignment } from './datasets/alignment';
+import type { Linework } from './datasets/linework';
 import type { Surface } from './datasets/surface';
 import type { Bounds, Geometry } from './geometry';
 import type { Layer } from './layer';
@@ -28,6 +29,15 @@ export interface Figure extends FigureSummary {
    * calculation, and then has that point's name and code. Stations of deleted points are omitted.
    */
   geometry: Geometry;
+  /** An imported drawing as it was read, for a format that keeps its blocks and exact colours. */
+  linework: Linework | null;
   alignment: Alignment | null;
   surface: Surface | null;
+}
+
+/** A figure, or one page of a large drawing. */
+export interface FigurePart extends Pick<Figure, 'geometry' | 'alignment'> {
+  figure: FigureSummary;
+  /** The index of each of `geometry.lines` in the figure's linework; null without linework. */
+  lineIndices: readonly number[] | null;
 }

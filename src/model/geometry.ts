@@ -1,5 +1,7 @@
 import type { RichText } from '@/core/message';
 
+import type { LayerColor } from './layer';
+
 /** Grid coordinates in metres. */
 export interface PlanePoint {
   e: number;
@@ -53,9 +55,11 @@ export const LINE_KINDS = [
 
 export type LineKind = (typeof LINE_KINDS)[number];
 
-interface Layered {
+export interface Layered {
   /** The `name` of one of the figure's layers. Omitted in a figure that has one layer. */
   layer?: string;
+  /** Overrides the colour of the layer. */
+  color?: LayerColor;
 }
 
 /** Exact, with its arcs and heights. */
@@ -84,6 +88,18 @@ export interface GeometryCircle extends SpatialPoint, Layered {
 
 export interface GeometryText extends PlanePoint, Layered {
   text: RichText;
+  /** Of a capital letter, in metres. Without it the text is a label, placed where there is room. */
+  height?: number;
+  /** Of the baseline, in degrees counter-clockwise from east. */
+  rotation?: number;
+  /** The part of the text that is at `e`, `n`. The defaults are its left end and its baseline. */
+  align?: 'centre' | 'right';
+  verticalAlign?: 'middle' | 'top';
+}
+
+/** Where a symbol of a drawing is inserted. It is not drawn, but can be snapped to. */
+export interface Insertion extends SpatialPoint, Layered {
+  name: string;
 }
 
 export interface ReliefContour extends Polyline {
@@ -115,6 +131,7 @@ export interface Geometry {
   stations: Station[];
   circles?: GeometryCircle[];
   texts?: GeometryText[];
+  insertions?: Insertion[];
   relief?: Relief;
 }
 

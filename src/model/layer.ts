@@ -1,5 +1,7 @@
 import * as z from 'zod/mini';
 
+import { normalizeBearing, RADIANS_PER_DEGREE } from '@/core/angles';
+
 import type { Bounds } from './geometry';
 
 /** Each renderer has a value for each name. `black` is white on a dark background, as in CAD. */
@@ -40,7 +42,7 @@ export type PointSymbol = (typeof POINT_SYMBOLS)[number];
 export type LayerStyle = z.infer<typeof layerStyleSchema>;
 
 export interface Layer extends LayerStyle {
-  /** Stable, and unique in the project. The user's changes of style are stored under it. */
+  /** From `getLayerId`. */
   id: string;
   name: string;
   bounds: Bounds;
@@ -52,3 +54,34 @@ export interface PointStyle extends Pick<LayerStyle, 'color' | 'isVisible'> {
 }
 
 export const DEFAULT_POINT_STYLE: PointStyle = { symbol: 'dot', color: 'black', isVisible: true };
+
+/** `figureId` is null for a layer that belongs to no record, such as the grid. */
+export function getLayerId(figureId: string | null, name = ''): string {
+  return `${figureId ?? ''}/${name}`;
+}
+
+/** Each colour with the hue, in degrees, at which its range ends. */
+const HUE_LIMITS: [LayerColor, number][] = [
+  ['red', 15],
+  ['orange', 70],
+  ['green', 165],
+  ['cyan', 205],
+  ['blue', 265],
+  ['magenta', 335],
+];
+const MIN_CHROMA = 40;
+const GREY_RANGE = { min: 70, max: 220 };
+
+/** The layer colour for `#rrggbb`. CAD's yellow or white would be illegible as they are. */
+export function findLayerColor(hexColor: string): LayerColor {
+  const [red, green, blue] = [1, 3, 5].map((index) =>
+    parseInt(hexColor.slice(index, index + 2), 16),
+  );
+  const max = Math.max(red, green, blue);
+  if (max - Math.min(red, green, blue) < MIN_CHROMA)
+    return max < GREY_RANGE.min || max > GREY_RANGE.max ? 'black' : 'grey';
+  const hue = normalizeBearing(
+    Math.atan2(Math.sqrt(3) * (green - blue), 2 * red - green - blue) / RADIANS_PER_DEGREE,
+  );
+  return HUE_LIMITS.find(([, limit]) => hue < limit)?.[0] ?? 'red';
+}

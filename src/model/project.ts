@@ -5,6 +5,7 @@ import { AXIS_ORDERS, type Units } from '@/quantities/units';
 import { captureSettingsSchema, DEFAULT_CAPTURE_SETTINGS } from './captureSettings';
 import { DEFAULT_GEOREFERENCE, georeferenceSchema } from './georeference';
 import { createId } from './id';
+import { projectViewSchema } from './projectView';
 import { idSchema, timeSchema, unitsSchema } from './valueSchemas';
 
 export const MAX_PROJECT_NAME_LENGTH = 80;
@@ -40,6 +41,7 @@ export const projectSchema = z.object({
   createdAt: timeSchema,
   updatedAt: timeSchema,
   lastBackupAt: z.nullable(timeSchema),
+  view: z.optional(projectViewSchema),
 });
 
 export const projectSummarySchema = z.extend(projectSchema, {

@@ -1,4 +1,5 @@
 import { type CollectionItem, type CollectionName } from '@/model/collections';
+import { DEFAULT_PROJECT_VIEW } from '@/model/projectView';
 
 import type { AdapterOpener } from './database/connection';
 import { openConnection } from './database/openConnection';
@@ -8,6 +9,7 @@ import { planProjectContents, readProjectContents } from './projectContents';
 import { listCalculations, readCalculation } from './repositories/calculationRepository';
 import { readCollection } from './repositories/collectionRepository';
 import { listDatasets, readDataset } from './repositories/datasetRepository';
+import { readLineDirectory, readLinePage } from './repositories/linePageRepository';
 import { listNotes } from './repositories/noteRepository';
 import { readPoints } from './repositories/pointRepository';
 import {
@@ -41,6 +43,8 @@ export async function openStore(openAdapter: AdapterOpener): Promise<Store> {
     getPoints: async (projectId) => (await readPoints(engine, projectId)).list,
     listDatasets: (projectId) => listDatasets(engine, projectId),
     getDataset: (datasetId) => readDataset(engine, datasetId),
+    getLineDirectory: (datasetId) => readLineDirectory(engine, datasetId),
+    getLinePage: (datasetId, pageIndex) => readLinePage(engine, datasetId, pageIndex),
 
     listRecords: async <Name extends CollectionName>(projectId: string, name: Name) =>
       (await readCollection(engine, projectId, name)).items as CollectionItem<Name>[],
@@ -69,6 +73,13 @@ export async function openStore(openAdapter: AdapterOpener): Promise<Store> {
           .filter(({ id }) => projectIds.includes(id))
           .map((project) => ({ ...project, lastBackupAt: time }));
         await planProjectWrites(engine, plan, 'put', projects);
+      }),
+
+    updateView: (projectId, update) =>
+      engine.runWrite(async (plan) => {
+        const { view = DEFAULT_PROJECT_VIEW, ...project } = await requireProject(engine, projectId);
+        const updatedProject = { ...project, view: { ...view, ...update(view) } };
+        await planProjectWrites(engine, plan, 'put', [updatedProject]);
       }),
 
     listUnreadableRecords: async () => engine.unreadableRecords.listRecords(),

@@ -3,7 +3,14 @@ import type { ReadKey } from './store';
 type Subject = ReadKey[0];
 
 /** The number of results kept for each subject. Those that can be tens of megabytes have few. */
-const CAPACITIES: Partial<Record<Subject, number>> = { points: 2, dataset: 8, calculation: 32 };
+const CAPACITIES: Partial<Record<Subject, number>> = {
+  points: 2,
+  dataset: 8,
+  geometry: 512,
+  lineDirectory: 64,
+  linePage: 96,
+  calculation: 32,
+};
 const DEFAULT_CAPACITY = 16;
 
 /**

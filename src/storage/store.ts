@@ -3,10 +3,12 @@ import type { Calculation, CalculationSummary } from '@/model/calculation';
 import type { ChangeSet } from '@/model/changeSet';
 import { COLLECTION_NAMES, type CollectionItem, type CollectionName } from '@/model/collections';
 import type { Dataset, DatasetSummary } from '@/model/dataset';
+import { type LineDirectory, type LinePage } from '@/model/datasets/linePages';
 import type { Note } from '@/model/note';
 import type { PointList } from '@/model/pointList';
 import type { Project, ProjectSummary } from '@/model/project';
 import type { ProjectContents } from '@/model/projectContents';
+import type { ProjectView } from '@/model/projectView';
 import type { Settings } from '@/model/settings';
 
 /** A function runs inside the write queue, so what it reads cannot change before the commit. */
@@ -21,11 +23,13 @@ export const PROJECT_SUBJECTS = [
   ...COLLECTION_NAMES,
 ] as const;
 
+export type RecordSubject = 'calculation' | 'geometry' | 'dataset' | 'lineDirectory' | 'linePage';
+
 /** Identifies the result of one read method: its subject, then its argument. */
 export type ReadKey =
   | readonly ['settings' | 'projects' | 'unreadableRecords']
   | readonly [(typeof PROJECT_SUBJECTS)[number], projectId: string]
-  | readonly ['calculation' | 'dataset', recordId: string];
+  | readonly [RecordSubject, recordId: string];
 
 export type ChangeListener = (changedKeys: readonly ReadKey[]) => void | Promise<void>;
 
@@ -57,6 +61,9 @@ export interface Store {
   getPoints(projectId: string): Promise<PointList>;
   listDatasets(projectId: string): Promise<DatasetSummary[]>;
   getDataset(datasetId: string): Promise<Dataset | null>;
+  /** What a dataset draws, in pages that can be read without the dataset. */
+  getLineDirectory(datasetId: string): Promise<LineDirectory | null>;
+  getLinePage(datasetId: string, pageIndex: number): Promise<LinePage | null>;
   /** In order of creation. */
   listRecords<Name extends CollectionName>(
     projectId: string,
@@ -76,6 +83,9 @@ export interface Store {
   addProjectContents(projects: readonly ProjectContents[], options?: JobOptions): Promise<void>;
   /** Sets `lastBackupAt` and leaves `updatedAt` unchanged. */
   recordBackup(projectIds: readonly string[], time: number): Promise<void>;
+
+  /** Changes how a project is shown. It leaves `updatedAt` unchanged and has no inverse. */
+  updateView(projectId: string, update: (view: ProjectView) => Partial<ProjectView>): Promise<void>;
 
   /** The unreadable records that reads have found since the store was opened. */
   listUnreadableRecords(): Promise<UnreadableRecord[]>;

@@ -21,7 +21,7 @@ function isConformal({ ee, en, ne, nn }: BlockInstance): boolean {
   return Math.abs(scale - en * en - nn * nn) + Math.abs(ee * en + ne * nn) <= 1e-6 * scale;
 }
 
-function transformPosition(instance: BlockInstance, { e, n }: PlanePoint): PlanePoint {
+export function transformPosition(instance: BlockInstance, { e, n }: PlanePoint): PlanePoint {
   return {
     e: instance.ee * e + instance.en * n + instance.e,
     n: instance.ne * e + instance.nn * n + instance.n,

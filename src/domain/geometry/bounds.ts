@@ -73,3 +73,7 @@ export function computeGeometryBounds(geometry: Geometry): Bounds | null {
     computeBounds([...stations, ...texts]),
   ]);
 }
+
+export function getBoundsCentre({ minE, minN, maxE, maxN }: Bounds): PlanePoint {
+  return { e: (minE + maxE) / 2, n: (minN + maxN) / 2 };
+}

@@ -15,7 +15,7 @@ function createIdMapper(): IdMapper {
   };
 }
 
-const LINK_KEYS = new Set(['calculationId', 'datasetId']);
+const LINK_KEYS = new Set(['calculationId', 'figureId', 'datasetId']);
 
 /** Copies `value`, with each link to a calculation or dataset redirected. */
 function copyLinks<Value>(value: Value, mapId: IdMapper): Value {

@@ -16,14 +16,14 @@ const styleShape = {
   color: z.optional(colorSchema),
 };
 
-const lineSchema = z.object({
+export const lineSchema = z.object({
   name: z.string(),
   ...styleShape,
   vertices: z.array(vertexSchema),
   isClosed: z.boolean(),
 });
 
-const textSchema = z.object({
+export const textSchema = z.object({
   /** Lines are separated by a line feed. */
   text: z.string(),
   ...styleShape,
@@ -49,7 +49,7 @@ const blockSchema = z.object({
 });
 
 /** Draws block coordinates (x, y, h) at E = ee·x + en·y + e, N = ne·x + nn·y + n, Z = zz·h + z. */
-const instanceSchema = z.object({
+export const instanceSchema = z.object({
   blockIndex: z.int().check(z.nonnegative()),
   ...styleShape,
   e: z.number(),

@@ -4,7 +4,9 @@ import type { Job } from '@/core/job';
 import { calculationResultSchema, calculationSummarySchema } from '@/model/calculation';
 import { recordPageSchema } from '@/model/collections';
 import { datasetPayloadSchema, datasetSummarySchema } from '@/model/dataset';
+import { lineDirectorySchema, linePageSchema } from '@/model/datasets/linePages';
 import { draftSchema, pointSnapshotSchema } from '@/model/draft';
+import { geometrySchema } from '@/model/geometrySchema';
 import { applyMigrations, type Migrations } from '@/model/migrations';
 import { noteSchema } from '@/model/note';
 import { parseInSlices, SchemaError } from '@/model/parseInSlices';
@@ -35,6 +37,9 @@ const RECORD_SCHEMAS = {
   point_pages: pointColumnsSchema,
   datasets: datasetSummarySchema,
   dataset_payloads: datasetPayloadSchema,
+  geometries: geometrySchema,
+  line_directories: lineDirectorySchema,
+  line_pages: linePageSchema,
   record_pages: recordPageSchema,
 } satisfies Record<RecordTable, z.ZodMiniType>;
 

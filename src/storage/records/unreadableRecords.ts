@@ -12,6 +12,9 @@ const SUBJECTS: Record<RecordTable, UnreadableRecord['subject']> = {
   point_pages: 'points',
   datasets: 'dataset',
   dataset_payloads: 'dataset',
+  geometries: 'result',
+  line_directories: 'dataset',
+  line_pages: 'dataset',
   record_pages: 'points',
 };
 

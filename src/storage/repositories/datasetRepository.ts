@@ -6,6 +6,12 @@ import { skipUnreadable } from '../errors';
 import { validateRecord } from '../records/recordCodec';
 import type { WritePlan } from '../records/writePlan';
 import {
+  planPageDeletion,
+  planPageWrites,
+  readLineDirectory,
+  readPagedLinework,
+} from './linePageRepository';
+import {
   compareByCreation,
   indexChanges,
   invertUpdates,
@@ -23,9 +29,11 @@ export function listDatasets(
 }
 
 export function readDataset({ cache, reader }: ReadContext, id: string): Promise<Dataset | null> {
-  return cache.readValue(['dataset', id], async () => {
+  return cache.readValue<Dataset | null>(['dataset', id], async () => {
     const summary = await reader.findRecord('datasets', id);
     if (!summary) return null;
+    const content = summary.kind === 'linework' ? await readPagedLinework(reader, summary) : null;
+    if (content) return { ...summary, kind: 'linework', content };
     const payload = await reader.requireRecord('dataset_payloads', id, summary.projectId);
     return { ...summary, ...payload };
   });
@@ -49,11 +57,18 @@ export async function planDatasetChanges(
       const summary = completeJob(validateRecord('datasets', dataset));
       summaries.push(summary);
       plan.putRecord('datasets', summary, summary);
-      if (dataset.content !== previous?.content)
-        plan.putRecord('dataset_payloads', summary, dataset);
+      const hasPages = await skipUnreadable(readLineDirectory(context, id));
+      if (dataset.content !== previous?.content || !hasPages) {
+        await planPageDeletion(context, plan, summary);
+        await planPageWrites(plan, dataset);
+        // The pages of linework are its only copy.
+        if (dataset.kind === 'linework') plan.deleteRecord('dataset_payloads', summary);
+        else plan.putRecord('dataset_payloads', summary, dataset);
+      }
     } else {
       plan.deleteRecord('datasets', { id, projectId });
       plan.deleteRecord('dataset_payloads', { id, projectId });
+      await planPageDeletion(context, plan, { id, projectId });
     }
     plan.setReadResult(['dataset', id], dataset);
   }

@@ -1,10 +1,19 @@
 import type { ProjectSummary } from '@/model/project';
 
-import { RECORD_TABLES } from '../database/schema';
+import { RECORD_TABLES, type RecordTable } from '../database/schema';
 import { MissingProjectError } from '../errors';
 import type { WritePlan } from '../records/writePlan';
-import { PROJECT_SUBJECTS } from '../store';
+import { PROJECT_SUBJECTS, type RecordSubject } from '../store';
 import { compareByUpdate, type ReadContext } from './repository';
+
+/** The tables whose rows are cached under their own id. */
+const ROW_SUBJECTS: Partial<Record<RecordTable, RecordSubject>> = {
+  calculations: 'calculation',
+  geometries: 'geometry',
+  datasets: 'dataset',
+  line_directories: 'lineDirectory',
+  line_pages: 'linePage',
+};
 
 export function listProjects({ cache, reader }: ReadContext): Promise<ProjectSummary[]> {
   return cache.readValue(['projects'], async () =>
@@ -55,8 +64,8 @@ export async function planProjectDeletion(
     if (table === 'settings') continue;
     for (const { id } of await context.reader.listRows(table, projectId)) {
       plan.deleteRecord(table, { id, projectId });
-      if (table === 'calculations') plan.invalidateReadResult(['calculation', id]);
-      if (table === 'datasets') plan.invalidateReadResult(['dataset', id]);
+      const subject = ROW_SUBJECTS[table];
+      if (subject) plan.invalidateReadResult([subject, id]);
     }
   }
   for (const subject of PROJECT_SUBJECTS) {
