@@ -1,6 +1,6 @@
 const { availableParallelism } = require('node:os');
 
-/** Name prefixes of packages that publish ES modules, Flow or JSX and so need Babel. */
+/** Name prefixes of packages that publish ES modules, Flow or JSX and so need compiling. */
 const UNTRANSPILED_PACKAGES = [
   '@exodus',
   '@expo',
@@ -27,56 +27,53 @@ const UNTRANSPILED_PACKAGES = [
   'tinyqueue',
 ];
 
-function createProject(displayName, babelCaller, overrides) {
+/** `parser` is SWC's `jsc.parser`. `constants` maps expressions to the code that replaces them. */
+function createSwcTransform(parser, constants) {
+  const transform = {
+    react: { runtime: 'automatic' },
+    optimizer: { simplify: false, globals: { envs: [], vars: constants } },
+    useDefineForClassFields: false,
+  };
+  return ['@swc/jest', { swcrc: false, inputSourceMap: false, jsc: { parser, transform } }];
+}
+
+function createProject(displayName, directory, constants = {}) {
   return {
     displayName,
     roots: ['<rootDir>/src', '<rootDir>/test'],
-    moduleNameMapper: {
-      '^@/(.*)$': '<rootDir>/src/$1',
-      // WatermelonDB's own Node driver (better-sqlite3) takes the role of its native module.
-      '^\\./makeDispatcher$': '@nozbe/watermelondb/adapters/sqlite/makeDispatcher/index.js',
-    },
+    testMatch: [`<rootDir>/test/${directory}/**/*.test.{ts,tsx}`],
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+    // The first match applies, so the Babel entry of a preset is never reached.
     transform: {
       '\\.(ttf|otf|pbf|bin)$': '<rootDir>/test/support/jest/assetTransformer.js',
-      '\\.m?[jt]sx?$': [
-        'babel-jest',
-        { caller: babelCaller, plugins: ['@babel/plugin-transform-dynamic-import'] },
-      ],
+      '\\.tsx?$': createSwcTransform({ syntax: 'typescript', tsx: true }, constants),
+      '\\.m?jsx?$': createSwcTransform(
+        { syntax: 'flow', jsx: true, enums: true, components: true },
+        constants,
+      ),
     },
-    transformIgnorePatterns: [
-      `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
-      '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',
-    ],
+    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
     // A global lookup through Jest's VM context is slow enough to dominate numerical loops.
     sandboxInjectedGlobals: ['Math'],
-    ...overrides,
   };
 }
 
-function createScreenProject(platform) {
-  return createProject(
-    platform,
-    { name: 'metro', bundler: 'jest', platform },
-    {
-      preset: `jest-expo/${platform}`,
-      testMatch: ['<rootDir>/test/screens/**/*.test.{ts,tsx}'],
-      setupFilesAfterEnv: ['<rootDir>/test/support/jest/setUpScreenTests.ts'],
-    },
-  );
+function createScreenProject(platform, directory) {
+  return {
+    ...createProject(platform, directory, { 'process.env.EXPO_OS': JSON.stringify(platform) }),
+    preset: `jest-expo/${platform}`,
+    setupFilesAfterEnv: ['<rootDir>/test/support/jest/setUpScreenTests.ts'],
+  };
 }
 
 module.exports = {
-  // The first screen test of a run also transpiles React Native.
-  testTimeout: 240_000,
+  testTimeout: 120_000,
   // The default leaves one core idle, which is half of a two-core machine.
   maxWorkers: Math.min(availableParallelism(), 4),
   projects: [
-    createProject(
-      'unit',
-      {},
-      { testEnvironment: 'node', testMatch: ['<rootDir>/test/unit/**/*.test.{ts,tsx}'] },
-    ),
-    createScreenProject('ios'),
-    createScreenProject('android'),
+    createProject('unit', 'unit'),
+    createProject('sequences', 'sequences'),
+    createScreenProject('ios', 'screens'),
+    createScreenProject('android', 'screens/phone'),
   ],
 };

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { Profiler } from 'react';
 
 import { DEFAULT_CAPTURE_SETTINGS } from '@/model/captureSettings';
-import * as buttons from '@/ui/Button';
+import { Button } from '@/ui/Button';
 
 import { createLocationServices } from '../fakes/location';
 import { FakeMapOverlay } from '../fakes/map/FakeMapView';
@@ -20,6 +20,11 @@ import {
   takeSharedFile,
 } from '../support/screenSteps';
 import { buildSite, getSiteCoords } from '../support/site';
+
+jest.mock('@/ui/Button', () => {
+  const module = jest.requireActual('@/ui/Button');
+  return { ...module, Button: jest.fn(module.Button) };
+});
 
 async function renderWithLocation(path, contents, locationOptions, overrides) {
   const app = await renderProject(path, contents, {
@@ -234,21 +239,18 @@ test('a fix renders no control and only the marker of the map; leaving stops the
       <FakeMapOverlay {...props} />
     </Profiler>
   );
-  const renderButton = jest.spyOn(buttons, 'Button');
   const { emitFix, locationControl } = await renderCapture({}, {}, { MapOverlay });
   await expectValues('readout', { E: '334368.634' });
   await advanceTime(2000);
-  expect(renderButton).toHaveBeenCalled();
+  expect(Button).toHaveBeenCalled();
   jest.clearAllMocks();
   await emitFix({ latitude: -33.868801 });
   await expectText('Lat -33.86880100°');
-  expect(renderButton).not.toHaveBeenCalled();
+  expect(Button).not.toHaveBeenCalled();
   expect(onRender.mock.calls.map(([id]) => id)).toEqual(['position']);
   expect([locationControl.getWatchCount(), locationControl.isScreenAwake()]).toEqual([1, true]);
   await act(async () => router.push('/project/site/settings'));
   expect([locationControl.getWatchCount(), locationControl.isScreenAwake()]).toEqual([0, false]);
-  screen.unmount();
-  renderButton.mockRestore();
 });
 
 test('stakeout follows the compass, vibrates once on arrival and backs up its report', async () => {

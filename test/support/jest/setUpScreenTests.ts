@@ -1,6 +1,11 @@
 import { TextDecoder } from 'node:util';
 
 import { configure } from '@testing-library/react-native';
+import { NativeModules } from 'react-native';
+
+import { databaseBridge } from '../../fakes/native/databaseBridge';
+
+NativeModules.WMDatabaseBridge = databaseBridge;
 
 // A fixed date after `RECORD_TIME`. `renderRouter` keeps the time of a clock that is already fake.
 jest.useFakeTimers({ now: Date.UTC(2026, 5, 1, 12) });

@@ -12,7 +12,7 @@ import { MenuButton } from '@/ui/MenuSheet';
 import { NumberField } from '@/ui/NumberField';
 import { Sheet } from '@/ui/Sheet';
 
-import { createFakeServices } from '../fakes/services';
+import { createFakeServices } from '../../fakes/services';
 
 const services = createFakeServices();
 const INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
