@@ -1,5 +1,7 @@
 import * as z from 'zod/mini';
 
+import { codeLibrarySchema } from './codeLibrary';
+import { lineEditSchema } from './lineEdit';
 import { outputSetSchema } from './outputSet';
 
 /**
@@ -10,6 +12,8 @@ import { outputSetSchema } from './outputSet';
  */
 const COLLECTION_SCHEMAS = {
   outputSets: outputSetSchema,
+  codeLibraries: codeLibrarySchema,
+  lineEdits: lineEditSchema,
 } satisfies Record<string, z.ZodMiniType<{ id: string }>>;
 
 export type CollectionName = keyof typeof COLLECTION_SCHEMAS;
