@@ -48,6 +48,7 @@ const FEATURE_ORDER = [
   'notes',
   'location',
   'measurement',
+  'codes',
   'points',
   'liveView',
   'georeference',

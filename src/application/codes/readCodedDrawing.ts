@@ -1,0 +1,62 @@
+import { runJob } from '@/core/job';
+import type { CodedDrawing } from '@/domain/fieldCodes/codedDrawing';
+import { CodedDrawingBuilder, type DrawingRules } from '@/domain/fieldCodes/CodedDrawingBuilder';
+import { DEFAULT_CODE_LIBRARY } from '@/domain/fieldCodes/defaultLibrary';
+import type { CodeLibrary } from '@/model/codeLibrary';
+import type { PointList } from '@/model/pointList';
+import { METRES_PER_UNIT } from '@/quantities/units';
+import type { Store } from '@/storage/store';
+
+import { readProject } from '../readRecords';
+
+export type CodeReader = Pick<Store, 'getProject' | 'getPoints' | 'listRecords'>;
+
+/** Only the open project is drawn repeatedly, so one builder is kept. */
+let latestBuilder: CodedDrawingBuilder | null = null;
+let buildQueue: Promise<unknown> = Promise.resolve();
+const drawings = new WeakMap<
+  PointList['all'],
+  { rules: DrawingRules; drawing: Promise<CodedDrawing> }
+>();
+
+function areSameRules(first: DrawingRules, second: DrawingRules): boolean {
+  return (
+    first.library === second.library &&
+    first.metresPerUnit === second.metresPerUnit &&
+    first.edits.length === second.edits.length &&
+    first.edits.every((edit, index) => edit === second.edits[index])
+  );
+}
+
+export async function readCodeLibrary(
+  reader: Pick<Store, 'listRecords'>,
+  projectId: string,
+): Promise<CodeLibrary> {
+  const [library = DEFAULT_CODE_LIBRARY] = await reader.listRecords(projectId, 'codeLibraries');
+  return library;
+}
+
+/** What the codes of a project draw. It derives from the current points, and is never stored. */
+export async function readCodedDrawing(
+  reader: CodeReader,
+  projectId: string,
+): Promise<CodedDrawing> {
+  const [{ units }, points, library, edits] = await Promise.all([
+    readProject(reader, projectId),
+    reader.getPoints(projectId),
+    readCodeLibrary(reader, projectId),
+    reader.listRecords(projectId, 'lineEdits'),
+  ]);
+  const rules = { library, edits, metresPerUnit: METRES_PER_UNIT[units.lengthUnit] };
+  const cached = drawings.get(points.all);
+  if (cached && areSameRules(cached.rules, rules)) return cached.drawing;
+
+  if (!latestBuilder || !areSameRules(latestBuilder.rules, rules))
+    latestBuilder = new CodedDrawingBuilder(rules);
+  const builder = latestBuilder;
+  const buildDrawing = (): Promise<CodedDrawing> => runJob(builder.buildDrawing(points));
+  const drawing = buildQueue.then(buildDrawing, buildDrawing);
+  buildQueue = drawing;
+  drawings.set(points.all, { rules, drawing });
+  return drawing;
+}
