@@ -6,6 +6,7 @@ import type { Alignment, Pvi } from '@/model/datasets/alignment';
 import type { Surface } from '@/model/datasets/surface';
 import { type SpatialPoint, type Vertex } from '@/model/geometry';
 
+import { convertDrawing } from './convertDrawing';
 import { buildObservation, convertGridPoint, UNCONVERTIBLE_POSITION } from './convertPoints';
 import type { Converter } from './loadConverter';
 
@@ -95,7 +96,15 @@ export function* convertDatasets(
     if (typeof line === 'string') reportItem(`Line ${source.name || itemIndex}`, line);
     else lines.push(line);
   }
-  if (lines.length > 0) payloads.push({ kind: 'linework', name: lineworkName, content: { lines } });
+  const drawingJob = convertDrawing(converter, contents.drawing, reportItem);
+  const drawing = yield* scaleProgress(
+    drawingJob,
+    itemIndex / (itemCount || 1),
+    itemIndex / (itemCount || 1),
+  );
+  if (lines.length > 0 || drawing.texts || drawing.instances) {
+    payloads.push({ kind: 'linework', name: lineworkName, content: { lines, ...drawing } });
+  }
 
   const { convertGrid, settings } = converter;
   const factor = settings.metresPerUnit / (contents.metresPerUnit ?? 1);

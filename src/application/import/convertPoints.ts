@@ -1,10 +1,12 @@
 import type { Job } from '@/core/job';
 import { MIN_CHANGE_METRES } from '@/domain/geodesy/change/planGeoreferenceChange';
 import type { GeographicPosition } from '@/domain/geodesy/projectGrid';
+import { findLengthUnit } from '@/domain/geodesy/systemUnit';
 import type { FilePoint, UnreadItem } from '@/formats/import/fileContents';
 import type { PlanePoint, SpatialPoint } from '@/model/geometry';
 import { createTypedObservation, type GnssObservation } from '@/model/observation';
 import { createPoint, type SurveyPoint } from '@/model/point';
+import { METRES_PER_UNIT } from '@/quantities/units';
 
 import type { Converter } from './loadConverter';
 
@@ -69,6 +71,16 @@ function isSameValue(first: number | null, second: number | null): boolean {
   return Math.abs(first - second) < MIN_CHANGE_METRES;
 }
 
+/**
+ * To the drawing's unit. A drawing in millimetres or inches labels its levels in metres or feet,
+ * unless the number is a whole one that is too large for that.
+ */
+function convertLevelText({ settings: { metresPerUnit } }: Converter, level: number): number {
+  if (findLengthUnit(metresPerUnit) || (Number.isInteger(level) && Math.abs(level) >= 1000))
+    return level;
+  return metresPerUnit === METRES_PER_UNIT.ft / 12 ? level * 12 : level / metresPerUnit;
+}
+
 function convertFilePoint(converter: Converter, source: FilePoint): Coordinates | string {
   const { e, n, latitude, longitude, height, measurement } = source;
   const position = latitude === null || longitude === null ? null : { latitude, longitude };
@@ -79,7 +91,8 @@ function convertFilePoint(converter: Converter, source: FilePoint): Coordinates 
   if (converter.settings.isGeographic || e === null || n === null) {
     return position ? reducePosition(position) : 'It has no latitude and longitude';
   }
-  const point = convertGridPoint(converter, { e, n, z: height }, position);
+  const z = source.isHeightFromText && height ? convertLevelText(converter, height) : height;
+  const point = convertGridPoint(converter, { e, n, z }, position);
   if (typeof point === 'string') return point;
   // A stated observation is kept only where this project reduces it to the stated coordinates.
   const observed = position && measurement?.heightReference && reducePosition(position);
@@ -104,7 +117,7 @@ export function* convertPoints(
   const points: SurveyPoint[] = [];
   for (let index = 0; index < sources.length; index++) {
     if (index % POINTS_PER_STEP === 0) yield index / sources.length;
-    const { name, code, lineNumber } = sources[index];
+    const { name, code, attributes, lineNumber } = sources[index];
     const result = convertFilePoint(converter, sources[index]);
     if (typeof result === 'string') {
       unreadItems.push({ lineNumber, subject: `Point ${name}`, reason: result });
@@ -112,7 +125,18 @@ export function* convertPoints(
     }
     const { e, n, z, observation } = result;
     points.push(
-      createPoint({ projectId, createdAt, source: 'imported', name, code, e, n, z, observation }),
+      createPoint({
+        projectId,
+        createdAt,
+        source: 'imported',
+        name,
+        code,
+        e,
+        n,
+        z,
+        observation,
+        attributes,
+      }),
     );
   }
   return points;

@@ -58,10 +58,14 @@ function listStartPositions(dataset: NamedPayload): NamedPosition[] {
     const [e, n] = dataset.content.coordinates;
     return [{ e, n, name }];
   }
-  return dataset.content.lines.map((line, index) => ({
-    ...line.vertices[0],
-    name: line.name || `Line ${index + 1}`,
-  }));
+  const { lines, blocks = [], instances = [] } = dataset.content;
+  return [
+    ...lines.map((line, index) => ({
+      ...line.vertices[0],
+      name: line.name || `Line ${index + 1}`,
+    })),
+    ...instances.map(({ e, n, blockIndex }) => ({ e, n, name: blocks[blockIndex].name })),
+  ];
 }
 
 function findSuggestedUnit(

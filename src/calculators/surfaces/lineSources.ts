@@ -1,5 +1,6 @@
 import { sortByKey } from '@/core/lists';
 import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
+import { listAllLines } from '@/domain/geometry/blocks';
 import { flattenPolyline } from '@/domain/geometry/polyline';
 import type { SurfacePoint } from '@/domain/surface/buildSurface';
 import type { Linework } from '@/model/datasets/linework';
@@ -29,11 +30,14 @@ export function listRowPoints(rows: { point: InputPoint }[], rowLabel: string): 
 
 /** The lines whose layer or name is listed, or all when none is. Unnamed ones are numbered as on the plan. */
 export function selectLines(
-  { lines }: Linework,
+  linework: Linework,
   filters: string[],
   fieldKey: string,
 ): Outcome<ImportedLine[]> {
-  const named = lines.map((line, index) => ({ ...line, name: line.name || `Line ${index + 1}` }));
+  const named = listAllLines(linework).map((line, index) => ({
+    ...line,
+    name: line.name || `Line ${index + 1}`,
+  }));
   const isMatch = ({ name, layer }: ImportedLine, filter: string): boolean =>
     [name, layer].some((text) => getNameKey(text) === getNameKey(filter));
   const unmatched = filters.find((filter) => !named.some((line) => isMatch(line, filter)));

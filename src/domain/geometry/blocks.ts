@@ -73,12 +73,18 @@ export function transformBlockText(instance: BlockInstance, text: LineworkText):
   };
 }
 
-export function listInstanceLines({ blocks }: Linework, instance: BlockInstance): LineworkLine[] {
+export function listInstanceLines(
+  { blocks }: Pick<Linework, 'blocks'>,
+  instance: BlockInstance,
+): LineworkLine[] {
   const lines = blocks?.[instance.blockIndex]?.lines ?? [];
   return lines.map((line) => transformBlockLine(instance, line));
 }
 
-export function listInstanceTexts({ blocks }: Linework, instance: BlockInstance): LineworkText[] {
+export function listInstanceTexts(
+  { blocks }: Pick<Linework, 'blocks'>,
+  instance: BlockInstance,
+): LineworkText[] {
   const texts = blocks?.[instance.blockIndex]?.texts ?? [];
   return texts.map((text) => transformBlockText(instance, text));
 }

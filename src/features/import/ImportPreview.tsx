@@ -13,6 +13,7 @@ import { ColumnSettings } from './ColumnSettings';
 import { DuplicateLayersQuestion, DuplicatesQuestion } from './DuplicatesQuestion';
 import { EncodingQuestion } from './EncodingQuestion';
 import { FileSettings } from './FileSettings';
+import { LayerChoice } from './LayerChoice';
 import { PlanNotices, PlanReadout } from './PlanOverview';
 import type { Preview } from './preparePreview';
 import { PreviewPoints, UnreadList } from './PreviewTables';
@@ -36,6 +37,9 @@ export function ImportPreview({
       )}
       {planProps && <PlanReadout {...planProps} />}
       <EncodingQuestion reading={reading} {...answerProps} />
+      {contents?.layers && !undecodableExcerpt && (
+        <LayerChoice layers={contents.layers} {...answerProps} />
+      )}
       {planProps && (
         <>
           <TableQuestions {...planProps} />

@@ -88,7 +88,7 @@ export function ImportScreen(): ReactElement {
           {'CSV · TXT · DXF · LandXML\nGeoJSON · KML · KMZ · GPX'}
         </Text>
         <Text variant="label" align="center">
-          Up to 50 MB and 200,000 points
+          Up to 200,000 points and 50 MB, or 200 MB of DXF
         </Text>
         {hasDatasets && (
           <Button

@@ -29,6 +29,8 @@ export function listPlanCounts({
   return [
     { noun: 'point', count: names.points.length },
     { noun: 'line', count: linework?.content.lines.length ?? 0 },
+    { noun: 'symbol', count: linework?.content.instances?.length ?? 0 },
+    { noun: 'text', count: linework?.content.texts?.length ?? 0 },
     { noun: 'alignment', count: countKind('alignment') },
     { noun: 'surface', count: countKind('surface') },
   ].filter(({ count }) => count > 0);

@@ -1,5 +1,6 @@
 import type { ImportAnswers } from '@/application/import/importSettings';
 import { type ImportPlan, planImport } from '@/application/import/planImport';
+import type { ByteSource } from '@/core/byteSource';
 import { type JobOptions, runJob } from '@/core/job';
 import type { FileReadResult } from '@/formats/import/readImportFile';
 import type { Project } from '@/model/project';
@@ -11,8 +12,8 @@ import { buildPreviewSketch } from './previewSketch';
 
 export interface ImportSource {
   name: string;
-  /** The bytes of a file, or pasted text. */
-  content: Uint8Array | string;
+  /** A file, or pasted text. */
+  content: ByteSource | string;
 }
 
 export interface PreviewRequest {
@@ -45,10 +46,11 @@ export async function preparePreview(
     previous.request.answers.readOptions === answers.readOptions;
   let readResult = isRead ? previous.reading : null;
   if (!readResult) {
-    const { readImportFile } = await import('@/formats/import/readImportFile');
+    const { readImportSource } = await import('@/formats/import/readImportFile');
     const options = { ...answers.readOptions, rememberedOrder: project.importAxisOrder };
-    readResult = await runJob(
-      readImportFile(source.content, options),
+    readResult = await readImportSource(
+      source.content,
+      options,
       scaleJobOptions(jobOptions, 0, READING_SHARE),
     );
   }

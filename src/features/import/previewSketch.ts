@@ -42,6 +42,13 @@ export function* buildPreviewSketch({
     }
     const isLinework = dataset.kind === 'linework';
     const lines = isLinework ? dataset.content.lines : yield* traceSurfaceOutline(dataset.content);
+    if (isLinework) {
+      const { instances = [], texts = [] } = dataset.content;
+      isSampled ||= instances.length > MAX_MARKER_COUNT || texts.length > 0;
+      for (const { e, n } of sampleItems(instances, MAX_MARKER_COUNT)) {
+        shapes.push({ type: 'marker', role: 'known', e, n });
+      }
+    }
     isSampled ||= lines.length > MAX_PATH_COUNT;
     for (const line of sampleItems(lines, MAX_PATH_COUNT)) {
       shapes.push(createPath(line, isLinework ? 'known' : 'construction'));

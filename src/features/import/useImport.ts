@@ -8,7 +8,6 @@ import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { useProjectWriter } from '@/features/currentProject/useProjectWriter';
 import { useStore } from '@/features/data';
 import { ImportError } from '@/formats/import/fileContents';
-import { assertFileSize } from '@/formats/import/limits';
 import { useServices } from '@/services/services';
 import { runWithProgress } from '@/ui/overlay/runWithProgress';
 import { showToast } from '@/ui/overlay/toast';
@@ -86,8 +85,8 @@ export function useImport(): Import {
     try {
       const file = await filePicker.pickFile();
       if (!file) return;
-      assertFileSize(file.size);
-      requestPreview({ name: file.name, content: await file.readBytes() }, NO_ANSWERS);
+
+      requestPreview({ name: file.name, content: file }, NO_ANSWERS);
     } catch (error) {
       reportFailure(error);
     }

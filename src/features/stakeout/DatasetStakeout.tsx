@@ -1,5 +1,6 @@
 import { type ReactElement, useMemo } from 'react';
 
+import { findLine } from '@/domain/geometry/blocks';
 import { useDataset } from '@/features/data';
 import { QueryFallbackScreen } from '@/features/shell/MessageScreen';
 import type { Polyline } from '@/model/geometry';
@@ -77,7 +78,7 @@ export function DatasetStakeout({
 
   const { lineIndex, vertexIndex, segmentIndex } = parameters;
   if (!lineIndex) return <LineChooser dataset={dataset} />;
-  const polyline = dataset.content.lines[Number(lineIndex)];
+  const polyline = findLine(dataset.content, Number(lineIndex));
   if (!polyline?.vertices.length) return <TargetChooser problem={MISSING_TARGET_MESSAGE} />;
   const props = { name: getLineName(polyline, Number(lineIndex)), polyline, parameters };
   if (vertexIndex) return <VertexStakeout {...props} />;

@@ -1,8 +1,14 @@
 import { type DxfEntity, getText, GROUP } from './entities';
 
+type ExtendedKey = 'name' | 'code' | 'elevation' | 'system';
+
+const EXTENDED_KEY = /^(name|code|elevation|system)=/;
 const SYMBOLS: Partial<Record<string, string>> = { c: 'Ø', d: '°', p: '±', '%': '%' };
+const WHITESPACE: Partial<Record<string, string>> = { P: '\n', '~': ' ' };
 const STRING_ESCAPE = /\\U\+([0-9A-Fa-f]{4})|\^([ @-_])/g;
-const MTEXT_MARKUP = /\\([\\{}])|\\S([^;]*);|\\[ACFHQTWcfp][^;]*;|\\([P~])|\\[LlOoKk]|[{}]/g;
+/** An argument's length is bounded, so that commands without a terminator take linear time. */
+const MTEXT_MARKUP =
+  /\\([\\{}])|\\S([^;]{0,80});|\\[ACFHQTWcfp][^;\\]{0,400};|\\([P~])|\\[LlOoKk]|[{}]/g;
 
 /** Decodes `\U+00D8`, and caret escapes: `^J` is a line feed and `^ ` a caret. */
 export function decodeString(text: string): string {
@@ -22,10 +28,28 @@ export function readEntityText(entity: DxfEntity): string {
     text = (chunks.join('') + text).replace(
       MTEXT_MARKUP,
       (_, literal?: string, fraction?: string, space?: string) =>
-        literal ?? fraction?.replace(/[#^] ?/, '/') ?? (space ? ' ' : ''),
+        literal ?? fraction?.replace(/[#^] ?/, '/') ?? WHITESPACE[space ?? ''] ?? '',
     );
   }
   return decodeString(
     text.replace(/%%([cdpuo%])/gi, (_, letter: string) => SYMBOLS[letter.toLowerCase()] ?? ''),
   );
+}
+
+/** The `key=value` strings of the extended data that this app writes. */
+export function readExtendedData({
+  codes,
+  values,
+}: DxfEntity): Partial<Record<ExtendedKey, string>> {
+  const data: Partial<Record<ExtendedKey, string>> = {};
+  for (let index = codes.indexOf(GROUP.extendedText); index >= 0 && index < codes.length; index++) {
+    const match = codes[index] === GROUP.extendedText && EXTENDED_KEY.exec(values[index]);
+    if (!match) continue;
+    // A string group holds 255 characters, so a long value repeats its key.
+    const key = match[1] as ExtendedKey;
+    data[key] = (data[key] ?? '') + values[index].slice(match[0].length);
+  }
+  data.name &&= decodeString(data.name);
+  data.code &&= decodeString(data.code);
+  return data;
 }

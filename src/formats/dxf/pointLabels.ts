@@ -3,6 +3,7 @@ import Flatbush from 'flatbush';
 import { type Job, scaleProgress } from '@/core/job';
 import { sampleItems } from '@/core/lists';
 import { computeDistance } from '@/domain/geometry/plane';
+import type { LineworkText } from '@/model/datasets/linework';
 import type { PlanePoint } from '@/model/geometry';
 
 import type { FilePoint } from '../import/fileContents';
@@ -10,11 +11,9 @@ import type { FilePoint } from '../import/fileContents';
 export type DxfPoint = FilePoint & PlanePoint;
 export type LabelKind = 'name' | 'height' | 'code';
 
-export interface DxfLabel extends PlanePoint {
-  text: string;
-  layer: string;
-  textHeight: number;
-  lineNumber: number;
+/** Coincident points, which take their labels in file order. */
+interface Position extends PlanePoint {
+  points: DxfPoint[];
 }
 
 /** A label belongs to a point within this many text heights. */
@@ -31,22 +30,36 @@ const KIND_PATTERNS: [LabelKind, RegExp][] = [
   ['code', /(code|desc(ription)?)s?\d?$/i],
   ['name', /(name|label|number|nummer|(^|[^a-z]|pn?t)(no|nr|num|id|mat)|^(point|pn?t))s?#?$/i],
 ];
-const HEIGHT_TEXT = /^[+-]?\d{1,7}([.,]\d+)?$/;
+const HEIGHT_TEXT = /^([+-]?\d{1,7}(?:[.,]\d+)?)$/;
+/** The decimals tell "RL 30.10" from a name such as "EL5". */
+const PREFIXED_HEIGHT_TEXT =
+  /^(?:r\.?l|el(?:ev(?:ation)?)?|level|[ne]?gl|z|h|cota|alt)?[.:= ]{0,4}([+-]?\d{1,7}[.,]\d+) ?m?$/i;
 
 export function findLabelKind(layerOrTag: string): LabelKind | null {
   return KIND_PATTERNS.find(([, pattern]) => pattern.test(layerOrTag))?.[0] ?? null;
 }
 
 export function parseHeightLabel(text: string): number | null {
-  return HEIGHT_TEXT.test(text) ? Number(text.replace(',', '.')) : null;
+  const match = HEIGHT_TEXT.exec(text) ?? PREFIXED_HEIGHT_TEXT.exec(text);
+  return match && Number(match[1].replace(',', '.'));
+}
+
+/** Whether `text` states `height`, to as many decimals as it has. */
+export function isHeightLabelOf(text: string, height: number): boolean {
+  const decimalCount = /[.,](\d+)\D{0,2}$/.exec(text.slice(-20))?.[1].length ?? 0;
+  return Math.abs((parseHeightLabel(text) ?? NaN) - height) <= 10 ** -decimalCount;
 }
 
 /** The offset from a point to its label that most of `labels` share; zero when there is none. */
-function findCommonOffset(labels: DxfLabel[], points: DxfPoint[], tree: Flatbush): PlanePoint {
+function findCommonOffset(
+  labels: LineworkText[],
+  points: PlanePoint[],
+  tree: Flatbush,
+): PlanePoint {
   const sample = sampleItems(labels, OFFSET_SAMPLE_SIZE);
-  const votes = new Map<string, { offset: PlanePoint; labels: Set<DxfLabel> }>();
+  const votes = new Map<string, { offset: PlanePoint; labels: Set<LineworkText> }>();
   for (const label of sample) {
-    const { e, n, textHeight } = label;
+    const { e, n, height: textHeight } = label;
     const cellSize = textHeight * OFFSET_TOLERANCE;
     const radius = textHeight * MAX_LABEL_DISTANCE;
     for (const index of tree.neighbors(e, n, OFFSET_CANDIDATE_COUNT, radius)) {
@@ -69,42 +82,53 @@ function findCommonOffset(labels: DxfLabel[], points: DxfPoint[], tree: Flatbush
  * labelled one, so distances are measured after removing the labels' common offset.
  */
 function* pairLabels(
-  labels: DxfLabel[],
-  points: DxfPoint[],
+  labels: LineworkText[],
+  positions: Position[],
   tree: Flatbush,
-): Job<Map<number, DxfLabel>> {
-  const offset = findCommonOffset(labels, points, tree);
-  const labelsByPointIndex = new Map<number, DxfLabel>();
-  const isFree = (index: number): boolean => !labelsByPointIndex.has(index);
-  const candidates: { label: DxfLabel; pointIndex: number; distance: number }[] = [];
-  for (const [index, label] of labels.entries()) {
-    if (index % LABELS_PER_STEP === 0) yield index / labels.length;
+): Job<Map<DxfPoint, LineworkText>> {
+  const offset = findCommonOffset(labels, positions, tree);
+  const labelsByPoint = new Map<DxfPoint, LineworkText>();
+  const labelCounts = new Uint32Array(positions.length);
+  const isFree = (index: number): boolean => labelCounts[index] < positions[index].points.length;
+  const assignLabel = (index: number, label: LineworkText): void =>
+    void labelsByPoint.set(positions[index].points[labelCounts[index]++], label);
+  const candidates: { label: LineworkText; index: number; distance: number }[] = [];
+  for (const [labelIndex, label] of labels.entries()) {
+    if (labelIndex % LABELS_PER_STEP === 0) yield labelIndex / labels.length;
     const e = label.e - offset.e;
     const n = label.n - offset.n;
-    const margin = label.textHeight * OFFSET_TOLERANCE;
-    const measureDistance = (pointIndex: number): number =>
-      computeDistance({ e, n }, points[pointIndex]);
-    // Coincident points take their labels in file order.
-    const [exactIndex] = tree
-      .search(e - margin, n - margin, e + margin, n + margin, isFree)
-      .sort((first, second) => measureDistance(first) - measureDistance(second) || first - second);
-    if (exactIndex !== undefined) {
-      labelsByPointIndex.set(exactIndex, label);
+    const [index] = tree.neighbors(e, n, 1, label.height * MAX_LABEL_DISTANCE);
+    if (index === undefined) continue;
+    const distance = computeDistance({ e, n }, positions[index]);
+    const margin = label.height * OFFSET_TOLERANCE;
+    if (distance > margin) {
+      candidates.push({ label, index, distance });
       continue;
     }
-    for (const pointIndex of tree.neighbors(e, n, 1, label.textHeight * MAX_LABEL_DISTANCE)) {
-      candidates.push({ label, pointIndex, distance: measureDistance(pointIndex) });
-    }
+    const exactIndex = isFree(index)
+      ? index
+      : tree.neighbors(e, n, OFFSET_CANDIDATE_COUNT, margin).find(isFree);
+    if (exactIndex !== undefined) assignLabel(exactIndex, label);
   }
   candidates.sort((first, second) => first.distance - second.distance);
-  for (const { label, pointIndex } of candidates) {
-    if (isFree(pointIndex)) labelsByPointIndex.set(pointIndex, label);
-  }
-  return labelsByPointIndex;
+  for (const { label, index } of candidates) if (isFree(index)) assignLabel(index, label);
+  return labelsByPoint;
 }
 
-function groupLabels(labels: DxfLabel[]): Record<LabelKind, DxfLabel[]> {
-  const groups: Record<LabelKind, DxfLabel[]> = { name: [], height: [], code: [] };
+function groupByPosition(points: DxfPoint[]): Position[] {
+  const positions = new Map<string, Position>();
+  for (const point of points) {
+    const { e, n } = point;
+    const key = `${e} ${n}`;
+    const position = positions.get(key);
+    if (position) position.points.push(point);
+    else positions.set(key, { e, n, points: [point] });
+  }
+  return [...positions.values()];
+}
+
+function groupLabels(labels: LineworkText[]): Record<LabelKind, LineworkText[]> {
+  const groups: Record<LabelKind, LineworkText[]> = { name: [], height: [], code: [] };
   const kindsByLayer = new Map<string, LabelKind | null>();
   for (const label of labels) {
     const { layer, text } = label;
@@ -112,41 +136,40 @@ function groupLabels(labels: DxfLabel[]): Record<LabelKind, DxfLabel[]> {
       // A layer called POINTS holds every kind of text.
       kindsByLayer.set(layer, /^(point|pn?t)s?$/i.test(layer) ? null : findLabelKind(layer));
     }
-    const isNumber = HEIGHT_TEXT.test(text);
+    const isNumber = parseHeightLabel(text) !== null;
     const kind = kindsByLayer.get(layer) ?? (isNumber && /[.,]/.test(text) ? 'height' : 'name');
     if (kind !== 'height' || isNumber) groups[kind].push(label);
   }
   return groups;
 }
 
+const removeSpaces = (text: string): string => text.replace(/\s/g, '');
+
 /**
  * Fills in the name, code and missing height of each point that has no name yet, from the text
- * beside it. Returns the labels that belong to no point, and how many heights came from text.
+ * beside it. Returns the texts that neither give nor repeat a value.
  */
-export function* applyLabels(
-  points: DxfPoint[],
-  labels: DxfLabel[],
-): Job<{ unusedLabels: DxfLabel[]; heightCount: number }> {
-  if (points.length === 0 || labels.length === 0) return { unusedLabels: labels, heightCount: 0 };
-  const tree = new Flatbush(points.length);
-  for (const { e, n } of points) tree.add(e, n);
+export function* applyLabels(points: DxfPoint[], labels: LineworkText[]): Job<LineworkText[]> {
+  if (points.length === 0 || labels.length === 0) return labels;
+  const positions = groupByPosition(points);
+  const tree = new Flatbush(positions.length);
+  for (const { e, n } of positions) tree.add(e, n);
   tree.finish();
-  const isNamed = points.map(({ name }) => name !== '');
+  const namedPoints = new Set(points.filter(({ name }) => name !== ''));
   const groups = groupLabels(labels);
-  const usedLabels = new Set<DxfLabel>();
-  let heightCount = 0;
+  const usedLabels = new Set<LineworkText>();
   for (const [index, kind] of (['name', 'height', 'code'] as const).entries()) {
-    const job = pairLabels(groups[kind], points, tree);
-    for (const [pointIndex, label] of yield* scaleProgress(job, index / 3, (index + 1) / 3)) {
-      usedLabels.add(label);
-      const point = points[pointIndex];
-      if (isNamed[pointIndex]) continue;
-      if (kind !== 'height') point[kind] = label.text;
-      else if (point.height === null) {
+    const job = pairLabels(groups[kind], positions, tree);
+    for (const [point, label] of yield* scaleProgress(job, index / 3, (index + 1) / 3)) {
+      if (kind !== 'height') {
+        if (!namedPoints.has(point)) point[kind] = label.text.replace(/\n/g, ' ');
+        else if (removeSpaces(point[kind]) !== removeSpaces(label.text)) continue;
+      } else if (point.height === null && !namedPoints.has(point)) {
         point.height = parseHeightLabel(label.text);
-        heightCount++;
-      }
+        point.isHeightFromText = true;
+      } else if (!isHeightLabelOf(label.text, point.height ?? NaN)) continue;
+      usedLabels.add(label);
     }
   }
-  return { unusedLabels: labels.filter((label) => !usedLabels.has(label)), heightCount };
+  return labels.filter((label) => !usedLabels.has(label));
 }

@@ -1,14 +1,17 @@
 import { computeSinCos, normalizeBearing } from '@/core/angles';
+import { type Message, msg } from '@/core/message';
+import { isSamePosition } from '@/domain/geometry/coincidence';
 import { computeBulge } from '@/domain/geometry/polyline';
+import type { LineworkLine } from '@/model/datasets/linework';
 
 import { isCoordinate } from '../import/limits';
 import { parseDecimal } from '../import/parseDecimal';
 import { type DxfEntity, getNumber, GROUP } from './entities';
+import type { EntityStyle } from './layerTable';
 import {
   combineTransforms,
   type DxfVertex,
   IDENTITY,
-  isConformal,
   readPlaneTransform,
   readPosition,
   type Transform,
@@ -21,10 +24,15 @@ export interface DxfShape {
 }
 
 /** `isPlanar` means that the vertices are in the entity's object coordinate system. */
-type ShapeReader = (entity: DxfEntity) => (DxfShape & { isPlanar: boolean }) | string;
+type ShapeReader = (entity: DxfEntity) => (DxfShape & { isPlanar: boolean }) | Message;
+
+export const TILTED_PLANE = msg('It is drawn on a tilted plane');
+export const INVALID_COORDINATES = msg('Its coordinates are missing or unreadable');
 
 /** A sweep of 359.9998°. More gives a radius too large to draw. */
 const MAX_BULGE = 1e6;
+/** In degrees. The chord of a longer arc is too short to fix its centre. */
+const MAX_SEGMENT_SWEEP = 350;
 const CLOSED_FLAG = 1;
 const POLYLINE_3D_FLAG = 8;
 const MESH_FLAGS = 16 | 64;
@@ -45,7 +53,7 @@ const readLightPolyline: ShapeReader = (entity) => {
 
 const readPolyline: ShapeReader = (entity) => {
   const flags = getNumber(entity, GROUP.flags);
-  if (flags & MESH_FLAGS) return 'Meshes are not imported. Explode it to 3D faces in CAD';
+  if (flags & MESH_FLAGS) return msg('Meshes are not imported. Explode it to 3D faces in CAD');
   const isPlanar = !(flags & POLYLINE_3D_FLAG);
   const elevation = getNumber(entity, GROUP.z, getNumber(entity, GROUP.elevation));
   const vertices = entity.children
@@ -64,25 +72,19 @@ const readPolyline: ShapeReader = (entity) => {
 const readArc: ShapeReader = (entity) => {
   const { e, n, z } = readPosition(entity);
   const radius = getNumber(entity, GROUP.size);
-  if (!(radius > 0)) return 'It has no radius';
+  if (!(radius > 0)) return msg('It has no radius');
   const startAngle = getNumber(entity, GROUP.angle);
   const statedSweep = normalizeBearing(getNumber(entity, GROUP.endAngle) - startAngle);
   const isClosed = statedSweep === 0;
-  const sweep = isClosed ? 180 : statedSweep;
-  const [start, end] = [startAngle, startAngle + sweep].map((angle): DxfVertex => {
-    const { sin, cos } = computeSinCos(angle);
-    return { e: e + radius * cos, n: n + radius * sin, z };
+  const segmentCount = isClosed || statedSweep > MAX_SEGMENT_SWEEP ? 2 : 1;
+  const sweep = (isClosed ? 360 : statedSweep) / segmentCount;
+  const vertices = Array.from({ length: isClosed ? 2 : segmentCount + 1 }, (_, index) => {
+    const { sin, cos } = computeSinCos(startAngle + index * sweep);
+    const vertex: DxfVertex = { e: e + radius * cos, n: n + radius * sin, z };
+    if (index < segmentCount) vertex.bulge = computeBulge(-sweep);
+    return vertex;
   });
-  start.bulge = computeBulge(-sweep);
-  if (isClosed) end.bulge = start.bulge;
-  return { vertices: [start, end], isClosed, isPlanar: true };
-};
-
-/** Justified text (groups 72 and 73) is anchored at its second position. */
-const readTextAnchor: ShapeReader = (entity) => {
-  const isJustified = getNumber(entity, 72) !== 0 || getNumber(entity, 73) !== 0;
-  const code = isJustified && entity.codes.includes(GROUP.x + 1) ? GROUP.x + 1 : GROUP.x;
-  return { vertices: [readPosition(entity, code)], isClosed: false, isPlanar: true };
+  return { vertices, isClosed, isPlanar: true };
 };
 
 function readPositions(
@@ -100,8 +102,6 @@ const SHAPE_READERS = new Map<string, ShapeReader>([
   ['LINE', (entity) => readPositions(entity, 2)],
   ['3DFACE', (entity) => readPositions(entity, entity.codes.includes(GROUP.x + 3) ? 4 : 3)],
   ['INSERT', (entity) => readPositions(entity, 1, true)],
-  ['MTEXT', (entity) => readPositions(entity, 1)],
-  ['TEXT', readTextAnchor],
   ['LWPOLYLINE', readLightPolyline],
   ['POLYLINE', readPolyline],
   ['ARC', readArc],
@@ -113,18 +113,33 @@ function isValidVertex({ e, n, z, bulge = 0 }: DxfVertex): boolean {
 }
 
 /** The geometry of `entity` in world coordinates, or the reason why it is left out. */
-export function readShape(entity: DxfEntity, parentTransform: Transform): DxfShape | string {
-  const shape = SHAPE_READERS.get(entity.type)?.(entity) ?? 'This kind of entity is not imported';
-  if (typeof shape === 'string') return shape;
+export function readShape(entity: DxfEntity, parentTransform: Transform): DxfShape | Message {
+  const shape =
+    SHAPE_READERS.get(entity.type)?.(entity) ?? msg('This kind of entity is not imported');
+  if ('id' in shape) return shape;
   const plane = shape.isPlanar ? readPlaneTransform(entity) : IDENTITY;
-  if (!plane) return 'It is drawn on a tilted plane';
+  if (!plane) return TILTED_PLANE;
   const transform = combineTransforms(parentTransform, plane);
   const vertices = shape.vertices.map((vertex) => transformVertex(transform, vertex));
   if (vertices.length === 0 || !vertices.every(isValidVertex)) {
-    return 'Its coordinates are missing or unreadable';
-  }
-  if (!isConformal(transform) && shape.vertices.some(({ bulge }) => bulge)) {
-    return 'Its block is stretched, so its arcs are not circular';
+    return INVALID_COORDINATES;
   }
   return { vertices, isClosed: shape.isClosed };
+}
+
+/** The line of a LINE, polyline, ARC or CIRCLE in its parent's coordinates, or the reason for none. */
+export function readLine(entity: DxfEntity, style: EntityStyle): LineworkLine | Message {
+  const shape = readShape(entity, IDENTITY);
+  if ('id' in shape) return shape;
+  const vertices = shape.vertices.filter(
+    (vertex, index, path) => index === path.length - 1 || !isSamePosition(vertex, path[index + 1]),
+  );
+  const isLoop = vertices.length > 2 && isSamePosition(vertices[0], vertices[vertices.length - 1]);
+  if (isLoop) vertices.pop();
+  if (vertices.length < 2) return msg('It has no length in plan');
+  const isClosed = shape.isClosed || isLoop;
+  const line: LineworkLine = { name: '', layer: style.layer, vertices, isClosed };
+  if (style.color) line.color = style.color;
+  if (vertices.every(({ z }) => z === 0)) for (const vertex of line.vertices) vertex.z = null;
+  return line;
 }

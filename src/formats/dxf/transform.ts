@@ -1,4 +1,5 @@
 import { computeSinCos } from '@/core/angles';
+import type { BlockInstance } from '@/model/datasets/linework';
 
 import { type DxfEntity, getNumber, GROUP } from './entities';
 
@@ -61,10 +62,15 @@ export function combineTransforms(outer: Transform, inner: Transform): Transform
   };
 }
 
-/** Whether `transform` maps circles to circles. */
-export function isConformal({ ee, en, ne, nn }: Transform): boolean {
-  const scale = ee * ee + ne * ne;
-  return Math.abs(scale - en * en - nn * nn) + Math.abs(ee * en + ne * nn) <= 1e-6 * scale;
+/** A Z of 0 stands for no elevation. */
+export function createInstance(
+  { ee, en, ne, nn, zz, shift }: Transform,
+  { layer, color }: Pick<BlockInstance, 'layer' | 'color'>,
+  blockIndex = 0,
+): BlockInstance {
+  const { e, n } = shift;
+  const instance = { blockIndex, layer, e, n, z: shift.z || null, ee, en, ne, nn, zz };
+  return color ? { ...instance, color } : instance;
 }
 
 /** From the entity's object coordinate system to its parent's; null when its plane is tilted. */

@@ -158,6 +158,7 @@ export function* collectContents(selection: ContentsSelection): Job<ExportConten
       name,
       warnings: listWarnings(report, units),
       lines: listLines(source).filter(({ vertices }) => vertices.length > 1),
+      drawing: dataset?.kind === 'linework' ? dataset.content : undefined,
       stations: convertStations(stations, source, units),
       alignment: dataset?.kind === 'alignment' ? dataset.content : null,
       surface: dataset?.kind === 'surface' ? dataset.content : null,

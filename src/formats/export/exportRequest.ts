@@ -2,6 +2,7 @@ import type { Job } from '@/core/job';
 import type { Outcome } from '@/core/outcome';
 import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
 import type { Alignment } from '@/model/datasets/alignment';
+import type { Linework } from '@/model/datasets/linework';
 import type { Surface } from '@/model/datasets/surface';
 import type { Polyline } from '@/model/geometry';
 import type { SurveyPoint } from '@/model/point';
@@ -23,6 +24,8 @@ export interface ExportFigure {
   /** Warnings and failed checks. Every format that holds the figure also holds these. */
   warnings: string[];
   lines: readonly ExportLine[];
+  /** The text, blocks and layer colours of an imported drawing. */
+  drawing?: Omit<Linework, 'lines'>;
   /** Marked positions that are not among the exported points. */
   stations: readonly ExportPoint[];
   alignment: Alignment | null;

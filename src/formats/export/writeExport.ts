@@ -1,4 +1,8 @@
 import { scaleProgress } from '@/core/job';
+import { msg } from '@/core/message';
+import { mapInSlices } from '@/core/slices';
+import { listInstanceLines } from '@/domain/geometry/blocks';
+import { formatNameList } from '@/quantities/formatText';
 
 import { collectContents, type ContentsSelection } from './collectContents';
 import { writeDxf } from './dxf/writeDxf';
@@ -11,15 +15,39 @@ import { writeProjectLandXml } from './landxml/writeProjectLandXml';
 import { writeFullCsv } from './writeFullCsv';
 import { writeInstrumentPoints } from './writeInstrumentPoints';
 
+/** For a format that has lines, but neither blocks nor text. */
+function withExpandedBlocks(write: (request: ExportRequest) => ExportJob): typeof write {
+  return function* (request) {
+    const figures = [];
+    for (const figure of request.figures) {
+      const { drawing = {} } = figure;
+      const job = mapInSlices(drawing.instances ?? [], (instance) =>
+        listInstanceLines(drawing, instance),
+      );
+      figures.push({
+        ...figure,
+        lines: figure.lines.concat((yield* scaleProgress(job, 0, 0)).flat()),
+      });
+    }
+    const outcome = yield* write({ ...request, figures });
+    const names = figures.filter(({ drawing }) => drawing?.texts).map(({ name }) => name);
+    if (!outcome.ok || names.length === 0) return outcome;
+    const message = msg('{names}: the text of the drawing is left out. DXF keeps it.', {
+      names: formatNameList(names),
+    });
+    return { ...outcome, warnings: [...outcome.warnings, { code: 'drawingText', message }] };
+  };
+}
+
 const WRITERS = {
   dxf: writeDxf,
-  landXml: writeProjectLandXml,
+  landXml: withExpandedBlocks(writeProjectLandXml),
   pnezd: (request): ExportJob => writeInstrumentPoints(request, 'ne'),
   penzd: (request): ExportJob => writeInstrumentPoints(request, 'en'),
   fullCsv: writeFullCsv,
-  kml: (request): ExportJob => writeMapFile(request, KML_FORMAT),
-  geoJson: (request): ExportJob => writeMapFile(request, GEOJSON_FORMAT),
-  gpx: (request): ExportJob => writeMapFile(request, GPX_FORMAT),
+  kml: withExpandedBlocks((request) => writeMapFile(request, KML_FORMAT)),
+  geoJson: withExpandedBlocks((request) => writeMapFile(request, GEOJSON_FORMAT)),
+  gpx: withExpandedBlocks((request) => writeMapFile(request, GPX_FORMAT)),
 } satisfies Record<string, (request: ExportRequest) => ExportJob>;
 
 export type WriterId = keyof typeof WRITERS;

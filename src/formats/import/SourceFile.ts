@@ -3,7 +3,7 @@ import type { Unzipped } from 'fflate';
 
 import { listEntryNames, unzipEntries } from './zipArchive';
 
-const HEAD_LENGTH = 32_768;
+export const HEAD_LENGTH = 32_768;
 /** The replacement character, and the zero bytes of UTF-16 that has no byte order mark. */
 const UNDECODABLE_CHARACTER = /[\ufffd\0]/;
 const EXCERPT_RADIUS = 20;

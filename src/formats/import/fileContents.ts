@@ -21,11 +21,25 @@ export interface FilePoint {
   latitude: number | null;
   longitude: number | null;
   height: number | null;
+  /** The height was drawn as text, so it is in metres or feet whatever the drawing's unit. */
+  isHeightFromText?: boolean;
+  attributes?: [name: string, value: string][];
   measurement: FileMeasurement | null;
   lineNumber: number | null;
 }
 
 export type FileLine = Linework['lines'][number];
+
+/** A layer of a drawing that holds at least one entity. */
+export interface FileLayer {
+  name: string;
+  color: string | null;
+  /** Off or frozen in CAD. */
+  isHidden: boolean;
+  isIncluded: boolean;
+  objectCount: number;
+  vertexCount: number;
+}
 
 export interface NamedContent<Content> {
   name: string;
@@ -45,6 +59,12 @@ export interface FileContents {
   points: FilePoint[];
   /** With `isGeographic`, `e` of a vertex is its longitude and `n` its latitude. */
   lines: FileLine[];
+  /** What a CAD drawing holds besides its lines. */
+  drawing?: Required<Omit<Linework, 'lines'>>;
+  /** All layers of a CAD drawing. The other properties hold only the included ones. */
+  layers?: FileLayer[];
+  /** Set, with no geometry, when the included layers exceed a limit. */
+  limitError?: RichText;
   /** In metres, by the declared `metresPerUnit`. */
   alignments: NamedContent<Alignment>[];
   surfaces: NamedContent<Surface>[];
@@ -111,20 +131,26 @@ export function createFilePoint(values: Partial<FilePoint>): FilePoint {
     latitude: values.latitude ?? null,
     longitude: values.longitude ?? null,
     height: values.height ?? null,
+    attributes: values.attributes?.length ? values.attributes : undefined,
     measurement: values.measurement ?? null,
     lineNumber: values.lineNumber ?? null,
   };
 }
 
-export function hasGeometry({ points, lines, alignments, surfaces }: FileContents): boolean {
-  return points.length + lines.length + alignments.length + surfaces.length > 0;
+export function hasGeometry(contents: FileContents): boolean {
+  const { points, lines, alignments, surfaces, drawing } = contents;
+  const lists = [points, lines, alignments, surfaces, drawing?.texts, drawing?.instances];
+  return lists.some((items) => items?.length);
 }
 
-/** Every name, code and layer that an import would store. */
-export function listStoredTexts({ points, lines, alignments, surfaces }: FileContents): string[] {
+/** Every name, code, layer and text that an import would store. */
+export function listStoredTexts(contents: FileContents): string[] {
+  const { points, lines, alignments, surfaces, drawing, layers = [] } = contents;
+  const texts = drawing ? [drawing, ...drawing.blocks].flatMap((group) => group.texts) : [];
   return [
-    ...[...points, ...lines, ...alignments, ...surfaces].map(({ name }) => name),
-    ...points.map(({ code }) => code),
+    ...[...points, ...lines, ...alignments, ...surfaces, ...layers].map(({ name }) => name),
+    ...points.flatMap(({ code, attributes = [] }) => [code, ...attributes.flat()]),
     ...lines.map(({ layer }) => layer),
+    ...texts.map(({ text }) => text),
   ];
 }

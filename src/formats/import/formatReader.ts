@@ -9,6 +9,8 @@ import type { SourceFile } from './SourceFile';
 export interface ReadOptions extends TableOptions {
   /** A WHATWG encoding name. It overrides the file's declaration; a byte order mark overrides both. */
   encoding?: string;
+  /** The layers of a drawing that are not imported. The default is Defpoints. */
+  excludedLayers?: readonly string[];
 }
 
 /** One file format. `FORMAT_READERS` lists them all. */

@@ -1,9 +1,15 @@
+import { type Message, msg } from '@/core/message';
+
 import { ImportError } from './fileContents';
 
 const MAX_FILE_BYTES = 50_000_000;
+/** A DXF is read in chunks, so its text is never in memory whole. */
+const MAX_DXF_BYTES = 200_000_000;
 const MAX_POINT_COUNT = 200_000;
-/** Vertices of lines and surfaces together. Also bounds DXF entities after blocks are expanded. */
+/** Vertices of lines and surfaces together. A text or a block instance counts as one. */
 const MAX_VERTEX_COUNT = 1_000_000;
+/** Vertices that block instances draw, which formats without blocks must hold. */
+const MAX_DRAWN_VERTEX_COUNT = 20_000_000;
 /** Larger than any coordinate on Earth in millimetres. */
 const MAX_COORDINATE = 1e11;
 
@@ -32,4 +38,28 @@ export function assertPointCount(pointCount: number): void {
 
 export function assertVertexCount(vertexCount: number): void {
   assertLimit(vertexCount, MAX_VERTEX_COUNT, 'has more than 1,000,000 vertices');
+}
+
+export function assertDxfSize(byteCount: number): void {
+  if (byteCount <= MAX_DXF_BYTES) return;
+  throw new ImportError(
+    msg('The drawing is larger than 200 MB. Export only the layers that you need from CAD'),
+  );
+}
+
+/** Why the chosen layers of a drawing cannot be imported; null when they can. */
+export function findDrawingLimitError(size: {
+  pointCount: number;
+  vertexCount: number;
+  drawnVertexCount: number;
+}): Message | null {
+  if (size.pointCount > MAX_POINT_COUNT) {
+    return msg('These layers have more than 200,000 points. Choose fewer layers');
+  }
+  if (size.vertexCount > MAX_VERTEX_COUNT) {
+    return msg('These layers have more than 1,000,000 vertices. Choose fewer layers');
+  }
+  return size.drawnVertexCount > MAX_DRAWN_VERTEX_COUNT
+    ? msg('The symbols on these layers draw more than 20,000,000 vertices. Choose fewer layers')
+    : null;
 }

@@ -1,12 +1,16 @@
-import type { Job } from '@/core/job';
+import { legacyHookDecode } from '@exodus/bytes/encoding.js';
+
+import type { ByteSource } from '@/core/byteSource';
+import { type Job, type JobOptions, runJob } from '@/core/job';
 import { msg, type RichText } from '@/core/message';
 import { computeSum } from '@/core/statistics';
 
+import { hasDxfSignature, readDxfInChunks } from '../dxf/dxfReader';
 import { type FileContents, hasGeometry, ImportError, listStoredTexts } from './fileContents';
 import { type FormatReader, type ReadOptions } from './formatReader';
 import { FORMAT_READERS } from './formatReaders';
 import { assertFileSize, assertPointCount, assertVertexCount } from './limits';
-import { findUndecodableExcerpt, SourceFile } from './SourceFile';
+import { findUndecodableExcerpt, HEAD_LENGTH, SourceFile } from './SourceFile';
 
 export interface FileReadResult {
   /** Kept with a `failure` when it explains the failure or has columns to reassign. */
@@ -47,6 +51,17 @@ function findRelevantExcerpt(
     : findUndecodableExcerpt(listStoredTexts(contents));
 }
 
+function createReadResult(
+  contents: FileContents,
+  undecodableExcerpt: string | null,
+): FileReadResult {
+  assertContentLimits(contents);
+  const failure = hasGeometry(contents)
+    ? null
+    : (contents.limitError ?? msg('No points or lines could be read from the file'));
+  return { contents, failure, undecodableExcerpt };
+}
+
 /** ASCII text in UTF-16 with no byte order mark, as a single-byte encoding reads it. */
 const UNMARKED_UTF16 = /^\0?([\t\n\r -~]\0){8}/;
 
@@ -66,14 +81,31 @@ export function* readImportFile(
       };
     }
     const contents = yield* findReader(file).readFile(file, options);
-    assertContentLimits(contents);
-    return {
-      contents,
-      failure: hasGeometry(contents) ? null : msg('No points or lines could be read from the file'),
-      undecodableExcerpt: findRelevantExcerpt(file, contents, options),
-    };
+    return createReadResult(contents, findRelevantExcerpt(file, contents, options));
   } catch (error) {
     if (!(error instanceof ImportError)) throw error;
     return { contents: null, failure: error.reason, undecodableExcerpt: null };
   }
+}
+
+/**
+ * Like `readImportFile`, for a file that is not in memory yet. Rejects with `ImportError` when the
+ * file is too large, or is a damaged DXF.
+ */
+export async function readImportSource(
+  source: ByteSource | string,
+  options: ReadOptions,
+  jobOptions?: JobOptions,
+): Promise<FileReadResult> {
+  if (typeof source === 'string') return runJob(readImportFile(source, options), jobOptions);
+  const { encoding } = options;
+  if (
+    !hasDxfSignature(legacyHookDecode(await source.slice(0, HEAD_LENGTH).readBytes(), encoding))
+  ) {
+    assertFileSize(source.size);
+    return runJob(readImportFile(await source.readBytes(), options), jobOptions);
+  }
+  const contents = await readDxfInChunks(source, options, jobOptions);
+  const storedTexts = encoding === 'utf-8' ? [] : listStoredTexts(contents);
+  return createReadResult(contents, findUndecodableExcerpt(storedTexts));
 }

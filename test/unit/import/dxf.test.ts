@@ -1,6 +1,8 @@
+import { formatLabel } from '@/core/message';
 import { computeSignedArea } from '@/domain/area/ring';
+import { listAllLines } from '@/domain/geometry/blocks';
 
-import { readContents, readFile } from '../../support/importFile';
+import { planFile, readContents, readFile } from '../../support/importFile';
 import { buildBlock, buildDxf, buildEntity } from '../../support/importSamples';
 
 const readEntities = (entities, options) => readContents(buildDxf(entities, options));
@@ -92,7 +94,8 @@ test('nested blocks apply base point, scale, rotation, array and layer', () => {
     44,
     10,
   );
-  expect(readEntities([insert], { blocks }).lines).toMatchObject([
+  const { lines, drawing } = readEntities([insert], { blocks });
+  expect(listAllLines({ lines, ...drawing })).toMatchObject([
     { layer: 'WALL', vertices: [matchVertex(100, 205), matchVertex(100, 207)] },
     { layer: 'WALL', vertices: [matchVertex(100, 215), matchVertex(100, 217)] },
   ]);
@@ -156,10 +159,12 @@ test.each([
   ['unreadable', buildEntity('LINE', 10, 1, 20, 2, 11, 3)],
   ['tilted', [...QUARTER_ARC, 210, 0.6, 230, 0.8]],
   ['layout', [...QUARTER_ARC, 67, 1]],
-  ['does not label', buildText('Title', 50, 50)],
+  ['no text', buildText(' ', 50, 50)],
+  ['invisible', [...QUARTER_ARC, 60, 1]],
+  ['kind of entity', buildEntity('VERTEX', 10, 1, 20, 2)],
   ['another file', buildEntity('INSERT', 2, 'Xref', 10, 0, 20, 0)],
   ['contains itself', buildEntity('INSERT', 2, 'Loop', 10, 0, 20, 0)],
-  ['stretched', buildEntity('INSERT', 2, 'Arc', 10, 0, 20, 0, 41, 2)],
+  ['unreadable', buildEntity('INSERT', 2, 'Arc', 10, 0, 20, 0, 41, 'x')],
 ])('an entity is left out with the reason "%s"', (reason, entity) => {
   const blocks = [
     buildBlock('Loop', buildEntity('INSERT', 2, 'Loop', 10, 0, 20, 0)),
@@ -167,15 +172,86 @@ test.each([
   ];
   const text = buildDxf([buildPoint(0, 0), entity], { blocks });
   const { unreadItems } = readContents(text);
-  expect(unreadItems).toMatchObject([{ reason: expect.stringContaining(reason) }]);
+  expect(unreadItems.map((item) => formatLabel(item.reason))).toEqual([
+    expect.stringContaining(reason),
+  ]);
   const [{ subject, lineNumber }] = unreadItems;
   expect(text.split('\n')[lineNumber - 1]).toBe(subject.split(' ')[0].toUpperCase());
 });
 
 test('a truncated drawing and a block array beyond the limit are refused', () => {
-  expect(readFile(buildDxf([buildPoint(1, 2.345)]).slice(0, -22)).failure).toContain('incomplete');
+  expect(formatLabel(readFile(buildDxf([buildPoint(1, 2.345)]).slice(0, -22)).failure)).toContain(
+    'incomplete',
+  );
   const insert = buildEntity('INSERT', 2, 'Arc', 10, 0, 20, 0, 70, 30000, 71, 30000);
   expect(
-    readFile(buildDxf([insert], { blocks: buildBlock('Arc', QUARTER_ARC) })).failure,
+    formatLabel(readFile(buildDxf([insert], { blocks: buildBlock('Arc', QUARTER_ARC) })).failure),
   ).toContain('1,000,000');
+});
+
+const buildAttributedInsert = (name, z, attributes) => [
+  buildEntity('INSERT', 2, name, 10, 1, 20, 2, 30, z),
+  Object.entries(attributes).map(([tag, text]) =>
+    buildEntity('ATTRIB', 10, 1, 20, 2, 2, tag, 1, text),
+  ),
+  buildEntity('SEQEND'),
+];
+
+test.each([
+  ['Mark', 41.268, { HEIGHT: '41.27' }, [{ height: 41.268, attributes: undefined }]],
+  ['Spot', 0, { HEIGHT: '41.27' }, [{ height: 41.27 }]],
+  ['Mark', 0, { RL: '41,27', BY: 'JM' }, [{ height: 41.27, attributes: [['BY', 'JM']] }]],
+  [
+    'Oak',
+    0,
+    { NO: '7', HEIGHT: '12', SPREAD: '8' },
+    [
+      {
+        name: '7',
+        height: null,
+        attributes: [
+          ['HEIGHT', '12'],
+          ['SPREAD', '8'],
+        ],
+      },
+    ],
+  ],
+  ['Gate', 0, { HEIGHT: '2100' }, []],
+])('the block %s at Z = %d with %j', (name, z, attributes, expectedPoints) => {
+  const blocks = buildBlock(name, QUARTER_ARC);
+  expect(
+    readEntities([buildAttributedInsert(name, z, attributes)], { blocks }).points,
+  ).toMatchObject(expectedPoints);
+});
+
+test.each([
+  ['RL 30.10', { name: '', height: 30.1 }],
+  ['EL.=-2,50 m', { name: '', height: -2.5 }],
+  ['EL5', { name: 'EL5', height: null }],
+])('the text "%s" beside a point', (text, expectedPoint) => {
+  expect(readEntities([buildPoint(0, 0), buildText(text, 0.3, 0)]).points).toMatchObject([
+    expectedPoint,
+  ]);
+});
+
+test('a level in a millimetre drawing is labelled in metres, or in whole millimetres', async () => {
+  const entities = [
+    buildPoint(0, 0),
+    buildText('RL 30.10', 0.3, 0),
+    buildPoint(9, 0),
+    buildText('30200', 9.3, 0, 'LEVELS'),
+  ];
+  const { names } = await planFile(buildDxf(entities, { unit: 4 }));
+  expect(names.points.map(({ z }) => z)).toEqual([
+    expect.closeTo(30.1, 9),
+    expect.closeTo(30.2, 9),
+  ]);
+});
+
+test('an arc of nearly 360° keeps its centre and radius', () => {
+  const { lines } = readEntities([
+    buildEntity('ARC', 10, 1000, 20, 2000, 40, 5, 50, 0, 51, 359.999994),
+  ]);
+  expect(computeSignedArea(lines[0].vertices)).toBeCloseTo(25 * Math.PI, 6);
+  expect(lines[0].vertices[1].e).toBeCloseTo(995, 6);
 });

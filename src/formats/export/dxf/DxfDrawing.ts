@@ -1,8 +1,11 @@
 import {
+  type CommonEntityOptions,
+  type DxfBlock,
   DxfDocument,
   Dxfier,
   DxfLayer,
   Face,
+  Insert,
   LWPolyline,
   LWPolylineFlags,
   Point,
@@ -10,14 +13,20 @@ import {
   PolylineFlags,
   SeqEnd,
   Text,
+  TextHorizontalAlignment,
+  TextVerticalAlignment,
   Units,
   type vec3_t as DxfPosition,
 } from '@tarikjabiri/dxf';
 
+import { RADIANS_PER_DEGREE } from '@/core/angles';
 import type { Bounds } from '@/domain/geometry/plane';
+import { type BlockInstance, type LineworkText } from '@/model/datasets/linework';
 import type { Polyline, Vertex } from '@/model/geometry';
 import { type LengthUnit, METRES_PER_UNIT } from '@/quantities/units';
 
+import { findColorIndex } from '../../dxf/colors';
+import { createNameRegistry } from '../nameRegistry';
 import { encodeLabel, sanitizeLayerName } from './dxfText';
 
 /** The registered application whose extended data holds a point's name and code. */
@@ -33,6 +42,39 @@ const LAYER_COLORS = [7, 1, 3, 150, 6, 30, 4, 200];
 const CROSS_POINT_MODE = 3;
 const LINES_PER_CHUNK = 10_000;
 
+/** `color` is `#rrggbb`, and overrides that of the layer. */
+type Colored<Item> = Item & { color?: string };
+type TextLayout = Partial<Pick<LineworkText, 'height' | 'rotation' | 'align' | 'verticalAlign'>>;
+
+const HORIZONTAL_ALIGNMENTS = {
+  centre: TextHorizontalAlignment.Center,
+  right: TextHorizontalAlignment.Right,
+};
+const VERTICAL_ALIGNMENTS = {
+  middle: TextVerticalAlignment.Middle,
+  top: TextVerticalAlignment.Top,
+};
+
+function createOptions(layerName: string, color: string | undefined): CommonEntityOptions {
+  return { layerName, colorNumber: color === undefined ? undefined : findColorIndex(color) };
+}
+
+/** The library writes a polyline's SEQEND on layer 0, with no option for another. */
+class EntityDxfier extends Dxfier {
+  private isSequenceEnd = false;
+  private lastLayerName: string | undefined;
+
+  override type(entityType: string): void {
+    this.isSequenceEnd = entityType === 'SEQEND';
+    super.type(entityType);
+  }
+
+  override layerName(layerName?: string): void {
+    if (!this.isSequenceEnd) this.lastLayerName = layerName;
+    super.layerName(this.lastLayerName);
+  }
+}
+
 /**
  * Takes metres and writes `lengthUnit`. Each entity is serialized when it is added, because the
  * library's own `stringify` serializes a whole drawing in one call, which cannot yield.
@@ -42,8 +84,11 @@ export class DxfDrawing {
   /** Keyed in upper case: layer names ignore case. */
   private readonly layerNames = new Map<string, string>();
   private readonly chunks: string[] = [];
-  private output = new Dxfier();
+  private output = new EntityDxfier();
   private colorCount = 0;
+  private readonly reserveBlockName = createNameRegistry();
+  /** Receives entities in place of model space while `defineBlock` runs. */
+  private openBlock: DxfBlock | null = null;
 
   constructor(
     private readonly lengthUnit: LengthUnit,
@@ -69,35 +114,89 @@ export class DxfDrawing {
   addPoint(layerName: string, position: Vertex, extendedData: string[]): void {
     const { x, y, z } = this.convertPosition(position);
     this.addEntity(new Point(x, y, z, { layerName }));
+    this.addExtendedData(extendedData);
+  }
+
+  /** Attaches to the last entity of model space. */
+  addExtendedData(extendedData: string[]): void {
     // The library's `ExtendedData.string` drops the last character of its value.
     this.output.push(1001, APPLICATION_NAME);
     for (const text of extendedData) this.output.push(1000, text);
   }
 
-  addText(layerName: string, position: Vertex, text: string): void {
-    const height = this.convertLength(this.textHeight);
+  addText(
+    layerName: string,
+    position: Vertex,
+    text: string,
+    layout: Colored<TextLayout> = {},
+  ): void {
+    const { height = this.textHeight, rotation, align, verticalAlign, color } = layout;
+    const anchor = this.convertPosition(position);
+    const entity = new Text(
+      anchor,
+      this.convertLength(height),
+      encodeLabel(text),
+      createOptions(layerName, color),
+    );
+    entity.rotation = rotation && Number(rotation.toFixed(6));
+    entity.horizontalAlignment = align && HORIZONTAL_ALIGNMENTS[align];
+    entity.verticalAlignment = verticalAlign && VERTICAL_ALIGNMENTS[verticalAlign];
+    if (align || verticalAlign) entity.secondAlignmentPoint = anchor;
+    this.addEntity(entity);
+  }
+
+  /** The entities that `drawContents` adds form the block. Returns its name in the file. */
+  defineBlock(name: string, drawContents: () => void): string {
+    const { blocks, objects } = this.document;
+    const blockName = this.reserveBlockName(sanitizeLayerName(name));
+    this.openBlock = blocks.addBlock(blockName, objects, false);
+    drawContents();
+    this.openBlock = null;
+    return blockName;
+  }
+
+  /** The axes of `instance` must be perpendicular: an INSERT has no shear. */
+  addInsert(
+    layerName: string,
+    blockName: string,
+    instance: Omit<BlockInstance, 'blockIndex' | 'layer'>,
+  ): void {
+    const { ee, en, ne, nn, zz, color } = instance;
+    const x = Math.hypot(ee, ne);
     this.addEntity(
-      new Text(this.convertPosition(position), height, encodeLabel(text), { layerName }),
+      new Insert(blockName, this.convertPosition(instance), {
+        ...createOptions(layerName, color),
+        scaleFactor: { x, y: (ee * nn - en * ne) / x, z: zz },
+        rotationAngle: Math.atan2(ne, ee) / RADIANS_PER_DEGREE,
+      }),
     );
   }
 
   /** Keeps arcs, at one elevation. */
-  addPlanPolyline(layerName: string, { vertices, isClosed }: Polyline, elevation: number): void {
+  addPlanPolyline(
+    layerName: string,
+    { vertices, isClosed, color }: Colored<Polyline>,
+    elevation: number,
+  ): void {
     const points = vertices.map((vertex) => ({
       point: this.convertPosition(vertex),
       bulge: vertex.bulge || undefined,
     }));
     const flags = isClosed ? LWPolylineFlags.Closed : LWPolylineFlags.None;
     this.addEntity(
-      new LWPolyline(points, { layerName, flags, elevation: this.convertLength(elevation) }),
+      new LWPolyline(points, {
+        ...createOptions(layerName, color),
+        flags,
+        elevation: this.convertLength(elevation),
+      }),
     );
   }
 
   /** Keeps the elevation of each vertex, with straight segments. */
-  addSpatialPolyline(layerName: string, { vertices, isClosed }: Polyline): void {
+  addSpatialPolyline(layerName: string, { vertices, isClosed, color }: Colored<Polyline>): void {
     const points = vertices.map((vertex) => ({ point: this.convertPosition(vertex) }));
     const flags = PolylineFlags.Polyline3D | (isClosed ? PolylineFlags.Closed : 0);
-    const polyline = new Polyline3d(points, { layerName, flags });
+    const polyline = new Polyline3d(points, { ...createOptions(layerName, color), flags });
     for (const vertex of polyline.vertices) vertex.layerName = layerName;
     this.addEntity(polyline);
   }
@@ -112,7 +211,7 @@ export class DxfDrawing {
     const { header, classes, tables, blocks, objects } = this.document;
     tables.addAppId(APPLICATION_NAME);
     this.setHeader(bounds);
-    const opening = new Dxfier();
+    const opening = new EntityDxfier();
     for (const section of [header, classes, tables, blocks]) section.dxfy(opening);
     opening.start('ENTITIES');
     this.output.end();
@@ -137,10 +236,11 @@ export class DxfDrawing {
     document.activeVPort.viewHeight = this.convertLength(size);
   }
 
-  private addEntity(entity: Point | Text | LWPolyline | Polyline3d | Face): void {
+  private addEntity(entity: Point | Text | LWPolyline | Polyline3d | Face | Insert): void {
+    if (this.openBlock) return void this.openBlock.addEntity(entity);
     if (this.output.lines.length >= LINES_PER_CHUNK) {
       this.chunks.push(this.output.stringify());
-      this.output = new Dxfier();
+      this.output = new EntityDxfier();
     }
     entity.ownerBlockRecord = this.document.modelSpace.blockRecord.handle;
     entity.dxfy(this.output);

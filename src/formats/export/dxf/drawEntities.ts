@@ -50,7 +50,7 @@ export function isSloping(line: ExportLine): boolean {
 }
 
 /** No DXF polyline has both arcs and a varying elevation, so a line with both is drawn twice. */
-function drawLine(drawing: DxfDrawing, line: ExportLine, layer: string): void {
+export function drawLine(drawing: DxfDrawing, line: ExportLine, layer: string): void {
   if (!isSloping(line)) {
     const elevation = hasAllElevations(line) ? line.vertices[0].z : null;
     drawing.addPlanPolyline(drawing.getLayer(layer), line, elevation ?? 0);

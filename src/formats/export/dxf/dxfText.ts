@@ -18,7 +18,10 @@ export function encodeLabel(text: string): string {
 /** `key=value` strings. A long value is divided between several that repeat the key. */
 export function encodeExtendedData(key: string, value: string | null): string[] {
   const chunks = value?.match(EXTENDED_DATA_CHUNK_PATTERN) ?? [];
-  return chunks.map((chunk) => `${key}=${escapeControlCharacters(chunk)}`);
+  // A backslash that could start a `\U+` escape is written as one itself.
+  return chunks.map(
+    (chunk) => `${key}=${escapeControlCharacters(chunk.replace(/\\(?=U|$)/g, '\\U+005C'))}`,
+  );
 }
 
 /** Replaces the characters that make AutoCAD refuse the whole drawing. */

@@ -15,8 +15,9 @@ import type { ExportFigure, ExportJob, ExportRequest } from '../exportRequest';
 import { hasArcs, hasPartialElevations, listPlanLines } from '../figureLines';
 import { createGridOutcome, describeLimitation, describeProfiles } from '../limitations';
 import { drawFigure, drawPoints, isSloping } from './drawEntities';
+import { drawImportedDrawing } from './drawImportedDrawing';
 import { DxfDrawing } from './DxfDrawing';
-import { sanitizeLayerName } from './dxfText';
+import { encodeExtendedData, sanitizeLayerName } from './dxfText';
 
 /** In metres: 2 mm on paper at 1:25 and at 1:1000. */
 const MIN_TEXT_HEIGHT = 0.05;
@@ -39,6 +40,8 @@ function computeFigureBounds(figure: ExportFigure): Bounds | null {
   const coordinates = figure.surface?.coordinates ?? [];
   const positions: PlanePoint[] = [
     ...figure.stations.filter(isPlotted),
+    ...(figure.drawing?.instances ?? []),
+    ...(figure.drawing?.texts ?? []),
     ...listPlanLines(figure).flatMap(({ vertices }) => listCorners(computeBounds(vertices))),
   ];
   for (let index = 0; index < coordinates.length; index += 3) {
@@ -113,7 +116,10 @@ export function* writeDxf(request: ExportRequest): ExportJob {
 
   const pointShare = figures.length > 0 ? 0.4 : 1;
   yield* scaleProgress(drawPoints(drawing, points, 'POINTS', request), 0, pointShare);
-  const figureJob = mapWithJobs(figures, (figure) => drawFigure(drawing, figure, request));
+  const figureJob = mapWithJobs(figures, function* (figure) {
+    yield* scaleProgress(drawImportedDrawing(drawing, figure), 0, 0);
+    yield* drawFigure(drawing, figure, request);
+  });
   yield* scaleProgress(figureJob, pointShare, 1);
 
   // The count continues across figures, so that the notes of coincident figures do not overlap.
@@ -130,6 +136,8 @@ export function* writeDxf(request: ExportRequest): ExportJob {
     firstBounds,
     `${project.name}. Coordinate system: ${describeCoordinateSystem(grid)}. ${LENGTH_UNIT_NAMES[lengthUnit]}.`,
   );
+  // Import cannot rebuild a custom system from its code.
+  if (grid.code !== 'custom') drawing.addExtendedData(encodeExtendedData('system', grid.code));
   figures.forEach(({ name, warnings }, index) => {
     for (const warning of warnings) {
       const layer = drawing.getLayer('WARNINGS', '', RED);
