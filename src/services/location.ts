@@ -14,7 +14,8 @@ export interface LocationSample {
 }
 
 /** Readings arrive only while access is `precise` or `approximate`. */
-export type LocationAccess = 'precise' | 'approximate' | 'denied' | 'servicesOff' | 'unsupported';
+export type LocationAccess =
+  'precise' | 'approximate' | 'denied' | 'servicesOff' | 'noPlayServices' | 'unsupported';
 
 export interface LocationListener {
   onSample(reading: LocationSample): void;
@@ -44,8 +45,14 @@ export interface CompassSample {
 }
 
 export interface Compass {
-  /** Never calls `listener` on a device without a compass. Returns the function that stops it. */
-  watchHeading(listener: (reading: CompassSample) => void): () => void;
+  /**
+   * Never calls `listener` on a device without a compass. Calls `onTapRequired(true)` while the
+   * platform waits for a tap before it asks for permission. Returns the function that stops it.
+   */
+  watchHeading(
+    listener: (sample: CompassSample) => void,
+    onTapRequired: (isRequired: boolean) => void,
+  ): () => void;
 }
 
 export interface LocationServices {

@@ -2,7 +2,14 @@ import { once } from 'node:events';
 
 import { chromium } from '@playwright/test';
 
-import { clickButton, getField, leaveScreen, waitForElement } from '../support/browser/app';
+import {
+  clickButton,
+  expectText,
+  getField,
+  leaveScreen,
+  selectMenuItem,
+  waitForElement,
+} from '../support/browser/app';
 import { getLaunchOptions, PHONE_CONTEXT_OPTIONS } from '../support/browser/chromium';
 import { expect, test } from '../support/browser/fixtures';
 import { restoreProjects } from '../support/browser/restoreProjects';
@@ -96,22 +103,107 @@ test('text shown as saved survives a reload or a killed browser in 50 of 50 tria
   await page.context().close();
 });
 
-/** Opens the note from its list on a full quota, and returns the function that resets the quota. */
-async function openNoteWithFullStorage(page, baseURL) {
+/** Restores `projects`, fills the quota, and returns the function that resets the quota. */
+async function restoreAndFillStorage(page, baseURL, projects) {
   const session = await page.context().newCDPSession(page);
   const setQuota = (quotaSize?) =>
     session.send('Storage.overrideQuotaForOrigin', { origin: baseURL, quotaSize });
   // Chromium caches the free space, so the limit must precede the first write.
-  await setQuota(1e6);
-  await restoreProjects(page, [PROJECT]);
-  await clickButton(page, 'Open project');
-  await page.getByText(/^Notes/).click();
-  await page.getByRole('button', { name: /^Control/ }).click();
+  await setQuota(1e6 + 2 * JSON.stringify(projects).length);
+  await restoreProjects(page, projects);
   // Once the cached space is used, no compaction can bring the usage under a quota of 1 byte.
   await setQuota(1);
   await page.evaluate(fillQuota);
   return () => setQuota();
 }
+
+async function openNoteWithFullStorage(page, baseURL) {
+  const resetQuota = await restoreAndFillStorage(page, baseURL, [PROJECT]);
+  await clickButton(page, 'Open project');
+  await page.getByText(/^Notes/).click();
+  await page.getByRole('button', { name: /^Control/ }).click();
+  return resetQuota;
+}
+
+function listStoredKeys(page) {
+  return page.evaluate(async () => {
+    const getResult = (request) =>
+      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const database = await getResult(indexedDB.open('survey'));
+    const [name] = database.objectStoreNames;
+    return getResult(database.transaction(name).objectStore(name).getAllKeys());
+  });
+}
+
+test('a project can be deleted while storage is full, and restored later', async ({
+  page,
+  baseURL,
+}) => {
+  const largeProject = {
+    project: buildProject({ id: 'large', name: 'Quarry' }),
+    notes: Array.from({ length: 250 }, (_, index) => buildNote('large', { id: `note${index}` })),
+  };
+  const resetQuota = await restoreAndFillStorage(page, baseURL, [largeProject, PROJECT]);
+  expect(await listStoredKeys(page)).toContain('notes.chunk.1');
+  await leaveScreen(page, 'Go to Projects');
+  await selectMenuItem(page, 'Actions for Quarry', 'Delete');
+  await clickButton(page, 'Delete project');
+  await expect(page.getByText('Quarry')).toBeHidden();
+  expect(await listStoredKeys(page)).not.toContain('notes.chunk.1');
+
+  await page.reload();
+  await expectText(page, PROJECT.project.name);
+  await expect(page.getByText('Quarry')).toBeHidden();
+  await page.goto(NOTE_URL);
+  await expect(getBodyField(page)).toHaveValue('Original');
+
+  await resetQuota();
+  await restoreProjects(page, [largeProject]);
+  await page.goto('/project/large/note/note150');
+  await expect(getBodyField(page)).toHaveValue(largeProject.notes[150].body);
+});
+
+for (const isDatabaseDeleted of [false, true]) {
+  test(`a save succeeds after the ${isDatabaseDeleted ? 'stored database has vanished' : 'connection has closed'}`, async ({
+    page,
+  }) => {
+    await page.addInitScript(() => {
+      const { transaction } = IDBDatabase.prototype;
+      IDBDatabase.prototype.transaction = function (...parameters) {
+        if (this.name === 'survey') window.surveyConnection = this;
+        return transaction.apply(this, parameters);
+      };
+    });
+    const otherProject = {
+      project: buildProject({ id: 'other', name: 'Quarry' }),
+      notes: [buildNote('other', { id: 'bench', body: 'Unchanged' })],
+    };
+    await restoreProjects(page, [PROJECT, otherProject]);
+    await page.goto(NOTE_URL);
+    await getBodyField(page).waitFor();
+    await page.evaluate(async (shouldDelete) => {
+      window.surveyConnection.close();
+      if (shouldDelete)
+        await new Promise((resolve) => (indexedDB.deleteDatabase('survey').onsuccess = resolve));
+    }, isDatabaseDeleted);
+    await typeAndWaitForSave(page, 'Saved on a new connection');
+    await page.reload();
+    await expect(getBodyField(page)).toHaveValue('Saved on a new connection');
+    await page.goto('/project/other/note/bench');
+    await expect(getBodyField(page)).toHaveValue('Unchanged');
+  });
+}
+
+// Chromium does not cache a page that holds a lock, so the test sends WebKit's event.
+test('a page that returns from the back/forward cache reloads', async ({ page }) => {
+  await page.goto('/');
+  await expectText(page, 'No projects yet');
+  await Promise.all([
+    page.waitForEvent('load'),
+    page.evaluate(() => dispatchEvent(new PageTransitionEvent('pageshow', { persisted: true }))),
+  ]);
+  await expectText(page, 'No projects yet');
+});
 
 test("a save that fails after the browser's Back can be repeated", async ({ page, baseURL }) => {
   const resetQuota = await openNoteWithFullStorage(page, baseURL);

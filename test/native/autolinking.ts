@@ -8,7 +8,8 @@ function runAutolinking(command, platform) {
 /** The React Native and Expo modules that a build links. Only Android has `sourceDirectories`. */
 export function listLinkedPackages(platform) {
   const { dependencies } = runAutolinking('react-native-config', platform);
-  const { modules } = runAutolinking('resolve', platform);
+  // The Podfile resolves Expo modules for the platform `apple`.
+  const { modules } = runAutolinking('resolve', platform === 'ios' ? 'apple' : platform);
   return [
     ...Object.values(dependencies).map(({ name, platforms }) => ({
       name,

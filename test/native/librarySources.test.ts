@@ -29,6 +29,24 @@ describe('library sources', () => {
     );
   });
 
+  test('the heading ignores screen rotation, so the app adds it', () => {
+    const androidSource = readText('node_modules', ANDROID_LOCATION, 'LocationModule.kt');
+    assert.doesNotMatch(androidSource, /remapCoordinateSystem/);
+    const iosPath = 'expo-location/ios/Providers/DeviceHeadingStreamer.swift';
+    assert.doesNotMatch(readText('node_modules', iosPath), /headingOrientation/);
+    assertSourceMatches(
+      'expo-sensors/android/src/main/java/expo/modules/sensors/modules/DeviceMotionModule.kt',
+      /Surface\.ROTATION_90 -> return 90\b/,
+    );
+  });
+
+  test('android: a single position request reports the failure of Google Play services', () => {
+    assertSourceMatches(
+      `${ANDROID_LOCATION}/LocationHelpers.kt`,
+      /addOnFailureListener \{\s+promise\.reject\(LocationRequestRejectedException\(it\)\)/,
+    );
+  });
+
   test('ios: the altitude of a watch is CLLocation.altitude, the height above sea level', () => {
     // EXLocation.m has a second converter that reports ellipsoidalAltitude.
     assertSourceMatches(

@@ -9,11 +9,19 @@ import { createTemporaryDirectory, runNode } from './commands';
 
 const NATIVE_PACKAGE_PATTERN =
   /^(@nozbe\/|@maplibre\/maplibre-react|@react-native-|expo-|react-native-)/;
-const EXCLUDED_PACKAGES = ['react-native-web', 'expo-status-bar'];
+const PLATFORM_PACKAGES = {
+  android: ['expo-sensors'],
+  ios: ['@nozbe/simdjson', 'expo-screen-orientation'],
+};
+const EXCLUDED_PACKAGES = [
+  'react-native-web',
+  'expo-status-bar',
+  'expo-build-properties',
+  ...Object.values(PLATFORM_PACKAGES).flat(),
+];
 const NATIVE_PACKAGES = Object.keys(dependencies).filter(
   (name) => NATIVE_PACKAGE_PATTERN.test(name) && !EXCLUDED_PACKAGES.includes(name),
 );
-const PLATFORM_PACKAGES = { android: [], ios: ['@nozbe/simdjson'] };
 const CODEGEN_LIBRARIES = ['MapLibreReactNativeSpec', 'RNCNetInfoSpec', 'rnscreens', 'rnsvg'];
 
 for (const platform of ['android', 'ios']) {
@@ -26,6 +34,11 @@ for (const platform of ['android', 'ios']) {
     );
     assert.deepEqual(
       linkedNames.filter((name) => /^expo-(updates|insights|observe)$/.test(name)),
+      [],
+    );
+    const otherPlatform = platform === 'ios' ? 'android' : 'ios';
+    assert.deepEqual(
+      linkedNames.filter((name) => PLATFORM_PACKAGES[otherPlatform].includes(name)),
       [],
     );
   });

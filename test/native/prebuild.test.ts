@@ -65,16 +65,27 @@ describe('prebuild', () => {
     ]);
   });
 
-  test('ios: the only permission of a release build is location while in use', () => {
+  test('ios: a release build has purpose strings only for location while in use and motion', () => {
     const infoPlist = readIosFile('Info.plist');
-    assert.deepEqual(infoPlist.match(/NS\w+UsageDescription/g), [
+    assert.deepEqual(infoPlist.match(/NS\w+UsageDescription/g).sort(), [
       'NSLocalNetworkUsageDescription',
       'NSLocationWhenInUseUsageDescription',
+      // expo-location links Core Motion, so App Store Connect requires this one.
+      'NSMotionUsageDescription',
     ]);
+    assert.match(infoPlist, /NSMotionUsageDescription<\/key>\s*<string>Motion sensors keep/);
     assert.doesNotMatch(infoPlist, /UIBackgroundModes/);
     // The local network entry belongs to expo-dev-launcher, whose build phase deletes it.
     const xcodeProject = readText(IOSConfig.Paths.getPBXProjectPath(projectDirectory));
     assert.ok(xcodeProject.includes('Delete :NSLocalNetworkUsageDescription'));
+  });
+
+  test('ios: the app adopts scenes, without which an Xcode 27 build crashes at launch', () => {
+    assert.match(
+      readIosFile('Info.plist'),
+      /UIApplicationSceneManifest.+UISceneDelegateClassName/s,
+    );
+    assert.match(readIosFile('AppDelegate.swift'), /AppDelegate: .*ExpoReactNativeFactoryProvider/);
   });
 
   test('ios: Documents is excluded from backup, and there is no iCloud entitlement', () => {

@@ -12,6 +12,13 @@ export interface Averaging {
 /** A longer gap between samples means that the app was suspended, which is not occupation time. */
 const MAX_SAMPLE_GAP_MS = 2000;
 
+/** A browser confirms an unchanged position by sending it again, which is no new measurement. */
+function isRepeatedFix(fix: Fix, previousFix: Fix): boolean {
+  return (['fixTime', 'latitude', 'longitude', 'rawHeight'] as const).every(
+    (key) => fix[key] === previousFix[key],
+  );
+}
+
 export function startAveraging(firstFix: Fix, time: number): Averaging {
   return { fixes: [firstFix], elapsedMs: 0, sampleTime: time, isPaused: false };
 }
@@ -33,7 +40,7 @@ export function advanceAveraging(
     (accuracyLimit === null || isAccuracyWithin(fix.horizontalAccuracy, accuracyLimit));
   if (!isUsable) return { ...averaging, sampleTime: time, isPaused: true };
   return {
-    fixes: fix === fixes[fixes.length - 1] ? fixes : [...fixes, fix],
+    fixes: isRepeatedFix(fix, fixes[fixes.length - 1]) ? fixes : [...fixes, fix],
     elapsedMs: elapsedMs + Math.min(time - sampleTime, MAX_SAMPLE_GAP_MS),
     sampleTime: time,
     isPaused: false,

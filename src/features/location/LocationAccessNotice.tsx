@@ -24,6 +24,11 @@ const ACCESS_TEXTS: Record<
     title: 'Approximate location only',
     message: 'Positions can be kilometres out. Switch on Precise location for this app.',
   },
+  noPlayServices: {
+    title: 'Google Play services is missing',
+    message:
+      'This app reads GPS through Google Play services. Install, enable or update it, or use the app in a browser. The calculators work without it.',
+  },
   unsupported: {
     title: 'No location in this browser',
     message: 'Open the app from an https address, or use the phone app.',
@@ -54,7 +59,7 @@ export function LocationAccessNotice(): ReactElement | null {
   );
   return (
     <Notice status={status} title={title} message={canOpenSettings ? message : MANUAL_STEPS}>
-      {access !== 'unsupported' && remedy}
+      {access !== 'unsupported' && access !== 'noPlayServices' && remedy}
     </Notice>
   );
 }

@@ -28,7 +28,7 @@ export interface LocationTracker {
 const INITIAL_STATE: LiveFix = { access: null, status: 'searching', fix: null };
 
 export function isAccessBlocked(access: LocationAccess | null): boolean {
-  return access === 'denied' || access === 'servicesOff' || access === 'unsupported';
+  return access !== null && access !== 'precise' && access !== 'approximate';
 }
 
 export function createLocationTracker(

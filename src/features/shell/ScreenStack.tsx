@@ -26,7 +26,7 @@ function renderScreenLayout({ children }: { children: ReactElement }): ReactElem
 /** A stack in which each screen draws its own header and has its own error boundary. */
 export function ScreenStack(): ReactElement {
   const contentStyle = { backgroundColor: useTheme().colors.background };
-  return (
-    <Stack screenOptions={{ headerShown: false, contentStyle }} screenLayout={renderScreenLayout} />
-  );
+  // From iOS 26 a drag anywhere goes back by default, also one that pans a map. The edge still does.
+  const screenOptions = { headerShown: false, fullScreenGestureEnabled: false, contentStyle };
+  return <Stack screenOptions={screenOptions} screenLayout={renderScreenLayout} />;
 }

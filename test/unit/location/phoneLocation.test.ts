@@ -1,5 +1,11 @@
 import * as KeepAwake from 'expo-keep-awake';
 import * as Location from 'expo-location';
+import {
+  addOrientationChangeListener,
+  getOrientationAsync,
+  Orientation,
+} from 'expo-screen-orientation';
+import { DeviceMotion } from 'expo-sensors';
 import { AppState, Linking, Platform } from 'react-native';
 
 import { createLocationServices } from '@/platform/phone/location';
@@ -11,6 +17,18 @@ jest.mock('expo-location', () => ({
   requestForegroundPermissionsAsync: jest.fn(),
   watchPositionAsync: jest.fn(),
   watchHeadingAsync: jest.fn(),
+  getCurrentPositionAsync: jest.fn(),
+}));
+jest.mock('expo-sensors', () => ({
+  DeviceMotion: {
+    setUpdateInterval: jest.fn(),
+    addListener: jest.fn(() => ({ remove: jest.fn() })),
+  },
+}));
+jest.mock('expo-screen-orientation', () => ({
+  ...jest.requireActual('expo-screen-orientation/build/ScreenOrientation.types'),
+  getOrientationAsync: jest.fn(),
+  addOrientationChangeListener: jest.fn(() => ({ remove: jest.fn() })),
 }));
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),
@@ -208,6 +226,55 @@ test.each([
   Location.watchHeadingAsync.mock.lastCall[0](event);
   expect(listener).toHaveBeenCalledWith({ heading, north, needsCalibration });
 });
+
+/** The top of the device points 300° from true north. */
+async function startCompass(os) {
+  Object.assign(Platform, { OS: os });
+  Location.watchHeadingAsync.mockResolvedValue({ remove: jest.fn() });
+  const headings = [];
+  const stopWatch = createLocationServices().compass.watchHeading(({ heading }) =>
+    headings.push(heading),
+  );
+  await jest.advanceTimersByTimeAsync(0);
+  Location.watchHeadingAsync.mock.lastCall[0]({ trueHeading: 300, accuracy: 3 });
+  return { headings, stopWatch };
+}
+
+test("android: the heading follows the display's rotation", async () => {
+  const { headings, stopWatch } = await startCompass('android');
+  for (const orientation of [90, 90, 180, -90])
+    DeviceMotion.addListener.mock.lastCall[0]({ orientation });
+  expect(headings).toEqual([300, 30, 120, 210]);
+  stopWatch();
+  await jest.advanceTimersByTimeAsync(0);
+  expect(DeviceMotion.addListener.mock.results.at(-1).value.remove).toHaveBeenCalled();
+});
+
+test('ios: the heading follows the interface orientation, from the first sample', async () => {
+  getOrientationAsync.mockResolvedValue(Orientation.LANDSCAPE_RIGHT);
+  const { headings } = await startCompass('ios');
+  addOrientationChangeListener.mock.lastCall[0]({
+    orientationInfo: { orientation: Orientation.LANDSCAPE_LEFT },
+  });
+  expect(headings).toEqual([30, 210]);
+});
+
+test.each([
+  ['17: API: LocationServices.API is not available on this device.', 'noPlayServices'],
+  ['Current location is unavailable', 'precise'],
+])(
+  'a silent watch whose single request fails with "%s" has the access %s',
+  async (message, expectedAccess) => {
+    Location.getCurrentPositionAsync.mockRejectedValueOnce(new Error(message));
+    const { onAccessChange } = await startWatch();
+    await jest.advanceTimersByTimeAsync(10_000);
+    expect(onAccessChange).toHaveBeenLastCalledWith(expectedAccess);
+    expect(Location.getCurrentPositionAsync).toHaveBeenCalledTimes(1);
+    emitLocation();
+    await jest.advanceTimersByTimeAsync(0);
+    expect(onAccessChange).toHaveBeenLastCalledWith('precise');
+  },
+);
 
 test('releases the wake lock that it took', async () => {
   createLocationServices().keepScreenAwake()();

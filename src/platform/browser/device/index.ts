@@ -5,6 +5,7 @@ import { getDecimalSeparator } from '@/platform/shared/decimalSeparator';
 import { createNetworkMonitor } from '@/platform/shared/networkMonitor';
 import type { DeviceServices } from '@/services/device';
 
+import { hasCoarsePointer } from '../pointer';
 import { filePicker } from './filePicker';
 import { createFileSharer } from './fileSharer';
 
@@ -31,7 +32,7 @@ function guardUnload(): () => void {
 }
 
 export function createDeviceServices(): DeviceServices {
-  const isTouchDevice = matchMedia('(pointer: coarse)').matches;
+  const isTouchDevice = hasCoarsePointer();
   return {
     fileSharer: createFileSharer(isTouchDevice),
     filePicker,

@@ -16,25 +16,41 @@ function readDeviceHeading(event: CompassEvent): number | null {
   );
 }
 
-export function watchHeading(listener: (reading: CompassSample) => void): () => void {
+/** An iPad's `screen.orientation` counts from landscape, and its sensors from portrait. */
+function getScreenRotation(): number {
+  return window.orientation ?? screen.orientation?.angle ?? 0;
+}
+
+export function watchHeading(
+  listener: (sample: CompassSample) => void,
+  onTapRequired: (isRequired: boolean) => void,
+): () => void {
+  const abortController = new AbortController();
+  const { signal } = abortController;
+
   function handleOrientation(event: CompassEvent): void {
     const heading = readDeviceHeading(event);
     if (heading === null) return;
     listener({
-      heading: normalizeBearing(heading + (screen.orientation?.angle ?? 0)),
+      heading: normalizeBearing(heading + getScreenRotation()),
       north: 'magnetic',
       needsCalibration: event.webkitCompassAccuracy === -1,
     });
   }
 
-  // Safari sends no events without this permission, and refuses to ask except soon after a tap.
-  const eventClass = globalThis.DeviceOrientationEvent as
-    { requestPermission?: () => Promise<string> } | undefined;
-  eventClass?.requestPermission?.().catch(() => null);
-
-  const abortController = new AbortController();
-  for (const eventName of EVENT_NAMES) {
-    window.addEventListener(eventName, handleOrientation, { signal: abortController.signal });
+  /** Safari sends no events without this permission, and rejects a request outside a tap. */
+  function requestPermission(): void {
+    const eventClass = globalThis.DeviceOrientationEvent as
+      { requestPermission?: () => Promise<string> } | undefined;
+    onTapRequired(false);
+    eventClass?.requestPermission?.().catch(() => {
+      if (signal.aborted) return;
+      onTapRequired(true);
+      addEventListener('click', requestPermission, { capture: true, once: true, signal });
+    });
   }
+
+  requestPermission();
+  for (const eventName of EVENT_NAMES) addEventListener(eventName, handleOrientation, { signal });
   return () => abortController.abort();
 }

@@ -1,5 +1,6 @@
 import type { LocationServices } from '@/services/location';
 
+import { hasCoarsePointer } from '../pointer';
 import { watchHeading } from './compass';
 import { createLocationSource } from './locationSource';
 
@@ -19,7 +20,7 @@ function keepScreenAwake(): () => void {
 
 export function createLocationServices(): LocationServices {
   return {
-    locationSource: createLocationSource(),
+    locationSource: createLocationSource(hasCoarsePointer()),
     compass: { watchHeading },
     keepScreenAwake,
     // A page cannot open the browser's settings.

@@ -1,6 +1,10 @@
 import type { LocationListener, LocationSample, LocationSource } from '@/services/location';
 
-/** No timeout: a browser reports only changes, so silence means that the device is stationary. */
+const MAX_FIX_AGE_MS = 5000;
+/** Leaves the browser the rest of `MAX_FIX_AGE_MS` to confirm a silent position. */
+const CONFIRMATION_DELAY_MS = 2000;
+
+/** No timeout: a browser reports only changes, so a stationary device is silent. */
 const WATCH_OPTIONS: PositionOptions = { enableHighAccuracy: true, maximumAge: 0 };
 
 function convertPosition({ coords, timestamp }: GeolocationPosition): LocationSample {
@@ -18,7 +22,7 @@ function convertPosition({ coords, timestamp }: GeolocationPosition): LocationSa
   };
 }
 
-function watchPosition(listener: LocationListener): () => void {
+function watchPosition(listener: LocationListener, confirmsPosition: boolean): () => void {
   const { geolocation, permissions } = navigator;
   if (!geolocation || !isSecureContext) {
     listener.onAccessChange('unsupported');
@@ -27,9 +31,12 @@ function watchPosition(listener: LocationListener): () => void {
   const abortController = new AbortController();
   const { signal } = abortController;
   let watchId: number | null = null;
+  let confirmationTimer: ReturnType<typeof setTimeout> | undefined;
 
   function handlePosition(position: GeolocationPosition): void {
     listener.onAccessChange('precise');
+    clearTimeout(confirmationTimer);
+    if (confirmsPosition) confirmationTimer = setTimeout(renewWatch, CONFIRMATION_DELAY_MS);
     listener.onSample(convertPosition(position));
   }
 
@@ -43,16 +50,21 @@ function watchPosition(listener: LocationListener): () => void {
   }
 
   function clearWatch(): void {
+    clearTimeout(confirmationTimer);
     if (watchId !== null) geolocation.clearWatch(watchId);
     watchId = null;
   }
 
   /** A hidden page gets no updates, and only a new watch repeats an unchanged position. */
-  function restartWatch(): void {
+  function renewWatch(): void {
     clearWatch();
-    listener.onInterruption();
     if (document.hidden) return;
     watchId = geolocation.watchPosition(handlePosition, handleError, WATCH_OPTIONS);
+  }
+
+  function restartWatch(): void {
+    listener.onInterruption();
+    renewWatch();
   }
 
   document.addEventListener('visibilitychange', restartWatch, { signal });
@@ -69,12 +81,13 @@ function watchPosition(listener: LocationListener): () => void {
   };
 }
 
-export function createLocationSource(): LocationSource {
+/** A touch device is carried, so its silence can also mean a lost signal. A desktop stays put. */
+export function createLocationSource(isTouchDevice: boolean): LocationSource {
   return {
     // A browser passes on its operating system's altitude, and Apple's is above sea level.
     heightReference: /iPhone|iPad|Macintosh/.test(navigator.userAgent) ? 'seaLevel' : 'ellipsoid',
-    maxFixAgeMs: null,
+    maxFixAgeMs: isTouchDevice ? MAX_FIX_AGE_MS : null,
     isSimulated: false,
-    watchPosition,
+    watchPosition: (listener) => watchPosition(listener, isTouchDevice),
   };
 }

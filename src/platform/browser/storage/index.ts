@@ -7,6 +7,7 @@ import type { Store } from '@/storage/store';
 
 import { blobBackend } from './blobBackend';
 import { openIndexedDbAdapter } from './indexedDbAdapter';
+import { reloadWhenRestored } from './restoredPage';
 
 const LOCK_NAME = 'survey-database';
 
@@ -36,5 +37,6 @@ function openLockedStore(onWaiting?: () => void): Promise<Store> {
 }
 
 export function createStorageServices(): StorageServices {
+  reloadWhenRestored();
   return { openStore: shareStore(openLockedStore), blobStore: createBlobStore(blobBackend) };
 }

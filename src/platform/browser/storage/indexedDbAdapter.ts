@@ -1,6 +1,5 @@
 import type { DatabaseAdapter } from '@nozbe/watermelondb';
 import LokiJSAdapter from '@nozbe/watermelondb/adapters/lokijs';
-import IncrementalIndexedDBAdapter from 'lokijs/src/incremental-indexeddb-adapter';
 
 import {
   buildDeleteOperation,
@@ -8,34 +7,23 @@ import {
   type DatabaseDefinition,
   type Operation,
 } from '@/storage/database/connection';
-import { StorageUnavailableError } from '@/storage/errors';
+import { StorageFullError, StorageUnavailableError } from '@/storage/errors';
 
-/** The part of LokiJS's API that is used here; WatermelonDB types the instance as `any`. */
-interface Loki {
-  getCollection(table: string): { by(column: 'id', id: string): { id: string } | undefined };
-  saveDatabase(callback: (failure?: unknown) => void): void;
-}
+import { appendToJournal, clearJournal, type DeletedRow, replayJournal } from './deletionJournal';
+import { CheckedPersistenceAdapter, type Loki, saveDatabase } from './lokiPersistence';
+import { assertPageNotRestored } from './restoredPage';
 
 type ResultCallback = Parameters<DatabaseAdapter['batch']>[1];
 
-/** LokiJS passes on IndexedDB's error and abort events in place of errors. */
-function convertEventToError(event: Event): Error {
-  const { error } = event.target as IDBRequest | IDBTransaction;
-  return new Error(`IndexedDB fired "${event.type}": ${error}`, { cause: error });
-}
-
-/** LokiJS takes an error event for an empty database, which WatermelonDB would then erase. */
-class CheckedPersistenceAdapter extends IncrementalIndexedDBAdapter {
-  override loadDatabase(name: string, callback: (result: unknown) => void): void {
-    super.loadDatabase(name, (result) =>
-      callback(result instanceof Event ? convertEventToError(result) : result),
-    );
+/** Returns null unless every operation is a deletion. */
+function listDeletedRows(loki: Loki, operations: Operation[]): DeletedRow[] | null {
+  const deletedRows: DeletedRow[] = [];
+  for (const [type, table, target] of operations) {
+    if (type !== 'destroyPermanently') return null;
+    const row = loki.getCollection(table).by('id', target);
+    if (row) deletedRows.push({ table, id: row.id, $loki: row.$loki });
   }
-
-  /** Deletes nothing. WatermelonDB calls it before it sets up a database that is already empty. */
-  override deleteDatabase(_name: string, callback: (result: { success: boolean }) => void): void {
-    callback({ success: true });
-  }
+  return deletedRows;
 }
 
 /** Returns a function that builds the operations that restore the rows that `operations` changes. */
@@ -54,6 +42,16 @@ function prepareRollback(loki: Loki, operations: Operation[]): () => Operation[]
       const exists = loki.getCollection(table).by('id', id) !== undefined;
       return buildRowOperation(exists ? 'update' : 'create', table, row);
     });
+}
+
+async function saveBatch(loki: Loki, deletedRows: DeletedRow[] | null): Promise<void> {
+  try {
+    await saveDatabase(loki);
+    clearJournal(loki);
+  } catch (error) {
+    if (!(error instanceof StorageFullError) || !deletedRows) throw error;
+    await appendToJournal(loki, deletedRows);
+  }
 }
 
 /**
@@ -77,11 +75,12 @@ class DurableLokiAdapter extends LokiJSAdapter {
 
   private async runDurableBatch(operations: Operation[]): Promise<void> {
     const loki = await this.getLoki();
+    assertPageNotRestored();
     const buildRollback = prepareRollback(loki, operations);
+    const deletedRows = listDeletedRows(loki, operations);
     try {
       await this.runMemoryBatch(operations);
-      const failure = await new Promise((resolve) => loki.saveDatabase(resolve));
-      if (failure) throw failure instanceof Event ? convertEventToError(failure) : failure;
+      await saveBatch(loki, deletedRows);
     } catch (error) {
       await this.runMemoryBatch(buildRollback());
       throw error;
@@ -115,6 +114,6 @@ export async function openIndexedDbAdapter({
     useIncrementalIndexedDB: true,
     extraLokiOptions: lokiOptions,
   });
-  await adapter.getLoki();
+  replayJournal(await adapter.getLoki());
   return adapter;
 }

@@ -33,6 +33,19 @@ async function readAccess(mayPrompt: boolean): Promise<LocationAccess> {
   return android?.accuracy === 'coarse' || ios?.accuracy === 'reduced' ? 'approximate' : 'precise';
 }
 
+/** The status message of `CommonStatusCodes.API_NOT_CONNECTED`. */
+const MISSING_PLAY_SERVICES_PATTERN = /is not available on this device/;
+
+/** Without Google Play services a watch stays silent, and only a single request fails. */
+async function detectMissingPlayServices(): Promise<boolean> {
+  try {
+    await Location.getCurrentPositionAsync(WATCH_OPTIONS);
+    return false;
+  } catch (error) {
+    return MISSING_PLAY_SERVICES_PATTERN.test(String(error));
+  }
+}
+
 /** A missing accuracy is 0 on Android and negative on iOS. */
 function normalizeAccuracy(accuracy: number | null): number | null {
   return accuracy !== null && accuracy > 0 ? accuracy : null;
@@ -96,10 +109,14 @@ function watchPosition(listener: LocationListener): () => void {
   let isInBackground = false;
   let isCheckingAccess = false;
   let hasPrompted = false;
+  let playServices: 'unchecked' | 'checked' | 'missing' =
+    Platform.OS === 'android' ? 'unchecked' : 'checked';
   let hasRecentSample = false;
 
   function handleSample(reading: LocationSample): void {
     hasRecentSample = true;
+    if (playServices === 'missing') void refreshWatch();
+    playServices = 'checked';
     listener.onSample(reading);
   }
 
@@ -110,6 +127,13 @@ function watchPosition(listener: LocationListener): () => void {
     if (!isStopped) listener.onInterruption();
   }
 
+  async function checkPlayServices(): Promise<void> {
+    playServices = 'checked';
+    if (!(await detectMissingPlayServices()) || isStopped) return;
+    playServices = 'missing';
+    listener.onAccessChange('noPlayServices');
+  }
+
   async function refreshWatch(): Promise<void> {
     if (isCheckingAccess || isInBackground) return;
     isCheckingAccess = true;
@@ -117,8 +141,10 @@ function watchPosition(listener: LocationListener): () => void {
       const access = await readAccess(!hasPrompted);
       hasPrompted ||= access !== 'servicesOff';
       if (isStopped) return;
-      listener.onAccessChange(access);
-      if (access !== 'precise' && access !== 'approximate') interruptWatch();
+      const isGranted = access === 'precise' || access === 'approximate';
+      listener.onAccessChange(isGranted && playServices === 'missing' ? 'noPlayServices' : access);
+      if (isGranted && stopNativeWatch && playServices === 'unchecked') void checkPlayServices();
+      if (!isGranted) interruptWatch();
       else if (!isInBackground) stopNativeWatch ??= startNativeWatch(handleSample, interruptWatch);
     } catch {
       interruptWatch();
