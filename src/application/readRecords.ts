@@ -37,7 +37,7 @@ export async function readCalculationsWithResults(
 }
 
 export async function readLinkedDatasets(
-  store: Store,
+  store: Pick<Store, 'getDataset'>,
   drafts: Draft[],
 ): Promise<Map<string, Dataset>> {
   const datasets = new Map<string, Dataset>();

@@ -19,3 +19,39 @@ export function sampleItems<Item>(items: readonly Item[], maxCount: number): Ite
   const stride = Math.ceil(items.length / maxCount);
   return items.filter((_, index) => index % stride === 0);
 }
+
+export function appendToGroup<Key, Item>(groups: Map<Key, Item[]>, key: Key, item: Item): void {
+  const group = groups.get(key);
+  if (group) group.push(item);
+  else groups.set(key, [item]);
+}
+
+/**
+ * The items, compared by identity, that only one of two lists holds. An item that only changed its
+ * index can be in both results. A change in one place costs one scan and no hashing.
+ */
+export function diffLists<Item>(
+  before: readonly Item[],
+  after: readonly Item[],
+): { removed: Item[]; added: Item[] } {
+  if (before === after) return { removed: [], added: [] };
+  let [start, beforeEnd, afterEnd] = [0, before.length, after.length];
+  while (start < beforeEnd && start < afterEnd && before[start] === after[start]) start++;
+  while (start < beforeEnd && start < afterEnd && before[beforeEnd - 1] === after[afterEnd - 1]) {
+    beforeEnd--;
+    afterEnd--;
+  }
+  const [oldItems, newItems] = [before.slice(start, beforeEnd), after.slice(start, afterEnd)];
+  const subtractItems = (items: Item[], otherItems: Item[]): Item[] => {
+    if (items.length === otherItems.length)
+      return items.filter((item, index) => item !== otherItems[index]);
+    const otherSet = new Set(items.length > 0 ? otherItems : []);
+    return items.filter((item) => !otherSet.has(item));
+  };
+  return { removed: subtractItems(oldItems, newItems), added: subtractItems(newItems, oldItems) };
+}
+
+export function setMembership<Item>(items: Set<Item>, item: Item, isMember: boolean): void {
+  if (isMember) items.add(item);
+  else items.delete(item);
+}

@@ -24,18 +24,28 @@ export const calculationSummarySchema = z.object({
   updatedAt: timeSchema,
 });
 
-const usedContextSchema = z.object({
-  tolerances: z.nullable(tolerancesSchema),
+export const usedContextSchema = z.object({
+  /** Only those that the computation read. */
+  tolerances: z.nullable(z.partial(tolerancesSchema)),
   scale: z.nullable(
     z.object({ basis: distanceBasisSchema, combinedFactor: z.nullable(z.number()) }),
   ),
-  /** Locates the factor of a linked surface, so that it can be checked without reading the surface. */
-  surfaceCentre: z.optional(z.object({ e: z.number(), n: z.number(), z: z.number() })),
+  /** Where the factor was evaluated, so that it can be checked without reading the input. */
+  scalePoints: z.optional(
+    z.array(z.object({ e: z.number(), n: z.number(), z: z.nullable(z.number()) })),
+  ),
 });
+
+const pointUsageSchema = z.object({ usesElevation: z.boolean(), usesCode: z.boolean() });
 
 export const calculationResultSchema = z.object({
   report: reportSchema,
   context: usedContextSchema,
+  /**
+   * What was read from the points of each visible field, by `fieldKey` or `tableKey.columnKey`.
+   * A version 1 result has none until its project is upgraded.
+   */
+  usage: z.optional(z.record(z.string(), pointUsageSchema)),
 });
 
 export const calculationSchema = z.extend(calculationSummarySchema, {
@@ -51,3 +61,5 @@ export type UsedContext = z.infer<typeof usedContextSchema>;
 
 export type CalculationResult = z.infer<typeof calculationResultSchema>;
 export type Calculation = z.infer<typeof calculationSchema>;
+
+export type PointUsage = z.infer<typeof pointUsageSchema>;

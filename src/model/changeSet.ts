@@ -1,6 +1,7 @@
 import type { Calculation } from './calculation';
 import { type CollectionItem, type CollectionName } from './collections';
 import type { Dataset } from './dataset';
+import type { Deletion } from './deletion';
 import type { Note } from './note';
 import type { SurveyPoint } from './point';
 import type { Project } from './project';
@@ -21,6 +22,7 @@ export interface ChangeSet {
   points?: RecordChanges<SurveyPoint>;
   datasets?: RecordChanges<Dataset>;
   records?: CollectionChanges;
+  deletions?: RecordChanges<Deletion>;
 }
 
 export function hasChanges<Item>(changes?: RecordChanges<Item>): changes is RecordChanges<Item> {
@@ -36,4 +38,22 @@ export function indexUpdates<Item extends { id: string }>({
   for (const id of removeIds) updates.set(id, null);
   for (const item of put) updates.set(item.id, item);
   return updates;
+}
+
+/** A changed item keeps its index, and a new one is appended. Returns `items` when there is no update. */
+export function applyUpdates<Item extends { id: string }>(
+  items: readonly Item[],
+  updates: ReadonlyMap<string, Item | null>,
+): readonly Item[] {
+  if (updates.size === 0) return items;
+  const additions = new Map(updates);
+  const updatedItems = items.map((item) =>
+    additions.delete(item.id) ? updates.get(item.id) : item,
+  );
+  return updatedItems.concat([...additions.values()]).filter((item): item is Item => Boolean(item));
+}
+
+export function isEmptyChangeSet({ project, records, ...otherChanges }: ChangeSet): boolean {
+  const changeLists = [...Object.values(records ?? {}), ...Object.values(otherChanges)];
+  return !project && !changeLists.some((changes) => hasChanges<unknown>(changes));
 }

@@ -32,3 +32,7 @@ export type DatasetSummary = z.infer<typeof datasetSummarySchema>;
 
 /** Geometry other than points that tools share. */
 export type Dataset = DatasetSummary & DatasetPayload;
+
+export function getDatasetPayload({ kind, content }: Dataset): DatasetPayload {
+  return { kind, content } as DatasetPayload;
+}

@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 
+import { pointQuerySchema } from './pointQuery';
 import { entryFormatSchema } from './valueSchemas';
 
 export const distanceBasisSchema = z.enum(['grid', 'ground']);
@@ -23,11 +24,19 @@ const pointValueSchema = z.object({
   n: z.string(),
   z: z.string(),
   link: z.nullable(pointSnapshotSchema),
+  /** `z` was typed over the elevation of the linked point, which still gives the position. */
+  hasOwnElevation: z.optional(z.literal(true)),
+  /** `link` is kept as the value, and no longer follows its point. */
+  isDetached: z.optional(z.literal(true)),
 });
 
 const pointSetValueSchema = z.object({
   type: z.literal('pointSet'),
   points: z.array(pointSnapshotSchema),
+  /** When set, `points` is the result of its last evaluation. */
+  query: z.optional(pointQuerySchema),
+  /** Chosen points that have been deleted. They join again when they are restored. */
+  absentIds: z.optional(z.array(z.string())),
 });
 
 const datasetLinkSchema = z.object({

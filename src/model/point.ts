@@ -14,6 +14,15 @@ const outputLinkSchema = z.object({
   key: z.string(),
   /** Set when the output is a peg, with a design level. */
   isDesign: z.optional(z.literal(true)),
+  /** The output's name and code when the point last followed it. The point's own can differ. */
+  name: z.optional(z.string()),
+  code: z.optional(z.nullable(z.string())),
+  /** On a level link: the elevation that the point gets back when the level is withdrawn. */
+  previousZ: z.optional(z.nullable(z.number())),
+  /** The user gave the point its elevation, so only the position follows. */
+  hasOwnLevel: z.optional(z.literal(true)),
+  /** The user chose to keep the value as it is. The link remains only as a record of its source. */
+  isDetached: z.optional(z.literal(true)),
 });
 
 /** A list and not an object, so that any name is safe and the order of a file's columns is kept. */
@@ -54,6 +63,16 @@ export function isPlotted(point: SurveyPoint): point is PlottedPoint {
   return point.e !== null && point.n !== null;
 }
 
+/** The id of the calculation that `link` follows; null when there is none or it is detached. */
+export function getFollowedId(link: OutputLink | null): string | null {
+  return link && !link.isDetached ? link.calculationId : null;
+}
+
+/** Whether `z` was levelled or typed, and so is not that of the output that gives the position. */
+export function hasIndependentLevel({ levelOrigin, positionOrigin }: SurveyPoint): boolean {
+  return levelOrigin !== null || positionOrigin?.hasOwnLevel === true;
+}
+
 export function createPoint(
   values: Pick<SurveyPoint, 'projectId' | 'name' | 'e' | 'n' | 'source' | 'createdAt'> &
     Partial<SurveyPoint>,
@@ -89,7 +108,7 @@ export function createSnapshot(point: PlottedPoint): PointSnapshot {
     n,
     z,
     sigma: observation?.horizontalAccuracy ?? null,
-    ...(point.positionOrigin?.isDesign && !point.levelOrigin && { isDesign: true }),
+    ...(point.positionOrigin?.isDesign && !hasIndependentLevel(point) && { isDesign: true }),
   };
 }
 

@@ -29,3 +29,16 @@ export function findNextName(
     if (!isTaken(candidate)) return candidate;
   }
 }
+
+/** Returns a function like `findSuffixedName` that also avoids the names that it has returned. */
+export function createNameReserver(isTaken: (name: string) => boolean): (name: string) => string {
+  const reservedKeys = new Set<string>();
+  return (name) => {
+    const freeName = findSuffixedName(
+      name,
+      (candidate) => reservedKeys.has(getNameKey(candidate)) || isTaken(candidate),
+    );
+    reservedKeys.add(getNameKey(freeName));
+    return freeName;
+  };
+}

@@ -10,6 +10,8 @@ import { idSchema, timeSchema, unitsSchema } from './valueSchemas';
 
 export const MAX_PROJECT_NAME_LENGTH = 80;
 
+export const LINK_VERSION = 2;
+
 export const tolerancesSchema = z.object({
   /** A closure passes at 1:N or better. */
   closureDenominator: z.number(),
@@ -42,6 +44,8 @@ export const projectSchema = z.object({
   updatedAt: timeSchema,
   lastBackupAt: z.nullable(timeSchema),
   view: z.optional(projectViewSchema),
+  /** Absent from a version 1 project until `upgradeProject` has converted its links. */
+  linkVersion: z.optional(z.int()),
 });
 
 export const projectSummarySchema = z.extend(projectSchema, {
@@ -66,5 +70,10 @@ export function createProject(name: string, units: Units, time: number): Project
     createdAt: time,
     updatedAt: time,
     lastBackupAt: null,
+    linkVersion: LINK_VERSION,
   };
+}
+
+export function needsUpgrade({ linkVersion = 1 }: Project): boolean {
+  return linkVersion < LINK_VERSION;
 }

@@ -46,6 +46,8 @@ export interface OutputPoint extends SpatialPoint {
   code: string | null;
   /** Set for a peg, whose `z` is a design level and not a measurement. */
   isDesign?: true;
+  /** The user typed `name`, so it is kept even if the calculator's outputs are unnamed. */
+  hasTypedName?: true;
 }
 
 /** A computed elevation that the user can write to the project point called `name`. */
@@ -53,6 +55,10 @@ export interface OutputLevel {
   key: string;
   name: string;
   z: number;
+  /** The run starts or closes here, so `z` was given and not measured. */
+  isBenchmark?: true;
+  /** A later reading of the same name that disagrees with `z`. */
+  conflictingZ?: number;
 }
 
 /** A change to the draft, for example to `['legs', 1, 'distance']`. */

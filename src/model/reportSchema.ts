@@ -3,7 +3,7 @@ import * as z from 'zod/mini';
 import { QUANTITY_KINDS } from '@/core/quantity';
 
 import { vertexSchema } from './datasets/linework';
-import type { Report } from './report';
+import { type OutputLevel, type OutputPoint, type Report } from './report';
 import { SHAPE_ROLES, type Sketch } from './sketch';
 import { richTextSchema } from './textSchemas';
 
@@ -84,6 +84,21 @@ const draftEditSchema = z.discriminatedUnion('type', [
   }),
 ]);
 
+export const outputPointSchema: z.ZodMiniType<OutputPoint> = z.looseObject({
+  key: z.string(),
+  name: z.string(),
+  code: z.nullable(z.string()),
+  ...positionShape,
+  z: z.nullable(z.number()),
+  isDesign: z.optional(z.literal(true)),
+});
+
+export const outputLevelSchema: z.ZodMiniType<OutputLevel> = z.looseObject({
+  key: z.string(),
+  name: z.string(),
+  z: z.number(),
+});
+
 export const reportSchema: z.ZodMiniType<Report> = z.looseObject({
   headline: z.array(valueSchema),
   values: z.array(valueSchema),
@@ -113,16 +128,7 @@ export const reportSchema: z.ZodMiniType<Report> = z.looseObject({
     }),
   ),
   passages: z.array(z.looseObject({ title: z.string(), text: richTextSchema })),
-  points: z.array(
-    z.looseObject({
-      key: z.string(),
-      name: z.string(),
-      code: z.nullable(z.string()),
-      ...positionShape,
-      z: z.nullable(z.number()),
-      isDesign: z.optional(z.literal(true)),
-    }),
-  ),
-  levels: z.array(z.looseObject({ key: z.string(), name: z.string(), z: z.number() })),
+  points: z.array(outputPointSchema),
+  levels: z.array(outputLevelSchema),
   method: z.string(),
 });

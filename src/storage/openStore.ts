@@ -9,6 +9,8 @@ import { planProjectContents, readProjectContents } from './projectContents';
 import { listCalculations, readCalculation } from './repositories/calculationRepository';
 import { readCollection } from './repositories/collectionRepository';
 import { listDatasets, readDataset } from './repositories/datasetRepository';
+import { listDeletions, readDeletion } from './repositories/deletionRepository';
+import { listDependencies } from './repositories/dependencyRepository';
 import { readLineDirectory, readLinePage } from './repositories/linePageRepository';
 import { listNotes } from './repositories/noteRepository';
 import { readPoints } from './repositories/pointRepository';
@@ -39,6 +41,9 @@ export async function openStore(openAdapter: AdapterOpener): Promise<Store> {
 
     listCalculations: (projectId) => listCalculations(engine, projectId),
     getCalculation: (calculationId) => readCalculation(engine, calculationId),
+    listDependencies: (projectId) => listDependencies(engine, projectId),
+    listDeletions: (projectId) => listDeletions(engine, projectId),
+    getDeletion: (deletionId) => readDeletion(engine, deletionId),
     listNotes: (projectId) => listNotes(engine, projectId),
     getPoints: async (projectId) => (await readPoints(engine, projectId)).list,
     listDatasets: (projectId) => listDatasets(engine, projectId),
@@ -55,7 +60,8 @@ export async function openStore(openAdapter: AdapterOpener): Promise<Store> {
         const changes = typeof source === 'function' ? await source() : source;
         const { project, inverse } = await planChangeSet(engine, plan, previous, changes, options);
         if (Object.keys(inverse).length > 0) {
-          await planProjectWrites(engine, plan, 'put', [{ ...project, updatedAt: Date.now() }]);
+          const updatedAt = writeOptions?.keepsUpdatedAt ? previous.updatedAt : Date.now();
+          await planProjectWrites(engine, plan, 'put', [{ ...project, updatedAt }]);
         }
         return inverse;
       }, writeOptions),

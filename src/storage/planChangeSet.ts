@@ -6,6 +6,8 @@ import type { WritePlan } from './records/writePlan';
 import { planCalculationChanges } from './repositories/calculationRepository';
 import { planCollectionChanges } from './repositories/collectionRepository';
 import { planDatasetChanges } from './repositories/datasetRepository';
+import { planDeletionChanges } from './repositories/deletionRepository';
+import { planDependencyChanges } from './repositories/dependencyRepository';
 import { planNoteChanges } from './repositories/noteRepository';
 import { planPointChanges, readPoints } from './repositories/pointRepository';
 import { type ReadContext } from './repositories/repository';
@@ -39,6 +41,7 @@ export async function planChangeSet(
   }
   if (hasChanges(changes.calculations)) {
     const planned = await planCalculationChanges(context, plan, id, changes.calculations);
+    await planDependencyChanges(context, plan, id, changes.calculations, planned.inverse);
     inverse.calculations = planned.inverse;
     project.calculationCount = planned.recordCount;
   }
@@ -52,5 +55,8 @@ export async function planChangeSet(
   }
   const records = await planCollectionChanges(context, plan, id, changes.records ?? {});
   if (Object.keys(records).length > 0) inverse.records = records;
+  // Last, because a deletion stores the positions that the steps above have vacated.
+  if (hasChanges(changes.deletions))
+    inverse.deletions = await planDeletionChanges(context, plan, id, changes.deletions);
   return { project, inverse };
 }

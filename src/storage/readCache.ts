@@ -9,6 +9,8 @@ const CAPACITIES: Partial<Record<Subject, number>> = {
   geometry: 512,
   lineDirectory: 64,
   linePage: 96,
+  dependencies: 2,
+  deletion: 1,
   calculation: 32,
 };
 const DEFAULT_CAPACITY = 16;

@@ -4,6 +4,8 @@ import type { ChangeSet } from '@/model/changeSet';
 import { COLLECTION_NAMES, type CollectionItem, type CollectionName } from '@/model/collections';
 import type { Dataset, DatasetSummary } from '@/model/dataset';
 import { type LineDirectory, type LinePage } from '@/model/datasets/linePages';
+import { type Deletion, type DeletionSummary } from '@/model/deletion';
+import type { DependencyEntry } from '@/model/dependency';
 import type { Note } from '@/model/note';
 import type { PointList } from '@/model/pointList';
 import type { Project, ProjectSummary } from '@/model/project';
@@ -20,10 +22,13 @@ export const PROJECT_SUBJECTS = [
   'notes',
   'points',
   'datasets',
+  'dependencies',
+  'deletions',
   ...COLLECTION_NAMES,
 ] as const;
 
-export type RecordSubject = 'calculation' | 'geometry' | 'dataset' | 'lineDirectory' | 'linePage';
+export type RecordSubject =
+  'calculation' | 'geometry' | 'dataset' | 'lineDirectory' | 'linePage' | 'deletion';
 
 /** Identifies the result of one read method: its subject, then its argument. */
 export type ReadKey =
@@ -31,11 +36,17 @@ export type ReadKey =
   | readonly [(typeof PROJECT_SUBJECTS)[number], projectId: string]
   | readonly [RecordSubject, recordId: string];
 
+interface WriteOptions extends JobOptions {
+  /** For a conversion that the user did not ask for. */
+  keepsUpdatedAt?: boolean;
+}
+
 export type ChangeListener = (changedKeys: readonly ReadKey[]) => void | Promise<void>;
 
 /** A stored record that fails validation. It stays in the database unchanged. */
 export interface UnreadableRecord {
-  subject: 'settings' | 'project' | 'calculation' | 'result' | 'note' | 'points' | 'dataset';
+  subject:
+    'settings' | 'project' | 'calculation' | 'result' | 'note' | 'points' | 'dataset' | 'deletion';
   id: string;
   /** Empty for the settings. */
   projectId: string;
@@ -57,6 +68,11 @@ export interface Store {
   listCalculations(projectId: string): Promise<CalculationSummary[]>;
   /** Rejects with `UnreadableRecordError`, as does `getDataset`. Lists omit such records. */
   getCalculation(calculationId: string): Promise<Calculation | null>;
+  /** One entry for each calculation that has a result, in no particular order. */
+  listDependencies(projectId: string): Promise<readonly DependencyEntry[]>;
+  /** Most recent first. */
+  listDeletions(projectId: string): Promise<DeletionSummary[]>;
+  getDeletion(deletionId: string): Promise<Deletion | null>;
   listNotes(projectId: string): Promise<Note[]>;
   getPoints(projectId: string): Promise<PointList>;
   listDatasets(projectId: string): Promise<DatasetSummary[]>;
@@ -75,7 +91,7 @@ export interface Store {
    * changes, which undo the write. Rejects, and changes nothing, if two points would share a name.
    * A large write reports progress and can be cancelled through `options`.
    */
-  write(projectId: string, changes: ChangeSource, options?: JobOptions): Promise<ChangeSet>;
+  write(projectId: string, changes: ChangeSource, options?: WriteOptions): Promise<ChangeSet>;
 
   /** Reads every readable record of a project with no write in between. */
   getProjectContents(projectId: string, options?: JobOptions): Promise<ProjectContents>;

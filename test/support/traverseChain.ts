@@ -6,7 +6,7 @@ import { createSnapshot } from '@/model/point';
 import { getNameKey } from '@/model/pointNames';
 import { DEFAULT_TOLERANCES } from '@/model/project';
 
-import { buildCalculation, buildPoint, RECORD_TIME } from './records';
+import { buildCalculation, buildPoint } from './records';
 import { METRIC_ENTRY_FORMAT } from './runCalculator';
 
 const PROJECT_CONTEXT = { tolerances: DEFAULT_TOLERANCES, getCombinedFactor: () => null };
@@ -52,16 +52,5 @@ export function buildPointList(all) {
     all,
     findById: (id) => byId.get(id),
     findByName: (name) => byName.get(getNameKey(name)),
-  };
-}
-
-export function buildUpdateRequest({ points, calculations }) {
-  return {
-    calculations,
-    points: buildPointList(points),
-    datasets: [],
-    linkedDatasets: new Map(),
-    context: PROJECT_CONTEXT,
-    time: RECORD_TIME,
   };
 }

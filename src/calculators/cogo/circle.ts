@@ -22,6 +22,7 @@ export const circleCalculator = defineCalculator({
   label: '3-point circle',
   summary: 'Centre and radius of a tank, pile or kerb',
   inputVersion: 1,
+  outputKind: 'unnamed',
   usesScale: 'choice',
   fields: {
     start: { kind: 'point', label: 'Point 1' },

@@ -28,6 +28,7 @@ export const inverseCalculator = defineCalculator({
   label: 'Inverse',
   summary: 'Bearing, distance and grade between two points',
   inputVersion: 1,
+  outputKind: 'unnamed',
   usesScale: 'choice',
   fields: {
     from: { kind: 'point', label: 'From', elevation: 'optional' },

@@ -65,6 +65,7 @@ export const radiationCalculator = defineCalculator({
   label: 'Radiation',
   summary: 'Coordinates of side shots from a station',
   inputVersion: 1,
+  outputKind: 'marks',
   usesScale: 'choice',
   fields: FIELDS,
   computeResult: (input, { scale }) =>

@@ -42,7 +42,10 @@ export const setOutCalculator = defineCalculator({
       rowLabel: 'Point',
       minRows: 1,
       maxRows: 500,
-      columns: { point: { kind: 'point', label: 'Point' }, elevation: ELEVATION_COLUMN_FIELD },
+      columns: {
+        point: { kind: 'point', usesElevation: true, label: 'Point' },
+        elevation: ELEVATION_COLUMN_FIELD,
+      },
     },
   },
   computeResult: (input, { scale }) =>

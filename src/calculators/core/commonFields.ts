@@ -11,7 +11,7 @@ export const POINT_TABLE_FIELD = {
   rowLabel: 'Point',
   minRows: 1,
   maxRows: 500,
-  columns: { point: { kind: 'point', label: 'Point' } },
+  columns: { point: { kind: 'point', usesElevation: true, label: 'Point' } },
 } as const satisfies TableField;
 
 /** Positions by chainage and offset from a line. */

@@ -12,7 +12,7 @@ import { getRows } from './editDraft';
 import type { Fields, InputOf } from './fields';
 import { parseInput } from './parseInput';
 import { describeScale } from './reportParts';
-import { type ProjectContext, resolveUsedContext } from './usedContext';
+import { listPointUsage, type ProjectContext, resolveScale, trackTolerances } from './usedContext';
 
 export interface Computation {
   ok: true;
@@ -60,10 +60,13 @@ export function* computeCalculation(
   if (parsed.errors.length > 0) return { ok: false, errors: parsed.errors };
 
   const input = parsed.input as InputOf<Fields>;
-  const usedContext = resolveUsedContext(definition, input, draft.distanceBasis, project);
+  const usedContext = {
+    tolerances: {},
+    ...resolveScale(definition, input, draft.distanceBasis, project),
+  };
   const scale = usedContext.scale ?? IDENTITY_SCALE;
   const context: CalculationContext = {
-    tolerances: project.tolerances,
+    tolerances: trackTolerances(project.tolerances, usedContext.tolerances),
     scale,
     format: draft.format,
   };
@@ -102,6 +105,7 @@ export function* computeCalculation(
     levels: content.levels ?? [],
     method: content.method,
   };
+  const usage = listPointUsage(fields, draft, scale.combinedFactor !== null);
   const dataset = definition.buildDataset?.(value) ?? null;
-  return { ok: true, value, result: { report, context: usedContext }, dataset };
+  return { ok: true, value, result: { report, context: usedContext, usage }, dataset };
 }

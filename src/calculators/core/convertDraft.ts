@@ -35,7 +35,7 @@ export function convertDraft(
     const [e, n, z] = [point.e, point.n, point.z].map((text) => convertText(text, 'length'));
     if (!point.link) return { ...point, e, n, z };
     const linkedPoint = createLinkedPoint(point.link, format);
-    return { ...linkedPoint, z: linkedPoint.z || z };
+    return { ...point, ...linkedPoint, z: point.hasOwnElevation ? z : linkedPoint.z || z };
   };
   const { values } = mapDraft(fields, draft, (value, { kind }) => {
     if (!isAffected(kind, draft.format, format)) return value;

@@ -1,8 +1,5 @@
-import type { CalculationSummary } from '@/model/calculation';
-import type { RecordChanges } from '@/model/changeSet';
-import type { Dataset, DatasetPayload, DatasetSummary } from '@/model/dataset';
+import type { DatasetSummary } from '@/model/dataset';
 import type { Draft } from '@/model/draft';
-import { createId } from '@/model/id';
 
 import { createLinkedDataset, isFieldVisible } from './draft';
 import type { Fields } from './fields';
@@ -14,26 +11,6 @@ export function listLinkedDatasetIds(draft: Draft): string[] {
       ? [value.link.datasetId]
       : [],
   );
-}
-
-/** Creates, replaces or removes the dataset that `calculation` produces. Its id stays the same. */
-export function buildDatasetChanges(
-  calculation: CalculationSummary,
-  payload: DatasetPayload | null,
-  projectDatasets: readonly DatasetSummary[],
-): RecordChanges<Dataset> {
-  const existing = projectDatasets.find((dataset) => dataset.calculationId === calculation.id);
-  if (!payload) return { removeIds: existing ? [existing.id] : [] };
-  const dataset: Dataset = {
-    id: existing?.id ?? createId(),
-    projectId: calculation.projectId,
-    name: calculation.title,
-    revision: createId(),
-    calculationId: calculation.id,
-    createdAt: existing?.createdAt ?? calculation.updatedAt,
-    ...payload,
-  };
-  return { put: [dataset] };
 }
 
 /** Fills each required dataset field of a new draft for which the project has one candidate. */

@@ -39,8 +39,12 @@ export interface CalculatorDefinition<Schema extends Fields = Fields, Result = u
   /** The entry at key N converts a draft of input version N to version N + 1. */
   inputMigrations?: Migrations<Draft>;
   fields: Schema;
-  /** Makes results stale when the project's tolerances change. */
-  usesTolerances?: true;
+  /**
+   * `marks` are physical points that were measured: a new result corrects their coordinates, so they
+   * keep their levels. Any other output is a location, and loses a measured level when it moves.
+   * `unnamed` locations have only a description, and take the next point numbers when stored.
+   */
+  outputKind?: 'marks' | 'unnamed';
   /**
    * `choice` shows the grid or ground switch and prints the factor. `factor` supplies the factor
    * without a switch, for a tool that reports both values. Otherwise the scale is the identity.

@@ -44,6 +44,17 @@ export function appendRows(table: TableField, rows: DraftRow[], newRows: DraftRo
   return [...rows.slice(0, findAppendIndex(table, rows)), ...newRows];
 }
 
+/** Typing an elevation keeps the link to the position. Typing an easting or northing ends it. */
+export function setCoordinateText(
+  value: PointValue,
+  axis: 'e' | 'n' | 'z',
+  text: string,
+): PointValue {
+  if (axis === 'z' && value.link) return { ...value, z: text, hasOwnElevation: true };
+  const { type, name, e, n, z } = value;
+  return { type, name, e, n, z, link: null, [axis]: text };
+}
+
 export function applyDraftEdit(fields: Fields, draft: Draft, edit: DraftEdit): Draft {
   if (edit.type === 'insertRow') {
     const row = createRow(fields[edit.tableKey] as TableField, edit.cells);
@@ -59,7 +70,7 @@ export function applyDraftEdit(fields: Fields, draft: Draft, edit: DraftEdit): D
   // The last element of a path into a point names its coordinate.
   const value =
     typeof current === 'object'
-      ? { ...(current as PointValue), [edit.path[edit.path.length - 1]]: edit.text, link: null }
+      ? setCoordinateText(current as PointValue, edit.path.at(-1) as 'e' | 'n' | 'z', edit.text)
       : edit.text;
   return setValue(draft, row ? [key, row.rowId, columnKey] : [key], value);
 }

@@ -57,12 +57,18 @@ export interface PointField extends FieldBase {
   isOptional?: true;
   /** Adds an elevation cell. Without it, `z` is set only for a linked point. */
   elevation?: 'optional' | 'required';
+  /** The result depends on the elevation of a linked point, although the field has no cell for it. */
+  usesElevation?: true;
+  /** The result depends on the code of a linked point. */
+  usesCode?: true;
 }
 
 /** Any number of project points, chosen from the point list. */
 export interface PointSetField extends FieldBase {
   kind: 'pointSet';
   minCount: number;
+  /** The result depends on the codes of the points. */
+  usesCode?: true;
 }
 
 /** An imported or computed alignment, surface or linework of the project. */
@@ -111,6 +117,8 @@ export interface InputPoint extends SpatialPoint {
   pointId: string | null;
   /** Standard deviation of each horizontal coordinate in metres; set for an observed point. */
   sigma: number | null;
+  /** `z` is a design level and not a measurement. */
+  isDesign?: true;
 }
 
 export interface InputDataset<Kind extends DatasetKind> {

@@ -54,8 +54,12 @@ function parsePoint(
     parseNumberValue(value[key], { kind: 'length', isOptional }, [...path, key], state);
   const parseElevation = (): number | null =>
     field.elevation ? parseCoordinate('z', field.elevation === 'optional') : null;
-  // A linked point without an elevation accepts a typed one.
-  if (value.link) return { ...value.link, z: value.link.z ?? parseElevation() };
+  if (value.link) {
+    const isElevationLinked = value.link.z !== null && !value.hasOwnElevation;
+    return isElevationLinked
+      ? value.link
+      : { ...value.link, z: parseElevation(), isDesign: undefined };
+  }
   if (field.isOptional && (value.e + value.n + value.z).trim() === '') return null;
   const e = parseCoordinate('e', false);
   const n = parseCoordinate('n', false);

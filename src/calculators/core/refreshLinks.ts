@@ -1,73 +1,117 @@
-import type { DatasetSummary } from '@/model/dataset';
-import type { Draft, PointSnapshot } from '@/model/draft';
-import { createSnapshot, isPlotted, type SurveyPoint } from '@/model/point';
-import type { PointList } from '@/model/pointList';
+import { dequal } from 'dequal/lite';
 
-import { createLinkedPoint } from './draft';
+import { msg } from '@/core/message';
+import { type FieldPath, type InputError } from '@/core/outcome';
+import type { DatasetSummary } from '@/model/dataset';
+import { type Draft, type PointSetValue, type PointValue } from '@/model/draft';
+import { createSnapshot, isPlotted, type PlottedPoint } from '@/model/point';
+import type { PointList } from '@/model/pointList';
+import { createQueryMatcher } from '@/model/pointQuery';
+import type { EntryFormat } from '@/quantities/units';
+
+import { createLinkedDataset, createLinkedPoint, isFieldVisible, type Scope } from './draft';
 import type { Fields } from './fields';
-import { mapDraft, mapPreserving } from './mapDraft';
+import { mapDraft } from './mapDraft';
 
 export interface LinkTargets {
-  findPoint(snapshot: PointSnapshot): SurveyPoint | undefined;
-  findDataset(datasetId: string): DatasetSummary | undefined;
-}
-
-/** A link to a deleted point passes to a new point of the same name, as after observing it again. */
-export function createLinkTargets(
-  points: PointList,
-  datasets: readonly DatasetSummary[],
-): LinkTargets {
-  return {
-    findPoint: ({ pointId, name }) => points.findById(pointId) ?? points.findByName(name),
-    findDataset: (datasetId) => datasets.find(({ id }) => id === datasetId),
-  };
+  /** The calculation that holds the links. */
+  calculationId: string;
+  points: PointList;
+  datasets: readonly DatasetSummary[];
 }
 
 export function listLinkedPointIds(fields: Fields, draft: Draft): Set<string> {
   const pointIds = new Set<string>();
-  refreshLinks(fields, draft, {
-    findPoint: ({ pointId }) => void pointIds.add(pointId),
-    findDataset: () => undefined,
+  mapDraft(fields, draft, (value) => {
+    if (typeof value !== 'object') return value;
+    if (value.type === 'point' && value.link && !value.isDetached) pointIds.add(value.link.pointId);
+    if (value.type === 'pointSet') for (const { pointId } of value.points) pointIds.add(pointId);
+    return value;
   });
   return pointIds;
 }
 
-/** A deleted point, or one that has lost its grid position, keeps its last snapshot. */
-function refreshSnapshot(snapshot: PointSnapshot, targets: LinkTargets): PointSnapshot {
-  const point = targets.findPoint(snapshot);
-  if (!point || !isPlotted(point)) return snapshot;
-  const current = createSnapshot(point);
-  const isUnchanged =
-    current.isDesign === snapshot.isDesign &&
-    point.id === snapshot.pointId &&
-    point.e === snapshot.e &&
-    point.n === snapshot.n &&
-    point.z === snapshot.z &&
-    point.code === snapshot.code &&
-    point.name === snapshot.name;
-  return isUnchanged ? snapshot : current;
+export function findPlottedPoint(points: PointList, pointId: string): PlottedPoint | null {
+  const point = points.findById(pointId);
+  return point && isPlotted(point) ? point : null;
+}
+
+export function refreshPointSet(
+  value: PointSetValue,
+  { calculationId, points }: Omit<LinkTargets, 'datasets'>,
+): PointSetValue {
+  const { type, query } = value;
+  const chosenIds = query
+    ? []
+    : value.points.map(({ pointId }) => pointId).concat(value.absentIds ?? []);
+  const members = query
+    ? points.all.filter(createQueryMatcher(query, calculationId))
+    : chosenIds.flatMap((id) => findPlottedPoint(points, id) ?? []);
+  const absentIds = chosenIds.filter((id) => !findPlottedPoint(points, id));
+  const refreshedValue = {
+    type,
+    points: members.map(createSnapshot),
+    ...(query && { query }),
+    ...(absentIds.length > 0 && { absentIds }),
+  };
+  return dequal(refreshedValue, value) ? value : refreshedValue;
+}
+
+/** A broken link keeps its last snapshot, and `listBrokenLinks` reports it. */
+function refreshPoint(value: PointValue, points: PointList, format: EntryFormat): PointValue {
+  const point = value.link && !value.isDetached && findPlottedPoint(points, value.link.pointId);
+  if (!point) return value;
+  const link = createSnapshot(point);
+  if (dequal(link, value.link)) return value;
+  const linkedValue = createLinkedPoint(link, format);
+  const hasOwnElevation =
+    value.hasOwnElevation || (value.link?.z === null && value.z.trim() !== '');
+  return hasOwnElevation ? { ...linkedValue, z: value.z, hasOwnElevation } : linkedValue;
 }
 
 /** Reads every linked point and dataset again. Returns `draft` itself when none has changed. */
 export function refreshLinks(fields: Fields, draft: Draft, targets: LinkTargets): Draft {
   return mapDraft(fields, draft, (value) => {
     if (typeof value !== 'object') return value;
-    if (value.type === 'pointSet') {
-      const points = mapPreserving(value.points, (snapshot) => refreshSnapshot(snapshot, targets));
-      return points === value.points ? value : { ...value, points };
+    if (value.type === 'pointSet') return refreshPointSet(value, targets);
+    if (value.type === 'point') return refreshPoint(value, targets.points, draft.format);
+    if (value.type !== 'dataset') return value;
+    const dataset = targets.datasets.find(({ id }) => id === value.link?.datasetId);
+    return dataset && dataset.revision !== value.link?.revision
+      ? createLinkedDataset(dataset)
+      : value;
+  });
+}
+
+/** An error for each visible point field whose point was deleted or has no grid position. */
+export function listBrokenLinks(
+  scope: Scope,
+  points: PointList,
+  parentPath: FieldPath = [],
+): InputError[] {
+  return Object.entries(scope.fields).flatMap(([key, field]) => {
+    const value = scope.values[key];
+    if (typeof value !== 'object' || !isFieldVisible(field, scope)) return [];
+    const path = [...parentPath, key];
+    if (field.kind === 'table' && value.type === 'table') {
+      return value.rows.flatMap(({ cells }, index) =>
+        listBrokenLinks({ fields: field.columns, values: cells, parent: scope }, points, [
+          ...path,
+          index,
+        ]),
+      );
     }
-    if (value.type === 'point' && value.link) {
-      const link = refreshSnapshot(value.link, targets);
-      if (link === value.link) return value;
-      const point = createLinkedPoint(link, draft.format);
-      const hasTypedElevation = link.z === null && value.link.z === null;
-      return hasTypedElevation ? { ...point, z: value.z } : point;
-    }
-    if (value.type === 'dataset' && value.link) {
-      const dataset = targets.findDataset(value.link.datasetId);
-      if (!dataset || dataset.revision === value.link.revision) return value;
-      return { ...value, link: { ...value.link, name: dataset.name, revision: dataset.revision } };
-    }
-    return value;
+    if (value.type !== 'point' || !value.link || value.isDetached) return [];
+    const { pointId, name } = value.link;
+    if (findPlottedPoint(points, pointId)) return [];
+    const message = points.findById(pointId)
+      ? msg(
+          '{name} has no coordinates on this grid. Choose another point, or keep its last coordinates.',
+          { name },
+        )
+      : msg('{name} was deleted. Restore it, choose another point, or keep its last coordinates.', {
+          name,
+        });
+    return [{ code: 'missingPoint', path, message }];
   });
 }

@@ -1,13 +1,13 @@
 import { computeMean } from '@/core/statistics';
 import { computeCentroid } from '@/domain/geometry/similarity';
-import type { UsedContext } from '@/model/calculation';
-import type { DistanceBasis } from '@/model/draft';
+import { type PointUsage, type UsedContext } from '@/model/calculation';
+import { type DistanceBasis, type Draft } from '@/model/draft';
 import type { SpatialPoint } from '@/model/geometry';
 import type { Tolerances } from '@/model/project';
 
 import type { CalculatorDefinition } from './definition';
-import type { DistanceScale } from './distanceScale';
-import type { Fields, InputDataset } from './fields';
+import { isFieldVisible, listVisibleColumns } from './draft';
+import { type Field, type Fields, type InputDataset } from './fields';
 
 /** What a calculation can read from its project's settings. */
 export interface ProjectContext {
@@ -40,7 +40,7 @@ export function hasElevation(fields: Fields, input: Record<string, unknown>): bo
 function findSurfaceCentre(
   fields: Fields,
   input: Record<string, unknown>,
-): UsedContext['surfaceCentre'] {
+): SpatialPoint | undefined {
   for (const [key, field] of Object.entries(fields)) {
     if (field.kind !== 'dataset' || field.datasetKind !== 'surface' || !input[key]) continue;
     const { coordinates } = (input[key] as InputDataset<'surface'>).content;
@@ -57,48 +57,82 @@ function averageKnownValues(values: (number | null)[]): number | null {
   return numbers.length === 0 ? null : computeMean(numbers, (value) => value);
 }
 
-/**
- * Averages the factor over the centroids of the point groups, at the mean of all known elevations.
- * Groups stay separate because one can hold assumed coordinates and another grid coordinates.
- */
-function resolveScale(
-  groups: SpatialPoint[][],
-  chosenBasis: DistanceBasis | null,
-  project: ProjectContext,
-): DistanceScale {
-  const z = averageKnownValues(groups.flat().map((point) => point.z));
-  const combinedFactor = averageKnownValues(
-    groups.map((group) => project.getCombinedFactor({ ...computeCentroid(group), z })),
-  );
-  return { basis: combinedFactor === null ? 'grid' : (chosenBasis ?? 'ground'), combinedFactor };
+/** The mean of the factors at `scalePoints`; null when none is on the project's grid. */
+function computeMeanFactor(scalePoints: SpatialPoint[], project: ProjectContext): number | null {
+  return averageKnownValues(scalePoints.map(project.getCombinedFactor));
 }
 
-/** The project settings that a calculation with this, possibly partial, input would use now. */
-export function resolveUsedContext(
-  definition: CalculatorDefinition,
+/**
+ * The scale that a calculation with this, possibly partial, input would use now. The factor is taken
+ * at the centroid of each point group, at the mean of all known elevations. Groups stay separate
+ * because one can hold assumed coordinates and another grid coordinates.
+ */
+export function resolveScale(
+  { fields, usesScale }: CalculatorDefinition,
   input: Record<string, unknown>,
   chosenBasis: DistanceBasis | null,
   project: ProjectContext,
-  surfaceCentre = definition.usesScale && findSurfaceCentre(definition.fields, input),
-): UsedContext {
-  const groups = definition.usesScale ? collectPointGroups(definition.fields, input) : [];
-  if (surfaceCentre) groups.push([surfaceCentre]);
-  return {
-    ...(surfaceCentre && { surfaceCentre }),
-    tolerances: definition.usesTolerances ? project.tolerances : null,
-    scale: groups.length > 0 ? resolveScale(groups, chosenBasis, project) : null,
+): Pick<UsedContext, 'scale' | 'scalePoints'> {
+  if (!usesScale) return { scale: null };
+  const surfaceCentre = findSurfaceCentre(fields, input);
+  const groups = collectPointGroups(fields, input).concat(surfaceCentre ? [[surfaceCentre]] : []);
+  if (groups.length === 0) return { scale: null };
+  const z = averageKnownValues(groups.flat().map((point) => point.z));
+  const scalePoints = groups.map((group) => ({ ...computeCentroid(group), z }));
+  const combinedFactor = computeMeanFactor(scalePoints, project);
+  const basis = combinedFactor === null ? 'grid' : (chosenBasis ?? 'ground');
+  return { scale: { basis, combinedFactor }, scalePoints };
+}
+
+/** A view of `tolerances` that copies each value that is read into `usedTolerances`. */
+export function trackTolerances(
+  tolerances: Tolerances,
+  usedTolerances: Partial<Tolerances>,
+): Tolerances {
+  return new Proxy(tolerances, {
+    get: (_, key: keyof Tolerances) => (usedTolerances[key] = tolerances[key]),
+  });
+}
+
+/** What the visible fields of `draft` read from their links. A scale factor depends on every elevation. */
+export function listPointUsage(
+  fields: Fields,
+  draft: Draft,
+  hasScaleFactor: boolean,
+): Record<string, PointUsage> {
+  const scope = { fields, values: draft.values };
+  const usage: Record<string, PointUsage> = {};
+  const addField = (key: string, field: Field): void => {
+    if (field.kind === 'table') {
+      for (const [columnKey, column] of listVisibleColumns(field, scope))
+        addField(`${key}.${columnKey}`, column);
+    } else if (field.kind === 'dataset') {
+      usage[key] = { usesElevation: true, usesCode: false };
+    } else if (field.kind === 'point' || field.kind === 'pointSet') {
+      const usesElevation =
+        hasScaleFactor ||
+        field.kind === 'pointSet' ||
+        Boolean(field.elevation ?? field.usesElevation);
+      usage[key] = { usesElevation, usesCode: field.usesCode === true };
+    }
   };
+  for (const [key, field] of Object.entries(fields))
+    if (isFieldVisible(field, scope)) addField(key, field);
+  return usage;
 }
 
 /** Factors that differ by less move a point by under 0.1 mm in 100 km. JavaScript engines differ more finely. */
 const FACTOR_TOLERANCE = 1e-9;
 
-export function isSameContext(first: UsedContext, second: UsedContext): boolean {
-  const toleranceKeys = Object.keys(first.tolerances ?? {}) as (keyof Tolerances)[];
-  const factorDifference = (first.scale?.combinedFactor ?? 0) - (second.scale?.combinedFactor ?? 0);
+export function isContextCurrent(
+  { tolerances, scale, scalePoints }: UsedContext,
+  project: ProjectContext,
+): boolean {
+  const toleranceKeys = Object.keys(tolerances ?? {}) as (keyof Tolerances)[];
+  if (toleranceKeys.some((key) => tolerances?.[key] !== project.tolerances[key])) return false;
+  if (!scale || !scalePoints) return true;
   return (
-    toleranceKeys.every((key) => first.tolerances?.[key] === second.tolerances?.[key]) &&
-    first.scale?.basis === second.scale?.basis &&
-    Math.abs(factorDifference) < FACTOR_TOLERANCE
+    Math.abs((computeMeanFactor(scalePoints, project) ?? 0) - (scale.combinedFactor ?? 0)) <
+    FACTOR_TOLERANCE
   );
 }

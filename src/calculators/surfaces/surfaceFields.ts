@@ -21,6 +21,7 @@ export const SOURCE_FIELDS = {
   // Breaklines alone can make a surface, so the count is checked when the surface is built.
   points: {
     kind: 'pointSet',
+    usesCode: true,
     label: 'Ground points',
     minCount: 0,
     visibleWhen: { source: ['points'] },

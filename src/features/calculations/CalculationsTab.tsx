@@ -6,13 +6,14 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 
+import { applyStaleness } from '@/application/dependencies/staleness';
 import { getCalculatorLabel } from '@/calculators/calculationNames';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { useCalculations } from '@/features/data';
 import { getCalculatorIcon } from '@/features/report/calculatorIcons';
 import { UpdateNotice } from '@/features/updates/UpdateNotice';
-import { applyStaleness, useStaleness } from '@/features/updates/useStaleness';
+import { useStaleness } from '@/features/updates/useStaleness';
 import type { CalculationSummary } from '@/model/calculation';
 import { createId } from '@/model/id';
 import { formatDateTime } from '@/quantities/formatText';
@@ -32,7 +33,12 @@ function CalculationRow({ calculation }: { calculation: CalculationSummary }): R
   const { duplicateCalculation, deleteCalculation } = useCalculationActions();
   const menuItems = [
     { label: 'Duplicate', icon: Copy, onPress: () => duplicateCalculation(id) },
-    { label: 'Delete', icon: Trash, isDestructive: true, onPress: () => deleteCalculation(id) },
+    {
+      label: 'Delete',
+      icon: Trash,
+      isDestructive: true,
+      onPress: () => deleteCalculation(calculation),
+    },
   ];
   return (
     <ListRow
@@ -55,9 +61,9 @@ export function CalculationsTab(): ReactElement {
     <List
       items={calculations}
       getKey={(calculation) => calculation.id}
-      header={<UpdateNotice staleness={staleness} />}
+      header={<UpdateNotice />}
       renderItem={(calculation) => (
-        <CalculationRow calculation={applyStaleness(calculation, staleness.staleIds)} />
+        <CalculationRow calculation={applyStaleness(calculation, staleness)} />
       )}
       empty={
         <EmptyState

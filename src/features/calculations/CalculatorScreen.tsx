@@ -5,7 +5,7 @@ import { assignNamePrefixes } from '@/calculators/core/assignNamePrefixes';
 import { linkSoleDatasets } from '@/calculators/core/datasetChanges';
 import { createDraft } from '@/calculators/core/draft';
 import { fillPoints } from '@/calculators/core/fillPoints';
-import { migrateDraft } from '@/calculators/core/migrateDraft';
+import { openCalculation } from '@/calculators/openCalculation';
 import { findCalculator } from '@/calculators/registry';
 import { useCurrentProject, useEntryFormat } from '@/features/currentProject/currentProject';
 import { useCalculation, useCalculations, useDatasets, usePoints } from '@/features/data';
@@ -34,6 +34,7 @@ export function CalculatorScreen(): ReactElement {
   const stored = query.data;
 
   // The editor restarts when anything else, such as an update of dependents, writes the record.
+  const [openingTime] = useState(Date.now);
   const [ownWriteTimes] = useState(() => new Set<number>());
   const [externalWriteTime, setExternalWriteTime] = useState<number>();
   if (stored && stored.updatedAt !== externalWriteTime && !ownWriteTimes.has(stored.updatedAt)) {
@@ -46,7 +47,7 @@ export function CalculatorScreen(): ReactElement {
   if (!datasets.data) return <QueryFallbackScreen query={datasets} />;
   const definition = findCalculator(stored?.type ?? type ?? '');
   if (!definition && !stored) return <NotFoundScreen />;
-  const storedDraft = definition && stored && migrateDraft(definition, stored);
+  const storedDraft = stored && openCalculation(stored)?.calculation.draft;
   if (!definition || (stored && !storedDraft)) {
     return (
       <MessageScreen
@@ -87,6 +88,7 @@ export function CalculatorScreen(): ReactElement {
         result: stored?.result ?? null,
         computedDraft: stored?.status === 'computed' ? (storedDraft ?? null) : null,
       })}
+      isRestarted={externalWriteTime !== undefined && externalWriteTime >= openingTime}
       onWrite={(time) => ownWriteTimes.add(time)}
     />
   );

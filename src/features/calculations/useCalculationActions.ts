@@ -1,48 +1,32 @@
-import { requireValue } from '@/core/outcome';
-import { useCurrentProject } from '@/features/currentProject/currentProject';
+import { planDuplicate } from '@/application/calculations/planCalculationSave';
+import { t } from '@/core/message';
 import { useProjectWriter } from '@/features/currentProject/useProjectWriter';
 import { useStore } from '@/features/data';
-import { MAX_CALCULATION_TITLE_LENGTH } from '@/model/calculation';
+import { useDeletion } from '@/features/updates/useDeletion';
+import type { CalculationSummary } from '@/model/calculation';
 import { createId } from '@/model/id';
-
-const COPY_SUFFIX = ' (copy)';
 
 interface CalculationActions {
   /** Resolves to the id of the copy, or to null when it could not be saved. */
   duplicateCalculation: (calculationId: string) => Promise<string | null>;
-  /** Also deletes the dataset that the calculation produces. Stored points stay. */
-  deleteCalculation: (calculationId: string) => Promise<boolean>;
+  deleteCalculation: (calculation: CalculationSummary, onAccept?: () => void) => Promise<boolean>;
 }
 
 export function useCalculationActions(): CalculationActions {
   const store = useStore();
-  const projectId = useCurrentProject().id;
   const writeChanges = useProjectWriter();
+  const deleteRecords = useDeletion();
   return {
     duplicateCalculation: async (calculationId) => {
-      const id = createId();
-      const isSaved = await writeChanges(async () => {
-        const original = requireValue(await store.getCalculation(calculationId), 'calculation');
-        const title =
-          original.title.slice(0, MAX_CALCULATION_TITLE_LENGTH - COPY_SUFFIX.length) + COPY_SUFFIX;
-        const time = Date.now();
-        return {
-          calculations: { put: [{ ...original, id, title, createdAt: time, updatedAt: time }] },
-        };
-      });
-      return isSaved ? id : null;
+      const copyId = createId();
+      return (await writeChanges(() => planDuplicate(store, calculationId, copyId)))
+        ? copyId
+        : null;
     },
-    deleteCalculation: (calculationId) =>
-      writeChanges(
-        async () => {
-          const datasets = await store.listDatasets(projectId);
-          const produced = datasets.filter((dataset) => dataset.calculationId === calculationId);
-          return {
-            calculations: { removeIds: [calculationId] },
-            datasets: { removeIds: produced.map((dataset) => dataset.id) },
-          };
-        },
-        { undoMessage: 'Calculation deleted' },
+    deleteCalculation: ({ id, title }, onAccept) =>
+      deleteRecords(
+        { calculationIds: [id] },
+        { subject: title, undoMessage: t('Calculation deleted'), onAccept },
       ),
   };
 }

@@ -9,6 +9,7 @@ import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import { useProjectWriter } from '@/features/currentProject/useProjectWriter';
 import { PointNameSheet } from '@/features/points/PointNameSheet';
 import { PointRow } from '@/features/points/PointRow';
+import { useDeletion } from '@/features/updates/useDeletion';
 import type { SurveyPoint } from '@/model/point';
 import type { PointList } from '@/model/pointList';
 import { IconButton } from '@/ui/Button';
@@ -26,6 +27,7 @@ function CapturedPointRow({
   points: PointList;
 }): ReactElement {
   const format = useDisplayFormat();
+  const deleteRecords = useDeletion();
   const writeChanges = useProjectWriter();
   const [isRenaming, setIsRenaming] = useState(false);
   const { id, name } = point;
@@ -35,9 +37,7 @@ function CapturedPointRow({
       <IconButton
         label={`Delete ${name}`}
         icon={Trash}
-        onPress={() =>
-          writeChanges({ points: { removeIds: [id] } }, { undoMessage: `${name} deleted` })
-        }
+        onPress={() => deleteRecords({ pointIds: [id] }, { subject: name })}
       />
     </>
   );

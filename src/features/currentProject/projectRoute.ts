@@ -3,6 +3,7 @@ type ScreenPath =
   | 'capture'
   | 'converter'
   | 'coordinate-system'
+  | 'deleted'
   | 'export'
   | 'identify-grid'
   | 'import'

@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 
 import type { JobOptions } from '@/core/job';
 import { reportWrite, useStore } from '@/features/data';
-import type { ChangeSet } from '@/model/changeSet';
+import { type ChangeSet, isEmptyChangeSet } from '@/model/changeSet';
 import { createId } from '@/model/id';
 import type { ChangeSource, Store } from '@/storage/store';
 import { dismissTaggedToast, showToast, useToastStore } from '@/ui/overlay/toast';
@@ -46,7 +46,8 @@ export function useProjectWriter(): WriteChanges {
     (changes, { undoMessage, onUndo, jobOptions } = {}) =>
       reportWrite(
         store.write(projectId, changes, jobOptions).then((inverse) => {
-          if (undoMessage) showUndoToast(store, projectId, inverse, undoMessage, onUndo);
+          if (undoMessage && !isEmptyChangeSet(inverse))
+            showUndoToast(store, projectId, inverse, undoMessage, onUndo);
         }),
       ),
     [store, projectId],

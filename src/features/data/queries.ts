@@ -4,12 +4,13 @@ import { requireValue } from '@/core/outcome';
 import type { Calculation, CalculationSummary } from '@/model/calculation';
 import { type CollectionItem, type CollectionName } from '@/model/collections';
 import type { Dataset, DatasetSummary } from '@/model/dataset';
+import type { DeletionSummary } from '@/model/deletion';
 import type { Note } from '@/model/note';
 import type { PointList } from '@/model/pointList';
 import { getNameSortKey } from '@/model/pointNames';
 import type { ProjectSummary } from '@/model/project';
 import type { Settings } from '@/model/settings';
-import type { ReadKey, UnreadableRecord } from '@/storage/store';
+import { type ReadKey, type Store, type UnreadableRecord } from '@/storage/store';
 
 import { SETTINGS_KEY } from './queryClient';
 import { useStore } from './storeContext';
@@ -81,6 +82,24 @@ export function useRecords<Name extends CollectionName>(
 ): UseQueryResult<readonly CollectionItem<Name>[]> {
   const store = useStore();
   return useQueryById(name, projectId, (id) => store.listRecords(id, name));
+}
+
+/** A value computed from several reads of a project. Every write to the project refreshes it. */
+export function useDerivedQuery<Data>(
+  projectId: string,
+  name: string,
+  readData: (store: Store, projectId: string) => Promise<Data>,
+): UseQueryResult<Data> {
+  const store = useStore();
+  return useQuery({
+    queryKey: ['project', projectId, name],
+    queryFn: () => readData(store, projectId),
+    throwOnError: true,
+  });
+}
+
+export function useDeletions(projectId: string): UseQueryResult<DeletionSummary[]> {
+  return useQueryById('deletions', projectId, useStore().listDeletions);
 }
 
 export function useUnreadableRecords(): UseQueryResult<UnreadableRecord[]> {

@@ -7,8 +7,8 @@ import { View } from 'react-native';
 
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { getProjectRoute } from '@/features/currentProject/projectRoute';
-import { useProjectWriter } from '@/features/currentProject/useProjectWriter';
 import { describeReadError, useDatasets } from '@/features/data';
+import { useDeletion } from '@/features/updates/useDeletion';
 import type { DatasetSummary } from '@/model/dataset';
 import { formatDateTime } from '@/quantities/formatText';
 import { Button } from '@/ui/Button';
@@ -23,11 +23,10 @@ import { DATASET_KIND_DISPLAY } from './datasetKinds';
 import { RenameDatasetSheet } from './RenameDatasetSheet';
 
 function DatasetRow({ dataset }: { dataset: DatasetSummary }): ReactElement {
-  const writeChanges = useProjectWriter();
+  const deleteRecords = useDeletion();
   const [isRenaming, setIsRenaming] = useState(false);
   const { id, name, kind, createdAt } = dataset;
-  const deleteDataset = (): void =>
-    void writeChanges({ datasets: { removeIds: [id] } }, { undoMessage: `${name} deleted` });
+  const deleteDataset = (): void => void deleteRecords({ datasetIds: [id] }, { subject: name });
   return (
     <>
       <ListRow

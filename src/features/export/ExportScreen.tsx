@@ -1,9 +1,11 @@
 import Share from 'lucide-react-native/icons/share';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 
 import { getCalculationName } from '@/calculators/calculationNames';
+import { t } from '@/core/message';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { useProjectGrid } from '@/features/currentProject/useProjectGrid';
+import { CurrentValuesGate } from '@/features/updates/CurrentValuesGate';
 import { UpdateNotice } from '@/features/updates/UpdateNotice';
 import { describeCoordinateSystem, LENGTH_UNIT_NAMES } from '@/formats/referenceNames';
 import { formatCount, formatNameList } from '@/quantities/formatText';
@@ -86,15 +88,25 @@ export function ExportScreen(): ReactElement {
   const projectName = useCurrentProject().name;
   const loaded = useExportScope();
   const emptyReason = loaded && findEmptyReason(loaded);
+  const valueIds = useMemo(
+    () => ({ pointIds: loaded?.scope.points.map(({ id }) => id) }),
+    [loaded],
+  );
   return (
-    <Screen title="Export" subtitle={(loaded && describeSubject(loaded.scope)) ?? projectName}>
-      {!loaded && <Spinner />}
-      {loaded && !loaded.scope.calculation && <UpdateNotice staleness={loaded.staleness} />}
-      {emptyReason ? (
-        <EmptyState icon={Share} title="Nothing to export" message={emptyReason} />
-      ) : (
-        loaded && <FormatList scope={loaded.scope} />
-      )}
-    </Screen>
+    <CurrentValuesGate
+      valueIds={valueIds}
+      screenTitle={t('Export')}
+      noticeTitle={t('Part of this export is out of date')}
+    >
+      <Screen title="Export" subtitle={(loaded && describeSubject(loaded.scope)) ?? projectName}>
+        {!loaded && <Spinner />}
+        {loaded && !loaded.scope.calculation && <UpdateNotice />}
+        {emptyReason ? (
+          <EmptyState icon={Share} title="Nothing to export" message={emptyReason} />
+        ) : (
+          loaded && <FormatList scope={loaded.scope} />
+        )}
+      </Screen>
+    </CurrentValuesGate>
   );
 }

@@ -1,11 +1,10 @@
 import { getCalculationName, getCalculatorLabel } from '@/calculators/calculationNames';
 import { listLinkedDatasetIds } from '@/calculators/core/datasetChanges';
-import { listLinkedPointIds } from '@/calculators/core/refreshLinks';
-import type { DependencyNode } from '@/calculators/propagation/dependencyGraph';
 import { DATASET_KIND_DISPLAY } from '@/features/datasets/datasetKinds';
 import { listExactShapes } from '@/formats/export/collectContents';
 import type { Calculation, CalculationSummary } from '@/model/calculation';
 import type { DatasetSummary } from '@/model/dataset';
+import { buildDependencyEntry } from '@/model/dependency';
 import type { SurveyPoint } from '@/model/point';
 import type { PointList } from '@/model/pointList';
 import { getNameKey } from '@/model/pointNames';
@@ -40,12 +39,10 @@ export interface ExportItem {
 }
 
 /** The project points that a calculation reads, except those that it outputs under the same name. */
-export function listInputPoints(
-  { definition, draft, result }: DependencyNode,
-  points: PointList,
-): SurveyPoint[] {
-  const outputKeys = new Set(result.report.points.map(({ name }) => getNameKey(name)));
-  return [...listLinkedPointIds(definition.fields, draft)]
+export function listInputPoints(calculation: Calculation, points: PointList): SurveyPoint[] {
+  const { outputs = [], pointSources = [] } = buildDependencyEntry(calculation) ?? {};
+  const outputKeys = new Set(outputs.map(({ name }) => getNameKey(name)));
+  return [...new Set(pointSources.flatMap(({ pointIds }) => pointIds))]
     .flatMap((id) => points.findById(id) ?? [])
     .filter(({ name }) => !outputKeys.has(getNameKey(name)));
 }

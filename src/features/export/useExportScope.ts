@@ -1,22 +1,19 @@
+import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo } from 'react';
 
-import {
-  buildDependencyGraph,
-  findStaleness,
-  type Staleness,
-} from '@/calculators/propagation/dependencyGraph';
+import { applyStaleness } from '@/application/dependencies/staleness';
+import { readCalculationsWithResults } from '@/application/readRecords';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
-import { useCalculations } from '@/features/data';
+import { useCalculations, useDatasets, usePoints, useStore } from '@/features/data';
 import { listSelectedPoints, useSelectionStore } from '@/features/points/selection';
-import { useProjectState } from '@/features/updates/useProjectState';
-import { applyStaleness } from '@/features/updates/useStaleness';
+import { useLoadedStaleness } from '@/features/updates/useStaleness';
 
 import { type ExportScope, listInputPoints } from './exportItems';
 
 export interface LoadedScope {
   scope: ExportScope;
-  staleness: Staleness;
+
   /** The route names a calculation that is missing, a draft or stale. */
   isCalculationUnavailable: boolean;
 }
@@ -30,28 +27,41 @@ export function useExportScope(): LoadedScope | null {
   const { id: projectId, noteCount } = useCurrentProject();
   const selection = useSelectionStore((store) => store.selection);
   const summaries = useCalculations(projectId).data;
-  const state = useProjectState();
+  const store = useStore();
+  const staleness = useLoadedStaleness();
+  const pointList = usePoints(projectId).data;
+  const datasets = useDatasets(projectId).data;
+  const calculations = useQuery({
+    queryKey: ['calculations', projectId, 'withResults'],
+    queryFn: () => readCalculationsWithResults(store, projectId),
+  }).data;
   const isSelection = points === 'selection';
   return useMemo(() => {
-    if (!state || !summaries) return null;
-    const graph = buildDependencyGraph(state);
-    const staleness = findStaleness(graph);
-    const currentCalculations = state.calculations.filter(
-      ({ id, status }) => status === 'computed' && !staleness.staleIds.has(id),
-    );
+    if (!staleness || !pointList || !datasets || !calculations || !summaries) return null;
+    const currentCalculations = calculations.filter(({ id }) => !staleness.calculationIds.has(id));
     const calculation = currentCalculations.find(({ id }) => id === calculationId) ?? null;
-    const node = calculation && graph.get(calculation.id);
-    const routePoints = node ? listInputPoints(node, state.points) : state.points.all;
+    const routePoints = calculation ? listInputPoints(calculation, pointList) : pointList.all;
+    const chosenPoints = isSelection ? listSelectedPoints(selection, pointList) : routePoints;
     const scope: ExportScope = {
-      points: isSelection ? listSelectedPoints(selection, state.points) : routePoints,
+      points: chosenPoints,
       isSelection,
-      projectPoints: state.points.all,
+      projectPoints: pointList.all,
       calculation,
       currentCalculations,
-      summaries: summaries.map((summary) => applyStaleness(summary, staleness.staleIds)),
-      datasets: state.datasets,
+      summaries: summaries.map((summary) => applyStaleness(summary, staleness)),
+      datasets,
       noteCount,
     };
-    return { scope, staleness, isCalculationUnavailable: Boolean(calculationId) && !calculation };
-  }, [state, summaries, selection, isSelection, calculationId, noteCount]);
+    return { scope, isCalculationUnavailable: Boolean(calculationId) && !calculation };
+  }, [
+    staleness,
+    pointList,
+    datasets,
+    calculations,
+    summaries,
+    selection,
+    isSelection,
+    calculationId,
+    noteCount,
+  ]);
 }

@@ -11,7 +11,7 @@ import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { useProjectGrid } from '@/features/currentProject/useProjectGrid';
 import { usePoints } from '@/features/data';
 import { useLocatedGeoreference } from '@/features/location/useLivePosition';
-import { useStaleIds } from '@/features/updates/useStaleIds';
+import { useLoadedStaleness } from '@/features/updates/useStaleness';
 import type { PlanePoint } from '@/model/geometry';
 import { createPoint, type SurveyPoint } from '@/model/point';
 import { IconButton } from '@/ui/Button';
@@ -61,9 +61,9 @@ export const ProjectMap = memo(function ProjectMap(props: ProjectMapProps): Reac
   const grid = useProjectGrid(georeference);
   const pointList = usePoints(projectId).data;
   const points = pointList?.all ?? NO_POINTS;
-  const staleIds = useStaleIds();
-  const linework = useLinework(projectId, georeference, staleIds);
-  const figures = useFigures(projectId, georeference, staleIds);
+  const staleness = useLoadedStaleness();
+  const linework = useLinework(projectId, georeference, staleness);
+  const figures = useFigures(projectId, georeference, staleness);
   const targetLineFeatures = useTargetLine(props.targetLine, grid);
 
   // Undefined until the points and the grid have loaded.

@@ -1,6 +1,7 @@
+import { t } from '@/core/message';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
-import { useProjectWriter } from '@/features/currentProject/useProjectWriter';
 import { useFileExport } from '@/features/sharing/useFileExport';
+import { useDeletion } from '@/features/updates/useDeletion';
 import { buildFileName } from '@/formats/fileName';
 import { writeNotesText } from '@/formats/writeNotesText';
 import type { Note } from '@/model/note';
@@ -12,7 +13,7 @@ interface NoteActions {
 
 export function useNoteActions(): NoteActions {
   const projectName = useCurrentProject().name;
-  const writeChanges = useProjectWriter();
+  const deleteRecords = useDeletion();
   const exportFile = useFileExport();
   return {
     exportNotes: (notes) =>
@@ -21,7 +22,6 @@ export function useNoteActions(): NoteActions {
         mimeType: 'text/plain',
         content: writeNotesText(projectName, notes),
       })),
-    deleteNote: (noteId) =>
-      writeChanges({ notes: { removeIds: [noteId] } }, { undoMessage: 'Note deleted' }),
+    deleteNote: (noteId) => deleteRecords({ noteIds: [noteId] }, { subject: t('Note') }),
   };
 }

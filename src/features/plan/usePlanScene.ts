@@ -1,13 +1,13 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
+import { applyStaleness } from '@/application/dependencies/staleness';
 import { readCalculationsWithResults, readRecords } from '@/application/readRecords';
 import { type Job, runJob } from '@/core/job';
 import { computeBounds } from '@/domain/geometry/plane';
 import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
 import { usePoints, useStore } from '@/features/data';
-import { useStaleIds } from '@/features/updates/useStaleIds';
-import { applyStaleness } from '@/features/updates/useStaleness';
+import { useStaleness } from '@/features/updates/useStaleness';
 import { isPlotted } from '@/model/point';
 
 import { useHiddenLayerIds } from './layerVisibility';
@@ -33,16 +33,18 @@ export function usePlanScene(): { scene: PlanScene | null; error: Error | null }
   const format = useDisplayFormat();
   const hiddenIds = useHiddenLayerIds(projectId);
   const points = usePoints(projectId);
-  const { calculationIds: staleCalculationIds = [], datasetIds: staleDatasetIds = [] } =
-    useStaleIds() ?? {};
+  const staleness = useStaleness();
+  const [staleCalculationIds, staleDatasetIds] = [
+    [...staleness.calculationIds],
+    [...staleness.datasetIds],
+  ];
   const figures = useQuery({
     queryKey: ['calculations', projectId, 'planLayers', format, staleCalculationIds],
     placeholderData: keepPreviousData,
     queryFn: async ({ signal }) => {
-      const staleIds = new Set(staleCalculationIds);
       return buildAllLayers(
         await readCalculationsWithResults(store, projectId),
-        (calculation) => buildCalculationLayers(applyStaleness(calculation, staleIds), format),
+        (calculation) => buildCalculationLayers(applyStaleness(calculation, staleness), format),
         signal,
       );
     },

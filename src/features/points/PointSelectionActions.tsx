@@ -9,15 +9,14 @@ import { fillPoints } from '@/calculators/core/fillPoints';
 import { CALCULATORS, PRIMARY_TYPES } from '@/calculators/registry';
 import { useCurrentProject, useEntryFormat } from '@/features/currentProject/currentProject';
 import { getProjectRoute } from '@/features/currentProject/projectRoute';
-import { useProjectWriter } from '@/features/currentProject/useProjectWriter';
 import { usePoints } from '@/features/data';
 import { getCalculatorIcon } from '@/features/report/calculatorIcons';
+import { useDeletion } from '@/features/updates/useDeletion';
 import { createId } from '@/model/id';
 import { createSnapshot, isPlotted, type SurveyPoint } from '@/model/point';
 import { formatCount } from '@/quantities/formatText';
 import { Button } from '@/ui/Button';
 import { type MenuItem, MenuSheet } from '@/ui/MenuSheet';
-import { runWithProgress } from '@/ui/overlay/runWithProgress';
 
 import { PoleHeightSheet } from './PoleHeightSheet';
 import { listSelectedPoints, type Selection, setSelection } from './selection';
@@ -62,7 +61,7 @@ function CalculatorChoiceSheet({
 export function PointSelectionActions({ selection }: { selection: Selection }): ReactElement {
   const projectId = useCurrentProject().id;
   const pointList = usePoints(projectId).data;
-  const writeChanges = useProjectWriter();
+  const deleteRecords = useDeletion();
   const exportCsv = usePointsCsvExport();
   const [sheet, setSheet] = useState<'more' | 'send' | 'poleHeight' | null>(null);
   const closeSheet = (): void => setSheet(null);
@@ -71,13 +70,7 @@ export function PointSelectionActions({ selection }: { selection: Selection }): 
   const disabledReason = points.length === 0 ? 'Select points first' : null;
 
   const deletePoints = async (): Promise<void> => {
-    const changes = { points: { removeIds: points.map(({ id }) => id) } };
-    const undoMessage = `${subject} deleted`;
-    if (
-      await runWithProgress('Deleting', (jobOptions) =>
-        writeChanges(changes, { undoMessage, jobOptions }),
-      )
-    )
+    if (await deleteRecords({ pointIds: points.map(({ id }) => id) }, { subject }))
       setSelection(null);
   };
   const menuItems: MenuItem[] = [

@@ -8,7 +8,6 @@ import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { getProjectRoute, type ProjectPath } from '@/features/currentProject/projectRoute';
 import { usePoints } from '@/features/data';
 import { UpdateNotice } from '@/features/updates/UpdateNotice';
-import { useStaleness } from '@/features/updates/useStaleness';
 import type { PointList } from '@/model/pointList';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
@@ -31,7 +30,7 @@ function ProjectPoints({
 }): ReactElement {
   const { selection } = useSelectionStore();
   const search = usePointSearch(points.all);
-  const staleness = useStaleness();
+
   useEffect(() => () => setSelection(null), []);
   return (
     <>
@@ -44,7 +43,7 @@ function ProjectPoints({
       <PointListView
         points={search.matches}
         selection={selection}
-        header={<UpdateNotice staleness={staleness} />}
+        header={<UpdateNotice />}
         onSelect={setSelection}
         onOpen={({ id }) => router.navigate(getProjectRoute(projectId, `point/${id}`))}
       />

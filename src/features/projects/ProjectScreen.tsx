@@ -1,4 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Globe from 'lucide-react-native/icons/globe';
 import Import from 'lucide-react-native/icons/import';
@@ -10,6 +11,7 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { t } from '@/core/message';
 import { getSystemName } from '@/domain/geodesy/systemNames';
 import { UnreadableRecordsNotice } from '@/features/backup/UnreadableRecordsNotice';
 import { CalculationsActions, CalculationsTab } from '@/features/calculations/CalculationsTab';
@@ -71,6 +73,11 @@ export function ProjectScreen(): ReactElement {
             onPress: () => openRoute('coordinate-system'),
           },
           { label: 'Units and tolerances', icon: Ruler, onPress: () => openRoute('settings') },
+          {
+            label: t('Recently deleted'),
+            icon: ArchiveRestore,
+            onPress: () => openRoute('deleted'),
+          },
           {
             label: 'Convert coordinates',
             icon: ArrowLeftRight,

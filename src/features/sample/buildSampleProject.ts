@@ -1,9 +1,13 @@
-import { computeCalculation } from '@/calculators/core/computeCalculation';
-import { buildDatasetChanges } from '@/calculators/core/datasetChanges';
-import { listLinkedPointIds } from '@/calculators/core/refreshLinks';
-import { planStoredLevels, planStoredPoints } from '@/calculators/propagation/storeOutputs';
+import { computeDraft } from '@/application/calculations/computeDraft';
+import { planCalculationSave } from '@/application/calculations/planCalculationSave';
+import { planLevelStorage } from '@/application/calculations/planLevelStorage';
+import { planPointStorage } from '@/application/calculations/planPointStorage';
+import type { StoreChoice } from '@/application/calculations/planStoredPoints';
+import { readProjectInputs } from '@/application/dependencies/projectInputs';
+import { PendingProject } from '@/application/pendingProject';
+import { convertToContents, createEmptyReader } from '@/application/unsavedProject';
 import { findCalculator } from '@/calculators/registry';
-import { completeJob, type Job, type JobOptions, runJob } from '@/core/job';
+import { type JobOptions } from '@/core/job';
 import { requireValue } from '@/core/outcome';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
@@ -16,7 +20,7 @@ import { createPoint, isPlotted, type SurveyPoint } from '@/model/point';
 import { createProject, type Project } from '@/model/project';
 import type { ProjectContents } from '@/model/projectContents';
 import { METRIC_UNITS } from '@/quantities/units';
-import { createPagedPoints } from '@/storage/points/pagedPoints';
+import { createCheckpoint } from '@/storage/progress';
 
 import { CONSTRUCTION_SAMPLES } from './constructionSamples';
 import { CONTROL_SAMPLES } from './controlSamples';
@@ -94,71 +98,72 @@ function buildPoints({ id: projectId, createdAt }: Project, grid: ProjectGrid): 
   return [...typedPoints, ...capturedPoints];
 }
 
-/** Computes `sample` in the project, and adds it with its dataset, points and levels. */
-function addCalculation(
-  contents: ProjectContents,
-  { type, title, texts, storeAs }: SampleCalculation,
-  { getCombinedFactor }: ProjectGrid,
-): ProjectContents {
-  const { project, calculations, points, datasets } = contents;
+/** Computes `sample` with the commands that the screens call, and stores its points and levels. */
+async function addCalculation(
+  pendingProject: PendingProject,
+  project: Project,
+  sample: SampleCalculation,
+  time: number,
+): Promise<void> {
+  const { type, title, texts, storeAs } = sample;
   const definition = requireValue(findCalculator(type), `Calculator "${type}"`);
-  const draft = createSampleDraft(definition, texts, points.filter(isPlotted), datasets);
-  const context = { tolerances: project.tolerances, getCombinedFactor };
-  const datasetsById = new Map(datasets.map((dataset) => [dataset.id, dataset]));
-  const outcome = completeJob(computeCalculation(definition, draft, context, datasetsById));
+  const { points, datasets } = await readProjectInputs(pendingProject, project.id);
+  const identity = { id: createId(), projectId: project.id };
+  const typedDraft = createSampleDraft(definition, texts, points.all.filter(isPlotted), datasets);
+  const { draft, outcome } = await computeDraft(
+    pendingProject,
+    { ...identity, draft: typedDraft },
+    definition,
+  );
   if (!outcome.ok) {
     const [{ code, path }] = outcome.errors;
     throw new Error(`Sample "${title}" fails with ${code} at ${path.join('.')}`);
   }
-  // Lists show the latest first, so descending times keep the order of the job.
-  const time = project.createdAt - calculations.length;
+  const { inputVersion } = definition;
   const calculation: Calculation = {
-    id: createId(),
-    projectId: project.id,
+    ...identity,
     type,
     title,
     status: 'computed',
-    inputVersion: definition.inputVersion,
+    inputVersion,
     draft,
     result: outcome.result,
     createdAt: time,
     updatedAt: time,
   };
-  const { report } = outcome.result;
-  const request = {
-    projectId: project.id,
-    calculationId: calculation.id,
-    points: createPagedPoints([points]).list,
-    inputPointIds: listLinkedPointIds(definition.fields, draft),
-    time: project.createdAt,
+  pendingProject.addChanges(
+    await planCalculationSave(pendingProject, calculation, outcome.dataset),
+  );
+  pendingProject.addChanges(await planLevelStorage(pendingProject, identity.id));
+  if (!storeAs) return;
+  const choice: StoreChoice = {
+    omittedKeys: [],
+    nameText: storeAs.name ?? '',
+    code: storeAs.code,
+    conflictPolicy: 'skip',
+    updatesEarlierPoints: false,
   };
-  const outputs = storeAs ? report.points.map((point) => ({ ...point, ...storeAs })) : [];
-  const pointVersions = [
-    ...points,
-    ...planStoredPoints(outputs, 'skip', request).points,
-    ...planStoredLevels(report.levels, request),
-  ];
-  return {
-    ...contents,
-    calculations: [...calculations, calculation],
-    points: [...new Map(pointVersions.map((point) => [point.id, point])).values()],
-    datasets: datasets.concat(buildDatasetChanges(calculation, outcome.dataset, []).put ?? []),
-  };
+  pendingProject.addChanges(await planPointStorage(pendingProject, identity.id, choice));
 }
 
-function* computeContents(project: Project, grid: ProjectGrid): Job<ProjectContents> {
+async function computeContents(project: Project, options?: JobOptions): Promise<ProjectContents> {
   const notes = SAMPLE_NOTES.map((note, index) => {
     const time = project.createdAt - index;
     return { ...note, id: createId(), projectId: project.id, createdAt: time, updatedAt: time };
   });
-  const points = buildPoints(project, grid);
-  let contents: ProjectContents = { project, notes, points, calculations: [], datasets: [] };
+  const points = buildPoints(project, await loadProjectGrid(project.georeference));
+  const pendingProject = new PendingProject(createEmptyReader(project)).addChanges({
+    notes: { put: notes },
+    points: { put: points },
+  });
+  const passCheckpoint = createCheckpoint(options);
   const samples = [...CONTROL_SAMPLES, ...CONSTRUCTION_SAMPLES];
   for (const [index, sample] of samples.entries()) {
-    yield index / samples.length;
-    contents = addCalculation(contents, sample, grid);
+    await passCheckpoint(index / samples.length);
+    // Lists show the latest first, so descending times keep the order of the job.
+    await addCalculation(pendingProject, project, sample, project.createdAt - index);
   }
-  return contents;
+  return convertToContents(project, pendingProject.getChanges());
 }
 
 /** Computes the sample project from its field data, with new ids. It writes nothing. */
@@ -173,5 +178,5 @@ export async function buildSampleProject(
     georeference,
     capture: { ...DEFAULT_CAPTURE_SETTINGS, poleHeight: POLE_HEIGHT, stakeTolerance: 0.02 },
   };
-  return runJob(computeContents(project, await loadProjectGrid(georeference)), options);
+  return computeContents(project, options);
 }

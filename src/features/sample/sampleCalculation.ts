@@ -2,7 +2,7 @@ import type { CalculatorDefinition, DraftTexts, RowTexts } from '@/calculators/c
 import { createDraft, createLinkedPoint } from '@/calculators/core/draft';
 import type { Fields } from '@/calculators/core/fields';
 import { requireValue } from '@/core/outcome';
-import type { Dataset } from '@/model/dataset';
+import type { DatasetSummary } from '@/model/dataset';
 import type { Draft } from '@/model/draft';
 import { createSnapshot, type PlottedPoint } from '@/model/point';
 import type { EntryFormat } from '@/quantities/units';
@@ -50,7 +50,7 @@ export function createSampleDraft(
   { fields }: CalculatorDefinition,
   texts: DraftTexts,
   points: readonly PlottedPoint[],
-  datasets: readonly Dataset[],
+  datasets: readonly DatasetSummary[],
 ): Draft {
   const draft = createDraft(fields, ENTRY_FORMAT, linkPoints(fields, texts, points));
   for (const [key, text] of Object.entries(texts)) {

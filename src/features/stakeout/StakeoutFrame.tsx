@@ -22,7 +22,6 @@ import { Screen } from '@/ui/Screen';
 import { useIsWideLayout } from '@/ui/theme';
 
 import { LiveGuidance } from './LiveGuidance';
-import { OutdatedTargetNotice } from './OutdatedTargetNotice';
 import { getPegName } from './pegName';
 import { isAsStakedReport } from './planStakedPoint';
 import { selectTarget, type StakeTarget } from './stakeTarget';
@@ -143,7 +142,6 @@ export function StakeoutFrame({
       actions={actions}
       isFullBleed
     >
-      <OutdatedTargetNotice />
       <LiveGuidance target={target} map={map} isMapShown={isMapShown} />
     </Screen>
   );

@@ -1,10 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useMemo } from 'react';
 
+import { t } from '@/core/message';
 import { hasGnssLevel } from '@/domain/stakeout/deviation';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { usePoints } from '@/features/data';
 import { QueryFallbackScreen } from '@/features/shell/MessageScreen';
+import { CurrentValuesGate } from '@/features/updates/CurrentValuesGate';
 import { isPlotted, type PlottedPoint } from '@/model/point';
 
 import { DatasetStakeout } from './DatasetStakeout';
@@ -30,8 +32,7 @@ function PointLineStakeout({
   );
 }
 
-export function StakeoutScreen(): ReactElement {
-  const parameters = useLocalSearchParams<StakeParameters>();
+function TargetStakeout({ parameters }: { parameters: StakeParameters }): ReactElement {
   const pointsQuery = usePoints(useCurrentProject().id);
   const { pointId, fromPointId, toPointId, datasetId } = parameters;
   if (datasetId)
@@ -48,4 +49,22 @@ export function StakeoutScreen(): ReactElement {
   const [start, end] = targets;
   if (!end) return <PointStakeout point={start} points={points} />;
   return <PointLineStakeout key={pointIds.join()} start={start} end={end} />;
+}
+
+export function StakeoutScreen(): ReactElement {
+  const parameters = useLocalSearchParams<StakeParameters>();
+  const { pointId, fromPointId, toPointId, datasetId } = parameters;
+  const valueIds = {
+    pointIds: [pointId, fromPointId, toPointId].flatMap((id) => id ?? []),
+    datasetIds: datasetId ? [datasetId] : [],
+  };
+  return (
+    <CurrentValuesGate
+      valueIds={valueIds}
+      screenTitle={t('Stake out')}
+      noticeTitle={t('This design is out of date')}
+    >
+      <TargetStakeout parameters={parameters} />
+    </CurrentValuesGate>
+  );
 }

@@ -1,28 +1,21 @@
-import { useMemo } from 'react';
+import { readStaleness } from '@/application/dependencies/readDependencies';
+import type { Staleness } from '@/application/dependencies/staleness';
+import { useCurrentProject } from '@/features/currentProject/currentProject';
+import { useDerivedQuery } from '@/features/data';
 
-import {
-  buildDependencyGraph,
-  findStaleness,
-  type Staleness,
-} from '@/calculators/propagation/dependencyGraph';
-import type { CalculationSummary } from '@/model/calculation';
+const NO_STALENESS: Staleness = {
+  calculationIds: new Set(),
+  pointIds: new Set(),
+  datasetIds: new Set(),
+  pendingIds: new Set(),
+};
 
-import { useProjectState } from './useProjectState';
-
-const NO_STALENESS: Staleness = { staleIds: new Set(), laggingPointIds: new Set() };
-
-export function useStaleness(isEnabled = true): Staleness {
-  const state = useProjectState(isEnabled);
-  return useMemo(
-    () => (state ? findStaleness(buildDependencyGraph(state)) : NO_STALENESS),
-    [state],
-  );
+/** Undefined while it first loads. The value keeps its identity while it is unchanged. */
+export function useLoadedStaleness(): Staleness | undefined {
+  return useDerivedQuery(useCurrentProject().id, 'staleness', readStaleness).data;
 }
 
-/** `calculation` with its derived staleness included in `status`. */
-export function applyStaleness<Item extends CalculationSummary>(
-  calculation: Item,
-  staleIds: Staleness['staleIds'],
-): Item {
-  return staleIds.has(calculation.id) ? { ...calculation, status: 'stale' } : calculation;
+/** For marks in lists. Anything that measures, stakes or exports calls `useEnsureCurrent`. */
+export function useStaleness(): Staleness {
+  return useLoadedStaleness() ?? NO_STALENESS;
 }

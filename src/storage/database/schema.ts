@@ -17,7 +17,15 @@ const VERSION_1_TABLES = [
   'dataset_payloads',
 ] as const;
 
-const VERSION_2_TABLES = ['geometries', 'line_directories', 'line_pages', 'record_pages'] as const;
+const VERSION_2_TABLES = [
+  'geometries',
+  'line_directories',
+  'line_pages',
+  'record_pages',
+  'dependencies',
+  'deletions',
+  'deleted_records',
+] as const;
 
 export const RECORD_TABLES = [...VERSION_1_TABLES, ...VERSION_2_TABLES] as const;
 

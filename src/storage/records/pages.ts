@@ -13,7 +13,7 @@ const APPENDABLE_PAGE_SIZE = 32;
 export type Page<Item> = readonly Item[] | null;
 
 /** Where each deleted item was. Undo puts the same object, which then returns to its position. */
-const deletedPositions = new WeakMap<object, { pageIndex: number; offset: number }>();
+export const deletedPositions = new WeakMap<object, { pageIndex: number; offset: number }>();
 
 export function joinPages<Item>(pages: readonly Page<Item>[]): Item[] {
   const items: Item[] = [];

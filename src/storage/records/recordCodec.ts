@@ -5,6 +5,8 @@ import { calculationResultSchema, calculationSummarySchema } from '@/model/calcu
 import { recordPageSchema } from '@/model/collections';
 import { datasetPayloadSchema, datasetSummarySchema } from '@/model/dataset';
 import { lineDirectorySchema, linePageSchema } from '@/model/datasets/linePages';
+import { deletedRecordsSchema, deletionSummarySchema } from '@/model/deletion';
+import { dependencyEntrySchema } from '@/model/dependency';
 import { draftSchema, pointSnapshotSchema } from '@/model/draft';
 import { geometrySchema } from '@/model/geometrySchema';
 import { applyMigrations, type Migrations } from '@/model/migrations';
@@ -41,6 +43,12 @@ const RECORD_SCHEMAS = {
   line_directories: lineDirectorySchema,
   line_pages: linePageSchema,
   record_pages: recordPageSchema,
+  dependencies: dependencyEntrySchema,
+  deletions: deletionSummarySchema,
+  deleted_records: z.object({
+    contents: deletedRecordsSchema,
+    positions: z.array(z.nullable(z.object({ pageIndex: z.int(), offset: z.int() }))),
+  }),
 } satisfies Record<RecordTable, z.ZodMiniType>;
 
 export type RecordValue<Table extends RecordTable> = z.infer<(typeof RECORD_SCHEMAS)[Table]>;

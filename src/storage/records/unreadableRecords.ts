@@ -16,6 +16,9 @@ const SUBJECTS: Record<RecordTable, UnreadableRecord['subject']> = {
   line_directories: 'dataset',
   line_pages: 'dataset',
   record_pages: 'points',
+  dependencies: 'result',
+  deletions: 'deletion',
+  deleted_records: 'deletion',
 };
 
 /** The unreadable rows found so far, each listed once. */

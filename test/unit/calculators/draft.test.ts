@@ -1,7 +1,7 @@
 import { convertDraft } from '@/calculators/core/convertDraft';
 import { createDraft, createLinkedPoint } from '@/calculators/core/draft';
-import { migrateDraft } from '@/calculators/core/migrateDraft';
 import { refreshLinks } from '@/calculators/core/refreshLinks';
+import { openCalculation } from '@/calculators/openCalculation';
 import { findCalculator } from '@/calculators/registry';
 import { createSnapshot } from '@/model/point';
 
@@ -45,7 +45,7 @@ describe('refreshLinks', () => {
     start: createLinkedPoint(createSnapshot(point), METRIC_ENTRY_FORMAT),
   });
   const refreshWith = (current) =>
-    refreshLinks(traverse.fields, draft, { findPoint: () => current });
+    refreshLinks(traverse.fields, draft, { points: { findById: () => current } });
 
   test('keeps the draft when the point is unchanged or deleted', () => {
     expect(refreshWith({ ...point })).toBe(draft);
@@ -60,12 +60,15 @@ describe('refreshLinks', () => {
   });
 });
 
-test('migrateDraft applies each step in order, and refuses a gap or a newer version', () => {
+test('openCalculation applies each step in order, and refuses a gap or a newer version', () => {
   const definition = {
     inputVersion: 4,
     inputMigrations: { 2: (draft) => [...draft, 'to 3'], 3: (draft) => [...draft, 'to 4'] },
   };
-  expect(migrateDraft(definition, { draft: [], inputVersion: 2 })).toEqual(['to 3', 'to 4']);
-  expect(() => migrateDraft(definition, { draft: [], inputVersion: 1 })).toThrow(/version 1/);
-  expect(migrateDraft(definition, { draft: [], inputVersion: 5 })).toBeNull();
+  expect(openCalculation({ draft: [], inputVersion: 2 }, definition).calculation.draft).toEqual([
+    'to 3',
+    'to 4',
+  ]);
+  expect(() => openCalculation({ draft: [], inputVersion: 1 }, definition)).toThrow(/version 1/);
+  expect(openCalculation({ draft: [], inputVersion: 5 }, definition)).toBeNull();
 });

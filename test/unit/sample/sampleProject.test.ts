@@ -1,31 +1,17 @@
-import { buildDependencyGraph, findStaleness } from '@/calculators/propagation/dependencyGraph';
-import { planUpdate } from '@/calculators/propagation/planUpdate';
 import { CALCULATORS } from '@/calculators/registry';
-import { completeJob } from '@/core/job';
-import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 import { buildSampleProject } from '@/features/sample/buildSampleProject';
-import { createPagedPoints } from '@/storage/points/pagedPoints';
 
 import { createLocationServices } from '../../../dev/location';
+import { ProjectDriver } from '../../support/projectDriver';
 import { RECORD_TIME } from '../../support/records';
 
 let sample;
-let grid;
+let driver;
 
 beforeAll(async () => {
   sample = await buildSampleProject(RECORD_TIME);
-  grid = await loadProjectGrid(sample.project.georeference);
+  driver = await ProjectDriver.restore(sample);
 });
-
-function buildState(points) {
-  return {
-    ...sample,
-    points: createPagedPoints([points]).list,
-    context: { tolerances: sample.project.tolerances, getCombinedFactor: grid.getCombinedFactor },
-    linkedDatasets: new Map(sample.datasets.map((dataset) => [dataset.id, dataset])),
-    time: RECORD_TIME,
-  };
-}
 
 function listFaults(calculations) {
   return calculations.flatMap(({ title, result: { report } }) =>
@@ -49,18 +35,15 @@ test('has no failed check, warning or suggestion', () => {
   expect(listFaults(sample.calculations)).toEqual([]);
 });
 
-test('has nothing stale', () => {
-  expect(findStaleness(buildDependencyGraph(buildState(sample.points)))).toEqual({
-    staleIds: new Set(),
-    laggingPointIds: new Set(),
-  });
+test('has nothing stale', async () => {
+  expect(await driver.listStaleNames()).toEqual([]);
 });
 
-test('a shift of CP1 moves the stations and the fence by the same amount', () => {
-  const points = sample.points.map((point) =>
-    point.name === 'CP1' ? { ...point, e: point.e + 0.01 } : point,
-  );
-  const { changes, blocked } = completeJob(planUpdate(buildState(points)));
+test('a shift of CP1 moves the stations and the fence by the same amount', async () => {
+  const { points } = sample;
+  const { changes, blocked } = await driver.editPoint('CP1', {
+    e: findPoint(points, 'CP1').e + 0.01,
+  });
   expect(blocked).toEqual([]);
   expect(listFaults(changes.calculations.put)).toEqual([]);
   for (const name of ['T3', 'S1', 'S3', 'F1']) {

@@ -5,8 +5,8 @@ import path from 'node:path';
 import { appSchema, tableSchema } from '@nozbe/watermelondb';
 import { createTable, schemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
 
-import { migrateDraft } from '@/calculators/core/migrateDraft';
-import { CALCULATORS, findCalculator } from '@/calculators/registry';
+import { openCalculation } from '@/calculators/openCalculation';
+import { CALCULATORS } from '@/calculators/registry';
 import { BACKUP_MIGRATIONS, BACKUP_VERSION } from '@/formats/backup/backupFormat';
 import { applyMigrations } from '@/model/migrations';
 import { openConnection } from '@/storage/database/openConnection';
@@ -117,7 +117,7 @@ describe('fixtures of released versions', () => {
       });
       expect(contents.notes[0].body).toBe(EXAMPLE_NOTE_BODY);
       for (const calculation of contents.calculations) {
-        expect(migrateDraft(findCalculator(calculation.type), calculation)).not.toBeNull();
+        expect(openCalculation(calculation)).not.toBeNull();
       }
     } finally {
       rmSync(directory, { recursive: true });

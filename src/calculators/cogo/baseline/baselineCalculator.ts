@@ -158,8 +158,13 @@ function listOutputPoints(rows: BaselineRow[], { points }: BaselineForm): Output
     return rows.map(({ name, foot }, index) =>
       createOutputPoint(points[index].rowId, `${name}-foot`, foot),
     );
-  return rows.flatMap((row) =>
-    row.key ? [createOutputPoint(row.key, row.name, { ...row, z: row.foot.z })] : [],
+  return rows.flatMap(({ key, name, e, n, foot, hasTypedName }) =>
+    key
+      ? {
+          ...createOutputPoint(key, name, { e, n, z: foot.z }),
+          ...(hasTypedName && { hasTypedName }),
+        }
+      : [],
   );
 }
 
@@ -168,6 +173,7 @@ export const baselineCalculator = defineCalculator({
   label: 'Line or arc',
   summary: 'Chainage and offset to and from it, or divide it',
   inputVersion: 1,
+  outputKind: 'unnamed',
   usesScale: 'choice',
   fields: BASELINE_FIELDS,
   computeResult: computeBaselineResult,

@@ -11,9 +11,9 @@ export const BASELINE_FIELDS = {
       { value: 'threePoints', label: '3-point arc' },
     ],
   },
-  start: { kind: 'point', label: 'Start' },
+  start: { kind: 'point', usesElevation: true, label: 'Start' },
   middle: { kind: 'point', label: 'Point on the arc', visibleWhen: { shape: ['threePoints'] } },
-  end: { kind: 'point', label: 'End' },
+  end: { kind: 'point', usesElevation: true, label: 'End' },
   radius: {
     kind: 'length',
     label: 'Radius',

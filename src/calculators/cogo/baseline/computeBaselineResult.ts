@@ -19,6 +19,7 @@ interface RowIdentity {
   /** The key of the output point; null for a given point. */
   key: string | null;
   name: string;
+  hasTypedName?: true;
   /** The elevation of a measured point. */
   z?: number | null;
 }
@@ -82,6 +83,7 @@ function computeRows(
     input.positions.map(({ rowId, name, chainage, offset }) => ({
       key: rowId,
       name: name || formatPositionName(chainage, offset, format),
+      ...(name !== '' && { hasTypedName: true }),
     })),
   );
 }

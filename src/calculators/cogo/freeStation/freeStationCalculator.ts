@@ -10,6 +10,7 @@ export const freeStationCalculator = defineCalculator({
   label: 'Free station',
   summary: 'Resection or least squares from known points',
   inputVersion: 1,
+  outputKind: 'marks',
   usesScale: 'choice',
   fields: FREE_STATION_FIELDS,
   computeResult: (input, { scale }) => computeStationResult(input, getAppliedFactor(scale)),

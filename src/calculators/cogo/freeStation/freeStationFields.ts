@@ -31,7 +31,7 @@ export const FREE_STATION_FIELDS = {
     minRows: 2,
     maxRows: 20,
     columns: {
-      point: { kind: 'point', label: 'Known point' },
+      point: { kind: 'point', usesElevation: true, label: 'Known point' },
       direction: { kind: 'angle', label: 'Direction', hint: 'the clockwise circle reading' },
       distance: {
         kind: 'length',

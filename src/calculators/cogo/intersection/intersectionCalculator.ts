@@ -91,6 +91,7 @@ export const intersectionCalculator = defineCalculator({
   label: 'Intersection',
   summary: 'A point from two bearings, distances or lines',
   inputVersion: 1,
+  outputKind: 'unnamed',
   usesScale: 'choice',
   fields: INTERSECTION_FIELDS,
   computeResult: (input, { scale }) => computeIntersection(input, getAppliedFactor(scale)),

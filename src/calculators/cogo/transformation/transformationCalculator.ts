@@ -80,7 +80,7 @@ export const transformationCalculator = defineCalculator({
   label: 'Transform points',
   summary: 'Shift, rotate and scale, or a Helmert fit to control',
   inputVersion: 1,
-  usesTolerances: true,
+  outputKind: 'marks',
   usesScale: 'factor',
   fields: TRANSFORMATION_FIELDS,
   computeResult: (input, { scale }) => computeTransformation(input, scale.combinedFactor),

@@ -114,7 +114,7 @@ export const TRANSFORMATION_FIELDS = {
     rowLabel: 'Point',
     minRows: 0,
     maxRows: 1000,
-    columns: { point: { kind: 'point', label: 'Point' } },
+    columns: { point: { kind: 'point', usesElevation: true, usesCode: true, label: 'Point' } },
   },
   shiftZ: {
     kind: 'length',

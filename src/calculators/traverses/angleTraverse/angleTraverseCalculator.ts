@@ -10,7 +10,7 @@ export const angleTraverseCalculator = defineCalculator({
   label: 'Angle traverse',
   summary: 'Reduce and adjust total-station angles, slope distances and heights',
   inputVersion: 1,
-  usesTolerances: true,
+  outputKind: 'marks',
   usesScale: 'choice',
   fields: ANGLE_TRAVERSE_FIELDS,
   computeResult: computeAngleResult,

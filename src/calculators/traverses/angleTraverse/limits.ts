@@ -19,6 +19,9 @@ export function computeLimits(
   return {
     angularMisclosure: angleTolerance * Math.sqrt(angleCount),
     faceSpread: angleTolerance * FACE_SPREAD_MULTIPLE,
-    heightMisclosure: tolerances.heightPerRootKilometre * Math.sqrt(traverse.totalLength / 1000),
+    // A getter, so that a traverse without heights does not depend on this tolerance.
+    get heightMisclosure(): number {
+      return tolerances.heightPerRootKilometre * Math.sqrt(traverse.totalLength / 1000);
+    },
   };
 }

@@ -10,7 +10,6 @@ export const deedCalculator = defineCalculator({
   label: 'Deed check',
   summary: 'Closure and area of a description, and its fit to found monuments',
   inputVersion: 1,
-  usesTolerances: true,
   usesScale: 'choice',
   fields: DEED_FIELDS,
   computeResult: computeDeedResult,

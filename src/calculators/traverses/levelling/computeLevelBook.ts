@@ -1,5 +1,12 @@
 import type { PartialInputOf, RowPreviews } from '@/calculators/core/fields';
-import { createSuccess, type Outcome, requireValue, type Warning } from '@/core/outcome';
+import { msg } from '@/core/message';
+import {
+  createFailure,
+  createSuccess,
+  type Outcome,
+  requireValue,
+  type Warning,
+} from '@/core/outcome';
 import {
   computeLevelRun,
   type LevelRow,
@@ -80,6 +87,15 @@ export function computeLevelBook(input: LevelBookInput): Outcome<LevelBook> {
   );
   const startName = readings[0].name || startPoint?.name;
   const closeName = closing === 'start' ? startName : closePoint?.name;
+  const lastIndex = readings.length - 1;
+  const lastName = readings[lastIndex].name;
+  if (closeName && lastName && getNameKey(closeName) !== getNameKey(lastName)) {
+    const message = msg(
+      'The run closes on {closeName}, but its last row is {lastName}. Add the closing sight, or change “Closes on”.',
+      { closeName, lastName },
+    );
+    return createFailure('closingName', ['readings', lastIndex, 'name'], message);
+  }
   const rows = outcome.value.rows.map((row, index): BookRow => {
     const { rowId, name: typedName, designLevel } = readings[index];
     const isBenchmark = index === 0 || (index === readings.length - 1 && closeLevel !== null);

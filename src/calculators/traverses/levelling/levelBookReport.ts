@@ -1,7 +1,7 @@
 import { createValue } from '@/calculators/core/reportParts';
 import { buildTable, type RowColumn } from '@/calculators/core/reportTables';
 import { createMarker, createPath } from '@/calculators/core/sketchParts';
-import { includeIf } from '@/core/lists';
+import { appendToGroup, includeIf } from '@/core/lists';
 import type { RichText } from '@/core/message';
 import { getNameKey } from '@/model/pointNames';
 import type { Check, OutputLevel, Report, ReportTable } from '@/model/report';
@@ -161,6 +161,9 @@ function drawLevels(book: LevelBook): Sketch {
   };
 }
 
+/** In metres. Two readings of one name that differ by more are not of the same point. */
+const REPEAT_TOLERANCE = 0.02;
+
 /**
  * One level for each name. Points that the book read are left out: writing to a design point would
  * replace its design level.
@@ -174,11 +177,22 @@ function buildOutputLevels(
     '',
     ...inputPoints.flatMap((point) => (point?.pointId ? [getNameKey(point.name)] : [])),
   ]);
-  return rows.flatMap(({ rowId, name, adjustedLevel }) => {
-    if (usedKeys.has(getNameKey(name))) return [];
-    usedKeys.add(getNameKey(name));
-    return [{ key: rowId, name, z: adjustedLevel }];
-  });
+  const rowsByName = new Map<string, BookRow[]>();
+  for (const row of rows) {
+    if (!usedKeys.has(getNameKey(row.name))) appendToGroup(rowsByName, getNameKey(row.name), row);
+  }
+  return [...rowsByName.values()].map(
+    ([{ rowId, name, adjustedLevel: z, isBenchmark }, ...repeats]) => {
+      const conflict = repeats.find((row) => Math.abs(row.adjustedLevel - z) > REPEAT_TOLERANCE);
+      return {
+        key: rowId,
+        name,
+        z,
+        ...(isBenchmark && { isBenchmark }),
+        ...(conflict && { conflictingZ: conflict.adjustedLevel }),
+      };
+    },
+  );
 }
 
 export function buildLevelBookReport(

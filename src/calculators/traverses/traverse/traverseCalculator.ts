@@ -11,7 +11,7 @@ export const traverseCalculator = defineCalculator({
   label: 'Traverse',
   summary: 'Adjust bearings and distances by Bowditch, and check the closure',
   inputVersion: 1,
-  usesTolerances: true,
+  outputKind: 'marks',
   usesScale: 'choice',
   fields: {
     start: { kind: 'point', label: 'Start' },

@@ -2,13 +2,18 @@ import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
+import { readStaleness } from '@/application/dependencies/readDependencies';
+import { hasStaleValue } from '@/application/dependencies/staleness';
 import { applyDraftEdit } from '@/calculators/core/editDraft';
+import { t } from '@/core/message';
 import { SaveGuard } from '@/features/autosave/SaveGuard';
 import { describeSaveState } from '@/features/autosave/useAutosave';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
+import { useStore } from '@/features/data';
 import { getCalculatorIcon } from '@/features/report/calculatorIcons';
 import { useFileExport } from '@/features/sharing/useFileExport';
-import { UpdateNotice } from '@/features/updates/UpdateNotice';
+import { StoredOutputNotice } from '@/features/updates/UpdateNotice';
+import { useEnsureCurrent } from '@/features/updates/useEnsureCurrent';
 import { useStaleness } from '@/features/updates/useStaleness';
 import { CSV_MIME_TYPE } from '@/formats/csv/writeCsv';
 import { buildFileName } from '@/formats/fileName';
@@ -28,32 +33,40 @@ import { ResultView } from '../result/ResultView';
 import { StoreActions } from '../result/StoreActions';
 import { CalculatorMenu } from './CalculatorMenu';
 import { type EditorOptions, useCalculationEditor } from './useCalculationEditor';
-import { useStaleReason } from './useStaleReason';
 
 /** The one screen that serves every calculator definition. */
 export function CalculatorEditor(options: EditorOptions): ReactElement {
   const { calculationId, definition, createdAt } = options;
   const styles = useStyles();
   const isWide = useIsWideLayout();
-  const projectName = useCurrentProject().name;
+  const store = useStore();
+  const { id: projectId, name: projectName } = useCurrentProject();
   const exportFile = useFileExport();
   const editor = useCalculationEditor(options);
   const { form, autosave, format } = editor;
   const { draft, computedDraft, result } = form.values;
   const [wasOpenedWithResult] = useState(result !== null);
-  const ownStaleReason = useStaleReason(definition, form.values);
-  const staleness = useStaleness(autosave.isSaved && draft === computedDraft);
-  const staleReason =
-    ownStaleReason ??
-    (staleness.staleIds.has(calculationId)
-      ? 'It uses the result of another calculation that is out of date.'
-      : null);
+  const isSourceChanged = useStaleness().calculationIds.has(calculationId) && editor.isResultSaved;
+  const ensureCurrent = useEnsureCurrent();
+  const isEdited = result !== null && draft !== computedDraft;
+  const staleReason = isEdited
+    ? t('The inputs have changed. Calculate again.')
+    : (isSourceChanged && t('Project data that it uses has changed.')) || null;
   const exportDisabledReason = result
     ? staleReason && `The result is stale. ${staleReason}`
     : 'Calculate first, then export.';
 
-  const exportCsv = (): void => {
-    if (!result) return;
+  /** Resolves to whether the result on screen is saved and current. An update restarts the editor. */
+  const prepareResult = async (): Promise<boolean> => {
+    if (!autosave.isSaved && !(await autosave.saveNow())) return false;
+    const valueIds = { calculationIds: [calculationId] };
+    if (!hasStaleValue(await readStaleness(store, projectId), valueIds)) return true;
+    await ensureCurrent(valueIds);
+    return false;
+  };
+
+  const exportCsv = async (): Promise<void> => {
+    if (!result || !(await prepareResult())) return;
     void exportFile(() => ({
       name: buildFileName({
         projectName,
@@ -66,7 +79,8 @@ export function CalculatorEditor(options: EditorOptions): ReactElement {
     }));
   };
   const saveCalculation = async (): Promise<void> => {
-    if (await autosave.saveNow()) showToast({ message: `Saved in ${projectName}` });
+    if ((autosave.isSaved && createdAt !== null) || (await autosave.saveNow()))
+      showToast({ message: `Saved in ${projectName}` });
   };
   const applySuggestion = ({ edits }: Suggestion): void =>
     editor.applyDraft(
@@ -82,13 +96,16 @@ export function CalculatorEditor(options: EditorOptions): ReactElement {
       revealCount={editor.revealCount}
       onApplySuggestion={applySuggestion}
     >
-      {!ownStaleReason && <UpdateNotice staleness={staleness} />}
+      {isSourceChanged && !isEdited && (
+        <Button label={t('Review update')} onPress={prepareResult} />
+      )}
+      {!staleReason && editor.isResultSaved && <StoredOutputNotice calculationId={calculationId} />}
       {!staleReason && (
         <StoreActions
           calculationId={calculationId}
-          fields={definition.fields}
           report={result.report}
-          editor={editor}
+          format={format}
+          prepareResult={prepareResult}
         >
           <NextStepButton calculationId={calculationId} type={definition.type} draft={draft} />
         </StoreActions>
@@ -103,7 +120,11 @@ export function CalculatorEditor(options: EditorOptions): ReactElement {
       headerActions={
         <>
           <Button label="Save" variant="plain" onPress={saveCalculation} />
-          <CalculatorMenu editor={editor} exportDisabledReason={exportDisabledReason} />
+          <CalculatorMenu
+            editor={editor}
+            prepareResult={prepareResult}
+            exportDisabledReason={exportDisabledReason}
+          />
         </>
       }
       actions={

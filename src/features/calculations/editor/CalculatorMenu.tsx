@@ -20,11 +20,13 @@ import type { CalculationEditor } from './useCalculationEditor';
 interface CalculatorMenuProps {
   editor: CalculationEditor;
   exportDisabledReason: string | null;
+  prepareResult: () => Promise<boolean>;
 }
 
 export function CalculatorMenu({
   editor,
   exportDisabledReason,
+  prepareResult,
 }: CalculatorMenuProps): ReactElement {
   const { autosave, getCalculation } = editor;
   const project = useCurrentProject();
@@ -34,7 +36,8 @@ export function CalculatorMenu({
   const goBack = useGoBack();
   const { duplicateCalculation, deleteCalculation } = useCalculationActions();
 
-  const exportPdf = (): Promise<boolean> =>
+  const exportPdf = async (): Promise<boolean> =>
+    (await prepareResult()) &&
     exportFile((jobOptions) =>
       createCalculationPdf(getCalculation(), { project, settings, readAsset, jobOptions }),
     );
@@ -42,7 +45,7 @@ export function CalculatorMenu({
   const hasCoordinates =
     report?.points.length || report?.sketches.some(({ frame }) => frame.type === 'project');
   const openExport = async (): Promise<void> => {
-    if (!autosave.isSaved && !(await autosave.saveNow())) return;
+    if (!(await prepareResult())) return;
     router.push(getProjectRoute(project.id, `export?calculationId=${getCalculation().id}`));
   };
   const openDuplicate = async (): Promise<void> => {
@@ -52,8 +55,7 @@ export function CalculatorMenu({
   const leaveAndDelete = async (): Promise<void> => {
     // Saving first lets Undo bring back the latest entries.
     if (!autosave.isSaved && !(await autosave.saveNow())) return;
-    goBack();
-    await deleteCalculation(getCalculation().id);
+    await deleteCalculation(getCalculation(), goBack);
   };
 
   return (

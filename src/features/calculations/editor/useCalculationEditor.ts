@@ -1,6 +1,8 @@
 import { useMemo, useReducer, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
+import { computeDraft } from '@/application/calculations/computeDraft';
+import { planCalculationSave } from '@/application/calculations/planCalculationSave';
 import type { CalculatorDefinition } from '@/calculators/core/definition';
 import { type Autosave, useAutosave } from '@/features/autosave/useAutosave';
 import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
@@ -11,10 +13,8 @@ import { formatRichText } from '@/quantities/formatQuantity';
 import type { DisplayFormat } from '@/quantities/units';
 import { runWithProgress } from '@/ui/overlay/runWithProgress';
 
-import { computeInProject } from './computeInProject';
 import { dismissDraftUndoToast, showDraftUndoToast } from './draftUndo';
 import { buildErrorTree } from './errorTree';
-import { useCalculationSaver } from './useCalculationSaver';
 import {
   type CalculationValues,
   type DraftForm,
@@ -28,6 +28,8 @@ export interface EditorOptions {
   /** Null until the calculation is first stored. */
   createdAt: number | null;
   getInitialValues: () => CalculationValues;
+  /** The editor replaces one whose record a command has rewritten. */
+  isRestarted: boolean;
   /** Receives the `updatedAt` of each record that the editor writes. */
   onWrite: (time: number) => void;
 }
@@ -39,6 +41,8 @@ export interface CalculationEditor {
   format: DisplayFormat;
   /** Increases each time that the screen should scroll to the result. */
   revealCount: number;
+  /** False until the dependency index describes the result on screen. */
+  isResultSaved: boolean;
   revealResult: () => void;
   getCalculation: () => Calculation;
   calculateResult: () => Promise<void>;
@@ -50,10 +54,13 @@ export function useCalculationEditor(options: EditorOptions): CalculationEditor 
   const { calculationId, definition, createdAt, getInitialValues, onWrite } = options;
   const store = useStore();
   const project = useCurrentProject();
-  const saveCalculation = useCalculationSaver(definition);
+
   const [initialValues] = useState(getInitialValues);
   const form = useDraftForm(initialValues);
-  const [revealCount, revealResult] = useReducer((count: number) => count + 1, 0);
+  const [revealCount, revealResult] = useReducer(
+    (count: number) => count + 1,
+    Number(options.isRestarted),
+  );
   const createdAtRef = useRef(createdAt);
   const projectFormat = useDisplayFormat();
   const { angleFormat } = form.values.draft.format;
@@ -75,10 +82,21 @@ export function useCalculationEditor(options: EditorOptions): CalculationEditor 
       result: values.result,
     };
   };
-  const autosave = useAutosave(form.values, () => {
+  const savedDatasetRef = useRef<CalculationValues['dataset']>(undefined);
+  const [savedResult, setSavedResult] = useState(initialValues.result);
+  const autosave = useAutosave(form.values, async () => {
     const calculation = getCalculation();
+    const { dataset } = form.getValues();
     onWrite(calculation.updatedAt);
-    return saveCalculation(calculation, form.getValues().dataset);
+    await store.write(project.id, () =>
+      planCalculationSave(
+        store,
+        calculation,
+        dataset === savedDatasetRef.current ? undefined : dataset,
+      ),
+    );
+    savedDatasetRef.current = dataset;
+    setSavedResult(calculation.result);
   });
 
   const calculateResult = async (): Promise<void> => {
@@ -86,7 +104,12 @@ export function useCalculationEditor(options: EditorOptions): CalculationEditor 
     dismissDraftUndoToast();
     const typedDraft = form.getValues().draft;
     const computed = await runWithProgress('Calculating', (jobOptions) =>
-      computeInProject(store, project, definition, typedDraft, jobOptions),
+      computeDraft(
+        store,
+        { id: calculationId, projectId: project.id, draft: typedDraft },
+        definition,
+        jobOptions,
+      ),
     ).catch(() =>
       form.setErrors({ message: 'This could not be calculated. Check the inputs.', isFirst: true }),
     );
@@ -120,6 +143,7 @@ export function useCalculationEditor(options: EditorOptions): CalculationEditor 
     autosave,
     format,
     revealCount,
+    isResultSaved: savedResult === form.values.result,
     revealResult,
     getCalculation,
     calculateResult,

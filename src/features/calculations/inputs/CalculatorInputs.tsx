@@ -11,6 +11,7 @@ import {
 } from '@/calculators/core/draft';
 import { setValue } from '@/calculators/core/editDraft';
 import { parseInput } from '@/calculators/core/parseInput';
+import { findPlottedPoint } from '@/calculators/core/refreshLinks';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { usePoints } from '@/features/data';
 import { UNIT_CHOICES } from '@/features/settings/UnitChoices';
@@ -52,7 +53,7 @@ function useEnvironment(
           ? createLinkedPoint(createSnapshot(point), entryFormat)
           : null;
       },
-      isPointDeleted: (pointId) => points !== undefined && !points.findById(pointId),
+      isLinkBroken: (pointId) => points !== undefined && !findPlottedPoint(points, pointId),
       getDraft: () => getValues().draft,
       updateDraft,
       changeValue: (path, value) => updateDraft((draft) => setValue(draft, path, value), path),

@@ -3,7 +3,7 @@ import { useDebounce } from 'use-debounce';
 
 import type { CalculatorDefinition } from '@/calculators/core/definition';
 import { parseInput } from '@/calculators/core/parseInput';
-import { hasElevation, resolveUsedContext } from '@/calculators/core/usedContext';
+import { hasElevation, resolveScale } from '@/calculators/core/usedContext';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { useProjectGrid } from '@/features/currentProject/useProjectGrid';
 import { DISTANCE_BASIS_OPTIONS } from '@/features/forms/options';
@@ -33,7 +33,7 @@ export function DistanceBasisChoice({
     if (!grid) return null;
     const { input } = parseInput(definition.fields, debouncedDraft);
     const project = { tolerances, getCombinedFactor: grid.getCombinedFactor };
-    const factor = resolveUsedContext(definition, input, null, project).scale?.combinedFactor;
+    const factor = resolveScale(definition, input, null, project).scale?.combinedFactor;
     const isHeightKnown =
       Boolean(georeference.siteHeight) || hasElevation(definition.fields, input);
     return factor ? { factor, isHeightKnown } : null;

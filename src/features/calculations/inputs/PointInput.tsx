@@ -3,12 +3,14 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { BLANK_POINT } from '@/calculators/core/draft';
+import { setCoordinateText } from '@/calculators/core/editDraft';
 import type { PointField } from '@/calculators/core/fields';
 import {
   listCoordinateParts,
   POINT_PART_LABELS,
   type PointPart,
 } from '@/calculators/core/tableSlots';
+import { t } from '@/core/message';
 import type { PointValue } from '@/model/draft';
 import { MAX_POINT_NAME_LENGTH } from '@/model/point';
 import { Button } from '@/ui/Button';
@@ -53,7 +55,7 @@ export function PointInput({
   onChange,
   onFocusChange,
 }: PointInputProps): ReactElement {
-  const { entryFormat, displayFormat, findPointValue, isPointDeleted } = useInputEnvironment();
+  const { entryFormat, displayFormat, findPointValue, isLinkBroken } = useInputEnvironment();
   const { fontScale } = useWindowDimensions();
   const [isPicking, setIsPicking] = useState(false);
   const [isNameEdited, setIsNameEdited] = useState(false);
@@ -64,10 +66,6 @@ export function PointInput({
     setIsNameEdited(true);
     onChange({ ...(hasTypedCoordinates ? value : (findPointValue(name) ?? BLANK_POINT)), name });
   };
-  const changeCoordinate = (part: PointPart, text: string): void => {
-    const isLinkKept = part === 'z' && value.link?.z === null;
-    onChange({ ...value, [part]: text, link: isLinkKept ? value.link : null });
-  };
   const namedPoint = isNameEdited && !value.link && findPointValue(value.name);
 
   const renderPart = (part: PointPart): ReactElement => {
@@ -76,7 +74,10 @@ export function PointInput({
       label,
       accessibilityLabel: `${accessibilityLabel} ${label}`,
       isLabelHidden,
-      isTinted: value.link !== null && (part !== 'z' || value.link.z !== null),
+      isTinted:
+        value.link !== null &&
+        !value.isDetached &&
+        (part !== 'z' || (value.link.z !== null && !value.hasOwnElevation)),
       value: value[part],
       error: errors?.children?.[part]?.message,
       onFocusChange: (isFocused: boolean) => onFocusChange?.(isFocused, part),
@@ -98,7 +99,7 @@ export function PointInput({
             {...props}
             kind="length"
             format={entryFormat}
-            onChangeText={(text) => changeCoordinate(part, text)}
+            onChangeText={(text) => onChange(setCoordinateText(value, part, text))}
           />
         )}
       </View>
@@ -138,11 +139,22 @@ export function PointInput({
         {elevation}
       </View>
       {errors?.message && <FieldError message={errors.message} />}
-      {value.link && isPointDeleted(value.link.pointId) && (
-        <Badge
-          status="warning"
-          label={`${value.link.name} was deleted. Its coordinates are kept.`}
-        />
+      {value.isDetached && (
+        <Text variant="label">
+          {t('Fixed at the earlier coordinates of {name}', { name: value.name })}
+        </Text>
+      )}
+      {value.link && !value.isDetached && isLinkBroken(value.link.pointId) && (
+        <Row isWrapping>
+          <Badge
+            status="warning"
+            label={t('{name} is no longer available', { name: value.link.name })}
+          />
+          <Button
+            label={t('Keep its coordinates')}
+            onPress={() => onChange({ ...value, isDetached: true })}
+          />
+        </Row>
       )}
       {namedPoint && (
         <Button

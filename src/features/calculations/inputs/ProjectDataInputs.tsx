@@ -1,14 +1,17 @@
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 
 import type { DatasetField, PointSetField } from '@/calculators/core/fields';
+import { refreshPointSet } from '@/calculators/core/refreshLinks';
+import { formatLabel, t } from '@/core/message';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
-import { useDatasets } from '@/features/data';
+import { useDatasets, usePoints } from '@/features/data';
 import { PointPicker } from '@/features/points/PointPicker';
+import { PointQuerySheet } from '@/features/points/PointQuerySheet';
 import type { DatasetKind } from '@/model/dataset';
 import type { DatasetLink, DatasetValue, PointSetValue } from '@/model/draft';
 import { createSnapshot } from '@/model/point';
-import { formatCount, formatNameList } from '@/quantities/formatText';
+import { formatNameList } from '@/quantities/formatText';
 import { Button } from '@/ui/Button';
 import { FieldError } from '@/ui/FieldError';
 import { Column, Row } from '@/ui/layout';
@@ -29,6 +32,8 @@ interface ChooserProps {
   summary: string;
   error: string | undefined;
   renderSheet: (onClose: () => void) => ReactNode;
+  /** Another way to choose. */
+  children?: ReactNode;
 }
 
 const DATASET_SOURCES: Record<DatasetKind, string> = {
@@ -37,7 +42,7 @@ const DATASET_SOURCES: Record<DatasetKind, string> = {
   linework: 'Import linework from a DXF, LandXML, GeoJSON or KML file.',
 };
 
-function Chooser({ field, summary, error, renderSheet }: ChooserProps): ReactElement {
+function Chooser({ field, summary, error, renderSheet, children }: ChooserProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -46,6 +51,7 @@ function Chooser({ field, summary, error, renderSheet }: ChooserProps): ReactEle
           <Text variant="label">{field.label}</Text>
           <Text variant="strong">{summary}</Text>
         </Column>
+        {children}
         <Button
           label="Choose"
           accessibilityLabel={`Choose ${field.label}`}
@@ -59,9 +65,16 @@ function Chooser({ field, summary, error, renderSheet }: ChooserProps): ReactEle
   );
 }
 
-function describePointSet({ points }: PointSetValue): string {
-  if (points.length === 0) return 'None chosen';
-  return `${formatCount(points.length, 'point')}: ${formatNameList(points.map(({ name }) => name))}`;
+function describePointSet({ points, query }: PointSetValue): string {
+  const count = points.length;
+  if (query?.codes.length === 0) return t('All points ({count})', { count });
+  if (query)
+    return t('All points coded {codes} ({count})', { codes: formatNameList(query.codes), count });
+  if (count === 0) return t('None chosen');
+  return t('{count, plural, one {# point} other {# points}}: {names}', {
+    count,
+    names: formatNameList(points.map(({ name }) => name)),
+  });
 }
 
 export function PointSetInput({
@@ -71,13 +84,20 @@ export function PointSetInput({
   error,
 }: ProjectDataProps<PointSetField, PointSetValue>): ReactElement {
   const { changeValue } = useInputEnvironment();
+  const { calculationId } = useLocalSearchParams<{ calculationId: string }>();
+  const points = usePoints(useCurrentProject().id).data;
+  const [isChoosingCodes, setIsChoosingCodes] = useState(false);
+  const currentValue = useMemo(
+    () => (points ? refreshPointSet(value, { calculationId, points }) : value),
+    [value, calculationId, points],
+  );
   const renderSheet = (onClose: () => void): ReactElement => (
     <PointPicker
-      title={field.label}
+      title={formatLabel(field.label)}
       mode="set"
-      initialPointIds={value.points.map(({ pointId }) => pointId)}
-      onPick={(points) =>
-        changeValue([fieldKey], { type: 'pointSet', points: points.map(createSnapshot) })
+      initialPointIds={currentValue.points.map(({ pointId }) => pointId)}
+      onPick={(members) =>
+        changeValue([fieldKey], { type: 'pointSet', points: members.map(createSnapshot) })
       }
       onClose={onClose}
     />
@@ -85,10 +105,31 @@ export function PointSetInput({
   return (
     <Chooser
       field={field}
-      summary={describePointSet(value)}
+      summary={describePointSet(currentValue)}
       error={error}
       renderSheet={renderSheet}
-    />
+    >
+      <Button
+        label={t('By code')}
+        accessibilityLabel={t('By code: {label}', { label: field.label })}
+        variant="plain"
+        onPress={() => setIsChoosingCodes(true)}
+      />
+      {isChoosingCodes && points && (
+        <PointQuerySheet
+          title={formatLabel(field.label)}
+          points={points.all}
+          initialQuery={value.query}
+          onPick={(query) =>
+            changeValue(
+              [fieldKey],
+              refreshPointSet({ type: 'pointSet', points: [], query }, { calculationId, points }),
+            )
+          }
+          onClose={() => setIsChoosingCodes(false)}
+        />
+      )}
+    </Chooser>
   );
 }
 

@@ -13,7 +13,7 @@ export interface InputEnvironment {
   entryFormat: EntryFormat;
   displayFormat: DisplayFormat;
   findPointValue: FindPointValue;
-  isPointDeleted: (pointId: string) => boolean;
+  isLinkBroken: (pointId: string) => boolean;
   getDraft: () => Draft;
   updateDraft: DraftForm['updateDraft'];
   changeValue: (path: ValuePath, value: DraftValue) => void;

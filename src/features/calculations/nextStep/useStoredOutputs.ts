@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import type { StepSource } from '@/calculators/nextSteps';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { useDatasets, usePoints } from '@/features/data';
-import { isPlotted } from '@/model/point';
+import { getFollowedId, isPlotted } from '@/model/point';
 
 /** The dataset and the points that a calculation has added to the project. */
 export function useStoredOutputs(calculationId: string): Pick<StepSource, 'dataset' | 'points'> {
@@ -15,8 +15,8 @@ export function useStoredOutputs(calculationId: string): Pick<StepSource, 'datas
       (projectPoints?.all ?? [])
         .filter(
           ({ positionOrigin, levelOrigin }) =>
-            positionOrigin?.calculationId === calculationId ||
-            levelOrigin?.calculationId === calculationId,
+            getFollowedId(positionOrigin) === calculationId ||
+            getFollowedId(levelOrigin) === calculationId,
         )
         .filter(isPlotted),
     [projectPoints, calculationId],

@@ -1,31 +1,33 @@
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import { type ReactElement, type ReactNode, useState } from 'react';
 
-import type { Fields } from '@/calculators/core/fields';
-import { listLinkedPointIds } from '@/calculators/core/refreshLinks';
-import { linkStoredInputs } from '@/calculators/propagation/linkStoredInputs';
-import { planStoredLevels, type StoreRequest } from '@/calculators/propagation/storeOutputs';
-import { useProjectWriter } from '@/features/currentProject/useProjectWriter';
+import {
+  type LevelMatches,
+  matchLevels,
+  planLevelStorage,
+} from '@/application/calculations/planLevelStorage';
+import { planPointStorage } from '@/application/calculations/planPointStorage';
+import { readStoreSource, type StoreSource } from '@/application/calculations/planStoredPoints';
+import { t } from '@/core/message';
 import { useStore } from '@/features/data';
-import type { SurveyPoint } from '@/model/point';
+import { useCorrectionWriter } from '@/features/updates/useCorrectionWriter';
 import type { Report } from '@/model/report';
 import { formatRichText } from '@/quantities/formatQuantity';
-import { formatCount, formatNameList } from '@/quantities/formatText';
+import type { DisplayFormat } from '@/quantities/units';
 import { Button } from '@/ui/Button';
-import { ConfirmSheet } from '@/ui/ConfirmSheet';
 import { Row } from '@/ui/layout';
-import { showErrorToast, showToast } from '@/ui/overlay/toast';
 import { Text } from '@/ui/Text';
 
-import type { CalculationEditor } from '../editor/useCalculationEditor';
 import { useStoredOutputs } from '../nextStep/useStoredOutputs';
 import { StorePointsSheet } from './StorePointsSheet';
+import { WriteLevelsSheet } from './WriteLevelsSheet';
 
 interface StoreActionsProps {
   calculationId: string;
-  fields: Fields;
   report: Report;
-  editor: CalculationEditor;
+  format: DisplayFormat;
+  /** Resolves to whether the result is saved and current. */
+  prepareResult: () => Promise<boolean>;
   /** Further buttons for the same row. */
   children: ReactNode;
 }
@@ -33,106 +35,81 @@ interface StoreActionsProps {
 /** Stores a result's coordinates as project points, or writes its levels to them. */
 export function StoreActions({
   calculationId,
-  fields,
   report,
-  editor,
+  format,
+  prepareResult,
   children,
 }: StoreActionsProps): ReactElement {
   const store = useStore();
-  const writeChanges = useProjectWriter();
-  const [request, setRequest] = useState<StoreRequest | null>(null);
-  const [levelledPoints, setLevelledPoints] = useState<SurveyPoint[] | null>(null);
+  const writeCorrection = useCorrectionWriter();
+  const [source, setSource] = useState<StoreSource | null>(null);
+  const [levelMatches, setLevelMatches] = useState<LevelMatches | null>(null);
   const storedCount = useStoredOutputs(calculationId).points.length;
   const failedCheck = report.checks.find(({ isPassed }) => !isPassed);
   const failure = failedCheck
-    ? `${failedCheck.label} fails: ${formatRichText(failedCheck.detail, editor.format)}.`
+    ? t('{label} fails: {detail}.', {
+        label: failedCheck.label,
+        detail: formatRichText(failedCheck.detail, format),
+      })
     : null;
-
-  const buildRequest = async (): Promise<StoreRequest> => {
-    const { projectId, draft, updatedAt: time } = editor.getCalculation();
-    const points = await store.getPoints(projectId);
-    return {
-      projectId,
-      calculationId,
-      points,
-      inputPointIds: listLinkedPointIds(fields, draft),
-      time,
-    };
-  };
-  const reviewLevels = async (): Promise<void> => {
-    const points = planStoredLevels(report.levels, await buildRequest());
-    if (points.length > 0) setLevelledPoints(points);
-    else showToast({ message: 'No levelled row has the name of a project point.' });
-  };
-  const savePoints = async (
-    plannedPoints: SurveyPoint[],
-    undoMessage: string,
-  ): Promise<boolean> => {
-    const typedDraft = editor.getCalculation().draft;
-    const { draft, points } = linkStoredInputs(typedDraft, plannedPoints);
-    const onUndo = (): void => {
-      if (draft !== typedDraft && editor.getCalculation().draft === draft)
-        editor.applyDraft(typedDraft);
-    };
-    if (!(await editor.autosave.saveNow())) {
-      // The open sheet covers the calculator's own notice.
-      const message = 'Nothing was stored, because the calculation could not be saved.';
-      showErrorToast(message);
-      return false;
-    }
-    const isSaved = await writeChanges({ points: { put: points } }, { undoMessage, onUndo });
-    if (isSaved && draft !== typedDraft) editor.applyDraft(draft);
-    return isSaved;
-  };
 
   return (
     <>
       <Row isWrapping>
         {report.points.length > 0 && (
           <Button
-            label={`Store ${formatCount(report.points.length, 'point')}`}
+            label={t('Store {count, plural, one {# point} other {# points}}', {
+              count: report.points.length,
+            })}
             icon={MapPinPlus}
             isExpanded
-            onPress={async () => setRequest(await buildRequest())}
+            onPress={async () =>
+              (await prepareResult()) && setSource(await readStoreSource(store, calculationId))
+            }
           />
         )}
         {report.levels.length > 0 && (
           <Button
-            label="Write levels to points"
+            label={t('Write levels to points')}
             icon={MapPinPlus}
             isExpanded
-            onPress={reviewLevels}
+            onPress={async () =>
+              (await prepareResult()) && setLevelMatches(await matchLevels(store, calculationId))
+            }
           />
         )}
         {children}
       </Row>
       {storedCount > 0 && (
-        <Text
-          variant="label"
-          align="center"
-        >{`${formatCount(storedCount, 'project point')} came from this calculation`}</Text>
+        <Text variant="label" align="center">
+          {t(
+            '{count, plural, one {# project point} other {# project points}} came from this calculation',
+            { count: storedCount },
+          )}
+        </Text>
       )}
-      {request && (
+      {source && (
         <StorePointsSheet
-          outputs={report.points}
-          request={request}
+          source={source}
           failure={failure}
-          savePoints={(points) =>
-            savePoints(points, `${formatCount(points.length, 'point')} stored`)
+          savePoints={(choice, count) =>
+            writeCorrection(() => planPointStorage(store, calculationId, choice), {
+              undoMessage: t('{count, plural, one {# point} other {# points}} stored', { count }),
+            })
           }
-          onClose={() => setRequest(null)}
+          onClose={() => setSource(null)}
         />
       )}
-      {levelledPoints && (
-        <ConfirmSheet
-          title="Write levels to points"
-          message={`${failure ? `${failure} ` : ''}This sets the elevation of ${formatNameList(levelledPoints.map(({ name }) => name))}.`}
-          confirmLabel={failure ? 'Write anyway' : 'Write levels'}
-          isDestructive={failure !== null}
-          onConfirm={() =>
-            savePoints(levelledPoints, `${formatCount(levelledPoints.length, 'level')} written`)
+      {levelMatches && (
+        <WriteLevelsSheet
+          levelMatches={levelMatches}
+          failure={failure}
+          saveLevels={(omittedKeys, count) =>
+            writeCorrection(() => planLevelStorage(store, calculationId, omittedKeys), {
+              undoMessage: t('{count, plural, one {# level} other {# levels}} written', { count }),
+            })
           }
-          onClose={() => setLevelledPoints(null)}
+          onClose={() => setLevelMatches(null)}
         />
       )}
     </>

@@ -1,133 +1,164 @@
-import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, useMemo, useState } from 'react';
 
 import {
-  type ClashPolicy,
+  createDefaultStoreChoice,
+  getNamingMode,
   planStoredPoints,
-  type StoreRequest,
-} from '@/calculators/propagation/storeOutputs';
+  type StoreChoice,
+  type StoredRow,
+  type StoreSource,
+} from '@/application/calculations/planStoredPoints';
+import { hasSameCoordinates, type PointChange } from '@/application/review/describeChanges';
+import { appendToGroup } from '@/core/lists';
+import { formatLabel, msg, t } from '@/core/message';
 import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import { NAME_CLASH_OPTIONS } from '@/features/forms/options';
 import { describePosition } from '@/features/points/describePosition';
-import { MAX_POINT_CODE_LENGTH, type SurveyPoint } from '@/model/point';
+import { describePointChange } from '@/features/updates/describePointChange';
+import { MAX_POINT_CODE_LENGTH } from '@/model/point';
 import type { OutputPoint } from '@/model/report';
-import { formatCount, formatNameList } from '@/quantities/formatText';
+import { formatNameList } from '@/quantities/formatText';
 import { Button } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
 import { Notice } from '@/ui/Notice';
-import { OptionRow } from '@/ui/OptionRow';
-import { runWithProgress } from '@/ui/overlay/runWithProgress';
 import { Pair } from '@/ui/Pair';
 import { Sheet } from '@/ui/Sheet';
-import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
 
-/** Longer results are stored whole. */
-const MAX_LISTED_COUNT = 12;
+import { type ChecklistItem, OutputChecklist } from './OutputChecklist';
+
 const MAX_TYPED_NAME_LENGTH = 30;
 
+const NAME_LABELS = { name: msg('Name'), series: msg('First name'), prefix: msg('Name prefix') };
+
 interface StorePointsSheetProps {
-  outputs: OutputPoint[];
-  request: StoreRequest;
+  source: StoreSource;
   /** Describes a failed check, which the user must accept. */
   failure: string | null;
-  savePoints: (points: SurveyPoint[]) => Promise<boolean>;
+  savePoints: (choice: StoreChoice, pointCount: number) => Promise<boolean>;
   onClose: () => void;
 }
 
 export function StorePointsSheet({
-  outputs,
-  request,
+  source,
   failure,
   savePoints,
   onClose,
 }: StorePointsSheetProps): ReactElement {
   const format = useDisplayFormat();
-  const isSingle = outputs.length === 1;
-  const [nameText, setNameText] = useState(isSingle ? outputs[0].name : '');
-  const [code, setCode] = useState('');
-  const [policy, setPolicy] = useState<ClashPolicy>('rename');
-  const [omittedKeys, setOmittedKeys] = useState<string[]>([]);
-
-  const namedOutputs = outputs.map((output) => ({
-    ...output,
-    name: isSingle ? nameText.trim() || output.name : nameText.trimStart() + output.name,
-    code: code.trim() || output.code,
-  }));
-  const plan = planStoredPoints(
-    namedOutputs.filter(({ key }) => !omittedKeys.includes(key)),
-    policy,
-    request,
+  const [choice, setChoice] = useState(() => createDefaultStoreChoice(source));
+  const [isNameEdited, setIsNameEdited] = useState(false);
+  const { rows, conflictingNames, detachedPoints } = useMemo(
+    () => planStoredPoints(source, choice),
+    [source, choice],
   );
+  const namingMode = getNamingMode(source, choice);
+  const rowsByKey = new Map<string, StoredRow[]>();
+  for (const row of rows) appendToGroup(rowsByKey, row.output.key, row);
+
+  const changeName = (nameText: string): void => {
+    setIsNameEdited(true);
+    setChoice({ ...choice, nameText, updatesEarlierPoints: false });
+  };
+  const changeMode = (mode: 'update' | 'add'): void => {
+    setIsNameEdited(false);
+    setChoice({ ...choice, nameText: '', updatesEarlierPoints: mode === 'update' });
+  };
+  const describeOutput = (output: OutputPoint): ChecklistItem => {
+    const outputRows = rowsByKey.get(output.key) ?? [];
+    const position = describePosition(
+      outputRows[0]?.after ?? { ...output, observation: null },
+      format,
+    );
+    const changes = outputRows.filter(
+      ({ before, after }) =>
+        before && !(hasSameCoordinates(before, after) && before.code === after.code),
+    );
+    return {
+      key: output.key,
+      title: outputRows.map(({ after }) => after.name).join(', ') || output.name,
+      detail:
+        source.definition.outputKind === 'unnamed' && outputRows.length > 0
+          ? `${output.name} · ${position}`
+          : position,
+      warning:
+        changes.map((row) => describePointChange(row as PointChange, format)).join('\n') ||
+        undefined,
+    };
+  };
 
   const storeButton = (
     <Button
-      label={failure ? 'Store anyway' : 'Store'}
+      label={failure ? t('Store anyway') : t('Store')}
       variant={failure ? 'danger' : 'primary'}
       isExpanded
-      disabledReason={plan.points.length === 0 ? 'No point is left to store' : null}
-      onPress={async () =>
-        (await runWithProgress('Storing', () => savePoints(plan.points))) && onClose()
-      }
+      disabledReason={rows.length === 0 ? t('No point is left to store') : null}
+      onPress={async () => (await savePoints(choice, rows.length)) && onClose()}
     />
   );
-  const renderOutput = (output: OutputPoint): ReactElement => {
-    const isChecked = !omittedKeys.includes(output.key);
-    return (
-      <OptionRow
-        key={output.key}
-        title={output.name}
-        detail={describePosition({ ...output, observation: null }, format)}
-        isChecked={isChecked}
-        onPress={() =>
-          setOmittedKeys(
-            isChecked
-              ? [...omittedKeys, output.key]
-              : omittedKeys.filter((key) => key !== output.key),
-          )
-        }
-      />
-    );
-  };
+
   return (
     <Sheet
-      title={`Store ${formatCount(plan.points.length, 'point')}`}
+      title={t('Store {count, plural, one {# point} other {# points}}', { count: rows.length })}
       actions={storeButton}
       onClose={onClose}
     >
       {failure && (
-        <Notice status="danger" title={failure} message="These coordinates may be wrong." />
+        <Notice status="danger" title={failure} message={t('These coordinates may be wrong.')} />
       )}
-      {plan.clashingNames.length > 0 && (
+      {source.earlierPoints.length > 0 && (
         <Choice
-          label={`Already in this project: ${formatNameList(plan.clashingNames)}`}
-          hint={NAME_CLASH_OPTIONS.find(({ value }) => value === policy)?.detail}
-          options={NAME_CLASH_OPTIONS}
-          value={policy}
-          onChange={setPolicy}
+          label={t('Stored before: {names}', {
+            names: formatNameList(source.earlierPoints.map(({ name }) => name)),
+          })}
+          hint={
+            detachedPoints.length > 0
+              ? t('The earlier points stay where they are, and no longer follow this calculation.')
+              : undefined
+          }
+          options={[
+            { value: 'add', label: t('New points') },
+            { value: 'update', label: t('Update those') },
+          ]}
+          value={choice.updatesEarlierPoints ? 'update' : 'add'}
+          onChange={changeMode}
         />
       )}
       <Pair>
         <TextField
-          label={isSingle ? 'Name' : 'Name prefix'}
+          label={formatLabel(NAME_LABELS[namingMode])}
           autoCorrect={false}
           maxLength={MAX_TYPED_NAME_LENGTH}
-          value={nameText}
-          onChangeText={setNameText}
+          value={
+            isNameEdited || namingMode === 'prefix' ? choice.nameText : (rows[0]?.after.name ?? '')
+          }
+          onChangeText={changeName}
         />
         <TextField
-          label="Code"
+          label={t('Code')}
           autoCorrect={false}
           maxLength={MAX_POINT_CODE_LENGTH}
-          value={code}
-          onChangeText={setCode}
+          value={choice.code}
+          onChangeText={(code) => setChoice({ ...choice, code })}
         />
       </Pair>
-      {outputs.length <= MAX_LISTED_COUNT ? (
-        <View>{namedOutputs.map(renderOutput)}</View>
-      ) : (
-        <Text color="mutedText">{formatNameList(plan.points.map(({ name }) => name))}</Text>
+      {conflictingNames.length > 0 && (
+        <Choice
+          label={t('Already in this project: {names}', { names: formatNameList(conflictingNames) })}
+          hint={formatLabel(
+            NAME_CLASH_OPTIONS.find(({ value }) => value === choice.conflictPolicy)?.detail ?? '',
+          )}
+          options={NAME_CLASH_OPTIONS}
+          value={choice.conflictPolicy}
+          onChange={(conflictPolicy) => setChoice({ ...choice, conflictPolicy })}
+        />
       )}
+      <OutputChecklist
+        items={source.outputs}
+        describeItem={describeOutput}
+        omittedKeys={choice.omittedKeys}
+        onChange={(omittedKeys) => setChoice({ ...choice, omittedKeys })}
+      />
     </Sheet>
   );
 }

@@ -2,12 +2,12 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { Feature, FeatureCollection } from 'geojson';
 import { useMemo } from 'react';
 
+import type { Staleness } from '@/application/dependencies/staleness';
 import { readCalculationsWithResults } from '@/application/readRecords';
 import { runJob } from '@/core/job';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 import { listFigureShapes } from '@/domain/geometry/planFigure';
 import { useStore } from '@/features/data';
-import type { StaleIds } from '@/features/updates/useStaleIds';
 import type { Calculation } from '@/model/calculation';
 import type { Polyline } from '@/model/geometry';
 import type { Georeference } from '@/model/georeference';
@@ -47,7 +47,7 @@ async function convertFigures(
 export function useFigures(
   projectId: string,
   georeference: Georeference,
-  staleIds: StaleIds | null,
+  staleness: Staleness | undefined,
 ): FeatureCollection {
   const store = useStore();
   const { data: figures } = useQuery({
@@ -58,8 +58,8 @@ export function useFigures(
   });
   return useMemo(() => {
     const currentFigures =
-      staleIds &&
-      figures?.filter(({ calculationId }) => !staleIds.calculationIds.includes(calculationId));
+      staleness &&
+      figures?.filter(({ calculationId }) => !staleness.calculationIds.has(calculationId));
     return createCollection(currentFigures?.flatMap(({ features }) => features) ?? []);
-  }, [figures, staleIds]);
+  }, [figures, staleness]);
 }

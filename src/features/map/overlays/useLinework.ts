@@ -1,11 +1,11 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
+import type { Staleness } from '@/application/dependencies/staleness';
 import { readRecords } from '@/application/readRecords';
 import { runJob } from '@/core/job';
 import { buildAlignmentPolyline } from '@/domain/alignment/alignmentPolyline';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 import { useStore } from '@/features/data';
-import type { StaleIds } from '@/features/updates/useStaleIds';
 import type { Dataset } from '@/model/dataset';
 import type { Polyline } from '@/model/geometry';
 import type { Georeference } from '@/model/georeference';
@@ -24,10 +24,10 @@ function listLines(dataset: Dataset): Polyline[] {
 export function useLinework(
   projectId: string,
   georeference: Georeference,
-  staleIds: StaleIds | null,
+  staleness: Staleness | undefined,
 ): MapLinework {
   const store = useStore();
-  const staleDatasetIds = staleIds?.datasetIds ?? [];
+  const staleDatasetIds = [...(staleness?.datasetIds ?? [])];
   const { data } = useQuery({
     queryKey: ['datasets', projectId, 'mapLinework', georeference, staleDatasetIds],
     placeholderData: keepPreviousData,

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 
+import { t } from '@/core/message';
 import type { QuantityKind } from '@/core/quantity';
 import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
 import { useProjectGrid } from '@/features/currentProject/useProjectGrid';
 import { useCalculations } from '@/features/data';
+import { useStaleness } from '@/features/updates/useStaleness';
 import { isPlotted, type OutputLink, type SurveyPoint } from '@/model/point';
 import { formatQuantity } from '@/quantities/formatQuantity';
 import { formatDateTime } from '@/quantities/formatText';
@@ -24,14 +26,20 @@ export function PointDetails({ point }: { point: SurveyPoint }): ReactElement {
   const calculations = useCalculations(point.projectId).data;
   const { observation } = point;
   const position = observation ?? (isPlotted(point) ? grid?.convertToGeographic(point) : null);
-  const findTitle = (link: OutputLink | null): string | undefined =>
-    calculations?.find(({ id }) => id === link?.calculationId)?.title;
+  const isStale = useStaleness().pointIds.has(point.id);
+  const describeOrigin = (link: OutputLink | null): string | null => {
+    if (!link || !calculations) return null;
+    const title = calculations.find(({ id }) => id === link.calculationId)?.title;
+    if (title === undefined) return t('A deleted calculation');
+    if (link.isDetached) return t('{title} (detached)', { title });
+    return isStale ? t('{title} (stale)', { title }) : title;
+  };
   const formatOptional = (kind: QuantityKind, value: number | null | undefined): string | null =>
     typeof value === 'number' ? formatQuantity({ kind, value }, format) : null;
   const lines = {
     Source: observation?.mocked ? "GPS, from a receiver's app" : SOURCE_LABELS[point.source],
-    'Position from': findTitle(point.positionOrigin),
-    'Level from': findTitle(point.levelOrigin),
+    'Position from': describeOrigin(point.positionOrigin),
+    'Level from': describeOrigin(point.levelOrigin),
     Added: formatDateTime(point.createdAt),
     Latitude: formatOptional('degrees', position?.latitude),
     Longitude: formatOptional('degrees', position?.longitude),

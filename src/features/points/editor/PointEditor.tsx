@@ -5,18 +5,19 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useRef, useState } from 'react';
 
-import { initializeSiteHeight } from '@/domain/geodesy/initializeGeoreference';
+import { planPointEdit } from '@/application/points/planPointEdit';
+import { t } from '@/core/message';
 import { LeaveGuard } from '@/features/autosave/LeaveGuard';
 import { useCurrentProject, useEntryFormat } from '@/features/currentProject/currentProject';
 import { getProjectRoute } from '@/features/currentProject/projectRoute';
-import { useProjectWriter } from '@/features/currentProject/useProjectWriter';
-import { useCalculation } from '@/features/data';
-import { reduceShot } from '@/features/measurement/observedPoint';
-import type { ChangeSet } from '@/model/changeSet';
-import { createPoint, isPlotted, type SurveyPoint } from '@/model/point';
+import { useStore } from '@/features/data';
+import { UpdateNotice } from '@/features/updates/UpdateNotice';
+import { useCorrectionWriter } from '@/features/updates/useCorrectionWriter';
+import { useDeletion } from '@/features/updates/useDeletion';
+import { useStaleness } from '@/features/updates/useStaleness';
+import { createPoint, getFollowedId, isPlotted, type SurveyPoint } from '@/model/point';
 import type { PointList } from '@/model/pointList';
 import { findNextName, findSuffixedName } from '@/model/pointNames';
-import type { Project } from '@/model/project';
 import { Button, IconButton } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 import { Screen, useGoBack } from '@/ui/Screen';
@@ -24,36 +25,12 @@ import { Screen, useGoBack } from '@/ui/Screen';
 import { PointDetails } from './PointDetails';
 import { PointFields } from './PointFields';
 import {
-  applyFormValues,
   getFormValues,
   type PointFormValues,
+  readPointEdit,
   validateCoordinates,
 } from './pointForm';
 import { useReopenToast } from './useReopenToast';
-
-async function buildChanges(
-  project: Project,
-  original: SurveyPoint,
-  point: SurveyPoint,
-): Promise<ChangeSet> {
-  if (!point.observation || point.observation === original.observation) {
-    const georeference = initializeSiteHeight(project.georeference, [point]);
-    return { project: { georeference }, points: { put: [point] } };
-  }
-  const { georeference, point: reduced } = await reduceShot(project, point.observation);
-  const z = point.levelOrigin ? point.z : reduced.z;
-  return {
-    project: { georeference },
-    points: { put: [{ ...point, e: reduced.e, n: reduced.n, z }] },
-  };
-}
-
-/** Whether the calculation that gives the point its position also gives it an elevation. */
-function useIsHeightComputed(point: SurveyPoint | undefined): boolean {
-  const origin = point?.positionOrigin;
-  const outputs = useCalculation(origin?.calculationId ?? null).data?.result?.report.points ?? [];
-  return outputs.some(({ key, z }) => key === origin?.key && z !== null);
-}
 
 export function PointEditor({
   point,
@@ -64,10 +41,12 @@ export function PointEditor({
 }): ReactElement {
   const project = useCurrentProject();
   const format = useEntryFormat();
-  const writeChanges = useProjectWriter();
+  const store = useStore();
+  const writeCorrection = useCorrectionWriter();
+  const deleteRecords = useDeletion();
   const goBack = useGoBack();
   const isLeavingRef = useRef(false);
-  const isHeightComputed = useIsHeightComputed(point);
+  const isStale = useStaleness().pointIds.has(point?.id ?? '');
   const isTaken = (name: string): boolean => (points.findByName(name) ?? point)?.id !== point?.id;
   const createBlankPoint = (previousName: string | null): SurveyPoint =>
     createPoint({
@@ -94,9 +73,9 @@ export function PointEditor({
     }),
     onSubmit: (values) => {
       const original = point ?? createBlankPoint(null);
-      const edited = applyFormValues(original, values, format, isHeightComputed);
-      return writeChanges(() => buildChanges(project, original, edited), {
-        undoMessage: `${edited.name} saved`,
+      const edit = readPointEdit(original, values, format);
+      return writeCorrection(() => planPointEdit(store, original, edit), {
+        undoMessage: t('{name} saved', { name: values.name.trim() }),
       });
     },
   });
@@ -119,15 +98,13 @@ export function PointEditor({
       },
     });
   };
-  const deletePoint = ({ id, name }: SurveyPoint): void => {
-    leaveScreen();
-    void writeChanges({ points: { removeIds: [id] } }, { undoMessage: `${name} deleted` });
-  };
+  const deletePoint = ({ id, name }: SurveyPoint): Promise<boolean> =>
+    deleteRecords({ pointIds: [id] }, { subject: name, onAccept: leaveScreen });
   const openRoute = (path: 'plan' | 'stakeout'): void =>
     router.push(getProjectRoute(project.id, `${path}?pointId=${point?.id}`));
   const offGridReason = point && !isPlotted(point) ? 'This point has no grid coordinates' : null;
   const isEdited = (key: 'e' | 'n' | 'z'): boolean => form.values[key] !== initialValues[key];
-  const isDetached = isEdited('e') || isEdited('n') || (isHeightComputed && isEdited('z'));
+  const isDetached = isEdited('e') || isEdited('n');
 
   return (
     <Screen
@@ -167,8 +144,9 @@ export function PointEditor({
         </>
       }
     >
+      {isStale && <UpdateNotice />}
       <PointFields form={form} suffixedName={findSuffixedName(form.values.name.trim(), isTaken)} />
-      {isDetached && (point?.observation || point?.positionOrigin) && (
+      {isDetached && point && (point.observation || getFollowedId(point.positionOrigin)) && (
         <Notice
           status="warning"
           message={`Once saved, this point no longer follows its ${point.observation ? 'latitude and longitude' : 'calculation'}.`}

@@ -1,9 +1,6 @@
+import type { PointEdit } from '@/application/points/planPointEdit';
 import { requireValue } from '@/core/outcome';
-import {
-  createTypedObservation,
-  type GnssObservation,
-  type HeightReference,
-} from '@/model/observation';
+import { type HeightReference } from '@/model/observation';
 import type { SurveyPoint } from '@/model/point';
 import { formatEntry } from '@/quantities/formatEntry';
 import { formatTrimmed } from '@/quantities/formatNumber';
@@ -80,59 +77,33 @@ export function validateCoordinates(
   return errors;
 }
 
-/**
- * Applies valid form values. A coordinate whose text is unchanged keeps its unrounded value. An
- * edited position no longer follows its observation or calculation, and an edited height no longer
- * follows its level run. It detaches the position too only if `isHeightComputed` with it, since the
- * next update would overwrite it. The caller reduces a changed observation to the grid.
- */
-export function applyFormValues(
+/** Reads valid form values. A coordinate whose text is unchanged keeps its unrounded value. */
+export function readPointEdit(
   point: SurveyPoint,
   values: PointFormValues,
   format: EntryFormat,
-  isHeightComputed: boolean,
-): SurveyPoint {
+): PointEdit {
   const initialValues = getFormValues(point, format);
-  const keys = MODE_KEYS[values.mode];
-  const editFlags = keys.map((key) => values[key] !== initialValues[key]);
-  const [first, second, height] = keys.map((key, index) => {
-    if (!editFlags[index]) return getCoordinate(point, key);
+  const [first, second, height] = MODE_KEYS[values.mode].map((key) => {
+    if (values[key] === initialValues[key]) return getCoordinate(point, key);
     const parseResult = parseEntry(values[key], COORDINATE_FIELDS[key].kind, format);
     return parseResult.ok ? parseResult.value : null;
   });
-  const isGrid = values.mode === 'grid';
-  const isMoved = editFlags[0] || editFlags[1];
-  const isHeightEdited =
-    editFlags[2] || (!isGrid && values.heightReference !== initialValues.heightReference);
-
-  const named = { ...point, name: values.name.trim(), code: values.code.trim() || null };
-  if (!isMoved && !isHeightEdited) return named;
-  const edited: SurveyPoint = {
-    ...named,
-    source: isMoved ? 'typed' : point.source,
-    positionOrigin: isMoved || isHeightComputed ? null : point.positionOrigin,
-    levelOrigin: isHeightEdited ? null : point.levelOrigin,
-  };
-  const kept = isMoved ? null : point.observation;
-  if (isGrid) {
-    const observation: GnssObservation | null = kept && {
-      ...kept,
+  const properties = { name: values.name.trim(), code: values.code.trim() || null };
+  if (values.mode === 'grid')
+    return { ...properties, position: { kind: 'grid', e: first, n: second, z: height } };
+  const [latitude, longitude] = [
+    requireValue(first, 'latitude'),
+    requireValue(second, 'longitude'),
+  ];
+  return {
+    ...properties,
+    position: {
+      kind: 'geographic',
+      latitude,
+      longitude,
       rawHeight: height,
-      heightReference: 'projectDatum',
-      poleHeight: 0,
-      verticalAccuracy: null,
-    };
-    return { ...edited, e: first, n: second, z: height, observation };
-  }
-  const position = {
-    latitude: requireValue(first, 'latitude'),
-    longitude: requireValue(second, 'longitude'),
+      heightReference: values.heightReference,
+    },
   };
-  const observation: GnssObservation = {
-    ...(kept ?? createTypedObservation(position, height)),
-    poleHeight: point.observation?.poleHeight ?? 0,
-    rawHeight: height,
-    heightReference: values.heightReference,
-  };
-  return { ...edited, observation };
 }

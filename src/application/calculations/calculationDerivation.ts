@@ -1,0 +1,41 @@
+import { openCalculation, type OpenedCalculation } from '@/calculators/openCalculation';
+import { msg } from '@/core/message';
+import { createFailure } from '@/core/outcome';
+import { skipUnreadable } from '@/storage/errors';
+
+import type { Derivation } from '../dependencies/derivation';
+import type { ProjectReader } from '../projectReader';
+import { planCalculation } from './planCalculationSave';
+
+/** Null when the calculation is missing, damaged or from a newer release. */
+export async function readOpenedCalculation(
+  reader: ProjectReader,
+  calculationId: string,
+): Promise<OpenedCalculation | null> {
+  const calculation = await skipUnreadable(reader.getCalculation(calculationId));
+  return calculation && openCalculation(calculation);
+}
+
+export const calculationDerivation: Derivation = {
+  listEntries: (reader, projectId) => reader.listDependencies(projectId),
+
+  async describeEntry(reader, _projectId, id) {
+    const { calculation, definition } = (await readOpenedCalculation(reader, id)) ?? {};
+    return {
+      title: calculation?.title ?? msg('A calculation'),
+      path: `calculation/${id}`,
+      locatesMarks: definition?.outputKind === 'marks',
+    };
+  },
+
+  async planRefresh(reader, _projectId, id, options) {
+    const openedCalculation = await readOpenedCalculation(reader, id);
+    return openedCalculation
+      ? planCalculation(reader, openedCalculation, options)
+      : createFailure(
+          'unreadable',
+          [],
+          msg('It is damaged, or was saved by a newer version of the app.'),
+        );
+  },
+};

@@ -1,0 +1,36 @@
+import { type Computation, computeCalculation } from '@/calculators/core/computeCalculation';
+import type { CalculatorDefinition } from '@/calculators/core/definition';
+import { listBrokenLinks, refreshLinks } from '@/calculators/core/refreshLinks';
+import { type JobOptions, runJob } from '@/core/job';
+import type { Failure } from '@/core/outcome';
+import type { Calculation } from '@/model/calculation';
+import type { Draft } from '@/model/draft';
+
+import { readProjectInputs } from '../dependencies/projectInputs';
+import type { ProjectReader } from '../projectReader';
+import { readLinkedDatasets } from '../readRecords';
+
+export interface DraftComputation {
+  /** With its links read again. */
+  draft: Draft;
+  outcome: Computation | Failure;
+}
+
+/** Computes a draft with the project's current points, datasets and settings. */
+export async function computeDraft(
+  reader: ProjectReader,
+  { id, projectId, draft: typedDraft }: Pick<Calculation, 'id' | 'projectId' | 'draft'>,
+  definition: CalculatorDefinition,
+  options: JobOptions = {},
+): Promise<DraftComputation> {
+  const { fields } = definition;
+  const { points, datasets, context } = await readProjectInputs(reader, projectId);
+  const draft = refreshLinks(fields, typedDraft, { calculationId: id, points, datasets });
+  const errors = listBrokenLinks({ fields, values: draft.values }, points);
+  if (errors.length > 0) return { draft, outcome: { ok: false, errors } };
+  const linkedDatasets = await readLinkedDatasets(reader, [draft]);
+  return {
+    draft,
+    outcome: await runJob(computeCalculation(definition, draft, context, linkedDatasets), options),
+  };
+}

@@ -1,0 +1,44 @@
+import type { ChangeSet } from '@/model/changeSet';
+import { getFollowedId } from '@/model/point';
+
+import { readDependencies } from '../dependencies/readDependencies';
+import type { ValueIds } from '../dependencies/staleness';
+import type { ProjectReader } from '../projectReader';
+
+export interface DeletionRequest extends ValueIds {
+  noteIds?: readonly string[];
+  /** Also deletes the points whose position came from the calculations. Otherwise they stay as they are. */
+  deletesStoredPoints?: boolean;
+}
+
+/** A calculation takes its dataset with it. Pass the result to `planReview`, which makes it restorable. */
+export async function planDeletion(
+  reader: ProjectReader,
+  projectId: string,
+  request: DeletionRequest,
+): Promise<ChangeSet> {
+  const { calculationIds = [], pointIds = [], datasetIds = [], noteIds } = request;
+  const { state, getIndex } = await readDependencies(reader, projectId);
+  const storedPoints = (request.deletesStoredPoints ? calculationIds : []).flatMap((id) =>
+    getIndex()
+      .listFollowers(id)
+      .filter(({ positionOrigin }) => getFollowedId(positionOrigin) === id),
+  );
+  const listOwnedIds = (
+    records: readonly { id: string; calculationId: string | null }[],
+  ): string[] =>
+    records
+      .filter(
+        ({ calculationId }) => calculationId !== null && calculationIds.includes(calculationId),
+      )
+      .map(({ id }) => id);
+  return {
+    calculations: { removeIds: calculationIds },
+    notes: { removeIds: noteIds },
+    points: { removeIds: [...pointIds, ...storedPoints.map(({ id }) => id)] },
+    datasets: { removeIds: [...datasetIds, ...listOwnedIds(state.datasets)] },
+    records: {
+      outputSets: { removeIds: listOwnedIds(await reader.listRecords(projectId, 'outputSets')) },
+    },
+  };
+}

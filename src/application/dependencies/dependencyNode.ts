@@ -1,0 +1,97 @@
+import { isContextCurrent } from '@/calculators/core/usedContext';
+import { setMembership } from '@/core/lists';
+import type { DatasetSummary } from '@/model/dataset';
+import { type DependencyEntry, hasSourceValues, type PointSources } from '@/model/dependency';
+import { isPlotted, type SurveyPoint } from '@/model/point';
+import { createQueryMatcher } from '@/model/pointQuery';
+
+import type { ProjectInputs } from './projectInputs';
+import { createOutputLookup, type OutputLookup } from './storedOutputs';
+
+interface SourceLookup {
+  sources: PointSources;
+  /** An absent point has the index -1. */
+  indicesById: ReadonlyMap<string, number>;
+  isMatch: ((point: SurveyPoint) => boolean) | null;
+}
+
+function createSourceLookup(sources: PointSources, ownerId: string): SourceLookup {
+  const indicesById = new Map(sources.pointIds.map((id, index) => [id, index]));
+  for (const id of sources.absentIds) indicesById.set(id, -1);
+  return {
+    sources,
+    indicesById,
+    isMatch: sources.query && createQueryMatcher(sources.query, ownerId),
+  };
+}
+
+function isSourceChanged(
+  { sources, indicesById, isMatch }: SourceLookup,
+  pointId: string,
+  point: SurveyPoint | undefined,
+): boolean {
+  const index = indicesById.get(pointId) ?? -1;
+  if (!point || !isPlotted(point)) return index >= 0;
+  const isMember = isMatch ? isMatch(point) : indicesById.has(pointId);
+  return index < 0 ? isMember : !isMember || !hasSourceValues(sources, index, point);
+}
+
+/** An entry of the dependency index, with what has changed since it was computed. */
+export class DependencyNode {
+  readonly id: string;
+  /** Points and datasets. */
+  readonly sourceIds: ReadonlySet<string>;
+  readonly hasQuery: boolean;
+  hasChangedContext = false;
+  private readonly changedSourceIds = new Set<string>();
+  private readonly sourceLookups: SourceLookup[];
+  private outputLookup: OutputLookup | undefined;
+
+  constructor(readonly entry: DependencyEntry) {
+    const { id, pointSources, datasetSources } = entry;
+    this.id = id;
+    this.sourceLookups = pointSources.map((sources) => createSourceLookup(sources, id));
+    this.hasQuery = pointSources.some(({ query }) => query);
+    this.sourceIds = new Set([
+      ...pointSources.flatMap(({ pointIds, absentIds }) => pointIds.concat(absentIds)),
+      ...datasetSources.map(({ datasetId }) => datasetId),
+    ]);
+  }
+
+  get isChanged(): boolean {
+    return this.entry.isEdited || this.hasChangedContext || this.changedSourceIds.size > 0;
+  }
+
+  get outputs(): OutputLookup {
+    return (this.outputLookup ??= createOutputLookup(this.entry));
+  }
+
+  usesElevation(pointId: string): boolean {
+    return this.sourceLookups.some(
+      ({ sources, indicesById }) => sources.z && indicesById.has(pointId),
+    );
+  }
+
+  comparePoint(pointId: string, point: SurveyPoint | undefined): void {
+    const isChanged = this.sourceLookups.some((lookup) => isSourceChanged(lookup, pointId, point));
+    setMembership(this.changedSourceIds, pointId, isChanged);
+  }
+
+  compareDatasets(datasets: readonly DatasetSummary[]): void {
+    for (const { datasetId, revision } of this.entry.datasetSources) {
+      const dataset = datasets.find(({ id }) => id === datasetId);
+      setMembership(this.changedSourceIds, datasetId, dataset?.revision !== revision);
+    }
+  }
+
+  compareAll({ points, datasets, context }: ProjectInputs): this {
+    for (const id of this.sourceIds) this.comparePoint(id, points.findById(id));
+    if (this.hasQuery) {
+      for (const point of points.all)
+        if (!this.sourceIds.has(point.id)) this.comparePoint(point.id, point);
+    }
+    this.compareDatasets(datasets);
+    this.hasChangedContext = !isContextCurrent(this.entry.context, context);
+    return this;
+  }
+}

@@ -1,0 +1,154 @@
+import { computeDistance } from '@/domain/geometry/plane';
+import type { DependencyEntry } from '@/model/dependency';
+import type { PlanePoint } from '@/model/geometry';
+import {
+  createPoint,
+  getFollowedId,
+  hasIndependentLevel,
+  isPlotted,
+  type OutputLink,
+  type SurveyPoint,
+} from '@/model/point';
+import { getNameKey } from '@/model/pointNames';
+import { type OutputLevel, type OutputPoint } from '@/model/report';
+
+/** A stored point follows its output only for a change above this, in metres. */
+const MIN_MOVEMENT = 1e-6;
+
+/** In metres. Within the width of a peg, a measured level still describes the position. */
+const SAME_LOCATION_TOLERANCE = 0.025;
+
+/** The outputs of one result, by key. */
+export interface OutputLookup {
+  id: string;
+  points: ReadonlyMap<string, OutputPoint>;
+  levels: ReadonlyMap<string, OutputLevel>;
+}
+
+export function createOutputLookup({
+  id,
+  outputs,
+  levels,
+}: Pick<DependencyEntry, 'id' | 'outputs' | 'levels'>): OutputLookup {
+  return {
+    id,
+    points: new Map(outputs.map((output) => [output.key, output])),
+    levels: new Map(levels.map((level) => [level.key, level])),
+  };
+}
+
+export function isSameValue(first: number | null, second: number | null): boolean {
+  return first === null || second === null
+    ? first === second
+    : Math.abs(first - second) <= MIN_MOVEMENT;
+}
+
+export function isSameLocation(point: SurveyPoint, position: PlanePoint): boolean {
+  return isPlotted(point) && computeDistance(point, position) <= SAME_LOCATION_TOLERANCE;
+}
+
+function isRecoded({ code }: OutputLink, output: OutputPoint): boolean {
+  return code !== undefined && code !== output.code;
+}
+
+/** Whether `point` follows a position of `lookup` that has changed or no longer exists. */
+export function hasOutdatedPosition(point: SurveyPoint, lookup: OutputLookup): boolean {
+  const origin = point.positionOrigin;
+  if (!origin || getFollowedId(origin) !== lookup.id) return false;
+  const output = lookup.points.get(origin.key);
+  if (!output || isRecoded(origin, output)) return true;
+  const isLevelCurrent = hasIndependentLevel(point) || isSameValue(point.z, output.z);
+  return !(isSameValue(point.e, output.e) && isSameValue(point.n, output.n) && isLevelCurrent);
+}
+
+/** Undefined when the row is gone, or has been renamed and so is now of another point. */
+export function findFollowedLevel(
+  { key, name }: OutputLink,
+  lookup: OutputLookup,
+): OutputLevel | undefined {
+  const level = lookup.levels.get(key);
+  return level && getNameKey(level.name) === getNameKey(name ?? level.name) ? level : undefined;
+}
+
+/** Whether `point` follows a level of `lookup` that has changed or no longer exists. */
+export function hasOutdatedLevel({ levelOrigin, z }: SurveyPoint, lookup: OutputLookup): boolean {
+  if (!levelOrigin || getFollowedId(levelOrigin) !== lookup.id) return false;
+  const level = findFollowedLevel(levelOrigin, lookup);
+  return !level || !isSameValue(z, level.z);
+}
+
+export function createOutputLink(
+  calculationId: string,
+  { key, name, code, isDesign }: OutputPoint,
+): OutputLink {
+  return { calculationId, key, name, code, ...(isDesign && { isDesign }) };
+}
+
+/** A new point that follows `output`. `code` replaces that of the output. */
+export function createFollower(
+  projectId: string,
+  calculationId: string,
+  output: OutputPoint,
+  name: string,
+  code: string | null,
+): SurveyPoint {
+  const { e, n, z } = output;
+  const positionOrigin = createOutputLink(calculationId, output);
+  return createPoint({
+    projectId,
+    name,
+    code: code ?? output.code,
+    e,
+    n,
+    z,
+    source: 'computed',
+    positionOrigin,
+    createdAt: Date.now(),
+  });
+}
+
+/** Moves `point` to `output`. It keeps a levelled or typed elevation only while it is the same mark. */
+export function followOutput(
+  point: SurveyPoint,
+  calculationId: string,
+  output: OutputPoint,
+  isMark: boolean,
+): SurveyPoint {
+  const keepsLevel = hasIndependentLevel(point) && (isMark || isSameLocation(point, output));
+  const hasOwnLevel = keepsLevel && point.positionOrigin?.hasOwnLevel;
+  return {
+    ...point,
+    e: output.e,
+    n: output.n,
+    z: keepsLevel ? point.z : output.z,
+    code:
+      point.positionOrigin && isRecoded(point.positionOrigin, output) ? output.code : point.code,
+    positionOrigin: {
+      ...createOutputLink(calculationId, output),
+      ...(hasOwnLevel && { hasOwnLevel }),
+    },
+    levelOrigin: keepsLevel ? point.levelOrigin : null,
+  };
+}
+
+/** Gives `point` the elevation `z`, which its calculation then leaves as it is. */
+export function setOwnLevel(point: SurveyPoint, z: number | null): SurveyPoint {
+  const { positionOrigin } = point;
+  return {
+    ...point,
+    z,
+    levelOrigin: null,
+    positionOrigin: positionOrigin && { ...positionOrigin, hasOwnLevel: true },
+  };
+}
+
+/** Keeps the values that `point` has from `calculationId` as they are. */
+export function detachPoint(point: SurveyPoint, calculationId: string): SurveyPoint {
+  const detachLink = (link: OutputLink | null): OutputLink | null =>
+    link?.calculationId === calculationId ? { ...link, isDetached: true } : link;
+  return {
+    ...point,
+    positionOrigin: detachLink(point.positionOrigin),
+    levelOrigin: detachLink(point.levelOrigin),
+  };
+}

@@ -1,0 +1,106 @@
+import { initializeSiteHeight } from '@/domain/geodesy/initializeGeoreference';
+import { reduceShot } from '@/features/measurement/observedPoint';
+import type { ChangeSet } from '@/model/changeSet';
+import { createTypedObservation, type GnssObservation } from '@/model/observation';
+import type { SurveyPoint } from '@/model/point';
+
+import { setOwnLevel } from '../dependencies/storedOutputs';
+import type { ProjectReader } from '../projectReader';
+import { readProject } from '../readRecords';
+
+type PointPosition =
+  | ({ kind: 'grid' } & Pick<SurveyPoint, 'e' | 'n' | 'z'>)
+  | ({ kind: 'geographic' } & Pick<
+      GnssObservation,
+      'latitude' | 'longitude' | 'rawHeight' | 'heightReference'
+    >);
+
+/** What the user can type for a point. A value that was not edited is passed unrounded. */
+export type PointEdit = Partial<Pick<SurveyPoint, 'name' | 'code' | 'attributes'>> & {
+  position?: PointPosition;
+};
+
+/** A typed position no longer follows its observation or calculation. It is the same mark, so it keeps its level. */
+function setGridPosition(
+  point: SurveyPoint,
+  { e, n, z }: Pick<SurveyPoint, 'e' | 'n' | 'z'>,
+): SurveyPoint {
+  const levelledPoint = z === point.z ? point : setOwnLevel(point, z);
+  if (e !== point.e || n !== point.n) {
+    const { positionOrigin } = levelledPoint;
+    return {
+      ...levelledPoint,
+      e,
+      n,
+      source: 'typed',
+      observation: null,
+      positionOrigin: positionOrigin && { ...positionOrigin, isDetached: true },
+    };
+  }
+  if (z === point.z || !point.observation) return levelledPoint;
+  return {
+    ...levelledPoint,
+    observation: {
+      ...point.observation,
+      rawHeight: z,
+      heightReference: 'projectDatum',
+      poleHeight: 0,
+      verticalAccuracy: null,
+    },
+  };
+}
+
+function setGeographicPosition(
+  point: SurveyPoint,
+  position: Extract<PointPosition, { kind: 'geographic' }>,
+): SurveyPoint {
+  const { latitude, longitude, rawHeight, heightReference } = position;
+  const { observation } = point;
+  const isMoved = latitude !== observation?.latitude || longitude !== observation.longitude;
+  const isHeightEdited =
+    rawHeight !== (observation?.rawHeight ?? null) ||
+    heightReference !== (observation?.heightReference ?? 'projectDatum');
+  if (!isMoved && !isHeightEdited) return point;
+  const baseObservation = isMoved ? createTypedObservation(position, rawHeight) : observation;
+  return {
+    ...point,
+    source: isMoved ? 'typed' : point.source,
+    positionOrigin: null,
+    levelOrigin: isHeightEdited ? null : point.levelOrigin,
+    observation: {
+      ...baseObservation,
+      poleHeight: observation?.poleHeight ?? 0,
+      rawHeight,
+      heightReference,
+    },
+  };
+}
+
+/** Saves a typed point. `original` is the stored point, or a blank one with a new id. */
+export async function planPointEdit(
+  reader: ProjectReader,
+  original: SurveyPoint,
+  { position, ...properties }: PointEdit,
+): Promise<ChangeSet> {
+  const project = await readProject(reader, original.projectId);
+  let point = { ...original, ...properties };
+  if (position)
+    point =
+      position.kind === 'grid'
+        ? setGridPosition(point, position)
+        : setGeographicPosition(point, position);
+  if (!point.observation || point.observation === original.observation) {
+    return {
+      project: { georeference: initializeSiteHeight(project.georeference, [point]) },
+      points: { put: [point] },
+    };
+  }
+  const {
+    georeference,
+    point: { e, n, z },
+  } = await reduceShot(project, point.observation);
+  return {
+    project: { georeference },
+    points: { put: [{ ...point, e, n, z: point.levelOrigin ? point.z : z }] },
+  };
+}

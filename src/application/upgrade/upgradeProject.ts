@@ -1,0 +1,23 @@
+import type { ChangeSet } from '@/model/changeSet';
+import { LINK_VERSION, needsUpgrade } from '@/model/project';
+import type { Store } from '@/storage/store';
+
+import { PendingProject } from '../pendingProject';
+import { readProject } from '../readRecords';
+import { planLinkUpgrade } from './planLinkUpgrade';
+
+/** The conversions of a version 1 project that span several records, in order. */
+const UPGRADE_COMMANDS = [planLinkUpgrade];
+
+/** One atomic write, so an interrupted upgrade leaves the project as it was and runs again. */
+export async function upgradeProject(store: Store, projectId: string): Promise<void> {
+  const planUpgrade = async (): Promise<ChangeSet> => {
+    if (!needsUpgrade(await readProject(store, projectId))) return {};
+    const project = new PendingProject(store).addChanges({
+      project: { linkVersion: LINK_VERSION },
+    });
+    for (const planStep of UPGRADE_COMMANDS) project.addChanges(await planStep(project, projectId));
+    return project.getChanges();
+  };
+  await store.write(projectId, planUpgrade, { keepsUpdatedAt: true });
+}
