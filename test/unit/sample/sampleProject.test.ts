@@ -1,4 +1,5 @@
 import { CALCULATORS } from '@/calculators/registry';
+import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 import { buildSampleProject } from '@/features/sample/buildSampleProject';
 
 import { createLocationServices } from '../../../dev/location';
@@ -51,7 +52,8 @@ test('a shift of CP1 moves the stations and the fence by the same amount', async
   }
 });
 
-test('the scripted track starts on the ground beside the stockpile', () => {
+test('the scripted track starts on the ground beside the stockpile', async () => {
+  const grid = await loadProjectGrid(sample.project.georeference);
   const onSample = jest.fn();
   createLocationServices().locationSource.watchPosition({ onAccessChange() {}, onSample })();
   const { coords } = onSample.mock.calls[0][0];
