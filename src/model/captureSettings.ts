@@ -15,6 +15,8 @@ export const captureSettingsSchema = z.object({
   receiverHeightReference: z.nullable(heightReferenceSchema),
   /** Horizontal distance, in metres, within which a position counts as on its stakeout target. */
   stakeTolerance: z.number(),
+  /** Metres. While null, a peg passes at any level, and `stakeTolerance` applies to other levels. */
+  levelTolerance: z._default(z.nullable(z.number()), null),
   /** What is at the top of the stakeout dial. */
   stakeDirection: z._default(z.enum(['compass', 'travel', 'north']), 'compass'),
 });
@@ -28,5 +30,6 @@ export const DEFAULT_CAPTURE_SETTINGS: CaptureSettings = {
   isQuickCapture: false,
   receiverHeightReference: null,
   stakeTolerance: 0.05,
+  levelTolerance: null,
   stakeDirection: 'compass',
 };

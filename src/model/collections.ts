@@ -3,6 +3,7 @@ import * as z from 'zod/mini';
 import { codeLibrarySchema } from './codeLibrary';
 import { lineEditSchema } from './lineEdit';
 import { outputSetSchema } from './outputSet';
+import { stakedPegSchema } from './stakedPeg';
 
 /**
  * The kinds of small, numerous records, such as measurements. Each is stored in pages, written
@@ -14,6 +15,7 @@ const COLLECTION_SCHEMAS = {
   outputSets: outputSetSchema,
   codeLibraries: codeLibrarySchema,
   lineEdits: lineEditSchema,
+  stakedPegs: stakedPegSchema,
 } satisfies Record<string, z.ZodMiniType<{ id: string }>>;
 
 export type CollectionName = keyof typeof COLLECTION_SCHEMAS;

@@ -55,6 +55,10 @@ const calibrationPairSchema = z.object({
   /** The stored point that `observation` was copied from; null for a live position. */
   observedPointId: z.nullable(z.string()),
   observation: gnssObservationSchema,
+  /** The stored point whose coordinates and level the known values follow. */
+  controlPointId: z.optional(z.string()),
+  /** The known values that the user typed over or cleared, which do not follow that point. */
+  typedValues: z.optional(z.array(z.enum(['position', 'level']))),
   /** The known coordinates in metres. A benchmark has only `z`. */
   e: z.nullable(z.number()),
   n: z.nullable(z.number()),

@@ -22,6 +22,10 @@ export const gnssObservationSchema = z.object({
   sampleCount: z.number(),
   /** Horizontal RMS distance of the averaged fixes from their mean, in metres. */
   spread: z.nullable(z.number()),
+  /** The settings as first recorded; present once either has been corrected. */
+  original: z.optional(
+    z.object({ poleHeight: z.number(), heightReference: heightReferenceSchema }),
+  ),
 });
 
 export type HeightReference = z.infer<typeof heightReferenceSchema>;

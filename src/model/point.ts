@@ -116,3 +116,15 @@ export function createSnapshot(point: PlottedPoint): PointSnapshot {
 export function getMeasuredLevel(point: Pick<PointSnapshot, 'z' | 'isDesign'>): number | null {
   return point.isDesign ? null : point.z;
 }
+
+/**
+ * The elevation that a design or control position states. Control files and flat drawings write 0
+ * for none, so exactly 0 is a level only where a calculation designed or measured it.
+ */
+export function getKnownLevel({
+  z: elevation = null,
+  positionOrigin,
+  levelOrigin,
+}: Partial<Pick<SurveyPoint, 'z' | 'positionOrigin' | 'levelOrigin'>>): number | null {
+  return elevation === 0 && !levelOrigin && !positionOrigin?.isDesign ? null : elevation;
+}

@@ -162,9 +162,7 @@ test('stakeout guides to a point and exports the as-staked report', async ({ pag
   expect(await exportCsvRecords(page)).toMatchObject([
     { design_point: 'A1', staked_point: 'A1-STK', difference_m: '0.0200', fill_m: '0.1620' },
   ]);
-  const pdf = await captureDownload(page, () =>
-    selectMenuItem(page, 'Calculation menu', 'Export PDF'),
-  );
+  const pdf = await captureDownload(page, () => selectMenuItem(page, 'Report menu', 'Export PDF'));
   expect(pdf.text).toMatch(/^%PDF-/);
 });
 
@@ -185,7 +183,7 @@ test('stakeout gives chainage, offset and cut or fill to an alignment and a surf
   await clickButton(page, 'Next peg');
   await expect(getGuidance(page)).toContainText('Distance0.500 mFill0.180 m');
   await clickButton(page, 'Store as staked');
-  await expectText(page, 'Outside the 0.050 m tolerance');
+  await expectText(page, 'Position outside the 0.050 m tolerance');
   await clickButton(page, 'Store and next');
   await expectText(page, 'Staked Road A 460 R3');
   await expectText(page, 'Ch 470 R3');

@@ -253,7 +253,7 @@ test('a fix renders no control and only the marker of the map; leaving stops the
   expect([locationControl.getWatchCount(), locationControl.isScreenAwake()]).toEqual([0, false]);
 });
 
-test('stakeout follows the compass, vibrates once on arrival and backs up its report', async () => {
+test('stakeout follows the compass, vibrates once on arrival and backs up its peg', async () => {
   const site = buildSite();
   const app = await renderStakeout(
     site,
@@ -279,9 +279,11 @@ test('stakeout follows the compass, vibrates once on arrival and backs up its re
   const backup = parseBackupFile(
     buildBackupFile([await app.store.getProjectContents('site')]).content,
   );
-  const [{ points, calculations }] = backup.projects;
+  const [{ points, records }] = backup.projects;
   expect(points.at(-1).name).toBe('A1-STK');
-  expect(calculations[0].result.report.headline[0].value).toBeCloseTo(0.03, 5);
+  expect(records.stakedPegs).toMatchObject([
+    { pointId: points.at(-1).id, design: { pointId: points[0].id } },
+  ]);
 });
 
 test('stakeout withholds cut and fill against typed levels until heights are on the datum', async () => {

@@ -1,5 +1,5 @@
 import type { Job } from '@/core/job';
-import { MIN_CHANGE_METRES } from '@/domain/geodesy/change/planGeoreferenceChange';
+import { MIN_CHANGE_METRES } from '@/domain/geodesy/change/recomputePoints';
 import type { GeographicPosition } from '@/domain/geodesy/projectGrid';
 import { findLengthUnit } from '@/domain/geodesy/systemUnit';
 import type { FilePoint, UnreadItem } from '@/formats/import/fileContents';

@@ -1,44 +1,124 @@
 import { type JobOptions, runJob } from '@/core/job';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
-import { correctHeights, correctMarks, type HeightCorrection } from '@/domain/gnss/correctHeights';
+import {
+  applyHeightCorrection,
+  correctHeights,
+  correctMarks,
+  createReplacedValueTest,
+  type HeightCorrection,
+  listCandidateMarks,
+} from '@/domain/gnss/correctHeights';
+import type { CaptureSettings } from '@/model/captureSettings';
 import type { ChangeSet } from '@/model/changeSet';
-import type { CalibrationPair } from '@/model/georeference';
-import type { Store } from '@/storage/store';
+import { type CalibrationPair, type Georeference } from '@/model/georeference';
+import type { PointList } from '@/model/pointList';
+import type { Project } from '@/model/project';
 
+import type { ProjectReader } from '../projectReader';
 import { readProject } from '../readRecords';
 
-interface HeightCorrectionRequest {
-  projectId: string;
+export interface HeightCorrectionRequest {
   pointIds: readonly string[];
-  /** Calibration marks that have the same error. */
-  marks: readonly CalibrationPair[];
   correction: HeightCorrection;
+  /** The calibration marks that were recorded with the replaced value have the same error. */
+  correctsMarks?: boolean;
+  /** So do the other points recorded with it. By default, true when a calibration mark is corrected. */
+  correctsOtherPoints?: boolean;
+  /** So does the live setting. By default, true when a mark or the latest capture is corrected. */
+  correctsSettings?: boolean;
+}
+
+/** Everything that was recorded with a wrong setting, with the defaults of the request resolved. */
+export interface HeightCorrectionScope {
+  /** Height marks that share the replaced value, and that the user must rule on. */
+  candidateMarks: CalibrationPair[];
+  /** Captured points that share it, other than those requested. */
+  otherPointCount: number;
+  correctsOtherPoints: boolean;
+  /** The corrected values of the live settings that share it. */
+  settings: Partial<CaptureSettings>;
+  correctsSettings: boolean;
+  pointIds: ReadonlySet<string>;
+  georeference: Georeference;
 }
 
 /** A mark and the stored point that it was taken from are always corrected together. */
+export function findCorrectionScope(
+  { georeference, capture }: Project,
+  { all }: PointList,
+  request: HeightCorrectionRequest,
+): HeightCorrectionScope {
+  const { correction } = request;
+  const pointIds = new Set(request.pointIds);
+  const points = all.filter(({ id }) => pointIds.has(id));
+  const observations = points.flatMap(({ observation }) => observation ?? []);
+  const hasReplacedValue = createReplacedValueTest(observations, correction);
+  const candidateMarks = listCandidateMarks(georeference, points, correction);
+  const marks = request.correctsMarks ? candidateMarks : [];
+  for (const { observedPointId } of marks) if (observedPointId) pointIds.add(observedPointId);
+  const isMarkCorrected = ({ id, observedPointId }: CalibrationPair): boolean =>
+    marks.some((mark) => mark.id === id) || pointIds.has(observedPointId ?? '');
+  const correctsCalibration =
+    correctMarks(georeference, isMarkCorrected, correction) !== georeference;
+
+  const captures = all.filter(({ source }) => source === 'gnss');
+  const otherPoints = captures.filter(
+    ({ id, observation }) => !pointIds.has(id) && observation && hasReplacedValue(observation),
+  );
+  const correctsOtherPoints = request.correctsOtherPoints ?? correctsCalibration;
+  if (correctsOtherPoints) for (const { id } of otherPoints) pointIds.add(id);
+
+  const { poleHeight, receiverHeightReference } = capture;
+  return {
+    candidateMarks,
+    otherPointCount: otherPoints.length,
+    correctsOtherPoints,
+    settings: {
+      ...(hasReplacedValue({ poleHeight }) && { poleHeight: correction.poleHeight }),
+      ...(hasReplacedValue({ heightReference: receiverHeightReference ?? undefined }) && {
+        receiverHeightReference: correction.heightReference,
+      }),
+    },
+    correctsSettings:
+      request.correctsSettings ?? (correctsCalibration || pointIds.has(captures.at(-1)?.id ?? '')),
+    pointIds,
+    georeference: correctMarks(georeference, isMarkCorrected, correction),
+  };
+}
+
+/** Corrects a pole height or a kind of height in points, their pegs, marks and the live settings. */
 export async function planHeightCorrection(
-  store: Pick<Store, 'getProject' | 'getPoints'>,
-  { projectId, pointIds, marks, correction }: HeightCorrectionRequest,
-  jobOptions: JobOptions,
+  reader: ProjectReader,
+  projectId: string,
+  request: HeightCorrectionRequest,
+  jobOptions?: JobOptions,
 ): Promise<ChangeSet> {
-  const project = await readProject(store, projectId);
-  const selectedIds = new Set(pointIds.concat(marks.flatMap((mark) => mark.observedPointId ?? [])));
-  const georeference = correctMarks(
-    project.georeference,
-    ({ id, observedPointId }) =>
-      marks.some((mark) => mark.id === id) ||
-      (observedPointId !== null && selectedIds.has(observedPointId)),
-    correction,
+  const { correction } = request;
+  const project = await readProject(reader, projectId);
+  const points = await reader.getPoints(projectId);
+  const { pointIds, georeference, settings, correctsSettings } = findCorrectionScope(
+    project,
+    points,
+    request,
   );
   const changesCalibration = georeference !== project.georeference;
-  const { all } = await store.getPoints(projectId);
   const job = correctHeights(
-    changesCalibration ? all : all.filter(({ id }) => selectedIds.has(id)),
-    ({ id }) => (selectedIds.has(id) ? correction : {}),
+    changesCalibration ? points.all : points.all.filter(({ id }) => pointIds.has(id)),
+    ({ id }) => (pointIds.has(id) ? correction : {}),
     await loadProjectGrid(georeference),
   );
+  const pegs = (await reader.listRecords(projectId, 'stakedPegs'))
+    .filter(({ pointId, isSuperseded }) => !isSuperseded && pointIds.has(pointId))
+    .map(({ measurement, ...peg }) => {
+      const observation = applyHeightCorrection(measurement.observation, correction);
+      return { ...peg, measurement: { ...measurement, observation } };
+    });
   return {
+    project: {
+      ...(changesCalibration && { georeference }),
+      ...(correctsSettings && { capture: { ...project.capture, ...settings } }),
+    },
     points: { put: await runJob(job, jobOptions) },
-    ...(changesCalibration && { project: { georeference } }),
+    records: { stakedPegs: { put: pegs } },
   };
 }

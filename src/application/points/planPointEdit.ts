@@ -1,10 +1,10 @@
 import { initializeSiteHeight } from '@/domain/geodesy/initializeGeoreference';
-import { reduceShot } from '@/features/measurement/observedPoint';
 import type { ChangeSet } from '@/model/changeSet';
 import { createTypedObservation, type GnssObservation } from '@/model/observation';
 import type { SurveyPoint } from '@/model/point';
 
 import { setOwnLevel } from '../dependencies/storedOutputs';
+import { reduceShot } from '../measurement/planCapture';
 import type { ProjectReader } from '../projectReader';
 import { readProject } from '../readRecords';
 

@@ -1,5 +1,5 @@
 import type { Job } from '@/core/job';
-import type { Failure, FieldPath } from '@/core/outcome';
+import { type Failure, type FieldPath, type Warning } from '@/core/outcome';
 import type { CalculationResult } from '@/model/calculation';
 import type { Dataset, DatasetPayload } from '@/model/dataset';
 import type { Draft } from '@/model/draft';
@@ -48,6 +48,26 @@ function mapToDraftEdit(fields: Fields, draft: Draft, edit: DraftEdit): DraftEdi
   return { ...edit, rowIndex: rowIndex as number };
 }
 
+/** Fills the lists that `content` omits. */
+export function completeReport(
+  content: ReturnType<CalculatorDefinition['buildReport']>,
+  warnings: Warning[],
+): Report {
+  return {
+    headline: content.headline,
+    values: content.values ?? [],
+    checks: content.checks ?? [],
+    warnings,
+    suggestions: content.suggestions ?? [],
+    sketches: content.sketches ?? [],
+    tables: content.tables ?? [],
+    passages: content.passages ?? [],
+    points: content.points ?? [],
+    levels: content.levels ?? [],
+    method: content.method,
+  };
+}
+
 /** Takes a draft to its report. `datasets` holds the datasets that the draft links, by id. */
 export function* computeCalculation(
   definition: CalculatorDefinition,
@@ -87,23 +107,16 @@ export function* computeCalculation(
     ...(definition.findSuggestions?.(value, input, context, removeBlankRows(fields, draft)) ?? []),
   ];
   const report: Report = {
-    headline: content.headline,
+    ...completeReport(content, warnings),
     values: [
       ...(content.values ?? []),
       ...(definition.usesScale === 'choice' && usedContext.scale ? describeScale(scale) : []),
     ],
-    checks: content.checks ?? [],
-    warnings,
+
     suggestions: suggestions.map((suggestion) => ({
       ...suggestion,
       edits: suggestion.edits.map((edit) => mapToDraftEdit(fields, draft, edit)),
     })),
-    sketches: content.sketches ?? [],
-    tables: content.tables ?? [],
-    passages: content.passages ?? [],
-    points: content.points ?? [],
-    levels: content.levels ?? [],
-    method: content.method,
   };
   const usage = listPointUsage(fields, draft, scale.combinedFactor !== null);
   const dataset = definition.buildDataset?.(value) ?? null;

@@ -17,7 +17,10 @@ export interface ProjectContext {
 }
 
 /** The input's points, with one group for each point field or point column. */
-function collectPointGroups(fields: Fields, input: Record<string, unknown>): SpatialPoint[][] {
+export function collectPointGroups(
+  fields: Fields,
+  input: Record<string, unknown>,
+): SpatialPoint[][] {
   const groups = Object.entries(fields).flatMap(([key, field]): unknown[][] => {
     if (field.kind === 'point') return [[input[key]]];
     if (field.kind === 'pointSet') return [(input[key] ?? []) as unknown[]];

@@ -2,7 +2,7 @@ import { normalizeSignedAngle } from '@/core/angles';
 import { requireValue } from '@/core/outcome';
 import type { PlanePoint, SpatialPoint } from '@/model/geometry';
 import type { Georeference } from '@/model/georeference';
-import { isStatedLevel } from '@/model/observation';
+import { type HeightReference, isStatedLevel } from '@/model/observation';
 
 import { applyInverseSimilarity, applySimilarity } from '../geometry/similarity';
 import { type BaseGrid, createLocalGrid, createUtmGrid } from './baseGrid';
@@ -11,6 +11,11 @@ import {
   fitCalibration,
   isHorizontalPair,
 } from './calibration/fitCalibration';
+import {
+  type Accuracy,
+  addInQuadrature,
+  computeTransformationAccuracy,
+} from './coordinateAccuracy';
 import { isDatumShiftUnknown } from './datumShift';
 import { computeHeightFactor } from './ellipsoid';
 import { isNearSite } from './geographicArea';
@@ -98,6 +103,9 @@ export function createProjectGrid(
     return { gridFactor, heightFactor, combinedFactor: gridFactor * heightFactor };
   }
 
+  const getTransformationAccuracy = (heightReference: HeightReference): Accuracy =>
+    computeTransformationAccuracy(georeference, calibrationFit, heightReference);
+
   return {
     name: getSystemName(system),
     code: getSystemCode(system),
@@ -106,6 +114,14 @@ export function createProjectGrid(
     isCalibrated: horizontal !== null,
     calibrationFit,
     isHeightOnDatum: (reference) => reference === 'projectDatum' || vertical[reference] !== null,
+    getTransformationAccuracy,
+    getAccuracy({ horizontalAccuracy, verticalAccuracy, heightReference }) {
+      const { horizontal, vertical } = getTransformationAccuracy(heightReference);
+      return {
+        horizontal: addInQuadrature(horizontalAccuracy, horizontal),
+        vertical: addInQuadrature(verticalAccuracy, vertical),
+      };
+    },
     convertToGrid,
     convertToGeographic: (point) => (needsCalibration ? null : locatePoint(point)),
     reduceObservation(observation) {

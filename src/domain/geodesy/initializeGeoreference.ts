@@ -108,3 +108,17 @@ export function isFarOutsideProjectZone(
   if (system.kind !== 'utm' || system.zone === null) return false;
   return isInUtmRange(position.latitude) && isFarOutsideZone(system.zone, position);
 }
+
+/** Metres. No UTM easting is smaller, and assumed origins such as 100000/100000 are. */
+const MIN_GRID_COORDINATE = 110_000;
+
+/** Whether `points` look like map grid coordinates while the first fix is still to choose the grid. */
+export function isGridUndecided(
+  { system }: Georeference,
+  points: readonly Pick<SurveyPoint, 'e' | 'n'>[],
+): boolean {
+  if (system.kind !== 'utm' || system.zone !== null) return false;
+  return points.some(
+    ({ e, n }) => Math.max(Math.abs(e ?? 0), Math.abs(n ?? 0)) >= MIN_GRID_COORDINATE,
+  );
+}

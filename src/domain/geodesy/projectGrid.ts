@@ -2,6 +2,7 @@ import type { PlanePoint, SpatialPoint } from '@/model/geometry';
 import type { GnssObservation, HeightReference } from '@/model/observation';
 
 import type { CalibrationFit } from './calibration/fitCalibration';
+import { type Accuracy, type ReportedAccuracy } from './coordinateAccuracy';
 
 /** Decimal degrees, on the datum of the project's GNSS positions. */
 export interface GeographicPosition {
@@ -40,6 +41,10 @@ export interface ProjectGrid {
    * levels: after a vertical calibration, or when the user stated it (`projectDatum`).
    */
   isHeightOnDatum(heightReference: HeightReference): boolean;
+  /** The error that reducing a fix with this kind of height adds to the receiver's own. */
+  getTransformationAccuracy(heightReference: HeightReference): Accuracy;
+  /** The accuracy of the project coordinates of a fix: the receiver's and the transformation's. */
+  getAccuracy(observation: ReportedAccuracy): Accuracy;
   /** Null where the position has no grid coordinates. */
   convertToGrid(position: GeographicPosition): PlanePoint | null;
   /** Null where the grid is not tied to the earth, or the point lies outside the grid's area. */

@@ -11,15 +11,20 @@ export type HeightCorrection = Partial<Pick<GnssObservation, 'poleHeight' | 'hei
 const POINTS_PER_STEP = 100;
 
 /** Returns `observation` itself when `correction` changes nothing. */
-function applyCorrection(
+export function applyHeightCorrection(
   observation: GnssObservation,
   correction: HeightCorrection,
 ): GnssObservation {
   const { poleHeight = observation.poleHeight, heightReference = observation.heightReference } =
     correction;
-  return poleHeight === observation.poleHeight && heightReference === observation.heightReference
-    ? observation
-    : { ...observation, poleHeight, heightReference };
+  if (poleHeight === observation.poleHeight && heightReference === observation.heightReference) {
+    return observation;
+  }
+  const original = observation.original ?? {
+    poleHeight: observation.poleHeight,
+    heightReference: observation.heightReference,
+  };
+  return { ...observation, poleHeight, heightReference, original };
 }
 
 /**
@@ -36,7 +41,7 @@ export function* correctHeights(
     if (index % POINTS_PER_STEP === 0) yield index / points.length;
     const point = points[index];
     if (!point.observation) continue;
-    const observation = applyCorrection(point.observation, getCorrection(point));
+    const observation = applyHeightCorrection(point.observation, getCorrection(point));
     const z = point.levelOrigin ? point.z : grid.reduceObservation(observation).z;
     if (observation !== point.observation || z !== point.z)
       correctedPoints.push({ ...point, observation, z });
@@ -45,7 +50,21 @@ export function* correctHeights(
 }
 
 function changesObservation(observation: GnssObservation, correction: HeightCorrection): boolean {
-  return applyCorrection(observation, correction) !== observation;
+  return applyHeightCorrection(observation, correction) !== observation;
+}
+
+/** Returns a test of whether a setting has a value that `correction` replaces in `observations`. */
+export function createReplacedValueTest(
+  observations: readonly GnssObservation[],
+  correction: HeightCorrection,
+): (settings: HeightCorrection) => boolean {
+  const keys = ['poleHeight', 'heightReference'] as const;
+  const replacedValues = keys.map((key) => {
+    const values = new Set<unknown>(observations.map((observation) => observation[key]));
+    values.delete(correction[key]);
+    return correction[key] === undefined ? new Set() : values;
+  });
+  return (settings) => keys.some((key, index) => replacedValues[index].has(settings[key]));
 }
 
 /**
@@ -58,17 +77,13 @@ export function listCandidateMarks(
   points: readonly SurveyPoint[],
   correction: HeightCorrection,
 ): CalibrationPair[] {
-  const sharesReplacedValue = (mark: GnssObservation): boolean =>
-    (['poleHeight', 'heightReference'] as const).some(
-      (key) =>
-        changesObservation(mark, { [key]: correction[key] }) &&
-        points.some(({ observation }) => observation?.[key] === mark[key]),
-    );
+  const observations = points.flatMap(({ observation }) => observation ?? []);
+  const hasReplacedValue = createReplacedValueTest(observations, correction);
   return (calibration?.pairs ?? []).filter(
     (pair) =>
       isVerticalPair(pair) &&
       !points.some(({ id }) => id === pair.observedPointId) &&
-      sharesReplacedValue(pair.observation),
+      hasReplacedValue(pair.observation),
   );
 }
 
@@ -86,7 +101,7 @@ export function correctMarks(
     if (!calibration?.pairs.some(isChanged)) continue;
     const pairs = calibration.pairs.map((pair) =>
       isChanged(pair)
-        ? { ...pair, observation: applyCorrection(pair.observation, correction) }
+        ? { ...pair, observation: applyHeightCorrection(pair.observation, correction) }
         : pair,
     );
     corrected = { ...corrected, [key]: { ...calibration, pairs } };

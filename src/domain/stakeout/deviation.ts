@@ -32,3 +32,42 @@ export function isWithinTolerance(difference: number, tolerance: number): boolea
 export function hasGnssLevel(point: SurveyPoint): boolean {
   return point.source === 'gnss' && point.observation !== null && point.levelOrigin === null;
 }
+
+export interface DeviationLimits {
+  /** Metres, in plan. */
+  tolerance: number;
+  /** Metres. Null leaves the level untested, unless `isLevelOnly`. */
+  levelTolerance: number | null;
+  /** The design has a level and no position. */
+  isLevelOnly: boolean;
+}
+
+export interface ToleranceTest {
+  subject: 'position' | 'level';
+  tolerance: number;
+  isPassed: boolean;
+}
+
+/** The tests that apply to `deviation`, which may be none. */
+export function testDeviation(
+  { distance, deltaZ }: Deviation,
+  { tolerance, levelTolerance, isLevelOnly }: DeviationLimits,
+): ToleranceTest[] {
+  const tests: ToleranceTest[] = [];
+  if (!isLevelOnly) {
+    tests.push({
+      subject: 'position',
+      tolerance,
+      isPassed: isWithinTolerance(distance, tolerance),
+    });
+  }
+  const levelLimit = levelTolerance ?? (isLevelOnly ? tolerance : null);
+  if (deltaZ !== null && levelLimit !== null) {
+    tests.push({
+      subject: 'level',
+      tolerance: levelLimit,
+      isPassed: isWithinTolerance(deltaZ, levelLimit),
+    });
+  }
+  return tests;
+}

@@ -6,6 +6,7 @@ import {
   type SurveyPoint,
 } from '@/model/point';
 import type { PointList } from '@/model/pointList';
+import type { StakedPeg } from '@/model/stakedPeg';
 import { truncateText } from '@/quantities/formatText';
 
 import { computeDistance } from '../geometry/plane';
@@ -13,16 +14,12 @@ import { computeDistance } from '../geometry/plane';
 /** The code of every point that stakeout stores. */
 export const STAKED_POINT_CODE = 'STAKED';
 
-const STAKED_NAME_SUFFIX = '-STK';
+export const STAKED_NAME_SUFFIX = '-STK';
 /** Leaves room for `STAKED_NAME_SUFFIX` and for the suffix of a duplicate name. */
 const MAX_DESIGN_NAME_LENGTH = MAX_POINT_NAME_LENGTH - 10;
 
 export function getStakedName(designName: string): string {
   return truncateText(designName, MAX_DESIGN_NAME_LENGTH) + STAKED_NAME_SUFFIX;
-}
-
-export function isStaked(points: PointList, designName: string): boolean {
-  return points.findByName(getStakedName(designName)) !== undefined;
 }
 
 function isDesignPoint(point: SurveyPoint): point is PlottedPoint {
@@ -62,4 +59,13 @@ export function findNearestPoint(
     minDistance = distance;
   }
   return nearest;
+}
+
+/** The ids of the design points that have a peg. */
+export function listStakedPointIds(pegs: readonly StakedPeg[]): Set<string> {
+  return new Set(
+    pegs.flatMap(({ design, isSuperseded }) =>
+      design.kind === 'point' && !isSuperseded ? design.pointId : [],
+    ),
+  );
 }

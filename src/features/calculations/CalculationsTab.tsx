@@ -12,6 +12,7 @@ import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { useCalculations } from '@/features/data';
 import { getCalculatorIcon } from '@/features/report/calculatorIcons';
+import { AsStakedRow } from '@/features/stakeout/AsStakedRow';
 import { UpdateNotice } from '@/features/updates/UpdateNotice';
 import { useStaleness } from '@/features/updates/useStaleness';
 import type { CalculationSummary } from '@/model/calculation';
@@ -61,7 +62,12 @@ export function CalculationsTab(): ReactElement {
     <List
       items={calculations}
       getKey={(calculation) => calculation.id}
-      header={<UpdateNotice />}
+      header={
+        <>
+          <UpdateNotice />
+          <AsStakedRow />
+        </>
+      }
       renderItem={(calculation) => (
         <CalculationRow calculation={applyStaleness(calculation, staleness)} />
       )}

@@ -4,17 +4,18 @@ import Timer from 'lucide-react-native/icons/timer';
 import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import {
+  planCapture,
+  type PointLabel,
+  reduceShot,
+  type Shot,
+} from '@/application/measurement/planCapture';
 import { readCaptureHistory } from '@/domain/gnss/captureHistory';
+import { isDoubleTap, type QuickTap } from '@/domain/gnss/doubleTap';
 import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
 import { useProjectWriter } from '@/features/currentProject/useProjectWriter';
 import { useStore } from '@/features/data';
 import { formatAccuracy } from '@/features/location/formatAccuracy';
-import {
-  planObservedPoint,
-  type PointLabel,
-  reduceShot,
-  type Shot,
-} from '@/features/measurement/observedPoint';
 import { useCaptureSettingsWriter } from '@/features/measurement/useCaptureSettingsWriter';
 import { useMeasurement } from '@/features/measurement/useMeasurement';
 import { CodeChoice } from '@/features/points/CodeChoice';
@@ -29,7 +30,6 @@ import { Text } from '@/ui/Text';
 import { Toggle } from '@/ui/Toggle';
 
 import { CapturedPointsSheet } from './CapturedPoints';
-import { isDoubleTap, type QuickTap } from './doubleTap';
 
 const QUICK_CODE_COUNT = 4;
 
@@ -71,7 +71,7 @@ export function CaptureControls({ points }: { points: PointList }): ReactElement
 
   async function savePoint(observation: GnssObservation, label: PointLabel): Promise<boolean> {
     const isSaved = await writeChanges(
-      async () => (await planObservedPoint(store, projectId, observation, label)).changes,
+      () => planCapture(store, projectId, { ...label, observation }),
       { undoMessage: `Captured ${label.name}${label.code ? ` · ${label.code}` : ''}` },
     );
     haptics.playFeedback(isSaved ? 'success' : 'error');

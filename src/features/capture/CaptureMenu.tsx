@@ -7,17 +7,17 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { type ReactElement, useState } from 'react';
 
+import { listCheckReferences } from '@/application/measurement/checkShot';
+import { reduceShot } from '@/application/measurement/planCapture';
 import { getSystemName } from '@/domain/geodesy/systemNames';
-import { findNearestPoint } from '@/domain/stakeout/pointOrder';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { getProjectRoute, type ProjectPath } from '@/features/currentProject/projectRoute';
 import { useStore } from '@/features/data';
 import { GpsSettingsSheet } from '@/features/measurement/GpsSettingsSheet';
-import { reduceShot } from '@/features/measurement/observedPoint';
 import { useMeasurement } from '@/features/measurement/useMeasurement';
 import { PointPicker } from '@/features/points/PointPicker';
 import { PoleHeightSheet } from '@/features/points/PoleHeightSheet';
-import { isPlotted, type SurveyPoint } from '@/model/point';
+import { type SurveyPoint } from '@/model/point';
 import { MenuButton, type MenuItem } from '@/ui/MenuSheet';
 import { showErrorToast } from '@/ui/overlay/toast';
 
@@ -39,10 +39,9 @@ export function CaptureMenu(): ReactElement {
   async function takeCheckShot(): Promise<void> {
     const observation = await measurePosition();
     if (!observation) return;
-    const { point, ...shot } = await reduceShot(project, observation);
-    const nearestPoint =
-      isPlotted(point) && findNearestPoint(await store.getPoints(project.id), point);
-    if (nearestPoint) setOpenSheet({ kind: 'checkShot', shot: { ...shot, point }, nearestPoint });
+    const shot = await reduceShot(project, observation);
+    const references = listCheckReferences(shot, await store.getPoints(project.id));
+    if (references.length > 0) setOpenSheet({ kind: 'checkShot', shot, references });
     else showErrorToast('A check shot needs E and N for both points');
   }
 
@@ -58,7 +57,7 @@ export function CaptureMenu(): ReactElement {
       label: 'Check shot',
       detail: 'Stand on a known point and compare',
       icon: CircleCheck,
-      disabledReason: emptyReason ?? disabledReason,
+      disabledReason: (project.georeference.calibration ? null : emptyReason) ?? disabledReason,
       onPress: takeCheckShot,
     },
     {

@@ -5,6 +5,7 @@ import { type ReactElement, useCallback } from 'react';
 import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
 import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { usePoints, useStore } from '@/features/data';
+import { LiveGridQuestion } from '@/features/georeference/GridQuestion';
 import { LiveLayout } from '@/features/liveView/LiveLayout';
 import { ProjectMap } from '@/features/map/ProjectMap';
 import { describePosition } from '@/features/points/describePosition';
@@ -66,6 +67,7 @@ export function CaptureScreen(): ReactElement {
         <PositionReadout />
         {isWide && <RecentPoints points={points} />}
       </LiveLayout>
+      <LiveGridQuestion />
     </Screen>
   );
 }

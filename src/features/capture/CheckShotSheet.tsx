@@ -1,86 +1,119 @@
 import { type ReactElement, useState } from 'react';
 
-import { computeDeviation, hasGnssLevel } from '@/domain/stakeout/deviation';
-import { useDisplayFormat } from '@/features/currentProject/currentProject';
+import {
+  buildCheckShotNote,
+  type CheckReference,
+  compareCheckShot,
+  createCheckReference,
+} from '@/application/measurement/checkShot';
+import type { Shot } from '@/application/measurement/planCapture';
+import { includeIf } from '@/core/lists';
+import { t } from '@/core/message';
+import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
 import { useProjectWriter } from '@/features/currentProject/useProjectWriter';
 import {
   describeDeviation,
+  describeToleranceTest,
   type DeviationResult,
   DeviationSummary,
 } from '@/features/measurement/DeviationSummary';
-import type { Shot } from '@/features/measurement/observedPoint';
 import { describePosition } from '@/features/points/describePosition';
 import { PointPicker } from '@/features/points/PointPicker';
-import type { Note } from '@/model/note';
-import type { PlottedPoint } from '@/model/point';
+import { formatQuantity } from '@/quantities/formatQuantity';
 import { Button } from '@/ui/Button';
+import { Choice } from '@/ui/Choice';
 import { formatLabelledValue } from '@/ui/labelledValue';
+import { Notice } from '@/ui/Notice';
 import { Sheet } from '@/ui/Sheet';
-import { Text } from '@/ui/Text';
 
 export interface CheckShot {
-  shot: Shot & { point: PlottedPoint };
-  /** The known point that the shot is first compared with. */
-  nearestPoint: PlottedPoint;
+  shot: Shot;
+  /** At least one; the shot is first compared with the first. */
+  references: CheckReference[];
 }
 
-const DATUM_CAUTION =
-  'GPS heights are not calibrated here, so the height difference includes the offset between EGM96 and your datum.';
-
-/** Compares a shot with a known point. It is kept as a note, so that no surface or export gets it. */
 export function CheckShotSheet({
   shot,
-  nearestPoint,
+  references,
   onClose,
 }: CheckShot & { onClose: () => void }): ReactElement {
   const format = useDisplayFormat();
+  const { capture, pointCount } = useCurrentProject();
   const writeChanges = useProjectWriter();
-  const [knownPoint, setKnownPoint] = useState(nearestPoint);
+  const [reference, setReference] = useState(references[0]);
   const [isPicking, setIsPicking] = useState(false);
-  const { observation, grid, point } = shot;
-  const deviation = computeDeviation(knownPoint, point);
+
+  const { deviation, tests, isLevelUntested } = compareCheckShot(shot, reference, capture);
   const result: DeviationResult = {
     deviation,
-    observation,
-    levelLabels: ['GPS is higher by', 'GPS is lower by'],
+    tests,
+    shot,
+    levelLabels: [t('GPS is higher by'), t('GPS is lower by')],
+    isLevelOnly: reference.isLevelOnly,
   };
-  const sharesDatum = hasGnssLevel(knownPoint) || grid.isHeightOnDatum(observation.heightReference);
-  const caution = deviation.deltaZ === null || sharesDatum ? null : DATUM_CAUTION;
-  const title = `Check shot on ${knownPoint.name}`;
+  const cautions = [
+    ...includeIf(
+      isLevelUntested,
+      t(
+        'The height is not checked: until GPS heights are calibrated, the difference includes the offset of your datum.',
+      ),
+    ),
+    ...includeIf(
+      reference.isGnssShot,
+      t('{name} is a GPS shot, so this shows repeatability only. Check on control too.', {
+        name: reference.name,
+      }),
+    ),
+  ];
+  const title = t('Check shot on {name}', { name: reference.name });
 
   async function saveNote(): Promise<void> {
     const { headline, details } = describeDeviation(result, format);
     const lines = [
-      `Known: ${describePosition(knownPoint, format)}`,
-      `Measured: ${describePosition(point, format)}`,
+      t('Known: {position}', {
+        position:
+          reference.isLevelOnly && reference.z !== null
+            ? formatQuantity({ kind: 'length', value: reference.z }, format)
+            : describePosition({ ...reference, observation: null }, format),
+      }),
+      t('Measured: {position}', { position: describePosition(shot.point, format) }),
       ...[...headline, ...details].map(formatLabelledValue),
-      `Time: ${new Date(point.createdAt).toISOString()}`,
-      caution,
+      ...tests.map((test) => describeToleranceTest(test, format)),
+      ...cautions,
     ];
-    const { id, projectId, createdAt } = point;
-    const body = lines.filter(Boolean).join('\n');
-    const note: Note = { id, projectId, title, body, createdAt, updatedAt: Date.now() };
-    if (
-      await writeChanges({ notes: { put: [note] } }, { undoMessage: 'Check shot saved in Notes' })
-    )
-      onClose();
+    const undoMessage = t('Check shot saved in Notes');
+    if (await writeChanges(buildCheckShotNote(shot, title, lines), { undoMessage })) onClose();
   }
 
   const actions = (
     <>
-      <Button label="Other point" isExpanded onPress={() => setIsPicking(true)} />
-      <Button label="Save as note" variant="primary" isExpanded onPress={saveNote} />
+      {pointCount > 0 && (
+        <Button label={t('Other point')} isExpanded onPress={() => setIsPicking(true)} />
+      )}
+      <Button label={t('Save as note')} variant="primary" isExpanded onPress={saveNote} />
     </>
   );
   return (
     <Sheet title={title} actions={actions} onClose={onClose}>
-      <DeviationSummary {...result} />
-      {caution && <Text variant="label">{caution}</Text>}
+      {references.length > 1 && (
+        <Choice
+          label={t('Check against')}
+          isLabelHidden
+          options={references.map(({ name }, index) => ({ value: index, label: name }))}
+          value={references.indexOf(reference)}
+          onChange={(index) => setReference(references[index])}
+        />
+      )}
+      <DeviationSummary {...result}>
+        {cautions.map((caution) => (
+          <Notice key={caution} status="warning" message={caution} />
+        ))}
+      </DeviationSummary>
       {isPicking && (
         <PointPicker
-          title="Check against"
+          title={t('Check against')}
           mode="single"
-          onPick={([picked]) => setKnownPoint(picked)}
+          onPick={([point]) => setReference(createCheckReference(point))}
           onClose={() => setIsPicking(false)}
         />
       )}

@@ -1,4 +1,5 @@
 type ScreenPath =
+  | 'as-staked'
   | 'calibration'
   | 'capture'
   | 'converter'

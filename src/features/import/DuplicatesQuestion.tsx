@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { formatLabel, msg, t } from '@/core/message';
-import { MIN_CHANGE_METRES } from '@/domain/geodesy/change/planGeoreferenceChange';
+import { MIN_CHANGE_METRES } from '@/domain/geodesy/change/recomputePoints';
 import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import { NAME_CLASH_OPTIONS } from '@/features/forms/options';
 import { formatQuantity } from '@/quantities/formatQuantity';

@@ -1,10 +1,12 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 
+import type { Shot } from '@/application/measurement/planCapture';
+import { includeIf } from '@/core/lists';
+import { t } from '@/core/message';
 import { isAccuracyWithin } from '@/domain/gnss/fix';
-import { type Deviation, isWithinTolerance } from '@/domain/stakeout/deviation';
-import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
+import { type Deviation, type ToleranceTest } from '@/domain/stakeout/deviation';
+import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import { formatAccuracy } from '@/features/location/formatAccuracy';
-import type { GnssObservation } from '@/model/observation';
 import { formatQuantity } from '@/quantities/formatQuantity';
 import { type DisplayFormat, orderAxes } from '@/quantities/units';
 import { type LabelledValue, labelQuantity } from '@/ui/labelledValue';
@@ -13,24 +15,25 @@ import { Readout, ValueList } from '@/ui/Readout';
 
 export interface DeviationResult {
   deviation: Deviation;
-  observation: GnssObservation;
+  tests: readonly ToleranceTest[];
+  shot: Shot;
   /** The labels of a level above and of a level below the design. */
   levelLabels: readonly [string, string];
-  /** The design has no position, so the tolerance applies to the level. */
-  isLevelOnly?: boolean;
+  /** The design has no position. */
+  isLevelOnly: boolean;
 }
 
 export function describeDeviation(
-  { deviation, observation, levelLabels, isLevelOnly }: DeviationResult,
+  { deviation, shot: { observation, grid }, levelLabels, isLevelOnly }: DeviationResult,
   format: DisplayFormat,
 ): { headline: LabelledValue[]; details: LabelledValue[] } {
   const describeLength = (label: string, value: number): LabelledValue =>
     labelQuantity(label, { kind: 'length', value }, format);
   const { distance, deltaE, deltaN, deltaZ } = deviation;
-  const accuracy = observation.horizontalAccuracy;
+  const accuracy = grid.getAccuracy(observation)[isLevelOnly ? 'vertical' : 'horizontal'];
   return {
     headline: [
-      ...(isLevelOnly ? [] : [describeLength('Off by', distance)]),
+      ...includeIf(!isLevelOnly, describeLength(t('Off by'), distance)),
       ...(deltaZ === null
         ? []
         : [describeLength(levelLabels[deltaZ < 0 ? 1 : 0], Math.abs(deltaZ))]),
@@ -38,38 +41,73 @@ export function describeDeviation(
     details: [
       ...(isLevelOnly
         ? []
-        : orderAxes(format.axisOrder, describeLength('ΔE', deltaE), describeLength('ΔN', deltaN))),
-      describeLength('Pole height', observation.poleHeight),
+        : orderAxes(
+            format.axisOrder,
+            describeLength(t('ΔE'), deltaE),
+            describeLength(t('ΔN'), deltaN),
+          )),
+      describeLength(t('Pole height'), observation.poleHeight),
       {
-        label: 'GPS accuracy',
-        value: accuracy === null ? 'Unknown' : formatAccuracy(accuracy, format),
+        label: t('GPS accuracy'),
+        value: accuracy === null ? t('Unknown') : formatAccuracy(accuracy, format),
       },
     ],
   };
 }
 
-/** A measured position against a known or design position, with the verdict on the tolerance. */
-export function DeviationSummary(result: DeviationResult): ReactElement {
-  const { stakeTolerance } = useCurrentProject().capture;
+export function describeToleranceTest(
+  { subject, tolerance, isPassed }: ToleranceTest,
+  format: DisplayFormat,
+): string {
+  const values = {
+    subject,
+    tolerance: formatQuantity({ kind: 'length', value: tolerance }, format),
+  };
+  return isPassed
+    ? t(
+        '{subject, select, level {Height} other {Position}} within the {tolerance} tolerance',
+        values,
+      )
+    : t(
+        '{subject, select, level {Height} other {Position}} outside the {tolerance} tolerance',
+        values,
+      );
+}
+
+/** A measured position against a known or design position. Any failed test hides those that pass. */
+export function DeviationSummary({
+  children,
+  ...result
+}: DeviationResult & { children?: ReactNode }): ReactElement {
   const format = useDisplayFormat();
   const { headline, details } = describeDeviation(result, format);
-  const difference = result.isLevelOnly ? result.deviation.deltaZ : result.deviation.distance;
-  if (difference === null) {
-    return (
-      <Notice status="warning" message="Without a calibrated height there is no cut or fill." />
-    );
-  }
-  const isPassed = isWithinTolerance(difference, stakeTolerance);
-  const isConclusive = isAccuracyWithin(result.observation.horizontalAccuracy, stakeTolerance);
-  const toleranceText = formatQuantity({ kind: 'length', value: stakeTolerance }, format);
+  const accuracy = result.shot.grid.getAccuracy(result.shot.observation);
+  const failedTests = result.tests.filter(({ isPassed }) => !isPassed);
   return (
     <>
-      <Readout values={headline} />
-      <Notice
-        status={isPassed ? (isConclusive ? 'success' : 'warning') : 'danger'}
-        title={`${isPassed ? 'Within' : 'Outside'} the ${toleranceText} tolerance`}
-        message={isConclusive ? undefined : 'This fix is less accurate than the tolerance.'}
-      />
+      {headline.length > 0 ? (
+        <Readout values={headline} />
+      ) : (
+        <Notice
+          status="warning"
+          message={t('Without a calibrated height there is no cut or fill.')}
+        />
+      )}
+      {(failedTests.length > 0 ? failedTests : result.tests).map((test) => {
+        const isConclusive = isAccuracyWithin(
+          accuracy[test.subject === 'level' ? 'vertical' : 'horizontal'],
+          test.tolerance,
+        );
+        return (
+          <Notice
+            key={test.subject}
+            status={test.isPassed ? (isConclusive ? 'success' : 'warning') : 'danger'}
+            title={describeToleranceTest(test, format)}
+            message={isConclusive ? undefined : t('This fix is less accurate than the tolerance.')}
+          />
+        );
+      })}
+      {children}
       <ValueList values={details} />
     </>
   );

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
+import { t } from '@/core/message';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { useNumberForm } from '@/features/forms/useNumberForm';
 import { Button } from '@/ui/Button';
@@ -46,6 +47,12 @@ export function GpsSettingsSheet({ onClose }: { onClose: () => void }): ReactEle
         initialValue: capture.accuracyLimit,
       },
       stakeTolerance: { kind: 'length', sign: 'positive', initialValue: capture.stakeTolerance },
+      levelTolerance: {
+        kind: 'length',
+        sign: 'positive',
+        isOptional: true,
+        initialValue: capture.levelTolerance,
+      },
     },
     async (values) => {
       if (await writeSettings({ ...settings, ...values })) onClose();
@@ -74,6 +81,11 @@ export function GpsSettingsSheet({ onClose }: { onClose: () => void }): ReactEle
       <NumberField
         {...form.getFieldProps('stakeTolerance')}
         label="Stakeout and check shot tolerance"
+      />
+      <NumberField
+        {...form.getFieldProps('levelTolerance')}
+        label={t('Level tolerance')}
+        hint={t('If blank, pegs pass at any level, and check shots use the tolerance above.')}
       />
       <Choice
         label="Average each point for"

@@ -1,4 +1,4 @@
-import { readProject } from '@/application/readRecords';
+import { planCaptureSettings } from '@/application/measurement/planCaptureSettings';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { useProjectWriter } from '@/features/currentProject/useProjectWriter';
 import { useStore } from '@/features/data';
@@ -11,9 +11,5 @@ export function useCaptureSettingsWriter(): (
   const store = useStore();
   const { id: projectId } = useCurrentProject();
   const writeChanges = useProjectWriter();
-  return (changed) =>
-    writeChanges(async () => {
-      const { capture } = await readProject(store, projectId);
-      return { project: { capture: { ...capture, ...changed } } };
-    });
+  return (changed) => writeChanges(() => planCaptureSettings(store, projectId, changed));
 }

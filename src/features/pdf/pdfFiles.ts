@@ -8,6 +8,7 @@ import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 import { buildFileName } from '@/formats/fileName';
 import type { Calculation } from '@/model/calculation';
 import type { Project } from '@/model/project';
+import type { Report } from '@/model/report';
 import type { Settings } from '@/model/settings';
 import type { DocumentContext } from '@/reports/document/documentContext';
 import type { ReportContents } from '@/reports/document/projectDocuments';
@@ -77,6 +78,20 @@ export function createProjectPdf(
   return createPdfFile(
     'report',
     (pdf, context, time) => pdf.buildProjectDocuments(contents, context, time),
+    request,
+  );
+}
+
+/** The sheet of a report that is computed from records and has no typed inputs. */
+export function createReportPdf(
+  { type, title, report }: { type: string; title: string; report: Report },
+  request: PdfRequest,
+): Promise<OutputFile> {
+  return createPdfFile(
+    type,
+    (pdf, context, time) => [
+      pdf.buildReportDocument({ subject: title, title, report, time }, context),
+    ],
     request,
   );
 }

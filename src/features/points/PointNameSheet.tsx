@@ -1,8 +1,8 @@
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 
+import type { PointLabel } from '@/application/measurement/planCapture';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { useStore } from '@/features/data';
-import type { PointLabel } from '@/features/measurement/observedPoint';
 import { MAX_POINT_CODE_LENGTH, MAX_POINT_NAME_LENGTH } from '@/model/point';
 import { findSuffixedName } from '@/model/pointNames';
 import { Button } from '@/ui/Button';

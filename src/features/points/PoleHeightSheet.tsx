@@ -1,10 +1,15 @@
 import { type ReactElement, useMemo, useState } from 'react';
 
-import { planHeightCorrection } from '@/application/measurement/planHeightCorrection';
-import { type HeightCorrection, listCandidateMarks } from '@/domain/gnss/correctHeights';
+import {
+  findCorrectionScope,
+  type HeightCorrectionRequest,
+  type HeightCorrectionScope,
+  planHeightCorrection,
+} from '@/application/measurement/planHeightCorrection';
+import { t } from '@/core/message';
 import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
 import { useProjectWriter } from '@/features/currentProject/useProjectWriter';
-import { useStore } from '@/features/data';
+import { usePoints, useStore } from '@/features/data';
 import { useNumberForm } from '@/features/forms/useNumberForm';
 import { POLE_HEIGHT_RULE } from '@/features/measurement/heightOptions';
 import { HeightReferenceList } from '@/features/measurement/HeightReferenceList';
@@ -19,6 +24,7 @@ import { Notice } from '@/ui/Notice';
 import { NumberField } from '@/ui/NumberField';
 import { runWithProgress } from '@/ui/overlay/runWithProgress';
 import { Sheet } from '@/ui/Sheet';
+import { Toggle } from '@/ui/Toggle';
 
 const MARK_OPTIONS = [
   { value: 'keep', label: 'It was right' },
@@ -34,7 +40,8 @@ interface PoleHeightSheetProps {
 /** Corrects the pole height, or the kind of height, of stored points in one write with undo. */
 export function PoleHeightSheet({ points, onClose }: PoleHeightSheetProps): ReactElement {
   const store = useStore();
-  const { id: projectId, georeference } = useCurrentProject();
+  const project = useCurrentProject();
+  const projectPoints = usePoints(project.id).data;
   const format = useDisplayFormat();
   const writeChanges = useProjectWriter();
   const [heightReference, setHeightReference] = useState<HeightReference | null>(null);
@@ -43,32 +50,42 @@ export function PoleHeightSheet({ points, onClose }: PoleHeightSheetProps): Reac
     () => Float64Array.from(points.flatMap((point) => point.observation?.poleHeight ?? [])).sort(),
     [points],
   );
-  const observedCountText = formatCount(heights.length, 'point');
-
-  const buildCorrection = (poleHeight: number | null): HeightCorrection => ({
-    poleHeight: poleHeight ?? undefined,
-    heightReference: heightReference ?? undefined,
+  const [answers, setAnswers] = useState<
+    Pick<HeightCorrectionRequest, 'correctsOtherPoints' | 'correctsSettings'>
+  >({});
+  const buildRequest = (poleHeight: number | null): HeightCorrectionRequest => ({
+    ...answers,
+    pointIds: points.map(({ id }) => id),
+    correction: {
+      poleHeight: poleHeight ?? undefined,
+      heightReference: heightReference ?? undefined,
+    },
+    correctsMarks: markAnswer === 'correct',
   });
 
   const form = useNumberForm(
     { poleHeight: { ...POLE_HEIGHT_RULE, isOptional: true, initialValue: null } },
     async ({ poleHeight }) => {
-      const correction = buildCorrection(poleHeight);
-      const request = {
-        projectId,
-        pointIds: points.map(({ id }) => id),
-        marks: markAnswer === 'correct' ? listCandidateMarks(georeference, points, correction) : [],
-        correction,
-      };
-      const isSaved = await runWithProgress('Correcting heights', (jobOptions) =>
-        writeChanges(() => planHeightCorrection(store, request, jobOptions), {
-          undoMessage: `Corrected ${observedCountText}${request.marks.length > 0 ? ' and the calibration' : ''}`,
+      const undoMessage =
+        scope?.georeference === project.georeference
+          ? t('Corrected {count, plural, one {# point} other {# points}}', { count })
+          : t('Corrected {count, plural, one {# point} other {# points}} and the calibration', {
+              count,
+            });
+      const request = buildRequest(poleHeight);
+      const isSaved = await runWithProgress(t('Correcting heights'), (jobOptions) =>
+        writeChanges(() => planHeightCorrection(store, project.id, request, jobOptions), {
+          undoMessage,
           jobOptions,
         }),
       );
       if (isSaved) onClose();
     },
   );
+  const scope: HeightCorrectionScope | undefined =
+    projectPoints &&
+    findCorrectionScope(project, projectPoints, buildRequest(form.values.poleHeight));
+  const count: number = heights.length + (scope?.correctsOtherPoints ? scope.otherPointCount : 0);
 
   if (heights.length === 0) {
     return (
@@ -86,18 +103,14 @@ export function PoleHeightSheet({ points, onClose }: PoleHeightSheetProps): Reac
     .map((value) => formatQuantity({ kind: 'length', value }, format))
     .join(' to ');
   const skippedCount = points.length - heights.length;
-  const markNames = listCandidateMarks(
-    georeference,
-    points,
-    buildCorrection(form.values.poleHeight),
-  ).map(({ name }) => name);
+  const markNames = scope?.candidateMarks.map(({ name }) => name) ?? [];
   const getDisabledReason = (): string | null => {
     if (form.isBlank('poleHeight') && !heightReference) return 'Enter the correct pole height';
     return markNames.length > 0 && !markAnswer ? 'Say whether the calibration was right' : null;
   };
   const action = (
     <Button
-      label={`Correct ${observedCountText}`}
+      label={t('Correct {count, plural, one {# point} other {# points}}', { count })}
       variant="primary"
       isExpanded
       disabledReason={getDisabledReason()}
@@ -118,6 +131,25 @@ export function PoleHeightSheet({ points, onClose }: PoleHeightSheetProps): Reac
           options={MARK_OPTIONS}
           value={markAnswer}
           onChange={setMarkAnswer}
+        />
+      )}
+      {scope && scope.otherPointCount > 0 && (
+        <Toggle
+          label={t(
+            'Also correct {count, plural, one {the other point} other {the # other points}}',
+            { count: scope.otherPointCount },
+          )}
+          hint={t('Captured with the same setting')}
+          value={scope.correctsOtherPoints}
+          onChange={(correctsOtherPoints) => setAnswers({ ...answers, correctsOtherPoints })}
+        />
+      )}
+      {scope && Object.keys(scope.settings).length > 0 && (
+        <Toggle
+          label={t('Use it for new points')}
+          hint={t('GPS settings still have the old value')}
+          value={scope.correctsSettings}
+          onChange={(correctsSettings) => setAnswers({ ...answers, correctsSettings })}
         />
       )}
       {skippedCount > 0 && (

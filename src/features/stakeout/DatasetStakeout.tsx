@@ -1,36 +1,47 @@
 import { type ReactElement, useMemo } from 'react';
 
+import { t } from '@/core/message';
 import { findLine } from '@/domain/geometry/blocks';
+import { findDatasetLine, findVertexTarget } from '@/domain/stakeout/stakeTarget';
 import { useDataset } from '@/features/data';
 import { QueryFallbackScreen } from '@/features/shell/MessageScreen';
-import type { Polyline } from '@/model/geometry';
+import type { Dataset } from '@/model/dataset';
 import { Button } from '@/ui/Button';
 
-import { getLineName, LineChooser } from './LineChooser';
+import { LineChooser } from './LineChooser';
 import { LineStakeout } from './LineStakeout';
 import { StakeoutFrame } from './StakeoutFrame';
-import { selectTarget, type StakeParameters } from './stakeTarget';
+import { selectTarget, type StakeParameters } from './stakeParameters';
 import { SurfaceStakeout } from './SurfaceStakeout';
 import { MISSING_TARGET_MESSAGE, TargetChooser } from './TargetChooser';
 
-interface LineworkProps {
-  name: string;
-  polyline: Polyline;
+interface DatasetProps {
+  dataset: Dataset;
   parameters: StakeParameters;
 }
 
-function VertexStakeout({ name, polyline: { vertices }, parameters }: LineworkProps): ReactElement {
+function VertexStakeout({
+  dataset,
+  parameters,
+}: DatasetProps & { dataset: { kind: 'linework' } }): ReactElement {
   const { datasetId, lineIndex } = parameters;
   const index = Number(parameters.vertexIndex);
-  if (!vertices[index]) return <TargetChooser problem={MISSING_TARGET_MESSAGE} />;
-  const { e, n, z = null } = vertices[index];
+  const target = findVertexTarget(dataset, {
+    kind: 'vertex',
+    datasetId: dataset.id,
+    lineIndex: Number(lineIndex),
+    vertexIndex: index,
+  });
+  if (!target) return <TargetChooser problem={MISSING_TARGET_MESSAGE} />;
+  const count = findLine(dataset.content, Number(lineIndex))?.vertices.length ?? 0;
   const createStepHandler = (vertexIndex: number): (() => void) | undefined =>
-    vertices[vertexIndex] &&
-    (() => selectTarget({ datasetId, lineIndex, vertexIndex: String(vertexIndex) }));
+    vertexIndex >= 0 && vertexIndex < count
+      ? () => selectTarget({ datasetId, lineIndex, vertexIndex: String(vertexIndex) })
+      : undefined;
   return (
     <StakeoutFrame
-      target={{ name: `${name} V${index + 1}`, design: { kind: 'point', point: { e, n, z } } }}
-      subtitle={`Vertex ${index + 1} of ${vertices.length}`}
+      target={target}
+      subtitle={t('Vertex {number} of {count}', { number: index + 1, count })}
       stepper={{
         noun: 'vertex',
         onPrevious: createStepHandler(index - 1),
@@ -38,7 +49,7 @@ function VertexStakeout({ name, polyline: { vertices }, parameters }: LineworkPr
       }}
     >
       <Button
-        label="Whole line"
+        label={t('Whole line')}
         isExpanded
         onPress={() => selectTarget({ datasetId, lineIndex })}
       />
@@ -46,18 +57,26 @@ function VertexStakeout({ name, polyline: { vertices }, parameters }: LineworkPr
   );
 }
 
-function SegmentStakeout({ name, polyline, parameters }: LineworkProps): ReactElement {
-  const index = Number(parameters.segmentIndex);
-  const segment = useMemo(() => {
-    const { vertices, isClosed } = polyline;
-    const [start, end] = [
-      vertices[index],
-      vertices[isClosed ? (index + 1) % vertices.length : index + 1],
-    ];
-    return start && end ? { vertices: [start, end], isClosed: false } : null;
-  }, [polyline, index]);
-  if (!segment) return <TargetChooser problem={MISSING_TARGET_MESSAGE} />;
-  return <LineStakeout name={`${name} S${index + 1}`} geometry={segment} />;
+function DatasetLineStakeout({
+  dataset,
+  parameters: { lineIndex, segmentIndex },
+}: DatasetProps): ReactElement {
+  const linkedLine = useMemo(() => {
+    const datasetId = dataset.id;
+    if (dataset.kind === 'alignment')
+      return findDatasetLine(dataset, { kind: 'alignment', datasetId });
+    return findDatasetLine(dataset, {
+      kind: 'linework',
+      datasetId,
+      lineIndex: Number(lineIndex),
+      ...(segmentIndex && { segmentIndex: Number(segmentIndex) }),
+    });
+  }, [dataset, lineIndex, segmentIndex]);
+  return linkedLine ? (
+    <LineStakeout linkedLine={linkedLine} />
+  ) : (
+    <TargetChooser problem={MISSING_TARGET_MESSAGE} />
+  );
 }
 
 /** Stakes an alignment, a surface, or a line, segment or vertex of linework. */
@@ -73,15 +92,17 @@ export function DatasetStakeout({
   if (dataset === undefined) return <QueryFallbackScreen query={query} />;
   if (dataset === null) return <TargetChooser problem={MISSING_TARGET_MESSAGE} />;
   if (dataset.kind === 'surface') return <SurfaceStakeout dataset={dataset} />;
-  if (dataset.kind === 'alignment')
-    return <LineStakeout name={dataset.name} geometry={dataset.content} />;
 
   const { lineIndex, vertexIndex, segmentIndex } = parameters;
-  if (!lineIndex) return <LineChooser dataset={dataset} />;
-  const polyline = findLine(dataset.content, Number(lineIndex));
-  if (!polyline?.vertices.length) return <TargetChooser problem={MISSING_TARGET_MESSAGE} />;
-  const props = { name: getLineName(polyline, Number(lineIndex)), polyline, parameters };
-  if (vertexIndex) return <VertexStakeout {...props} />;
-  if (segmentIndex) return <SegmentStakeout key={`${lineIndex} ${segmentIndex}`} {...props} />;
-  return <LineStakeout key={lineIndex} name={props.name} geometry={polyline} />;
+  if (dataset.kind === 'linework') {
+    if (!lineIndex) return <LineChooser dataset={dataset} />;
+    if (vertexIndex) return <VertexStakeout dataset={dataset} parameters={parameters} />;
+  }
+  return (
+    <DatasetLineStakeout
+      key={`${lineIndex} ${segmentIndex}`}
+      dataset={dataset}
+      parameters={parameters}
+    />
+  );
 }

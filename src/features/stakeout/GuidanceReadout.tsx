@@ -7,6 +7,7 @@ import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import type { StakeTarget } from '@/domain/stakeout/stakeTarget';
 import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import { LivePanel, LiveValue } from '@/features/liveView/LivePanel';
 import { METRES_PER_UNIT } from '@/quantities/units';
@@ -16,7 +17,6 @@ import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { MAX_BAR_FONT_SCALE } from '@/ui/theme';
 
-import type { StakeTarget } from './stakeTarget';
 import type { StakeState } from './useStakeState';
 
 interface CellProps extends Partial<Pick<ComponentProps<typeof LiveValue>, 'kind' | 'variant'>> {

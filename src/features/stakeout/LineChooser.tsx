@@ -1,20 +1,16 @@
 import { router } from 'expo-router';
 import { type ReactElement, useMemo } from 'react';
 
+import { getLineName } from '@/domain/stakeout/stakeTarget';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import type { Dataset } from '@/model/dataset';
-import type { Linework } from '@/model/datasets/linework';
 import { Button } from '@/ui/Button';
 import { List } from '@/ui/List';
 import { ListRow } from '@/ui/ListRow';
 import { Screen } from '@/ui/Screen';
 
-import { selectTarget } from './stakeTarget';
-
-export function getLineName({ name, layer }: Linework['lines'][number], lineIndex: number): string {
-  return name.trim() || `${layer} line ${lineIndex + 1}`.trim();
-}
+import { selectTarget } from './stakeParameters';
 
 /** Lists the lines of imported linework. */
 export function LineChooser({

@@ -2,71 +2,50 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactElement, useMemo, useState } from 'react';
 
 import { getAppliedFactor } from '@/calculators/core/distanceScale';
-import { computeCentroid } from '@/domain/geometry/similarity';
-import { createPolylineStakeLine } from '@/domain/stakeout/polylineStakeLine';
+import { formatPegName } from '@/domain/stakeout/pegName';
+import { findAdjacentPeg } from '@/domain/stakeout/stakeLine';
 import {
-  createAlignmentStakeLine,
-  findAdjacentPeg,
-  type StakeLine,
-} from '@/domain/stakeout/stakeLine';
+  computeLineFactor,
+  createStakeLine,
+  findStationDistance,
+  type LinkedLine,
+} from '@/domain/stakeout/stakeTarget';
 import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
 import { useProjectGrid } from '@/features/currentProject/useProjectGrid';
 import { useLocatedGeoreference, usePositionReader } from '@/features/location/useLivePosition';
-import type { Alignment } from '@/model/datasets/alignment';
-import type { Polyline } from '@/model/geometry';
+import type { LineDesignLink } from '@/model/stakedPeg';
 import { type LengthUnit, METRES_PER_UNIT } from '@/quantities/units';
 import { Button } from '@/ui/Button';
 import { useHasLargeText } from '@/ui/compactLayout';
 
 import { describeDepth } from './DepthField';
-import { formatPegName } from './pegName';
 import { type PegSettings, PegSheet } from './PegSheet';
 import { StakeoutFrame } from './StakeoutFrame';
 import { TargetChooser } from './TargetChooser';
-
-interface LineStakeoutProps {
-  name: string;
-  /** Must keep its identity between renders. */
-  geometry: Polyline | Alignment;
-  hasGnssLevels?: boolean;
-}
 
 function createDefaultSettings(lengthUnit: LengthUnit): PegSettings {
   const interval = (lengthUnit === 'm' ? 10 : 25) * METRES_PER_UNIT[lengthUnit];
   return { offset: 0, interval, crossfall: 0, edgeOffset: null, depth: 0, basis: 'ground' };
 }
 
-/** Null for an alignment, whose design already fixes its scale. */
-function useCombinedFactor(geometry: Polyline | Alignment): number | null {
-  const grid = useProjectGrid(useLocatedGeoreference());
-  return useMemo(() => {
-    if (!grid || 'elements' in geometry) return null;
-    return grid.getCombinedFactor({
-      ...computeCentroid(geometry.vertices),
-      z: geometry.vertices[0].z ?? null,
-    });
-  }, [grid, geometry]);
-}
-
-/** Stakes a line, an arc, a polyline or an alignment by chainage and offset. */
-export function LineStakeout({ name, geometry, hasGnssLevels }: LineStakeoutProps): ReactElement {
+/** Stakes any line by chainage and offset. `linkedLine` must keep its identity between renders. */
+export function LineStakeout({ linkedLine }: { linkedLine: LinkedLine }): ReactElement {
+  const { name, geometry, hasGnssLevels } = linkedLine;
   const { units } = useCurrentProject();
   const format = useDisplayFormat();
   const hasLargeText = useHasLargeText();
   const readPosition = usePositionReader();
-  const combinedFactor = useCombinedFactor(geometry);
+  const grid = useProjectGrid(useLocatedGeoreference());
+  const combinedFactor = useMemo(
+    () => grid && computeLineFactor(linkedLine, grid),
+    [linkedLine, grid],
+  );
   const [settings, setSettings] = useState(() => createDefaultSettings(units.lengthUnit));
   const [distance, setDistance] = useState<number | null>(null);
   const [isEditing, setIsEditing] = useState(false);
   const { offset, interval, crossfall, edgeOffset, depth, basis } = settings;
   const scaleFactor = getAppliedFactor({ basis, combinedFactor });
-  const line = useMemo(
-    (): StakeLine | null =>
-      'elements' in geometry
-        ? createAlignmentStakeLine(geometry)
-        : createPolylineStakeLine(geometry, scaleFactor),
-    [geometry, scaleFactor],
-  );
+  const line = useMemo(() => createStakeLine(linkedLine, scaleFactor), [linkedLine, scaleFactor]);
   if (!line)
     return <TargetChooser problem={`${name} has no length: its ends are at the same position.`} />;
 
@@ -87,11 +66,11 @@ export function LineStakeout({ name, geometry, hasGnssLevels }: LineStakeoutProp
     };
   };
   const applyPeg = (chainage: number | null, changedSettings: PegSettings): void => {
-    // Where a station equation repeats the chainage, the nearer occurrence is meant.
-    const start = readDistance() ?? 0;
-    const distances = chainage === null ? [] : line.findDistances(chainage);
-    distances.sort((first, second) => Math.abs(first - start) - Math.abs(second - start));
-    setDistance(distances[0] ?? null);
+    setDistance(
+      chainage === null
+        ? null
+        : findStationDistance(line, { chainage, distance: readDistance() ?? 0 }),
+    );
     setSettings(changedSettings);
   };
 
@@ -99,13 +78,17 @@ export function LineStakeout({ name, geometry, hasGnssLevels }: LineStakeoutProp
   const pegLabel =
     `${chainage === null ? 'Any chainage' : 'Ch'} ${formatPegName(chainage, offset, units)}`.trim();
   const basisText = line.scaleFactor === 1 ? 'Grid distances' : 'Ground distances';
+  const section = { offset, crossfall, edgeOffset, depth };
+  const link: LineDesignLink = {
+    ...section,
+    kind: 'line',
+    line: linkedLine.link,
+    station: distance === null || chainage === null ? null : { chainage, distance },
+    groundFactor: scaleFactor / (combinedFactor ?? 1),
+  };
   return (
     <StakeoutFrame
-      target={{
-        name,
-        hasGnssLevels,
-        design: { kind: 'line', line, distance, offset, crossfall, edgeOffset, depth },
-      }}
+      target={{ link, name, hasGnssLevels, design: { ...section, kind: 'line', line, distance } }}
       subtitle={[describeDepth(depth, format), basisText].filter(Boolean).join(' · ')}
       targetLine={geometry}
       stepper={{ noun: 'peg', onPrevious: createStepHandler(-1), onNext: createStepHandler(1) }}

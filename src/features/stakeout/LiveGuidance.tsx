@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect, useRef } from 'react';
 
 import { isWithinTolerance } from '@/domain/stakeout/deviation';
+import type { StakeTarget } from '@/domain/stakeout/stakeTarget';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { LiveLayout } from '@/features/liveView/LiveLayout';
 import { useServices } from '@/services/services';
@@ -9,7 +10,6 @@ import { useIsWideLayout } from '@/ui/theme';
 import { GuidanceReadout } from './GuidanceReadout';
 import { GuidanceView } from './GuidanceView';
 import { StakeNotice } from './StakeNotice';
-import type { StakeTarget } from './stakeTarget';
 import { type StakeState, useStakeState } from './useStakeState';
 
 /** The pole must leave this multiple of the tolerance before the phone vibrates again. */

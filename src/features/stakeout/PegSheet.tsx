@@ -5,6 +5,7 @@ import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import { DISTANCE_BASIS_OPTIONS } from '@/features/forms/options';
 import { useNumberForm } from '@/features/forms/useNumberForm';
 import type { DistanceBasis } from '@/model/draft';
+import type { LineDesignLink } from '@/model/stakedPeg';
 import { formatValue } from '@/quantities/formatQuantity';
 import { Button } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
@@ -14,17 +15,12 @@ import { Sheet } from '@/ui/Sheet';
 
 import { DepthField } from './DepthField';
 
-export interface PegSettings {
-  /** Metres to the right of the line. */
-  offset: number;
+export interface PegSettings extends Pick<
+  LineDesignLink,
+  'offset' | 'crossfall' | 'edgeOffset' | 'depth'
+> {
   /** Metres between pegs. */
   interval: number;
-  /** Percent slope away from the line; negative falls. */
-  crossfall: number;
-  /** Metres. Further from the line, the level at this offset is held. */
-  edgeOffset: number | null;
-  /** Metres below the design level. */
-  depth: number;
   basis: DistanceBasis;
 }
 

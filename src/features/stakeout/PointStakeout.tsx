@@ -1,9 +1,15 @@
 import ListIcon from 'lucide-react-native/icons/list';
 import { type ReactElement, useMemo, useState } from 'react';
 
-import { hasGnssLevel } from '@/domain/stakeout/deviation';
-import { findAdjacentPoint, findNearestPoint, isStaked } from '@/domain/stakeout/pointOrder';
+import { findFixedTarget } from '@/domain/stakeout/design';
+import {
+  findAdjacentPoint,
+  findNearestPoint,
+  listStakedPointIds,
+} from '@/domain/stakeout/pointOrder';
+import { createPointTarget, getDesignLevelOrigin } from '@/domain/stakeout/stakeTarget';
 import { useDisplayFormat } from '@/features/currentProject/currentProject';
+import { useCalculation, useRecords } from '@/features/data';
 import { usePositionReader } from '@/features/location/useLivePosition';
 import { PointPicker } from '@/features/points/PointPicker';
 import type { PlottedPoint } from '@/model/point';
@@ -13,8 +19,7 @@ import { Button, IconButton } from '@/ui/Button';
 import { showToast } from '@/ui/overlay/toast';
 
 import { StakeoutFrame } from './StakeoutFrame';
-import { selectTarget, type StakeTarget } from './stakeTarget';
-import { useDesignLevel } from './useDesignLevel';
+import { selectTarget } from './stakeParameters';
 
 export function PointStakeout({
   point,
@@ -26,16 +31,11 @@ export function PointStakeout({
   const format = useDisplayFormat();
   const readPosition = usePositionReader();
   const [isPicking, setIsPicking] = useState(false);
-  const z = useDesignLevel(point);
-  const target = useMemo(
-    (): StakeTarget => ({
-      name: point.name,
-      design: { kind: 'point', point: { ...point, z } },
-      designPoint: point,
-      hasGnssLevels: hasGnssLevel(point),
-    }),
-    [point, z],
-  );
+  const calculation = useCalculation(getDesignLevelOrigin(point)?.calculationId ?? null).data;
+  const target = useMemo(() => createPointTarget(point, calculation), [point, calculation]);
+  const z = findFixedTarget(target.design)?.z ?? null;
+  const pegs = useRecords(point.projectId, 'stakedPegs').data;
+  const stakedIds = useMemo(() => listStakedPointIds(pegs ?? []), [pegs]);
 
   function createStepHandler(direction: 1 | -1): (() => void) | undefined {
     const adjacent = findAdjacentPoint(points, point, direction);
@@ -45,7 +45,7 @@ export function PointStakeout({
   function selectNearest(): void {
     const position = readPosition();
     if (!position) return showToast({ message: 'Your position on the grid is not known yet' });
-    const nearest = findNearestPoint(points, position, ({ name }) => !isStaked(points, name));
+    const nearest = findNearestPoint(points, position, ({ id }) => !stakedIds.has(id));
     if (!nearest) showToast({ message: 'Every point has been staked' });
     else if (nearest === point)
       showToast({ message: `${point.name} is the nearest point not yet staked` });
@@ -53,7 +53,7 @@ export function PointStakeout({
   }
 
   const details = [
-    isStaked(points, point.name) && 'Staked',
+    stakedIds.has(point.id) && 'Staked',
     z === null
       ? 'No design level'
       : `Level ${formatQuantity({ kind: 'length', value: z }, format)}`,

@@ -9,9 +9,12 @@ import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { findFixedTarget } from '@/domain/stakeout/design';
+import { getPegName } from '@/domain/stakeout/pegName';
+import type { StakeTarget } from '@/domain/stakeout/stakeTarget';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { getProjectRoute } from '@/features/currentProject/projectRoute';
-import { useCalculations } from '@/features/data';
+import { useRecords } from '@/features/data';
+import { LiveGridQuestion } from '@/features/georeference/GridQuestion';
 import type { TargetLine } from '@/features/map/overlays/useTargetLine';
 import { ProjectMap } from '@/features/map/ProjectMap';
 import type { PlanePoint } from '@/model/geometry';
@@ -22,9 +25,7 @@ import { Screen } from '@/ui/Screen';
 import { useIsWideLayout } from '@/ui/theme';
 
 import { LiveGuidance } from './LiveGuidance';
-import { getPegName } from './pegName';
-import { isAsStakedReport } from './planStakedPoint';
-import { selectTarget, type StakeTarget } from './stakeTarget';
+import { selectTarget } from './stakeParameters';
 import { StoreStakedButton } from './StoreStakedButton';
 
 /** Steps through a series of targets. A handler is omitted at that end of the series. */
@@ -57,7 +58,7 @@ function useTargetPeg(target: StakeTarget): (PlanePoint & { name: string }) | nu
 
 function StakeoutMenu(): ReactElement {
   const { id: projectId } = useCurrentProject();
-  const report = useCalculations(projectId).data?.find(isAsStakedReport);
+  const hasPegs = Boolean(useRecords(projectId, 'stakedPegs').data?.length);
   const items = [
     {
       label: 'Change target',
@@ -67,11 +68,10 @@ function StakeoutMenu(): ReactElement {
     },
     {
       label: 'As-staked report',
-      detail: report?.title,
+
       icon: ClipboardList,
-      disabledReason: report ? null : 'Store a point as staked first',
-      onPress: () =>
-        router.navigate(getProjectRoute(projectId, `calculation/${report?.id}?view=result`)),
+      disabledReason: hasPegs ? null : 'Store a point as staked first',
+      onPress: () => router.navigate(getProjectRoute(projectId, 'as-staked')),
     },
   ];
   return <MenuButton label="Stakeout menu" title="Stakeout" items={items} />;
@@ -86,7 +86,8 @@ export function StakeoutFrame({
   children,
 }: StakeoutFrameProps): ReactElement {
   const [isMapShown, setIsMapShown] = useState(false);
-  const { design, designPoint } = target;
+  const { design, link } = target;
+  const designPointId = link.kind === 'point' ? link.pointId : undefined;
   const targetPeg = useTargetPeg(target);
   const canToggleMap = !useIsWideLayout() && design.kind !== 'surface';
   const headerActions = (
@@ -128,10 +129,10 @@ export function StakeoutFrame({
   );
   const map = (
     <ProjectMap
-      targetPointId={designPoint?.id}
-      targetPeg={designPoint ? null : targetPeg}
+      targetPointId={designPointId}
+      targetPeg={designPointId ? null : targetPeg}
       targetLine={targetLine}
-      onPointPress={designPoint && selectPoint}
+      onPointPress={designPointId ? selectPoint : undefined}
     />
   );
   return (
@@ -143,6 +144,7 @@ export function StakeoutFrame({
       isFullBleed
     >
       <LiveGuidance target={target} map={map} isMapShown={isMapShown} />
+      <LiveGridQuestion />
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useMemo } from 'react';
 
 import { t } from '@/core/message';
-import { hasGnssLevel } from '@/domain/stakeout/deviation';
+import { createPointLine } from '@/domain/stakeout/stakeTarget';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { usePoints } from '@/features/data';
 import { QueryFallbackScreen } from '@/features/shell/MessageScreen';
@@ -12,7 +12,7 @@ import { isPlotted, type PlottedPoint } from '@/model/point';
 import { DatasetStakeout } from './DatasetStakeout';
 import { LineStakeout } from './LineStakeout';
 import { PointStakeout } from './PointStakeout';
-import type { StakeParameters } from './stakeTarget';
+import type { StakeParameters } from './stakeParameters';
 import { MISSING_TARGET_MESSAGE, TargetChooser } from './TargetChooser';
 
 function PointLineStakeout({
@@ -22,14 +22,8 @@ function PointLineStakeout({
   start: PlottedPoint;
   end: PlottedPoint;
 }): ReactElement {
-  const geometry = useMemo(() => ({ vertices: [start, end], isClosed: false }), [start, end]);
-  return (
-    <LineStakeout
-      name={`${start.name}-${end.name}`}
-      geometry={geometry}
-      hasGnssLevels={geometry.vertices.every(hasGnssLevel)}
-    />
-  );
+  const linkedLine = useMemo(() => createPointLine(start, end), [start, end]);
+  return <LineStakeout linkedLine={linkedLine} />;
 }
 
 function TargetStakeout({ parameters }: { parameters: StakeParameters }): ReactElement {

@@ -1,19 +1,25 @@
 import { type ReactElement, useRef, useState } from 'react';
 
-import { useCurrentProject, useEntryFormat } from '@/features/currentProject/currentProject';
+import {
+  planStakedPeg,
+  previewStakedPeg,
+  type StakedPegPreview,
+} from '@/application/stakeout/planStakedPeg';
+import type { AssessedPeg } from '@/calculators/stakeout/pegReport';
+import { t } from '@/core/message';
+import type { StakeTarget } from '@/domain/stakeout/stakeTarget';
+import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
 import { useProjectWriter } from '@/features/currentProject/useProjectWriter';
 import { useStore } from '@/features/data';
 import { DeviationSummary } from '@/features/measurement/DeviationSummary';
-import { reduceShot } from '@/features/measurement/observedPoint';
 import { useMeasurement } from '@/features/measurement/useMeasurement';
+import { formatQuantity } from '@/quantities/formatQuantity';
+import type { DisplayFormat } from '@/quantities/units';
 import { useServices } from '@/services/services';
 import { Button } from '@/ui/Button';
 import { showErrorToast } from '@/ui/overlay/toast';
 import { Sheet } from '@/ui/Sheet';
-
-import { compareShot, type StakedShot } from './compareShot';
-import { planStakedPoint } from './planStakedPoint';
-import type { StakeTarget } from './stakeTarget';
+import { Toggle } from '@/ui/Toggle';
 
 interface StoreStakedButtonProps {
   target: StakeTarget;
@@ -21,56 +27,69 @@ interface StoreStakedButtonProps {
   onNext?: () => void;
 }
 
-/** Measures the peg, shows the figures to write on it, and stores it with its row of the report. */
+function describeEarlierPeg(
+  { deviation, isLevelOnly }: AssessedPeg,
+  format: DisplayFormat,
+): string {
+  const difference = (isLevelOnly ? deviation?.deltaZ : deviation?.distance) ?? null;
+  if (difference === null) return t('It stays in the report as replaced.');
+  return t('It was {distance} off, and stays in the report as replaced.', {
+    distance: formatQuantity({ kind: 'length', value: Math.abs(difference) }, format),
+  });
+}
+
+/** Measures the peg, shows the figures to write on it, and stores it. */
 export function StoreStakedButton({ target, onNext }: StoreStakedButtonProps): ReactElement {
   const { haptics } = useServices();
   const store = useStore();
   const project = useCurrentProject();
-  const format = useEntryFormat();
+  const format = useDisplayFormat();
   const writeChanges = useProjectWriter();
   const { measurePosition, disabledReason, sheet } = useMeasurement();
-  const [shot, setShot] = useState<StakedShot | null>(null);
+  const [preview, setPreview] = useState<StakedPegPreview | null>(null);
+  const [keepsEarlierPeg, setKeepsEarlierPeg] = useState(false);
   const isStoringRef = useRef(false);
 
   async function measurePeg(): Promise<void> {
     const observation = await measurePosition();
     if (!observation) return;
-    const stakedShot = compareShot(target, await reduceShot(project, observation), project.units);
-    if (!stakedShot) showErrorToast('There is no design at this position');
+    const measurement = { kind: 'gnss', observation } as const;
+    const pegPreview = await previewStakedPeg(store, project.id, { design: target, measurement });
+    if (!pegPreview.comparison.deviation)
+      return showErrorToast(t('There is no design at this position'));
     isStoringRef.current = false;
-    setShot(stakedShot);
+    setKeepsEarlierPeg(false);
+    setPreview(pegPreview);
   }
 
-  async function storePeg(stakedShot: StakedShot, onStored?: () => void): Promise<void> {
+  async function storePeg({ peg }: StakedPegPreview, onStored?: () => void): Promise<void> {
     if (isStoringRef.current) return;
     isStoringRef.current = true;
-    const isSaved = await writeChanges(
-      () => planStakedPoint(store, { ...stakedShot, project, format }),
-      {
-        undoMessage: `Staked ${stakedShot.peg.design.name}`,
-      },
-    );
+    const request = { design: target, measurement: peg.measurement, keepsEarlierPeg };
+    const isSaved = await writeChanges(() => planStakedPeg(store, project.id, request), {
+      undoMessage: t('Staked {name}', { name: peg.name }),
+    });
     haptics.playFeedback(isSaved ? 'success' : 'error');
     isStoringRef.current = isSaved;
     if (!isSaved) return;
-    setShot(null);
+    setPreview(null);
     onStored?.();
   }
 
-  const actions = shot && (
+  const actions = preview && (
     <>
       <Button
         label="Store"
         variant={onNext ? 'secondary' : 'primary'}
         isExpanded
-        onPress={() => storePeg(shot)}
+        onPress={() => storePeg(preview)}
       />
       {onNext && (
         <Button
           label="Store and next"
           variant="primary"
           isExpanded
-          onPress={() => storePeg(shot, onNext)}
+          onPress={() => storePeg(preview, onNext)}
         />
       )}
     </>
@@ -85,18 +104,28 @@ export function StoreStakedButton({ target, onNext }: StoreStakedButtonProps): R
         onPress={measurePeg}
       />
       {sheet}
-      {shot && (
+      {preview?.comparison.deviation && (
         <Sheet
-          title={`${shot.peg.design.name} as staked`}
+          title={t('{name} as staked', { name: preview.peg.name })}
           actions={actions}
-          onClose={() => setShot(null)}
+          onClose={() => setPreview(null)}
         >
           <DeviationSummary
-            deviation={shot.deviation}
-            observation={shot.observation}
-            levelLabels={['Cut', 'Fill']}
-            isLevelOnly={shot.peg.isLevelOnly}
-          />
+            deviation={preview.comparison.deviation}
+            tests={preview.comparison.tests}
+            shot={preview.shot}
+            levelLabels={[t('Cut'), t('Fill')]}
+            isLevelOnly={preview.comparison.isLevelOnly}
+          >
+            {preview.earlierComparison && (
+              <Toggle
+                label={t('Replace the earlier peg')}
+                hint={describeEarlierPeg(preview.earlierComparison, format)}
+                value={!keepsEarlierPeg}
+                onChange={(isOn) => setKeepsEarlierPeg(!isOn)}
+              />
+            )}
+          </DeviationSummary>
         </Sheet>
       )}
     </>

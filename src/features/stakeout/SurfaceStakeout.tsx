@@ -53,6 +53,7 @@ export function SurfaceStakeout({
   return (
     <StakeoutFrame
       target={{
+        link: { kind: 'surface', datasetId: dataset.id, depth },
         name: dataset.name,
         design: { kind: 'surface', sampleElevation: samplerQuery.data, depth },
       }}

@@ -19,7 +19,7 @@ import { Notice } from '@/ui/Notice';
 import { showToast } from '@/ui/overlay/toast';
 import { Screen } from '@/ui/Screen';
 
-import { selectTarget } from './stakeTarget';
+import { selectTarget } from './stakeParameters';
 
 export const MISSING_TARGET_MESSAGE = 'That target is no longer in the project.';
 

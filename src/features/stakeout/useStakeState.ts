@@ -3,10 +3,10 @@ import { useMemo } from 'react';
 import { solveDesign, type StakeSolution } from '@/domain/stakeout/design';
 import { computeDeviation, type Deviation } from '@/domain/stakeout/deviation';
 import { computeGuidance, type Guidance } from '@/domain/stakeout/guidance';
+import type { StakeTarget } from '@/domain/stakeout/stakeTarget';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { type LivePosition, useLivePosition } from '@/features/location/useLivePosition';
 
-import type { StakeTarget } from './stakeTarget';
 import { type Direction, useDirection } from './useDirection';
 
 /** Each value is null while what it derives from is: the fix, its grid position or the design there. */

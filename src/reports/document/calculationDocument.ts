@@ -81,42 +81,61 @@ function buildSketchBlocks(sketches: Sketch[]): Block[] {
   }));
 }
 
+interface ReportDocumentSource extends Pick<ReportDocument, 'subject' | 'title'> {
+  report: Report;
+  time: number;
+  /** Printed before the computation. */
+  inputBlocks?: Block[];
+  /** Printed after it. */
+  referenceBlocks?: Block[];
+}
+
 /** The answer and its checks come first, then everything needed to repeat the work by hand. */
-export function buildCalculationDocument(
-  calculation: Calculation,
-  definition: CalculatorDefinition,
+export function buildReportDocument(
+  { subject, title, report, time, inputBlocks = [], referenceBlocks = [] }: ReportDocumentSource,
   context: DocumentContext,
 ): ReportDocument {
   const { format } = context;
-  const { report } = requireValue(calculation.result, 'calculation.result');
   const tables = report.tables.filter(({ rows }) => rows.length > 0);
-  const inputBlocks = createSection(
-    'Inputs as typed',
-    buildInputBlocks(definition.fields, calculation.draft, format.axisOrder),
-  );
-  // A list of picked points is for reference, and would push a cut sheet off the first page.
-  const hasPointSet = Object.values(calculation.draft.values).some(
-    (value) => typeof value === 'object' && value.type === 'pointSet' && value.points.length > 0,
-  );
   return {
-    subject: `Computation sheet: ${definition.label}`,
-    title: calculation.title.trim() || definition.label,
-    titleBlock: [
-      ...buildTitleBlock(context, calculation.updatedAt),
-      [{ label: 'Method', text: report.method }],
-    ],
+    subject,
+    title,
+    titleBlock: [...buildTitleBlock(context, time), [{ label: 'Method', text: report.method }]],
     blocks: [
       ...createSection('Result', buildResultBlocks(report, format)),
       ...buildSketchBlocks(report.sketches.slice(0, 1)),
-      ...(hasPointSet ? [] : inputBlocks),
+      ...inputBlocks,
       ...createSection('Computation', [
         ...tables.map((table) => createTableBlock(table, format)),
         ...buildSketchBlocks(report.sketches.slice(1)),
       ]),
-      ...(hasPointSet ? inputBlocks : []),
+      ...referenceBlocks,
       ...report.passages.flatMap(({ title, text }) =>
         createSection(title, [{ type: 'paragraph', text: formatRichText(text, format) }]),
       ),
     ],
   };
+}
+
+export function buildCalculationDocument(
+  calculation: Calculation,
+  definition: CalculatorDefinition,
+  context: DocumentContext,
+): ReportDocument {
+  const blocks = createSection(
+    'Inputs as typed',
+    buildInputBlocks(definition.fields, calculation.draft, context.format.axisOrder),
+  );
+  // A list of picked points is for reference, and would push a cut sheet off the first page.
+  const hasPointSet = Object.values(calculation.draft.values).some(
+    (value) => typeof value === 'object' && value.type === 'pointSet' && value.points.length > 0,
+  );
+  const source = {
+    subject: `Computation sheet: ${definition.label}`,
+    title: calculation.title.trim() || definition.label,
+    report: requireValue(calculation.result, 'calculation.result').report,
+    time: calculation.updatedAt,
+    ...(hasPointSet ? { referenceBlocks: blocks } : { inputBlocks: blocks }),
+  };
+  return buildReportDocument(source, context);
 }

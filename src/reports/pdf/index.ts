@@ -1,4 +1,4 @@
 // The one `import()` target for PDF output, which keeps pdf-lib out of the start-up bundle.
-export { buildCalculationDocument } from '../document/calculationDocument';
+export { buildCalculationDocument, buildReportDocument } from '../document/calculationDocument';
 export { buildProjectDocuments } from '../document/projectDocuments';
 export { renderPdf } from './renderPdf';

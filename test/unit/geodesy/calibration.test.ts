@@ -1,25 +1,23 @@
 import fc from 'fast-check';
 
-import { completeJob } from '@/core/job';
+import { planGeoreferenceChange } from '@/application/georeference/planGeoreferenceChange';
+import { previewGeoreferenceChange } from '@/application/georeference/previewGeoreferenceChange';
 import { createAlignment, createLineShape } from '@/domain/alignment/alignment';
 import { checkCalibration } from '@/domain/geodesy/calibration/checkCalibration';
 import { EMPTY_CALIBRATION } from '@/domain/geodesy/calibration/fitCalibration';
+import { getEditedCalibration } from '@/domain/geodesy/calibration/linkedPairs';
 import {
-  getEditedCalibration,
   isCalibrationApplied,
   replaceCalibration,
   replaceSystem,
 } from '@/domain/geodesy/change/editGeoreference';
-import {
-  buildChangeSet,
-  planGeoreferenceChange,
-} from '@/domain/geodesy/change/planGeoreferenceChange';
 import { initializeFromPoints } from '@/domain/geodesy/initializeGeoreference';
 import { loadEpsgSystem } from '@/domain/geodesy/loadEpsgSystem';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 import { DEFAULT_GEOREFERENCE } from '@/model/georeference';
 import { createTypedObservation } from '@/model/observation';
 
+import { openFieldProject } from '../../support/fieldProject';
 import {
   buildObservation,
   buildPair,
@@ -29,7 +27,12 @@ import {
   RECTANGLE_CORNERS,
   UTM_37S,
 } from '../../support/geodesy';
-import { buildDataset, buildPoint } from '../../support/records';
+import {
+  buildDataset,
+  buildPoint,
+  buildProject,
+  buildProjectContents,
+} from '../../support/records';
 import { expectNear } from './expectNear';
 
 const LOCAL = { system: { kind: 'local' } };
@@ -205,11 +208,14 @@ describe('changing the georeference', () => {
     buildPoint('site', 'Assumed', { e: 1000, n: 1000 }),
   ];
 
-  async function planChange(georeference, datasets = []) {
-    const [previousGrid, grid] = await Promise.all([previous, georeference].map(loadProjectGrid));
-    return completeJob(
-      planGeoreferenceChange({ georeference, previousGrid, grid, points, datasets }),
-    );
+  async function planChange(edit, datasets = [], georeference = previous) {
+    const project = buildProject({ id: 'site', georeference });
+    const { store } = await openFieldProject(buildProjectContents({ project, points, datasets }));
+    return {
+      ...(await previewGeoreferenceChange(store, 'site', edit)),
+      buildChanges: (shouldConvert) =>
+        planGeoreferenceChange(store, 'site', { edit, shouldConvert }),
+    };
   }
 
   test('observed points are recomputed, and grid points and datasets are converted or kept', async () => {
@@ -224,22 +230,27 @@ describe('changing the georeference', () => {
       buildDataset('site', { kind: 'linework', content: { lines: [line] } }),
       buildDataset('site', { name: 'On assumed coordinates' }),
     ];
-    const plan = await planChange(replaceSystem(previous, await loadEpsgSystem(21037)), datasets);
+    const plan = await planChange(
+      { kind: 'system', system: await loadEpsgSystem(21037) },
+      datasets,
+    );
     expect(plan.recomputation.maxDistance).toBeCloseTo(314.6, 1);
-    expect(plan.conversion).toMatchObject({
-      unconvertiblePointCount: 1,
-      unconvertibleDatasetNames: ['On assumed coordinates'],
+    expect(plan.conversion.unconvertible).toMatchObject({
+      points: [{}],
+      datasets: [{ name: 'On assumed coordinates' }],
     });
 
-    const kept = buildChangeSet(plan, false);
+    const kept = await plan.buildChanges(false);
     expect(kept.points.put.map(({ name }) => name)).toEqual(['Observed', 'Levelled']);
     expect(kept.datasets.put).toEqual([]);
     expectNear(kept.points.put[0], NAIROBI_ARC_1960);
 
     // From cs2cs.
     const [e, n] = [expect.closeTo(257602.9563, 3), expect.closeTo(9857399.264, 3)];
-    const converted = buildChangeSet(plan, true);
-    const [surface, linework] = converted.datasets.put;
+    const converted = await plan.buildChanges(true);
+    const [surface, linework] = datasets.map(({ id }) =>
+      converted.datasets.put.find((dataset) => dataset.id === id),
+    );
     expect(converted.points.put[2]).toMatchObject({ e, n, z: 1679, positionOrigin: null });
     expect(surface.content.coordinates).toEqual([e, n, 1679]);
     expect(surface.revision).not.toBe(datasets[0].revision);
@@ -250,11 +261,8 @@ describe('changing the georeference', () => {
     const content = createAlignment({
       elements: [{ ...controlPoint, bearing: 90, ...createLineShape(1000) }],
     });
-    const georeference = replaceSystem(previous, {
-      kind: 'utm',
-      zone: { number: 36, hemisphere: 'S' },
-    });
-    const plan = await planChange(georeference, [
+    const system = { kind: 'utm', zone: { number: 36, hemisphere: 'S' } };
+    const plan = await planChange({ kind: 'system', system }, [
       buildDataset('site', { kind: 'alignment', content }),
     ]);
     const { elements, scaleFactor } = plan.conversion.datasets[0].content;
@@ -266,8 +274,9 @@ describe('changing the georeference', () => {
 
   test('a calibration changes neither a levelled elevation nor its own known mark', async () => {
     const pairs = [buildPair(observation, { ...controlPoint, z: 1679 })];
-    const plan = await planChange(replaceCalibration(previous, { ...EMPTY_CALIBRATION, pairs }));
-    expect(buildChangeSet(plan, true).points.put.map(({ name, z }) => [name, z])).toEqual([
+    const calibrationDraft = { ...EMPTY_CALIBRATION, pairs };
+    const plan = await planChange({ kind: 'calibration' }, [], { ...previous, calibrationDraft });
+    expect((await plan.buildChanges(true)).points.put.map(({ name, z }) => [name, z])).toEqual([
       ['Observed', 1679],
       ['Levelled', 1681.234],
     ]);
@@ -278,7 +287,10 @@ describe('changing the georeference', () => {
       replaceSystem(previous, await loadEpsgSystem(6428)),
       points,
     );
-    expect((await planChange(distant)).recomputation.lostPositionCount).toBe(2);
+    expect(
+      (await planChange({ kind: 'system', system: distant.system })).recomputation
+        .lostPositionCount,
+    ).toBe(2);
     expect(
       initializeFromPoints(replaceSystem(distant, DEFAULT_GEOREFERENCE.system), points).system,
     ).toEqual(UTM_37S);

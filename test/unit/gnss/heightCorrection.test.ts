@@ -1,80 +1,71 @@
 import { planHeightCorrection } from '@/application/measurement/planHeightCorrection';
-import { listCandidateMarks } from '@/domain/gnss/correctHeights';
 import { createObservation } from '@/domain/gnss/fix';
 
-import { buildPoint } from '../../support/records';
+import { observeSite, openFieldProject } from '../../support/fieldProject';
+import { buildSite } from '../../support/site';
 
-const observeHeight = (rawHeight) =>
-  createObservation(
-    { latitude: -33.8688, longitude: 151.2093, rawHeight, heightReference: 'ellipsoid' },
-    { poleHeight: 2, receiverHeightReference: null },
+/** With the pole set to 0: a benchmark at level 100, and P1 and P2 at 1 m below and 2 m above it. */
+async function openSurvey({ usesStoredMark = false } = {}) {
+  const site = await openFieldProject(
+    buildSite({ poleHeight: 0, receiverHeightReference: 'ellipsoid' }),
   );
+  const observeHeight = async (height) =>
+    createObservation(observeSite(0, 0, height), (await site.getProject()).capture);
+  for (const [name, height] of Object.entries({ BM: 75, P1: 74, P2: 77 })) {
+    await site.capturePoint(name, await observeHeight(height));
+  }
+  const observedPointId = usesStoredMark ? (await site.getPoint('BM')).id : null;
+  await site.calibrateOnMark(await observeHeight(75), { z: 100, observedPointId });
 
-/** A benchmark at level 50, and two points whose antenna was 1 m and 3 m higher. */
-function buildSurvey(observedPointId = null) {
-  const mark = {
-    id: 'mark',
-    name: 'BM1',
-    observedPointId,
-    observation: observeHeight(75),
-    e: null,
-    n: null,
-    z: 50,
-    usesHorizontal: false,
-    usesVertical: true,
-  };
-  const georeference = {
-    system: { kind: 'utm', zone: { number: 56, hemisphere: 'S' } },
-    calibration: { pairs: [mark], horizontalModel: 'automatic', verticalModel: 'shift' },
-  };
-  const points = Object.entries({ BM1: 0, A: 1, B: 3 }).map(([id, rise]) =>
-    buildPoint('site', id, { id, z: 50 + rise, observation: observeHeight(75 + rise) }),
-  );
-  const store = {
-    getProject: async () => ({ georeference }),
-    getPoints: async () => ({ all: points }),
-  };
-  const correctLevels = async (pointIds, marks, correction) => {
-    const changes = await planHeightCorrection(store, { pointIds, marks, correction }, {});
-    return points.map((point) =>
-      (changes.points.put.find(({ id }) => id === point.id) ?? point).z.toFixed(3),
-    );
-  };
-  return { mark, georeference, points, correctLevels };
+  /** Returns the levels of P1, P2 and a new shot on P1. */
+  async function correctPoint(name, request) {
+    await site.runCommand(planHeightCorrection, {
+      pointIds: [(await site.getPoint(name)).id],
+      ...request,
+    });
+    await site.capturePoint('P3', await observeHeight(74));
+    return (await Promise.all(['P1', 'P2', 'P3'].map(site.getPoint))).map(({ z }) => z.toFixed(3));
+  }
+  return { ...site, correctPoint };
 }
 
-test('correcting only a point moves only that point', async () => {
-  expect(await buildSurvey().correctLevels(['A'], [], { poleHeight: 1.8 })).toEqual([
-    '50.000',
-    '51.200',
-    '53.000',
-  ]);
-});
-
-test.each([{ poleHeight: 1.8 }, { heightReference: 'seaLevel' }])(
-  'an error that the benchmark shares cancels out: %j',
+test.each([{ poleHeight: 2 }, { heightReference: 'seaLevel' }])(
+  'an error that the benchmark shares is corrected in other and later points: %j',
   async (correction) => {
-    const { mark, georeference, points, correctLevels } = buildSurvey();
-    expect(listCandidateMarks(georeference, points, correction)).toEqual([mark]);
-    expect(await correctLevels(['BM1', 'A', 'B'], [mark], correction)).toEqual([
-      '50.000',
-      '51.000',
-      '53.000',
+    const { correctPoint } = await openSurvey();
+    expect(await correctPoint('P1', { correction, correctsMarks: true })).toEqual([
+      '99.000',
+      '102.000',
+      '99.000',
     ]);
   },
 );
 
-test('correcting the stored point of a mark corrects the calibration without a question', async () => {
-  const { georeference, points, correctLevels } = buildSurvey('BM1');
-  expect(listCandidateMarks(georeference, points, { poleHeight: 1.8 })).toEqual([]);
-  expect(await correctLevels(['BM1'], [], { poleHeight: 1.8 })).toEqual([
-    '50.000',
-    '50.800',
-    '52.800',
+test('correcting an earlier point changes only that point, and keeps its original setting', async () => {
+  const { correctPoint, getPoint } = await openSurvey();
+  expect(await correctPoint('P1', { correction: { poleHeight: 2 } })).toEqual([
+    '97.000',
+    '102.000',
+    '99.000',
+  ]);
+  expect((await getPoint('P1')).observation.original.poleHeight).toBe(0);
+});
+
+test('correcting the latest point corrects the live setting', async () => {
+  const { correctPoint } = await openSurvey();
+  expect(await correctPoint('P2', { correction: { poleHeight: 2 } })).toEqual([
+    '99.000',
+    '100.000',
+    '97.000',
   ]);
 });
 
-test('a mark that had another pole height is not suspect', () => {
-  const points = [{ id: 'C', observation: { ...observeHeight(80), poleHeight: 3 } }];
-  expect(listCandidateMarks(buildSurvey().georeference, points, { poleHeight: 1.8 })).toEqual([]);
+test('the stored point of a mark takes the calibration along, and the rest can be declined', async () => {
+  const { correctPoint } = await openSurvey({ usesStoredMark: true });
+  const request = {
+    correction: { poleHeight: 2 },
+    correctsOtherPoints: false,
+    correctsSettings: false,
+  };
+  expect(await correctPoint('BM', request)).toEqual(['101.000', '104.000', '101.000']);
 });

@@ -6,7 +6,6 @@ import {
   type Georeference,
 } from '@/model/georeference';
 import { createId } from '@/model/id';
-import type { PointList } from '@/model/pointList';
 
 import { EMPTY_CALIBRATION } from '../calibration/fitCalibration';
 import {
@@ -63,22 +62,6 @@ export function replaceCalibration(
     return initializeGeoreference(replaced, calibration.pairs[0].observation);
   delete replaced.calibration;
   return replaced;
-}
-
-/**
- * The calibration as the user last left it. A pair follows its stored point, whose pole height may
- * have been corrected since.
- */
-export function getEditedCalibration(
-  { calibration, calibrationDraft }: Georeference,
-  points: PointList | undefined,
-): Calibration {
-  const edited = calibrationDraft ?? calibration ?? EMPTY_CALIBRATION;
-  const pairs = edited.pairs.map((pair) => {
-    const observation = pair.observedPointId && points?.findById(pair.observedPointId)?.observation;
-    return observation ? { ...pair, observation } : pair;
-  });
-  return { ...edited, pairs };
 }
 
 /** Whether `georeference` already has the pairs and models of `edited`. */

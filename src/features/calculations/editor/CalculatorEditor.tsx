@@ -32,6 +32,7 @@ import { ResultLink } from '../result/ResultLink';
 import { ResultView } from '../result/ResultView';
 import { StoreActions } from '../result/StoreActions';
 import { CalculatorMenu } from './CalculatorMenu';
+import { DraftGridQuestion } from './DraftGridQuestion';
 import { type EditorOptions, useCalculationEditor } from './useCalculationEditor';
 
 /** The one screen that serves every calculator definition. */
@@ -167,6 +168,13 @@ export function CalculatorEditor(options: EditorOptions): ReactElement {
           </View>
         )}
       </View>
+      {editor.revealCount > 0 && computedDraft && (
+        <DraftGridQuestion
+          definition={definition}
+          draft={computedDraft}
+          onAnswered={editor.calculateResult}
+        />
+      )}
     </Screen>
   );
 }

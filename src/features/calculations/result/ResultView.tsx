@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, type ReactNode, useDeferredValue, useEffect, useRef } from 'react';
 import type { View } from 'react-native';
 
-import { formatReportValues } from '@/features/report/formatReport';
+import { ReportAnswer } from '@/features/report/ReportAnswer';
 import { ReportDetails } from '@/features/report/ReportDetails';
 import type { Report, Suggestion } from '@/model/report';
 import { formatRichText } from '@/quantities/formatQuantity';
@@ -10,7 +10,6 @@ import type { DisplayFormat } from '@/quantities/units';
 import { Button } from '@/ui/Button';
 import { Column, Section } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
-import { Readout } from '@/ui/Readout';
 import { useRevealView } from '@/ui/ScrollArea';
 
 import { StatusBadge } from '../StatusBadge';
@@ -46,18 +45,7 @@ export function ResultView({
     <Column ref={viewRef} collapsable={false} role="region" aria-label="Result" gap="xl">
       <Section title="Result" accessory={<StatusBadge status={isStale ? 'stale' : 'computed'} />}>
         {isStale && <Notice status="warning" message={staleReason} />}
-        <Readout values={formatReportValues(report.headline, format)} isMuted={isStale} />
-        {report.checks.map(({ key, label, isPassed, detail }) => (
-          <Notice
-            key={key}
-            status={isStale ? 'info' : isPassed ? 'success' : 'danger'}
-            title={`${label}: ${isPassed ? 'pass' : 'fail'}`}
-            message={formatRichText(detail, format)}
-          />
-        ))}
-        {report.warnings.map(({ message }, index) => (
-          <Notice key={index} status="warning" message={formatRichText(message, format)} />
-        ))}
+        <ReportAnswer report={report} format={format} isStale={isStale} />
         {!isStale &&
           report.suggestions.map((suggestion, index) => {
             const title = formatRichText(suggestion.title, format);

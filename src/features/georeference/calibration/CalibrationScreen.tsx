@@ -4,19 +4,16 @@ import Crosshair from 'lucide-react-native/icons/crosshair';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useMemo, useState } from 'react';
 
+import { planCalibrationEdit } from '@/application/georeference/planCalibrationEdit';
+import { t } from '@/core/message';
 import { checkCalibration } from '@/domain/geodesy/calibration/checkCalibration';
-import { EMPTY_CALIBRATION } from '@/domain/geodesy/calibration/fitCalibration';
-import {
-  getEditedCalibration,
-  isCalibrationApplied,
-  putPair,
-  replaceCalibration,
-} from '@/domain/geodesy/change/editGeoreference';
+import { getEditedCalibration } from '@/domain/geodesy/calibration/linkedPairs';
+import { isCalibrationApplied, replaceCalibration } from '@/domain/geodesy/change/editGeoreference';
 import { getSystemName } from '@/domain/geodesy/systemNames';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { useProjectGrid } from '@/features/currentProject/useProjectGrid';
 import { usePoints } from '@/features/data';
-import type { Calibration, CalibrationPair } from '@/model/georeference';
+import type { CalibrationPair } from '@/model/georeference';
 import { Button } from '@/ui/Button';
 import { ConfirmSheet } from '@/ui/ConfirmSheet';
 import { EmptyState } from '@/ui/EmptyState';
@@ -53,7 +50,7 @@ function UnappliedGuard({ isApplied }: { isApplied: boolean }): ReactElement | n
 export function CalibrationScreen(): ReactElement {
   const { id: projectId, georeference } = useCurrentProject();
   const points = usePoints(projectId).data;
-  const writeGeoreference = useGeoreferenceWriter();
+  const writeEdit = useGeoreferenceWriter(planCalibrationEdit);
   const review = useChangeReview();
   const [openPair, setOpenPair] = useState<CalibrationPair | 'new' | null>(null);
   const calibration = useMemo(
@@ -69,30 +66,14 @@ export function CalibrationScreen(): ReactElement {
   const isApplied = isCalibrationApplied(georeference, calibration);
   const hasPairs = calibration.pairs.length > 0;
 
-  const editDraft = (
-    edit: (draft: Calibration) => Calibration,
-    undoMessage?: string,
-  ): Promise<boolean> =>
-    writeGeoreference(
-      (current) => ({ ...current, calibrationDraft: edit(getEditedCalibration(current, points)) }),
-      undoMessage,
-    );
   const removePair = ({ id, name }: CalibrationPair): void =>
-    void editDraft(
-      (draft) => ({ ...draft, pairs: draft.pairs.filter((pair) => pair.id !== id) }),
-      `Removed ${name}`,
-    );
-  const discardDraft = (): void =>
-    void writeGeoreference(
-      (current) => replaceCalibration(current, current.calibration ?? EMPTY_CALIBRATION),
-      'Changes discarded',
-    );
+    void writeEdit({ kind: 'removeMark', pairId: id }, t('Removed {name}', { name }));
+  const discardDraft = (): void => void writeEdit({ kind: 'discard' }, t('Changes discarded'));
   const applyDraft = (): void =>
     void review.reviewChange({
       title: hasPairs ? 'Apply the calibration?' : 'Remove the calibration?',
       undoMessage: hasPairs ? 'Calibration applied' : 'Calibration removed',
-      editGeoreference: (current) =>
-        replaceCalibration(current, getEditedCalibration(current, points)),
+      edit: { kind: 'calibration' },
     });
 
   const actions = (
@@ -136,7 +117,9 @@ export function CalibrationScreen(): ReactElement {
               <PairRow
                 key={residual.pair.id}
                 residual={residual}
-                onChange={(pair) => editDraft((draft) => putPair(draft, pair))}
+                onChange={(values) =>
+                  writeEdit({ kind: 'useMark', pairId: residual.pair.id, values })
+                }
                 onEdit={() => setOpenPair(residual.pair)}
                 onRemove={() => removePair(residual.pair)}
               />
@@ -145,7 +128,7 @@ export function CalibrationScreen(): ReactElement {
           {calibration.pairs.length > 1 && (
             <CalibrationModels
               calibration={calibration}
-              onChange={(change) => editDraft((draft) => ({ ...draft, ...change }))}
+              onChange={(values) => writeEdit({ kind: 'setModels', values })}
             />
           )}
         </>
@@ -157,7 +140,7 @@ export function CalibrationScreen(): ReactElement {
         <PairSheet
           pair={openPair === 'new' ? null : openPair}
           defaultName={`Mark ${calibration.pairs.length + 1}`}
-          onSave={(pair) => editDraft((draft) => putPair(draft, pair))}
+          onSave={writeEdit}
           onClose={() => setOpenPair(null)}
         />
       )}

@@ -18,7 +18,7 @@ import { describeObservation } from '../labels';
 
 interface PairRowProps {
   residual: PairResidual;
-  onChange: (pair: CalibrationPair) => void;
+  onChange: (values: Partial<Pick<CalibrationPair, 'usesHorizontal' | 'usesVertical'>>) => void;
   onEdit: () => void;
   onRemove: () => void;
 }
@@ -50,7 +50,7 @@ export function PairRow({ residual, onChange, onEdit, onRemove }: PairRowProps):
           accessibilityLabel={`${pair.name}: Use for position`}
           hint={horizontalText.trim()}
           value={pair.usesHorizontal}
-          onChange={(usesHorizontal) => onChange({ ...pair, usesHorizontal })}
+          onChange={(usesHorizontal) => onChange({ usesHorizontal })}
         />
       )}
       {residual.isHorizontalOutlier && <Badge status="warning" label="Large position residual" />}
@@ -60,7 +60,7 @@ export function PairRow({ residual, onChange, onEdit, onRemove }: PairRowProps):
           accessibilityLabel={`${pair.name}: Use for height`}
           hint={formatResidual('ΔElev', residual.z)}
           value={pair.usesVertical}
-          onChange={(usesVertical) => onChange({ ...pair, usesVertical })}
+          onChange={(usesVertical) => onChange({ usesVertical })}
         />
       )}
       {residual.isVerticalOutlier && <Badge status="warning" label="Large height residual" />}

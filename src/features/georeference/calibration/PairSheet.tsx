@@ -3,7 +3,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useRef, useState } from 'react';
 
-import { createCalibrationPair } from '@/domain/geodesy/change/editGeoreference';
+import type { CalibrationEdit } from '@/application/georeference/planCalibrationEdit';
 import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
 import { usePoints } from '@/features/data';
 import { MeasurementStatus } from '@/features/measurement/MeasurementStatus';
@@ -11,7 +11,7 @@ import { useMeasurement } from '@/features/measurement/useMeasurement';
 import { PointPicker } from '@/features/points/PointPicker';
 import type { CalibrationPair } from '@/model/georeference';
 import type { GnssObservation } from '@/model/observation';
-import { MAX_POINT_NAME_LENGTH, type SurveyPoint } from '@/model/point';
+import { getKnownLevel, MAX_POINT_NAME_LENGTH, type SurveyPoint } from '@/model/point';
 import { Button, IconButton } from '@/ui/Button';
 import { Section } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';
@@ -29,7 +29,7 @@ interface PairSheetProps {
   pair: CalibrationPair | null;
   defaultName: string;
   /** Resolves to true on success, which closes the sheet. */
-  onSave: (pair: CalibrationPair) => Promise<boolean>;
+  onSave: (edit: CalibrationEdit) => Promise<boolean>;
   onClose: () => void;
 }
 
@@ -46,6 +46,7 @@ export function PairSheet({ pair, defaultName, onSave, onClose }: PairSheetProps
   const fields = useCoordinateFields(pair ?? {});
   const [name, setName] = useState(pair?.name ?? defaultName);
   const [source, setSource] = useState<ObservationSource | null>(pair);
+  const [controlPointId, setControlPointId] = useState(pair?.controlPointId);
   const [isPickingObservation, setIsPickingObservation] = useState(false);
   const isSavingRef = useRef(false);
 
@@ -67,7 +68,8 @@ export function PairSheet({ pair, defaultName, onSave, onClose }: PairSheetProps
     setSource({ observation, observedPointId });
     const { e, n, z } = fields.values;
     const values = { name: name.trim() || defaultName, observation, observedPointId, e, n, z };
-    if (await onSave(createCalibrationPair(values, pair))) onClose();
+    if (await onSave({ kind: 'saveMark', pairId: pair?.id, values: { ...values, controlPointId } }))
+      onClose();
   }
 
   async function submitPair(): Promise<void> {
@@ -93,8 +95,8 @@ export function PairSheet({ pair, defaultName, onSave, onClose }: PairSheetProps
         accessory={
           <PickPointButton
             onPick={(point) => {
-              // Control files often hold 0 for a mark that has no level.
-              fields.fillFields({ e: point.e, n: point.n, z: point.z || null });
+              fields.fillFields({ e: point.e, n: point.n, z: getKnownLevel(point) });
+              setControlPointId(point.id);
               setName(point.name);
             }}
           />

@@ -1,20 +1,14 @@
 import { type ReactElement, useState } from 'react';
 
 import {
-  addAppliedPair,
-  createCalibrationPair,
-  replaceSystem,
-} from '@/domain/geodesy/change/editGeoreference';
-import {
   type GridCandidate,
   type GridIdentification,
   isCalibrationRecommended,
 } from '@/domain/geodesy/identifyGrid';
-import { findLengthUnit } from '@/domain/geodesy/systemUnit';
 import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
 import { usePoints } from '@/features/data';
 import type { GnssObservation } from '@/model/observation';
-import { createPoint, MAX_POINT_NAME_LENGTH } from '@/model/point';
+import { MAX_POINT_NAME_LENGTH } from '@/model/point';
 import { Button } from '@/ui/Button';
 import { Column, Section } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
@@ -59,7 +53,7 @@ export function CandidatesScreen({
   observation,
   onEdit,
 }: CandidatesScreenProps): ReactElement {
-  const { id: projectId, name: projectName, units } = useCurrentProject();
+  const { id: projectId, name: projectName } = useCurrentProject();
   const format = useDisplayFormat();
   const points = usePoints(projectId).data;
   const review = useChangeReview();
@@ -72,30 +66,12 @@ export function CandidatesScreen({
   const shouldCalibrate = calibrationAnswer ?? isWorthwhile;
   const nameError = points?.findByName(markName) ? 'Another point has this name' : null;
 
-  function applyCandidate({ system, point, metresPerUnit, axisOrder }: GridCandidate): void {
-    const name = markName.trim();
-    const pair = createCalibrationPair({
-      ...point,
-      z: null,
-      name: name || 'Known mark',
-      observation,
-      observedPointId: null,
-    });
-    const otherAxisOrder = units.axisOrder === 'en' ? 'ne' : 'en';
+  function applyCandidate(candidate: GridCandidate): void {
+    const { system } = candidate;
     void review.reviewChange({
       title: `Change to ${system.name}?`,
       undoMessage: shouldCalibrate ? 'System changed and calibrated' : 'Coordinate system changed',
-      editGeoreference(current) {
-        const replaced = replaceSystem(current, system);
-        return shouldCalibrate ? addAppliedPair(replaced, pair) : replaced;
-      },
-      suggestedUnits: {
-        lengthUnit: findLengthUnit(metresPerUnit),
-        axisOrder: axisOrder === 'ne' ? otherAxisOrder : null,
-      },
-      addedPoint: name
-        ? createPoint({ ...point, projectId, name, source: 'typed', createdAt: Date.now() })
-        : undefined,
+      edit: { kind: 'identifiedSystem', candidate, observation, shouldCalibrate, markName },
       onApplied: goBack,
     });
   }

@@ -1,10 +1,7 @@
 import type { ReactElement } from 'react';
 
-import {
-  type Conversion,
-  MIN_CHANGE_METRES,
-  type Recomputation,
-} from '@/domain/geodesy/change/planGeoreferenceChange';
+import type { Conversion } from '@/domain/geodesy/change/convertRecords';
+import { MIN_CHANGE_METRES, type Recomputation } from '@/domain/geodesy/change/recomputePoints';
 import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import { formatQuantity } from '@/quantities/formatQuantity';
 import { formatCount } from '@/quantities/formatText';
@@ -107,9 +104,10 @@ export function UnconvertibleNotice({
 }: {
   conversion: Conversion;
 }): ReactElement | null {
+  const { points, datasets } = conversion.unconvertible;
   const records = listRecords(
-    conversion.unconvertiblePointCount,
-    conversion.unconvertibleDatasetNames,
+    points.length,
+    datasets.map(({ name }) => name),
   );
   if (records === '') return null;
   return (

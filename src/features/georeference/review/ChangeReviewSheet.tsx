@@ -1,6 +1,14 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 
-import { formatCount } from '@/quantities/formatText';
+import type { GeoreferenceAnswers } from '@/application/georeference/planGeoreferenceChange';
+import {
+  type GeoreferencePreview,
+  getKeptRecords,
+  suggestReinterpretation,
+} from '@/application/georeference/previewGeoreferenceChange';
+import { t } from '@/core/message';
+import { countRecords } from '@/domain/geodesy/change/convertRecords';
+import type { Reinterpretation } from '@/domain/geodesy/change/reinterpretRecords';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 import { Sheet } from '@/ui/Sheet';
@@ -8,25 +16,35 @@ import { Toggle } from '@/ui/Toggle';
 
 import { LENGTH_UNIT_NAMES } from '../labels';
 import { ConversionQuestion, RecomputationEffect, UnconvertibleNotice } from './ChangeEffects';
-import type { ChangeAnswers, PreparedChange } from './prepareChange';
+import { ReinterpretationQuestion } from './ReinterpretationQuestion';
 
 interface ChangeReviewSheetProps {
-  change: PreparedChange;
-  onApply: (answers: ChangeAnswers) => void;
+  title: string;
+  preview: GeoreferencePreview;
+  onApply: (answers: GeoreferenceAnswers) => void;
   onClose: () => void;
 }
 
 export function ChangeReviewSheet({
-  change,
+  title,
+  preview,
   onApply,
   onClose,
 }: ChangeReviewSheetProps): ReactElement {
-  const { request, project, plan, changesSystem } = change;
-  const { lengthUnit, axisOrder } = change.suggestedUnits;
-  const canConvert = plan.conversion.points.length + plan.conversion.datasets.length > 0;
+  const { project, recomputation, conversion, changesSystem, suggestedUnits } = preview;
+  const { lengthUnit, axisOrder } = suggestedUnits;
+  const canConvert = countRecords(conversion) > 0;
   // Either answer is common for a new system. A calibration normally fits GPS to the control.
   const [shouldConvert, setShouldConvert] = useState(canConvert && changesSystem ? null : false);
-  const [acceptedUnits, setAcceptedUnits] = useState(change.suggestedUnits);
+  const [acceptedUnits, setAcceptedUnits] = useState(suggestedUnits);
+  const suggestion = useMemo(
+    () => suggestReinterpretation(preview, shouldConvert === true),
+    [preview, shouldConvert],
+  );
+  const [overrides, setOverrides] = useState<Partial<Reinterpretation>>({});
+  const reinterpretation = { ...suggestion, ...overrides };
+  const movesGridRecords =
+    shouldConvert || reinterpretation.unitRatio !== 1 || reinterpretation.swapsAxes;
 
   const actions = (
     <>
@@ -36,12 +54,14 @@ export function ChangeReviewSheet({
         variant="primary"
         isExpanded
         disabledReason={shouldConvert === null ? 'Choose Keep or Convert first' : null}
-        onPress={() => onApply({ shouldConvert: shouldConvert === true, acceptedUnits })}
+        onPress={() =>
+          onApply({ shouldConvert: shouldConvert === true, acceptedUnits, reinterpretation })
+        }
       />
     </>
   );
   return (
-    <Sheet title={request.title} actions={actions} onClose={onClose}>
+    <Sheet title={title} actions={actions} onClose={onClose}>
       {lengthUnit && (
         <Toggle
           label={`Work in ${LENGTH_UNIT_NAMES[lengthUnit]}`}
@@ -62,22 +82,36 @@ export function ChangeReviewSheet({
           }
         />
       )}
-      <RecomputationEffect recomputation={plan.recomputation} />
+      <RecomputationEffect recomputation={recomputation} />
       {canConvert && (
         <ConversionQuestion
-          conversion={plan.conversion}
+          conversion={conversion}
           shouldConvert={shouldConvert}
-          onChange={setShouldConvert}
+          onChange={(answer) => {
+            setShouldConvert(answer);
+            setOverrides({});
+          }}
         />
       )}
-      {(changesSystem || shouldConvert) && <UnconvertibleNotice conversion={plan.conversion} />}
-      {shouldConvert && project.calculationCount > 0 && (
+      {(changesSystem || shouldConvert) && <UnconvertibleNotice conversion={conversion} />}
+      {shouldConvert !== null && (
+        <ReinterpretationQuestion
+          preview={preview}
+          records={getKeptRecords(preview, shouldConvert)}
+          suggestion={suggestion}
+          value={reinterpretation}
+          onChange={setOverrides}
+        />
+      )}
+      {movesGridRecords && project.calculationCount > 0 && (
         <Notice
           status="warning"
-          message={`Coordinates and bearings typed into ${formatCount(project.calculationCount, 'saved calculation')} are not converted. Points stored from a calculation stop following it.`}
+          message={t(
+            'Coordinates and bearings typed into a calculation stay as they are, so its stored points stop following it. Other calculations follow their points.',
+          )}
         />
       )}
-      {changesSystem && change.endsCalibration && (
+      {changesSystem && preview.endsCalibration && (
         <Notice
           status="info"
           message="The horizontal calibration belongs to the previous grid, so its marks are switched off. You can switch them on again in Site calibration."

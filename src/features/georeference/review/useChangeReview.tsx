@@ -1,21 +1,43 @@
 import { type ReactElement, useState } from 'react';
 
+import type { GeoreferenceEdit } from '@/application/georeference/georeferenceEdit';
+import {
+  type GeoreferenceAnswers,
+  planGeoreferenceChange,
+} from '@/application/georeference/planGeoreferenceChange';
+import {
+  type GeoreferencePreview,
+  needsGeoreferenceReview,
+  previewGeoreferenceChange,
+} from '@/application/georeference/previewGeoreferenceChange';
+import { t } from '@/core/message';
+import { getSystemName } from '@/domain/geodesy/systemNames';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { useProjectWriter } from '@/features/currentProject/useProjectWriter';
 import { describeReadError, useStore } from '@/features/data';
-import type { ChangeSet } from '@/model/changeSet';
+import type { CoordinateSystem } from '@/model/georeference';
 import { runWithProgress } from '@/ui/overlay/runWithProgress';
 import { dismissToast, showErrorToast } from '@/ui/overlay/toast';
 
 import { ChangeReviewSheet } from './ChangeReviewSheet';
-import {
-  buildReviewedChanges,
-  type ChangeAnswers,
-  type ChangeRequest,
-  needsReview,
-  prepareChange,
-  type PreparedChange,
-} from './prepareChange';
+
+export interface ChangeRequest {
+  /** The question that heads the review. */
+  title: string;
+  undoMessage: string;
+  edit: GeoreferenceEdit;
+  onApplied?: () => void;
+}
+
+export function createSystemRequest(system: CoordinateSystem): ChangeRequest {
+  return {
+    title: t('Change to {name}?', { name: getSystemName(system) }),
+    undoMessage: t('Coordinate system changed'),
+    edit: { kind: 'system', system },
+  };
+}
+
+type OpenChange = ChangeRequest & { preview: GeoreferencePreview };
 
 interface ChangeReview {
   /** Shows the effect of a change and applies it in one write with undo. */
@@ -28,36 +50,34 @@ export function useChangeReview(): ChangeReview {
   const store = useStore();
   const projectId = useCurrentProject().id;
   const writeChanges = useProjectWriter();
-  const [openChange, setOpenChange] = useState<PreparedChange | null>(null);
+  const [openChange, setOpenChange] = useState<OpenChange | null>(null);
 
-  async function applyChange(change: PreparedChange, answers: ChangeAnswers): Promise<void> {
-    const { request } = change;
-    const isSaved = await runWithProgress('Updating coordinates', (jobOptions) => {
-      async function buildChanges(): Promise<ChangeSet> {
-        const isCurrent =
-          (await store.getProject(projectId))?.updatedAt === change.project.updatedAt;
-        const current = isCurrent
-          ? change
-          : await prepareChange(store, projectId, request, jobOptions);
-        return buildReviewedChanges(current, answers);
-      }
-      return writeChanges(buildChanges, { undoMessage: request.undoMessage, jobOptions });
-    });
+  async function applyChange(
+    { edit, preview, undoMessage, onApplied }: OpenChange,
+    answers: GeoreferenceAnswers,
+  ): Promise<void> {
+    const request = { ...answers, edit, preview };
+    const isSaved = await runWithProgress(t('Updating coordinates'), (jobOptions) =>
+      writeChanges(() => planGeoreferenceChange(store, projectId, request, jobOptions), {
+        undoMessage,
+        jobOptions,
+      }),
+    );
     if (!isSaved) return;
     setOpenChange(null);
-    request.onApplied?.();
+    onApplied?.();
   }
 
   async function reviewChange(request: ChangeRequest): Promise<void> {
     // Undoing an earlier write now would invalidate the effect that the review shows.
     dismissToast();
     try {
-      const change = await runWithProgress('Working out the effect', (jobOptions) =>
-        prepareChange(store, projectId, request, jobOptions),
+      const preview = await runWithProgress('Working out the effect', (jobOptions) =>
+        previewGeoreferenceChange(store, projectId, request.edit, jobOptions),
       );
-      if (!change) return;
-      if (needsReview(change)) setOpenChange(change);
-      else await applyChange(change, { shouldConvert: false, acceptedUnits: {} });
+      if (!preview) return;
+      if (needsGeoreferenceReview(preview)) setOpenChange({ ...request, preview });
+      else await applyChange({ ...request, preview }, {});
     } catch (error) {
       showErrorToast(describeReadError(error));
     }
@@ -65,7 +85,8 @@ export function useChangeReview(): ChangeReview {
 
   const sheet = openChange && (
     <ChangeReviewSheet
-      change={openChange}
+      title={openChange.title}
+      preview={openChange.preview}
       onApply={(answers) => applyChange(openChange, answers)}
       onClose={() => setOpenChange(null)}
     />

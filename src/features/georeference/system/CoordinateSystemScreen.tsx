@@ -5,14 +5,9 @@ import Globe from 'lucide-react-native/icons/globe';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
 import { type ReactElement, useState } from 'react';
 
-import {
-  getEditedCalibration,
-  isCalibrationApplied,
-  replaceSystem,
-} from '@/domain/geodesy/change/editGeoreference';
+import { getEditedCalibration } from '@/domain/geodesy/calibration/linkedPairs';
+import { isCalibrationApplied } from '@/domain/geodesy/change/editGeoreference';
 import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
-import { getSystemName } from '@/domain/geodesy/systemNames';
-import { findLengthUnit } from '@/domain/geodesy/systemUnit';
 import { getUtmEpsgCode } from '@/domain/geodesy/utmZone';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { getProjectRoute, type ProjectPath } from '@/features/currentProject/projectRoute';
@@ -28,7 +23,7 @@ import { Screen } from '@/ui/Screen';
 import { Spinner } from '@/ui/Spinner';
 
 import { SystemPicker, type SystemPickerTab } from '../picker/SystemPicker';
-import { useChangeReview } from '../review/useChangeReview';
+import { createSystemRequest, useChangeReview } from '../review/useChangeReview';
 import { DatumShiftRow } from './DatumShiftRow';
 import { GridGroundSection } from './GridGroundSection';
 import { SystemNotices } from './SystemNotices';
@@ -57,17 +52,6 @@ export function CoordinateSystemScreen(): ReactElement {
   const review = useChangeReview();
   const [pickerTab, setPickerTab] = useState<SystemPickerTab | null>(null);
   const openRoute = (path: ProjectPath): void => router.navigate(getProjectRoute(projectId, path));
-
-  function changeSystem(picked: CoordinateSystem): void {
-    void review.reviewChange({
-      title: `Change to ${getSystemName(picked)}?`,
-      undoMessage: 'Coordinate system changed',
-      editGeoreference: (current) => replaceSystem(current, picked),
-      suggestedUnits: {
-        lengthUnit: picked.kind === 'projected' ? findLengthUnit(picked.metresPerUnit) : null,
-      },
-    });
-  }
 
   return (
     <Screen
@@ -145,7 +129,7 @@ export function CoordinateSystemScreen(): ReactElement {
         <SystemPicker
           title="Choose a system"
           initialTab={pickerTab}
-          onPick={changeSystem}
+          onPick={(pickedSystem) => review.reviewChange(createSystemRequest(pickedSystem))}
           onClose={() => setPickerTab(null)}
         />
       )}

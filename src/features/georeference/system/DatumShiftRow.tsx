@@ -15,7 +15,7 @@ import { Text } from '@/ui/Text';
 import { Toggle } from '@/ui/Toggle';
 
 import { describeShiftAccuracy } from '../labels';
-import type { ChangeRequest } from '../review/prepareChange';
+import type { ChangeRequest } from '../review/useChangeReview';
 
 interface DatumShiftRowProps {
   system: ProjectedSystem;
@@ -42,7 +42,7 @@ export function DatumShiftRow({ system, onChange }: DatumShiftRowProps): ReactEl
     onChange({
       title,
       undoMessage: 'Datum shift changed',
-      editGeoreference: (current) => ({ ...current, system: { ...system, ...change } }),
+      edit: { kind: 'datumShift', values: change },
     });
   }
 

@@ -1,6 +1,7 @@
 import Mountain from 'lucide-react-native/icons/mountain';
 import { type ReactElement, useMemo, useState } from 'react';
 
+import { planSiteHeight } from '@/application/georeference/planSiteHeight';
 import { isSiteHeightInRange } from '@/domain/geodesy/initializeGeoreference';
 import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
 import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
@@ -54,7 +55,7 @@ function describeSiteHeight({ siteHeight }: Georeference, format: DisplayFormat)
 
 function SiteHeightSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { siteHeight } = useCurrentProject().georeference;
-  const writeGeoreference = useGeoreferenceWriter();
+  const writeSiteHeight = useGeoreferenceWriter(planSiteHeight);
   const form = useNumberForm(
     {
       value: {
@@ -64,11 +65,7 @@ function SiteHeightSheet({ onClose }: { onClose: () => void }): ReactElement {
       },
     },
     async ({ value }) => {
-      const isSaved = await writeGeoreference((current) => ({
-        ...current,
-        siteHeight: { value, reference: 'seaLevel' },
-      }));
-      if (isSaved) onClose();
+      if (await writeSiteHeight({ elevation: value })) onClose();
     },
   );
   return (

@@ -1,4 +1,3 @@
-import { readProject } from '@/application/readRecords';
 import { initializeGeoreference } from '@/domain/geodesy/initializeGeoreference';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
@@ -7,7 +6,9 @@ import type { Georeference } from '@/model/georeference';
 import type { GnssObservation } from '@/model/observation';
 import { createPoint, type SurveyPoint } from '@/model/point';
 import type { Project } from '@/model/project';
-import type { Store } from '@/storage/store';
+
+import type { ProjectReader } from '../projectReader';
+import { readProject } from '../readRecords';
 
 export type PointLabel = Pick<SurveyPoint, 'name' | 'code'>;
 
@@ -33,20 +34,23 @@ export async function reduceShot(project: Project, observation: GnssObservation)
   return { observation, georeference, grid, point };
 }
 
-/**
- * The changes that store an observed point. The first point also sets the project's zone, so this
- * runs inside the write.
- */
-export async function planObservedPoint(
-  store: Store,
+/** Stores the point of `shot` with `values`. The first observed point also sets the project's zone. */
+export function buildShotChanges(
+  project: Project,
+  { georeference, point }: Shot,
+  values: Partial<SurveyPoint>,
+): ChangeSet {
+  return {
+    points: { put: [{ ...point, ...values }] },
+    ...(georeference !== project.georeference && { project: { georeference } }),
+  };
+}
+
+export async function planCapture(
+  reader: ProjectReader,
   projectId: string,
-  observation: GnssObservation,
-  label: PointLabel,
-): Promise<{ point: SurveyPoint; changes: ChangeSet }> {
-  const project = await readProject(store, projectId);
-  const { georeference, point: unnamedPoint } = await reduceShot(project, observation);
-  const point = { ...unnamedPoint, ...label };
-  const changes: ChangeSet = { points: { put: [point] } };
-  if (georeference !== project.georeference) changes.project = { georeference };
-  return { point, changes };
+  { observation, ...label }: PointLabel & { observation: GnssObservation },
+): Promise<ChangeSet> {
+  const project = await readProject(reader, projectId);
+  return buildShotChanges(project, await reduceShot(project, observation), label);
 }

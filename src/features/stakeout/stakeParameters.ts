@@ -1,8 +1,5 @@
 import { router } from 'expo-router';
 
-import type { StakeDesign } from '@/domain/stakeout/design';
-import type { PlottedPoint } from '@/model/point';
-
 /** The stakeout route's parameters. Indices are zero-based. */
 export type StakeParameters = {
   pointId?: string;
@@ -13,16 +10,6 @@ export type StakeParameters = {
   vertexIndex?: string;
   segmentIndex?: string;
 };
-
-export interface StakeTarget {
-  /** The name of the design; a peg on a line adds its chainage and offset. */
-  name: string;
-  design: StakeDesign;
-  /** Set when the target is a project point. */
-  designPoint?: PlottedPoint;
-  /** The design levels were measured by GNSS, so they need no vertical calibration. */
-  hasGnssLevels?: boolean;
-}
 
 const NO_PARAMETERS: Record<keyof StakeParameters, undefined> = {
   pointId: undefined,

@@ -1,5 +1,6 @@
-import { computeLocalOffset } from '@/domain/gnss/localOffset';
 import type { GnssObservation } from '@/model/observation';
+
+import { computeLocalOffset } from './localOffset';
 
 const DOUBLE_TAP_INTERVAL_MS = 600;
 

@@ -1,0 +1,1 @@
+export { AsStakedScreen as default } from '@/features/stakeout/AsStakedScreen';

@@ -1,0 +1,104 @@
+import { t } from '@/core/message';
+import { createControlLink, getEditedCalibration } from '@/domain/geodesy/calibration/linkedPairs';
+import {
+  addAppliedPair,
+  createCalibrationPair,
+  replaceCalibration,
+  replaceSystem,
+} from '@/domain/geodesy/change/editGeoreference';
+import type { GridCandidate } from '@/domain/geodesy/identifyGrid';
+import {
+  type CoordinateSystem,
+  type Georeference,
+  type ProjectedSystem,
+} from '@/model/georeference';
+import type { GnssObservation } from '@/model/observation';
+import { createPoint, type SurveyPoint } from '@/model/point';
+import type { PointList } from '@/model/pointList';
+import type { Project } from '@/model/project';
+
+/** An edit that can move points. */
+export type GeoreferenceEdit =
+  | { kind: 'system'; system: CoordinateSystem }
+  | {
+      kind: 'identifiedSystem';
+      candidate: Pick<GridCandidate, 'system' | 'point' | 'metresPerUnit' | 'axisOrder'>;
+      /** The fix on the mark whose plan coordinates are `candidate.point`. */
+      observation: GnssObservation;
+      shouldCalibrate: boolean;
+      /** Unless it is empty, the mark is also stored as a point. */
+      markName: string;
+    }
+  | {
+      kind: 'datumShift';
+      values: Partial<Pick<ProjectedSystem, 'datumShiftId' | 'isReceiverOnDatum'>>;
+    }
+  /** Applies the calibration as `planCalibrationEdit` left it. */
+  | { kind: 'calibration' };
+
+export interface EditResult {
+  georeference: Georeference;
+  /** A point in the new grid to store in the same write. */
+  addedPoint?: SurveyPoint;
+  /** The unit in which the new grid, or the plan that identified it, is published. */
+  metresPerUnit?: number;
+  /** The plan that identified the grid has the other order of axes than the project. */
+  hasSwappedAxes?: boolean;
+}
+
+function applyIdentifiedSystem(
+  project: Project,
+  {
+    candidate,
+    observation,
+    shouldCalibrate,
+    markName,
+  }: GeoreferenceEdit & { kind: 'identifiedSystem' },
+): EditResult {
+  const { system, point, metresPerUnit, axisOrder } = candidate;
+  const name = markName.trim();
+  const addedPoint = name
+    ? createPoint({ ...point, projectId: project.id, name, source: 'typed', createdAt: Date.now() })
+    : undefined;
+  const knownValues = { ...point, z: null };
+  const pair = createCalibrationPair({
+    ...knownValues,
+    ...createControlLink(knownValues, addedPoint),
+    name: name || t('Known mark'),
+    observation,
+    observedPointId: null,
+  });
+  const georeference = replaceSystem(project.georeference, system);
+  return {
+    georeference: shouldCalibrate ? addAppliedPair(georeference, pair) : georeference,
+    addedPoint,
+    metresPerUnit,
+    hasSwappedAxes: axisOrder === 'ne',
+  };
+}
+
+export function applyGeoreferenceEdit(
+  project: Project,
+  points: PointList,
+  edit: GeoreferenceEdit,
+): EditResult {
+  const { georeference } = project;
+  switch (edit.kind) {
+    case 'system':
+      return {
+        georeference: replaceSystem(georeference, edit.system),
+        metresPerUnit: edit.system.kind === 'projected' ? edit.system.metresPerUnit : undefined,
+      };
+    case 'identifiedSystem':
+      return applyIdentifiedSystem(project, edit);
+    case 'datumShift': {
+      const { system } = georeference;
+      if (system.kind !== 'projected') return { georeference };
+      return { georeference: { ...georeference, system: { ...system, ...edit.values } } };
+    }
+    case 'calibration':
+      return {
+        georeference: replaceCalibration(georeference, getEditedCalibration(georeference, points)),
+      };
+  }
+}

@@ -1,0 +1,60 @@
+import { type AssessedPeg, assessPeg } from '@/calculators/stakeout/pegReport';
+import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
+import { solveDesign } from '@/domain/stakeout/design';
+import { getPegName } from '@/domain/stakeout/pegName';
+import type { StakeTarget } from '@/domain/stakeout/stakeTarget';
+import type { SurveyPoint } from '@/model/point';
+import { type PegMeasurement, type StakedPeg } from '@/model/stakedPeg';
+import type { Units } from '@/quantities/units';
+
+/** A measurement in project coordinates. */
+interface ReducedMeasurement {
+  position: Pick<SurveyPoint, 'e' | 'n' | 'z'>;
+  /** Horizontal, in metres. */
+  accuracy: number | null;
+  /** Its level can be compared with typed or imported levels. */
+  isLevelOnDatum: boolean;
+}
+
+function reduceMeasurement({ observation }: PegMeasurement, grid: ProjectGrid): ReducedMeasurement {
+  return {
+    position: grid.reduceObservation(observation),
+    accuracy: grid.getAccuracy(observation).horizontal,
+    isLevelOnDatum: grid.isHeightOnDatum(observation.heightReference),
+  };
+}
+
+interface PegContext {
+  /** Null when the design is gone. */
+  target: StakeTarget | null;
+  /** The peg's stored point, which carries later edits and the level of a level run. */
+  point?: SurveyPoint;
+  grid: ProjectGrid;
+  units: Units;
+}
+
+/** Derives the position, chainage, offset and deviations of a peg from its measurement. */
+export function comparePeg(
+  peg: Pick<StakedPeg, 'measurement' | 'name' | 'tolerance' | 'levelTolerance' | 'isSuperseded'>,
+  { target, point, grid, units }: PegContext,
+): AssessedPeg {
+  const { position, accuracy, isLevelOnDatum } = reduceMeasurement(peg.measurement, grid);
+  const { e, n, z } = point ?? position;
+  const staked =
+    e === null || n === null ? null : { e, n, z, name: point?.name ?? '', sigma: accuracy };
+  const solution = target && staked && solveDesign(target.design, staked);
+  const chainage = solution?.linePosition?.station.chainage ?? null;
+  return assessPeg({
+    name: target ? getPegName(target, chainage, units) : peg.name,
+    design: solution?.target ?? null,
+    staked,
+    chainage,
+    offset: solution?.linePosition?.offset ?? null,
+    // Uncalibrated, a level from a level run compares with typed levels, and a GNSS one with GNSS.
+    comparesLevel: isLevelOnDatum || Boolean(point?.levelOrigin) !== Boolean(target?.hasGnssLevels),
+    isLevelOnly: target?.design.kind === 'surface',
+    tolerance: peg.tolerance,
+    levelTolerance: peg.levelTolerance,
+    isSuperseded: peg.isSuperseded,
+  });
+}

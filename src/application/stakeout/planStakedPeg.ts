@@ -1,0 +1,138 @@
+import { dequal } from 'dequal/lite';
+
+import type { AssessedPeg } from '@/calculators/stakeout/pegReport';
+import { requireValue } from '@/core/outcome';
+import { LENGTH_TOLERANCE } from '@/domain/geometry/coincidence';
+import { computeDistance } from '@/domain/geometry/plane';
+import { getStakedName, STAKED_POINT_CODE } from '@/domain/stakeout/pointOrder';
+import { findStationDistance, type StakeTarget } from '@/domain/stakeout/stakeTarget';
+import type { ChangeSet } from '@/model/changeSet';
+import type { PlanePoint } from '@/model/geometry';
+import { createId } from '@/model/id';
+import { isPlotted } from '@/model/point';
+import type { PointList } from '@/model/pointList';
+import { findSuffixedName } from '@/model/pointNames';
+import type { Project } from '@/model/project';
+import { type DesignLink, type PegMeasurement, type StakedPeg } from '@/model/stakedPeg';
+
+import { buildShotChanges, reduceShot, type Shot } from '../measurement/planCapture';
+import type { ProjectReader } from '../projectReader';
+import { readProject } from '../readRecords';
+import { comparePeg } from './comparePeg';
+import { createTargetReader } from './createTargetReader';
+
+export interface StakedPegRequest {
+  /** A target whose geometry is already loaded saves reading it again. */
+  design: DesignLink | StakeTarget;
+  measurement: PegMeasurement;
+  /** Stores a further peg for a design that has one. By default the earlier peg is superseded. */
+  keepsEarlierPeg?: boolean;
+}
+
+/** What `planStakedPeg` would store. */
+export interface StakedPegPreview {
+  project: Project;
+  shot: Shot;
+  peg: Omit<StakedPeg, 'id' | 'pointId'>;
+  comparison: AssessedPeg;
+  earlierPeg: StakedPeg | null;
+  earlierComparison: AssessedPeg | null;
+}
+
+/** Metres. Where the design has no one position, a shot this near to a peg is of that peg. */
+const SAME_PEG_DISTANCE = 0.5;
+
+function isSameDesign(first: DesignLink, second: DesignLink): boolean {
+  if (first.kind !== 'line' || second.kind !== 'line') return dequal(first, second);
+  const chainageDifference = (first.station?.chainage ?? 0) - (second.station?.chainage ?? 0);
+  return (
+    Math.hypot(chainageDifference, first.offset - second.offset) < LENGTH_TOLERANCE &&
+    !first.station === !second.station &&
+    dequal(first.line, second.line)
+  );
+}
+
+function findEarlierPeg(
+  pegs: readonly StakedPeg[],
+  points: PointList,
+  { link, design }: StakeTarget,
+  position: PlanePoint | null,
+): StakedPeg | null {
+  const candidates = pegs.filter((peg) => !peg.isSuperseded && isSameDesign(peg.design, link));
+  const isSamePeg = ({ design: earlierLink, pointId }: StakedPeg): boolean => {
+    if (design.kind === 'point') return true;
+    if (design.kind === 'line' && earlierLink.kind === 'line' && earlierLink.station) {
+      const distance = findStationDistance(design.line, earlierLink.station);
+      return Math.abs((distance ?? NaN) - (design.distance ?? NaN)) < SAME_PEG_DISTANCE;
+    }
+    const point = points.findById(pointId);
+    return Boolean(
+      position && point && isPlotted(point) && computeDistance(point, position) < SAME_PEG_DISTANCE,
+    );
+  };
+  return candidates.reverse().find(isSamePeg) ?? null;
+}
+
+export async function previewStakedPeg(
+  reader: ProjectReader,
+  projectId: string,
+  { design, measurement }: StakedPegRequest,
+): Promise<StakedPegPreview> {
+  const project = await readProject(reader, projectId);
+  const points = await reader.getPoints(projectId);
+  const shot = await reduceShot(project, measurement.observation);
+  const target =
+    'link' in design
+      ? design
+      : requireValue(await createTargetReader(reader, points, shot.grid)(design), 'design');
+  const peg = {
+    measurement,
+    design: target.link,
+    name: target.name,
+    isSuperseded: false,
+    tolerance: project.capture.stakeTolerance,
+    levelTolerance: project.capture.levelTolerance,
+    createdAt: shot.point.createdAt,
+  };
+  const context = { target, grid: shot.grid, units: project.units };
+  const comparison = comparePeg(peg, context);
+  const pegs = await reader.listRecords(projectId, 'stakedPegs');
+  const earlierPeg = findEarlierPeg(pegs, points, target, comparison.staked);
+  return {
+    project,
+    shot,
+    peg: { ...peg, name: comparison.name },
+    comparison,
+    earlierPeg,
+    earlierComparison: earlierPeg && comparePeg(earlierPeg, context),
+  };
+}
+
+/** Stores a peg and its point. The point of a peg that it supersedes moves to the new position. */
+export async function planStakedPeg(
+  reader: ProjectReader,
+  projectId: string,
+  request: StakedPegRequest,
+): Promise<ChangeSet> {
+  // A calculation would supply only a design level, which is not stored.
+  const preview = await previewStakedPeg(
+    { ...reader, getCalculation: async () => null },
+    projectId,
+    request,
+  );
+  const earlierPeg = request.keepsEarlierPeg ? null : preview.earlierPeg;
+  const points = await reader.getPoints(projectId);
+  const earlierPoint = earlierPeg && points.findById(earlierPeg.pointId);
+  const id = earlierPoint?.id ?? preview.shot.point.id;
+  const name = findSuffixedName(
+    getStakedName(preview.peg.name),
+    (candidate) => (points.findByName(candidate)?.id ?? id) !== id,
+  );
+  const values = { id, name, code: STAKED_POINT_CODE, attributes: earlierPoint?.attributes };
+  const pegs = [{ ...preview.peg, id: createId(), pointId: id }];
+  if (earlierPeg) pegs.push({ ...earlierPeg, isSuperseded: true });
+  return {
+    ...buildShotChanges(preview.project, preview.shot, values),
+    records: { stakedPegs: { put: pegs } },
+  };
+}

@@ -1,0 +1,172 @@
+import { includeIf } from '@/core/lists';
+import { type Message, msg } from '@/core/message';
+import type { Warning } from '@/core/outcome';
+import { computeMaximum, computeMean } from '@/core/statistics';
+import {
+  computeDeviation,
+  type Deviation,
+  type DeviationLimits,
+  testDeviation,
+  type ToleranceTest,
+} from '@/domain/stakeout/deviation';
+import type { SpatialPoint } from '@/model/geometry';
+import { type Check, type ReportValue } from '@/model/report';
+import type { Shape } from '@/model/sketch';
+
+import type { CalculatorDefinition } from '../core/definition';
+import { createValue } from '../core/reportParts';
+import { buildTable, createCutFillColumns, type RowColumn } from '../core/reportTables';
+import { createMarker, createPath, createPlanSketch } from '../core/sketchParts';
+
+/** A placed peg against its design. Either position is null when it cannot be found on the grid. */
+export interface PegComparison extends DeviationLimits {
+  name: string;
+  design: SpatialPoint | null;
+  staked: (SpatialPoint & { name: string; sigma: number | null }) | null;
+  chainage: number | null;
+  offset: number | null;
+  /** The measured height and the design level share a datum. */
+  comparesLevel: boolean;
+  isSuperseded?: boolean;
+}
+
+export interface AssessedPeg extends PegComparison {
+  deviation: Deviation | null;
+  tests: ToleranceTest[];
+}
+
+export function assessPeg(peg: PegComparison): AssessedPeg {
+  const { design, staked, comparesLevel } = peg;
+  const deviation =
+    design && staked && computeDeviation(design, comparesLevel ? staked : { ...staked, z: null });
+  return { ...peg, deviation, tests: deviation ? testDeviation(deviation, peg) : [] };
+}
+
+function getPlanDeviation({ isLevelOnly, deviation }: AssessedPeg): Deviation | null {
+  return isLevelOnly ? null : deviation;
+}
+
+function getPegResult({ isSuperseded, tests }: AssessedPeg): 'replaced' | 'pass' | 'fail' | null {
+  if (isSuperseded) return 'replaced';
+  if (tests.length === 0) return null;
+  return tests.every(({ isPassed }) => isPassed) ? 'pass' : 'fail';
+}
+
+const PEG_COLUMNS: RowColumn<AssessedPeg>[] = [
+  ['design_point', 'Peg', 'text', (peg) => peg.name],
+  ['difference', 'Off by', 'length', (peg) => getPlanDeviation(peg)?.distance],
+  ['result', 'Result', 'text', getPegResult],
+  ...createCutFillColumns<AssessedPeg>((peg) => peg.deviation?.deltaZ ?? null),
+  ['delta_e', 'ΔE', 'easting', (peg) => getPlanDeviation(peg)?.deltaE],
+  ['delta_n', 'ΔN', 'northing', (peg) => getPlanDeviation(peg)?.deltaN],
+  ['chainage', 'Chainage', 'chainage', (peg) => peg.chainage],
+  ['offset', 'Offset', 'length', (peg) => peg.offset],
+  ['design_e', 'Design E', 'easting', (peg) => peg.design?.e],
+  ['design_n', 'Design N', 'northing', (peg) => peg.design?.n],
+  ['design_level', 'Design level', 'length', (peg) => peg.design?.z],
+  ['staked_point', 'Stored as', 'text', (peg) => peg.staked?.name || null],
+  ['staked_e', 'Staked E', 'easting', (peg) => peg.staked?.e],
+  ['staked_n', 'Staked N', 'northing', (peg) => peg.staked?.n],
+  ['staked_level', 'Staked level', 'length', (peg) => (peg.comparesLevel ? peg.staked?.z : null)],
+  ['accuracy', 'GPS accuracy', 'length', (peg) => peg.staked?.sigma],
+];
+
+/** One check, or none when no peg has a test of `subject`. */
+function buildChecks(
+  subject: ToleranceTest['subject'],
+  label: Check['label'],
+  pegs: readonly AssessedPeg[],
+): Check[] {
+  const tests = pegs.flatMap((peg) => peg.tests.filter((test) => test.subject === subject));
+  if (tests.length === 0) return [];
+  const counts = {
+    passCount: tests.filter(({ isPassed }) => isPassed).length,
+    count: tests.length,
+  };
+  const { tolerance } = tests[0];
+  const detail = tests.every((test) => test.tolerance === tolerance)
+    ? msg('{passCount} of {count} within {tolerance}', {
+        ...counts,
+        tolerance: { kind: 'length', value: tolerance },
+      })
+    : msg('{passCount} of {count} within the tolerance that each was staked to', counts);
+  return [{ key: `${subject}_check`, label, isPassed: counts.passCount === counts.count, detail }];
+}
+
+function summarizeDistances(distances: number[]): ReportValue[] {
+  if (distances.length === 0) return [];
+  const maximum = computeMaximum(distances, (distance) => distance);
+  const rootMeanSquare = Math.sqrt(computeMean(distances, (distance) => distance ** 2));
+  return [
+    createValue('max_difference', 'Largest difference in plan', 'length', maximum),
+    createValue('rms_difference', 'RMS difference', 'length', rootMeanSquare),
+  ];
+}
+
+function buildShapes(peg: AssessedPeg): Shape[] {
+  const { design, staked, name } = peg;
+  if (!design || !staked) return [];
+  return [
+    createPath('error', [design, staked]),
+    createMarker(getPegResult(peg) === 'fail' ? 'error' : 'result', staked, name),
+  ];
+}
+
+export function listPegWarnings(allPegs: readonly AssessedPeg[]): Warning[] {
+  const pegs = allPegs.filter((peg) => !peg.isSuperseded);
+  const createWarnings = (
+    code: string,
+    message: Message,
+    isAffected: (peg: AssessedPeg) => boolean,
+  ): Warning[] => {
+    const values = { count: pegs.filter(isAffected).length, pegCount: pegs.length };
+    return includeIf(values.count > 0, { code, message: { ...message, values } });
+  };
+  return [
+    ...createWarnings(
+      'accuracyExceedsTolerance',
+      msg('GPS accuracy was worse than the tolerance ({count} of {pegCount} staked)'),
+      ({ staked, tolerance }) => (staked?.sigma ?? 0) > tolerance,
+    ),
+    ...createWarnings(
+      'levelsNotCompared',
+      msg(
+        'No cut or fill: the GPS height was not tied to the design levels ({count} of {pegCount} staked)',
+      ),
+      ({ comparesLevel, design }) => !comparesLevel && design !== null && design.z !== null,
+    ),
+    ...createWarnings(
+      'notCompared',
+      msg(
+        'Not compared: the design is gone, or the peg has no E and N ({count} of {pegCount} staked)',
+      ),
+      ({ deviation }) => deviation === null,
+    ),
+  ];
+}
+
+/** Superseded pegs are listed last, and count in no check or statistic. */
+export function buildPegReport(
+  allPegs: readonly AssessedPeg[],
+): ReturnType<CalculatorDefinition['buildReport']> {
+  const pegs = allPegs.filter((peg) => !peg.isSuperseded);
+  const rows = pegs.concat(allPegs.filter((peg) => peg.isSuperseded));
+  const statistics = summarizeDistances(
+    pegs.flatMap((peg) => getPlanDeviation(peg)?.distance ?? []),
+  );
+  return {
+    headline: [
+      ...statistics.slice(0, 1),
+      createValue('peg_count', 'Pegs staked', 'count', pegs.length),
+    ],
+    values: statistics.slice(1),
+    checks: [...buildChecks('position', 'Position', pegs), ...buildChecks('level', 'Level', pegs)],
+    sketches: includeIf(
+      pegs.some((peg) => peg.deviation),
+      createPlanSketch('Staked pegs', pegs.flatMap(buildShapes)),
+    ),
+    tables: [buildTable('pegs', 'Pegs', rows, PEG_COLUMNS)],
+    method:
+      'Differences are staked minus design, on the grid. Cut is the height of the staked point above the design level. Chainage and offset are those of the staked point, with offsets positive to the right.',
+  };
+}

@@ -1,0 +1,54 @@
+import { type Job } from '@/core/job';
+import { isPlotted, type SurveyPoint } from '@/model/point';
+
+import { computeDistance } from '../../geometry/plane';
+import type { ProjectGrid } from '../projectGrid';
+import { CONVERSION_BATCH_SIZE } from './gridConversion';
+
+/** What recomputing the observed points from their raw positions does. Lengths are in metres. */
+export interface Recomputation {
+  observedCount: number;
+  /** The points whose coordinates or elevation change, with their new values. */
+  points: SurveyPoint[];
+  maxDistance: number;
+  /** The change of elevation with the largest magnitude. */
+  maxElevationChange: number;
+  gainedPositionCount: number;
+  lostPositionCount: number;
+}
+
+/** Under the millimetre that is displayed, and over the error of converting there and back. */
+export const MIN_CHANGE_METRES = 0.0005;
+
+export function* recomputePoints(
+  points: readonly SurveyPoint[],
+  grid: ProjectGrid,
+): Job<Recomputation> {
+  const result: Recomputation = {
+    observedCount: 0,
+    points: [],
+    maxDistance: 0,
+    maxElevationChange: 0,
+    gainedPositionCount: 0,
+    lostPositionCount: 0,
+  };
+  for (let index = 0; index < points.length; index++) {
+    const point = points[index];
+    if (!point.observation) continue;
+    if (++result.observedCount % CONVERSION_BATCH_SIZE === 0) yield index / points.length;
+    const updated = { ...point, ...grid.reduceObservation(point.observation) };
+    if (point.levelOrigin) updated.z = point.z;
+    if (updated.e === point.e && updated.n === point.n && updated.z === point.z) continue;
+    result.points.push(updated);
+
+    if (isPlotted(point) && isPlotted(updated)) {
+      result.maxDistance = Math.max(result.maxDistance, computeDistance(point, updated));
+    } else if (isPlotted(updated)) result.gainedPositionCount++;
+    else if (isPlotted(point)) result.lostPositionCount++;
+    const elevationChange = updated.z === null || point.z === null ? 0 : updated.z - point.z;
+    if (Math.abs(elevationChange) > Math.abs(result.maxElevationChange)) {
+      result.maxElevationChange = elevationChange;
+    }
+  }
+  return result;
+}

@@ -1,0 +1,155 @@
+import { sortByKey } from '@/core/lists';
+import { t } from '@/core/message';
+import type { Calculation } from '@/model/calculation';
+import type { Dataset } from '@/model/dataset';
+import type { Alignment } from '@/model/datasets/alignment';
+import type { Linework } from '@/model/datasets/linework';
+import type { Polyline } from '@/model/geometry';
+import { getKnownLevel, type OutputLink, type PlottedPoint, type SurveyPoint } from '@/model/point';
+import { type DesignLink, type LineDesignLink, type LineLink } from '@/model/stakedPeg';
+
+import type { ProjectGrid } from '../geodesy/projectGrid';
+import { findLine } from '../geometry/blocks';
+import { computeCentroid } from '../geometry/similarity';
+import type { StakeDesign } from './design';
+import { hasGnssLevel } from './deviation';
+import { createPolylineStakeLine } from './polylineStakeLine';
+import { createAlignmentStakeLine, type StakeLine } from './stakeLine';
+
+/** A `DesignLink` with the current geometry of what it links. */
+export interface StakeTarget {
+  link: DesignLink;
+  /** The name of the design; a peg on a line adds its chainage and offset. */
+  name: string;
+  design: StakeDesign;
+  /** The design levels were measured by GNSS, so they need no vertical calibration. */
+  hasGnssLevels?: boolean;
+}
+
+/** A `LineLink` with the current geometry of what it links. */
+export interface LinkedLine extends Pick<StakeTarget, 'name' | 'hasGnssLevels'> {
+  link: LineLink;
+  geometry: Polyline | Alignment;
+}
+
+/** The calculation output that holds the design level of a peg whose `z` a level run has replaced. */
+export function getDesignLevelOrigin({
+  positionOrigin,
+  levelOrigin,
+}: SurveyPoint): OutputLink | null {
+  return levelOrigin && positionOrigin?.isDesign ? positionOrigin : null;
+}
+
+/** `calculation` is the one that `getDesignLevelOrigin` names, if any. */
+export function createPointTarget(
+  point: PlottedPoint,
+  calculation?: Calculation | null,
+): StakeTarget {
+  const origin = getDesignLevelOrigin(point);
+  const z = origin
+    ? (calculation?.result?.report.points.find(({ key }) => key === origin.key)?.z ?? null)
+    : getKnownLevel(point);
+  return {
+    link: { kind: 'point', pointId: point.id },
+    name: point.name,
+    design: { kind: 'point', point: { e: point.e, n: point.n, z } },
+    hasGnssLevels: hasGnssLevel(point),
+  };
+}
+
+export function createPointLine(start: PlottedPoint, end: PlottedPoint): LinkedLine {
+  const vertices = [start, end].map((point) => ({
+    e: point.e,
+    n: point.n,
+    z: getKnownLevel(point),
+  }));
+  return {
+    link: { kind: 'points', fromPointId: start.id, toPointId: end.id },
+    name: `${start.name}-${end.name}`,
+    geometry: { vertices, isClosed: false },
+    hasGnssLevels: hasGnssLevel(start) && hasGnssLevel(end),
+  };
+}
+
+export function getLineName(
+  { name, layer }: Pick<Linework['lines'][number], 'name' | 'layer'>,
+  lineIndex: number,
+): string {
+  return name.trim() || t('{layer} line {number}', { layer, number: lineIndex + 1 }).trim();
+}
+
+/** Null when `dataset` has no such line. */
+export function findDatasetLine(
+  dataset: Dataset,
+  link: Exclude<LineLink, { kind: 'points' }>,
+): LinkedLine | null {
+  if (link.kind === 'alignment') {
+    return dataset.kind === 'alignment'
+      ? { link, name: dataset.name, geometry: dataset.content }
+      : null;
+  }
+  const line = dataset.kind === 'linework' ? findLine(dataset.content, link.lineIndex) : null;
+  if (!line?.vertices.length) return null;
+  const name = getLineName(line, link.lineIndex);
+  const vertices = line.vertices.map((vertex) => ({ ...vertex, z: getKnownLevel(vertex) }));
+  const index = link.segmentIndex;
+  if (index === undefined) return { link, name, geometry: { vertices, isClosed: line.isClosed } };
+  const ends = [
+    vertices[index],
+    vertices[line.isClosed ? (index + 1) % vertices.length : index + 1],
+  ];
+  if (!ends.every(Boolean)) return null;
+  return { link, name: `${name} S${index + 1}`, geometry: { vertices: ends, isClosed: false } };
+}
+
+export function findVertexTarget(
+  dataset: Dataset,
+  link: DesignLink & { kind: 'vertex' },
+): StakeTarget | null {
+  const line = dataset.kind === 'linework' ? findLine(dataset.content, link.lineIndex) : null;
+  const vertex = line?.vertices[link.vertexIndex];
+  if (!line || !vertex) return null;
+  return {
+    link,
+    name: `${getLineName(line, link.lineIndex)} V${link.vertexIndex + 1}`,
+    design: { kind: 'point', point: { e: vertex.e, n: vertex.n, z: getKnownLevel(vertex) } },
+  };
+}
+
+/** Null off the grid, and for an alignment, whose design already fixes its scale. */
+export function computeLineFactor({ geometry }: LinkedLine, grid: ProjectGrid): number | null {
+  if ('elements' in geometry) return null;
+  const { vertices } = geometry;
+  return grid.getCombinedFactor({ ...computeCentroid(vertices), z: vertices[0].z ?? null });
+}
+
+/** `scaleFactor` applies to a polyline. Null when the line has no length. */
+export function createStakeLine({ geometry }: LinkedLine, scaleFactor: number): StakeLine | null {
+  return 'elements' in geometry
+    ? createAlignmentStakeLine(geometry)
+    : createPolylineStakeLine(geometry, scaleFactor);
+}
+
+/** Where a station equation repeats `chainage`, the occurrence nearer to `distance` is meant. */
+export function findStationDistance(
+  line: StakeLine,
+  { chainage, distance }: NonNullable<LineDesignLink['station']>,
+): number | null {
+  return (
+    sortByKey(line.findDistances(chainage), (candidate) => Math.abs(candidate - distance))[0] ??
+    null
+  );
+}
+
+/** Null when `line` no longer has the chainage of `link`. */
+export function createLineTarget(
+  { name, hasGnssLevels }: LinkedLine,
+  line: StakeLine,
+  link: LineDesignLink,
+): StakeTarget | null {
+  const { station, offset, crossfall, edgeOffset, depth } = link;
+  const distance = station && findStationDistance(line, station);
+  if (station && distance === null) return null;
+  const design = { kind: 'line', line, distance, offset, crossfall, edgeOffset, depth } as const;
+  return { link, name, hasGnssLevels, design };
+}

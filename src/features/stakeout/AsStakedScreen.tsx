@@ -1,0 +1,112 @@
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import FileText from 'lucide-react-native/icons/file-text';
+import Share from 'lucide-react-native/icons/share';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { type ReactElement, useState } from 'react';
+
+import { type AsStakedReport, readAsStakedReport } from '@/application/stakeout/readAsStakedReport';
+import { t } from '@/core/message';
+import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
+import { useSettings, useStore } from '@/features/data';
+import { createReportPdf } from '@/features/pdf/pdfFiles';
+import { ReportAnswer } from '@/features/report/ReportAnswer';
+import { ReportDetails } from '@/features/report/ReportDetails';
+import { useFileExport } from '@/features/sharing/useFileExport';
+import { QueryFallbackScreen } from '@/features/shell/MessageScreen';
+import { CSV_MIME_TYPE } from '@/formats/csv/writeCsv';
+import { buildFileName } from '@/formats/fileName';
+import { renderReportCsv } from '@/reports/renderReportCsv';
+import { useServices } from '@/services/services';
+import { Button } from '@/ui/Button';
+import { EmptyState } from '@/ui/EmptyState';
+import { Column } from '@/ui/layout';
+import { MenuButton } from '@/ui/MenuSheet';
+import { Screen } from '@/ui/Screen';
+
+import { PegTolerancesSheet } from './PegTolerancesSheet';
+
+function useAsStakedReport(): UseQueryResult<AsStakedReport> {
+  const store = useStore();
+  const { id, updatedAt } = useCurrentProject();
+  return useQuery({
+    queryKey: ['asStakedReport', id, updatedAt],
+    queryFn: ({ signal }) => readAsStakedReport(store, id, { signal }),
+    placeholderData: keepPreviousData,
+    enabled: useIsFocused(),
+    gcTime: 0,
+  });
+}
+
+export function AsStakedScreen(): ReactElement {
+  const project = useCurrentProject();
+  const settings = useSettings();
+  const { readAsset } = useServices();
+  const format = useDisplayFormat();
+  const exportFile = useFileExport();
+  const query = useAsStakedReport();
+  const [isEditing, setIsEditing] = useState(false);
+  if (!query.data) return <QueryFallbackScreen query={query} />;
+  const { pegs, report } = query.data;
+  const title = t('As-staked report');
+
+  if (pegs.length === 0) {
+    return (
+      <Screen title={title} subtitle={project.name}>
+        <EmptyState
+          icon={ClipboardCheck}
+          title={t('No pegs yet')}
+          message={t('In stakeout, place a peg and tap Store as staked.')}
+        />
+      </Screen>
+    );
+  }
+
+  const exportCsv = (): Promise<boolean> =>
+    exportFile(() => ({
+      name: buildFileName({
+        projectName: project.name,
+        type: 'as-staked',
+        time: Date.now(),
+        extension: 'csv',
+      }),
+      mimeType: CSV_MIME_TYPE,
+      content: renderReportCsv(report, format),
+    }));
+  const exportPdf = (): Promise<boolean> =>
+    exportFile((jobOptions) =>
+      createReportPdf(
+        { type: 'as-staked', title, report },
+        { project, settings, readAsset, jobOptions },
+      ),
+    );
+  const menuItems = [
+    { label: t('Export PDF'), icon: FileText, onPress: exportPdf },
+    { label: t('Tolerances'), icon: SlidersHorizontal, onPress: () => setIsEditing(true) },
+  ];
+  return (
+    <Screen
+      title={title}
+      subtitle={project.name}
+      headerActions={<MenuButton label={t('Report menu')} title={title} items={menuItems} />}
+      actions={
+        <Button
+          label={t('Export CSV')}
+          icon={Share}
+          variant="primary"
+          isExpanded
+          onPress={exportCsv}
+        />
+      }
+    >
+      <Column role="region" aria-label={t('Result')} gap="xl">
+        <Column>
+          <ReportAnswer report={report} format={format} isStale={false} />
+        </Column>
+        <ReportDetails report={report} format={format} />
+      </Column>
+      {isEditing && <PegTolerancesSheet onClose={() => setIsEditing(false)} />}
+    </Screen>
+  );
+}
