@@ -1,6 +1,3 @@
-import { FiraSans_400Regular } from '@expo-google-fonts/fira-sans/400Regular';
-import { FiraSans_600SemiBold } from '@expo-google-fonts/fira-sans/600SemiBold';
-
 import { findCalculator } from '@/calculators/registry';
 import type { JobOptions } from '@/core/job';
 import { requireValue } from '@/core/outcome';
@@ -13,7 +10,10 @@ import type { Settings } from '@/model/settings';
 import type { DocumentContext } from '@/reports/document/documentContext';
 import type { ReportContents } from '@/reports/document/projectDocuments';
 import type { ReportDocument } from '@/reports/document/reportDocument';
+import type { FontName } from '@/reports/pdf/buildDocument';
 import type { DeviceServices, OutputFile } from '@/services/device';
+
+import { FONT_ASSETS } from './fontAssets';
 
 export interface PdfRequest {
   project: Project;
@@ -29,11 +29,9 @@ async function createPdfFile(
   buildDocuments: (pdf: PdfModule, context: DocumentContext, time: number) => ReportDocument[],
   { project, settings, readAsset, jobOptions }: PdfRequest,
 ): Promise<OutputFile> {
-  const [pdf, grid, regular, bold] = await Promise.all([
+  const [pdf, grid] = await Promise.all([
     import('@/reports/pdf'),
     loadProjectGrid(project.georeference),
-    readAsset(FiraSans_400Regular),
-    readAsset(FiraSans_600SemiBold),
   ]);
   const time = Date.now();
   const projectName = project.name;
@@ -42,7 +40,7 @@ async function createPdfFile(
     projectName,
     format,
     paperSize: settings.paperSize,
-    fontBytes: { regular, bold },
+    readFont: (name: FontName) => readAsset(FONT_ASSETS[name]),
   };
   return {
     name: buildFileName({ projectName, type, time, extension: 'pdf' }),

@@ -14,13 +14,22 @@ const ASCII_WIDTHS = [
 const FIRST_WIDE_CODE = 0x2000;
 const LINE_HEIGHT_EM = 1.15;
 const CAP_HEIGHT_EM = 0.69;
+/** A letter with its marks, a Thai vowel that leads or ends it, and letters joined by a virama. */
+const CLUSTER_PATTERN =
+  /[\u0e40-\u0e44]?[^](?:\u094d[^]|[\u0300-\u036f\u064b-\u065f\u0900-\u0903\u093a-\u094f\u0e30-\u0e3a\u0e47-\u0e4e]){0,12}/gu;
+
+function estimateWidth(code: number): number {
+  if (code >= FIRST_WIDE_CODE) return 100;
+  // From Arabic to Thai, letters join and many characters are marks with no width.
+  return code >= 0x600 && code < 0xe80 ? 48 : 66;
+}
 
 /** Width of one line, without loading the font. Regular text is about 2% narrower than this. */
 export function measureLine(text: string, fontSize: number): number {
   let width = 0;
   for (let index = 0; index < text.length; index++) {
     const code = text.charCodeAt(index);
-    width += ASCII_WIDTHS[code - FIRST_ASCII_CODE] ?? (code < FIRST_WIDE_CODE ? 66 : 100);
+    width += ASCII_WIDTHS[code - FIRST_ASCII_CODE] ?? estimateWidth(code);
   }
   return (width * fontSize) / 100;
 }
@@ -36,7 +45,7 @@ export function measureLines(lines: readonly string[], fontSize: number): Size {
 export function truncateLine(text: string, fontSize: number, maxWidth: number): string {
   if (measureLine(text, fontSize) <= maxWidth) return text;
   let truncated = '';
-  for (const character of text) {
+  for (const character of text.match(CLUSTER_PATTERN) ?? []) {
     if (measureLine(`${truncated}${character}…`, fontSize) > maxWidth) break;
     truncated += character;
   }
@@ -60,7 +69,7 @@ export function wrapText(
       }
       if (line !== '') lines.push(line);
       line = '';
-      for (const character of word) {
+      for (const character of word.match(CLUSTER_PATTERN) ?? []) {
         if (line !== '' && measureWidth(line + character) > maxWidth) {
           lines.push(line);
           line = '';

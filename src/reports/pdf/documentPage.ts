@@ -1,10 +1,14 @@
 import {
   beginText,
+  endMarkedContent,
   endText,
   LineCapStyle,
   LineJoinStyle,
-  type PDFName,
-  type PDFOperator,
+  type PDFFont,
+  PDFHexString,
+  PDFName,
+  PDFOperator,
+  PDFOperatorNames,
   type PDFPage,
   type RGB,
   rgb,
@@ -16,6 +20,7 @@ import {
 } from '@cantoo/pdf-lib';
 
 import { computeSinCos } from '@/core/angles';
+import { computeSum } from '@/core/statistics';
 
 import type { ColorName, DrawnPath, Graphics, ScreenPoint, TextStyle } from '../drawing/drawing';
 import { PRINT_PALETTE } from '../drawing/styles';
@@ -47,6 +52,15 @@ function roundOperand(value: number): number {
   return Math.round(value * 1000) / 1000;
 }
 
+/** Viewers search and copy `text` in place of the glyphs up to `endMarkedContent`. */
+function beginActualText(text: string): PDFOperator {
+  const properties = `<</ActualText ${PDFHexString.fromText(text).toString()}>>`;
+  return PDFOperator.of(PDFOperatorNames.BeginMarkedContentSequence, [
+    PDFName.of('Span'),
+    properties,
+  ]);
+}
+
 export function selectFont(fonts: DocumentFonts, style: TextStyle): DocumentFont {
   return style.isBold ? fonts.bold : fonts.regular;
 }
@@ -56,15 +70,12 @@ export class DocumentPage {
   private readonly page: PDFPage;
   private readonly height: number;
   private readonly fonts: DocumentFonts;
-  private readonly fontKeys: Record<keyof DocumentFonts, PDFName>;
+  private readonly fontKeys = new Map<PDFFont, PDFName>();
 
   constructor(page: PDFPage, fonts: DocumentFonts) {
-    const registerFont = ({ pdfFont }: DocumentFont): PDFName =>
-      page.node.newFontDictionary(pdfFont.name, pdfFont.ref);
     this.page = page;
     this.height = page.getHeight();
     this.fonts = fonts;
-    this.fontKeys = { regular: registerFont(fonts.regular), bold: registerFont(fonts.bold) };
     page.pushOperators(setLineJoin(LineJoinStyle.Round));
   }
 
@@ -108,23 +119,40 @@ export class DocumentPage {
     }
   }
 
+  private getFontKey(pdfFont: PDFFont): PDFName {
+    const key =
+      this.fontKeys.get(pdfFont) ?? this.page.node.newFontDictionary(pdfFont.name, pdfFont.ref);
+    this.fontKeys.set(pdfFont, key);
+    return key;
+  }
+
   private createTextOperators(style: TextStyle, runs: readonly TextRun[]): PDFOperator[] {
     const font = selectFont(this.fonts, style);
-    const operators = [
-      beginText(),
-      setFillingColor(resolveColor(style.color)),
-      setFontAndSize(this.fontKeys[style.isBold ? 'bold' : 'regular'], style.fontSize),
-    ];
+    const { fontSize } = style;
+    const operators = [beginText(), setFillingColor(resolveColor(style.color))];
+    let currentFont: PDFFont | null = null;
     for (const { text, x, y, alignment = 'left', rotation = 0 } of runs) {
       if (text === '') continue;
       const { sin, cos } = computeSinCos(rotation);
-      const shift = font.measureText(text, style.fontSize) * ALIGNMENT_FRACTIONS[alignment];
-      const startX = roundOperand(x - shift * cos);
-      const startY = roundOperand(this.height - y + shift * sin);
-      operators.push(
-        setTextMatrix(cos, -sin, sin, cos, startX, startY),
-        showText(font.encodeText(text)),
-      );
+      const shapedRuns = font.shapeLine(text);
+      let offset = -computeSum(shapedRuns, ({ width }) => width) * ALIGNMENT_FRACTIONS[alignment];
+      for (const { pdfFont, spans, width, actualText } of shapedRuns) {
+        if (pdfFont !== currentFont)
+          operators.push(setFontAndSize(this.getFontKey(pdfFont), fontSize));
+        currentFont = pdfFont;
+        if (actualText) operators.push(beginActualText(actualText));
+        for (const span of spans) {
+          const [advance, rise] = [(offset + span.x) * fontSize, span.y * fontSize];
+          const startX = roundOperand(x + advance * cos + rise * sin);
+          const startY = roundOperand(this.height - y - advance * sin + rise * cos);
+          operators.push(
+            setTextMatrix(cos, -sin, sin, cos, startX, startY),
+            showText(PDFHexString.of(span.codes)),
+          );
+        }
+        if (actualText) operators.push(endMarkedContent());
+        offset += width;
+      }
     }
     return [...operators, endText()];
   }

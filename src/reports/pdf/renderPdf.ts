@@ -1,5 +1,4 @@
-import * as fontkit from '@cantoo/fontkit';
-import { PDFDocument, PrintScaling } from '@cantoo/pdf-lib';
+import { PrintScaling } from '@cantoo/pdf-lib';
 
 import { type Job, JobCancelledError, type JobOptions, runJob, scaleProgress } from '@/core/job';
 import { computeSum } from '@/core/statistics';
@@ -7,7 +6,7 @@ import type { PaperSize } from '@/model/settings';
 import type { DisplayFormat } from '@/quantities/units';
 
 import type { Block, ReportDocument } from '../document/reportDocument';
-import { DocumentFont } from './documentFont';
+import { buildDocument, type FontReader } from './buildDocument';
 import { PageFlow } from './pageFlow';
 import { drawPageFrame, writeTitle } from './pageFrame';
 import { writeSketches } from './sketchBlock';
@@ -18,8 +17,7 @@ export interface PdfOptions {
   projectName: string;
   paperSize: PaperSize;
   format: DisplayFormat;
-  /** TrueType files. */
-  fontBytes: { regular: Uint8Array; bold: Uint8Array };
+  readFont: FontReader;
 }
 
 /** The fraction of the progress that precedes serialization, which reports none. */
@@ -87,22 +85,18 @@ export async function renderPdf(
   options: PdfOptions,
   jobOptions?: JobOptions,
 ): Promise<Uint8Array> {
-  const document = await PDFDocument.create();
-  document.registerFontkit(fontkit);
+  const document = await buildDocument(options.readFont, (emptyDocument, fonts) => {
+    const flow = new PageFlow(emptyDocument, fonts, options.paperSize);
+    return runJob(
+      scaleProgress(writeDocuments(flow, reportDocuments, options), 0, LAYOUT_SHARE),
+      jobOptions,
+    );
+  });
   document.setTitle(`${reportDocuments[0].title} (${reportDocuments[0].subject})`);
   document.setSubject(options.projectName);
   document.setLanguage('en-GB');
   // The stated scale of a sketch holds only when the page is printed at its own size.
   document.catalog.getOrCreateViewerPreferences().setPrintScaling(PrintScaling.None);
-  const fonts = {
-    regular: await DocumentFont.embedFont(document, options.fontBytes.regular),
-    bold: await DocumentFont.embedFont(document, options.fontBytes.bold),
-  };
-  const flow = new PageFlow(document, fonts, options.paperSize);
-  await runJob(
-    scaleProgress(writeDocuments(flow, reportDocuments, options), 0, LAYOUT_SHARE),
-    jobOptions,
-  );
   const bytes = await document.save({ objectsPerTick: OBJECTS_PER_TICK });
   if (jobOptions?.signal?.aborted) throw new JobCancelledError();
   return bytes;

@@ -176,10 +176,35 @@ describeWithPoppler('as Poppler reads it', () => {
   });
 
   test('a character that the font lacks is printed as an equivalent or its number', async () => {
-    const notes = [buildNote(project.id, { body: 'Δ Ø300 Мария 5′6″ 測 (a\\b)' })];
+    const notes = [buildNote(project.id, { body: 'Δ Ø300 Мария 5′6″ 한 (a\\b)' })];
     const [page] = readPages(await createProjectPdf({ ...NO_CONTENTS, notes }, REQUEST));
-    expect(page).toContain(`Δ Ø300 Мария 5'6" [U+6E2C] (a\\b)`);
+    expect(page).toContain(`Δ Ø300 Мария 5'6" [U+D55C] (a\\b)`);
     expect(page).toContain('printed as its Unicode number');
+  });
+
+  test('Chinese, Devanagari and Thai are printed, and only the fonts in use are read', async () => {
+    const words = ['测点', '圍牆', 'किलोमीटर', 'หมุดที่ดิน'];
+    const notes = [buildNote(project.id, { body: words.join(' ') })];
+    const readAsset = jest.fn(REQUEST.readAsset);
+    const [page] = readPages(
+      await createProjectPdf({ ...NO_CONTENTS, notes }, { ...REQUEST, readAsset }),
+    );
+    expect(words.filter((word) => !page.includes(word))).toEqual([]);
+    expect(readAsset.mock.calls.map(([path]) => /(\w+)_\d+\w+\.ttf$/.exec(path)[1])).toEqual([
+      'FiraSans',
+      'FiraSans',
+      'NotoSansSC',
+      'NotoSansDevanagari',
+      'NotoSansThai',
+    ]);
+  });
+
+  test('Arabic runs from right to left, and its numbers from left to right', async () => {
+    const notes = [buildNote(project.id, { body: 'الطول 123.45 والعرض 67.8 متر' })];
+    const [words] = readWords(await createProjectPdf({ ...NO_CONTENTS, notes }, REQUEST));
+    const findWord = (expectedText) => words.find(({ text }) => text === expectedText);
+    expect(findWord('123.45').left).toBeGreaterThan(findWord('67.8').right);
+    expect(words.filter(({ text }) => text.includes('[U+'))).toEqual([]);
   });
 
   test('the longest names and codes wrap inside the margins', async () => {
