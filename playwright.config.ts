@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { getLaunchOptions, PHONE_CONTEXT_OPTIONS } from './test/support/browser/chromium';
@@ -7,7 +9,7 @@ export default defineConfig({
   tsconfig: 'tsconfig.json',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  workers: Math.min(availableParallelism(), 4),
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

@@ -3,6 +3,23 @@ import path from 'node:path';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
 
+/** Chromium reads only the last `--disable-features`, so this list replaces Playwright's. */
+const DISABLED_FEATURES = [
+  // Each window would preload its address bar's pages, at a second of CPU time for each test.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'SpareRendererForSitePerProcess',
+  // Playwright's entries for navigation, input after a load and background requests.
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'PaintHolding',
+  'MediaRouter',
+  'OptimizationHints',
+  'NetworkTimeServiceQuerying',
+  'PreconnectToSearch',
+  'AimEnabled',
+];
+
 export const PHONE_CONTEXT_OPTIONS = {
   viewport: { width: 390, height: 844 },
   hasTouch: true,
@@ -31,7 +48,10 @@ function findChromium() {
 export function getLaunchOptions() {
   return {
     executablePath: findChromium(),
-    // Only loopback resolves, so a request that fails a test never leaves the machine.
-    args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost'],
+    args: [
+      // Only loopback resolves, so a request that fails a test never leaves the machine.
+      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+      `--disable-features=${DISABLED_FEATURES.join()}`,
+    ],
   };
 }

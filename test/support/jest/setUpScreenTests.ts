@@ -18,3 +18,6 @@ jest.mock('react-native-worklets', () => require('react-native-worklets/lib/modu
 
 // jest-expo installs Expo's UTF-8-only TextDecoder, which the phone entry point also replaces.
 globalThis.TextDecoder = TextDecoder;
+
+// React's development build captures a stack for each element, and Jest raises the depth to 100.
+Error.stackTraceLimit = 10;
