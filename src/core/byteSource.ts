@@ -1,4 +1,5 @@
-import { JobCancelledError, type JobOptions } from './job';
+import type { JobOptions } from './job';
+import { createCheckpoint } from './progress';
 
 /** Bytes that need not be in memory, such as a file or a range of one. */
 export interface ByteSource {
@@ -10,7 +11,6 @@ export interface ByteSource {
 }
 
 const DEFAULT_CHUNK_SIZE = 2 ** 20;
-const SLICE_DURATION_MS = 40;
 
 /** `readRange` is called only with ranges inside `size`. */
 export function createByteSource(
@@ -39,17 +39,12 @@ export function wrapBytes(bytes: Uint8Array): ByteSource {
  */
 export async function* readChunks(
   source: ByteSource,
-  { signal, onProgress }: JobOptions = {},
+  options: JobOptions = {},
   chunkSize = DEFAULT_CHUNK_SIZE,
 ): AsyncGenerator<Uint8Array> {
-  let sliceEndTime = Date.now() + SLICE_DURATION_MS;
+  const passCheckpoint = createCheckpoint(options);
   for (let offset = 0; offset < source.size; offset += chunkSize) {
-    if (Date.now() >= sliceEndTime) {
-      onProgress?.(offset / source.size);
-      await new Promise((resolve) => setTimeout(resolve, 0));
-      sliceEndTime = Date.now() + SLICE_DURATION_MS;
-    }
-    if (signal?.aborted) throw new JobCancelledError();
+    await passCheckpoint(offset / source.size);
     yield await source.slice(offset, offset + chunkSize).readBytes();
   }
 }

@@ -1,17 +1,30 @@
 import type { ByteSource } from '@/core/byteSource';
+import type { JobOptions } from '@/core/job';
 import type { DecimalSeparator } from '@/quantities/units';
 
 export interface OutputFile {
   /** Already sanitized; includes the extension. */
   name: string;
   mimeType: string;
-  /** A string is written as UTF-8. */
-  content: string | Uint8Array;
+  /** A string is written as UTF-8. A list holds the consecutive parts of a file of any size. */
+  content: string | Uint8Array | ByteSource[];
 }
 
+/** `unconfirmed`: the file was handed over, and the platform does not say what became of it. */
+export type DeliveryStatus = 'saved' | 'unconfirmed' | 'cancelled';
+
+/** Runs a step that can take long. Resolves to undefined if the user cancels it. */
+export type TaskRunner = <Result>(
+  task: (options: JobOptions) => Promise<Result>,
+) => Promise<Result | undefined>;
+
+/** Both methods reject if the file cannot be written. */
 export interface FileSharer {
-  /** Resolves alike when the user shares or cancels. Rejects if the file cannot be written. */
-  shareFile(file: OutputFile): Promise<void>;
+  /** Without a share sheet, `shareFile` saves the file. */
+  hasShareSheet: boolean;
+  shareFile(file: OutputFile, runTask: TaskRunner): Promise<DeliveryStatus>;
+  /** Saves to a directory that the user picks, or to a browser's downloads. Replaces no file. */
+  saveFile(file: OutputFile, runTask: TaskRunner): Promise<DeliveryStatus>;
 }
 
 /** Read a large file with `readChunks`, or in ranges with `slice`. */
@@ -47,6 +60,8 @@ export interface Clipboard {
 export interface DeviceServices {
   fileSharer: FileSharer;
   filePicker: FilePicker;
+  /** Deletes the app's copies of picked and shared files. Never rejects. */
+  clearFileCache(): Promise<void>;
   networkMonitor: NetworkMonitor;
   haptics: Haptics;
   clipboard: Clipboard;

@@ -1,4 +1,5 @@
 import type { JobOptions } from '@/core/job';
+import { createCheckpoint, scaleJobOptions } from '@/core/progress';
 import type { CollectionChanges } from '@/model/changeSet';
 import {
   COLLECTION_NAMES,
@@ -12,7 +13,6 @@ import type { ProjectContents } from '@/model/projectContents';
 
 import { skipUnreadable } from './errors';
 import { planChangeSet } from './planChangeSet';
-import { createCheckpoint, scaleJobOptions } from './progress';
 import type { WritePlan } from './records/writePlan';
 import { listCalculations, readCalculation } from './repositories/calculationRepository';
 import { readCollection } from './repositories/collectionRepository';

@@ -1,8 +1,8 @@
 import type { JobOptions } from '@/core/job';
+import { scaleJobOptions } from '@/core/progress';
 
 import { deleteStagedBlobs } from './database/blobs';
 import type { Connection } from './database/connection';
-import { scaleJobOptions } from './progress';
 import { ReadCache } from './readCache';
 import { RecordReader } from './records/recordReader';
 import { stageWrites } from './records/stageWrites';

@@ -12,6 +12,7 @@ import {
 } from '../support/browser/app';
 import { getLaunchOptions, PHONE_CONTEXT_OPTIONS } from '../support/browser/chromium';
 import { expect, test } from '../support/browser/fixtures';
+import { listStoredKeys } from '../support/browser/indexedDb';
 import { restoreProjects } from '../support/browser/restoreProjects';
 import { buildNote, buildProject } from '../support/records';
 
@@ -125,16 +126,6 @@ async function openNoteWithFullStorage(page, baseURL) {
   return resetQuota;
 }
 
-function listStoredKeys(page) {
-  return page.evaluate(async () => {
-    const getResult = (request) =>
-      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const database = await getResult(indexedDB.open('survey'));
-    const [name] = database.objectStoreNames;
-    return getResult(database.transaction(name).objectStore(name).getAllKeys());
-  });
-}
-
 test('a project can be deleted while storage is full, and restored later', async ({
   page,
   baseURL,
@@ -144,12 +135,12 @@ test('a project can be deleted while storage is full, and restored later', async
     notes: Array.from({ length: 250 }, (_, index) => buildNote('large', { id: `note${index}` })),
   };
   const resetQuota = await restoreAndFillStorage(page, baseURL, [largeProject, PROJECT]);
-  expect(await listStoredKeys(page)).toContain('notes.chunk.1');
+  expect(await listStoredKeys(page, 'survey')).toContain('notes.chunk.1');
   await leaveScreen(page, 'Go to Projects');
   await selectMenuItem(page, 'Actions for Quarry', 'Delete');
   await clickButton(page, 'Delete project');
   await expect(page.getByText('Quarry')).toBeHidden();
-  expect(await listStoredKeys(page)).not.toContain('notes.chunk.1');
+  expect(await listStoredKeys(page, 'survey')).not.toContain('notes.chunk.1');
 
   await page.reload();
   await expectText(page, PROJECT.project.name);

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { wrapBytes } from '@/core/byteSource';
 
 /**
- * In-memory device services. Tests read `fileSharer.sharedFiles`, `haptics.playedKinds` and
+ * In-memory device services. Tests read `fileSharer.{shared,saved}Files`, `haptics.playedKinds` and
  * `clipboard.text`, and call `fileSharer.failNextShare`, `filePicker.enqueueFile`,
  * `clipboard.pasteText` and `networkMonitor.setConnected`.
  */
@@ -12,6 +12,7 @@ export function createDeviceServices() {
   return {
     fileSharer: createFileSharer(),
     filePicker: createFilePicker(),
+    clearFileCache: async () => undefined,
     networkMonitor: createNetworkMonitor(),
     haptics,
     clipboard: createClipboard(),
@@ -24,20 +25,25 @@ export function createDeviceServices() {
 }
 
 function createFileSharer() {
-  const sharedFiles = [];
+  const [sharedFiles, savedFiles] = [[], []];
   let shouldFail = false;
+  const createDelivery = (files, status) => async (file) => {
+    if (shouldFail) {
+      shouldFail = false;
+      throw new Error(`ENOSPC while writing ${file.name}`);
+    }
+    files.push(file);
+    return status;
+  };
   return {
     sharedFiles,
+    savedFiles,
     failNextShare() {
       shouldFail = true;
     },
-    async shareFile(file) {
-      if (shouldFail) {
-        shouldFail = false;
-        throw new Error(`ENOSPC while writing ${file.name}`);
-      }
-      sharedFiles.push(file);
-    },
+    hasShareSheet: true,
+    shareFile: createDelivery(sharedFiles, 'unconfirmed'),
+    saveFile: createDelivery(savedFiles, 'saved'),
   };
 }
 

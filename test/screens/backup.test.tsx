@@ -1,6 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, renderHook, screen, waitFor } from '@testing-library/react-native';
 
+import { createByteSource } from '@/core/byteSource';
 import { DataProvider, useNotes, usePoints, useSettings } from '@/features/data';
 import { ServicesContext } from '@/services/services';
 import { buildRowOperation } from '@/storage/database/connection';
@@ -16,7 +17,7 @@ import {
   RECORD_TIME,
 } from '../support/records';
 import { renderApp } from '../support/renderApp';
-import { pressButton } from '../support/screenSteps';
+import { pressButton, pressText } from '../support/screenSteps';
 
 const ROAD = buildProjectContents({
   project: buildProject({ id: 'road' }),
@@ -35,21 +36,31 @@ async function chooseBackup(services, content) {
   await pressButton('Restore from a file');
 }
 
-test('a backup records its time only once the file is shared', async () => {
+test('a backup records its time only once the file is saved or the user confirms it', async () => {
   const { services } = renderApp({ url: '/backup', services: await createServices([ROAD, PLOT]) });
   services.fileSharer.failNextShare();
   await pressButton('Back up Road A');
+  await pressText('Share');
   await screen.findByText('Export failed');
+  await pressButton('Back up Road A');
+  await pressText('Share');
+  await pressButton('Not saved');
   expect(screen.getAllByText('Never backed up')).toHaveLength(2);
 
   await pressButton('Back up Road A');
+  await pressText('Share');
+  await pressButton('It is saved');
   await screen.findByText(/^Backed up /);
-  const { createdAt, projects } = parseBackupFile(services.fileSharer.sharedFiles[0].content);
+  const { createdAt, projects } = parseBackupFile(services.fileSharer.sharedFiles[1].content);
   expect(projects).toMatchObject([{ points: ROAD.points }]);
   expect(await (await services.openStore()).getProject('road')).toMatchObject({
     lastBackupAt: createdAt,
     updatedAt: RECORD_TIME,
   });
+
+  await pressButton('Back up Plot 5');
+  await pressText('Save to device');
+  await waitFor(() => expect(screen.getAllByText('Up to date')).toHaveLength(2));
 });
 
 test('a restore refuses a bad file, stores nothing when storage is full, and never overwrites', async () => {
@@ -73,11 +84,12 @@ test('a restore refuses a bad file, stores nothing when storage is full, and nev
 });
 
 test('an oversized file is refused before it is read', async () => {
-  const file = { name: 'video.mp4', size: 2e9, readBytes: jest.fn() };
+  const readRange = jest.fn(async (start, end) => new Uint8Array(end - start));
+  const file = { ...createByteSource(2e9, readRange), name: 'video.mp4' };
   renderApp({ url: '/backup', services: { filePicker: { pickFile: async () => file } } });
   await pressButton('Restore from a file');
   await screen.findByText('This file is 2000 MB. A backup can be up to 500 MB.');
-  expect(file.readBytes).not.toHaveBeenCalled();
+  expect(readRange.mock.calls).toEqual([[0, 512]]);
 });
 
 test('an unreadable project is reported, and its backup is restored beside it', async () => {

@@ -36,6 +36,11 @@ test('a DXF is shared after its limitations are shown, and a failed share is rep
   expect(content).toContain('BOUNDARY');
   expect(content).not.toContain('3DFACE');
 
+  await pressText('DXF');
+  await pressElement(await screen.findByRole('button', { name: 'Save to device' }));
+  await expectText(`Saved ${name}`);
+  expect(services.fileSharer.savedFiles).toMatchObject([{ name }]);
+
   services.fileSharer.failNextShare();
   await pressText('DXF');
   await pressExport();

@@ -35,6 +35,7 @@ test('a crash in one screen leaves backup and the other screens usable', async (
   await expectText('This screen stopped working');
   await pressButton('Back up projects');
   await pressButton('Back up Road A');
+  await pressText('Share');
   const backup = parseBackupFile((await takeSharedFile(services)).content);
   expect(backup.projects[0].points).toEqual(points);
   await pressButton('Back');

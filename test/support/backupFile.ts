@@ -1,9 +1,11 @@
 import { completeJob } from '@/core/job';
+import { writeBackupArchive } from '@/formats/backup/backupArchive';
 import { readBackup } from '@/formats/backup/readBackup';
 import { writeBackup } from '@/formats/backup/writeBackup';
 import type { ProjectContents } from '@/model/projectContents';
 
-import { buildProjectContents, RECORD_TIME } from './records';
+import { createMemoryBlobStore } from '../fakes/storage/memoryBlobStore';
+import { buildProject, buildProjectContents, RECORD_TIME } from './records';
 
 /** A backup file of `projects`, whose omitted lists are empty. */
 export function buildBackupFile(projects: readonly Partial<ProjectContents>[]) {
@@ -18,4 +20,24 @@ export function parseBackupFile(bytes: Uint8Array) {
   const outcome = completeJob(readBackup(bytes));
   if (!outcome.ok) throw new Error(`readBackup failed: ${outcome.errors[0].message}`);
   return outcome.value;
+}
+
+/** The parts of an archive of one empty project that owns `sources`. */
+export async function buildBackupArchive(sources) {
+  const blobSources = new Map();
+  for (const source of sources)
+    blobSources.set(await createMemoryBlobStore().computeBlobId(source), source);
+  const blobIds = [...blobSources.keys()];
+  const { value } = completeJob(
+    writeBackup({
+      createdAt: RECORD_TIME,
+      blobs: blobIds.map((id) => ({ id, projectId: 'project' })),
+      projects: [buildProjectContents({ project: buildProject({ id: 'project' }) })],
+    }),
+  );
+  return { parts: writeBackupArchive(value, blobSources, RECORD_TIME), blobIds };
+}
+
+export async function joinParts(parts) {
+  return Buffer.concat(await Promise.all(parts.map((part) => part.readBytes())));
 }

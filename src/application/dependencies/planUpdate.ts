@@ -1,10 +1,10 @@
 import type { JobOptions } from '@/core/job';
 import { msg, type RichText } from '@/core/message';
 import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
+import { createCheckpoint, scaleJobOptions } from '@/core/progress';
 import type { ChangeSet } from '@/model/changeSet';
 import type { DependencyEntry } from '@/model/dependency';
 import type { OutputSet } from '@/model/outputSet';
-import { createCheckpoint, scaleJobOptions } from '@/storage/progress';
 
 import { PendingProject } from '../pendingProject';
 import type { ProjectReader } from '../projectReader';

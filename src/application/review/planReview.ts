@@ -1,9 +1,9 @@
 import type { JobOptions } from '@/core/job';
 import { includeIf } from '@/core/lists';
 import type { Label } from '@/core/message';
+import { createCheckpoint } from '@/core/progress';
 import { type ChangeSet, indexUpdates } from '@/model/changeSet';
 import { getFollowedId } from '@/model/point';
-import { createCheckpoint } from '@/storage/progress';
 
 import type { DeletionRequest } from '../deletion/planDeletion';
 import { recordDeletion } from '../deletion/recordDeletion';

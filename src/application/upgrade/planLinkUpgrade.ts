@@ -2,6 +2,7 @@ import { parseInput } from '@/calculators/core/parseInput';
 import { listLinkedPointIds } from '@/calculators/core/refreshLinks';
 import { listPointUsage, resolveScale } from '@/calculators/core/usedContext';
 import { openCalculation, type OpenedCalculation } from '@/calculators/openCalculation';
+import { createCheckpoint } from '@/core/progress';
 import type { Calculation } from '@/model/calculation';
 import type { ChangeSet } from '@/model/changeSet';
 import type { Draft } from '@/model/draft';
@@ -10,7 +11,6 @@ import type { PointList } from '@/model/pointList';
 import { getNameKey } from '@/model/pointNames';
 import type { Report } from '@/model/report';
 import { skipUnreadable } from '@/storage/errors';
-import { createCheckpoint } from '@/storage/progress';
 
 import { detachInputs } from '../calculations/planPointStorage';
 import { type ProjectInputs, readProjectInputs } from '../dependencies/projectInputs';

@@ -20,7 +20,7 @@ import { SPACING } from '@/ui/theme';
 import { RestoreNotice } from './RestoreNotice';
 import { RestoreSheet } from './RestoreSheet';
 import { UnreadableRecordsNotice } from './UnreadableRecordsNotice';
-import { useBackUpProjects } from './useBackUpProjects';
+import { useBackup } from './useBackup';
 import { useRestore } from './useRestore';
 
 function BackupBadge({ project }: { project: ProjectSummary }): ReactElement {
@@ -30,20 +30,20 @@ function BackupBadge({ project }: { project: ProjectSummary }): ReactElement {
   return <Badge status="success" label="Up to date" />;
 }
 
-function BackupRow({ project }: { project: ProjectSummary }): ReactElement {
-  const backUpProjects = useBackUpProjects();
-  const { id, name, lastBackupAt } = project;
+function BackupRow({
+  project,
+  onBackUp,
+}: {
+  project: ProjectSummary;
+  onBackUp: () => void;
+}): ReactElement {
+  const { name, lastBackupAt } = project;
   return (
     <ListRow
       title={name}
       detail={lastBackupAt === null ? null : `Backed up ${formatDateTime(lastBackupAt)}`}
       accessory={
-        <IconButton
-          label={`Back up ${name}`}
-          icon={Share}
-          variant="secondary"
-          onPress={() => backUpProjects([id])}
-        />
+        <IconButton label={`Back up ${name}`} icon={Share} variant="secondary" onPress={onBackUp} />
       }
     >
       <Column style={styles.badge}>
@@ -55,7 +55,7 @@ function BackupRow({ project }: { project: ProjectSummary }): ReactElement {
 
 export function BackupScreen(): ReactElement {
   const query = useProjects();
-  const backUpProjects = useBackUpProjects();
+  const { backUpProjects, sheet: backupSheet } = useBackup();
   const { state, chooseFile, restoreBackup, cancelRestore } = useRestore();
   const projects = query.data;
   if (!projects) return <QueryFallbackScreen query={query} />;
@@ -100,7 +100,9 @@ export function BackupScreen(): ReactElement {
         key={state.status}
         items={projects}
         getKey={(project) => project.id}
-        renderItem={(project) => <BackupRow project={project} />}
+        renderItem={(project) => (
+          <BackupRow project={project} onBackUp={() => backUpProjects([project.id])} />
+        )}
         header={header}
         empty={
           <EmptyState
@@ -117,6 +119,7 @@ export function BackupScreen(): ReactElement {
           onClose={cancelRestore}
         />
       )}
+      {backupSheet}
     </Screen>
   );
 }

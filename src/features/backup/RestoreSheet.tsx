@@ -10,7 +10,7 @@ import { Notice } from '@/ui/Notice';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 
-import type { PreparedRestore } from './backupTasks';
+import type { PreparedRestore } from './restoreBackup';
 
 const MAX_LISTED_PROJECT_COUNT = 20;
 

@@ -1,11 +1,12 @@
 import { useState } from 'react';
 
+import { t } from '@/core/message';
 import { describeWriteError, useStore } from '@/features/data';
 import { useServices } from '@/services/services';
 import { runWithProgress } from '@/ui/overlay/runWithProgress';
 
-import type { PreparedRestore } from './backupTasks';
 import { describeFailure } from './describeFailure';
+import type { PreparedRestore } from './restoreBackup';
 
 export type RestoreState =
   | { status: 'idle' }
@@ -22,7 +23,7 @@ interface Restore {
 
 export function useRestore(): Restore {
   const store = useStore();
-  const { filePicker } = useServices();
+  const { blobStore, filePicker } = useServices();
   const [state, setState] = useState<RestoreState>({ status: 'idle' });
 
   async function chooseFile(): Promise<void> {
@@ -30,7 +31,7 @@ export function useRestore(): Restore {
       const file = await filePicker.pickFile();
       if (!file) return;
       setState({ status: 'idle' });
-      const outcome = await runWithProgress('Checking the backup', async (options) => {
+      const outcome = await runWithProgress(t('Checking the backup'), async (options) => {
         const { prepareRestore } = await import('./backupTasks');
         return prepareRestore(store, file, options);
       });
@@ -39,17 +40,19 @@ export function useRestore(): Restore {
     } catch {
       setState({
         status: 'failed',
-        reason: 'The file could not be read. Save it on this device, then choose it again.',
+        reason: t('The file could not be read. Save it on this device, then choose it again.'),
       });
     }
   }
 
-  async function restoreBackup({ projects }: PreparedRestore): Promise<void> {
+  async function restoreBackup(backup: PreparedRestore): Promise<void> {
     try {
-      await runWithProgress('Restoring', async (options) => {
-        await store.addProjectContents(projects, options);
-        setState({ status: 'restored', projectIds: projects.map(({ project }) => project.id) });
+      const outcome = await runWithProgress(t('Restoring'), async (options) => {
+        const { commitRestore } = await import('./backupTasks');
+        return commitRestore({ store, blobStore }, backup, options);
       });
+      if (outcome?.ok) setState({ status: 'restored', projectIds: outcome.value });
+      else if (outcome) setState({ status: 'failed', reason: describeFailure(outcome) });
     } catch (error) {
       setState({ status: 'failed', reason: describeWriteError(error) });
     }

@@ -1,8 +1,11 @@
 import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useMemo, useState } from 'react';
 
+import { t } from '@/core/message';
 import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
 import { useSettings, useStore } from '@/features/data';
+import { SaveToDeviceButton } from '@/features/sharing/SaveToDeviceButton';
+import type { FileDestination } from '@/features/sharing/useFileDelivery';
 import { useFileExport } from '@/features/sharing/useFileExport';
 import type { DxfOptions } from '@/formats/export/exportRequest';
 import { formatRichText } from '@/quantities/formatQuantity';
@@ -62,10 +65,11 @@ export function ExportSheet({ scope, format, onClose }: ExportSheetProps): React
     setExcludedIds((ids) =>
       ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id],
     );
-  const shareFile = (): void => {
+  const disabledReason = isPreparing ? t('The file is being prepared') : failure;
+  const sendFile = (destination: FileDestination): void => {
     if (!outcome?.ok) return;
     onClose();
-    runAfterDismissal(() => void exportFile(() => outcome.value));
+    runAfterDismissal(() => void exportFile(() => outcome.value, destination));
   };
 
   return (
@@ -73,19 +77,20 @@ export function ExportSheet({ scope, format, onClose }: ExportSheetProps): React
       title={`Export ${format.label}`}
       onClose={onClose}
       actions={
-        <Column gap="none" isExpanded>
+        <Column gap="sm" isExpanded>
           {isPreparing && progress !== null && (
             <Column style={PROGRESS_STYLE}>
               <ProgressBar label="Preparing the file" fraction={progress} />
             </Column>
           )}
+          <SaveToDeviceButton disabledReason={disabledReason} onPress={() => sendFile('device')} />
           <Button
             label="Export"
             accessibilityLabel={`Export ${format.label}`}
             icon={Share}
             variant="primary"
-            disabledReason={isPreparing ? 'The file is being prepared' : failure}
-            onPress={shareFile}
+            disabledReason={disabledReason}
+            onPress={() => sendFile('shareSheet')}
           />
         </Column>
       }

@@ -2,10 +2,10 @@ import type { ImportAnswers } from '@/application/import/importSettings';
 import { type ImportPlan, planImport } from '@/application/import/planImport';
 import type { ByteSource } from '@/core/byteSource';
 import { type JobOptions, runJob } from '@/core/job';
+import { scaleJobOptions } from '@/core/progress';
 import type { FileReadResult } from '@/formats/import/readImportFile';
 import type { Project } from '@/model/project';
 import type { Sketch } from '@/model/sketch';
-import { scaleJobOptions } from '@/storage/progress';
 import type { Store } from '@/storage/store';
 
 import { buildPreviewSketch } from './previewSketch';

@@ -3,13 +3,15 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 
-import { useBackUpProjects } from '@/features/backup/useBackUpProjects';
+import { useBackup } from '@/features/backup/useBackup';
 import { listProjectCounts } from '@/features/currentProject/projectCounts';
 import { ProjectNameSheet } from '@/features/currentProject/ProjectNameSheet';
-import { reportWrite, useStore } from '@/features/data';
+import { useStore } from '@/features/data';
 import type { ProjectSummary } from '@/model/project';
 import { ConfirmSheet } from '@/ui/ConfirmSheet';
 import { MenuButton, type MenuItem } from '@/ui/MenuSheet';
+
+import { useProjectDeletion } from './useProjectDeletion';
 
 interface ProjectMenuProps {
   project: ProjectSummary;
@@ -26,7 +28,8 @@ export function ProjectMenu({
   onDelete,
 }: ProjectMenuProps): ReactElement {
   const store = useStore();
-  const backUpProjects = useBackUpProjects();
+  const { backUpProjects, sheet: backupSheet } = useBackup();
+  const deleteProject = useProjectDeletion();
   const [openSheet, setOpenSheet] = useState<'rename' | 'delete' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const [calculations, notes, points] = listProjectCounts(project);
@@ -47,6 +50,7 @@ export function ProjectMenu({
           },
         ]}
       />
+      {backupSheet}
       {openSheet === 'rename' && (
         <ProjectNameSheet
           title="Rename project"
@@ -64,7 +68,7 @@ export function ProjectMenu({
           isDestructive
           onConfirm={() => {
             onDelete?.();
-            void reportWrite(store.deleteProject(project.id));
+            void deleteProject(project.id);
           }}
           onClose={closeSheet}
         />

@@ -9,6 +9,7 @@ import { convertToContents, createEmptyReader } from '@/application/unsavedProje
 import { findCalculator } from '@/calculators/registry';
 import { type JobOptions } from '@/core/job';
 import { requireValue } from '@/core/outcome';
+import { createCheckpoint } from '@/core/progress';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
 import type { Calculation } from '@/model/calculation';
@@ -20,7 +21,6 @@ import { createPoint, isPlotted, type SurveyPoint } from '@/model/point';
 import { createProject, type Project } from '@/model/project';
 import type { ProjectContents } from '@/model/projectContents';
 import { METRIC_UNITS } from '@/quantities/units';
-import { createCheckpoint } from '@/storage/progress';
 
 import { CONSTRUCTION_SAMPLES } from './constructionSamples';
 import { CONTROL_SAMPLES } from './controlSamples';

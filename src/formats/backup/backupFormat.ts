@@ -10,7 +10,8 @@ import { noteSchema } from '@/model/note';
 import { pointColumnsSchema } from '@/model/pointColumns';
 import { projectSchema } from '@/model/project';
 import type { ProjectContents } from '@/model/projectContents';
-import { timeSchema } from '@/model/valueSchemas';
+import { idSchema, timeSchema } from '@/model/valueSchemas';
+import { ANGLE_FORMATS } from '@/quantities/units';
 
 // A backup is UTF-8 JSON Lines: a header, the entries of each project, and an `end` entry.
 // docs/data-backup-privacy.md describes the format.
@@ -30,8 +31,7 @@ export const BACKUP_MIGRATIONS: Migrations<unknown> = {
   1: (entry) => entry,
 };
 
-export interface Backup {
-  createdAt: number;
+export interface Backup extends Omit<BackupHeader, 'format' | 'version'> {
   projects: readonly ProjectContents[];
 }
 
@@ -41,7 +41,16 @@ export const signatureSchema = z.object({
   version: z.int().check(z.gte(1)),
 });
 
-export const headerSchema = z.extend(signatureSchema, { createdAt: timeSchema });
+/** `projectId` is null for a blob that all projects share. */
+const blobSchema = z.object({ id: idSchema, projectId: z.nullable(idSchema) });
+
+export const headerSchema = z.extend(signatureSchema, {
+  createdAt: timeSchema,
+  /** From the settings, for the projects that have no format of their own. */
+  angleFormat: z.optional(z.enum(ANGLE_FORMATS)),
+  /** The other files of the archive. */
+  blobs: z.optional(z.array(blobSchema)),
+});
 
 export const entrySchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('project'), value: projectSchema }),
@@ -57,6 +66,7 @@ export const entrySchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('end'), checksum: z.int() }),
 ]);
 
+export type BackupBlob = z.infer<typeof blobSchema>;
 export type BackupHeader = z.infer<typeof headerSchema>;
 export type BackupEntry = z.infer<typeof entrySchema>;
 

@@ -2,7 +2,9 @@ import { type Job, scaleProgress } from '@/core/job';
 import { MAX_PROJECT_NAME_LENGTH } from '@/model/project';
 import type { ProjectContents } from '@/model/projectContents';
 import { truncateText } from '@/quantities/formatText';
+import type { AngleFormat } from '@/quantities/units';
 
+import type { Backup } from './backupFormat';
 import { copyProject } from './copyProject';
 
 export interface RestoredProject extends ProjectContents {
@@ -17,6 +19,20 @@ function findCopyName(name: string, takenNames: ReadonlySet<string>): string {
       truncateText(name, MAX_PROJECT_NAME_LENGTH - suffix.length).trimEnd() + suffix;
     if (!takenNames.has(candidate)) return candidate;
   }
+}
+
+/** A project that followed the settings keeps their angle format on a device that has another. */
+export function pinAngleFormat(
+  { projects, angleFormat }: Backup,
+  deviceFormat: AngleFormat,
+): readonly ProjectContents[] {
+  if (!angleFormat || angleFormat === deviceFormat) return projects;
+  return projects.map(({ project, ...records }) => ({
+    ...records,
+    project: project.hasOwnAngleFormat
+      ? project
+      : { ...project, hasOwnAngleFormat: true, units: { ...project.units, angleFormat } },
+  }));
 }
 
 /** Returns `projects` in a form that can be added without replacing anything. */

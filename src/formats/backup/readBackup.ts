@@ -1,13 +1,13 @@
 import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 
 import { type Job, scaleProgress } from '@/core/job';
+import { msg } from '@/core/message';
 import { createFailure, createSuccess, type Failure, type Outcome } from '@/core/outcome';
 import { applyMigrations } from '@/model/migrations';
 import { parseInSlices } from '@/model/parseInSlices';
 
 import {
   type Backup,
-  BACKUP_EXTENSION,
   BACKUP_MIGRATIONS,
   BACKUP_VERSION,
   type BackupEntry,
@@ -47,7 +47,9 @@ function createNotBackupFailure(): Failure {
   return createFailure(
     'not-backup',
     [],
-    `This is not a backup from this app, or another program has changed it. Choose the original .${BACKUP_EXTENSION} file.`,
+    msg(
+      'This is not a backup from this app, or another program has changed it. Choose the original .jsonl or .tar file.',
+    ),
   );
 }
 
@@ -55,7 +57,23 @@ function createDamagedFailure({ number }: Line): Failure {
   return createFailure(
     'backup-damaged',
     [],
-    `This backup is damaged at line ${number}. Try another copy of the file.`,
+    msg('This backup is damaged at line {number}. Try another copy of the file.', { number }),
+  );
+}
+
+export function createIncompleteFailure(): Failure {
+  return createFailure(
+    'backup-incomplete',
+    [],
+    msg('This backup is incomplete: its end is missing. Copy or download the file again.'),
+  );
+}
+
+export function createAlteredFailure(): Failure {
+  return createFailure(
+    'backup-altered',
+    [],
+    msg('This backup has been damaged or edited since it was made. Try another copy of the file.'),
   );
 }
 
@@ -75,7 +93,7 @@ function readHeader(line: Line): Outcome<BackupHeader> {
     return createFailure(
       'backup-newer',
       [],
-      'This backup was made by a newer version of the app. Update the app to restore it.',
+      msg('This backup was made by a newer version of the app. Update the app to restore it.'),
     );
   }
   const header = headerSchema.safeParse(value);
@@ -98,7 +116,10 @@ export function checkBackupSize(byteCount: number): Failure | null {
   return createFailure(
     'backup-too-large',
     [],
-    `This file is ${Math.ceil(byteCount / 1e6)} MB. A backup can be up to ${MAX_BACKUP_MEGABYTES} MB.`,
+    msg('This file is {size} MB. A backup can be up to {maxSize} MB.', {
+      size: Math.ceil(byteCount / 1e6),
+      maxSize: MAX_BACKUP_MEGABYTES,
+    }),
   );
 }
 
@@ -128,19 +149,8 @@ export function* readBackup(fileBytes: Uint8Array): Job<Outcome<Backup>> {
   }
 
   if (!header) return createNotBackupFailure();
-  if (storedChecksum === null) {
-    return createFailure(
-      'backup-incomplete',
-      [],
-      'This backup is incomplete: its end is missing. Copy or download the file again.',
-    );
-  }
-  if (storedChecksum !== combineChecksums(lineChecksums)) {
-    return createFailure(
-      'backup-altered',
-      [],
-      'This backup has been damaged or edited since it was made. Try another copy of the file.',
-    );
-  }
-  return createSuccess({ createdAt: header.createdAt, projects: collector.projects });
+  if (storedChecksum === null) return createIncompleteFailure();
+  if (storedChecksum !== combineChecksums(lineChecksums)) return createAlteredFailure();
+  const { createdAt, angleFormat, blobs } = header;
+  return createSuccess({ createdAt, angleFormat, blobs, projects: collector.projects });
 }

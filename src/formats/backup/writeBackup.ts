@@ -1,6 +1,7 @@
 import { utf8fromString } from '@exodus/bytes/utf8.js';
 
 import type { Job } from '@/core/job';
+import { msg } from '@/core/message';
 import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
 import { computeSum } from '@/core/statistics';
 import { COLLECTION_NAMES } from '@/model/collections';
@@ -30,10 +31,10 @@ function countEntries({ points, notes, calculations, datasets, records }: Projec
 }
 
 function* generateLineValues({
-  createdAt,
   projects,
+  ...header
 }: Backup): Generator<BackupHeader | BackupEntry> {
-  yield { format: BACKUP_FORMAT_NAME, version: BACKUP_VERSION, createdAt };
+  yield { format: BACKUP_FORMAT_NAME, version: BACKUP_VERSION, ...header };
   for (const { project, points, notes, calculations, datasets, records } of projects) {
     yield { type: 'project', value: project };
     for (let start = 0; start < points.length; start += ITEMS_PER_ENTRY) {
@@ -92,13 +93,15 @@ export function* writeBackup(
   byteCount += endLine.length;
   if (byteCount <= maxByteCount) return createSuccess(joinLines([...lines, endLine], byteCount));
 
-  const remedy =
-    backup.projects.length > 1
-      ? 'Back up the projects one at a time.'
-      : 'Delete large calculations or surfaces that you no longer need.';
+  const values = { maxSize: MAX_BACKUP_MEGABYTES };
   return createFailure(
     'backup-too-large',
     [],
-    `A backup can hold up to ${MAX_BACKUP_MEGABYTES} MB. ${remedy}`,
+    backup.projects.length > 1
+      ? msg('A backup can hold up to {maxSize} MB. Back up the projects one at a time.', values)
+      : msg(
+          'A backup can hold up to {maxSize} MB. Delete large calculations or surfaces that you no longer need.',
+          values,
+        ),
   );
 }

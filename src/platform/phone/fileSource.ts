@@ -2,6 +2,7 @@ import { type File, FileMode } from 'expo-file-system';
 
 import { type ByteSource, createByteSource, readChunks } from '@/core/byteSource';
 import type { JobOptions } from '@/core/job';
+import { mapWithProgress } from '@/core/progress';
 
 export function createFileSource(file: File): ByteSource {
   return createByteSource(file.size, async (start, end) => {
@@ -18,13 +19,15 @@ export function createFileSource(file: File): ByteSource {
 /** Creates or replaces `file`, one chunk at a time, and deletes it if the write fails. */
 export async function writeFile(
   file: File,
-  source: ByteSource,
+  parts: readonly ByteSource[],
   options: JobOptions,
 ): Promise<void> {
   file.create({ intermediates: true, overwrite: true });
   const handle = file.open(FileMode.WriteOnly);
   try {
-    for await (const chunk of readChunks(source, options)) handle.writeBytes(chunk);
+    await mapWithProgress(parts, options, async (part, stepOptions) => {
+      for await (const chunk of readChunks(part, stepOptions)) handle.writeBytes(chunk);
+    });
   } catch (error) {
     file.delete();
     throw error;

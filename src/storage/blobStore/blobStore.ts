@@ -2,12 +2,12 @@ import { toHex } from '@exodus/bytes/hex.js';
 
 import { type ByteSource, readChunks } from '@/core/byteSource';
 import type { JobOptions } from '@/core/job';
+import { scaleJobOptions } from '@/core/progress';
 
 import { convertStorageError } from '../errors';
-import { scaleJobOptions } from '../progress';
 
 /** The scope of blobs that all projects use, such as grids. Every other scope is a project's id. */
-export const SHARED_SCOPE = 'shared';
+export const SHARED_SCOPE = '*';
 
 const HASH_BLOCK_SIZE = 4 * 2 ** 20;
 const SHA256_LENGTH = 32;

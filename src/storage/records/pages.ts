@@ -1,8 +1,8 @@
 import type { Job } from '@/core/job';
+import { createCheckpoint } from '@/core/progress';
 
 import type { RecordRow } from '../database/schema';
 import { skipUnreadable } from '../errors';
-import { createCheckpoint } from '../progress';
 
 const PAGE_SIZE = 500;
 

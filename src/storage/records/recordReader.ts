@@ -1,10 +1,10 @@
 import { runJob } from '@/core/job';
+import { createCheckpoint } from '@/core/progress';
 
 import { readBlob } from '../database/blobs';
 import type { Connection } from '../database/connection';
 import type { RecordRow, RecordTable } from '../database/schema';
 import { skipUnreadable, UnreadableRecordError } from '../errors';
-import { createCheckpoint } from '../progress';
 import type { UnreadableRecord } from '../store';
 import { decodeRecord, RECORD_VERSION, type RecordValue } from './recordCodec';
 import type { UnreadableRecords } from './unreadableRecords';

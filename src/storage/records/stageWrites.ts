@@ -1,10 +1,10 @@
 import { type JobOptions, runJob } from '@/core/job';
+import { createCheckpoint } from '@/core/progress';
 
 import type { Connection } from '../database/connection';
 import type { RecordRow, RecordTable } from '../database/schema';
 import { Transaction } from '../database/transaction';
 import { InvalidRecordError } from '../errors';
-import { createCheckpoint } from '../progress';
 import { encodeRecord, RECORD_VERSION } from './recordCodec';
 import type { RecordWrite } from './writePlan';
 

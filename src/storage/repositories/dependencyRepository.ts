@@ -1,9 +1,9 @@
+import { createCheckpoint } from '@/core/progress';
 import type { Calculation } from '@/model/calculation';
 import { applyUpdates, indexUpdates, type RecordChanges } from '@/model/changeSet';
 import { buildDependencyEntry, type DependencyEntry } from '@/model/dependency';
 
 import { skipUnreadable } from '../errors';
-import { createCheckpoint } from '../progress';
 import { WritePlan } from '../records/writePlan';
 import type { ReadContext } from './repository';
 

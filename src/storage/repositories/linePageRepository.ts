@@ -1,4 +1,5 @@
 import { type Job, runJob } from '@/core/job';
+import { createCheckpoint } from '@/core/progress';
 import { buildAlignmentPolyline } from '@/domain/alignment/alignmentPolyline';
 import { joinLinePages, pageLinework } from '@/domain/geometry/pageLinework';
 import { traceOutline } from '@/domain/surface/outline';
@@ -6,7 +7,6 @@ import type { Dataset } from '@/model/dataset';
 import { type LineDirectory, type LinePage } from '@/model/datasets/linePages';
 import type { Linework } from '@/model/datasets/linework';
 
-import { createCheckpoint } from '../progress';
 import { RecordReader } from '../records/recordReader';
 import { type RecordAddress, WritePlan } from '../records/writePlan';
 import type { ReadContext } from './repository';

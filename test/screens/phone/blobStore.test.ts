@@ -58,6 +58,14 @@ test('deleting a scope keeps equal content in another scope', async () => {
   expect(await readText(await blobStore.openBlob('second', blobId))).toBe('photo');
 });
 
+test('a project id cannot name another directory', async () => {
+  const blobId = await blobStore.putBlob(SHARED_SCOPE, encodeText('grid'));
+  await blobStore.putBlob('..', encodeText('photo'));
+  expect(await blobStore.listScopes()).toEqual([SHARED_SCOPE, '..']);
+  await blobStore.deleteScope('..');
+  expect(await blobStore.listBlobIds(SHARED_SCOPE)).toEqual([blobId]);
+});
+
 test('a write that fails on a full disk leaves no file', async () => {
   let readCount = 0;
   const source = createByteSource(2 ** 21, async (start, end) => {

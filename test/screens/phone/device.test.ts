@@ -2,10 +2,11 @@
 import { readFileSync } from 'node:fs';
 
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { NativeModules, Platform } from 'react-native';
 
+import { wrapBytes } from '@/core/byteSource';
 import { filePicker } from '@/platform/phone/device/filePicker';
 import { createFileSharer } from '@/platform/phone/device/fileSharer';
 
@@ -14,13 +15,15 @@ jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
 const CSV_FILE = { name: 'Road A_points.csv', mimeType: 'text/csv', content: 'name\r\nØ300\r\n' };
 
+const runTask = (task) => task({});
+
 describe('fileSharer', () => {
   beforeEach(() => shareAsync.mockReset());
 
   test('shares the written file, and replaces an earlier one of the same name', async () => {
     const fileSharer = createFileSharer();
-    await fileSharer.shareFile({ ...CSV_FILE, content: 'a longer, earlier export' });
-    await fileSharer.shareFile(CSV_FILE);
+    await fileSharer.shareFile({ ...CSV_FILE, content: 'a longer, earlier export' }, runTask);
+    await fileSharer.shareFile(CSV_FILE, runTask);
     const [uri, options] = shareAsync.mock.lastCall;
     expect(await new File(uri).text()).toBe(CSV_FILE.content);
     expect(options).toMatchObject({ mimeType: 'text/csv', anchor: expect.any(Object) });
@@ -29,15 +32,46 @@ describe('fileSharer', () => {
   test('rejects on a failure and works afterwards', async () => {
     const fileSharer = createFileSharer();
     shareAsync.mockRejectedValueOnce(new Error('No activity'));
-    await expect(fileSharer.shareFile(CSV_FILE)).rejects.toThrow('No activity');
-    await fileSharer.shareFile(CSV_FILE);
+    await expect(fileSharer.shareFile(CSV_FILE, runTask)).rejects.toThrow('No activity');
+    await fileSharer.shareFile(CSV_FILE, runTask);
     expect(shareAsync).toHaveBeenCalledTimes(2);
   });
 
   test('drops a concurrent request only on Android', async () => {
     const fileSharer = createFileSharer();
-    await Promise.all([fileSharer.shareFile(CSV_FILE), fileSharer.shareFile(CSV_FILE)]);
+    await Promise.all([
+      fileSharer.shareFile(CSV_FILE, runTask),
+      fileSharer.shareFile(CSV_FILE, runTask),
+    ]);
     expect(shareAsync).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 2);
+  });
+});
+
+describe('saveFile', () => {
+  const { saveFile } = createFileSharer();
+
+  test('writes to the picked directory, replaces nothing and leaves no copy', async () => {
+    const outputDirectory = Paths.document.createDirectory('card');
+    jest.spyOn(Directory, 'pickDirectoryAsync').mockResolvedValue(outputDirectory);
+    const cacheSize = Paths.cache.size;
+    const parts = ['ab', 'c'].map((text) => wrapBytes(Buffer.from(text)));
+    expect(await saveFile({ name: 'a.tar', content: 'first' }, runTask)).toBe('saved');
+    expect(await saveFile({ name: 'a.tar', content: parts }, runTask)).toBe('saved');
+    expect(outputDirectory.list().map((file) => [file.name, file.textSync()])).toEqual([
+      ['a.tar', 'first'],
+      ['a-2.tar', 'abc'],
+    ]);
+    expect(Paths.cache.size).toBe(cacheSize);
+  });
+
+  test('tells a cancellation from a failure', async () => {
+    const picker = Platform.OS === 'android' ? 'The file picker' : 'File picking';
+    jest
+      .spyOn(Directory, 'pickDirectoryAsync')
+      .mockRejectedValueOnce(new Error(`${picker} was cancelled by the user`))
+      .mockResolvedValueOnce(new Directory(Paths.document, 'ejected'));
+    expect(await saveFile(CSV_FILE, runTask)).toBe('cancelled');
+    await expect(saveFile(CSV_FILE, runTask)).rejects.toThrow('does not exist');
   });
 });
 

@@ -138,7 +138,7 @@ describe('refusals', () => {
 
   test('an oversized file is neither read nor written', () => {
     expect(checkBackupSize(MAX_BACKUP_BYTES)).toBeNull();
-    expect(checkBackupSize(MAX_BACKUP_BYTES + 1).errors[0].message).toContain('501 MB');
+    expect(checkBackupSize(MAX_BACKUP_BYTES + 1).errors[0].message.values.size).toBe(501);
     const outcome = completeJob(writeBackup({ createdAt: 0, projects: [smallProject] }, 500));
     expect(outcome.errors).toMatchObject([{ code: 'backup-too-large' }]);
   });

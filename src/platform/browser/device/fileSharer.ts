@@ -1,30 +1,45 @@
-import type { FileSharer } from '@/services/device';
+import type { DeliveryStatus, FileSharer, OutputFile } from '@/services/device';
+
+import { convertToBlob } from '../blobSource';
 
 /** Safari reads the object URL only after its download prompt is answered. */
 const OBJECT_URL_LIFETIME_MS = 60_000;
 
-function downloadFile(file: File): void {
+async function createFile({ name, mimeType, content }: OutputFile): Promise<File> {
+  const parts = Array.isArray(content) ? await Promise.all(content.map(convertToBlob)) : [content];
+  return new File(parts as BlobPart[], name, { type: mimeType });
+}
+
+/** A page is not told whether a download completes. */
+function downloadFile(file: File): DeliveryStatus {
   const link = document.createElement('a');
   link.href = URL.createObjectURL(file);
   link.download = file.name;
   link.click();
   setTimeout(() => URL.revokeObjectURL(link.href), OBJECT_URL_LIFETIME_MS);
+  return 'unconfirmed';
 }
 
-/** A desktop always downloads, because its share sheet cannot save a file to disk. */
 export function createFileSharer(isTouchDevice: boolean): FileSharer {
+  // A desktop always downloads, because its share sheet cannot save a file to disk.
+  const hasShareSheet = isTouchDevice && 'canShare' in navigator;
   return {
-    async shareFile({ name, mimeType, content }) {
-      const file = new File([content as BlobPart], name, { type: mimeType });
-      if (!isTouchDevice || !navigator.canShare?.({ files: [file] })) return downloadFile(file);
+    hasShareSheet,
+    async shareFile(outputFile) {
+      const file = await createFile(outputFile);
+      if (!hasShareSheet || !navigator.canShare({ files: [file] })) return downloadFile(file);
       try {
+        // It resolves once an app is chosen, which may still discard the file.
         await navigator.share({ files: [file] });
+        return 'unconfirmed';
       } catch (error) {
         // AbortError is a cancellation and InvalidStateError a sheet that is already open.
         // NotAllowedError follows an unsupported file type or an expired user activation.
         const errorName = error instanceof DOMException ? error.name : '';
-        if (errorName !== 'AbortError' && errorName !== 'InvalidStateError') downloadFile(file);
+        const isCancelled = errorName === 'AbortError' || errorName === 'InvalidStateError';
+        return isCancelled ? 'cancelled' : downloadFile(file);
       }
     },
+    saveFile: async (outputFile) => downloadFile(await createFile(outputFile)),
   };
 }

@@ -36,6 +36,7 @@ export function createDeviceServices(): DeviceServices {
   return {
     fileSharer: createFileSharer(isTouchDevice),
     filePicker,
+    clearFileCache: async () => undefined,
     networkMonitor: createNetworkMonitor(),
     haptics: { playFeedback: () => undefined },
     clipboard: { ...clipboardAccess, interceptPaste },

@@ -6,6 +6,7 @@ import { getDecimalSeparator } from '@/platform/shared/decimalSeparator';
 import { createNetworkMonitor } from '@/platform/shared/networkMonitor';
 import type { DeviceServices } from '@/services/device';
 
+import { deleteCacheDirectories } from '../cacheDirectories';
 import { filePicker } from './filePicker';
 import { createFileSharer } from './fileSharer';
 import { haptics } from './haptics';
@@ -16,9 +17,12 @@ async function readAsset(assetModule: number | string): Promise<Uint8Array> {
 }
 
 export function createDeviceServices(): DeviceServices {
+  // An export outlives the session, because the receiving app may send it when it has a signal.
+  void deleteCacheDirectories(['pickedFiles', 'partialFiles']);
   return {
     fileSharer: createFileSharer(),
     filePicker,
+    clearFileCache: () => deleteCacheDirectories(['pickedFiles', 'exports']),
     networkMonitor: createNetworkMonitor(),
     haptics,
     clipboard: { ...clipboardAccess, interceptPaste: () => () => undefined },

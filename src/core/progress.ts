@@ -1,4 +1,4 @@
-import { JobCancelledError, type JobOptions } from '@/core/job';
+import { JobCancelledError, type JobOptions } from './job';
 
 const SLICE_DURATION_MS = 40;
 
@@ -26,4 +26,20 @@ export function scaleJobOptions(options: JobOptions, start: number, end: number)
     signal: options.signal,
     onProgress: (fraction) => options.onProgress?.(start + fraction * (end - start)),
   };
+}
+
+/** Runs `runStep` for each item in turn, with an equal share of the progress. */
+export async function mapWithProgress<Item, Result>(
+  items: readonly Item[],
+  options: JobOptions,
+  runStep: (item: Item, stepOptions: JobOptions) => Promise<Result>,
+): Promise<Result[]> {
+  const passCheckpoint = createCheckpoint(options);
+  const results: Result[] = [];
+  for (const [index, item] of items.entries()) {
+    const [start, end] = [index / items.length, (index + 1) / items.length];
+    await passCheckpoint(start);
+    results.push(await runStep(item, scaleJobOptions(options, start, end)));
+  }
+  return results;
 }

@@ -1,0 +1,101 @@
+import type { ByteSource } from '@/core/byteSource';
+import { JobCancelledError, type JobOptions, runJob } from '@/core/job';
+import { t } from '@/core/message';
+import { createSuccess, type Outcome } from '@/core/outcome';
+import { mapWithProgress, scaleJobOptions } from '@/core/progress';
+import { writeBackupArchive } from '@/formats/backup/backupArchive';
+import { BACKUP_EXTENSION, BACKUP_MIME_TYPE, type BackupBlob } from '@/formats/backup/backupFormat';
+import { TAR_EXTENSION, TAR_MIME_TYPE } from '@/formats/backup/tarArchive';
+import { writeBackup } from '@/formats/backup/writeBackup';
+import { buildFileName } from '@/formats/fileName';
+import { listSharedBlobIds } from '@/model/projectBlobs';
+import type { ProjectContents } from '@/model/projectContents';
+import type { OutputFile } from '@/services/device';
+import { type BlobStore, SHARED_SCOPE } from '@/storage/blobStore/blobStore';
+import type { Store } from '@/storage/store';
+
+export interface BackupFile {
+  file: OutputFile;
+  /** Unreadable records, and blobs that are missing or damaged. */
+  omittedCount: number;
+}
+
+async function listBlobs(
+  blobStore: BlobStore,
+  projects: readonly ProjectContents[],
+): Promise<BackupBlob[]> {
+  const blobs: BackupBlob[] = [];
+  for (const { project } of projects) {
+    for (const id of await blobStore.listBlobIds(project.id))
+      blobs.push({ id, projectId: project.id });
+  }
+  const sharedIds = new Set(projects.flatMap(({ project }) => listSharedBlobIds(project)));
+  return blobs.concat([...sharedIds].map((id) => ({ id, projectId: null })));
+}
+
+/** Resolves to null for a damaged blob, which would make a restore refuse the whole backup. */
+async function openIntactBlob(
+  blobStore: BlobStore,
+  { id, projectId }: BackupBlob,
+  options: JobOptions,
+): Promise<ByteSource | null> {
+  const source = await blobStore.openBlob(projectId ?? SHARED_SCOPE, id);
+  try {
+    return source && (await blobStore.computeBlobId(source, options)) === id ? source : null;
+  } catch (error) {
+    if (error instanceof JobCancelledError) throw error;
+    return null;
+  }
+}
+
+/** Each project in the file has `time` as its `lastBackupAt`, as the original will have. */
+export async function createBackupFile(
+  { store, blobStore }: { store: Store; blobStore: BlobStore },
+  projectIds: readonly string[],
+  time: number,
+  options: JobOptions = {},
+): Promise<Outcome<BackupFile>> {
+  const projects = await mapWithProgress(
+    projectIds,
+    scaleJobOptions(options, 0, 0.3),
+    async (projectId, stepOptions) => {
+      const contents = await store.getProjectContents(projectId, stepOptions);
+      return { ...contents, project: { ...contents.project, lastBackupAt: time } };
+    },
+  );
+  const listedBlobs = await listBlobs(blobStore, projects);
+  const blobSources = new Map<string, ByteSource>();
+  await mapWithProgress(
+    listedBlobs,
+    scaleJobOptions(options, 0.3, 0.7),
+    async (blob, stepOptions) => {
+      const source =
+        blobSources.get(blob.id) ?? (await openIntactBlob(blobStore, blob, stepOptions));
+      if (source) blobSources.set(blob.id, source);
+    },
+  );
+  const blobs = listedBlobs.filter(({ id }) => blobSources.has(id));
+  const { angleFormat } = (await store.getSettings()).units;
+  const outcome = await runJob(
+    writeBackup({ createdAt: time, angleFormat, blobs, projects }),
+    scaleJobOptions(options, 0.7, 1),
+  );
+  if (!outcome.ok) return outcome;
+
+  const projectName = projects.length === 1 ? projects[0].project.name : t('All projects');
+  const [extension, mimeType, content] =
+    blobs.length > 0
+      ? [TAR_EXTENSION, TAR_MIME_TYPE, writeBackupArchive(outcome.value, blobSources, time)]
+      : [BACKUP_EXTENSION, BACKUP_MIME_TYPE, outcome.value];
+  const unreadableRecords = (await store.listUnreadableRecords()).filter(({ projectId }) =>
+    projectIds.includes(projectId),
+  );
+  return createSuccess({
+    file: {
+      name: buildFileName({ projectName, type: 'backup', time, extension }),
+      mimeType,
+      content,
+    },
+    omittedCount: unreadableRecords.length + listedBlobs.length - blobs.length,
+  });
+}
