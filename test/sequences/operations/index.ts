@@ -1,0 +1,24 @@
+import * as calculations from './calculations';
+import * as fieldWork from './fieldWork';
+import * as records from './records';
+
+/**
+ * An operation plans one user action and returns null when the project does not allow it. Its plan has:
+ * - `changes`: the command's result, or null for Update all;
+ * - `targetIds`: the existing points that the user asked to change;
+ * - `previewedPoints`: the values that its own sheet lists;
+ * - `isUnreviewed`: the screen writes it without a review.
+ */
+export const OPERATIONS = { ...calculations, ...fieldWork, ...records };
+
+/** The default weight is 1. */
+export const OPERATION_WEIGHTS = {
+  addCalculation: 6,
+  storePoints: 7,
+  editCalculation: 5,
+  movePoint: 4,
+  writeLevels: 3,
+  deleteRecord: 3,
+  restoreDeletion: 2,
+  updateAll: 2,
+};

@@ -1,0 +1,98 @@
+import assert from 'node:assert/strict';
+
+import { isEmptyChangeSet } from '@/model/changeSet';
+
+import { ProjectDriver } from '../support/projectDriver';
+import { createRandom } from '../support/random';
+import {
+  assertFreshOrStale,
+  assertNoOtherPointMoved,
+  assertSame,
+  assertWriteEqualsReview,
+  diffPoints,
+  getPointValues,
+} from './invariants';
+import { OPERATIONS } from './operations';
+import { createUtmSystem, readSnapshot } from './site';
+
+const UNDO_PROBABILITY = 0.25;
+const RESTART_PROBABILITY = 0.05;
+
+function createContext({ store, projectId }, snapshot, seed, stepIndex) {
+  const random = createRandom(seed);
+  let nameCount = 0;
+  return {
+    store,
+    projectId,
+    snapshot,
+    random,
+    pickItem: (items) => items[random.nextInteger(0, items.length - 1)],
+    createName: (prefix) => `${prefix}${stepIndex}-${++nameCount}x`,
+  };
+}
+
+async function writePlan(driver, plan, { pickItem }) {
+  if (plan.isUnreviewed) return { inverse: await driver.writeChanges(plan.changes) };
+  const pickRarely = () => pickItem([false, false, false, true]);
+  const isPostponed = plan.changes !== null && pickRarely();
+  const choices = {
+    keepsOrphans: pickRarely(),
+    omitsNewPoints: pickRarely(),
+    keepsElevations: pickRarely(),
+  };
+  const { inverse, ...review } = await driver.saveCorrection(plan.changes, {
+    isPostponed,
+    ...choices,
+  });
+  return { inverse, review: isPostponed ? undefined : review };
+}
+
+function assertPreviewIsWritten({ previewedPoints = [], changes }) {
+  for (const point of previewedPoints) {
+    assertSame(
+      getPointValues(changes.points.put.findLast(({ name }) => name === point.name)),
+      getPointValues(point),
+      'A listed point',
+    );
+  }
+}
+
+/** Resolves to the snapshot after the step. */
+async function runStep(driver, plan, context) {
+  const { snapshot: before, random, pickItem } = context;
+  assertPreviewIsWritten(plan);
+  const { inverse, review } = await writePlan(driver, plan, context);
+  const after = await readSnapshot(driver);
+  const differences = diffPoints(before, after);
+  assertFreshOrStale(after);
+  assertNoOtherPointMoved(differences, plan.targetIds ?? [], Boolean(review), before);
+  if (review) assertWriteEqualsReview(differences, review);
+  if (plan.changes === null && review.blocked.length === 0)
+    assert.equal(after.staleness.pendingIds.size, 0, 'Update all left stale values');
+
+  if (random.nextUniform() < RESTART_PROBABILITY) {
+    await driver.restartApp();
+    const reopened = await readSnapshot(driver);
+    assertSame(reopened, after, 'The project after a restart');
+    return reopened;
+  }
+  if (isEmptyChangeSet(inverse) || random.nextUniform() >= UNDO_PROBABILITY) return after;
+  const redo = await driver.writeChanges(inverse);
+  assertSame(await readSnapshot(driver), before, 'The project after undo');
+  if (pickItem([true, true, false])) await driver.writeChanges(redo);
+  return readSnapshot(driver);
+}
+
+/** Runs `steps`, each `[operationName, seed]`, on a new project. `coverage` receives what was reached. */
+export async function runSequence(steps, coverage) {
+  const driver = await ProjectDriver.create({ georeference: { system: createUtmSystem(56) } });
+  let snapshot = await readSnapshot(driver);
+  for (const [stepIndex, [name, seed]] of steps.entries()) {
+    const context = createContext(driver, snapshot, seed, stepIndex);
+    const plan = await OPERATIONS[name](context);
+    if (!plan) continue;
+    snapshot = await runStep(driver, plan, context);
+    coverage.add(name);
+    for (const { type, result } of snapshot.calculations) if (result) coverage.add(type);
+  }
+}

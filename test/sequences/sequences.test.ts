@@ -1,0 +1,31 @@
+import fc from 'fast-check';
+
+import { CALCULATORS } from '@/calculators/registry';
+
+import { OPERATION_WEIGHTS, OPERATIONS } from './operations';
+import { runSequence } from './runSequence';
+
+const SEED = Number(process.env.TEST_SEED ?? 1);
+const RUN_COUNT = Number(process.env.TEST_RUN_COUNT ?? 100);
+const MAX_STEP_COUNT = 40;
+const TIMEOUT_PER_RUN_MS = 5000;
+
+const operationNameArbitrary = fc.constantFrom(
+  ...Object.keys(OPERATIONS).flatMap((name) => Array(OPERATION_WEIGHTS[name] ?? 1).fill(name)),
+);
+const stepArbitrary = fc.noShrink(fc.tuple(operationNameArbitrary, fc.nat()));
+const sequenceArbitrary = fc.noBias(
+  fc.array(stepArbitrary, { maxLength: MAX_STEP_COUNT, size: 'max' }),
+);
+
+test(
+  'every value stays true through random sequences of commands',
+  async () => {
+    const coverage = new Set();
+    const property = fc.asyncProperty(sequenceArbitrary, (steps) => runSequence(steps, coverage));
+    await fc.assert(property, { seed: SEED, numRuns: RUN_COUNT, includeErrorInReport: true });
+    const expectedNames = [...Object.keys(OPERATIONS), ...CALCULATORS.map(({ type }) => type)];
+    expect(expectedNames.filter((name) => !coverage.has(name))).toEqual([]);
+  },
+  RUN_COUNT * TIMEOUT_PER_RUN_MS,
+);
