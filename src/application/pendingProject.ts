@@ -102,7 +102,7 @@ export class PendingProject implements ProjectReader {
   getPoints: ProjectReader['getPoints'] = async (projectId) => {
     const basePoints = await this.base.getPoints(projectId);
     const listAll = (): readonly SurveyPoint[] =>
-      (this.allPoints ??= applyUpdates(basePoints.all, this.points));
+      (this.allPoints ??= basePoints.listUpdated(this.points));
     const findById = (id = ''): SurveyPoint | undefined =>
       this.points.has(id) ? (this.points.get(id) ?? undefined) : basePoints.findById(id);
     const findByName = (name: string): SurveyPoint | undefined =>
@@ -116,6 +116,7 @@ export class PendingProject implements ProjectReader {
       },
       findById,
       findByName,
+      listUpdated: (updates) => basePoints.listUpdated(new Map([...this.points, ...updates])),
     };
   };
 

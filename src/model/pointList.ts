@@ -7,4 +7,6 @@ export interface PointList {
   findById(id: string): SurveyPoint | undefined;
   /** Ignores case and outer spaces. */
   findByName(name: string): SurveyPoint | undefined;
+  /** `all` as it would be after writing `updates`, in which null deletes a point. */
+  listUpdated(updates: ReadonlyMap<string, SurveyPoint | null>): readonly SurveyPoint[];
 }

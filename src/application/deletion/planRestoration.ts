@@ -1,5 +1,3 @@
-import { dequal } from 'dequal/lite';
-
 import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
 import { type ChangeSet, type CollectionChanges } from '@/model/changeSet';
 import { mapCollections } from '@/model/collections';
@@ -7,6 +5,7 @@ import type { DatasetSummary } from '@/model/dataset';
 import type { SurveyPoint } from '@/model/point';
 import type { PointList } from '@/model/pointList';
 import { createNameReserver } from '@/model/pointNames';
+import { editDeletedItem } from '@/storage/records/pages';
 
 import { readProjectInputs } from '../dependencies/projectInputs';
 import { readDependencies } from '../dependencies/readDependencies';
@@ -18,15 +17,14 @@ import type { ProjectReader } from '../projectReader';
 function refreshPosition(point: SurveyPoint, grid: ProjectGrid): SurveyPoint {
   if (!point.observation) return point;
   const { e, n, z } = grid.reduceObservation(point.observation);
-  const reducedPoint = { ...point, e, n, z: point.levelOrigin ? point.z : z };
-  return dequal(reducedPoint, point) ? point : reducedPoint;
+  return editDeletedItem(point, { e, n, z: point.levelOrigin ? point.z : z });
 }
 
 function assignFreeNames(points: readonly SurveyPoint[], projectPoints: PointList): SurveyPoint[] {
   const reserveName = createNameReserver((name) => projectPoints.findByName(name) !== undefined);
   return points.map((point) => {
     const name = reserveName(point.name);
-    return name === point.name ? point : { ...point, name };
+    return name === point.name ? point : editDeletedItem(point, { name });
   });
 }
 

@@ -1,8 +1,9 @@
+import { completeJob } from '@/core/job';
 import type { SurveyPoint } from '@/model/point';
 import type { PointList } from '@/model/pointList';
 import { getNameKey } from '@/model/pointNames';
 
-import { joinPages, type Page } from '../records/pages';
+import { joinPages, type Page, updatePages } from '../records/pages';
 import { PointIndex } from './pointIndex';
 
 type PointPage = Page<SurveyPoint>;
@@ -25,6 +26,8 @@ function buildPagedPoints(
     all,
     findById: (id) => idIndex.findPoint(id),
     findByName: (name) => nameIndex.findPoint(getNameKey(name)),
+    listUpdated: (updates) =>
+      updates.size === 0 ? all : joinPages(completeJob(updatePages(pages, updates)).pages),
   };
   return { pages, list, idIndex, nameIndex };
 }

@@ -15,6 +15,14 @@ export type Page<Item> = readonly Item[] | null;
 /** Where each deleted item was. Undo puts the same object, which then returns to its position. */
 export const deletedPositions = new WeakMap<object, { pageIndex: number; offset: number }>();
 
+/** A copy of a deleted item that also returns to its position. */
+export function editDeletedItem<Item extends object>(item: Item, values: Partial<Item>): Item {
+  const editedItem = { ...item, ...values };
+  const position = deletedPositions.get(item);
+  if (position) deletedPositions.set(editedItem, position);
+  return editedItem;
+}
+
 export function joinPages<Item>(pages: readonly Page<Item>[]): Item[] {
   const items: Item[] = [];
   // A page holds a few hundred items, far below any engine's argument limit.
