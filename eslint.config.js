@@ -4,6 +4,7 @@ const simpleImportSort = require('eslint-plugin-simple-import-sort');
 const globals = require('globals');
 
 const { LAYER_ZONES, PURE_LAYERS } = require('./scripts/lint/layers');
+const { TEXT_CONFIGS } = require('./scripts/lint/textConfigs');
 
 const REACT_PACKAGES = {
   regex: '^(react|react-dom|react-native.*|expo.*|@expo.*|@tanstack/react-.*|formik|zustand)(/|$)',
@@ -102,6 +103,7 @@ module.exports = defineConfig([
       ],
     },
   },
+  TEXT_CONFIGS,
   restrictPackages(['*'], [DATABASE_PACKAGES, DEVICE_PACKAGES]),
   restrictPackages(PURE_LAYERS, [DATABASE_PACKAGES, DEVICE_PACKAGES, REACT_PACKAGES]),
   restrictPackages(['storage'], [DEVICE_PACKAGES]),
