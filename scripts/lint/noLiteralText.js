@@ -6,9 +6,11 @@ const PROSE = /(^|[\s(])[A-Za-z][a-z]+[.,:;]?\s|\s\(?[A-Za-z][a-z]+\b/;
 const CAPITALIZED_WORD = /^[A-Z][a-z]+(-[a-z]+)*[.…?]?$/;
 /** Calls whose arguments are for programmers, or are matched against other text. */
 const EXEMPT_CALLEE =
-  /^((Range|Type)?Error|RegExp|super|requireValue|console\.\w+)$|\.(includes|startsWith|endsWith|has)$/;
+  /^((Range|Type)?Error|RegExp|super|requireValue|console\.\w+)$|\.(includes|startsWith|endsWith|has|fail)$/;
 /** Properties that hold keywords, or the typed input of a worked example. */
-const DATA_NAME = /^(type|texts|fontFamily)$/;
+const DATA_NAME = /^(type|texts|fontFamily|enterKeyHint)$/;
+const IDENTIFIER = /^[a-z]\w*$/;
+const HEX_COLOR = /^#[\da-f]+$/i;
 const MESSAGE_CALLEE = /^(t|msg)$/;
 /** Nodes that pass the value of a child on to their parent. */
 const TRANSPARENT_TYPES = new Set([
@@ -42,7 +44,7 @@ function isExempt(node, sourceCode) {
       ancestor.callee
         ? ancestor.callee.range[1] <= node.range[0] &&
           EXEMPT_CALLEE.test(sourceCode.getText(ancestor.callee))
-        : ancestor.type === 'Property' && DATA_NAME.test(getName(ancestor)),
+        : ancestor.type !== 'VariableDeclarator' && DATA_NAME.test(getName(ancestor)),
     );
 }
 
@@ -72,11 +74,11 @@ module.exports = {
     const [{ allowsKeywords = false, isStored = false } = {}] = context.options;
 
     function isInterfaceText(node, text) {
-      if (!/\p{L}/u.test(text)) return false;
+      if (!/\p{L}/u.test(text) || HEX_COLOR.test(text)) return false;
       const owner = getOwner(node);
       return (
         /^JSX(Element|Fragment)$/.test(owner.type) ||
-        TEXT_NAME.test(getName(owner)) ||
+        (TEXT_NAME.test(getName(owner)) && !IDENTIFIER.test(text)) ||
         PROSE.test(text) ||
         (!allowsKeywords && CAPITALIZED_WORD.test(text))
       );
@@ -89,7 +91,7 @@ module.exports = {
       const isFragment = isJsxText
         ? parent.children.length > 1
         : text !== text.trim() || /^(TemplateLiteral|BinaryExpression)$/.test(parent.type);
-      if (isFragment || /[{}]|''/.test(text)) return null;
+      if (isFragment || /^[a-z]|[{}]|''/.test(text)) return null;
       const isInFunction = sourceCode.getScope(node).variableScope.type === 'function';
       const call = `${isInFunction && !isStored ? 't' : 'msg'}(${JSON.stringify(text)})`;
       return fixer.replaceText(
@@ -118,7 +120,8 @@ module.exports = {
             node: reference.identifier,
             messageId: 'missingImport',
             data: { name },
-            fix: (fixer) => fixer.insertTextBeforeRange([0, 0], `import { ${name} } from '@/core/message';\n`),
+            fix: (fixer) =>
+              fixer.insertTextBeforeRange([0, 0], `import { ${name} } from '@/core/message';\n`),
           });
         }
       },

@@ -3,10 +3,16 @@ const validMessage = require('./validMessage');
 
 /** Files whose words are data: the content of a project, or vocabulary that input is matched with. */
 const DATA_FILES = [
-  'src/domain/geodesy/catalogue/searchCatalogue.ts',
+  'src/domain/fieldCodes/defaultLibrary.ts',
+  'src/calculators/traverses/deed/prose/*.ts',
+  'src/domain/{alignment/keyPoints,curves/curveSetOut,geodesy/catalogue/searchCatalogue}.ts',
+  'src/formats/{csv/asciiText,export/writeXml,export/landxml/writeDocument}.ts',
   'src/features/map/style/fontNames.ts',
   'src/features/sample/{constructionSamples,controlSamples,sampleNotes}.ts',
+  'src/formats/instruments/instrumentFormats.ts',
   'src/formats/points/{headerNames,tableDeclarations}.ts',
+  'src/formats/paste/headerVocabulary.ts',
+  'src/quantities/{formatAngle,units}.ts',
 ];
 
 const TEXT_CONFIGS = [
@@ -26,11 +32,7 @@ const TEXT_CONFIGS = [
     rules: { 'text/no-literal-text': ['error', { allowsKeywords: true }] },
   },
   {
-    files: [
-      ...DATA_FILES,
-      'src/{storage,platform}/**/*.ts',
-      'src/{calculators/propagation,features/updates}/**/*.{ts,tsx}',
-    ],
+    files: [...DATA_FILES, 'src/{storage,platform}/**/*.ts'],
     rules: { 'text/no-literal-text': 'off' },
   },
 ];

@@ -1,9 +1,10 @@
+import { formatLabel } from '@/core/message';
 import type { CalculationSummary } from '@/model/calculation';
 
 import { findCalculator } from './registry';
 
 export function getCalculatorLabel({ type }: CalculationSummary): string {
-  return findCalculator(type)?.label ?? type;
+  return formatLabel(findCalculator(type)?.label ?? type);
 }
 
 export function getCalculationName(calculation: CalculationSummary): string {

@@ -1,3 +1,5 @@
+import { type Label, msg } from '@/core/message';
+
 import { COGO_CALCULATORS } from './cogo';
 import type { CalculatorDefinition } from './core/definition';
 import { ROAD_CALCULATORS } from './roads';
@@ -6,7 +8,7 @@ import { SURFACE_CALCULATORS } from './surfaces';
 import { TRAVERSE_CALCULATORS } from './traverses';
 
 export interface CalculatorGroup {
-  title: string;
+  title: Label;
   calculators: CalculatorDefinition[];
 }
 
@@ -14,13 +16,13 @@ export interface CalculatorGroup {
 export const PRIMARY_TYPES = ['traverse', 'area', 'curve', 'volume'];
 
 export const CALCULATOR_GROUPS: CalculatorGroup[] = [
-  { title: 'Coordinate geometry', calculators: COGO_CALCULATORS },
-  { title: 'Control, boundaries and levels', calculators: TRAVERSE_CALCULATORS },
+  { title: msg('Coordinate geometry'), calculators: COGO_CALCULATORS },
+  { title: msg('Control, boundaries and levels'), calculators: TRAVERSE_CALCULATORS },
   {
-    title: 'Roads and setting out',
+    title: msg('Roads and setting out'),
     calculators: [...ROAD_CALCULATORS, asStakedCalculator],
   },
-  { title: 'Surfaces', calculators: SURFACE_CALCULATORS },
+  { title: msg('Surfaces'), calculators: SURFACE_CALCULATORS },
 ];
 
 export const CALCULATORS = CALCULATOR_GROUPS.flatMap((group) => group.calculators);

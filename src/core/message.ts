@@ -9,13 +9,13 @@ import type { Quantity } from './quantity';
  */
 export interface Message {
   id: string;
-  values?: Record<string, Label | number>;
+  values?: Record<string, Label | number | boolean>;
 }
 
 /** A message whose quantities take the project's units when it is shown or exported. */
 export interface RichMessage {
   id: string;
-  values?: Record<string, RichText | Quantity | number>;
+  values?: Record<string, RichText | Quantity | number | boolean>;
 }
 
 /** A string is shown verbatim: it is the user's own text, or text that is already formatted. */
@@ -27,6 +27,7 @@ export type Phrase = (string | Quantity | RichMessage)[];
 export type RichText = string | RichMessage | Phrase;
 
 const LOCALE = 'en';
+const ICU_SYNTAX = /[{}]|''/;
 
 let numberFormat: Intl.NumberFormat | undefined;
 let pluralRules: Intl.PluralRules | undefined;
@@ -64,17 +65,46 @@ export function renderText(
   if (typeof text === 'string') return text;
   if (Array.isArray(text)) return text.map((part) => renderText(part, formatQuantity)).join('');
   if ('kind' in text) return formatQuantity(text);
-  const values: Record<string, string | number> = {};
+  // Most messages have no ICU syntax and need no parser.
+  if (!ICU_SYNTAX.test(text.id)) return text.id;
+  const values: Record<string, string | number | boolean> = {};
   for (const [name, value] of Object.entries(text.values ?? {})) {
-    values[name] = typeof value === 'number' ? value : renderText(value, formatQuantity);
+    values[name] = typeof value === 'object' ? renderText(value, formatQuantity) : value;
   }
-  return compileMessage(text.id).format(values) as string;
+  try {
+    return String(compileMessage(text.id).format(values));
+  } catch {
+    // Lint validates the ids in the source, but a restored backup can hold any id.
+    return text.id;
+  }
 }
 
-export function formatLabel(label: Label): string {
-  return renderText(label, ({ kind }) => {
-    throw new Error(`label holds a quantity of kind ${kind}; call formatRichText`);
-  });
+function rejectQuantity({ kind }: Quantity): never {
+  throw new Error(`label holds a quantity of kind ${kind}; call formatRichText`);
+}
+
+export function formatLabel<Value extends Label | null | undefined>(
+  label: Value,
+): Value extends Label ? string : undefined;
+export function formatLabel(label: Label | null | undefined): string | undefined {
+  return label === null || label === undefined ? undefined : renderText(label, rejectQuantity);
+}
+
+/** Identifies `label` in every language, for use as a key. */
+export function getLabelId(label: Label): string {
+  return typeof label === 'string' ? label : label.id;
+}
+
+/** `sentences` are whole sentences, and there is at least one. */
+export function joinSentences(sentences: readonly Label[]): Label;
+export function joinSentences(sentences: readonly RichText[]): RichText;
+export function joinSentences(sentences: readonly RichText[]): RichText {
+  return sentences.reduce((first, second) => msg('{first} {second}', { first, second }));
+}
+
+/** `separator` is punctuation or a symbol. */
+export function joinParts(parts: readonly Phrase[number][], separator: string): Phrase {
+  return parts.flatMap((part, index) => (index === 0 ? [part] : [separator, part]));
 }
 
 /** Declares a message and formats it at once, for text that is shown and not stored. */

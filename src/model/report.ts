@@ -1,4 +1,4 @@
-import type { RichText } from '@/core/message';
+import { formatLabel, type Label, type RichText } from '@/core/message';
 import type { FieldPath, Warning } from '@/core/outcome';
 import type { QuantityKind } from '@/core/quantity';
 
@@ -6,12 +6,16 @@ import type { SpatialPoint } from './geometry';
 import type { Sketch } from './sketch';
 
 /** An unrounded number in base units, a text, or null for an empty cell. */
-export type Cell = number | string | null;
+export type Cell = number | Label | null;
+
+export function formatTextCell(cell: Cell): string {
+  return typeof cell === 'number' ? String(cell) : formatLabel(cell ?? '');
+}
 
 export interface Column {
   /** ASCII snake_case name, without a unit. The CSV header appends the unit. */
   key: string;
-  label: string;
+  label: Label;
   /** Renderers swap an `easting` and the `northing` after it in a northing-first project. */
   kind: QuantityKind | 'text';
 }
@@ -23,7 +27,7 @@ export interface ReportValue extends Column {
 export interface ReportTable {
   /** ASCII snake_case name; identifies the rows in a CSV that holds several tables. */
   key: string;
-  title: string;
+  title: Label;
   /** The first column identifies the row and stays fixed while the others scroll. */
   columns: Column[];
   rows: Cell[][];
@@ -32,7 +36,7 @@ export interface ReportTable {
 export interface Check {
   /** ASCII snake_case name of the CSV column that holds `pass` or `fail`. */
   key: string;
-  label: string;
+  label: Label;
   isPassed: boolean;
   /** For example "1:20001, within 1:5000". */
   detail: RichText;
@@ -73,6 +77,13 @@ export interface Suggestion {
   edits: DraftEdit[];
 }
 
+export interface Passage {
+  /** ASCII snake_case name of the CSV column. */
+  key: string;
+  title: Label;
+  text: RichText;
+}
+
 /** The stored result of a calculation. The screen, CSV, PDF, plan and CAD exports all render it. */
 export interface Report {
   /** The answer, in large type. Values after the first are shown in pairs. */
@@ -85,9 +96,9 @@ export interface Report {
   sketches: Sketch[];
   tables: ReportTable[];
   /** Prose that the user can copy, such as a parcel description. */
-  passages: { title: string; text: RichText }[];
+  passages: Passage[];
   points: OutputPoint[];
   levels: OutputLevel[];
   /** The method in one or two sentences, for whoever checks the result. */
-  method: string;
+  method: Label;
 }

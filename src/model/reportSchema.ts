@@ -5,7 +5,7 @@ import { QUANTITY_KINDS } from '@/core/quantity';
 import { vertexSchema } from './datasets/linework';
 import { type OutputLevel, type OutputPoint, type Report } from './report';
 import { SHAPE_ROLES, type Sketch } from './sketch';
-import { richTextSchema } from './textSchemas';
+import { labelSchema, richTextSchema } from './textSchemas';
 
 // The type annotations detect a missing required property but not a missing optional one, so
 // objects that can have optional properties are loose: they keep the keys that they do not list.
@@ -14,7 +14,7 @@ const quantityKindSchema = z.enum(QUANTITY_KINDS);
 const roleSchema = z.enum(SHAPE_ROLES);
 
 const positionShape = { e: z.number(), n: z.number() };
-const axisSchema = z.looseObject({ label: z.string(), kind: quantityKindSchema });
+const axisSchema = z.looseObject({ label: labelSchema, kind: quantityKindSchema });
 
 const shapeSchema = z.discriminatedUnion('type', [
   z.looseObject({
@@ -41,7 +41,7 @@ const shapeSchema = z.discriminatedUnion('type', [
 ]);
 
 const sketchSchema: z.ZodMiniType<Sketch> = z.looseObject({
-  title: z.string(),
+  title: labelSchema,
   frame: z.discriminatedUnion('type', [
     z.looseObject({ type: z.literal('project') }),
     z.looseObject({ type: z.literal('local') }),
@@ -60,11 +60,11 @@ const sketchSchema: z.ZodMiniType<Sketch> = z.looseObject({
   ),
 });
 
-const cellSchema = z.nullable(z.union([z.number(), z.string()]));
+const cellSchema = z.nullable(z.union([z.number(), labelSchema]));
 
 const columnSchema = z.looseObject({
   key: z.string(),
-  label: z.string(),
+  label: labelSchema,
   kind: z.enum([...QUANTITY_KINDS, 'text']),
 });
 
@@ -105,7 +105,7 @@ export const reportSchema: z.ZodMiniType<Report> = z.looseObject({
   checks: z.array(
     z.looseObject({
       key: z.string(),
-      label: z.string(),
+      label: labelSchema,
       isPassed: z.boolean(),
       detail: richTextSchema,
     }),
@@ -122,13 +122,13 @@ export const reportSchema: z.ZodMiniType<Report> = z.looseObject({
   tables: z.array(
     z.looseObject({
       key: z.string(),
-      title: z.string(),
+      title: labelSchema,
       columns: z.array(columnSchema),
       rows: z.array(z.array(cellSchema)),
     }),
   ),
-  passages: z.array(z.looseObject({ title: z.string(), text: richTextSchema })),
+  passages: z.array(z.looseObject({ key: z.string(), title: labelSchema, text: richTextSchema })),
   points: z.array(outputPointSchema),
   levels: z.array(outputLevelSchema),
-  method: z.string(),
+  method: labelSchema,
 });

@@ -1,4 +1,4 @@
-import type { RichText } from '@/core/message';
+import type { Label, RichText } from '@/core/message';
 import type { QuantityKind } from '@/core/quantity';
 
 import { type PlanePoint, type Polyline } from './geometry';
@@ -51,7 +51,7 @@ export interface LabelShape extends PlanePoint {
 export type Shape = PathShape | MarkerShape | LabelShape;
 
 export interface SketchAxis {
-  label: string;
+  label: Label;
   kind: QuantityKind;
 }
 
@@ -65,7 +65,7 @@ export type SketchFrame =
 
 /** A figure in base units. Where labels collide, those of earlier shapes are kept. */
 export interface Sketch {
-  title: string;
+  title: Label;
   frame: SketchFrame;
   shapes: Shape[];
   caption?: RichText;

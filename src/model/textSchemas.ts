@@ -9,14 +9,19 @@ export const labelSchema: z.ZodMiniType<Label> = z.union([
   z.string(),
   z.object({
     id: z.string(),
-    values: z.optional(z.record(z.string(), z.union([z.number(), z.lazy(() => labelSchema)]))),
+    values: z.optional(
+      z.record(z.string(), z.union([z.number(), z.boolean(), z.lazy(() => labelSchema)])),
+    ),
   }),
 ]);
 
 const richMessageSchema: z.ZodMiniType<RichMessage> = z.object({
   id: z.string(),
   values: z.optional(
-    z.record(z.string(), z.union([z.number(), quantitySchema, z.lazy(() => richTextSchema)])),
+    z.record(
+      z.string(),
+      z.union([z.number(), z.boolean(), quantitySchema, z.lazy(() => richTextSchema)]),
+    ),
   ),
 });
 

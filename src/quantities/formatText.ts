@@ -1,3 +1,5 @@
+import { formatLabel, type Label, msg } from '@/core/message';
+
 let dateTimeFormat: Intl.DateTimeFormat | undefined;
 
 /** Formats milliseconds since the Unix epoch in the device's locale and time zone. */
@@ -12,16 +14,17 @@ export function formatDateTime(time: number): string {
   return dateTimeFormat.format(time);
 }
 
-/** "1 point", "2 points". `noun` must form its plural with s. */
-export function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+/** "P1, P2, P3, P4, P5 and 12 more". */
+export function describeNameList(names: readonly string[], maxCount = 5): Label {
+  const listedNames = names.slice(0, maxCount).join(', ');
+  const omittedCount = names.length - maxCount;
+  return omittedCount > 0
+    ? msg('{listedNames} and {omittedCount} more', { listedNames, omittedCount })
+    : listedNames;
 }
 
-/** "P1, P2, P3, P4, P5 and 12 more". */
-export function formatNameList(names: readonly string[], maxCount = 5): string {
-  const listed = names.slice(0, maxCount).join(', ');
-  const omittedCount = names.length - maxCount;
-  return omittedCount > 0 ? `${listed} and ${omittedCount} more` : listed;
+export function formatNameList(names: readonly string[], maxCount?: number): string {
+  return formatLabel(describeNameList(names, maxCount));
 }
 
 /** Never ends on half of a surrogate pair, which cannot be written as UTF-8. */
@@ -30,6 +33,8 @@ export function truncateText(text: string, maxLength: number): string {
 }
 
 /** "Points (first 200 of 350)" when only `maxRowCount` rows are shown, otherwise `title`. */
-export function formatTableTitle(title: string, rowCount: number, maxRowCount: number): string {
-  return rowCount > maxRowCount ? `${title} (first ${maxRowCount} of ${rowCount})` : title;
+export function describeTableTitle(title: Label, rowCount: number, maxRowCount: number): Label {
+  return rowCount > maxRowCount
+    ? msg('{title} (first {maxRowCount} of {rowCount})', { title, maxRowCount, rowCount })
+    : title;
 }

@@ -1,3 +1,5 @@
+import { type Label, msg } from '@/core/message';
+
 import {
   BLANK_PARSE_FAILURE,
   createParseFailure,
@@ -24,16 +26,16 @@ const CARDINAL_BEARINGS = new Map([
   ['W', 270],
 ]);
 
-const SYNTAX_MESSAGES: Record<AngleFormat, string> = {
-  dms: `Enter ddd.mmss, such as 45.3015 for 45°30'15"`,
-  quadrant: `Enter dd.mmss, such as 45.3015 for 45°30'15"`,
-  decimal: 'Enter degrees, such as 45.5042',
-  gon: 'Enter gon, such as 50.5602',
+const SYNTAX_MESSAGES: Record<AngleFormat, Label> = {
+  dms: msg('Enter ddd.mmss, such as 45.3015 for 45°30\'15"'),
+  quadrant: msg('Enter dd.mmss, such as 45.3015 for 45°30\'15"'),
+  decimal: msg('Enter degrees, such as 45.5042'),
+  gon: msg('Enter gon, such as 50.5602'),
 };
 
 function combineParts(degrees: number, minutes: number, seconds: number): ParseResult {
-  if (minutes >= 60) return createParseFailure('range', 'Minutes must be below 60');
-  if (seconds >= 60) return createParseFailure('range', 'Seconds must be below 60');
+  if (minutes >= 60) return createParseFailure('range', msg('Minutes must be below 60'));
+  if (seconds >= 60) return createParseFailure('range', msg('Seconds must be below 60'));
   return createParseSuccess(degrees + minutes / 60 + seconds / 3600);
 }
 
@@ -73,7 +75,7 @@ export function parseAngle(text: string, angleFormat: AngleFormat): ParseResult 
   if (!parseResult.ok || Math.abs(parseResult.value) <= 360) return parseResult;
   return createParseFailure(
     'range',
-    `Angle must be within ${angleFormat === 'gon' ? '400 gon' : '360°'}`,
+    angleFormat === 'gon' ? msg('Angle must be within 400 gon') : msg('Angle must be within 360°'),
   );
 }
 
@@ -87,7 +89,7 @@ function parseQuadrantBearing(match: RegExpExecArray, angleFormat: AngleFormat):
   const angle = parseMagnitude(match[2], angleFormat);
   if (!angle.ok) return angle;
   if (angle.value > 90)
-    return createParseFailure('range', 'A quadrant bearing must be 90° or less');
+    return createParseFailure('range', msg('A quadrant bearing must be 90° or less'));
   const isNorth = match[1].toUpperCase() === 'N';
   const isEast = match[3].toUpperCase() === 'E';
   if (isNorth) return createParseSuccess(isEast ? angle.value : (360 - angle.value) % 360);
@@ -102,16 +104,19 @@ export function parseBearing(text: string, angleFormat: AngleFormat): ParseResul
   const quadrant = QUADRANT_BEARING.exec(normalized);
   if (quadrant) return parseQuadrantBearing(quadrant, angleFormat);
   if (/^[NS]/i.test(normalized))
-    return createParseFailure('syntax', 'End a quadrant bearing with E or W');
+    return createParseFailure('syntax', msg('End a quadrant bearing with E or W'));
   const parseResult = parseSignedAngle(normalized, angleFormat);
   if (!parseResult.ok || (parseResult.value >= 0 && parseResult.value < 360)) return parseResult;
-  const range = angleFormat === 'gon' ? '0 to below 400 gon' : '0° to below 360°';
-  return createParseFailure('range', `Bearing must be from ${range}`);
+  const message =
+    angleFormat === 'gon'
+      ? msg('Bearing must be from 0 to below 400 gon')
+      : msg('Bearing must be from 0° to below 360°');
+  return createParseFailure('range', message);
 }
 
 const GEOGRAPHIC_AXES = {
-  latitude: { label: 'Latitude', limit: 90, letter: /^[NS]|[NS]$/i },
-  longitude: { label: 'Longitude', limit: 180, letter: /^[EW]|[EW]$/i },
+  latitude: { label: msg('Latitude'), limit: 90, letter: /^[NS]|[NS]$/i },
+  longitude: { label: msg('Longitude'), limit: 180, letter: /^[EW]|[EW]$/i },
 };
 
 /** Parses a latitude or longitude with a sign or a hemisphere letter. A bare number is decimal. */
@@ -127,5 +132,5 @@ export function parseGeographicAngle(text: string, axis: 'latitude' | 'longitude
       )
     : parseSignedAngle(normalized, 'decimal');
   if (!parseResult.ok || Math.abs(parseResult.value) <= limit) return parseResult;
-  return createParseFailure('range', `${label} must be within ±${limit}°`);
+  return createParseFailure('range', msg('{label} must be within ±{limit}°', { label, limit }));
 }

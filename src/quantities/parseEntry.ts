@@ -1,3 +1,5 @@
+import { msg } from '@/core/message';
+
 import { parseAngle, parseBearing, parseGeographicAngle } from './parseAngle';
 import { parseArea, parseChainage, parseLength } from './parseLength';
 import { parseNumber } from './parseNumber';
@@ -51,12 +53,12 @@ export function parseEntry(
   sign?: SignRule,
 ): ParseResult {
   if (text.length > MAX_ENTRY_LENGTH)
-    return createParseFailure('syntax', 'This is too long for one value');
+    return createParseFailure('syntax', msg('This is too long for one value'));
   const parseResult = parseQuantity(text, kind, format);
   if (!parseResult.ok) return parseResult;
   if (sign === 'positive' && parseResult.value <= 0)
-    return createParseFailure('range', 'Must be greater than 0');
+    return createParseFailure('range', msg('Must be greater than 0'));
   if (sign === 'nonNegative' && parseResult.value < 0)
-    return createParseFailure('range', 'Must be 0 or more');
+    return createParseFailure('range', msg('Must be 0 or more'));
   return parseResult;
 }

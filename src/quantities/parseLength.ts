@@ -1,3 +1,5 @@
+import { msg } from '@/core/message';
+
 import { parseNumber } from './parseNumber';
 import {
   createParseFailure,
@@ -79,7 +81,7 @@ export function parseChainage(text: string, format: EntryFormat): ParseResult {
   if (compact.lastIndexOf('+') <= 0) return parseLength(text, format);
   const station = STATION.exec(compact);
   if (!station)
-    return createParseFailure('syntax', 'Enter a chainage, such as 1234.56 or 1+234.56');
+    return createParseFailure('syntax', msg('Enter a chainage, such as 1234.56 or 1+234.56'));
   const [, sign, stationCount, remainder, fraction = '', suffix = ''] = station;
   return parseLength(`${sign}${stationCount}${remainder}.${fraction}${suffix}`, format);
 }

@@ -1,3 +1,5 @@
+import { msg } from '@/core/message';
+
 import {
   BLANK_PARSE_FAILURE,
   createParseFailure,
@@ -20,7 +22,7 @@ function convertDigits(digits: string): ParseResult {
   const value = Number(digits);
   return Math.abs(value) < MAX_MAGNITUDE
     ? createParseSuccess(value)
-    : createParseFailure('range', 'This number is too large');
+    : createParseFailure('range', msg('This number is too large'));
 }
 
 /**
@@ -34,7 +36,10 @@ export function parseNumber(text: string, decimalSeparator: DecimalSeparator): P
   if (decimalSeparator === '.' && AMBIGUOUS_COMMA.test(normalized)) {
     const alternatives = [normalized.replace(',', '.'), normalized.replace(',', '')];
     return {
-      ...createParseFailure('ambiguous', `Is this ${alternatives.join(' or ')}?`),
+      ...createParseFailure(
+        'ambiguous',
+        msg('Is this {first} or {second}?', { first: alternatives[0], second: alternatives[1] }),
+      ),
       alternatives,
     };
   }
@@ -43,5 +48,5 @@ export function parseNumber(text: string, decimalSeparator: DecimalSeparator): P
   }
   const grouped = GROUPED_NUMBER.exec(normalized);
   if (grouped) return convertDigits(`${grouped[1].split(grouped[2]).join('')}.${grouped[4] ?? ''}`);
-  return createParseFailure('syntax', 'Enter a number, such as 12.345');
+  return createParseFailure('syntax', msg('Enter a number, such as 12.345'));
 }

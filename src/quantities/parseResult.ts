@@ -1,7 +1,9 @@
+import { type Label, msg } from '@/core/message';
+
 export interface ParseFailure {
   ok: false;
   code: 'blank' | 'syntax' | 'range' | 'ambiguous';
-  message: string;
+  message: Label;
   /** For `ambiguous`: one unambiguous replacement text for each possible value. */
   alternatives?: string[];
 }
@@ -12,7 +14,7 @@ export type ParseResult = { ok: true; value: number } | ParseFailure;
 export const BLANK_PARSE_FAILURE: ParseFailure = {
   ok: false,
   code: 'blank',
-  message: 'Enter a value',
+  message: msg('Enter a value'),
 };
 
 export function createParseSuccess(value: number): ParseResult {
@@ -20,7 +22,7 @@ export function createParseSuccess(value: number): ParseResult {
   return { ok: true, value: value + 0 };
 }
 
-export function createParseFailure(code: ParseFailure['code'], message: string): ParseFailure {
+export function createParseFailure(code: ParseFailure['code'], message: Label): ParseFailure {
   return { ok: false, code, message };
 }
 

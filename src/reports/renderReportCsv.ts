@@ -42,7 +42,10 @@ function listSummaryCells(report: Report, units: Units): NamedCell[] {
     .filter(
       (item, index, all) =>
         all.findIndex(
-          ({ key, kind, value }) => key === item.key && kind === item.kind && value === item.value,
+          ({ key, kind, value }) =>
+            key === item.key &&
+            kind === item.kind &&
+            JSON.stringify(value) === JSON.stringify(item.value),
         ) === index,
     );
   const warnings = report.warnings.map(({ message }) => formatAsciiText(message, units));
@@ -62,10 +65,7 @@ function listSummaryCells(report: Report, units: Units): NamedCell[] {
 }
 
 function listPassageCells(report: Report, units: Units): NamedCell[] {
-  return report.passages.map(({ title, text }) => [
-    (title.toLowerCase().match(/[a-z0-9]+/g) ?? ['text']).join('_'),
-    formatAsciiText(text, units),
-  ]);
+  return report.passages.map(({ key, text }) => [key, formatAsciiText(text, units)]);
 }
 
 /**

@@ -1,6 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { formatLabel, type Label } from '@/core/message';
+
 import { Column } from './layout';
 import { Text } from './Text';
 import { createStyleHook, RADIUS, SPACING, TARGET_SIZE } from './theme';
@@ -9,11 +11,11 @@ import { useStableCallback } from './useStableCallback';
 
 export interface ChoiceOption<Value> {
   value: Value;
-  label: string;
+  label: Label;
 }
 
 interface ChoiceProps<Value> {
-  label: string;
+  label: Label;
   accessibilityLabel?: string;
   isLabelHidden?: boolean;
   hint?: string;
@@ -53,7 +55,7 @@ const Segment = memo(function Segment({
         align="center"
         style={styles.label}
       >
-        {option.label}
+        {formatLabel(option.label)}
       </Text>
     </Touchable>
   );
@@ -62,7 +64,7 @@ const Segment = memo(function Segment({
 /** A segmented control. Options wrap onto further lines where they do not fit. */
 export function Choice<Value extends string | number>({
   label,
-  accessibilityLabel = label,
+  accessibilityLabel = formatLabel(label),
   isLabelHidden,
   hint,
   role = 'radio',
@@ -75,7 +77,7 @@ export function Choice<Value extends string | number>({
   const selectValue = useStableCallback((selected: unknown) => onChange(selected as Value));
   return (
     <Column gap="xs">
-      {!isLabelHidden && !isTab && <Text variant="label">{label}</Text>}
+      {!isLabelHidden && !isTab && <Text variant="label">{formatLabel(label)}</Text>}
       <View
         role={isTab ? 'tablist' : 'radiogroup'}
         aria-label={accessibilityLabel}

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { t } from '@/core/message';
+
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
@@ -24,7 +26,7 @@ export function ConfirmSheet({
 }: ConfirmSheetProps): ReactElement {
   const actions = (
     <>
-      <Button label="Cancel" isExpanded onPress={onClose} />
+      <Button label={t('Cancel')} isExpanded onPress={onClose} />
       <Button
         label={confirmLabel}
         variant={isDestructive ? 'danger' : 'primary'}

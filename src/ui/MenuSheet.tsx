@@ -2,6 +2,8 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
+import { formatLabel, type Label } from '@/core/message';
+
 import { IconButton } from './Button';
 import { runAfterDismissal } from './dialogQueue';
 import type { IconSource } from './Icon';
@@ -9,8 +11,8 @@ import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
 
 export interface MenuItem {
-  label: string;
-  detail?: string;
+  label: Label;
+  detail?: Label;
   icon?: IconSource;
   isDestructive?: boolean;
   /** Disables the item and is shown under its label. */
@@ -35,8 +37,8 @@ export function MenuSheet({ title, items, onClose }: MenuSheetProps): ReactEleme
         {items.map((item, index) => (
           <ListRow
             key={index}
-            title={item.label}
-            detail={item.disabledReason ?? item.detail}
+            title={formatLabel(item.label)}
+            detail={item.disabledReason ?? formatLabel(item.detail)}
             icon={item.icon}
             isDestructive={item.isDestructive}
             isDisabled={Boolean(item.disabledReason)}

@@ -1,6 +1,8 @@
 import { useFormik } from 'formik';
 import type { ReactElement } from 'react';
 
+import { t } from '@/core/message';
+
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { TextField, type TextFieldProps } from './TextField';
@@ -21,7 +23,7 @@ export function NameSheet({
   title,
   submitLabel,
   initialName = '',
-  validateName = (name) => (name === '' ? 'Enter a name' : null),
+  validateName = (name) => (name === '' ? t('Enter a name') : null),
   onSave,
   onClose,
   ...fieldProps

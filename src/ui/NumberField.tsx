@@ -1,6 +1,7 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { formatLabel } from '@/core/message';
 import { describeEntry, getEntryUnit } from '@/quantities/formatEntry';
 import { type EntryKind, parseEntry, type SignRule } from '@/quantities/parseEntry';
 import type { EntryFormat } from '@/quantities/units';
@@ -74,7 +75,7 @@ export const NumberField = memoizeControl(function NumberField({
       {...keypadProps}
       ref={fieldRef}
       unit={unit}
-      error={parseError?.message ?? error}
+      error={formatLabel(parseError?.message) ?? error}
       isNumeric
       autoCapitalize="none"
       autoCorrect={false}

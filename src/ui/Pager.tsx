@@ -4,6 +4,8 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactElement } from 'react';
 
+import { t } from '@/core/message';
+
 import { IconButton } from './Button';
 import type { IconSource } from './Icon';
 import { Column, Row } from './layout';
@@ -33,26 +35,34 @@ export const Pager = memo(function Pager({
   const lastIndex = Math.ceil(rowCount / pageSize) - 1;
   const renderButton = (name: string, icon: IconSource, targetIndex: number): ReactElement => (
     <IconButton
-      label={`${name} page of ${label}`}
+      label={t('{name} page of {label}', { name, label })}
       icon={icon}
       variant="secondary"
       disabledReason={
-        targetIndex === pageIndex ? `This is the ${pageIndex === 0 ? 'first' : 'last'} page` : null
+        targetIndex === pageIndex
+          ? pageIndex === 0
+            ? t('This is the first page')
+            : t('This is the last page')
+          : null
       }
       onPress={() => onChange(targetIndex)}
     />
   );
   return (
     <Row gap="xs">
-      {renderButton('First', ChevronFirst, 0)}
-      {renderButton('Previous', ChevronLeft, Math.max(0, pageIndex - 1))}
+      {renderButton(t('First'), ChevronFirst, 0)}
+      {renderButton(t('Previous'), ChevronLeft, Math.max(0, pageIndex - 1))}
       <Column isExpanded>
         <Text variant="strongLabel" align="center">
-          {`${pageIndex * pageSize + 1}–${Math.min(rowCount, (pageIndex + 1) * pageSize)} of ${rowCount}`}
+          {t('{pageNumber}–{rowCount} of {rowCount2}', {
+            pageNumber: pageIndex * pageSize + 1,
+            rowCount: Math.min(rowCount, (pageIndex + 1) * pageSize),
+            rowCount2: rowCount,
+          })}
         </Text>
       </Column>
-      {renderButton('Next', ChevronRight, Math.min(lastIndex, pageIndex + 1))}
-      {renderButton('Last', ChevronLast, lastIndex)}
+      {renderButton(t('Next'), ChevronRight, Math.min(lastIndex, pageIndex + 1))}
+      {renderButton(t('Last'), ChevronLast, lastIndex)}
     </Row>
   );
 });

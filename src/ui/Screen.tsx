@@ -4,6 +4,8 @@ import { createContext, type ReactElement, type ReactNode, use } from 'react';
 import { KeyboardAvoidingView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { t } from '@/core/message';
+
 import { IconButton } from './Button';
 import { Frame } from './Frame';
 import { Column, Row } from './layout';
@@ -51,7 +53,7 @@ export function Screen({
       <KeyboardAvoidingView behavior="padding" style={styles.screen}>
         <Frame actions={actions}>
           <Row gap="xs" style={[styles.header, isRoot && styles.rootHeader]}>
-            {!isRoot && <IconButton label="Back" icon={ArrowLeft} onPress={goBack} />}
+            {!isRoot && <IconButton label={t('Back')} icon={ArrowLeft} onPress={goBack} />}
             <Column gap="none" isExpanded>
               <Text
                 variant={isRoot ? 'title' : 'heading'}

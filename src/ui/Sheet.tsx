@@ -3,6 +3,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { t } from '@/core/message';
+
 import { IconButton } from './Button';
 import { Dialog } from './Dialog';
 import { FocusBoundaryContext } from './focusChain';
@@ -67,7 +69,7 @@ export function Sheet({
                 <Text variant="heading" role="heading" aria-level={2} numberOfLines={3}>
                   {title}
                 </Text>
-                <IconButton label="Close" icon={X} onPress={onClose} />
+                <IconButton label={t('Close')} icon={X} onPress={onClose} />
               </Row>
               <View style={heightStyle}>
                 {isFullBleed ? children : <ScrollArea isCompact>{children}</ScrollArea>}

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
+import { t } from '@/core/message';
+
 import { useTheme } from './theme';
 
 /** Fills its parent while content loads. */
@@ -8,6 +10,6 @@ export function Spinner(): ReactElement {
   const { colors } = useTheme();
   const style = { flexGrow: 1, backgroundColor: colors.background };
   return (
-    <ActivityIndicator aria-label="Loading" size="large" color={colors.accent} style={style} />
+    <ActivityIndicator aria-label={t('Loading')} size="large" color={colors.accent} style={style} />
   );
 }

@@ -10,6 +10,8 @@ import {
 } from 'react';
 import { Keyboard, TextInput, type TextInputProps, View } from 'react-native';
 
+import { t } from '@/core/message';
+
 import { FieldError } from './FieldError';
 import { FocusBoundaryContext, FocusChainContext, type FocusMove } from './focusChain';
 import { memoizeControl } from './memoizeControl';
@@ -82,7 +84,9 @@ export const TextField = memoizeControl(function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const [isTooLong, setIsTooLong] = useState(false);
   const isFocusedOnMount = useAutoFocus(inputRef, autoFocus);
-  const error = isTooLong ? `Not added: this holds at most ${maxLength} characters` : givenError;
+  const error = isTooLong
+    ? t('Not added: this holds at most {maxLength} characters', { maxLength })
+    : givenError;
 
   useEffect(
     () => (inputRef.current ? focusChain.addInput(inputRef.current, isNumeric) : undefined),

@@ -1,3 +1,4 @@
+import { t } from '@/core/message';
 import type { Clipboard } from '@/services/device';
 
 import { showErrorToast, showToast } from './overlay/toast';
@@ -7,9 +8,9 @@ export async function readClipboard(clipboard: Clipboard): Promise<string | null
   try {
     const text = await clipboard.readText();
     if (text.trim() !== '') return text;
-    showToast({ message: 'Nothing to paste. Copy the values first.' });
+    showToast({ message: t('Nothing to paste. Copy the values first.') });
   } catch {
-    showErrorToast('Allow access to the clipboard, then paste again.');
+    showErrorToast(t('Allow access to the clipboard, then paste again.'));
   }
   return null;
 }

@@ -1,3 +1,4 @@
+import { t } from '@/core/message';
 import type { Clipboard } from '@/services/device';
 
 import { showErrorToast, showToast } from './overlay/toast';
@@ -5,7 +6,7 @@ import { showErrorToast, showToast } from './overlay/toast';
 /** Copies `text`, and tells the user whether that succeeded. */
 export function writeClipboard(clipboard: Clipboard, text: string): Promise<void> {
   return clipboard.writeText(text).then(
-    () => showToast({ message: 'Copied' }),
-    () => showErrorToast('Allow access to the clipboard, then copy again.'),
+    () => showToast({ message: t('Copied') }),
+    () => showErrorToast(t('Allow access to the clipboard, then copy again.')),
   );
 }

@@ -1,3 +1,4 @@
+import { formatLabel } from '@/core/message';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { CALCULATORS } from '@/calculators/registry';
@@ -139,7 +140,7 @@ test.each(CALCULATORS)(
 
     await pressButton('Back');
     await screen.findByLabelText('New');
-    await pressText(example.title);
+    await pressText(formatLabel(example.title));
     await expectText('Computed');
     expect((await exportCsv(services)).content).toBe(file.content);
   },

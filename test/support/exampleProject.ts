@@ -1,3 +1,4 @@
+import { formatLabel } from '@/core/message';
 import { computeCalculation } from '@/calculators/core/computeCalculation';
 import { createDraft } from '@/calculators/core/draft';
 import { CALCULATORS } from '@/calculators/registry';
@@ -26,7 +27,7 @@ function computeExample(project, definition) {
   const { result, dataset } = outcome;
   const calculation = buildCalculation(project.id, {
     type,
-    title: example.title,
+    title: formatLabel(example.title),
     status: 'computed',
     inputVersion,
     draft,

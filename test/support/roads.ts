@@ -1,12 +1,15 @@
 import { METRES_PER_UNIT } from '@/quantities/units';
 
-import { createPointSet, runCalculator, runValidCalculator } from './runCalculator';
+import { createPointSet, runCalculator, renderCell, runValidCalculator } from './runCalculator';
 
 /** Runs a calculator, and throws if it reports input errors. */
 export function computeValid(definition, texts, options = {}) {
   const outcome = runValidCalculator(definition, texts, options);
   const { report } = outcome.result;
-  const entries = [...report.headline, ...report.values].map(({ key, value }) => [key, value]);
+  const entries = [...report.headline, ...report.values].map(({ key, value }) => [
+    key,
+    renderCell(value),
+  ]);
   return { report, values: Object.fromEntries(entries), dataset: outcome.dataset };
 }
 
@@ -19,7 +22,9 @@ export function listErrors(definition, texts, options = {}) {
 /** The rows of a report table as objects, by column key. */
 export function getTableRows(report, tableKey) {
   const { columns, rows } = report.tables.find(({ key }) => key === tableKey);
-  return rows.map((row) => Object.fromEntries(columns.map(({ key }, index) => [key, row[index]])));
+  return rows.map((row) =>
+    Object.fromEntries(columns.map(({ key }, index) => [key, renderCell(row[index])])),
+  );
 }
 
 /** Options for `runCalculator` that link the `alignment` field, and optionally `points`. */

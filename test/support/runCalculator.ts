@@ -1,3 +1,4 @@
+import { formatLabel } from '@/core/message';
 import { computeCalculation } from '@/calculators/core/computeCalculation';
 import { createDraft } from '@/calculators/core/draft';
 import { completeJob } from '@/core/job';
@@ -29,6 +30,11 @@ export function runValidCalculator(definition, texts, options = {}) {
   const outcome = runCalculator(definition, texts, options);
   if (!outcome.ok) throw new Error(`${definition.type} failed: ${JSON.stringify(outcome.errors)}`);
   return outcome;
+}
+
+/** A report cell with its message formatted. */
+export function renderCell(cell) {
+  return cell?.id ? formatLabel(cell) : cell;
 }
 
 /** The draft value of a point set field. Each point's name is also its id. */

@@ -1,5 +1,6 @@
 import type { Job } from '@/core/job';
 import { sampleItems } from '@/core/lists';
+import { t } from '@/core/message';
 import type { Warning } from '@/core/outcome';
 import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
 import { type Bounds, computeDiagonal, computeDistance } from '@/domain/geometry/plane';
@@ -89,19 +90,26 @@ export function* checkPositions(
     const isWholeFile = !projectBounds && flagged.length === positions.length;
     const advice =
       isInArea(swapped) && (isWholeFile || isNear(swapped))
-        ? 'Easting and northing look swapped'
-        : 'Check the column order, the unit and the coordinate system';
+        ? t('Easting and northing look swapped')
+        : t('Check the column order, the unit and the coordinate system');
     return `${formatNameList(flagged.map(({ name }) => name))}. ${advice}`;
   }
   const warnings: Warning[] = [];
   if (outside.length > 0) {
-    const message = `Outside the area of ${grid.name}: ${describeFlagged(outside)}`;
+    const message = t('Outside the area of {name}: {flagged}', {
+      name: grid.name,
+      flagged: describeFlagged(outside),
+    });
     warnings.push({ code: 'outsideArea', message });
   }
   if (far.length > 0) {
     const kilometres = Math.round(measureBoundsDistance(bounds, far[0]) / 1000);
-    const origin = projectBounds ? 'the project' : 'the rest of the file';
-    const message = `Far from ${origin} (${kilometres} km): ${describeFlagged(far)}`;
+    const origin = projectBounds ? t('the project') : t('the rest of the file');
+    const message = t('Far from {origin} ({kilometres} km): {flagged}', {
+      origin,
+      kilometres,
+      flagged: describeFlagged(far),
+    });
     warnings.push({ code: 'far', message });
   }
   return warnings;

@@ -1,4 +1,5 @@
 import { type Job, scaleProgress } from '@/core/job';
+import { formatLabel, t } from '@/core/message';
 import { CONVERSION_BATCH_SIZE, convertDataset } from '@/domain/geodesy/change/gridConversion';
 import type { FileContents, FileLine, UnreadItem } from '@/formats/import/fileContents';
 import type { DatasetPayload } from '@/model/dataset';
@@ -18,7 +19,7 @@ function convertVertex(converter: Converter, { e, n, z = null }: Vertex): Spatia
   const point = converter.grid.reduceObservation(
     buildObservation(converter, position, { height: z, measurement: null }),
   );
-  if (point.e === null || point.n === null) return UNCONVERTIBLE_POSITION;
+  if (point.e === null || point.n === null) return formatLabel(UNCONVERTIBLE_POSITION);
   return { e: point.e, n: point.n, z: point.z };
 }
 
@@ -93,7 +94,8 @@ export function* convertDatasets(
   const lines: FileLine[] = [];
   for (const source of contents.lines) {
     const line = yield* trackItem(convertLine(converter, source));
-    if (typeof line === 'string') reportItem(`Line ${source.name || itemIndex}`, line);
+    if (typeof line === 'string')
+      reportItem(t('Line {name}', { name: source.name || itemIndex }), line);
     else lines.push(line);
   }
   const drawingJob = convertDrawing(converter, contents.drawing, reportItem);
@@ -111,15 +113,18 @@ export function* convertDatasets(
   for (const { name, content } of contents.alignments) {
     const scaled = { kind: 'alignment' as const, content: scaleAlignment(content, factor) };
     const payload = convertGrid ? yield* convertDataset(scaled, convertGrid) : scaled;
-    if (!payload) reportItem(`Alignment ${name}`, UNCONVERTIBLE_POSITION);
+    if (!payload) reportItem(t('Alignment {name}', { name }), formatLabel(UNCONVERTIBLE_POSITION));
     else if (settings.heightReference === 'ellipsoid' && content.profile.length > 0) {
-      reportItem(`Alignment ${name}`, 'A profile in ellipsoidal heights cannot be converted');
+      reportItem(
+        t('Alignment {name}', { name }),
+        t('A profile in ellipsoidal heights cannot be converted'),
+      );
     } else payloads.push({ ...payload, name });
   }
 
   for (const { name, content: source } of contents.surfaces) {
     const content = yield* trackItem(convertSurface(converter, source));
-    if (typeof content === 'string') reportItem(`Surface ${name}`, content);
+    if (typeof content === 'string') reportItem(t('Surface {name}', { name }), content);
     else payloads.push({ kind: 'surface', name, content });
   }
   return payloads;

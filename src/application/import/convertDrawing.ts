@@ -1,3 +1,4 @@
+import { formatLabel } from '@/core/message';
 import type { Job } from '@/core/job';
 import { repeatInSlices } from '@/core/slices';
 import {
@@ -25,7 +26,7 @@ export function* convertDrawing(
   yield* repeatInSlices(source.texts.length, (index) => {
     const text = convertText(source.texts[index], convertPoint);
     if (text) (drawing.texts ??= []).push(text);
-    else reportItem(source.texts[index].text, UNCONVERTIBLE_POSITION);
+    else reportItem(source.texts[index].text, formatLabel(UNCONVERTIBLE_POSITION));
   });
   yield* repeatInSlices(source.instances.length, (index) => {
     const sourceInstance = source.instances[index];
@@ -33,7 +34,7 @@ export function* convertDrawing(
     const position = convertGridPoint(converter, sourceInstance);
     if (typeof position === 'string') return reportItem(name, position);
     const instance = convertInstance(sourceInstance, convertPoint);
-    if (!instance) return reportItem(name, UNCONVERTIBLE_POSITION);
+    if (!instance) return reportItem(name, formatLabel(UNCONVERTIBLE_POSITION));
     const zz = instance.zz * converter.settings.metresPerHeightUnit;
     (drawing.instances ??= []).push({ ...instance, z: position.z, zz });
     drawing.blocks = source.blocks;

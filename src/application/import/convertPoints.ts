@@ -1,3 +1,4 @@
+import { formatLabel, msg, t } from '@/core/message';
 import type { Job } from '@/core/job';
 import { MIN_CHANGE_METRES } from '@/domain/geodesy/change/recomputePoints';
 import type { GeographicPosition } from '@/domain/geodesy/projectGrid';
@@ -14,9 +15,10 @@ type Coordinates = Pick<SurveyPoint, 'e' | 'n' | 'z' | 'observation'>;
 
 const POINTS_PER_STEP = 100;
 
-export const UNCONVERTIBLE_POSITION = "It cannot be converted to the project's grid";
-const UNCONVERTIBLE_HEIGHT =
-  'Its ellipsoidal height cannot be converted, because its latitude and longitude are not known';
+export const UNCONVERTIBLE_POSITION = msg("It cannot be converted to the project's grid");
+const UNCONVERTIBLE_HEIGHT = msg(
+  'Its ellipsoidal height cannot be converted, because its latitude and longitude are not known',
+);
 
 /** `point` is on the file's grid, in the file's unit. */
 export function convertPlanePoint(converter: Converter, point: PlanePoint): PlanePoint | null {
@@ -33,7 +35,7 @@ export function convertGridPoint(
 ): SpatialPoint | string {
   const { grid, settings } = converter;
   const point = convertPlanePoint(converter, source);
-  if (!point) return UNCONVERTIBLE_POSITION;
+  if (!point) return formatLabel(UNCONVERTIBLE_POSITION);
   const { e, n } = point;
   const height = source.z === null ? null : source.z * settings.metresPerHeightUnit;
   if (height === null || settings.heightReference !== 'ellipsoid') return { e, n, z: height };
@@ -41,7 +43,7 @@ export function convertGridPoint(
   const observation = position && createTypedObservation(position, height);
   const z =
     observation && grid.reduceObservation({ ...observation, heightReference: 'ellipsoid' }).z;
-  return z === null ? UNCONVERTIBLE_HEIGHT : { e, n, z };
+  return z === null ? formatLabel(UNCONVERTIBLE_HEIGHT) : { e, n, z };
 }
 
 export function buildObservation(
@@ -89,7 +91,7 @@ function convertFilePoint(converter: Converter, source: FilePoint): Coordinates 
     return { ...converter.grid.reduceObservation(observation), observation };
   };
   if (converter.settings.isGeographic || e === null || n === null) {
-    return position ? reducePosition(position) : 'It has no latitude and longitude';
+    return position ? reducePosition(position) : t('It has no latitude and longitude');
   }
   const z = source.isHeightFromText && height ? convertLevelText(converter, height) : height;
   const point = convertGridPoint(converter, { e, n, z }, position);
@@ -120,7 +122,7 @@ export function* convertPoints(
     const { name, code, attributes, lineNumber } = sources[index];
     const result = convertFilePoint(converter, sources[index]);
     if (typeof result === 'string') {
-      unreadItems.push({ lineNumber, subject: `Point ${name}`, reason: result });
+      unreadItems.push({ lineNumber, subject: t('Point {name}', { name }), reason: result });
       continue;
     }
     const { e, n, z, observation } = result;

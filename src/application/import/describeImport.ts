@@ -1,4 +1,4 @@
-import { msg, type RichText } from '@/core/message';
+import { msg, t, type RichText } from '@/core/message';
 import type { Warning } from '@/core/outcome';
 import { isSameSystem } from '@/domain/geodesy/change/editGeoreference';
 import { getSystemName } from '@/domain/geodesy/systemNames';
@@ -7,7 +7,7 @@ import { computeDistance } from '@/domain/geometry/plane';
 import type { FileContents } from '@/formats/import/fileContents';
 import { isPlotted, type SurveyPoint } from '@/model/point';
 import type { Project } from '@/model/project';
-import { formatCount, formatNameList } from '@/quantities/formatText';
+import { formatNameList } from '@/quantities/formatText';
 
 import { convertPlanePoint } from './convertPoints';
 import { isSystemSet } from './importSettings';
@@ -30,11 +30,10 @@ function checkCoordinatePairs({ points }: FileContents, converter: Converter): W
   const projected = converter.grid.convertToGrid({ latitude, longitude });
   const distance = stated && projected ? computeDistance(stated, projected) : 0;
   if (distance <= MAX_PAIR_DISAGREEMENT_METRES) return [];
-  const message: RichText = [
-    "The file's grid coordinates are ",
-    { kind: 'length', value: distance },
-    ' from its own latitude and longitude. Check the unit and the coordinate system',
-  ];
+  const message: RichText = msg(
+    "The file's grid coordinates are {distance} from its own latitude and longitude. Check the unit and the coordinate system",
+    { distance: { kind: 'length', value: distance } },
+  );
   return [{ code: 'pairsDisagree', message }];
 }
 
@@ -50,28 +49,41 @@ export function listWarnings(
     formatNameList(items.map(({ name }) => name));
   const unplotted = points.filter((point) => !isPlotted(point));
   if (grid.needsCalibration && (settings.isGeographic || converter.convertGrid)) {
-    const message = `These positions have no coordinates on ${grid.name} until the site is calibrated`;
+    const message = t(
+      'These positions have no coordinates on {name} until the site is calibrated',
+      { name: grid.name },
+    );
     warnings.push({ code: 'needsCalibration', message });
   } else if (unplotted.length > 0) {
-    const message = `Outside the area of ${grid.name}, so only latitude and longitude are kept: ${listNames(unplotted)}`;
+    const message = t(
+      'Outside the area of {name}, so only latitude and longitude are kept: {names}',
+      { name: grid.name, names: listNames(unplotted) },
+    );
     warnings.push({ code: 'unplotted', message });
   }
   const placeholders = contents.points.filter(
     ({ height }) => height !== null && height <= MAX_PLACEHOLDER_HEIGHT,
   );
   if (placeholders.length > 0) {
-    const message = `An elevation of ${placeholders[0].height} often stands for none, but is stored as it is: ${listNames(placeholders)}`;
+    const message = t(
+      'An elevation of {height} often stands for none, but is stored as it is: {names}',
+      { height: String(placeholders[0].height), names: listNames(placeholders) },
+    );
     warnings.push({ code: 'placeholderHeight', message });
   }
   const isDrawingUnit =
     contents.format === 'DXF' && contents.metresPerUnit === settings.metresPerUnit;
   if (isDrawingUnit && findLengthUnit(settings.metresPerUnit) !== project.units.lengthUnit) {
-    const message =
-      "The drawing's unit is not the project's. CAD templates often state the wrong unit, so check the coordinates below";
+    const message = t(
+      "The drawing's unit is not the project's. CAD templates often state the wrong unit, so check the coordinates below",
+    );
     warnings.push({ code: 'drawingUnit', message });
   }
   if (converter.convertGrid) {
-    const message = `Converted from ${getSystemName(settings.system)} to ${grid.name}. Check a known point before setting out`;
+    const message = t(
+      'Converted from {systemName} to {name}. Check a known point before setting out',
+      { systemName: getSystemName(settings.system), name: grid.name },
+    );
     warnings.push({ code: 'converted', message });
   }
   return warnings;
@@ -93,17 +105,24 @@ export function listNotes(
   const isForeignLocal =
     settings.system.kind === 'local' && !isSameSystem(settings.system, georeference.system);
   return [
-    isSystemInitialized && `The project's coordinate system becomes ${grid.name}`,
-    isForeignLocal && 'The file is on a local grid, so its numbers are kept as they are',
+    isSystemInitialized && t("The project's coordinate system becomes {name}", { name: grid.name }),
+    isForeignLocal && t('The file is on a local grid, so its numbers are kept as they are'),
     settings.metresPerHeightUnit !== settings.metresPerUnit &&
-      'Elevations are read in the unit that their header states',
+      t('Elevations are read in the unit that their header states'),
     settings.hasHeights &&
       settings.heightReference === 'ellipsoid' &&
-      `Ellipsoidal heights are converted to elevations (${grid.heightDatumName})`,
+      t('Ellipsoidal heights are converted to elevations ({heightDatumName})', {
+        heightDatumName: grid.heightDatumName,
+      }),
     unnamedCount > 0 &&
-      `Names from P1 on are given to ${formatCount(unnamedCount, 'unnamed point')}`,
+      t(
+        'Names from P1 on are given to {count, plural, one {# unnamed point} other {# unnamed points}}',
+        { count: unnamedCount },
+      ),
     shortenedCount > 0 &&
-      `The long name or code of ${formatCount(shortenedCount, 'point')} is cut short`,
+      t('The long name or code of {count, plural, one {# point} other {# points}} is cut short', {
+        count: shortenedCount,
+      }),
     unlevelledNames.length > 0 &&
       msg('Moved to another location, so the old elevation is removed: {names}', {
         names: formatNameList(unlevelledNames),

@@ -1,5 +1,5 @@
 import { type Job, type JobOptions, runJob, scaleProgress } from '@/core/job';
-import type { RichText } from '@/core/message';
+import { type RichText, t } from '@/core/message';
 import type { Warning } from '@/core/outcome';
 import { initializeSiteHeight } from '@/domain/geodesy/initializeGeoreference';
 import { findLengthUnit } from '@/domain/geodesy/systemUnit';
@@ -62,7 +62,7 @@ function listStartPositions(dataset: NamedPayload): NamedPosition[] {
   return [
     ...lines.map((line, index) => ({
       ...line.vertices[0],
-      name: line.name || `Line ${index + 1}`,
+      name: line.name || t('Line {number}', { number: index + 1 }),
     })),
     ...instances.map(({ e, n, blockIndex }) => ({ e, n, name: blocks[blockIndex].name })),
   ];

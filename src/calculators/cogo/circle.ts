@@ -13,21 +13,22 @@ import {
   createPlanSketch,
   drawArc,
 } from '@/calculators/core/sketchParts';
+import { msg, t } from '@/core/message';
 import { computeCircle } from '@/domain/cogo/circle';
 import { computeArcLength } from '@/domain/geometry/arc';
 import { computeBearing, computeDistance } from '@/domain/geometry/plane';
 
 export const circleCalculator = defineCalculator({
   type: 'circle',
-  label: '3-point circle',
-  summary: 'Centre and radius of a tank, pile or kerb',
+  label: msg('3-point circle'),
+  summary: msg('Centre and radius of a tank, pile or kerb'),
   inputVersion: 1,
   outputKind: 'unnamed',
   usesScale: 'choice',
   fields: {
-    start: { kind: 'point', label: 'Point 1' },
-    middle: { kind: 'point', label: 'Point 2' },
-    end: { kind: 'point', label: 'Point 3' },
+    start: { kind: 'point', label: msg('Point 1') },
+    middle: { kind: 'point', label: msg('Point 2') },
+    end: { kind: 'point', label: msg('Point 3') },
   },
   computeResult: ({ start, middle, end }) => computeCircle(start, middle, end),
   buildReport(circle, { start, middle, end }, { scale }) {
@@ -38,61 +39,66 @@ export const circleCalculator = defineCalculator({
     const arc = { ...circle, startBearing: computeBearing(centre, start) };
     return {
       headline: [
-        createValue('radius', 'Radius', 'length', radius),
-        ...createPositionValues('centre', 'Centre', centre),
+        createValue('radius', msg('Radius'), 'length', radius),
+        ...createPositionValues('centre', msg('Centre'), centre),
       ],
       values: [
-        createValue('diameter', 'Diameter', 'length', 2 * radius),
-        createValue('circumference', 'Circumference', 'length', 2 * Math.PI * radius),
-        createValue('area', 'Area', 'area', Math.PI * radius ** 2),
-        createValue('arc_angle', 'Angle, first to last', 'angle', Math.abs(sweep)),
+        createValue('diameter', msg('Diameter'), 'length', 2 * radius),
+        createValue('circumference', msg('Circumference'), 'length', 2 * Math.PI * radius),
+        createValue('area', msg('Area'), 'area', Math.PI * radius ** 2),
+        createValue('arc_angle', msg('Angle, first to last'), 'angle', Math.abs(sweep)),
         createValue(
           'arc_length',
-          'Arc, first to last',
+          msg('Arc, first to last'),
           'length',
           computeArcLength({ radius, sweep }),
         ),
         createValue(
           'chord',
-          'Chord, first to last',
+          msg('Chord, first to last'),
           'length',
           computeDistance(start, end) / scaleFactor,
         ),
       ],
       sketches: [
-        createPlanSketch('Circle', [
+        createPlanSketch(msg('Circle'), [
           drawArc('construction', { ...arc, sweep: sweep - 360 * Math.sign(sweep) }),
           drawArc('result', arc),
-          createMarker('result', centre, 'Centre'),
+          createMarker('result', centre, msg('Centre')),
           ...points.map((point) => createMarker('known', point, point.name)),
-          createPath('construction', [centre, middle], ['R ', { kind: 'length', value: radius }]),
+          createPath(
+            'construction',
+            [centre, middle],
+            msg('R {radius}', { radius: { kind: 'length', value: radius } }),
+          ),
         ]),
       ],
       tables: [
-        buildTable('points', 'Points', points, [
+        buildTable('points', msg('Points'), points, [
           NAME_COLUMN,
           [
             'bearing_from_centre',
-            'Bearing from centre',
+            msg('Bearing from centre'),
             'bearing',
             (point) => computeBearing(centre, point),
           ],
           [
             'distance_from_centre',
-            'Distance',
+            msg('Distance'),
             'length',
             (point) => computeDistance(centre, point) / scaleFactor,
           ],
           ...POSITION_COLUMNS,
         ]),
       ],
-      points: [createOutputPoint('centre', 'Centre', centre)],
-      method:
+      points: [createOutputPoint('centre', t('Centre'), centre)],
+      method: msg(
         'The centre is equally far from all three points. Three points always fit a circle, so nothing checks them.',
+      ),
     };
   },
   example: {
-    title: 'Tank base',
+    title: msg('Tank base'),
     texts: {
       start: { name: 'T1', e: '1002.41', n: '1014.87' },
       middle: { name: 'T2', e: '1016.93', n: '1021.06' },

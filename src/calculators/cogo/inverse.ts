@@ -4,10 +4,11 @@ import { createOutputPoint, createValue, omitEmptyValues } from '@/calculators/c
 import { buildTable, NAME_COLUMN, POSITION_COLUMNS } from '@/calculators/core/reportTables';
 import { createMarker, createPath, createPlanSketch } from '@/calculators/core/sketchParts';
 import { includeIf } from '@/core/lists';
+import { joinSentences, msg, t } from '@/core/message';
 import { computeInverse, type Inverse } from '@/domain/cogo/inverse';
 import type { ReportValue } from '@/model/report';
 
-const DISTANCE_LABELS = { grid: 'Grid distance', ground: 'Ground distance' };
+const DISTANCE_LABELS = { grid: msg('Grid distance'), ground: msg('Ground distance') };
 
 /** The distance on the basis that was not chosen, and the factor where the report omits it. */
 function describeOtherBasis(
@@ -19,43 +20,43 @@ function describeOtherBasis(
     return [createValue('grid_distance', DISTANCE_LABELS.grid, 'length', gridDistance)];
   return [
     createValue('ground_distance', DISTANCE_LABELS.ground, 'length', gridDistance / combinedFactor),
-    createValue('combined_factor', 'Combined factor', 'factor', combinedFactor),
+    createValue('combined_factor', msg('Combined factor'), 'factor', combinedFactor),
   ];
 }
 
 export const inverseCalculator = defineCalculator({
   type: 'inverse',
-  label: 'Inverse',
-  summary: 'Bearing, distance and grade between two points',
+  label: msg('Inverse'),
+  summary: msg('Bearing, distance and grade between two points'),
   inputVersion: 1,
   outputKind: 'unnamed',
   usesScale: 'choice',
   fields: {
-    from: { kind: 'point', label: 'From', elevation: 'optional' },
-    to: { kind: 'point', label: 'To', elevation: 'optional' },
+    from: { kind: 'point', label: msg('From'), elevation: 'optional' },
+    to: { kind: 'point', label: msg('To'), elevation: 'optional' },
   },
   computeResult: ({ from, to }, { scale }) => computeInverse(from, to, getAppliedFactor(scale)),
   buildReport(inverse, { from, to }, { scale }) {
     const { slope, sigma, delta } = inverse;
     const ends = [
-      { ...from, name: from.name || 'From' },
-      { ...to, name: to.name || 'To' },
+      { ...from, name: from.name || t('From') },
+      { ...to, name: to.name || t('To') },
     ];
-    const midpoint = createOutputPoint('midpoint', 'Midpoint', inverse.midpoint);
+    const midpoint = createOutputPoint('midpoint', t('Midpoint'), inverse.midpoint);
     const distanceLabel =
-      scale.combinedFactor === null ? 'Horizontal distance' : DISTANCE_LABELS[scale.basis];
+      scale.combinedFactor === null ? msg('Horizontal distance') : DISTANCE_LABELS[scale.basis];
     const leadingValues = omitEmptyValues([
-      createValue('bearing', 'Bearing', 'bearing', inverse.bearing),
+      createValue('bearing', msg('Bearing'), 'bearing', inverse.bearing),
       createValue('distance', distanceLabel, 'length', inverse.distance),
       createValue(
         'distance_uncertainty_1_sigma',
-        'Distance ± (1σ, 68%)',
+        msg('Distance ± (1σ, 68%)'),
         'length',
         sigma && sigma.distance,
       ),
       createValue(
         'height_difference',
-        'Height difference',
+        msg('Height difference'),
         'length',
         slope && slope.heightDifference,
       ),
@@ -65,41 +66,50 @@ export const inverseCalculator = defineCalculator({
       values: omitEmptyValues([
         createValue(
           'bearing_uncertainty_1_sigma',
-          'Bearing ± (1σ, 68%)',
+          msg('Bearing ± (1σ, 68%)'),
           'angle',
           sigma && sigma.bearing,
         ),
         ...describeOtherBasis(inverse, scale),
         ...leadingValues.slice(3),
-        createValue('slope_distance', 'Slope distance', 'length', slope && slope.distance),
-        createValue('grade', 'Grade', 'percent', slope && slope.grade),
-        createValue('slope_angle', 'Slope angle', 'angle', slope && slope.angle),
-        createValue('back_bearing', 'Back bearing', 'bearing', inverse.backBearing),
-        createValue('delta_e', 'ΔE', 'easting', delta.e),
-        createValue('delta_n', 'ΔN', 'northing', delta.n),
+        createValue('slope_distance', msg('Slope distance'), 'length', slope && slope.distance),
+        createValue('grade', msg('Grade'), 'percent', slope && slope.grade),
+        createValue('slope_angle', msg('Slope angle'), 'angle', slope && slope.angle),
+        createValue('back_bearing', msg('Back bearing'), 'bearing', inverse.backBearing),
+        createValue('delta_e', msg('ΔE'), 'easting', delta.e),
+        createValue('delta_n', msg('ΔN'), 'northing', delta.n),
       ]),
       sketches: [
-        createPlanSketch('Inverse', [
+        createPlanSketch(msg('Inverse'), [
           ...ends.map((end) => createMarker('known', end, end.name)),
           createPath('result', ends, [{ kind: 'length', value: inverse.distance }]),
           createPath('construction', [from, { e: to.e, n: from.n }, to]),
         ]),
       ],
       tables: [
-        buildTable('points', 'Points', [...ends, midpoint], [NAME_COLUMN, ...POSITION_COLUMNS]),
+        buildTable(
+          'points',
+          msg('Points'),
+          [...ends, midpoint],
+          [NAME_COLUMN, ...POSITION_COLUMNS],
+        ),
       ],
       points: [midpoint],
-      method: [
-        'The bearing is from grid north. Slope distance and grade are from mark to mark. The point to store is the midpoint.',
+      method: joinSentences([
+        msg(
+          'The bearing is from grid north. Slope distance and grade are from mark to mark. The point to store is the midpoint.',
+        ),
         ...includeIf(
           sigma !== null,
-          'The ± values are at 68% confidence, from the accuracy of the observed points, whose errors are taken as independent. Other points are taken as exact.',
+          msg(
+            'The ± values are at 68% confidence, from the accuracy of the observed points, whose errors are taken as independent. Other points are taken as exact.',
+          ),
         ),
-      ].join(' '),
+      ]),
     };
   },
   example: {
-    title: 'Sewer run MH1 to MH2',
+    title: msg('Sewer run MH1 to MH2'),
     texts: {
       from: { name: 'MH1', e: '1000', n: '1000', z: '52.4' },
       to: { name: 'MH2', e: '1072.315', n: '1041.88', z: '51.355' },

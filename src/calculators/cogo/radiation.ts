@@ -13,6 +13,7 @@ import {
   POSITION_COLUMNS,
 } from '@/calculators/core/reportTables';
 import { includeIf } from '@/core/lists';
+import { joinSentences, msg } from '@/core/message';
 import { requireValue } from '@/core/outcome';
 import { findMaximum } from '@/core/statistics';
 import { computeRadiation } from '@/domain/cogo/radiation';
@@ -26,26 +27,27 @@ const FIELDS = {
   ...INSTRUMENT_FIELDS,
   shots: {
     kind: 'table',
-    label: 'Shots',
-    hint: 'A blank name continues the numbering',
-    rowLabel: 'Shot',
+    label: msg('Shots'),
+    hint: msg('A blank name continues the numbering'),
+    rowLabel: msg('Shot'),
+    getRowNoun: (count) => msg('{count, plural, one {shot} other {shots}}', { count }),
     minRows: 1,
     maxRows: 500,
     columns: {
-      name: { kind: 'text', label: 'Name' },
-      bearing: { kind: 'bearing', label: 'Bearing', visibleWhen: { orientation: ['none'] } },
+      name: { kind: 'text', label: msg('Name') },
+      bearing: { kind: 'bearing', label: msg('Bearing'), visibleWhen: { orientation: ['none'] } },
       angle: {
         kind: 'angle',
-        label: 'Angle',
-        hint: 'the clockwise circle reading',
+        label: msg('Angle'),
+        hint: msg('the clockwise circle reading'),
         visibleWhen: { orientation: ['point', 'bearing'] },
       },
-      distance: { kind: 'length', label: 'Distance', sign: 'positive' },
+      distance: { kind: 'length', label: msg('Distance'), sign: 'positive' },
       ...SLOPE_COLUMN_FIELDS,
-      code: { kind: 'text', label: 'Code', visibleWhen: { hasCodes: [true] } },
+      code: { kind: 'text', label: msg('Code'), visibleWhen: { hasCodes: [true] } },
     },
   },
-  hasCodes: { kind: 'toggle', label: 'A code for each shot', section: 'Options' },
+  hasCodes: { kind: 'toggle', label: msg('A code for each shot'), section: msg('Options') },
 } as const satisfies Fields;
 
 /** A blank name follows the last name that ends in a number. The first series is S1, S2, and so on. */
@@ -62,8 +64,8 @@ function nameShots(shots: readonly { name: string }[]): string[] {
 
 export const radiationCalculator = defineCalculator({
   type: 'radiation',
-  label: 'Radiation',
-  summary: 'Coordinates of side shots from a station',
+  label: msg('Radiation'),
+  summary: msg('Coordinates of side shots from a station'),
   inputVersion: 1,
   outputKind: 'marks',
   usesScale: 'choice',
@@ -89,40 +91,47 @@ export const radiationCalculator = defineCalculator({
     return {
       headline:
         rows.length === 1
-          ? createPositionValues('shot', 'Shot', rows[0])
+          ? createPositionValues('shot', msg('Shot'), rows[0])
           : [
-              createValue('shot_count', 'Shots', 'count', rows.length),
-              createValue('longest_shot', 'Longest shot', 'length', longest.horizontalDistance),
+              createValue('shot_count', msg('Shots'), 'count', rows.length),
+              createValue(
+                'longest_shot',
+                msg('Longest shot'),
+                'length',
+                longest.horizontalDistance,
+              ),
             ],
-      sketches: [drawSights('Radiation', input, rows)],
+      sketches: [drawSights(msg('Radiation'), input, rows)],
       tables: [
-        buildTable('shots', 'Shots', rows, [
+        buildTable('shots', msg('Shots'), rows, [
           NAME_COLUMN,
           ...POSITION_COLUMNS,
-          ['code', 'Code', 'text', (row) => row.code || null],
-          ['angle', 'Angle', 'angle', (row) => row.angle],
-          ['bearing', 'Bearing', 'bearing', (row) => row.bearing],
-          ['distance', 'Horizontal distance', 'length', (row) => row.horizontalDistance],
+          ['code', msg('Code'), 'text', (row) => row.code || null],
+          ['angle', msg('Angle'), 'angle', (row) => row.angle],
+          ['bearing', msg('Bearing'), 'bearing', (row) => row.bearing],
+          ['distance', msg('Horizontal distance'), 'length', (row) => row.horizontalDistance],
           createGridDistanceColumn(scaleFactor),
-          ['delta_e', 'ΔE', 'easting', (row) => row.e - station.e],
-          ['delta_n', 'ΔN', 'northing', (row) => row.n - station.n],
+          ['delta_e', msg('ΔE'), 'easting', (row) => row.e - station.e],
+          ['delta_n', msg('ΔN'), 'northing', (row) => row.n - station.n],
           ...REDUCTION_COLUMNS,
         ]),
         buildSetupTable(input, orientation, scaleFactor),
       ],
       points: rows.map((row) => createOutputPoint(row.rowId, row.name, row, row.code || null)),
-      method: [
-        'Each point is set off from the station by its bearing and horizontal distance. Nothing checks a single shot.',
+      method: joinSentences([
+        msg(
+          'Each point is set off from the station by its bearing and horizontal distance. Nothing checks a single shot.',
+        ),
         ...includeIf(
           input.orientation !== 'none',
-          'Bearing is backsight bearing plus angle, less the reading on the backsight.',
+          msg('Bearing is backsight bearing plus angle, less the reading on the backsight.'),
         ),
         ...includeIf(input.hasHeights, HEIGHT_METHOD),
-      ].join(' '),
+      ]),
     };
   },
   example: {
-    title: 'Side shots from CP1',
+    title: msg('Side shots from CP1'),
     texts: {
       station: { name: 'CP1', e: '1000', n: '1000' },
       backsight: { name: 'CP2', e: '970', n: '1060' },

@@ -9,6 +9,7 @@ import {
   POSITION_COLUMNS,
 } from '@/calculators/core/reportTables';
 import { includeIf } from '@/core/lists';
+import { joinSentences, msg } from '@/core/message';
 import { findMaximum } from '@/core/statistics';
 import { computeSetOut } from '@/domain/cogo/setOut';
 
@@ -23,8 +24,8 @@ import { buildSetupTable, drawSights, HEIGHT_METHOD } from './setupReport';
 
 export const setOutCalculator = defineCalculator({
   type: 'set-out',
-  label: 'Set-out list',
-  summary: 'Angles and distances from a station to known points',
+  label: msg('Set-out list'),
+  summary: msg('Angles and distances from a station to known points'),
   inputVersion: 1,
   usesScale: 'choice',
   fields: {
@@ -32,18 +33,19 @@ export const setOutCalculator = defineCalculator({
     ...INSTRUMENT_FIELDS,
     targetHeight: {
       kind: 'length',
-      label: 'Target height',
+      label: msg('Target height'),
       ...WITH_HEIGHTS,
       section: INSTRUMENT_SECTION,
     },
     targets: {
       kind: 'table',
-      label: 'Points to set out',
-      rowLabel: 'Point',
+      label: msg('Points to set out'),
+      rowLabel: msg('Point'),
+      getRowNoun: (count) => msg('{count, plural, one {point} other {points}}', { count }),
       minRows: 1,
       maxRows: 500,
       columns: {
-        point: { kind: 'point', usesElevation: true, label: 'Point' },
+        point: { kind: 'point', usesElevation: true, label: msg('Point') },
         elevation: ELEVATION_COLUMN_FIELD,
       },
     },
@@ -61,46 +63,46 @@ export const setOutCalculator = defineCalculator({
     }));
     const longest = findMaximum(rows, (row) => row.distance);
     const direction = hasBacksight
-      ? createValue('sight_angle', 'Angle', 'angle', longest.angle)
-      : createValue('sight_bearing', 'Bearing', 'bearing', longest.bearing);
+      ? createValue('sight_angle', msg('Angle'), 'angle', longest.angle)
+      : createValue('sight_bearing', msg('Bearing'), 'bearing', longest.bearing);
     return {
       headline:
         rows.length === 1
           ? [
               direction,
-              createValue('sight_distance', 'Horizontal distance', 'length', longest.distance),
+              createValue('sight_distance', msg('Horizontal distance'), 'length', longest.distance),
             ]
           : [
-              createValue('point_count', 'Points to set out', 'count', rows.length),
-              createValue('longest_sight', 'Longest sight', 'length', longest.distance),
+              createValue('point_count', msg('Points to set out'), 'count', rows.length),
+              createValue('longest_sight', msg('Longest sight'), 'length', longest.distance),
             ],
       values: includeIf(
         hasHeights,
-        createValue('target_height', 'Target height', 'length', input.targetHeight ?? 0),
+        createValue('target_height', msg('Target height'), 'length', input.targetHeight ?? 0),
       ),
-      sketches: [drawSights('Set-out', input, rows)],
+      sketches: [drawSights(msg('Set-out'), input, rows)],
       tables: [
-        buildTable('set_out', 'Set-out list', rows, [
+        buildTable('set_out', msg('Set-out list'), rows, [
           NAME_COLUMN,
-          ['angle', 'Angle', 'angle', (row) => (hasBacksight ? row.angle : null)],
-          ['distance', 'Distance', 'length', (row) => row.distance],
-          ['bearing', 'Bearing', 'bearing', (row) => row.bearing],
-          ['zenith', 'Zenith', 'angle', (row) => (hasHeights ? row.vertical?.zenith : null)],
+          ['angle', msg('Angle'), 'angle', (row) => (hasBacksight ? row.angle : null)],
+          ['distance', msg('Distance'), 'length', (row) => row.distance],
+          ['bearing', msg('Bearing'), 'bearing', (row) => row.bearing],
+          ['zenith', msg('Zenith'), 'angle', (row) => (hasHeights ? row.vertical?.zenith : null)],
           [
             'slope_distance',
-            'Slope distance',
+            msg('Slope distance'),
             'length',
             (row) => (hasHeights ? row.vertical?.slopeDistance : null),
           ],
           [
             'height_difference',
-            'Height difference',
+            msg('Height difference'),
             'length',
             (row) => row.vertical?.heightDifference,
           ],
           createGridDistanceColumn(scaleFactor),
-          ['delta_e', 'ΔE', 'easting', (row) => row.e - station.e],
-          ['delta_n', 'ΔN', 'northing', (row) => row.n - station.n],
+          ['delta_e', msg('ΔE'), 'easting', (row) => row.e - station.e],
+          ['delta_n', msg('ΔN'), 'northing', (row) => row.n - station.n],
           ...POSITION_COLUMNS,
         ]),
         buildSetupTable(input, orientation, scaleFactor),
@@ -108,17 +110,19 @@ export const setOutCalculator = defineCalculator({
       points: rows
         .filter((row) => !row.pointId)
         .map((row) => createOutputPoint(row.rowId, row.name, row)),
-      method: [
+      method: joinSentences([
         hasBacksight
-          ? 'Sight the backsight with its reading on the circle, then turn clockwise to each angle.'
-          : 'Bearings are from grid north.',
-        'Distances are horizontal, and height differences are from mark to mark.',
+          ? msg(
+              'Sight the backsight with its reading on the circle, then turn clockwise to each angle.',
+            )
+          : msg('Bearings are from grid north.'),
+        msg('Distances are horizontal, and height differences are from mark to mark.'),
         ...includeIf(hasHeights, HEIGHT_METHOD),
-      ].join(' '),
+      ]),
     };
   },
   example: {
-    title: 'Slab corners from CP1',
+    title: msg('Slab corners from CP1'),
     texts: {
       station: { name: 'CP1', e: '1000', n: '1000' },
       backsight: { name: 'CP2', e: '970', n: '1060' },

@@ -1,6 +1,7 @@
 import type { InputPoint } from '@/calculators/core/fields';
 import { buildTable, type RowColumn } from '@/calculators/core/reportTables';
 import { createMarker, createPath, createPlanSketch } from '@/calculators/core/sketchParts';
+import { type Label, msg } from '@/core/message';
 import type { Orientation } from '@/domain/cogo/setup';
 import type { ReducedSight, Sight } from '@/domain/cogo/sight';
 import { DEFAULT_REFRACTION_COEFFICIENT } from '@/domain/traverse/reduction';
@@ -10,23 +11,31 @@ import type { Shape, Sketch } from '@/model/sketch';
 
 import type { SetupInput } from './setupFields';
 
-export const HEIGHT_METHOD = `Heights allow for curvature and refraction (k = ${DEFAULT_REFRACTION_COEFFICIENT}).`;
+export const HEIGHT_METHOD = msg(
+  'Heights allow for curvature and refraction (k = {coefficient}).',
+  { coefficient: DEFAULT_REFRACTION_COEFFICIENT },
+);
 
 export const REDUCTION_COLUMNS: RowColumn<ReducedSight & Pick<Sight, 'distance' | 'zenith'>>[] = [
-  ['slope_distance', 'Slope distance', 'length', (row) => row.vertical && row.distance],
-  ['zenith', 'Zenith', 'angle', (row) => row.zenith],
-  ['target_height', 'Target height', 'length', (row) => row.vertical?.targetHeight],
+  ['slope_distance', msg('Slope distance'), 'length', (row) => row.vertical && row.distance],
+  ['zenith', msg('Zenith'), 'angle', (row) => row.zenith],
+  ['target_height', msg('Target height'), 'length', (row) => row.vertical?.targetHeight],
   [
     'curvature_refraction',
-    'Curvature, refraction',
+    msg('Curvature, refraction'),
     'length',
     (row) => row.vertical?.curvatureAndRefraction,
   ],
-  ['height_difference', 'Height difference', 'length', (row) => row.vertical?.heightDifference],
+  [
+    'height_difference',
+    msg('Height difference'),
+    'length',
+    (row) => row.vertical?.heightDifference,
+  ],
 ];
 
 interface SetupRow {
-  role: string;
+  role: Label;
   point: InputPoint | null;
   instrumentHeight?: number | null;
   reading?: number;
@@ -43,46 +52,46 @@ export function buildSetupTable(
   const { station, backsight, hasHeights, instrumentHeight } = input;
   const rows: SetupRow[] = [
     {
-      role: 'Station',
+      role: msg('Station'),
       point: station,
       instrumentHeight: hasHeights ? (instrumentHeight ?? 0) : null,
     },
   ];
   if (backsightBearing !== null) {
     rows.push({
-      role: 'Backsight',
+      role: msg('Backsight'),
       point: backsight,
       reading: input.backsightReading ?? 0,
       bearing: backsightBearing,
       distance: backsightGridDistance && backsightGridDistance / scaleFactor,
     });
   }
-  return buildTable('setup', 'Setup', rows, [
-    ['role', 'Role', 'text', (row) => row.role],
-    ['point', 'Point', 'text', (row) => row.point?.name || null],
-    ['angle', 'Reading', 'angle', (row) => row.reading],
-    ['distance', 'Distance', 'length', (row) => row.distance],
-    ['bearing', 'Bearing', 'bearing', (row) => row.bearing],
-    ['easting', 'E', 'easting', (row) => row.point?.e],
-    ['northing', 'N', 'northing', (row) => row.point?.n],
-    ['elevation', 'Elevation', 'length', (row) => row.point?.z],
-    ['instrument_height', 'Instrument height', 'length', (row) => row.instrumentHeight],
+  return buildTable('setup', msg('Setup'), rows, [
+    ['role', msg('Role'), 'text', (row) => row.role],
+    ['point', msg('Point'), 'text', (row) => row.point?.name || null],
+    ['angle', msg('Reading'), 'angle', (row) => row.reading],
+    ['distance', msg('Distance'), 'length', (row) => row.distance],
+    ['bearing', msg('Bearing'), 'bearing', (row) => row.bearing],
+    ['easting', msg('E'), 'easting', (row) => row.point?.e],
+    ['northing', msg('N'), 'northing', (row) => row.point?.n],
+    ['elevation', msg('Elevation'), 'length', (row) => row.point?.z],
+    ['instrument_height', msg('Instrument height'), 'length', (row) => row.instrumentHeight],
   ]);
 }
 
 function drawSetup({ station, backsight }: SetupInput): Shape[] {
-  const stationMarker = createMarker('known', station, station.name || 'Station');
+  const stationMarker = createMarker('known', station, station.name || msg('Station'));
   if (!backsight) return [stationMarker];
   return [
     createPath('known', [station, backsight]),
     stationMarker,
-    createMarker('known', backsight, backsight.name || 'Backsight'),
+    createMarker('known', backsight, backsight.name || msg('Backsight')),
   ];
 }
 
 /** The setup with a sight line to each of `targets`. */
 export function drawSights(
-  title: string,
+  title: Label,
   input: SetupInput,
   targets: readonly (PlanePoint & { name: string })[],
 ): Sketch {

@@ -1,4 +1,5 @@
 import type { Job } from '@/core/job';
+import type { Label } from '@/core/message';
 import type { Outcome } from '@/core/outcome';
 import type { DatasetPayload } from '@/model/dataset';
 import type { Draft } from '@/model/draft';
@@ -32,9 +33,9 @@ export type DraftTexts = Record<string, string | boolean | PointTexts | RowTexts
 export interface CalculatorDefinition<Schema extends Fields = Fields, Result = unknown> {
   /** Stored with each calculation and used in file names: lowercase with hyphens. */
   type: string;
-  label: string;
+  label: Label;
   /** One line in the New menu on what the tool is for. */
-  summary: string;
+  summary: Label;
   inputVersion: number;
   /** The entry at key N converts a draft of input version N to version N + 1. */
   inputMigrations?: Migrations<Draft>;
@@ -72,7 +73,7 @@ export interface CalculatorDefinition<Schema extends Fields = Fields, Result = u
   buildDataset?(result: Result): DatasetPayload | null;
   previewRows?(input: PartialInputOf<Schema>): RowPreviews;
   /** A worked example in metres and `ddd.mmss` that needs no project points or datasets. */
-  example: { title: string; texts: DraftTexts };
+  example: { title: Label; texts: DraftTexts };
 }
 
 /** Infers the input and result types of a definition. */

@@ -1,3 +1,4 @@
+import type { Label } from '@/core/message';
 import type { Quantity } from '@/core/quantity';
 import type { DatasetContents, DatasetKind } from '@/model/dataset';
 import type { SpatialPoint } from '@/model/geometry';
@@ -5,9 +6,9 @@ import type { EntryKind, SignRule } from '@/quantities/parseEntry';
 import type { EntryFormat } from '@/quantities/units';
 
 interface FieldBase {
-  label: string;
+  label: Label;
   /** One short line under the field. */
-  hint?: string;
+  hint?: Label;
   /**
    * Shows the field only while every named choice or toggle is visible and has one of the listed
    * values. A column can name another column of its row, or a top-level field. A hidden field is
@@ -15,7 +16,7 @@ interface FieldBase {
    */
   visibleWhen?: Readonly<Record<string, readonly (string | boolean)[]>>;
   /** Consecutive top-level fields with the same `section` are collapsed under that title. */
-  section?: string;
+  section?: Label;
   /** Narrows a text or number column whose values have few characters, such as staff readings. */
   isNarrow?: true;
 }
@@ -42,7 +43,7 @@ export interface TextField extends FieldBase {
 /** The first option is the default. */
 export interface ChoiceField extends FieldBase {
   kind: 'choice';
-  options: readonly { value: string; label: string }[];
+  options: readonly { value: string; label: Label }[];
 }
 
 export interface ToggleField extends FieldBase {
@@ -95,13 +96,17 @@ export interface ProseSegment {
 export interface TableField extends FieldBase {
   kind: 'table';
   /** Singular noun for one row, capitalized: "Leg". */
-  rowLabel: string;
+  rowLabel: Label;
+  /** The noun for `count` rows inside a sentence, without the number: "leg" or "legs". */
+  getRowNoun: (count: number) => Label;
   columns: Readonly<Record<string, ColumnField>>;
   minRows: number;
   maxRows: number;
   /** Offers to fill the table from pasted prose. The segments cover the whole text, in order. */
   proseReader?: {
-    label: string;
+    label: Label;
+    /** The name of each number column inside a sentence. */
+    columnNames: Readonly<Record<string, Label>>;
     readProse: (text: string, format: EntryFormat) => ProseSegment[];
   };
 }
@@ -160,4 +165,4 @@ export type PartialInputOf<Schema extends Fields> = {
 };
 
 /** Values shown in table rows while they are typed, by `rowId`. */
-export type RowPreviews = ReadonlyMap<string, { label: string; quantity: Quantity }>;
+export type RowPreviews = ReadonlyMap<string, { label: Label; quantity: Quantity }>;

@@ -1,3 +1,4 @@
+import { t } from '@/core/message';
 import { formatTrimmed } from '@/quantities/formatNumber';
 import { type EntryFormat, METRES_PER_UNIT } from '@/quantities/units';
 
@@ -8,7 +9,11 @@ export function readRowPoint(
   { point, elevation }: { point: InputPoint; elevation?: number | null },
   index: number,
 ): InputPoint {
-  return { ...point, name: point.name || `Point ${index + 1}`, z: elevation ?? point.z };
+  return {
+    ...point,
+    name: point.name || t('Point {number}', { number: index + 1 }),
+    z: elevation ?? point.z,
+  };
 }
 
 /** A length as it appears in a point's name or code. */

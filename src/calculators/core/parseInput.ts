@@ -1,3 +1,4 @@
+import { type Label, msg } from '@/core/message';
 import type { FieldPath, InputError } from '@/core/outcome';
 import type { Dataset } from '@/model/dataset';
 import type {
@@ -8,7 +9,6 @@ import type {
   PointValue,
   TableValue,
 } from '@/model/draft';
-import { formatCount } from '@/quantities/formatText';
 import { parseEntry } from '@/quantities/parseEntry';
 import type { EntryFormat } from '@/quantities/units';
 
@@ -76,10 +76,17 @@ function parseDataset(
 ): Dataset | null {
   const dataset = (link && state.datasets.get(link.datasetId)) ?? null;
   if (link && !dataset) {
-    const message = `${link.name} is no longer in the project. Choose another.`;
+    const message = msg('{name} is no longer in the project. Choose another.', { name: link.name });
     state.errors.push({ code: 'missingDataset', path, message });
   } else if (!link && !field.isOptional) {
-    state.errors.push({ code: 'blank', path, message: `Choose the ${field.datasetKind}` });
+    state.errors.push({
+      code: 'blank',
+      path,
+      message: msg(
+        'Choose the {datasetKind, select, alignment {alignment} surface {surface} other {linework}}',
+        { datasetKind: field.datasetKind },
+      ),
+    });
   }
   return dataset;
 }
@@ -100,7 +107,10 @@ function parseTable(
     parsedRows.push(parsedRow);
   });
   if (parsedRows.length < table.minRows) {
-    const message = `Enter at least ${formatCount(table.minRows, formatRowNoun(table))}`;
+    const message = msg('Enter at least {count} {rows}', {
+      count: table.minRows,
+      rows: table.getRowNoun(table.minRows),
+    });
     state.errors.push({ code: 'tooFewRows', path, message });
   } else if (parsedRows.length > table.maxRows) {
     state.errors.push({ code: 'tooManyRows', path, message: describeRowLimit(table) });
@@ -108,13 +118,11 @@ function parseTable(
   return parsedRows;
 }
 
-/** The row label for use inside a sentence. An abbreviation such as PI keeps its capitals. */
-export function formatRowNoun({ rowLabel }: TableField): string {
-  return rowLabel.replace(/^[A-Z](?![A-Z])/, (letter) => letter.toLowerCase());
-}
-
-export function describeRowLimit(table: TableField): string {
-  return `This table holds at most ${formatCount(table.maxRows, formatRowNoun(table))}`;
+export function describeRowLimit(table: TableField): Label {
+  return msg('This table holds at most {count} {rows}', {
+    count: table.maxRows,
+    rows: table.getRowNoun(table.maxRows),
+  });
 }
 
 function parseValue(
@@ -135,7 +143,9 @@ function parseValue(
     case 'pointSet': {
       const { points } = value as PointSetValue;
       if (points.length < field.minCount) {
-        const message = `Choose at least ${formatCount(field.minCount, 'point')}`;
+        const message = msg('Choose at least {count, plural, one {# point} other {# points}}', {
+          count: field.minCount,
+        });
         state.errors.push({ code: 'tooFewPoints', path, message });
       }
       return points;

@@ -1,13 +1,14 @@
+import { type Label, msg } from '@/core/message';
 import type { Warning } from '@/core/outcome';
 import type { Vertex } from '@/model/geometry';
 import type { Cell, Column, OutputPoint, ReportValue } from '@/model/report';
-import { formatNameList } from '@/quantities/formatText';
+import { describeNameList } from '@/quantities/formatText';
 
 import { type DistanceScale, getAppliedFactor } from './distanceScale';
 
 export function createValue(
   key: string,
-  label: string,
+  label: Label,
   kind: Column['kind'],
   value: Cell,
 ): ReportValue {
@@ -21,21 +22,23 @@ export function omitEmptyValues(values: ReportValue[]): ReportValue[] {
 /** Values with the keys `<key>_e`, `<key>_n` and, where there is one, `<key>_elevation`. */
 export function createPositionValues(
   key: string,
-  label: string,
+  label: Label,
   { e, n, z }: Vertex,
 ): ReportValue[] {
   return omitEmptyValues([
-    createValue(`${key}_e`, `${label} E`, 'easting', e),
-    createValue(`${key}_n`, `${label} N`, 'northing', n),
-    createValue(`${key}_elevation`, `${label} elevation`, 'length', z ?? null),
+    createValue(`${key}_e`, msg('{label} E', { label }), 'easting', e),
+    createValue(`${key}_n`, msg('{label} N', { label }), 'northing', n),
+    createValue(`${key}_elevation`, msg('{label} elevation', { label }), 'length', z ?? null),
   ]);
 }
 
+const BASIS_NAMES = { grid: msg('grid'), ground: msg('ground') };
+
 export function describeScale(scale: DistanceScale): ReportValue[] {
-  const basis = scale.combinedFactor === null ? 'unscaled' : scale.basis;
+  const basis = scale.combinedFactor === null ? msg('unscaled') : BASIS_NAMES[scale.basis];
   return [
-    createValue('distance_basis', 'Distances', 'text', basis),
-    createValue('scale_factor', 'Factor applied', 'factor', getAppliedFactor(scale)),
+    createValue('distance_basis', msg('Distances'), 'text', basis),
+    createValue('scale_factor', msg('Factor applied'), 'factor', getAppliedFactor(scale)),
   ];
 }
 
@@ -51,7 +54,15 @@ export function createOutputPoint(
 const MAX_WARNING_NAME_COUNT = 8;
 
 /** One warning that lists `names` after `reason`, or none when there are no names. */
-export function warnByName(code: string, reason: string, names: readonly string[]): Warning[] {
+export function warnByName(code: string, reason: Label, names: readonly string[]): Warning[] {
   if (names.length === 0) return [];
-  return [{ code, message: `${reason}: ${formatNameList(names, MAX_WARNING_NAME_COUNT)}` }];
+  return [
+    {
+      code,
+      message: msg('{reason}: {names}', {
+        reason,
+        names: describeNameList(names, MAX_WARNING_NAME_COUNT),
+      }),
+    },
+  ];
 }

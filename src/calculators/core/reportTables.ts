@@ -1,39 +1,40 @@
+import { type Label, msg } from '@/core/message';
 import { type PlanePoint, type Vertex } from '@/model/geometry';
 import type { Cell, Column, ReportTable } from '@/model/report';
 
 export type RowColumn<Row> = [
   key: string,
-  label: string,
+  label: Label,
   kind: Column['kind'],
   getCell: (row: Row, index: number) => Cell | undefined,
 ];
 
 export const NAME_COLUMN: RowColumn<{ name: string }> = [
   'point',
-  'Point',
+  msg('Point'),
   'text',
   (row) => row.name,
 ];
 
 export const COORDINATE_COLUMNS: RowColumn<PlanePoint>[] = [
-  ['easting', 'E', 'easting', (row) => row.e],
-  ['northing', 'N', 'northing', (row) => row.n],
+  ['easting', msg('E'), 'easting', (row) => row.e],
+  ['northing', msg('N'), 'northing', (row) => row.n],
 ];
 
 export const POSITION_COLUMNS: RowColumn<Vertex>[] = [
   ...COORDINATE_COLUMNS,
-  ['elevation', 'Elevation', 'length', (row) => row.z],
+  ['elevation', msg('Elevation'), 'length', (row) => row.z],
 ];
 
 /** An easting and a northing column, with the keys `<key>_e` and `<key>_n`. */
 export function createPointColumns<Row>(
   key: string,
-  labelPrefix: string,
+  [eastingLabel, northingLabel]: [Label, Label],
   getPoint: (row: Row, index: number) => PlanePoint | null | undefined,
 ): RowColumn<Row>[] {
   return [
-    [`${key}_e`, `${labelPrefix}E`, 'easting', (row, index) => getPoint(row, index)?.e],
-    [`${key}_n`, `${labelPrefix}N`, 'northing', (row, index) => getPoint(row, index)?.n],
+    [`${key}_e`, eastingLabel, 'easting', (row, index) => getPoint(row, index)?.e],
+    [`${key}_n`, northingLabel, 'northing', (row, index) => getPoint(row, index)?.n],
   ];
 }
 
@@ -41,7 +42,7 @@ export function createPointColumns<Row>(
 export function createGridDistanceColumn(scaleFactor: number): RowColumn<{ gridDistance: number }> {
   return [
     'grid_distance',
-    'Grid distance',
+    msg('Grid distance'),
     'length',
     (row) => (scaleFactor === 1 ? null : row.gridDistance),
   ];
@@ -54,15 +55,15 @@ export function createCutFillColumns<Row>(getDepth: (row: Row) => number | null)
     return depth !== null && depth < 0 === isFill ? Math.abs(depth) : null;
   };
   return [
-    ['cut', 'Cut', 'length', (row) => getMagnitude(row, false)],
-    ['fill', 'Fill', 'length', (row) => getMagnitude(row, true)],
+    ['cut', msg('Cut'), 'length', (row) => getMagnitude(row, false)],
+    ['fill', msg('Fill'), 'length', (row) => getMagnitude(row, true)],
   ];
 }
 
 /** Builds a table without the columns that are empty in every row. */
 export function buildTable<Row>(
   tableKey: string,
-  title: string,
+  title: Label,
   rows: readonly Row[],
   columns: readonly RowColumn<Row>[],
 ): ReportTable {

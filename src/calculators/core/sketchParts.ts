@@ -1,4 +1,4 @@
-import type { RichText } from '@/core/message';
+import type { Label, RichText } from '@/core/message';
 import { computePolarPoint } from '@/domain/geometry/plane';
 import { type Arc, computeBulge } from '@/domain/geometry/polyline';
 import type { PlanePoint } from '@/model/geometry';
@@ -10,7 +10,7 @@ const ENLARGED_FRACTION = 0.15;
 /** A misclosure that needs less enlargement than this is visible at its true size. */
 const MIN_ENLARGEMENT = 5;
 
-export function createPlanSketch(title: string, shapes: Shape[]): Sketch {
+export function createPlanSketch(title: Label, shapes: Shape[]): Sketch {
   return { title, frame: { type: 'project' }, shapes };
 }
 

@@ -1,3 +1,4 @@
+import { type Label, msg } from '@/core/message';
 import type { EntryKind } from '@/quantities/parseEntry';
 import { type AxisOrder, orderAxes } from '@/quantities/units';
 
@@ -5,11 +6,11 @@ import { type ColumnField, isNumberField, type PointField } from './fields';
 
 export type PointPart = 'name' | 'e' | 'n' | 'z';
 
-export const POINT_PART_LABELS: Record<PointPart, string> = {
-  name: 'Name',
-  e: 'E',
-  n: 'N',
-  z: 'Elevation',
+export const POINT_PART_LABELS: Record<PointPart, Label> = {
+  name: msg('Name'),
+  e: msg('E'),
+  n: msg('N'),
+  z: msg('Elevation'),
 };
 
 /** One input of a table row. A point column has a slot for each of its parts. */
@@ -17,7 +18,7 @@ export interface TableSlot {
   columnKey: string;
   column: ColumnField;
   part: PointPart | null;
-  label: string;
+  label: Label;
   /** Null for a text, a choice or a toggle. */
   entryKind: EntryKind | null;
 }

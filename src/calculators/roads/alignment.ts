@@ -1,3 +1,4 @@
+import { msg } from '@/core/message';
 import { designAlignment } from '@/domain/alignment/designAlignment';
 
 import { defineCalculator } from '../core/definition';
@@ -9,75 +10,88 @@ const OPTIONAL_LENGTH = { kind: 'length', sign: 'nonNegative', isOptional: true 
 
 export const alignmentCalculator = defineCalculator({
   type: 'alignment',
-  label: 'Alignment',
-  summary: 'A centreline and profile from a table of PIs',
+  label: msg('Alignment'),
+  summary: msg('A centreline and profile from a table of PIs'),
   inputVersion: 1,
   fields: {
-    startChainage: { kind: 'chainage', label: 'Start chainage', defaultText: '0' },
-    hasTransitions: { kind: 'toggle', label: 'Transitions' },
+    startChainage: { kind: 'chainage', label: msg('Start chainage'), defaultText: '0' },
+    hasTransitions: { kind: 'toggle', label: msg('Transitions') },
     pis: {
       kind: 'table',
-      label: 'Start, PIs and end',
-      hint: 'The first and last points have no radius',
-      rowLabel: 'Point',
+      label: msg('Start, PIs and end'),
+      hint: msg('The first and last points have no radius'),
+      rowLabel: msg('Point'),
+      getRowNoun: (count) => msg('{count, plural, one {point} other {points}}', { count }),
       minRows: 2,
       maxRows: 200,
       columns: {
-        point: { kind: 'point', label: 'Point' },
-        radius: { ...OPTIONAL_LENGTH, label: 'Radius', sign: 'positive' },
+        point: { kind: 'point', label: msg('Point') },
+        radius: { ...OPTIONAL_LENGTH, label: msg('Radius'), sign: 'positive' },
         entryLength: {
           ...OPTIONAL_LENGTH,
-          label: 'Transition in',
+          label: msg('Transition in'),
           visibleWhen: { hasTransitions: [true] },
         },
         exitLength: {
           ...OPTIONAL_LENGTH,
-          label: 'Transition out',
+          label: msg('Transition out'),
           visibleWhen: { hasTransitions: [true] },
         },
       },
     },
     curveType: {
       kind: 'choice',
-      label: 'Vertical curves',
-      section: 'Profile',
+      label: msg('Vertical curves'),
+      section: msg('Profile'),
       options: [
-        { value: 'parabola', label: 'Parabolic' },
-        { value: 'circle', label: 'Circular' },
+        { value: 'parabola', label: msg('Parabolic') },
+        { value: 'circle', label: msg('Circular') },
       ],
     },
     profile: {
       kind: 'table',
-      label: 'Start, PVIs and end',
-      rowLabel: 'Level',
+      label: msg('Start, PVIs and end'),
+      rowLabel: msg('Level'),
+      getRowNoun: (count) => msg('{count, plural, one {level} other {levels}}', { count }),
       minRows: 0,
       maxRows: 200,
-      section: 'Profile',
+      section: msg('Profile'),
       columns: {
-        chainage: { kind: 'chainage', label: 'Chainage' },
-        level: { kind: 'length', label: 'Level' },
+        chainage: { kind: 'chainage', label: msg('Chainage') },
+        level: { kind: 'length', label: msg('Level') },
         length: {
           ...OPTIONAL_LENGTH,
-          label: 'Curve length',
+          label: msg('Curve length'),
           visibleWhen: { curveType: ['parabola'] },
         },
-        radius: { ...OPTIONAL_LENGTH, label: 'Radius', visibleWhen: { curveType: ['circle'] } },
+        radius: {
+          ...OPTIONAL_LENGTH,
+          label: msg('Radius'),
+          visibleWhen: { curveType: ['circle'] },
+        },
         zone: ZONE_FIELD,
       },
     },
-    hasEquations: { kind: 'toggle', label: 'The chainage jumps', section: 'Station equations' },
+    hasEquations: {
+      kind: 'toggle',
+      label: msg('The chainage jumps'),
+      section: msg('Station equations'),
+    },
     equations: {
       kind: 'table',
-      label: 'Equations',
-      hint: 'In order along the road. Zone 1 is before the first equation and zone 2 is after it.',
-      rowLabel: 'Equation',
+      label: msg('Equations'),
+      hint: msg(
+        'In order along the road. Zone 1 is before the first equation and zone 2 is after it.',
+      ),
+      rowLabel: msg('Equation'),
+      getRowNoun: (count) => msg('{count, plural, one {equation} other {equations}}', { count }),
       minRows: 1,
       maxRows: 50,
-      section: 'Station equations',
+      section: msg('Station equations'),
       visibleWhen: { hasEquations: [true] },
       columns: {
-        backChainage: { kind: 'chainage', label: 'Back chainage' },
-        aheadChainage: { kind: 'chainage', label: 'Ahead chainage' },
+        backChainage: { kind: 'chainage', label: msg('Back chainage') },
+        aheadChainage: { kind: 'chainage', label: msg('Ahead chainage') },
       },
     },
   },
@@ -90,7 +104,7 @@ export const alignmentCalculator = defineCalculator({
     ),
   buildDataset: ({ alignment }) => ({ kind: 'alignment', content: alignment }),
   example: {
-    title: 'Link road',
+    title: msg('Link road'),
     texts: {
       hasTransitions: true,
       pis: [

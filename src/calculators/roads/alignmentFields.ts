@@ -1,3 +1,4 @@
+import { msg } from '@/core/message';
 import type { Crossfall, DesignSection } from '@/domain/earthworks/crossfall';
 
 import type { Fields, InputOf } from '../core/fields';
@@ -5,21 +6,21 @@ import type { Fields, InputOf } from '../core/fields';
 export const ALIGNMENT_FIELD = {
   kind: 'dataset',
   datasetKind: 'alignment',
-  label: 'Alignment',
-  hint: 'Imported, or saved from Alignment, Curve or Vertical curve',
+  label: msg('Alignment'),
+  hint: msg('Imported, or saved from Alignment, Curve or Vertical curve'),
 } as const;
 
 /** Shows the fields that are spread from `ZONE_FIELD`. Its key must be `hasEquations`. */
 export const ZONE_TOGGLE_FIELD = {
   kind: 'toggle',
-  label: 'Give zones for repeated chainages',
-  hint: 'Zone 1 is before the first station equation and zone 2 is after it',
-  section: 'Station equations',
+  label: msg('Give zones for repeated chainages'),
+  hint: msg('Zone 1 is before the first station equation and zone 2 is after it'),
+  section: msg('Station equations'),
 } as const;
 
 export const ZONE_FIELD = {
   kind: 'number',
-  label: 'Zone',
+  label: msg('Zone'),
   sign: 'positive',
   isOptional: true,
   visibleWhen: { hasEquations: [true] },
@@ -28,35 +29,35 @@ export const ZONE_FIELD = {
 export const CROSSFALL_FIELDS = {
   crossfall: {
     kind: 'percent',
-    label: 'Crossfall',
-    hint: 'Negative falls away from the centreline',
+    label: msg('Crossfall'),
+    hint: msg('Negative falls away from the centreline'),
     isOptional: true,
   },
   rightCrossfall: {
     kind: 'percent',
-    label: 'Right crossfall',
-    hint: 'Only if it differs from the left',
+    label: msg('Right crossfall'),
+    hint: msg('Only if it differs from the left'),
     isOptional: true,
   },
 } as const satisfies Fields;
 
-const section = 'Design levels';
+const section = msg('Design levels');
 
 export const DESIGN_LEVEL_FIELDS = {
   crossfall: { ...CROSSFALL_FIELDS.crossfall, section },
   rightCrossfall: { ...CROSSFALL_FIELDS.rightCrossfall, section },
   edgeOffset: {
     kind: 'length',
-    label: 'Edge offset',
-    hint: 'Pegs further out take the level of the edge',
+    label: msg('Edge offset'),
+    hint: msg('Pegs further out take the level of the edge'),
     sign: 'positive',
     isOptional: true,
     section,
   },
   depth: {
     kind: 'length',
-    label: 'Depth below profile',
-    hint: 'For the formation or a pavement layer',
+    label: msg('Depth below profile'),
+    hint: msg('For the formation or a pavement layer'),
     isOptional: true,
     section,
   },

@@ -1,3 +1,4 @@
+import { msg } from '@/core/message';
 import { createSuccess, type Outcome } from '@/core/outcome';
 import { createCentreline } from '@/domain/alignment/centreline';
 import { listPlanKeyPoints, listProfileKeyPoints } from '@/domain/alignment/keyPoints';
@@ -26,7 +27,11 @@ import {
 const FIELDS = {
   ...CENTRELINE_FIELDS,
   ...PEG_FIELDS,
-  hasKeyPoints: { kind: 'toggle', label: 'Peg tangent, high and low points', defaultValue: true },
+  hasKeyPoints: {
+    kind: 'toggle',
+    label: msg('Peg tangent, high and low points'),
+    defaultValue: true,
+  },
   ...RANGE_FIELDS,
   ...DESIGN_LEVEL_FIELDS,
   ...RANGE_ZONE_FIELDS,
@@ -62,7 +67,7 @@ function computePegs(
     { alignment, rows },
     warnByName(
       'noDesignLevel',
-      'Outside the profile, so without a level',
+      msg('Outside the profile, so without a level'),
       rowsWithoutLevel.map((row) => row.centre.name),
     ),
   );
@@ -70,8 +75,8 @@ function computePegs(
 
 export const alignmentPegsCalculator = defineCalculator({
   type: 'alignment-pegs',
-  label: 'Alignment pegs',
-  summary: 'Centreline and offset pegs at an interval, with design levels',
+  label: msg('Alignment pegs'),
+  summary: msg('Centreline and offset pegs at an interval, with design levels'),
   inputVersion: 1,
   fields: FIELDS,
   usesScale: 'factor',
@@ -79,28 +84,30 @@ export const alignmentPegsCalculator = defineCalculator({
   buildReport({ alignment, rows }, input) {
     const points = listPegPoints(rows);
     return {
-      headline: [createValue('peg_count', 'Pegs', 'count', points.length)],
+      headline: [createValue('peg_count', msg('Pegs'), 'count', points.length)],
       values: [
         ...describeAlignment(alignment, input.alignment?.name),
         ...describeDesignSection(readDesignSection(input)),
       ],
-      sketches: [createPlanSketch('Pegs', [drawCentreline(alignment, rows), ...drawPegs(rows)])],
+      sketches: [
+        createPlanSketch(msg('Pegs'), [drawCentreline(alignment, rows), ...drawPegs(rows)]),
+      ],
       tables: [
-        buildTable('pegs', 'Pegs', rows, [
-          ['peg', 'Peg', 'text', (row) => row.centre.name],
+        buildTable('pegs', msg('Pegs'), rows, [
+          ['peg', msg('Peg'), 'text', (row) => row.centre.name],
           ...PEG_COORDINATE_COLUMNS.slice(0, 3),
-          ['chainage', 'Chainage', 'chainage', (row) => row.chainage],
+          ['chainage', msg('Chainage'), 'chainage', (row) => row.chainage],
           ...PEG_COORDINATE_COLUMNS.slice(3),
         ]),
       ],
       points,
-      method:
-        'Pegs at multiples of the interval, with offsets square to the centreline. ' +
-        'Levels are design levels, from the profile and the crossfall.',
+      method: msg(
+        'Pegs at multiples of the interval, with offsets square to the centreline. Levels are design levels, from the profile and the crossfall.',
+      ),
     };
   },
   example: {
-    title: 'Access road pegs',
+    title: msg('Access road pegs'),
     texts: {
       ...EXAMPLE_CENTRELINE,
       interval: '20',

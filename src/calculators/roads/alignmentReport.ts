@@ -1,3 +1,4 @@
+import { msg } from '@/core/message';
 import { buildAlignmentPolyline } from '@/domain/alignment/alignmentPolyline';
 import { createCentreline } from '@/domain/alignment/centreline';
 import type { AlignmentDesign } from '@/domain/alignment/designAlignment';
@@ -17,16 +18,21 @@ function buildCurveTables(bends: PiBend[], pis: InputPoint[]): ReportTable[] {
   const rows = bends.slice(1, -1);
   if (rows.length === 0) return [];
   return [
-    buildTable('curves', 'Curves', rows, [
-      ['point', 'PI', 'text', (_, index) => pis[index + 1].name || `PI${index + 1}`],
-      ['delta', 'Deflection', 'angle', (row) => Math.abs(row.deflection)],
-      ['turn', 'Turn', 'text', (row) => ['Left', null, 'Right'][Math.sign(row.deflection) + 1]],
-      ['radius', 'Radius', 'length', (row) => row.curve?.circular.radius],
-      ['tangent_in', 'Tangent in', 'length', (row) => row.curve?.entryTangent],
-      ['tangent_out', 'Tangent out', 'length', (row) => row.curve?.exitTangent],
-      ['arc', 'Arc length', 'length', (row) => row.curve?.circular.arc],
-      ['transition_in', 'Transition in', 'length', (row) => row.curve?.entry?.length],
-      ['transition_out', 'Transition out', 'length', (row) => row.curve?.exit?.length],
+    buildTable('curves', msg('Curves'), rows, [
+      ['point', msg('PI'), 'text', (_, index) => pis[index + 1].name || `PI${index + 1}`],
+      ['delta', msg('Deflection'), 'angle', (row) => Math.abs(row.deflection)],
+      [
+        'turn',
+        msg('Turn'),
+        'text',
+        (row) => [msg('Left'), null, msg('Right')][Math.sign(row.deflection) + 1],
+      ],
+      ['radius', msg('Radius'), 'length', (row) => row.curve?.circular.radius],
+      ['tangent_in', msg('Tangent in'), 'length', (row) => row.curve?.entryTangent],
+      ['tangent_out', msg('Tangent out'), 'length', (row) => row.curve?.exitTangent],
+      ['arc', msg('Arc length'), 'length', (row) => row.curve?.circular.arc],
+      ['transition_in', msg('Transition in'), 'length', (row) => row.curve?.entry?.length],
+      ['transition_out', msg('Transition out'), 'length', (row) => row.curve?.exit?.length],
     ]),
   ];
 }
@@ -70,11 +76,11 @@ export function buildAlignmentReport(
   const { endChainage } = centreline.zones[centreline.zones.length - 1];
   return {
     headline: [
-      createValue('length', 'Length', 'length', centreline.length),
-      createValue('end_chainage', 'End chainage', 'chainage', endChainage),
+      createValue('length', msg('Length'), 'length', centreline.length),
+      createValue('end_chainage', msg('End chainage'), 'chainage', endChainage),
     ],
     sketches: [
-      createPlanSketch('Plan', [
+      createPlanSketch(msg('Plan'), [
         createPath('construction', pis),
         { type: 'path', role: 'result', ...buildAlignmentPolyline(alignment) },
         ...pis.map((pi) => createMarker('known', pi, pi.name)),
@@ -83,13 +89,18 @@ export function buildAlignmentReport(
       ...drawLongSections(alignment),
     ],
     tables: [
-      buildTable('key_points', 'Key points', rows, [
-        ['point', 'Point', 'text', (row) => row.label],
-        ['chainage', 'Chainage', 'chainage', (row) => row.chainage],
+      buildTable('key_points', msg('Key points'), rows, [
+        ['point', msg('Point'), 'text', (row) => row.label],
+        ['chainage', msg('Chainage'), 'chainage', (row) => row.chainage],
         ...COORDINATE_COLUMNS,
-        ['level', 'Level', 'length', (row) => row.z],
-        ['bearing', 'Bearing', 'bearing', (row) => row.bearing],
-        ['back_chainage', 'Back chainage', 'chainage', (row) => backChainages.get(row.distance)],
+        ['level', msg('Level'), 'length', (row) => row.z],
+        ['bearing', msg('Bearing'), 'bearing', (row) => row.bearing],
+        [
+          'back_chainage',
+          msg('Back chainage'),
+          'chainage',
+          (row) => backChainages.get(row.distance),
+        ],
       ]),
       ...buildCurveTables(bends, pis),
     ],
@@ -102,8 +113,8 @@ export function buildAlignmentReport(
       z,
       isDesign: true,
     })),
-    method:
-      'Straights between the PIs, joined by circular arcs and clothoid transitions. ' +
-      'Chainage is measured along the centreline.',
+    method: msg(
+      'Straights between the PIs, joined by circular arcs and clothoid transitions. Chainage is measured along the centreline.',
+    ),
   };
 }

@@ -1,3 +1,4 @@
+import { msg } from '@/core/message';
 import { computeMaximum, computeMinimum } from '@/core/statistics';
 import { buildAlignmentPolyline } from '@/domain/alignment/alignmentPolyline';
 import type { AlignmentPosition } from '@/domain/alignment/centreline';
@@ -50,11 +51,14 @@ export function drawProfile(
     points.map(({ distance, z }) => ({ e: distance + chainageShift, n: z })),
   );
   return {
-    title: 'Long section',
+    title: msg('Long section'),
     frame: {
       type: 'chart',
-      horizontalAxis: { label: hasEquations ? 'Running chainage' : 'Chainage', kind: 'chainage' },
-      verticalAxis: { label: 'Level', kind: 'length' },
+      horizontalAxis: {
+        label: hasEquations ? msg('Running chainage') : msg('Chainage'),
+        kind: 'chainage',
+      },
+      verticalAxis: { label: msg('Level'), kind: 'length' },
     },
     shapes: [
       createPath('result', vertices),

@@ -1,3 +1,4 @@
+import { type Label, msg } from '@/core/message';
 import type { Crossfall, DesignSection } from '@/domain/earthworks/crossfall';
 import type { Alignment } from '@/model/datasets/alignment';
 import type { ReportValue } from '@/model/report';
@@ -8,10 +9,10 @@ import type { RowColumn } from '../core/reportTables';
 /** The alignment's name, and the grid or ground choice that was made where it was computed. */
 export function describeAlignment(
   { scaleFactor }: Alignment,
-  name = 'Straight line',
+  name: Label = msg('Straight line'),
 ): ReportValue[] {
   return [
-    createValue('centreline', 'Centreline', 'text', name),
+    createValue('centreline', msg('Centreline'), 'text', name),
     ...describeScale({ basis: 'ground', combinedFactor: scaleFactor === 1 ? null : scaleFactor }),
   ];
 }
@@ -19,8 +20,8 @@ export function describeAlignment(
 export function describeCrossfall({ left, right }: Crossfall): ReportValue[] {
   if (left === 0 && right === 0) return [];
   return [
-    createValue('left_crossfall', 'Left crossfall', 'percent', left),
-    createValue('right_crossfall', 'Right crossfall', 'percent', right),
+    createValue('left_crossfall', msg('Left crossfall'), 'percent', left),
+    createValue('right_crossfall', msg('Right crossfall'), 'percent', right),
   ];
 }
 
@@ -31,8 +32,8 @@ export function describeDesignSection({
 }: DesignSection): ReportValue[] {
   return [
     ...describeCrossfall(crossfall),
-    ...(edgeOffset ? [createValue('edge_offset', 'Edge offset', 'length', edgeOffset)] : []),
-    ...(depth ? [createValue('depth', 'Depth below profile', 'length', depth)] : []),
+    ...(edgeOffset ? [createValue('edge_offset', msg('Edge offset'), 'length', edgeOffset)] : []),
+    ...(depth ? [createValue('depth', msg('Depth below profile'), 'length', depth)] : []),
   ];
 }
 
@@ -42,5 +43,5 @@ export function createZoneColumn({ equations }: Alignment): RowColumn<{ distance
     equations.length === 0
       ? null
       : 1 + equations.filter((equation) => equation.distance <= distance).length;
-  return ['zone', 'Zone', 'count', getZone];
+  return ['zone', msg('Zone'), 'count', getZone];
 }

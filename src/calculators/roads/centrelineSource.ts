@@ -1,3 +1,4 @@
+import { msg } from '@/core/message';
 import { createFailure, createSuccess, type Outcome, requireValue } from '@/core/outcome';
 import { createAlignment, createLineShape } from '@/domain/alignment/alignment';
 import { LENGTH_TOLERANCE } from '@/domain/geometry/coincidence';
@@ -19,23 +20,23 @@ const visibleWhen = { centreline: ['line'] } as const;
 export const CENTRELINE_FIELDS = {
   centreline: {
     kind: 'choice',
-    label: 'Centreline',
+    label: msg('Centreline'),
     options: [
-      { value: 'alignment', label: 'Alignment' },
-      { value: 'line', label: 'Straight' },
+      { value: 'alignment', label: msg('Alignment') },
+      { value: 'line', label: msg('Straight') },
     ],
   },
   alignment: { ...ALIGNMENT_FIELD, visibleWhen: { centreline: ['alignment'] } },
-  start: { kind: 'point', label: 'Start', visibleWhen },
-  end: { kind: 'point', label: 'End', visibleWhen },
-  startChainage: { kind: 'chainage', label: 'Start chainage', defaultText: '0', visibleWhen },
+  start: { kind: 'point', label: msg('Start'), visibleWhen },
+  end: { kind: 'point', label: msg('End'), visibleWhen },
+  startChainage: { kind: 'chainage', label: msg('Start chainage'), defaultText: '0', visibleWhen },
   // A linked point's elevation is that of its mark, so the design levels are typed separately.
-  startLevel: { kind: 'length', label: 'Start design level', isOptional: true, visibleWhen },
-  endLevel: { kind: 'length', label: 'End design level', isOptional: true, visibleWhen },
+  startLevel: { kind: 'length', label: msg('Start design level'), isOptional: true, visibleWhen },
+  endLevel: { kind: 'length', label: msg('End design level'), isOptional: true, visibleWhen },
   basis: {
     kind: 'choice',
-    label: 'Distances',
-    hint: "Ground distances are scaled only on the project's grid",
+    label: msg('Distances'),
+    hint: msg("Ground distances are scaled only on the project's grid"),
     visibleWhen,
     options: DISTANCE_BASIS_OPTIONS,
   },
@@ -58,12 +59,12 @@ export function resolveAlignment(input: CentrelineInput, scale: DistanceScale): 
   const scaleFactor = getAppliedFactor({ ...scale, basis: requireValue(input.basis, 'basis') });
   const length = computeDistance(start, end) / scaleFactor;
   if (length < LENGTH_TOLERANCE) {
-    return createFailure('coincident', ['end', 'e'], 'This is the same as the start');
+    return createFailure('coincident', ['end', 'e'], msg('This is the same as the start'));
   }
   const { startLevel, endLevel } = input;
   if ((startLevel === null) !== (endLevel === null)) {
     const path = [startLevel === null ? 'startLevel' : 'endLevel'];
-    return createFailure('blank', path, 'Enter both design levels, or neither');
+    return createFailure('blank', path, msg('Enter both design levels, or neither'));
   }
   return createSuccess(
     createAlignment({
@@ -90,7 +91,10 @@ export function resolveGradedAlignment(
 ): Outcome<Alignment> {
   const alignment = resolveAlignment(input, scale);
   if (!alignment.ok || alignment.value.profile.length > 0) return alignment;
-  if (!input.alignment) return createFailure('blank', ['startLevel'], 'Enter the design levels');
-  const message = 'This alignment has no levels. Give it a profile in Alignment or Vertical curve.';
+  if (!input.alignment)
+    return createFailure('blank', ['startLevel'], msg('Enter the design levels'));
+  const message = msg(
+    'This alignment has no levels. Give it a profile in Alignment or Vertical curve.',
+  );
   return createFailure('noProfile', ['alignment'], message);
 }

@@ -1,4 +1,5 @@
 import type { Job } from '@/core/job';
+import { msg, t } from '@/core/message';
 import { createSuccess, type Outcome, requireValue } from '@/core/outcome';
 import {
   type AlignmentPosition,
@@ -34,15 +35,15 @@ const FIELDS = {
   ...CENTRELINE_FIELDS,
   find: {
     kind: 'choice',
-    label: 'Find',
+    label: msg('Find'),
     options: [
-      { value: 'coordinates', label: 'Coordinates' },
-      { value: 'chainage', label: 'Chainage' },
+      { value: 'coordinates', label: msg('Coordinates') },
+      { value: 'chainage', label: msg('Chainage') },
     ],
   },
   positions: {
     ...OFFSET_TABLE_FIELD,
-    hint: 'Offsets to the left are negative. Blank is on the centreline.',
+    hint: msg('Offsets to the left are negative. Blank is on the centreline.'),
     visibleWhen: { find: ['coordinates'] },
     columns: {
       ...OFFSET_TABLE_FIELD.columns,
@@ -92,9 +93,9 @@ function* locatePoints(
   const rows = projected.map(({ point, position }, index) => ({
     ...position,
     key: points[index].rowId,
-    name: point.name || `Point ${index + 1}`,
+    name: point.name || t('Point {number}', { number: index + 1 }),
   }));
-  const reason = 'Beyond the end, so measured from the centreline continued straight on';
+  const reason = msg('Beyond the end, so measured from the centreline continued straight on');
   const names = rows.filter((row) => row.isBeyondEnd).map((row) => row.name);
   return createSuccess(rows, warnByName('beyondEnd', reason, names));
 }
@@ -116,14 +117,20 @@ function* computeRows(
 }
 
 const CHAINAGE_COLUMNS: RowColumn<Row>[] = [
-  ['chainage', 'Chainage', 'chainage', (row) => row.chainage],
-  ['offset', 'Offset', 'length', (row) => row.offset],
+  ['chainage', msg('Chainage'), 'chainage', (row) => row.chainage],
+  ['offset', msg('Offset'), 'length', (row) => row.offset],
 ];
-const LEVEL_COLUMN: RowColumn<Row> = ['design_level', 'Design level', 'length', (row) => row.z];
+const LEVEL_COLUMN: RowColumn<Row> = [
+  'design_level',
+  msg('Design level'),
+  'length',
+  (row) => row.z,
+];
 
 /** The answer itself for one position, otherwise their number. */
 function buildHeadline(rows: Row[], columns: RowColumn<Row>[]): ReportValue[] {
-  if (rows.length > 1) return [createValue('position_count', 'Positions', 'count', rows.length)];
+  if (rows.length > 1)
+    return [createValue('position_count', msg('Positions'), 'count', rows.length)];
   return omitEmptyValues(
     columns.map(([key, label, kind, getCell]) =>
       createValue(`result_${key}`, label, kind, getCell(rows[0], 0) ?? null),
@@ -133,8 +140,8 @@ function buildHeadline(rows: Row[], columns: RowColumn<Row>[]): ReportValue[] {
 
 export const chainageOffsetCalculator = defineCalculator({
   type: 'chainage-offset',
-  label: 'Chainage and offset',
-  summary: 'From chainage and offset to coordinates and level, and back',
+  label: msg('Chainage and offset'),
+  summary: msg('From chainage and offset to coordinates and level, and back'),
   inputVersion: 1,
   fields: FIELDS,
   usesScale: 'factor',
@@ -152,31 +159,31 @@ export const chainageOffsetCalculator = defineCalculator({
         ...describeDesignSection(readDesignSection(input)),
       ],
       sketches: [
-        createPlanSketch('Plan', [
+        createPlanSketch(msg('Plan'), [
           drawCentreline(alignment, rows),
           ...rows.map((row) => drawOffsetLine(alignment, row)),
           ...rows.map((row) => createMarker(findsCoordinates ? 'result' : 'known', row, row.name)),
         ]),
       ],
       tables: [
-        buildTable('positions', 'Positions', rows, [
+        buildTable('positions', msg('Positions'), rows, [
           NAME_COLUMN,
           ...answerColumns,
           ...(findsCoordinates ? CHAINAGE_COLUMNS : COORDINATE_COLUMNS),
           createZoneColumn(alignment),
-          ['bearing', 'Centreline bearing', 'bearing', (row) => row.bearing],
+          ['bearing', msg('Centreline bearing'), 'bearing', (row) => row.bearing],
         ]),
       ],
       points: findsCoordinates
         ? rows.map(({ key, name, e, n, z }) => ({ key, name, code: null, e, n, z, isDesign: true }))
         : [],
-      method:
-        'Offsets are square to the nearest part of the centreline, and are positive to the right ' +
-        'when facing increasing chainage.',
+      method: msg(
+        'Offsets are square to the nearest part of the centreline, and are positive to the right when facing increasing chainage.',
+      ),
     };
   },
   example: {
-    title: 'Gully positions',
+    title: msg('Gully positions'),
     texts: {
       ...EXAMPLE_CENTRELINE,
       crossfall: '-2.5',

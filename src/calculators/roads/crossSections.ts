@@ -1,4 +1,5 @@
 import { type Job, scaleProgress } from '@/core/job';
+import { msg } from '@/core/message';
 import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
 import { createCentreline } from '@/domain/alignment/centreline';
 import type { Alignment } from '@/model/datasets/alignment';
@@ -23,7 +24,7 @@ function resolveOptionalAlignment(
     ? createFailure(
         'blank',
         ['centreline'],
-        'Project points need a centreline to give their chainages',
+        msg('Project points need a centreline to give their chainages'),
       )
     : createSuccess(null);
 }
@@ -53,8 +54,8 @@ function* computeCrossSections(
 
 export const crossSectionsCalculator = defineCalculator({
   type: 'cross-sections',
-  label: 'Cross-sections',
-  summary: 'Areas, catch points and volumes from ground levels and a formation',
+  label: msg('Cross-sections'),
+  summary: msg('Areas, catch points and volumes from ground levels and a formation'),
   inputVersion: 1,
   fields: CROSS_SECTION_FIELDS,
   usesScale: 'factor',
@@ -68,7 +69,7 @@ export const crossSectionsCalculator = defineCalculator({
     };
   },
   example: {
-    title: 'Side-hill sections',
+    title: msg('Side-hill sections'),
     texts: {
       formationWidth: '8',
       crossfall: '-2.5',

@@ -1,3 +1,4 @@
+import { type Label, msg } from '@/core/message';
 import type { HorizontalCurve, Transition } from '@/domain/curves/horizontalCurve';
 import { computeDistance } from '@/domain/geometry/plane';
 import type { ReportTable, ReportValue } from '@/model/report';
@@ -10,39 +11,59 @@ import { computeCurveResult, type CurveResult, type SetOutRow } from './curveRes
 import { drawCurve } from './curveSketch';
 import { listPegPoints, PEG_COORDINATE_COLUMNS } from './pegs';
 
-function describeTransition(transition: Transition | null, title: string): ReportValue[] {
+function describeTransition(
+  transition: Transition | null,
+  key: string,
+  name: Label,
+): ReportValue[] {
   if (!transition) return [];
   return [
-    createValue('length', 'length Ls', 'length', transition.length),
-    createValue('angle', 'angle θ', 'angle', transition.angle),
-    createValue('parameter', 'parameter A', 'length', transition.parameter),
-    createValue('shift', 'shift p', 'length', transition.shift),
-    createValue('shift_abscissa', 'k', 'length', transition.shiftAbscissa),
-    createValue('end_abscissa', 'along tangent', 'length', transition.endAbscissa),
-    createValue('end_offset', 'tangent offset', 'length', transition.endOffset),
-    createValue('long_tangent', 'long tangent', 'length', transition.longTangent),
-    createValue('short_tangent', 'short tangent', 'length', transition.shortTangent),
-    createValue('long_chord', 'chord', 'length', transition.longChord),
-    createValue('back_angle', 'back angle', 'angle', transition.backAngle),
-  ].map((value) => ({
-    ...value,
-    key: `${title.toLowerCase()}_${value.key}`,
-    label: `${title} ${value.label}`,
-  }));
+    createValue('length', msg('{name} length Ls', { name }), 'length', transition.length),
+    createValue('angle', msg('{name} angle θ', { name }), 'angle', transition.angle),
+    createValue('parameter', msg('{name} parameter A', { name }), 'length', transition.parameter),
+    createValue('shift', msg('{name} shift p', { name }), 'length', transition.shift),
+    createValue('shift_abscissa', msg('{name} k', { name }), 'length', transition.shiftAbscissa),
+    createValue(
+      'end_abscissa',
+      msg('{name} along tangent', { name }),
+      'length',
+      transition.endAbscissa,
+    ),
+    createValue(
+      'end_offset',
+      msg('{name} tangent offset', { name }),
+      'length',
+      transition.endOffset,
+    ),
+    createValue(
+      'long_tangent',
+      msg('{name} long tangent', { name }),
+      'length',
+      transition.longTangent,
+    ),
+    createValue(
+      'short_tangent',
+      msg('{name} short tangent', { name }),
+      'length',
+      transition.shortTangent,
+    ),
+    createValue('long_chord', msg('{name} chord', { name }), 'length', transition.longChord),
+    createValue('back_angle', msg('{name} back angle', { name }), 'angle', transition.backAngle),
+  ].map((value) => ({ ...value, key: `${key}_${value.key}` }));
 }
 
 function listTransitionValues(curve: HorizontalCurve): ReportValue[] {
   const { entry, exit } = curve;
   if (!entry && !exit) return [];
   return [
-    createValue('total_length', 'Length with transitions', 'length', curve.length),
-    createValue('arc_angle', 'Angle of the arc', 'angle', curve.circular.delta),
+    createValue('total_length', msg('Length with transitions'), 'length', curve.length),
+    createValue('arc_angle', msg('Angle of the arc'), 'angle', curve.circular.delta),
     ...(entry?.length === exit?.length
-      ? describeTransition(entry, 'Transition')
+      ? describeTransition(entry, 'transition', msg('Transition'))
       : [
-          createValue('exit_tangent', 'Exit tangent length', 'length', curve.exitTangent),
-          ...describeTransition(entry, 'Entry'),
-          ...describeTransition(exit, 'Exit'),
+          createValue('exit_tangent', msg('Exit tangent length'), 'length', curve.exitTangent),
+          ...describeTransition(entry, 'entry', msg('Entry')),
+          ...describeTransition(exit, 'exit', msg('Exit')),
         ]),
   ];
 }
@@ -53,23 +74,23 @@ function buildSetOutTable({ rows, curve, isOnGrid, alignment }: CurveResult): Re
     index === 0
       ? null
       : computeDistance(rows[index - 1].centre, row.centre) / alignment.scaleFactor;
-  return buildTable('pegs', hasTransition ? 'Set-out' : 'Set-out from BC', rows, [
-    ['chainage', 'Chainage', 'chainage', (row) => row.chainage],
-    ['set_up_at', 'From', 'text', (row) => (hasTransition ? row.sighting?.origin : null)],
-    ['deflection', 'Deflection', 'angle', (row) => row.sighting?.deflection],
-    ['chord', 'Chord', 'length', (row) => row.sighting?.chord],
-    ['peg_to_peg', 'Peg to peg', 'length', measureFromLast],
-    ['along_tangent', 'Along tangent', 'length', (row) => row.sighting?.tangentDistance],
-    ['tangent_offset', 'Tangent offset', 'length', (row) => row.sighting?.tangentOffset],
-    ['peg', 'Peg', 'text', (row) => row.centre.name],
+  return buildTable('pegs', hasTransition ? msg('Set-out') : msg('Set-out from BC'), rows, [
+    ['chainage', msg('Chainage'), 'chainage', (row) => row.chainage],
+    ['set_up_at', msg('From'), 'text', (row) => (hasTransition ? row.sighting?.origin : null)],
+    ['deflection', msg('Deflection'), 'angle', (row) => row.sighting?.deflection],
+    ['chord', msg('Chord'), 'length', (row) => row.sighting?.chord],
+    ['peg_to_peg', msg('Peg to peg'), 'length', measureFromLast],
+    ['along_tangent', msg('Along tangent'), 'length', (row) => row.sighting?.tangentDistance],
+    ['tangent_offset', msg('Tangent offset'), 'length', (row) => row.sighting?.tangentOffset],
+    ['peg', msg('Peg'), 'text', (row) => row.centre.name],
     ...(isOnGrid ? PEG_COORDINATE_COLUMNS : []),
   ]);
 }
 
 export const curveCalculator = defineCalculator({
   type: 'curve',
-  label: 'Curve',
-  summary: 'Horizontal curve elements, transitions and set-out pegs',
+  label: msg('Curve'),
+  summary: msg('Horizontal curve elements, transitions and set-out pegs'),
   inputVersion: 1,
   fields: CURVE_FIELDS,
   usesScale: 'choice',
@@ -78,25 +99,25 @@ export const curveCalculator = defineCalculator({
     const { curve, rows } = result;
     const { circular } = curve;
     const elements = [
-      createValue('delta', 'Deflection angle Δ', 'angle', curve.delta),
-      createValue('radius', 'Radius R', 'length', circular.radius),
-      createValue('tangent', 'Tangent length T', 'length', curve.entryTangent),
-      createValue('arc', 'Arc length L', 'length', circular.arc),
+      createValue('delta', msg('Deflection angle Δ'), 'angle', curve.delta),
+      createValue('radius', msg('Radius R'), 'length', circular.radius),
+      createValue('tangent', msg('Tangent length T'), 'length', curve.entryTangent),
+      createValue('arc', msg('Arc length L'), 'length', circular.arc),
     ];
     const givenKeys = input.mode.split('-');
     return {
       headline: elements.filter(({ key }) => !givenKeys.includes(key)),
       values: [
         ...elements.filter(({ key }) => givenKeys.includes(key)),
-        createValue('external', 'External distance E', 'length', curve.external),
-        createValue('middle_ordinate', 'Middle ordinate M', 'length', circular.middleOrdinate),
-        createValue('long_chord', 'Long chord LC', 'length', circular.longChord),
+        createValue('external', msg('External distance E'), 'length', curve.external),
+        createValue('middle_ordinate', msg('Middle ordinate M'), 'length', circular.middleOrdinate),
+        createValue('long_chord', msg('Long chord LC'), 'length', circular.longChord),
         ...result.tangentPoints
           .filter(({ chainage }) => chainage !== null)
           .map(({ label, chainage }) =>
             createValue(
               `${label.toLowerCase()}_chainage`,
-              `${label} chainage`,
+              msg('{label} chainage', { label }),
               'chainage',
               chainage,
             ),
@@ -108,15 +129,16 @@ export const curveCalculator = defineCalculator({
       points: result.isOnGrid ? listPegPoints(rows) : [],
       method:
         curve.entry || curve.exit
-          ? 'Circular arc with clothoid transitions; L, M and LC are those of the arc. ' +
-            'Deflections are from the tangent at the set-up point, towards the inside of the curve.'
-          : 'Circular curve: T = R tan(Δ/2) and L = πRΔ/180. BC = PI − T and EC = BC + L.',
+          ? msg(
+              'Circular arc with clothoid transitions; L, M and LC are those of the arc. Deflections are from the tangent at the set-up point, towards the inside of the curve.',
+            )
+          : msg('Circular curve: T = R tan(Δ/2) and L = πRΔ/180. BC = PI − T and EC = BC + L.'),
     };
   },
   buildDataset: ({ isOnGrid, alignment }) =>
     isOnGrid ? { kind: 'alignment', content: alignment } : null,
   example: {
-    title: 'Bend at chainage 500',
+    title: msg('Bend at chainage 500'),
     texts: { mode: 'delta-radius', delta: '30', radius: '200', piChainage: '500' },
   },
 });

@@ -1,3 +1,5 @@
+import { msg } from '@/core/message';
+
 import type { Fields, InputOf } from '../core/fields';
 import { PEG_FIELDS } from './pegs';
 
@@ -5,84 +7,88 @@ const TRANSITION_FIELD = {
   kind: 'length',
   sign: 'nonNegative',
   isOptional: true,
-  section: 'Transitions',
+  section: msg('Transitions'),
   // Transitions change T and L, so they apply only where neither is an input.
   visibleWhen: { mode: ['delta-radius'] },
 } as const;
 
-const section = 'Peg coordinates';
+const section = msg('Peg coordinates');
 
 export const CURVE_FIELDS = {
   mode: {
     kind: 'choice',
-    label: 'Mode',
+    label: msg('Mode'),
     options: [
-      { value: 'delta-radius', label: 'Δ+R' },
-      { value: 'delta-tangent', label: 'Δ+T' },
-      { value: 'delta-arc', label: 'Δ+L' },
-      { value: 'radius-tangent', label: 'R+T' },
+      { value: 'delta-radius', label: msg('Δ+R') },
+      { value: 'delta-tangent', label: msg('Δ+T') },
+      { value: 'delta-arc', label: msg('Δ+L') },
+      { value: 'radius-tangent', label: msg('R+T') },
     ],
   },
   delta: {
     kind: 'angle',
-    label: 'Deflection angle Δ',
+    label: msg('Deflection angle Δ'),
     visibleWhen: { mode: ['delta-radius', 'delta-tangent', 'delta-arc'] },
   },
   radius: {
     kind: 'length',
-    label: 'Radius R',
+    label: msg('Radius R'),
     sign: 'positive',
     visibleWhen: { mode: ['delta-radius', 'radius-tangent'] },
   },
   tangent: {
     kind: 'length',
-    label: 'Tangent length T',
+    label: msg('Tangent length T'),
     sign: 'positive',
     visibleWhen: { mode: ['delta-tangent', 'radius-tangent'] },
   },
   arc: {
     kind: 'length',
-    label: 'Arc length L',
+    label: msg('Arc length L'),
     sign: 'positive',
     visibleWhen: { mode: ['delta-arc'] },
   },
-  piChainage: { kind: 'chainage', label: 'PI chainage', isOptional: true },
+  piChainage: { kind: 'chainage', label: msg('PI chainage'), isOptional: true },
   transitionLength: {
     ...TRANSITION_FIELD,
-    label: 'Transition length',
-    hint: 'A clothoid at each end',
+    label: msg('Transition length'),
+    hint: msg('A clothoid at each end'),
   },
-  exitLength: { ...TRANSITION_FIELD, label: 'Exit transition', hint: 'Only if its length differs' },
+  exitLength: {
+    ...TRANSITION_FIELD,
+    label: msg('Exit transition'),
+    hint: msg('Only if its length differs'),
+  },
   interval: {
     ...PEG_FIELDS.interval,
-    hint: 'Lists deflection angles, chords and tangent offsets',
+    hint: msg('Lists deflection angles, chords and tangent offsets'),
     isOptional: true,
-    section: 'Set-out table',
+    section: msg('Set-out table'),
   },
-  pi: { kind: 'point', label: 'PI', isOptional: true, section },
-  bearing: { kind: 'bearing', label: 'Bearing to the PI', isOptional: true, section },
+  pi: { kind: 'point', label: msg('PI'), isOptional: true, section },
+  bearing: { kind: 'bearing', label: msg('Bearing to the PI'), isOptional: true, section },
   backPoint: {
     kind: 'point',
-    label: 'Back point',
-    hint: 'Any point on the first straight, in place of the bearing',
+    label: msg('Back point'),
+    hint: msg('Any point on the first straight, in place of the bearing'),
     isOptional: true,
     section,
   },
   turn: {
     kind: 'choice',
-    label: 'Turn',
+    label: msg('Turn'),
     section,
     options: [
-      { value: 'right', label: 'Right' },
-      { value: 'left', label: 'Left' },
+      { value: 'right', label: msg('Right') },
+      { value: 'left', label: msg('Left') },
     ],
   },
   leftOffset: { ...PEG_FIELDS.leftOffset, section },
   rightOffset: { ...PEG_FIELDS.rightOffset, section },
   straightLength: {
     kind: 'length',
-    label: 'Straights',
-    hint: 'Also peg this far before and after the curve',
+    label: msg('Straights'),
+    hint: msg('Also peg this far before and after the curve'),
     sign: 'nonNegative',
     isOptional: true,
     section,

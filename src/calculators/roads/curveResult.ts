@@ -1,3 +1,4 @@
+import { msg } from '@/core/message';
 import { createFailure, createSuccess, type Outcome, type Warning } from '@/core/outcome';
 import { createAlignment } from '@/domain/alignment/alignment';
 import { createCentreline } from '@/domain/alignment/centreline';
@@ -42,7 +43,7 @@ function resolvePlacement(
   const turnSign = turn === 'right' ? 1 : -1;
   if (!pi) {
     if ((bearing ?? backPoint ?? leftOffset ?? rightOffset) !== null) {
-      return createFailure('blank', ['pi', 'e'], 'Enter the PI to get peg coordinates');
+      return createFailure('blank', ['pi', 'e'], msg('Enter the PI to get peg coordinates'));
     }
     // The long chord runs across the sketch.
     const localBearing = 90 - (turnSign * delta) / 2;
@@ -50,14 +51,14 @@ function resolvePlacement(
   }
   if (!backPoint) {
     return bearing === null
-      ? createFailure('blank', ['bearing'], 'Enter the bearing to the PI, or a back point')
+      ? createFailure('blank', ['bearing'], msg('Enter the bearing to the PI, or a back point'))
       : createSuccess({ pi, bearing, turnSign, scaleFactor });
   }
   if (bearing !== null) {
-    return createFailure('conflict', ['bearing'], 'Enter a bearing or a back point, not both');
+    return createFailure('conflict', ['bearing'], msg('Enter a bearing or a back point, not both'));
   }
   if (areCoincident(backPoint, pi)) {
-    return createFailure('coincident', ['backPoint', 'e'], 'Choose a point away from the PI');
+    return createFailure('coincident', ['backPoint', 'e'], msg('Choose a point away from the PI'));
   }
   return createSuccess({ pi, bearing: computeBearing(backPoint, pi), turnSign, scaleFactor });
 }
@@ -109,7 +110,7 @@ export function computeCurveResult(
 
   const warnings: Warning[] = [];
   if (curveChainage !== null && curveChainage < -1e-9) {
-    const message = `${tangentPoints[0].label} chainage is below 0`;
+    const message = msg('{label} chainage is below 0', { label: tangentPoints[0].label });
     warnings.push({ code: 'negativeChainage', message });
   }
   return createSuccess({ curve, isOnGrid, placement, alignment, tangentPoints, rows }, warnings);

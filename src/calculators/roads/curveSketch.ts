@@ -1,4 +1,4 @@
-import type { RichText } from '@/core/message';
+import { msg, type RichText } from '@/core/message';
 import { buildAlignmentPolyline } from '@/domain/alignment/alignmentPolyline';
 import { type Centreline, createCentreline } from '@/domain/alignment/centreline';
 import type { Shape, Sketch } from '@/model/sketch';
@@ -8,7 +8,7 @@ import type { CurveResult } from './curveResult';
 import { drawPegs } from './pegs';
 
 function labelLength(symbol: string, value: number): RichText {
-  return [`${symbol} `, { kind: 'length', value }];
+  return msg('{symbol} {length}', { symbol, length: { kind: 'length', value } });
 }
 
 /** The radii and long chord of the circular arc. */
@@ -41,10 +41,14 @@ export function drawCurve(result: CurveResult): Sketch {
   const positions = tangentPoints.map(({ distance }) => centreline.computePosition(distance));
   const hasDimensions = rows.length === 0;
   return {
-    title: 'Curve',
+    title: msg('Curve'),
     frame: { type: result.isOnGrid ? 'project' : 'local' },
     shapes: [
-      createMarker('known', pi, ['PI  Δ ', { kind: 'angle', value: curve.delta }]),
+      createMarker(
+        'known',
+        pi,
+        msg('PI  Δ {delta}', { delta: { kind: 'angle', value: curve.delta } }),
+      ),
       ...tangentPoints.map(({ label }, index) => createMarker('result', positions[index], label)),
       createPath(
         'construction',

@@ -1,4 +1,5 @@
 import type { Job } from '@/core/job';
+import { type Label, msg, t } from '@/core/message';
 import {
   createFailure,
   createSuccess,
@@ -28,27 +29,28 @@ const FIELDS = {
   ...CENTRELINE_FIELDS,
   source: {
     kind: 'choice',
-    label: 'Pegs',
+    label: msg('Pegs'),
     options: [
-      { value: 'points', label: 'Project points' },
-      { value: 'typed', label: 'Typed' },
+      { value: 'points', label: msg('Project points') },
+      { value: 'typed', label: msg('Typed') },
     ],
   },
   points: {
     kind: 'pointSet',
-    label: 'Levelled pegs',
-    hint: 'Points with measured levels, for example from a level run',
+    label: msg('Levelled pegs'),
+    hint: msg('Points with measured levels, for example from a level run'),
     minCount: 1,
     visibleWhen: { source: ['points'] },
   },
   pegs: {
     kind: 'table',
-    label: 'Levelled pegs',
-    rowLabel: 'Peg',
+    label: msg('Levelled pegs'),
+    rowLabel: msg('Peg'),
+    getRowNoun: (count) => msg('{count, plural, one {peg} other {pegs}}', { count }),
     minRows: 1,
     maxRows: 500,
     visibleWhen: { source: ['typed'] },
-    columns: { point: { kind: 'point', label: 'Peg', elevation: 'required' } },
+    columns: { point: { kind: 'point', label: msg('Peg'), elevation: 'required' } },
   },
   ...DESIGN_LEVEL_FIELDS,
 } as const satisfies Fields;
@@ -66,22 +68,22 @@ interface Row extends AlignmentPosition {
 const COPIED_LEVEL_TOLERANCE = 1e-7;
 
 function listWarnings(rows: Row[]): Warning[] {
-  const warnOfRows = (code: string, reason: string, isAffected: (row: Row) => boolean): Warning[] =>
+  const warnOfRows = (code: string, reason: Label, isAffected: (row: Row) => boolean): Warning[] =>
     warnByName(
       code,
       reason,
       rows.filter(isAffected).map((row) => row.name),
     );
   return [
-    ...warnOfRows('noLevel', 'No measured level', (row) => row.level === null),
+    ...warnOfRows('noLevel', msg('No measured level'), (row) => row.level === null),
     ...warnOfRows(
       'noDesignLevel',
-      'Outside the design, so without a cut or fill',
+      msg('Outside the design, so without a cut or fill'),
       (row) => row.designLevel === null,
     ),
     ...warnOfRows(
       'notLevelled',
-      'Exactly on the design level, so perhaps not levelled yet',
+      msg('Exactly on the design level, so perhaps not levelled yet'),
       ({ isStored, cut }) => isStored && cut !== null && Math.abs(cut) < COPIED_LEVEL_TOLERANCE,
     ),
   ];
@@ -101,7 +103,7 @@ function* computeCutSheet(
     const level = getMeasuredLevel(point);
     return {
       ...position,
-      name: point.name || `Peg ${index + 1}`,
+      name: point.name || t('Peg {number}', { number: index + 1 }),
       isStored: point.pointId !== null,
       level,
       designLevel,
@@ -109,7 +111,7 @@ function* computeCutSheet(
     };
   });
   if (rows.every((row) => row.cut === null)) {
-    const message = 'None of these pegs has a measured level and lies beside the design';
+    const message = msg('None of these pegs has a measured level and lies beside the design');
     return createFailure('noCut', [input.points ? 'points' : 'pegs'], message);
   }
   // Rounding keeps the pegs of one chainage together, from left to right.
@@ -124,14 +126,14 @@ function drawCut(row: Row): Shape {
   if (row.cut === null) return createMarker('known', row, row.name);
   const depth = { kind: 'length', value: Math.abs(row.cut) } as const;
   return row.cut < 0
-    ? createMarker('fill', row, ['F ', depth])
-    : createMarker('cut', row, ['C ', depth]);
+    ? createMarker('fill', row, msg('F {depth}', { depth }))
+    : createMarker('cut', row, msg('C {depth}', { depth }));
 }
 
 export const cutSheetCalculator = defineCalculator({
   type: 'cut-sheet',
-  label: 'Cut sheet',
-  summary: 'Cut or fill at levelled pegs, against the design profile',
+  label: msg('Cut sheet'),
+  summary: msg('Cut or fill at levelled pegs, against the design profile'),
   inputVersion: 1,
   fields: FIELDS,
   usesScale: 'factor',
@@ -141,34 +143,37 @@ export const cutSheetCalculator = defineCalculator({
       computeMaximum(rows, ({ cut }) => Math.max(0, sign * (cut ?? 0)));
     return {
       headline: [
-        createValue('greatest_cut', 'Greatest cut', 'length', computeMaxDepth(1)),
-        createValue('greatest_fill', 'Greatest fill', 'length', computeMaxDepth(-1)),
+        createValue('greatest_cut', msg('Greatest cut'), 'length', computeMaxDepth(1)),
+        createValue('greatest_fill', msg('Greatest fill'), 'length', computeMaxDepth(-1)),
       ],
       values: [
         ...describeAlignment(alignment, input.alignment?.name),
         ...describeDesignSection(readDesignSection(input)),
       ],
       sketches: [
-        createPlanSketch('Cut and fill', [drawCentreline(alignment, rows), ...rows.map(drawCut)]),
-      ],
-      tables: [
-        buildTable('pegs', 'Cut sheet', rows, [
-          ['peg', 'Peg', 'text', (row) => row.name],
-          ...createCutFillColumns<Row>((row) => row.cut),
-          ['peg_level', 'Peg level', 'length', (row) => row.level],
-          ['design_level', 'Design level', 'length', (row) => row.designLevel],
-          ['chainage', 'Chainage', 'chainage', (row) => row.chainage],
-          createZoneColumn(alignment),
-          ['offset', 'Offset', 'length', (row) => row.offset],
+        createPlanSketch(msg('Cut and fill'), [
+          drawCentreline(alignment, rows),
+          ...rows.map(drawCut),
         ]),
       ],
-      method:
-        "Each peg's level minus the design level at its chainage and offset. " +
-        'Cut means that the design is below the peg.',
+      tables: [
+        buildTable('pegs', msg('Cut sheet'), rows, [
+          ['peg', msg('Peg'), 'text', (row) => row.name],
+          ...createCutFillColumns<Row>((row) => row.cut),
+          ['peg_level', msg('Peg level'), 'length', (row) => row.level],
+          ['design_level', msg('Design level'), 'length', (row) => row.designLevel],
+          ['chainage', msg('Chainage'), 'chainage', (row) => row.chainage],
+          createZoneColumn(alignment),
+          ['offset', msg('Offset'), 'length', (row) => row.offset],
+        ]),
+      ],
+      method: msg(
+        "Each peg's level minus the design level at its chainage and offset. Cut means that the design is below the peg.",
+      ),
     };
   },
   example: {
-    title: 'Access road cut sheet',
+    title: msg('Access road cut sheet'),
     texts: {
       ...EXAMPLE_CENTRELINE,
       source: 'typed',

@@ -1,4 +1,5 @@
 import type { Job } from '@/core/job';
+import { msg } from '@/core/message';
 import {
   createFailure,
   createSuccess,
@@ -10,7 +11,6 @@ import type { Centreline } from '@/domain/alignment/centreline';
 import { computeCrossSection, type CrossSection } from '@/domain/earthworks/crossSection';
 import { computeVolumes, type SectionAreas, type Volumes } from '@/domain/earthworks/volume';
 import { insertZeroSections } from '@/domain/earthworks/zeroSections';
-import { formatCount } from '@/quantities/formatText';
 
 import { readCrossfall } from './alignmentFields';
 import type { EarthworksInput } from './crossSectionFields';
@@ -37,12 +37,16 @@ function listExtensionWarnings(sections: DesignedSection[]): Warning[] {
   return [
     {
       code: 'groundExtended',
-      message: [
-        'The ground levels stop short of a catch point at chainage ',
-        { kind: 'chainage', value: first.chainage },
-        others.length > 0 ? ` and ${formatCount(others.length, 'more section')}` : '',
-        '. The ground is taken as level beyond the last point.',
-      ],
+      message:
+        others.length > 0
+          ? msg(
+              'The ground levels stop short of a catch point at chainage {chainage} and {count, plural, one {# more section} other {# more sections}}. The ground is taken as level beyond the last point.',
+              { chainage: { kind: 'chainage', value: first.chainage }, count: others.length },
+            )
+          : msg(
+              'The ground levels stop short of a catch point at chainage {chainage}. The ground is taken as level beyond the last point.',
+              { chainage: { kind: 'chainage', value: first.chainage } },
+            ),
     },
   ];
 }
@@ -55,7 +59,10 @@ export function* computeEarthworks(
   sourcePath: FieldPath,
 ): Job<Outcome<Earthworks>> {
   if (groundSections.length > MAX_SECTION_COUNT) {
-    const message = `This makes ${groundSections.length} sections. The limit is ${MAX_SECTION_COUNT}.`;
+    const message = msg('This makes {count} sections. The limit is {limit}.', {
+      count: groundSections.length,
+      limit: MAX_SECTION_COUNT,
+    });
     return createFailure('tooManySections', sourcePath, message);
   }
   const template = { ...input, crossfall: readCrossfall(input) };

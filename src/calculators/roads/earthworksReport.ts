@@ -1,3 +1,4 @@
+import { msg } from '@/core/message';
 import type { CatchPoint, SectionPoint } from '@/domain/earthworks/crossSection';
 import type { PlanePoint } from '@/model/geometry';
 import type { OutputPoint, Report, ReportTable, ReportValue } from '@/model/report';
@@ -25,11 +26,11 @@ function drawSection(section: DesignedSection, format: EntryFormat): Sketch {
   const markCatch = (point: CatchPoint): Shape =>
     createMarker('result', convertToChart(point), [{ kind: 'length', value: point.offset }]);
   return {
-    title: `Section at ${formatNameLength(section.chainage, format)}`,
+    title: msg('Section at {chainage}', { chainage: formatNameLength(section.chainage, format) }),
     frame: {
       type: 'chart',
-      horizontalAxis: { label: 'Offset', kind: 'length' },
-      verticalAxis: { label: 'Level', kind: 'length' },
+      horizontalAxis: { label: msg('Offset'), kind: 'length' },
+      verticalAxis: { label: msg('Level'), kind: 'length' },
     },
     shapes: [
       ...section.regions.map(({ type, outline }): Shape => ({
@@ -44,40 +45,43 @@ function drawSection(section: DesignedSection, format: EntryFormat): Sketch {
       createPath('result', section.design.map(convertToChart)),
       markCatch(section.leftCatch),
       markCatch(section.rightCatch),
-      createMarker('result', { e: 0, n: section.formationLevel }, [
-        'CL ',
-        { kind: 'length', value: section.formationLevel },
-      ]),
+      createMarker(
+        'result',
+        { e: 0, n: section.formationLevel },
+        msg('CL {formationLevel}', {
+          formationLevel: { kind: 'length', value: section.formationLevel },
+        }),
+      ),
     ],
     legend: [
       {
         role: 'cut',
         shade: REGION_SHADE,
-        label: ['Cut ', { kind: 'area', value: section.cutArea }],
+        label: msg('Cut {cutArea}', { cutArea: { kind: 'area', value: section.cutArea } }),
       },
       {
         role: 'fill',
         shade: REGION_SHADE,
-        label: ['Fill ', { kind: 'area', value: section.fillArea }],
+        label: msg('Fill {fillArea}', { fillArea: { kind: 'area', value: section.fillArea } }),
       },
-      { role: 'known', label: 'Ground' },
-      { role: 'result', label: 'Formation' },
+      { role: 'known', label: msg('Ground') },
+      { role: 'result', label: msg('Formation') },
     ],
   };
 }
 
 function buildSectionTable(sections: DesignedSection[]): ReportTable {
-  return buildTable('sections', 'Sections', sections, [
-    ['chainage', 'Chainage', 'chainage', (row) => row.chainage],
-    ['cut_area', 'Cut area', 'area', (row) => row.cutArea],
-    ['fill_area', 'Fill area', 'area', (row) => row.fillArea],
-    ['left_catch_offset', 'Left catch', 'length', (row) => row.leftCatch.offset],
-    ['left_catch_level', 'Left level', 'length', (row) => row.leftCatch.level],
-    ['left_catch_height', 'Left above edge', 'length', (row) => row.leftCatch.height],
-    ['right_catch_offset', 'Right catch', 'length', (row) => row.rightCatch.offset],
-    ['right_catch_level', 'Right level', 'length', (row) => row.rightCatch.level],
-    ['right_catch_height', 'Right above edge', 'length', (row) => row.rightCatch.height],
-    ['formation_level', 'Formation level', 'length', (row) => row.formationLevel],
+  return buildTable('sections', msg('Sections'), sections, [
+    ['chainage', msg('Chainage'), 'chainage', (row) => row.chainage],
+    ['cut_area', msg('Cut area'), 'area', (row) => row.cutArea],
+    ['fill_area', msg('Fill area'), 'area', (row) => row.fillArea],
+    ['left_catch_offset', msg('Left catch'), 'length', (row) => row.leftCatch.offset],
+    ['left_catch_level', msg('Left level'), 'length', (row) => row.leftCatch.level],
+    ['left_catch_height', msg('Left above edge'), 'length', (row) => row.leftCatch.height],
+    ['right_catch_offset', msg('Right catch'), 'length', (row) => row.rightCatch.offset],
+    ['right_catch_level', msg('Right level'), 'length', (row) => row.rightCatch.level],
+    ['right_catch_height', msg('Right above edge'), 'length', (row) => row.rightCatch.height],
+    ['formation_level', msg('Formation level'), 'length', (row) => row.formationLevel],
   ]);
 }
 
@@ -94,10 +98,20 @@ function listCatchPoints({ centreline, sections }: Earthworks, format: EntryForm
 
 function describeTemplate(input: EarthworksInput): ReportValue[] {
   return [
-    createValue('formation_width', 'Formation width', 'length', input.formationWidth),
+    createValue('formation_width', msg('Formation width'), 'length', input.formationWidth),
     ...describeCrossfall(readCrossfall(input)),
-    createValue('cut_slope', 'Cut slope', 'text', `1 in ${input.cutSlope}`),
-    createValue('fill_slope', 'Fill slope', 'text', `1 in ${input.fillSlope}`),
+    createValue(
+      'cut_slope',
+      msg('Cut slope'),
+      'text',
+      msg('1 in {cutSlope}', { cutSlope: input.cutSlope }),
+    ),
+    createValue(
+      'fill_slope',
+      msg('Fill slope'),
+      'text',
+      msg('1 in {fillSlope}', { fillSlope: input.fillSlope }),
+    ),
   ];
 }
 
@@ -114,13 +128,13 @@ export function buildEarthworksReport(
     ? buildVolumeReport(areas, volumes, input)
     : {
         headline: [
-          createValue('section_cut_area', 'Cut area', 'area', sections[0].cutArea),
-          createValue('section_fill_area', 'Fill area', 'area', sections[0].fillArea),
+          createValue('section_cut_area', msg('Cut area'), 'area', sections[0].cutArea),
+          createValue('section_fill_area', msg('Fill area'), 'area', sections[0].fillArea),
         ],
         values: [],
         sketches: [],
         tables: [],
-        method: 'A volume needs a second section.',
+        method: msg('A volume needs a second section.'),
       };
   const edits = [{ type: 'setText' as const, path: ['zeroSections'], text: 'add' }];
   return {
@@ -130,6 +144,8 @@ export function buildEarthworksReport(
     sketches: [...summary.sketches, ...sections.map((section) => drawSection(section, format))],
     tables: [buildSectionTable(sections), ...summary.tables],
     points: listCatchPoints(earthworks, format),
-    method: `Areas lie between the ground and the formation with its side slopes. ${summary.method}`,
+    method: msg('Areas lie between the ground and the formation with its side slopes. {method}', {
+      method: summary.method,
+    }),
   };
 }

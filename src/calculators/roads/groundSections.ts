@@ -1,4 +1,5 @@
 import type { Job } from '@/core/job';
+import { msg } from '@/core/message';
 import { createFailure, createSuccess, type Outcome, requireValue } from '@/core/outcome';
 import type { Centreline } from '@/domain/alignment/centreline';
 import { resolveDistance } from '@/domain/alignment/chainage';
@@ -40,13 +41,13 @@ function splitShots(shots: Shot[], centreline: Centreline | null): Outcome<Typed
       previous.shots.push(shot);
       continue;
     }
-    if (chainage === null) return createFailure('blank', path, 'Enter the first chainage');
+    if (chainage === null) return createFailure('blank', path, msg('Enter the first chainage'));
     const distance = centreline
       ? resolveDistance(centreline.zones, { chainage, zone }, path)
       : createSuccess(chainage);
     if (!distance.ok) return distance;
     if (previous && distance.value <= previous.distance) {
-      return createFailure('notIncreasing', path, 'Chainage must increase');
+      return createFailure('notIncreasing', path, msg('Chainage must increase'));
     }
     sections.push({ chainage, distance: distance.value, shots: [shot] });
   }
@@ -63,7 +64,7 @@ function completeSection(
     return createFailure(
       'blank',
       ['shots', shots[0].index, 'formationLevel'],
-      'Enter the formation level of this section',
+      msg('Enter the formation level of this section'),
     );
   }
   const conflict = levelShots.find((shot) => shot.formationLevel !== formationLevel);
@@ -71,7 +72,7 @@ function completeSection(
     return createFailure(
       'conflict',
       ['shots', conflict.index, 'formationLevel'],
-      'A section has one formation level, at its centreline',
+      msg('A section has one formation level, at its centreline'),
     );
   }
   const sorted = [...shots].sort((first, second) => first.offset - second.offset);
@@ -82,7 +83,7 @@ function completeSection(
     return createFailure(
       'duplicate',
       ['shots', repeat.index, 'offset'],
-      'This section already has a level at this offset',
+      msg('This section already has a level at this offset'),
     );
   }
   const ground = sorted.map(({ offset, level }) => ({ offset, level }));
@@ -132,11 +133,15 @@ export function* readSurveyedSections(
     return createFailure(
       'scattered',
       ['points'],
-      [
-        'The points near chainage ',
-        { kind: 'chainage', value: centreline.computePosition(scattered.distance).chainage },
-        ' are not in a line across the road. Choose only the section points, or raise the tolerance.',
-      ],
+      msg(
+        'The points near chainage {chainage} are not in a line across the road. Choose only the section points, or raise the tolerance.',
+        {
+          chainage: {
+            kind: 'chainage',
+            value: centreline.computePosition(scattered.distance).chainage,
+          },
+        },
+      ),
     );
   }
   // A benchmark or control point beside the road must not become a level section of its own.
@@ -157,15 +162,15 @@ export function* readSurveyedSections(
     return createFailure(
       'noSections',
       ['points'],
-      'None of these points has a measured level and lies on the design',
+      msg('None of these points has a measured level and lies on the design'),
     );
   }
   const strayNames = groups
     .filter(isStray)
     .flatMap((group) => group.shots.map((shot) => shot.name));
   return createSuccess(sections, [
-    ...warnByName('noLevel', 'Left out, with no measured level', namesWithoutLevel),
-    ...warnByName('beyondEnd', 'Left out, beyond the end of the design', outsideNames),
-    ...warnByName('strayPoint', 'Left out, on no section', strayNames),
+    ...warnByName('noLevel', msg('Left out, with no measured level'), namesWithoutLevel),
+    ...warnByName('beyondEnd', msg('Left out, beyond the end of the design'), outsideNames),
+    ...warnByName('strayPoint', msg('Left out, on no section'), strayNames),
   ]);
 }

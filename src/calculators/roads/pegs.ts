@@ -1,3 +1,4 @@
+import { msg } from '@/core/message';
 import { findSpanIndex } from '@/domain/alignment/alignment';
 import type { Centreline } from '@/domain/alignment/centreline';
 import type { Station } from '@/domain/alignment/stations';
@@ -12,10 +13,14 @@ import type { RowColumn } from '../core/reportTables';
 import { createMarker, createPath } from '../core/sketchParts';
 
 export const PEG_FIELDS = {
-  interval: { kind: 'length', label: 'Peg interval', sign: 'positive' },
-  leftOffset: { kind: 'length', label: 'Left offset', sign: 'positive', isOptional: true },
-  rightOffset: { kind: 'length', label: 'Right offset', sign: 'positive', isOptional: true },
-  namePrefix: { kind: 'text', label: 'Peg name prefix', hint: 'A- gives A-CH460 and A-CH460-L' },
+  interval: { kind: 'length', label: msg('Peg interval'), sign: 'positive' },
+  leftOffset: { kind: 'length', label: msg('Left offset'), sign: 'positive', isOptional: true },
+  rightOffset: { kind: 'length', label: msg('Right offset'), sign: 'positive', isOptional: true },
+  namePrefix: {
+    kind: 'text',
+    label: msg('Peg name prefix'),
+    hint: msg('A- gives A-CH460 and A-CH460-L'),
+  },
 } as const satisfies Fields;
 
 export interface PegOptions {
@@ -78,16 +83,16 @@ export function listPegPoints(rows: readonly PegRow[]): OutputPoint[] {
 }
 
 export const PEG_COORDINATE_COLUMNS: RowColumn<PegRow>[] = [
-  ['easting', 'E', 'easting', (row) => row.centre.e],
-  ['northing', 'N', 'northing', (row) => row.centre.n],
-  ['level', 'Level', 'length', (row) => row.centre.z],
-  ['bearing', 'Bearing', 'bearing', (row) => row.bearing],
-  ['left_easting', 'Left E', 'easting', (row) => row.left?.e],
-  ['left_northing', 'Left N', 'northing', (row) => row.left?.n],
-  ['left_level', 'Left level', 'length', (row) => row.left?.z],
-  ['right_easting', 'Right E', 'easting', (row) => row.right?.e],
-  ['right_northing', 'Right N', 'northing', (row) => row.right?.n],
-  ['right_level', 'Right level', 'length', (row) => row.right?.z],
+  ['easting', msg('E'), 'easting', (row) => row.centre.e],
+  ['northing', msg('N'), 'northing', (row) => row.centre.n],
+  ['level', msg('Level'), 'length', (row) => row.centre.z],
+  ['bearing', msg('Bearing'), 'bearing', (row) => row.bearing],
+  ['left_easting', msg('Left E'), 'easting', (row) => row.left?.e],
+  ['left_northing', msg('Left N'), 'northing', (row) => row.left?.n],
+  ['left_level', msg('Left level'), 'length', (row) => row.left?.z],
+  ['right_easting', msg('Right E'), 'easting', (row) => row.right?.e],
+  ['right_northing', msg('Right N'), 'northing', (row) => row.right?.n],
+  ['right_level', msg('Right level'), 'length', (row) => row.right?.z],
 ];
 
 /** A line out to the offset pegs of each row, and a named marker where `isMarked` accepts it. */

@@ -1,3 +1,4 @@
+import { msg } from '@/core/message';
 import { computeVolumes } from '@/domain/earthworks/volume';
 import { findZeroSections } from '@/domain/earthworks/zeroSections';
 import type { DraftEdit } from '@/model/report';
@@ -9,20 +10,21 @@ import { buildVolumeReport, suggestZeroSections } from './volumeReport';
 
 export const volumeCalculator = defineCalculator({
   type: 'volume',
-  label: 'Volume',
-  summary: 'Cut, fill and net volume from section areas',
+  label: msg('Volume'),
+  summary: msg('Cut, fill and net volume from section areas'),
   inputVersion: 1,
   fields: {
     sections: {
       kind: 'table',
-      label: 'Sections',
-      rowLabel: 'Section',
+      label: msg('Sections'),
+      rowLabel: msg('Section'),
+      getRowNoun: (count) => msg('{count, plural, one {section} other {sections}}', { count }),
       minRows: 2,
       maxRows: 500,
       columns: {
-        chainage: { kind: 'chainage', label: 'Chainage' },
-        cutArea: { kind: 'area', label: 'Cut area', sign: 'nonNegative' },
-        fillArea: { kind: 'area', label: 'Fill area', sign: 'nonNegative' },
+        chainage: { kind: 'chainage', label: msg('Chainage') },
+        cutArea: { kind: 'area', label: msg('Cut area'), sign: 'nonNegative' },
+        fillArea: { kind: 'area', label: msg('Fill area'), sign: 'nonNegative' },
       },
     },
     ...VOLUME_OPTION_FIELDS,
@@ -43,7 +45,7 @@ export const volumeCalculator = defineCalculator({
     };
   },
   example: {
-    title: 'Access road earthworks',
+    title: msg('Access road earthworks'),
     texts: {
       sections: [
         { chainage: '0', cutArea: '10', fillArea: '0' },

@@ -1,32 +1,34 @@
+import { msg } from '@/core/message';
+
 import type { Fields } from '../core/fields';
 
-const section = 'Rule, bulking and mass haul';
+const section = msg('Rule, bulking and mass haul');
 
 /** The options of every tool that takes volumes from sections. */
 export const VOLUME_OPTION_FIELDS = {
   rule: {
     kind: 'choice',
-    label: 'Rule',
+    label: msg('Rule'),
     section,
     options: [
-      { value: 'end-area', label: 'End area' },
-      { value: 'prismoidal', label: 'Prismoidal' },
+      { value: 'end-area', label: msg('End area') },
+      { value: 'prismoidal', label: msg('Prismoidal') },
     ],
   },
   bulking: {
     kind: 'percent',
-    label: 'Bulking',
-    hint: 'How much the cut swells when dug',
+    label: msg('Bulking'),
+    hint: msg('How much the cut swells when dug'),
     sign: 'nonNegative',
     isOptional: true,
     section,
   },
   shrinkage: {
     kind: 'percent',
-    label: 'Shrinkage',
-    hint: 'How much the cut shrinks when compacted as fill',
+    label: msg('Shrinkage'),
+    hint: msg('How much the cut shrinks when compacted as fill'),
     isOptional: true,
     section,
   },
-  hasMassHaul: { kind: 'toggle', label: 'Mass-haul diagram', section },
+  hasMassHaul: { kind: 'toggle', label: msg('Mass-haul diagram'), section },
 } as const satisfies Fields;

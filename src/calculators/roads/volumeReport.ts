@@ -1,4 +1,4 @@
-import type { RichText } from '@/core/message';
+import { type Label, msg, type RichText } from '@/core/message';
 import {
   computeVolumes,
   getSectionDistance,
@@ -22,7 +22,7 @@ function buildChainageAxis(sections: readonly SectionAreas[]): SketchAxis & { va
   const shift = sections[0].chainage - getSectionDistance(sections[0]);
   const values = sections.map((areas) => getSectionDistance(areas) + shift);
   const hasJump = sections.some(({ chainage }, index) => Math.abs(chainage - values[index]) > 1e-3);
-  return { label: hasJump ? 'Running chainage' : 'Chainage', kind: 'chainage', values };
+  return { label: hasJump ? msg('Running chainage') : msg('Chainage'), kind: 'chainage', values };
 }
 
 function drawAreaDiagram(sections: readonly SectionAreas[], volumes: Volumes): Sketch {
@@ -35,8 +35,8 @@ function drawAreaDiagram(sections: readonly SectionAreas[], volumes: Volumes): S
     return [{ type: 'path', role, shade, vertices, isClosed: true }];
   };
   return {
-    title: 'Cut and fill',
-    frame: { type: 'chart', horizontalAxis, verticalAxis: { label: 'Area', kind: 'area' } },
+    title: msg('Cut and fill'),
+    frame: { type: 'chart', horizontalAxis, verticalAxis: { label: msg('Area'), kind: 'area' } },
     shapes: [
       ...drawAreas(
         'cut',
@@ -54,10 +54,18 @@ function drawAreaDiagram(sections: readonly SectionAreas[], volumes: Volumes): S
       ),
       createPath('known', baseline),
     ],
-    caption: 'Cut is above the line and fill is below it.',
+    caption: msg('Cut is above the line and fill is below it.'),
     legend: [
-      { role: 'cut', shade, label: ['Cut ', { kind: 'volume', value: volumes.totalCut }] },
-      { role: 'fill', shade, label: ['Fill ', { kind: 'volume', value: volumes.totalFill }] },
+      {
+        role: 'cut',
+        shade,
+        label: msg('Cut {totalCut}', { totalCut: { kind: 'volume', value: volumes.totalCut } }),
+      },
+      {
+        role: 'fill',
+        shade,
+        label: msg('Fill {totalFill}', { totalFill: { kind: 'volume', value: volumes.totalFill } }),
+      },
     ],
   };
 }
@@ -71,15 +79,19 @@ function drawMassHaul(sections: readonly SectionAreas[], { intervals }: Volumes)
     vertices.push({ e: start.e + length, n: massOrdinate });
     if (start.n === 0 || start.n * massOrdinate > 0) continue;
     const e = start.e + (length * start.n) / (start.n - massOrdinate);
-    const label: RichText = ['Balance ', { kind: 'chainage', value: e }];
+    const label: RichText = msg('Balance {chainage}', { chainage: { kind: 'chainage', value: e } });
     balancePoints.push({ type: 'marker', role: 'result', e, n: 0, label });
   }
   const baseline = [values[0], values[values.length - 1]].map((e) => ({ e, n: 0 }));
   return {
-    title: 'Mass haul',
-    frame: { type: 'chart', horizontalAxis, verticalAxis: { label: 'Surplus', kind: 'volume' } },
+    title: msg('Mass haul'),
+    frame: {
+      type: 'chart',
+      horizontalAxis,
+      verticalAxis: { label: msg('Surplus'), kind: 'volume' },
+    },
     shapes: [createPath('known', baseline), createPath('result', vertices), ...balancePoints],
-    caption: 'The line rises through cut and falls through fill. Above zero, haul is forward.',
+    caption: msg('The line rises through cut and falls through fill. Above zero, haul is forward.'),
   };
 }
 
@@ -87,28 +99,30 @@ function listMaterialValues(volumes: Volumes, options: VolumeOptions): ReportVal
   const values: ReportValue[] = [];
   if (options.shrinkage !== null) {
     values.push(
-      createValue('shrinkage', 'Shrinkage', 'percent', options.shrinkage),
-      createValue('cut_for_fill', 'Cut needed for the fill', 'volume', volumes.cutForFill),
-      createValue('net_after_shrinkage', 'Net after shrinkage', 'volume', volumes.balance),
+      createValue('shrinkage', msg('Shrinkage'), 'percent', options.shrinkage),
+      createValue('cut_for_fill', msg('Cut needed for the fill'), 'volume', volumes.cutForFill),
+      createValue('net_after_shrinkage', msg('Net after shrinkage'), 'volume', volumes.balance),
     );
   }
   if (options.bulking !== null) {
     const { looseBalance } = volumes;
     values.push(
-      createValue('bulking', 'Bulking', 'percent', options.bulking),
-      createValue('loose_cut', 'Cut when loose', 'volume', volumes.looseCut),
+      createValue('bulking', msg('Bulking'), 'percent', options.bulking),
+      createValue('loose_cut', msg('Cut when loose'), 'volume', volumes.looseCut),
       looseBalance < 0
-        ? createValue('loose_import', 'To bring in, loose', 'volume', -looseBalance)
-        : createValue('loose_export', 'To cart away, loose', 'volume', looseBalance),
+        ? createValue('loose_import', msg('To bring in, loose'), 'volume', -looseBalance)
+        : createValue('loose_export', msg('To cart away, loose'), 'volume', looseBalance),
     );
   }
   return values;
 }
 
-function describeBalance(balance: number): string {
-  if (Math.abs(balance) < 0.0005) return 'Balanced';
-  return balance > 0 ? 'Surplus' : 'Shortfall';
+function describeBalance(balance: number): Label {
+  if (Math.abs(balance) < 0.0005) return msg('Balanced');
+  return balance > 0 ? msg('Surplus') : msg('Shortfall');
 }
+
+const RULE_NAMES = { 'end-area': msg('end area'), prismoidal: msg('prismoidal') };
 
 /** The totals, diagrams and interval table of two or more sections. */
 export function buildVolumeReport(
@@ -118,34 +132,41 @@ export function buildVolumeReport(
 ): Pick<Report, 'headline' | 'values' | 'sketches' | 'tables' | 'method'> {
   const isPrismoidal = options.rule === 'prismoidal';
   const columns: RowColumn<VolumeInterval>[] = [
-    ['from', 'From', 'chainage', (row) => row.from],
-    ['to', 'To', 'chainage', (row) => row.to],
-    ['cut', 'Cut', 'volume', (row) => row.cut],
-    ['fill', 'Fill', 'volume', (row) => row.fill],
-    ['length', 'Length', 'length', (row) => row.length],
-    ['mass_haul', 'Mass haul', 'volume', (row) => (options.hasMassHaul ? row.massOrdinate : null)],
-    ['rule', 'Rule', 'text', (row) => (isPrismoidal ? row.rule.replace('-', ' ') : null)],
+    ['from', msg('From'), 'chainage', (row) => row.from],
+    ['to', msg('To'), 'chainage', (row) => row.to],
+    ['cut', msg('Cut'), 'volume', (row) => row.cut],
+    ['fill', msg('Fill'), 'volume', (row) => row.fill],
+    ['length', msg('Length'), 'length', (row) => row.length],
+    [
+      'mass_haul',
+      msg('Mass haul'),
+      'volume',
+      (row) => (options.hasMassHaul ? row.massOrdinate : null),
+    ],
+    ['rule', msg('Rule'), 'text', (row) => (isPrismoidal ? RULE_NAMES[row.rule] : null)],
   ];
   return {
     headline: [
-      createValue('total_cut', 'Total cut', 'volume', volumes.totalCut),
-      createValue('total_fill', 'Total fill', 'volume', volumes.totalFill),
-      createValue('net', 'Net volume', 'volume', volumes.net),
+      createValue('total_cut', msg('Total cut'), 'volume', volumes.totalCut),
+      createValue('total_fill', msg('Total fill'), 'volume', volumes.totalFill),
+      createValue('net', msg('Net volume'), 'volume', volumes.net),
     ],
     values: [
       ...listMaterialValues(volumes, options),
-      createValue('balance', 'Balance', 'text', describeBalance(volumes.balance)),
+      createValue('balance', msg('Balance'), 'text', describeBalance(volumes.balance)),
     ],
     sketches: [
       drawAreaDiagram(sections, volumes),
       ...(options.hasMassHaul ? [drawMassHaul(sections, volumes)] : []),
     ],
-    tables: [buildTable('intervals', 'Intervals', volumes.intervals, columns)],
-    method:
-      (isPrismoidal
-        ? "Prismoidal (Simpson's) rule over each pair of intervals."
-        : 'Average end area: the mean of two sections times the distance between them.') +
-      ' Net is cut minus fill, so a positive net is a surplus.',
+    tables: [buildTable('intervals', msg('Intervals'), volumes.intervals, columns)],
+    method: isPrismoidal
+      ? msg(
+          "Prismoidal (Simpson's) rule over each pair of intervals. Net is cut minus fill, so a positive net is a surplus.",
+        )
+      : msg(
+          'Average end area: the mean of two sections times the distance between them. Net is cut minus fill, so a positive net is a surplus.',
+        ),
   };
 }
 
@@ -165,15 +186,17 @@ export function suggestZeroSections(
     {
       title:
         added.length === 1
-          ? ['Add a zero section at ', { kind: 'chainage', value: added[0].chainage }]
-          : `Add ${added.length} zero sections`,
-      detail: [
-        'Going straight from all cut to all fill overstates both. The cut becomes ',
-        { kind: 'volume', value: outcome.value.totalCut },
-        ' and the fill ',
-        { kind: 'volume', value: outcome.value.totalFill },
-        '.',
-      ],
+          ? msg('Add a zero section at {chainage}', {
+              chainage: { kind: 'chainage', value: added[0].chainage },
+            })
+          : msg('Add {addedCount} zero sections', { addedCount: added.length }),
+      detail: msg(
+        'Going straight from all cut to all fill overstates both. The cut becomes {totalCut} and the fill {totalFill}.',
+        {
+          totalCut: { kind: 'volume', value: outcome.value.totalCut },
+          totalFill: { kind: 'volume', value: outcome.value.totalFill },
+        },
+      ),
       edits,
     },
   ];

@@ -1,3 +1,4 @@
+import { msg } from '@/core/message';
 import { createSuccess } from '@/core/outcome';
 
 import { defineCalculator } from '../core/definition';
@@ -5,30 +6,36 @@ import type { Fields } from '../core/fields';
 import { assessPeg, buildPegReport, listPegWarnings } from './pegReport';
 
 const AS_STAKED_FIELDS = {
-  tolerance: { kind: 'length', label: 'Tolerance', sign: 'positive' },
-  levelTolerance: { kind: 'length', label: 'Level tolerance', sign: 'positive', isOptional: true },
+  tolerance: { kind: 'length', label: msg('Tolerance'), sign: 'positive' },
+  levelTolerance: {
+    kind: 'length',
+    label: msg('Level tolerance'),
+    sign: 'positive',
+    isOptional: true,
+  },
   pegs: {
     kind: 'table',
-    label: 'Pegs',
-    hint: 'For pegs measured another way. Stakeout keeps its own report.',
-    rowLabel: 'Peg',
+    label: msg('Pegs'),
+    hint: msg('For pegs measured another way. Stakeout keeps its own report.'),
+    rowLabel: msg('Peg'),
+    getRowNoun: (count) => msg('{count, plural, one {peg} other {pegs}}', { count }),
     minRows: 1,
     maxRows: 200,
     columns: {
-      design: { kind: 'point', label: 'Design', elevation: 'optional' },
-      staked: { kind: 'point', label: 'Staked', elevation: 'optional' },
-      chainage: { kind: 'chainage', label: 'Chainage', isOptional: true },
-      offset: { kind: 'length', label: 'Offset', isOptional: true },
-      comparesLevel: { kind: 'toggle', label: 'Cut or fill', defaultValue: true },
-      isLevelOnly: { kind: 'toggle', label: 'Level only' },
+      design: { kind: 'point', label: msg('Design'), elevation: 'optional' },
+      staked: { kind: 'point', label: msg('Staked'), elevation: 'optional' },
+      chainage: { kind: 'chainage', label: msg('Chainage'), isOptional: true },
+      offset: { kind: 'length', label: msg('Offset'), isOptional: true },
+      comparesLevel: { kind: 'toggle', label: msg('Cut or fill'), defaultValue: true },
+      isLevelOnly: { kind: 'toggle', label: msg('Level only') },
     },
   },
 } as const satisfies Fields;
 
 export const asStakedCalculator = defineCalculator({
   type: 'as-staked',
-  label: 'As-staked report',
-  summary: 'Staked against design positions, with cut or fill',
+  label: msg('As-staked report'),
+  summary: msg('Staked against design positions, with cut or fill'),
   inputVersion: 1,
   fields: AS_STAKED_FIELDS,
 
@@ -42,7 +49,7 @@ export const asStakedCalculator = defineCalculator({
   buildReport: buildPegReport,
 
   example: {
-    title: 'Slab corners as staked',
+    title: msg('Slab corners as staked'),
     texts: {
       tolerance: '0.02',
       pegs: [

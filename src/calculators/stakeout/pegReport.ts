@@ -53,22 +53,27 @@ function getPegResult({ isSuperseded, tests }: AssessedPeg): 'replaced' | 'pass'
 }
 
 const PEG_COLUMNS: RowColumn<AssessedPeg>[] = [
-  ['design_point', 'Peg', 'text', (peg) => peg.name],
-  ['difference', 'Off by', 'length', (peg) => getPlanDeviation(peg)?.distance],
-  ['result', 'Result', 'text', getPegResult],
+  ['design_point', msg('Peg'), 'text', (peg) => peg.name],
+  ['difference', msg('Off by'), 'length', (peg) => getPlanDeviation(peg)?.distance],
+  ['result', msg('Result'), 'text', getPegResult],
   ...createCutFillColumns<AssessedPeg>((peg) => peg.deviation?.deltaZ ?? null),
   ['delta_e', 'ΔE', 'easting', (peg) => getPlanDeviation(peg)?.deltaE],
   ['delta_n', 'ΔN', 'northing', (peg) => getPlanDeviation(peg)?.deltaN],
-  ['chainage', 'Chainage', 'chainage', (peg) => peg.chainage],
-  ['offset', 'Offset', 'length', (peg) => peg.offset],
-  ['design_e', 'Design E', 'easting', (peg) => peg.design?.e],
-  ['design_n', 'Design N', 'northing', (peg) => peg.design?.n],
-  ['design_level', 'Design level', 'length', (peg) => peg.design?.z],
-  ['staked_point', 'Stored as', 'text', (peg) => peg.staked?.name || null],
-  ['staked_e', 'Staked E', 'easting', (peg) => peg.staked?.e],
-  ['staked_n', 'Staked N', 'northing', (peg) => peg.staked?.n],
-  ['staked_level', 'Staked level', 'length', (peg) => (peg.comparesLevel ? peg.staked?.z : null)],
-  ['accuracy', 'GPS accuracy', 'length', (peg) => peg.staked?.sigma],
+  ['chainage', msg('Chainage'), 'chainage', (peg) => peg.chainage],
+  ['offset', msg('Offset'), 'length', (peg) => peg.offset],
+  ['design_e', msg('Design E'), 'easting', (peg) => peg.design?.e],
+  ['design_n', msg('Design N'), 'northing', (peg) => peg.design?.n],
+  ['design_level', msg('Design level'), 'length', (peg) => peg.design?.z],
+  ['staked_point', msg('Stored as'), 'text', (peg) => peg.staked?.name || null],
+  ['staked_e', msg('Staked E'), 'easting', (peg) => peg.staked?.e],
+  ['staked_n', msg('Staked N'), 'northing', (peg) => peg.staked?.n],
+  [
+    'staked_level',
+    msg('Staked level'),
+    'length',
+    (peg) => (peg.comparesLevel ? peg.staked?.z : null),
+  ],
+  ['accuracy', msg('GPS accuracy'), 'length', (peg) => peg.staked?.sigma],
 ];
 
 /** One check, or none when no peg has a test of `subject`. */
@@ -98,8 +103,8 @@ function summarizeDistances(distances: number[]): ReportValue[] {
   const maximum = computeMaximum(distances, (distance) => distance);
   const rootMeanSquare = Math.sqrt(computeMean(distances, (distance) => distance ** 2));
   return [
-    createValue('max_difference', 'Largest difference in plan', 'length', maximum),
-    createValue('rms_difference', 'RMS difference', 'length', rootMeanSquare),
+    createValue('max_difference', msg('Largest difference in plan'), 'length', maximum),
+    createValue('rms_difference', msg('RMS difference'), 'length', rootMeanSquare),
   ];
 }
 
@@ -157,16 +162,20 @@ export function buildPegReport(
   return {
     headline: [
       ...statistics.slice(0, 1),
-      createValue('peg_count', 'Pegs staked', 'count', pegs.length),
+      createValue('peg_count', msg('Pegs staked'), 'count', pegs.length),
     ],
     values: statistics.slice(1),
-    checks: [...buildChecks('position', 'Position', pegs), ...buildChecks('level', 'Level', pegs)],
+    checks: [
+      ...buildChecks('position', msg('Position'), pegs),
+      ...buildChecks('level', msg('Level'), pegs),
+    ],
     sketches: includeIf(
       pegs.some((peg) => peg.deviation),
-      createPlanSketch('Staked pegs', pegs.flatMap(buildShapes)),
+      createPlanSketch(msg('Staked pegs'), pegs.flatMap(buildShapes)),
     ),
-    tables: [buildTable('pegs', 'Pegs', rows, PEG_COLUMNS)],
-    method:
+    tables: [buildTable('pegs', msg('Pegs'), rows, PEG_COLUMNS)],
+    method: msg(
       'Differences are staked minus design, on the grid. Cut is the height of the staked point above the design level. Chainage and offset are those of the staked point, with offsets positive to the right.',
+    ),
   };
 }

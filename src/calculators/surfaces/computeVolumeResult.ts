@@ -1,4 +1,5 @@
 import { type Job, scaleProgress } from '@/core/job';
+import { msg } from '@/core/message';
 import {
   createFailure,
   createSuccess,
@@ -84,7 +85,7 @@ function* resolveBase(
     : createFailure(
         'offSurface',
         ['boundary'],
-        'For its own base, the stockpile needs a boundary that lies wholly on the surface',
+        msg('For its own base, the stockpile needs a boundary that lies wholly on the surface'),
       );
 }
 
@@ -113,16 +114,21 @@ function listVolumeWarnings(
   if (uncoveredArea > MIN_UNCOVERED_RATIO * requestedArea) {
     warnings.push({
       code: 'partialOverlap',
-      message: [
-        hasRegion
-          ? 'Part of the boundary is off a surface. '
-          : 'The surfaces only partly overlap. ',
-        'The volumes leave out ',
-        { kind: 'area', value: uncoveredArea },
-        ' of ',
-        { kind: 'area', value: requestedArea },
-        '.',
-      ],
+      message: hasRegion
+        ? msg(
+            'Part of the boundary is off a surface. The volumes leave out {uncoveredArea} of {requestedArea}.',
+            {
+              uncoveredArea: { kind: 'area', value: uncoveredArea },
+              requestedArea: { kind: 'area', value: requestedArea },
+            },
+          )
+        : msg(
+            'The surfaces only partly overlap. The volumes leave out {uncoveredArea} of {requestedArea}.',
+            {
+              uncoveredArea: { kind: 'area', value: uncoveredArea },
+              requestedArea: { kind: 'area', value: requestedArea },
+            },
+          ),
     });
   }
   if (
@@ -131,8 +137,9 @@ function listVolumeWarnings(
   ) {
     warnings.push({
       code: 'baseCrossesGround',
-      message:
+      message: msg(
         'The ground is partly above its own base and partly below it. Check that the edge follows the toe, or set a boundary there.',
+      ),
     });
   }
   return warnings;
@@ -148,7 +155,7 @@ export function* computeVolumeResult(
   if (!ring.ok) return ring;
   const region = ring.value && (yield* scaleProgress(buildRegion(ring.value, scaleFactor), 0, 0));
   if (region && region.planArea < MIN_PLAN_AREA)
-    return createFailure('noArea', ['boundary'], 'This boundary encloses no area');
+    return createFailure('noArea', ['boundary'], msg('This boundary encloses no area'));
   const resolved = yield* scaleProgress(resolveSurface(input, scaleFactor), 0, 0.2);
   if (!resolved.ok) return resolved;
   const ground = resolved.value;
@@ -181,9 +188,15 @@ export function* computeVolumeResult(
       ? createFailure(
           'noOverlap',
           ['baseSurface'],
-          `The two surfaces do not overlap${region ? ' inside the boundary' : ''}`,
+          region
+            ? msg('The two surfaces do not overlap inside the boundary')
+            : msg('The two surfaces do not overlap'),
         )
-      : createFailure('noOverlap', ['boundary'], 'None of the surface is inside this boundary');
+      : createFailure(
+          'noOverlap',
+          ['boundary'],
+          msg('None of the surface is inside this boundary'),
+        );
   }
   const limitPaths = limits.map((limit) => createRingPath('known', limit));
   const cutFillSketch = yield* scaleProgress(

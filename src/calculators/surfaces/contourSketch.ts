@@ -1,4 +1,5 @@
 import { type Job, scaleProgress } from '@/core/job';
+import { msg } from '@/core/message';
 import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
 import {
   chooseContourInterval,
@@ -55,10 +56,9 @@ export function* drawContours(
     return createFailure(
       'tooManyContours',
       ['contourInterval'],
-      [
-        'This gives too many contours. Use an interval of at least ',
-        { kind: 'length', value: roundUpStep(minInterval, unitLength) },
-      ],
+      msg('This gives too many contours. Use an interval of at least {interval}', {
+        interval: { kind: 'length', value: roundUpStep(minInterval, unitLength) },
+      }),
     );
   }
   const contours = yield* scaleProgress(traceContours(surface, interval), 0, 0.6);
@@ -76,18 +76,21 @@ export function* drawContours(
     .slice(0, MAX_CONFLICT_MARKER_COUNT)
     .map((conflict) => createMarker('error', conflict));
   const legend: Sketch['legend'] = [
-    { role: 'contour', label: ['Contours every ', { kind: 'length', value: interval }] },
-    { role: 'result', label: 'Edge' },
+    {
+      role: 'contour',
+      label: msg('Contours every {interval}', { interval: { kind: 'length', value: interval } }),
+    },
+    { role: 'result', label: msg('Edge') },
   ];
-  if (breaklines.length > 0) legend.push({ role: 'known', label: 'Breakline' });
-  if (markers.length > 0) legend.push({ role: 'error', label: 'Height conflict' });
+  if (breaklines.length > 0) legend.push({ role: 'known', label: msg('Breakline') });
+  if (markers.length > 0) legend.push({ role: 'error', label: msg('Height conflict') });
   const sketch: Sketch = {
-    title: 'Contours',
+    title: msg('Contours'),
     frame: { type: 'project' },
     shapes: [...paths, ...markers],
     legend,
     ...(isSimplified && {
-      caption: 'Simplified for display. Volumes and exported contours use the full surface.',
+      caption: msg('Simplified for display. Volumes and exported contours use the full surface.'),
     }),
   };
   return createSuccess({ interval, sketch });

@@ -1,4 +1,5 @@
 import { type Job, scaleProgress } from '@/core/job';
+import { msg } from '@/core/message';
 import { roundUpStep } from '@/domain/surface/contourInterval';
 import type { DepthMap } from '@/domain/surface/depthMap';
 import type { SurfaceVolume } from '@/domain/surface/volume';
@@ -38,22 +39,20 @@ export function* drawCutFill(
   }));
   const { paths } = yield* scaleProgress(reducePaths(outlines, MAX_OUTLINE_VERTEX_COUNT), 1, 1);
   return {
-    title: 'Cut and fill',
+    title: msg('Cut and fill'),
     frame: { type: 'project' },
     shapes: [...shades, ...paths],
     legend: bands.map((band) => ({
       ...getStyle(band),
-      label: [
-        band > 0 ? 'Cut up to ' : 'Fill up to ',
-        { kind: 'length', value: Math.abs(band) * step },
-      ],
+      label:
+        band > 0
+          ? msg('Cut up to {depth}', { depth: { kind: 'length', value: Math.abs(band) * step } })
+          : msg('Fill up to {depth}', { depth: { kind: 'length', value: Math.abs(band) * step } }),
     })),
     ...(cellSize !== null && {
-      caption: [
-        'Shaded in cells of ',
-        { kind: 'length', value: cellSize },
-        '. The volumes use the full surface.',
-      ],
+      caption: msg('Shaded in cells of {cellSize}. The volumes use the full surface.', {
+        cellSize: { kind: 'length', value: cellSize },
+      }),
     }),
   };
 }

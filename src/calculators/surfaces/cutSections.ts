@@ -1,4 +1,5 @@
 import { type Job, scaleProgress } from '@/core/job';
+import { type Label, msg } from '@/core/message';
 import { createFailure, createSuccess, type Outcome, type Warning } from '@/core/outcome';
 import type { Centreline } from '@/domain/alignment/centreline';
 import type { Station } from '@/domain/alignment/stations';
@@ -6,7 +7,6 @@ import { computeDistance } from '@/domain/geometry/plane';
 import { createProfileTracer, type ProfileTracer } from '@/domain/surface/profile';
 import { POSITION_TOLERANCE } from '@/domain/surface/tolerance';
 import type { Surface } from '@/model/datasets/surface';
-import { formatCount } from '@/quantities/formatText';
 
 import type { GroundSection } from '../roads/groundSections';
 
@@ -41,11 +41,20 @@ function cutGround(
   );
 }
 
-function warnOfOmissions(code: string, stations: Station[], reason: string): Warning[] {
+function warnOfOmissions(code: string, stations: Station[], reason: Label): Warning[] {
   if (stations.length === 0) return [];
-  const lead = `${formatCount(stations.length, 'section')} left out, ${stations.length > 1 ? 'the first ' : ''}at chainage `;
   return [
-    { code, message: [lead, { kind: 'chainage', value: stations[0].chainage }, `: ${reason}`] },
+    {
+      code,
+      message: msg(
+        '{count, plural, one {# section left out, at} other {# sections left out, the first at}} chainage {chainage}: {reason}',
+        {
+          count: stations.length,
+          chainage: { kind: 'chainage', value: stations[0].chainage },
+          reason,
+        },
+      ),
+    },
   ];
 }
 
@@ -69,7 +78,7 @@ export function* cutSections(request: SectionRequest): Job<Outcome<GroundSection
     return createFailure(
       'noSections',
       ['centreline'],
-      'No section with a design level falls on the surface',
+      msg('No section with a design level falls on the surface'),
     );
   }
   const isInGap = ({ distance }: Station): boolean =>
@@ -78,13 +87,13 @@ export function* cutSections(request: SectionRequest): Job<Outcome<GroundSection
     ...warnOfOmissions(
       'surfaceGap',
       offSurface.filter(isInGap),
-      'the surface has a gap, and the volumes run straight across it.',
+      msg('the surface has a gap, and the volumes run straight across it.'),
     ),
     ...warnOfOmissions(
       'offSurface',
       offSurface.filter((station) => !isInGap(station)),
-      'the centreline runs beyond the surface.',
+      msg('the centreline runs beyond the surface.'),
     ),
-    ...warnOfOmissions('noDesignLevel', offProfile, 'there is no design level.'),
+    ...warnOfOmissions('noDesignLevel', offProfile, msg('there is no design level.')),
   ]);
 }

@@ -1,3 +1,4 @@
+import { msg, t } from '@/core/message';
 import { sortByKey } from '@/core/lists';
 import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
 import { listAllLines } from '@/domain/geometry/blocks';
@@ -21,10 +22,10 @@ export function listCodedPoints(points: readonly InputPoint[], code: string): In
 }
 
 /** The points of a table. An unnamed one is called after its row. */
-export function listRowPoints(rows: { point: InputPoint }[], rowLabel: string): InputPoint[] {
+export function listRowPoints(rows: { point: InputPoint }[], namePrefix: string): InputPoint[] {
   return rows.map(({ point }, index) => ({
     ...point,
-    name: point.name || `${rowLabel} ${index + 1}`,
+    name: point.name || `${namePrefix} ${index + 1}`,
   }));
 }
 
@@ -36,7 +37,7 @@ export function selectLines(
 ): Outcome<ImportedLine[]> {
   const named = listAllLines(linework).map((line, index) => ({
     ...line,
-    name: line.name || `Line ${index + 1}`,
+    name: line.name || t('Line {number}', { number: index + 1 }),
   }));
   const isMatch = ({ name, layer }: ImportedLine, filter: string): boolean =>
     [name, layer].some((text) => getNameKey(text) === getNameKey(filter));
@@ -46,7 +47,10 @@ export function selectLines(
     return createFailure(
       'unknownLayer',
       [fieldKey],
-      `No layer or line is called ${unmatched}. This linework has ${choices}.`,
+      msg('No layer or line is called {unmatched}. This linework has {choices}.', {
+        unmatched,
+        choices,
+      }),
     );
   }
   return createSuccess(

@@ -1,3 +1,4 @@
+import { msg, t } from '@/core/message';
 import { createFailure, createSuccess, type Outcome, requireValue } from '@/core/outcome';
 import { getSideName } from '@/domain/area/area';
 import { findCrossings } from '@/domain/area/crossings';
@@ -25,18 +26,22 @@ function readImportedBoundary(linework: Linework, filter: string | null): Outcom
     return createFailure(
       'noClosedLine',
       ['boundaryLayer'],
-      `${filter || 'This linework'} has no closed line`,
+      msg('{filter} has no closed line', { filter: filter || msg('This linework') }),
     );
   }
   if (closedLines.length > 1) {
     const names = formatNameList(
       closedLines.map(({ name, layer }) => (layer ? `${name} (${layer})` : name)),
     );
-    return createFailure('ambiguous', ['boundaryLayer'], `Name one of the closed lines: ${names}`);
+    return createFailure(
+      'ambiguous',
+      ['boundaryLayer'],
+      msg('Name one of the closed lines: {names}', { names }),
+    );
   }
   return createSuccess(
     listLinePoints(closedLines[0]).map(({ e, n }, index) => ({
-      name: `vertex ${index + 1}`,
+      name: t('vertex {number}', { number: index + 1 }),
       e,
       n,
       z: null,
@@ -54,7 +59,7 @@ function validateRing(corners: SurfacePoint[], fieldKey: string): Outcome<Surfac
     return createFailure(
       'tooFewPoints',
       [fieldKey],
-      'A boundary needs at least 3 different points',
+      msg('A boundary needs at least 3 different points'),
     );
   const [crossing] = findCrossings(ring);
   if (!crossing) return createSuccess(ring);
@@ -62,7 +67,7 @@ function validateRing(corners: SurfacePoint[], fieldKey: string): Outcome<Surfac
   return createFailure(
     'selfCrossing',
     [fieldKey],
-    `The boundary crosses itself: ${first} meets ${second}`,
+    msg('The boundary crosses itself: {first} meets {second}', { first, second }),
   );
 }
 
@@ -71,7 +76,7 @@ export function readBoundary(
   points: readonly InputPoint[],
 ): Outcome<SurfacePoint[] | null> {
   if (input.boundaryPoints)
-    return validateRing(listRowPoints(input.boundaryPoints, 'Corner'), 'boundaryPoints');
+    return validateRing(listRowPoints(input.boundaryPoints, t('Corner')), 'boundaryPoints');
   if (input.boundaryLinework) {
     const corners = readImportedBoundary(input.boundaryLinework.content, input.boundaryLayer);
     return corners.ok ? validateRing(corners.value, 'boundaryLinework') : corners;
@@ -80,10 +85,18 @@ export function readBoundary(
   const code = requireValue(input.boundaryCode, 'boundaryCode');
   const path = ['boundaryCode'];
   if (input.surface)
-    return createFailure('noCodes', path, 'A saved surface has no codes. Use points or linework.');
-  if (code === '') return createFailure('blank', path, 'Enter the code');
+    return createFailure(
+      'noCodes',
+      path,
+      msg('A saved surface has no codes. Use points or linework.'),
+    );
+  if (code === '') return createFailure('blank', path, msg('Enter the code'));
   const coded = listCodedPoints(points, code);
   if (coded.length === 0)
-    return createFailure('unknownCode', path, `None of the ground points has the code ${code}`);
+    return createFailure(
+      'unknownCode',
+      path,
+      msg('None of the ground points has the code {code}', { code }),
+    );
   return validateRing(coded, 'boundaryCode');
 }

@@ -1,4 +1,5 @@
 import type { Job } from '@/core/job';
+import { msg, t } from '@/core/message';
 import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
 import type { Breakline } from '@/domain/surface/buildSurface';
 import type { Linework } from '@/model/datasets/linework';
@@ -16,7 +17,7 @@ function splitList(text: string | null): string[] {
 }
 
 function readPointLines(rows: NonNullable<SurfaceInput['breaklinePoints']>): Outcome<Breakline[]> {
-  const rowPoints = listRowPoints(rows, 'Line point');
+  const rowPoints = listRowPoints(rows, t('Line point'));
   const lines: Breakline[] = [];
   let startIndex = 0;
   for (const [index, { join }] of rows.entries()) {
@@ -25,11 +26,11 @@ function readPointLines(rows: NonNullable<SurfaceInput['breaklinePoints']>): Out
       return createFailure(
         'tooFewPoints',
         ['breaklinePoints'],
-        `The line at ${rowPoints[index].name} needs a second point`,
+        msg('The line at {name} needs a second point', { name: rowPoints[index].name }),
       );
     }
     const points = rowPoints.slice(startIndex, index + 1);
-    const name = `${points[0].name} to ${rowPoints[index].name}`;
+    const name = t('{from} to {to}', { from: points[0].name, to: rowPoints[index].name });
     lines.push({ name, points: join === 'close' ? [...points, points[0]] : points });
     startIndex = index + 1;
   }
@@ -55,8 +56,8 @@ function* readImportedLines(linework: Linework, filters: string[]): Job<Outcome<
     lines.push({ name: line.name, points });
   }
   return createSuccess(lines, [
-    ...warnByName('lineWithoutHeights', 'Lines left out, with no heights', flatNames),
-    ...warnByName('lineAtZero', 'Used at height 0, but may be 2D lines', zeroNames),
+    ...warnByName('lineWithoutHeights', msg('Lines left out, with no heights'), flatNames),
+    ...warnByName('lineAtZero', msg('Used at height 0, but may be 2D lines'), zeroNames),
   ]);
 }
 
@@ -73,7 +74,7 @@ export function* readBreaklines(
         return createFailure(
           'unknownCode',
           [fieldKey],
-          `Fewer than 2 of the ground points have the code ${code}`,
+          msg('Fewer than 2 of the ground points have the code {code}', { code }),
         );
       codedLines.push({
         name: code,

@@ -1,4 +1,5 @@
 import { type Job, scaleProgress } from '@/core/job';
+import { msg, t } from '@/core/message';
 import { createFailure, createSuccess, type Outcome, type Warning } from '@/core/outcome';
 import {
   buildSurface,
@@ -29,7 +30,7 @@ function listDesignLevelWarnings(points: readonly InputPoint[]): Warning[] {
   const names = points
     .filter((point) => getMeasuredLevel(point) !== point.z)
     .map(({ name }) => name);
-  return warnByName('designLevel', 'Used with design levels, not measured ones', names);
+  return warnByName('designLevel', msg('Used with design levels, not measured ones'), names);
 }
 
 function listDataWarnings({ heightlessNames, conflicts }: BuiltSurface): Warning[] {
@@ -37,22 +38,23 @@ function listDataWarnings({ heightlessNames, conflicts }: BuiltSurface): Warning
     ...new Set(
       conflicts
         .filter((conflict) => conflict.type === type)
-        .map(
-          ({ usedName, otherName }) =>
-            `${usedName} with ${otherName === usedName ? 'itself' : otherName}`,
+        .map(({ usedName, otherName }) =>
+          otherName === usedName
+            ? t('{usedName} with itself', { usedName })
+            : t('{usedName} with {otherName}', { usedName, otherName }),
         ),
     ),
   ];
   return [
-    ...warnByName('noHeight', 'Left out, with no height', heightlessNames),
+    ...warnByName('noHeight', msg('Left out, with no height'), heightlessNames),
     ...warnByName(
       'duplicate',
-      'Same position but different heights, so the first is used',
+      msg('Same position but different heights, so the first is used'),
       listPairs('duplicate'),
     ),
     ...warnByName(
       'crossingBreaklines',
-      'Breaklines cross, and the first gives the height there',
+      msg('Breaklines cross, and the first gives the height there'),
       listPairs('crossing'),
     ),
   ];
@@ -68,7 +70,7 @@ export function* resolveSavedSurface(
   // The area is NaN when a face names a vertex that does not exist.
   return measures.planArea >= MIN_PLAN_AREA
     ? createSuccess({ surface, measures, breaklines: [], heightlessNames: [], conflicts: [] })
-    : createFailure('noArea', [fieldKey], 'This surface has no usable triangles');
+    : createFailure('noArea', [fieldKey], msg('This surface has no usable triangles'));
 }
 
 /** Builds or reads the surface of `input`. Its areas are in grid lengths divided by `scaleFactor`. */
@@ -79,7 +81,7 @@ export function* resolveSurface(
   if (input.surface)
     return yield* resolveSavedSurface(input.surface.content, 'surface', scaleFactor);
 
-  const points = input.points ?? listRowPoints(input.typedPoints ?? [], 'Point');
+  const points = input.points ?? listRowPoints(input.typedPoints ?? [], t('Point'));
   const pointsPath = [input.points ? 'points' : 'typedPoints'];
   const breaklines = yield* scaleProgress(readBreaklines(input, points), 0, 0.05);
   if (!breaklines.ok) return breaklines;
@@ -96,18 +98,22 @@ export function* resolveSurface(
     ]);
   }
   if (points.filter(({ z }) => z !== null).length < 3) {
-    const [warning] = warnByName('noHeight', 'These have none', built.heightlessNames);
+    const [warning] = warnByName('noHeight', msg('These have none'), built.heightlessNames);
     return createFailure(
       'tooFewPoints',
       pointsPath,
-      `A surface needs at least 3 points with heights${warning ? `. ${warning.message}` : ''}`,
+      warning
+        ? msg('A surface needs at least 3 points with heights. {message}', {
+            message: warning.message,
+          })
+        : msg('A surface needs at least 3 points with heights'),
     );
   }
   return boundary.value
-    ? createFailure('noArea', ['boundary'], 'None of the ground is inside this boundary')
+    ? createFailure('noArea', ['boundary'], msg('None of the ground is inside this boundary'))
     : createFailure(
         'collinear',
         pointsPath,
-        'These points are in one line. Add a point to one side.',
+        msg('These points are in one line. Add a point to one side.'),
       );
 }

@@ -1,4 +1,5 @@
 import { type Job, scaleProgress } from '@/core/job';
+import { msg } from '@/core/message';
 import { createSuccess, type Outcome } from '@/core/outcome';
 import { traceOutline } from '@/domain/surface/outline';
 import type { DatasetPayload } from '@/model/dataset';
@@ -27,7 +28,7 @@ import {
 const FIELDS = {
   ...SOURCE_FIELDS,
   contourInterval: CONTOUR_INTERVAL_FIELD,
-  basis: { ...BASIS_FIELD, label: 'Areas' },
+  basis: { ...BASIS_FIELD, label: msg('Areas') },
   ...SHAPING_FIELDS,
 } as const satisfies Fields;
 
@@ -58,8 +59,8 @@ function* computeSurface(
 
 export const surfaceCalculator = defineCalculator({
   type: 'surface',
-  label: 'Surface',
-  summary: 'A ground model with contours, from points, breaklines and a boundary',
+  label: msg('Surface'),
+  summary: msg('A ground model with contours, from points, breaklines and a boundary'),
   inputVersion: 1,
   fields: FIELDS,
   usesScale: 'factor',
@@ -68,21 +69,23 @@ export const surfaceCalculator = defineCalculator({
     const { planArea, slopeArea, minLevel, maxLevel } = ground.measures;
     return {
       headline: [
-        createValue('plan_area', 'Plan area', 'area', planArea),
-        createValue('lowest_level', 'Lowest level', 'length', minLevel),
-        createValue('highest_level', 'Highest level', 'length', maxLevel),
+        createValue('plan_area', msg('Plan area'), 'area', planArea),
+        createValue('lowest_level', msg('Lowest level'), 'length', minLevel),
+        createValue('highest_level', msg('Highest level'), 'length', maxLevel),
       ],
       values: [
-        createValue('slope_area', 'Slope area', 'area', slopeArea),
+        createValue('slope_area', msg('Slope area'), 'area', slopeArea),
         ...describeSurface(ground, input),
-        createValue('contour_interval', 'Contour interval', 'length', contours.interval),
+        createValue('contour_interval', msg('Contour interval'), 'length', contours.interval),
         ...describeScale({ ...scale, basis: input.basis }),
       ],
       sketches: [contours.sketch],
       tables: buildDataTables(ground),
-      method: `${describeSurfaceMethod(input)} Contours are straight across each triangle.`,
+      method: msg('{surfaceMethod} Contours are straight across each triangle.', {
+        surfaceMethod: describeSurfaceMethod(input),
+      }),
     };
   },
   buildDataset: ({ dataset }) => dataset,
-  example: { title: 'Hillside', texts: EXAMPLE_HILLSIDE },
+  example: { title: msg('Hillside'), texts: EXAMPLE_HILLSIDE },
 });

@@ -1,12 +1,14 @@
+import { msg } from '@/core/message';
+
 import { DISTANCE_BASIS_OPTIONS } from '../core/commonFields';
 import type { Fields, InputOf } from '../core/fields';
 
-const POINT_COLUMN = { kind: 'point', label: 'Point', elevation: 'optional' } as const;
+const POINT_COLUMN = { kind: 'point', label: msg('Point'), elevation: 'optional' } as const;
 
 const SOURCE_OPTIONS = {
-  points: { value: 'points', label: 'Project points' },
-  saved: { value: 'saved', label: 'Saved surface' },
-  typed: { value: 'typed', label: 'Typed' },
+  points: { value: 'points', label: msg('Project points') },
+  saved: { value: 'saved', label: msg('Saved surface') },
+  typed: { value: 'typed', label: msg('Typed') },
 } as const;
 
 const visibleWhen = { source: ['points', 'typed'] } as const;
@@ -15,28 +17,29 @@ const visibleWhen = { source: ['points', 'typed'] } as const;
 export const SOURCE_FIELDS = {
   source: {
     kind: 'choice',
-    label: 'Surface from',
+    label: msg('Surface from'),
     options: [SOURCE_OPTIONS.points, SOURCE_OPTIONS.saved, SOURCE_OPTIONS.typed],
   },
   // Breaklines alone can make a surface, so the count is checked when the surface is built.
   points: {
     kind: 'pointSet',
     usesCode: true,
-    label: 'Ground points',
+    label: msg('Ground points'),
     minCount: 0,
     visibleWhen: { source: ['points'] },
   },
   surface: {
     kind: 'dataset',
     datasetKind: 'surface',
-    label: 'Surface',
-    hint: 'Imported, or saved from Surface or Surface volume. Its triangles are kept.',
+    label: msg('Surface'),
+    hint: msg('Imported, or saved from Surface or Surface volume. Its triangles are kept.'),
     visibleWhen: { source: ['saved'] },
   },
   typedPoints: {
     kind: 'table',
-    label: 'Ground points',
-    rowLabel: 'Point',
+    label: msg('Ground points'),
+    rowLabel: msg('Point'),
+    getRowNoun: (count) => msg('{count, plural, one {point} other {points}}', { count }),
     minRows: 3,
     maxRows: 500,
     visibleWhen: { source: ['typed'] },
@@ -47,58 +50,66 @@ export const SOURCE_FIELDS = {
 const BREAKLINE_FIELDS = {
   breaklineCodes: {
     kind: 'text',
-    label: 'Codes of open lines',
-    hint: 'Each code joins its ground points into one line, in name order. For example TOP, KERB1',
-    section: 'Breaklines',
+    label: msg('Codes of open lines'),
+    hint: msg(
+      'Each code joins its ground points into one line, in name order. For example TOP, KERB1',
+    ),
+    section: msg('Breaklines'),
     visibleWhen,
   },
-  loopCodes: { kind: 'text', label: 'Codes of closed lines', section: 'Breaklines', visibleWhen },
+  loopCodes: {
+    kind: 'text',
+    label: msg('Codes of closed lines'),
+    section: msg('Breaklines'),
+    visibleWhen,
+  },
   hasPointLines: {
     kind: 'toggle',
-    label: 'Lines through chosen points',
-    section: 'Breaklines',
+    label: msg('Lines through chosen points'),
+    section: msg('Breaklines'),
     visibleWhen,
   },
   breaklinePoints: {
     kind: 'table',
-    label: 'Breakline points',
-    hint: 'In order along each line. Close joins a point back to the start of its line.',
-    rowLabel: 'Line point',
+    label: msg('Breakline points'),
+    hint: msg('In order along each line. Close joins a point back to the start of its line.'),
+    rowLabel: msg('Line point'),
+    getRowNoun: (count) => msg('{count, plural, one {line point} other {line points}}', { count }),
     minRows: 2,
     maxRows: 500,
-    section: 'Breaklines',
+    section: msg('Breaklines'),
     visibleWhen: { hasPointLines: [true] },
     columns: {
       point: POINT_COLUMN,
       join: {
         kind: 'choice',
-        label: 'Line',
+        label: msg('Line'),
         options: [
-          { value: 'continue', label: 'Continue' },
-          { value: 'end', label: 'End' },
-          { value: 'close', label: 'Close' },
+          { value: 'continue', label: msg('Continue') },
+          { value: 'end', label: msg('End') },
+          { value: 'close', label: msg('Close') },
         ],
       },
     },
   },
   hasImportedLines: {
     kind: 'toggle',
-    label: 'Lines from imported linework',
-    section: 'Breaklines',
+    label: msg('Lines from imported linework'),
+    section: msg('Breaklines'),
     visibleWhen,
   },
   breaklineLinework: {
     kind: 'dataset',
     datasetKind: 'linework',
-    label: 'Breakline linework',
-    section: 'Breaklines',
+    label: msg('Breakline linework'),
+    section: msg('Breaklines'),
     visibleWhen: { hasImportedLines: [true] },
   },
   breaklineLayers: {
     kind: 'text',
-    label: 'Layers or line names',
-    hint: 'Leave blank for every line that has heights',
-    section: 'Breaklines',
+    label: msg('Layers or line names'),
+    hint: msg('Leave blank for every line that has heights'),
+    section: msg('Breaklines'),
     visibleWhen: { hasImportedLines: [true] },
   },
 } as const satisfies Fields;
@@ -106,45 +117,48 @@ const BREAKLINE_FIELDS = {
 const BOUNDARY_FIELDS = {
   boundary: {
     kind: 'choice',
-    label: 'Boundary from',
-    section: 'Boundary',
+    label: msg('Boundary from'),
+    section: msg('Boundary'),
     options: [
-      { value: 'none', label: 'Outer edge' },
-      { value: 'code', label: 'Code' },
-      { value: 'points', label: 'Points' },
-      { value: 'linework', label: 'Linework' },
+      { value: 'none', label: msg('Outer edge') },
+      { value: 'code', label: msg('Code') },
+      { value: 'points', label: msg('Points') },
+      { value: 'linework', label: msg('Linework') },
     ],
   },
   boundaryCode: {
     kind: 'text',
-    label: 'Boundary code',
-    hint: 'Ground points with this code are joined in name order, for example TOE',
-    section: 'Boundary',
+    label: msg('Boundary code'),
+    hint: msg('Ground points with this code are joined in name order, for example TOE'),
+    section: msg('Boundary'),
     visibleWhen: { boundary: ['code'] },
   },
   boundaryPoints: {
     kind: 'table',
-    label: 'Boundary points',
-    hint: 'In order round the boundary. Unless all have heights, it takes its heights from the ground.',
-    rowLabel: 'Corner',
+    label: msg('Boundary points'),
+    hint: msg(
+      'In order round the boundary. Unless all have heights, it takes its heights from the ground.',
+    ),
+    rowLabel: msg('Corner'),
+    getRowNoun: (count) => msg('{count, plural, one {corner} other {corners}}', { count }),
     minRows: 3,
     maxRows: 500,
-    section: 'Boundary',
+    section: msg('Boundary'),
     visibleWhen: { boundary: ['points'] },
     columns: { point: POINT_COLUMN },
   },
   boundaryLinework: {
     kind: 'dataset',
     datasetKind: 'linework',
-    label: 'Boundary linework',
-    section: 'Boundary',
+    label: msg('Boundary linework'),
+    section: msg('Boundary'),
     visibleWhen: { boundary: ['linework'] },
   },
   boundaryLayer: {
     kind: 'text',
-    label: 'Layer or line name',
-    hint: 'Only if the linework has more than one closed line',
-    section: 'Boundary',
+    label: msg('Layer or line name'),
+    hint: msg('Only if the linework has more than one closed line'),
+    section: msg('Boundary'),
     visibleWhen: { boundary: ['linework'] },
   },
 } as const satisfies Fields;
@@ -165,8 +179,8 @@ export const SHAPING_FIELDS = {
 
 export const CONTOUR_INTERVAL_FIELD = {
   kind: 'length',
-  label: 'Contour interval',
-  hint: 'Leave blank for one that suits the ground',
+  label: msg('Contour interval'),
+  hint: msg('Leave blank for one that suits the ground'),
   sign: 'positive',
   isOptional: true,
 } as const;
@@ -174,8 +188,8 @@ export const CONTOUR_INTERVAL_FIELD = {
 /** The factor of a saved surface is known only once it is read, so the choice is always shown. */
 export const BASIS_FIELD = {
   kind: 'choice',
-  label: 'Areas and volumes',
-  hint: "Ground values are scaled only on the project's grid",
+  label: msg('Areas and volumes'),
+  hint: msg("Ground values are scaled only on the project's grid"),
   options: DISTANCE_BASIS_OPTIONS,
 } as const;
 
@@ -185,25 +199,25 @@ export const VOLUME_FIELDS = {
   ...SOURCE_FIELDS,
   base: {
     kind: 'choice',
-    label: 'Measure to',
-    hint: "A stockpile's own base joins the points round its edge",
+    label: msg('Measure to'),
+    hint: msg("A stockpile's own base joins the points round its edge"),
     options: [
-      { value: 'own', label: 'Own base' },
-      { value: 'level', label: 'Level' },
-      { value: 'surface', label: 'Surface' },
+      { value: 'own', label: msg('Own base') },
+      { value: 'level', label: msg('Level') },
+      { value: 'surface', label: msg('Surface') },
     ],
   },
   baseLevel: {
     kind: 'length',
-    label: 'Base level',
-    hint: 'Ground above it is cut, and ground below it is fill',
+    label: msg('Base level'),
+    hint: msg('Ground above it is cut, and ground below it is fill'),
     visibleWhen: { base: ['level'] },
   },
   baseSurface: {
     kind: 'dataset',
     datasetKind: 'surface',
-    label: 'Base surface',
-    hint: 'A design or another survey. Ground above it is cut, and ground below it is fill.',
+    label: msg('Base surface'),
+    hint: msg('A design or another survey. Ground above it is cut, and ground below it is fill.'),
     visibleWhen: { base: ['surface'] },
   },
   contourInterval: { ...CONTOUR_INTERVAL_FIELD, visibleWhen },

@@ -1,6 +1,7 @@
+import { type Label, msg } from '@/core/message';
 import type { DatasetPayload } from '@/model/dataset';
 import type { ReportTable, ReportValue } from '@/model/report';
-import { formatTableTitle } from '@/quantities/formatText';
+import { describeTableTitle } from '@/quantities/formatText';
 
 import { createValue } from '../core/reportParts';
 import { buildTable, COORDINATE_COLUMNS } from '../core/reportTables';
@@ -15,19 +16,21 @@ export function describeSurface(
   input: SurfaceInput,
 ): ReportValue[] {
   return [
-    ...(input.surface ? [createValue('surface', 'Surface', 'text', input.surface.name)] : []),
-    createValue('point_count', 'Surface points', 'count', surface.coordinates.length / 3),
-    createValue('triangle_count', 'Triangles', 'count', surface.triangles.length / 3),
+    ...(input.surface ? [createValue('surface', msg('Surface'), 'text', input.surface.name)] : []),
+    createValue('point_count', msg('Surface points'), 'count', surface.coordinates.length / 3),
+    createValue('triangle_count', msg('Triangles'), 'count', surface.triangles.length / 3),
     ...(breaklines.length > 0
-      ? [createValue('breakline_count', 'Breaklines', 'count', breaklines.length)]
+      ? [createValue('breakline_count', msg('Breaklines'), 'count', breaklines.length)]
       : []),
   ];
 }
 
-export function describeSurfaceMethod(input: SurfaceInput): string {
-  if (input.surface) return 'The saved triangles are used unchanged.';
-  const limit = input.boundary === 'none' ? 'their convex hull' : 'the boundary';
-  return `The points are joined in Delaunay triangles that follow any breaklines, within ${limit}.`;
+export function describeSurfaceMethod(input: SurfaceInput): Label {
+  if (input.surface) return msg('The saved triangles are used unchanged.');
+  return msg(
+    'The points are joined in Delaunay triangles that follow any breaklines, within {boundary, select, none {their convex hull} other {the boundary}}.',
+    { boundary: input.boundary ?? '' },
+  );
 }
 
 /** The details behind the warnings on the ground data. */
@@ -35,24 +38,29 @@ export function buildDataTables({ conflicts, heightlessNames }: ResolvedSurface)
   return [
     buildTable(
       'conflicts',
-      formatTableTitle('Height conflicts', conflicts.length, MAX_TABLE_ROW_COUNT),
+      describeTableTitle(msg('Height conflicts'), conflicts.length, MAX_TABLE_ROW_COUNT),
       conflicts.slice(0, MAX_TABLE_ROW_COUNT),
       [
-        ['used', 'Used', 'text', (row) => row.usedName],
-        ['not_used', 'Not used', 'text', (row) => row.otherName],
-        ['difference', 'Difference', 'length', (row) => row.otherLevel - row.usedLevel],
-        ['used_level', 'Level used', 'length', (row) => row.usedLevel],
-        ['cause', 'Cause', 'text', (row) => row.type],
+        ['used', msg('Used'), 'text', (row) => row.usedName],
+        ['not_used', msg('Not used'), 'text', (row) => row.otherName],
+        ['difference', msg('Difference'), 'length', (row) => row.otherLevel - row.usedLevel],
+        ['used_level', msg('Level used'), 'length', (row) => row.usedLevel],
+        [
+          'cause',
+          msg('Cause'),
+          'text',
+          (row) => (row.type === 'duplicate' ? msg('duplicate') : msg('crossing')),
+        ],
         ...COORDINATE_COLUMNS,
       ],
     ),
     buildTable(
       'left_out',
-      formatTableTitle('Points left out', heightlessNames.length, MAX_TABLE_ROW_COUNT),
+      describeTableTitle(msg('Points left out'), heightlessNames.length, MAX_TABLE_ROW_COUNT),
       heightlessNames.slice(0, MAX_TABLE_ROW_COUNT),
       [
-        ['point', 'Point', 'text', (name) => name],
-        ['cause', 'Cause', 'text', () => 'no height'],
+        ['point', msg('Point'), 'text', (name) => name],
+        ['cause', msg('Cause'), 'text', () => msg('no height')],
       ],
     ),
   ].filter(({ rows }) => rows.length > 0);

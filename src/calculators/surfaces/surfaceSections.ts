@@ -1,4 +1,5 @@
 import { type Job, scaleProgress } from '@/core/job';
+import { msg } from '@/core/message';
 import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
 import { createCentreline } from '@/domain/alignment/centreline';
 import { listPlanKeyPoints } from '@/domain/alignment/keyPoints';
@@ -33,20 +34,20 @@ import { buildDataTables, describeSurface } from './surfaceReport';
 const FIELDS = {
   ...SAVED_SOURCE_FIELDS,
   ...CENTRELINE_FIELDS,
-  interval: { kind: 'length', label: 'Section interval', sign: 'positive', defaultText: '20' },
+  interval: { kind: 'length', label: msg('Section interval'), sign: 'positive', defaultText: '20' },
   hasKeyPoints: {
     kind: 'toggle',
-    label: 'Sections at tangent points',
+    label: msg('Sections at tangent points'),
     visibleWhen: { centreline: ['alignment'] },
   },
   sideWidth: {
     kind: 'length',
-    label: 'Width each side',
-    hint: 'How far from the centreline to look for the catch points',
+    label: msg('Width each side'),
+    hint: msg('How far from the centreline to look for the catch points'),
     sign: 'positive',
     defaultText: '100',
   },
-  depth: { kind: 'length', label: 'Formation below profile', isOptional: true },
+  depth: { kind: 'length', label: msg('Formation below profile'), isOptional: true },
   ...EARTHWORKS_FIELDS,
   ...RANGE_FIELDS,
   ...RANGE_ZONE_FIELDS,
@@ -93,7 +94,7 @@ function* computeSurfaceSections(
 ): Job<Outcome<SectionsResult>> {
   const { interval, sideWidth } = input;
   if (sideWidth < input.formationWidth / 2)
-    return createFailure('range', ['sideWidth'], 'Must be at least half the formation width');
+    return createFailure('range', ['sideWidth'], msg('Must be at least half the formation width'));
   const alignment = resolveGradedAlignment(input, scale);
   if (!alignment.ok) return alignment;
   const centreline = createCentreline(alignment.value);
@@ -105,7 +106,7 @@ function* computeSurfaceSections(
     return createFailure(
       'tooManySections',
       ['interval'],
-      `This makes too many sections. The limit is ${MAX_SECTION_COUNT}.`,
+      msg('This makes too many sections. The limit is {limit}.', { limit: MAX_SECTION_COUNT }),
     );
   }
 
@@ -143,8 +144,8 @@ function* computeSurfaceSections(
 
 export const surfaceSectionsCalculator = defineCalculator({
   type: 'surface-sections',
-  label: 'Surface sections',
-  summary: 'Cross-sections and volumes cut from a surface along a centreline',
+  label: msg('Surface sections'),
+  summary: msg('Cross-sections and volumes cut from a surface along a centreline'),
   inputVersion: 1,
   fields: FIELDS,
   usesScale: 'factor',
@@ -159,11 +160,14 @@ export const surfaceSectionsCalculator = defineCalculator({
         ...describeAlignment(alignment, input.alignment?.name),
       ],
       tables: [...report.tables, ...buildDataTables(ground)],
-      method: `Each section has a ground level at every triangle edge that it crosses. ${report.method}`,
+      method: msg(
+        'Each section has a ground level at every triangle edge that it crosses. {method}',
+        { method: report.method },
+      ),
     };
   },
   example: {
-    title: 'Track across the hillside',
+    title: msg('Track across the hillside'),
     texts: {
       ...EXAMPLE_HILLSIDE,
       ...EXAMPLE_CENTRELINE,

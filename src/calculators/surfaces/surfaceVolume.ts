@@ -1,3 +1,4 @@
+import { joinSentences, msg } from '@/core/message';
 import type { SurfaceVolume } from '@/domain/surface/volume';
 import type { ReportValue } from '@/model/report';
 
@@ -8,12 +9,6 @@ import { EXAMPLE_STOCKPILE } from './examples';
 import { VOLUME_FIELDS, type VolumeInput } from './surfaceFields';
 import { buildDataTables, describeSurface, describeSurfaceMethod } from './surfaceReport';
 
-const BASE_METHODS: Record<VolumeInput['base'], string> = {
-  own: 'a base triangulated through the points of the edge',
-  level: 'the base level',
-  surface: 'the base surface',
-};
-
 function describeVolume(
   volume: SurfaceVolume,
   { base }: VolumeInput,
@@ -21,18 +16,18 @@ function describeVolume(
   const isOwnBase = base === 'own';
   const cut = createValue(
     'total_cut',
-    isOwnBase ? 'Volume above base' : 'Total cut',
+    isOwnBase ? msg('Volume above base') : msg('Total cut'),
     'volume',
     volume.cutVolume,
   );
   const fill = createValue(
     'total_fill',
-    isOwnBase ? 'Volume below base' : 'Total fill',
+    isOwnBase ? msg('Volume below base') : msg('Total fill'),
     'volume',
     volume.fillVolume,
   );
-  const net = createValue('net', 'Net volume', 'volume', volume.cutVolume - volume.fillVolume);
-  const planArea = createValue('plan_area', 'Plan area', 'area', volume.planArea);
+  const net = createValue('net', msg('Net volume'), 'volume', volume.cutVolume - volume.fillVolume);
+  const planArea = createValue('plan_area', msg('Plan area'), 'area', volume.planArea);
   if (!isOwnBase) return { headline: [cut, fill, net], values: [planArea] };
   const [larger, smaller] = volume.fillVolume > volume.cutVolume ? [fill, cut] : [cut, fill];
   return { headline: [larger, planArea], values: [smaller, net] };
@@ -40,14 +35,14 @@ function describeVolume(
 
 function describeBase({ baseLevel, baseSurface }: VolumeInput): ReportValue {
   return baseLevel === null
-    ? createValue('base', 'Measured to', 'text', baseSurface?.name ?? 'own base')
-    : createValue('base_level', 'Base level', 'length', baseLevel);
+    ? createValue('base', msg('Measured to'), 'text', baseSurface?.name ?? msg('own base'))
+    : createValue('base_level', msg('Base level'), 'length', baseLevel);
 }
 
 export const surfaceVolumeCalculator = defineCalculator({
   type: 'surface-volume',
-  label: 'Surface volume',
-  summary: 'A stockpile, or cut and fill to a level or another surface',
+  label: msg('Surface volume'),
+  summary: msg('A stockpile, or cut and fill to a level or another surface'),
   inputVersion: 1,
   fields: VOLUME_FIELDS,
   usesScale: 'factor',
@@ -59,18 +54,24 @@ export const surfaceVolumeCalculator = defineCalculator({
       values: [
         ...values,
         describeBase(input),
-        createValue('cut_area', 'Area in cut', 'area', volume.cutArea),
-        createValue('fill_area', 'Area in fill', 'area', volume.fillArea),
-        createValue('max_cut', 'Highest above base', 'length', volume.maxCutDepth),
-        createValue('max_fill', 'Deepest below base', 'length', volume.maxFillDepth),
+        createValue('cut_area', msg('Area in cut'), 'area', volume.cutArea),
+        createValue('fill_area', msg('Area in fill'), 'area', volume.fillArea),
+        createValue('max_cut', msg('Highest above base'), 'length', volume.maxCutDepth),
+        createValue('max_fill', msg('Deepest below base'), 'length', volume.maxFillDepth),
         ...describeSurface(ground, input),
         ...describeScale({ ...scale, basis: input.basis }),
       ],
       sketches: contours ? [contours.sketch, cutFillSketch] : [cutFillSketch],
       tables: buildDataTables(ground),
-      method: `${describeSurfaceMethod(input)} Volumes are exact prisms between the triangles and ${BASE_METHODS[input.base]}, split at the zero line. Cut is above the base, and net is cut less fill.`,
+      method: joinSentences([
+        describeSurfaceMethod(input),
+        msg(
+          'Volumes are exact prisms between the triangles and {base, select, own {a base triangulated through the points of the edge} level {the base level} other {the base surface}}, split at the zero line. Cut is above the base, and net is cut less fill.',
+          { base: input.base },
+        ),
+      ]),
     };
   },
   buildDataset: ({ dataset }) => dataset,
-  example: { title: 'Gravel stockpile', texts: EXAMPLE_STOCKPILE },
+  example: { title: msg('Gravel stockpile'), texts: EXAMPLE_STOCKPILE },
 });

@@ -1,6 +1,6 @@
 import { createValue } from '@/calculators/core/reportParts';
 import { includeIf } from '@/core/lists';
-import type { RichText } from '@/core/message';
+import { type Label, msg } from '@/core/message';
 import { isWithinLimit } from '@/core/numbers';
 import { computeBearing, ORIGIN } from '@/domain/geometry/plane';
 import { type Closure, computePrecision, isClosureAccepted } from '@/domain/traverse/closure';
@@ -13,20 +13,20 @@ export function buildClosureHeadline(closure: Closure): ReportValue[] {
   const precision = computePrecision(closure);
   return [
     precision === null
-      ? createValue('precision', 'Precision', 'text', 'Perfect closure')
-      : createValue('precision', 'Precision', 'ratio', precision),
-    createValue('misclosure', 'Misclosure', 'length', closure.linearMisclosure),
+      ? createValue('precision', msg('Precision'), 'text', msg('Perfect closure'))
+      : createValue('precision', msg('Precision'), 'ratio', precision),
+    createValue('misclosure', msg('Misclosure'), 'length', closure.linearMisclosure),
   ];
 }
 
 export function buildMisclosureValues(closure: Closure): ReportValue[] {
   const bearing = computeBearing(ORIGIN, { e: closure.misE, n: closure.misN });
   return [
-    createValue('misclosure_e', 'Misclosure E', 'easting', closure.misE),
-    createValue('misclosure_n', 'Misclosure N', 'northing', closure.misN),
+    createValue('misclosure_e', msg('Misclosure E'), 'easting', closure.misE),
+    createValue('misclosure_n', msg('Misclosure N'), 'northing', closure.misN),
     ...includeIf(
       computePrecision(closure) !== null,
-      createValue('misclosure_bearing', 'Misclosure bearing', 'bearing', bearing),
+      createValue('misclosure_bearing', msg('Misclosure bearing'), 'bearing', bearing),
     ),
   ];
 }
@@ -34,29 +34,36 @@ export function buildMisclosureValues(closure: Closure): ReportValue[] {
 export function buildClosureCheck(closure: Closure, denominator: number): Check {
   const precision = computePrecision(closure);
   const isPassed = isClosureAccepted(closure, denominator);
-  const isRoundedToLimit = precision !== null && Math.round(precision) >= denominator;
-  const failure = isRoundedToLimit ? ' when rounded, just outside ' : ', outside ';
   const limit = { kind: 'ratio', value: denominator } as const;
-  const detail: RichText =
+  const isRoundedToLimit = precision !== null && Math.round(precision) >= denominator;
+  const failureKind = isRoundedToLimit ? 'marginal' : 'fail';
+  const detail =
     precision === null
-      ? ['No misclosure, within ', limit]
-      : [{ kind: 'ratio', value: precision }, isPassed ? ', within ' : failure, limit];
-  return { key: 'closure', label: 'Closure', isPassed, detail };
+      ? msg('No misclosure, within {limit}', { limit })
+      : msg(
+          '{status, select, pass {{precision}, within} marginal {{precision} when rounded, just outside} other {{precision}, outside}} {limit}',
+          {
+            status: isPassed ? 'pass' : failureKind,
+            precision: { kind: 'ratio', value: precision },
+            limit,
+          },
+        );
+  return { key: 'closure', label: msg('Closure'), isPassed, detail };
 }
 
 /** A check of a signed value against a limit on its magnitude. */
 export function buildLimitCheck(
   key: string,
-  label: string,
+  label: Label,
   kind: 'length' | 'smallAngle',
   { value, limit }: { value: number; limit: number },
 ): Check {
   const isPassed = isWithinLimit(value, limit);
   const isLargeAngle = kind === 'smallAngle' && Math.abs(value) > MAX_SMALL_ANGLE;
-  const detail: RichText = [
-    { kind: isLargeAngle ? 'angle' : kind, value: Math.abs(value) },
-    isPassed ? ', within ' : ', outside ',
-    { kind, value: limit },
-  ];
+  const detail = msg('{value}, {isPassed, select, true {within} other {outside}} {limit}', {
+    isPassed,
+    value: { kind: isLargeAngle ? 'angle' : kind, value: Math.abs(value) },
+    limit: { kind, value: limit },
+  });
   return { key, label, isPassed, detail };
 }

@@ -1,3 +1,4 @@
+import { msg } from '@/core/message';
 import { requireValue } from '@/core/outcome';
 import { computeBounds, computeExtent } from '@/domain/geometry/plane';
 import { computePrecision, type LinearClosure } from '@/domain/traverse/closure';
@@ -18,13 +19,18 @@ export function drawMisclosure(
   const end = path[path.length - 1];
   const { e, n } = known;
   const tip = { e: e + (end.e - e) * enlargement, n: n + (end.n - n) * enlargement };
-  const label = enlargement === 1 ? 'Misclosure' : `Misclosure ×${enlargement}`;
+  const label =
+    enlargement === 1 ? msg('Misclosure') : msg('Misclosure ×{enlargement}', { enlargement });
   return {
     shapes: [{ type: 'path', role: 'error', vertices: [{ e, n }, tip], isClosed: false, label }],
-    caption: [
-      'The misclosure of ',
-      { kind: 'length', value: closure.linearMisclosure },
-      enlargement === 1 ? ' is drawn to scale.' : ` is drawn ${enlargement} times its size.`,
-    ],
+    caption:
+      enlargement === 1
+        ? msg('The misclosure of {linearMisclosure} is drawn to scale.', {
+            linearMisclosure: { kind: 'length', value: closure.linearMisclosure },
+          })
+        : msg('The misclosure of {linearMisclosure} is drawn {enlargement} times its size.', {
+            linearMisclosure: { kind: 'length', value: closure.linearMisclosure },
+            enlargement,
+          }),
   };
 }

@@ -1,3 +1,4 @@
+import { msg } from '@/core/message';
 import { createFailure, createSuccess, type FieldPath, type Outcome } from '@/core/outcome';
 import { LENGTH_TOLERANCE } from '@/domain/geometry/coincidence';
 import type { Alignment } from '@/model/datasets/alignment';
@@ -75,33 +76,45 @@ export function resolveDistance(
   { allowsBeyondEnds = false } = {},
 ): Outcome<number> {
   if (zone !== null && !zones[zone - 1]) {
-    const range = zones.length === 1 ? 'only zone 1' : `zones 1 to ${zones.length}`;
-    return createFailure('unknownZone', path, `This alignment has ${range}`);
+    const message = msg(
+      'This alignment has {zoneCount, plural, =1 {only zone 1} other {zones 1 to #}}',
+      { zoneCount: zones.length },
+    );
+    return createFailure('unknownZone', path, message);
   }
   const candidates = zone === null ? zones : [zones[zone - 1]];
   const distances = findDistances(candidates, chainage);
   if (distances.length === 1) return createSuccess(distances[0]);
   if (distances.length > 1) {
-    const message =
-      'A station equation repeats this chainage. Turn on zones under Station equations, and give its zone.';
+    const message = msg(
+      'A station equation repeats this chainage. Turn on zones under Station equations, and give its zone.',
+    );
     return createFailure('repeatedChainage', path, message);
   }
   const first = candidates[0];
   const last = candidates[candidates.length - 1];
   if (chainage > first.startChainage && chainage < last.endChainage) {
-    return createFailure('skippedChainage', path, 'A station equation skips this chainage');
+    return createFailure('skippedChainage', path, msg('A station equation skips this chainage'));
   }
   const isBeforeStart = chainage < first.startChainage;
   const nearest = isBeforeStart ? first : last;
   if (allowsBeyondEnds && nearest === zones[isBeforeStart ? 0 : zones.length - 1]) {
     return createSuccess(nearest.startDistance + (chainage - nearest.startChainage));
   }
-  return createFailure('outsideAlignment', path, [
-    `${zone === null ? 'The alignment' : `Zone ${zone}`} runs from `,
-    { kind: 'chainage', value: first.startChainage },
-    ' to ',
-    { kind: 'chainage', value: last.endChainage },
-  ]);
+  return createFailure(
+    'outsideAlignment',
+    path,
+    zone === null
+      ? msg('The alignment runs from {startChainage} to {endChainage}', {
+          startChainage: { kind: 'chainage', value: first.startChainage },
+          endChainage: { kind: 'chainage', value: last.endChainage },
+        })
+      : msg('Zone {zone} runs from {startChainage} to {endChainage}', {
+          zone,
+          startChainage: { kind: 'chainage', value: first.startChainage },
+          endChainage: { kind: 'chainage', value: last.endChainage },
+        }),
+  );
 }
 
 /** The distances of the rows of the table `tableKey`, with an error beside each bad chainage. */

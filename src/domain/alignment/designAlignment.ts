@@ -1,3 +1,4 @@
+import { msg } from '@/core/message';
 import { createFailure, createSuccess, type Outcome, type Warning } from '@/core/outcome';
 import type { Alignment, ProfileCurve, Pvi, StationEquation } from '@/model/datasets/alignment';
 
@@ -34,12 +35,10 @@ function locateEquations(input: AlignmentInput, length: number): Outcome<Station
       return createFailure(
         'range',
         ['equations', equations.length, 'backChainage'],
-        [
-          'Must be between ',
-          { kind: 'chainage', value: previous.aheadChainage },
-          ' and ',
-          { kind: 'chainage', value: previous.aheadChainage + length - previous.distance },
-        ],
+        msg('Must be between {minimum} and {maximum}', {
+          minimum: { kind: 'chainage', value: previous.aheadChainage },
+          maximum: { kind: 'chainage', value: previous.aheadChainage + length - previous.distance },
+        }),
       );
     }
     previous = { distance, aheadChainage };
@@ -73,7 +72,7 @@ function locateProfile(rows: PviInput[], alignment: Alignment): Outcome<Pvi[]> {
   const ends = [0, computeAlignmentLength(alignment)];
   const warnings: Warning[] = [];
   if (profile.length > 0 && ends.some((distance) => !evaluateProfile(changes, distance))) {
-    const message = 'The profile does not cover the whole alignment. The rest has no levels.';
+    const message = msg('The profile does not cover the whole alignment. The rest has no levels.');
     warnings.push({ code: 'shortProfile', message });
   }
   return createSuccess(profile, warnings);

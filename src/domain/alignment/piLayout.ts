@@ -1,4 +1,5 @@
 import { normalizeSignedAngle } from '@/core/angles';
+import { msg } from '@/core/message';
 import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
 import { placeCurve } from '@/domain/curves/curveSetOut';
 import { type HorizontalCurve, solveHorizontalCurve } from '@/domain/curves/horizontalCurve';
@@ -45,19 +46,19 @@ function solveBend(pi: PiInput, index: number, deflection: number | null): Outco
     return createFailure(
       'reversal',
       ['pis', index, 'point', 'e'],
-      'The line turns straight back here',
+      msg('The line turns straight back here'),
     );
   }
   if (pi.radius === null) {
     return entryLength + exitLength > 0
-      ? createFailure('blank', path, 'A transition needs a radius')
+      ? createFailure('blank', path, msg('A transition needs a radius'))
       : createSuccess({ deflection: deflection ?? 0, curve: null });
   }
   if (deflection === null) {
-    return createFailure('curveAtEnd', path, 'The first and last points have no curve');
+    return createFailure('curveAtEnd', path, msg('The first and last points have no curve'));
   }
   if (delta < MIN_DEFLECTION_DEGREES) {
-    return createFailure('straight', path, 'The line does not turn here, so it has no curve');
+    return createFailure('straight', path, msg('The line does not turn here, so it has no curve'));
   }
   const design = { delta, radius: pi.radius, entryLength, exitLength };
   const curve = solveHorizontalCurve(design, ['pis', index, 'entryLength']);
@@ -73,7 +74,7 @@ export function layOutPis(pis: readonly PiInput[], scaleFactor: number): Outcome
   const shortIndex = legs.findIndex(({ length }) => length < LENGTH_TOLERANCE);
   if (shortIndex >= 0) {
     const path = ['pis', shortIndex + 1, 'point', 'e'];
-    return createFailure('coincident', path, 'This is the same as the point before');
+    return createFailure('coincident', path, msg('This is the same as the point before'));
   }
   const elements: AlignmentElement[] = [];
   const bends: PiBend[] = [];
@@ -93,10 +94,9 @@ export function layOutPis(pis: readonly PiInput[], scaleFactor: number): Outcome
       return createFailure(
         'tangentsOverlap',
         ['pis', curve ? index : index - 1, 'radius'],
-        [
-          'The curve does not fit: its tangent is too long by ',
-          { kind: 'length', value: -straightLength },
-        ],
+        msg('The curve does not fit: its tangent is too long by {length}', {
+          length: { kind: 'length', value: -straightLength },
+        }),
       );
     }
     if (straightLength > MIN_STRAIGHT_LENGTH) {

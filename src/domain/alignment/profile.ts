@@ -1,3 +1,4 @@
+import { type Label, msg } from '@/core/message';
 import type { Pvi } from '@/model/datasets/alignment';
 
 import { LENGTH_TOLERANCE } from '../geometry/coincidence';
@@ -129,7 +130,7 @@ export function findTurningPoint({
 export interface ProfileError {
   code: 'tooFewPvis' | 'notIncreasing' | 'curveAtEnd' | 'curvesOverlap';
   index: number;
-  message: string;
+  message: Label;
 }
 
 /** Rounded PVIs make abutting curves overlap slightly; 10 mm changes no level by 0.1 mm. */
@@ -138,17 +139,21 @@ const MAX_CURVE_OVERLAP = 0.01;
 /** The first reason why `profile` cannot be evaluated, or null. */
 export function findProfileError(profile: readonly Pvi[]): ProfileError | null {
   if (profile.length === 1) {
-    return { code: 'tooFewPvis', index: 0, message: 'A profile needs at least 2 levels' };
+    return { code: 'tooFewPvis', index: 0, message: msg('A profile needs at least 2 levels') };
   }
   let index = profile.findIndex(
     (pvi, pviIndex) => pviIndex > 0 && pvi.distance <= profile[pviIndex - 1].distance,
   );
-  if (index >= 0) return { code: 'notIncreasing', index, message: 'Chainage must increase' };
+  if (index >= 0) return { code: 'notIncreasing', index, message: msg('Chainage must increase') };
   index = profile.findIndex(
     (pvi, pviIndex) => pvi.curve && (pviIndex === 0 || pviIndex === profile.length - 1),
   );
   if (index >= 0) {
-    return { code: 'curveAtEnd', index, message: 'A vertical curve needs a grade on both sides' };
+    return {
+      code: 'curveAtEnd',
+      index,
+      message: msg('A vertical curve needs a grade on both sides'),
+    };
   }
   const changes = listGradeChanges(profile);
   index = changes.findIndex(
@@ -156,6 +161,6 @@ export function findProfileError(profile: readonly Pvi[]): ProfileError | null {
       pviIndex > 0 && change.startDistance < changes[pviIndex - 1].endDistance - MAX_CURVE_OVERLAP,
   );
   if (index < 0) return null;
-  const message = 'The vertical curve is too long to fit between its neighbours';
+  const message = msg('The vertical curve is too long to fit between its neighbours');
   return { code: 'curvesOverlap', index: profile[index].curve ? index : index - 1, message };
 }

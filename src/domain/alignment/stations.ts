@@ -1,3 +1,4 @@
+import { msg } from '@/core/message';
 import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
 import { computeSum } from '@/core/statistics';
 import { LENGTH_TOLERANCE } from '@/domain/geometry/coincidence';
@@ -70,10 +71,10 @@ export function listStations(request: StationRequest): Outcome<Station[]> {
     return createFailure(
       'tooManyStations',
       ['interval'],
-      [
-        `This gives too many pegs: the limit is ${MAX_STATION_COUNT}. Use an interval of at least `,
-        { kind: 'length', value: minInterval },
-      ],
+      msg(
+        'This gives too many pegs: the limit is {limit}. Use an interval of at least {minInterval}',
+        { limit: MAX_STATION_COUNT, minInterval: { kind: 'length', value: minInterval } },
+      ),
     );
   }
   ranges.forEach(({ from, to }, zoneIndex) => {

@@ -1,3 +1,4 @@
+import { joinSentences, msg, t } from '@/core/message';
 import {
   createFailure,
   createSuccess,
@@ -49,7 +50,10 @@ export interface Parcel {
 }
 
 export function getSideName(corners: readonly { name: string }[], index: number): string {
-  return `${corners[index].name} to ${corners[(index + 1) % corners.length].name}`;
+  return t('{from} to {to}', {
+    from: corners[index].name,
+    to: corners[(index + 1) % corners.length].name,
+  });
 }
 
 /** First-order propagation of independent errors: σ² = ¼ Σ σᵢ² |Pᵢ₊₁ − Pᵢ₋₁|². */
@@ -70,7 +74,7 @@ function buildRing(corners: readonly Corner[], radiusFactor: number): Outcome<Ri
     const { e, n, arc } = corner;
     const chord = computeDistance(corner, corners[(index + 1) % corners.length]);
     if (chord < DUPLICATE_DISTANCE) {
-      const message = 'Same as the point before it';
+      const message = msg('Same as the point before it');
       errors.push({ code: 'duplicatePoint', path: ['points', index + 1, 'point'], message });
       return { e, n };
     }
@@ -80,10 +84,9 @@ function buildRing(corners: readonly Corner[], radiusFactor: number): Outcome<Ri
     errors.push({
       code: 'radiusTooSmall',
       path: ['points', index, 'radius'],
-      message: [
-        'Must be at least half the chord: ',
-        { kind: 'length', value: chord / radiusFactor / 2 },
-      ],
+      message: msg('Must be at least half the chord: {length}', {
+        length: { kind: 'length', value: chord / radiusFactor / 2 },
+      }),
     });
     return { e, n };
   });
@@ -95,16 +98,16 @@ export function describeCrossings(
   crossings: readonly Crossing[],
 ): Warning[] {
   if (crossings.length === 0) return [];
-  const sentences = crossings
-    .slice(0, MAX_NAMED_CROSSING_COUNT)
-    .map(
-      ([first, second]) =>
-        `Side ${getSideName(corners, first)} meets side ${getSideName(corners, second)}.`,
-    );
-  if (crossings.length > MAX_NAMED_CROSSING_COUNT) sentences.push('More sides meet.');
+  const sentences = crossings.slice(0, MAX_NAMED_CROSSING_COUNT).map(([first, second]) =>
+    msg('Side {first} meets side {second}.', {
+      first: getSideName(corners, first),
+      second: getSideName(corners, second),
+    }),
+  );
+  if (crossings.length > MAX_NAMED_CROSSING_COUNT) sentences.push(msg('More sides meet.'));
   return [
-    { code: 'selfIntersection', message: 'Polygon crosses itself; area may be wrong' },
-    { code: 'crossingSides', message: sentences.join(' ') },
+    { code: 'selfIntersection', message: msg('Polygon crosses itself; area may be wrong') },
+    { code: 'crossingSides', message: joinSentences(sentences) },
   ];
 }
 
@@ -114,7 +117,7 @@ export function computeArea(points: readonly Corner[], radiusFactor = 1): Outcom
     points.length > 1 && computeDistance(points[0], points[points.length - 1]) < DUPLICATE_DISTANCE;
   const corners = repeatsFirst ? points.slice(0, -1) : points;
   if (corners.length < 3) {
-    return createFailure('tooFewPoints', ['points'], 'Enter at least 3 different points');
+    return createFailure('tooFewPoints', ['points'], msg('Enter at least 3 different points'));
   }
   const outcome = buildRing(corners, radiusFactor);
   if (!outcome.ok) return outcome;

@@ -1,5 +1,6 @@
 import { normalizeBearing } from '@/core/angles';
 import type { Job } from '@/core/job';
+import { msg } from '@/core/message';
 import { bisectInterval } from '@/core/numbers';
 import { createFailure, createSuccess, type Outcome, type Warning } from '@/core/outcome';
 import {
@@ -166,29 +167,32 @@ export function* computeCutOff(
     return createFailure(
       'selfIntersection',
       ['cutArea'],
-      'The polygon crosses itself, so it cannot be divided',
+      msg('The polygon crosses itself, so it cannot be divided'),
     );
   }
   if (area > parcel.area - AREA_TOLERANCE) {
-    return createFailure('areaTooLarge', ['cutArea'], 'Must be less than the whole area');
+    return createFailure('areaTooLarge', ['cutArea'], msg('Must be less than the whole area'));
   }
   const [cut, ...others] = yield* findCutOffs(parcel, area, rule);
   if (!cut) {
-    const message =
-      'No single straight line from there cuts off this area. Try the other side or another point.';
+    const message = msg(
+      'No single straight line from there cuts off this area. Try the other side or another point.',
+    );
     return createFailure('noSolution', ['cutArea'], message);
   }
   const warnings: Warning[] = [];
   if (cut.ends.length > 2) {
-    const message =
-      'The cut-off line leaves the polygon and re-enters it, so it makes more than two pieces';
+    const message = msg(
+      'The cut-off line leaves the polygon and re-enters it, so it makes more than two pieces',
+    );
     warnings.push({ code: 'severalPieces', message });
   }
   if (
     others.some((other) => cut.ends.every((end) => computeDistance(end, other.ends[1]) > 0.001))
   ) {
-    const message =
-      'More than one line through the point cuts off this area. The shortest is shown.';
+    const message = msg(
+      'More than one line through the point cuts off this area. The shortest is shown.',
+    );
     warnings.push({ code: 'severalSolutions', message });
   }
   return createSuccess(cut, warnings);

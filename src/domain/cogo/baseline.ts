@@ -1,4 +1,5 @@
 import { RADIANS_PER_DEGREE } from '@/core/angles';
+import { msg } from '@/core/message';
 import {
   createFailure,
   createSuccess,
@@ -59,7 +60,9 @@ function resolveSweep(
     return createFailure(
       'radiusTooSmall',
       ['radius'],
-      ['The radius must be at least half the chord: ', { kind: 'length', value: halfChord }],
+      msg('The radius must be at least half the chord: {halfChord}', {
+        halfChord: { kind: 'length', value: halfChord },
+      }),
     );
   }
   const halfSweep = Math.asin(Math.min(1, halfChord / radius));
@@ -70,8 +73,8 @@ function resolveSweep(
     ((turn === 'left' ? -2 : 2) * halfSweep) / RADIANS_PER_DEGREE,
     checkMagnification(
       sensitivity,
-      'The arc is nearly a semicircle, which three points fix better than a radius.',
-      'its middle',
+      msg('The arc is nearly a semicircle, which three points fix better than a radius.'),
+      msg('its middle'),
     ),
   );
 }
@@ -87,7 +90,7 @@ export function createBaseline(input: BaselineInput, scaleFactor: number): Outco
     return createFailure(
       'coincidentPoints',
       ['end'],
-      'The end is at the same position as the start',
+      msg('The end is at the same position as the start'),
     );
   const arc = bulge ? computeArc(start, end, bulge) : null;
   return createSuccess({ polyline, line, length: line.keyDistances[1], arc }, sweep.warnings);
@@ -98,13 +101,19 @@ function checkExtension({ length }: Baseline, positions: readonly OffsetPosition
   if (outsideCount === 0) return [];
   const getReach = ({ foot }: OffsetPosition): number =>
     Math.max(foot.distance, length - foot.distance);
-  const subject = outsideCount === 1 ? '1 point is' : `${outsideCount} points are`;
+
   return [
-    { code: 'beyondEnd', message: `${subject} beyond an end, so the line or arc is extended.` },
+    {
+      code: 'beyondEnd',
+      message: msg(
+        '{outsideCount, plural, one {# point is} other {# points are}} beyond an end, so the line or arc is extended.',
+        { outsideCount },
+      ),
+    },
     ...checkMagnification(
       getReach(findMaximum(positions, getReach)) / length,
-      'The extension is much longer than the line or arc.',
-      'the farthest point',
+      msg('The extension is much longer than the line or arc.'),
+      msg('the farthest point'),
     ),
   ];
 }
@@ -124,7 +133,7 @@ export function computeOffsetPositions(
     return createFailure(
       'beyondCentre',
       getOffsetPath(invalidIndex),
-      'This offset goes past the centre of the arc',
+      msg('This offset goes past the centre of the arc'),
     );
   }
   const positions = requests.map(({ distance, offset }) => {
@@ -148,7 +157,7 @@ export function measureOffsets(
     return createFailure(
       'atCentre',
       ['points', centreIndex, 'point'],
-      'This point is the centre of the arc, so it has no single chainage',
+      msg('This point is the centre of the arc, so it has no single chainage'),
     );
   }
   const positions = points.map(({ e, n }) => {
@@ -170,14 +179,16 @@ export function divideByInterval(length: number, interval: number): Outcome<numb
     return createFailure(
       'tooManyParts',
       ['interval'],
-      `This gives more than ${MAX_PART_COUNT} parts. Use a longer interval.`,
+      msg('This gives more than {limit} parts. Use a longer interval.', { limit: MAX_PART_COUNT }),
     );
   }
   if (partCount === 1) {
     return createFailure(
       'range',
       ['interval'],
-      ['The interval must be less than the length of ', { kind: 'length', value: length }],
+      msg('The interval must be less than the length of {length}', {
+        length: { kind: 'length', value: length },
+      }),
     );
   }
   return createSuccess([
@@ -192,7 +203,7 @@ export function divideEqually(length: number, partCount: number): Outcome<number
     return createFailure(
       'range',
       ['partCount'],
-      `Enter a whole number from 2 to ${MAX_PART_COUNT}`,
+      msg('Enter a whole number from 2 to {limit}', { limit: MAX_PART_COUNT }),
     );
   }
   return createSuccess(

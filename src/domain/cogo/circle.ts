@@ -1,4 +1,5 @@
 import { computeSinCos, normalizeSignedAngle } from '@/core/angles';
+import { msg } from '@/core/message';
 import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
 import { findRepeatedIndex, LENGTH_TOLERANCE } from '@/domain/geometry/coincidence';
 import {
@@ -29,7 +30,7 @@ export function computeCircle(
     return createFailure(
       'coincidentPoints',
       [repeatedIndex === 1 ? 'middle' : 'end'],
-      'This point is at the same position as one of the others',
+      msg('This point is at the same position as one of the others'),
     );
   }
   const sides = [
@@ -43,7 +44,7 @@ export function computeCircle(
     return createFailure(
       'collinearPoints',
       ['middle'],
-      'The three points are on a straight line, so no circle passes through them',
+      msg('The three points are on a straight line, so no circle passes through them'),
     );
   }
   // The deflection between the two chords is half the central angle.
@@ -64,8 +65,8 @@ export function computeCircle(
     { centre, radius, sweep: 2 * halfSweep },
     checkMagnification(
       magnification,
-      'The points are not well spread around the circle.',
-      'the centre',
+      msg('The points are not well spread around the circle.'),
+      msg('the centre'),
     ),
   );
 }

@@ -4,6 +4,7 @@ import {
   normalizeSignedAngle,
   RADIANS_PER_DEGREE,
 } from '@/core/angles';
+import { msg } from '@/core/message';
 import { createFailure, createSuccess, type Failure, type Outcome } from '@/core/outcome';
 import { computeSum, findMaximum } from '@/core/statistics';
 import { areCoincident, findRepeatedIndex } from '@/domain/geometry/coincidence';
@@ -107,12 +108,12 @@ function estimateStation(sights: readonly StationSight[]): Outcome<OrientedStati
       ? createFailure(
           'blank',
           ['sights', blankIndex, 'distance'],
-          'With two points, both need a distance',
+          msg('With two points, both need a distance'),
         )
       : createFailure(
           'identicalSights',
           ['sights'],
-          'The two points have the same direction and distance',
+          msg('The two points have the same direction and distance'),
         );
   }
   const triples = sights.flatMap((middle, index) =>
@@ -190,15 +191,16 @@ function summarizeAdjustment(
   const warnings = checkMagnification(
     computeMagnification(equations.map(({ coefficients }) => coefficients)),
     equations.length === sights.length
-      ? 'The station is near the danger circle, or the sights are too close in direction.'
-      : 'The known points are close together for their distance from the station.',
-    'the station',
+      ? msg('The station is near the danger circle, or the sights are too close in direction.')
+      : msg('The known points are close together for their distance from the station.'),
+    msg('the station'),
   );
   if (redundancy === 0) {
     warnings.push({
       code: 'noRedundancy',
-      message:
+      message: msg(
         'Nothing checks three directions. Add a distance or a fourth point in a free station.',
+      ),
     });
   }
   const sigma = { e, n, orientation: radians / RADIANS_PER_DEGREE };
@@ -214,7 +216,7 @@ function validateSights(sights: readonly StationSight[]): Failure | null {
     return createFailure(
       'coincidentPoints',
       ['sights', repeatedIndex, 'point'],
-      'This point is at the same position as an earlier one',
+      msg('This point is at the same position as an earlier one'),
     );
   }
   const invalidIndex = sights.findIndex(({ direction }) => Math.abs(direction) > 360);
@@ -223,7 +225,7 @@ function validateSights(sights: readonly StationSight[]): Failure | null {
     : createFailure(
         'range',
         ['sights', invalidIndex, 'direction'],
-        'This is more than a full circle',
+        msg('This is more than a full circle'),
       );
 }
 
@@ -254,6 +256,6 @@ export function computeFreeStation(
   return createFailure(
     'noConvergence',
     ['sights'],
-    'These sights do not fix one position. Check each reading against its point.',
+    msg('These sights do not fix one position. Check each reading against its point.'),
   );
 }

@@ -1,4 +1,5 @@
 import { computeSinCos, normalizeSignedAngle } from '@/core/angles';
+import { msg } from '@/core/message';
 import {
   createFailure,
   createSuccess,
@@ -55,21 +56,23 @@ export function computeLineCrossing(first: Line, second: Line): PlanePoint {
 
 function acceptSolutions(solutions: Solution[], cutAngle: number): Outcome<Intersection> {
   if (solutions.length === 2 && areCoincident(solutions[0], solutions[1])) {
-    const message =
-      'Weak geometry. The figures only touch, so there is one solution, and a small error moves it a long way.';
+    const message = msg(
+      'Weak geometry. The figures only touch, so there is one solution, and a small error moves it a long way.',
+    );
     return createSuccess({ solutions: [solutions[0]], cutAngle: 0 }, [
       { code: 'weakGeometry', message },
     ]);
   }
   const warning: Warning = {
     code: 'weakGeometry',
-    message: [
-      'Weak geometry. The angle of cut is ',
-      { kind: 'angle', value: cutAngle },
-      ', under the limit of ',
-      { kind: 'angle', value: MIN_CUT_ANGLE },
-      `. An error moves the point ${(1 / computeSinCos(cutAngle).sin).toFixed(1)} times as far as with a square cut.`,
-    ],
+    message: msg(
+      'Weak geometry. The angle of cut is {cutAngle}, under the limit of {minCutAngle}. An error moves the point {value} times as far as with a square cut.',
+      {
+        cutAngle: { kind: 'angle', value: cutAngle },
+        minCutAngle: { kind: 'angle', value: MIN_CUT_ANGLE },
+        value: (1 / computeSinCos(cutAngle).sin).toFixed(1),
+      },
+    ),
   };
   // The margin keeps a cut of exactly the limit from failing by rounding.
   return createSuccess({ solutions, cutAngle }, cutAngle < MIN_CUT_ANGLE - 1e-9 ? [warning] : []);
@@ -89,13 +92,13 @@ export function intersectLines(
     ? createFailure(
         'coincidentLines',
         errorPath,
-        'The two lines are the same line, so they have no single crossing',
+        msg('The two lines are the same line, so they have no single crossing'),
       )
-    : createFailure('parallelLines', errorPath, [
-        'The lines are parallel, ',
-        { kind: 'length', value: gap },
-        ' apart',
-      ]);
+    : createFailure(
+        'parallelLines',
+        errorPath,
+        msg('The lines are parallel, {gap} apart', { gap: { kind: 'length', value: gap } }),
+      );
 }
 
 export function intersectLineAndCircle(
@@ -106,11 +109,13 @@ export function intersectLineAndCircle(
   const { along, offset } = computeLineOffset(origin, bearing, centre);
   const gap = Math.abs(offset) - radius;
   if (gap >= LENGTH_TOLERANCE) {
-    return createFailure('circleMissesLine', errorPath, [
-      'The circle misses the line: this distance is ',
-      { kind: 'length', value: gap },
-      ' too short',
-    ]);
+    return createFailure(
+      'circleMissesLine',
+      errorPath,
+      msg('The circle misses the line: this distance is {gap} too short', {
+        gap: { kind: 'length', value: gap },
+      }),
+    );
   }
   const halfChord = Math.sqrt(Math.max(0, (radius - offset) * (radius + offset)));
   const first = computePolarPoint(origin, bearing, along - halfChord);
@@ -134,18 +139,23 @@ export function intersectCircles(
   const sum = first.radius + second.radius;
   const difference = first.radius - second.radius;
   if (base - sum >= LENGTH_TOLERANCE) {
-    return createFailure('circlesApart', errorPath, [
-      'The circles miss: together the distances are ',
-      { kind: 'length', value: base - sum },
-      ' too short',
-    ]);
+    return createFailure(
+      'circlesApart',
+      errorPath,
+      msg('The circles miss: together the distances are {length} too short', {
+        length: { kind: 'length', value: base - sum },
+      }),
+    );
   }
   const innerGap = Math.abs(difference) - base;
   if (innerGap >= LENGTH_TOLERANCE) {
-    return createFailure('nestedCircles', errorPath, [
-      'The circles miss: one lies inside the other, by ',
-      { kind: 'length', value: innerGap },
-    ]);
+    return createFailure(
+      'nestedCircles',
+      errorPath,
+      msg('The circles miss: one lies inside the other, by {innerGap}', {
+        innerGap: { kind: 'length', value: innerGap },
+      }),
+    );
   }
   // Clamping places circles that miss by less than the tolerance at their point of contact.
   const along = Math.max(

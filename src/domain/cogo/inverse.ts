@@ -1,4 +1,5 @@
 import { normalizeBearing, RADIANS_PER_DEGREE } from '@/core/angles';
+import { msg } from '@/core/message';
 import { createFailure, createSuccess, type Outcome, type Warning } from '@/core/outcome';
 import { areCoincident } from '@/domain/geometry/coincidence';
 import { computeBearing, computeDistance, interpolatePoint } from '@/domain/geometry/plane';
@@ -35,7 +36,7 @@ export function computeInverse(
     return createFailure(
       'coincidentPoints',
       ['to'],
-      'The two points are at the same position, so there is no bearing between them',
+      msg('The two points are at the same position, so there is no bearing between them'),
     );
   }
   const bearing = computeBearing(from, to);
@@ -47,7 +48,10 @@ export function computeInverse(
   if (gridDistance < MIN_LENGTH_IN_SIGMAS * gridSigma) {
     warnings.push({
       code: 'weakGeometry',
-      message: `The line is shorter than ${MIN_LENGTH_IN_SIGMAS} times its uncertainty, so its bearing is only a rough guide.`,
+      message: msg(
+        'The line is shorter than {multiple} times its uncertainty, so its bearing is only a rough guide.',
+        { multiple: MIN_LENGTH_IN_SIGMAS },
+      ),
     });
   }
   const inverse: Inverse = {

@@ -1,4 +1,5 @@
 import { normalizeBearing } from '@/core/angles';
+import { msg } from '@/core/message';
 import { createFailure, createSuccess, type Outcome, requireValue } from '@/core/outcome';
 import { computePolarPoint } from '@/domain/geometry/plane';
 import type { SpatialPoint } from '@/model/geometry';
@@ -36,7 +37,7 @@ export function computeRadiation(
     return createFailure(
       'range',
       ['shots', invalidIndex, 'angle'],
-      'This is more than a full circle',
+      msg('This is more than a full circle'),
     );
   }
   const sights = reduceSights(shots, setup.instrumentHeight, 'shots');
@@ -60,12 +61,12 @@ export function computeRadiation(
     if (station.z === null) {
       warnings.push({
         code: 'noElevation',
-        message: 'The station has no elevation, so the shots have none.',
+        message: msg('The station has no elevation, so the shots have none.'),
       });
     } else if (setup.instrumentHeight === null && shots.some((shot) => shot.targetHeight)) {
       warnings.push({
         code: 'noInstrumentHeight',
-        message: 'The instrument height is blank, and is taken as 0.',
+        message: msg('The instrument height is blank, and is taken as 0.'),
       });
     }
   }

@@ -4,6 +4,7 @@ import {
   normalizeSignedAngle,
   RADIANS_PER_DEGREE,
 } from '@/core/angles';
+import { msg } from '@/core/message';
 import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
 import { findMaximum } from '@/core/statistics';
 import { areCoincident } from '@/domain/geometry/coincidence';
@@ -59,7 +60,9 @@ export function solveResection(sights: readonly Direction[]): Outcome<OrientedSt
     return createFailure(
       'dangerCircle',
       ['sights'],
-      'The station is on the danger circle through the known points, where every position sees the same angles. Move the station, or sight another point.',
+      msg(
+        'The station is on the danger circle through the known points, where every position sees the same angles. Move the station, or sight another point.',
+      ),
     );
   }
   const rotations = listRotations(sights);
@@ -89,7 +92,9 @@ export function solveResection(sights: readonly Direction[]): Outcome<OrientedSt
     return createFailure(
       'inconsistentDirections',
       ['sights'],
-      'No position sees these points in these directions. Check each reading against its point, and that all are on the same face.',
+      msg(
+        'No position sees these points in these directions. Check each reading against its point, and that all are on the same face.',
+      ),
     );
   }
   return createSuccess({ ...station, orientation: normalizeBearing(orientations[0]) });

@@ -1,4 +1,5 @@
 import { normalizeBearing } from '@/core/angles';
+import { msg } from '@/core/message';
 import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
 import { areCoincident } from '@/domain/geometry/coincidence';
 import { computeBearing, computeDistance } from '@/domain/geometry/plane';
@@ -37,7 +38,7 @@ export function computeSetOut(
     return createFailure(
       'coincidentPoints',
       ['targets', stationIndex, 'point'],
-      'This point is at the same position as the station',
+      msg('This point is at the same position as the station'),
     );
   }
   const targetAboveAxis = (setup.targetHeight ?? 0) - (setup.instrumentHeight ?? 0);

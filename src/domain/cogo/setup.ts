@@ -1,4 +1,5 @@
 import { normalizeBearing } from '@/core/angles';
+import { msg } from '@/core/message';
 import { createFailure, createSuccess, type Outcome, type Warning } from '@/core/outcome';
 import { findMaximum } from '@/core/statistics';
 import { areCoincident } from '@/domain/geometry/coincidence';
@@ -30,7 +31,7 @@ export function orientSetup(setup: Setup): Outcome<Orientation> {
     return createFailure(
       'coincidentPoints',
       ['backsight'],
-      'The backsight is at the same position as the station',
+      msg('The backsight is at the same position as the station'),
     );
   }
   const backsightBearing = backsight ? computeBearing(station, backsight) : setup.backsightBearing;
@@ -52,7 +53,7 @@ export function checkBacksightLength(
   if (backsightGridDistance === null) return [];
   return checkMagnification(
     findMaximum(sights, (sight) => sight.gridDistance).gridDistance / backsightGridDistance,
-    'The backsight is much shorter than the longest sight.',
-    'the farthest point',
+    msg('The backsight is much shorter than the longest sight.'),
+    msg('the farthest point'),
   );
 }

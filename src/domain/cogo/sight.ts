@@ -1,5 +1,5 @@
 import { RADIANS_PER_DEGREE } from '@/core/angles';
-import type { RichText } from '@/core/message';
+import { msg, type RichText } from '@/core/message';
 import {
   createSuccess,
   type InputError,
@@ -41,14 +41,14 @@ function validateSight({ zenith, distance }: Sight, tableKey: string, index: num
   if (zenith === null) return [];
   if (zenith <= 0 || zenith >= 180) {
     // A face-right zenith leaves it unknown whether the horizontal reading is also turned by 180°.
-    const message: RichText = [
-      'Enter face-left readings: the zenith angle must be less than ',
-      { kind: 'angle', value: 180 },
-    ];
+    const message: RichText = msg(
+      'Enter face-left readings: the zenith angle must be less than {angle}',
+      { angle: { kind: 'angle', value: 180 } },
+    );
     return [{ code: 'range', path: [tableKey, index, 'zenith'], message }];
   }
   if (distance !== null) return [];
-  const message = 'Enter the slope distance that goes with the zenith angle';
+  const message = msg('Enter the slope distance that goes with the zenith angle');
   return [{ code: 'blank', path: [tableKey, index, 'distance'], message }];
 }
 
@@ -71,13 +71,14 @@ export function reduceSights(
     if (zenith && Math.abs(zenith.value - 90) > MAX_INCLINATION && warnings.length === 0) {
       warnings.push({
         code: 'steepSight',
-        message: [
-          `Row ${index + 1} is steeper than `,
-          { kind: 'angle', value: MAX_INCLINATION },
-          '. Check its zenith angle: a level sight reads ',
-          { kind: 'angle', value: 90 },
-          '.',
-        ],
+        message: msg(
+          'Row {number} is steeper than {maxInclination}. Check its zenith angle: a level sight reads {angle}.',
+          {
+            number: index + 1,
+            maxInclination: { kind: 'angle', value: MAX_INCLINATION },
+            angle: { kind: 'angle', value: 90 },
+          },
+        ),
       });
     }
     const vertical = zenith && {

@@ -1,3 +1,4 @@
+import { type Label, msg } from '@/core/message';
 import type { Warning } from '@/core/outcome';
 
 /**
@@ -7,13 +8,12 @@ import type { Warning } from '@/core/outcome';
 const MAX_MAGNIFICATION = 5;
 
 /** `cause` is a sentence; `subject` names what the error moves. */
-export function checkMagnification(
-  magnification: number,
-  cause: string,
-  subject: string,
-): Warning[] {
+export function checkMagnification(magnification: number, cause: Label, subject: Label): Warning[] {
   if (magnification <= MAX_MAGNIFICATION) return [];
   const multiple = magnification.toFixed(magnification < 10 ? 1 : 0);
-  const message = `Weak geometry. ${cause} A small error moves ${subject} ${multiple} times as far; the limit is ${MAX_MAGNIFICATION}.`;
+  const message = msg(
+    'Weak geometry. {cause} A small error moves {subject} {multiple} times as far; the limit is {limit}.',
+    { cause, subject, multiple, limit: MAX_MAGNIFICATION },
+  );
   return [{ code: 'weakGeometry', message }];
 }

@@ -1,3 +1,4 @@
+import { msg } from '@/core/message';
 import { createFailure, createSuccess, type Outcome, type Warning } from '@/core/outcome';
 import { computeMaximum, computeMean, computeSum } from '@/core/statistics';
 import { findRepeatedIndex, LENGTH_TOLERANCE } from '@/domain/geometry/coincidence';
@@ -60,8 +61,9 @@ function diagnosePairs(pairs: readonly PointPair[], freeFit: Similarity): Warnin
     return [
       {
         code: 'mirroredControl',
-        message:
+        message: msg(
           'A mirror image fits far better. Check whether E and N are swapped in one set of coordinates.',
+        ),
       },
     ];
   }
@@ -70,11 +72,10 @@ function diagnosePairs(pairs: readonly PointPair[], freeFit: Similarity): Warnin
   return [
     {
       code: 'unusualScale',
-      message: [
-        'The control gives a scale of ',
-        { kind: 'factor', value: scale },
-        `, over ${MAX_SCALE_DIFFERENCE_PPM} ppm from 1. Check the units, and that the pairs match.`,
-      ],
+      message: msg(
+        'The control gives a scale of {scale}, over {limit} ppm from 1. Check the units, and that the pairs match.',
+        { scale: { kind: 'factor', value: scale }, limit: MAX_SCALE_DIFFERENCE_PPM },
+      ),
     },
   ];
 }
@@ -87,14 +88,14 @@ export function fitHelmert(
 ): Outcome<HelmertFit> {
   const usedPairs = pairs.filter((pair) => pair.isUsed);
   if (usedPairs.length < 2)
-    return createFailure('tooFewPairs', ['pairs'], 'Use at least 2 pairs in the fit');
+    return createFailure('tooFewPairs', ['pairs'], msg('Use at least 2 pairs in the fit'));
   for (const side of ['source', 'target'] as const) {
     const repeatedIndex = findRepeatedIndex(usedPairs.map((pair) => pair[side]));
     if (repeatedIndex < 0) continue;
     return createFailure(
       'coincidentPoints',
       ['pairs', pairs.indexOf(usedPairs[repeatedIndex]), side],
-      'This point is at the same position as that of an earlier pair',
+      msg('This point is at the same position as that of an earlier pair'),
     );
   }
   const freeFit = fitSimilarity(usedPairs);
@@ -103,7 +104,7 @@ export function fitHelmert(
     return createFailure(
       'noRotation',
       ['pairs'],
-      'No rotation fits these pairs. Check that they match, and whether E and N are swapped.',
+      msg('No rotation fits these pairs. Check that they match, and whether E and N are swapped.'),
     );
   }
 
@@ -117,15 +118,16 @@ export function fitHelmert(
     ...diagnosePairs(usedPairs, freeFit),
     ...checkMagnification(
       Math.sqrt(1 / usedPairs.length + squaredReach / polarMoment),
-      'Some points lie far outside the control.',
-      'the farthest point',
+      msg('Some points lie far outside the control.'),
+      msg('the farthest point'),
     ),
   ];
   if (redundancy === 0) {
     warnings.push({
       code: 'noRedundancy',
-      message:
+      message: msg(
         'Two pairs with a free scale always fit exactly. Add a pair or fix the scale to get a check.',
+      ),
     });
   }
   const residuals = pairs.map(({ source, target }) => {

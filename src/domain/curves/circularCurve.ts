@@ -1,4 +1,5 @@
 import { computeSinCos, RADIANS_PER_DEGREE } from '@/core/angles';
+import { msg } from '@/core/message';
 import { createFailure, createSuccess, type Outcome, requireValue } from '@/core/outcome';
 import { computeArcLength, computeChord } from '@/domain/geometry/arc';
 
@@ -45,14 +46,14 @@ export function solveCircularCurve(input: CircularCurveInput): Outcome<CircularC
     const delta = (2 * Math.atan2(getValue('tangent'), getValue('radius'))) / RADIANS_PER_DEGREE;
     return delta < 180
       ? createSuccess(computeCircularCurve(delta, getValue('radius')))
-      : createFailure('range', ['tangent'], 'Too long for this radius');
+      : createFailure('range', ['tangent'], msg('Too long for this radius'));
   }
   const delta = getValue('delta');
   if (delta <= 0 || delta >= 180) {
     return createFailure(
       'range',
       ['delta'],
-      ['Must be greater than 0 and less than ', { kind: 'angle', value: 180 }],
+      msg('Must be greater than 0 and less than {angle}', { angle: { kind: 'angle', value: 180 } }),
     );
   }
   const key = (

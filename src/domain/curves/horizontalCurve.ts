@@ -1,4 +1,5 @@
 import { computeSinCos, RADIANS_PER_DEGREE } from '@/core/angles';
+import { msg } from '@/core/message';
 import { createFailure, createSuccess, type FieldPath, type Outcome } from '@/core/outcome';
 import { LENGTH_TOLERANCE } from '@/domain/geometry/coincidence';
 import type { ElementShape } from '@/model/datasets/alignment';
@@ -75,10 +76,13 @@ export function solveHorizontalCurve(
   const simple = computeCircularCurve(delta, radius);
   const arcLength = simple.arc - (entryLength + exitLength) / 2;
   if (arcLength < -LENGTH_TOLERANCE) {
-    return createFailure('transitionsOverlap', transitionPath, [
-      'The transitions overlap. Together they can be at most ',
-      { kind: 'length', value: 2 * simple.arc },
-    ]);
+    return createFailure(
+      'transitionsOverlap',
+      transitionPath,
+      msg('The transitions overlap. Together they can be at most {length}', {
+        length: { kind: 'length', value: 2 * simple.arc },
+      }),
+    );
   }
   const entry = entryLength > 0 ? computeTransition(radius, entryLength) : null;
   const exit = exitLength > 0 ? computeTransition(radius, exitLength) : null;

@@ -1,3 +1,4 @@
+import { msg, t } from '@/core/message';
 import {
   createFailure,
   createSuccess,
@@ -82,11 +83,11 @@ function buildProfile(input: VerticalCurveInput, pviDistance: number, distances:
 function listAlignmentWarnings(alignment: Alignment, curve: VerticalCurve): Warning[] {
   const warnings: Warning[] = [];
   if (curve.evc.distance < 0 || curve.bvc.distance > computeAlignmentLength(alignment)) {
-    const message = 'The curve lies off the end of the alignment. Check the PVI chainage.';
+    const message = msg('The curve lies off the end of the alignment. Check the PVI chainage.');
     warnings.push({ code: 'outsideAlignment', message });
   }
   if (alignment.profile.length > 0) {
-    const message = 'The chosen alignment has levels of its own. They are not used here.';
+    const message = msg('The chosen alignment has levels of its own. They are not used here.');
     warnings.push({ code: 'profileReplaced', message });
   }
   return warnings;
@@ -98,7 +99,7 @@ export function computeVerticalCurve(input: VerticalCurveInput): Outcome<Vertica
     return createFailure(
       'sameGrade',
       ['gradeOut'],
-      'The grades are the same, so there is no curve',
+      msg('The grades are the same, so there is no curve'),
     );
   }
   const baseZones = alignment
@@ -117,7 +118,7 @@ export function computeVerticalCurve(input: VerticalCurveInput): Outcome<Vertica
   const stations = listStations({
     zones,
     interval,
-    keyPoints: [...listGradeChangeKeyPoints(changes[1]), { distance: pvi.value, label: 'PVI' }],
+    keyPoints: [...listGradeChangeKeyPoints(changes[1]), { distance: pvi.value, label: t('PVI') }],
     extraDistances: extraDistances.value,
     fromDistance: startDistance,
     toDistance: endDistance,

@@ -1,4 +1,5 @@
 import { normalizeBearing, normalizeSignedAngle, RADIANS_PER_DEGREE } from '@/core/angles';
+import { msg } from '@/core/message';
 import { bisectInterval } from '@/core/numbers';
 import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
 import type { Quantity } from '@/core/quantity';
@@ -38,17 +39,17 @@ function solveSize({
   extent,
 }: CurveCall): Outcome<{ radius: number; delta: number }> {
   if (delta !== null && delta >= 360)
-    return createFailure('range', ['delta'], 'Must be less than a full circle');
+    return createFailure('range', ['delta'], msg('Must be less than a full circle'));
   if (radius !== null && arc !== null) {
     if (arc >= 2 * Math.PI * radius)
-      return createFailure('range', ['arc'], 'Must be less than a full circle');
+      return createFailure('range', ['arc'], msg('Must be less than a full circle'));
     return createSuccess({ radius, delta: arc / radius / RADIANS_PER_DEGREE });
   }
   if (radius !== null && delta !== null) return createSuccess({ radius, delta });
   if (radius !== null && chord !== null) {
     const angle = computeCentralAngle(chord, radius, extent === 'major');
     if (angle === null)
-      return createFailure('range', ['chord'], 'Must be at most twice the radius');
+      return createFailure('range', ['chord'], msg('Must be at most twice the radius'));
     return createSuccess({ radius, delta: angle });
   }
   if (arc !== null && delta !== null)
@@ -56,12 +57,12 @@ function solveSize({
   if (chord !== null && delta !== null)
     return createSuccess({ radius: chord / computeChord(1, delta), delta });
   if (arc !== null && chord !== null) {
-    if (chord >= arc) return createFailure('range', ['chord'], 'Must be shorter than the arc');
+    if (chord >= arc) return createFailure('range', ['chord'], msg('Must be shorter than the arc'));
     const getRadius = (angle: number): number => arc / (angle * RADIANS_PER_DEGREE);
     const angle = bisectInterval(0, 360, (trial) => computeChord(getRadius(trial), trial) > chord);
     return createSuccess({ radius: getRadius(angle), delta: angle });
   }
-  const message = 'A curve needs two of radius, arc, central angle and chord';
+  const message = msg('A curve needs two of radius, arc, central angle and chord');
   return createFailure('blank', [radius === null ? 'radius' : 'arc'], message);
 }
 
@@ -79,7 +80,7 @@ export function resolveCurveCall(call: CurveCall, entryBearing: number | null): 
     return createFailure(
       'blank',
       ['chordBearing'],
-      'The first call has no line to be tangent to. Enter its chord bearing.',
+      msg('The first call has no line to be tangent to. Enter its chord bearing.'),
     );
   }
   return createSuccess({

@@ -1,4 +1,5 @@
 import { normalizeSignedAngle } from '@/core/angles';
+import { msg } from '@/core/message';
 import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
 import { computeBearing, computeDistance } from '@/domain/geometry/plane';
 import {
@@ -47,7 +48,7 @@ export function placeDeed(
     .filter((monument) => monument.isHeld)
     .map((monument) => ({ source: path[monument.cornerIndex], target: monument }));
   if (pairs.length === 0)
-    return createFailure('noMonument', ['monuments'], 'Use at least one monument in the fit');
+    return createFailure('noMonument', ['monuments'], msg('Use at least one monument in the fit'));
   const similarity =
     pairs.length === 1
       ? createSimilarity(pairs[0], 0, scaleFactor)
@@ -56,7 +57,7 @@ export function placeDeed(
     return createFailure(
       'coincidentMonuments',
       ['monuments'],
-      'The monuments in the fit must be at different positions',
+      msg('The monuments in the fit must be at different positions'),
     );
   }
   return createSuccess({

@@ -1,5 +1,5 @@
 import { normalizeSignedAngle } from '@/core/angles';
-import type { Phrase, RichText } from '@/core/message';
+import { joinParts, msg, type RichText } from '@/core/message';
 import { computeExitBearing, type Course } from '@/domain/geometry/course';
 import type { PlanePoint } from '@/model/geometry';
 
@@ -17,68 +17,63 @@ export interface DescribedParcel {
   scaleFactor: number;
 }
 
-function describeCourse(course: Course, previous: Course | undefined): Phrase {
+function describeCourse(course: Course, previous: Course | undefined): RichText {
   const { curve } = course;
-  const chord: Phrase = [
-    { kind: 'bearing', value: course.bearing },
-    ', a distance of ',
-    { kind: 'length', value: course.distance },
-  ];
+  const chord: RichText = msg('{bearing}, a distance of {distance}', {
+    bearing: { kind: 'bearing', value: course.bearing },
+    distance: { kind: 'length', value: course.distance },
+  });
   if (!curve) return chord;
   const entryBearing = course.bearing - curve.sweep / 2;
   const isTangent =
     previous &&
     Math.abs(normalizeSignedAngle(entryBearing - computeExitBearing(previous))) <
       TANGENCY_TOLERANCE;
-  const tangency = isTangent ? 'tangent ' : 'non-tangent ';
-  return [
-    `along a ${previous ? tangency : ''}curve to the ${curve.sweep > 0 ? 'right' : 'left'}`,
-    ' having a radius of ',
-    { kind: 'length', value: curve.radius },
-    ', a central angle of ',
-    { kind: 'angle', value: Math.abs(curve.sweep) },
-    ', an arc length of ',
-    { kind: 'length', value: course.length },
-    ' and a chord bearing ',
-    ...chord,
-  ];
+  const tangency = isTangent ? 'tangent' : 'nonTangent';
+  return msg(
+    'along a {tangency, select, tangent {tangent curve} nonTangent {non-tangent curve} other {curve}} to the {turn, select, right {right} other {left}} having a radius of {radius}, a central angle of {sweep}, an arc length of {length} and a chord bearing {chord}',
+    {
+      tangency: previous ? tangency : 'unknown',
+      turn: curve.sweep > 0 ? 'right' : 'left',
+      radius: { kind: 'length', value: curve.radius },
+      sweep: { kind: 'angle', value: Math.abs(curve.sweep) },
+      length: { kind: 'length', value: course.length },
+      chord,
+    },
+  );
 }
 
 /** A metes-and-bounds description, with one course to a line. */
 export function writeDescription(parcel: DescribedParcel): RichText {
   const { start, cornerNames, courses, area, scaleFactor } = parcel;
-  const position: Phrase = start
-    ? [
-        ', at easting ',
-        { kind: 'easting', value: start.e },
-        ' and northing ',
-        { kind: 'northing', value: start.n },
-      ]
-    : [];
-  const calls = courses.flatMap((course, index): Phrase => [
-    ';\nthence ',
-    ...describeCourse(course, courses[index - 1]),
-    index + 1 < courses.length
-      ? ` to corner ${cornerNames[index + 1]}`
-      : ' to the point of beginning',
-  ]);
-  const basis: Phrase =
-    scaleFactor === 1
-      ? []
-      : [
-          '\nDistances and area are ground values; the combined factor is ',
-          { kind: 'factor', value: scaleFactor },
-          '.',
-        ];
-  return [
-    `Beginning at corner ${cornerNames[0]}`,
-    ...position,
+  const corner = cornerNames[0];
+  const beginning = start
+    ? msg('Beginning at corner {corner}, at easting {easting} and northing {northing};', {
+        corner,
+        easting: { kind: 'easting', value: start.e },
+        northing: { kind: 'northing', value: start.n },
+      })
+    : msg('Beginning at corner {corner};', { corner });
+  const calls = courses.map((_, index) => {
+    const course = describeCourse(courses[index], courses[index - 1]);
+    return index + 1 < courses.length
+      ? msg('thence {course} to corner {corner};', { course, corner: cornerNames[index + 1] })
+      : msg('thence {course} to the point of beginning;', { course });
+  });
+  const lines = [
+    beginning,
     ...calls,
-    ';\ncontaining ',
-    { kind: 'area', value: area },
-    ' (',
-    { kind: 'landArea', value: area },
-    '), more or less.',
-    ...basis,
+    msg('containing {area} ({landArea}), more or less.', {
+      area: { kind: 'area', value: area },
+      landArea: { kind: 'landArea', value: area },
+    }),
   ];
+  if (scaleFactor !== 1) {
+    lines.push(
+      msg('Distances and area are ground values; the combined factor is {scaleFactor}.', {
+        scaleFactor: { kind: 'factor', value: scaleFactor },
+      }),
+    );
+  }
+  return joinParts(lines, '\n');
 }

@@ -1,6 +1,6 @@
+import { msg } from '@/core/message';
 import { createSuccess, type InputError, type Outcome, type Warning } from '@/core/outcome';
 import { computeSum } from '@/core/statistics';
-import { formatCount } from '@/quantities/formatText';
 
 /** Areas are in square metres and are 0 or more. */
 export interface SectionAreas {
@@ -74,10 +74,10 @@ function validateInput(sections: readonly SectionAreas[], options: VolumeOptions
   for (let index = 1; index < sections.length; index++) {
     if (computeSpacing(sections[index - 1], sections[index]) > 0) continue;
     const path = ['sections', index, 'chainage'];
-    errors.push({ code: 'notIncreasing', path, message: 'Chainage must increase' });
+    errors.push({ code: 'notIncreasing', path, message: msg('Chainage must increase') });
   }
   if ((options.shrinkage ?? 0) >= 100) {
-    errors.push({ code: 'range', path: ['shrinkage'], message: 'Must be less than 100%' });
+    errors.push({ code: 'range', path: ['shrinkage'], message: msg('Must be less than 100%') });
   }
   return errors;
 }
@@ -85,9 +85,10 @@ function validateInput(sections: readonly SectionAreas[], options: VolumeOptions
 function listRuleWarnings(intervals: VolumeInterval[], rule: VolumeRule): Warning[] {
   const count = intervals.filter((interval) => interval.rule !== rule).length;
   if (count === 0) return [];
-  const message =
-    `End areas were used for ${formatCount(count, 'interval')}, marked in the table. ` +
-    'The prismoidal rule needs three sections at similar spacing, with no zero section between.';
+  const message = msg(
+    'End areas were used for {count, plural, one {# interval} other {# intervals}}, marked in the table. The prismoidal rule needs three sections at similar spacing, with no zero section between.',
+    { count },
+  );
   return [{ code: 'endAreaUsed', message }];
 }
 

@@ -1,4 +1,5 @@
 import { normalizeSignedAngle } from '@/core/angles';
+import { t } from '@/core/message';
 import { requireValue } from '@/core/outcome';
 import type { PlanePoint, SpatialPoint } from '@/model/geometry';
 import type { Georeference } from '@/model/georeference';
@@ -109,7 +110,7 @@ export function createProjectGrid(
   return {
     name: getSystemName(system),
     code: getSystemCode(system),
-    heightDatumName: (vertical.seaLevel ?? vertical.projectDatum) ? 'Site datum' : 'EGM96',
+    heightDatumName: (vertical.seaLevel ?? vertical.projectDatum) ? t('Site datum') : 'EGM96',
     needsCalibration,
     isCalibrated: horizontal !== null,
     calibrationFit,

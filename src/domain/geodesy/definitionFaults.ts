@@ -1,3 +1,4 @@
+import { type Label, msg } from '@/core/message';
 /**
  * proj4 ignores a parameter that it does not know and takes WGS 84 for an unknown ellipsoid, so a
  * typing error would give plausible, wrong coordinates. These checks refuse such a definition.
@@ -38,44 +39,46 @@ function isNumberText(text: string): boolean {
   return text.trim() !== '' && Number.isFinite(Number(text));
 }
 
-function findParameterFault(parameter: string): string | null {
+function findParameterFault(parameter: string): Label | null {
   const [name, value = ''] = parameter.trim().split('=');
   if (name === 'towgs84') {
     const values = value.split(',');
     const isValid = (values.length === 3 || values.length === 7) && values.every(isNumberText);
-    return isValid ? null : '+towgs84 needs 3 or 7 numbers';
+    return isValid ? null : msg('+towgs84 needs 3 or 7 numbers');
   }
   if (NUMERIC_PARAMETER.test(name)) {
-    return isNumberText(value) ? null : `+${name} needs a decimal number`;
+    return isNumberText(value) ? null : msg('+{name} needs a decimal number', { name });
   }
   const isKnown = TEXT_PARAMETER.test(name) || FLAG_PARAMETER.test(name);
-  return isKnown ? null : `The parameter +${name} is not supported`;
+  return isKnown ? null : msg('The parameter +{name} is not supported', { name });
 }
 
-function findProjStringFault(definition: string, parsed: ParsedProjection): string | null {
+function findProjStringFault(definition: string, parsed: ParsedProjection): Label | null {
   const parameterFault = definition.split('+').slice(1).map(findParameterFault).find(Boolean);
   if (parameterFault) return parameterFault;
   if (parsed.projName === 'utm' && validateZoneNumber(parsed.zone ?? 0)) {
-    return 'UTM needs +zone, from 1 to 60';
+    return msg('UTM needs +zone, from 1 to 60');
   }
   const isOnWgs84 =
     parsed.a === WGS84.semiMajorAxis && Math.abs(parsed.es - WGS84.eccentricitySquared) < 1e-14;
   if (isOnWgs84 && !/\+(a=|(ellps|datum)=WGS84)/i.test(definition)) {
-    return 'The ellipsoid is missing or not known. Give +ellps, or +a and +rf.';
+    return msg('The ellipsoid is missing or not known. Give +ellps, or +a and +rf.');
   }
   if (parsed.units && parsed.units !== 'm' && !parsed.to_meter) {
-    return `The unit ${parsed.units} is not known. Give +to_meter.`;
+    return msg('The unit {units} is not known. Give +to_meter.', { units: parsed.units });
   }
   return null;
 }
 
 /** Why `definition`, which proj4 parsed as `parsed`, cannot be a project's grid; else null. */
-export function findDefinitionError(definition: string, parsed: ParsedProjection): string | null {
+export function findDefinitionError(definition: string, parsed: ParsedProjection): Label | null {
   if (UNPROJECTED_METHODS.includes(parsed.projName ?? '')) {
-    return 'This defines latitude and longitude, not a grid. Paste a projected system.';
+    return msg('This defines latitude and longitude, not a grid. Paste a projected system.');
   }
   if (/^(wn|nw|es|se)/.test(parsed.axis)) {
-    return 'Grids with one reversed axis are not supported, because bearings would run anticlockwise.';
+    return msg(
+      'Grids with one reversed axis are not supported, because bearings would run anticlockwise.',
+    );
   }
   const fault = definition.startsWith('+') ? findProjStringFault(definition, parsed) : null;
   if (fault) return fault;
@@ -88,5 +91,5 @@ export function findDefinitionError(definition: string, parsed: ParsedProjection
   const isUsable =
     Number.isFinite(sample.x + sample.y + shiftSum + (parsed.from_greenwich ?? 0)) &&
     (parsed.to_meter ?? 1) > 0;
-  return isUsable ? null : 'A parameter of this definition is missing or out of range.';
+  return isUsable ? null : msg('A parameter of this definition is missing or out of range.');
 }

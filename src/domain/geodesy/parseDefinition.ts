@@ -1,3 +1,4 @@
+import { msg, t } from '@/core/message';
 import { createFailure, createSuccess, type Outcome, type Warning } from '@/core/outcome';
 import type { DatumShift, GeographicArea, ProjectedSystem } from '@/model/georeference';
 
@@ -37,7 +38,7 @@ function findCatalogueShifts(definition: string, catalogue: Catalogue): DatumShi
 /** proj4 also supplies parameters of its own for some datum names; those are not used. */
 function readStatedShift(definition: string, parsed: ParsedProjection): DatumShift | null {
   if (!/towgs84|BOUNDCRS/i.test(definition) || !parsed.datum_params) return null;
-  const name = 'As stated in the definition';
+  const name = t('As stated in the definition');
   const parameters = padShiftParameters(String(parsed.datum_params).split(',').map(Number));
   return { id: name, name, accuracy: null, area: null, areaName: '', parameters };
 }
@@ -70,11 +71,15 @@ function substituteListedSystem(
     findCitedSystem(definition, catalogue) ??
     (namedEntry && catalogue.createSystem(namedEntry.epsgCode));
   if (!listed) {
-    const message =
-      'This projection cannot be read reliably from WKT. Paste its PROJ string, or search for it.';
+    const message = msg(
+      'This projection cannot be read reliably from WKT. Paste its PROJ string, or search for it.',
+    );
     return createFailure('method', [], message);
   }
-  const message = `Read as EPSG:${listed.epsgCode}, which the text names. The parameters in the text are not used.`;
+  const message = msg(
+    'Read as EPSG:{epsgCode}, which the text names. The parameters in the text are not used.',
+    { epsgCode: String(listed.epsgCode) },
+  );
   return createSuccess(listed, [{ code: 'substituted', message }]);
 }
 
@@ -98,9 +103,9 @@ export async function parseDefinition(text: string): Promise<Outcome<ProjectedSy
     .trim()
     .replace(/\s+/g, ' ')
     .replace(/(\d)e\+(?=\d)/gi, '$1e');
-  if (definition === '') return createFailure('blank', [], 'Paste a PROJ string or WKT');
+  if (definition === '') return createFailure('blank', [], msg('Paste a PROJ string or WKT'));
   if (definition.length > MAX_DEFINITION_LENGTH) {
-    return createFailure('length', [], 'This text is too long to be one definition');
+    return createFailure('length', [], msg('This text is too long to be one definition'));
   }
   const [catalogue, { createProjection, parseProjection }] = await Promise.all([
     loadCatalogue(),
@@ -110,7 +115,7 @@ export async function parseDefinition(text: string): Promise<Outcome<ProjectedSy
   const epsgCode = /^(?:(?:\+init=)?epsg: ?)?(\d+)$/i.exec(definition)?.[1];
   if (epsgCode) {
     const listed = catalogue.createSystem(Number(epsgCode));
-    const message = `EPSG:${epsgCode} is not a projected system in the catalogue`;
+    const message = msg('EPSG:{epsgCode} is not a projected system in the catalogue', { epsgCode });
     return listed ? createSuccess(listed) : createFailure('code', [], message);
   }
 
@@ -124,8 +129,9 @@ export async function parseDefinition(text: string): Promise<Outcome<ProjectedSy
     const fault = findDefinitionError(definition, parsed);
     if (fault) return createFailure('definition', [], fault);
   } catch {
-    const message =
-      'This definition cannot be read, or its projection is not supported. It should start with +proj=, PROJCS or PROJCRS.';
+    const message = msg(
+      'This definition cannot be read, or its projection is not supported. It should start with +proj=, PROJCS or PROJCRS.',
+    );
     return createFailure('syntax', [], message);
   }
 
@@ -133,7 +139,7 @@ export async function parseDefinition(text: string): Promise<Outcome<ProjectedSy
   const system: ProjectedSystem = {
     kind: 'projected',
     epsgCode: null,
-    name: readName(definition)?.slice(0, MAX_NAME_LENGTH) ?? 'Custom grid',
+    name: readName(definition)?.slice(0, MAX_NAME_LENGTH) ?? t('Custom grid'),
     definition,
     metresPerUnit: parsed.to_meter ?? 1,
     area: readArea(definition),
@@ -147,7 +153,7 @@ export async function parseDefinition(text: string): Promise<Outcome<ProjectedSy
 
   const warnings: Warning[] = [];
   if (/nadgrids=(?!@null)|PROJ4_GRIDS|PARAMETERFILE/i.test(definition)) {
-    const message = 'The definition names a grid-shift file, which the app does not use.';
+    const message = msg('The definition names a grid-shift file, which the app does not use.');
     warnings.push({ code: 'grid-file', message });
   }
   const cited = findCitedSystem(definition, catalogue);
@@ -156,6 +162,9 @@ export async function parseDefinition(text: string): Promise<Outcome<ProjectedSy
     const datumShifts = statedShift ? [statedShift, ...cited.datumShifts] : cited.datumShifts;
     return createSuccess({ ...cited, datumShifts }, warnings);
   }
-  const message = `The definition cites EPSG:${cited.epsgCode} but gives other coordinates. Check it on a known mark.`;
+  const message = msg(
+    'The definition cites EPSG:{epsgCode} but gives other coordinates. Check it on a known mark.',
+    { epsgCode: String(cited.epsgCode) },
+  );
   return createSuccess(system, [...warnings, { code: 'modified', message }]);
 }

@@ -1,3 +1,4 @@
+import { t } from '@/core/message';
 import type { CoordinateSystem } from '@/model/georeference';
 
 import { formatUtmZone } from './utmZone';
@@ -5,8 +6,10 @@ import { formatUtmZone } from './utmZone';
 /** `ProjectGrid.name`, without loading the grid. */
 export function getSystemName(system: CoordinateSystem): string {
   if (system.kind === 'projected') return system.name;
-  if (system.kind === 'local') return 'Local grid';
-  return system.zone ? `UTM zone ${formatUtmZone(system.zone)}` : 'Automatic UTM';
+  if (system.kind === 'local') return t('Local grid');
+  return system.zone
+    ? t('UTM zone {utmZone}', { utmZone: formatUtmZone(system.zone) })
+    : t('Automatic UTM');
 }
 
 /** `ProjectGrid.code`, without loading the grid. */

@@ -1,4 +1,5 @@
 import { normalizeSignedAngle } from '@/core/angles';
+import { t } from '@/core/message';
 import type { UtmZone } from '@/model/georeference';
 
 import type { GeographicPosition } from './projectGrid';
@@ -73,5 +74,7 @@ export function findUtmZoneByEpsgCode(epsgCode: number): UtmZone | null {
 /** The message for a typed zone number that does not exist; otherwise null. */
 export function validateZoneNumber(number: number): string | null {
   const isValid = Number.isInteger(number) && number >= 1 && number <= UTM_ZONE_COUNT;
-  return isValid ? null : `Enter a zone from 1 to ${UTM_ZONE_COUNT}`;
+  return isValid
+    ? null
+    : t('Enter a zone from 1 to {utmZoneCount}', { utmZoneCount: UTM_ZONE_COUNT });
 }

@@ -1,3 +1,4 @@
+import { msg } from '@/core/message';
 import {
   createFailure,
   createSuccess,
@@ -87,11 +88,11 @@ function validateRun({ readings, closeLevel, tolerance }: LevelRunInput): Failur
     return createFailure(
       'booking',
       ['readings', lastIndex, 'backsight'],
-      'No reading follows this backsight',
+      msg('No reading follows this backsight'),
     );
   }
   if (closeLevel !== null && readings[lastIndex].foresight === null) {
-    const message = 'A closed run ends with a foresight on the benchmark';
+    const message = msg('A closed run ends with a foresight on the benchmark');
     return createFailure('booking', ['readings', lastIndex, 'foresight'], message);
   }
   if (tolerance.basis !== 'setupLengths') return null;
@@ -99,8 +100,8 @@ function validateRun({ readings, closeLevel, tolerance }: LevelRunInput): Failur
     if ((foresight === null) === (setupLength === null)) return [];
     const message =
       foresight === null
-        ? 'Enter the length on the row of the foresight'
-        : 'Enter the backsight plus foresight distance';
+        ? msg('Enter the length on the row of the foresight')
+        : msg('Enter the backsight plus foresight distance');
     return [{ code: 'setupLength', path: ['readings', index, 'setupLength'], message }];
   });
   return errors.length > 0 ? { ok: false, errors } : null;
@@ -134,6 +135,6 @@ export function computeLevelRun(input: LevelRunInput): Outcome<LevelRun> {
     tolerance.constant * Math.sqrt(runLength === null ? setupCount : runLength / 1000);
   return createSuccess(
     { rows, sums: sumColumns(rows), setupCount, runLength, misclosure, allowedMisclosure },
-    misclosure === null ? [{ code: 'noClosure', message: 'No closure — not adjusted' }] : [],
+    misclosure === null ? [{ code: 'noClosure', message: msg('No closure — not adjusted') }] : [],
   );
 }

@@ -1,3 +1,4 @@
+import { type Label, msg } from '@/core/message';
 import type { InputError } from '@/core/outcome';
 
 /** One line of a level book. A reading on an inverted staff is negative. */
@@ -22,22 +23,22 @@ function findBookingError(
   { backsight, intermediate, foresight }: StaffReadings,
   isFirst: boolean,
   hasOpenSetup: boolean,
-): [keyof StaffReadings, string] | null {
+): [keyof StaffReadings, Label] | null {
   if (!hasOpenSetup) {
     if (backsight !== null && intermediate === null && foresight === null) return null;
     const key =
       foresight !== null ? 'foresight' : intermediate !== null ? 'intermediate' : 'backsight';
     return isFirst
-      ? [key, 'The first row has only a backsight, on the benchmark']
-      : [key, 'The foresight above ends the setup. Enter the next backsight beside it.'];
+      ? [key, msg('The first row has only a backsight, on the benchmark')]
+      : [key, msg('The foresight above ends the setup. Enter the next backsight beside it.')];
   }
   if (intermediate !== null && (backsight !== null || foresight !== null)) {
-    return ['intermediate', 'An intermediate sight has a row of its own'];
+    return ['intermediate', msg('An intermediate sight has a row of its own')];
   }
   if (intermediate !== null || foresight !== null) return null;
   return backsight === null
-    ? ['intermediate', 'Enter an intermediate sight or a foresight']
-    : ['foresight', 'A change point needs a foresight as well as a backsight'];
+    ? ['intermediate', msg('Enter an intermediate sight or a foresight')]
+    : ['foresight', msg('A change point needs a foresight as well as a backsight')];
 }
 
 /**

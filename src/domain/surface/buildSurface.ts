@@ -1,4 +1,5 @@
 import { type Job, scaleProgress } from '@/core/job';
+import { t } from '@/core/message';
 import { computeSum } from '@/core/statistics';
 import type { Surface } from '@/model/datasets/surface';
 import type { SpatialPoint } from '@/model/geometry';
@@ -160,7 +161,7 @@ export function* buildSurface({ points, breaklines, boundary }: SurfaceData): Jo
     if (lineVertices.length > 1) lines.push({ name: line.name, vertices: lineVertices });
   }
   const boundaryLines = boundary?.every(hasHeight)
-    ? [{ name: 'Boundary', vertices: [...boundary, boundary[0]] }]
+    ? [{ name: t('Boundary'), vertices: [...boundary, boundary[0]] }]
     : [];
   const split = yield* scaleProgress(splitAtCrossings(lines.concat(boundaryLines)), 0.1, 0.15);
   const paths: VertexPath[] = [];

@@ -1,3 +1,4 @@
+import { t } from '@/core/message';
 import type { MapArea, TileSource } from '@/model/mapSettings';
 
 import type { BoundingBox } from './mercator';
@@ -23,9 +24,11 @@ export function planDownload(bbox: BoundingBox, source: TileSource): DownloadPla
   const tileCount = countTiles({ bbox, maxZoom: source.maxZoom });
   let validationError: string | null = null;
   if (/(^|\.)(openstreetmap|osm)\.org\.?$/.test(getTileHost(source.url))) {
-    validationError = 'OpenStreetMap does not allow downloads from its own tile servers.';
+    validationError = t('OpenStreetMap does not allow downloads from its own tile servers.');
   } else if (tileCount > MAX_TILE_COUNT) {
-    validationError = `Zoom in: one download holds at most ${MAX_TILE_COUNT} tiles.`;
+    validationError = t('Zoom in: one download holds at most {maxTileCount} tiles.', {
+      maxTileCount: MAX_TILE_COUNT,
+    });
   }
   return {
     tileCount,

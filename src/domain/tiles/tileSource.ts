@@ -1,3 +1,4 @@
+import { t } from '@/core/message';
 import type { MapSettings, TileSource } from '@/model/mapSettings';
 
 export const STREET_SOURCE: TileSource = {
@@ -21,16 +22,18 @@ export function getTileHost(url: string): string {
 /** Returns the message for an unusable URL template, or null. */
 export function validateTileUrl(url: string): string | null {
   if (/\{(?![zxy]\})/.test(url)) {
-    return 'Only {z}, {x} and {y} are filled in. Replace anything else in braces with its value.';
+    return t(
+      "Only '{z}', '{x}' and '{y}' are filled in. Replace anything else in braces with its value.",
+    );
   }
   const host = getTileHost(url);
   // Android, iOS and pages served over HTTPS all block cleartext requests to other hosts.
   if (!host || !(/^https:/i.test(url) || LOOPBACK_HOSTS.includes(host))) {
-    return 'Enter an address that starts with https:// and has no spaces.';
+    return t('Enter an address that starts with https:// and has no spaces.');
   }
   return ['{z}', '{x}', '{y}'].every((placeholder) => url.includes(placeholder))
     ? null
-    : 'The address needs {z}, {x} and {y}.';
+    : t("The address needs '{z}', '{x}' and '{y}'.");
 }
 
 /**

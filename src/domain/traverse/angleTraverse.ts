@@ -1,3 +1,4 @@
+import { type Label, msg } from '@/core/message';
 import {
   createSuccess,
   type InputError,
@@ -49,39 +50,41 @@ function validateSetups(input: AngleTraverseInput): InputError[] {
   const legCount = countLegs(setups);
   const errors: InputError[] = [];
   setups.forEach((setup, index) => {
-    const addError = (code: string, key: keyof BookedSetup, message: string): void => {
+    const addError = (code: string, key: keyof BookedSetup, message: Label): void => {
       errors.push({ code, path: ['setups', index, key], message });
     };
     if (index > 0 || orientation.sight === 'backsight') {
-      if (setup.angle === null) addError('blank', 'angle', 'Enter a value');
+      if (setup.angle === null) addError('blank', 'angle', msg('Enter a value'));
     } else if (setup.angle !== null && closingBearing !== 'firstLeg') {
-      addError('unusedAngle', 'angle', 'Leave blank: the bearing of the first leg is given');
+      addError('unusedAngle', 'angle', msg('Leave blank: the bearing of the first leg is given'));
     } else if (setup.angle !== null && legCount < setups.length) {
       addError(
         'repeatedAngle',
         'angle',
-        'Enter the angle at the start once: here or in the last setup',
+        msg('Enter the angle at the start once: here or in the last setup'),
       );
     }
     if (setup.backsightLeft === null && setup.backsightRight !== null) {
-      addError('blank', 'backsightLeft', 'Enter a value');
+      addError('blank', 'backsightLeft', msg('Enter a value'));
     }
     if (index === legCount) {
       if (closingBearing !== null) return;
-      const alternative = input.close ? ', or choose the closing sight below' : '';
-      return addError('blank', 'distance', `Enter the distance${alternative}`);
+      const message = input.close
+        ? msg('Enter the distance, or choose the closing sight below')
+        : msg('Enter the distance');
+      return addError('blank', 'distance', message);
     }
-    if (setup.distance === null) addError('blank', 'distance', 'Enter a value');
+    if (setup.distance === null) addError('blank', 'distance', msg('Enter a value'));
     if (setup.zenith !== null && setup.zenith % 180 === 0) {
       addError(
         'verticalSight',
         'zenith',
-        'This sight is vertical. A level sight is 90° (100 gon).',
+        msg('This sight is vertical. A level sight is 90° (100 gon).'),
       );
     }
   });
   if (input.carriesHeights && input.start.z === null) {
-    const message = 'Enter the elevation of the start to carry heights';
+    const message = msg('Enter the elevation of the start to carry heights');
     errors.push({ code: 'blank', path: ['start', 'z'], message });
   }
   return errors;
@@ -95,11 +98,11 @@ function findClosingSetupIndex({ setups, orientation }: AngleTraverseInput): num
 function listWarnings({ input, angularMisclosure, heights }: AngleTraverse): Warning[] {
   const warnings: Warning[] = [];
   if (input.close && angularMisclosure === null) {
-    const message = 'No closing angle — the angles are not checked or adjusted';
+    const message = msg('No closing angle — the angles are not checked or adjusted');
     warnings.push({ code: 'noAngularClosure', message });
   }
   if (input.close && heights?.misclosure === null) {
-    const message = 'The closing point has no elevation — heights are not checked or adjusted';
+    const message = msg('The closing point has no elevation — heights are not checked or adjusted');
     warnings.push({ code: 'noHeightClosure', message });
   }
   return warnings;

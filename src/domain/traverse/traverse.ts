@@ -1,3 +1,4 @@
+import { msg } from '@/core/message';
 import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
 import { computeRunningTotals } from '@/core/statistics';
 import { isSamePosition } from '@/domain/geometry/coincidence';
@@ -71,7 +72,7 @@ export function computeTraverse(input: TraverseInput): Outcome<Traverse> {
   const { start, close, legs, scaleFactor, rule } = input;
   const isLoop = close !== null && isSamePosition(start, close);
   if (isLoop && legs.length < 2) {
-    return createFailure('tooFewLegs', ['legs'], 'A loop needs at least 2 legs');
+    return createFailure('tooFewLegs', ['legs'], msg('A loop needs at least 2 legs'));
   }
 
   // Sums are relative to the start, so their precision does not depend on the coordinates' size.
@@ -110,6 +111,6 @@ export function computeTraverse(input: TraverseInput): Outcome<Traverse> {
   });
   return createSuccess(
     { stations, legs: computedLegs, totalLength, closure, isLoop, scaleFactor },
-    closure ? [] : [{ code: 'noClosure', message: 'No closure — not adjusted' }],
+    closure ? [] : [{ code: 'noClosure', message: msg('No closure — not adjusted') }],
   );
 }

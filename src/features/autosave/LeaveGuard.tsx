@@ -2,6 +2,7 @@ import { useNavigation } from 'expo-router';
 import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactElement, useEffect, useState } from 'react';
 
+import { t } from '@/core/message';
 import { useServices } from '@/services/services';
 import { ConfirmSheet } from '@/ui/ConfirmSheet';
 
@@ -31,9 +32,9 @@ export function LeaveGuard({
   if (!blockedAction) return null;
   return (
     <ConfirmSheet
-      title="Leave without saving?"
+      title={t('Leave without saving?')}
       message={message}
-      confirmLabel="Leave"
+      confirmLabel={t('Leave')}
       isDestructive
       onConfirm={() => {
         onDiscard?.();

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { t } from '@/core/message';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 import { SPACING } from '@/ui/theme';
@@ -16,7 +17,7 @@ export function SaveGuard({ autosave }: { autosave: Autosave }): ReactElement {
       {errorMessage && (
         <View style={styles.notice}>
           <Notice status="danger" message={errorMessage}>
-            <Button label="Try again" onPress={saveNow} />
+            <Button label={t('Try again')} onPress={saveNow} />
           </Notice>
         </View>
       )}
@@ -24,7 +25,9 @@ export function SaveGuard({ autosave }: { autosave: Autosave }): ReactElement {
         isActive={!isSaved}
         canLeave={saveNow}
         onDiscard={discardChanges}
-        message="Your latest entries could not be saved. They are lost if you leave this screen."
+        message={t(
+          'Your latest entries could not be saved. They are lost if you leave this screen.',
+        )}
       />
     </>
   );

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
 
+import { t } from '@/core/message';
 import { describeWriteError } from '@/features/data';
 import { showToast } from '@/ui/overlay/toast';
 
@@ -26,7 +27,7 @@ function saveWithRetryToast(writeValues: () => Promise<unknown>): void {
     showToast({
       message: describeWriteError(error),
       isError: true,
-      action: { label: 'Try again', onPress: () => saveWithRetryToast(writeValues) },
+      action: { label: t('Try again'), onPress: () => saveWithRetryToast(writeValues) },
     }),
   );
 }
@@ -86,7 +87,7 @@ export function useAutosave<Values>(
 }
 
 export function describeSaveState({ isSaved, errorMessage }: Autosave, isStored: boolean): string {
-  if (errorMessage) return 'Not saved';
-  if (!isSaved) return 'Saving…';
-  return isStored ? 'Saved' : 'New';
+  if (errorMessage) return t('Not saved');
+  if (!isSaved) return t('Saving…');
+  return isStored ? t('Saved') : t('New');
 }

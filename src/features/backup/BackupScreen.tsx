@@ -3,6 +3,7 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { t } from '@/core/message';
 import { useProjects } from '@/features/data';
 import { QueryFallbackScreen } from '@/features/shell/MessageScreen';
 import type { ProjectSummary } from '@/model/project';
@@ -25,9 +26,9 @@ import { useRestore } from './useRestore';
 
 function BackupBadge({ project }: { project: ProjectSummary }): ReactElement {
   const { lastBackupAt, updatedAt } = project;
-  if (lastBackupAt === null) return <Badge status="warning" label="Never backed up" />;
-  if (updatedAt > lastBackupAt) return <Badge status="warning" label="Changed since backup" />;
-  return <Badge status="success" label="Up to date" />;
+  if (lastBackupAt === null) return <Badge status="warning" label={t('Never backed up')} />;
+  if (updatedAt > lastBackupAt) return <Badge status="warning" label={t('Changed since backup')} />;
+  return <Badge status="success" label={t('Up to date')} />;
 }
 
 function BackupRow({
@@ -41,9 +42,18 @@ function BackupRow({
   return (
     <ListRow
       title={name}
-      detail={lastBackupAt === null ? null : `Backed up ${formatDateTime(lastBackupAt)}`}
+      detail={
+        lastBackupAt === null
+          ? null
+          : t('Backed up {dateTime}', { dateTime: formatDateTime(lastBackupAt) })
+      }
       accessory={
-        <IconButton label={`Back up ${name}`} icon={Share} variant="secondary" onPress={onBackUp} />
+        <IconButton
+          label={t('Back up {name}', { name })}
+          icon={Share}
+          variant="secondary"
+          onPress={onBackUp}
+        />
       }
     >
       <Column style={styles.badge}>
@@ -64,15 +74,15 @@ export function BackupScreen(): ReactElement {
   const actions = (
     <>
       <Button
-        label="Restore"
-        accessibilityLabel="Restore from a file"
+        label={t('Restore')}
+        accessibilityLabel={t('Restore from a file')}
         variant={hasProjects ? 'secondary' : 'primary'}
         isExpanded
         onPress={chooseFile}
       />
       {hasProjects && (
         <Button
-          label="Back up all"
+          label={t('Back up all')}
           icon={Share}
           variant="primary"
           isExpanded
@@ -87,14 +97,15 @@ export function BackupScreen(): ReactElement {
       <UnreadableRecordsNotice />
       {hasProjects && (
         <Text color="mutedText">
-          Your projects are only on this device. Back them up, then save or send the file somewhere
-          else.
+          {t(
+            'Your projects are only on this device. Back them up, then save or send the file somewhere else.',
+          )}
         </Text>
       )}
     </Column>
   );
   return (
-    <Screen title="Back up and restore" isFullBleed actions={actions}>
+    <Screen title={t('Back up and restore')} isFullBleed actions={actions}>
       <List
         // A new key scrolls back to the header, which shows the outcome of a restore.
         key={state.status}
@@ -107,8 +118,8 @@ export function BackupScreen(): ReactElement {
         empty={
           <EmptyState
             icon={ArchiveRestore}
-            title="Restore your projects"
-            message="Choose a backup file made by this app on any phone or in a browser."
+            title={t('Restore your projects')}
+            message={t('Choose a backup file made by this app on any phone or in a browser.')}
           />
         }
       />

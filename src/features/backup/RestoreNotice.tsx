@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { t } from '@/core/message';
 import { getProjectRoute } from '@/features/currentProject/projectRoute';
-import { formatCount } from '@/quantities/formatText';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 
@@ -10,19 +10,24 @@ import type { RestoreState } from './useRestore';
 
 export function RestoreNotice({ state }: { state: RestoreState }): ReactElement | null {
   if (state.status === 'failed') {
-    return <Notice status="danger" title="Nothing was restored" message={state.reason} />;
+    return <Notice status="danger" title={t('Nothing was restored')} message={state.reason} />;
   }
   if (state.status !== 'restored') return null;
   const { projectIds } = state;
   return (
-    <Notice status="success" title={`${formatCount(projectIds.length, 'project')} restored`}>
+    <Notice
+      status="success"
+      title={t('{count, plural, one {# project} other {# projects}} restored', {
+        count: projectIds.length,
+      })}
+    >
       {projectIds.length === 1 ? (
         <Button
-          label="Open project"
+          label={t('Open project')}
           onPress={() => router.replace(getProjectRoute(projectIds[0]))}
         />
       ) : (
-        <Button label="Go to Projects" onPress={() => router.dismissTo('/')} />
+        <Button label={t('Go to Projects')} onPress={() => router.dismissTo('/')} />
       )}
     </Notice>
   );

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { t } from '@/core/message';
 import { listProjectCounts } from '@/features/currentProject/projectCounts';
 import type { RestoredProject } from '@/formats/backup/planRestore';
-import { formatCount, formatDateTime } from '@/quantities/formatText';
+import { formatDateTime } from '@/quantities/formatText';
 import { Button } from '@/ui/Button';
 import { Column } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';
@@ -33,20 +34,30 @@ export function RestoreSheet({ backup, onRestore, onClose }: RestoreSheetProps):
   const { createdAt, projects } = backup;
   const copyCount = projects.filter(({ isCopy }) => isCopy).length;
   const unlistedCount = projects.length - MAX_LISTED_PROJECT_COUNT;
-  const label = `Restore ${formatCount(projects.length, 'project')}`;
+  const label = t('Restore {count, plural, one {# project} other {# projects}}', {
+    count: projects.length,
+  });
   return (
     <Sheet
-      title="Restore backup"
+      title={t('Restore backup')}
       actions={<Button label={label} variant="primary" isExpanded onPress={onRestore} />}
       onClose={onClose}
     >
       <Column>
-        <Text color="mutedText">{`Made ${formatDateTime(createdAt)}`}</Text>
+        <Text color="mutedText">
+          {t('Made {dateTime}', { dateTime: formatDateTime(createdAt) })}
+        </Text>
         {copyCount > 0 && (
           <Notice
             status="info"
-            title={`${formatCount(copyCount, 'project')} already on this device`}
-            message={`${copyCount === 1 ? 'It is' : 'Each is'} restored as a copy. Nothing is replaced.`}
+            title={t('{count, plural, one {# project} other {# projects}} already on this device', {
+              count: copyCount,
+            })}
+            message={
+              copyCount === 1
+                ? t('It is restored as a copy. Nothing is replaced.')
+                : t('Each is restored as a copy. Nothing is replaced.')
+            }
           />
         )}
         <Column gap="none">
@@ -58,7 +69,9 @@ export function RestoreSheet({ backup, onRestore, onClose }: RestoreSheetProps):
             />
           ))}
         </Column>
-        {unlistedCount > 0 && <Text color="mutedText">{`and ${unlistedCount} more`}</Text>}
+        {unlistedCount > 0 && (
+          <Text color="mutedText">{t('and {unlistedCount} more', { unlistedCount })}</Text>
+        )}
       </Column>
     </Sheet>
   );

@@ -1,16 +1,18 @@
 import type { ReactElement } from 'react';
 
+import { t } from '@/core/message';
 import { useUnreadableRecords } from '@/features/data';
-import { formatCount } from '@/quantities/formatText';
 import type { UnreadableRecord } from '@/storage/store';
 import { Notice } from '@/ui/Notice';
 
 function describeSubject(subject: UnreadableRecord['subject'], recordCount: number): string {
-  if (subject === 'settings') return 'the settings';
-  if (subject === 'points') return 'some points';
-  return subject === 'dataset'
-    ? 'a surface, alignment or linework'
-    : formatCount(recordCount, subject);
+  if (subject === 'settings') return t('the settings');
+  if (subject === 'points') return t('some points');
+  if (subject === 'dataset') return t('a surface, alignment or linework');
+  return t(
+    '{subject, select, project {{recordCount, plural, one {# project} other {# projects}}} note {{recordCount, plural, one {# note} other {# notes}}} other {{recordCount, plural, one {# calculation} other {# calculations}}}}',
+    { subject, recordCount },
+  );
 }
 
 /** Renders nothing while every record is readable. Without `projectId`, covers all projects. */
@@ -27,13 +29,13 @@ export function UnreadableRecordsNotice({
     describeSubject(subject, records.filter((record) => record.subject === subject).length),
   );
   const remedy = records.some(({ reason }) => reason === 'newerVersion')
-    ? 'A newer version of the app saved this data. Update the app to see it.'
-    : 'This data is damaged. Restore a backup to get it back.';
+    ? t('A newer version of the app saved this data. Update the app to see it.')
+    : t('This data is damaged. Restore a backup to get it back.');
   return (
     <Notice
       status="warning"
-      title={`Could not read ${subjects.join(', ')}`}
-      message={`${remedy} Nothing has been erased.`}
+      title={t('Could not read {subjects}', { subjects: subjects.join(', ') })}
+      message={t('{remedy} Nothing has been erased.', { remedy })}
     />
   );
 }

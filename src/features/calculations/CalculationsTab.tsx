@@ -8,6 +8,7 @@ import { type ReactElement, useState } from 'react';
 
 import { applyStaleness } from '@/application/dependencies/staleness';
 import { getCalculatorLabel } from '@/calculators/calculationNames';
+import { t } from '@/core/message';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { useCalculations } from '@/features/data';
@@ -33,9 +34,9 @@ function CalculationRow({ calculation }: { calculation: CalculationSummary }): R
   const { id, projectId, type, title, status, updatedAt } = calculation;
   const { duplicateCalculation, deleteCalculation } = useCalculationActions();
   const menuItems = [
-    { label: 'Duplicate', icon: Copy, onPress: () => duplicateCalculation(id) },
+    { label: t('Duplicate'), icon: Copy, onPress: () => duplicateCalculation(id) },
     {
-      label: 'Delete',
+      label: t('Delete'),
       icon: Trash,
       isDestructive: true,
       onPress: () => deleteCalculation(calculation),
@@ -46,7 +47,9 @@ function CalculationRow({ calculation }: { calculation: CalculationSummary }): R
       title={title}
       detail={`${getCalculatorLabel(calculation)} · ${formatDateTime(updatedAt)}`}
       icon={getCalculatorIcon(type)}
-      accessory={<MenuButton label={`Actions for ${title}`} title={title} items={menuItems} />}
+      accessory={
+        <MenuButton label={t('Actions for {title}', { title })} title={title} items={menuItems} />
+      }
       onPress={() => router.navigate(getProjectRoute(projectId, `calculation/${id}`))}
     >
       {status !== 'computed' && <StatusBadge status={status} />}
@@ -74,8 +77,10 @@ export function CalculationsTab(): ReactElement {
       empty={
         <EmptyState
           icon={Calculator}
-          title="No calculations yet"
-          message="Tap New for a traverse, area, curve, volume or another tool. Each has a worked example."
+          title={t('No calculations yet')}
+          message={t(
+            'Tap New for a traverse, area, curve, volume or another tool. Each has a worked example.',
+          )}
         />
       }
     />
@@ -88,12 +93,12 @@ export function CalculationsActions(): ReactElement {
   return (
     <>
       <Button
-        label="Capture"
+        label={t('Capture')}
         icon={LocateFixed}
         onPress={() => router.navigate(getProjectRoute(projectId, 'capture'))}
       />
       <Button
-        label="New"
+        label={t('New')}
         icon={Plus}
         variant="primary"
         isExpanded

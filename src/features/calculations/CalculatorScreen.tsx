@@ -7,6 +7,7 @@ import { createDraft } from '@/calculators/core/draft';
 import { fillPoints } from '@/calculators/core/fillPoints';
 import { openCalculation } from '@/calculators/openCalculation';
 import { findCalculator } from '@/calculators/registry';
+import { formatLabel, t } from '@/core/message';
 import { useCurrentProject, useEntryFormat } from '@/features/currentProject/currentProject';
 import { useCalculation, useCalculations, useDatasets, usePoints } from '@/features/data';
 import { listSelectedPoints, useSelectionStore } from '@/features/points/selection';
@@ -51,8 +52,8 @@ export function CalculatorScreen(): ReactElement {
   if (!definition || (stored && !storedDraft)) {
     return (
       <MessageScreen
-        title="Update the app"
-        message="A newer version of the app saved this calculation. It has been left as it is."
+        title={t('Update the app')}
+        message={t('A newer version of the app saved this calculation. It has been left as it is.')}
       />
     );
   }
@@ -81,7 +82,7 @@ export function CalculatorScreen(): ReactElement {
         title:
           stored?.title ??
           findNumberedName(
-            definition.label,
+            formatLabel(definition.label),
             summaries.data.map(({ title }) => title),
           ),
         draft: storedDraft ?? getPreparedDraft(calculationId) ?? createNewDraft(),

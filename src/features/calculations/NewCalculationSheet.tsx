@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { CalculatorDefinition } from '@/calculators/core/definition';
 import { CALCULATOR_GROUPS, findCalculator, PRIMARY_TYPES } from '@/calculators/registry';
+import { formatLabel, t } from '@/core/message';
 import { getCalculatorIcon } from '@/features/report/calculatorIcons';
 import { Icon } from '@/ui/Icon';
 import { Row, Section } from '@/ui/layout';
@@ -26,7 +27,7 @@ export function NewCalculationSheet({ onSelect, onClose }: NewCalculationSheetPr
     onSelect(definition);
   };
   return (
-    <Sheet title="New calculation" onClose={onClose}>
+    <Sheet title={t('New calculation')} onClose={onClose}>
       <Row isWrapping>
         {PRIMARY_CALCULATORS.map((definition) => (
           <Touchable
@@ -37,21 +38,21 @@ export function NewCalculationSheet({ onSelect, onClose }: NewCalculationSheetPr
           >
             <Icon source={getCalculatorIcon(definition.type)} color="onReadout" size={32} />
             <Text variant="heading" color="onReadout" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-              {definition.label}
+              {formatLabel(definition.label)}
             </Text>
           </Touchable>
         ))}
       </Row>
       {CALCULATOR_GROUPS.map(({ title, calculators }) => (
-        <Section key={title} title={title}>
+        <Section key={formatLabel(title)} title={formatLabel(title)}>
           <View>
             {calculators
               .filter(({ type }) => !PRIMARY_TYPES.includes(type))
               .map((definition) => (
                 <ListRow
                   key={definition.type}
-                  title={definition.label}
-                  detail={definition.summary}
+                  title={formatLabel(definition.label)}
+                  detail={formatLabel(definition.summary)}
                   icon={getCalculatorIcon(definition.type)}
                   onPress={() => selectCalculator(definition)}
                 />

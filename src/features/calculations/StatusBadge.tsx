@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 
+import { t } from '@/core/message';
 import type { CalculationStatus } from '@/model/calculation';
 import { Badge } from '@/ui/Notice';
 
@@ -9,10 +10,10 @@ import { Badge } from '@/ui/Notice';
 export function StatusBadge({ status }: { status: CalculationStatus }): ReactElement {
   switch (status) {
     case 'draft':
-      return <Badge status="info" icon={Pencil} label="Draft" />;
+      return <Badge status="info" icon={Pencil} label={t('Draft')} />;
     case 'computed':
-      return <Badge status="info" icon={Check} label="Computed" />;
+      return <Badge status="info" icon={Check} label={t('Computed')} />;
     case 'stale':
-      return <Badge status="warning" label="Stale" />;
+      return <Badge status="warning" label={t('Stale')} />;
   }
 }

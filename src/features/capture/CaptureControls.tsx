@@ -1,3 +1,4 @@
+import { t } from '@/core/message';
 import ListIcon from 'lucide-react-native/icons/list';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Timer from 'lucide-react-native/icons/timer';
@@ -38,8 +39,10 @@ function ShotSummary({ shot: { observation, grid, point } }: { shot: Shot }): Re
   const { horizontalAccuracy, sampleCount } = observation;
   const details = [
     grid.name,
-    horizontalAccuracy === null ? 'accuracy unknown' : formatAccuracy(horizontalAccuracy, format),
-    sampleCount > 1 && `average of ${sampleCount} fixes`,
+    horizontalAccuracy === null
+      ? t('accuracy unknown')
+      : formatAccuracy(horizontalAccuracy, format),
+    sampleCount > 1 && t('average of {sampleCount} fixes', { sampleCount }),
   ];
   return (
     <Column gap="none">
@@ -72,7 +75,11 @@ export function CaptureControls({ points }: { points: PointList }): ReactElement
   async function savePoint(observation: GnssObservation, label: PointLabel): Promise<boolean> {
     const isSaved = await writeChanges(
       () => planCapture(store, projectId, { ...label, observation }),
-      { undoMessage: `Captured ${label.name}${label.code ? ` · ${label.code}` : ''}` },
+      {
+        undoMessage: label.code
+          ? t('Captured {name} · {code}', { name: label.name, code: label.code })
+          : t('Captured {name}', { name: label.name }),
+      },
     );
     haptics.playFeedback(isSaved ? 'success' : 'error');
     // The label is kept so that Undo offers it again, unless another was chosen during the write.
@@ -107,7 +114,7 @@ export function CaptureControls({ points }: { points: PointList }): ReactElement
       {capture.isQuickCapture && (
         <Row style={styles.fullWidth}>
           <Button
-            label="Next name and code"
+            label={t('Next name and code')}
             icon={Pencil}
             isIconOnly={recentCodes.length > 0}
             isExpanded={recentCodes.length === 0}
@@ -127,13 +134,15 @@ export function CaptureControls({ points }: { points: PointList }): ReactElement
       <Row style={styles.fullWidth}>
         <Button
           label={String(points.all.length)}
-          accessibilityLabel={`Points list, ${points.all.length}`}
+          accessibilityLabel={t('Points list, {count}', { count: points.all.length })}
           icon={ListIcon}
           onPress={() => setOpenSheet('points')}
         />
         <Column isExpanded>
           <Button
-            label={capture.isQuickCapture ? `Capture ${nextLabel.name}` : 'Capture'}
+            label={
+              capture.isQuickCapture ? t('Capture {name}', { name: nextLabel.name }) : t('Capture')
+            }
             icon={capture.averagingSeconds > 0 ? Timer : undefined}
             variant="primary"
             disabledReason={disabledReason}
@@ -144,7 +153,7 @@ export function CaptureControls({ points }: { points: PointList }): ReactElement
       {sheet}
       {pendingShot && (
         <PointNameSheet
-          title="Name this point"
+          title={t('Name this point')}
           initialLabel={nextLabel}
           recentCodes={recentCodes}
           onSave={(label) => savePoint(pendingShot.observation, label)}
@@ -152,8 +161,8 @@ export function CaptureControls({ points }: { points: PointList }): ReactElement
         >
           <ShotSummary shot={pendingShot} />
           <Toggle
-            label="Quick capture"
-            hint="Skip this step from now on"
+            label={t('Quick capture')}
+            hint={t('Skip this step from now on')}
             value={capture.isQuickCapture}
             onChange={(isQuickCapture) => writeSettings({ isQuickCapture })}
           />
@@ -161,7 +170,7 @@ export function CaptureControls({ points }: { points: PointList }): ReactElement
       )}
       {openSheet === 'nextLabel' && (
         <PointNameSheet
-          title="Next point"
+          title={t('Next point')}
           initialLabel={nextLabel}
           recentCodes={recentCodes}
           onSave={(label) => {

@@ -1,3 +1,4 @@
+import { t } from '@/core/message';
 import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Crosshair from 'lucide-react-native/icons/crosshair';
@@ -42,40 +43,40 @@ export function CaptureMenu(): ReactElement {
     const shot = await reduceShot(project, observation);
     const references = listCheckReferences(shot, await store.getPoints(project.id));
     if (references.length > 0) setOpenSheet({ kind: 'checkShot', shot, references });
-    else showErrorToast('A check shot needs E and N for both points');
+    else showErrorToast(t('A check shot needs E and N for both points'));
   }
 
-  const emptyReason = project.pointCount === 0 ? 'This project has no points yet' : null;
+  const emptyReason = project.pointCount === 0 ? t('This project has no points yet') : null;
   const items: MenuItem[] = [
     {
-      label: 'GPS settings',
-      detail: 'Pole height, accuracy limit, averaging, quick capture',
+      label: t('GPS settings'),
+      detail: t('Pole height, accuracy limit, averaging, quick capture'),
       icon: SlidersHorizontal,
       onPress: () => setOpenSheet({ kind: 'settings' }),
     },
     {
-      label: 'Check shot',
-      detail: 'Stand on a known point and compare',
+      label: t('Check shot'),
+      detail: t('Stand on a known point and compare'),
       icon: CircleCheck,
       disabledReason: (project.georeference.calibration ? null : emptyReason) ?? disabledReason,
       onPress: takeCheckShot,
     },
     {
-      label: 'Correct pole height',
-      detail: 'For points already captured',
+      label: t('Correct pole height'),
+      detail: t('For points already captured'),
       icon: MoveVertical,
       disabledReason: emptyReason,
       onPress: () => setOpenSheet({ kind: 'picker' }),
     },
-    { label: 'Stake out', icon: Navigation, onPress: () => openRoute('stakeout') },
+    { label: t('Stake out'), icon: Navigation, onPress: () => openRoute('stakeout') },
     {
-      label: 'Site calibration',
-      detail: 'Fit heights to a benchmark, or positions to known marks',
+      label: t('Site calibration'),
+      detail: t('Fit heights to a benchmark, or positions to known marks'),
       icon: Crosshair,
       onPress: () => openRoute('calibration'),
     },
     {
-      label: 'Coordinate system',
+      label: t('Coordinate system'),
       detail: getSystemName(project.georeference.system),
       icon: Globe,
       onPress: () => openRoute('coordinate-system'),
@@ -83,13 +84,13 @@ export function CaptureMenu(): ReactElement {
   ];
   return (
     <>
-      <MenuButton label="Capture menu" title="GPS capture" items={items} />
+      <MenuButton label={t('Capture menu')} title={t('GPS capture')} items={items} />
       {sheet}
       {openSheet?.kind === 'settings' && <GpsSettingsSheet onClose={closeSheet} />}
       {openSheet?.kind === 'checkShot' && <CheckShotSheet {...openSheet} onClose={closeSheet} />}
       {openSheet?.kind === 'picker' && (
         <PointPicker
-          title="Points to correct"
+          title={t('Points to correct')}
           mode="set"
           onPick={(points) => setOpenSheet({ kind: 'poleHeight', points })}
           onClose={closeSheet}

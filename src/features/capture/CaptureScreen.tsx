@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useCallback } from 'react';
 
+import { t } from '@/core/message';
 import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
 import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { usePoints, useStore } from '@/features/data';
@@ -36,7 +37,7 @@ export function CaptureScreen(): ReactElement {
         router.navigate(getProjectRoute(projectId, `stakeout?pointId=${pointId}`));
       showToast({
         message: `${point.name}\n${describePosition(point, format)}`,
-        action: { label: 'Stake out', onPress },
+        action: { label: t('Stake out'), onPress },
       });
     },
     [store, projectId, format],
@@ -47,9 +48,9 @@ export function CaptureScreen(): ReactElement {
   const headerActions = (
     <>
       <IconButton
-        label="Export CSV"
+        label={t('Export CSV')}
         icon={Share}
-        disabledReason={points.all.length === 0 ? 'There are no points yet' : null}
+        disabledReason={points.all.length === 0 ? t('There are no points yet') : null}
         onPress={() => exportPointsCsv()}
       />
       <CaptureMenu />
@@ -57,7 +58,7 @@ export function CaptureScreen(): ReactElement {
   );
   return (
     <Screen
-      title="GPS capture"
+      title={t('GPS capture')}
       subtitle={projectName}
       headerActions={headerActions}
       actions={<CaptureControls points={points} />}

@@ -4,6 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
+import { t } from '@/core/message';
 import { readCaptureHistory } from '@/domain/gnss/captureHistory';
 import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import { useProjectWriter } from '@/features/currentProject/useProjectWriter';
@@ -33,9 +34,13 @@ function CapturedPointRow({
   const { id, name } = point;
   const accessory = (
     <>
-      <IconButton label={`Rename ${name}`} icon={Pencil} onPress={() => setIsRenaming(true)} />
       <IconButton
-        label={`Delete ${name}`}
+        label={t('Rename {name}', { name })}
+        icon={Pencil}
+        onPress={() => setIsRenaming(true)}
+      />
+      <IconButton
+        label={t('Delete {name}', { name })}
         icon={Trash}
         onPress={() => deleteRecords({ pointIds: [id] }, { subject: name })}
       />
@@ -46,14 +51,14 @@ function CapturedPointRow({
       <PointRow point={point} format={format} accessory={accessory} />
       {isRenaming && (
         <PointNameSheet
-          title={`Edit ${name}`}
+          title={t('Edit {name}', { name })}
           initialLabel={point}
           pointId={id}
           recentCodes={readCaptureHistory(points).recentCodes}
           onSave={(label) =>
             writeChanges(
               { points: { put: [{ ...point, ...label }] } },
-              { undoMessage: `Saved ${label.name}` },
+              { undoMessage: t('Saved {name}', { name: label.name }) },
             )
           }
           onClose={() => setIsRenaming(false)}
@@ -73,7 +78,7 @@ export function CapturedPointsSheet({
 }): ReactElement {
   const newestFirst = useMemo(() => points.all.slice().reverse(), [points]);
   return (
-    <Sheet title="Points" isFullBleed onClose={onClose}>
+    <Sheet title={t('Points')} isFullBleed onClose={onClose}>
       <List
         items={newestFirst}
         getKey={(point) => point.id}
@@ -81,8 +86,8 @@ export function CapturedPointsSheet({
         empty={
           <EmptyState
             icon={MapPin}
-            title="No points yet"
-            message="Stand on a mark and tap Capture."
+            title={t('No points yet')}
+            message={t('Stand on a mark and tap Capture.')}
           />
         }
       />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { t } from '@/core/message';
 import { getSystemName } from '@/domain/geodesy/systemNames';
 import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
 import { LivePanel, LiveValue, NO_VALUE } from '@/features/liveView/LivePanel';
@@ -64,29 +65,34 @@ export function PositionReadout(): ReactElement {
     value === undefined ? NO_VALUE : formatValue({ kind: 'degrees', value }, format);
   const verticalAccuracy = fix?.verticalAccuracy ?? null;
   return (
-    <LivePanel label="Position">
+    <LivePanel label={t('Position')}>
       <DetailLine
         texts={[
-          `${grid?.name ?? getSystemName(georeference.system)}${grid?.isCalibrated ? ', calibrated' : ''}`,
+          grid?.isCalibrated
+            ? t('{name}, calibrated', { name: grid?.name ?? getSystemName(georeference.system) })
+            : (grid?.name ?? getSystemName(georeference.system)),
           ...(verticalAccuracy === null
             ? []
-            : [`Height ${formatAccuracy(verticalAccuracy, format)}`]),
+            : [t('Height {accuracy}', { accuracy: formatAccuracy(verticalAccuracy, format) })]),
         ]}
       />
       <Column gap="none">
         {orderAxes(
           format.axisOrder,
-          <CoordinateLine key="e" label="E" value={point?.e ?? null} />,
-          <CoordinateLine key="n" label="N" value={point?.n ?? null} />,
+          <CoordinateLine key="e" label={t('E')} value={point?.e ?? null} />,
+          <CoordinateLine key="n" label={t('N')} value={point?.n ?? null} />,
         )}
         <CoordinateLine
-          label="Elevation"
-          note={isHeightOnDatum ? 'Site datum' : grid?.heightDatumName}
+          label={t('Elevation')}
+          note={isHeightOnDatum ? t('Site datum') : grid?.heightDatumName}
           value={elevation}
         />
       </Column>
       <DetailLine
-        texts={[`Lat ${formatDegrees(fix?.latitude)}`, `Lon ${formatDegrees(fix?.longitude)}`]}
+        texts={[
+          t('Lat {degrees}', { degrees: formatDegrees(fix?.latitude) }),
+          t('Lon {degrees}', { degrees: formatDegrees(fix?.longitude) }),
+        ]}
       />
     </LivePanel>
   );

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { t } from '@/core/message';
 import { reportWrite } from '@/features/data';
 import { MAX_PROJECT_NAME_LENGTH } from '@/model/project';
 import { NameSheet } from '@/ui/NameSheet';
@@ -14,16 +15,19 @@ interface ProjectNameSheetProps {
 
 function validateName(name: string): string | null {
   const characterCount = [...name].length;
-  if (characterCount === 0) return 'Enter a project name';
+  if (characterCount === 0) return t('Enter a project name');
   if (characterCount <= MAX_PROJECT_NAME_LENGTH) return null;
-  return `Use at most ${MAX_PROJECT_NAME_LENGTH} characters (now ${characterCount})`;
+  return t('Use at most {limit} characters (now {characterCount})', {
+    limit: MAX_PROJECT_NAME_LENGTH,
+    characterCount,
+  });
 }
 
 export function ProjectNameSheet({ saveName, ...props }: ProjectNameSheetProps): ReactElement {
   return (
     <NameSheet
       {...props}
-      label="Project name"
+      label={t('Project name')}
       validateName={validateName}
       onSave={(name) => reportWrite(saveName(name))}
     />

@@ -1,10 +1,12 @@
+import { t } from '@/core/message';
 import type { ProjectSummary } from '@/model/project';
-import { formatCount } from '@/quantities/formatText';
 
 export function listProjectCounts(project: ProjectSummary): string[] {
   return [
-    formatCount(project.calculationCount, 'calculation'),
-    formatCount(project.noteCount, 'note'),
-    formatCount(project.pointCount, 'point'),
+    t('{count, plural, one {# calculation} other {# calculations}}', {
+      count: project.calculationCount,
+    }),
+    t('{count, plural, one {# note} other {# notes}}', { count: project.noteCount }),
+    t('{count, plural, one {# point} other {# points}}', { count: project.pointCount }),
   ];
 }

@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 
 import type { JobOptions } from '@/core/job';
+import { t } from '@/core/message';
 import { reportWrite, useStore } from '@/features/data';
 import { type ChangeSet, isEmptyChangeSet } from '@/model/changeSet';
 import { createId } from '@/model/id';
@@ -30,7 +31,7 @@ function showUndoToast(
 ): void {
   const tag = createId();
   const onPress = (): void => void reportWrite(store.write(projectId, inverse).then(onUndo));
-  showToast({ message, tag, action: { label: 'Undo', onPress } });
+  showToast({ message, tag, action: { label: t('Undo'), onPress } });
   const calculationIds = new Set<unknown>(inverse.calculations?.put?.map(({ id }) => id));
   if (calculationIds.size === 0) return;
   const unsubscribe = store.subscribe((changedKeys) => {

@@ -1,4 +1,5 @@
 import { JobCancelledError } from '@/core/job';
+import { t } from '@/core/message';
 import {
   DuplicatePointNameError,
   InvalidRecordError,
@@ -11,33 +12,42 @@ import {
 
 export function describeOpenError(error: unknown): string {
   if (error instanceof NewerDatabaseError) {
-    return 'Your projects were saved by a newer version of this app. They are untouched. Update the app to open them.';
+    return t(
+      'Your projects were saved by a newer version of this app. They are untouched. Update the app to open them.',
+    );
   }
   if (error instanceof StorageUnavailableError) {
-    return 'This browser does not let the app save anything. Allow site data, leave private browsing and use an https address.';
+    return t(
+      'This browser does not let the app save anything. Allow site data, leave private browsing and use an https address.',
+    );
   }
-  return 'Your projects could not be opened. Nothing has been erased. Check that the device has free space, then try again.';
+  return t(
+    'Your projects could not be opened. Nothing has been erased. Check that the device has free space, then try again.',
+  );
 }
 
 export function describeReadError(error: unknown): string {
-  if (!(error instanceof UnreadableRecordError)) return 'This could not be opened. Try again.';
+  if (!(error instanceof UnreadableRecordError)) return t('This could not be opened. Try again.');
   return error.record.reason === 'newerVersion'
-    ? 'This was saved by a newer version of the app. Update the app to open it.'
-    : 'The saved copy is damaged and has been left as it is. Restore a backup to get it back.';
+    ? t('This was saved by a newer version of the app. Update the app to open it.')
+    : t('The saved copy is damaged and has been left as it is. Restore a backup to get it back.');
 }
 
 export function describeWriteError(error: unknown): string {
   if (error instanceof StorageFullError) {
-    return 'Not saved: storage is full. Free some space on this device, then try again.';
+    return t('Not saved: storage is full. Free some space on this device, then try again.');
   }
   if (error instanceof DuplicatePointNameError) {
-    return `Not saved: this project already has a point named ${error.pointName}.`;
+    return t('Not saved: this project already has a point named {pointName}.', {
+      pointName: error.pointName,
+    });
   }
-  if (error instanceof MissingProjectError) return 'Not saved: this project has been deleted.';
+  if (error instanceof MissingProjectError) return t('Not saved: this project has been deleted.');
   if (error instanceof InvalidRecordError) {
-    return 'Not saved: a value cannot be stored. Check your entries.';
+    return t('Not saved: a value cannot be stored. Check your entries.');
   }
-  if (error instanceof UnreadableRecordError) return `Not saved. ${describeReadError(error)}`;
-  if (error instanceof JobCancelledError) return 'Cancelled. Nothing was changed.';
-  return 'Not saved. Check that the device has free space, then try again.';
+  if (error instanceof UnreadableRecordError)
+    return t('Not saved. {readError}', { readError: describeReadError(error) });
+  if (error instanceof JobCancelledError) return t('Cancelled. Nothing was changed.');
+  return t('Not saved. Check that the device has free space, then try again.');
 }

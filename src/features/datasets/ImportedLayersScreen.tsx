@@ -5,6 +5,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
+import { formatLabel, t } from '@/core/message';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { describeReadError, useDatasets } from '@/features/data';
@@ -31,15 +32,15 @@ function DatasetRow({ dataset }: { dataset: DatasetSummary }): ReactElement {
     <>
       <ListRow
         title={name}
-        detail={`${DATASET_KIND_DISPLAY[kind].label} · ${formatDateTime(createdAt)}`}
+        detail={`${formatLabel(DATASET_KIND_DISPLAY[kind].label)} · ${formatDateTime(createdAt)}`}
         icon={DATASET_KIND_DISPLAY[kind].icon}
         accessory={
           <MenuButton
-            label={`Actions for ${name}`}
+            label={t('Actions for {name}', { name })}
             title={name}
             items={[
-              { label: 'Rename', icon: Pencil, onPress: () => setIsRenaming(true) },
-              { label: 'Delete', icon: Trash, isDestructive: true, onPress: deleteDataset },
+              { label: t('Rename'), icon: Pencil, onPress: () => setIsRenaming(true) },
+              { label: t('Delete'), icon: Trash, isDestructive: true, onPress: deleteDataset },
             ]}
           />
         }
@@ -62,17 +63,21 @@ export function ImportedLayersScreen(): ReactElement {
   const openImport = (): void => router.dismissTo(getProjectRoute(project.id, 'import'));
   return (
     <Screen
-      title="Imported layers"
+      title={t('Imported layers')}
       subtitle={project.name}
-      actions={<Button label="Import a file" variant="primary" isExpanded onPress={openImport} />}
+      actions={
+        <Button label={t('Import a file')} variant="primary" isExpanded onPress={openImport} />
+      }
     >
       {isPending && <Spinner />}
       {error && <Notice status="danger" message={describeReadError(error)} />}
       {datasets?.length === 0 ? (
         <EmptyState
           icon={Layers}
-          title="No imported layers"
-          message="Linework, alignments and surfaces that you import are listed here, and shown on the plan and map."
+          title={t('No imported layers')}
+          message={t(
+            'Linework, alignments and surfaces that you import are listed here, and shown on the plan and map.',
+          )}
         />
       ) : (
         <View>

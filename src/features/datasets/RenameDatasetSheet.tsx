@@ -1,7 +1,7 @@
+import { formatLabel, t } from '@/core/message';
 import type { ReactElement } from 'react';
 
 import { planLayerRename, validateLayerName } from '@/application/import/planLayerRename';
-import { formatLabel } from '@/core/message';
 import { useProjectWriter } from '@/features/currentProject/useProjectWriter';
 import { useDatasets, useStore } from '@/features/data';
 import type { DatasetSummary } from '@/model/dataset';
@@ -24,13 +24,13 @@ export function RenameDatasetSheet({ dataset, onClose }: RenameDatasetSheetProps
   };
   const saveName = (name: string): Promise<boolean> =>
     writeChanges(() => planLayerRename(store, dataset.id, name), {
-      undoMessage: `Renamed to ${name}`,
+      undoMessage: t('Renamed to {name}', { name }),
     });
   return (
     <NameSheet
-      title="Rename layer"
-      label="Layer name"
-      submitLabel="Rename"
+      title={t('Rename layer')}
+      label={t('Layer name')}
+      submitLabel={t('Rename')}
       initialName={dataset.name}
       maxLength={MAX_NAME_LENGTH}
       validateName={validateName}

@@ -1,14 +1,14 @@
+import { formatLabel, msg, t, type Label } from '@/core/message';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useMemo, useState } from 'react';
 
 import { getCalculationName } from '@/calculators/calculationNames';
-import { t } from '@/core/message';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { useProjectGrid } from '@/features/currentProject/useProjectGrid';
 import { CurrentValuesGate } from '@/features/updates/CurrentValuesGate';
 import { UpdateNotice } from '@/features/updates/UpdateNotice';
 import { describeCoordinateSystem, LENGTH_UNIT_NAMES } from '@/formats/referenceNames';
-import { formatCount, formatNameList } from '@/quantities/formatText';
+import { formatNameList } from '@/quantities/formatText';
 import { EmptyState } from '@/ui/EmptyState';
 import { Column } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';
@@ -22,24 +22,28 @@ import { type ExportScope, listExportItems } from './exportItems';
 import { ExportSheet } from './ExportSheet';
 import { type LoadedScope, useExportScope } from './useExportScope';
 
-const NO_CONTENTS_REASONS: Record<ExportFormat['contentKind'], string> = {
-  points: 'Needs points',
-  geometry: 'Needs points or a figure with coordinates',
-  records: 'Needs points, notes or a calculation',
+const NO_CONTENTS_REASONS: Record<ExportFormat['contentKind'], Label> = {
+  points: msg('Needs points'),
+  geometry: msg('Needs points or a figure with coordinates'),
+  records: msg('Needs points, notes or a calculation'),
 };
 
 function findEmptyReason({ scope, isCalculationUnavailable }: LoadedScope): string | null {
   if (isCalculationUnavailable)
-    return 'This calculation has no current result. Calculate it, then export.';
+    return t('This calculation has no current result. Calculate it, then export.');
   if (scope.isSelection && scope.points.length === 0)
-    return 'Select points on the Points tab, then export.';
+    return t('Select points on the Points tab, then export.');
   const hasContents = EXPORT_FORMATS.some((format) => listExportItems(scope, format).length > 0);
-  return hasContents ? null : 'Capture or import points, or save a calculation, then export.';
+  return hasContents ? null : t('Capture or import points, or save a calculation, then export.');
 }
 
 function describeSubject({ calculation, isSelection, points }: ExportScope): string | null {
   if (calculation) return getCalculationName(calculation);
-  return isSelection ? formatCount(points.length, 'selected point') : null;
+  return isSelection
+    ? t('{count, plural, one {# selected point} other {# selected points}}', {
+        count: points.length,
+      })
+    : null;
 }
 
 function FormatList({ scope }: { scope: ExportScope }): ReactElement {
@@ -55,12 +59,14 @@ function FormatList({ scope }: { scope: ExportScope }): ReactElement {
       {isWholeProject && staleNames.length > 0 && (
         <Notice
           status="info"
-          message={`Stale, so left out until calculated again: ${formatNameList(staleNames)}`}
+          message={t('Stale, so left out until calculated again: {staleNames}', {
+            staleNames: formatNameList(staleNames),
+          })}
         />
       )}
       <Column gap="none">
         <Text variant="label">
-          {LENGTH_UNIT_NAMES[units.lengthUnit]}
+          {formatLabel(LENGTH_UNIT_NAMES[units.lengthUnit])}
           {grid?.code ? ` · ${describeCoordinateSystem(grid)}` : ''}
         </Text>
         {EXPORT_FORMATS.map((format) => {
@@ -68,8 +74,12 @@ function FormatList({ scope }: { scope: ExportScope }): ReactElement {
           return (
             <ListRow
               key={format.id}
-              title={format.label}
-              detail={isEmpty ? NO_CONTENTS_REASONS[format.contentKind] : format.purpose}
+              title={formatLabel(format.label)}
+              detail={
+                isEmpty
+                  ? formatLabel(NO_CONTENTS_REASONS[format.contentKind])
+                  : formatLabel(format.purpose)
+              }
               icon={format.icon}
               isDisabled={isEmpty}
               onPress={() => setOpenFormat(format)}
@@ -98,11 +108,14 @@ export function ExportScreen(): ReactElement {
       screenTitle={t('Export')}
       noticeTitle={t('Part of this export is out of date')}
     >
-      <Screen title="Export" subtitle={(loaded && describeSubject(loaded.scope)) ?? projectName}>
+      <Screen
+        title={t('Export')}
+        subtitle={(loaded && describeSubject(loaded.scope)) ?? projectName}
+      >
         {!loaded && <Spinner />}
         {loaded && !loaded.scope.calculation && <UpdateNotice />}
         {emptyReason ? (
-          <EmptyState icon={Share} title="Nothing to export" message={emptyReason} />
+          <EmptyState icon={Share} title={t('Nothing to export')} message={emptyReason} />
         ) : (
           loaded && <FormatList scope={loaded.scope} />
         )}

@@ -74,19 +74,19 @@ export function ExportSheet({ scope, format, onClose }: ExportSheetProps): React
 
   return (
     <Sheet
-      title={`Export ${format.label}`}
+      title={t('Export {label}', { label: format.label })}
       onClose={onClose}
       actions={
         <Column gap="sm" isExpanded>
           {isPreparing && progress !== null && (
             <Column style={PROGRESS_STYLE}>
-              <ProgressBar label="Preparing the file" fraction={progress} />
+              <ProgressBar label={t('Preparing the file')} fraction={progress} />
             </Column>
           )}
           <SaveToDeviceButton disabledReason={disabledReason} onPress={() => sendFile('device')} />
           <Button
-            label="Export"
-            accessibilityLabel={`Export ${format.label}`}
+            label={t('Export')}
+            accessibilityLabel={t('Export {label}', { label: format.label })}
             icon={Share}
             variant="primary"
             disabledReason={disabledReason}
@@ -97,11 +97,15 @@ export function ExportSheet({ scope, format, onClose }: ExportSheetProps): React
     >
       {failure ? <Notice status="danger" message={failure} /> : null}
       {limitations.length > 0 && (
-        <Notice status="warning" title="Before you send it" message={limitations.join('\n\n')} />
+        <Notice
+          status="warning"
+          title={t('Before you send it')}
+          message={limitations.join('\n\n')}
+        />
       )}
       {allItems.length >= MIN_BULK_ITEM_COUNT && (
         <Button
-          label={request.items.length > 0 ? 'Clear all' : 'Select all'}
+          label={request.items.length > 0 ? t('Clear all') : t('Select all')}
           onPress={() =>
             setExcludedIds(request.items.length > 0 ? allItems.map(({ id }) => id) : [])
           }
@@ -120,16 +124,16 @@ export function ExportSheet({ scope, format, onClose }: ExportSheetProps): React
       </Column>
       {format.id === 'dxf' && (
         <Toggle
-          label="Point labels"
-          hint="Names and elevations, on their own layers"
+          label={t('Point labels')}
+          hint={t('Names and elevations, on their own layers')}
           value={dxfOptions.hasLabels}
           onChange={(hasLabels) => setDxfOptions({ ...dxfOptions, hasLabels })}
         />
       )}
       {format.id === 'dxf' && hasSurface && (
         <Toggle
-          label="Surface triangles"
-          hint="3D faces as well as contours"
+          label={t('Surface triangles')}
+          hint={t('3D faces as well as contours')}
           value={dxfOptions.hasFaces}
           onChange={(hasFaces) => setDxfOptions({ ...dxfOptions, hasFaces })}
         />

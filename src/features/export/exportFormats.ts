@@ -7,14 +7,15 @@ import Mountain from 'lucide-react-native/icons/mountain';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Table from 'lucide-react-native/icons/table';
 
+import { type Label, msg } from '@/core/message';
 import { CSV_MIME_TYPE } from '@/formats/csv/writeCsv';
 import type { WriterId } from '@/formats/export/writeExport';
 import type { IconSource } from '@/ui/Icon';
 
 export interface ExportFormat {
   id: WriterId | 'pdf';
-  label: string;
-  purpose: string;
+  label: Label;
+  purpose: Label;
   icon: IconSource;
   /** `geometry` is points and figures; `records` is points, calculations and notes. */
   contentKind: 'points' | 'geometry' | 'records';
@@ -27,8 +28,8 @@ export interface ExportFormat {
 export const EXPORT_FORMATS: readonly ExportFormat[] = [
   {
     id: 'dxf',
-    label: 'DXF',
-    purpose: 'A CAD drawing with a layer for each code',
+    label: msg('DXF'),
+    purpose: msg('A CAD drawing with a layer for each code'),
     icon: DraftingCompass,
     contentKind: 'geometry',
     fileType: 'survey',
@@ -37,8 +38,8 @@ export const EXPORT_FORMATS: readonly ExportFormat[] = [
   },
   {
     id: 'pdf',
-    label: 'PDF',
-    purpose: 'A report to print, check and sign',
+    label: msg('PDF'),
+    purpose: msg('A report to print, check and sign'),
     icon: FileText,
     contentKind: 'records',
     fileType: 'report',
@@ -47,8 +48,8 @@ export const EXPORT_FORMATS: readonly ExportFormat[] = [
   },
   {
     id: 'pnezd',
-    label: 'PNEZD',
-    purpose: 'Points for instruments, northing first',
+    label: msg('PNEZD'),
+    purpose: msg('Points for instruments, northing first'),
     icon: ListOrdered,
     contentKind: 'points',
     fileType: 'PNEZD',
@@ -57,8 +58,8 @@ export const EXPORT_FORMATS: readonly ExportFormat[] = [
   },
   {
     id: 'penzd',
-    label: 'PENZD',
-    purpose: 'Points for instruments, easting first',
+    label: msg('PENZD'),
+    purpose: msg('Points for instruments, easting first'),
     icon: ListOrdered,
     contentKind: 'points',
     fileType: 'PENZD',
@@ -67,8 +68,8 @@ export const EXPORT_FORMATS: readonly ExportFormat[] = [
   },
   {
     id: 'fullCsv',
-    label: 'Full CSV',
-    purpose: 'Points with their accuracy and source',
+    label: msg('Full CSV'),
+    purpose: msg('Points with their accuracy and source'),
     icon: Table,
     contentKind: 'points',
     fileType: 'points-full',
@@ -77,8 +78,8 @@ export const EXPORT_FORMATS: readonly ExportFormat[] = [
   },
   {
     id: 'landXml',
-    label: 'LandXML',
-    purpose: 'Parcels, roads and surfaces for civil design',
+    label: msg('LandXML'),
+    purpose: msg('Parcels, roads and surfaces for civil design'),
     icon: Mountain,
     contentKind: 'geometry',
     fileType: 'survey',
@@ -87,8 +88,8 @@ export const EXPORT_FORMATS: readonly ExportFormat[] = [
   },
   {
     id: 'kml',
-    label: 'KML',
-    purpose: 'The site in Google Earth, for a client',
+    label: msg('KML'),
+    purpose: msg('The site in Google Earth, for a client'),
     icon: Earth,
     contentKind: 'geometry',
     fileType: 'survey',
@@ -97,8 +98,8 @@ export const EXPORT_FORMATS: readonly ExportFormat[] = [
   },
   {
     id: 'geoJson',
-    label: 'GeoJSON',
-    purpose: 'Points and lines for GIS and web maps',
+    label: msg('GeoJSON'),
+    purpose: msg('Points and lines for GIS and web maps'),
     icon: Braces,
     contentKind: 'geometry',
     fileType: 'survey',
@@ -107,8 +108,8 @@ export const EXPORT_FORMATS: readonly ExportFormat[] = [
   },
   {
     id: 'gpx',
-    label: 'GPX',
-    purpose: 'Waypoints and tracks for a handheld GPS',
+    label: msg('GPX'),
+    purpose: msg('Waypoints and tracks for a handheld GPS'),
     icon: Navigation,
     contentKind: 'geometry',
     fileType: 'survey',

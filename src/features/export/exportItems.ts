@@ -1,3 +1,4 @@
+import { formatLabel, t } from '@/core/message';
 import { getCalculationName, getCalculatorLabel } from '@/calculators/calculationNames';
 import { listLinkedDatasetIds } from '@/calculators/core/datasetChanges';
 import { DATASET_KIND_DISPLAY } from '@/features/datasets/datasetKinds';
@@ -8,7 +9,6 @@ import { buildDependencyEntry } from '@/model/dependency';
 import type { SurveyPoint } from '@/model/point';
 import type { PointList } from '@/model/pointList';
 import { getNameKey } from '@/model/pointNames';
-import { formatCount } from '@/quantities/formatText';
 
 import type { ExportFormat } from './exportFormats';
 
@@ -50,17 +50,27 @@ export function listInputPoints(calculation: Calculation, points: PointList): Su
 function listPointItems({ points, isSelection, calculation }: ExportScope): ExportItem[] {
   const items: ExportItem[] = [];
   if (points.length > 0) {
-    const title = calculation ? 'Input points' : isSelection ? 'Selected points' : 'All points';
+    const title = calculation
+      ? t('Input points')
+      : isSelection
+        ? t('Selected points')
+        : t('All points');
     items.push({
       id: 'points',
       kind: 'points',
       title,
-      detail: formatCount(points.length, 'point'),
+      detail: t('{count, plural, one {# point} other {# points}}', { count: points.length }),
     });
   }
   if (calculation?.result?.report.points.length) {
-    const detail = 'As computed, whether stored or not';
-    items.push({ id: 'outputs', kind: 'outputs', title: 'Computed points', detail, calculation });
+    const detail = t('As computed, whether stored or not');
+    items.push({
+      id: 'outputs',
+      kind: 'outputs',
+      title: t('Computed points'),
+      detail,
+      calculation,
+    });
   }
   return items;
 }
@@ -80,7 +90,13 @@ function listFigureItems(scope: ExportScope): ExportItem[] {
     .filter(({ calculationId }) => !summaries.some(({ id }) => id === calculationId))
     .map((dataset): ExportItem => {
       const { id, name, kind } = dataset;
-      return { id, kind: 'figure', title: name, detail: DATASET_KIND_DISPLAY[kind].label, dataset };
+      return {
+        id,
+        kind: 'figure',
+        title: name,
+        detail: formatLabel(DATASET_KIND_DISPLAY[kind].label),
+        dataset,
+      };
     });
   const items = [...computedItems, ...importedItems];
   if (!scope.calculation) return items;
@@ -97,9 +113,11 @@ function listRecordItems(scope: ExportScope): ExportItem[] {
   const calculationItems = (calculation ? [calculation] : summaries).map((summary): ExportItem => {
     const { id, status } = summary;
     const detail = {
-      computed: `${getCalculatorLabel(summary)} computation sheet`,
-      stale: 'Stale: listed without a result',
-      draft: 'Draft: listed without a result',
+      computed: t('{calculatorLabel} computation sheet', {
+        calculatorLabel: getCalculatorLabel(summary),
+      }),
+      stale: t('Stale: listed without a result'),
+      draft: t('Draft: listed without a result'),
     }[status];
     return { id, kind: 'calculation', title: getCalculationName(summary), detail };
   });
@@ -107,8 +125,8 @@ function listRecordItems(scope: ExportScope): ExportItem[] {
   const notes: ExportItem = {
     id: 'notes',
     kind: 'notes',
-    title: 'Field notes',
-    detail: formatCount(noteCount, 'note'),
+    title: t('Field notes'),
+    detail: t('{count, plural, one {# note} other {# notes}}', { count: noteCount }),
   };
   return [...listPointItems(scope), ...(noteCount > 0 ? [notes] : []), ...calculationItems];
 }

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 
+import { msg } from '@/core/message';
 import { createFailure, type Outcome } from '@/core/outcome';
 import type { OutputFile } from '@/services/device';
 
@@ -13,11 +14,11 @@ interface PreparedFile {
   progress: number | null;
 }
 
-const NO_CONTENTS = createFailure('noContents', [], 'Tick at least one item to export');
+const NO_CONTENTS = createFailure('noContents', [], msg('Tick at least one item to export'));
 const BUILD_FAILURE = createFailure(
   'buildFailed',
   [],
-  'Export failed. Try again, or leave some items out.',
+  msg('Export failed. Try again, or leave some items out.'),
 );
 
 /** Builds the file ahead of sharing, so that the user first sees what it lacks. A change cancels it. */

@@ -1,5 +1,6 @@
 import { useFormik } from 'formik';
 
+import { formatLabel } from '@/core/message';
 import { useEntryFormat } from '@/features/currentProject/currentProject';
 import { formatEntry } from '@/quantities/formatEntry';
 import { type EntryKind, parseEntry, type SignRule } from '@/quantities/parseEntry';
@@ -54,7 +55,7 @@ export function useNumberForm<const Rules extends Record<string, NumberRule>>(
       values[key] = parseResult.ok ? parseResult.value : null;
       if (!parseResult.ok && parseResult.code === 'blank' && isOptional) continue;
       const error = parseResult.ok ? validateValue?.(parseResult.value) : parseResult.message;
-      if (error) errors[key] = error;
+      if (error) errors[key] = formatLabel(error);
     }
     return { values: values as ValuesOf<Rules>, errors };
   }

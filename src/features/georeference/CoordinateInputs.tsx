@@ -1,6 +1,7 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { type ReactElement, useState } from 'react';
 
+import { t } from '@/core/message';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { PointPicker } from '@/features/points/PointPicker';
 import type { PlottedPoint } from '@/model/point';
@@ -46,10 +47,10 @@ export function PickPointButton({
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <Button label="Choose a point" icon={MapPin} onPress={() => setIsOpen(true)} />
+      <Button label={t('Choose a point')} icon={MapPin} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <PointPicker
-          title="Choose a point"
+          title={t('Choose a point')}
           mode="single"
           onPick={([point]) => onPick(point)}
           onClose={() => setIsOpen(false)}

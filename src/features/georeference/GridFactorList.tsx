@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { t } from '@/core/message';
 import type { ScaleFactors } from '@/domain/geodesy/projectGrid';
 import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import { LENGTH_UNIT_SYMBOLS, METRES_PER_UNIT } from '@/quantities/units';
@@ -19,16 +20,19 @@ export function GridFactorList({ convergence, factors }: GridFactorListProps): R
   const { lengthUnit } = format;
   const values: LabelledValue[] = [];
   if (convergence !== null) {
-    values.push(labelQuantity('Convergence', { kind: 'angle', value: convergence }, format));
+    values.push(labelQuantity(t('Convergence'), { kind: 'angle', value: convergence }, format));
   }
   if (factors) {
     const { gridFactor, heightFactor, combinedFactor } = factors;
     values.push(
-      labelQuantity('Grid scale factor', { kind: 'factor', value: gridFactor }, format),
-      labelQuantity('Height factor', { kind: 'factor', value: heightFactor }, format),
-      labelQuantity('Combined factor', { kind: 'factor', value: combinedFactor }, format),
+      labelQuantity(t('Grid scale factor'), { kind: 'factor', value: gridFactor }, format),
+      labelQuantity(t('Height factor'), { kind: 'factor', value: heightFactor }, format),
+      labelQuantity(t('Combined factor'), { kind: 'factor', value: combinedFactor }, format),
       labelQuantity(
-        `${EXAMPLE_DISTANCE} ${LENGTH_UNIT_SYMBOLS[lengthUnit]} ground, on the grid`,
+        t('{exampleDistance} {lengthUnitSymbol} ground, on the grid', {
+          exampleDistance: EXAMPLE_DISTANCE,
+          lengthUnitSymbol: LENGTH_UNIT_SYMBOLS[lengthUnit],
+        }),
         { kind: 'length', value: EXAMPLE_DISTANCE * METRES_PER_UNIT[lengthUnit] * combinedFactor },
         format,
       ),

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { formatLabel, type Label, msg, t } from '@/core/message';
 import {
   type Delimiter,
   DELIMITERS,
@@ -17,12 +18,12 @@ import { listColumnNames, ROLE_LABELS, SampleRows } from './PreviewTables';
 import { SettingRow } from './Question';
 import type { AnswerProps, Option } from './questionProps';
 
-const DELIMITER_LABELS: Record<Delimiter, string> = {
-  ',': 'Comma',
-  ';': 'Semicolon',
-  '\t': 'Tab',
-  '|': 'Vertical bar',
-  ' ': 'Spaces',
+const DELIMITER_LABELS: Record<Delimiter, Label> = {
+  ',': msg('Comma'),
+  ';': msg('Semicolon'),
+  '\t': msg('Tab'),
+  '|': msg('Vertical bar'),
+  ' ': msg('Spaces'),
 };
 
 /** The first rows of a point file under the meaning of each column, and the means to change it. */
@@ -36,7 +37,7 @@ export function ColumnSettings({
   const names = listColumnNames(layout);
   const listColumnOptions = (role: MainRole): Option[] =>
     [...names.keys(), undefined].map((index) => ({
-      label: index === undefined ? 'None' : names[index],
+      label: index === undefined ? t('None') : names[index],
       detail: index === undefined ? undefined : sampleRows[0][index],
       isSelected: columns[role] === index,
       onSelect: () =>
@@ -53,21 +54,25 @@ export function ColumnSettings({
   const isChanged = readOptions.columns ?? readOptions.delimiter ?? readOptions.coordinateOrder;
   const resetButton = (
     <Button
-      label="Reset"
-      accessibilityLabel="Reset columns"
+      label={t('Reset')}
+      accessibilityLabel={t('Reset columns')}
       variant="plain"
       onPress={() => onChange({ readOptions: { encoding } })}
     />
   );
   return (
-    <Section title="Columns" accessory={isChanged ? resetButton : null}>
+    <Section title={t('Columns')} accessory={isChanged ? resetButton : null}>
       <SampleRows layout={layout} showsRoles />
-      <Disclosure title="Change columns">
+      <Disclosure title={t('Change columns')}>
         <View>
           {MAIN_ROLES.map((role) => (
-            <SettingRow key={role} title={ROLE_LABELS[role]} options={listColumnOptions(role)} />
+            <SettingRow
+              key={role}
+              title={formatLabel(ROLE_LABELS[role])}
+              options={listColumnOptions(role)}
+            />
           ))}
-          <SettingRow title="Separator" options={delimiterOptions} />
+          <SettingRow title={t('Separator')} options={delimiterOptions} />
         </View>
       </Disclosure>
     </Section>

@@ -5,7 +5,7 @@ import { MIN_CHANGE_METRES } from '@/domain/geodesy/change/recomputePoints';
 import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import { NAME_CLASH_OPTIONS } from '@/features/forms/options';
 import { formatQuantity } from '@/quantities/formatQuantity';
-import { formatCount, formatNameList } from '@/quantities/formatText';
+import { formatNameList } from '@/quantities/formatText';
 
 import { countDuplicates } from './planSummary';
 import { Question } from './Question';
@@ -18,14 +18,23 @@ export function DuplicatesQuestion({ plan, answers, onChange }: PlanProps): Reac
   const { existingNames, repeatedNames, maxDistance, maxHeightDifference } = plan.names;
   const formatLength = (value: number): string => formatQuantity({ kind: 'length', value }, format);
   const sentences = [
-    existingNames.length > 0 && `Already in the project: ${formatNameList(existingNames)}.`,
-    repeatedNames.length > 0 && `Repeated in the file: ${formatNameList(repeatedNames)}.`,
+    existingNames.length > 0 &&
+      t('Already in the project: {existingNames}.', {
+        existingNames: formatNameList(existingNames),
+      }),
+    repeatedNames.length > 0 &&
+      t('Repeated in the file: {repeatedNames}.', { repeatedNames: formatNameList(repeatedNames) }),
     Math.max(maxDistance, maxHeightDifference) >= MIN_CHANGE_METRES &&
-      `They differ by up to ${formatLength(maxDistance)} in plan and ${formatLength(maxHeightDifference)} in elevation.`,
+      t('They differ by up to {distance} in plan and {heightDifference} in elevation.', {
+        distance: formatLength(maxDistance),
+        heightDifference: formatLength(maxHeightDifference),
+      }),
   ];
   return (
     <Question
-      title={formatCount(duplicateCount, 'duplicate name')}
+      title={t('{count, plural, one {# duplicate name} other {# duplicate names}}', {
+        count: duplicateCount,
+      })}
       hint={sentences.filter(Boolean).join(' ')}
       options={NAME_CLASH_OPTIONS.map(({ value: duplicateAction, label, detail }) => ({
         label,

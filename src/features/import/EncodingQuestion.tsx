@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { type Label, msg, t } from '@/core/message';
 import { listStoredTexts } from '@/formats/import/fileContents';
 import type { FileReadResult } from '@/formats/import/readImportFile';
 import { formatNameList } from '@/quantities/formatText';
@@ -9,24 +10,24 @@ import { Text } from '@/ui/Text';
 import { Question, SettingRow } from './Question';
 import type { AnswerProps } from './questionProps';
 
-const ENCODINGS = [
-  ['windows-1252', 'Windows-1252', 'Western Europe and the Americas'],
-  ['windows-1250', 'Windows-1250', 'Central Europe'],
-  ['windows-1251', 'Windows-1251', 'Cyrillic'],
-  ['windows-1253', 'Windows-1253', 'Greek'],
-  ['windows-1254', 'Windows-1254', 'Turkish'],
-  ['windows-1257', 'Windows-1257', 'Baltic'],
-  ['windows-1255', 'Windows-1255', 'Hebrew'],
-  ['windows-1256', 'Windows-1256', 'Arabic'],
-  ['windows-874', 'Windows-874', 'Thai'],
-  ['shift_jis', 'Shift JIS', 'Japanese'],
-  ['gb18030', 'GB 18030', 'Simplified Chinese'],
-  ['big5', 'Big5', 'Traditional Chinese'],
-  ['euc-kr', 'EUC-KR', 'Korean'],
-  ['macintosh', 'Mac Roman', 'Older Mac programs'],
-  ['utf-16le', 'UTF-16 LE', 'Every second character is unreadable'],
-  ['utf-16be', 'UTF-16 BE', 'Every second character is unreadable'],
-  ['utf-8', 'UTF-8', 'The file itself holds these marks; keep them'],
+const ENCODINGS: [encoding: string, label: Label, detail: Label][] = [
+  ['windows-1252', 'Windows-1252', msg('Western Europe and the Americas')],
+  ['windows-1250', 'Windows-1250', msg('Central Europe')],
+  ['windows-1251', 'Windows-1251', msg('Cyrillic')],
+  ['windows-1253', 'Windows-1253', msg('Greek')],
+  ['windows-1254', 'Windows-1254', msg('Turkish')],
+  ['windows-1257', 'Windows-1257', msg('Baltic')],
+  ['windows-1255', 'Windows-1255', msg('Hebrew')],
+  ['windows-1256', 'Windows-1256', msg('Arabic')],
+  ['windows-874', 'Windows-874', msg('Thai')],
+  ['shift_jis', msg('Shift JIS'), msg('Japanese')],
+  ['gb18030', 'GB 18030', msg('Simplified Chinese')],
+  ['big5', 'Big5', msg('Traditional Chinese')],
+  ['euc-kr', 'EUC-KR', msg('Korean')],
+  ['macintosh', msg('Mac Roman'), msg('Older Mac programs')],
+  ['utf-16le', 'UTF-16 LE', msg('Every second character is unreadable')],
+  ['utf-16be', 'UTF-16 BE', msg('Every second character is unreadable')],
+  ['utf-8', 'UTF-8', msg('The file itself holds these marks; keep them')],
 ];
 
 /** Asks for the encoding of text that is not UTF-8, then shows how the answer reads. */
@@ -44,8 +45,11 @@ export function EncodingQuestion({
   if (undecodableExcerpt !== null) {
     return (
       <Question
-        title="Which text encoding is it?"
-        hint={`The file is not saved as UTF-8, so some letters cannot be read: "${undecodableExcerpt}".`}
+        title={t('Which text encoding is it?')}
+        hint={t(
+          'The file is not saved as UTF-8, so some letters cannot be read: "{undecodableExcerpt}".',
+          { undecodableExcerpt },
+        )}
         options={options}
       />
     );
@@ -54,9 +58,11 @@ export function EncodingQuestion({
   const texts = contents ? listStoredTexts(contents).filter((text) => /[^ -~]/.test(text)) : [];
   return (
     <Column gap="sm">
-      <SettingRow title="Text encoding" options={options} />
+      <SettingRow title={t('Text encoding')} options={options} />
       {texts.length > 0 && (
-        <Text>{`Check the letters: ${formatNameList([...new Set(texts)])}`}</Text>
+        <Text>
+          {t('Check the letters: {examples}', { examples: formatNameList([...new Set(texts)]) })}
+        </Text>
       )}
     </Column>
   );

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
+import { t } from '@/core/message';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { SystemPicker } from '@/features/georeference/picker/SystemPicker';
 import { LENGTH_UNIT_NAMES } from '@/formats/referenceNames';
@@ -33,27 +34,29 @@ export function FileSettings({
     {
       key: 'system' as const,
       isUsed: !isGeographic,
-      title: 'Coordinate system',
-      question: 'Which coordinate system is it on?',
+      title: t('Coordinate system'),
+      question: t('Which coordinate system is it on?'),
       hint: contents.declaredSystem
-        ? `The file says "${contents.declaredSystem}", which the app does not recognise.`
-        : 'The project has none yet, and will use this one.',
+        ? t('The file says "{declaredSystem}", which the app does not recognise.', {
+            declaredSystem: contents.declaredSystem,
+          })
+        : t('The project has none yet, and will use this one.'),
       options: listSystemOptions(props, projectSystem, () => setIsPicking(true)),
     },
     {
       key: 'unit' as const,
       isUsed: !isGeographic || hasHeights,
-      title: isGeographic ? 'Unit of heights' : 'Unit',
-      question: isGeographic ? 'Which unit are the heights in?' : 'Which unit is it in?',
+      title: isGeographic ? t('Unit of heights') : t('Unit'),
+      question: isGeographic ? t('Which unit are the heights in?') : t('Which unit is it in?'),
       hint: describeStatedUnit(contents.metresPerUnit),
       options: listUnitOptions(props),
     },
     {
       key: 'heightReference' as const,
       isUsed: hasHeights,
-      title: 'Heights measured from',
-      question: 'What are the heights measured from?',
-      hint: 'The file does not say. Sea level and the ellipsoid can be 100 m apart.',
+      title: t('Heights measured from'),
+      question: t('What are the heights measured from?'),
+      hint: t('The file does not say. Sea level and the ellipsoid can be 100 m apart.'),
       options: listHeightOptions(props),
     },
   ].filter(({ key, isUsed }) => isUsed && questions.includes(key) === (group === 'asked'));
@@ -66,10 +69,10 @@ export function FileSettings({
             <Question key={key} title={question} hint={hint} options={options} />
           ))
         : (settings.length > 0 || hasBothPairs) && (
-            <Section title="Read as">
+            <Section title={t('Read as')}>
               <View>
                 {hasBothPairs && (
-                  <SettingRow title="Positions" options={listPositionOptions(props)} />
+                  <SettingRow title={t('Positions')} options={listPositionOptions(props)} />
                 )}
                 {settings.map(({ key, title, options }) => (
                   <SettingRow key={key} title={title} options={options} />
@@ -79,15 +82,17 @@ export function FileSettings({
           )}
       {group === 'asked' && plan.suggestedUnit && (
         <Toggle
-          label="Work in the file's unit"
-          hint={`${LENGTH_UNIT_NAMES[plan.suggestedUnit]} become the project's unit`}
+          label={t("Work in the file's unit")}
+          hint={t("{lengthUnitName} become the project's unit", {
+            lengthUnitName: LENGTH_UNIT_NAMES[plan.suggestedUnit],
+          })}
           value={props.answers.shouldApplyUnit ?? false}
           onChange={(shouldApplyUnit) => onChange({ shouldApplyUnit })}
         />
       )}
       {isPicking && (
         <SystemPicker
-          title="The file's coordinate system"
+          title={t("The file's coordinate system")}
           isForFile
           onPick={(system) => onChange({ system })}
           onClose={() => setIsPicking(false)}

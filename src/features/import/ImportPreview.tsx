@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { t } from '@/core/message';
 import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import { SketchView } from '@/features/sketch/SketchView';
 import { formatRichText } from '@/quantities/formatQuantity';
@@ -33,7 +34,11 @@ export function ImportPreview({
   const questions = (
     <>
       {failure && (
-        <Notice status="danger" title="Cannot import" message={formatRichText(failure, format)} />
+        <Notice
+          status="danger"
+          title={t('Cannot import')}
+          message={formatRichText(failure, format)}
+        />
       )}
       {planProps && <PlanReadout {...planProps} />}
       <EncodingQuestion reading={reading} {...answerProps} />

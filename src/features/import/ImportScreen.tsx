@@ -4,6 +4,7 @@ import Import from 'lucide-react-native/icons/import';
 import Layers from 'lucide-react-native/icons/layers';
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 
+import { t } from '@/core/message';
 import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
 import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { useDatasets } from '@/features/data';
@@ -40,13 +41,13 @@ export function ImportScreen(): ReactElement {
   if (preview) {
     const previewActions = (
       <>
-        <Button label="Change file" onPress={actions.closePreview} />
+        <Button label={t('Change file')} onPress={actions.closePreview} />
         <Button
-          label="Import"
+          label={t('Import')}
           variant="primary"
           isExpanded
           disabledReason={
-            isPreparing ? 'The file is still being read' : findBlockingReason(preview)
+            isPreparing ? t('The file is still being read') : findBlockingReason(preview)
           }
           onPress={actions.writeImport}
         />
@@ -54,7 +55,7 @@ export function ImportScreen(): ReactElement {
     );
     return (
       <Screen
-        title="Import"
+        title={t('Import')}
         subtitle={preview.request.source.name}
         actions={previewActions}
         isFullBleed
@@ -70,29 +71,35 @@ export function ImportScreen(): ReactElement {
   }
   const startActions = (
     <>
-      <Button label="Paste" icon={ClipboardPaste} onPress={pasteText} />
-      <Button label="Choose file" variant="primary" isExpanded onPress={actions.chooseFile} />
+      <Button label={t('Paste')} icon={ClipboardPaste} onPress={pasteText} />
+      <Button label={t('Choose file')} variant="primary" isExpanded onPress={actions.chooseFile} />
     </>
   );
   return (
-    <Screen title="Import" subtitle={project.name} actions={startActions}>
+    <Screen title={t('Import')} subtitle={project.name} actions={startActions}>
       {failure && (
-        <Notice status="danger" title="Cannot import" message={formatRichText(failure, format)} />
+        <Notice
+          status="danger"
+          title={t('Cannot import')}
+          message={formatRichText(failure, format)}
+        />
       )}
       <EmptyState
         icon={Import}
-        title="Points and drawings"
-        message="Choose a file, or paste rows from a spreadsheet or message. You see a preview before anything is stored."
+        title={t('Points and drawings')}
+        message={t(
+          'Choose a file, or paste rows from a spreadsheet or message. You see a preview before anything is stored.',
+        )}
       >
         <Text variant="strongLabel" align="center">
-          {'CSV · TXT · DXF · LandXML\nGeoJSON · KML · KMZ · GPX'}
+          {t('CSV · TXT · DXF · LandXML\nGeoJSON · KML · KMZ · GPX')}
         </Text>
         <Text variant="label" align="center">
-          Up to 200,000 points and 50 MB, or 200 MB of DXF
+          {t('Up to 200,000 points and 50 MB, or 200 MB of DXF')}
         </Text>
         {hasDatasets && (
           <Button
-            label="Imported layers"
+            label={t('Imported layers')}
             icon={Layers}
             variant="plain"
             onPress={() => router.navigate(getProjectRoute(project.id, 'layers'))}

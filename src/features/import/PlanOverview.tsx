@@ -1,10 +1,10 @@
+import { t } from '@/core/message';
 import type { ReactElement } from 'react';
 
 import { isSystemSet } from '@/application/import/importSettings';
 import { getSystemName } from '@/domain/geodesy/systemNames';
 import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import { formatRichText } from '@/quantities/formatQuantity';
-import { formatCount } from '@/quantities/formatText';
 import { Column, Row } from '@/ui/layout';
 import { Badge, Notice } from '@/ui/Notice';
 import { Readout } from '@/ui/Readout';
@@ -22,29 +22,34 @@ export function PlanReadout({ contents, plan, answers }: PlanProps): ReactElemen
   const { isGeographic, system, metresPerUnit, openQuestions } = plan.converter.settings;
   const counts = listPlanCounts(plan);
   const values = counts.map(({ noun, count }) => ({
-    label: `${noun[0].toUpperCase()}${noun.slice(1)}s`,
+    label: t('{noun}{noun2}s', { noun: noun[0].toUpperCase(), noun2: noun.slice(1) }),
     value: String(count),
   }));
   const summaryLabels = [
     contents.format,
-    isGeographic ? 'Latitude and longitude' : isSystemSet(system) && getSystemName(system),
+    isGeographic ? t('Latitude and longitude') : isSystemSet(system) && getSystemName(system),
     !isGeographic && !openQuestions.includes('unit') && getUnitLabel(metresPerUnit),
   ];
   const questionCount = listOpenQuestions(plan, answers).length;
   const warningCount = openQuestions.length > 0 ? 0 : plan.warnings.length;
   const flags = [
-    questionCount > 0 && `${formatCount(questionCount, 'question')} to answer`,
-    warningCount > 0 && formatCount(warningCount, 'warning'),
-    plan.unreadItems.length > 0 && `${plan.unreadItems.length} left out`,
+    questionCount > 0 &&
+      t('{count, plural, one {# question} other {# questions}} to answer', {
+        count: questionCount,
+      }),
+    warningCount > 0 &&
+      t('{count, plural, one {# warning} other {# warnings}}', { count: warningCount }),
+    plan.unreadItems.length > 0 &&
+      t('{unreadItemCount} left out', { unreadItemCount: plan.unreadItems.length }),
   ].filter((flag) => flag !== false);
   return (
-    <Readout values={counts.length > 0 ? values : [{ label: 'Points', value: '0' }]}>
+    <Readout values={counts.length > 0 ? values : [{ label: t('Points'), value: '0' }]}>
       <Column gap="sm" style={FULL_WIDTH_STYLE}>
         <Text color="onReadout">{summaryLabels.filter(Boolean).join(' · ')}</Text>
         <Row isWrapping>
-          {counts.length === 0 && <Badge status="danger" label="Nothing to import" />}
+          {counts.length === 0 && <Badge status="danger" label={t('Nothing to import')} />}
           {counts.length > 0 && flags.length === 0 && (
-            <Badge status="success" label="Ready to import" />
+            <Badge status="success" label={t('Ready to import')} />
           )}
           {flags.map((label) => (
             <Badge key={label} status="warning" label={label} />
@@ -62,7 +67,8 @@ export function PlanNotices({ plan }: PlanProps): ReactElement | null {
   const notes = plan.notes
     .slice(0, MAX_NOTE_COUNT)
     .map((note) => `${formatRichText(note, format)}.`);
-  if (plan.notes.length > notes.length) notes.push(`And ${plan.notes.length - notes.length} more.`);
+  if (plan.notes.length > notes.length)
+    notes.push(t('And {noteCount} more.', { noteCount: plan.notes.length - notes.length }));
   return (
     <>
       {plan.warnings.map(({ code, message }) => (

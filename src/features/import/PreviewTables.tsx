@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
+import { formatLabel, type Label, msg, t } from '@/core/message';
 import type { QuantityKind } from '@/core/quantity';
 import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import type { UnreadItem } from '@/formats/import/fileContents';
@@ -16,14 +17,14 @@ import { ListRow } from '@/ui/ListRow';
 import { Pager } from '@/ui/Pager';
 import { usePage } from '@/ui/usePage';
 
-export const ROLE_LABELS: Record<MainRole, string> = {
-  name: 'Name',
-  easting: 'Easting',
-  northing: 'Northing',
-  height: 'Elevation',
-  code: 'Code',
-  latitude: 'Latitude',
-  longitude: 'Longitude',
+export const ROLE_LABELS: Record<MainRole, Label> = {
+  name: msg('Name'),
+  easting: msg('Easting'),
+  northing: msg('Northing'),
+  height: msg('Elevation'),
+  code: msg('Code'),
+  latitude: msg('Latitude'),
+  longitude: msg('Longitude'),
 };
 
 const MAX_COLUMN_COUNT = 100;
@@ -34,7 +35,7 @@ export function listColumnNames({ header, sampleRows }: TableLayout): string[] {
   const columnCount = Math.max(header?.length ?? 0, ...sampleRows.map((cells) => cells.length));
   return Array.from(
     { length: Math.min(columnCount, MAX_COLUMN_COUNT) },
-    (_, index) => header?.[index] || `Column ${index + 1}`,
+    (_, index) => header?.[index] || t('Column {number}', { number: index + 1 }),
   );
 }
 
@@ -53,10 +54,10 @@ export function SampleRows({
       formatCell: (cells: string[]) => (cells[index] ?? '').slice(0, 30),
     };
     if (!showsRoles) return [{ ...column, label: name }];
-    return role ? [{ ...column, label: ROLE_LABELS[role], unit: name }] : [];
+    return role ? [{ ...column, label: formatLabel(ROLE_LABELS[role]), unit: name }] : [];
   });
   if (columns.length === 0) return null;
-  const label = showsRoles ? 'Columns that are read' : 'First rows of the file';
+  const label = showsRoles ? t('Columns that are read') : t('First rows of the file');
   return <DataTable label={label} columns={columns} items={layout.sampleRows} />;
 }
 
@@ -75,26 +76,26 @@ export function PreviewPoints({ points }: { points: SurveyPoint[] }): ReactEleme
     formatCell: ({ [axis]: value }) => (value === null ? '' : formatValue({ kind, value }, format)),
   });
   const columns: DataColumn<SurveyPoint>[] = [
-    { label: 'Name', isText: true, formatCell: ({ name }) => name },
+    { label: t('Name'), isText: true, formatCell: ({ name }) => name },
     ...orderAxes(
       format.axisOrder,
       createColumn('E', 'easting', 'e'),
       createColumn('N', 'northing', 'n'),
     ),
-    createColumn('Elevation', 'length', 'z'),
-    { label: 'Code', isText: true, formatCell: ({ code }) => code ?? '' },
+    createColumn(t('Elevation'), 'length', 'z'),
+    { label: t('Code'), isText: true, formatCell: ({ code }) => code ?? '' },
   ];
   const toggleButton = points.length > FIRST_POINT_COUNT && (
     <Button
-      label={showsAll ? 'Show fewer' : 'Show all'}
+      label={showsAll ? t('Show fewer') : t('Show all')}
       variant="plain"
       onPress={() => setShowsAll(!showsAll)}
     />
   );
   return (
-    <Section title="Points to store" accessory={toggleButton}>
+    <Section title={t('Points to store')} accessory={toggleButton}>
       <DataTable
-        label="Points to store"
+        label={t('Points to store')}
         columns={columns}
         items={showsAll ? points : points.slice(0, FIRST_POINT_COUNT)}
       />
@@ -107,17 +108,24 @@ export function UnreadList({ items }: { items: UnreadItem[] }): ReactElement | n
   const page = usePage(items, UNREAD_PAGE_SIZE);
   if (items.length === 0) return null;
   return (
-    <Disclosure title={`Left out (${items.length})`} shouldOpen={items.length <= UNREAD_PAGE_SIZE}>
+    <Disclosure
+      title={t('Left out ({itemCount})', { itemCount: items.length })}
+      shouldOpen={items.length <= UNREAD_PAGE_SIZE}
+    >
       <View>
         {page.items.map(({ lineNumber, subject, reason }, index) => (
           <ListRow
             key={index}
-            title={lineNumber === null ? subject : `Line ${lineNumber}: ${subject}`}
+            title={
+              lineNumber === null
+                ? subject
+                : t('Line {lineNumber}: {subject}', { lineNumber, subject })
+            }
             detail={formatRichText(reason, format)}
           />
         ))}
       </View>
-      <Pager label="Left out" {...page.pagerProps} />
+      <Pager label={t('Left out')} {...page.pagerProps} />
     </Disclosure>
   );
 }

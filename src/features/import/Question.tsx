@@ -2,6 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
+import { formatLabel, t } from '@/core/message';
 import { IconButton } from '@/ui/Button';
 import { Section } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';
@@ -17,8 +18,8 @@ function OptionList({ options, onDone }: { options: Option[]; onDone?: () => voi
       {options.map(({ label, detail, isSelected, onSelect }, index) => (
         <OptionRow
           key={index}
-          title={label}
-          detail={detail}
+          title={formatLabel(label)}
+          detail={formatLabel(detail)}
           isChecked={isSelected}
           onPress={() => {
             onDone?.();
@@ -60,8 +61,14 @@ export function SettingRow({
     <>
       <ListRow
         title={title}
-        detail={options.find(({ isSelected }) => isSelected)?.label}
-        accessory={<IconButton label={`Change ${title}`} icon={ChevronDown} onPress={openSheet} />}
+        detail={formatLabel(options.find(({ isSelected }) => isSelected)?.label)}
+        accessory={
+          <IconButton
+            label={t('Change {title}', { title })}
+            icon={ChevronDown}
+            onPress={openSheet}
+          />
+        }
         onPress={openSheet}
       />
       {isOpen && (

@@ -1,3 +1,4 @@
+import { msg, t, type Label } from '@/core/message';
 import type { ReactElement } from 'react';
 
 import { hasKnownArea, measureBoundsDistance } from '@/application/import/checkPositions';
@@ -14,11 +15,11 @@ import { SampleRows } from './PreviewTables';
 import { Question } from './Question';
 import type { PlanProps } from './questionProps';
 
-const ORDER_LABELS: Record<CoordinateOrder, string> = {
-  en: 'Easting first',
-  ne: 'Northing first',
-  latLon: 'Latitude first',
-  lonLat: 'Longitude first',
+const ORDER_LABELS: Record<CoordinateOrder, Label> = {
+  en: msg('Easting first'),
+  ne: msg('Northing first'),
+  latLon: msg('Latitude first'),
+  lonLat: msg('Longitude first'),
 };
 
 /** How the two cells of `texts` read in `order`, and where that puts their point. */
@@ -29,8 +30,8 @@ function describeOrder(
   { converter, projectBounds }: ImportPlan,
   format: DisplayFormat,
 ): string {
-  if (order === 'latLon') return `Latitude ${first}, longitude ${second}`;
-  if (order === 'lonLat') return `Latitude ${second}, longitude ${first}`;
+  if (order === 'latLon') return t('Latitude {first}, longitude {second}', { first, second });
+  if (order === 'lonLat') return t('Latitude {second}, longitude {first}', { second, first });
   const texts = orderAxes(order, first, second);
   const lines = [`E ${texts[0]}, N ${texts[1]}`];
   const [e, n] = texts.map((text) => parseCellNumber(text, decimalSeparator));
@@ -39,14 +40,19 @@ function describeOrder(
   const position = point && converter.grid.convertToGeographic(point);
   if (position) {
     const { latitude, longitude } = position;
-    lines.push(`Latitude ${formatFixed(latitude, 4)}°, longitude ${formatFixed(longitude, 4)}°`);
+    lines.push(
+      t('Latitude {latitude}°, longitude {longitude}°', {
+        latitude: formatFixed(latitude, 4),
+        longitude: formatFixed(longitude, 4),
+      }),
+    );
   } else if (hasKnownArea(converter.georeference, converter.grid)) {
-    lines.push(`Outside the area of ${converter.grid.name}`);
+    lines.push(t('Outside the area of {name}', { name: converter.grid.name }));
   }
   if (point && projectBounds) {
     const value = measureBoundsDistance(projectBounds, point);
     const distance = formatQuantity({ kind: 'length', value }, { ...format, decimals: 0 });
-    lines.push(`${distance} from the project`);
+    lines.push(t('{distance} from the project', { distance }));
   }
   return lines.join('\n');
 }
@@ -70,13 +76,13 @@ export function TableQuestions({
     <>
       {ambiguousNumber !== null && (
         <Question
-          title={`What does ${ambiguousNumber} mean?`}
+          title={t('What does {ambiguousNumber} mean?', { ambiguousNumber })}
           options={([',', '.'] as const).map((decimalSeparator) => ({
             label: String(parseCellNumber(ambiguousNumber, decimalSeparator)),
             detail:
               decimalSeparator === ','
-                ? 'The file has decimal commas'
-                : 'The file has decimal points',
+                ? t('The file has decimal commas')
+                : t('The file has decimal points'),
             isSelected: decimalSeparator === readOptions.decimalSeparator,
             onSelect: () => onChange({ readOptions: { ...readOptions, decimalSeparator } }),
           }))}
@@ -84,11 +90,11 @@ export function TableQuestions({
       )}
       {pair && plan.converter.settings.questions.includes('coordinateOrder') && (
         <Question
-          title="Which coordinate comes first?"
+          title={t('Which coordinate comes first?')}
           hint={
             pair.order && !readOptions.coordinateOrder
-              ? 'The file does not say. Your last answer is selected.'
-              : 'The file does not say.'
+              ? t('The file does not say. Your last answer is selected.')
+              : t('The file does not say.')
           }
           options={orders.map((coordinateOrder) => ({
             label: ORDER_LABELS[coordinateOrder],

@@ -1,17 +1,16 @@
+import { formatLabel, msg, t, type Label } from '@/core/message';
 import { type ImportAnswers, type Question } from '@/application/import/importSettings';
 import type { ImportPlan } from '@/application/import/planImport';
-import { t } from '@/core/message';
 import type { DatasetKind } from '@/model/dataset';
-import { formatCount } from '@/quantities/formatText';
 
 import type { Preview } from './preparePreview';
 
-const OPEN_QUESTION_REASONS: Record<Question, string> = {
-  decimalSeparator: 'First say how the numbers are written',
-  coordinateOrder: 'First say which coordinate comes first',
-  system: 'First say which coordinate system the file is on',
-  unit: 'First say which unit the file is in',
-  heightReference: 'First say what the heights are measured from',
+const OPEN_QUESTION_REASONS: Record<Question, Label> = {
+  decimalSeparator: msg('First say how the numbers are written'),
+  coordinateOrder: msg('First say which coordinate comes first'),
+  system: msg('First say which coordinate system the file is on'),
+  unit: msg('First say which unit the file is in'),
+  heightReference: msg('First say what the heights are measured from'),
 };
 
 export function countDuplicates({ names }: ImportPlan): number {
@@ -38,16 +37,20 @@ export function listPlanCounts({
 
 export function describeImported({ names: { points }, layers: { datasets } }: ImportPlan): string {
   const counts = [
-    points.length > 0 && formatCount(points.length, 'point'),
-    datasets.length > 0 && formatCount(datasets.length, 'layer'),
+    points.length > 0 &&
+      t('{count, plural, one {# point} other {# points}}', { count: points.length }),
+    datasets.length > 0 &&
+      t('{count, plural, one {# layer} other {# layers}}', { count: datasets.length }),
   ];
-  return `Imported ${counts.filter(Boolean).join(' and ')}`;
+  return t('Imported {counts}', { counts: counts.filter(Boolean).join(t(' and ')) });
 }
 
 /** For each unanswered question, the reason why it blocks the import. */
 export function listOpenQuestions(plan: ImportPlan, answers: ImportAnswers): string[] {
   return [
-    ...plan.converter.settings.openQuestions.map((question) => OPEN_QUESTION_REASONS[question]),
+    ...plan.converter.settings.openQuestions.map((question) =>
+      formatLabel(OPEN_QUESTION_REASONS[question]),
+    ),
     countDuplicates(plan) > 0 &&
       !answers.duplicateAction &&
       t('First choose what to do with the duplicate names'),
@@ -61,10 +64,10 @@ export function listOpenQuestions(plan: ImportPlan, answers: ImportAnswers): str
 export function findBlockingReason({ request, reading, plan }: Preview): string | null {
   if (!plan) {
     return reading.undecodableExcerpt
-      ? 'First choose the text encoding'
-      : 'There is nothing to import';
+      ? t('First choose the text encoding')
+      : t('There is nothing to import');
   }
   const [reason] = listOpenQuestions(plan, request.answers);
   if (reason) return reason;
-  return listPlanCounts(plan).length === 0 ? 'There is nothing to import' : null;
+  return listPlanCounts(plan).length === 0 ? t('There is nothing to import') : null;
 }

@@ -1,6 +1,7 @@
 import type { ImportPlan } from '@/application/import/planImport';
 import type { Job } from '@/core/job';
 import { sampleItems } from '@/core/lists';
+import { msg, t } from '@/core/message';
 import { buildAlignmentPolyline } from '@/domain/alignment/alignmentPolyline';
 import { traceSurfaceOutline } from '@/features/plan/scene/surfaceOutline';
 import type { Polyline } from '@/model/geometry';
@@ -55,6 +56,6 @@ export function* buildPreviewSketch({
     }
   }
   if (shapes.length === 0) return null;
-  const caption = isSampled ? 'A sample of the file is drawn' : undefined;
-  return { title: 'Plan of the file', frame: { type: 'project' }, shapes, caption };
+  const caption = isSampled ? t('A sample of the file is drawn') : undefined;
+  return { title: msg('Plan of the file'), frame: { type: 'project' }, shapes, caption };
 }

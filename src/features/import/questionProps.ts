@@ -1,3 +1,4 @@
+import type { Label } from '@/core/message';
 import type { ImportAnswers } from '@/application/import/importSettings';
 import type { ImportPlan } from '@/application/import/planImport';
 import type { FileContents } from '@/formats/import/fileContents';
@@ -15,8 +16,8 @@ export interface PlanProps extends AnswerProps {
 }
 
 export interface Option {
-  label: string;
-  detail?: string;
+  label: Label;
+  detail?: Label;
   isSelected: boolean;
   onSelect: () => void;
 }

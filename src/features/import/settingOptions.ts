@@ -1,3 +1,4 @@
+import { formatLabel, msg, t, type Label } from '@/core/message';
 import { isSystemSet } from '@/application/import/importSettings';
 import { isSameSystem } from '@/domain/geodesy/change/editGeoreference';
 import { getSystemName } from '@/domain/geodesy/systemNames';
@@ -8,21 +9,24 @@ import { METRES_PER_UNIT } from '@/quantities/units';
 
 import type { Option, PlanProps } from './questionProps';
 
-const UNIT_LABELS: [number, string][] = [
-  [1, 'Metres'],
-  [METRES_PER_UNIT.ft, 'International feet'],
-  [METRES_PER_UNIT['us-ft'], 'US survey feet'],
-  [0.001, 'Millimetres'],
-  [0.01, 'Centimetres'],
-  [0.0254, 'Inches'],
+const UNIT_LABELS: [number, Label][] = [
+  [1, msg('Metres')],
+  [METRES_PER_UNIT.ft, msg('International feet')],
+  [METRES_PER_UNIT['us-ft'], msg('US survey feet')],
+  [0.001, msg('Millimetres')],
+  [0.01, msg('Centimetres')],
+  [0.0254, msg('Inches')],
 ];
 /** The units after these occur only in drawings. */
 const SURVEY_UNIT_COUNT = 3;
 
-const HEIGHT_LABELS: Record<HeightReference, { label: string; detail: string }> = {
-  projectDatum: { label: "The project's datum", detail: 'Reduced levels' },
-  seaLevel: { label: 'Sea level', detail: 'A geoid model has already been applied' },
-  ellipsoid: { label: 'The ellipsoid', detail: 'Raw GPS heights, to be converted with EGM96' },
+const HEIGHT_LABELS: Record<HeightReference, { label: Label; detail: Label }> = {
+  projectDatum: { label: msg("The project's datum"), detail: msg('Reduced levels') },
+  seaLevel: { label: msg('Sea level'), detail: msg('A geoid model has already been applied') },
+  ellipsoid: {
+    label: msg('The ellipsoid'),
+    detail: msg('Raw GPS heights, to be converted with EGM96'),
+  },
 };
 
 function isSameUnit(first: number, second: number): boolean {
@@ -31,14 +35,14 @@ function isSameUnit(first: number, second: number): boolean {
 
 export function getUnitLabel(metresPerUnit: number): string {
   const match = UNIT_LABELS.find(([size]) => isSameUnit(size, metresPerUnit));
-  return match?.[1] ?? `In ${describeUnit(metresPerUnit)}`;
+  return formatLabel(match?.[1]) ?? t('In {unit}', { unit: describeUnit(metresPerUnit) });
 }
 
 export function describeStatedUnit(metresPerUnit: number | null): string {
-  if (metresPerUnit === null) return 'The file does not say.';
+  if (metresPerUnit === null) return t('The file does not say.');
   return metresPerUnit === METRES_PER_UNIT.ft
-    ? 'The file says feet, which programs also write for US survey feet.'
-    : 'CAD and GIS programs often state inches or millimetres, whatever the drawing is in.';
+    ? t('The file says feet, which programs also write for US survey feet.')
+    : t('CAD and GIS programs often state inches or millimetres, whatever the drawing is in.');
 }
 
 export function listUnitOptions({ contents, plan, answers, onChange }: PlanProps): Option[] {
@@ -52,7 +56,7 @@ export function listUnitOptions({ contents, plan, answers, onChange }: PlanProps
     .filter((size, index) => sizes.findIndex((other) => isSameUnit(size, other)) === index)
     .map((size) => ({
       label: getUnitLabel(size),
-      detail: isSameUnit(size, contents.metresPerUnit ?? NaN) ? 'Stated in the file' : undefined,
+      detail: isSameUnit(size, contents.metresPerUnit ?? NaN) ? t('Stated in the file') : undefined,
       isSelected: isSameUnit(size, selected),
       onSelect: () => onChange({ metresPerUnit: size }),
     }));
@@ -71,7 +75,7 @@ export function listHeightOptions({ plan, answers, onChange }: PlanProps): Optio
 
 export function listPositionOptions({ plan, onChange }: PlanProps): Option[] {
   return [false, true].map((isGeographic) => ({
-    label: isGeographic ? 'Latitude and longitude' : 'Easting and northing',
+    label: isGeographic ? t('Latitude and longitude') : t('Easting and northing'),
     isSelected: isGeographic === plan.converter.settings.isGeographic,
     onSelect: () => onChange({ isGeographic }),
   }));
@@ -85,10 +89,14 @@ export function listSystemOptions(
   const { system, questions } = plan.converter.settings;
   const selected = answers.system ?? (questions.includes('system') ? null : system);
   const choices: [CoordinateSystem, string, string][] = isSystemSet(projectSystem)
-    ? [[projectSystem, getSystemName(projectSystem), 'The same as the project']]
+    ? [[projectSystem, getSystemName(projectSystem), t('The same as the project')]]
     : [
-        [{ kind: 'local' }, 'Local grid', 'Site or assumed coordinates'],
-        [DEFAULT_GEOREFERENCE.system, 'Not known yet', 'Keep the numbers and set the system later'],
+        [{ kind: 'local' }, t('Local grid'), t('Site or assumed coordinates')],
+        [
+          DEFAULT_GEOREFERENCE.system,
+          t('Not known yet'),
+          t('Keep the numbers and set the system later'),
+        ],
       ];
   const options = choices.map(([value, label, detail]) => ({
     label,
@@ -98,8 +106,8 @@ export function listSystemOptions(
   }));
   const other = options.some(({ isSelected }) => isSelected) ? null : selected;
   const pickerOption = {
-    label: other ? getSystemName(other) : 'Choose a system',
-    detail: other ? 'Tap to choose another' : 'A national grid, state plane or UTM zone',
+    label: other ? getSystemName(other) : t('Choose a system'),
+    detail: other ? t('Tap to choose another') : t('A national grid, state plane or UTM zone'),
     isSelected: other !== null,
     onSelect: openPicker,
   };

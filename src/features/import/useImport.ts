@@ -1,8 +1,8 @@
+import { msg, t, type RichText } from '@/core/message';
 import { router } from 'expo-router';
 import { useRef, useState } from 'react';
 
 import type { ImportAnswers } from '@/application/import/importSettings';
-import type { RichText } from '@/core/message';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { useProjectWriter } from '@/features/currentProject/useProjectWriter';
@@ -37,7 +37,9 @@ interface Import {
 }
 
 const NO_ANSWERS: ImportAnswers = { readOptions: {} };
-const READ_FAILURE = 'The file could not be read. Save it on this device, then choose it again';
+const READ_FAILURE = msg(
+  'The file could not be read. Save it on this device, then choose it again',
+);
 
 export function useImport(): Import {
   const store = useStore();
@@ -71,7 +73,7 @@ export function useImport(): Import {
     queueRef.current = queueRef.current
       .then(async () => {
         if (latestRequestRef.current !== newRequest) return;
-        const result = await runWithProgress('Reading the file', (options) =>
+        const result = await runWithProgress(t('Reading the file'), (options) =>
           preparePreview(store, newRequest, preview, options),
         );
         if (latestRequestRef.current !== newRequest) return;
@@ -101,11 +103,11 @@ export function useImport(): Import {
     const { plan } = preview;
     // The Undo of an earlier write can be pressed while the preview is open.
     if (preview.request.project.updatedAt !== project.updatedAt) {
-      showToast({ message: 'The project has changed. Check the preview, then import.' });
+      showToast({ message: t('The project has changed. Check the preview, then import.') });
       changeAnswers({});
       return;
     }
-    const isWritten = await runWithProgress('Importing', (jobOptions) =>
+    const isWritten = await runWithProgress(t('Importing'), (jobOptions) =>
       writeChanges(plan.changes, { undoMessage: describeImported(plan), jobOptions }),
     );
     if (!isWritten) return;
@@ -119,7 +121,7 @@ export function useImport(): Import {
     isPreparing: pendingRequest !== null,
     failure,
     chooseFile,
-    openText: (content) => requestPreview({ name: 'Pasted text', content }, NO_ANSWERS),
+    openText: (content) => requestPreview({ name: t('Pasted text'), content }, NO_ANSWERS),
     changeAnswers,
     closePreview,
     writeImport,

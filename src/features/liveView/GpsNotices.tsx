@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
+import { t } from '@/core/message';
 import { isFarOutsideProjectZone } from '@/domain/geodesy/initializeGeoreference';
 import { getSystemName } from '@/domain/geodesy/systemNames';
 import { isInUtmRange } from '@/domain/geodesy/utmZone';
@@ -27,10 +28,10 @@ export function HeightReferenceNotice(): ReactElement {
       {isUnanswered && (
         <Notice
           status="warning"
-          title="External receiver"
-          message="Elevations need the kind of height that it sends."
+          title={t('External receiver')}
+          message={t('Elevations need the kind of height that it sends.')}
         >
-          <Button label="Choose kind of height" onPress={() => setIsAsking(true)} />
+          <Button label={t('Choose kind of height')} onPress={() => setIsAsking(true)} />
         </Notice>
       )}
       {isAsking && <HeightReferenceSheet onClose={() => setIsAsking(false)} />}
@@ -58,16 +59,16 @@ export function FarZoneNotice(): ReactElement {
       {isFarOutside && (
         <Notice
           status="warning"
-          title={`Far outside ${getSystemName(georeference.system)}`}
-          message="This project's grid is distorted here. A new project gets the right zone."
+          title={t('Far outside {systemName}', { systemName: getSystemName(georeference.system) })}
+          message={t("This project's grid is distorted here. A new project gets the right zone.")}
         >
-          <Button label="New project" onPress={() => setIsNaming(true)} />
+          <Button label={t('New project')} onPress={() => setIsNaming(true)} />
         </Notice>
       )}
       {isNaming && (
         <ProjectNameSheet
-          title="New project"
-          submitLabel="Create"
+          title={t('New project')}
+          submitLabel={t('Create')}
           saveName={startProject}
           onClose={() => setIsNaming(false)}
         />
@@ -86,11 +87,11 @@ export function OffGridNotice(): ReactElement | null {
     return (
       <Notice
         status="warning"
-        title="This grid needs a calibration"
-        message="GPS has no E and N until you calibrate. Points captured now get them then."
+        title={t('This grid needs a calibration')}
+        message={t('GPS has no E and N until you calibrate. Points captured now get them then.')}
       >
         <Button
-          label="Calibrate"
+          label={t('Calibrate')}
           onPress={() => router.navigate(getProjectRoute(id, 'calibration'))}
         />
       </Notice>
@@ -100,8 +101,8 @@ export function OffGridNotice(): ReactElement | null {
   return (
     <Notice
       status="warning"
-      title={isPolar ? 'Outside UTM range' : `Outside ${position.grid.name}`}
-      message="Points here have latitude and longitude only."
+      title={isPolar ? t('Outside UTM range') : t('Outside {name}', { name: position.grid.name })}
+      message={t('Points here have latitude and longitude only.')}
     />
   );
 }

@@ -2,6 +2,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { t } from '@/core/message';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { FixStatus } from '@/features/location/FixStatus';
 import { getShortUnit } from '@/features/location/formatAccuracy';
@@ -19,7 +20,10 @@ import { FarZoneNotice, HeightReferenceNotice, OffGridNotice } from './GpsNotice
 export function GpsStatusBar(): ReactElement {
   const { capture, units } = useCurrentProject();
   const unit = getShortUnit(units);
-  const poleLabel = `Pole ${formatTrimmed(capture.poleHeight / METRES_PER_UNIT[unit], 3)} ${unit}`;
+  const poleLabel = t('Pole {poleHeight} {unit}', {
+    poleHeight: formatTrimmed(capture.poleHeight / METRES_PER_UNIT[unit], 3),
+    unit,
+  });
   const hasLargeText = useHasLargeText();
   const [isEditing, setIsEditing] = useState(false);
   return (
@@ -31,7 +35,7 @@ export function GpsStatusBar(): ReactElement {
         <Column style={styles.settings}>
           <Button
             label={poleLabel}
-            accessibilityLabel={`${poleLabel}, GPS settings`}
+            accessibilityLabel={t('{poleLabel}, GPS settings', { poleLabel })}
             icon={hasLargeText ? undefined : SlidersHorizontal}
             onPress={() => setIsEditing(true)}
           />

@@ -1,5 +1,6 @@
 import { type ReactElement, use, useEffect, useReducer } from 'react';
 
+import { t } from '@/core/message';
 import { type Fix, isAccuracyWithin, POOR_ACCURACY_THRESHOLD } from '@/domain/gnss/fix';
 import { CurrentProjectContext } from '@/features/currentProject/currentProject';
 import { useSettings } from '@/features/data';
@@ -21,19 +22,20 @@ function describeFix(
   accuracyLimit: number | null,
   units: Units,
 ): { status: Status; label: string } {
-  if (isAccessBlocked(access)) return { status: 'danger', label: 'No GPS' };
-  if (status === 'searching') return { status: 'info', label: 'Finding position' };
-  if (status === 'waiting' || !fix) return { status: 'warning', label: 'Waiting for GPS' };
-  if (status === 'stale') return { status: 'danger', label: 'GPS signal lost' };
+  if (isAccessBlocked(access)) return { status: 'danger', label: t('No GPS') };
+  if (status === 'searching') return { status: 'info', label: t('Finding position') };
+  if (status === 'waiting' || !fix) return { status: 'warning', label: t('Waiting for GPS') };
+  if (status === 'stale') return { status: 'danger', label: t('GPS signal lost') };
   const accuracy = fix.horizontalAccuracy;
   const isRefused = accuracyLimit !== null && !isAccuracyWithin(accuracy, accuracyLimit);
   if (accuracy === null)
-    return { status: isRefused ? 'danger' : 'warning', label: 'Accuracy unknown' };
+    return { status: isRefused ? 'danger' : 'warning', label: t('Accuracy unknown') };
   const value = formatAccuracy(accuracy, units);
-  if (isRefused) return { status: 'danger', label: `Over limit ${value}` };
+  if (isRefused)
+    return { status: 'danger', label: t('Over limit {accuracy}', { accuracy: value }) };
   return isAccuracyWithin(accuracy, POOR_ACCURACY_THRESHOLD)
-    ? { status: 'success', label: `GPS ${value}` }
-    : { status: 'warning', label: `Poor accuracy ${value}` };
+    ? { status: 'success', label: t('GPS {accuracy}', { accuracy: value }) }
+    : { status: 'warning', label: t('Poor accuracy {accuracy}', { accuracy: value }) };
 }
 
 function useFixAgeText(fix: Fix | null): string | null {
@@ -46,7 +48,9 @@ function useFixAgeText(fix: Fix | null): string | null {
   }, [fix]);
   if (!fix) return null;
   const seconds = Math.round((getMonotonicTime() - fix.receivedAt) / 1000);
-  return seconds < 120 ? `Age ${seconds} s` : `Age ${Math.floor(seconds / 60)} min`;
+  return seconds < 120
+    ? t('Age {seconds} s', { seconds })
+    : t('Age {minutes} min', { minutes: Math.floor(seconds / 60) });
 }
 
 /** The accuracy and age of the live fix. A fix worse than `accuracyLimit`, in metres, is red. */
@@ -61,8 +65,8 @@ export function FixStatus({
   const liveFix = useLiveFix();
   const ageText = useFixAgeText(liveFix.fix);
   const details = [
-    isSimulated && 'Simulated position',
-    liveFix.status === 'waiting' && 'Move under open sky',
+    isSimulated && t('Simulated position'),
+    liveFix.status === 'waiting' && t('Move under open sky'),
     ageText,
   ].filter(Boolean);
   return (

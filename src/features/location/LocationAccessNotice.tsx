@@ -1,3 +1,4 @@
+import { formatLabel, msg, t, type Label } from '@/core/message';
 import { type ReactElement, useState } from 'react';
 
 import type { LocationAccess } from '@/services/location';
@@ -7,36 +8,36 @@ import { Notice } from '@/ui/Notice';
 
 import { useLiveFixSelector, useLocationTracker } from './useLiveFix';
 
-const ACCESS_TEXTS: Record<
-  Exclude<LocationAccess, 'precise'>,
-  { title: string; message: string }
-> = {
+const ACCESS_TEXTS: Record<Exclude<LocationAccess, 'precise'>, { title: Label; message: Label }> = {
   denied: {
-    title: 'Location permission denied',
-    message:
+    title: msg('Location permission denied'),
+    message: msg(
       'Allow location for this app to capture and find points. The calculators work without it.',
+    ),
   },
   servicesOff: {
-    title: 'Location is switched off',
-    message: 'Switch on location services in the settings of this device.',
+    title: msg('Location is switched off'),
+    message: msg('Switch on location services in the settings of this device.'),
   },
   approximate: {
-    title: 'Approximate location only',
-    message: 'Positions can be kilometres out. Switch on Precise location for this app.',
+    title: msg('Approximate location only'),
+    message: msg('Positions can be kilometres out. Switch on Precise location for this app.'),
   },
   noPlayServices: {
-    title: 'Google Play services is missing',
-    message:
+    title: msg('Google Play services is missing'),
+    message: msg(
       'This app reads GPS through Google Play services. Install, enable or update it, or use the app in a browser. The calculators work without it.',
+    ),
   },
   unsupported: {
-    title: 'No location in this browser',
-    message: 'Open the app from an https address, or use the phone app.',
+    title: msg('No location in this browser'),
+    message: msg('Open the app from an https address, or use the phone app.'),
   },
 };
 
-const MANUAL_STEPS =
-  'Settings cannot be opened from here. In a browser, tap the icon beside the address and allow Location.';
+const MANUAL_STEPS = msg(
+  'Settings cannot be opened from here. In a browser, tap the icon beside the address and allow Location.',
+);
 
 /** Explains a missing permission or service, with its remedy. Renders nothing otherwise. */
 export function LocationAccessNotice(): ReactElement | null {
@@ -53,12 +54,16 @@ export function LocationAccessNotice(): ReactElement | null {
     if (!isOpened) setCanOpenSettings(false);
   };
   const remedy = canOpenSettings ? (
-    <Button label="Open Settings" onPress={openSettings} />
+    <Button label={t('Open Settings')} onPress={openSettings} />
   ) : (
-    <Button label="Try again" onPress={tracker.restartWatch} />
+    <Button label={t('Try again')} onPress={tracker.restartWatch} />
   );
   return (
-    <Notice status={status} title={title} message={canOpenSettings ? message : MANUAL_STEPS}>
+    <Notice
+      status={status}
+      title={formatLabel(title)}
+      message={canOpenSettings ? formatLabel(message) : formatLabel(MANUAL_STEPS)}
+    >
       {access !== 'unsupported' && access !== 'noPlayServices' && remedy}
     </Notice>
   );

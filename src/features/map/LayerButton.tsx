@@ -3,6 +3,7 @@ import Download from 'lucide-react-native/icons/download';
 import Layers from 'lucide-react-native/icons/layers';
 import { type ReactElement, useState } from 'react';
 
+import { t } from '@/core/message';
 import { Button, IconButton } from '@/ui/Button';
 import { Sheet } from '@/ui/Sheet';
 
@@ -13,13 +14,13 @@ export function LayerButton({ projectId }: { projectId?: string }): ReactElement
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <IconButton label="Map layers" icon={Layers} onPress={() => setIsOpen(true)} />
+      <IconButton label={t('Map layers')} icon={Layers} onPress={() => setIsOpen(true)} />
       {isOpen && (
-        <Sheet title="Map layers" onClose={() => setIsOpen(false)}>
+        <Sheet title={t('Map layers')} onClose={() => setIsOpen(false)}>
           <LayerOptions />
           {projectId !== undefined && (
             <Button
-              label="Download offline map area"
+              label={t('Download offline map area')}
               icon={Download}
               onPress={() => {
                 setIsOpen(false);

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { msg, t } from '@/core/message';
 import { getActiveSource, getTileHost } from '@/domain/tiles/tileSource';
 import { Choice } from '@/ui/Choice';
 import { Toggle } from '@/ui/Toggle';
@@ -7,8 +8,8 @@ import { Toggle } from '@/ui/Toggle';
 import { useMapSettings } from './useMapSettings';
 
 const SOURCE_OPTIONS = [
-  { value: 'street', label: 'Street map' },
-  { value: 'custom', label: 'My tiles' },
+  { value: 'street', label: msg('Street map') },
+  { value: 'custom', label: msg('My tiles') },
 ] as const;
 
 export function LayerOptions(): ReactElement {
@@ -17,14 +18,17 @@ export function LayerOptions(): ReactElement {
   return (
     <>
       <Toggle
-        label="Online map"
-        hint={`Tile requests reveal the area you are viewing to ${host}. Your points and projects are never sent. Downloaded areas show either way.`}
+        label={t('Online map')}
+        hint={t(
+          'Tile requests reveal the area you are viewing to {host}. Your points and projects are never sent. Downloaded areas show either way.',
+          { host },
+        )}
         value={settings.isOnlineMapEnabled}
         onChange={(isOnlineMapEnabled) => saveChanges({ isOnlineMapEnabled })}
       />
       {settings.customSource && (
         <Choice
-          label="Base map"
+          label={t('Base map')}
           options={SOURCE_OPTIONS}
           value={settings.usesCustomSource ? 'custom' : 'street'}
           onChange={(value) => saveChanges({ usesCustomSource: value === 'custom' })}

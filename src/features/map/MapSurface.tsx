@@ -7,6 +7,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { t } from '@/core/message';
 import { clampValue } from '@/core/numbers';
 import type { GeographicPosition } from '@/domain/geodesy/projectGrid';
 import { MAX_ZOOM, MIN_ZOOM } from '@/domain/tiles/viewport';
@@ -93,18 +94,22 @@ export function MapSurface(props: MapSurfaceProps): ReactElement {
           {(status === 'startFailure' || status === 'tileFailure') && (
             <Row gap="none" style={styles.failure}>
               <View>
-                <Badge status="warning" label="Map unavailable" />
+                <Badge status="warning" label={t('Map unavailable')} />
               </View>
-              <IconButton label="Load the map again" icon={RefreshCw} onPress={baseMap.retryLoad} />
+              <IconButton
+                label={t('Load the map again')}
+                icon={RefreshCw}
+                onPress={baseMap.retryLoad}
+              />
             </Row>
           )}
-          {status === 'cached' && <Badge status="info" icon={CloudOff} label="Offline" />}
+          {status === 'cached' && <Badge status="info" icon={CloudOff} label={t('Offline')} />}
           {hint ? <Badge status="info" label={hint} /> : null}
         </View>
         <View style={[styles.buttons, viewport.height < MIN_HEIGHT_FOR_COLUMN && styles.buttonRow]}>
           {buttons}
-          <IconButton label="Zoom in" icon={Plus} onPress={() => changeZoom(1)} />
-          <IconButton label="Zoom out" icon={Minus} onPress={() => changeZoom(-1)} />
+          <IconButton label={t('Zoom in')} icon={Plus} onPress={() => changeZoom(1)} />
+          <IconButton label={t('Zoom out')} icon={Minus} onPress={() => changeZoom(-1)} />
         </View>
       </View>
       <Row style={styles.footer}>

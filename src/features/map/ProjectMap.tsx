@@ -3,6 +3,7 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Maximize from 'lucide-react-native/icons/maximize';
 import { memo, type ReactElement, useMemo, useState } from 'react';
 
+import { t } from '@/core/message';
 import { clampValue } from '@/core/numbers';
 import type { GeographicPosition } from '@/domain/geodesy/projectGrid';
 import type { BoundingBox } from '@/domain/tiles/mercator';
@@ -103,13 +104,13 @@ export const ProjectMap = memo(function ProjectMap(props: ProjectMapProps): Reac
 
   function fitProject(): void {
     const box = grid && computeProjectBox(points, grid, linework.box);
-    if (!box) return showToast({ message: 'There are no points on the map yet.' });
+    if (!box) return showToast({ message: t('There are no points on the map yet.') });
     setFollowState('off');
     setView(box);
   }
 
-  let hint = pointFeatures.isSampled ? 'Zoom in to see every point' : null;
-  if (grid?.needsCalibration) hint = 'Calibrate to see grid points';
+  let hint = pointFeatures.isSampled ? t('Zoom in to see every point') : null;
+  if (grid?.needsCalibration) hint = t('Calibrate to see grid points');
 
   return (
     <MapSurface
@@ -126,9 +127,9 @@ export const ProjectMap = memo(function ProjectMap(props: ProjectMapProps): Reac
       buttons={
         <>
           <LayerButton projectId={projectId} />
-          <IconButton label="Fit all points" icon={Maximize} onPress={fitProject} />
+          <IconButton label={t('Fit all points')} icon={Maximize} onPress={fitProject} />
           <IconButton
-            label={followState === 'off' ? 'Follow my position' : 'Following my position'}
+            label={followState === 'off' ? t('Follow my position') : t('Following my position')}
             icon={followState === 'off' ? Locate : LocateFixed}
             variant={followState === 'off' ? 'plain' : 'secondary'}
             onPress={() => setFollowState('requested')}

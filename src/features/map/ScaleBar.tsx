@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { t } from '@/core/message';
 import { roundUpToPreferred } from '@/core/numbers';
 import { computeMetresPerPixel, type MapCamera } from '@/domain/tiles/viewport';
 import { formatTrimmed } from '@/quantities/formatNumber';
@@ -25,7 +26,7 @@ export function ScaleBar({ camera, lengthUnit }: ScaleBarProps): ReactElement {
   const length = roundUpToPreferred((MIN_BAR_WIDTH * metresPerPixel) / size);
   const label = `${formatTrimmed(length, 3)} ${symbol}`;
   return (
-    <Row accessible role="img" aria-label={`Scale bar: ${label}`}>
+    <Row accessible role="img" aria-label={t('Scale bar: {label}', { label })}>
       <View style={[styles.bar, { width: (length * size) / metresPerPixel }]} />
       <Text variant="strongLabel" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {label}

@@ -1,5 +1,6 @@
 import { type ReactElement, useEffect, useEffectEvent, useMemo, useState } from 'react';
 
+import { t } from '@/core/message';
 import { averageGnssObservations } from '@/domain/gnss/averageObservations';
 import { advanceAveraging, startAveraging } from '@/domain/gnss/averaging';
 import { createObservation, type Fix } from '@/domain/gnss/fix';
@@ -57,35 +58,44 @@ export function AveragingSheet({ firstFix, settings, onClose }: AveragingSheetPr
   const remainingSeconds = Math.max(0, Math.ceil(averagingSeconds - elapsedMs / 1000));
   const actions = (
     <>
-      <Button label="Cancel" isExpanded onPress={() => onClose(null)} />
-      <Button label="Finish now" variant="primary" isExpanded onPress={() => onClose(average)} />
+      <Button label={t('Cancel')} isExpanded onPress={() => onClose(null)} />
+      <Button
+        label={t('Finish now')}
+        variant="primary"
+        isExpanded
+        onPress={() => onClose(average)}
+      />
     </>
   );
   return (
-    <Sheet title="Averaging" actions={actions} onClose={() => onClose(null)}>
+    <Sheet title={t('Averaging')} actions={actions} onClose={() => onClose(null)}>
       {isPaused && (
         <Notice
           status="warning"
-          title="Paused"
-          message="Stay on the mark. Averaging goes on with the next good fix."
+          title={t('Paused')}
+          message={t('Stay on the mark. Averaging goes on with the next good fix.')}
         />
       )}
-      <Readout values={[{ label: 'Hold still for', value: String(remainingSeconds), unit: 's' }]} />
-      <ProgressBar label="Averaging" fraction={fraction} />
+      <Readout
+        values={[{ label: t('Hold still for'), value: String(remainingSeconds), unit: 's' }]}
+      />
+      <ProgressBar label={t('Averaging')} fraction={fraction} />
       <ValueList
         values={[
-          { label: 'Fixes', value: String(fixes.length) },
+          { label: t('Fixes'), value: String(fixes.length) },
           {
-            label: 'Spread (RMS)',
+            label: t('Spread (RMS)'),
             value:
               spread === null
-                ? 'Needs 2 fixes'
+                ? t('Needs 2 fixes')
                 : formatQuantity({ kind: 'length', value: spread }, format),
           },
           {
-            label: 'Accuracy of the average',
+            label: t('Accuracy of the average'),
             value:
-              horizontalAccuracy === null ? 'Unknown' : formatAccuracy(horizontalAccuracy, format),
+              horizontalAccuracy === null
+                ? t('Unknown')
+                : formatAccuracy(horizontalAccuracy, format),
           },
         ]}
       />

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { t } from '@/core/message';
 import { isVerticalPair } from '@/domain/geodesy/calibration/fitCalibration';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import type { GnssObservation } from '@/model/observation';
@@ -24,7 +25,10 @@ export function CalibrationWarning({
   return (
     <Notice
       status="warning"
-      message={`Heights were calibrated on ${formatNameList(markNames)} with the previous ${settingName}. If it was already wrong then, calibrate again.`}
+      message={t(
+        'Heights were calibrated on {markNames} with the previous {settingName}. If it was already wrong then, calibrate again.',
+        { markNames: formatNameList(markNames), settingName },
+      )}
     />
   );
 }

@@ -1,6 +1,6 @@
+import { msg, t } from '@/core/message';
 import { type ReactElement, useState } from 'react';
 
-import { t } from '@/core/message';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { useNumberForm } from '@/features/forms/useNumberForm';
 import { Button } from '@/ui/Button';
@@ -16,20 +16,20 @@ import { HeightReferenceList } from './HeightReferenceList';
 import { useCaptureSettingsWriter } from './useCaptureSettingsWriter';
 
 const AVERAGING_OPTIONS = [
-  { value: 0, label: 'Off' },
-  { value: 5, label: '5 s' },
-  { value: 15, label: '15 s' },
-  { value: 30, label: '30 s' },
-  { value: 60, label: '1 min' },
-  { value: 180, label: '3 min' },
+  { value: 0, label: msg('Off') },
+  { value: 5, label: msg('5 s') },
+  { value: 15, label: msg('15 s') },
+  { value: 30, label: msg('30 s') },
+  { value: 60, label: msg('1 min') },
+  { value: 180, label: msg('3 min') },
 ];
 
 /** Metres. More than the rounding of a height that is shown in another unit. */
 const MIN_POLE_CHANGE = 0.0005;
 
 const OWN_RECEIVER_OPTION = {
-  label: 'No external receiver',
-  detail: 'Heights come from this device and are converted to sea level.',
+  label: msg('No external receiver'),
+  detail: msg('Heights come from this device and are converted to sea level.'),
 };
 
 /** The project's settings for capture, check shots and stakeout. */
@@ -59,28 +59,30 @@ export function GpsSettingsSheet({ onClose }: { onClose: () => void }): ReactEle
     },
   );
   const poleChange = (form.values.poleHeight ?? capture.poleHeight) - capture.poleHeight;
-  const action = <Button label="Save" variant="primary" isExpanded onPress={form.submitForm} />;
+  const action = (
+    <Button label={t('Save')} variant="primary" isExpanded onPress={form.submitForm} />
+  );
   return (
-    <Sheet title="GPS settings" actions={action} onClose={onClose}>
+    <Sheet title={t('GPS settings')} actions={action} onClose={onClose}>
       <NumberField
         {...form.getFieldProps('poleHeight')}
-        label="Pole height"
-        hint="Leave at 0 if the receiver's app already subtracts it."
+        label={t('Pole height')}
+        hint={t("Leave at 0 if the receiver's app already subtracts it.")}
       />
       {Math.abs(poleChange) > MIN_POLE_CHANGE && (
         <CalibrationWarning
-          settingName="pole height"
+          settingName={t('pole height')}
           hasPreviousValue={({ poleHeight }) => poleHeight === capture.poleHeight}
         />
       )}
       <NumberField
         {...form.getFieldProps('accuracyLimit')}
-        label="Accuracy limit"
-        hint="A worse fix is refused. Leave blank for no limit."
+        label={t('Accuracy limit')}
+        hint={t('A worse fix is refused. Leave blank for no limit.')}
       />
       <NumberField
         {...form.getFieldProps('stakeTolerance')}
-        label="Stakeout and check shot tolerance"
+        label={t('Stakeout and check shot tolerance')}
       />
       <NumberField
         {...form.getFieldProps('levelTolerance')}
@@ -88,24 +90,24 @@ export function GpsSettingsSheet({ onClose }: { onClose: () => void }): ReactEle
         hint={t('If blank, pegs pass at any level, and check shots use the tolerance above.')}
       />
       <Choice
-        label="Average each point for"
+        label={t('Average each point for')}
         options={AVERAGING_OPTIONS}
         value={settings.averagingSeconds}
         onChange={(averagingSeconds) => setSettings({ ...settings, averagingSeconds })}
       />
       <Toggle
-        label="Quick capture"
-        hint="One tap, with the next name and the last code"
+        label={t('Quick capture')}
+        hint={t('One tap, with the next name and the last code')}
         value={settings.isQuickCapture}
         onChange={(isQuickCapture) => setSettings({ ...settings, isQuickCapture })}
       />
       <Disclosure
-        title="Height sent by the receiver"
+        title={t('Height sent by the receiver')}
         shouldOpen={capture.receiverHeightReference !== null}
       >
         {settings.receiverHeightReference !== capture.receiverHeightReference && (
           <CalibrationWarning
-            settingName="kind of height"
+            settingName={t('kind of height')}
             hasPreviousValue={({ heightReference }) =>
               heightReference !== settings.receiverHeightReference
             }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { formatLabel, type Label } from '@/core/message';
 import type { HeightReference } from '@/model/observation';
 import { OptionRow } from '@/ui/OptionRow';
 
@@ -8,7 +9,7 @@ import { HEIGHT_REFERENCE_OPTIONS } from './heightOptions';
 
 interface HeightReferenceListProps {
   /** Describes the option whose value is null. */
-  defaultOption: { label: string; detail?: string };
+  defaultOption: { label: Label; detail?: Label };
   value: HeightReference | null;
   onChange: (value: HeightReference | null) => void;
 }
@@ -22,9 +23,9 @@ export function HeightReferenceList({
     <View>
       {[{ ...defaultOption, value: null }, ...HEIGHT_REFERENCE_OPTIONS].map((option) => (
         <OptionRow
-          key={option.label}
-          title={option.label}
-          detail={option.detail}
+          key={option.value ?? 'default'}
+          title={formatLabel(option.label)}
+          detail={formatLabel(option.detail)}
           isChecked={option.value === value}
           onPress={() => onChange(option.value)}
         />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { formatLabel, t } from '@/core/message';
 import type { HeightReference } from '@/model/observation';
 import { ListRow } from '@/ui/ListRow';
 import { Sheet } from '@/ui/Sheet';
@@ -20,14 +21,20 @@ export function HeightReferenceSheet({
     if (await writeSettings({ receiverHeightReference: answer })) onClose(answer);
   };
   return (
-    <Sheet title="Which height does your receiver send?" onClose={() => onClose(null)}>
+    <Sheet title={t('Which height does your receiver send?')} onClose={() => onClose(null)}>
       <Text>
-        Another app is supplying the position. Look in its output settings: the wrong answer can put
-        every level out by tens of metres.
+        {t(
+          'Another app is supplying the position. Look in its output settings: the wrong answer can put every level out by tens of metres.',
+        )}
       </Text>
       <View>
         {HEIGHT_REFERENCE_OPTIONS.map(({ value, label, detail }) => (
-          <ListRow key={value} title={label} detail={detail} onPress={() => saveAnswer(value)} />
+          <ListRow
+            key={value}
+            title={formatLabel(label)}
+            detail={formatLabel(detail)}
+            onPress={() => saveAnswer(value)}
+          />
         ))}
       </View>
     </Sheet>

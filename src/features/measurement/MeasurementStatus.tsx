@@ -1,6 +1,7 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { type ReactElement, useState } from 'react';
 
+import { t } from '@/core/message';
 import { useCurrentProject, useEntryFormat } from '@/features/currentProject/currentProject';
 import { LocationStatus } from '@/features/location/LocationStatus';
 import { describeEntry } from '@/quantities/formatEntry';
@@ -19,8 +20,15 @@ export function MeasurementStatus(): ReactElement {
       <LocationStatus />
       <ListRow
         icon={SlidersHorizontal}
-        title="GPS settings"
-        detail={`Pole ${poleText} · ${averagingSeconds > 0 ? `average for ${averagingSeconds} s` : 'single fix'}`}
+        title={t('GPS settings')}
+        detail={
+          averagingSeconds > 0
+            ? t('Pole {poleText} · average for {averagingSeconds} s', {
+                poleText,
+                averagingSeconds,
+              })
+            : t('Pole {poleText} · single fix', { poleText })
+        }
         onPress={() => setIsEditing(true)}
       />
       {isEditing && <GpsSettingsSheet onClose={() => setIsEditing(false)} />}

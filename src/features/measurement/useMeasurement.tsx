@@ -1,5 +1,6 @@
 import { type ReactElement, useRef, useState } from 'react';
 
+import { formatLabel, msg, t } from '@/core/message';
 import {
   createObservation,
   type Fix,
@@ -27,11 +28,11 @@ export interface Measurement {
   sheet: ReactElement | null;
 }
 
-const NO_FIX_MESSAGE = 'There is no current GPS position';
+const NO_FIX_MESSAGE = msg('There is no current GPS position');
 
 function selectDisabledReason({ access, status }: LiveFix): string | null {
-  if (isAccessBlocked(access)) return 'Location is not available';
-  return status === 'current' ? null : NO_FIX_MESSAGE;
+  if (isAccessBlocked(access)) return t('Location is not available');
+  return status === 'current' ? null : formatLabel(NO_FIX_MESSAGE);
 }
 
 /** Takes an observation under the project's pole height, accuracy limit and averaging time. */
@@ -83,12 +84,15 @@ export function useMeasurement(): Measurement {
   async function measurePosition(): Promise<GnssObservation | null> {
     if (isMeasuringRef.current) return null;
     const fix = tracker.getCurrentFix();
-    if (!fix) return refuseFix(NO_FIX_MESSAGE);
+    if (!fix) return refuseFix(formatLabel(NO_FIX_MESSAGE));
     const [accuracy, limit] = [fix.horizontalAccuracy, capture.accuracyLimit];
     if (limit !== null && !isAccuracyWithin(accuracy, limit)) {
       const accuracyText = accuracy === null ? 'unknown' : formatAccuracy(accuracy, format);
       return refuseFix(
-        `Fix refused: accuracy is ${accuracyText} and the limit is ${formatAccuracy(limit, format)}`,
+        t('Fix refused: accuracy is {accuracyText} and the limit is {accuracy}', {
+          accuracyText,
+          accuracy: formatAccuracy(limit, format),
+        }),
       );
     }
     isMeasuringRef.current = true;

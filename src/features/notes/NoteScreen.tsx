@@ -4,6 +4,7 @@ import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useRef, useState } from 'react';
 
+import { formatLabel, msg, t } from '@/core/message';
 import { SaveGuard } from '@/features/autosave/SaveGuard';
 import { describeSaveState, useAutosave } from '@/features/autosave/useAutosave';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
@@ -20,10 +21,10 @@ import { useNoteActions } from './useNoteActions';
 type NoteValues = Pick<Note, 'title' | 'body'>;
 
 /** Stands in for the required title, so that a body typed first is still saved. */
-const FALLBACK_TITLE = 'Untitled note';
+const FALLBACK_TITLE = msg('Untitled note');
 
 function validateNote({ title }: NoteValues): FormikErrors<NoteValues> {
-  return title.trim() === '' ? { title: 'Enter a title' } : {};
+  return title.trim() === '' ? { title: t('Enter a title') } : {};
 }
 
 function NoteEditor({ noteId, storedNote }: { noteId: string; storedNote?: Note }): ReactElement {
@@ -44,7 +45,7 @@ function NoteEditor({ noteId, storedNote }: { noteId: string; storedNote?: Note 
     return {
       id: noteId,
       projectId,
-      title: title.trim() || FALLBACK_TITLE,
+      title: title.trim() || formatLabel(FALLBACK_TITLE),
       body,
       createdAt,
       updatedAt,
@@ -63,27 +64,27 @@ function NoteEditor({ noteId, storedNote }: { noteId: string; storedNote?: Note 
 
   return (
     <Screen
-      title="Note"
+      title={t('Note')}
       subtitle={describeSaveState(autosave, storedNote !== undefined)}
       isFullBleed
       headerActions={
         storedNote && (
           <>
             <IconButton
-              label="Export note"
+              label={t('Export note')}
               icon={Share}
               onPress={() => exportNotes([buildNote(form.values)])}
             />
-            <IconButton label="Delete note" icon={Trash} onPress={deleteAndLeave} />
+            <IconButton label={t('Delete note')} icon={Trash} onPress={deleteAndLeave} />
           </>
         )
       }
-      actions={<Button label="Done" variant="primary" isExpanded onPress={form.submitForm} />}
+      actions={<Button label={t('Done')} variant="primary" isExpanded onPress={form.submitForm} />}
     >
       <SaveGuard autosave={autosave} />
       <ScrollArea>
         <TextField
-          label="Title"
+          label={t('Title')}
           autoFocus={!storedNote}
           maxLength={MAX_NOTE_TITLE_LENGTH}
           value={form.values.title}
@@ -91,7 +92,7 @@ function NoteEditor({ noteId, storedNote }: { noteId: string; storedNote?: Note 
           onChangeText={form.handleChange('title')}
         />
         <TextField
-          label="Note"
+          label={t('Note')}
           multiline
           isExpanded
           maxLength={MAX_NOTE_BODY_LENGTH}

@@ -5,6 +5,7 @@ import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
+import { t } from '@/core/message';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { useNotes } from '@/features/data';
@@ -26,15 +27,19 @@ const PREVIEW_LENGTH = 240;
 function NoteRow({ note }: { note: Note }): ReactElement {
   const { exportNotes, deleteNote } = useNoteActions();
   const menuItems = [
-    { label: 'Export', icon: Share, onPress: () => exportNotes([note]) },
-    { label: 'Delete', icon: Trash, isDestructive: true, onPress: () => deleteNote(note.id) },
+    { label: t('Export'), icon: Share, onPress: () => exportNotes([note]) },
+    { label: t('Delete'), icon: Trash, isDestructive: true, onPress: () => deleteNote(note.id) },
   ];
   return (
     <ListRow
       title={note.title}
       detail={formatDateTime(note.updatedAt)}
       accessory={
-        <MenuButton label={`Actions for ${note.title}`} title={note.title} items={menuItems} />
+        <MenuButton
+          label={t('Actions for {title}', { title: note.title })}
+          title={note.title}
+          items={menuItems}
+        />
       }
       onPress={() => router.navigate(getProjectRoute(note.projectId, `note/${note.id}`))}
     >
@@ -56,8 +61,8 @@ export function NotesTab(): ReactElement {
       empty={
         <EmptyState
           icon={NotebookPen}
-          title="No notes yet"
-          message="Tap New note to record marks found, weather or site instructions."
+          title={t('No notes yet')}
+          message={t('Tap New note to record marks found, weather or site instructions.')}
         />
       }
     />
@@ -71,10 +76,10 @@ export function NotesActions(): ReactElement {
   return (
     <>
       {notes.length > 0 && (
-        <Button label="Export" icon={Share} onPress={() => exportNotes(notes)} />
+        <Button label={t('Export')} icon={Share} onPress={() => exportNotes(notes)} />
       )}
       <Button
-        label="New note"
+        label={t('New note')}
         icon={Plus}
         variant="primary"
         isExpanded

@@ -1,9 +1,9 @@
 import Scan from 'lucide-react-native/icons/scan';
 import type { ReactElement } from 'react';
 
+import { formatLabel, t } from '@/core/message';
 import type { Bounds } from '@/domain/geometry/plane';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
-import { formatCount } from '@/quantities/formatText';
 import { IconButton } from '@/ui/Button';
 import { List } from '@/ui/List';
 import { OptionRow } from '@/ui/OptionRow';
@@ -29,13 +29,15 @@ export function LayerSheet({ scene, onZoom, onClose }: LayerSheetProps): ReactEl
   const projectId = useCurrentProject().id;
   const { pointTree, pointBounds, layers, hiddenIds } = scene;
   const pointSummary = {
-    detail: formatCount(pointTree.points.length, 'point'),
+    detail: t('{count, plural, one {# point} other {# points}}', {
+      count: pointTree.points.length,
+    }),
     bounds: pointBounds,
   };
   const entries: LayerEntry[] = [
     ...Object.entries(BUILT_IN_LAYERS).map(([id, name]) => ({
       id,
-      name,
+      name: formatLabel(name),
       ...(id === 'points' && pointSummary),
     })),
     ...layers,
@@ -44,7 +46,7 @@ export function LayerSheet({ scene, onZoom, onClose }: LayerSheetProps): ReactEl
     const isVisible = !hiddenIds.has(id);
     const zoomButton = bounds && (
       <IconButton
-        label={`Zoom to ${name}`}
+        label={t('Zoom to {name}', { name })}
         icon={Scan}
         onPress={() => {
           setLayerVisibility(projectId, id, true);
@@ -64,7 +66,7 @@ export function LayerSheet({ scene, onZoom, onClose }: LayerSheetProps): ReactEl
     );
   };
   return (
-    <Sheet title="Layers" isFullBleed onClose={onClose}>
+    <Sheet title={t('Layers')} isFullBleed onClose={onClose}>
       <List items={entries} getKey={({ id }) => id} renderItem={renderEntry} />
     </Sheet>
   );

@@ -1,13 +1,13 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { t } from '@/core/message';
 import type { Bounds } from '@/domain/geometry/plane';
 import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import { PointPicker } from '@/features/points/PointPicker';
 import { PointRow } from '@/features/points/PointRow';
 import { DrawingView } from '@/features/sketch/DrawingView';
 import type { PlottedPoint } from '@/model/point';
-import { formatCount } from '@/quantities/formatText';
 import type { ScreenPoint, Size } from '@/reports/drawing/drawing';
 import { projectPoint, unprojectPoint, type Viewport } from '@/reports/drawing/viewport';
 import { Sheet } from '@/ui/Sheet';
@@ -91,7 +91,10 @@ export function PlanCanvas({
         <DrawingView drawing={layout.drawing} background="background" />
       </View>
       <GestureSurface
-        label={`Plan of ${formatCount(scene.pointTree.points.length, 'point')} and ${formatCount(scene.layers.length, 'layer')}`}
+        label={t(
+          'Plan of {pointCount, plural, one {# point} other {# points}} and {layerCount, plural, one {# layer} other {# layers}}',
+          { pointCount: scene.pointTree.points.length, layerCount: scene.layers.length },
+        )}
         onMove={view.moveView}
         onMoveEnd={view.commitView}
         onTap={selectAt}
@@ -107,10 +110,15 @@ export function PlanCanvas({
         <LayerSheet scene={scene} onZoom={view.fitBounds} onClose={closeSheet} />
       )}
       {openSheet === 'find' && (
-        <PointPicker title="Find a point" mode="single" onPick={showPoint} onClose={closeSheet} />
+        <PointPicker
+          title={t('Find a point')}
+          mode="single"
+          onPick={showPoint}
+          onClose={closeSheet}
+        />
       )}
       {Array.isArray(openSheet) && (
-        <Sheet title="Which point?" onClose={closeSheet}>
+        <Sheet title={t('Which point?')} onClose={closeSheet}>
           <View>
             {openSheet.map((point) => (
               <PointRow

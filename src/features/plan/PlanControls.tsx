@@ -11,6 +11,7 @@ import Search from 'lucide-react-native/icons/search';
 import { memo, type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
+import { formatLabel, msg, t } from '@/core/message';
 import type { Bounds } from '@/domain/geometry/plane';
 import type { Rectangle, Size } from '@/reports/drawing/drawing';
 import { IconButton } from '@/ui/Button';
@@ -30,10 +31,10 @@ interface PlanControlsProps {
 const BUTTON_COUNT = 6;
 const PAN_FRACTION = 1 / 3;
 const PAN_BUTTONS = [
-  { label: 'Pan west', icon: ArrowLeft, step: { x: PAN_FRACTION } },
-  { label: 'Pan north', icon: ArrowUp, step: { y: PAN_FRACTION } },
-  { label: 'Pan south', icon: ArrowDown, step: { y: -PAN_FRACTION } },
-  { label: 'Pan east', icon: ArrowRight, step: { x: -PAN_FRACTION } },
+  { label: msg('Pan west'), icon: ArrowLeft, step: { x: PAN_FRACTION } },
+  { label: msg('Pan north'), icon: ArrowUp, step: { y: PAN_FRACTION } },
+  { label: msg('Pan south'), icon: ArrowDown, step: { y: -PAN_FRACTION } },
+  { label: msg('Pan east'), icon: ArrowRight, step: { x: -PAN_FRACTION } },
 ];
 
 /** The part of a view of `size` that the main row of buttons covers. */
@@ -54,28 +55,37 @@ export const PlanControls = memo(function PlanControls({
   return (
     <Column gap="sm" style={styles.controls}>
       <Row gap="none" style={styles.group}>
-        <IconButton label="Find a point" icon={Search} onPress={() => onOpenSheet('find')} />
-        <IconButton label="Layers" icon={Layers} onPress={() => onOpenSheet('layers')} />
+        <IconButton label={t('Find a point')} icon={Search} onPress={() => onOpenSheet('find')} />
+        <IconButton label={t('Layers')} icon={Layers} onPress={() => onOpenSheet('layers')} />
         <IconButton
-          label={hasPanButtons ? 'Hide pan buttons' : 'Show pan buttons'}
+          label={hasPanButtons ? t('Hide pan buttons') : t('Show pan buttons')}
           icon={Move}
           variant={hasPanButtons ? 'secondary' : 'plain'}
           onPress={() => setHasPanButtons(!hasPanButtons)}
         />
-        <IconButton label="Fit all" icon={Scan} onPress={() => view.fitBounds(siteBounds)} />
-        <IconButton label="Zoom in" icon={Plus} onPress={() => view.stepView({ factor: 2 })} />
-        <IconButton label="Zoom out" icon={Minus} onPress={() => view.stepView({ factor: 0.5 })} />
+        <IconButton label={t('Fit all')} icon={Scan} onPress={() => view.fitBounds(siteBounds)} />
+        <IconButton label={t('Zoom in')} icon={Plus} onPress={() => view.stepView({ factor: 2 })} />
+        <IconButton
+          label={t('Zoom out')}
+          icon={Minus}
+          onPress={() => view.stepView({ factor: 0.5 })}
+        />
       </Row>
       {hasPanButtons && (
         <Row gap="none" style={styles.group}>
           {PAN_BUTTONS.map(({ label, icon, step }) => (
-            <IconButton key={label} label={label} icon={icon} onPress={() => view.stepView(step)} />
+            <IconButton
+              key={formatLabel(label)}
+              label={formatLabel(label)}
+              icon={icon}
+              onPress={() => view.stepView(step)}
+            />
           ))}
         </Row>
       )}
       {isThinned && (
         <View style={styles.notice}>
-          <Badge status="info" label="Zoom in to see everything" />
+          <Badge status="info" label={t('Zoom in to see everything')} />
         </View>
       )}
     </Column>

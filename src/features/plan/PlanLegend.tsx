@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { t } from '@/core/message';
 import { DrawingView } from '@/features/sketch/DrawingView';
 import type { Sketch } from '@/model/sketch';
 import type { DisplayFormat } from '@/quantities/units';
@@ -21,7 +22,7 @@ export const PlanLegend = memo(function PlanLegend({
 }: PlanLegendProps): ReactElement {
   const styles = useStyles();
   const legend = drawLegend(sketch, { x: SPACING.lg, y: 0 }, width - 2 * SPACING.lg, format);
-  const label = `Key: ${legend.texts.map(({ text }) => text).join(', ')}`;
+  const label = t('Key: {texts}', { texts: legend.texts.map(({ text }) => text).join(', ') });
   return (
     <View accessible role="img" aria-label={label} style={styles.legend}>
       <DrawingView drawing={{ ...legend, x: 0, y: 0, width }} background="background" />

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { formatCount } from '@/quantities/formatText';
+import { t } from '@/core/message';
 import { Button } from '@/ui/Button';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
@@ -25,7 +25,7 @@ const MAX_LISTED_NAME_COUNT = 6;
 export function PlanPicker({ title, mode, onPick, onClose }: PlanPickerProps): ReactElement {
   const [picks, setPicks] = useState<PlanPick[]>([]);
   const isSingle = mode === 'single';
-  const hint = isSingle ? 'Tap a point or a corner' : 'Tap points or corners in order';
+  const hint = isSingle ? t('Tap a point or a corner') : t('Tap points or corners in order');
   const names = picks.slice(-MAX_LISTED_NAME_COUNT).map(({ name }) => name);
   if (picks.length > names.length) names.unshift('…');
 
@@ -40,10 +40,14 @@ export function PlanPicker({ title, mode, onPick, onClose }: PlanPickerProps): R
   const actions = (
     <>
       {!isSingle && picks.length > 0 && (
-        <Button label="Remove last" onPress={() => setPicks(picks.slice(0, -1))} />
+        <Button label={t('Remove last')} onPress={() => setPicks(picks.slice(0, -1))} />
       )}
       <Button
-        label={isSingle ? 'Use point' : `Use ${formatCount(picks.length, 'point')}`}
+        label={
+          isSingle
+            ? t('Use point')
+            : t('Use {count, plural, one {# point} other {# points}}', { count: picks.length })
+        }
         variant="primary"
         isExpanded
         disabledReason={picks.length === 0 ? hint : null}

@@ -2,6 +2,7 @@ import { router, Stack, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
+import { t } from '@/core/message';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { usePoints } from '@/features/data';
@@ -41,8 +42,8 @@ export function PlanScreen(): ReactElement {
   const hasSelection = selection.length > 0;
   return (
     <Screen
-      title="Plan"
-      subtitle={hasSelection ? project.name : 'Tap a point, or two to measure'}
+      title={t('Plan')}
+      subtitle={hasSelection ? project.name : t('Tap a point, or two to measure')}
       actions={
         hasSelection && <PlanSelectionActions selection={selection} onChange={setSelection} />
       }
@@ -58,12 +59,12 @@ export function PlanScreen(): ReactElement {
           emptyActions={
             <>
               <Button
-                label="Capture a point"
+                label={t('Capture a point')}
                 variant="primary"
                 onPress={() => router.push(getProjectRoute(project.id, 'capture'))}
               />
               <Button
-                label="Import a file"
+                label={t('Import a file')}
                 onPress={() => router.push(getProjectRoute(project.id, 'import'))}
               />
             </>

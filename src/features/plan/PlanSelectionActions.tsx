@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactElement } from 'react';
 
+import { t } from '@/core/message';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { getProjectRoute, type ProjectPath } from '@/features/currentProject/projectRoute';
 import { useProjectWriter } from '@/features/currentProject/useProjectWriter';
@@ -71,31 +72,31 @@ export function PlanSelectionActions({
     });
     const isSaved = await writeChanges(
       { points: { put: [point] } },
-      { undoMessage: `${point.name} stored` },
+      { undoMessage: t('{name} stored', { name: point.name }) },
     );
     if (isSaved && isPlotted(point)) onChange([createPointPick(point)]);
   };
 
   return (
     <>
-      {pick?.point && <Button label="Edit" onPress={() => openRoute(`point/${pick.key}`)} />}
+      {pick?.point && <Button label={t('Edit')} onPress={() => openRoute(`point/${pick.key}`)} />}
       {pick?.vertex && (
         <Button
-          label="Store point"
-          onPress={() => void runWithProgress('Storing the point', () => storePick(pick))}
+          label={t('Store point')}
+          onPress={() => void runWithProgress(t('Storing the point'), () => storePick(pick))}
         />
       )}
       {pick?.calculationId && (
         <Button
-          label="Open calculation"
+          label={t('Open calculation')}
           onPress={() => openRoute(`calculation/${pick.calculationId}`)}
         />
       )}
       {picks.length === 2 && (
-        <Button label="Reverse" onPress={() => onChange([picks[1], picks[0]])} />
+        <Button label={t('Reverse')} onPress={() => onChange([picks[1], picks[0]])} />
       )}
       <Button
-        label={pick ? 'Stake out' : 'Stake out line'}
+        label={pick ? t('Stake out') : t('Stake out line')}
         icon={Navigation}
         variant="primary"
         isExpanded
@@ -103,8 +104,8 @@ export function PlanSelectionActions({
           stakeoutQuery
             ? null
             : pick
-              ? 'Open its calculation and store it as a point first'
-              : 'Store both ends as points first'
+              ? t('Open its calculation and store it as a point first')
+              : t('Store both ends as points first')
         }
         onPress={() => openRoute(`stakeout?${stakeoutQuery}`)}
       />

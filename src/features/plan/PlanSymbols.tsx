@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { t } from '@/core/message';
 import { DrawingView } from '@/features/sketch/DrawingView';
 import type { DisplayFormat } from '@/quantities/units';
 import { insetRectangle, type Rectangle, type Size } from '@/reports/drawing/drawing';
@@ -38,8 +39,8 @@ export const PlanSymbols = memo(function PlanSymbols({
   );
   return (
     <Row gap="xs" style={styles.symbols}>
-      {renderSymbol(`Scale bar: ${scaleBar.texts[0].text}`, scaleBar)}
-      {renderSymbol('Grid north is up', drawNorthArrow(ORIGIN))}
+      {renderSymbol(t('Scale bar: {text}', { text: scaleBar.texts[0].text }), scaleBar)}
+      {renderSymbol(t('Grid north is up'), drawNorthArrow(ORIGIN))}
     </Row>
   );
 });

@@ -2,6 +2,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
+import { t } from '@/core/message';
 import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import { describeReadError } from '@/features/data';
 import type { Size } from '@/reports/drawing/drawing';
@@ -35,14 +36,20 @@ export function PlanView({ emptyActions, ...selectionProps }: PlanViewProps): Re
   const renderContent = (): ReactElement => {
     if (error)
       return (
-        <EmptyState icon={MapIcon} title="Plan unavailable" message={describeReadError(error)} />
+        <EmptyState
+          icon={MapIcon}
+          title={t('Plan unavailable')}
+          message={describeReadError(error)}
+        />
       );
     if (scene && !siteBounds) {
       return (
         <EmptyState
           icon={MapIcon}
-          title="Nothing to draw yet"
-          message="Points, imported linework and the figures of saved calculations appear here."
+          title={t('Nothing to draw yet')}
+          message={t(
+            'Points, imported linework and the figures of saved calculations appear here.',
+          )}
         >
           {emptyActions}
         </EmptyState>

@@ -2,6 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { t } from '@/core/message';
 import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
 import { useProjectGrid } from '@/features/currentProject/useProjectGrid';
 import { formatQuantity } from '@/quantities/formatQuantity';
@@ -44,14 +45,14 @@ export function SelectionPanel({ selection, onClear }: SelectionPanelProps): Rea
           <Text variant="heading" role="heading" aria-level={2} numberOfLines={2}>
             {title}
           </Text>
-          <IconButton label="Clear selection" icon={X} onPress={onClear} />
+          <IconButton label={t('Clear selection')} icon={X} onPress={onClear} />
         </Row>
         <View style={styles.values}>
           {mainValues.map((quantity) => renderValue(quantity, true))}
           {otherValues.map((quantity) => renderValue(quantity, false))}
           {selection.length === 1 && isPick(selection[0]) && (
             <Text variant="label" style={styles.hint}>
-              Tap another point to measure to it
+              {t('Tap another point to measure to it')}
             </Text>
           )}
         </View>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { t } from '@/core/message';
 import { Choice } from '@/ui/Choice';
 
 const MAX_LABEL_LENGTH = 14;
@@ -19,7 +20,7 @@ export function CodeChoice({ codes, value, onChange }: CodeChoiceProps): ReactEl
   }));
   return (
     <Choice
-      label="Recent codes"
+      label={t('Recent codes')}
       isLabelHidden
       options={options}
       value={value}

@@ -1,6 +1,7 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useMemo } from 'react';
 
+import { t } from '@/core/message';
 import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import type { SurveyPoint } from '@/model/point';
 import { Button } from '@/ui/Button';
@@ -50,14 +51,16 @@ export function PointListView<Point extends SurveyPoint>({
   const selectionHeader = selection && points.length > 0 && (
     <Row isWrapping>
       <Button
-        label={areAllSelected(selection, points) ? 'Select none' : 'Select all'}
+        label={areAllSelected(selection, points) ? t('Select none') : t('Select all')}
         variant="plain"
         onPress={() => onSelect(togglePoints(selection, points))}
       />
       <Button
-        label="Select between"
+        label={t('Select between')}
         variant="plain"
-        disabledReason={selection.size < 2 ? 'Select the first and the last point of a run' : null}
+        disabledReason={
+          selection.size < 2 ? t('Select the first and the last point of a run') : null
+        }
         onPress={() => onSelect(fillRange(selection, points))}
       />
     </Row>
@@ -71,8 +74,8 @@ export function PointListView<Point extends SurveyPoint>({
       empty={
         <EmptyState
           icon={SearchX}
-          title="No point matches"
-          message="Try part of a name or a code."
+          title={t('No point matches')}
+          message={t('Try part of a name or a code.')}
         />
       }
     />

@@ -1,3 +1,4 @@
+import { t } from '@/core/message';
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 
 import type { PointLabel } from '@/application/measurement/planCapture';
@@ -49,14 +50,14 @@ export function PointNameSheet({
   const isSavingRef = useRef(false);
 
   async function findNameError(chosenName: string): Promise<NameError | null> {
-    if (chosenName === '') return { message: 'Enter a name' };
+    if (chosenName === '') return { message: t('Enter a name') };
     const points = await store.getPoints(projectId);
     const isTaken = (candidate: string): boolean => {
       const owner = points.findByName(candidate);
       return owner !== undefined && owner.id !== pointId;
     };
     if (!isTaken(chosenName)) return null;
-    const message = `${chosenName} is already in this project`;
+    const message = t('{chosenName} is already in this project', { chosenName });
     const freeName = findSuffixedName(chosenName, isTaken);
     return freeName.length > MAX_POINT_NAME_LENGTH
       ? { message }
@@ -75,8 +76,8 @@ export function PointNameSheet({
   const suffixedName = error?.suffixedName;
   const actions = (
     <>
-      <Button label="Cancel" isExpanded onPress={onClose} />
-      <Button label="Save" variant="primary" isExpanded onPress={() => saveLabel()} />
+      <Button label={t('Cancel')} isExpanded onPress={onClose} />
+      <Button label={t('Save')} variant="primary" isExpanded onPress={() => saveLabel()} />
     </>
   );
   const inputProps = {
@@ -90,7 +91,7 @@ export function PointNameSheet({
     <Sheet title={title} actions={actions} onClose={onClose}>
       <TextField
         {...inputProps}
-        label="Point name"
+        label={t('Point name')}
         maxLength={MAX_POINT_NAME_LENGTH}
         value={name}
         error={error?.message}
@@ -100,12 +101,15 @@ export function PointNameSheet({
         }}
       >
         {suffixedName && (
-          <Button label={`Use ${suffixedName}`} onPress={() => saveLabel(suffixedName)} />
+          <Button
+            label={t('Use {suffixedName}', { suffixedName })}
+            onPress={() => saveLabel(suffixedName)}
+          />
         )}
       </TextField>
       <TextField
         {...inputProps}
-        label="Code (optional)"
+        label={t('Code (optional)')}
         maxLength={MAX_POINT_CODE_LENGTH}
         value={code}
         onChangeText={setCode}

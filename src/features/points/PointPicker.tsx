@@ -2,10 +2,10 @@ import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { type ReactElement, useMemo, useState } from 'react';
 
+import { t } from '@/core/message';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { usePoints } from '@/features/data';
 import { isPlotted, type PlottedPoint, type SurveyPoint } from '@/model/point';
-import { formatCount } from '@/quantities/formatText';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { Sheet } from '@/ui/Sheet';
@@ -35,7 +35,7 @@ export function PointPicker<Point extends SurveyPoint = PlottedPoint>({
   mode,
   initialPointIds,
   isEligible = isPlotted as (point: SurveyPoint) => point is Point & PlottedPoint,
-  emptyMessage = 'Capture, add or import points on the Points tab.',
+  emptyMessage = t('Capture, add or import points on the Points tab.'),
   onPick,
   onOpenPlan,
   onClose,
@@ -53,7 +53,7 @@ export function PointPicker<Point extends SurveyPoint = PlottedPoint>({
   };
   const actions = selection && (
     <Button
-      label={`Use ${formatCount(selection.size, 'point')}`}
+      label={t('Use {count, plural, one {# point} other {# points}}', { count: selection.size })}
       variant="primary"
       isExpanded
       onPress={() => pickPoints(listSelectedPoints(selection, points).filter(isEligible))}
@@ -64,15 +64,15 @@ export function PointPicker<Point extends SurveyPoint = PlottedPoint>({
       <PointSearchBar search={search}>
         {onOpenPlan && (
           <Button
-            label="Plan"
-            accessibilityLabel="Pick on the plan"
+            label={t('Plan')}
+            accessibilityLabel={t('Pick on the plan')}
             icon={MapIcon}
             onPress={onOpenPlan}
           />
         )}
       </PointSearchBar>
       {search.points.length === 0 ? (
-        <EmptyState icon={MapPin} title="No points yet" message={emptyMessage} />
+        <EmptyState icon={MapPin} title={t('No points yet')} message={emptyMessage} />
       ) : (
         <PointListView
           points={search.matches}

@@ -3,9 +3,9 @@ import X from 'lucide-react-native/icons/x';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { msg, t } from '@/core/message';
 import type { SurveyPoint } from '@/model/point';
 import { countCodes, type PointOrder } from '@/model/pointSearch';
-import { formatCount } from '@/quantities/formatText';
 import { Button, IconButton } from '@/ui/Button';
 import { Choice, type ChoiceOption } from '@/ui/Choice';
 import { Column, Row } from '@/ui/layout';
@@ -19,11 +19,11 @@ import { CONTENT_COLUMN_STYLE, SPACING } from '@/ui/theme';
 import type { PointSearch, SearchCriteria } from './usePointSearch';
 
 const ORDER_OPTIONS: ChoiceOption<PointOrder>[] = [
-  { value: 'name', label: 'Name' },
-  { value: 'code', label: 'Code' },
-  { value: 'newest', label: 'Newest' },
-  { value: 'oldest', label: 'Oldest' },
-  { value: 'elevation', label: 'Level' },
+  { value: 'name', label: msg('Name') },
+  { value: 'code', label: msg('Code') },
+  { value: 'newest', label: msg('Newest') },
+  { value: 'oldest', label: msg('Oldest') },
+  { value: 'elevation', label: msg('Level') },
 ];
 
 function FilterSheet({
@@ -40,18 +40,18 @@ function FilterSheet({
     onClose();
   };
   return (
-    <Sheet title="Sort and filter" isFullBleed onClose={onClose}>
+    <Sheet title={t('Sort and filter')} isFullBleed onClose={onClose}>
       <List
         header={
           <Column gap="lg">
             <Choice
-              label="Sort by"
+              label={t('Sort by')}
               options={ORDER_OPTIONS}
               value={criteria.order}
               onChange={(order) => applyChange({ order })}
             />
             <Text variant="label">
-              {codes.length > 0 ? 'Show one code' : 'No point has a code to filter by.'}
+              {codes.length > 0 ? t('Show one code') : t('No point has a code to filter by.')}
             </Text>
           </Column>
         }
@@ -60,7 +60,7 @@ function FilterSheet({
         renderItem={([code, count]) => (
           <OptionRow
             title={code}
-            detail={formatCount(count, 'point')}
+            detail={t('{count, plural, one {# point} other {# points}}', { count })}
             isChecked={code === criteria.code}
             onPress={() => applyChange({ code: code === criteria.code ? null : code })}
           />
@@ -84,8 +84,8 @@ export function PointSearchBar({
     <Column gap="sm" style={styles.bar}>
       <Row gap="xs">
         <TextField
-          label="Search points"
-          placeholder="Name or code"
+          label={t('Search points')}
+          placeholder={t('Name or code')}
           isLabelHidden
           isExpanded
           autoCapitalize="none"
@@ -95,7 +95,7 @@ export function PointSearchBar({
           onChangeText={(searchText) => changeCriteria({ searchText })}
         />
         <IconButton
-          label="Sort and filter"
+          label={t('Sort and filter')}
           icon={ListFilter}
           onPress={() => setIsFiltering(true)}
         />
@@ -103,8 +103,8 @@ export function PointSearchBar({
       </Row>
       {criteria.code !== null && (
         <Button
-          label={`Code ${criteria.code}`}
-          accessibilityLabel={`Clear the filter Code ${criteria.code}`}
+          label={t('Code {code}', { code: criteria.code })}
+          accessibilityLabel={t('Clear the filter Code {code}', { code: criteria.code })}
           icon={X}
           onPress={() => changeCriteria({ code: null })}
         />

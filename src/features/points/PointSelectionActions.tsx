@@ -7,6 +7,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { createDraft } from '@/calculators/core/draft';
 import { fillPoints } from '@/calculators/core/fillPoints';
 import { CALCULATORS, PRIMARY_TYPES } from '@/calculators/registry';
+import { t } from '@/core/message';
 import { useCurrentProject, useEntryFormat } from '@/features/currentProject/currentProject';
 import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { usePoints } from '@/features/data';
@@ -14,7 +15,6 @@ import { getCalculatorIcon } from '@/features/report/calculatorIcons';
 import { useDeletion } from '@/features/updates/useDeletion';
 import { createId } from '@/model/id';
 import { createSnapshot, isPlotted, type SurveyPoint } from '@/model/point';
-import { formatCount } from '@/quantities/formatText';
 import { Button } from '@/ui/Button';
 import { type MenuItem, MenuSheet } from '@/ui/MenuSheet';
 
@@ -51,7 +51,9 @@ function CalculatorChoiceSheet({
     }));
   return (
     <MenuSheet
-      title={`Send ${formatCount(snapshots.length, 'point')} to`}
+      title={t('Send {count, plural, one {# point} other {# points}} to', {
+        count: snapshots.length,
+      })}
       items={items}
       onClose={onClose}
     />
@@ -66,36 +68,36 @@ export function PointSelectionActions({ selection }: { selection: Selection }): 
   const [sheet, setSheet] = useState<'more' | 'send' | 'poleHeight' | null>(null);
   const closeSheet = (): void => setSheet(null);
   const points = useMemo(() => listSelectedPoints(selection, pointList), [selection, pointList]);
-  const subject = formatCount(points.length, 'point');
-  const disabledReason = points.length === 0 ? 'Select points first' : null;
+  const subject = t('{count, plural, one {# point} other {# points}}', { count: points.length });
+  const disabledReason = points.length === 0 ? t('Select points first') : null;
 
   const deletePoints = async (): Promise<void> => {
     if (await deleteRecords({ pointIds: points.map(({ id }) => id) }, { subject }))
       setSelection(null);
   };
   const menuItems: MenuItem[] = [
-    { label: 'Export CSV', icon: Share, onPress: () => exportCsv(points) },
+    { label: t('Export CSV'), icon: Share, onPress: () => exportCsv(points) },
     {
-      label: 'Export in another format',
+      label: t('Export in another format'),
       icon: Share,
       onPress: () => router.navigate(getProjectRoute(projectId, 'export?points=selection')),
     },
     {
-      label: 'Correct pole height',
+      label: t('Correct pole height'),
       icon: MoveVertical,
       disabledReason: points.some(({ observation }) => observation)
         ? null
-        : 'Only for points captured with GPS',
+        : t('Only for points captured with GPS'),
       onPress: () => setSheet('poleHeight'),
     },
-    { label: 'Delete', icon: Trash, isDestructive: true, onPress: deletePoints },
+    { label: t('Delete'), icon: Trash, isDestructive: true, onPress: deletePoints },
   ];
 
   return (
     <>
-      <Button label="More" disabledReason={disabledReason} onPress={() => setSheet('more')} />
+      <Button label={t('More')} disabledReason={disabledReason} onPress={() => setSheet('more')} />
       <Button
-        label={`Calculate with ${subject}`}
+        label={t('Calculate with {subject}', { subject })}
         variant="primary"
         isExpanded
         disabledReason={disabledReason}

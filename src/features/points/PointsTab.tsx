@@ -4,6 +4,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactElement, useEffect, useState } from 'react';
 
+import { t } from '@/core/message';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { getProjectRoute, type ProjectPath } from '@/features/currentProject/projectRoute';
 import { usePoints } from '@/features/data';
@@ -36,7 +37,7 @@ function ProjectPoints({
     <>
       <PointSearchBar search={search}>
         <Button
-          label={selection ? 'Done' : 'Select'}
+          label={selection ? t('Done') : t('Select')}
           onPress={() => setSelection(selection ? null : new Set())}
         />
       </PointSearchBar>
@@ -59,8 +60,10 @@ export function PointsTab(): ReactElement {
   return (
     <EmptyState
       icon={MapPin}
-      title="No points yet"
-      message="Capture points with GPS, or tap Add to type or import them. Every calculator can use them."
+      title={t('No points yet')}
+      message={t(
+        'Capture points with GPS, or tap Add to type or import them. Every calculator can use them.',
+      )}
     />
   );
 }
@@ -74,24 +77,33 @@ export function PointsActions(): ReactElement {
   if (selection) return <PointSelectionActions selection={selection} />;
   return (
     <>
-      <Button label="Add" onPress={() => setIsAdding(true)} />
+      <Button label={t('Add')} onPress={() => setIsAdding(true)} />
       {pointCount > 0 && (
-        <Button label="Export" accessibilityLabel="Export CSV" onPress={() => exportCsv()} />
+        <Button
+          label={t('Export')}
+          accessibilityLabel={t('Export CSV')}
+          onPress={() => exportCsv()}
+        />
       )}
-      <Button label="Capture" variant="primary" isExpanded onPress={() => openRoute('capture')} />
+      <Button
+        label={t('Capture')}
+        variant="primary"
+        isExpanded
+        onPress={() => openRoute('capture')}
+      />
       {isAdding && (
         <MenuSheet
-          title="Add points"
+          title={t('Add points')}
           items={[
             {
-              label: 'Type a point',
-              detail: 'Grid coordinates, or latitude and longitude',
+              label: t('Type a point'),
+              detail: t('Grid coordinates, or latitude and longitude'),
               icon: Pencil,
               onPress: () => openRoute('point/new'),
             },
             {
-              label: 'Import',
-              detail: 'CSV, DXF, LandXML, GeoJSON, KML or GPX',
+              label: t('Import'),
+              detail: t('CSV, DXF, LandXML, GeoJSON, KML or GPX'),
               icon: Import,
               onPress: () => openRoute('import'),
             },

@@ -1,3 +1,4 @@
+import { msg, t } from '@/core/message';
 import { type ReactElement, useMemo, useState } from 'react';
 
 import {
@@ -6,7 +7,6 @@ import {
   type HeightCorrectionScope,
   planHeightCorrection,
 } from '@/application/measurement/planHeightCorrection';
-import { t } from '@/core/message';
 import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
 import { useProjectWriter } from '@/features/currentProject/useProjectWriter';
 import { usePoints, useStore } from '@/features/data';
@@ -16,7 +16,7 @@ import { HeightReferenceList } from '@/features/measurement/HeightReferenceList'
 import type { HeightReference } from '@/model/observation';
 import type { SurveyPoint } from '@/model/point';
 import { formatQuantity } from '@/quantities/formatQuantity';
-import { formatCount, formatNameList } from '@/quantities/formatText';
+import { formatNameList } from '@/quantities/formatText';
 import { Button } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
 import { Disclosure } from '@/ui/Disclosure';
@@ -27,8 +27,8 @@ import { Sheet } from '@/ui/Sheet';
 import { Toggle } from '@/ui/Toggle';
 
 const MARK_OPTIONS = [
-  { value: 'keep', label: 'It was right' },
-  { value: 'correct', label: 'Correct it too' },
+  { value: 'keep', label: msg('It was right') },
+  { value: 'correct', label: msg('Correct it too') },
 ] as const;
 
 interface PoleHeightSheetProps {
@@ -89,10 +89,10 @@ export function PoleHeightSheet({ points, onClose }: PoleHeightSheetProps): Reac
 
   if (heights.length === 0) {
     return (
-      <Sheet title="Correct pole height" onClose={onClose}>
+      <Sheet title={t('Correct pole height')} onClose={onClose}>
         <Notice
           status="info"
-          message="Only points captured with GPS have a pole height. Choose at least one."
+          message={t('Only points captured with GPS have a pole height. Choose at least one.')}
         />
       </Sheet>
     );
@@ -101,12 +101,12 @@ export function PoleHeightSheet({ points, onClose }: PoleHeightSheetProps): Reac
   const extremes = [...new Set([heights[0], heights[heights.length - 1]])];
   const recordedText = extremes
     .map((value) => formatQuantity({ kind: 'length', value }, format))
-    .join(' to ');
+    .join(t(' to '));
   const skippedCount = points.length - heights.length;
   const markNames = scope?.candidateMarks.map(({ name }) => name) ?? [];
   const getDisabledReason = (): string | null => {
-    if (form.isBlank('poleHeight') && !heightReference) return 'Enter the correct pole height';
-    return markNames.length > 0 && !markAnswer ? 'Say whether the calibration was right' : null;
+    if (form.isBlank('poleHeight') && !heightReference) return t('Enter the correct pole height');
+    return markNames.length > 0 && !markAnswer ? t('Say whether the calibration was right') : null;
   };
   const action = (
     <Button
@@ -118,16 +118,20 @@ export function PoleHeightSheet({ points, onClose }: PoleHeightSheetProps): Reac
     />
   );
   return (
-    <Sheet title="Correct pole height" actions={action} onClose={onClose}>
+    <Sheet title={t('Correct pole height')} actions={action} onClose={onClose}>
       <NumberField
         {...fieldProps}
-        label="Pole height"
-        hint={`Recorded as ${recordedText}. A longer pole gives lower elevations.`}
+        label={t('Pole height')}
+        hint={t('Recorded as {recordedText}. A longer pole gives lower elevations.', {
+          recordedText,
+        })}
       />
       {markNames.length > 0 && (
         <Choice
-          label={`The calibration on ${formatNameList(markNames)} used the same setting`}
-          hint="Correcting it too recomputes every GPS elevation."
+          label={t('The calibration on {markNames} used the same setting', {
+            markNames: formatNameList(markNames),
+          })}
+          hint={t('Correcting it too recomputes every GPS elevation.')}
           options={MARK_OPTIONS}
           value={markAnswer}
           onChange={setMarkAnswer}
@@ -155,12 +159,15 @@ export function PoleHeightSheet({ points, onClose }: PoleHeightSheetProps): Reac
       {skippedCount > 0 && (
         <Notice
           status="info"
-          message={`${formatCount(skippedCount, 'point')} not captured with GPS will not change.`}
+          message={t(
+            '{count, plural, one {# point} other {# points}} not captured with GPS will not change.',
+            { count: skippedCount },
+          )}
         />
       )}
-      <Disclosure title="Kind of height">
+      <Disclosure title={t('Kind of height')}>
         <HeightReferenceList
-          defaultOption={{ label: 'As recorded' }}
+          defaultOption={{ label: t('As recorded') }}
           value={heightReference}
           onChange={setHeightReference}
         />

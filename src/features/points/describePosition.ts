@@ -1,3 +1,4 @@
+import { t } from '@/core/message';
 import type { SurveyPoint } from '@/model/point';
 import { formatQuantity, formatValue } from '@/quantities/formatQuantity';
 import { type DisplayFormat, LENGTH_UNIT_SYMBOLS, orderAxes } from '@/quantities/units';
@@ -19,6 +20,6 @@ export function describePosition(
     formatCoordinate('E', e),
     formatCoordinate('N', n),
   );
-  if (z !== null) parts.push(formatCoordinate('Elev', z));
+  if (z !== null) parts.push(formatCoordinate(t('Elev'), z));
   return `${parts.join('  ')}\u00a0${LENGTH_UNIT_SYMBOLS[format.lengthUnit].replace(' ', '\u00a0')}`;
 }

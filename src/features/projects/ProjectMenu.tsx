@@ -1,3 +1,4 @@
+import { t } from '@/core/message';
 import Archive from 'lucide-react-native/icons/archive';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
@@ -40,10 +41,10 @@ export function ProjectMenu({
         title={project.name}
         items={[
           ...items,
-          { label: 'Back up', icon: Archive, onPress: () => backUpProjects([project.id]) },
-          { label: 'Rename', icon: Pencil, onPress: () => setOpenSheet('rename') },
+          { label: t('Back up'), icon: Archive, onPress: () => backUpProjects([project.id]) },
+          { label: t('Rename'), icon: Pencil, onPress: () => setOpenSheet('rename') },
           {
-            label: 'Delete',
+            label: t('Delete'),
             icon: Trash,
             isDestructive: true,
             onPress: () => setOpenSheet('delete'),
@@ -53,8 +54,8 @@ export function ProjectMenu({
       {backupSheet}
       {openSheet === 'rename' && (
         <ProjectNameSheet
-          title="Rename project"
-          submitLabel="Rename"
+          title={t('Rename project')}
+          submitLabel={t('Rename')}
           initialName={project.name}
           saveName={(name) => store.write(project.id, { project: { name } })}
           onClose={closeSheet}
@@ -62,9 +63,12 @@ export function ProjectMenu({
       )}
       {openSheet === 'delete' && (
         <ConfirmSheet
-          title={`Delete ${project.name}?`}
-          message={`This also deletes its ${calculations}, ${notes} and ${points}. It cannot be undone.`}
-          confirmLabel="Delete project"
+          title={t('Delete {name}?', { name: project.name })}
+          message={t(
+            'This also deletes its {calculations}, {notes} and {points}. It cannot be undone.',
+            { calculations, notes, points },
+          )}
+          confirmLabel={t('Delete project')}
           isDestructive
           onConfirm={() => {
             onDelete?.();

@@ -1,3 +1,4 @@
+import { msg, t } from '@/core/message';
 import { router, useLocalSearchParams } from 'expo-router';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
@@ -11,7 +12,6 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { t } from '@/core/message';
 import { getSystemName } from '@/domain/geodesy/systemNames';
 import { UnreadableRecordsNotice } from '@/features/backup/UnreadableRecordsNotice';
 import { CalculationsActions, CalculationsTab } from '@/features/calculations/CalculationsTab';
@@ -31,12 +31,12 @@ import { ProjectMenu } from './ProjectMenu';
 const TABS = [
   {
     value: 'calculations',
-    label: 'Calculations',
+    label: msg('Calculations'),
     Content: CalculationsTab,
     Actions: CalculationsActions,
   },
-  { value: 'notes', label: 'Notes', Content: NotesTab, Actions: NotesActions },
-  { value: 'points', label: 'Points', Content: PointsTab, Actions: PointsActions },
+  { value: 'notes', label: msg('Notes'), Content: NotesTab, Actions: NotesActions },
+  { value: 'points', label: msg('Points'), Content: PointsTab, Actions: PointsActions },
 ];
 
 export function ProjectScreen(): ReactElement {
@@ -50,36 +50,36 @@ export function ProjectScreen(): ReactElement {
   const openRoute = (path: ProjectPath): void => router.navigate(getProjectRoute(project.id, path));
   const headerActions = (
     <>
-      <IconButton label="Plan" icon={MapIcon} onPress={() => openRoute('plan')} />
+      <IconButton label={t('Plan')} icon={MapIcon} onPress={() => openRoute('plan')} />
       <ProjectMenu
         project={project}
-        label="Project menu"
+        label={t('Project menu')}
         items={[
-          { label: 'Stake out', icon: Navigation, onPress: () => openRoute('stakeout') },
-          { label: 'Import', icon: Import, onPress: () => openRoute('import') },
+          { label: t('Stake out'), icon: Navigation, onPress: () => openRoute('stakeout') },
+          { label: t('Import'), icon: Import, onPress: () => openRoute('import') },
           {
-            label: 'Export',
-            detail: 'CAD, GIS and instrument files, and the project report',
+            label: t('Export'),
+            detail: t('CAD, GIS and instrument files, and the project report'),
             icon: Share,
             onPress: () => openRoute('export'),
           },
           ...(hasImportedLayers
-            ? [{ label: 'Imported layers', icon: Layers, onPress: () => openRoute('layers') }]
+            ? [{ label: t('Imported layers'), icon: Layers, onPress: () => openRoute('layers') }]
             : []),
           {
-            label: 'Coordinate system',
+            label: t('Coordinate system'),
             detail: systemName,
             icon: Globe,
             onPress: () => openRoute('coordinate-system'),
           },
-          { label: 'Units and tolerances', icon: Ruler, onPress: () => openRoute('settings') },
+          { label: t('Units and tolerances'), icon: Ruler, onPress: () => openRoute('settings') },
           {
             label: t('Recently deleted'),
             icon: ArchiveRestore,
             onPress: () => openRoute('deleted'),
           },
           {
-            label: 'Convert coordinates',
+            label: t('Convert coordinates'),
             icon: ArrowLeftRight,
             onPress: () => openRoute('converter'),
           },
@@ -100,7 +100,7 @@ export function ProjectScreen(): ReactElement {
         <View style={styles.tabs}>
           <Choice
             role="tab"
-            label="Project contents"
+            label={t('Project contents')}
             options={TABS}
             value={tab.value}
             onChange={(value) => router.setParams({ tab: value })}

@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
 import { type ReactElement, useState } from 'react';
 
+import { t } from '@/core/message';
 import { UnreadableRecordsNotice } from '@/features/backup/UnreadableRecordsNotice';
 import { listProjectCounts } from '@/features/currentProject/projectCounts';
 import { ProjectNameSheet } from '@/features/currentProject/ProjectNameSheet';
@@ -27,15 +28,19 @@ function ProjectRow({ project }: { project: ProjectSummary }): ReactElement {
     <ListRow
       title={name}
       icon={Crosshair}
-      accessory={<ProjectMenu project={project} label={`Actions for ${name}`} />}
+      accessory={<ProjectMenu project={project} label={t('Actions for {name}', { name })} />}
       onPress={() => router.navigate(getProjectRoute(id))}
     >
       <Text variant="strongLabel" color="accent">
         {listProjectCounts(project).join(' · ')}
       </Text>
-      <Text variant="label">{`Updated ${formatDateTime(updatedAt)}`}</Text>
       <Text variant="label">
-        {lastBackupAt === null ? 'Never backed up' : `Backed up ${formatDateTime(lastBackupAt)}`}
+        {t('Updated {dateTime}', { dateTime: formatDateTime(updatedAt) })}
+      </Text>
+      <Text variant="label">
+        {lastBackupAt === null
+          ? t('Never backed up')
+          : t('Backed up {dateTime}', { dateTime: formatDateTime(lastBackupAt) })}
       </Text>
     </ListRow>
   );
@@ -49,15 +54,19 @@ export function ProjectsScreen(): ReactElement {
   if (!projects.data) return <QueryFallbackScreen query={projects} />;
   return (
     <Screen
-      title="Projects"
+      title={t('Projects')}
       isRoot
       isFullBleed
       headerActions={
-        <IconButton label="Settings" icon={Settings} onPress={() => router.navigate('/settings')} />
+        <IconButton
+          label={t('Settings')}
+          icon={Settings}
+          onPress={() => router.navigate('/settings')}
+        />
       }
       actions={
         <Button
-          label="Create project"
+          label={t('Create project')}
           icon={Plus}
           variant="primary"
           isExpanded
@@ -73,12 +82,14 @@ export function ProjectsScreen(): ReactElement {
         empty={
           <EmptyState
             icon={Crosshair}
-            title="No projects yet"
-            message="A project holds one job's points, calculations and notes. Everything stays on this device."
+            title={t('No projects yet')}
+            message={t(
+              "A project holds one job's points, calculations and notes. Everything stays on this device.",
+            )}
           >
-            <Button label="Open a sample project" onPress={() => router.navigate('/sample')} />
+            <Button label={t('Open a sample project')} onPress={() => router.navigate('/sample')} />
             <Button
-              label="Restore a backup"
+              label={t('Restore a backup')}
               variant="plain"
               onPress={() => router.navigate('/backup')}
             />
@@ -87,8 +98,8 @@ export function ProjectsScreen(): ReactElement {
       />
       {isCreating && (
         <ProjectNameSheet
-          title="New project"
-          submitLabel="Create"
+          title={t('New project')}
+          submitLabel={t('Create')}
           saveName={(name) => store.addProject(createProject(name, units, Date.now()))}
           onClose={() => setIsCreating(false)}
         />

@@ -1,3 +1,4 @@
+import { formatLabel } from '@/core/message';
 import type { ReactElement } from 'react';
 
 import type { Report } from '@/model/report';
@@ -25,7 +26,7 @@ export function ReportAnswer({
         <Notice
           key={key}
           status={isStale ? 'info' : isPassed ? 'success' : 'danger'}
-          title={`${label}: ${isPassed ? 'pass' : 'fail'}`}
+          title={`${formatLabel(label)}: ${isPassed ? 'pass' : 'fail'}`}
           message={formatRichText(detail, format)}
         />
       ))}

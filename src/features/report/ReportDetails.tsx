@@ -2,6 +2,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import { memo, type ReactElement, useDeferredValue } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { formatLabel, t } from '@/core/message';
 import { SketchView } from '@/features/sketch/SketchView';
 import type { Report } from '@/model/report';
 import type { Sketch } from '@/model/sketch';
@@ -34,7 +35,7 @@ function SketchPages({
       {page.items.map((sketch, index) => (
         <SketchView key={index} sketch={sketch} format={format} />
       ))}
-      <Pager label="sketches" {...page.pagerProps} />
+      <Pager label={t('sketches')} {...page.pagerProps} />
     </Column>
   );
 }
@@ -46,7 +47,12 @@ function Passage({ title, text }: { title: string; text: string }): ReactElement
     <Section
       title={title}
       accessory={
-        <Button label="Copy" accessibilityLabel={`Copy ${title}`} icon={Copy} onPress={copyText} />
+        <Button
+          label={t('Copy')}
+          accessibilityLabel={t('Copy {title}', { title })}
+          icon={Copy}
+          onPress={copyText}
+        />
       }
     >
       <Text selectable>{text}</Text>
@@ -69,13 +75,17 @@ const DetailSections = memo(function DetailSections({
       {report.sketches.length > 0 && <SketchPages sketches={report.sketches} format={format} />}
       {values.length > 0 && <ValueList values={values} />}
       {report.passages.map(({ title, text }) => (
-        <Passage key={title} title={title} text={formatRichText(text, format)} />
+        <Passage
+          key={formatLabel(title)}
+          title={formatLabel(title)}
+          text={formatRichText(text, format)}
+        />
       ))}
       {report.tables.map((table) => (
         <ReportTableView key={table.key} table={table} format={format} />
       ))}
-      <Section title="Method">
-        <Text color="mutedText">{report.method}</Text>
+      <Section title={t('Method')}>
+        <Text color="mutedText">{formatLabel(report.method)}</Text>
       </Section>
     </>
   );

@@ -1,5 +1,6 @@
 import { type ReactElement, useMemo } from 'react';
 
+import { formatLabel } from '@/core/message';
 import type { Cell, ReportTable } from '@/model/report';
 import type { DisplayFormat } from '@/quantities/units';
 import { orderTable } from '@/reports/axisOrder';
@@ -20,7 +21,7 @@ export function ReportTableView({
     return {
       rows: ordered.rows,
       columns: ordered.columns.map((column, index) => ({
-        label: column.label,
+        label: formatLabel(column.label),
         unit: getColumnUnit(column, format),
         isText: column.kind === 'text',
         formatCell: (row: Cell[]) => formatCell(row[index], column, format),
@@ -28,8 +29,8 @@ export function ReportTableView({
     };
   }, [table, format]);
   return (
-    <Section title={table.title}>
-      <DataTable label={table.title} columns={columns} items={rows} />
+    <Section title={formatLabel(table.title)}>
+      <DataTable label={formatLabel(table.title)} columns={columns} items={rows} />
     </Section>
   );
 }

@@ -1,11 +1,12 @@
-import type { Cell, Column, ReportValue } from '@/model/report';
+import { formatLabel } from '@/core/message';
+import { type Cell, type Column, formatTextCell, type ReportValue } from '@/model/report';
 import { formatValue, getDisplayUnit } from '@/quantities/formatQuantity';
 import type { DisplayFormat } from '@/quantities/units';
 import { orderColumns } from '@/reports/axisOrder';
 import type { LabelledValue } from '@/ui/labelledValue';
 
 export function formatCell(cell: Cell, { kind }: Column, format: DisplayFormat): string {
-  if (typeof cell !== 'number' || kind === 'text') return String(cell ?? '');
+  if (typeof cell !== 'number' || kind === 'text') return formatTextCell(cell);
   return formatValue({ kind, value: cell }, format);
 }
 
@@ -18,7 +19,7 @@ export function formatReportValues(values: ReportValue[], format: DisplayFormat)
   return orderColumns(values, format.axisOrder)
     .filter(({ value }) => value !== null)
     .map((item) => ({
-      label: item.label,
+      label: formatLabel(item.label),
       value: formatCell(item.value, item, format),
       unit: typeof item.value === 'number' ? getColumnUnit(item, format) : '',
     }));

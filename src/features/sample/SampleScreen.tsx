@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import { type ReactElement, useEffect, useState } from 'react';
 
+import { t } from '@/core/message';
 import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { describeWriteError, useStore } from '@/features/data';
 import { MessageScreen } from '@/features/shell/MessageScreen';
@@ -35,15 +36,15 @@ export function SampleScreen(): ReactElement {
     return () => controller.abort();
   }, [store]);
 
-  if (failure) return <MessageScreen title="Cannot open the sample" message={failure} />;
+  if (failure) return <MessageScreen title={t('Cannot open the sample')} message={failure} />;
   return (
-    <Screen title="Sample project">
+    <Screen title={t('Sample project')}>
       <EmptyState
         icon={Crosshair}
-        title="Calculating the sample"
-        message="One site with a worked example of every tool."
+        title={t('Calculating the sample')}
+        message={t('One site with a worked example of every tool.')}
       />
-      <ProgressBar label="Calculating the sample" fraction={fraction} />
+      <ProgressBar label={t('Calculating the sample')} fraction={fraction} />
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@/core/message';
 import { computeDraft } from '@/application/calculations/computeDraft';
 import { planCalculationSave } from '@/application/calculations/planCalculationSave';
 import { planLevelStorage } from '@/application/calculations/planLevelStorage';
@@ -174,7 +175,7 @@ export async function buildSampleProject(
   const calibration = createCalibration(await loadProjectGrid(UTM_GEOREFERENCE), time);
   const georeference = { ...UTM_GEOREFERENCE, calibration };
   const project: Project = {
-    ...createProject('Sample: Lot 12 depot', METRIC_UNITS, time),
+    ...createProject(t('Sample: Lot 12 depot'), METRIC_UNITS, time),
     georeference,
     capture: { ...DEFAULT_CAPTURE_SETTINGS, poleHeight: POLE_HEIGHT, stakeTolerance: 0.02 },
   };

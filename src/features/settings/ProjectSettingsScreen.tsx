@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { readProject } from '@/application/readRecords';
+import { formatLabel, type Label, msg, t } from '@/core/message';
 import { useCurrentProject, useEntryFormat } from '@/features/currentProject/currentProject';
 import { useProjectWriter } from '@/features/currentProject/useProjectWriter';
 import { useStore } from '@/features/data';
@@ -18,28 +19,28 @@ import { UnitChoices } from './UnitChoices';
 interface ToleranceField {
   key: keyof Tolerances;
   kind: EntryKind;
-  label: string;
-  hint: string;
+  label: Label;
+  hint: Label;
 }
 
 const TOLERANCE_FIELDS: ToleranceField[] = [
   {
     key: 'closureDenominator',
     kind: 'number',
-    label: 'Closure, 1 in',
-    hint: '5000 passes a traverse that closes to 1:5000 or better',
+    label: msg('Closure, 1 in'),
+    hint: msg('5000 passes a traverse that closes to 1:5000 or better'),
   },
   {
     key: 'angularSeconds',
     kind: 'number',
-    label: 'Angular misclosure, seconds',
-    hint: 'Multiplied by √(number of angles)',
+    label: msg('Angular misclosure, seconds'),
+    hint: msg('Multiplied by √(number of angles)'),
   },
   {
     key: 'heightPerRootKilometre',
     kind: 'length',
-    label: 'Traverse height misclosure',
-    hint: 'Multiplied by √(length in km)',
+    label: msg('Traverse height misclosure'),
+    hint: msg('Multiplied by √(length in km)'),
   },
 ];
 
@@ -73,13 +74,13 @@ function ToleranceInput({
   };
   return (
     <NumberField
-      label={label}
-      hint={hint}
+      label={formatLabel(label)}
+      hint={formatLabel(hint)}
       kind={kind}
       sign="positive"
       format={format}
       value={text}
-      error={isSaved ? null : 'Not saved. Type it again.'}
+      error={isSaved ? null : t('Not saved. Type it again.')}
       onChangeText={changeText}
       onFocusChange={(isFocused) => !isFocused && finishEdit()}
     />
@@ -97,9 +98,9 @@ export function ProjectSettingsScreen(): ReactElement {
       project: buildChange(await readProject(store, project.id)),
     }));
   return (
-    <Screen title="Units and tolerances" subtitle={project.name}>
-      <Section title="Units">
-        <Text color="mutedText">Changing a unit never moves a point.</Text>
+    <Screen title={t('Units and tolerances')} subtitle={project.name}>
+      <Section title={t('Units')}>
+        <Text color="mutedText">{t('Changing a unit never moves a point.')}</Text>
         <UnitChoices
           units={project.units}
           onChange={(change) =>
@@ -110,7 +111,7 @@ export function ProjectSettingsScreen(): ReactElement {
           }
         />
       </Section>
-      <Section title="Tolerances">
+      <Section title={t('Tolerances')}>
         {TOLERANCE_FIELDS.map((field) => (
           <ToleranceInput
             key={`${field.key} ${project.units.lengthUnit}`}

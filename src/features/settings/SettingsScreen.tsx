@@ -5,6 +5,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { msg, t } from '@/core/message';
 import { reportWrite, useSettings, useStore } from '@/features/data';
 import type { PaperSize, Settings } from '@/model/settings';
 import type { Units } from '@/quantities/units';
@@ -19,8 +20,8 @@ import { UNIT_CHOICES, UnitChoices } from './UnitChoices';
 
 const DECIMAL_OPTIONS = [2, 3, 4].map((value) => ({ value, label: String(value) }));
 const PAPER_OPTIONS: ChoiceOption<PaperSize>[] = [
-  { value: 'a4', label: 'A4' },
-  { value: 'letter', label: 'Letter' },
+  { value: 'a4', label: msg('A4') },
+  { value: 'letter', label: msg('Letter') },
 ];
 
 export function SettingsScreen(): ReactElement {
@@ -33,68 +34,71 @@ export function SettingsScreen(): ReactElement {
       store.updateSettings((current) => ({ ...current, units: { ...current.units, ...change } })),
     );
   return (
-    <Screen title="Settings">
+    <Screen title={t('Settings')}>
       <View>
         <ListRow
-          title="Back up and restore"
-          detail="This device holds the only copy of your work"
+          title={t('Back up and restore')}
+          detail={t('This device holds the only copy of your work')}
           icon={Archive}
           onPress={() => router.navigate('/backup')}
         />
         <ListRow
-          title="Download offline map area"
-          detail="Street maps for sites with no signal"
+          title={t('Download offline map area')}
+          detail={t('Street maps for sites with no signal')}
           icon={MapIcon}
           onPress={() => router.navigate('/offline-maps')}
         />
         <ListRow
-          title="Add the sample project"
-          detail="A small site with an example of every tool"
+          title={t('Add the sample project')}
+          detail={t('A small site with an example of every tool')}
           icon={Lightbulb}
           onPress={() => router.replace('/sample')}
         />
       </View>
-      <Section title="Entry and display">
+      <Section title={t('Entry and display')}>
         <Choice
           {...UNIT_CHOICES.angleFormat}
-          hint="For new calculations, unless their project has its own. DMS is typed as ddd.mmss."
+          hint={t(
+            'For new calculations, unless their project has its own. DMS is typed as ddd.mmss.',
+          )}
           value={settings.units.angleFormat}
           onChange={(angleFormat) => changeUnits({ angleFormat })}
         />
         <Choice
-          label="Decimal places"
-          hint="On screen. Exported files always have 4."
+          label={t('Decimal places')}
+          hint={t('On screen. Exported files always have 4.')}
           options={DECIMAL_OPTIONS}
           value={settings.decimals}
           onChange={(decimals) => changeSettings({ decimals })}
         />
         <Choice
-          label="PDF paper size"
+          label={t('PDF paper size')}
           options={PAPER_OPTIONS}
           value={settings.paperSize}
           onChange={(paperSize) => changeSettings({ paperSize })}
         />
         <Toggle
-          label="Use the system keyboard"
-          hint="In place of the field keypad, on touch screens"
+          label={t('Use the system keyboard')}
+          hint={t('In place of the field keypad, on touch screens')}
           value={settings.usesSystemKeyboard}
           onChange={(usesSystemKeyboard) => changeSettings({ usesSystemKeyboard })}
         />
       </Section>
-      <Section title="Units for new projects">
+      <Section title={t('Units for new projects')}>
         <UnitChoices units={settings.units} omittedKey="angleFormat" onChange={changeUnits} />
       </Section>
-      <Section title="Privacy">
+      <Section title={t('Privacy')}>
         <Text color="mutedText">
-          There is no account, server or analytics. Nothing leaves this device except the files that
-          you share and, if you turn on the online map or download an area, requests for map tiles.
+          {t(
+            'There is no account, server or analytics. Nothing leaves this device except the files that you share and, if you turn on the online map or download an area, requests for map tiles.',
+          )}
         </Text>
       </Section>
-      <Section title="Credits">
+      <Section title={t('Credits')}>
         <Text color="mutedText">
-          Coordinate systems: EPSG Geodetic Parameter Dataset, IOGP, through PROJ. Geoid: EGM96,
-          NASA and NGA. World outline: Natural Earth. Street map: OpenFreeMap, © OpenMapTiles, ©
-          OpenStreetMap contributors.
+          {t(
+            'Coordinate systems: EPSG Geodetic Parameter Dataset, IOGP, through PROJ. Geoid: EGM96, NASA and NGA. World outline: Natural Earth. Street map: OpenFreeMap, © OpenMapTiles, © OpenStreetMap contributors.',
+          )}
         </Text>
       </Section>
     </Screen>

@@ -1,53 +1,54 @@
 import type { ReactElement } from 'react';
 
+import { type Label, msg } from '@/core/message';
 import { applyLengthUnit, type LengthUnit, type Units } from '@/quantities/units';
 import { Choice, type ChoiceOption } from '@/ui/Choice';
 
 type UnitChoiceTable = {
-  [Key in keyof Units]: { label: string; options: ChoiceOption<Units[Key]>[] };
+  [Key in keyof Units]: { label: Label; options: ChoiceOption<Units[Key]>[] };
 };
 
 export const UNIT_CHOICES: UnitChoiceTable = {
   angleFormat: {
-    label: 'Bearing entry format',
+    label: msg('Bearing entry format'),
     options: [
-      { value: 'dms', label: 'DMS' },
-      { value: 'decimal', label: 'Decimal' },
-      { value: 'gon', label: 'Gon' },
-      { value: 'quadrant', label: 'Quadrant' },
+      { value: 'dms', label: msg('DMS') },
+      { value: 'decimal', label: msg('Decimal') },
+      { value: 'gon', label: msg('Gon') },
+      { value: 'quadrant', label: msg('Quadrant') },
     ],
   },
   lengthUnit: {
-    label: 'Length',
+    label: msg('Length'),
     options: [
-      { value: 'm', label: 'Metre' },
-      { value: 'ft', label: 'Int. foot' },
-      { value: 'us-ft', label: 'US survey foot' },
+      { value: 'm', label: msg('Metre') },
+      { value: 'ft', label: msg('Int. foot') },
+      { value: 'us-ft', label: msg('US survey foot') },
     ],
   },
   axisOrder: {
-    label: 'Coordinate order',
+    label: msg('Coordinate order'),
     options: [
-      { value: 'en', label: 'E, N' },
-      { value: 'ne', label: 'N, E' },
+      { value: 'en', label: msg('E, N') },
+      { value: 'ne', label: msg('N, E') },
     ],
   },
   landAreaUnit: {
-    label: 'Land area',
+    label: msg('Land area'),
     options: [
-      { value: 'ha', label: 'Hectares' },
-      { value: 'acre', label: 'Acres' },
+      { value: 'ha', label: msg('Hectares') },
+      { value: 'acre', label: msg('Acres') },
     ],
   },
   volumeUnit: {
-    label: 'Volume',
+    label: msg('Volume'),
     options: [
-      { value: 'm3', label: 'Cubic metres' },
-      { value: 'yd3', label: 'Cubic yards' },
+      { value: 'm3', label: msg('Cubic metres') },
+      { value: 'yd3', label: msg('Cubic yards') },
     ],
   },
   chainageFormat: {
-    label: 'Chainage',
+    label: msg('Chainage'),
     options: [
       { value: 'plain', label: '1234.56' },
       { value: 'kilometre', label: '1+234.56' },

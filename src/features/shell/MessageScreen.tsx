@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement, ReactNode } from 'react';
 
+import { t } from '@/core/message';
 import { describeReadError } from '@/features/data';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
@@ -19,14 +20,14 @@ interface MessageScreenProps {
 export function MessageScreen({ title, message, children }: MessageScreenProps): ReactElement {
   const homeButton = (
     <Button
-      label="Go to projects"
+      label={t('Go to projects')}
       variant="primary"
       isExpanded
       onPress={() => router.dismissTo('/')}
     />
   );
   return (
-    <Screen title="Field Survey" actions={homeButton}>
+    <Screen title={t('Field Survey')} actions={homeButton}>
       <EmptyState icon={CircleAlert} title={title} message={message}>
         {children}
       </EmptyState>
@@ -37,8 +38,8 @@ export function MessageScreen({ title, message, children }: MessageScreenProps):
 export function NotFoundScreen(): ReactElement {
   return (
     <MessageScreen
-      title="Not found"
-      message="This has been deleted, or is stored on another device."
+      title={t('Not found')}
+      message={t('This has been deleted, or is stored on another device.')}
     />
   );
 }
@@ -47,5 +48,5 @@ export function NotFoundScreen(): ReactElement {
 export function QueryFallbackScreen({ query }: { query: UseQueryResult }): ReactElement {
   if (query.isPending) return <Spinner />;
   if (!query.isError) return <NotFoundScreen />;
-  return <MessageScreen title="Cannot open this" message={describeReadError(query.error)} />;
+  return <MessageScreen title={t('Cannot open this')} message={describeReadError(query.error)} />;
 }

@@ -3,6 +3,7 @@ import AppWindow from 'lucide-react-native/icons/app-window';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 
+import { t } from '@/core/message';
 import { DataProvider, type PendingDataState, useSettings } from '@/features/data';
 import { useServices } from '@/services/services';
 import { Button } from '@/ui/Button';
@@ -23,14 +24,20 @@ function renderDataFallback(state: PendingDataState): ReactElement {
       return (
         <EmptyState
           icon={AppWindow}
-          title="Open in another tab"
-          message="Two tabs would overwrite each other's work. Close the other tab and this one carries on."
+          title={t('Open in another tab')}
+          message={t(
+            "Two tabs would overwrite each other's work. Close the other tab and this one carries on.",
+          )}
         />
       );
     case 'failed':
       return (
-        <EmptyState icon={CircleAlert} title="Cannot open your projects" message={state.reason}>
-          <Button label="Try again" variant="primary" onPress={state.retry} />
+        <EmptyState
+          icon={CircleAlert}
+          title={t('Cannot open your projects')}
+          message={state.reason}
+        >
+          <Button label={t('Try again')} variant="primary" onPress={state.retry} />
         </EmptyState>
       );
   }

@@ -2,6 +2,7 @@ import { router, Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 
+import { t } from '@/core/message';
 import { Button } from '@/ui/Button';
 import { useTheme } from '@/ui/theme';
 
@@ -10,11 +11,11 @@ import { MessageScreen } from './MessageScreen';
 function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
   return (
     <MessageScreen
-      title="This screen stopped working"
-      message="Your saved work is safe, and the rest of the app still works."
+      title={t('This screen stopped working')}
+      message={t('Your saved work is safe, and the rest of the app still works.')}
     >
-      <Button label="Try again" onPress={() => resetErrorBoundary()} />
-      <Button label="Back up projects" onPress={() => router.push('/backup')} />
+      <Button label={t('Try again')} onPress={() => resetErrorBoundary()} />
+      <Button label={t('Back up projects')} onPress={() => router.push('/backup')} />
     </MessageScreen>
   );
 }

@@ -1,6 +1,7 @@
 import { memo, type ReactElement, useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { formatLabel, t } from '@/core/message';
 import { clampValue } from '@/core/numbers';
 import type { Sketch } from '@/model/sketch';
 import { formatRichText } from '@/quantities/formatQuantity';
@@ -25,15 +26,24 @@ const MAX_DESCRIBED_LABEL_COUNT = 12;
 function describeSketch({ title, frame, shapes }: Sketch, format: DisplayFormat): string {
   const kind =
     frame.type === 'chart'
-      ? `Diagram of ${frame.verticalAxis.label} against ${frame.horizontalAxis.label}`
-      : 'Sketch to scale';
+      ? t('Diagram of {verticalAxis} against {horizontalAxis}', {
+          verticalAxis: frame.verticalAxis.label,
+          horizontalAxis: frame.horizontalAxis.label,
+        })
+      : t('Sketch to scale');
   const labels = shapes.flatMap(({ label }) => (label ? [label] : []));
   const labelTexts = labels
     .slice(0, MAX_DESCRIBED_LABEL_COUNT)
     .map((label) => formatRichText(label, format));
   if (labels.length > labelTexts.length)
-    labelTexts.push(`and ${labels.length - labelTexts.length} more`);
-  return `${title}. ${kind}${labelTexts.length > 0 ? `, showing ${labelTexts.join(', ')}` : ''}.`;
+    labelTexts.push(t('and {labelCount} more', { labelCount: labels.length - labelTexts.length }));
+  return labelTexts.length > 0
+    ? t('{title}. {kind}, showing {labelTexts}.', {
+        title,
+        kind,
+        labelTexts: labelTexts.join(', '),
+      })
+    : t('{title}. {kind}.', { title, kind });
 }
 
 /** A sketch in a panel of its parent's width, with its title, legend and caption. */
@@ -61,7 +71,7 @@ export const SketchView = memo(function SketchView({
       }
     >
       <Text variant="strongLabel" style={styles.title}>
-        {sketch.title}
+        {formatLabel(sketch.title)}
       </Text>
       <View
         accessible

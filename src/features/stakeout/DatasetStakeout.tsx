@@ -1,6 +1,6 @@
+import { formatLabel, t } from '@/core/message';
 import { type ReactElement, useMemo } from 'react';
 
-import { t } from '@/core/message';
 import { findLine } from '@/domain/geometry/blocks';
 import { findDatasetLine, findVertexTarget } from '@/domain/stakeout/stakeTarget';
 import { useDataset } from '@/features/data';
@@ -32,7 +32,7 @@ function VertexStakeout({
     lineIndex: Number(lineIndex),
     vertexIndex: index,
   });
-  if (!target) return <TargetChooser problem={MISSING_TARGET_MESSAGE} />;
+  if (!target) return <TargetChooser problem={formatLabel(MISSING_TARGET_MESSAGE)} />;
   const count = findLine(dataset.content, Number(lineIndex))?.vertices.length ?? 0;
   const createStepHandler = (vertexIndex: number): (() => void) | undefined =>
     vertexIndex >= 0 && vertexIndex < count
@@ -75,7 +75,7 @@ function DatasetLineStakeout({
   return linkedLine ? (
     <LineStakeout linkedLine={linkedLine} />
   ) : (
-    <TargetChooser problem={MISSING_TARGET_MESSAGE} />
+    <TargetChooser problem={formatLabel(MISSING_TARGET_MESSAGE)} />
   );
 }
 
@@ -90,7 +90,7 @@ export function DatasetStakeout({
   const query = useDataset(datasetId);
   const dataset = query.data;
   if (dataset === undefined) return <QueryFallbackScreen query={query} />;
-  if (dataset === null) return <TargetChooser problem={MISSING_TARGET_MESSAGE} />;
+  if (dataset === null) return <TargetChooser problem={formatLabel(MISSING_TARGET_MESSAGE)} />;
   if (dataset.kind === 'surface') return <SurfaceStakeout dataset={dataset} />;
 
   const { lineIndex, vertexIndex, segmentIndex } = parameters;

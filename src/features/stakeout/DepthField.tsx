@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { t } from '@/core/message';
 import type { NumberForm } from '@/features/forms/useNumberForm';
 import { formatQuantity } from '@/quantities/formatQuantity';
 import type { DisplayFormat } from '@/quantities/units';
@@ -9,7 +10,9 @@ import { NumberField } from '@/ui/NumberField';
 export function describeDepth(depth: number, format: DisplayFormat): string | null {
   if (depth === 0) return null;
   const depthText = formatQuantity({ kind: 'length', value: Math.abs(depth) }, format);
-  return `${depthText} ${depth > 0 ? 'below' : 'above'} design`;
+  return depth > 0
+    ? t('{depthText} below design', { depthText })
+    : t('{depthText} above design', { depthText });
 }
 
 export function DepthField({
@@ -20,8 +23,8 @@ export function DepthField({
   return (
     <NumberField
       {...form.getFieldProps('depth')}
-      label="Depth below design"
-      hint="For the formation or a pavement layer. Negative is above."
+      label={t('Depth below design')}
+      hint={t('For the formation or a pavement layer. Negative is above.')}
     />
   );
 }

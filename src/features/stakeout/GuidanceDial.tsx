@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, ClipPath, Defs, G, Path, Text as SvgText } from 'react-native-svg';
 
 import { computeSinCos } from '@/core/angles';
+import { t } from '@/core/message';
 import type { Guidance } from '@/domain/stakeout/guidance';
 import { FONTS, useTheme } from '@/ui/theme';
 
@@ -127,9 +128,11 @@ function BullseyeFace({
 export function GuidanceDial({ guidance, heading, bullseye }: GuidanceDialProps): ReactElement {
   const { colors } = useTheme();
   const isOnTarget = bullseye?.isOnTarget;
-  let label = bullseye ? 'Bullseye' : 'No direction';
+  let label = bullseye ? t('Bullseye') : t('No direction');
   if (guidance && !bullseye)
-    label = `Arrow to ${Math.round(guidance.relativeBearing / 30) % 12 || 12} o'clock`;
+    label = t("Arrow to {hour} o'clock", {
+      hour: Math.round(guidance.relativeBearing / 30) % 12 || 12,
+    });
   return (
     <View accessible role="img" aria-label={label} style={styles.frame}>
       <Svg viewBox="-150 -150 300 300" width="100%" height="100%" style={StyleSheet.absoluteFill}>

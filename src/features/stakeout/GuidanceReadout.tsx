@@ -1,3 +1,4 @@
+import { formatLabel, msg, t, type Label } from '@/core/message';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
@@ -20,7 +21,7 @@ import { MAX_BAR_FONT_SCALE } from '@/ui/theme';
 import type { StakeState } from './useStakeState';
 
 interface CellProps extends Partial<Pick<ComponentProps<typeof LiveValue>, 'kind' | 'variant'>> {
-  label: string;
+  label: Label;
   icon?: IconSource;
   value: number | null;
   /** Drops decimals from a long move, where they would only flicker and crowd the line. */
@@ -34,26 +35,26 @@ type Heading = Pick<CellProps, 'label' | 'icon'>;
 /** The headings of a positive and of a negative value. */
 const SIGNED_HEADINGS = {
   forward: [
-    { label: 'Forward', icon: ArrowUp },
-    { label: 'Back', icon: ArrowDown },
+    { label: msg('Forward'), icon: ArrowUp },
+    { label: msg('Back'), icon: ArrowDown },
   ],
   right: [
-    { label: 'Right', icon: ArrowRight },
-    { label: 'Left', icon: ArrowLeft },
+    { label: msg('Right'), icon: ArrowRight },
+    { label: msg('Left'), icon: ArrowLeft },
   ],
   north: [
-    { label: 'North', icon: ArrowUp },
-    { label: 'South', icon: ArrowDown },
+    { label: msg('North'), icon: ArrowUp },
+    { label: msg('South'), icon: ArrowDown },
   ],
   east: [
-    { label: 'East', icon: ArrowRight },
-    { label: 'West', icon: ArrowLeft },
+    { label: msg('East'), icon: ArrowRight },
+    { label: msg('West'), icon: ArrowLeft },
   ],
   cut: [
-    { label: 'Cut', icon: ArrowDownToLine },
-    { label: 'Fill', icon: ArrowUpToLine },
+    { label: msg('Cut'), icon: ArrowDownToLine },
+    { label: msg('Fill'), icon: ArrowUpToLine },
   ],
-  offset: [{ label: 'Offset right' }, { label: 'Offset left' }],
+  offset: [{ label: msg('Offset right') }, { label: msg('Offset left') }],
 } satisfies Record<string, [Heading, Heading]>;
 
 function describeSigned(key: keyof typeof SIGNED_HEADINGS, value: number | null): CellProps {
@@ -61,7 +62,11 @@ function describeSigned(key: keyof typeof SIGNED_HEADINGS, value: number | null)
   return { ...SIGNED_HEADINGS[key][value < 0 ? 1 : 0], value: Math.abs(value) };
 }
 
-const SHORT_WINDOW_VARIANTS = { readout: 'title', title: 'heading', heading: 'heading' } as const;
+const SHORT_WINDOW_VARIANTS = {
+  readout: 'title',
+  title: 'heading',
+  heading: 'heading',
+} as const;
 
 function Cell({
   label,
@@ -75,7 +80,7 @@ function Cell({
   const isShort = useIsShortWindow();
   const digitCount = ((value ?? 0) / METRES_PER_UNIT[lengthUnit]).toFixed(0).length;
   return (
-    <Column accessible testID={`guidance-${label}`} gap="none" style={styles.cell}>
+    <Column accessible testID={`guidance-${formatLabel(label)}`} gap="none" style={styles.cell}>
       <Row gap="xs">
         {icon && <Icon source={icon} color="onReadout" size={16} />}
         <Text
@@ -83,7 +88,7 @@ function Cell({
           color="onReadoutMuted"
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         >
-          {label}
+          {formatLabel(label)}
         </Text>
       </Row>
       <LiveValue
@@ -102,13 +107,13 @@ function listCellRows(kind: StakeTarget['design']['kind'], state: StakeState): C
   const { position, direction, solution, guidance, deviation } = state;
   const deltaZ = deviation?.deltaZ ?? null;
   const level =
-    deltaZ === null ? { label: 'Cut or fill', value: null } : describeSigned('cut', deltaZ);
+    deltaZ === null ? { label: t('Cut or fill'), value: null } : describeSigned('cut', deltaZ);
   if (kind === 'surface') {
     return [
       [{ ...level, variant: 'readout' }],
       [
-        { label: 'Design level', value: solution?.target?.z ?? null },
-        { label: 'Ground level', value: position?.elevation ?? null },
+        { label: t('Design level'), value: solution?.target?.z ?? null },
+        { label: t('Ground level'), value: position?.elevation ?? null },
       ],
     ];
   }
@@ -116,19 +121,19 @@ function listCellRows(kind: StakeTarget['design']['kind'], state: StakeState): C
     direction.heading === null ? (['north', 'east'] as const) : (['forward', 'right'] as const);
   const rows: CellProps[][] = [
     [
-      { label: 'Distance', value: guidance?.distance ?? null, variant: 'readout', isMove: true },
+      { label: t('Distance'), value: guidance?.distance ?? null, variant: 'readout', isMove: true },
       level,
     ],
     moveKeys.map((key) => ({ ...describeSigned(key, guidance?.[key] ?? null), isMove: true })),
   ];
   if (kind === 'line') {
     const { station, offset } = solution?.linePosition ?? {};
-    const label = station?.isBeyondEnd ? 'Ch, off the end' : 'Chainage';
+    const label = station?.isBeyondEnd ? t('Ch, off the end') : t('Chainage');
     rows.push([
       { label, kind: 'chainage', value: station?.chainage ?? null, variant: 'heading' },
       {
         ...(offset === undefined
-          ? { label: 'Offset', value: null }
+          ? { label: t('Offset'), value: null }
           : describeSigned('offset', offset)),
         variant: 'heading',
       },
@@ -145,7 +150,7 @@ export function GuidanceReadout({
   state: StakeState;
 }): ReactElement {
   return (
-    <LivePanel label="Guidance">
+    <LivePanel label={t('Guidance')}>
       {listCellRows(target.design.kind, state).map((cells, rowIndex) => (
         <Row key={rowIndex} isWrapping style={styles.row}>
           {cells.map((cell, columnIndex) => (

@@ -4,6 +4,7 @@ import Navigation from 'lucide-react-native/icons/navigation-2';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { msg, t } from '@/core/message';
 import { isAccuracyWithin } from '@/domain/gnss/fix';
 import { isWithinTolerance } from '@/domain/stakeout/deviation';
 import { selectBullseyeRange } from '@/domain/stakeout/guidance';
@@ -26,16 +27,21 @@ const DIRECTION_OPTIONS = [
   {
     value: 'compass',
     icon: Compass,
-    label: 'Compass',
-    detail: 'Forward and right, from where the phone points',
+    label: msg('Compass'),
+    detail: msg('Forward and right, from where the phone points'),
   },
   {
     value: 'travel',
     icon: Footprints,
-    label: 'Walking direction',
-    detail: 'Forward and right, from your last steps. Use it near steel.',
+    label: msg('Walking direction'),
+    detail: msg('Forward and right, from your last steps. Use it near steel.'),
   },
-  { value: 'north', icon: Navigation, label: 'North up', detail: 'North and east, on the grid' },
+  {
+    value: 'north',
+    icon: Navigation,
+    label: msg('North up'),
+    detail: msg('North and east, on the grid'),
+  },
 ] as const;
 
 function DirectionButton({ label }: { label: string }): ReactElement {
@@ -50,12 +56,14 @@ function DirectionButton({ label }: { label: string }): ReactElement {
     <>
       <Button
         label={label}
-        accessibilityLabel={`Direction: ${label}`}
+        accessibilityLabel={t('Direction: {label}', { label })}
         icon={hasLargeText ? undefined : Compass}
         variant="plain"
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && <MenuSheet title="Direction" items={items} onClose={() => setIsOpen(false)} />}
+      {isOpen && (
+        <MenuSheet title={t('Direction')} items={items} onClose={() => setIsOpen(false)} />
+      )}
     </>
   );
 }
@@ -82,15 +90,16 @@ export function GuidanceView({ state }: { state: StakeState }): ReactElement {
   const lineBearing = solution?.linePosition?.station.bearing ?? null;
   const bullseye: Bullseye | null =
     range === null ? null : { range, tolerance, accuracy, lineBearing, isOnTarget };
-  const rangeText = range !== null && `Radius ${describeEntry(range, 'length', format)}`;
+  const rangeText =
+    range !== null && t('Radius {radius}', { radius: describeEntry(range, 'length', format) });
   return (
     <Column gap="none" isExpanded style={isShort && styles.sideBySide}>
       <GuidanceDial guidance={guidance} heading={direction.heading ?? 0} bullseye={bullseye} />
       <Column gap="none" style={isShort ? styles.sideCaption : styles.bottomCaption}>
         <DirectionButton label={direction.label} />
         <Column gap="none" style={!isShort && styles.scale}>
-          {isOnTarget && <Badge status="success" label="Within tolerance" />}
-          {isUnresolved && <Badge status="warning" label="Within GPS error" />}
+          {isOnTarget && <Badge status="success" label={t('Within tolerance')} />}
+          {isUnresolved && <Badge status="warning" label={t('Within GPS error')} />}
           {rangeText && (
             <Text
               variant="label"

@@ -1,3 +1,4 @@
+import { t } from '@/core/message';
 import { router } from 'expo-router';
 import { type ReactElement, useMemo } from 'react';
 
@@ -29,13 +30,17 @@ export function LineChooser({
     return (
       <ListRow
         title={name}
-        detail={[layer, `${vertices.length} vertices`, isClosed && 'closed']
+        detail={[
+          layer,
+          t('{vertexCount} vertices', { vertexCount: vertices.length }),
+          isClosed && 'closed',
+        ]
           .filter(Boolean)
           .join(' · ')}
         accessory={
           <Button
-            label="Vertices"
-            accessibilityLabel={`Vertices of ${name}`}
+            label={t('Vertices')}
+            accessibilityLabel={t('Vertices of {name}', { name })}
             onPress={() => selectTarget({ ...parameters, vertexIndex: '0' })}
           />
         }
@@ -46,16 +51,16 @@ export function LineChooser({
 
   const actions = (
     <>
-      <Button label="Change target" isExpanded onPress={() => selectTarget({})} />
+      <Button label={t('Change target')} isExpanded onPress={() => selectTarget({})} />
       <Button
-        label="Pick on the plan"
+        label={t('Pick on the plan')}
         isExpanded
         onPress={() => router.replace(getProjectRoute(projectId, 'plan'))}
       />
     </>
   );
   return (
-    <Screen title="Stake out" subtitle={dataset.name} actions={actions} isFullBleed>
+    <Screen title={t('Stake out')} subtitle={dataset.name} actions={actions} isFullBleed>
       <List items={lineIndices} getKey={String} renderItem={renderLine} />
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { t } from '@/core/message';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactElement, useMemo, useState } from 'react';
 
@@ -47,7 +48,11 @@ export function LineStakeout({ linkedLine }: { linkedLine: LinkedLine }): ReactE
   const scaleFactor = getAppliedFactor({ basis, combinedFactor });
   const line = useMemo(() => createStakeLine(linkedLine, scaleFactor), [linkedLine, scaleFactor]);
   if (!line)
-    return <TargetChooser problem={`${name} has no length: its ends are at the same position.`} />;
+    return (
+      <TargetChooser
+        problem={t('{name} has no length: its ends are at the same position.', { name })}
+      />
+    );
 
   /** The distance of the current peg, or of the pole when no peg is chosen. */
   const readDistance = (): number | null => {
@@ -75,9 +80,12 @@ export function LineStakeout({ linkedLine }: { linkedLine: LinkedLine }): ReactE
   };
 
   const chainage = distance === null ? null : line.computeStation(distance).chainage;
-  const pegLabel =
-    `${chainage === null ? 'Any chainage' : 'Ch'} ${formatPegName(chainage, offset, units)}`.trim();
-  const basisText = line.scaleFactor === 1 ? 'Grid distances' : 'Ground distances';
+  const pegLabel = (
+    chainage === null
+      ? t('Any chainage {pegName}', { pegName: formatPegName(chainage, offset, units) })
+      : t('Ch {pegName}', { pegName: formatPegName(chainage, offset, units) })
+  ).trim();
+  const basisText = line.scaleFactor === 1 ? t('Grid distances') : t('Ground distances');
   const section = { offset, crossfall, edgeOffset, depth };
   const link: LineDesignLink = {
     ...section,
@@ -95,7 +103,7 @@ export function LineStakeout({ linkedLine }: { linkedLine: LinkedLine }): ReactE
     >
       <Button
         label={pegLabel}
-        accessibilityLabel={`${pegLabel}, change chainage and offset`}
+        accessibilityLabel={t('{pegLabel}, change chainage and offset', { pegLabel })}
         icon={hasLargeText ? undefined : Pencil}
         isExpanded
         onPress={() => setIsEditing(true)}

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
+import { t } from '@/core/message';
 import type { StakeLine } from '@/domain/stakeout/stakeLine';
 import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import { DISTANCE_BASIS_OPTIONS } from '@/features/forms/options';
@@ -51,7 +52,7 @@ export function PegSheet({
     .map((zone) =>
       [zone.startChainage, zone.endChainage]
         .map((value) => formatValue({ kind: 'chainage', value }, format))
-        .join(' to '),
+        .join(t(' to ')),
     )
     .join(', ');
   const form = useNumberForm(
@@ -61,7 +62,7 @@ export function PegSheet({
         isOptional: true,
         initialValue: chainage,
         validateValue: (value: number) =>
-          line.findDistances(value).length > 0 ? null : 'This chainage is not on the line',
+          line.findDistances(value).length > 0 ? null : t('This chainage is not on the line'),
       },
       offset: { kind: 'length', isOptional: true, initialValue: settings.offset || null },
       interval: { kind: 'length', sign: 'positive', initialValue: settings.interval },
@@ -86,41 +87,45 @@ export function PegSheet({
       });
     },
   );
-  const action = <Button label="Apply" variant="primary" isExpanded onPress={form.submitForm} />;
+  const action = (
+    <Button label={t('Apply')} variant="primary" isExpanded onPress={form.submitForm} />
+  );
   return (
-    <Sheet title="Chainage and offset" actions={action} onClose={onClose}>
+    <Sheet title={t('Chainage and offset')} actions={action} onClose={onClose}>
       <NumberField
         {...form.getFieldProps('chainage')}
-        label="Chainage"
-        hint={`${rangeText}. Blank goes to the nearest point.`}
+        label={t('Chainage')}
+        hint={t('{rangeText}. Blank goes to the nearest point.', { rangeText })}
       />
       <NumberField
         {...form.getFieldProps('offset')}
-        label="Offset"
-        hint="Right is positive, left is negative."
+        label={t('Offset')}
+        hint={t('Right is positive, left is negative.')}
       />
-      <NumberField {...form.getFieldProps('interval')} label="Peg interval" />
+      <NumberField {...form.getFieldProps('interval')} label={t('Peg interval')} />
       <Disclosure
-        title="Design levels"
+        title={t('Design levels')}
         shouldOpen={LEVEL_KEYS.some((key) => !form.isBlank(key))}
         isForcedOpen={LEVEL_KEYS.some((key) => form.getFieldProps(key).error)}
       >
         <NumberField
           {...form.getFieldProps('crossfall')}
-          label="Crossfall"
-          hint="Negative falls away. Blank keeps the level of the line."
+          label={t('Crossfall')}
+          hint={t('Negative falls away. Blank keeps the level of the line.')}
         />
         <NumberField
           {...form.getFieldProps('edgeOffset')}
-          label="Edge offset"
-          hint="Pegs further out take the level of the edge."
+          label={t('Edge offset')}
+          hint={t('Pegs further out take the level of the edge.')}
         />
         <DepthField form={form} />
       </Disclosure>
       {combinedFactor !== null && (
         <Choice
-          label="Distances"
-          hint={`Combined scale factor ${formatValue({ kind: 'factor', value: combinedFactor }, format)}`}
+          label={t('Distances')}
+          hint={t('Combined scale factor {combinedFactor}', {
+            combinedFactor: formatValue({ kind: 'factor', value: combinedFactor }, format),
+          })}
           options={DISTANCE_BASIS_OPTIONS}
           value={basis}
           onChange={setBasis}

@@ -1,3 +1,4 @@
+import { t } from '@/core/message';
 import ListIcon from 'lucide-react-native/icons/list';
 import { type ReactElement, useMemo, useState } from 'react';
 
@@ -44,19 +45,19 @@ export function PointStakeout({
 
   function selectNearest(): void {
     const position = readPosition();
-    if (!position) return showToast({ message: 'Your position on the grid is not known yet' });
+    if (!position) return showToast({ message: t('Your position on the grid is not known yet') });
     const nearest = findNearestPoint(points, position, ({ id }) => !stakedIds.has(id));
-    if (!nearest) showToast({ message: 'Every point has been staked' });
+    if (!nearest) showToast({ message: t('Every point has been staked') });
     else if (nearest === point)
-      showToast({ message: `${point.name} is the nearest point not yet staked` });
+      showToast({ message: t('{name} is the nearest point not yet staked', { name: point.name }) });
     else selectTarget({ pointId: nearest.id });
   }
 
   const details = [
-    stakedIds.has(point.id) && 'Staked',
+    stakedIds.has(point.id) && t('Staked'),
     z === null
-      ? 'No design level'
-      : `Level ${formatQuantity({ kind: 'length', value: z }, format)}`,
+      ? t('No design level')
+      : t('Level {level}', { level: formatQuantity({ kind: 'length', value: z }, format) }),
     point.code,
   ];
   return (
@@ -66,15 +67,15 @@ export function PointStakeout({
       stepper={{ noun: 'point', onPrevious: createStepHandler(-1), onNext: createStepHandler(1) }}
     >
       <IconButton
-        label="Choose point"
+        label={t('Choose point')}
         icon={ListIcon}
         variant="secondary"
         onPress={() => setIsPicking(true)}
       />
-      <Button label="Nearest" isExpanded onPress={selectNearest} />
+      <Button label={t('Nearest')} isExpanded onPress={selectNearest} />
       {isPicking && (
         <PointPicker
-          title="Point to stake out"
+          title={t('Point to stake out')}
           mode="single"
           onPick={([{ id }]) => selectTarget({ pointId: id })}
           onClose={() => setIsPicking(false)}

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { t } from '@/core/message';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { Button } from '@/ui/Button';
@@ -18,11 +19,12 @@ export function StakeNotice({ state }: { state: StakeState }): ReactElement | nu
   const { id: projectId } = useCurrentProject();
   const { position, solution, guidance, comparesLevel } = state;
   if (!position || !solution) return null;
-  if (!solution.target || !guidance) return <Badge status="warning" label="Outside the surface" />;
+  if (!solution.target || !guidance)
+    return <Badge status="warning" label={t('Outside the surface')} />;
 
   const calibrateButton = (
     <Button
-      label="Calibrate"
+      label={t('Calibrate')}
       onPress={() => router.navigate(getProjectRoute(projectId, 'calibration'))}
     />
   );
@@ -30,11 +32,11 @@ export function StakeNotice({ state }: { state: StakeState }): ReactElement | nu
     return (
       <Notice
         status="warning"
-        title="The target is far away"
-        message={`Its coordinates may not be on ${position.grid.name}.`}
+        title={t('The target is far away')}
+        message={t('Its coordinates may not be on {name}.', { name: position.grid.name })}
       >
         <Button
-          label="Change grid"
+          label={t('Change grid')}
           onPress={() => router.navigate(getProjectRoute(projectId, 'coordinate-system'))}
         />
         {calibrateButton}
@@ -43,12 +45,12 @@ export function StakeNotice({ state }: { state: StakeState }): ReactElement | nu
   }
   if (solution.target.z === null) return null;
   if (position.fix.rawHeight === null)
-    return <Text variant="label">No cut or fill: this fix has no height.</Text>;
+    return <Text variant="label">{t('No cut or fill: this fix has no height.')}</Text>;
   if (comparesLevel || position.elevation === null) return null;
   return (
     <Row>
       <Column isExpanded>
-        <Text variant="label">Cut or fill needs GPS heights calibrated to your levels.</Text>
+        <Text variant="label">{t('Cut or fill needs GPS heights calibrated to your levels.')}</Text>
       </Column>
       {calibrateButton}
     </Row>

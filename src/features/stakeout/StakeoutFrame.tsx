@@ -8,6 +8,7 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { t } from '@/core/message';
 import { findFixedTarget } from '@/domain/stakeout/design';
 import { getPegName } from '@/domain/stakeout/pegName';
 import type { StakeTarget } from '@/domain/stakeout/stakeTarget';
@@ -61,20 +62,20 @@ function StakeoutMenu(): ReactElement {
   const hasPegs = Boolean(useRecords(projectId, 'stakedPegs').data?.length);
   const items = [
     {
-      label: 'Change target',
-      detail: 'A point, line, alignment or surface',
+      label: t('Change target'),
+      detail: t('A point, line, alignment or surface'),
       icon: MapPin,
       onPress: () => selectTarget({}),
     },
     {
-      label: 'As-staked report',
+      label: t('As-staked report'),
 
       icon: ClipboardList,
-      disabledReason: hasPegs ? null : 'Store a point as staked first',
+      disabledReason: hasPegs ? null : t('Store a point as staked first'),
       onPress: () => router.navigate(getProjectRoute(projectId, 'as-staked')),
     },
   ];
-  return <MenuButton label="Stakeout menu" title="Stakeout" items={items} />;
+  return <MenuButton label={t('Stakeout menu')} title={t('Stakeout')} items={items} />;
 }
 
 /** The stakeout screen for any kind of target. */
@@ -94,7 +95,7 @@ export function StakeoutFrame({
     <>
       {canToggleMap && (
         <IconButton
-          label={isMapShown ? 'Show arrow' : 'Show map'}
+          label={isMapShown ? t('Show arrow') : t('Show map')}
           icon={isMapShown ? Navigation : MapIcon}
           onPress={() => setIsMapShown(!isMapShown)}
         />
@@ -107,18 +108,22 @@ export function StakeoutFrame({
       {stepper && (
         <Row style={styles.stepper}>
           <IconButton
-            label={`Previous ${stepper.noun}`}
+            label={t('Previous {noun}', { noun: stepper.noun })}
             icon={ChevronLeft}
             variant="secondary"
-            disabledReason={stepper.onPrevious ? null : `This is the first ${stepper.noun}`}
+            disabledReason={
+              stepper.onPrevious ? null : t('This is the first {noun}', { noun: stepper.noun })
+            }
             onPress={() => stepper.onPrevious?.()}
           />
           <Row isExpanded>{children}</Row>
           <IconButton
-            label={`Next ${stepper.noun}`}
+            label={t('Next {noun}', { noun: stepper.noun })}
             icon={ChevronRight}
             variant="secondary"
-            disabledReason={stepper.onNext ? null : `This is the last ${stepper.noun}`}
+            disabledReason={
+              stepper.onNext ? null : t('This is the last {noun}', { noun: stepper.noun })
+            }
             onPress={() => stepper.onNext?.()}
           />
         </Row>
@@ -137,7 +142,7 @@ export function StakeoutFrame({
   );
   return (
     <Screen
-      title={`Stake out ${target.name}`}
+      title={t('Stake out {name}', { name: target.name })}
       subtitle={subtitle}
       headerActions={headerActions}
       actions={actions}

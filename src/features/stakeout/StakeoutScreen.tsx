@@ -1,7 +1,7 @@
+import { formatLabel, t } from '@/core/message';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useMemo } from 'react';
 
-import { t } from '@/core/message';
 import { createPointLine } from '@/domain/stakeout/stakeTarget';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { usePoints } from '@/features/data';
@@ -37,9 +37,10 @@ function TargetStakeout({ parameters }: { parameters: StakeParameters }): ReactE
   const points = pointsQuery.data;
   if (!points) return <QueryFallbackScreen query={pointsQuery} />;
   const targets = pointIds.flatMap((id) => points.findById(id) ?? []);
-  if (targets.length < pointIds.length) return <TargetChooser problem={MISSING_TARGET_MESSAGE} />;
+  if (targets.length < pointIds.length)
+    return <TargetChooser problem={formatLabel(MISSING_TARGET_MESSAGE)} />;
   if (!targets.every(isPlotted))
-    return <TargetChooser problem="A point with no E and N cannot be staked out." />;
+    return <TargetChooser problem={t('A point with no E and N cannot be staked out.')} />;
   const [start, end] = targets;
   if (!end) return <PointStakeout point={start} points={points} />;
   return <PointLineStakeout key={pointIds.join()} start={start} end={end} />;

@@ -79,14 +79,14 @@ export function StoreStakedButton({ target, onNext }: StoreStakedButtonProps): R
   const actions = preview && (
     <>
       <Button
-        label="Store"
+        label={t('Store')}
         variant={onNext ? 'secondary' : 'primary'}
         isExpanded
         onPress={() => storePeg(preview)}
       />
       {onNext && (
         <Button
-          label="Store and next"
+          label={t('Store and next')}
           variant="primary"
           isExpanded
           onPress={() => storePeg(preview, onNext)}
@@ -97,7 +97,7 @@ export function StoreStakedButton({ target, onNext }: StoreStakedButtonProps): R
   return (
     <>
       <Button
-        label="Store as staked"
+        label={t('Store as staked')}
         variant="primary"
         isExpanded
         disabledReason={disabledReason}

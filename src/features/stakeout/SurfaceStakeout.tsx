@@ -3,6 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactElement, useState } from 'react';
 
 import { runJob } from '@/core/job';
+import { t } from '@/core/message';
 import { createSurfaceSampler } from '@/domain/surface/sampleSurface';
 import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import { useNumberForm } from '@/features/forms/useNumberForm';
@@ -28,9 +29,11 @@ function DepthSheet({ depth, onApply, onClose }: DepthSheetProps): ReactElement 
       onApply(values.depth ?? 0);
     },
   );
-  const action = <Button label="Apply" variant="primary" isExpanded onPress={form.submitForm} />;
+  const action = (
+    <Button label={t('Apply')} variant="primary" isExpanded onPress={form.submitForm} />
+  );
   return (
-    <Sheet title="Level to stake" actions={action} onClose={onClose}>
+    <Sheet title={t('Level to stake')} actions={action} onClose={onClose}>
       <DepthField form={form} />
     </Sheet>
   );
@@ -49,7 +52,7 @@ export function SurfaceStakeout({
     queryFn: ({ signal }) => runJob(createSurfaceSampler(dataset.content), { signal }),
   });
   if (!samplerQuery.data) return <QueryFallbackScreen query={samplerQuery} />;
-  const depthLabel = describeDepth(depth, format) ?? 'At design level';
+  const depthLabel = describeDepth(depth, format) ?? t('At design level');
   return (
     <StakeoutFrame
       target={{
@@ -57,11 +60,11 @@ export function SurfaceStakeout({
         name: dataset.name,
         design: { kind: 'surface', sampleElevation: samplerQuery.data, depth },
       }}
-      subtitle="Cut or fill to the surface"
+      subtitle={t('Cut or fill to the surface')}
     >
       <Button
         label={depthLabel}
-        accessibilityLabel={`${depthLabel}, change depth`}
+        accessibilityLabel={t('{depthLabel}, change depth', { depthLabel })}
         icon={Pencil}
         isExpanded
         onPress={() => setIsEditing(true)}

@@ -5,6 +5,7 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
+import { formatLabel, type Label, msg, t } from '@/core/message';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { useDatasets } from '@/features/data';
@@ -21,17 +22,17 @@ import { Screen } from '@/ui/Screen';
 
 import { selectTarget } from './stakeParameters';
 
-export const MISSING_TARGET_MESSAGE = 'That target is no longer in the project.';
+export const MISSING_TARGET_MESSAGE = msg('That target is no longer in the project.');
 
-const DATASET_HINTS: Record<DatasetKind, string> = {
-  alignment: 'chainage, offset and cut or fill',
-  surface: 'cut or fill wherever you stand',
-  linework: 'lines, arcs and vertices',
+const DATASET_HINTS: Record<DatasetKind, Label> = {
+  alignment: msg('chainage, offset and cut or fill'),
+  surface: msg('cut or fill wherever you stand'),
+  linework: msg('lines, arcs and vertices'),
 };
 
 function selectLine(points: PlottedPoint[]): void {
   if (points.length === 2) selectTarget({ fromPointId: points[0].id, toPointId: points[1].id });
-  else showToast({ message: 'Choose two points: the start of the line, then its end' });
+  else showToast({ message: t('Choose two points: the start of the line, then its end') });
 }
 
 /** `problem` says why the requested target cannot be staked. */
@@ -41,35 +42,35 @@ export function TargetChooser({ problem }: { problem?: string }): ReactElement {
   const [openPicker, setOpenPicker] = useState<'point' | 'line' | null>(null);
   const closePicker = (): void => setOpenPicker(null);
   return (
-    <Screen title="Stake out" subtitle={projectName}>
+    <Screen title={t('Stake out')} subtitle={projectName}>
       {problem && <Notice status="warning" message={problem} />}
       {pointCount === 0 && datasets?.length === 0 ? (
         <EmptyState
           icon={Navigation}
-          title="Nothing to stake out yet"
-          message="Import a design, add points, or store the points of a calculation."
+          title={t('Nothing to stake out yet')}
+          message={t('Import a design, add points, or store the points of a calculation.')}
         >
           <Button
-            label="Import"
+            label={t('Import')}
             onPress={() => router.navigate(getProjectRoute(projectId, 'import'))}
           />
         </EmptyState>
       ) : (
         <View>
           <ListRow
-            title="Point"
+            title={t('Point')}
             detail={
               pointCount < 1
-                ? 'This project has no points yet'
-                : 'Walk to a point, then to the next or the nearest'
+                ? t('This project has no points yet')
+                : t('Walk to a point, then to the next or the nearest')
             }
             icon={MapPin}
             isDisabled={pointCount < 1}
             onPress={() => setOpenPicker('point')}
           />
           <ListRow
-            title="Line between two points"
-            detail={pointCount < 2 ? 'This needs two points' : 'Chainage, offset and grade'}
+            title={t('Line between two points')}
+            detail={pointCount < 2 ? t('This needs two points') : t('Chainage, offset and grade')}
             icon={Ruler}
             isDisabled={pointCount < 2}
             onPress={() => setOpenPicker('line')}
@@ -78,7 +79,7 @@ export function TargetChooser({ problem }: { problem?: string }): ReactElement {
             <ListRow
               key={id}
               title={name}
-              detail={`${DATASET_KIND_DISPLAY[kind].label}: ${DATASET_HINTS[kind]}`}
+              detail={`${formatLabel(DATASET_KIND_DISPLAY[kind].label)}: ${formatLabel(DATASET_HINTS[kind])}`}
               icon={DATASET_KIND_DISPLAY[kind].icon}
               onPress={() => selectTarget({ datasetId: id })}
             />
@@ -87,7 +88,7 @@ export function TargetChooser({ problem }: { problem?: string }): ReactElement {
       )}
       {openPicker === 'point' && (
         <PointPicker
-          title="Point to stake out"
+          title={t('Point to stake out')}
           mode="single"
           onPick={([{ id }]) => selectTarget({ pointId: id })}
           onClose={closePicker}
@@ -95,7 +96,7 @@ export function TargetChooser({ problem }: { problem?: string }): ReactElement {
       )}
       {openPicker === 'line' && (
         <PointPicker
-          title="Start of the line, then its end"
+          title={t('Start of the line, then its end')}
           mode="ordered"
           onPick={selectLine}
           onClose={closePicker}

@@ -31,7 +31,7 @@ export function useDirection(
     position?.fix,
   );
 
-  if (preferredSource === 'north' || !position) return { heading: null, label: 'North up' };
+  if (preferredSource === 'north' || !position) return { heading: null, label: t('North up') };
   const travelBearing = course?.bearing ?? null;
   if (trueHeading !== null && !(needsCalibration && travelBearing !== null)) {
     const heading = normalizeBearing(
@@ -42,6 +42,6 @@ export function useDirection(
   if (isTapRequired) return { heading: travelBearing, label: t('Tap to start the compass') };
   return {
     heading: travelBearing,
-    label: travelBearing === null ? 'North up until you walk' : 'Walking direction',
+    label: travelBearing === null ? t('North up until you walk') : t('Walking direction'),
   };
 }

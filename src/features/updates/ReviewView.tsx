@@ -1,3 +1,4 @@
+import { describeTableTitle } from '@/quantities/formatText';
 import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
@@ -12,7 +13,7 @@ import type { ProjectPath } from '@/features/currentProject/projectRoute';
 import { formatReportValues } from '@/features/report/formatReport';
 import { ReportTableView } from '@/features/report/ReportTableView';
 import { formatRichText } from '@/quantities/formatQuantity';
-import { formatNameList, formatTableTitle } from '@/quantities/formatText';
+import { formatNameList } from '@/quantities/formatText';
 import { Button } from '@/ui/Button';
 import { Section } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
@@ -103,7 +104,7 @@ function ReviewChanges({
       {resultChanges.length > 0 && (
         <Section
           title={formatLabel(
-            formatTableTitle(
+            describeTableTitle(
               t('Calculations to run again'),
               resultChanges.length,
               MAX_LISTED_RESULT_COUNT,

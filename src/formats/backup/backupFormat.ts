@@ -1,3 +1,4 @@
+import { migrateResult } from '@/model/migrateResult';
 import { crc32 } from '@exodus/bytes/crc.js';
 import { utf8fromString } from '@exodus/bytes/utf8.js';
 import * as z from 'zod/mini';
@@ -25,10 +26,19 @@ export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1e6;
 /** Increment it when `entrySchema` or a schema inside it changes. */
 export const BACKUP_VERSION = 2;
 
+const calculationEntrySchema = z.object({
+  type: z.literal('calculation'),
+  value: z.looseObject({}),
+});
+
 /** Applied to each entry of an older file before it is validated. */
 export const BACKUP_MIGRATIONS: Migrations<unknown> = {
-  // Version 2 adds only optional properties and entry types.
-  1: (entry) => entry,
+  1: (entry) => {
+    const { data } = calculationEntrySchema.safeParse(entry);
+    return data
+      ? { ...data, value: { ...data.value, result: migrateResult(data.value.result) } }
+      : entry;
+  },
 };
 
 export interface Backup extends Omit<BackupHeader, 'format' | 'version'> {

@@ -1,4 +1,5 @@
 import { type Job, scaleProgress } from '@/core/job';
+import { t } from '@/core/message';
 import { MAX_PROJECT_NAME_LENGTH } from '@/model/project';
 import type { ProjectContents } from '@/model/projectContents';
 import { truncateText } from '@/quantities/formatText';
@@ -14,7 +15,8 @@ export interface RestoredProject extends ProjectContents {
 
 function findCopyName(name: string, takenNames: ReadonlySet<string>): string {
   for (let copyNumber = 1; ; copyNumber++) {
-    const suffix = copyNumber === 1 ? ' (restored)' : ` (restored ${copyNumber})`;
+    const suffix =
+      copyNumber === 1 ? t(' (restored)') : t(' (restored {copyNumber})', { copyNumber });
     const candidate =
       truncateText(name, MAX_PROJECT_NAME_LENGTH - suffix.length).trimEnd() + suffix;
     if (!takenNames.has(candidate)) return candidate;

@@ -1,3 +1,4 @@
+import { msg, t } from '@/core/message';
 import { createFailure, createSuccess, type Outcome, type Warning } from '@/core/outcome';
 import { isPlotted } from '@/model/point';
 import { formatNameList } from '@/quantities/formatText';
@@ -17,13 +18,13 @@ export function describeLimitation(
 
 function describeUnplottedPoints(points: readonly ExportPoint[]): Warning[] {
   const unplotted = points.filter((point) => !isPlotted(point));
-  return describeLimitation('noGridPosition', 'no easting and northing, so left out', unplotted);
+  return describeLimitation('noGridPosition', t('no easting and northing, so left out'), unplotted);
 }
 
 export function describeProfiles(figures: readonly ExportFigure[]): Warning[] {
   return describeLimitation(
     'planOnly',
-    'centreline in plan only. LandXML holds its levels',
+    t('centreline in plan only. LandXML holds its levels'),
     figures.filter(({ alignment }) => alignment && alignment.profile.length > 0),
   );
 }
@@ -35,7 +36,7 @@ export function listPointsWithText(points: readonly ExportPoint[], pattern: RegE
 }
 
 export function describeControlCharacters({ points, figures }: ExportContents): Warning[] {
-  return describeLimitation('controlCharacters', 'unprintable characters become spaces', [
+  return describeLimitation('controlCharacters', t('unprintable characters become spaces'), [
     ...listPointsWithText(points, NON_XML_PATTERN),
     ...figures.filter(({ name }) => name.search(NON_XML_PATTERN) >= 0),
   ]);
@@ -56,7 +57,9 @@ export function createGridOutcome(
     return createFailure(
       'noGridPosition',
       [],
-      'No point has an easting and northing yet. Calibrate the site, or export CSV, KML, GeoJSON or GPX.',
+      msg(
+        'No point has an easting and northing yet. Calibrate the site, or export CSV, KML, GeoJSON or GPX.',
+      ),
     );
   }
   return createSuccess(text, [...describeUnplottedPoints(points), ...limitations]);

@@ -1,3 +1,4 @@
+import { t } from '@/core/message';
 import { createSuccess } from '@/core/outcome';
 import type { HeightReference } from '@/model/observation';
 
@@ -27,8 +28,10 @@ const HEADER = [
 
 const HEIGHT_REFERENCE_NAMES: Record<HeightReference, string> = {
   ellipsoid: 'ellipsoid',
+  /* eslint-disable text/no-literal-text -- The importer reads these values back. */
   seaLevel: 'sea level',
   projectDatum: 'project datum',
+  /* eslint-enable text/no-literal-text */
 };
 
 /** Only a height that the app reduced has a datum that the app can name. */
@@ -37,8 +40,10 @@ function getHeightDatum(
   grid: ExportRequest['grid'],
 ): string | null {
   if (z === null) return null;
-  if (!observation || levelOrigin) return 'project datum';
-  return grid.isHeightOnDatum(observation.heightReference) ? 'project datum' : 'EGM96';
+  if (!observation || levelOrigin) return HEIGHT_REFERENCE_NAMES.projectDatum;
+  return grid.isHeightOnDatum(observation.heightReference)
+    ? HEIGHT_REFERENCE_NAMES.projectDatum
+    : 'EGM96';
 }
 
 /** The columns of the points CSV, then how each point was measured. Lengths are in the project's unit. */
@@ -74,7 +79,7 @@ export function* writeFullCsv({ points, grid, project: { units } }: ExportReques
     text,
     describeLimitation(
       'noLatitude',
-      'on local or assumed coordinates, so latitude and longitude are empty',
+      t('on local or assumed coordinates, so latitude and longitude are empty'),
       unlocatedPoints,
     ),
   );

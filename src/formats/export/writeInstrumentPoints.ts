@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 
+import { t } from '@/core/message';
 import { mapInSlices } from '@/core/slices';
 import { isPlotted } from '@/model/point';
 import { type AxisOrder, orderAxes } from '@/quantities/units';
@@ -32,22 +33,24 @@ export function* writeInstrumentPoints(
   return createGridOutcome({ points, figures: [] }, `${rows.join('\r\n')}\r\n`, [
     ...describeLimitation(
       'noElevation',
-      'no elevation. Some software reads the empty field as zero',
+      t('no elevation. Some software reads the empty field as zero'),
       plotted.filter(({ z }) => z === null),
     ),
     ...describeLimitation(
       'quotedText',
-      'the name or code has a comma, line break or opening quote, so it is put in quotes. Some instruments misread that',
+      t(
+        'the name or code has a comma, line break or opening quote, so it is put in quotes. Some instruments misread that',
+      ),
       listPointsWithText(plotted, NEEDS_QUOTES_PATTERN),
     ),
     ...describeLimitation(
       'nonAsciiText',
-      'accents and symbols are written as UTF-8, which older instruments garble',
+      t('accents and symbols are written as UTF-8, which older instruments garble'),
       listPointsWithText(plotted, NON_ASCII_PATTERN),
     ),
     ...describeLimitation(
       'lostWarnings',
-      'computed with a warning or failed check, which this format cannot carry',
+      t('computed with a warning or failed check, which this format cannot carry'),
       points.filter(({ warnings }) => warnings?.length),
     ),
   ]);

@@ -1,3 +1,4 @@
+import { type Label, msg, t } from '@/core/message';
 import { isSamePosition } from '@/domain/geometry/coincidence';
 import type { SpatialPoint } from '@/model/geometry';
 
@@ -16,7 +17,7 @@ export interface FeatureLabel {
 
 export const FEATURES_PER_STEP = 200;
 
-const UNREADABLE_COORDINATES = 'Its coordinates are missing, unreadable or out of range';
+const UNREADABLE_COORDINATES = msg('Its coordinates are missing, unreadable or out of range');
 
 export function isInDegreeRange({ e, n }: SpatialPoint): boolean {
   return Math.abs(e) <= 180 && Math.abs(n) <= 90;
@@ -28,7 +29,7 @@ function isValidPosition(contents: FileContents, position: SpatialPoint): boolea
   return contents.isGeographic ? isInDegreeRange(position) : isCoordinate(e) && isCoordinate(n);
 }
 
-export function reportFeature(contents: FileContents, label: FeatureLabel, reason: string): void {
+export function reportFeature(contents: FileContents, label: FeatureLabel, reason: Label): void {
   const { lineNumber, name, subject } = label;
   contents.unreadItems.push({ lineNumber, subject: `${subject} ${name}`.trim(), reason });
 }
@@ -63,7 +64,7 @@ export function addLine(
   if (!positions.every((position) => isValidPosition(contents, position))) {
     reportFeature(contents, label, UNREADABLE_COORDINATES);
   } else if (positions.length < 2) {
-    reportFeature(contents, label, 'A line needs at least two points');
+    reportFeature(contents, label, t('A line needs at least two points'));
   } else {
     const last = positions[positions.length - 1];
     const isLoop = positions.length > 3 && isSamePosition(positions[0], last);

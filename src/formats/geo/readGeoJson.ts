@@ -1,4 +1,5 @@
 import type { Job } from '@/core/job';
+import { msg, t } from '@/core/message';
 import type { SpatialPoint } from '@/model/geometry';
 
 import { createContents, type FileContents, ImportError } from '../import/fileContents';
@@ -61,7 +62,7 @@ function addGeometry(contents: FileContents, label: FeatureLabel, geometry: Json
   const [, multiPrefix, type] =
     /^(Multi)?(Point|LineString|Polygon)$/.exec(toText(geometry.type)) ?? [];
   if (!type || toArray(geometry.coordinates).length === 0) {
-    reportFeature(contents, label, 'It has no point, line or polygon');
+    reportFeature(contents, label, t('It has no point, line or polygon'));
     return;
   }
   for (const part of multiPrefix ? toArray(geometry.coordinates) : [geometry.coordinates]) {
@@ -93,7 +94,13 @@ function createLabelReader(): (feature: JsonObject, index: number) => FeatureLab
     const name = findProperty(properties, 'name') || toText(feature.id);
     const code = findProperty(properties, 'code');
     const layer = toText(properties.layer ?? properties.Layer) || code;
-    return { name, code, layer, subject: `Feature ${index + 1}`, lineNumber: null };
+    return {
+      name,
+      code,
+      layer,
+      subject: t('Feature {number}', { number: index + 1 }),
+      lineNumber: null,
+    };
   };
 }
 
@@ -109,7 +116,10 @@ function readSystem(root: JsonObject, features: JsonObject[]): Partial<FileConte
   }
   if (hasDegrees && positions.length > 0) {
     throw new ImportError(
-      `The file has latitudes and longitudes on ${declaredSystem}. Export it on WGS 84 or a grid`,
+      msg(
+        'The file has latitudes and longitudes on {declaredSystem}. Export it on WGS 84 or a grid',
+        { declaredSystem: String(declaredSystem) },
+      ),
     );
   }
   return { declaredSystem };
@@ -119,7 +129,7 @@ function parseJson(text: string): unknown {
   try {
     return JSON.parse(text.trim());
   } catch {
-    throw new ImportError('The file is damaged or incomplete: it is not valid JSON');
+    throw new ImportError(msg('The file is damaged or incomplete: it is not valid JSON'));
   }
 }
 
@@ -127,7 +137,7 @@ function* readGeoJson(text: string): Job<FileContents> {
   const json = parseJson(text);
   const root = Array.isArray(json) ? { features: json } : toObject(json);
   if (!['features', 'geometry', 'geometries', 'coordinates'].some((key) => key in root)) {
-    throw new ImportError('This JSON file is not GeoJSON');
+    throw new ImportError(msg('This JSON file is not GeoJSON'));
   }
   const features = ('features' in root ? toArray(root.features) : [root]).map(toObject);
   const contents = createContents('GeoJSON', {

@@ -1,3 +1,4 @@
+import { msg, t } from '@/core/message';
 import { type Job, scaleProgress } from '@/core/job';
 import type { SpatialPoint } from '@/model/geometry';
 
@@ -22,9 +23,9 @@ interface KmlFeature {
 
 const CONTAINER_NAMES = ['kml', 'Document', 'Folder'];
 const UNREAD_FEATURE_REASONS = new Map([
-  ['NetworkLink', 'Links to other files are not followed'],
-  ['GroundOverlay', 'Images are not imported'],
-  ['PhotoOverlay', 'Images are not imported'],
+  ['NetworkLink', msg('Links to other files are not followed')],
+  ['GroundOverlay', msg('Images are not imported')],
+  ['PhotoOverlay', msg('Images are not imported')],
 ]);
 const HTML_MARKUP = /<\/\w+>|<(br|img)\b/i;
 
@@ -136,7 +137,7 @@ function* readKml(root: XmlElement): Job<FileContents> {
     const mode = heightReference ? 'absolute' : '';
     const reason = UNREAD_FEATURE_REASONS.get(element.name);
     if (reason || addGeometries(contents, label, element, mode) === 0) {
-      reportFeature(contents, label, reason ?? 'It has no point, line or polygon');
+      reportFeature(contents, label, reason ?? t('It has no point, line or polygon'));
     }
   }
   return contents;

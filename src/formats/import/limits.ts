@@ -1,4 +1,4 @@
-import { type Message, msg } from '@/core/message';
+import { msg, t, type Message } from '@/core/message';
 
 import { ImportError } from './fileContents';
 
@@ -20,24 +20,26 @@ export function isCoordinate(value: unknown): value is number {
 
 function assertLimit(count: number, limit: number, description: string): void {
   if (count > limit) {
-    throw new ImportError(`The file ${description}. Split it, or export only the part you need`);
+    throw new ImportError(
+      msg('The file {description}. Split it, or export only the part you need', { description }),
+    );
   }
 }
 
 export function assertFileSize(byteCount: number): void {
-  assertLimit(byteCount, MAX_FILE_BYTES, 'is larger than 50 MB');
+  assertLimit(byteCount, MAX_FILE_BYTES, t('is larger than 50 MB'));
 }
 
 export function assertUnzippedSize(byteCount: number): void {
-  assertLimit(byteCount, MAX_FILE_BYTES, 'is larger than 50 MB when unzipped');
+  assertLimit(byteCount, MAX_FILE_BYTES, t('is larger than 50 MB when unzipped'));
 }
 
 export function assertPointCount(pointCount: number): void {
-  assertLimit(pointCount, MAX_POINT_COUNT, 'has more than 200,000 points');
+  assertLimit(pointCount, MAX_POINT_COUNT, t('has more than 200,000 points'));
 }
 
 export function assertVertexCount(vertexCount: number): void {
-  assertLimit(vertexCount, MAX_VERTEX_COUNT, 'has more than 1,000,000 vertices');
+  assertLimit(vertexCount, MAX_VERTEX_COUNT, t('has more than 1,000,000 vertices'));
 }
 
 export function assertDxfSize(byteCount: number): void {

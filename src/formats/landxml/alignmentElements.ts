@@ -1,4 +1,5 @@
 import { normalizeBearing } from '@/core/angles';
+import { msg } from '@/core/message';
 import { createLineShape } from '@/domain/alignment/alignment';
 import { getMaxCurvature } from '@/domain/alignment/elements';
 import { computeArcLength } from '@/domain/geometry/arc';
@@ -33,7 +34,8 @@ type GeometryReader = (
 
 /** 1 for a right turn and -1 for a left turn. */
 export function readTurnSign({ name, attributes: { rot } }: XmlElement): number {
-  if (rot !== 'cw' && rot !== 'ccw') throw new LandXmlError(`${name} has no direction of turn`);
+  if (rot !== 'cw' && rot !== 'ccw')
+    throw new LandXmlError(msg('{name} has no direction of turn', { name }));
   return rot === 'cw' ? 1 : -1;
 }
 
@@ -42,7 +44,10 @@ export function assertSupportedType({ name, attributes }: XmlElement): void {
   const { spiType = 'clothoid', crvType = 'arc' } = attributes;
   if (spiType !== 'clothoid' || crvType !== 'arc') {
     throw new LandXmlError(
-      `${name} of type "${name === 'Spiral' ? spiType : crvType}" is not supported`,
+      msg('{name} of type "{type}" is not supported', {
+        name,
+        type: name === 'Spiral' ? spiType : crvType,
+      }),
     );
   }
 }
@@ -66,7 +71,7 @@ const readCurve: GeometryReader = (source, start, end, document) => {
       ? (readLength(source, 'radius', document) ?? computeDistance(centre, start))
       : requireLength(source, 'radius', document),
   );
-  if (radius === 0) throw new LandXmlError('Curve has a radius of 0');
+  if (radius === 0) throw new LandXmlError(msg('Curve has a radius of 0'));
   const length = readLength(source, 'length', document) ?? computeArcLength({ radius, sweep });
   return { bearing, length, startCurvature: sign / radius, endCurvature: sign / radius };
 };
@@ -101,14 +106,14 @@ const MAX_TURN_RADIANS = 20 * Math.PI;
  */
 export function readStatedElement(source: XmlElement, document: LandXmlDocument): StatedElement {
   const readGeometry = GEOMETRY_READERS.get(source.name);
-  if (!readGeometry) throw new LandXmlError(`${source.name} is not supported`);
+  if (!readGeometry) throw new LandXmlError(msg('{name} is not supported', { name: source.name }));
   assertSupportedType(source);
   const { e, n } = requirePoint(source, 'Start', document);
   const statedEnd = requirePoint(source, 'End', document);
   const element = { e, n, ...readGeometry(source, { e, n }, statedEnd, document) };
   const curvature = getMaxCurvature(element);
   if (!(element.length >= 0 && curvature * element.length <= MAX_TURN_RADIANS)) {
-    throw new LandXmlError(`${source.name} has an impossible length or radius`);
+    throw new LandXmlError(msg('{name} has an impossible length or radius', { name: source.name }));
   }
   return { name: source.name, element, statedEnd };
 }

@@ -1,4 +1,5 @@
 import { normalizeSignedAngle, RADIANS_PER_DEGREE } from '@/core/angles';
+import { msg } from '@/core/message';
 import { layOutPis, type PiInput } from '@/domain/alignment/piLayout';
 import { computeCircularCurve } from '@/domain/curves/circularCurve';
 import { computeBearing, computePolarPoint } from '@/domain/geometry/plane';
@@ -30,12 +31,13 @@ function layOutElements(pis: PiInput[]): AlignmentElement[] {
   const layout = layOutPis(pis, 1);
   if (layout.ok) return layout.value.elements;
   const [{ path, message }] = layout.errors;
-  throw new LandXmlError([`PI ${Number(path[1]) + 1}: `, ...[message].flat()]);
+  throw new LandXmlError(msg('PI {number}: {message}', { number: Number(path[1]) + 1, message }));
 }
 
 function readAlignPi(source: XmlElement, document: LandXmlDocument): PiInput {
   const compound = findChild(source, 'Curve2') ?? findChild(source, 'ConnSpiral');
-  if (compound) throw new LandXmlError(`${compound.name} in an AlignPI is not supported`);
+  if (compound)
+    throw new LandXmlError(msg('{name} in an AlignPI is not supported', { name: compound.name }));
   const readPart = (partName: string, elementName: string, attribute: string): number | null => {
     const element = findChild(findChild(source, partName), elementName);
     if (!element) return null;
@@ -58,10 +60,12 @@ export function readAlignPis(sources: XmlElement[], document: LandXmlDocument): 
 function assertSameDirection(first: number, second: number): void {
   const difference = Math.abs(normalizeSignedAngle(first - second));
   if (difference <= DIRECTION_TOLERANCE_DEGREES) return;
-  throw new LandXmlError([
-    'Curve has no Start point, and its bearings disagree with its length, radius or PI by ',
-    { kind: 'angle', value: difference },
-  ]);
+  throw new LandXmlError(
+    msg(
+      'Curve has no Start point, and its bearings disagree with its length, radius or PI by {difference}',
+      { difference: { kind: 'angle', value: difference } },
+    ),
+  );
 }
 
 function readPiCurve(source: XmlElement, document: LandXmlDocument): PiCurve {
@@ -72,7 +76,7 @@ function readPiCurve(source: XmlElement, document: LandXmlDocument): PiCurve {
   const bearingIn = readAngle(source, 'dirStart', document.directionUnit);
   const bearingOut = readAngle(source, 'dirEnd', document.directionUnit);
   if (bearingIn === null || bearingOut === null || !(radius > 0 && delta > 0 && delta < 180)) {
-    throw new LandXmlError('Curve has no Start point');
+    throw new LandXmlError(msg('Curve has no Start point'));
   }
   assertSameDirection(bearingIn + readTurnSign(source) * delta, bearingOut);
   return {

@@ -1,3 +1,4 @@
+import { msg } from '@/core/message';
 import { findProfileError } from '@/domain/alignment/profile';
 import type { ProfileCurve, Pvi } from '@/model/datasets/alignment';
 
@@ -19,7 +20,7 @@ function readCurve(source: XmlElement, document: LandXmlDocument): ProfileCurve 
     case 'CircCurve':
       return readSize('radius') > 0 ? { type: 'circle', radius: readSize('radius') } : null;
     default:
-      throw new LandXmlError(`${source.name} is not supported`);
+      throw new LandXmlError(msg('{name} is not supported', { name: source.name }));
   }
 }
 
@@ -34,11 +35,17 @@ export function readProfile(
     .map((source) => {
       const curve = readCurve(source, document);
       const values = readNumbers(source).map((value) => value * document.metresPerUnit);
-      if (values.length < 2) throw new LandXmlError(`${source.name} has no station and elevation`);
+      if (values.length < 2)
+        throw new LandXmlError(msg('{name} has no station and elevation', { name: source.name }));
       return { distance: values[0] - startStation, z: values[1], curve };
     });
   const fault = findProfileError(profile);
   if (!fault) return profile;
   const station = startStation + profile[fault.index].distance;
-  throw new LandXmlError([`${fault.message} at `, { kind: 'chainage', value: station }]);
+  throw new LandXmlError(
+    msg('{message} at {station}', {
+      message: fault.message,
+      station: { kind: 'chainage', value: station },
+    }),
+  );
 }

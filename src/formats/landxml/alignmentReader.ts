@@ -1,4 +1,4 @@
-import type { RichText } from '@/core/message';
+import { msg, type RichText, t } from '@/core/message';
 import { createFailure, createSuccess, type Outcome, type Warning } from '@/core/outcome';
 import { findMaximum } from '@/core/statistics';
 import { computeAlignmentLength, createAlignment } from '@/domain/alignment/alignment';
@@ -43,10 +43,10 @@ function checkEnds(stated: StatedElement[], { warnings }: ReadContext): void {
   });
   const index = gaps.indexOf(findMaximum(gaps, (gap) => gap));
   if (gaps[index] <= MAX_ROUNDING_GAP) return;
-  const message: RichText = [
-    `Element ${index + 1} (${stated[index].name}) misses its end point or the next element by `,
-    { kind: 'length', value: gaps[index] },
-  ];
+  const message: RichText = msg(
+    'Element {number} ({name}) misses its end point or the next element by {length}',
+    { number: index + 1, name: stated[index].name, length: { kind: 'length', value: gaps[index] } },
+  );
   if (gaps[index] > MAX_ACCEPTED_GAP) throw new LandXmlError(message);
   warnings.push({ code: 'endMissed', message });
 }
@@ -54,12 +54,13 @@ function checkEnds(stated: StatedElement[], { warnings }: ReadContext): void {
 function checkLength({ source, document, warnings }: ReadContext, length: number): void {
   const statedLength = readLength(source, 'length', document) ?? length;
   if (Math.abs(statedLength - length) <= MAX_ACCEPTED_GAP) return;
-  const message: RichText = [
-    'The file states a length of ',
-    { kind: 'length', value: statedLength },
-    ', but its elements add up to ',
-    { kind: 'length', value: length },
-  ];
+  const message: RichText = msg(
+    'The file states a length of {statedLength}, but its elements add up to {length}',
+    {
+      statedLength: { kind: 'length', value: statedLength },
+      length: { kind: 'length', value: length },
+    },
+  );
   warnings.push({ code: 'lengthMismatch', message });
 }
 
@@ -85,7 +86,7 @@ function readStationing(
   const equations = listElements(source, 'StaEquation')
     .flatMap((equation) => {
       if (equation.attributes.staIncrement === 'decreasing') {
-        throw new LandXmlError('StaEquation with decreasing stations is not supported');
+        throw new LandXmlError(msg('StaEquation with decreasing stations is not supported'));
       }
       const internalStation = requireLength(equation, 'staInternal', document);
       const aheadChainage = requireLength(equation, 'staAhead', document);
@@ -94,7 +95,7 @@ function readStationing(
         return [{ distance, aheadChainage }];
       // FreeCAD records a junction as an equation that changes nothing, placed by its distance.
       if (Math.abs(startStation + internalStation - aheadChainage) < MAX_ROUNDING_GAP) return [];
-      throw new LandXmlError('StaEquation lies outside the alignment');
+      throw new LandXmlError(msg('StaEquation lies outside the alignment'));
     })
     .sort((first, second) => first.distance - second.distance);
   const atStart = equations.filter(({ distance }) => distance < MAX_ROUNDING_GAP).pop();
@@ -112,17 +113,20 @@ function readFirstProfile({ source, document, startStation, warnings }: ReadCont
   if (!profAlign) return [];
   const { name = '' } = profAlign.attributes;
   if (others.length > 0) {
-    const message = `Only the first of ${others.length + 1} design profiles, "${name}", is read`;
+    const message = t('Only the first of {count} design profiles, "{name}", is read', {
+      count: others.length + 1,
+      name,
+    });
     warnings.push({ code: 'severalProfiles', message });
   }
   try {
     return readProfile(profAlign, startStation, document);
   } catch (error) {
     if (!(error instanceof LandXmlError)) throw error;
-    const message = [
-      `The profile "${name}" is left out, so there are no levels. `,
-      ...[error.reason].flat(),
-    ];
+    const message = msg('The profile "{name}" is left out, so there are no levels. {value}', {
+      name,
+      value: [error.reason].flat(),
+    });
     warnings.push({ code: 'profileRefused', message });
     return [];
   }
@@ -132,14 +136,14 @@ function readAlignment(source: XmlElement, document: LandXmlDocument): Outcome<A
   const warnings = UNREAD_CHILDREN.filter((name) => findChild(source, name)).map(
     (name): Warning => ({
       code: 'unreadElement',
-      message: `${name} is not read, so it does not affect offset levels`,
+      message: msg('{name} is not read, so it does not affect offset levels', { name }),
     }),
   );
   try {
     const startStation = readLength(source, 'staStart', document) ?? 0;
     const context = { source, document, startStation, warnings };
     const elements = readElements(context);
-    if (elements.length === 0) throw new LandXmlError('Alignment has no horizontal geometry');
+    if (elements.length === 0) throw new LandXmlError(msg('Alignment has no horizontal geometry'));
     const length = computeAlignmentLength({ elements });
     checkLength(context, length);
     const stationing = readStationing(context, length);
@@ -156,7 +160,7 @@ function readAlignment(source: XmlElement, document: LandXmlDocument): Outcome<A
 /** Reads every alignment of the document, in metres. */
 export function readAlignments(document: LandXmlDocument): AlignmentReadResult[] {
   return listElements(document.root, 'Alignments', 'Alignment').map((source, index) => ({
-    name: source.attributes.name || `Alignment ${index + 1}`,
+    name: source.attributes.name || t('Alignment {number}', { number: index + 1 }),
     outcome: readAlignment(source, document),
   }));
 }

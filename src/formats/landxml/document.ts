@@ -1,5 +1,5 @@
 import { RADIANS_PER_DEGREE } from '@/core/angles';
-import type { RichText } from '@/core/message';
+import { msg, type RichText } from '@/core/message';
 import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
 import type { SpatialPoint } from '@/model/geometry';
 import { parseAngle } from '@/quantities/parseAngle';
@@ -43,6 +43,7 @@ const METRES_PER_LINEAR_UNIT = new Map([
 const DEGREES_PER_ANGULAR_UNIT = new Map([
   ['radians', 1 / RADIANS_PER_DEGREE],
   ['grads', DEGREES_PER_GON],
+  // eslint-disable-next-line text/no-literal-text -- A LandXML keyword.
   ['decimal degrees', 1],
 ]);
 
@@ -64,7 +65,8 @@ function indexPoints(
 
 /** Reads the units of the parsed document `root` and indexes its points. */
 export function parseLandXml(root: XmlElement): Outcome<LandXmlDocument> {
-  if (root.name !== 'LandXML') return createFailure('notLandXml', [], 'This is not a LandXML file');
+  if (root.name !== 'LandXML')
+    return createFailure('notLandXml', [], msg('This is not a LandXML file'));
   const unitList = findChild(root, 'Units');
   const units = findChild(unitList, 'Metric') ?? findChild(unitList, 'Imperial');
   const {
@@ -73,10 +75,14 @@ export function parseLandXml(root: XmlElement): Outcome<LandXmlDocument> {
     directionUnit = 'radians',
   } = units?.attributes ?? {};
   if (!linearUnit)
-    return createFailure('unknownUnit', [], 'The file does not state its unit of length');
+    return createFailure('unknownUnit', [], msg('The file does not state its unit of length'));
   const metresPerUnit = METRES_PER_LINEAR_UNIT.get(linearUnit);
   if (!metresPerUnit)
-    return createFailure('unknownUnit', [], `The unit "${linearUnit}" is not supported`);
+    return createFailure(
+      'unknownUnit',
+      [],
+      msg('The unit "{linearUnit}" is not supported', { linearUnit }),
+    );
   const pointsByName = indexPoints(root, new Map());
   return createSuccess({
     root,
@@ -91,7 +97,12 @@ export function parseLandXml(root: XmlElement): Outcome<LandXmlDocument> {
 function parseDouble(text: string, element: XmlElement): number {
   const value = Number(text);
   if (DECIMAL_NUMBER.test(text) && Math.abs(value) < MAX_MAGNITUDE) return value;
-  throw new LandXmlError(`${element.name} has "${text.slice(0, 30)}" in place of a number`);
+  throw new LandXmlError(
+    msg('{name} has "{text}" in place of a number', {
+      name: element.name,
+      text: text.slice(0, 30),
+    }),
+  );
 }
 
 /** The space-separated numbers of the element's text, without unit conversion. */
@@ -117,7 +128,8 @@ export function requireLength(
   document: LandXmlDocument,
 ): number {
   const length = readLength(element, attribute, document);
-  if (length === null) throw new LandXmlError(`${element.name} has no ${attribute}`);
+  if (length === null)
+    throw new LandXmlError(msg('{name} has no {attribute}', { name: element.name, attribute }));
   return length;
 }
 
@@ -130,7 +142,9 @@ export function readAngle(element: XmlElement, attribute: string, unit: string):
   if (degreesPerUnit) return value * degreesPerUnit;
   const parseResult = unit === 'decimal dd.mm.ss' ? parseAngle(text, 'dms') : null;
   if (!parseResult?.ok)
-    throw new LandXmlError(`${element.name} has an unreadable angle: ${text} ${unit}`);
+    throw new LandXmlError(
+      msg('{name} has an unreadable angle: {text} {unit}', { name: element.name, text, unit }),
+    );
   return parseResult.value;
 }
 
@@ -142,9 +156,16 @@ export function readPoint(
   if (!element) return null;
   const { pntRef } = element.attributes;
   const source = element.text === '' && pntRef ? document.pointsByName.get(pntRef) : element;
-  if (!source) throw new LandXmlError(`${element.name} refers to the missing point "${pntRef}"`);
+  if (!source)
+    throw new LandXmlError(
+      msg('{name} refers to the missing point "{pntRef}"', {
+        name: element.name,
+        pntRef: String(pntRef),
+      }),
+    );
   const values = readNumbers(source).map((value) => value * document.metresPerUnit);
-  if (values.length === 1) throw new LandXmlError(`${source.name} has only one coordinate`);
+  if (values.length === 1)
+    throw new LandXmlError(msg('{name} has only one coordinate', { name: source.name }));
   return values.length === 0 ? null : { n: values[0], e: values[1], z: values[2] ?? null };
 }
 
@@ -155,6 +176,9 @@ export function requirePoint(
   document: LandXmlDocument,
 ): SpatialPoint {
   const point = readPoint(findChild(parent, name), document);
-  if (!point) throw new LandXmlError(`${parent.name} has no ${name} point`);
+  if (!point)
+    throw new LandXmlError(
+      msg('{elementName} has no {name} point', { elementName: parent.name, name }),
+    );
   return point;
 }

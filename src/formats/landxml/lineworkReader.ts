@@ -1,4 +1,5 @@
 import { normalizeBearing } from '@/core/angles';
+import { msg } from '@/core/message';
 import { computeBearing, computeDistance, computePolarPoint } from '@/domain/geometry/plane';
 import { computeBulge } from '@/domain/geometry/polyline';
 import { type Polyline, type SpatialPoint, type Vertex } from '@/model/geometry';
@@ -25,7 +26,7 @@ function readCurve(source: XmlElement, document: LandXmlDocument): Vertex[] {
   );
   const radius = computeDistance(centre, start);
   if (Math.abs(radius - computeDistance(centre, end)) > MAX_RADIUS_DIFFERENCE) {
-    throw new LandXmlError('Curve has ends at different distances from its centre');
+    throw new LandXmlError(msg('Curve has ends at different distances from its centre'));
   }
   const sign = readTurnSign(source);
   const startBearing = computeBearing(centre, start);
@@ -45,7 +46,7 @@ function readPointList(source: XmlElement, { metresPerUnit }: LandXmlDocument): 
   const values = list ? readNumbers(list).map((value) => value * metresPerUnit) : [];
   const dimension = list?.name === 'PntList3D' ? 3 : 2;
   if (values.length % dimension !== 0) {
-    throw new LandXmlError(`${source.name} has an incomplete list of points`);
+    throw new LandXmlError(msg('{name} has an incomplete list of points', { name: source.name }));
   }
   return Array.from({ length: values.length / dimension }, (_, index) => {
     const [n, e, z = null] = values.slice(index * dimension, (index + 1) * dimension);
@@ -56,7 +57,7 @@ function readPointList(source: XmlElement, { metresPerUnit }: LandXmlDocument): 
 function readChain(source: XmlElement, document: LandXmlDocument): SpatialPoint[] {
   return source.text.split(/\s+/).map((name) => {
     const point = readPoint(document.pointsByName.get(name), document);
-    if (!point) throw new LandXmlError(`Chain refers to the missing point "${name}"`);
+    if (!point) throw new LandXmlError(msg('Chain refers to the missing point "{name}"', { name }));
     return point;
   });
 }
@@ -65,7 +66,9 @@ function readPath(source: XmlElement, document: LandXmlDocument): Vertex[] {
   if (source.name === 'Curve') return readCurve(source, document);
   if (source.name === 'Chain') return readChain(source, document);
   if (source.name !== 'Line' && source.name !== 'IrregularLine') {
-    throw new LandXmlError(`${source.name} is not supported in a parcel or plan feature`);
+    throw new LandXmlError(
+      msg('{name} is not supported in a parcel or plan feature', { name: source.name }),
+    );
   }
   const [start, end] = ['Start', 'End'].map((name) => requirePoint(source, name, document));
   return [start, ...readPointList(source, document), end];
@@ -94,6 +97,6 @@ export function readPolylines(source: XmlElement, document: LandXmlDocument): Po
       const isClosed = path.length > 2 && isJoined(path.at(-1), path[0]);
       return { vertices: isClosed ? path.slice(0, -1) : path, isClosed };
     });
-  if (polylines.length === 0) throw new LandXmlError('It has no lines or curves');
+  if (polylines.length === 0) throw new LandXmlError(msg('It has no lines or curves'));
   return polylines;
 }

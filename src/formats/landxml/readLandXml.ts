@@ -1,5 +1,5 @@
 import { type Job, scaleProgress } from '@/core/job';
-import type { RichText } from '@/core/message';
+import { msg, type RichText, t } from '@/core/message';
 
 import { createContents, createFilePoint, type FileContents } from '../import/fileContents';
 import { findChild, listDescendants, listElements, type XmlElement } from '../xml/element';
@@ -11,11 +11,11 @@ import { readSurface } from './surfaceReader';
 
 const POINTS_PER_STEP = 500;
 const UNREAD_SECTION_REASONS = new Map([
-  ['Survey', 'Raw observations are not imported'],
-  ['PipeNetworks', 'Pipe networks are not imported'],
-  ['Roadways', 'Roadway models are not imported'],
-  ['GradeModel', 'Grade models are not imported'],
-  ['Monuments', 'Monument records are not imported'],
+  ['Survey', msg('Raw observations are not imported')],
+  ['PipeNetworks', msg('Pipe networks are not imported')],
+  ['Roadways', msg('Roadway models are not imported')],
+  ['GradeModel', msg('Grade models are not imported')],
+  ['Monuments', msg('Monument records are not imported')],
 ]);
 
 function reportElement(contents: FileContents, element: XmlElement, reason: RichText): void {
@@ -45,7 +45,7 @@ function* addPoints(contents: FileContents, document: LandXmlDocument): Job<void
     if (element.text === '' && name === pntRef && document.pointsByName.has(name)) continue;
     try {
       const point = readPoint(element, document);
-      if (!point) throw new LandXmlError('It has no grid coordinates');
+      if (!point) throw new LandXmlError(msg('It has no grid coordinates'));
       const { e, n, z: height } = point;
       const { lineNumber } = element;
       contents.points.push(
@@ -64,7 +64,7 @@ function* addLines(contents: FileContents, document: LandXmlDocument): Job<void>
   for (const [index, element] of elements.entries()) {
     yield index / elements.length;
     const { name = '' } = element.attributes;
-    const layer = element.name === 'Parcel' ? 'Parcels' : 'Plan features';
+    const layer = element.name === 'Parcel' ? 'Parcels' : t('Plan features');
     try {
       for (const polyline of readPolylines(element, document)) {
         contents.lines.push({ name, layer, ...polyline });
@@ -93,7 +93,7 @@ function* addSurfaces(contents: FileContents, document: LandXmlDocument): Job<vo
   const elements = listElements(document.root, 'Surfaces', 'Surface');
   contents.surfaceCount = elements.length;
   for (const [index, element] of elements.entries()) {
-    const name = element.attributes.name || `Surface ${index + 1}`;
+    const name = element.attributes.name || t('Surface {number}', { number: index + 1 });
     try {
       const job = readSurface(element, document);
       const share = 1 / elements.length;

@@ -1,4 +1,5 @@
 import type { Job } from '@/core/job';
+import { msg } from '@/core/message';
 import type { Surface } from '@/model/datasets/surface';
 
 import { addFace } from '../import/addFace';
@@ -18,8 +19,10 @@ export function* readSurface(source: XmlElement, document: LandXmlDocument): Job
     if (index % ELEMENTS_PER_STEP === 0) yield index / elementCount;
     const { id = index + 1 } = element.attributes;
     const point = readPoint(element, document);
-    if (!point || point.z === null) throw new LandXmlError(`Point ${id} has no elevation`);
-    if (indicesById.has(Number(id))) throw new LandXmlError(`Two points have the id ${id}`);
+    if (!point || point.z === null)
+      throw new LandXmlError(msg('Point {id} has no elevation', { id }));
+    if (indicesById.has(Number(id)))
+      throw new LandXmlError(msg('Two points have the id {id}', { id }));
     indicesById.set(Number(id), index);
     surface.coordinates.push(point.e, point.n, point.z);
   }
@@ -28,10 +31,12 @@ export function* readSurface(source: XmlElement, document: LandXmlDocument): Job
     if (face.attributes.i === '1') continue;
     const corners = readNumbers(face).map((id) => indicesById.get(id) ?? -1);
     if (corners.includes(-1) || corners.length < 3 || corners.length > 4) {
-      throw new LandXmlError(`The face "${face.text}" does not name three or four of its points`);
+      throw new LandXmlError(
+        msg('The face "{text}" does not name three or four of its points', { text: face.text }),
+      );
     }
     addFace(surface, corners);
   }
   if (surface.triangles.length > 0) return surface;
-  throw new LandXmlError('It has no faces. Export it with points and faces');
+  throw new LandXmlError(msg('It has no faces. Export it with points and faces'));
 }

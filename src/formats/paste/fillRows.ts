@@ -1,6 +1,7 @@
 import { createRow } from '@/calculators/core/draft';
 import type { TableField } from '@/calculators/core/fields';
 import type { TableSlot } from '@/calculators/core/tableSlots';
+import { formatLabel } from '@/core/message';
 import type { CellValue, DraftRow, PointValue } from '@/model/draft';
 
 import type { PastedRows } from './readPastedRows';
@@ -14,7 +15,7 @@ function fillCell(current: CellValue, { column, part }: TableSlot, text: string)
   if (column.kind !== 'choice') return text;
   const prefix = text.toLowerCase();
   const option = column.options.find(({ label, value }) =>
-    [label, value].some((name) => name.toLowerCase().startsWith(prefix)),
+    [formatLabel(label), value].some((name) => name.toLowerCase().startsWith(prefix)),
   );
   return option?.value ?? current;
 }

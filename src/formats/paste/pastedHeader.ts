@@ -1,3 +1,10 @@
+import { formatLabel, getLabelId, t } from '@/core/message';
+import {
+  AREA_UNIT_PREFIX,
+  LABEL_SYNONYMS,
+  SLOPE_DISTANCE_SYNONYMS,
+  UNIT_PATTERNS,
+} from './headerVocabulary';
 import type { PointPart, TableSlot } from '@/calculators/core/tableSlots';
 import { computeMinimum } from '@/core/statistics';
 import { describeEntry } from '@/quantities/formatEntry';
@@ -6,48 +13,12 @@ import type { AngleFormat, EntryFormat } from '@/quantities/units';
 
 import { type HeaderRole, normalizeHeader, parseHeaderCell } from '../points/headerNames';
 
-const PART_MEANINGS: Record<PointPart, HeaderRole> = {
+const PART_ROLES: Record<PointPart, HeaderRole> = {
   name: 'name',
   e: 'easting',
   n: 'northing',
   z: 'height',
 };
-
-/** Field book names of a column, by its normalized label. An earlier name is preferred. */
-const LABEL_SYNONYMS: Record<string, string[] | undefined> = {
-  bearing: ['azimuth', 'az', 'brg', 'wcb', 'direction'],
-  distance: ['horizontal distance', 'hd', 'length'],
-  angle: ['horizontal angle', 'ha', 'hz', 'direction'],
-  direction: ['horizontal angle', 'ha', 'hz', 'angle'],
-  zenith: ['zenith angle', 'za', 'va', 'v'],
-  'instrument height': ['hi', 'ih'],
-  'target height': ['ht', 'th', 'hr', 'rod height'],
-  chainage: ['ch', 'station', 'sta', 'stn'],
-  backsight: ['bs', 'b s', 'back sight'],
-  intermediate: ['is', 'i s', 'intermediate sight'],
-  foresight: ['fs', 'f s', 'fore sight'],
-  level: ['rl', 'elevation', 'elev'],
-  ground: ['ground level', 'level', 'rl', 'elevation', 'elev'],
-  name: ['point', 'pt', 'id', 'no'],
-  point: ['name', 'pt', 'station', 'stn', 'remarks'],
-  'to station': ['to', 'name', 'point'],
-  code: ['description', 'desc'],
-};
-/** Beside a zenith angle, the distance is a slope distance. */
-const SLOPE_DISTANCE_SYNONYMS = ['slope distance', 'sd'];
-
-/** The last words of a normalized header, and the angle format or entry suffix that they name. */
-const UNIT_PATTERNS = Object.entries({
-  dms: 'dms|d m s|deg min sec|(d+|deg) mm ?ss',
-  decimal: '(decimal )?deg(rees)?|decimal|dd',
-  gon: 'gons?|grads',
-  volume: '(m|ft|yd) ?3|cu (m|ft|yd)|cy',
-  'us-ft': '(sq )?(us ?(survey )?(ft|feet)|ft us)2?',
-  ft: '(sq )?(ft|feet)2?|sf',
-  m: '(sq )?(m|metres|meters)2?',
-  cm: 'cm',
-  mm: 'mm',
-}).map(([unit, source]) => [unit, new RegExp(`(^| )(${source})$`)] as const);
 
 function splitHeader(text: string): { name: string; unit: string | null } {
   const header = normalizeHeader(text.replace('²', '2').replace('³', '3'));
@@ -65,12 +36,12 @@ function rankHeader(text: string, { part, label }: TableSlot, hasZenith: boolean
   if (unit === 'volume') return Infinity;
   if (part) {
     const header = parseHeaderCell(text) ?? parseHeaderCell(name);
-    return header?.meaning === PART_MEANINGS[part] ? header.rank : Infinity;
+    return header?.meaning === PART_ROLES[part] ? header.rank : Infinity;
   }
-  const labelName = normalizeHeader(label);
-  if (name.length > 2 && labelName.startsWith(name)) return 0;
+  if (name.length > 2 && normalizeHeader(formatLabel(label)).startsWith(name)) return 0;
+  const labelId = normalizeHeader(getLabelId(label));
   const synonyms =
-    hasZenith && labelName === 'distance' ? SLOPE_DISTANCE_SYNONYMS : LABEL_SYNONYMS[labelName];
+    hasZenith && labelId === 'distance' ? SLOPE_DISTANCE_SYNONYMS : LABEL_SYNONYMS[labelId];
   return (synonyms ?? []).indexOf(name) + 1 || Infinity;
 }
 
@@ -110,7 +81,7 @@ export function createUnitMarker(
   const isMeasure = kind === 'length' || kind === 'chainage' || kind === 'area';
   // A plain "ft" is the project's own foot.
   if (!unit || isAngleUnit || !isMeasure || format.lengthUnit.endsWith(unit)) return (text) => text;
-  const suffix = kind === 'area' ? `sq ${unit}` : unit;
+  const suffix = kind === 'area' ? AREA_UNIT_PREFIX + unit : unit;
   return (text) => (/\d$/.test(text) ? `${text} ${suffix}` : text);
 }
 
@@ -126,14 +97,19 @@ export function findHeaderConflict(
     if (!slot?.entryKind) continue;
     const meaning = slot.part && parseHeaderCell(text)?.meaning;
     if (meaning === 'latitude' || meaning === 'longitude') {
-      return 'This table takes grid coordinates. Import latitudes and longitudes on the Points tab, then choose the points here.';
+      return t(
+        'This table takes grid coordinates. Import latitudes and longitudes on the Points tab, then choose the points here.',
+      );
     }
     if ((meaning === 'x' && slot.part !== 'e') || (meaning === 'y' && slot.part !== 'n')) {
-      return 'X and Y can each mean either axis. Head the columns E and N, then paste again.';
+      return t('X and Y can each mean either axis. Head the columns E and N, then paste again.');
     }
     if (matchedSlots[index] && matchedSlots[index] !== slot) {
-      const labels = tableSlots.map(({ label }) => label).join(', ');
-      return `The ${text} column would go under ${slot.label}. Head the columns ${labels}, then paste again.`;
+      const labels = tableSlots.map(({ label }) => formatLabel(label)).join(', ');
+      return t(
+        'The {text} column would go under {label}. Head the columns {labels}, then paste again.',
+        { text, label: slot.label, labels },
+      );
     }
   }
   return null;

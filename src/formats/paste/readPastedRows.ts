@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 
 import type { TableSlot } from '@/calculators/core/tableSlots';
+import { formatLabel, msg, t } from '@/core/message';
 import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
 import { computeMaximum } from '@/core/statistics';
 import { parseEntry } from '@/quantities/parseEntry';
@@ -62,9 +63,12 @@ function assignByPosition(rows: string[][], slots: TableSlot[]): Outcome<TableSl
   if (columnCount <= targetSlots.length && !isShifted) {
     return createSuccess(targetSlots.slice(0, columnCount));
   }
-  const labels = targetSlots.map((slot) => slot.label).join(', ');
-  const cause = isShifted ? 'measurements in place of names' : `${columnCount} columns`;
-  const message = `The pasted rows have ${cause}. Copy only ${labels}, or include a header row with those names.`;
+  const labels = targetSlots.map((slot) => formatLabel(slot.label)).join(', ');
+
+  const message = t(
+    'The pasted rows have {isShifted, select, true {measurements in place of names} other {{columnCount} columns}}. Copy only {labels}, or include a header row with those names.',
+    { isShifted, columnCount, labels },
+  );
   return createFailure('unmatchedColumns', [], message);
 }
 
@@ -73,7 +77,7 @@ function applyHeaderUnits(
   header: string[],
   format: EntryFormat,
 ): Outcome<PastedRows> {
-  if (rows.length === 0) return createFailure('noRows', [], 'The pasted text has no values');
+  if (rows.length === 0) return createFailure('noRows', [], msg('The pasted text has no values'));
   const markers = slots.map((slot, index) =>
     createUnitMarker(header[index] ?? '', slot?.entryKind, format),
   );
@@ -146,7 +150,7 @@ export function readPastedRows(
   format: EntryFormat,
 ): Outcome<PastedRows> {
   if (text.length > MAX_PASTE_LENGTH) {
-    return createFailure('tooLong', [], 'The pasted text is too long for this table');
+    return createFailure('tooLong', [], msg('The pasted text is too long for this table'));
   }
   const source = text.replace(/\r\n?/g, '\n');
   const readWith = (delimiter: string): Outcome<PastedRows> =>

@@ -1,3 +1,5 @@
+import { msg } from '@/core/message';
+
 import { ImportError } from '../import/fileContents';
 import { hasCoordinates, inferDecimalSeparator, isMarkedAngle } from './cellValues';
 import { isHeaderRow } from './headerNames';
@@ -58,7 +60,7 @@ export function inferLayout(
     .filter((_, index) => index > headerIndex && (index < SAMPLE_SIZE || index % stride === 0))
     .map(({ cells }) => cells)
     .filter((cells) => header !== null || hasCoordinates(cells));
-  if (sample.length === 0) throw new ImportError('The file has no rows with coordinates');
+  if (sample.length === 0) throw new ImportError(msg('The file has no rows with coordinates'));
 
   const widths = sample.map((cells) => cells.length).sort((first, second) => first - second);
   // Spaces also split a header such as "Point ID", whose words then miss their columns.

@@ -1,4 +1,5 @@
 import type { Job } from '@/core/job';
+import { t } from '@/core/message';
 
 import { createContents, type FileContents } from '../import/fileContents';
 import type { FormatReader } from '../import/formatReader';
@@ -31,6 +32,7 @@ function* readPointTable(text: string, options: TableOptions): Job<FileContents>
 
   const structure = inferLayout(rows, delimiter, options);
   const { layout, headerIndex } = structure;
+  // eslint-disable-next-line text/no-literal-text -- A FileFormat.
   const contents = createContents('Point file', { layout, ...readDeclarations(structure) });
   const reportRow = ({ lineNumber }: TableRow, reason: string): void => {
     const subject = lines[lineNumber - 1].trim().slice(0, MAX_SUBJECT_LENGTH);
@@ -45,7 +47,7 @@ function* readPointTable(text: string, options: TableOptions): Job<FileContents>
       if (typeof result === 'string') reportRow(row, result);
       else contents.points.push(result);
     } else if (index < headerIndex && hasCoordinates(row.cells)) {
-      reportRow(row, 'It is above the header');
+      reportRow(row, t('It is above the header'));
     }
   }
 

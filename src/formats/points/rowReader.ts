@@ -1,3 +1,4 @@
+import { t } from '@/core/message';
 import { parseAngle } from '@/quantities/parseAngle';
 
 import { unescapeFormula } from '../csv/formulaEscape';
@@ -108,30 +109,41 @@ export function createRowReader(structure: TableStructure): RowReader {
   }
 
   return ({ cells, lineNumber }) => {
-    if (isShifted(cells)) return 'It has more values than the other rows';
+    if (isShifted(cells)) return t('It has more values than the other rows');
     const values: (number | null)[] = [];
     for (let roleIndex = 0; roleIndex < NUMERIC_ROLES.length; roleIndex++) {
       const text = getCell(cells, numericIndices[roleIndex]);
       const value = text === '' ? null : parseValue(text, NUMERIC_ROLES[roleIndex]);
       if (value === null && text !== '' && !isMissingValue(text)) {
-        const advice = isScientificCell(text) ? '. A spreadsheet may have rounded it' : '';
-        return `"${text.slice(0, 40)}" cannot be read as the ${ROLE_NOUNS[roleIndex]}${advice}`;
+        const advice = isScientificCell(text) ? t('. A spreadsheet may have rounded it') : '';
+        return t('"{text}" cannot be read as the {roleNoun}{advice}', {
+          text: text.slice(0, 40),
+          roleNoun: ROLE_NOUNS[roleIndex],
+          advice,
+        });
       }
       values.push(value);
     }
     const [e, n, latitude, longitude, height] = values;
     const hasGrid = e !== null && n !== null;
     const hasPosition = latitude !== null && longitude !== null;
-    if (!hasGrid && !hasPosition) return 'It does not have both coordinates';
+    if (!hasGrid && !hasPosition) return t('It does not have both coordinates');
     const rowSystem = getCell(cells, columns.system);
     if (hasGrid && systemCell && rowSystem && rowSystem !== systemCell) {
-      return `It is on ${rowSystem}, and the first row is on ${systemCell}`;
+      return t('It is on {rowSystem}, and the first row is on {systemCell}', {
+        rowSystem,
+        systemCell,
+      });
     }
     const rowReference = getCell(cells, columns.heightReference);
     if (referenceCell && rowReference && rowReference !== referenceCell) {
-      return `Its height reference is ${rowReference}, and that of the first row is ${referenceCell}`;
+      return t(
+        'Its height reference is {rowReference}, and that of the first row is {referenceCell}',
+        { rowReference, referenceCell },
+      );
     }
-    if (TOTAL_ROW_NAME.test(getCell(cells, columns.name))) return "It is a spreadsheet's total row";
+    if (TOTAL_ROW_NAME.test(getCell(cells, columns.name)))
+      return t("It is a spreadsheet's total row");
     return {
       name: unescapeFormula(getCell(cells, columns.name)),
       code: unescapeFormula(readCode(cells)),

@@ -1,6 +1,7 @@
 import { SaxesParser } from 'saxes';
 
 import type { Job } from '@/core/job';
+import { t } from '@/core/message';
 import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
 
 import { createElement, type XmlElement } from './element';
@@ -50,7 +51,9 @@ export function* parseXml(text: string): Job<Outcome<XmlElement>> {
     }
     parser.close();
   } catch {
-    const message = `The file is damaged or incomplete near line ${parser.line + lineOffset}`;
+    const message = t('The file is damaged or incomplete near line {line}', {
+      line: parser.line + lineOffset,
+    });
     return createFailure('invalidXml', [], message);
   }
   return createSuccess(container.children[0]);

@@ -1,4 +1,5 @@
 import { normalizeBearing } from '@/core/angles';
+import { formatLabel } from '@/core/message';
 import { replaceDegreeSign } from '@/formats/csv/asciiText';
 import { createNumberCell, EXPORT_DECIMALS } from '@/formats/csv/exportNumber';
 import type { CsvCell } from '@/formats/csv/writeCsv';
@@ -25,7 +26,7 @@ function createField(
   return {
     name: key.endsWith(suffix) ? key : key + suffix,
     encodeCell: (cell) => {
-      if (typeof cell !== 'number') return cell ?? null;
+      if (typeof cell !== 'number') return formatLabel(cell) ?? null;
       return Number.isFinite(cell) ? encodeNumber(cell) : null;
     },
   };

@@ -1,7 +1,8 @@
 import type { CalculatorDefinition } from '@/calculators/core/definition';
+import { formatLabel, t } from '@/core/message';
 import { requireValue } from '@/core/outcome';
 import type { Calculation } from '@/model/calculation';
-import type { Report, ReportTable, ReportValue } from '@/model/report';
+import { formatTextCell, type Report, type ReportTable, type ReportValue } from '@/model/report';
 import type { Sketch } from '@/model/sketch';
 import {
   formatQuantity,
@@ -26,7 +27,8 @@ export function formatReportValues(values: ReportValue[], format: DisplayFormat)
   return orderColumns(values, format.axisOrder).flatMap(({ label, kind, value }) => {
     if (value === null) return [];
     const isQuantity = typeof value === 'number' && kind !== 'text';
-    return [{ label, text: isQuantity ? formatQuantity({ kind, value }, format) : String(value) }];
+    const text = isQuantity ? formatQuantity({ kind, value }, format) : formatTextCell(value);
+    return [{ label: formatLabel(label), text }];
   });
 }
 
@@ -35,9 +37,9 @@ export function createTableBlock(table: ReportTable, format: DisplayFormat): Tab
   const [firstAxis, secondAxis] = orderAxes(format.axisOrder, 'easting', 'northing');
   return {
     type: 'table',
-    title,
+    title: formatLabel(title),
     columns: columns.map(({ label, kind }, index) => ({
-      label,
+      label: formatLabel(label),
       unit: kind === 'text' ? '' : getDisplayUnit(kind, format).symbol,
       isText: kind === 'text',
       isPaired: kind === secondAxis && columns[index - 1]?.kind === firstAxis,
@@ -48,7 +50,7 @@ export function createTableBlock(table: ReportTable, format: DisplayFormat): Tab
         const value = rows[rowIndex][columnIndex] ?? '';
         return typeof value === 'number' && kind !== 'text'
           ? formatValue({ kind, value }, format)
-          : String(value);
+          : formatTextCell(value);
       }),
   };
 }
@@ -58,7 +60,12 @@ function buildResultBlocks(report: Report, format: DisplayFormat): Block[] {
     { type: 'headline', values: formatReportValues(report.headline, format) },
     ...report.checks.map(({ label, isPassed, detail }): Block => {
       const text = formatRichText(detail, format);
-      return { type: 'status', status: isPassed ? 'pass' : 'fail', label, text };
+      return {
+        type: 'status',
+        status: isPassed ? 'pass' : 'fail',
+        label: formatLabel(label),
+        text,
+      };
     }),
     ...report.warnings.map(({ message }): Block => {
       return {
@@ -100,18 +107,23 @@ export function buildReportDocument(
   return {
     subject,
     title,
-    titleBlock: [...buildTitleBlock(context, time), [{ label: 'Method', text: report.method }]],
+    titleBlock: [
+      ...buildTitleBlock(context, time),
+      [{ label: t('Method'), text: formatLabel(report.method) }],
+    ],
     blocks: [
-      ...createSection('Result', buildResultBlocks(report, format)),
+      ...createSection(t('Result'), buildResultBlocks(report, format)),
       ...buildSketchBlocks(report.sketches.slice(0, 1)),
       ...inputBlocks,
-      ...createSection('Computation', [
+      ...createSection(t('Computation'), [
         ...tables.map((table) => createTableBlock(table, format)),
         ...buildSketchBlocks(report.sketches.slice(1)),
       ]),
       ...referenceBlocks,
       ...report.passages.flatMap(({ title, text }) =>
-        createSection(title, [{ type: 'paragraph', text: formatRichText(text, format) }]),
+        createSection(formatLabel(title), [
+          { type: 'paragraph', text: formatRichText(text, format) },
+        ]),
       ),
     ],
   };
@@ -123,7 +135,7 @@ export function buildCalculationDocument(
   context: DocumentContext,
 ): ReportDocument {
   const blocks = createSection(
-    'Inputs as typed',
+    t('Inputs as typed'),
     buildInputBlocks(definition.fields, calculation.draft, context.format.axisOrder),
   );
   // A list of picked points is for reference, and would push a cut sheet off the first page.
@@ -131,8 +143,8 @@ export function buildCalculationDocument(
     (value) => typeof value === 'object' && value.type === 'pointSet' && value.points.length > 0,
   );
   const source = {
-    subject: `Computation sheet: ${definition.label}`,
-    title: calculation.title.trim() || definition.label,
+    subject: t('Computation sheet: {label}', { label: definition.label }),
+    title: calculation.title.trim() || formatLabel(definition.label),
     report: requireValue(calculation.result, 'calculation.result').report,
     time: calculation.updatedAt,
     ...(hasPointSet ? { referenceBlocks: blocks } : { inputBlocks: blocks }),

@@ -1,3 +1,4 @@
+import { formatLabel, type Label, msg, t } from '@/core/message';
 import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
 import { describeCoordinateSystem, LENGTH_UNIT_NAMES } from '@/formats/referenceNames';
 import type { Project } from '@/model/project';
@@ -12,11 +13,11 @@ export interface DocumentContext {
   format: DisplayFormat;
 }
 
-const ANGLE_FORMAT_NAMES: Record<AngleFormat, string> = {
-  dms: 'degrees, minutes, seconds',
-  decimal: 'decimal degrees',
+const ANGLE_FORMAT_NAMES: Record<AngleFormat, Label> = {
+  dms: msg('degrees, minutes, seconds'),
+  decimal: msg('decimal degrees'),
   gon: 'gon',
-  quadrant: 'quadrant bearings',
+  quadrant: msg('quadrant bearings'),
 };
 
 /** `time` is when the content was computed or compiled. */
@@ -24,15 +25,15 @@ export function buildTitleBlock(
   { project, grid, format }: DocumentContext,
   time: number,
 ): LabelledText[][] {
-  const units = `${LENGTH_UNIT_NAMES[format.lengthUnit]}; ${ANGLE_FORMAT_NAMES[format.angleFormat]}`;
+  const units = `${formatLabel(LENGTH_UNIT_NAMES[format.lengthUnit])}; ${formatLabel(ANGLE_FORMAT_NAMES[format.angleFormat])}`;
   return [
     [
-      { label: 'Project', text: project.name },
-      { label: 'Date', text: formatDateTime(time) },
+      { label: t('Project'), text: project.name },
+      { label: t('Date'), text: formatDateTime(time) },
     ],
     [
-      { label: 'Coordinate system', text: describeCoordinateSystem(grid) },
-      { label: 'Units', text: units },
+      { label: t('Coordinate system'), text: describeCoordinateSystem(grid) },
+      { label: t('Units'), text: units },
     ],
   ];
 }

@@ -6,6 +6,7 @@ import {
   type PointField,
   type TableField,
 } from '@/calculators/core/fields';
+import { formatLabel, getLabelId, t } from '@/core/message';
 import type {
   CellValue,
   DatasetValue,
@@ -18,7 +19,7 @@ import type {
 } from '@/model/draft';
 import { describeEntry, getEntryUnit } from '@/quantities/formatEntry';
 import { formatFixed } from '@/quantities/formatNumber';
-import { formatTableTitle } from '@/quantities/formatText';
+import { describeTableTitle } from '@/quantities/formatText';
 import { parseEntry } from '@/quantities/parseEntry';
 import { type AxisOrder, type EntryFormat, METRES_PER_UNIT, orderAxes } from '@/quantities/units';
 
@@ -39,7 +40,7 @@ const MAX_LISTED_POINT_COUNT = 500;
 
 function listPointColumns(label: string, format: InputFormat): DocumentColumn[] {
   const unit = getEntryUnit('length', format);
-  const labels = [...orderAxes(format.axisOrder, 'E', 'N'), 'Elevation'];
+  const labels = [...orderAxes(format.axisOrder, 'E', 'N'), t('Elevation')];
   return [createTextColumn(label), ...labels.map((axis) => ({ label: axis, unit, isText: false }))];
 }
 
@@ -62,10 +63,10 @@ function formatPoint({ name, e, n, z, link }: PointValue, format: InputFormat): 
 }
 
 function formatTypedValue(field: SingleField, value: CellValue): string {
-  if (field.kind === 'toggle') return value ? 'Yes' : 'No';
+  if (field.kind === 'toggle') return value ? t('Yes') : t('No');
   const text = (value as string).trim();
   if (field.kind !== 'choice') return text;
-  return field.options.find((option) => option.value === text)?.label ?? text;
+  return formatLabel(field.options.find((option) => option.value === text)?.label ?? text);
 }
 
 /** Adds the unit to a plain number, and to anything else the way in which it was read. */
@@ -90,9 +91,9 @@ function buildTableBlock(
   const columns = Object.entries(table.columns);
   const listColumns = (column: ColumnField): DocumentColumn[] => {
     const { label } = column;
-    if (column.kind === 'point') return listPointColumns(label, format);
-    if (!isNumberField(column)) return [createTextColumn(label)];
-    return [{ label, unit: getEntryUnit(column.kind, format), isText: false }];
+    if (column.kind === 'point') return listPointColumns(formatLabel(label), format);
+    if (!isNumberField(column)) return [createTextColumn(formatLabel(label))];
+    return [{ label: formatLabel(label), unit: getEntryUnit(column.kind, format), isText: false }];
   };
   const formatCells = ({ cells }: DraftRow): string[] =>
     columns.flatMap(([key, column]) => {
@@ -105,16 +106,16 @@ function buildTableBlock(
     });
   return {
     type: 'table',
-    title: table.label,
-    columns: [createTextColumn('No.'), ...columns.flatMap(([, column]) => listColumns(column))],
+    title: formatLabel(table.label),
+    columns: [createTextColumn(t('No.')), ...columns.flatMap(([, column]) => listColumns(column))],
     rowCount: rows.length,
     formatRow: (index) => [String(index + 1), ...formatCells(rows[index])],
   };
 }
 
 /** The collapsed sections that hold a number or a changed option. The others are not printed. */
-function findUsedSections({ fields, values }: Scope): Set<string | undefined> {
-  const sections = new Set<string | undefined>([undefined]);
+function findUsedSections({ fields, values }: Scope): Set<string> {
+  const sections = new Set<string>();
   for (const [key, field] of Object.entries(fields)) {
     const value = values[key];
     if (value === undefined || !isFieldVisible(field, { fields, values })) continue;
@@ -123,7 +124,7 @@ function findUsedSections({ fields, values }: Scope): Set<string | undefined> {
         ? (value as TableValue).rows.some((row) => !isBlankRow(field, row))
         : 'defaultText' in field ||
           JSON.stringify(value) !== JSON.stringify(createDraftValue(field));
-    if (isUsed) sections.add(field.section);
+    if (isUsed && field.section) sections.add(getLabelId(field.section));
   }
   return sections;
 }
@@ -140,7 +141,7 @@ export function buildInputBlocks(fields: Fields, draft: Draft, axisOrder: AxisOr
     const { label } = field;
     const value = draft.values[key];
     if (value === undefined || !isFieldVisible(field, scope)) continue;
-    if (!usedSections.has(field.section)) continue;
+    if (field.section && !usedSections.has(getLabelId(field.section))) continue;
     if (field.kind === 'table') {
       tables.push(buildTableBlock(field, value as TableValue, scope, format));
     } else if (field.kind === 'pointSet') {
@@ -148,8 +149,8 @@ export function buildInputBlocks(fields: Fields, draft: Draft, axisOrder: AxisOr
       const rowCount = Math.min(points.length, MAX_LISTED_POINT_COUNT);
       tables.push({
         type: 'table',
-        title: formatTableTitle(label, points.length, MAX_LISTED_POINT_COUNT),
-        columns: listPointColumns('Name', format),
+        title: formatLabel(describeTableTitle(label, points.length, MAX_LISTED_POINT_COUNT)),
+        columns: listPointColumns(t('Name'), format),
         rowCount,
         formatRow: (index) => formatSnapshot(points[index], format),
       });
@@ -157,20 +158,23 @@ export function buildInputBlocks(fields: Fields, draft: Draft, axisOrder: AxisOr
       const point = value as PointValue;
       const texts = formatPoint(point, format);
       if (texts.join('').trim() === '') continue;
-      pointRows.push([label, ...texts, point.link ? 'Project point' : 'Typed']);
+      pointRows.push([formatLabel(label), ...texts, point.link ? t('Project point') : t('Typed')]);
     } else if (field.kind === 'dataset') {
-      values.push({ label, text: (value as DatasetValue).link?.name ?? '' });
+      values.push({ label: formatLabel(label), text: (value as DatasetValue).link?.name ?? '' });
     } else {
-      values.push({ label, text: describeTypedValue(field, value as CellValue, format) });
+      values.push({
+        label: formatLabel(label),
+        text: describeTypedValue(field, value as CellValue, format),
+      });
     }
   }
   const pointTable: TableBlock = {
     type: 'table',
     title: '',
     columns: [
-      createTextColumn('Point'),
-      ...listPointColumns('Name', format),
-      createTextColumn('Source'),
+      createTextColumn(t('Point')),
+      ...listPointColumns(t('Name'), format),
+      createTextColumn(t('Source')),
     ],
     rowCount: pointRows.length,
     formatRow: (index) => pointRows[index],

@@ -1,3 +1,4 @@
+import { formatLabel, msg, t, type Label } from '@/core/message';
 import { findCalculator } from '@/calculators/registry';
 import { sampleItems } from '@/core/lists';
 import { isOnSameSite } from '@/domain/geometry/bounds';
@@ -7,7 +8,7 @@ import type { Note } from '@/model/note';
 import { isPlotted, type SurveyPoint } from '@/model/point';
 import type { Report, ReportTable } from '@/model/report';
 import type { Shape } from '@/model/sketch';
-import { formatCount, formatDateTime } from '@/quantities/formatText';
+import { formatDateTime } from '@/quantities/formatText';
 import type { DisplayFormat } from '@/quantities/units';
 
 import { computeFigureBounds } from '../drawing/viewport';
@@ -29,11 +30,11 @@ export interface ReportContents {
 /** More markers than this merge into a solid area on paper. */
 const MAX_PLAN_POINT_COUNT = 2000;
 
-const SOURCE_NAMES: Record<SurveyPoint['source'], string> = {
+const SOURCE_NAMES: Record<SurveyPoint['source'], Label> = {
   gnss: 'GPS',
-  typed: 'Typed',
-  imported: 'Imported',
-  computed: 'Computed',
+  typed: msg('Typed'),
+  imported: msg('Imported'),
+  computed: msg('Computed'),
 };
 
 function getCurrentReport({ status, result }: Calculation): Report | null {
@@ -41,10 +42,12 @@ function getCurrentReport({ status, result }: Calculation): Report | null {
 }
 
 function summarizeChecks({ checks, warnings }: Report): string {
-  const checkStatus = checks.every(({ isPassed }) => isPassed) ? 'Pass' : 'FAIL';
+  const checkStatus = checks.every(({ isPassed }) => isPassed) ? t('Pass') : 'FAIL';
   return [
     ...(checks.length > 0 ? [checkStatus] : []),
-    ...(warnings.length > 0 ? [formatCount(warnings.length, 'warning')] : []),
+    ...(warnings.length > 0
+      ? [t('{count, plural, one {# warning} other {# warnings}}', { count: warnings.length })]
+      : []),
   ].join(', ');
 }
 
@@ -53,11 +56,16 @@ function summarizeCalculation(calculation: Calculation, format: DisplayFormat): 
   const title = calculation.title.trim() || tool;
   const report = getCurrentReport(calculation);
   if (!report)
-    return [title, tool, `${calculation.status === 'stale' ? 'Stale' : 'Draft'}: not printed`, ''];
+    return [
+      formatLabel(title),
+      formatLabel(tool),
+      calculation.status === 'stale' ? t('Stale: not printed') : t('Draft: not printed'),
+      '',
+    ];
   const answers = formatReportValues(report.headline, format).map(
     ({ label, text }) => `${label} ${text}`,
   );
-  return [title, tool, answers.join('\n'), summarizeChecks(report)];
+  return [formatLabel(title), formatLabel(tool), answers.join('\n'), summarizeChecks(report)];
 }
 
 function buildPlanBlocks({ calculations, points }: ReportContents): Block[] {
@@ -84,12 +92,15 @@ function buildPlanBlocks({ calculations, points }: ReportContents): Block[] {
   if (shapes.length === 0) return [];
   const caption =
     markers.length < plotted.length
-      ? `${markers.length} of ${plotted.length} points are drawn.`
+      ? t('{markerCount} of {plottedCount} points are drawn.', {
+          markerCount: markers.length,
+          plottedCount: plotted.length,
+        })
       : undefined;
   return [
     {
       type: 'sketches',
-      sketches: [{ title: 'Plan', frame: { type: 'project' }, shapes, caption }],
+      sketches: [{ title: msg('Plan'), frame: { type: 'project' }, shapes, caption }],
     },
   ];
 }
@@ -99,13 +110,13 @@ function buildPointTable(points: readonly SurveyPoint[]): ReportTable {
     key: 'points',
     title: '',
     columns: [
-      { key: 'name', label: 'Name', kind: 'text' },
-      { key: 'code', label: 'Code', kind: 'text' },
-      { key: 'easting', label: 'E', kind: 'easting' },
-      { key: 'northing', label: 'N', kind: 'northing' },
-      { key: 'elevation', label: 'Elevation', kind: 'length' },
-      { key: 'accuracy', label: 'Accuracy', kind: 'length' },
-      { key: 'source', label: 'Source', kind: 'text' },
+      { key: 'name', label: msg('Name'), kind: 'text' },
+      { key: 'code', label: msg('Code'), kind: 'text' },
+      { key: 'easting', label: msg('E'), kind: 'easting' },
+      { key: 'northing', label: msg('N'), kind: 'northing' },
+      { key: 'elevation', label: msg('Elevation'), kind: 'length' },
+      { key: 'accuracy', label: msg('Accuracy'), kind: 'length' },
+      { key: 'source', label: msg('Source'), kind: 'text' },
     ],
     rows: points.map(({ name, code, e, n, z, observation, source }) => [
       name,
@@ -130,7 +141,7 @@ export function buildProjectDocuments(
   const calculationTable: Block = {
     type: 'table',
     title: '',
-    columns: ['Title', 'Tool', 'Result', 'Checks'].map(createTextColumn),
+    columns: [t('Title'), t('Tool'), t('Result'), t('Checks')].map(createTextColumn),
     rowCount: calculations.length,
     formatRow: (index) => summarizeCalculation(calculations[index], format),
   };
@@ -138,21 +149,21 @@ export function buildProjectDocuments(
     return { type: 'paragraph', title: `${title} (${formatDateTime(updatedAt)})`, text: body };
   });
   const summary: ReportDocument = {
-    subject: 'Project report',
+    subject: t('Project report'),
     title: project.name,
     titleBlock: [
       ...buildTitleBlock(context, time),
       [
-        { label: 'Datum of GPS elevations', text: grid.heightDatumName },
-        { label: 'Closure tolerance', text: `1:${project.tolerances.closureDenominator}` },
+        { label: t('Datum of GPS elevations'), text: grid.heightDatumName },
+        { label: t('Closure tolerance'), text: `1:${project.tolerances.closureDenominator}` },
       ],
     ],
     blocks: [
       ...buildPlanBlocks(contents),
-      ...createSection('Calculations', calculations.length > 0 ? [calculationTable] : []),
-      ...createSection('Field notes', noteBlocks),
+      ...createSection(t('Calculations'), calculations.length > 0 ? [calculationTable] : []),
+      ...createSection(t('Field notes'), noteBlocks),
       ...createSection(
-        'Points',
+        t('Points'),
         points.length > 0 ? [createTableBlock(buildPointTable(points), format)] : [],
       ),
     ],

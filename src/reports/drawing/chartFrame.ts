@@ -1,3 +1,4 @@
+import { formatLabel } from '@/core/message';
 import type { Bounds } from '@/domain/geometry/plane';
 import type { SketchAxis, SketchFrame } from '@/model/sketch';
 import { getDisplayUnit } from '@/quantities/formatQuantity';
@@ -34,7 +35,7 @@ function padRange(min: number, max: number, fraction: number): { min: number; ma
 
 function formatAxisTitle({ label, kind }: SketchAxis, units: Units): string {
   const { symbol } = getDisplayUnit(kind, units);
-  return symbol === '' ? label : `${label} (${symbol})`;
+  return symbol === '' ? formatLabel(label) : `${formatLabel(label)} (${symbol})`;
 }
 
 function measureTicks(ticks: Tick[]): number {

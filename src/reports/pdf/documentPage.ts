@@ -1,3 +1,4 @@
+import { t } from '@/core/message';
 import {
   beginText,
   endMarkedContent,
@@ -56,7 +57,7 @@ function roundOperand(value: number): number {
 function beginActualText(text: string): PDFOperator {
   const properties = `<</ActualText ${PDFHexString.fromText(text).toString()}>>`;
   return PDFOperator.of(PDFOperatorNames.BeginMarkedContentSequence, [
-    PDFName.of('Span'),
+    PDFName.of(t('Span')),
     properties,
   ]);
 }

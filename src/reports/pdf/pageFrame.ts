@@ -1,3 +1,5 @@
+import { formatLabel, msg, t } from '@/core/message';
+
 import type { LabelledText, ReportDocument } from '../document/reportDocument';
 import { traceRectangle } from '../drawing/pathData';
 import { truncateLine } from '../drawing/text';
@@ -10,8 +12,9 @@ const TITLE_BLOCK_FRACTIONS = [0.62, 0.38];
 const SIGNATURE_FRACTIONS = [0.28, 0.135, 0.28, 0.135, 0.17];
 const SIGNATURE_HEIGHT = 36;
 
-const MISSING_CHARACTER_NOTE =
-  'A character that this typeface lacks is printed as its Unicode number, such as [U+4E00].';
+const MISSING_CHARACTER_NOTE = msg(
+  'A character that this typeface lacks is printed as its Unicode number, such as [U+4E00].',
+);
 
 /** Draws a row of boxed cells whose widths are `fractions` of the page, and returns its height. */
 function drawCells(
@@ -80,8 +83,17 @@ export function drawPageFrame(
     { text: fitText(projectName, 0.35), x: flow.left + flow.width, y: headerY, alignment: 'right' },
   ]);
   const cells = [
-    ...['Computed by', 'Date', 'Checked by', 'Date'].map((name) => ({ label: name, text: '' })),
-    { label: '', text: `Page ${pageIndex + 1} of ${flow.pages.length}` },
+    ...[t('Computed by'), t('Date'), t('Checked by'), t('Date')].map((name) => ({
+      label: name,
+      text: '',
+    })),
+    {
+      label: '',
+      text: t('Page {pageNumber} of {pageCount}', {
+        pageNumber: pageIndex + 1,
+        pageCount: flow.pages.length,
+      }),
+    },
   ];
   const y = flow.bottom + BLOCK_GAP + 2;
   const height = drawCells(flow, page, cells, {
@@ -91,7 +103,7 @@ export function drawPageFrame(
   });
   if (regular.hasMissingCharacters || bold.hasMissingCharacters) {
     page.drawText(label, [
-      { text: MISSING_CHARACTER_NOTE, x: flow.left, y: y + height + BLOCK_GAP },
+      { text: formatLabel(MISSING_CHARACTER_NOTE), x: flow.left, y: y + height + BLOCK_GAP },
     ]);
   }
 }

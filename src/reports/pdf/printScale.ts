@@ -1,3 +1,4 @@
+import { t } from '@/core/message';
 import { roundUpToPreferred } from '@/core/numbers';
 import { formatTrimmed } from '@/quantities/formatNumber';
 import type { LengthUnit } from '@/quantities/units';
@@ -23,6 +24,6 @@ export function choosePrintScale(maxPointsPerMetre: number, lengthUnit: LengthUn
   const stepText = formatTrimmed(step, 8);
   return {
     pointsPerMetre: POINTS_PER_METRE / (step * ratioPerStep),
-    label: isMetric ? `1:${stepText}` : `1 in = ${stepText} ft`,
+    label: isMetric ? `1:${stepText}` : t('1 in = {stepText} ft', { stepText }),
   };
 }

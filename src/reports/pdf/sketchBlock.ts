@@ -1,4 +1,4 @@
-import type { RichText } from '@/core/message';
+import { formatLabel, type Label, msg, type RichText, t } from '@/core/message';
 import type { PaperSize } from '@/model/settings';
 import type { Sketch } from '@/model/sketch';
 import { formatRichText } from '@/quantities/formatQuantity';
@@ -23,7 +23,7 @@ const FIGURE_HEIGHT = { min: 190, max: 300 };
 const TITLE_HEIGHT = 12;
 const LEGEND_ALLOWANCE = 50;
 const PADDING = 8;
-const PAPER_NAMES: Record<PaperSize, string> = { a4: 'A4', letter: 'Letter' };
+const PAPER_NAMES: Record<PaperSize, Label> = { a4: 'A4', letter: msg('Letter') };
 
 function layoutPanel(flow: PageFlow, sketch: Sketch, width: number, format: DisplayFormat): Panel {
   // Missing characters are replaced first, so that labels are placed at their printed size.
@@ -70,10 +70,13 @@ export function writeSketches(flow: PageFlow, sketches: Sketch[], format: Displa
       strokeWidth: 0.5,
     });
     page.drawGraphics(drawing, { x, y: y + TITLE_HEIGHT }, UNIT_SIZE);
-    flow.drawLines([sketch.title], DOCUMENT_TEXT.strong, x + PADDING, y + 4);
+    flow.drawLines([formatLabel(sketch.title)], DOCUMENT_TEXT.strong, x + PADDING, y + 4);
     if (sketch.frame.type !== 'chart') {
       const { label } = choosePrintScale(drawing.viewport.scaleX * UNIT_SIZE, format.lengthUnit);
-      const scaleText = `Scale ${label} on ${PAPER_NAMES[flow.paperSize]}`;
+      const scaleText = t('Scale {label} on {paperName}', {
+        label,
+        paperName: PAPER_NAMES[flow.paperSize],
+      });
       flow.drawLines([scaleText], DOCUMENT_TEXT.label, x + width - PADDING, y + 5.5, 'right');
     }
     flow.drawLines(

@@ -1,4 +1,5 @@
 import { type Job, scaleProgress } from '@/core/job';
+import { t } from '@/core/message';
 
 import type { DocumentColumn, TableBlock } from '../document/reportDocument';
 import type { TextStyle } from '../drawing/drawing';
@@ -101,7 +102,7 @@ function* writeRows(
     if (lineCount * lineHeight <= flow.freeHeight) return;
     flushPage();
     flow.addPage();
-    writeHeader(flow, title && `${title}, continued`, columns, style, 0);
+    writeHeader(flow, title && t('{title}, continued', { title }), columns, style, 0);
   };
 
   writeHeader(flow, title, columns, style, rows.length);
@@ -164,7 +165,13 @@ export function* writeTable(flow: PageFlow, table: TableBlock): Job<void> {
         textWidth: width - 2 * padding + WIDTH_TOLERANCE,
       };
     });
-    const suffix = parts.length > 1 ? ` (part ${partIndex + 1} of ${parts.length})` : '';
+    const suffix =
+      parts.length > 1
+        ? t(' (part {partNumber} of {partCount})', {
+            partNumber: partIndex + 1,
+            partCount: parts.length,
+          })
+        : '';
     const job = writeRows(
       flow,
       (table.title + suffix).trim(),

@@ -1,3 +1,4 @@
+import { migrateResult } from '@/model/migrateResult';
 import * as z from 'zod/mini';
 
 import type { Job } from '@/core/job';
@@ -24,8 +25,7 @@ export const RECORD_VERSION = 2;
 
 /** Applied on read; a row keeps its version until its record is next written. */
 export const RECORD_MIGRATIONS: Migrations<{ table: RecordTable; value: unknown }> = {
-  // Version 2 adds only optional properties.
-  1: (record) => record,
+  1: ({ table, value }) => ({ table, value: table === 'results' ? migrateResult(value) : value }),
 };
 
 const RECORD_SCHEMAS = {

@@ -5,6 +5,7 @@ import Delete from 'lucide-react-native/icons/delete';
 import { memo, type ReactElement, type SyntheticEvent } from 'react';
 import { View } from 'react-native';
 
+import { t } from '@/core/message';
 import { useServices } from '@/services/services';
 
 import { IconButton } from '../Button';
@@ -81,22 +82,32 @@ export const Keypad = memo(function Keypad(): ReactElement | null {
   return (
     <View
       role="group"
-      aria-label="Keypad"
+      aria-label={t('Keypad')}
       style={styles.keypad}
       onLayout={target.revealField}
       {...KEEP_FOCUS_PROPS}
     >
       <Row style={styles.content}>
         <KeypadPreview />
-        <IconButton label="Hide keypad" icon={ChevronDown} onPress={target.blurField} />
+        <IconButton label={t('Hide keypad')} icon={ChevronDown} onPress={target.blurField} />
       </Row>
       <View style={[styles.content, styles.keyRow]}>
         <View style={styles.digitKeys}>
           {DIGIT_ROWS.map((keys) => renderRow(keys, 'digit'))}
           <View style={styles.keyRow}>
-            <Key label="Change sign" glyph="±" variant="digit" onPress={() => pressKey('sign')} />
+            <Key
+              label={t('Change sign')}
+              glyph="±"
+              variant="digit"
+              onPress={() => pressKey('sign')}
+            />
             <Key label="0" variant="digit" onPress={() => pressKey('0')} />
-            <Key label="Decimal point" glyph="." variant="digit" onPress={() => pressKey('.')} />
+            <Key
+              label={t('Decimal point')}
+              glyph="."
+              variant="digit"
+              onPress={() => pressKey('.')}
+            />
           </View>
         </View>
         <View style={styles.functionKeys}>
@@ -105,36 +116,40 @@ export const Keypad = memo(function Keypad(): ReactElement | null {
           ) : (
             <>
               <View style={styles.keyRow}>
-                <Key label="Paste" onPress={pasteText} />
+                <Key label={t('Paste')} onPress={pasteText} />
               </View>
               <View style={styles.keyRow}>
-                <Key label="Clear" onPress={() => pressKey('clear')} />
+                <Key label={t('Clear')} onPress={() => pressKey('clear')} />
               </View>
             </>
           )}
           <View style={styles.keyRow}>
             {ANGLE_KINDS.includes(target.kind) && (
               <Key
-                label="Degrees, minutes, seconds"
+                label={t('Degrees, minutes, seconds')}
                 glyph={`° ' "`}
                 onPress={() => pressKey('symbol')}
               />
             )}
             {(target.kind === 'length' || target.kind === 'area') && (
               <Key
-                label="Unit"
+                label={t('Unit')}
                 onPress={() => pressKey(target.kind === 'area' ? 'areaUnit' : 'lengthUnit')}
               />
             )}
             {target.kind === 'chainage' && (
-              <Key label="Plus" glyph="+" onPress={() => pressKey('+')} />
+              <Key label={t('Plus')} glyph="+" onPress={() => pressKey('+')} />
             )}
-            <Key label="Backspace" icon={Delete} onPress={() => pressKey('backspace')} />
+            <Key label={t('Backspace')} icon={Delete} onPress={() => pressKey('backspace')} />
           </View>
           <View style={styles.keyRow}>
-            <Key label="Previous" icon={ArrowLeft} onPress={() => target.moveFocus('previous')} />
             <Key
-              label="Next"
+              label={t('Previous')}
+              icon={ArrowLeft}
+              onPress={() => target.moveFocus('previous')}
+            />
+            <Key
+              label={t('Next')}
               icon={ArrowRight}
               variant="primary"
               onPress={() => target.moveFocus('next')}

@@ -4,6 +4,8 @@ import { type ReactElement, useEffect, useId, useState } from 'react';
 import { View } from 'react-native';
 import { create } from 'zustand';
 
+import { t } from '@/core/message';
+
 import { Button, IconButton } from '../Button';
 import { Icon } from '../Icon';
 import { useKeypadTarget } from '../keypad/keypadStore';
@@ -34,7 +36,7 @@ function ToastBanner({ toast }: { toast: Toast }): ReactElement {
           }}
         />
       )}
-      <IconButton label="Dismiss" icon={X} onPress={dismissToast} />
+      <IconButton label={t('Dismiss')} icon={X} onPress={dismissToast} />
     </Row>
   );
 }
@@ -69,7 +71,7 @@ export function OverlayHost({ isInSheet }: { isInSheet?: boolean }): ReactElemen
             <Text>{progress.label}</Text>
             <ProgressBar label={progress.label} fraction={progress.fraction} />
           </Column>
-          <Button label="Cancel" onPress={progress.cancel} />
+          <Button label={t('Cancel')} onPress={progress.cancel} />
         </Row>
       )}
     </View>

@@ -2,7 +2,12 @@ import { createLinkedPoint } from '@/calculators/core/draft';
 import { formatRichText, getDisplayUnit } from '@/quantities/formatQuantity';
 import { METRIC_UNITS } from '@/quantities/units';
 
-import { METRIC_ENTRY_FORMAT, runCalculator, runValidCalculator } from '../runCalculator';
+import {
+  METRIC_ENTRY_FORMAT,
+  runCalculator,
+  renderCell,
+  runValidCalculator,
+} from '../runCalculator';
 
 export function formatText(text, units = {}) {
   return formatRichText(text, { ...METRIC_UNITS, decimals: 3, ...units });
@@ -18,7 +23,7 @@ export function computeReport(definition, texts, options = {}) {
   const units = { ...METRIC_UNITS, lengthUnit: options.format?.lengthUnit ?? 'm' };
   const createEntry = ({ key, kind }, cell) => [
     key,
-    typeof cell === 'number' ? cell / getDisplayUnit(kind, units).size : cell,
+    typeof cell === 'number' ? cell / getDisplayUnit(kind, units).size : renderCell(cell),
   ];
   const readRows = ({ columns, rows }) =>
     rows.map((row) =>

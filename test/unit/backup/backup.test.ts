@@ -1,3 +1,4 @@
+import { formatText } from '../../support/traverses/reports';
 import { crc32 } from 'node:zlib';
 
 import fc from 'fast-check';

@@ -1,3 +1,4 @@
+import { formatText } from '../../support/traverses/reports';
 import { BLANK_POINT } from '@/calculators/core/draft';
 import { listTableSlots } from '@/calculators/core/tableSlots';
 import { findCalculator } from '@/calculators/registry';
@@ -19,7 +20,7 @@ const PROJECT_POINT = { ...BLANK_POINT, name: 'CP1', e: '5', n: '6', link: { poi
 function pasteText(columns, text, axisOrder = 'en', format = {}) {
   const slots = listTableSlots(Object.entries(columns), axisOrder);
   const pasted = readPastedRows(text, slots, 0, { ...METRIC_ENTRY_FORMAT, ...format });
-  if (!pasted.ok) return pasted.errors[0].message;
+  if (!pasted.ok) return formatText(pasted.errors[0].message);
   const findPointValue = (name) => (name === 'CP1' ? PROJECT_POINT : null);
   return fillRows({ columns }, [], 0, pasted.value, findPointValue).map(({ cells }) => cells);
 }

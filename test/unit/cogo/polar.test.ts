@@ -45,7 +45,10 @@ describe('inverse', () => {
       from: createLinkedValue({ name: 'P1', e: 0, n: 0, sigma: 3 }),
       to: createLinkedValue({ name: 'P2', e: 0, n: length, sigma: 4 }),
     });
-    expect(result.report.headline[2]).toMatchObject({ label: 'Distance ± (1σ, 68%)', value: 5 });
+    expect(result.report.headline[2]).toMatchObject({
+      label: { id: 'Distance ± (1σ, 68%)' },
+      value: 5,
+    });
     expectClose(result.values, { bearing_uncertainty_1_sigma: bearingSigma });
     expectWarnings(result, warnings);
   });

@@ -1,3 +1,4 @@
+import { formatText } from '../../support/traverses/reports';
 import { loadCatalogue } from '@/domain/geodesy/catalogue/catalogue';
 import { searchCatalogue } from '@/domain/geodesy/catalogue/searchCatalogue';
 import { interpolateArea } from '@/domain/geodesy/geographicArea';
@@ -180,6 +181,6 @@ describe('pasted definitions', () => {
     [`${CLARKE_UTM} +axis=wnu`, 'reversed axis'],
     ['+proj=utm +datum=WGS84', '+zone'],
   ])('"%s" is refused', async (text, expectedMessage) => {
-    expect((await parseDefinition(text)).errors[0].message).toContain(expectedMessage);
+    expect(formatText((await parseDefinition(text)).errors[0].message)).toContain(expectedMessage);
   });
 });

@@ -1,3 +1,4 @@
+import { formatText } from '../../support/traverses/reports';
 import { validateLayerName } from '@/application/import/planLayerRename';
 import { loadEpsgSystem } from '@/domain/geodesy/loadEpsgSystem';
 import { METRIC_UNITS } from '@/quantities/units';
@@ -149,7 +150,7 @@ describe('flags', () => {
     ['P,E,N,lat,lon\nA,334268.6,6250758.3,-33.8688,151.2093', SYDNEY, /own latitude and longitude/],
   ])('%j is flagged', async (text, project, pattern) => {
     const { warnings } = await planFile(text, { project, points });
-    expect(warnings.map(({ message }) => String(message))).toEqual([
+    expect(warnings.map(({ message }) => formatText(message))).toEqual([
       expect.stringMatching(pattern),
     ]);
   });

@@ -1,3 +1,4 @@
+import { formatText } from '../../support/traverses/reports';
 import fs from 'node:fs';
 import path from 'node:path';
 
@@ -124,7 +125,7 @@ describe('GeoJSON', () => {
 
   test('degrees on a classical datum are refused', () => {
     const text = buildGeoJson([['Point', [-105, 40]]], declareSystem('urn:ogc:def:crs:EPSG::4267'));
-    expect(readFile(text).failure).toContain('4267');
+    expect(formatText(readFile(text).failure)).toContain('4267');
   });
 });
 

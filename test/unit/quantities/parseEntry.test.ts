@@ -1,3 +1,4 @@
+import { formatLabel } from '@/core/message';
 import fc from 'fast-check';
 
 import { describeEntry, formatEntry } from '@/quantities/formatEntry';
@@ -110,7 +111,9 @@ test('any text gives a finite value or a message', () => {
   const property = fc.property(texts, kinds, (text, kind) => {
     const parseResult = parseText(text, kind);
     expect(
-      parseResult.ok ? Number.isFinite(parseResult.value) : parseResult.message.length > 0,
+      parseResult.ok
+        ? Number.isFinite(parseResult.value)
+        : formatLabel(parseResult.message).length > 0,
     ).toBe(true);
   });
   fc.assert(property, { ...PROPERTY_OPTIONS, numRuns: 3000 });

@@ -106,7 +106,7 @@ describe('renderReportCsv', () => {
         },
       ],
       warnings: [{ code: 'open', message: 'No closure — not adjusted' }],
-      passages: [{ title: 'Parcel description', text: 'Beginning' }],
+      passages: [{ key: 'parcel_description', title: 'Parcel description', text: 'Beginning' }],
       tables: [
         {
           key: 'stations',

@@ -1,3 +1,4 @@
+import { formatLabel } from '@/core/message';
 import { spawnSync } from 'node:child_process';
 import { readFile } from 'node:fs/promises';
 
@@ -220,7 +221,7 @@ describeWithPoppler('as Poppler reads it', () => {
     const file = await createProjectPdf(contents, { ...REQUEST, project: contents.project });
     const text = readPages(file).join('');
     for (const { type } of contents.calculations)
-      expect(text).toContain(`Computation sheet: ${findCalculator(type).label}`);
+      expect(text).toContain(`Computation sheet: ${formatLabel(findCalculator(type).label)}`);
     expect(text).toContain('Draft: not printed');
     expect(text).not.toMatch(/NaN|undefined|\[object/);
     expect(

@@ -1,3 +1,4 @@
+import { formatText } from '../../support/traverses/reports';
 import { alignmentCalculator } from '@/calculators/roads/alignment';
 import { alignmentPegsCalculator } from '@/calculators/roads/alignmentPegs';
 import { chainageOffsetCalculator } from '@/calculators/roads/chainageOffset';
@@ -218,7 +219,7 @@ describe('station equations', () => {
       { chainage: 550, offset: 4, zone: 3, design_level: 12.5 },
       { chainage: -5, design_level: null },
     ]);
-    expect(report.warnings[0].message).toMatch(/^Beyond the end.*: X$/);
+    expect(formatText(report.warnings[0].message)).toMatch(/^Beyond the end.*: X$/);
   });
 
   test('pegs restart their interval in each zone and have unique names', () => {

@@ -1,3 +1,4 @@
+import { formatText } from '../../support/traverses/reports';
 import fc from 'fast-check';
 
 import { curveCalculator } from '@/calculators/roads/curve';
@@ -51,7 +52,9 @@ describe('circular curve', () => {
   test('a PI chainage of 0 is a value, and a negative BC warns', () => {
     const { values, report } = computeCurve({ piChainage: '0' });
     expect(values.bc_chainage).toBeCloseTo(-TANGENT, 9);
-    expect(report.warnings.map(({ message }) => message)).toEqual(['BC chainage is below 0']);
+    expect(report.warnings.map(({ message }) => formatText(message))).toEqual([
+      'BC chainage is below 0',
+    ]);
     expect(computeCurve({ piChainage: '' }).values).not.toHaveProperty('bc_chainage');
   });
 

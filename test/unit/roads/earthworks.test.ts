@@ -1,3 +1,4 @@
+import { formatText } from '../../support/traverses/reports';
 import { crossSectionsCalculator } from '@/calculators/roads/crossSections';
 import { volumeCalculator } from '@/calculators/roads/volume';
 import { createAlignment, createLineShape } from '@/domain/alignment/alignment';
@@ -69,7 +70,10 @@ describe('volume', () => {
       loose_export: 360,
     });
     expect(getTableRows(report, 'intervals')[0].mass_haul).toBeCloseTo(300 - 200 / 3, 9);
-    expect(report.sketches.map(({ title }) => title)).toEqual(['Cut and fill', 'Mass haul']);
+    expect(report.sketches.map(({ title }) => formatText(title))).toEqual([
+      'Cut and fill',
+      'Mass haul',
+    ]);
   });
 
   test('offers each zero section, last row first', () => {
@@ -79,7 +83,7 @@ describe('volume', () => {
       { rowIndex: 2, cells: { chainage: '30', cutArea: '0', fillArea: '0' } },
       { rowIndex: 1, cells: { chainage: '15' } },
     ]);
-    expect(suggestion.detail).toContainEqual({ kind: 'volume', value: 225 + 50 });
+    expect(suggestion.detail.values.totalCut).toEqual({ kind: 'volume', value: 225 + 50 });
   });
 });
 

@@ -1,3 +1,4 @@
+import { formatText } from '../../support/traverses/reports';
 import { spawnSync } from 'node:child_process';
 import fs from 'node:fs';
 import path from 'node:path';
@@ -134,7 +135,7 @@ describe('alignment reader', () => {
   ])('refuses invalid alignment %# by name', (geometry, extra, expected) => {
     const outcome = readGeometry(geometry, extra);
     expect(outcome.ok).toBe(false);
-    expect(JSON.stringify(outcome)).toContain(expected);
+    expect(formatText(outcome.errors[0].message)).toContain(expected);
   });
 
   test('leaves out a profile with an unsupported element, and names it', () => {

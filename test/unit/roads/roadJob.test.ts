@@ -1,3 +1,4 @@
+import { formatText } from '../../support/traverses/reports';
 import { ROAD_CALCULATORS } from '@/calculators/roads';
 import { alignmentPegsCalculator } from '@/calculators/roads/alignmentPegs';
 import { crossSectionsCalculator } from '@/calculators/roads/crossSections';
@@ -96,8 +97,8 @@ describe('a road job from the curve to the cut sheet and volumes', () => {
     };
     const { report } = computeValid(crossSectionsCalculator, texts, links);
     expect(getTableRows(report, 'sections').at(-1).chainage).toBeCloseTo(550, 6);
-    expect(report.warnings).toMatchObject([
-      { message: 'Left out, with no measured level: END, END-L, END-R' },
+    expect(report.warnings.map(({ message }) => formatText(message))).toEqual([
+      'Left out, with no measured level: END, END-L, END-R',
     ]);
   });
 

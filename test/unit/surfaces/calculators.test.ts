@@ -1,3 +1,4 @@
+import { formatText } from '../../support/traverses/reports';
 import { surfaceCalculator } from '@/calculators/surfaces/surface';
 import { surfaceSectionsCalculator } from '@/calculators/surfaces/surfaceSections';
 import { surfaceVolumeCalculator } from '@/calculators/surfaces/surfaceVolume';
@@ -65,7 +66,7 @@ describe('Surface', () => {
       { hasPointLines: true, breaklinePoints },
       linkGround(points),
     );
-    expect(report.warnings.map(({ message }) => message.split(': ')[1])).toEqual([
+    expect(report.warnings.map(({ message }) => formatText(message).split(': ')[1])).toEqual([
       'P5',
       'P2 with P6',
       'B1 to B2 with B3 to B4',
@@ -153,7 +154,10 @@ describe('Surface volume', () => {
     );
     expect(values.total_cut).toBeCloseTo(CONE_VOLUME, 6);
     expect(report.warnings).toEqual([]);
-    expect(report.sketches.map(({ title }) => title)).toEqual(['Contours', 'Cut and fill']);
+    expect(report.sketches.map(({ title }) => formatText(title))).toEqual([
+      'Contours',
+      'Cut and fill',
+    ]);
     expect(measureShadedArea(report.sketches[1], 'cut')).toBeCloseTo(CONE_VOLUME / 2, 2);
     expect(dataset.content.contourInterval).toBe(0.5);
     expect(
@@ -189,7 +193,7 @@ describe('Surface volume', () => {
       linkGround(createSitePoints(rows)),
     );
     expect(report.headline[0]).toMatchObject({
-      label: 'Volume below base',
+      label: { id: 'Volume below base' },
       value: expect.closeTo(400, 6),
     });
   });
@@ -221,7 +225,7 @@ describe('Surface volume', () => {
     expect(computeWith({}).values.total_cut).toBe(300);
     expect(computeWith({ breaklineCodes: 'TOP' }).values.total_cut).toBe(600);
     const { values, report } = computeWith({ hasImportedLines: true });
-    expect([values.total_cut, report.warnings[0].message]).toEqual([
+    expect([values.total_cut, formatText(report.warnings[0].message)]).toEqual([
       600,
       'Lines left out, with no heights: Line 2',
     ]);
@@ -308,7 +312,7 @@ describe('Surface volume', () => {
       total_fill: expect.closeTo(600, 6),
       plan_area: expect.closeTo(300, 6),
     });
-    expect(report.warnings[0].message).toContainEqual({
+    expect(report.warnings[0].message.values.uncoveredArea).toEqual({
       kind: 'area',
       value: expect.closeTo(100, 6),
     });

@@ -69,7 +69,7 @@ describe('area', () => {
       { values: { points: { type: 'table', rows } } },
     );
     expect(values.area_uncertainty_1_sigma).toBeCloseTo(3 * Math.hypot(15, 30), 9);
-    expect(report.warnings[0].message).toMatch(/^450 ± 100 m² \(1σ\)/);
+    expect(formatText(report.warnings[0].message)).toMatch(/^450 ± 100 m² \(1σ\)/);
   });
 
   test.each([

@@ -1,3 +1,4 @@
+import { formatText } from '../../support/traverses/reports';
 import { angleTraverseCalculator } from '@/calculators/traverses/angleTraverse/angleTraverseCalculator';
 import { deedCalculator } from '@/calculators/traverses/deed/deedCalculator';
 import { traverseCalculator } from '@/calculators/traverses/traverse/traverseCalculator';
@@ -264,10 +265,9 @@ describe('angle traverse', () => {
         setups: replaceCells(setups, path[1], { [path[2]]: text }),
       });
       expect(corrected.suggestions).toEqual([]);
-      expect(suggestion.detail.find((part) => part.kind === 'length')?.value ?? 0).toBeCloseTo(
-        corrected.values.misclosure,
-        3,
-      );
+      const [, misclosure = 0] =
+        /\(([\d.]+) m\)/.exec(formatText(suggestion.detail, { decimals: 6 })) ?? [];
+      expect(Number(misclosure)).toBeCloseTo(corrected.values.misclosure, 3);
     }
     expect(foundCount).toBeGreaterThanOrEqual(95);
   });

@@ -18,6 +18,7 @@ import {
   createPlanSketch,
   drawArc,
 } from '@/calculators/core/sketchParts';
+import { msg } from '@/core/message';
 import { clampValue } from '@/core/numbers';
 import { findMaximum } from '@/core/statistics';
 import type { Baseline } from '@/domain/cogo/baseline';
@@ -33,28 +34,33 @@ function buildHeadline(rows: BaselineRow[], input: BaselineForm): ReportValue[] 
   if (input.task === 'divide') {
     const [beforeLast, last] = rows.slice(-2).map(({ foot }) => foot.distance);
     return omitEmptyValues([
-      createValue('part_length', 'Each part', 'length', rows[1].foot.distance),
-      createValue('part_count', 'Parts', 'count', rows.length - 1),
-      createValue('last_part_length', 'Last part', 'length', input.interval && last - beforeLast),
+      createValue('part_length', msg('Each part'), 'length', rows[1].foot.distance),
+      createValue('part_count', msg('Parts'), 'count', rows.length - 1),
+      createValue(
+        'last_part_length',
+        msg('Last part'),
+        'length',
+        input.interval && last - beforeLast,
+      ),
     ]);
   }
   if (rows.length > 1) {
     const { offset } = findMaximum(rows, (row) => Math.abs(row.offset));
     return [
-      createValue('point_count', 'Points', 'count', rows.length),
-      createValue('largest_offset', 'Largest offset', 'length', offset),
+      createValue('point_count', msg('Points'), 'count', rows.length),
+      createValue('largest_offset', msg('Largest offset'), 'length', offset),
     ];
   }
   if (input.task === 'coordinates')
-    return createPositionValues('point', 'Point', { ...first, z: first.foot.z });
+    return createPositionValues('point', msg('Point'), { ...first, z: first.foot.z });
   return [
     createValue(
       'point_chainage',
-      'Chainage',
+      msg('Chainage'),
       'chainage',
       first.foot.distance + (input.startChainage ?? 0),
     ),
-    createValue('point_offset', 'Offset (left is negative)', 'length', first.offset),
+    createValue('point_offset', msg('Offset (left is negative)'), 'length', first.offset),
   ];
 }
 
@@ -63,10 +69,10 @@ function describeBaseline(
   { start, end }: BaselineForm,
 ): ReportValue[] {
   const values = [
-    createValue('line_length', arc ? 'Arc length' : 'Line length', 'length', length),
+    createValue('line_length', arc ? msg('Arc length') : msg('Line length'), 'length', length),
     createValue(
       'line_bearing',
-      arc ? 'Chord bearing' : 'Line bearing',
+      arc ? msg('Chord bearing') : msg('Line bearing'),
       'bearing',
       computeBearing(start, end),
     ),
@@ -74,10 +80,10 @@ function describeBaseline(
   if (!arc) return values;
   return [
     ...values,
-    createValue('radius', 'Radius', 'length', arc.radius / line.scaleFactor),
-    createValue('central_angle', 'Central angle', 'angle', Math.abs(arc.sweep)),
-    createValue('turn', 'Turn', 'text', arc.sweep > 0 ? 'Right' : 'Left'),
-    ...createPositionValues('centre', 'Centre', arc.centre),
+    createValue('radius', msg('Radius'), 'length', arc.radius / line.scaleFactor),
+    createValue('central_angle', msg('Central angle'), 'angle', Math.abs(arc.sweep)),
+    createValue('turn', msg('Turn'), 'text', arc.sweep > 0 ? msg('Right') : msg('Left')),
+    ...createPositionValues('centre', msg('Centre'), arc.centre),
   ];
 }
 
@@ -107,14 +113,14 @@ function drawBaseline(
   rows: BaselineRow[],
   { start, middle, end, task }: BaselineForm,
 ): Sketch {
-  return createPlanSketch('Plan', [
+  return createPlanSketch(msg('Plan'), [
     { type: 'path', role: 'known', ...baseline.polyline },
     ...drawExtensions(baseline, rows),
     ...rows
       .filter((row) => row.offset !== 0)
       .map((row) => createPath('construction', [row.foot, row])),
-    createMarker('known', start, start.name || 'Start'),
-    createMarker('known', end, end.name || 'End'),
+    createMarker('known', start, start.name || msg('Start')),
+    createMarker('known', end, end.name || msg('End')),
     ...(middle ? [createMarker('known', middle, middle.name)] : []),
     ...rows
       .filter((row) => row.key || task === 'chainage')
@@ -124,31 +130,41 @@ function drawBaseline(
 
 function buildPositionTable(rows: BaselineRow[], input: BaselineForm): ReportTable {
   const chainageColumns: RowColumn<BaselineRow>[] = [
-    ['chainage', 'Chainage', 'chainage', ({ foot }) => foot.distance + (input.startChainage ?? 0)],
-    ['offset', 'Offset', 'length', (row) => row.offset],
+    [
+      'chainage',
+      msg('Chainage'),
+      'chainage',
+      ({ foot }) => foot.distance + (input.startChainage ?? 0),
+    ],
+    ['offset', msg('Offset'), 'length', (row) => row.offset],
   ];
-  return buildTable('positions', 'Positions', rows, [
+  return buildTable('positions', msg('Positions'), rows, [
     NAME_COLUMN,
     ...(input.task === 'chainage'
       ? [...chainageColumns, ...POSITION_COLUMNS]
       : [...POSITION_COLUMNS, ...chainageColumns]),
-    ['line_level', 'Line level', 'length', ({ foot }) => foot.z],
+    ['line_level', msg('Line level'), 'length', ({ foot }) => foot.z],
     [
       'above_line',
-      'Above line',
+      msg('Above line'),
       'length',
       ({ z, foot }) => (z == null || foot.z === null ? null : z - foot.z),
     ],
-    ...createPointColumns<BaselineRow>('foot', 'Foot ', (row) =>
+    ...createPointColumns<BaselineRow>('foot', [msg('Foot E'), msg('Foot N')], (row) =>
       row.offset === 0 ? null : row.foot,
     ),
     [
       'tangent_bearing',
-      'Tangent bearing',
+      msg('Tangent bearing'),
       'bearing',
       ({ foot }) => (input.shape === 'line' ? null : foot.bearing),
     ],
-    ['note', 'Note', 'text', ({ foot }) => (foot.isBeyondEnd ? 'On the extension' : null)],
+    [
+      'note',
+      msg('Note'),
+      'text',
+      ({ foot }) => (foot.isBeyondEnd ? msg('On the extension') : null),
+    ],
   ]);
 }
 
@@ -170,8 +186,8 @@ function listOutputPoints(rows: BaselineRow[], { points }: BaselineForm): Output
 
 export const baselineCalculator = defineCalculator({
   type: 'line-arc',
-  label: 'Line or arc',
-  summary: 'Chainage and offset to and from it, or divide it',
+  label: msg('Line or arc'),
+  summary: msg('Chainage and offset to and from it, or divide it'),
   inputVersion: 1,
   outputKind: 'unnamed',
   usesScale: 'choice',
@@ -183,11 +199,12 @@ export const baselineCalculator = defineCalculator({
     sketches: [drawBaseline(baseline, rows, input)],
     tables: [buildPositionTable(rows, input)],
     points: listOutputPoints(rows, input),
-    method:
+    method: msg(
       'Chainage runs from the start to the foot of the perpendicular. Offsets are positive to the right when facing the end. Levels are on an even grade between the ends.',
+    ),
   }),
   example: {
-    title: 'House corners from the boundary',
+    title: msg('House corners from the boundary'),
     texts: {
       start: { name: 'IP1', e: '1000', n: '1000' },
       end: { name: 'IP2', e: '1038.4', n: '1011.2' },

@@ -1,51 +1,56 @@
 import { OFFSET_TABLE_FIELD, POINT_TABLE_FIELD } from '@/calculators/core/commonFields';
 import type { Fields, InputOf } from '@/calculators/core/fields';
+import { msg } from '@/core/message';
 
 export const BASELINE_FIELDS = {
   shape: {
     kind: 'choice',
-    label: 'Shape',
+    label: msg('Shape'),
     options: [
-      { value: 'line', label: 'Line' },
-      { value: 'radius', label: 'Arc by radius' },
-      { value: 'threePoints', label: '3-point arc' },
+      { value: 'line', label: msg('Line') },
+      { value: 'radius', label: msg('Arc by radius') },
+      { value: 'threePoints', label: msg('3-point arc') },
     ],
   },
-  start: { kind: 'point', usesElevation: true, label: 'Start' },
-  middle: { kind: 'point', label: 'Point on the arc', visibleWhen: { shape: ['threePoints'] } },
-  end: { kind: 'point', usesElevation: true, label: 'End' },
+  start: { kind: 'point', usesElevation: true, label: msg('Start') },
+  middle: {
+    kind: 'point',
+    label: msg('Point on the arc'),
+    visibleWhen: { shape: ['threePoints'] },
+  },
+  end: { kind: 'point', usesElevation: true, label: msg('End') },
   radius: {
     kind: 'length',
-    label: 'Radius',
-    hint: 'For more than a semicircle, use a 3-point arc',
+    label: msg('Radius'),
+    hint: msg('For more than a semicircle, use a 3-point arc'),
     sign: 'positive',
     visibleWhen: { shape: ['radius'] },
   },
   turn: {
     kind: 'choice',
-    label: 'The arc turns',
+    label: msg('The arc turns'),
     options: [
-      { value: 'left', label: 'Left' },
-      { value: 'right', label: 'Right' },
+      { value: 'left', label: msg('Left') },
+      { value: 'right', label: msg('Right') },
     ],
     visibleWhen: { shape: ['radius'] },
   },
   task: {
     kind: 'choice',
-    label: 'Find',
+    label: msg('Find'),
     options: [
-      { value: 'coordinates', label: 'Coordinates' },
-      { value: 'chainage', label: 'Chainage' },
-      { value: 'divide', label: 'Divisions' },
+      { value: 'coordinates', label: msg('Coordinates') },
+      { value: 'chainage', label: msg('Chainage') },
+      { value: 'divide', label: msg('Divisions') },
     ],
   },
   positions: {
     ...OFFSET_TABLE_FIELD,
-    hint: 'Offsets to the left are negative. Blank is on the line.',
+    hint: msg('Offsets to the left are negative. Blank is on the line.'),
     visibleWhen: { task: ['coordinates'] },
     columns: {
       ...OFFSET_TABLE_FIELD.columns,
-      name: { kind: 'text', label: 'Name' },
+      name: { kind: 'text', label: msg('Name') },
     },
   },
   points: {
@@ -54,49 +59,49 @@ export const BASELINE_FIELDS = {
   },
   division: {
     kind: 'choice',
-    label: 'Divide',
+    label: msg('Divide'),
     options: [
-      { value: 'equal', label: 'Into equal parts' },
-      { value: 'interval', label: 'At an interval' },
+      { value: 'equal', label: msg('Into equal parts') },
+      { value: 'interval', label: msg('At an interval') },
     ],
     visibleWhen: { task: ['divide'] },
   },
   partCount: {
     kind: 'number',
-    label: 'Number of parts',
+    label: msg('Number of parts'),
     sign: 'positive',
     visibleWhen: { division: ['equal'] },
   },
   interval: {
     kind: 'length',
-    label: 'Interval',
-    hint: 'Measured from the start',
+    label: msg('Interval'),
+    hint: msg('Measured from the start'),
     sign: 'positive',
     visibleWhen: { division: ['interval'] },
   },
   startChainage: {
     kind: 'chainage',
-    label: 'Start chainage',
-    hint: 'Blank is 0',
+    label: msg('Start chainage'),
+    hint: msg('Blank is 0'),
     isOptional: true,
-    section: 'Options',
+    section: msg('Options'),
   },
   offset: {
     kind: 'length',
-    label: 'Offset of the divisions',
-    hint: 'Left is negative',
+    label: msg('Offset of the divisions'),
+    hint: msg('Left is negative'),
     isOptional: true,
     visibleWhen: { task: ['divide'] },
-    section: 'Options',
+    section: msg('Options'),
   },
   startLevel: {
     kind: 'length',
-    label: 'Start level',
-    hint: 'Blank uses the elevation of the project point',
+    label: msg('Start level'),
+    hint: msg('Blank uses the elevation of the project point'),
     isOptional: true,
-    section: 'Options',
+    section: msg('Options'),
   },
-  endLevel: { kind: 'length', label: 'End level', isOptional: true, section: 'Options' },
+  endLevel: { kind: 'length', label: msg('End level'), isOptional: true, section: msg('Options') },
 } as const satisfies Fields;
 
 export type BaselineForm = InputOf<typeof BASELINE_FIELDS>;

@@ -1,6 +1,7 @@
 import type { CalculationContext } from '@/calculators/core/definition';
 import { getAppliedFactor } from '@/calculators/core/distanceScale';
 import { formatNameLength, formatOffsetSuffix, readRowPoint } from '@/calculators/core/outputNames';
+import { t } from '@/core/message';
 import { createSuccess, type Outcome, requireValue } from '@/core/outcome';
 import {
   type Baseline,
@@ -50,8 +51,8 @@ function divideBaseline(baseline: Baseline, input: BaselineForm): Outcome<Baseli
   const offset = input.offset ?? 0;
   const identities = distances.value.map((_, index, { length }): RowIdentity => {
     const isEnd = index === length - 1;
-    if (offset === 0 && index === 0) return { key: null, name: input.start.name || 'Start' };
-    if (offset === 0 && isEnd) return { key: null, name: input.end.name || 'End' };
+    if (offset === 0 && index === 0) return { key: null, name: input.start.name || t('Start') };
+    if (offset === 0 && isEnd) return { key: null, name: input.end.name || t('End') };
     return { key: isEnd ? 'end' : `division-${index}`, name: `D${index}` };
   });
   const requests = distances.value.map((distance) => ({ distance, offset }));

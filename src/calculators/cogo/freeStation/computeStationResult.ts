@@ -1,3 +1,4 @@
+import { msg } from '@/core/message';
 import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
 import { computeFreeStation, type FreeStation } from '@/domain/cogo/freeStation';
 import { type ReducedSight, reduceSights } from '@/domain/cogo/sight';
@@ -20,7 +21,7 @@ export function computeStationResult(
     return createFailure(
       'sightCount',
       ['sights'],
-      'A resection takes exactly 3 sights. For any other number, choose Free station.',
+      msg('A resection takes exactly 3 sights. For any other number, choose Free station.'),
     );
   }
   const reduced = reduceSights(input.sights, input.instrumentHeight, 'sights');
@@ -51,8 +52,9 @@ export function computeStationResult(
   if (input.hasHeights && !height) {
     warnings.push({
       code: 'noElevation',
-      message:
+      message: msg(
         'No sight has both a zenith angle and a known elevation, so the station has no elevation.',
+      ),
     });
   }
   return createSuccess({ station: station.value, reducedSights: reduced.value, height }, warnings);

@@ -1,5 +1,6 @@
 import { defineCalculator } from '@/calculators/core/definition';
 import { getAppliedFactor } from '@/calculators/core/distanceScale';
+import { msg } from '@/core/message';
 
 import { computeStationResult } from './computeStationResult';
 import { FREE_STATION_FIELDS } from './freeStationFields';
@@ -7,8 +8,8 @@ import { buildFreeStationReport } from './freeStationReport';
 
 export const freeStationCalculator = defineCalculator({
   type: 'free-station',
-  label: 'Free station',
-  summary: 'Resection or least squares from known points',
+  label: msg('Free station'),
+  summary: msg('Resection or least squares from known points'),
   inputVersion: 1,
   outputKind: 'marks',
   usesScale: 'choice',
@@ -17,7 +18,7 @@ export const freeStationCalculator = defineCalculator({
   buildReport: (result, input, { scale }) =>
     buildFreeStationReport(result, input, getAppliedFactor(scale)),
   example: {
-    title: 'Setup by the site gate',
+    title: msg('Setup by the site gate'),
     texts: {
       sights: [
         { point: { name: 'CP1', e: '1000', n: '1000' }, direction: '0', distance: '50.003' },

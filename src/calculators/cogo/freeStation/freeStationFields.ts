@@ -1,4 +1,5 @@
 import type { Fields, InputOf } from '@/calculators/core/fields';
+import { msg } from '@/core/message';
 import type { SightPrecision } from '@/domain/cogo/freeStation';
 
 import { ELEVATION_COLUMN_FIELD, SLOPE_COLUMN_FIELDS, WITH_HEIGHTS } from '../setupFields';
@@ -12,30 +13,41 @@ export const DEFAULT_PRECISION: SightPrecision = {
 };
 
 const WITH_DISTANCES = { visibleWhen: { method: ['free'] } } as const;
-const PRECISION_FIELD = { sign: 'positive', isOptional: true, section: 'Precision (1σ)' } as const;
+const PRECISION_FIELD = {
+  sign: 'positive',
+  isOptional: true,
+  section: msg('Precision (1σ)'),
+} as const;
 
 export const FREE_STATION_FIELDS = {
   method: {
     kind: 'choice',
-    label: 'Method',
-    hint: 'A free station takes two or more points with distances. A resection takes three directions.',
+    label: msg('Method'),
+    hint: msg(
+      'A free station takes two or more points with distances. A resection takes three directions.',
+    ),
     options: [
-      { value: 'free', label: 'Free station' },
-      { value: 'resection', label: 'Resection' },
+      { value: 'free', label: msg('Free station') },
+      { value: 'resection', label: msg('Resection') },
     ],
   },
   sights: {
     kind: 'table',
-    label: 'Sights',
-    rowLabel: 'Sight',
+    label: msg('Sights'),
+    rowLabel: msg('Sight'),
+    getRowNoun: (count) => msg('{count, plural, one {sight} other {sights}}', { count }),
     minRows: 2,
     maxRows: 20,
     columns: {
-      point: { kind: 'point', usesElevation: true, label: 'Known point' },
-      direction: { kind: 'angle', label: 'Direction', hint: 'the clockwise circle reading' },
+      point: { kind: 'point', usesElevation: true, label: msg('Known point') },
+      direction: {
+        kind: 'angle',
+        label: msg('Direction'),
+        hint: msg('the clockwise circle reading'),
+      },
       distance: {
         kind: 'length',
-        label: 'Distance',
+        label: msg('Distance'),
         sign: 'positive',
         isOptional: true,
         ...WITH_DISTANCES,
@@ -46,34 +58,34 @@ export const FREE_STATION_FIELDS = {
   },
   hasHeights: {
     kind: 'toggle',
-    label: 'Zenith angles and heights',
+    label: msg('Zenith angles and heights'),
     ...WITH_DISTANCES,
-    section: 'Heights',
+    section: msg('Heights'),
   },
   instrumentHeight: {
     kind: 'length',
-    label: 'Instrument height',
-    hint: 'Blank gives the elevation of the instrument itself',
+    label: msg('Instrument height'),
+    hint: msg('Blank gives the elevation of the instrument itself'),
     ...WITH_HEIGHTS,
-    section: 'Heights',
+    section: msg('Heights'),
   },
   directionSigma: {
     kind: 'angle',
-    label: 'Direction precision',
-    hint: 'Blank is 5″ (1.5 mgon)',
+    label: msg('Direction precision'),
+    hint: msg('Blank is 5″ (1.5 mgon)'),
     ...PRECISION_FIELD,
   },
   distanceSigma: {
     kind: 'length',
-    label: 'Distance precision',
-    hint: 'Blank is 3 mm (0.010 ft). 2 ppm is added.',
+    label: msg('Distance precision'),
+    hint: msg('Blank is 3 mm (0.010 ft). 2 ppm is added.'),
     ...PRECISION_FIELD,
     ...WITH_DISTANCES,
   },
   pointSigma: {
     kind: 'length',
-    label: 'Control and centring precision',
-    hint: 'Blank is 5 mm (0.016 ft)',
+    label: msg('Control and centring precision'),
+    hint: msg('Blank is 5 mm (0.016 ft)'),
     ...PRECISION_FIELD,
   },
 } as const satisfies Fields;

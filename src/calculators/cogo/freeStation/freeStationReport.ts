@@ -18,6 +18,7 @@ import {
   drawArc,
 } from '@/calculators/core/sketchParts';
 import { includeIf } from '@/core/lists';
+import { joinSentences, msg, t } from '@/core/message';
 import { findMaximum } from '@/core/statistics';
 import { computeCircle } from '@/domain/cogo/circle';
 import type { AdjustedSight, Residual } from '@/domain/cogo/freeStation';
@@ -44,7 +45,17 @@ function buildResidualCheck(rows: SightRow[]): Check {
   const residuals = rows.flatMap((row) =>
     (['direction', 'distance', 'height'] as const).flatMap((noun) => {
       const residual = row[`${noun}Residual`];
-      return residual ? [{ ...residual, subject: `${noun} to ${row.name}` }] : [];
+      return residual
+        ? [
+            {
+              ...residual,
+              subject: msg(
+                '{noun, select, direction {direction} distance {distance} other {height}} to {name}',
+                { noun, name: row.name },
+              ),
+            },
+          ]
+        : [];
     }),
   );
   const { subject, length, standardized } = findMaximum(
@@ -54,13 +65,18 @@ function buildResidualCheck(rows: SightRow[]): Check {
   const isPassed = standardized <= MAX_STANDARDIZED_RESIDUAL;
   return {
     key: 'residuals',
-    label: 'Residuals',
+    label: msg('Residuals'),
     isPassed,
-    detail: [
-      `The worst is the ${subject}: `,
-      { kind: 'length', value: Math.abs(length) },
-      `, or ${standardized.toFixed(2)} standard deviations, ${isPassed ? 'within' : 'outside'} ${MAX_STANDARDIZED_RESIDUAL}`,
-    ],
+    detail: msg(
+      'The worst is the {subject}: {residual}, or {standardized} standard deviations, {isPassed, select, true {within} other {outside}} {limit}',
+      {
+        isPassed,
+        subject,
+        residual: { kind: 'length', value: Math.abs(length) },
+        standardized: standardized.toFixed(2),
+        limit: MAX_STANDARDIZED_RESIDUAL,
+      },
+    ),
   };
 }
 
@@ -68,25 +84,35 @@ function buildTables(rows: SightRow[], isChecked: boolean, scaleFactor: number):
   return [
     ...includeIf(
       isChecked,
-      buildTable('residuals', 'Residuals', rows, [
+      buildTable('residuals', msg('Residuals'), rows, [
         NAME_COLUMN,
-        ['direction_residual', 'Direction', 'smallAngle', (row) => row.directionResidual.angle],
-        ['across_residual', 'Across', 'length', (row) => row.directionResidual.length],
+        [
+          'direction_residual',
+          msg('Direction'),
+          'smallAngle',
+          (row) => row.directionResidual.angle,
+        ],
+        ['across_residual', msg('Across'), 'length', (row) => row.directionResidual.length],
         [
           'distance_residual',
-          'Distance',
+          msg('Distance'),
           'length',
           (row) => row.distanceResidual && row.distanceResidual.length / scaleFactor,
         ],
-        ['height_residual', 'Height', 'length', (row) => row.heightResidual?.length],
+        ['height_residual', msg('Height'), 'length', (row) => row.heightResidual?.length],
       ]),
     ),
-    buildTable('sights', 'Sights', rows, [
+    buildTable('sights', msg('Sights'), rows, [
       NAME_COLUMN,
-      ['direction', 'Direction', 'angle', (row) => row.direction],
-      ['adjusted_bearing', 'Computed bearing', 'bearing', (row) => row.bearing],
-      ['distance', 'Measured horizontal', 'length', (row) => row.horizontalDistance],
-      ['adjusted_distance', 'Computed distance', 'length', (row) => row.gridDistance / scaleFactor],
+      ['direction', msg('Direction'), 'angle', (row) => row.direction],
+      ['adjusted_bearing', msg('Computed bearing'), 'bearing', (row) => row.bearing],
+      ['distance', msg('Measured horizontal'), 'length', (row) => row.horizontalDistance],
+      [
+        'adjusted_distance',
+        msg('Computed distance'),
+        'length',
+        (row) => row.gridDistance / scaleFactor,
+      ],
       createGridDistanceColumn(scaleFactor),
       ...REDUCTION_COLUMNS,
       ...POSITION_COLUMNS,
@@ -95,9 +121,9 @@ function buildTables(rows: SightRow[], isChecked: boolean, scaleFactor: number):
 }
 
 function drawStation(station: SpatialPoint, rows: SightRow[], isChecked: boolean): Sketch {
-  const sketch = createPlanSketch('Station', [
+  const sketch = createPlanSketch(msg('Station'), [
     ...rows.map((row) => createPath('construction', [station, row])),
-    createMarker('result', station, 'Station'),
+    createMarker('result', station, msg('Station')),
     ...rows.map((row) => createMarker('known', row, row.name)),
   ]);
   if (isChecked) return sketch;
@@ -107,7 +133,7 @@ function drawStation(station: SpatialPoint, rows: SightRow[], isChecked: boolean
   return {
     ...sketch,
     shapes: [drawArc('error', { ...circle.value, startBearing: 0, sweep: 360 }), ...sketch.shapes],
-    legend: [{ role: 'error', label: 'Danger circle' }],
+    legend: [{ role: 'error', label: msg('Danger circle') }],
   };
 }
 
@@ -123,44 +149,51 @@ export function buildFreeStationReport(
     ...station.sights[index],
     heightResidual: height?.residuals[index] ?? null,
   }));
-  const point = createOutputPoint('station', 'Station', { ...station, z: height?.z });
-  const [easting, northing, ...elevation] = createPositionValues('station', 'Station', point);
+  const point = createOutputPoint('station', t('Station'), { ...station, z: height?.z });
+  const [easting, northing, ...elevation] = createPositionValues('station', msg('Station'), point);
   const isChecked = station.redundancy > 0;
   return {
     headline: [
       easting,
       northing,
-      createValue('orientation', 'Orientation', 'bearing', station.orientation),
+      createValue('orientation', msg('Orientation'), 'bearing', station.orientation),
     ],
     values: omitEmptyValues([
       ...elevation,
       createValue(
         'instrument_height',
-        'Instrument height',
+        msg('Instrument height'),
         'length',
         height && (input.instrumentHeight ?? 0),
       ),
-      createValue('e_uncertainty_1_sigma', 'E ± (1σ, 68%)', 'easting', station.sigma.e),
-      createValue('n_uncertainty_1_sigma', 'N ± (1σ, 68%)', 'northing', station.sigma.n),
+      createValue('e_uncertainty_1_sigma', msg('E ± (1σ, 68%)'), 'easting', station.sigma.e),
+      createValue('n_uncertainty_1_sigma', msg('N ± (1σ, 68%)'), 'northing', station.sigma.n),
       createValue(
         'orientation_uncertainty_1_sigma',
-        'Orientation ± (1σ, 68%)',
+        msg('Orientation ± (1σ, 68%)'),
         'smallAngle',
         station.sigma.orientation,
       ),
-      createValue('redundancy', 'Redundant observations', 'count', station.redundancy),
-      createValue('unit_sigma', 'Standard error of unit weight', 'number', station.unitSigma),
+      createValue('redundancy', msg('Redundant observations'), 'count', station.redundancy),
+      createValue('unit_sigma', msg('Standard error of unit weight'), 'number', station.unitSigma),
     ]),
     checks: includeIf(isChecked, buildResidualCheck(rows)),
     sketches: [drawStation(point, rows, isChecked)],
     tables: buildTables(rows, isChecked, scaleFactor),
     points: [point],
-    method: [
+    method: joinSentences([
       isChecked
-        ? 'Weighted least squares for position and orientation, with the known points and the scale held. Residuals are adjusted minus observed.'
-        : 'Three-point resection: the one position that sees the known points at the observed angles.',
-      'Add the orientation to a circle reading to get its grid bearing.',
-      ...includeIf(height !== null, `The elevation is a weighted mean. ${HEIGHT_METHOD}`),
-    ].join(' '),
+        ? msg(
+            'Weighted least squares for position and orientation, with the known points and the scale held. Residuals are adjusted minus observed.',
+          )
+        : msg(
+            'Three-point resection: the one position that sees the known points at the observed angles.',
+          ),
+      msg('Add the orientation to a circle reading to get its grid bearing.'),
+      ...includeIf(
+        height !== null,
+        msg('The elevation is a weighted mean. {heightMethod}', { heightMethod: HEIGHT_METHOD }),
+      ),
+    ]),
   };
 }

@@ -1,4 +1,5 @@
 import type { InputPoint } from '@/calculators/core/fields';
+import { type Label, msg } from '@/core/message';
 import {
   createFailure,
   createSuccess,
@@ -55,13 +56,21 @@ function readLocus(input: IntersectionInput, letter: Locus['letter'], scaleFacto
   };
 }
 
+const SOLUTION_SUBJECTS: Record<Solution['key'], Label> = {
+  only: msg('The intersection'),
+  first: msg('The first solution'),
+  second: msg('The second solution'),
+  left: msg('The left solution'),
+  right: msg('The right solution'),
+};
+
 function intersectLoci(first: Locus, second: Locus): Outcome<Intersection> {
   for (const { letter, point, end } of [first, second]) {
     if (end && areCoincident(point, end)) {
       return createFailure(
         'coincidentPoints',
         [`end${letter}`],
-        `This point is at the same position as ${letter}, so they give no line`,
+        msg('This point is at the same position as {letter}, so they give no line', { letter }),
       );
     }
   }
@@ -70,7 +79,7 @@ function intersectLoci(first: Locus, second: Locus): Outcome<Intersection> {
   const circle = requireValue(second.circle, 'second.circle');
   if (first.line) return intersectLineAndCircle(first.line, circle, ['distanceB']);
   if (areCoincident(first.point, second.point)) {
-    return createFailure('coincidentPoints', ['pointB'], 'A and B are at the same position');
+    return createFailure('coincidentPoints', ['pointB'], msg('A and B are at the same position'));
   }
   return intersectCircles(requireValue(first.circle, 'first.circle'), circle, ['distanceB']);
 }
@@ -78,9 +87,12 @@ function intersectLoci(first: Locus, second: Locus): Outcome<Intersection> {
 function checkSolution({ letter, point, end, line }: Locus, solution: Solution): Warning[] {
   if (!line) return [];
   const { along } = computeLineOffset(line.origin, line.bearing, solution);
-  const subject = solution.key === 'only' ? 'The intersection' : `The ${solution.key} solution`;
+  const subject = SOLUTION_SUBJECTS[solution.key];
   if (!end) {
-    const message = `${subject} is behind ${letter}, on the reverse of its bearing.`;
+    const message = msg('{subject} is behind {letter}, on the reverse of its bearing.', {
+      subject,
+      letter,
+    });
     return along <= -LENGTH_TOLERANCE ? [{ code: 'behindPoint', message }] : [];
   }
   const length = computeDistance(point, end);
@@ -89,16 +101,15 @@ function checkSolution({ letter, point, end, line }: Locus, solution: Solution):
   return [
     {
       code: 'beyondEnd',
-      message: [
-        `The line from ${letter} is extended by `,
-        { kind: 'length', value: reach - length },
-        ' to reach the intersection.',
-      ],
+      message: msg('The line from {letter} is extended by {length} to reach the intersection.', {
+        letter,
+        length: { kind: 'length', value: reach - length },
+      }),
     },
     ...checkMagnification(
       reach / length,
-      `The line from ${letter} is much shorter than its extension.`,
-      'the intersection',
+      msg('The line from {letter} is much shorter than its extension.', { letter }),
+      msg('the intersection'),
     ),
   ];
 }

@@ -18,6 +18,7 @@ import {
   createPlanSketch,
   drawArc,
 } from '@/calculators/core/sketchParts';
+import { formatLabel, type Label, msg } from '@/core/message';
 import type { Solution } from '@/domain/cogo/intersection';
 import { areCoincident } from '@/domain/geometry/coincidence';
 import { computeBearing, computeDistance } from '@/domain/geometry/plane';
@@ -30,21 +31,23 @@ import { INTERSECTION_FIELDS, type IntersectionInput } from './intersectionField
 /** Degrees of a circle drawn through a solution. The whole circle would dwarf the figure. */
 const DRAWN_SWEEP = 36;
 
-const SOLUTION_NAMES: Record<Solution['key'], string> = {
-  only: 'Intersection',
-  first: 'First',
-  second: 'Second',
-  left: 'Left',
-  right: 'Right',
+const SOLUTION_NAMES: Record<Solution['key'], Label> = {
+  only: msg('Intersection'),
+  first: msg('First'),
+  second: msg('Second'),
+  left: msg('Left'),
+  right: msg('Right'),
 };
 
-const METHODS: Record<IntersectionInput['method'], string> = {
-  'bearing-bearing': 'The point where the lines through A and B on their bearings cross.',
-  'bearing-distance':
+const METHODS: Record<IntersectionInput['method'], Label> = {
+  'bearing-bearing': msg('The point where the lines through A and B on their bearings cross.'),
+  'bearing-distance': msg(
     'The points where the line from A crosses the circle about B, in the order met along the bearing.',
-  'distance-distance':
+  ),
+  'distance-distance': msg(
     'The points where the circles about A and B cross. Left and right are as seen from A, facing B.',
-  'line-line': 'The point where the two lines cross, extended if necessary.',
+  ),
+  'line-line': msg('The point where the two lines cross, extended if necessary.'),
 };
 
 function findBearing(from: PlanePoint, to: PlanePoint): number | null {
@@ -73,13 +76,13 @@ function createTieColumns({ letter, point }: Locus, scaleFactor: number): RowCol
   return [
     [
       `bearing_from_${suffix}`,
-      `Bearing from ${letter}`,
+      msg('Bearing from {letter}', { letter }),
       'bearing',
       (row) => findBearing(point, row),
     ],
     [
       `distance_from_${suffix}`,
-      `Distance from ${letter}`,
+      msg('Distance from {letter}', { letter }),
       'length',
       (row) => computeDistance(point, row) / scaleFactor,
     ],
@@ -88,8 +91,8 @@ function createTieColumns({ letter, point }: Locus, scaleFactor: number): RowCol
 
 export const intersectionCalculator = defineCalculator({
   type: 'intersection',
-  label: 'Intersection',
-  summary: 'A point from two bearings, distances or lines',
+  label: msg('Intersection'),
+  summary: msg('A point from two bearings, distances or lines'),
   inputVersion: 1,
   outputKind: 'unnamed',
   usesScale: 'choice',
@@ -102,47 +105,57 @@ export const intersectionCalculator = defineCalculator({
   ) {
     const scaleFactor = getAppliedFactor(scale);
     const points = solutions.map((solution) =>
-      createOutputPoint(solution.key, SOLUTION_NAMES[solution.key], solution),
+      createOutputPoint(solution.key, formatLabel(SOLUTION_NAMES[solution.key]), solution),
     );
-    const coordinates = points.flatMap((point) =>
-      createPositionValues(point.name.toLowerCase(), point.name, point),
+    const coordinates = solutions.flatMap(({ key }, index) =>
+      createPositionValues(
+        key === 'only' ? 'intersection' : key,
+        SOLUTION_NAMES[key],
+        points[index],
+      ),
     );
     return {
       headline:
         points.length === 1
           ? coordinates
-          : [createValue('solution_count', 'Solutions', 'count', points.length), ...coordinates],
+          : [
+              createValue('solution_count', msg('Solutions'), 'count', points.length),
+              ...coordinates,
+            ],
       values: omitEmptyValues([
-        createValue('cut_angle', 'Angle of cut', 'angle', cutAngle),
-        createValue('base_bearing', 'Bearing A to B', 'bearing', findBearing(pointA, pointB)),
+        createValue('cut_angle', msg('Angle of cut'), 'angle', cutAngle),
+        createValue('base_bearing', msg('Bearing A to B'), 'bearing', findBearing(pointA, pointB)),
         createValue(
           'base_distance',
-          'Distance A to B',
+          msg('Distance A to B'),
           'length',
           computeDistance(pointA, pointB) / scaleFactor,
         ),
-        createValue('offset_a', 'Offset from A', 'length', offsetA),
-        createValue('offset_b', 'Offset from B', 'length', offsetB),
+        createValue('offset_a', msg('Offset from A'), 'length', offsetA),
+        createValue('offset_b', msg('Offset from B'), 'length', offsetB),
       ]),
       sketches: [
-        createPlanSketch('Intersection', [
+        createPlanSketch(msg('Intersection'), [
           ...points.map((point) => createMarker('result', point, point.name)),
           ...loci.flatMap((locus) => drawLocus(locus, solutions)),
         ]),
       ],
       tables: [
-        buildTable('solutions', 'Solutions', points, [
+        buildTable('solutions', msg('Solutions'), points, [
           NAME_COLUMN,
           ...POSITION_COLUMNS,
           ...loci.flatMap((locus) => createTieColumns(locus, scaleFactor)),
         ]),
       ],
       points,
-      method: `${METHODS[method]} The table's bearings and distances are worked back from the coordinates.`,
+      method: msg(
+        "{method} The table's bearings and distances are worked back from the coordinates.",
+        { method: METHODS[method] },
+      ),
     };
   },
   example: {
-    title: 'Corner from two tape ties',
+    title: msg('Corner from two tape ties'),
     texts: {
       method: 'distance-distance',
       pointA: { name: 'RM1', e: '1000', n: '1000' },

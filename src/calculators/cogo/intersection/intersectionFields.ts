@@ -1,57 +1,58 @@
 import type { Fields, InputOf } from '@/calculators/core/fields';
+import { msg } from '@/core/message';
 
 const OFFSET_FIELD = {
   kind: 'length',
-  hint: 'Left is negative',
+  hint: msg('Left is negative'),
   isOptional: true,
-  section: 'Parallel offsets',
+  section: msg('Parallel offsets'),
 } as const;
 
 export const INTERSECTION_FIELDS = {
   method: {
     kind: 'choice',
-    label: 'Method',
+    label: msg('Method'),
     options: [
-      { value: 'bearing-bearing', label: 'Bearing–bearing' },
-      { value: 'bearing-distance', label: 'Bearing–distance' },
-      { value: 'distance-distance', label: 'Distance–distance' },
-      { value: 'line-line', label: 'Line–line' },
+      { value: 'bearing-bearing', label: msg('Bearing–bearing') },
+      { value: 'bearing-distance', label: msg('Bearing–distance') },
+      { value: 'distance-distance', label: msg('Distance–distance') },
+      { value: 'line-line', label: msg('Line–line') },
     ],
   },
-  pointA: { kind: 'point', label: 'Point A' },
+  pointA: { kind: 'point', label: msg('Point A') },
   bearingA: {
     kind: 'bearing',
-    label: 'Bearing from A',
+    label: msg('Bearing from A'),
     visibleWhen: { method: ['bearing-bearing', 'bearing-distance'] },
   },
   distanceA: {
     kind: 'length',
-    label: 'Distance from A',
+    label: msg('Distance from A'),
     sign: 'positive',
     visibleWhen: { method: ['distance-distance'] },
   },
-  endA: { kind: 'point', label: 'Line from A to', visibleWhen: { method: ['line-line'] } },
-  pointB: { kind: 'point', label: 'Point B' },
+  endA: { kind: 'point', label: msg('Line from A to'), visibleWhen: { method: ['line-line'] } },
+  pointB: { kind: 'point', label: msg('Point B') },
   bearingB: {
     kind: 'bearing',
-    label: 'Bearing from B',
+    label: msg('Bearing from B'),
     visibleWhen: { method: ['bearing-bearing'] },
   },
   distanceB: {
     kind: 'length',
-    label: 'Distance from B',
+    label: msg('Distance from B'),
     sign: 'positive',
     visibleWhen: { method: ['bearing-distance', 'distance-distance'] },
   },
-  endB: { kind: 'point', label: 'Line from B to', visibleWhen: { method: ['line-line'] } },
+  endB: { kind: 'point', label: msg('Line from B to'), visibleWhen: { method: ['line-line'] } },
   offsetA: {
     ...OFFSET_FIELD,
-    label: 'Offset of the line from A',
+    label: msg('Offset of the line from A'),
     visibleWhen: { method: ['bearing-bearing', 'bearing-distance', 'line-line'] },
   },
   offsetB: {
     ...OFFSET_FIELD,
-    label: 'Offset of the line from B',
+    label: msg('Offset of the line from B'),
     visibleWhen: { method: ['bearing-bearing', 'line-line'] },
   },
 } as const satisfies Fields;

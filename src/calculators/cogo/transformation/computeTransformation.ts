@@ -1,3 +1,4 @@
+import { msg } from '@/core/message';
 import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
 import { fitHelmert, type HelmertFit } from '@/domain/cogo/transformation';
 import { ORIGIN } from '@/domain/geometry/plane';
@@ -25,7 +26,9 @@ function resolveScale(
     return createFailure(
       'noCombinedFactor',
       [key],
-      "These coordinates are not on the project's grid, so there is no combined factor. Type the factor instead.",
+      msg(
+        "These coordinates are not on the project's grid, so there is no combined factor. Type the factor instead.",
+      ),
     );
   }
   return createSuccess(input[key] === 'toGrid' ? combinedFactor : 1 / combinedFactor);
@@ -33,13 +36,13 @@ function resolveScale(
 
 function computeManual(input: TransformationInput, scale: number): Outcome<Transformation> {
   if (input.points.length === 0)
-    return createFailure('tooFewRows', ['points'], 'Enter at least 1 point');
+    return createFailure('tooFewRows', ['points'], msg('Enter at least 1 point'));
   const rotation = input.rotation ?? 0;
   if (Math.abs(rotation) > 360)
-    return createFailure('range', ['rotation'], 'This is more than a full circle');
+    return createFailure('range', ['rotation'], msg('This is more than a full circle'));
   const pivot = input.base ?? input.pivot;
   if (!pivot && (rotation !== 0 || scale !== 1)) {
-    return createFailure('blank', ['pivot'], 'Enter the point to rotate and scale about');
+    return createFailure('blank', ['pivot'], msg('Enter the point to rotate and scale about'));
   }
   const source = pivot ?? ORIGIN;
   const target = input.destination ?? {

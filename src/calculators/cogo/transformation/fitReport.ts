@@ -1,6 +1,7 @@
 import { buildTable, createPointColumns, NAME_COLUMN } from '@/calculators/core/reportTables';
 import { chooseEnlargement, createMarker, createPath } from '@/calculators/core/sketchParts';
 import { includeIf } from '@/core/lists';
+import { msg, t } from '@/core/message';
 import { isWithinLimit } from '@/core/numbers';
 import { findMaximum } from '@/core/statistics';
 import type { HelmertFit } from '@/domain/cogo/transformation';
@@ -29,17 +30,18 @@ function buildFitCheck(rows: PairRow[], span: number, closureDenominator: number
   const isPassed = isWithinLimit(residual.length, limit);
   return {
     key: 'fit',
-    label: 'Fit',
+    label: msg('Fit'),
     isPassed,
-    detail: [
-      'The largest residual is ',
-      { kind: 'length', value: residual.length },
-      ` at ${name}, ${isPassed ? 'within' : 'outside'} `,
-      { kind: 'length', value: limit },
-      ' (',
-      { kind: 'ratio', value: closureDenominator },
-      ' across the control)',
-    ],
+    detail: msg(
+      'The largest residual is {residual} at {name}, {isPassed, select, true {within} other {outside}} {limit} ({ratio} across the control)',
+      {
+        isPassed,
+        residual: { kind: 'length', value: residual.length },
+        name,
+        limit: { kind: 'length', value: limit },
+        ratio: { kind: 'ratio', value: closureDenominator },
+      },
+    ),
   };
 }
 
@@ -58,8 +60,8 @@ function drawResiduals(rows: PairRow[], span: number): FitReport['sketch'] {
     shapes: [...vectors, ...markers],
     caption:
       enlargement === 1
-        ? 'Residuals are drawn to scale.'
-        : `Residuals are drawn ${enlargement} times their size.`,
+        ? msg('Residuals are drawn to scale.')
+        : msg('Residuals are drawn {enlargement} times their size.', { enlargement }),
   };
 }
 
@@ -70,18 +72,22 @@ export function buildFitReport(
 ): FitReport {
   const rows = pairs.map((pair, index): PairRow => ({
     ...pair,
-    name: pair.target.name || pair.source.name || `Pair ${index + 1}`,
+    name: pair.target.name || pair.source.name || t('Pair {number}', { number: index + 1 }),
     residual: fit.residuals[index],
   }));
   return {
     checks: includeIf(fit.redundancy > 0, buildFitCheck(rows, fit.span, closureDenominator)),
-    table: buildTable('residuals', 'Residuals', rows, [
+    table: buildTable('residuals', msg('Residuals'), rows, [
       NAME_COLUMN,
-      ['residual', 'Residual', 'length', (row) => row.residual.length],
-      ...createPointColumns<PairRow>('residual', 'Δ', (row) => row.residual),
-      ['note', 'Note', 'text', (row) => (row.isUsed ? null : 'Not in the fit')],
-      ...createPointColumns<PairRow>('old', 'Old ', (row) => row.source),
-      ...createPointColumns<PairRow>('control', 'Control ', (row) => row.target),
+      ['residual', msg('Residual'), 'length', (row) => row.residual.length],
+      ...createPointColumns<PairRow>('residual', [msg('ΔE'), msg('ΔN')], (row) => row.residual),
+      ['note', msg('Note'), 'text', (row) => (row.isUsed ? null : msg('Not in the fit'))],
+      ...createPointColumns<PairRow>('old', [msg('Old E'), msg('Old N')], (row) => row.source),
+      ...createPointColumns<PairRow>(
+        'control',
+        [msg('Control E'), msg('Control N')],
+        (row) => row.target,
+      ),
     ]),
     sketch: drawResiduals(rows, fit.span),
   };

@@ -14,6 +14,7 @@ import {
 } from '@/calculators/core/reportTables';
 import { createMarker, createPath, createPlanSketch } from '@/calculators/core/sketchParts';
 import { includeIf } from '@/core/lists';
+import { msg } from '@/core/message';
 import { computeBounds, computeDiagonal, computeDistance, ORIGIN } from '@/domain/geometry/plane';
 import { applySimilarity, getRotation, getScale } from '@/domain/geometry/similarity';
 import type { PlanePoint } from '@/model/geometry';
@@ -28,8 +29,9 @@ import { TRANSFORMATION_FIELDS } from './transformationFields';
 const MAX_DRAWN_MOVEMENT_RATIO = 3;
 
 /** Stated about the pivot, because a and b to 8 decimals are 5 cm out at a northing of 10,000 km. */
-const FORMULA =
-  'Offsets (e, n) from that point become (a × e - b × n, b × e + a × n), and the shift is added. Rotation is clockwise.';
+const FORMULA = msg(
+  'Offsets (e, n) from that point become (a × e - b × n, b × e + a × n), and the shift is added. Rotation is clockwise.',
+);
 
 type MovedPoint = OutputPoint & { source: PlanePoint };
 
@@ -49,36 +51,46 @@ function describeParameters(
   const { a, b, translationE, translationN } = similarity;
   const origin = pivot ?? ORIGIN;
   const moved = applySimilarity(similarity, origin);
-  const shift = createPositionValues('shift', 'Shift', {
+  const shift = createPositionValues('shift', msg('Shift'), {
     e: moved.e - origin.e,
     n: moved.n - origin.n,
   });
-  const rotation = createValue('rotation', 'Rotation', 'angle', getRotation(similarity));
-  const scale = createValue('scale', 'Scale', 'factor', getScale(similarity));
+  const rotation = createValue('rotation', msg('Rotation'), 'angle', getRotation(similarity));
+  const scale = createValue('scale', msg('Scale'), 'factor', getScale(similarity));
   return {
     headline: fit
       ? [
-          createValue('rms_residual', 'RMS residual', 'length', fit.rmsResidual),
+          createValue('rms_residual', msg('RMS residual'), 'length', fit.rmsResidual),
           rotation,
           scale,
         ].slice(fit.redundancy > 0 ? 0 : 1)
       : [...shift, rotation],
     values: omitEmptyValues([
       ...(fit ? shift : [scale]),
-      createValue('scale_ppm', 'Scale change, ppm', 'number', (getScale(similarity) - 1) * 1e6),
-      ...(pivot ? createPositionValues('pivot', fit ? 'Old centroid' : 'About', pivot) : []),
-      createValue('elevation_shift', 'Elevation shift', 'length', shiftZ),
-      createValue('a', 'Coefficient a', 'factor', a),
-      createValue('b', 'Coefficient b', 'factor', b),
-      ...createPositionValues('translation', 'Translation', { e: translationE, n: translationN }),
+      createValue(
+        'scale_ppm',
+        msg('Scale change, ppm'),
+        'number',
+        (getScale(similarity) - 1) * 1e6,
+      ),
+      ...(pivot
+        ? createPositionValues('pivot', fit ? msg('Old centroid') : msg('About'), pivot)
+        : []),
+      createValue('elevation_shift', msg('Elevation shift'), 'length', shiftZ),
+      createValue('a', msg('Coefficient a'), 'factor', a),
+      createValue('b', msg('Coefficient b'), 'factor', b),
+      ...createPositionValues('translation', msg('Translation'), {
+        e: translationE,
+        n: translationN,
+      }),
     ]),
   };
 }
 
 export const transformationCalculator = defineCalculator({
   type: 'transformation',
-  label: 'Transform points',
-  summary: 'Shift, rotate and scale, or a Helmert fit to control',
+  label: msg('Transform points'),
+  summary: msg('Shift, rotate and scale, or a Helmert fit to control'),
   inputVersion: 1,
   outputKind: 'marks',
   usesScale: 'factor',
@@ -108,26 +120,31 @@ export const transformationCalculator = defineCalculator({
     ];
     const legend = includeIf(movements.length > 0, {
       role: 'construction',
-      label: 'From the old position',
+      label: msg('From the old position'),
     } as const);
-    const pointTable = buildTable('points', 'Transformed points', rows, [
+    const pointTable = buildTable('points', msg('Transformed points'), rows, [
       NAME_COLUMN,
       ...POSITION_COLUMNS,
-      ...createPointColumns<MovedPoint>('old', 'Old ', (row) => row.source),
+      ...createPointColumns<MovedPoint>('old', [msg('Old E'), msg('Old N')], (row) => row.source),
     ]);
     return {
       ...describeParameters(transformation, input.shiftZ),
       checks: fitReport?.checks ?? [],
-      sketches: [{ ...fitReport?.sketch, ...createPlanSketch('Transformation', shapes), legend }],
+      sketches: [
+        { ...fitReport?.sketch, ...createPlanSketch(msg('Transformation'), shapes), legend },
+      ],
       tables: [...(fitReport ? [fitReport.table] : []), ...includeIf(rows.length > 0, pointTable)],
       points,
       method: fit
-        ? `Least-squares Helmert fit with equal weights, about the old centroid. ${FORMULA} Residuals are transformed minus control.`
-        : `Any rotation and scale are about the given point. ${FORMULA}`,
+        ? msg(
+            'Least-squares Helmert fit with equal weights, about the old centroid. {formula} Residuals are transformed minus control.',
+            { formula: FORMULA },
+          )
+        : msg('Any rotation and scale are about the given point. {formula}', { formula: FORMULA }),
     };
   },
   example: {
-    title: 'Site grid to control',
+    title: msg('Site grid to control'),
     texts: {
       method: 'helmert',
       pairs: [

@@ -1,4 +1,5 @@
 import { computeSinCos, normalizeBearing, normalizeSignedAngle } from '@/core/angles';
+import { msg } from '@/core/message';
 import { isWithinLimit } from '@/core/numbers';
 import type { AngleTraverse } from '@/domain/traverse/angleTraverse';
 import { type AngleTrials, createAngleTrials } from '@/domain/traverse/angleTrial';
@@ -18,13 +19,13 @@ import type { BlunderCandidate, MissingLeg } from '../blunders/search';
 import { type AngleTraverseLimits, computeLimits } from './limits';
 
 const READING_NAMES = {
-  backsightLeft: 'backsight reading',
-  backsightRight: 'backsight reading on face right',
-  angle: 'angle',
-  angleRight: 'angle on face right',
-  zenith: 'zenith',
-  zenithRight: 'zenith on face right',
-  distance: 'distance',
+  backsightLeft: msg('backsight reading'),
+  backsightRight: msg('backsight reading on face right'),
+  angle: msg('angle'),
+  angleRight: msg('angle on face right'),
+  zenith: msg('zenith'),
+  zenithRight: msg('zenith on face right'),
+  distance: msg('distance'),
 };
 
 type ReadingKey = keyof typeof READING_NAMES;
@@ -108,7 +109,16 @@ function listCandidates(failed: FailedTraverse): BlunderCandidate[] {
         {
           rowIndex,
           columnKey: key,
-          label: `${key === 'distance' ? 'Leg' : 'Setup'} ${rowIndex + 1} ${READING_NAMES[key]}`,
+          label:
+            key === 'distance'
+              ? msg('Leg {rowNumber} {readingName}', {
+                  rowNumber: rowIndex + 1,
+                  readingName: READING_NAMES[key],
+                })
+              : msg('Setup {rowNumber} {readingName}', {
+                  rowNumber: rowIndex + 1,
+                  readingName: READING_NAMES[key],
+                }),
           kind: key === 'distance' ? 'length' : 'angle',
           value,
           bestValue: findBestReading(failed, rowIndex, key, value),
@@ -130,7 +140,7 @@ function listMeanAngles({ result, limits, trials }: FailedTraverse): BlunderCand
       {
         rowIndex,
         columnKey: 'angle',
-        label: `Setup ${rowIndex + 1} angle`,
+        label: msg('Setup {rowNumber} angle', { rowNumber: rowIndex + 1 }),
         kind: 'angle',
         value: angle.value,
         bestValue: normalizeBearing(angle.value + trials.findBestAngleChange(rowIndex)),
@@ -185,7 +195,7 @@ export function findAngleBlunders(
   return findBlunders({
     draft,
     tableKey: 'setups',
-    legNoun: 'leg',
+    rowKind: 'leg',
     legs,
     closure,
     closureDenominator,

@@ -1,4 +1,5 @@
 import { defineCalculator } from '@/calculators/core/definition';
+import { msg } from '@/core/message';
 
 import { findAngleBlunders } from './angleBlunders';
 import { ANGLE_TRAVERSE_FIELDS } from './angleTraverseFields';
@@ -7,8 +8,8 @@ import { computeAngleResult } from './computeAngleResult';
 
 export const angleTraverseCalculator = defineCalculator({
   type: 'angle-traverse',
-  label: 'Angle traverse',
-  summary: 'Reduce and adjust total-station angles, slope distances and heights',
+  label: msg('Angle traverse'),
+  summary: msg('Reduce and adjust total-station angles, slope distances and heights'),
   inputVersion: 1,
   outputKind: 'marks',
   usesScale: 'choice',
@@ -18,7 +19,7 @@ export const angleTraverseCalculator = defineCalculator({
   findSuggestions: (result, _input, { tolerances }, draft) =>
     findAngleBlunders(result, draft, tolerances),
   example: {
-    title: 'Control loop from CP1',
+    title: msg('Control loop from CP1'),
     texts: {
       start: { name: 'CP1', e: '1000', n: '1000' },
       backsight: { name: 'RO', e: '940', n: '1080' },

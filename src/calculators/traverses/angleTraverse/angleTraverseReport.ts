@@ -2,6 +2,7 @@ import type { CalculationContext } from '@/calculators/core/definition';
 import { createValue } from '@/calculators/core/reportParts';
 import { buildTable, type RowColumn } from '@/calculators/core/reportTables';
 import { createMarker, createPath } from '@/calculators/core/sketchParts';
+import { joinSentences, type Label, msg } from '@/core/message';
 import { computeMaximum } from '@/core/statistics';
 import { computeDistance, interpolatePoint } from '@/domain/geometry/plane';
 import type { AngleTraverse } from '@/domain/traverse/angleTraverse';
@@ -24,48 +25,58 @@ function buildSetupTable(
   const isCorrected = (index: number): boolean =>
     closingSetupIndex !== null &&
     (index === closingSetupIndex || countCorrectedAngles(chain, index) > 0);
-  return buildTable('setups', 'Reduced observations', result.setups, [
-    ['station', 'At station', 'text', (_, index) => identities[index].name],
-    ['angle', 'Angle', 'angle', ({ angle }) => angle?.value],
-    ['horizontal_distance', 'Horizontal distance', 'length', (setup) => setup.horizontalDistance],
+  return buildTable('setups', msg('Reduced observations'), result.setups, [
+    ['station', msg('At station'), 'text', (_, index) => identities[index].name],
+    ['angle', msg('Angle'), 'angle', ({ angle }) => angle?.value],
+    [
+      'horizontal_distance',
+      msg('Horizontal distance'),
+      'length',
+      (setup) => setup.horizontalDistance,
+    ],
     [
       'angle_correction',
-      'Angle correction',
+      msg('Angle correction'),
       'smallAngle',
       (_, index) => (isCorrected(index) ? correction : null),
     ],
-    ['angle_spread', 'Face spread', 'smallAngle', ({ angle }) => angle?.spread],
-    ['backsight_reading', 'Mean backsight', 'angle', ({ backsight }) => backsight?.value],
+    ['angle_spread', msg('Face spread'), 'smallAngle', ({ angle }) => angle?.spread],
+    ['backsight_reading', msg('Mean backsight'), 'angle', ({ backsight }) => backsight?.value],
     [
       'foresight_reading',
-      'Mean foresight',
+      msg('Mean foresight'),
       'angle',
       ({ backsight, foresight }) => backsight && foresight?.value,
     ],
-    ['zenith', 'Zenith', 'angle', ({ zenith }) => zenith?.value],
-    ['zenith_spread', 'Zenith spread', 'smallAngle', ({ zenith }) => zenith?.spread],
+    ['zenith', msg('Zenith'), 'angle', ({ zenith }) => zenith?.value],
+    ['zenith_spread', msg('Zenith spread'), 'smallAngle', ({ zenith }) => zenith?.spread],
     [
       'slope_distance',
-      'Slope distance',
+      msg('Slope distance'),
       'length',
       ({ zenith }, index) => zenith && input.setups[index].distance,
     ],
     [
       'instrument_height',
-      'Instrument height',
+      msg('Instrument height'),
       'length',
       (_, index) => input.setups[index].instrumentHeight,
     ],
-    ['target_height', 'Target height', 'length', (_, index) => input.setups[index].targetHeight],
+    [
+      'target_height',
+      msg('Target height'),
+      'length',
+      (_, index) => input.setups[index].targetHeight,
+    ],
     [
       'curvature_refraction',
-      'Curvature and refraction',
+      msg('Curvature and refraction'),
       'length',
       (setup) => heights && setup.curvatureAndRefraction,
     ],
     [
       'height_difference',
-      'Height difference',
+      msg('Height difference'),
       'length',
       (setup) => heights && setup.heightDifference,
     ],
@@ -76,10 +87,10 @@ function buildHeightColumns({ heights }: AngleTraverse): RowColumn<unknown>[] {
   if (!heights) return [];
   const { raw, adjusted, misclosure } = heights;
   return [
-    ['elevation', 'Elevation', 'length', (_, index) => adjusted[index]],
+    ['elevation', msg('Elevation'), 'length', (_, index) => adjusted[index]],
     [
       'elevation_correction',
-      'Height correction',
+      msg('Height correction'),
       'length',
       (_, index) => (misclosure === null ? null : adjusted[index] - raw[index]),
     ],
@@ -91,11 +102,14 @@ function buildFaceChecks({ setups }: AngleTraverse, limit: number): Check[] {
     return [];
   const spreads = setups.map(getLargestSpread);
   const value = computeMaximum(spreads, (spread) => spread);
-  const check = buildLimitCheck('face_spread', 'Face spread', 'smallAngle', { value, limit });
+  const check = buildLimitCheck('face_spread', msg('Face spread'), 'smallAngle', { value, limit });
   return [
     {
       ...check,
-      detail: [...[check.detail].flat(), ` (largest, at setup ${spreads.indexOf(value) + 1})`],
+      detail: msg('{detail} (largest, at setup {number})', {
+        detail: check.detail,
+        number: spreads.indexOf(value) + 1,
+      }),
     },
   ];
 }
@@ -105,11 +119,13 @@ function buildChecks(result: AngleTraverse, limits: AngleTraverseLimits): Check[
   const checks: Check[] = [];
   if (angularMisclosure !== null) {
     const comparison = { value: angularMisclosure, limit: limits.angularMisclosure };
-    checks.push(buildLimitCheck('angular_closure', 'Angular closure', 'smallAngle', comparison));
+    checks.push(
+      buildLimitCheck('angular_closure', msg('Angular closure'), 'smallAngle', comparison),
+    );
   }
   if (heights && heights.misclosure !== null) {
     const comparison = { value: heights.misclosure, limit: limits.heightMisclosure };
-    checks.push(buildLimitCheck('height_closure', 'Height closure', 'length', comparison));
+    checks.push(buildLimitCheck('height_closure', msg('Height closure'), 'length', comparison));
   }
   return [...checks, ...buildFaceChecks(result, limits.faceSpread)];
 }
@@ -118,8 +134,8 @@ function buildChecks(result: AngleTraverse, limits: AngleTraverseLimits): Check[
 function drawReferenceSights({ traverse }: AngleTraverse, form: AngleTraverseForm): Shape[] {
   const maxLength = traverse.totalLength / traverse.legs.length;
   const sights = [
-    [form.start, form.backsight, 'Backsight'],
-    [form.close, form.closingReference, 'Foresight'],
+    [form.start, form.backsight, msg('Backsight')],
+    [form.close, form.closingReference, msg('Foresight')],
   ] as const;
   return sights.flatMap(([station, reference, defaultName]): Shape[] => {
     if (!station || !reference) return [];
@@ -135,7 +151,7 @@ function drawReferenceSights({ traverse }: AngleTraverse, form: AngleTraverseFor
       createPath(
         'construction',
         [station, tip],
-        reference.name ? `To ${reference.name}` : defaultName,
+        reference.name ? msg('To {name}', { name: reference.name }) : defaultName,
       ),
     ];
   });
@@ -147,18 +163,25 @@ function describeReductions({
   setups,
   heights,
   input,
-}: AngleTraverse): string[] {
-  const sentences: string[] = [];
+}: AngleTraverse): Label[] {
+  const sentences: Label[] = [];
   if (setups.some((setup) => setup.zenith)) {
-    sentences.push('Horizontal distance is slope distance times the sine of the zenith angle.');
+    sentences.push(
+      msg('Horizontal distance is slope distance times the sine of the zenith angle.'),
+    );
   }
   if (heights) {
     sentences.push(
-      `Heights include curvature and refraction (k = ${input.refractionCoefficient}); any misclosure is shared by distance.`,
+      msg(
+        'Heights include curvature and refraction (k = {refractionCoefficient}); any misclosure is shared by distance.',
+        { refractionCoefficient: input.refractionCoefficient },
+      ),
     );
   }
   if (angularMisclosure !== null)
-    sentences.push(`The angular misclosure is shared equally among ${angleCount} angles.`);
+    sentences.push(
+      msg('The angular misclosure is shared equally among {angleCount} angles.', { angleCount }),
+    );
   return sentences;
 }
 
@@ -177,12 +200,12 @@ export function buildAngleTraverseReport(
   );
   if (angularMisclosure !== null) {
     headline.push(
-      createValue('angular_misclosure', 'Angular misclosure', 'smallAngle', angularMisclosure),
+      createValue('angular_misclosure', msg('Angular misclosure'), 'smallAngle', angularMisclosure),
     );
   }
   if (heights && heights.misclosure !== null) {
     values.unshift(
-      createValue('height_misclosure', 'Height misclosure', 'length', heights.misclosure),
+      createValue('height_misclosure', msg('Height misclosure'), 'length', heights.misclosure),
     );
   }
   const sightShapes = drawReferenceSights(result, form);
@@ -196,6 +219,6 @@ export function buildAngleTraverseReport(
       buildSetupTable(result, identities),
     ],
     points: buildStationPoints(traverse, identities, heights?.adjusted),
-    method: [...describeReductions(result), method].join(' '),
+    method: joinSentences([...describeReductions(result), method]),
   };
 }

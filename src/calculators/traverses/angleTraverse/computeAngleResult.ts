@@ -1,5 +1,6 @@
 import type { CalculationContext } from '@/calculators/core/definition';
 import { getAppliedFactor } from '@/calculators/core/distanceScale';
+import { msg } from '@/core/message';
 import { type InputError, type Outcome, requireValue } from '@/core/outcome';
 import { computeBearing, computeDistance } from '@/domain/geometry/plane';
 import {
@@ -27,26 +28,24 @@ function findBlankReadings({
   return setups.flatMap((setup, index) =>
     keys
       .filter((key) => setup.distance !== null && setup[key] === null)
-      .map((key) => ({ code: 'blank', path: ['setups', index, key], message: 'Enter a value' })),
+      .map((key) => ({
+        code: 'blank',
+        path: ['setups', index, key],
+        message: msg('Enter a value'),
+      })),
   );
 }
 
 function findCoincidentReferences(form: AngleTraverseForm): InputError[] {
   const sights = [
-    ['backsight', form.start, 'the start'],
-    ['closingReference', form.close, 'the closing point'],
+    ['backsight', form.start, msg('Must be a different point from the start')],
+    ['closingReference', form.close, msg('Must be a different point from the closing point')],
   ] as const;
-  return sights.flatMap(([key, station, stationName]) => {
+  return sights.flatMap(([key, station, message]) => {
     const reference = form[key];
     if (!station || !reference || computeDistance(station, reference) >= MIN_SIGHT_LENGTH)
       return [];
-    return [
-      {
-        code: 'coincidentPoints',
-        path: [key],
-        message: `Must be a different point from ${stationName}`,
-      },
-    ];
+    return [{ code: 'coincidentPoints', path: [key], message }];
   });
 }
 

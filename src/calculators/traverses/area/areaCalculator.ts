@@ -1,4 +1,5 @@
 import { defineCalculator } from '@/calculators/core/definition';
+import { msg } from '@/core/message';
 
 import { AREA_FIELDS } from './areaFields';
 import { buildAreaReport } from './areaReport';
@@ -6,15 +7,15 @@ import { computeAreaResult } from './computeAreaResult';
 
 export const areaCalculator = defineCalculator({
   type: 'area',
-  label: 'Area',
-  summary: 'Area and perimeter from the corners, or cut off a required area',
+  label: msg('Area'),
+  summary: msg('Area and perimeter from the corners, or cut off a required area'),
   inputVersion: 1,
   usesScale: 'factor',
   fields: AREA_FIELDS,
   computeResult: computeAreaResult,
   buildReport: buildAreaReport,
   example: {
-    title: 'Five-sided plot',
+    title: msg('Five-sided plot'),
     texts: {
       points: [
         { point: { name: 'A', e: '1000', n: '1000' } },

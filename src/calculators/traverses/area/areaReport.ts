@@ -3,6 +3,7 @@ import { createValue } from '@/calculators/core/reportParts';
 import { buildTable, createPointColumns } from '@/calculators/core/reportTables';
 import { createMarker } from '@/calculators/core/sketchParts';
 import { includeIf } from '@/core/lists';
+import { joinSentences, msg } from '@/core/message';
 import { getSideName, type Parcel } from '@/domain/area/area';
 import { computeCrossProduct } from '@/domain/area/ring';
 import { writeDescription } from '@/domain/deed/writeDescription';
@@ -27,28 +28,28 @@ function buildValues({ area, perimeter, areaSigma }: Parcel, factor: number | nu
       : [
           createValue(
             'area_uncertainty_1_sigma',
-            'Uncertainty ± (1σ, 68%)',
+            msg('Uncertainty ± (1σ, 68%)'),
             'area',
             areaSigma / (factor ?? 1),
           ),
         ];
   if (factor === null) {
     return [
-      createValue('area', 'Area', 'area', area),
+      createValue('area', msg('Area'), 'area', area),
       ...uncertainty,
-      createValue('land_area', 'Land area', 'landArea', area),
-      createValue('perimeter', 'Perimeter', 'length', perimeter),
+      createValue('land_area', msg('Land area'), 'landArea', area),
+      createValue('perimeter', msg('Perimeter'), 'length', perimeter),
     ];
   }
   return [
-    createValue('ground_area', 'Ground area', 'area', area / factor ** 2),
+    createValue('ground_area', msg('Ground area'), 'area', area / factor ** 2),
     ...uncertainty,
-    createValue('ground_land_area', 'Ground land area', 'landArea', area / factor ** 2),
-    createValue('area', 'Grid area', 'area', area),
-    createValue('land_area', 'Grid land area', 'landArea', area),
-    createValue('ground_perimeter', 'Ground perimeter', 'length', perimeter / factor),
-    createValue('perimeter', 'Grid perimeter', 'length', perimeter),
-    createValue('combined_factor', 'Combined factor', 'factor', factor),
+    createValue('ground_land_area', msg('Ground land area'), 'landArea', area / factor ** 2),
+    createValue('area', msg('Grid area'), 'area', area),
+    createValue('land_area', msg('Grid land area'), 'landArea', area),
+    createValue('ground_perimeter', msg('Ground perimeter'), 'length', perimeter / factor),
+    createValue('perimeter', msg('Grid perimeter'), 'length', perimeter),
+    createValue('combined_factor', msg('Combined factor'), 'factor', factor),
   ];
 }
 
@@ -57,23 +58,28 @@ function buildSideTable(
   factor: number | null,
 ): ReportTable {
   const hasArcs = sides.some((side) => side.curve);
-  const noun = hasArcs ? 'length or chord' : 'length';
-  const gridLabel = hasArcs ? 'Length or chord' : 'Length';
-  return buildTable('sides', 'Sides', sides, [
-    ['side', 'Side', 'text', (_, index) => getSideName(corners, index)],
-    ['bearing', 'Bearing', 'bearing', (side) => side.bearing],
-    ['ground_length', `Ground ${noun}`, 'length', (side) => factor && side.distance / factor],
-    ['length', factor === null ? gridLabel : `Grid ${noun}`, 'length', (side) => side.distance],
-    ...createCurveColumns(factor === null ? '' : ' (grid)'),
+  const gridLabel = hasArcs ? msg('Grid length or chord') : msg('Grid length');
+  const unscaledLabel = hasArcs ? msg('Length or chord') : msg('Length');
+  return buildTable('sides', msg('Sides'), sides, [
+    ['side', msg('Side'), 'text', (_, index) => getSideName(corners, index)],
+    ['bearing', msg('Bearing'), 'bearing', (side) => side.bearing],
+    [
+      'ground_length',
+      hasArcs ? msg('Ground length or chord') : msg('Ground length'),
+      'length',
+      (side) => factor && side.distance / factor,
+    ],
+    ['length', factor === null ? unscaledLabel : gridLabel, 'length', (side) => side.distance],
+    ...createCurveColumns({ isGrid: factor !== null }),
     [
       'segment_area',
-      'Segment area',
+      msg('Segment area'),
       'area',
       ({ curve }) => curve && computeSegmentArea(curve) * (isClockwise ? 1 : -1),
     ],
-    ['point', 'From point', 'text', (_, index) => corners[index].name],
-    ...createPointColumns('point', '', (_, index) => corners[index]),
-    ['cross_product', 'Cross product', 'area', (_, index) => computeCrossProduct(ring, index)],
+    ['point', msg('From point'), 'text', (_, index) => corners[index].name],
+    ...createPointColumns('point', [msg('E'), msg('N')], (_, index) => corners[index]),
+    ['cross_product', msg('Cross product'), 'area', (_, index) => computeCrossProduct(ring, index)],
   ]);
 }
 
@@ -92,7 +98,11 @@ function buildPassages(
   const passages: Report['passages'] = [];
   const uncertainty = describeUncertainty(parcel, context);
   if (uncertainty && !uncertainty.isWarning)
-    passages.push({ title: 'Area with its uncertainty', text: uncertainty.text });
+    passages.push({
+      key: 'area_with_its_uncertainty',
+      title: msg('Area with its uncertainty'),
+      text: uncertainty.text,
+    });
   if (input.hasDescription) {
     const text = writeDescription({
       start: parcel.ring[0],
@@ -101,7 +111,7 @@ function buildPassages(
       area: parcel.area / scaleFactor ** 2,
       scaleFactor,
     });
-    passages.push({ title: 'Description', text });
+    passages.push({ key: 'description', title: msg('Description'), text });
   }
   return passages;
 }
@@ -122,26 +132,31 @@ export function buildAreaReport(
     ...parcel.corners.map((corner) => createMarker('known', corner, corner.name)),
   ];
   const legend = [
-    ...includeIf(parcel.crossings.length > 0, { role: 'error', label: 'Sides that meet' } as const),
-    ...includeIf(cut !== null, { role: 'cut', shade: 0.25, label: 'Part cut off' } as const),
+    ...includeIf(parcel.crossings.length > 0, {
+      role: 'error',
+      label: msg('Sides that meet'),
+    } as const),
+    ...includeIf(cut !== null, { role: 'cut', shade: 0.25, label: msg('Part cut off') } as const),
   ];
   return {
     headline: values.slice(0, HEADLINE_COUNT),
     values: [...(cut?.values ?? []), ...values.slice(HEADLINE_COUNT)],
-    sketches: [{ title: 'Area', frame: { type: 'project' }, shapes, legend }],
+    sketches: [{ title: msg('Area'), frame: { type: 'project' }, shapes, legend }],
     tables: [...(cut?.tables ?? []), buildSideTable(parcel, combinedFactor)],
     passages: buildPassages(result, input, context),
     points: cut?.points ?? [],
-    method: [
-      'Shoelace formula: half the sum of the cross products, with coordinates taken from the first point.',
+    method: joinSentences([
+      msg(
+        'Shoelace formula: half the sum of the cross products, with coordinates taken from the first point.',
+      ),
       ...includeIf(
         parcel.sides.some((side) => side.curve),
-        'The segment between each arc and its chord is added or subtracted.',
+        msg('The segment between each arc and its chord is added or subtracted.'),
       ),
       ...includeIf(
         combinedFactor !== null,
-        'Ground area is grid area divided by the square of the combined factor.',
+        msg('Ground area is grid area divided by the square of the combined factor.'),
       ),
-    ].join(' '),
+    ]),
   };
 }

@@ -1,6 +1,7 @@
 import type { CalculationContext } from '@/calculators/core/definition';
 import { getAppliedFactor } from '@/calculators/core/distanceScale';
 import type { Job } from '@/core/job';
+import { msg } from '@/core/message';
 import { createFailure, createSuccess, type Outcome, requireValue } from '@/core/outcome';
 import { computeArea, type Corner, type Parcel } from '@/domain/area/area';
 import { computeCutOff, type CutOff, type CutOffRule } from '@/domain/area/cutOff';
@@ -66,7 +67,10 @@ export function* computeAreaResult(
 
   const rule = createCutOffRule(input, parcel);
   if (!rule) {
-    const message = `Enter the name of one of the points, or a row number from 1 to ${parcel.corners.length}`;
+    const message = msg(
+      'Enter the name of one of the points, or a row number from 1 to {cornerCount}',
+      { cornerCount: parcel.corners.length },
+    );
     return createFailure('unknownCorner', ['cutCorner'], message);
   }
   const cut = yield* computeCutOff(parcel, input.cutArea * scaleFactor ** 2, rule);

@@ -1,4 +1,5 @@
 import type { CalculationContext } from '@/calculators/core/definition';
+import { type Label, msg } from '@/core/message';
 import type { Parcel } from '@/domain/area/area';
 import { getEntryUnit } from '@/quantities/formatEntry';
 import { formatFixed } from '@/quantities/formatNumber';
@@ -11,7 +12,7 @@ const MAX_RELATIVE_SIGMA = 0.01;
 export function describeUncertainty(
   { area, areaSigma }: Parcel,
   { scale, format }: CalculationContext,
-): { text: string; isWarning: boolean } | null {
+): { text: Label; isWarning: boolean } | null {
   if (areaSigma === null) return null;
   const factor = scale.combinedFactor ?? 1;
   const unitArea = METRES_PER_UNIT[format.lengthUnit] ** 2;
@@ -21,7 +22,10 @@ export function describeUncertainty(
     formatFixed(Math.round(value / 10 ** exponent) * 10 ** exponent, Math.max(0, -exponent));
   const statement = `${formatRounded(area / factor ** 2 / unitArea)} ± ${formatRounded(sigma)} ${getEntryUnit('area', format)}`;
   return {
-    text: `${statement} (1σ). This is 68% confidence, from the accuracy of the observed points, whose errors are taken as independent.`,
+    text: msg(
+      '{statement} (1σ). This is 68% confidence, from the accuracy of the observed points, whose errors are taken as independent.',
+      { statement },
+    ),
     isWarning: areaSigma > area * MAX_RELATIVE_SIGMA,
   };
 }

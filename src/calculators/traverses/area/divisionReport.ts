@@ -1,6 +1,7 @@
 import { createOutputPoint, createValue } from '@/calculators/core/reportParts';
 import { buildTable, createPointColumns, NAME_COLUMN } from '@/calculators/core/reportTables';
 import { createMarker, createPath } from '@/calculators/core/sketchParts';
+import { msg } from '@/core/message';
 import { computeSum } from '@/core/statistics';
 import { getSideName, type Parcel } from '@/domain/area/area';
 import { areCoincident } from '@/domain/geometry/coincidence';
@@ -37,31 +38,44 @@ export function buildDivisionReport(
   const segments = ends.flatMap((end, index) => (index % 2 === 0 ? [[end, ends[index + 1]]] : []));
   const length = computeSum(segments, ([start, end]) => computeDistance(start, end));
 
-  const basis = scaleFactor === 1 ? '' : ' (ground)';
+  const basis = scaleFactor === 1 ? '' : msg(' (ground)');
   const values = [
-    createValue('cut_off_area', `Area cut off${basis}`, 'area', area / scaleFactor ** 2),
+    createValue(
+      'cut_off_area',
+      msg('Area cut off{basis}', { basis }),
+      'area',
+      area / scaleFactor ** 2,
+    ),
     createValue(
       'remaining_area',
-      `Area remaining${basis}`,
+      msg('Area remaining{basis}', { basis }),
       'area',
       (parcel.area - area) / scaleFactor ** 2,
     ),
-    createValue('cut_off_bearing', 'Cut-off line bearing', 'bearing', bearing),
-    createValue('cut_off_length', `Cut-off line length${basis}`, 'length', length / scaleFactor),
+    createValue('cut_off_bearing', msg('Cut-off line bearing'), 'bearing', bearing),
+    createValue(
+      'cut_off_length',
+      msg('Cut-off line length{basis}', { basis }),
+      'length',
+      length / scaleFactor,
+    ),
   ];
   if (rule.type === 'parallel') {
     const { offset } = computeLineOffset(parcel.ring[rule.sideIndex], bearing, ends[0]);
-    const label = `Offset from side ${getSideName(parcel.corners, rule.sideIndex)}${basis}`;
+    const label = msg('Offset from side {sideName}{basis}', {
+      sideName: getSideName(parcel.corners, rule.sideIndex),
+      basis,
+    });
     const inwardOffset = (parcel.isClockwise ? offset : -offset) / scaleFactor;
     values.push(createValue('cut_off_offset', label, 'length', inwardOffset));
   }
 
-  const table = buildTable('cut_off', 'Ends of the cut-off line', marks, [
+  const table = buildTable('cut_off', msg('Ends of the cut-off line'), marks, [
     NAME_COLUMN,
-    ...createPointColumns('point', '', (_, index) => ends[index]),
-    ['side', 'On side', 'text', (mark) => getSideName(parcel.corners, mark.sideIndex)],
-    ['from_side_start', 'From its start', 'length', (mark) => mark.sideLength * mark.fraction],
-    ['to_side_end', 'To its end', 'length', (mark) => mark.sideLength * (1 - mark.fraction)],
+    ...createPointColumns('point', [msg('E'), msg('N')], (_, index) => ends[index]),
+    ['side', msg('On side'), 'text', (mark) => getSideName(parcel.corners, mark.sideIndex)],
+    ['from_side_start', msg('From its start'), 'length', (mark) => mark.sideLength * mark.fraction],
+    ['to_side_end', msg('To its end'), 'length', (mark) => mark.sideLength * (1 - mark.fraction)],
   ]);
   const shapes: Shape[] = [
     {

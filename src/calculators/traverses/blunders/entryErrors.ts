@@ -1,4 +1,5 @@
 import { normalizeBearing } from '@/core/angles';
+import { type Label, msg } from '@/core/message';
 import { formatEntry } from '@/quantities/formatEntry';
 import { parseEntry } from '@/quantities/parseEntry';
 import type { EntryFormat } from '@/quantities/units';
@@ -17,7 +18,7 @@ export interface Entry {
 /** What the user may have meant to type. */
 export interface Correction {
   /** Names the entry error for the user. */
-  cause: string;
+  cause: Label;
   text: string;
   value: number;
   /** Relative probability: each kind of error has about 1, shared among its variants. */
@@ -31,7 +32,7 @@ function readValue({ kind, format }: Entry, text: string): number | null {
 
 function readCorrections(
   entry: Entry,
-  cause: string,
+  cause: Label,
   texts: readonly string[],
   prior: number,
 ): Correction[] {
@@ -47,7 +48,7 @@ function isQuadrantText(text: string): boolean {
 
 function createAngleCorrection(
   entry: Entry,
-  cause: string,
+  cause: Label,
   degrees: number,
   prior: number,
 ): Correction {
@@ -99,7 +100,7 @@ function listWrongDigits(
     for (let digit = 0; digit <= 9; digit++) {
       if (digit === typedDigit) continue;
       corrections.push({
-        cause: 'One wrong digit',
+        cause: msg('One wrong digit'),
         text: head + digit + tail,
         value: value + weight * (digit - typedDigit),
         prior,
@@ -115,7 +116,7 @@ function listTranspositions(entry: Entry, text: string, indices: readonly number
     if (text[first] === text[second]) return [];
     return [replaceCharacter(replaceCharacter(text, first, text[second]), second, text[first])];
   });
-  return readCorrections(entry, 'Two digits transposed', texts, 1 / indices.length);
+  return readCorrections(entry, msg('Two digits transposed'), texts, 1 / indices.length);
 }
 
 function listPointShifts(entry: Entry): Correction[] {
@@ -130,13 +131,15 @@ function listPointShifts(entry: Entry): Correction[] {
     const number = `0${digits.slice(0, index)}.${digits.slice(index)}`.replace(/\.?0*$/, '');
     return prefix + number + suffix;
   });
-  return readCorrections(entry, 'Decimal point misplaced', texts, 1 / shifts.length);
+  return readCorrections(entry, msg('Decimal point misplaced'), texts, 1 / shifts.length);
 }
 
 function listUnitErrors(entry: Entry): Correction[] {
-  return entry.format.lengthUnit === 'm'
-    ? readCorrections(entry, 'Feet entered as metres', [`${entry.text} ft`], 1)
-    : readCorrections(entry, 'Metres entered as feet', [`${entry.text} m`], 1);
+  const [cause, unit] =
+    entry.format.lengthUnit === 'm'
+      ? [msg('Feet entered as metres'), 'ft']
+      : [msg('Metres entered as feet'), 'm'];
+  return readCorrections(entry, cause, [`${entry.text} ${unit}`], 1);
 }
 
 function listNotationErrors(entry: Entry): Correction[] {
@@ -148,22 +151,24 @@ function listNotationErrors(entry: Entry): Correction[] {
   );
   if (value === null) return [];
   const cause = isPacked
-    ? 'Decimal degrees entered as degrees, minutes and seconds'
-    : `Degrees, minutes and seconds entered as ${format.angleFormat === 'gon' ? 'gon' : 'decimal degrees'}`;
+    ? msg('Decimal degrees entered as degrees, minutes and seconds')
+    : format.angleFormat === 'gon'
+      ? msg('Degrees, minutes and seconds entered as gon')
+      : msg('Degrees, minutes and seconds entered as decimal degrees');
   return [createAngleCorrection(entry, cause, value, 1)];
 }
 
 function listDirectionErrors(entry: Entry, value: number): Correction[] {
   if (entry.kind === 'angle') {
     return [
-      createAngleCorrection(entry, 'Angle measured the other way round', 360 - value, 1),
-      createAngleCorrection(entry, 'Reading taken on the other face', value + 180, 1),
+      createAngleCorrection(entry, msg('Angle measured the other way round'), 360 - value, 1),
+      createAngleCorrection(entry, msg('Reading taken on the other face'), value + 180, 1),
     ];
   }
   return [
-    createAngleCorrection(entry, 'Bearing reversed', value + 180, 1),
-    createAngleCorrection(entry, 'Wrong quadrant', 180 - value, 1 / 2),
-    createAngleCorrection(entry, 'Wrong quadrant', 360 - value, 1 / 2),
+    createAngleCorrection(entry, msg('Bearing reversed'), value + 180, 1),
+    createAngleCorrection(entry, msg('Wrong quadrant'), 180 - value, 1 / 2),
+    createAngleCorrection(entry, msg('Wrong quadrant'), 360 - value, 1 / 2),
   ];
 }
 

@@ -1,4 +1,4 @@
-import type { Phrase } from '@/core/message';
+import { joinSentences, type Label, msg, type RichText } from '@/core/message';
 import { computeLikelihood, findParallelLegs, type Trial } from '@/domain/traverse/blunder';
 import { computePrecision, isClosureAccepted } from '@/domain/traverse/closure';
 import type { Suggestion } from '@/model/report';
@@ -13,25 +13,20 @@ const MARGINAL_MULTIPLE = 3;
 /** A misclosure below this fraction of the mean leg is too short to be a missing leg. */
 const MIN_MISSING_LEG_FRACTION = 0.02;
 
-function describeTrial(trial: Trial): Phrase {
+function describeClosure(trial: Trial): RichText {
   const precision = computePrecision(trial);
-  const linear: Phrase =
+  const linearClosure =
     precision === null
-      ? ['closure would be perfect']
-      : [
-          'closure would be ',
-          { kind: 'ratio', value: precision },
-          ' (',
-          { kind: 'length', value: trial.linearMisclosure },
-          ')',
-        ];
-  if (trial.angularMisclosure === undefined) return [...linear, '.'];
-  return [
-    ...linear,
-    ', with an angular misclosure of ',
-    { kind: 'smallAngle', value: trial.angularMisclosure },
-    '.',
-  ];
+      ? msg('perfect')
+      : msg('{precision} ({misclosure})', {
+          precision: { kind: 'ratio', value: precision },
+          misclosure: { kind: 'length', value: trial.linearMisclosure },
+        });
+  if (trial.angularMisclosure === undefined) return linearClosure;
+  return msg('{linearClosure}, with an angular misclosure of {angularMisclosure}', {
+    linearClosure,
+    angularMisclosure: { kind: 'smallAngle', value: trial.angularMisclosure },
+  });
 }
 
 /** States why the closure alone may not identify the cell. */
@@ -40,9 +35,9 @@ function describeAmbiguities(
   { rowIndex, columnKey }: Proposal | BlunderCandidate,
   trial: Trial,
   proposals: readonly Proposal[],
-): string[] {
-  const { legs, legNoun, closure, closureDenominator } = search;
-  const sentences: string[] = [];
+): Label[] {
+  const { legs, rowKind, closure, closureDenominator } = search;
+  const sentences: Label[] = [];
   const parallelNumbers = (
     columnKey === 'distance' || columnKey === 'bearing'
       ? findParallelLegs(legs, rowIndex, closure, closureDenominator)
@@ -54,25 +49,26 @@ function describeAmbiguities(
     )
     .map((index) => index + 1);
   if (parallelNumbers.length > 0) {
-    const subject =
-      parallelNumbers.length === 1
-        ? `${legNoun} ${parallelNumbers[0]} is`
-        : `${legNoun}s ${parallelNumbers.join(', ')} are`;
     sentences.push(
-      ` This is ambiguous: ${subject} parallel to it, so the error could be there instead.`,
+      msg(
+        'This is ambiguous: {rowKind, select, call {{count, plural, one {call {numbers} is} other {calls {numbers} are}}} other {{count, plural, one {leg {numbers} is} other {legs {numbers} are}}}} parallel to it, so the error could be there instead.',
+        { rowKind, count: parallelNumbers.length, numbers: parallelNumbers.join(', ') },
+      ),
     );
   }
   const isLinearEvidence = trial.angularMisclosure === undefined || columnKey === 'distance';
   if (isLinearEvidence && isClosureAccepted(closure, closureDenominator / MARGINAL_MULTIPLE)) {
     sentences.push(
-      ' The misclosure is small enough to be ordinary measuring error, so check the original first.',
+      msg(
+        'The misclosure is small enough to be ordinary measuring error, so check the original first.',
+      ),
     );
   }
   return sentences;
 }
 
 function suggestMissingLeg(search: BlunderSearch): Suggestion[] {
-  const { missingLeg, closure, legs, legNoun, tableKey, draft } = search;
+  const { missingLeg, closure, legs, rowKind, tableKey, draft } = search;
   if (
     !missingLeg ||
     missingLeg.distance < (closure.totalLength / legs.length) * MIN_MISSING_LEG_FRACTION
@@ -87,21 +83,26 @@ function suggestMissingLeg(search: BlunderSearch): Suggestion[] {
     const rounded = Math.round(degrees * 3600) / 3600;
     cells[key] = formatEntry(rounded, setup ? 'angle' : 'bearing', draft.format);
   }
-  const position: Phrase = setup
-    ? [
-        `It fits as setup ${setup.rowIndex + 1}, with an angle of `,
-        { kind: 'angle', value: setup.angles.angle },
-      ]
-    : ['It could belong anywhere in the table'];
+  const position: RichText = setup
+    ? msg('It fits as setup {rowNumber}, with an angle of {angle}.', {
+        rowNumber: setup.rowIndex + 1,
+        angle: { kind: 'angle', value: setup.angles.angle },
+      })
+    : msg('It could belong anywhere in the table.');
   return [
     {
-      title: [
-        `A ${legNoun} may be missing: `,
-        { kind: 'bearing', value: bearing },
-        ', ',
-        { kind: 'length', value: distance },
-      ],
-      detail: [...position, '. Adding it forces the closure, which then checks nothing.'],
+      title: msg(
+        'A {rowKind, select, call {call} other {leg}} may be missing: {bearing}, {distance}',
+        {
+          rowKind,
+          bearing: { kind: 'bearing', value: bearing },
+          distance: { kind: 'length', value: distance },
+        },
+      ),
+      detail: joinSentences([
+        position,
+        msg('Adding it forces the closure, which then checks nothing.'),
+      ]),
       edits: [{ type: 'insertRow', tableKey, rowIndex: setup?.rowIndex ?? legs.length, cells }],
     },
   ];
@@ -115,14 +116,7 @@ function suggestOtherCauses(search: BlunderSearch): Suggestion[] {
       if (value === undefined || (candidate.kind === 'length' && value <= 0)) return [];
       const trial = candidate.computeTrialClosure(value);
       return trial
-        ? [
-            {
-              candidate: candidate,
-              value,
-              trial,
-              score: computeLikelihood(trial, search.legs.length),
-            },
-          ]
+        ? [{ candidate, value, trial, score: computeLikelihood(trial, search.legs.length) }]
         : [];
     })
     .sort((first, second) => second.score - first.score);
@@ -132,16 +126,20 @@ function suggestOtherCauses(search: BlunderSearch): Suggestion[] {
   // With a closing angle, a missing setup is offered only when it restores both closures.
   const isMissingSetupTested = missingLegs.length > 0 && trial.angularMisclosure !== undefined;
   if (isMissingSetupTested && !search.isAccepted(trial)) return missingLegs;
-  const detail: Phrase = [
-    'No single typing error explains the misclosure, but this value fits it best. With ',
-    { kind: candidate.kind, value },
-    ' the ',
-    ...describeTrial(trial),
-    ...(search.isAccepted(trial) ? [] : [' That still fails, so there may be several errors.']),
+  const detail = joinSentences([
+    msg(
+      'No single typing error explains the misclosure, but this value fits it best. With {value} the closure would be {closure}.',
+      { value: { kind: candidate.kind, value }, closure: describeClosure(trial) },
+    ),
+    ...(search.isAccepted(trial) ? [] : [msg('That still fails, so there may be several errors.')]),
     ...describeAmbiguities(search, candidate, trial, []),
-  ];
+  ]);
   // An edit would force the closure with a value that nobody measured.
-  const likelyValue = { title: `${candidate.label} is the most likely error`, detail, edits: [] };
+  const likelyValue = {
+    title: msg('{label} is the most likely error', { label: candidate.label }),
+    detail,
+    edits: [],
+  };
   return search.isAccepted(trial) ? [likelyValue, ...missingLegs] : [...missingLegs, likelyValue];
 }
 
@@ -153,11 +151,10 @@ export function findBlunders(search: BlunderSearch): Suggestion[] {
     const { title, cause, trial, rowIndex, columnKey, text } = proposal;
     return {
       title,
-      detail: [
-        `${cause}. The `,
-        ...describeTrial(trial),
+      detail: joinSentences([
+        msg('{cause}. The closure would be {closure}.', { cause, closure: describeClosure(trial) }),
         ...describeAmbiguities(search, proposal, trial, proposals),
-      ],
+      ]),
       edits: [{ type: 'setText', path: [search.tableKey, rowIndex, columnKey], text }],
     };
   });

@@ -1,3 +1,4 @@
+import { msg } from '@/core/message';
 import { computeLikelihood, type Trial } from '@/domain/traverse/blunder';
 import { parseEntry } from '@/quantities/parseEntry';
 
@@ -36,12 +37,11 @@ function findBestProposal(search: BlunderSearch, candidate: BlunderCandidate): P
     const text = trimLeadingZeros(correction.text);
     const parseResult = parseEntry(text, kind, format);
     if (!parseResult.ok) continue;
-    const title = [
-      `${label}: `,
-      { kind, value: parseResult.value },
-      ' instead of ',
-      { kind, value },
-    ];
+    const title = msg('{label}: {correctedValue} instead of {typedValue}', {
+      label,
+      correctedValue: { kind, value: parseResult.value },
+      typedValue: { kind, value },
+    });
     return { rowIndex, columnKey, text, title, cause: correction.cause, trial, score };
   }
   return null;
@@ -59,7 +59,7 @@ function computeScoreBound(search: BlunderSearch, candidate: BlunderCandidate): 
 export function findProposals(search: BlunderSearch): Proposal[] {
   const proposals = [...(search.extraProposals ?? [])];
   const boundedCandidates = search.candidates
-    .map((candidate) => ({ candidate: candidate, bound: computeScoreBound(search, candidate) }))
+    .map((candidate) => ({ candidate, bound: computeScoreBound(search, candidate) }))
     .sort((first, second) => second.bound - first.bound);
   let minScore = proposals.reduce((max, { score }) => Math.max(max, score * MIN_RELATIVE_SCORE), 0);
   for (const { candidate, bound } of boundedCandidates) {

@@ -1,4 +1,4 @@
-import type { RichText } from '@/core/message';
+import type { Label, RichText } from '@/core/message';
 import type { Trial } from '@/domain/traverse/blunder';
 import type { LinearClosure } from '@/domain/traverse/closure';
 import type { Leg } from '@/domain/traverse/traverse';
@@ -11,7 +11,7 @@ export interface BlunderCandidate {
   rowIndex: number;
   columnKey: string;
   /** Names the value for the user: "Leg 2 distance". */
-  label: string;
+  label: Label;
   kind: Entry['kind'];
   value: number;
   /** The closure with another value in this cell; null when that value is impossible. */
@@ -29,7 +29,7 @@ export interface Proposal {
   /** The new text of the cell. */
   text: string;
   title: RichText;
-  cause: string;
+  cause: Label;
   trial: Trial;
   /** Prior times likelihood. */
   score: number;
@@ -50,7 +50,7 @@ export interface BlunderSearch {
   draft: Draft;
   tableKey: string;
   /** Lowercase noun for a row that has a length: "leg" or "call". */
-  legNoun: string;
+  rowKind: 'leg' | 'call';
   legs: readonly Leg[];
   closure: LinearClosure;
   closureDenominator: number;

@@ -1,5 +1,6 @@
 import type { CalculationContext } from '@/calculators/core/definition';
 import { getAppliedFactor } from '@/calculators/core/distanceScale';
+import { msg } from '@/core/message';
 import {
   createSuccess,
   type InputError,
@@ -13,7 +14,7 @@ import { computeDeed, type Deed, type DeedCall } from '@/domain/deed/deed';
 import { type Monument, placeDeed, type Placement } from '@/domain/deed/monuments';
 import { isClosureAccepted } from '@/domain/traverse/closure';
 
-import { DEED_FIELDS, type DeedInput } from './deedFields';
+import { CALL_ELEMENT_NAMES, type DeedInput } from './deedFields';
 
 /** A deed that closes worse than 1:100 does not return to its beginning: its end is a corner. */
 const RETURN_DENOMINATOR = 100;
@@ -63,11 +64,17 @@ function validateCorners(monuments: readonly Monument[], cornerCount: number): I
   return monuments.flatMap(({ cornerIndex }, index) => {
     const path = ['monuments', index, 'corner'];
     if (!Number.isInteger(cornerIndex) || cornerIndex >= cornerCount) {
-      return [{ code: 'range', path, message: `Enter a corner number from 1 to ${cornerCount}` }];
+      return [
+        {
+          code: 'range',
+          path,
+          message: msg('Enter a corner number from 1 to {cornerCount}', { cornerCount }),
+        },
+      ];
     }
     const isRepeated = monuments.findIndex((other) => other.cornerIndex === cornerIndex) < index;
     return isRepeated
-      ? [{ code: 'repeatedCorner', path, message: 'This corner already has a monument' }]
+      ? [{ code: 'repeatedCorner', path, message: msg('This corner already has a monument') }]
       : [];
   });
 }
@@ -76,12 +83,15 @@ function describeDiscrepancies({ discrepancies }: Deed): Warning[] {
   return discrepancies.flatMap((list, index) =>
     list.map(({ element, stated, computed }) => ({
       code: 'curveDiscrepancy',
-      message: [
-        `Call ${index + 1}: the ${DEED_FIELDS.calls.columns[element].label.toLowerCase()} is stated as `,
-        stated,
-        ', but the other curve data give ',
-        computed,
-      ],
+      message: msg(
+        'Call {number}: the {element} is stated as {stated}, but the other curve data give {computed}',
+        {
+          number: index + 1,
+          element: CALL_ELEMENT_NAMES[element],
+          stated,
+          computed,
+        },
+      ),
     })),
   );
 }
@@ -114,7 +124,7 @@ export function computeDeedResult(
       : [
           {
             code: 'openFigure',
-            message: 'The calls do not return to the point of beginning; area may be wrong',
+            message: msg('The calls do not return to the point of beginning; area may be wrong'),
           },
         ]),
   ];

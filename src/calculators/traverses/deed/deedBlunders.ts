@@ -1,4 +1,5 @@
 import { normalizeBearing, RADIANS_PER_DEGREE } from '@/core/angles';
+import { msg } from '@/core/message';
 import type { CurveCall } from '@/domain/deed/curveCall';
 import { computeBestRotation, type Deed, type LineCall, tryCall } from '@/domain/deed/deed';
 import { computeArcLength, computeCentralAngle, computeChord } from '@/domain/geometry/arc';
@@ -18,7 +19,7 @@ import { type EntryFormat, METRES_PER_UNIT } from '@/quantities/units';
 import type { Correction } from '../blunders/entryErrors';
 import { findBlunders } from '../blunders/findBlunders';
 import type { BlunderCandidate, Proposal } from '../blunders/search';
-import { DEED_FIELDS } from './deedFields';
+import { CALL_ELEMENT_NAMES, DEED_FIELDS } from './deedFields';
 
 const CURVE_KEYS = ['radius', 'arc', 'delta', 'chord', 'chordBearing', 'radialBearing'] as const;
 
@@ -30,12 +31,15 @@ function createCandidate(
   columnKey: CurveKey | 'bearing' | 'distance',
   value: number,
 ): BlunderCandidate {
-  const { kind, label } = DEED_FIELDS.calls.columns[columnKey];
+  const { kind } = DEED_FIELDS.calls.columns[columnKey];
   const call = { ...deed.calls[rowIndex] };
   return {
     rowIndex,
     columnKey,
-    label: `Call ${rowIndex + 1} ${label.toLowerCase()}`,
+    label: msg('Call {rowNumber} {element}', {
+      rowNumber: rowIndex + 1,
+      element: CALL_ELEMENT_NAMES[columnKey],
+    }),
     kind,
     value,
     computeTrialClosure: (trialValue) =>
@@ -76,7 +80,7 @@ function listArcChordErrors(
   if (!sweep) return [];
   const arcPerChord = computeArcLength({ radius: 1, sweep }) / computeChord(1, sweep);
   const value = key === 'arc' ? typed * arcPerChord : typed / arcPerChord;
-  const cause = key === 'arc' ? 'Chord entered as the arc' : 'Arc entered as the chord';
+  const cause = key === 'arc' ? msg('Chord entered as the arc') : msg('Arc entered as the chord');
   return [
     { cause, text: formatTrimmed(value / METRES_PER_UNIT[format.lengthUnit], 3), value, prior: 1 },
   ];
@@ -105,7 +109,13 @@ function listTurnProposals(deed: Deed, closureDenominator: number): Proposal[] {
     const type = call.type === 'left' ? 'right' : 'left';
     const trial = tryCall(deed, rowIndex, { ...call, type });
     if (!trial || !isClosureAccepted(trial, closureDenominator)) return [];
-    const title = `Call ${rowIndex + 1}: curve ${type} instead of ${call.type}`;
+    const title = msg(
+      'Call {rowNumber}: curve {type, select, left {left instead of right} other {right instead of left}}',
+      {
+        rowNumber: rowIndex + 1,
+        type,
+      },
+    );
     const score = computeLikelihood(trial, deed.calls.length);
     return [
       {
@@ -113,7 +123,7 @@ function listTurnProposals(deed: Deed, closureDenominator: number): Proposal[] {
         columnKey: 'type',
         text: type,
         title,
-        cause: 'Curve turned the wrong way',
+        cause: msg('Curve turned the wrong way'),
         trial,
         score,
       },
@@ -131,7 +141,7 @@ export function findDeedBlunders(
   return findBlunders({
     draft,
     tableKey: 'calls',
-    legNoun: 'call',
+    rowKind: 'call',
     legs: courses,
     closure,
     closureDenominator,

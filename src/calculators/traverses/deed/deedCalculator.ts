@@ -1,4 +1,5 @@
 import { defineCalculator } from '@/calculators/core/definition';
+import { msg } from '@/core/message';
 
 import { computeDeedResult } from './computeDeedResult';
 import { findDeedBlunders } from './deedBlunders';
@@ -7,8 +8,8 @@ import { buildDeedReport } from './deedReport';
 
 export const deedCalculator = defineCalculator({
   type: 'deed',
-  label: 'Deed check',
-  summary: 'Closure and area of a description, and its fit to found monuments',
+  label: msg('Deed check'),
+  summary: msg('Closure and area of a description, and its fit to found monuments'),
   inputVersion: 1,
   usesScale: 'choice',
   fields: DEED_FIELDS,
@@ -17,7 +18,7 @@ export const deedCalculator = defineCalculator({
   findSuggestions: ({ deed }, _input, { tolerances }, draft) =>
     findDeedBlunders(deed, draft, tolerances.closureDenominator),
   example: {
-    title: 'Corner lot',
+    title: msg('Corner lot'),
     texts: {
       calls: [
         { bearing: 'N12.3000E', distance: '45.72' },

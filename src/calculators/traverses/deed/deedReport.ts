@@ -3,6 +3,7 @@ import { createValue } from '@/calculators/core/reportParts';
 import { buildTable, createPointColumns } from '@/calculators/core/reportTables';
 import { createMarker, createPath } from '@/calculators/core/sketchParts';
 import { includeIf } from '@/core/lists';
+import { joinSentences, type Label, msg } from '@/core/message';
 import { computeMaximum } from '@/core/statistics';
 import { compareMonuments, type Placement } from '@/domain/deed/monuments';
 import { writeDescription } from '@/domain/deed/writeDescription';
@@ -26,33 +27,39 @@ import type { DeedInput } from './deedFields';
 function buildCallTable({ deed, cornerNames, placement }: DeedResult): ReportTable {
   const { path } = placement ?? deed;
   const hasCurves = deed.courses.some((course) => course.curve);
-  return buildTable('calls', 'Record calls', deed.courses, [
+  return buildTable('calls', msg('Record calls'), deed.courses, [
     [
       'line',
-      'Call',
+      msg('Call'),
       'text',
-      (_, index) => `${cornerNames[index]} to ${cornerNames[index + 1] ?? cornerNames[0]}`,
+      (_, index) =>
+        msg('{from} to {to}', {
+          from: cornerNames[index],
+          to: cornerNames[index + 1] ?? cornerNames[0],
+        }),
     ],
-    ['record_bearing', 'Bearing', 'bearing', (course) => course.bearing],
+    ['record_bearing', msg('Bearing'), 'bearing', (course) => course.bearing],
     [
       'record_distance',
-      hasCurves ? 'Distance or chord' : 'Distance',
+      hasCurves ? msg('Distance or chord') : msg('Distance'),
       'length',
       (course) => course.distance,
     ],
     ...createCurveColumns(),
     [
       'segment_area',
-      'Segment area',
+      msg('Segment area'),
       'area',
       ({ curve }) => curve && Math.abs(computeSegmentArea(curve)),
     ],
-    ...createPointColumns<Course>('delta', 'Record Δ', ({ bearing, distance }) =>
-      computePolarPoint(ORIGIN, bearing, distance),
+    ...createPointColumns<Course>(
+      'delta',
+      [msg('Record ΔE'), msg('Record ΔN')],
+      ({ bearing, distance }) => computePolarPoint(ORIGIN, bearing, distance),
     ),
     ...createPointColumns(
       'end',
-      placement ? 'End ' : 'From beginning ',
+      placement ? [msg('End E'), msg('End N')] : [msg('From beginning E'), msg('From beginning N')],
       (_, index) => path[index + 1],
     ),
   ]);
@@ -64,44 +71,52 @@ function buildFitTables(
 ): ReportTable[] {
   const lines = compareMonuments(deed.path, monuments, rotation, scaleFactor);
   return [
-    buildTable('record_measured', 'Record against measured', lines, [
+    buildTable('record_measured', msg('Record against measured'), lines, [
       [
         'line',
-        'Line',
+        msg('Line'),
         'text',
-        (line) => `${cornerNames[line.fromCornerIndex]} to ${cornerNames[line.toCornerIndex]}`,
+        (line) =>
+          msg('{from} to {to}', {
+            from: cornerNames[line.fromCornerIndex],
+            to: cornerNames[line.toCornerIndex],
+          }),
       ],
-      ['record_distance', 'Record', 'length', ({ record }) => record.distance],
-      ['measured_distance', 'Measured', 'length', ({ measured }) => measured.distance],
+      ['record_distance', msg('Record'), 'length', ({ record }) => record.distance],
+      ['measured_distance', msg('Measured'), 'length', ({ measured }) => measured.distance],
       [
         'distance_difference',
-        'Difference',
+        msg('Difference'),
         'length',
         ({ record, measured }) => measured.distance - record.distance,
       ],
-      ['record_bearing', 'Record bearing', 'bearing', ({ record }) => record.bearing],
-      ['measured_bearing', 'Measured bearing', 'bearing', ({ measured }) => measured.bearing],
+      ['record_bearing', msg('Record bearing'), 'bearing', ({ record }) => record.bearing],
+      ['measured_bearing', msg('Measured bearing'), 'bearing', ({ measured }) => measured.bearing],
       [
         'bearing_difference',
-        'Difference after rotation',
+        msg('Difference after rotation'),
         'smallAngle',
         (line) => line.bearingDifference,
       ],
     ]),
-    buildTable('monuments', 'Monuments from the fitted corners', monuments, [
-      ['corner', 'Corner', 'text', ({ cornerIndex }) => cornerNames[cornerIndex]],
-      ['monument', 'Monument', 'text', ({ name }) => name || null],
+    buildTable('monuments', msg('Monuments from the fitted corners'), monuments, [
+      ['corner', msg('Corner'), 'text', ({ cornerIndex }) => cornerNames[cornerIndex]],
+      ['monument', msg('Monument'), 'text', ({ name }) => name || null],
       [
         'residual',
-        'Distance',
+        msg('Distance'),
         'length',
         (monument) => computeDistance(path[monument.cornerIndex], monument),
       ],
-      ...createPointColumns<FoundMonument>('residual', 'Δ', ({ e, n, cornerIndex }) => ({
-        e: e - path[cornerIndex].e,
-        n: n - path[cornerIndex].n,
-      })),
-      ['in_fit', 'In the fit', 'text', ({ isHeld }) => (isHeld ? 'yes' : 'no')],
+      ...createPointColumns<FoundMonument>(
+        'residual',
+        [msg('ΔE'), msg('ΔN')],
+        ({ e, n, cornerIndex }) => ({
+          e: e - path[cornerIndex].e,
+          n: n - path[cornerIndex].n,
+        }),
+      ),
+      ['in_fit', msg('In the fit'), 'text', ({ isHeld }) => (isHeld ? msg('yes') : msg('no'))],
     ]),
   ];
 }
@@ -115,8 +130,13 @@ function findLargestResidual(monuments: readonly FoundMonument[], { path }: Plac
 function buildFitValues({ monuments }: DeedResult, placement: Placement): ReportValue[] {
   const largestResidual = findLargestResidual(monuments, placement);
   return [
-    createValue('rotation', 'Rotation, record to grid', 'angle', placement.rotation),
-    createValue('largest_residual', 'Largest distance from a monument', 'length', largestResidual),
+    createValue('rotation', msg('Rotation, record to grid'), 'angle', placement.rotation),
+    createValue(
+      'largest_residual',
+      msg('Largest distance from a monument'),
+      'length',
+      largestResidual,
+    ),
   ];
 }
 
@@ -124,12 +144,14 @@ function buildFitValues({ monuments }: DeedResult, placement: Placement): Report
 function buildFitChecks({ deed, monuments, placement }: DeedResult, denominator: number): Check[] {
   const held = monuments.filter((monument) => monument.isHeld);
   if (!placement || held.length < 2) return [];
-  const check = buildLimitCheck('monument_fit', 'Fit to monuments', 'length', {
+  const check = buildLimitCheck('monument_fit', msg('Fit to monuments'), 'length', {
     value: findLargestResidual(held, placement),
     limit: deed.closure.totalLength / denominator,
   });
-  const advice = includeIf(!check.isPassed, '. Check the corner numbers');
-  return [{ ...check, detail: ['Off by up to ', ...[check.detail].flat(), ...advice] }];
+  const detail = check.isPassed
+    ? msg('Off by up to {residual}', { residual: check.detail })
+    : msg('Off by up to {residual}. Check the corner numbers', { residual: check.detail });
+  return [{ ...check, detail }];
 }
 
 /** A deed outside its tolerance stays an open path, so that no export forces it to close. */
@@ -145,18 +167,18 @@ function drawDeed(
   // These paths are not stroked: they only position the labels.
   const callShapes = deed.courses.map(({ curve, bearing, length }, index): Shape => {
     const { e, n } = path[index + 1];
-    const direction = curve ? 'Arc' : ({ kind: 'bearing', value: bearing } as const);
+    const direction = curve ? msg('Arc') : ({ kind: 'bearing', value: bearing } as const);
     return {
       type: 'path',
       role: 'construction',
       vertices: [path[index], { e, n }],
       isClosed: false,
       isBorderless: true,
-      label: [direction, ' ', { kind: 'length', value: length }],
+      label: msg('{direction} {length}', { direction, length: { kind: 'length', value: length } }),
     };
   });
   return {
-    title: 'Deed, with record calls',
+    title: msg('Deed, with record calls'),
     frame: { type: placement ? 'project' : 'local' },
     ...misclosure,
     shapes: [
@@ -190,19 +212,24 @@ function buildCornerPoints(
   });
 }
 
-function describeMethod({ monuments }: DeedResult): string {
+function describeMethod({ monuments }: DeedResult): Label {
   const heldCount = monuments.filter((monument) => monument.isHeld).length;
-  return [
-    'The calls are computed as recorded and never adjusted. The area includes the arcs, with a straight side across the misclosure.',
+  return joinSentences([
+    msg(
+      'The calls are computed as recorded and never adjusted. The area includes the arcs, with a straight side across the misclosure.',
+    ),
     ...includeIf(
       heldCount === 1,
-      'The figure is held at one corner, with its record bearings taken as grid bearings.',
+      msg('The figure is held at one corner, with its record bearings taken as grid bearings.'),
     ),
     ...includeIf(
       heldCount > 1,
-      `The figure is rotated and shifted onto ${heldCount} monuments by least squares, with the scale fixed at the factor applied.`,
+      msg(
+        'The figure is rotated and shifted onto {heldCount} monuments by least squares, with the scale fixed at the factor applied.',
+        { heldCount },
+      ),
     ),
-  ].join(' ');
+  ]);
 }
 
 export function buildDeedReport(
@@ -218,14 +245,14 @@ export function buildDeedReport(
   const closureCheck = buildClosureCheck(closure, tolerances.closureDenominator);
   return {
     headline: [
-      createValue('area', 'Area', 'area', area),
-      createValue('land_area', 'Land area', 'landArea', area),
+      createValue('area', msg('Area'), 'area', area),
+      createValue('land_area', msg('Land area'), 'landArea', area),
       misclosure,
     ],
     values: [
       precision,
       ...buildMisclosureValues(closure),
-      createValue('perimeter', 'Perimeter', 'length', closure.totalLength),
+      createValue('perimeter', msg('Perimeter'), 'length', closure.totalLength),
       ...(fit ? buildFitValues(result, fit) : []),
     ],
     checks: [closureCheck, ...buildFitChecks(result, tolerances.closureDenominator)],
@@ -234,7 +261,8 @@ export function buildDeedReport(
     passages: input.hasDescription
       ? [
           {
-            title: 'Description',
+            key: 'description',
+            title: msg('Description'),
             text: writeDescription({ start, cornerNames, courses, area, scaleFactor }),
           },
         ]

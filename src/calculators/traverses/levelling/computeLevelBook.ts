@@ -1,5 +1,5 @@
+import { msg, t } from '@/core/message';
 import type { PartialInputOf, RowPreviews } from '@/calculators/core/fields';
-import { msg } from '@/core/message';
 import {
   createFailure,
   createSuccess,
@@ -52,22 +52,22 @@ function describeMissingDesignLevels(
 ): Warning[] {
   if (design === 'none') return [];
   if (rows.every((row) => row.designLevel === null)) {
-    const reason =
+    const message =
       design === 'typed'
-        ? 'no row has a design level'
-        : 'no reading is named after a design point with an elevation';
-    return [{ code: 'noDesignLevels', message: `No cut sheet: ${reason}` }];
+        ? msg('No cut sheet: no row has a design level')
+        : msg('No cut sheet: no reading is named after a design point with an elevation');
+    return [{ code: 'noDesignLevels', message }];
   }
   const names = rows
     .filter((row) => row.name && row.intermediate !== null && row.designLevel === null)
     .map((row) => row.name);
   if (design === 'typed' || names.length === 0) return [];
-  const list =
-    names.slice(0, MAX_LISTED_NAME_COUNT).join(', ') +
-    (names.length > MAX_LISTED_NAME_COUNT ? ' and others' : '');
-  return [
-    { code: 'missingDesignLevels', message: `No design point with an elevation for ${list}` },
-  ];
+  const listedNames = names.slice(0, MAX_LISTED_NAME_COUNT).join(', ');
+  const message =
+    names.length > MAX_LISTED_NAME_COUNT
+      ? msg('No design point with an elevation for {listedNames} and others', { listedNames })
+      : msg('No design point with an elevation for {listedNames}', { listedNames });
+  return [{ code: 'missingDesignLevels', message }];
 }
 
 export function computeLevelBook(input: LevelBookInput): Outcome<LevelBook> {
@@ -100,7 +100,7 @@ export function computeLevelBook(input: LevelBookInput): Outcome<LevelBook> {
     const { rowId, name: typedName, designLevel } = readings[index];
     const isBenchmark = index === 0 || (index === readings.length - 1 && closeLevel !== null);
     const name = typedName || (isBenchmark && (index === 0 ? startName : closeName)) || '';
-    const label = name || `Reading ${index + 1}`;
+    const label = name || t('Reading {number}', { number: index + 1 });
     return {
       ...row,
       rowId,
@@ -128,7 +128,7 @@ export function previewLevels(input: PartialInputOf<typeof LEVEL_BOOK_FIELDS>): 
   return new Map(
     reduceLevels(startLevel, readings).rows.map(({ level }, index) => [
       readings[index].rowId,
-      { label: 'Reduced level', quantity: { kind: 'length', value: level } },
+      { label: msg('Reduced level'), quantity: { kind: 'length', value: level } },
     ]),
   );
 }

@@ -1,4 +1,5 @@
 import { defineCalculator } from '@/calculators/core/definition';
+import { msg } from '@/core/message';
 
 import { computeLevelBook, previewLevels } from './computeLevelBook';
 import { LEVEL_BOOK_FIELDS } from './levelBookFields';
@@ -6,15 +7,15 @@ import { buildLevelBookReport } from './levelBookReport';
 
 export const levelBookCalculator = defineCalculator({
   type: 'level-book',
-  label: 'Level book',
-  summary: 'Reduce and close a level run, with a cut sheet from design levels',
+  label: msg('Level book'),
+  summary: msg('Reduce and close a level run, with a cut sheet from design levels'),
   inputVersion: 1,
   fields: LEVEL_BOOK_FIELDS,
   computeResult: computeLevelBook,
   buildReport: buildLevelBookReport,
   previewRows: previewLevels,
   example: {
-    title: 'Peg levels from BM1',
+    title: msg('Peg levels from BM1'),
     texts: {
       startLevel: '50.000',
       design: 'typed',

@@ -1,46 +1,54 @@
 import type { Fields, InputOf } from '@/calculators/core/fields';
+import { msg } from '@/core/message';
 
-const CUT_SHEET_SECTION = 'Cut sheet';
-const METHOD_SECTION = 'Method and tolerance';
+const CUT_SHEET_SECTION = msg('Cut sheet');
+const METHOD_SECTION = msg('Method and tolerance');
 
 export const LEVEL_BOOK_FIELDS = {
   opening: {
     kind: 'choice',
-    label: 'Starts on',
+    label: msg('Starts on'),
     options: [
-      { value: 'level', label: 'A known level' },
-      { value: 'point', label: 'A project point' },
+      { value: 'level', label: msg('A known level') },
+      { value: 'point', label: msg('A project point') },
     ],
   },
-  startLevel: { kind: 'length', label: 'Benchmark level', visibleWhen: { opening: ['level'] } },
+  startLevel: {
+    kind: 'length',
+    label: msg('Benchmark level'),
+    visibleWhen: { opening: ['level'] },
+  },
   startPoint: {
     kind: 'point',
-    label: 'Benchmark',
+    label: msg('Benchmark'),
     elevation: 'required',
     visibleWhen: { opening: ['point'] },
   },
   readings: {
     kind: 'table',
-    label: 'Staff readings',
-    hint: 'Inter is an intermediate sight. A change point has its foresight and backsight on one row. An inverted staff is negative.',
-    rowLabel: 'Reading',
+    label: msg('Staff readings'),
+    hint: msg(
+      'Inter is an intermediate sight. A change point has its foresight and backsight on one row. An inverted staff is negative.',
+    ),
+    rowLabel: msg('Reading'),
+    getRowNoun: (count) => msg('{count, plural, one {reading} other {readings}}', { count }),
     minRows: 2,
     maxRows: 500,
     columns: {
-      name: { kind: 'text', label: 'Point', isNarrow: true },
-      backsight: { kind: 'length', label: 'Backsight', isOptional: true, isNarrow: true },
-      intermediate: { kind: 'length', label: 'Inter', isOptional: true, isNarrow: true },
-      foresight: { kind: 'length', label: 'Foresight', isOptional: true, isNarrow: true },
+      name: { kind: 'text', label: msg('Point'), isNarrow: true },
+      backsight: { kind: 'length', label: msg('Backsight'), isOptional: true, isNarrow: true },
+      intermediate: { kind: 'length', label: msg('Inter'), isOptional: true, isNarrow: true },
+      foresight: { kind: 'length', label: msg('Foresight'), isOptional: true, isNarrow: true },
       setupLength: {
         kind: 'length',
-        label: 'Setup length',
+        label: msg('Setup length'),
         sign: 'positive',
         isOptional: true,
         visibleWhen: { toleranceBasis: ['setupLengths'] },
       },
       designLevel: {
         kind: 'length',
-        label: 'Design level',
+        label: msg('Design level'),
         isOptional: true,
         visibleWhen: { design: ['typed'] },
       },
@@ -48,68 +56,68 @@ export const LEVEL_BOOK_FIELDS = {
   },
   closing: {
     kind: 'choice',
-    label: 'Closes on',
+    label: msg('Closes on'),
     options: [
-      { value: 'start', label: 'The same benchmark' },
-      { value: 'level', label: 'Another level' },
-      { value: 'point', label: 'Another point' },
-      { value: 'none', label: 'Not closed' },
+      { value: 'start', label: msg('The same benchmark') },
+      { value: 'level', label: msg('Another level') },
+      { value: 'point', label: msg('Another point') },
+      { value: 'none', label: msg('Not closed') },
     ],
   },
-  closeLevel: { kind: 'length', label: 'Closing level', visibleWhen: { closing: ['level'] } },
+  closeLevel: { kind: 'length', label: msg('Closing level'), visibleWhen: { closing: ['level'] } },
   closePoint: {
     kind: 'point',
-    label: 'Closing benchmark',
+    label: msg('Closing benchmark'),
     elevation: 'required',
     visibleWhen: { closing: ['point'] },
   },
   design: {
     kind: 'choice',
-    label: 'Design levels',
+    label: msg('Design levels'),
     options: [
-      { value: 'none', label: 'None' },
-      { value: 'typed', label: 'Typed' },
-      { value: 'points', label: 'Project points' },
+      { value: 'none', label: msg('None') },
+      { value: 'typed', label: msg('Typed') },
+      { value: 'points', label: msg('Project points') },
     ],
     section: CUT_SHEET_SECTION,
   },
   designPoints: {
     kind: 'pointSet',
-    label: 'Design points',
-    hint: 'A point’s elevation is the design level of the reading with the same name',
+    label: msg('Design points'),
+    hint: msg('A point’s elevation is the design level of the reading with the same name'),
     minCount: 1,
     visibleWhen: { design: ['points'] },
     section: CUT_SHEET_SECTION,
   },
   method: {
     kind: 'choice',
-    label: 'Reduction',
+    label: msg('Reduction'),
     options: [
-      { value: 'riseFall', label: 'Rise and fall' },
-      { value: 'collimation', label: 'Height of collimation' },
+      { value: 'riseFall', label: msg('Rise and fall') },
+      { value: 'collimation', label: msg('Height of collimation') },
     ],
     section: METHOD_SECTION,
   },
   toleranceBasis: {
     kind: 'choice',
-    label: 'Allowed misclosure from',
+    label: msg('Allowed misclosure from'),
     options: [
-      { value: 'setups', label: 'Number of setups' },
-      { value: 'runLength', label: 'Length of the run' },
-      { value: 'setupLengths', label: 'Length of each setup' },
+      { value: 'setups', label: msg('Number of setups') },
+      { value: 'runLength', label: msg('Length of the run') },
+      { value: 'setupLengths', label: msg('Length of each setup') },
     ],
     section: METHOD_SECTION,
   },
   runLength: {
     kind: 'length',
-    label: 'Run length',
+    label: msg('Run length'),
     sign: 'positive',
     visibleWhen: { toleranceBasis: ['runLength'] },
     section: METHOD_SECTION,
   },
   setupConstant: {
     kind: 'number',
-    label: 'Millimetres × √setups',
+    label: msg('Millimetres × √setups'),
     sign: 'positive',
     defaultText: '5',
     visibleWhen: { toleranceBasis: ['setups'] },
@@ -117,8 +125,8 @@ export const LEVEL_BOOK_FIELDS = {
   },
   distanceConstant: {
     kind: 'number',
-    label: 'Millimetres × √km',
-    hint: '12 mm × √km equals 0.05 ft × √miles',
+    label: msg('Millimetres × √km'),
+    hint: msg('12 mm × √km equals 0.05 ft × √miles'),
     sign: 'positive',
     defaultText: '12',
     visibleWhen: { toleranceBasis: ['runLength', 'setupLengths'] },

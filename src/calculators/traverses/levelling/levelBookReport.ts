@@ -1,8 +1,8 @@
+import { joinSentences, joinParts, msg, type Label, type RichText } from '@/core/message';
 import { createValue } from '@/calculators/core/reportParts';
 import { buildTable, type RowColumn } from '@/calculators/core/reportTables';
 import { createMarker, createPath } from '@/calculators/core/sketchParts';
 import { appendToGroup, includeIf } from '@/core/lists';
-import type { RichText } from '@/core/message';
 import { getNameKey } from '@/model/pointNames';
 import type { Check, OutputLevel, Report, ReportTable } from '@/model/report';
 import type { Shape, Sketch } from '@/model/sketch';
@@ -16,16 +16,19 @@ const SUM_TOLERANCE = 1e-6;
 
 function buildArithmeticCheck(
   key: string,
-  label: string,
-  terms: [name: string, value: number][],
+  label: Label,
+  terms: [name: Label, value: number][],
 ): Check {
   const [[, firstValue]] = terms;
   const isPassed = terms.every(([, value]) => Math.abs(value - firstValue) < SUM_TOLERANCE);
   const detail: RichText = isPassed
-    ? [...terms.map(([name]) => `${name} = `), { kind: 'length', value: firstValue }]
-    : terms
-        .flatMap(([name, value]) => [`${name} = `, { kind: 'length', value } as const, '; '])
-        .slice(0, -1);
+    ? joinParts([...terms.map(([name]) => name), { kind: 'length', value: firstValue }], ' = ')
+    : joinParts(
+        terms.map(([name, value]) =>
+          msg('{name} = {sum}', { name, sum: { kind: 'length', value } }),
+        ),
+        '; ',
+      );
   return { key, label, isPassed, detail };
 }
 
@@ -37,22 +40,22 @@ function buildChecks(
     ...(misclosure === null
       ? []
       : [
-          buildLimitCheck('closure', 'Closure', 'length', {
+          buildLimitCheck('closure', msg('Closure'), 'length', {
             value: misclosure,
             limit: allowedMisclosure,
           }),
         ]),
-    buildArithmeticCheck('arithmetic', 'Arithmetic', [
-      ['Backsights − foresights', sums.backsight - sums.foresight],
-      ...includeIf<[string, number]>(isRiseFall, ['rises − falls', sums.rise - sums.fall]),
-      ['last − first level', rows[rows.length - 1].level - rows[0].level],
+    buildArithmeticCheck('arithmetic', msg('Arithmetic'), [
+      [msg('Backsights − foresights'), sums.backsight - sums.foresight],
+      ...includeIf<[Label, number]>(isRiseFall, [msg('rises − falls'), sums.rise - sums.fall]),
+      [msg('last − first level'), rows[rows.length - 1].level - rows[0].level],
     ]),
     ...includeIf(
       !isRiseFall,
-      buildArithmeticCheck('intermediate_arithmetic', 'Intermediate arithmetic', [
-        ['Levels after the first', sums.level],
+      buildArithmeticCheck('intermediate_arithmetic', msg('Intermediate arithmetic'), [
+        [msg('Levels after the first'), sums.level],
         [
-          'collimations × sights − intermediates − foresights',
+          msg('collimations × sights − intermediates − foresights'),
           sums.collimation - sums.intermediate - sums.foresight,
         ],
       ]),
@@ -66,28 +69,33 @@ function buildBookTable({ rows, misclosure }: LevelBook, isRiseFall: boolean): R
     ? [
         [
           'rise',
-          'Rise',
+          msg('Rise'),
           'length',
           ({ rise }) => (rise !== null && rise > -SUM_TOLERANCE ? rise : null),
         ],
         [
           'fall',
-          'Fall',
+          msg('Fall'),
           'length',
           ({ rise }) => (rise !== null && rise <= -SUM_TOLERANCE ? -rise : null),
         ],
       ]
-    : [['collimation', 'Collimation', 'length', (row) => row.collimation]];
-  return buildTable('levels', 'Level book', rows, [
-    ['point', 'Point', 'text', (row) => row.label],
-    ['adjusted_level', 'Adjusted level', 'length', (row) => (isClosed ? row.adjustedLevel : null)],
-    ['reduced_level', 'Reduced level', 'length', (row) => row.level],
-    ['correction', 'Correction', 'length', (row) => (isClosed ? row.correction : null)],
-    ['backsight', 'Backsight', 'length', (row) => row.backsight],
-    ['intermediate', 'Intermediate', 'length', (row) => row.intermediate],
-    ['foresight', 'Foresight', 'length', (row) => row.foresight],
+    : [['collimation', msg('Collimation'), 'length', (row) => row.collimation]];
+  return buildTable('levels', msg('Level book'), rows, [
+    ['point', msg('Point'), 'text', (row) => row.label],
+    [
+      'adjusted_level',
+      msg('Adjusted level'),
+      'length',
+      (row) => (isClosed ? row.adjustedLevel : null),
+    ],
+    ['reduced_level', msg('Reduced level'), 'length', (row) => row.level],
+    ['correction', msg('Correction'), 'length', (row) => (isClosed ? row.correction : null)],
+    ['backsight', msg('Backsight'), 'length', (row) => row.backsight],
+    ['intermediate', msg('Intermediate'), 'length', (row) => row.intermediate],
+    ['foresight', msg('Foresight'), 'length', (row) => row.foresight],
     ...methodColumns,
-    ['setup_length', 'Setup length', 'length', (row) => row.setupLength],
+    ['setup_length', msg('Setup length'), 'length', (row) => row.setupLength],
   ]);
 }
 
@@ -113,17 +121,17 @@ function buildCutSheets(book: LevelBook): ReportTable[] {
   const cutRows = listCutRows(book);
   if (cutRows.length === 0) return [];
   return [
-    buildTable('cut_sheet', 'Cut sheet', cutRows, [
-      ['point', 'Point', 'text', ({ row }) => row.label],
-      ['cut', 'Cut', 'length', ({ depth }) => (depth > -SUM_TOLERANCE ? depth : null)],
-      ['fill', 'Fill', 'length', ({ depth }) => (depth <= -SUM_TOLERANCE ? -depth : null)],
+    buildTable('cut_sheet', msg('Cut sheet'), cutRows, [
+      ['point', msg('Point'), 'text', ({ row }) => row.label],
+      ['cut', msg('Cut'), 'length', ({ depth }) => (depth > -SUM_TOLERANCE ? depth : null)],
+      ['fill', msg('Fill'), 'length', ({ depth }) => (depth <= -SUM_TOLERANCE ? -depth : null)],
       [
         book.misclosure === null ? 'reduced_level' : 'adjusted_level',
-        'Level',
+        msg('Level'),
         'length',
         ({ row }) => row.adjustedLevel,
       ],
-      ['design_level', 'Design level', 'length', ({ design }) => design],
+      ['design_level', msg('Design level'), 'length', ({ design }) => design],
     ]),
   ];
 }
@@ -143,20 +151,20 @@ function drawLevels(book: LevelBook): Sketch {
     ),
   ];
   return {
-    title: 'Levels',
+    title: msg('Levels'),
     frame: {
       type: 'chart',
-      horizontalAxis: { label: 'Reading', kind: 'count' },
-      verticalAxis: { label: 'Level', kind: 'length' },
+      horizontalAxis: { label: msg('Reading'), kind: 'count' },
+      verticalAxis: { label: msg('Level'), kind: 'length' },
     },
     shapes,
     legend:
       cutRows.length === 0
         ? []
         : [
-            { role: 'construction', label: 'Design' },
-            { role: 'cut', label: 'Cut' },
-            { role: 'fill', label: 'Fill' },
+            { role: 'construction', label: msg('Design') },
+            { role: 'cut', label: msg('Cut') },
+            { role: 'fill', label: msg('Fill') },
           ],
   };
 }
@@ -202,55 +210,62 @@ export function buildLevelBookReport(
   const { rows, sums, misclosure, runLength } = book;
   const isRiseFall = input.method === 'riseFall';
   const lastLevel = rows[rows.length - 1].level;
-  const sharing =
-    input.toleranceBasis === 'setupLengths'
-      ? 'in proportion to the length of each setup'
-      : 'equally among the setups';
+
   return {
     headline:
       misclosure === null
         ? [
-            createValue('last_level', 'Last level', 'length', lastLevel),
+            createValue('last_level', msg('Last level'), 'length', lastLevel),
             createValue(
               'level_difference',
-              'From the benchmark',
+              msg('From the benchmark'),
               'length',
               lastLevel - rows[0].level,
             ),
           ]
         : [
-            createValue('misclosure', 'Misclosure', 'length', misclosure),
-            createValue('allowed_misclosure', 'Allowed', 'length', book.allowedMisclosure),
+            createValue('misclosure', msg('Misclosure'), 'length', misclosure),
+            createValue('allowed_misclosure', msg('Allowed'), 'length', book.allowedMisclosure),
           ],
     values: [
-      createValue('setup_count', 'Setups', 'count', book.setupCount),
+      createValue('setup_count', msg('Setups'), 'count', book.setupCount),
       ...includeIf(
         runLength !== null,
-        createValue('run_length', 'Run length', 'length', runLength),
+        createValue('run_length', msg('Run length'), 'length', runLength),
       ),
-      createValue('backsight_sum', 'Sum of backsights', 'length', sums.backsight),
-      createValue('foresight_sum', 'Sum of foresights', 'length', sums.foresight),
+      createValue('backsight_sum', msg('Sum of backsights'), 'length', sums.backsight),
+      createValue('foresight_sum', msg('Sum of foresights'), 'length', sums.foresight),
       ...(isRiseFall
         ? [
-            createValue('rise_sum', 'Sum of rises', 'length', sums.rise),
-            createValue('fall_sum', 'Sum of falls', 'length', sums.fall),
+            createValue('rise_sum', msg('Sum of rises'), 'length', sums.rise),
+            createValue('fall_sum', msg('Sum of falls'), 'length', sums.fall),
           ]
-        : [createValue('intermediate_sum', 'Sum of intermediates', 'length', sums.intermediate)]),
+        : [
+            createValue(
+              'intermediate_sum',
+              msg('Sum of intermediates'),
+              'length',
+              sums.intermediate,
+            ),
+          ]),
     ],
     checks: buildChecks(book, isRiseFall),
     sketches: [drawLevels(book)],
     tables: [...buildCutSheets(book), buildBookTable(book, isRiseFall)],
     levels: buildOutputLevels(book, input),
-    method: [
-      `Reduced by ${isRiseFall ? 'rise and fall' : 'height of collimation'}.`,
+    method: joinSentences([
+      isRiseFall ? msg('Reduced by rise and fall.') : msg('Reduced by height of collimation.'),
       ...includeIf(
         misclosure !== null,
-        `The misclosure, reduced minus known level, is shared ${sharing}.`,
+        msg(
+          'The misclosure, reduced minus known level, is shared {basis, select, setupLengths {in proportion to the length of each setup} other {equally among the setups}}.',
+          { basis: input.toleranceBasis ?? '' },
+        ),
       ),
       ...includeIf(
         rows[rows.length - 1].foresight === null,
-        'The last reading counts as a foresight in the sums.',
+        msg('The last reading counts as a foresight in the sums.'),
       ),
-    ].join(' '),
+    ]),
   };
 }

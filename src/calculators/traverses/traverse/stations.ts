@@ -1,3 +1,4 @@
+import { msg, t } from '@/core/message';
 import type { Fields, InputPoint } from '@/calculators/core/fields';
 import type { Traverse } from '@/domain/traverse/traverse';
 import type { OutputPoint } from '@/model/report';
@@ -5,12 +6,12 @@ import type { OutputPoint } from '@/model/report';
 export const STATION_NAME_FIELDS = {
   stationPrefix: {
     kind: 'text',
-    label: 'Station names start with',
+    label: msg('Station names start with'),
     defaultText: 'T',
     isNamePrefix: true,
-    section: 'Options',
+    section: msg('Options'),
   },
-  hasNames: { kind: 'toggle', label: 'Name the stations', section: 'Options' },
+  hasNames: { kind: 'toggle', label: msg('Name the stations'), section: msg('Options') },
 } as const satisfies Fields;
 
 export interface StationIdentity {
@@ -28,12 +29,13 @@ export function identifyStations(
   rows: readonly { rowId: string; name: string | null }[],
 ): StationIdentity[] {
   const { start, close, stationPrefix } = input;
-  const first = { key: 'start', name: start.name || 'Start', known: start };
+  const first = { key: 'start', name: start.name || t('Start'), known: start };
   const others = traverse.legs.map((_, index): StationIdentity => {
     const { rowId, name } = rows[index];
     const isLast = index === traverse.legs.length - 1;
     if (isLast && traverse.isLoop) return first;
-    if (isLast && close) return { key: 'close', name: close.name || name || 'Close', known: close };
+    if (isLast && close)
+      return { key: 'close', name: close.name || name || t('Close'), known: close };
     return { key: rowId, name: name || `${stationPrefix}${index + 1}`, known: null };
   });
   return [first, ...others];

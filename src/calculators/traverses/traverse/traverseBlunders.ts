@@ -1,3 +1,4 @@
+import { msg } from '@/core/message';
 import { computeDistance, computePolarPoint, ORIGIN } from '@/domain/geometry/plane';
 import {
   computeBestValues,
@@ -33,7 +34,7 @@ export function findTraverseBlunders(
       {
         rowIndex,
         columnKey: 'bearing',
-        label: `Leg ${rowIndex + 1} bearing`,
+        label: msg('Leg {rowNumber} bearing', { rowNumber: rowIndex + 1 }),
         kind: 'bearing',
         value: leg.bearing,
         bestValue: best.bearing,
@@ -42,7 +43,7 @@ export function findTraverseBlunders(
       {
         rowIndex,
         columnKey: 'distance',
-        label: `Leg ${rowIndex + 1} distance`,
+        label: msg('Leg {rowNumber} distance', { rowNumber: rowIndex + 1 }),
         kind: 'length',
         value: leg.distance,
         bestValue: best.distance / scaleFactor,
@@ -54,7 +55,7 @@ export function findTraverseBlunders(
   return findBlunders({
     draft,
     tableKey: 'legs',
-    legNoun: 'leg',
+    rowKind: 'leg',
     legs,
     closure,
     closureDenominator,

@@ -1,5 +1,6 @@
 import { defineCalculator } from '@/calculators/core/definition';
 import { getAppliedFactor } from '@/calculators/core/distanceScale';
+import { msg } from '@/core/message';
 import { computeTraverse } from '@/domain/traverse/traverse';
 
 import { buildStationPoints, identifyStations, STATION_NAME_FIELDS } from './stations';
@@ -8,30 +9,31 @@ import { buildStationTable, summarizeTraverse } from './traverseReport';
 
 export const traverseCalculator = defineCalculator({
   type: 'traverse',
-  label: 'Traverse',
-  summary: 'Adjust bearings and distances by Bowditch, and check the closure',
+  label: msg('Traverse'),
+  summary: msg('Adjust bearings and distances by Bowditch, and check the closure'),
   inputVersion: 1,
   outputKind: 'marks',
   usesScale: 'choice',
   fields: {
-    start: { kind: 'point', label: 'Start' },
+    start: { kind: 'point', label: msg('Start') },
     legs: {
       kind: 'table',
-      label: 'Legs',
-      rowLabel: 'Leg',
+      label: msg('Legs'),
+      rowLabel: msg('Leg'),
+      getRowNoun: (count) => msg('{count, plural, one {leg} other {legs}}', { count }),
       minRows: 1,
       maxRows: 200,
       columns: {
-        bearing: { kind: 'bearing', label: 'Bearing' },
-        distance: { kind: 'length', label: 'Distance', sign: 'positive' },
-        name: { kind: 'text', label: 'To station', visibleWhen: { hasNames: [true] } },
+        bearing: { kind: 'bearing', label: msg('Bearing') },
+        distance: { kind: 'length', label: msg('Distance'), sign: 'positive' },
+        name: { kind: 'text', label: msg('To station'), visibleWhen: { hasNames: [true] } },
       },
     },
-    closeOnStart: { kind: 'toggle', label: 'Closed on start', defaultValue: true },
+    closeOnStart: { kind: 'toggle', label: msg('Closed on start'), defaultValue: true },
     close: {
       kind: 'point',
-      label: 'Closing point',
-      hint: 'Leave blank for an open traverse',
+      label: msg('Closing point'),
+      hint: msg('Leave blank for an open traverse'),
       isOptional: true,
       visibleWhen: { closeOnStart: [false] },
     },
@@ -56,7 +58,7 @@ export const traverseCalculator = defineCalculator({
   findSuggestions: (traverse, _input, { tolerances }, draft) =>
     findTraverseBlunders(traverse, draft, tolerances.closureDenominator),
   example: {
-    title: 'Five-leg loop',
+    title: msg('Five-leg loop'),
     texts: {
       start: { name: 'CP1', e: '1000', n: '1000' },
       legs: [

@@ -2,6 +2,7 @@ import { createPositionValues, createValue } from '@/calculators/core/reportPart
 import { buildTable, createPointColumns, type RowColumn } from '@/calculators/core/reportTables';
 import { createMarker, createPath } from '@/calculators/core/sketchParts';
 import { includeIf } from '@/core/lists';
+import { type Label, msg } from '@/core/message';
 import { findCrossings } from '@/domain/area/crossings';
 import { computeSignedArea } from '@/domain/area/ring';
 import { isClosureAccepted } from '@/domain/traverse/closure';
@@ -13,25 +14,28 @@ import { buildClosureCheck, buildClosureHeadline, buildMisclosureValues } from '
 import { drawMisclosure } from '../misclosureShapes';
 import type { StationIdentity } from './stations';
 
-const RULE_METHODS: Record<AdjustmentRule, string> = {
-  bowditch:
+const RULE_METHODS: Record<AdjustmentRule, Label> = {
+  bowditch: msg(
     'Bowditch (compass rule): the misclosure, computed minus known, is shared among the stations in proportion to their distance along the traverse.',
-  transit:
+  ),
+  transit: msg(
     'Transit rule: the misclosure on each axis, computed minus known, is shared among the legs in proportion to their change of easting or northing.',
+  ),
 };
-const OPEN_METHOD =
-  'Coordinates are carried from the start by bearing and distance. Nothing checks an open traverse.';
+const OPEN_METHOD = msg(
+  'Coordinates are carried from the start by bearing and distance. Nothing checks an open traverse.',
+);
 
 function buildLoopAreaValues({ stations, isLoop, scaleFactor }: Traverse): ReportValue[] {
   const ring = stations.slice(1).map((station) => station.adjusted);
   if (!isLoop || ring.length < 3) return [];
   if (findCrossings(ring).length > 0) {
-    return [createValue('loop_area', 'Loop area', 'text', 'The loop crosses itself')];
+    return [createValue('loop_area', msg('Loop area'), 'text', msg('The loop crosses itself'))];
   }
   const area = Math.abs(computeSignedArea(ring)) / scaleFactor ** 2;
   return [
-    createValue('loop_area', 'Loop area', 'area', area),
-    createValue('loop_land_area', 'Loop land area', 'landArea', area),
+    createValue('loop_area', msg('Loop area'), 'area', area),
+    createValue('loop_land_area', msg('Loop land area'), 'landArea', area),
   ];
 }
 
@@ -49,7 +53,7 @@ function drawTraverse(
   });
   const misclosure = drawMisclosure(rawVertices, stations[stations.length - 1].adjusted, closure);
   return {
-    title: 'Traverse',
+    title: msg('Traverse'),
     frame: { type: 'project' },
     ...misclosure,
     shapes: [
@@ -61,8 +65,8 @@ function drawTraverse(
     ],
     legend: isFailed
       ? [
-          { role: 'result', label: 'Adjusted' },
-          { role: 'construction', label: 'As entered' },
+          { role: 'result', label: msg('Adjusted') },
+          { role: 'construction', label: msg('As entered') },
         ]
       : [],
   };
@@ -82,29 +86,42 @@ export function buildStationTable(
     leg: index > 0 ? legs[index - 1] : null,
   }));
   type Row = (typeof rows)[number];
-  const rawColumns = createPointColumns<Row>('raw', 'Raw ', (row) => row.raw);
-  const adjustedColumns = createPointColumns<Row>('adjusted', 'Adjusted ', (row) => row.adjusted);
-  return buildTable('stations', 'Stations', rows, [
-    ['station', 'Station', 'text', (_, index) => identities[index].name],
+  const rawColumns = createPointColumns<Row>('raw', [msg('Raw E'), msg('Raw N')], (row) => row.raw);
+  const adjustedColumns = createPointColumns<Row>(
+    'adjusted',
+    [msg('Adjusted E'), msg('Adjusted N')],
+    (row) => row.adjusted,
+  );
+  return buildTable('stations', msg('Stations'), rows, [
+    ['station', msg('Station'), 'text', (_, index) => identities[index].name],
     ...(closure ? adjustedColumns : rawColumns),
     ...heightColumns,
     ...includeIf<RowColumn<Row>>(
       closure !== null,
-      ...createPointColumns<Row>('correction', 'Correction ', (row) => row.correction),
+      ...createPointColumns<Row>(
+        'correction',
+        [msg('Correction E'), msg('Correction N')],
+        (row) => row.correction,
+      ),
       ...rawColumns,
-      ['adjusted_bearing', 'Adjusted bearing', 'bearing', ({ leg }) => leg?.adjusted.bearing],
-      ['adjusted_distance', 'Adjusted distance', 'length', ({ leg }) => leg?.adjusted.distance],
+      ['adjusted_bearing', msg('Adjusted bearing'), 'bearing', ({ leg }) => leg?.adjusted.bearing],
+      [
+        'adjusted_distance',
+        msg('Adjusted distance'),
+        'length',
+        ({ leg }) => leg?.adjusted.distance,
+      ],
     ),
-    ['bearing', 'Leg bearing', 'bearing', ({ leg }) => leg?.bearing],
-    ['distance', 'Leg distance', 'length', ({ leg }) => leg?.distance],
+    ['bearing', msg('Leg bearing'), 'bearing', ({ leg }) => leg?.bearing],
+    ['distance', msg('Leg distance'), 'length', ({ leg }) => leg?.distance],
     [
       'grid_distance',
-      'Grid distance',
+      msg('Grid distance'),
       'length',
       ({ leg }) => (leg && scaleFactor !== 1 ? leg.distance * scaleFactor : null),
     ],
-    ...createPointColumns<Row>('delta', 'Δ', ({ leg }) => leg?.delta),
-    ['cumulative_distance', 'Distance from start', 'length', (row) => row.cumulativeDistance],
+    ...createPointColumns<Row>('delta', [msg('ΔE'), msg('ΔN')], ({ leg }) => leg?.delta),
+    ['cumulative_distance', msg('Distance from start'), 'length', (row) => row.cumulativeDistance],
   ]);
 }
 
@@ -116,11 +133,16 @@ export function summarizeTraverse(
   closureDenominator: number,
 ): Pick<Report, 'headline' | 'values' | 'checks' | 'sketches' | 'method'> {
   const { closure, stations } = traverse;
-  const totalLength = createValue('total_length', 'Total length', 'length', traverse.totalLength);
+  const totalLength = createValue(
+    'total_length',
+    msg('Total length'),
+    'length',
+    traverse.totalLength,
+  );
   if (!closure) {
     const end = stations[stations.length - 1].raw;
     return {
-      headline: createPositionValues('end', 'End', end),
+      headline: createPositionValues('end', msg('End'), end),
       values: [totalLength],
       checks: [],
       sketches: [drawTraverse(traverse, identities, false)],

@@ -1,3 +1,4 @@
+import { msg } from '@/core/message';
 import type { Warning } from '@/core/outcome';
 import { computeMaximum } from '@/core/statistics';
 import type { Calibration, CalibrationPair, Georeference } from '@/model/georeference';
@@ -75,38 +76,36 @@ function findHorizontalWarnings(fit: HorizontalFit, isLocalGrid: boolean): Warni
   if (isLocalGrid && fit.model === 'shift') {
     warnings.push({
       code: 'unoriented',
-      message: 'Grid north is taken as true north. Add a second mark to orient the grid.',
+      message: msg('Grid north is taken as true north. Add a second mark to orient the grid.'),
     });
   }
   if (!isLocalGrid && Math.hypot(fit.shift.e, fit.shift.n) > MAX_SHIFT_METRES) {
     warnings.push({
       code: 'large-shift',
-      message: [
-        'Positions move by ',
-        { kind: 'length', value: Math.hypot(fit.shift.e, fit.shift.n) },
-        '. The marks may be on another grid: try Identify the grid, or choose Local grid for site coordinates.',
-      ],
+      message: msg(
+        'Positions move by {length}. The marks may be on another grid: try Identify the grid, or choose Local grid for site coordinates.',
+        { length: { kind: 'length', value: Math.hypot(fit.shift.e, fit.shift.n) } },
+      ),
     });
   } else if (!isLocalGrid && Math.abs(fit.rotation) > MAX_ROTATION_DEGREES) {
     warnings.push({
       code: 'large-rotation',
-      message: 'The rotation is large for a national grid. Check the known coordinates.',
+      message: msg('The rotation is large for a national grid. Check the known coordinates.'),
     });
   }
   if (fit.rotationSigma > MAX_ROTATION_DEGREES) {
     warnings.push({
       code: 'weak-rotation',
-      message: [
-        'The rotation is uncertain by ±',
-        { kind: 'angle', value: fit.rotationSigma },
-        ' (1σ). Use marks farther apart, or a more accurate receiver.',
-      ],
+      message: msg(
+        'The rotation is uncertain by ±{rotationSigma} (1σ). Use marks farther apart, or a more accurate receiver.',
+        { rotationSigma: { kind: 'angle', value: fit.rotationSigma } },
+      ),
     });
   }
   if (Math.abs(fit.scale - 1) > MAX_SCALE_DEVIATION) {
     warnings.push({
       code: 'large-scale',
-      message: 'The scale is far from 1. Check the known coordinates and their unit.',
+      message: msg('The scale is far from 1. Check the known coordinates and their unit.'),
     });
   }
   return warnings;
@@ -114,11 +113,15 @@ function findHorizontalWarnings(fit: HorizontalFit, isLocalGrid: boolean): Warni
 
 function findVerticalWarnings(fit: VerticalFit, { verticalModel }: Calibration): Warning[] {
   if (fit.model !== verticalModel) {
-    const message = 'A tilt needs three benchmarks that are not in line. Heights are only shifted.';
+    const message = msg(
+      'A tilt needs three benchmarks that are not in line. Heights are only shifted.',
+    );
     return [{ code: 'no-plane', message }];
   }
   if (fit.tilt <= MAX_TILT) return [];
-  return [{ code: 'large-tilt', message: 'The tilt is steep. Check the levels and pole heights.' }];
+  return [
+    { code: 'large-tilt', message: msg('The tilt is steep. Check the levels and pole heights.') },
+  ];
 }
 
 function findMaxMagnitude(values: (number | null)[], requiredCount: number): number | null {
@@ -140,7 +143,9 @@ export function checkCalibration(georeference: Georeference, grid: ProjectGrid):
     ...(vertical ? findVerticalWarnings(vertical, calibration) : []),
   ];
   if (horizontalResiduals.some((residual) => residual.distance === null)) {
-    const message = `A mark was measured outside the area of ${grid.name} and is not used.`;
+    const message = msg('A mark was measured outside the area of {name} and is not used.', {
+      name: grid.name,
+    });
     warnings.push({ code: 'off-grid', message });
   }
   if (
@@ -149,8 +154,9 @@ export function checkCalibration(georeference: Georeference, grid: ProjectGrid):
   ) {
     warnings.unshift({
       code: 'outlier',
-      message:
+      message: msg(
         'The marks disagree by more than the GPS accuracy explains. Switch them off one at a time to find the wrong one.',
+      ),
     });
   }
   return {

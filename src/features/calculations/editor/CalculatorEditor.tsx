@@ -1,3 +1,4 @@
+import { formatLabel, t } from '@/core/message';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
@@ -5,7 +6,6 @@ import { View } from 'react-native';
 import { readStaleness } from '@/application/dependencies/readDependencies';
 import { hasStaleValue } from '@/application/dependencies/staleness';
 import { applyDraftEdit } from '@/calculators/core/editDraft';
-import { t } from '@/core/message';
 import { SaveGuard } from '@/features/autosave/SaveGuard';
 import { describeSaveState } from '@/features/autosave/useAutosave';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
@@ -54,8 +54,8 @@ export function CalculatorEditor(options: EditorOptions): ReactElement {
     ? t('The inputs have changed. Calculate again.')
     : (isSourceChanged && t('Project data that it uses has changed.')) || null;
   const exportDisabledReason = result
-    ? staleReason && `The result is stale. ${staleReason}`
-    : 'Calculate first, then export.';
+    ? staleReason && t('The result is stale. {staleReason}', { staleReason })
+    : t('Calculate first, then export.');
 
   /** Resolves to whether the result on screen is saved and current. An update restarts the editor. */
   const prepareResult = async (): Promise<boolean> => {
@@ -81,12 +81,12 @@ export function CalculatorEditor(options: EditorOptions): ReactElement {
   };
   const saveCalculation = async (): Promise<void> => {
     if ((autosave.isSaved && createdAt !== null) || (await autosave.saveNow()))
-      showToast({ message: `Saved in ${projectName}` });
+      showToast({ message: t('Saved in {projectName}', { projectName }) });
   };
   const applySuggestion = ({ edits }: Suggestion): void =>
     editor.applyDraft(
       edits.reduce((edited, edit) => applyDraftEdit(definition.fields, edited, edit), draft),
-      'Change applied',
+      t('Change applied'),
     );
 
   const resultView = result && (
@@ -115,12 +115,12 @@ export function CalculatorEditor(options: EditorOptions): ReactElement {
   );
   return (
     <Screen
-      title={definition.label}
+      title={formatLabel(definition.label)}
       subtitle={describeSaveState(autosave, createdAt !== null)}
       isFullBleed
       headerActions={
         <>
-          <Button label="Save" variant="plain" onPress={saveCalculation} />
+          <Button label={t('Save')} variant="plain" onPress={saveCalculation} />
           <CalculatorMenu
             editor={editor}
             prepareResult={prepareResult}
@@ -131,12 +131,17 @@ export function CalculatorEditor(options: EditorOptions): ReactElement {
       actions={
         <>
           <Button
-            label="Export CSV"
+            label={t('Export CSV')}
             icon={Share}
             disabledReason={exportDisabledReason}
             onPress={exportCsv}
           />
-          <Button label="Calculate" variant="primary" isExpanded onPress={editor.calculateResult} />
+          <Button
+            label={t('Calculate')}
+            variant="primary"
+            isExpanded
+            onPress={editor.calculateResult}
+          />
         </>
       }
     >
@@ -160,8 +165,8 @@ export function CalculatorEditor(options: EditorOptions): ReactElement {
               {resultView ?? (
                 <EmptyState
                   icon={getCalculatorIcon(definition.type)}
-                  title="No result yet"
-                  message="Fill in the inputs and choose Calculate."
+                  title={t('No result yet')}
+                  message={t('Fill in the inputs and choose Calculate.')}
                 />
               )}
             </ScrollArea>

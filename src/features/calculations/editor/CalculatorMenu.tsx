@@ -5,6 +5,7 @@ import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
+import { t } from '@/core/message';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { useSettings } from '@/features/data';
@@ -60,26 +61,26 @@ export function CalculatorMenu({
 
   return (
     <MenuButton
-      label="Calculation menu"
-      title={editor.form.values.title || 'Calculation'}
+      label={t('Calculation menu')}
+      title={editor.form.values.title || t('Calculation')}
       items={[
         {
-          label: 'Export PDF',
-          detail: 'A computation sheet to check and sign',
+          label: t('Export PDF'),
+          detail: t('A computation sheet to check and sign'),
           icon: FileText,
           disabledReason: exportDisabledReason,
           onPress: exportPdf,
         },
         {
-          label: 'Export for CAD or GIS',
-          detail: 'The figure and its points as DXF, LandXML, KML and more',
+          label: t('Export for CAD or GIS'),
+          detail: t('The figure and its points as DXF, LandXML, KML and more'),
           icon: Share,
           disabledReason:
-            exportDisabledReason ?? (hasCoordinates ? null : 'This result has no coordinates.'),
+            exportDisabledReason ?? (hasCoordinates ? null : t('This result has no coordinates.')),
           onPress: openExport,
         },
-        { label: 'Duplicate', icon: Copy, onPress: openDuplicate },
-        { label: 'Delete', icon: Trash, isDestructive: true, onPress: leaveAndDelete },
+        { label: t('Duplicate'), icon: Copy, onPress: openDuplicate },
+        { label: t('Delete'), icon: Trash, isDestructive: true, onPress: leaveAndDelete },
       ]}
     />
   );

@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 import { computeDraft } from '@/application/calculations/computeDraft';
 import { planCalculationSave } from '@/application/calculations/planCalculationSave';
 import type { CalculatorDefinition } from '@/calculators/core/definition';
+import { formatLabel, t } from '@/core/message';
 import { type Autosave, useAutosave } from '@/features/autosave/useAutosave';
 import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
 import { useStore } from '@/features/data';
@@ -73,7 +74,7 @@ export function useCalculationEditor(options: EditorOptions): CalculationEditor 
       id: calculationId,
       projectId: project.id,
       type: definition.type,
-      title: values.title.trim() || definition.label,
+      title: values.title.trim() || formatLabel(definition.label),
       status: getStoredStatus(values),
       createdAt: (createdAtRef.current ??= updatedAt),
       updatedAt,
@@ -103,7 +104,7 @@ export function useCalculationEditor(options: EditorOptions): CalculationEditor 
     Keyboard.dismiss();
     dismissDraftUndoToast();
     const typedDraft = form.getValues().draft;
-    const computed = await runWithProgress('Calculating', (jobOptions) =>
+    const computed = await runWithProgress(t('Calculating'), (jobOptions) =>
       computeDraft(
         store,
         { id: calculationId, projectId: project.id, draft: typedDraft },
@@ -111,7 +112,10 @@ export function useCalculationEditor(options: EditorOptions): CalculationEditor 
         jobOptions,
       ),
     ).catch(() =>
-      form.setErrors({ message: 'This could not be calculated. Check the inputs.', isFirst: true }),
+      form.setErrors({
+        message: t('This could not be calculated. Check the inputs.'),
+        isFirst: true,
+      }),
     );
     if (!computed) return;
     const { draft, outcome } = computed;

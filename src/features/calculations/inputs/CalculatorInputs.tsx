@@ -1,3 +1,4 @@
+import { formatLabel, t } from '@/core/message';
 import { type ReactElement, useDeferredValue, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -83,10 +84,14 @@ export function CalculatorInputs({ definition, editor }: CalculatorInputsProps):
     const converted = convertDraft(fields, draft, { ...draft.format, ...change });
     if (converted.blockingText === null) form.updateDraft(() => converted.draft);
     else
-      showErrorToast(`Correct or clear ${converted.blockingText} first: it cannot be converted.`);
+      showErrorToast(
+        t('Correct or clear {blockingText} first: it cannot be converted.', {
+          blockingText: converted.blockingText,
+        }),
+      );
   };
   const loadExample = (): void => {
-    form.setValues({ title: definition.example.title });
+    form.setValues({ title: formatLabel(definition.example.title) });
     editor.applyDraft(convertDraft(fields, createExampleDraft(definition), draft.format).draft);
   };
 
@@ -96,28 +101,33 @@ export function CalculatorInputs({ definition, editor }: CalculatorInputsProps):
       <Column>
         <Row style={styles.titleRow}>
           <TextField
-            label="Title"
+            label={t('Title')}
             isExpanded
             maxLength={MAX_CALCULATION_TITLE_LENGTH}
             value={title}
             onChangeText={(text) => form.setValues({ title: text })}
           />
-          {isBlankDraft(fields, draft) && <Button label="Try an example" onPress={loadExample} />}
+          {isBlankDraft(fields, draft) && (
+            <Button label={t('Try an example')} onPress={loadExample} />
+          )}
         </Row>
         {draft.format.lengthUnit !== format.lengthUnit && (
           <Notice
             status="info"
-            message={`These inputs were typed in ${LENGTH_UNIT_SYMBOLS[draft.format.lengthUnit]}. Results are in ${projectUnit}.`}
+            message={t(
+              'These inputs were typed in {lengthUnitSymbol}. Results are in {projectUnit}.',
+              { lengthUnitSymbol: LENGTH_UNIT_SYMBOLS[draft.format.lengthUnit], projectUnit },
+            )}
           >
             <Button
-              label={`Convert inputs to ${projectUnit}`}
+              label={t('Convert inputs to {projectUnit}', { projectUnit })}
               onPress={() => changeFormat({ lengthUnit: format.lengthUnit })}
             />
           </Notice>
         )}
         {hasAngleField({ fields, values: draft.values }) && (
           <Choice
-            label="Angle format"
+            label={t('Angle format')}
             options={UNIT_CHOICES.angleFormat.options}
             value={draft.format.angleFormat}
             onChange={(angleFormat) => changeFormat({ angleFormat })}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { ValuePath } from '@/calculators/core/editDraft';
 import type { ColumnField } from '@/calculators/core/fields';
 import type { PointPart } from '@/calculators/core/tableSlots';
+import { formatLabel } from '@/core/message';
 import type { CellValue, PointValue } from '@/model/draft';
 import { Choice } from '@/ui/Choice';
 import { FieldError } from '@/ui/FieldError';
@@ -31,9 +32,9 @@ export function CellInput({ path, field, value, errors, ...props }: CellInputPro
   const { entryFormat, changeValue } = useInputEnvironment();
   const onChange = (newValue: CellValue): void => changeValue(path, newValue);
   const { accessibilityLabel, isLabelHidden } = props;
-  const { label } = field;
+  const label = formatLabel(field.label);
   // A table shows the hints of its columns once, above its rows.
-  const hint = path.length === 1 ? field.hint : undefined;
+  const hint = path.length === 1 ? formatLabel(field.hint) : undefined;
   const error = errors?.message;
   const textProps = {
     ...props,
@@ -63,7 +64,7 @@ export function CellInput({ path, field, value, errors, ...props }: CellInputPro
         <>
           {field.kind === 'choice' ? (
             <Choice
-              label={label}
+              label={formatLabel(label)}
               accessibilityLabel={accessibilityLabel}
               isLabelHidden={isLabelHidden}
               hint={hint}
@@ -73,7 +74,7 @@ export function CellInput({ path, field, value, errors, ...props }: CellInputPro
             />
           ) : (
             <Toggle
-              label={label}
+              label={formatLabel(label)}
               accessibilityLabel={accessibilityLabel}
               hint={hint}
               value={value as boolean}

@@ -1,3 +1,4 @@
+import { t } from '@/core/message';
 import { type ReactElement, useMemo } from 'react';
 import { useDebounce } from 'use-debounce';
 
@@ -43,8 +44,10 @@ export function DistanceBasisChoice({
   return (
     <>
       <Choice
-        label="Distances"
-        hint={`Grid = ground × ${formatValue({ kind: 'factor', value: factor }, displayFormat)}, the combined scale factor here`}
+        label={t('Distances')}
+        hint={t('Grid = ground × {factor}, the combined scale factor here', {
+          factor: formatValue({ kind: 'factor', value: factor }, displayFormat),
+        })}
         options={DISTANCE_BASIS_OPTIONS}
         value={draft.distanceBasis ?? 'ground'}
         onChange={(distanceBasis) => updateDraft((current) => ({ ...current, distanceBasis }))}
@@ -52,8 +55,10 @@ export function DistanceBasisChoice({
       {!isHeightKnown && draft.distanceBasis !== 'grid' && (
         <Notice
           status="warning"
-          title="This factor is for sea level"
-          message="On higher ground it is wrong by 1 part in 64,000 for every 100 m (330 ft). Set the site height under Coordinate system in the project menu."
+          title={t('This factor is for sea level')}
+          message={t(
+            'On higher ground it is wrong by 1 part in 64,000 for every 100 m (330 ft). Set the site height under Coordinate system in the project menu.',
+          )}
         />
       )}
     </>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { isDefaultValue, isFieldVisible, type Scope } from '@/calculators/core/draft';
 import type { Field, Fields, RowPreviews } from '@/calculators/core/fields';
+import { formatLabel, getLabelId } from '@/core/message';
 import type {
   CellValue,
   DatasetValue,
@@ -74,7 +75,7 @@ const FieldInput = memo(function FieldInput({
           field={field}
           value={value as CellValue}
           errors={errors}
-          accessibilityLabel={field.label}
+          accessibilityLabel={formatLabel(field.label)}
         />
       )}
     </ErrorAnchor>
@@ -122,7 +123,10 @@ interface FieldListProps {
 export function FieldList({ fields, values, errors, previews }: FieldListProps): ReactElement {
   const scope = useVisibilityScope(fields, values);
   const { axisOrder } = useInputEnvironment().displayFormat;
-  const getSection = (key: string): string | undefined => fields[key].section;
+  const getSection = (key: string): string | undefined => {
+    const { section } = fields[key];
+    return section && getLabelId(section);
+  };
   const renderField = (key: string): ReactElement => (
     <FieldInput
       key={key}
@@ -137,7 +141,7 @@ export function FieldList({ fields, values, errors, previews }: FieldListProps):
   const renderSection = (keys: string[]): ReactElement => (
     <Disclosure
       key={getSection(keys[0])}
-      title={getSection(keys[0]) ?? ''}
+      title={formatLabel(fields[keys[0]].section ?? '')}
       shouldOpen={keys.some((key) => !isDefaultValue(fields[key], values[key]))}
       isForcedOpen={keys.some((key) => findFirstError(errors.children?.[key]))}
     >
@@ -153,9 +157,7 @@ export function FieldList({ fields, values, errors, previews }: FieldListProps):
         getSection(keys[0]) === undefined ? (
           keys.map(renderField)
         ) : (
-          <View key={`section ${getSection(keys[0])}`}>
-            {groupRuns(keys, getSection).map(renderSection)}
-          </View>
+          <View key={`section-${keys[0]}`}>{groupRuns(keys, getSection).map(renderSection)}</View>
         ),
       )}
     </Column>

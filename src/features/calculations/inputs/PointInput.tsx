@@ -1,3 +1,4 @@
+import { formatLabel, t } from '@/core/message';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -10,7 +11,6 @@ import {
   POINT_PART_LABELS,
   type PointPart,
 } from '@/calculators/core/tableSlots';
-import { t } from '@/core/message';
 import type { PointValue } from '@/model/draft';
 import { MAX_POINT_NAME_LENGTH } from '@/model/point';
 import { Button } from '@/ui/Button';
@@ -69,7 +69,7 @@ export function PointInput({
   const namedPoint = isNameEdited && !value.link && findPointValue(value.name);
 
   const renderPart = (part: PointPart): ReactElement => {
-    const label = POINT_PART_LABELS[part];
+    const label = formatLabel(POINT_PART_LABELS[part]);
     const props = {
       label,
       accessibilityLabel: `${accessibilityLabel} ${label}`,
@@ -115,10 +115,10 @@ export function PointInput({
     <Column gap="xs">
       {!isLabelHidden && (
         <Row style={styles.header}>
-          <Text variant="strong">{field.label}</Text>
+          <Text variant="strong">{formatLabel(field.label)}</Text>
           <Button
-            label="Choose"
-            accessibilityLabel={`Choose ${accessibilityLabel}`}
+            label={t('Choose')}
+            accessibilityLabel={t('Choose {accessibilityLabel}', { accessibilityLabel })}
             icon={MapPin}
             variant="plain"
             onPress={() => setIsPicking(true)}
@@ -158,7 +158,7 @@ export function PointInput({
       )}
       {namedPoint && (
         <Button
-          label={`Use project point ${namedPoint.name}`}
+          label={t('Use project point {name}', { name: namedPoint.name })}
           onPress={() => onChange(namedPoint)}
         />
       )}

@@ -1,9 +1,9 @@
+import { formatLabel, msg, t, type Label } from '@/core/message';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 
 import type { DatasetField, PointSetField } from '@/calculators/core/fields';
 import { refreshPointSet } from '@/calculators/core/refreshLinks';
-import { formatLabel, t } from '@/core/message';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { useDatasets, usePoints } from '@/features/data';
 import { PointPicker } from '@/features/points/PointPicker';
@@ -36,10 +36,10 @@ interface ChooserProps {
   children?: ReactNode;
 }
 
-const DATASET_SOURCES: Record<DatasetKind, string> = {
-  alignment: 'Calculate an Alignment, or import one from a LandXML file.',
-  surface: 'Calculate a Surface, or import one from a LandXML file.',
-  linework: 'Import linework from a DXF, LandXML, GeoJSON or KML file.',
+const DATASET_SOURCES: Record<DatasetKind, Label> = {
+  alignment: msg('Calculate an Alignment, or import one from a LandXML file.'),
+  surface: msg('Calculate a Surface, or import one from a LandXML file.'),
+  linework: msg('Import linework from a DXF, LandXML, GeoJSON or KML file.'),
 };
 
 function Chooser({ field, summary, error, renderSheet, children }: ChooserProps): ReactElement {
@@ -48,18 +48,18 @@ function Chooser({ field, summary, error, renderSheet, children }: ChooserProps)
     <>
       <Row>
         <Column gap="none" isExpanded>
-          <Text variant="label">{field.label}</Text>
+          <Text variant="label">{formatLabel(field.label)}</Text>
           <Text variant="strong">{summary}</Text>
         </Column>
         {children}
         <Button
-          label="Choose"
-          accessibilityLabel={`Choose ${field.label}`}
+          label={t('Choose')}
+          accessibilityLabel={t('Choose {label}', { label: field.label })}
           onPress={() => setIsOpen(true)}
         />
       </Row>
       {error && <FieldError message={error} />}
-      {field.hint && <Text variant="label">{field.hint}</Text>}
+      {field.hint && <Text variant="label">{formatLabel(field.hint)}</Text>}
       {isOpen && renderSheet(() => setIsOpen(false))}
     </>
   );
@@ -148,21 +148,28 @@ export function DatasetInput({
     changeValue([fieldKey], { type: 'dataset', link });
   const items: MenuItem[] = datasets.map(({ id, name, revision, calculationId }) => ({
     label: name,
-    detail: calculationId ? 'Calculated' : 'Imported',
+    detail: calculationId ? t('Calculated') : t('Imported'),
     onPress: () => setLink({ datasetId: id, name, revision }),
   }));
   if (datasets.length === 0) {
     const disabledReason = DATASET_SOURCES[field.datasetKind];
-    items.push({ label: `No ${field.datasetKind} yet`, disabledReason, onPress: () => undefined });
+    items.push({
+      label: t('No {datasetKind} yet', { datasetKind: field.datasetKind }),
+      disabledReason: formatLabel(disabledReason),
+      onPress: () => undefined,
+    });
   }
-  if (field.isOptional && value.link) items.push({ label: 'None', onPress: () => setLink(null) });
+  if (field.isOptional && value.link)
+    items.push({ label: t('None'), onPress: () => setLink(null) });
   const name = datasets.find(({ id }) => id === value.link?.datasetId)?.name ?? value.link?.name;
   return (
     <Chooser
       field={field}
-      summary={name ?? 'None chosen'}
+      summary={name ?? t('None chosen')}
       error={error}
-      renderSheet={(onClose) => <MenuSheet title={field.label} items={items} onClose={onClose} />}
+      renderSheet={(onClose) => (
+        <MenuSheet title={formatLabel(field.label)} items={items} onClose={onClose} />
+      )}
     />
   );
 }

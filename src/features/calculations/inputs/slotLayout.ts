@@ -2,6 +2,7 @@ import type { ViewStyle } from 'react-native';
 
 import type { ColumnField } from '@/calculators/core/fields';
 import type { PointPart, TableSlot } from '@/calculators/core/tableSlots';
+import { formatLabel } from '@/core/message';
 import { getEntryUnit } from '@/quantities/formatEntry';
 import type { EntryFormat } from '@/quantities/units';
 import { SPACING } from '@/ui/theme';
@@ -18,7 +19,10 @@ export function getSlotWidth(column: ColumnField, part: PointPart | null): numbe
   if (part) return PART_WIDTHS[part];
   switch (column.kind) {
     case 'choice':
-      return column.options.reduce((width, { label }) => width + 24 + 9 * label.length, 0);
+      return column.options.reduce(
+        (width, { label }) => width + 24 + 9 * formatLabel(label).length,
+        0,
+      );
     case 'toggle':
       return 220;
     case 'text':
@@ -41,7 +45,9 @@ export function getLabelledWidth(
   { column, label, entryKind }: TableSlot,
   format: EntryFormat,
 ): number {
-  const text = entryKind ? `${label} (${getEntryUnit(entryKind, format)})` : label;
+  const text = entryKind
+    ? `${formatLabel(label)} (${getEntryUnit(entryKind, format)})`
+    : formatLabel(label);
   return Math.max(getSlotWidth(column, null), text.length * LABEL_CHARACTER_WIDTH);
 }
 

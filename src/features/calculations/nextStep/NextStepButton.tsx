@@ -5,6 +5,7 @@ import { type ReactElement, useState } from 'react';
 
 import { createStepDraft, listNextSteps, type StepSource } from '@/calculators/nextSteps';
 import { findCalculator } from '@/calculators/registry';
+import { formatLabel, t } from '@/core/message';
 import { requireValue } from '@/core/outcome';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { getProjectRoute } from '@/features/currentProject/projectRoute';
@@ -41,7 +42,12 @@ export function NextStepButton({
       // Back then leads to the project, however many steps were taken.
       router.replace(getProjectRoute(projectId, `calculation/${id}?type=${step.type}`));
     };
-    return { label, detail: summary, icon: getCalculatorIcon(step.type), onPress };
+    return {
+      label: formatLabel(label),
+      detail: formatLabel(summary),
+      icon: getCalculatorIcon(step.type),
+      onPress,
+    };
   });
   const addStakeout = (label: string, query: string): void => {
     const onPress = (): void => router.push(getProjectRoute(projectId, `stakeout?${query}`));
@@ -49,14 +55,17 @@ export function NextStepButton({
   };
   const { dataset, points } = source;
   const firstPoint = points.find((point) => point.positionOrigin?.calculationId === calculationId);
-  if (firstPoint) addStakeout('Stake out the points', `pointId=${firstPoint.id}`);
-  if (dataset) addStakeout(`Stake out the ${dataset.kind}`, `datasetId=${dataset.id}`);
+  if (firstPoint) addStakeout(t('Stake out the points'), `pointId=${firstPoint.id}`);
+  if (dataset)
+    addStakeout(t('Stake out the {kind}', { kind: dataset.kind }), `datasetId=${dataset.id}`);
 
   if (items.length === 0) return null;
   return (
     <>
-      <Button label="Next step" icon={ArrowRight} isExpanded onPress={() => setIsOpen(true)} />
-      {isOpen && <MenuSheet title="Next step" items={items} onClose={() => setIsOpen(false)} />}
+      <Button label={t('Next step')} icon={ArrowRight} isExpanded onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <MenuSheet title={t('Next step')} items={items} onClose={() => setIsOpen(false)} />
+      )}
     </>
   );
 }

@@ -1,6 +1,7 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import type { ReactElement } from 'react';
 
+import { t } from '@/core/message';
 import { formatReportValues } from '@/features/report/formatReport';
 import type { Report } from '@/model/report';
 import type { DisplayFormat } from '@/quantities/units';
@@ -20,7 +21,7 @@ export function ResultLink({ report, format, isStale, onPress }: ResultLinkProps
   // An answer is not shown apart from a failed check or a warning.
   const isClean =
     !isStale && report.warnings.length === 0 && report.checks.every(({ isPassed }) => isPassed);
-  const label = answer && isClean ? formatLabelledValue(answer) : 'View the result';
+  const label = answer && isClean ? formatLabelledValue(answer) : t('View the result');
   // A no-break space keeps a unit on the line of its number.
   return <Button label={label.replace(/(\d) /g, '$1\u00a0')} icon={ArrowDown} onPress={onPress} />;
 }

@@ -1,3 +1,4 @@
+import { t } from '@/core/message';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, type ReactNode, useDeferredValue, useEffect, useRef } from 'react';
 import type { View } from 'react-native';
@@ -42,8 +43,11 @@ export function ResultView({
   const isAnswerPainted = useDeferredValue<Report | null>(report, null) === report;
   const isStale = staleReason !== null;
   return (
-    <Column ref={viewRef} collapsable={false} role="region" aria-label="Result" gap="xl">
-      <Section title="Result" accessory={<StatusBadge status={isStale ? 'stale' : 'computed'} />}>
+    <Column ref={viewRef} collapsable={false} role="region" aria-label={t('Result')} gap="xl">
+      <Section
+        title={t('Result')}
+        accessory={<StatusBadge status={isStale ? 'stale' : 'computed'} />}
+      >
         {isStale && <Notice status="warning" message={staleReason} />}
         <ReportAnswer report={report} format={format} isStale={isStale} />
         {!isStale &&
@@ -58,8 +62,8 @@ export function ResultView({
               >
                 {suggestion.edits.length > 0 && (
                   <Button
-                    label="Apply"
-                    accessibilityLabel={`Apply: ${title}`}
+                    label={t('Apply')}
+                    accessibilityLabel={t('Apply: {title}', { title })}
                     onPress={() => onApplySuggestion(suggestion)}
                   />
                 )}

@@ -2,9 +2,9 @@ import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 
 import { createRow } from '@/calculators/core/draft';
 import type { ProseSegment, TableField } from '@/calculators/core/fields';
+import { formatLabel, t } from '@/core/message';
 import type { DraftRow } from '@/model/draft';
 import { describeEntry } from '@/quantities/formatEntry';
-import { formatCount } from '@/quantities/formatText';
 import { parseEntry } from '@/quantities/parseEntry';
 import type { EntryFormat } from '@/quantities/units';
 import { Button } from '@/ui/Button';
@@ -35,9 +35,9 @@ function describeCells(
     if (!text || column.kind === 'text' || column.kind === 'toggle' || column.kind === 'point')
       return [];
     if (column.kind === 'choice')
-      return column.options.find(({ value }) => value === text)?.label ?? [];
-    const reading = parseEntry(text, column.kind, format);
-    return `${column.label.toLowerCase()} ${reading.ok ? describeEntry(reading.value, column.kind, format) : text}`;
+      return formatLabel(column.options.find(({ value }) => value === text)?.label) ?? [];
+    const parseResult = parseEntry(text, column.kind, format);
+    return `${formatLabel(table.proseReader?.columnNames[key] ?? column.label)} ${parseResult.ok ? describeEntry(parseResult.value, column.kind, format) : text}`;
   });
   return parts.join(', ');
 }
@@ -52,13 +52,15 @@ export function ProseSheet({ table, reader, onAddRows, onClose }: ProseSheetProp
     [reader, deferredText, entryFormat],
   );
   const rowCells = segments.flatMap(({ cells }) => (cells ? [cells] : []));
-  const noun = table.rowLabel.toLowerCase();
+  const count = rowCells.length;
   const addButton = (
     <Button
-      label={`Add ${formatCount(rowCells.length, noun)}`}
+      label={t('Add {count} {rows}', { count, rows: table.getRowNoun(count) })}
       variant="primary"
       isExpanded
-      disabledReason={rowCells.length === 0 ? `No ${noun} has been read from the text` : null}
+      disabledReason={
+        count === 0 ? t('No {row} has been read from the text', { row: table.getRowNoun(1) }) : null
+      }
       onPress={() => {
         onClose();
         onAddRows(rowCells.map((cells) => createRow(table, cells)));
@@ -66,9 +68,9 @@ export function ProseSheet({ table, reader, onAddRows, onClose }: ProseSheetProp
     />
   );
   return (
-    <Sheet title={reader.label} actions={addButton} onClose={onClose}>
+    <Sheet title={formatLabel(reader.label)} actions={addButton} onClose={onClose}>
       <TextField
-        label="Text"
+        label={t('Text')}
         multiline
         autoFocus
         autoCorrect={false}
@@ -85,7 +87,12 @@ export function ProseSheet({ table, reader, onAddRows, onClose }: ProseSheetProp
             <Text color="mutedText">{segment.text.trim()}</Text>
           </Column>
         ) : (
-          <Notice key={index} status="warning" title="Not read" message={segment.text.trim()} />
+          <Notice
+            key={index}
+            status="warning"
+            title={t('Not read')}
+            message={segment.text.trim()}
+          />
         ),
       )}
     </Sheet>

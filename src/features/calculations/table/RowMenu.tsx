@@ -5,6 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
+import { t } from '@/core/message';
 import { type MenuItem, MenuSheet } from '@/ui/MenuSheet';
 
 import type { TableEditor } from './useTableEditor';
@@ -29,24 +30,24 @@ export function RowMenu({
 }: RowMenuProps): ReactElement {
   const items: MenuItem[] = [];
   if (onChoosePoint)
-    items.push({ label: 'Choose a project point', icon: MapPin, onPress: onChoosePoint });
+    items.push({ label: t('Choose a project point'), icon: MapPin, onPress: onChoosePoint });
   if (rowIndex > 0)
     items.push({
-      label: 'Move up',
+      label: t('Move up'),
       icon: ArrowUp,
       onPress: () => editor.moveRow(rowIndex, rowIndex - 1),
     });
   if (rowIndex < rowCount - 1) {
     items.push({
-      label: 'Move down',
+      label: t('Move down'),
       icon: ArrowDown,
       onPress: () => editor.moveRow(rowIndex, rowIndex + 1),
     });
   }
   items.push(
-    { label: 'Insert above', icon: Plus, onPress: () => editor.addBlankRow(rowIndex) },
+    { label: t('Insert above'), icon: Plus, onPress: () => editor.addBlankRow(rowIndex) },
     {
-      label: 'Delete',
+      label: t('Delete'),
       icon: Trash,
       isDestructive: true,
       onPress: () => editor.deleteRow(rowIndex),

@@ -13,7 +13,7 @@ import {
 
 import { createRow, isBlankRow, type Scope } from '@/calculators/core/draft';
 import type { RowPreviews, TableField } from '@/calculators/core/fields';
-import { formatRowNoun } from '@/calculators/core/parseInput';
+import { formatLabel, t } from '@/core/message';
 import type { DraftRow, PointValue } from '@/model/draft';
 import { formatQuantity } from '@/quantities/formatQuantity';
 import { useServices } from '@/services/services';
@@ -110,13 +110,15 @@ export function TableInput({
   };
 
   const hints = [
-    table.hint,
-    ...layout.columns.map(([, { label, hint }]) => hint && `${label}: ${hint}`),
+    formatLabel(table.hint),
+    ...layout.columns.map(
+      ([, { label, hint }]) => hint && `${formatLabel(label)}: ${formatLabel(hint)}`,
+    ),
   ];
   const tableError = editor.validationError ?? errors;
   return (
-    <Column gap="sm" role="group" aria-label={table.label}>
-      <Text variant="strong">{table.label}</Text>
+    <Column gap="sm" role="group" aria-label={formatLabel(table.label)}>
+      <Text variant="strong">{formatLabel(table.label)}</Text>
       {hints.filter(Boolean).map((hint) => (
         <Text key={hint} variant="label">
           {hint}
@@ -136,7 +138,8 @@ export function TableInput({
                 rowIndex={rowIndex}
                 errors={errors?.children?.[row.rowId]}
                 preview={
-                  preview && `${preview.label} ${formatQuantity(preview.quantity, displayFormat)}`
+                  preview &&
+                  `${formatLabel(preview.label)} ${formatQuantity(preview.quantity, displayFormat)}`
                 }
                 onOpenMenu={openMenu}
                 onFocusChange={setFocusedCell}
@@ -145,26 +148,31 @@ export function TableInput({
           })}
         </Column>
       </FocusBoundaryContext>
-      <Pager label={table.label} {...page.pagerProps} />
+      <Pager label={formatLabel(table.label)} {...page.pagerProps} />
       {tableError?.message && (
         <ErrorAnchor firstError={tableError}>
           <FieldError message={tableError.message} />
         </ErrorAnchor>
       )}
       <Row isWrapping>
-        <Button label={`Add ${formatRowNoun(table)}`} icon={Plus} isExpanded onPress={addRow} />
+        <Button
+          label={t('Add {row}', { row: table.getRowNoun(1) })}
+          icon={Plus}
+          isExpanded
+          onPress={addRow}
+        />
         {pointKey && (
           <Button
-            label="From project"
+            label={t('From project')}
             icon={MapPin}
             isExpanded
             onPress={() => setSheet({ kind: 'points' })}
           />
         )}
-        <Button label="Paste rows" icon={ClipboardPaste} isExpanded onPress={pasteClipboard} />
+        <Button label={t('Paste rows')} icon={ClipboardPaste} isExpanded onPress={pasteClipboard} />
         {table.proseReader && (
           <Button
-            label={table.proseReader.label}
+            label={formatLabel(table.proseReader.label)}
             isExpanded
             onPress={() => setSheet({ kind: 'prose' })}
           />
@@ -172,7 +180,7 @@ export function TableInput({
       </Row>
       {sheet?.kind === 'menu' && (
         <RowMenu
-          rowLabel={table.rowLabel}
+          rowLabel={formatLabel(table.rowLabel)}
           rowIndex={sheet.rowIndex}
           rowCount={rows.length}
           editor={editor}
@@ -184,7 +192,7 @@ export function TableInput({
       )}
       {pointKey && (sheet?.kind === 'point' || sheet?.kind === 'points') && (
         <PointValuePicker
-          title={table.label}
+          title={formatLabel(table.label)}
           mode={sheet.kind === 'point' ? 'single' : 'ordered'}
           onPick={(points) => pickPoints(pointKey, points)}
           onClose={closeSheet}

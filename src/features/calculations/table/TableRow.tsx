@@ -5,6 +5,7 @@ import { View, type ViewStyle } from 'react-native';
 import { isFieldVisible } from '@/calculators/core/draft';
 import type { ColumnField } from '@/calculators/core/fields';
 import type { PointPart } from '@/calculators/core/tableSlots';
+import { formatLabel, getLabelId, t } from '@/core/message';
 import type { DraftRow } from '@/model/draft';
 import { getEntryUnit } from '@/quantities/formatEntry';
 import type { EntryFormat } from '@/quantities/units';
@@ -66,7 +67,7 @@ export const TableHeader = memo(function TableHeader({
         return (
           <View key={index} style={getSlotStyle(getSlotWidth(column, part), layout.fontScale)}>
             <Text variant="strongLabel" align={align}>
-              {label}
+              {formatLabel(label)}
             </Text>
             {entryKind && (
               <Text variant="label" align={align}>
@@ -89,7 +90,7 @@ const RowButton = memo(function RowButton({
   return (
     <Touchable
       role="button"
-      aria-label={`Actions for ${rowName}`}
+      aria-label={t('Actions for {rowName}', { rowName })}
       onPress={() => onOpenMenu(rowIndex)}
       style={styles.rowButton}
     >
@@ -114,7 +115,7 @@ export const TableRow = memo(function TableRow({
   const styles = useStyles();
   const { tableKey, table, columns, isGrid } = layout;
   const { entryFormat } = useInputEnvironment();
-  const rowName = `${table.rowLabel} ${rowIndex + 1}`;
+  const rowName = `${formatLabel(table.rowLabel)} ${rowIndex + 1}`;
   const scope = { fields: table.columns, values: row.cells, parent: layout.scope };
 
   const renderCell = ([columnKey, column]: [string, ColumnField]): ReactElement => (
@@ -125,7 +126,9 @@ export const TableRow = memo(function TableRow({
         value={row.cells[columnKey]}
         errors={errors?.children?.[columnKey]}
         accessibilityLabel={
-          column.label === table.rowLabel ? rowName : `${rowName} ${column.label}`
+          getLabelId(column.label) === getLabelId(table.rowLabel)
+            ? rowName
+            : `${rowName} ${formatLabel(column.label)}`
         }
         isLabelHidden={isGrid}
         onFocusChange={(isFocused, part) =>

@@ -10,11 +10,12 @@ import {
   setRows,
 } from '@/calculators/core/editDraft';
 import { describeRowLimit } from '@/calculators/core/parseInput';
+import { t } from '@/core/message';
 import { fillRows } from '@/formats/paste/fillRows';
 import { readPastedRows } from '@/formats/paste/readPastedRows';
 import type { DraftRow } from '@/model/draft';
 import { formatRichText } from '@/quantities/formatQuantity';
-import { formatCount, formatNameList } from '@/quantities/formatText';
+import { formatNameList } from '@/quantities/formatText';
 
 import { showDraftUndoToast } from '../editor/draftUndo';
 import type { ErrorTree } from '../editor/errorTree';
@@ -47,7 +48,7 @@ export function useTableEditor(
 
   const writeRows = (rows: DraftRow[], shownIndex: number): boolean => {
     if (rows.length > table.maxRows) {
-      refuseChange(`${describeRowLimit(table)}. Nothing was added.`);
+      refuseChange(t('{rowLimit}. Nothing was added.', { rowLimit: describeRowLimit(table) }));
       return false;
     }
     setValidationError(undefined);
@@ -65,8 +66,9 @@ export function useTableEditor(
     deleteRow: (index) => {
       const row = readRows()[index];
       writeRows(removeRow(readRows(), index), index);
-      showDraftUndoToast(`${table.rowLabel} ${index + 1} deleted`, () =>
-        writeRows(insertRow(readRows(), index, row), index),
+      showDraftUndoToast(
+        t('{rowLabel} {number} deleted', { rowLabel: table.rowLabel, number: index + 1 }),
+        () => writeRows(insertRow(readRows(), index, row), index),
       );
     },
     moveRow: (index, newIndex) =>
@@ -86,9 +88,13 @@ export function useTableEditor(
       const rowIndex = cell?.rowIndex ?? findAppendIndex(table, rows);
       if (writeRows(fillRows(table, rows, rowIndex, pasted.value, findPointValue), rowIndex)) {
         const skippedList = formatNameList(pasted.value.skippedHeaders);
-        const remark = skippedList && `. Columns left out: ${skippedList}`;
-        showDraftUndoToast(`${formatCount(pasted.value.rows.length, 'row')} pasted${remark}`, () =>
-          writeRows(rows, rowIndex),
+        const remark = skippedList && t('. Columns left out: {skippedList}', { skippedList });
+        showDraftUndoToast(
+          t('{count, plural, one {# row} other {# rows}} pasted{remark}', {
+            count: pasted.value.rows.length,
+            remark,
+          }),
+          () => writeRows(rows, rowIndex),
         );
       }
     },

@@ -38,9 +38,11 @@ function UnappliedGuard({ isApplied }: { isApplied: boolean }): ReactElement | n
   if (!blockedAction) return null;
   return (
     <ConfirmSheet
-      title="Leave without applying?"
-      message="Your marks are saved, but GPS positions do not use these changes until you apply them."
-      confirmLabel="Leave"
+      title={t('Leave without applying?')}
+      message={t(
+        'Your marks are saved, but GPS positions do not use these changes until you apply them.',
+      )}
+      confirmLabel={t('Leave')}
       onConfirm={() => navigation.dispatch(blockedAction)}
       onClose={() => setBlockedAction(null)}
     />
@@ -71,34 +73,45 @@ export function CalibrationScreen(): ReactElement {
   const discardDraft = (): void => void writeEdit({ kind: 'discard' }, t('Changes discarded'));
   const applyDraft = (): void =>
     void review.reviewChange({
-      title: hasPairs ? 'Apply the calibration?' : 'Remove the calibration?',
-      undoMessage: hasPairs ? 'Calibration applied' : 'Calibration removed',
+      title: hasPairs ? t('Apply the calibration?') : t('Remove the calibration?'),
+      undoMessage: hasPairs ? t('Calibration applied') : t('Calibration removed'),
       edit: { kind: 'calibration' },
     });
 
   const actions = (
     <>
       <Button
-        label="Add mark"
+        label={t('Add mark')}
         icon={Plus}
         variant={isApplied ? 'primary' : 'secondary'}
         isExpanded
         onPress={() => setOpenPair('new')}
       />
-      {!isApplied && <Button label="Apply" variant="primary" isExpanded onPress={applyDraft} />}
+      {!isApplied && (
+        <Button label={t('Apply')} variant="primary" isExpanded onPress={applyDraft} />
+      )}
     </>
   );
   return (
-    <Screen title="Site calibration" subtitle={getSystemName(preview.system)} actions={actions}>
+    <Screen
+      title={t('Site calibration')}
+      subtitle={getSystemName(preview.system)}
+      actions={actions}
+    >
       {!hasPairs && isApplied && (
         <EmptyState
           icon={Crosshair}
-          title="Not calibrated"
-          message="Measure a mark whose coordinates or level you know. One mark shifts GPS onto it, a second checks it, and a benchmark alone corrects heights."
+          title={t('Not calibrated')}
+          message={t(
+            'Measure a mark whose coordinates or level you know. One mark shifts GPS onto it, a second checks it, and a benchmark alone corrects heights.',
+          )}
         />
       )}
       {!hasPairs && !isApplied && (
-        <Notice status="warning" message="No marks are left. Apply to remove the calibration." />
+        <Notice
+          status="warning"
+          message={t('No marks are left. Apply to remove the calibration.')}
+        />
       )}
       {hasPairs && !check && <Spinner />}
       {hasPairs && check && (
@@ -106,12 +119,14 @@ export function CalibrationScreen(): ReactElement {
           <CalibrationSummary check={check} isLocalGrid={preview.system.kind === 'local'}>
             <Badge
               status={isApplied ? 'success' : 'warning'}
-              label={isApplied ? 'In use' : 'Not applied yet'}
+              label={isApplied ? t('In use') : t('Not applied yet')}
             />
           </CalibrationSummary>
-          <Section title="Marks">
+          <Section title={t('Marks')}>
             <Text variant="label">
-              Residuals are calibrated GPS minus known. A mark that is switched off is a check.
+              {t(
+                'Residuals are calibrated GPS minus known. A mark that is switched off is a check.',
+              )}
             </Text>
             {check.residuals.map((residual) => (
               <PairRow
@@ -134,12 +149,12 @@ export function CalibrationScreen(): ReactElement {
         </>
       )}
       {!isApplied && georeference.calibrationDraft && (
-        <Button label="Discard changes" variant="plain" onPress={discardDraft} />
+        <Button label={t('Discard changes')} variant="plain" onPress={discardDraft} />
       )}
       {openPair && (
         <PairSheet
           pair={openPair === 'new' ? null : openPair}
-          defaultName={`Mark ${calibration.pairs.length + 1}`}
+          defaultName={t('Mark {number}', { number: calibration.pairs.length + 1 })}
           onSave={writeEdit}
           onClose={() => setOpenPair(null)}
         />

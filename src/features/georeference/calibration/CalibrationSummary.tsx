@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { t } from '@/core/message';
 import type { QuantityKind } from '@/core/quantity';
 import type { CalibrationCheck } from '@/domain/geodesy/calibration/checkCalibration';
 import { useDisplayFormat } from '@/features/currentProject/currentProject';
@@ -26,7 +27,9 @@ function describeMissingCheck(check: CalibrationCheck): string | null {
     check.vertical && check.maxVerticalResidual === null && 'height',
   ].filter(Boolean);
   if (uncheckedParts.length === 0) return null;
-  return `Nothing checks the ${uncheckedParts.join(' or ')} yet. Add another mark if you have one.`;
+  return t('Nothing checks the {uncheckedParts} yet. Add another mark if you have one.', {
+    uncheckedParts: uncheckedParts.join(t(' or ')),
+  });
 }
 
 export function CalibrationSummary({
@@ -41,23 +44,31 @@ export function CalibrationSummary({
   const shift = isLocalGrid ? null : horizontal?.shift;
 
   const headline = [
-    ...listValue('Largest position residual', 'length', check.maxHorizontalResidual),
-    ...listValue('Largest height residual', 'length', check.maxVerticalResidual),
-    ...listValue('Position shift', 'length', shift && Math.hypot(shift.e, shift.n)),
-    ...listValue('Height shift', 'length', vertical?.offset),
+    ...listValue(t('Largest position residual'), 'length', check.maxHorizontalResidual),
+    ...listValue(t('Largest height residual'), 'length', check.maxVerticalResidual),
+    ...listValue(t('Position shift'), 'length', shift && Math.hypot(shift.e, shift.n)),
+    ...listValue(t('Height shift'), 'length', vertical?.offset),
   ];
   const parameters = [
-    ...listValue('Shift E', 'length', shift?.e),
-    ...listValue('Shift N', 'length', shift?.n),
-    ...listValue('Rotation', 'angle', horizontal?.model === 'shift' ? null : horizontal?.rotation),
-    ...listValue('Scale', 'factor', horizontal?.model === 'similarity' ? horizontal.scale : null),
+    ...listValue(t('Shift E'), 'length', shift?.e),
+    ...listValue(t('Shift N'), 'length', shift?.n),
+    ...listValue(
+      t('Rotation'),
+      'angle',
+      horizontal?.model === 'shift' ? null : horizontal?.rotation,
+    ),
+    ...listValue(
+      t('Scale'),
+      'factor',
+      horizontal?.model === 'similarity' ? horizontal.scale : null,
+    ),
   ];
   if (vertical?.model === 'plane') {
-    parameters.push({ label: 'Tilt', value: formatFixed(vertical.tilt * 1e6, 0), unit: 'ppm' });
+    parameters.push({ label: t('Tilt'), value: formatFixed(vertical.tilt * 1e6, 0), unit: 'ppm' });
   }
   const fallback = {
-    label: 'Calibration',
-    value: horizontal ? 'Fixed on one mark' : 'No mark is in use',
+    label: t('Calibration'),
+    value: horizontal ? t('Fixed on one mark') : t('No mark is in use'),
   };
   const missingCheck = describeMissingCheck(check);
   return (

@@ -2,6 +2,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
+import { t } from '@/core/message';
 import type { PairResidual } from '@/domain/geodesy/calibration/checkCalibration';
 import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import type { CalibrationPair } from '@/model/georeference';
@@ -41,29 +42,35 @@ export function PairRow({ residual, onChange, onEdit, onRemove }: PairRowProps):
           <Text variant="strong">{pair.name}</Text>
           <Text variant="label">{describeObservation(pair.observation, format)}</Text>
         </Column>
-        <IconButton label={`Edit ${pair.name}`} icon={Pencil} onPress={onEdit} />
-        <IconButton label={`Remove ${pair.name}`} icon={Trash} onPress={onRemove} />
+        <IconButton label={t('Edit {name}', { name: pair.name })} icon={Pencil} onPress={onEdit} />
+        <IconButton
+          label={t('Remove {name}', { name: pair.name })}
+          icon={Trash}
+          onPress={onRemove}
+        />
       </Row>
       {pair.e !== null && (
         <Toggle
-          label="Use for position"
-          accessibilityLabel={`${pair.name}: Use for position`}
+          label={t('Use for position')}
+          accessibilityLabel={t('{name}: Use for position', { name: pair.name })}
           hint={horizontalText.trim()}
           value={pair.usesHorizontal}
           onChange={(usesHorizontal) => onChange({ usesHorizontal })}
         />
       )}
-      {residual.isHorizontalOutlier && <Badge status="warning" label="Large position residual" />}
+      {residual.isHorizontalOutlier && (
+        <Badge status="warning" label={t('Large position residual')} />
+      )}
       {residual.z !== null && (
         <Toggle
-          label="Use for height"
-          accessibilityLabel={`${pair.name}: Use for height`}
+          label={t('Use for height')}
+          accessibilityLabel={t('{name}: Use for height', { name: pair.name })}
           hint={formatResidual('ΔElev', residual.z)}
           value={pair.usesVertical}
           onChange={(usesVertical) => onChange({ usesVertical })}
         />
       )}
-      {residual.isVerticalOutlier && <Badge status="warning" label="Large height residual" />}
+      {residual.isVerticalOutlier && <Badge status="warning" label={t('Large height residual')} />}
     </Column>
   );
 }

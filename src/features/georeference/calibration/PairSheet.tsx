@@ -1,3 +1,4 @@
+import { t } from '@/core/message';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import X from 'lucide-react-native/icons/x';
@@ -60,7 +61,7 @@ export function PairSheet({ pair, defaultName, onSave, onClose }: PairSheetProps
     const observation = source?.observation ?? (await measurement.measurePosition());
     if (!observation) return;
     if (isBenchmark && observation.rawHeight === null) {
-      showErrorToast('This GPS position has no height to calibrate');
+      showErrorToast(t('This GPS position has no height to calibrate'));
       return;
     }
     const observedPointId = source?.observedPointId ?? null;
@@ -80,7 +81,7 @@ export function PairSheet({ pair, defaultName, onSave, onClose }: PairSheetProps
 
   const action = (
     <Button
-      label={source ? 'Save mark' : 'Measure here'}
+      label={source ? t('Save mark') : t('Measure here')}
       icon={source ? undefined : Crosshair}
       variant="primary"
       isExpanded
@@ -89,9 +90,13 @@ export function PairSheet({ pair, defaultName, onSave, onClose }: PairSheetProps
     />
   );
   return (
-    <Sheet title={pair ? `Edit ${pair.name}` : 'Add a mark'} actions={action} onClose={onClose}>
+    <Sheet
+      title={pair ? t('Edit {name}', { name: pair.name }) : t('Add a mark')}
+      actions={action}
+      onClose={onClose}
+    >
       <Section
-        title="Known values"
+        title={t('Known values')}
         accessory={
           <PickPointButton
             onPick={(point) => {
@@ -103,32 +108,38 @@ export function PairSheet({ pair, defaultName, onSave, onClose }: PairSheetProps
         }
       >
         <TextField
-          label="Name"
+          label={t('Name')}
           maxLength={MAX_POINT_NAME_LENGTH}
           value={name}
           onChangeText={setName}
         />
         <GridFields fields={fields} />
         <NumberField
-          label="Elevation"
-          hint="Optional. For a benchmark, give only the elevation."
+          label={t('Elevation')}
+          hint={t('Optional. For a benchmark, give only the elevation.')}
           {...fields.getFieldProps('z')}
         />
       </Section>
-      <Section title="GPS position">
+      <Section title={t('GPS position')}>
         {source ? (
           <ListRow
-            title={points?.findById(source.observedPointId ?? '')?.name ?? 'Measured on the mark'}
+            title={
+              points?.findById(source.observedPointId ?? '')?.name ?? t('Measured on the mark')
+            }
             detail={describeObservation(source.observation, format)}
             accessory={
-              <IconButton label="Clear the GPS position" icon={X} onPress={() => setSource(null)} />
+              <IconButton
+                label={t('Clear the GPS position')}
+                icon={X}
+                onPress={() => setSource(null)}
+              />
             }
           />
         ) : (
           <>
             <MeasurementStatus />
             <Button
-              label="Use a captured point"
+              label={t('Use a captured point')}
               icon={MapPin}
               onPress={() => setIsPickingObservation(true)}
             />
@@ -137,10 +148,10 @@ export function PairSheet({ pair, defaultName, onSave, onClose }: PairSheetProps
       </Section>
       {isPickingObservation && (
         <PointPicker
-          title="Point captured on the mark"
+          title={t('Point captured on the mark')}
           mode="single"
           isEligible={isObserved}
-          emptyMessage="Stand on the mark and use Measure here."
+          emptyMessage={t('Stand on the mark and use Measure here.')}
           onPick={([{ id, observation }]) => setSource({ observedPointId: id, observation })}
           onClose={() => setIsPickingObservation(false)}
         />

@@ -1,6 +1,7 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 
+import { msg, t } from '@/core/message';
 import { validateZoneNumber } from '@/domain/geodesy/utmZone';
 import { HEMISPHERE_OPTIONS } from '@/features/forms/options';
 import { LocationStatus } from '@/features/location/LocationStatus';
@@ -15,9 +16,9 @@ import { GridFields, PickPointButton } from '../CoordinateInputs';
 import type { ConverterInput, InputKind } from './useConverterInput';
 
 const KIND_OPTIONS: ChoiceOption<InputKind>[] = [
-  { value: 'geographic', label: 'Lat, lon' },
-  { value: 'utm', label: 'UTM' },
-  { value: 'grid', label: 'Project grid' },
+  { value: 'geographic', label: msg('Lat, lon') },
+  { value: 'utm', label: msg('UTM') },
+  { value: 'grid', label: msg('Project grid') },
 ];
 
 /** Runs the location watch only while mounted, so that permission is requested only on demand. */
@@ -47,16 +48,21 @@ export function ConverterForm({ input }: { input: ConverterInput }): ReactElemen
 
   return (
     <Column>
-      <Choice label="Convert from" options={KIND_OPTIONS} value={kind} onChange={input.setKind} />
+      <Choice
+        label={t('Convert from')}
+        options={KIND_OPTIONS}
+        value={kind}
+        onChange={input.setKind}
+      />
       {kind === 'utm' && (
         <Pair>
           <NumberField
-            label="Zone"
+            label={t('Zone')}
             {...fields.getFieldProps('zoneNumber')}
             error={zoneNumber === null ? null : validateZoneNumber(zoneNumber)}
           />
           <Choice
-            label="Hemisphere"
+            label={t('Hemisphere')}
             options={HEMISPHERE_OPTIONS}
             value={input.hemisphere}
             onChange={input.setHemisphere}
@@ -65,19 +71,23 @@ export function ConverterForm({ input }: { input: ConverterInput }): ReactElemen
       )}
       {kind === 'geographic' ? (
         <Pair>
-          <NumberField label="Latitude" {...fields.getFieldProps('latitude')} />
-          <NumberField label="Longitude" {...fields.getFieldProps('longitude')} />
+          <NumberField label={t('Latitude')} {...fields.getFieldProps('latitude')} />
+          <NumberField label={t('Longitude')} {...fields.getFieldProps('longitude')} />
         </Pair>
       ) : (
         <GridFields fields={fields} labelSuffix={kind === 'utm' ? ' (m)' : ''} />
       )}
       <NumberField
-        label="Elevation"
-        hint="Optional, for the height factor"
+        label={t('Elevation')}
+        hint={t('Optional, for the height factor')}
         {...fields.getFieldProps('z')}
       />
       <Row isWrapping>
-        <Button label="My position" icon={LocateFixed} onPress={() => setIsLocating(!isLocating)} />
+        <Button
+          label={t('My position')}
+          icon={LocateFixed}
+          onPress={() => setIsLocating(!isLocating)}
+        />
         <PickPointButton
           onPick={({ e, n, z, observation }) =>
             observation

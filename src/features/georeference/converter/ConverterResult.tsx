@@ -1,6 +1,7 @@
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactElement } from 'react';
 
+import { t } from '@/core/message';
 import type { ConvertedCoordinates } from '@/domain/geodesy/convertCoordinates';
 import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
 import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
@@ -26,13 +27,14 @@ interface ConverterResultProps {
 
 function describeWarning({ converted, inputKind, grid }: ConverterResultProps): string | null {
   const { position, gridPoint, utm } = converted;
-  if (!position && inputKind === 'utm') return 'Outside UTM range';
-  if (grid.needsCalibration) return `${grid.name} needs a calibration before it can be converted.`;
-  if (position && !utm && !gridPoint) return 'Outside UTM range';
+  if (!position && inputKind === 'utm') return t('Outside UTM range');
+  if (grid.needsCalibration)
+    return t('{name} needs a calibration before it can be converted.', { name: grid.name });
+  if (position && !utm && !gridPoint) return t('Outside UTM range');
   if (grid.code === '')
-    return 'The project has no UTM zone yet. Convert from UTM and give the zone.';
+    return t('The project has no UTM zone yet. Convert from UTM and give the zone.');
   const isInArea = gridPoint !== null && grid.convertToGeographic(gridPoint) !== null;
-  return isInArea ? null : `This is outside the area of ${grid.name}.`;
+  return isInArea ? null : t('This is outside the area of {name}.', { name: grid.name });
 }
 
 /** Both coordinates at one size, since neither is the answer without the other. */
@@ -69,7 +71,7 @@ export function ConverterResult(props: ConverterResultProps): ReactElement {
     writeClipboard(clipboard, values.map(({ value }) => value).join('\t'));
 
   return (
-    <Column gap="lg" role="region" aria-label="Result">
+    <Column gap="lg" role="region" aria-label={t('Result')}>
       {warning && <Notice status="warning" message={warning} />}
       {groups.map((group, index) => (
         <Column key={group.title} gap="xs">
@@ -80,7 +82,7 @@ export function ConverterResult(props: ConverterResultProps): ReactElement {
               </Text>
             </Column>
             <IconButton
-              label={`Copy ${group.title}`}
+              label={t('Copy {title}', { title: group.title })}
               icon={Copy}
               onPress={() => copyGroup(group)}
             />
@@ -95,13 +97,17 @@ export function ConverterResult(props: ConverterResultProps): ReactElement {
       {system.kind === 'projected' && system.isReceiverOnDatum && (
         <Notice
           status="info"
-          message="No datum shift is applied: latitude, longitude and UTM are on the datum of the project's grid, as its receiver is."
+          message={t(
+            "No datum shift is applied: latitude, longitude and UTM are on the datum of the project's grid, as its receiver is.",
+          )}
         />
       )}
       {(converted.convergence !== null || converted.factors) && (
-        <Section title="Grid and ground">
+        <Section title={t('Grid and ground')}>
           <Column gap="none">
-            <Text variant="label">{`For ${grid.name}. True bearing = grid bearing + convergence.`}</Text>
+            <Text variant="label">
+              {t('For {name}. True bearing = grid bearing + convergence.', { name: grid.name })}
+            </Text>
             <GridFactorList convergence={converted.convergence} factors={converted.factors} />
           </Column>
         </Section>

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
+import { t } from '@/core/message';
 import { convertCoordinates, getInputPosition } from '@/domain/geodesy/convertCoordinates';
 import { locateSystem } from '@/domain/geodesy/initializeGeoreference';
 import { getSystemName } from '@/domain/geodesy/systemNames';
@@ -38,20 +39,20 @@ export function ConverterScreen(): ReactElement {
       <ConverterResult converted={converted} inputKind={input.kind} grid={grid} />
     ) : (
       <Text color="mutedText">
-        The other coordinates, the convergence and the combined factor appear as you type.
+        {t('The other coordinates, the convergence and the combined factor appear as you type.')}
       </Text>
     );
   return (
     <Screen
-      title="Convert coordinates"
+      title={t('Convert coordinates')}
       subtitle={getSystemName(system)}
       isFullBleed
       actions={
         <Button
-          label="Store as point"
+          label={t('Store as point')}
           variant="primary"
           isExpanded
-          disabledReason={canStore ? null : 'Enter the coordinates first'}
+          disabledReason={canStore ? null : t('Enter the coordinates first')}
           onPress={() => setIsStoring(true)}
         />
       }

@@ -1,3 +1,4 @@
+import { t } from '@/core/message';
 import type { ReactElement } from 'react';
 
 import { planTypedCoordinates } from '@/application/measurement/planTypedCoordinates';
@@ -27,7 +28,7 @@ export function StoreCoordinatesSheet({
   if (!points) return null;
   return (
     <PointNameSheet
-      title="Store as point"
+      title={t('Store as point')}
       initialLabel={{
         name: findNextName(null, (name) => Boolean(points.findByName(name))),
         code: null,
@@ -36,7 +37,7 @@ export function StoreCoordinatesSheet({
       onSave={(label) =>
         writeChanges(
           () => planTypedCoordinates(store, projectId, { ...label, coordinates, elevation }),
-          { undoMessage: `${label.name} stored` },
+          { undoMessage: t('{name} stored', { name: label.name }) },
         )
       }
       onClose={onClose}

@@ -1,3 +1,4 @@
+import { t } from '@/core/message';
 import type { ConvertedCoordinates } from '@/domain/geodesy/convertCoordinates';
 import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
 import { formatUtmZone } from '@/domain/geodesy/utmZone';
@@ -49,29 +50,29 @@ export function describeCoordinates(
     format.lengthUnit === 'm';
   const groups: CoordinateGroup[] = [];
   if (gridPoint && inputKind !== 'grid' && !(inputKind === 'utm' && isGridUtm)) {
-    const title = grid.isCalibrated ? `${grid.name}, calibrated` : grid.name;
+    const title = grid.isCalibrated ? t('{name}, calibrated', { name: grid.name }) : grid.name;
     groups.push({ title, values: listGridValues(gridPoint, format) });
   }
   if (inputKind !== 'geographic') {
     groups.push({
-      title: 'Decimal degrees',
+      title: t('Decimal degrees'),
       values: [
-        labelQuantity('Latitude', { kind: 'degrees', value: latitude }, format),
-        labelQuantity('Longitude', { kind: 'degrees', value: longitude }, format),
+        labelQuantity(t('Latitude'), { kind: 'degrees', value: latitude }, format),
+        labelQuantity(t('Longitude'), { kind: 'degrees', value: longitude }, format),
       ],
     });
   }
   if (utm && inputKind !== 'utm' && !isGridUtm) {
     groups.push({
-      title: `WGS 84 / UTM zone ${formatUtmZone(utm.zone)}`,
+      title: t('WGS 84 / UTM zone {utmZone}', { utmZone: formatUtmZone(utm.zone) }),
       values: listGridValues(utm.point, { ...format, lengthUnit: 'm' }),
     });
   }
   groups.push({
-    title: 'Degrees, minutes and seconds',
+    title: t('Degrees, minutes and seconds'),
     values: [
-      { label: 'Latitude', value: formatSexagesimal(latitude, 'N', 'S') },
-      { label: 'Longitude', value: formatSexagesimal(longitude, 'E', 'W') },
+      { label: t('Latitude'), value: formatSexagesimal(latitude, 'N', 'S') },
+      { label: t('Longitude'), value: formatSexagesimal(longitude, 'E', 'W') },
     ],
   });
   return groups;

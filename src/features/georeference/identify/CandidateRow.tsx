@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { t } from '@/core/message';
 import type { GridCandidate } from '@/domain/geodesy/identifyGrid';
 import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import { formatQuantity } from '@/quantities/formatQuantity';
@@ -23,10 +24,12 @@ export function formatDistance(distance: number, format: DisplayFormat): string 
 
 function describeCandidate({ entry, metresPerUnit, axisOrder, datumShift }: GridCandidate): string {
   const parts = [`EPSG:${entry.epsgCode}`, describeUnit(metresPerUnit)];
-  if (axisOrder === 'ne') parts.push('E and N swapped');
-  if (!datumShift) parts.push('no datum shift known');
+  if (axisOrder === 'ne') parts.push(t('E and N swapped'));
+  if (!datumShift) parts.push(t('no datum shift known'));
   else if (datumShift.accuracy !== 0)
-    parts.push(`datum shift: ${describeShiftAccuracy(datumShift)}`);
+    parts.push(
+      t('datum shift: {shiftAccuracy}', { shiftAccuracy: describeShiftAccuracy(datumShift) }),
+    );
   return parts.join(' · ');
 }
 
@@ -40,7 +43,9 @@ export function CandidateRow({ candidate, isSelected, onPress }: CandidateRowPro
       onPress={onPress}
     >
       <Text variant="strongLabel" color={candidate.isMatch ? 'accent' : 'text'}>
-        {candidate.isMatch ? `Fits: ${distance} away` : `${distance} away`}
+        {candidate.isMatch
+          ? t('Fits: {distance} away', { distance })
+          : t('{distance} away', { distance })}
       </Text>
     </OptionRow>
   );

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
+import { t } from '@/core/message';
 import {
   type GridCandidate,
   type GridIdentification,
@@ -29,21 +30,28 @@ interface CandidatesScreenProps {
 }
 
 function MatchStatusNotice({ matchStatus, candidates }: GridIdentification): ReactElement {
-  if (matchStatus === 'identified') return <Notice status="success" title="Only one system fits" />;
+  if (matchStatus === 'identified')
+    return <Notice status="success" title={t('Only one system fits')} />;
   if (matchStatus === 'ambiguous') {
     return (
       <Notice
         status="warning"
-        title={`This fix cannot separate the best ${candidates.filter(({ isMatch }) => isMatch).length}`}
-        message="Choose the one that the plan names or that suits its date. Calibrated on this mark, they agree nearby."
+        title={t('This fix cannot separate the best {candidateCount}', {
+          candidateCount: candidates.filter(({ isMatch }) => isMatch).length,
+        })}
+        message={t(
+          'Choose the one that the plan names or that suits its date. Calibrated on this mark, they agree nearby.',
+        )}
       />
     );
   }
   return (
     <Notice
       status="warning"
-      title="No system fits"
-      message="Check the numbers and that you are on the right mark. A system with no known datum shift can be a few hundred metres out and still be right. For a site grid, choose Local and calibrate."
+      title={t('No system fits')}
+      message={t(
+        'Check the numbers and that you are on the right mark. A system with no known datum shift can be a few hundred metres out and still be right. For a site grid, choose Local and calibrate.',
+      )}
     />
   );
 }
@@ -64,13 +72,15 @@ export function CandidatesScreen({
   const [markName, setMarkName] = useState('');
   const isWorthwhile = selected !== null && isCalibrationRecommended(selected, observation);
   const shouldCalibrate = calibrationAnswer ?? isWorthwhile;
-  const nameError = points?.findByName(markName) ? 'Another point has this name' : null;
+  const nameError = points?.findByName(markName) ? t('Another point has this name') : null;
 
   function applyCandidate(candidate: GridCandidate): void {
     const { system } = candidate;
     void review.reviewChange({
-      title: `Change to ${system.name}?`,
-      undoMessage: shouldCalibrate ? 'System changed and calibrated' : 'Coordinate system changed',
+      title: t('Change to {name}?', { name: system.name }),
+      undoMessage: shouldCalibrate
+        ? t('System changed and calibrated')
+        : t('Coordinate system changed'),
       edit: { kind: 'identifiedSystem', candidate, observation, shouldCalibrate, markName },
       onApplied: goBack,
     });
@@ -78,23 +88,26 @@ export function CandidatesScreen({
 
   const actions = (
     <>
-      <Button label="Edit" accessibilityLabel="Edit the coordinates" onPress={onEdit} />
+      <Button label={t('Edit')} accessibilityLabel={t('Edit the coordinates')} onPress={onEdit} />
       <Button
-        label={shouldCalibrate ? 'Use and calibrate' : 'Use this system'}
+        label={shouldCalibrate ? t('Use and calibrate') : t('Use this system')}
         variant="primary"
         isExpanded
-        disabledReason={selected ? nameError : 'Choose a system from the list'}
+        disabledReason={selected ? nameError : t('Choose a system from the list')}
         onPress={() => selected && applyCandidate(selected)}
       />
     </>
   );
   return (
-    <Screen title="Identify the grid" subtitle={projectName} actions={actions}>
+    <Screen title={t('Identify the grid')} subtitle={projectName} actions={actions}>
       {selected && (
         <Readout
           values={[
-            { label: `EPSG:${selected.entry.epsgCode}`, value: selected.entry.name },
-            { label: 'From your position', value: formatDistance(selected.distance, format) },
+            {
+              label: t('EPSG:{epsgCode}', { epsgCode: selected.entry.epsgCode }),
+              value: selected.entry.name,
+            },
+            { label: t('From your position'), value: formatDistance(selected.distance, format) },
           ]}
         />
       )}
@@ -102,18 +115,20 @@ export function CandidatesScreen({
       {selected && (
         <Column>
           <Toggle
-            label="Calibrate on this mark"
+            label={t('Calibrate on this mark')}
             hint={
               isWorthwhile
-                ? 'GPS then reads the plan coordinates here'
-                : 'This fix is less accurate than the datum shift, so a calibration may add error'
+                ? t('GPS then reads the plan coordinates here')
+                : t(
+                    'This fix is less accurate than the datum shift, so a calibration may add error',
+                  )
             }
             value={shouldCalibrate}
             onChange={setCalibrationAnswer}
           />
           <TextField
-            label="Name of the mark"
-            hint="Optional. With a name, the mark is also stored as a point."
+            label={t('Name of the mark')}
+            hint={t('Optional. With a name, the mark is also stored as a point.')}
             maxLength={MAX_POINT_NAME_LENGTH}
             value={markName}
             error={nameError}
@@ -121,7 +136,7 @@ export function CandidatesScreen({
           />
         </Column>
       )}
-      <Section title="Nearest systems">
+      <Section title={t('Nearest systems')}>
         <Column gap="none">
           <Text variant="label">{describeObservation(observation, format)}</Text>
           {candidates.map((candidate) => (

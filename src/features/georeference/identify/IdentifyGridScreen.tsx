@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
 import { type ReactElement, useState } from 'react';
 
+import { t } from '@/core/message';
 import { identifyGrid } from '@/domain/geodesy/identifyGrid';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { MeasurementStatus } from '@/features/measurement/MeasurementStatus';
@@ -60,11 +61,11 @@ export function IdentifyGridScreen(): ReactElement {
   const metresPerUnit = METRES_PER_UNIT[units.lengthUnit];
   return (
     <Screen
-      title="Identify the grid"
+      title={t('Identify the grid')}
       subtitle={projectName}
       actions={
         <Button
-          label={search.isPending ? 'Searching…' : 'Identify'}
+          label={search.isPending ? t('Searching…') : t('Identify')}
           icon={ScanSearch}
           variant="primary"
           isExpanded
@@ -74,11 +75,12 @@ export function IdentifyGridScreen(): ReactElement {
       }
     >
       <Text>
-        Stand on a mark whose coordinates you know, and type them as the plan shows them, in any
-        unit.
+        {t(
+          'Stand on a mark whose coordinates you know, and type them as the plan shows them, in any unit.',
+        )}
       </Text>
       <Section
-        title="Plan coordinates"
+        title={t('Plan coordinates')}
         accessory={
           <PickPointButton
             onPick={({ e, n }) => fields.fillFields({ e: e / metresPerUnit, n: n / metresPerUnit })}
@@ -87,11 +89,11 @@ export function IdentifyGridScreen(): ReactElement {
       >
         <GridFields fields={fields} />
       </Section>
-      <Section title="GPS position">
+      <Section title={t('GPS position')}>
         {lastAverage && (
           <Toggle
-            label="Measure again"
-            hint="Otherwise the average that you just took is used"
+            label={t('Measure again')}
+            hint={t('Otherwise the average that you just took is used')}
             value={shouldMeasureAgain}
             onChange={setShouldMeasureAgain}
           />

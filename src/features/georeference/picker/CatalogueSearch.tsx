@@ -2,12 +2,12 @@ import { useQuery } from '@tanstack/react-query';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 
+import { t } from '@/core/message';
 import { requireValue } from '@/core/outcome';
 import { loadCatalogue } from '@/domain/geodesy/catalogue/catalogue';
 import { searchCatalogue } from '@/domain/geodesy/catalogue/searchCatalogue';
 import { useCoarsePosition } from '@/features/location/useCoarsePosition';
 import type { ProjectedSystem } from '@/model/georeference';
-import { formatCount } from '@/quantities/formatText';
 import { EmptyState } from '@/ui/EmptyState';
 import { Column } from '@/ui/layout';
 import { List } from '@/ui/List';
@@ -45,8 +45,11 @@ export function CatalogueSearch({
     <>
       <Column style={SEARCH_STYLE}>
         <TextField
-          label="Name, EPSG code or country"
-          hint={`${formatCount(matches.length, 'system')} · EPSG Dataset ${catalogue.versions.epsg} © IOGP`}
+          label={t('Name, EPSG code or country')}
+          hint={t(
+            '{count, plural, one {# system} other {# systems}} · EPSG Dataset {epsg} © IOGP',
+            { count: matches.length, epsg: catalogue.versions.epsg },
+          )}
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="search"
@@ -60,18 +63,24 @@ export function CatalogueSearch({
         getKey={({ entry }) => String(entry.epsgCode)}
         header={
           matches[0]?.coversPosition ? (
-            <Text variant="label">Neighbouring zones overlap. Use the one that the job names.</Text>
+            <Text variant="label">
+              {t('Neighbouring zones overlap. Use the one that the job names.')}
+            </Text>
           ) : null
         }
         renderItem={({ entry, coversPosition }) => (
           <ListRow
             title={entry.name}
-            detail={`EPSG:${entry.epsgCode} · ${entry.unitName} · ${entry.area.name}`}
+            detail={t('EPSG:{epsgCode} · {unitName} · {name}', {
+              epsgCode: entry.epsgCode,
+              unitName: entry.unitName,
+              name: entry.area.name,
+            })}
             onPress={() => onPick(requireValue(catalogue.createSystem(entry.epsgCode), 'system'))}
           >
             {coversPosition && (
               <Text variant="strongLabel" color="accent">
-                Covers this area
+                {t('Covers this area')}
               </Text>
             )}
           </ListRow>
@@ -79,8 +88,10 @@ export function CatalogueSearch({
         empty={
           <EmptyState
             icon={SearchX}
-            title="No system found"
-            message="Try fewer words or the EPSG code, or paste the text of the job's .prj file."
+            title={t('No system found')}
+            message={t(
+              "Try fewer words or the EPSG code, or paste the text of the job's .prj file.",
+            )}
           />
         }
       />

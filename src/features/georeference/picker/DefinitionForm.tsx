@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import { type ReactElement, useState } from 'react';
 
+import { t } from '@/core/message';
 import { parseDefinition } from '@/domain/geodesy/parseDefinition';
 import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import type { ProjectedSystem } from '@/model/georeference';
@@ -23,9 +24,9 @@ interface DefinitionFormProps {
 }
 
 function describeShifts({ datumShifts }: ProjectedSystem): string {
-  if (datumShifts.length === 0) return 'None known';
+  if (datumShifts.length === 0) return t('None known');
   const isFixed = datumShifts.length === 1 || datumShifts[0].area === null;
-  return isFixed ? datumShifts[0].name : 'From EPSG, by location';
+  return isFixed ? datumShifts[0].name : t('From EPSG, by location');
 }
 
 /** Shows how a definition was read before it can be used. */
@@ -55,25 +56,25 @@ export function DefinitionForm({ text, onChangeText, onPick }: DefinitionFormPro
       <ScrollArea>
         <ValueList
           values={[
-            { label: 'Name', value: system.name },
-            { label: 'Unit', value: describeUnit(system.metresPerUnit) },
-            { label: 'Datum shift', value: describeShifts(system) },
+            { label: t('Name'), value: system.name },
+            { label: t('Unit'), value: describeUnit(system.metresPerUnit) },
+            { label: t('Datum shift'), value: describeShifts(system) },
           ]}
         />
         {outcome.warnings.map(({ code, message }) => (
           <Notice key={code} status="warning" message={formatRichText(message, format)} />
         ))}
-        <Button label="Edit the text" onPress={() => setSubmittedText(null)} />
-        <Button label="Use this definition" variant="primary" onPress={() => onPick(system)} />
+        <Button label={t('Edit the text')} onPress={() => setSubmittedText(null)} />
+        <Button label={t('Use this definition')} variant="primary" onPress={() => onPick(system)} />
       </ScrollArea>
     );
   }
   return (
     <ScrollArea>
-      <Button label="Paste from clipboard" icon={ClipboardPaste} onPress={pasteDefinition} />
+      <Button label={t('Paste from clipboard')} icon={ClipboardPaste} onPress={pasteDefinition} />
       <TextField
-        label="PROJ string or WKT"
-        hint="For example the text of a .prj file"
+        label={t('PROJ string or WKT')}
+        hint={t('For example the text of a .prj file')}
         multiline
         autoCapitalize="none"
         autoCorrect={false}
@@ -81,7 +82,11 @@ export function DefinitionForm({ text, onChangeText, onPick }: DefinitionFormPro
         error={outcome && formatRichText(outcome.errors[0].message, format)}
         onChangeText={onChangeText}
       />
-      <Button label="Read definition" variant="primary" onPress={() => setSubmittedText(text)} />
+      <Button
+        label={t('Read definition')}
+        variant="primary"
+        onPress={() => setSubmittedText(text)}
+      />
     </ScrollArea>
   );
 }

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
+import { msg, t } from '@/core/message';
 import { normalizeSystem } from '@/domain/geodesy/change/editGeoreference';
 import type { CoordinateSystem } from '@/model/georeference';
 import { Button } from '@/ui/Button';
@@ -27,10 +28,10 @@ interface SystemPickerProps {
 }
 
 const TABS: ChoiceOption<SystemPickerTab>[] = [
-  { value: 'catalogue', label: 'Search' },
-  { value: 'utm', label: 'UTM' },
-  { value: 'local', label: 'Local' },
-  { value: 'definition', label: 'Paste' },
+  { value: 'catalogue', label: msg('Search') },
+  { value: 'utm', label: msg('UTM') },
+  { value: 'local', label: msg('Local') },
+  { value: 'definition', label: msg('Paste') },
 ];
 
 const TABS_STYLE = { paddingHorizontal: SPACING.lg };
@@ -53,7 +54,7 @@ export function SystemPicker({
     <Sheet title={title} isFullBleed onClose={onClose}>
       <Column style={TABS_STYLE}>
         <Choice
-          label="Kind of system"
+          label={t('Kind of system')}
           role="tab"
           options={TABS.filter(({ value }) => !isForFile || value !== 'local')}
           value={tab}
@@ -65,14 +66,17 @@ export function SystemPicker({
       {tab === 'local' && (
         <ScrollArea>
           <Text>
-            For a site grid or assumed coordinates such as 1000/1000. Distances are ground distances
-            and are never scaled.
+            {t(
+              'For a site grid or assumed coordinates such as 1000/1000. Distances are ground distances and are never scaled.',
+            )}
           </Text>
           <Text color="mutedText">
-            To use GPS on it, calibrate on known marks: one fixes the position, two also fix north.
+            {t(
+              'To use GPS on it, calibrate on known marks: one fixes the position, two also fix north.',
+            )}
           </Text>
           <Button
-            label="Use a local grid"
+            label={t('Use a local grid')}
             variant="primary"
             onPress={() => pickSystem({ kind: 'local' })}
           />

@@ -1,6 +1,7 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { type ReactElement, useState } from 'react';
 
+import { t } from '@/core/message';
 import { findUtmZone, formatUtmZone, validateZoneNumber } from '@/domain/geodesy/utmZone';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { HEMISPHERE_OPTIONS } from '@/features/forms/options';
@@ -41,29 +42,33 @@ export function UtmZoneForm({ hasAutomaticOption, onPick }: UtmZoneFormProps): R
   return (
     <ScrollArea>
       <Text color="mutedText">
-        UTM on WGS 84. For a national grid such as Arc 1960 / UTM or NAD83 / UTM, use Search.
+        {t('UTM on WGS 84. For a national grid such as Arc 1960 / UTM or NAD83 / UTM, use Search.')}
       </Text>
       {hasAutomaticOption && (
         <ListRow
           icon={LocateFixed}
-          title="Automatic UTM"
-          detail="The first observed point sets the zone"
+          title={t('Automatic UTM')}
+          detail={t('The first observed point sets the zone')}
           onPress={() => onPick({ kind: 'utm', zone: null })}
         />
       )}
-      <Section title="Fixed zone">
+      <Section title={t('Fixed zone')}>
         <NumberField
-          label="Zone"
-          hint={localZone ? `This area is in zone ${formatUtmZone(localZone)}` : undefined}
+          label={t('Zone')}
+          hint={
+            localZone
+              ? t('This area is in zone {utmZone}', { utmZone: formatUtmZone(localZone) })
+              : undefined
+          }
           {...form.getFieldProps('number')}
         />
         <Choice
-          label="Hemisphere"
+          label={t('Hemisphere')}
           options={HEMISPHERE_OPTIONS}
           value={hemisphere}
           onChange={setHemisphere}
         />
-        <Button label="Use this zone" variant="primary" onPress={form.submitForm} />
+        <Button label={t('Use this zone')} variant="primary" onPress={form.submitForm} />
       </Section>
     </ScrollArea>
   );

@@ -1,10 +1,10 @@
+import { t } from '@/core/message';
 import type { ReactElement } from 'react';
 
 import type { Conversion } from '@/domain/geodesy/change/convertRecords';
 import { MIN_CHANGE_METRES, type Recomputation } from '@/domain/geodesy/change/recomputePoints';
 import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import { formatQuantity } from '@/quantities/formatQuantity';
-import { formatCount } from '@/quantities/formatText';
 import { labelQuantity } from '@/ui/labelledValue';
 import { Column, Section } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
@@ -16,9 +16,14 @@ const MAX_LISTED_NAME_COUNT = 4;
 
 function listRecords(pointCount: number, datasetNames: string[]): string {
   const items = datasetNames.slice(0, MAX_LISTED_NAME_COUNT).map((name) => `“${name}”`);
-  if (pointCount > 0) items.unshift(formatCount(pointCount, 'grid point'));
+  if (pointCount > 0)
+    items.unshift(
+      t('{count, plural, one {# grid point} other {# grid points}}', { count: pointCount }),
+    );
   const unlistedCount = datasetNames.length - MAX_LISTED_NAME_COUNT;
-  return items.join(', ') + (unlistedCount > 0 ? ` and ${unlistedCount} more` : '');
+  return (
+    items.join(', ') + (unlistedCount > 0 ? t(' and {unlistedCount} more', { unlistedCount }) : '')
+  );
 }
 
 export function RecomputationEffect({
@@ -30,24 +35,36 @@ export function RecomputationEffect({
   const { points, gainedPositionCount, lostPositionCount } = recomputation;
   if (points.length === 0) return null;
   const values = [
-    { label: 'E, N change by up to', value: recomputation.maxDistance },
-    { label: 'Elevations change by up to', value: recomputation.maxElevationChange },
+    { label: t('E, N change by up to'), value: recomputation.maxDistance },
+    { label: t('Elevations change by up to'), value: recomputation.maxElevationChange },
   ]
     .filter(({ value }) => Math.abs(value) >= MIN_CHANGE_METRES)
     .map(({ label, value }) => labelQuantity(label, { kind: 'length', value }, format));
   if (gainedPositionCount > 0) {
-    values.push({ label: 'Now get E and N', value: formatCount(gainedPositionCount, 'point') });
+    values.push({
+      label: t('Now get E and N'),
+      value: t('{count, plural, one {# point} other {# points}}', { count: gainedPositionCount }),
+    });
   }
   return (
-    <Section title={formatCount(points.length, 'observed point')}>
+    <Section
+      title={t('{count, plural, one {# observed point} other {# observed points}}', {
+        count: points.length,
+      })}
+    >
       <Column gap="none">
-        <Text variant="label">Recomputed from the latitude, longitude and height as measured.</Text>
+        <Text variant="label">
+          {t('Recomputed from the latitude, longitude and height as measured.')}
+        </Text>
         {values.length > 0 && <ValueList values={values} />}
       </Column>
       {lostPositionCount > 0 && (
         <Notice
           status="warning"
-          message={`${formatCount(lostPositionCount, 'point')} will have no E and N, because the new grid needs a calibration or does not reach the site. Latitude and longitude are kept.`}
+          message={t(
+            '{count, plural, one {# point} other {# points}} will have no E and N, because the new grid needs a calibration or does not reach the site. Latitude and longitude are kept.',
+            { count: lostPositionCount },
+          )}
         />
       )}
     </Section>
@@ -72,20 +89,23 @@ export function ConversionQuestion({
   const options = [
     {
       value: false,
-      title: 'Keep',
-      detail: 'The numbers are already right for the new grid, like control from a plan.',
+      title: t('Keep'),
+      detail: t('The numbers are already right for the new grid, like control from a plan.'),
     },
     {
       value: true,
-      title: 'Convert',
-      detail: `Same place on the ground. E and N change by up to ${distance}; elevations do not.`,
+      title: t('Convert'),
+      detail: t(
+        'Same place on the ground. E and N change by up to {distance}; elevations do not.',
+        { distance },
+      ),
     },
   ];
   const datasetNames = conversion.datasets.map(({ name }) => name);
   return (
     <Section title={listRecords(conversion.points.length, datasetNames)}>
       <Column gap="none">
-        <Text variant="label">Typed, imported or computed as E and N.</Text>
+        <Text variant="label">{t('Typed, imported or computed as E and N.')}</Text>
         {options.map(({ value, ...option }) => (
           <OptionRow
             key={option.title}
@@ -113,8 +133,10 @@ export function UnconvertibleNotice({
   return (
     <Notice
       status="info"
-      title={`Kept as they are: ${records}`}
-      message="No conversion to the new grid is known for these coordinates, so they are taken to be in it already."
+      title={t('Kept as they are: {records}', { records })}
+      message={t(
+        'No conversion to the new grid is known for these coordinates, so they are taken to be in it already.',
+      )}
     />
   );
 }

@@ -48,12 +48,12 @@ export function ChangeReviewSheet({
 
   const actions = (
     <>
-      <Button label="Cancel" isExpanded onPress={onClose} />
+      <Button label={t('Cancel')} isExpanded onPress={onClose} />
       <Button
-        label="Apply"
+        label={t('Apply')}
         variant="primary"
         isExpanded
-        disabledReason={shouldConvert === null ? 'Choose Keep or Convert first' : null}
+        disabledReason={shouldConvert === null ? t('Choose Keep or Convert first') : null}
         onPress={() =>
           onApply({ shouldConvert: shouldConvert === true, acceptedUnits, reinterpretation })
         }
@@ -64,8 +64,16 @@ export function ChangeReviewSheet({
     <Sheet title={title} actions={actions} onClose={onClose}>
       {lengthUnit && (
         <Toggle
-          label={`Work in ${LENGTH_UNIT_NAMES[lengthUnit]}`}
-          hint={`With ${lengthUnit === 'm' ? 'hectares and cubic metres' : 'acres and cubic yards'}. The project is in ${LENGTH_UNIT_NAMES[project.units.lengthUnit]} now.`}
+          label={t('Work in {lengthUnitName}', { lengthUnitName: LENGTH_UNIT_NAMES[lengthUnit] })}
+          hint={
+            lengthUnit === 'm'
+              ? t('With hectares and cubic metres. The project is in {lengthUnitName} now.', {
+                  lengthUnitName: LENGTH_UNIT_NAMES[project.units.lengthUnit],
+                })
+              : t('With acres and cubic yards. The project is in {lengthUnitName} now.', {
+                  lengthUnitName: LENGTH_UNIT_NAMES[project.units.lengthUnit],
+                })
+          }
           value={Boolean(acceptedUnits.lengthUnit)}
           onChange={(isOn) =>
             setAcceptedUnits({ ...acceptedUnits, lengthUnit: isOn ? lengthUnit : null })
@@ -74,8 +82,8 @@ export function ChangeReviewSheet({
       )}
       {axisOrder && (
         <Toggle
-          label={`Put the ${axisOrder === 'ne' ? 'northing' : 'easting'} first`}
-          hint="In the order that you typed from the plan"
+          label={axisOrder === 'ne' ? t('Put the northing first') : t('Put the easting first')}
+          hint={t('In the order that you typed from the plan')}
           value={Boolean(acceptedUnits.axisOrder)}
           onChange={(isOn) =>
             setAcceptedUnits({ ...acceptedUnits, axisOrder: isOn ? axisOrder : null })
@@ -114,7 +122,9 @@ export function ChangeReviewSheet({
       {changesSystem && preview.endsCalibration && (
         <Notice
           status="info"
-          message="The horizontal calibration belongs to the previous grid, so its marks are switched off. You can switch them on again in Site calibration."
+          message={t(
+            'The horizontal calibration belongs to the previous grid, so its marks are switched off. You can switch them on again in Site calibration.',
+          )}
         />
       )}
     </Sheet>

@@ -72,7 +72,7 @@ export function useChangeReview(): ChangeReview {
     // Undoing an earlier write now would invalidate the effect that the review shows.
     dismissToast();
     try {
-      const preview = await runWithProgress('Working out the effect', (jobOptions) =>
+      const preview = await runWithProgress(t('Working out the effect'), (jobOptions) =>
         previewGeoreferenceChange(store, projectId, request.edit, jobOptions),
       );
       if (!preview) return;

@@ -1,3 +1,4 @@
+import { t } from '@/core/message';
 import { router } from 'expo-router';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Crosshair from 'lucide-react-native/icons/crosshair';
@@ -29,19 +30,19 @@ import { GridGroundSection } from './GridGroundSection';
 import { SystemNotices } from './SystemNotices';
 
 function describeSystem(system: CoordinateSystem): string {
-  if (system.kind === 'local') return 'Site or assumed coordinates';
+  if (system.kind === 'local') return t('Site or assumed coordinates');
   if (system.kind === 'utm') {
     return system.zone ? `WGS 84 · EPSG:${getUtmEpsgCode(system.zone)}` : 'WGS 84';
   }
-  return system.epsgCode === null ? 'Pasted definition' : `EPSG:${system.epsgCode}`;
+  return system.epsgCode === null ? t('Pasted definition') : `EPSG:${system.epsgCode}`;
 }
 
 function describeCalibration({ calibrationFit }: ProjectGrid): string {
   const hasVertical = Object.values(calibrationFit.vertical).some(Boolean);
   if (calibrationFit.horizontal) {
-    return hasVertical ? 'Position and height are calibrated' : 'Position is calibrated';
+    return hasVertical ? t('Position and height are calibrated') : t('Position is calibrated');
   }
-  return hasVertical ? 'Height is calibrated' : 'Fit GPS to known marks or a benchmark';
+  return hasVertical ? t('Height is calibrated') : t('Fit GPS to known marks or a benchmark');
 }
 
 export function CoordinateSystemScreen(): ReactElement {
@@ -55,11 +56,11 @@ export function CoordinateSystemScreen(): ReactElement {
 
   return (
     <Screen
-      title="Coordinate system"
+      title={t('Coordinate system')}
       subtitle={projectName}
       actions={
         <Button
-          label="Change system"
+          label={t('Change system')}
           variant="primary"
           isExpanded
           onPress={() => setPickerTab('catalogue')}
@@ -72,10 +73,10 @@ export function CoordinateSystemScreen(): ReactElement {
             values={[
               { label: describeSystem(system), value: grid.name },
               {
-                label: 'GPS heights',
+                label: t('GPS heights'),
                 value:
                   capture.receiverHeightReference === 'projectDatum'
-                    ? 'Site datum'
+                    ? t('Site datum')
                     : grid.heightDatumName,
               },
             ]}
@@ -85,11 +86,11 @@ export function CoordinateSystemScreen(): ReactElement {
             {system.kind === 'utm' && (
               <ListRow
                 icon={Globe}
-                title="UTM zone"
+                title={t('UTM zone')}
                 detail={
                   system.zone
-                    ? 'Every point is held in one zone'
-                    : 'The first observed point sets the zone'
+                    ? t('Every point is held in one zone')
+                    : t('The first observed point sets the zone')
                 }
                 onPress={() => setPickerTab('utm')}
               />
@@ -99,24 +100,24 @@ export function CoordinateSystemScreen(): ReactElement {
             )}
             <ListRow
               icon={Crosshair}
-              title="Site calibration"
+              title={t('Site calibration')}
               detail={describeCalibration(grid)}
               onPress={() => openRoute('calibration')}
             >
               {!isCalibrationApplied(georeference, getEditedCalibration(georeference, points)) && (
-                <Badge status="warning" label="Changes not applied" />
+                <Badge status="warning" label={t('Changes not applied')} />
               )}
             </ListRow>
             <ListRow
               icon={ScanSearch}
-              title="Identify the grid"
-              detail="Stand on a known mark to find the system of a plan"
+              title={t('Identify the grid')}
+              detail={t('Stand on a known mark to find the system of a plan')}
               onPress={() => openRoute('identify-grid')}
             />
             <ListRow
               icon={ArrowLeftRight}
-              title="Convert coordinates"
-              detail="Latitude and longitude, UTM and this grid"
+              title={t('Convert coordinates')}
+              detail={t('Latitude and longitude, UTM and this grid')}
               onPress={() => openRoute('converter')}
             />
           </Column>
@@ -127,7 +128,7 @@ export function CoordinateSystemScreen(): ReactElement {
       )}
       {pickerTab && (
         <SystemPicker
-          title="Choose a system"
+          title={t('Choose a system')}
           initialTab={pickerTab}
           onPick={(pickedSystem) => review.reviewChange(createSystemRequest(pickedSystem))}
           onClose={() => setPickerTab(null)}

@@ -1,6 +1,7 @@
 import Globe from 'lucide-react-native/icons/globe';
 import { type ReactElement, useState } from 'react';
 
+import { t } from '@/core/message';
 import { selectDatumShift } from '@/domain/geodesy/datumShift';
 import { containsPosition } from '@/domain/geodesy/geographicArea';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
@@ -23,11 +24,11 @@ interface DatumShiftRowProps {
 }
 
 function describeSelection(system: ProjectedSystem, shift: DatumShift | null): string {
-  if (system.isReceiverOnDatum) return 'None: the receiver is on this datum';
+  if (system.isReceiverOnDatum) return t('None: the receiver is on this datum');
   if (shift) return `${shift.name}, ${describeShiftAccuracy(shift)}`;
   return system.datumShifts.length > 0
-    ? 'Chosen by the location of the first observed point'
-    : 'None known';
+    ? t('Chosen by the location of the first observed point')
+    : t('None known');
 }
 
 export function DatumShiftRow({ system, onChange }: DatumShiftRowProps): ReactElement {
@@ -41,7 +42,7 @@ export function DatumShiftRow({ system, onChange }: DatumShiftRowProps): ReactEl
     setIsOpen(false);
     onChange({
       title,
-      undoMessage: 'Datum shift changed',
+      undoMessage: t('Datum shift changed'),
       edit: { kind: 'datumShift', values: change },
     });
   }
@@ -55,11 +56,14 @@ export function DatumShiftRow({ system, onChange }: DatumShiftRowProps): ReactEl
         detail={[shift.areaName, describeShiftAccuracy(shift)].filter(Boolean).join(' · ')}
         isChecked={isChecked}
         onPress={() =>
-          changeDatum(`Use ${shift.name}?`, { datumShiftId: shift.id, isReceiverOnDatum: false })
+          changeDatum(t('Use {name}?', { name: shift.name }), {
+            datumShiftId: shift.id,
+            isReceiverOnDatum: false,
+          })
         }
       >
         {position && shift.area && !containsPosition(shift.area, position) && (
-          <Badge status="warning" label="For another area" />
+          <Badge status="warning" label={t('For another area')} />
         )}
       </OptionRow>
     );
@@ -69,18 +73,20 @@ export function DatumShiftRow({ system, onChange }: DatumShiftRowProps): ReactEl
     <>
       <ListRow
         icon={Globe}
-        title="Datum shift"
+        title={t('Datum shift')}
         detail={describeSelection(system, selectedShift)}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Sheet title="Datum shift" onClose={() => setIsOpen(false)}>
+        <Sheet title={t('Datum shift')} onClose={() => setIsOpen(false)}>
           <Toggle
-            label="Receiver is on this datum"
-            hint="Network RTK gives positions on its own datum. If that is the datum of this grid, no shift is needed."
+            label={t('Receiver is on this datum')}
+            hint={t(
+              'Network RTK gives positions on its own datum. If that is the datum of this grid, no shift is needed.',
+            )}
             value={isReceiverOnDatum}
             onChange={(isOn) =>
-              changeDatum(isOn ? 'Apply no datum shift?' : 'Treat positions as WGS 84?', {
+              changeDatum(isOn ? t('Apply no datum shift?') : t('Treat positions as WGS 84?'), {
                 isReceiverOnDatum: isOn,
               })
             }
@@ -88,8 +94,9 @@ export function DatumShiftRow({ system, onChange }: DatumShiftRowProps): ReactEl
           {datumShifts.length > 0 && (
             <Column gap="none">
               <Text variant="label">
-                A shift takes WGS 84 positions to this grid. For better than its stated accuracy,
-                calibrate on known marks.
+                {t(
+                  'A shift takes WGS 84 positions to this grid. For better than its stated accuracy, calibrate on known marks.',
+                )}
               </Text>
               {datumShifts.map(renderShift)}
             </Column>

@@ -1,3 +1,4 @@
+import { t } from '@/core/message';
 import Mountain from 'lucide-react-native/icons/mountain';
 import { type ReactElement, useMemo, useState } from 'react';
 
@@ -38,19 +39,22 @@ function findReferencePoint(
   const sitePoint = site && grid.convertToGrid(site);
   const candidates = [
     ...points.slice(0, MAX_SEARCHED_POINT_COUNT).filter(isPlotted),
-    ...(sitePoint ? [{ ...sitePoint, z: null, name: 'the site' }] : []),
+    ...(sitePoint ? [{ ...sitePoint, z: null, name: t('the site') }] : []),
   ];
   return candidates.find((point) => grid.getScaleFactors(point) !== null) ?? null;
 }
 
 function describeSiteHeight({ siteHeight }: Georeference, format: DisplayFormat): string {
-  if (!siteHeight) return 'Not set: coordinates without an elevation are scaled at sea level';
+  if (!siteHeight) return t('Not set: coordinates without an elevation are scaled at sea level');
   const height = formatQuantity(
     { kind: 'length', value: siteHeight.value },
     { ...format, decimals: 0 },
   );
-  const reference = siteHeight.reference === 'ellipsoid' ? 'the ellipsoid' : 'sea level';
-  return `${height} above ${reference}, for coordinates without an elevation`;
+  const reference = siteHeight.reference === 'ellipsoid' ? t('the ellipsoid') : t('sea level');
+  return t('{height} above {reference}, for coordinates without an elevation', {
+    height,
+    reference,
+  });
 }
 
 function SiteHeightSheet({ onClose }: { onClose: () => void }): ReactElement {
@@ -61,7 +65,8 @@ function SiteHeightSheet({ onClose }: { onClose: () => void }): ReactElement {
       value: {
         kind: 'length',
         initialValue: siteHeight?.reference === 'seaLevel' ? siteHeight.value : null,
-        validateValue: (value) => (isSiteHeightInRange(value) ? null : 'No land is at this height'),
+        validateValue: (value) =>
+          isSiteHeightInRange(value) ? null : t('No land is at this height'),
       },
     },
     async ({ value }) => {
@@ -70,13 +75,13 @@ function SiteHeightSheet({ onClose }: { onClose: () => void }): ReactElement {
   );
   return (
     <Sheet
-      title="Site height"
-      actions={<Button label="Save" variant="primary" isExpanded onPress={form.submitForm} />}
+      title={t('Site height')}
+      actions={<Button label={t('Save')} variant="primary" isExpanded onPress={form.submitForm} />}
       onClose={onClose}
     >
       <NumberField
-        label="Height above sea level"
-        hint="A rough value is enough: 30 m or 100 ft changes distances by 5 ppm."
+        label={t('Height above sea level')}
+        hint={t('A rough value is enough: 30 m or 100 ft changes distances by 5 ppm.')}
         autoFocus
         {...form.getFieldProps('value')}
       />
@@ -95,12 +100,12 @@ export function GridGroundSection({ grid, points }: GridGroundSectionProps): Rea
   if (georeference.system.kind === 'local') return null;
   const position = point && grid.convertToGeographic(point);
   return (
-    <Section title="Grid and ground">
+    <Section title={t('Grid and ground')}>
       <Column gap="none">
         <Text variant="label">
           {point
-            ? `At ${point.name}. True bearing = grid bearing + convergence.`
-            : 'Convergence and scale factors appear once the project has a point on this grid.'}
+            ? t('At {name}. True bearing = grid bearing + convergence.', { name: point.name })
+            : t('Convergence and scale factors appear once the project has a point on this grid.')}
         </Text>
         {point && (
           <GridFactorList
@@ -110,7 +115,7 @@ export function GridGroundSection({ grid, points }: GridGroundSectionProps): Rea
         )}
         <ListRow
           icon={Mountain}
-          title="Site height"
+          title={t('Site height')}
           detail={describeSiteHeight(georeference, format)}
           onPress={() => setIsEditing(true)}
         />

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { t } from '@/core/message';
 import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
 import { findLengthUnit } from '@/domain/geodesy/systemUnit';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
@@ -24,27 +25,39 @@ export function SystemNotices({ grid, onCalibrate }: SystemNoticesProps): ReactE
       {grid.needsCalibration && (
         <Notice
           status={system ? 'warning' : 'info'}
-          title="GPS needs a calibration"
+          title={t('GPS needs a calibration')}
           message={
             system
-              ? 'No datum shift is known for this grid here. Calibrate on a known mark, or state under Datum shift that your receiver is already on its datum.'
-              : 'Captured points get E and N once you calibrate on a known mark. The calculators work without it.'
+              ? t(
+                  'No datum shift is known for this grid here. Calibrate on a known mark, or state under Datum shift that your receiver is already on its datum.',
+                )
+              : t(
+                  'Captured points get E and N once you calibrate on a known mark. The calculators work without it.',
+                )
           }
         >
-          <Button label="Calibrate" onPress={onCalibrate} />
+          <Button label={t('Calibrate')} onPress={onCalibrate} />
         </Notice>
       )}
       {system && findLengthUnit(system.metresPerUnit) !== units.lengthUnit && (
         <Notice
           status="warning"
-          message={`This system is published in ${describeUnit(system.metresPerUnit)}, but the project reads and shows coordinates in ${LENGTH_UNIT_NAMES[units.lengthUnit]}.`}
+          message={t(
+            'This system is published in {unit}, but the project reads and shows coordinates in {lengthUnitName}.',
+            {
+              unit: describeUnit(system.metresPerUnit),
+              lengthUnitName: LENGTH_UNIT_NAMES[units.lengthUnit],
+            },
+          )}
         />
       )}
       {system && SOUTH_ORIENTED_DEFINITION.test(system.definition) && (
         <Notice
           status="info"
-          title="South-oriented grid"
-          message="E holds the westing (Y) and N the southing (X). Bearings count from south, as on its plans, and sketches have south at the top."
+          title={t('South-oriented grid')}
+          message={t(
+            'E holds the westing (Y) and N the southing (X). Bearings count from south, as on its plans, and sketches have south at the top.',
+          )}
         />
       )}
     </>

@@ -3,6 +3,7 @@ import Locate from 'lucide-react-native/icons/locate';
 import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
+import { t } from '@/core/message';
 import type { GeographicPosition } from '@/domain/geodesy/projectGrid';
 import { expandBoundingBox, getBoxCentre } from '@/domain/tiles/mercator';
 import { useSettings } from '@/features/data';
@@ -80,7 +81,8 @@ export function AreaMap({ control, site }: AreaMapProps): ReactElement {
   function showPosition(fix: GeographicPosition | null): void {
     setIsLocating(false);
     setPosition(fix);
-    if (!fix) return showToast({ message: 'Allow location for this app to go to your position.' });
+    if (!fix)
+      return showToast({ message: t('Allow location for this app to go to your position.') });
     const { latitude, longitude } = fix;
     control.setView(expandBoundingBox([longitude, latitude, longitude, latitude], SITE_MARGIN));
   }
@@ -90,7 +92,7 @@ export function AreaMap({ control, site }: AreaMapProps): ReactElement {
       <MapSurface
         control={control}
         lengthUnit={units.lengthUnit}
-        hint={isLocating ? 'Waiting for GPS' : null}
+        hint={isLocating ? t('Waiting for GPS') : null}
         onPress={(centre) =>
           control.setView({ centre, zoom: zoom < DISTRICT_ZOOM ? zoom + 2 : zoom })
         }
@@ -103,7 +105,7 @@ export function AreaMap({ control, site }: AreaMapProps): ReactElement {
           <>
             <LayerButton />
             <IconButton
-              label="Go to my position"
+              label={t('Go to my position')}
               icon={Locate}
               onPress={() => setIsLocating(true)}
             />

@@ -2,6 +2,7 @@ import Download from 'lucide-react-native/icons/download';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { t } from '@/core/message';
 import { MAX_DOWNLOAD_BYTES, planDownload } from '@/domain/tiles/downloadPlan';
 import { getBoxCentre } from '@/domain/tiles/mercator';
 import { getActiveSource, getTileHost } from '@/domain/tiles/tileSource';
@@ -51,7 +52,7 @@ export function AreaSheet(props: AreaSheetProps): ReactElement {
       const projectArea = await loadProjectArea(store, projectId);
       if (!projectArea) {
         return showToast({
-          message: 'Set the coordinate system of this project to find it on the map.',
+          message: t('Set the coordinate system of this project to find it on the map.'),
         });
       }
       setSite(projectArea);
@@ -65,29 +66,33 @@ export function AreaSheet(props: AreaSheetProps): ReactElement {
   function chooseName(): string {
     const isFramed = site && computeCentreOffset(frame, getBoxCentre(site.bbox)) < 0.5;
     const usedNames = settings.regions.map(({ name }) => name);
-    return isFramed ? site.name : findNumberedName('Area', usedNames);
+    return isFramed ? site.name : findNumberedName(t('Area'), usedNames);
   }
 
-  let advice = `Downloading reveals this area to ${getTileHost(source.url)}.`;
+  let advice = t('Downloading reveals this area to {tileHost}.', {
+    tileHost: getTileHost(source.url),
+  });
   if (estimatedByteCount > MAX_DOWNLOAD_BYTES) {
-    advice = `A download stops unfinished at ${formatByteCount(MAX_DOWNLOAD_BYTES)}.`;
+    advice = t('A download stops unfinished at {byteCount}.', {
+      byteCount: formatByteCount(MAX_DOWNLOAD_BYTES),
+    });
   }
 
   return (
     <Sheet
-      title="Download offline map area"
+      title={t('Download offline map area')}
       isFullBleed
       onClose={onClose}
       actions={
         <>
           <Button
-            label="Project"
-            accessibilityLabel="Project: frame its points"
-            disabledReason={projects.length === 0 ? 'No project has points yet.' : null}
+            label={t('Project')}
+            accessibilityLabel={t('Project: frame its points')}
+            disabledReason={projects.length === 0 ? t('No project has points yet.') : null}
             onPress={() => setIsChoosingProject(true)}
           />
           <Button
-            label="Download"
+            label={t('Download')}
             icon={Download}
             variant="primary"
             isExpanded
@@ -103,13 +108,18 @@ export function AreaSheet(props: AreaSheetProps): ReactElement {
           {formatAreaSize(bbox, units.lengthUnit)}
           {validationError
             ? ''
-            : ` · ${tileCount} tiles · about ${formatByteCount(estimatedByteCount)}`}
+            : t(' · {tileCount} tiles · about {byteCount}', {
+                tileCount,
+                byteCount: formatByteCount(estimatedByteCount),
+              })}
         </Text>
-        <Text variant="label">Tap the map to move the frame. {validationError ?? advice}</Text>
+        <Text variant="label">
+          {t('Tap the map to move the frame. {advice}', { advice: validationError ?? advice })}
+        </Text>
       </Column>
       {isChoosingProject && (
         <MenuSheet
-          title="Frame the points of a project"
+          title={t('Frame the points of a project')}
           items={projects.map(({ id, name }) => ({ label: name, onPress: () => showProject(id) }))}
           onClose={() => setIsChoosingProject(false)}
         />

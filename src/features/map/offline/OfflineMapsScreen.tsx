@@ -4,6 +4,7 @@ import Link from 'lucide-react-native/icons/link';
 import { type ReactElement, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
+import { t } from '@/core/message';
 import { getTileHost } from '@/domain/tiles/tileSource';
 import { useSettings, useStore } from '@/features/data';
 import { Button } from '@/ui/Button';
@@ -27,7 +28,7 @@ export function OfflineMapsScreen(): ReactElement {
   const store = useStore();
   const { regions, pendingArea, customSource } = useSettings().map;
   const { state, startDownload, cancelDownload, removeArea } = useAreaDownload();
-  const offlineReason = useIsConnected() === false ? 'Connect to the internet first.' : null;
+  const offlineReason = useIsConnected() === false ? t('Connect to the internet first.') : null;
   const [areaSheet, setAreaSheet] = useState<{ site: NamedBox | null } | null>(null);
   const [isEditingSource, setIsEditingSource] = useState(false);
 
@@ -40,7 +41,7 @@ export function OfflineMapsScreen(): ReactElement {
 
   let actions = (
     <Button
-      label="Choose an area"
+      label={t('Choose an area')}
       icon={Download}
       variant="primary"
       isExpanded
@@ -48,13 +49,13 @@ export function OfflineMapsScreen(): ReactElement {
     />
   );
   if (state.status === 'running') {
-    actions = <Button label="Cancel" isExpanded onPress={cancelDownload} />;
+    actions = <Button label={t('Cancel')} isExpanded onPress={cancelDownload} />;
   } else if (pendingArea) {
     actions = (
       <>
-        <Button label="Discard" variant="danger" onPress={() => removeArea(pendingArea)} />
+        <Button label={t('Discard')} variant="danger" onPress={() => removeArea(pendingArea)} />
         <Button
-          label="Resume"
+          label={t('Resume')}
           variant="primary"
           isExpanded
           disabledReason={state.error?.code === 'sizeLimit' ? state.error.message : offlineReason}
@@ -65,13 +66,14 @@ export function OfflineMapsScreen(): ReactElement {
   }
 
   return (
-    <Screen title="Offline maps" actions={actions}>
+    <Screen title={t('Offline maps')} actions={actions}>
       {pendingArea && <PendingDownload area={pendingArea} state={state} />}
-      <Section title="Downloaded areas">
+      <Section title={t('Downloaded areas')}>
         {regions.length === 0 ? (
           <Text color="mutedText">
-            None yet. Download the area around a site before you leave, and its streets show with no
-            signal. Your points and the grid always show.
+            {t(
+              'None yet. Download the area around a site before you leave, and its streets show with no signal. Your points and the grid always show.',
+            )}
           </Text>
         ) : (
           <View>
@@ -86,12 +88,12 @@ export function OfflineMapsScreen(): ReactElement {
           </View>
         )}
       </Section>
-      <Section title="Map source">
+      <Section title={t('Map source')}>
         <LayerOptions />
         <ListRow
-          title="Tile address"
+          title={t('Tile address')}
           detail={
-            customSource ? getTileHost(customSource.url) : 'Use your own imagery or tile server'
+            customSource ? getTileHost(customSource.url) : t('Use your own imagery or tile server')
           }
           icon={Link}
           onPress={() => setIsEditingSource(true)}
@@ -101,7 +103,9 @@ export function OfflineMapsScreen(): ReactElement {
         <AreaSheet
           initialSite={areaSheet.site}
           disabledReason={
-            pendingArea ? `Finish or discard ${pendingArea.name} first.` : offlineReason
+            pendingArea
+              ? t('Finish or discard {name} first.', { name: pendingArea.name })
+              : offlineReason
           }
           onDownload={(area) => {
             setAreaSheet(null);

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { t } from '@/core/message';
 import type { MapArea } from '@/model/mapSettings';
 import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
@@ -19,23 +20,27 @@ export function PendingDownload({ area, state }: PendingDownloadProps): ReactEle
     return (
       <Notice
         status={state.error ? 'danger' : 'warning'}
-        title={`${area.name} is not downloaded yet`}
-        message={state.error?.message ?? 'Resume to fetch the remaining tiles.'}
+        title={t('{name} is not downloaded yet', { name: area.name })}
+        message={state.error?.message ?? t('Resume to fetch the remaining tiles.')}
       />
     );
   }
   const { progress } = state;
   return (
     <Column gap="sm">
-      <Text variant="heading">Downloading {area.name}</Text>
+      <Text variant="heading">{t('Downloading {name}', { name: area.name })}</Text>
       <ProgressBar
-        label="Download progress"
+        label={t('Download progress')}
         fraction={progress ? progress.completedCount / progress.totalCount : 0}
       />
       <Text color="mutedText">
         {progress
-          ? `${progress.completedCount} of ${progress.totalCount} tiles · ${formatByteCount(progress.byteCount)}`
-          : 'Connecting'}
+          ? t('{completedCount} of {totalCount} tiles · {byteCount}', {
+              completedCount: progress.completedCount,
+              totalCount: progress.totalCount,
+              byteCount: formatByteCount(progress.byteCount),
+            })
+          : t('Connecting')}
       </Text>
     </Column>
   );

@@ -4,6 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 
+import { t } from '@/core/message';
 import { getActiveSource, getTileHost, getTilePathTemplate } from '@/domain/tiles/tileSource';
 import { useSettings } from '@/features/data';
 import { MAX_AREA_NAME_LENGTH, type OfflineRegion } from '@/model/mapSettings';
@@ -45,12 +46,12 @@ export function RegionRow({ region, onShow, onDelete }: RegionRowProps): ReactEl
         onPress={onShow}
         accessory={
           <MenuButton
-            label={`Actions for ${name}`}
+            label={t('Actions for {name}', { name })}
             title={name}
             items={[
-              { label: 'Rename', icon: Pencil, onPress: () => setOpenSheet('rename') },
+              { label: t('Rename'), icon: Pencil, onPress: () => setOpenSheet('rename') },
               {
-                label: 'Delete',
+                label: t('Delete'),
                 icon: Trash,
                 isDestructive: true,
                 onPress: () => setOpenSheet('delete'),
@@ -59,18 +60,22 @@ export function RegionRow({ region, onShow, onDelete }: RegionRowProps): ReactEl
           />
         }
       >
-        <Text variant="label">Downloaded {formatDateTime(downloadedAt)}</Text>
+        <Text variant="label">
+          {t('Downloaded {dateTime}', { dateTime: formatDateTime(downloadedAt) })}
+        </Text>
         {!isShown && (
           <Text variant="label">
-            Shows only when the base map is from {getTileHost(source.url)}
+            {t('Shows only when the base map is from {tileHost}', {
+              tileHost: getTileHost(source.url),
+            })}
           </Text>
         )}
       </ListRow>
       {openSheet === 'rename' && (
         <NameSheet
-          title="Rename area"
-          label="Area name"
-          submitLabel="Save"
+          title={t('Rename area')}
+          label={t('Area name')}
+          submitLabel={t('Save')}
           initialName={name}
           selectTextOnFocus
           maxLength={MAX_AREA_NAME_LENGTH}
@@ -80,9 +85,11 @@ export function RegionRow({ region, onShow, onDelete }: RegionRowProps): ReactEl
       )}
       {openSheet === 'delete' && (
         <ConfirmSheet
-          title={`Delete ${name}?`}
-          message="You will need a connection to download it again. Your points are not affected."
-          confirmLabel="Delete"
+          title={t('Delete {name}?', { name })}
+          message={t(
+            'You will need a connection to download it again. Your points are not affected.',
+          )}
+          confirmLabel={t('Delete')}
           isDestructive
           onConfirm={onDelete}
           onClose={closeSheet}

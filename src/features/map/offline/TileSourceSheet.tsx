@@ -1,6 +1,7 @@
 import { useFormik } from 'formik';
 import type { ReactElement } from 'react';
 
+import { formatLabel, msg, t } from '@/core/message';
 import { MIN_STORED_ZOOM } from '@/domain/tiles/tileCoverage';
 import { validateTileUrl } from '@/domain/tiles/tileSource';
 import { MAX_ZOOM } from '@/domain/tiles/viewport';
@@ -13,8 +14,8 @@ import { TextField } from '@/ui/TextField';
 import { useMapSettings } from '../useMapSettings';
 
 const KIND_OPTIONS = [
-  { value: 'vector', label: 'Vector' },
-  { value: 'raster', label: 'Raster imagery' },
+  { value: 'vector', label: msg('Vector') },
+  { value: 'raster', label: msg('Raster imagery') },
 ] as const;
 
 const KIND_DEFAULTS = {
@@ -23,8 +24,8 @@ const KIND_DEFAULTS = {
 };
 
 const KIND_HINTS = {
-  vector: 'Street map tiles in the OpenMapTiles schema.',
-  raster: 'XYZ tiles in PNG, JPEG or WebP, such as a drone orthophoto.',
+  vector: msg('Street map tiles in the OpenMapTiles schema.'),
+  raster: msg('XYZ tiles in PNG, JPEG or WebP, such as a drone orthophoto.'),
 };
 
 /** A blank selects the default. */
@@ -32,7 +33,10 @@ function validateMaxZoom(text: string): string | null {
   const zoom = Number(text);
   if (!text.trim() || (Number.isInteger(zoom) && zoom >= MIN_STORED_ZOOM && zoom <= MAX_ZOOM))
     return null;
-  return `Enter a whole number from ${MIN_STORED_ZOOM} to ${MAX_ZOOM}.`;
+  return t('Enter a whole number from {minStoredZoom} to {maxZoom}.', {
+    minStoredZoom: MIN_STORED_ZOOM,
+    maxZoom: MAX_ZOOM,
+  });
 }
 
 export function TileSourceSheet({ onClose }: { onClose: () => void }): ReactElement {
@@ -77,27 +81,27 @@ export function TileSourceSheet({ onClose }: { onClose: () => void }): ReactElem
 
   return (
     <Sheet
-      title="My tiles"
+      title={t('My tiles')}
       onClose={onClose}
       actions={
         <>
           {customSource && (
-            <Button label="Remove" variant="danger" onPress={() => saveSource(null)} />
+            <Button label={t('Remove')} variant="danger" onPress={() => saveSource(null)} />
           )}
-          <Button label="Save" variant="primary" isExpanded onPress={submitForm} />
+          <Button label={t('Save')} variant="primary" isExpanded onPress={submitForm} />
         </>
       }
     >
       <Choice
-        label="Tile type"
-        hint={KIND_HINTS[values.kind]}
+        label={t('Tile type')}
+        hint={formatLabel(KIND_HINTS[values.kind])}
         options={KIND_OPTIONS}
         value={values.kind}
         onChange={(kind) => setFieldValue('kind', kind)}
       />
       <TextField
-        label="Tile address"
-        hint="For example https://example.com/tiles/{z}/{x}/{y}.png"
+        label={t('Tile address')}
+        hint={t("For example https://example.com/tiles/'{z}'/'{x}'/'{y}'.png")}
         inputMode="url"
         autoCapitalize="none"
         autoCorrect={false}
@@ -105,10 +109,10 @@ export function TileSourceSheet({ onClose }: { onClose: () => void }): ReactElem
         error={shownErrors.url}
         onChangeText={(text) => setFieldValue('url', text)}
       />
-      <Disclosure title="More options" shouldOpen={Boolean(shownErrors.maxZoom)}>
+      <Disclosure title={t('More options')} shouldOpen={Boolean(shownErrors.maxZoom)}>
         <TextField
-          label="Highest zoom level"
-          hint="Each level lower lets one download cover four times the area."
+          label={t('Highest zoom level')}
+          hint={t('Each level lower lets one download cover four times the area.')}
           inputMode="numeric"
           placeholder={String(defaults.maxZoom)}
           value={values.maxZoom}
@@ -116,7 +120,7 @@ export function TileSourceSheet({ onClose }: { onClose: () => void }): ReactElem
           onChangeText={(text) => setFieldValue('maxZoom', text)}
         />
         <TextField
-          label="Credit shown on the map"
+          label={t('Credit shown on the map')}
           maxLength={120}
           placeholder={defaults.attribution}
           value={values.attribution}

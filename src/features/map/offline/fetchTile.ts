@@ -1,19 +1,24 @@
+import { formatLabel, msg } from '@/core/message';
 import { MAX_DOWNLOAD_BYTES } from '@/domain/tiles/downloadPlan';
 import { isCompleteTile } from '@/domain/tiles/tileContent';
 import type { TileSource } from '@/model/mapSettings';
 import type { MapServices, TileResponse } from '@/services/map';
 
 const FAILURE_MESSAGES = {
-  connection: 'The connection to the map server was lost. Check your signal, then resume.',
-  timeout: 'The map server stopped answering. Check your signal, then resume.',
-  rateLimit: 'The map server is busy. Resume in a few minutes.',
-  server: 'The map server has a fault. Resume later.',
-  refused: 'The map server refused the request. Check the tile address and any key in it.',
-  content:
+  connection: msg('The connection to the map server was lost. Check your signal, then resume.'),
+  timeout: msg('The map server stopped answering. Check your signal, then resume.'),
+  rateLimit: msg('The map server is busy. Resume in a few minutes.'),
+  server: msg('The map server has a fault. Resume later.'),
+  refused: msg('The map server refused the request. Check the tile address and any key in it.'),
+  content: msg(
     'The reply was not a whole map tile. Check the tile address and type, and whether this Wi-Fi needs a sign-in.',
-  noTiles: 'The map server has no tiles for this area. Check the tile address.',
-  sizeLimit: `This area is over the limit of ${MAX_DOWNLOAD_BYTES / 1e6} MB. Discard it and choose a smaller one.`,
-  storage: 'The map could not be saved. Free some storage on this device, then resume.',
+  ),
+  noTiles: msg('The map server has no tiles for this area. Check the tile address.'),
+  sizeLimit: msg(
+    'This area is over the limit of {megabytes} MB. Discard it and choose a smaller one.',
+    { megabytes: MAX_DOWNLOAD_BYTES / 1e6 },
+  ),
+  storage: msg('The map could not be saved. Free some storage on this device, then resume.'),
 };
 
 /** `message` is shown to the user. */
@@ -23,7 +28,7 @@ export class DownloadError extends Error {
     /** The delay that the server asks for; 0 when it names none. */
     readonly retryAfterMs = 0,
   ) {
-    super(FAILURE_MESSAGES[code]);
+    super(formatLabel(FAILURE_MESSAGES[code]));
   }
 }
 

@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { JobCancelledError } from '@/core/job';
+import { t } from '@/core/message';
 import { reportWrite, useStore } from '@/features/data';
 import type { MapArea } from '@/model/mapSettings';
 import { useServices } from '@/services/services';
@@ -43,7 +44,7 @@ export function useAreaDownload(): AreaDownload {
       signal: controllerRef.current.signal,
       onProgress: (progress) => setState({ status: 'running', progress }),
     }).then(
-      () => showToast({ message: `${area.name} is ready to use offline` }),
+      () => showToast({ message: t('{name} is ready to use offline', { name: area.name }) }),
       (error: unknown) => {
         if (error instanceof DownloadError) downloadError = error;
         else if (!(error instanceof JobCancelledError)) throw error;

@@ -1,5 +1,6 @@
 import { getCalculationName, getCalculatorLabel } from '@/calculators/calculationNames';
 import type { Job } from '@/core/job';
+import { t } from '@/core/message';
 import { buildAlignmentPolyline } from '@/domain/alignment/alignmentPolyline';
 import { createCentreline } from '@/domain/alignment/centreline';
 import { listStations, MAX_STATION_COUNT } from '@/domain/alignment/stations';
@@ -29,7 +30,10 @@ function createStaleLayers(
       ? [{ shape: { ...shape, role: 'construction', shade: 0, label: undefined } }]
       : [],
   );
-  return createLayers({ ...description, detail: `${description.detail}, stale` }, outlines);
+  return createLayers(
+    { ...description, detail: t('{detail}, stale', { detail: description.detail }) },
+    outlines,
+  );
 }
 
 export function* buildCalculationLayers(
@@ -72,7 +76,7 @@ function* buildLineworkLayers({ id, name, content }: DatasetOf<'linework'>): Job
     const { vertices, isClosed, layer } = line;
     const shapes = shapesByLayer.get(layer) ?? [];
     shapesByLayer.set(layer, shapes);
-    const lineName = line.name || `Line ${lineIndex + 1}`;
+    const lineName = line.name || t('Line {lineNumber}', { lineNumber: lineIndex + 1 });
     shapes.push({
       shape: { type: 'path', role: 'known', vertices, isClosed, label: line.name },
       source: { type: 'line', name: lineName, datasetId: id, lineIndex, layerName: layer },
@@ -83,7 +87,7 @@ function* buildLineworkLayers({ id, name, content }: DatasetOf<'linework'>): Job
     const description = {
       id: `${id}/${layer}`,
       name: layer || name,
-      detail: `Linework from ${name}`,
+      detail: t('Linework from {name}', { name }),
     };
     layers.push(...(yield* createLayers(description, shapes)));
   }
@@ -101,7 +105,9 @@ function listAlignmentShapes(
   const stations = listStations({ zones, interval, keyPoints: [] });
   const marks = (stations.ok ? stations.value : []).map(({ distance, chainage }): LayerShape => {
     const { e, n } = computePosition(distance);
-    const label = `Ch ${formatValue({ kind: 'chainage', value: chainage }, { ...format, decimals: 0 })}`;
+    const label = t('Ch {chainage}', {
+      chainage: formatValue({ kind: 'chainage', value: chainage }, { ...format, decimals: 0 }),
+    });
     const spacing = (steps.find((step) => Math.round(chainage / size) % step === 0) ?? 0) * size;
     return {
       shape: { type: 'marker', role: 'construction', e, n, label },
@@ -125,13 +131,13 @@ export function* buildDatasetLayers(
   const createDatasetLayers = isStale ? createStaleLayers : createLayers;
   if (dataset.kind === 'alignment') {
     return yield* createDatasetLayers(
-      { id: `${id}/`, name, detail: 'Centreline' },
+      { id: `${id}/`, name, detail: t('Centreline') },
       listAlignmentShapes(dataset, format),
     );
   }
   const rings = yield* traceSurfaceOutline(dataset.content);
   return yield* createDatasetLayers(
-    { id: `${id}/`, name, detail: 'Surface outline' },
+    { id: `${id}/`, name, detail: t('Surface outline') },
     rings.map((ring) => ({ shape: { type: 'path', role: 'construction', label: name, ...ring } })),
   );
 }

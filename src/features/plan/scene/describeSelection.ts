@@ -1,3 +1,4 @@
+import { t } from '@/core/message';
 import type { Quantity } from '@/core/quantity';
 import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
 import { computeCourse } from '@/domain/geometry/course';
@@ -28,14 +29,15 @@ function describePick(
 ): SelectionDetails {
   const accuracy = point?.observation?.horizontalAccuracy ?? null;
   const otherValues: LabelledQuantity[] = [];
-  if (z !== null) otherValues.push({ label: 'Elevation', kind: 'length', value: z });
-  if (accuracy !== null) otherValues.push({ label: 'Accuracy', kind: 'length', value: accuracy });
+  if (z !== null) otherValues.push({ label: t('Elevation'), kind: 'length', value: z });
+  if (accuracy !== null)
+    otherValues.push({ label: t('Accuracy'), kind: 'length', value: accuracy });
   return {
     title: code ? `${name} · ${code}` : name,
     mainValues: orderAxes<LabelledQuantity>(
       axisOrder,
-      { label: 'E', kind: 'easting', value: e },
-      { label: 'N', kind: 'northing', value: n },
+      { label: t('E'), kind: 'easting', value: e },
+      { label: t('N'), kind: 'northing', value: n },
     ),
     otherValues,
   };
@@ -52,39 +54,43 @@ function describeCourse(
   const z = start.z == null ? (end.z ?? null) : start.z + (rise ?? 0) / 2;
   const factor = grid?.getCombinedFactor({ ...interpolatePoint(start, end, 0.5), z }) ?? null;
   const groundLength = length / (factor ?? 1);
-  const lengthName = curve ? 'Arc length' : 'Distance';
+  const lengthName = curve ? t('Arc length') : t('Distance');
   const mainValues: LabelledQuantity[] = [
     {
-      label: factor === null ? lengthName : `Grid ${lengthName.toLowerCase()}`,
+      label:
+        factor === null
+          ? lengthName
+          : t('Grid {lengthName}', { lengthName: lengthName.toLowerCase() }),
       kind: 'length',
       value: length,
     },
   ];
   const otherValues: LabelledQuantity[] = [];
-  if (rise !== null) otherValues.push({ label: 'Height difference', kind: 'length', value: rise });
+  if (rise !== null)
+    otherValues.push({ label: t('Height difference'), kind: 'length', value: rise });
   if (length < MIN_LENGTH) return { title, mainValues, otherValues };
 
   mainValues.unshift({
-    label: curve ? 'Chord bearing' : 'Bearing',
+    label: curve ? t('Chord bearing') : t('Bearing'),
     kind: 'bearing',
     value: bearing,
   });
   if (rise !== null)
-    otherValues.push({ label: 'Grade', kind: 'percent', value: (100 * rise) / groundLength });
+    otherValues.push({ label: t('Grade'), kind: 'percent', value: (100 * rise) / groundLength });
   if (factor !== null)
     otherValues.push({
-      label: `Ground ${lengthName.toLowerCase()}`,
+      label: t('Ground {lengthName}', { lengthName: lengthName.toLowerCase() }),
       kind: 'length',
       value: groundLength,
     });
   if (curve) {
     otherValues.push(
-      { label: 'Radius', kind: 'length', value: curve.radius },
-      { label: 'Chord', kind: 'length', value: distance },
+      { label: t('Radius'), kind: 'length', value: curve.radius },
+      { label: t('Chord'), kind: 'length', value: distance },
     );
   } else if (rise !== null) {
     otherValues.push({
-      label: 'Slope distance',
+      label: t('Slope distance'),
       kind: 'length',
       value: Math.hypot(groundLength, rise),
     });
@@ -102,15 +108,28 @@ export function describeSelection(
   if (first.type === 'alignment') {
     return {
       title: first.name,
-      mainValues: [{ label: 'Length', kind: 'length', value: first.length }],
+      mainValues: [{ label: t('Length'), kind: 'length', value: first.length }],
       otherValues: [],
     };
   }
   if (first.type === 'segment') {
     const [start, end] = first.polyline.vertices;
-    return describeCourse(`${first.name}, segment ${first.segmentIndex + 1}`, start, end, grid);
+    return describeCourse(
+      t('{name}, segment {segmentNumber}', {
+        name: first.name,
+        segmentNumber: first.segmentIndex + 1,
+      }),
+      start,
+      end,
+      grid,
+    );
   }
   return second && isPick(second)
-    ? describeCourse(`${first.name} to ${second.name}`, first, second, grid)
+    ? describeCourse(
+        t('{from} to {to}', { from: first.name, to: second.name }),
+        first,
+        second,
+        grid,
+      )
     : describePick(first, axisOrder);
 }

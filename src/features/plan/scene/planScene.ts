@@ -1,3 +1,4 @@
+import { msg } from '@/core/message';
 import { clampValue } from '@/core/numbers';
 import { isOnSameSite, mergeBounds } from '@/domain/geometry/bounds';
 import { type Bounds, computeExtent } from '@/domain/geometry/plane';
@@ -16,11 +17,11 @@ export interface PlanScene {
 }
 
 export const BUILT_IN_LAYERS = {
-  points: 'Points',
-  names: 'Point names',
-  codes: 'Codes',
-  elevations: 'Elevations',
-  grid: 'Grid',
+  points: msg('Points'),
+  names: msg('Point names'),
+  codes: msg('Codes'),
+  elevations: msg('Elevations'),
+  grid: msg('Grid'),
 };
 
 /** Bounds the time of one redraw of a large drawing. */

@@ -1,6 +1,6 @@
+import { formatLabel, msg, t, type Label } from '@/core/message';
 import type { ReactElement } from 'react';
 
-import { t } from '@/core/message';
 import type { QuantityKind } from '@/core/quantity';
 import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
 import { useProjectGrid } from '@/features/currentProject/useProjectGrid';
@@ -12,11 +12,11 @@ import { formatDateTime } from '@/quantities/formatText';
 import { Section } from '@/ui/layout';
 import { ValueList } from '@/ui/Readout';
 
-const SOURCE_LABELS: Record<SurveyPoint['source'], string> = {
-  gnss: 'GPS',
-  typed: 'Typed',
-  imported: 'Imported',
-  computed: 'Calculated',
+const SOURCE_LABELS: Record<SurveyPoint['source'], Label> = {
+  gnss: msg('GPS'),
+  typed: msg('Typed'),
+  imported: msg('Imported'),
+  computed: msg('Calculated'),
 };
 
 /** Where a point came from and how good it is. */
@@ -36,25 +36,30 @@ export function PointDetails({ point }: { point: SurveyPoint }): ReactElement {
   };
   const formatOptional = (kind: QuantityKind, value: number | null | undefined): string | null =>
     typeof value === 'number' ? formatQuantity({ kind, value }, format) : null;
-  const lines = {
-    Source: observation?.mocked ? "GPS, from a receiver's app" : SOURCE_LABELS[point.source],
-    'Position from': describeOrigin(point.positionOrigin),
-    'Level from': describeOrigin(point.levelOrigin),
-    Added: formatDateTime(point.createdAt),
-    Latitude: formatOptional('degrees', position?.latitude),
-    Longitude: formatOptional('degrees', position?.longitude),
-    'Horizontal accuracy': formatOptional('length', observation?.horizontalAccuracy),
-    'Vertical accuracy': formatOptional('length', observation?.verticalAccuracy),
-    'Pole height': formatOptional('length', observation?.poleHeight || null),
-    'Fixes averaged':
+  const lines: [string, string | null][] = [
+    [
+      t('Source'),
+      observation?.mocked
+        ? t("GPS, from a receiver's app")
+        : formatLabel(SOURCE_LABELS[point.source]),
+    ],
+    [t('Position from'), describeOrigin(point.positionOrigin)],
+    [t('Level from'), describeOrigin(point.levelOrigin)],
+    [t('Added'), formatDateTime(point.createdAt)],
+    [t('Latitude'), formatOptional('degrees', position?.latitude)],
+    [t('Longitude'), formatOptional('degrees', position?.longitude)],
+    [t('Horizontal accuracy'), formatOptional('length', observation?.horizontalAccuracy)],
+    [t('Vertical accuracy'), formatOptional('length', observation?.verticalAccuracy)],
+    [t('Pole height'), formatOptional('length', observation?.poleHeight || null)],
+    [
+      t('Fixes averaged'),
       observation && observation.sampleCount > 1 ? String(observation.sampleCount) : null,
-    Spread: formatOptional('length', observation?.spread),
-  };
+    ],
+    [t('Spread'), formatOptional('length', observation?.spread)],
+  ];
   return (
-    <Section title="Details">
-      <ValueList
-        values={Object.entries(lines).flatMap(([label, value]) => (value ? { label, value } : []))}
-      />
+    <Section title={t('Details')}>
+      <ValueList values={lines.flatMap(([label, value]) => (value ? { label, value } : []))} />
     </Section>
   );
 }

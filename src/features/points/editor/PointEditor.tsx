@@ -58,8 +58,8 @@ export function PointEditor({
       createdAt: Date.now(),
     });
   const validateName = (name: string): { name?: string } => {
-    if (name === '') return { name: 'Enter a name' };
-    return isTaken(name) ? { name: `${name} is already in this project` } : {};
+    if (name === '') return { name: t('Enter a name') };
+    return isTaken(name) ? { name: t('{name} is already in this project', { name }) } : {};
   };
 
   const [firstBlankPoint] = useState(() => createBlankPoint(points.all.at(-1)?.name ?? null));
@@ -102,24 +102,24 @@ export function PointEditor({
     deleteRecords({ pointIds: [id] }, { subject: name, onAccept: leaveScreen });
   const openRoute = (path: 'plan' | 'stakeout'): void =>
     router.push(getProjectRoute(project.id, `${path}?pointId=${point?.id}`));
-  const offGridReason = point && !isPlotted(point) ? 'This point has no grid coordinates' : null;
+  const offGridReason = point && !isPlotted(point) ? t('This point has no grid coordinates') : null;
   const isEdited = (key: 'e' | 'n' | 'z'): boolean => form.values[key] !== initialValues[key];
   const isDetached = isEdited('e') || isEdited('n');
 
   return (
     <Screen
-      title={point ? `Point ${point.name}` : 'New point'}
+      title={point ? t('Point {name}', { name: point.name }) : t('New point')}
       subtitle={project.name}
       headerActions={
         point && (
           <>
             <IconButton
-              label="Show on the plan"
+              label={t('Show on the plan')}
               icon={MapIcon}
               disabledReason={offGridReason}
               onPress={() => openRoute('plan')}
             />
-            <IconButton label="Delete point" icon={Trash} onPress={() => deletePoint(point)} />
+            <IconButton label={t('Delete point')} icon={Trash} onPress={() => deletePoint(point)} />
           </>
         )
       }
@@ -127,16 +127,16 @@ export function PointEditor({
         <>
           {point ? (
             <Button
-              label="Stake out"
+              label={t('Stake out')}
               icon={Navigation}
-              disabledReason={form.dirty ? 'Save your changes first' : offGridReason}
+              disabledReason={form.dirty ? t('Save your changes first') : offGridReason}
               onPress={() => openRoute('stakeout')}
             />
           ) : (
-            <Button label="Save and next" onPress={saveAndContinue} />
+            <Button label={t('Save and next')} onPress={saveAndContinue} />
           )}
           <Button
-            label="Save"
+            label={t('Save')}
             variant="primary"
             isExpanded
             onPress={async () => (await savePoint()) && leaveScreen()}
@@ -149,14 +149,18 @@ export function PointEditor({
       {isDetached && point && (point.observation || getFollowedId(point.positionOrigin)) && (
         <Notice
           status="warning"
-          message={`Once saved, this point no longer follows its ${point.observation ? 'latitude and longitude' : 'calculation'}.`}
+          message={
+            point.observation
+              ? t('Once saved, this point no longer follows its latitude and longitude.')
+              : t('Once saved, this point no longer follows its calculation.')
+          }
         />
       )}
       {point && <PointDetails point={point} />}
       <LeaveGuard
         isActive={form.dirty}
         canLeave={async () => isLeavingRef.current}
-        message="Your changes to this point have not been saved."
+        message={t('Your changes to this point have not been saved.')}
       />
     </Screen>
   );

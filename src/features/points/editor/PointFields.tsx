@@ -1,6 +1,7 @@
 import type { FormikProps } from 'formik';
 import type { ReactElement } from 'react';
 
+import { formatLabel, msg, t } from '@/core/message';
 import { useDisplayFormat, useEntryFormat } from '@/features/currentProject/currentProject';
 import type { HeightReference } from '@/model/observation';
 import { MAX_POINT_CODE_LENGTH, MAX_POINT_NAME_LENGTH } from '@/model/point';
@@ -15,14 +16,14 @@ import { TextField, type TextFieldProps } from '@/ui/TextField';
 import { COORDINATE_FIELDS, type CoordinateKey, type PointFormValues } from './pointForm';
 
 const MODE_OPTIONS: ChoiceOption<PointFormValues['mode']>[] = [
-  { value: 'grid', label: 'Grid' },
-  { value: 'geographic', label: 'Latitude, longitude' },
+  { value: 'grid', label: msg('Grid') },
+  { value: 'geographic', label: msg('Latitude, longitude') },
 ];
 
 const HEIGHT_OPTIONS: ChoiceOption<HeightReference>[] = [
-  { value: 'projectDatum', label: 'Project datum' },
-  { value: 'seaLevel', label: 'EGM96' },
-  { value: 'ellipsoid', label: 'Ellipsoid' },
+  { value: 'projectDatum', label: msg('Project datum') },
+  { value: 'seaLevel', label: msg('EGM96') },
+  { value: 'ellipsoid', label: msg('Ellipsoid') },
 ];
 
 interface PointFieldsProps {
@@ -45,7 +46,13 @@ export function PointFields({ form, suffixedName }: PointFieldsProps): ReactElem
   const renderCoordinate = (key: CoordinateKey): ReactElement => {
     const { label, kind } = COORDINATE_FIELDS[key];
     return (
-      <NumberField key={key} label={label} kind={kind} format={format} {...getTextProps(key)} />
+      <NumberField
+        key={key}
+        label={formatLabel(label)}
+        kind={kind}
+        format={format}
+        {...getTextProps(key)}
+      />
     );
   };
   const horizontalKeys: CoordinateKey[] =
@@ -54,13 +61,13 @@ export function PointFields({ form, suffixedName }: PointFieldsProps): ReactElem
     <Column gap="lg">
       <Pair>
         <TextField
-          label="Name"
+          label={t('Name')}
           autoCorrect={false}
           maxLength={MAX_POINT_NAME_LENGTH}
           {...getTextProps('name')}
         />
         <TextField
-          label="Code"
+          label={t('Code')}
           autoCorrect={false}
           maxLength={MAX_POINT_CODE_LENGTH}
           {...getTextProps('code')}
@@ -68,12 +75,12 @@ export function PointFields({ form, suffixedName }: PointFieldsProps): ReactElem
       </Pair>
       {form.submitCount > 0 && form.errors.name && suffixedName !== name.trim() && (
         <Button
-          label={`Name it ${suffixedName}`}
+          label={t('Name it {suffixedName}', { suffixedName })}
           onPress={() => form.setFieldValue('name', suffixedName)}
         />
       )}
       <Choice
-        label="Position"
+        label={t('Position')}
         options={MODE_OPTIONS}
         value={mode}
         onChange={(value) => form.setFieldValue('mode', value)}
@@ -82,7 +89,7 @@ export function PointFields({ form, suffixedName }: PointFieldsProps): ReactElem
       {renderCoordinate(mode === 'grid' ? 'z' : 'rawHeight')}
       {mode === 'geographic' && (
         <Choice
-          label="Height above"
+          label={t('Height above')}
           options={HEIGHT_OPTIONS}
           value={heightReference}
           onChange={(value) => form.setFieldValue('heightReference', value)}

@@ -1,3 +1,4 @@
+import { formatLabel, msg, type Label } from '@/core/message';
 import type { PointEdit } from '@/application/points/planPointEdit';
 import { requireValue } from '@/core/outcome';
 import { type HeightReference } from '@/model/observation';
@@ -8,13 +9,13 @@ import { type EntryKind, parseEntry } from '@/quantities/parseEntry';
 import { type EntryFormat, METRES_PER_UNIT } from '@/quantities/units';
 
 export const COORDINATE_FIELDS = {
-  e: { label: 'E', kind: 'length', isOptional: false },
-  n: { label: 'N', kind: 'length', isOptional: false },
-  z: { label: 'Elevation', kind: 'length', isOptional: true },
-  latitude: { label: 'Latitude', kind: 'latitude', isOptional: false },
-  longitude: { label: 'Longitude', kind: 'longitude', isOptional: false },
-  rawHeight: { label: 'Height', kind: 'length', isOptional: true },
-} satisfies Record<string, { label: string; kind: EntryKind; isOptional: boolean }>;
+  e: { label: msg('E'), kind: 'length', isOptional: false },
+  n: { label: msg('N'), kind: 'length', isOptional: false },
+  z: { label: msg('Elevation'), kind: 'length', isOptional: true },
+  latitude: { label: msg('Latitude'), kind: 'latitude', isOptional: false },
+  longitude: { label: msg('Longitude'), kind: 'longitude', isOptional: false },
+  rawHeight: { label: msg('Height'), kind: 'length', isOptional: true },
+} satisfies Record<string, { label: Label; kind: EntryKind; isOptional: boolean }>;
 
 export type CoordinateKey = keyof typeof COORDINATE_FIELDS;
 
@@ -72,7 +73,7 @@ export function validateCoordinates(
     const { kind, isOptional } = COORDINATE_FIELDS[key];
     const parseResult = parseEntry(values[key], kind, format);
     if (!parseResult.ok && !(isOptional && parseResult.code === 'blank'))
-      errors[key] = parseResult.message;
+      errors[key] = formatLabel(parseResult.message);
   }
   return errors;
 }

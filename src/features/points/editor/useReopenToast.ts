@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { FormikProps } from 'formik';
 import { type RefObject, useEffect, useEffectEvent } from 'react';
 
+import { t } from '@/core/message';
 import { showToast } from '@/ui/overlay/toast';
 
 import type { PointFormValues } from './pointForm';
@@ -30,8 +31,8 @@ export function useReopenToast(
       reopenedValues.set(route, values);
       router.push(route);
     };
-    const message = `${values.name.trim() || 'The point'} was not saved`;
-    showToast({ message, action: { label: 'Reopen', onPress } });
+    const message = t('{name} was not saved', { name: values.name.trim() || t('The point') });
+    showToast({ message, action: { label: t('Reopen'), onPress } });
   });
   useEffect(() => {
     restoreValues();

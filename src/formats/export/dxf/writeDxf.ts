@@ -1,4 +1,5 @@
 import { scaleProgress } from '@/core/job';
+import { t } from '@/core/message';
 import { clampValue } from '@/core/numbers';
 import type { Warning } from '@/core/outcome';
 import { mapWithJobs } from '@/core/slices';
@@ -76,27 +77,27 @@ function listLimitations({ points, figures }: ExportRequest): Warning[] {
   return [
     ...describeLimitation(
       'noElevation',
-      'no elevation, so drawn at Z = 0',
+      t('no elevation, so drawn at Z = 0'),
       drawnPoints.filter(({ z }) => z === null),
     ),
     ...describeLimitation(
       'layerName',
-      'in the layer name, _ replaces the characters that CAD forbids',
+      t('in the layer name, _ replaces the characters that CAD forbids'),
       codes.filter((code) => sanitizeLayerName(code) !== code).map((name) => ({ name })),
     ),
     ...describeLimitation(
       'partialElevations',
-      'lines that lack some elevations are drawn at Z = 0',
+      t('lines that lack some elevations are drawn at Z = 0'),
       figures.filter(({ lines }) => lines.some(hasPartialElevations)),
     ),
     ...describeLimitation(
       'slopingArcs',
-      'sloping arcs are drawn twice, as true arcs at Z = 0 and as chords on a -3D layer',
+      t('sloping arcs are drawn twice, as true arcs at Z = 0 and as chords on a -3D layer'),
       figures.filter(({ lines }) => lines.some((line) => hasArcs(line) && isSloping(line))),
     ),
     ...describeLimitation(
       'clothoids',
-      'transitions are drawn as arcs, within 0.5\u00a0mm',
+      t('transitions are drawn as arcs, within 0.5 mm'),
       figures.filter(({ alignment }) =>
         alignment?.elements.some((element) => getElementType(element) === 'clothoid'),
       ),
@@ -134,7 +135,11 @@ export function* writeDxf(request: ExportRequest): ExportJob {
   drawNote(
     drawing.getLayer('NOTES', '', WHITE),
     firstBounds,
-    `${project.name}. Coordinate system: ${describeCoordinateSystem(grid)}. ${LENGTH_UNIT_NAMES[lengthUnit]}.`,
+    t('{name}. Coordinate system: {coordinateSystem}. {lengthUnitName}.', {
+      name: project.name,
+      coordinateSystem: describeCoordinateSystem(grid),
+      lengthUnitName: LENGTH_UNIT_NAMES[lengthUnit],
+    }),
   );
   // Import cannot rebuild a custom system from its code.
   if (grid.code !== 'custom') drawing.addExtendedData(encodeExtendedData('system', grid.code));

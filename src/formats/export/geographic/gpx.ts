@@ -10,6 +10,7 @@ import type { MapFormat } from './writeMapFile';
 const ROOT_ATTRIBUTES = {
   xmlns: 'http://www.topografix.com/GPX/1/1',
   version: '1.1',
+  // eslint-disable-next-line text/no-literal-text -- The product's name.
   creator: 'Field Surveying Calculator',
 };
 

@@ -43,6 +43,7 @@ const ELEVATION_DECIMALS = EXPORT_DECIMALS.length;
 /** After a vertical calibration, elevations can be any distance from sea level. */
 export function describeHeightReference(grid: ProjectGrid): string {
   const isCalibrated = grid.isHeightOnDatum('seaLevel') || grid.isHeightOnDatum('ellipsoid');
+  // eslint-disable-next-line text/no-literal-text -- The importer reads these values back.
   return isCalibrated ? 'project datum' : 'sea level';
 }
 

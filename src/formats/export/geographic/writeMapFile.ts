@@ -1,4 +1,5 @@
 import { type Job, scaleProgress } from '@/core/job';
+import { msg, t } from '@/core/message';
 import { createFailure, createSuccess, type Warning } from '@/core/outcome';
 
 import type { ExportJob, ExportRequest } from '../exportRequest';
@@ -14,7 +15,10 @@ export interface MapFormat {
 function describeDatum({ project }: ExportRequest): Warning[] {
   const { system } = project.georeference;
   if (system.kind !== 'projected' || !system.isReceiverOnDatum) return [];
-  const message = `Latitudes and longitudes are on the datum of ${system.name}, as the receiver gives them. Other software will take them as WGS 84.`;
+  const message = t(
+    'Latitudes and longitudes are on the datum of {name}, as the receiver gives them. Other software will take them as WGS 84.',
+    { name: system.name },
+  );
   return [{ code: 'notWgs84', message }];
 }
 
@@ -24,33 +28,33 @@ function listLimitations([pointGroup, ...figureGroups]: FeatureGroup[]): Warning
   );
   const omittedFigures = figureGroups.flatMap(({ figure, features, omitted }) =>
     figure && omitted.length > 0
-      ? { name: features.length > 0 ? `part of ${figure.name}` : figure.name }
+      ? { name: features.length > 0 ? t('part of {name}', { name: figure.name }) : figure.name }
       : [],
   );
   return [
     ...describeLimitation(
       'noLatitude',
-      'left out, because local or assumed coordinates have no latitude and longitude',
+      t('left out, because local or assumed coordinates have no latitude and longitude'),
       [...omittedFigures, ...pointGroup.omitted],
     ),
     ...describeLimitation(
       'noElevation',
-      'no elevation, which some software reads as 0',
+      t('no elevation, which some software reads as 0'),
       pointGroup.features.filter(({ positions }) => positions[0].length < 3),
     ),
     ...describeLimitation(
       'partialElevations',
-      'lines that lack some elevations are written in 2D',
+      t('lines that lack some elevations are written in 2D'),
       figures.filter(({ lines }) => lines.some(hasPartialElevations)),
     ),
     ...describeLimitation(
       'arcs',
-      'curves become short chords, within 1\u00a0mm',
+      t('curves become short chords, within 1 mm'),
       figures.filter((figure) => listPlanLines(figure).some(hasArcs)),
     ),
     ...describeLimitation(
       'contoursOnly',
-      'contours only. DXF and LandXML hold its triangles',
+      t('contours only. DXF and LandXML hold its triangles'),
       figures.filter(({ surface }) => surface),
     ),
     ...describeProfiles(figures),
@@ -65,7 +69,9 @@ export function* writeMapFile(request: ExportRequest, format: MapFormat): Export
     return createFailure(
       'noLatitude',
       [],
-      'Nothing here has a latitude and longitude. Set the coordinate system or calibrate the site, or export DXF.',
+      msg(
+        'Nothing here has a latitude and longitude. Set the coordinate system or calibrate the site, or export DXF.',
+      ),
     );
   }
   return createSuccess(yield* scaleProgress(format.serialize(filledGroups, request), 0.5, 1), [

@@ -1,3 +1,4 @@
+import { msg } from '@/core/message';
 import type { Warning } from '@/core/outcome';
 import { computeAlignmentLength, getElementType } from '@/domain/alignment/alignment';
 import { listChainageZones } from '@/domain/alignment/chainage';
@@ -143,7 +144,10 @@ export function listAlignmentExportWarnings(alignments: readonly NamedAlignment[
   return alignments.flatMap(({ name, content }): Warning[] => {
     const drift = Math.abs(content.scaleFactor - 1) * computeAlignmentLength(content);
     if (drift < LENGTH_TOLERANCE) return [];
-    const text = `${name} uses ground distances. In LandXML its chainages are on the grid and differ by up to `;
-    return [{ code: 'groundChainage', message: [text, { kind: 'length', value: drift }] }];
+    const message = msg(
+      '{name} uses ground distances. In LandXML its chainages are on the grid and differ by up to {drift}',
+      { name, drift: { kind: 'length', value: drift } },
+    );
+    return [{ code: 'groundChainage', message }];
   });
 }

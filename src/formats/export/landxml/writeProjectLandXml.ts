@@ -1,4 +1,5 @@
 import { type Job, scaleProgress } from '@/core/job';
+import { t } from '@/core/message';
 import { mapInSlices, mapWithJobs, repeatInSlices } from '@/core/slices';
 import { getUtmEpsgCode } from '@/domain/geodesy/utmZone';
 import { computeDistance } from '@/domain/geometry/plane';
@@ -165,7 +166,7 @@ export function* writeProjectLandXml(request: ExportRequest): ExportJob {
   return createGridOutcome(request, yield* scaleProgress(documentJob, 0.6, 1), [
     ...describeLimitation(
       'noElevation',
-      'no elevation, which some software reads as 0',
+      t('no elevation, which some software reads as 0'),
       points.filter((point) => isPlotted(point) && point.z === null),
     ),
     ...describeControlCharacters(request),
