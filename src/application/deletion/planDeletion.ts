@@ -11,7 +11,7 @@ export interface DeletionRequest extends ValueIds {
   deletesStoredPoints?: boolean;
 }
 
-/** A calculation takes its dataset with it. Pass the result to `planReview`, which makes it restorable. */
+/** A calculation takes its dataset with it, and a staked point its pegs. Pass the result to `planReview`, which makes it restorable. */
 export async function planDeletion(
   reader: ProjectReader,
   projectId: string,
@@ -32,12 +32,17 @@ export async function planDeletion(
         ({ calculationId }) => calculationId !== null && calculationIds.includes(calculationId),
       )
       .map(({ id }) => id);
+  const pointIdSet = new Set(pointIds);
+  const pegs = (await reader.listRecords(projectId, 'stakedPegs')).filter(({ pointId }) =>
+    pointIdSet.has(pointId),
+  );
   return {
     calculations: { removeIds: calculationIds },
     notes: { removeIds: noteIds },
     points: { removeIds: [...pointIds, ...storedPoints.map(({ id }) => id)] },
     datasets: { removeIds: [...datasetIds, ...listOwnedIds(state.datasets)] },
     records: {
+      stakedPegs: { removeIds: pegs.map(({ id }) => id) },
       outputSets: { removeIds: listOwnedIds(await reader.listRecords(projectId, 'outputSets')) },
     },
   };

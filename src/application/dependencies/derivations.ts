@@ -1,4 +1,10 @@
 import { calculationDerivation } from '../calculations/calculationDerivation';
+import { calibrationDerivation } from '../georeference/calibrationDerivation';
+import { asStakedDerivation } from '../stakeout/asStakedDerivation';
 import type { Derivation } from './derivation';
 
-export const DERIVATIONS: readonly Derivation[] = [calculationDerivation];
+export const DERIVATIONS: readonly Derivation[] = [
+  calculationDerivation,
+  calibrationDerivation,
+  asStakedDerivation,
+];

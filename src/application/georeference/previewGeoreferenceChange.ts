@@ -1,4 +1,5 @@
 import { type Job, type JobOptions, runJob, scaleProgress } from '@/core/job';
+import { isHorizontalPair } from '@/domain/geodesy/calibration/fitCalibration';
 import { refreshCalibration } from '@/domain/geodesy/calibration/linkedPairs';
 import {
   type Conversion,
@@ -8,9 +9,14 @@ import {
   isGridPoint,
 } from '@/domain/geodesy/change/convertRecords';
 import { isSameSystem } from '@/domain/geodesy/change/editGeoreference';
-import { createGridConversion } from '@/domain/geodesy/change/gridConversion';
-import { type Recomputation, recomputePoints } from '@/domain/geodesy/change/recomputePoints';
+import { createGridConversion, type GridConversion } from '@/domain/geodesy/change/gridConversion';
 import {
+  MIN_CHANGE_METRES,
+  type Recomputation,
+  recomputePoints,
+} from '@/domain/geodesy/change/recomputePoints';
+import {
+  changesNumbers,
   findReinterpretation,
   NO_REINTERPRETATION,
   type Reinterpretation,
@@ -19,6 +25,7 @@ import { initializeFromPoints } from '@/domain/geodesy/initializeGeoreference';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
 import { findLengthUnit } from '@/domain/geodesy/systemUnit';
+import { computeDistance } from '@/domain/geometry/plane';
 import type { ProjectSummary } from '@/model/project';
 import { type AxisOrder, type LengthUnit, METRES_PER_UNIT } from '@/quantities/units';
 
@@ -39,6 +46,7 @@ export interface GeoreferencePreview extends EditResult {
   grid: ProjectGrid;
   recomputation: Recomputation;
   gridRecords: GridRecords;
+  convertPoint: GridConversion;
   conversion: Conversion;
   /** Holds only the settings that differ from the project's. */
   suggestedUnits: SuggestedUnits;
@@ -64,16 +72,18 @@ export async function previewGeoreferenceChange(
   const grid = await loadProjectGrid(georeference);
   const gridRecords = { points: points.all.filter(isGridPoint), datasets };
 
+  const convertThroughPosition = createGridConversion(previousGrid, grid);
+  // The known marks of the calibration define the new grid, so they are already in it.
+  const marks = georeference.calibration?.pairs.filter(isHorizontalPair) ?? [];
+  const convertPoint: GridConversion = (point) =>
+    marks.some((mark) => computeDistance(mark, point) < MIN_CHANGE_METRES)
+      ? point
+      : convertThroughPosition(point);
+
   function* computeEffects(): Job<Pick<GeoreferencePreview, 'recomputation' | 'conversion'>> {
-    const convertPoint = createGridConversion(previousGrid, grid);
-    const conversionJob = convertRecords(
-      gridRecords,
-      convertPoint,
-      georeference.calibration?.pairs,
-    );
     return {
       recomputation: yield* scaleProgress(recomputePoints(points.all, grid), 0, 0.4),
-      conversion: yield* scaleProgress(conversionJob, 0.4, 1),
+      conversion: yield* scaleProgress(convertRecords(gridRecords, convertPoint), 0.4, 1),
     };
   }
 
@@ -88,6 +98,7 @@ export async function previewGeoreferenceChange(
     project,
     grid,
     gridRecords,
+    convertPoint,
     suggestedUnits: {
       lengthUnit: lengthUnit === units.lengthUnit ? null : lengthUnit,
       axisOrder: editResult.hasSwappedAxes ? otherAxisOrder : null,
@@ -123,12 +134,11 @@ export function suggestReinterpretation(
 /** Whether the change has any effect to show or question to ask. */
 export function needsGeoreferenceReview(preview: GeoreferencePreview): boolean {
   const { recomputation, conversion, suggestedUnits } = preview;
-  const { unitRatio, swapsAxes } = suggestReinterpretation(preview, false);
+
   return (
     recomputation.points.length + countRecords(conversion) > 0 ||
     Boolean(suggestedUnits.lengthUnit ?? suggestedUnits.axisOrder) ||
-    unitRatio !== 1 ||
-    swapsAxes ||
+    changesNumbers(suggestReinterpretation(preview, false)) ||
     (preview.changesSystem &&
       (preview.endsCalibration || countRecords(conversion.unconvertible) > 0))
   );

@@ -14,7 +14,7 @@ import { computeDistance } from '../geometry/plane';
 /** The code of every point that stakeout stores. */
 export const STAKED_POINT_CODE = 'STAKED';
 
-export const STAKED_NAME_SUFFIX = '-STK';
+const STAKED_NAME_SUFFIX = '-STK';
 /** Leaves room for `STAKED_NAME_SUFFIX` and for the suffix of a duplicate name. */
 const MAX_DESIGN_NAME_LENGTH = MAX_POINT_NAME_LENGTH - 10;
 

@@ -5,7 +5,13 @@ import type { Dataset } from '@/model/dataset';
 import type { Alignment } from '@/model/datasets/alignment';
 import type { Linework } from '@/model/datasets/linework';
 import type { Polyline } from '@/model/geometry';
-import { getKnownLevel, type OutputLink, type PlottedPoint, type SurveyPoint } from '@/model/point';
+import {
+  getKnownLevel,
+  hasIndependentLevel,
+  type OutputLink,
+  type PlottedPoint,
+  type SurveyPoint,
+} from '@/model/point';
 import { type DesignLink, type LineDesignLink, type LineLink } from '@/model/stakedPeg';
 
 import type { ProjectGrid } from '../geodesy/projectGrid';
@@ -32,12 +38,9 @@ export interface LinkedLine extends Pick<StakeTarget, 'name' | 'hasGnssLevels'> 
   geometry: Polyline | Alignment;
 }
 
-/** The calculation output that holds the design level of a peg whose `z` a level run has replaced. */
-export function getDesignLevelOrigin({
-  positionOrigin,
-  levelOrigin,
-}: SurveyPoint): OutputLink | null {
-  return levelOrigin && positionOrigin?.isDesign ? positionOrigin : null;
+/** The calculation output that holds the design level of a peg whose `z` was levelled or typed. */
+export function getDesignLevelOrigin(point: SurveyPoint): OutputLink | null {
+  return hasIndependentLevel(point) && point.positionOrigin?.isDesign ? point.positionOrigin : null;
 }
 
 /** `calculation` is the one that `getDesignLevelOrigin` names, if any. */

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
+import { CALIBRATION_ID } from '@/application/dependencies/staleness';
 import { t } from '@/core/message';
 import { isFarOutsideProjectZone } from '@/domain/geodesy/initializeGeoreference';
 import { getSystemName } from '@/domain/geodesy/systemNames';
@@ -13,6 +14,8 @@ import { useStore } from '@/features/data';
 import { useLiveFixSelector } from '@/features/location/useLiveFix';
 import { useLivePosition } from '@/features/location/useLivePosition';
 import { HeightReferenceSheet } from '@/features/measurement/HeightReferenceSheet';
+import { useEnsureCurrent } from '@/features/updates/useEnsureCurrent';
+import { useStaleness } from '@/features/updates/useStaleness';
 import { createProject } from '@/model/project';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
@@ -104,5 +107,23 @@ export function OffGridNotice(): ReactElement | null {
       title={isPolar ? t('Outside UTM range') : t('Outside {name}', { name: position.grid.name })}
       message={t('Points here have latitude and longitude only.')}
     />
+  );
+}
+
+/** Shown while a correction of a control point has not reached the calibration. */
+export function StaleCalibrationNotice(): ReactElement | null {
+  const ensureCurrent = useEnsureCurrent();
+  if (!useStaleness().calculationIds.has(CALIBRATION_ID)) return null;
+  return (
+    <Notice
+      status="danger"
+      title={t('The calibration is out of date')}
+      message={t('One of its control points has changed.')}
+    >
+      <Button
+        label={t('Review update')}
+        onPress={() => ensureCurrent({ calculationIds: [CALIBRATION_ID] })}
+      />
+    </Notice>
   );
 }

@@ -14,7 +14,12 @@ import { Button } from '@/ui/Button';
 import { useHasLargeText } from '@/ui/compactLayout';
 import { Column, Row } from '@/ui/layout';
 
-import { FarZoneNotice, HeightReferenceNotice, OffGridNotice } from './GpsNotices';
+import {
+  FarZoneNotice,
+  HeightReferenceNotice,
+  OffGridNotice,
+  StaleCalibrationNotice,
+} from './GpsNotices';
 
 /** The top of capture and stakeout: the state of the fix, the pole height, and what needs attention. */
 export function GpsStatusBar(): ReactElement {
@@ -43,6 +48,7 @@ export function GpsStatusBar(): ReactElement {
       </Row>
       <LocationAccessNotice />
       <HeightReferenceNotice />
+      <StaleCalibrationNotice />
       <FarZoneNotice />
       <OffGridNotice />
       {isEditing && <GpsSettingsSheet onClose={() => setIsEditing(false)} />}

@@ -1,4 +1,3 @@
-import { msg, t } from '@/core/message';
 import { type ReactElement, useMemo, useState } from 'react';
 
 import {
@@ -7,12 +6,13 @@ import {
   type HeightCorrectionScope,
   planHeightCorrection,
 } from '@/application/measurement/planHeightCorrection';
+import { msg, t } from '@/core/message';
 import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
-import { useProjectWriter } from '@/features/currentProject/useProjectWriter';
 import { usePoints, useStore } from '@/features/data';
 import { useNumberForm } from '@/features/forms/useNumberForm';
 import { POLE_HEIGHT_RULE } from '@/features/measurement/heightOptions';
 import { HeightReferenceList } from '@/features/measurement/HeightReferenceList';
+import { useCorrectionWriter } from '@/features/updates/useCorrectionWriter';
 import type { HeightReference } from '@/model/observation';
 import type { SurveyPoint } from '@/model/point';
 import { formatQuantity } from '@/quantities/formatQuantity';
@@ -22,7 +22,6 @@ import { Choice } from '@/ui/Choice';
 import { Disclosure } from '@/ui/Disclosure';
 import { Notice } from '@/ui/Notice';
 import { NumberField } from '@/ui/NumberField';
-import { runWithProgress } from '@/ui/overlay/runWithProgress';
 import { Sheet } from '@/ui/Sheet';
 import { Toggle } from '@/ui/Toggle';
 
@@ -43,7 +42,7 @@ export function PoleHeightSheet({ points, onClose }: PoleHeightSheetProps): Reac
   const project = useCurrentProject();
   const projectPoints = usePoints(project.id).data;
   const format = useDisplayFormat();
-  const writeChanges = useProjectWriter();
+  const writeCorrection = useCorrectionWriter();
   const [heightReference, setHeightReference] = useState<HeightReference | null>(null);
   const [markAnswer, setMarkAnswer] = useState<'keep' | 'correct' | null>(null);
   const heights = useMemo(
@@ -73,11 +72,9 @@ export function PoleHeightSheet({ points, onClose }: PoleHeightSheetProps): Reac
               count,
             });
       const request = buildRequest(poleHeight);
-      const isSaved = await runWithProgress(t('Correcting heights'), (jobOptions) =>
-        writeChanges(() => planHeightCorrection(store, project.id, request, jobOptions), {
-          undoMessage,
-          jobOptions,
-        }),
+      const isSaved = await writeCorrection(
+        (_, jobOptions) => planHeightCorrection(store, project.id, request, jobOptions),
+        { undoMessage },
       );
       if (isSaved) onClose();
     },

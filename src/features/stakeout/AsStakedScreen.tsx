@@ -1,20 +1,20 @@
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import FileText from 'lucide-react-native/icons/file-text';
 import Share from 'lucide-react-native/icons/share';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { type ReactElement, useState } from 'react';
 
-import { type AsStakedReport, readAsStakedReport } from '@/application/stakeout/readAsStakedReport';
+import { AS_STAKED_ID } from '@/application/stakeout/asStakedDerivation';
+import { readAsStakedReport } from '@/application/stakeout/readAsStakedReport';
 import { t } from '@/core/message';
 import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
-import { useSettings, useStore } from '@/features/data';
+import { useDerivedQuery, useSettings } from '@/features/data';
 import { createReportPdf } from '@/features/pdf/pdfFiles';
 import { ReportAnswer } from '@/features/report/ReportAnswer';
 import { ReportDetails } from '@/features/report/ReportDetails';
 import { useFileExport } from '@/features/sharing/useFileExport';
 import { QueryFallbackScreen } from '@/features/shell/MessageScreen';
+import { CurrentValuesGate } from '@/features/updates/CurrentValuesGate';
 import { CSV_MIME_TYPE } from '@/formats/csv/writeCsv';
 import { buildFileName } from '@/formats/fileName';
 import { renderReportCsv } from '@/reports/renderReportCsv';
@@ -27,25 +27,13 @@ import { Screen } from '@/ui/Screen';
 
 import { PegTolerancesSheet } from './PegTolerancesSheet';
 
-function useAsStakedReport(): UseQueryResult<AsStakedReport> {
-  const store = useStore();
-  const { id, updatedAt } = useCurrentProject();
-  return useQuery({
-    queryKey: ['asStakedReport', id, updatedAt],
-    queryFn: ({ signal }) => readAsStakedReport(store, id, { signal }),
-    placeholderData: keepPreviousData,
-    enabled: useIsFocused(),
-    gcTime: 0,
-  });
-}
-
-export function AsStakedScreen(): ReactElement {
+function AsStakedReportScreen(): ReactElement {
   const project = useCurrentProject();
   const settings = useSettings();
   const { readAsset } = useServices();
   const format = useDisplayFormat();
   const exportFile = useFileExport();
-  const query = useAsStakedReport();
+  const query = useDerivedQuery(project.id, 'asStakedReport', readAsStakedReport);
   const [isEditing, setIsEditing] = useState(false);
   if (!query.data) return <QueryFallbackScreen query={query} />;
   const { pegs, report } = query.data;
@@ -108,5 +96,17 @@ export function AsStakedScreen(): ReactElement {
       </Column>
       {isEditing && <PegTolerancesSheet onClose={() => setIsEditing(false)} />}
     </Screen>
+  );
+}
+
+export function AsStakedScreen(): ReactElement {
+  return (
+    <CurrentValuesGate
+      valueIds={{ calculationIds: [AS_STAKED_ID] }}
+      screenTitle={t('As-staked report')}
+      noticeTitle={t('This report is out of date')}
+    >
+      <AsStakedReportScreen />
+    </CurrentValuesGate>
   );
 }

@@ -1,7 +1,8 @@
-import { formatLabel, t } from '@/core/message';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useMemo } from 'react';
 
+import { CALIBRATION_ID } from '@/application/dependencies/staleness';
+import { formatLabel, t } from '@/core/message';
 import { createPointLine } from '@/domain/stakeout/stakeTarget';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { usePoints } from '@/features/data';
@@ -50,6 +51,7 @@ export function StakeoutScreen(): ReactElement {
   const parameters = useLocalSearchParams<StakeParameters>();
   const { pointId, fromPointId, toPointId, datasetId } = parameters;
   const valueIds = {
+    calculationIds: [CALIBRATION_ID],
     pointIds: [pointId, fromPointId, toPointId].flatMap((id) => id ?? []),
     datasetIds: datasetId ? [datasetId] : [],
   };

@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 
 import { planReview, type Review, type ReviewChoices } from '@/application/review/planReview';
+import type { JobOptions } from '@/core/job';
 import { t } from '@/core/message';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { useProjectWriter } from '@/features/currentProject/useProjectWriter';
@@ -12,7 +13,8 @@ import { requestReview, type ReviewRequest } from './ReviewSheet';
 import type { ReviewPlanner } from './useReview';
 
 /** A command. It can run more than once, and must not write. */
-type CorrectionSource = ChangeSet | ((choices: ReviewChoices) => ChangeSet | Promise<ChangeSet>);
+type CorrectionSource =
+  ChangeSet | ((choices: ReviewChoices, options: JobOptions) => ChangeSet | Promise<ChangeSet>);
 
 interface CorrectionOptions extends Partial<
   Pick<ReviewRequest, 'title' | 'confirmLabel' | 'isDestructive'>
@@ -43,7 +45,7 @@ export function useCorrectionWriter(): WriteCorrection {
         planReview(
           store,
           projectId,
-          typeof source === 'function' ? await source(choices) : source,
+          typeof source === 'function' ? await source(choices, options) : source,
           choices,
           options,
         );

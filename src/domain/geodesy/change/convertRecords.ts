@@ -1,11 +1,9 @@
 import { type Job, scaleProgress } from '@/core/job';
 import type { Dataset } from '@/model/dataset';
-import type { CalibrationPair } from '@/model/georeference';
 import { createId } from '@/model/id';
 import { isPlotted, type PlottedPoint, type SurveyPoint } from '@/model/point';
 
 import { computeDistance } from '../../geometry/plane';
-import { isHorizontalPair } from '../calibration/fitCalibration';
 import { CONVERSION_BATCH_SIZE, convertDataset, type GridConversion } from './gridConversion';
 import { MIN_CHANGE_METRES } from './recomputePoints';
 
@@ -31,11 +29,10 @@ export function countRecords({ points, datasets }: GridRecords): number {
   return points.length + datasets.length;
 }
 
-/** The known points of `pairs`, which calibrate the target grid, are in that grid already. */
+/** A point that `conversion` returns as it is counts as neither converted nor unconvertible. */
 export function* convertRecords(
   { points, datasets }: GridRecords,
   conversion: GridConversion,
-  pairs: readonly CalibrationPair[] = [],
 ): Job<Conversion> {
   const unconvertible: GridRecords = { points: [], datasets: [] };
   const result: Conversion = { points: [], datasets: [], maxDistance: 0, unconvertible };
@@ -45,14 +42,14 @@ export function* convertRecords(
       result.maxDistance = Math.max(result.maxDistance, computeDistance(point, position));
     return position;
   };
-  const marks = pairs.filter(isHorizontalPair);
+
   const stepCount = datasets.length + 1;
 
   for (let index = 0; index < points.length; index++) {
     if (index % CONVERSION_BATCH_SIZE === 0) yield index / points.length / stepCount;
     const point = points[index];
-    if (marks.some((mark) => computeDistance(mark, point) < MIN_CHANGE_METRES)) continue;
     const position = convertPoint(point);
+    if (position === point) continue;
     if (position) result.points.push({ ...point, ...position });
     else unconvertible.points.push(point);
   }

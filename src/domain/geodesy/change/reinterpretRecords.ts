@@ -26,6 +26,10 @@ const MAX_SAMPLE_COUNT = 50;
 /** Metres. The site is known to 0.01°, so readings whose distances from it differ by less are tied. */
 const DISTANCE_RESOLUTION = 2000;
 
+export function changesNumbers({ unitRatio, swapsAxes }: Reinterpretation): boolean {
+  return unitRatio !== 1 || swapsAxes;
+}
+
 export function reinterpretPoint<Point extends Vertex>(
   point: Point,
   { unitRatio, swapsAxes }: Reinterpretation,
@@ -140,6 +144,16 @@ function isOnGrid({ e, n }: PlanePoint, grid: ProjectGrid): boolean {
   return grid.getCombinedFactor({ e, n, z: null }) !== null;
 }
 
+/** Null when `reinterpretation` changes nothing, or does not put `point` on `grid`. */
+export function reinterpretOnGrid<Point extends Vertex>(
+  point: Point,
+  reinterpretation: Reinterpretation,
+  grid: ProjectGrid,
+): Point | null {
+  const newPoint = changesNumbers(reinterpretation) && reinterpretPoint(point, reinterpretation);
+  return newPoint && isOnGrid(newPoint, grid) ? newPoint : null;
+}
+
 /** The first record that `reinterpretation` puts on `grid`, at its new position. */
 export function findReinterpretedExample(
   records: GridRecords,
@@ -194,16 +208,16 @@ export function* reinterpretRecords(
   reinterpretation: Reinterpretation,
   grid: ProjectGrid,
 ): Job<GridRecords> {
-  if (reinterpretation.unitRatio === 1 && !reinterpretation.swapsAxes) {
-    return { points: [], datasets: [] };
-  }
   const points = yield* mapInSlices(records.points, (point) => {
-    const newPoint = reinterpretPoint(point, reinterpretation);
-    return isOnGrid(newPoint, grid) ? [newPoint] : [];
+    const newPoint = reinterpretOnGrid(point, reinterpretation, grid);
+    const { levelOrigin } = point;
+    if (!newPoint || !levelOrigin?.previousZ) return newPoint ?? [];
+    const previousZ = levelOrigin.previousZ * reinterpretation.unitRatio;
+    return { ...newPoint, levelOrigin: { ...levelOrigin, previousZ } };
   });
   const datasets = records.datasets.flatMap((dataset) => {
     const vertex = getFirstVertex(dataset);
-    if (!vertex || !isOnGrid(reinterpretPoint(vertex, reinterpretation), grid)) return [];
+    if (!vertex || !reinterpretOnGrid(vertex, reinterpretation, grid)) return [];
     return { ...dataset, ...reinterpretDataset(dataset, reinterpretation), revision: createId() };
   });
   return { points: points.flat(), datasets };

@@ -8,7 +8,7 @@ import {
 } from '@/application/georeference/previewGeoreferenceChange';
 import { t } from '@/core/message';
 import { countRecords } from '@/domain/geodesy/change/convertRecords';
-import type { Reinterpretation } from '@/domain/geodesy/change/reinterpretRecords';
+import { changesNumbers, type Reinterpretation } from '@/domain/geodesy/change/reinterpretRecords';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 import { Sheet } from '@/ui/Sheet';
@@ -43,8 +43,7 @@ export function ChangeReviewSheet({
   );
   const [overrides, setOverrides] = useState<Partial<Reinterpretation>>({});
   const reinterpretation = { ...suggestion, ...overrides };
-  const movesGridRecords =
-    shouldConvert || reinterpretation.unitRatio !== 1 || reinterpretation.swapsAxes;
+  const movesGridRecords = shouldConvert || changesNumbers(reinterpretation);
 
   const actions = (
     <>
@@ -115,7 +114,7 @@ export function ChangeReviewSheet({
         <Notice
           status="warning"
           message={t(
-            'Coordinates and bearings typed into a calculation stay as they are, so its stored points stop following it. Other calculations follow their points.',
+            'Calculations change too. One whose typed bearings or shift fit only the old grid stays as typed, and its stored points stop following it.',
           )}
         />
       )}

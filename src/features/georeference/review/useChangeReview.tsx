@@ -13,8 +13,8 @@ import {
 import { t } from '@/core/message';
 import { getSystemName } from '@/domain/geodesy/systemNames';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
-import { useProjectWriter } from '@/features/currentProject/useProjectWriter';
 import { describeReadError, useStore } from '@/features/data';
+import { useCorrectionWriter } from '@/features/updates/useCorrectionWriter';
 import type { CoordinateSystem } from '@/model/georeference';
 import { runWithProgress } from '@/ui/overlay/runWithProgress';
 import { dismissToast, showErrorToast } from '@/ui/overlay/toast';
@@ -49,7 +49,7 @@ interface ChangeReview {
 export function useChangeReview(): ChangeReview {
   const store = useStore();
   const projectId = useCurrentProject().id;
-  const writeChanges = useProjectWriter();
+  const writeCorrection = useCorrectionWriter();
   const [openChange, setOpenChange] = useState<OpenChange | null>(null);
 
   async function applyChange(
@@ -57,15 +57,12 @@ export function useChangeReview(): ChangeReview {
     answers: GeoreferenceAnswers,
   ): Promise<void> {
     const request = { ...answers, edit, preview };
-    const isSaved = await runWithProgress(t('Updating coordinates'), (jobOptions) =>
-      writeChanges(() => planGeoreferenceChange(store, projectId, request, jobOptions), {
-        undoMessage,
-        jobOptions,
-      }),
-    );
-    if (!isSaved) return;
     setOpenChange(null);
-    onApplied?.();
+    const isSaved = await writeCorrection(
+      (_, jobOptions) => planGeoreferenceChange(store, projectId, request, jobOptions),
+      { undoMessage },
+    );
+    if (isSaved) onApplied?.();
   }
 
   async function reviewChange(request: ChangeRequest): Promise<void> {

@@ -1,0 +1,153 @@
+import { openCalculation } from '@/calculators/openCalculation';
+import { type Job, type JobOptions, runJob } from '@/core/job';
+import { createCheckpoint } from '@/core/progress';
+import { mapWithJobs } from '@/core/slices';
+import {
+  type Conversion,
+  convertRecords,
+  type GridRecords,
+  isGridPoint,
+} from '@/domain/geodesy/change/convertRecords';
+import { reinterpretRecords } from '@/domain/geodesy/change/reinterpretRecords';
+import type { Calculation } from '@/model/calculation';
+import { applyUpdates, type ChangeSet, indexUpdates } from '@/model/changeSet';
+import { type Dataset, getDatasetPayload } from '@/model/dataset';
+import type { Deletion } from '@/model/deletion';
+import type { Draft } from '@/model/draft';
+import type { SurveyPoint } from '@/model/point';
+import type { PointList } from '@/model/pointList';
+import { skipUnreadable } from '@/storage/errors';
+
+import { planCalculation } from '../calculations/planCalculationSave';
+import { PendingProject } from '../pendingProject';
+import type { ProjectReader } from '../projectReader';
+import { readRecords } from '../readRecords';
+import type { GeoreferencePreview } from './previewGeoreferenceChange';
+import { type GridTransform, transformDraft } from './transformDraft';
+
+function* transformRecords(
+  records: GridRecords,
+  transform: GridTransform,
+  knownConversion?: Conversion,
+): Job<GridRecords> {
+  const { convertPoint, reinterpretation, grid } = transform;
+  const conversion =
+    convertPoint && (knownConversion ?? (yield* convertRecords(records, convertPoint)));
+  const { points, datasets } = yield* reinterpretRecords(
+    conversion?.unconvertible ?? records,
+    reinterpretation,
+    grid,
+  );
+  return {
+    points: points.concat(conversion?.points ?? []),
+    datasets: datasets.concat(conversion?.datasets ?? []),
+  };
+}
+
+function* transformDeletion(
+  deletion: Deletion,
+  transform: GridTransform,
+  points: PointList,
+): Job<Deletion> {
+  const { contents } = deletion;
+  const datasets: Dataset[] = contents.datasets.map(({ summary, payload }) => ({
+    ...summary,
+    ...payload,
+  }));
+  const records = yield* transformRecords(
+    { points: contents.points.filter(isGridPoint), datasets },
+    transform,
+  );
+  const calculations = contents.calculations.map((storedCalculation): Calculation => {
+    const { calculation, definition } = openCalculation(storedCalculation) ?? {};
+    const draft =
+      calculation &&
+      definition &&
+      transformDraft(definition.fields, calculation.draft, transform, points);
+    return draft && draft !== calculation.draft
+      ? replaceDraft(calculation, draft)
+      : storedCalculation;
+  });
+  return {
+    ...deletion,
+    contents: {
+      ...contents,
+      calculations,
+      points: [
+        ...applyUpdates<SurveyPoint>(contents.points, indexUpdates({ put: records.points })),
+      ],
+      datasets: applyUpdates(datasets, indexUpdates({ put: records.datasets })).map((dataset) => ({
+        summary: dataset,
+        payload: getDatasetPayload(dataset),
+      })),
+    },
+  };
+}
+
+function replaceDraft(calculation: Calculation, draft: Draft): Calculation {
+  return { ...calculation, draft, status: calculation.result ? 'stale' : 'draft' };
+}
+
+/** Otherwise the calculations of `sourceIds` would put their outputs back on the old grid. */
+function planDetachment(
+  { points, datasets }: GridRecords,
+  sourceIds: ReadonlySet<string | null>,
+): ChangeSet {
+  const detachedPoints = points.flatMap(({ positionOrigin, ...point }) =>
+    positionOrigin && sourceIds.has(positionOrigin.calculationId)
+      ? { ...point, positionOrigin: { ...positionOrigin, isDetached: true as const } }
+      : [],
+  );
+  const detachedDatasets = datasets
+    .filter(({ calculationId }) => sourceIds.has(calculationId))
+    .map((dataset) => ({ ...dataset, calculationId: null }));
+  return { points: { put: detachedPoints }, datasets: { put: detachedDatasets } };
+}
+
+/**
+ * Applies `transform` to grid points, datasets, calculations and Recently deleted. `reader` already
+ * has the new georeference.
+ */
+export async function planGridTransform(
+  reader: ProjectReader,
+  { project: { id: projectId }, gridRecords, conversion }: GeoreferencePreview,
+  transform: GridTransform,
+  jobOptions: JobOptions = {},
+): Promise<ChangeSet> {
+  const records = await runJob(transformRecords(gridRecords, transform, conversion), jobOptions);
+  const project = new PendingProject(reader).addChanges({
+    points: { put: records.points },
+    datasets: { put: records.datasets },
+  });
+  const points = await project.getPoints(projectId);
+
+  const untransformedIds = new Set<string>();
+  const passCheckpoint = createCheckpoint(jobOptions);
+  const summaries = await reader.listCalculations(projectId);
+  for (const [index, { id }] of summaries.entries()) {
+    await passCheckpoint(index / summaries.length);
+    const storedCalculation = await skipUnreadable(reader.getCalculation(id));
+    const { calculation, definition } =
+      (storedCalculation && openCalculation(storedCalculation)) ?? {};
+    const draft =
+      calculation &&
+      definition &&
+      transformDraft(definition.fields, calculation.draft, transform, points);
+    if (!draft) untransformedIds.add(id);
+    if (!draft || draft === calculation.draft) continue;
+    const editedCalculation = replaceDraft(calculation, draft);
+    project.addChanges({ calculations: { put: [editedCalculation] } });
+    if (calculation.status !== 'computed') continue;
+    const outcome = await planCalculation(project, { calculation: editedCalculation, definition });
+    if (outcome.ok) project.addChanges(outcome.value);
+  }
+
+  const deletions = await readRecords(await reader.listDeletions(projectId), reader.getDeletion);
+  const deletionJob = mapWithJobs(deletions, (deletion) =>
+    transformDeletion(deletion, transform, points),
+  );
+  return project
+    .addChanges(planDetachment(records, untransformedIds))
+    .addChanges({ deletions: { put: await runJob(deletionJob, jobOptions) } })
+    .getChanges();
+}

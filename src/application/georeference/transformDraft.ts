@@ -1,0 +1,117 @@
+import type { Fields } from '@/calculators/core/fields';
+import { mapDraft } from '@/calculators/core/mapDraft';
+import type { GridConversion } from '@/domain/geodesy/change/gridConversion';
+import { MIN_CHANGE_METRES } from '@/domain/geodesy/change/recomputePoints';
+import {
+  type Reinterpretation,
+  reinterpretOnGrid,
+  reinterpretPoint,
+} from '@/domain/geodesy/change/reinterpretRecords';
+import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
+import { findLengthUnit } from '@/domain/geodesy/systemUnit';
+import { type Draft, type PointSetValue, type PointValue } from '@/model/draft';
+import type { PlanePoint } from '@/model/geometry';
+import type { PointList } from '@/model/pointList';
+import { formatEntry } from '@/quantities/formatEntry';
+import { parseEntry } from '@/quantities/parseEntry';
+import { type EntryFormat, METRES_PER_UNIT } from '@/quantities/units';
+
+/** How a change of georeference treats values that were entered as eastings and northings. */
+export interface GridTransform {
+  /** Null when they keep their numbers. */
+  convertPoint: GridConversion | null;
+  /** Applies to those that are not converted, and that it puts on `grid`. */
+  reinterpretation: Reinterpretation;
+  grid: ProjectGrid;
+}
+
+/** Metres. A smaller turn than `MIN_CHANGE_METRES` over this distance leaves a bearing true. */
+const ROTATION_BASELINE = 1000;
+
+function readPosition({ link, e, n }: PointValue, format: EntryFormat): PlanePoint | null {
+  if (link) return link;
+  const [easting, northing] = [e, n].map((text) => parseEntry(text, 'length', format));
+  return easting.ok && northing.ok ? { e: easting.value, n: northing.value } : null;
+}
+
+function inspectDraft(
+  fields: Fields,
+  draft: Draft,
+): { positions: PlanePoint[]; hasBearing: boolean; hasShift: boolean } {
+  const contents = { positions: [] as PlanePoint[], hasBearing: false, hasShift: false };
+  mapDraft(fields, draft, (value, field) => {
+    const position = field.kind === 'point' && readPosition(value as PointValue, draft.format);
+    if (position) contents.positions.push(position);
+    if (field.kind === 'pointSet')
+      contents.positions.push(...(value as PointSetValue).points.slice(0, 1));
+    contents.hasBearing ||= field.kind === 'bearing' && value !== '';
+    contents.hasShift ||= 'isEastComponent' in field && value !== '';
+    return value;
+  });
+  return contents;
+}
+
+function isRotatedAt(position: PlanePoint, convertPoint: GridConversion): boolean {
+  const [start, end] = [position, { e: position.e, n: position.n + ROTATION_BASELINE }].map(
+    convertPoint,
+  );
+  return start !== null && end !== null && Math.abs(end.e - start.e) > MIN_CHANGE_METRES;
+}
+
+function mapPointValues(
+  fields: Fields,
+  draft: Draft,
+  mapValue: (value: PointValue) => PointValue,
+): Draft {
+  return mapDraft(fields, draft, (value, { kind }) =>
+    kind === 'point' ? mapValue(value as PointValue) : value,
+  );
+}
+
+function convertPointValue(
+  value: PointValue,
+  format: EntryFormat,
+  convertPoint: GridConversion,
+): PointValue {
+  const oldPosition = readPosition(value, format);
+  const position = oldPosition && convertPoint(oldPosition);
+  if (!position) return value;
+  const [e, n] = [position.e, position.n].map((coordinate) =>
+    formatEntry(coordinate, 'length', format),
+  );
+  return { ...value, e, n, link: value.link && { ...value.link, e: position.e, n: position.n } };
+}
+
+/**
+ * `draft` with the coordinates that follow no point in `points` on the new grid. A change of unit
+ * keeps all of its numbers. Null when it holds a bearing or a shift that is true only on the old grid.
+ */
+export function transformDraft(
+  fields: Fields,
+  draft: Draft,
+  { convertPoint, reinterpretation, grid }: GridTransform,
+  points: PointList,
+): Draft | null {
+  const { positions, hasBearing, hasShift } = inspectDraft(fields, draft);
+  if (hasShift) return null;
+  if (convertPoint && positions.some((position) => convertPoint(position))) {
+    if (hasBearing && positions.some((position) => isRotatedAt(position, convertPoint)))
+      return null;
+    return mapPointValues(fields, draft, (value) =>
+      value.link && !value.isDetached && points.findById(value.link.pointId)
+        ? value
+        : convertPointValue(value, draft.format, convertPoint),
+    );
+  }
+  if (!positions.some((position) => reinterpretOnGrid(position, reinterpretation, grid)))
+    return draft;
+  const lengthUnit = findLengthUnit(
+    METRES_PER_UNIT[draft.format.lengthUnit] * reinterpretation.unitRatio,
+  );
+  if (!lengthUnit) return null;
+  return mapPointValues(fields, { ...draft, format: { ...draft.format, lengthUnit } }, (value) => ({
+    ...value,
+    ...(reinterpretation.swapsAxes && { e: value.n, n: value.e }),
+    link: value.link && reinterpretPoint(value.link, reinterpretation),
+  }));
+}
