@@ -40,6 +40,7 @@ const FEATURE_ORDER = [
   'autosave',
   'currentProject',
   'forms',
+  'tables',
   'settings',
   'sketch',
   'report',

@@ -10,7 +10,7 @@ const DATA_FILES = [
   'src/features/map/style/fontNames.ts',
   'src/features/sample/{constructionSamples,controlSamples,sampleNotes}.ts',
   'src/formats/instruments/instrumentFormats.ts',
-  'src/formats/points/{headerNames,tableDeclarations}.ts',
+  'src/formats/{table/headerWords,points/tableDeclarations,export/shapefile/writePrj}.ts',
   'src/formats/paste/headerVocabulary.ts',
   'src/quantities/{formatAngle,units}.ts',
 ];

@@ -50,3 +50,14 @@ export function parseNumber(text: string, decimalSeparator: DecimalSeparator): P
   if (grouped) return convertDigits(`${grouped[1].split(grouped[2]).join('')}.${grouped[4] ?? ''}`);
   return createParseFailure('syntax', msg('Enter a number, such as 12.345'));
 }
+
+/**
+ * Converts between a field's stored text, which has decimal points, and the text that a device with
+ * `deviceSeparator` shows. It is its own inverse, so `1.000` typed on a decimal-comma device is as
+ * ambiguous as `1,000` is elsewhere.
+ */
+export function localizeSeparators(text: string, deviceSeparator: DecimalSeparator): string {
+  return deviceSeparator === '.'
+    ? text
+    : text.replace(/[.,]/g, (mark) => (mark === '.' ? ',' : '.'));
+}

@@ -25,6 +25,7 @@ export interface Units {
 export interface EntryFormat {
   angleFormat: AngleFormat;
   lengthUnit: LengthUnit;
+  /** That of the stored text, which is a comma only in a draft of format version 1. */
   decimalSeparator: DecimalSeparator;
 }
 

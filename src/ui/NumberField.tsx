@@ -1,10 +1,12 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { formatLabel } from '@/core/message';
+import { formatLabel, t } from '@/core/message';
 import { describeEntry, getEntryUnit } from '@/quantities/formatEntry';
 import { type EntryKind, parseEntry, type SignRule } from '@/quantities/parseEntry';
+import { localizeSeparators } from '@/quantities/parseNumber';
 import type { EntryFormat } from '@/quantities/units';
+import { useServices } from '@/services/services';
 
 import { Button } from './Button';
 import { useKeypadInput } from './keypad/useKeypadInput';
@@ -13,6 +15,7 @@ import { memoizeControl } from './memoizeControl';
 import { Text } from './Text';
 import { TextField, type TextFieldHandle, type TextFieldProps } from './TextField';
 import { SPACING } from './theme';
+import { usePasteGuard } from './usePasteGuard';
 
 type SharedProps = Pick<
   TextFieldProps,
@@ -60,14 +63,22 @@ export const NumberField = memoizeControl(function NumberField({
   const parsed = parseEntry(value, kind, format, sign);
   const parseResult = parsed.ok ? describeEntry(parsed.value, kind, format) : '';
   const parseError = parsed.ok || parsed.code === 'blank' || (isFocused && !error) ? null : parsed;
+  const { decimalSeparator } = useServices();
+  const localizeText = (text: string): string => localizeSeparators(text, decimalSeparator);
+  const shownText = localizeText(value);
+  const storeText = (text: string): void => onChangeText(localizeText(text));
+  const { divertPaste, handleChangeText } = usePasteGuard(shownText, isFocused, storeText);
+  const [first, second] = parseError?.alternatives?.map(localizeText) ?? [];
+
   const keypadProps = useKeypadInput({
     fieldRef,
     isFocused,
     kind,
     label: accessibilityLabel,
     reading: parseResult,
-    value,
-    onChangeText,
+    value: shownText,
+    onChangeText: storeText,
+    divertPaste,
   });
   return (
     <TextField
@@ -75,7 +86,13 @@ export const NumberField = memoizeControl(function NumberField({
       {...keypadProps}
       ref={fieldRef}
       unit={unit}
-      error={formatLabel(parseError?.message) ?? error}
+      value={shownText}
+      onChangeText={handleChangeText}
+      error={
+        second
+          ? t('Is this {first} or {second}?', { first, second })
+          : (formatLabel(parseError?.message) ?? error)
+      }
       isNumeric
       autoCapitalize="none"
       autoCorrect={false}
@@ -92,7 +109,12 @@ export const NumberField = memoizeControl(function NumberField({
       {parseError?.alternatives && (
         <Row isWrapping>
           {parseError.alternatives.map((text) => (
-            <Button key={text} label={text} isExpanded onPress={() => onChangeText(text)} />
+            <Button
+              key={text}
+              label={localizeText(text)}
+              isExpanded
+              onPress={() => onChangeText(text)}
+            />
           ))}
         </Row>
       )}

@@ -1,8 +1,5 @@
-import { loadCatalogue } from '@/domain/geodesy/catalogue/catalogue';
 import { isSameSystem } from '@/domain/geodesy/change/editGeoreference';
-import { loadEpsgSystem } from '@/domain/geodesy/loadEpsgSystem';
 import { findLengthUnit } from '@/domain/geodesy/systemUnit';
-import { parseUtmZone } from '@/domain/geodesy/utmZone';
 import type { FileContents } from '@/formats/import/fileContents';
 import type { ReadOptions } from '@/formats/import/formatReader';
 import type { CoordinateSystem } from '@/model/georeference';
@@ -28,7 +25,13 @@ export interface ImportAnswers {
 }
 
 export type Question =
-  'decimalSeparator' | 'coordinateOrder' | 'system' | 'unit' | 'heightReference';
+  | 'sheet'
+  | 'columns'
+  | 'decimalSeparator'
+  | 'coordinateOrder'
+  | 'system'
+  | 'unit'
+  | 'heightReference';
 
 /** How a file's values are interpreted. A value is provisional while its question is open. */
 export interface ImportSettings {
@@ -46,19 +49,6 @@ export interface ImportSettings {
 
 export function isSystemSet(system: CoordinateSystem): boolean {
   return system.kind !== 'utm' || system.zone !== null;
-}
-
-/** Resolves `FileContents.declaredSystem`; null when the app does not know the system. */
-export async function loadDeclaredSystem(text: string): Promise<CoordinateSystem | null> {
-  const zone = parseUtmZone(text);
-  if (zone) return { kind: 'utm', zone };
-  if (/^local( grid)?$/i.test(text)) return { kind: 'local' };
-  const code = /(?:^|EPSG.*?\b)(\d{4,5})$/i.exec(text.slice(0, 100))?.[1];
-  if (code) return loadEpsgSystem(Number(code));
-  // The name of a compound system continues with " + " and its height datum.
-  const name = text.split(' + ')[0].toLowerCase();
-  const entry = (await loadCatalogue()).entries.find((item) => item.name.toLowerCase() === name);
-  return entry ? loadEpsgSystem(entry.epsgCode) : null;
 }
 
 function getSystemUnit(system: CoordinateSystem): number | null {
@@ -117,8 +107,11 @@ export function resolveSettings(
     !isGeographic &&
     !declaredSystem &&
     (contents.declaredSystem !== null || !isSystemSet(projectSystem));
+  const choices = contents.layout?.choices ?? [];
   const pair = contents.layout?.unlabelledPair;
   const candidates: [Question, isAsked: boolean, answer: unknown][] = [
+    ['sheet', contents.sheets.length > 1, answers.readOptions.sheetName],
+    ['columns', choices.length > 0, choices.every(({ isAnswered }) => isAnswered)],
     [
       'decimalSeparator',
       Boolean(contents.layout?.ambiguousNumber),

@@ -10,15 +10,16 @@ import { isPlotted } from '@/model/point';
 import type { PointList } from '@/model/pointList';
 import type { Project } from '@/model/project';
 import { applyLengthUnit, type LengthUnit } from '@/quantities/units';
-import type { Store } from '@/storage/store';
 
+import type { ProjectReader } from '../projectReader';
 import { readProject } from '../readRecords';
 import { checkPositions, findProjectBounds, type NamedPosition } from './checkPositions';
 import { convertDatasets, type NamedPayload } from './convertDatasets';
 import { convertPoints } from './convertPoints';
 import { listNotes, listWarnings } from './describeImport';
-import { type ImportAnswers, loadDeclaredSystem, resolveSettings } from './importSettings';
+import { type ImportAnswers, resolveSettings } from './importSettings';
 import { type Converter, loadConverter } from './loadConverter';
+import { loadDeclaredSystem } from './loadDeclaredSystem';
 import { type LayerResolution, resolveLayers } from './resolveLayers';
 import { type NameResolution, resolveNames } from './resolveNames';
 
@@ -46,6 +47,8 @@ export interface ImportPlan {
   unreadItems: UnreadItem[];
   /** The file's unit, when a project without points is in another. */
   suggestedUnit: LengthUnit | null;
+  /** Whether it overwrites points or datasets, so that its consequences need a review. */
+  replacesRecords: boolean;
   /** The one write that applies the plan. */
   changes: ChangeSet;
 }
@@ -125,7 +128,7 @@ function planProjectChanges(
 
 /** Computes the changes of an import without writing them. */
 export async function planImport(
-  reader: Pick<Store, 'getProject' | 'getPoints' | 'listDatasets' | 'getDataset'>,
+  reader: ProjectReader,
   request: ImportRequest,
   options?: JobOptions,
 ): Promise<ImportPlan> {
@@ -134,7 +137,10 @@ export async function planImport(
   const context = { ...request, project, projectPoints: await reader.getPoints(projectId) };
   const { declaredSystem } = contents;
   const usesGrid = !(answers.isGeographic ?? contents.isGeographic);
-  const system = declaredSystem && usesGrid ? await loadDeclaredSystem(declaredSystem) : null;
+  const system =
+    declaredSystem && usesGrid
+      ? await loadDeclaredSystem(declaredSystem, project.georeference.system)
+      : null;
   const settings = resolveSettings(contents, system, project, answers);
   const converter = await loadConverter(contents, settings, project.georeference);
 
@@ -149,6 +155,8 @@ export async function planImport(
   };
   return {
     ...plan,
+    replacesRecords:
+      plan.names.replacedCount > 0 || (action === 'replace' && layers.existingNames.length > 0),
     notes: listNotes(contents, plan, project),
     changes: {
       project: planProjectChanges(context, plan),

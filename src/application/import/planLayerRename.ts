@@ -2,7 +2,8 @@ import { type Message, msg } from '@/core/message';
 import type { ChangeSet } from '@/model/changeSet';
 import type { DatasetSummary } from '@/model/dataset';
 import { getNameKey } from '@/model/pointNames';
-import type { Store } from '@/storage/store';
+
+import type { ProjectReader } from '../projectReader';
 
 /** Why the dataset `datasetId` cannot be called `name`; null when it can. */
 export function validateLayerName(
@@ -19,7 +20,7 @@ export function validateLayerName(
 
 /** Changes nothing when the dataset no longer exists, or when `validateLayerName` rejects `name`. */
 export async function planLayerRename(
-  reader: Pick<Store, 'listDatasets' | 'getDataset'>,
+  reader: ProjectReader,
   datasetId: string,
   name: string,
 ): Promise<ChangeSet> {

@@ -1,8 +1,8 @@
 import type { Dataset } from '@/model/dataset';
 import { createId } from '@/model/id';
 import { findSuffixedName, getNameKey } from '@/model/pointNames';
-import type { Store } from '@/storage/store';
 
+import type { ProjectReader } from '../projectReader';
 import { readRecords } from '../readRecords';
 import type { NamedPayload } from './convertDatasets';
 import type { DuplicateAction } from './resolveNames';
@@ -41,7 +41,7 @@ function isSameContent(first: unknown, second: unknown): boolean {
 
 /** Gives each payload a name of its own, and omits those that the project already holds. */
 export async function resolveLayers(
-  reader: Pick<Store, 'listDatasets' | 'getDataset'>,
+  reader: ProjectReader,
   payloads: readonly NamedPayload[],
   { projectId, time, action }: LayerRequest,
 ): Promise<LayerResolution> {

@@ -10,6 +10,8 @@ import type { PointList } from '@/model/pointList';
 import { findNextName, getNameKey } from '@/model/pointNames';
 import { truncateText } from '@/quantities/formatText';
 
+import { isSameLocation } from '../dependencies/storedOutputs';
+
 export type DuplicateAction = 'skip' | 'replace' | 'rename';
 
 export interface NameResolution {
@@ -24,6 +26,8 @@ export interface NameResolution {
   /** The largest differences between two points of one name, in metres. */
   maxDistance: number;
   maxHeightDifference: number;
+  /** The number of the project's points that are overwritten. */
+  replacedCount: number;
   unnamedCount: number;
   shortenedCount: number;
 }
@@ -34,8 +38,6 @@ const MAX_STEM_LENGTH = MAX_POINT_NAME_LENGTH - 7;
 
 /** Metres. Covers the rounding of exported coordinates to 4 decimals. */
 const MAX_ROUNDING_DIFFERENCE = 1e-4;
-/** Metres. A larger move is another location, and not a correction of the same mark. */
-const MAX_CORRECTION_DISTANCE = 0.1;
 
 function shortenPoint(point: SurveyPoint): SurveyPoint {
   const { name, code } = point;
@@ -80,7 +82,8 @@ function replacePoint(previous: SurveyPoint, point: SurveyPoint): SurveyPoint {
     (point.z === null || Math.abs(point.z - (previous.z ?? Infinity)) < MAX_ROUNDING_DIFFERENCE);
   if (isUnmoved) return { ...previous, ...description };
   // The elevation of a point with an observation derives from that observation.
-  const keepsLevel = point.z === null && !point.observation && distance <= MAX_CORRECTION_DISTANCE;
+  const keepsLevel =
+    point.z === null && !point.observation && isPlotted(point) && isSameLocation(previous, point);
   const { z, levelOrigin } = keepsLevel ? previous : point;
   return { ...point, ...description, id: previous.id, z, levelOrigin };
 }
@@ -101,6 +104,7 @@ export function* resolveNames(
     unlevelledNames: [],
     maxDistance: 0,
     maxHeightDifference: 0,
+    replacedCount: 0,
     unnamedCount: 0,
     shortenedCount: 0,
   };
@@ -149,6 +153,7 @@ export function* resolveNames(
       const targetIndex = earlierIndex ?? points.length;
       points[targetIndex] = replacePoint(existing ?? duplicate, point);
       indicesByKey.set(key, targetIndex);
+      if (existing && earlierIndex === undefined) result.replacedCount++;
       if (existing && existing.z !== null && points[targetIndex].z === null)
         result.unlevelledNames.push(point.name);
     }

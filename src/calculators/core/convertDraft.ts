@@ -4,7 +4,7 @@ import { type EntryKind, parseEntry } from '@/quantities/parseEntry';
 import type { EntryFormat } from '@/quantities/units';
 
 import { createLinkedPoint } from './draft';
-import type { Field, Fields } from './fields';
+import { type Field, type Fields, isNumberField } from './fields';
 import { mapDraft } from './mapDraft';
 
 function isAffected(kind: Field['kind'], from: EntryFormat, to: EntryFormat): boolean {
@@ -44,4 +44,23 @@ export function convertDraft(
       : convertText(value as string, kind as EntryKind);
   });
   return { draft: { ...draft, format, values }, blockingText };
+}
+
+/** Fields store decimal points. A format version 1 draft can have the decimal commas of its device. */
+export function convertToDecimalPoints(fields: Fields, draft: Draft): Draft {
+  if (draft.format.decimalSeparator === '.') return draft;
+  const format: EntryFormat = { ...draft.format, decimalSeparator: '.' };
+  const convertText = (text: string, kind: EntryKind): string =>
+    /^[^,]*,[^,.]*$/.test(text) && parseEntry(text, kind, draft.format).ok
+      ? text.replaceAll('.', '').replace(',', '.')
+      : text;
+  const { values } = mapDraft(fields, draft, (value, field) => {
+    if (field.kind === 'dataset' || field.kind === 'pointSet') return value;
+    if (isNumberField(field)) return convertText(value as string, field.kind);
+    if (field.kind !== 'point') return value;
+    const point = value as PointValue;
+    const [e, n, z] = [point.e, point.n, point.z].map((text) => convertText(text, 'length'));
+    return { ...point, e, n, z };
+  });
+  return { ...draft, format, values };
 }

@@ -24,14 +24,18 @@ function normalizeName(name: string): string {
     .replace(/19(\d\d)/, '$1');
 }
 
-/** The catalogue's shifts for the datum that `definition` names. */
-function findCatalogueShifts(definition: string, catalogue: Catalogue): DatumShift[] {
+/** The catalogue's systems on the datum that `definition` names. */
+function listDatumSystems(definition: string, catalogue: Catalogue): ProjectedSystem[] {
   const match = /(?:GEOGCS|BASEGEO[GD]CRS)\s*\[\s*"([^"]+)"|\+datum=(\S+)/i.exec(definition);
   if (!match) return [];
   const datumName = normalizeName(match[1] ?? match[2]);
-  const shifts = catalogue.entries
+  return catalogue.entries
     .filter((entry) => normalizeName(entry.name.split(' / ')[0]) === datumName)
-    .flatMap((entry) => catalogue.createSystem(entry.epsgCode)?.datumShifts ?? []);
+    .flatMap((entry) => catalogue.createSystem(entry.epsgCode) ?? []);
+}
+
+function findCatalogueShifts(definition: string, catalogue: Catalogue): DatumShift[] {
+  const shifts = listDatumSystems(definition, catalogue).flatMap(({ datumShifts }) => datumShifts);
   return [...new Map(shifts.map((shift) => [shift.id, shift])).values()].sort(compareDatumShifts);
 }
 
@@ -94,6 +98,19 @@ function isEquivalent(
   const citedPoint = position && createProjection(cited.definition).convertToGrid(position);
   if (!point || !citedPoint) return false;
   return computeDistance(point, citedPoint) <= EQUIVALENCE_TOLERANCE_METRES;
+}
+
+/** The catalogue's systems that have the datum and unit of `system`, and give its coordinates. */
+export async function listEquivalentSystems(system: ProjectedSystem): Promise<ProjectedSystem[]> {
+  const [catalogue, { createProjection }] = await Promise.all([
+    loadCatalogue(),
+    import('./projection'),
+  ]);
+  return listDatumSystems(system.definition, catalogue).filter(
+    (listedSystem) =>
+      Math.abs(listedSystem.metresPerUnit - system.metresPerUnit) < 1e-9 &&
+      isEquivalent(system, listedSystem, createProjection),
+  );
 }
 
 /** Reads a PROJ string, WKT 1 or 2 (the text of a .prj file), or an EPSG code. */

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import { assignNamePrefixes } from '@/calculators/core/assignNamePrefixes';
+import { convertToDecimalPoints } from '@/calculators/core/convertDraft';
 import { linkSoleDatasets } from '@/calculators/core/datasetChanges';
 import { createDraft } from '@/calculators/core/draft';
 import { fillPoints } from '@/calculators/core/fillPoints';
@@ -48,7 +49,9 @@ export function CalculatorScreen(): ReactElement {
   if (!datasets.data) return <QueryFallbackScreen query={datasets} />;
   const definition = findCalculator(stored?.type ?? type ?? '');
   if (!definition && !stored) return <NotFoundScreen />;
-  const storedDraft = stored && openCalculation(stored)?.calculation.draft;
+  const opened = stored && openCalculation(stored);
+  const storedDraft =
+    opened && convertToDecimalPoints(opened.definition.fields, opened.calculation.draft);
   if (!definition || (stored && !storedDraft)) {
     return (
       <MessageScreen

@@ -4,7 +4,6 @@ import { requireValue } from '@/core/outcome';
 import { useSettings } from '@/features/data';
 import type { ProjectSummary } from '@/model/project';
 import type { DisplayFormat, EntryFormat } from '@/quantities/units';
-import { useServices } from '@/services/services';
 
 export const CurrentProjectContext = createContext<ProjectSummary | null>(null);
 
@@ -34,9 +33,8 @@ export function useDisplayFormat(): DisplayFormat {
 /** The format for text that is typed now. A saved draft keeps its own. */
 export function useEntryFormat(): EntryFormat {
   const { angleFormat, lengthUnit } = useCurrentProject().units;
-  const { decimalSeparator } = useServices();
   return useMemo(
-    () => ({ angleFormat, lengthUnit, decimalSeparator }),
-    [angleFormat, lengthUnit, decimalSeparator],
+    () => ({ angleFormat, lengthUnit, decimalSeparator: '.' }),
+    [angleFormat, lengthUnit],
   );
 }

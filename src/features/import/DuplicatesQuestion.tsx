@@ -4,11 +4,11 @@ import { formatLabel, msg, t } from '@/core/message';
 import { MIN_CHANGE_METRES } from '@/domain/geodesy/change/recomputePoints';
 import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import { NAME_CLASH_OPTIONS } from '@/features/forms/options';
+import { Question } from '@/features/tables/Question';
 import { formatQuantity } from '@/quantities/formatQuantity';
 import { formatNameList } from '@/quantities/formatText';
 
 import { countDuplicates } from './planSummary';
-import { Question } from './Question';
 import type { PlanProps } from './questionProps';
 
 export function DuplicatesQuestion({ plan, answers, onChange }: PlanProps): ReactElement | null {

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { type Label, msg, t } from '@/core/message';
+import { Question, SettingRow } from '@/features/tables/Question';
 import { listStoredTexts } from '@/formats/import/fileContents';
 import type { FileReadResult } from '@/formats/import/readImportFile';
 import { formatNameList } from '@/quantities/formatText';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 
-import { Question, SettingRow } from './Question';
 import type { AnswerProps } from './questionProps';
 
 const ENCODINGS: [encoding: string, label: Label, detail: Label][] = [

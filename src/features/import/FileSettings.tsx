@@ -4,11 +4,11 @@ import { View } from 'react-native';
 import { t } from '@/core/message';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { SystemPicker } from '@/features/georeference/picker/SystemPicker';
+import { Question, SettingRow } from '@/features/tables/Question';
 import { LENGTH_UNIT_NAMES } from '@/formats/referenceNames';
 import { Section } from '@/ui/layout';
 import { Toggle } from '@/ui/Toggle';
 
-import { Question, SettingRow } from './Question';
 import type { PlanProps } from './questionProps';
 import {
   describeStatedUnit,

@@ -14,12 +14,12 @@ import { ColumnSettings } from './ColumnSettings';
 import { DuplicateLayersQuestion, DuplicatesQuestion } from './DuplicatesQuestion';
 import { EncodingQuestion } from './EncodingQuestion';
 import { FileSettings } from './FileSettings';
+import { FileTableQuestions, SheetQuestion } from './FileTableQuestions';
 import { LayerChoice } from './LayerChoice';
 import { PlanNotices, PlanReadout } from './PlanOverview';
 import type { Preview } from './preparePreview';
 import { PreviewPoints, UnreadList } from './PreviewTables';
 import type { AnswerProps } from './questionProps';
-import { TableQuestions } from './TableQuestions';
 
 /** Questions come first, then what would be stored. On a wide screen they sit side by side. */
 export function ImportPreview({
@@ -41,13 +41,14 @@ export function ImportPreview({
         />
       )}
       {planProps && <PlanReadout {...planProps} />}
+      {contents && <SheetQuestion sheets={contents.sheets} {...answerProps} />}
       <EncodingQuestion reading={reading} {...answerProps} />
       {contents?.layers && !undecodableExcerpt && (
         <LayerChoice layers={contents.layers} {...answerProps} />
       )}
       {planProps && (
         <>
-          <TableQuestions {...planProps} />
+          <FileTableQuestions {...planProps} />
           <FileSettings {...planProps} group="asked" />
           <DuplicatesQuestion {...planProps} />
           <DuplicateLayersQuestion {...planProps} />

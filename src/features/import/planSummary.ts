@@ -1,11 +1,13 @@
-import { formatLabel, msg, t, type Label } from '@/core/message';
 import { type ImportAnswers, type Question } from '@/application/import/importSettings';
 import type { ImportPlan } from '@/application/import/planImport';
+import { formatLabel, type Label, msg, t } from '@/core/message';
 import type { DatasetKind } from '@/model/dataset';
 
 import type { Preview } from './preparePreview';
 
 const OPEN_QUESTION_REASONS: Record<Question, Label> = {
+  sheet: msg('First choose the sheet'),
+  columns: msg('First say which columns to use'),
   decimalSeparator: msg('First say how the numbers are written'),
   coordinateOrder: msg('First say which coordinate comes first'),
   system: msg('First say which coordinate system the file is on'),

@@ -47,7 +47,7 @@ export async function preparePreview(
   let readResult = isRead ? previous.reading : null;
   if (!readResult) {
     const { readImportSource } = await import('@/formats/import/readImportFile');
-    const options = { ...answers.readOptions, rememberedOrder: project.importAxisOrder };
+    const options = { ...answers.readOptions, fileName: source.name };
     readResult = await readImportSource(
       source.content,
       options,

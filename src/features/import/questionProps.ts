@@ -1,4 +1,3 @@
-import type { Label } from '@/core/message';
 import type { ImportAnswers } from '@/application/import/importSettings';
 import type { ImportPlan } from '@/application/import/planImport';
 import type { FileContents } from '@/formats/import/fileContents';
@@ -13,11 +12,4 @@ export interface AnswerProps {
 export interface PlanProps extends AnswerProps {
   contents: FileContents;
   plan: ImportPlan;
-}
-
-export interface Option {
-  label: Label;
-  detail?: Label;
-  isSelected: boolean;
-  onSelect: () => void;
 }

@@ -1,5 +1,5 @@
-import { formatLabel, msg, t, type Label } from '@/core/message';
 import { isSystemSet } from '@/application/import/importSettings';
+import { formatLabel, type Label, msg, t } from '@/core/message';
 import { isSameSystem } from '@/domain/geodesy/change/editGeoreference';
 import { getSystemName } from '@/domain/geodesy/systemNames';
 import { describeUnit } from '@/features/georeference/labels';
@@ -7,7 +7,8 @@ import { type CoordinateSystem, DEFAULT_GEOREFERENCE } from '@/model/georeferenc
 import type { HeightReference } from '@/model/observation';
 import { METRES_PER_UNIT } from '@/quantities/units';
 
-import type { Option, PlanProps } from './questionProps';
+import type { Option } from '../tables/Question';
+import type { PlanProps } from './questionProps';
 
 const UNIT_LABELS: [number, Label][] = [
   [1, msg('Metres')],

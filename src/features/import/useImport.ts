@@ -1,12 +1,13 @@
-import { msg, t, type RichText } from '@/core/message';
 import { router } from 'expo-router';
 import { useRef, useState } from 'react';
 
 import type { ImportAnswers } from '@/application/import/importSettings';
+import { msg, type RichText, t } from '@/core/message';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { useProjectWriter } from '@/features/currentProject/useProjectWriter';
 import { useStore } from '@/features/data';
+import { useCorrectionWriter } from '@/features/updates/useCorrectionWriter';
 import { ImportError } from '@/formats/import/fileContents';
 import { useServices } from '@/services/services';
 import { runWithProgress } from '@/ui/overlay/runWithProgress';
@@ -45,6 +46,7 @@ export function useImport(): Import {
   const store = useStore();
   const project = useCurrentProject();
   const writeChanges = useProjectWriter();
+  const writeCorrection = useCorrectionWriter();
   const { filePicker } = useServices();
   const [preview, setPreview] = useState<Preview | null>(null);
   const [pendingRequest, setPendingRequest] = useState<PreviewRequest | null>(null);
@@ -107,9 +109,17 @@ export function useImport(): Import {
       changeAnswers({});
       return;
     }
-    const isWritten = await runWithProgress(t('Importing'), (jobOptions) =>
-      writeChanges(plan.changes, { undoMessage: describeImported(plan), jobOptions }),
-    );
+    const undoMessage = describeImported(plan);
+    const isWritten = await (plan.replacesRecords
+      ? writeCorrection(plan.changes, {
+          undoMessage,
+          isAlwaysReviewed: plan.names.replacedCount > 0,
+          title: t('This import changes'),
+          confirmLabel: t('Import and update'),
+        })
+      : runWithProgress(t('Importing'), (jobOptions) =>
+          writeChanges(plan.changes, { undoMessage, jobOptions }),
+        ));
     if (!isWritten) return;
     if (plan.layers.datasets.length > 0) router.replace(getProjectRoute(project.id, 'plan'));
     else router.dismissTo(`${getProjectRoute(project.id)}?tab=points`);

@@ -4,27 +4,11 @@ import type { HeightReference } from '@/model/observation';
 
 import { createNumberCell } from '../csv/exportNumber';
 import { type CsvCell, writeCsvRecords } from '../csv/writeCsv';
-import { createPointRowBuilder, POINTS_CSV_HEADER } from '../points/writePointsCsv';
+import { FULL_CSV_HEADER } from '../points/ownColumns';
+import { createPointRowBuilder } from '../points/writePointsCsv';
 import { describeCoordinateSystem } from '../referenceNames';
 import type { ExportJob, ExportPoint, ExportRequest } from './exportRequest';
 import { describeLimitation, joinWarnings } from './limitations';
-
-const HEADER = [
-  ...POINTS_CSV_HEADER,
-  'unit',
-  'coordinate_system',
-  'height_datum',
-  'source',
-  'raw_height',
-  'raw_height_reference',
-  'pole_height',
-  'horizontal_accuracy',
-  'vertical_accuracy',
-  'fix_count',
-  'fix_spread',
-  'external_receiver',
-  'warnings',
-];
 
 const HEIGHT_REFERENCE_NAMES: Record<HeightReference, string> = {
   ellipsoid: 'ellipsoid',
@@ -52,9 +36,9 @@ export function* writeFullCsv({ points, grid, project: { units } }: ExportReques
   const systemName = describeCoordinateSystem(grid);
   const createLengthCell = (metres?: number | null): CsvCell =>
     createNumberCell(metres ?? null, 'length', units);
-  const latitudeIndex = HEADER.indexOf('latitude');
+  const latitudeIndex = FULL_CSV_HEADER.indexOf('latitude');
   const unlocatedPoints: ExportPoint[] = [];
-  const text = yield* writeCsvRecords(HEADER, points, (point) => {
+  const text = yield* writeCsvRecords(FULL_CSV_HEADER, points, (point) => {
     const { observation } = point;
     const cells = buildPointRow(point);
     if (cells[latitudeIndex] === null) unlocatedPoints.push(point);

@@ -1,20 +1,22 @@
 import type { Job } from '@/core/job';
-import { msg, t } from '@/core/message';
+import { msg } from '@/core/message';
 import type { SpatialPoint } from '@/model/geometry';
+import type { PointAttribute } from '@/model/point';
 
-import { createContents, type FileContents, ImportError } from '../import/fileContents';
+import { type FileContents, ImportError } from '../import/fileContents';
 import type { FormatReader } from '../import/formatReader';
 import { parseDecimal } from '../import/parseDecimal';
-import { type HeaderCell, parseHeaderCell } from '../points/headerNames';
 import { parseHeightReference } from '../points/tableDeclarations';
+import type { TableOptions } from '../table/tableLayout';
 import {
-  addLine,
-  addPoint,
+  COLLECTING_SHARE,
+  createDatumError,
+  FeatureCollector,
   type FeatureLabel,
   FEATURES_PER_STEP,
   isInDegreeRange,
-  reportFeature,
-} from './geometry';
+  NO_GEOMETRY,
+} from './FeatureCollector';
 
 type JsonObject = Partial<Record<string, unknown>>;
 
@@ -58,50 +60,35 @@ function findFirstPosition(feature: JsonObject): SpatialPoint {
   return readPosition(value);
 }
 
-function addGeometry(contents: FileContents, label: FeatureLabel, geometry: JsonObject): void {
+function addGeometry(collector: FeatureCollector, label: FeatureLabel, geometry: JsonObject): void {
   const [, multiPrefix, type] =
     /^(Multi)?(Point|LineString|Polygon)$/.exec(toText(geometry.type)) ?? [];
   if (!type || toArray(geometry.coordinates).length === 0) {
-    reportFeature(contents, label, t('It has no point, line or polygon'));
+    collector.reportFeature(label, NO_GEOMETRY);
     return;
   }
   for (const part of multiPrefix ? toArray(geometry.coordinates) : [geometry.coordinates]) {
-    if (type === 'Point') addPoint(contents, label, readPosition(part));
+    if (type === 'Point') collector.addPoint(label, readPosition(part));
     else {
       for (const path of type === 'Polygon' ? toArray(part) : [part]) {
-        addLine(contents, label, toArray(path).map(readPosition), type === 'Polygon');
+        collector.addLine(label, toArray(path).map(readPosition), type === 'Polygon');
       }
     }
   }
 }
 
-/** Property names are matched like the headers of a point file. */
-function createLabelReader(): (feature: JsonObject, index: number) => FeatureLabel {
-  const cellsByKey = new Map<string, HeaderCell | null>();
-  function findProperty(properties: JsonObject, meaning: 'name' | 'code'): string {
-    let best = { text: '', rank: Infinity };
-    for (const key in properties) {
-      if (!cellsByKey.has(key)) cellsByKey.set(key, parseHeaderCell(key));
-      const cell = cellsByKey.get(key);
-      if (cell?.meaning !== meaning || cell.rank >= best.rank) continue;
-      const text = toText(properties[key]);
-      if (text !== '') best = { text, rank: cell.rank };
-    }
-    return best.text;
-  }
-  return (feature, index) => {
-    const properties = toObject(feature.properties);
-    const name = findProperty(properties, 'name') || toText(feature.id);
-    const code = findProperty(properties, 'code');
-    const layer = toText(properties.layer ?? properties.Layer) || code;
-    return {
-      name,
-      code,
-      layer,
-      subject: t('Feature {number}', { number: index + 1 }),
-      lineNumber: null,
-    };
-  };
+function formatProperty(value: unknown): string {
+  if (value === null || value === undefined) return '';
+  return typeof value === 'string' ? value.trim() : JSON.stringify(value);
+}
+
+function readLabel(feature: JsonObject, index: number): FeatureLabel {
+  const attributes = Object.entries(toObject(feature.properties)).map(
+    ([name, value]): PointAttribute => [name, formatProperty(value)],
+  );
+  // Under this name the feature's own identifier is the last choice for the point's name.
+  if (toText(feature.id)) attributes.push(['fid', toText(feature.id)]);
+  return { attributes, layer: '', subject: `#${index + 1}`, lineNumber: null };
 }
 
 /** Honours the `crs` member of the 2008 specification, which GDAL and QGIS still write. */
@@ -114,14 +101,7 @@ function readSystem(root: JsonObject, features: JsonObject[]): Partial<FileConte
   if (declaredSystem === null ? hasDegrees : GNSS_DATUM.test(declaredSystem)) {
     return { isGeographic: true, metresPerUnit: 1 };
   }
-  if (hasDegrees && positions.length > 0) {
-    throw new ImportError(
-      msg(
-        'The file has latitudes and longitudes on {declaredSystem}. Export it on WGS 84 or a grid',
-        { declaredSystem: String(declaredSystem) },
-      ),
-    );
-  }
+  if (hasDegrees && positions.length > 0) throw createDatumError(declaredSystem ?? '');
   return { declaredSystem };
 }
 
@@ -133,28 +113,27 @@ function parseJson(text: string): unknown {
   }
 }
 
-function* readGeoJson(text: string): Job<FileContents> {
+function* readGeoJson(text: string, options: TableOptions): Job<FileContents> {
   const json = parseJson(text);
   const root = Array.isArray(json) ? { features: json } : toObject(json);
   if (!['features', 'geometry', 'geometries', 'coordinates'].some((key) => key in root)) {
     throw new ImportError(msg('This JSON file is not GeoJSON'));
   }
   const features = ('features' in root ? toArray(root.features) : [root]).map(toObject);
-  const contents = createContents('GeoJSON', {
+  const collector = new FeatureCollector('GeoJSON', {
     ...readSystem(root, features),
     // RFC 7946 says ellipsoidal, but most programs write elevations: only this member settles it.
     heightReference: parseHeightReference(toText(toObject(root).height_reference)),
   });
-  const readLabel = createLabelReader();
   for (const [index, feature] of features.entries()) {
-    if (index % FEATURES_PER_STEP === 0) yield index / features.length;
+    if (index % FEATURES_PER_STEP === 0) yield (COLLECTING_SHARE * index) / features.length;
     const label = readLabel(feature, index);
-    for (const geometry of listGeometries(feature)) addGeometry(contents, label, geometry);
+    for (const geometry of listGeometries(feature)) addGeometry(collector, label, geometry);
   }
-  return contents;
+  return yield* collector.completeContents(options, 'height_reference' in root);
 }
 
 export const geoJsonReader: FormatReader = {
   detectFormat: ({ head }) => /^\s*(\[\s*)?\{\s*"/.test(head),
-  readFile: (file) => readGeoJson(file.decodeText()),
+  readFile: (file, options) => readGeoJson(file.decodeText(), options),
 };

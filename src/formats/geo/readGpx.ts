@@ -1,12 +1,19 @@
 import type { Job } from '@/core/job';
 import type { SpatialPoint } from '@/model/geometry';
+import type { PointAttribute } from '@/model/point';
 
-import { createContents, type FileContents } from '../import/fileContents';
+import { type FileContents } from '../import/fileContents';
 import { parseDecimal } from '../import/parseDecimal';
 import { parseHeightReference } from '../points/tableDeclarations';
+import type { TableOptions } from '../table/tableLayout';
 import { findChild, getChildText, listElements, type XmlElement } from '../xml/element';
 import { createXmlReader } from '../xml/xmlFile';
-import { addLine, addPoint, type FeatureLabel, FEATURES_PER_STEP } from './geometry';
+import {
+  COLLECTING_SHARE,
+  FeatureCollector,
+  type FeatureLabel,
+  FEATURES_PER_STEP,
+} from './FeatureCollector';
 
 function readPosition(element: XmlElement): SpatialPoint {
   const { lat, lon } = element.attributes;
@@ -14,39 +21,48 @@ function readPosition(element: XmlElement): SpatialPoint {
   return { e: parseDecimal(lon), n: parseDecimal(lat), z: elevation ? Number(elevation) : null };
 }
 
-function readLabel(element: XmlElement, subject: string): FeatureLabel {
-  const [name, ...descriptions] = ['name', 'desc', 'cmt', 'type'].map((childName) =>
-    getChildText(element, childName),
-  );
-  const code = descriptions.find(Boolean) ?? '';
-  return { name, code, layer: `${subject}s`, subject, lineNumber: element.lineNumber ?? null };
+/** The elements with text below `element`, such as `sym` and the values in `extensions`. */
+function listValues({ children }: XmlElement): PointAttribute[] {
+  return children.flatMap((child): PointAttribute[] => {
+    if (['ele', 'rtept', 'trkseg'].includes(child.name)) return [];
+    return child.text ? [[child.name, child.text]] : listValues(child);
+  });
+}
+
+function readLabel(element: XmlElement, layer = ''): FeatureLabel {
+  const values = listValues(element);
+  const code = ['desc', 'cmt', 'type'].map((name) => getChildText(element, name)).find(Boolean);
+  const attributes: PointAttribute[] = code
+    ? [['code', code], ...values.filter(([name, value]) => name === 'name' || value !== code)]
+    : values;
+  return { attributes, layer, subject: element.name, lineNumber: element.lineNumber ?? null };
 }
 
 /** Waypoints become points; routes and track segments become lines. */
-function* readGpx(root: XmlElement): Job<FileContents> {
+function* readGpx(root: XmlElement, options: TableOptions): Job<FileContents> {
   const keywords = getChildText(findChild(root, 'metadata'), 'keywords');
-  const contents = createContents('GPX', {
+  const collector = new FeatureCollector('GPX', {
     isGeographic: true,
     metresPerUnit: 1,
     heightReference:
       parseHeightReference(keywords.split('height_reference=')[1] ?? '') ?? 'seaLevel',
   });
   for (const [index, element] of root.children.entries()) {
-    if (index % FEATURES_PER_STEP === 0) yield index / root.children.length;
+    if (index % FEATURES_PER_STEP === 0) yield (COLLECTING_SHARE * index) / root.children.length;
     if (element.name === 'wpt') {
-      addPoint(contents, readLabel(element, 'Waypoint'), readPosition(element));
+      collector.addPoint(readLabel(element), readPosition(element));
     } else if (element.name === 'rte') {
       const positions = listElements(element, 'rtept').map(readPosition);
-      addLine(contents, readLabel(element, 'Route'), positions);
+      collector.addLine(readLabel(element, 'Routes'), positions);
     } else if (element.name === 'trk') {
-      const label = readLabel(element, 'Track');
+      const label = readLabel(element, 'Tracks');
       for (const segment of listElements(element, 'trkseg')) {
-        addLine(contents, label, listElements(segment, 'trkpt').map(readPosition));
-        yield index / root.children.length;
+        collector.addLine(label, listElements(segment, 'trkpt').map(readPosition));
+        yield (COLLECTING_SHARE * index) / root.children.length;
       }
     }
   }
-  return contents;
+  return yield* collector.completeContents(options, true);
 }
 
 export const gpxReader = createXmlReader(['gpx'], readGpx);

@@ -1,11 +1,13 @@
-import { msg, t } from '@/core/message';
 import { type Job, scaleProgress } from '@/core/job';
+import { msg } from '@/core/message';
 import type { SpatialPoint } from '@/model/geometry';
+import type { PointAttribute } from '@/model/point';
 
-import { createContents, type FileContents } from '../import/fileContents';
+import { type FileContents } from '../import/fileContents';
 import type { FormatReader } from '../import/formatReader';
 import { parseDecimal } from '../import/parseDecimal';
 import { parseHeightReference } from '../points/tableDeclarations';
+import type { TableOptions } from '../table/tableLayout';
 import {
   createElement,
   getChildText,
@@ -14,7 +16,14 @@ import {
   type XmlElement,
 } from '../xml/element';
 import { createXmlReader, parseXmlFile, XML_PARSING_SHARE } from '../xml/xmlFile';
-import { addLine, addPoint, type FeatureLabel, FEATURES_PER_STEP, reportFeature } from './geometry';
+import {
+  COLLECTING_SHARE,
+  FeatureCollector,
+  type FeatureLabel,
+  FEATURES_PER_STEP,
+  NO_GEOMETRY,
+} from './FeatureCollector';
+import { readExtendedData, readPlacemarkAttributes } from './kmlAttributes';
 
 interface KmlFeature {
   element: XmlElement;
@@ -27,7 +36,6 @@ const UNREAD_FEATURE_REASONS = new Map([
   ['GroundOverlay', msg('Images are not imported')],
   ['PhotoOverlay', msg('Images are not imported')],
 ]);
-const HTML_MARKUP = /<\/\w+>|<(br|img)\b/i;
 
 function collectFeatures(container: XmlElement, features: KmlFeature[]): KmlFeature[] {
   const folderName = getChildText(container, 'name');
@@ -38,19 +46,6 @@ function collectFeatures(container: XmlElement, features: KmlFeature[]): KmlFeat
     }
   }
   return features;
-}
-
-/** The value in `ExtendedData` whose lower-case name is `name`; null when there is none. */
-function readField(placemark: XmlElement, name: string): string | null {
-  const field = listElements(placemark, 'ExtendedData', 'Data')
-    .concat(listElements(placemark, 'ExtendedData', 'SchemaData', 'SimpleData'))
-    .find(({ attributes }) => attributes.name?.toLowerCase() === name);
-  return field ? field.text || getChildText(field, 'value') : null;
-}
-
-function readDescription(placemark: XmlElement): string {
-  const description = getChildText(placemark, 'description');
-  return HTML_MARKUP.test(description) ? '' : description;
 }
 
 /**
@@ -74,7 +69,7 @@ function readCoordinates(geometry: XmlElement, altitudeMode: string): SpatialPoi
 
 /** Adds the geometries among the children of `parent`, and returns how many it found. */
 function addGeometries(
-  contents: FileContents,
+  collector: FeatureCollector,
   label: FeatureLabel,
   parent: XmlElement,
   parentMode: string,
@@ -84,27 +79,27 @@ function addGeometries(
     const mode = getChildText(geometry, 'altitudeMode') || parentMode;
     switch (geometry.name) {
       case 'Point':
-        addPoint(contents, label, readCoordinates(geometry, mode)[0]);
+        collector.addPoint(label, readCoordinates(geometry, mode)[0]);
         break;
       case 'LineString':
       case 'LinearRing':
-        addLine(contents, label, readCoordinates(geometry, mode), geometry.name === 'LinearRing');
+        collector.addLine(label, readCoordinates(geometry, mode), geometry.name === 'LinearRing');
         break;
       case 'Polygon':
         for (const ring of listDescendants(geometry, 'LinearRing')) {
-          addLine(contents, label, readCoordinates(ring, mode), true);
+          collector.addLine(label, readCoordinates(ring, mode), true);
         }
         break;
       case 'Track': {
         const positions = listElements(geometry, 'coord')
           .filter(({ text }) => text !== '')
           .map(({ text }) => readTuple(text.split(/\s+/), mode));
-        addLine(contents, label, positions);
+        collector.addLine(label, positions);
         break;
       }
       case 'MultiGeometry':
       case 'MultiTrack':
-        geometryCount += addGeometries(contents, label, geometry, mode);
+        geometryCount += addGeometries(collector, label, geometry, mode);
         continue;
       default:
         continue;
@@ -114,33 +109,40 @@ function addGeometries(
   return geometryCount;
 }
 
+function isHeightReference([name]: PointAttribute): boolean {
+  return name === 'height_reference';
+}
+
 /** The folder of a line becomes its layer. */
-function* readKml(root: XmlElement): Job<FileContents> {
-  const contents = createContents('KML', {
+function* readKml(root: XmlElement, options: TableOptions): Job<FileContents> {
+  const collector = new FeatureCollector('KML', {
     isGeographic: true,
     metresPerUnit: 1,
     heightReference: 'seaLevel',
   });
   const features = collectFeatures(root, []);
   for (const [index, { element, folderName }] of features.entries()) {
-    if (index % FEATURES_PER_STEP === 0) yield index / features.length;
+    if (index % FEATURES_PER_STEP === 0) yield (COLLECTING_SHARE * index) / features.length;
+    const attributes = readPlacemarkAttributes(element);
     const label: FeatureLabel = {
-      name: getChildText(element, 'name'),
-      code: readField(element, 'code') ?? readDescription(element),
+      attributes: attributes.filter((attribute) => !isHeightReference(attribute)),
       layer: folderName,
       subject: element.name,
       lineNumber: element.lineNumber ?? null,
     };
     // The app's own files are clamped to the ground, and mark their altitudes as elevations.
-    const heightReference = parseHeightReference(readField(element, 'height_reference') ?? '');
-    contents.heightReference = heightReference ?? contents.heightReference;
+    const heightReference = parseHeightReference(attributes.find(isHeightReference)?.[1] ?? '');
+    if (heightReference) collector.contents.heightReference = heightReference;
     const mode = heightReference ? 'absolute' : '';
     const reason = UNREAD_FEATURE_REASONS.get(element.name);
-    if (reason || addGeometries(contents, label, element, mode) === 0) {
-      reportFeature(contents, label, reason ?? t('It has no point, line or polygon'));
+    if (reason || addGeometries(collector, label, element, mode) === 0) {
+      collector.reportFeature(label, reason ?? NO_GEOMETRY);
     }
   }
-  return contents;
+  const isOwnFile = listElements(root, 'Document')
+    .flatMap(readExtendedData)
+    .some(isHeightReference);
+  return yield* collector.completeContents(options, isOwnFile);
 }
 
 export const kmlReader = createXmlReader(CONTAINER_NAMES, readKml);
@@ -149,7 +151,7 @@ const KML_ENTRY = /\.kml$/i;
 
 export const kmzReader: FormatReader = {
   detectFormat: (file) => file.hasEntry(KML_ENTRY),
-  *readFile(file) {
+  *readFile(file, options) {
     const entries = Object.values(file.readEntries(KML_ENTRY));
     const share = XML_PARSING_SHARE / entries.length;
     const roots: XmlElement[] = [];
@@ -158,7 +160,7 @@ export const kmzReader: FormatReader = {
         yield* scaleProgress(parseXmlFile(file, bytes), index * share, (index + 1) * share),
       );
     }
-    const job = readKml(createElement('kml', {}, roots));
+    const job = readKml(createElement('kml', {}, roots), options);
     return { ...(yield* scaleProgress(job, XML_PARSING_SHARE, 1)), format: 'KMZ' };
   },
 };

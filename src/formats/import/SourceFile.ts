@@ -1,6 +1,7 @@
 import { legacyHookDecode, normalizeEncoding } from '@exodus/bytes/encoding.js';
 import type { Unzipped } from 'fflate';
 
+import type { TableRow } from '../table/splitRows';
 import { listEntryNames, unzipEntries } from './zipArchive';
 
 export const HEAD_LENGTH = 32_768;
@@ -17,18 +18,29 @@ export function findUndecodableExcerpt(texts: readonly string[]): string | null 
   return line.replace(/\0/g, '\ufffd');
 }
 
-/** The input of a `FormatReader`: the bytes of a file, or pasted text. */
+export interface Worksheet {
+  name: string;
+  rows: TableRow[];
+}
+
+/** The bytes of a file, pasted text, or the sheets of a workbook. */
+export type ImportContent = Uint8Array | string | Worksheet[];
+
+/** The input of a `FormatReader`. */
 export class SourceFile {
   readonly content: Uint8Array | string;
   /** The start of the text, for signatures. */
   readonly head: string;
   /** Empty unless the file is a zip archive. */
   readonly entryNames: readonly string[];
+  readonly worksheets: readonly Worksheet[];
   /** Set once a decoded text has had a character that its encoding cannot decode. */
   undecodableExcerpt: string | null = null;
   private readonly chosenEncoding: string | undefined;
 
-  constructor(content: Uint8Array | string, chosenEncoding?: string) {
+  constructor(source: ImportContent, chosenEncoding?: string) {
+    const content = Array.isArray(source) ? '' : source;
+    this.worksheets = Array.isArray(source) ? source : [];
     const isText = typeof content === 'string';
     this.content = content;
     this.chosenEncoding = chosenEncoding;

@@ -3,10 +3,12 @@ import type { Alignment } from '@/model/datasets/alignment';
 import type { Linework } from '@/model/datasets/linework';
 import type { Surface } from '@/model/datasets/surface';
 import type { GnssObservation, HeightReference } from '@/model/observation';
+import type { PointAttribute } from '@/model/point';
 
-import type { TableLayout } from '../points/tableLayout';
+import type { TableLayout } from '../table/tableLayout';
 
-export type FileFormat = 'Point file' | 'DXF' | 'LandXML' | 'GeoJSON' | 'KML' | 'KMZ' | 'GPX';
+export type FileFormat =
+  'Point file' | 'Excel' | 'Shapefile' | 'DXF' | 'LandXML' | 'GeoJSON' | 'KML' | 'KMZ' | 'GPX';
 
 /** What a file records about how a point was observed. Lengths are in the file's unit. */
 export type FileMeasurement = Partial<Omit<GnssObservation, 'latitude' | 'longitude'>>;
@@ -23,7 +25,7 @@ export interface FilePoint {
   height: number | null;
   /** The height was drawn as text, so it is in metres or feet whatever the drawing's unit. */
   isHeightFromText?: boolean;
-  attributes?: [name: string, value: string][];
+  attributes?: PointAttribute[];
   measurement: FileMeasurement | null;
   lineNumber: number | null;
 }
@@ -83,8 +85,10 @@ export interface FileContents {
   heightReference: HeightReference | null;
   /** Set when the file declares a separate unit for its heights. */
   metresPerHeightUnit: number | null;
-  /** Set for a delimited file. */
+  /** Set for a table, and for points with GIS attributes. */
   layout: TableLayout | null;
+  /** The sheets of a workbook that could hold points. The user chooses when there are several. */
+  sheets: { name: string; rowCount: number; firstRow: string }[];
 }
 
 /** Refuses the whole file. `reason` is for the user. */
@@ -118,6 +122,7 @@ export function createContents(
     heightReference: null,
     metresPerHeightUnit: null,
     layout: null,
+    sheets: [],
     ...values,
   };
 }

@@ -1,7 +1,7 @@
 import type { Job } from '@/core/job';
 import type { RichText } from '@/core/message';
 
-import type { TableOptions } from '../points/tableLayout';
+import type { TableOptions } from '../table/tableLayout';
 import { type FileContents, ImportError } from './fileContents';
 import type { SourceFile } from './SourceFile';
 
@@ -11,6 +11,9 @@ export interface ReadOptions extends TableOptions {
   encoding?: string;
   /** The layers of a drawing that are not imported. The default is Defpoints. */
   excludedLayers?: readonly string[];
+  /** A name such as `control_PNEZD.txt` states the order of the coordinates. */
+  fileName?: string;
+  sheetName?: string;
 }
 
 /** One file format. `FORMAT_READERS` lists them all. */

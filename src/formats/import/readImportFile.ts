@@ -6,11 +6,18 @@ import { msg, type RichText } from '@/core/message';
 import { computeSum } from '@/core/statistics';
 
 import { hasDxfSignature, readDxfInChunks } from '../dxf/dxfReader';
+import { loadWorksheets } from '../xlsx/loadWorksheets';
 import { type FileContents, hasGeometry, ImportError, listStoredTexts } from './fileContents';
 import { type FormatReader, type ReadOptions } from './formatReader';
 import { FORMAT_READERS } from './formatReaders';
 import { assertFileSize, assertPointCount, assertVertexCount } from './limits';
-import { findUndecodableExcerpt, HEAD_LENGTH, SourceFile } from './SourceFile';
+import {
+  findUndecodableExcerpt,
+  HEAD_LENGTH,
+  type ImportContent,
+  SourceFile,
+  type Worksheet,
+} from './SourceFile';
 
 export interface FileReadResult {
   /** Kept with a `failure` when it explains the failure or has columns to reassign. */
@@ -46,7 +53,7 @@ function findRelevantExcerpt(
   // By choosing UTF-8 the user states that the file itself holds the replacement character.
   if (file.undecodableExcerpt === null || encoding === 'utf-8') return null;
   // Outside a table's header, only text that is stored matters.
-  return contents.layout
+  return contents.layout?.delimiter
     ? file.undecodableExcerpt
     : findUndecodableExcerpt(listStoredTexts(contents));
 }
@@ -67,7 +74,7 @@ const UNMARKED_UTF16 = /^\0?([\t\n\r -~]\0){8}/;
 
 /** Reads a file of any supported format, or pasted text. */
 export function* readImportFile(
-  content: Uint8Array | string,
+  content: ImportContent,
   options: ReadOptions = {},
 ): Job<FileReadResult> {
   try {
@@ -88,9 +95,20 @@ export function* readImportFile(
   }
 }
 
+/** A file is read again after each answer, but a workbook is unpacked only once. */
+const worksheetsBySource = new WeakMap<ByteSource, Worksheet[]>();
+
+async function loadContent(source: ByteSource): Promise<ImportContent> {
+  const file = new SourceFile(await source.readBytes());
+  if (!file.hasEntry(/^xl\/workbook\.xml$/)) return file.content;
+  const worksheets = await loadWorksheets(file.readEntries(/^xl\/.*\.(xml|rels)$/));
+  worksheetsBySource.set(source, worksheets);
+  return worksheets;
+}
+
 /**
  * Like `readImportFile`, for a file that is not in memory yet. Rejects with `ImportError` when the
- * file is too large, or is a damaged DXF.
+ * file is too large, or is a damaged DXF or archive.
  */
 export async function readImportSource(
   source: ByteSource | string,
@@ -103,7 +121,8 @@ export async function readImportSource(
     !hasDxfSignature(legacyHookDecode(await source.slice(0, HEAD_LENGTH).readBytes(), encoding))
   ) {
     assertFileSize(source.size);
-    return runJob(readImportFile(await source.readBytes(), options), jobOptions);
+    const content = worksheetsBySource.get(source) ?? (await loadContent(source));
+    return runJob(readImportFile(content, options), jobOptions);
   }
   const contents = await readDxfInChunks(source, options, jobOptions);
   const storedTexts = encoding === 'utf-8' ? [] : listStoredTexts(contents);

@@ -49,6 +49,7 @@ const INSTRUMENT_FORMATS: InstrumentFormat[] = [
       /^(JOB|STN|NEZ?) /m,
     ),
   },
+  { name: 'ST/SS raw data', detectFormat: createSignatureTest(/^ST,/m, /^SS,.*[\r\n]+SS,/m) },
 ];
 
 export const INSTRUMENT_READERS: FormatReader[] = INSTRUMENT_FORMATS.map(

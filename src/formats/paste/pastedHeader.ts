@@ -1,24 +1,28 @@
-import { formatLabel, getLabelId, t } from '@/core/message';
+import type { PointPart, TableSlot } from '@/calculators/core/tableSlots';
+import { formatLabel, getLabelId, type Message, msg } from '@/core/message';
+import { computeMinimum } from '@/core/statistics';
+import { describeEntry } from '@/quantities/formatEntry';
+import { type EntryKind, parseEntry } from '@/quantities/parseEntry';
+import type { AngleFormat, EntryFormat } from '@/quantities/units';
+
+import { type HeaderRole, normalizeHeader, parseHeaderCell } from '../table/parseHeaderCell';
 import {
   AREA_UNIT_PREFIX,
   LABEL_SYNONYMS,
   SLOPE_DISTANCE_SYNONYMS,
   UNIT_PATTERNS,
 } from './headerVocabulary';
-import type { PointPart, TableSlot } from '@/calculators/core/tableSlots';
-import { computeMinimum } from '@/core/statistics';
-import { describeEntry } from '@/quantities/formatEntry';
-import { type EntryKind, parseEntry } from '@/quantities/parseEntry';
-import type { AngleFormat, EntryFormat } from '@/quantities/units';
 
-import { type HeaderRole, normalizeHeader, parseHeaderCell } from '../points/headerNames';
-
-const PART_ROLES: Record<PointPart, HeaderRole> = {
+export const PART_ROLES: Record<PointPart, HeaderRole> = {
   name: 'name',
   e: 'easting',
   n: 'northing',
   z: 'height',
 };
+
+export const GRID_COORDINATES_ONLY = msg(
+  'This table takes grid coordinates. Import latitudes and longitudes on the Points tab, then choose the points here.',
+);
 
 function splitHeader(text: string): { name: string; unit: string | null } {
   const header = normalizeHeader(text.replace('²', '2').replace('³', '3'));
@@ -36,7 +40,9 @@ function rankHeader(text: string, { part, label }: TableSlot, hasZenith: boolean
   if (unit === 'volume') return Infinity;
   if (part) {
     const header = parseHeaderCell(text) ?? parseHeaderCell(name);
-    return header?.meaning === PART_ROLES[part] ? header.rank : Infinity;
+    return header?.meaning === PART_ROLES[part]
+      ? header.rank + (header.isExact ? 0 : 10)
+      : Infinity;
   }
   if (name.length > 2 && normalizeHeader(formatLabel(label)).startsWith(name)) return 0;
   const labelId = normalizeHeader(getLabelId(label));
@@ -90,23 +96,21 @@ export function findHeaderConflict(
   cells: string[],
   slots: (TableSlot | null)[],
   tableSlots: TableSlot[],
-): string | null {
+): Message | null {
   const matchedSlots = matchHeader(cells, tableSlots);
   for (const [index, text] of cells.entries()) {
     const slot = slots[index];
     if (!slot?.entryKind) continue;
     const meaning = slot.part && parseHeaderCell(text)?.meaning;
     if (meaning === 'latitude' || meaning === 'longitude') {
-      return t(
-        'This table takes grid coordinates. Import latitudes and longitudes on the Points tab, then choose the points here.',
-      );
+      return GRID_COORDINATES_ONLY;
     }
     if ((meaning === 'x' && slot.part !== 'e') || (meaning === 'y' && slot.part !== 'n')) {
-      return t('X and Y can each mean either axis. Head the columns E and N, then paste again.');
+      return msg('X and Y can each mean either axis. Head the columns E and N, then paste again.');
     }
     if (matchedSlots[index] && matchedSlots[index] !== slot) {
       const labels = tableSlots.map(({ label }) => formatLabel(label)).join(', ');
-      return t(
+      return msg(
         'The {text} column would go under {label}. Head the columns {labels}, then paste again.',
         { text, label: slot.label, labels },
       );

@@ -1,136 +1,138 @@
-import Papa from 'papaparse';
-
 import type { TableSlot } from '@/calculators/core/tableSlots';
-import { formatLabel, msg, t } from '@/core/message';
+import { msg } from '@/core/message';
 import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
-import { computeMaximum } from '@/core/statistics';
 import { parseEntry } from '@/quantities/parseEntry';
-import type { EntryFormat } from '@/quantities/units';
+import { type DecimalSeparator, type EntryFormat } from '@/quantities/units';
 
-import { createUnitMarker, findHeaderConflict, matchHeader } from './pastedHeader';
+import {
+  getCell,
+  hasCoordinates,
+  inferDecimalSeparator,
+  normalizeSeparators,
+} from '../table/cellValues';
+import { countColumns } from '../table/profileColumns';
+import { createCommentTest, isSummaryLabel } from '../table/rowKinds';
+import { iterateRows, splitLines } from '../table/splitRows';
+import {
+  type Delimiter,
+  MAX_COLUMN_COUNT,
+  SHOWN_ROW_COUNT,
+  type TableAmbiguities,
+  type TableOptions,
+} from '../table/tableLayout';
+import { assignSlots, type SlotAssignment } from './assignSlots';
+import { createUnitMarker } from './pastedHeader';
 
-/** Pasted cells, and the slot that each of their columns fills. Null skips a column. */
-export interface PastedRows {
-  slots: (TableSlot | null)[];
-  rows: string[][];
-  /** The headers of the skipped columns. */
-  skippedHeaders: string[];
+export interface PasteTarget {
+  slots: TableSlot[];
+  /** The slot that the first column fills when there is no header. */
+  startIndex: number;
+  format: EntryFormat;
+  /** That of the device on which the text was copied. */
+  deviceSeparator: DecimalSeparator;
 }
+
+/** Pasted cells with decimal points, and the slot that each column fills. Null skips a column. */
+export type PastedRows = SlotAssignment &
+  TableAmbiguities & {
+    /** The number of total, average and comment rows. */
+    skippedRowCount: number;
+  };
 
 /** Ten times the text of the largest table. */
 const MAX_PASTE_LENGTH = 1_000_000;
+const SCORED_ROW_COUNT = 20;
 
-/** The start of a number or of a quadrant bearing. Titles and headers have no such cell. */
-const VALUE_START = /^[-−NS]? ?[.,]?\d/i;
-const TOTAL_LABEL = /^((grand )?totals?|sum|Σ):?$/i;
-
-function hasValues(cells: string[]): boolean {
-  return cells.some((cell) => VALUE_START.test(cell));
-}
-
-/** A name can be an integer, but a number with a fraction is a measurement. */
-function holdsMeasurements(rows: string[][], columnIndex: number): boolean {
-  const texts = rows.map((cells) => cells[columnIndex] ?? '');
-  return texts.every((text) => /^-?[\d.,]*$/.test(text)) && /[.,]\d\d/.test(texts.join(' '));
-}
-
-function splitCells(text: string, delimiter: string): string[][] {
-  const source = delimiter === ' ' ? text.replace(/^ +| +$/gm, '').replace(/ +/g, ' ') : text;
-  const { data } = Papa.parse<string[]>(source, { delimiter, skipEmptyLines: 'greedy' });
-  const rows = data.map((cells) => cells.map((cell) => cell.trim()));
-  return TOTAL_LABEL.test(rows.at(-1)?.find(Boolean) ?? '') ? rows.slice(0, -1) : rows;
-}
-
-function countColumns(rows: string[][]): number {
-  return Math.max(
-    0,
-    computeMaximum(rows, (cells) => cells.findLastIndex(Boolean) + 1),
+export function hasOpenQuestion(
+  { choices, unlabelledPair, ambiguousNumber }: TableAmbiguities,
+  answers: TableOptions,
+): boolean {
+  return (
+    choices.some(({ isAnswered }) => !isAnswered) ||
+    unlabelledPair?.order === null ||
+    (ambiguousNumber !== null && !answers.decimalSeparator)
   );
 }
 
-function assignByPosition(rows: string[][], slots: TableSlot[]): Outcome<TableSlot[]> {
-  const columnCount = countColumns(rows);
-  const startsWithName = slots[0].part === 'name' || slots[0].column.kind === 'text';
-  const isCoordinatePair =
-    slots[0].part === 'name' &&
-    columnCount === 2 &&
-    rows.every(([cell]) => /^-?[\d.,]+$/.test(cell));
-  const lacksNames = isCoordinatePair || (startsWithName && holdsMeasurements(rows, 0));
-  const targetSlots = lacksNames ? slots.filter((slot) => slot.entryKind) : slots;
-  const isShifted = targetSlots.some(
-    ({ column }, index) => column.kind === 'text' && holdsMeasurements(rows, index),
+/** Rewrites the cells in the notation and units of the target. */
+function convertCells(
+  assignment: SlotAssignment,
+  { format, deviceSeparator }: PasteTarget,
+  answers: TableOptions,
+): Pick<PastedRows, 'rows' | 'ambiguousNumber'> {
+  const { slots, rows, header } = assignment;
+  const isAngle = (index: number): boolean =>
+    ['bearing', 'angle'].includes(slots[index]?.entryKind ?? '');
+  // An angle has no thousands, so it never raises the question. Its fourth decimal can answer it.
+  const numberTexts = rows.flatMap((cells) =>
+    cells.filter(
+      (text, index) => slots[index]?.entryKind && (!isAngle(index) || /[.,]\d{4}/.test(text)),
+    ),
   );
-  if (columnCount <= targetSlots.length && !isShifted) {
-    return createSuccess(targetSlots.slice(0, columnCount));
-  }
-  const labels = targetSlots.map((slot) => formatLabel(slot.label)).join(', ');
-
-  const message = t(
-    'The pasted rows have {isShifted, select, true {measurements in place of names} other {{columnCount} columns}}. Copy only {labels}, or include a header row with those names.',
-    { isShifted, columnCount, labels },
-  );
-  return createFailure('unmatchedColumns', [], message);
+  const { separator, ambiguousNumber } = inferDecimalSeparator(numberTexts, deviceSeparator);
+  const converters = slots.map((slot, index) => {
+    if (!slot?.entryKind) return (text: string): string => text;
+    const markUnit = createUnitMarker(header?.[index] ?? '', slot.entryKind, format);
+    return (text: string): string =>
+      markUnit(
+        isAngle(index)
+          ? text.replace(',', '.')
+          : normalizeSeparators(text, answers.decimalSeparator ?? separator),
+      );
+  });
+  return {
+    rows: rows.map((cells) =>
+      converters.map((convertCell, index) => convertCell(getCell(cells, index))),
+    ),
+    ambiguousNumber,
+  };
 }
 
-function applyHeaderUnits(
-  { slots, rows }: Pick<PastedRows, 'slots' | 'rows'>,
-  header: string[],
-  format: EntryFormat,
+function readWithDelimiter(
+  lines: readonly string[],
+  delimiter: Delimiter,
+  target: PasteTarget,
+  answers: TableOptions,
 ): Outcome<PastedRows> {
-  if (rows.length === 0) return createFailure('noRows', [], msg('The pasted text has no values'));
-  const markers = slots.map((slot, index) =>
-    createUnitMarker(header[index] ?? '', slot?.entryKind, format),
+  const allRows = [...iterateRows(lines, delimiter)];
+  if (allRows.some(({ cells }) => cells.length > MAX_COLUMN_COUNT)) {
+    return createFailure('tooWide', [], msg('The pasted text has too many values on one line'));
+  }
+  const isComment = createCommentTest(allRows.slice(1).map(({ cells }) => cells));
+  const tableRows = allRows.filter(
+    ({ cells }, index) =>
+      !isSummaryLabel(cells.find(Boolean) ?? '', allRows.length - 1 - index) &&
+      !(isComment(cells) && hasCoordinates(cells)),
   );
+  const outcome = assignSlots(tableRows, delimiter, target, answers);
+  if (!outcome.ok) return outcome;
+  const { rows } = outcome.value;
+  if (rows.length === 0) return createFailure('noRows', [], msg('The pasted text has no values'));
+  // Numbers between commas have decimal points.
+  const deviceSeparator =
+    delimiter === ',' && countColumns(rows) > 1 ? '.' : target.deviceSeparator;
   return createSuccess({
-    slots,
-    rows: rows.map((cells) => markers.map((markUnit, index) => markUnit(cells[index] ?? ''))),
-    skippedHeaders: header.filter((text, index) => text.trim() && slots[index] === null),
+    ...outcome.value,
+    ...convertCells(outcome.value, { ...target, deviceSeparator }, answers),
+    sampleRows: rows.slice(0, SHOWN_ROW_COUNT),
+    skippedRowCount: allRows.length - tableRows.length,
   });
 }
 
-function assignSlots(
-  allRows: string[][],
-  slots: TableSlot[],
-  startIndex: number,
-  format: EntryFormat,
-): Outcome<PastedRows> {
-  for (const [index, cells] of allRows.slice(0, 5).entries()) {
-    const headerSlots = matchHeader(cells, slots);
-    if (headerSlots.filter((slot) => slot?.entryKind).length < 2) continue;
-    const nextCells = allRows[index + 1] ?? [];
-    const hasUnitRow =
-      !hasValues(nextCells) &&
-      headerSlots.some((slot, column) => slot?.entryKind && nextCells[column]);
-    const header = hasUnitRow
-      ? cells.map((text, column) => `${text} ${nextCells[column] ?? ''}`)
-      : cells;
-    const rows = allRows.slice(index + (hasUnitRow ? 2 : 1));
-    return applyHeaderUnits({ slots: headerSlots, rows }, header, format);
-  }
-  const isNameList = !slots[startIndex].entryKind && countColumns(allRows) === 1;
-  const dataIndex = isNameList ? 0 : Math.max(0, allRows.findIndex(hasValues));
-  const [header = [], rows] = [allRows[dataIndex - 1], allRows.slice(dataIndex)];
-  const assigned = assignByPosition(rows, slots.slice(startIndex));
-  if (!assigned.ok) return assigned;
-  const conflict = findHeaderConflict(header, assigned.value, slots);
-  if (conflict) return createFailure('unmatchedColumns', [], conflict);
-  return applyHeaderUnits({ slots: assigned.value, rows }, header, format);
-}
-
 /** A spreadsheet copies one column with no tab, so its commas are inside its numbers. */
-function isNumberColumn(text: string, { decimalSeparator }: EntryFormat): boolean {
+function isNumberColumn(lines: readonly string[], deviceSeparator: DecimalSeparator): boolean {
   const pattern =
-    decimalSeparator === ','
+    deviceSeparator === ','
       ? /^[-−]?(\d+\+)?\d+([.\s]\d{3})*(,\d+)?$/
       : /^[-−]?\d{1,3}(,\d{3})*\.\d+$/;
-  const lines = text.split('\n').filter((line) => /\d/.test(line));
-  return lines.length > 0 && lines.every((line) => pattern.test(line.trim()));
+  const numberLines = lines.filter((line) => /\d/.test(line));
+  return numberLines.length > 0 && numberLines.every((line) => pattern.test(line.trim()));
 }
 
 /** Readable numeric cells minus unreadable ones, in the first rows. */
 function scoreRows({ slots, rows }: PastedRows, format: EntryFormat): number {
   let score = 0;
-  for (const cells of rows.slice(0, 20)) {
+  for (const cells of rows.slice(0, SCORED_ROW_COUNT)) {
     slots.forEach((slot, index) => {
       if (!slot?.entryKind || !cells[index]) return;
       score += parseEntry(cells[index], slot.entryKind, format).ok ? 1 : -1;
@@ -139,29 +141,29 @@ function scoreRows({ slots, rows }: PastedRows, format: EntryFormat): number {
   return score;
 }
 
-/**
- * Reads rows copied from a spreadsheet or a text file. Columns fill the slots that a header row
- * names, or else the slots from `startIndex` on.
- */
+/** Reads rows copied from a spreadsheet or a text file. They are provisional while `hasOpenQuestion`. */
 export function readPastedRows(
   text: string,
-  slots: TableSlot[],
-  startIndex: number,
-  format: EntryFormat,
+  target: PasteTarget,
+  answers: TableOptions = {},
 ): Outcome<PastedRows> {
   if (text.length > MAX_PASTE_LENGTH) {
     return createFailure('tooLong', [], msg('The pasted text is too long for this table'));
   }
-  const source = text.replace(/\r\n?/g, '\n');
-  const readWith = (delimiter: string): Outcome<PastedRows> =>
-    assignSlots(splitCells(source, delimiter), slots, startIndex, format);
-  if (source.includes('\t') || isNumberColumn(source, format)) return readWith('\t');
-  if (source.includes(';')) return readWith(';');
+  const lines = splitLines(text);
+  const readWith = (delimiter: Delimiter): Outcome<PastedRows> =>
+    readWithDelimiter(lines, delimiter, target, answers);
+  if (isNumberColumn(lines, target.deviceSeparator)) return readWith('\t');
+  const certainDelimiter = (['\t', ';', '|'] as const).find((delimiter) =>
+    text.includes(delimiter),
+  );
+  if (certainDelimiter) return readWith(certainDelimiter);
+
   // A comma can be a decimal separator, and a space can be inside an angle or a name.
   const [byComma, bySpace] = [readWith(','), readWith(' ')];
   if (!bySpace.ok || bySpace.value.slots.filter((slot) => slot?.entryKind).length < 2) {
     return byComma;
   }
-  const commaScore = byComma.ok ? scoreRows(byComma.value, format) : 0;
-  return scoreRows(bySpace.value, format) > commaScore ? bySpace : byComma;
+  const commaScore = byComma.ok ? scoreRows(byComma.value, target.format) : 0;
+  return scoreRows(bySpace.value, target.format) > commaScore ? bySpace : byComma;
 }

@@ -1,90 +1,159 @@
+import { sortByKey } from '@/core/lists';
 import { msg } from '@/core/message';
+import type { AxisOrder } from '@/quantities/units';
 
 import { ImportError } from '../import/fileContents';
-import { hasCoordinates, inferDecimalSeparator, isMarkedAngle } from './cellValues';
-import { isHeaderRow } from './headerNames';
-import { assignPair, canHoldDegrees, inferColumnsFromValues, matchHeader } from './inferColumns';
-import type { TableRow } from './splitRows';
-import type { Delimiter, TableLayout, TableOptions } from './tableLayout';
+import type { ReadOptions } from '../import/formatReader';
+import { alignHeader } from '../table/alignHeader';
+import { hasCoordinates, inferDecimalSeparator } from '../table/cellValues';
+import { RECORD_HEADERS } from '../table/headerWords';
+import { inferColumns } from '../table/inferColumns';
+import { isHeaderRow, parseUnitName } from '../table/parseHeaderCell';
+import {
+  type ColumnProfile,
+  profileColumns,
+  sampleRows,
+  sampleTable,
+  summarizeColumns,
+} from '../table/profileColumns';
+import {
+  type ColumnInference,
+  type ColumnMap,
+  COORDINATE_ROLES,
+  type Delimiter,
+  type Rows,
+  SHOWN_ROW_COUNT,
+  type TableLayout,
+  type TableOptions,
+} from '../table/tableLayout';
+import { countOwnColumns } from './ownColumns';
+import type { TableSections } from './splitSections';
+import { namesSystem, parseHeightReference } from './tableDeclarations';
 
 export interface TableStructure {
   layout: TableLayout;
-  /** The index of the header in the rows; -1 when there is none. */
-  headerIndex: number;
   /** The number of cells in the header, or else in a typical row. */
   columnCount: number;
-  /** Rows with coordinates, from the whole length of the file. */
-  sample: string[][];
+  /** Rows of the table, from its whole length. */
+  sample: Rows;
+  /** An unquoted description continues into the cells after it. */
+  isCodeOpen: boolean;
 }
 
-const MAX_TITLE_ROW_COUNT = 100;
-const SAMPLE_SIZE = 200;
-const SHOWN_ROW_COUNT = 3;
+const OWN_COLUMNS: ColumnMap = {
+  name: 0,
+  code: 1,
+  easting: 2,
+  northing: 3,
+  height: 4,
+  latitude: 5,
+  longitude: 6,
+};
 
-function findColumns(
-  header: string[] | null,
-  sample: string[][],
+/** `PNEZD`, `PENZ` and the like, as a word. In lower case, `pen` and `nez` are ordinary words. */
+const ORDER_NAMES = [
+  /(?:^|[^a-z])(?:p(ne|en)[zh][dc]?|(ne|en)[zh][dc])(?![a-z])/i,
+  /(?:^|[^A-Za-z])(NE|EN)[ZH](?![A-Za-z])/,
+];
+
+/** The order of the coordinates that a file's name states. */
+export function parseOrderName(fileName: string): AxisOrder | undefined {
+  const match = ORDER_NAMES.map((pattern) => pattern.exec(fileName)).find(Boolean);
+  return (match?.[1] ?? match?.[2])?.toLowerCase() as AxisOrder | undefined;
+}
+
+/** The app's own columns have fixed roles, and those after them are attributes whatever their names. */
+function inferOwnColumns(
+  profiles: readonly ColumnProfile[],
   options: TableOptions,
-): Pick<TableLayout, 'columns' | 'unlabelledPair'> {
-  const inference = options.columns
-    ? { columns: options.columns, pairIndices: options.pairIndices, isUncertain: false }
-    : header
-      ? matchHeader(header, sample)
-      : inferColumnsFromValues(sample);
-  const { columns, pairIndices: indices, isUncertain } = inference;
-  if (!indices) return { columns, unlabelledPair: null };
-  const canBeDegrees = canHoldDegrees(sample, indices);
-  const rememberedOrder = canBeDegrees || isUncertain ? null : options.rememberedOrder;
-  const order = options.coordinateOrder ?? rememberedOrder ?? null;
-  const firstText = sample[0][indices[0]] ?? '';
-  const angleOrder = /[EW]/.test(firstText) ? 'lonLat' : 'latLon';
-  return {
-    columns: assignPair(columns, indices, order ?? (isMarkedAngle(firstText) ? angleOrder : 'en')),
-    unlabelledPair: { indices, order, canBeDegrees },
+): ColumnInference {
+  const assignments = { ...OWN_COLUMNS, ...options.assignments };
+  return { ...inferColumns(profiles, { assignments }), choices: [] };
+}
+
+/** Removes the roles whose values the reader would not use, so that they are kept as attributes. */
+function releaseRecordColumns(columns: ColumnMap, profiles: readonly ColumnProfile[]): ColumnMap {
+  const isUsed = ([role, index]: [string, number]): boolean => {
+    if (!(role in RECORD_HEADERS)) return true;
+    const {
+      header,
+      texts: [text = ''],
+    } = profiles[index];
+    if (role === 'system') return namesSystem(header, text);
+    if (role === 'unit') return parseUnitName(text) !== null;
+    return role === 'heightReference'
+      ? parseHeightReference(text) !== null
+      : columns.latitude !== undefined;
   };
+  return Object.fromEntries(Object.entries(columns).filter(isUsed));
 }
 
 export function inferLayout(
-  rows: readonly TableRow[],
-  delimiter: Delimiter,
-  options: TableOptions,
+  sections: Pick<TableSections, 'header' | 'dataRows'>,
+  delimiter: Delimiter | null,
+  options: ReadOptions,
 ): TableStructure {
-  const isHeaderAt = (index: number): boolean => isHeaderRow(rows[index]?.cells ?? []);
-  // A title can itself name the columns, as in "Points: E N Z".
-  const headerIndex = rows
-    .slice(0, MAX_TITLE_ROW_COUNT)
-    .findIndex((_, index) => isHeaderAt(index) && !isHeaderAt(index + 1));
-  let header: string[] | null = rows[headerIndex]?.cells ?? null;
-  const stride = Math.ceil(rows.length / SAMPLE_SIZE);
-  const sample = rows
-    .filter((_, index) => index > headerIndex && (index < SAMPLE_SIZE || index % stride === 0))
-    .map(({ cells }) => cells)
-    .filter((cells) => header !== null || hasCoordinates(cells));
+  const rows = sections.dataRows.map(({ cells }) => cells);
+  const header = alignHeader(sections.header, sampleRows(rows), delimiter);
+  const valueRows = rows.filter(hasCoordinates);
+  // Under a known header, rows without numbers are still listed, each with its reason.
+  const sample = sampleTable(
+    valueRows.length === 0 && isHeaderRow(header ?? []) ? rows : valueRows,
+  );
   if (sample.length === 0) throw new ImportError(msg('The file has no rows with coordinates'));
 
-  const widths = sample.map((cells) => cells.length).sort((first, second) => first - second);
-  // Spaces also split a header such as "Point ID", whose words then miss their columns.
-  if (delimiter === ' ' && header && header.length > widths[widths.length - 1]) header = null;
-  const { columns, unlabelledPair } = findColumns(header, sample, options);
-  const { easting, northing, height, latitude, longitude } = columns;
+  const profiles = profileColumns(header, sample);
+  const ownColumnCount = countOwnColumns(header);
+  const coordinateOrder = options.coordinateOrder ?? parseOrderName(options.fileName ?? '');
+  const inference =
+    ownColumnCount > 0
+      ? inferOwnColumns(profiles.slice(0, ownColumnCount), options)
+      : inferColumns(profiles, { ...options, coordinateOrder });
+  const columns = releaseRecordColumns(inference.columns, profiles);
   const { separator, ambiguousNumber } = inferDecimalSeparator(
-    [easting, northing, height, latitude, longitude].flatMap((index) =>
-      index === undefined ? [] : sample.map((cells) => cells[index] ?? ''),
+    [...COORDINATE_ROLES, 'height' as const].flatMap(
+      (role) => profiles[columns[role] ?? -1]?.texts ?? [],
     ),
   );
-  const sampleRows = sample.slice(0, SHOWN_ROW_COUNT);
+
+  const widths = sample.map((cells) => cells.length).sort((first, second) => first - second);
+  const columnCount = header?.length ?? widths[Math.floor((widths.length - 1) / 2)];
+  const { code = -1 } = columns;
+  const isCodeOpen =
+    (delimiter === ',' || delimiter === ' ') &&
+    code === Math.max(...Object.values(columns)) &&
+    (code >= columnCount - 1 || (delimiter === ' ' && !header));
+
+  const ignoredIndices = [...Array(ownColumnCount).keys(), ...(options.ignoredIndices ?? [])];
+  const summaries = summarizeColumns(
+    isCodeOpen ? profiles.slice(0, code + 1) : profiles,
+    columns,
+    ignoredIndices,
+  );
+  // Another program's accuracies and times are lost when its points are stored by their grid coordinates.
+  for (const [index, summary] of summaries.entries()) {
+    const isMeasurement =
+      summary.use in RECORD_HEADERS && !['system', 'unit', 'heightReference'].includes(summary.use);
+    if (isMeasurement && ownColumnCount === 0)
+      summary.use = summary.example && !ignoredIndices.includes(index) ? 'attribute' : 'unused';
+  }
   return {
     layout: {
+      ...inference,
+      columns,
+      summaries,
       delimiter,
       decimalSeparator: options.decimalSeparator ?? separator,
       header,
-      sampleRows,
-      columns,
-      unlabelledPair,
+      sampleRows: sortByKey(sample, (cells) => Number(!hasCoordinates(cells))).slice(
+        0,
+        SHOWN_ROW_COUNT,
+      ),
       ambiguousNumber,
+      hasOwnGeometry: false,
     },
-    headerIndex,
-    columnCount: header?.length ?? widths[Math.floor((widths.length - 1) / 2)],
+    columnCount,
     sample,
+    isCodeOpen,
   };
 }

@@ -1,32 +1,31 @@
-import { t } from '@/core/message';
-import { parseAngle } from '@/quantities/parseAngle';
+import { type Message, msg } from '@/core/message';
 
 import { unescapeFormula } from '../csv/formulaEscape';
 import type { FileMeasurement, FilePoint } from '../import/fileContents';
+import { createAttributeReader } from '../table/attributeReader';
 import {
+  describeUnreadableCell,
+  getCell,
   isIntegerCell,
   isMissingValue,
   isNumericCell,
-  isScientificCell,
-  parseCellAngle,
   parseCellNumber,
-} from './cellValues';
+} from '../table/cellValues';
+import { isSummaryLabel } from '../table/rowKinds';
+import type { TableRow } from '../table/splitRows';
+import { createAngleReader } from './angleReader';
 import type { TableStructure } from './inferLayout';
-import type { TableRow } from './splitRows';
-import { findFirstValue, findSystemCell, parseHeightReference } from './tableDeclarations';
+import { countOwnColumns } from './ownColumns';
+import { findFirstValue, parseHeightReference } from './tableDeclarations';
 
-/** Returns the point, or the reason why the row is left out. */
-type RowReader = (row: TableRow) => FilePoint | string;
+/** Returns the point, or the reason why the row is left out. `remainingCount` rows follow it. */
+type RowReader = (row: TableRow, remainingCount: number) => FilePoint | Message;
+
+export const SUMMARY_ROW = msg('It is a total or an average of other rows');
 
 const NUMERIC_ROLES = ['easting', 'northing', 'latitude', 'longitude', 'height'] as const;
-const ROLE_NOUNS = ['easting', 'northing', 'latitude', 'longitude', 'elevation'];
-const TOTAL_ROW_NAME = /^((grand |sub)?total[es]?|sum|summe|gesamt):?$/i;
 /** ISO 8601, and Emlid's `2024-04-25 12:25:00.6 UTC-06:00`. A time with no zone is not read. */
 const ZONED_TIME = /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d:\d\d)(\.\d+)? ?(?:UTC)?(Z|[+-]\d\d:\d\d)$/;
-
-function getCell(cells: readonly string[], index: number | undefined): string {
-  return index === undefined || index >= cells.length ? '' : cells[index];
-}
 
 function parseTime(text: string): number | null {
   const match = ZONED_TIME.exec(text);
@@ -62,23 +61,23 @@ function readMeasurement(
   return { ...measurement, heightReference, rawHeight: readNumber(columns.rawHeight), poleHeight };
 }
 
-export function createRowReader(structure: TableStructure): RowReader {
-  const { layout, columnCount } = structure;
-  const { columns, delimiter, decimalSeparator, header, ambiguousNumber } = layout;
+export function createRowReader(structure: TableStructure, keepsAllRows = false): RowReader {
+  const { layout, columnCount, isCodeOpen } = structure;
+  const { columns, delimiter, decimalSeparator, ambiguousNumber } = layout;
   const numericIndices = NUMERIC_ROLES.map((role) => columns[role]);
   const lastNumericIndex = Math.max(...numericIndices.map((index) => index ?? -1));
-  const lastIndex = Math.max(...Object.values(columns).map((index) => index ?? -1));
-  const systemCell = findSystemCell(structure);
+  const { code: codeIndex = 0 } = columns;
+  const systemCell = findFirstValue(structure, 'system');
   // Without a raw height, the stated reference is that of the elevation, and must not vary.
   const referenceCell =
     columns.rawHeight === undefined ? findFirstValue(structure, 'heightReference') : '';
-  const hasPackedAngles = /dms|mmss/i.test(getCell(header ?? [], columns.latitude));
+  const angleReaders = {
+    latitude: createAngleReader(structure, 'latitude'),
+    longitude: createAngleReader(structure, 'longitude'),
+  };
+  const readAttributes = createAttributeReader(layout);
+  const canHaveSummary = !keepsAllRows && countOwnColumns(layout.header) === 0;
   const canSplitValues = delimiter === ',' || delimiter === ' ';
-  // An unquoted description continues into the cells after it.
-  const isCodeOpen =
-    canSplitValues &&
-    columns.code === lastIndex &&
-    (lastIndex >= columnCount - 1 || (delimiter === ' ' && !header));
 
   /** A separator inside a name or number gives an integer, and pushes a number past the last. */
   function isShifted(cells: readonly string[]): boolean {
@@ -90,12 +89,12 @@ export function createRowReader(structure: TableStructure): RowReader {
     );
   }
 
-  function parseValue(text: string, role: (typeof NUMERIC_ROLES)[number]): number | null {
-    if (role === 'latitude' || role === 'longitude') {
-      if (!hasPackedAngles || !/^[+-]?\d+[.,]\d+$/.test(text)) return parseCellAngle(text, role);
-      const parseResult = parseAngle(text, 'dms');
-      return parseResult.ok ? parseCellAngle(parseResult.value.toFixed(12), role) : null;
-    }
+  function parseValue(
+    text: string,
+    role: (typeof NUMERIC_ROLES)[number],
+    cells: readonly string[],
+  ): number | null {
+    if (role === 'latitude' || role === 'longitude') return angleReaders[role](text, cells);
     const value = parseCellNumber(text, decimalSeparator);
     if (ambiguousNumber !== null || text.includes(decimalSeparator)) return value;
     // The sample had no such value, so the user has not said what its separator means.
@@ -103,49 +102,47 @@ export function createRowReader(structure: TableStructure): RowReader {
   }
 
   function readCode(cells: readonly string[]): string {
-    if (!isCodeOpen || cells.length <= lastIndex + 1) return getCell(cells, columns.code);
-    const parts = cells.slice(lastIndex).filter(Boolean);
+    if (!isCodeOpen || cells.length <= codeIndex + 1) return getCell(cells, columns.code);
+    const parts = cells.slice(codeIndex).filter(Boolean);
     return parts.join(delimiter === ',' ? ', ' : ' ');
   }
 
-  return ({ cells, lineNumber }) => {
-    if (isShifted(cells)) return t('It has more values than the other rows');
+  return ({ cells, lineNumber }, remainingCount) => {
+    const name = getCell(cells, columns.name);
+    if (canHaveSummary && isSummaryLabel(name || (cells.find(Boolean) ?? ''), remainingCount))
+      return SUMMARY_ROW;
+    if (canHaveSummary && name !== cells[0] && isSummaryLabel(cells[0], Infinity))
+      return SUMMARY_ROW;
+    if (isShifted(cells)) return msg('It has more values than the other rows');
     const values: (number | null)[] = [];
     for (let roleIndex = 0; roleIndex < NUMERIC_ROLES.length; roleIndex++) {
       const text = getCell(cells, numericIndices[roleIndex]);
-      const value = text === '' ? null : parseValue(text, NUMERIC_ROLES[roleIndex]);
+      const value = text === '' ? null : parseValue(text, NUMERIC_ROLES[roleIndex], cells);
       if (value === null && text !== '' && !isMissingValue(text)) {
-        const advice = isScientificCell(text) ? t('. A spreadsheet may have rounded it') : '';
-        return t('"{text}" cannot be read as the {roleNoun}{advice}', {
-          text: text.slice(0, 40),
-          roleNoun: ROLE_NOUNS[roleIndex],
-          advice,
-        });
+        return describeUnreadableCell(text, NUMERIC_ROLES[roleIndex]);
       }
       values.push(value);
     }
     const [e, n, latitude, longitude, height] = values;
     const hasGrid = e !== null && n !== null;
     const hasPosition = latitude !== null && longitude !== null;
-    if (!hasGrid && !hasPosition) return t('It does not have both coordinates');
+    if (!hasGrid && !hasPosition) return msg('It does not have both coordinates');
     const rowSystem = getCell(cells, columns.system);
     if (hasGrid && systemCell && rowSystem && rowSystem !== systemCell) {
-      return t('It is on {rowSystem}, and the first row is on {systemCell}', {
+      return msg('It is on {rowSystem}, and the first row is on {firstSystem}', {
         rowSystem,
-        systemCell,
+        firstSystem: systemCell,
       });
     }
     const rowReference = getCell(cells, columns.heightReference);
     if (referenceCell && rowReference && rowReference !== referenceCell) {
-      return t(
-        'Its height reference is {rowReference}, and that of the first row is {referenceCell}',
-        { rowReference, referenceCell },
+      return msg(
+        'Its height reference is {rowReference}, and that of the first row is {firstReference}',
+        { rowReference, firstReference: referenceCell },
       );
     }
-    if (TOTAL_ROW_NAME.test(getCell(cells, columns.name)))
-      return t("It is a spreadsheet's total row");
     return {
-      name: unescapeFormula(getCell(cells, columns.name)),
+      name: unescapeFormula(name),
       code: unescapeFormula(readCode(cells)),
       e: hasGrid ? e : null,
       n: hasGrid ? n : null,
@@ -153,6 +150,7 @@ export function createRowReader(structure: TableStructure): RowReader {
       longitude: hasPosition ? longitude : null,
       height,
       measurement: hasPosition ? readMeasurement(cells, structure) : null,
+      attributes: readAttributes(cells),
       lineNumber,
     };
   };

@@ -2,9 +2,9 @@ import type { HeightReference } from '@/model/observation';
 import { type LengthUnit, METRES_PER_UNIT } from '@/quantities/units';
 
 import type { FileContents } from '../import/fileContents';
-import { normalizeHeader, parseHeaderCell, parseUnitSuffix } from './headerNames';
+import { normalizeHeader, parseHeaderCell, parseUnitName } from '../table/parseHeaderCell';
+import type { ColumnRole } from '../table/tableLayout';
 import type { TableStructure } from './inferLayout';
-import type { ColumnRole } from './tableLayout';
 
 /** The inverse of `formatZoneCell`. */
 const ZONE_CELL = /^(\d{1,2}[NS]|EPSG:\d+|local|custom)(?: (m|ft|us-ft))?$/i;
@@ -30,11 +30,9 @@ export function findFirstValue({ layout, sample }: TableStructure, role: ColumnR
   return sample.find((cells) => cells[index])?.[index] ?? '';
 }
 
-/** The text that names the coordinate system; empty when `zone` is the user's own attribute. */
-export function findSystemCell(structure: TableStructure): string {
-  const text = findFirstValue(structure, 'system');
-  const isZoneColumn = normalizeHeader(getHeader(structure, 'system')).endsWith('zone');
-  return isZoneColumn && !ZONE_CELL.test(text) ? '' : text;
+/** False when `header` is a zone, and its value `text` is the user's own kind of zone. */
+export function namesSystem(header: string, text: string): boolean {
+  return !normalizeHeader(header).endsWith('zone') || ZONE_CELL.test(text);
 }
 
 function findHeaderUnit(structure: TableStructure, role: ColumnRole): number | null {
@@ -45,16 +43,16 @@ function findHeightReference(structure: TableStructure): HeightReference | null 
   const { header, columns } = structure.layout;
   const { height } = columns;
   if (!header || height === undefined) return null;
-  const meanings = header.map((text) => parseHeaderCell(text)?.meaning);
-  if (meanings[height] === 'ellipsoidalHeight') return 'ellipsoid';
-  if (meanings[height] === 'seaLevelHeight') return 'seaLevel';
+  const references = header.map((text) => parseHeaderCell(text)?.heightReference);
+  if (references[height]) return references[height];
 
   const names = header.map(normalizeHeader);
   const isSwMaps = names.includes('ortho height') || names.includes('instrument ht');
   if (isSwMaps && names[height] === 'elevation') return 'ellipsoid';
   // With no vertical datum selected, Emlid Flow repeats the ellipsoidal height as Elevation.
-  const ellipsoidalIndex = meanings.indexOf('ellipsoidalHeight');
-  const isRepeated = (cells: string[]): boolean => cells[height] === cells[ellipsoidalIndex];
+  const ellipsoidalIndex = references.indexOf('ellipsoid');
+  const isRepeated = (cells: readonly string[]): boolean =>
+    cells[height] === cells[ellipsoidalIndex];
   if (ellipsoidalIndex >= 0 && structure.sample.every(isRepeated)) return 'ellipsoid';
   if (columns.rawHeight === undefined && columns.heightReference !== undefined) {
     return parseHeightReference(findFirstValue(structure, 'heightReference'));
@@ -72,12 +70,12 @@ export function readDeclarations(
   FileContents,
   'metresPerUnit' | 'metresPerHeightUnit' | 'declaredSystem' | 'heightReference'
 > {
-  const systemCell = findSystemCell(structure);
+  const systemCell = findFirstValue(structure, 'system');
   const [, gridCode, unit] = ZONE_CELL.exec(systemCell) ?? [];
   const zoneUnit = unit?.toLowerCase() ?? (/^\d/.test(gridCode ?? '') ? 'm' : null);
   const metresPerUnit = zoneUnit
     ? METRES_PER_UNIT[zoneUnit as LengthUnit]
-    : (findHeaderUnit(structure, 'easting') ?? parseUnitSuffix(findFirstValue(structure, 'unit')));
+    : (findHeaderUnit(structure, 'easting') ?? parseUnitName(findFirstValue(structure, 'unit')));
   const heightUnit = findHeaderUnit(structure, 'height');
   return {
     metresPerUnit,

@@ -5,20 +5,9 @@ import type { LengthUnit, Units } from '@/quantities/units';
 
 import { createNumberCell } from '../csv/exportNumber';
 import { type CsvCell, writeCsvRecords } from '../csv/writeCsv';
+import { POINTS_CSV_HEADER } from './ownColumns';
 
 type PointGrid = Pick<ProjectGrid, 'code' | 'isCalibrated' | 'convertToGeographic'>;
-
-export const POINTS_CSV_HEADER = [
-  'name',
-  'code',
-  'easting',
-  'northing',
-  'elevation',
-  'latitude',
-  'longitude',
-  'zone',
-  'timestamp',
-] as const;
 
 /** `56S` for UTM in metres; otherwise the grid and the unit, such as `EPSG:6428 us-ft`. */
 export function formatZoneCell(gridCode: string, lengthUnit: LengthUnit): string {

@@ -62,14 +62,15 @@ function KeypadPreview(): ReactElement {
 /** The field keypad of the enclosing screen or sheet. It shows while a numeric field has focus. */
 export const Keypad = memo(function Keypad(): ReactElement | null {
   const styles = useStyles();
-  const { clipboard } = useServices();
+  const { clipboard, decimalSeparator } = useServices();
   const target = useKeypadTarget();
   if (!target) return null;
 
   const pressKey = (key: EditKey): void => target.editText((state) => applyKey(state, key));
   const pasteText = async (): Promise<void> => {
     const text = await readClipboard(clipboard);
-    if (text) target.editText((state) => insertText(state, text.trim()));
+    if (text && !target.divertPaste(text))
+      target.editText((state) => insertText(state, text.trim()));
   };
   const renderRow = (keys: EditKey[], variant?: 'digit'): ReactElement => (
     <View key={keys[0]} style={styles.keyRow}>
@@ -104,9 +105,9 @@ export const Keypad = memo(function Keypad(): ReactElement | null {
             <Key label="0" variant="digit" onPress={() => pressKey('0')} />
             <Key
               label={t('Decimal point')}
-              glyph="."
+              glyph={decimalSeparator}
               variant="digit"
-              onPress={() => pressKey('.')}
+              onPress={() => pressKey(decimalSeparator)}
             />
           </View>
         </View>

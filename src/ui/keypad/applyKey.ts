@@ -1,5 +1,5 @@
 export type QuadrantKey = 'NE' | 'SE' | 'SW' | 'NW';
-export type CharacterKey = `${number}` | '.' | '+';
+export type CharacterKey = `${number}` | '.' | ',' | '+';
 export type EditKey =
   | CharacterKey
   | QuadrantKey

@@ -12,6 +12,8 @@ export interface KeypadTarget {
   chain: FocusChain;
   kind: EntryKind;
   editText: (edit: (state: EditState) => EditState) => void;
+  /** Returns true when `text` is several values, which the field must not receive. */
+  divertPaste: (text: string) => boolean;
   moveFocus: (direction: FocusMove['direction']) => void;
   revealField: () => void;
   blurField: () => void;

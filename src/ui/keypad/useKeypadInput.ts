@@ -28,6 +28,7 @@ interface KeypadInput {
   reading: string;
   value: string;
   onChangeText: (text: string) => void;
+  divertPaste: KeypadTarget['divertPaste'];
 }
 
 /** Connects a numeric field to the keypad while it has focus, and returns the input's props. */
@@ -39,6 +40,7 @@ export function useKeypadInput({
   reading,
   value,
   onChangeText,
+  divertPaste,
 }: KeypadInput): Pick<
   TextInputProps,
   | 'inputMode'
@@ -76,6 +78,7 @@ export function useKeypadInput({
     const target: KeypadTarget = {
       chain,
       kind,
+      divertPaste,
       editText: (edit) => {
         const { text, start, end } = edit({
           text: latestRef.current.value,
@@ -93,7 +96,7 @@ export function useKeypadInput({
     useKeypadStore.setState({ target });
     target.revealField();
     return () => releaseKeypad(target);
-  }, [isActive, chain, kind, fieldRef]);
+  }, [isActive, chain, kind, fieldRef, divertPaste]);
 
   useEffect(() => {
     if (!isActive || Platform.OS !== 'android') return undefined;

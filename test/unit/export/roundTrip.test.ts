@@ -44,7 +44,7 @@ async function runRoundTrip(writerId, lengthUnit, exported) {
       ? completeJob(writePointsCsv(exported.points, grid, project.units))
       : (await exportSite(writerId, { project, ...exported })).value;
   const coordinateOrder = COORDINATE_ORDERS[writerId];
-  const contents = readContents(text, { coordinateOrder });
+  const contents = readContents(text, { coordinateOrder, keepsAllRows: true });
   const unitLength = coordinateOrder ? UNIT_LENGTHS[lengthUnit] : contents.metresPerUnit;
   const convertPosition = (e, n, z) => ({
     ...(contents.isGeographic

@@ -1,4 +1,3 @@
-import { formatText } from '../../support/traverses/reports';
 import fs from 'node:fs';
 import path from 'node:path';
 
@@ -17,6 +16,7 @@ import {
   SAMPLE_FILES,
   SITE_LANDXML_CONTENT,
 } from '../../support/importSamples';
+import { formatText } from '../../support/traverses/reports';
 
 describe('LandXML', () => {
   test('reads points, parcels, alignments and visible faces', () => {
@@ -146,7 +146,7 @@ test.each([
   ['damaged', () => `<!DOCTYPE kml [<!ENTITY a "x"><!ENTITY b "&a;&a;">]>${buildKml('&b;')}`],
   ['damaged', () => `<!DOCTYPE kml [<!ENTITY a SYSTEM "entity.txt">]>${buildKml('&a;')}`],
   ['ASCII DXF', () => 'AC1032\0\0\0'],
-  ['spreadsheet', () => zipSync({ 'xl/workbook.xml': new Uint8Array(1) })],
+  ['Save it as .xlsx', () => zipSync({ 'xl/workbook.bin': new Uint8Array(1) })],
   ['larger than 50 MB', () => new Uint8Array(50_000_001)],
   ['when unzipped', () => buildKmzWithStatedSize(50_000_001)],
   ['200,000 points', () => '1,2\n'.repeat(202_000)],

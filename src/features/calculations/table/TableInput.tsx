@@ -25,11 +25,14 @@ import { Column, Row } from '@/ui/layout';
 import { Pager } from '@/ui/Pager';
 import { readClipboard } from '@/ui/readClipboard';
 import { Text } from '@/ui/Text';
+import { hasSeveralCells, PasteRowsContext } from '@/ui/usePasteGuard';
+import { useStableCallback } from '@/ui/useStableCallback';
 
 import type { ErrorTree } from '../editor/errorTree';
 import { ErrorAnchor } from '../inputs/ErrorAnchor';
 import { useInputEnvironment } from '../inputs/inputContext';
 import { PointValuePicker } from '../inputs/PointValuePicker';
+import { PasteQuestionsSheet } from './PasteQuestionsSheet';
 import { ProseSheet } from './ProseSheet';
 import { RowMenu } from './RowMenu';
 import { type FocusedCell, TableHeader, TableRow } from './TableRow';
@@ -91,9 +94,12 @@ export function TableInput({
   const setFocusedCell = useCallback((cell: FocusedCell | null) => {
     focusedCellRef.current = cell;
   }, []);
+  const pasteAtFocus = useStableCallback((text: string) =>
+    editor.pasteRows(text, focusedCellRef.current),
+  );
   const interceptPaste = useEffectEvent((text: string) => {
-    const isTable = focusedCellRef.current !== null && /[\t\r\n]/.test(text.trim());
-    if (isTable) editor.pasteRows(text, focusedCellRef.current);
+    const isTable = focusedCellRef.current !== null && hasSeveralCells(text);
+    if (isTable) pasteAtFocus(text);
     return isTable;
   });
   useEffect(() => clipboard.interceptPaste((text) => interceptPaste(text)), [clipboard]);
@@ -126,27 +132,29 @@ export function TableInput({
       ))}
       {layout.isGrid && <TableHeader layout={layout} />}
       <FocusBoundaryContext value={boundary}>
-        <Column ref={boundary.viewRef} collapsable={false} gap="sm">
-          {page.rows.map(({ row, rowIndex }) => {
-            const preview = previews?.get(row.rowId);
-            return (
-              <TableRow
-                key={row.rowId}
-                ref={rowIndex === requestedRowIndex ? requestedRowRef : null}
-                layout={layout}
-                row={row}
-                rowIndex={rowIndex}
-                errors={errors?.children?.[row.rowId]}
-                preview={
-                  preview &&
-                  `${formatLabel(preview.label)} ${formatQuantity(preview.quantity, displayFormat)}`
-                }
-                onOpenMenu={openMenu}
-                onFocusChange={setFocusedCell}
-              />
-            );
-          })}
-        </Column>
+        <PasteRowsContext value={pasteAtFocus}>
+          <Column ref={boundary.viewRef} collapsable={false} gap="sm">
+            {page.rows.map(({ row, rowIndex }) => {
+              const preview = previews?.get(row.rowId);
+              return (
+                <TableRow
+                  key={row.rowId}
+                  ref={rowIndex === requestedRowIndex ? requestedRowRef : null}
+                  layout={layout}
+                  row={row}
+                  rowIndex={rowIndex}
+                  errors={errors?.children?.[row.rowId]}
+                  preview={
+                    preview &&
+                    `${formatLabel(preview.label)} ${formatQuantity(preview.quantity, displayFormat)}`
+                  }
+                  onOpenMenu={openMenu}
+                  onFocusChange={setFocusedCell}
+                />
+              );
+            })}
+          </Column>
+        </PasteRowsContext>
       </FocusBoundaryContext>
       <Pager label={formatLabel(table.label)} {...page.pagerProps} />
       {tableError?.message && (
@@ -178,6 +186,9 @@ export function TableInput({
           />
         )}
       </Row>
+      {editor.pendingPaste && (
+        <PasteQuestionsSheet paste={editor.pendingPaste} onClose={editor.closePendingPaste} />
+      )}
       {sheet?.kind === 'menu' && (
         <RowMenu
           rowLabel={formatLabel(table.rowLabel)}

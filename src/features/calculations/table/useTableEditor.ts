@@ -10,16 +10,20 @@ import {
   setRows,
 } from '@/calculators/core/editDraft';
 import { describeRowLimit } from '@/calculators/core/parseInput';
+import { includeIf } from '@/core/lists';
 import { t } from '@/core/message';
+import { getColumnName } from '@/features/tables/columnLabels';
 import { fillRows } from '@/formats/paste/fillRows';
-import { readPastedRows } from '@/formats/paste/readPastedRows';
+import { hasOpenQuestion, type PastedRows, readPastedRows } from '@/formats/paste/readPastedRows';
 import type { DraftRow } from '@/model/draft';
 import { formatRichText } from '@/quantities/formatQuantity';
 import { formatNameList } from '@/quantities/formatText';
+import { useServices } from '@/services/services';
 
 import { showDraftUndoToast } from '../editor/draftUndo';
 import type { ErrorTree } from '../editor/errorTree';
 import { useInputEnvironment } from '../inputs/inputContext';
+import type { PendingPaste } from './PasteQuestionsSheet';
 import type { FocusedCell } from './TableRow';
 import type { TableLayout } from './useTableLayout';
 
@@ -33,6 +37,28 @@ export interface TableEditor {
   moveRow: (index: number, newIndex: number) => void;
   /** Pastes from `cell` on, or after the last filled row. */
   pasteRows: (text: string, cell: FocusedCell | null) => void;
+  pendingPaste: PendingPaste | null;
+  closePendingPaste: () => void;
+}
+
+function describePaste(pastedRows: PastedRows): string {
+  const { rows, slots, skippedRowCount } = pastedRows;
+  const skippedNames = slots.flatMap((slot, index) =>
+    slot ? [] : getColumnName(pastedRows, index),
+  );
+  return [
+    t('{count, plural, one {# row} other {# rows}} pasted', { count: rows.length }),
+    ...includeIf(
+      skippedNames.length > 0,
+      t('Columns left out: {names}', { names: formatNameList(skippedNames) }),
+    ),
+    ...includeIf(
+      skippedRowCount > 0,
+      t('{count, plural, one {# total or comment row} other {# total or comment rows}} left out', {
+        count: skippedRowCount,
+      }),
+    ),
+  ].join('. ');
 }
 
 /** The row operations of an input table. `showRow` turns to the page that holds a row. */
@@ -43,6 +69,8 @@ export function useTableEditor(
   const { entryFormat, displayFormat, getDraft, updateDraft, findPointValue } =
     useInputEnvironment();
   const [validationError, setValidationError] = useState<ErrorTree>();
+  const [pendingPaste, setPendingPaste] = useState<PendingPaste | null>(null);
+  const { decimalSeparator: deviceSeparator } = useServices();
   const readRows = (): DraftRow[] => getRows(getDraft(), tableKey);
   const refuseChange = (message: string): void => setValidationError({ message, isFirst: true });
 
@@ -82,21 +110,23 @@ export function useTableEditor(
             ({ columnKey, part }) => columnKey === cell.columnKey && part === cell.part,
           )
         : 0;
-      const pasted = readPastedRows(text, slots, slotIndex, entryFormat);
-      if (!pasted.ok) return refuseChange(formatRichText(pasted.errors[0].message, displayFormat));
-      const rows = readRows();
-      const rowIndex = cell?.rowIndex ?? findAppendIndex(table, rows);
-      if (writeRows(fillRows(table, rows, rowIndex, pasted.value, findPointValue), rowIndex)) {
-        const skippedList = formatNameList(pasted.value.skippedHeaders);
-        const remark = skippedList && t('. Columns left out: {skippedList}', { skippedList });
-        showDraftUndoToast(
-          t('{count, plural, one {# row} other {# rows}} pasted{remark}', {
-            count: pasted.value.rows.length,
-            remark,
-          }),
-          () => writeRows(rows, rowIndex),
-        );
-      }
+      const target = { slots, startIndex: slotIndex, format: entryFormat, deviceSeparator };
+      const paste: PendingPaste = {
+        readRows: (answers) => readPastedRows(text, target, answers),
+        insertRows: (pastedRows) => {
+          const rows = readRows();
+          const rowIndex = cell?.rowIndex ?? findAppendIndex(table, rows);
+          if (writeRows(fillRows(table, rows, rowIndex, pastedRows, findPointValue), rowIndex)) {
+            showDraftUndoToast(describePaste(pastedRows), () => writeRows(rows, rowIndex));
+          }
+        },
+      };
+      const outcome = paste.readRows({});
+      if (!outcome.ok) refuseChange(formatRichText(outcome.errors[0].message, displayFormat));
+      else if (hasOpenQuestion(outcome.value, {})) setPendingPaste(paste);
+      else paste.insertRows(outcome.value);
     },
+    pendingPaste,
+    closePendingPaste: () => setPendingPaste(null),
   };
 }

@@ -14,6 +14,9 @@ export function runFile({ bytes, axisOrder, encoding }) {
   if (layout.unlabelledPair?.order === null) {
     throw new Error('The reader needs an axis order, but the case has axisOrder null');
   }
+  if (layout.choices.length > 0) {
+    throw new Error(`The reader asks for the ${layout.choices[0].subject} column`);
+  }
   return {
     pointCount: points.length,
     firstPoint: describePoint(points[0]),

@@ -1,11 +1,13 @@
 import Papa from 'papaparse';
 
 import { hasCoordinates } from './cellValues';
-import { isHeaderRow } from './headerNames';
+import { isHeaderRow } from './parseHeaderCell';
 import { type Delimiter, DELIMITERS } from './tableLayout';
 
 export interface TableRow {
   lineNumber: number;
+  /** The first line of the row. */
+  text: string;
   /** Trimmed, and without the empty cells at the end. */
   cells: string[];
 }
@@ -27,8 +29,8 @@ function splitCells(text: string, delimiter: Delimiter): string[] | null {
   if (!text.includes('"')) return text.split(delimiter);
   const { data, errors } = Papa.parse<string[]>(text.trimEnd(), { delimiter, newline: '\n' });
   if (data.length !== 1 || errors.some(({ code }) => code === 'MissingQuotes')) return null;
-  // Papa treats a quote as text when a space comes before it.
-  return data[0].map((cell) => (cell.startsWith(' ') ? removeQuotes(cell.trim()) : cell));
+  // Papa treats a quote as text when white space comes before it.
+  return data[0].map((cell) => (/^[ \t]/.test(cell) ? removeQuotes(cell.trim()) : cell));
 }
 
 /**
@@ -52,24 +54,42 @@ function splitQuotedRow(
   return { cells: plainCells, lineCount: 1 };
 }
 
+export function splitLines(text: string): string[] {
+  // DOS programs end a file with Ctrl-Z.
+  const lines = (text.endsWith('\x1a') ? text.slice(0, -1) : text).split(/\r\n|\r|\n/);
+  // Excel's `sep=;` line is not data.
+  if (/^"?sep=."?$/i.test(lines[0])) lines[0] = '';
+  return lines;
+}
+
+/** Null for a row with no value. */
+export function createTableRow(
+  lineNumber: number,
+  text: string,
+  rawCells: readonly string[],
+): TableRow | null {
+  const cells = rawCells.map((cell) => cell.trim());
+  while (cells[cells.length - 1] === '') cells.pop();
+  return cells.length > 0 ? { lineNumber, text, cells } : null;
+}
+
 /** Yields each row that has a value. */
 export function* iterateRows(lines: readonly string[], delimiter: Delimiter): Generator<TableRow> {
   for (let index = 0; index < lines.length; index++) {
     const lineNumber = index + 1;
     let cells = splitCells(lines[index], delimiter);
     if (!cells) {
-      const row = splitQuotedRow(lines, index, delimiter);
-      cells = row.cells;
-      index += row.lineCount - 1;
+      const quotedRow = splitQuotedRow(lines, index, delimiter);
+      cells = quotedRow.cells;
+      index += quotedRow.lineCount - 1;
     }
-    cells = cells.map((cell) => cell.trim());
-    while (cells[cells.length - 1] === '') cells.pop();
-    if (cells.length > 0) yield { lineNumber, cells };
+    const row = createTableRow(lineNumber, lines[lineNumber - 1], cells);
+    if (row) yield row;
   }
 }
 
-/** The delimiter that gives a known header, or else the most rows with coordinates. */
-export function inferDelimiter(lines: readonly string[]): Delimiter {
+/** The delimiter that gives a known header, or else the most rows with coordinates; null if none does. */
+export function inferDelimiter(lines: readonly string[]): Delimiter | null {
   const sample = lines.slice(0, DETECTION_LINE_COUNT);
   const trials = DELIMITERS.map((delimiter) => {
     const rows = Array.from(iterateRows(sample, delimiter), ({ cells }) => cells);
@@ -78,5 +98,7 @@ export function inferDelimiter(lines: readonly string[]): Delimiter {
   });
   const minScore = MIN_SCORE_RATIO * Math.max(...trials.map(({ score }) => score));
   const candidates = trials.filter(({ score }) => score >= minScore);
-  return (candidates.find(({ hasHeader }) => hasHeader) ?? candidates[0]).delimiter;
+  const best =
+    candidates.find(({ hasHeader }) => hasHeader) ?? candidates.find(({ score }) => score > 0);
+  return best?.delimiter ?? null;
 }

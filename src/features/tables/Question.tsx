@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { formatLabel, t } from '@/core/message';
+import { formatLabel, type Label, t } from '@/core/message';
 import { IconButton } from '@/ui/Button';
 import { Section } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';
@@ -10,7 +10,12 @@ import { OptionRow } from '@/ui/OptionRow';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 
-import type { Option } from './questionProps';
+export interface Option {
+  label: Label;
+  detail?: Label;
+  isSelected: boolean;
+  onSelect: () => void;
+}
 
 function OptionList({ options, onDone }: { options: Option[]; onDone?: () => void }): ReactElement {
   return (
@@ -49,6 +54,18 @@ export function Question({ title, hint, options, children }: QuestionProps): Rea
   );
 }
 
+export function OptionSheet({
+  title,
+  options,
+  onClose,
+}: Pick<QuestionProps, 'title' | 'options'> & { onClose: () => void }): ReactElement {
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <OptionList options={options} onDone={onClose} />
+    </Sheet>
+  );
+}
+
 /** A value that is already settled. Its other options open in a sheet. */
 export function SettingRow({
   title,
@@ -71,11 +88,7 @@ export function SettingRow({
         }
         onPress={openSheet}
       />
-      {isOpen && (
-        <Sheet title={title} onClose={closeSheet}>
-          <OptionList options={options} onDone={closeSheet} />
-        </Sheet>
-      )}
+      {isOpen && <OptionSheet title={title} options={options} onClose={closeSheet} />}
     </>
   );
 }
