@@ -35,7 +35,7 @@ export const Pager = memo(function Pager({
   const lastIndex = Math.ceil(rowCount / pageSize) - 1;
   const renderButton = (name: string, icon: IconSource, targetIndex: number): ReactElement => (
     <IconButton
-      label={t('{name} page of {label}', { name, label })}
+      label={name}
       icon={icon}
       variant="secondary"
       disabledReason={
@@ -50,19 +50,27 @@ export const Pager = memo(function Pager({
   );
   return (
     <Row gap="xs">
-      {renderButton(t('First'), ChevronFirst, 0)}
-      {renderButton(t('Previous'), ChevronLeft, Math.max(0, pageIndex - 1))}
+      {renderButton(t('First page of {label}', { label }), ChevronFirst, 0)}
+      {renderButton(
+        t('Previous page of {label}', { label }),
+        ChevronLeft,
+        Math.max(0, pageIndex - 1),
+      )}
       <Column isExpanded>
         <Text variant="strongLabel" align="center">
-          {t('{pageNumber}–{rowCount} of {rowCount2}', {
-            pageNumber: pageIndex * pageSize + 1,
-            rowCount: Math.min(rowCount, (pageIndex + 1) * pageSize),
-            rowCount2: rowCount,
+          {t('{firstNumber}–{lastNumber} of {rowCount}', {
+            firstNumber: pageIndex * pageSize + 1,
+            lastNumber: Math.min(rowCount, (pageIndex + 1) * pageSize),
+            rowCount,
           })}
         </Text>
       </Column>
-      {renderButton(t('Next'), ChevronRight, Math.min(lastIndex, pageIndex + 1))}
-      {renderButton(t('Last'), ChevronLast, lastIndex)}
+      {renderButton(
+        t('Next page of {label}', { label }),
+        ChevronRight,
+        Math.min(lastIndex, pageIndex + 1),
+      )}
+      {renderButton(t('Last page of {label}', { label }), ChevronLast, lastIndex)}
     </Row>
   );
 });

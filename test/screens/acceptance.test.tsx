@@ -1,7 +1,7 @@
-import { formatLabel } from '@/core/message';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { CALCULATORS } from '@/calculators/registry';
+import { formatLabel } from '@/core/message';
 
 import {
   CALCULATOR_CHECKS,

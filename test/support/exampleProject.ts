@@ -1,8 +1,8 @@
-import { formatLabel } from '@/core/message';
 import { computeCalculation } from '@/calculators/core/computeCalculation';
 import { createDraft } from '@/calculators/core/draft';
 import { CALCULATORS } from '@/calculators/registry';
 import { completeJob } from '@/core/job';
+import { formatLabel } from '@/core/message';
 import { createSnapshot } from '@/model/point';
 
 import {

@@ -1,6 +1,6 @@
 import { METRES_PER_UNIT } from '@/quantities/units';
 
-import { createPointSet, runCalculator, renderCell, runValidCalculator } from './runCalculator';
+import { createPointSet, renderCell, runCalculator, runValidCalculator } from './runCalculator';
 
 /** Runs a calculator, and throws if it reports input errors. */
 export function computeValid(definition, texts, options = {}) {

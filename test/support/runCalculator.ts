@@ -1,7 +1,7 @@
-import { formatLabel } from '@/core/message';
 import { computeCalculation } from '@/calculators/core/computeCalculation';
 import { createDraft } from '@/calculators/core/draft';
 import { completeJob } from '@/core/job';
+import { formatLabel } from '@/core/message';
 import { DEFAULT_TOLERANCES } from '@/model/project';
 
 export const METRIC_ENTRY_FORMAT = { angleFormat: 'dms', lengthUnit: 'm', decimalSeparator: '.' };

@@ -104,12 +104,11 @@ export function* checkPositions(
   }
   if (far.length > 0) {
     const kilometres = Math.round(measureBoundsDistance(bounds, far[0]) / 1000);
-    const origin = projectBounds ? t('the project') : t('the rest of the file');
-    const message = t('Far from {origin} ({kilometres} km): {flagged}', {
-      origin,
-      kilometres,
-      flagged: describeFlagged(far),
-    });
+
+    const message = t(
+      'Far from {hasProjectBounds, select, true {the project} other {the rest of the file}} ({kilometres} km): {flagged}',
+      { hasProjectBounds: Boolean(projectBounds), kilometres, flagged: describeFlagged(far) },
+    );
     warnings.push({ code: 'far', message });
   }
   return warnings;

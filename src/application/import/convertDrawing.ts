@@ -1,5 +1,5 @@
-import { formatLabel } from '@/core/message';
 import type { Job } from '@/core/job';
+import { formatLabel } from '@/core/message';
 import { repeatInSlices } from '@/core/slices';
 import {
   convertInstance,

@@ -1,5 +1,5 @@
-import { formatLabel, msg, t } from '@/core/message';
 import type { Job } from '@/core/job';
+import { formatLabel, msg, t } from '@/core/message';
 import { MIN_CHANGE_METRES } from '@/domain/geodesy/change/recomputePoints';
 import type { GeographicPosition } from '@/domain/geodesy/projectGrid';
 import { findLengthUnit } from '@/domain/geodesy/systemUnit';

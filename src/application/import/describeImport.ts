@@ -1,4 +1,4 @@
-import { msg, t, type RichText } from '@/core/message';
+import { msg, type RichText, t } from '@/core/message';
 import type { Warning } from '@/core/outcome';
 import { isSameSystem } from '@/domain/geodesy/change/editGeoreference';
 import { getSystemName } from '@/domain/geodesy/systemNames';

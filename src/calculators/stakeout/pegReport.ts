@@ -1,5 +1,5 @@
 import { includeIf } from '@/core/lists';
-import { type Message, msg } from '@/core/message';
+import { type Label, msg } from '@/core/message';
 import type { Warning } from '@/core/outcome';
 import { computeMaximum, computeMean } from '@/core/statistics';
 import {
@@ -121,30 +121,31 @@ export function listPegWarnings(allPegs: readonly AssessedPeg[]): Warning[] {
   const pegs = allPegs.filter((peg) => !peg.isSuperseded);
   const createWarnings = (
     code: string,
-    message: Message,
+    cause: Label,
     isAffected: (peg: AssessedPeg) => boolean,
   ): Warning[] => {
-    const values = { count: pegs.filter(isAffected).length, pegCount: pegs.length };
-    return includeIf(values.count > 0, { code, message: { ...message, values } });
+    const count = pegs.filter(isAffected).length;
+    const message = msg('{cause} ({count} of {pegCount} staked)', {
+      cause,
+      count,
+      pegCount: pegs.length,
+    });
+    return includeIf(count > 0, { code, message });
   };
   return [
     ...createWarnings(
       'accuracyExceedsTolerance',
-      msg('GPS accuracy was worse than the tolerance ({count} of {pegCount} staked)'),
+      msg('GPS accuracy was worse than the tolerance'),
       ({ staked, tolerance }) => (staked?.sigma ?? 0) > tolerance,
     ),
     ...createWarnings(
       'levelsNotCompared',
-      msg(
-        'No cut or fill: the GPS height was not tied to the design levels ({count} of {pegCount} staked)',
-      ),
+      msg('No cut or fill: the GPS height was not tied to the design levels'),
       ({ comparesLevel, design }) => !comparesLevel && design !== null && design.z !== null,
     ),
     ...createWarnings(
       'notCompared',
-      msg(
-        'Not compared: the design is gone, or the peg has no E and N ({count} of {pegCount} staked)',
-      ),
+      msg('Not compared: the design is gone, or the peg has no E and N'),
       ({ deviation }) => deviation === null,
     ),
   ];

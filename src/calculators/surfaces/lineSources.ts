@@ -1,5 +1,5 @@
-import { msg, t } from '@/core/message';
 import { sortByKey } from '@/core/lists';
+import { msg, t } from '@/core/message';
 import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
 import { listAllLines } from '@/domain/geometry/blocks';
 import { flattenPolyline } from '@/domain/geometry/polyline';

@@ -10,7 +10,7 @@ function describeSubject(subject: UnreadableRecord['subject'], recordCount: numb
   if (subject === 'points') return t('some points');
   if (subject === 'dataset') return t('a surface, alignment or linework');
   return t(
-    '{subject, select, project {{recordCount, plural, one {# project} other {# projects}}} note {{recordCount, plural, one {# note} other {# notes}}} other {{recordCount, plural, one {# calculation} other {# calculations}}}}',
+    '{subject, select, project {{recordCount, plural, one {# project} other {# projects}}} note {{recordCount, plural, one {# note} other {# notes}}} result {{recordCount, plural, one {# result} other {# results}}} other {{recordCount, plural, one {# calculation} other {# calculations}}}}',
     { subject, recordCount },
   );
 }

@@ -75,6 +75,7 @@ export async function commitRestore(
         const id = await blobStore.putBlob(scope, source, stepOptions);
         if (scope !== SHARED_SCOPE || !existingSharedIds.includes(id))
           addedBlobs.push({ scope, id });
+        // eslint-disable-next-line text/no-literal-text -- A message for programmers.
         if (id !== expectedId) throw new BlobMismatchError(`Blob ${expectedId} has the hash ${id}`);
       },
     );

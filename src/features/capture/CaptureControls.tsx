@@ -1,4 +1,3 @@
-import { t } from '@/core/message';
 import ListIcon from 'lucide-react-native/icons/list';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Timer from 'lucide-react-native/icons/timer';
@@ -11,6 +10,7 @@ import {
   reduceShot,
   type Shot,
 } from '@/application/measurement/planCapture';
+import { t } from '@/core/message';
 import { readCaptureHistory } from '@/domain/gnss/captureHistory';
 import { isDoubleTap, type QuickTap } from '@/domain/gnss/doubleTap';
 import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';

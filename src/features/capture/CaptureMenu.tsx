@@ -1,4 +1,3 @@
-import { t } from '@/core/message';
 import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Crosshair from 'lucide-react-native/icons/crosshair';
@@ -10,6 +9,7 @@ import { type ReactElement, useState } from 'react';
 
 import { listCheckReferences } from '@/application/measurement/checkShot';
 import { reduceShot } from '@/application/measurement/planCapture';
+import { t } from '@/core/message';
 import { getSystemName } from '@/domain/geodesy/systemNames';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { getProjectRoute, type ProjectPath } from '@/features/currentProject/projectRoute';

@@ -1,7 +1,7 @@
-import { formatLabel, t } from '@/core/message';
 import type { ReactElement } from 'react';
 
 import { planLayerRename, validateLayerName } from '@/application/import/planLayerRename';
+import { formatLabel, t } from '@/core/message';
 import { useProjectWriter } from '@/features/currentProject/useProjectWriter';
 import { useDatasets, useStore } from '@/features/data';
 import type { DatasetSummary } from '@/model/dataset';

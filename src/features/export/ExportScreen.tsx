@@ -1,8 +1,8 @@
-import { formatLabel, msg, t, type Label } from '@/core/message';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useMemo, useState } from 'react';
 
 import { getCalculationName } from '@/calculators/calculationNames';
+import { formatLabel, type Label, msg, t } from '@/core/message';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { useProjectGrid } from '@/features/currentProject/useProjectGrid';
 import { CurrentValuesGate } from '@/features/updates/CurrentValuesGate';

@@ -1,6 +1,6 @@
-import { formatLabel, t } from '@/core/message';
 import { getCalculationName, getCalculatorLabel } from '@/calculators/calculationNames';
 import { listLinkedDatasetIds } from '@/calculators/core/datasetChanges';
+import { formatLabel, t } from '@/core/message';
 import { DATASET_KIND_DISPLAY } from '@/features/datasets/datasetKinds';
 import { listExactShapes } from '@/formats/export/collectContents';
 import type { Calculation, CalculationSummary } from '@/model/calculation';

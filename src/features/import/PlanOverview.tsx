@@ -1,7 +1,7 @@
-import { t } from '@/core/message';
 import type { ReactElement } from 'react';
 
 import { isSystemSet } from '@/application/import/importSettings';
+import { t } from '@/core/message';
 import { getSystemName } from '@/domain/geodesy/systemNames';
 import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import { formatRichText } from '@/quantities/formatQuantity';
@@ -21,10 +21,7 @@ const FULL_WIDTH_STYLE = { width: '100%' } as const;
 export function PlanReadout({ contents, plan, answers }: PlanProps): ReactElement {
   const { isGeographic, system, metresPerUnit, openQuestions } = plan.converter.settings;
   const counts = listPlanCounts(plan);
-  const values = counts.map(({ noun, count }) => ({
-    label: t('{noun}{noun2}s', { noun: noun[0].toUpperCase(), noun2: noun.slice(1) }),
-    value: String(count),
-  }));
+  const values = counts.map(({ label, count }) => ({ label, value: String(count) }));
   const summaryLabels = [
     contents.format,
     isGeographic ? t('Latitude and longitude') : isSystemSet(system) && getSystemName(system),

@@ -23,28 +23,28 @@ export function countDuplicates({ names }: ImportPlan): number {
 export function listPlanCounts({
   names,
   layers: { datasets },
-}: ImportPlan): { noun: string; count: number }[] {
+}: ImportPlan): { label: string; count: number }[] {
   const countKind = (kind: DatasetKind): number =>
     datasets.filter((dataset) => dataset.kind === kind).length;
   const linework = datasets.find((dataset) => dataset.kind === 'linework');
   return [
-    { noun: 'point', count: names.points.length },
-    { noun: 'line', count: linework?.content.lines.length ?? 0 },
-    { noun: 'symbol', count: linework?.content.instances?.length ?? 0 },
-    { noun: 'text', count: linework?.content.texts?.length ?? 0 },
-    { noun: 'alignment', count: countKind('alignment') },
-    { noun: 'surface', count: countKind('surface') },
+    { label: t('Points'), count: names.points.length },
+    { label: t('Lines'), count: linework?.content.lines.length ?? 0 },
+    { label: t('Symbols'), count: linework?.content.instances?.length ?? 0 },
+    { label: t('Texts'), count: linework?.content.texts?.length ?? 0 },
+    { label: t('Alignments'), count: countKind('alignment') },
+    { label: t('Surfaces'), count: countKind('surface') },
   ].filter(({ count }) => count > 0);
 }
 
 export function describeImported({ names: { points }, layers: { datasets } }: ImportPlan): string {
-  const counts = [
-    points.length > 0 &&
-      t('{count, plural, one {# point} other {# points}}', { count: points.length }),
-    datasets.length > 0 &&
-      t('{count, plural, one {# layer} other {# layers}}', { count: datasets.length }),
-  ];
-  return t('Imported {counts}', { counts: counts.filter(Boolean).join(t(' and ')) });
+  const pointText = t('{count, plural, one {# point} other {# points}}', { count: points.length });
+  const layerText = t('{count, plural, one {# layer} other {# layers}}', {
+    count: datasets.length,
+  });
+  return points.length > 0 && datasets.length > 0
+    ? t('Imported {pointText} and {layerText}', { pointText, layerText })
+    : t('Imported {items}', { items: points.length > 0 ? pointText : layerText });
 }
 
 /** For each unanswered question, the reason why it blocks the import. */

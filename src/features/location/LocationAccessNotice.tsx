@@ -1,6 +1,6 @@
-import { formatLabel, msg, t, type Label } from '@/core/message';
 import { type ReactElement, useState } from 'react';
 
+import { formatLabel, type Label, msg, t } from '@/core/message';
 import type { LocationAccess } from '@/services/location';
 import { useServices } from '@/services/services';
 import { Button } from '@/ui/Button';

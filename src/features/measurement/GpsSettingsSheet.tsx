@@ -1,6 +1,6 @@
-import { msg, t } from '@/core/message';
 import { type ReactElement, useState } from 'react';
 
+import { msg, t } from '@/core/message';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { useNumberForm } from '@/features/forms/useNumberForm';
 import { Button } from '@/ui/Button';

@@ -1,7 +1,7 @@
-import { t } from '@/core/message';
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 
 import type { PointLabel } from '@/application/measurement/planCapture';
+import { t } from '@/core/message';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { useStore } from '@/features/data';
 import { MAX_POINT_CODE_LENGTH, MAX_POINT_NAME_LENGTH } from '@/model/point';

@@ -96,9 +96,8 @@ export function PoleHeightSheet({ points, onClose }: PoleHeightSheetProps): Reac
   }
   const fieldProps = form.getFieldProps('poleHeight');
   const extremes = [...new Set([heights[0], heights[heights.length - 1]])];
-  const recordedText = extremes
-    .map((value) => formatQuantity({ kind: 'length', value }, format))
-    .join(t(' to '));
+  const [from, to] = extremes.map((value) => formatQuantity({ kind: 'length', value }, format));
+  const recordedText = to ? t('{from} to {to}', { from, to }) : from;
   const skippedCount = points.length - heights.length;
   const markNames = scope?.candidateMarks.map(({ name }) => name) ?? [];
   const getDisabledReason = (): string | null => {

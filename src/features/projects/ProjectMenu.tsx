@@ -1,9 +1,9 @@
-import { t } from '@/core/message';
 import Archive from 'lucide-react-native/icons/archive';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 
+import { t } from '@/core/message';
 import { useBackup } from '@/features/backup/useBackup';
 import { listProjectCounts } from '@/features/currentProject/projectCounts';
 import { ProjectNameSheet } from '@/features/currentProject/ProjectNameSheet';

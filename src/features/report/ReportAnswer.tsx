@@ -1,6 +1,6 @@
-import { formatLabel } from '@/core/message';
 import type { ReactElement } from 'react';
 
+import { formatLabel } from '@/core/message';
 import type { Report } from '@/model/report';
 import { formatRichText } from '@/quantities/formatQuantity';
 import type { DisplayFormat } from '@/quantities/units';

@@ -1,4 +1,3 @@
-import { t } from '@/core/message';
 import { computeDraft } from '@/application/calculations/computeDraft';
 import { planCalculationSave } from '@/application/calculations/planCalculationSave';
 import { planLevelStorage } from '@/application/calculations/planLevelStorage';
@@ -9,6 +8,7 @@ import { PendingProject } from '@/application/pendingProject';
 import { convertToContents, createEmptyReader } from '@/application/unsavedProject';
 import { findCalculator } from '@/calculators/registry';
 import { type JobOptions } from '@/core/job';
+import { t } from '@/core/message';
 import { requireValue } from '@/core/outcome';
 import { createCheckpoint } from '@/core/progress';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';

@@ -1,6 +1,6 @@
-import { formatLabel, t } from '@/core/message';
 import { type ReactElement, useMemo } from 'react';
 
+import { formatLabel, t } from '@/core/message';
 import { findLine } from '@/domain/geometry/blocks';
 import { findDatasetLine, findVertexTarget } from '@/domain/stakeout/stakeTarget';
 import { useDataset } from '@/features/data';
@@ -43,7 +43,7 @@ function VertexStakeout({
       target={target}
       subtitle={t('Vertex {number} of {count}', { number: index + 1, count })}
       stepper={{
-        noun: 'vertex',
+        noun: t('vertex'),
         onPrevious: createStepHandler(index - 1),
         onNext: createStepHandler(index + 1),
       }}

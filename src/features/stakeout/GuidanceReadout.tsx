@@ -1,4 +1,3 @@
-import { formatLabel, msg, t, type Label } from '@/core/message';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
@@ -8,6 +7,7 @@ import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { formatLabel, type Label, msg, t } from '@/core/message';
 import type { StakeTarget } from '@/domain/stakeout/stakeTarget';
 import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import { LivePanel, LiveValue } from '@/features/liveView/LivePanel';

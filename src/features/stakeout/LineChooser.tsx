@@ -1,7 +1,7 @@
-import { t } from '@/core/message';
 import { router } from 'expo-router';
 import { type ReactElement, useMemo } from 'react';
 
+import { t } from '@/core/message';
 import { getLineName } from '@/domain/stakeout/stakeTarget';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { getProjectRoute } from '@/features/currentProject/projectRoute';

@@ -1,8 +1,8 @@
-import { t } from '@/core/message';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactElement, useMemo, useState } from 'react';
 
 import { getAppliedFactor } from '@/calculators/core/distanceScale';
+import { t } from '@/core/message';
 import { formatPegName } from '@/domain/stakeout/pegName';
 import { findAdjacentPeg } from '@/domain/stakeout/stakeLine';
 import {
@@ -99,7 +99,7 @@ export function LineStakeout({ linkedLine }: { linkedLine: LinkedLine }): ReactE
       target={{ link, name, hasGnssLevels, design: { ...section, kind: 'line', line, distance } }}
       subtitle={[describeDepth(depth, format), basisText].filter(Boolean).join(' · ')}
       targetLine={geometry}
-      stepper={{ noun: 'peg', onPrevious: createStepHandler(-1), onNext: createStepHandler(1) }}
+      stepper={{ noun: t('peg'), onPrevious: createStepHandler(-1), onNext: createStepHandler(1) }}
     >
       <Button
         label={pegLabel}

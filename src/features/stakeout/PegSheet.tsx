@@ -50,9 +50,10 @@ export function PegSheet({
   const [basis, setBasis] = useState(settings.basis);
   const rangeText = line.zones
     .map((zone) =>
-      [zone.startChainage, zone.endChainage]
-        .map((value) => formatValue({ kind: 'chainage', value }, format))
-        .join(t(' to ')),
+      t('{from} to {to}', {
+        from: formatValue({ kind: 'chainage', value: zone.startChainage }, format),
+        to: formatValue({ kind: 'chainage', value: zone.endChainage }, format),
+      }),
     )
     .join(', ');
   const form = useNumberForm(

@@ -1,7 +1,7 @@
-import { t } from '@/core/message';
 import ListIcon from 'lucide-react-native/icons/list';
 import { type ReactElement, useMemo, useState } from 'react';
 
+import { t } from '@/core/message';
 import { findFixedTarget } from '@/domain/stakeout/design';
 import {
   findAdjacentPoint,
@@ -64,7 +64,11 @@ export function PointStakeout({
     <StakeoutFrame
       target={target}
       subtitle={details.filter(Boolean).join(' · ')}
-      stepper={{ noun: 'point', onPrevious: createStepHandler(-1), onNext: createStepHandler(1) }}
+      stepper={{
+        noun: t('point'),
+        onPrevious: createStepHandler(-1),
+        onNext: createStepHandler(1),
+      }}
     >
       <IconButton
         label={t('Choose point')}

@@ -1,4 +1,3 @@
-import { describeTableTitle } from '@/quantities/formatText';
 import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
@@ -13,7 +12,7 @@ import type { ProjectPath } from '@/features/currentProject/projectRoute';
 import { formatReportValues } from '@/features/report/formatReport';
 import { ReportTableView } from '@/features/report/ReportTableView';
 import { formatRichText } from '@/quantities/formatQuantity';
-import { formatNameList } from '@/quantities/formatText';
+import { describeTableTitle, formatNameList } from '@/quantities/formatText';
 import { Button } from '@/ui/Button';
 import { Section } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';

@@ -1,4 +1,3 @@
-import { migrateResult } from '@/model/migrateResult';
 import { crc32 } from '@exodus/bytes/crc.js';
 import { utf8fromString } from '@exodus/bytes/utf8.js';
 import * as z from 'zod/mini';
@@ -6,6 +5,7 @@ import * as z from 'zod/mini';
 import { calculationSchema } from '@/model/calculation';
 import { recordPageSchema } from '@/model/collections';
 import { datasetPayloadSchema, datasetSummarySchema } from '@/model/dataset';
+import { migrateResult } from '@/model/migrateResult';
 import type { Migrations } from '@/model/migrations';
 import { noteSchema } from '@/model/note';
 import { pointColumnsSchema } from '@/model/pointColumns';

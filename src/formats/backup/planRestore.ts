@@ -15,10 +15,13 @@ export interface RestoredProject extends ProjectContents {
 
 function findCopyName(name: string, takenNames: ReadonlySet<string>): string {
   for (let copyNumber = 1; ; copyNumber++) {
-    const suffix =
-      copyNumber === 1 ? t(' (restored)') : t(' (restored {copyNumber})', { copyNumber });
-    const candidate =
-      truncateText(name, MAX_PROJECT_NAME_LENGTH - suffix.length).trimEnd() + suffix;
+    const formatCopyName = (baseName: string): string =>
+      t('{baseName} {copyNumber, plural, =1 {(restored)} other {(restored #)}}', {
+        baseName,
+        copyNumber,
+      });
+    const maxLength = MAX_PROJECT_NAME_LENGTH - formatCopyName('').length;
+    const candidate = formatCopyName(truncateText(name, maxLength).trimEnd());
     if (!takenNames.has(candidate)) return candidate;
   }
 }

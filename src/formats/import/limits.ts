@@ -1,4 +1,4 @@
-import { msg, t, type Message } from '@/core/message';
+import { type Message, msg } from '@/core/message';
 
 import { ImportError } from './fileContents';
 
@@ -18,28 +18,26 @@ export function isCoordinate(value: unknown): value is number {
   return typeof value === 'number' && Math.abs(value) < MAX_COORDINATE;
 }
 
-function assertLimit(count: number, limit: number, description: string): void {
+function assertLimit(count: number, limit: number, cause: Message): void {
   if (count > limit) {
-    throw new ImportError(
-      msg('The file {description}. Split it, or export only the part you need', { description }),
-    );
+    throw new ImportError(msg('{cause}. Split it, or export only the part you need', { cause }));
   }
 }
 
 export function assertFileSize(byteCount: number): void {
-  assertLimit(byteCount, MAX_FILE_BYTES, t('is larger than 50 MB'));
+  assertLimit(byteCount, MAX_FILE_BYTES, msg('The file is larger than 50 MB'));
 }
 
 export function assertUnzippedSize(byteCount: number): void {
-  assertLimit(byteCount, MAX_FILE_BYTES, t('is larger than 50 MB when unzipped'));
+  assertLimit(byteCount, MAX_FILE_BYTES, msg('The file is larger than 50 MB when unzipped'));
 }
 
 export function assertPointCount(pointCount: number): void {
-  assertLimit(pointCount, MAX_POINT_COUNT, t('has more than 200,000 points'));
+  assertLimit(pointCount, MAX_POINT_COUNT, msg('The file has more than 200,000 points'));
 }
 
 export function assertVertexCount(vertexCount: number): void {
-  assertLimit(vertexCount, MAX_VERTEX_COUNT, t('has more than 1,000,000 vertices'));
+  assertLimit(vertexCount, MAX_VERTEX_COUNT, msg('The file has more than 1,000,000 vertices'));
 }
 
 export function assertDxfSize(byteCount: number): void {

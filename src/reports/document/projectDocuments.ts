@@ -1,6 +1,6 @@
-import { formatLabel, msg, t, type Label } from '@/core/message';
 import { findCalculator } from '@/calculators/registry';
 import { sampleItems } from '@/core/lists';
+import { formatLabel, type Label, msg, t } from '@/core/message';
 import { isOnSameSite } from '@/domain/geometry/bounds';
 import { listFigureShapes } from '@/domain/geometry/planFigure';
 import type { Calculation } from '@/model/calculation';

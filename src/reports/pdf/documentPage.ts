@@ -1,4 +1,3 @@
-import { t } from '@/core/message';
 import {
   beginText,
   endMarkedContent,
@@ -21,6 +20,7 @@ import {
 } from '@cantoo/pdf-lib';
 
 import { computeSinCos } from '@/core/angles';
+import { t } from '@/core/message';
 import { computeSum } from '@/core/statistics';
 
 import type { ColorName, DrawnPath, Graphics, ScreenPoint, TextStyle } from '../drawing/drawing';

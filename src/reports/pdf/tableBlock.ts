@@ -165,20 +165,15 @@ export function* writeTable(flow: PageFlow, table: TableBlock): Job<void> {
         textWidth: width - 2 * padding + WIDTH_TOLERANCE,
       };
     });
-    const suffix =
+    const title =
       parts.length > 1
-        ? t(' (part {partNumber} of {partCount})', {
+        ? t('{title} (part {partNumber} of {partCount})', {
+            title: table.title,
             partNumber: partIndex + 1,
             partCount: parts.length,
           })
-        : '';
-    const job = writeRows(
-      flow,
-      (table.title + suffix).trim(),
-      columns,
-      { ...DOCUMENT_TEXT.body, fontSize },
-      rows,
-    );
+        : table.title;
+    const job = writeRows(flow, title.trim(), columns, { ...DOCUMENT_TEXT.body, fontSize }, rows);
     yield* scaleProgress(job, getProgress(partIndex), getProgress(partIndex + 1));
   }
 }

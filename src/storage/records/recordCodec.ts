@@ -1,4 +1,3 @@
-import { migrateResult } from '@/model/migrateResult';
 import * as z from 'zod/mini';
 
 import type { Job } from '@/core/job';
@@ -10,6 +9,7 @@ import { deletedRecordsSchema, deletionSummarySchema } from '@/model/deletion';
 import { dependencyEntrySchema } from '@/model/dependency';
 import { draftSchema, pointSnapshotSchema } from '@/model/draft';
 import { geometrySchema } from '@/model/geometrySchema';
+import { migrateResult } from '@/model/migrateResult';
 import { applyMigrations, type Migrations } from '@/model/migrations';
 import { noteSchema } from '@/model/note';
 import { parseInSlices, SchemaError } from '@/model/parseInSlices';

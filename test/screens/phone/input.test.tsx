@@ -50,7 +50,7 @@ const reportCaret = (index) =>
   });
 const listDialogTitles = () =>
   screen.UNSAFE_queryAllByType(Modal).map(({ props }) => props['aria-label']);
-const buildDocument = (title, children?, onClose = () => {}) => (
+const buildSheet = (title, children?, onClose = () => {}) => (
   <Sheet key={title} title={title} onClose={onClose}>
     {children}
   </Sheet>
@@ -94,7 +94,7 @@ test('the keypad inserts at a caret that the user has moved', async () => {
 });
 
 test('autoFocus in a sheet waits for onShow', async () => {
-  await renderInApp(buildDocument('Height', <DistanceField autoFocus />));
+  await renderInApp(buildSheet('Height', <DistanceField autoFocus />));
   expect(TextInput.prototype.focus).not.toHaveBeenCalled();
   fireEvent(screen.UNSAFE_getByType(Modal), 'show');
   await advanceTime(1000);
@@ -111,17 +111,17 @@ if (Platform.OS === 'ios') {
   });
 
   test('a sheet that replaces another is presented after the dismissal', async () => {
-    await renderInApp(buildDocument('List'));
-    screen.rerender(buildDocument('Plan'));
+    await renderInApp(buildSheet('List'));
+    screen.rerender(buildSheet('Plan'));
     expect(listDialogTitles()).toEqual([]);
     await advanceTime(1000);
     expect(listDialogTitles()).toEqual(['Plan']);
   });
 
   test('sibling sheets are presented one at a time, and nested sheets together', async () => {
-    await renderInApp(<>{[buildDocument('First'), buildDocument('Second')]}</>);
+    await renderInApp(<>{[buildSheet('First'), buildSheet('Second')]}</>);
     expect(listDialogTitles()).toEqual(['Second']);
-    screen.rerender(<>{[buildDocument('First', buildDocument('Nested'))]}</>);
+    screen.rerender(<>{[buildSheet('First', buildSheet('Nested'))]}</>);
     await advanceTime(1000);
     expect(listDialogTitles()).toEqual(['First', 'Nested']);
   });
@@ -152,7 +152,7 @@ if (Platform.OS === 'android') {
 
   test('Back closes the keypad of a sheet before the sheet', async () => {
     const onClose = jest.fn();
-    await renderInApp(buildDocument('Height', <DistanceField />, onClose));
+    await renderInApp(buildSheet('Height', <DistanceField />, onClose));
     fireEvent(getInput(), 'focus');
     fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
     await advanceTime(1000);

@@ -4,8 +4,8 @@ import { METRIC_UNITS } from '@/quantities/units';
 
 import {
   METRIC_ENTRY_FORMAT,
-  runCalculator,
   renderCell,
+  runCalculator,
   runValidCalculator,
 } from '../runCalculator';
 

@@ -1,4 +1,3 @@
-import { formatText } from '../../support/traverses/reports';
 import { crc32 } from 'node:zlib';
 
 import fc from 'fast-check';

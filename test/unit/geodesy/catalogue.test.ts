@@ -1,4 +1,3 @@
-import { formatText } from '../../support/traverses/reports';
 import { loadCatalogue } from '@/domain/geodesy/catalogue/catalogue';
 import { searchCatalogue } from '@/domain/geodesy/catalogue/searchCatalogue';
 import { interpolateArea } from '@/domain/geodesy/geographicArea';
@@ -10,6 +9,7 @@ import { georeferenceSchema } from '@/model/georeference';
 
 import { NAIROBI, NAIROBI_ARC_1960, NAIROBI_WGS84_UTM } from '../../support/geodesy';
 import { createRandom } from '../../support/random';
+import { formatText } from '../../support/traverses/reports';
 import { expectNear } from './expectNear';
 
 test('at least 4,500 systems can be stored, and convert there and back', async () => {

@@ -1,6 +1,6 @@
-import { formatLabel } from '@/core/message';
 import fc from 'fast-check';
 
+import { formatLabel } from '@/core/message';
 import { describeEntry, formatEntry } from '@/quantities/formatEntry';
 import { parseEntry } from '@/quantities/parseEntry';
 import { ANGLE_FORMATS, LENGTH_UNITS } from '@/quantities/units';

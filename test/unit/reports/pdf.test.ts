@@ -1,4 +1,3 @@
-import { formatLabel } from '@/core/message';
 import { spawnSync } from 'node:child_process';
 import { readFile } from 'node:fs/promises';
 
@@ -7,6 +6,7 @@ import { PDFDocument } from '@cantoo/pdf-lib';
 import { createDraft } from '@/calculators/core/draft';
 import { findCalculator } from '@/calculators/registry';
 import { JobCancelledError } from '@/core/job';
+import { formatLabel } from '@/core/message';
 import { createCalculationPdf, createProjectPdf } from '@/features/pdf/pdfFiles';
 import { choosePrintScale } from '@/reports/pdf/printScale';
 

@@ -1,4 +1,3 @@
-import { formatText } from '../../support/traverses/reports';
 import { alignmentCalculator } from '@/calculators/roads/alignment';
 import { alignmentPegsCalculator } from '@/calculators/roads/alignmentPegs';
 import { chainageOffsetCalculator } from '@/calculators/roads/chainageOffset';
@@ -12,6 +11,7 @@ import { flattenPolyline } from '@/domain/geometry/polyline';
 
 import { createRandom } from '../../support/random';
 import { computeValid, getTableRows, linkAlignment, listErrors } from '../../support/roads';
+import { formatText } from '../../support/traverses/reports';
 
 /** Six lines, arcs and clothoids at UTM size. */
 function createRandomAlignment(random, minRadius, maxLength) {

@@ -1,4 +1,3 @@
-import { formatText } from '../../support/traverses/reports';
 import fc from 'fast-check';
 
 import { curveCalculator } from '@/calculators/roads/curve';
@@ -6,6 +5,7 @@ import { verticalCurveCalculator } from '@/calculators/roads/verticalCurve';
 import { computeTangentOffset } from '@/domain/curves/clothoid';
 
 import { computeValid, getTableRows, listErrors } from '../../support/roads';
+import { formatText } from '../../support/traverses/reports';
 
 const CURVE = { delta: '30', radius: '200', piChainage: '500' };
 const PLACEMENT = { pi: { e: '1000', n: '2000' }, bearing: '0' };

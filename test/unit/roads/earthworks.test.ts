@@ -1,4 +1,3 @@
-import { formatText } from '../../support/traverses/reports';
 import { crossSectionsCalculator } from '@/calculators/roads/crossSections';
 import { volumeCalculator } from '@/calculators/roads/volume';
 import { createAlignment, createLineShape } from '@/domain/alignment/alignment';
@@ -6,6 +5,7 @@ import { computeCrossSection } from '@/domain/earthworks/crossSection';
 
 import { createRandom } from '../../support/random';
 import { computeValid, getTableRows, linkAlignment, listErrors } from '../../support/roads';
+import { formatText } from '../../support/traverses/reports';
 
 const createSections = (...rows) =>
   rows.map(([chainage, cut, fill]) => ({

@@ -1,4 +1,3 @@
-import { formatText } from '../../support/traverses/reports';
 import { spawnSync } from 'node:child_process';
 import fs from 'node:fs';
 import path from 'node:path';
@@ -22,6 +21,7 @@ import { parseXml } from '@/formats/xml/parseXml';
 import { alignmentSchema } from '@/model/datasets/alignment';
 
 import { computeValid } from '../../support/roads';
+import { formatText } from '../../support/traverses/reports';
 
 const LINE = '<Line><Start>0 0</Start><End>100 0</End></Line>';
 
@@ -144,7 +144,7 @@ describe('alignment reader', () => {
       '<Profile><ProfAlign><PVI>1000 5</PVI><CubicCurve/></ProfAlign></Profile>',
     );
     expect(getValue(outcome).profile).toEqual([]);
-    expect(JSON.stringify(outcome)).toContain('CubicCurve is not supported');
+    expect(formatText(outcome.warnings[0].message)).toContain('CubicCurve is not supported');
   });
 });
 

@@ -1,4 +1,3 @@
-import { formatText } from '../../support/traverses/reports';
 import { ROAD_CALCULATORS } from '@/calculators/roads';
 import { alignmentPegsCalculator } from '@/calculators/roads/alignmentPegs';
 import { crossSectionsCalculator } from '@/calculators/roads/crossSections';
@@ -10,6 +9,7 @@ import { reportSchema } from '@/model/reportSchema';
 import { formatAngle } from '@/quantities/formatAngle';
 
 import { computeValid, getTableRows, linkAlignment, listErrors } from '../../support/roads';
+import { formatText } from '../../support/traverses/reports';
 
 test.each(ROAD_CALCULATORS)(
   'the $type example gives a storable report with no warning',

@@ -1,4 +1,3 @@
-import { formatText } from '../../support/traverses/reports';
 import { surfaceCalculator } from '@/calculators/surfaces/surface';
 import { surfaceSectionsCalculator } from '@/calculators/surfaces/surfaceSections';
 import { surfaceVolumeCalculator } from '@/calculators/surfaces/surfaceVolume';
@@ -16,6 +15,7 @@ import {
   linkGround,
   SITE_ORIGIN,
 } from '../../support/surfaces';
+import { formatText } from '../../support/traverses/reports';
 
 const SQUARE = [
   [0, 0, 0],

@@ -1,4 +1,3 @@
-import { formatText } from '../../support/traverses/reports';
 import { angleTraverseCalculator } from '@/calculators/traverses/angleTraverse/angleTraverseCalculator';
 import { deedCalculator } from '@/calculators/traverses/deed/deedCalculator';
 import { traverseCalculator } from '@/calculators/traverses/traverse/traverseCalculator';
@@ -11,7 +10,7 @@ import {
   generateLoop,
   packDegrees,
 } from '../../support/traverses/generators';
-import { computeReport } from '../../support/traverses/reports';
+import { computeReport, formatText } from '../../support/traverses/reports';
 
 const START = { e: '1000', n: '1000' };
 const LOOP = [

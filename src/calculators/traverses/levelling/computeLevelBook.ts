@@ -1,5 +1,5 @@
-import { msg, t } from '@/core/message';
 import type { PartialInputOf, RowPreviews } from '@/calculators/core/fields';
+import { msg, t } from '@/core/message';
 import {
   createFailure,
   createSuccess,

@@ -1,8 +1,8 @@
-import { joinSentences, joinParts, msg, type Label, type RichText } from '@/core/message';
 import { createValue } from '@/calculators/core/reportParts';
 import { buildTable, type RowColumn } from '@/calculators/core/reportTables';
 import { createMarker, createPath } from '@/calculators/core/sketchParts';
 import { appendToGroup, includeIf } from '@/core/lists';
+import { joinParts, joinSentences, type Label, msg, type RichText } from '@/core/message';
 import { getNameKey } from '@/model/pointNames';
 import type { Check, OutputLevel, Report, ReportTable } from '@/model/report';
 import type { Shape, Sketch } from '@/model/sketch';

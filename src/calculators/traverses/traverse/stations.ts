@@ -1,5 +1,5 @@
-import { msg, t } from '@/core/message';
 import type { Fields, InputPoint } from '@/calculators/core/fields';
+import { msg, t } from '@/core/message';
 import type { Traverse } from '@/domain/traverse/traverse';
 import type { OutputPoint } from '@/model/report';
 

@@ -1,4 +1,3 @@
-import { formatLabel, t } from '@/core/message';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
@@ -6,6 +5,7 @@ import { View } from 'react-native';
 import { readStaleness } from '@/application/dependencies/readDependencies';
 import { hasStaleValue } from '@/application/dependencies/staleness';
 import { applyDraftEdit } from '@/calculators/core/editDraft';
+import { formatLabel, t } from '@/core/message';
 import { SaveGuard } from '@/features/autosave/SaveGuard';
 import { describeSaveState } from '@/features/autosave/useAutosave';
 import { useCurrentProject } from '@/features/currentProject/currentProject';

@@ -1,4 +1,3 @@
-import { formatLabel, t } from '@/core/message';
 import { type ReactElement, useDeferredValue, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -13,6 +12,7 @@ import {
 import { setValue } from '@/calculators/core/editDraft';
 import { parseInput } from '@/calculators/core/parseInput';
 import { findPlottedPoint } from '@/calculators/core/refreshLinks';
+import { formatLabel, t } from '@/core/message';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { usePoints } from '@/features/data';
 import { UNIT_CHOICES } from '@/features/settings/UnitChoices';

@@ -1,10 +1,10 @@
-import { t } from '@/core/message';
 import { type ReactElement, useMemo } from 'react';
 import { useDebounce } from 'use-debounce';
 
 import type { CalculatorDefinition } from '@/calculators/core/definition';
 import { parseInput } from '@/calculators/core/parseInput';
 import { hasElevation, resolveScale } from '@/calculators/core/usedContext';
+import { t } from '@/core/message';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { useProjectGrid } from '@/features/currentProject/useProjectGrid';
 import { DISTANCE_BASIS_OPTIONS } from '@/features/forms/options';

@@ -1,4 +1,3 @@
-import { formatLabel, t } from '@/core/message';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -11,6 +10,7 @@ import {
   POINT_PART_LABELS,
   type PointPart,
 } from '@/calculators/core/tableSlots';
+import { formatLabel, t } from '@/core/message';
 import type { PointValue } from '@/model/draft';
 import { MAX_POINT_NAME_LENGTH } from '@/model/point';
 import { Button } from '@/ui/Button';

@@ -1,9 +1,9 @@
-import { formatLabel, msg, t, type Label } from '@/core/message';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 
 import type { DatasetField, PointSetField } from '@/calculators/core/fields';
 import { refreshPointSet } from '@/calculators/core/refreshLinks';
+import { formatLabel, type Label, msg, t } from '@/core/message';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { useDatasets, usePoints } from '@/features/data';
 import { PointPicker } from '@/features/points/PointPicker';
@@ -154,7 +154,10 @@ export function DatasetInput({
   if (datasets.length === 0) {
     const disabledReason = DATASET_SOURCES[field.datasetKind];
     items.push({
-      label: t('No {datasetKind} yet', { datasetKind: field.datasetKind }),
+      label: t(
+        'No {datasetKind, select, alignment {alignment} surface {surface} other {linework}} yet',
+        { datasetKind: field.datasetKind },
+      ),
       disabledReason: formatLabel(disabledReason),
       onPress: () => undefined,
     });

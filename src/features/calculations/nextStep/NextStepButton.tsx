@@ -57,7 +57,12 @@ export function NextStepButton({
   const firstPoint = points.find((point) => point.positionOrigin?.calculationId === calculationId);
   if (firstPoint) addStakeout(t('Stake out the points'), `pointId=${firstPoint.id}`);
   if (dataset)
-    addStakeout(t('Stake out the {kind}', { kind: dataset.kind }), `datasetId=${dataset.id}`);
+    addStakeout(
+      t('Stake out the {kind, select, alignment {alignment} surface {surface} other {linework}}', {
+        kind: dataset.kind,
+      }),
+      `datasetId=${dataset.id}`,
+    );
 
   if (items.length === 0) return null;
   return (

@@ -1,8 +1,8 @@
-import { t } from '@/core/message';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, type ReactNode, useDeferredValue, useEffect, useRef } from 'react';
 import type { View } from 'react-native';
 
+import { t } from '@/core/message';
 import { ReportAnswer } from '@/features/report/ReportAnswer';
 import { ReportDetails } from '@/features/report/ReportDetails';
 import type { Report, Suggestion } from '@/model/report';

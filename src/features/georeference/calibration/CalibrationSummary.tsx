@@ -22,14 +22,13 @@ interface CalibrationSummaryProps {
 const FULL_WIDTH_STYLE = { width: '100%' } as const;
 
 function describeMissingCheck(check: CalibrationCheck): string | null {
-  const uncheckedParts = [
-    check.horizontal && check.maxHorizontalResidual === null && 'position',
-    check.vertical && check.maxVerticalResidual === null && 'height',
-  ].filter(Boolean);
-  if (uncheckedParts.length === 0) return null;
-  return t('Nothing checks the {uncheckedParts} yet. Add another mark if you have one.', {
-    uncheckedParts: uncheckedParts.join(t(' or ')),
-  });
+  const needsPosition = check.horizontal && check.maxHorizontalResidual === null;
+  const needsHeight = check.vertical && check.maxVerticalResidual === null;
+  if (needsPosition && needsHeight) {
+    return t('Nothing checks the position or height yet. Add another mark if you have one.');
+  }
+  if (needsPosition) return t('Nothing checks the position yet. Add another mark if you have one.');
+  return needsHeight ? t('Nothing checks the height yet. Add another mark if you have one.') : null;
 }
 
 export function CalibrationSummary({

@@ -1,10 +1,10 @@
-import { t } from '@/core/message';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useRef, useState } from 'react';
 
 import type { CalibrationEdit } from '@/application/georeference/planCalibrationEdit';
+import { t } from '@/core/message';
 import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
 import { usePoints } from '@/features/data';
 import { MeasurementStatus } from '@/features/measurement/MeasurementStatus';

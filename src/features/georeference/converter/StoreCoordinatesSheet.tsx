@@ -1,7 +1,7 @@
-import { t } from '@/core/message';
 import type { ReactElement } from 'react';
 
 import { planTypedCoordinates } from '@/application/measurement/planTypedCoordinates';
+import { t } from '@/core/message';
 import { type CoordinateInput } from '@/domain/geodesy/convertCoordinates';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { useProjectWriter } from '@/features/currentProject/useProjectWriter';

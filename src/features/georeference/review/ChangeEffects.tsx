@@ -1,10 +1,11 @@
-import { t } from '@/core/message';
 import type { ReactElement } from 'react';
 
+import { t } from '@/core/message';
 import type { Conversion } from '@/domain/geodesy/change/convertRecords';
 import { MIN_CHANGE_METRES, type Recomputation } from '@/domain/geodesy/change/recomputePoints';
 import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import { formatQuantity } from '@/quantities/formatQuantity';
+import { formatNameList } from '@/quantities/formatText';
 import { labelQuantity } from '@/ui/labelledValue';
 import { Column, Section } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
@@ -15,15 +16,12 @@ import { Text } from '@/ui/Text';
 const MAX_LISTED_NAME_COUNT = 4;
 
 function listRecords(pointCount: number, datasetNames: string[]): string {
-  const items = datasetNames.slice(0, MAX_LISTED_NAME_COUNT).map((name) => `“${name}”`);
+  const items = datasetNames.map((name) => `“${name}”`);
   if (pointCount > 0)
     items.unshift(
       t('{count, plural, one {# grid point} other {# grid points}}', { count: pointCount }),
     );
-  const unlistedCount = datasetNames.length - MAX_LISTED_NAME_COUNT;
-  return (
-    items.join(', ') + (unlistedCount > 0 ? t(' and {unlistedCount} more', { unlistedCount }) : '')
-  );
+  return formatNameList(items, MAX_LISTED_NAME_COUNT + Number(pointCount > 0));
 }
 
 export function RecomputationEffect({

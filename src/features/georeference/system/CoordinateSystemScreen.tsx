@@ -1,4 +1,3 @@
-import { t } from '@/core/message';
 import { router } from 'expo-router';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Crosshair from 'lucide-react-native/icons/crosshair';
@@ -6,6 +5,7 @@ import Globe from 'lucide-react-native/icons/globe';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
 import { type ReactElement, useState } from 'react';
 
+import { t } from '@/core/message';
 import { getEditedCalibration } from '@/domain/geodesy/calibration/linkedPairs';
 import { isCalibrationApplied } from '@/domain/geodesy/change/editGeoreference';
 import type { ProjectGrid } from '@/domain/geodesy/projectGrid';

@@ -1,8 +1,8 @@
-import { t } from '@/core/message';
 import Mountain from 'lucide-react-native/icons/mountain';
 import { type ReactElement, useMemo, useState } from 'react';
 
 import { planSiteHeight } from '@/application/georeference/planSiteHeight';
+import { t } from '@/core/message';
 import { isSiteHeightInRange } from '@/domain/geodesy/initializeGeoreference';
 import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
 import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
@@ -50,11 +50,10 @@ function describeSiteHeight({ siteHeight }: Georeference, format: DisplayFormat)
     { kind: 'length', value: siteHeight.value },
     { ...format, decimals: 0 },
   );
-  const reference = siteHeight.reference === 'ellipsoid' ? t('the ellipsoid') : t('sea level');
-  return t('{height} above {reference}, for coordinates without an elevation', {
-    height,
-    reference,
-  });
+  return t(
+    '{height} above {reference, select, ellipsoid {the ellipsoid} other {sea level}}, for coordinates without an elevation',
+    { height, reference: siteHeight.reference },
+  );
 }
 
 function SiteHeightSheet({ onClose }: { onClose: () => void }): ReactElement {

@@ -105,10 +105,10 @@ export function AreaSheet(props: AreaSheetProps): ReactElement {
       <AreaMap control={control} site={site} />
       <Column gap="xs" style={styles.summary}>
         <Text variant="strong" role="status">
-          {formatAreaSize(bbox, units.lengthUnit)}
           {validationError
-            ? ''
-            : t(' · {tileCount} tiles · about {byteCount}', {
+            ? formatAreaSize(bbox, units.lengthUnit)
+            : t('{size} · {tileCount} tiles · about {byteCount}', {
+                size: formatAreaSize(bbox, units.lengthUnit),
                 tileCount,
                 byteCount: formatByteCount(estimatedByteCount),
               })}

@@ -1,6 +1,6 @@
-import { formatLabel, msg, t, type Label } from '@/core/message';
 import type { ReactElement } from 'react';
 
+import { formatLabel, type Label, msg, t } from '@/core/message';
 import type { QuantityKind } from '@/core/quantity';
 import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
 import { useProjectGrid } from '@/features/currentProject/useProjectGrid';

@@ -1,5 +1,5 @@
-import { formatLabel, msg, type Label } from '@/core/message';
 import type { PointEdit } from '@/application/points/planPointEdit';
+import { formatLabel, type Label, msg } from '@/core/message';
 import { requireValue } from '@/core/outcome';
 import { type HeightReference } from '@/model/observation';
 import type { SurveyPoint } from '@/model/point';
