@@ -49,7 +49,7 @@ describe('reduction', () => {
     expect(tables.setups[0].horizontal_distance).toBeCloseTo(149.429, 3);
     expect(checks.face_spread).toEqual({
       isPassed: true,
-      detail: '8.0", within 60.0" (largest, at setup 1)',
+      detail: '8.0", within 60.0" (largest, in the zenith at setup 1)',
     });
     // 150 cos 85° = 13.0734, and 0.0683 m per km² adds 0.0015.
     expect(report.points[1].z).toBeCloseTo(50 + 1.55 + 13.0734 + 0.0015 - 1.8, 4);

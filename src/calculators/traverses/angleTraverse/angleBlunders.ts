@@ -1,5 +1,5 @@
 import { computeSinCos, normalizeBearing, normalizeSignedAngle } from '@/core/angles';
-import { msg } from '@/core/message';
+import { type Label, msg } from '@/core/message';
 import { isWithinLimit } from '@/core/numbers';
 import type { AngleTraverse } from '@/domain/traverse/angleTraverse';
 import { type AngleTrials, createAngleTrials } from '@/domain/traverse/angleTrial';
@@ -9,7 +9,7 @@ import {
   computeMissingLeg,
 } from '@/domain/traverse/blunder';
 import { type Closure, isClosureAccepted } from '@/domain/traverse/closure';
-import { getLargestSpread, reduceSetup } from '@/domain/traverse/reduction';
+import { reduceSetup } from '@/domain/traverse/reduction';
 import type { Draft } from '@/model/draft';
 import type { Tolerances } from '@/model/project';
 import type { Suggestion } from '@/model/report';
@@ -28,7 +28,14 @@ const READING_NAMES = {
   distance: msg('distance'),
 };
 
-type ReadingKey = keyof typeof READING_NAMES;
+export type ReadingKey = keyof typeof READING_NAMES;
+
+export function getReadingLabel(rowIndex: number, key: ReadingKey): Label {
+  const [rowNumber, readingName] = [rowIndex + 1, READING_NAMES[key]];
+  return key === 'distance'
+    ? msg('Leg {rowNumber} {readingName}', { rowNumber, readingName })
+    : msg('Setup {rowNumber} {readingName}', { rowNumber, readingName });
+}
 
 interface FailedTraverse {
   result: AngleTraverse;
@@ -37,7 +44,7 @@ interface FailedTraverse {
   trials: AngleTrials;
 }
 
-/** Rejects a reading that makes the faces disagree, or spoils a height closure that passes. */
+/** Rejects a reading that leaves the faces in disagreement, or spoils a height closure that passes. */
 function createReadingTrial(
   { result, limits, trials }: FailedTraverse,
   index: number,
@@ -48,11 +55,12 @@ function createReadingTrial(
   const heightMisclosure = result.heights?.misclosure ?? null;
   const holdsHeight =
     heightMisclosure !== null && isWithinLimit(heightMisclosure, limits.heightMisclosure);
-  const maxSpread = Math.max(limits.faceSpread, getLargestSpread(original));
+  const circle = key.startsWith('zenith') ? 'zenith' : 'angle';
   return (value) => {
     booked[key] = value;
     const changed = reduceSetup(booked, result.input.refractionCoefficient);
-    if (getLargestSpread(changed) > maxSpread) return null;
+    if (key !== 'distance' && !isWithinLimit(changed[circle]?.spread ?? 0, limits.faceSpread))
+      return null;
     const heightChange = (changed.heightDifference ?? 0) - (original.heightDifference ?? 0);
     if (holdsHeight && !isWithinLimit(heightMisclosure + heightChange, limits.heightMisclosure))
       return null;
@@ -109,16 +117,7 @@ function listCandidates(failed: FailedTraverse): BlunderCandidate[] {
         {
           rowIndex,
           columnKey: key,
-          label:
-            key === 'distance'
-              ? msg('Leg {rowNumber} {readingName}', {
-                  rowNumber: rowIndex + 1,
-                  readingName: READING_NAMES[key],
-                })
-              : msg('Setup {rowNumber} {readingName}', {
-                  rowNumber: rowIndex + 1,
-                  readingName: READING_NAMES[key],
-                }),
+          label: getReadingLabel(rowIndex, key),
           kind: key === 'distance' ? 'length' : 'angle',
           value,
           bestValue: findBestReading(failed, rowIndex, key, value),

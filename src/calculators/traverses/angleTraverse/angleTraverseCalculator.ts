@@ -5,6 +5,7 @@ import { findAngleBlunders } from './angleBlunders';
 import { ANGLE_TRAVERSE_FIELDS } from './angleTraverseFields';
 import { buildAngleTraverseReport } from './angleTraverseReport';
 import { computeAngleResult } from './computeAngleResult';
+import { findFaceBlunders } from './faceBlunders';
 
 export const angleTraverseCalculator = defineCalculator({
   type: 'angle-traverse',
@@ -16,8 +17,11 @@ export const angleTraverseCalculator = defineCalculator({
   fields: ANGLE_TRAVERSE_FIELDS,
   computeResult: computeAngleResult,
   buildReport: buildAngleTraverseReport,
-  findSuggestions: (result, _input, { tolerances }, draft) =>
-    findAngleBlunders(result, draft, tolerances),
+  findSuggestions: (result, _input, { tolerances }, draft) => {
+    const suggestions = findFaceBlunders(result, draft, tolerances);
+    if (suggestions.some(({ edits }) => edits.length > 0)) return suggestions;
+    return [...suggestions, ...findAngleBlunders(result, draft, tolerances)];
+  },
   example: {
     title: msg('Control loop from CP1'),
     texts: {

@@ -102,14 +102,19 @@ function buildFaceChecks({ setups }: AngleTraverse, limit: number): Check[] {
     return [];
   const spreads = setups.map(getLargestSpread);
   const value = computeMaximum(spreads, (spread) => spread);
+  const index = spreads.indexOf(value);
   const check = buildLimitCheck('face_spread', msg('Face spread'), 'smallAngle', { value, limit });
   return [
     {
       ...check,
-      detail: msg('{detail} (largest, at setup {number})', {
-        detail: check.detail,
-        number: spreads.indexOf(value) + 1,
-      }),
+      detail: msg(
+        '{detail} (largest, in the {isZenith, select, true {zenith} other {angle}} at setup {number})',
+        {
+          detail: check.detail,
+          isZenith: Math.abs(setups[index].zenith?.spread ?? 0) === value,
+          number: index + 1,
+        },
+      ),
     },
   ];
 }
