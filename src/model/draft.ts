@@ -56,6 +56,8 @@ const cellValueSchema = z.union([z.string(), z.boolean(), pointValueSchema]);
 const draftRowSchema = z.object({
   rowId: z.string(),
   cells: z.record(z.string(), cellValueSchema),
+  /** The pasted words that a row is to be filled in from, or that it assumes a value for. */
+  excerpt: z.optional(z.object({ status: z.enum(['unread', 'assumed']), text: z.string() })),
 });
 
 const tableValueSchema = z.object({ type: z.literal('table'), rows: z.array(draftRowSchema) });

@@ -14,7 +14,13 @@ import { formatTrimmed } from '@/quantities/formatNumber';
 import { type EntryFormat, METRES_PER_UNIT } from '@/quantities/units';
 
 import type { CalculatorDefinition, DraftTexts, PointTexts, RowTexts } from './definition';
-import type { ColumnField, Field, Fields, TableField } from './fields';
+import {
+  type ColumnField,
+  type Field,
+  type Fields,
+  type ProseSegment,
+  type TableField,
+} from './fields';
 
 export const BLANK_POINT: PointValue = { type: 'point', name: '', e: '', n: '', z: '', link: null };
 
@@ -109,7 +115,7 @@ function areValuesBlank(fields: Fields, values: Draft['values']): boolean {
 }
 
 export function isBlankRow(table: TableField, row: DraftRow): boolean {
-  return areValuesBlank(table.columns, row.cells);
+  return !row.excerpt && areValuesBlank(table.columns, row.cells);
 }
 
 export function isBlankDraft(fields: Fields, draft: Draft): boolean {
@@ -153,5 +159,15 @@ export function hasAngleField(scope: Scope): boolean {
     if (field.section && !isFieldVisible(field, scope)) return false;
     if (field.kind !== 'table') return isAngle(field);
     return listVisibleColumns(field, scope).some(([, column]) => isAngle(column));
+  });
+}
+
+/** An unread or assumed row keeps its words. */
+export function createProseRows(table: TableField, segments: readonly ProseSegment[]): DraftRow[] {
+  return segments.flatMap(({ cells, status, text }) => {
+    if (!cells) return [];
+    const row = createRow(table, cells);
+    if (status !== 'assumed' && status !== 'unread') return row;
+    return { ...row, excerpt: { status, text: text.replace(/\s+/g, ' ').trim() } };
   });
 }

@@ -19,7 +19,9 @@ export function setValue(draft: Draft, path: ValuePath, value: DraftValue): Draf
   if (path.length === 1) return { ...draft, values: { ...draft.values, [path[0]]: value } };
   const [tableKey, rowId, columnKey] = path;
   const rows = getRows(draft, tableKey).map((row) =>
-    row.rowId === rowId ? { rowId, cells: { ...row.cells, [columnKey]: value as CellValue } } : row,
+    row.rowId === rowId
+      ? { ...row, cells: { ...row.cells, [columnKey]: value as CellValue } }
+      : row,
   );
   return setRows(draft, tableKey, rows);
 }

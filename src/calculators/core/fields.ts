@@ -1,4 +1,4 @@
-import type { Label } from '@/core/message';
+import { type Label, type Message } from '@/core/message';
 import type { Quantity } from '@/core/quantity';
 import type { DatasetContents, DatasetKind } from '@/model/dataset';
 import type { SpatialPoint } from '@/model/geometry';
@@ -86,10 +86,26 @@ export function isNumberField(field: ColumnField): field is NumberField {
   return kind !== 'text' && kind !== 'choice' && kind !== 'toggle' && kind !== 'point';
 }
 
-/** A run of pasted prose: the row that was read from it, or null when it was not read. */
+/** A range of a segment's text: words that gave a value, or a figure that nothing accounts for. */
+export interface ProseHighlight {
+  start: number;
+  end: number;
+  isUsed: boolean;
+}
+
+/** A run of pasted prose, and what was read from it. */
 export interface ProseSegment {
   text: string;
-  cells: Record<string, string> | null;
+  /** In order of `start`. They can overlap. */
+  highlights: ProseHighlight[];
+  /**
+   * `assumed` is a row with a value that the text does not state, and `unread` a row for the user to
+   * fill in. `context` holds no row, and `omitted` holds rows that belong to something else.
+   */
+  status: 'read' | 'assumed' | 'unread' | 'context' | 'omitted';
+  /** Set for a row. */
+  cells?: Record<string, string>;
+  note?: Message;
 }
 
 /** Blank rows are skipped; error paths are mapped back to the rows on screen. */
@@ -146,7 +162,7 @@ type ValueOf<Definition extends Field> = Definition extends NumberField
             : Definition extends DatasetField
               ? InputDataset<Definition['datasetKind']>
               : Definition extends TableField
-                ? (InputOf<Definition['columns']> & { rowId: string })[]
+                ? (InputOf<Definition['columns']> & { rowId: string; isAssumed?: true })[]
                 : never;
 
 /** The parsed input of a field schema, in metres, square metres and degrees. */

@@ -104,6 +104,7 @@ function parseTable(
     const scope = { fields: table.columns, values: row.cells, parent };
     const parsedRow = parseScope(scope, [...path, index], state);
     parsedRow.rowId = row.rowId;
+    if (row.excerpt?.status === 'assumed') parsedRow.isAssumed = true;
     parsedRows.push(parsedRow);
   });
   if (parsedRows.length < table.minRows) {

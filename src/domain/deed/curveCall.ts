@@ -9,6 +9,9 @@ import type { Course } from '@/domain/geometry/course';
 /** Records state lengths to 0.01 ft or 0.01 m, so stated elements can differ by this many metres. */
 const ROUNDING_DISTANCE = 0.012;
 
+/** An arc this close to that of the stated central angle, in metres, is that arc rounded. */
+const ARC_ROUNDING = 0.005;
+
 /** Any two of `radius`, `arc`, `delta` and `chord` give the size. Without a bearing it is tangent. */
 export interface CurveCall {
   type: 'left' | 'right';
@@ -43,7 +46,9 @@ function solveSize({
   if (radius !== null && arc !== null) {
     if (arc >= 2 * Math.PI * radius)
       return createFailure('range', ['arc'], msg('Must be less than a full circle'));
-    return createSuccess({ radius, delta: arc / radius / RADIANS_PER_DEGREE });
+    const isRounded =
+      delta !== null && Math.abs(computeArcLength({ radius, sweep: delta }) - arc) <= ARC_ROUNDING;
+    return createSuccess({ radius, delta: isRounded ? delta : arc / radius / RADIANS_PER_DEGREE });
   }
   if (radius !== null && delta !== null) return createSuccess({ radius, delta });
   if (radius !== null && chord !== null) {

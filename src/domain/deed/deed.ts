@@ -121,3 +121,18 @@ export function computeBestRotation({ calls, path, closure }: Deed, callIndex: n
     computeBearing(start, end)
   );
 }
+
+/** The courses for display: an element that a call states is not replaced by its computed value. */
+export function listRecordCourses({ calls, courses }: Deed): Course[] {
+  return courses.map((course, index) => {
+    const call = calls[index];
+    if (call.type === 'line' || !course.curve) return course;
+    const { radius, sweep } = course.curve;
+    return {
+      bearing: course.bearing,
+      distance: call.chord ?? course.distance,
+      length: call.arc ?? course.length,
+      curve: { radius, sweep: call.delta === null ? sweep : Math.sign(sweep) * call.delta },
+    };
+  });
+}

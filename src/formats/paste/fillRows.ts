@@ -44,7 +44,7 @@ export function fillRows(
       if (slot?.part !== 'name' || hasCoordinates(slot.columnKey)) return;
       cells[slot.columnKey] = findPointValue(texts[index] ?? '') ?? cells[slot.columnKey];
     });
-    filledRows[startIndex + offset] = { rowId: row.rowId, cells };
+    filledRows[startIndex + offset] = { ...row, cells };
   });
   return filledRows;
 }

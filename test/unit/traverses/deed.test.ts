@@ -1,6 +1,11 @@
 import { deedCalculator } from '@/calculators/traverses/deed/deedCalculator';
 
-import { computeErrors, computeReport, createLinkedValue } from '../../support/traverses/reports';
+import {
+  computeErrors,
+  computeReport,
+  createLinkedValue,
+  formatText,
+} from '../../support/traverses/reports';
 
 const US_FEET = { format: { lengthUnit: 'us-ft', angleFormat: 'quadrant' } };
 /** A 150 × 200 rectangle with one corner rounded to a radius of 50. */
@@ -92,6 +97,23 @@ describe('record', () => {
   });
 });
 
+test('the elements that a curve states are reported as stated', () => {
+  const calls = createCalls({ elements: 'all', radius: '15.00', delta: '90', arc: '23.56' });
+  const { tables, report } = computeReport(
+    deedCalculator,
+    { calls, hasDescription: true },
+    US_FEET,
+  );
+  expect(tables.calls[1]).toMatchObject({
+    central_angle: 90,
+    record_bearing: 45,
+    arc_length: expect.closeTo(23.56, 9),
+  });
+  expect(formatText(report.passages[0].text, US_FEET.format)).toContain(
+    `a central angle of 90°00'00", an arc length of 23.560`,
+  );
+});
+
 describe('fit to monuments', () => {
   // The record's north is the grid's east. Corner 4 is 250 from corner 1, and is found at 250.1.
   const MONUMENTS = [
@@ -118,6 +140,17 @@ describe('fit to monuments', () => {
     expect(tables.monuments[1].residual).toBeCloseTo(0.05, 3);
     expect(report.points.map((point) => point.name)).toEqual(['C1', 'C2', 'C3', 'C4', 'C5']);
     expect(report.points[1].e - report.points[0].e).toBeCloseTo((150 * 0.9997 * 1200) / 3937, 6);
+  });
+
+  test('two swapped monuments fail the fit', () => {
+    const { checks } = computeFit([
+      { corner: '1', point: { e: '5005', n: '8149.9' } },
+      { corner: '2', point: { e: '5000', n: '8000' } },
+    ]);
+    expect(checks.monument_fit).toEqual({
+      isPassed: false,
+      detail: expect.stringContaining('swapped'),
+    });
   });
 
   test('a monument on the wrong corner fails the fit', () => {

@@ -8,7 +8,7 @@ import { computeReport, formatText } from '../../support/traverses/reports';
 const FORMAT = { angleFormat: 'quadrant', lengthUnit: 'us-ft', decimalSeparator: '.' };
 
 const readRows = (text, format = FORMAT) =>
-  readDescription(text, format).flatMap(({ cells }) => cells ?? []);
+  readDescription(text, format).flatMap(({ cells }) => (cells?.type ? cells : []));
 
 /** One string for each call: "bearing distance", or the turn and its named cells. */
 function readCalls(text, format) {
@@ -141,9 +141,9 @@ test.each([
   'along a non-tangent curve to the left having a radius of 50 feet, an arc length of 20 feet',
   'along a curve to the left having a radius of 50 feet',
 ])('unread: thence %s', (words) => {
-  expect(readDescription(`thence N 0° E 10 feet; thence ${words}`, FORMAT)[1]).toEqual({
+  expect(readDescription(`thence N 0° E 10 feet; thence ${words}`, FORMAT)[1]).toMatchObject({
     text: `thence ${words}`,
-    cells: null,
+    status: 'unread',
   });
 });
 
@@ -295,9 +295,14 @@ describe('abbreviated, scanned and old descriptions', () => {
     'S 60 E 475 varas to a stone 20 feet past the creek',
     'S 85 E 34 chains & 50 [illegible] to a hickory',
     'S 77 W, at 42 feet crossing a road, in all a distance of E4.5 feet',
-    'N 10 E 50 feet to a pipe; TH~NCE S 20 E along the fence for 30 feet',
-    'along a curve to the left of radius 20 feet, chord N 3 E 10 feet; TH~NCE N 18 W for 23 feet',
+    'N 10 E 50 feet to a pipe TH~NCE S 20 E along the fence for 30 feet',
+    'along a curve to the left of radius 20 feet, chord N 3 E 10 feet TH~NCE N 18 W for 23 feet',
     `N 27'5 1" E 150.00 feet`,
+    `N 10° 30" E 150.00 feet`,
+    'N 95° E 150.00 feet',
+    'N 10° E one hundred (110) feet',
+    'north by east 20 poles',
+    'South Ol West 250 feet',
     `N 89°27'51" E 1 50.00 feet`,
     `N 89°27'51" E, a distance of 1 50.00 feet`,
   ])('stays unread instead of being misread: thence %s', (words) => {

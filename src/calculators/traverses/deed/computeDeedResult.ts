@@ -13,11 +13,15 @@ import { findCrossings } from '@/domain/area/crossings';
 import { computeDeed, type Deed, type DeedCall } from '@/domain/deed/deed';
 import { type Monument, placeDeed, type Placement } from '@/domain/deed/monuments';
 import { isClosureAccepted } from '@/domain/traverse/closure';
+import { formatNameList } from '@/quantities/formatText';
 
 import { CALL_ELEMENT_NAMES, type DeedInput } from './deedFields';
 
 /** A deed that closes worse than 1:100 does not return to its beginning: its end is a corner. */
 const RETURN_DENOMINATOR = 100;
+
+/** In degrees. More than the declination of a magnetic bearing, outside polar regions. */
+const MAX_EXPECTED_ROTATION = 30;
 
 export interface FoundMonument extends Monument {
   name: string;
@@ -96,6 +100,23 @@ function describeDiscrepancies({ discrepancies }: Deed): Warning[] {
   );
 }
 
+function describeOrientation({ calls }: DeedInput, placement: Placement | null): Warning[] {
+  const numbers = calls.flatMap(({ isAssumed }, index) => (isAssumed ? String(index + 1) : []));
+  if (numbers.length > 0) {
+    const message = msg(
+      '{count, plural, one {The bearing of call {numbers} is assumed, so north is approximate} other {The bearings of calls {numbers} are assumed, so north, the angles between them and the area are approximate}}',
+      { count: numbers.length, numbers: formatNameList(numbers) },
+    );
+    return [{ code: 'assumedBearing', message }];
+  }
+  if (!placement || Math.abs(placement.rotation) <= MAX_EXPECTED_ROTATION) return [];
+  const message = msg(
+    'The monuments turn the record bearings by {rotation}. Check the corner numbers',
+    { rotation: { kind: 'angle', value: placement.rotation } },
+  );
+  return [{ code: 'largeRotation', message }];
+}
+
 export function computeDeedResult(
   input: DeedInput,
   { scale }: CalculationContext,
@@ -116,6 +137,7 @@ export function computeDeedResult(
   if (placement && !placement.ok) return placement;
   const warnings = [
     ...describeDiscrepancies(deed),
+    ...describeOrientation(input, placement?.value ?? null),
     ...(returnsToStart
       ? describeCrossings(
           cornerNames.map((name) => ({ name })),

@@ -5,6 +5,7 @@ import { createMarker, createPath } from '@/calculators/core/sketchParts';
 import { includeIf } from '@/core/lists';
 import { joinSentences, type Label, msg } from '@/core/message';
 import { computeMaximum } from '@/core/statistics';
+import { listRecordCourses } from '@/domain/deed/deed';
 import { compareMonuments, type Placement } from '@/domain/deed/monuments';
 import { writeDescription } from '@/domain/deed/writeDescription';
 import { computeSegmentArea } from '@/domain/geometry/arc';
@@ -24,10 +25,13 @@ import { drawMisclosure } from '../misclosureShapes';
 import type { DeedResult, FoundMonument } from './computeDeedResult';
 import type { DeedInput } from './deedFields';
 
+/** In degrees. Two swapped monuments fit exactly, with the figure turned by about 180°. */
+const MAX_ROTATION = 120;
+
 function buildCallTable({ deed, cornerNames, placement }: DeedResult): ReportTable {
   const { path } = placement ?? deed;
   const hasCurves = deed.courses.some((course) => course.curve);
-  return buildTable('calls', msg('Record calls'), deed.courses, [
+  return buildTable('calls', msg('Record calls'), listRecordCourses(deed), [
     [
       'line',
       msg('Call'),
@@ -50,12 +54,13 @@ function buildCallTable({ deed, cornerNames, placement }: DeedResult): ReportTab
       'segment_area',
       msg('Segment area'),
       'area',
-      ({ curve }) => curve && Math.abs(computeSegmentArea(curve)),
+      (_, index) => {
+        const { curve } = deed.courses[index];
+        return curve && Math.abs(computeSegmentArea(curve));
+      },
     ],
-    ...createPointColumns<Course>(
-      'delta',
-      [msg('Record ΔE'), msg('Record ΔN')],
-      ({ bearing, distance }) => computePolarPoint(ORIGIN, bearing, distance),
+    ...createPointColumns<Course>('delta', [msg('Record ΔE'), msg('Record ΔN')], (_, index) =>
+      computePolarPoint(ORIGIN, deed.courses[index].bearing, deed.courses[index].distance),
     ),
     ...createPointColumns(
       'end',
@@ -148,6 +153,13 @@ function buildFitChecks({ deed, monuments, placement }: DeedResult, denominator:
     value: findLargestResidual(held, placement),
     limit: deed.closure.totalLength / denominator,
   });
+  if (Math.abs(placement.rotation) > MAX_ROTATION) {
+    const detail = msg(
+      'The figure is turned by {rotation}. The monuments may be swapped, or the bearings reversed',
+      { rotation: { kind: 'angle', value: placement.rotation } },
+    );
+    return [{ ...check, isPassed: false, detail }];
+  }
   const detail = check.isPassed
     ? msg('Off by up to {residual}', { residual: check.detail })
     : msg('Off by up to {residual}. Check the corner numbers', { residual: check.detail });
@@ -238,7 +250,7 @@ export function buildDeedReport(
   { tolerances }: CalculationContext,
 ): Omit<Report, 'warnings' | 'suggestions' | 'levels'> {
   const { deed, cornerNames, monuments, placement, scaleFactor } = result;
-  const { closure, courses, area } = deed;
+  const { closure, area } = deed;
   const fit = monuments.length > 1 ? placement : null;
   const [precision, misclosure] = buildClosureHeadline(closure);
   const start = placement?.path[0] ?? null;
@@ -263,7 +275,13 @@ export function buildDeedReport(
           {
             key: 'description',
             title: msg('Description'),
-            text: writeDescription({ start, cornerNames, courses, area, scaleFactor }),
+            text: writeDescription({
+              start,
+              cornerNames,
+              courses: listRecordCourses(deed),
+              area,
+              scaleFactor,
+            }),
           },
         ]
       : [],

@@ -214,6 +214,7 @@ export function TableInput({
           table={table}
           reader={table.proseReader}
           onAddRows={editor.addRows}
+          onReplaceRows={rows.some((row) => !isBlankRow(table, row)) ? editor.replaceRows : null}
           onClose={closeSheet}
         />
       )}

@@ -20,6 +20,7 @@ import { CellInput } from '../inputs/CellInput';
 import { ErrorAnchor } from '../inputs/ErrorAnchor';
 import { useInputEnvironment } from '../inputs/inputContext';
 import { getLabelledWidth, getSlotStyle, getSlotWidth, SLOT_GAP } from '../inputs/slotLayout';
+import { RowExcerpt } from './RowExcerpt';
 import type { TableLayout } from './useTableLayout';
 
 export interface FocusedCell {
@@ -140,6 +141,7 @@ export const TableRow = memo(function TableRow({
 
   return (
     <ErrorAnchor firstError={findFirstError(errors)} style={!isGrid && styles.labelledRow}>
+      <RowExcerpt tableKey={tableKey} table={table} row={row} />
       <View ref={ref} collapsable={false} style={styles.row}>
         <RowButton rowName={rowName} rowIndex={rowIndex} onOpenMenu={onOpenMenu} />
         <View style={[styles.cells, !isGrid && styles.wrappingCells]}>

@@ -33,6 +33,8 @@ export interface TableEditor {
   /** Returns false when the table is full. */
   addBlankRow: (index: number) => boolean;
   addRows: (rows: DraftRow[]) => void;
+  /** Replaces all rows, and offers Undo. */
+  replaceRows: (rows: DraftRow[]) => void;
   deleteRow: (index: number) => void;
   moveRow: (index: number, newIndex: number) => void;
   /** Pastes from `cell` on, or after the last filled row. */
@@ -91,6 +93,13 @@ export function useTableEditor(
     addBlankRow: (index) => writeRows(insertRow(readRows(), index, createRow(table)), index),
     addRows: (rows) =>
       void writeRows(appendRows(table, readRows(), rows), findAppendIndex(table, readRows())),
+    replaceRows: (rows) => {
+      const previousRows = readRows();
+      if (!writeRows(rows, 0)) return;
+      showDraftUndoToast(t('{tableLabel} replaced', { tableLabel: table.label }), () =>
+        writeRows(previousRows, 0),
+      );
+    },
     deleteRow: (index) => {
       const row = readRows()[index];
       writeRows(removeRow(readRows(), index), index);

@@ -1,120 +1,83 @@
-import { computeSinCos } from '@/core/angles';
+import { computeSinCos, normalizeSignedAngle } from '@/core/angles';
+import { resolveCurveCall } from '@/domain/deed/curveCall';
+import type { Course } from '@/domain/geometry/course';
 import { formatEntry } from '@/quantities/formatEntry';
-import { parseEntry } from '@/quantities/parseEntry';
 import type { EntryFormat } from '@/quantities/units';
 
-import { COMPASS_POINT, findCompassBearing } from './compassWords';
-import { type Clause, getTokenValue } from './tokenizeClause';
+import {
+  type CallContext,
+  type Cells,
+  type ParsedCall,
+  parseText,
+  parseToken,
+  readBearingText,
+} from './callContext';
+import { COMPASS_POINT, findCompassBearing, isTowards } from './compassWords';
+import { type CurveElements, readCurveElements } from './curveElements';
 
 type Turn = 'left' | 'right';
 
-type Element =
-  | 'radius'
-  | 'arc'
-  | 'delta'
-  | 'chord'
-  | 'chordBearing'
-  | 'tangentBearing'
-  | 'tangentLength'
-  | 'toCentre'
-  | 'fromCentre'
-  | 'radial';
-
-type Elements = Partial<Record<Element, string>>;
-
-export interface CurveContext {
-  /** The end of the previous clause, which can introduce the curve. */
-  introduction: Clause | null;
-  previousCells: Record<string, string> | null;
-  /** The direction in which the previous call ends. */
-  entryBearing: number | null;
-  format: EntryFormat;
-}
-
-const LENGTH = String.raw`(?:of |is |being )?([LN]\d+)`;
-const BEARING = String.raw`(?:[a-z]+ ){0,9}([BA]\d+)`;
-const FOLLOWING_LENGTH = String.raw`(?: (?:and |for |with )?(?:a )?(?:(?:distance|length) (?:of )?)?([LN]\d+))?`;
-
-/** Each pattern removes its match, so the labelled forms come before the general ones. */
-const ELEMENT_PATTERNS = (
-  [
-    [String.raw`(?:angle|delta|δ|\bd) (?:of |is )?(A\d+)`, 'delta'],
-    [
-      String.raw`(?:cent(?:er|re)|radius point) (?:[a-z]+ ){0,4}(?:bears|lies|bearing) (B\d+)${FOLLOWING_LENGTH}`,
-      'toCentre',
-      'radius',
-    ],
-    [String.raw`(?:radius|\brad\.?|\br) (?:length |distance |of which )?${LENGTH}`, 'radius'],
-    [String.raw`(L\d+) radius`, 'radius'],
-    [
-      String.raw`radial (?:line |bearing )?(?:from (?:said|which|this) point|to (?:the|its) cent(?:er|re)|in\b) ${BEARING}`,
-      'toCentre',
-    ],
-    [
-      String.raw`(?:radial (?:line |bearing )?to|to which (?:point |beginning )?a radial) ${BEARING}`,
-      'fromCentre',
-    ],
-    [String.raw`radial ${BEARING}`, 'radial'],
-    [String.raw`tangent (?:which |that )?(?:bearing|bears) (?:of )?(B\d+)`, 'tangentBearing'],
-    [String.raw`(?:tangent|\bt) (?:length |distance )?(?:of )?(L\d+)`, 'tangentLength'],
-    [
-      String.raw`(?:chord|\bch?|\blc|\bcd) (?:length |distance )?${LENGTH}(?: (?:[a-z]+ ){0,4}(B\d+))?`,
-      'chord',
-      'chordBearing',
-    ],
-    [String.raw`(?:chord|\bcb|\bchb?) ${BEARING}${FOLLOWING_LENGTH}`, 'chordBearing', 'chord'],
-    [String.raw`(B\d+) (?:a distance of )?(L\d+) \(?chord`, 'chordBearing', 'chord'],
-    [String.raw`(?:\barc|\bl) (?:length |distance )?${LENGTH}`, 'arc'],
-    [String.raw`(?:length|distance) ${LENGTH}`, 'arc'],
-    [String.raw`(L\d+)(?! wide| roadway|\d)`, 'arc'],
-    [String.raw`(A\d+)`, 'delta'],
-  ] satisfies [string, ...Element[]][]
-).map(([source, ...elements]) => ({ pattern: new RegExp(source), elements }));
-
-const FOLLOWING_COURSE = /B\d+.*; (?:(?!chord|\bc[bh]|bear)[^B;])*B\d+ [^B]*L\d/;
-const CONCAVITY = new RegExp(`concaved? (?:to(?:wards?)? )?(?:the )?${COMPASS_POINT}`);
+const CONCAVITY = new RegExp(
+  `(?:concaved?|convex) (?:to(?:wards?)? )?(?:the )?${COMPASS_POINT}[a-z]*`,
+);
 const HEADING = new RegExp(
-  `(?:^|\\b(?:thence|run|running|continue|continuing|in an?) )${COMPASS_POINT}|${COMPASS_POINT}(?:erly)? (?:L\\d+ )?along`,
+  `(?:^|\\b(?:run|running|continue|continuing|in an?) )${COMPASS_POINT}|${COMPASS_POINT}(?:erly)? (?:L\\d+ )?along`,
 );
 const TURN =
   /\b(?:to the|curve|curving|arc) (left|right)\b|\b(left|right)(?:[ -]hand)? curve|\b(counter|anti)?[ -]?clockwise/;
-/** A compass point that is nearer than about 20° to the heading does not tell the side. */
-const MIN_SIDE_SINE = 0.35;
+const CHORD_DEFLECTION = /chord (?:[a-z]+ ){0,3}deflect[^;]{0,40}?\b(left|right)\b/;
+/** In degrees. Covers a chord bearing that is rounded to the minute, and a short chord to 0.01. */
+const TANGENCY_TOLERANCE = 0.1;
 
-function readElements(clause: Clause): { elements: Elements; remainder: string } {
-  const found: Elements = {};
-  let remainder = clause.text;
-  for (const { pattern, elements } of ELEMENT_PATTERNS) {
-    const match = pattern.exec(remainder);
-    if (!match) continue;
-    remainder = remainder.replace(match[0], '|');
-    elements.forEach((element, index) => {
-      if (match[index + 1]) found[element] ??= getTokenValue(clause, match[index + 1]);
-    });
-  }
-  return { elements: found, remainder };
+/** The course of a curved call; null when its cells do not give one. */
+export function resolveCurveCells(
+  cells: Cells,
+  entryBearing: number | null,
+  format: EntryFormat,
+): Course | null {
+  const course = resolveCurveCall(
+    {
+      type: cells.type as Turn,
+      radius: parseText(cells.radius, 'length', format) || null,
+      arc: parseText(cells.arc, 'length', format) || null,
+      delta: parseText(cells.delta, 'angle', format) || null,
+      chord: parseText(cells.chord, 'length', format) || null,
+      chordBearing: parseText(cells.chordBearing, 'bearing', format),
+      radialBearing: parseText(cells.radialBearing, 'bearing', format),
+      extent: null,
+    },
+    entryBearing,
+  );
+  return course.ok ? course.value : null;
 }
 
-function parseBearingText(text: string | undefined, format: EntryFormat): number | null {
-  const reading = parseEntry(text ?? '', 'bearing', format);
-  return reading.ok ? reading.value : null;
+function parseBearing(token: string | undefined, context: CallContext): number | null {
+  return parseText((token && readBearingText(token, context)) ?? '', 'bearing', context.format);
 }
 
 /** Deeds state a radial line in either direction, so a stated concavity overrides its wording. */
 function findCentreBearing(
-  { toCentre, fromCentre, radial }: Elements,
+  { toCentre, fromCentre, radial }: CurveElements,
   concavity: number | null,
-  format: EntryFormat,
+  context: CallContext,
 ): number | null {
-  const bearing = parseBearingText(toCentre ?? fromCentre ?? radial, format);
+  const bearing = parseBearing(toCentre ?? fromCentre ?? radial, context);
   if (bearing === null || toCentre) return bearing;
   if (concavity !== null)
     return computeSinCos(bearing - concavity).cos >= 0 ? bearing : bearing + 180;
   return fromCentre ? bearing + 180 : null;
 }
 
+/** The compass bearing towards the centre. */
+function findConcavity(text: string): number | null {
+  const bearing = findCompassBearing(text, CONCAVITY);
+  return bearing !== null && CONCAVITY.exec(text)?.[0].startsWith('convex')
+    ? bearing + 180
+    : bearing;
+}
+
 function findStatedTurn(text: string, previousTurn: string | undefined): Turn | null {
-  const match = TURN.exec(text);
+  const match = TURN.exec(text.replace(CHORD_DEFLECTION, ''));
   if (match) return (match[1] ?? match[2] ?? (match[3] ? 'left' : 'right')) as Turn;
   if (previousTurn !== 'left' && previousTurn !== 'right') return null;
   if (/\breverse/.test(text)) return previousTurn === 'left' ? 'right' : 'left';
@@ -123,55 +86,109 @@ function findStatedTurn(text: string, previousTurn: string | undefined): Turn | 
 
 function findSide(heading: number | null, towardsCentre: number | null): Turn | null {
   if (heading === null || towardsCentre === null) return null;
-  const { sin } = computeSinCos(towardsCentre - heading);
-  if (Math.abs(sin) < MIN_SIDE_SINE) return null;
-  return sin > 0 ? 'right' : 'left';
+  if (isTowards(heading + 90, towardsCentre)) return 'right';
+  return isTowards(heading - 90, towardsCentre) ? 'left' : null;
 }
 
-/** The cells of a curved call; null when the words do not fix its size, turn and direction. */
-export function readCurve(clause: Clause, context: CurveContext): Record<string, string> | null {
-  const { introduction, previousCells, entryBearing, format } = context;
-  const own = readElements(clause);
-  // A further bearing and length are a straight call whose "thence" is missing or damaged.
-  if (own.elements.chordBearing && FOLLOWING_COURSE.test(clause.text)) return null;
+/** The turn with which a tangent curve of the size in `cells` has their chord bearing. */
+function findTangentTurn(cells: Cells, { entryBearing, format }: CallContext): Turn | null {
+  const chordBearing = parseText(cells.chordBearing, 'bearing', format);
+  const isMatch = (type: Turn): boolean => {
+    const course = resolveCurveCells({ ...cells, type, chordBearing: '' }, entryBearing, format);
+    return (
+      course !== null &&
+      chordBearing !== null &&
+      Math.abs(normalizeSignedAngle(course.bearing - chordBearing)) < TANGENCY_TOLERANCE
+    );
+  };
+  const turns = (['left', 'right'] as const).filter(isMatch);
+  return turns.length === 1 ? turns[0] : null;
+}
+
+/** Undefined when the text states none, and null when it states one that cannot be read. */
+function readChordBearing(
+  text: string,
+  elements: CurveElements,
+  context: CallContext,
+): string | null | undefined {
+  if (elements.chordBearing) return readBearingText(elements.chordBearing, context);
+  if (!elements.chordDeflection) return undefined;
+  const side = CHORD_DEFLECTION.exec(text)?.[1];
+  const angle = parseToken(elements.chordDeflection, 'angle', context);
+  // After a curve, the "previous course" can be its chord or its tangent.
+  const { entryBearing, previousCells, format } = context;
+  if (!side || angle === null || entryBearing === null || previousCells?.type !== 'line')
+    return null;
+  return formatEntry(entryBearing + (side === 'right' ? angle : -angle), 'bearing', format);
+}
+
+/** The elements of the clause and its introduction, and the figures that are none of them. */
+function collectElements(
+  clauseText: string,
+  { introduction, tokens }: CallContext,
+): { elements: CurveElements; unusedTokens: string[] } {
+  const own = readCurveElements(clauseText);
+  const introduced = readCurveElements(introduction).elements;
   // An unlabelled length in the introduction belongs to the description of the corner.
-  const introduced = introduction ? readElements(introduction).elements : {};
-  if (!/\barc (?:length|distance)/.test(introduction?.text ?? '')) delete introduced.arc;
+  if (!/\b(?:arc|length)\b(?! of an? )/.test(introduction)) delete introduced.arc;
   const elements = { ...introduced, ...own.elements };
-  const text = `${clause.text} | ${introduction?.text ?? ''}`;
+  if (elements.chord)
+    elements.chordBearing ??= own.otherTokens.find((token) => token.startsWith('B'));
+  const getValue = (token: string | undefined): string | undefined =>
+    token && tokens.getFigure(token).value;
+  const values = new Set(Object.values(elements).map(getValue));
+  const candidates = [...own.otherTokens, ...Object.values(introduced)];
+  return { elements, unusedTokens: candidates.filter((token) => !values.has(getValue(token))) };
+}
+
+/** A curved call; null when the words do not fix its size, turn and direction. */
+export function readCurve(clauseText: string, context: CallContext): ParsedCall | null {
+  const { introduction, previousCells, entryBearing, format, tokens } = context;
+  const { elements, unusedTokens } = collectElements(clauseText, context);
+  const text = `${clauseText} | ${introduction}`;
+  const cells: Cells = {};
   const continuesCurve =
     !introduction &&
     !elements.radius &&
     /\b(?:said|same) curve/.test(text) &&
     previousCells?.radius;
-  if (continuesCurve) elements.radius = previousCells.radius;
-  const unlabelledBearing = /B\d+/.exec(own.remainder)?.[0];
-  if (unlabelledBearing && elements.chord)
-    elements.chordBearing ??= getTokenValue(clause, unlabelledBearing);
+  if (continuesCurve) cells.radius = previousCells.radius;
+  for (const key of ['radius', 'arc', 'delta', 'chord'] as const) {
+    if (elements[key]) cells[key] = tokens.getFigure(elements[key]).value;
+  }
+  const chordBearing = readChordBearing(text, elements, context);
+  if (Object.keys(cells).length < 2 || chordBearing === null || /\bspiral/.test(clauseText))
+    return null;
+  if (chordBearing) cells.chordBearing = chordBearing;
 
-  const { radius, arc, delta, chord, chordBearing } = elements;
-  const concavity = findCompassBearing(text, CONCAVITY);
-  const statedCentre = findCentreBearing(elements, concavity, format);
-  const tangentBearing = parseBearingText(elements.tangentBearing, format);
+  const concavity = findConcavity(text);
+  const statedCentre = findCentreBearing(elements, concavity, context);
+  const tangentBearing = parseBearing(elements.tangentBearing, context);
+  const { radial, toCentre, fromCentre } = elements;
   const isTangent =
-    !/\b(?:no[nt][ -]?tangent|cusp)/.test(text) && !unlabelledBearing && !elements.radial;
+    !/\b(?:no[nt][ -]?tangent|cusp)/.test(text) &&
+    !(radial ?? toCentre ?? fromCentre ?? elements.tangentBearing);
   const turn =
     findStatedTurn(continuesCurve ? `${text} compound` : text, previousCells?.type) ??
-    findSide(parseBearingText(chordBearing, format), concavity ?? statedCentre) ??
-    findSide(findCompassBearing(clause.text, HEADING), concavity ?? statedCentre) ??
-    findSide(tangentBearing ?? (isTangent ? entryBearing : null), statedCentre ?? concavity);
+    findSide(parseText(chordBearing, 'bearing', format), concavity ?? statedCentre) ??
+    findSide(findCompassBearing(clauseText, HEADING), concavity ?? statedCentre) ??
+    findSide(tangentBearing ?? (isTangent ? entryBearing : null), statedCentre ?? concavity) ??
+    findTangentTurn(cells, context);
   if (!turn) return null;
 
   const centre =
     statedCentre ??
     (tangentBearing === null ? null : tangentBearing + (turn === 'right' ? 90 : -90));
   if (!chordBearing && centre === null && !isTangent) return null;
-  const radialBearing =
-    centre === null || chordBearing ? undefined : formatEntry(centre, 'bearing', format);
-  if ([radius, arc, delta, chord].filter(Boolean).length < 2) return null;
-  const hasDetails = delta || chord || chordBearing || radialBearing;
-  const cells: Record<string, string> = { type: turn, elements: hasDetails ? 'all' : 'tangent' };
-  const values = { radius, arc, delta, chord, chordBearing, radialBearing };
-  for (const [key, value] of Object.entries(values)) if (value) cells[key] = value;
-  return cells;
+  if (!chordBearing && centre !== null)
+    cells.radialBearing = formatEntry(centre, 'bearing', format);
+  const hasDetails = Object.keys(cells).some((key) => key !== 'radius' && key !== 'arc');
+  return {
+    cells: { type: turn, elements: hasDetails ? 'all' : 'tangent', ...cells },
+    usedTokens: Object.values(elements).filter(Boolean),
+    usedPhrases: [
+      (TURN.exec(text) ?? CONCAVITY.exec(text) ?? /\b(?:reverse|compound)/.exec(text))?.[0],
+    ],
+    unusedTokens,
+  };
 }

@@ -1,142 +1,52 @@
-import type { ProseSegment } from '@/calculators/core/fields';
-import { resolveCurveCall } from '@/domain/deed/curveCall';
-import { computeExitBearing } from '@/domain/geometry/course';
+import type { ProseHighlight, ProseSegment } from '@/calculators/core/fields';
+import { msg } from '@/core/message';
 import { formatEntry } from '@/quantities/formatEntry';
-import { type EntryKind, parseEntry } from '@/quantities/parseEntry';
 import type { EntryFormat } from '@/quantities/units';
 
-import { type CurveContext, readCurve } from './readCurve';
-import { readLine } from './readLine';
-import { splitClauses } from './splitClauses';
-import { type Clause, tokenizeClause } from './tokenizeClause';
+import type { Cells } from './callContext';
+import { isRead, type ParsedClause, readClauses } from './readClauses';
+import { findArrival, MAX_CLAUSE_LENGTH, OPENING } from './splitClauses';
+import { type TokenizedText, tokenizeText } from './tokenizeText';
 
-type Cells = Record<string, string>;
+/** Starts another parcel, an exception or an easement. */
+const NEXT_PARCEL = new RegExp(
+  `${OPENING.source}(?! (?:at )?(?:said|this|that|the said) )|\\b(?:containing|contains|except(?:ing)?|together with|subject to|reserving)\\b`,
+);
 
-interface ReadClause extends ProseSegment {
-  /** The tokenized text. */
-  words: string;
-  entryBearing: number | null;
-}
-
-const OPENING =
-  /\b(?:commenc(?:e|ing)|(?<!of )begin(?:ning)? (?:at|on|in|for)|start(?:ing)? (?:at|from))\b/;
-const ARRIVAL =
-  /\b(?:to|being|is|for|at|and|as) (?:also )?(?:the |a |said )?(true |real |actual )?(?:(?:point|place) (?:(?:and|or) place )?of (true )?(?:beginning|commencement)|p\.?o\.?b\b|beginning(?! of))/;
-/** The words with which the end of one call introduces the curve of the next. */
-const CURVE_INTRODUCTION =
-  /\b(?:(?:beginning|start|point|cusp|p\.?c\.?|being|lying|is) (?:of|on|in|for)|to|with) (?:the arc of )?an? (?:[\w-]+ ){0,4}(?:curve|circle)|\bpoint of (?:[a-z-]+ )?curv/g;
-/** References to a curve in a straight call. */
-const CURVE_REFERENCE =
-  /\b(?:(?:tangent|radial(?:ly)?) (?:to|with|from)|leaving|(?:end|tangency) of) (?:the |said )(?:[a-z-]+ ){0,2}(?:curve|arc)/g;
-const CURVE_WORD = /\b(?:curv|arc\b|radius|chord|r [LN]\d)/;
-
-/** Scanned text can hold a space inside a number, as in `27'5 1"` or `1 50.00 feet`. */
-function hasSplitNumber(prose: string, call: Clause): boolean {
-  return /['′’] ?\d \d["″”]/.test(prose) || /(?:B\d+|distance(?: of)?) N\d+ L\d/.test(call.text);
-}
-
-/** Separates the call from the description of its start and the introduction of the next curve. */
-function divideClause({ text, values }: Clause): { call: Clause; introduction: Clause | null } {
-  const isOpening = !text.startsWith('then') && OPENING.test(text);
-  const runIndex = isOpening ? text.search(/\brun(?:s|ning)?\b/) : 0;
-  const valueIndex = runIndex < 0 ? -1 : text.search(/L\d/);
-  const next = [...text.matchAll(CURVE_INTRODUCTION)].find(
-    (match) =>
-      match.index > valueIndex &&
-      (isOpening || /\bto\b/.test(text.slice(Math.max(0, valueIndex), match.index + 3))),
-  );
-  return {
-    call: { text: runIndex < 0 ? '' : text.slice(runIndex, next?.index), values },
-    introduction: next ? { text: text.slice(next.index), values } : null,
-  };
-}
-
-/** The direction at the end of a call; null when its cells do not give one. */
-function findExitBearing(cells: Cells, { entryBearing, format }: CurveContext): number | null {
-  const parseCell = (key: string, kind: EntryKind): number | null => {
-    const reading = parseEntry(cells[key] ?? '', kind, format);
-    return reading.ok ? reading.value : null;
-  };
-  if (cells.type !== 'left' && cells.type !== 'right') return parseCell('bearing', 'bearing');
-  const course = resolveCurveCall(
-    {
-      type: cells.type,
-      radius: parseCell('radius', 'length') || null,
-      arc: parseCell('arc', 'length') || null,
-      delta: parseCell('delta', 'angle') || null,
-      chord: parseCell('chord', 'length') || null,
-      chordBearing: parseCell('chordBearing', 'bearing'),
-      radialBearing: parseCell('radialBearing', 'bearing'),
-      extent: null,
-    },
-    entryBearing,
-  );
-  return course.ok ? computeExitBearing(course.value) : null;
-}
-
-function readClauses(text: string, format: EntryFormat): ReadClause[] {
-  let context: CurveContext = {
-    introduction: null,
-    previousCells: null,
-    entryBearing: null,
-    format,
-  };
-  return splitClauses(text).map((part) => {
-    const clause = tokenizeClause(part, format);
-    const { call, introduction } = divideClause(clause);
-    const { entryBearing } = context;
-    const isCurve = CURVE_WORD.test(call.text.replace(CURVE_REFERENCE, ''));
-    const readCells = isCurve ? readCurve(call, context) : readLine(call, entryBearing, format);
-    const cells = hasSplitNumber(part, call) ? null : readCells;
-    // Words without a value, such as "thence the following courses", do not break the sequence.
-    if (cells || introduction || /[BAL]\d|\bto\b/.test(clause.text)) {
-      context = {
-        introduction,
-        previousCells: cells,
-        entryBearing: cells && findExitBearing(cells, context),
-        format,
-      };
-    }
-    return { text: part, cells, words: clause.text, entryBearing };
-  });
-}
-
-/** The range of clauses that bound the first parcel, after any tie from a point of commencement. */
-function findBoundaryRange(clauses: readonly ReadClause[]): { first: number; last: number } {
-  const findArrival = (fromIndex: number): number => {
-    const index = clauses.findIndex(
-      ({ words, cells }, position) =>
-        position >= fromIndex && (cells || words.startsWith('then')) && ARRIVAL.test(words),
-    );
-    return index < 0 ? clauses.length - 1 : index;
-  };
-  const arrivalIndex = findArrival(0);
-  const next = clauses[arrivalIndex + 1];
-  const arrival = next && ARRIVAL.exec(clauses[arrivalIndex].words);
+/** The clauses that bound the first parcel, after any tie from a point of commencement. */
+function findBoundaryRange(clauses: readonly ParsedClause[]): { first: number; last: number } {
+  const arrivals: { index: number; isTrue: boolean }[] = [];
+  let lastCourseIndex = -1;
+  for (const [index, { text, isCourse }] of clauses.entries()) {
+    const arrival = isCourse ? findArrival(text.slice(0, MAX_CLAUSE_LENGTH)) : null;
+    const isAfterArrival = lastCourseIndex === arrivals.at(-1)?.index;
+    if (isAfterArrival && NEXT_PARCEL.test(text.slice(0, arrival?.start).split(/[BAL]\d/, 1)[0]))
+      break;
+    if (isCourse) lastCourseIndex = index;
+    if (!arrival) continue;
+    arrivals.push({ index, isTrue: arrival.isTrue });
+    if (OPENING.test(text.slice(arrival.end))) break;
+  }
+  const [firstArrival, secondArrival] = arrivals;
+  if (!firstArrival) return { first: 0, last: clauses.length - 1 };
+  const hasCommencement = clauses
+    .slice(0, firstArrival.index + 1)
+    .some(({ text }) => /\b(?:commenc|start)/.test(text));
   const isTie =
-    arrival &&
-    (arrival[1] ||
-      arrival[2] ||
-      clauses.slice(0, arrivalIndex + 1).some(({ words }) => /\b(?:commenc|start)/.test(words))) &&
-    !OPENING.test(arrival.input.slice(arrival.index)) &&
-    (next.cells || next.words.startsWith('then'));
+    firstArrival.index < lastCourseIndex &&
+    (firstArrival.isTrue || hasCommencement || secondArrival);
   return isTie
-    ? { first: arrivalIndex + 1, last: findArrival(arrivalIndex + 1) }
-    : { first: 0, last: arrivalIndex };
+    ? { first: firstArrival.index + 1, last: secondArrival?.index ?? clauses.length - 1 }
+    : { first: 0, last: firstArrival.index };
 }
 
 /**
- * A tangent curve in the table follows the row above it. When that is not the call before it in the
- * text, the curve needs its own direction, or stays unread.
+ * A tangent curve in the table follows the row above it, so as the first row it needs its own
+ * direction. Without one, the calculator asks for its chord bearing.
  */
-function detachCurve(
-  { cells, entryBearing }: ReadClause,
-  isFirstRow: boolean,
-  format: EntryFormat,
-): Cells | null {
-  if (!cells || cells.type === 'line' || cells.chordBearing || cells.radialBearing) return cells;
-  // The calculator asks for the chord bearing of a first call.
-  if (entryBearing === null) return isFirstRow ? { ...cells, elements: 'all' } : null;
+function orientFirstCurve(cells: Cells, entryBearing: number | null, format: EntryFormat): Cells {
+  if (cells.type === 'line' || cells.chordBearing || cells.radialBearing) return cells;
+  if (entryBearing === null) return { ...cells, elements: 'all' };
   const radialBearing = entryBearing + (cells.type === 'right' ? 90 : -90);
   return {
     ...cells,
@@ -145,17 +55,65 @@ function detachCurve(
   };
 }
 
-/** Reads the calls of an English metes-and-bounds description. */
-export function readDescription(text: string, format: EntryFormat): ProseSegment[] {
-  const clauses = readClauses(text, format);
-  const { first, last } = findBoundaryRange(clauses);
-  const segments: ProseSegment[] = [];
-  clauses.forEach((clause, index) => {
-    const previous: ProseSegment | undefined = segments[segments.length - 1];
-    let cells = index >= first && index <= last ? clause.cells : null;
-    if (cells && !previous?.cells) cells = detachCurve(clause, segments.length <= 1, format);
-    if (!cells && previous && !previous.cells) previous.text += clause.text;
-    else segments.push({ text: clause.text, cells });
+/** In source positions. The words of a curve can be in `previous`, which introduces it. */
+function listHighlights(
+  tokens: TokenizedText,
+  clause: ParsedClause,
+  previous: ParsedClause = clause,
+): ProseHighlight[] {
+  const { call } = clause;
+  const highlightToken = (token: string, isUsed: boolean): ProseHighlight => {
+    const { start, end } = tokens.getFigure(token);
+    return { start, end, isUsed };
+  };
+  if (!call) return [];
+  if (call.unusedTokens.length > 0)
+    return call.unusedTokens.map((token) => highlightToken(token, false));
+  const phraseHighlights = call.usedPhrases.flatMap((words) => {
+    const phrase = words?.trim();
+    const owner = phrase && [clause, previous].find(({ text }) => text.includes(phrase));
+    if (!owner) return [];
+    const start = owner.textStart + owner.text.indexOf(phrase);
+    return { ...tokens.mappedText.getSourceRange(start, start + phrase.length), isUsed: true };
   });
-  return segments;
+  return [...call.usedTokens.map((token) => highlightToken(token, true)), ...phraseHighlights];
+}
+
+/** Reads the calls of an English metes-and-bounds description. */
+export function readDescription(source: string, format: EntryFormat): ProseSegment[] {
+  const tokens = tokenizeText(source, format);
+  const clauses = readClauses(tokens, format);
+  const { first, last } = findBoundaryRange(clauses);
+  const firstRowIndex = clauses.findIndex(({ isCourse }, index) => isCourse && index >= first);
+  const starts = clauses.map(({ start }, index) =>
+    index === 0 ? 0 : tokens.mappedText.getSourceRange(start).start,
+  );
+  const highlightLists = clauses.map((clause, index) =>
+    index >= first && index <= last ? listHighlights(tokens, clause, clauses[index - 1]) : [],
+  );
+  return clauses.map(({ isCourse, call, entryBearing }, index): ProseSegment => {
+    const offset = starts[index];
+    const text = source.slice(offset, starts[index + 1]);
+    const highlights = highlightLists
+      .slice(index, index + 2)
+      .flat()
+      .map(({ start, end, isUsed }) => ({ start: start - offset, end: end - offset, isUsed }))
+      .filter(({ start }) => start >= 0 && start < text.length)
+      .sort((one, other) => one.start - other.start);
+    const segment = { text, highlights };
+    if (!isCourse) return { ...segment, status: 'context' };
+    if (index < first)
+      return { ...segment, status: 'context', note: msg('Tie to the point of beginning') };
+    if (index > last) {
+      return {
+        ...segment,
+        status: 'omitted',
+        note: msg('After the return to the point of beginning. Check another parcel on its own.'),
+      };
+    }
+    if (!isRead(call)) return { ...segment, status: 'unread', cells: {} };
+    const cells =
+      index === firstRowIndex ? orientFirstCurve(call.cells, entryBearing, format) : call.cells;
+    return { ...segment, status: call.isAssumed ? 'assumed' : 'read', cells, note: call.note };
+  });
 }
