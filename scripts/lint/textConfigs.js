@@ -3,6 +3,7 @@ const validMessage = require('./validMessage');
 
 /** Files whose words are data: the content of a project, or vocabulary that input is matched with. */
 const DATA_FILES = [
+  'src/formats/codes/libraryColumns.ts',
   'src/domain/fieldCodes/defaultLibrary.ts',
   'src/calculators/traverses/deed/prose/*.ts',
   'src/domain/{alignment/keyPoints,curves/curveSetOut,geodesy/catalogue/searchCatalogue}.ts',

@@ -30,6 +30,8 @@ export const usedContextSchema = z.object({
   scale: z.nullable(
     z.object({ basis: distanceBasisSchema, combinedFactor: z.nullable(z.number()) }),
   ),
+  /** `CodedGround.hash` of the point set whose codes were read. */
+  codedGroundHash: z.optional(z.number()),
   /** Where the factor was evaluated, so that it can be checked without reading the input. */
   scalePoints: z.optional(
     z.array(z.object({ e: z.number(), n: z.number(), z: z.nullable(z.number()) })),

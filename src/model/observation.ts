@@ -22,6 +22,11 @@ export const gnssObservationSchema = z.object({
   sampleCount: z.number(),
   /** Horizontal RMS distance of the averaged fixes from their mean, in metres. */
   spread: z.nullable(z.number()),
+  /**
+   * Set for an offset shot, whose position and `rawHeight` have been moved from the antenna by this
+   * true bearing in degrees, and by this distance and rise in metres.
+   */
+  offset: z.optional(z.object({ bearing: z.number(), distance: z.number(), rise: z.number() })),
   /** The settings as first recorded; present once either has been corrected. */
   original: z.optional(
     z.object({ poleHeight: z.number(), heightReference: heightReferenceSchema }),

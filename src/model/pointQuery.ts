@@ -25,7 +25,11 @@ export function createQueryMatcher(
 ): (point: SurveyPoint) => point is PlottedPoint {
   const codeKeys = new Set(codes.map(getNameKey));
   const isCodeMatched = (code: string | null): boolean =>
-    codeKeys.size === 0 || (code !== null && codeKeys.has(getNameKey(getLeadingCode(code))));
+    codeKeys.size === 0 ||
+    (code !== null &&
+      [getLeadingCode(code), ...code.split('/')[0].split(/\s/)].some((word) =>
+        codeKeys.has(getNameKey(word)),
+      ));
   return (point): point is PlottedPoint =>
     isPlotted(point) &&
     isCodeMatched(point.code) &&

@@ -2,6 +2,7 @@ import * as z from 'zod/mini';
 
 import { METRIC_UNITS } from '@/quantities/units';
 
+import { codeLibrarySchema } from './codeLibrary';
 import { DEFAULT_MAP_SETTINGS, mapSettingsSchema } from './mapSettings';
 import { unitsSchema } from './valueSchemas';
 
@@ -17,6 +18,8 @@ export const settingsSchema = z.object({
   usesSystemKeyboard: z.boolean(),
   paperSize: z.enum(PAPER_SIZES),
   map: mapSettingsSchema,
+  /** For new projects. Undefined gives them the default library. */
+  codeLibrary: z.optional(codeLibrarySchema),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

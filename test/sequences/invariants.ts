@@ -6,6 +6,8 @@ import { findCalculator } from '@/calculators/registry';
 import { completeJob } from '@/core/job';
 import { createSnapshot, isPlotted } from '@/model/point';
 
+import { drawProject } from '../support/fieldCodes';
+
 // The model reads links and compares values by itself: it shares no code with the dependency index.
 
 /** A stored point ignores a movement of up to 1 µm, which an area or a ratio can magnify. */
@@ -23,8 +25,9 @@ export function findDifference(actual, expected) {
     return `: ${JSON.stringify(actual)?.slice(0, 200)}, expected ${JSON.stringify(expected)?.slice(0, 200)}`;
   }
   // The denominator of a good closure is very sensitive to rounding.
- if (actual.kind === 'ratio' && actual.value && expected.value) return findDifference(100 / actual.value, 100 / expected.value);
- for (const key in { ...actual, ...expected }) {
+  if (actual.kind === 'ratio' && actual.value && expected.value)
+    return findDifference(100 / actual.value, 100 / expected.value);
+  for (const key in { ...actual, ...expected }) {
     const difference = findDifference(actual[key], expected[key]);
     if (difference) return `.${key}${difference}`;
   }
@@ -71,11 +74,17 @@ function relinkDraft({ id, type, draft }, points, pointsById) {
 /** The inputs with which each stored result was last verified. */
 const verifiedInputs = new WeakMap();
 
-function assertResultIsFresh(calculation, { project, points, datasets, grid }, pointsById) {
+function assertResultIsFresh(
+  calculation,
+  { project, points, datasets, records, grid },
+  pointsById,
+) {
   const { id, type, title, status, result } = calculation;
   assert.equal(status, 'computed', `${title} is edited but not stale`);
   const draft = relinkDraft(calculation, points, pointsById);
+  const codeSources = draft.values.usesCodeLibrary && { points, records, units: project.units };
   const inputKey = JSON.stringify([
+    codeSources,
     id,
     draft,
     project.tolerances,
@@ -90,6 +99,7 @@ function assertResultIsFresh(calculation, { project, points, datasets, grid }, p
       draft,
       context,
       new Map(datasets.map((dataset) => [dataset.id, dataset])),
+      codeSources ? drawProject(codeSources).chunks : [],
     ),
   );
   assert(

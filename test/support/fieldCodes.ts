@@ -2,6 +2,7 @@ import { completeJob } from '@/core/job';
 import { CodedDrawingBuilder } from '@/domain/fieldCodes/CodedDrawingBuilder';
 import { DEFAULT_CODE_LIBRARY } from '@/domain/fieldCodes/defaultLibrary';
 import { createPoint } from '@/model/point';
+import { METRES_PER_UNIT } from '@/quantities/units';
 import { createPagedPoints } from '@/storage/points/pagedPoints';
 
 /** Points named 1, 2 and so on, from rows of `[e, n, code, z]`. */
@@ -43,4 +44,17 @@ export function measureLine({ vertices, isClosed }) {
     const chord = Math.hypot(end.e - start.e, end.n - start.n);
     return length + (halfSweep ? (chord * halfSweep) / Math.sin(halfSweep) : chord);
   }, 0);
+}
+
+/** With a new builder, so that it shares no state with the app. */
+export function drawProject({
+  points,
+  records: { codeLibraries = [DEFAULT_CODE_LIBRARY], lineEdits = [] },
+  units,
+}) {
+  const metresPerUnit = METRES_PER_UNIT[units.lengthUnit];
+  return drawPoints(
+    points,
+    createBuilder({ library: codeLibraries[0], edits: lineEdits, metresPerUnit }),
+  );
 }

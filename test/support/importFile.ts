@@ -40,6 +40,7 @@ export function planFile(
     }),
     listDatasets: async () => datasets,
     getDataset: async (datasetId) => datasets.find(({ id }) => id === datasetId),
+    listRecords: async () => [],
   };
   return planImport(reader, {
     projectId: project.id ?? 'site',

@@ -6,6 +6,7 @@ import type { Failure } from '@/core/outcome';
 import type { Calculation } from '@/model/calculation';
 import type { Draft } from '@/model/draft';
 
+import { readCodedDrawing } from '../codes/readCodedDrawing';
 import { readProjectInputs } from '../dependencies/projectInputs';
 import type { ProjectReader } from '../projectReader';
 import { readLinkedDatasets } from '../readRecords';
@@ -28,9 +29,16 @@ export async function computeDraft(
   const draft = refreshLinks(fields, typedDraft, { calculationId: id, points, datasets });
   const errors = listBrokenLinks({ fields, values: draft.values }, points);
   if (errors.length > 0) return { draft, outcome: { ok: false, errors } };
+  const usesCodes = Object.values(fields).some(
+    (field) => field.kind === 'pointSet' && field.usesCode,
+  );
+  const codedChunks = usesCodes ? (await readCodedDrawing(reader, projectId)).chunks : [];
   const linkedDatasets = await readLinkedDatasets(reader, [draft]);
   return {
     draft,
-    outcome: await runJob(computeCalculation(definition, draft, context, linkedDatasets), options),
+    outcome: await runJob(
+      computeCalculation(definition, draft, context, linkedDatasets, codedChunks),
+      options,
+    ),
   };
 }

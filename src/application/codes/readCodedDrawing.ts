@@ -5,11 +5,9 @@ import { DEFAULT_CODE_LIBRARY } from '@/domain/fieldCodes/defaultLibrary';
 import type { CodeLibrary } from '@/model/codeLibrary';
 import type { PointList } from '@/model/pointList';
 import { METRES_PER_UNIT } from '@/quantities/units';
-import type { Store } from '@/storage/store';
 
+import type { ProjectReader } from '../projectReader';
 import { readProject } from '../readRecords';
-
-export type CodeReader = Pick<Store, 'getProject' | 'getPoints' | 'listRecords'>;
 
 /** Only the open project is drawn repeatedly, so one builder is kept. */
 let latestBuilder: CodedDrawingBuilder | null = null;
@@ -29,7 +27,7 @@ function areSameRules(first: DrawingRules, second: DrawingRules): boolean {
 }
 
 export async function readCodeLibrary(
-  reader: Pick<Store, 'listRecords'>,
+  reader: ProjectReader,
   projectId: string,
 ): Promise<CodeLibrary> {
   const [library = DEFAULT_CODE_LIBRARY] = await reader.listRecords(projectId, 'codeLibraries');
@@ -38,7 +36,7 @@ export async function readCodeLibrary(
 
 /** What the codes of a project draw. It derives from the current points, and is never stored. */
 export async function readCodedDrawing(
-  reader: CodeReader,
+  reader: ProjectReader,
   projectId: string,
 ): Promise<CodedDrawing> {
   const [{ units }, points, library, edits] = await Promise.all([

@@ -66,6 +66,13 @@ export class DependencyIndex {
       node.compareDatasets(state.datasets);
       this.recordChange(node);
     }
+    if (state.codedChunks && state.codedChunks !== previous.codedChunks) {
+      for (const node of this.nodes.values()) {
+        if (node.entry.context.codedGroundHash === undefined) continue;
+        node.compareCodedGround(state.codedChunks);
+        this.recordChange(node);
+      }
+    }
     if (!dequal(previous.context, state.context)) {
       for (const node of this.nodes.values()) {
         node.hasChangedContext = !isContextCurrent(node.entry.context, state.context);

@@ -1,5 +1,6 @@
 import { isContextCurrent } from '@/calculators/core/usedContext';
 import { setMembership } from '@/core/lists';
+import { hashCodedGround } from '@/domain/fieldCodes/codedGround';
 import type { DatasetSummary } from '@/model/dataset';
 import { type DependencyEntry, hasSourceValues, type PointSources } from '@/model/dependency';
 import { isPlotted, type SurveyPoint } from '@/model/point';
@@ -43,6 +44,7 @@ export class DependencyNode {
   readonly sourceIds: ReadonlySet<string>;
   readonly hasQuery: boolean;
   hasChangedContext = false;
+  private hasChangedGround = false;
   private readonly changedSourceIds = new Set<string>();
   private readonly sourceLookups: SourceLookup[];
   private outputLookup: OutputLookup | undefined;
@@ -59,7 +61,12 @@ export class DependencyNode {
   }
 
   get isChanged(): boolean {
-    return this.entry.isEdited || this.hasChangedContext || this.changedSourceIds.size > 0;
+    return (
+      this.entry.isEdited ||
+      this.hasChangedContext ||
+      this.hasChangedGround ||
+      this.changedSourceIds.size > 0
+    );
   }
 
   get outputs(): OutputLookup {
@@ -84,13 +91,21 @@ export class DependencyNode {
     }
   }
 
-  compareAll({ points, datasets, context }: ProjectInputs): this {
+  compareCodedGround(chunks: ProjectInputs['codedChunks']): void {
+    const { codedGroundHash } = this.entry.context;
+    const lookup = this.sourceLookups.find(({ sources }) => sources.code);
+    if (codedGroundHash === undefined || !chunks || !lookup) return;
+    this.hasChangedGround = hashCodedGround(chunks, lookup.indicesById) !== codedGroundHash;
+  }
+
+  compareAll({ points, datasets, context, codedChunks }: ProjectInputs): this {
     for (const id of this.sourceIds) this.comparePoint(id, points.findById(id));
     if (this.hasQuery) {
       for (const point of points.all)
         if (!this.sourceIds.has(point.id)) this.comparePoint(point.id, point);
     }
     this.compareDatasets(datasets);
+    this.compareCodedGround(codedChunks);
     this.hasChangedContext = !isContextCurrent(this.entry.context, context);
     return this;
   }

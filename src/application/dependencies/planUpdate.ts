@@ -153,7 +153,8 @@ class UpdateRun {
     const { project, projectId } = this;
     if (this.cyclicIds.has(entry.id)) return createFailure('cycle', [], CYCLE_REASON);
     if (
-      !new DependencyNode(entry).compareAll(await readProjectInputs(project, projectId)).isChanged
+      !new DependencyNode(entry).compareAll(await readProjectInputs(project, projectId, [entry]))
+        .isChanged
     )
       return createSuccess(entry);
     const outcome = await derivation.planRefresh(project, projectId, entry.id, options);

@@ -23,11 +23,11 @@ export async function readDependencies(
   reader: ProjectReader,
   projectId: string,
 ): Promise<Dependencies> {
-  const inputs = await readProjectInputs(reader, projectId);
   const entryLists = await Promise.all(
     DERIVATIONS.map((derivation) => derivation.listEntries(reader, projectId)),
   );
-  const state = { ...inputs, entries: ([] as DependencyEntry[]).concat(...entryLists) };
+  const entries = ([] as DependencyEntry[]).concat(...entryLists);
+  const state = { ...(await readProjectInputs(reader, projectId, entries)), entries };
   let derivationsById: Map<string, Derivation> | undefined;
   return {
     state,

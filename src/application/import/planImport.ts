@@ -1,6 +1,8 @@
 import { type Job, type JobOptions, runJob, scaleProgress } from '@/core/job';
 import { type RichText, t } from '@/core/message';
 import type { Warning } from '@/core/outcome';
+import { mapInSlices } from '@/core/slices';
+import { scalePointCode } from '@/domain/fieldCodes/scaleCode';
 import { initializeSiteHeight } from '@/domain/geodesy/initializeGeoreference';
 import { findLengthUnit } from '@/domain/geodesy/systemUnit';
 import type { Bounds } from '@/domain/geometry/plane';
@@ -9,8 +11,9 @@ import type { ChangeSet } from '@/model/changeSet';
 import { isPlotted } from '@/model/point';
 import type { PointList } from '@/model/pointList';
 import type { Project } from '@/model/project';
-import { applyLengthUnit, type LengthUnit } from '@/quantities/units';
+import { applyLengthUnit, type LengthUnit, METRES_PER_UNIT } from '@/quantities/units';
 
+import { readCodeLibrary } from '../codes/readCodedDrawing';
 import type { ProjectReader } from '../projectReader';
 import { readProject } from '../readRecords';
 import { checkPositions, findProjectBounds, type NamedPosition } from './checkPositions';
@@ -144,14 +147,27 @@ export async function planImport(
   const settings = resolveSettings(contents, system, project, answers);
   const converter = await loadConverter(contents, settings, project.georeference);
 
-  const { payloads, ...conversion } = await runJob(convertContents(context, converter), options);
+  const suggestedUnit = findSuggestedUnit(context, converter);
+  const lengthUnit = (answers.shouldApplyUnit && suggestedUnit) || project.units.lengthUnit;
+  // The distances in codes are in the file's unit, when that is one that surveys are measured in.
+  const codeUnit = (!settings.isGeographic && findLengthUnit(settings.metresPerUnit)) || lengthUnit;
+  const library = await readCodeLibrary(reader, projectId);
+  const factor = METRES_PER_UNIT[codeUnit] / METRES_PER_UNIT[lengthUnit];
+  const points = await runJob(
+    mapInSlices(contents.points, (point) => scalePointCode(library, point, factor)),
+  );
+
+  const { payloads, ...conversion } = await runJob(
+    convertContents({ ...context, contents: { ...contents, points } }, converter),
+    options,
+  );
   const action = answers.duplicateLayerAction ?? 'rename';
   const layers = await resolveLayers(reader, payloads, { projectId, time, action });
   const plan = {
     ...conversion,
     converter,
     layers,
-    suggestedUnit: findSuggestedUnit(context, converter),
+    suggestedUnit,
   };
   return {
     ...plan,

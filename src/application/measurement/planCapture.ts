@@ -49,7 +49,10 @@ export function buildShotChanges(
 export async function planCapture(
   reader: ProjectReader,
   projectId: string,
-  { observation, ...label }: PointLabel & { observation: GnssObservation },
+  {
+    observation,
+    ...label
+  }: PointLabel & Pick<SurveyPoint, 'attributes'> & { observation: GnssObservation },
 ): Promise<ChangeSet> {
   const project = await readProject(reader, projectId);
   return buildShotChanges(project, await reduceShot(project, observation), label);

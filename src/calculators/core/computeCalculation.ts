@@ -1,5 +1,7 @@
 import type { Job } from '@/core/job';
 import { type Failure, type FieldPath, type Warning } from '@/core/outcome';
+import type { DrawingChunk } from '@/domain/fieldCodes/codedDrawing';
+import { selectCodedGround } from '@/domain/fieldCodes/codedGround';
 import type { CalculationResult } from '@/model/calculation';
 import type { Dataset, DatasetPayload } from '@/model/dataset';
 import type { Draft } from '@/model/draft';
@@ -74,12 +76,14 @@ export function* computeCalculation(
   draft: Draft,
   project: ProjectContext,
   datasets?: ReadonlyMap<string, Dataset>,
+  codedChunks: readonly DrawingChunk[] = [],
 ): Job<Computation | Failure> {
   const { fields } = definition;
   const parsed = parseInput(fields, draft, datasets);
   if (parsed.errors.length > 0) return { ok: false, errors: parsed.errors };
 
   const input = parsed.input as InputOf<Fields>;
+  let codedGroundHash: number | undefined;
   const usedContext = {
     tolerances: {},
     ...resolveScale(definition, input, draft.distanceBasis, project),
@@ -89,6 +93,14 @@ export function* computeCalculation(
     tolerances: trackTolerances(project.tolerances, usedContext.tolerances),
     scale,
     format: draft.format,
+    *readCodedGround(points) {
+      const ground = yield* selectCodedGround(
+        codedChunks,
+        new Set(points.map(({ pointId }) => pointId)),
+      );
+      codedGroundHash = ground.hash;
+      return ground;
+    },
   };
   const pending = definition.computeResult(input, context);
   const outcome = 'ok' in pending ? pending : yield* pending;
@@ -120,5 +132,14 @@ export function* computeCalculation(
   };
   const usage = listPointUsage(fields, draft, scale.combinedFactor !== null);
   const dataset = definition.buildDataset?.(value) ?? null;
-  return { ok: true, value, result: { report, context: usedContext, usage }, dataset };
+  return {
+    ok: true,
+    value,
+    result: {
+      report,
+      context: { ...usedContext, ...(codedGroundHash !== undefined && { codedGroundHash }) },
+      usage,
+    },
+    dataset,
+  };
 }

@@ -1,6 +1,7 @@
 import type { Job } from '@/core/job';
 import type { Label } from '@/core/message';
 import type { Outcome } from '@/core/outcome';
+import type { CodedGround } from '@/domain/fieldCodes/codedGround';
 import type { DatasetPayload } from '@/model/dataset';
 import type { Draft } from '@/model/draft';
 import type { Migrations } from '@/model/migrations';
@@ -9,13 +10,21 @@ import type { Report, Suggestion } from '@/model/report';
 import type { EntryFormat } from '@/quantities/units';
 
 import type { DistanceScale } from './distanceScale';
-import type { Fields, InputOf, PartialInputOf, RowPreviews } from './fields';
+import {
+  type Fields,
+  type InputOf,
+  type InputPoint,
+  type PartialInputOf,
+  type RowPreviews,
+} from './fields';
 
 export interface CalculationContext {
   tolerances: Tolerances;
   scale: DistanceScale;
   /** The notation and unit in which the input was typed. */
   format: EntryFormat;
+  /** For a calculator's one point set with `usesCode`. The result becomes stale when this changes. */
+  readCodedGround(points: readonly InputPoint[]): Job<CodedGround>;
 }
 
 export interface PointTexts {

@@ -147,16 +147,20 @@ function listVolumeWarnings(
 
 export function* computeVolumeResult(
   input: VolumeInput,
-  { scale, format }: CalculationContext,
+  { scale, format, readCodedGround }: CalculationContext,
 ): Job<Outcome<VolumeResult>> {
   const scaleFactor = getAppliedFactor({ ...scale, basis: input.basis });
   const unitLength = METRES_PER_UNIT[format.lengthUnit];
-  const ring = input.surface ? readBoundary(input, []) : createSuccess(null);
+  const ring = input.surface ? readBoundary(input, [], []) : createSuccess(null);
   if (!ring.ok) return ring;
   const region = ring.value && (yield* scaleProgress(buildRegion(ring.value, scaleFactor), 0, 0));
   if (region && region.planArea < MIN_PLAN_AREA)
     return createFailure('noArea', ['boundary'], msg('This boundary encloses no area'));
-  const resolved = yield* scaleProgress(resolveSurface(input, scaleFactor), 0, 0.2);
+  const resolved = yield* scaleProgress(
+    resolveSurface(input, scaleFactor, readCodedGround),
+    0,
+    0.2,
+  );
   if (!resolved.ok) return resolved;
   const ground = resolved.value;
   const { surface } = ground;

@@ -1,9 +1,10 @@
 import { sortByKey } from '@/core/lists';
 import { msg, t } from '@/core/message';
 import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
+import { SURFACE_ARC_TOLERANCE } from '@/domain/fieldCodes/codedGround';
 import { listAllLines } from '@/domain/geometry/blocks';
 import { flattenPolyline } from '@/domain/geometry/polyline';
-import type { SurfacePoint } from '@/domain/surface/buildSurface';
+import { type Breakline, type SurfacePoint } from '@/domain/surface/buildSurface';
 import type { Linework } from '@/model/datasets/linework';
 import { getNameKey, getNameSortKey } from '@/model/pointNames';
 import { formatNameList } from '@/quantities/formatText';
@@ -12,11 +13,15 @@ import type { InputPoint } from '../core/fields';
 
 type ImportedLine = Linework['lines'][number];
 
-/** Metres between an imported arc and its chords. */
-const ARC_TOLERANCE = 0.005;
-
-export function listCodedPoints(points: readonly InputPoint[], code: string): InputPoint[] {
+/** The lines that the code library draws for `code`, end to end, or else its points in name order. */
+export function listCodedPoints(
+  points: readonly InputPoint[],
+  code: string,
+  libraryLines: readonly Breakline[],
+): SurfacePoint[] {
   const codeKey = getNameKey(code);
+  const lines = libraryLines.filter(({ name }) => getNameKey(name) === codeKey);
+  if (lines.length > 0) return lines.flatMap((line) => line.points);
   const coded = points.filter((point) => point.code !== null && getNameKey(point.code) === codeKey);
   return sortByKey(coded, ({ name }) => getNameSortKey(name));
 }
@@ -61,7 +66,7 @@ export function selectLines(
 }
 
 export function listLinePoints(line: ImportedLine): SurfacePoint[] {
-  return flattenPolyline(line, ARC_TOLERANCE).map(({ e, n, z }) => ({
+  return flattenPolyline(line, SURFACE_ARC_TOLERANCE).map(({ e, n, z }) => ({
     name: line.name,
     e,
     n,

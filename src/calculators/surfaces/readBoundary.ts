@@ -3,7 +3,7 @@ import { createFailure, createSuccess, type Outcome, requireValue } from '@/core
 import { getSideName } from '@/domain/area/area';
 import { findCrossings } from '@/domain/area/crossings';
 import { computeDistance } from '@/domain/geometry/plane';
-import type { SurfacePoint } from '@/domain/surface/buildSurface';
+import { type Breakline, type SurfacePoint } from '@/domain/surface/buildSurface';
 import { POSITION_TOLERANCE } from '@/domain/surface/tolerance';
 import type { Linework } from '@/model/datasets/linework';
 import { formatNameList } from '@/quantities/formatText';
@@ -74,6 +74,7 @@ function validateRing(corners: SurfacePoint[], fieldKey: string): Outcome<Surfac
 export function readBoundary(
   input: SurfaceInput,
   points: readonly InputPoint[],
+  libraryLines: readonly Breakline[],
 ): Outcome<SurfacePoint[] | null> {
   if (input.boundaryPoints)
     return validateRing(listRowPoints(input.boundaryPoints, t('Corner')), 'boundaryPoints');
@@ -91,7 +92,7 @@ export function readBoundary(
       msg('A saved surface has no codes. Use points or linework.'),
     );
   if (code === '') return createFailure('blank', path, msg('Enter the code'));
-  const coded = listCodedPoints(points, code);
+  const coded = listCodedPoints(points, code, libraryLines);
   if (coded.length === 0)
     return createFailure(
       'unknownCode',

@@ -3,6 +3,7 @@ import { msg, t } from '@/core/message';
 import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
 import type { Breakline } from '@/domain/surface/buildSurface';
 import type { Linework } from '@/model/datasets/linework';
+import { getNameKey } from '@/model/pointNames';
 
 import type { InputPoint } from '../core/fields';
 import { warnByName } from '../core/reportParts';
@@ -61,15 +62,20 @@ function* readImportedLines(linework: Linework, filters: string[]): Job<Outcome<
   ]);
 }
 
+/** A code that `input` names is joined as it says, in place of its lines in `libraryLines`. */
 export function* readBreaklines(
   input: SurfaceInput,
   points: readonly InputPoint[],
+  libraryLines: readonly Breakline[],
 ): Job<Outcome<Breakline[]>> {
   const codedLines: Breakline[] = [];
   for (const fieldKey of ['breaklineCodes', 'loopCodes'] as const) {
     for (const code of splitList(input[fieldKey])) {
       yield 0;
-      const coded = listCodedPoints(points, code);
+      // Joining these would bridge the gaps at which the surveyor ended the line.
+      if (libraryLines.filter(({ name }) => getNameKey(name) === getNameKey(code)).length > 1)
+        continue;
+      const coded = listCodedPoints(points, code, libraryLines);
       if (coded.length < 2)
         return createFailure(
           'unknownCode',
@@ -89,5 +95,10 @@ export function* readBreaklines(
     splitList(input.breaklineLayers),
   );
   if (!imported.ok) return imported;
-  return createSuccess(codedLines.concat(pointLines.value, imported.value), imported.warnings);
+  const namedKeys = new Set(codedLines.map(({ name }) => getNameKey(name)));
+  const otherLines = libraryLines.filter(({ name }) => !namedKeys.has(getNameKey(name)));
+  return createSuccess(
+    codedLines.concat(otherLines, pointLines.value, imported.value),
+    imported.warnings,
+  );
 }

@@ -9,7 +9,9 @@ import {
 import { measureSurface, type SurfaceMeasures } from '@/domain/surface/measureSurface';
 import type { Surface } from '@/model/datasets/surface';
 import { getMeasuredLevel } from '@/model/point';
+import { formatNameList } from '@/quantities/formatText';
 
+import type { CalculationContext } from '../core/definition';
 import type { InputPoint } from '../core/fields';
 import { warnByName } from '../core/reportParts';
 import { listRowPoints } from './lineSources';
@@ -19,6 +21,8 @@ import type { SurfaceInput } from './surfaceFields';
 
 export interface ResolvedSurface extends BuiltSurface {
   measures: SurfaceMeasures;
+  /** The points that their codes leave out. */
+  excludedNames: string[];
 }
 
 /** Square metres. Less is the rounding error of points on one line. */
@@ -69,7 +73,14 @@ export function* resolveSavedSurface(
   const measures = yield* measureSurface(surface, scaleFactor);
   // The area is NaN when a face names a vertex that does not exist.
   return measures.planArea >= MIN_PLAN_AREA
-    ? createSuccess({ surface, measures, breaklines: [], heightlessNames: [], conflicts: [] })
+    ? createSuccess({
+        surface,
+        measures,
+        breaklines: [],
+        heightlessNames: [],
+        excludedNames: [],
+        conflicts: [],
+      })
     : createFailure('noArea', [fieldKey], msg('This surface has no usable triangles'));
 }
 
@@ -77,25 +88,45 @@ export function* resolveSavedSurface(
 export function* resolveSurface(
   input: SurfaceInput,
   scaleFactor: number,
+  readCodedGround: CalculationContext['readCodedGround'],
 ): Job<Outcome<ResolvedSurface>> {
   if (input.surface)
     return yield* resolveSavedSurface(input.surface.content, 'surface', scaleFactor);
 
-  const points = input.points ?? listRowPoints(input.typedPoints ?? [], t('Point'));
+  const chosenPoints = input.points ?? listRowPoints(input.typedPoints ?? [], t('Point'));
+  const codedGround = input.usesCodeLibrary
+    ? yield* scaleProgress(readCodedGround(chosenPoints), 0, 0.03)
+    : null;
+  const libraryLines = codedGround?.breaklines ?? [];
+  const excludedIds = new Set<string | null>(codedGround?.excludedPointIds);
+  const points = chosenPoints.filter(({ pointId }) => !excludedIds.has(pointId));
+  const excludedNames = chosenPoints
+    .filter(({ pointId }) => excludedIds.has(pointId))
+    .map(({ name }) => name);
   const pointsPath = [input.points ? 'points' : 'typedPoints'];
-  const breaklines = yield* scaleProgress(readBreaklines(input, points), 0, 0.05);
+  const breaklines = yield* scaleProgress(
+    readBreaklines(input, chosenPoints, libraryLines),
+    0.03,
+    0.05,
+  );
   if (!breaklines.ok) return breaklines;
-  const boundary = readBoundary(input, points);
+  const boundary = readBoundary(input, chosenPoints, libraryLines);
   if (!boundary.ok) return boundary;
   const data = { points, breaklines: breaklines.value, boundary: boundary.value };
   const built = yield* scaleProgress(buildSurface(data), 0.05, 0.85);
   const measures = yield* scaleProgress(measureSurface(built.surface, scaleFactor), 0.85, 1);
   if (measures.planArea >= MIN_PLAN_AREA) {
-    return createSuccess({ ...built, measures }, [
+    return createSuccess({ ...built, measures, excludedNames }, [
       ...listDataWarnings(built),
       ...breaklines.warnings,
       ...listDesignLevelWarnings(input.points ?? []),
     ]);
+  }
+  if (points.length < 3 && excludedNames.length > 0) {
+    const message = msg('The code library leaves out {names}. Turn it off to use them.', {
+      names: formatNameList(excludedNames),
+    });
+    return createFailure('excludedPoints', ['usesCodeLibrary'], message);
   }
   if (points.filter(({ z }) => z !== null).length < 3) {
     const [warning] = warnByName('noHeight', msg('These have none'), built.heightlessNames);

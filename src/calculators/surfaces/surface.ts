@@ -17,6 +17,7 @@ import {
   CONTOUR_INTERVAL_FIELD,
   SHAPING_FIELDS,
   SOURCE_FIELDS,
+  SURFACE_INPUT_MIGRATIONS,
 } from './surfaceFields';
 import {
   buildDataTables,
@@ -40,10 +41,14 @@ interface SurfaceResult {
 
 function* computeSurface(
   input: InputOf<typeof FIELDS>,
-  { scale, format }: CalculationContext,
+  { scale, format, readCodedGround }: CalculationContext,
 ): Job<Outcome<SurfaceResult>> {
   const scaleFactor = getAppliedFactor({ ...scale, basis: input.basis });
-  const resolved = yield* scaleProgress(resolveSurface(input, scaleFactor), 0, 0.6);
+  const resolved = yield* scaleProgress(
+    resolveSurface(input, scaleFactor, readCodedGround),
+    0,
+    0.6,
+  );
   if (!resolved.ok) return resolved;
   const ground = resolved.value;
   const outline = yield* scaleProgress(traceOutline(ground.surface), 0.6, 0.7);
@@ -61,7 +66,8 @@ export const surfaceCalculator = defineCalculator({
   type: 'surface',
   label: msg('Surface'),
   summary: msg('A ground model with contours, from points, breaklines and a boundary'),
-  inputVersion: 1,
+  inputVersion: 2,
+  inputMigrations: SURFACE_INPUT_MIGRATIONS,
   fields: FIELDS,
   usesScale: 'factor',
   computeResult: computeSurface,

@@ -1,4 +1,6 @@
 import { msg } from '@/core/message';
+import type { Draft } from '@/model/draft';
+import type { Migrations } from '@/model/migrations';
 
 import { DISTANCE_BASIS_OPTIONS } from '../core/commonFields';
 import type { Fields, InputOf } from '../core/fields';
@@ -47,7 +49,20 @@ export const SOURCE_FIELDS = {
   },
 } as const satisfies Fields;
 
+/** Input version 1 had no code library, so its results stay as they were. */
+export const SURFACE_INPUT_MIGRATIONS: Migrations<Draft> = {
+  1: (draft) => ({ ...draft, values: { ...draft.values, usesCodeLibrary: false } }),
+};
+
 const BREAKLINE_FIELDS = {
+  usesCodeLibrary: {
+    kind: 'toggle',
+    label: msg('Use the code library'),
+    hint: msg('Coded lines are breaklines, and points with excluded codes are left out'),
+    defaultValue: true,
+    section: msg('Breaklines'),
+    visibleWhen: { source: ['points'] },
+  },
   breaklineCodes: {
     kind: 'text',
     label: msg('Codes of open lines'),

@@ -1,3 +1,4 @@
+import { includeIf } from '@/core/lists';
 import { type Label, msg } from '@/core/message';
 import type { DatasetPayload } from '@/model/dataset';
 import type { ReportTable, ReportValue } from '@/model/report';
@@ -12,7 +13,7 @@ import type { SurfaceInput } from './surfaceFields';
 const MAX_TABLE_ROW_COUNT = 200;
 
 export function describeSurface(
-  { surface, breaklines }: ResolvedSurface,
+  { surface, breaklines, excludedNames }: ResolvedSurface,
   input: SurfaceInput,
 ): ReportValue[] {
   return [
@@ -22,6 +23,15 @@ export function describeSurface(
     ...(breaklines.length > 0
       ? [createValue('breakline_count', msg('Breaklines'), 'count', breaklines.length)]
       : []),
+    ...includeIf(
+      excludedNames.length > 0,
+      createValue(
+        'excluded_count',
+        msg('Points with excluded codes'),
+        'count',
+        excludedNames.length,
+      ),
+    ),
   ];
 }
 
@@ -34,7 +44,15 @@ export function describeSurfaceMethod(input: SurfaceInput): Label {
 }
 
 /** The details behind the warnings on the ground data. */
-export function buildDataTables({ conflicts, heightlessNames }: ResolvedSurface): ReportTable[] {
+export function buildDataTables({
+  conflicts,
+  heightlessNames,
+  excludedNames,
+}: ResolvedSurface): ReportTable[] {
+  const omittedPoints = [
+    ...heightlessNames.map((name) => ({ name, cause: msg('no height') })),
+    ...excludedNames.map((name) => ({ name, cause: msg('excluded code') })),
+  ];
   return [
     buildTable(
       'conflicts',
@@ -56,11 +74,11 @@ export function buildDataTables({ conflicts, heightlessNames }: ResolvedSurface)
     ),
     buildTable(
       'left_out',
-      describeTableTitle(msg('Points left out'), heightlessNames.length, MAX_TABLE_ROW_COUNT),
-      heightlessNames.slice(0, MAX_TABLE_ROW_COUNT),
+      describeTableTitle(msg('Points left out'), omittedPoints.length, MAX_TABLE_ROW_COUNT),
+      omittedPoints.slice(0, MAX_TABLE_ROW_COUNT),
       [
-        ['point', msg('Point'), 'text', (name) => name],
-        ['cause', msg('Cause'), 'text', () => msg('no height')],
+        ['point', msg('Point'), 'text', (row) => row.name],
+        ['cause', msg('Cause'), 'text', (row) => row.cause],
       ],
     ),
   ].filter(({ rows }) => rows.length > 0);

@@ -28,7 +28,7 @@ import { buildEarthworksReport } from '../roads/earthworksReport';
 import { cutSections } from './cutSections';
 import { EXAMPLE_HILLSIDE } from './examples';
 import { type ResolvedSurface, resolveSurface } from './resolveSurface';
-import { SAVED_SOURCE_FIELDS, SHAPING_FIELDS } from './surfaceFields';
+import { SAVED_SOURCE_FIELDS, SHAPING_FIELDS, SURFACE_INPUT_MIGRATIONS } from './surfaceFields';
 import { buildDataTables, describeSurface } from './surfaceReport';
 
 const FIELDS = {
@@ -90,7 +90,7 @@ function reduceSection(section: DesignedSection): DesignedSection {
 
 function* computeSurfaceSections(
   input: InputOf<typeof FIELDS>,
-  { scale }: CalculationContext,
+  { scale, readCodedGround }: CalculationContext,
 ): Job<Outcome<SectionsResult>> {
   const { interval, sideWidth } = input;
   if (sideWidth < input.formationWidth / 2)
@@ -110,7 +110,7 @@ function* computeSurfaceSections(
     );
   }
 
-  const ground = yield* scaleProgress(resolveSurface(input, 1), 0, 0.4);
+  const ground = yield* scaleProgress(resolveSurface(input, 1, readCodedGround), 0, 0.4);
   if (!ground.ok) return ground;
   const request = {
     surface: ground.value.surface,
@@ -146,7 +146,8 @@ export const surfaceSectionsCalculator = defineCalculator({
   type: 'surface-sections',
   label: msg('Surface sections'),
   summary: msg('Cross-sections and volumes cut from a surface along a centreline'),
-  inputVersion: 1,
+  inputVersion: 2,
+  inputMigrations: SURFACE_INPUT_MIGRATIONS,
   fields: FIELDS,
   usesScale: 'factor',
   computeResult: computeSurfaceSections,

@@ -6,7 +6,7 @@ import { defineCalculator } from '../core/definition';
 import { createValue, describeScale } from '../core/reportParts';
 import { computeVolumeResult } from './computeVolumeResult';
 import { EXAMPLE_STOCKPILE } from './examples';
-import { VOLUME_FIELDS, type VolumeInput } from './surfaceFields';
+import { SURFACE_INPUT_MIGRATIONS, VOLUME_FIELDS, type VolumeInput } from './surfaceFields';
 import { buildDataTables, describeSurface, describeSurfaceMethod } from './surfaceReport';
 
 function describeVolume(
@@ -43,7 +43,8 @@ export const surfaceVolumeCalculator = defineCalculator({
   type: 'surface-volume',
   label: msg('Surface volume'),
   summary: msg('A stockpile, or cut and fill to a level or another surface'),
-  inputVersion: 1,
+  inputVersion: 2,
+  inputMigrations: SURFACE_INPUT_MIGRATIONS,
   fields: VOLUME_FIELDS,
   usesScale: 'factor',
   computeResult: computeVolumeResult,

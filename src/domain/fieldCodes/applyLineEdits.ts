@@ -29,7 +29,7 @@ export function listEditedNodes(edit: LineEdit): readonly NodeLink[] {
   return edit.type === 'order' ? edit.oldOrder : edit.ends;
 }
 
-function getNodeKey({ pointId, key }: NodeLink): string {
+export function getNodeKey({ pointId, key }: NodeLink): string {
   return `${pointId}/${key}`;
 }
 

@@ -38,6 +38,10 @@ export function extendLayerBounds(
   if (added.maxN > bounds.maxN) bounds.maxN = added.maxN;
 }
 
+function isExcluded({ fieldCode }: CodeEntry): boolean {
+  return fieldCode.surfaceRole === 'excluded';
+}
+
 /** A note on a spot level describes the ground, and repeats too often to be drawn. */
 function isNoteDrawn({ fieldCode }: CodeEntry): boolean {
   return fieldCode.kind !== 'point' || fieldCode.surfaceRole === 'excluded';
@@ -50,12 +54,11 @@ interface ChunkSource {
   findRunLines(pointIndex: number, entry: CodeEntry): BuiltLines | undefined;
 }
 
-function finishChunk(
+/** Extends `layerBounds` by the lines and circles of `geometry`, and returns it. */
+function addFeatureBounds(
+  layerBounds: Map<string, Bounds>,
   geometry: CodedGeometry,
-  warnings: CodeWarning[],
-  layerBounds = new Map<string, Bounds>(),
-  unknownCodeCounts = new Map<string, number>(),
-): DrawingChunk {
+): Map<string, Bounds> {
   for (const line of geometry.lines) {
     const hasArc = line.vertices.some(({ bulge }) => bulge);
     const bounds = computeBounds(hasArc ? flattenPolyline(line, BOUNDS_TOLERANCE) : line.vertices);
@@ -65,17 +68,20 @@ function finishChunk(
     const bounds = { minE: e - radius, minN: n - radius, maxE: e + radius, maxN: n + radius };
     extendLayerBounds(layerBounds, layer, bounds);
   }
-  return { geometry, warnings, layerBounds, unknownCodeCounts };
+  return layerBounds;
 }
 
 export function buildLineChunk({ lines, warnings }: BuiltLines): DrawingChunk {
-  return finishChunk({ lines, stations: [], circles: [], texts: [] }, warnings);
+  const geometry = { lines, stations: [], circles: [], texts: [] };
+  const layerBounds = addFeatureBounds(new Map(), geometry);
+  return { geometry, layerBounds, warnings, unknownCodeCounts: new Map(), excludedPointIds: [] };
 }
 
 export function buildPointChunk(context: BuildContext, source: ChunkSource): DrawingChunk {
   const geometry: CodedGeometry = { lines: [], stations: [], circles: [], texts: [] };
   const layerBounds = new Map<string, Bounds>();
   const unknownCodeCounts = new Map<string, number>();
+  const excludedPointIds: string[] = [];
   source.points.forEach((point, pointIndex) => {
     if (!point.code || !isPlotted(point)) return;
     const { e, n } = point;
@@ -91,8 +97,10 @@ export function buildPointChunk(context: BuildContext, source: ChunkSource): Dra
       if (entry.commands.length + entry.dimensions.length > 0)
         addPointFeatures(context, geometry, { point, entry });
     }
+    if (entries.length > 0 && entries.every(isExcluded)) excludedPointIds.push(point.id);
     const notedEntry = note && entries.find(isNoteDrawn);
     if (notedEntry) geometry.texts.push({ e, n, text: note, layer: notedEntry.fieldCode.layer });
   });
-  return finishChunk(geometry, context.warnings, layerBounds, unknownCodeCounts);
+  addFeatureBounds(layerBounds, geometry);
+  return { geometry, layerBounds, warnings: context.warnings, unknownCodeCounts, excludedPointIds };
 }

@@ -18,12 +18,6 @@ export function removeStringNumber(word: string): string {
   return word.replace(/(\D)\d+$/, '$1');
 }
 
-/** What a query by code matches, in upper case: `ep1 END / kerb` gives EP1, EP and END. */
-export function listCodeKeys(text: string | null): string[] {
-  const { words } = splitCodeText(text?.toUpperCase() ?? '');
-  return [...new Set(words.flatMap((word) => [word, removeStringNumber(word)]))];
-}
-
 /** Accepts a decimal point or comma. Null for any other text, and beyond six whole digits. */
 export function parseCodeNumber(word = ''): number | null {
   return /^[+-]?(\d{1,6}([.,]\d*)?|[.,]\d+)$/.test(word) ? Number(word.replace(',', '.')) : null;

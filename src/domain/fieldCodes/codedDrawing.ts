@@ -52,7 +52,7 @@ export interface CodedLine extends GeometryLine {
   fieldCode: FieldCode;
   /** What an edit of the line acts on. Null for a parallel, a circle and a line to a named point. */
   path: StringPath | null;
-  /** The points that a line without a `path` derives from. */
+  /** The points of a circle or of a line to a named point; otherwise empty. */
   sourcePoints: readonly PlottedPoint[];
 }
 
@@ -75,6 +75,8 @@ export interface DrawingChunk {
   warnings: CodeWarning[];
   /** The number of points by unknown code. */
   unknownCodeCounts: ReadonlyMap<string, number>;
+  /** The points whose codes are all excluded from surfaces. */
+  excludedPointIds: string[];
 }
 
 /** A string that its next point would continue. */

@@ -50,7 +50,7 @@ const LAYER_ROWS: LayerRow[] = [
     ['GATE', 'Gate', 'line', 'ground'],
     ['POST', 'Post or bollard', 'dot', 'ground'],
   ]],
-  ['BANK-TOP', 'brown', 'solid', [['TOP TB TOB', 'Top of bank', 'line', 'breakline']]],
+  ['BANK-TOP', 'brown', 'solid', [['TB TOB', 'Top of bank', 'line', 'breakline']]],
   ['BANK-TOE', 'brown', 'dashed', [['TOE BB BOB', 'Bottom of bank', 'line', 'breakline']]],
   ['BREAKLINE', 'brown', 'dotted', [['BL BRK', 'Change of slope', 'line', 'breakline']]],
   ['WATER', 'blue', 'dashDot', [
@@ -85,7 +85,7 @@ const LAYER_ROWS: LayerRow[] = [
   ['CONTROL', 'red', 'solid', [
     ['CP CONTROL STN', 'Control point', 'triangle', 'excluded'],
     ['BM TBM', 'Benchmark', 'crossedSquare', 'excluded'],
-    ['PEG STAKED', 'Peg', 'dot', 'excluded'],
+    ['PEG STAKED', 'Peg', 'dot', 'ground'],
   ]],
 ];
 

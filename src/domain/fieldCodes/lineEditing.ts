@@ -1,3 +1,4 @@
+import type { Job } from '@/core/job';
 import { sortByKey } from '@/core/lists';
 import { clampValue } from '@/core/numbers';
 import type { PlanePoint } from '@/model/geometry';
@@ -109,11 +110,12 @@ export function createOrderEdit(path: StringPath, newNodes: readonly StringNode[
 }
 
 /** Orders `nodes` by inserting each in turn where it lengthens the line least. */
-export function sortAlongLine(nodes: readonly StringNode[], isClosed: boolean): StringNode[] {
+export function* sortAlongLine(nodes: readonly StringNode[], isClosed: boolean): Job<StringNode[]> {
   const sorted: StringNode[] = [];
   const measureGap = (first?: StringNode, second?: StringNode): number =>
     first && second ? computeDistance(first.point, second.point) : 0;
   for (const node of nodes) {
+    yield (sorted.length / nodes.length) ** 2;
     let best = { index: 0, cost: Infinity };
     for (let index = sorted.length; index >= (isClosed ? 1 : 0); index--) {
       const [previous, next] = [

@@ -1,5 +1,4 @@
 import { type Message, msg } from '@/core/message';
-import { requireValue } from '@/core/outcome';
 import {
   type CodeLibrary,
   type CommandType,
@@ -7,19 +6,15 @@ import {
   type FieldCode,
 } from '@/model/codeLibrary';
 
-import {
-  formatCodeNumber,
-  parseCodeNumber,
-  removeStringNumber,
-  replaceWords,
-  splitCodeText,
-} from './codeText';
+import { parseCodeNumber, removeStringNumber, splitCodeText } from './codeText';
 import { findFieldCode, getGrammar } from './grammar';
 
 export interface Command {
   type: CommandType;
   /** As typed, with its arguments. */
   text: string;
+  /** The index of its first word. */
+  wordIndex: number;
   /** In the project's length unit. */
   distances: number[];
   /** Of `join` and `recall`; otherwise empty. */
@@ -33,6 +28,7 @@ export interface CodeEntry {
   stringName: string;
   /** Unique among the entries of one point. */
   key: string;
+  wordIndex: number;
   commands: Command[];
   /** A tree's trunk and spread, or a manhole's dips, in the project's length unit. */
   dimensions: number[];
@@ -122,6 +118,7 @@ class CodeParser {
       fieldCode,
       stringName,
       key: repeatCount === 0 ? stringName : `${stringName} ${repeatCount}`,
+      wordIndex: this.index - 1,
       commands: [],
       dimensions: this.readDistances(MAX_DIMENSION_COUNTS[fieldCode.kind]),
     });
@@ -180,7 +177,7 @@ class CodeParser {
     } else if ((type === 'circle' || type === 'size') && distances[0] <= 0) {
       warnings.push(msg('{command} is ignored: the size must be more than 0', { command: text }));
     } else {
-      return [{ type, text, distances, pointName }];
+      return [{ type, text, wordIndex, distances, pointName }];
     }
     return [];
   }
@@ -200,16 +197,4 @@ export function parseCode(library: CodeLibrary, text: string | null): ParsedCode
 
 export function findCommand({ commands }: CodeEntry, type: CommandType): Command | undefined {
   return commands.length === 0 ? undefined : commands.find((command) => command.type === type);
-}
-
-/** Multiplies each distance in `text` by `factor`, for a change of the project's unit. */
-export function scaleCodeDistances(library: CodeLibrary, text: string, factor: number): string {
-  const { distanceOffsets } = parseCode(library, text);
-  if (distanceOffsets.size === 0) return text;
-  return replaceWords(text, (word, index) => {
-    const offset = distanceOffsets.get(index);
-    if (offset === undefined) return word;
-    const distance = requireValue(parseCodeNumber(word.slice(offset)), 'distance');
-    return word.slice(0, offset) + formatCodeNumber(distance * factor);
-  });
 }

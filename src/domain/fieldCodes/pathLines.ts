@@ -45,7 +45,7 @@ export function isSameParallel(first: Parallel, second: Parallel): boolean {
 }
 
 function buildParallelLines(
-  context: BuildContext,
+  context: Pick<BuildContext, 'warnings'>,
   path: StringPath,
   parallel: Parallel,
 ): CodedLine[] {
@@ -64,13 +64,16 @@ function buildParallelLines(
       return [];
     }
     for (const vertex of line.vertices) if (vertex.z != null) vertex.z += rise;
-    const sourcePoints = piece.vertices.map((vertex) => vertex.node.point);
-    return createCodedLine(node.entry, line, { path: null, sourcePoints });
+
+    return createCodedLine(node.entry, line, { path: null, sourcePoints: [] });
   });
 }
 
 /** The line of `path`, then its parallels. Empty for a single vertex. */
-export function buildPathLines(context: BuildContext, path: StringPath): CodedLine[] {
+export function buildPathLines(
+  context: Pick<BuildContext, 'warnings'>,
+  path: StringPath,
+): CodedLine[] {
   if (path.vertices.length < 2) return [];
   const parallels: Parallel[] = [];
   for (const vertex of path.vertices) {

@@ -7,7 +7,7 @@ import { STAKED_POINT_CODE } from '../stakeout/pointOrder';
 /** What the earlier captures of a project suggest for the next one. */
 export interface CaptureHistory {
   nextName: string;
-  lastCode: string | null;
+  lastCapture: SurveyPoint | undefined;
   /** Distinct, most recent first. */
   recentCodes: string[];
 }
@@ -32,7 +32,7 @@ export function readCaptureHistory(points: PointList): CaptureHistory {
   const previous = captures.find(({ name }) => /\d$/.test(name) && !isDuplicate(name));
   return {
     nextName: findNextName(previous?.name ?? null, isTaken),
-    lastCode: captures[0]?.code ?? null,
+    lastCapture: captures.at(0),
     recentCodes: [...new Set(captures.flatMap((point) => point.code ?? []))],
   };
 }

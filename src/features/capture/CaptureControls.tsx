@@ -13,13 +13,14 @@ import {
 import { t } from '@/core/message';
 import { readCaptureHistory } from '@/domain/gnss/captureHistory';
 import { isDoubleTap, type QuickTap } from '@/domain/gnss/doubleTap';
+import { CodeBar } from '@/features/codes/coding/CodeBar';
+import { useCoding } from '@/features/codes/coding/useCoding';
 import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
 import { useProjectWriter } from '@/features/currentProject/useProjectWriter';
 import { useStore } from '@/features/data';
 import { formatAccuracy } from '@/features/location/formatAccuracy';
 import { useCaptureSettingsWriter } from '@/features/measurement/useCaptureSettingsWriter';
 import { useMeasurement } from '@/features/measurement/useMeasurement';
-import { CodeChoice } from '@/features/points/CodeChoice';
 import { describePosition } from '@/features/points/describePosition';
 import { PointNameSheet } from '@/features/points/PointNameSheet';
 import type { GnssObservation } from '@/model/observation';
@@ -31,8 +32,7 @@ import { Text } from '@/ui/Text';
 import { Toggle } from '@/ui/Toggle';
 
 import { CapturedPointsSheet } from './CapturedPoints';
-
-const QUICK_CODE_COUNT = 4;
+import { useShotOffset } from './useShotOffset';
 
 function ShotSummary({ shot: { observation, grid, point } }: { shot: Shot }): ReactElement {
   const format = useDisplayFormat();
@@ -63,28 +63,44 @@ export function CaptureControls({ points }: { points: PointList }): ReactElement
   const { measurePosition, disabledReason, sheet } = useMeasurement();
   const [openSheet, setOpenSheet] = useState<'points' | 'nextLabel' | null>(null);
   const [pendingShot, setPendingShot] = useState<Shot | null>(null);
-  const [chosenLabel, setChosenLabel] = useState<Partial<PointLabel>>({});
+  const [chosenName, setChosenName] = useState<string | null>(null);
   const lastTapRef = useRef<QuickTap | null>(null);
   const quickQueueRef = useRef(Promise.resolve());
 
   const history = useMemo(() => readCaptureHistory(points), [points]);
-  const nextLabel: PointLabel = { name: history.nextName, code: history.lastCode, ...chosenLabel };
-  if (points.findByName(nextLabel.name)) nextLabel.name = history.nextName;
-  const recentCodes = [...new Set([nextLabel.code ?? [], history.recentCodes].flat())];
+  const coding = useCoding(points, history.lastCapture?.code ?? null);
+  const shotOffset = useShotOffset(coding, history.lastCapture);
+  const nextLabel: PointLabel = {
+    name: chosenName && !points.findByName(chosenName) ? chosenName : history.nextName,
+    code: coding.code,
+  };
+  const recentCodes = [
+    ...new Set([nextLabel.code ?? [], history.recentCodes.map(coding.getFollowingCode)].flat()),
+  ];
 
   async function savePoint(observation: GnssObservation, label: PointLabel): Promise<boolean> {
+    const attributes = coding.listAttributes(label.code);
     const isSaved = await writeChanges(
-      () => planCapture(store, projectId, { ...label, observation }),
+      () =>
+        planCapture(store, projectId, {
+          ...label,
+          observation,
+          ...(attributes.length > 0 && { attributes }),
+        }),
       {
+        onUndo: () => coding.setCode(label.code),
         undoMessage: label.code
           ? t('Captured {name} · {code}', { name: label.name, code: label.code })
           : t('Captured {name}', { name: label.name }),
       },
     );
     haptics.playFeedback(isSaved ? 'success' : 'error');
-    // The label is kept so that Undo offers it again, unless another was chosen during the write.
-    if (isSaved) setChosenLabel((current) => (current === chosenLabel ? label : current));
-    return isSaved;
+    if (!isSaved) return false;
+    // The name is kept so that Undo offers it again, unless another was chosen during the write.
+    setChosenName((current) => (current === chosenName ? label.name : current));
+    coding.advanceCode(label.code);
+    shotOffset.finishShot();
+    return true;
   }
 
   /** A failed write opens the name dialog, so that the observation can be saved again. */
@@ -98,7 +114,8 @@ export function CaptureControls({ points }: { points: PointList }): ReactElement
   }
 
   async function capturePoint(): Promise<void> {
-    const observation = await measurePosition();
+    const poleObservation = await measurePosition();
+    const observation = poleObservation && (await shotOffset.applyOffset(poleObservation));
     if (!observation) return;
     if (!capture.isQuickCapture) return setPendingShot(await reduceShot(project, observation));
     const tap = { observation, time: getMonotonicTime() };
@@ -111,26 +128,7 @@ export function CaptureControls({ points }: { points: PointList }): ReactElement
   const closeSheet = (): void => setOpenSheet(null);
   return (
     <>
-      {capture.isQuickCapture && (
-        <Row style={styles.fullWidth}>
-          <Button
-            label={t('Next name and code')}
-            icon={Pencil}
-            isIconOnly={recentCodes.length > 0}
-            isExpanded={recentCodes.length === 0}
-            onPress={() => setOpenSheet('nextLabel')}
-          />
-          {recentCodes.length > 0 && (
-            <Column isExpanded>
-              <CodeChoice
-                codes={recentCodes.slice(0, QUICK_CODE_COUNT)}
-                value={nextLabel.code}
-                onChange={(code) => setChosenLabel({ ...chosenLabel, code })}
-              />
-            </Column>
-          )}
-        </Row>
-      )}
+      <CodeBar coding={coding}>{shotOffset.key}</CodeBar>
       <Row style={styles.fullWidth}>
         <Button
           label={String(points.all.length)}
@@ -138,6 +136,14 @@ export function CaptureControls({ points }: { points: PointList }): ReactElement
           icon={ListIcon}
           onPress={() => setOpenSheet('points')}
         />
+        {capture.isQuickCapture && (
+          <Button
+            label={t('Next name and code')}
+            icon={Pencil}
+            isIconOnly
+            onPress={() => setOpenSheet('nextLabel')}
+          />
+        )}
         <Column isExpanded>
           <Button
             label={
@@ -174,7 +180,8 @@ export function CaptureControls({ points }: { points: PointList }): ReactElement
           initialLabel={nextLabel}
           recentCodes={recentCodes}
           onSave={(label) => {
-            setChosenLabel(label);
+            setChosenName(label.name);
+            coding.setCode(label.code);
             return true;
           }}
           onClose={closeSheet}

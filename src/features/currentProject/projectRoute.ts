@@ -2,6 +2,7 @@ type ScreenPath =
   | 'as-staked'
   | 'calibration'
   | 'capture'
+  | 'codes'
   | 'converter'
   | 'coordinate-system'
   | 'deleted'

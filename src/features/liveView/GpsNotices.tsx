@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
+import { addProjectWithCodes } from '@/application/codes/addProjectWithCodes';
 import { CALIBRATION_ID } from '@/application/dependencies/staleness';
 import { t } from '@/core/message';
 import { isFarOutsideProjectZone } from '@/domain/geodesy/initializeGeoreference';
@@ -52,7 +53,7 @@ export function FarZoneNotice(): ReactElement {
 
   async function startProject(name: string): Promise<void> {
     const project = { ...createProject(name, units, Date.now()), capture };
-    await store.addProject(project);
+    await addProjectWithCodes(store, project);
     router.dismissTo('/');
     router.push(getProjectRoute(project.id, 'capture'));
   }

@@ -5,6 +5,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactElement, useEffect, useState } from 'react';
 
 import { t } from '@/core/message';
+import { CodeProblemNotice } from '@/features/codes/CodeProblemNotice';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { getProjectRoute, type ProjectPath } from '@/features/currentProject/projectRoute';
 import { usePoints } from '@/features/data';
@@ -44,7 +45,12 @@ function ProjectPoints({
       <PointListView
         points={search.matches}
         selection={selection}
-        header={<UpdateNotice />}
+        header={
+          <>
+            <UpdateNotice />
+            <CodeProblemNotice />
+          </>
+        }
         onSelect={setSelection}
         onOpen={({ id }) => router.navigate(getProjectRoute(projectId, `point/${id}`))}
       />

@@ -8,6 +8,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Share from 'lucide-react-native/icons/share';
+import Tags from 'lucide-react-native/icons/tags';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -66,6 +67,7 @@ export function ProjectScreen(): ReactElement {
           ...(hasImportedLayers
             ? [{ label: t('Imported layers'), icon: Layers, onPress: () => openRoute('layers') }]
             : []),
+          { label: t('Codes'), icon: Tags, onPress: () => openRoute('codes') },
           {
             label: t('Coordinate system'),
             detail: systemName,

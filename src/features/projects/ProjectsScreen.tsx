@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
 import { type ReactElement, useState } from 'react';
 
+import { addProjectWithCodes } from '@/application/codes/addProjectWithCodes';
 import { t } from '@/core/message';
 import { UnreadableRecordsNotice } from '@/features/backup/UnreadableRecordsNotice';
 import { listProjectCounts } from '@/features/currentProject/projectCounts';
@@ -100,7 +101,7 @@ export function ProjectsScreen(): ReactElement {
         <ProjectNameSheet
           title={t('New project')}
           submitLabel={t('Create')}
-          saveName={(name) => store.addProject(createProject(name, units, Date.now()))}
+          saveName={(name) => addProjectWithCodes(store, createProject(name, units, Date.now()))}
           onClose={() => setIsCreating(false)}
         />
       )}

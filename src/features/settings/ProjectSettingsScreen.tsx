@@ -1,14 +1,17 @@
 import { type ReactElement, useState } from 'react';
 
+import { planUnitChange } from '@/application/codes/planUnitChange';
 import { readProject } from '@/application/readRecords';
 import { formatLabel, type Label, msg, t } from '@/core/message';
 import { useCurrentProject, useEntryFormat } from '@/features/currentProject/currentProject';
 import { useProjectWriter } from '@/features/currentProject/useProjectWriter';
 import { useStore } from '@/features/data';
-import type { ChangeSet } from '@/model/changeSet';
+import { useCorrectionWriter } from '@/features/updates/useCorrectionWriter';
+import { type ChangeSet, hasChanges } from '@/model/changeSet';
 import type { Project, Tolerances } from '@/model/project';
 import { formatEntry } from '@/quantities/formatEntry';
 import { type EntryKind, parseEntry } from '@/quantities/parseEntry';
+import type { Units } from '@/quantities/units';
 import { Section } from '@/ui/layout';
 import { NumberField } from '@/ui/NumberField';
 import { Screen } from '@/ui/Screen';
@@ -97,19 +100,22 @@ export function ProjectSettingsScreen(): ReactElement {
     writeChanges(async () => ({
       project: buildChange(await readProject(store, project.id)),
     }));
+  const writeCorrection = useCorrectionWriter();
+
+  async function changeUnits(change: Partial<Units>): Promise<void> {
+    const planChange = (): Promise<ChangeSet> => planUnitChange(store, project.id, change);
+    if (change.lengthUnit && hasChanges((await planChange()).points)) {
+      await writeCorrection(planChange, { undoMessage: t('Unit changed'), isAlwaysReviewed: true });
+    } else {
+      await writeChanges(planChange);
+    }
+  }
+
   return (
     <Screen title={t('Units and tolerances')} subtitle={project.name}>
       <Section title={t('Units')}>
         <Text color="mutedText">{t('Changing a unit never moves a point.')}</Text>
-        <UnitChoices
-          units={project.units}
-          onChange={(change) =>
-            changeProject(({ units, hasOwnAngleFormat }) => ({
-              units: { ...units, ...change },
-              hasOwnAngleFormat: hasOwnAngleFormat || 'angleFormat' in change,
-            }))
-          }
-        />
+        <UnitChoices units={project.units} onChange={changeUnits} />
       </Section>
       <Section title={t('Tolerances')}>
         {TOLERANCE_FIELDS.map((field) => (

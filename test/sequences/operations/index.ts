@@ -1,4 +1,5 @@
 import * as calculations from './calculations';
+import * as codes from './codes';
 import * as fieldWork from './fieldWork';
 import * as records from './records';
 
@@ -9,7 +10,7 @@ import * as records from './records';
  * - `previewedPoints`: the values that its own sheet lists;
  * - `isUnreviewed`: the screen writes it without a review.
  */
-export const OPERATIONS = { ...calculations, ...fieldWork, ...records };
+export const OPERATIONS = { ...calculations, ...codes, ...fieldWork, ...records };
 
 /** The default weight is 1. */
 export const OPERATION_WEIGHTS = {
@@ -18,6 +19,8 @@ export const OPERATION_WEIGHTS = {
   editCalculation: 5,
   movePoint: 4,
   writeLevels: 3,
+  editCodeLibrary: 2,
+  editCodedLine: 2,
   deleteRecord: 3,
   restoreDeletion: 2,
   updateAll: 2,

@@ -7,7 +7,7 @@ import {
   listCodeWarnings,
   listUnknownCodes,
 } from '@/domain/fieldCodes/drawingQueries';
-import { scaleCodeDistances } from '@/domain/fieldCodes/parseCode';
+import { scaleCodeDistances } from '@/domain/fieldCodes/scaleCode';
 
 import {
   createBuilder,

@@ -35,7 +35,10 @@ test('codes come from captures, not from staked or imported points', () => {
     ['A-STK', 'STAKED'],
     ['C1', 'PIN', 'imported'],
   ];
-  expect(readHistory(rows)).toMatchObject({ lastCode: 'TOE', recentCodes: ['TOE', 'TOP'] });
+  expect(readHistory(rows)).toMatchObject({
+    lastCapture: { code: 'TOE' },
+    recentCodes: ['TOE', 'TOP'],
+  });
 });
 
 test('an average counts each fix once, and no time without a usable fix', () => {

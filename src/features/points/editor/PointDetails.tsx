@@ -56,6 +56,9 @@ export function PointDetails({ point }: { point: SurveyPoint }): ReactElement {
       observation && observation.sampleCount > 1 ? String(observation.sampleCount) : null,
     ],
     [t('Spread'), formatOptional('length', observation?.spread)],
+    [t('Offset from the pole'), formatOptional('length', observation?.offset?.distance)],
+    [t('True bearing of the offset'), formatOptional('bearing', observation?.offset?.bearing)],
+    [t('Height offset'), formatOptional('length', observation?.offset?.rise || null)],
   ];
   return (
     <Section title={t('Details')}>

@@ -8,6 +8,7 @@ import { type ReactElement, useRef, useState } from 'react';
 import { planPointEdit } from '@/application/points/planPointEdit';
 import { t } from '@/core/message';
 import { LeaveGuard } from '@/features/autosave/LeaveGuard';
+import { PointCodeSummary } from '@/features/codes/PointCodeSummary';
 import { useCurrentProject, useEntryFormat } from '@/features/currentProject/currentProject';
 import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { useStore } from '@/features/data';
@@ -156,6 +157,7 @@ export function PointEditor({
           }
         />
       )}
+      {point && <PointCodeSummary point={point} />}
       {point && <PointDetails point={point} />}
       <LeaveGuard
         isActive={form.dirty}
