@@ -55,6 +55,15 @@ test.each([
     'thence N 1 E 5 feet to the point of beginning. Except a strip beginning at a pin; thence N 2 E 6 feet',
     'read context omitted',
   ],
+  [
+    'Beginning where a pipe bears the following two (2) courses: (1) S 1 E 5 feet and (2) S 9 E 8 feet; thence N 1 E 5 feet',
+    'context context context read',
+  ],
+  [
+    'thence north to the place of beginning, and also commencing 8 chains south; thence east 12 chains',
+    'unread omitted',
+  ],
+  [`45.3000 100\n135°30' 50.25`, 'read read'],
   ['N 0 E 30\nN 9O E 40\nS 53 W 50', 'read unread read'],
 ])('%s: %s', (text, expectedStatuses) => {
   expect(listStatuses(text)).toBe(expectedStatuses);

@@ -2,7 +2,7 @@ import { COMPASS_POINT } from './compassWords';
 
 const DIRECTION = `(?:due )?${COMPASS_POINT}[a-z]*`;
 const DISTANCE = String.raw`(?:(?:for|at|and|a|distance|distant|of|about|approximately) ){0,5}L\d+(?: more or less)?`;
-const LEG = String.raw`(?:(?:[BA]\d+|${DIRECTION})(?: (?:along|with|on) [^;BAL]{1,120}?)? ${DISTANCE}|L\d+ (?:B\d+|${DIRECTION}))`;
+const LEG = String.raw`(?:(?:[BA]\d+|\b[nsew]|${DIRECTION})(?: (?:along|with|on) [^;BAL]{1,120}?)? ${DISTANCE}|L\d+ (?:B\d+|${DIRECTION}))`;
 const LEGS = `${LEG}(?: (?:and )?${LEG}){0,5}`;
 const LOCATING_VERB = String.raw`\b(?:bears?|brs\.?|lies|lying|being|is|located|situated?|stands)`;
 const OFFSET_WORD = `(?:${DIRECTION}|distant|measured|perpendicular(?:ly)?|radially|normal|at|right|left|angles?|more|or|less|in|an?|direction|as|when|and|parallel|[nsew])`;
@@ -22,6 +22,8 @@ const IGNORED_PATTERNS = [
   // Offsets.
   String.raw`L\d+ (?:${OFFSET_WORD} ){0,9}(?:of|from|therefrom|inside|outside|beyond|past)\b`,
   String.raw`\bdistant (?:thereon )?(?:${LEG}|L\d+)`,
+  // A check on the direction.
+  String.raw`\balso (?:forming|making) an? (?:[a-z]+ )?angle of A\d+`,
   // Coordinates.
   String.raw`\b(?:northing|easting|elevation|latitude|longitude|[xy]) (?:of )?[LA]\d+`,
 ].map((source) => new RegExp(source, 'g'));

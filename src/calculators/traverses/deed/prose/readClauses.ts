@@ -2,6 +2,8 @@ import { computeExitBearing } from '@/domain/geometry/course';
 import type { EntryFormat } from '@/quantities/units';
 
 import { type CallContext, type ParsedCall, parseText } from './callContext';
+import { readCurveElements } from './curveElements';
+import { isFragment } from './fragments';
 import { listTokens, maskIgnoredFigures, removeIgnoredFigures } from './ignoredFigures';
 import { NamedLines } from './namedLines';
 import { DAMAGE_MARK } from './numberWords';
@@ -17,6 +19,8 @@ export interface ParsedClause extends Clause {
   /** Null when no call could be read. A call with `unusedTokens` does not count as read either. */
   call: ParsedCall | null;
   entryBearing: number | null;
+  /** The end of `text`, when it describes a curve. */
+  introduction: string;
 }
 
 /** The words with which the end of one call introduces the curve of the next. */
@@ -62,6 +66,8 @@ function isCourse({ text, isAnnounced }: Clause, callText: string): boolean {
   if (isAnnounced)
     return listTokens(words).length > 0 || !/\b(?:follows|courses|calls)\b/.test(text);
   if (CURVE_WORD.test(callText) && /[BALN]\d/.test(callText)) return true;
+  // A first call whose length is damaged.
+  if (/(?:; |\brun\w* )(?:north|south|east|west|[nsew]) \S*\d/.test(words)) return true;
   const hasRun =
     /^run|^[^.]{0,40}?(?:[BAL]\d|\b(?:north|south|east|west|[ns]\b|along|curve))|^N\d+ N\d+\W*$/.test(
       callText,
@@ -99,6 +105,22 @@ function readCall(clause: Clause, callText: string, context: CallContext): Parse
   return readLine(callText.replace(/^and /, ''), context, isSetOff);
 }
 
+/** An introduction hides a course when it has spare figures, or a length that no next call takes. */
+function accountForIntroductions(courses: readonly ParsedClause[]): void {
+  courses.forEach(({ call, introduction }, index) => {
+    if (!call || introduction === '') return;
+    const { elements, otherTokens } = readCurveElements(introduction);
+    const next: ParsedClause | undefined = courses[index + 1];
+    const lengthTokens = [elements.arc, elements.delta, elements.chord].flatMap(
+      (token) => token ?? [],
+    );
+    call.unusedTokens.push(
+      ...otherTokens,
+      ...(!next || next.call?.cells.type === 'line' ? lengthTokens : []),
+    );
+  });
+}
+
 /** Reads each clause in turn, with what the earlier ones have established. */
 export function readClauses(tokens: TokenizedText, format: EntryFormat): ParsedClause[] {
   const { text } = tokens.mappedText;
@@ -117,7 +139,7 @@ export function readClauses(tokens: TokenizedText, format: EntryFormat): ParsedC
       !/B\d/.test(text) &&
       clauses.slice(2).some((clause) => RELATION.test(clause.text)),
   };
-  return clauses.map((clause) => {
+  const parsedClauses = clauses.map((clause): ParsedClause => {
     const { entryBearing } = context;
     const isTooLong = clause.text.length > MAX_CLAUSE_LENGTH;
     const { callText, introduction } = isTooLong
@@ -125,9 +147,13 @@ export function readClauses(tokens: TokenizedText, format: EntryFormat): ParsedC
       : divideClause(clause);
     if (isTooLong ? !clause.isAnnounced && !/B\d/.test(clause.text) : !isCourse(clause, callText)) {
       context.introduction = introduction || context.introduction;
-      return { ...clause, isCourse: false, call: null, entryBearing };
+      return { ...clause, isCourse: false, call: null, entryBearing, introduction };
     }
-    const call = readCall(clause, callText, context);
+    const parsedCall = readCall(clause, callText, context);
+    const words = `${clause.text} ${context.introduction}`;
+    const call = parsedCall?.usedTokens.some((token) => isFragment(token, words, tokens))
+      ? null
+      : parsedCall;
     const cells = isRead(call) ? call.cells : null;
     context.introduction = introduction;
     context.previousCells = cells;
@@ -139,6 +165,8 @@ export function readClauses(tokens: TokenizedText, format: EntryFormat): ParsedC
       context.entryBearing = course && computeExitBearing(course);
     }
     context.namedLines.courseBearings.push(cells?.type === 'line' ? context.entryBearing : null);
-    return { ...clause, isCourse: true, call, entryBearing };
+    return { ...clause, isCourse: true, call, entryBearing, introduction };
   });
+  accountForIntroductions(parsedClauses.filter((clause) => clause.isCourse));
+  return parsedClauses;
 }

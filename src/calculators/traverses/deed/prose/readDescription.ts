@@ -40,6 +40,14 @@ function findBoundaryRange(clauses: readonly ParsedClause[]): { first: number; l
     : { first: 0, last: firstArrival.index };
 }
 
+/** The preamble and its courses, in "a point from which a pipe bears the following two courses". */
+function countTieClauses(tokens: TokenizedText, [preamble]: readonly ParsedClause[]): number {
+  const token = /\b(?:bears|being|lies|located|is) the following (N\d+) courses/.exec(
+    preamble.text,
+  )?.[1];
+  return token ? 1 + Number(tokens.getFigure(token).value) : 0;
+}
+
 /**
  * A tangent curve in the table follows the row above it, so as the first row it needs its own
  * direction. Without one, the calculator asks for its chord bearing.
@@ -83,7 +91,8 @@ function listHighlights(
 export function readDescription(source: string, format: EntryFormat): ProseSegment[] {
   const tokens = tokenizeText(source, format);
   const clauses = readClauses(tokens, format);
-  const { first, last } = findBoundaryRange(clauses);
+  const range = findBoundaryRange(clauses);
+  const [first, last] = [Math.max(range.first, countTieClauses(tokens, clauses)), range.last];
   const firstRowIndex = clauses.findIndex(({ isCourse }, index) => isCourse && index >= first);
   const starts = clauses.map(({ start }, index) =>
     index === 0 ? 0 : tokens.mappedText.getSourceRange(start).start,

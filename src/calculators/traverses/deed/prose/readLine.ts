@@ -11,12 +11,11 @@ const PASSED_LENGTH =
 /** A partial reading of these would be a plausible but wrong call. */
 const UNREADABLE_PATTERNS = [
   // A quadrant bearing with a damaged figure.
-  /(?<!the |said |N\d+ )\b(?:north|south|[ns])\.? (?:[NA]\d+ [^B]{0,24}|\S{1,4} (?:deg[^B]{0,30})?)\b(?:east|west|[ew])\b/,
-  // A length in a unit that has no single definition, or whose second part has no unit.
+  /(?<!the |said |N\d+ )\b(?:north|south|[ns])\.? (?:[NA]\d+ [^B]{0,24}|(?!on |with |upon |to )\S{1,4} (?:deg[^B]{0,30})?)\b(?:east|west|[ew])\b/,
+  // A length in a unit that has no single definition.
   /^[^L]*N\d+ (?:varas?|vrs?|arpents?|paces|steps)\b/,
-  /^[^L]*L\d+ (?:and N\d|N\d+ (?:of|to|inch(?! [a-su-z])))/,
-  // A space inside a number, as in "1 50.00 feet".
-  /(?:[BA]\d+|distance(?: of)?|for) N\d+ [^\sa-z]{0,2} ?L\d/,
+  // A course that ends without a length, and then another.
+  /^[^L]*\bto\b[^L;]*;[^L]*L\d/,
   // A damaged total, after the distance to a mark that the course passes.
   /(?<!L\d+ )\b(?:in all|total distance)\b(?![a-z ]{0,24}(?:L\d|(?:of|all) N\d))/,
 ];

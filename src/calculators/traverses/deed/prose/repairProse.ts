@@ -15,6 +15,8 @@ const REPAIRS: [pattern: RegExp, replacement: Replacement][] = [
   ],
   [/\b(?:com|comm)\b\.?(?= )/g, 'commencing'],
   [/\balg\b\.?/g, 'along'],
+  [/(?<=[a-z] )fr\b\.?/g, 'from'],
+  [/(east|west|\b[ew]\.?) - (?=\d)/g, '$1 '],
   [
     /\b([ns]?)([ew]?)'?ly\b/g,
     ([, first, second]) => `${CARDINAL_NAMES[first] ?? ''}${CARDINAL_NAMES[second] ?? ''}erly`,
@@ -39,7 +41,7 @@ const REPAIRS: [pattern: RegExp, replacement: Replacement][] = [
   [/(\d)\.(?= (?:feet|ft|chains?|links?|poles?|rods?|perch))/g, '$1'],
   // Degree signs after a change of encoding or font.
   [/(\d) ?(?:â°|[¦^øo?§\ufffd])(?= ?\d\d? ?')/g, '$1°'],
-  [/(\d°\d\d?)\?{1,3}(\d\d?)\?{1,3}/g, `$1'$2"`],
+  [/(\d)[° ](\d\d?)\?{1,3} ?(\d\d?)\?{1,3}/g, `$1°$2'$3"`],
   // Scans give 0 for the degree sign. No quadrant angle has three digits, so this is unambiguous.
   [/\b((?:north|south|[ns])[. ]*\d\d)0(?= ?\d\d ?')/g, '$1°'],
 ];

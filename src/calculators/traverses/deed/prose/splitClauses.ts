@@ -49,9 +49,9 @@ const COURSE_CONTENT = /[BAL]\d|\b(?:to|curve)\b/;
 const TOTAL = /\b(?:total|in all)\b/;
 const LIST_LINE = /^\W*(?:[nsew][ .]*\d|(?:due )?(?:north|south|east|west)\b|curve|\d)/i;
 
-/** The words with which a course ends at the point of beginning. They follow its first figure. */
+/** The words with which a course ends at the point of beginning, and does not start from it. */
 export function findArrival(text: string): { start: number; end: number; isTrue: boolean } | null {
-  const offset = Math.max(0, maskIgnoredFigures(text).search(/[BAL]\d/));
+  const offset = Math.max(0, maskIgnoredFigures(text).search(/[BAL]\d|\bto\b/));
   const match = ARRIVAL.exec(text.slice(offset));
   if (!match) return null;
   const start = offset + match.index;
@@ -71,7 +71,7 @@ function isItemNumber(tokens: TokenizedText, { 0: marker, index }: RegExpExecArr
   const followingText = text.slice(index + marker.length, index + marker.length + 20);
   return (
     isAtStart &&
-    !/B\d+ $/.test(precedingText) &&
+    (marker.startsWith('(') || !/B\d+ $|\([a-z]+\. $/.test(precedingText)) &&
     /^\W*(?:[BAL]\d|north|south|east|west|due|along|with|on\b|by\b|then|continu|curv|run|in an?\b|an? )/.test(
       followingText,
     )

@@ -46,6 +46,15 @@ const FEET_AND_INCHES = new RegExp(`(?<!\\d)(\\d+)'[ -]?(${NUMBER})"`, 'g');
 const LENGTH = /\b(\d+(?:[.,]\d+)?)[ -]*(us ft|ft|m|ch|lk|rd|yd|')(?![a-z])/g;
 const CARDINAL_LETTER = /(?<=^|; |\b(?:thence|due|runs?|lines?|same) )([nsew])\.? (?=L\d|along\b)/g;
 
+const DAMAGED_ANGLE_PATTERNS = [
+  // A space inside a part.
+  /[°'] ?\d \d|^\d \d(?!\d)/,
+  // The 0 of "50 19'" can be a scanned degree sign.
+  /^[1-9]0 \d+'/,
+  // A letter for a digit, unlike "12d30m45s".
+  /^(?!\d+d ?(?:\d+m ?(?:[\d.]+s)?)?$).*[dms]/,
+];
+
 const UNIT_WORDS: [pattern: string, replacement: string][] = [
   [String.raw`°|\*|degrees?|degs?\.?`, '°'],
   [String.raw`'|minutes?|mins?\.?`, "'"],
@@ -96,10 +105,10 @@ function normalizeProse(source: string): MappedText {
   return text;
 }
 
-/** False for `10° 30"` and `50'`, which omit a part, and for `27'5 1"`, which has one too many. */
 function hasValidParts(angle: string): boolean {
   const marks = [...angle.matchAll(/\d+(?:\.\d+)?([°'"]?)/g)].map(([, mark]) => mark);
-  if (/\d \d['"°]/.test(angle) && marks.filter(Boolean).length > 1) return false;
+  if (DAMAGED_ANGLE_PATTERNS.some((pattern) => pattern.test(angle))) return false;
+  // Three parts are unambiguous whatever their marks, but `10° 30"` omits one.
   return marks.length === 3 || (marks.length < 3 && !/['"]/.test(marks[0]) && marks[1] !== '"');
 }
 
