@@ -35,8 +35,8 @@ const LAYER_ORDER = [
 /** The directories of src/features. Each imports only those before it. */
 const FEATURE_ORDER = [
   'data',
-  'shell',
   'sharing',
+  'shell',
   'autosave',
   'currentProject',
   'forms',

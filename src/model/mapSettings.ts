@@ -23,6 +23,8 @@ const offlineRegionSchema = z.extend(mapAreaSchema, {
   /** Tiles stored, without those that the server does not have. */
   tileCount: z.int(),
   byteCount: z.int(),
+  /** Below `source.maxZoom` when the server has no tiles at that zoom. Version 1 lacks it. */
+  maxStoredZoom: z.optional(z.int()),
   downloadedAt: z.number(),
 });
 

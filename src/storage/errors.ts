@@ -6,6 +6,12 @@ export class StorageFullError extends Error {
   }
 }
 
+export class CorruptDatabaseError extends Error {
+  constructor(cause?: unknown) {
+    super('The SQLite database file is corrupt', { cause });
+  }
+}
+
 /**
  * A full disk as worded by SQLite, POSIX, Foundation and IndexedDB. SQLite rolls back by itself on
  * SQLITE_FULL, so the phone's driver reports the failure of its own rollback instead.
@@ -13,9 +19,13 @@ export class StorageFullError extends Error {
 const STORAGE_FULL_PATTERN =
   /disk is full|SQLITE_FULL|cannot rollback - no transaction is active|ENOSPC|No space left|out of space|enough space|QuotaExceeded/i;
 
-/** Returns a `StorageFullError` if `error` reports a full disk, and otherwise `error`. */
+/** SQLITE_CORRUPT and SQLITE_NOTADB. */
+const CORRUPTION_PATTERN = /disk image is malformed|malformed database schema|is not a database/i;
+
+/** Recognizes a full disk and a corrupt database, and returns any other `error` unchanged. */
 export function convertStorageError(error: unknown): unknown {
-  return STORAGE_FULL_PATTERN.test(String(error)) ? new StorageFullError(error) : error;
+  if (STORAGE_FULL_PATTERN.test(String(error))) return new StorageFullError(error);
+  return CORRUPTION_PATTERN.test(String(error)) ? new CorruptDatabaseError(error) : error;
 }
 
 export class StorageUnavailableError extends Error {

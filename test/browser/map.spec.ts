@@ -119,6 +119,44 @@ test('a download survives faults, a cancel and a reload, and draws without its s
     .toBe(0);
 });
 
+test('a download continues on another screen, and draws beside an area of a higher zoom', async ({
+  page,
+  tileServer,
+}) => {
+  const otherProject = { ...project, id: 'quarry', name: 'Quarry' };
+  const otherPoints = [buildPoint('quarry', 'Q1', { e: 300_000, n: 6_200_000 })];
+  await restoreProjects(page, [
+    { project, points },
+    { project: otherProject, points: otherPoints },
+  ]);
+  await setTileUrl(page, tileServer.url);
+  const downloadSite = async (name) => {
+    await clickButton(page, 'Choose an area');
+    await clickButton(page, 'Project: frame its points');
+    await clickButton(page, name);
+    await expect(page.getByText(/tiles · about/)).toBeVisible();
+    await clickButton(page, 'Download');
+  };
+  await downloadSite('Quarry');
+  await expect(page.getByText('Quarry is ready to use offline')).toBeVisible();
+
+  tileServer.chooseReply = (_index, path) => (Number(path.split('/')[1]) > 13 ? 404 : 'tile');
+  let releaseRequests;
+  const gate = new Promise((resolve) => (releaseRequests = resolve));
+  await page.route(/\/\d+\/\d+\/\d+$/, (route) => gate.then(() => route.fallback()));
+  await downloadSite('Road A');
+  await clickButton(page, 'Back');
+  await expect(page.getByText('The map keeps downloading')).toBeVisible();
+  releaseRequests();
+  await expect(page.getByText('Road A is ready to use offline')).toBeVisible();
+
+  await tileServer.stop();
+  await page.goto(CAPTURE_URL);
+  await expect(page.getByLabel('Scale bar: 10 m')).toBeVisible();
+  await clickButton(page, 'Fit all points');
+  await expectColorDrawn(page, LIGHT_PALETTE.vegetation);
+});
+
 test('the online map is opt-in, and capture continues when it fails', async ({
   page,
   context,

@@ -28,7 +28,7 @@ const REPLIES = {
 
 /**
  * Serves `tile` at every path on loopback. Set `chooseReply` to a function of the request's
- * index that returns a key of `REPLIES`, an HTTP status, or `{ status, headers }`.
+ * index and path that returns a key of `REPLIES`, an HTTP status, or `{ status, headers }`.
  */
 export async function startTileServer(tile = MINIMAL_VECTOR_TILE) {
   let openCount = 0;
@@ -37,7 +37,7 @@ export async function startTileServer(tile = MINIMAL_VECTOR_TILE) {
     response.on('close', () => openCount--);
     response.setHeader('Access-Control-Allow-Origin', '*');
     response.setHeader('Cache-Control', 'no-store');
-    const reply = server.chooseReply(server.requestedPaths.length);
+    const reply = server.chooseReply(server.requestedPaths.length, request.url);
     server.requestedPaths.push(request.url);
     if (typeof reply === 'string') REPLIES[reply](response, server.tile);
     else response.writeHead(reply.status ?? reply, reply.headers).end();
@@ -48,7 +48,7 @@ export async function startTileServer(tile = MINIMAL_VECTOR_TILE) {
     tile,
     requestedPaths: [],
     maxOpenCount: 0,
-    chooseReply: (_requestIndex) => 'tile',
+    chooseReply: (_requestIndex, _path) => 'tile',
     stop() {
       httpServer.closeAllConnections();
       return new Promise((resolve) => httpServer.close(resolve));

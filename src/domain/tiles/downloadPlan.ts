@@ -37,10 +37,17 @@ export function planDownload(bbox: BoundingBox, source: TileSource): DownloadPla
   };
 }
 
-/** The URL and the `TileStore` path of each tile of an area. */
-export function listAreaTiles({ bbox, source }: MapArea): { url: string; path: string }[] {
+export interface AreaTile {
+  zoom: number;
+  url: string;
+  /** In the `TileStore`. */
+  path: string;
+}
+
+export function listAreaTiles({ bbox, source }: MapArea): AreaTile[] {
   const pathTemplate = getTilePathTemplate(source);
   return listTiles({ bbox, maxZoom: source.maxZoom }).map((tile) => ({
+    zoom: tile.z,
     url: expandTileTemplate(source.url, tile),
     path: expandTileTemplate(pathTemplate, tile),
   }));

@@ -1,6 +1,7 @@
 import { JobCancelledError } from '@/core/job';
 import { t } from '@/core/message';
 import {
+  CorruptDatabaseError,
   DuplicatePointNameError,
   InvalidRecordError,
   MissingProjectError,
@@ -16,6 +17,7 @@ export function describeOpenError(error: unknown): string {
       'Your projects were saved by a newer version of this app. They are untouched. Update the app to open them.',
     );
   }
+  if (error instanceof CorruptDatabaseError) return t('Nothing has been erased.');
   if (error instanceof StorageUnavailableError) {
     return t(
       'This browser does not let the app save anything. Allow site data, leave private browsing and use an https address.',
@@ -27,6 +29,8 @@ export function describeOpenError(error: unknown): string {
 }
 
 export function describeReadError(error: unknown): string {
+  if (error instanceof CorruptDatabaseError)
+    return t('The file that holds your projects is damaged. Go to Projects to save a copy of it.');
   if (!(error instanceof UnreadableRecordError)) return t('This could not be opened. Try again.');
   return error.record.reason === 'newerVersion'
     ? t('This was saved by a newer version of the app. Update the app to open it.')
@@ -46,8 +50,8 @@ export function describeWriteError(error: unknown): string {
   if (error instanceof InvalidRecordError) {
     return t('Not saved: a value cannot be stored. Check your entries.');
   }
-  if (error instanceof UnreadableRecordError)
+  if (error instanceof UnreadableRecordError || error instanceof CorruptDatabaseError)
     return t('Not saved. {readError}', { readError: describeReadError(error) });
   if (error instanceof JobCancelledError) return t('Cancelled. Nothing was changed.');
-  return t('Not saved. Check that the device has free space, then try again.');
+  return t('Not saved. Try again, and restart the app if it keeps failing.');
 }

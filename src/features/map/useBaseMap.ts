@@ -2,6 +2,7 @@ import type { StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 
+import { listStoredCoverages } from '@/domain/tiles/storedCoverage';
 import { getActiveSource, getTilePathTemplate } from '@/domain/tiles/tileSource';
 import { useSettings } from '@/features/data';
 import { useServices } from '@/services/services';
@@ -48,9 +49,14 @@ export function useBaseMap(): BaseMap {
   }
 
   const isOnline = isOnlineRequested && !failedTemplate;
-  const storedMaxZoom = settings.regions
-    .filter((region) => getTilePathTemplate(region.source) === pathTemplate)
-    .reduce((deepest, region) => Math.max(deepest, region.source.maxZoom), 0);
+  const { regions } = settings;
+  const storedCoverages = useMemo(
+    () =>
+      listStoredCoverages(
+        regions.filter((region) => getTilePathTemplate(region.source) === pathTemplate),
+      ),
+    [regions, pathTemplate],
+  );
 
   const mapStyle = useMemo(() => {
     if (!worldOutline) return null;
@@ -58,17 +64,27 @@ export function useBaseMap(): BaseMap {
     return buildMapStyle({
       palette: isDark ? DARK_PALETTE : LIGHT_PALETTE,
       worldOutline,
-      storedTiles: storedMaxZoom > 0 ? { kind, url: storedUrl, maxZoom: storedMaxZoom } : null,
+      storedTiles: storedCoverages.map((coverage) => ({ ...coverage, kind, url: storedUrl })),
       onlineTiles: isOnline ? { kind, url, maxZoom } : null,
     });
-  }, [worldOutline, tileStore, isDark, pathTemplate, storedMaxZoom, isOnline, kind, url, maxZoom]);
+  }, [
+    worldOutline,
+    tileStore,
+    isDark,
+    pathTemplate,
+    storedCoverages,
+    isOnline,
+    kind,
+    url,
+    maxZoom,
+  ]);
 
   let status: BaseMap['status'] = 'ready';
   if (hasStartFailure || outlineQuery.isError) status = 'startFailure';
   else if (failedTemplate) status = 'tileFailure';
   else if (settings.isOnlineMapEnabled && isConnected === false) status = 'cached';
 
-  const hasTiles = status !== 'startFailure' && (isOnline || storedMaxZoom > 0);
+  const hasTiles = status !== 'startFailure' && (isOnline || storedCoverages.length > 0);
   return {
     mapStyle,
     status,

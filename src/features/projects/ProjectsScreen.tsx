@@ -6,7 +6,7 @@ import { type ReactElement, useState } from 'react';
 
 import { addProjectWithCodes } from '@/application/codes/addProjectWithCodes';
 import { t } from '@/core/message';
-import { UnreadableRecordsNotice } from '@/features/backup/UnreadableRecordsNotice';
+import { StorageNotices } from '@/features/backup/StorageNotices';
 import { listProjectCounts } from '@/features/currentProject/projectCounts';
 import { ProjectNameSheet } from '@/features/currentProject/ProjectNameSheet';
 import { getProjectRoute } from '@/features/currentProject/projectRoute';
@@ -79,7 +79,7 @@ export function ProjectsScreen(): ReactElement {
         items={projects.data}
         getKey={(project) => project.id}
         renderItem={(project) => <ProjectRow project={project} />}
-        header={<UnreadableRecordsNotice />}
+        header={<StorageNotices projects={projects.data} />}
         empty={
           <EmptyState
             icon={Crosshair}

@@ -10,6 +10,8 @@ import { EmptyState } from '@/ui/EmptyState';
 import { Screen } from '@/ui/Screen';
 import { Spinner } from '@/ui/Spinner';
 
+import { CorruptDatabaseNotice } from './CorruptDatabaseNotice';
+
 interface MessageScreenProps {
   title: string;
   message: string;
@@ -31,6 +33,7 @@ export function MessageScreen({ title, message, children }: MessageScreenProps):
       <EmptyState icon={CircleAlert} title={title} message={message}>
         {children}
       </EmptyState>
+      <CorruptDatabaseNotice />
     </Screen>
   );
 }

@@ -1,12 +1,10 @@
 import { StatusBar } from 'expo-status-bar';
 import AppWindow from 'lucide-react-native/icons/app-window';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 
 import { t } from '@/core/message';
 import { DataProvider, type PendingDataState, useSettings } from '@/features/data';
 import { useServices } from '@/services/services';
-import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { KeypadEnabledContext } from '@/ui/keypad/keypadStore';
 import { Column } from '@/ui/layout';
@@ -14,7 +12,9 @@ import { Spinner } from '@/ui/Spinner';
 import { ThemeContext, useSystemTheme } from '@/ui/theme';
 import { useAppFonts } from '@/ui/useAppFonts';
 
+import { OpenFailureScreen } from './OpenFailureScreen';
 import { ScreenStack } from './ScreenStack';
+import { useStorageMaintenance } from './useStorageMaintenance';
 
 function renderDataFallback(state: PendingDataState): ReactElement {
   switch (state.status) {
@@ -31,21 +31,14 @@ function renderDataFallback(state: PendingDataState): ReactElement {
         />
       );
     case 'failed':
-      return (
-        <EmptyState
-          icon={CircleAlert}
-          title={t('Cannot open your projects')}
-          message={state.reason}
-        >
-          <Button label={t('Try again')} variant="primary" onPress={state.retry} />
-        </EmptyState>
-      );
+      return <OpenFailureScreen reason={state.reason} onRetry={state.retry} />;
   }
 }
 
 function AppStack(): ReactElement {
   const { isTouchDevice } = useServices();
   const { usesSystemKeyboard } = useSettings();
+  useStorageMaintenance();
   return (
     <KeypadEnabledContext value={isTouchDevice && !usesSystemKeyboard}>
       <ScreenStack />

@@ -1,10 +1,11 @@
 /** The keys of the only object store of a database. */
 export function listStoredKeys(page, databaseName) {
   return page.evaluate(async (name) => {
-    const getResult = (request) =>
-      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const database = await getResult(indexedDB.open(name));
-    const [storeName] = database.objectStoreNames;
-    return getResult(database.transaction(storeName).objectStore(storeName).getAllKeys());
+    const openRequest = indexedDB.open(name);
+    await new Promise((resolve) => (openRequest.onsuccess = resolve));
+    const [storeName] = openRequest.result.objectStoreNames;
+    const request = openRequest.result.transaction(storeName).objectStore(storeName).getAllKeys();
+    await new Promise((resolve) => (request.onsuccess = resolve));
+    return request.result;
   }, databaseName);
 }

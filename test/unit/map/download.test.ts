@@ -1,6 +1,7 @@
 import { gzipSync } from 'node:zlib';
 
 import { JobCancelledError } from '@/core/job';
+import { listStoredCoverages } from '@/domain/tiles/storedCoverage';
 import { downloadArea } from '@/features/map/offline/downloadArea';
 import { deleteArea, downloadRegion } from '@/features/map/offline/regions';
 import { DEFAULT_SETTINGS } from '@/model/settings';
@@ -167,4 +168,20 @@ test('deleting a region keeps the tiles that another region needs', async () => 
   await deleteArea(store, tileStore, neighbour);
   expect(tileStore.tiles.size).toBe(0);
   expect((await store.getSettings()).map.regions).toEqual([]);
+});
+
+test('each region is drawn from the highest zoom that it has', async () => {
+  const store = createSettingsStore();
+  server.chooseReply = (_index, path) => (Number(path.split('/')[1]) > 12 ? 404 : 'tile');
+  await downloadRegion(store, area, options);
+  const [region] = (await store.getSettings()).map.regions;
+  expect(listStoredCoverages([region])).toEqual([{ maxZoom: 12 }]);
+  expect(listStoredCoverages([{ ...region, maxStoredZoom: undefined }])).toEqual([{ maxZoom: 12 }]);
+
+  const detailedRegion = { ...region, maxStoredZoom: 14 };
+  expect(listStoredCoverages([detailedRegion, region])).toEqual([{ maxZoom: 14 }]);
+  expect(listStoredCoverages([{ ...detailedRegion, bbox: [0, 0, 1, 1] }, region])).toEqual([
+    { maxZoom: 12, bounds: SITE_BOX },
+    { maxZoom: 14 },
+  ]);
 });

@@ -101,7 +101,7 @@ describe('style', () => {
     const style = buildMapStyle({
       palette: LIGHT_PALETTE,
       worldOutline,
-      storedTiles: null,
+      storedTiles: [],
       onlineTiles: null,
     });
     expect(JSON.stringify(style)).not.toContain('//');
@@ -113,7 +113,12 @@ describe('style', () => {
     ['raster', LIGHT_PALETTE],
   ])("with %s tiles passes MapLibre's validator", (kind, palette) => {
     const tiles = { kind, url: 'file:///tiles/{z}-{x}-{y}', maxZoom: 14 };
-    const style = buildMapStyle({ palette, worldOutline, storedTiles: tiles, onlineTiles: tiles });
+    const style = buildMapStyle({
+      palette,
+      worldOutline,
+      storedTiles: [{ ...tiles, bounds: [151, -34, 152, -33] }, tiles],
+      onlineTiles: tiles,
+    });
     expect(validateStyleMin(style)).toEqual([]);
   });
 

@@ -7,8 +7,8 @@ import { Notice } from '@/ui/Notice';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Text } from '@/ui/Text';
 
+import type { DownloadState } from './areaDownloader';
 import { formatByteCount } from './describeArea';
-import type { DownloadState } from './useAreaDownload';
 
 interface PendingDownloadProps {
   area: MapArea;

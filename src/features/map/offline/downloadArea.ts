@@ -1,5 +1,6 @@
 import { JobCancelledError } from '@/core/job';
 import {
+  type AreaTile,
   listAreaTiles,
   MAX_DOWNLOAD_BYTES,
   MAX_PARALLEL_REQUESTS,
@@ -16,6 +17,7 @@ export interface DownloadProgress {
   completedCount: number;
   storedCount: number;
   byteCount: number;
+  maxStoredZoom: number;
 }
 
 export interface DownloadOptions extends Pick<MapServices, 'tileStore' | 'requestTile'> {
@@ -62,7 +64,13 @@ export async function downloadArea(
     throw new RangeError(`area.bbox [${area.bbox}] cannot be downloaded: ${validationError}`);
 
   const queue = listAreaTiles(area).reverse();
-  const progress = { totalCount: queue.length, completedCount: 0, storedCount: 0, byteCount: 0 };
+  const progress = {
+    totalCount: queue.length,
+    completedCount: 0,
+    storedCount: 0,
+    byteCount: 0,
+    maxStoredZoom: 0,
+  };
   const controller = new AbortController();
   const { signal } = controller;
   const abortWorkers = (): void => controller.abort();
@@ -86,25 +94,26 @@ export async function downloadArea(
     }
   }
 
-  function countStoredTile(byteCount: number): void {
+  function countStoredTile(zoom: number, byteCount: number): void {
+    progress.maxStoredZoom = Math.max(progress.maxStoredZoom, zoom);
     progress.storedCount++;
     progress.byteCount += byteCount;
     if (progress.byteCount > MAX_DOWNLOAD_BYTES) throw new DownloadError('sizeLimit');
   }
 
-  async function storeTile(url: string, path: string): Promise<void> {
+  async function storeTile({ zoom, url, path }: AreaTile): Promise<void> {
     const storedSize = await tileStore.getTileSize(path);
-    if (storedSize !== null) return countStoredTile(storedSize);
+    if (storedSize !== null) return countStoredTile(zoom, storedSize);
     const bytes = await fetchWithRetries(url);
     if (!bytes) return;
-    countStoredTile(bytes.length);
+    countStoredTile(zoom, bytes.length);
     await tileStore.writeTile(path, bytes);
   }
 
   async function runWorker(): Promise<void> {
     try {
       for (let tile = queue.pop(); tile && !signal.aborted; tile = queue.pop()) {
-        await storeTile(tile.url, tile.path);
+        await storeTile(tile);
         progress.completedCount++;
         onProgress?.({ ...progress });
       }

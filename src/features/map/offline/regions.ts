@@ -15,8 +15,14 @@ export async function downloadRegion(
   options: DownloadOptions,
 ): Promise<void> {
   await updateMapSettings(store, () => ({ pendingArea: area }));
-  const { storedCount, byteCount } = await downloadArea(area, options);
-  const region = { ...area, tileCount: storedCount, byteCount, downloadedAt: Date.now() };
+  const { storedCount, byteCount, maxStoredZoom } = await downloadArea(area, options);
+  const region = {
+    ...area,
+    tileCount: storedCount,
+    byteCount,
+    maxStoredZoom,
+    downloadedAt: Date.now(),
+  };
   await updateMapSettings(store, ({ regions }) => ({
     pendingArea: null,
     regions: [region, ...regions],

@@ -1,6 +1,7 @@
 import type { StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
 import type { FeatureCollection } from 'geojson';
 
+import type { StoredCoverage } from '@/domain/tiles/storedCoverage';
 import { MIN_STORED_ZOOM } from '@/domain/tiles/tileCoverage';
 import type { TileSource } from '@/model/mapSettings';
 
@@ -9,13 +10,13 @@ import { buildStreetLayers } from './streetLayers';
 
 export const ONLINE_SOURCE_ID = 'online';
 
-type TileSet = Pick<TileSource, 'kind' | 'url' | 'maxZoom'>;
+type TileSet = Pick<TileSource, 'kind' | 'url'> & StoredCoverage;
 
 interface MapStyleOptions {
   palette: MapPalette;
   worldOutline: FeatureCollection;
   /** Downloaded tiles, with a `url` from the `TileStore`. */
-  storedTiles: TileSet | null;
+  storedTiles: readonly TileSet[];
   /** The only part of a style that causes network requests. */
   onlineTiles: TileSet | null;
 }
@@ -23,10 +24,10 @@ interface MapStyleOptions {
 function addTiles(
   style: StyleSpecification,
   id: string,
-  { kind, url, minZoom, maxZoom }: TileSet & { minZoom: number },
+  { kind, url, minZoom, maxZoom, bounds }: TileSet & { minZoom: number },
   palette: MapPalette,
 ): void {
-  const tileSet = { tiles: [url], minzoom: minZoom, maxzoom: maxZoom };
+  const tileSet = { tiles: [url], minzoom: minZoom, maxzoom: maxZoom, ...(bounds && { bounds }) };
   if (kind === 'vector') {
     style.sources[id] = { type: 'vector', ...tileSet };
     style.layers.push(...buildStreetLayers(id, palette));
@@ -82,7 +83,9 @@ export function buildMapStyle(options: MapStyleOptions): StyleSpecification {
     ],
   };
   // Downloaded tiles lie under online ones, so a weak signal never blanks a downloaded area.
-  if (storedTiles) addTiles(style, 'stored', { ...storedTiles, minZoom: MIN_STORED_ZOOM }, palette);
+  for (const [index, tileSet] of storedTiles.entries()) {
+    addTiles(style, `stored-${index}`, { ...tileSet, minZoom: MIN_STORED_ZOOM }, palette);
+  }
   if (onlineTiles) addTiles(style, ONLINE_SOURCE_ID, { ...onlineTiles, minZoom: 0 }, palette);
   return style;
 }

@@ -7,6 +7,7 @@ import type { Store } from '@/storage/store';
 
 import { blobBackend } from './blobBackend';
 import { openIndexedDbAdapter } from './indexedDbAdapter';
+import { createPersistence } from './persistence';
 import { reloadWhenRestored } from './restoredPage';
 
 const LOCK_NAME = 'survey-database';
@@ -38,5 +39,9 @@ function openLockedStore(onWaiting?: () => void): Promise<Store> {
 
 export function createStorageServices(): StorageServices {
   reloadWhenRestored();
-  return { openStore: shareStore(openLockedStore), blobStore: createBlobStore(blobBackend) };
+  return {
+    openStore: shareStore(openLockedStore),
+    blobStore: createBlobStore(blobBackend),
+    persistence: createPersistence(),
+  };
 }
