@@ -10,6 +10,7 @@ const DATA_FILES = [
   'src/formats/{csv/asciiText,export/writeXml,export/landxml/writeDocument}.ts',
   'src/features/map/style/fontNames.ts',
   'src/features/sample/{constructionSamples,controlSamples,sampleNotes}.ts',
+  'src/formats/grids/*.ts',
   'src/formats/instruments/instrumentFormats.ts',
   'src/formats/{table/headerWords,points/tableDeclarations,export/shapefile/writePrj}.ts',
   'src/formats/paste/headerVocabulary.ts',

@@ -1,5 +1,6 @@
 import { type Label, msg, t } from '@/core/message';
 import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
+import { GRID_KINDS, type GridReference } from '@/model/georeference';
 import type { LengthUnit } from '@/quantities/units';
 
 export const LENGTH_UNIT_NAMES: Record<LengthUnit, Label> = {
@@ -8,13 +9,21 @@ export const LENGTH_UNIT_NAMES: Record<LengthUnit, Label> = {
   'us-ft': msg('US survey feet'),
 };
 
-/** How an exported file or sheet states the project's grid. */
+function describeGridFile({ name, frameName }: GridReference): string {
+  return frameName ? t('{name} from {frameName}', { name, frameName }) : name;
+}
+
+/** How an exported file or sheet states the project's grid, its grid files and the frame that they need. */
 export function describeCoordinateSystem({
   name,
   code,
   isCalibrated,
-}: Pick<ProjectGrid, 'name' | 'code' | 'isCalibrated'>): string {
+  gridFiles,
+}: Pick<ProjectGrid, 'name' | 'code' | 'isCalibrated' | 'gridFiles'>): string {
   if (code === '') return t('Not set; coordinates as entered');
   const fullName = code.startsWith('EPSG') ? `${name} (${code})` : name;
-  return isCalibrated ? t('{fullName}, calibrated to site', { fullName }) : fullName;
+  return [
+    isCalibrated ? t('{fullName}, calibrated to site', { fullName }) : fullName,
+    ...GRID_KINDS.flatMap((kind) => gridFiles[kind] ?? []).map(describeGridFile),
+  ].join('; ');
 }

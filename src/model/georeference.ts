@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 
 import { gnssObservationSchema } from './observation';
+import { idSchema } from './valueSchemas';
 
 const utmZoneSchema = z.object({
   number: z.int().check(z.minimum(1), z.maximum(60)),
@@ -78,6 +79,24 @@ export const calibrationSchema = z.object({
   verticalModel: z.enum(['shift', 'plane']),
 });
 
+export const GRID_KINDS = ['shift', 'geoid'] as const;
+
+const gridReferenceSchema = z.object({
+  /** The file's content, in the shared scope of the blob store. */
+  blobId: idSchema,
+  fileName: z.string(),
+  /** For example "OSTN15". */
+  name: z.string(),
+  /** The datum of the results: "OSGB36", "ODN". Empty when it is not known, as is `frameName`. */
+  datumName: z.string(),
+  /** The frame that the receiver must be in. */
+  frameName: z.string(),
+  /** The stated accuracy in metres; null when none is known. */
+  accuracy: z.nullable(z.number()),
+  /** The file shifts from the receiver's frame to the system's datum. Most do the opposite. */
+  isReversed: z.optional(z.literal(true)),
+});
+
 export const georeferenceSchema = z.object({
   system: z.discriminatedUnion('kind', [
     z.object({
@@ -88,6 +107,10 @@ export const georeferenceSchema = z.object({
     z.object({ kind: z.literal('local') }),
     projectedSystemSchema,
   ]),
+  /** A `shift` replaces the datum shift of a projected system, and a `geoid` replaces EGM96. */
+  grids: z.optional(
+    z.object({ shift: z.optional(gridReferenceSchema), geoid: z.optional(gridReferenceSchema) }),
+  ),
   calibration: z.optional(calibrationSchema),
   /** Edits that are not applied yet. They affect no coordinates, and survive leaving the app. */
   calibrationDraft: z.optional(calibrationSchema),
@@ -107,6 +130,8 @@ export type UtmZone = z.infer<typeof utmZoneSchema>;
 /** A bounding box in degrees. `west` exceeds `east` when it crosses the antimeridian. */
 export type GeographicArea = z.infer<typeof areaSchema>;
 export type DatumShift = z.infer<typeof datumShiftSchema>;
+export type GridKind = (typeof GRID_KINDS)[number];
+export type GridReference = z.infer<typeof gridReferenceSchema>;
 export type Calibration = z.infer<typeof calibrationSchema>;
 /** A GNSS observation of a mark, with the mark's known coordinates. */
 export type CalibrationPair = z.infer<typeof calibrationPairSchema>;

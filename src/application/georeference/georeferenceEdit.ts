@@ -10,6 +10,8 @@ import type { GridCandidate } from '@/domain/geodesy/identifyGrid';
 import {
   type CoordinateSystem,
   type Georeference,
+  type GridKind,
+  type GridReference,
   type ProjectedSystem,
 } from '@/model/georeference';
 import type { GnssObservation } from '@/model/observation';
@@ -33,6 +35,8 @@ export type GeoreferenceEdit =
       kind: 'datumShift';
       values: Partial<Pick<ProjectedSystem, 'datumShiftId' | 'isReceiverOnDatum'>>;
     }
+  /** A `reference` from `storeGridFile` adds or replaces a grid file. Without one it is removed. */
+  | { kind: 'gridFile'; gridKind: GridKind; reference?: GridReference }
   /** Applies the calibration as `planCalibrationEdit` left it. */
   | { kind: 'calibration' };
 
@@ -94,7 +98,12 @@ export function applyGeoreferenceEdit(
     case 'datumShift': {
       const { system } = georeference;
       if (system.kind !== 'projected') return { georeference };
-      return { georeference: { ...georeference, system: { ...system, ...edit.values } } };
+      const grids = georeference.grids && { geoid: georeference.grids.geoid };
+      return { georeference: { ...georeference, grids, system: { ...system, ...edit.values } } };
+    }
+    case 'gridFile': {
+      const grids = { ...georeference.grids, [edit.gridKind]: edit.reference };
+      return { georeference: { ...georeference, grids } };
     }
     case 'calibration':
       return {

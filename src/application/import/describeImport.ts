@@ -112,7 +112,7 @@ export function listNotes(
     settings.hasHeights &&
       settings.heightReference === 'ellipsoid' &&
       t('Ellipsoidal heights are converted to elevations ({heightDatumName})', {
-        heightDatumName: grid.heightDatumName,
+        heightDatumName: grid.getHeightDatumName('ellipsoid'),
       }),
     unnamedCount > 0 &&
       t(

@@ -1,4 +1,4 @@
-import type { Georeference } from '@/model/georeference';
+import { type Georeference, type GridReference } from '@/model/georeference';
 import { type GnssObservation, type HeightReference } from '@/model/observation';
 
 import {
@@ -22,6 +22,13 @@ export type ReportedAccuracy = Pick<
 /** EPSG's stated accuracy of EGM96, which is also taken for a receiver's built-in geoid. */
 const GLOBAL_GEOID_ACCURACY = 1;
 
+/** Metres. A grid that is stated to this or better is how its datum is realized by GNSS. */
+const DEFINING_GRID_ACCURACY = 0.05;
+
+function getGridAccuracy({ accuracy }: GridReference): number {
+  return accuracy !== null && accuracy > DEFINING_GRID_ACCURACY ? accuracy : 0;
+}
+
 /** The standard deviation of a sum of independent errors. */
 export function addInQuadrature(first: number | null, second: number | null): number | null {
   return first === null || second === null ? null : Math.hypot(first, second);
@@ -33,13 +40,14 @@ function computeFitAccuracy(accuracies: (number | null)[]): number {
 }
 
 function computeHorizontalAccuracy(
-  { system, site, calibration }: Georeference,
+  { system, site, calibration, grids }: Georeference,
   fit: CalibrationFit,
 ): number | null {
   if (calibration && fit.horizontal) {
     const marks = calibration.pairs.filter(isHorizontalPair);
     return computeFitAccuracy(marks.map(({ observation }) => observation.horizontalAccuracy));
   }
+  if (grids?.shift) return getGridAccuracy(grids.shift);
   if (system.kind !== 'projected' || system.isReceiverOnDatum) return 0;
   const shift = selectDatumShift(system, site ?? null);
   // Without a shift there are no grid coordinates, only the receiver's latitude and longitude.
@@ -47,7 +55,7 @@ function computeHorizontalAccuracy(
 }
 
 function computeVerticalAccuracy(
-  { calibration }: Georeference,
+  { calibration, grids }: Georeference,
   fit: CalibrationFit,
   heightReference: HeightReference,
 ): number {
@@ -59,6 +67,7 @@ function computeVerticalAccuracy(
     );
     return computeFitAccuracy(marks.map(({ observation }) => observation.verticalAccuracy));
   }
+  if (grids?.geoid && heightReference === 'ellipsoid') return getGridAccuracy(grids.geoid);
   return heightReference === 'projectDatum' ? 0 : GLOBAL_GEOID_ACCURACY;
 }
 
@@ -72,4 +81,18 @@ export function computeTransformationAccuracy(
     horizontal: computeHorizontalAccuracy(georeference, fit),
     vertical: computeVerticalAccuracy(georeference, fit, heightReference),
   };
+}
+
+/** Metres. No remedy is worth offering for a smaller loss. */
+const MIN_SIGNIFICANT_ACCURACY = 0.2;
+
+/** Whether the transformation, and not the receiver, is what limits the accuracy of coordinates. */
+export function isLimitedByTransformation(
+  receiverAccuracy: number | null,
+  accuracy: number | null,
+): boolean {
+  return (
+    receiverAccuracy !== null &&
+    (accuracy ?? Infinity) > Math.max(2 * receiverAccuracy, MIN_SIGNIFICANT_ACCURACY)
+  );
 }

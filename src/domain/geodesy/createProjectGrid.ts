@@ -21,15 +21,17 @@ import { isDatumShiftUnknown } from './datumShift';
 import { computeHeightFactor } from './ellipsoid';
 import { isNearSite } from './geographicArea';
 import { computeMarkElevation, type Geoid } from './geoid';
+import { applyGrids, type DatumTransform, type LoadedGridFiles } from './grids/appliedGrids';
 import { createProjectedGrid } from './projectedGrid';
 import type { GeographicPosition, ProjectGrid, ScaleFactors } from './projectGrid';
-import type { ProjectionFactory } from './projection';
+import { type Projection, type ProjectionFactory } from './projection';
 import { getSystemCode, getSystemName } from './systemNames';
 
 /** The data that loads on demand. Each may be null for a georeference that does not need it. */
 export interface GridResources {
   geoid: Geoid | null;
   createProjection: ProjectionFactory | null;
+  gridFiles?: LoadedGridFiles;
 }
 
 /** Assumed origins, such as 1000/1000 or 10000/10000, and the jobs around them stay under this. */
@@ -52,31 +54,61 @@ function createBaseGrid(
   return createLocalGrid(origin, elevation + geoid.getHeight(origin));
 }
 
+type GridMapping = Pick<BaseGrid, 'convertToGrid' | 'convertToGeographic'>;
+
+function createShiftedMapping(
+  projection: Projection,
+  { shiftToDatum, shiftFromDatum }: DatumTransform,
+): GridMapping {
+  return {
+    convertToGrid(position) {
+      const shiftedPosition = shiftToDatum(position);
+      return shiftedPosition && projection.convertToGrid(shiftedPosition);
+    },
+    convertToGeographic(point) {
+      const position = projection.convertToGeographic(point);
+      return position && shiftFromDatum(position);
+    },
+  };
+}
+
 export function createProjectGrid(
   georeference: Georeference,
   resources: GridResources,
 ): ProjectGrid {
-  const { system, calibration, site, siteHeight } = georeference;
-  const { geoid } = resources;
+  const { system, calibration, site, siteHeight, grids: gridFiles = {} } = georeference;
+  const grids = applyGrids(georeference, resources.gridFiles ?? {});
+  const geoid = grids.geoid ?? resources.geoid;
+  // Scale factors need a position only to metres, so they depend on no grid file.
   const base = createBaseGrid(georeference, resources);
+  const mapping =
+    system.kind === 'projected' && grids.datumTransform && resources.createProjection
+      ? createShiftedMapping(resources.createProjection(system.definition), grids.datumTransform)
+      : base;
   const isLocal = system.kind === 'local';
   const calibrationFit =
     calibration && geoid
-      ? fitCalibration(calibration, { base, geoid, isOriented: !isLocal })
+      ? fitCalibration(calibration, {
+          base: mapping,
+          geoid,
+          isOriented: !isLocal,
+          hasGeoidGrid: grids.geoid !== null,
+        })
       : EMPTY_CALIBRATION_FIT;
   const { horizontal, vertical } = calibrationFit;
   const needsCalibration =
-    !horizontal && (isLocal || (system.kind === 'projected' && isDatumShiftUnknown(system, site)));
+    !horizontal &&
+    mapping === base &&
+    (isLocal || (system.kind === 'projected' && isDatumShiftUnknown(system, site)));
 
   function convertToGrid(position: GeographicPosition): PlanePoint | null {
-    const point = base && !needsCalibration ? base.convertToGrid(position) : null;
+    const point = mapping && !needsCalibration ? mapping.convertToGrid(position) : null;
     return point && horizontal ? applySimilarity(horizontal.similarity, point) : point;
   }
 
-  /** Like `convertToGeographic`, but only approximate where the datum shift is unknown. */
-  function locatePoint(point: PlanePoint): GeographicPosition | null {
+  function locatePoint(point: PlanePoint, through: GridMapping | null): GeographicPosition | null {
     const basePoint = horizontal ? applyInverseSimilarity(horizontal.similarity, point) : point;
-    const position = base?.convertToGeographic(basePoint);
+    const position = through?.convertToGeographic(basePoint);
     if (!base || !position) return null;
     return base.isInArea(position, basePoint) || isNearSite(site, position) ? position : null;
   }
@@ -86,11 +118,11 @@ export function createProjectGrid(
     if (z === null && siteHeight?.reference === 'ellipsoid') return siteHeight.value;
     const correction = (vertical.seaLevel ?? vertical.projectDatum)?.getCorrection(position) ?? 0;
     const elevation = z === null ? (siteHeight?.value ?? 0) : z - correction;
-    return elevation + requireValue(geoid, 'geoid').getHeight(position);
+    return elevation + requireValue(resources.geoid, 'geoid').getHeight(position);
   }
 
   function getScaleFactors(point: SpatialPoint): ScaleFactors | null {
-    const position = isLocal ? null : locatePoint(point);
+    const position = isLocal ? null : locatePoint(point, base);
     const distortion = position && base?.computeDistortion(position);
     if (!base || !position || !distortion) return null;
     // Some systems, such as the British National Grid, have their zero inside their area of use.
@@ -110,11 +142,20 @@ export function createProjectGrid(
   return {
     name: getSystemName(system),
     code: getSystemCode(system),
-    heightDatumName: (vertical.seaLevel ?? vertical.projectDatum) ? t('Site datum') : 'EGM96',
+    getHeightDatumName(reference) {
+      if (reference === 'projectDatum' || vertical[reference]) return t('Site datum');
+      const file = reference === 'ellipsoid' && gridFiles.geoid;
+      return file ? file.datumName || file.name : 'EGM96';
+    },
+    gridFiles,
+    listGridFaults: grids.listFaults,
     needsCalibration,
     isCalibrated: horizontal !== null,
     calibrationFit,
-    isHeightOnDatum: (reference) => reference === 'projectDatum' || vertical[reference] !== null,
+    isHeightOnDatum: (reference) =>
+      reference === 'projectDatum' ||
+      vertical[reference] !== null ||
+      (reference === 'ellipsoid' && grids.geoid !== null),
     getTransformationAccuracy,
     getAccuracy({ horizontalAccuracy, verticalAccuracy, heightReference }) {
       const { horizontal, vertical } = getTransformationAccuracy(heightReference);
@@ -124,7 +165,7 @@ export function createProjectGrid(
       };
     },
     convertToGrid,
-    convertToGeographic: (point) => (needsCalibration ? null : locatePoint(point)),
+    convertToGeographic: (point) => (needsCalibration ? null : locatePoint(point, mapping)),
     reduceObservation(observation) {
       const point = convertToGrid(observation);
       const elevation = geoid && computeMarkElevation(observation, geoid);

@@ -3,7 +3,7 @@ import type { GnssObservation } from '@/model/observation';
 import type { GeographicPosition } from './projectGrid';
 
 export interface Geoid {
-  /** Height of the geoid above the WGS 84 ellipsoid, in metres. */
+  /** Height of the geoid above the WGS 84 ellipsoid, in metres. NaN where it is not known. */
   getHeight(position: GeographicPosition): number;
 }
 
@@ -49,5 +49,5 @@ export function computeMarkElevation(observation: GnssObservation, geoid: Geoid)
   const { rawHeight, heightReference, poleHeight } = observation;
   if (rawHeight === null) return null;
   const geoidHeight = heightReference === 'ellipsoid' ? geoid.getHeight(observation) : 0;
-  return rawHeight - poleHeight - geoidHeight;
+  return Number.isNaN(geoidHeight) ? null : rawHeight - poleHeight - geoidHeight;
 }

@@ -1,15 +1,17 @@
 import { requireValue } from '@/core/outcome';
-import type { Georeference } from '@/model/georeference';
+import { type Georeference, GRID_KINDS } from '@/model/georeference';
 
 import { createProjectGrid } from './createProjectGrid';
 import { type Geoid, loadGeoid } from './geoid';
+import type { LoadedGridFiles } from './grids/appliedGrids';
+import { getLoadedGridFile, loadGridFile } from './grids/gridFileCache';
 import type { ProjectGrid } from './projectGrid';
 import type { ProjectionFactory } from './projection';
 
 const MAX_CACHED_GRID_COUNT = 16;
 
 /** Keyed by the JSON of the georeference, least recently used first. */
-const gridCache = new Map<string, ProjectGrid>();
+const gridCache = new Map<string, { grid: ProjectGrid; gridFiles: LoadedGridFiles }>();
 let geoid: Geoid | null = null;
 let createProjection: ProjectionFactory | null = null;
 
@@ -22,15 +24,25 @@ function needsGeoid({ system, site, calibration }: Georeference): boolean {
 export function getLoadedProjectGrid(georeference: Georeference): ProjectGrid | null {
   if (needsGeoid(georeference) && !geoid) return null;
   if (georeference.system.kind === 'projected' && !createProjection) return null;
+  const gridFiles: LoadedGridFiles = {};
+  for (const kind of GRID_KINDS) {
+    const reference = georeference.grids?.[kind];
+    gridFiles[kind] = reference && getLoadedGridFile(reference.blobId);
+    if (reference && !gridFiles[kind]) return null;
+  }
+
   const key = JSON.stringify(georeference);
+  const entry = gridCache.get(key);
   const grid =
-    gridCache.get(key) ??
-    createProjectGrid(georeference, {
-      geoid: needsGeoid(georeference) ? geoid : null,
-      createProjection,
-    });
+    entry && GRID_KINDS.every((kind) => entry.gridFiles[kind] === gridFiles[kind])
+      ? entry.grid
+      : createProjectGrid(georeference, {
+          geoid: needsGeoid(georeference) ? geoid : null,
+          createProjection,
+          gridFiles,
+        });
   gridCache.delete(key);
-  gridCache.set(key, grid);
+  gridCache.set(key, { grid, gridFiles });
   if (gridCache.size > MAX_CACHED_GRID_COUNT) {
     const [oldestKey] = gridCache.keys();
     gridCache.delete(oldestKey);
@@ -46,6 +58,9 @@ export async function loadProjectGrid(georeference: Georeference): Promise<Proje
   if (needsGeoid(georeference)) geoid ??= await loadGeoid();
   if (georeference.system.kind === 'projected') {
     createProjection ??= (await import('./projection')).createProjection;
+  }
+  for (const reference of Object.values(georeference.grids ?? {})) {
+    if (reference) await loadGridFile(reference.blobId);
   }
   return requireValue(getLoadedProjectGrid(georeference), 'grid');
 }

@@ -1,8 +1,10 @@
 import type { PlanePoint, SpatialPoint } from '@/model/geometry';
+import type { Georeference } from '@/model/georeference';
 import type { GnssObservation, HeightReference } from '@/model/observation';
 
 import type { CalibrationFit } from './calibration/fitCalibration';
 import { type Accuracy, type ReportedAccuracy } from './coordinateAccuracy';
+import type { GridFault } from './grids/appliedGrids';
 
 /** Decimal degrees, on the datum of the project's GNSS positions. */
 export interface GeographicPosition {
@@ -26,8 +28,12 @@ export interface ProjectGrid {
   name: string;
   /** ASCII, for files: `56S`, `EPSG:21037`, `custom`, `local`; empty while no UTM zone is set. */
   code: string;
-  /** What the elevations of observed points refer to, for example "EGM96". */
-  heightDatumName: string;
+  /** What an elevation reduced from this kind of height refers to: "EGM96", "ODN", "Site datum". */
+  getHeightDatumName(heightReference: HeightReference): string;
+  /** The grid files in use. */
+  gridFiles: NonNullable<Georeference['grids']>;
+  /** Why a grid file gives no value at `position`, or anywhere when that is omitted. */
+  listGridFaults(position?: GeographicPosition): GridFault[];
   /**
    * GNSS positions have no grid coordinates until the site is calibrated: the grid is local, or no
    * datum shift is known for it.
@@ -38,7 +44,7 @@ export interface ProjectGrid {
   calibrationFit: CalibrationFit;
   /**
    * Whether an elevation reduced from this kind of height can be compared with typed or imported
-   * levels: after a vertical calibration, or when the user stated it (`projectDatum`).
+   * levels: after a vertical calibration or a national geoid, or when the user stated it (`projectDatum`).
    */
   isHeightOnDatum(heightReference: HeightReference): boolean;
   /** The error that reducing a fix with this kind of height adds to the receiver's own. */

@@ -1,3 +1,4 @@
+import { addInQuadrature } from '../geodesy/coordinateAccuracy';
 import { type Fix, isAccuracyWithin } from './fix';
 
 /** An occupation in progress. Times are milliseconds on the monotonic clock. */
@@ -32,12 +33,17 @@ export function advanceAveraging(
   fix: Fix | null,
   time: number,
   accuracyLimit: number | null,
+  transformationAccuracy: number | null = 0,
 ): Averaging {
   const { fixes, elapsedMs, sampleTime } = averaging;
   const isUsable =
     fix !== null &&
     fix.mocked === fixes[0].mocked &&
-    (accuracyLimit === null || isAccuracyWithin(fix.horizontalAccuracy, accuracyLimit));
+    (accuracyLimit === null ||
+      isAccuracyWithin(
+        addInQuadrature(fix.horizontalAccuracy, transformationAccuracy),
+        accuracyLimit,
+      ));
   if (!isUsable) return { ...averaging, sampleTime: time, isPaused: true };
   return {
     fixes: isRepeatedFix(fix, fixes[fixes.length - 1]) ? fixes : [...fixes, fix],

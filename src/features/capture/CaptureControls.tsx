@@ -36,7 +36,8 @@ import { useShotOffset } from './useShotOffset';
 
 function ShotSummary({ shot: { observation, grid, point } }: { shot: Shot }): ReactElement {
   const format = useDisplayFormat();
-  const { horizontalAccuracy, sampleCount } = observation;
+  const { sampleCount } = observation;
+  const horizontalAccuracy = grid.getAccuracy(observation).horizontal;
   const details = [
     grid.name,
     horizontalAccuracy === null

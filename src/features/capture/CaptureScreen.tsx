@@ -7,6 +7,7 @@ import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/c
 import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { usePoints, useStore } from '@/features/data';
 import { LiveGridQuestion } from '@/features/georeference/GridQuestion';
+import { AccuracyRemedy } from '@/features/liveView/GridNotices';
 import { LiveLayout } from '@/features/liveView/LiveLayout';
 import { ProjectMap } from '@/features/map/ProjectMap';
 import { describePosition } from '@/features/points/describePosition';
@@ -66,6 +67,7 @@ export function CaptureScreen(): ReactElement {
     >
       <LiveLayout view={<ProjectMap onPointPress={showPoint} />}>
         <PositionReadout />
+        <AccuracyRemedy axis="vertical" />
         {isWide && <RecentPoints points={points} />}
       </LiveLayout>
       <LiveGridQuestion />

@@ -60,10 +60,17 @@ function DetailLine({ texts }: { texts: string[] }): ReactElement {
 export function PositionReadout(): ReactElement {
   const { georeference } = useCurrentProject();
   const format = useDisplayFormat();
-  const { fix, grid, point, elevation = null, isHeightOnDatum } = useLivePosition() ?? {};
+  const {
+    fix,
+    grid,
+    point,
+    elevation = null,
+    heightReference = 'ellipsoid',
+    accuracy,
+  } = useLivePosition() ?? {};
   const formatDegrees = (value?: number): string =>
     value === undefined ? NO_VALUE : formatValue({ kind: 'degrees', value }, format);
-  const verticalAccuracy = fix?.verticalAccuracy ?? null;
+  const verticalAccuracy = elevation === null ? null : (accuracy?.vertical ?? null);
   return (
     <LivePanel label={t('Position')}>
       <DetailLine
@@ -84,7 +91,7 @@ export function PositionReadout(): ReactElement {
         )}
         <CoordinateLine
           label={t('Elevation')}
-          note={isHeightOnDatum ? t('Site datum') : grid?.heightDatumName}
+          note={grid?.getHeightDatumName(heightReference)}
           value={elevation}
         />
       </Column>

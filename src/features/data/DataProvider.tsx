@@ -1,6 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useState } from 'react';
 
+import { connectGridFiles } from '@/application/georeference/connectGridFiles';
 import { useServices } from '@/services/services';
 import type { Store } from '@/storage/store';
 
@@ -21,7 +22,7 @@ interface DataProviderProps {
 }
 
 export function DataProvider({ renderFallback, children }: DataProviderProps): ReactNode {
-  const { openStore } = useServices();
+  const { openStore, blobStore } = useServices();
   const [queryClient] = useState(createQueryClient);
   const [attemptIndex, setAttemptIndex] = useState(0);
   const [state, setState] = useState<PendingDataState | { status: 'open'; store: Store }>({
@@ -36,6 +37,7 @@ export function DataProvider({ renderFallback, children }: DataProviderProps): R
       const store = await openStore(() =>
         setState((current) => (current.status === 'opening' ? { status: 'waiting' } : current)),
       );
+      connectGridFiles(blobStore);
       const settings = await store.getSettings();
       if (!isMounted) return;
       queryClient.setQueryData(SETTINGS_KEY, settings);
@@ -58,7 +60,7 @@ export function DataProvider({ renderFallback, children }: DataProviderProps): R
       isMounted = false;
       unsubscribe?.();
     };
-  }, [openStore, queryClient, attemptIndex]);
+  }, [openStore, blobStore, queryClient, attemptIndex]);
 
   if (state.status !== 'open') return renderFallback(state);
   return (

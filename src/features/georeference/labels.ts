@@ -21,7 +21,7 @@ export function describeUnit(metresPerUnit: number): string {
 }
 
 /** In metres whatever the project's unit, as EPSG publishes it. */
-export function describeShiftAccuracy({ accuracy }: DatumShift): string {
+export function describeShiftAccuracy({ accuracy }: Pick<DatumShift, 'accuracy'>): string {
   return accuracy === null
     ? t('accuracy not stated')
     : t('stated accuracy {accuracy} m', { accuracy });

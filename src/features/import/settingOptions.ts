@@ -26,7 +26,7 @@ const HEIGHT_LABELS: Record<HeightReference, { label: Label; detail: Label }> = 
   seaLevel: { label: msg('Sea level'), detail: msg('A geoid model has already been applied') },
   ellipsoid: {
     label: msg('The ellipsoid'),
-    detail: msg('Raw GPS heights, to be converted with EGM96'),
+    detail: msg('Raw GPS heights, to be converted with the geoid'),
   },
 };
 

@@ -81,12 +81,13 @@ export function FarZoneNotice(): ReactElement {
   );
 }
 
-/** Says why the current fix has no easting and northing. */
+/** Says why the current fix has no easting and northing, unless a grid file is the cause. */
 export function OffGridNotice(): ReactElement | null {
   const { id, georeference } = useCurrentProject();
   const position = useLivePosition();
   if (!position || position.point || isFarOutsideProjectZone(georeference, position.fix))
     return null;
+  if (position.grid.gridFiles.shift) return null;
   if (position.grid.needsCalibration) {
     return (
       <Notice

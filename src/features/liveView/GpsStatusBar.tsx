@@ -20,6 +20,7 @@ import {
   OffGridNotice,
   StaleCalibrationNotice,
 } from './GpsNotices';
+import { AccuracyRemedy, GridFaultNotice } from './GridNotices';
 
 /** The top of capture and stakeout: the state of the fix, the pole height, and what needs attention. */
 export function GpsStatusBar(): ReactElement {
@@ -51,6 +52,8 @@ export function GpsStatusBar(): ReactElement {
       <StaleCalibrationNotice />
       <FarZoneNotice />
       <OffGridNotice />
+      <GridFaultNotice />
+      <AccuracyRemedy axis="horizontal" />
       {isEditing && <GpsSettingsSheet onClose={() => setIsEditing(false)} />}
     </>
   );

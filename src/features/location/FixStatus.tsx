@@ -1,9 +1,9 @@
-import { type ReactElement, use, useEffect, useReducer } from 'react';
+import { type ReactElement, useEffect, useReducer } from 'react';
 
 import { t } from '@/core/message';
+import { isLimitedByTransformation } from '@/domain/geodesy/coordinateAccuracy';
 import { type Fix, isAccuracyWithin, POOR_ACCURACY_THRESHOLD } from '@/domain/gnss/fix';
-import { CurrentProjectContext } from '@/features/currentProject/currentProject';
-import { useSettings } from '@/features/data';
+import { useCurrentProject } from '@/features/currentProject/currentProject';
 import type { Units } from '@/quantities/units';
 import { useServices } from '@/services/services';
 import { Column } from '@/ui/layout';
@@ -14,11 +14,13 @@ import { MAX_BAR_FONT_SCALE } from '@/ui/theme';
 import { formatAccuracy } from './formatAccuracy';
 import { isAccessBlocked, type LiveFix } from './locationTracker';
 import { useLiveFix } from './useLiveFix';
+import { useLivePosition } from './useLivePosition';
 
 const AGE_REFRESH_INTERVAL_MS = 1000;
 
 function describeFix(
   { access, status, fix }: LiveFix,
+  accuracy: number | null | undefined,
   accuracyLimit: number | null,
   units: Units,
 ): { status: Status; label: string } {
@@ -26,7 +28,7 @@ function describeFix(
   if (status === 'searching') return { status: 'info', label: t('Finding position') };
   if (status === 'waiting' || !fix) return { status: 'warning', label: t('Waiting for GPS') };
   if (status === 'stale') return { status: 'danger', label: t('GPS signal lost') };
-  const accuracy = fix.horizontalAccuracy;
+  if (accuracy === undefined) return { status: 'info', label: t('Finding position') };
   const isRefused = accuracyLimit !== null && !isAccuracyWithin(accuracy, accuracyLimit);
   if (accuracy === null)
     return { status: isRefused ? 'danger' : 'warning', label: t('Accuracy unknown') };
@@ -34,7 +36,10 @@ function describeFix(
   if (isRefused)
     return { status: 'danger', label: t('Over limit {accuracy}', { accuracy: value }) };
   return isAccuracyWithin(accuracy, POOR_ACCURACY_THRESHOLD)
-    ? { status: 'success', label: t('GPS {accuracy}', { accuracy: value }) }
+    ? {
+        status: isLimitedByTransformation(fix.horizontalAccuracy, accuracy) ? 'warning' : 'success',
+        label: t('GPS {accuracy}', { accuracy: value }),
+      }
     : { status: 'warning', label: t('Poor accuracy {accuracy}', { accuracy: value }) };
 }
 
@@ -53,25 +58,39 @@ function useFixAgeText(fix: Fix | null): string | null {
     : t('Age {minutes} min', { minutes: Math.floor(seconds / 60) });
 }
 
+/** Whose accuracy counts. A fix that is to calibrate or identify a grid has only the receiver's. */
+export type AccuracyBasis = 'project' | 'receiver';
+
 /** The accuracy and age of the live fix. A fix worse than `accuracyLimit`, in metres, is red. */
 export function FixStatus({
   accuracyLimit = null,
+  basis = 'project',
 }: {
+  basis?: AccuracyBasis;
   accuracyLimit?: number | null;
 }): ReactElement {
   const { isSimulated } = useServices().locationSource;
-  const settings = useSettings();
-  const { units } = use(CurrentProjectContext) ?? settings;
+  const { units } = useCurrentProject();
   const liveFix = useLiveFix();
   const ageText = useFixAgeText(liveFix.fix);
+  const projectAccuracy = useLivePosition()?.accuracy.horizontal;
+  const receiverAccuracy = liveFix.fix?.horizontalAccuracy ?? null;
+  const accuracy = basis === 'project' ? projectAccuracy : receiverAccuracy;
+  const [receiverText, accuracyText] = [receiverAccuracy, accuracy].map(
+    (value) => value && formatAccuracy(value, units),
+  );
   const details = [
+    receiverText &&
+      accuracy !== undefined &&
+      receiverText !== accuracyText &&
+      t('Receiver {accuracy}', { accuracy: receiverText }),
     isSimulated && t('Simulated position'),
     liveFix.status === 'waiting' && t('Move under open sky'),
     ageText,
   ].filter(Boolean);
   return (
     <Column gap="none">
-      <Badge {...describeFix(liveFix, accuracyLimit, units)} />
+      <Badge {...describeFix(liveFix, accuracy, accuracyLimit, units)} />
       {details.length > 0 && (
         <Text variant="label" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {details.join(' · ')}

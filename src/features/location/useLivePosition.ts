@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import type { Accuracy } from '@/domain/geodesy/coordinateAccuracy';
 import { initializeGeoreference } from '@/domain/geodesy/initializeGeoreference';
 import { getLoadedProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
@@ -8,6 +9,7 @@ import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { useProjectGrid } from '@/features/currentProject/useProjectGrid';
 import type { PlanePoint, SpatialPoint } from '@/model/geometry';
 import type { Georeference } from '@/model/georeference';
+import type { HeightReference } from '@/model/observation';
 
 import { useCurrentFix, useLiveFixSelector, useLocationTracker } from './useLiveFix';
 
@@ -18,7 +20,10 @@ export interface LivePosition {
   point: SpatialPoint | null;
   /** Null until the user has stated the kind of height that a receiver's app sends. */
   elevation: number | null;
+  heightReference: HeightReference;
   isHeightOnDatum: boolean;
+  /** Of the project coordinates. */
+  accuracy: Accuracy;
 }
 
 /** The height is left out: it changes with every fix, and each change would build another grid. */
@@ -42,8 +47,10 @@ export function useLivePosition(): LivePosition | null {
     const { e, n, z } = grid.reduceObservation(observation);
     const elevation = needsHeightReference(fix, capture) ? null : z;
     const point = e === null || n === null ? null : { e, n, z: elevation };
-    const isHeightOnDatum = grid.isHeightOnDatum(observation.heightReference);
-    return { fix, grid, point, elevation, isHeightOnDatum };
+    const { heightReference } = observation;
+    const isHeightOnDatum = grid.isHeightOnDatum(heightReference);
+    const accuracy = grid.getAccuracy(observation);
+    return { fix, grid, point, elevation, heightReference, isHeightOnDatum, accuracy };
   }, [fix, grid, capture]);
 }
 

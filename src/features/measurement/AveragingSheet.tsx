@@ -1,11 +1,12 @@
 import { type ReactElement, useEffect, useEffectEvent, useMemo, useState } from 'react';
 
 import { t } from '@/core/message';
+import { addInQuadrature } from '@/domain/geodesy/coordinateAccuracy';
 import { averageGnssObservations } from '@/domain/gnss/averageObservations';
 import { advanceAveraging, startAveraging } from '@/domain/gnss/averaging';
 import { createObservation, type Fix } from '@/domain/gnss/fix';
 import { useDisplayFormat } from '@/features/currentProject/currentProject';
-import { FixStatus } from '@/features/location/FixStatus';
+import { type AccuracyBasis, FixStatus } from '@/features/location/FixStatus';
 import { formatAccuracy } from '@/features/location/formatAccuracy';
 import { useLocationTracker } from '@/features/location/useLiveFix';
 import type { CaptureSettings } from '@/model/captureSettings';
@@ -24,11 +25,20 @@ const SAMPLE_INTERVAL_MS = 500;
 interface AveragingSheetProps {
   firstFix: Fix;
   settings: CaptureSettings;
+  basis: AccuracyBasis;
+  /** Metres. Adds to the accuracy of each fix. */
+  transformationAccuracy: number | null;
   /** Receives null when the user cancels. */
   onClose: (average: GnssObservation | null) => void;
 }
 
-export function AveragingSheet({ firstFix, settings, onClose }: AveragingSheetProps): ReactElement {
+export function AveragingSheet({
+  firstFix,
+  settings,
+  basis,
+  transformationAccuracy,
+  onClose,
+}: AveragingSheetProps): ReactElement {
   const { getMonotonicTime } = useServices();
   const format = useDisplayFormat();
   const tracker = useLocationTracker();
@@ -39,10 +49,12 @@ export function AveragingSheet({ firstFix, settings, onClose }: AveragingSheetPr
   useEffect(() => {
     const timer = setInterval(() => {
       const [fix, time] = [tracker.getCurrentFix(), getMonotonicTime()];
-      setAveraging((averaging) => advanceAveraging(averaging, fix, time, accuracyLimit));
+      setAveraging((averaging) =>
+        advanceAveraging(averaging, fix, time, accuracyLimit, transformationAccuracy),
+      );
     }, SAMPLE_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [tracker, getMonotonicTime, accuracyLimit]);
+  }, [tracker, getMonotonicTime, accuracyLimit, transformationAccuracy]);
 
   const average = useMemo(
     () => averageGnssObservations(fixes.map((fix) => createObservation(fix, settings))),
@@ -54,7 +66,8 @@ export function AveragingSheet({ firstFix, settings, onClose }: AveragingSheetPr
     if (fraction === 1) acceptAverage();
   }, [fraction]);
 
-  const { spread, horizontalAccuracy } = average;
+  const { spread } = average;
+  const horizontalAccuracy = addInQuadrature(average.horizontalAccuracy, transformationAccuracy);
   const remainingSeconds = Math.max(0, Math.ceil(averagingSeconds - elapsedMs / 1000));
   const actions = (
     <>
@@ -99,7 +112,7 @@ export function AveragingSheet({ firstFix, settings, onClose }: AveragingSheetPr
           },
         ]}
       />
-      <FixStatus accuracyLimit={accuracyLimit} />
+      <FixStatus basis={basis} accuracyLimit={accuracyLimit} />
     </Sheet>
   );
 }

@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode } from 'react';
 import type { Shot } from '@/application/measurement/planCapture';
 import { includeIf } from '@/core/lists';
 import { t } from '@/core/message';
+import type { Accuracy } from '@/domain/geodesy/coordinateAccuracy';
 import { isAccuracyWithin } from '@/domain/gnss/fix';
 import { type Deviation, type ToleranceTest } from '@/domain/stakeout/deviation';
 import { useDisplayFormat } from '@/features/currentProject/currentProject';
@@ -23,14 +24,22 @@ export interface DeviationResult {
   isLevelOnly: boolean;
 }
 
+/** Off the datum, a height is compared only with another GNSS height, which shares the geoid's error. */
+function getComparisonAccuracy({ grid, observation }: Shot): Accuracy {
+  const accuracy = grid.getAccuracy(observation);
+  return grid.isHeightOnDatum(observation.heightReference)
+    ? accuracy
+    : { ...accuracy, vertical: observation.verticalAccuracy };
+}
+
 export function describeDeviation(
-  { deviation, shot: { observation, grid }, levelLabels, isLevelOnly }: DeviationResult,
+  { deviation, shot, levelLabels, isLevelOnly }: DeviationResult,
   format: DisplayFormat,
 ): { headline: LabelledValue[]; details: LabelledValue[] } {
   const describeLength = (label: string, value: number): LabelledValue =>
     labelQuantity(label, { kind: 'length', value }, format);
   const { distance, deltaE, deltaN, deltaZ } = deviation;
-  const accuracy = grid.getAccuracy(observation)[isLevelOnly ? 'vertical' : 'horizontal'];
+  const accuracy = getComparisonAccuracy(shot)[isLevelOnly ? 'vertical' : 'horizontal'];
   return {
     headline: [
       ...includeIf(!isLevelOnly, describeLength(t('Off by'), distance)),
@@ -46,7 +55,7 @@ export function describeDeviation(
             describeLength(t('ΔE'), deltaE),
             describeLength(t('ΔN'), deltaN),
           )),
-      describeLength(t('Pole height'), observation.poleHeight),
+      describeLength(t('Pole height'), shot.observation.poleHeight),
       {
         label: t('GPS accuracy'),
         value: accuracy === null ? t('Unknown') : formatAccuracy(accuracy, format),
@@ -81,7 +90,7 @@ export function DeviationSummary({
 }: DeviationResult & { children?: ReactNode }): ReactElement {
   const format = useDisplayFormat();
   const { headline, details } = describeDeviation(result, format);
-  const accuracy = result.shot.grid.getAccuracy(result.shot.observation);
+  const accuracy = getComparisonAccuracy(result.shot);
   const failedTests = result.tests.filter(({ isPassed }) => !isPassed);
   return (
     <>

@@ -17,7 +17,7 @@ export function MeasurementStatus(): ReactElement {
   const [isEditing, setIsEditing] = useState(false);
   return (
     <Column gap="xs">
-      <LocationStatus />
+      <LocationStatus basis="receiver" />
       <ListRow
         icon={SlidersHorizontal}
         title={t('GPS settings')}

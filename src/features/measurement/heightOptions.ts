@@ -5,7 +5,7 @@ export const HEIGHT_REFERENCE_OPTIONS: { value: HeightReference; label: Label; d
   {
     value: 'ellipsoid',
     label: msg('Ellipsoidal height'),
-    detail: msg('The receiver applies no geoid. This app applies EGM96.'),
+    detail: msg('The receiver applies no geoid. This app applies EGM96 or your geoid file.'),
   },
   {
     value: 'seaLevel',

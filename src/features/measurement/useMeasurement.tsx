@@ -1,6 +1,9 @@
 import { type ReactElement, useRef, useState } from 'react';
 
 import { formatLabel, msg, t } from '@/core/message';
+import { addInQuadrature } from '@/domain/geodesy/coordinateAccuracy';
+import { initializeGeoreference } from '@/domain/geodesy/initializeGeoreference';
+import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 import {
   createObservation,
   type Fix,
@@ -8,6 +11,7 @@ import {
   needsHeightReference,
 } from '@/domain/gnss/fix';
 import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
+import type { AccuracyBasis } from '@/features/location/FixStatus';
 import { formatAccuracy } from '@/features/location/formatAccuracy';
 import { isAccessBlocked, type LiveFix } from '@/features/location/locationTracker';
 import { useLiveFixSelector, useLocationTracker } from '@/features/location/useLiveFix';
@@ -36,9 +40,9 @@ function selectDisabledReason({ access, status }: LiveFix): string | null {
 }
 
 /** Takes an observation under the project's pole height, accuracy limit and averaging time. */
-export function useMeasurement(): Measurement {
+export function useMeasurement(basis: AccuracyBasis = 'project'): Measurement {
   const { haptics } = useServices();
-  const { capture } = useCurrentProject();
+  const { capture, georeference } = useCurrentProject();
   const format = useDisplayFormat();
   const tracker = useLocationTracker();
   const disabledReason = useLiveFixSelector(selectDisabledReason);
@@ -65,7 +69,27 @@ export function useMeasurement(): Measurement {
     return null;
   }
 
+  async function readTransformationAccuracy(fix: Fix): Promise<number | null> {
+    if (basis === 'receiver') return 0;
+    const grid = await loadProjectGrid(initializeGeoreference(georeference, fix));
+    return grid.getTransformationAccuracy(fix.heightReference).horizontal;
+  }
+
   async function observeFrom(fix: Fix): Promise<GnssObservation | null> {
+    const transformationAccuracy = await readTransformationAccuracy(fix);
+    const accuracy = addInQuadrature(fix.horizontalAccuracy, transformationAccuracy);
+    if (capture.accuracyLimit !== null && !isAccuracyWithin(accuracy, capture.accuracyLimit)) {
+      const limit = formatAccuracy(capture.accuracyLimit, format);
+      return refuseFix(
+        accuracy === null
+          ? t('Fix refused: accuracy is unknown and the limit is {limit}', { limit })
+          : t('Fix refused: accuracy is {accuracy} and the limit is {limit}', {
+              accuracy: formatAccuracy(accuracy, format),
+              limit,
+            }),
+      );
+    }
+
     const settings = { ...capture };
     if (needsHeightReference(fix, settings)) {
       settings.receiverHeightReference = await showSheet<GnssObservation['heightReference']>(
@@ -75,7 +99,13 @@ export function useMeasurement(): Measurement {
     }
     if (settings.averagingSeconds <= 0) return createObservation(fix, settings);
     const average = await showSheet<GnssObservation>((onClose) => (
-      <AveragingSheet firstFix={fix} settings={settings} onClose={onClose} />
+      <AveragingSheet
+        firstFix={fix}
+        settings={settings}
+        basis={basis}
+        transformationAccuracy={transformationAccuracy}
+        onClose={onClose}
+      />
     ));
     if (average) haptics.playFeedback('key');
     return average;
@@ -85,16 +115,6 @@ export function useMeasurement(): Measurement {
     if (isMeasuringRef.current) return null;
     const fix = tracker.getCurrentFix();
     if (!fix) return refuseFix(formatLabel(NO_FIX_MESSAGE));
-    const [accuracy, limit] = [fix.horizontalAccuracy, capture.accuracyLimit];
-    if (limit !== null && !isAccuracyWithin(accuracy, limit)) {
-      const accuracyText = accuracy === null ? 'unknown' : formatAccuracy(accuracy, format);
-      return refuseFix(
-        t('Fix refused: accuracy is {accuracyText} and the limit is {accuracy}', {
-          accuracyText,
-          accuracy: formatAccuracy(limit, format),
-        }),
-      );
-    }
     isMeasuringRef.current = true;
     try {
       return await observeFrom(fix);

@@ -76,7 +76,7 @@ export function GuidanceView({ state }: { state: StakeState }): ReactElement {
   // Large text leaves the dial as little height as a short window does.
   const hasLargeText = useHasLargeText();
   const isShort = useIsShortWindow() || hasLargeText;
-  const accuracy = position?.fix.horizontalAccuracy ?? null;
+  const accuracy = position?.accuracy.horizontal ?? null;
   const distance = guidance?.distance ?? Infinity;
   const unitLength = METRES_PER_UNIT[format.lengthUnit];
   const [previousRange, setPreviousRange] = useState<number | null>(null);

@@ -25,9 +25,10 @@ function getHeightDatum(
 ): string | null {
   if (z === null) return null;
   if (!observation || levelOrigin) return HEIGHT_REFERENCE_NAMES.projectDatum;
-  return grid.isHeightOnDatum(observation.heightReference)
+  const { heightReference } = observation;
+  return heightReference === 'projectDatum' || grid.calibrationFit.vertical[heightReference]
     ? HEIGHT_REFERENCE_NAMES.projectDatum
-    : 'EGM96';
+    : grid.getHeightDatumName(heightReference);
 }
 
 /** The columns of the points CSV, then how each point was measured. Lengths are in the project's unit. */
@@ -40,6 +41,7 @@ export function* writeFullCsv({ points, grid, project: { units } }: ExportReques
   const unlocatedPoints: ExportPoint[] = [];
   const text = yield* writeCsvRecords(FULL_CSV_HEADER, points, (point) => {
     const { observation } = point;
+    const accuracy = observation && grid.getAccuracy(observation);
     const cells = buildPointRow(point);
     if (cells[latitudeIndex] === null) unlocatedPoints.push(point);
     return [
@@ -51,12 +53,14 @@ export function* writeFullCsv({ points, grid, project: { units } }: ExportReques
       createLengthCell(observation?.rawHeight),
       observation && HEIGHT_REFERENCE_NAMES[observation.heightReference],
       createLengthCell(observation?.poleHeight),
-      createLengthCell(observation?.horizontalAccuracy),
-      createLengthCell(observation?.verticalAccuracy),
+      createLengthCell(accuracy?.horizontal),
+      createLengthCell(accuracy?.vertical),
       createNumberCell(observation?.sampleCount ?? null, 'count', units),
       createLengthCell(observation?.spread),
       observation && (observation.mocked ? 'yes' : 'no'),
       joinWarnings(point) ?? null,
+      createLengthCell(observation?.horizontalAccuracy),
+      createLengthCell(observation?.verticalAccuracy),
     ];
   });
   return createSuccess(

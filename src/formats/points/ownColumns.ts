@@ -26,11 +26,16 @@ export const FULL_CSV_HEADER = [
   'fix_spread',
   'external_receiver',
   'warnings',
+  'receiver_horizontal_accuracy',
+  'receiver_vertical_accuracy',
 ] as const;
+
+/** Files from format version 1 end at this column. */
+const VERSION_1_HEADER = FULL_CSV_HEADER.slice(0, FULL_CSV_HEADER.indexOf('warnings') + 1);
 
 /** The number of leading columns that this app wrote; 0 for the header of another program. */
 export function countOwnColumns(header: readonly string[] | null): number {
-  const ownHeader = [FULL_CSV_HEADER, POINTS_CSV_HEADER].find((names) =>
+  const ownHeader = [FULL_CSV_HEADER, VERSION_1_HEADER, POINTS_CSV_HEADER].find((names) =>
     names.every((name, index) => header?.[index] === name),
   );
   return ownHeader?.length ?? 0;

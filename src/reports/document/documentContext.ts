@@ -9,7 +9,7 @@ import type { LabelledText } from './reportDocument';
 
 export interface DocumentContext {
   project: Project;
-  grid: Pick<ProjectGrid, 'name' | 'code' | 'heightDatumName' | 'isCalibrated'>;
+  grid: ProjectGrid;
   format: DisplayFormat;
 }
 

@@ -105,7 +105,23 @@ function buildPlanBlocks({ calculations, points }: ReportContents): Block[] {
   ];
 }
 
-function buildPointTable(points: readonly SurveyPoint[]): ReportTable {
+function listHeightDatumNames(
+  points: readonly SurveyPoint[],
+  grid: DocumentContext['grid'],
+): string[] {
+  const references = new Set(
+    points.flatMap(
+      ({ source, observation }) => (source === 'gnss' && observation?.heightReference) || [],
+    ),
+  );
+  if (references.size === 0) references.add('ellipsoid');
+  return [...new Set([...references].map(grid.getHeightDatumName))];
+}
+
+function buildPointTable(
+  points: readonly SurveyPoint[],
+  grid: DocumentContext['grid'],
+): ReportTable {
   return {
     key: 'points',
     title: '',
@@ -124,7 +140,7 @@ function buildPointTable(points: readonly SurveyPoint[]): ReportTable {
       e,
       n,
       z,
-      observation?.horizontalAccuracy ?? null,
+      observation && grid.getAccuracy(observation).horizontal,
       SOURCE_NAMES[source],
     ]),
   };
@@ -154,7 +170,10 @@ export function buildProjectDocuments(
     titleBlock: [
       ...buildTitleBlock(context, time),
       [
-        { label: t('Datum of GPS elevations'), text: grid.heightDatumName },
+        {
+          label: t('Datum of GPS elevations'),
+          text: listHeightDatumNames(points, grid).join(', '),
+        },
         { label: t('Closure tolerance'), text: `1:${project.tolerances.closureDenominator}` },
       ],
     ],
@@ -164,7 +183,7 @@ export function buildProjectDocuments(
       ...createSection(t('Field notes'), noteBlocks),
       ...createSection(
         t('Points'),
-        points.length > 0 ? [createTableBlock(buildPointTable(points), format)] : [],
+        points.length > 0 ? [createTableBlock(buildPointTable(points, grid), format)] : [],
       ),
     ],
   };

@@ -26,7 +26,7 @@ function findCaseSuites(referenceDirectory) {
           id,
           expected,
           tolerance,
-          computeResult: (runner) => runner.runCase({ input, unit }),
+          computeResult: (runner) => runner.runCase({ input, unit, referenceDirectory }),
         }),
       ),
     }));

@@ -94,7 +94,8 @@ test('the full CSV states how each point was measured, and the warnings of its c
       raw_height_reference: 'ellipsoid',
       pole_height: '2.0000',
       horizontal_accuracy: '0.0100',
-      vertical_accuracy: '0.0200',
+      vertical_accuracy: '1.0002',
+      receiver_vertical_accuracy: '0.0200',
       warnings: '',
     },
     {

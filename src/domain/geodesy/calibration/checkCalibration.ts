@@ -133,7 +133,7 @@ function findMaxMagnitude(values: (number | null)[], requiredCount: number): num
 export function checkCalibration(georeference: Georeference, grid: ProjectGrid): CalibrationCheck {
   const { system, calibration = EMPTY_CALIBRATION } = georeference;
   const { horizontal, vertical: verticalFits } = grid.calibrationFit;
-  const vertical = verticalFits.seaLevel ?? verticalFits.projectDatum;
+  const vertical = verticalFits.ellipsoid ?? verticalFits.seaLevel ?? verticalFits.projectDatum;
   const residuals = calibration.pairs.map((pair) => computeResidual(pair, grid));
   const horizontalResiduals = residuals.filter(({ pair }) => isHorizontalPair(pair));
   const verticalResiduals = residuals.filter(({ pair }) => isVerticalPair(pair));

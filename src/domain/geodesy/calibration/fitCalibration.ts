@@ -46,31 +46,43 @@ export function isVerticalPair(pair: CalibrationPair): pair is CalibrationPair &
   return pair.usesVertical && pair.z !== null && pair.observation.rawHeight !== null;
 }
 
+interface CalibrationBasis {
+  base: Pick<BaseGrid, 'convertToGrid'> | null;
+  geoid: Geoid;
+  isOriented: boolean;
+  /** `geoid` is a national one, so its heights share no fit with those from a receiver's own geoid. */
+  hasGeoidGrid: boolean;
+}
+
 export function fitCalibration(
   { pairs, horizontalModel, verticalModel }: Calibration,
-  { base, geoid, isOriented }: { base: BaseGrid | null; geoid: Geoid; isOriented: boolean },
+  { base, geoid, isOriented, hasGeoidGrid }: CalibrationBasis,
 ): CalibrationFit {
   const horizontalPairs = pairs.filter(isHorizontalPair).flatMap(({ observation, e, n }) => {
     const source = base?.convertToGrid(observation);
     return source ? { source, target: { e, n }, sigma: getHorizontalSigma(observation) } : [];
   });
 
-  function fitHeights(isOnProjectDatum: boolean): VerticalFit | null {
+  function fitHeights(...references: HeightReference[]): VerticalFit | null {
     const verticalPairs = pairs.filter(isVerticalPair).flatMap(({ observation, z }) => {
       const elevation = computeMarkElevation(observation, geoid);
-      const isIncluded = (observation.heightReference === 'projectDatum') === isOnProjectDatum;
-      if (!isIncluded || elevation === null) return [];
+
+      if (!references.includes(observation.heightReference) || elevation === null) return [];
       return { position: observation, difference: z - elevation };
     });
     return fitVertical(verticalPairs, verticalModel);
   }
 
-  const geoidFit = fitHeights(false);
+  const geoidFit = hasGeoidGrid ? fitHeights('ellipsoid') : fitHeights('ellipsoid', 'seaLevel');
   const hasHorizontalPairs = horizontalPairs.length > 0;
   return {
     horizontal: hasHorizontalPairs
       ? fitHorizontal(horizontalPairs, horizontalModel, isOriented)
       : null,
-    vertical: { ellipsoid: geoidFit, seaLevel: geoidFit, projectDatum: fitHeights(true) },
+    vertical: {
+      ellipsoid: geoidFit,
+      seaLevel: hasGeoidGrid ? fitHeights('seaLevel') : geoidFit,
+      projectDatum: fitHeights('projectDatum'),
+    },
   };
 }

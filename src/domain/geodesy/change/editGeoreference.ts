@@ -34,11 +34,14 @@ export function isSameSystem(first: CoordinateSystem, second: CoordinateSystem):
 /**
  * `georeference` on another system. The known coordinates of a horizontal calibration belong to the
  * previous grid, so its pairs are switched off, unless they now define a local grid. A height
- * calibration stays.
+ * calibration and a geoid stay; a shift grid does not.
  */
 export function replaceSystem(georeference: Georeference, system: CoordinateSystem): Georeference {
   const { site, calibration } = georeference;
   const replaced = { ...georeference, system: normalizeSystem(system) };
+  if (replaced.grids && !isSameSystem(georeference.system, replaced.system)) {
+    replaced.grids = { geoid: replaced.grids.geoid };
+  }
   if (site && isFarOutsideSystem(replaced.system, site)) {
     delete replaced.site;
     delete replaced.siteHeight;

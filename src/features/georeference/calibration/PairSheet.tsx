@@ -43,7 +43,7 @@ function isObserved(point: SurveyPoint): point is SurveyPoint & { observation: G
 export function PairSheet({ pair, defaultName, onSave, onClose }: PairSheetProps): ReactElement {
   const format = useDisplayFormat();
   const points = usePoints(useCurrentProject().id).data;
-  const measurement = useMeasurement();
+  const measurement = useMeasurement('receiver');
   const fields = useCoordinateFields(pair ?? {});
   const [name, setName] = useState(pair?.name ?? defaultName);
   const [source, setSource] = useState<ObservationSource | null>(pair);

@@ -21,7 +21,7 @@ import { CandidatesScreen } from './CandidatesScreen';
 
 export function IdentifyGridScreen(): ReactElement {
   const { name: projectName, units } = useCurrentProject();
-  const measurement = useMeasurement();
+  const measurement = useMeasurement('receiver');
   // The unit of the plan is one of the unknowns, so the fields hold bare numbers.
   const fields = useCoordinateFields({}, 'number');
   const [lastObservation, setLastObservation] = useState<GnssObservation | null>(null);

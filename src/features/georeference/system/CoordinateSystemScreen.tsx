@@ -26,6 +26,7 @@ import { Spinner } from '@/ui/Spinner';
 import { SystemPicker, type SystemPickerTab } from '../picker/SystemPicker';
 import { createSystemRequest, useChangeReview } from '../review/useChangeReview';
 import { DatumShiftRow } from './DatumShiftRow';
+import { GridFileRow } from './GridFileRow';
 import { GridGroundSection } from './GridGroundSection';
 import { SystemNotices } from './SystemNotices';
 
@@ -74,10 +75,7 @@ export function CoordinateSystemScreen(): ReactElement {
               { label: describeSystem(system), value: grid.name },
               {
                 label: t('GPS heights'),
-                value:
-                  capture.receiverHeightReference === 'projectDatum'
-                    ? t('Site datum')
-                    : grid.heightDatumName,
+                value: grid.getHeightDatumName(capture.receiverHeightReference ?? 'ellipsoid'),
               },
             ]}
           />
@@ -98,6 +96,10 @@ export function CoordinateSystemScreen(): ReactElement {
             {system.kind === 'projected' && (
               <DatumShiftRow system={system} onChange={review.reviewChange} />
             )}
+            {system.kind === 'projected' && (
+              <GridFileRow kind="shift" grid={grid} onChange={review.reviewChange} />
+            )}
+            <GridFileRow kind="geoid" grid={grid} onChange={review.reviewChange} />
             <ListRow
               icon={Crosshair}
               title={t('Site calibration')}

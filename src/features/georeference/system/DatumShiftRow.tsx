@@ -33,10 +33,12 @@ function describeSelection(system: ProjectedSystem, shift: DatumShift | null): s
 
 export function DatumShiftRow({ system, onChange }: DatumShiftRowProps): ReactElement {
   const coarsePosition = useCoarsePosition();
-  const position = useCurrentProject().georeference.site ?? coarsePosition;
+  const { site, grids } = useCurrentProject().georeference;
+  const position = site ?? coarsePosition;
   const [isOpen, setIsOpen] = useState(false);
-  const { datumShifts, isReceiverOnDatum } = system;
-  const selectedShift = selectDatumShift(system, position);
+  const { datumShifts } = system;
+  const isReceiverOnDatum = system.isReceiverOnDatum && !grids?.shift;
+  const selectedShift = grids?.shift ? null : selectDatumShift(system, position);
 
   function changeDatum(title: string, change: Partial<ProjectedSystem>): void {
     setIsOpen(false);
@@ -74,7 +76,7 @@ export function DatumShiftRow({ system, onChange }: DatumShiftRowProps): ReactEl
       <ListRow
         icon={Globe}
         title={t('Datum shift')}
-        detail={describeSelection(system, selectedShift)}
+        detail={grids?.shift ? t('By the shift grid') : describeSelection(system, selectedShift)}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { formatLabel, type Label, msg, t } from '@/core/message';
 import type { QuantityKind } from '@/core/quantity';
+import type { Accuracy } from '@/domain/geodesy/coordinateAccuracy';
 import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
 import { useProjectGrid } from '@/features/currentProject/useProjectGrid';
 import { useCalculations } from '@/features/data';
@@ -36,6 +37,11 @@ export function PointDetails({ point }: { point: SurveyPoint }): ReactElement {
   };
   const formatOptional = (kind: QuantityKind, value: number | null | undefined): string | null =>
     typeof value === 'number' ? formatQuantity({ kind, value }, format) : null;
+  const accuracy = observation && grid?.getAccuracy(observation);
+  const formatReceiverAccuracy = (axis: keyof Accuracy): string | null => {
+    const value = observation?.[`${axis}Accuracy`];
+    return value === accuracy?.[axis] ? null : formatOptional('length', value);
+  };
   const lines: [string, string | null][] = [
     [
       t('Source'),
@@ -48,9 +54,15 @@ export function PointDetails({ point }: { point: SurveyPoint }): ReactElement {
     [t('Added'), formatDateTime(point.createdAt)],
     [t('Latitude'), formatOptional('degrees', position?.latitude)],
     [t('Longitude'), formatOptional('degrees', position?.longitude)],
-    [t('Horizontal accuracy'), formatOptional('length', observation?.horizontalAccuracy)],
-    [t('Vertical accuracy'), formatOptional('length', observation?.verticalAccuracy)],
+    [t('Horizontal accuracy'), formatOptional('length', accuracy?.horizontal)],
+    [t('Receiver alone, horizontal'), formatReceiverAccuracy('horizontal')],
+    [t('Vertical accuracy'), formatOptional('length', accuracy?.vertical)],
+    [t('Receiver alone, vertical'), formatReceiverAccuracy('vertical')],
     [t('Pole height'), formatOptional('length', observation?.poleHeight || null)],
+    [
+      t('Pole height as first recorded'),
+      formatOptional('length', observation?.original?.poleHeight),
+    ],
     [
       t('Fixes averaged'),
       observation && observation.sampleCount > 1 ? String(observation.sampleCount) : null,

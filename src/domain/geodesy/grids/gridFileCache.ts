@@ -1,0 +1,42 @@
+import type { GridFile } from './gridFile';
+
+/** A project's grid file, or why it cannot be used. */
+export type LoadedGridFile = GridFile | 'missing' | 'damaged';
+
+/** Those of two projects. A file is held whole, and can be tens of megabytes. */
+const MAX_FILE_COUNT = 4;
+
+/** By blob id, least recently loaded first. */
+const files = new Map<string, LoadedGridFile>();
+const pendingFiles = new Map<string, Promise<LoadedGridFile>>();
+let readFile = async (_blobId: string): Promise<LoadedGridFile> => 'missing';
+
+/** Sets where grid files come from. Until it is called, every file is missing. */
+export function setGridFileReader(reader: (blobId: string) => Promise<LoadedGridFile>): void {
+  readFile = reader;
+  files.clear();
+}
+
+export function getLoadedGridFile(blobId: string): LoadedGridFile | undefined {
+  return files.get(blobId);
+}
+
+export function cacheGridFile(blobId: string, file: LoadedGridFile): void {
+  files.delete(blobId);
+  files.set(blobId, file);
+  const [oldestId] = files.keys();
+  if (files.size > MAX_FILE_COUNT) files.delete(oldestId);
+}
+
+/** Looks for a missing file again, because a backup may have brought it. */
+export async function loadGridFile(blobId: string): Promise<LoadedGridFile> {
+  let file = files.get(blobId) ?? 'missing';
+  if (file === 'missing') {
+    const pendingFile =
+      pendingFiles.get(blobId) ?? readFile(blobId).finally(() => pendingFiles.delete(blobId));
+    pendingFiles.set(blobId, pendingFile);
+    file = await pendingFile;
+  }
+  cacheGridFile(blobId, file);
+  return file;
+}

@@ -1,0 +1,97 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { t } from '@/core/message';
+import { type Accuracy, isLimitedByTransformation } from '@/domain/geodesy/coordinateAccuracy';
+import type { GridFault } from '@/domain/geodesy/grids/appliedGrids';
+import { useCurrentProject } from '@/features/currentProject/currentProject';
+import { getProjectRoute } from '@/features/currentProject/projectRoute';
+import { formatAccuracy } from '@/features/location/formatAccuracy';
+import { useLivePosition } from '@/features/location/useLivePosition';
+import { Button } from '@/ui/Button';
+import { Column, Row } from '@/ui/layout';
+import { Notice } from '@/ui/Notice';
+import { Text } from '@/ui/Text';
+import { MAX_BAR_FONT_SCALE } from '@/ui/theme';
+
+export function describeGridFault({ name, reason }: GridFault): string {
+  if (reason === 'outside') return t('Outside {name}', { name });
+  return reason === 'missing'
+    ? t('{name} is not on this device', { name })
+    : t('{name} is damaged', { name });
+}
+
+function CoordinateSystemButton({ label }: { label: string }): ReactElement {
+  const { id } = useCurrentProject();
+  return (
+    <Button
+      label={label}
+      onPress={() => router.navigate(getProjectRoute(id, 'coordinate-system'))}
+    />
+  );
+}
+
+/** Says which of the project's grid files gives no value for the current fix. */
+export function GridFaultNotice(): ReactElement | null {
+  const position = useLivePosition();
+  const [fault] =
+    position?.grid
+      .listGridFaults(position.fix)
+      .filter(({ kind }) => kind === 'shift' || position.heightReference === 'ellipsoid') ?? [];
+  if (!fault) return null;
+  return (
+    <Notice
+      status="danger"
+      title={describeGridFault(fault)}
+      message={t(
+        'No {kind, select, shift {E and N} other {elevation}} here. A captured point keeps its raw position until a grid covers it.',
+        { kind: fault.kind },
+      )}
+    >
+      <CoordinateSystemButton label={t('Choose a grid file')} />
+    </Notice>
+  );
+}
+
+/** Offers the remedy when the datum shift or the geoid is far less accurate than the receiver. */
+export function AccuracyRemedy({ axis }: { axis: keyof Accuracy }): ReactElement | null {
+  const { units } = useCurrentProject();
+  const position = useLivePosition();
+  if (!position?.point) return null;
+  const { fix, grid, accuracy, heightReference, elevation } = position;
+  const receiverAccuracy =
+    axis === 'horizontal'
+      ? fix.horizontalAccuracy
+      : elevation === null
+        ? null
+        : fix.verticalAccuracy;
+  if (receiverAccuracy === null || !isLimitedByTransformation(receiverAccuracy, accuracy[axis]))
+    return null;
+
+  function describeRemedy(values: { accuracy: string }): string {
+    if (axis === 'horizontal' ? grid.isCalibrated : grid.calibrationFit.vertical[heightReference]) {
+      return t(
+        'The calibration is less accurate than the receiver ({accuracy}). Measure its marks again.',
+        values,
+      );
+    }
+    if (axis === 'horizontal') {
+      return grid.gridFiles.shift
+        ? t('The shift grid limits E and N. Calibrate on control.')
+        : t('The datum shift limits E and N. Add a shift grid or calibrate.');
+    }
+    return grid.gridFiles.geoid && heightReference === 'seaLevel'
+      ? t('Receiver height {accuracy}. Your geoid needs it to send ellipsoidal heights.', values)
+      : t('Receiver height {accuracy}. Add a height datum or a benchmark.', values);
+  }
+  return (
+    <Row>
+      <Column isExpanded>
+        <Text variant="label" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          {describeRemedy({ accuracy: formatAccuracy(receiverAccuracy, units) })}
+        </Text>
+      </Column>
+      <CoordinateSystemButton label={t('Improve')} />
+    </Row>
+  );
+}

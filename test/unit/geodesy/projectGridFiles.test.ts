@@ -1,0 +1,203 @@
+import proj4 from 'proj4';
+
+import { connectGridFiles } from '@/application/georeference/connectGridFiles';
+import { deleteUnusedGridFiles, storeGridFile } from '@/application/georeference/gridFiles';
+import { wrapBytes } from '@/core/byteSource';
+import {
+  getDownloadAddress,
+  listGridOffers,
+  loadGridCatalogue,
+} from '@/domain/geodesy/grids/gridCatalogue';
+import { loadEpsgSystem } from '@/domain/geodesy/loadEpsgSystem';
+import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
+import { describeCoordinateSystem } from '@/formats/referenceNames';
+import { listSharedBlobIds } from '@/model/projectBlobs';
+import { SHARED_SCOPE } from '@/storage/blobStore/blobStore';
+
+import { createMemoryBlobStore } from '../../fakes/storage/memoryBlobStore';
+import { openFieldProject } from '../../support/fieldProject';
+import { buildObservation } from '../../support/geodesy';
+import {
+  encodeGtx,
+  encodeNtv2,
+  encodeTiffGeoid,
+  LONDON_GEOID,
+  LONDON_SHIFT,
+  TP09,
+} from '../../support/gridFiles';
+import { buildProject, buildProjectContents } from '../../support/records';
+
+const FIX = buildObservation(TP09, { rawHeight: TP09.height, horizontalAccuracy: 0.014 });
+const [EASTING, NORTHING] = proj4(
+  '+proj=longlat +ellps=airy',
+  '+proj=tmerc +lat_0=49 +lon_0=-2 +k=0.9996012717 +x_0=400000 +y_0=-100000 +ellps=airy',
+  [TP09.longitude + 6 / 3600, TP09.latitude - 2 / 3600],
+);
+const SHIFTED_POSITION = { e: expect.closeTo(EASTING, 3), n: expect.closeTo(NORTHING, 3) };
+
+let site;
+beforeEach(async () => {
+  const project = buildProject({ georeference: { system: await loadEpsgSystem(27700) } });
+  site = await openFieldProject(buildProjectContents({ project }));
+  connectGridFiles(site.database.blobStore);
+});
+
+const loadGrid = async () => loadProjectGrid((await site.getProject()).georeference);
+
+async function addFile(kind, fileName, bytes) {
+  const { georeference } = await site.getProject();
+  const outcome = await storeGridFile(site.database.blobStore, georeference, {
+    kind,
+    fileName,
+    source: wrapBytes(bytes),
+  });
+  if (outcome.ok)
+    await site.changeGeoreference({ kind: 'gridFile', gridKind: kind, reference: outcome.value });
+  return outcome;
+}
+
+async function addBothFiles() {
+  await addFile('shift', 'OSTN15_NTv2_OSGBtoETRS (1).GSB', encodeNtv2([LONDON_SHIFT]));
+  await addFile('geoid', 'uk_os_OSGM15_GB.tif', encodeTiffGeoid(LONDON_GEOID, 16));
+}
+
+test('accuracy includes the datum shift and the geoid until a calibration replaces them', async () => {
+  await site.capturePoint('P1', FIX);
+  // EPSG states 2 m for its transformation 1314, and 1 m for EGM96.
+  expect((await loadGrid()).getAccuracy(FIX)).toEqual({
+    horizontal: expect.closeTo(2, 3),
+    vertical: expect.closeTo(1, 3),
+  });
+  await site.calibrateOnMark(
+    { ...FIX, horizontalAccuracy: 0.048, verticalAccuracy: 0.015 },
+    { e: TP09.e, n: TP09.n, z: TP09.z },
+  );
+  expect((await loadGrid()).getAccuracy(FIX)).toEqual({
+    horizontal: expect.closeTo(0.05, 6),
+    vertical: expect.closeTo(0.025, 6),
+  });
+});
+
+test('adding grids moves observed points, restores the accuracy, and names them in exports', async () => {
+  await site.capturePoint('P1', FIX);
+  await addBothFiles();
+  connectGridFiles(site.database.blobStore);
+  const grid = await loadGrid();
+  expect(await site.getPoint('P1')).toMatchObject({
+    ...SHIFTED_POSITION,
+    z: expect.closeTo(20.557, 6),
+  });
+  expect(grid.convertToGeographic({ e: EASTING, n: NORTHING }).latitude).toBeCloseTo(
+    TP09.latitude,
+    8,
+  );
+  expect(grid.getAccuracy(FIX)).toEqual({ horizontal: 0.014, vertical: 0.02 });
+  expect(['ellipsoid', 'seaLevel'].map(grid.getHeightDatumName)).toEqual(['ODN', 'EGM96']);
+  expect(['ellipsoid', 'seaLevel'].map(grid.isHeightOnDatum)).toEqual([true, false]);
+  expect(describeCoordinateSystem(grid)).toMatch(
+    /EPSG:27700.*OSTN15 from ETRS89.*OSGM15 from ETRS89/,
+  );
+  expect(listSharedBlobIds(await site.getProject())).toHaveLength(2);
+});
+
+test('a file that starts at the receiver’s frame is applied forwards', async () => {
+  const lattice = { ...LONDON_SHIFT, getValues: () => [-2, 6] };
+  await addFile('shift', 'reversed.gsb', encodeNtv2([lattice], { axes: [6378137, 6377563.396] }));
+  expect((await loadGrid()).convertToGrid(FIX)).toEqual(SHIFTED_POSITION);
+});
+
+test.each([
+  ['missing', () => createMemoryBlobStore()],
+  [
+    'damaged',
+    (blobStore) => ({ ...blobStore, openBlob: async () => wrapBytes(encodeGtx(LONDON_GEOID)) }),
+  ],
+])(
+  'with %s files a fix is stored without coordinates, and gets them with the files',
+  async (reason, createBlobStore) => {
+    await addBothFiles();
+    connectGridFiles(createBlobStore(site.database.blobStore));
+    await site.capturePoint('P1', FIX);
+    expect(await site.getPoint('P1')).toMatchObject({
+      e: null,
+      n: null,
+      z: null,
+      observation: FIX,
+    });
+    expect((await loadGrid()).listGridFaults()).toMatchObject([
+      { name: 'OSTN15', reason },
+      { name: 'OSGM15', reason },
+    ]);
+    await addBothFiles();
+    expect(await site.getPoint('P1')).toMatchObject(SHIFTED_POSITION);
+  },
+);
+
+test('a position outside the grids has no coordinates', async () => {
+  await addBothFiles();
+  const [grid, fix] = [await loadGrid(), { ...FIX, latitude: 53 }];
+  expect(grid.reduceObservation(fix)).toEqual({ e: null, n: null, z: null });
+  expect(grid.listGridFaults(fix).map(({ reason }) => reason)).toEqual(['outside', 'outside']);
+});
+
+test('a damaged tile gives no height', async () => {
+  const bytes = encodeTiffGeoid(LONDON_GEOID, 16);
+  bytes[14] ^= 1;
+  await addFile('geoid', 'geoid.tif', bytes);
+  const grid = await loadGrid();
+  expect([grid.reduceObservation(FIX).z, grid.listGridFaults(FIX)[0].reason]).toEqual([
+    null,
+    'damaged',
+  ]);
+});
+
+test.each([
+  [
+    'unrecognized',
+    'shift',
+    'page.tif',
+    Buffer.from('<!doctype html><title>404 Not Found</title><p>No such file'),
+  ],
+  ['unrecognized', 'geoid', 'empty.gtx', new Uint8Array()],
+  ['wrongKind', 'shift', 'geoid.gtx', encodeGtx(LONDON_GEOID)],
+  [
+    'wrongDatum',
+    'shift',
+    'bessel.gsb',
+    encodeNtv2([LONDON_SHIFT], { axes: [6377397.155, 6378137] }),
+  ],
+  ['wrongDatum', 'shift', 'ntf_r93.gsb', encodeNtv2([LONDON_SHIFT])],
+  ['wrongArea', 'geoid', 'far.gtx', encodeGtx({ ...LONDON_GEOID, west: 170 })],
+])('%s: the %s file %s is refused and not stored', async (code, kind, fileName, bytes) => {
+  expect((await addFile(kind, fileName, bytes)).errors).toMatchObject([{ code }]);
+  expect(await site.database.blobStore.listBlobIds(SHARED_SCOPE)).toEqual([]);
+});
+
+test('another system drops the shift grid, whose file is then freed', async () => {
+  await addBothFiles();
+  await site.changeGeoreference({ kind: 'system', system: await loadEpsgSystem(25830) });
+  await deleteUnusedGridFiles(site.store, site.database.blobStore);
+  expect(await site.database.blobStore.listBlobIds(SHARED_SCOPE)).toEqual([
+    (await loadGrid()).gridFiles.geoid.blobId,
+  ]);
+});
+
+test.each([
+  [27700, 'shift', 'OSGB36', 'uk_os_OSTN15_NTv2_OSGBtoETRS.tif'],
+  [27700, 'geoid', 'ODN', 'uk_os_OSGM15_GB.tif'],
+  [6428, 'geoid', 'NAVD88', 'us_noaa_g2018u0.tif'],
+  [7856, 'geoid', 'AHD', 'au_ga_AUSGeoid2020_20180201.tif'],
+  [28992, 'shift', 'Amersfoort', 'nl_nsgi_rdtrans2018.tif'],
+  [2154, 'geoid', 'NGF-IGN69', 'fr_ign_RAF20.tif'],
+  [31467, 'geoid', 'DHHN2016', 'de_bkg_gcg2016.tif'],
+])('EPSG:%d first offers the %s for %s', async (epsgCode, kind, datumName, fileName) => {
+  const [offer] = listGridOffers(
+    await loadGridCatalogue(),
+    { system: await loadEpsgSystem(epsgCode) },
+    kind,
+  );
+  expect([offer.datumName, getDownloadAddress(offer)]).toEqual([
+    datumName,
+    `https://cdn.proj.org/${fileName}`,
+  ]);
+});
