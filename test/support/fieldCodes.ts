@@ -58,3 +58,44 @@ export function drawProject({
     createBuilder({ library: codeLibraries[0], edits: lineEdits, metresPerUnit }),
   );
 }
+
+const SECTION_CODES = [
+  'FENCE1',
+  'GR',
+  'TB1',
+  'KERB1',
+  'CL',
+  'KERB2',
+  'TB2',
+  'GR',
+  'TREE 0.3 4',
+  'FENCE2',
+];
+const SECTIONS_PER_STREET = 50;
+
+/** Rows for `createCodedPoints`: streets of 500 points, measured by cross-sections. The last stays open. */
+export function listStreetRows(pointCount, origin = { e: 0, n: 0 }) {
+  const lastStreet = Math.ceil(pointCount / SECTION_CODES.length / SECTIONS_PER_STREET) - 1;
+  return Array.from({ length: pointCount }, (_, index) => {
+    const column = index % SECTION_CODES.length;
+    const sectionIndex = Math.floor(index / SECTION_CODES.length);
+    const [street, section] = [
+      Math.floor(sectionIndex / SECTIONS_PER_STREET),
+      sectionIndex % SECTIONS_PER_STREET,
+    ];
+    const code = SECTION_CODES[column];
+    const kerbCommand = { 0: ' B H0.15 V0.12', 10: ' BC', 15: ' EC' }[section] ?? '';
+    const command = code.startsWith('KERB')
+      ? kerbCommand
+      : section === 0 && !/^(GR|TREE)/.test(code)
+        ? ' B'
+        : '';
+    const e = origin.e + 40 * (street - lastStreet) + 3 * column + 5 * Math.sin(section / 6);
+    return [
+      e,
+      origin.n + 10 * (section - SECTIONS_PER_STREET),
+      code + command,
+      50 + Math.sin(index),
+    ];
+  });
+}

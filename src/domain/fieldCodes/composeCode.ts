@@ -89,8 +89,8 @@ export function listKeyNames(library: CodeLibrary, text: string | null): string[
 /** Bounds the search for recent codes, so that its cost does not grow with the project. */
 const MAX_SEARCHED_POINT_COUNT = 300;
 
-/** Recent codes keep this many buttons, however many lines are open. */
-const MIN_RECENT_COUNT = 2;
+/** Recent codes keep this share of the buttons, however many lines are open. */
+const MIN_RECENT_SHARE = 0.25;
 
 /**
  * At most `maxCount` string names or unknown codes for buttons: `selectedCode`, then open lines and
@@ -114,7 +114,7 @@ export function listQuickCodes(
   );
   const names = [
     listNames(selectedCode),
-    recentNames.slice(0, MIN_RECENT_COUNT),
+    recentNames.slice(0, Math.floor(maxCount * MIN_RECENT_SHARE)),
     openNames,
     recentNames,
   ];

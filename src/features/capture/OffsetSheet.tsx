@@ -102,7 +102,7 @@ export function OffsetSheet({
           hint={
             direction === 'bearing'
               ? undefined
-              : t('As you stand with your back to {name}', { name: previousPoint.name })
+              : t('As you stand with your back to point {name}', { name: previousPoint.name })
           }
           options={Object.entries(OFFSET_DIRECTION_LABELS).map(([value, label]) => ({
             value: value as DirectionOption,

@@ -6,6 +6,7 @@ import {
   LARGE_TARGET_SIZE,
   MAX_NUMERAL_FONT_SCALE,
   RADIUS,
+  SPACING,
   TARGET_SIZE,
 } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
@@ -69,16 +70,23 @@ export function CodeKey({
 
 const useStyles = createStyleHook((colors) => ({
   key: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: LARGE_TARGET_SIZE,
     minWidth: TARGET_SIZE,
-    paddingHorizontal: 2,
+    paddingHorizontal: SPACING.xs,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.accentSurface,
   },
-  code: { borderWidth: 3, borderColor: colors.surface, backgroundColor: colors.surface },
+  code: {
+    paddingHorizontal: 2,
+    borderRadius: RADIUS.field + 6,
+    borderWidth: 3,
+    borderColor: colors.surface,
+    backgroundColor: colors.surface,
+  },
   selectedCode: { borderColor: colors.text, backgroundColor: colors.background },
   selectedCommand: { backgroundColor: colors.text },
   text: { maxWidth: '100%' },
