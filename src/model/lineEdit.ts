@@ -26,6 +26,13 @@ export const lineEditSchema = z.discriminatedUnion('type', [
     oldOrder: z.array(nodeLinkSchema),
     newOrder: z.array(nodeLinkSchema),
   }),
+  z.object({
+    id: z.string(),
+    /** Starts a line at `node` in place of a command of an earlier point, while that is deleted. */
+    type: z.literal('restart'),
+    node: nodeLinkSchema,
+    deletedPointId: z.string(),
+  }),
 ]);
 
 export type NodeLink = z.infer<typeof nodeLinkSchema>;

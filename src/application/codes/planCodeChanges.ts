@@ -1,8 +1,9 @@
 import { getNodeKey, getNodeLink, listEditedNodes } from '@/domain/fieldCodes/applyLineEdits';
 import type { StringPath } from '@/domain/fieldCodes/codedDrawing';
 import { removeStringNumber, replaceWords } from '@/domain/fieldCodes/codeText';
+import { listRestartEdits } from '@/domain/fieldCodes/lineRestarts';
 import { parseCode } from '@/domain/fieldCodes/parseCode';
-import type { ChangeSet } from '@/model/changeSet';
+import { type ChangeSet, type RecordChanges } from '@/model/changeSet';
 import type { CodeLibrary } from '@/model/codeLibrary';
 import type { LineEdit } from '@/model/lineEdit';
 
@@ -61,4 +62,17 @@ export async function planCodeCorrection(
       : [],
   );
   return { points: { put } };
+}
+
+/** The edits that keep lines apart when the points `deletedIds` are deleted. */
+export async function planLineRestarts(
+  reader: ProjectReader,
+  projectId: string,
+  deletedIds: readonly string[],
+): Promise<RecordChanges<LineEdit>> {
+  const rules = {
+    library: await readCodeLibrary(reader, projectId),
+    edits: await reader.listRecords(projectId, 'lineEdits'),
+  };
+  return { put: listRestartEdits(rules, await reader.getPoints(projectId), new Set(deletedIds)) };
 }

@@ -1,6 +1,7 @@
 import type { ChangeSet } from '@/model/changeSet';
 import { getFollowedId } from '@/model/point';
 
+import { planLineRestarts } from '../codes/planCodeChanges';
 import { readDependencies } from '../dependencies/readDependencies';
 import type { ValueIds } from '../dependencies/staleness';
 import type { ProjectReader } from '../projectReader';
@@ -36,12 +37,14 @@ export async function planDeletion(
   const pegs = (await reader.listRecords(projectId, 'stakedPegs')).filter(({ pointId }) =>
     pointIdSet.has(pointId),
   );
+  const deletedPointIds = [...pointIds, ...storedPoints.map(({ id }) => id)];
   return {
     calculations: { removeIds: calculationIds },
     notes: { removeIds: noteIds },
-    points: { removeIds: [...pointIds, ...storedPoints.map(({ id }) => id)] },
+    points: { removeIds: deletedPointIds },
     datasets: { removeIds: [...datasetIds, ...listOwnedIds(state.datasets)] },
     records: {
+      lineEdits: await planLineRestarts(reader, projectId, deletedPointIds),
       stakedPegs: { removeIds: pegs.map(({ id }) => id) },
       outputSets: { removeIds: listOwnedIds(await reader.listRecords(projectId, 'outputSets')) },
     },

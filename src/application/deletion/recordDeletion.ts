@@ -77,7 +77,7 @@ export async function recordDeletion(
     [
       'record',
       contents.recordPages.flatMap(({ collection, items }) =>
-        collection === 'outputSets' ? [] : items.map(() => ''),
+        collection === 'outputSets' || collection === 'lineEdits' ? [] : items.map(() => ''),
       ),
     ],
   ];

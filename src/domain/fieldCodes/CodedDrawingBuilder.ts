@@ -12,6 +12,7 @@ import { buildEditedLines, listEditedNodes } from './applyLineEdits';
 import { buildLineChunk, buildPointChunk, type BuiltLines } from './buildChunk';
 import { buildPath } from './buildPath';
 import { type BuildContext, type CodedDrawing, type DrawingChunk } from './codedDrawing';
+import { createRestartTest } from './lineRestarts';
 import { parseCode } from './parseCode';
 import { buildPathLines } from './pathLines';
 import { type IndexedRun, StringIndex } from './StringIndex';
@@ -49,7 +50,10 @@ export class CodedDrawingBuilder {
   private readonly editedRuns = new Map<IndexedRun, number>();
   private editedChunk: DrawingChunk | undefined;
 
+  private readonly isRestarted: ReturnType<typeof createRestartTest>;
+
   constructor(readonly rules: DrawingRules) {
+    this.isRestarted = createRestartTest(rules.edits);
     for (const { pointId, key } of rules.edits.flatMap(listEditedNodes)) {
       this.editedKeys.set(pointId, [...(this.editedKeys.get(pointId) ?? []), key]);
     }
@@ -68,7 +72,7 @@ export class CodedDrawingBuilder {
       0.1,
     );
     const pushJob = repeatInSlices(all.length - keptCount, (index) =>
-      this.pushPoint(all[keptCount + index]),
+      this.pushPoint(pointList, all[keptCount + index]),
     );
     yield* scaleProgress(pushJob, 0.1, 0.4);
 
@@ -83,12 +87,13 @@ export class CodedDrawingBuilder {
     return { library, metresPerUnit, chunks, openLines: this.strings.listOpenLines() };
   }
 
-  private pushPoint(point: SurveyPoint): void {
+  private pushPoint(pointList: PointList, point: SurveyPoint): void {
     const pointIndex = this.points.push(point) - 1;
     const chunkIndex = this.invalidatePoint(point, pointIndex);
     if (!point.code || !isPlotted(point)) return;
     for (const entry of parseCode(this.rules.library, point.code).entries) {
-      const run = this.strings.pushNode({ point, entry }, pointIndex);
+      const node = { point, entry };
+      const run = this.strings.pushNode(node, pointIndex, this.isRestarted(node, pointList));
       if (!run) continue;
       if (run.nodes.length === 1) (this.chunkRuns[chunkIndex] ??= []).push(run);
       if (this.editedKeys.get(point.id)?.includes(entry.key)) this.countEditedNode(run, 1);

@@ -39,13 +39,13 @@ export class StringIndex {
   private readonly openRuns = new Map<string, { run: IndexedRun; line?: OpenLine }>();
 
   /** Returns the run that gained a node, or null when `node` joins no string. */
-  pushNode(node: StringNode, pointIndex: number): IndexedRun | null {
+  pushNode(node: StringNode, pointIndex: number, isRestarted: boolean): IndexedRun | null {
     const { entry } = node;
     if (!joinsString(entry)) return null;
     let runs = this.runsByString.get(entry.stringName);
     if (!runs) this.runsByString.set(entry.stringName, (runs = []));
     let run = runs.at(-1);
-    if (!run || run.isEnded || findCommand(entry, 'begin')) {
+    if (!run || run.isEnded || isRestarted || findCommand(entry, 'begin')) {
       runs.push((run = { nodes: [], pointIndices: [], isEnded: false }));
     }
     run.nodes.push(node);

@@ -25,7 +25,9 @@ export function getLineEnd(
   return { ...getNodeLink(slot), cornerIndex, side };
 }
 
+/** A restart has none: it applies earlier, when a string is divided into runs. */
 export function listEditedNodes(edit: LineEdit): readonly NodeLink[] {
+  if (edit.type === 'restart') return [];
   return edit.type === 'order' ? edit.oldOrder : edit.ends;
 }
 

@@ -1,5 +1,8 @@
+import * as z from 'zod/mini';
+
 import type { Job } from '@/core/job';
 import { createCheckpoint } from '@/core/progress';
+import { getNameSortKey } from '@/model/pointNames';
 
 import type { RecordRow } from '../database/schema';
 import { skipUnreadable } from '../errors';
@@ -12,8 +15,24 @@ const APPENDABLE_PAGE_SIZE = 32;
 /** The items of one row. Empty where no row exists, and null where the row is unreadable. */
 export type Page<Item> = readonly Item[] | null;
 
+export const deletedPositionSchema = z.object({
+  pageIndex: z.int(),
+  offset: z.int(),
+  /** In the same page: the item before it, and the first later item that was not deleted with it. */
+  previousId: z.optional(z.string()),
+  nextId: z.optional(z.string()),
+});
+
+type DeletedPosition = z.infer<typeof deletedPositionSchema>;
+
+interface PagedItem {
+  id: string;
+  createdAt?: number;
+  name?: string;
+}
+
 /** Where each deleted item was. Undo puts the same object, which then returns to its position. */
-export const deletedPositions = new WeakMap<object, { pageIndex: number; offset: number }>();
+export const deletedPositions = new WeakMap<object, DeletedPosition>();
 
 /** A copy of a deleted item that also returns to its position. */
 export function editDeletedItem<Item extends object>(item: Item, values: Partial<Item>): Item {
@@ -57,7 +76,25 @@ function appendItems<Item>(pages: Page<Item>[], items: readonly Item[]): void {
   }
 }
 
-function insertItems<Item extends object>(pages: Page<Item>[], items: readonly Item[]): void {
+function isCreatedAfter(item: PagedItem, other: PagedItem): boolean {
+  if (item.createdAt !== other.createdAt) return (item.createdAt ?? 0) > (other.createdAt ?? 0);
+  return getNameSortKey(item.name ?? '') >= getNameSortKey(other.name ?? '');
+}
+
+/** Other deletions and restorations shift the offset, and the order of points decides their lines. */
+function findRestoredOffset(
+  page: readonly PagedItem[],
+  item: PagedItem,
+  { offset, previousId, nextId }: DeletedPosition,
+): number {
+  if (page[offset - 1]?.id === previousId && page[offset]?.id === nextId) return offset;
+  let index = page.findIndex(({ id }) => id === previousId) + 1;
+  while (index < page.length && page[index].id !== nextId && !isCreatedAfter(page[index], item))
+    index++;
+  return index;
+}
+
+function insertItems<Item extends PagedItem>(pages: Page<Item>[], items: readonly Item[]): void {
   const appendedItems: Item[] = [];
   const restoredPages = new Map<number, Item[]>();
   for (const item of items) {
@@ -68,7 +105,7 @@ function insertItems<Item extends object>(pages: Page<Item>[], items: readonly I
       continue;
     }
     const restoredPage = restoredPages.get(position.pageIndex) ?? [...page];
-    restoredPage.splice(position.offset, 0, item);
+    restoredPage.splice(findRestoredOffset(restoredPage, item, position), 0, item);
     restoredPages.set(position.pageIndex, restoredPage);
   }
   for (const [pageIndex, page] of restoredPages) pages[pageIndex] = page;
@@ -86,11 +123,18 @@ export function* updatePages<Item extends { id: string }>(
     yield pageIndex / pages.length;
     if (!page?.some(({ id }) => updates.has(id))) continue;
     const newPage: Item[] = [];
+    const openPositions: DeletedPosition[] = [];
     page.forEach((item, offset) => {
       const update = updates.get(item.id);
       if (update !== undefined) oldItems.push(item);
-      if (update === null) deletedPositions.set(item, { pageIndex, offset });
-      else newPage.push(update ?? item);
+      if (update === null) {
+        const position = { pageIndex, offset, previousId: page[offset - 1]?.id };
+        deletedPositions.set(item, position);
+        openPositions.push(position);
+        return;
+      }
+      for (const position of openPositions.splice(0)) position.nextId = item.id;
+      newPage.push(update ?? item);
     });
     pages[pageIndex] = newPage;
   }

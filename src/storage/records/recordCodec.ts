@@ -19,6 +19,7 @@ import { settingsSchema } from '@/model/settings';
 
 import type { RecordTable } from '../database/schema';
 import { InvalidRecordError } from '../errors';
+import { deletedPositionSchema } from './pages';
 
 /** The version of the JSON in every row. Increment it when a schema below changes. */
 export const RECORD_VERSION = 2;
@@ -47,7 +48,7 @@ const RECORD_SCHEMAS = {
   deletions: deletionSummarySchema,
   deleted_records: z.object({
     contents: deletedRecordsSchema,
-    positions: z.array(z.nullable(z.object({ pageIndex: z.int(), offset: z.int() }))),
+    positions: z.array(z.nullable(deletedPositionSchema)),
   }),
 } satisfies Record<RecordTable, z.ZodMiniType>;
 

@@ -135,6 +135,40 @@ test('a corrected code joins the string that it was meant for', async () => {
   expect((await listLines(driver)).map(measureLine)).toEqual([7]);
 });
 
+test.each([
+  [
+    ['P2', 'P4'],
+    ['EP', 'EP', 'EP END', 'EP', 'EP', 'EP'],
+  ],
+  [
+    ['P2', 'P3'],
+    ['B EP', 'EP', 'EP', 'B EP', 'C EP GR', 'EP'],
+  ],
+  [
+    ['P2', 'P3'],
+    ['EP', 'EP', 'EP END', 'EP', 'EP', 'EP'],
+  ],
+  [
+    ['P3', 'P2'],
+    ['EP', 'EP', 'EP', 'EP ST', 'EP', 'EP'],
+  ],
+])(
+  'deleting %j of %j joins no lines, and restoring them in that order gives both back',
+  async (names, codes) => {
+    const driver = await ProjectDriver.create();
+    for (const [index, e] of [0, 1, 2, 100, 101, 102].entries())
+      await driver.addPoint(`P${index}`, e, 0, 0, codes[index]);
+    for (const name of names) await driver.deletePoint(name);
+    expect((await listLines(driver)).map(({ vertices }) => vertices.length)).toEqual([2, 2]);
+    await driver.restartApp();
+    for (const name of names) await driver.restoreRecords(name);
+    expect((await listLines(driver)).map(({ vertices }) => vertices.map(({ e }) => e))).toEqual([
+      [0, 1, 2],
+      [100, 101, 102],
+    ]);
+  },
+);
+
 test('a new project starts with the library in the settings', async () => {
   const { store } = await ProjectDriver.create();
   const codeLibrary = removeCode(DEFAULT_CODE_LIBRARY, 'EP');
