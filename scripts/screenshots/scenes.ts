@@ -8,7 +8,6 @@ import {
   fillFields,
   getField,
   getResult,
-  selectMenuItem,
   selectTab,
 } from '../../test/support/browser/app';
 import { DESKTOP_CONTEXT_OPTIONS } from '../../test/support/browser/chromium';
@@ -87,14 +86,14 @@ export const SCENES: Record<string, Scene> = {
   capture: {
     async preparePage(page) {
       await setPosition(page, STOCKPILE_FIX);
-      await clickButton(page, 'Capture');
-      await page.locator('canvas[aria-busy=false]').waitFor();
+      await clickButton(page, 'Measure');
+      await page.getByTestId('map-drawing').waitFor();
     },
   },
   stakeout: {
     async preparePage(page) {
       await setPosition(page, ROAD_FIX);
-      await selectMenuItem(page, 'Project menu', 'Stake out');
+      await clickButton(page, 'Stake out');
       await clickRow(page, 'Point');
       await fillFields(page, { 'Search points': 'CH80' });
       await clickRow(page, 'CH80 · CL');
@@ -103,8 +102,8 @@ export const SCENES: Record<string, Scene> = {
   },
   plan: {
     async preparePage(page) {
-      await clickButton(page, 'Plan');
-      await page.getByRole('img', { name: /^Plan of/ }).waitFor();
+      await page.getByRole('tab', { name: 'Map' }).click();
+      await page.getByTestId('map-drawing').waitFor();
     },
   },
   'stockpile-dark': {

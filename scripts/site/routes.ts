@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
-/** Every file of src/app as a `require.context` key, such as `./project/[projectId]/plan.tsx`. */
+/** Every file of src/app as a `require.context` key, such as `./project/[projectId]/capture.tsx`. */
 export function listRouteKeys(): string[] {
   return readdirSync('src/app', { recursive: true, encoding: 'utf8' })
     .filter((filePath) => /\.tsx?$/.test(filePath))
@@ -9,7 +9,7 @@ export function listRouteKeys(): string[] {
     .sort();
 }
 
-/** The URL pattern of each screen, such as `/project/[projectId]/plan`. */
+/** The URL pattern of each screen, such as `/project/[projectId]/capture`. */
 export function listRoutePatterns(): string[] {
   return listRouteKeys()
     .filter((key) => !/^[_+]/.test(path.basename(key)))

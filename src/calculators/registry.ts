@@ -1,6 +1,7 @@
 import { type Label, msg } from '@/core/message';
 
 import { COGO_CALCULATORS } from './cogo';
+import { offsetLineCalculator } from './cogo/offsetLine';
 import type { CalculatorDefinition } from './core/definition';
 import { ROAD_CALCULATORS } from './roads';
 import { asStakedCalculator } from './stakeout/asStaked';
@@ -25,7 +26,11 @@ export const CALCULATOR_GROUPS: CalculatorGroup[] = [
   { title: msg('Surfaces'), calculators: SURFACE_CALCULATORS },
 ];
 
-export const CALCULATORS = CALCULATOR_GROUPS.flatMap((group) => group.calculators);
+/** The offset line is in no group of the New menu: it starts from a line on the map. */
+export const CALCULATORS: CalculatorDefinition[] = [
+  ...CALCULATOR_GROUPS.flatMap((group) => group.calculators),
+  offsetLineCalculator,
+];
 
 export function findCalculator(type: string): CalculatorDefinition | undefined {
   return CALCULATORS.find((definition) => definition.type === type);

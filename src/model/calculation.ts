@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 
 import { distanceBasisSchema, draftSchema } from './draft';
+import { geometrySchema } from './geometrySchema';
 import { tolerancesSchema } from './project';
 import { reportSchema } from './reportSchema';
 import { idSchema, timeSchema } from './valueSchemas';
@@ -42,6 +43,8 @@ const pointUsageSchema = z.object({ usesElevation: z.boolean(), usesCode: z.bool
 
 export const calculationResultSchema = z.object({
   report: reportSchema,
+  /** Stored apart from the report. A version 1 result has none until its project is upgraded. */
+  geometry: z.optional(geometrySchema),
   context: usedContextSchema,
   /**
    * What was read from the points of each visible field, by `fieldKey` or `tableKey.columnKey`.

@@ -4,6 +4,7 @@ import { appendToGroup } from '@/core/lists';
 
 import { type Calculation, type PointUsage, usedContextSchema } from './calculation';
 import { type Draft, type DraftValue, type PointSetValue, type PointSnapshot } from './draft';
+import { boundsSchema } from './geometrySchema';
 import { createSnapshot, type PlottedPoint } from './point';
 import { pointQuerySchema } from './pointQuery';
 import { outputLevelSchema, outputPointSchema } from './reportSchema';
@@ -35,6 +36,8 @@ export const dependencyEntrySchema = z.object({
   context: usedContextSchema,
   outputs: z.array(outputPointSchema),
   levels: z.array(outputLevelSchema),
+  /** Set by the store for a result that has geometry, so the map reads only those in view. */
+  extent: z.optional(z.object({ bounds: boundsSchema, isWorking: z.boolean() })),
 });
 
 /** The points that one field read, with the values that it used. */

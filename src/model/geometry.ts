@@ -39,11 +39,13 @@ export interface Bounds {
 export const LINE_KINDS = [
   /** Of a parcel. It is open when a deed does not close. */
   'boundary',
-  /** Divides a parcel. */
+  /** Divides a parcel or, when it is closed, bounds the part cut off. */
   'division',
   'traverse',
   'centreline',
-  /** Any other computed line: an inverse, a fitted arc or an offset. */
+  /** A parallel to another line, to be staked. */
+  'offset',
+  /** Any other computed line, such as an inverse or a fitted arc. */
   'computed',
   /** A given line that the calculation measures from. */
   'reference',

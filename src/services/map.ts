@@ -17,16 +17,15 @@ export interface MapViewProps {
   fonts: Record<string, number | string>;
   /** The map moves to each new object, except one that it has passed to `onGestureEnd`. */
   camera: MapCamera;
-  onGestureStart(): void;
   /** Called when the map comes to rest after a gesture. */
-  onGestureEnd(camera: MapCamera): void;
-  onPress(position: GeographicPosition): void;
+  onGestureEnd?(camera: MapCamera): void;
+  onPress?(position: GeographicPosition): void;
   /** The renderer cannot start, for example without WebGL. */
   onStartFailure(): void;
   /** A tile of the style's source `sourceId` failed. A tile that does not exist is no failure. */
   onTileFailure(sourceId: string): void;
   /** `MapOverlay` elements, drawn over the style in the order in which they mount. */
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 export type OverlayLayer =

@@ -6,7 +6,11 @@ import { openConnection } from './database/openConnection';
 import { SURVEY_DATABASE } from './database/schema';
 import { planChangeSet } from './planChangeSet';
 import { planProjectContents, readProjectContents } from './projectContents';
-import { listCalculations, readCalculation } from './repositories/calculationRepository';
+import {
+  listCalculations,
+  readCalculation,
+  readGeometry,
+} from './repositories/calculationRepository';
 import { readCollection } from './repositories/collectionRepository';
 import { listDatasets, readDataset } from './repositories/datasetRepository';
 import { listDeletions, readDeletion } from './repositories/deletionRepository';
@@ -44,6 +48,7 @@ export async function openStore(openAdapter: AdapterOpener): Promise<Store> {
     listDependencies: (projectId) => listDependencies(engine, projectId),
     listDeletions: (projectId) => listDeletions(engine, projectId),
     getDeletion: (deletionId) => readDeletion(engine, deletionId),
+    getGeometry: (calculationId) => readGeometry(engine, calculationId),
     listNotes: (projectId) => listNotes(engine, projectId),
     getPoints: async (projectId) => (await readPoints(engine, projectId)).list,
     listDatasets: (projectId) => listDatasets(engine, projectId),

@@ -6,6 +6,7 @@ import type { Dataset, DatasetSummary } from '@/model/dataset';
 import { type LineDirectory, type LinePage } from '@/model/datasets/linePages';
 import { type Deletion, type DeletionSummary } from '@/model/deletion';
 import type { DependencyEntry } from '@/model/dependency';
+import type { Geometry } from '@/model/geometry';
 import type { Note } from '@/model/note';
 import type { PointList } from '@/model/pointList';
 import type { Project, ProjectSummary } from '@/model/project';
@@ -73,6 +74,8 @@ export interface Store {
   /** Most recent first. */
   listDeletions(projectId: string): Promise<DeletionSummary[]>;
   getDeletion(deletionId: string): Promise<Deletion | null>;
+  /** The geometry of a calculation's result, read without its draft or report. */
+  getGeometry(calculationId: string): Promise<Geometry | null>;
   listNotes(projectId: string): Promise<Note[]>;
   getPoints(projectId: string): Promise<PointList>;
   listDatasets(projectId: string): Promise<DatasetSummary[]>;

@@ -103,12 +103,12 @@ test.describe(() => {
       await expect(await calculateResult(page)).toContainText(check.expectedTexts[0]);
       await leaveScreen(page);
     }
-    await clickButton(page, 'Capture');
+    await clickButton(page, 'Measure');
     await expect(page.getByText('334368.634')).toBeVisible();
     await clickButton(page, 'Capture');
     await clickButton(page, 'Save');
     await expect(page.getByRole('status').filter({ hasText: 'P1' })).toBeVisible();
-    await expect(page.locator('canvas.maplibregl-canvas')).toBeVisible();
+    await expect(page.getByTestId('map-drawing')).toContainText(/E 334360.*P1/);
     await expect(page.getByText('Map unavailable')).toHaveCount(0);
   });
 });

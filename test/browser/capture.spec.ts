@@ -29,7 +29,7 @@ async function openCapture(page) {
   await page.goto('/');
   await createProject(page, 'Road A');
   await selectTab(page, 'Points');
-  await clickButton(page, 'Capture');
+  await clickButton(page, 'Measure');
 }
 
 async function openSite(page, path, coords) {
@@ -55,8 +55,8 @@ test('acceptance check 9: GPS capture', async ({ page }) => {
   await clickButton(page, 'Save');
   await expectText(page, 'Captured P1');
   await clickButton(page, 'Dismiss');
-  // The map is centred on the fix, so a tap on its centre selects the new point.
-  await page.locator('canvas[aria-busy=false]').click();
+  const marker = await page.getByTestId('map-position').locator('path').last().boundingBox();
+  await page.touchscreen.tap(marker.x + marker.width / 2, marker.y + marker.height / 2);
   await expect(page.getByText(/P1\sE.334368\.634\s+N.6250948\.345/)).toBeVisible();
   await expectAccessible(page);
   await setPosition(page, {});

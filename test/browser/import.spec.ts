@@ -86,13 +86,12 @@ test('the encoding, axis order and duplicates are asked, and the order is rememb
   ]);
 });
 
-test('layers open on the plan, and can be renamed, deleted and restored', async ({ page }) => {
+test('layers open on the map, and can be renamed, deleted and restored', async ({ page }) => {
   await openImportInNewProject(page);
   await chooseImportFile(page, 'estate.xml', SAMPLE_FILES.LandXML);
   await getAnswer(page, 'Local grid').click();
   await leaveScreen(page, 'Import');
-  await expect(page.getByLabel('Plan of 2 points and 3 layers')).toBeVisible();
-  await leaveScreen(page);
+  await expect(page.getByLabel('Map of 2 points and 3 figures')).toBeVisible();
   await selectMenuItem(page, 'Project menu', 'Import');
   await clickButton(page, 'Imported layers');
   await selectMenuItem(page, 'Actions for Ground', 'Rename');

@@ -59,7 +59,7 @@ test('working day 1: a boundary retracement in US survey feet', async ({ page })
   });
 
   await test.step('capture the found monuments', async () => {
-    await clickButton(page, 'Capture');
+    await clickButton(page, 'Measure');
     for (const [name, position] of Object.entries(MONUMENTS)) {
       await moveToPosition(page, buildFix(position));
       await clickButton(page, 'Capture');

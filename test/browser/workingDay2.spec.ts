@@ -162,7 +162,7 @@ test('working day 2: road set-out and levels on the British National Grid', asyn
   await test.step('stake a levelled peg to its design level', async () => {
     await leaveScreen(page);
     await expect(page.getByText('Stale', { exact: true })).toHaveCount(0);
-    await selectMenuItem(page, 'Project menu', 'Stake out');
+    await clickButton(page, 'Stake out');
     await clickRow(page, 'Point');
     await clickRow(getDialog(page), 'CH460 · CL');
     await expect(page.getByText('Level 48.775 m · CL')).toBeVisible();

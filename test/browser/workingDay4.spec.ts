@@ -56,7 +56,7 @@ test('working day 4: an RTK survey of a stockpile', async ({ page }) => {
     await setPosition(page, getSiteCoords(-20, 0, DATUM_HEIGHT + 49.5 + 2));
     await page.goto('/');
     await createProject(page, 'Quarry');
-    await clickButton(page, 'Capture');
+    await clickButton(page, 'Measure');
     await clickButton(page, 'Pole 0 m, GPS settings');
     await toggleSwitch(page, 'Quick capture');
     await clickButton(page, 'Height sent by the receiver');
@@ -155,9 +155,9 @@ test('working day 4: an RTK survey of a stockpile', async ({ page }) => {
     );
   });
 
-  await test.step('see the contours and the depths on the plan', async () => {
+  await test.step('see the contours and the depths on the map', async () => {
     await leaveScreen(page);
-    await clickButton(page, 'Plan');
+    await page.getByRole('tab', { name: 'Map' }).click();
     await expectText(page, 'Cut up to 6.000 m');
     await expect(page.getByText('52.500 m').last()).toBeVisible();
   });

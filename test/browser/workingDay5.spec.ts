@@ -83,7 +83,7 @@ test('working day 5: a plot on a local datum with only a phone', async ({
   });
 
   await test.step('average the corners', async () => {
-    await clickButton(page, 'Capture');
+    await clickButton(page, 'Measure');
     await expect(getReadout(page)).toContainText(EXPECTED_BEACON);
     await clickButton(page, 'Pole 0 m, GPS settings');
     await selectOption(page, '1 min');
@@ -153,7 +153,7 @@ test('working day 5: a plot on a local datum with only a phone', async ({
     await expect(getResult(otherPage)).toContainText(EXPECTED_AREA);
     await leaveScreen(otherPage);
     expect(await exportPoints(otherPage)).toBe(expectedPoints);
-    await clickButton(otherPage, 'Capture');
+    await clickButton(otherPage, 'Measure');
     await expect(getReadout(otherPage)).toContainText(EXPECTED_BEACON);
     await otherContext.close();
   });

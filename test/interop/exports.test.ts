@@ -11,7 +11,6 @@ import {
   buildRoad,
   buildSitePoints,
   buildSiteProject,
-  buildSource,
   exportSite,
   KERB,
   ORIGIN,
@@ -51,13 +50,13 @@ async function writeSite(writerId, fileName, contents = {}) {
 /** The example of every calculator. */
 function buildExampleContents() {
   const { points, calculations, datasets } = buildExampleProject();
-  const sources = calculations
+  const figures = calculations
     .filter(({ result }) => result)
     .map((calculation) => ({
-      ...buildSource(calculation),
-      dataset: datasets.find(({ calculationId }) => calculationId === calculation.id) ?? null,
+      ...datasets.find(({ calculationId }) => calculationId === calculation.id),
+      ...calculation,
     }));
-  return { points, sources };
+  return { points, figures };
 }
 
 test('ogrinfo reads the full CSV', async () => {

@@ -101,7 +101,7 @@ test('acceptance check 12: offline', async () => {
     await expectText(check.expectedTexts[0]);
     await pressButton('Back');
   }
-  await pressButton('Capture');
+  await pressButton('Measure');
   await expectText(/334368\.634/);
   await pressButton('Capture');
   await pressButton('Save');

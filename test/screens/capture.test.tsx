@@ -9,6 +9,7 @@ import { createLocationServices } from '../fakes/location';
 import { FakeMapOverlay } from '../fakes/map/FakeMapView';
 import { buildBackupFile, parseBackupFile } from '../support/backupFile';
 import { parseCsvRecords } from '../support/csvRecords';
+import { layOutMap, listMapTexts } from '../support/mapSteps';
 import { buildProject } from '../support/records';
 import {
   advanceTime,
@@ -86,7 +87,8 @@ test('acceptance check 9: GPS capture', async () => {
   await expectValues('readout', { E: '334368.634 m', N: '6250948.345 m', Elevation: 'EGM96' });
   await expectText('UTM zone 56S');
   await capturePoint('Captured P1');
-  expect(await screen.findByTestId('map-point')).toHaveTextContent('P1');
+  await layOutMap();
+  expect(listMapTexts()).toContain('P1');
   // The geoid is 22.42 m above the ellipsoid at Sydney.
   expect(await listPoints()).toMatchObject([
     {

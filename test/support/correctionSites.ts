@@ -16,8 +16,8 @@ export function createShotRow(texts) {
 }
 
 /** S1 (1000, 1030), S2 (1040, 1000) and S3 (1000, 980) at elevation 50, which enclose 1,000 m². */
-export async function buildShotSite() {
-  const driver = await ProjectDriver.create();
+export async function buildShotSite(projectValues) {
+  const driver = await ProjectDriver.create(projectValues);
   await driver.addPoint('CP1', 1000, 1000, 50);
   const radiationId = await driver.addCalculation('radiation', {
     station: await driver.linkPoint('CP1'),

@@ -1,3 +1,4 @@
+import { resolveStations } from '@/application/geometry/resolveStations';
 import { computeCalculation } from '@/calculators/core/computeCalculation';
 import { findCalculator } from '@/calculators/registry';
 import { completeJob } from '@/core/job';
@@ -5,6 +6,7 @@ import { createProjectGrid } from '@/domain/geodesy/createProjectGrid';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 import { writeExport } from '@/formats/export/writeExport';
 import { METRIC_UNITS } from '@/quantities/units';
+import { createPagedPoints } from '@/storage/points/pagedPoints';
 
 import { buildDataset, buildPoint, buildProject, RECORD_TIME } from './records';
 import { buildComputedCalculation } from './traverseChain';
@@ -174,30 +176,53 @@ export const STALENESS_CAUSES = [
   ],
 ];
 
-export function buildSource({ name, title = name, result, ...dataset }) {
+/** A computed calculation, or a dataset, as `readFigure` gives it in a project that has `points`. */
+export function buildFigure(
+  { id, name, title = name, type = null, result, kind, content },
+  points,
+) {
+  const geometry = result?.geometry ?? { lines: [], stations: [] };
   return {
+    id,
     name: title,
-    report: result?.report ?? null,
-    dataset: name ? dataset : null,
+    calculationType: type,
     time: RECORD_TIME,
+    geometry: {
+      ...geometry,
+      stations: resolveStations(id, geometry.stations, points, points.all, new Set()),
+    },
+    linework: null,
+    alignment: null,
+    surface: null,
+    ...(kind && { [kind]: content }),
   };
 }
 
 /** `figures` are computed calculations and datasets. Returns a function that creates the job. */
 export async function prepareExport(
   writerId,
-  { project = buildSiteProject(), points = [], figures = [], dxfOptions, ...selection },
+  {
+    project = buildSiteProject(),
+    points = [],
+    figures = [],
+    projectPoints = points,
+    outputSource = null,
+    dxfOptions,
+    ...selection
+  },
 ) {
   const grid = await loadProjectGrid(project.georeference);
+  const pointList = createPagedPoints([projectPoints]).list;
+  const calculations = [...figures, outputSource].filter((record) => record?.result);
   return () =>
     writeExport(
       writerId,
       {
         points,
-        projectPoints: points,
-        sources: figures.map(buildSource),
-        outputSource: null,
-        reports: new Map(),
+        projectPoints: pointList,
+        figures: figures.map((record) => buildFigure(record, pointList)),
+        outputSource: outputSource && { id: outputSource.id, time: RECORD_TIME },
+        reports: new Map(calculations.map(({ id, result }) => [id, result.report])),
         ...selection,
       },
       {

@@ -91,6 +91,9 @@ export async function recordDeletion(
     kind,
     count: names.length,
     names: names.slice(0, MAX_SUMMARY_NAME_COUNT),
+    outputs: contents.points.flatMap(({ positionOrigin: origin }) =>
+      origin && !origin.isDetached ? { calculationId: origin.calculationId, key: origin.key } : [],
+    ),
     contents,
   };
   const expiredIds = (await reader.listDeletions(projectId))

@@ -5,10 +5,16 @@ import type { Store } from '@/storage/store';
 import { PendingProject } from '../pendingProject';
 import { readProject } from '../readRecords';
 import { planCalibrationUpgrade, planPegUpgrade } from './planFieldUpgrade';
+import { planGeometryUpgrade } from './planGeometryUpgrade';
 import { planLinkUpgrade } from './planLinkUpgrade';
 
 /** The conversions of a version 1 project that span several records, in order. */
-const UPGRADE_COMMANDS = [planLinkUpgrade, planCalibrationUpgrade, planPegUpgrade];
+const UPGRADE_COMMANDS = [
+  planLinkUpgrade,
+  planCalibrationUpgrade,
+  planPegUpgrade,
+  planGeometryUpgrade,
+];
 
 /** One atomic write, so an interrupted upgrade leaves the project as it was and runs again. */
 export async function upgradeProject(store: Store, projectId: string): Promise<void> {

@@ -7,16 +7,19 @@ import {
   createValue,
 } from '@/calculators/core/reportParts';
 import { buildTable, NAME_COLUMN, POSITION_COLUMNS } from '@/calculators/core/reportTables';
-import {
-  createMarker,
-  createPath,
-  createPlanSketch,
-  drawArc,
-} from '@/calculators/core/sketchParts';
+import { createPath, createPlanSketch, drawArc } from '@/calculators/core/sketchParts';
 import { msg, t } from '@/core/message';
 import { computeCircle } from '@/domain/cogo/circle';
 import { computeArcLength } from '@/domain/geometry/arc';
 import { computeBearing, computeDistance } from '@/domain/geometry/plane';
+
+import { drawGeometry } from '../core/drawGeometry';
+import {
+  createKnownStation,
+  createLine,
+  createOutputStation,
+  listArcVertices,
+} from '../core/geometryParts';
 
 export const circleCalculator = defineCalculator({
   type: 'circle',
@@ -37,6 +40,14 @@ export const circleCalculator = defineCalculator({
     const radius = circle.radius / scaleFactor;
     const points = [start, middle, end].map((point, index) => readRowPoint({ point }, index));
     const arc = { ...circle, startBearing: computeBearing(centre, start) };
+    const centrePoint = createOutputPoint('centre', t('Centre'), centre);
+    const geometry = {
+      lines: [createLine('computed', listArcVertices(arc))],
+      stations: [
+        createOutputStation(centrePoint),
+        ...points.map((point) => createKnownStation(point)),
+      ],
+    };
     return {
       headline: [
         createValue('radius', msg('Radius'), 'length', radius),
@@ -60,12 +71,11 @@ export const circleCalculator = defineCalculator({
           computeDistance(start, end) / scaleFactor,
         ),
       ],
+      geometry,
       sketches: [
         createPlanSketch(msg('Circle'), [
           drawArc('construction', { ...arc, sweep: sweep - 360 * Math.sign(sweep) }),
-          drawArc('result', arc),
-          createMarker('result', centre, msg('Centre')),
-          ...points.map((point) => createMarker('known', point, point.name)),
+          ...drawGeometry(geometry),
           createPath(
             'construction',
             [centre, middle],
@@ -91,7 +101,7 @@ export const circleCalculator = defineCalculator({
           ...POSITION_COLUMNS,
         ]),
       ],
-      points: [createOutputPoint('centre', t('Centre'), centre)],
+      points: [centrePoint],
       method: msg(
         'The centre is equally far from all three points. Three points always fit a circle, so nothing checks them.',
       ),

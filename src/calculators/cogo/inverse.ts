@@ -2,11 +2,14 @@ import { defineCalculator } from '@/calculators/core/definition';
 import { type DistanceScale, getAppliedFactor } from '@/calculators/core/distanceScale';
 import { createOutputPoint, createValue, omitEmptyValues } from '@/calculators/core/reportParts';
 import { buildTable, NAME_COLUMN, POSITION_COLUMNS } from '@/calculators/core/reportTables';
-import { createMarker, createPath, createPlanSketch } from '@/calculators/core/sketchParts';
+import { createPath, createPlanSketch } from '@/calculators/core/sketchParts';
 import { includeIf } from '@/core/lists';
 import { joinSentences, msg, t } from '@/core/message';
 import { computeInverse, type Inverse } from '@/domain/cogo/inverse';
 import type { ReportValue } from '@/model/report';
+
+import { drawLine, drawStation } from '../core/drawGeometry';
+import { createKnownStation, createLine } from '../core/geometryParts';
 
 const DISTANCE_LABELS = { grid: msg('Grid distance'), ground: msg('Ground distance') };
 
@@ -43,6 +46,10 @@ export const inverseCalculator = defineCalculator({
       { ...to, name: to.name || t('To') },
     ];
     const midpoint = createOutputPoint('midpoint', t('Midpoint'), inverse.midpoint);
+    const geometry = {
+      lines: [createLine('computed', ends)],
+      stations: ends.map((end) => createKnownStation(end)),
+    };
     const distanceLabel =
       scale.combinedFactor === null ? msg('Horizontal distance') : DISTANCE_LABELS[scale.basis];
     const leadingValues = omitEmptyValues([
@@ -79,10 +86,11 @@ export const inverseCalculator = defineCalculator({
         createValue('delta_e', msg('ΔE'), 'easting', delta.e),
         createValue('delta_n', msg('ΔN'), 'northing', delta.n),
       ]),
+      geometry,
       sketches: [
         createPlanSketch(msg('Inverse'), [
-          ...ends.map((end) => createMarker('known', end, end.name)),
-          createPath('result', ends, [{ kind: 'length', value: inverse.distance }]),
+          ...geometry.stations.map(drawStation),
+          { ...drawLine(geometry.lines[0]), label: [{ kind: 'length', value: inverse.distance }] },
           createPath('construction', [from, { e: to.e, n: from.n }, to]),
         ]),
       ],

@@ -19,8 +19,9 @@ import { findMaximum } from '@/core/statistics';
 import { computeRadiation } from '@/domain/cogo/radiation';
 import { findNextName, getNameKey } from '@/model/pointNames';
 
+import { createOutputStation } from '../core/geometryParts';
 import { INSTRUMENT_FIELDS, SETUP_FIELDS, SLOPE_COLUMN_FIELDS } from './setupFields';
-import { buildSetupTable, drawSights, HEIGHT_METHOD, REDUCTION_COLUMNS } from './setupReport';
+import { buildSetupTable, describeSights, HEIGHT_METHOD, REDUCTION_COLUMNS } from './setupReport';
 
 const FIELDS = {
   ...SETUP_FIELDS,
@@ -87,6 +88,9 @@ export const radiationCalculator = defineCalculator({
       ...points[index],
       name,
     }));
+    const outputs = rows.map((row) =>
+      createOutputPoint(row.rowId, row.name, row, row.code || null),
+    );
     const longest = findMaximum(rows, (row) => row.gridDistance);
     return {
       headline:
@@ -101,7 +105,7 @@ export const radiationCalculator = defineCalculator({
                 longest.horizontalDistance,
               ),
             ],
-      sketches: [drawSights(msg('Radiation'), input, rows)],
+      ...describeSights(msg('Radiation'), input, outputs.map(createOutputStation)),
       tables: [
         buildTable('shots', msg('Shots'), rows, [
           NAME_COLUMN,
@@ -117,7 +121,7 @@ export const radiationCalculator = defineCalculator({
         ]),
         buildSetupTable(input, orientation, scaleFactor),
       ],
-      points: rows.map((row) => createOutputPoint(row.rowId, row.name, row, row.code || null)),
+      points: outputs,
       method: joinSentences([
         msg(
           'Each point is set off from the station by its bearing and horizontal distance. Nothing checks a single shot.',

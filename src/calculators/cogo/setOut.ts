@@ -13,6 +13,7 @@ import { joinSentences, msg } from '@/core/message';
 import { findMaximum } from '@/core/statistics';
 import { computeSetOut } from '@/domain/cogo/setOut';
 
+import { createKnownStation } from '../core/geometryParts';
 import {
   ELEVATION_COLUMN_FIELD,
   INSTRUMENT_FIELDS,
@@ -20,7 +21,7 @@ import {
   SETUP_FIELDS,
   WITH_HEIGHTS,
 } from './setupFields';
-import { buildSetupTable, drawSights, HEIGHT_METHOD } from './setupReport';
+import { buildSetupTable, describeSights, HEIGHT_METHOD } from './setupReport';
 
 export const setOutCalculator = defineCalculator({
   type: 'set-out',
@@ -80,7 +81,11 @@ export const setOutCalculator = defineCalculator({
         hasHeights,
         createValue('target_height', msg('Target height'), 'length', input.targetHeight ?? 0),
       ),
-      sketches: [drawSights(msg('Set-out'), input, rows)],
+      ...describeSights(
+        msg('Set-out'),
+        input,
+        rows.map((row) => ({ ...createKnownStation(row), kind: 'computed' })),
+      ),
       tables: [
         buildTable('set_out', msg('Set-out list'), rows, [
           NAME_COLUMN,

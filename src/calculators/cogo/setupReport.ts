@@ -1,14 +1,16 @@
 import type { InputPoint } from '@/calculators/core/fields';
 import { buildTable, type RowColumn } from '@/calculators/core/reportTables';
-import { createMarker, createPath, createPlanSketch } from '@/calculators/core/sketchParts';
-import { type Label, msg } from '@/core/message';
+import { createPath, createPlanSketch } from '@/calculators/core/sketchParts';
+import { type Label, msg, t } from '@/core/message';
 import type { Orientation } from '@/domain/cogo/setup';
 import type { ReducedSight, Sight } from '@/domain/cogo/sight';
 import { DEFAULT_REFRACTION_COEFFICIENT } from '@/domain/traverse/reduction';
-import type { PlanePoint } from '@/model/geometry';
+import { type Geometry, type Station } from '@/model/geometry';
 import type { ReportTable } from '@/model/report';
-import type { Shape, Sketch } from '@/model/sketch';
+import type { Sketch } from '@/model/sketch';
 
+import { drawGeometry } from '../core/drawGeometry';
+import { createKnownStation, createLine } from '../core/geometryParts';
 import type { SetupInput } from './setupFields';
 
 export const HEIGHT_METHOD = msg(
@@ -79,25 +81,23 @@ export function buildSetupTable(
   ]);
 }
 
-function drawSetup({ station, backsight }: SetupInput): Shape[] {
-  const stationMarker = createMarker('known', station, station.name || msg('Station'));
-  if (!backsight) return [stationMarker];
-  return [
-    createPath('known', [station, backsight]),
-    stationMarker,
-    createMarker('known', backsight, backsight.name || msg('Backsight')),
-  ];
-}
-
-/** The setup with a sight line to each of `targets`. */
-export function drawSights(
+/** The setup with a sight line to its backsight and to each of `targets`. */
+export function describeSights(
   title: Label,
-  input: SetupInput,
-  targets: readonly (PlanePoint & { name: string })[],
-): Sketch {
-  return createPlanSketch(title, [
-    ...targets.map((target) => createPath('construction', [input.station, target])),
-    ...drawSetup(input),
-    ...targets.map((target) => createMarker('result', target, target.name)),
-  ]);
+  { station, backsight }: SetupInput,
+  targets: readonly Station[],
+): { geometry: Geometry; sketches: Sketch[] } {
+  const sighted = [
+    ...(backsight ? [createKnownStation(backsight, t('Backsight'))] : []),
+    ...targets,
+  ];
+  const geometry = {
+    lines: sighted.map((target) => createLine('sight', [station, target])),
+    stations: [createKnownStation(station, t('Station')), ...sighted],
+  };
+  const orientationShapes = backsight ? [createPath('known', [station, backsight])] : [];
+  return {
+    geometry,
+    sketches: [createPlanSketch(title, [...drawGeometry(geometry), ...orientationShapes])],
+  };
 }

@@ -5,6 +5,7 @@ import { selectCodedGround } from '@/domain/fieldCodes/codedGround';
 import type { CalculationResult } from '@/model/calculation';
 import type { Dataset, DatasetPayload } from '@/model/dataset';
 import type { Draft } from '@/model/draft';
+import { EMPTY_GEOMETRY } from '@/model/geometry';
 import type { DraftEdit, Report } from '@/model/report';
 
 import type { CalculationContext, CalculatorDefinition } from './definition';
@@ -137,6 +138,7 @@ export function* computeCalculation(
     value,
     result: {
       report,
+      geometry: content.geometry ?? EMPTY_GEOMETRY,
       context: { ...usedContext, ...(codedGroundHash !== undefined && { codedGroundHash }) },
       usage,
     },

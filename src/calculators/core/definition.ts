@@ -4,6 +4,7 @@ import type { Outcome } from '@/core/outcome';
 import type { CodedGround } from '@/domain/fieldCodes/codedGround';
 import type { DatasetPayload } from '@/model/dataset';
 import type { Draft } from '@/model/draft';
+import type { Geometry } from '@/model/geometry';
 import type { Migrations } from '@/model/migrations';
 import type { Tolerances } from '@/model/project';
 import type { Report, Suggestion } from '@/model/report';
@@ -39,6 +40,10 @@ export type RowTexts = Record<string, string | boolean | PointTexts>;
 /** Field values as a user would type them. Omitted fields keep their defaults. */
 export type DraftTexts = Record<string, string | boolean | PointTexts | RowTexts[]>;
 
+/** A sketch in project coordinates is drawn from `geometry`, with dimensions added. */
+export type ReportContent = Pick<Report, 'headline' | 'method'> &
+  Partial<Omit<Report, 'warnings'>> & { geometry?: Geometry };
+
 export interface CalculatorDefinition<Schema extends Fields = Fields, Result = unknown> {
   /** Stored with each calculation and used in file names: lowercase with hyphens. */
   type: string;
@@ -66,11 +71,7 @@ export interface CalculatorDefinition<Schema extends Fields = Fields, Result = u
     context: CalculationContext,
   ): Outcome<Result> | Job<Outcome<Result>>;
   /** Omitted lists are empty. The outcome's warnings and the scale factor are added afterwards. */
-  buildReport(
-    result: Result,
-    input: InputOf<Schema>,
-    context: CalculationContext,
-  ): Pick<Report, 'headline' | 'method'> & Partial<Omit<Report, 'warnings'>>;
+  buildReport(result: Result, input: InputOf<Schema>, context: CalculationContext): ReportContent;
   /** For advice that needs the text as typed. `draft` has no blank rows, so indices match `input`. */
   findSuggestions?(
     result: Result,

@@ -4,6 +4,8 @@ import {
   type Geometry,
   type GeometryLine,
   type LineKind,
+  type Polyline,
+  type Relief,
   type ReliefContour,
   type Station,
 } from '@/model/geometry';
@@ -22,19 +24,27 @@ const LINE_ROLES: Record<LineKind, ShapeRole> = {
   division: 'cut',
   traverse: 'result',
   centreline: 'result',
+  offset: 'result',
   computed: 'result',
   reference: 'known',
   sight: 'construction',
   feature: 'known',
 };
-const PARCEL_SHADE = 0.1;
+const REGION_STYLES: Partial<Record<LineKind, Pick<PathShape, 'shade' | 'isBorderless'>>> = {
+  boundary: { shade: 0.1 },
+  division: { shade: 0.25, isBorderless: true },
+};
 /** Bounds the time to lay out labels. */
 const MAX_CONTOUR_LABEL_COUNT = 120;
 
 export function drawLine({ kind, vertices, isClosed }: GeometryLine): PathShape {
-  const isParcel = kind === 'boundary' && isClosed;
-  const role = LINE_ROLES[kind];
-  return { type: 'path', role, vertices, isClosed, ...(isParcel && { shade: PARCEL_SHADE }) };
+  return {
+    type: 'path',
+    role: LINE_ROLES[kind],
+    vertices,
+    isClosed,
+    ...(isClosed && REGION_STYLES[kind]),
+  };
 }
 
 export function drawStation(station: Station): MarkerShape {
@@ -80,4 +90,13 @@ export function drawDepthBands(
       return { ...getStyle(band.depth), label };
     }),
   };
+}
+
+export function drawPolylines(role: ShapeRole, polylines: readonly Polyline[]): PathShape[] {
+  return polylines.map(({ vertices, isClosed }) => ({ type: 'path', role, vertices, isClosed }));
+}
+
+/** The shades of cut and fill, under the contours. */
+export function drawRelief({ depthBands, contours }: Relief): Shape[] {
+  return [...drawDepthBands(depthBands).shapes, ...drawContourLines(contours)];
 }

@@ -1,8 +1,9 @@
 import type { Label, RichText } from '@/core/message';
-import { computePolarPoint } from '@/domain/geometry/plane';
-import { type Arc, computeBulge } from '@/domain/geometry/polyline';
+import { type Arc } from '@/domain/geometry/polyline';
 import type { PlanePoint } from '@/model/geometry';
 import type { MarkerShape, PathShape, Shape, ShapeRole, Sketch } from '@/model/sketch';
+
+import { listArcVertices } from './geometryParts';
 
 /** A misclosure is enlarged to at most this fraction of the figure's extent. */
 const ENLARGED_FRACTION = 0.15;
@@ -23,25 +24,13 @@ export function createPath(
   return { type: 'path', role, vertices, isClosed: false, ...(label ? { label } : {}) };
 }
 
-export function createRingPath(role: ShapeRole, vertices: PlanePoint[]): PathShape {
-  return { type: 'path', role, vertices, isClosed: true };
-}
-
 export function createMarker(role: ShapeRole, { e, n }: PlanePoint, label?: RichText): MarkerShape {
   return { type: 'marker', role, e, n, ...(label ? { label } : {}) };
 }
 
 /** `arc.sweep` can be a full turn. */
-export function drawArc(role: ShapeRole, { centre, radius, startBearing, sweep }: Arc): Shape {
-  const getPoint = (fraction: number): PlanePoint =>
-    computePolarPoint(centre, startBearing + sweep * fraction, radius);
-  const bulge = computeBulge(sweep / 2);
-  return {
-    type: 'path',
-    role,
-    vertices: [{ ...getPoint(0), bulge }, { ...getPoint(0.5), bulge }, getPoint(1)],
-    isClosed: false,
-  };
+export function drawArc(role: ShapeRole, arc: Arc): Shape {
+  return { type: 'path', role, vertices: listArcVertices(arc), isClosed: false };
 }
 
 /** The factor, 1, 2 or 5 times a power of ten, at which an error shows on a figure of size `extent`. */

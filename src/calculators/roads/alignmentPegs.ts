@@ -6,18 +6,20 @@ import { listStations } from '@/domain/alignment/stations';
 import type { Alignment } from '@/model/datasets/alignment';
 
 import { type CalculationContext, defineCalculator } from '../core/definition';
+import { drawGeometry } from '../core/drawGeometry';
 import type { Fields, InputOf } from '../core/fields';
+import { createOutputStation } from '../core/geometryParts';
 import { createValue, warnByName } from '../core/reportParts';
 import { buildTable } from '../core/reportTables';
 import { createPlanSketch } from '../core/sketchParts';
 import { DESIGN_LEVEL_FIELDS, readDesignSection } from './alignmentFields';
-import { drawCentreline } from './alignmentSketches';
+import { sliceCentreline } from './alignmentSketches';
 import { describeAlignment, describeDesignSection } from './alignmentValues';
 import { CENTRELINE_FIELDS, EXAMPLE_CENTRELINE, resolveAlignment } from './centrelineSource';
 import { RANGE_FIELDS, RANGE_ZONE_FIELDS, resolveRange } from './chainageRange';
 import {
   buildPegRows,
-  drawPegs,
+  drawPegTies,
   listPegPoints,
   PEG_COORDINATE_COLUMNS,
   PEG_FIELDS,
@@ -83,15 +85,18 @@ export const alignmentPegsCalculator = defineCalculator({
   computeResult: computePegs,
   buildReport({ alignment, rows }, input) {
     const points = listPegPoints(rows);
+    const geometry = {
+      lines: [sliceCentreline(alignment, rows)],
+      stations: rows.map(({ centre }) => createOutputStation(centre)),
+    };
     return {
       headline: [createValue('peg_count', msg('Pegs'), 'count', points.length)],
       values: [
         ...describeAlignment(alignment, input.alignment?.name),
         ...describeDesignSection(readDesignSection(input)),
       ],
-      sketches: [
-        createPlanSketch(msg('Pegs'), [drawCentreline(alignment, rows), ...drawPegs(rows)]),
-      ],
+      geometry,
+      sketches: [createPlanSketch(msg('Pegs'), [...drawGeometry(geometry), ...drawPegTies(rows)])],
       tables: [
         buildTable('pegs', msg('Pegs'), rows, [
           ['peg', msg('Peg'), 'text', (row) => row.centre.name],

@@ -5,10 +5,14 @@ import type { AlignmentDesign } from '@/domain/alignment/designAlignment';
 import { listPlanKeyPoints, listProfileKeyPoints } from '@/domain/alignment/keyPoints';
 import type { PiBend } from '@/domain/alignment/piLayout';
 import type { Alignment } from '@/model/datasets/alignment';
-import type { Report, ReportTable } from '@/model/report';
+import type { Geometry } from '@/model/geometry';
+import { type OutputPoint, type ReportTable } from '@/model/report';
 import type { Sketch } from '@/model/sketch';
 
+import type { ReportContent } from '../core/definition';
+import { drawGeometry } from '../core/drawGeometry';
 import type { InputPoint } from '../core/fields';
+import { createKnownStation, createOutputStation } from '../core/geometryParts';
 import { createValue } from '../core/reportParts';
 import { buildTable, COORDINATE_COLUMNS } from '../core/reportTables';
 import { createMarker, createPath, createPlanSketch } from '../core/sketchParts';
@@ -56,7 +60,7 @@ function drawLongSections({ profile, startChainage, equations }: Alignment): Ske
 export function buildAlignmentReport(
   { alignment, bends }: AlignmentDesign,
   pis: InputPoint[],
-): Pick<Report, 'headline' | 'sketches' | 'tables' | 'points' | 'method'> {
+): ReportContent {
   const centreline = createCentreline(alignment);
   const [planRows, profileRows] = [
     listPlanKeyPoints(alignment),
@@ -74,18 +78,31 @@ export function buildAlignmentReport(
     ]),
   );
   const { endChainage } = centreline.zones[centreline.zones.length - 1];
+  const points = rows.map(({ label, e, n, z }): OutputPoint => ({
+    key: label,
+    name: label,
+    code: 'CL',
+    e,
+    n,
+    z,
+    isDesign: true,
+  }));
+  const planLabels = new Set(planRows.map(({ label }) => label));
+  const geometry: Geometry = {
+    lines: [{ kind: 'centreline', ...buildAlignmentPolyline(alignment) }],
+    stations: [
+      ...pis.map((pi) => createKnownStation(pi)),
+      ...points.filter(({ key }) => planLabels.has(key)).map(createOutputStation),
+    ],
+  };
   return {
     headline: [
       createValue('length', msg('Length'), 'length', centreline.length),
       createValue('end_chainage', msg('End chainage'), 'chainage', endChainage),
     ],
+    geometry,
     sketches: [
-      createPlanSketch(msg('Plan'), [
-        createPath('construction', pis),
-        { type: 'path', role: 'result', ...buildAlignmentPolyline(alignment) },
-        ...pis.map((pi) => createMarker('known', pi, pi.name)),
-        ...planRows.map((row) => createMarker('result', row, row.label)),
-      ]),
+      createPlanSketch(msg('Plan'), [createPath('construction', pis), ...drawGeometry(geometry)]),
       ...drawLongSections(alignment),
     ],
     tables: [
@@ -104,15 +121,7 @@ export function buildAlignmentReport(
       ]),
       ...buildCurveTables(bends, pis),
     ],
-    points: rows.map(({ label, e, n, z }) => ({
-      key: label,
-      name: label,
-      code: 'CL',
-      e,
-      n,
-      z,
-      isDesign: true,
-    })),
+    points,
     method: msg(
       'Straights between the PIs, joined by circular arcs and clothoid transitions. Chainage is measured along the centreline.',
     ),

@@ -6,6 +6,7 @@ import { sliceElements } from '@/domain/alignment/elements';
 import { evaluateProfile, listGradeChanges } from '@/domain/alignment/profile';
 import { computePolarPoint } from '@/domain/geometry/plane';
 import type { Alignment, Pvi } from '@/model/datasets/alignment';
+import type { GeometryLine } from '@/model/geometry';
 import type { PathShape, Shape, Sketch } from '@/model/sketch';
 
 import { createPath } from '../core/sketchParts';
@@ -15,15 +16,15 @@ const CHORDS_PER_VERTICAL_CURVE = 24;
 const CONTEXT_LENGTH = 15;
 
 /** The centreline around `positions`, so that a few pegs on a long road fill the sketch. */
-export function drawCentreline(
+export function sliceCentreline(
   alignment: Alignment,
   positions: readonly { distance: number }[],
-): PathShape {
+): GeometryLine {
   const from = computeMinimum(positions, ({ distance }) => distance);
   const to = computeMaximum(positions, ({ distance }) => distance);
   const nearby = sliceElements(alignment, from - CONTEXT_LENGTH, to + CONTEXT_LENGTH);
   const elements = nearby.length > 0 ? nearby : alignment.elements;
-  return { type: 'path', role: 'known', ...buildAlignmentPolyline({ ...alignment, elements }) };
+  return { kind: 'reference', ...buildAlignmentPolyline({ ...alignment, elements }) };
 }
 
 /** The offset line from the centreline to `position`. */

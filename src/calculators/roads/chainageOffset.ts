@@ -10,23 +10,25 @@ import { resolveDistances } from '@/domain/alignment/chainage';
 import { projectPoints } from '@/domain/alignment/projectPoints';
 import { computeDesignLevel } from '@/domain/earthworks/crossfall';
 import type { Alignment } from '@/model/datasets/alignment';
-import type { ReportValue } from '@/model/report';
+import { type OutputPoint, type ReportValue } from '@/model/report';
 import type { EntryFormat } from '@/quantities/units';
 
 import { OFFSET_TABLE_FIELD, POINT_TABLE_FIELD } from '../core/commonFields';
 import { type CalculationContext, defineCalculator } from '../core/definition';
+import { drawGeometry } from '../core/drawGeometry';
 import type { Fields, InputOf } from '../core/fields';
-import { formatOffsetSuffix } from '../core/outputNames';
+import { createKnownStation, createOutputStation } from '../core/geometryParts';
+import { formatOffsetSuffix, readRowPoint } from '../core/outputNames';
 import { createValue, omitEmptyValues, warnByName } from '../core/reportParts';
 import { buildTable, COORDINATE_COLUMNS, NAME_COLUMN, type RowColumn } from '../core/reportTables';
-import { createMarker, createPlanSketch } from '../core/sketchParts';
+import { createPlanSketch } from '../core/sketchParts';
 import {
   DESIGN_LEVEL_FIELDS,
   readDesignSection,
   ZONE_FIELD,
   ZONE_TOGGLE_FIELD,
 } from './alignmentFields';
-import { drawCentreline, drawOffsetLine } from './alignmentSketches';
+import { drawOffsetLine, sliceCentreline } from './alignmentSketches';
 import { createZoneColumn, describeAlignment, describeDesignSection } from './alignmentValues';
 import { CENTRELINE_FIELDS, EXAMPLE_CENTRELINE, resolveAlignment } from './centrelineSource';
 import { formatStationName } from './pegs';
@@ -148,6 +150,15 @@ export const chainageOffsetCalculator = defineCalculator({
   computeResult: computeRows,
   buildReport({ alignment, rows }, input) {
     const findsCoordinates = input.find === 'coordinates';
+    const points: OutputPoint[] = findsCoordinates
+      ? rows.map(({ key, name, e, n, z }) => ({ key, name, code: null, e, n, z, isDesign: true }))
+      : [];
+    const geometry = {
+      lines: [sliceCentreline(alignment, rows)],
+      stations:
+        input.points?.map((row, index) => createKnownStation(readRowPoint(row, index))) ??
+        points.map(createOutputStation),
+    };
     const answerColumns = [
       ...(findsCoordinates ? COORDINATE_COLUMNS : CHAINAGE_COLUMNS),
       LEVEL_COLUMN,
@@ -158,11 +169,11 @@ export const chainageOffsetCalculator = defineCalculator({
         ...describeAlignment(alignment, input.alignment?.name),
         ...describeDesignSection(readDesignSection(input)),
       ],
+      geometry,
       sketches: [
         createPlanSketch(msg('Plan'), [
-          drawCentreline(alignment, rows),
+          ...drawGeometry(geometry),
           ...rows.map((row) => drawOffsetLine(alignment, row)),
-          ...rows.map((row) => createMarker(findsCoordinates ? 'result' : 'known', row, row.name)),
         ]),
       ],
       tables: [
@@ -174,9 +185,7 @@ export const chainageOffsetCalculator = defineCalculator({
           ['bearing', msg('Centreline bearing'), 'bearing', (row) => row.bearing],
         ]),
       ],
-      points: findsCoordinates
-        ? rows.map(({ key, name, e, n, z }) => ({ key, name, code: null, e, n, z, isDesign: true }))
-        : [],
+      points,
       method: msg(
         'Offsets are square to the nearest part of the centreline, and are positive to the right when facing increasing chainage.',
       ),

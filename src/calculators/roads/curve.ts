@@ -8,7 +8,7 @@ import { createValue } from '../core/reportParts';
 import { buildTable } from '../core/reportTables';
 import { CURVE_FIELDS } from './curveFields';
 import { computeCurveResult, type CurveResult, type SetOutRow } from './curveResult';
-import { drawCurve } from './curveSketch';
+import { describeCurvePlan } from './curveSketch';
 import { listPegPoints, PEG_COORDINATE_COLUMNS } from './pegs';
 
 function describeTransition(
@@ -124,7 +124,7 @@ export const curveCalculator = defineCalculator({
           ),
         ...listTransitionValues(curve),
       ],
-      sketches: [drawCurve(result)],
+      ...describeCurvePlan(result, input.pi),
       tables: rows.length > 0 ? [buildSetOutTable(result)] : [],
       points: result.isOnGrid ? listPegPoints(rows) : [],
       method:

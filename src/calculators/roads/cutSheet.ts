@@ -16,12 +16,14 @@ import { getMeasuredLevel } from '@/model/point';
 import type { Shape } from '@/model/sketch';
 
 import { type CalculationContext, defineCalculator } from '../core/definition';
-import type { Fields, InputOf } from '../core/fields';
+import { drawLine } from '../core/drawGeometry';
+import { type Fields, type InputOf, type InputPoint } from '../core/fields';
+import { createKnownStation } from '../core/geometryParts';
 import { createValue, warnByName } from '../core/reportParts';
 import { buildTable, createCutFillColumns } from '../core/reportTables';
 import { createMarker, createPlanSketch } from '../core/sketchParts';
 import { DESIGN_LEVEL_FIELDS, readDesignSection } from './alignmentFields';
-import { drawCentreline } from './alignmentSketches';
+import { sliceCentreline } from './alignmentSketches';
 import { createZoneColumn, describeAlignment, describeDesignSection } from './alignmentValues';
 import { CENTRELINE_FIELDS, EXAMPLE_CENTRELINE, resolveGradedAlignment } from './centrelineSource';
 
@@ -57,7 +59,7 @@ const FIELDS = {
 
 interface Row extends AlignmentPosition {
   name: string;
-  isStored: boolean;
+  point: InputPoint;
   level: number | null;
   designLevel: number | null;
   /** Measured minus design level: negative is fill. */
@@ -84,7 +86,8 @@ function listWarnings(rows: Row[]): Warning[] {
     ...warnOfRows(
       'notLevelled',
       msg('Exactly on the design level, so perhaps not levelled yet'),
-      ({ isStored, cut }) => isStored && cut !== null && Math.abs(cut) < COPIED_LEVEL_TOLERANCE,
+      ({ point, cut }) =>
+        point.pointId !== null && cut !== null && Math.abs(cut) < COPIED_LEVEL_TOLERANCE,
     ),
   ];
 }
@@ -104,7 +107,7 @@ function* computeCutSheet(
     return {
       ...position,
       name: point.name || t('Peg {number}', { number: index + 1 }),
-      isStored: point.pointId !== null,
+      point,
       level,
       designLevel,
       cut: level === null || designLevel === null ? null : level - designLevel,
@@ -139,6 +142,10 @@ export const cutSheetCalculator = defineCalculator({
   usesScale: 'factor',
   computeResult: computeCutSheet,
   buildReport({ alignment, rows }, input) {
+    const geometry = {
+      lines: [sliceCentreline(alignment, rows)],
+      stations: rows.map(({ point, name }) => createKnownStation(point, name)),
+    };
     const computeMaxDepth = (sign: number): number =>
       computeMaximum(rows, ({ cut }) => Math.max(0, sign * (cut ?? 0)));
     return {
@@ -150,11 +157,9 @@ export const cutSheetCalculator = defineCalculator({
         ...describeAlignment(alignment, input.alignment?.name),
         ...describeDesignSection(readDesignSection(input)),
       ],
+      geometry,
       sketches: [
-        createPlanSketch(msg('Cut and fill'), [
-          drawCentreline(alignment, rows),
-          ...rows.map(drawCut),
-        ]),
+        createPlanSketch(msg('Cut and fill'), [drawLine(geometry.lines[0]), ...rows.map(drawCut)]),
       ],
       tables: [
         buildTable('pegs', msg('Cut sheet'), rows, [

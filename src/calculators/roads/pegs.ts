@@ -10,7 +10,7 @@ import type { EntryFormat } from '@/quantities/units';
 import type { Fields } from '../core/fields';
 import { formatNameLength } from '../core/outputNames';
 import type { RowColumn } from '../core/reportTables';
-import { createMarker, createPath } from '../core/sketchParts';
+import { createPath } from '../core/sketchParts';
 
 export const PEG_FIELDS = {
   interval: { kind: 'length', label: msg('Peg interval'), sign: 'positive' },
@@ -95,17 +95,11 @@ export const PEG_COORDINATE_COLUMNS: RowColumn<PegRow>[] = [
   ['right_level', msg('Right level'), 'length', (row) => row.right?.z],
 ];
 
-/** A line out to the offset pegs of each row, and a named marker where `isMarked` accepts it. */
-export function drawPegs(
-  rows: readonly PegRow[],
-  isMarked: (row: PegRow) => boolean = () => true,
-): Shape[] {
-  return [
-    ...rows
-      .filter(({ left, right }) => left || right)
-      .map(({ centre, left, right }) =>
-        createPath('construction', [left ?? centre, right ?? centre]),
-      ),
-    ...rows.filter(isMarked).map(({ centre }) => createMarker('result', centre, centre.name)),
-  ];
+/** A line out to the offset pegs of each row. */
+export function drawPegTies(rows: readonly PegRow[]): Shape[] {
+  return rows
+    .filter(({ left, right }) => left || right)
+    .map(({ centre, left, right }) =>
+      createPath('construction', [left ?? centre, right ?? centre]),
+    );
 }

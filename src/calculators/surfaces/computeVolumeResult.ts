@@ -18,13 +18,12 @@ import { drapeRing } from '@/domain/surface/profile';
 import { computeSurfaceVolume, getFacetOrigin, type SurfaceVolume } from '@/domain/surface/volume';
 import type { DatasetPayload } from '@/model/dataset';
 import type { Surface } from '@/model/datasets/surface';
-import type { PlanePoint } from '@/model/geometry';
+import { type PlanePoint, type Relief } from '@/model/geometry';
 import type { Sketch } from '@/model/sketch';
 import { METRES_PER_UNIT } from '@/quantities/units';
 
 import type { CalculationContext } from '../core/definition';
 import { getAppliedFactor } from '../core/distanceScale';
-import { createRingPath } from '../core/sketchParts';
 import { type ContourDrawing, drawContours } from './contourSketch';
 import { drawCutFill } from './cutFillSketch';
 import { readBoundary } from './readBoundary';
@@ -44,6 +43,7 @@ export interface VolumeResult {
   /** Null for a saved surface. */
   contours: ContourDrawing | null;
   cutFillSketch: Sketch;
+  relief: Relief;
   dataset: DatasetPayload | null;
 }
 
@@ -202,15 +202,16 @@ export function* computeVolumeResult(
           msg('None of the surface is inside this boundary'),
         );
   }
-  const limitPaths = limits.map((limit) => createRingPath('known', limit));
-  const cutFillSketch = yield* scaleProgress(
+  const limitPaths = limits.map((vertices) => ({ vertices, isClosed: true }));
+  const cutFill = yield* scaleProgress(
     drawCutFill(depthMap, getFacetOrigin(surface), volume, limitPaths, unitLength),
     0.95,
     1,
   );
   const dataset = buildSurfaceDataset(ground, contours.value, input);
-  return createSuccess({ ground, volume, contours: contours.value, cutFillSketch, dataset }, [
-    ...listVolumeWarnings(input, volume, requestedArea, region !== null),
-    ...resolved.warnings,
-  ]);
+  const relief = { ...(contours.value ?? cutFill).relief, depthBands: cutFill.relief.depthBands };
+  return createSuccess(
+    { ground, volume, contours: contours.value, cutFillSketch: cutFill.sketch, relief, dataset },
+    [...listVolumeWarnings(input, volume, requestedArea, region !== null), ...resolved.warnings],
+  );
 }

@@ -8,38 +8,56 @@ import {
 } from '@/domain/surface/contourInterval';
 import { type Contour, traceContours } from '@/domain/surface/contours';
 import type { SurfaceVertex } from '@/domain/surface/outline';
-import type { PathShape, Sketch } from '@/model/sketch';
+import { type Polyline, type Relief } from '@/model/geometry';
+import type { Sketch } from '@/model/sketch';
 
-import { createMarker, createPath, createRingPath } from '../core/sketchParts';
+import { drawContourLines, drawPolylines } from '../core/drawGeometry';
+import { createMarker } from '../core/sketchParts';
 import type { ResolvedSurface } from './resolveSurface';
 import { reducePaths } from './sketchPaths';
 
 export interface ContourDrawing {
   /** Metres. */
   interval: number;
+  relief: Relief;
   sketch: Sketch;
 }
 
 /** About 500 KB of stored report. */
 const MAX_VERTEX_COUNT = 14_000;
 const MAX_CONFLICT_MARKER_COUNT = 50;
-/** Bounds the time to lay out labels. Major and long contours come first. */
-const MAX_LABEL_COUNT = 120;
 
-function createContourPaths(contours: Contour[]): PathShape[] {
-  return [...contours]
-    .sort(
-      (first, second) =>
-        Number(second.isMajor) - Number(first.isMajor) ||
-        second.vertices.length - first.vertices.length,
-    )
-    .map(({ level, isMajor, vertices, isClosed }, index) => ({
-      type: 'path',
-      role: isMajor ? 'majorContour' : 'contour',
-      vertices,
-      isClosed,
-      ...(index < MAX_LABEL_COUNT && { label: [{ kind: 'length', value: level }] }),
-    }));
+function* buildRelief(
+  outline: SurfaceVertex[][],
+  breaklines: ResolvedSurface['breaklines'],
+  contours: Contour[],
+): Job<{ relief: Relief; isSimplified: boolean }> {
+  const sortedContours = [...contours].sort(
+    (first, second) =>
+      Number(second.isMajor) - Number(first.isMajor) ||
+      second.vertices.length - first.vertices.length,
+  );
+  const fullPaths: (Polyline & { source: 'edge' | 'breakline' | Contour })[] = [
+    ...outline.map((vertices) => ({ source: 'edge' as const, vertices, isClosed: true })),
+    ...breaklines.map(({ vertices }) => ({
+      source: 'breakline' as const,
+      vertices: [...vertices],
+      isClosed: false,
+    })),
+    ...sortedContours.map((source) => ({
+      source,
+      vertices: source.vertices,
+      isClosed: source.isClosed,
+    })),
+  ];
+  const { paths, isSimplified } = yield* reducePaths(fullPaths, MAX_VERTEX_COUNT);
+  const relief: Relief = { edges: [], breaklines: [], contours: [], depthBands: [] };
+  for (const { source, ...path } of paths) {
+    if (source === 'edge') relief.edges.push(path);
+    else if (source === 'breakline') relief.breaklines.push(path);
+    else relief.contours.push({ ...path, level: source.level, isMajor: source.isMajor });
+  }
+  return { relief, isSimplified };
 }
 
 /** A null `typedInterval` gives a round one in a unit of `unitLength` metres. */
@@ -62,13 +80,8 @@ export function* drawContours(
     );
   }
   const contours = yield* scaleProgress(traceContours(surface, interval), 0, 0.6);
-  const fullPaths = [
-    ...outline.map((ring) => createRingPath('result', ring)),
-    ...breaklines.map(({ vertices }) => createPath('known', vertices)),
-    ...createContourPaths(contours),
-  ];
-  const { paths, isSimplified } = yield* scaleProgress(
-    reducePaths(fullPaths, MAX_VERTEX_COUNT),
+  const { relief, isSimplified } = yield* scaleProgress(
+    buildRelief(outline, breaklines, contours),
     0.6,
     1,
   );
@@ -87,11 +100,16 @@ export function* drawContours(
   const sketch: Sketch = {
     title: msg('Contours'),
     frame: { type: 'project' },
-    shapes: [...paths, ...markers],
+    shapes: [
+      ...drawPolylines('result', relief.edges),
+      ...drawPolylines('known', relief.breaklines),
+      ...drawContourLines(relief.contours),
+      ...markers,
+    ],
     legend,
     ...(isSimplified && {
       caption: msg('Simplified for display. Volumes and exported contours use the full surface.'),
     }),
   };
-  return createSuccess({ interval, sketch });
+  return createSuccess({ interval, relief, sketch });
 }

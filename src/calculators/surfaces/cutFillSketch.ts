@@ -3,9 +3,10 @@ import { msg } from '@/core/message';
 import { roundUpStep } from '@/domain/surface/contourInterval';
 import type { DepthMap } from '@/domain/surface/depthMap';
 import type { SurfaceVolume } from '@/domain/surface/volume';
-import type { PlanePoint } from '@/model/geometry';
-import type { PathShape, Sketch } from '@/model/sketch';
+import { type PlanePoint, type Polyline, type Relief } from '@/model/geometry';
+import type { Sketch } from '@/model/sketch';
 
+import { drawDepthBands, drawPolylines } from '../core/drawGeometry';
 import { reducePaths, roundVertex } from './sketchPaths';
 
 /** More shades of one colour cannot be told apart in sunlight. */
@@ -17,42 +18,34 @@ export function* drawCutFill(
   depthMap: DepthMap,
   origin: PlanePoint,
   { maxCutDepth, maxFillDepth }: SurfaceVolume,
-  outlines: PathShape[],
+  outlines: Polyline[],
   unitLength: number,
-): Job<Sketch> {
+): Job<{ relief: Relief; sketch: Sketch }> {
   const step = roundUpStep(Math.max(maxCutDepth, maxFillDepth) / MAX_BAND_COUNT, unitLength);
   const { polygons, cellSize } = yield* depthMap.listPolygons(step);
   const bands = [...new Set(polygons.map(({ band }) => band))].sort(
     (first, second) => second - first,
   );
-  const bandCount = Math.max(2, ...bands.map(Math.abs));
-  const getStyle = (band: number): { role: 'cut' | 'fill'; shade: number } => ({
-    role: band > 0 ? 'cut' : 'fill',
-    shade: Math.round((90 * Math.abs(band)) / bandCount) / 100,
-  });
-  const shades = polygons.map(({ band, vertices }): PathShape => ({
-    type: 'path',
-    ...getStyle(band),
-    isBorderless: true,
-    isClosed: true,
-    vertices: vertices.map(({ e, n }) => roundVertex({ e: origin.e + e, n: origin.n + n })),
+  const depthBands = bands.map((band) => ({
+    depth: band * step,
+    rings: polygons
+      .filter((polygon) => polygon.band === band)
+      .map(({ vertices }) =>
+        vertices.map(({ e, n }) => roundVertex({ e: origin.e + e, n: origin.n + n })),
+      ),
   }));
+  const { shapes, legend } = drawDepthBands(depthBands);
   const { paths } = yield* scaleProgress(reducePaths(outlines, MAX_OUTLINE_VERTEX_COUNT), 1, 1);
-  return {
+  const sketch: Sketch = {
     title: msg('Cut and fill'),
     frame: { type: 'project' },
-    shapes: [...shades, ...paths],
-    legend: bands.map((band) => ({
-      ...getStyle(band),
-      label:
-        band > 0
-          ? msg('Cut up to {depth}', { depth: { kind: 'length', value: Math.abs(band) * step } })
-          : msg('Fill up to {depth}', { depth: { kind: 'length', value: Math.abs(band) * step } }),
-    })),
+    shapes: [...shapes, ...drawPolylines('known', paths)],
+    legend,
     ...(cellSize !== null && {
       caption: msg('Shaded in cells of {cellSize}. The volumes use the full surface.', {
         cellSize: { kind: 'length', value: cellSize },
       }),
     }),
   };
+  return { relief: { edges: paths, breaklines: [], contours: [], depthBands }, sketch };
 }

@@ -2,8 +2,7 @@ import type { Job } from '@/core/job';
 import { computeMaximum, computeSum } from '@/core/statistics';
 import { computeBounds, computeExtent } from '@/domain/geometry/plane';
 import { simplifyLine } from '@/domain/surface/simplifyLine';
-import type { PlanePoint } from '@/model/geometry';
-import type { PathShape } from '@/model/sketch';
+import { type PlanePoint, type Polyline } from '@/model/geometry';
 
 /** The first tolerance, as a fraction of the figure's size: under a pixel at 2× zoom on a desktop. */
 const INITIAL_TOLERANCE_RATIO = 1 / 4000;
@@ -21,23 +20,23 @@ function measureSize(points: PlanePoint[]): number {
 }
 
 /** Null when the path is too small to show at this tolerance. */
-function simplifyPath(path: PathShape, tolerance: number): PathShape | null {
+function simplifyPath<Path extends Polyline>(path: Path, tolerance: number): Path | null {
   const vertices = simplifyLine(path.vertices, tolerance);
   return measureSize(vertices) > 2 * tolerance ? { ...path, vertices } : null;
 }
 
 /** Rounds the paths, after simplifying them with a growing tolerance until they fit `maxVertexCount`. */
-export function* reducePaths(
-  paths: PathShape[],
+export function* reducePaths<Path extends Polyline>(
+  paths: Path[],
   maxVertexCount: number,
-): Job<{ paths: PathShape[]; isSimplified: boolean }> {
+): Job<{ paths: Path[]; isSimplified: boolean }> {
   let reduced = paths;
   let tolerance = 0;
   while (computeSum(reduced, ({ vertices }) => vertices.length + PATH_COST) > maxVertexCount) {
     tolerance =
       2 * tolerance ||
       INITIAL_TOLERANCE_RATIO * computeMaximum(paths, ({ vertices }) => measureSize(vertices));
-    const simplified: PathShape[] = [];
+    const simplified: Path[] = [];
     for (const path of reduced) {
       yield 0;
       const simplePath = simplifyPath(path, tolerance);

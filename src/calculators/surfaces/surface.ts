@@ -3,6 +3,7 @@ import { msg } from '@/core/message';
 import { createSuccess, type Outcome } from '@/core/outcome';
 import { traceOutline } from '@/domain/surface/outline';
 import type { DatasetPayload } from '@/model/dataset';
+import { EMPTY_GEOMETRY } from '@/model/geometry';
 import { METRES_PER_UNIT } from '@/quantities/units';
 
 import { type CalculationContext, defineCalculator } from '../core/definition';
@@ -85,6 +86,7 @@ export const surfaceCalculator = defineCalculator({
         createValue('contour_interval', msg('Contour interval'), 'length', contours.interval),
         ...describeScale({ ...scale, basis: input.basis }),
       ],
+      geometry: { ...EMPTY_GEOMETRY, relief: contours.relief },
       sketches: [contours.sketch],
       tables: buildDataTables(ground),
       method: msg('{surfaceMethod} Contours are straight across each triangle.', {

@@ -1,5 +1,6 @@
 import { joinSentences, msg } from '@/core/message';
 import type { SurfaceVolume } from '@/domain/surface/volume';
+import { EMPTY_GEOMETRY } from '@/model/geometry';
 import type { ReportValue } from '@/model/report';
 
 import { defineCalculator } from '../core/definition';
@@ -48,7 +49,7 @@ export const surfaceVolumeCalculator = defineCalculator({
   fields: VOLUME_FIELDS,
   usesScale: 'factor',
   computeResult: computeVolumeResult,
-  buildReport({ ground, volume, contours, cutFillSketch }, input, { scale }) {
+  buildReport({ ground, volume, contours, cutFillSketch, relief }, input, { scale }) {
     const { headline, values } = describeVolume(volume, input);
     return {
       headline,
@@ -62,6 +63,7 @@ export const surfaceVolumeCalculator = defineCalculator({
         ...describeSurface(ground, input),
         ...describeScale({ ...scale, basis: input.basis }),
       ],
+      geometry: { ...EMPTY_GEOMETRY, relief },
       sketches: contours ? [contours.sketch, cutFillSketch] : [cutFillSketch],
       tables: buildDataTables(ground),
       method: joinSentences([

@@ -68,14 +68,24 @@ function computeAreaSigma(corners: readonly Corner[]): number | null {
   return variance > 0 ? Math.sqrt(variance) : null;
 }
 
-function buildRing(corners: readonly Corner[], radiusFactor: number): Outcome<Ring> {
+/** The vertices of a line through `corners`. `radiusFactor` converts their radii to grid distances. */
+export function buildCornerPath(
+  corners: readonly Corner[],
+  isClosed: boolean,
+  radiusFactor: number,
+): Outcome<Ring> {
   const errors: InputError[] = [];
   const ring = corners.map((corner, index): Vertex => {
     const { e, n, arc } = corner;
+    if (!isClosed && index === corners.length - 1) return { e, n };
     const chord = computeDistance(corner, corners[(index + 1) % corners.length]);
     if (chord < DUPLICATE_DISTANCE) {
       const message = msg('Same as the point before it');
-      errors.push({ code: 'duplicatePoint', path: ['points', index + 1, 'point'], message });
+      errors.push({
+        code: 'duplicatePoint',
+        path: ['points', (index + 1) % corners.length, 'point'],
+        message,
+      });
       return { e, n };
     }
     if (!arc) return { e, n };
@@ -119,7 +129,7 @@ export function computeArea(points: readonly Corner[], radiusFactor = 1): Outcom
   if (corners.length < 3) {
     return createFailure('tooFewPoints', ['points'], msg('Enter at least 3 different points'));
   }
-  const outcome = buildRing(corners, radiusFactor);
+  const outcome = buildCornerPath(corners, true, radiusFactor);
   if (!outcome.ok) return outcome;
 
   const ring = outcome.value;

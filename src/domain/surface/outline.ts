@@ -1,6 +1,6 @@
 import type { Job } from '@/core/job';
 import type { Surface } from '@/model/datasets/surface';
-import type { PlanePoint } from '@/model/geometry';
+import { type PlanePoint, type Polyline } from '@/model/geometry';
 
 import { EdgeTable } from './edgeTable';
 
@@ -54,4 +54,9 @@ export function* traceOutline({ coordinates, triangles }: Surface): Job<SurfaceV
     }
   }
   return rings;
+}
+
+/** `traceOutline` as closed polylines. */
+export function* traceSurfaceOutline(surface: Surface): Job<Polyline[]> {
+  return (yield* traceOutline(surface)).map((vertices) => ({ vertices, isClosed: true }));
 }

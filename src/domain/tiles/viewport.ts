@@ -10,11 +10,13 @@ import {
   unwrapLongitude,
 } from './mercator';
 
-/** The map is never rotated or tilted. */
+/** The map is never tilted. */
 export interface MapCamera {
   centre: GeographicPosition;
   /** MapLibre's convention: the world is 512 × 2^zoom pixels wide. */
   zoom: number;
+  /** The true bearing that is up, in degrees; 0 when omitted. The conversions below assume 0. */
+  bearing?: number;
 }
 
 /** In density-independent pixels. */

@@ -1,8 +1,6 @@
 import { router } from 'expo-router';
 import Calculator from 'lucide-react-native/icons/calculator';
 import Copy from 'lucide-react-native/icons/copy';
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 
@@ -87,20 +85,14 @@ export function CalculationsTab(): ReactElement {
   );
 }
 
-export function CalculationsActions(): ReactElement {
+export function NewCalculationButton({ isPrimary }: { isPrimary: boolean }): ReactElement {
   const projectId = useCurrentProject().id;
   const [isChoosing, setIsChoosing] = useState(false);
   return (
     <>
       <Button
-        label={t('Capture')}
-        icon={LocateFixed}
-        onPress={() => router.navigate(getProjectRoute(projectId, 'capture'))}
-      />
-      <Button
         label={t('New')}
-        icon={Plus}
-        variant="primary"
+        variant={isPrimary ? 'primary' : 'secondary'}
         isExpanded
         onPress={() => setIsChoosing(true)}
       />

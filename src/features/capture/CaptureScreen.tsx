@@ -9,7 +9,7 @@ import { usePoints, useStore } from '@/features/data';
 import { LiveGridQuestion } from '@/features/georeference/GridQuestion';
 import { AccuracyRemedy } from '@/features/liveView/GridNotices';
 import { LiveLayout } from '@/features/liveView/LiveLayout';
-import { ProjectMap } from '@/features/map/ProjectMap';
+import { LiveMap } from '@/features/map/LiveMap';
 import { describePosition } from '@/features/points/describePosition';
 import { usePointsCsvExport } from '@/features/points/usePointsCsvExport';
 import { QueryFallbackScreen } from '@/features/shell/MessageScreen';
@@ -65,7 +65,7 @@ export function CaptureScreen(): ReactElement {
       actions={<CaptureControls points={points} />}
       isFullBleed
     >
-      <LiveLayout view={<ProjectMap onPointPress={showPoint} />}>
+      <LiveLayout view={<LiveMap onPointPress={showPoint} />}>
         <PositionReadout />
         <AccuracyRemedy axis="vertical" />
         {isWide && <RecentPoints points={points} />}

@@ -10,7 +10,6 @@ type ScreenPath =
   | 'identify-grid'
   | 'import'
   | 'layers'
-  | 'plan'
   | 'settings'
   | 'stakeout'
   | 'updates'
@@ -22,4 +21,9 @@ export type ProjectPath = ScreenPath | `${ScreenPath}?${string}`;
 /** Without `path`, the route of the project screen. */
 export function getProjectRoute(projectId: string, path?: ProjectPath): string {
   return `/project/${projectId}${path ? `/${path}` : ''}`;
+}
+
+/** The Map tab, centred on the selected point `pointId`, or else fitted to the whole site. */
+export function getMapRoute(projectId: string, pointId?: string): string {
+  return `${getProjectRoute(projectId)}?tab=map&focus=${encodeURIComponent(pointId ?? 'site')}`;
 }

@@ -60,7 +60,7 @@ export function ExportSheet({ scope, format, onClose }: ExportSheetProps): React
   const limitations = (outcome?.ok ? outcome.warnings : []).map(({ message }) =>
     formatRichText(message, displayFormat),
   );
-  const hasSurface = request.items.some(({ dataset }) => dataset?.kind === 'surface');
+  const hasSurface = request.items.some(({ figure }) => figure?.dataset?.kind === 'surface');
   const toggleItem = (id: string): void =>
     setExcludedIds((ids) =>
       ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id],

@@ -2,7 +2,6 @@ import { type JobOptions, runJob } from '@/core/job';
 import { createSuccess, type Outcome, requireValue } from '@/core/outcome';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 import { createCalculationPdf, createProjectPdf, type PdfRequest } from '@/features/pdf/pdfFiles';
-import type { FigureSource } from '@/formats/export/collectContents';
 import type { DxfOptions } from '@/formats/export/exportRequest';
 import { writeExport } from '@/formats/export/writeExport';
 import { buildFileName } from '@/formats/fileName';
@@ -40,21 +39,13 @@ async function buildPdf(request: FileRequest, jobOptions: JobOptions): Promise<O
   );
   const notes = items.some(({ kind }) => kind === 'notes') ? await store.listNotes(project.id) : [];
   const points = listIncludedPoints(request);
-  return createProjectPdf({ calculations, points, notes }, { ...request, jobOptions });
-}
-
-async function loadSource(
-  { title, calculation, dataset }: ExportItem,
-  store: Store,
-): Promise<FigureSource> {
-  return {
-    name: title,
-    report: calculation?.result?.report ?? null,
-    dataset: dataset
-      ? requireValue(await store.getDataset(dataset.id), `Dataset ${dataset.id}`)
-      : null,
-    time: calculation?.updatedAt ?? Date.now(),
-  };
+  const includedIds = new Set(calculations.map(({ id }) => id));
+  const figures = await Promise.all(
+    scope.geometry.figures
+      .filter(({ id, isStale }) => includedIds.has(id) && !isStale)
+      .map(scope.geometry.readFigure),
+  );
+  return createProjectPdf({ calculations, points, notes, figures }, { ...request, jobOptions });
 }
 
 function getFileType({ format, scope: { calculation } }: FileRequest): string {
@@ -69,23 +60,24 @@ export async function buildExportFile(
   request: FileRequest,
   jobOptions: JobOptions,
 ): Promise<Outcome<OutputFile>> {
-  const { store, scope, format, items, project, dxfOptions } = request;
+  const { scope, format, items, project, dxfOptions } = request;
   if (format.id === 'pdf') return createSuccess(await buildPdf(request, jobOptions));
-  const loadSources = (kind: ExportItem['kind']): Promise<FigureSource[]> =>
-    Promise.all(items.filter((item) => item.kind === kind).map((item) => loadSource(item, store)));
-  const [grid, sources, [outputSource = null]] = await Promise.all([
+  const [grid, figures] = await Promise.all([
     loadProjectGrid(project.georeference),
-    loadSources('figure'),
-    loadSources('outputs'),
+    Promise.all(items.flatMap(({ figure }) => figure ?? []).map(scope.geometry.readFigure)),
   ]);
+  const outputSource =
+    scope.calculation && items.some(({ kind }) => kind === 'outputs')
+      ? { id: scope.calculation.id, time: scope.calculation.updatedAt }
+      : null;
   const reports = new Map(
     scope.currentCalculations.flatMap(({ id, result }) => (result ? [[id, result.report]] : [])),
   );
   const time = Date.now();
   const selection = {
     points: listIncludedPoints(request),
-    projectPoints: scope.projectPoints,
-    sources,
+    projectPoints: scope.geometry.points,
+    figures,
     outputSource,
     reports,
   };

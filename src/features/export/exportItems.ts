@@ -1,11 +1,11 @@
+import type { ProjectGeometry } from '@/application/geometry/listProjectGeometry';
 import { getCalculationName, getCalculatorLabel } from '@/calculators/calculationNames';
 import { listLinkedDatasetIds } from '@/calculators/core/datasetChanges';
-import { formatLabel, t } from '@/core/message';
-import { DATASET_KIND_DISPLAY } from '@/features/datasets/datasetKinds';
-import { listExactShapes } from '@/formats/export/collectContents';
+import { t } from '@/core/message';
+import { describeFigureKind } from '@/features/datasets/datasetKinds';
 import type { Calculation, CalculationSummary } from '@/model/calculation';
-import type { DatasetSummary } from '@/model/dataset';
 import { buildDependencyEntry } from '@/model/dependency';
+import type { FigureSummary } from '@/model/figure';
 import type { SurveyPoint } from '@/model/point';
 import type { PointList } from '@/model/pointList';
 import { getNameKey } from '@/model/pointNames';
@@ -17,14 +17,13 @@ export interface ExportScope {
   /** All of the project's points, the selected ones, or the inputs of `calculation`. */
   points: readonly SurveyPoint[];
   isSelection: boolean;
-  projectPoints: readonly SurveyPoint[];
+  geometry: ProjectGeometry;
   /** Set when one calculation is exported. */
   calculation: Calculation | null;
   /** Computed, and not stale. */
   currentCalculations: readonly Calculation[];
   /** Every calculation. A derived staleness is included in `status`. */
   summaries: readonly CalculationSummary[];
-  datasets: readonly DatasetSummary[];
   noteCount: number;
 }
 
@@ -34,8 +33,7 @@ export interface ExportItem {
   kind: 'points' | 'outputs' | 'figure' | 'calculation' | 'notes';
   title: string;
   detail: string;
-  calculation?: Calculation;
-  dataset?: DatasetSummary;
+  figure?: FigureSummary;
 }
 
 /** The project points that a calculation reads, except those that it outputs under the same name. */
@@ -69,42 +67,34 @@ function listPointItems({ points, isSelection, calculation }: ExportScope): Expo
       kind: 'outputs',
       title: t('Computed points'),
       detail,
-      calculation,
     });
   }
   return items;
 }
 
-/** A calculation's dataset is exported only with that calculation, and so never while it is stale. */
+/** A stale figure is never offered, nor the dataset of its calculation. */
 function listFigureItems(scope: ExportScope): ExportItem[] {
-  const { datasets, summaries } = scope;
-  const computedItems = scope.currentCalculations.flatMap((calculation): ExportItem[] => {
-    const { id, result } = calculation;
-    const dataset = datasets.find(({ calculationId }) => calculationId === id);
-    if (!dataset && !(result && listExactShapes(result.report).length > 0)) return [];
-    const [title, detail] = [getCalculationName(calculation), getCalculatorLabel(calculation)];
-    return [{ id, kind: 'figure', title, detail, calculation, dataset }];
-  });
-
-  const importedItems = datasets
-    .filter(({ calculationId }) => !summaries.some(({ id }) => id === calculationId))
-    .map((dataset): ExportItem => {
-      const { id, name, kind } = dataset;
+  const reliefIds = new Set(
+    scope.currentCalculations.flatMap(({ id, result }) => (result?.geometry?.relief ? id : [])),
+  );
+  const items = scope.geometry.figures
+    // Relief is generalized, so a volume on a saved surface has nothing of its own to export.
+    .filter(({ id, isStale, dataset }) => !isStale && (dataset !== null || !reliefIds.has(id)))
+    .map((figure): ExportItem => {
       return {
-        id,
+        id: figure.id,
         kind: 'figure',
-        title: name,
-        detail: formatLabel(DATASET_KIND_DISPLAY[kind].label),
-        dataset,
+        title: figure.name,
+        detail: describeFigureKind(figure),
+        figure,
       };
     });
-  const items = [...computedItems, ...importedItems];
   if (!scope.calculation) return items;
   // One calculation is exported with the alignments and surfaces that it reads.
   const { id, draft } = scope.calculation;
   const readIds = listLinkedDatasetIds(draft);
   return items.filter(
-    (item) => item.id === id || (item.dataset && readIds.includes(item.dataset.id)),
+    ({ figure }) => figure?.id === id || readIds.includes(figure?.dataset?.id ?? ''),
   );
 }
 

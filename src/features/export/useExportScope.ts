@@ -5,7 +5,8 @@ import { useMemo } from 'react';
 import { applyStaleness } from '@/application/dependencies/staleness';
 import { readCalculationsWithResults } from '@/application/readRecords';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
-import { useCalculations, useDatasets, usePoints, useStore } from '@/features/data';
+import { useCalculations, useStore } from '@/features/data';
+import { useProjectGeometry } from '@/features/map/useMapScene';
 import { listSelectedPoints, useSelectionStore } from '@/features/points/selection';
 import { useLoadedStaleness } from '@/features/updates/useStaleness';
 
@@ -29,15 +30,15 @@ export function useExportScope(): LoadedScope | null {
   const summaries = useCalculations(projectId).data;
   const store = useStore();
   const staleness = useLoadedStaleness();
-  const pointList = usePoints(projectId).data;
-  const datasets = useDatasets(projectId).data;
+  const geometry = useProjectGeometry().data;
   const calculations = useQuery({
     queryKey: ['calculations', projectId, 'withResults'],
     queryFn: () => readCalculationsWithResults(store, projectId),
   }).data;
   const isSelection = points === 'selection';
   return useMemo(() => {
-    if (!staleness || !pointList || !datasets || !calculations || !summaries) return null;
+    if (!staleness || !geometry || !calculations || !summaries) return null;
+    const pointList = geometry.points;
     const currentCalculations = calculations.filter(({ id }) => !staleness.calculationIds.has(id));
     const calculation = currentCalculations.find(({ id }) => id === calculationId) ?? null;
     const routePoints = calculation ? listInputPoints(calculation, pointList) : pointList.all;
@@ -45,18 +46,16 @@ export function useExportScope(): LoadedScope | null {
     const scope: ExportScope = {
       points: chosenPoints,
       isSelection,
-      projectPoints: pointList.all,
+      geometry,
       calculation,
       currentCalculations,
       summaries: summaries.map((summary) => applyStaleness(summary, staleness)),
-      datasets,
       noteCount,
     };
     return { scope, isCalculationUnavailable: Boolean(calculationId) && !calculation };
   }, [
     staleness,
-    pointList,
-    datasets,
+    geometry,
     calculations,
     summaries,
     selection,

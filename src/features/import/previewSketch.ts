@@ -3,7 +3,7 @@ import type { Job } from '@/core/job';
 import { sampleItems } from '@/core/lists';
 import { msg, t } from '@/core/message';
 import { buildAlignmentPolyline } from '@/domain/alignment/alignmentPolyline';
-import { traceSurfaceOutline } from '@/features/plan/scene/surfaceOutline';
+import { traceSurfaceOutline } from '@/domain/surface/outline';
 import type { Polyline } from '@/model/geometry';
 import { isPlotted } from '@/model/point';
 import type { PathShape, Shape, ShapeRole, Sketch } from '@/model/sketch';

@@ -4,7 +4,7 @@ import { useRef, useState } from 'react';
 import type { ImportAnswers } from '@/application/import/importSettings';
 import { msg, type RichText, t } from '@/core/message';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
-import { getProjectRoute } from '@/features/currentProject/projectRoute';
+import { getMapRoute, getProjectRoute } from '@/features/currentProject/projectRoute';
 import { useProjectWriter } from '@/features/currentProject/useProjectWriter';
 import { useStore } from '@/features/data';
 import { useCorrectionWriter } from '@/features/updates/useCorrectionWriter';
@@ -121,7 +121,7 @@ export function useImport(): Import {
           writeChanges(plan.changes, { undoMessage, jobOptions }),
         ));
     if (!isWritten) return;
-    if (plan.layers.datasets.length > 0) router.replace(getProjectRoute(project.id, 'plan'));
+    if (plan.layers.datasets.length > 0) router.dismissTo(getMapRoute(project.id));
     else router.dismissTo(`${getProjectRoute(project.id)}?tab=points`);
   }
 

@@ -1,9 +1,5 @@
-import { FiraSans_400Regular } from '@expo-google-fonts/fira-sans/400Regular';
-import { FiraSans_600SemiBold } from '@expo-google-fonts/fira-sans/600SemiBold';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -19,16 +15,13 @@ import { Badge } from '@/ui/Notice';
 import { Text } from '@/ui/Text';
 import { createStyleHook, MAX_BAR_FONT_SCALE, RADIUS, SPACING } from '@/ui/theme';
 
-import { OverlayRendererContext } from './overlays/Overlay';
-import { PlainMap, PlainMapOverlay } from './PlainMap';
+import { BaseMapStatus } from './BaseMapStatus';
 import { ScaleBar } from './ScaleBar';
-import { REGULAR_FONT, SEMIBOLD_FONT } from './style/fontNames';
+import { MAP_FONTS } from './style/fontNames';
 import { useBaseMap } from './useBaseMap';
 import type { ViewportControl } from './useViewport';
 
-const MAP_FONTS = { [REGULAR_FONT]: FiraSans_400Regular, [SEMIBOLD_FONT]: FiraSans_600SemiBold };
-
-/** In a lower view the five buttons form a row. */
+/** In a lower view the buttons form a row. */
 const MIN_HEIGHT_FOR_COLUMN = 280;
 
 interface MapSurfaceProps {
@@ -40,18 +33,17 @@ interface MapSurfaceProps {
   hint?: string | null;
   /** Drawn over the map and under its buttons. */
   foreground?: ReactNode;
-  onGestureStart?: () => void;
   onPress: (position: GeographicPosition) => void;
   /** `Overlay` elements, lowest first. They must stay mounted. */
   children: ReactNode;
 }
 
-/** The base map with its buttons, scale bar, attribution and failure states. It fills its parent. */
+/** The base map alone, for choosing an area: with its buttons, scale bar, attribution and failure states. It fills its parent. */
 export function MapSurface(props: MapSurfaceProps): ReactElement {
   const { control, lengthUnit, buttons, hint, foreground, onPress, children } = props;
   const { camera, viewport, setView, setSize } = control;
   const styles = useStyles();
-  const { MapView, MapOverlay } = useServices();
+  const { MapView } = useServices();
   const { mapStyle, status, attribution, ...baseMap } = useBaseMap();
 
   function changeZoom(step: number): void {
@@ -69,41 +61,22 @@ export function MapSurface(props: MapSurfaceProps): ReactElement {
           }
         }}
       >
-        {status === 'startFailure' ? (
-          <PlainMap viewport={viewport} onPress={onPress}>
-            <OverlayRendererContext value={PlainMapOverlay}>{children}</OverlayRendererContext>
-          </PlainMap>
-        ) : (
-          mapStyle && (
-            <MapView
-              mapStyle={mapStyle}
-              fonts={MAP_FONTS}
-              camera={camera}
-              onGestureStart={() => props.onGestureStart?.()}
-              onGestureEnd={setView}
-              onPress={onPress}
-              onStartFailure={baseMap.reportStartFailure}
-              onTileFailure={baseMap.reportTileFailure}
-            >
-              <OverlayRendererContext value={MapOverlay}>{children}</OverlayRendererContext>
-            </MapView>
-          )
+        {mapStyle && status !== 'startFailure' && (
+          <MapView
+            mapStyle={mapStyle}
+            fonts={MAP_FONTS}
+            camera={camera}
+            onGestureEnd={setView}
+            onPress={onPress}
+            onStartFailure={baseMap.reportStartFailure}
+            onTileFailure={baseMap.reportTileFailure}
+          >
+            {children}
+          </MapView>
         )}
         {foreground}
         <View role="status" style={styles.notices}>
-          {(status === 'startFailure' || status === 'tileFailure') && (
-            <Row gap="none" style={styles.failure}>
-              <View>
-                <Badge status="warning" label={t('Map unavailable')} />
-              </View>
-              <IconButton
-                label={t('Load the map again')}
-                icon={RefreshCw}
-                onPress={baseMap.retryLoad}
-              />
-            </Row>
-          )}
-          {status === 'cached' && <Badge status="info" icon={CloudOff} label={t('Offline')} />}
+          <BaseMapStatus status={status} retryLoad={baseMap.retryLoad} />
           {hint ? <Badge status="info" label={hint} /> : null}
         </View>
         <View style={[styles.buttons, viewport.height < MIN_HEIGHT_FOR_COLUMN && styles.buttonRow]}>
@@ -137,11 +110,6 @@ const useStyles = createStyleHook((colors) => ({
     alignItems: 'flex-start',
     gap: SPACING.xs,
     pointerEvents: 'box-none',
-  },
-  failure: {
-    paddingLeft: SPACING.xs,
-    borderRadius: RADIUS.pill,
-    backgroundColor: colors.warningSurface,
   },
   buttons: {
     position: 'absolute',

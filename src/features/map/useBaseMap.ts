@@ -12,7 +12,7 @@ import { buildMapStyle, ONLINE_SOURCE_ID } from './style/buildMapStyle';
 import { DARK_PALETTE, LIGHT_PALETTE } from './style/palette';
 import { useIsConnected } from './useIsConnected';
 
-interface BaseMap {
+export interface BaseMapState {
   /** Null while the world outline loads. */
   mapStyle: StyleSpecification | null;
   /** `cached`: the online map is on, but there is no network. */
@@ -24,7 +24,7 @@ interface BaseMap {
 }
 
 /** Chooses the tiles to draw. After one failed tile it requests no more until the user retries. */
-export function useBaseMap(): BaseMap {
+export function useBaseMap(): BaseMapState {
   const { tileStore } = useServices();
   const { isDark } = useTheme();
   const settings = useSettings().map;
@@ -79,7 +79,7 @@ export function useBaseMap(): BaseMap {
     maxZoom,
   ]);
 
-  let status: BaseMap['status'] = 'ready';
+  let status: BaseMapState['status'] = 'ready';
   if (hasStartFailure || outlineQuery.isError) status = 'startFailure';
   else if (failedTemplate) status = 'tileFailure';
   else if (settings.isOnlineMapEnabled && isConnected === false) status = 'cached';

@@ -24,8 +24,8 @@ interface PointPickerProps<Point extends SurveyPoint> {
   emptyMessage?: string;
   /** Called, after `onClose`, with the points in the order in which they were chosen. */
   onPick: (points: NoInfer<Point>[]) => void;
-  /** Offers the plan as another way to choose. */
-  onOpenPlan?: () => void;
+  /** Offers the map as another way to choose. */
+  onOpenMap?: () => void;
   onClose: () => void;
 }
 
@@ -37,7 +37,7 @@ export function PointPicker<Point extends SurveyPoint = PlottedPoint>({
   isEligible = isPlotted as (point: SurveyPoint) => point is Point & PlottedPoint,
   emptyMessage = t('Capture, add or import points on the Points tab.'),
   onPick,
-  onOpenPlan,
+  onOpenMap,
   onClose,
 }: PointPickerProps<Point>): ReactElement {
   const points = usePoints(useCurrentProject().id).data;
@@ -62,12 +62,12 @@ export function PointPicker<Point extends SurveyPoint = PlottedPoint>({
   return (
     <Sheet title={title} isFullBleed actions={actions} onClose={onClose}>
       <PointSearchBar search={search}>
-        {onOpenPlan && (
+        {onOpenMap && (
           <Button
-            label={t('Plan')}
-            accessibilityLabel={t('Pick on the plan')}
+            label={t('Map')}
+            accessibilityLabel={t('Pick on the map')}
             icon={MapIcon}
-            onPress={onOpenPlan}
+            onPress={onOpenMap}
           />
         )}
       </PointSearchBar>

@@ -6,24 +6,22 @@ import { type ReactElement, useMemo, useState } from 'react';
 
 import { createDraft } from '@/calculators/core/draft';
 import { fillPoints } from '@/calculators/core/fillPoints';
-import { CALCULATORS, PRIMARY_TYPES } from '@/calculators/registry';
 import { t } from '@/core/message';
 import { useCurrentProject, useEntryFormat } from '@/features/currentProject/currentProject';
 import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { usePoints } from '@/features/data';
-import { getCalculatorIcon } from '@/features/report/calculatorIcons';
 import { useDeletion } from '@/features/updates/useDeletion';
 import { createId } from '@/model/id';
 import { createSnapshot, isPlotted, type SurveyPoint } from '@/model/point';
 import { Button } from '@/ui/Button';
 import { type MenuItem, MenuSheet } from '@/ui/MenuSheet';
 
+import { CalculatorChoiceSheet } from './CalculatorChoiceSheet';
 import { PoleHeightSheet } from './PoleHeightSheet';
 import { listSelectedPoints, type Selection, setSelection } from './selection';
 import { usePointsCsvExport } from './usePointsCsvExport';
 
-/** Lists the calculators that can take the selected points, the primary ones first. */
-function CalculatorChoiceSheet({
+function SendSheet({
   points,
   onClose,
 }: {
@@ -33,28 +31,15 @@ function CalculatorChoiceSheet({
   const projectId = useCurrentProject().id;
   const format = useEntryFormat();
   const snapshots = points.filter(isPlotted).map(createSnapshot);
-  const items = CALCULATORS.filter(({ fields }) =>
-    fillPoints(fields, createDraft(fields, format), snapshots),
-  )
-    .sort(
-      (first, second) =>
-        Number(PRIMARY_TYPES.includes(second.type)) - Number(PRIMARY_TYPES.includes(first.type)),
-    )
-    .map(({ type, label, summary }) => ({
-      label,
-      detail: summary,
-      icon: getCalculatorIcon(type),
-      onPress: () =>
+  return (
+    <CalculatorChoiceSheet
+      pointCount={snapshots.length}
+      canFill={({ fields }) => fillPoints(fields, createDraft(fields, format), snapshots) !== null}
+      onSelect={(type) =>
         router.navigate(
           getProjectRoute(projectId, `calculation/${createId()}?type=${type}&points=selection`),
-        ),
-    }));
-  return (
-    <MenuSheet
-      title={t('Send {count, plural, one {# point} other {# points}} to', {
-        count: snapshots.length,
-      })}
-      items={items}
+        )
+      }
       onClose={onClose}
     />
   );
@@ -104,7 +89,7 @@ export function PointSelectionActions({ selection }: { selection: Selection }): 
         onPress={() => setSheet('send')}
       />
       {sheet === 'more' && <MenuSheet title={subject} items={menuItems} onClose={closeSheet} />}
-      {sheet === 'send' && <CalculatorChoiceSheet points={points} onClose={closeSheet} />}
+      {sheet === 'send' && <SendSheet points={points} onClose={closeSheet} />}
       {sheet === 'poleHeight' && <PoleHeightSheet points={points} onClose={closeSheet} />}
     </>
   );

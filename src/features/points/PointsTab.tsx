@@ -18,7 +18,6 @@ import { Spinner } from '@/ui/Spinner';
 
 import { PointListView } from './PointListView';
 import { PointSearchBar } from './PointSearchBar';
-import { PointSelectionActions } from './PointSelectionActions';
 import { setSelection, useSelectionStore } from './selection';
 import { usePointsCsvExport } from './usePointsCsvExport';
 import { usePointSearch } from './usePointSearch';
@@ -76,27 +75,20 @@ export function PointsTab(): ReactElement {
 
 export function PointsActions(): ReactElement {
   const { id: projectId, pointCount } = useCurrentProject();
-  const { selection } = useSelectionStore();
   const exportCsv = usePointsCsvExport();
   const [isAdding, setIsAdding] = useState(false);
   const openRoute = (path: ProjectPath): void => router.navigate(getProjectRoute(projectId, path));
-  if (selection) return <PointSelectionActions selection={selection} />;
   return (
     <>
-      <Button label={t('Add')} onPress={() => setIsAdding(true)} />
+      <Button label={t('Add')} isExpanded onPress={() => setIsAdding(true)} />
       {pointCount > 0 && (
         <Button
           label={t('Export')}
+          isExpanded
           accessibilityLabel={t('Export CSV')}
           onPress={() => exportCsv()}
         />
       )}
-      <Button
-        label={t('Capture')}
-        variant="primary"
-        isExpanded
-        onPress={() => openRoute('capture')}
-      />
       {isAdding && (
         <MenuSheet
           title={t('Add points')}

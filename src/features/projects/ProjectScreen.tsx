@@ -4,91 +4,136 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Globe from 'lucide-react-native/icons/globe';
 import Import from 'lucide-react-native/icons/import';
 import Layers from 'lucide-react-native/icons/layers';
-import MapIcon from 'lucide-react-native/icons/map';
-import Navigation from 'lucide-react-native/icons/navigation';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Share from 'lucide-react-native/icons/share';
 import Tags from 'lucide-react-native/icons/tags';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useEffect } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 
 import { msg, t } from '@/core/message';
 import { getSystemName } from '@/domain/geodesy/systemNames';
 import { UnreadableRecordsNotice } from '@/features/backup/UnreadableRecordsNotice';
-import { CalculationsActions, CalculationsTab } from '@/features/calculations/CalculationsTab';
+import { CalculationsTab, NewCalculationButton } from '@/features/calculations/CalculationsTab';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { getProjectRoute, type ProjectPath } from '@/features/currentProject/projectRoute';
 import { useDatasets } from '@/features/data';
+import { useProjectView, useViewRecorder } from '@/features/map/useProjectView';
+import { MapPane } from '@/features/mapTab/MapPane';
+import { SelectionActions } from '@/features/mapTab/SelectionActions';
+import { useMapSelection } from '@/features/mapTab/useMapSelection';
 import { NotesActions, NotesTab } from '@/features/notes/NotesTab';
+import { PointSelectionActions } from '@/features/points/PointSelectionActions';
 import { PointsActions, PointsTab } from '@/features/points/PointsTab';
+import { useSelectionStore } from '@/features/points/selection';
 import { LENGTH_UNIT_SYMBOLS } from '@/quantities/units';
-import { IconButton } from '@/ui/Button';
+import { Button } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
+import { Row } from '@/ui/layout';
 import { ParentRouteContext, Screen } from '@/ui/Screen';
-import { CONTENT_COLUMN_STYLE, SPACING } from '@/ui/theme';
+import {
+  CONTENT_COLUMN_STYLE,
+  createStyleHook,
+  MAX_CONTENT_WIDTH,
+  SPACING,
+  useIsWideLayout,
+} from '@/ui/theme';
 
 import { ProjectMenu } from './ProjectMenu';
 
 const TABS = [
-  {
-    value: 'calculations',
-    label: msg('Calculations'),
-    Content: CalculationsTab,
-    Actions: CalculationsActions,
-  },
+  { value: 'calculations', label: msg('Calculations'), Content: CalculationsTab, Actions: null },
   { value: 'notes', label: msg('Notes'), Content: NotesTab, Actions: NotesActions },
   { value: 'points', label: msg('Points'), Content: PointsTab, Actions: PointsActions },
+  { value: 'map', label: msg('Map'), Content: null, Actions: null },
 ];
+
+const LIST_PANE_WIDTH = 440;
+
+/** Measure, Stake out and New are on every tab, under the tab's own actions. */
+function ProjectActions({ tab }: { tab: (typeof TABS)[number] }): ReactElement {
+  const styles = useStyles();
+  const projectId = useCurrentProject().id;
+  const hasOneRow = useWindowDimensions().width >= MAX_CONTENT_WIDTH;
+  const { selection } = useSelectionStore();
+  if (selection && tab.value === 'points') return <PointSelectionActions selection={selection} />;
+  return (
+    <>
+      {tab.Actions && (
+        <Row style={!hasOneRow && styles.tabActions}>
+          <tab.Actions />
+        </Row>
+      )}
+      <Button
+        label={t('Measure')}
+        variant={tab.value === 'points' || tab.value === 'map' ? 'primary' : 'secondary'}
+        isExpanded
+        onPress={() => router.navigate(getProjectRoute(projectId, 'capture'))}
+      />
+      <Button
+        label={t('Stake out')}
+        isExpanded
+        onPress={() => router.navigate(getProjectRoute(projectId, 'stakeout'))}
+      />
+      <NewCalculationButton isPrimary={tab.value === 'calculations'} />
+    </>
+  );
+}
 
 export function ProjectScreen(): ReactElement {
   const project = useCurrentProject();
   const parameters = useLocalSearchParams<{ tab?: string }>();
-  const tab = TABS.find(({ value }) => value === parameters.tab) ?? TABS[0];
+  const [{ tab: lastTab }] = useProjectView();
+  const tab = TABS.find(({ value }) => value === (parameters.tab ?? lastTab)) ?? TABS[0];
+  const styles = useStyles();
+  const isWide = useIsWideLayout();
+  const hasMap = isWide || !tab.Content;
+  const mapSelection = useMapSelection();
+  const recordView = useViewRecorder();
+  const isTabRecorded = tab.value === (lastTab ?? TABS[0].value);
+  useEffect(() => {
+    if (!isTabRecorded) recordView({ tab: tab.value });
+  }, [isTabRecorded, tab, recordView]);
   const systemName = getSystemName(project.georeference.system);
   const hasImportedLayers = useDatasets(project.id).data?.some(
     ({ calculationId }) => !calculationId,
   );
   const openRoute = (path: ProjectPath): void => router.navigate(getProjectRoute(project.id, path));
   const headerActions = (
-    <>
-      <IconButton label={t('Plan')} icon={MapIcon} onPress={() => openRoute('plan')} />
-      <ProjectMenu
-        project={project}
-        label={t('Project menu')}
-        items={[
-          { label: t('Stake out'), icon: Navigation, onPress: () => openRoute('stakeout') },
-          { label: t('Import'), icon: Import, onPress: () => openRoute('import') },
-          {
-            label: t('Export'),
-            detail: t('CAD, GIS and instrument files, and the project report'),
-            icon: Share,
-            onPress: () => openRoute('export'),
-          },
-          ...(hasImportedLayers
-            ? [{ label: t('Imported layers'), icon: Layers, onPress: () => openRoute('layers') }]
-            : []),
-          { label: t('Codes'), icon: Tags, onPress: () => openRoute('codes') },
-          {
-            label: t('Coordinate system'),
-            detail: systemName,
-            icon: Globe,
-            onPress: () => openRoute('coordinate-system'),
-          },
-          { label: t('Units and tolerances'), icon: Ruler, onPress: () => openRoute('settings') },
-          {
-            label: t('Recently deleted'),
-            icon: ArchiveRestore,
-            onPress: () => openRoute('deleted'),
-          },
-          {
-            label: t('Convert coordinates'),
-            icon: ArrowLeftRight,
-            onPress: () => openRoute('converter'),
-          },
-        ]}
-        onDelete={() => router.dismissTo('/')}
-      />
-    </>
+    <ProjectMenu
+      project={project}
+      label={t('Project menu')}
+      items={[
+        { label: t('Import'), icon: Import, onPress: () => openRoute('import') },
+        {
+          label: t('Export'),
+          detail: t('CAD, GIS and instrument files, and the project report'),
+          icon: Share,
+          onPress: () => openRoute('export'),
+        },
+        ...(hasImportedLayers
+          ? [{ label: t('Imported layers'), icon: Layers, onPress: () => openRoute('layers') }]
+          : []),
+        { label: t('Codes'), icon: Tags, onPress: () => openRoute('codes') },
+        {
+          label: t('Coordinate system'),
+          detail: systemName,
+          icon: Globe,
+          onPress: () => openRoute('coordinate-system'),
+        },
+        { label: t('Units and tolerances'), icon: Ruler, onPress: () => openRoute('settings') },
+        {
+          label: t('Recently deleted'),
+          icon: ArchiveRestore,
+          onPress: () => openRoute('deleted'),
+        },
+        {
+          label: t('Convert coordinates'),
+          icon: ArrowLeftRight,
+          onPress: () => openRoute('converter'),
+        },
+      ]}
+      onDelete={() => router.dismissTo('/')}
+    />
   );
   return (
     <ParentRouteContext value="/">
@@ -96,29 +141,60 @@ export function ProjectScreen(): ReactElement {
         title={project.name}
         subtitle={`${systemName} · ${LENGTH_UNIT_SYMBOLS[project.units.lengthUnit]}`}
         headerActions={headerActions}
-        actions={<tab.Actions />}
+        actions={
+          hasMap && mapSelection.picks.length > 0 ? (
+            <SelectionActions selection={mapSelection} />
+          ) : (
+            <ProjectActions tab={tab} />
+          )
+        }
         isFullBleed
       >
-        <View style={styles.tabs}>
+        <View style={[styles.tabs, isWide && styles.wideTabs]}>
           <Choice
             role="tab"
             label={t('Project contents')}
             options={TABS}
             value={tab.value}
-            onChange={(value) => router.setParams({ tab: value })}
+            onChange={(value) => {
+              mapSelection.setPicks([]);
+              router.setParams({ tab: value });
+            }}
           />
           <UnreadableRecordsNotice projectId={project.id} />
         </View>
-        <tab.Content />
+        <View style={[styles.panes, hasMap && styles.mapPanes]}>
+          {tab.Content && (
+            <View style={isWide ? styles.listPane : styles.pane}>
+              <tab.Content />
+            </View>
+          )}
+          {hasMap && (
+            <View style={styles.pane}>
+              <MapPane selection={mapSelection} isPanelBeside={isWide && !tab.Content} />
+            </View>
+          )}
+        </View>
       </Screen>
     </ParentRouteContext>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook((colors) => ({
   tabs: {
     ...CONTENT_COLUMN_STYLE,
     paddingTop: SPACING.md,
     paddingBottom: SPACING.sm,
   },
-});
+  wideTabs: { alignSelf: 'flex-start', maxWidth: LIST_PANE_WIDTH },
+  tabActions: { width: '100%' },
+  panes: { flex: 1, flexDirection: 'row' },
+  mapPanes: { borderTopWidth: 1, borderColor: colors.rule },
+  pane: { flex: 1 },
+  listPane: {
+    width: LIST_PANE_WIDTH,
+    paddingTop: SPACING.sm,
+    borderRightWidth: 1,
+    borderColor: colors.rule,
+  },
+}));

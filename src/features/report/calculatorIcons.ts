@@ -23,6 +23,7 @@ import Scaling from 'lucide-react-native/icons/scaling';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Slice from 'lucide-react-native/icons/slice';
 import Spline from 'lucide-react-native/icons/spline';
+import Tally2 from 'lucide-react-native/icons/tally-2';
 import TriangleRight from 'lucide-react-native/icons/triangle-right';
 import Waypoints from 'lucide-react-native/icons/waypoints';
 
@@ -39,6 +40,7 @@ const ICONS = new Map([
   ['intersection', Blend],
   ['free-station', Locate],
   ['line-arc', RulerDimensionLine],
+  ['offset-line', Tally2],
   ['circle', Radius],
   ['transformation', Scaling],
   ['angle-traverse', TriangleRight],

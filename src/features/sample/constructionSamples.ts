@@ -144,6 +144,11 @@ export const CONSTRUCTION_SAMPLES: SampleCalculation[] = [
   },
   { type: 'area', title: 'Warehouse footprint', texts: { points: WAREHOUSE_CORNERS } },
   {
+    type: 'offset-line',
+    title: 'Warehouse profiles',
+    texts: { points: WAREHOUSE_CORNERS, isClosed: true, offset: '2' },
+  },
+  {
     type: 'line-arc',
     title: 'Warehouse columns',
     texts: { start: 'W2', end: 'W3', task: 'divide', partCount: '3' },

@@ -16,8 +16,7 @@ import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { useRecords } from '@/features/data';
 import { LiveGridQuestion } from '@/features/georeference/GridQuestion';
-import type { TargetLine } from '@/features/map/overlays/useTargetLine';
-import { ProjectMap } from '@/features/map/ProjectMap';
+import { LiveMap, type TargetLine } from '@/features/map/LiveMap';
 import type { PlanePoint } from '@/model/geometry';
 import { IconButton } from '@/ui/Button';
 import { Row } from '@/ui/layout';
@@ -133,7 +132,7 @@ export function StakeoutFrame({
     </>
   );
   const map = (
-    <ProjectMap
+    <LiveMap
       targetPointId={designPointId}
       targetPeg={designPointId ? null : targetPeg}
       targetLine={targetLine}

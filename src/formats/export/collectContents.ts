@@ -1,47 +1,40 @@
-import { type Job, scaleProgress } from '@/core/job';
-import { mapInSlices, repeatInSlices } from '@/core/slices';
-import { listFigureShapes } from '@/domain/geometry/planFigure';
-import type { Dataset } from '@/model/dataset';
-import type { PlanePoint } from '@/model/geometry';
+import type { Job } from '@/core/job';
+import { mapInSlices } from '@/core/slices';
+import type { Figure } from '@/model/figure';
+import { type LineKind, type Station } from '@/model/geometry';
 import { createPoint, isPlotted, type SurveyPoint } from '@/model/point';
-import type { OutputPoint, Report } from '@/model/report';
-import { isContourRole, type Shape } from '@/model/sketch';
+import type { PointList } from '@/model/pointList';
+import type { Report } from '@/model/report';
 import type { Units } from '@/quantities/units';
 
 import { formatAsciiText } from '../csv/asciiText';
-import type { ExportContents, ExportFigure, ExportLine, ExportPoint } from './exportRequest';
+import {
+  type ExportContents,
+  type ExportFigure,
+  type ExportLine,
+  type ExportPoint,
+} from './exportRequest';
+import { hasPartialElevations } from './figureLines';
 import { createNameRegistry } from './nameRegistry';
-
-/** A current result with the dataset that it produces, or an imported dataset. */
-export interface FigureSource {
-  name: string;
-  report: Report | null;
-  dataset: Dataset | null;
-  /** When the result was computed, in milliseconds since the Unix epoch. */
-  time: number;
-}
 
 export interface ContentsSelection {
   points: readonly SurveyPoint[];
-  /** Exported or not. A figure's marker takes the name, code and elevation of the point under it. */
-  projectPoints: readonly SurveyPoint[];
-  sources: readonly FigureSource[];
-  /** Its output points are exported like stored points. */
-  outputSource: FigureSource | null;
-  /** By calculation id, for the warnings of the stored points that follow them. */
+  /** Exported or not. */
+  projectPoints: Pick<PointList, 'findById' | 'findByName'>;
+  figures: readonly Figure[];
+  /** The calculation whose output points are exported like stored points, and when it was computed. */
+  outputSource: { id: string; time: number } | null;
+  /** By calculation id, for the warnings of each figure and of the stored points that follow it. */
   reports: ReadonlyMap<string, Report>;
   units: Units;
 }
 
-type Station = Omit<OutputPoint, 'key'>;
+type Mark = Pick<Station, 'name' | 'code' | 'e' | 'n' | 'z'>;
 
-/** Equal for positions that round to the same 0.1 mm. */
-function getPositionKey({ e, n }: PlanePoint): string {
-  return `${Math.round(e * 1e4)} ${Math.round(n * 1e4)}`;
-}
+/** Added to the name of a calculation to give the layer of its other lines. */
+const LAYER_SUFFIXES: Partial<Record<LineKind, string>> = { reference: '-KNOWN', division: '-CUT' };
 
-function listWarnings(report: Report | null, units: Units): string[] {
-  if (!report) return [];
+function listWarnings(report: Report, units: Units): string[] {
   return [
     ...report.checks.flatMap(({ label, isPassed, detail }) =>
       isPassed ? [] : `${formatAsciiText(label, units)} FAILS: ${formatAsciiText(detail, units)}`,
@@ -50,118 +43,98 @@ function listWarnings(report: Report | null, units: Units): string[] {
   ];
 }
 
-/** A loop lists its start twice, so a station that repeats a name and a position is dropped. */
-function convertStations(stations: Station[], source: FigureSource, units: Units): ExportPoint[] {
-  const warnings = listWarnings(source.report, units);
+/** A mark that is typed twice in one calculation is exported once. */
+function convertMarks(marks: readonly Mark[], time: number, warnings?: string[]): ExportPoint[] {
   const reserveName = createNameRegistry();
-  const distinct = new Map<string, Station>();
-  for (const station of stations) {
-    const key = `${getPositionKey(station)} ${station.name}`;
-    if (!distinct.has(key)) distinct.set(key, station);
-  }
-  return [...distinct].map(([id, { name, code, e, n, z }]) => {
-    const identity = { id, projectId: '', name: reserveName(name), createdAt: source.time };
+  const distinctMarks = new Map(marks.map((mark) => [`${mark.e} ${mark.n} ${mark.name}`, mark]));
+  return [...distinctMarks].map(([id, { name, code, e, n, z }]) => {
+    const identity = { id, projectId: '', name: reserveName(name), createdAt: time };
     return { ...createPoint({ ...identity, code, e, n, z, source: 'computed' }), warnings };
   });
 }
 
-/** Contours, or a colour map with no computed line: a parcel is also shaded, but has its boundary. */
-function depictsSurface(shapes: Shape[]): boolean {
-  const paths = shapes.filter((shape) => shape.type === 'path');
-  if (paths.some(({ role }) => isContourRole(role))) return true;
-  return (
-    paths.some(({ isBorderless }) => isBorderless) && paths.every(({ role }) => role !== 'result')
-  );
+/**
+ * The stations that are not yet in the file. A project point is written once, as it is stored, and
+ * joins `writtenIds`. No other station takes its name.
+ */
+function listMarks(
+  figure: Figure,
+  { projectPoints, outputSource }: ContentsSelection,
+  writtenIds: Set<string>,
+): Mark[] {
+  return figure.geometry.stations.flatMap((station, index): Mark | Mark[] => {
+    if (station.outputKey !== null && figure.id === outputSource?.id) return [];
+    if (station.pointId === null) {
+      const name = station.name || `${figure.name}-${index + 1}`;
+      return {
+        ...station,
+        name: projectPoints.findByName(name) ? `${name} (${figure.name})` : name,
+      };
+    }
+    const point = projectPoints.findById(station.pointId);
+    if (!point || !isPlotted(point) || writtenIds.has(point.id)) return [];
+    writtenIds.add(point.id);
+    return point;
+  });
 }
 
-/** Every path in the sketch of a surface is simplified for display, including its outline. */
-export function listExactShapes(report: Report): Shape[] {
-  const shapes = listFigureShapes(report);
-  const isSimplified = depictsSurface(shapes);
-  return shapes.filter(({ type }) => type === 'marker' || (type === 'path' && !isSimplified));
-}
-
-function listStations(
-  { name, report }: FigureSource,
-  storedStations: ReadonlyMap<string, Station>,
-  units: Units,
-): Station[] {
-  if (!report) return [];
-  const outputs = new Map(report.points.map((point) => [getPositionKey(point), point]));
-  return listFigureShapes(report)
-    .filter((shape) => shape.type === 'marker')
-    .map(
-      ({ e, n, label }, index) =>
-        outputs.get(getPositionKey({ e, n })) ??
-        storedStations.get(getPositionKey({ e, n })) ?? {
-          name: formatAsciiText(label ?? '', units) || `${name}-${index + 1}`,
-          code: null,
-          e,
-          n,
-          z: null,
-        },
-    );
-}
-
-/** The sketch of a calculation that has a dataset only depicts it. */
-function listLines({ name, report, dataset }: FigureSource): readonly ExportLine[] {
-  if (dataset) return dataset.kind === 'linework' ? dataset.content.lines : [];
+function listLines({ geometry, alignment }: Figure, name: string): ExportLine[] {
   const reserveName = createNameRegistry();
-  return (report ? listExactShapes(report) : []).flatMap((shape) => {
-    if (shape.type !== 'path') return [];
-    const { role, vertices, isClosed } = shape;
-    const layer = role === 'result' ? name : `${name}-${role.toUpperCase()}`;
-    return { name: reserveName(layer), layer, vertices, isClosed };
+  return geometry.lines.flatMap((line) => {
+    const { kind, isClosed } = line;
+    if (kind === 'sight' || (kind === 'centreline' && alignment)) return [];
+    const layer = line.layer ?? name + (LAYER_SUFFIXES[kind] ?? '');
+    // No format holds heights on only some vertices.
+    const vertices =
+      hasPartialElevations(line) && kind !== 'feature'
+        ? line.vertices.map(({ z, ...vertex }) => vertex)
+        : line.vertices;
+    return { name: line.name ?? reserveName(layer), layer, vertices, isClosed };
   });
-}
-
-function* indexByPosition(points: readonly SurveyPoint[]): Job<Map<string, Station>> {
-  const stations = new Map<string, Station>();
-  yield* repeatInSlices(points.length, (index) => {
-    const point = points[index];
-    if (isPlotted(point)) stations.set(getPositionKey(point), point);
-  });
-  return stations;
 }
 
 export function* collectContents(selection: ContentsSelection): Job<ExportContents> {
-  const { projectPoints, sources, outputSource, reports, units } = selection;
+  const { outputSource, reports, units } = selection;
   const warningsById = new Map(
     [...reports].map(([id, report]) => [id, listWarnings(report, units)]),
   );
-  const outputs = outputSource?.report
-    ? convertStations(outputSource.report.points, outputSource, units)
+  const outputs = outputSource
+    ? convertMarks(
+        reports.get(outputSource.id)?.points ?? [],
+        outputSource.time,
+        warningsById.get(outputSource.id),
+      )
     : [];
-  const pointJob = mapInSlices([...selection.points, ...outputs], (point): ExportPoint => {
-    const { positionOrigin, levelOrigin } = point;
+  const hasStations = selection.figures.some(({ calculationType }) => calculationType !== null);
+  const writtenIds = new Set<string>();
+  const points = yield* mapInSlices([...selection.points, ...outputs], (point): ExportPoint => {
+    const { id, positionOrigin, levelOrigin } = point;
+    if (hasStations) writtenIds.add(id);
     if (!positionOrigin && !levelOrigin) return point;
     const originIds = new Set([positionOrigin?.calculationId, levelOrigin?.calculationId]);
-    return { ...point, warnings: [...originIds].flatMap((id) => warningsById.get(id ?? '') ?? []) };
+    return {
+      ...point,
+      warnings: [...originIds].flatMap((originId) => warningsById.get(originId ?? '') ?? []),
+    };
   });
-  const points = yield* scaleProgress(pointJob, 0, 0.2);
-  const hasStations = sources.some(({ report }) => report);
-  const exportedPositions = yield* scaleProgress(
-    indexByPosition(hasStations ? points : []),
-    0.2,
-    0.6,
-  );
-  const otherPoints = hasStations && projectPoints !== selection.points ? projectPoints : [];
-  const storedStations = yield* scaleProgress(indexByPosition(otherPoints), 0.6, 1);
+
   const reserveName = createNameRegistry();
-  const figures = sources.map((original): ExportFigure => {
-    const source = { ...original, name: reserveName(original.name) };
-    const { name, report, dataset } = source;
-    const stations = listStations(source, storedStations, units).filter(
-      (station) => !exportedPositions.has(getPositionKey(station)),
-    );
+  const figures = selection.figures.map((figure): ExportFigure => {
+    const { id, time, linework, alignment, surface } = figure;
+    const name = reserveName(figure.name);
+    const warnings = warningsById.get(id) ?? [];
     return {
       name,
-      warnings: listWarnings(report, units),
-      lines: listLines(source).filter(({ vertices }) => vertices.length > 1),
-      drawing: dataset?.kind === 'linework' ? dataset.content : undefined,
-      stations: convertStations(stations, source, units),
-      alignment: dataset?.kind === 'alignment' ? dataset.content : null,
-      surface: dataset?.kind === 'surface' ? dataset.content : null,
+      warnings,
+      lines: (linework?.lines ?? listLines(figure, name)).filter(
+        ({ vertices }) => vertices.length > 1,
+      ),
+      drawing: linework ?? undefined,
+      stations: linework
+        ? []
+        : convertMarks(listMarks(figure, selection, writtenIds), time, warnings),
+      alignment,
+      surface,
     };
   });
   return { points, figures };

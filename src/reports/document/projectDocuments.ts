@@ -1,9 +1,10 @@
+import { drawLine, drawPolylines, drawRelief } from '@/calculators/core/drawGeometry';
 import { findCalculator } from '@/calculators/registry';
 import { sampleItems } from '@/core/lists';
 import { formatLabel, type Label, msg, t } from '@/core/message';
 import { isOnSameSite } from '@/domain/geometry/bounds';
-import { listFigureShapes } from '@/domain/geometry/planFigure';
 import type { Calculation } from '@/model/calculation';
+import type { Figure } from '@/model/figure';
 import type { Note } from '@/model/note';
 import { isPlotted, type SurveyPoint } from '@/model/point';
 import type { Report, ReportTable } from '@/model/report';
@@ -25,6 +26,8 @@ export interface ReportContents {
   calculations: readonly Calculation[];
   points: readonly SurveyPoint[];
   notes: readonly Note[];
+  /** Drawn on the plan with the points. */
+  figures: readonly Figure[];
 }
 
 /** More markers than this merge into a solid area on paper. */
@@ -68,7 +71,7 @@ function summarizeCalculation(calculation: Calculation, format: DisplayFormat): 
   return [formatLabel(title), formatLabel(tool), answers.join('\n'), summarizeChecks(report)];
 }
 
-function buildPlanBlocks({ calculations, points }: ReportContents): Block[] {
+function buildPlanBlocks({ figures, points }: ReportContents): Block[] {
   const plotted = points.filter(isPlotted);
   const markers = sampleItems(plotted, MAX_PLAN_POINT_COUNT).map(({ e, n, name }): Shape => ({
     type: 'marker',
@@ -77,12 +80,11 @@ function buildPlanBlocks({ calculations, points }: ReportContents): Block[] {
     n,
     label: name,
   }));
-  const figures = calculations
-    .map(getCurrentReport)
-    .map((report) =>
-      (report ? listFigureShapes(report) : []).filter(({ type }) => type !== 'marker'),
-    );
-  const groups = [markers, ...figures].flatMap((group) => {
+  const figureShapes = figures.map(({ geometry: { lines, relief } }) => [
+    ...(relief ? [...drawRelief(relief), ...drawPolylines('result', relief.edges)] : []),
+    ...lines.filter(({ kind }) => kind !== 'sight').map(drawLine),
+  ]);
+  const groups = [markers, ...figureShapes].flatMap((group) => {
     const bounds = computeFigureBounds(group);
     return bounds ? [{ group, bounds }] : [];
   });

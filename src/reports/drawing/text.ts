@@ -13,7 +13,7 @@ const ASCII_WIDTHS = [
 /** From General Punctuation on, characters such as dashes, arrows and CJK are up to an em wide. */
 const FIRST_WIDE_CODE = 0x2000;
 const LINE_HEIGHT_EM = 1.15;
-const CAP_HEIGHT_EM = 0.69;
+export const CAP_HEIGHT_EM = 0.69;
 /** A letter with its marks, a Thai vowel that leads or ends it, and letters joined by a virama. */
 const CLUSTER_PATTERN =
   /[\u0e40-\u0e44]?[^](?:\u094d[^]|[\u0300-\u036f\u064b-\u065f\u0900-\u0903\u093a-\u094f\u0e30-\u0e3a\u0e47-\u0e4e]){0,12}/gu;

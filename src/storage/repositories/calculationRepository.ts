@@ -1,7 +1,12 @@
 import { completeJob } from '@/core/job';
-import type { Calculation, CalculationSummary } from '@/model/calculation';
+import {
+  type Calculation,
+  type CalculationResult,
+  type CalculationSummary,
+} from '@/model/calculation';
 import type { RecordChanges } from '@/model/changeSet';
 import type { Draft, PointSetValue } from '@/model/draft';
+import type { Geometry } from '@/model/geometry';
 
 import { skipUnreadable } from '../errors';
 import { validateRecord } from '../records/recordCodec';
@@ -53,11 +58,30 @@ export function readCalculation(
       pointSet.points = await reader.requireRecord('point_sets', pointSetId, projectId);
     }
     const input = { ...summary, inputVersion, draft };
-    const calculation = await skipUnreadable(
-      reader.findRecord('results', id).then((result) => ({ ...input, result })),
-    );
+    const readResult = async (): Promise<Calculation> => {
+      const result = await reader.findRecord('results', id);
+      const geometry = result && (await reader.findRecord('geometries', id));
+      return { ...input, result: result && { ...result, ...(geometry && { geometry }) } };
+    };
+    const calculation = await skipUnreadable(readResult());
     return calculation ?? { ...input, status: 'draft', result: null };
   });
+}
+
+export function readGeometry({ cache, reader }: ReadContext, id: string): Promise<Geometry | null> {
+  return cache.readValue(['geometry', id], () => reader.findRecord('geometries', id));
+}
+
+function planResultWrite(
+  plan: WritePlan,
+  address: RecordAddress,
+  result: CalculationResult | null,
+): void {
+  if (result) plan.putRecord('results', address, { ...result, geometry: undefined });
+  else plan.deleteRecord('results', address);
+  if (result?.geometry) plan.putRecord('geometries', address, result.geometry);
+  else plan.deleteRecord('geometries', address);
+  plan.setReadResult(['geometry', address.id], result?.geometry ?? null);
 }
 
 function planDraftWrite(plan: WritePlan, calculation: Calculation, previousDraft?: Draft): void {
@@ -86,9 +110,7 @@ function planPartWrites(
   if (draft !== previous?.draft || inputVersion !== previous.inputVersion) {
     planDraftWrite(plan, calculation, previous?.draft);
   }
-  if (result === (previous?.result ?? null)) return;
-  if (result) plan.putRecord('results', calculation, result);
-  else plan.deleteRecord('results', calculation);
+  if (result !== (previous?.result ?? null)) planResultWrite(plan, calculation, result);
 }
 
 /** Finds the point sets by their rows, because the draft may be unreadable. */
@@ -100,7 +122,7 @@ async function planDeletion(
   const { projectId } = address;
   plan.deleteRecord('calculations', address);
   plan.deleteRecord('drafts', address);
-  plan.deleteRecord('results', address);
+  planResultWrite(plan, address, null);
   const idPrefix = getPointSetId(address.id, '');
   for (const { id } of await reader.listRows('point_sets', projectId)) {
     if (id.startsWith(idPrefix)) plan.deleteRecord('point_sets', { id, projectId });

@@ -1,7 +1,9 @@
 import { createCheckpoint } from '@/core/progress';
+import { computeGeometryBounds } from '@/domain/geometry/bounds';
 import type { Calculation } from '@/model/calculation';
 import { applyUpdates, indexUpdates, type RecordChanges } from '@/model/changeSet';
 import { buildDependencyEntry, type DependencyEntry } from '@/model/dependency';
+import { EMPTY_GEOMETRY, type LineKind } from '@/model/geometry';
 
 import { skipUnreadable } from '../errors';
 import { WritePlan } from '../records/writePlan';
@@ -38,6 +40,18 @@ export function listDependencies(
   });
 }
 
+/** Lines that describe the site. A figure with none of them, and no relief, is only working. */
+const SITE_LINE_KINDS: readonly LineKind[] = ['boundary', 'traverse', 'centreline', 'offset'];
+
+function buildStoredEntry(calculation: Calculation): DependencyEntry | null {
+  const entry = buildDependencyEntry(calculation);
+  const geometry = calculation.result?.geometry ?? EMPTY_GEOMETRY;
+  const bounds = computeGeometryBounds(geometry);
+  const isWorking =
+    !geometry.relief && !geometry.lines.some(({ kind }) => SITE_LINE_KINDS.includes(kind));
+  return entry && bounds ? { ...entry, extent: { bounds, isWorking } } : entry;
+}
+
 /** Further edits of an edited draft leave its entry as it is, so that an autosave stays small. */
 function isEntryAffected(
   before: Calculation | null | undefined,
@@ -63,7 +77,7 @@ export async function planDependencyChanges(
   const updates = new Map<string, DependencyEntry | null>();
   for (const [id, calculation] of indexUpdates(changes)) {
     if (!isEntryAffected(previousCalculations.get(id), calculation)) continue;
-    const entry = calculation && buildDependencyEntry(calculation);
+    const entry = calculation && buildStoredEntry(calculation);
     if (entry) plan.putRecord('dependencies', { id, projectId }, entry);
     else plan.deleteRecord('dependencies', { id, projectId });
     updates.set(id, entry);

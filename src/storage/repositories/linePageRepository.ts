@@ -2,7 +2,7 @@ import { type Job, runJob } from '@/core/job';
 import { createCheckpoint } from '@/core/progress';
 import { buildAlignmentPolyline } from '@/domain/alignment/alignmentPolyline';
 import { joinLinePages, pageLinework } from '@/domain/geometry/pageLinework';
-import { traceOutline } from '@/domain/surface/outline';
+import { traceSurfaceOutline } from '@/domain/surface/outline';
 import type { Dataset } from '@/model/dataset';
 import { type LineDirectory, type LinePage } from '@/model/datasets/linePages';
 import type { Linework } from '@/model/datasets/linework';
@@ -58,7 +58,7 @@ function* convertToLinework(dataset: Dataset): Job<Linework> {
   const polylines =
     dataset.kind === 'alignment'
       ? [buildAlignmentPolyline(dataset.content)]
-      : (yield* traceOutline(dataset.content)).map((vertices) => ({ vertices, isClosed: true }));
+      : yield* traceSurfaceOutline(dataset.content);
   return { lines: polylines.map((polyline) => ({ ...polyline, name: '', layer: '' })) };
 }
 

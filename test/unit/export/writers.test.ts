@@ -1,28 +1,26 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 
+import { findCalculator } from '@/calculators/registry';
 import { JobCancelledError, runJob } from '@/core/job';
 import { createNameRegistry } from '@/formats/export/nameRegistry';
 
 import {
-  buildArea,
   buildCrossedArea,
   buildLinework,
   buildPyramid,
   buildRoad,
   buildSitePoints,
   buildSiteProject,
-  buildSource,
   exportSite,
   KERB,
   offsetOrigin,
   ORIGIN,
-  PARCEL,
   prepareExport,
 } from '../../support/exportSite';
 import { buildObservation, buildPair } from '../../support/geodesy';
 import { buildPoint, buildPoints } from '../../support/records';
-import { buildComputedCalculation } from '../../support/traverseChain';
+import { buildComputedCalculation, linkPoint } from '../../support/traverseChain';
 
 const MAP_WRITERS = ['geoJson', 'kml', 'gpx'];
 const FIGURE_WRITERS = ['dxf', 'landXml', ...MAP_WRITERS];
@@ -63,7 +61,7 @@ describe('PNEZD and PENZD', () => {
   });
 
   test('list the start of a loop once, and report the failed check that they cannot carry', async () => {
-    const outcome = await exportSite('penzd', { outputSource: buildSource(buildFailedLoop()) });
+    const outcome = await exportSite('penzd', { outputSource: buildFailedLoop() });
     expect(outcome.value.trim().split('\r\n')).toHaveLength(4);
     expect(listCodes(outcome)).toContain('lostWarnings');
   });
@@ -126,12 +124,8 @@ describe('figures', () => {
     expect(sketch.shapes.map(({ role }) => role)).toEqual(
       expect.arrayContaining(['error', 'construction']),
     );
-    const path = { type: 'path', ...PARCEL };
-    loop.result.report.sketches.push({
-      frame: { type: 'local' },
-      shapes: [{ ...path, role: 'result' }],
-    });
-    const features = await readFeatures({ figures: [loop] });
+    const curve = buildComputedCalculation('curve', 'Bend', { delta: '30', radius: '200' });
+    const features = await readFeatures({ figures: [loop, curve] });
     expect(features.map(({ geometry }) => geometry.type)).toEqual([
       'Point',
       'Point',
@@ -141,16 +135,13 @@ describe('figures', () => {
     ]);
   });
 
-  test.each([{ role: 'contour' }, { role: 'cut', isBorderless: true }])(
-    'omit the simplified paths of a sketch with a $role path',
-    async (style) => {
-      const loop = buildFailedLoop();
-      const outline = { type: 'path', role: 'known', ...PARCEL };
-      loop.result.report.sketches[0].shapes = [outline, { ...outline, ...style }];
-      const features = await readFeatures({ points: buildSitePoints(), figures: [loop] });
-      expect(features.filter(({ geometry }) => geometry.type !== 'Point')).toEqual([]);
-    },
-  );
+  test('omit the generalized relief of a surface', async () => {
+    const { texts } = findCalculator('surface-volume').example;
+    const volume = buildComputedCalculation('surface-volume', 'Heap', texts);
+    expect(volume.result.geometry.relief.contours).not.toEqual([]);
+    const features = await readFeatures({ points: buildSitePoints(), figures: [volume] });
+    expect(features.filter(({ geometry }) => geometry.type !== 'Point')).toEqual([]);
+  });
 
   test('a placed deed is a parcel with its true arc', async () => {
     const calls = [
@@ -172,27 +163,27 @@ describe('figures', () => {
   });
 
   test('the shaded part cut off an area is a parcel of its own', async () => {
-    const area = buildCrossedArea();
-    area.result.report.sketches[0].shapes.push({
-      type: 'path',
-      role: 'cut',
-      isBorderless: true,
-      ...PARCEL,
-    });
+    const texts = { ...findCalculator('area').example.texts, cutRule: 'parallel', cutArea: '500' };
+    const area = buildComputedCalculation('area', 'Plot', texts);
     expect((await exportSite('landXml', { figures: [area] })).value).toMatch(
-      /<Parcel name="Bow tie".*<Parcel name="Bow tie-CUT"/s,
+      /<Parcel name="Plot".*<Parcel name="Plot-CUT"/s,
     );
   });
 
   test('a corner on a stored point is written once, with its name and elevation', async () => {
-    const figures = [
-      buildArea('Plot', [
-        [0, 0],
-        [15, 0],
-        [15, 30],
-      ]),
+    const [control] = buildSitePoints();
+    const corners = [
+      linkPoint(control),
+      ...['B', 'C'].map((name, index) => ({
+        name,
+        e: String(control.e + 15),
+        n: String(control.n + 30 * index),
+      })),
     ];
-    const projectPoints = buildSitePoints().slice(0, 1);
+    const figures = [
+      buildComputedCalculation('area', 'Plot', { points: corners.map((point) => ({ point })) }),
+    ];
+    const projectPoints = [control];
     for (const points of [projectPoints, []]) {
       const features = await readFeatures({ points, projectPoints, figures });
       expect(features.map(({ properties }) => properties.name)).toEqual(['CP1', 'B', 'C', 'Plot']);

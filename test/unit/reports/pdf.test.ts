@@ -21,7 +21,7 @@ const REQUEST = {
   settings: { decimals: 3, paperSize: 'a4' },
   readAsset: async (path) => new Uint8Array(await readFile(path)),
 };
-const NO_CONTENTS = { calculations: [], points: [], notes: [] };
+const NO_CONTENTS = { figures: [], calculations: [], points: [], notes: [] };
 const describeWithPoppler = spawnSync('pdftotext', ['-v']).error ? describe.skip : describe;
 
 function runPdfToText(file, option) {
@@ -218,7 +218,10 @@ describeWithPoppler('as Poppler reads it', () => {
 
   test('a project report has a sheet for every calculator and lists a draft without printing it', async () => {
     const contents = buildExampleProject();
-    const file = await createProjectPdf(contents, { ...REQUEST, project: contents.project });
+    const file = await createProjectPdf(
+      { ...contents, figures: contents.calculations.flatMap(({ result }) => result ?? []) },
+      { ...REQUEST, project: contents.project },
+    );
     const text = readPages(file).join('');
     for (const { type } of contents.calculations)
       expect(text).toContain(`Computation sheet: ${formatLabel(findCalculator(type).label)}`);

@@ -12,20 +12,19 @@ import {
   POSITION_COLUMNS,
   type RowColumn,
 } from '@/calculators/core/reportTables';
-import {
-  createMarker,
-  createPath,
-  createPlanSketch,
-  drawArc,
-} from '@/calculators/core/sketchParts';
-import { msg } from '@/core/message';
+import { createPath, createPlanSketch, drawArc } from '@/calculators/core/sketchParts';
+import { msg, t } from '@/core/message';
 import { clampValue } from '@/core/numbers';
 import { findMaximum } from '@/core/statistics';
 import type { Baseline } from '@/domain/cogo/baseline';
 import { computeBearing } from '@/domain/geometry/plane';
+import type { Geometry } from '@/model/geometry';
 import type { OutputPoint, ReportTable, ReportValue } from '@/model/report';
 import type { Shape, Sketch } from '@/model/sketch';
 
+import { drawGeometry } from '../../core/drawGeometry';
+import { createKnownStation, createLine, createOutputStation } from '../../core/geometryParts';
+import { readRowPoint } from '../../core/outputNames';
 import { BASELINE_FIELDS, type BaselineForm } from './baselineFields';
 import { type BaselineRow, computeBaselineResult } from './computeBaselineResult';
 
@@ -108,24 +107,31 @@ function drawExtensions({ line, length, arc }: Baseline, rows: BaselineRow[]): S
   });
 }
 
-function drawBaseline(
+function describePlan(
   baseline: Baseline,
   rows: BaselineRow[],
-  { start, middle, end, task }: BaselineForm,
-): Sketch {
-  return createPlanSketch(msg('Plan'), [
-    { type: 'path', role: 'known', ...baseline.polyline },
+  input: BaselineForm,
+): { geometry: Geometry; sketches: Sketch[] } {
+  const { start, middle, end, points } = input;
+  const geometry: Geometry = {
+    lines: [createLine('reference', baseline.polyline.vertices, baseline.polyline.isClosed)],
+    stations: [
+      createKnownStation(start, t('Start')),
+      createKnownStation(end, t('End')),
+      ...(middle ? [createKnownStation(middle)] : []),
+      ...(points
+        ? points.map((row, index) => createKnownStation(readRowPoint(row, index)))
+        : listOutputPoints(rows, input).map(createOutputStation)),
+    ],
+  };
+  const shapes = [
+    ...drawGeometry(geometry),
     ...drawExtensions(baseline, rows),
     ...rows
       .filter((row) => row.offset !== 0)
       .map((row) => createPath('construction', [row.foot, row])),
-    createMarker('known', start, start.name || msg('Start')),
-    createMarker('known', end, end.name || msg('End')),
-    ...(middle ? [createMarker('known', middle, middle.name)] : []),
-    ...rows
-      .filter((row) => row.key || task === 'chainage')
-      .map((row) => createMarker('result', row, row.name)),
-  ]);
+  ];
+  return { geometry, sketches: [createPlanSketch(msg('Plan'), shapes)] };
 }
 
 function buildPositionTable(rows: BaselineRow[], input: BaselineForm): ReportTable {
@@ -196,7 +202,7 @@ export const baselineCalculator = defineCalculator({
   buildReport: ({ baseline, rows }, input) => ({
     headline: buildHeadline(rows, input),
     values: describeBaseline(baseline, input),
-    sketches: [drawBaseline(baseline, rows, input)],
+    ...describePlan(baseline, rows, input),
     tables: [buildPositionTable(rows, input)],
     points: listOutputPoints(rows, input),
     method: msg(

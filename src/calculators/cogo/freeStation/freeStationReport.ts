@@ -11,22 +11,20 @@ import {
   NAME_COLUMN,
   POSITION_COLUMNS,
 } from '@/calculators/core/reportTables';
-import {
-  createMarker,
-  createPath,
-  createPlanSketch,
-  drawArc,
-} from '@/calculators/core/sketchParts';
+import { createPlanSketch, drawArc } from '@/calculators/core/sketchParts';
 import { includeIf } from '@/core/lists';
 import { joinSentences, msg, t } from '@/core/message';
 import { findMaximum } from '@/core/statistics';
 import { computeCircle } from '@/domain/cogo/circle';
 import type { AdjustedSight, Residual } from '@/domain/cogo/freeStation';
 import type { ReducedSight } from '@/domain/cogo/sight';
-import type { SpatialPoint } from '@/model/geometry';
-import type { Check, Report, ReportTable } from '@/model/report';
+import { type Geometry, type SpatialPoint } from '@/model/geometry';
+import type { Check, ReportTable } from '@/model/report';
 import type { Sketch } from '@/model/sketch';
 
+import type { ReportContent } from '../../core/definition';
+import { drawGeometry } from '../../core/drawGeometry';
+import { createKnownStation, createLine, createOutputStation } from '../../core/geometryParts';
 import { HEIGHT_METHOD, REDUCTION_COLUMNS } from '../setupReport';
 import type { StationResult } from './computeStationResult';
 import type { FreeStationInput } from './freeStationFields';
@@ -120,12 +118,8 @@ function buildTables(rows: SightRow[], isChecked: boolean, scaleFactor: number):
   ];
 }
 
-function drawStation(station: SpatialPoint, rows: SightRow[], isChecked: boolean): Sketch {
-  const sketch = createPlanSketch(msg('Station'), [
-    ...rows.map((row) => createPath('construction', [station, row])),
-    createMarker('result', station, msg('Station')),
-    ...rows.map((row) => createMarker('known', row, row.name)),
-  ]);
+function drawResection(geometry: Geometry, rows: SightRow[], isChecked: boolean): Sketch {
+  const sketch = createPlanSketch(msg('Station'), drawGeometry(geometry));
   if (isChecked) return sketch;
   const circle = computeCircle(rows[0], rows[1], rows[2]);
   const longestSight = findMaximum(rows, (row) => row.gridDistance).gridDistance;
@@ -141,7 +135,7 @@ export function buildFreeStationReport(
   { station, reducedSights, height }: StationResult,
   input: FreeStationInput,
   scaleFactor: number,
-): Omit<Report, 'warnings' | 'suggestions' | 'passages' | 'levels'> {
+): ReportContent {
   const rows = input.sights.map((row, index): SightRow => ({
     ...row,
     ...readRowPoint(row, index),
@@ -151,6 +145,13 @@ export function buildFreeStationReport(
   }));
   const point = createOutputPoint('station', t('Station'), { ...station, z: height?.z });
   const [easting, northing, ...elevation] = createPositionValues('station', msg('Station'), point);
+  const geometry = {
+    lines: rows.map((row) => createLine('sight', [point, row])),
+    stations: [
+      createOutputStation(point),
+      ...input.sights.map((row, index) => createKnownStation(readRowPoint(row, index))),
+    ],
+  };
   const isChecked = station.redundancy > 0;
   return {
     headline: [
@@ -178,7 +179,8 @@ export function buildFreeStationReport(
       createValue('unit_sigma', msg('Standard error of unit weight'), 'number', station.unitSigma),
     ]),
     checks: includeIf(isChecked, buildResidualCheck(rows)),
-    sketches: [drawStation(point, rows, isChecked)],
+    geometry,
+    sketches: [drawResection(geometry, rows, isChecked)],
     tables: buildTables(rows, isChecked, scaleFactor),
     points: [point],
     method: joinSentences([

@@ -12,19 +12,17 @@ import {
   POSITION_COLUMNS,
   type RowColumn,
 } from '@/calculators/core/reportTables';
-import {
-  createMarker,
-  createPath,
-  createPlanSketch,
-  drawArc,
-} from '@/calculators/core/sketchParts';
+import { createPath, createPlanSketch, drawArc } from '@/calculators/core/sketchParts';
 import { formatLabel, type Label, msg } from '@/core/message';
 import type { Solution } from '@/domain/cogo/intersection';
 import { areCoincident } from '@/domain/geometry/coincidence';
 import { computeBearing, computeDistance } from '@/domain/geometry/plane';
-import type { PlanePoint } from '@/model/geometry';
+import { type Geometry, type PlanePoint } from '@/model/geometry';
+import type { OutputPoint } from '@/model/report';
 import type { Shape } from '@/model/sketch';
 
+import { drawGeometry } from '../../core/drawGeometry';
+import { createKnownStation, createLine, createOutputStation } from '../../core/geometryParts';
 import { computeIntersection, type Locus } from './computeIntersection';
 import { INTERSECTION_FIELDS, type IntersectionInput } from './intersectionFields';
 
@@ -54,8 +52,8 @@ function findBearing(from: PlanePoint, to: PlanePoint): number | null {
   return areCoincident(from, to) ? null : computeBearing(from, to);
 }
 
-function drawLocus({ letter, point, end, line, circle }: Locus, solutions: Solution[]): Shape[] {
-  const shapes: Shape[] = solutions.flatMap((solution) => [
+function drawLocus({ point, line, circle }: Locus, solutions: Solution[]): Shape[] {
+  return solutions.flatMap((solution) => [
     createPath('construction', line ? [point, line.origin, solution] : [point, solution]),
     ...(circle
       ? [
@@ -67,8 +65,19 @@ function drawLocus({ letter, point, end, line, circle }: Locus, solutions: Solut
         ]
       : []),
   ]);
-  if (end) shapes.push(createPath('known', [point, end]), createMarker('known', end, end.name));
-  return [...shapes, createMarker('known', point, point.name || letter)];
+}
+
+function buildGeometry(points: OutputPoint[], loci: Locus[]): Geometry {
+  return {
+    lines: loci.flatMap(({ point, end }) => (end ? createLine('reference', [point, end]) : [])),
+    stations: [
+      ...points.map(createOutputStation),
+      ...loci.flatMap(({ letter, point, end }) => [
+        ...(end ? [createKnownStation(end)] : []),
+        createKnownStation(point, letter),
+      ]),
+    ],
+  };
 }
 
 function createTieColumns({ letter, point }: Locus, scaleFactor: number): RowColumn<PlanePoint>[] {
@@ -107,6 +116,7 @@ export const intersectionCalculator = defineCalculator({
     const points = solutions.map((solution) =>
       createOutputPoint(solution.key, formatLabel(SOLUTION_NAMES[solution.key]), solution),
     );
+    const geometry = buildGeometry(points, loci);
     const coordinates = solutions.flatMap(({ key }, index) =>
       createPositionValues(
         key === 'only' ? 'intersection' : key,
@@ -134,9 +144,10 @@ export const intersectionCalculator = defineCalculator({
         createValue('offset_a', msg('Offset from A'), 'length', offsetA),
         createValue('offset_b', msg('Offset from B'), 'length', offsetB),
       ]),
+      geometry,
       sketches: [
         createPlanSketch(msg('Intersection'), [
-          ...points.map((point) => createMarker('result', point, point.name)),
+          ...drawGeometry(geometry),
           ...loci.flatMap((locus) => drawLocus(locus, solutions)),
         ]),
       ],

@@ -1,14 +1,16 @@
 import { buildTable, createPointColumns, NAME_COLUMN } from '@/calculators/core/reportTables';
-import { chooseEnlargement, createMarker, createPath } from '@/calculators/core/sketchParts';
+import { chooseEnlargement, createPath } from '@/calculators/core/sketchParts';
 import { includeIf } from '@/core/lists';
 import { msg, t } from '@/core/message';
 import { isWithinLimit } from '@/core/numbers';
 import { findMaximum } from '@/core/statistics';
 import type { HelmertFit } from '@/domain/cogo/transformation';
 import { LENGTH_TOLERANCE } from '@/domain/geometry/coincidence';
+import type { Geometry } from '@/model/geometry';
 import type { Check, ReportTable } from '@/model/report';
 import type { Sketch } from '@/model/sketch';
 
+import { createKnownStation } from '../../core/geometryParts';
 import type { TransformationInput } from './transformationFields';
 
 type Pairs = NonNullable<TransformationInput['pairs']>;
@@ -17,6 +19,8 @@ type PairRow = Pairs[number] & { name: string; residual: HelmertFit['residuals']
 export interface FitReport {
   checks: Check[];
   table: ReportTable;
+  /** The control points. */
+  stations: Geometry['stations'];
   sketch: Pick<Sketch, 'shapes' | 'caption'>;
 }
 
@@ -46,9 +50,8 @@ function buildFitCheck(rows: PairRow[], span: number, closureDenominator: number
 }
 
 function drawResiduals(rows: PairRow[], span: number): FitReport['sketch'] {
-  const markers = rows.map(({ target, name }) => createMarker('known', target, name));
   const largest = findMaximum(rows, (row) => row.residual.length).residual.length;
-  if (largest < LENGTH_TOLERANCE) return { shapes: markers };
+  if (largest < LENGTH_TOLERANCE) return { shapes: [] };
   const enlargement = chooseEnlargement(span, largest);
   const vectors = rows.map(({ target, residual }) =>
     createPath('error', [
@@ -57,7 +60,7 @@ function drawResiduals(rows: PairRow[], span: number): FitReport['sketch'] {
     ]),
   );
   return {
-    shapes: [...vectors, ...markers],
+    shapes: vectors,
     caption:
       enlargement === 1
         ? msg('Residuals are drawn to scale.')
@@ -89,6 +92,7 @@ export function buildFitReport(
         (row) => row.target,
       ),
     ]),
+    stations: rows.map(({ target, name }) => createKnownStation(target, name)),
     sketch: drawResiduals(rows, fit.span),
   };
 }

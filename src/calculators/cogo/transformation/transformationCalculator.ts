@@ -12,7 +12,7 @@ import {
   NAME_COLUMN,
   POSITION_COLUMNS,
 } from '@/calculators/core/reportTables';
-import { createMarker, createPath, createPlanSketch } from '@/calculators/core/sketchParts';
+import { createPath, createPlanSketch } from '@/calculators/core/sketchParts';
 import { includeIf } from '@/core/lists';
 import { msg } from '@/core/message';
 import { computeBounds, computeDiagonal, computeDistance, ORIGIN } from '@/domain/geometry/plane';
@@ -21,6 +21,8 @@ import type { PlanePoint } from '@/model/geometry';
 import type { OutputPoint, Report } from '@/model/report';
 import type { Shape } from '@/model/sketch';
 
+import { drawGeometry } from '../../core/drawGeometry';
+import { createOutputStation } from '../../core/geometryParts';
 import { computeTransformation, type Transformation } from './computeTransformation';
 import { buildFitReport } from './fitReport';
 import { TRANSFORMATION_FIELDS } from './transformationFields';
@@ -113,11 +115,11 @@ export const transformationCalculator = defineCalculator({
     const fitReport =
       fit && input.pairs && buildFitReport(fit, input.pairs, tolerances.closureDenominator);
     const movements = fit ? [] : drawMovements(rows);
-    const shapes = [
-      ...movements,
-      ...(fitReport?.sketch.shapes ?? []),
-      ...rows.map((row) => createMarker('result', row, row.name)),
-    ];
+    const geometry = {
+      lines: [],
+      stations: [...(fitReport?.stations ?? []), ...points.map(createOutputStation)],
+    };
+    const shapes = [...movements, ...(fitReport?.sketch.shapes ?? []), ...drawGeometry(geometry)];
     const legend = includeIf(movements.length > 0, {
       role: 'construction',
       label: msg('From the old position'),
@@ -130,6 +132,7 @@ export const transformationCalculator = defineCalculator({
     return {
       ...describeParameters(transformation, input.shiftZ),
       checks: fitReport?.checks ?? [],
+      geometry,
       sketches: [
         { ...fitReport?.sketch, ...createPlanSketch(msg('Transformation'), shapes), legend },
       ],

@@ -1,4 +1,4 @@
-import type { CalculationContext } from '@/calculators/core/definition';
+import { type CalculationContext, type ReportContent } from '@/calculators/core/definition';
 import { createValue } from '@/calculators/core/reportParts';
 import { buildTable, type RowColumn } from '@/calculators/core/reportTables';
 import { createMarker, createPath } from '@/calculators/core/sketchParts';
@@ -8,12 +8,16 @@ import { computeDistance, interpolatePoint } from '@/domain/geometry/plane';
 import type { AngleTraverse } from '@/domain/traverse/angleTraverse';
 import { countCorrectedAngles } from '@/domain/traverse/bearings';
 import { getLargestSpread } from '@/domain/traverse/reduction';
-import type { Check, Report, ReportTable } from '@/model/report';
+import type { Check, ReportTable } from '@/model/report';
 import type { Shape } from '@/model/sketch';
 
 import { buildLimitCheck } from '../closureReport';
 import { buildStationPoints, identifyStations, type StationIdentity } from '../traverse/stations';
-import { buildStationTable, summarizeTraverse } from '../traverse/traverseReport';
+import {
+  buildStationTable,
+  buildTraverseGeometry,
+  summarizeTraverse,
+} from '../traverse/traverseReport';
 import type { AngleTraverseForm } from './angleTraverseFields';
 import { type AngleTraverseLimits, computeLimits } from './limits';
 
@@ -194,12 +198,13 @@ export function buildAngleTraverseReport(
   result: AngleTraverse,
   form: AngleTraverseForm,
   { tolerances }: CalculationContext,
-): Pick<Report, 'headline' | 'values' | 'checks' | 'sketches' | 'tables' | 'points' | 'method'> {
+): ReportContent {
   const { traverse, angularMisclosure, heights, input } = result;
   const identities = identifyStations(traverse, form, form.setups);
+  const geometry = buildTraverseGeometry(traverse, identities, heights?.adjusted);
   const { headline, values, checks, sketches, method } = summarizeTraverse(
     traverse,
-    identities,
+    geometry,
     input.rule,
     tolerances.closureDenominator,
   );
@@ -218,6 +223,7 @@ export function buildAngleTraverseReport(
     headline,
     values,
     checks: [...checks, ...buildChecks(result, computeLimits(result, tolerances))],
+    geometry,
     sketches: sketches.map((sketch) => ({ ...sketch, shapes: [...sketch.shapes, ...sightShapes] })),
     tables: [
       buildStationTable(traverse, identities, buildHeightColumns(result)),

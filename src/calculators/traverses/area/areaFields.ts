@@ -1,6 +1,8 @@
 import type { Fields, InputOf } from '@/calculators/core/fields';
 import { msg } from '@/core/message';
 
+import { ARC_SIDE_COLUMNS } from '../../core/arcSides';
+
 const CUT_OFF_SECTION = msg('Cut off an area');
 const OPTIONS_SECTION = msg('Arc sides and description');
 
@@ -15,27 +17,7 @@ export const AREA_FIELDS = {
     maxRows: 500,
     columns: {
       point: { kind: 'point', label: msg('Point') },
-      turn: {
-        kind: 'choice',
-        label: msg('Side to the next point'),
-        options: [
-          { value: 'straight', label: msg('Straight') },
-          { value: 'left', label: msg('Curve left') },
-          { value: 'right', label: msg('Curve right') },
-        ],
-        visibleWhen: { hasArcs: [true] },
-      },
-      radius: {
-        kind: 'length',
-        label: msg('Radius'),
-        sign: 'positive',
-        visibleWhen: { hasArcs: [true], turn: ['left', 'right'] },
-      },
-      isMajor: {
-        kind: 'toggle',
-        label: msg('Over 180°'),
-        visibleWhen: { hasArcs: [true], turn: ['left', 'right'] },
-      },
+      ...ARC_SIDE_COLUMNS,
     },
   },
   cutRule: {

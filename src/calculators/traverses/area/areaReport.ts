@@ -1,7 +1,6 @@
-import type { CalculationContext } from '@/calculators/core/definition';
+import { type CalculationContext, type ReportContent } from '@/calculators/core/definition';
 import { createValue } from '@/calculators/core/reportParts';
 import { buildTable, createPointColumns } from '@/calculators/core/reportTables';
-import { createMarker } from '@/calculators/core/sketchParts';
 import { includeIf } from '@/core/lists';
 import { joinSentences, msg } from '@/core/message';
 import { getSideName, type Parcel } from '@/domain/area/area';
@@ -12,6 +11,8 @@ import { scaleCourse } from '@/domain/geometry/course';
 import type { Report, ReportTable, ReportValue } from '@/model/report';
 import type { Shape } from '@/model/sketch';
 
+import { drawGeometry } from '../../core/drawGeometry';
+import { createKnownStation, createLine } from '../../core/geometryParts';
 import { createCurveColumns } from '../curveColumns';
 import type { AreaInput } from './areaFields';
 import type { AreaResult } from './computeAreaResult';
@@ -120,17 +121,21 @@ export function buildAreaReport(
   result: AreaResult,
   input: AreaInput,
   context: CalculationContext,
-): Omit<Report, 'checks' | 'warnings' | 'suggestions' | 'levels'> {
+): ReportContent {
   const { parcel, division, scaleFactor } = result;
   const { combinedFactor } = context.scale;
   const values = buildValues(parcel, combinedFactor);
   const cut = division && buildDivisionReport(parcel, division, input, scaleFactor);
-  const shapes: Shape[] = [
-    { type: 'path', role: 'result', vertices: [...parcel.ring], isClosed: true, shade: 0.1 },
-    ...drawCrossings(parcel),
-    ...(cut?.shapes ?? []),
-    ...parcel.corners.map((corner) => createMarker('known', corner, corner.name)),
-  ];
+  const geometry = {
+    lines: [createLine('boundary', parcel.ring, true), ...(cut?.geometry.lines ?? [])],
+    stations: [
+      ...(cut?.geometry.stations ?? []),
+      ...parcel.corners.map((corner, index) =>
+        createKnownStation({ ...corner, pointId: input.points[index].point.pointId }),
+      ),
+    ],
+  };
+  const shapes = [...drawGeometry(geometry), ...drawCrossings(parcel)];
   const legend = [
     ...includeIf(parcel.crossings.length > 0, {
       role: 'error',
@@ -141,6 +146,7 @@ export function buildAreaReport(
   return {
     headline: values.slice(0, HEADLINE_COUNT),
     values: [...(cut?.values ?? []), ...values.slice(HEADLINE_COUNT)],
+    geometry,
     sketches: [{ title: msg('Area'), frame: { type: 'project' }, shapes, legend }],
     tables: [...(cut?.tables ?? []), buildSideTable(parcel, combinedFactor)],
     passages: buildPassages(result, input, context),

@@ -7,6 +7,7 @@ import { computeArea, type Corner, type Parcel } from '@/domain/area/area';
 import { computeCutOff, type CutOff, type CutOffRule } from '@/domain/area/cutOff';
 import { getNameKey } from '@/model/pointNames';
 
+import { createCorner } from '../../core/arcSides';
 import type { AreaInput } from './areaFields';
 import { describeUncertainty } from './describeUncertainty';
 
@@ -19,17 +20,6 @@ export interface AreaResult {
   division: Division | null;
   /** Grid distance ÷ a distance of the radii, the cut-off and the description. */
   scaleFactor: number;
-}
-
-function createCorner(
-  { point, turn, radius, isMajor }: AreaInput['points'][number],
-  index: number,
-): Corner {
-  const arc =
-    turn === 'left' || turn === 'right'
-      ? { turn, radius: requireValue(radius, 'radius'), isMajor: isMajor === true }
-      : null;
-  return { name: point.name || String(index + 1), e: point.e, n: point.n, sigma: point.sigma, arc };
 }
 
 /** Matches a name first and then a row number. Returns -1 when neither matches. */

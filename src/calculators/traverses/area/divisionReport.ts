@@ -1,14 +1,14 @@
 import { createOutputPoint, createValue } from '@/calculators/core/reportParts';
 import { buildTable, createPointColumns, NAME_COLUMN } from '@/calculators/core/reportTables';
-import { createMarker, createPath } from '@/calculators/core/sketchParts';
 import { msg } from '@/core/message';
 import { computeSum } from '@/core/statistics';
 import { getSideName, type Parcel } from '@/domain/area/area';
 import { areCoincident } from '@/domain/geometry/coincidence';
 import { computeDistance, computeLineOffset } from '@/domain/geometry/plane';
+import type { Geometry } from '@/model/geometry';
 import type { Report } from '@/model/report';
-import type { Shape } from '@/model/sketch';
 
+import { createKnownStation, createLine, createOutputStation } from '../../core/geometryParts';
 import type { AreaInput } from './areaFields';
 import type { Division } from './computeAreaResult';
 
@@ -17,7 +17,7 @@ export function buildDivisionReport(
   { part, area, bearing, ends, rule }: Division,
   { cutPoint }: AreaInput,
   scaleFactor: number,
-): Pick<Report, 'values' | 'tables' | 'points'> & { shapes: Shape[] } {
+): Pick<Report, 'values' | 'tables' | 'points'> & { geometry: Geometry } {
   const knownPoints = cutPoint?.pointId ? [...parcel.corners, cutPoint] : parcel.corners;
   const matches = ends.map((end) => knownPoints.find((point) => areCoincident(point, end)));
   const marks = ends.map((end, index) => {
@@ -77,20 +77,12 @@ export function buildDivisionReport(
     ['from_side_start', msg('From its start'), 'length', (mark) => mark.sideLength * mark.fraction],
     ['to_side_end', msg('To its end'), 'length', (mark) => mark.sideLength * (1 - mark.fraction)],
   ]);
-  const shapes: Shape[] = [
-    {
-      type: 'path',
-      role: 'cut',
-      vertices: [...part],
-      isClosed: true,
-      shade: 0.25,
-      isBorderless: true,
-    },
-    ...segments.map((segment) => createPath('cut', segment)),
-    ...points.map((point) => createMarker('result', point, point.name)),
+  const stations = points.map(createOutputStation);
+  if (cutPoint && ends.every((end) => !areCoincident(end, cutPoint)))
+    stations.push(createKnownStation(cutPoint));
+  const lines = [
+    createLine('division', part, true),
+    ...segments.map((segment) => createLine('division', segment)),
   ];
-  if (cutPoint && ends.every((end) => !areCoincident(end, cutPoint))) {
-    shapes.push(createMarker('known', cutPoint, cutPoint.name));
-  }
-  return { values, tables: [table], points, shapes };
+  return { values, tables: [table], points, geometry: { lines, stations } };
 }

@@ -1,7 +1,7 @@
-import type { CalculationContext } from '@/calculators/core/definition';
+import { type CalculationContext, type ReportContent } from '@/calculators/core/definition';
 import { createValue } from '@/calculators/core/reportParts';
 import { buildTable, createPointColumns } from '@/calculators/core/reportTables';
-import { createMarker, createPath } from '@/calculators/core/sketchParts';
+import { createPath } from '@/calculators/core/sketchParts';
 import { includeIf } from '@/core/lists';
 import { joinSentences, type Label, msg } from '@/core/message';
 import { computeMaximum } from '@/core/statistics';
@@ -11,9 +11,17 @@ import { writeDescription } from '@/domain/deed/writeDescription';
 import { computeSegmentArea } from '@/domain/geometry/arc';
 import type { Course } from '@/domain/geometry/course';
 import { computeDistance, computePolarPoint, ORIGIN } from '@/domain/geometry/plane';
-import type { Check, OutputPoint, Report, ReportTable, ReportValue } from '@/model/report';
+import type { Geometry } from '@/model/geometry';
+import type { Check, OutputPoint, ReportTable, ReportValue } from '@/model/report';
 import type { Shape, Sketch } from '@/model/sketch';
 
+import { drawGeometry } from '../../core/drawGeometry';
+import {
+  createKeyStation,
+  createKnownStation,
+  createLine,
+  createOutputStation,
+} from '../../core/geometryParts';
 import {
   buildClosureCheck,
   buildClosureHeadline,
@@ -166,16 +174,24 @@ function buildFitChecks({ deed, monuments, placement }: DeedResult, denominator:
   return [{ ...check, detail }];
 }
 
-/** A deed outside its tolerance stays an open path, so that no export forces it to close. */
-function drawDeed(
-  { deed, cornerNames, monuments, placement }: DeedResult,
-  isClosureAccepted: boolean,
-): Sketch {
+/** A deed outside its tolerance stays an open line, so that no export forces it to close. */
+function buildDeedGeometry(result: DeedResult, input: DeedInput, isClosed: boolean): Geometry {
+  const { deed, cornerNames, monuments, placement } = result;
+  const { path } = placement ?? deed;
+  const corners = placement
+    ? buildCornerPoints(result, input).map(createOutputStation)
+    : cornerNames.map((name, index) => createKeyStation(name, path[index]));
+  // A typed point of beginning is the first corner.
+  const marks = input.start && !input.start.pointId ? [] : monuments;
+  return {
+    lines: [createLine('boundary', isClosed ? path.slice(0, -1) : path, isClosed)],
+    stations: [...corners, ...marks.map((monument) => createKnownStation(monument))],
+  };
+}
+
+function drawDeed({ deed, monuments, placement }: DeedResult, geometry: Geometry): Sketch {
   const { path } = placement ?? deed;
   const misclosure = drawMisclosure(path, path[0], deed.closure);
-  const boundary: Shape = isClosureAccepted
-    ? { type: 'path', role: 'result', vertices: path.slice(0, -1), isClosed: true, shade: 0.1 }
-    : { type: 'path', role: 'result', vertices: path, isClosed: false };
   // These paths are not stroked: they only position the labels.
   const callShapes = deed.courses.map(({ curve, bearing, length }, index): Shape => {
     const { e, n } = path[index + 1];
@@ -194,17 +210,12 @@ function drawDeed(
     frame: { type: placement ? 'project' : 'local' },
     ...misclosure,
     shapes: [
-      boundary,
-      ...cornerNames.map((name, index) => createMarker('result', path[index], name)),
+      ...drawGeometry(geometry),
       ...misclosure.shapes,
       ...callShapes,
-      ...monuments.flatMap((monument) => [
-        ...includeIf(
-          monuments.length > 1,
-          createPath('error', [path[monument.cornerIndex], monument]),
-        ),
-        createMarker('known', monument, monument.name),
-      ]),
+      ...(monuments.length > 1 ? monuments : []).map((monument) =>
+        createPath('error', [path[monument.cornerIndex], monument]),
+      ),
     ],
   };
 }
@@ -248,13 +259,14 @@ export function buildDeedReport(
   result: DeedResult,
   input: DeedInput,
   { tolerances }: CalculationContext,
-): Omit<Report, 'warnings' | 'suggestions' | 'levels'> {
+): ReportContent {
   const { deed, cornerNames, monuments, placement, scaleFactor } = result;
   const { closure, area } = deed;
   const fit = monuments.length > 1 ? placement : null;
   const [precision, misclosure] = buildClosureHeadline(closure);
   const start = placement?.path[0] ?? null;
   const closureCheck = buildClosureCheck(closure, tolerances.closureDenominator);
+  const geometry = buildDeedGeometry(result, input, closureCheck.isPassed);
   return {
     headline: [
       createValue('area', msg('Area'), 'area', area),
@@ -268,7 +280,8 @@ export function buildDeedReport(
       ...(fit ? buildFitValues(result, fit) : []),
     ],
     checks: [closureCheck, ...buildFitChecks(result, tolerances.closureDenominator)],
-    sketches: [drawDeed(result, closureCheck.isPassed)],
+    ...(placement && { geometry }),
+    sketches: [drawDeed(result, geometry)],
     tables: [...(fit ? buildFitTables(result, fit) : []), buildCallTable(result)],
     passages: input.hasDescription
       ? [

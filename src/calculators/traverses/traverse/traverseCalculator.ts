@@ -5,7 +5,7 @@ import { computeTraverse } from '@/domain/traverse/traverse';
 
 import { buildStationPoints, identifyStations, STATION_NAME_FIELDS } from './stations';
 import { findTraverseBlunders } from './traverseBlunders';
-import { buildStationTable, summarizeTraverse } from './traverseReport';
+import { buildStationTable, buildTraverseGeometry, summarizeTraverse } from './traverseReport';
 
 export const traverseCalculator = defineCalculator({
   type: 'traverse',
@@ -49,8 +49,10 @@ export const traverseCalculator = defineCalculator({
     }),
   buildReport(traverse, input, { tolerances }) {
     const identities = identifyStations(traverse, input, input.legs);
+    const geometry = buildTraverseGeometry(traverse, identities);
     return {
-      ...summarizeTraverse(traverse, identities, 'bowditch', tolerances.closureDenominator),
+      geometry,
+      ...summarizeTraverse(traverse, geometry, 'bowditch', tolerances.closureDenominator),
       tables: [buildStationTable(traverse, identities)],
       points: buildStationPoints(traverse, identities),
     };

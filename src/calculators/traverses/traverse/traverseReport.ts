@@ -1,15 +1,18 @@
 import { createPositionValues, createValue } from '@/calculators/core/reportParts';
 import { buildTable, createPointColumns, type RowColumn } from '@/calculators/core/reportTables';
-import { createMarker, createPath } from '@/calculators/core/sketchParts';
+import { createPath } from '@/calculators/core/sketchParts';
 import { includeIf } from '@/core/lists';
 import { type Label, msg } from '@/core/message';
 import { findCrossings } from '@/domain/area/crossings';
 import { computeSignedArea } from '@/domain/area/ring';
 import { isClosureAccepted } from '@/domain/traverse/closure';
 import type { AdjustmentRule, Traverse } from '@/domain/traverse/traverse';
+import type { Geometry } from '@/model/geometry';
 import type { Report, ReportTable, ReportValue } from '@/model/report';
-import type { Shape, Sketch } from '@/model/sketch';
+import type { Sketch } from '@/model/sketch';
 
+import { drawLine, drawStation } from '../../core/drawGeometry';
+import { createKeyStation, createLine } from '../../core/geometryParts';
 import { buildClosureCheck, buildClosureHeadline, buildMisclosureValues } from '../closureReport';
 import { drawMisclosure } from '../misclosureShapes';
 import type { StationIdentity } from './stations';
@@ -39,18 +42,27 @@ function buildLoopAreaValues({ stations, isLoop, scaleFactor }: Traverse): Repor
   ];
 }
 
-function drawTraverse(
-  traverse: Traverse,
+/** `elevations` has one for each station, when the traverse carries heights. */
+export function buildTraverseGeometry(
+  { stations, isLoop }: Traverse,
   identities: readonly StationIdentity[],
+  elevations: readonly number[] | null = null,
+): Geometry {
+  const marks = identities.slice(0, isLoop ? -1 : undefined).map(({ key, name, known }, index) => ({
+    ...createKeyStation(name, { ...stations[index].adjusted, z: elevations?.[index] ?? known?.z }),
+    ...(known && { kind: 'known' as const, pointId: known.pointId }),
+    outputKey: known?.pointId ? null : key,
+  }));
+  return { lines: [createLine('traverse', marks, isLoop)], stations: marks };
+}
+
+function drawTraverse(
+  { stations, closure }: Traverse,
+  geometry: Geometry,
   isFailed: boolean,
 ): Sketch {
-  const { stations, isLoop, closure } = traverse;
-  const vertices = stations.slice(0, isLoop ? -1 : undefined).map((station) => station.adjusted);
   const rawVertices = stations.map((station) => station.raw);
-  const markers = vertices.map((vertex, index): Shape => {
-    const { name, known } = identities[index];
-    return createMarker(known ? 'known' : 'result', vertex, name);
-  });
+  const markers = geometry.stations.map(drawStation);
   const misclosure = drawMisclosure(rawVertices, stations[stations.length - 1].adjusted, closure);
   return {
     title: msg('Traverse'),
@@ -58,7 +70,7 @@ function drawTraverse(
     ...misclosure,
     shapes: [
       ...includeIf(isFailed, createPath('construction', rawVertices)),
-      { type: 'path', role: 'result', vertices, isClosed: isLoop },
+      ...geometry.lines.map(drawLine),
       ...markers.filter((marker) => marker.role === 'known'),
       ...misclosure.shapes,
       ...markers.filter((marker) => marker.role !== 'known'),
@@ -128,7 +140,7 @@ export function buildStationTable(
 /** The parts of the report that do not depend on how the traverse was booked. */
 export function summarizeTraverse(
   traverse: Traverse,
-  identities: readonly StationIdentity[],
+  geometry: Geometry,
   rule: AdjustmentRule,
   closureDenominator: number,
 ): Pick<Report, 'headline' | 'values' | 'checks' | 'sketches' | 'method'> {
@@ -145,7 +157,7 @@ export function summarizeTraverse(
       headline: createPositionValues('end', msg('End'), end),
       values: [totalLength],
       checks: [],
-      sketches: [drawTraverse(traverse, identities, false)],
+      sketches: [drawTraverse(traverse, geometry, false)],
       method: OPEN_METHOD,
     };
   }
@@ -153,7 +165,7 @@ export function summarizeTraverse(
     headline: buildClosureHeadline(closure),
     values: [...buildMisclosureValues(closure), totalLength, ...buildLoopAreaValues(traverse)],
     checks: [buildClosureCheck(closure, closureDenominator)],
-    sketches: [drawTraverse(traverse, identities, !isClosureAccepted(closure, closureDenominator))],
+    sketches: [drawTraverse(traverse, geometry, !isClosureAccepted(closure, closureDenominator))],
     method: RULE_METHODS[rule],
   };
 }

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { createLinkedPoint, createTypedPoint } from '@/calculators/core/draft';
-import { PlanPicker } from '@/features/plan/PlanPicker';
+import { MapPicker } from '@/features/map/MapPicker';
 import { PointPicker } from '@/features/points/PointPicker';
 import type { PointValue } from '@/model/draft';
 import { createSnapshot, type PlottedPoint } from '@/model/point';
@@ -15,14 +15,14 @@ interface PointValuePickerProps {
   onClose: () => void;
 }
 
-/** Chooses from the point list or on the plan. A vertex of a line becomes typed coordinates. */
+/** Chooses from the point list or on the map. A snap to a line becomes typed coordinates. */
 export function PointValuePicker({ onPick, ...props }: PointValuePickerProps): ReactElement {
   const { entryFormat } = useInputEnvironment();
-  const [isOnPlan, setIsOnPlan] = useState(false);
+  const [isOnMap, setIsOnMap] = useState(false);
   const linkPoint = (point: PlottedPoint): PointValue =>
     createLinkedPoint(createSnapshot(point), entryFormat);
-  return isOnPlan ? (
-    <PlanPicker
+  return isOnMap ? (
+    <MapPicker
       {...props}
       onPick={(picks) =>
         onPick(
@@ -36,7 +36,7 @@ export function PointValuePicker({ onPick, ...props }: PointValuePickerProps): R
     <PointPicker
       {...props}
       onPick={(points) => onPick(points.map(linkPoint))}
-      onOpenPlan={() => setIsOnPlan(true)}
+      onOpenMap={() => setIsOnMap(true)}
     />
   );
 }

@@ -1,15 +1,12 @@
 import type { FeatureCollection } from 'geojson';
-import { type ComponentType, createContext, createElement, type ReactElement, use } from 'react';
+import type { ReactElement } from 'react';
 
-import { requireValue } from '@/core/outcome';
-import type { MapOverlayProps } from '@/services/map';
+import { useServices } from '@/services/services';
 
 import { type OverlayId, useOverlayLayers } from './overlayLayers';
 
-export const OverlayRendererContext = createContext<ComponentType<MapOverlayProps> | null>(null);
-
-/** Draws GeoJSON on the enclosing `MapSurface`, through MapLibre or on the plain map. */
+/** Draws GeoJSON on the enclosing `MapSurface`. */
 export function Overlay({ id, data }: { id: OverlayId; data: FeatureCollection }): ReactElement {
-  const renderer = requireValue(use(OverlayRendererContext), 'OverlayRendererContext');
-  return createElement(renderer, { id, data, layers: useOverlayLayers(id) });
+  const { MapOverlay } = useServices();
+  return <MapOverlay id={id} data={data} layers={useOverlayLayers(id)} />;
 }

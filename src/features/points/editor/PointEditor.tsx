@@ -10,7 +10,7 @@ import { t } from '@/core/message';
 import { LeaveGuard } from '@/features/autosave/LeaveGuard';
 import { PointCodeSummary } from '@/features/codes/PointCodeSummary';
 import { useCurrentProject, useEntryFormat } from '@/features/currentProject/currentProject';
-import { getProjectRoute } from '@/features/currentProject/projectRoute';
+import { getMapRoute, getProjectRoute } from '@/features/currentProject/projectRoute';
 import { useStore } from '@/features/data';
 import { UpdateNotice } from '@/features/updates/UpdateNotice';
 import { useCorrectionWriter } from '@/features/updates/useCorrectionWriter';
@@ -101,9 +101,8 @@ export function PointEditor({
   };
   const deletePoint = ({ id, name }: SurveyPoint): Promise<boolean> =>
     deleteRecords({ pointIds: [id] }, { subject: name, onAccept: leaveScreen });
-  const openRoute = (path: 'plan' | 'stakeout'): void =>
-    router.push(getProjectRoute(project.id, `${path}?pointId=${point?.id}`));
   const offGridReason = point && !isPlotted(point) ? t('This point has no grid coordinates') : null;
+  const leaveReason = form.dirty ? t('Save your changes first') : offGridReason;
   const isEdited = (key: 'e' | 'n' | 'z'): boolean => form.values[key] !== initialValues[key];
   const isDetached = isEdited('e') || isEdited('n');
 
@@ -115,10 +114,10 @@ export function PointEditor({
         point && (
           <>
             <IconButton
-              label={t('Show on the plan')}
+              label={t('Show on the map')}
               icon={MapIcon}
-              disabledReason={offGridReason}
-              onPress={() => openRoute('plan')}
+              disabledReason={leaveReason}
+              onPress={() => router.dismissTo(getMapRoute(project.id, point.id))}
             />
             <IconButton label={t('Delete point')} icon={Trash} onPress={() => deletePoint(point)} />
           </>
@@ -130,8 +129,10 @@ export function PointEditor({
             <Button
               label={t('Stake out')}
               icon={Navigation}
-              disabledReason={form.dirty ? t('Save your changes first') : offGridReason}
-              onPress={() => openRoute('stakeout')}
+              disabledReason={leaveReason}
+              onPress={() =>
+                router.push(getProjectRoute(project.id, `stakeout?pointId=${point.id}`))
+              }
             />
           ) : (
             <Button label={t('Save and next')} onPress={saveAndContinue} />

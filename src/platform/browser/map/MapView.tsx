@@ -25,7 +25,7 @@ export function MapView(props: MapViewProps): ReactElement {
     import('./createMap')
       .then(({ createMap }) => {
         if (!isMounted || !containerRef.current) return;
-        createdMap = createMap(containerRef.current);
+        createdMap = createMap(containerRef.current, getProps().onGestureEnd !== undefined);
         forwardEvents(createdMap, () => getProps());
         createdMap.once('style.load', () => setHasStyle(true));
         setMap(createdMap);
@@ -39,7 +39,11 @@ export function MapView(props: MapViewProps): ReactElement {
 
   useEffect(() => {
     if (reportedCameras.has(camera)) return;
-    map?.jumpTo({ center: [camera.centre.longitude, camera.centre.latitude], zoom: camera.zoom });
+    map?.jumpTo({
+      center: [camera.centre.longitude, camera.centre.latitude],
+      zoom: camera.zoom,
+      bearing: camera.bearing ?? 0,
+    });
   }, [map, camera]);
 
   useEffect(() => {
@@ -63,7 +67,6 @@ function forwardEvents(map: MapLibreMap, getProps: () => MapViewProps): void {
   let isGestureActive = false;
   const startGesture = (): void => {
     isGestureActive = true;
-    getProps().onGestureStart();
   };
   // The movement that a single wheel step starts carries no `originalEvent`.
   map.on('wheel', startGesture);
@@ -76,10 +79,10 @@ function forwardEvents(map: MapLibreMap, getProps: () => MapViewProps): void {
     const { lat, lng } = map.getCenter().wrap();
     const camera = { centre: { latitude: lat, longitude: lng }, zoom: map.getZoom() };
     reportedCameras.add(camera);
-    getProps().onGestureEnd(camera);
+    getProps().onGestureEnd?.(camera);
   });
   map.on('click', ({ lngLat }) => {
-    getProps().onPress({ latitude: lngLat.lat, longitude: lngLat.lng });
+    getProps().onPress?.({ latitude: lngLat.lat, longitude: lngLat.lng });
   });
   map.on('error', (event) => {
     if ('sourceId' in event) getProps().onTileFailure(String(event.sourceId));

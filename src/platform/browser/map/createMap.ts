@@ -5,7 +5,7 @@ import { MAX_ZOOM, MIN_ZOOM } from '@/domain/tiles/viewport';
 import { findStoredTile, STORED_TILE_PROTOCOL } from './tileStore';
 
 /** Creates a map with no style. Throws where WebGL is unavailable. */
-export function createMap(container: HTMLElement): MapLibreMap {
+export function createMap(container: HTMLElement, isInteractive: boolean): MapLibreMap {
   setWorkerUrl('/maplibre-gl-worker.mjs');
   addProtocol(STORED_TILE_PROTOCOL, async ({ url, type }) => {
     const response = await findStoredTile(url.slice(`${STORED_TILE_PROTOCOL}://`.length));
@@ -18,6 +18,7 @@ export function createMap(container: HTMLElement): MapLibreMap {
 
   const map = new MapLibreMap({
     container,
+    interactive: isInteractive,
     minZoom: MIN_ZOOM,
     maxZoom: MAX_ZOOM,
     maxPitch: 0,

@@ -36,8 +36,12 @@ async function loadFontFaces(fonts: MapViewProps['fonts']): Promise<Record<strin
   return fontFaces;
 }
 
-function convertCamera({ centre, zoom }: MapCamera): { center: LngLat; zoom: number } {
-  return { center: [centre.longitude, centre.latitude], zoom };
+function convertCamera({ centre, zoom, bearing = 0 }: MapCamera): {
+  center: LngLat;
+  zoom: number;
+  bearing: number;
+} {
+  return { center: [centre.longitude, centre.latitude], zoom, bearing };
 }
 
 export function MapView(props: MapViewProps): ReactElement | null {
@@ -94,18 +98,16 @@ function StyledMap(props: MapViewProps & { styleJson: string }): ReactElement {
         if (!isLoaded) props.onStartFailure();
       }}
       onPress={({ nativeEvent: { lngLat } }) => {
-        props.onPress({ longitude: lngLat[0], latitude: lngLat[1] });
+        props.onPress?.({ longitude: lngLat[0], latitude: lngLat[1] });
       }}
       onRegionWillChange={({ nativeEvent: { userInteraction } }) => {
-        if (!userInteraction) return;
-        isGestureActiveRef.current = true;
-        props.onGestureStart();
+        if (userInteraction) isGestureActiveRef.current = true;
       }}
       onRegionDidChange={({ nativeEvent: { center, zoom } }) => {
         if (!isGestureActiveRef.current) return;
         isGestureActiveRef.current = false;
         reportedCameraRef.current = { centre: { longitude: center[0], latitude: center[1] }, zoom };
-        props.onGestureEnd(reportedCameraRef.current);
+        props.onGestureEnd?.(reportedCameraRef.current);
       }}
     >
       <Camera

@@ -1,1 +1,1 @@
-export { PointScreen as default } from '@/features/points/PointScreen';
+export { PointMapScreen as default } from '@/features/mapTab/PointMapScreen';

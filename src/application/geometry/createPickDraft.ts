@@ -1,0 +1,92 @@
+import { assignNamePrefixes } from '@/calculators/core/assignNamePrefixes';
+import { type CalculatorDefinition, type RowTexts } from '@/calculators/core/definition';
+import { createDraft } from '@/calculators/core/draft';
+import { fillPoints } from '@/calculators/core/fillPoints';
+import type { Curve } from '@/domain/geometry/arc';
+import { areCoincident } from '@/domain/geometry/coincidence';
+import { listSegments, locateOnSegment } from '@/domain/geometry/segment';
+import type { Draft } from '@/model/draft';
+import { createSnapshot } from '@/model/point';
+import type { PointList } from '@/model/pointList';
+import { formatTrimmed } from '@/quantities/formatNumber';
+import { type EntryFormat, METRES_PER_UNIT } from '@/quantities/units';
+
+import { createLinePick, listVertexPicks, type MapPick, type PickedLine } from './mapPick';
+
+/** In degrees. Near a semicircle, a rounded radius fixes an arc poorly, so larger arcs are divided. */
+const MAX_SWEEP = 120;
+
+/** A position, and the arc from it to the next. */
+interface PathCorner {
+  pick: MapPick;
+  curve?: Curve;
+}
+
+/** The positions that a selection gives a calculator. */
+export interface PickPath {
+  corners: PathCorner[];
+  isClosed: boolean;
+}
+
+/** The whole of a picked line, or only its tapped side. */
+export function listLineCorners(
+  pickedLine: PickedLine,
+  points: PointList,
+  isWhole: boolean,
+): PickPath {
+  const picks = listVertexPicks(pickedLine, points);
+  const segments = listSegments(pickedLine.line);
+  const indices = (isWhole ? [...segments.keys()] : [pickedLine.segmentIndex]).filter(
+    (index) => !areCoincident(segments[index].start, segments[index].end),
+  );
+  const corners = indices.flatMap((segmentIndex): PathCorner[] => {
+    const segment = segments[segmentIndex];
+    if (!segment.arc) return [{ pick: picks[segmentIndex] }];
+    const partCount = Math.ceil(Math.abs(segment.arc.sweep) / MAX_SWEEP);
+    const curve = { radius: segment.arc.radius, sweep: segment.arc.sweep / partCount };
+    return Array.from({ length: partCount }, (_, index) => {
+      const position = locateOnSegment(segment, index / partCount);
+      return {
+        curve,
+        pick:
+          index === 0
+            ? picks[segmentIndex]
+            : createLinePick('middle', { ...pickedLine, segmentIndex }, position),
+      };
+    });
+  });
+  const endPick = picks[((indices.at(-1) ?? 0) + 1) % picks.length];
+  const isClosed = corners.length > 1 && areCoincident(corners[0].pick, endPick);
+  return { corners: isClosed ? corners : [...corners, { pick: endPick }], isClosed };
+}
+
+/**
+ * A new draft that holds `path`. Project points are linked, and other positions typed. Null when the
+ * calculator cannot take that many points, or has no input for the path's arcs.
+ */
+export function createPickDraft(
+  { fields }: CalculatorDefinition,
+  { corners, isClosed }: PickPath,
+  format: EntryFormat,
+  points: PointList,
+): Draft | null {
+  const hasArcs = corners.some(({ curve }) => curve);
+  if (hasArcs && !fields.hasArcs) return null;
+  const blankDraft = createDraft(fields, format, {
+    ...(isClosed && { isClosed }),
+    ...(hasArcs && { hasArcs, basis: 'grid' }),
+  });
+  return fillPoints(
+    fields,
+    assignNamePrefixes(fields, blankDraft, (name) => Boolean(points.findByName(name))),
+    corners.map(({ pick }) => (pick.point ? createSnapshot(pick.point) : pick)),
+    corners.map(({ curve }): RowTexts =>
+      curve
+        ? {
+            turn: curve.sweep > 0 ? 'right' : 'left',
+            radius: formatTrimmed(curve.radius / METRES_PER_UNIT[format.lengthUnit], 4),
+          }
+        : {},
+    ),
+  );
+}

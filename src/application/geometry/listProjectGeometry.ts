@@ -1,0 +1,85 @@
+import { requireValue } from '@/core/outcome';
+import { createCheckpoint } from '@/core/progress';
+import { type Figure, type FigurePart, type FigureSummary } from '@/model/figure';
+import type { Bounds } from '@/model/geometry';
+import type { PointStyle } from '@/model/layer';
+import type { SurveyPoint } from '@/model/point';
+import type { PointList } from '@/model/pointList';
+import { DEFAULT_PROJECT_VIEW } from '@/model/projectView';
+
+import { readStaleness } from '../dependencies/readDependencies';
+import { readProject } from '../readRecords';
+import { readCalculationFigures } from './calculationFigures';
+import { readCodedFigures } from './codedFigures';
+import { readDatasetFigures } from './datasetFigures';
+import { type FigureSource, type GeometryReader, type PartReference } from './figureSource';
+
+export interface ViewContents {
+  parts: FigurePart[];
+  /** Some small lines or figures in view are left out. */
+  isThinned: boolean;
+}
+
+/** Everything that a project has on the ground. The map, the PDF and the exports all read it. */
+export interface ProjectGeometry {
+  points: PointList;
+  stalePointIds: ReadonlySet<string>;
+  getPointStyle(point: SurveyPoint): PointStyle;
+  figures: readonly FigureSummary[];
+  /** The whole of one of `figures`. */
+  readFigure(figure: FigureSummary): Promise<Figure>;
+  /** The visible layers within `view`, largest first, up to about `maxVertexCount` vertices. */
+  readView(view: Bounds, maxVertexCount: number): Promise<ViewContents>;
+}
+
+/** Takes whole depths, so that a drawing is thinned evenly and not cut off. */
+function selectParts(references: PartReference[], maxVertexCount: number): PartReference[] {
+  const vertexCounts: number[] = [];
+  for (const { depth, vertexCount } of references)
+    vertexCounts[depth] = (vertexCounts[depth] ?? 0) + vertexCount;
+  let total = 0;
+  const endDepth = vertexCounts.findIndex((vertexCount) => {
+    const isFirst = total === 0;
+    total += vertexCount;
+    return total > maxVertexCount && !isFirst;
+  });
+  return endDepth < 0 ? references : references.filter(({ depth }) => depth < endDepth);
+}
+
+/** Decodes no draft, report, geometry or dataset. */
+export async function listProjectGeometry(
+  reader: GeometryReader,
+  projectId: string,
+): Promise<ProjectGeometry> {
+  const project = await readProject(reader, projectId);
+  const { view = DEFAULT_PROJECT_VIEW } = project;
+  const codedFigures = await readCodedFigures(reader, project, view.layerOverrides);
+  const staleness = await readStaleness(reader, projectId);
+  const sources: FigureSource[] = [
+    await readCalculationFigures(reader, projectId, staleness, view.layerOverrides),
+    await readDatasetFigures(reader, projectId, view.layerOverrides),
+    codedFigures,
+  ];
+  return {
+    points: await reader.getPoints(projectId),
+    stalePointIds: staleness.pointIds,
+    getPointStyle: codedFigures.getPointStyle,
+    figures: new Array<FigureSummary>().concat(...sources.map(({ figures }) => figures)),
+    readFigure(figure) {
+      const source = sources.find(({ figures }) => figures.includes(figure));
+      return requireValue(source, `Source of figure ${figure.id}`).readFigure(figure);
+    },
+    async readView(bounds, maxVertexCount) {
+      const references = sources.flatMap((source) => source.listParts(bounds));
+      const selected = selectParts(references, maxVertexCount);
+      const passCheckpoint = createCheckpoint();
+      const parts: FigurePart[] = [];
+      for (const reference of selected) {
+        const part = await reference.readPart();
+        if (part) parts.push(part);
+        await passCheckpoint();
+      }
+      return { parts, isThinned: selected.length < references.length };
+    },
+  };
+}

@@ -1,0 +1,110 @@
+import { t } from '@/core/message';
+import type { PointSymbol } from '@/model/layer';
+import type { PlottedPoint } from '@/model/point';
+import { formatValue } from '@/quantities/formatQuantity';
+import type { DisplayFormat } from '@/quantities/units';
+import {
+  containsPoint,
+  type DrawnPath,
+  type ScreenPoint,
+  type TextStyle,
+} from '@/reports/drawing/drawing';
+import type { LabelRequest } from '@/reports/drawing/drawLabels';
+import type { DrawingContext } from '@/reports/drawing/drawShapes';
+import { drawPointSymbols } from '@/reports/drawing/pointSymbols';
+import { projectPoint } from '@/reports/drawing/viewport';
+
+import type { MapScene } from './mapScene';
+import type { PointSelection } from './pointIndex';
+
+const NAME_STYLE: TextStyle = { fontSize: 13, color: 'text', isBold: true };
+const LABEL_GAP = 4;
+/** With more points than this, only those with no neighbour in or around their cell are named. */
+const MAX_LABEL_COUNT = 120;
+/** With more points than this, symbols would merge, so all are dots in their colours. */
+const MAX_SYMBOL_COUNT = 400;
+const LABEL_CELL_SIZE = 26;
+const CELL_ROW_LENGTH = 0x1000;
+const NEIGHBOUR_OFFSETS = [-1, 0, 1].flatMap((row) =>
+  [-1, 0, 1].map((column) => row * CELL_ROW_LENGTH + column),
+);
+
+function getDotRadius(pointCount: number): number {
+  if (pointCount > MAX_SYMBOL_COUNT) return 1.75;
+  return pointCount > MAX_LABEL_COUNT ? 2.5 : 3.5;
+}
+
+function formatPointLabel(
+  { id, name, code, z }: PlottedPoint,
+  { visibleNames, stalePointIds }: MapScene,
+  format: DisplayFormat,
+): string {
+  if (stalePointIds.has(id)) return visibleNames.has('names') ? t('{name} (stale)', { name }) : '';
+  return [
+    visibleNames.has('names') && name,
+    visibleNames.has('elevations') &&
+      z !== null &&
+      formatValue({ kind: 'length', value: z }, format),
+    visibleNames.has('codes') && code,
+  ]
+    .filter(Boolean)
+    .join('\n');
+}
+
+/** One path for each symbol and colour. Points in `selectedKeys` are labelled by the selection. */
+export function drawPoints(
+  { points, samples }: PointSelection,
+  selectedKeys: ReadonlySet<string>,
+  scene: MapScene,
+  { viewport, grid, format }: DrawingContext,
+): { paths: DrawnPath[]; labels: LabelRequest[] } {
+  // Cells are fixed to the ground, so that panning does not change which points are named.
+  const getCellIndex = (metres: number): number =>
+    Math.floor((metres * viewport.scaleX) / LABEL_CELL_SIZE) & (CELL_ROW_LENGTH - 1);
+  const dots = points.concat(samples).map((point) => ({
+    point,
+    anchor: projectPoint(viewport, point),
+    cellKey: getCellIndex(point.n) * CELL_ROW_LENGTH + getCellIndex(point.e),
+  }));
+  const radius = getDotRadius(dots.length);
+  const cellCounts = new Map<number, number>();
+  const groups = new Map<
+    string,
+    { symbol: PointSymbol; color: TextStyle['color']; anchors: ScreenPoint[] }
+  >();
+  for (const { point, anchor, cellKey } of dots) {
+    const style = scene.stalePointIds.has(point.id)
+      ? ({ symbol: 'cross', color: 'stale' } as const)
+      : scene.getPointStyle(point);
+    const symbol = dots.length > MAX_SYMBOL_COUNT ? 'dot' : style.symbol;
+    const key = `${symbol} ${style.color}`;
+    const group = groups.get(key) ?? { symbol, color: style.color, anchors: [] };
+    groups.set(key, group);
+    group.anchors.push(anchor);
+    grid.reserveSquare(anchor, radius);
+    cellCounts.set(cellKey, (cellCounts.get(cellKey) ?? 0) + 1);
+  }
+
+  const candidates = dots
+    .slice(0, points.length)
+    .filter(({ point, anchor }) => containsPoint(grid.area, anchor) && !selectedKeys.has(point.id));
+  const exceedsLabelLimit = candidates.length + samples.length > MAX_LABEL_COUNT;
+  const isIsolated = (cellKey: number): boolean =>
+    NEIGHBOUR_OFFSETS.every(
+      (offset) => (cellCounts.get(cellKey + offset) ?? 0) === (offset === 0 ? 1 : 0),
+    );
+  const latestPoint = scene.pointIndex.points.at(-1);
+  const labels = candidates
+    .filter(
+      ({ point, cellKey }) => !exceedsLabelLimit || point === latestPoint || isIsolated(cellKey),
+    )
+    .map(({ point, anchor }): LabelRequest => ({
+      text: formatPointLabel(point, scene, format),
+      style: scene.stalePointIds.has(point.id) ? { ...NAME_STYLE, color: 'stale' } : NAME_STYLE,
+      target: { type: 'marker', anchor, clearance: radius + LABEL_GAP },
+    }));
+  const paths = [...groups.values()].map(({ anchors, symbol, color }) =>
+    drawPointSymbols(anchors, symbol, color, radius),
+  );
+  return { paths, labels };
+}

@@ -1,0 +1,175 @@
+import { readFileSync } from 'node:fs';
+import { gunzipSync } from 'node:zlib';
+
+import { listProjectGeometry } from '@/application/geometry/listProjectGeometry';
+import { planPickStorage } from '@/application/geometry/planPickStorage';
+import { completeJob } from '@/core/job';
+import { findPicks } from '@/features/map/scene/findPicks';
+import { buildSampleProject } from '@/features/sample/buildSampleProject';
+import { collectContents } from '@/formats/export/collectContents';
+import { METRIC_UNITS } from '@/quantities/units';
+import { RecordReader } from '@/storage/records/recordReader';
+
+import { parseBackupFile } from '../../support/backupFile';
+import { buildShotSite } from '../../support/correctionSites';
+import { ProjectDriver } from '../../support/projectDriver';
+
+const EVERYWHERE = { minE: -1e7, minN: -1e7, maxE: 1e7, maxN: 1e7 };
+
+async function readFigures({ store, projectId }) {
+  const { figures, readFigure } = await listProjectGeometry(store, projectId);
+  return Promise.all(figures.map(readFigure));
+}
+
+async function listExportedNames(driver) {
+  const points = await driver.store.getPoints(driver.projectId);
+  const figures = (await readFigures(driver)).filter(({ isStale }) => !isStale);
+  const selection = { points: points.all, projectPoints: points, figures, outputSource: null };
+  const contents = completeJob(
+    collectContents({ ...selection, reports: new Map(), units: METRIC_UNITS }),
+  );
+  return [...contents.points, ...contents.figures.flatMap(({ stations }) => stations)].map(
+    ({ name }) => name,
+  );
+}
+
+function addInverse(driver, e) {
+  const [from, to] = [0, 10].map((n) => ({ e: String(e), n: String(n) }));
+  return driver.addCalculation('inverse', { from, to });
+}
+
+test('every linked station of the sample is where its point or output is, and is exported once', async () => {
+  const contents = await buildSampleProject(0);
+  const stations = contents.calculations.flatMap(({ result: { geometry, report } }) =>
+    geometry.stations.flatMap((station) => {
+      const { pointId, outputKey } = station;
+      const source = pointId
+        ? contents.points.find(({ id }) => id === pointId)
+        : report.points.find(({ key }) => key === outputKey);
+      return (pointId ?? outputKey) ? { station, source } : [];
+    }),
+  );
+  expect(stations.length).toBeGreaterThan(80);
+  for (const { station, source } of stations)
+    expect(Math.hypot(station.e - source.e, station.n - source.n)).toBeLessThan(1e-6);
+
+  const names = await listExportedNames(await ProjectDriver.restore(contents));
+  for (const { name } of contents.points)
+    expect(names.filter((other) => other === name)).toEqual([name]);
+  expect(names.filter((name) => /^CH[46]0\b(?!-)/.test(name))).toEqual(['CH40', 'CH60']);
+});
+
+test('version 1 results open with the geometry that computing them again gives', async () => {
+  const bytes = new Uint8Array(
+    gunzipSync(readFileSync('test/fixtures/upgrade/version-1.jsonl.gz')),
+  );
+  const driver = await ProjectDriver.restore(parseBackupFile(bytes).projects[0]);
+  await driver.restartApp();
+  const formatVertex = ({ e, n, bulge = 0 }) =>
+    [e, n, bulge].map((value) => value.toFixed(4)).join();
+  const formatLines = (lines = []) =>
+    lines
+      .map(({ kind, vertices, isClosed }) => `${kind} ${isClosed} ${vertices.map(formatVertex)}`)
+      .sort();
+  const summarizeGeometry = async ({ id, name }) => {
+    const { lines, stations, relief } = await driver.store.getGeometry(id);
+    return {
+      name,
+      lines: formatLines(lines),
+      stations: stations
+        .map((station) => `${formatVertex(station)} ${station.pointId} ${station.outputKey}`)
+        .sort(),
+      relief: [relief?.edges, relief?.breaklines, relief?.contours].map(formatLines),
+      levels: relief?.contours.map(({ level }) => level),
+      depthBands: relief?.depthBands,
+    };
+  };
+  const figures = (await readFigures(driver)).filter(({ calculationType }) => calculationType);
+  expect(figures.length).toBeGreaterThan(18);
+  const migratedGeometries = await Promise.all(figures.map(summarizeGeometry));
+  for (const [index, figure] of figures.entries()) {
+    await driver.recalculate(figure.id);
+    expect(migratedGeometries[index]).toEqual(await summarizeGeometry(figure));
+  }
+});
+
+test('a renamed point renames its stations, and a deleted one is neither drawn nor exported', async () => {
+  const { driver, radiationId } = await buildShotSite();
+  await driver.editPoint('S1', { name: 'Gate' });
+  await driver.deletePoint('S2');
+  const listStationNames = async () =>
+    [
+      ...new Set(
+        (await readFigures(driver)).flatMap(({ geometry }) =>
+          geometry.stations.map(({ name }) => name),
+        ),
+      ),
+    ].sort();
+  expect(await listStationNames()).toEqual(['CP1', 'Gate', 'S3']);
+  expect(await listExportedNames(driver)).toEqual(['CP1', 'Gate', 'S3']);
+  expect((await driver.store.getGeometry(radiationId)).lines[0].vertices[0]).toEqual({
+    e: 1000,
+    n: 1000,
+    z: 50,
+  });
+
+  for (const name of ['Gate', 'S3']) await driver.deletePoint(name);
+  expect(await listExportedNames(driver)).toEqual(['CP1']);
+  await driver.restoreRecords('S2');
+  expect(await listStationNames()).toEqual(['CP1', 'S2']);
+});
+
+test('a view decodes only the geometry in it, and no draft or report', async () => {
+  const driver = await ProjectDriver.create();
+  for (const e of [0, 500, 1000]) await addInverse(driver, e);
+  await driver.restartApp();
+  const decodeRow = jest.spyOn(RecordReader.prototype, 'decodeRow');
+  const geometry = await listProjectGeometry(driver.store, driver.projectId);
+  const { parts } = await geometry.readView({ minE: 400, minN: 0, maxE: 600, maxN: 10 }, 1e4);
+  const tables = decodeRow.mock.calls.map(([table]) => table);
+  decodeRow.mockRestore();
+  expect(parts.map(({ figure }) => figure.bounds.minE)).toEqual([500]);
+  expect(tables.filter((table) => /geometries|drafts|results/.test(table))).toEqual(['geometries']);
+});
+
+test('only the latest working figures are shown, unless the user shows others', async () => {
+  const { driver, areaId, radiationId } = await buildShotSite();
+  const inverseIds = [];
+  for (const e of [1, 2, 3]) {
+    jest.spyOn(Date, 'now').mockReturnValue(2e12 + e);
+    inverseIds.push(await addInverse(driver, e));
+  }
+  jest.restoreAllMocks();
+  const listShownIds = async () => {
+    const { parts } = await (
+      await listProjectGeometry(driver.store, driver.projectId)
+    ).readView(EVERYWHERE, 1e4);
+    return parts.map(({ figure }) => figure.id).sort();
+  };
+  expect(await listShownIds()).toEqual([areaId, ...inverseIds].sort());
+  await driver.store.updateView(driver.projectId, () => ({
+    layerOverrides: [{ figureId: radiationId, name: '', isVisible: true }],
+  }));
+  expect(await listShownIds()).toContain(radiationId);
+});
+
+test('a station that is stored from the map follows its calculation, and the others stay', async () => {
+  const driver = await ProjectDriver.create();
+  await driver.addPoint('CP1', 0, 0);
+  const legs = ['90', '0'].map((bearing) => ({ bearing, distance: '100' }));
+  await driver.addCalculation('traverse', {
+    start: await driver.linkPoint('CP1'),
+    legs,
+    closeOnStart: false,
+  });
+  const { parts } = await (
+    await listProjectGeometry(driver.store, driver.projectId)
+  ).readView(EVERYWHERE, 1e4);
+  const [pick] = findPicks([], parts, { position: { e: 99, n: 1 }, scale: 4, disabledSnaps: [] });
+  await driver.writeChanges(await planPickStorage(driver.store, driver.projectId, 'id', pick));
+  expect(await listExportedNames(driver)).toEqual(['CP1', 'T1', 'T2']);
+  await driver.editPoint('CP1', { e: 2 });
+  expect((await driver.listPositions()).T1).toEqual([102, 0, null]);
+  await driver.deletePoint('T1');
+  expect(await listExportedNames(driver)).toEqual(['CP1', 'T2']);
+});
