@@ -1,13 +1,15 @@
+import { buildWorkbook, SITE_SHEETS } from '../support/archiveSamples';
 import { expectAccessible } from '../support/browser/accessibility';
 import {
   clickButton,
+  clickRow,
   createProject,
   fillFields,
   getDialog,
   leaveScreen,
   selectMenuItem,
 } from '../support/browser/app';
-import { exportCsvRecords } from '../support/browser/exportSteps';
+import { exportCsvRecords, exportFormat } from '../support/browser/exportSteps';
 import { expect, test } from '../support/browser/fixtures';
 import { chooseImportFile, getAnswer } from '../support/browser/importSteps';
 import { openProject } from '../support/browser/restoreProjects';
@@ -49,7 +51,7 @@ test('a clean file takes two taps, and Undo also restores the coordinate system'
   await expect(page.getByText('Automatic UTM · m')).toBeVisible();
 });
 
-test('the encoding, axis order and duplicates are asked, and the order is remembered', async ({
+test('the encoding, axis order and duplicates are asked, and the last order is only suggested', async ({
   page,
 }) => {
   await openImport(page);
@@ -66,14 +68,18 @@ test('the encoding, axis order and duplicates are asked, and the order is rememb
   await expect(page.getByText('Line 3: 8;x;1;2')).toBeVisible();
   await getAnswer(page, 'Replace').click();
   await expectAccessible(page);
-  await leaveScreen(page, 'Import');
+  await clickButton(page, 'Import');
+  await expect(getDialog(page).getByText('CP1').first()).toBeVisible();
+  await leaveScreen(page, 'Import and update');
   await expect(page.getByText('Imported 2 points')).toBeVisible();
 
   await selectMenuItem(page, 'Project menu', 'Import');
   await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
   await page.evaluate(() => navigator.clipboard.writeText('9\t20508500.0\t1097000.0\t100'));
   await clickButton(page, 'Paste');
-  await expect(getAnswer(page, 'Northing first')).toBeChecked();
+  await expect(getAnswer(page, 'Northing first')).toContainText('As in your last import');
+  await expect(getAnswer(page, 'Northing first')).not.toBeChecked();
+  await getAnswer(page, 'Northing first').click();
   await clickButton(page, 'Change Unit');
   await getAnswer(page, 'International feet').click();
   await expect(page.getByText('Ready to import')).toBeVisible();
@@ -103,6 +109,24 @@ test('layers open on the map, and can be renamed, deleted and restored', async (
   await clickButton(page, 'Undo');
   await expect(page.getByText('Formation', { exact: true })).toBeVisible();
   await expectAccessible(page);
+});
+
+test("a workbook's other columns become attributes, which can be edited and exported", async ({ page }) => {
+  await openImport(page);
+  await chooseImportFile(page, 'drainage.xlsx', Buffer.from(buildWorkbook(SITE_SHEETS)));
+  await getAnswer(page, 'Manholes').click();
+  await getAnswer(page, 'Cover level').click();
+  await expect(page.getByRole('button', { name: 'Use of Invert level: Attribute' })).toBeVisible();
+  await expect(page.getByText('Ready to import')).toBeVisible();
+  await expectAccessible(page);
+  await leaveScreen(page, 'Import');
+
+  await clickRow(page, 'MH1');
+  await fillFields(page, { 'Attribute Invert level': '22.40', 'Attribute Pipe': '' });
+  await leaveScreen(page, 'Save');
+  await page.goto('/project/site/export');
+  const lines = (await exportFormat(page, 'Full CSV')).text.trim().split('\r\n');
+  expect(lines.map((line) => line.split(',').slice(-2))).toEqual([['Invert level', 'Pipe'], ['', ''], ['22.40', ''], ['22.96', '225 PVC']]);
 });
 
 /** Runs in the page, so that the click lands between two slices of the job at any CPU speed. */

@@ -4,6 +4,7 @@ import { findCalculator } from '@/calculators/registry';
 import { completeJob } from '@/core/job';
 import { createProjectGrid } from '@/domain/geodesy/createProjectGrid';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
+import { loadPrj } from '@/formats/export/shapefile/writePrj';
 import { writeExport } from '@/formats/export/writeExport';
 import { METRIC_UNITS } from '@/quantities/units';
 import { createPagedPoints } from '@/storage/points/pagedPoints';
@@ -208,12 +209,14 @@ export async function prepareExport(
     projectPoints = points,
     outputSource = null,
     dxfOptions,
+    shouldNumberPoints,
     ...selection
   },
 ) {
   const grid = await loadProjectGrid(project.georeference);
   const pointList = createPagedPoints([projectPoints]).list;
   const calculations = [...figures, outputSource].filter((record) => record?.result);
+  const prj = writerId === 'shapefile' ? await loadPrj(project, grid) : undefined;
   return () =>
     writeExport(
       writerId,
@@ -228,6 +231,8 @@ export async function prepareExport(
       {
         project,
         grid,
+        prj,
+        shouldNumberPoints,
         time: RECORD_TIME,
         dxfOptions: { hasLabels: true, hasFaces: true, ...dxfOptions },
       },

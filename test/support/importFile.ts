@@ -1,6 +1,7 @@
 import { planImport } from '@/application/import/planImport';
+import { wrapBytes } from '@/core/byteSource';
 import { completeJob } from '@/core/job';
-import { readImportFile } from '@/formats/import/readImportFile';
+import { readImportFile, readImportSource } from '@/formats/import/readImportFile';
 import { getNameKey } from '@/model/pointNames';
 
 import { buildProject, RECORD_TIME } from './records';
@@ -8,6 +9,11 @@ import { buildProject, RECORD_TIME } from './records';
 /** Reads text, as a UTF-8 file, or bytes. */
 export function readFile(content, options = {}) {
   return completeJob(readImportFile(new Uint8Array(Buffer.from(content)), options));
+}
+
+/** Like `readFile`, through the asynchronous entry point that also reads workbooks. */
+export function readSource(content, options = {}) {
+  return readImportSource(wrapBytes(new Uint8Array(Buffer.from(content))), options);
 }
 
 /** Like `readFile`, but throws unless the file can be imported. */
@@ -29,7 +35,14 @@ export function countContents({ bytes, encoding }) {
 /** Reads `content` and plans its import into a project with the given values and `points`. */
 export function planFile(
   content,
-  { project = {}, points = [], datasets = [], readOptions = {}, ...answers } = {},
+  {
+    project = {},
+    points = [],
+    datasets = [],
+    readOptions = {},
+    contents = readContents(content, readOptions),
+    ...answers
+  } = {},
 ) {
   const pointsByName = new Map(points.map((point) => [getNameKey(point.name), point]));
   const reader = {
@@ -45,7 +58,7 @@ export function planFile(
   return planImport(reader, {
     projectId: project.id ?? 'site',
     fileName: 'site.dat',
-    contents: readContents(content, readOptions),
+    contents,
     answers: { readOptions, ...answers },
     time: RECORD_TIME,
   });

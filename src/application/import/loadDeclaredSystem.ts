@@ -6,6 +6,8 @@ import { listEquivalentSystems, parseDefinition } from '@/domain/geodesy/parseDe
 import { parseUtmZone } from '@/domain/geodesy/utmZone';
 import type { CoordinateSystem } from '@/model/georeference';
 
+import { isSystemSet } from './importSettings';
+
 /** A `.prj` has no EPSG code. Recognising the project's own system keeps its coordinates exact. */
 async function loadWktSystem(
   wkt: string,
@@ -20,11 +22,11 @@ async function loadWktSystem(
   const system = outcome.value;
   if (zone && system.metresPerUnit === 1) return { kind: 'utm', zone };
   const listedSystems = system.epsgCode === null ? await listEquivalentSystems(system) : [];
-  return (
-    listedSystems.find((listedSystem) => isSameSystem(listedSystem, projectSystem)) ??
-    listedSystems.at(0) ??
-    system
-  );
+  const candidates = [...listedSystems, system];
+  const match = candidates.find((candidate) => isSameSystem(candidate, projectSystem));
+  // A datum that is spelled in an unknown way can still be the project's, so the user is asked.
+  const isUnknown = candidates[0].epsgCode === null && system.datumShifts.length === 0;
+  return match ?? (isUnknown && isSystemSet(projectSystem) ? null : candidates[0]);
 }
 
 /** Resolves `FileContents.declaredSystem`; null when the app does not know the system. */

@@ -88,7 +88,14 @@ function FormatList({ scope }: { scope: ExportScope }): ReactElement {
         })}
       </Column>
       {openFormat && (
-        <ExportSheet scope={scope} format={openFormat} onClose={() => setOpenFormat(null)} />
+        <ExportSheet
+          scope={scope}
+          format={openFormat}
+          onChooseFormat={(formatId) =>
+            setOpenFormat(EXPORT_FORMATS.find(({ id }) => id === formatId) ?? null)
+          }
+          onClose={() => setOpenFormat(null)}
+        />
       )}
     </>
   );

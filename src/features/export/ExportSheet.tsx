@@ -27,6 +27,7 @@ import { usePreparedFile } from './usePreparedFile';
 interface ExportSheetProps {
   scope: ExportScope;
   format: ExportFormat;
+  onChooseFormat: (formatId: ExportFormat['id']) => void;
   onClose: () => void;
 }
 
@@ -37,7 +38,12 @@ const PROGRESS_STYLE = { position: 'absolute', top: -SPACING.md, left: 0, right:
 const MIN_BULK_ITEM_COUNT = 3;
 
 /** Chooses the contents of one file, and shows what its format cannot hold before it is shared. */
-export function ExportSheet({ scope, format, onClose }: ExportSheetProps): ReactElement {
+export function ExportSheet({
+  scope,
+  format,
+  onChooseFormat,
+  onClose,
+}: ExportSheetProps): ReactElement {
   const store = useStore();
   const project = useCurrentProject();
   const settings = useSettings();
@@ -49,10 +55,32 @@ export function ExportSheet({ scope, format, onClose }: ExportSheetProps): React
     scope.isSelection ? allItems.filter(({ kind }) => kind !== 'points').map(({ id }) => id) : [],
   );
   const [dxfOptions, setDxfOptions] = useState<DxfOptions>({ hasLabels: true, hasFaces: true });
+  const [shouldNumberPoints, setShouldNumberPoints] = useState(false);
   const request = useMemo(() => {
     const items = allItems.filter(({ id }) => !excludedIds.includes(id));
-    return { store, project, settings, readAsset, scope, format, items, dxfOptions };
-  }, [store, project, settings, readAsset, scope, format, allItems, excludedIds, dxfOptions]);
+    return {
+      store,
+      project,
+      settings,
+      readAsset,
+      scope,
+      format,
+      items,
+      dxfOptions,
+      shouldNumberPoints,
+    };
+  }, [
+    store,
+    project,
+    settings,
+    readAsset,
+    scope,
+    format,
+    allItems,
+    excludedIds,
+    dxfOptions,
+    shouldNumberPoints,
+  ]);
   const { outcome, isPreparing, progress } = usePreparedFile(request);
 
   const failure =
@@ -61,6 +89,7 @@ export function ExportSheet({ scope, format, onClose }: ExportSheetProps): React
     formatRichText(message, displayFormat),
   );
   const hasSurface = request.items.some(({ figure }) => figure?.dataset?.kind === 'surface');
+  const hasFormulaText = outcome?.ok && outcome.warnings.some(({ code }) => code === 'formulaText');
   const toggleItem = (id: string): void =>
     setExcludedIds((ids) =>
       ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id],
@@ -103,6 +132,9 @@ export function ExportSheet({ scope, format, onClose }: ExportSheetProps): React
           message={limitations.join('\n\n')}
         />
       )}
+      {hasFormulaText && (
+        <Button label={t('Use the full CSV instead')} onPress={() => onChooseFormat('fullCsv')} />
+      )}
       {allItems.length >= MIN_BULK_ITEM_COUNT && (
         <Button
           label={request.items.length > 0 ? t('Clear all') : t('Select all')}
@@ -122,6 +154,14 @@ export function ExportSheet({ scope, format, onClose }: ExportSheetProps): React
           />
         ))}
       </Column>
+      {(format.id === 'pnezd' || format.id === 'penzd') && (
+        <Toggle
+          label={t('Number the points')}
+          hint={t('Civil 3D takes only whole numbers. Each name goes after its code.')}
+          value={shouldNumberPoints}
+          onChange={setShouldNumberPoints}
+        />
+      )}
       {format.id === 'dxf' && (
         <Toggle
           label={t('Point labels')}

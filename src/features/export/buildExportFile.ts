@@ -3,6 +3,7 @@ import { createSuccess, type Outcome, requireValue } from '@/core/outcome';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 import { createCalculationPdf, createProjectPdf, type PdfRequest } from '@/features/pdf/pdfFiles';
 import type { DxfOptions } from '@/formats/export/exportRequest';
+import { loadPrj } from '@/formats/export/shapefile/writePrj';
 import { writeExport } from '@/formats/export/writeExport';
 import { buildFileName } from '@/formats/fileName';
 import type { SurveyPoint } from '@/model/point';
@@ -19,6 +20,7 @@ export interface FileRequest extends Omit<PdfRequest, 'jobOptions'> {
   /** The included items. */
   items: readonly ExportItem[];
   dxfOptions: DxfOptions;
+  shouldNumberPoints: boolean;
 }
 
 function listIncludedPoints({ items, scope }: FileRequest): readonly SurveyPoint[] {
@@ -60,7 +62,7 @@ export async function buildExportFile(
   request: FileRequest,
   jobOptions: JobOptions,
 ): Promise<Outcome<OutputFile>> {
-  const { scope, format, items, project, dxfOptions } = request;
+  const { scope, format, items, project, dxfOptions, shouldNumberPoints } = request;
   if (format.id === 'pdf') return createSuccess(await buildPdf(request, jobOptions));
   const [grid, figures] = await Promise.all([
     loadProjectGrid(project.georeference),
@@ -73,6 +75,7 @@ export async function buildExportFile(
   const reports = new Map(
     scope.currentCalculations.flatMap(({ id, result }) => (result ? [[id, result.report]] : [])),
   );
+  const prj = format.id === 'shapefile' ? await loadPrj(project, grid) : undefined;
   const time = Date.now();
   const selection = {
     points: listIncludedPoints(request),
@@ -82,7 +85,7 @@ export async function buildExportFile(
     reports,
   };
   const outcome = await runJob(
-    writeExport(format.id, selection, { project, grid, dxfOptions, time }),
+    writeExport(format.id, selection, { project, grid, dxfOptions, shouldNumberPoints, prj, time }),
     jobOptions,
   );
   if (!outcome.ok) return outcome;

@@ -5,6 +5,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Mountain from 'lucide-react-native/icons/mountain';
 import Navigation from 'lucide-react-native/icons/navigation';
+import Shapes from 'lucide-react-native/icons/shapes';
 import Table from 'lucide-react-native/icons/table';
 
 import { type Label, msg } from '@/core/message';
@@ -85,6 +86,16 @@ export const EXPORT_FORMATS: readonly ExportFormat[] = [
     fileType: 'survey',
     extension: 'xml',
     mimeType: 'application/xml',
+  },
+  {
+    id: 'shapefile',
+    label: msg('Shapefile'),
+    purpose: msg('Grid coordinates and attributes for GIS, in a zip'),
+    icon: Shapes,
+    contentKind: 'geometry',
+    fileType: 'shapefile',
+    extension: 'zip',
+    mimeType: 'application/zip',
   },
   {
     id: 'kml',

@@ -38,7 +38,9 @@ export function FileSettings({
       question: t('Which coordinate system is it on?'),
       hint: contents.declaredSystem
         ? t('The file says "{declaredSystem}", which the app does not recognise.', {
-            declaredSystem: contents.declaredSystem,
+            // WKT starts with its quoted name.
+            declaredSystem:
+              /\["([^"]*)/.exec(contents.declaredSystem)?.[1] ?? contents.declaredSystem,
           })
         : t('The project has none yet, and will use this one.'),
       options: listSystemOptions(props, projectSystem, () => setIsPicking(true)),

@@ -92,7 +92,7 @@ export function ImportScreen(): ReactElement {
         )}
       >
         <Text variant="strongLabel" align="center">
-          {t('CSV · TXT · DXF · LandXML\nGeoJSON · KML · KMZ · GPX')}
+          {t('CSV · TXT · Excel · DXF · LandXML\nShapefile · GeoJSON · KML · KMZ · GPX')}
         </Text>
         <Text variant="label" align="center">
           {t('Up to 200,000 points and 50 MB, or 200 MB of DXF')}

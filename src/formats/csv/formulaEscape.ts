@@ -1,3 +1,6 @@
+/** Text that a spreadsheet evaluates. A signed number is only a number. */
+export const FORMULA_START = /^(?![+-]\d+(\.\d+)?$)[=+\-@]/;
+
 // Leading apostrophes are part of the pattern so that escaping is injective: `'=1` becomes `''=1`.
 const FORMULA_PATTERN = /^'*[=+\-@\t\r]/;
 

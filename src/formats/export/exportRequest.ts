@@ -8,6 +8,8 @@ import type { Polyline } from '@/model/geometry';
 import type { SurveyPoint } from '@/model/point';
 import type { Project } from '@/model/project';
 
+import type { Prj } from './shapefile/writePrj';
+
 export interface ExportPoint extends SurveyPoint {
   /** Those of the calculations that the point follows. */
   warnings?: string[];
@@ -46,12 +48,16 @@ export interface ExportRequest extends ExportContents {
   project: Pick<Project, 'name' | 'units' | 'georeference'>;
   grid: ProjectGrid;
   dxfOptions: DxfOptions;
+  /** PNEZD and PENZD give each point an integer name, as Civil 3D requires. */
+  shouldNumberPoints?: boolean;
+  /** Required for shapefiles. `loadPrj` is asynchronous, so a job cannot call it. */
+  prj?: Prj;
   /** Milliseconds since the Unix epoch. */
   time: number;
 }
 
 /**
- * Gives the file's text. The warnings say what the format could not hold, and are shown before the
+ * Gives the file's content. The warnings say what the format could not hold, and are shown before the
  * file is shared. It fails when the file would be empty.
  */
-export type ExportJob = Job<Outcome<string>>;
+export type ExportJob<Content = string> = Job<Outcome<Content>>;

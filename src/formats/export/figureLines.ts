@@ -1,7 +1,12 @@
+import type { Job } from '@/core/job';
 import { buildAlignmentPolyline } from '@/domain/alignment/alignmentPolyline';
+import { traceDefaultContours } from '@/domain/surface/contours';
 import type { Polyline } from '@/model/geometry';
+import { formatTrimmed } from '@/quantities/formatNumber';
+import { LENGTH_UNIT_SYMBOLS, METRES_PER_UNIT } from '@/quantities/units';
 
-import type { ExportFigure, ExportLine } from './exportRequest';
+import { EXPORT_DECIMALS } from '../csv/exportNumber';
+import { type ExportFigure, type ExportLine, type ExportRequest } from './exportRequest';
 
 /** Metres between an arc and its chords. With the arcs that replace a clothoid, the total is 1 mm. */
 export const CHORD_TOLERANCE = 0.0005;
@@ -23,4 +28,29 @@ export function hasAllElevations({ vertices }: Polyline): boolean {
 
 export function hasPartialElevations(line: Polyline): boolean {
   return !hasAllElevations(line) && line.vertices.some(({ z }) => typeof z === 'number');
+}
+
+/** Whether `line`, flattened to `vertexCount` vertices, is written as a polygon. A closed contour is not. */
+export function enclosesParcel(
+  line: Polyline,
+  vertexCount: number,
+  { surface }: ExportFigure,
+): boolean {
+  return line.isClosed && vertexCount > 3 && !surface;
+}
+
+export function* listContourLines(
+  { name, surface }: ExportFigure,
+  { project }: ExportRequest,
+): Job<ExportLine[]> {
+  if (!surface) return [];
+  const { lengthUnit } = project.units;
+  const unitLength = METRES_PER_UNIT[lengthUnit];
+  const contours = yield* traceDefaultContours(surface, unitLength);
+  return contours.map(({ level, isMajor, vertices, isClosed }) => ({
+    name: `${formatTrimmed(level / unitLength, EXPORT_DECIMALS.length)} ${LENGTH_UNIT_SYMBOLS[lengthUnit]}`,
+    layer: `${name}-CONTOUR-${isMajor ? 'MAJOR' : 'MINOR'}`,
+    vertices: vertices.map(({ e, n }) => ({ e, n, z: level })),
+    isClosed,
+  }));
 }

@@ -4,6 +4,7 @@ import { isPlotted } from '@/model/point';
 import { formatNameList } from '@/quantities/formatText';
 
 import type { ExportContents, ExportFigure, ExportPoint } from './exportRequest';
+import { hasArcs, hasPartialElevations, listPlanLines } from './figureLines';
 import { NON_XML_PATTERN } from './writeXml';
 
 /** One warning that starts with the names of `subjects`, or none when there are no subjects. */
@@ -29,6 +30,28 @@ export function describeProfiles(figures: readonly ExportFigure[]): Warning[] {
   );
 }
 
+/** What a GIS format, which has only straight lines, loses of `figures`. */
+export function describeFlattenedFigures(figures: readonly ExportFigure[]): Warning[] {
+  return [
+    ...describeLimitation(
+      'partialElevations',
+      t('lines that lack some elevations are written in 2D'),
+      figures.filter(({ lines }) => lines.some(hasPartialElevations)),
+    ),
+    ...describeLimitation(
+      'arcs',
+      t('curves become short chords, within 1 mm'),
+      figures.filter((figure) => listPlanLines(figure).some(hasArcs)),
+    ),
+    ...describeLimitation(
+      'contoursOnly',
+      t('contours only. DXF and LandXML hold its triangles'),
+      figures.filter(({ surface }) => surface),
+    ),
+    ...describeProfiles(figures),
+  ];
+}
+
 export function listPointsWithText(points: readonly ExportPoint[], pattern: RegExp): ExportPoint[] {
   return points.filter(
     ({ name, code }) => name.search(pattern) >= 0 || (code ?? '').search(pattern) >= 0,
@@ -48,11 +71,11 @@ export function joinWarnings({ warnings }: { warnings?: string[] }): string | un
 }
 
 /** The outcome of a format that holds grid coordinates. */
-export function createGridOutcome(
+export function createGridOutcome<Content>(
   { points, figures }: ExportContents,
-  text: string,
+  content: Content,
   limitations: Warning[],
-): Outcome<string> {
+): Outcome<Content> {
   if (figures.length === 0 && !points.some(isPlotted)) {
     return createFailure(
       'noGridPosition',
@@ -62,5 +85,5 @@ export function createGridOutcome(
       ),
     );
   }
-  return createSuccess(text, [...describeUnplottedPoints(points), ...limitations]);
+  return createSuccess(content, [...describeUnplottedPoints(points), ...limitations]);
 }

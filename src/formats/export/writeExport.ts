@@ -1,5 +1,6 @@
 import { scaleProgress } from '@/core/job';
 import { msg } from '@/core/message';
+import type { Outcome } from '@/core/outcome';
 import { mapInSlices } from '@/core/slices';
 import { listInstanceLines } from '@/domain/geometry/blocks';
 import { formatNameList } from '@/quantities/formatText';
@@ -12,6 +13,7 @@ import { GPX_FORMAT } from './geographic/gpx';
 import { KML_FORMAT } from './geographic/kml';
 import { writeMapFile } from './geographic/writeMapFile';
 import { writeProjectLandXml } from './landxml/writeProjectLandXml';
+import { writeShapefiles } from './shapefile/writeShapefiles';
 import { writeFullCsv } from './writeFullCsv';
 import { writeInstrumentPoints } from './writeInstrumentPoints';
 
@@ -45,10 +47,11 @@ const WRITERS = {
   pnezd: (request): ExportJob => writeInstrumentPoints(request, 'ne'),
   penzd: (request): ExportJob => writeInstrumentPoints(request, 'en'),
   fullCsv: writeFullCsv,
+  shapefile: writeShapefiles,
   kml: withExpandedBlocks((request) => writeMapFile(request, KML_FORMAT)),
   geoJson: withExpandedBlocks((request) => writeMapFile(request, GEOJSON_FORMAT)),
   gpx: withExpandedBlocks((request) => writeMapFile(request, GPX_FORMAT)),
-} satisfies Record<string, (request: ExportRequest) => ExportJob>;
+} satisfies Record<string, (request: ExportRequest) => ExportJob<string | Uint8Array>>;
 
 export type WriterId = keyof typeof WRITERS;
 
@@ -56,8 +59,12 @@ export function* writeExport(
   writerId: WriterId,
   selection: Omit<ContentsSelection, 'units'>,
   context: Omit<ExportRequest, keyof ExportContents>,
-): ExportJob {
+): ExportJob<string | Uint8Array> {
   const contentsJob = collectContents({ ...selection, units: context.project.units });
   const contents = yield* scaleProgress(contentsJob, 0, 0.05);
-  return yield* scaleProgress(WRITERS[writerId]({ ...context, ...contents }), 0.05, 1);
+  return yield* scaleProgress<Outcome<string | Uint8Array>>(
+    WRITERS[writerId]({ ...context, ...contents }),
+    0.05,
+    1,
+  );
 }

@@ -7,6 +7,7 @@ import { type CsvCell, writeCsvRecords } from '../csv/writeCsv';
 import { FULL_CSV_HEADER } from '../points/ownColumns';
 import { createPointRowBuilder } from '../points/writePointsCsv';
 import { describeCoordinateSystem } from '../referenceNames';
+import { assignAttributeNames, listAttributeValues } from './attributeNames';
 import type { ExportJob, ExportPoint, ExportRequest } from './exportRequest';
 import { describeLimitation, joinWarnings } from './limitations';
 
@@ -31,7 +32,7 @@ function getHeightDatum(
     : grid.getHeightDatumName(heightReference);
 }
 
-/** The columns of the points CSV, then how each point was measured. Lengths are in the project's unit. */
+/** The columns of the points CSV, how each point was measured, then its attributes. Lengths are in the project's unit. */
 export function* writeFullCsv({ points, grid, project: { units } }: ExportRequest): ExportJob {
   const buildPointRow = createPointRowBuilder(grid, units);
   const systemName = describeCoordinateSystem(grid);
@@ -39,7 +40,10 @@ export function* writeFullCsv({ points, grid, project: { units } }: ExportReques
     createNumberCell(metres ?? null, 'length', units);
   const latitudeIndex = FULL_CSV_HEADER.indexOf('latitude');
   const unlocatedPoints: ExportPoint[] = [];
-  const text = yield* writeCsvRecords(FULL_CSV_HEADER, points, (point) => {
+  const columnNames = assignAttributeNames(points, FULL_CSV_HEADER);
+  const attributeNames = [...columnNames.keys()];
+  const header = [...FULL_CSV_HEADER, ...columnNames.values()];
+  const text = yield* writeCsvRecords(header, points, (point) => {
     const { observation } = point;
     const accuracy = observation && grid.getAccuracy(observation);
     const cells = buildPointRow(point);
@@ -61,6 +65,7 @@ export function* writeFullCsv({ points, grid, project: { units } }: ExportReques
       joinWarnings(point) ?? null,
       createLengthCell(observation?.horizontalAccuracy),
       createLengthCell(observation?.verticalAccuracy),
+      ...listAttributeValues(point, attributeNames),
     ];
   });
   return createSuccess(

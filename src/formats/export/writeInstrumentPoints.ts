@@ -2,10 +2,12 @@ import Papa from 'papaparse';
 
 import { t } from '@/core/message';
 import { mapInSlices } from '@/core/slices';
-import { isPlotted } from '@/model/point';
+import { computeMaximum } from '@/core/statistics';
+import { isPlotted, type PlottedPoint } from '@/model/point';
 import { type AxisOrder, orderAxes } from '@/quantities/units';
 
 import { formatExportNumber } from '../csv/exportNumber';
+import { FORMULA_START } from '../csv/formulaEscape';
 import { NON_ASCII_PATTERN } from '../csv/writeCsv';
 import type { ExportJob, ExportRequest } from './exportRequest';
 import { createGridOutcome, describeLimitation, listPointsWithText } from './limitations';
@@ -17,14 +19,30 @@ function encodeText(text: string): string {
   return NEEDS_QUOTES_PATTERN.test(text) ? Papa.unparse([[text]]) : text;
 }
 
+/** Whether Civil 3D accepts `name` as a point number. */
+function isPointNumber(name: string): boolean {
+  return /^[1-9]\d{0,8}$/.test(name);
+}
+
+/** Numbers that are already names stay. The others continue from the highest, with the name after the code. */
+function numberPoints(points: readonly PlottedPoint[]): PlottedPoint[] {
+  let lastNumber = computeMaximum(points, ({ name }) => (isPointNumber(name) ? Number(name) : 0));
+  return points.map((point) =>
+    isPointNumber(point.name)
+      ? point
+      : { ...point, name: String(++lastNumber), code: `${point.code ?? ''} ${point.name}`.trim() },
+  );
+}
+
 /** PNEZD or PENZD in the project's unit: no header, no byte order mark and no formula escapes. */
 export function* writeInstrumentPoints(
-  { points, project: { units } }: ExportRequest,
+  { points, project: { units }, shouldNumberPoints }: ExportRequest,
   axisOrder: AxisOrder,
 ): ExportJob {
-  const plotted = points.filter(isPlotted);
+  const namedPoints = points.filter(isPlotted);
+  const writtenPoints = shouldNumberPoints ? numberPoints(namedPoints) : namedPoints;
   const formatLength = (metres: number): string => formatExportNumber(metres, 'length', units);
-  const rows = yield* mapInSlices(plotted, ({ name, code, e, n, z }) => {
+  const rows = yield* mapInSlices(writtenPoints, ({ name, code, e, n, z }) => {
     const [first, second] = orderAxes(axisOrder, formatLength(e), formatLength(n));
     const elevation = z === null ? '' : formatLength(z);
     // `join` gives a flat string; a template would keep each of its parts alive.
@@ -34,19 +52,26 @@ export function* writeInstrumentPoints(
     ...describeLimitation(
       'noElevation',
       t('no elevation. Some software reads the empty field as zero'),
-      plotted.filter(({ z }) => z === null),
+      writtenPoints.filter(({ z }) => z === null),
     ),
     ...describeLimitation(
       'quotedText',
       t(
         'the name or code has a comma, line break or opening quote, so it is put in quotes. Some instruments misread that',
       ),
-      listPointsWithText(plotted, NEEDS_QUOTES_PATTERN),
+      listPointsWithText(writtenPoints, NEEDS_QUOTES_PATTERN),
+    ),
+    ...describeLimitation(
+      'formulaText',
+      t(
+        'a spreadsheet would run the name or code as a formula. The full CSV is safe to open there',
+      ),
+      listPointsWithText(writtenPoints, FORMULA_START),
     ),
     ...describeLimitation(
       'nonAsciiText',
       t('accents and symbols are written as UTF-8, which older instruments garble'),
-      listPointsWithText(plotted, NON_ASCII_PATTERN),
+      listPointsWithText(writtenPoints, NON_ASCII_PATTERN),
     ),
     ...describeLimitation(
       'lostWarnings',

@@ -13,13 +13,22 @@ import {
 } from '../table/cellValues';
 import { inferLabels } from '../table/inferColumns';
 import type { HeaderCell } from '../table/parseHeaderCell';
-import { profileColumns, sampleTable, summarizeColumns } from '../table/profileColumns';
+import {
+  type ColumnProfile,
+  profileColumns,
+  sampleTable,
+  summarizeColumns,
+} from '../table/profileColumns';
 import {
   MAX_COLUMN_COUNT,
   SHOWN_ROW_COUNT,
   type TableLayout,
   type TableOptions,
 } from '../table/tableLayout';
+
+/** What this app's own files record about a point besides its attributes. */
+const OWN_PROPERTIES = ['timestamp', 'figure'];
+const MAX_HEIGHT_ROUNDING = 1e-4;
 
 /** The attributes of `points` as a table. A name that one point has twice gets two columns. */
 function tabulateAttributes(points: readonly FilePoint[]): { header: string[]; rows: string[][] } {
@@ -83,10 +92,21 @@ export function* applyAttributeRoles(
   const { columns } = inference;
   const heightColumn = columns.height === undefined ? undefined : profiles[columns.height];
   const { separator, ambiguousNumber } = inferDecimalSeparator(heightColumn?.texts ?? []);
+  const repeatsHeight = ({ cell, index }: ColumnProfile): boolean =>
+    cell?.meaning === 'height' &&
+    contents.points.every(
+      ({ height }, rowIndex) =>
+        Math.abs(Number(getCell(rows[rowIndex], index)) - (height ?? 0)) < MAX_HEIGHT_ROUNDING,
+    );
+  const redundantIndices = profiles
+    .filter((column) =>
+      isLabelled ? OWN_PROPERTIES.includes(column.header) : hasHeights && repeatsHeight(column),
+    )
+    .map(({ index }) => index);
   const layout: TableLayout = {
     columns,
     choices: inference.choices.filter(({ subject }) => subject !== 'height' || !hasHeights),
-    summaries: summarizeColumns(profiles, columns, options.ignoredIndices),
+    summaries: summarizeColumns(profiles, columns, options.ignoredIndices ?? redundantIndices),
     header,
     sampleRows: sample.slice(0, SHOWN_ROW_COUNT),
     decimalSeparator: options.decimalSeparator ?? separator,

@@ -4,6 +4,8 @@ import { computeBearing, computeDistance, computePolarPoint } from '@/domain/geo
 import { computeBulge } from '@/domain/geometry/polyline';
 import { type Polyline, type SpatialPoint, type Vertex } from '@/model/geometry';
 
+import { isCoordinate } from '../import/limits';
+import { parseDecimal } from '../import/parseDecimal';
 import { findChild, listElements, type XmlElement } from '../xml/element';
 import { readTurnSign } from './alignmentElements';
 import {
@@ -78,6 +80,22 @@ function isJoined(first: Vertex | undefined, second: Vertex): boolean {
   return first !== undefined && computeDistance(first, second) <= MAX_JOIN_GAP;
 }
 
+function closePath(path: Vertex[]): Polyline {
+  const isClosed = path.length > 2 && isJoined(path.at(-1), path[0]);
+  return { vertices: isClosed ? path.slice(0, -1) : path, isClosed };
+}
+
+/** A breakline, boundary or contour in the source data of a surface. */
+export function readSourceLine(source: XmlElement, document: LandXmlDocument): Polyline {
+  const level = parseDecimal(source.attributes.elev) * document.metresPerUnit;
+  const references = findChild(source, 'PntRefList3D') ?? findChild(source, 'PntRefList2D');
+  const vertices = references ? readChain(references, document) : readPointList(source, document);
+  const path = isCoordinate(level) ? vertices.map((vertex) => ({ ...vertex, z: level })) : vertices;
+  if (path.length < 2) throw new LandXmlError(msg('A line needs at least two points'));
+  const polyline = closePath(path);
+  return { ...polyline, isClosed: polyline.isClosed || source.name === 'Boundary' };
+}
+
 /** The `CoordGeom` of a parcel or plan feature. A gap between elements starts a new polyline. */
 export function readPolylines(source: XmlElement, document: LandXmlDocument): Polyline[] {
   const paths: Vertex[][] = [];
@@ -91,12 +109,7 @@ export function readPolylines(source: XmlElement, document: LandXmlDocument): Po
       path.push(vertex);
     }
   }
-  const polylines = paths
-    .filter((path) => path.length > 1)
-    .map((path) => {
-      const isClosed = path.length > 2 && isJoined(path.at(-1), path[0]);
-      return { vertices: isClosed ? path.slice(0, -1) : path, isClosed };
-    });
+  const polylines = paths.filter((path) => path.length > 1).map(closePath);
   if (polylines.length === 0) throw new LandXmlError(msg('It has no lines or curves'));
   return polylines;
 }

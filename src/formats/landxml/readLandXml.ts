@@ -6,7 +6,7 @@ import { findChild, listDescendants, listElements, type XmlElement } from '../xm
 import { createXmlReader, requireSuccess } from '../xml/xmlFile';
 import { readAlignments } from './alignmentReader';
 import { type LandXmlDocument, LandXmlError, parseLandXml, readPoint } from './document';
-import { readPolylines } from './lineworkReader';
+import { readPolylines, readSourceLine } from './lineworkReader';
 import { readSurface } from './surfaceReader';
 
 const POINTS_PER_STEP = 500;
@@ -89,11 +89,40 @@ function addAlignments(contents: FileContents, document: LandXmlDocument): void 
   });
 }
 
+/** The breaklines, boundaries and contours from which the surface `element` was built become lines. */
+function* addSourceLines(
+  contents: FileContents,
+  element: XmlElement,
+  surfaceName: string,
+  document: LandXmlDocument,
+): Job<void> {
+  for (const source of listElements(element, 'SourceData').flatMap(({ children }) => children)) {
+    const isLinework = ['Breaklines', 'Boundaries', 'Contours'].includes(source.name);
+    for (const line of isLinework ? source.children.filter(({ name }) => name !== 'Feature') : []) {
+      yield 0;
+      try {
+        contents.lines.push({
+          name: line.attributes.name ?? '',
+          layer: `${surfaceName} ${source.name}`,
+          ...readSourceLine(line, document),
+        });
+      } catch (error) {
+        reportError(contents, line, error);
+      }
+    }
+  }
+}
+
 function* addSurfaces(contents: FileContents, document: LandXmlDocument): Job<void> {
   const elements = listElements(document.root, 'Surfaces', 'Surface');
   contents.surfaceCount = elements.length;
   for (const [index, element] of elements.entries()) {
     const name = element.attributes.name || t('Surface {number}', { number: index + 1 });
+    yield* scaleProgress(
+      addSourceLines(contents, element, name, document),
+      index / elements.length,
+      index / elements.length,
+    );
     try {
       const job = readSurface(element, document);
       const share = 1 / elements.length;

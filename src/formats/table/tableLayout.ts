@@ -121,7 +121,7 @@ export const SHOWN_ROW_COUNT = 3;
  * previous column of `use` when both are coordinates, so E and N swap in one step.
  */
 export function assignColumn(
-  { columns }: Pick<TableLayout, 'columns'>,
+  { columns, summaries }: TableLayout,
   options: TableOptions,
   index: number,
   use: MainRole | 'attribute' | 'unused',
@@ -141,7 +141,9 @@ export function assignColumn(
       assignments[previousRole] = columns[use] ?? null;
     assignments[use] = index;
   }
-  const ignoredIndices = (options.ignoredIndices ?? []).filter((other) => other !== index);
+  const ignoredIndices = summaries.flatMap((summary, other) =>
+    summary.use === 'unused' && other !== index ? other : [],
+  );
   if (use === 'unused') ignoredIndices.push(index);
   return { assignments, ignoredIndices };
 }

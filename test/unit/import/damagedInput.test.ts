@@ -1,11 +1,24 @@
 import fc from 'fast-check';
+import { unzipSync } from 'fflate';
 
+import { listTableSlots } from '@/calculators/core/tableSlots';
+import { findCalculator } from '@/calculators/registry';
+import { ImportError } from '@/formats/import/fileContents';
+import { fillRows } from '@/formats/paste/fillRows';
+import { readPastedRows } from '@/formats/paste/readPastedRows';
 import { datasetPayloadSchema } from '@/model/dataset';
 import { pointSchema } from '@/model/point';
 import { getNameKey } from '@/model/pointNames';
 
-import { planFile, readContents, readFile } from '../../support/importFile';
+import {
+  buildWorkbook,
+  readGdalShapefiles,
+  SITE_SHEETS,
+  zipEntries,
+} from '../../support/archiveSamples';
+import { planFile, readContents, readSource } from '../../support/importFile';
 import { SAMPLE_FILES } from '../../support/importSamples';
+import { METRIC_ENTRY_FORMAT } from '../../support/runCalculator';
 
 const TOKENS = [
   '',
@@ -27,14 +40,30 @@ const TOKENS = [
   '\0',
 ];
 
+const RUN_OPTIONS = { seed: 6, numRuns: Number(process.env.MUTATION_RUN_COUNT ?? 200) };
+
+function mutateBytes(bytes) {
+  const edit = fc.tuple(fc.noBias(fc.nat(bytes.length - 1)), fc.nat(3), fc.constantFrom(...TOKENS));
+  const applyEdit = (text, [index, deleteCount, token]) =>
+    text.slice(0, index) + token + text.slice(index + deleteCount);
+  return fc
+    .array(edit, { minLength: 1, maxLength: 3 })
+    .map((edits) =>
+      Buffer.from(edits.reduce(applyEdit, Buffer.from(bytes).toString('latin1')), 'latin1'),
+    );
+}
+
 /** A file is either refused with a reason, or planned as records that storage accepts. */
 async function expectRefusedOrValid(bytes) {
-  const { failure, undecodableExcerpt } = readFile(bytes);
+  const { contents, failure, undecodableExcerpt } = await readSource(bytes).catch((error) => {
+    if (!(error instanceof ImportError)) throw error;
+    return { failure: error.reason };
+  });
   if (failure || undecodableExcerpt) return;
   const {
     names,
     layers: { datasets },
-  } = await planFile(bytes);
+  } = await planFile(bytes, { contents });
   for (const point of names.points) pointSchema.parse(point);
   for (const dataset of datasets) datasetPayloadSchema.parse(dataset);
   const keys = new Set(names.points.map(({ name }) => getNameKey(name)).filter(Boolean));
@@ -53,16 +82,47 @@ describe.each(Object.keys(SAMPLE_FILES))('%s', (format) => {
     await fc.assert(property, { seed: 6, numRuns: 60 });
   });
 
-  test('survives mutation', async () => {
-    const edits = fc.array(fc.tuple(offset, fc.nat(3), fc.constantFrom(...TOKENS)), {
-      minLength: 1,
-      maxLength: 3,
-    });
-    const applyEdit = (text, [index, deleteCount, token]) =>
-      text.slice(0, index) + token + text.slice(index + deleteCount);
-    const property = fc.asyncProperty(edits, (list) =>
-      expectRefusedOrValid(Buffer.from(list.reduce(applyEdit, bytes.toString('latin1')), 'latin1')),
+  test('survives mutation', () =>
+    fc.assert(fc.asyncProperty(mutateBytes(bytes), expectRefusedOrValid), RUN_OPTIONS));
+});
+
+test.each([
+  ['workbook', buildWorkbook(SITE_SHEETS)],
+  ['shapefile', readGdalShapefiles()],
+])('a %s survives the mutation of any entry', async (_name, archive) => {
+  const entries = unzipSync(archive);
+  const mutatedArchive = fc
+    .constantFrom(...Object.keys(entries))
+    .chain((name) =>
+      mutateBytes(entries[name]).map((bytes) =>
+        zipEntries({ ...entries, [name]: new Uint8Array(bytes) }),
+      ),
     );
-    await fc.assert(property, { seed: 6, numRuns: 200 });
-  });
+  await fc.assert(fc.asyncProperty(mutatedArchive, expectRefusedOrValid), RUN_OPTIONS);
+});
+
+test.each([
+  ['area', 'Point ID   E (m)   N (m)   Z\n1   1000.5   2000.5   3\n#2   1001.5   2001.5   3'],
+  ['area', '1,1000.5,2000.5\n2,1001.5,2001.5'],
+  ['traverse', 'Bearing;Distance\nddd.mmss;m\n90,3015;100,5\nTotal;100,5'],
+])('text pasted into %s survives mutation', (type, text) => {
+  const table = Object.values(findCalculator(type).fields).find(({ kind }) => kind === 'table');
+  const slots = listTableSlots(Object.entries(table.columns), 'en');
+  const property = fc.property(
+    mutateBytes(Buffer.from(text)),
+    fc.nat(slots.length - 1),
+    (bytes, startIndex) => {
+      const outcome = readPastedRows(bytes.toString('latin1'), {
+        slots,
+        startIndex,
+        format: METRIC_ENTRY_FORMAT,
+        deviceSeparator: '.',
+      });
+      if (outcome.ok)
+        expect(fillRows(table, [], 0, outcome.value, () => null)).toHaveLength(
+          outcome.value.rows.length,
+        );
+    },
+  );
+  fc.assert(property, RUN_OPTIONS);
 });

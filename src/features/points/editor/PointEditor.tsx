@@ -23,6 +23,7 @@ import { Button, IconButton } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 import { Screen, useGoBack } from '@/ui/Screen';
 
+import { PointAttributes } from './PointAttributes';
 import { PointDetails } from './PointDetails';
 import { PointFields } from './PointFields';
 import {
@@ -159,6 +160,7 @@ export function PointEditor({
         />
       )}
       {point && <PointCodeSummary point={point} />}
+      {point && <PointAttributes form={form} />}
       {point && <PointDetails point={point} />}
       <LeaveGuard
         isActive={form.dirty}

@@ -37,7 +37,7 @@ export function PointFields({ form, suffixedName }: PointFieldsProps): ReactElem
   const { axisOrder } = useDisplayFormat();
   const { mode, name, heightReference } = form.values;
   const getTextProps = (
-    key: keyof PointFormValues,
+    key: Exclude<keyof PointFormValues, 'attributes'>,
   ): Pick<TextFieldProps, 'value' | 'error' | 'onChangeText'> => ({
     value: form.values[key],
     error: form.submitCount > 0 ? form.errors[key] : null,

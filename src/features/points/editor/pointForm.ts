@@ -2,7 +2,7 @@ import type { PointEdit } from '@/application/points/planPointEdit';
 import { formatLabel, type Label, msg } from '@/core/message';
 import { requireValue } from '@/core/outcome';
 import { type HeightReference } from '@/model/observation';
-import type { SurveyPoint } from '@/model/point';
+import { type PointAttribute, type SurveyPoint } from '@/model/point';
 import { formatEntry } from '@/quantities/formatEntry';
 import { formatTrimmed } from '@/quantities/formatNumber';
 import { type EntryKind, parseEntry } from '@/quantities/parseEntry';
@@ -22,6 +22,7 @@ export type CoordinateKey = keyof typeof COORDINATE_FIELDS;
 export interface PointFormValues extends Record<CoordinateKey, string> {
   name: string;
   code: string;
+  attributes: PointAttribute[];
   mode: 'grid' | 'geographic';
   heightReference: HeightReference;
 }
@@ -52,6 +53,7 @@ export function getFormValues(point: SurveyPoint, format: EntryFormat): PointFor
   return {
     name: point.name,
     code: point.code ?? '',
+    attributes: point.attributes ?? [],
     mode: isGeographic ? 'geographic' : 'grid',
     heightReference: point.observation?.heightReference ?? 'projectDatum',
     e,
@@ -90,7 +92,14 @@ export function readPointEdit(
     const parseResult = parseEntry(values[key], COORDINATE_FIELDS[key].kind, format);
     return parseResult.ok ? parseResult.value : null;
   });
-  const properties = { name: values.name.trim(), code: values.code.trim() || null };
+  const attributes = values.attributes
+    .map(([name, value]): PointAttribute => [name, value.trim()])
+    .filter(([, value]) => value !== '');
+  const properties = {
+    name: values.name.trim(),
+    code: values.code.trim() || null,
+    attributes: attributes.length > 0 ? attributes : undefined,
+  };
   if (values.mode === 'grid')
     return { ...properties, position: { kind: 'grid', e: first, n: second, z: height } };
   const [latitude, longitude] = [

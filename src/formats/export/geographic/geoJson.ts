@@ -6,14 +6,18 @@ import { describeHeightReference, type FeatureGroup, type MapFeature } from './l
 import type { MapFormat } from './writeMapFile';
 
 function serializeFeature(
-  { geometryType, positions, ...properties }: MapFeature,
+  { geometryType, positions, attributes, ...properties }: MapFeature,
   figureName: string | undefined,
 ): string {
   const path = positions.map((position) => position.map(Number));
   const coordinates = { Point: path[0], LineString: path, Polygon: [path] }[geometryType];
   return JSON.stringify({
     type: 'Feature',
-    properties: { ...properties, figure: figureName },
+    properties: {
+      ...properties,
+      figure: figureName,
+      ...(attributes && Object.fromEntries(attributes)),
+    },
     geometry: { type: geometryType, coordinates },
   });
 }

@@ -1,6 +1,7 @@
 import { escapeText } from 'entities/escape';
 
 import { type Job, scaleProgress } from '@/core/job';
+import { includeIf } from '@/core/lists';
 import { mapInSlices, mapWithJobs } from '@/core/slices';
 
 import { createElement, type XmlElement } from '../../xml/element';
@@ -33,20 +34,26 @@ function buildGeometry({ geometryType, positions }: MapFeature): XmlElement {
   return createElement(geometryType, {}, [createElement('tessellate', {}, '1'), path]);
 }
 
+function buildExtendedData(entries: readonly [string, string | undefined][]): XmlElement[] {
+  const data = entries.flatMap(([name, value]) =>
+    value ? createElement('Data', { name }, [createElement('value', {}, value)]) : [],
+  );
+  return includeIf(data.length > 0, createElement('ExtendedData', {}, data));
+}
+
 function buildPlacemark(feature: MapFeature, fileReference: string): XmlElement {
-  const { name, code, layer, warnings, geometryType, positions } = feature;
+  const { name, code, layer, warnings, geometryType, positions, attributes = [] } = feature;
   // Distinguishes an elevation of 0 from the 0 that other programs write for draped geometry.
   const heightReference = positions[0].length > 2 ? fileReference : undefined;
-  const data = Object.entries({ code, layer, height_reference: heightReference }).flatMap(
-    ([key, value]) =>
-      value ? createElement('Data', { name: key }, [createElement('value', {}, value)]) : [],
-  );
   return createElement('Placemark', {}, [
     ...createOptionalElement('name', name),
     // Viewers render a description as HTML, and a warning can quote a point's name.
     ...createOptionalElement('description', warnings && escapeText(warnings)),
     ...createOptionalElement('styleUrl', geometryType === 'Point' ? undefined : '#line'),
-    ...(data.length > 0 ? [createElement('ExtendedData', {}, data)] : []),
+    ...buildExtendedData([
+      ...Object.entries({ code, layer, height_reference: heightReference }),
+      ...attributes,
+    ]),
     buildGeometry(feature),
   ]);
 }
@@ -71,6 +78,7 @@ function* serializeKml(groups: FeatureGroup[], { project, grid }: ExportRequest)
     createElement('Document', {}, [
       createElement('name', {}, project.name),
       LINE_STYLE,
+      ...buildExtendedData([['height_reference', describeHeightReference(grid)]]),
       ...folders,
     ]),
   ]);

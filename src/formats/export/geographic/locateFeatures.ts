@@ -3,15 +3,21 @@ import { mapInSlices, mapWithJobs } from '@/core/slices';
 import { computeSignedArea } from '@/domain/area/ring';
 import type { GeographicPosition, ProjectGrid } from '@/domain/geodesy/projectGrid';
 import { flattenPolyline } from '@/domain/geometry/polyline';
-import { traceDefaultContours } from '@/domain/surface/contours';
 import type { Polyline } from '@/model/geometry';
-import { formatFixed, formatTrimmed } from '@/quantities/formatNumber';
-import { LENGTH_UNIT_SYMBOLS, METRES_PER_UNIT } from '@/quantities/units';
+import type { PointAttribute } from '@/model/point';
+import { formatFixed } from '@/quantities/formatNumber';
 
 import { EXPORT_DECIMALS } from '../../csv/exportNumber';
 import { getRecordTime, locatePoint } from '../../points/writePointsCsv';
+import { assignAttributeNames } from '../attributeNames';
 import type { ExportFigure, ExportLine, ExportPoint, ExportRequest } from '../exportRequest';
-import { CHORD_TOLERANCE, hasAllElevations, listPlanLines } from '../figureLines';
+import {
+  CHORD_TOLERANCE,
+  enclosesParcel,
+  hasAllElevations,
+  listContourLines,
+  listPlanLines,
+} from '../figureLines';
 import { joinWarnings } from '../limitations';
 
 /** Longitude and latitude in degrees, then the elevation in metres if it is known, as text. */
@@ -27,6 +33,8 @@ export interface MapFeature {
   /** ISO 8601. */
   timestamp?: string;
   warnings?: string;
+  /** Their names differ from `RESERVED_NAMES`. */
+  attributes?: PointAttribute[];
 }
 
 export interface FeatureGroup {
@@ -37,6 +45,15 @@ export interface FeatureGroup {
   omitted: { name: string }[];
 }
 
+const RESERVED_NAMES = [
+  'name',
+  'code',
+  'layer',
+  'timestamp',
+  'warnings',
+  'figure',
+  'height_reference',
+];
 const DEGREE_DECIMALS = EXPORT_DECIMALS.degrees;
 const ELEVATION_DECIMALS = EXPORT_DECIMALS.length;
 
@@ -60,6 +77,7 @@ function locatePoints(
   points: readonly ExportPoint[],
   grid: ProjectGrid,
 ): Job<(MapFeature | null)[]> {
+  const attributeNames = assignAttributeNames(points, RESERVED_NAMES);
   return mapInSlices(points, (point): MapFeature | null => {
     const position = locatePoint(point, grid);
     if (!position) return null;
@@ -70,6 +88,10 @@ function locatePoints(
       code: point.code ?? undefined,
       timestamp: new Date(getRecordTime(point)).toISOString(),
       warnings: joinWarnings(point),
+      attributes: point.attributes?.map(([name, value]) => [
+        attributeNames.get(name) ?? name,
+        value,
+      ]),
     };
   });
 }
@@ -91,8 +113,7 @@ function* locateLine(
 ): Job<MapFeature | null> {
   const positions = yield* locateVertices(line, grid);
   if (!positions) return null;
-  // A closed contour encloses no parcel.
-  const isPolygon = line.isClosed && positions.length > 3 && !figure.surface;
+  const isPolygon = enclosesParcel(line, positions.length, figure);
   if (isPolygon && computeSignedArea(line.vertices) < 0) positions.reverse();
   return {
     geometryType: isPolygon ? 'Polygon' : 'LineString',
@@ -101,22 +122,6 @@ function* locateLine(
     layer: line.layer || undefined,
     warnings: joinWarnings(figure),
   };
-}
-
-function* listContourLines(
-  { name, surface }: ExportFigure,
-  { project }: ExportRequest,
-): Job<ExportLine[]> {
-  if (!surface) return [];
-  const { lengthUnit } = project.units;
-  const unitLength = METRES_PER_UNIT[lengthUnit];
-  const contours = yield* traceDefaultContours(surface, unitLength);
-  return contours.map(({ level, isMajor, vertices, isClosed }) => ({
-    name: `${formatTrimmed(level / unitLength, ELEVATION_DECIMALS)} ${LENGTH_UNIT_SYMBOLS[lengthUnit]}`,
-    layer: `${name}-CONTOUR-${isMajor ? 'MAJOR' : 'MINOR'}`,
-    vertices: vertices.map(({ e, n }) => ({ e, n, z: level })),
-    isClosed,
-  }));
 }
 
 function createGroup(

@@ -3,8 +3,11 @@ import { msg, t } from '@/core/message';
 import { createFailure, createSuccess, type Warning } from '@/core/outcome';
 
 import type { ExportJob, ExportRequest } from '../exportRequest';
-import { hasArcs, hasPartialElevations, listPlanLines } from '../figureLines';
-import { describeControlCharacters, describeLimitation, describeProfiles } from '../limitations';
+import {
+  describeControlCharacters,
+  describeFlattenedFigures,
+  describeLimitation,
+} from '../limitations';
 import { type FeatureGroup, locateFeatures } from './locateFeatures';
 
 export interface MapFormat {
@@ -42,22 +45,7 @@ function listLimitations([pointGroup, ...figureGroups]: FeatureGroup[]): Warning
       t('no elevation, which some software reads as 0'),
       pointGroup.features.filter(({ positions }) => positions[0].length < 3),
     ),
-    ...describeLimitation(
-      'partialElevations',
-      t('lines that lack some elevations are written in 2D'),
-      figures.filter(({ lines }) => lines.some(hasPartialElevations)),
-    ),
-    ...describeLimitation(
-      'arcs',
-      t('curves become short chords, within 1 mm'),
-      figures.filter((figure) => listPlanLines(figure).some(hasArcs)),
-    ),
-    ...describeLimitation(
-      'contoursOnly',
-      t('contours only. DXF and LandXML hold its triangles'),
-      figures.filter(({ surface }) => surface),
-    ),
-    ...describeProfiles(figures),
+    ...describeFlattenedFigures(figures),
   ];
 }
 

@@ -1,0 +1,26 @@
+import type { SurveyPoint } from '@/model/point';
+
+import { createNameRegistry } from './nameRegistry';
+
+/** The name under which each attribute of `points` is written: its own, or with a suffix if that is reserved. */
+export function assignAttributeNames(
+  points: readonly SurveyPoint[],
+  reservedNames: readonly string[],
+): Map<string, string> {
+  const registerName = createNameRegistry();
+  reservedNames.forEach(registerName);
+  const names = new Map<string, string>();
+  for (const { attributes = [] } of points) {
+    for (const [name] of attributes) if (!names.has(name)) names.set(name, registerName(name));
+  }
+  return names;
+}
+
+/** The point's value of each of `names`; null where it has none. */
+export function listAttributeValues(
+  { attributes }: SurveyPoint,
+  names: readonly string[],
+): (string | null)[] {
+  const values = attributes && new Map(attributes);
+  return names.map((name) => values?.get(name) ?? null);
+}
