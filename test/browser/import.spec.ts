@@ -111,7 +111,9 @@ test('layers open on the map, and can be renamed, deleted and restored', async (
   await expectAccessible(page);
 });
 
-test("a workbook's other columns become attributes, which can be edited and exported", async ({ page }) => {
+test("a workbook's other columns become attributes, which can be edited and exported", async ({
+  page,
+}) => {
   await openImport(page);
   await chooseImportFile(page, 'drainage.xlsx', Buffer.from(buildWorkbook(SITE_SHEETS)));
   await getAnswer(page, 'Manholes').click();
@@ -126,7 +128,12 @@ test("a workbook's other columns become attributes, which can be edited and expo
   await leaveScreen(page, 'Save');
   await page.goto('/project/site/export');
   const lines = (await exportFormat(page, 'Full CSV')).text.trim().split('\r\n');
-  expect(lines.map((line) => line.split(',').slice(-2))).toEqual([['Invert level', 'Pipe'], ['', ''], ['22.40', ''], ['22.96', '225 PVC']]);
+  expect(lines.map((line) => line.split(',').slice(-2))).toEqual([
+    ['Invert level', 'Pipe'],
+    ['', ''],
+    ['22.40', ''],
+    ['22.96', '225 PVC'],
+  ]);
 });
 
 /** Runs in the page, so that the click lands between two slices of the job at any CPU speed. */

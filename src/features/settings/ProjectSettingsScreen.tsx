@@ -65,13 +65,22 @@ function ToleranceInput({
   const [text, setText] = useState(formatEntry(savedValue, kind, format));
   const [previousValue, setPreviousValue] = useState(savedValue);
   const [isSaved, setIsSaved] = useState(true);
+  /** A closure ratio has no decimals, so its separator before three digits groups thousands. */
+  const resolveText = (typedText: string): string => {
+    const parseResult = parseEntry(typedText, kind, format);
+    return (
+      (key === 'closureDenominator' && !parseResult.ok && parseResult.alternatives?.[1]) ||
+      typedText
+    );
+  };
   const changeText = (newText: string): void => {
     setText(newText);
-    const parseResult = parseEntry(newText, kind, format, 'positive');
+    const parseResult = parseEntry(resolveText(newText), kind, format, 'positive');
     void onChange(parseResult.ok ? parseResult.value : previousValue).then(setIsSaved);
   };
   const finishEdit = (): void => {
-    const parseResult = parseEntry(text, kind, format, 'positive');
+    setText(resolveText(text));
+    const parseResult = parseEntry(resolveText(text), kind, format, 'positive');
     if (parseResult.ok) setPreviousValue(parseResult.value);
     else if (parseResult.code === 'blank') setText(formatEntry(previousValue, kind, format));
   };

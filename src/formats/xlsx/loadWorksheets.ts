@@ -1,6 +1,8 @@
 import { strFromU8, strToU8, type Unzipped, zipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 
+import { msg } from '@/core/message';
+
 import { ImportError } from '../import/fileContents';
 import type { Worksheet } from '../import/SourceFile';
 import { DAMAGED_FILE } from '../import/zipArchive';
@@ -29,7 +31,10 @@ function countAllocatedCells(xml: string): number {
     rowCount = Math.max(rowCount, rowNumber);
     if (slash || !letters) continue;
     filledRowCount = Math.max(filledRowCount, rowCount, 1);
-    columnCount = Math.max(columnCount, [...letters].reduce((number, letter) => 26 * number + parseInt(letter, 36) - 9, 0));
+    columnCount = Math.max(
+      columnCount,
+      [...letters].reduce((number, letter) => 26 * number + parseInt(letter, 36) - 9, 0),
+    );
   }
   return Math.max(rowCount, filledRowCount * columnCount);
 }
@@ -42,10 +47,15 @@ function prepareEntries(entries: Unzipped): Unzipped {
     cellCount += countAllocatedCells(xml);
     if (Number.isNaN(cellCount)) throw new ImportError(DAMAGED_FILE);
     if (cellCount > MAX_CELL_COUNT) {
-      throw new ImportError(msg('The sheets span more than 10 million cells. Copy the points to a new workbook'));
+      throw new ImportError(
+        msg('The sheets span more than 10 million cells. Copy the points to a new workbook'),
+      );
     }
     // The library reads an error such as `#REF!` as an empty cell. As text, its row is reported.
-    return [name, xml.includes(' t="e"') ? strToU8(xml.replaceAll(' t="e"', ' t="str"'), true) : bytes];
+    return [
+      name,
+      xml.includes(' t="e"') ? strToU8(xml.replaceAll(' t="e"', ' t="str"'), true) : bytes,
+    ];
   });
   return Object.fromEntries(preparedEntries);
 }
