@@ -35,8 +35,7 @@ const VERSION_1_HEADER = FULL_CSV_HEADER.slice(0, FULL_CSV_HEADER.indexOf('warni
 
 /** The number of leading columns that this app wrote; 0 for the header of another program. */
 export function countOwnColumns(header: readonly string[] | null): number {
-  const ownHeader = [FULL_CSV_HEADER, VERSION_1_HEADER, POINTS_CSV_HEADER].find((names) =>
-    names.every((name, index) => header?.[index] === name),
-  );
-  return ownHeader?.length ?? 0;
+  const differingIndex = FULL_CSV_HEADER.findIndex((name, index) => header?.[index] !== name);
+  const count = differingIndex < 0 ? FULL_CSV_HEADER.length : differingIndex;
+  return count < POINTS_CSV_HEADER.length ? 0 : count;
 }
