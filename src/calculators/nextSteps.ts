@@ -15,17 +15,26 @@ export interface StepSource {
   dataset: DatasetSummary | undefined;
   /** The project points that it stored or levelled. */
   points: readonly PlottedPoint[];
+  /** The draft of the Alignment pegs calculation that those points came from. */
+  pegDraft?: Draft;
 }
 
 /** A calculator that continues from the result of another. */
 export interface NextStep {
   type: string;
   /** What the source must have produced. It fills the first visible field that can take it. */
-  input?: 'dataset' | 'points';
+  input?: 'dataset' | 'points' | 'corners';
   texts?: DraftTexts;
   /** Fields that both calculators declare with the same meaning. */
   copiedKeys?: readonly string[];
+  /** Fields that are copied from `StepSource.pegDraft`. */
+  pegKeys?: readonly string[];
 }
+
+const SECTION_DESIGN_KEYS = [
+  ...Object.keys({ ...CENTRELINE_FIELDS, ...CROSSFALL_FIELDS }),
+  'depth',
+];
 
 const ALIGNMENT_STEPS: readonly NextStep[] = [
   { type: 'alignment-pegs', input: 'dataset' },
@@ -37,6 +46,7 @@ const ALIGNMENT_STEPS: readonly NextStep[] = [
 
 /** By the type of the source, in the order of the work on site. */
 export const NEXT_STEPS: Readonly<Record<string, readonly NextStep[] | undefined>> = {
+  deed: [{ type: 'area', input: 'corners' }],
   curve: [
     { type: 'vertical-curve', input: 'dataset' },
     { type: 'chainage-offset', input: 'dataset' },
@@ -45,23 +55,19 @@ export const NEXT_STEPS: Readonly<Record<string, readonly NextStep[] | undefined
   alignment: ALIGNMENT_STEPS,
   'alignment-pegs': [{ type: 'level-book', input: 'points' }],
   'level-book': [
-    { type: 'cut-sheet', input: 'points' },
+    { type: 'cut-sheet', input: 'points', pegKeys: [...SECTION_DESIGN_KEYS, 'edgeOffset'] },
     {
       type: 'cross-sections',
       input: 'points',
       texts: { centreline: 'alignment', source: 'points' },
+      pegKeys: SECTION_DESIGN_KEYS,
     },
     { type: 'surface', input: 'points' },
   ],
   'cut-sheet': [
     {
       type: 'cross-sections',
-      copiedKeys: [
-        ...Object.keys({ ...CENTRELINE_FIELDS, ...CROSSFALL_FIELDS }),
-        'source',
-        'points',
-        'depth',
-      ],
+      copiedKeys: [...SECTION_DESIGN_KEYS, 'source', 'points'],
     },
   ],
   surface: [
@@ -71,15 +77,21 @@ export const NEXT_STEPS: Readonly<Record<string, readonly NextStep[] | undefined
 };
 
 export function listNextSteps({ type, dataset, points }: StepSource): NextStep[] {
-  const hasInput = { dataset: dataset !== undefined, points: points.length > 0 };
+  const hasInput = {
+    dataset: dataset !== undefined,
+    points: points.length > 0,
+    corners: points.length > 0,
+  };
   return (NEXT_STEPS[type] ?? []).filter(({ input }) => !input || hasInput[input]);
 }
 
 /** The draft has the format of the source, so that copied text keeps its value. */
 export function createStepDraft(fields: Fields, step: NextStep, source: StepSource): Draft {
-  const draft = createDraft(fields, source.draft.format, step.texts);
+  const pegDraft = step.pegKeys && source.pegDraft;
+  const [sourceDraft, keys] = pegDraft ? [pegDraft, step.pegKeys] : [source.draft, step.copiedKeys];
+  const draft = createDraft(fields, sourceDraft.format, step.texts);
   const { values } = draft;
-  for (const key of step.copiedKeys ?? []) values[key] = source.draft.values[key];
+  for (const key of keys ?? []) values[key] = sourceDraft.values[key];
   const findKey = (isMatch: (field: Field) => boolean): string | undefined =>
     Object.keys(fields).find(
       (key) => isMatch(fields[key]) && isFieldVisible(fields[key], { fields, values }),

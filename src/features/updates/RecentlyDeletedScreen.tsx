@@ -12,10 +12,12 @@ import { formatDateTime, formatNameList } from '@/quantities/formatText';
 import { Button, IconButton } from '@/ui/Button';
 import { ConfirmSheet } from '@/ui/ConfirmSheet';
 import { EmptyState } from '@/ui/EmptyState';
+import { Column } from '@/ui/layout';
 import { List } from '@/ui/List';
 import { ListRow } from '@/ui/ListRow';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
+import { SPACING } from '@/ui/theme';
 
 import { useCorrectionWriter } from './useCorrectionWriter';
 
@@ -106,7 +108,13 @@ export function RecentlyDeletedScreen(): ReactElement {
       <List
         items={query.data}
         getKey={({ id }) => id}
-        header={query.data.length > 0 ? <Text color="mutedText">{retention}</Text> : undefined}
+        header={
+          query.data.length > 0 ? (
+            <Column style={{ paddingVertical: SPACING.md }}>
+              <Text color="mutedText">{retention}</Text>
+            </Column>
+          ) : undefined
+        }
         renderItem={(deletion) => <DeletionRow deletion={deletion} />}
         empty={<EmptyState icon={Trash} title={t('Nothing deleted')} message={retention} />}
       />

@@ -28,6 +28,7 @@ import { createStyleHook, useIsWideLayout } from '@/ui/theme';
 
 import { CalculatorInputs } from '../inputs/CalculatorInputs';
 import { NextStepButton } from '../nextStep/NextStepButton';
+import { KnownArcNotice } from '../result/KnownArcNotice';
 import { ResultLink } from '../result/ResultLink';
 import { ResultView } from '../result/ResultView';
 import { StoreActions } from '../result/StoreActions';
@@ -100,6 +101,9 @@ export function CalculatorEditor(options: EditorOptions): ReactElement {
       {isSourceChanged && !isEdited && (
         <Button label={t('Review update')} onPress={prepareResult} />
       )}
+      {!staleReason && definition.type === 'area' && (
+        <KnownArcNotice draft={draft} onApply={editor.applyDraft} />
+      )}
       {!staleReason && editor.isResultSaved && <StoredOutputNotice calculationId={calculationId} />}
       {!staleReason && (
         <StoreActions
@@ -108,7 +112,12 @@ export function CalculatorEditor(options: EditorOptions): ReactElement {
           format={format}
           prepareResult={prepareResult}
         >
-          <NextStepButton calculationId={calculationId} type={definition.type} draft={draft} />
+          <NextStepButton
+            prepareResult={prepareResult}
+            calculationId={calculationId}
+            type={definition.type}
+            draft={draft}
+          />
         </StoreActions>
       )}
     </ResultView>

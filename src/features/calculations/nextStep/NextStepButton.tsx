@@ -3,12 +3,14 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { type ReactElement, useState } from 'react';
 
-import { createStepDraft, listNextSteps, type StepSource } from '@/calculators/nextSteps';
+import { readStepDraft } from '@/application/calculations/readStepDraft';
+import { listNextSteps, type StepSource } from '@/calculators/nextSteps';
 import { findCalculator } from '@/calculators/registry';
 import { formatLabel, t } from '@/core/message';
 import { requireValue } from '@/core/outcome';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { getProjectRoute } from '@/features/currentProject/projectRoute';
+import { useStore } from '@/features/data';
 import { getCalculatorIcon } from '@/features/report/calculatorIcons';
 import type { Draft } from '@/model/draft';
 import { createId } from '@/model/id';
@@ -22,6 +24,8 @@ interface NextStepButtonProps {
   calculationId: string;
   type: string;
   draft: Draft;
+  /** Resolves to whether the result is saved and current. */
+  prepareResult: () => Promise<boolean>;
 }
 
 /** Takes a result into stakeout or into the calculators that continue from it. */
@@ -29,16 +33,19 @@ export function NextStepButton({
   calculationId,
   type,
   draft,
+  prepareResult,
 }: NextStepButtonProps): ReactElement | null {
+  const store = useStore();
   const projectId = useCurrentProject().id;
   const source: StepSource = { type, draft, ...useStoredOutputs(calculationId) };
   const [isOpen, setIsOpen] = useState(false);
 
   const items = listNextSteps(source).map((step): MenuItem => {
-    const { label, summary, fields } = requireValue(findCalculator(step.type), step.type);
-    const onPress = (): void => {
+    const { label, summary } = requireValue(findCalculator(step.type), step.type);
+    const onPress = async (): Promise<void> => {
+      if (!(await prepareResult())) return;
       const id = createId();
-      prepareDraft(id, createStepDraft(fields, step, source));
+      prepareDraft(id, await readStepDraft(store, calculationId, step, source));
       // Back then leads to the project, however many steps were taken.
       router.replace(getProjectRoute(projectId, `calculation/${id}?type=${step.type}`));
     };
