@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 
+import { CALIBRATION_ID } from '@/application/dependencies/staleness';
 import { computeCalculation } from '@/calculators/core/computeCalculation';
 import { mapDraft } from '@/calculators/core/mapDraft';
 import { findCalculator } from '@/calculators/registry';
@@ -24,9 +25,6 @@ export function findDifference(actual, expected) {
   if (typeof actual !== 'object' || typeof expected !== 'object' || !actual || !expected) {
     return `: ${JSON.stringify(actual)?.slice(0, 200)}, expected ${JSON.stringify(expected)?.slice(0, 200)}`;
   }
-  // The denominator of a good closure is very sensitive to rounding.
-  if (actual.kind === 'ratio' && actual.value && expected.value)
-    return findDifference(100 / actual.value, 100 / expected.value);
   for (const key in { ...actual, ...expected }) {
     const difference = findDifference(actual[key], expected[key]);
     if (difference) return `.${key}${difference}`;
@@ -74,11 +72,8 @@ function relinkDraft({ id, type, draft }, points, pointsById) {
 /** The inputs with which each stored result was last verified. */
 const verifiedInputs = new WeakMap();
 
-function assertResultIsFresh(
-  calculation,
-  { project, points, datasets, records, grid },
-  pointsById,
-) {
+function assertResultIsFresh(calculation, snapshot, pointsById) {
+  const { project, points, datasets, records, grid } = snapshot;
   const { id, type, title, status, result } = calculation;
   assert.equal(status, 'computed', `${title} is edited but not stale`);
   const draft = relinkDraft(calculation, points, pointsById);
@@ -106,6 +101,17 @@ function assertResultIsFresh(
     outcome.ok,
     `${title} is current but cannot be computed: ${JSON.stringify(outcome.errors)}`,
   );
+  // A scale factor counts as unchanged within 1e-9, which an area or a closure ratio magnifies.
+  const [storedFactor, factor] = [result, outcome.result].map(
+    ({ context: { scale } }) => scale?.combinedFactor ?? 0,
+  );
+  if (Math.abs(factor - storedFactor) < 1e-9 && Math.abs(factor - storedFactor) > 1e-15) {
+    return assertResultIsFresh(
+      calculation,
+      { ...snapshot, grid: { getCombinedFactor: () => storedFactor } },
+      pointsById,
+    );
+  }
   assertSame(result.report, outcome.result.report, `The report of ${title}`);
   assertSame(result.geometry?.lines, outcome.result.geometry?.lines, `The geometry of ${title}`);
   assertSame(
@@ -150,6 +156,12 @@ export function assertFreshOrStale(snapshot) {
   }
   for (const point of points)
     if (!staleness.pointIds.has(point.id)) assertPointIsFresh(point, snapshot);
+  for (const { name, e, n, controlPointId } of snapshot.project.georeference.calibration?.pairs ??
+    []) {
+    const control = pointsById.get(controlPointId);
+    if (control && !control.observation && !staleness.calculationIds.has(CALIBRATION_ID))
+      assertSame([e, n], [control.e, control.n], `The calibration mark ${name}`);
+  }
   for (const { id, name, calculationId } of datasets) {
     assert.equal(
       staleness.datasetIds.has(id),

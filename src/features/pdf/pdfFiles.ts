@@ -1,4 +1,4 @@
-import { findCalculator } from '@/calculators/registry';
+import { openCalculation } from '@/calculators/openCalculation';
 import type { JobOptions } from '@/core/job';
 import { requireValue } from '@/core/outcome';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
@@ -60,10 +60,10 @@ export async function createCalculationPdf(
 ): Promise<OutputFile> {
   const { type, status } = calculation;
   if (status !== 'computed') throw new Error(`calculation.status is ${status}, not computed`);
-  const definition = requireValue(findCalculator(type), `Calculator ${type}`);
+  const openedCalculation = requireValue(openCalculation(calculation), `Calculator ${type}`);
   return createPdfFile(
     type,
-    (pdf, context) => [pdf.buildCalculationDocument(calculation, definition, context)],
+    (pdf, context) => [pdf.buildCalculationDocument(openedCalculation, context)],
     request,
   );
 }

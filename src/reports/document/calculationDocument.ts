@@ -1,7 +1,6 @@
-import type { CalculatorDefinition } from '@/calculators/core/definition';
+import type { OpenedCalculation } from '@/calculators/openCalculation';
 import { formatLabel, t } from '@/core/message';
 import { requireValue } from '@/core/outcome';
-import type { Calculation } from '@/model/calculation';
 import { formatTextCell, type Report, type ReportTable, type ReportValue } from '@/model/report';
 import type { Sketch } from '@/model/sketch';
 import {
@@ -130,8 +129,7 @@ export function buildReportDocument(
 }
 
 export function buildCalculationDocument(
-  calculation: Calculation,
-  definition: CalculatorDefinition,
+  { calculation, definition }: OpenedCalculation,
   context: DocumentContext,
 ): ReportDocument {
   const blocks = createSection(

@@ -1,4 +1,5 @@
 import { drawLine, drawPolylines, drawRelief } from '@/calculators/core/drawGeometry';
+import { openCalculation } from '@/calculators/openCalculation';
 import { findCalculator } from '@/calculators/registry';
 import { sampleItems } from '@/core/lists';
 import { formatLabel, type Label, msg, t } from '@/core/message';
@@ -190,9 +191,9 @@ export function buildProjectDocuments(
     ],
   };
   const reportDocuments = calculations.flatMap((calculation) => {
-    const definition = findCalculator(calculation.type);
-    return definition && getCurrentReport(calculation)
-      ? [buildCalculationDocument(calculation, definition, context)]
+    const openedCalculation = openCalculation(calculation);
+    return openedCalculation && getCurrentReport(calculation)
+      ? [buildCalculationDocument(openedCalculation, context)]
       : [];
   });
   return [summary, ...reportDocuments];

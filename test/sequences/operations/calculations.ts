@@ -7,6 +7,7 @@ import { matchLevels, planLevelStorage } from '@/application/calculations/planLe
 import { planPointStorage } from '@/application/calculations/planPointStorage';
 import { planStoredPoints, readStoreSource } from '@/application/calculations/planStoredPoints';
 import { PendingProject } from '@/application/pendingProject';
+import { setValue } from '@/calculators/core/editDraft';
 import { CALCULATORS, findCalculator } from '@/calculators/registry';
 import { createId } from '@/model/id';
 
@@ -113,5 +114,20 @@ export async function writeLevels(context) {
       ...withdrawals.map(({ before }) => before.id),
     ],
     previewedPoints: matches.map(({ point, level }) => ({ ...point, z: level.z })),
+  };
+}
+
+export async function renameLevelledRow({ store, snapshot, pickItem }) {
+  const link = pickItem(snapshot.points.filter(({ levelOrigin }) => levelOrigin))?.levelOrigin;
+  const original = snapshot.calculations.find(({ id }) => id === link?.calculationId);
+  if (!original) return null;
+  const draft = setValue(
+    original.draft,
+    ['readings', link.key, 'name'],
+    pickItem(snapshot.points).name,
+  );
+  return {
+    changes: await planAttempt(store, { ...original, draft, status: 'stale' }),
+    isUnreviewed: true,
   };
 }
