@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 
 import { CALIBRATION_ID } from '@/application/dependencies/staleness';
+import { listProjectGeometry } from '@/application/geometry/listProjectGeometry';
 import { computeCalculation } from '@/calculators/core/computeCalculation';
 import { mapDraft } from '@/calculators/core/mapDraft';
 import { findCalculator } from '@/calculators/registry';
@@ -219,5 +220,27 @@ export function assertNoOtherPointMoved(differences, targetIds, isUpdate, { calc
       !(isRelocated && after.levelOrigin),
       `${before.name} took its level to another location`,
     );
+  }
+}
+
+/** The geometry that feeds every export marks exactly the stale values, and holds no deleted point. */
+export async function assertNothingStaleIsExported({ store, projectId }, { points, staleness }) {
+  const { figures, stalePointIds, readFigure } = await listProjectGeometry(store, projectId);
+  assertSame(stalePointIds, staleness.pointIds, 'The stale points of the geometry');
+  for (const figure of figures.filter(({ calculationType }) => calculationType)) {
+    assert.equal(
+      figure.isStale,
+      staleness.calculationIds.has(figure.id),
+      `The staleness of figure ${figure.name}`,
+    );
+    for (const { name, pointId, e, n } of figure.isStale
+      ? []
+      : (await readFigure(figure)).geometry.stations) {
+      const point = points.find(({ id }) => id === pointId);
+      assert(
+        !pointId || (point && Math.hypot(point.e - e, point.n - n) < 0.001),
+        `Station ${name} of ${figure.name} differs from its point`,
+      );
+    }
   }
 }

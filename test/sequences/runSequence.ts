@@ -7,6 +7,7 @@ import { createRandom } from '../support/random';
 import {
   assertFreshOrStale,
   assertNoOtherPointMoved,
+  assertNothingStaleIsExported,
   assertSame,
   assertWriteEqualsReview,
   diffPoints,
@@ -65,6 +66,7 @@ async function runStep(driver, plan, context) {
   const after = await readSnapshot(driver);
   const differences = diffPoints(before, after);
   assertFreshOrStale(after);
+  await assertNothingStaleIsExported(driver, after);
   assertNoOtherPointMoved(differences, plan.targetIds ?? [], Boolean(review), before);
   if (review) assertWriteEqualsReview(differences, review);
   if (plan.changes === null && review.blocked.length === 0)

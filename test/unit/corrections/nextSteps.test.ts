@@ -14,9 +14,9 @@ async function addNextStep(driver, sourceId, targetType, points) {
 
 test('a cut sheet after a level run has the design of the pegs', async () => {
   const { driver } = await buildRoadSite({ rightOffset: '5', crossfall: '-2.5', depth: '0.3' });
-  const runId = await addLevelRun(driver, 40, [['CH40-R5', 39.698]]);
+  const runId = await addLevelRun(driver, 40, [['CH40-R', 39.698]]);
   await driver.writeLevels(runId);
-  const id = await addNextStep(driver, runId, 'cut-sheet', [await driver.getPoint('CH40-R5')]);
+  const id = await addNextStep(driver, runId, 'cut-sheet', [await driver.getPoint('CH40-R')]);
   // The design level is 40.4 - 5 × 0.025 - 0.3 = 39.975.
   expect(await driver.getAnswer(id, 'greatest_fill')).toBeCloseTo(0.277, 6);
 });

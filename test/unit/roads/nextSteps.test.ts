@@ -24,8 +24,8 @@ test.each(cases)('%s hands its output to %s', (sourceType, targetType, step) => 
   const { fields } = findCalculator(targetType);
   const draft = createStepDraft(fields, step, buildSource(sourceType));
   expect(draft.values).toMatchObject(step.texts ?? {});
-  // The level book finds its pegs by name.
-  if (step.input && targetType !== 'level-book')
+  // The level book finds its pegs by name, and `readStepDraft` fills an area.
+  if (step.input && !['level-book', 'area'].includes(targetType))
     expect(JSON.stringify(draft)).toContain(`source-${step.input}`);
   for (const key of step.copiedKeys ?? [])
     expect(fields[key].kind).toBe(findCalculator(sourceType).fields[key].kind);
