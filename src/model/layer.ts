@@ -51,6 +51,12 @@ export interface Layer extends LayerStyle {
 /** How one project point is drawn. */
 export interface PointStyle extends Pick<LayerStyle, 'color' | 'isVisible'> {
   symbol: PointSymbol;
+  /** The width of the symbol in metres, when its code gives one. */
+  symbolSize?: number;
+  /** Whether the point was measured for its level, so that a plan prints it. */
+  hasSpotLevel?: boolean;
+  /** A command in its code is ignored. */
+  hasCodeWarning?: boolean;
 }
 
 export const DEFAULT_POINT_STYLE: PointStyle = { symbol: 'dot', color: 'black', isVisible: true };

@@ -107,3 +107,53 @@ test('an unknown code is mapped, a bad command is corrected and a library is imp
   await expectText(page, 'AB · Gabion wall');
   await expectText(page, 'BOUNDARY · Excluded · XK');
 });
+
+test('a line is reordered, broken, joined and reversed on the map', async ({ page }) => {
+  const positions = [
+    [0, 0],
+    [60, 40],
+    [30, 0],
+    [90, 40],
+    [120, 80],
+  ];
+  await openProject(
+    page,
+    '?tab=map',
+    buildSurvey(positions.map((position) => [...position, 'CL'])),
+  );
+  const line = page.getByTestId('map-drawing').locator('path[stroke-dasharray]').first();
+  async function editLineAt(east, north) {
+    const { left, bottom, width } = await line.evaluate(async (path) => {
+      // A change of size reaches the map through a resize observer and then a render.
+      for (let frame = 0; frame < 3; frame++) await new Promise(requestAnimationFrame);
+      return path.getBoundingClientRect().toJSON();
+    });
+    await page.touchscreen.tap(left + (east * width) / 120, bottom - (north * width) / 120);
+    await clickButton(page, 'Edit line');
+  }
+
+  await editLineAt(99, 52);
+  await clickRow(getDialog(page), 'Reorder points');
+  await clickButton(page, 'Sort along the line');
+  await clickButton(page, 'Save');
+  await expectText(page, 'CL reordered');
+
+  await editLineAt(39, 12);
+  await clickRow(getDialog(page), 'Removes the side from 3 to 2');
+  await expectText(page, 'CL broken');
+  await page.reload();
+  await editLineAt(99, 52);
+  await clickRow(getDialog(page), 'Join');
+  await clickRow(getDialog(page), 'CL · 50.000 m');
+  await expectText(page, 'Joined 2 to 3');
+
+  await editLineAt(99, 52);
+  await clickRow(getDialog(page), 'It now runs from 4 towards 5');
+  await expectText(page, 'CL reversed');
+  await editLineAt(39, 12);
+  await expectText(page, 'It now runs from 2 towards 3');
+  await clickRow(getDialog(page), 'Draw as coded');
+  await expectText(page, 'CL is drawn as coded');
+  await editLineAt(15, 10);
+  await expectText(page, 'Removes the side from 1 to 2');
+});

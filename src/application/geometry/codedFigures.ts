@@ -1,6 +1,10 @@
 import { t } from '@/core/message';
 import { computeSum } from '@/core/statistics';
-import { findPointStyle, listCodedLayers } from '@/domain/fieldCodes/drawingQueries';
+import {
+  findPointStyle,
+  listCodedLayers,
+  listCodeWarnings,
+} from '@/domain/fieldCodes/drawingQueries';
 import { intersectsBounds, mergeAllBounds } from '@/domain/geometry/bounds';
 import type { FigureSummary } from '@/model/figure';
 import { DEFAULT_POINT_STYLE, getLayerId, type Layer, type PointStyle } from '@/model/layer';
@@ -38,6 +42,7 @@ export async function readCodedFigures(
     isStale: false,
     time: updatedAt,
   }));
+  const flaggedIds = new Set(listCodeWarnings(drawing).map(({ point }) => point.id));
   const pointStyles = new Map<string | null, PointStyle>();
   const buildPointStyle = (code: string | null): PointStyle => {
     const style = findPointStyle(drawing, code);
@@ -50,10 +55,10 @@ export async function readCodedFigures(
 
   return {
     figures,
-    getPointStyle({ code }) {
+    getPointStyle({ id, code }) {
       const style = pointStyles.get(code) ?? buildPointStyle(code);
       pointStyles.set(code, style);
-      return style;
+      return flaggedIds.has(id) ? { ...style, hasCodeWarning: true } : style;
     },
     async readFigure(figure) {
       const chunks = drawing.chunks.map(({ geometry }) => geometry);

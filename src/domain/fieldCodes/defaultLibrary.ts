@@ -22,6 +22,7 @@ const LAYER_ROWS: LayerRow[] = [
   ['LEVELS', 'grey', 'solid', [
     ['GR GROUND GND GS NG SPOT', 'Ground level', 'plus', 'ground'],
     ['RD ROAD', 'Road level', 'plus', 'ground'],
+    ['TOP', 'Level on a stockpile or mound', 'plus', 'ground'],
     ['FFL', 'Floor level', 'cross', 'excluded'],
   ]],
   ['ROAD-EDGE', 'black', 'solid', [['EP EOP', 'Edge of pavement', 'line', 'breakline']]],

@@ -1,6 +1,7 @@
 import { sortByKey } from '@/core/lists';
 import type { FieldCode } from '@/model/codeLibrary';
 import type { Bounds } from '@/model/geometry';
+import type { PointStyle } from '@/model/layer';
 
 import { extendLayerBounds } from './buildChunk';
 import {
@@ -11,13 +12,7 @@ import {
 } from './codedDrawing';
 import { findCommand, parseCode } from './parseCode';
 
-/** How a coded point is drawn. */
-export interface CodedPointStyle extends Pick<FieldCode, 'layer' | 'color' | 'symbol'> {
-  /** The width of the symbol in metres, when the code gives one. */
-  symbolSize: number | null;
-  /** Whether the point was measured for its level, so that a plan prints it. */
-  hasSpotLevel: boolean;
-}
+export type CodedPointStyle = Omit<PointStyle, 'isVisible'> & Pick<FieldCode, 'layer'>;
 
 export interface UnknownCode {
   code: string;
@@ -72,7 +67,7 @@ export function findPointStyle(
     layer,
     color,
     symbol,
-    symbolSize: size ? size * metresPerUnit : null,
+    symbolSize: size && size * metresPerUnit,
     hasSpotLevel: kind !== 'line' && surfaceRole !== 'excluded',
   };
 }

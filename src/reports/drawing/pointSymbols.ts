@@ -53,16 +53,22 @@ const SYMBOL_TRACERS: Record<PointSymbol, SymbolTracer> = {
 /** An outlined symbol needs this many times a dot's radius to be legible. */
 const OUTLINE_RADIUS_RATIO = 1.4;
 
-/** One path that draws `symbol` at each of `centres`. `dotRadius` is the radius of a plain dot. */
+/**
+ * One path that draws `symbol` at each of `centres`. `dotRadius` is the radius of a plain dot.
+ * `minRadius` enlarges an outlined symbol and keeps its line weight.
+ */
 export function drawPointSymbols(
   centres: readonly ScreenPoint[],
   symbol: PointSymbol,
   stroke: DrawnPath['stroke'],
   dotRadius: number,
+  minRadius = 0,
 ): DrawnPath {
   const traceSymbol = SYMBOL_TRACERS[symbol];
   return {
-    data: centres.map((centre) => traceSymbol(centre, OUTLINE_RADIUS_RATIO * dotRadius)).join(''),
+    data: centres
+      .map((centre) => traceSymbol(centre, Math.max(minRadius, OUTLINE_RADIUS_RATIO * dotRadius)))
+      .join(''),
     stroke,
     strokeWidth: dotRadius * (symbol === 'dot' ? 2 : 0.45),
   };

@@ -131,7 +131,12 @@ export function LineEditActions({
 
   return (
     <>
-      <Button label={t('Edit line')} icon={Pencil} onPress={() => setOpenSheet('menu')} />
+      <Button
+        label={t('Edit line')}
+        icon={Pencil}
+        isExpanded
+        onPress={() => setOpenSheet('menu')}
+      />
       {openSheet === 'menu' && (
         <MenuSheet title={name} items={listMenuItems()} onClose={closeSheet} />
       )}

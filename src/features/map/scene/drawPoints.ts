@@ -35,11 +35,13 @@ function getDotRadius(pointCount: number): number {
 }
 
 function formatPointLabel(
-  { id, name, code, z }: PlottedPoint,
-  { visibleNames, stalePointIds }: MapScene,
+  point: PlottedPoint,
+  { visibleNames, stalePointIds, getPointStyle }: MapScene,
   format: DisplayFormat,
 ): string {
+  const { id, name, code, z } = point;
   if (stalePointIds.has(id)) return visibleNames.has('names') ? t('{name} (stale)', { name }) : '';
+  if (getPointStyle(point).hasCodeWarning) return t('{name} (check code)', { name });
   return [
     visibleNames.has('names') && name,
     visibleNames.has('elevations') &&
@@ -70,15 +72,16 @@ export function drawPoints(
   const cellCounts = new Map<number, number>();
   const groups = new Map<
     string,
-    { symbol: PointSymbol; color: TextStyle['color']; anchors: ScreenPoint[] }
+    { symbol: PointSymbol; minRadius: number; color: TextStyle['color']; anchors: ScreenPoint[] }
   >();
   for (const { point, anchor, cellKey } of dots) {
     const style = scene.stalePointIds.has(point.id)
-      ? ({ symbol: 'cross', color: 'stale' } as const)
+      ? ({ symbol: 'cross', color: 'stale', symbolSize: 0 } as const)
       : scene.getPointStyle(point);
     const symbol = dots.length > MAX_SYMBOL_COUNT ? 'dot' : style.symbol;
-    const key = `${symbol} ${style.color}`;
-    const group = groups.get(key) ?? { symbol, color: style.color, anchors: [] };
+    const minRadius = ((style.symbolSize ?? 0) * viewport.scaleX) / 2;
+    const key = `${symbol} ${style.color} ${minRadius}`;
+    const group = groups.get(key) ?? { symbol, minRadius, color: style.color, anchors: [] };
     groups.set(key, group);
     group.anchors.push(anchor);
     grid.reserveSquare(anchor, radius);
@@ -94,17 +97,23 @@ export function drawPoints(
       (offset) => (cellCounts.get(cellKey + offset) ?? 0) === (offset === 0 ? 1 : 0),
     );
   const latestPoint = scene.pointIndex.points.at(-1);
+  const isFlagged = (point: PlottedPoint): boolean =>
+    scene.getPointStyle(point).hasCodeWarning === true;
   const labels = candidates
     .filter(
-      ({ point, cellKey }) => !exceedsLabelLimit || point === latestPoint || isIsolated(cellKey),
+      ({ point, cellKey }) =>
+        !exceedsLabelLimit || point === latestPoint || isFlagged(point) || isIsolated(cellKey),
     )
     .map(({ point, anchor }): LabelRequest => ({
       text: formatPointLabel(point, scene, format),
-      style: scene.stalePointIds.has(point.id) ? { ...NAME_STYLE, color: 'stale' } : NAME_STYLE,
+      style:
+        scene.stalePointIds.has(point.id) || isFlagged(point)
+          ? { ...NAME_STYLE, color: 'stale' }
+          : NAME_STYLE,
       target: { type: 'marker', anchor, clearance: radius + LABEL_GAP },
     }));
-  const paths = [...groups.values()].map(({ anchors, symbol, color }) =>
-    drawPointSymbols(anchors, symbol, color, radius),
+  const paths = [...groups.values()].map(({ anchors, symbol, color, minRadius }) =>
+    drawPointSymbols(anchors, symbol, color, radius, minRadius),
   );
   return { paths, labels };
 }
