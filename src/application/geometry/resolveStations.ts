@@ -3,6 +3,8 @@ import type { Station } from '@/model/geometry';
 import { getFollowedId, isPlotted, type SurveyPoint } from '@/model/point';
 import type { PointList } from '@/model/pointList';
 
+import { isSameValue } from '../dependencies/storedOutputs';
+
 /** In metres. Coordinates that were copied to the millimetre differ by less than this. */
 const SAME_MARK_TOLERANCE = 0.001;
 
@@ -39,6 +41,11 @@ export function resolveStations(
         ? (pointsByKey.get(outputKey) ?? findSameMark(station, points))
         : points.findById(pointId);
     if (!point) return needsPoint ? [] : station;
+    // The point is awaiting an update, or the calculation has replaced it.
+    if (!isSameValue(point.e, station.e) || !isSameValue(point.n, station.n)) {
+      if (pointId !== null) return [];
+      if (pointsByKey.has(outputKey)) return station;
+    }
     return { ...station, pointId: point.id, name: point.name, code: point.code };
   });
 }
