@@ -81,7 +81,7 @@ export function SheetQuestion({
         label: name,
         detail: t('{rowCount, plural, one {# row} other {# rows}}: {firstRow}', {
           rowCount,
-          firstRow: firstRow.slice(0, 60),
+          firstRow,
         }),
         isSelected: name === answers.readOptions.sheetName,
         // The answers about one sheet's columns do not apply to another's.

@@ -1,6 +1,7 @@
 import { type Message, msg } from '@/core/message';
+import { computeSum } from '@/core/statistics';
 
-import { ImportError } from './fileContents';
+import { type FilePoint, ImportError } from './fileContents';
 
 const MAX_FILE_BYTES = 50_000_000;
 /** A DXF is read in chunks, so its text is never in memory whole. */
@@ -61,5 +62,15 @@ export function findDrawingLimitError(size: {
   }
   return size.drawnVertexCount > MAX_DRAWN_VERTEX_COUNT
     ? msg('The symbols on these layers draw more than 20,000,000 vertices. Choose fewer layers')
+    : null;
+}
+
+/** 50,000 points with 60 further columns. */
+const MAX_ATTRIBUTE_COUNT = 3_000_000;
+
+/** Not thrown, because the user can get under this limit in the preview. */
+export function findAttributeLimitError(points: readonly FilePoint[]): Message | null {
+  return computeSum(points, ({ attributes }) => attributes?.length ?? 0) > MAX_ATTRIBUTE_COUNT
+    ? msg('The points have more than 3,000,000 attribute values. Set some columns to Not used')
     : null;
 }

@@ -10,7 +10,12 @@ import { loadWorksheets } from '../xlsx/loadWorksheets';
 import { type FileContents, hasGeometry, ImportError, listStoredTexts } from './fileContents';
 import { type FormatReader, type ReadOptions } from './formatReader';
 import { FORMAT_READERS } from './formatReaders';
-import { assertFileSize, assertPointCount, assertVertexCount } from './limits';
+import {
+  assertFileSize,
+  assertPointCount,
+  assertVertexCount,
+  findAttributeLimitError,
+} from './limits';
 import {
   findUndecodableExcerpt,
   HEAD_LENGTH,
@@ -64,7 +69,7 @@ function createReadResult(
 ): FileReadResult {
   assertContentLimits(contents);
   const failure = hasGeometry(contents)
-    ? null
+    ? findAttributeLimitError(contents.points)
     : (contents.limitError ?? msg('No points or lines could be read from the file'));
   return { contents, failure, undecodableExcerpt };
 }

@@ -16,6 +16,7 @@ import {
   sampleTable,
   summarizeColumns,
 } from '../table/profileColumns';
+import { isSummaryLabel } from '../table/rowKinds';
 import {
   type ColumnInference,
   type ColumnMap,
@@ -95,7 +96,10 @@ export function inferLayout(
 ): TableStructure {
   const rows = sections.dataRows.map(({ cells }) => cells);
   const header = alignHeader(sections.header, sampleRows(rows), delimiter);
-  const valueRows = rows.filter(hasCoordinates);
+  const valueRows = rows.filter(
+    (cells, index) =>
+      hasCoordinates(cells) && (index === 0 || !isSummaryLabel(cells[0], rows.length - 1 - index)),
+  );
   // Under a known header, rows without numbers are still listed, each with its reason.
   const sample = sampleTable(
     valueRows.length === 0 && isHeaderRow(header ?? []) ? rows : valueRows,

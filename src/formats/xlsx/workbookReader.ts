@@ -7,6 +7,7 @@ import { readPointRows } from '../points/readPointTable';
 import { hasCoordinates } from '../table/cellValues';
 
 const DETECTION_ROW_COUNT = 200;
+const SHOWN_CELL_COUNT = 3;
 
 function holdsPoints({ rows }: Worksheet): boolean {
   return rows.slice(0, DETECTION_ROW_COUNT).some(({ cells }) => hasCoordinates(cells));
@@ -34,7 +35,7 @@ export const workbookReader: FormatReader = {
     const sheets = candidates.map(({ name, rows }) => ({
       name,
       rowCount: rows.length,
-      firstRow: rows[0].text,
+      firstRow: formatNameList(rows[0].cells.filter(Boolean), SHOWN_CELL_COUNT),
     }));
     return { ...contents, format: 'Excel', sheets };
   },

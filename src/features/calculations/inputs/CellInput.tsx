@@ -8,10 +8,10 @@ import type { CellValue, PointValue } from '@/model/draft';
 import { Choice } from '@/ui/Choice';
 import { FieldError } from '@/ui/FieldError';
 import { NumberField } from '@/ui/NumberField';
-import { TextField } from '@/ui/TextField';
 import { Toggle } from '@/ui/Toggle';
 
 import type { ErrorTree } from '../editor/errorTree';
+import { CellTextField } from './CellTextField';
 import { useInputEnvironment } from './inputContext';
 import { PointInput } from './PointInput';
 
@@ -57,7 +57,7 @@ export function CellInput({ path, field, value, errors, ...props }: CellInputPro
         />
       );
     case 'text':
-      return <TextField {...textProps} autoCorrect={false} maxLength={MAX_TEXT_LENGTH} />;
+      return <CellTextField {...textProps} autoCorrect={false} maxLength={MAX_TEXT_LENGTH} />;
     case 'choice':
     case 'toggle':
       return (

@@ -19,9 +19,9 @@ import { Column, Row } from '@/ui/layout';
 import { Badge } from '@/ui/Notice';
 import { NumberField } from '@/ui/NumberField';
 import { Text } from '@/ui/Text';
-import { TextField } from '@/ui/TextField';
 
 import type { ErrorTree } from '../editor/errorTree';
+import { CellTextField } from './CellTextField';
 import { useInputEnvironment } from './inputContext';
 import { PointValuePicker } from './PointValuePicker';
 import {
@@ -87,7 +87,7 @@ export function PointInput({
     return (
       <View key={part} style={getSlotStyle(width, fontScale)}>
         {part === 'name' ? (
-          <TextField
+          <CellTextField
             {...props}
             autoCapitalize="characters"
             autoCorrect={false}
