@@ -27,7 +27,7 @@ interface Measurements {
   warning?: string;
 }
 
-type FactorSource = Pick<ProjectGrid, 'getCombinedFactor'> | null;
+type GridSource = Pick<ProjectGrid, 'getCombinedFactor' | 'getAccuracy'> | null;
 
 function createLength(label: string, value: number | null | undefined): LabelledQuantity[] {
   return value == null ? [] : [{ label, kind: 'length', value }];
@@ -36,6 +36,7 @@ function createLength(label: string, value: number | null | undefined): Labelled
 function measurePosition(
   { e, n, z, point, snap, line }: MapPick,
   axisOrder: AxisOrder,
+  grid: GridSource,
 ): Measurements {
   const arc = snap === 'centre' && line ? listSegments(line.line)[line.segmentIndex].arc : null;
   return {
@@ -46,14 +47,17 @@ function measurePosition(
     ),
     otherValues: [
       ...createLength(t('Elevation'), z),
-      ...createLength(t('Accuracy'), point?.observation?.horizontalAccuracy),
+      ...createLength(
+        t('Accuracy'),
+        point?.observation && grid?.getAccuracy(point.observation).horizontal,
+      ),
       ...createLength(t('Radius'), arc?.radius),
     ],
   };
 }
 
 /** Grade and slope distance use the ground distance where it is known. */
-function measureCourse(start: Vertex, end: Vertex, grid: FactorSource): Measurements {
+function measureCourse(start: Vertex, end: Vertex, grid: GridSource): Measurements {
   const { bearing, distance, length, curve } = computeCourse(start, end);
   const rise = start.z == null || end.z == null ? null : end.z - start.z;
   const z = start.z == null ? (end.z ?? null) : start.z + (rise ?? 0) / 2;
@@ -84,7 +88,7 @@ function measureCourse(start: Vertex, end: Vertex, grid: FactorSource): Measurem
   return { mainValues, otherValues };
 }
 
-function measureRing(vertices: Vertex[], grid: FactorSource): Measurements {
+function measureRing(vertices: Vertex[], grid: GridSource): Measurements {
   const levels = vertices.flatMap(({ z }) => z ?? []);
   const centre = {
     e: computeMean(vertices, ({ e }) => e),
@@ -124,7 +128,7 @@ function measureRing(vertices: Vertex[], grid: FactorSource): Measurements {
 /** The tapped side, and the area of a closed line. */
 function measureLine(
   { line, segmentIndex, alignment }: PickedLine,
-  grid: FactorSource,
+  grid: GridSource,
 ): Measurements {
   if (alignment)
     return {
@@ -150,7 +154,7 @@ function measureLine(
 export function describeSelection(
   { picks, isArea }: Pick<MapSelection, 'picks' | 'isArea'>,
   axisOrder: AxisOrder,
-  grid: FactorSource,
+  grid: GridSource,
 ): Measurements & { title: string } {
   const [first, second] = picks;
   if (isArea) {
@@ -170,7 +174,7 @@ export function describeSelection(
       : t('{name}, segment {number}', { name, number: segmentIndex + 1 });
     return { title, ...measureLine(line, grid) };
   }
-  if (!second) return { title: formatPickTitle(first), ...measurePosition(first, axisOrder) };
+  if (!second) return { title: formatPickTitle(first), ...measurePosition(first, axisOrder, grid) };
   const to = second.snap === 'nearest' ? (second.line ?? second).name : second.name;
   return {
     title: t('{from} to {to}', { from: first.name, to }),
