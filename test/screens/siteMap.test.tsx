@@ -55,7 +55,7 @@ test('tapped corners give an area, which opens as a calculation', async () => {
   await tapPosition(1010, 2060);
   await tapPosition(1070, 2060);
   await expectText('1800.000 m²');
-  await pressButton('Save area');
+  await pressButton('Open in Area');
   expect(await screen.findByDisplayValue('Lot 4-3')).toBeOnTheScreen();
 });
 

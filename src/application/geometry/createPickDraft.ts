@@ -1,5 +1,9 @@
 import { assignNamePrefixes } from '@/calculators/core/assignNamePrefixes';
-import { type CalculatorDefinition, type RowTexts } from '@/calculators/core/definition';
+import {
+  type CalculatorDefinition,
+  type DraftTexts,
+  type RowTexts,
+} from '@/calculators/core/definition';
 import { createDraft } from '@/calculators/core/draft';
 import { fillPoints } from '@/calculators/core/fillPoints';
 import type { Curve } from '@/domain/geometry/arc';
@@ -69,10 +73,12 @@ export function createPickDraft(
   { corners, isClosed }: PickPath,
   format: EntryFormat,
   points: PointList,
+  texts: DraftTexts = {},
 ): Draft | null {
   const hasArcs = corners.some(({ curve }) => curve);
   if (hasArcs && !fields.hasArcs) return null;
   const blankDraft = createDraft(fields, format, {
+    ...texts,
     ...(isClosed && { isClosed }),
     ...(hasArcs && { hasArcs, basis: 'grid' }),
   });

@@ -2,7 +2,7 @@ import { isCodedLine } from '@/domain/fieldCodes/codedDrawing';
 import { isSamePosition } from '@/domain/geometry/coincidence';
 import type { Alignment } from '@/model/datasets/alignment';
 import type { FigureSummary } from '@/model/figure';
-import { type GeometryLine, type SpatialPoint, type Vertex } from '@/model/geometry';
+import { type Geometry, type GeometryLine, type SpatialPoint, type Vertex } from '@/model/geometry';
 import { isPlotted, type PlottedPoint } from '@/model/point';
 import type { PointList } from '@/model/pointList';
 import type { SnapKind } from '@/model/projectView';
@@ -18,6 +18,8 @@ export interface PickedLine {
   segmentIndex: number;
   /** Set when the line is the centreline of the figure's dataset. */
   alignment: Alignment | null;
+  /** Those of the figure, which name the vertices. */
+  stations: Geometry['stations'];
 }
 
 /** A position that a tap on the map has snapped to. */
@@ -36,6 +38,8 @@ export interface MapPick extends SpatialPoint {
   outputKey?: string;
   /** For an `end`, `line.segmentIndex` is the index of the vertex. */
   line?: PickedLine;
+  /** The second line of an `intersection`. */
+  crossedLine?: PickedLine;
 }
 
 export function createPointPick(point: PlottedPoint): MapPick {
@@ -74,12 +78,18 @@ export function listVertexPicks(pickedLine: PickedLine, points: PointList): MapP
   const eastings = new Set(vertices.map(({ e }) => e));
   const candidates = points.all.filter(isPlotted).filter(({ e }) => eastings.has(e));
   return vertices.map((vertex, index) => {
-    const point = candidates.find(
-      (candidate) => isSamePosition(candidate, vertex) && (vertex.z ?? candidate.z) === candidate.z,
-    );
-    return point
-      ? createPointPick(point)
-      : createLinePick('end', { ...pickedLine, segmentIndex: index }, vertex);
+    const point =
+      candidates.find(
+        (candidate) => isSamePosition(candidate, vertex) && candidate.z === vertex.z,
+      ) ?? candidates.find((candidate) => isSamePosition(candidate, vertex));
+    if (point) return createPointPick(point);
+    const pick = createLinePick('end', { ...pickedLine, segmentIndex: index }, vertex);
+    const station = pickedLine.stations.find((candidate) => isSamePosition(candidate, vertex));
+    return {
+      ...pick,
+      name: station?.name || pick.name,
+      outputKey: station?.outputKey ?? undefined,
+    };
   });
 }
 

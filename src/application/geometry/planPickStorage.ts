@@ -1,42 +1,147 @@
+import type { DraftTexts } from '@/calculators/core/definition';
+import { findCalculator } from '@/calculators/registry';
+import { t } from '@/core/message';
+import { requireValue } from '@/core/outcome';
+import { type Calculation, MAX_CALCULATION_TITLE_LENGTH } from '@/model/calculation';
 import type { ChangeSet } from '@/model/changeSet';
+import { createId } from '@/model/id';
 import { createPoint, MAX_POINT_CODE_LENGTH, MAX_POINT_NAME_LENGTH } from '@/model/point';
+import type { PointList } from '@/model/pointList';
 import { findSuffixedName } from '@/model/pointNames';
+import { truncateText } from '@/quantities/formatText';
 
-import { readDependencies } from '../dependencies/readDependencies';
+import { planCalculation } from '../calculations/planCalculationSave';
 import { createFollower } from '../dependencies/storedOutputs';
+import { PendingProject } from '../pendingProject';
 import type { ProjectReader } from '../projectReader';
-import type { MapPick } from './mapPick';
+import { readProject } from '../readRecords';
+import { createPickDraft, listLineCorners, type PickPath } from './createPickDraft';
+import { type MapPick, type PickedLine } from './mapPick';
 
 /** Leaves room for a suffix that resolves a name conflict. */
 const MAX_BASE_NAME_LENGTH = MAX_POINT_NAME_LENGTH - 8;
 
+interface Construction {
+  type: string;
+  title: string;
+  path: PickPath;
+  texts?: DraftTexts;
+}
+
+/** Adds a computed calculation to `project`. Resolves to its id, or to null when it has no result. */
+async function addConstruction(
+  project: PendingProject,
+  projectId: string,
+  { type, title, path, texts }: Construction,
+): Promise<string | null> {
+  const definition = requireValue(findCalculator(type), `Calculator ${type}`);
+  const { angleFormat, lengthUnit } = (await readProject(project, projectId)).units;
+  const format = { angleFormat, lengthUnit, decimalSeparator: '.' } as const;
+  const draft = requireValue(
+    createPickDraft(definition, path, format, await project.getPoints(projectId), texts),
+    'draft',
+  );
+  const time = Date.now();
+  const calculation: Calculation = {
+    id: createId(),
+    projectId,
+    type,
+    title: truncateText(title, MAX_CALCULATION_TITLE_LENGTH),
+    status: 'draft',
+    inputVersion: definition.inputVersion,
+    draft,
+    result: null,
+    createdAt: time,
+    updatedAt: time,
+  };
+  const outcome = await planCalculation(project, { calculation, definition });
+  if (!outcome.ok) return null;
+  project.addChanges(outcome.value);
+  return calculation.id;
+}
+
+/** The calculation that gives a middle or an intersection of straight sides between project points. */
+function findConstruction(
+  { snap, line, crossedLine }: MapPick,
+  points: PointList,
+): Construction | null {
+  if (!line || (snap !== 'middle' && snap !== 'intersection')) return null;
+  const corners = [line, crossedLine ?? []]
+    .flat()
+    .flatMap((side) => listLineCorners(side, points, false).corners);
+  if (corners.some(({ curve }) => curve) || corners.every(({ pick }) => !pick.point)) return null;
+  const path = { corners, isClosed: false };
+  const [a, b, c, d] = corners.map(({ pick }) => pick.name);
+  return crossedLine
+    ? {
+        type: 'intersection',
+        title: t('Crossing of {a}–{b} and {c}–{d}', { a, b, c, d }),
+        path,
+        texts: { method: 'line-line' },
+      }
+    : { type: 'inverse', title: t('Middle of {a}–{b}', { a, b }), path };
+}
+
+/** Whether the point that `planPickStorage` stores would follow a correction. */
+export function canFollowSource(pick: MapPick, points: PointList): boolean {
+  return pick.outputKey !== undefined || findConstruction(pick, points) !== null;
+}
+
 /**
- * Stores a snapped position as the point `pointId`. The output of a calculation follows it. Any other
- * position keeps its coordinates, like a typed one.
+ * Stores a snapped position as the point `pointId`. An output follows its calculation, and so does a
+ * position that a new calculation can construct. Any other keeps its coordinates, like a typed one.
  */
 export async function planPickStorage(
   reader: ProjectReader,
   projectId: string,
   pointId: string,
-  { name: requestedName, code, e, n, z, figures: [figure], outputKey }: MapPick,
+  pick: MapPick,
 ): Promise<ChangeSet> {
-  const { state, getIndex } = await readDependencies(reader, projectId);
+  const {
+    e,
+    n,
+    z,
+    figures: [figure],
+    outputKey,
+  } = pick;
+  const project = new PendingProject(reader);
+  const points = await reader.getPoints(projectId);
   const name = findSuffixedName(
-    requestedName.slice(-MAX_BASE_NAME_LENGTH),
-    (candidate) => state.points.findByName(candidate) !== undefined,
+    pick.name.slice(-MAX_BASE_NAME_LENGTH),
+    (candidate) => points.findByName(candidate) !== undefined,
   );
-  const output = outputKey && getIndex().findOutputs(figure.id)?.points.get(outputKey);
-  const point = output
-    ? createFollower(projectId, figure.id, output, name, code)
-    : createPoint({
-        projectId,
-        name,
-        code: code?.slice(0, MAX_POINT_CODE_LENGTH),
-        e,
-        n,
-        z,
-        source: figure.dataset?.calculationId === null ? 'imported' : 'typed',
-        createdAt: Date.now(),
-      });
-  return { points: { put: [{ ...point, id: pointId }] } };
+  const code = pick.code?.slice(0, MAX_POINT_CODE_LENGTH) ?? null;
+  const construction = findConstruction(pick, points);
+  const sourceId = construction
+    ? await addConstruction(project, projectId, construction)
+    : outputKey && figure.id;
+  const outputs = sourceId ? (await project.getCalculation(sourceId))?.result?.report.points : [];
+  const output = outputs?.find(({ key }) => construction !== null || key === outputKey);
+  const source = figure.dataset?.calculationId === null ? 'imported' : 'typed';
+  const point =
+    sourceId && output
+      ? createFollower(projectId, sourceId, output, name, code)
+      : createPoint({ projectId, name, code, e, n, z, source, createdAt: Date.now() });
+  return project.addChanges({ points: { put: [{ ...point, id: pointId }] } }).getChanges();
+}
+
+/** Makes the tapped side of a line the linework dataset `datasetId`, so that an arc can be staked. */
+export async function planSideDataset(
+  reader: ProjectReader,
+  projectId: string,
+  datasetId: string,
+  line: PickedLine,
+): Promise<ChangeSet> {
+  const project = new PendingProject(reader);
+  await addConstruction(project, projectId, {
+    type: 'offset-line',
+    title: t('{name}, segment {number}', { name: line.name, number: line.segmentIndex + 1 }),
+    path: listLineCorners(line, await reader.getPoints(projectId), false),
+    texts: { offset: '0' },
+  });
+  const changes = project.getChanges();
+  return {
+    ...changes,
+    datasets: { put: changes.datasets?.put?.map((dataset) => ({ ...dataset, id: datasetId })) },
+  };
 }

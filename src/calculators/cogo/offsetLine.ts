@@ -1,4 +1,4 @@
-import { msg } from '@/core/message';
+import { msg, t } from '@/core/message';
 import { createFailure, createSuccess } from '@/core/outcome';
 import { computeSum } from '@/core/statistics';
 import { buildCornerPath } from '@/domain/area/area';
@@ -161,7 +161,7 @@ export const offsetLineCalculator = defineCalculator({
   },
   buildDataset: ({ parallel }) => ({
     kind: 'linework',
-    content: { lines: [{ ...parallel, name: '', layer: '' }] },
+    content: { lines: [{ ...parallel, name: t('Offset'), layer: '' }] },
   }),
   example: {
     title: msg('Building line'),

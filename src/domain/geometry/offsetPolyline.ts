@@ -1,70 +1,32 @@
-import { computeSinCos, normalizeSignedAngle, RADIANS_PER_DEGREE } from '@/core/angles';
+import { normalizeSignedAngle } from '@/core/angles';
 import { sortByKey } from '@/core/lists';
 import { type PlanePoint, type Polyline, type Vertex } from '@/model/geometry';
 
 import { areCoincident, LENGTH_TOLERANCE } from './coincidence';
-import {
-  computeBearing,
-  computeDistance,
-  computeLineOffset,
-  computePolarPoint,
-  interpolatePoint,
-} from './plane';
+import { computeBearing, computeDistance, computePolarPoint, interpolatePoint } from './plane';
 import { type Arc, computeArc, computeBulge } from './polyline';
+import { intersectExtensions, type Segment } from './segment';
 
 /** A mitre longer than this multiple of the offset, at a turn of over 168°, is bevelled. */
 const MITRE_LIMIT = 10;
 
-interface OffsetSegment {
-  start: PlanePoint;
-  end: PlanePoint;
-  /** Of the chord, in degrees. */
-  bearing: number;
-  arc: Arc | null;
-}
-
-function offsetSegment(from: Vertex, to: Vertex, offset: number): OffsetSegment {
+function offsetSegment(from: Vertex, to: Vertex, offset: number): Segment {
   const bearing = computeBearing(from, to);
   const arc = from.bulge ? computeArc(from, to, from.bulge) : null;
   const halfSweep = (arc?.sweep ?? 0) / 2;
   return {
     start: computePolarPoint(from, bearing - halfSweep + 90, offset),
     end: computePolarPoint(to, bearing + halfSweep + 90, offset),
-    bearing,
     arc: arc && { ...arc, radius: arc.radius - Math.sign(arc.sweep) * offset },
   };
 }
 
-/** Of the segments' whole lines or circles. Coordinates are not finite where they do not meet. */
-function listCrossings(first: OffsetSegment, second: OffsetSegment): PlanePoint[] {
-  if (first.arc && second.arc) {
-    const { centre, radius } = first.arc;
-    const distance = computeDistance(centre, second.arc.centre);
-    const cosine = (distance ** 2 + radius ** 2 - second.arc.radius ** 2) / (2 * distance * radius);
-    const angle = Math.acos(cosine) / RADIANS_PER_DEGREE;
-    const bearing = computeBearing(centre, second.arc.centre);
-    return [angle, -angle].map((turn) => computePolarPoint(centre, bearing + turn, radius));
-  }
-  const [{ start, bearing }, other] = first.arc ? [second, first] : [first, second];
-  const { along, offset } = computeLineOffset(start, bearing, other.arc?.centre ?? other.start);
-  if (other.arc) {
-    const halfChord = Math.sqrt(other.arc.radius ** 2 - offset ** 2);
-    return [halfChord, -halfChord].map((shift) => computePolarPoint(start, bearing, along + shift));
-  }
-  const { sin, cos } = computeSinCos(other.bearing - bearing);
-  return [computePolarPoint(start, bearing, along - (offset * cos) / sin)];
-}
-
 /** Where `incoming` ends and `outgoing` starts: one point for a mitre, and two for a bevel. */
-function computeCorner(
-  incoming: OffsetSegment,
-  outgoing: OffsetSegment,
-  offset: number,
-): PlanePoint[] {
+function computeCorner(incoming: Segment, outgoing: Segment, offset: number): PlanePoint[] {
   const middle = interpolatePoint(incoming.end, outgoing.start, 0.5);
   if (areCoincident(incoming.end, outgoing.start)) return [middle];
   const getDistance = (point: PlanePoint): number => computeDistance(middle, point);
-  const crossings = listCrossings(incoming, outgoing).filter(
+  const crossings = intersectExtensions(incoming, outgoing).filter(
     (point) => getDistance(point) <= MITRE_LIMIT * Math.abs(offset),
   );
   return crossings.length > 0
@@ -74,7 +36,7 @@ function computeCorner(
 
 /** The bulge of `segment` after its ends have moved along its circle to `start` and `end`. */
 function computeTrimmedBulge(
-  segment: OffsetSegment,
+  segment: Segment,
   arc: Arc,
   start: PlanePoint,
   end: PlanePoint,

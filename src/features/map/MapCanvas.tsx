@@ -17,7 +17,7 @@ import { projectPoint, unprojectPoint, type Viewport } from '@/reports/drawing/v
 import { Badge } from '@/ui/Notice';
 import { Sheet } from '@/ui/Sheet';
 
-import { BaseMap } from './BaseMap';
+import { BaseMap } from './baseMap/BaseMap';
 import { DepthLegend, findDepthBands } from './DepthLegend';
 import { GestureSurface } from './GestureSurface';
 import { LayerSheet } from './layers/LayerSheet';

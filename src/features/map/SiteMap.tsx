@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import MapIcon from 'lucide-react-native/icons/map';
 import { type ReactElement, useState } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
@@ -13,7 +14,11 @@ import { useProjectGeometry } from './useMapScene';
 
 /** The map of the current project, for the Map tab, capture, stakeout and picking. It fills its parent. */
 export function SiteMap(props: SiteMapProps): ReactElement {
-  const { data: geometry, error } = useProjectGeometry();
+  const { data, error } = useProjectGeometry();
+  // A map under another screen is not laid out again for each point that is measured there.
+  const isFocused = useIsFocused();
+  const [geometry, setGeometry] = useState(data);
+  if (isFocused && geometry !== data) setGeometry(data);
   const [size, setSize] = useState<Size | null>(null);
 
   const updateSize = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {

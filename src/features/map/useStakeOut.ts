@@ -2,8 +2,13 @@ import { router } from 'expo-router';
 
 import { readStaleness } from '@/application/dependencies/readDependencies';
 import { hasStaleValue } from '@/application/dependencies/staleness';
-import { findSelectedLine, listSegmentEnds, type MapPick } from '@/application/geometry/mapPick';
-import { planPickStorage } from '@/application/geometry/planPickStorage';
+import {
+  findSelectedLine,
+  listSegmentEnds,
+  type MapPick,
+  type PickedLine,
+} from '@/application/geometry/mapPick';
+import { planPickStorage, planSideDataset } from '@/application/geometry/planPickStorage';
 import { PendingProject } from '@/application/pendingProject';
 import { t } from '@/core/message';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
@@ -14,7 +19,6 @@ import { useEnsureCurrent } from '@/features/updates/useEnsureCurrent';
 import type { ChangeSet } from '@/model/changeSet';
 import { createId } from '@/model/id';
 import { isPlotted, type PlottedPoint } from '@/model/point';
-import { showToast } from '@/ui/overlay/toast';
 
 /** The query that stakes a pick from its dataset, with no point stored; null when there is none. */
 function buildDatasetQuery(picks: readonly MapPick[]): string | null {
@@ -54,6 +58,7 @@ export function usePickStorage(): (picks: readonly MapPick[]) => Promise<Plotted
 export function useStakeOut(): (picks: readonly MapPick[]) => Promise<void> {
   const store = useStore();
   const projectId = useCurrentProject().id;
+  const writeChanges = useProjectWriter();
   const storePicks = usePickStorage();
   const ensureCurrent = useEnsureCurrent();
 
@@ -67,18 +72,21 @@ export function useStakeOut(): (picks: readonly MapPick[]) => Promise<void> {
     return second ? `fromPointId=${first.id}&toPointId=${second.id}` : `pointId=${first.id}`;
   };
 
+  const buildArcQuery = async (line: PickedLine): Promise<string | null> => {
+    const datasetId = createId();
+    const isSaved = await writeChanges(() => planSideDataset(store, projectId, datasetId, line));
+    return isSaved ? `datasetId=${datasetId}&lineIndex=0` : null;
+  };
+
   return async (picks) => {
     const pointIds = picks.flatMap((pick) => (pick.point ? [] : pick.pointIds));
     // Stakeout updates a stale point itself. A snap on a stale line must be picked again afterwards.
     if (hasStaleValue(await readStaleness(store, projectId), { pointIds }))
       return void (await ensureCurrent({ pointIds }));
-    const datasetQuery = buildDatasetQuery(picks);
     const line = findSelectedLine(picks);
-    if (!datasetQuery && line?.line.vertices[line.segmentIndex].bulge)
-      return showToast({
-        message: t('To stake this arc, select it on the Map tab and offset it by 0.'),
-      });
-    const query = datasetQuery ?? (await buildPointQuery(picks));
+    const isArc = line?.line.vertices[line.segmentIndex].bulge;
+    const query =
+      buildDatasetQuery(picks) ?? (await (isArc ? buildArcQuery(line) : buildPointQuery(picks)));
     if (query) router.navigate(getProjectRoute(projectId, `stakeout?${query}`));
   };
 }

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Calculator from 'lucide-react-native/icons/calculator';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileText from 'lucide-react-native/icons/file-text';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -12,6 +13,7 @@ import {
   type PickPath,
 } from '@/application/geometry/createPickDraft';
 import { createPointPick, findSelectedLine } from '@/application/geometry/mapPick';
+import { canFollowSource } from '@/application/geometry/planPickStorage';
 import { findCalculator } from '@/calculators/registry';
 import { formatLabel, t } from '@/core/message';
 import { requireValue } from '@/core/outcome';
@@ -28,9 +30,10 @@ import { getCalculatorIcon } from '@/features/report/calculatorIcons';
 import { useEnsureCurrent } from '@/features/updates/useEnsureCurrent';
 import { createId } from '@/model/id';
 import { findNextName } from '@/model/pointNames';
-import { Button } from '@/ui/Button';
+import { Button, IconButton } from '@/ui/Button';
 import { type MenuItem, MenuSheet } from '@/ui/MenuSheet';
 import { showToast } from '@/ui/overlay/toast';
+import { Text } from '@/ui/Text';
 
 import type { MapSelection } from './useMapSelection';
 
@@ -140,12 +143,19 @@ export function SelectionActions({ selection }: { selection: MapSelection }): Re
           onEdit={() => setPicks([])}
         />
       ) : (
-        <Button label={formatLabel(items[0].label)} onPress={items[0].onPress} />
+        <Button label={formatLabel(items[0].label)} isExpanded onPress={items[0].onPress} />
       )}
-      {otherItems.length > 0 && <Button label={t('More')} onPress={() => setOpenSheet('more')} />}
+      {otherItems.length > 0 && (
+        <IconButton
+          label={t('More')}
+          icon={Ellipsis}
+          variant="secondary"
+          onPress={() => setOpenSheet('more')}
+        />
+      )}
       {isArea ? (
         <Button
-          label={t('Save area')}
+          label={t('Open in Area')}
           variant="primary"
           isExpanded
           disabledReason={picks.length < 3 ? t('Tap at least 3 corners') : null}
@@ -190,7 +200,13 @@ export function SelectionActions({ selection }: { selection: MapSelection }): Re
             return storedPoints !== null;
           }}
           onClose={closeSheet}
-        />
+        >
+          <Text variant="label">
+            {canFollowSource(pick, points)
+              ? t('The point follows corrections to what it is computed from.')
+              : t('The point keeps these coordinates if the line changes later.')}
+          </Text>
+        </PointNameSheet>
       )}
     </>
   );

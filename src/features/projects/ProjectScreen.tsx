@@ -48,6 +48,9 @@ const TABS = [
 ];
 
 const LIST_PANE_WIDTH = 440;
+const MAX_PHONE_WIDTH = 480;
+/** In a narrower window the four tabs need the screen margin. */
+const MIN_WIDTH_FOR_MARGIN = 350;
 
 /** Measure, Stake out and New are on every tab, under the tab's own actions. */
 function ProjectActions({ tab }: { tab: (typeof TABS)[number] }): ReactElement {
@@ -85,7 +88,10 @@ export function ProjectScreen(): ReactElement {
   const [{ tab: lastTab }] = useProjectView();
   const tab = TABS.find(({ value }) => value === (parameters.tab ?? lastTab)) ?? TABS[0];
   const styles = useStyles();
-  const isWide = useIsWideLayout();
+  const { width, height } = useWindowDimensions();
+  // A phone on its side has no height to spare for a row of tabs.
+  const hasHeaderTabs = width > 1.5 * height && height < MAX_PHONE_WIDTH;
+  const isWide = useIsWideLayout() && !hasHeaderTabs;
   const hasMap = isWide || !tab.Content;
   const mapSelection = useMapSelection();
   const recordView = useViewRecorder();
@@ -98,7 +104,19 @@ export function ProjectScreen(): ReactElement {
     ({ calculationId }) => !calculationId,
   );
   const openRoute = (path: ProjectPath): void => router.navigate(getProjectRoute(project.id, path));
-  const headerActions = (
+  const tabChoice = (
+    <Choice
+      role="tab"
+      label={t('Project contents')}
+      options={TABS}
+      value={tab.value}
+      onChange={(value) => {
+        mapSelection.setPicks([]);
+        router.setParams({ tab: value });
+      }}
+    />
+  );
+  const menu = (
     <ProjectMenu
       project={project}
       label={t('Project menu')}
@@ -140,7 +158,12 @@ export function ProjectScreen(): ReactElement {
       <Screen
         title={project.name}
         subtitle={`${systemName} · ${LENGTH_UNIT_SYMBOLS[project.units.lengthUnit]}`}
-        headerActions={headerActions}
+        headerActions={
+          <>
+            {hasHeaderTabs && tabChoice}
+            {menu}
+          </>
+        }
         actions={
           hasMap && mapSelection.picks.length > 0 ? (
             <SelectionActions selection={mapSelection} />
@@ -150,17 +173,14 @@ export function ProjectScreen(): ReactElement {
         }
         isFullBleed
       >
-        <View style={[styles.tabs, isWide && styles.wideTabs]}>
-          <Choice
-            role="tab"
-            label={t('Project contents')}
-            options={TABS}
-            value={tab.value}
-            onChange={(value) => {
-              mapSelection.setPicks([]);
-              router.setParams({ tab: value });
-            }}
-          />
+        <View
+          style={[
+            !hasHeaderTabs && styles.tabs,
+            isWide && styles.wideTabs,
+            width < MIN_WIDTH_FOR_MARGIN && styles.narrowTabs,
+          ]}
+        >
+          {!hasHeaderTabs && tabChoice}
           <UnreadableRecordsNotice projectId={project.id} />
         </View>
         <View style={[styles.panes, hasMap && styles.mapPanes]}>
@@ -171,7 +191,10 @@ export function ProjectScreen(): ReactElement {
           )}
           {hasMap && (
             <View style={styles.pane}>
-              <MapPane selection={mapSelection} isPanelBeside={isWide && !tab.Content} />
+              <MapPane
+                selection={mapSelection}
+                isPanelBeside={(isWide || hasHeaderTabs) && !tab.Content}
+              />
             </View>
           )}
         </View>
@@ -187,6 +210,7 @@ const useStyles = createStyleHook((colors) => ({
     paddingBottom: SPACING.sm,
   },
   wideTabs: { alignSelf: 'flex-start', maxWidth: LIST_PANE_WIDTH },
+  narrowTabs: { paddingHorizontal: SPACING.sm },
   tabActions: { width: '100%' },
   panes: { flex: 1, flexDirection: 'row' },
   mapPanes: { borderTopWidth: 1, borderColor: colors.rule },

@@ -21,7 +21,11 @@ const RECTANGLE = [
 /** Sends a line that is selected on the map to a calculator. */
 function computeFromLine(type, line, values = {}) {
   const definition = findCalculator(type);
-  const path = listLineCorners({ line, name: 'L', figure: {}, segmentIndex: 0 }, POINTS, true);
+  const path = listLineCorners(
+    { line, name: 'L', figure: {}, stations: [], segmentIndex: 0 },
+    POINTS,
+    true,
+  );
   const draft = createPickDraft(definition, path, FORMAT, POINTS);
   Object.assign(draft.values, values);
   const context = { tolerances: DEFAULT_TOLERANCES, getCombinedFactor: () => null };

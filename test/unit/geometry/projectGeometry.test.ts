@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
 
 import { listProjectGeometry } from '@/application/geometry/listProjectGeometry';
-import { planPickStorage } from '@/application/geometry/planPickStorage';
+import { planPickStorage, planSideDataset } from '@/application/geometry/planPickStorage';
 import { completeJob } from '@/core/job';
 import { findPicks } from '@/features/map/scene/findPicks';
 import { buildSampleProject } from '@/features/sample/buildSampleProject';
@@ -172,4 +172,50 @@ test('a station that is stored from the map follows its calculation, and the oth
   expect((await driver.listPositions()).T1).toEqual([102, 0, null]);
   await driver.deletePoint('T1');
   expect(await listExportedNames(driver)).toEqual(['CP1', 'T2']);
+});
+
+describe('snaps to the sides of a parcel', () => {
+  async function pickPosition(driver, e, n) {
+    const { parts } = await (
+      await listProjectGeometry(driver.store, driver.projectId)
+    ).readView(EVERYWHERE, 1e4);
+    return findPicks([], parts, { position: { e, n }, scale: 20, disabledSnaps: [] })[0];
+  }
+
+  test('a stored middle or intersection follows the corners', async () => {
+    const { driver } = await buildShotSite();
+    await driver.addCalculation('inverse', {
+      from: { e: '990', n: '1024' },
+      to: { e: '1100', n: '1024' },
+    });
+    for (const [name, e, n] of [
+      ['M', 1020, 1015],
+      ['X', 1008, 1024],
+    ]) {
+      const pick = { ...(await pickPosition(driver, e, n)), name };
+      await driver.writeChanges(await planPickStorage(driver.store, driver.projectId, name, pick));
+    }
+    await driver.editPoint('CP1', { n: 1003 });
+    expect(await driver.listPositions()).toMatchObject({
+      M: [1020, 1018, 50],
+      X: [1012, 1024, null],
+    });
+  });
+
+  test('an arc becomes a line that can be staked', async () => {
+    const driver = await ProjectDriver.create();
+    const points = [
+      { point: { e: '0', n: '0' }, turn: 'right', radius: '50' },
+      { point: { e: '50', n: '50' } },
+      { point: { e: '50', n: '0' } },
+    ];
+    await driver.addCalculation('area', { points, hasArcs: true });
+    const { line } = await pickPosition(driver, 10, 30);
+    await driver.writeChanges(await planSideDataset(driver.store, driver.projectId, 'arc', line));
+    const [start, end] = (await driver.store.getDataset('arc')).content.lines[0].vertices;
+    expect([start.e, start.n, start.bulge, end.e, end.n]).toEqual(
+      [0, 0, -Math.tan(Math.PI / 8), 50, 50].map((value) => expect.closeTo(value, 9)),
+    );
+    expect((await pickPosition(driver, 10, 30)).line.figure.dataset.id).toBe('arc');
+  });
 });

@@ -1,8 +1,8 @@
 import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
 
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
-import { computeBaseMapCamera } from '@/features/map/baseMapCamera';
-import { computeProjectBox } from '@/features/map/projectBox';
+import { computeBaseMapCamera } from '@/features/map/baseMap/baseMapCamera';
+import { computeProjectBox } from '@/features/map/offline/projectBox';
 import { buildMapStyle } from '@/features/map/style/buildMapStyle';
 import { DARK_PALETTE, LIGHT_PALETTE } from '@/features/map/style/palette';
 import { buildWorldOutline } from '@/features/map/style/worldOutline';
@@ -50,7 +50,7 @@ describe('style', () => {
     const style = buildMapStyle({
       palette: LIGHT_PALETTE,
       worldOutline,
-      storedTiles: null,
+      storedTiles: [],
       onlineTiles: null,
     });
     expect(JSON.stringify(style)).not.toContain('//');
@@ -62,7 +62,12 @@ describe('style', () => {
     ['raster', LIGHT_PALETTE],
   ])("with %s tiles passes MapLibre's validator", (kind, palette) => {
     const tiles = { kind, url: 'file:///tiles/{z}-{x}-{y}', maxZoom: 14 };
-    const style = buildMapStyle({ palette, worldOutline, storedTiles: tiles, onlineTiles: tiles });
+    const style = buildMapStyle({
+      palette,
+      worldOutline,
+      storedTiles: [{ ...tiles, bounds: [151, -34, 152, -33] }, tiles],
+      onlineTiles: tiles,
+    });
     expect(validateStyleMin(style)).toEqual([]);
   });
 

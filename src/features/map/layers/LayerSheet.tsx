@@ -15,7 +15,7 @@ import { ScrollArea } from '@/ui/ScrollArea';
 import { Sheet } from '@/ui/Sheet';
 import { CONTENT_COLUMN_STYLE, SPACING } from '@/ui/theme';
 
-import { LayerOptions } from '../LayerOptions';
+import { LayerOptions } from '../baseMap/LayerOptions';
 import { SNAP_LABELS } from '../scene/highlight';
 import { useProjectView } from '../useProjectView';
 import { LayerList, type LayerListProps } from './LayerList';

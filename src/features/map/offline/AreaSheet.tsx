@@ -19,8 +19,8 @@ import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { SPACING } from '@/ui/theme';
 
-import { getFitSize, useViewport } from '../useViewport';
-import { AreaMap } from './AreaMap';
+import { AreaMap } from './areaMap/AreaMap';
+import { getFitSize, useViewport } from './areaMap/useViewport';
 import { formatAreaSize, formatByteCount } from './describeArea';
 import { loadProjectArea, type NamedBox } from './loadProjectArea';
 

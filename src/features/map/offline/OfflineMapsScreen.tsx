@@ -13,8 +13,8 @@ import { ListRow } from '@/ui/ListRow';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 
-import { LayerOptions } from '../LayerOptions';
-import { useIsConnected } from '../useIsConnected';
+import { LayerOptions } from '../baseMap/LayerOptions';
+import { useIsConnected } from '../baseMap/useIsConnected';
 import { AreaSheet } from './AreaSheet';
 import { loadProjectArea, type NamedBox } from './loadProjectArea';
 import { PendingDownload } from './PendingDownload';

@@ -15,7 +15,7 @@ import { MenuButton } from '@/ui/MenuSheet';
 import { NameSheet } from '@/ui/NameSheet';
 import { Text } from '@/ui/Text';
 
-import { useMapSettings } from '../useMapSettings';
+import { useMapSettings } from '../baseMap/useMapSettings';
 import { formatAreaSize, formatByteCount } from './describeArea';
 
 interface RegionRowProps {

@@ -11,7 +11,7 @@ import { Disclosure } from '@/ui/Disclosure';
 import { Sheet } from '@/ui/Sheet';
 import { TextField } from '@/ui/TextField';
 
-import { useMapSettings } from '../useMapSettings';
+import { useMapSettings } from '../baseMap/useMapSettings';
 
 const KIND_OPTIONS = [
   { value: 'vector', label: msg('Vector') },

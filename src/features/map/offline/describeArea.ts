@@ -2,7 +2,7 @@ import { type BoundingBox, measureBoundingBox } from '@/domain/tiles/mercator';
 import { formatFixed } from '@/quantities/formatNumber';
 import type { LengthUnit } from '@/quantities/units';
 
-import { chooseDistanceUnit } from '../distanceUnit';
+import { chooseDistanceUnit } from './distanceUnit';
 
 export function formatByteCount(byteCount: number): string {
   if (byteCount <= 999e3) return `${Math.ceil(byteCount / 1e3)} kB`;

@@ -2,7 +2,7 @@ import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 import { type BoundingBox, expandBoundingBox } from '@/domain/tiles/mercator';
 import type { Store } from '@/storage/store';
 
-import { computeProjectBox } from '../projectBox';
+import { computeProjectBox } from './projectBox';
 
 export interface NamedBox {
   name: string;

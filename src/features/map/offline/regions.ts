@@ -3,7 +3,7 @@ import type { MapArea } from '@/model/mapSettings';
 import type { TileStore } from '@/services/map';
 import type { Store } from '@/storage/store';
 
-import { updateMapSettings } from '../updateMapSettings';
+import { updateMapSettings } from '../baseMap/updateMapSettings';
 import { downloadArea, type DownloadOptions } from './downloadArea';
 
 type SettingsStore = Pick<Store, 'getSettings' | 'updateSettings'>;

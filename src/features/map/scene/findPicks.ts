@@ -106,7 +106,15 @@ function listNearbyLines(part: FigurePart, { position, scale }: Tap): PickedLine
         ? getLineName({ name: '', layer: '', ...line }, lineIndex)
         : line.name || line.layer || figure.name;
       const alignment = line.kind === 'centreline' ? part.alignment : null;
-      return { line, name, figure, lineIndex, segmentIndex: 0, alignment };
+      return {
+        line,
+        name,
+        figure,
+        lineIndex,
+        segmentIndex: 0,
+        alignment,
+        stations: geometry.stations,
+      };
     });
 }
 
@@ -162,6 +170,7 @@ function listIntersectionPicks(nearbySegments: NearbySegment[]): MapPick[] {
       .flatMap((second) =>
         intersectSegments(first.segment, second.segment).map((point) => ({
           ...createLinePick('intersection', first.line, point),
+          crossedLine: second.line,
           figures: [first.line.figure, second.line.figure],
           pointIds: [first, second].flatMap(({ line }) => listSourcePointIds(line.line)),
         })),
@@ -170,8 +179,10 @@ function listIntersectionPicks(nearbySegments: NearbySegment[]): MapPick[] {
 }
 
 function computePenalty({ point, snap, line }: MapPick): number {
-  // A reference line is a copy of the line that a calculation measures from.
-  return point ? 0 : SNAP_PENALTIES[snap] + (line?.line.kind === 'reference' ? 1 : 0);
+  if (point) return 0;
+  // Of coincident lines, one in a dataset can be staked as it is. A reference line is only a copy.
+  const linePenalty = line?.line.kind === 'reference' ? 0.5 : line?.figure.dataset ? -0.25 : 0;
+  return SNAP_PENALTIES[snap] + linePenalty;
 }
 
 /**

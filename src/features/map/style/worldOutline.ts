@@ -4,7 +4,7 @@ import countries from 'world-atlas/countries-110m.json';
 
 import { unwrapLongitude } from '@/domain/tiles/mercator';
 
-import { createCollection, createFeature } from '../overlays/geoJson';
+import { createCollection, createFeature } from '../offline/areaMap/geoJson';
 
 type Topology = Parameters<typeof feature>[0];
 

@@ -5,7 +5,7 @@ import { t } from '@/core/message';
 import { IconButton } from '@/ui/Button';
 import { Sheet } from '@/ui/Sheet';
 
-import { LayerOptions } from './LayerOptions';
+import { LayerOptions } from '../../baseMap/LayerOptions';
 
 export function LayerButton(): ReactElement {
   const [isOpen, setIsOpen] = useState(false);

@@ -4,7 +4,7 @@ import { convertToMercator, unwrapLongitude } from '@/domain/tiles/mercator';
 import type { MapCamera } from '@/domain/tiles/viewport';
 import { unprojectPoint } from '@/reports/drawing/viewport';
 
-import type { SiteView } from './siteView';
+import type { SiteView } from '../siteView';
 
 /** In metres: short enough for the local scale and convergence, and long against rounding. */
 const PROBE_LENGTH = 100;

@@ -15,10 +15,10 @@ import { Badge } from '@/ui/Notice';
 import { Text } from '@/ui/Text';
 import { createStyleHook, MAX_BAR_FONT_SCALE, RADIUS, SPACING } from '@/ui/theme';
 
-import { BaseMapStatus } from './BaseMapStatus';
+import { BaseMapStatus } from '../../baseMap/BaseMapStatus';
+import { useBaseMap } from '../../baseMap/useBaseMap';
+import { MAP_FONTS } from '../../style/fontNames';
 import { ScaleBar } from './ScaleBar';
-import { MAP_FONTS } from './style/fontNames';
-import { useBaseMap } from './useBaseMap';
 import type { ViewportControl } from './useViewport';
 
 /** In a lower view the buttons form a row. */

@@ -10,7 +10,7 @@ import { Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { createStyleHook, MAX_BAR_FONT_SCALE } from '@/ui/theme';
 
-import { chooseDistanceUnit } from './distanceUnit';
+import { chooseDistanceUnit } from '../distanceUnit';
 
 const MIN_BAR_WIDTH = 32;
 

@@ -8,8 +8,8 @@ import { useSettings } from '@/features/data';
 import { useServices } from '@/services/services';
 import { useTheme } from '@/ui/theme';
 
-import { buildMapStyle, ONLINE_SOURCE_ID } from './style/buildMapStyle';
-import { DARK_PALETTE, LIGHT_PALETTE } from './style/palette';
+import { buildMapStyle, ONLINE_SOURCE_ID } from '../style/buildMapStyle';
+import { DARK_PALETTE, LIGHT_PALETTE } from '../style/palette';
 import { useIsConnected } from './useIsConnected';
 
 export interface BaseMapState {
@@ -31,7 +31,7 @@ export function useBaseMap(): BaseMapState {
   const isConnected = useIsConnected();
   const outlineQuery = useQuery({
     queryKey: ['worldOutline'],
-    queryFn: async () => (await import('./style/worldOutline')).buildWorldOutline(),
+    queryFn: async () => (await import('../style/worldOutline')).buildWorldOutline(),
     gcTime: Infinity,
   });
   const worldOutline = outlineQuery.data;

@@ -13,12 +13,12 @@ import { IconButton } from '@/ui/Button';
 import { showToast } from '@/ui/overlay/toast';
 import { createStyleHook } from '@/ui/theme';
 
-import { LayerButton } from '../LayerButton';
-import { MapSurface } from '../MapSurface';
-import { createCollection, createFeature, createPointFeature } from '../overlays/geoJson';
-import { Overlay } from '../overlays/Overlay';
-import { getFitSize, type ViewportControl } from '../useViewport';
-import { type NamedBox, SITE_MARGIN } from './loadProjectArea';
+import { type NamedBox, SITE_MARGIN } from '../loadProjectArea';
+import { createCollection, createFeature, createPointFeature } from './geoJson';
+import { LayerButton } from './LayerButton';
+import { MapSurface } from './MapSurface';
+import { Overlay } from './Overlay';
+import { getFitSize, type ViewportControl } from './useViewport';
 
 /** From further out, a tap also zooms in. */
 const DISTRICT_ZOOM = 9;

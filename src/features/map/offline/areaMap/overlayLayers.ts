@@ -1,7 +1,7 @@
 import type { OverlayLayer } from '@/services/map';
 import { type Colors, DARK_THEME, LIGHT_THEME, useTheme } from '@/ui/theme';
 
-import { SEMIBOLD_FONT } from '../style/fontNames';
+import { SEMIBOLD_FONT } from '../../style/fontNames';
 
 export type OverlayId = 'point' | 'position' | 'region';
 

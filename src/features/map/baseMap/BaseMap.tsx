@@ -10,10 +10,10 @@ import { Column } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { createStyleHook, MAX_BAR_FONT_SCALE, SPACING } from '@/ui/theme';
 
+import type { SiteView } from '../siteView';
+import { MAP_FONTS } from '../style/fontNames';
 import { computeBaseMapCamera } from './baseMapCamera';
 import { BaseMapStatus } from './BaseMapStatus';
-import type { SiteView } from './siteView';
-import { MAP_FONTS } from './style/fontNames';
 import { useBaseMap } from './useBaseMap';
 
 const WORLD_CAMERA: MapCamera = { centre: { latitude: 20, longitude: 10 }, zoom: 0 };
