@@ -2,7 +2,7 @@ import memoizeOne from 'memoize-one';
 
 import { getCalculationName } from '@/calculators/calculationNames';
 import { requireValue } from '@/core/outcome';
-import { intersectsBounds } from '@/domain/geometry/bounds';
+import { getBoundsCentre, intersectsBounds } from '@/domain/geometry/bounds';
 import { computeExtent } from '@/domain/geometry/plane';
 import type { CalculationSummary } from '@/model/calculation';
 import type { DatasetSummary } from '@/model/dataset';
@@ -140,6 +140,7 @@ export async function readCalculationFigures(
         .map((figure, rank) => ({
           depth: getDepthOfRank(rank, FIRST_DEPTH_FIGURE_COUNT),
           vertexCount: FIGURE_VERTEX_COUNT,
+          listPositions: () => [getBoundsCentre(figure.bounds)],
           readPart: () => readPart(figure),
         })),
   };

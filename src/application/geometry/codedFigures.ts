@@ -1,5 +1,8 @@
+import memoizeOne from 'memoize-one';
+
 import { t } from '@/core/message';
 import { computeSum } from '@/core/statistics';
+import type { CodedDrawing } from '@/domain/fieldCodes/codedDrawing';
 import {
   findPointStyle,
   listCodedLayers,
@@ -19,13 +22,13 @@ export const CODED_FIGURE_ID = 'codes';
 /** The latest chunks in view have depth 0, so the line that is being measured is always drawn. */
 const FIRST_DEPTH_CHUNK_COUNT = 4;
 
-/** The lines and symbols of a project's point codes, as one figure. */
-export async function readCodedFigures(
-  reader: GeometryReader,
-  { id: projectId, updatedAt }: Project,
+type CodedFigures = FigureSource & Pick<ProjectGeometry, 'getPointStyle'>;
+
+function buildCodedFigures(
+  drawing: CodedDrawing,
+  updatedAt: number,
   layerOverrides: readonly LayerOverride[],
-): Promise<FigureSource & Pick<ProjectGeometry, 'getPointStyle'>> {
-  const drawing = await readCodedDrawing(reader, projectId);
+): CodedFigures {
   const styles = indexLayerOverrides(layerOverrides);
   const layers = listCodedLayers(drawing).map((layer): Layer => {
     const id = getLayerId(CODED_FIGURE_ID, layer.name);
@@ -93,4 +96,16 @@ export async function readCodedFigures(
           }),
         })),
   };
+}
+
+/** A change of view then leaves `getPointStyle` as it is, and the map is not laid out again. */
+const getCachedFigures = memoizeOne(buildCodedFigures);
+
+/** The lines and symbols of a project's point codes, as one figure. */
+export async function readCodedFigures(
+  reader: GeometryReader,
+  { id, updatedAt }: Project,
+  layerOverrides: readonly LayerOverride[],
+): Promise<CodedFigures> {
+  return getCachedFigures(await readCodedDrawing(reader, id), updatedAt, layerOverrides);
 }

@@ -2,11 +2,18 @@ import { computeSum } from '@/core/statistics';
 import { buildAlignmentPolyline } from '@/domain/alignment/alignmentPolyline';
 import { intersectsBounds, mergeAllBounds } from '@/domain/geometry/bounds';
 import { buildLineworkGeometry } from '@/domain/geometry/lineworkGeometry';
+import { decodeSample } from '@/domain/geometry/pageLinework';
 import { type DatasetKind, type DatasetSummary } from '@/model/dataset';
 import { type LineDirectory, type LinePage } from '@/model/datasets/linePages';
 import type { Linework } from '@/model/datasets/linework';
 import { type FigurePart, type FigureSummary } from '@/model/figure';
-import { type Bounds, EMPTY_GEOMETRY, type Geometry, type GeometryLine } from '@/model/geometry';
+import {
+  type Bounds,
+  EMPTY_GEOMETRY,
+  type Geometry,
+  type GeometryLine,
+  type PlanePoint,
+} from '@/model/geometry';
 import { findLayerColor, getLayerId, type Layer, type LayerStyle } from '@/model/layer';
 import { indexLayerOverrides, type LayerOverride } from '@/model/projectView';
 import { skipUnreadable } from '@/storage/errors';
@@ -135,7 +142,7 @@ export async function readDatasetFigures(
     listParts: (view) =>
       entries.flatMap((entry) =>
         entry.directory.pages.flatMap(
-          ({ bounds, depth, layerIndices, vertexCounts }, pageIndex) => {
+          ({ bounds, depth, layerIndices, vertexCounts, samples }, pageIndex) => {
             if (!intersectsBounds(bounds, view)) return [];
             const visibleCount = computeSum(vertexCounts, (count, index) =>
               entry.figure.layers[layerIndices[index]]?.isVisible ? Math.max(count, 1) : 0,
@@ -143,7 +150,17 @@ export async function readDatasetFigures(
             if (visibleCount === 0) return [];
             const share = Math.max(computeShareInView(bounds, view), MIN_PAGE_SHARE);
             const vertexCount = Math.max(visibleCount * share, MIN_PAGE_VERTEX_COUNT);
-            return { depth, vertexCount, readPart: () => readPart(entry, pageIndex) };
+            const listPositions = (maxCount: number): PlanePoint[] =>
+              samples
+                .slice(0, maxCount)
+                .map((sample) => decodeSample(sample, bounds))
+                .filter(({ layerIndex }) => entry.figure.layers[layerIndex]?.isVisible);
+            return {
+              depth,
+              vertexCount,
+              listPositions,
+              readPart: () => readPart(entry, pageIndex),
+            };
           },
         ),
       ),

@@ -2,7 +2,7 @@ import { requireValue } from '@/core/outcome';
 import type { DatasetSummary } from '@/model/dataset';
 import type { Alignment } from '@/model/datasets/alignment';
 import { type Figure, type FigurePart, type FigureSummary } from '@/model/figure';
-import type { Bounds } from '@/model/geometry';
+import { type Bounds, type PlanePoint } from '@/model/geometry';
 import { skipUnreadable } from '@/storage/errors';
 import type { Store } from '@/storage/store';
 
@@ -17,6 +17,8 @@ export interface PartReference {
   depth: number;
   /** An estimate of what drawing the part costs in this view. */
   vertexCount: number;
+  /** Roughly where up to `maxCount` of its items are, known without reading it. */
+  listPositions?(maxCount: number): PlanePoint[];
   /** Resolves to null when the record is missing or unreadable. */
   readPart(): Promise<FigurePart | null>;
 }

@@ -1,7 +1,7 @@
 import { requireValue } from '@/core/outcome';
 import { createCheckpoint } from '@/core/progress';
 import { type Figure, type FigurePart, type FigureSummary } from '@/model/figure';
-import type { Bounds } from '@/model/geometry';
+import { type Bounds, type PlanePoint } from '@/model/geometry';
 import type { PointStyle } from '@/model/layer';
 import type { SurveyPoint } from '@/model/point';
 import type { PointList } from '@/model/pointList';
@@ -18,6 +18,8 @@ export interface ViewContents {
   parts: FigurePart[];
   /** Some small lines or figures in view are left out. */
   isThinned: boolean;
+  /** Roughly where those are. */
+  omittedPositions: PlanePoint[];
 }
 
 /** Everything that a project has on the ground. The map, the PDF and the exports all read it. */
@@ -29,11 +31,11 @@ export interface ProjectGeometry {
   /** The whole of one of `figures`. */
   readFigure(figure: FigureSummary): Promise<Figure>;
   /** The visible layers within `view`, largest first, up to about `maxVertexCount` vertices. */
-  readView(view: Bounds, maxVertexCount: number): Promise<ViewContents>;
+  readView(view: Bounds, maxVertexCount: number, maxPositionCount?: number): Promise<ViewContents>;
 }
 
-/** Takes whole depths, so that a drawing is thinned evenly and not cut off. */
-function selectParts(references: PartReference[], maxVertexCount: number): PartReference[] {
+/** The first depth that is left out. Whole depths thin a drawing evenly, and do not cut it off. */
+function findEndDepth(references: PartReference[], maxVertexCount: number): number {
   const vertexCounts: number[] = [];
   for (const { depth, vertexCount } of references)
     vertexCounts[depth] = (vertexCounts[depth] ?? 0) + vertexCount;
@@ -43,7 +45,7 @@ function selectParts(references: PartReference[], maxVertexCount: number): PartR
     total += vertexCount;
     return total > maxVertexCount && !isFirst;
   });
-  return endDepth < 0 ? references : references.filter(({ depth }) => depth < endDepth);
+  return endDepth < 0 ? Infinity : endDepth;
 }
 
 /** Decodes no draft, report, geometry or dataset. */
@@ -69,17 +71,22 @@ export async function listProjectGeometry(
       const source = sources.find(({ figures }) => figures.includes(figure));
       return requireValue(source, `Source of figure ${figure.id}`).readFigure(figure);
     },
-    async readView(bounds, maxVertexCount) {
+    async readView(bounds, maxVertexCount, maxPositionCount = 0) {
       const references = sources.flatMap((source) => source.listParts(bounds));
-      const selected = selectParts(references, maxVertexCount);
+      const endDepth = findEndDepth(references, maxVertexCount);
       const passCheckpoint = createCheckpoint();
       const parts: FigurePart[] = [];
-      for (const reference of selected) {
+      for (const reference of references.filter(({ depth }) => depth < endDepth)) {
         const part = await reference.readPart();
         if (part) parts.push(part);
         await passCheckpoint();
       }
-      return { parts, isThinned: selected.length < references.length };
+      const omitted = references.filter(({ depth }) => depth >= endDepth);
+      const countPerPart = Math.ceil(maxPositionCount / omitted.length);
+      const omittedPositions = omitted
+        .slice(0, maxPositionCount)
+        .flatMap((reference) => reference.listPositions?.(countPerPart) ?? []);
+      return { parts, isThinned: omitted.length > 0, omittedPositions };
     },
   };
 }

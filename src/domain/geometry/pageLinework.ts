@@ -5,7 +5,7 @@ import { repeatInSlices } from '@/core/slices';
 import { computeSum } from '@/core/statistics';
 import { type LineDirectory, type LinePage, type LinePageEntry } from '@/model/datasets/linePages';
 import { type Block, type Linework, type LineworkText } from '@/model/datasets/linework';
-import type { Bounds } from '@/model/geometry';
+import { type Bounds, type PlanePoint } from '@/model/geometry';
 
 import { transformPosition } from './blocks';
 import {
@@ -38,6 +38,34 @@ const TEXT_VERTEX_COUNT = 4;
 const CHARACTER_WIDTH = 0.8;
 /** A prime. Its multiples visit a list in an order that is unrelated to position on the ground. */
 const SHUFFLE_STRIDE = 2_654_435_761;
+
+const PAGE_SAMPLE_COUNT = 24;
+/** A sample is one cell of a grid that has this many on each side of its page's bounds. */
+const SAMPLE_GRID_SIZE = 256;
+
+function encodeSample(
+  layerIndex: number,
+  { e, n }: PlanePoint,
+  { minE, minN, maxE, maxN }: Bounds,
+): number {
+  const [column, row] = [(e - minE) / (maxE - minE), (n - minN) / (maxN - minN)].map((fraction) =>
+    Math.round((fraction || 0) * (SAMPLE_GRID_SIZE - 1)),
+  );
+  return (layerIndex * SAMPLE_GRID_SIZE + row) * SAMPLE_GRID_SIZE + column;
+}
+
+export function decodeSample(
+  sample: number,
+  { minE, minN, maxE, maxN }: Bounds,
+): PlanePoint & { layerIndex: number } {
+  const getFraction = (value: number): number =>
+    (Math.floor(value) % SAMPLE_GRID_SIZE) / (SAMPLE_GRID_SIZE - 1);
+  return {
+    layerIndex: Math.floor(sample / SAMPLE_GRID_SIZE ** 2),
+    e: minE + (maxE - minE) * getFraction(sample),
+    n: minN + (maxN - minN) * getFraction(sample / SAMPLE_GRID_SIZE),
+  };
+}
 
 function computeTextBounds(text: LineworkText): Bounds {
   return createSquareBounds(text, text.height * CHARACTER_WIDTH * text.text.length);
@@ -161,11 +189,21 @@ export function* pageLinework(linework: Linework): Job<PagedLinework> {
         vertexCounts.set(layer.index, (vertexCounts.get(layer.index) ?? 0) + share);
       }
     }
+    const pageBounds = requireValue(mergeAllBounds(items.map(({ bounds }) => bounds)), 'bounds');
     entries.push({
-      bounds: requireValue(mergeAllBounds(items.map(({ bounds }) => bounds)), 'bounds'),
+      bounds: pageBounds,
       depth,
       layerIndices: [...vertexCounts.keys()],
       vertexCounts: [...vertexCounts.values()],
+      samples: items
+        .slice(0, PAGE_SAMPLE_COUNT)
+        .map((item) =>
+          encodeSample(
+            layers.get(item.layers[0])?.index ?? 0,
+            getBoundsCentre(item.bounds),
+            pageBounds,
+          ),
+        ),
     });
     pages.push({
       lines: indices.lines.map((index) => lines[index]),

@@ -10,7 +10,6 @@ import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import { PointPicker } from '@/features/points/PointPicker';
 import { PointRow } from '@/features/points/PointRow';
 import { DrawingView } from '@/features/sketch/DrawingView';
-import type { FigurePart } from '@/model/figure';
 import type { PlottedPoint } from '@/model/point';
 import { type ScreenPoint, type Size } from '@/reports/drawing/drawing';
 import { projectPoint, unprojectPoint, type Viewport } from '@/reports/drawing/viewport';
@@ -51,8 +50,6 @@ interface MapCanvasProps extends SiteMapProps {
   size: Size;
 }
 
-const NO_PARTS: FigurePart[] = [];
-
 /** Shows a drawing that was laid out for `drawn` as `live` would. It scales about its centre. */
 function computeTransform(drawn: Viewport, live: Viewport, { width, height }: Size): ViewStyle {
   const centre = { x: width / 2, y: height / 2 };
@@ -82,15 +79,15 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
   const [view, setView] = useSiteView(start, props.size, siteBounds ?? EMPTY_BOUNDS, subject);
   const { live, drawn, size } = view;
   const contents = useViewContents(geometry, view);
-  const parts = contents?.parts;
+  const parts = contents?.parts ?? [];
   const canFollow = start.followsPosition === true;
   const isLocated = siteBounds !== null || view.mode === 'follow' || view.mode === 'free';
 
   const layout = useMemo(() => {
-    if (!parts || !isLocated) return null;
+    if (!contents || !isLocated) return null;
     const scene = {
+      ...contents,
       pointIndex,
-      parts,
       stalePointIds,
       getPointStyle,
       visibleNames: listVisibleNames(layerOverrides),
@@ -99,7 +96,7 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
     return layoutMap(scene, { viewport: drawn, size, highlight, coveredAreas, format });
   }, [
     pointIndex,
-    parts,
+    contents,
     stalePointIds,
     getPointStyle,
     layerOverrides,
@@ -110,7 +107,7 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
     canFollow,
     isLocated,
   ]);
-  const depthBands = findDepthBands(parts ?? NO_PARTS, drawn.scaleX);
+  const depthBands = findDepthBands(parts, drawn.scaleX);
 
   const closeSheet = (): void => setOpenSheet(null);
   const selectPick = (pick: MapPick): void => {
@@ -121,7 +118,7 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
   };
   const selectAt = (tap: ScreenPoint): void => {
     const position = unprojectPoint(live, tap);
-    const picks = findPicks(layout?.points ?? [], parts ?? NO_PARTS, {
+    const picks = findPicks(layout?.points ?? [], parts, {
       position,
       scale: live.scaleX,
       disabledSnaps,

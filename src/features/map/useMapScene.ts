@@ -20,6 +20,7 @@ import type { SiteView } from './siteView';
 /** The map opens with the largest lines and figures, and adds the detail once it is on screen. */
 const FIRST_VERTEX_COUNT = 3200;
 const FULL_VERTEX_COUNT = 16_500;
+const MAX_DOT_COUNT = 3000;
 const DETAIL_DELAY_MS = 150;
 
 /** Every write to the project refreshes it. */
@@ -52,13 +53,15 @@ export function useViewContents(
   useEffect(() => {
     let isLatest = true;
     const bounds = unprojectRectangle(drawn, insetRectangle({ x: 0, y: 0, ...size }, -OVERSCAN));
-    geometry.readView(bounds, maxVertexCount).then(
-      // Unchanged parts compare by identity, and an equal result needs no second layout.
-      (contents) =>
-        isLatest &&
-        setResult((last) => (isSameContents(last.contents, contents) ? last : { contents })),
-      (error: unknown) => isLatest && setResult({ error }),
-    );
+    geometry
+      .readView(bounds, maxVertexCount, maxVertexCount === FULL_VERTEX_COUNT ? MAX_DOT_COUNT : 0)
+      .then(
+        // Unchanged parts compare by identity, and an equal result needs no second layout.
+        (contents) =>
+          isLatest &&
+          setResult((last) => (isSameContents(last.contents, contents) ? last : { contents })),
+        (error: unknown) => isLatest && setResult({ error }),
+      );
     return () => void (isLatest = false);
   }, [geometry, drawn, size, maxVertexCount]);
 
@@ -74,10 +77,11 @@ export function useViewContents(
 
 function isSameContents(
   previous: ViewContents | undefined,
-  { parts, isThinned }: ViewContents,
+  { parts, isThinned, omittedPositions }: ViewContents,
 ): boolean {
   return (
     previous?.isThinned === isThinned &&
+    dequal(previous.omittedPositions, omittedPositions) &&
     previous.parts.length === parts.length &&
     previous.parts.every(
       (part, index) =>

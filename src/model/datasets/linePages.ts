@@ -23,6 +23,8 @@ const pageEntrySchema = z.object({
   layerIndices: indicesSchema,
   /** The number of vertices that the page draws on each of those layers. */
   vertexCounts: indicesSchema,
+  /** The layer and rough position of some of its items, from `encodeSample`. */
+  samples: indicesSchema,
 });
 
 export const lineDirectorySchema = z.object({

@@ -47,8 +47,15 @@ test('a view reads a bounded part of a drawing, and a close view has every line'
   await driver.restartApp();
   const { readView } = await listProjectGeometry(driver.store, 'p');
 
-  const overview = await readView({ minE: 0, minN: 0, maxE: 1005, maxN: 1000 }, 3200);
+  const overview = await readView({ minE: 0, minN: 0, maxE: 1005, maxN: 1000 }, 3200, 200);
   expect([overview.isThinned, overview.parts.length]).toEqual([true, 3]);
+  expect(overview.omittedPositions.length).toBeGreaterThan(150);
+  const isNearLine = ({ e, n }) =>
+    lines.some(
+      ({ vertices: [start, end] }) =>
+        Math.abs((start.e + end.e) / 2 - e) < 1.3 && Math.abs(start.n - n) < 1.3,
+    );
+  expect(overview.omittedPositions.every(isNearLine)).toBe(true);
 
   const { parts, isThinned } = await readView({ minE: 300, minN: 300, maxE: 400, maxN: 400 }, 3200);
   const isInView = (index) =>

@@ -48,6 +48,7 @@ async function openScene({ lines = [], points = [], drawing, layerOverrides = []
   const scene = {
     ...geometry,
     parts,
+    omittedPositions: [],
     pointIndex: buildPointIndex(points),
     visibleNames: listVisibleNames([]),
   };

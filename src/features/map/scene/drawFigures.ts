@@ -14,6 +14,7 @@ import {
 import type { LabelRequest } from '@/reports/drawing/drawLabels';
 import { drawScaledText } from '@/reports/drawing/drawScaledText';
 import { type DrawingContext, type DrawnShapes, drawShapes } from '@/reports/drawing/drawShapes';
+import { drawPointSymbols } from '@/reports/drawing/pointSymbols';
 import { DASH_PATTERNS } from '@/reports/drawing/styles';
 import { tracePolyline } from '@/reports/drawing/tracePolyline';
 import { projectPoint } from '@/reports/drawing/viewport';
@@ -38,6 +39,7 @@ const MAX_LABELLED_LINE_COUNT = 300;
 const MAX_LINE_NAME_COUNT = 40;
 const MAX_STATION_COUNT = 150;
 const MAX_TEXT_COUNT = 150;
+const OMITTED_DOT_RADIUS = 0.9;
 const NOTE_FONT_SIZE = 11.5;
 
 export interface DrawnFigures extends DrawnShapes {
@@ -146,9 +148,15 @@ export function drawFigures(scene: MapScene, context: DrawingContext): DrawnFigu
     context,
   );
   const lines = drawFigureLines(scene, context);
+  const omittedDots = drawPointSymbols(
+    scene.omittedPositions.map((position) => projectPoint(viewport, position)),
+    'dot',
+    'grey',
+    OMITTED_DOT_RADIUS,
+  );
   const notes = drawTexts(currentParts, context);
   return {
-    linePaths: [...shapes.linePaths, ...lines.linePaths],
+    linePaths: [omittedDots, ...shapes.linePaths, ...lines.linePaths],
     markerPaths: shapes.markerPaths,
     labels: [...notes.labels, ...shapes.labels, ...lines.labels],
     texts: notes.texts,

@@ -2,7 +2,7 @@ import type { ProjectGeometry } from '@/application/geometry/listProjectGeometry
 import { msg } from '@/core/message';
 import { isOnSameSite, mergeBounds } from '@/domain/geometry/bounds';
 import { type FigurePart, type FigureSummary } from '@/model/figure';
-import { type Bounds, type Layered } from '@/model/geometry';
+import { type Bounds, type Layered, type PlanePoint } from '@/model/geometry';
 import { getLayerId, type Layer } from '@/model/layer';
 import { indexLayerOverrides, type LayerOverride } from '@/model/projectView';
 
@@ -26,6 +26,7 @@ export const BUILT_IN_LAYER_NAMES = Object.keys(BUILT_IN_LAYERS) as BuiltInLayer
 export interface MapScene extends Pick<ProjectGeometry, 'stalePointIds' | 'getPointStyle'> {
   pointIndex: PointIndex;
   parts: readonly FigurePart[];
+  omittedPositions: readonly PlanePoint[];
   visibleNames: ReadonlySet<BuiltInLayerName>;
 }
 
