@@ -77,6 +77,8 @@ test('acceptance check 8: GPS denied', async () => {
   await act(async () => locationControl.setAccess('servicesOff'));
   await expectText('Location is switched off');
   await pressButton('Open Settings');
+  await act(async () => locationControl.setAccess('noPlayServices'));
+  await expectText('Google Play services is missing');
   await act(async () => locationControl.setAccess('approximate'));
   await expectText('Approximate location only');
   expect(locationControl.openedSettingsPages).toEqual(['app', 'device']);

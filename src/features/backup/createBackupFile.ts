@@ -1,5 +1,5 @@
 import type { ByteSource } from '@/core/byteSource';
-import { JobCancelledError, type JobOptions, runJob } from '@/core/job';
+import { type JobOptions, runJob } from '@/core/job';
 import { t } from '@/core/message';
 import { createSuccess, type Outcome } from '@/core/outcome';
 import { mapWithProgress, scaleJobOptions } from '@/core/progress';
@@ -33,21 +33,6 @@ async function listBlobs(
   return blobs.concat([...sharedIds].map((id) => ({ id, projectId: null })));
 }
 
-/** Resolves to null for a damaged blob, which would make a restore refuse the whole backup. */
-async function openIntactBlob(
-  blobStore: BlobStore,
-  { id, projectId }: BackupBlob,
-  options: JobOptions,
-): Promise<ByteSource | null> {
-  const source = await blobStore.openBlob(projectId ?? SHARED_SCOPE, id);
-  try {
-    return source && (await blobStore.computeBlobId(source, options)) === id ? source : null;
-  } catch (error) {
-    if (error instanceof JobCancelledError) throw error;
-    return null;
-  }
-}
-
 /** Each project in the file has `time` as its `lastBackupAt`, as the original will have. */
 export async function createBackupFile(
   { store, blobStore }: { store: Store; blobStore: BlobStore },
@@ -68,10 +53,11 @@ export async function createBackupFile(
   await mapWithProgress(
     listedBlobs,
     scaleJobOptions(options, 0.3, 0.7),
-    async (blob, stepOptions) => {
-      const source =
-        blobSources.get(blob.id) ?? (await openIntactBlob(blobStore, blob, stepOptions));
-      if (source) blobSources.set(blob.id, source);
+    async ({ id, projectId }, stepOptions) => {
+      if (blobSources.has(id)) return;
+      // A damaged blob would make a restore refuse the whole backup.
+      const source = await blobStore.openIntactBlob(projectId ?? SHARED_SCOPE, id, stepOptions);
+      if (source) blobSources.set(id, source);
     },
   );
   const blobs = listedBlobs.filter(({ id }) => blobSources.has(id));

@@ -1,7 +1,7 @@
 import { toHex } from '@exodus/bytes/hex.js';
 
 import { type ByteSource, readChunks } from '@/core/byteSource';
-import type { JobOptions } from '@/core/job';
+import { JobCancelledError, type JobOptions } from '@/core/job';
 import { scaleJobOptions } from '@/core/progress';
 
 import { convertStorageError } from '../errors';
@@ -33,7 +33,9 @@ export interface BlobStore extends Omit<BlobBackend, 'computeSha256' | 'writeBlo
    * platform has a native incremental SHA-256, and one in JavaScript is too slow on Hermes.
    */
   computeBlobId(source: ByteSource, options?: JobOptions): Promise<string>;
-  /** Resolves to the blob's id. Equal content is stored once in a scope. */
+  /** Reads the whole blob. Resolves to null when it is missing, unreadable or altered. */
+  openIntactBlob(scope: string, blobId: string, options?: JobOptions): Promise<ByteSource | null>;
+  /** Resolves to the blob's id. Equal content is stored once in a scope, and repairs a damaged copy. */
   putBlob(scope: string, source: ByteSource, options?: JobOptions): Promise<string>;
 }
 
@@ -48,12 +50,27 @@ export function createBlobStore({ computeSha256, writeBlob, ...backend }: BlobBa
     return toHex(new Uint8Array(await computeSha256(digests)));
   }
 
+  async function openIntactBlob(
+    scope: string,
+    blobId: string,
+    options?: JobOptions,
+  ): Promise<ByteSource | null> {
+    const source = await backend.openBlob(scope, blobId);
+    try {
+      return source && (await computeBlobId(source, options)) === blobId ? source : null;
+    } catch (error) {
+      if (error instanceof JobCancelledError) throw error;
+      return null;
+    }
+  }
+
   return {
     ...backend,
     computeBlobId,
+    openIntactBlob,
     async putBlob(scope, source, options = {}) {
       const blobId = await computeBlobId(source, scaleJobOptions(options, 0, 0.5));
-      if ((await backend.openBlob(scope, blobId))?.size === source.size) return blobId;
+      if (await openIntactBlob(scope, blobId, scaleJobOptions(options, 0.5, 1))) return blobId;
       try {
         await writeBlob(scope, blobId, source, scaleJobOptions(options, 0.5, 1));
       } catch (error) {

@@ -134,6 +134,36 @@ test('a damaged blob is left out and counted, and the rest restores', async () =
   expect([omittedCount, listContents(device, 'road')]).toEqual([1, PHOTOS.slice(1)]);
 });
 
+test('a backup holds only the shared blobs in use, and a failed restore keeps existing ones', async () => {
+  const grid = Buffer.alloc(600, 'grid');
+  const device = await createDevice();
+  const blobId = await device.blobStore.putBlob(SHARED_SCOPE, wrapBytes(grid));
+  const geoid = {
+    blobId,
+    fileName: 'a.gtx',
+    name: 'A',
+    datumName: '',
+    frameName: '',
+    accuracy: null,
+  };
+  const source = await createSourceDevice({
+    georeference: { system: { kind: 'local' }, grids: { geoid } },
+  });
+  for (const content of [grid, Buffer.from('unused')])
+    await source.blobStore.putBlob(SHARED_SCOPE, wrapBytes(content));
+  const { bytes } = await backUpProject(source);
+
+  device.database.onBatch = jest.fn().mockImplementationOnce(() => {
+    throw new Error('disk I/O error');
+  });
+  await expect(restoreBytes(device, bytes)).rejects.toThrow('disk I/O error');
+  expect(await device.blobStore.listScopes()).toEqual([SHARED_SCOPE]);
+
+  device.blobStore.scopes.get(SHARED_SCOPE).get(blobId)[0] ^= 1;
+  await restoreBytes(device, bytes);
+  expect(listContents(device, SHARED_SCOPE)).toEqual([grid]);
+});
+
 test('only the blobs of a project that does not exist are orphans', async () => {
   const { store, blobStore } = await createSourceDevice();
   for (const scope of ['killed', SHARED_SCOPE])
