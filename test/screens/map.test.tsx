@@ -116,7 +116,7 @@ test('the layer sheet leads to a download of the area around the project', async
   await fillFields({ 'Area name': 'Harbour' });
   await pressSave();
   await pressText('Harbour');
-  await waitFor(() => expect(listSourceIds()).toEqual(['world', 'stored']));
+  await waitFor(() => expect(listSourceIds()).toEqual(['world', 'stored-0']));
 });
 
 test('a tile address without its placeholders is refused beside the field', async () => {

@@ -11,7 +11,7 @@ import { listSharedBlobIds } from '@/model/projectBlobs';
 import { type BlobStore, SHARED_SCOPE } from '@/storage/blobStore/blobStore';
 import type { Store } from '@/storage/store';
 
-import { parseGridFile, readStoredGridFile } from './connectGridFiles';
+import { parseGridFile } from './connectGridFiles';
 
 /** A file is held in memory whole. The largest that PROJ publishes, EGM2008, has 81 MB. */
 const MAX_FILE_MEGABYTES = 100;
@@ -46,10 +46,7 @@ export async function storeGridFile(
   const match = await matchGridFile(georeference, file, request);
   if (!match.ok) return match;
 
-  const blobId = await blobStore.computeBlobId(wrapBytes(bytes));
-  if ((await readStoredGridFile(blobStore, blobId)) === 'damaged')
-    await blobStore.deleteBlob(SHARED_SCOPE, blobId);
-  await blobStore.putBlob(SHARED_SCOPE, wrapBytes(bytes), jobOptions);
+  const blobId = await blobStore.putBlob(SHARED_SCOPE, wrapBytes(bytes), jobOptions);
   cacheGridFile(blobId, file);
   return createSuccess({ ...match.value, blobId });
 }
