@@ -3,6 +3,7 @@ import { DEFAULT_GEOREFERENCE } from '@/model/georeference';
 import {
   clickButton,
   clickRow,
+  expectSaved,
   expectText,
   fillFields,
   getDialog,
@@ -88,10 +89,12 @@ test('the grid is asked for when typed UTM coordinates are first calculated', as
   });
   await clickButton(page, 'Calculate');
   await expect(getDialog(page)).toContainText('Which grid are your coordinates on?');
+  await expectSaved(page);
   await clickRow(page, 'Choose a UTM zone');
   await fillFields(page, { Zone: '56' });
   await selectOption(page, 'South');
   await clickButton(page, 'Use this zone');
+  await clickButton(page, 'Save and update');
   // 500 m on the grid, at a combined factor of 0.99993.
   await expect(getResult(page)).toContainText(/Computed.*500\.03\d/);
 });

@@ -67,7 +67,7 @@ export function CaptureScreen(): ReactElement {
     >
       <LiveLayout view={<LiveMap onPointPress={showPoint} />}>
         <PositionReadout />
-        <AccuracyRemedy axis="vertical" />
+        <AccuracyRemedy axes={['horizontal', 'vertical']} />
         {isWide && <RecentPoints points={points} />}
       </LiveLayout>
       <LiveGridQuestion />

@@ -1,3 +1,5 @@
+import { AS_STAKED_ID } from '@/application/stakeout/asStakedDerivation';
+import { readAsStakedReport } from '@/application/stakeout/readAsStakedReport';
 import { type JobOptions, runJob } from '@/core/job';
 import { createSuccess, type Outcome, requireValue } from '@/core/outcome';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
@@ -47,7 +49,10 @@ async function buildPdf(request: FileRequest, jobOptions: JobOptions): Promise<O
       .filter(({ id, isStale }) => includedIds.has(id) && !isStale)
       .map(scope.geometry.readFigure),
   );
-  return createProjectPdf({ calculations, points, notes, figures }, { ...request, jobOptions });
+  const asStakedReport = items.some(({ id }) => id === AS_STAKED_ID)
+    ? (await readAsStakedReport(store, project.id, jobOptions)).report
+    : undefined;
+  return createProjectPdf({ calculations, points, notes, figures, asStakedReport }, { ...request, jobOptions });
 }
 
 function getFileType({ format, scope: { calculation } }: FileRequest): string {

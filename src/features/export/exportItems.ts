@@ -1,4 +1,5 @@
 import type { ProjectGeometry } from '@/application/geometry/listProjectGeometry';
+import { AS_STAKED_ID } from '@/application/stakeout/asStakedDerivation';
 import { getCalculationName, getCalculatorLabel } from '@/calculators/calculationNames';
 import { listLinkedDatasetIds } from '@/calculators/core/datasetChanges';
 import { t } from '@/core/message';
@@ -25,6 +26,8 @@ export interface ExportScope {
   /** Every calculation. A derived staleness is included in `status`. */
   summaries: readonly CalculationSummary[];
   noteCount: number;
+  /** Pegs have been staked, and nothing that they link is stale. */
+  hasAsStakedReport: boolean;
 }
 
 /** One row of contents that the user can include or leave out. */
@@ -118,6 +121,14 @@ function listRecordItems(scope: ExportScope): ExportItem[] {
     title: t('Field notes'),
     detail: t('{count, plural, one {# note} other {# notes}}', { count: noteCount }),
   };
+  if (scope.hasAsStakedReport) {
+    calculationItems.push({
+      id: AS_STAKED_ID,
+      kind: 'calculation',
+      title: t('As-staked report'),
+      detail: t('Each peg against its design'),
+    });
+  }
   return [...listPointItems(scope), ...(noteCount > 0 ? [notes] : []), ...calculationItems];
 }
 

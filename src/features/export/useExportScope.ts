@@ -4,9 +4,11 @@ import { useMemo } from 'react';
 
 import { applyStaleness } from '@/application/dependencies/staleness';
 import { readCalculationsWithResults } from '@/application/readRecords';
+import { AS_STAKED_ID } from '@/application/stakeout/asStakedDerivation';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
-import { useCalculations, useStore } from '@/features/data';
+
 import { useProjectGeometry } from '@/features/map/useMapScene';
+import { useCalculations, useDatasets, usePoints, useRecords, useStore } from '@/features/data';
 import { listSelectedPoints, useSelectionStore } from '@/features/points/selection';
 import { useLoadedStaleness } from '@/features/updates/useStaleness';
 
@@ -35,6 +37,7 @@ export function useExportScope(): LoadedScope | null {
     queryKey: ['calculations', projectId, 'withResults'],
     queryFn: () => readCalculationsWithResults(store, projectId),
   }).data;
+  const hasPegs = Boolean(useRecords(projectId, 'stakedPegs').data?.length);
   const isSelection = points === 'selection';
   return useMemo(() => {
     if (!staleness || !geometry || !calculations || !summaries) return null;
@@ -51,6 +54,7 @@ export function useExportScope(): LoadedScope | null {
       currentCalculations,
       summaries: summaries.map((summary) => applyStaleness(summary, staleness)),
       noteCount,
+      hasAsStakedReport: hasPegs && !staleness.calculationIds.has(AS_STAKED_ID),
     };
     return { scope, isCalculationUnavailable: Boolean(calculationId) && !calculation };
   }, [
@@ -62,5 +66,6 @@ export function useExportScope(): LoadedScope | null {
     isSelection,
     calculationId,
     noteCount,
+    hasPegs,
   ]);
 }

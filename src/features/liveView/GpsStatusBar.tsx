@@ -20,7 +20,7 @@ import {
   OffGridNotice,
   StaleCalibrationNotice,
 } from './GpsNotices';
-import { AccuracyRemedy, GridFaultNotice } from './GridNotices';
+import { GridFaultNotice } from './GridNotices';
 
 /** The top of capture and stakeout: the state of the fix, the pole height, and what needs attention. */
 export function GpsStatusBar(): ReactElement {
@@ -53,7 +53,7 @@ export function GpsStatusBar(): ReactElement {
       <FarZoneNotice />
       <OffGridNotice />
       <GridFaultNotice />
-      <AccuracyRemedy axis="horizontal" />
+
       {isEditing && <GpsSettingsSheet onClose={() => setIsEditing(false)} />}
     </>
   );

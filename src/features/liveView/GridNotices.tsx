@@ -53,20 +53,25 @@ export function GridFaultNotice(): ReactElement | null {
   );
 }
 
-/** Offers the remedy when the datum shift or the geoid is far less accurate than the receiver. */
-export function AccuracyRemedy({ axis }: { axis: keyof Accuracy }): ReactElement | null {
+/** Offers the remedy for the first of `axes` that the datum shift or the geoid limits. */
+export function AccuracyRemedy({
+  axes,
+}: {
+  axes: readonly (keyof Accuracy)[];
+}): ReactElement | null {
   const { units } = useCurrentProject();
   const position = useLivePosition();
   if (!position?.point) return null;
   const { fix, grid, accuracy, heightReference, elevation } = position;
-  const receiverAccuracy =
-    axis === 'horizontal'
-      ? fix.horizontalAccuracy
-      : elevation === null
-        ? null
-        : fix.verticalAccuracy;
-  if (receiverAccuracy === null || !isLimitedByTransformation(receiverAccuracy, accuracy[axis]))
-    return null;
+  const receiverAccuracies = {
+    horizontal: fix.horizontalAccuracy,
+    vertical: elevation === null ? null : fix.verticalAccuracy,
+  };
+  const axis = axes.find((name) =>
+    isLimitedByTransformation(receiverAccuracies[name], accuracy[name]),
+  );
+  const receiverAccuracy = axis && receiverAccuracies[axis];
+  if (!receiverAccuracy) return null;
 
   function describeRemedy(values: { accuracy: string }): string {
     if (axis === 'horizontal' ? grid.isCalibrated : grid.calibrationFit.vertical[heightReference]) {

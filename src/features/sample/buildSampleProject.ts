@@ -6,6 +6,7 @@ import type { StoreChoice } from '@/application/calculations/planStoredPoints';
 import { readProjectInputs } from '@/application/dependencies/projectInputs';
 import { PendingProject } from '@/application/pendingProject';
 import { convertToContents, createEmptyReader } from '@/application/unsavedProject';
+import { planPegUpgrade } from '@/application/upgrade/planFieldUpgrade';
 import { findCalculator } from '@/calculators/registry';
 import { type JobOptions } from '@/core/job';
 import { t } from '@/core/message';
@@ -164,6 +165,7 @@ async function computeContents(project: Project, options?: JobOptions): Promise<
     // Lists show the latest first, so descending times keep the order of the job.
     await addCalculation(pendingProject, project, sample, project.createdAt - index);
   }
+  pendingProject.addChanges(await planPegUpgrade(pendingProject, project.id));
   return convertToContents(project, pendingProject.getChanges());
 }
 

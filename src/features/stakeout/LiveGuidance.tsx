@@ -3,6 +3,7 @@ import { type ReactElement, useEffect, useRef } from 'react';
 import { isWithinTolerance } from '@/domain/stakeout/deviation';
 import type { StakeTarget } from '@/domain/stakeout/stakeTarget';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
+import { AccuracyRemedy } from '@/features/liveView/GridNotices';
 import { LiveLayout } from '@/features/liveView/LiveLayout';
 import { useServices } from '@/services/services';
 import { useIsWideLayout } from '@/ui/theme';
@@ -60,6 +61,7 @@ export function LiveGuidance({ target, map, isMapShown }: LiveGuidanceProps): Re
   return (
     <LiveLayout view={isWide || isMapShown ? map : (dial ?? map)}>
       <GuidanceReadout target={target} state={state} />
+      <AccuracyRemedy axes={['horizontal']} />
       <StakeNotice state={state} />
       {isWide && dial}
     </LiveLayout>

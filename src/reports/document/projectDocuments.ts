@@ -16,6 +16,7 @@ import type { DisplayFormat } from '@/quantities/units';
 import { computeFigureBounds } from '../drawing/viewport';
 import {
   buildCalculationDocument,
+  buildReportDocument,
   createTableBlock,
   formatReportValues,
 } from './calculationDocument';
@@ -29,6 +30,7 @@ export interface ReportContents {
   notes: readonly Note[];
   /** Drawn on the plan with the points. */
   figures: readonly Figure[];
+  asStakedReport?: Report;
 }
 
 /** More markers than this merge into a solid area on paper. */
@@ -196,5 +198,9 @@ export function buildProjectDocuments(
       ? [buildCalculationDocument(openedCalculation, context)]
       : [];
   });
+  const { asStakedReport: report } = contents;
+  const title = t('As-staked report');
+  if (report)
+    reportDocuments.push(buildReportDocument({ subject: title, title, report, time }, context));
   return [summary, ...reportDocuments];
 }

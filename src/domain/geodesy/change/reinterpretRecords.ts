@@ -25,6 +25,8 @@ export const NO_REINTERPRETATION: Reinterpretation = { unitRatio: 1, swapsAxes: 
 const MAX_SAMPLE_COUNT = 50;
 /** Metres. The site is known to 0.01°, so readings whose distances from it differ by less are tied. */
 const DISTANCE_RESOLUTION = 2000;
+/** Metres. Beyond this, being nearer to the site is no evidence for a reading. */
+const MAX_SITE_DISTANCE = 50_000;
 
 export function changesNumbers({ unitRatio, swapsAxes }: Reinterpretation): boolean {
   return unitRatio !== 1 || swapsAxes;
@@ -192,7 +194,7 @@ export function findReinterpretation(
   );
   const distances = candidates.map((candidate) =>
     computeMinimum(listSamplesOnGrid(records, candidate, grid), (point) =>
-      site ? computeDistance(site, point) : 0,
+      site ? Math.min(computeDistance(site, point), MAX_SITE_DISTANCE) : 0,
     ),
   );
   const maxDistance = Math.min(...distances) + DISTANCE_RESOLUTION;

@@ -100,7 +100,9 @@ export function ChangeReviewSheet({
           }}
         />
       )}
-      {(changesSystem || shouldConvert) && <UnconvertibleNotice conversion={conversion} />}
+      {(changesSystem || shouldConvert) && !changesNumbers(suggestion) && (
+        <UnconvertibleNotice conversion={conversion} />
+      )}
       {shouldConvert !== null && (
         <ReinterpretationQuestion
           preview={preview}

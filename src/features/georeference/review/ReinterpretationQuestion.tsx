@@ -4,6 +4,7 @@ import type { GeoreferencePreview } from '@/application/georeference/previewGeor
 import { t } from '@/core/message';
 import type { GridRecords } from '@/domain/geodesy/change/convertRecords';
 import {
+  changesNumbers,
   findReinterpretedExample,
   type Reinterpretation,
 } from '@/domain/geodesy/change/reinterpretRecords';
@@ -35,7 +36,7 @@ export function ReinterpretationQuestion({
   onChange,
 }: ReinterpretationQuestionProps): ReactElement | null {
   const format = useDisplayFormat();
-  if (suggestion.unitRatio === 1 && !suggestion.swapsAxes) return null;
+  if (!changesNumbers(suggestion)) return null;
   const metresPerUnit = suggestion.unitRatio * METRES_PER_UNIT[format.lengthUnit];
   const lengthUnit = findLengthUnit(metresPerUnit) ?? format.lengthUnit;
   const example = findReinterpretedExample(records, value, preview.grid);
