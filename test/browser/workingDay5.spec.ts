@@ -93,7 +93,9 @@ test('working day 5: a plot on a local datum with only a phone', async ({
       await clickButton(page, 'Capture');
       await expect(getDialog(page)).toContainText('Fixes1');
       await setPosition(page, buildFix(corner, LONGITUDE_NOISE));
-      await expect(getDialog(page)).toContainText(/Fixes2.*Accuracy of the average±3\.0 m/);
+      await expect(getDialog(page)).toContainText(
+        /Fixes2.*Accuracy of the average±4\.2 m.*Receiver ±3\.0 m/,
+      );
       if (index > 0) await clickButton(page, 'Finish now');
       else await advanceAveraging(page, 60_000);
       await expect(page.getByText('average of 2 fixes')).toBeVisible();

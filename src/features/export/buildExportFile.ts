@@ -52,7 +52,10 @@ async function buildPdf(request: FileRequest, jobOptions: JobOptions): Promise<O
   const asStakedReport = items.some(({ id }) => id === AS_STAKED_ID)
     ? (await readAsStakedReport(store, project.id, jobOptions)).report
     : undefined;
-  return createProjectPdf({ calculations, points, notes, figures, asStakedReport }, { ...request, jobOptions });
+  return createProjectPdf(
+    { calculations, points, notes, figures, asStakedReport },
+    { ...request, jobOptions },
+  );
 }
 
 function getFileType({ format, scope: { calculation } }: FileRequest): string {

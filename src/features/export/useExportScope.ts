@@ -6,9 +6,8 @@ import { applyStaleness } from '@/application/dependencies/staleness';
 import { readCalculationsWithResults } from '@/application/readRecords';
 import { AS_STAKED_ID } from '@/application/stakeout/asStakedDerivation';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
-
+import { useCalculations, useRecords, useStore } from '@/features/data';
 import { useProjectGeometry } from '@/features/map/useMapScene';
-import { useCalculations, useDatasets, usePoints, useRecords, useStore } from '@/features/data';
 import { listSelectedPoints, useSelectionStore } from '@/features/points/selection';
 import { useLoadedStaleness } from '@/features/updates/useStaleness';
 
