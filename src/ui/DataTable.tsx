@@ -23,7 +23,7 @@ interface DataTableProps<Item> {
 }
 
 const PAGE_SIZE = 20;
-const features = tableFeatures({});
+const features = tableFeatures({ columnMeta: {} as Omit<DataColumn<never>, 'formatCell'> });
 /** Keeps the height of an empty cell. */
 const NO_BREAK_SPACE = '\u00a0';
 
@@ -43,31 +43,42 @@ export function DataTable<Item extends object>({
     features,
     data: page.items,
     columns: useMemo(
-      () => columns.map((column, index) => ({ id: String(index), accessorFn: column.formatCell })),
+      () =>
+        columns.map(({ formatCell, ...meta }, index) => ({
+          id: String(index),
+          header: meta.label,
+          accessorFn: formatCell,
+          meta,
+        })),
       [columns],
     ),
   });
+  const headers = table.getFlatHeaders();
   const { rows } = table.getRowModel();
 
   const describeRow = (row: (typeof rows)[number]): string =>
-    columns
-      .flatMap((column, index) => {
-        const text = row.getValue<string>(String(index));
-        return text ? [`${column.label} ${text} ${column.unit ?? ''}`.trim()] : [];
+    row
+      .getAllCells()
+      .flatMap((cell) => {
+        const text = cell.getValue<string>();
+        const { label: columnLabel, unit = '' } = cell.column.columnDef.meta ?? {};
+        return text ? [`${columnLabel} ${text} ${unit}`.trim()] : [];
       })
       .join(', ');
 
-  const renderColumn = (column: DataColumn<Item>, index: number): ReactElement => {
-    const alignment = column.isText ? styles.textCell : styles.numberCell;
+  const renderColumn = (header: (typeof headers)[number]): ReactElement => {
+    const { column, index } = header;
+    const { unit, isText } = column.columnDef.meta ?? {};
+    const alignment = isText ? styles.textCell : styles.numberCell;
     const isFirst = index === 0;
     return (
       <View key={index} style={isFirst ? styles.firstColumn : styles.column} aria-hidden={!isFirst}>
         <View style={styles.header}>
           <Text numberOfLines={1} style={[styles.headerLabel, alignment]}>
-            {column.label}
+            <table.FlexRender header={header} />
           </Text>
           <Text numberOfLines={1} style={[styles.headerUnit, alignment]}>
-            {column.unit || NO_BREAK_SPACE}
+            {unit || NO_BREAK_SPACE}
           </Text>
         </View>
         <View role={isFirst ? 'list' : undefined}>
@@ -84,14 +95,14 @@ export function DataTable<Item extends object>({
                 row.index % 2 === 1 && styles.stripe,
               ]}
             >
-              {row.getValue<string>(String(index)) || NO_BREAK_SPACE}
+              {row.getValue<string>(column.id) || NO_BREAK_SPACE}
             </Text>
           ))}
         </View>
       </View>
     );
   };
-  const [firstColumn, ...otherColumns] = columns.map(renderColumn);
+  const [firstColumn, ...otherColumns] = headers.map(renderColumn);
 
   return (
     <Column role="group" aria-label={label}>

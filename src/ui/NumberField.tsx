@@ -38,7 +38,7 @@ interface NumberFieldProps extends SharedProps {
   sign?: SignRule;
 }
 
-/** True when the text already states its value, so that a reading under it would only repeat it. */
+/** True when the text already states its value, so that a preview under it would only repeat it. */
 function isPlainNumber(text: string, kind: EntryKind, format: EntryFormat): boolean {
   const isAngle = kind === 'bearing' || kind === 'angle';
   const isPacked = format.angleFormat === 'dms' || format.angleFormat === 'quadrant';
@@ -60,9 +60,10 @@ export const NumberField = memoizeControl(function NumberField({
   const fieldRef = useRef<TextFieldHandle>(null);
   const [isFocused, setIsFocused] = useState(false);
   const unit = getEntryUnit(kind, format);
-  const parsed = parseEntry(value, kind, format, sign);
-  const parseResult = parsed.ok ? describeEntry(parsed.value, kind, format) : '';
-  const parseError = parsed.ok || parsed.code === 'blank' || (isFocused && !error) ? null : parsed;
+  const parseResult = parseEntry(value, kind, format, sign);
+  const previewText = parseResult.ok ? describeEntry(parseResult.value, kind, format) : '';
+  const parseError =
+    parseResult.ok || parseResult.code === 'blank' || (isFocused && !error) ? null : parseResult;
   const { decimalSeparator } = useServices();
   const localizeText = (text: string): string => localizeSeparators(text, decimalSeparator);
   const shownText = localizeText(value);
@@ -75,7 +76,7 @@ export const NumberField = memoizeControl(function NumberField({
     isFocused,
     kind,
     label: accessibilityLabel,
-    reading: parseResult,
+    previewText,
     value: shownText,
     onChangeText: storeText,
     divertPaste,
@@ -101,9 +102,9 @@ export const NumberField = memoizeControl(function NumberField({
         props.onFocusChange?.(hasFocus);
       }}
     >
-      {parseResult !== '' && !isPlainNumber(value, kind, format) && (
-        <Text variant="label" align="right" style={styles.reading}>
-          {parseResult}
+      {previewText !== '' && !isPlainNumber(value, kind, format) && (
+        <Text variant="label" align="right" style={styles.preview}>
+          {previewText}
         </Text>
       )}
       {parseError?.alternatives && (
@@ -122,4 +123,4 @@ export const NumberField = memoizeControl(function NumberField({
   );
 });
 
-const styles = StyleSheet.create({ reading: { paddingRight: SPACING.sm } });
+const styles = StyleSheet.create({ preview: { paddingRight: SPACING.sm } });

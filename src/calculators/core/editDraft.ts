@@ -34,6 +34,11 @@ export function removeRow(rows: DraftRow[], index: number): DraftRow[] {
   return rows.filter((_, rowIndex) => rowIndex !== index);
 }
 
+/** True for a blank number cell in a row that holds something else. */
+export function isCellOmitted(table: TableField, row: DraftRow, columnKey: string): boolean {
+  return (row.cells[columnKey] as string).trim() === '' && !isBlankRow(table, row);
+}
+
 /** The index after the last row that holds anything. */
 export function findAppendIndex(table: TableField, rows: DraftRow[]): number {
   let index = rows.length;

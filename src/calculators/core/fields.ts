@@ -26,6 +26,8 @@ export interface NumberField extends FieldBase {
   /** Blank parses to null. */
   isOptional?: true;
   sign?: SignRule;
+  /** For a table column: adds a button that enters 0 in its blank cells. */
+  canFillZeros?: true;
   /** Marks an east component that precedes its north one. A northing-first project swaps the two. */
   isEastComponent?: true;
   /** Initial text. A length is in the draft's unit. */

@@ -23,8 +23,13 @@ export const volumeCalculator = defineCalculator({
       maxRows: 500,
       columns: {
         chainage: { kind: 'chainage', label: msg('Chainage') },
-        cutArea: { kind: 'area', label: msg('Cut area'), sign: 'nonNegative' },
-        fillArea: { kind: 'area', label: msg('Fill area'), sign: 'nonNegative' },
+        cutArea: { kind: 'area', label: msg('Cut area'), sign: 'nonNegative', canFillZeros: true },
+        fillArea: {
+          kind: 'area',
+          label: msg('Fill area'),
+          sign: 'nonNegative',
+          canFillZeros: true,
+        },
       },
     },
     ...VOLUME_OPTION_FIELDS,

@@ -41,7 +41,7 @@ const KEEP_FOCUS_PROPS = { onMouseDown: (event: SyntheticEvent) => event.prevent
 
 function KeypadPreview(): ReactElement {
   const styles = useStyles();
-  const { label, reading } = useKeypadStore();
+  const { label, previewText } = useKeypadStore();
   return (
     <>
       <Text
@@ -53,7 +53,7 @@ function KeypadPreview(): ReactElement {
         {label}
       </Text>
       <Text variant="heading" numberOfLines={1} maxFontSizeMultiplier={MAX_NUMERAL_FONT_SCALE}>
-        {reading}
+        {previewText}
       </Text>
     </>
   );

@@ -23,10 +23,14 @@ interface KeypadState {
   target: KeypadTarget | null;
   label: string;
   /** How the field's text is read. Kept apart from `target` so that typing redraws no key. */
-  reading: string;
+  previewText: string;
 }
 
-export const useKeypadStore = create<KeypadState>(() => ({ target: null, label: '', reading: '' }));
+export const useKeypadStore = create<KeypadState>(() => ({
+  target: null,
+  label: '',
+  previewText: '',
+}));
 
 /** True where numeric fields open the app's keypad in place of the system keyboard. */
 export const KeypadEnabledContext = createContext(false);

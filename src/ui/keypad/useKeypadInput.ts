@@ -25,7 +25,7 @@ interface KeypadInput {
   isFocused: boolean;
   kind: EntryKind;
   label: string;
-  reading: string;
+  previewText: string;
   value: string;
   onChangeText: (text: string) => void;
   divertPaste: KeypadTarget['divertPaste'];
@@ -37,7 +37,7 @@ export function useKeypadInput({
   isFocused,
   kind,
   label,
-  reading,
+  previewText,
   value,
   onChangeText,
   divertPaste,
@@ -60,7 +60,7 @@ export function useKeypadInput({
 
   useLayoutEffect(() => {
     latestRef.current = { value, onChangeText };
-    if (isActive) useKeypadStore.setState({ label, reading });
+    if (isActive) useKeypadStore.setState({ label, previewText });
   });
 
   useEffect(() => {

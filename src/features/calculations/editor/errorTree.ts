@@ -13,7 +13,7 @@ export interface ErrorTree {
 }
 
 /** The longest prefix of `path` that is on screen, with a row id in place of the row index. */
-function resolvePath(scope: Scope, draft: Draft, [key, next, ...rest]: FieldPath): string[] {
+export function resolvePath(scope: Scope, draft: Draft, [key, next, ...rest]: FieldPath): string[] {
   const field = scope.fields[key];
   if (!field || !isFieldVisible(field, scope)) return [];
   const name = String(key);
@@ -50,7 +50,16 @@ export function clearErrors(tree: ErrorTree, [key, ...rest]: string[]): ErrorTre
   if (key === undefined) return {};
   const child = tree.children?.[key];
   if (!child) return tree.message ? { children: tree.children } : tree;
-  return { children: { ...tree.children, [key]: clearErrors(child, rest) } };
+  const nextChild = rest.length > 0 ? clearErrors(child, rest) : undefined;
+  if (nextChild === child && !tree.message) return tree;
+  return { children: { ...tree.children, [key]: nextChild } };
+}
+
+/** A message that is already at `path` is kept. */
+export function addError(tree: ErrorTree, [key, ...rest]: string[], message: string): ErrorTree {
+  if (key === undefined) return tree.message ? tree : { ...tree, message };
+  const child = addError(tree.children?.[key] ?? {}, rest, message);
+  return { ...tree, children: { ...tree.children, [key]: child } };
 }
 
 export function findFirstError(tree: ErrorTree | undefined): ErrorTree | undefined {

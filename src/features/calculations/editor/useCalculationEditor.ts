@@ -57,13 +57,14 @@ export function useCalculationEditor(options: EditorOptions): CalculationEditor 
   const project = useCurrentProject();
 
   const [initialValues] = useState(getInitialValues);
-  const form = useDraftForm(initialValues);
+  const projectFormat = useDisplayFormat();
+  const form = useDraftForm(definition.fields, initialValues, projectFormat);
   const [revealCount, revealResult] = useReducer(
     (count: number) => count + 1,
     Number(options.isRestarted),
   );
   const createdAtRef = useRef(createdAt);
-  const projectFormat = useDisplayFormat();
+
   const { angleFormat } = form.values.draft.format;
   const format = useMemo(() => ({ ...projectFormat, angleFormat }), [projectFormat, angleFormat]);
 

@@ -1,12 +1,22 @@
 import { useFormik } from 'formik';
-import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 
+import type { Fields } from '@/calculators/core/fields';
 import type { CalculationResult, CalculationStatus } from '@/model/calculation';
 import type { DatasetPayload } from '@/model/dataset';
 import type { Draft } from '@/model/draft';
+import type { DisplayFormat } from '@/quantities/units';
 
 import { dismissDraftUndoToast } from './draftUndo';
 import { clearErrors, type ErrorTree } from './errorTree';
+import {
+  addFieldErrors,
+  type FieldErrors,
+  getFieldName,
+  isWithinField,
+  omitFields,
+  validateDraft,
+} from './fieldErrors';
 
 /** Everything on the calculator screen that is saved. */
 export interface CalculationValues {
@@ -19,18 +29,18 @@ export interface CalculationValues {
   dataset?: DatasetPayload | null;
 }
 
-interface FormState {
+export interface DraftForm {
   values: CalculationValues;
+  /** Those of the last Calculate and of the touched fields. */
   errors: ErrorTree;
-}
-
-export interface DraftForm extends FormState {
   /** The values after every update so far, including those not rendered yet. */
   getValues: () => CalculationValues;
   setValues: (change: Partial<CalculationValues>) => void;
   setErrors: (errors: ErrorTree) => void;
   /** Replaces the draft and clears the errors at `path`. */
   updateDraft: (update: (draft: Draft) => Draft, path?: string[]) => void;
+  /** Validates the field at `path` when focus leaves it, if it was edited. */
+  touchField: (path: string[]) => void;
 }
 
 export function getStoredStatus({
@@ -42,37 +52,79 @@ export function getStoredStatus({
   return draft === computedDraft ? 'computed' : 'stale';
 }
 
-/** Formik deep-copies `initialValues` on every render, so the draft is kept out of them. */
-const FORM_CONFIG = { initialValues: {}, validateOnChange: false, onSubmit: () => undefined };
+/**
+ * Formik deep-copies `initialValues` on every render, and a draft can hold 50,000 points. The
+ * values therefore enter its state by reference, in the first render.
+ */
+const NO_VALUES = {} as CalculationValues;
+const NO_ERRORS: ErrorTree = {};
 
-export function useDraftForm(initialValues: CalculationValues): DraftForm {
-  const { values: formState, setValues: setFormState } = useFormik<Partial<FormState>>(FORM_CONFIG);
-  const initialState = useMemo(() => ({ values: initialValues, errors: {} }), [initialValues]);
-  const stateRef = useRef<FormState>(initialState);
+/**
+ * Formik holds the values, the fields that were edited and left (`touched`), their parse errors
+ * (`errors`) and the errors of the last Calculate (`status`). Calculate bypasses `submitForm`,
+ * which would visit every number of the result and its dataset.
+ */
+export function useDraftForm(
+  fields: Fields,
+  initialValues: CalculationValues,
+  format: DisplayFormat,
+): DraftForm {
+  const formik = useFormik({
+    initialValues: NO_VALUES,
+    validate: ({ draft }) => validateDraft(fields, draft, format),
+    onSubmit: () => undefined,
+  });
+  const { setFormikState, setFieldTouched, validateForm } = formik;
+  const isInitialized = 'draft' in formik.values;
+  if (!isInitialized) setFormikState((state) => ({ ...state, values: initialValues }));
+  // Formik's own setters start from the rendered values, and would lose one of two quick edits.
+  const latestValuesRef = useRef(initialValues);
+  const editedNameRef = useRef<string>(null);
   useEffect(() => dismissDraftUndoToast, []);
 
-  const setState = useCallback(
-    (change: Partial<FormState>) => {
-      stateRef.current = { ...stateRef.current, ...change };
-      void setFormState(stateRef.current);
-    },
-    [setFormState],
-  );
-  const actions = useMemo(
-    (): Omit<DraftForm, keyof FormState> => ({
-      getValues: () => stateRef.current.values,
-      setValues: (change) => setState({ values: { ...stateRef.current.values, ...change } }),
-      setErrors: (errors) => setState({ errors }),
+  const actions = useMemo((): Omit<DraftForm, 'values' | 'errors'> => {
+    const setValues = (change: Partial<CalculationValues>): void =>
+      setFormikState((state) => {
+        latestValuesRef.current = { ...state.values, ...change };
+        return { ...state, values: latestValuesRef.current };
+      });
+    return {
+      getValues: () => latestValuesRef.current,
+      setValues,
+      setErrors: (errors) => {
+        editedNameRef.current = null;
+        setFormikState((state) => ({ ...state, touched: {}, status: errors }));
+      },
       updateDraft: (update, path = []) => {
         dismissDraftUndoToast();
-        const { values, errors } = stateRef.current;
-        setState({
-          values: { ...values, draft: update(values.draft) },
-          errors: clearErrors(errors, path),
-        });
+        const name = getFieldName(path);
+        editedNameRef.current = name || null;
+        setValues({ draft: update(latestValuesRef.current.draft) });
+        setFormikState((state) => ({
+          ...state,
+          touched: omitFields(state.touched, name),
+          status: state.status && clearErrors(state.status, path),
+        }));
       },
-    }),
-    [setState],
+      touchField: (path) => {
+        const name = getFieldName(path);
+        if (editedNameRef.current === null || !isWithinField(name, editedNameRef.current)) return;
+        // Until the validation ends, the errors are those of the text before the edit.
+        void validateForm(latestValuesRef.current).then(
+          () => void setFieldTouched(name, true, false),
+        );
+      },
+    };
+  }, [setFormikState, setFieldTouched, validateForm]);
+
+  const errors = useMemo(
+    () =>
+      addFieldErrors(
+        formik.status ?? NO_ERRORS,
+        formik.errors as FieldErrors,
+        Object.keys(formik.touched),
+      ),
+    [formik.status, formik.errors, formik.touched],
   );
-  return { ...initialState, ...formState, ...actions };
+  return { values: isInitialized ? formik.values : initialValues, errors, ...actions };
 }

@@ -1,5 +1,4 @@
 import { type ReactElement, useDeferredValue, useMemo } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { convertDraft } from '@/calculators/core/convertDraft';
 import type { CalculatorDefinition } from '@/calculators/core/definition';
@@ -24,6 +23,7 @@ import { Choice } from '@/ui/Choice';
 import { Column, Row } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
 import { showErrorToast } from '@/ui/overlay/toast';
+import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
 
 import type { CalculationEditor } from '../editor/useCalculationEditor';
@@ -41,7 +41,7 @@ function useEnvironment(
   { form, format: displayFormat }: CalculationEditor,
   projectId: string,
 ): InputEnvironment {
-  const { getValues, updateDraft } = form;
+  const { getValues, updateDraft, touchField } = form;
   const entryFormat = form.values.draft.format;
   const points = usePoints(projectId).data;
   return useMemo(
@@ -57,9 +57,10 @@ function useEnvironment(
       isLinkBroken: (pointId) => points !== undefined && !findPlottedPoint(points, pointId),
       getDraft: () => getValues().draft,
       updateDraft,
+      touchField,
       changeValue: (path, value) => updateDraft((draft) => setValue(draft, path, value), path),
     }),
-    [entryFormat, displayFormat, points, getValues, updateDraft],
+    [entryFormat, displayFormat, points, getValues, updateDraft, touchField],
   );
 }
 
@@ -90,18 +91,25 @@ export function CalculatorInputs({ definition, editor }: CalculatorInputsProps):
         }),
       );
   };
+  const isTitleTyped = !['', formatLabel(definition.label)].includes(
+    title.replace(/\d+$/, '').trim(),
+  );
   const loadExample = (): void => {
-    form.setValues({ title: formatLabel(definition.example.title) });
+    if (!isTitleTyped) form.setValues({ title: formatLabel(definition.example.title) });
     editor.applyDraft(convertDraft(fields, createExampleDraft(definition), draft.format).draft);
   };
 
   const projectUnit = LENGTH_UNIT_SYMBOLS[format.lengthUnit];
   return (
     <InputContext value={environment}>
-      <Column>
-        <Row style={styles.titleRow}>
+      <Column gap="sm">
+        <Row>
+          <Text variant="label" aria-hidden>
+            {t('Title')}
+          </Text>
           <TextField
             label={t('Title')}
+            isLabelHidden
             isExpanded
             maxLength={MAX_CALCULATION_TITLE_LENGTH}
             value={title}
@@ -128,6 +136,7 @@ export function CalculatorInputs({ definition, editor }: CalculatorInputsProps):
         {hasAngleField({ fields, values: draft.values }) && (
           <Choice
             label={t('Angle format')}
+            isLabelHidden
             options={UNIT_CHOICES.angleFormat.options}
             value={draft.format.angleFormat}
             onChange={(angleFormat) => changeFormat({ angleFormat })}
@@ -146,5 +155,3 @@ export function CalculatorInputs({ definition, editor }: CalculatorInputsProps):
     </InputContext>
   );
 }
-
-const styles = StyleSheet.create({ titleRow: { alignItems: 'flex-end' } });

@@ -29,8 +29,12 @@ interface CellInputProps {
 
 /** The control for a value that can stand alone or in a table row. */
 export function CellInput({ path, field, value, errors, ...props }: CellInputProps): ReactElement {
-  const { entryFormat, changeValue } = useInputEnvironment();
+  const { entryFormat, changeValue, touchField } = useInputEnvironment();
   const onChange = (newValue: CellValue): void => changeValue(path, newValue);
+  const onFocusChange = (isFocused: boolean, part?: PointPart): void => {
+    if (!isFocused) touchField(part ? [...path, part] : path);
+    props.onFocusChange?.(isFocused, part);
+  };
   const { accessibilityLabel, isLabelHidden } = props;
   const label = formatLabel(field.label);
   // A table shows the hints of its columns once, above its rows.
@@ -43,6 +47,7 @@ export function CellInput({ path, field, value, errors, ...props }: CellInputPro
     error,
     value: value as string,
     onChangeText: onChange,
+    onFocusChange,
   };
   switch (field.kind) {
     case 'point':
@@ -54,6 +59,7 @@ export function CellInput({ path, field, value, errors, ...props }: CellInputPro
           value={value as PointValue}
           errors={errors}
           onChange={onChange}
+          onFocusChange={onFocusChange}
         />
       );
     case 'text':

@@ -16,6 +16,7 @@ export interface InputEnvironment {
   isLinkBroken: (pointId: string) => boolean;
   getDraft: () => Draft;
   updateDraft: DraftForm['updateDraft'];
+  touchField: DraftForm['touchField'];
   changeValue: (path: ValuePath, value: DraftValue) => void;
 }
 

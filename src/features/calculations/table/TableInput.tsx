@@ -32,10 +32,12 @@ import type { ErrorTree } from '../editor/errorTree';
 import { ErrorAnchor } from '../inputs/ErrorAnchor';
 import { useInputEnvironment } from '../inputs/inputContext';
 import { PointValuePicker } from '../inputs/PointValuePicker';
+import { FillZerosButtons } from './FillZerosButtons';
+import type { FocusedCell } from './inputColumns';
 import { PasteQuestionsSheet } from './PasteQuestionsSheet';
 import { ProseSheet } from './ProseSheet';
 import { RowMenu } from './RowMenu';
-import { type FocusedCell, TableHeader, TableRow } from './TableRow';
+import { TableHeader, TableRow } from './TableRow';
 import { useTableEditor } from './useTableEditor';
 import { useTableFocus } from './useTableFocus';
 import { useTableLayout } from './useTableLayout';
@@ -49,10 +51,6 @@ interface TableInputProps {
   scope: Scope;
   previews: RowPreviews | undefined;
 }
-
-/** About 45 inputs each. More of them slow the layout and paint of every keystroke. */
-const GRID_PAGE_SIZE = 15;
-const LABELLED_PAGE_SIZE = 10;
 
 type OpenSheet = { kind: 'menu' | 'point'; rowIndex: number } | { kind: 'points' | 'prose' };
 
@@ -68,7 +66,7 @@ export function TableInput({
   const { displayFormat, changeValue } = useInputEnvironment();
   const isNumericOnly = use(KeypadEnabledContext);
   const layout = useTableLayout(tableKey, table, scope);
-  const page = useTablePage(rows, layout.isGrid ? GRID_PAGE_SIZE : LABELLED_PAGE_SIZE, errors);
+  const page = useTablePage(layout, rows, errors);
   const editor = useTableEditor(layout, page.showRow);
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const closeSheet = (): void => setSheet(null);
@@ -130,20 +128,21 @@ export function TableInput({
           {hint}
         </Text>
       ))}
-      {layout.isGrid && <TableHeader layout={layout} />}
+      {layout.isGrid && <TableHeader headers={page.headers} />}
       <FocusBoundaryContext value={boundary}>
         <PasteRowsContext value={pasteAtFocus}>
           <Column ref={boundary.viewRef} collapsable={false} gap="sm">
-            {page.rows.map(({ row, rowIndex }) => {
-              const preview = previews?.get(row.rowId);
+            {page.rows.map((row) => {
+              const rowIndex = page.startIndex + row.index;
+              const preview = previews?.get(row.id);
               return (
                 <TableRow
-                  key={row.rowId}
+                  key={row.id}
                   ref={rowIndex === requestedRowIndex ? requestedRowRef : null}
                   layout={layout}
                   row={row}
                   rowIndex={rowIndex}
-                  errors={errors?.children?.[row.rowId]}
+                  errors={errors?.children?.[row.id]}
                   preview={
                     preview &&
                     `${formatLabel(preview.label)} ${formatQuantity(preview.quantity, displayFormat)}`
@@ -162,6 +161,12 @@ export function TableInput({
           <FieldError message={tableError.message} />
         </ErrorAnchor>
       )}
+      <FillZerosButtons
+        layout={layout}
+        rows={rows}
+        hasErrors={errors !== undefined}
+        onFill={editor.fillZeros}
+      />
       <Row isWrapping>
         <Button
           label={t('Add {row}', { row: table.getRowNoun(1) })}

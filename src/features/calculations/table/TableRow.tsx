@@ -1,13 +1,12 @@
+import { FlexRender, type Header, type Row } from '@tanstack/react-table';
 import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical';
 import { memo, type ReactElement, type Ref } from 'react';
 import { View, type ViewStyle } from 'react-native';
+import { shallow } from 'zustand/shallow';
 
 import { isFieldVisible } from '@/calculators/core/draft';
-import type { ColumnField } from '@/calculators/core/fields';
-import type { PointPart } from '@/calculators/core/tableSlots';
-import { formatLabel, getLabelId, t } from '@/core/message';
+import { formatLabel, t } from '@/core/message';
 import type { DraftRow } from '@/model/draft';
-import { getEntryUnit } from '@/quantities/formatEntry';
 import type { EntryFormat } from '@/quantities/units';
 import { FieldError } from '@/ui/FieldError';
 import { Icon } from '@/ui/Icon';
@@ -16,23 +15,17 @@ import { createStyleHook, MAX_NUMERAL_FONT_SCALE, RADIUS, SPACING, TARGET_SIZE }
 import { Touchable } from '@/ui/Touchable';
 
 import { type ErrorTree, findFirstError } from '../editor/errorTree';
-import { CellInput } from '../inputs/CellInput';
 import { ErrorAnchor } from '../inputs/ErrorAnchor';
 import { useInputEnvironment } from '../inputs/inputContext';
 import { getLabelledWidth, getSlotStyle, getSlotWidth, SLOT_GAP } from '../inputs/slotLayout';
+import { type FocusedCell, type InputTableFeatures, RowContext } from './inputColumns';
 import { RowExcerpt } from './RowExcerpt';
 import type { TableLayout } from './useTableLayout';
-
-export interface FocusedCell {
-  rowIndex: number;
-  columnKey: string;
-  part: PointPart | null;
-}
 
 interface TableRowProps {
   ref: Ref<View>;
   layout: TableLayout;
-  row: DraftRow;
+  row: Row<InputTableFeatures, DraftRow>;
   rowIndex: number;
   errors: ErrorTree | undefined;
   /** A value computed from the rows so far, such as a reduced level. */
@@ -55,32 +48,24 @@ function getCellStyle(
 }
 
 export const TableHeader = memo(function TableHeader({
-  layout,
+  headers,
 }: {
-  layout: TableLayout;
+  headers: Header<InputTableFeatures, DraftRow>[];
 }): ReactElement {
   const styles = useStyles();
-  const { entryFormat } = useInputEnvironment();
   return (
     <View aria-hidden style={styles.header}>
-      {layout.slots.map(({ column, part, label, entryKind }, index) => {
-        const align = entryKind ? 'right' : undefined;
-        return (
-          <View key={index} style={getSlotStyle(getSlotWidth(column, part), layout.fontScale)}>
-            <Text variant="strongLabel" align={align}>
-              {formatLabel(label)}
-            </Text>
-            {entryKind && (
-              <Text variant="label" align={align}>
-                {getEntryUnit(entryKind, entryFormat)}
-              </Text>
-            )}
-          </View>
-        );
-      })}
+      {headers.map((header) => (
+        <FlexRender key={header.id} header={header} />
+      ))}
     </View>
   );
 });
+
+/** TanStack Table creates every row again when one changes, so rows are compared by their data. */
+function areRowPropsEqual(previous: TableRowProps, next: TableRowProps): boolean {
+  return shallow({ ...previous, row: previous.row.original }, { ...next, row: next.row.original });
+}
 
 const RowButton = memo(function RowButton({
   rowName,
@@ -114,38 +99,28 @@ export const TableRow = memo(function TableRow({
   onFocusChange,
 }: TableRowProps): ReactElement {
   const styles = useStyles();
-  const { tableKey, table, columns, isGrid } = layout;
+  const { tableKey, table, isGrid } = layout;
   const { entryFormat } = useInputEnvironment();
   const rowName = `${formatLabel(table.rowLabel)} ${rowIndex + 1}`;
-  const scope = { fields: table.columns, values: row.cells, parent: layout.scope };
+  const scope = { fields: table.columns, values: row.original.cells, parent: layout.scope };
 
-  const renderCell = ([columnKey, column]: [string, ColumnField]): ReactElement => (
-    <View key={columnKey} style={getCellStyle(layout, columnKey, entryFormat)}>
-      <CellInput
-        path={[tableKey, row.rowId, columnKey]}
-        field={column}
-        value={row.cells[columnKey]}
-        errors={errors?.children?.[columnKey]}
-        accessibilityLabel={
-          getLabelId(column.label) === getLabelId(table.rowLabel)
-            ? rowName
-            : `${rowName} ${formatLabel(column.label)}`
-        }
-        isLabelHidden={isGrid}
-        onFocusChange={(isFocused, part) =>
-          onFocusChange(isFocused ? { rowIndex, columnKey, part: part ?? null } : null)
-        }
-      />
-    </View>
-  );
+  const visibleCells = row
+    .getAllCells()
+    .filter(({ column }) => isFieldVisible(table.columns[column.id], scope));
 
   return (
     <ErrorAnchor firstError={findFirstError(errors)} style={!isGrid && styles.labelledRow}>
-      <RowExcerpt tableKey={tableKey} table={table} row={row} />
+      <RowExcerpt tableKey={tableKey} table={table} row={row.original} />
       <View ref={ref} collapsable={false} style={styles.row}>
         <RowButton rowName={rowName} rowIndex={rowIndex} onOpenMenu={onOpenMenu} />
         <View style={[styles.cells, !isGrid && styles.wrappingCells]}>
-          {columns.filter(([, column]) => isFieldVisible(column, scope)).map(renderCell)}
+          <RowContext value={{ rowName, rowIndex, errors, onFocusChange }}>
+            {visibleCells.map((cell) => (
+              <View key={cell.column.id} style={getCellStyle(layout, cell.column.id, entryFormat)}>
+                <FlexRender cell={cell} />
+              </View>
+            ))}
+          </RowContext>
         </View>
       </View>
       {preview && (
@@ -156,7 +131,7 @@ export const TableRow = memo(function TableRow({
       {errors?.message && <FieldError message={errors.message} />}
     </ErrorAnchor>
   );
-});
+}, areRowPropsEqual);
 
 const useStyles = createStyleHook((colors) => ({
   header: { flexDirection: 'row', gap: SLOT_GAP, paddingLeft: TARGET_SIZE + SLOT_GAP },

@@ -6,6 +6,7 @@ import {
   findAppendIndex,
   getRows,
   insertRow,
+  isCellOmitted,
   removeRow,
   setRows,
 } from '@/calculators/core/editDraft';
@@ -23,8 +24,8 @@ import { useServices } from '@/services/services';
 import { showDraftUndoToast } from '../editor/draftUndo';
 import type { ErrorTree } from '../editor/errorTree';
 import { useInputEnvironment } from '../inputs/inputContext';
+import type { FocusedCell } from './inputColumns';
 import type { PendingPaste } from './PasteQuestionsSheet';
-import type { FocusedCell } from './TableRow';
 import type { TableLayout } from './useTableLayout';
 
 export interface TableEditor {
@@ -37,6 +38,8 @@ export interface TableEditor {
   replaceRows: (rows: DraftRow[]) => void;
   deleteRow: (index: number) => void;
   moveRow: (index: number, newIndex: number) => void;
+  /** Enters 0 in the blank cells of a column, except in blank rows. */
+  fillZeros: (columnKey: string) => void;
   /** Pastes from `cell` on, or after the last filled row. */
   pasteRows: (text: string, cell: FocusedCell | null) => void;
   pendingPaste: PendingPaste | null;
@@ -113,6 +116,18 @@ export function useTableEditor(
         insertRow(removeRow(readRows(), index), newIndex, readRows()[index]),
         newIndex,
       ),
+    fillZeros: (columnKey) => {
+      const rows = readRows();
+      const omittedRows = new Set(rows.filter((row) => isCellOmitted(table, row, columnKey)));
+      const filledRows = rows.map((row) =>
+        omittedRows.has(row) ? { ...row, cells: { ...row.cells, [columnKey]: '0' } } : row,
+      );
+      updateDraft((draft) => setRows(draft, tableKey, filledRows), [tableKey]);
+      showDraftUndoToast(
+        t('{count, plural, one {# cell} other {# cells}} set to 0', { count: omittedRows.size }),
+        () => updateDraft((draft) => setRows(draft, tableKey, rows), [tableKey]),
+      );
+    },
     pasteRows: (text, cell) => {
       const slotIndex = cell
         ? slots.findIndex(

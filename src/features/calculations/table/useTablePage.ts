@@ -1,33 +1,35 @@
-import { tableFeatures, useTable } from '@tanstack/react-table';
+import { type Header, type Row, useTable } from '@tanstack/react-table';
 import { useMemo, useState } from 'react';
 
 import type { DraftRow } from '@/model/draft';
 import type { PageState } from '@/ui/Pager';
 
 import { type ErrorTree, findFirstError } from '../editor/errorTree';
+import { createInputColumns, INPUT_TABLE_FEATURES, type InputTableFeatures } from './inputColumns';
+import type { TableLayout } from './useTableLayout';
 
 interface TablePage {
   startIndex: number;
-  rows: { row: DraftRow; rowIndex: number }[];
+  headers: Header<InputTableFeatures, DraftRow>[];
+  rows: Row<InputTableFeatures, DraftRow>[];
   pagerProps: PageState;
   showRow: (rowIndex: number) => void;
 }
 
-const TABLE_OPTIONS = {
-  features: tableFeatures({}),
-  columns: [],
-  getRowId: (row: DraftRow): string => row.rowId,
-};
+/** About 45 inputs each. More of them slow the layout and paint of every keystroke. */
+const GRID_PAGE_SIZE = 15;
+const LABELLED_PAGE_SIZE = 10;
 
 /**
  * Only one page of an input table is mounted, so a keystroke costs the same at any row count. The
  * page turns to the first error of each calculation.
  */
 export function useTablePage(
+  layout: TableLayout,
   rows: DraftRow[],
-  pageSize: number,
   errors: ErrorTree | undefined,
 ): TablePage {
+  const pageSize = layout.isGrid ? GRID_PAGE_SIZE : LABELLED_PAGE_SIZE;
   const [requestedIndex, setPageIndex] = useState(0);
   const showRow = (rowIndex: number): void => setPageIndex(Math.floor(rowIndex / pageSize));
 
@@ -45,12 +47,17 @@ export function useTablePage(
     () => rows.slice(startIndex, startIndex + pageSize),
     [rows, startIndex, pageSize],
   );
-  const table = useTable({ ...TABLE_OPTIONS, data });
+  const columns = useMemo(() => createInputColumns(layout), [layout]);
+  const table = useTable({
+    features: INPUT_TABLE_FEATURES,
+    columns,
+    data,
+    getRowId: (row) => row.rowId,
+  });
   return {
     startIndex,
-    rows: table
-      .getRowModel()
-      .rows.map(({ original, index }) => ({ row: original, rowIndex: startIndex + index })),
+    headers: table.getFlatHeaders(),
+    rows: table.getRowModel().rows,
     pagerProps: { rowCount: rows.length, pageSize, pageIndex, onChange: setPageIndex },
     showRow,
   };
