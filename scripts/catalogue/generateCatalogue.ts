@@ -67,15 +67,15 @@ async function verifySystem(system: SourceSystem): Promise<VerifiedSystem | null
     return null;
   }
   statistics.maxProjectionError = Math.max(statistics.maxProjectionError, check.maxError);
-  const verified: VerifiedSystem = { ...system, definition: check.definition, shifts: [] };
+  const verifiedSystem: VerifiedSystem = { ...system, definition: check.definition, shifts: [] };
   for (const shift of await readDatumShifts(proj, system)) {
     const { ellipsoid } = check.projection;
     const error = await measureShiftError(proj, shift, ellipsoid, system.primeMeridian);
-    if (error <= TOLERANCE_METRES) verified.shifts.push(shift);
+    if (error <= TOLERANCE_METRES) verifiedSystem.shifts.push(shift);
     else reportLines.add(`Omitted shift: ${shift.name}: differs by ${error.toPrecision(3)} m`);
   }
-  await compareShiftSelection(verified, check.projection);
-  return verified;
+  await compareShiftSelection(verifiedSystem, check.projection);
+  return verifiedSystem;
 }
 
 async function generateCatalogue(): Promise<void> {
@@ -83,8 +83,8 @@ async function generateCatalogue(): Promise<void> {
   const queue = database.systems.values();
   async function runWorker(): Promise<void> {
     for (const system of queue) {
-      const verified = await verifySystem(system);
-      if (verified) systems.push(verified);
+      const verifiedSystem = await verifySystem(system);
+      if (verifiedSystem) systems.push(verifiedSystem);
     }
   }
   await Promise.all(Array.from({ length: WORKER_COUNT }, runWorker));

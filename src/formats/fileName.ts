@@ -24,16 +24,16 @@ function countUtf8Bytes(codePoint: number): number {
 
 /** Truncates at a code point boundary and drops unpaired surrogates, which UTF-8 cannot encode. */
 function truncateToBytes(text: string, maxBytes: number): string {
-  let truncated = '';
+  let truncatedText = '';
   let byteCount = 0;
   for (const character of text) {
     const codePoint = character.codePointAt(0) ?? 0;
     if (codePoint >= 0xd800 && codePoint <= 0xdfff) continue;
     byteCount += countUtf8Bytes(codePoint);
     if (byteCount > maxBytes) break;
-    truncated += character;
+    truncatedText += character;
   }
-  return truncated;
+  return truncatedText;
 }
 
 function sanitizePart(text: string, maxBytes: number): string {

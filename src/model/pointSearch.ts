@@ -31,9 +31,9 @@ export function filterPoints<Point extends SurveyPoint>(
   code: string | null,
 ): readonly Point[] {
   const searchKey = searchText.trim().toLowerCase();
-  const coded = code === null ? points : points.filter((point) => point.code === code);
-  if (searchKey === '') return coded;
-  return coded.filter(
+  const codedPoints = code === null ? points : points.filter((point) => point.code === code);
+  if (searchKey === '') return codedPoints;
+  return codedPoints.filter(
     (point) =>
       point.name.toLowerCase().includes(searchKey) || point.code?.toLowerCase().includes(searchKey),
   );

@@ -61,18 +61,18 @@ export function getDisplayUnit(kind: QuantityKind, units: Units): DisplayUnit {
 
 /** Formats a value for display, without the symbol of its `DisplayUnit`. */
 export function formatValue({ kind, value }: Quantity, format: DisplayFormat): string {
-  const converted = value / getDisplayUnit(kind, format).size;
+  const displayValue = value / getDisplayUnit(kind, format).size;
   switch (kind) {
     case 'bearing':
       return formatBearing(value, format.angleFormat);
     case 'angle':
       return formatAngle(value, format.angleFormat);
     case 'smallAngle':
-      return formatFixed(converted, 1);
+      return formatFixed(displayValue, 1);
     case 'degrees':
       return `${formatFixed(value, 8)}°`;
     case 'chainage':
-      return formatChainage(converted, format.chainageFormat, format.decimals);
+      return formatChainage(displayValue, format.chainageFormat, format.decimals);
     case 'ratio':
       return `1:${formatFixed(value, 0)}`;
     case 'factor':
@@ -84,9 +84,9 @@ export function formatValue({ kind, value }: Quantity, format: DisplayFormat): s
       return formatFixed(value, 3);
     case 'landArea':
       // Plats state acres to 4 decimals whatever the precision of their lengths.
-      return formatFixed(converted, format.landAreaUnit === 'acre' ? 4 : format.decimals);
+      return formatFixed(displayValue, format.landAreaUnit === 'acre' ? 4 : format.decimals);
     default:
-      return formatFixed(converted, format.decimals);
+      return formatFixed(displayValue, format.decimals);
   }
 }
 

@@ -79,10 +79,10 @@ export function parseAngle(text: string, angleFormat: AngleFormat): ParseResult 
   );
 }
 
-function parseSignedAngle(normalized: string, angleFormat: AngleFormat): ParseResult {
-  if (normalized === '') return BLANK_PARSE_FAILURE;
-  const magnitude = parseMagnitude(normalized.replace(/^[+-]/, ''), angleFormat);
-  return scaleParseResult(magnitude, normalized.startsWith('-') ? -1 : 1);
+function parseSignedAngle(normalizedText: string, angleFormat: AngleFormat): ParseResult {
+  if (normalizedText === '') return BLANK_PARSE_FAILURE;
+  const magnitude = parseMagnitude(normalizedText.replace(/^[+-]/, ''), angleFormat);
+  return scaleParseResult(magnitude, normalizedText.startsWith('-') ? -1 : 1);
 }
 
 function parseQuadrantBearing(match: RegExpExecArray, angleFormat: AngleFormat): ParseResult {
@@ -98,14 +98,14 @@ function parseQuadrantBearing(match: RegExpExecArray, angleFormat: AngleFormat):
 
 /** Parses a whole-circle or quadrant bearing to degrees in [0, 360). */
 export function parseBearing(text: string, angleFormat: AngleFormat): ParseResult {
-  const normalized = normalizeText(text);
-  const cardinalBearing = CARDINAL_BEARINGS.get(normalized.toUpperCase());
+  const normalizedText = normalizeText(text);
+  const cardinalBearing = CARDINAL_BEARINGS.get(normalizedText.toUpperCase());
   if (cardinalBearing !== undefined) return createParseSuccess(cardinalBearing);
-  const quadrant = QUADRANT_BEARING.exec(normalized);
+  const quadrant = QUADRANT_BEARING.exec(normalizedText);
   if (quadrant) return parseQuadrantBearing(quadrant, angleFormat);
-  if (/^[NS]/i.test(normalized))
+  if (/^[NS]/i.test(normalizedText))
     return createParseFailure('syntax', msg('End a quadrant bearing with E or W'));
-  const parseResult = parseSignedAngle(normalized, angleFormat);
+  const parseResult = parseSignedAngle(normalizedText, angleFormat);
   if (!parseResult.ok || (parseResult.value >= 0 && parseResult.value < 360)) return parseResult;
   const message =
     angleFormat === 'gon'
@@ -123,14 +123,14 @@ const GEOGRAPHIC_AXES = {
 export function parseGeographicAngle(text: string, axis: 'latitude' | 'longitude'): ParseResult {
   const { label, limit, letter } = GEOGRAPHIC_AXES[axis];
   // In `33d52m08s` the final letter is the seconds symbol, not a hemisphere.
-  const normalized = normalizeText(text).replace(/(m ?[\d.,]+)s$/, '$1');
-  const hemisphere = letter.exec(normalized)?.[0];
+  const normalizedText = normalizeText(text).replace(/(m ?[\d.,]+)s$/, '$1');
+  const hemisphere = letter.exec(normalizedText)?.[0];
   const parseResult = hemisphere
     ? scaleParseResult(
-        parseMagnitude(normalized.replace(letter, ''), 'decimal'),
+        parseMagnitude(normalizedText.replace(letter, ''), 'decimal'),
         /[SW]/i.test(hemisphere) ? -1 : 1,
       )
-    : parseSignedAngle(normalized, 'decimal');
+    : parseSignedAngle(normalizedText, 'decimal');
   if (!parseResult.ok || Math.abs(parseResult.value) <= limit) return parseResult;
   return createParseFailure('range', msg('{label} must be within ±{limit}°', { label, limit }));
 }

@@ -50,14 +50,14 @@ function parseWithUnit(
   unitSize: number,
   getSuffixSize: (suffix: string, lengthUnit: LengthUnit) => number | null,
 ): ParseResult {
-  const unsuffixed = parseNumber(text, decimalSeparator);
-  if (unsuffixed.ok) return scaleParseResult(unsuffixed, unitSize);
-  const normalized = normalizeText(text);
-  const suffix = UNIT_SUFFIX.exec(normalized);
-  if (!suffix || suffix.index === 0) return unsuffixed;
+  const numberResult = parseNumber(text, decimalSeparator);
+  if (numberResult.ok) return scaleParseResult(numberResult, unitSize);
+  const normalizedText = normalizeText(text);
+  const suffix = UNIT_SUFFIX.exec(normalizedText);
+  if (!suffix || suffix.index === 0) return numberResult;
   const suffixSize = getSuffixSize(suffix[1].toLowerCase(), lengthUnit);
-  if (suffixSize === null) return unsuffixed;
-  const number = parseNumber(normalized.slice(0, suffix.index), decimalSeparator);
+  if (suffixSize === null) return numberResult;
+  const number = parseNumber(normalizedText.slice(0, suffix.index), decimalSeparator);
   if (number.ok || !number.alternatives) return scaleParseResult(number, suffixSize);
   return { ...number, alternatives: number.alternatives.map((digits) => digits + suffix[0]) };
 }

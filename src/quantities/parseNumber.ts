@@ -31,10 +31,10 @@ function convertDigits(digits: string): ParseResult {
  */
 export function parseNumber(text: string, decimalSeparator: DecimalSeparator): ParseResult {
   if (PLAIN_NUMBER.test(text)) return convertDigits(text);
-  const normalized = normalizeText(text);
-  if (normalized === '') return BLANK_PARSE_FAILURE;
-  if (decimalSeparator === '.' && AMBIGUOUS_COMMA.test(normalized)) {
-    const alternatives = [normalized.replace(',', '.'), normalized.replace(',', '')];
+  const normalizedText = normalizeText(text);
+  if (normalizedText === '') return BLANK_PARSE_FAILURE;
+  if (decimalSeparator === '.' && AMBIGUOUS_COMMA.test(normalizedText)) {
+    const alternatives = [normalizedText.replace(',', '.'), normalizedText.replace(',', '')];
     return {
       ...createParseFailure(
         'ambiguous',
@@ -43,11 +43,14 @@ export function parseNumber(text: string, decimalSeparator: DecimalSeparator): P
       alternatives,
     };
   }
-  if (PLAIN_NUMBER.test(normalized) || COMMA_NUMBER.test(normalized)) {
-    return convertDigits(normalized.replace(',', '.'));
+  if (PLAIN_NUMBER.test(normalizedText) || COMMA_NUMBER.test(normalizedText)) {
+    return convertDigits(normalizedText.replace(',', '.'));
   }
-  const grouped = GROUPED_NUMBER.exec(normalized);
-  if (grouped) return convertDigits(`${grouped[1].split(grouped[2]).join('')}.${grouped[4] ?? ''}`);
+  const groupedMatch = GROUPED_NUMBER.exec(normalizedText);
+  if (groupedMatch)
+    return convertDigits(
+      `${groupedMatch[1].split(groupedMatch[2]).join('')}.${groupedMatch[4] ?? ''}`,
+    );
   return createParseFailure('syntax', msg('Enter a number, such as 12.345'));
 }
 

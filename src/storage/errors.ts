@@ -68,9 +68,9 @@ export class UnreadableRecordError extends Error {
 }
 
 /** Resolves to null in place of an `UnreadableRecordError`, which the reader has reported. */
-export async function skipUnreadable<Value>(read: Promise<Value>): Promise<Value | null> {
+export async function skipUnreadable<Value>(readPromise: Promise<Value>): Promise<Value | null> {
   try {
-    return await read;
+    return await readPromise;
   } catch (error) {
     if (error instanceof UnreadableRecordError) return null;
     throw error;

@@ -35,20 +35,23 @@ export async function planChangeSet(
   }
   if (hasChanges(changes.points)) {
     const points = await readPoints(context, id);
-    const planned = await runJob(planPointChanges(plan, id, points, changes.points), options);
-    inverse.points = planned.inverse;
-    project.pointCount = planned.recordCount;
+    const plannedChanges = await runJob(
+      planPointChanges(plan, id, points, changes.points),
+      options,
+    );
+    inverse.points = plannedChanges.inverse;
+    project.pointCount = plannedChanges.recordCount;
   }
   if (hasChanges(changes.calculations)) {
-    const planned = await planCalculationChanges(context, plan, id, changes.calculations);
-    await planDependencyChanges(context, plan, id, changes.calculations, planned.inverse);
-    inverse.calculations = planned.inverse;
-    project.calculationCount = planned.recordCount;
+    const plannedChanges = await planCalculationChanges(context, plan, id, changes.calculations);
+    await planDependencyChanges(context, plan, id, changes.calculations, plannedChanges.inverse);
+    inverse.calculations = plannedChanges.inverse;
+    project.calculationCount = plannedChanges.recordCount;
   }
   if (hasChanges(changes.notes)) {
-    const planned = await planNoteChanges(context, plan, id, changes.notes);
-    inverse.notes = planned.inverse;
-    project.noteCount = planned.recordCount;
+    const plannedChanges = await planNoteChanges(context, plan, id, changes.notes);
+    inverse.notes = plannedChanges.inverse;
+    project.noteCount = plannedChanges.recordCount;
   }
   if (hasChanges(changes.datasets)) {
     inverse.datasets = (await planDatasetChanges(context, plan, id, changes.datasets)).inverse;

@@ -78,7 +78,7 @@ export async function planProjectContents(
   for (const [index, contents] of projects.entries()) {
     const { project, calculations, notes, points, datasets, records } = contents;
     await passCheckpoint(index / projects.length);
-    const planned = await planChangeSet(
+    const plannedChanges = await planChangeSet(
       context,
       plan,
       { ...project, calculationCount: 0, noteCount: 0, pointCount: 0 },
@@ -91,7 +91,7 @@ export async function planProjectContents(
       },
       scaleJobOptions(options, index / projects.length, (index + 1) / projects.length),
     );
-    summaries.push(planned.project);
+    summaries.push(plannedChanges.project);
   }
   await planProjectWrites(context, plan, 'create', summaries);
 }

@@ -74,7 +74,9 @@ export function Choice<Value extends string | number>({
 }: ChoiceProps<Value>): ReactElement {
   const styles = useStyles();
   const isTab = role === 'tab';
-  const selectValue = useStableCallback((selected: unknown) => onChange(selected as Value));
+  const selectValue = useStableCallback((selectedValue: unknown) =>
+    onChange(selectedValue as Value),
+  );
   return (
     <Column gap="xs">
       {!isLabelHidden && !isTab && <Text variant="label">{formatLabel(label)}</Text>}

@@ -77,10 +77,10 @@ test('acceptance check 10: points export', async ({ page }) => {
     await expectText(page, `Captured P${index + 1}`);
   }
   await page.reload();
-  const shared = { code: '', zone: '56S', timestamp: expect.stringMatching(/^\d{4}-.+Z$/) };
+  const commonFields = { code: '', zone: '56S', timestamp: expect.stringMatching(/^\d{4}-.+Z$/) };
   expect(await exportCsvRecords(page)).toEqual([
     {
-      ...shared,
+      ...commonFields,
       name: 'P1',
       easting: '334368.6336',
       northing: '6250948.3454',
@@ -89,7 +89,7 @@ test('acceptance check 10: points export', async ({ page }) => {
       longitude: '151.2093000000',
     },
     {
-      ...shared,
+      ...commonFields,
       name: 'P2',
       easting: '334387.3282',
       northing: '6250937.5781',

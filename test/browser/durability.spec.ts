@@ -72,10 +72,10 @@ async function launchBrowser(profileDirectory, baseURL, guard) {
   return {
     page: context.pages()[0],
     async killBrowser() {
-      const closed = once(context, 'close');
+      const closePromise = once(context, 'close');
       // Playwright starts the browser as the leader of its own process group, except on Windows.
       process.kill(process.platform === 'win32' ? processId : -processId, 'SIGKILL');
-      await closed;
+      await closePromise;
     },
   };
 }

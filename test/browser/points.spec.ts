@@ -40,15 +40,15 @@ test('points are typed by latitude and longitude or on the grid', async ({ page 
   await clickButton(page, 'Save');
   await clickButton(page, 'Name it cp9_2');
   await leaveScreen(page, 'Save');
-  const [observed, typed] = await exportCsvRecords(page);
-  expect(Number(observed.easting)).toBeCloseTo(334368.634, 2);
-  expect(observed).toMatchObject({
+  const [observedRecord, typedRecord] = await exportCsvRecords(page);
+  expect(Number(observedRecord.easting)).toBeCloseTo(334368.634, 2);
+  expect(observedRecord).toMatchObject({
     name: 'CP9',
     northing: '6250948.3454',
     zone: '56S',
     elevation: '',
   });
-  expect(typed).toMatchObject({ name: 'cp9_2', easting: '334400.0000', elevation: '0.0000' });
+  expect(typedRecord).toMatchObject({ name: 'cp9_2', easting: '334400.0000', elevation: '0.0000' });
 });
 
 test('points are searched, filtered, deleted together and restored', async ({ page }) => {

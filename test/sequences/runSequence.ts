@@ -74,9 +74,9 @@ async function runStep(driver, plan, context) {
 
   if (random.nextUniform() < RESTART_PROBABILITY) {
     await driver.restartApp();
-    const reopened = await readSnapshot(driver);
-    assertSame(reopened, after, 'The project after a restart');
-    return reopened;
+    const reopenedSnapshot = await readSnapshot(driver);
+    assertSame(reopenedSnapshot, after, 'The project after a restart');
+    return reopenedSnapshot;
   }
   if (isEmptyChangeSet(inverse) || random.nextUniform() >= UNDO_PROBABILITY) return after;
   const redo = await driver.writeChanges(inverse);

@@ -46,8 +46,8 @@ export async function readCodedDrawing(
     reader.listRecords(projectId, 'lineEdits'),
   ]);
   const rules = { library, edits, metresPerUnit: METRES_PER_UNIT[units.lengthUnit] };
-  const cached = drawings.get(points.all);
-  if (cached && areSameRules(cached.rules, rules)) return cached.drawing;
+  const cachedDrawing = drawings.get(points.all);
+  if (cachedDrawing && areSameRules(cachedDrawing.rules, rules)) return cachedDrawing.drawing;
 
   if (!latestBuilder || !areSameRules(latestBuilder.rules, rules))
     latestBuilder = new CodedDrawingBuilder(rules);

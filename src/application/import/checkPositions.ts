@@ -77,37 +77,41 @@ export function* checkPositions(
   const limit = Math.max(MIN_FAR_DISTANCE_METRES, FAR_DISTANCE_PER_DIAGONAL * diagonal);
   const isInArea = hasKnownArea(georeference, grid) ? createAreaTest(grid) : (): boolean => true;
   const isNear = (point: PlanePoint): boolean => measureBoundsDistance(bounds, point) <= limit;
-  const outside: NamedPosition[] = [];
-  const far: NamedPosition[] = [];
+  const outsidePositions: NamedPosition[] = [];
+  const farPositions: NamedPosition[] = [];
   for (let index = 0; index < positions.length; index++) {
     if (index % POSITIONS_PER_STEP === 0) yield index / positions.length;
-    if (!isInArea(positions[index])) outside.push(positions[index]);
-    else if (!isNear(positions[index])) far.push(positions[index]);
+    if (!isInArea(positions[index])) outsidePositions.push(positions[index]);
+    else if (!isNear(positions[index])) farPositions.push(positions[index]);
   }
 
-  function describeFlagged(flagged: NamedPosition[]): string {
-    const swapped = { e: flagged[0].n, n: flagged[0].e };
-    const isWholeFile = !projectBounds && flagged.length === positions.length;
+  function describeFlagged(flaggedPositions: NamedPosition[]): string {
+    const swappedPosition = { e: flaggedPositions[0].n, n: flaggedPositions[0].e };
+    const isWholeFile = !projectBounds && flaggedPositions.length === positions.length;
     const advice =
-      isInArea(swapped) && (isWholeFile || isNear(swapped))
+      isInArea(swappedPosition) && (isWholeFile || isNear(swappedPosition))
         ? t('Easting and northing look swapped')
         : t('Check the column order, the unit and the coordinate system');
-    return `${formatNameList(flagged.map(({ name }) => name))}. ${advice}`;
+    return `${formatNameList(flaggedPositions.map(({ name }) => name))}. ${advice}`;
   }
   const warnings: Warning[] = [];
-  if (outside.length > 0) {
+  if (outsidePositions.length > 0) {
     const message = t('Outside the area of {name}: {flagged}', {
       name: grid.name,
-      flagged: describeFlagged(outside),
+      flagged: describeFlagged(outsidePositions),
     });
     warnings.push({ code: 'outsideArea', message });
   }
-  if (far.length > 0) {
-    const kilometres = Math.round(measureBoundsDistance(bounds, far[0]) / 1000);
+  if (farPositions.length > 0) {
+    const kilometres = Math.round(measureBoundsDistance(bounds, farPositions[0]) / 1000);
 
     const message = t(
       'Far from {hasProjectBounds, select, true {the project} other {the rest of the file}} ({kilometres} km): {flagged}',
-      { hasProjectBounds: Boolean(projectBounds), kilometres, flagged: describeFlagged(far) },
+      {
+        hasProjectBounds: Boolean(projectBounds),
+        kilometres,
+        flagged: describeFlagged(farPositions),
+      },
     );
     warnings.push({ code: 'far', message });
   }

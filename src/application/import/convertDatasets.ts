@@ -111,8 +111,8 @@ export function* convertDatasets(
   const { convertGrid, settings } = converter;
   const factor = settings.metresPerUnit / (contents.metresPerUnit ?? 1);
   for (const { name, content } of contents.alignments) {
-    const scaled = { kind: 'alignment' as const, content: scaleAlignment(content, factor) };
-    const payload = convertGrid ? yield* convertDataset(scaled, convertGrid) : scaled;
+    const scaledPayload = { kind: 'alignment' as const, content: scaleAlignment(content, factor) };
+    const payload = convertGrid ? yield* convertDataset(scaledPayload, convertGrid) : scaledPayload;
     if (!payload) reportItem(t('Alignment {name}', { name }), formatLabel(UNCONVERTIBLE_POSITION));
     else if (settings.heightReference === 'ellipsoid' && content.profile.length > 0) {
       reportItem(

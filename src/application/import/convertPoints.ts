@@ -23,8 +23,8 @@ const UNCONVERTIBLE_HEIGHT = msg(
 /** `point` is on the file's grid, in the file's unit. */
 export function convertPlanePoint(converter: Converter, point: PlanePoint): PlanePoint | null {
   const { metresPerUnit } = converter.settings;
-  const scaled = { e: point.e * metresPerUnit, n: point.n * metresPerUnit };
-  return converter.convertGrid ? converter.convertGrid(scaled) : scaled;
+  const scaledPosition = { e: point.e * metresPerUnit, n: point.n * metresPerUnit };
+  return converter.convertGrid ? converter.convertGrid(scaledPosition) : scaledPosition;
 }
 
 /** Like `convertPlanePoint`, with the height. Returns the reason when it cannot be converted. */
@@ -86,8 +86,8 @@ function convertLevelText({ settings: { metresPerUnit } }: Converter, level: num
 function convertFilePoint(converter: Converter, source: FilePoint): Coordinates | string {
   const { e, n, latitude, longitude, height, measurement } = source;
   const position = latitude === null || longitude === null ? null : { latitude, longitude };
-  const reducePosition = (known: GeographicPosition): Coordinates => {
-    const observation = buildObservation(converter, known, source);
+  const reducePosition = (knownPosition: GeographicPosition): Coordinates => {
+    const observation = buildObservation(converter, knownPosition, source);
     return { ...converter.grid.reduceObservation(observation), observation };
   };
   if (converter.settings.isGeographic || e === null || n === null) {
@@ -97,15 +97,15 @@ function convertFilePoint(converter: Converter, source: FilePoint): Coordinates 
   const point = convertGridPoint(converter, { e, n, z }, position);
   if (typeof point === 'string') return point;
   // A stated observation is kept only where this project reduces it to the stated coordinates.
-  const observed = position && measurement?.heightReference && reducePosition(position);
+  const observedPoint = position && measurement?.heightReference && reducePosition(position);
   const isReproduced =
-    observed &&
-    (['e', 'n', 'z'] as const).every((axis) => isSameValue(observed[axis], point[axis]));
+    observedPoint &&
+    (['e', 'n', 'z'] as const).every((axis) => isSameValue(observedPoint[axis], point[axis]));
   return {
     e: point.e,
     n: point.n,
     z: point.z,
-    observation: isReproduced ? observed.observation : null,
+    observation: isReproduced ? observedPoint.observation : null,
   };
 }
 

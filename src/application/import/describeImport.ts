@@ -26,9 +26,10 @@ function checkCoordinatePairs({ points }: FileContents, converter: Converter): W
   if (!source || converter.settings.isGeographic) return [];
   const { e, n, latitude, longitude } = source;
   if (e === null || n === null || latitude === null || longitude === null) return [];
-  const stated = convertPlanePoint(converter, { e, n });
-  const projected = converter.grid.convertToGrid({ latitude, longitude });
-  const distance = stated && projected ? computeDistance(stated, projected) : 0;
+  const statedPosition = convertPlanePoint(converter, { e, n });
+  const projectedPosition = converter.grid.convertToGrid({ latitude, longitude });
+  const distance =
+    statedPosition && projectedPosition ? computeDistance(statedPosition, projectedPosition) : 0;
   if (distance <= MAX_PAIR_DISAGREEMENT_METRES) return [];
   const message: RichText = msg(
     "The file's grid coordinates are {distance} from its own latitude and longitude. Check the unit and the coordinate system",
@@ -47,17 +48,17 @@ export function listWarnings(
   const warnings = checkCoordinatePairs(contents, converter);
   const listNames = (items: readonly { name: string }[]): string =>
     formatNameList(items.map(({ name }) => name));
-  const unplotted = points.filter((point) => !isPlotted(point));
+  const unplottedPoints = points.filter((point) => !isPlotted(point));
   if (grid.needsCalibration && (settings.isGeographic || converter.convertGrid)) {
     const message = t(
       'These positions have no coordinates on {name} until the site is calibrated',
       { name: grid.name },
     );
     warnings.push({ code: 'needsCalibration', message });
-  } else if (unplotted.length > 0) {
+  } else if (unplottedPoints.length > 0) {
     const message = t(
       'Outside the area of {name}, so only latitude and longitude are kept: {names}',
-      { name: grid.name, names: listNames(unplotted) },
+      { name: grid.name, names: listNames(unplottedPoints) },
     );
     warnings.push({ code: 'unplotted', message });
   }

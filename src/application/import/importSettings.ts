@@ -126,14 +126,16 @@ export function resolveSettings(
       answers.heightReference,
     ],
   ];
-  const asked = candidates.filter(([, isAsked]) => isAsked);
+  const applicableQuestions = candidates.filter(([, isAsked]) => isAsked);
   const metresPerUnit = answers.metresPerUnit ?? unit;
   return {
     ...basis,
     metresPerUnit,
     metresPerHeightUnit: (isGeographic ? null : contents.metresPerHeightUnit) ?? metresPerUnit,
     heightReference: answers.heightReference ?? contents.heightReference ?? 'projectDatum',
-    questions: asked.map(([question]) => question),
-    openQuestions: asked.filter(([, , answer]) => !answer).map(([question]) => question),
+    questions: applicableQuestions.map(([question]) => question),
+    openQuestions: applicableQuestions
+      .filter(([, , answer]) => !answer)
+      .map(([question]) => question),
   };
 }

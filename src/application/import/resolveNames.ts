@@ -138,23 +138,23 @@ export function* resolveNames(
     }
     const key = getNameKey(point.name);
     const earlierIndex = indicesByKey.get(key);
-    const existing = projectPoints.findByName(point.name);
-    const duplicate = earlierIndex === undefined ? existing : points[earlierIndex];
+    const existingPoint = projectPoints.findByName(point.name);
+    const duplicate = earlierIndex === undefined ? existingPoint : points[earlierIndex];
     if (!duplicate) {
       indicesByKey.set(key, points.push(point) - 1);
       continue;
     }
-    (existing ? result.existingNames : result.repeatedNames).push(point.name);
-    recordDifference(result, point, existing ?? duplicate);
+    (existingPoint ? result.existingNames : result.repeatedNames).push(point.name);
+    recordDifference(result, point, existingPoint ?? duplicate);
     if (action === 'rename') {
       const stem = truncateText(point.name, MAX_STEM_LENGTH).trim().replace(/\s+/g, ' ');
       points.push({ ...point, name: generateName(`${stem}_1`) });
     } else if (action === 'replace') {
       const targetIndex = earlierIndex ?? points.length;
-      points[targetIndex] = replacePoint(existing ?? duplicate, point);
+      points[targetIndex] = replacePoint(existingPoint ?? duplicate, point);
       indicesByKey.set(key, targetIndex);
-      if (existing && earlierIndex === undefined) result.replacedCount++;
-      if (existing && existing.z !== null && points[targetIndex].z === null)
+      if (existingPoint && earlierIndex === undefined) result.replacedCount++;
+      if (existingPoint && existingPoint.z !== null && points[targetIndex].z === null)
         result.unlevelledNames.push(point.name);
     }
   }

@@ -40,14 +40,14 @@ export function comparePeg(
 ): AssessedPeg {
   const { position, accuracy, isLevelOnDatum } = reduceMeasurement(peg.measurement, grid);
   const { e, n, z } = point ?? position;
-  const staked =
+  const stakedPosition =
     e === null || n === null ? null : { e, n, z, name: point?.name ?? '', sigma: accuracy };
-  const solution = target && staked && solveDesign(target.design, staked);
+  const solution = target && stakedPosition && solveDesign(target.design, stakedPosition);
   const chainage = solution?.linePosition?.station.chainage ?? null;
   return assessPeg({
     name: target ? getPegName(target, chainage, units) : peg.name,
     design: solution?.target ?? null,
-    staked,
+    staked: stakedPosition,
     chainage,
     offset: solution?.linePosition?.offset ?? null,
     // Uncalibrated, a level from a level run compares with typed levels, and a GNSS one with GNSS.

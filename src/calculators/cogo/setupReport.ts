@@ -87,13 +87,13 @@ export function describeSights(
   { station, backsight }: SetupInput,
   targets: readonly Station[],
 ): { geometry: Geometry; sketches: Sketch[] } {
-  const sighted = [
+  const sightedStations = [
     ...(backsight ? [createKnownStation(backsight, t('Backsight'))] : []),
     ...targets,
   ];
   const geometry = {
-    lines: sighted.map((target) => createLine('sight', [station, target])),
-    stations: [createKnownStation(station, t('Station')), ...sighted],
+    lines: sightedStations.map((target) => createLine('sight', [station, target])),
+    stations: [createKnownStation(station, t('Station')), ...sightedStations],
   };
   const orientationShapes = backsight ? [createPath('known', [station, backsight])] : [];
   return {

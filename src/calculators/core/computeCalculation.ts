@@ -80,10 +80,10 @@ export function* computeCalculation(
   codedChunks: readonly DrawingChunk[] = [],
 ): Job<Computation | Failure> {
   const { fields } = definition;
-  const parsed = parseInput(fields, draft, datasets);
-  if (parsed.errors.length > 0) return { ok: false, errors: parsed.errors };
+  const parseResult = parseInput(fields, draft, datasets);
+  if (parseResult.errors.length > 0) return { ok: false, errors: parseResult.errors };
 
-  const input = parsed.input as InputOf<Fields>;
+  const input = parseResult.input as InputOf<Fields>;
   let codedGroundHash: number | undefined;
   const usedContext = {
     tolerances: {},
@@ -103,8 +103,8 @@ export function* computeCalculation(
       return ground;
     },
   };
-  const pending = definition.computeResult(input, context);
-  const outcome = 'ok' in pending ? pending : yield* pending;
+  const outcomeOrJob = definition.computeResult(input, context);
+  const outcome = 'ok' in outcomeOrJob ? outcomeOrJob : yield* outcomeOrJob;
   if (!outcome.ok) {
     const errors = outcome.errors.map((error) => ({
       ...error,

@@ -52,7 +52,7 @@ export function fillPoints(
   const pointKeys = mainFields.filter(([, { kind }]) => kind === 'point').map(([key]) => key);
   if (points.length > pointKeys.length) return null;
   return values.reduce(
-    (filled, value, index) => setValue(filled, [pointKeys[index]], value),
+    (filledDraft, value, index) => setValue(filledDraft, [pointKeys[index]], value),
     draft,
   );
 }

@@ -88,11 +88,11 @@ function* locatePoints(
   centreline: Centreline,
   points: NonNullable<Input['points']>,
 ): Job<Outcome<Row[]>> {
-  const projected = yield* projectPoints(
+  const projectedPoints = yield* projectPoints(
     centreline,
     points.map(({ point }) => point),
   );
-  const rows = projected.map(({ point, position }, index) => ({
+  const rows = projectedPoints.map(({ point, position }, index) => ({
     ...position,
     key: points[index].rowId,
     name: point.name || t('Point {number}', { number: index + 1 }),
@@ -109,13 +109,13 @@ function* computeRows(
   const alignment = resolveAlignment(input, scale);
   if (!alignment.ok) return alignment;
   const centreline = createCentreline(alignment.value);
-  const located = input.positions
+  const locationOutcome = input.positions
     ? locatePositions(centreline, input.positions, format)
     : yield* locatePoints(centreline, requireValue(input.points, 'points'));
-  if (!located.ok) return located;
+  if (!locationOutcome.ok) return locationOutcome;
   const design = readDesignSection(input);
-  const rows = located.value.map((row) => ({ ...row, z: computeDesignLevel(row, design) }));
-  return createSuccess({ alignment: alignment.value, rows }, located.warnings);
+  const rows = locationOutcome.value.map((row) => ({ ...row, z: computeDesignLevel(row, design) }));
+  return createSuccess({ alignment: alignment.value, rows }, locationOutcome.warnings);
 }
 
 const CHAINAGE_COLUMNS: RowColumn<Row>[] = [

@@ -77,12 +77,12 @@ export function computeCurveResult(
   input: CurveInput,
   { scale, format }: CalculationContext,
 ): Outcome<CurveResult> {
-  const solved = solveCurve(input);
-  if (!solved.ok) return solved;
-  const curve = solved.value;
-  const placed = resolvePlacement(input, curve.delta, getAppliedFactor(scale));
-  if (!placed.ok) return placed;
-  const placement = placed.value;
+  const curveOutcome = solveCurve(input);
+  if (!curveOutcome.ok) return curveOutcome;
+  const curve = curveOutcome.value;
+  const placementOutcome = resolvePlacement(input, curve.delta, getAppliedFactor(scale));
+  if (!placementOutcome.ok) return placementOutcome;
+  const placement = placementOutcome.value;
 
   const straightLength = input.straightLength ?? 0;
   const curveChainage = input.piChainage === null ? null : input.piChainage - curve.entryTangent;

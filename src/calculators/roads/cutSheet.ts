@@ -100,8 +100,8 @@ function* computeCutSheet(
   if (!alignment.ok) return alignment;
   const points = input.points ?? requireValue(input.pegs, 'pegs').map(({ point }) => point);
   const design = readDesignSection(input);
-  const projected = yield* projectPoints(createCentreline(alignment.value), points);
-  const rows = projected.map(({ point, position }, index): Row => {
+  const projectedPoints = yield* projectPoints(createCentreline(alignment.value), points);
+  const rows = projectedPoints.map(({ point, position }, index): Row => {
     const designLevel = position.isBeyondEnd ? null : computeDesignLevel(position, design);
     const level = getMeasuredLevel(point);
     return {

@@ -75,9 +75,9 @@ function completeSection(
       msg('A section has one formation level, at its centreline'),
     );
   }
-  const sorted = [...shots].sort((first, second) => first.offset - second.offset);
-  const repeat = sorted.find(
-    (shot, index) => index > 0 && shot.offset - sorted[index - 1].offset < LENGTH_TOLERANCE,
+  const sortedShots = [...shots].sort((first, second) => first.offset - second.offset);
+  const repeat = sortedShots.find(
+    (shot, index) => index > 0 && shot.offset - sortedShots[index - 1].offset < LENGTH_TOLERANCE,
   );
   if (repeat) {
     return createFailure(
@@ -86,7 +86,7 @@ function completeSection(
       msg('This section already has a level at this offset'),
     );
   }
-  const ground = sorted.map(({ offset, level }) => ({ offset, level }));
+  const ground = sortedShots.map(({ offset, level }) => ({ offset, level }));
   return createSuccess({ ...station, formationLevel, ground });
 }
 
@@ -99,9 +99,9 @@ export function readTypedSections(
   const typedSections = splitShots(shots, centreline);
   if (!typedSections.ok) return typedSections;
   const sections: GroundSection[] = [];
-  for (const typed of typedSections.value) {
-    const z = centreline?.computePosition(typed.distance).z ?? null;
-    const section = completeSection(typed, z === null ? null : z - (input.depth ?? 0));
+  for (const typedSection of typedSections.value) {
+    const z = centreline?.computePosition(typedSection.distance).z ?? null;
+    const section = completeSection(typedSection, z === null ? null : z - (input.depth ?? 0));
     if (!section.ok) return section;
     sections.push(section.value);
   }
@@ -128,8 +128,8 @@ export function* readSurveyedSections(
     else shots.push({ name: point.name, distance, offset, level });
   }
   const groups = groupSections(shots, tolerance);
-  const scattered = groups.find((group) => group.spread > 2 * tolerance);
-  if (scattered) {
+  const scatteredGroup = groups.find((group) => group.spread > 2 * tolerance);
+  if (scatteredGroup) {
     return createFailure(
       'scattered',
       ['points'],
@@ -138,7 +138,7 @@ export function* readSurveyedSections(
         {
           chainage: {
             kind: 'chainage',
-            value: centreline.computePosition(scattered.distance).chainage,
+            value: centreline.computePosition(scatteredGroup.distance).chainage,
           },
         },
       ),

@@ -177,19 +177,19 @@ export function suggestZeroSections(
   edits: DraftEdit[],
   getChainage?: (distance: number) => number,
 ): Suggestion[] {
-  const completed = insertZeroSections(sections, getChainage);
-  const existing = new Set(sections);
-  const added = completed.filter((areas) => !existing.has(areas));
-  const outcome = computeVolumes(completed, options);
-  if (added.length === 0 || !outcome.ok) return [];
+  const completedSections = insertZeroSections(sections, getChainage);
+  const existingSections = new Set(sections);
+  const addedSections = completedSections.filter((areas) => !existingSections.has(areas));
+  const outcome = computeVolumes(completedSections, options);
+  if (addedSections.length === 0 || !outcome.ok) return [];
   return [
     {
       title:
-        added.length === 1
+        addedSections.length === 1
           ? msg('Add a zero section at {chainage}', {
-              chainage: { kind: 'chainage', value: added[0].chainage },
+              chainage: { kind: 'chainage', value: addedSections[0].chainage },
             })
-          : msg('Add {addedCount} zero sections', { addedCount: added.length }),
+          : msg('Add {addedCount} zero sections', { addedCount: addedSections.length }),
       detail: msg(
         'Going straight from all cut to all fill overstates both. The cut becomes {totalCut} and the fill {totalFill}.',
         {

@@ -91,10 +91,10 @@ function* resolveBase(
 
 /** Heights are true lengths already, so areas and volumes both scale with the square of the factor. */
 function scaleVolume(volume: SurfaceVolume, scaleFactor: number): SurfaceVolume {
-  const scaled = { ...volume };
+  const scaledVolume = { ...volume };
   for (const key of ['cutVolume', 'fillVolume', 'cutArea', 'fillArea', 'planArea'] as const)
-    scaled[key] /= scaleFactor ** 2;
-  return scaled;
+    scaledVolume[key] /= scaleFactor ** 2;
+  return scaledVolume;
 }
 
 function measurePerimeter(ring: PlanePoint[]): number {
@@ -156,13 +156,13 @@ export function* computeVolumeResult(
   const region = ring.value && (yield* scaleProgress(buildRegion(ring.value, scaleFactor), 0, 0));
   if (region && region.planArea < MIN_PLAN_AREA)
     return createFailure('noArea', ['boundary'], msg('This boundary encloses no area'));
-  const resolved = yield* scaleProgress(
+  const surfaceOutcome = yield* scaleProgress(
     resolveSurface(input, scaleFactor, readCodedGround),
     0,
     0.2,
   );
-  if (!resolved.ok) return resolved;
-  const ground = resolved.value;
+  if (!surfaceOutcome.ok) return surfaceOutcome;
+  const ground = surfaceOutcome.value;
   const { surface } = ground;
   const outline = yield* scaleProgress(traceOutline(surface), 0.2, 0.25);
   const contours = input.surface
@@ -212,6 +212,9 @@ export function* computeVolumeResult(
   const relief = { ...(contours.value ?? cutFill).relief, depthBands: cutFill.relief.depthBands };
   return createSuccess(
     { ground, volume, contours: contours.value, cutFillSketch: cutFill.sketch, relief, dataset },
-    [...listVolumeWarnings(input, volume, requestedArea, region !== null), ...resolved.warnings],
+    [
+      ...listVolumeWarnings(input, volume, requestedArea, region !== null),
+      ...surfaceOutcome.warnings,
+    ],
   );
 }

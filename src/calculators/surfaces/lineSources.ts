@@ -22,8 +22,10 @@ export function listCodedPoints(
   const codeKey = getNameKey(code);
   const lines = libraryLines.filter(({ name }) => getNameKey(name) === codeKey);
   if (lines.length > 0) return lines.flatMap((line) => line.points);
-  const coded = points.filter((point) => point.code !== null && getNameKey(point.code) === codeKey);
-  return sortByKey(coded, ({ name }) => getNameSortKey(name));
+  const codedPoints = points.filter(
+    (point) => point.code !== null && getNameKey(point.code) === codeKey,
+  );
+  return sortByKey(codedPoints, ({ name }) => getNameSortKey(name));
 }
 
 /** The points of a table. An unnamed one is called after its row. */
@@ -40,28 +42,32 @@ export function selectLines(
   filters: string[],
   fieldKey: string,
 ): Outcome<ImportedLine[]> {
-  const named = listAllLines(linework).map((line, index) => ({
+  const namedLines = listAllLines(linework).map((line, index) => ({
     ...line,
     name: line.name || t('Line {number}', { number: index + 1 }),
   }));
   const isMatch = ({ name, layer }: ImportedLine, filter: string): boolean =>
     [name, layer].some((text) => getNameKey(text) === getNameKey(filter));
-  const unmatched = filters.find((filter) => !named.some((line) => isMatch(line, filter)));
-  if (unmatched) {
-    const choices = formatNameList([...new Set(named.map(({ name, layer }) => layer || name))]);
+  const unmatchedFilter = filters.find(
+    (filter) => !namedLines.some((line) => isMatch(line, filter)),
+  );
+  if (unmatchedFilter) {
+    const choices = formatNameList([
+      ...new Set(namedLines.map(({ name, layer }) => layer || name)),
+    ]);
     return createFailure(
       'unknownLayer',
       [fieldKey],
       msg('No layer or line is called {unmatched}. This linework has {choices}.', {
-        unmatched,
+        unmatched: unmatchedFilter,
         choices,
       }),
     );
   }
   return createSuccess(
     filters.length === 0
-      ? named
-      : named.filter((line) => filters.some((filter) => isMatch(line, filter))),
+      ? namedLines
+      : namedLines.filter((line) => filters.some((filter) => isMatch(line, filter))),
   );
 }
 

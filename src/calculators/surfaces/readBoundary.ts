@@ -14,9 +14,9 @@ import type { SurfaceInput } from './surfaceFields';
 
 /** Imported linework bounds the surface in plan only: its heights are often 0 or of another design. */
 function readImportedBoundary(linework: Linework, filter: string | null): Outcome<SurfacePoint[]> {
-  const selected = selectLines(linework, filter ? [filter] : [], 'boundaryLayer');
-  if (!selected.ok) return selected;
-  const closedLines = selected.value.filter(
+  const selectionOutcome = selectLines(linework, filter ? [filter] : [], 'boundaryLayer');
+  if (!selectionOutcome.ok) return selectionOutcome;
+  const closedLines = selectionOutcome.value.filter(
     ({ isClosed, vertices }) =>
       isClosed ||
       (vertices.length > 3 &&
@@ -92,12 +92,12 @@ export function readBoundary(
       msg('A saved surface has no codes. Use points or linework.'),
     );
   if (code === '') return createFailure('blank', path, msg('Enter the code'));
-  const coded = listCodedPoints(points, code, libraryLines);
-  if (coded.length === 0)
+  const codedPoints = listCodedPoints(points, code, libraryLines);
+  if (codedPoints.length === 0)
     return createFailure(
       'unknownCode',
       path,
       msg('None of the ground points has the code {code}', { code }),
     );
-  return validateRing(coded, 'boundaryCode');
+  return validateRing(codedPoints, 'boundaryCode');
 }

@@ -39,13 +39,13 @@ function readPointLines(rows: NonNullable<SurfaceInput['breaklinePoints']>): Out
 }
 
 function* readImportedLines(linework: Linework, filters: string[]): Job<Outcome<Breakline[]>> {
-  const selected = selectLines(linework, filters, 'breaklineLayers');
-  if (!selected.ok) return selected;
+  const selectionOutcome = selectLines(linework, filters, 'breaklineLayers');
+  if (!selectionOutcome.ok) return selectionOutcome;
   const lines: Breakline[] = [];
   const flatNames: string[] = [];
   const zeroNames: string[] = [];
-  for (const [index, line] of selected.value.entries()) {
-    yield index / selected.value.length;
+  for (const [index, line] of selectionOutcome.value.entries()) {
+    yield index / selectionOutcome.value.length;
     const points = listLinePoints(line);
     // CAD writes a 2D line at height 0, so such a line is used only when the user names it.
     const isAtZero = points.every(({ z }) => z === 0);
@@ -75,8 +75,8 @@ export function* readBreaklines(
       // Joining these would bridge the gaps at which the surveyor ended the line.
       if (libraryLines.filter(({ name }) => getNameKey(name) === getNameKey(code)).length > 1)
         continue;
-      const coded = listCodedPoints(points, code, libraryLines);
-      if (coded.length < 2)
+      const codedPoints = listCodedPoints(points, code, libraryLines);
+      if (codedPoints.length < 2)
         return createFailure(
           'unknownCode',
           [fieldKey],
@@ -84,21 +84,21 @@ export function* readBreaklines(
         );
       codedLines.push({
         name: code,
-        points: fieldKey === 'loopCodes' ? [...coded, coded[0]] : coded,
+        points: fieldKey === 'loopCodes' ? [...codedPoints, codedPoints[0]] : codedPoints,
       });
     }
   }
   const pointLines = readPointLines(input.breaklinePoints ?? []);
   if (!pointLines.ok) return pointLines;
-  const imported = yield* readImportedLines(
+  const importOutcome = yield* readImportedLines(
     input.breaklineLinework?.content ?? { lines: [] },
     splitList(input.breaklineLayers),
   );
-  if (!imported.ok) return imported;
+  if (!importOutcome.ok) return importOutcome;
   const namedKeys = new Set(codedLines.map(({ name }) => getNameKey(name)));
   const otherLines = libraryLines.filter(({ name }) => !namedKeys.has(getNameKey(name)));
   return createSuccess(
-    codedLines.concat(otherLines, pointLines.value, imported.value),
-    imported.warnings,
+    codedLines.concat(otherLines, pointLines.value, importOutcome.value),
+    importOutcome.warnings,
   );
 }

@@ -113,11 +113,11 @@ export function* resolveSurface(
   const boundary = readBoundary(input, chosenPoints, libraryLines);
   if (!boundary.ok) return boundary;
   const data = { points, breaklines: breaklines.value, boundary: boundary.value };
-  const built = yield* scaleProgress(buildSurface(data), 0.05, 0.85);
-  const measures = yield* scaleProgress(measureSurface(built.surface, scaleFactor), 0.85, 1);
+  const builtSurface = yield* scaleProgress(buildSurface(data), 0.05, 0.85);
+  const measures = yield* scaleProgress(measureSurface(builtSurface.surface, scaleFactor), 0.85, 1);
   if (measures.planArea >= MIN_PLAN_AREA) {
-    return createSuccess({ ...built, measures, excludedNames }, [
-      ...listDataWarnings(built),
+    return createSuccess({ ...builtSurface, measures, excludedNames }, [
+      ...listDataWarnings(builtSurface),
       ...breaklines.warnings,
       ...listDesignLevelWarnings(input.points ?? []),
     ]);
@@ -129,7 +129,7 @@ export function* resolveSurface(
     return createFailure('excludedPoints', ['usesCodeLibrary'], message);
   }
   if (points.filter(({ z }) => z !== null).length < 3) {
-    const [warning] = warnByName('noHeight', msg('These have none'), built.heightlessNames);
+    const [warning] = warnByName('noHeight', msg('These have none'), builtSurface.heightlessNames);
     return createFailure(
       'tooFewPoints',
       pointsPath,

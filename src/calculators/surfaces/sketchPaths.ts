@@ -30,22 +30,22 @@ export function* reducePaths<Path extends Polyline>(
   paths: Path[],
   maxVertexCount: number,
 ): Job<{ paths: Path[]; isSimplified: boolean }> {
-  let reduced = paths;
+  let reducedPaths = paths;
   let tolerance = 0;
-  while (computeSum(reduced, ({ vertices }) => vertices.length + PATH_COST) > maxVertexCount) {
+  while (computeSum(reducedPaths, ({ vertices }) => vertices.length + PATH_COST) > maxVertexCount) {
     tolerance =
       2 * tolerance ||
       INITIAL_TOLERANCE_RATIO * computeMaximum(paths, ({ vertices }) => measureSize(vertices));
-    const simplified: Path[] = [];
-    for (const path of reduced) {
+    const simplifiedPaths: Path[] = [];
+    for (const path of reducedPaths) {
       yield 0;
       const simplePath = simplifyPath(path, tolerance);
-      if (simplePath) simplified.push(simplePath);
+      if (simplePath) simplifiedPaths.push(simplePath);
     }
-    reduced = simplified;
+    reducedPaths = simplifiedPaths;
   }
   return {
-    paths: reduced.map((path) => ({ ...path, vertices: path.vertices.map(roundVertex) })),
-    isSimplified: reduced !== paths,
+    paths: reducedPaths.map((path) => ({ ...path, vertices: path.vertices.map(roundVertex) })),
+    isSimplified: reducedPaths !== paths,
   };
 }

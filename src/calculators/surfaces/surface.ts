@@ -45,13 +45,13 @@ function* computeSurface(
   { scale, format, readCodedGround }: CalculationContext,
 ): Job<Outcome<SurfaceResult>> {
   const scaleFactor = getAppliedFactor({ ...scale, basis: input.basis });
-  const resolved = yield* scaleProgress(
+  const surfaceOutcome = yield* scaleProgress(
     resolveSurface(input, scaleFactor, readCodedGround),
     0,
     0.6,
   );
-  if (!resolved.ok) return resolved;
-  const ground = resolved.value;
+  if (!surfaceOutcome.ok) return surfaceOutcome;
+  const ground = surfaceOutcome.value;
   const outline = yield* scaleProgress(traceOutline(ground.surface), 0.6, 0.7);
   const contours = yield* scaleProgress(
     drawContours(ground, outline, input.contourInterval, METRES_PER_UNIT[format.lengthUnit]),
@@ -60,7 +60,7 @@ function* computeSurface(
   );
   if (!contours.ok) return contours;
   const dataset = buildSurfaceDataset(ground, contours.value, input);
-  return createSuccess({ ground, contours: contours.value, dataset }, resolved.warnings);
+  return createSuccess({ ground, contours: contours.value, dataset }, surfaceOutcome.warnings);
 }
 
 export const surfaceCalculator = defineCalculator({

@@ -10,14 +10,14 @@ import { chooseEnlargement } from '../core/sketchParts';
 /** The line from `known` towards the last point of `path`, enlarged until it can be seen. */
 export function drawMisclosure(
   path: readonly PlanePoint[],
-  known: PlanePoint,
+  knownPoint: PlanePoint,
   closure: LinearClosure | null,
 ): Pick<Sketch, 'shapes' | 'caption'> {
   if (!closure || computePrecision(closure) === null) return { shapes: [] };
   const extent = computeExtent(requireValue(computeBounds(path), 'bounds'));
   const enlargement = chooseEnlargement(extent, closure.linearMisclosure);
   const end = path[path.length - 1];
-  const { e, n } = known;
+  const { e, n } = knownPoint;
   const tip = { e: e + (end.e - e) * enlargement, n: n + (end.n - n) * enlargement };
   const label =
     enlargement === 1 ? msg('Misclosure') : msg('Misclosure ×{enlargement}', { enlargement });

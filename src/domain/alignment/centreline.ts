@@ -167,10 +167,14 @@ export function createCentreline(alignment: Alignment): Centreline {
     zones,
     findDistances: (chainage) => findDistances(zones, chainage),
     computePosition(distance, offset = 0) {
-      const clamped = clampValue(distance, 0, length);
-      const { element, startDistance } = segments[findSpanIndex(segments, clamped)];
-      const pose = computeElementPose(element, clamped - startDistance, scaleFactor);
-      const centre = computePolarPoint(pose, pose.bearing, (distance - clamped) * scaleFactor);
+      const clampedDistance = clampValue(distance, 0, length);
+      const { element, startDistance } = segments[findSpanIndex(segments, clampedDistance)];
+      const pose = computeElementPose(element, clampedDistance - startDistance, scaleFactor);
+      const centre = computePolarPoint(
+        pose,
+        pose.bearing,
+        (distance - clampedDistance) * scaleFactor,
+      );
       const point = computePolarPoint(centre, pose.bearing + 90, offset * scaleFactor);
       return createPosition(point, pose.bearing, distance, offset);
     },

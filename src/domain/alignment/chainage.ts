@@ -48,9 +48,9 @@ export function extendZones(
   fromDistance: number,
   toDistance: number,
 ): ChainageZone[] {
-  const extended = zones.map((zone) => ({ ...zone }));
-  const first = extended[0];
-  const last = extended[extended.length - 1];
+  const extendedZones = zones.map((zone) => ({ ...zone }));
+  const first = extendedZones[0];
+  const last = extendedZones[extendedZones.length - 1];
   last.endChainage = Math.max(
     last.endChainage,
     last.startChainage + toDistance - last.startDistance,
@@ -59,7 +59,7 @@ export function extendZones(
     first.startChainage += fromDistance - first.startDistance;
     first.startDistance = fromDistance;
   }
-  return extended;
+  return extendedZones;
 }
 
 export interface ChainageEntry {

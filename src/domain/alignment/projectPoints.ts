@@ -15,10 +15,11 @@ export function* projectPoints<Point extends PlanePoint>(
   centreline: Centreline,
   points: readonly Point[],
 ): Job<ProjectedPoint<Point>[]> {
-  const projected: ProjectedPoint<Point>[] = [];
+  const projectedPoints: ProjectedPoint<Point>[] = [];
   for (const point of points) {
-    projected.push({ point, position: centreline.projectPoint(point) });
-    if (projected.length % POINTS_PER_STEP === 0) yield projected.length / points.length;
+    projectedPoints.push({ point, position: centreline.projectPoint(point) });
+    if (projectedPoints.length % POINTS_PER_STEP === 0)
+      yield projectedPoints.length / points.length;
   }
-  return projected;
+  return projectedPoints;
 }

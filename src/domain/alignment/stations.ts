@@ -48,14 +48,14 @@ export function listStations(request: StationRequest): Outcome<Station[]> {
     );
     if (!isTaken) stations.splice(index, 0, station);
   };
-  const requested = [
+  const requestedStations = [
     ...request.keyPoints.filter(
       ({ distance }) =>
         distance >= fromDistance - LENGTH_TOLERANCE && distance <= toDistance + LENGTH_TOLERANCE,
     ),
     ...(request.extraDistances ?? []).map((distance) => ({ distance, label: null })),
   ];
-  for (const { distance, label } of requested) {
+  for (const { distance, label } of requestedStations) {
     const chainage = computeChainage(zones, distance);
     addStation({ distance, chainage, label });
   }

@@ -127,10 +127,10 @@ function findInsertionIndex(active: readonly Segment[], segment: Segment): numbe
 function* findContactSegments(points: SweepPoint[], segments: Segment[]): Generator<Segment> {
   const sortedPoints = [...points].sort((first, second) => first.x - second.x);
   const active: Segment[] = [];
-  const dropped: Segment[] = [];
+  const droppedSides: Segment[] = [];
   const checkNeighbours = (index: number): void => {
     while (index > 0 && index < active.length && hasContact(active[index - 1], active[index])) {
-      dropped.push(active.splice(index, 1)[0]);
+      droppedSides.push(active.splice(index, 1)[0]);
     }
   };
   const removeSegment = (segment: Segment): void => {
@@ -160,8 +160,8 @@ function* findContactSegments(points: SweepPoint[], segments: Segment[]): Genera
       order > 0 &&
       point.x - previous.x <= CONTACT_DISTANCE &&
       Math.abs(point.y - previous.y) <= CONTACT_DISTANCE;
-    if (isRepeated) dropped.push(incoming, outgoing);
-    if (dropped.length > 0) yield* dropped.splice(0);
+    if (isRepeated) droppedSides.push(incoming, outgoing);
+    if (droppedSides.length > 0) yield* droppedSides.splice(0);
   }
 }
 

@@ -240,11 +240,11 @@ export function computeFreeStation(
   let stepLength = Infinity;
   for (let iteration = 0; iteration < MAX_ITERATION_COUNT; iteration++) {
     if (sights.some(({ point }) => areCoincident(station, point))) break;
-    const linearized = sights.map((sight) => linearizeSight(station, sight, precision));
-    const solution = solveLeastSquares(linearized.flatMap((sight) => sight.equations));
+    const linearizedSights = sights.map((sight) => linearizeSight(station, sight, precision));
+    const solution = solveLeastSquares(linearizedSights.flatMap((sight) => sight.equations));
     if (!solution) break;
     if (stepLength < CONVERGENCE_TOLERANCE)
-      return summarizeAdjustment(station, linearized, solution.covariance);
+      return summarizeAdjustment(station, linearizedSights, solution.covariance);
     const [deltaE, deltaN, deltaRadians] = solution.unknowns;
     stepLength = Math.hypot(deltaE, deltaN);
     station = {

@@ -23,10 +23,10 @@ export function computeStationHeight(
     );
     return { z: z - vertical.heightDifference, weight: sigma ** -2 };
   });
-  const used = estimates.filter((estimate) => estimate !== null);
-  if (used.length === 0) return null;
-  const totalWeight = computeSum(used, ({ weight }) => weight);
-  const z = computeSum(used, (estimate) => estimate.z * estimate.weight) / totalWeight;
+  const usedEstimates = estimates.filter((estimate) => estimate !== null);
+  if (usedEstimates.length === 0) return null;
+  const totalWeight = computeSum(usedEstimates, ({ weight }) => weight);
+  const z = computeSum(usedEstimates, (estimate) => estimate.z * estimate.weight) / totalWeight;
   const residuals = estimates.map((estimate): Residual | null => {
     if (!estimate) return null;
     const variance = 1 / estimate.weight - 1 / totalWeight;

@@ -131,8 +131,12 @@ export function fitHelmert(
     });
   }
   const residuals = pairs.map(({ source, target }) => {
-    const moved = applySimilarity(similarity, source);
-    return { e: moved.e - target.e, n: moved.n - target.n, length: computeDistance(target, moved) };
+    const transformedPoint = applySimilarity(similarity, source);
+    return {
+      e: transformedPoint.e - target.e,
+      n: transformedPoint.n - target.n,
+      length: computeDistance(target, transformedPoint),
+    };
   });
   const span = computeMaximum(usedPairs, (first) =>
     computeMaximum(usedPairs, (second) => computeDistance(first.target, second.target)),

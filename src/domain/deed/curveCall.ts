@@ -111,10 +111,11 @@ export function findCurveDiscrepancies(
     ['radialBearing', 'bearing', radialBearing, distance * RADIANS_PER_DEGREE],
   ] as const;
   return comparisons.flatMap(([element, kind, value, metresPerUnit]) => {
-    const stated = call[element];
-    if (stated === null) return [];
-    const difference = kind === 'bearing' ? normalizeSignedAngle(stated - value) : stated - value;
+    const statedValue = call[element];
+    if (statedValue === null) return [];
+    const difference =
+      kind === 'bearing' ? normalizeSignedAngle(statedValue - value) : statedValue - value;
     if (Math.abs(difference) * metresPerUnit <= ROUNDING_DISTANCE) return [];
-    return [{ element, stated: { kind, value: stated }, computed: { kind, value } }];
+    return [{ element, stated: { kind, value: statedValue }, computed: { kind, value } }];
   });
 }

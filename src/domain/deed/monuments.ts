@@ -73,24 +73,28 @@ export function compareMonuments(
   rotation: number,
   scaleFactor: number,
 ): LineComparison[] {
-  const ordered = [...monuments].sort((first, second) => first.cornerIndex - second.cornerIndex);
-  return (ordered.length > 2 ? ordered : ordered.slice(0, -1)).map((from, index) => {
-    const to = ordered[(index + 1) % ordered.length];
-    const [recordFrom, recordTo] = [path[from.cornerIndex], path[to.cornerIndex]];
-    const record = {
-      bearing: computeBearing(recordFrom, recordTo),
-      distance: computeDistance(recordFrom, recordTo),
-    };
-    const measured = {
-      bearing: computeBearing(from, to),
-      distance: computeDistance(from, to) / scaleFactor,
-    };
-    return {
-      fromCornerIndex: from.cornerIndex,
-      toCornerIndex: to.cornerIndex,
-      record,
-      measured,
-      bearingDifference: normalizeSignedAngle(measured.bearing - record.bearing - rotation),
-    };
-  });
+  const sortedMonuments = [...monuments].sort(
+    (first, second) => first.cornerIndex - second.cornerIndex,
+  );
+  return (sortedMonuments.length > 2 ? sortedMonuments : sortedMonuments.slice(0, -1)).map(
+    (from, index) => {
+      const to = sortedMonuments[(index + 1) % sortedMonuments.length];
+      const [recordFrom, recordTo] = [path[from.cornerIndex], path[to.cornerIndex]];
+      const record = {
+        bearing: computeBearing(recordFrom, recordTo),
+        distance: computeDistance(recordFrom, recordTo),
+      };
+      const measuredLine = {
+        bearing: computeBearing(from, to),
+        distance: computeDistance(from, to) / scaleFactor,
+      };
+      return {
+        fromCornerIndex: from.cornerIndex,
+        toCornerIndex: to.cornerIndex,
+        record,
+        measured: measuredLine,
+        bearingDifference: normalizeSignedAngle(measuredLine.bearing - record.bearing - rotation),
+      };
+    },
+  );
 }

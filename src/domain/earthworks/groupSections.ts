@@ -25,10 +25,10 @@ function clusterShots(
   key: 'distance' | 'offset',
   maxGap: number,
 ): GroundShot[][] {
-  const sorted = [...shots].sort((first, second) => first[key] - second[key]);
+  const sortedShots = [...shots].sort((first, second) => first[key] - second[key]);
   const clusters: GroundShot[][] = [];
-  sorted.forEach((shot, index) => {
-    if (index === 0 || shot[key] - sorted[index - 1][key] > maxGap) clusters.push([]);
+  sortedShots.forEach((shot, index) => {
+    if (index === 0 || shot[key] - sortedShots[index - 1][key] > maxGap) clusters.push([]);
     clusters[clusters.length - 1].push(shot);
   });
   return clusters;

@@ -66,13 +66,13 @@ function reorderNodes(runs: readonly StringRun[], edits: readonly LineEdit[]): S
 }
 
 function reversePath({ vertices, isClosed }: StringPath): StringPath {
-  const reversed = vertices.map((vertex, index) => {
+  const reversedVertices = vertices.map((vertex, index) => {
     const bulge = vertices.at(index - 1)?.bulge;
     return { ...vertex, bulge: bulge && -bulge, isReversed: !vertex.isReversed };
   });
   // A closed line keeps its first vertex, so that it never starts at the joint of two arcs.
-  if (isClosed) reversed.push(...reversed.splice(0, 1));
-  return { vertices: reversed.reverse(), isClosed };
+  if (isClosed) reversedVertices.push(...reversedVertices.splice(0, 1));
+  return { vertices: reversedVertices.reverse(), isClosed };
 }
 
 /** Maps each end at which a segment is removed to the end that it is joined to, or to null. */

@@ -25,17 +25,17 @@ export interface BuiltLines {
 export function extendLayerBounds(
   layerBounds: Map<string, Bounds>,
   layer: string,
-  added: Bounds,
+  addedBounds: Bounds,
 ): void {
   const bounds = layerBounds.get(layer);
   if (!bounds) {
-    layerBounds.set(layer, { ...added });
+    layerBounds.set(layer, { ...addedBounds });
     return;
   }
-  if (added.minE < bounds.minE) bounds.minE = added.minE;
-  if (added.minN < bounds.minN) bounds.minN = added.minN;
-  if (added.maxE > bounds.maxE) bounds.maxE = added.maxE;
-  if (added.maxN > bounds.maxN) bounds.maxN = added.maxN;
+  if (addedBounds.minE < bounds.minE) bounds.minE = addedBounds.minE;
+  if (addedBounds.minN < bounds.minN) bounds.minN = addedBounds.minN;
+  if (addedBounds.maxE > bounds.maxE) bounds.maxE = addedBounds.maxE;
+  if (addedBounds.maxN > bounds.maxN) bounds.maxN = addedBounds.maxN;
 }
 
 function isExcluded({ fieldCode }: CodeEntry): boolean {

@@ -111,22 +111,24 @@ class PathBuilder {
   }
 
   private startParallels(node: StringNode): void {
-    const started: Parallel[] = [];
+    const startedParallels: Parallel[] = [];
     for (const command of node.entry.commands) {
       const distance = command.distances[0] * this.context.metresPerUnit;
-      if (command.type === 'parallel') started.push({ offset: distance, rise: 0, node, command });
+      if (command.type === 'parallel')
+        startedParallels.push({ offset: distance, rise: 0, node, command });
       if (command.type !== 'raise') continue;
-      if (started.length > 0) started[started.length - 1].rise = distance;
+      if (startedParallels.length > 0)
+        startedParallels[startedParallels.length - 1].rise = distance;
       else
         this.addWarning(
           node,
           msg('{command} is ignored: no parallel comes before it', { command: command.text }),
         );
     }
-    const added = started.filter(
+    const addedParallels = startedParallels.filter(
       (parallel) => !this.parallels.some((other) => isSameParallel(parallel, other)),
     );
-    if (added.length > 0) this.parallels = [...this.parallels, ...added];
+    if (addedParallels.length > 0) this.parallels = [...this.parallels, ...addedParallels];
   }
 
   /** Null at the start of the line, and after a segment without length. */

@@ -149,15 +149,15 @@ export interface PartialLibrary {
 }
 
 /** The commands of `added` replace those of `library`, and take their spellings from the others. */
-export function mergeLibraries(library: CodeLibrary, added: PartialLibrary): CodeLibrary {
-  const takenSpellings = Object.values(added.commands).flat();
+export function mergeLibraries(library: CodeLibrary, addedLibrary: PartialLibrary): CodeLibrary {
+  const takenSpellings = Object.values(addedLibrary.commands).flat();
   const commands = { ...library.commands };
   for (const type of COMMAND_TYPES) {
     commands[type] =
-      added.commands[type] ??
+      addedLibrary.commands[type] ??
       commands[type].filter((spelling) => !takenSpellings.includes(spelling));
   }
-  return { ...mergeCodes(library, added.codes), commands };
+  return { ...mergeCodes(library, addedLibrary.codes), commands };
 }
 
 export interface LibraryDifference {

@@ -111,23 +111,23 @@ export function createOrderEdit(path: StringPath, newNodes: readonly StringNode[
 
 /** Orders `nodes` by inserting each in turn where it lengthens the line least. */
 export function* sortAlongLine(nodes: readonly StringNode[], isClosed: boolean): Job<StringNode[]> {
-  const sorted: StringNode[] = [];
+  const sortedNodes: StringNode[] = [];
   const measureGap = (first?: StringNode, second?: StringNode): number =>
     first && second ? computeDistance(first.point, second.point) : 0;
   for (const node of nodes) {
-    yield (sorted.length / nodes.length) ** 2;
+    yield (sortedNodes.length / nodes.length) ** 2;
     let best = { index: 0, cost: Infinity };
-    for (let index = sorted.length; index >= (isClosed ? 1 : 0); index--) {
+    for (let index = sortedNodes.length; index >= (isClosed ? 1 : 0); index--) {
       const [previous, next] = [
-        sorted[index - 1],
-        sorted[isClosed ? index % sorted.length : index],
+        sortedNodes[index - 1],
+        sortedNodes[isClosed ? index % sortedNodes.length : index],
       ];
       const cost = measureGap(previous, node) + measureGap(node, next) - measureGap(previous, next);
       if (cost < best.cost - LENGTH_TOLERANCE) best = { index, cost };
     }
-    sorted.splice(best.index, 0, node);
+    sortedNodes.splice(best.index, 0, node);
   }
-  return sorted;
+  return sortedNodes;
 }
 
 /** The shortest connection of `path` to each other open line of its code, and to itself; shortest first. */

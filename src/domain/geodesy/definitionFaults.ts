@@ -53,43 +53,49 @@ function findParameterFault(parameter: string): Label | null {
   return isKnown ? null : msg('The parameter +{name} is not supported', { name });
 }
 
-function findProjStringFault(definition: string, parsed: ParsedProjection): Label | null {
+function findProjStringFault(definition: string, parsedProjection: ParsedProjection): Label | null {
   const parameterFault = definition.split('+').slice(1).map(findParameterFault).find(Boolean);
   if (parameterFault) return parameterFault;
-  if (parsed.projName === 'utm' && validateZoneNumber(parsed.zone ?? 0)) {
+  if (parsedProjection.projName === 'utm' && validateZoneNumber(parsedProjection.zone ?? 0)) {
     return msg('UTM needs +zone, from 1 to 60');
   }
   const isOnWgs84 =
-    parsed.a === WGS84.semiMajorAxis && Math.abs(parsed.es - WGS84.eccentricitySquared) < 1e-14;
+    parsedProjection.a === WGS84.semiMajorAxis &&
+    Math.abs(parsedProjection.es - WGS84.eccentricitySquared) < 1e-14;
   if (isOnWgs84 && !/\+(a=|(ellps|datum)=WGS84)/i.test(definition)) {
     return msg('The ellipsoid is missing or not known. Give +ellps, or +a and +rf.');
   }
-  if (parsed.units && parsed.units !== 'm' && !parsed.to_meter) {
-    return msg('The unit {units} is not known. Give +to_meter.', { units: parsed.units });
+  if (parsedProjection.units && parsedProjection.units !== 'm' && !parsedProjection.to_meter) {
+    return msg('The unit {units} is not known. Give +to_meter.', { units: parsedProjection.units });
   }
   return null;
 }
 
 /** Why `definition`, which proj4 parsed as `parsed`, cannot be a project's grid; else null. */
-export function findDefinitionError(definition: string, parsed: ParsedProjection): Label | null {
-  if (UNPROJECTED_METHODS.includes(parsed.projName ?? '')) {
+export function findDefinitionError(
+  definition: string,
+  parsedProjection: ParsedProjection,
+): Label | null {
+  if (UNPROJECTED_METHODS.includes(parsedProjection.projName ?? '')) {
     return msg('This defines latitude and longitude, not a grid. Paste a projected system.');
   }
-  if (/^(wn|nw|es|se)/.test(parsed.axis)) {
+  if (/^(wn|nw|es|se)/.test(parsedProjection.axis)) {
     return msg(
       'Grids with one reversed axis are not supported, because bearings would run anticlockwise.',
     );
   }
-  const fault = definition.startsWith('+') ? findProjStringFault(definition, parsed) : null;
+  const fault = definition.startsWith('+')
+    ? findProjStringFault(definition, parsedProjection)
+    : null;
   if (fault) return fault;
 
-  const sample = parsed.forward({
-    x: parsed.longc ?? parsed.long0 ?? 0,
-    y: parsed.lat1 || parsed.lat0 || 0,
+  const sample = parsedProjection.forward({
+    x: parsedProjection.longc ?? parsedProjection.long0 ?? 0,
+    y: parsedProjection.lat1 || parsedProjection.lat0 || 0,
   });
-  const shiftSum = computeSum(String(parsed.datum_params ?? 0).split(','), Number);
+  const shiftSum = computeSum(String(parsedProjection.datum_params ?? 0).split(','), Number);
   const isUsable =
-    Number.isFinite(sample.x + sample.y + shiftSum + (parsed.from_greenwich ?? 0)) &&
-    (parsed.to_meter ?? 1) > 0;
+    Number.isFinite(sample.x + sample.y + shiftSum + (parsedProjection.from_greenwich ?? 0)) &&
+    (parsedProjection.to_meter ?? 1) > 0;
   return isUsable ? null : msg('A parameter of this definition is missing or out of range.');
 }

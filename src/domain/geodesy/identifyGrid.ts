@@ -140,13 +140,13 @@ export async function identifyGrid(
       .filter((candidate, index) => index === 0 || candidate.isMatch);
   }
 
-  const ranked = catalogue.entries
+  const rankedEntries = catalogue.entries
     .filter((entry) => containsPosition(entry.area.bounds, fix, AREA_MARGIN_DEGREES))
     .flatMap(findCandidates)
     .filter((candidate, _, candidates) => !isRedundant(candidate, candidates))
     .sort(compareCandidates);
-  const matchCount = ranked.filter((candidate) => candidate.isMatch).length;
-  const candidates = ranked
+  const matchCount = rankedEntries.filter((candidate) => candidate.isMatch).length;
+  const candidates = rankedEntries
     .slice(0, matchCount + MAX_UNMATCHED_COUNT)
     .filter(
       ({ distance, isMatch }, index) =>

@@ -89,10 +89,10 @@ export function initializeFromPoints(
   points: readonly SurveyPoint[],
 ): Georeference {
   const firstObservation = points.find((point) => point.observation)?.observation;
-  const located = firstObservation
+  const locatedGeoreference = firstObservation
     ? initializeGeoreference(georeference, firstObservation)
     : georeference;
-  return initializeSiteHeight(located, points);
+  return initializeSiteHeight(locatedGeoreference, points);
 }
 
 /** Whether `height`, in metres, lies between the Dead Sea and Everest. */

@@ -40,10 +40,15 @@ function findCatalogueShifts(definition: string, catalogue: Catalogue): DatumShi
 }
 
 /** proj4 also supplies parameters of its own for some datum names; those are not used. */
-function readStatedShift(definition: string, parsed: ParsedProjection): DatumShift | null {
-  if (!/towgs84|BOUNDCRS/i.test(definition) || !parsed.datum_params) return null;
+function readStatedShift(
+  definition: string,
+  parsedProjection: ParsedProjection,
+): DatumShift | null {
+  if (!/towgs84|BOUNDCRS/i.test(definition) || !parsedProjection.datum_params) return null;
   const name = t('As stated in the definition');
-  const parameters = padShiftParameters(String(parsed.datum_params).split(',').map(Number));
+  const parameters = padShiftParameters(
+    String(parsedProjection.datum_params).split(',').map(Number),
+  );
   return { id: name, name, accuracy: null, area: null, areaName: '', parameters };
 }
 
@@ -71,10 +76,10 @@ function substituteListedSystem(
 ): Outcome<ProjectedSystem> {
   const name = normalizeName(readName(definition) ?? '');
   const namedEntry = catalogue.entries.find((entry) => normalizeName(entry.name) === name);
-  const listed =
+  const catalogueSystem =
     findCitedSystem(definition, catalogue) ??
     (namedEntry && catalogue.createSystem(namedEntry.epsgCode));
-  if (!listed) {
+  if (!catalogueSystem) {
     const message = msg(
       'This projection cannot be read reliably from WKT. Paste its PROJ string, or search for it.',
     );
@@ -82,20 +87,20 @@ function substituteListedSystem(
   }
   const message = msg(
     'Read as EPSG:{epsgCode}, which the text names. The parameters in the text are not used.',
-    { epsgCode: String(listed.epsgCode) },
+    { epsgCode: String(catalogueSystem.epsgCode) },
   );
-  return createSuccess(listed, [{ code: 'substituted', message }]);
+  return createSuccess(catalogueSystem, [{ code: 'substituted', message }]);
 }
 
 function isEquivalent(
   system: ProjectedSystem,
-  cited: ProjectedSystem,
+  citedSystem: ProjectedSystem,
   createProjection: ProjectionFactory,
 ): boolean {
   // Off the centre, which often lies on the central meridian and would hide a different scale.
-  const position = cited.area && interpolateArea(cited.area, 0.2, 0.8);
+  const position = citedSystem.area && interpolateArea(citedSystem.area, 0.2, 0.8);
   const point = position && createProjection(system.definition).convertToGrid(position);
-  const citedPoint = position && createProjection(cited.definition).convertToGrid(position);
+  const citedPoint = position && createProjection(citedSystem.definition).convertToGrid(position);
   if (!point || !citedPoint) return false;
   return computeDistance(point, citedPoint) <= EQUIVALENCE_TOLERANCE_METRES;
 }
@@ -131,19 +136,19 @@ export async function parseDefinition(text: string): Promise<Outcome<ProjectedSy
 
   const epsgCode = /^(?:(?:\+init=)?epsg: ?)?(\d+)$/i.exec(definition)?.[1];
   if (epsgCode) {
-    const listed = catalogue.createSystem(Number(epsgCode));
+    const catalogueSystem = catalogue.createSystem(Number(epsgCode));
     const message = msg('EPSG:{epsgCode} is not a projected system in the catalogue', { epsgCode });
-    return listed ? createSuccess(listed) : createFailure('code', [], message);
+    return catalogueSystem ? createSuccess(catalogueSystem) : createFailure('code', [], message);
   }
 
   if (isWkt(definition) && !hasReliableWktMethod(definition)) {
     return substituteListedSystem(definition, catalogue);
   }
 
-  let parsed: ParsedProjection;
+  let parsedProjection: ParsedProjection;
   try {
-    parsed = parseProjection(definition);
-    const fault = findDefinitionError(definition, parsed);
+    parsedProjection = parseProjection(definition);
+    const fault = findDefinitionError(definition, parsedProjection);
     if (fault) return createFailure('definition', [], fault);
   } catch {
     const message = msg(
@@ -152,13 +157,13 @@ export async function parseDefinition(text: string): Promise<Outcome<ProjectedSy
     return createFailure('syntax', [], message);
   }
 
-  const statedShift = readStatedShift(definition, parsed);
+  const statedShift = readStatedShift(definition, parsedProjection);
   const system: ProjectedSystem = {
     kind: 'projected',
     epsgCode: null,
     name: readName(definition)?.slice(0, MAX_NAME_LENGTH) ?? t('Custom grid'),
     definition,
-    metresPerUnit: parsed.to_meter ?? 1,
+    metresPerUnit: parsedProjection.to_meter ?? 1,
     area: readArea(definition),
     datumShifts: [
       ...(statedShift ? [statedShift] : []),
@@ -173,15 +178,17 @@ export async function parseDefinition(text: string): Promise<Outcome<ProjectedSy
     const message = msg('The definition names a grid-shift file, which the app does not use.');
     warnings.push({ code: 'grid-file', message });
   }
-  const cited = findCitedSystem(definition, catalogue);
-  if (!cited) return createSuccess(system, warnings);
-  if (isEquivalent(system, cited, createProjection)) {
-    const datumShifts = statedShift ? [statedShift, ...cited.datumShifts] : cited.datumShifts;
-    return createSuccess({ ...cited, datumShifts }, warnings);
+  const citedSystem = findCitedSystem(definition, catalogue);
+  if (!citedSystem) return createSuccess(system, warnings);
+  if (isEquivalent(system, citedSystem, createProjection)) {
+    const datumShifts = statedShift
+      ? [statedShift, ...citedSystem.datumShifts]
+      : citedSystem.datumShifts;
+    return createSuccess({ ...citedSystem, datumShifts }, warnings);
   }
   const message = msg(
     'The definition cites EPSG:{epsgCode} but gives other coordinates. Check it on a known mark.',
-    { epsgCode: String(cited.epsgCode) },
+    { epsgCode: String(citedSystem.epsgCode) },
   );
   return createSuccess(system, [...warnings, { code: 'modified', message }]);
 }

@@ -53,14 +53,14 @@ export function createProjectedGrid(system: ProjectedSystem, projection: Project
   }
 
   function computeDistortion(position: GeographicPosition): Distortion | null {
-    const shifted = shiftToGridDatum(position);
-    return shifted && computeProjectionDistortion(projection, shifted);
+    const shiftedPosition = shiftToGridDatum(position);
+    return shiftedPosition && computeProjectionDistortion(projection, shiftedPosition);
   }
 
   return {
     convertToGrid(position) {
-      const shifted = shiftToGridDatum(position);
-      return shifted && projection.convertToGrid(shifted);
+      const shiftedPosition = shiftToGridDatum(position);
+      return shiftedPosition && projection.convertToGrid(shiftedPosition);
     },
     convertToGeographic(point) {
       const position = projection.convertToGeographic(point);

@@ -33,15 +33,15 @@ export function parseProjection(definition: string): ParsedProjection {
 }
 
 export function createProjection(definition: string): Projection {
-  const parsed = parseProjection(definition);
-  const primeMeridian = parsed.from_greenwich ?? 0;
+  const parsedProjection = parseProjection(definition);
+  const primeMeridian = parsedProjection.from_greenwich ?? 0;
   // A south-oriented grid keeps its westing in `e` and its southing in `n`. That is a half turn,
   // so plane geometry still holds and bearings count from south, as they do on its plans.
-  const sign = parsed.axis.includes('w') && parsed.axis.includes('s') ? -1 : 1;
+  const sign = parsedProjection.axis.includes('w') && parsedProjection.axis.includes('s') ? -1 : 1;
 
   function convertToGrid({ latitude, longitude }: GeographicPosition): PlanePoint | null {
     const x = longitude * RADIANS_PER_DEGREE - primeMeridian;
-    const result = parsed.forward({ x, y: latitude * RADIANS_PER_DEGREE });
+    const result = parsedProjection.forward({ x, y: latitude * RADIANS_PER_DEGREE });
     if (!result || !Number.isFinite(result.x + result.y)) return null;
     return { e: sign * result.x, n: sign * result.y };
   }
@@ -51,16 +51,16 @@ export function createProjection(definition: string): Projection {
   function convertToGeographic(point: PlanePoint): GeographicPosition | null {
     let { e, n } = point;
     for (let iteration = 0; iteration < MAX_INVERSE_ITERATION_COUNT; iteration++) {
-      const result = parsed.inverse({ x: sign * e, y: sign * n });
+      const result = parsedProjection.inverse({ x: sign * e, y: sign * n });
       if (!result || !Number.isFinite(result.x) || !(Math.abs(result.y) <= Math.PI / 2)) break;
       const position = {
         latitude: result.y / RADIANS_PER_DEGREE,
         longitude: normalizeSignedAngle((result.x + primeMeridian) / RADIANS_PER_DEGREE),
       };
-      const projected = convertToGrid(position);
-      if (!projected) break;
-      const errorE = point.e - projected.e;
-      const errorN = point.n - projected.n;
+      const gridPosition = convertToGrid(position);
+      if (!gridPosition) break;
+      const errorE = point.e - gridPosition.e;
+      const errorN = point.n - gridPosition.n;
       if (Math.hypot(errorE, errorN) <= INVERSE_TOLERANCE_METRES) return position;
       e += errorE;
       n += errorN;
@@ -69,9 +69,9 @@ export function createProjection(definition: string): Projection {
   }
 
   // Web Mercator applies the formulas of a sphere to latitudes on the WGS 84 ellipsoid.
-  const isAuxiliarySphere = parsed.es === 0 && parsed.a === WGS84.semiMajorAxis;
+  const isAuxiliarySphere = parsedProjection.es === 0 && parsedProjection.a === WGS84.semiMajorAxis;
   const ellipsoid = isAuxiliarySphere
     ? WGS84
-    : { semiMajorAxis: Number(parsed.a), eccentricitySquared: parsed.es };
+    : { semiMajorAxis: Number(parsedProjection.a), eccentricitySquared: parsedProjection.es };
   return { ellipsoid, convertToGrid, convertToGeographic };
 }

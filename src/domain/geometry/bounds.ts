@@ -40,7 +40,10 @@ export function mergeBounds(first: Bounds | null, second: Bounds | null): Bounds
 }
 
 export function mergeAllBounds(list: readonly (Bounds | null)[]): Bounds | null {
-  return list.reduce<Bounds | null>((merged, bounds) => mergeBounds(merged, bounds), null);
+  return list.reduce<Bounds | null>(
+    (mergedBounds, bounds) => mergeBounds(mergedBounds, bounds),
+    null,
+  );
 }
 
 /** The points at which the arcs of a polyline are farthest north, east, south or west. */

@@ -39,9 +39,9 @@ export function computeArc(start: PlanePoint, end: PlanePoint, bulge: number): A
  */
 export function flattenPolyline({ vertices, isClosed }: Polyline, tolerance: number): Vertex[] {
   const path = isClosed && vertices.length > 0 ? [...vertices, vertices[0]] : vertices;
-  const flattened: Vertex[] = [];
+  const flattenedVertices: Vertex[] = [];
   path.forEach((start, index) => {
-    flattened.push({ e: start.e, n: start.n, z: start.z });
+    flattenedVertices.push({ e: start.e, n: start.n, z: start.z });
     if (!start.bulge || index === path.length - 1) return;
     const end = path[index + 1];
     const { centre, radius, startBearing, sweep } = computeArc(start, end, start.bulge);
@@ -50,8 +50,11 @@ export function flattenPolyline({ vertices, isClosed }: Polyline, tolerance: num
     for (let step = 1; step < stepCount; step++) {
       const fraction = step / stepCount;
       const z = start.z == null || end.z == null ? null : start.z + (end.z - start.z) * fraction;
-      flattened.push({ ...computePolarPoint(centre, startBearing + sweep * fraction, radius), z });
+      flattenedVertices.push({
+        ...computePolarPoint(centre, startBearing + sweep * fraction, radius),
+        z,
+      });
     }
   });
-  return flattened;
+  return flattenedVertices;
 }

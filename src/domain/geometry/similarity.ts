@@ -82,8 +82,12 @@ export function createSimilarity(
 ): Similarity {
   const { sin, cos } = computeSinCos(rotation);
   const linear = { a: scale * cos, b: 0 - scale * sin, translationE: 0, translationN: 0 };
-  const moved = applySimilarity(linear, source);
-  return { ...linear, translationE: target.e - moved.e, translationN: target.n - moved.n };
+  const transformedPoint = applySimilarity(linear, source);
+  return {
+    ...linear,
+    translationE: target.e - transformedPoint.e,
+    translationN: target.n - transformedPoint.n,
+  };
 }
 
 /** Degrees that `similarity` adds to every bearing, from −180 to 180. */

@@ -95,7 +95,7 @@ export function correctMarks(
 ): Georeference {
   const isChanged = (pair: CalibrationPair): boolean =>
     isSelected(pair) && changesObservation(pair.observation, correction);
-  let corrected = georeference;
+  let correctedGeoreference = georeference;
   for (const key of ['calibration', 'calibrationDraft'] as const) {
     const calibration = georeference[key];
     if (!calibration?.pairs.some(isChanged)) continue;
@@ -104,7 +104,7 @@ export function correctMarks(
         ? { ...pair, observation: applyHeightCorrection(pair.observation, correction) }
         : pair,
     );
-    corrected = { ...corrected, [key]: { ...calibration, pairs } };
+    correctedGeoreference = { ...correctedGeoreference, [key]: { ...calibration, pairs } };
   }
-  return corrected;
+  return correctedGeoreference;
 }

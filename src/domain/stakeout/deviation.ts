@@ -12,12 +12,12 @@ export interface Deviation {
   deltaZ: number | null;
 }
 
-export function computeDeviation(design: SpatialPoint, measured: SpatialPoint): Deviation {
+export function computeDeviation(design: SpatialPoint, measuredPoint: SpatialPoint): Deviation {
   return {
-    deltaE: measured.e - design.e,
-    deltaN: measured.n - design.n,
-    distance: computeDistance(design, measured),
-    deltaZ: design.z === null || measured.z === null ? null : measured.z - design.z,
+    deltaE: measuredPoint.e - design.e,
+    deltaN: measuredPoint.n - design.n,
+    distance: computeDistance(design, measuredPoint),
+    deltaZ: design.z === null || measuredPoint.z === null ? null : measuredPoint.z - design.z,
   };
 }
 

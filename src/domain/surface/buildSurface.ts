@@ -69,13 +69,13 @@ function listCrossingConflicts(
   crossings: LineCrossing[],
   breaklines: HeightLine[],
 ): HeightConflict[] {
-  return crossings.flatMap(({ lineIndices, points: [used, other], isJunction }) => {
+  return crossings.flatMap(({ lineIndices, points: [usedPoint, other], isJunction }) => {
     if (lineIndices.some((index) => index >= breaklines.length)) return [];
-    if (isJunction && Math.abs(used.z - other.z) <= HEIGHT_TOLERANCE) return [];
+    if (isJunction && Math.abs(usedPoint.z - other.z) <= HEIGHT_TOLERANCE) return [];
     const [usedName, otherName] = lineIndices.map((index) => breaklines[index].name);
-    const { e, n } = used;
+    const { e, n } = usedPoint;
     return [
-      { type: 'crossing', e, n, usedName, usedLevel: used.z, otherName, otherLevel: other.z },
+      { type: 'crossing', e, n, usedName, usedLevel: usedPoint.z, otherName, otherLevel: other.z },
     ];
   });
 }
@@ -116,9 +116,13 @@ function* buildDrapedTriangles(
   const triangles = yield* scaleProgress(buildTriangles(coordinates, breaklines, []), 0, 0.35);
   if (triangles.length === 0) return triangles;
   const [hull] = yield* scaleProgress(traceOutline({ coordinates, triangles }), 0.35, 0.4);
-  const draped = yield* scaleProgress(drapeRing({ coordinates, triangles }, boundary), 0.4, 0.55);
+  const drapedRing = yield* scaleProgress(
+    drapeRing({ coordinates, triangles }, boundary),
+    0.4,
+    0.55,
+  );
   const paths = [...breaklines, addRing(vertices, hull)];
-  const ring = addRing(vertices, draped);
+  const ring = addRing(vertices, drapedRing);
   return yield* scaleProgress(buildTriangles(coordinates, paths, [ring]), 0.55, 1);
 }
 
@@ -141,8 +145,8 @@ export function* buildSurface({ points, breaklines, boundary }: SurfaceData): Jo
     const vertex = vertices.addVertex(e, n, z);
     if (vertex === vertexNames.length) vertexNames.push(name);
     else if (Math.abs(z - coordinates[3 * vertex + 2]) > HEIGHT_TOLERANCE) {
-      const used = { usedName: vertexNames[vertex], usedLevel: coordinates[3 * vertex + 2] };
-      addConflict({ type: 'duplicate', e, n, ...used, otherName: name, otherLevel: z });
+      const usedFields = { usedName: vertexNames[vertex], usedLevel: coordinates[3 * vertex + 2] };
+      addConflict({ type: 'duplicate', e, n, ...usedFields, otherName: name, otherLevel: z });
     }
     return vertex;
   };
@@ -163,13 +167,17 @@ export function* buildSurface({ points, breaklines, boundary }: SurfaceData): Jo
   const boundaryLines = boundary?.every(hasHeight)
     ? [{ name: t('Boundary'), vertices: [...boundary, boundary[0]] }]
     : [];
-  const split = yield* scaleProgress(splitAtCrossings(lines.concat(boundaryLines)), 0.1, 0.15);
+  const splitResult = yield* scaleProgress(
+    splitAtCrossings(lines.concat(boundaryLines)),
+    0.1,
+    0.15,
+  );
   const paths: VertexPath[] = [];
-  for (const line of split.lines) {
+  for (const line of splitResult.lines) {
     yield 0.15;
     paths.push(line.vertices.map(addPoint));
   }
-  listCrossingConflicts(split.crossings, lines).forEach(addConflict);
+  listCrossingConflicts(splitResult.crossings, lines).forEach(addConflict);
 
   const job =
     boundary && boundaryLines.length === 0

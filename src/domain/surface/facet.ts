@@ -35,7 +35,7 @@ export function readFacet(
 /** Sutherland–Hodgman: the part of `facet` where perE·e + perN·n + perZ·z is at least `minimum`. */
 function clipFacet(facet: Facet, perE: number, perN: number, perZ: number, minimum: number): Facet {
   if (facet.length < 3) return facet;
-  const clipped: Facet = [];
+  const clippedPolygon: Facet = [];
   let start = facet[facet.length - 1];
   let startValue = perE * start.e + perN * start.n + perZ * start.z - minimum;
   for (let index = 0; index < facet.length; index++) {
@@ -43,17 +43,17 @@ function clipFacet(facet: Facet, perE: number, perN: number, perZ: number, minim
     const endValue = perE * end.e + perN * end.n + perZ * end.z - minimum;
     if (startValue * endValue < 0) {
       const fraction = startValue / (startValue - endValue);
-      clipped.push({
+      clippedPolygon.push({
         e: start.e + (end.e - start.e) * fraction,
         n: start.n + (end.n - start.n) * fraction,
         z: start.z + (end.z - start.z) * fraction,
       });
     }
-    if (endValue >= 0) clipped.push(end);
+    if (endValue >= 0) clippedPolygon.push(end);
     start = end;
     startValue = endValue;
   }
-  return clipped;
+  return clippedPolygon;
 }
 
 export function clipAboveLevel(facet: Facet, level: number): Facet {
@@ -70,15 +70,15 @@ export function clipToEastings(facet: Facet, minE: number, maxE: number): Facet 
 
 /** The part of `facet` that lies within `triangle` in plan. */
 export function clipToTriangle(facet: Facet, triangle: Facet): Facet {
-  let clipped = facet;
-  for (let corner = 0; corner < 3 && clipped.length > 2; corner++) {
+  let clippedPolygon = facet;
+  for (let corner = 0; corner < 3 && clippedPolygon.length > 2; corner++) {
     const start = triangle[corner];
     const end = triangle[(corner + 1) % 3];
     const perE = start.n - end.n;
     const perN = end.e - start.e;
-    clipped = clipFacet(clipped, perE, perN, 0, perE * start.e + perN * start.n);
+    clippedPolygon = clipFacet(clippedPolygon, perE, perN, 0, perE * start.e + perN * start.n);
   }
-  return clipped;
+  return clippedPolygon;
 }
 
 /** The plan area, and the volume between the facet and z = 0, which is negative below it. */

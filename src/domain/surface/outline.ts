@@ -39,8 +39,8 @@ export function* traceOutline({ coordinates, triangles }: Surface): Job<SurfaceV
 
   // Every vertex has an even number of such edges, so each walk returns to its start.
   const rings: SurfaceVertex[][] = [];
-  for (const [first, remaining] of neighbours) {
-    while (remaining.size > 0) {
+  for (const [first, remainingNeighbours] of neighbours) {
+    while (remainingNeighbours.size > 0) {
       const ring: SurfaceVertex[] = [];
       let current = first;
       do {

@@ -102,8 +102,8 @@ export function* createProfileTracer(surface: Surface): Job<ProfileTracer> {
     const spans: Span[] = [];
     for (const triangleIndex of candidateIndices) {
       const span = intersectTriangle(surface, triangleIndex, from, direction);
-      const clipped = span && clipSpan(span, length);
-      if (clipped) spans.push(clipped);
+      const clippedSpan = span && clipSpan(span, length);
+      if (clippedSpan) spans.push(clippedSpan);
     }
     return joinSpans(spans);
   };
@@ -112,16 +112,16 @@ export function* createProfileTracer(surface: Surface): Job<ProfileTracer> {
 /** The ring on the surface, with a vertex at every edge that it crosses. A corner off it has z = NaN. */
 export function* drapeRing(surface: Surface, ring: readonly PlanePoint[]): Job<SurfaceVertex[]> {
   const traceProfile = yield* scaleProgress(createProfileTracer(surface), 0, 0.5);
-  const draped: SurfaceVertex[] = [];
+  const drapedVertices: SurfaceVertex[] = [];
   for (const [index, start] of ring.entries()) {
     yield 0.5 + (0.5 * index) / ring.length;
     const end = ring[(index + 1) % ring.length];
     const length = computeDistance(start, end);
     const profile = traceProfile(start, end).flat();
     if (!(profile[0]?.distance <= POSITION_TOLERANCE))
-      draped.push({ e: start.e, n: start.n, z: NaN });
+      drapedVertices.push({ e: start.e, n: start.n, z: NaN });
     for (const { distance, z } of profile)
-      draped.push({ ...interpolatePoint(start, end, distance / length), z });
+      drapedVertices.push({ ...interpolatePoint(start, end, distance / length), z });
   }
-  return draped;
+  return drapedVertices;
 }

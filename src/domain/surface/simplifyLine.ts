@@ -5,7 +5,7 @@ export function simplifyLine<Point extends PlanePoint>(
   points: readonly Point[],
   tolerance: number,
 ): Point[] {
-  const kept = points.slice(0, 1);
+  const keptPoints = points.slice(0, 1);
   const endIndices = points.length > 1 ? [points.length - 1] : [];
   let startIndex = 0;
   while (endIndices.length > 0) {
@@ -30,10 +30,10 @@ export function simplifyLine<Point extends PlanePoint>(
     }
     if (farthestIndex >= 0) endIndices.push(farthestIndex);
     else {
-      kept.push(points[endIndex]);
+      keptPoints.push(points[endIndex]);
       startIndex = endIndex;
       endIndices.pop();
     }
   }
-  return kept;
+  return keptPoints;
 }

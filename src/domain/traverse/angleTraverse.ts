@@ -131,9 +131,9 @@ export function computeAngleTraverse(input: AngleTraverseInput): Outcome<AngleTr
             bearing: closingBearing === 'firstLeg' ? firstBearing : closingBearing,
           },
   };
-  const carried = carryBearings(chain);
+  const carriedBearings = carryBearings(chain);
   const legs = legSetups.map((setup, index) => ({
-    bearing: carried.bearings[index],
+    bearing: carriedBearings.bearings[index],
     distance: requireValue(setup.horizontalDistance, 'horizontalDistance'),
   }));
   const outcome = computeTraverse({ start, close, legs, scaleFactor, rule });
@@ -150,6 +150,6 @@ export function computeAngleTraverse(input: AngleTraverseInput): Outcome<AngleTr
         close?.z ?? null,
       )
     : null;
-  const result = { ...carried, input, setups, closingSetupIndex, chain, traverse, heights };
+  const result = { ...carriedBearings, input, setups, closingSetupIndex, chain, traverse, heights };
   return createSuccess(result, [...outcome.warnings, ...listWarnings(result)]);
 }

@@ -15,9 +15,13 @@ export interface Closure extends LinearClosure {
   misN: number;
 }
 
-export function computeClosure(end: PlanePoint, known: PlanePoint, totalLength: number): Closure {
-  const misE = end.e - known.e;
-  const misN = end.n - known.n;
+export function computeClosure(
+  end: PlanePoint,
+  knownPoint: PlanePoint,
+  totalLength: number,
+): Closure {
+  const misE = end.e - knownPoint.e;
+  const misN = end.n - knownPoint.n;
   return { misE, misN, linearMisclosure: Math.hypot(misE, misN), totalLength };
 }
 

@@ -18,9 +18,9 @@ export function carryHeights(
 ): StationHeights {
   const raw = computeRunningTotals(heightDifferences, startElevation);
   const misclosure = closeElevation === null ? null : raw[raw.length - 1] - closeElevation;
-  const adjusted = raw.map(
+  const adjustedElevations = raw.map(
     (elevation, index) =>
       elevation - ((misclosure ?? 0) * stations[index].cumulativeDistance) / totalLength,
   );
-  return { raw, adjusted, misclosure };
+  return { raw, adjusted: adjustedElevations, misclosure };
 }

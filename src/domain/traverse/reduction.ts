@@ -73,7 +73,7 @@ export function reduceSetup(setup: BookedSetup, refractionCoefficient: number): 
         : foresight.spread - (backsight?.spread ?? 0),
   };
   const zenith = computeMeanZenith(setup.zenith, setup.zenithRight);
-  const reduced: ReducedSetup = {
+  const reducedSetup: ReducedSetup = {
     backsight,
     foresight,
     angle,
@@ -82,15 +82,15 @@ export function reduceSetup(setup: BookedSetup, refractionCoefficient: number): 
     curvatureAndRefraction: null,
     heightDifference: null,
   };
-  if (zenith === null || distance === null) return reduced;
+  if (zenith === null || distance === null) return reducedSetup;
 
   const { sin, cos } = computeSinCos(zenith.value);
   const correction = computeCurvatureAndRefraction(distance * sin, refractionCoefficient);
-  reduced.horizontalDistance = distance * sin;
-  reduced.curvatureAndRefraction = correction;
-  reduced.heightDifference =
+  reducedSetup.horizontalDistance = distance * sin;
+  reducedSetup.curvatureAndRefraction = correction;
+  reducedSetup.heightDifference =
     distance * cos + correction + (setup.instrumentHeight ?? 0) - (setup.targetHeight ?? 0);
-  return reduced;
+  return reducedSetup;
 }
 
 /** The larger of the horizontal and zenith spreads, unsigned; 0 for single-face readings. */

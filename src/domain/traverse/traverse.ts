@@ -94,20 +94,20 @@ export function computeTraverse(input: TraverseInput): Outcome<Traverse> {
     const correction = closure
       ? { e: 0 - closure.misE * sharesE[index], n: 0 - closure.misN * sharesN[index] }
       : ORIGIN;
-    const adjusted =
+    const adjustedPosition =
       close && index === legs.length
         ? { e: close.e, n: close.n }
         : { e: raw.e + correction.e, n: raw.n + correction.n };
-    return { raw, correction, adjusted, cumulativeDistance };
+    return { raw, correction, adjusted: adjustedPosition, cumulativeDistance };
   });
   const computedLegs = legs.map(({ bearing, distance }, index): ComputedLeg => {
     const from = stations[index].adjusted;
     const to = stations[index + 1].adjusted;
-    const adjusted = {
+    const adjustedLeg = {
       bearing: computeBearing(from, to),
       distance: computeDistance(from, to) / scaleFactor,
     };
-    return { bearing, distance, delta: deltas[index], adjusted };
+    return { bearing, distance, delta: deltas[index], adjusted: adjustedLeg };
   });
   return createSuccess(
     { stations, legs: computedLegs, totalLength, closure, isLoop, scaleFactor },

@@ -35,13 +35,13 @@ export async function prepareRestore(
   const storedProjects = await store.listProjects();
   // An unreadable project is not listed, but its id is still in use.
   const unreadableIds = (await store.listUnreadableRecords()).map((record) => record.projectId);
-  const existing = {
+  const existingProjects = {
     ids: storedProjects.map(({ id }) => id).concat(unreadableIds),
     names: storedProjects.map(({ name }) => name),
   };
   const { angleFormat } = (await store.getSettings()).units;
   const projects = await runJob(
-    planRestore(pinAngleFormat(backup, angleFormat), existing),
+    planRestore(pinAngleFormat(backup, angleFormat), existingProjects),
     scaleJobOptions(options, 0.9, 1),
   );
   const scopes = new Map<string | null, string>(

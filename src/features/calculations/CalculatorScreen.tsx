@@ -33,26 +33,34 @@ export function CalculatorScreen(): ReactElement {
   const summaries = useCalculations(projectId);
   const datasets = useDatasets(projectId);
   const points = usePoints(projectId).data;
-  const stored = query.data;
+  const storedCalculation = query.data;
 
   // The editor restarts when anything else, such as an update of dependents, writes the record.
   const [openingTime] = useState(Date.now);
   const [ownWriteTimes] = useState(() => new Set<number>());
   const [externalWriteTime, setExternalWriteTime] = useState<number>();
-  if (stored && stored.updatedAt !== externalWriteTime && !ownWriteTimes.has(stored.updatedAt)) {
+  if (
+    storedCalculation &&
+    storedCalculation.updatedAt !== externalWriteTime &&
+    !ownWriteTimes.has(storedCalculation.updatedAt)
+  ) {
     ownWriteTimes.clear();
-    setExternalWriteTime(stored.updatedAt);
+    setExternalWriteTime(storedCalculation.updatedAt);
   }
 
-  if (stored === undefined) return <QueryFallbackScreen query={query} />;
+  if (storedCalculation === undefined) return <QueryFallbackScreen query={query} />;
   if (!summaries.data) return <QueryFallbackScreen query={summaries} />;
   if (!datasets.data) return <QueryFallbackScreen query={datasets} />;
-  const definition = findCalculator(stored?.type ?? type ?? '');
-  if (!definition && !stored) return <NotFoundScreen />;
-  const opened = stored && openCalculation(stored);
+  const definition = findCalculator(storedCalculation?.type ?? type ?? '');
+  if (!definition && !storedCalculation) return <NotFoundScreen />;
+  const openedCalculation = storedCalculation && openCalculation(storedCalculation);
   const storedDraft =
-    opened && convertToDecimalPoints(opened.definition.fields, opened.calculation.draft);
-  if (!definition || (stored && !storedDraft)) {
+    openedCalculation &&
+    convertToDecimalPoints(
+      openedCalculation.definition.fields,
+      openedCalculation.calculation.draft,
+    );
+  if (!definition || (storedCalculation && !storedDraft)) {
     return (
       <MessageScreen
         title={t('Update the app')}
@@ -80,17 +88,17 @@ export function CalculatorScreen(): ReactElement {
       key={`${calculationId} ${externalWriteTime}`}
       calculationId={calculationId}
       definition={definition}
-      createdAt={stored?.createdAt ?? null}
+      createdAt={storedCalculation?.createdAt ?? null}
       getInitialValues={() => ({
         title:
-          stored?.title ??
+          storedCalculation?.title ??
           findNumberedName(
             formatLabel(definition.label),
             summaries.data.map(({ title }) => title),
           ),
         draft: storedDraft ?? getPreparedDraft(calculationId) ?? createNewDraft(),
-        result: stored?.result ?? null,
-        computedDraft: stored?.status === 'computed' ? (storedDraft ?? null) : null,
+        result: storedCalculation?.result ?? null,
+        computedDraft: storedCalculation?.status === 'computed' ? (storedDraft ?? null) : null,
       })}
       isRestarted={externalWriteTime !== undefined && externalWriteTime >= openingTime}
       onWrite={(time) => ownWriteTimes.add(time)}

@@ -68,12 +68,12 @@ export function useShotOffset(
     async applyOffset(observation) {
       if (!offset) return observation;
       const { grid } = await reduceShot(project, observation);
-      const moved = applyShotOffset(observation, offset, previousPoint, grid);
-      if (!moved)
+      const offsetObservation = applyShotOffset(observation, offset, previousPoint, grid);
+      if (!offsetObservation)
         showErrorToast(
           t('The offset has no direction. Move away from the previous point, or give a bearing.'),
         );
-      return moved;
+      return offsetObservation;
     },
     finishShot: () =>
       setOffset((current) => (current === offset && !current?.isKept ? null : current)),

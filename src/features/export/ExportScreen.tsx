@@ -103,11 +103,11 @@ function FormatList({ scope }: { scope: ExportScope }): ReactElement {
 
 export function ExportScreen(): ReactElement {
   const projectName = useCurrentProject().name;
-  const loaded = useExportScope();
-  const emptyReason = loaded && findEmptyReason(loaded);
+  const loadedScope = useExportScope();
+  const emptyReason = loadedScope && findEmptyReason(loadedScope);
   const valueIds = useMemo(
-    () => ({ pointIds: loaded?.scope.points.map(({ id }) => id) }),
-    [loaded],
+    () => ({ pointIds: loadedScope?.scope.points.map(({ id }) => id) }),
+    [loadedScope],
   );
   return (
     <CurrentValuesGate
@@ -117,14 +117,14 @@ export function ExportScreen(): ReactElement {
     >
       <Screen
         title={t('Export')}
-        subtitle={(loaded && describeSubject(loaded.scope)) ?? projectName}
+        subtitle={(loadedScope && describeSubject(loadedScope.scope)) ?? projectName}
       >
-        {!loaded && <Spinner />}
-        {loaded && !loaded.scope.calculation && <UpdateNotice />}
+        {!loadedScope && <Spinner />}
+        {loadedScope && !loadedScope.scope.calculation && <UpdateNotice />}
         {emptyReason ? (
           <EmptyState icon={Share} title={t('Nothing to export')} message={emptyReason} />
         ) : (
-          loaded && <FormatList scope={loaded.scope} />
+          loadedScope && <FormatList scope={loadedScope.scope} />
         )}
       </Screen>
     </CurrentValuesGate>

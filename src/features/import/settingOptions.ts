@@ -48,9 +48,10 @@ export function describeStatedUnit(metresPerUnit: number | null): string {
 
 export function listUnitOptions({ contents, plan, answers, onChange }: PlanProps): Option[] {
   const { metresPerUnit, system, questions } = plan.converter.settings;
-  const selected = answers.metresPerUnit ?? (questions.includes('unit') ? NaN : metresPerUnit);
-  const listed = contents.format === 'DXF' ? UNIT_LABELS : UNIT_LABELS.slice(0, SURVEY_UNIT_COUNT);
-  const sizes = listed.map(([size]) => size);
+  const selectedSize = answers.metresPerUnit ?? (questions.includes('unit') ? NaN : metresPerUnit);
+  const listedUnits =
+    contents.format === 'DXF' ? UNIT_LABELS : UNIT_LABELS.slice(0, SURVEY_UNIT_COUNT);
+  const sizes = listedUnits.map(([size]) => size);
   sizes.push(metresPerUnit, contents.metresPerUnit ?? 1);
   if (system.kind === 'projected') sizes.push(system.metresPerUnit);
   return sizes
@@ -58,18 +59,18 @@ export function listUnitOptions({ contents, plan, answers, onChange }: PlanProps
     .map((size) => ({
       label: getUnitLabel(size),
       detail: isSameUnit(size, contents.metresPerUnit ?? NaN) ? t('Stated in the file') : undefined,
-      isSelected: isSameUnit(size, selected),
+      isSelected: isSameUnit(size, selectedSize),
       onSelect: () => onChange({ metresPerUnit: size }),
     }));
 }
 
 export function listHeightOptions({ plan, answers, onChange }: PlanProps): Option[] {
   const { heightReference, questions } = plan.converter.settings;
-  const selected =
+  const selectedReference =
     answers.heightReference ?? (questions.includes('heightReference') ? null : heightReference);
   return (Object.keys(HEIGHT_LABELS) as HeightReference[]).map((value) => ({
     ...HEIGHT_LABELS[value],
-    isSelected: value === selected,
+    isSelected: value === selectedReference,
     onSelect: () => onChange({ heightReference: value }),
   }));
 }
@@ -88,7 +89,7 @@ export function listSystemOptions(
   openPicker: () => void,
 ): Option[] {
   const { system, questions } = plan.converter.settings;
-  const selected = answers.system ?? (questions.includes('system') ? null : system);
+  const selectedSystem = answers.system ?? (questions.includes('system') ? null : system);
   const choices: [CoordinateSystem, string, string][] = isSystemSet(projectSystem)
     ? [[projectSystem, getSystemName(projectSystem), t('The same as the project')]]
     : [
@@ -102,10 +103,10 @@ export function listSystemOptions(
   const options = choices.map(([value, label, detail]) => ({
     label,
     detail,
-    isSelected: selected !== null && isSameSystem(value, selected),
+    isSelected: selectedSystem !== null && isSameSystem(value, selectedSystem),
     onSelect: () => onChange({ system: value }),
   }));
-  const other = options.some(({ isSelected }) => isSelected) ? null : selected;
+  const other = options.some(({ isSelected }) => isSelected) ? null : selectedSystem;
   const pickerOption = {
     label: other ? getSystemName(other) : t('Choose a system'),
     detail: other ? t('Tap to choose another') : t('A national grid, state plane or UTM zone'),

@@ -51,14 +51,18 @@ interface MapCanvasProps extends SiteMapProps {
 }
 
 /** Shows a drawing that was laid out for `drawn` as `live` would. It scales about its centre. */
-function computeTransform(drawn: Viewport, live: Viewport, { width, height }: Size): ViewStyle {
+function computeTransform(
+  drawnViewport: Viewport,
+  live: Viewport,
+  { width, height }: Size,
+): ViewStyle {
   const centre = { x: width / 2, y: height / 2 };
-  const { x, y } = projectPoint(live, unprojectPoint(drawn, centre));
+  const { x, y } = projectPoint(live, unprojectPoint(drawnViewport, centre));
   return {
     transform: [
       { translateX: x - centre.x },
       { translateY: y - centre.y },
-      { scale: live.scaleX / drawn.scaleX },
+      { scale: live.scaleX / drawnViewport.scaleX },
     ],
   };
 }

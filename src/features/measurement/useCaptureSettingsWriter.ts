@@ -6,10 +6,11 @@ import type { CaptureSettings } from '@/model/captureSettings';
 
 /** Returns a function that saves some of the project's capture settings and reports success. */
 export function useCaptureSettingsWriter(): (
-  changed: Partial<CaptureSettings>,
+  changedSettings: Partial<CaptureSettings>,
 ) => Promise<boolean> {
   const store = useStore();
   const { id: projectId } = useCurrentProject();
   const writeChanges = useProjectWriter();
-  return (changed) => writeChanges(() => planCaptureSettings(store, projectId, changed));
+  return (changedSettings) =>
+    writeChanges(() => planCaptureSettings(store, projectId, changedSettings));
 }

@@ -29,12 +29,12 @@ export function areAllSelected(selection: Selection, points: readonly SurveyPoin
 /** Deselects `points` if all of them are selected, and selects them otherwise. */
 export function togglePoints(selection: Selection, points: readonly SurveyPoint[]): Selection {
   const shouldDeselect = areAllSelected(selection, points);
-  const toggled = new Set(selection);
+  const nextSelection = new Set(selection);
   for (const { id } of points) {
-    if (shouldDeselect) toggled.delete(id);
-    else toggled.add(id);
+    if (shouldDeselect) nextSelection.delete(id);
+    else nextSelection.add(id);
   }
-  return toggled;
+  return nextSelection;
 }
 
 /** Also selects the listed points between the first and the last selected one. */

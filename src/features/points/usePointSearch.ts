@@ -22,17 +22,25 @@ const MAX_SORTED_BY_DEFAULT = 3000;
 export function usePointSearch<Point extends SurveyPoint>(
   points: readonly Point[],
 ): PointSearch<Point> {
-  const [chosen, setChosen] = useState<Partial<SearchCriteria>>({});
+  const [chosenCriteria, setChosenCriteria] = useState<Partial<SearchCriteria>>({});
   const defaultOrder = points.length > MAX_SORTED_BY_DEFAULT ? 'oldest' : 'name';
-  const criteria: SearchCriteria = { searchText: '', code: null, order: defaultOrder, ...chosen };
+  const criteria: SearchCriteria = {
+    searchText: '',
+    code: null,
+    order: defaultOrder,
+    ...chosenCriteria,
+  };
   const { code, order } = criteria;
   const searchText = useDeferredValue(criteria.searchText);
-  const sorted = useMemo(() => sortPoints(points, order), [points, order]);
-  const matches = useMemo(() => filterPoints(sorted, searchText, code), [sorted, searchText, code]);
+  const sortedPoints = useMemo(() => sortPoints(points, order), [points, order]);
+  const matches = useMemo(
+    () => filterPoints(sortedPoints, searchText, code),
+    [sortedPoints, searchText, code],
+  );
   return {
     points,
     matches,
     criteria,
-    changeCriteria: (change) => setChosen({ ...chosen, ...change }),
+    changeCriteria: (change) => setChosenCriteria({ ...chosenCriteria, ...change }),
   };
 }

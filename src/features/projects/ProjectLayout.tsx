@@ -42,10 +42,14 @@ export function ProjectLayout(): ReactElement {
   const query = useProject(projectId);
   const { angleFormat } = useSettings().units;
   const project = useMemo(() => {
-    const stored = query.data;
-    if (!stored || stored.hasOwnAngleFormat || stored.units.angleFormat === angleFormat)
-      return stored;
-    return { ...stored, units: { ...stored.units, angleFormat } };
+    const storedProject = query.data;
+    if (
+      !storedProject ||
+      storedProject.hasOwnAngleFormat ||
+      storedProject.units.angleFormat === angleFormat
+    )
+      return storedProject;
+    return { ...storedProject, units: { ...storedProject.units, angleFormat } };
   }, [query.data, angleFormat]);
   if (!project) return <QueryFallbackScreen query={query} />;
   if (needsUpgrade(project)) return <ProjectUpgrade projectId={projectId} />;

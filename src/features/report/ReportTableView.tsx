@@ -17,10 +17,10 @@ export function ReportTableView({
   format: DisplayFormat;
 }): ReactElement {
   const { columns, rows } = useMemo(() => {
-    const ordered = orderTable(table, format.axisOrder);
+    const orderedTable = orderTable(table, format.axisOrder);
     return {
-      rows: ordered.rows,
-      columns: ordered.columns.map((column, index) => ({
+      rows: orderedTable.rows,
+      columns: orderedTable.columns.map((column, index) => ({
         label: formatLabel(column.label),
         unit: getColumnUnit(column, format),
         isText: column.kind === 'text',

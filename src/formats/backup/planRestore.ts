@@ -43,10 +43,12 @@ export function pinAngleFormat(
 /** Returns `projects` in a form that can be added without replacing anything. */
 export function* planRestore(
   projects: readonly ProjectContents[],
-  existing: { ids: readonly string[]; names: readonly string[] },
+  existingProjects: { ids: readonly string[]; names: readonly string[] },
 ): Job<RestoredProject[]> {
-  const takenIds = new Set(existing.ids);
-  const takenNames = new Set(existing.names.concat(projects.map(({ project }) => project.name)));
+  const takenIds = new Set(existingProjects.ids);
+  const takenNames = new Set(
+    existingProjects.names.concat(projects.map(({ project }) => project.name)),
+  );
   const restoredProjects: RestoredProject[] = [];
   for (const [index, contents] of projects.entries()) {
     if (!takenIds.has(contents.project.id)) {

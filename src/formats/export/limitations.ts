@@ -18,8 +18,12 @@ export function describeLimitation(
 }
 
 function describeUnplottedPoints(points: readonly ExportPoint[]): Warning[] {
-  const unplotted = points.filter((point) => !isPlotted(point));
-  return describeLimitation('noGridPosition', t('no easting and northing, so left out'), unplotted);
+  const unplottedPoints = points.filter((point) => !isPlotted(point));
+  return describeLimitation(
+    'noGridPosition',
+    t('no easting and northing, so left out'),
+    unplottedPoints,
+  );
 }
 
 export function describeProfiles(figures: readonly ExportFigure[]): Warning[] {

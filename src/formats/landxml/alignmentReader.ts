@@ -33,19 +33,23 @@ const MIN_ELEMENT_LENGTH = 1e-6;
 const UNREAD_CHILDREN = ['Cant', 'Superelevation', 'CrossSects'];
 
 /** Compares each computed end with the stated end and with the start of the next element. */
-function checkEnds(stated: StatedElement[], { warnings }: ReadContext): void {
-  const gaps = stated.map(({ element, statedEnd }, index) => {
+function checkEnds(statedElements: StatedElement[], { warnings }: ReadContext): void {
+  const gaps = statedElements.map(({ element, statedEnd }, index) => {
     const end = element.length > 0 ? computeElementPose(element, element.length, 1) : element;
     return Math.max(
       computeDistance(end, statedEnd),
-      computeDistance(end, stated[index + 1]?.element ?? end),
+      computeDistance(end, statedElements[index + 1]?.element ?? end),
     );
   });
   const index = gaps.indexOf(findMaximum(gaps, (gap) => gap));
   if (gaps[index] <= MAX_ROUNDING_GAP) return;
   const message: RichText = msg(
     'Element {number} ({name}) misses its end point or the next element by {length}',
-    { number: index + 1, name: stated[index].name, length: { kind: 'length', value: gaps[index] } },
+    {
+      number: index + 1,
+      name: statedElements[index].name,
+      length: { kind: 'length', value: gaps[index] },
+    },
   );
   if (gaps[index] > MAX_ACCEPTED_GAP) throw new LandXmlError(message);
   warnings.push({ code: 'endMissed', message });
@@ -74,9 +78,11 @@ function readElements(context: ReadContext): AlignmentElement[] {
   if (children.every((child) => child.name === 'Curve' && !findChild(child, 'Start'))) {
     return readPiCurves(source, children, document);
   }
-  const stated = children.map((child) => readStatedElement(child, document));
-  checkEnds(stated, context);
-  return stated.map(({ element }) => element).filter(({ length }) => length > MIN_ELEMENT_LENGTH);
+  const statedElements = children.map((child) => readStatedElement(child, document));
+  checkEnds(statedElements, context);
+  return statedElements
+    .map(({ element }) => element)
+    .filter(({ length }) => length > MIN_ELEMENT_LENGTH);
 }
 
 function readStationing(

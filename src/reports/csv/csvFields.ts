@@ -41,8 +41,8 @@ function createAngleFields(key: string, kind: 'bearing' | 'angle', units: Units)
     createField(key, unit, (degrees) => {
       const decimals = EXPORT_DECIMALS[kind];
       if (kind === 'angle') return { numeral: formatFixed(degrees / unitSize, decimals) };
-      const rounded = Number(formatFixed(normalizeBearing(degrees) / unitSize, decimals));
-      return { numeral: formatFixed(rounded % Math.round(360 / unitSize), decimals) };
+      const roundedValue = Number(formatFixed(normalizeBearing(degrees) / unitSize, decimals));
+      return { numeral: formatFixed(roundedValue % Math.round(360 / unitSize), decimals) };
     });
   const { angleFormat } = units;
   const degreeField = createDecimalField('deg', 1);

@@ -75,8 +75,8 @@ function summarizeCalculation(calculation: Calculation, format: DisplayFormat): 
 }
 
 function buildPlanBlocks({ figures, points }: ReportContents): Block[] {
-  const plotted = points.filter(isPlotted);
-  const markers = sampleItems(plotted, MAX_PLAN_POINT_COUNT).map(({ e, n, name }): Shape => ({
+  const plottedPoints = points.filter(isPlotted);
+  const markers = sampleItems(plottedPoints, MAX_PLAN_POINT_COUNT).map(({ e, n, name }): Shape => ({
     type: 'marker',
     role: 'result',
     e,
@@ -96,10 +96,10 @@ function buildPlanBlocks({ figures, points }: ReportContents): Block[] {
   );
   if (shapes.length === 0) return [];
   const caption =
-    markers.length < plotted.length
+    markers.length < plottedPoints.length
       ? t('{markerCount} of {plottedCount} points are drawn.', {
           markerCount: markers.length,
-          plottedCount: plotted.length,
+          plottedCount: plottedPoints.length,
         })
       : undefined;
   return [

@@ -51,16 +51,16 @@ export function clipPolygon(
     ({ y }) => area.y + area.height - y,
   ];
   return edgeDistances.reduce((corners, getDistance) => {
-    const clipped: ScreenPoint[] = [];
+    const clippedPoints: ScreenPoint[] = [];
     corners.forEach((start, index) => {
       const end = corners[(index + 1) % corners.length];
       const startDistance = getDistance(start);
       const endDistance = getDistance(end);
-      if (startDistance >= 0) clipped.push(start);
+      if (startDistance >= 0) clippedPoints.push(start);
       if (startDistance >= 0 === endDistance >= 0) return;
       const fraction = startDistance / (startDistance - endDistance);
-      clipped.push(interpolateScreenPoint(start, end, fraction));
+      clippedPoints.push(interpolateScreenPoint(start, end, fraction));
     });
-    return clipped;
+    return clippedPoints;
   }, points);
 }

@@ -50,8 +50,8 @@ function listPositions(target: LabelTarget, size: Size, isSparse: boolean): Labe
   ];
   if (target.type === 'marker') return listAround(target.anchor, target.clearance);
   if (target.type === 'position') {
-    const centred = { ...size, centre: target.anchor, rotation: 0, penalty: 0 };
-    return [centred, ...listAround(target.anchor, 8)];
+    const centredBox = { ...size, centre: target.anchor, rotation: 0, penalty: 0 };
+    return [centredBox, ...listAround(target.anchor, 8)];
   }
   const line = findMaximum(target.parts.map(measurePath), (part) => part.length);
   const parallel = listLinePositions(line, size, target.type === 'contour');

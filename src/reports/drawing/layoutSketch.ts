@@ -40,7 +40,7 @@ function layoutScaledFrame(
   const maxScale = fitViewport(bounds, maxArea).scaleX;
   const scale = chooseScale?.(maxScale) ?? maxScale;
   const figureHeight = Math.max(Math.round((bounds.maxN - bounds.minN) * scale), MIN_FIGURE_HEIGHT);
-  const fitted = fitViewport(bounds, { ...maxArea, height: figureHeight });
+  const fittedViewport = fitViewport(bounds, { ...maxArea, height: figureHeight });
   const centre = { x: width / 2, y: top + figureHeight / 2 };
   const height = top + figureHeight + bottom;
   const baseline = height - EDGE_MARGIN;
@@ -48,7 +48,7 @@ function layoutScaledFrame(
   if (hasNorthArrow) symbols.push(drawNorthArrow({ x: width - EDGE_MARGIN - 6, y: baseline }));
   return {
     height,
-    viewport: zoomViewport(fitted, scale / fitted.scaleX, centre),
+    viewport: zoomViewport(fittedViewport, scale / fittedViewport.scaleX, centre),
     area: insetRectangle({ x: 0, y: 0, width, height }, 6),
     graphics: mergeGraphics(...symbols),
     reservedAreas: symbols.map(({ extent }) => extent),

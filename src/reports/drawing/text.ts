@@ -44,12 +44,12 @@ export function measureLines(lines: readonly string[], fontSize: number): Size {
 /** Shortens `text` with an ellipsis until it fits `maxWidth`. */
 export function truncateLine(text: string, fontSize: number, maxWidth: number): string {
   if (measureLine(text, fontSize) <= maxWidth) return text;
-  let truncated = '';
+  let truncatedText = '';
   for (const character of text.match(CLUSTER_PATTERN) ?? []) {
-    if (measureLine(`${truncated}${character}…`, fontSize) > maxWidth) break;
-    truncated += character;
+    if (measureLine(`${truncatedText}${character}…`, fontSize) > maxWidth) break;
+    truncatedText += character;
   }
-  return `${truncated.trimEnd()}…`;
+  return `${truncatedText.trimEnd()}…`;
 }
 
 /** Breaks `text` at line breaks and spaces, and inside a word that is wider than `maxWidth`. */

@@ -69,8 +69,8 @@ export function tracePolyline(
   if (vertices.length < 2) return { strokeData: '', fillData: '', parts: [] };
   const hasArcs = vertices.some((vertex) => vertex.bulge);
   const tolerance = FLATTENING_TOLERANCE / Math.max(viewport.scaleX, viewport.scaleY);
-  const flattened = hasArcs ? flattenPolyline(polyline, tolerance) : vertices;
-  const points = flattened.map((vertex) => projectPoint(viewport, vertex));
+  const flattenedVertices = hasArcs ? flattenPolyline(polyline, tolerance) : vertices;
+  const points = flattenedVertices.map((vertex) => projectPoint(viewport, vertex));
   if (isClosed && !hasArcs) points.push(points[0]);
 
   if (points.every((point) => containsPoint(area, point))) {

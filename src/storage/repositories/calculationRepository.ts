@@ -141,8 +141,8 @@ export async function planCalculationChanges(
   const summaries = previousSummaries.filter(({ id }) => !updates.has(id));
   const replacedCalculations: Calculation[] = [];
   for (const [id, calculation] of updates) {
-    const read = readCalculation(context, id);
-    const previous = await (calculation ? read : skipUnreadable(read));
+    const readPromise = readCalculation(context, id);
+    const previous = await (calculation ? readPromise : skipUnreadable(readPromise));
     if (previous) replacedCalculations.push(previous);
     if (calculation) {
       const summary = completeJob(validateRecord('calculations', calculation));

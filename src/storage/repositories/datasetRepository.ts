@@ -50,8 +50,8 @@ export async function planDatasetChanges(
   const summaries = (await listDatasets(context, projectId)).filter(({ id }) => !updates.has(id));
   const replacedDatasets: Dataset[] = [];
   for (const [id, dataset] of updates) {
-    const read = readDataset(context, id);
-    const previous = await (dataset ? read : skipUnreadable(read));
+    const readPromise = readDataset(context, id);
+    const previous = await (dataset ? readPromise : skipUnreadable(readPromise));
     if (previous) replacedDatasets.push(previous);
     if (dataset) {
       const summary = completeJob(validateRecord('datasets', dataset));

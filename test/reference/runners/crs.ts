@@ -4,9 +4,9 @@ import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 
 export async function runCase({ input }) {
   const { epsgCode, positionDatum, ...position } = input;
-  const listed = await loadEpsgSystem(epsgCode);
-  if (!listed) throw new Error(`EPSG:${epsgCode} is not in the catalogue`);
-  const system = { ...listed, isReceiverOnDatum: positionDatum === 'project' };
+  const catalogueSystem = await loadEpsgSystem(epsgCode);
+  if (!catalogueSystem) throw new Error(`EPSG:${epsgCode} is not in the catalogue`);
+  const system = { ...catalogueSystem, isReceiverOnDatum: positionDatum === 'project' };
   const grid = await loadProjectGrid(initializeGeoreference({ system }, position));
   const point = grid.convertToGrid(position);
   const metresPerUnit = system.metresPerUnit ?? 1;

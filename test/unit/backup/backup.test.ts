@@ -40,12 +40,12 @@ describe('the file', () => {
     const target = new TestDatabase();
     await (await target.openStore()).addProjectContents(parseBackupFile(file.content).projects);
     const reopenedStore = await target.openStore();
-    const restored = await reopenedStore.getProjectContents(expected.project.id);
-    expect(restored.project).toEqual(expected.project);
-    expect(restored.points).toEqual(expected.points);
+    const restoredContents = await reopenedStore.getProjectContents(expected.project.id);
+    expect(restoredContents.project).toEqual(expected.project);
+    expect(restoredContents.points).toEqual(expected.points);
     for (const kind of ['calculations', 'notes', 'datasets']) {
       // JSON has no negative zero.
-      expect(sortById(restored[kind])).toEqual(
+      expect(sortById(restoredContents[kind])).toEqual(
         JSON.parse(JSON.stringify(sortById(expected[kind]))),
       );
     }
@@ -150,8 +150,8 @@ describe('restoring', () => {
     const store = await new TestDatabase().openStore();
     await store.addProjectContents([original]);
     const storedOriginal = await store.getProjectContents(original.project.id);
-    const existing = { ids: [original.project.id], names: ['Road A', 'Road A (restored)'] };
-    const [copy, newProject] = completeJob(planRestore([original, smallProject], existing));
+    const existingProjects = { ids: [original.project.id], names: ['Road A', 'Road A (restored)'] };
+    const [copy, newProject] = completeJob(planRestore([original, smallProject], existingProjects));
     await store.addProjectContents([copy, newProject]);
 
     expect(await store.getProjectContents(original.project.id)).toEqual(storedOriginal);

@@ -12,8 +12,8 @@ const traverse = findCalculator('traverse');
 
 function convertLeg(leg, change) {
   const draft = createDraft(traverse.fields, METRIC_ENTRY_FORMAT, { legs: [leg] });
-  const converted = convertDraft(traverse.fields, draft, { ...draft.format, ...change });
-  return { ...converted.draft.values.legs.rows[0].cells, blockingText: converted.blockingText };
+  const conversion = convertDraft(traverse.fields, draft, { ...draft.format, ...change });
+  return { ...conversion.draft.values.legs.rows[0].cells, blockingText: conversion.blockingText };
 }
 
 test.each([

@@ -30,11 +30,11 @@ function pasteText(
     format: { ...METRIC_ENTRY_FORMAT, ...format },
     deviceSeparator,
   };
-  const pasted = readPastedRows(text, target, answers);
-  if (!pasted.ok) return formatText(pasted.errors[0].message);
-  if (hasOpenQuestion(pasted.value, answers)) return 'question';
+  const pasteOutcome = readPastedRows(text, target, answers);
+  if (!pasteOutcome.ok) return formatText(pasteOutcome.errors[0].message);
+  if (hasOpenQuestion(pasteOutcome.value, answers)) return 'question';
   const findPointValue = (name) => (name === 'CP1' ? PROJECT_POINT : null);
-  return fillRows({ columns }, [], 0, pasted.value, findPointValue).map(({ cells }) => cells);
+  return fillRows({ columns }, [], 0, pasteOutcome.value, findPointValue).map(({ cells }) => cells);
 }
 
 test.each([

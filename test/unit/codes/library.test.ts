@@ -40,25 +40,25 @@ test('a saved code styles its layer, and a merged one takes its spelling from an
     changedCodes: ['GUT'],
     removedCodes: ['KERB'],
   });
-  const merged = mergeLibraries(library, {
+  const mergedLibrary = mergeLibraries(library, {
     codes: [createFieldCode('FW')],
     commands: { close: ['C'] },
   });
-  expect(findFieldCode(merged, 'FENCE').aliases).toEqual(['FNC']);
-  expect(merged.commands).toMatchObject({ close: ['C'], continue: [] });
+  expect(findFieldCode(mergedLibrary, 'FENCE').aliases).toEqual(['FNC']);
+  expect(mergedLibrary.commands).toMatchObject({ close: ['C'], continue: [] });
   expect(findFieldCode(addAlias(library, 'KERB', 'XK'), 'XK12').code).toBe('KERB');
 });
 
 describe('library CSV', () => {
   test('keeps every code and command, and text that a spreadsheet would evaluate', () => {
-    const edited = mergeCodes(library, [
+    const editedLibrary = mergeCodes(library, [
       { ...createFieldCode('=Ż'), description: '@Mur, "stary"' },
     ]);
-    const text = writeLibraryCsv(edited);
+    const text = writeLibraryCsv(editedLibrary);
     expect(text).toContain(`'=Ż,,"'@Mur, ""stary""",point`);
     expect(readText(text)).toEqual({
       ok: true,
-      value: { codes: edited.codes, commands: edited.commands },
+      value: { codes: editedLibrary.codes, commands: editedLibrary.commands },
       warnings: [],
     });
   });

@@ -100,9 +100,9 @@ test.each([
   }));
   const filledKeys = COGO_CALCULATORS.flatMap(({ type, fields }) => {
     const draft = createDraft(fields, METRIC_ENTRY_FORMAT);
-    const filled = fillPoints(fields, draft, points);
-    return filled
-      ? [[type, Object.keys(fields).filter((key) => filled.values[key] !== draft.values[key])]]
+    const filledDraft = fillPoints(fields, draft, points);
+    return filledDraft
+      ? [[type, Object.keys(fields).filter((key) => filledDraft.values[key] !== draft.values[key])]]
       : [];
   });
   expect(Object.fromEntries(filledKeys)).toEqual(expectedKeys);

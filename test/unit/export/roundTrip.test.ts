@@ -36,13 +36,13 @@ function createToleranceMatcher(value) {
 }
 
 /** Exports and imports. Positions return to the grid, in metres, by what the file declares. */
-async function runRoundTrip(writerId, lengthUnit, exported) {
+async function runRoundTrip(writerId, lengthUnit, exportedContents) {
   const project = buildSiteProject(lengthUnit);
   const grid = await loadProjectGrid(project.georeference);
   const text =
     writerId === 'pointsCsv'
-      ? completeJob(writePointsCsv(exported.points, grid, project.units))
-      : (await exportSite(writerId, { project, ...exported })).value;
+      ? completeJob(writePointsCsv(exportedContents.points, grid, project.units))
+      : (await exportSite(writerId, { project, ...exportedContents })).value;
   const coordinateOrder = COORDINATE_ORDERS[writerId];
   const contents = readContents(text, { coordinateOrder, keepsAllRows: true });
   const unitLength = coordinateOrder ? UNIT_LENGTHS[lengthUnit] : contents.metresPerUnit;
@@ -72,8 +72,8 @@ async function runRoundTrip(writerId, lengthUnit, exported) {
 }
 
 async function expectPointsRestored(writerId, lengthUnit, points) {
-  const imported = await runRoundTrip(writerId, lengthUnit, { points });
-  expect(imported.points).toEqual(
+  const importedContents = await runRoundTrip(writerId, lengthUnit, { points });
+  expect(importedContents.points).toEqual(
     createToleranceMatcher(points.map(({ name, code, e, n, z }) => ({ name, code, e, n, z }))),
   );
 }

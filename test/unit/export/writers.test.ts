@@ -201,39 +201,39 @@ describe('figures', () => {
 });
 
 describe('limitations', () => {
-  const unplotted = buildPoint('site', 'G1', {
+  const unplottedPoint = buildPoint('site', 'G1', {
     e: null,
     n: null,
     z: 1,
     observation: buildObservation(ORIGIN),
   });
-  const assumed = buildPoint('site', 'L1', { z: 1 });
+  const assumedPoint = buildPoint('site', 'L1', { z: 1 });
 
   test.each(MAP_WRITERS)(
     '%s names local points, and refuses a file of only those',
     async (writerId) => {
       const outcome = await exportSite(writerId, {
         project: LOCAL_PROJECT,
-        points: [unplotted, assumed],
+        points: [unplottedPoint, assumedPoint],
         figures: [buildLinework()],
       });
       expect(outcome.warnings).toEqual([
         { code: 'noLatitude', message: expect.stringMatching(/^Plan, L1: /) },
       ]);
       expect(outcome.value).not.toContain('L1');
-      expect((await exportSite(writerId, { points: [assumed] })).ok).toBe(false);
+      expect((await exportSite(writerId, { points: [assumedPoint] })).ok).toBe(false);
     },
   );
 
   test.each(['pnezd', 'dxf', 'landXml'])(
     '%s names points with no grid position',
     async (writerId) => {
-      const outcome = await exportSite(writerId, { points: [unplotted, assumed] });
+      const outcome = await exportSite(writerId, { points: [unplottedPoint, assumedPoint] });
       expect(outcome.warnings).toEqual([
         { code: 'noGridPosition', message: expect.stringMatching(/^G1: /) },
       ]);
       expect(outcome.value).not.toContain('G1');
-      expect((await exportSite(writerId, { points: [unplotted] })).ok).toBe(false);
+      expect((await exportSite(writerId, { points: [unplottedPoint] })).ok).toBe(false);
     },
   );
 
@@ -259,7 +259,7 @@ describe('limitations', () => {
     const project = buildSiteProject();
     const pairs = [buildPair(buildObservation(ORIGIN), offsetOrigin(2, 1))];
     project.georeference.calibration = { pairs, horizontalModel: 'shift', verticalModel: 'shift' };
-    const { value } = await exportSite('landXml', { project, points: [assumed] });
+    const { value } = await exportSite('landXml', { project, points: [assumedPoint] });
     expect(value).toContain('<CoordinateSystem desc="UTM zone 56S, calibrated to site"/>');
   });
 });

@@ -111,8 +111,10 @@ describe('horizontal calibration', () => {
       buildPhonePair({ ...NAIROBI, latitude: NAIROBI.latitude + 0.0003 }, { e: e + 3, n: n + 33 }),
     ];
     expect((await calibrateSite(DEFAULT_GEOREFERENCE, pairs)).check.horizontal.model).toBe('shift');
-    const forced = await calibrateSite(DEFAULT_GEOREFERENCE, pairs, { horizontalModel: 'rigid' });
-    expect(forced.warningCodes).toContain('weak-rotation');
+    const forcedCalibration = await calibrateSite(DEFAULT_GEOREFERENCE, pairs, {
+      horizontalModel: 'rigid',
+    });
+    expect(forcedCalibration.warningCodes).toContain('weak-rotation');
   });
 
   test('the same mark twice gives a shift, and a shift of 315 m is questioned', async () => {
@@ -240,18 +242,18 @@ describe('changing the georeference', () => {
       datasets: [{ name: 'On assumed coordinates' }],
     });
 
-    const kept = await plan.buildChanges(false);
-    expect(kept.points.put.map(({ name }) => name)).toEqual(['Observed', 'Levelled']);
-    expect(kept.datasets).toBeUndefined();
-    expectNear(kept.points.put[0], NAIROBI_ARC_1960);
+    const unconvertedChanges = await plan.buildChanges(false);
+    expect(unconvertedChanges.points.put.map(({ name }) => name)).toEqual(['Observed', 'Levelled']);
+    expect(unconvertedChanges.datasets).toBeUndefined();
+    expectNear(unconvertedChanges.points.put[0], NAIROBI_ARC_1960);
 
     // From cs2cs.
     const [e, n] = [expect.closeTo(257602.9563, 3), expect.closeTo(9857399.264, 3)];
-    const converted = await plan.buildChanges(true);
+    const convertedChanges = await plan.buildChanges(true);
     const [surface, linework] = datasets.map(({ id }) =>
-      converted.datasets.put.find((dataset) => dataset.id === id),
+      convertedChanges.datasets.put.find((dataset) => dataset.id === id),
     );
-    expect(converted.points.put[2]).toMatchObject({ e, n, z: 1679 });
+    expect(convertedChanges.points.put[2]).toMatchObject({ e, n, z: 1679 });
     expect(surface.content.coordinates).toEqual([e, n, 1679]);
     expect(surface.revision).not.toBe(datasets[0].revision);
     expect(linework.content.lines[0].vertices).toEqual([{ e, n, bulge: 0.5 }]);

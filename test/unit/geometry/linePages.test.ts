@@ -31,9 +31,9 @@ test('the pages of any linework join to the same linework', () => {
         height: 1,
         rotation: 0,
       }));
-      const paged = completeJob(pageLinework({ lines, texts }));
-      expect(JSON.stringify(joinLinePages(paged))).toBe(JSON.stringify({ lines, texts }));
-      expect(paged.pages.filter((page) => page.lines.length > 750)).toEqual([]);
+      const pagedLinework = completeJob(pageLinework({ lines, texts }));
+      expect(JSON.stringify(joinLinePages(pagedLinework))).toBe(JSON.stringify({ lines, texts }));
+      expect(pagedLinework.pages.filter((page) => page.lines.length > 750)).toEqual([]);
     }),
     { seed: 3, numRuns: 20 },
   );

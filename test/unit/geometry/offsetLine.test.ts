@@ -41,15 +41,15 @@ function listCorners({ result }) {
 test('a closed line is offset outside or inside, whichever way it runs, and links its points', () => {
   for (const vertices of [RECTANGLE, RECTANGLE.toReversed()]) {
     const line = { vertices, isClosed: true };
-    const outside = computeFromLine('offset-line', line, { offset: '2' });
-    expect(listCorners(outside).sort()).toEqual([
+    const outerOffset = computeFromLine('offset-line', line, { offset: '2' });
+    expect(listCorners(outerOffset).sort()).toEqual([
       [-2, -2],
       [-2, 12],
       [22, -2],
       [22, 12],
     ]);
     expect(
-      outside.draft.values.points.rows.flatMap(({ cells }) => cells.point.link?.pointId ?? []),
+      outerOffset.draft.values.points.rows.flatMap(({ cells }) => cells.point.link?.pointId ?? []),
     ).toEqual([CORNER.id]);
     expect(
       listCorners(computeFromLine('offset-line', line, { offset: '2', ringSide: 'inside' })),

@@ -115,11 +115,14 @@ describe('heights', () => {
     [null, 'seaLevel', 498.45],
     [false, 'seaLevel', 450.97],
     [true, 'ellipsoid', 450.97],
-  ])('mocked %s with a receiver that sends %s gives %d', (mocked, reference, expectedElevation) => {
-    const settings = { ...SETTINGS, receiverHeightReference: reference };
-    const observation = createObservation({ ...FIX, mocked }, settings);
-    expect(GRID.reduceObservation(observation).z).toBeCloseTo(expectedElevation, 9);
-  });
+  ])(
+    'mocked %s with a receiver that sends %s gives %d',
+    (isMocked, reference, expectedElevation) => {
+      const settings = { ...SETTINGS, receiverHeightReference: reference };
+      const observation = createObservation({ ...FIX, mocked: isMocked }, settings);
+      expect(GRID.reduceObservation(observation).z).toBeCloseTo(expectedElevation, 9);
+    },
+  );
 
   test('only a mocked fix with a height raises the question, and only until it is answered', () => {
     const mockedFix = { ...FIX, mocked: true };
@@ -135,9 +138,16 @@ describe('heights', () => {
       createObservedPoint({ z: 449, levelOrigin: { calculationId: 'run', key: 'row' } }),
       createObservedPoint({ observation: null, source: 'typed' }),
     ];
-    const corrected = completeJob(correctHeights(points, () => ({ poleHeight: 2.134 }), GRID));
-    expect(corrected.map((point) => point.z.toFixed(6))).toEqual(['448.836000', '449.000000']);
-    expect(completeJob(correctHeights(corrected, () => ({ poleHeight: 2.134 }), GRID))).toEqual([]);
+    const correctedPoints = completeJob(
+      correctHeights(points, () => ({ poleHeight: 2.134 }), GRID),
+    );
+    expect(correctedPoints.map((point) => point.z.toFixed(6))).toEqual([
+      '448.836000',
+      '449.000000',
+    ]);
+    expect(
+      completeJob(correctHeights(correctedPoints, () => ({ poleHeight: 2.134 }), GRID)),
+    ).toEqual([]);
   });
 });
 

@@ -78,12 +78,14 @@ test('instances and text follow the unit of the file and a change of grid', asyn
   expect(findLine(content, 7)).toBeUndefined();
 
   const rotatePoint = ({ e, n }) => ({ e: 100 - n, n: 200 + e });
-  const converted = completeJob(convertDataset({ kind: 'linework', content }, rotatePoint)).content;
-  expect(findLine(converted, 6).vertices).toMatchObject([
+  const convertedDataset = completeJob(
+    convertDataset({ kind: 'linework', content }, rotatePoint),
+  ).content;
+  expect(findLine(convertedDataset, 6).vertices).toMatchObject([
     matchPosition(99, 203),
     matchPosition(99.2, 203),
   ]);
-  expect(converted.texts[0]).toMatchObject({
+  expect(convertedDataset.texts[0]).toMatchObject({
     ...matchPosition(96.7, 202),
     height: expect.closeTo(0.15, 9),
     rotation: expect.closeTo(120, 6),

@@ -55,13 +55,13 @@ test('the order of X and Y is asked', () => {
 test('reassigning the code column leaves the order open, and reassigning E settles it', () => {
   const text = '1,1000.5,2000.5,3.5,A,B';
   const { layout } = readContents(text);
-  const recoded = readContents(text, assignColumn(layout, {}, 5, 'code'));
-  expect(recoded).toMatchObject({
+  const recodedContents = readContents(text, assignColumn(layout, {}, 5, 'code'));
+  expect(recodedContents).toMatchObject({
     points: [{ code: 'B' }],
     layout: { unlabelledPair: { order: null } },
   });
-  const swapped = readContents(text, assignColumn(layout, {}, 2, 'easting'));
-  expect(swapped).toMatchObject({
+  const swappedContents = readContents(text, assignColumn(layout, {}, 2, 'easting'));
+  expect(swappedContents).toMatchObject({
     points: [{ e: 2000.5, n: 1000.5 }],
     layout: { unlabelledPair: null },
   });

@@ -161,7 +161,7 @@ describe('cross-sections calculator', () => {
     equations: [{ distance: 30, aheadChainage: 1000 }],
     profile: [0, 100].map((distance) => ({ distance, z: 100.5, curve: null })),
   });
-  const surveyed = { ...template, centreline: 'alignment', source: 'points', depth: '0.5' };
+  const surveyedTexts = { ...template, centreline: 'alignment', source: 'points', depth: '0.5' };
 
   test('takes volumes from its areas and offers the zero section', () => {
     const { values, report } = computeValid(crossSectionsCalculator, { ...template, shots });
@@ -169,13 +169,13 @@ describe('cross-sections calculator', () => {
     expect(report.suggestions[0].edits).toEqual([
       { type: 'setText', path: ['zeroSections'], text: 'add' },
     ]);
-    const added = computeValid(crossSectionsCalculator, {
+    const resultWithSection = computeValid(crossSectionsCalculator, {
       ...template,
       shots,
       zeroSections: 'add',
     });
-    expect(added.values).toMatchObject({ total_cut: 24 * 10, total_fill: 12 * 5 });
-    expect(added.report.suggestions).toEqual([]);
+    expect(resultWithSection.values).toMatchObject({ total_cut: 24 * 10, total_fill: 12 * 5 });
+    expect(resultWithSection.report.suggestions).toEqual([]);
   });
 
   test('one section gives its areas, and warns when the ground stops short', () => {
@@ -192,8 +192,8 @@ describe('cross-sections calculator', () => {
     [2, { formationLevel: '' }, 'shots.2.formationLevel: blank'],
     [3, { chainage: '10' }, 'shots.3.chainage: notIncreasing'],
   ])('refuses row %d with %j', (index, change, expected) => {
-    const changed = shots.map((shot, at) => (at === index ? { ...shot, ...change } : shot));
-    expect(listErrors(crossSectionsCalculator, { ...template, shots: changed })).toEqual([
+    const changedShots = shots.map((shot, at) => (at === index ? { ...shot, ...change } : shot));
+    expect(listErrors(crossSectionsCalculator, { ...template, shots: changedShots })).toEqual([
       expected,
     ]);
   });
@@ -210,7 +210,7 @@ describe('cross-sections calculator', () => {
     ].map(([e, n, z], index) => ({ name: `P${index}`, e, n, z }));
     const { report } = computeValid(
       crossSectionsCalculator,
-      surveyed,
+      surveyedTexts,
       linkAlignment(alignment, points),
     );
     expect(getTableRows(report, 'intervals')).toEqual([
@@ -227,8 +227,8 @@ describe('cross-sections calculator', () => {
       n: index * 0.8,
       z: 101,
     }));
-    expect(listErrors(crossSectionsCalculator, surveyed, linkAlignment(alignment, points))).toEqual(
-      ['points: scattered'],
-    );
+    expect(
+      listErrors(crossSectionsCalculator, surveyedTexts, linkAlignment(alignment, points)),
+    ).toEqual(['points: scattered']);
   });
 });

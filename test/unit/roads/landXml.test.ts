@@ -74,8 +74,8 @@ describe('document', () => {
   });
 
   test('expands no declared entity', () => {
-    const nested = '<!DOCTYPE a [<!ENTITY x "text"><!ENTITY y "&x;&x;">]><a>&x;&y;</a>';
-    expect(parseText(nested).ok).toBe(false);
+    const nestedEntityXml = '<!DOCTYPE a [<!ENTITY x "text"><!ENTITY y "&x;&x;">]><a>&x;&y;</a>';
+    expect(parseText(nestedEntityXml).ok).toBe(false);
     expect(parseText('<!DOCTYPE a [<!ENTITY x SYSTEM "entity.txt">]><a>&x;</a>').ok).toBe(false);
   });
 

@@ -169,17 +169,17 @@ describe('Surface volume', () => {
     ['ground', 0.9996],
     ['grid', 1],
   ])('a %s volume is divided by the square of %f', (basis, factor) => {
-    const built = computeValid(
+    const resultFromPoints = computeValid(
       surfaceVolumeCalculator,
       { basis },
       { ...linkGround(generateCone(59)), combinedFactor: 0.9996 },
     );
-    const saved = computeValid(
+    const resultFromSurface = computeValid(
       surfaceVolumeCalculator,
       { basis, source: 'saved' },
-      { ...linkGround([], { surface: built.dataset.content }), combinedFactor: 0.9996 },
+      { ...linkGround([], { surface: resultFromPoints.dataset.content }), combinedFactor: 0.9996 },
     );
-    for (const { values } of [built, saved]) {
+    for (const { values } of [resultFromPoints, resultFromSurface]) {
       expect(values.total_cut).toBeCloseTo(CONE_VOLUME / factor ** 2, 6);
       expect(values).toMatchObject({ scale_factor: factor, distance_basis: basis });
     }

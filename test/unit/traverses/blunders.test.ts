@@ -259,14 +259,14 @@ describe('angle traverse', () => {
       failedCount++;
       const [{ path, text }] = suggestion.edits;
       if (path[1] === rowIndex) foundCount++;
-      const corrected = computeReport(angleTraverseCalculator, {
+      const correctedResult = computeReport(angleTraverseCalculator, {
         ...texts,
         setups: replaceCells(setups, path[1], { [path[2]]: text }),
       });
-      expect(corrected.suggestions).toEqual([]);
+      expect(correctedResult.suggestions).toEqual([]);
       const [, misclosure = 0] =
         /\(([\d.]+) m\)/.exec(formatText(suggestion.detail, { decimals: 6 })) ?? [];
-      expect(Number(misclosure)).toBeCloseTo(corrected.values.misclosure, 3);
+      expect(Number(misclosure)).toBeCloseTo(correctedResult.values.misclosure, 3);
     }
     expect(foundCount).toBeGreaterThanOrEqual(95);
   });

@@ -222,12 +222,12 @@ test.each([
     placement: 'start',
     start: { e: '500', n: '700' },
   };
-  const written = computeReport(deedCalculator, texts);
+  const writtenResult = computeReport(deedCalculator, texts);
   const format = { ...FORMAT, angleFormat, lengthUnit };
-  const calls = readRows(formatText(written.report.passages[0].text, format), format);
+  const calls = readRows(formatText(writtenResult.report.passages[0].text, format), format);
   const { report, warnings } = computeReport(deedCalculator, { calls }, { format });
   expect(calls).toHaveLength(5);
-  expect(report.headline[0].value).toBeCloseTo(written.values.area, 1);
+  expect(report.headline[0].value).toBeCloseTo(writtenResult.values.area, 1);
   expect(warnings).toEqual([]);
 });
 

@@ -24,8 +24,8 @@ export function computeStationResult(
       msg('A resection takes exactly 3 sights. For any other number, choose Free station.'),
     );
   }
-  const reduced = reduceSights(input.sights, input.instrumentHeight, 'sights');
-  if (!reduced.ok) return reduced;
+  const reductionOutcome = reduceSights(input.sights, input.instrumentHeight, 'sights');
+  if (!reductionOutcome.ok) return reductionOutcome;
   const precision = {
     ...DEFAULT_PRECISION,
     direction: input.directionSigma ?? DEFAULT_PRECISION.direction,
@@ -33,7 +33,7 @@ export function computeStationResult(
     point: input.pointSigma ?? DEFAULT_PRECISION.point,
   };
   const sights = input.sights.map((row, index) => {
-    const sight = reduced.value[index];
+    const sight = reductionOutcome.value[index];
     const point = readRowPoint(row, index);
     const gridDistance = sight.horizontalDistance && sight.horizontalDistance * scaleFactor;
     return {
@@ -48,7 +48,7 @@ export function computeStationResult(
   const station = computeFreeStation(sights, precision);
   if (!station.ok) return station;
   const height = computeStationHeight(sights, precision);
-  const warnings = [...station.warnings, ...reduced.warnings];
+  const warnings = [...station.warnings, ...reductionOutcome.warnings];
   if (input.hasHeights && !height) {
     warnings.push({
       code: 'noElevation',
@@ -57,5 +57,8 @@ export function computeStationResult(
       ),
     });
   }
-  return createSuccess({ station: station.value, reducedSights: reduced.value, height }, warnings);
+  return createSuccess(
+    { station: station.value, reducedSights: reductionOutcome.value, height },
+    warnings,
+  );
 }

@@ -52,10 +52,10 @@ function describeParameters(
 ): Pick<Report, 'headline' | 'values'> {
   const { a, b, translationE, translationN } = similarity;
   const origin = pivot ?? ORIGIN;
-  const moved = applySimilarity(similarity, origin);
+  const transformedOrigin = applySimilarity(similarity, origin);
   const shift = createPositionValues('shift', msg('Shift'), {
-    e: moved.e - origin.e,
-    n: moved.n - origin.n,
+    e: transformedOrigin.e - origin.e,
+    n: transformedOrigin.n - origin.n,
   });
   const rotation = createValue('rotation', msg('Rotation'), 'angle', getRotation(similarity));
   const scale = createValue('scale', msg('Scale'), 'factor', getScale(similarity));

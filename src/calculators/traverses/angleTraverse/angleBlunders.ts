@@ -50,24 +50,24 @@ function createReadingTrial(
   index: number,
   key: ReadingKey,
 ): BlunderCandidate['computeTrialClosure'] {
-  const booked = { ...result.input.setups[index] };
+  const bookedSetup = { ...result.input.setups[index] };
   const original = result.setups[index];
   const heightMisclosure = result.heights?.misclosure ?? null;
   const holdsHeight =
     heightMisclosure !== null && isWithinLimit(heightMisclosure, limits.heightMisclosure);
   const circle = key.startsWith('zenith') ? 'zenith' : 'angle';
   return (value) => {
-    booked[key] = value;
-    const changed = reduceSetup(booked, result.input.refractionCoefficient);
-    if (key !== 'distance' && !isWithinLimit(changed[circle]?.spread ?? 0, limits.faceSpread))
+    bookedSetup[key] = value;
+    const changedSetup = reduceSetup(bookedSetup, result.input.refractionCoefficient);
+    if (key !== 'distance' && !isWithinLimit(changedSetup[circle]?.spread ?? 0, limits.faceSpread))
       return null;
-    const heightChange = (changed.heightDifference ?? 0) - (original.heightDifference ?? 0);
+    const heightChange = (changedSetup.heightDifference ?? 0) - (original.heightDifference ?? 0);
     if (holdsHeight && !isWithinLimit(heightMisclosure + heightChange, limits.heightMisclosure))
       return null;
     return trials.trySetup(
       index,
-      normalizeSignedAngle((changed.angle?.value ?? 0) - (original.angle?.value ?? 0)),
-      (changed.horizontalDistance ?? 0) - (original.horizontalDistance ?? 0),
+      normalizeSignedAngle((changedSetup.angle?.value ?? 0) - (original.angle?.value ?? 0)),
+      (changedSetup.horizontalDistance ?? 0) - (original.horizontalDistance ?? 0),
     );
   };
 }
@@ -90,27 +90,30 @@ function listCandidateKeys({ result, limits }: FailedTraverse, index: number): R
 }
 
 function findBestReading(
-  failed: FailedTraverse,
+  failedTraverse: FailedTraverse,
   index: number,
   key: ReadingKey,
   value: number,
 ): number | undefined {
-  const { traverse, setups } = failed.result;
+  const { traverse, setups } = failedTraverse.result;
   const { angle, zenith } = setups[index];
   if (key === 'distance') {
     const { delta, bearing } = traverse.legs[index];
-    const { distance } = computeBestValues(computeClosingDelta(delta, failed.closure), bearing);
+    const { distance } = computeBestValues(
+      computeClosingDelta(delta, failedTraverse.closure),
+      bearing,
+    );
     return distance / traverse.scaleFactor / computeSinCos(zenith?.value ?? 90).sin;
   }
   if (angle?.spread !== null || (key !== 'angle' && key !== 'backsightLeft')) return undefined;
   return normalizeBearing(
-    value + failed.trials.findBestAngleChange(index) * (key === 'angle' ? 1 : -1),
+    value + failedTraverse.trials.findBestAngleChange(index) * (key === 'angle' ? 1 : -1),
   );
 }
 
-function listCandidates(failed: FailedTraverse): BlunderCandidate[] {
-  return failed.result.input.setups.flatMap((setup, rowIndex) =>
-    listCandidateKeys(failed, rowIndex).flatMap((key): BlunderCandidate[] => {
+function listCandidates(failedTraverse: FailedTraverse): BlunderCandidate[] {
+  return failedTraverse.result.input.setups.flatMap((setup, rowIndex) =>
+    listCandidateKeys(failedTraverse, rowIndex).flatMap((key): BlunderCandidate[] => {
       const value = setup[key];
       if (value === null) return [];
       return [
@@ -120,8 +123,8 @@ function listCandidates(failed: FailedTraverse): BlunderCandidate[] {
           label: getReadingLabel(rowIndex, key),
           kind: key === 'distance' ? 'length' : 'angle',
           value,
-          bestValue: findBestReading(failed, rowIndex, key, value),
-          computeTrialClosure: createReadingTrial(failed, rowIndex, key),
+          bestValue: findBestReading(failedTraverse, rowIndex, key, value),
+          computeTrialClosure: createReadingTrial(failedTraverse, rowIndex, key),
         },
       ];
     }),
@@ -190,7 +193,7 @@ export function findAngleBlunders(
   const doAnglesClose = isWithinLimit(result.angularMisclosure ?? 0, limits.angularMisclosure);
   if (doAnglesClose && isClosureAccepted(closure, closureDenominator)) return [];
 
-  const failed = { result, closure, limits, trials: createAngleTrials(result, close) };
+  const failedTraverse = { result, closure, limits, trials: createAngleTrials(result, close) };
   return findBlunders({
     draft,
     tableKey: 'setups',
@@ -198,11 +201,11 @@ export function findAngleBlunders(
     legs,
     closure,
     closureDenominator,
-    candidates: listCandidates(failed),
-    derivedCandidates: listMeanAngles(failed),
+    candidates: listCandidates(failedTraverse),
+    derivedCandidates: listMeanAngles(failedTraverse),
     isAccepted: (trial) =>
       isWithinLimit(trial.angularMisclosure ?? 0, limits.angularMisclosure) &&
       isClosureAccepted(trial, closureDenominator),
-    missingLeg: findMissingLeg(failed, closureDenominator),
+    missingLeg: findMissingLeg(failedTraverse, closureDenominator),
   });
 }

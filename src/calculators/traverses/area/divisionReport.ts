@@ -21,14 +21,14 @@ export function buildDivisionReport(
   const knownPoints = cutPoint?.pointId ? [...parcel.corners, cutPoint] : parcel.corners;
   const matches = ends.map((end) => knownPoints.find((point) => areCoincident(point, end)));
   const marks = ends.map((end, index) => {
-    const known = matches[index];
+    const knownCorner = matches[index];
     const newCount = matches.slice(0, index + 1).filter((match) => !match).length;
     const sideLength = parcel.sides[end.sideIndex].length / scaleFactor;
     return {
       ...end,
       key: `cut-${index + 1}`,
-      name: known?.name ?? `X${newCount}`,
-      isNew: !known,
+      name: knownCorner?.name ?? `X${newCount}`,
+      isNew: !knownCorner,
       sideLength,
     };
   });

@@ -80,8 +80,8 @@ function suggestMissingLeg(search: BlunderSearch): Suggestion[] {
     distance: formatEntry(Math.round(distance / increment) * increment, 'length', draft.format),
   };
   for (const [key, degrees] of Object.entries(setup?.angles ?? { bearing })) {
-    const rounded = Math.round(degrees * 3600) / 3600;
-    cells[key] = formatEntry(rounded, setup ? 'angle' : 'bearing', draft.format);
+    const roundedDegrees = Math.round(degrees * 3600) / 3600;
+    cells[key] = formatEntry(roundedDegrees, setup ? 'angle' : 'bearing', draft.format);
   }
   const position: RichText = setup
     ? msg('It fits as setup {rowNumber}, with an angle of {angle}.', {

@@ -67,7 +67,7 @@ function listLineCandidates(
 function listArcChordErrors(
   { radius, delta }: CurveCall,
   key: CurveKey,
-  typed: number,
+  typedValue: number,
   format: EntryFormat,
 ): Correction[] {
   if (key !== 'arc' && key !== 'chord') return [];
@@ -75,11 +75,11 @@ function listArcChordErrors(
     delta ??
     (radius &&
       (key === 'arc'
-        ? computeCentralAngle(typed, radius, false)
-        : typed / radius / RADIANS_PER_DEGREE));
+        ? computeCentralAngle(typedValue, radius, false)
+        : typedValue / radius / RADIANS_PER_DEGREE));
   if (!sweep) return [];
   const arcPerChord = computeArcLength({ radius: 1, sweep }) / computeChord(1, sweep);
-  const value = key === 'arc' ? typed * arcPerChord : typed / arcPerChord;
+  const value = key === 'arc' ? typedValue * arcPerChord : typedValue / arcPerChord;
   const cause = key === 'arc' ? msg('Chord entered as the arc') : msg('Arc entered as the chord');
   return [
     { cause, text: formatTrimmed(value / METRES_PER_UNIT[format.lengthUnit], 3), value, prior: 1 },

@@ -155,10 +155,10 @@ function buildFitValues({ monuments }: DeedResult, placement: Placement): Report
 
 /** The limit on the residual of a held monument is the misclosure that the deed is allowed. */
 function buildFitChecks({ deed, monuments, placement }: DeedResult, denominator: number): Check[] {
-  const held = monuments.filter((monument) => monument.isHeld);
-  if (!placement || held.length < 2) return [];
+  const heldMonuments = monuments.filter((monument) => monument.isHeld);
+  if (!placement || heldMonuments.length < 2) return [];
   const check = buildLimitCheck('monument_fit', msg('Fit to monuments'), 'length', {
-    value: findLargestResidual(held, placement),
+    value: findLargestResidual(heldMonuments, placement),
     limit: deed.closure.totalLength / denominator,
   });
   if (Math.abs(placement.rotation) > MAX_ROTATION) {
@@ -226,8 +226,9 @@ function buildCornerPoints(
   { calls, start }: DeedInput,
 ): OutputPoint[] {
   if (!placement) return [];
-  const held = monuments.filter((monument) => monument.isHeld);
-  const linkedIndex = held.length === 1 && held[0].pointId ? held[0].cornerIndex : null;
+  const heldMonuments = monuments.filter((monument) => monument.isHeld);
+  const linkedIndex =
+    heldMonuments.length === 1 && heldMonuments[0].pointId ? heldMonuments[0].cornerIndex : null;
   return cornerNames.flatMap((name, index) => {
     const { e, n } = placement.path[index];
     const key = start && index === 0 ? 'start' : (calls[index]?.rowId ?? 'end');

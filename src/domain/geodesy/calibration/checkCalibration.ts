@@ -51,9 +51,11 @@ const MAX_SHIFT_METRES = 100;
 const MAX_TILT = 0.0002;
 
 function computeResidual(pair: CalibrationPair, grid: ProjectGrid): PairResidual {
-  const reduced = grid.reduceObservation(pair.observation);
+  const reducedPosition = grid.reduceObservation(pair.observation);
   const [e, n, z] = (['e', 'n', 'z'] as const).map((axis) =>
-    reduced[axis] === null || pair[axis] === null ? null : reduced[axis] - pair[axis],
+    reducedPosition[axis] === null || pair[axis] === null
+      ? null
+      : reducedPosition[axis] - pair[axis],
   );
   const distance = e === null || n === null ? null : Math.hypot(e, n);
   const horizontalSigma = getHorizontalSigma(pair.observation);

@@ -38,20 +38,21 @@ export function isSameSystem(first: CoordinateSystem, second: CoordinateSystem):
  */
 export function replaceSystem(georeference: Georeference, system: CoordinateSystem): Georeference {
   const { site, calibration } = georeference;
-  const replaced = { ...georeference, system: normalizeSystem(system) };
-  if (replaced.grids && !isSameSystem(georeference.system, replaced.system)) {
-    replaced.grids = { geoid: replaced.grids.geoid };
+  const nextGeoreference = { ...georeference, system: normalizeSystem(system) };
+  if (nextGeoreference.grids && !isSameSystem(georeference.system, nextGeoreference.system)) {
+    nextGeoreference.grids = { geoid: nextGeoreference.grids.geoid };
   }
-  if (site && isFarOutsideSystem(replaced.system, site)) {
-    delete replaced.site;
-    delete replaced.siteHeight;
+  if (site && isFarOutsideSystem(nextGeoreference.system, site)) {
+    delete nextGeoreference.site;
+    delete nextGeoreference.siteHeight;
   } else if (site) {
-    replaced.system = locateSystem(replaced.system, site);
+    nextGeoreference.system = locateSystem(nextGeoreference.system, site);
   }
-  const keepsPairs = system.kind === 'local' || isSameSystem(georeference.system, replaced.system);
-  if (!calibration || keepsPairs) return replaced;
+  const keepsPairs =
+    system.kind === 'local' || isSameSystem(georeference.system, nextGeoreference.system);
+  if (!calibration || keepsPairs) return nextGeoreference;
   const pairs = calibration.pairs.map((pair) => ({ ...pair, usesHorizontal: false }));
-  return { ...replaced, calibration: { ...calibration, pairs } };
+  return { ...nextGeoreference, calibration: { ...calibration, pairs } };
 }
 
 /** `georeference` with `calibration` applied. Its first mark counts as an observed point. */
@@ -59,20 +60,23 @@ export function replaceCalibration(
   georeference: Georeference,
   calibration: Calibration,
 ): Georeference {
-  const replaced: Georeference = { ...georeference, calibration };
-  delete replaced.calibrationDraft;
+  const nextGeoreference: Georeference = { ...georeference, calibration };
+  delete nextGeoreference.calibrationDraft;
   if (calibration.pairs.length > 0)
-    return initializeGeoreference(replaced, calibration.pairs[0].observation);
-  delete replaced.calibration;
-  return replaced;
+    return initializeGeoreference(nextGeoreference, calibration.pairs[0].observation);
+  delete nextGeoreference.calibration;
+  return nextGeoreference;
 }
 
 /** Whether `georeference` already has the pairs and models of `edited`. */
-export function isCalibrationApplied(georeference: Georeference, edited: Calibration): boolean {
+export function isCalibrationApplied(
+  georeference: Georeference,
+  editedCalibration: Calibration,
+): boolean {
   // Parsing puts the keys in the order of the schema.
   const serialize = (calibration?: Calibration): string =>
     calibration?.pairs.length ? JSON.stringify(calibrationSchema.parse(calibration)) : '';
-  return serialize(georeference.calibration) === serialize(edited);
+  return serialize(georeference.calibration) === serialize(editedCalibration);
 }
 
 /** `calibration` with `pair` added, or in place of the pair that has its `id`. */
@@ -84,8 +88,10 @@ export function putPair(calibration: Calibration, pair: CalibrationPair): Calibr
 /** Applies one more pair, and leaves any unapplied edits pending. */
 export function addAppliedPair(georeference: Georeference, pair: CalibrationPair): Georeference {
   const { calibration = EMPTY_CALIBRATION, calibrationDraft } = georeference;
-  const added = replaceCalibration(georeference, putPair(calibration, pair));
-  return calibrationDraft ? { ...added, calibrationDraft: putPair(calibrationDraft, pair) } : added;
+  const georeferenceWithPair = replaceCalibration(georeference, putPair(calibration, pair));
+  return calibrationDraft
+    ? { ...georeferenceWithPair, calibrationDraft: putPair(calibrationDraft, pair) }
+    : georeferenceWithPair;
 }
 
 /**

@@ -71,20 +71,20 @@ function* convertLinework(linework: Linework, convertPoint: GridConversion): Job
     }
     lines.push({ ...line, vertices });
   }
-  const converted = { ...linework, lines };
+  const convertedLinework = { ...linework, lines };
   if (linework.texts) {
     const job = mapInSlices(linework.texts, (text) => convertText(text, convertPoint));
     const texts = yield* scaleProgress(job, 1, 1);
     if (!texts.every((text) => text !== null)) return null;
-    converted.texts = texts;
+    convertedLinework.texts = texts;
   }
   if (linework.instances) {
     const job = mapInSlices(linework.instances, (item) => convertInstance(item, convertPoint));
     const instances = yield* scaleProgress(job, 1, 1);
     if (!instances.every((instance) => instance !== null)) return null;
-    converted.instances = instances;
+    convertedLinework.instances = instances;
   }
-  return converted;
+  return convertedLinework;
 }
 
 function* convertSurface(surface: Surface, convertPoint: GridConversion): Job<Surface | null> {

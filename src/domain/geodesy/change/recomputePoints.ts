@@ -36,16 +36,18 @@ export function* recomputePoints(
     const point = points[index];
     if (!point.observation) continue;
     if (++result.observedCount % CONVERSION_BATCH_SIZE === 0) yield index / points.length;
-    const updated = { ...point, ...grid.reduceObservation(point.observation) };
-    if (point.levelOrigin) updated.z = point.z;
-    if (updated.e === point.e && updated.n === point.n && updated.z === point.z) continue;
-    result.points.push(updated);
+    const updatedPoint = { ...point, ...grid.reduceObservation(point.observation) };
+    if (point.levelOrigin) updatedPoint.z = point.z;
+    if (updatedPoint.e === point.e && updatedPoint.n === point.n && updatedPoint.z === point.z)
+      continue;
+    result.points.push(updatedPoint);
 
-    if (isPlotted(point) && isPlotted(updated)) {
-      result.maxDistance = Math.max(result.maxDistance, computeDistance(point, updated));
-    } else if (isPlotted(updated)) result.gainedPositionCount++;
+    if (isPlotted(point) && isPlotted(updatedPoint)) {
+      result.maxDistance = Math.max(result.maxDistance, computeDistance(point, updatedPoint));
+    } else if (isPlotted(updatedPoint)) result.gainedPositionCount++;
     else if (isPlotted(point)) result.lostPositionCount++;
-    const elevationChange = updated.z === null || point.z === null ? 0 : updated.z - point.z;
+    const elevationChange =
+      updatedPoint.z === null || point.z === null ? 0 : updatedPoint.z - point.z;
     if (Math.abs(elevationChange) > Math.abs(result.maxElevationChange)) {
       result.maxElevationChange = elevationChange;
     }

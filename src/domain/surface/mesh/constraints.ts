@@ -33,20 +33,20 @@ export class MeshConstraints {
    * those edges. An earlier fixed edge that the segment crosses is replaced.
    */
   insertSegment(first: number, last: number): VertexPair[] {
-    const inserted: VertexPair[] = [];
-    const pending: VertexPair[] = first === last ? [] : [[first, last]];
-    for (let segment = pending.pop(); segment; segment = pending.pop()) {
+    const insertedEdges: VertexPair[] = [];
+    const pendingSegments: VertexPair[] = first === last ? [] : [[first, last]];
+    for (let segment = pendingSegments.pop(); segment; segment = pendingSegments.pop()) {
       const [start, end] = segment;
       const obstacle = this.findObstacle(start, end);
       if (typeof obstacle === 'number') {
-        pending.push([obstacle, end], [start, obstacle]);
+        pendingSegments.push([obstacle, end], [start, obstacle]);
         continue;
       }
       this.fixedKeys.add(this.getKey(start, end));
       this.restoreDelaunay(this.removeCrossings(start, end, obstacle));
-      inserted.push(segment);
+      insertedEdges.push(segment);
     }
-    return inserted;
+    return insertedEdges;
   }
 
   /** The half-edge from `start` to `end`, or -1. */
@@ -100,10 +100,10 @@ export class MeshConstraints {
         crossedEdge = getNextEdge(edge);
       }
     }
-    const crossed: VertexPair[] = [];
+    const crossedEdges: VertexPair[] = [];
     while (crossedEdge >= 0) {
       const twin = twins[crossedEdge];
-      crossed.push([starts[crossedEdge], starts[twin]]);
+      crossedEdges.push([starts[crossedEdge], starts[twin]]);
       const opposite = starts[getPreviousEdge(twin)];
       if (opposite === end) break;
       if (this.isOnSegment(start, end, opposite)) return opposite;
@@ -112,7 +112,7 @@ export class MeshConstraints {
           ? getNextEdge(twin)
           : getPreviousEdge(twin);
     }
-    return crossed;
+    return crossedEdges;
   }
 
   /** The vertices to the left and right of `edge`. */
@@ -142,7 +142,7 @@ export class MeshConstraints {
 
   /** Returns the edges of the triangles that changed. */
   private removeCrossings(start: number, end: number, queue: VertexPair[]): VertexPair[] {
-    const changed: VertexPair[] = [];
+    const changedEdges: VertexPair[] = [];
     for (let index = 0; index < queue.length; index++) {
       const edge = this.findEdge(...queue[index]);
       const diagonal = this.getOppositeVertices(edge);
@@ -151,10 +151,10 @@ export class MeshConstraints {
         queue.push(queue[index]);
         continue;
       }
-      changed.push(diagonal, ...this.flipDiagonal(edge));
+      changedEdges.push(diagonal, ...this.flipDiagonal(edge));
       if (this.areOnOppositeSides(start, end, diagonal)) queue.push(diagonal);
     }
-    return changed;
+    return changedEdges;
   }
 
   private restoreDelaunay(stack: VertexPair[]): void {

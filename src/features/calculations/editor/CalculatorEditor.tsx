@@ -86,7 +86,10 @@ export function CalculatorEditor(options: EditorOptions): ReactElement {
   };
   const applySuggestion = ({ edits }: Suggestion): void =>
     editor.applyDraft(
-      edits.reduce((edited, edit) => applyDraftEdit(definition.fields, edited, edit), draft),
+      edits.reduce(
+        (editedDraft, edit) => applyDraftEdit(definition.fields, editedDraft, edit),
+        draft,
+      ),
       t('Change applied'),
     );
 

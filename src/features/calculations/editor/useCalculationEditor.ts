@@ -105,7 +105,7 @@ export function useCalculationEditor(options: EditorOptions): CalculationEditor 
     Keyboard.dismiss();
     dismissDraftUndoToast();
     const typedDraft = form.getValues().draft;
-    const computed = await runWithProgress(t('Calculating'), (jobOptions) =>
+    const computation = await runWithProgress(t('Calculating'), (jobOptions) =>
       computeDraft(
         store,
         { id: calculationId, projectId: project.id, draft: typedDraft },
@@ -118,8 +118,8 @@ export function useCalculationEditor(options: EditorOptions): CalculationEditor 
         isFirst: true,
       }),
     );
-    if (!computed) return;
-    const { draft, outcome } = computed;
+    if (!computation) return;
+    const { draft, outcome } = computation;
     if (!outcome.ok) {
       const errors = outcome.errors.map(({ path, message }) => ({
         path,

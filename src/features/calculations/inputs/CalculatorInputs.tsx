@@ -82,12 +82,12 @@ export function CalculatorInputs({ definition, editor }: CalculatorInputsProps):
   );
 
   const changeFormat = (change: Partial<EntryFormat>): void => {
-    const converted = convertDraft(fields, draft, { ...draft.format, ...change });
-    if (converted.blockingText === null) form.updateDraft(() => converted.draft);
+    const conversion = convertDraft(fields, draft, { ...draft.format, ...change });
+    if (conversion.blockingText === null) form.updateDraft(() => conversion.draft);
     else
       showErrorToast(
         t('Correct or clear {blockingText} first: it cannot be converted.', {
-          blockingText: converted.blockingText,
+          blockingText: conversion.blockingText,
         }),
       );
   };

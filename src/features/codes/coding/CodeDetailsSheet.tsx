@@ -49,10 +49,13 @@ export function CodeDetailsSheet({ coding, entry, onClose }: CodeDetailsSheetPro
     if (fieldCode.kind === 'tree' && lengths[1] !== null) lengths[0] ??= 0;
     const dimensions = lengths.flatMap((length) => (length === null ? [] : length / metresPerUnit));
     coding.setCode(replaceDimensions(coding.code ?? '', entry, dimensions));
-    const trimmed = Array.from(attributes, ([name, value]): PointAttribute => [name, value.trim()]);
+    const trimmedAttributes = Array.from(attributes, ([name, value]): PointAttribute => [
+      name,
+      value.trim(),
+    ]);
     coding.setAttributes(
       stringName,
-      trimmed.filter(([, value]) => value),
+      trimmedAttributes.filter(([, value]) => value),
     );
     onClose();
   });

@@ -70,10 +70,13 @@ export function CodeSheet({ library, fieldCode, onClose }: CodeSheetProps): Reac
     initialValues: getCodeFormValues(fieldCode),
     validate: (values) => validateCodeForm(values, library, fieldCode.code),
     onSubmit: async (values) => {
-      const edited = parseCodeForm(values);
-      const undoMessage = t('{name} saved', { name: edited.code });
+      const editedCode = parseCodeForm(values);
+      const undoMessage = t('{name} saved', { name: editedCode.code });
       if (
-        await writeLibrary((current) => replaceCode(current, fieldCode.code, edited), undoMessage)
+        await writeLibrary(
+          (current) => replaceCode(current, fieldCode.code, editedCode),
+          undoMessage,
+        )
       )
         onClose();
     },

@@ -69,7 +69,7 @@ export function LibraryMenu({ library }: { library: CodeLibrary }): ReactElement
     label: name,
     onPress: () =>
       readCodeLibrary(store, id).then(
-        (added) => setLibraryImport({ sourceName: name, added, warnings: [] }),
+        (addedLibrary) => setLibraryImport({ sourceName: name, added: addedLibrary, warnings: [] }),
         (error) => showErrorToast(describeReadError(error)),
       ),
   }));

@@ -72,16 +72,16 @@ export function ReorderSheet({
   const startIndex = Math.max(0, index - SKETCH_REACH);
 
   function moveNode(step: number): void {
-    const moved = [...nodes];
-    moved.splice(index + step, 0, ...moved.splice(index, 1));
+    const reorderedNodes = [...nodes];
+    reorderedNodes.splice(index + step, 0, ...reorderedNodes.splice(index, 1));
     setSelectedNode(nodes[index]);
-    setNodes(moved);
+    setNodes(reorderedNodes);
   }
   async function sortNodes(): Promise<void> {
-    const sorted = await runWithProgress(t('Sorting'), (options) =>
+    const sortedNodes = await runWithProgress(t('Sorting'), (options) =>
       runJob(sortAlongLine(nodes, path.isClosed), options),
     );
-    if (sorted) setNodes(sorted);
+    if (sortedNodes) setNodes(sortedNodes);
   }
   function saveOrder(): void {
     onClose();

@@ -31,12 +31,13 @@ export function ConverterScreen(): ReactElement {
   const position = coordinates && getInputPosition(coordinates);
   const system = position ? locateSystem(georeference.system, position) : georeference.system;
   const grid = useProjectGrid({ ...georeference, system });
-  const converted = coordinates && grid && convertCoordinates(coordinates, elevation, grid);
-  const canStore = Boolean(converted?.position ?? converted?.gridPoint);
+  const convertedCoordinates =
+    coordinates && grid && convertCoordinates(coordinates, elevation, grid);
+  const canStore = Boolean(convertedCoordinates?.position ?? convertedCoordinates?.gridPoint);
 
   const result =
-    converted && grid ? (
-      <ConverterResult converted={converted} inputKind={input.kind} grid={grid} />
+    convertedCoordinates && grid ? (
+      <ConverterResult converted={convertedCoordinates} inputKind={input.kind} grid={grid} />
     ) : (
       <Text color="mutedText">
         {t('The other coordinates, the convergence and the combined factor appear as you type.')}

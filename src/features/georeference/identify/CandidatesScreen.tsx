@@ -67,10 +67,13 @@ export function CandidatesScreen({
   const review = useChangeReview();
   const goBack = useGoBack();
   const { candidates } = identification;
-  const [selected, setSelected] = useState(candidates.find(({ isMatch }) => isMatch) ?? null);
+  const [selectedCandidate, setSelectedCandidate] = useState(
+    candidates.find(({ isMatch }) => isMatch) ?? null,
+  );
   const [calibrationAnswer, setCalibrationAnswer] = useState<boolean | null>(null);
   const [markName, setMarkName] = useState('');
-  const isWorthwhile = selected !== null && isCalibrationRecommended(selected, observation);
+  const isWorthwhile =
+    selectedCandidate !== null && isCalibrationRecommended(selectedCandidate, observation);
   const shouldCalibrate = calibrationAnswer ?? isWorthwhile;
   const nameError = points?.findByName(markName) ? t('Another point has this name') : null;
 
@@ -93,26 +96,29 @@ export function CandidatesScreen({
         label={shouldCalibrate ? t('Use and calibrate') : t('Use this system')}
         variant="primary"
         isExpanded
-        disabledReason={selected ? nameError : t('Choose a system from the list')}
-        onPress={() => selected && applyCandidate(selected)}
+        disabledReason={selectedCandidate ? nameError : t('Choose a system from the list')}
+        onPress={() => selectedCandidate && applyCandidate(selectedCandidate)}
       />
     </>
   );
   return (
     <Screen title={t('Identify the grid')} subtitle={projectName} actions={actions}>
-      {selected && (
+      {selectedCandidate && (
         <Readout
           values={[
             {
-              label: t('EPSG:{epsgCode}', { epsgCode: selected.entry.epsgCode }),
-              value: selected.entry.name,
+              label: t('EPSG:{epsgCode}', { epsgCode: selectedCandidate.entry.epsgCode }),
+              value: selectedCandidate.entry.name,
             },
-            { label: t('From your position'), value: formatDistance(selected.distance, format) },
+            {
+              label: t('From your position'),
+              value: formatDistance(selectedCandidate.distance, format),
+            },
           ]}
         />
       )}
       <MatchStatusNotice {...identification} />
-      {selected && (
+      {selectedCandidate && (
         <Column>
           <Toggle
             label={t('Calibrate on this mark')}
@@ -143,8 +149,8 @@ export function CandidatesScreen({
             <CandidateRow
               key={`${candidate.entry.epsgCode} ${candidate.metresPerUnit} ${candidate.axisOrder}`}
               candidate={candidate}
-              isSelected={candidate === selected}
-              onPress={() => setSelected(candidate)}
+              isSelected={candidate === selectedCandidate}
+              onPress={() => setSelectedCandidate(candidate)}
             />
           ))}
         </Column>

@@ -80,7 +80,7 @@ export async function downloadArea(
 
   async function fetchWithRetries(url: string): ReturnType<typeof fetchTile> {
     for (let attemptCount = 1; ; attemptCount++) {
-      for (let awaited; awaited !== backoff;) await (awaited = backoff);
+      for (let awaitedBackoff; awaitedBackoff !== backoff;) await (awaitedBackoff = backoff);
       if (signal.aborted) throw new JobCancelledError();
       try {
         return await fetchTile({ url, kind: area.source.kind, requestTile, signal, idleTimeoutMs });

@@ -61,7 +61,7 @@ export function layoutMap(scene: MapScene, options: MapLayoutOptions): MapLayout
   );
   const drawnPoints = points.concat(samples);
   const figures = drawFigures(scene, context);
-  const selected = drawHighlight(highlight, context);
+  const highlightGraphics = drawHighlight(highlight, context);
 
   const contourLabels = figures.labels.filter(({ target }) => target.type === 'contour');
   const topLabels = drawLabels(
@@ -74,7 +74,7 @@ export function layoutMap(scene: MapScene, options: MapLayoutOptions): MapLayout
     scene,
     context,
   );
-  const selectedLabels = drawLabels(selected.labels, grid);
+  const selectedLabels = drawLabels(highlightGraphics.labels, grid);
   // After every symbol has reserved its space, so that no grid label covers one.
   const gridGraphics = scene.visibleNames.has('grid') ? [drawGrid(context, view)] : [];
   const labels = drawLabels(
@@ -89,13 +89,13 @@ export function layoutMap(scene: MapScene, options: MapLayoutOptions): MapLayout
 
   const graphics = mergeGraphics(
     { paths: gridGraphics.map(({ lines }) => lines) },
-    { paths: [...figures.linePaths, ...selected.linePaths], texts: figures.texts },
+    { paths: [...figures.linePaths, ...highlightGraphics.linePaths], texts: figures.texts },
     ...gridGraphics.map((gridGraphic) => gridGraphic.labels),
     labels,
     selectedLabels,
     { paths: [...figures.markerPaths, ...dots.paths] },
     topLabels,
-    { paths: selected.markerPaths },
+    { paths: highlightGraphics.markerPaths },
   );
   return {
     drawing: { ...area, ...graphics },

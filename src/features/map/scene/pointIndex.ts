@@ -79,14 +79,14 @@ export function updatePointIndex(index: PointIndex, points: readonly SurveyPoint
   const changeCount = index.changeCount + previousEnd + end - 2 * prefixLength;
   if (changeCount > MAX_CHANGE_COUNT) return buildPointIndex(points);
 
-  const removed = previous.slice(prefixLength, previousEnd);
+  const removedPoints = previous.slice(prefixLength, previousEnd);
   return {
     points,
     roots: index.roots,
     unindexedPoints: index.unindexedPoints
-      .filter((point) => !removed.includes(point))
+      .filter((point) => !removedPoints.includes(point))
       .concat(points.slice(prefixLength, end).filter(isPlotted)),
-    removedPoints: new Set([...index.removedPoints, ...removed]),
+    removedPoints: new Set([...index.removedPoints, ...removedPoints]),
     changeCount,
   };
 }

@@ -45,8 +45,12 @@ export class MappedText {
       output += this.text.slice(offset, match.index) + text;
       offset = match.index + match[0].length;
       if (text.length === match[0].length && text === match[0].toLowerCase()) continue;
-      const replaced = { start: match.index, end: offset };
-      edits.push({ start: output.length - text.length, end: output.length, replaced });
+      const replacedRange = { start: match.index, end: offset };
+      edits.push({
+        start: output.length - text.length,
+        end: output.length,
+        replaced: replacedRange,
+      });
     }
     this.text = output + this.text.slice(offset);
     if (edits.length > 0) this.passes.unshift(edits);

@@ -128,16 +128,16 @@ function collectElements(
   { introduction, tokens }: CallContext,
 ): { elements: CurveElements; unusedTokens: string[] } {
   const own = readCurveElements(clauseText);
-  const introduced = readCurveElements(introduction).elements;
+  const introductionElements = readCurveElements(introduction).elements;
   // An unlabelled length in the introduction belongs to the description of the corner.
-  if (!/\b(?:arc|length)\b(?! of an? )/.test(introduction)) delete introduced.arc;
-  const elements = { ...introduced, ...own.elements };
+  if (!/\b(?:arc|length)\b(?! of an? )/.test(introduction)) delete introductionElements.arc;
+  const elements = { ...introductionElements, ...own.elements };
   if (elements.chord)
     elements.chordBearing ??= own.otherTokens.find((token) => token.startsWith('B'));
   const getValue = (token: string | undefined): string | undefined =>
     token && tokens.getFigure(token).value;
   const values = new Set(Object.values(elements).map(getValue));
-  const candidates = [...own.otherTokens, ...Object.values(introduced)];
+  const candidates = [...own.otherTokens, ...Object.values(introductionElements)];
   return { elements, unusedTokens: candidates.filter((token) => !values.has(getValue(token))) };
 }
 
