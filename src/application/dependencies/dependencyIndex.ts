@@ -202,17 +202,21 @@ export class DependencyIndex {
   }
 
   private removeNodes(entries: readonly DependencyEntry[]): void {
+    const nodes = entries.flatMap(({ id }) => this.nodes.get(id) ?? []);
     const sourceIds = new Set<string>();
-    for (const node of entries.flatMap(({ id }) => this.nodes.get(id) ?? [])) {
+    for (const node of nodes) {
       this.nodes.delete(node.id);
       this.queryNodes.delete(node);
       this.changedNodes.delete(node);
       for (const sourceId of node.sourceIds) sourceIds.add(sourceId);
     }
     for (const sourceId of sourceIds) {
+      const readers = this.listReaders(sourceId);
+      // An entry that changes repeatedly is the last reader, and a control point can have thousands.
+      const isLast = nodes.length === 1 && readers.at(-1) === nodes[0];
       this.readersBySourceId.set(
         sourceId,
-        this.listReaders(sourceId).filter(({ id }) => this.nodes.has(id)),
+        isLast ? readers.slice(0, -1) : readers.filter(({ id }) => this.nodes.has(id)),
       );
     }
   }

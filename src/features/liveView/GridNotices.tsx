@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { t } from '@/core/message';
 import { type Accuracy, isLimitedByTransformation } from '@/domain/geodesy/coordinateAccuracy';
@@ -21,7 +21,11 @@ export function describeGridFault({ name, reason }: GridFault): string {
     : t('{name} is damaged', { name });
 }
 
-function CoordinateSystemButton({ label }: { label: string }): ReactElement {
+const CoordinateSystemButton = memo(function CoordinateSystemButton({
+  label,
+}: {
+  label: string;
+}): ReactElement {
   const { id } = useCurrentProject();
   return (
     <Button
@@ -29,7 +33,7 @@ function CoordinateSystemButton({ label }: { label: string }): ReactElement {
       onPress={() => router.navigate(getProjectRoute(id, 'coordinate-system'))}
     />
   );
-}
+});
 
 /** Says which of the project's grid files gives no value for the current fix. */
 export function GridFaultNotice(): ReactElement | null {

@@ -14,8 +14,27 @@ const MAX_ITERATION_COUNT = 10;
 interface GridSampler {
   /** Interpolates bilinearly into `values`. False outside the grid, or beside a node with no value. */
   sampleAt(latitude: number, longitude: number): boolean;
-  /** One for each band. */
-  values: number[];
+  /** `second` stays 0 for a geoid. */
+  values: { first: number; second: number };
+}
+
+/** One band within one cell. `x` and `y` run from 0 to 1, eastwards and northwards. */
+type BilinearPatch = (x: number, y: number) => number;
+
+const ZERO_PATCH: BilinearPatch = () => 0;
+
+function readPatch(
+  { readNode, columnCount }: Subgrid,
+  bandIndex: number,
+  columnIndex: number,
+  rowIndex: number,
+): BilinearPatch {
+  const eastIndex = (columnIndex + 1) % columnCount;
+  const southWest = readNode(bandIndex, columnIndex, rowIndex);
+  const eastSlope = readNode(bandIndex, eastIndex, rowIndex) - southWest;
+  const northSlope = readNode(bandIndex, columnIndex, rowIndex + 1) - southWest;
+  const twist = readNode(bandIndex, eastIndex, rowIndex + 1) - southWest - eastSlope - northSlope;
+  return (x, y) => southWest + eastSlope * x + (northSlope + twist * x) * y;
 }
 
 /** Uses the finest subgrid that holds a position, and reads the nodes again only in another cell. */
@@ -28,33 +47,11 @@ function createGridSampler({ kind, subgrids }: GridFile): GridSampler {
     maxColumn: subgrid.columnCount - (isGlobalSubgrid(subgrid) ? 0 : 1),
     maxRow: subgrid.rowCount - 1,
   }));
-  const values = kind === 'shift' ? [0, 0] : [0];
-  const corners = values.map(() => ({ southWest: 0, southEast: 0, northWest: 0, northEast: 0 }));
+  const values = { first: 0, second: 0 };
+  let firstPatch = ZERO_PATCH;
+  let secondPatch = ZERO_PATCH;
   let cellSubgrid: Subgrid | null = null;
   let cellIndex = -1;
-
-  function readCell(subgrid: Subgrid, columnIndex: number, rowIndex: number): void {
-    const eastIndex = (columnIndex + 1) % subgrid.columnCount;
-    cellSubgrid = null;
-    for (let bandIndex = 0; bandIndex < corners.length; bandIndex++) {
-      const corner = corners[bandIndex];
-      corner.southWest = subgrid.readNode(bandIndex, columnIndex, rowIndex);
-      corner.southEast = subgrid.readNode(bandIndex, eastIndex, rowIndex);
-      corner.northWest = subgrid.readNode(bandIndex, columnIndex, rowIndex + 1);
-      corner.northEast = subgrid.readNode(bandIndex, eastIndex, rowIndex + 1);
-    }
-    cellSubgrid = subgrid;
-    cellIndex = rowIndex * subgrid.columnCount + columnIndex;
-  }
-
-  function interpolateCell(x: number, y: number): boolean {
-    for (let bandIndex = 0; bandIndex < corners.length; bandIndex++) {
-      const { southWest, southEast, northWest, northEast } = corners[bandIndex];
-      const south = southWest + (southEast - southWest) * x;
-      values[bandIndex] = south + (northWest + (northEast - northWest) * x - south) * y;
-    }
-    return Number.isFinite(values[0] + values[values.length - 1]);
-  }
 
   function sampleAt(latitude: number, longitude: number): boolean {
     for (let index = 0; index < lattices.length; index++) {
@@ -69,10 +66,19 @@ function createGridSampler({ kind, subgrids }: GridFile): GridSampler {
       // Truncation also takes a position just outside the south or west edge into the first cell.
       const columnIndex = column < maxColumn ? column | 0 : maxColumn - 1;
       const rowIndex = row < maxRow ? row | 0 : maxRow - 1;
-      if (lattice !== cellSubgrid || rowIndex * lattice.columnCount + columnIndex !== cellIndex) {
-        readCell(lattice, columnIndex, rowIndex);
+      const nodeIndex = rowIndex * lattice.columnCount + columnIndex;
+      if (lattice !== cellSubgrid || nodeIndex !== cellIndex) {
+        cellSubgrid = null;
+        firstPatch = readPatch(lattice, 0, columnIndex, rowIndex);
+        if (kind === 'shift') secondPatch = readPatch(lattice, 1, columnIndex, rowIndex);
+        cellSubgrid = lattice;
+        cellIndex = nodeIndex;
       }
-      return interpolateCell(column - columnIndex, row - rowIndex);
+      const x = column - columnIndex;
+      const y = row - rowIndex;
+      values.first = firstPatch(x, y);
+      values.second = secondPatch(x, y);
+      return Number.isFinite(values.first + values.second);
     }
     return false;
   }
@@ -93,16 +99,17 @@ export function createGridShift(file: GridFile): GridShift {
     shiftForward({ latitude, longitude }) {
       if (!sampleAt(latitude, longitude)) return null;
       return {
-        latitude: latitude + values[0] * DEGREES_PER_ARC_SECOND,
-        longitude: longitude + values[1] * DEGREES_PER_ARC_SECOND,
+        latitude: latitude + values.first * DEGREES_PER_ARC_SECOND,
+        longitude: longitude + values.second * DEGREES_PER_ARC_SECOND,
       };
     },
     shiftInverse(position) {
       let { latitude, longitude } = position;
       for (let iteration = 0; iteration < MAX_ITERATION_COUNT; iteration++) {
         if (!sampleAt(latitude, longitude)) return null;
-        const latitudeStep = position.latitude - values[0] * DEGREES_PER_ARC_SECOND - latitude;
-        const longitudeStep = position.longitude - values[1] * DEGREES_PER_ARC_SECOND - longitude;
+        const latitudeStep = position.latitude - values.first * DEGREES_PER_ARC_SECOND - latitude;
+        const longitudeStep =
+          position.longitude - values.second * DEGREES_PER_ARC_SECOND - longitude;
         latitude += latitudeStep;
         longitude += longitudeStep;
         const squaredStep = latitudeStep * latitudeStep + longitudeStep * longitudeStep;
@@ -117,6 +124,6 @@ export function createGridShift(file: GridFile): GridShift {
 export function createGridGeoid(file: GridFile): Geoid {
   const { sampleAt, values } = createGridSampler(file);
   return {
-    getHeight: ({ latitude, longitude }) => (sampleAt(latitude, longitude) ? values[0] : NaN),
+    getHeight: ({ latitude, longitude }) => (sampleAt(latitude, longitude) ? values.first : NaN),
   };
 }
