@@ -1,6 +1,6 @@
 /**
  * Long work written as a generator that yields its progress, from 0 to 1, every few milliseconds.
- * The same code then runs to completion in one call or in slices that keep the interface live.
+ * The same code then runs to completion in one call or in slices that do not block the UI thread.
  */
 export type Job<Result> = Generator<number, Result, void>;
 

@@ -27,7 +27,7 @@ export interface LocationListener {
 export interface LocationSource {
   /** What `altitude` is measured from when the device's own receiver supplies it. */
   heightReference: 'ellipsoid' | 'seaLevel';
-  /** How long a reading stays current after receipt; null for a source that reports only changes. */
+  /** How long a sample stays current after receipt; null for a source that reports only changes. */
   maxFixAgeMs: number | null;
   /** True when the readings are not measurements. Screens that show a position then say so. */
   isSimulated: boolean;

@@ -104,7 +104,8 @@ test('legs are converted, reordered, deleted and restored', async ({ page }) => 
     ['45.3', '134,164'],
     ['90', '20'],
   ]);
-  await clickButton(page, '134.164');
+  await page.getByRole('checkbox', { name: /^134\.164/ }).click();
+  await clickButton(page, 'Paste 2 rows');
   await selectOption(page, 'Decimal');
   await selectMenuItem(page, 'Actions for Leg 1', 'Move down');
   await expect(getField(page, 'Leg 2 Bearing')).toHaveValue('45.5');

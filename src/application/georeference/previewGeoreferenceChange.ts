@@ -33,7 +33,7 @@ import type { ProjectReader } from '../projectReader';
 import { readProject, readRecords } from '../readRecords';
 import { applyGeoreferenceEdit, type EditResult, type GeoreferenceEdit } from './georeferenceEdit';
 
-/** Settings of a grid or a plan that the project may adopt with it. */
+/** Settings of a grid or a plan that can be applied to the project with it. */
 export interface SuggestedUnits {
   lengthUnit?: LengthUnit | null;
   axisOrder?: AxisOrder | null;

@@ -1,6 +1,6 @@
 import { loadCatalogue } from '@/domain/geodesy/catalogue/catalogue';
 import { isSameSystem } from '@/domain/geodesy/change/editGeoreference';
-import { isWkt } from '@/domain/geodesy/definitionFaults';
+import { isWkt } from '@/domain/geodesy/definitionErrors';
 import { loadEpsgSystem } from '@/domain/geodesy/loadEpsgSystem';
 import { listEquivalentSystems, parseDefinition } from '@/domain/geodesy/parseDefinition';
 import { parseUtmZone } from '@/domain/geodesy/utmZone';

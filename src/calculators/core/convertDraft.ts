@@ -17,7 +17,7 @@ function isAffected(kind: Field['kind'], from: EntryFormat, to: EntryFormat): bo
 /**
  * Rewrites a draft's texts so that they keep their values in `format`. Text that cannot be read is
  * kept. If the new format would read such a text, as decimal degrees read the invalid DMS `10.75`,
- * it is returned as `blockingText`, because converting would give it a value that nobody chose.
+ * it is returned as `blockingText`, because converting would change its meaning.
  */
 export function convertDraft(
   fields: Fields,

@@ -6,7 +6,7 @@ import { computeBearing, ORIGIN } from '@/domain/geometry/plane';
 import { type Closure, computePrecision, isClosureAccepted } from '@/domain/traverse/closure';
 import type { Check, ReportValue } from '@/model/report';
 
-/** In degrees. A larger misclosure is a blunder, which a count of seconds would disguise. */
+/** In degrees. A larger misclosure is a blunder, and is formatted as an angle, not in seconds. */
 const MAX_SMALL_ANGLE = 5 / 60;
 
 export function buildClosureHeadline(closure: Closure): ReportValue[] {

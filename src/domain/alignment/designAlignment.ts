@@ -61,12 +61,12 @@ function locateProfile(rows: PviInput[], alignment: Alignment): Outcome<Pvi[]> {
     z: row.level,
     curve: createProfileCurve(row),
   }));
-  const fault = findProfileError(profile);
-  if (fault) {
-    const isCurveFault = fault.code === 'curveAtEnd' || fault.code === 'curvesOverlap';
-    const curveKey = rows[fault.index].radius ? 'radius' : 'length';
-    const path = ['profile', fault.index, isCurveFault ? curveKey : 'chainage'];
-    return createFailure(fault.code, path, fault.message);
+  const error = findProfileError(profile);
+  if (error) {
+    const isCurveError = error.code === 'curveAtEnd' || error.code === 'curvesOverlap';
+    const curveKey = rows[error.index].radius ? 'radius' : 'length';
+    const path = ['profile', error.index, isCurveError ? curveKey : 'chainage'];
+    return createFailure(error.code, path, error.message);
   }
   const changes = listGradeChanges(profile);
   const ends = [0, computeAlignmentLength(alignment)];

@@ -83,7 +83,7 @@ export function computeTransformationAccuracy(
   };
 }
 
-/** Metres. No remedy is worth offering for a smaller loss. */
+/** Metres. A smaller loss of accuracy gets no suggested remedy. */
 const MIN_SIGNIFICANT_ACCURACY = 0.2;
 
 /** Whether the transformation, and not the receiver, is what limits the accuracy of coordinates. */

@@ -148,7 +148,7 @@ export function createProjectGrid(
       return file ? file.datumName || file.name : 'EGM96';
     },
     gridFiles,
-    listGridFaults: grids.listFaults,
+    listGridErrors: grids.listErrors,
     needsCalibration,
     isCalibrated: horizontal !== null,
     calibrationFit,

@@ -5,7 +5,7 @@ import type { DatumShift, GeographicArea, ProjectedSystem } from '@/model/georef
 import { computeDistance } from '../geometry/plane';
 import { type Catalogue, loadCatalogue, padShiftParameters } from './catalogue/catalogue';
 import { compareDatumShifts } from './datumShift';
-import { findDefinitionError, hasReliableWktMethod, isWkt } from './definitionFaults';
+import { findDefinitionError, hasReliableWktMethod, isWkt } from './definitionErrors';
 import { interpolateArea } from './geographicArea';
 import type { ParsedProjection, ProjectionFactory } from './projection';
 
@@ -148,8 +148,8 @@ export async function parseDefinition(text: string): Promise<Outcome<ProjectedSy
   let parsedProjection: ParsedProjection;
   try {
     parsedProjection = parseProjection(definition);
-    const fault = findDefinitionError(definition, parsedProjection);
-    if (fault) return createFailure('definition', [], fault);
+    const definitionError = findDefinitionError(definition, parsedProjection);
+    if (definitionError) return createFailure('definition', [], definitionError);
   } catch {
     const message = msg(
       'This definition cannot be read, or its projection is not supported. It should start with +proj=, PROJCS or PROJCRS.',

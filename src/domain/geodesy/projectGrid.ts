@@ -4,7 +4,7 @@ import type { GnssObservation, HeightReference } from '@/model/observation';
 
 import type { CalibrationFit } from './calibration/fitCalibration';
 import { type Accuracy, type ReportedAccuracy } from './coordinateAccuracy';
-import type { GridFault } from './grids/appliedGrids';
+import type { AppliedGridError } from './grids/appliedGrids';
 
 /** Decimal degrees, on the datum of the project's GNSS positions. */
 export interface GeographicPosition {
@@ -33,7 +33,7 @@ export interface ProjectGrid {
   /** The grid files in use. */
   gridFiles: NonNullable<Georeference['grids']>;
   /** Why a grid file gives no value at `position`, or anywhere when that is omitted. */
-  listGridFaults(position?: GeographicPosition): GridFault[];
+  listGridErrors(position?: GeographicPosition): AppliedGridError[];
   /**
    * GNSS positions have no grid coordinates until the site is calibrated: the grid is local, or no
    * datum shift is known for it.

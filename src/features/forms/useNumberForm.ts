@@ -78,10 +78,10 @@ export function useNumberForm<const Rules extends Record<string, NumberRule>>(
     onSubmit: async (texts) => onSubmit?.(parseTexts(texts).values),
   });
 
-  const parsed = parseTexts(formik.values);
+  const parsedTexts = parseTexts(formik.values);
 
   return {
-    values: parsed.values,
+    values: parsedTexts.values,
     getFieldProps: (key) => ({
       kind: rules[key].kind,
       sign: rules[key].sign,
@@ -96,8 +96,10 @@ export function useNumberForm<const Rules extends Record<string, NumberRule>>(
     isBlank: (key) => formik.values[key].trim() === '',
     fillFields: (values) => formik.resetForm({ values: formatTexts((key) => values[key]) }),
     validateFields(keys) {
-      const invalidKeys = keys.filter((key) => key in parsed.errors);
-      formik.setErrors(Object.fromEntries(invalidKeys.map((key) => [key, parsed.errors[key]])));
+      const invalidKeys = keys.filter((key) => key in parsedTexts.errors);
+      formik.setErrors(
+        Object.fromEntries(invalidKeys.map((key) => [key, parsedTexts.errors[key]])),
+      );
       return invalidKeys.length === 0;
     },
     submitForm: formik.submitForm,

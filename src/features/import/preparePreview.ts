@@ -25,7 +25,7 @@ export interface PreviewRequest {
 export interface Preview {
   request: PreviewRequest;
   reading: FileReadResult;
-  /** Null when the reading failed or has garbled text. */
+  /** Null when the read failed or the file has undecodable text. */
   plan: ImportPlan | null;
   sketch: Sketch | null;
 }

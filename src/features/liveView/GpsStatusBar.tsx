@@ -20,7 +20,7 @@ import {
   OffGridNotice,
   StaleCalibrationNotice,
 } from './GpsNotices';
-import { GridFaultNotice } from './GridNotices';
+import { GridErrorNotice } from './GridNotices';
 
 /** The top of capture and stakeout: the state of the fix, the pole height, and what needs attention. */
 export function GpsStatusBar(): ReactElement {
@@ -52,7 +52,7 @@ export function GpsStatusBar(): ReactElement {
       <StaleCalibrationNotice />
       <FarZoneNotice />
       <OffGridNotice />
-      <GridFaultNotice />
+      <GridErrorNotice />
 
       {isEditing && <GpsSettingsSheet onClose={() => setIsEditing(false)} />}
     </>

@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 
 import { t } from '@/core/message';
 import { type Accuracy, isLimitedByTransformation } from '@/domain/geodesy/coordinateAccuracy';
-import type { GridFault } from '@/domain/geodesy/grids/appliedGrids';
+import type { AppliedGridError } from '@/domain/geodesy/grids/appliedGrids';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { formatAccuracy } from '@/features/location/formatAccuracy';
@@ -14,7 +14,7 @@ import { Notice } from '@/ui/Notice';
 import { Text } from '@/ui/Text';
 import { MAX_BAR_FONT_SCALE } from '@/ui/theme';
 
-export function describeGridFault({ name, reason }: GridFault): string {
+export function describeGridError({ name, reason }: AppliedGridError): string {
   if (reason === 'outside') return t('Outside {name}', { name });
   return reason === 'missing'
     ? t('{name} is not on this device', { name })
@@ -36,20 +36,20 @@ const CoordinateSystemButton = memo(function CoordinateSystemButton({
 });
 
 /** Says which of the project's grid files gives no value for the current fix. */
-export function GridFaultNotice(): ReactElement | null {
+export function GridErrorNotice(): ReactElement | null {
   const position = useLivePosition();
-  const [fault] =
+  const [error] =
     position?.grid
-      .listGridFaults(position.fix)
+      .listGridErrors(position.fix)
       .filter(({ kind }) => kind === 'shift' || position.heightReference === 'ellipsoid') ?? [];
-  if (!fault) return null;
+  if (!error) return null;
   return (
     <Notice
       status="danger"
-      title={describeGridFault(fault)}
+      title={describeGridError(error)}
       message={t(
         'No {kind, select, shift {E and N} other {elevation}} here. A captured point keeps its raw position until a grid covers it.',
-        { kind: fault.kind },
+        { kind: error.kind },
       )}
     >
       <CoordinateSystemButton label={t('Choose a grid file')} />

@@ -10,7 +10,7 @@ import { NumberField } from '@/ui/NumberField';
 import { Sheet } from '@/ui/Sheet';
 import { Toggle } from '@/ui/Toggle';
 
-import { CalibrationWarning } from './CalibrationCaution';
+import { CalibrationWarning } from './CalibrationWarning';
 import { POLE_HEIGHT_RULE } from './heightOptions';
 import { HeightReferenceList } from './HeightReferenceList';
 import { useCaptureSettingsWriter } from './useCaptureSettingsWriter';

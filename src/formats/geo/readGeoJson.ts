@@ -122,7 +122,7 @@ function* readGeoJson(text: string, options: TableOptions): Job<FileContents> {
   const features = ('features' in root ? toArray(root.features) : [root]).map(toObject);
   const collector = new FeatureCollector('GeoJSON', {
     ...readSystem(root, features),
-    // RFC 7946 says ellipsoidal, but most programs write elevations: only this member settles it.
+    // RFC 7946 says ellipsoidal, but most programs write elevations: only this member specifies which.
     heightReference: parseHeightReference(toText(toObject(root).height_reference)),
   });
   for (const [index, feature] of features.entries()) {

@@ -39,12 +39,12 @@ export function readProfile(
         throw new LandXmlError(msg('{name} has no station and elevation', { name: source.name }));
       return { distance: values[0] - startStation, z: values[1], curve };
     });
-  const fault = findProfileError(profile);
-  if (!fault) return profile;
-  const station = startStation + profile[fault.index].distance;
+  const error = findProfileError(profile);
+  if (!error) return profile;
+  const station = startStation + profile[error.index].distance;
   throw new LandXmlError(
     msg('{message} at {station}', {
-      message: fault.message,
+      message: error.message,
       station: { kind: 'chainage', value: station },
     }),
   );

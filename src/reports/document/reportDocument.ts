@@ -10,7 +10,7 @@ export interface DocumentColumn {
   unit: string;
   /** Text is left-aligned and wraps. Numbers are right-aligned and stay on one line. */
   isText: boolean;
-  /** The second coordinate of a pair, which is never parted from the first. */
+  /** The second coordinate of a pair, which stays in the same table part as the first. */
   isPaired?: boolean;
 }
 

@@ -127,10 +127,10 @@ describe('EPSG systems', () => {
     const georeference = initializeGeoreference({ system: await loadEpsgSystem(21037) }, NAIROBI);
     expect(georeference.system.datumShiftId).toBe('EPSG:1284');
     const grid = await loadProjectGrid(georeference);
-    const [inside, outsidePosition] = [-4.7199, -4.7201].map((latitude) =>
+    const [insidePosition, outsidePosition] = [-4.7199, -4.7201].map((latitude) =>
       grid.convertToGrid({ latitude, longitude: 39 }),
     );
-    expectNear(outsidePosition, { e: inside.e, n: inside.n - 22.107 }, 0.01);
+    expectNear(outsidePosition, { e: insidePosition.e, n: insidePosition.n - 22.107 }, 0.01);
   });
 
   test('an unknown datum shift is never taken as zero', async () => {

@@ -124,7 +124,7 @@ test.each([
       z: null,
       observation: FIX,
     });
-    expect((await loadGrid()).listGridFaults()).toMatchObject([
+    expect((await loadGrid()).listGridErrors()).toMatchObject([
       { name: 'OSTN15', reason },
       { name: 'OSGM15', reason },
     ]);
@@ -137,7 +137,7 @@ test('a position outside the grids has no coordinates', async () => {
   await addBothFiles();
   const [grid, fix] = [await loadGrid(), { ...FIX, latitude: 53 }];
   expect(grid.reduceObservation(fix)).toEqual({ e: null, n: null, z: null });
-  expect(grid.listGridFaults(fix).map(({ reason }) => reason)).toEqual(['outside', 'outside']);
+  expect(grid.listGridErrors(fix).map(({ reason }) => reason)).toEqual(['outside', 'outside']);
 });
 
 test('a damaged tile gives no height', async () => {
@@ -145,7 +145,7 @@ test('a damaged tile gives no height', async () => {
   bytes[14] ^= 1;
   await addFile('geoid', 'geoid.tif', bytes);
   const grid = await loadGrid();
-  expect([grid.reduceObservation(FIX).z, grid.listGridFaults(FIX)[0].reason]).toEqual([
+  expect([grid.reduceObservation(FIX).z, grid.listGridErrors(FIX)[0].reason]).toEqual([
     null,
     'damaged',
   ]);

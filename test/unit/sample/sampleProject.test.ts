@@ -14,7 +14,7 @@ beforeAll(async () => {
   driver = await ProjectDriver.restore(sample);
 });
 
-function listFaults(calculations) {
+function listErrors(calculations) {
   return calculations.flatMap(({ title, result: { report } }) =>
     [
       ...report.checks.filter(({ isPassed }) => !isPassed),
@@ -33,7 +33,7 @@ test('has a sample of every registered calculator', () => {
 });
 
 test('has no failed check, warning or suggestion', () => {
-  expect(listFaults(sample.calculations)).toEqual([]);
+  expect(listErrors(sample.calculations)).toEqual([]);
 });
 
 test('has nothing stale', async () => {
@@ -46,7 +46,7 @@ test('a shift of CP1 moves the stations and the fence by the same amount', async
     e: findPoint(points, 'CP1').e + 0.01,
   });
   expect(blocked).toEqual([]);
-  expect(listFaults(changes.calculations.put)).toEqual([]);
+  expect(listErrors(changes.calculations.put)).toEqual([]);
   for (const name of ['T3', 'S1', 'S3', 'F1']) {
     expect(findPoint(changes.points.put, name).e - findPoint(points, name).e).toBeCloseTo(0.01, 5);
   }

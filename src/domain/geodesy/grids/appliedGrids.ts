@@ -7,7 +7,7 @@ import type { LoadedGridFile } from './gridFileCache';
 import { createGridGeoid, createGridShift } from './sampleGrid';
 
 /** Why a grid gives no value. */
-export interface GridFault {
+export interface AppliedGridError {
   kind: GridKind;
   name: string;
   reason: 'missing' | 'damaged' | 'outside';
@@ -21,13 +21,13 @@ export interface DatumTransform {
   shiftFromDatum(position: GeographicPosition): GeographicPosition | null;
 }
 
-/** The grid files of a project. One that has a fault gives no value, and nothing takes its place. */
+/** The grid files of a project. One that has an error gives no value, with no fallback. */
 export interface AppliedGrids {
   /** Null when the project has no such grid. */
   datumTransform: DatumTransform | null;
   geoid: Geoid | null;
   /** Without `position`, only the faults of the files themselves. */
-  listFaults(position?: GeographicPosition): GridFault[];
+  listErrors(position?: GeographicPosition): AppliedGridError[];
 }
 
 export function applyGrids(
@@ -65,8 +65,8 @@ export function applyGrids(
   return {
     datumTransform: grids.shift ? { shiftToDatum, shiftFromDatum } : null,
     geoid: grids.geoid ? { getHeight } : null,
-    listFaults: (position) =>
-      GRID_KINDS.flatMap((kind): GridFault[] => {
+    listErrors: (position) =>
+      GRID_KINDS.flatMap((kind): AppliedGridError[] => {
         const name = grids[kind]?.name;
         if (name === undefined) return [];
         const isOutside =

@@ -12,7 +12,7 @@ export type FieldErrors = Record<string, string | undefined>;
 /** Formik would read a dot as nesting. */
 const NAME_SEPARATOR = '/';
 
-/** `path` is a path in an `ErrorTree`. The empty name stands for the whole form. */
+/** `path` is a path in an `ErrorTree`. The empty name denotes the whole form. */
 export function getFieldName(path: readonly string[]): string {
   return path.join(NAME_SEPARATOR);
 }

@@ -27,7 +27,7 @@ interface CellInputProps {
   onFocusChange?: (isFocused: boolean, part?: PointPart) => void;
 }
 
-/** The control for a value that can stand alone or in a table row. */
+/** The control for a top-level field or a table cell. */
 export function CellInput({ path, field, value, errors, ...props }: CellInputProps): ReactElement {
   const { entryFormat, changeValue, touchField } = useInputEnvironment();
   const onChange = (newValue: CellValue): void => changeValue(path, newValue);

@@ -5,7 +5,7 @@ import { t } from '@/core/message';
 import type { ConvertedCoordinates } from '@/domain/geodesy/convertCoordinates';
 import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
 import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
-import { describeGridFault } from '@/features/liveView/GridNotices';
+import { describeGridError } from '@/features/liveView/GridNotices';
 import { useServices } from '@/services/services';
 import { IconButton } from '@/ui/Button';
 import { appendUnit } from '@/ui/labelledValue';
@@ -34,8 +34,8 @@ function describeWarning({ converted, inputKind, grid }: ConverterResultProps): 
   if (position && !utm && !gridPoint) return t('Outside UTM range');
   if (grid.code === '')
     return t('The project has no UTM zone yet. Convert from UTM and give the zone.');
-  const fault = grid.listGridFaults(position ?? undefined).find(({ kind }) => kind === 'shift');
-  if (fault) return describeGridFault(fault);
+  const fault = grid.listGridErrors(position ?? undefined).find(({ kind }) => kind === 'shift');
+  if (fault) return describeGridError(fault);
   const isInArea = gridPoint !== null && grid.convertToGeographic(gridPoint) !== null;
   return isInArea ? null : t('This is outside the area of {name}.', { name: grid.name });
 }

@@ -7,7 +7,7 @@ import { formatLabel, t } from '@/core/message';
 import { listGridOffers, loadGridCatalogue } from '@/domain/geodesy/grids/gridCatalogue';
 import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
-import { describeGridFault } from '@/features/liveView/GridNotices';
+import { describeGridError } from '@/features/liveView/GridNotices';
 import type { GridKind } from '@/model/georeference';
 import { ListRow } from '@/ui/ListRow';
 import { Badge } from '@/ui/Notice';
@@ -32,7 +32,7 @@ export function GridFileRow({ kind, grid, onChange }: GridFileRowProps): ReactEl
     [catalogue, georeference, kind],
   );
   const reference = grid.gridFiles[kind];
-  const fault = grid.listGridFaults().find((gridFault) => gridFault.kind === kind);
+  const error = grid.listGridErrors().find((gridError) => gridError.kind === kind);
   const defaultDetail = kind === 'shift' ? t('None') : t('EGM96, good to about 1\u00a0m');
   return (
     <>
@@ -43,7 +43,7 @@ export function GridFileRow({ kind, grid, onChange }: GridFileRowProps): ReactEl
         onPress={() => setIsOpen(true)}
       >
         {reference && <Text variant="label">{describeFrame(reference)}</Text>}
-        {fault && <Badge status="danger" label={describeGridFault(fault)} />}
+        {error && <Badge status="danger" label={describeGridError(error)} />}
         {!reference && offers.length > 0 && (
           <Badge
             status="info"

@@ -1,5 +1,5 @@
 import { includeIf } from '@/core/lists';
-import { isWkt } from '@/domain/geodesy/definitionFaults';
+import { isWkt } from '@/domain/geodesy/definitionErrors';
 import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
 import { findLengthUnit } from '@/domain/geodesy/systemUnit';
 import { formatUtmZone, getCentralMeridian, getUtmEpsgCode } from '@/domain/geodesy/utmZone';

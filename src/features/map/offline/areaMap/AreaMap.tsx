@@ -34,7 +34,7 @@ function createOutline({ bbox: [west, south, east, north] }: NamedBox): Feature 
   return createFeature({ type: 'LineString', coordinates });
 }
 
-/** Watches the location while mounted, until there is a fix or a refusal (null) to report. */
+/** Watches the location while mounted, until there is a fix or denied access (null) to report. */
 function PositionRequest({
   onEnd,
 }: {

@@ -39,7 +39,7 @@ function isNumberText(text: string): boolean {
   return text.trim() !== '' && Number.isFinite(Number(text));
 }
 
-function findParameterFault(parameter: string): Label | null {
+function findParameterError(parameter: string): Label | null {
   const [name, value = ''] = parameter.trim().split('=');
   if (name === 'towgs84') {
     const values = value.split(',');
@@ -53,9 +53,9 @@ function findParameterFault(parameter: string): Label | null {
   return isKnown ? null : msg('The parameter +{name} is not supported', { name });
 }
 
-function findProjStringFault(definition: string, parsedProjection: ParsedProjection): Label | null {
-  const parameterFault = definition.split('+').slice(1).map(findParameterFault).find(Boolean);
-  if (parameterFault) return parameterFault;
+function findProjStringError(definition: string, parsedProjection: ParsedProjection): Label | null {
+  const parameterError = definition.split('+').slice(1).map(findParameterError).find(Boolean);
+  if (parameterError) return parameterError;
   if (parsedProjection.projName === 'utm' && validateZoneNumber(parsedProjection.zone ?? 0)) {
     return msg('UTM needs +zone, from 1 to 60');
   }
@@ -84,10 +84,10 @@ export function findDefinitionError(
       'Grids with one reversed axis are not supported, because bearings would run anticlockwise.',
     );
   }
-  const fault = definition.startsWith('+')
-    ? findProjStringFault(definition, parsedProjection)
+  const error = definition.startsWith('+')
+    ? findProjStringError(definition, parsedProjection)
     : null;
-  if (fault) return fault;
+  if (error) return error;
 
   const sample = parsedProjection.forward({
     x: parsedProjection.longc ?? parsedProjection.long0 ?? 0,
