@@ -12,7 +12,8 @@ import { CALIBRATION_ID, type Staleness } from './staleness';
 import { hasOutdatedLevel, hasOutdatedPosition, type OutputLookup } from './storedOutputs';
 
 export interface DependencyState extends ProjectInputs {
-  entries: readonly DependencyEntry[];
+  /** One list for each derivation. */
+  entryLists: readonly (readonly DependencyEntry[])[];
 }
 
 function getPositionOriginId(point: SurveyPoint): string | null {
@@ -49,7 +50,7 @@ export class DependencyIndex {
   private state: DependencyState;
 
   constructor(state: DependencyState) {
-    this.state = { ...state, entries: [] };
+    this.state = { ...state, entryLists: [] };
     this.setState(state);
   }
 
@@ -58,7 +59,13 @@ export class DependencyIndex {
     if (state === previous) return this;
     this.state = state;
     this.isStalenessKnown = false;
-    const entryChanges = diffLists(previous.entries, state.entries);
+    const listChanges = state.entryLists.map((entries, index) =>
+      diffLists(previous.entryLists[index] ?? [], entries),
+    );
+    const entryChanges = {
+      removed: listChanges.flatMap(({ removed }) => removed),
+      added: listChanges.flatMap(({ added }) => added),
+    };
     this.removeNodes(entryChanges.removed);
     this.updatePoints(state.points);
     const { removed, added } = diffLists(previous.datasets, state.datasets);

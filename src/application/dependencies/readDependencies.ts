@@ -18,6 +18,17 @@ export interface Dependencies {
 /** Only one project is open at a time. */
 let cache: { projectId: string; index: DependencyIndex } | undefined;
 
+const codedEntriesByList = new WeakMap<readonly DependencyEntry[], DependencyEntry[]>();
+
+/** The entries that use coded lines. An unchanged list is scanned once. */
+function listCodedEntries(entries: readonly DependencyEntry[]): DependencyEntry[] {
+  const codedEntries =
+    codedEntriesByList.get(entries) ??
+    entries.filter(({ context }) => context.codedGroundHash !== undefined);
+  codedEntriesByList.set(entries, codedEntries);
+  return codedEntries;
+}
+
 /** Decodes no draft or report. */
 export async function readDependencies(
   reader: ProjectReader,
@@ -26,23 +37,21 @@ export async function readDependencies(
   const entryLists = await Promise.all(
     DERIVATIONS.map((derivation) => derivation.listEntries(reader, projectId)),
   );
-  const entries = ([] as DependencyEntry[]).concat(...entryLists);
-  const state = { ...(await readProjectInputs(reader, projectId, entries)), entries };
-  let derivationsById: Map<string, Derivation> | undefined;
+  const inputs = await readProjectInputs(reader, projectId, entryLists.flatMap(listCodedEntries));
+  const state = { ...inputs, entryLists };
   return {
     state,
     getIndex: () => {
       if (cache?.projectId !== projectId) cache = { projectId, index: new DependencyIndex(state) };
       return cache.index.setState(state);
     },
-    getDerivation: (entryId) => {
-      derivationsById ??= new Map(
-        entryLists.flatMap((entries, index) =>
-          entries.map(({ id }) => [id, DERIVATIONS[index]] as const),
-        ),
-      );
-      return requireValue(derivationsById.get(entryId), `The derivation of entryId "${entryId}"`);
-    },
+    // The calculations come first, and are by far the longest list.
+    getDerivation: (entryId) =>
+      DERIVATIONS[
+        entryLists.findLastIndex(
+          (entries, index) => index === 0 || entries.some(({ id }) => id === entryId),
+        )
+      ],
   };
 }
 
