@@ -1,6 +1,12 @@
 import * as z from 'zod/mini';
 
 import { codeLibrarySchema } from './codeLibrary';
+import {
+  adjustedTraverseSchema,
+  instrumentSetupSchema,
+  pointingSchema,
+  tapingSchema,
+} from './fieldBook';
 import { lineEditSchema } from './lineEdit';
 import { outputSetSchema } from './outputSet';
 import { stakedPegSchema } from './stakedPeg';
@@ -16,6 +22,10 @@ const COLLECTION_SCHEMAS = {
   codeLibraries: codeLibrarySchema,
   lineEdits: lineEditSchema,
   stakedPegs: stakedPegSchema,
+  setups: instrumentSetupSchema,
+  pointings: pointingSchema,
+  tapings: tapingSchema,
+  traverses: adjustedTraverseSchema,
 } satisfies Record<string, z.ZodMiniType<{ id: string }>>;
 
 export type CollectionName = keyof typeof COLLECTION_SCHEMAS;

@@ -33,11 +33,14 @@ export function findNextName(
 /** Returns a function like `findSuffixedName` that also avoids the names that it has returned. */
 export function createNameReserver(isTaken: (name: string) => boolean): (name: string) => string {
   const reservedKeys = new Set<string>();
+  // A raw file can give thousands of shots one name, so each search resumes where the last one ended.
+  const lastSuffixes = new Map<string, number>();
   return (name) => {
-    const freeName = findSuffixedName(
-      name,
-      (candidate) => reservedKeys.has(getNameKey(candidate)) || isTaken(candidate),
-    );
+    let freeName = name;
+    let suffix = lastSuffixes.get(name) ?? 1;
+    while (reservedKeys.has(getNameKey(freeName)) || isTaken(freeName))
+      freeName = `${name}_${++suffix}`;
+    if (suffix > 1) lastSuffixes.set(name, suffix);
     reservedKeys.add(getNameKey(freeName));
     return freeName;
   };

@@ -1,4 +1,5 @@
 import { calculationDerivation } from '../calculations/calculationDerivation';
+import { setupDerivation } from '../fieldBook/setupDerivation';
 import { calibrationDerivation } from '../georeference/calibrationDerivation';
 import { asStakedDerivation } from '../stakeout/asStakedDerivation';
 import type { Derivation } from './derivation';
@@ -7,4 +8,5 @@ export const DERIVATIONS: readonly Derivation[] = [
   calculationDerivation,
   calibrationDerivation,
   asStakedDerivation,
+  setupDerivation,
 ];

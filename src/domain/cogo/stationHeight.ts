@@ -2,7 +2,12 @@ import { RADIANS_PER_DEGREE } from '@/core/angles';
 import { computeSum } from '@/core/statistics';
 
 import type { Residual, SightPrecision } from './freeStation';
-import type { ReducedSight } from './sight';
+
+interface HeightSight {
+  z: number | null;
+  horizontalDistance: number | null;
+  vertical: { heightDifference: number } | null;
+}
 
 export interface StationHeight {
   z: number;
@@ -12,7 +17,7 @@ export interface StationHeight {
 
 /** Weighted mean of the sights that have a zenith angle and a known `z`. Null when none has. */
 export function computeStationHeight(
-  sights: readonly (ReducedSight & { z: number | null })[],
+  sights: readonly HeightSight[],
   precision: SightPrecision,
 ): StationHeight | null {
   const estimates = sights.map(({ z, vertical, horizontalDistance }) => {

@@ -61,6 +61,25 @@ export function computeCurvatureAndRefraction(
   return ((1 - refractionCoefficient) * horizontalDistance ** 2) / (2 * EARTH_RADIUS);
 }
 
+/** `zenith` is on face left. `rise` is from the instrument's axis to the target, and includes `curvatureAndRefraction`. */
+export function reduceSlopeDistance(
+  distance: number,
+  zenith: number,
+  refractionCoefficient: number,
+): { horizontalDistance: number; curvatureAndRefraction: number; rise: number } {
+  const { sin, cos } = computeSinCos(zenith);
+  const horizontalDistance = distance * sin;
+  const curvatureAndRefraction = computeCurvatureAndRefraction(
+    horizontalDistance,
+    refractionCoefficient,
+  );
+  return {
+    horizontalDistance,
+    curvatureAndRefraction,
+    rise: distance * cos + curvatureAndRefraction,
+  };
+}
+
 export function reduceSetup(setup: BookedSetup, refractionCoefficient: number): ReducedSetup {
   const { distance } = setup;
   const backsight = computeMeanDirection(setup.backsightLeft, setup.backsightRight);

@@ -1,5 +1,6 @@
 import type { Job } from '@/core/job';
 import { mapInSlices } from '@/core/slices';
+import { type CollectionName, type Collections, mapCollections } from '@/model/collections';
 import { createId } from '@/model/id';
 import type { ProjectContents } from '@/model/projectContents';
 
@@ -15,9 +16,9 @@ function createIdMapper(): IdMapper {
   };
 }
 
-const LINK_KEYS = new Set(['calculationId', 'figureId', 'datasetId']);
+const LINK_KEYS = new Set(['calculationId', 'figureId', 'datasetId', 'setupId']);
 
-/** Copies `value`, with each link to a calculation or dataset redirected. */
+/** Copies `value`, with each link to a calculation, dataset or setup redirected. */
 function copyLinks<Value>(value: Value, mapId: IdMapper): Value {
   if (typeof value !== 'object' || value === null) return value;
   if (Array.isArray(value)) return value.map((item) => copyLinks(item, mapId)) as Value;
@@ -28,6 +29,18 @@ function copyLinks<Value>(value: Value, mapId: IdMapper): Value {
       : copyLinks(property, mapId),
   ]);
   return Object.fromEntries(entries);
+}
+
+/** Points follow these records as they follow a calculation, so their ids change with those links. */
+const ORIGIN_COLLECTIONS: readonly CollectionName[] = ['setups', 'tapings', 'traverses'];
+
+function copyRecords(records: Collections, mapId: IdMapper): Collections {
+  return mapCollections<Collections>((name) => {
+    const items = copyLinks(records[name], mapId);
+    return ORIGIN_COLLECTIONS.includes(name)
+      ? items?.map((item) => ({ ...item, id: mapId(item.id) }))
+      : items;
+  });
 }
 
 /**
@@ -46,7 +59,7 @@ export function* copyProject(contents: ProjectContents, name: string): Job<Proje
   return {
     project: { ...copyLinks(contents.project, mapId), id: projectId, name },
     points,
-    ...(contents.records && { records: copyLinks(contents.records, mapId) }),
+    ...(contents.records && { records: copyRecords(contents.records, mapId) }),
     notes: contents.notes.map((note) => ({ ...note, id: mapId(note.id), projectId })),
     calculations: contents.calculations.map((calculation) => ({
       ...calculation,
