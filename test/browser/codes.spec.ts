@@ -1,3 +1,4 @@
+import { expectAccessible } from '../support/browser/accessibility';
 import {
   clickButton,
   clickRow,
@@ -49,6 +50,7 @@ test('two lines, a curve and an offset tree are coded with the keys', async ({ p
   await capturePoint(10, 27, 'EP1');
   await pressCommand('End the curve');
   await pressCommand('End the line');
+  await expectAccessible(page);
   await capturePoint(17, 30, 'EP1 EC END');
   await selectOption(page, 'EP, open line');
   await capturePoint(0, 30, 'EP');
@@ -100,6 +102,7 @@ test('an unknown code is mapped, a bad command is corrected and a library is imp
   await fillFields(page, { Code: 'xk' });
   await clickButton(getDialog(page), 'Save');
   await expectText(page, 'XK is already used for Boundary');
+  await expectAccessible(page);
   await fillFields(page, { Code: 'ab' });
   await clickButton(getDialog(page), 'Save');
   await expectText(page, 'AB saved');

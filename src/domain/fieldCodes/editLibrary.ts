@@ -12,7 +12,7 @@ import { getNameKey } from '@/model/pointNames';
 
 import { getGrammar, listSpellings } from './grammar';
 
-export const MAX_SPELLING_LENGTH = 30;
+const MAX_SPELLING_LENGTH = 30;
 
 /** Limits a description, a layer, the name of an attribute and each of its choices. */
 export const MAX_LIBRARY_TEXT_LENGTH = 80;

@@ -38,7 +38,7 @@ export function getGrammar(library: CodeLibrary): Grammar {
 }
 
 /** The longest code or alias that `word`, in upper case, starts with and follows with digits only. */
-export function findCodeSpelling(library: CodeLibrary, word: string): string | null {
+function findCodeSpelling(library: CodeLibrary, word: string): string | null {
   const { codesBySpelling } = getGrammar(library);
   for (let prefix = word; prefix; prefix = prefix.slice(0, -1)) {
     if (codesBySpelling.has(prefix)) return prefix;

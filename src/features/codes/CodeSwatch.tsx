@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { DrawingView } from '@/features/sketch/DrawingView';
@@ -13,7 +13,7 @@ const SWATCH_BOX = { x: 0, y: 0, width: 36, height: 24 };
 export type SwatchStyle = Pick<FieldCode, 'kind' | 'color' | 'lineType' | 'symbol'>;
 
 /** A code's line or symbol, as the map draws it. */
-export function CodeSwatch({
+export const CodeSwatch = memo(function CodeSwatch({
   style: { kind, color, lineType, symbol },
 }: {
   style: SwatchStyle;
@@ -34,4 +34,4 @@ export function CodeSwatch({
       <DrawingView drawing={{ ...SWATCH_BOX, paths: [path], texts: [] }} background="background" />
     </View>
   );
-}
+});

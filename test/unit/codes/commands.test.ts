@@ -8,6 +8,7 @@ import {
 import { planUnitChange } from '@/application/codes/planUnitChange';
 import { readCodedDrawing, readCodeLibrary } from '@/application/codes/readCodedDrawing';
 import { planImport } from '@/application/import/planImport';
+import { completeJob } from '@/core/job';
 import { DEFAULT_CODE_LIBRARY } from '@/domain/fieldCodes/defaultLibrary';
 import { listCodedLines } from '@/domain/fieldCodes/drawingQueries';
 import { mergeCodes, removeCode } from '@/domain/fieldCodes/editLibrary';
@@ -15,8 +16,10 @@ import { findFieldCode } from '@/domain/fieldCodes/grammar';
 import { createBreakEdit } from '@/domain/fieldCodes/lineEditing';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 import { applyShotOffset } from '@/domain/gnss/offsetShot';
+import { copyProject } from '@/formats/backup/copyProject';
 import { createTypedObservation } from '@/model/observation';
 
+import { buildBackupFile, parseBackupFile } from '../../support/backupFile';
 import { measureLine } from '../../support/fieldCodes';
 import { readContents } from '../../support/importFile';
 import { ProjectDriver } from '../../support/projectDriver';
@@ -86,6 +89,26 @@ describe('a surface of coded points', () => {
     await driver.addPoint('X', 50, 0, 3, 'TB1');
     expect(await driver.listStaleNames()).toEqual([]);
     expect((await listLines(driver)).map(measureLine)).toEqual([60]);
+  });
+
+  test('is current, with its library and line edits, in a copy restored from a backup', async () => {
+    const { driver } = await buildRidge();
+    const [{ path }] = await listLines(driver);
+    await driver.saveCorrection(planLineEdit(createBreakEdit(path.vertices)));
+    await driver.saveCorrection(
+      await planLibraryEdit(driver.store, driver.projectId, (library) =>
+        removeCode(library, 'TREE'),
+      ),
+    );
+    const { content } = buildBackupFile([await driver.store.getProjectContents(driver.projectId)]);
+    const copy = await ProjectDriver.restore(
+      completeJob(copyProject(parseBackupFile(content).projects[0], 'Copy')),
+    );
+    expect(await listLines(copy)).toEqual([]);
+    expect(
+      findFieldCode(await readCodeLibrary(copy.store, copy.projectId), 'TREE'),
+    ).toBeUndefined();
+    expect(await copy.listStaleNames()).toEqual([]);
   });
 
   test('uses every point when the library is turned off', async () => {
