@@ -1,4 +1,3 @@
-import { requireValue } from '@/core/outcome';
 import type { DependencyEntry } from '@/model/dependency';
 
 import type { ProjectReader } from '../projectReader';
