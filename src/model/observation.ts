@@ -6,6 +6,18 @@ import * as z from 'zod/mini';
  */
 export const heightReferenceSchema = z.enum(['ellipsoid', 'seaLevel', 'projectDatum']);
 
+/** From the worst to the best. `fixed` and `float` are RTK solutions. */
+export const FIX_TYPES = ['single', 'differential', 'float', 'fixed'] as const;
+
+/** An average holds the worst of each value. */
+const gnssSolutionSchema = z.object({
+  fixType: z.enum(FIX_TYPES),
+  satelliteCount: z.nullable(z.number()),
+  pdop: z.nullable(z.number()),
+  /** Seconds. */
+  correctionAge: z.nullable(z.number()),
+});
+
 export const gnssObservationSchema = z.object({
   latitude: z.number(),
   longitude: z.number(),
@@ -22,6 +34,10 @@ export const gnssObservationSchema = z.object({
   sampleCount: z.number(),
   /** Horizontal RMS distance of the averaged fixes from their mean, in metres. */
   spread: z.nullable(z.number()),
+  /** Set when a directly connected receiver supplied the position. */
+  solution: z.optional(gnssSolutionSchema),
+  /** Metres from the top of the pole to the phase centre. It adds to `poleHeight`. */
+  antennaOffset: z.optional(z.number()),
   /**
    * Set for an offset shot, whose position and `rawHeight` have been moved from the antenna by this
    * true bearing in degrees, and by this distance and rise in metres.
@@ -34,6 +50,8 @@ export const gnssObservationSchema = z.object({
 });
 
 export type HeightReference = z.infer<typeof heightReferenceSchema>;
+export type GnssSolution = z.infer<typeof gnssSolutionSchema>;
+export type FixType = GnssSolution['fixType'];
 
 /** A geographic position as measured, typed or imported, before any conversion. */
 export type GnssObservation = z.infer<typeof gnssObservationSchema>;
