@@ -152,8 +152,8 @@ test('a download continues on another screen, and draws beside an area of a high
 
   await tileServer.stop();
   await page.goto(CAPTURE_URL);
-  await expect(page.getByLabel('Scale bar: 10 m')).toBeVisible();
-  await clickButton(page, 'Fit all points');
+  await expect(page.getByLabel('Scale bar: 20 m')).toBeVisible();
+  await clickButton(page, 'Fit all');
   await expectColorDrawn(page, LIGHT_PALETTE.vegetation);
 });
 
