@@ -97,7 +97,7 @@ test('layers open on the map, and can be renamed, deleted and restored', async (
   await chooseImportFile(page, 'estate.xml', SAMPLE_FILES.LandXML);
   await getAnswer(page, 'Local grid').click();
   await leaveScreen(page, 'Import');
-  await expect(page.getByLabel('Map of 2 points and 3 figures')).toBeVisible();
+  await expect(page.getByLabel('Map of 2 points and 4 figures')).toBeVisible();
   await selectMenuItem(page, 'Project menu', 'Import');
   await clickButton(page, 'Imported layers');
   await selectMenuItem(page, 'Actions for Ground', 'Rename');

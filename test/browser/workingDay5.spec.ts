@@ -150,6 +150,7 @@ test('working day 5: a plot on a local datum with only a phone', async ({
     await chooseBackupFile(otherPage, { name, content: bytes });
     await clickButton(otherPage, 'Restore 1 project');
     await clickButton(otherPage, 'Open project');
+    await selectTab(otherPage, 'Calculations');
     await clickRow(otherPage, 'Area 1');
     await expect(getResult(otherPage)).toContainText('Computed');
     await expect(getResult(otherPage)).toContainText(EXPECTED_AREA);

@@ -61,6 +61,12 @@ export class OccupancyGrid {
     }
   }
 
+  /** Marks every free cell as a line, for a drawing too dense to mark line by line. */
+  coverWithLines(): void {
+    const { cells } = this;
+    for (let index = 0; index < cells.length; index++) cells[index] ||= LINE_CELL;
+  }
+
   /** Marks a symbol or text, which no label may cover. */
   reserveBox(box: Box): void {
     this.scanRows(listCorners(box), (startIndex, endIndex) => {

@@ -4,7 +4,12 @@ import { buildAlignmentPolyline } from '@/domain/alignment/alignmentPolyline';
 import { joinLinePages, pageLinework } from '@/domain/geometry/pageLinework';
 import { traceSurfaceOutline } from '@/domain/surface/outline';
 import type { Dataset } from '@/model/dataset';
-import { type LineDirectory, type LinePage } from '@/model/datasets/linePages';
+import {
+  decodeLinePage,
+  encodeLinePage,
+  type LineDirectory,
+  type LinePage,
+} from '@/model/datasets/linePages';
 import type { Linework } from '@/model/datasets/linework';
 
 import { RecordReader } from '../records/recordReader';
@@ -33,7 +38,10 @@ export function readLinePage(
   pageIndex: number,
 ): Promise<LinePage | null> {
   const id = getPageId(datasetId, pageIndex);
-  return cache.readValue(['linePage', id], () => reader.findRecord('line_pages', id));
+  return cache.readValue(['linePage', id], async () => {
+    const page = await reader.findRecord('line_pages', id);
+    return page && decodeLinePage(page);
+  });
 }
 
 /** Resolves to null when the dataset has no directory. */
@@ -46,7 +54,9 @@ export async function readPagedLinework(
   const passCheckpoint = createCheckpoint();
   const pages: LinePage[] = [];
   for (const pageIndex of directory.pages.keys()) {
-    pages.push(await reader.requireRecord('line_pages', getPageId(id, pageIndex), projectId));
+    pages.push(
+      decodeLinePage(await reader.requireRecord('line_pages', getPageId(id, pageIndex), projectId)),
+    );
     await passCheckpoint();
   }
   return joinLinePages({ directory, pages });
@@ -69,7 +79,7 @@ export async function planPageWrites(plan: WritePlan, dataset: Dataset): Promise
   plan.putRecord('line_directories', dataset, directory);
   plan.setReadResult(['lineDirectory', id], directory);
   pages.forEach((page, pageIndex) => {
-    plan.putRecord('line_pages', { id: getPageId(id, pageIndex), projectId }, page);
+    plan.putRecord('line_pages', { id: getPageId(id, pageIndex), projectId }, encodeLinePage(page));
     plan.invalidateReadResult(['linePage', getPageId(id, pageIndex)]);
   });
 }

@@ -1,5 +1,6 @@
 import { drawRelief, drawStation } from '@/calculators/core/drawGeometry';
 import { createMarker } from '@/calculators/core/sketchParts';
+import { computeExtent } from '@/domain/geometry/plane';
 import type { FigurePart } from '@/model/figure';
 import { type Geometry, type LineKind } from '@/model/geometry';
 import type { Layer } from '@/model/layer';
@@ -38,6 +39,8 @@ const LINE_WIDTHS: Record<LineKind, number> = {
 const MAX_LABELLED_LINE_COUNT = 300;
 const MAX_LINE_NAME_COUNT = 40;
 const MAX_STATION_COUNT = 150;
+/** In dp. The stations of a smaller figure would cover its lines. */
+const MIN_MARKED_FIGURE_SIZE = 32;
 const MAX_TEXT_COUNT = 150;
 const OMITTED_DOT_RADIUS = 0.9;
 const NOTE_FONT_SIZE = 11.5;
@@ -91,7 +94,8 @@ function drawFigureLines(
     }
   }
   const isSparse = obstacles.length <= MAX_LABELLED_LINE_COUNT;
-  if (isSparse) for (const part of obstacles.flat()) context.grid.addLine(part);
+  if (!isSparse || scene.omittedPositions.length > 0) context.grid.coverWithLines();
+  else for (const part of obstacles.flat()) context.grid.addLine(part);
   return {
     linePaths: [...paths.values()],
     labels: isSparse && labels.length <= MAX_LINE_NAME_COUNT ? labels : [],
@@ -134,6 +138,11 @@ export function drawFigures(scene: MapScene, context: DrawingContext): DrawnFigu
   const { viewport, area, format } = context;
   const currentParts = scene.parts.filter(({ figure }) => !figure.isStale);
   const stations = currentParts
+    .filter(
+      ({ figure, geometry }) =>
+        geometry.lines.length === 0 ||
+        computeExtent(figure.bounds) * viewport.scaleX >= MIN_MARKED_FIGURE_SIZE,
+    )
     .flatMap(listUnstoredStations)
     .filter((station) => containsPoint(area, projectPoint(viewport, station)));
   const chainageMarks = currentParts.flatMap(({ alignment }) =>
