@@ -1,5 +1,7 @@
 import { calculationDerivation } from '../calculations/calculationDerivation';
 import { setupDerivation } from '../fieldBook/setupDerivation';
+import { tapingDerivation } from '../fieldBook/tapings';
+import { traverseDerivation } from '../fieldBook/traverseDerivation';
 import { calibrationDerivation } from '../georeference/calibrationDerivation';
 import { asStakedDerivation } from '../stakeout/asStakedDerivation';
 import type { Derivation } from './derivation';
@@ -9,4 +11,6 @@ export const DERIVATIONS: readonly Derivation[] = [
   calibrationDerivation,
   asStakedDerivation,
   setupDerivation,
+  tapingDerivation,
+  traverseDerivation,
 ];

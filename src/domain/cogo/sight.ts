@@ -95,9 +95,9 @@ export function reduceSights(
 export function computeSlopeReadings(
   horizontalDistance: number,
   rise: number,
+  refractionCoefficient = DEFAULT_REFRACTION_COEFFICIENT,
 ): { zenith: number; slopeDistance: number } {
-  const vertical =
-    rise - computeCurvatureAndRefraction(horizontalDistance, DEFAULT_REFRACTION_COEFFICIENT);
+  const vertical = rise - computeCurvatureAndRefraction(horizontalDistance, refractionCoefficient);
   return {
     zenith: Math.atan2(horizontalDistance, vertical) / RADIANS_PER_DEGREE,
     slopeDistance: Math.hypot(horizontalDistance, vertical),

@@ -4,6 +4,7 @@ import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
 import { computeSum } from '@/core/statistics';
 import { type ControlPoint, type InstrumentSetup, type UsedControl } from '@/model/fieldBook';
 import { type PlanePoint, type SpatialPoint } from '@/model/geometry';
+import { getKnownLevel } from '@/model/point';
 
 import { computeFreeStation, type FreeStation, type SightPrecision } from '../cogo/freeStation';
 import { computeStationHeight } from '../cogo/stationHeight';
@@ -44,7 +45,7 @@ export function findControlPoint(
 
 function transferHeight(sights: readonly KnownSight[]): number | null {
   const heightSights = sights.map(({ point, horizontalDistance, heightDifference }) => ({
-    z: point.z,
+    z: getKnownLevel(point),
     horizontalDistance,
     vertical: heightDifference === null ? null : { heightDifference },
   }));

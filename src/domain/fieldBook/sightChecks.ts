@@ -1,7 +1,7 @@
 import { normalizeSignedAngle, RADIANS_PER_DEGREE } from '@/core/angles';
 import { type Pointing, type SetupRecords } from '@/model/fieldBook';
 import type { SpatialPoint } from '@/model/geometry';
-import { getFollowedId, isPlotted } from '@/model/point';
+import { getFollowedId, getKnownLevel, isPlotted } from '@/model/point';
 import type { PointList } from '@/model/pointList';
 import type { Tolerances } from '@/model/project';
 
@@ -77,11 +77,16 @@ export function listSightChecks(
     if (!point || !isPlotted(point)) return [];
     if (isBacksight(pointing) && getFollowedId(point.positionOrigin) === setup.id) return [];
     return {
-      ...compareSight(reduction.value, sight, point, tolerances),
+      ...compareSight(reduction.value, sight, { ...point, z: getKnownLevel(point) }, tolerances),
       pointing,
       name: point.name,
       definesOrientation:
         isBacksight(pointing) && backsights.length === 1 && setup.method !== 'circle',
     };
   });
+}
+
+/** A sole backsight without a distance agrees with any point. */
+export function isUnchecked({ definesOrientation, distanceDifference }: SightCheck): boolean {
+  return definesOrientation && distanceDifference === null;
 }

@@ -103,12 +103,11 @@ export function reduceSetup(setup: BookedSetup, refractionCoefficient: number): 
   };
   if (zenith === null || distance === null) return reducedSetup;
 
-  const { sin, cos } = computeSinCos(zenith.value);
-  const correction = computeCurvatureAndRefraction(distance * sin, refractionCoefficient);
-  reducedSetup.horizontalDistance = distance * sin;
-  reducedSetup.curvatureAndRefraction = correction;
+  const slope = reduceSlopeDistance(distance, zenith.value, refractionCoefficient);
+  reducedSetup.horizontalDistance = slope.horizontalDistance;
+  reducedSetup.curvatureAndRefraction = slope.curvatureAndRefraction;
   reducedSetup.heightDifference =
-    distance * cos + correction + (setup.instrumentHeight ?? 0) - (setup.targetHeight ?? 0);
+    slope.rise + (setup.instrumentHeight ?? 0) - (setup.targetHeight ?? 0);
   return reducedSetup;
 }
 

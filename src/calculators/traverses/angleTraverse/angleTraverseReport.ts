@@ -140,7 +140,15 @@ function buildChecks(result: AngleTraverse, limits: AngleTraverseLimits): Check[
 }
 
 /** A sight longer than the mean leg is shortened, so that it does not set the sketch's scale. */
-function drawReferenceSights({ traverse }: AngleTraverse, form: AngleTraverseForm): Shape[] {
+/** The known points and the station names. */
+interface TraverseMarks extends Pick<
+  AngleTraverseForm,
+  'start' | 'backsight' | 'close' | 'closingReference' | 'stationPrefix'
+> {
+  setups: readonly { rowId: string; name: string | null }[];
+}
+
+function drawReferenceSights({ traverse }: AngleTraverse, form: TraverseMarks): Shape[] {
   const maxLength = traverse.totalLength / traverse.legs.length;
   const sights = [
     [form.start, form.backsight, msg('Backsight')],
@@ -196,8 +204,8 @@ function describeReductions({
 
 export function buildAngleTraverseReport(
   result: AngleTraverse,
-  form: AngleTraverseForm,
-  { tolerances }: CalculationContext,
+  form: TraverseMarks,
+  { tolerances }: Pick<CalculationContext, 'tolerances'>,
 ): ReportContent {
   const { traverse, angularMisclosure, heights, input } = result;
   const identities = identifyStations(traverse, form, form.setups);

@@ -1,0 +1,104 @@
+import { isBacksight, locatesTarget } from '@/domain/fieldBook/reduceInstrumentSetup';
+import type { ChangeSet } from '@/model/changeSet';
+import type { AdjustedTraverse } from '@/model/fieldBook';
+import { getFollowedId, type SurveyPoint } from '@/model/point';
+import type { OutputPoint } from '@/model/report';
+
+import { readProjectInputs } from '../dependencies/projectInputs';
+import { detachPoint } from '../dependencies/storedOutputs';
+import { PendingProject } from '../pendingProject';
+import type { ProjectReader } from '../projectReader';
+import { type FieldBook, readFieldBook } from './readFieldBook';
+import { refreshSetup } from './usedControl';
+
+/** The id of the setup that gives each point while no adjustment does. */
+function indexLocatingSetups(book: FieldBook): Map<string, string> {
+  const setupIds = new Map<string, string>();
+  for (const { setup, pointings } of book) {
+    if (setup.method === 'freeStation') setupIds.set(setup.stationPointId, setup.id);
+    for (const pointing of pointings)
+      if (locatesTarget(pointing, setup)) setupIds.set(pointing.pointId, setup.id);
+  }
+  return setupIds;
+}
+
+function linkPosition(point: SurveyPoint, originId: string): SurveyPoint {
+  const hasOwnLevel = point.positionOrigin?.hasOwnLevel;
+  return {
+    ...point,
+    positionOrigin: { calculationId: originId, key: point.id, ...(hasOwnLevel && { hasOwnLevel }) },
+  };
+}
+
+/** Saves `relinkedPoints`. A setup that would give one of them then reads it, or gives it again. */
+async function planRelinking(
+  reader: ProjectReader,
+  projectId: string,
+  relinkedPoints: SurveyPoint[],
+): Promise<ChangeSet> {
+  const book = await readFieldBook(reader, projectId);
+  const locatingIds = indexLocatingSetups(book);
+  const project = new PendingProject(reader).addChanges({ points: { put: relinkedPoints } });
+  const inputs = await readProjectInputs(project, projectId);
+  const isAdjustedPoint = (id: string): boolean => {
+    const originId = getFollowedId(inputs.points.findById(id)?.positionOrigin ?? null);
+    return originId !== null && originId !== (locatingIds.get(id) ?? originId);
+  };
+  const setups = book.flatMap(({ setup, pointings }) => {
+    if (setup.method === 'backsights') return [];
+    const backsightIds = pointings.filter(isBacksight).map(({ pointId }) => pointId);
+    const isAdjusted = [setup.stationPointId, ...backsightIds].some(isAdjustedPoint);
+    if (!isAdjusted && !setup.isAdjusted) return [];
+    const outcome = refreshSetup({ setup: { ...setup, isAdjusted }, pointings }, inputs);
+    return outcome.ok ? outcome.value.setup : { ...setup, isAdjusted };
+  });
+  return project.addChanges({ records: { setups: { put: setups } } }).getChanges();
+}
+
+/**
+ * Makes stations follow the dependency entry `originId`, whose outputs are keyed by point id. Pass
+ * the result to `planReview`, which moves them and their side shots.
+ */
+export async function planStationAdoption(
+  reader: ProjectReader,
+  projectId: string,
+  originId: string,
+  outputs: readonly Pick<OutputPoint, 'key'>[],
+): Promise<ChangeSet> {
+  const points = await reader.getPoints(projectId);
+  const stations = outputs
+    .flatMap(({ key }) => points.findById(key) ?? [])
+    .filter(({ observation }) => !observation);
+  const changes = await planRelinking(
+    reader,
+    projectId,
+    stations.map((point) => linkPosition(point, originId)),
+  );
+  const stationIds = new Set(stations.map(({ id }) => id));
+  const isReplaced = ({ id, route }: AdjustedTraverse): boolean =>
+    id !== originId &&
+    route.stationIds.every(
+      (pointId) =>
+        stationIds.has(pointId) || points.findById(pointId)?.positionOrigin?.calculationId !== id,
+    );
+  const removeIds = (await reader.listRecords(projectId, 'traverses'))
+    .filter(isReplaced)
+    .map(({ id }) => id);
+  return { ...changes, records: { ...changes.records, traverses: { removeIds } } };
+}
+
+/** Returns the stations of `originId` to their setups, and detaches its other points. Pass the result to `planReview`. */
+export async function planStationRelease(
+  reader: ProjectReader,
+  projectId: string,
+  originId: string,
+): Promise<ChangeSet> {
+  const locatingIds = indexLocatingSetups(await readFieldBook(reader, projectId));
+  const stations = (await reader.getPoints(projectId)).all
+    .filter(({ positionOrigin }) => getFollowedId(positionOrigin) === originId)
+    .map((point) => {
+      const setupId = locatingIds.get(point.id);
+      return setupId ? linkPosition(point, setupId) : detachPoint(point, originId);
+    });
+  return planRelinking(reader, projectId, stations);
+}
