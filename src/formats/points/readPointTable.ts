@@ -1,5 +1,5 @@
 import { type Job, scaleProgress } from '@/core/job';
-import { msg, type RichText, t } from '@/core/message';
+import { msg, type RichText } from '@/core/message';
 import { computeSum } from '@/core/statistics';
 import { formatNameList } from '@/quantities/formatText';
 
@@ -15,10 +15,9 @@ import { inferDelimiter, iterateRows, splitLines, type TableRow } from '../table
 import { type Delimiter, MAX_COLUMN_COUNT } from '../table/tableLayout';
 import { inferLayout } from './inferLayout';
 import { createRowReader, SUMMARY_ROW } from './rowReader';
-import { COMMENT_ROW, splitSections } from './splitSections';
+import { COMMENT_ROW, ROWS_PER_STEP, splitSections } from './splitSections';
 import { readDeclarations } from './tableDeclarations';
 
-const ROWS_PER_STEP = 200;
 /** Titles, headers and footers that a file at the point limit may also have. */
 const MAX_EXTRA_ROW_COUNT = 1000;
 const MAX_SUBJECT_LENGTH = 80;
@@ -61,8 +60,11 @@ export function* readPointRows(
       }),
     );
   }
-  const sections = splitSections(rows, delimiter, options.keepsAllRows);
-  yield 0;
+  const sections = yield* scaleProgress(
+    splitSections(rows, delimiter, options.keepsAllRows),
+    0,
+    0.2,
+  );
   const structure = inferLayout(sections, delimiter, options);
   const { layout } = structure;
   // eslint-disable-next-line text/no-literal-text -- A FileFormat.
@@ -75,7 +77,7 @@ export function* readPointRows(
   const readRow = createRowReader(structure, options.keepsAllRows);
   let lastPointRow = dataRows[0];
   for (let index = 0; index < dataRows.length; index++) {
-    if (index % ROWS_PER_STEP === 0) yield index / dataRows.length;
+    if (index % ROWS_PER_STEP === 0) yield 0.2 + (0.8 * index) / dataRows.length;
     const result = readRow(dataRows[index], dataRows.length - 1 - index);
     if ('id' in result) reportRow(dataRows[index], result);
     else {

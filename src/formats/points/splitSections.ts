@@ -1,3 +1,4 @@
+import type { Job } from '@/core/job';
 import { msg, type RichText } from '@/core/message';
 
 import { groupHeaderWords } from '../table/alignHeader';
@@ -19,6 +20,7 @@ export interface TableSections {
 
 export const COMMENT_ROW = msg('It is marked as a comment');
 
+export const ROWS_PER_STEP = 200;
 const MAX_TITLE_ROW_COUNT = 100;
 const OBSERVATION_HEADER =
   /^(hz|ha|va?|[shv]d|za|angle|bearing|azimuth|zenith|dist(ance)?|from|to)\b/i;
@@ -86,11 +88,11 @@ function startsTable(rows: readonly TableRow[], index: number): boolean {
 }
 
 /** Separates the first table of points from its titles, its comments and any other table. */
-export function splitSections(
+export function* splitSections(
   rows: readonly TableRow[],
   delimiter: Delimiter | null,
   keepsAllRows = false,
-): TableSections {
+): Job<TableSections> {
   const knownIndex = findHeaderIndex(rows);
   const headerIndex = knownIndex < 0 ? findUnknownHeaderIndex(rows) : knownIndex;
   const headerRows = headerIndex < 0 ? [] : [rows[headerIndex]];
@@ -126,6 +128,7 @@ export function splitSections(
   const headerTexts = headerRows.map(({ text }) => text);
   let otherTableReason: RichText | null = null;
   for (let index = startIndex; index < rows.length; index++) {
+    if (index % ROWS_PER_STEP === 0) yield index / rows.length;
     const row = rows[index];
     // Reports repeat the header on each page, and underline it.
     if (row.text === headerTexts[0]) otherTableReason = null;
