@@ -1,3 +1,7 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
-module.exports = getDefaultConfig(__dirname);
+const config = getDefaultConfig(__dirname);
+// Terser takes over a quarter of a web build. Hermes bundles are not minified.
+config.transformer.minifierPath = require.resolve('./scripts/site/minifier');
+
+module.exports = config;
