@@ -70,6 +70,10 @@ module.exports = {
   testTimeout: 120_000,
   // The default leaves one core idle, which is half of a two-core machine.
   maxWorkers: Math.min(availableParallelism(), 4),
+  // A worker keeps the heap of earlier files. Freeing a gigabyte at exit takes longer than the
+  // 500 ms after which Jest kills the worker and reports a leak.
+  workerIdleMemoryLimit: '400MB',
+  testSequencer: '<rootDir>/test/support/jest/testSequencer.js',
   projects: [
     createProject('unit', 'unit'),
     createProject('sequences', 'sequences'),
