@@ -14,6 +14,7 @@ import { buildProject } from '../support/records';
 import {
   advanceTime,
   expectText,
+  expectValues,
   fillFields,
   pressButton,
   pressText,
@@ -59,15 +60,6 @@ async function capturePoint(expectedMessage, texts = {}) {
   await pressButton('Save');
   await expectText(expectedMessage);
   await waitFor(() => expect(screen.queryByText('Name this point')).not.toBeOnTheScreen());
-}
-
-/** `texts` maps the labels of a readout to its values. */
-async function expectValues(prefix, texts) {
-  for (const [label, text] of Object.entries(texts)) {
-    await waitFor(() =>
-      expect(screen.getByTestId(`${prefix}-${label}`)).toHaveTextContent(text, { exact: false }),
-    );
-  }
 }
 
 test('acceptance check 8: GPS denied', async () => {

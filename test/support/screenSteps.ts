@@ -48,3 +48,12 @@ export async function takeSharedFile({ fileSharer }) {
   await waitFor(() => expect(fileSharer.sharedFiles).toHaveLength(1));
   return fileSharer.sharedFiles.pop();
 }
+
+/** `texts` maps the labels of a readout to its values. */
+export async function expectValues(prefix, texts) {
+  for (const [label, text] of Object.entries(texts)) {
+    await waitFor(() =>
+      expect(screen.getByTestId(`${prefix}-${label}`)).toHaveTextContent(text, { exact: false }),
+    );
+  }
+}
