@@ -10,6 +10,7 @@ import {
   VOLUME_CHECK,
 } from '../support/acceptanceInputs';
 import { parseCsvRecords } from '../support/csvRecords';
+import { layOutMap, listMapTexts } from '../support/mapSteps';
 import { renderApp } from '../support/renderApp';
 import {
   expectText,
@@ -106,7 +107,8 @@ test('acceptance check 12: offline', async () => {
   await pressButton('Capture');
   await pressButton('Save');
   await waitFor(async () => expect((await store.getPoints('site')).all).toHaveLength(1));
-  await expectText('P1');
+  await layOutMap();
+  await waitFor(() => expect(listMapTexts()).toContain('P1'));
 });
 
 test('a failed file write says "Export failed"', async () => {

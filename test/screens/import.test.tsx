@@ -1,5 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 
+import { createByteSource } from '@/core/byteSource';
+
 import { SAMPLE_FILES } from '../support/importSamples';
 import { expectText, pressButton, renderProject } from '../support/screenSteps';
 
@@ -18,10 +20,11 @@ test('a KMZ file is previewed, imported and undone', async () => {
   expect((await store.getPoints('site')).all).toEqual([]);
 });
 
-test('an oversized file is refused before it is read', async () => {
-  const file = { name: 'scan.csv', size: 50_000_001, readBytes: jest.fn() };
+test('an oversized file is refused after only its start is read', async () => {
+  const readRange = jest.fn(async (start, end) => new Uint8Array(end - start));
+  const file = { ...createByteSource(50_000_001, readRange), name: 'scan.csv' };
   await renderProject('/import', {}, { filePicker: { pickFile: async () => file } });
   await pressButton('Choose file');
   await expectText(/larger than 50 MB/);
-  expect(file.readBytes).not.toHaveBeenCalled();
+  expect(Math.max(...readRange.mock.calls.flat())).toBeLessThan(1e6);
 });
