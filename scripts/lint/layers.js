@@ -55,6 +55,7 @@ const FEATURE_ORDER = [
   'georeference',
   'datasets',
   'map',
+  'totalStation',
   'capture',
   'stakeout',
   'calculations',

@@ -1,6 +1,6 @@
 import { type Label, msg } from '@/core/message';
 
-import { COGO_CALCULATORS } from './cogo';
+import { COGO_CALCULATORS, TOTAL_STATION_CALCULATORS } from './cogo';
 import { offsetLineCalculator } from './cogo/offsetLine';
 import type { CalculatorDefinition } from './core/definition';
 import { ROAD_CALCULATORS } from './roads';
@@ -29,6 +29,7 @@ export const CALCULATOR_GROUPS: CalculatorGroup[] = [
 /** The offset line is in no group of the New menu: it starts from a line on the map. */
 export const CALCULATORS: CalculatorDefinition[] = [
   ...CALCULATOR_GROUPS.flatMap((group) => group.calculators),
+  ...TOTAL_STATION_CALCULATORS,
   offsetLineCalculator,
 ];
 

@@ -17,6 +17,10 @@ export const captureSettingsSchema = z.object({
   stakeTolerance: z.number(),
   /** Metres. While null, a peg passes at any level, and `stakeTolerance` applies to other levels. */
   levelTolerance: z._default(z.nullable(z.number()), null),
+  /** What Measure and Stake out use. The default is `gnss`. */
+  instrument: z.optional(z.enum(['gnss', 'totalStation'])),
+  /** The order in which the total station shows its readings. The default is `directionFirst`. */
+  readingOrder: z.optional(z.enum(['directionFirst', 'zenithFirst', 'distanceFirst'])),
   /** What is at the top of the stakeout dial. */
   stakeDirection: z._default(z.enum(['compass', 'travel', 'north']), 'compass'),
 });
@@ -33,3 +37,5 @@ export const DEFAULT_CAPTURE_SETTINGS: CaptureSettings = {
   levelTolerance: null,
   stakeDirection: 'compass',
 };
+
+export type ReadingOrder = NonNullable<CaptureSettings['readingOrder']>;

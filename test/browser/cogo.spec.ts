@@ -53,7 +53,7 @@ test('a changed control point carries through a traverse and a radiation to an a
   await leaveScreen(page);
 
   // T1 is at E 1100, N 1000, so the shots fall 20 m north and south of it.
-  await openCalculator(page, 'Radiation');
+  await openCalculator(page, 'Total station', 'Radiation');
   await fillFields(page, { 'Station Name': 'T1', 'Backsight point Name': 'CP1' });
   await pasteRows(
     page,

@@ -91,7 +91,7 @@ test('working day 3: a control traverse with a total station', async ({ page }) 
   });
 
   await test.step('radiate side shots', async () => {
-    await openCalculator(page, 'Radiation');
+    await openCalculator(page, 'Total station', 'Radiation');
     await fillFields(page, { 'Station Name': 'T1', 'Backsight point Name': 'CP1' });
     await clickButton(page, 'Heights and circle reading');
     await toggleSwitch(page, 'Zenith angles and heights');

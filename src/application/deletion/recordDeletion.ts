@@ -77,7 +77,7 @@ export async function recordDeletion(
     [
       'record',
       contents.recordPages.flatMap(({ collection, items }) =>
-        collection === 'outputSets' || collection === 'lineEdits' ? [] : items.map(() => ''),
+        ['outputSets', 'lineEdits', 'traverses'].includes(collection) ? [] : items.map(() => ''),
       ),
     ],
   ];

@@ -1,3 +1,4 @@
+import type { Label } from '@/core/message';
 import type { DependencyEntry } from '@/model/dependency';
 
 import type { ProjectReader } from '../projectReader';
@@ -72,4 +73,17 @@ export async function listIdsWithNewOutputs(
       ? calculationId
       : [];
   });
+}
+
+/** The title of each of `entryIds` that exists. */
+export async function readEntryTitles(
+  reader: ProjectReader,
+  projectId: string,
+  entryIds: readonly string[],
+): Promise<Map<string, Label>> {
+  const { getIndex, getDerivation } = await readDependencies(reader, projectId);
+  const titles = new Map<string, Label>();
+  for (const id of entryIds.filter((entryId) => getIndex().findEntry(entryId)))
+    titles.set(id, (await getDerivation(id).describeEntry(reader, projectId, id)).title);
+  return titles;
 }

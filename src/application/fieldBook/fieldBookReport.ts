@@ -1,5 +1,10 @@
 import { completeReport } from '@/calculators/core/computeCalculation';
-import { createValue, warnByName } from '@/calculators/core/reportParts';
+import {
+  createPositionValues,
+  createValue,
+  omitEmptyValues,
+  warnByName,
+} from '@/calculators/core/reportParts';
 import {
   buildTable,
   createPointColumns,
@@ -25,7 +30,7 @@ import {
 import { isPlotted } from '@/model/point';
 import type { PointList } from '@/model/pointList';
 import type { Tolerances } from '@/model/project';
-import { type Report, type ReportTable } from '@/model/report';
+import { type Report, type ReportTable, type ReportValue } from '@/model/report';
 
 import type { ProjectReader } from '../projectReader';
 import { readProject } from '../readRecords';
@@ -331,4 +336,22 @@ export async function readFieldBookReport(
       ...new Set(failedNames),
     ]),
   );
+}
+
+/** The station of one setup, and each correction that is applied to its sights. */
+export function listSetupValues(records: SetupRecords): ReportValue[] {
+  const reduction = getSetupReduction(records);
+  const instrumentValues = INSTRUMENT_COLUMNS.map(([key, label, kind, getCell]) =>
+    createValue(key, label, kind, getCell(records.setup, 0) ?? null),
+  );
+  if (!reduction.ok) return omitEmptyValues(instrumentValues);
+  const { station, zeroBearing, scaleFactor, freeStation } = reduction.value;
+  const sigma = freeStation && Math.hypot(freeStation.sigma.e, freeStation.sigma.n);
+  return omitEmptyValues([
+    ...createPositionValues('station', msg('Station'), station),
+    createValue('station_sigma', msg('Standard deviation of the station'), 'length', sigma),
+    createValue('zero_bearing', msg('Bearing of Hz 0'), 'bearing', zeroBearing),
+    ...instrumentValues,
+    createValue('scale_factor', msg('Scale factor'), 'factor', scaleFactor),
+  ]);
 }

@@ -21,14 +21,16 @@ import {
   type SetupRecords,
 } from '@/model/fieldBook';
 import { createId } from '@/model/id';
-import { type PointAttribute, type SurveyPoint } from '@/model/point';
+import { getFollowedId, type PointAttribute, type SurveyPoint } from '@/model/point';
 import type { PointList } from '@/model/pointList';
 import { createNameReserver, getNameKey } from '@/model/pointNames';
 
 import { listOriginIds } from '../dependencies/dependencyIndex';
 import { type ProjectInputs, readProjectInputs } from '../dependencies/projectInputs';
 import { readDependencies } from '../dependencies/readDependencies';
+import { followOutput } from '../dependencies/storedOutputs';
 import type { ProjectReader } from '../projectReader';
+import { hasSameCoordinates } from '../review/describeChanges';
 import { POINTING_LIMIT_FAILURE, SAME_MARK_DISTANCE } from './planSetupBatch';
 import { readSetupRecords } from './readFieldBook';
 import { createBookedPoint, refreshSetup } from './usedControl';
@@ -48,7 +50,8 @@ export function getTargetName(pointing: Pointing, points: PointList): string {
 
 /**
  * Saves `setup` and `changedPointings` over `records`, on current control, and adds the points that
- * they newly give. A review moves the existing points.
+ * they newly give. A review moves the existing points, unless `movesTargets` is set: the station,
+ * the foresights and the targets of `changedPointings` then take their new means at once.
  */
 export function planSetupSave(
   projectId: string,
@@ -56,11 +59,12 @@ export function planSetupSave(
   setup: InstrumentSetup,
   changedPointings: readonly Pointing[],
   inputs: ProjectInputs,
+  movesTargets = false,
 ): Outcome<ChangeSet> {
   const { points } = inputs;
   const targetIds = new Set(changedPointings.map(({ pointId }) => pointId));
   const isRelevant = (pointing: Pointing): boolean =>
-    isBacksight(pointing) || targetIds.has(pointing.pointId);
+    isBacksight(pointing) || pointing.role === 'foresight' || targetIds.has(pointing.pointId);
   const oldPointings = records.pointings.filter(isRelevant);
   const outcome = refreshSetup(
     { setup, pointings: applyUpdates(oldPointings, indexUpdates({ put: changedPointings })) },
@@ -75,13 +79,20 @@ export function planSetupSave(
   if (!after.ok && (before.ok || !isUnfinished)) return after;
   const oldKeys = new Set(before.ok ? before.value.outputs.map(({ key }) => key) : []);
   const reserveName = createNameReserver((name) => points.findByName(name) !== undefined);
-  const newPoints = (after.ok ? after.value.outputs : [])
+  const outputs = after.ok ? after.value.outputs : [];
+  const movedPoints = outputs.flatMap((output) => {
+    const point = movesTargets && points.findById(output.key);
+    if (!point || getFollowedId(point.positionOrigin) !== setup.id) return [];
+    const movedPoint = followOutput(point, setup.id, output, true);
+    return hasSameCoordinates(point, movedPoint) ? [] : movedPoint;
+  });
+  const newPoints = outputs
     .filter(({ key }) => !oldKeys.has(key) && !points.findById(key))
     .map((output) =>
       createBookedPoint(projectId, setup.id, output, reserveName(output.name), Date.now()),
     );
   return createSuccess({
-    points: { put: newPoints },
+    points: { put: newPoints.concat(movedPoints) },
     records: {
       setups: { put: includeIf(outcome.value.setup !== records.setup, outcome.value.setup) },
       pointings: { put: changedPointings },
@@ -194,8 +205,10 @@ export async function planPointing(
   const isControl = point && isBacksight(pointing) && !locatesTarget(pointing, records.setup);
   const outcome =
     (isControl && (await checkControlCycle(reader, projectId, request.setupId, point))) ||
-    planSetupSave(projectId, records, records.setup, [pointing], inputs);
-  if (!outcome.ok || !attributes?.length) return outcome;
-  const put = outcome.value.points?.put?.map((newPoint) => ({ ...newPoint, attributes }));
+    planSetupSave(projectId, records, records.setup, [pointing], inputs, true);
+  if (!outcome.ok || point || !attributes?.length) return outcome;
+  const put = outcome.value.points?.put?.map((newPoint) =>
+    newPoint.id === pointing.pointId ? { ...newPoint, attributes } : newPoint,
+  );
   return createSuccess({ ...outcome.value, points: { put } });
 }

@@ -11,11 +11,15 @@ import { transformationCalculator } from './transformation/transformationCalcula
 
 export const COGO_CALCULATORS: CalculatorDefinition[] = [
   inverseCalculator,
-  radiationCalculator,
-  setOutCalculator,
   intersectionCalculator,
-  freeStationCalculator,
   baselineCalculator,
   circleCalculator,
   transformationCalculator,
+];
+
+/** They open from the Total station entry. */
+export const TOTAL_STATION_CALCULATORS: CalculatorDefinition[] = [
+  radiationCalculator,
+  freeStationCalculator,
+  setOutCalculator,
 ];

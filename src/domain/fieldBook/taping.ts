@@ -1,12 +1,12 @@
-import { RADIANS_PER_DEGREE } from '@/core/angles';
 import { msg } from '@/core/message';
 import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
 import type { Taping } from '@/model/fieldBook';
 import type { PlanePoint } from '@/model/geometry';
 import type { OutputPoint } from '@/model/report';
 
-import { areCoincident, LENGTH_TOLERANCE } from '../geometry/coincidence';
-import { computeBearing, computeDistance, computePolarPoint } from '../geometry/plane';
+import { intersectCircles } from '../cogo/intersection';
+import { areCoincident } from '../geometry/coincidence';
+import { computeBearing, computePolarPoint } from '../geometry/plane';
 
 const TURN_ANGLES = { left: -90, right: 90, ahead: 0 };
 
@@ -33,19 +33,17 @@ export function computeTapedPositions({
       }),
     );
   }
-  const [near, far] = measurement.distances.map((distance) => distance * scaleFactor);
-  const base = computeDistance(first, second);
-  if (Math.max(base - near - far, Math.abs(near - far) - base) > LENGTH_TOLERANCE) {
-    const message = msg('These distances do not meet: the points are {base} apart.', {
-      base: { kind: 'length', value: base / scaleFactor },
-    });
-    return createFailure('noIntersection', ['distances'], message);
-  }
-  const cosine = (near ** 2 + base ** 2 - far ** 2) / (2 * near * base);
-  const angle = Math.acos(Math.max(-1, Math.min(1, cosine))) / RADIANS_PER_DEGREE;
-  return createSuccess([
-    computePolarPoint(first, bearing + (measurement.side === 'left' ? -angle : angle), near),
-  ]);
+  const [firstCircle, secondCircle] = [first, second].map((centre, index) => ({
+    centre,
+    radius: measurement.distances[index] * scaleFactor,
+  }));
+  const outcome = intersectCircles(firstCircle, secondCircle, ['distances']);
+  if (!outcome.ok) return outcome;
+  const { solutions } = outcome.value;
+  return createSuccess(
+    [solutions.find(({ key }) => key === measurement.side) ?? solutions[0]],
+    outcome.warnings,
+  );
 }
 
 /** A tape gives no elevation. */
@@ -54,15 +52,13 @@ export function computeTapedOutputs(taping: Taping): Outcome<OutputPoint[]> {
   if (!outcome.ok) return outcome;
   const { code, points } = taping;
   return createSuccess(
-    outcome.value
-      .slice(0, points.length)
-      .map(({ e, n }, index) => ({
-        key: points[index].pointId,
-        name: points[index].name,
-        code,
-        e,
-        n,
-        z: null,
-      })),
+    outcome.value.slice(0, points.length).map(({ e, n }, index) => ({
+      key: points[index].pointId,
+      name: points[index].name,
+      code,
+      e,
+      n,
+      z: null,
+    })),
   );
 }

@@ -12,6 +12,7 @@ import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { useCalculations } from '@/features/data';
 import { getCalculatorIcon } from '@/features/report/calculatorIcons';
 import { AsStakedRow } from '@/features/stakeout/AsStakedRow';
+import { FieldBookRow } from '@/features/totalStation/FieldBookScreen';
 import { UpdateNotice } from '@/features/updates/UpdateNotice';
 import { useStaleness } from '@/features/updates/useStaleness';
 import type { CalculationSummary } from '@/model/calculation';
@@ -66,6 +67,7 @@ export function CalculationsTab(): ReactElement {
       header={
         <>
           <UpdateNotice />
+          <FieldBookRow />
           <AsStakedRow />
         </>
       }

@@ -1,9 +1,13 @@
+import { router } from 'expo-router';
+import Telescope from 'lucide-react-native/icons/telescope';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { CalculatorDefinition } from '@/calculators/core/definition';
 import { CALCULATOR_GROUPS, findCalculator, PRIMARY_TYPES } from '@/calculators/registry';
 import { formatLabel, t } from '@/core/message';
+import { useCurrentProject } from '@/features/currentProject/currentProject';
+import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { getCalculatorIcon } from '@/features/report/calculatorIcons';
 import { Icon } from '@/ui/Icon';
 import { Row, Section } from '@/ui/layout';
@@ -22,6 +26,7 @@ const PRIMARY_CALCULATORS = PRIMARY_TYPES.flatMap((type) => findCalculator(type)
 
 export function NewCalculationSheet({ onSelect, onClose }: NewCalculationSheetProps): ReactElement {
   const styles = useStyles();
+  const projectId = useCurrentProject().id;
   const selectCalculator = (definition: CalculatorDefinition): void => {
     onClose();
     onSelect(definition);
@@ -43,6 +48,15 @@ export function NewCalculationSheet({ onSelect, onClose }: NewCalculationSheetPr
           </Touchable>
         ))}
       </Row>
+      <ListRow
+        title={t('Total station')}
+        detail={t('Field book, radiation, free station and set-out list')}
+        icon={Telescope}
+        onPress={() => {
+          onClose();
+          router.navigate(getProjectRoute(projectId, 'total-station'));
+        }}
+      />
       {CALCULATOR_GROUPS.map(({ title, calculators }) => (
         <Section key={formatLabel(title)} title={formatLabel(title)}>
           <View>

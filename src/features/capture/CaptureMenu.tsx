@@ -5,6 +5,7 @@ import Globe from 'lucide-react-native/icons/globe';
 import MoveVertical from 'lucide-react-native/icons/move-vertical';
 import Navigation from 'lucide-react-native/icons/navigation';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import Telescope from 'lucide-react-native/icons/telescope';
 import { type ReactElement, useState } from 'react';
 
 import { listCheckReferences } from '@/application/measurement/checkShot';
@@ -15,6 +16,7 @@ import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { getProjectRoute, type ProjectPath } from '@/features/currentProject/projectRoute';
 import { useStore } from '@/features/data';
 import { GpsSettingsSheet } from '@/features/measurement/GpsSettingsSheet';
+import { useCaptureSettingsWriter } from '@/features/measurement/useCaptureSettingsWriter';
 import { useMeasurement } from '@/features/measurement/useMeasurement';
 import { PointPicker } from '@/features/points/PointPicker';
 import { PoleHeightSheet } from '@/features/points/PoleHeightSheet';
@@ -34,6 +36,7 @@ export function CaptureMenu(): ReactElement {
   const project = useCurrentProject();
   const { measurePosition, disabledReason, sheet } = useMeasurement();
   const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
+  const writeSettings = useCaptureSettingsWriter();
   const closeSheet = (): void => setOpenSheet(null);
   const openRoute = (path: ProjectPath): void => router.navigate(getProjectRoute(project.id, path));
 
@@ -69,6 +72,13 @@ export function CaptureMenu(): ReactElement {
       onPress: () => setOpenSheet({ kind: 'picker' }),
     },
     { label: t('Stake out'), icon: Navigation, onPress: () => openRoute('stakeout') },
+    {
+      label: t('Measure with a total station'),
+      icon: Telescope,
+      onPress: async () =>
+        (await writeSettings({ instrument: 'totalStation' })) &&
+        router.replace(getProjectRoute(project.id, 'total-station')),
+    },
     {
       label: t('Site calibration'),
       detail: t('Fit heights to a benchmark, or positions to known marks'),

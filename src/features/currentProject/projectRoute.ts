@@ -7,13 +7,16 @@ type ScreenPath =
   | 'coordinate-system'
   | 'deleted'
   | 'export'
+  | 'field-book'
   | 'identify-grid'
   | 'import'
   | 'layers'
   | 'settings'
   | 'stakeout'
+  | 'total-station'
+  | 'traverse'
   | 'updates'
-  | `${'calculation' | 'note' | 'point'}/${string}`;
+  | `${'calculation' | 'note' | 'point' | 'setup'}/${string}`;
 
 /** A route under src/app/project/[projectId], with an optional query. */
 export type ProjectPath = ScreenPath | `${ScreenPath}?${string}`;

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { useScreenAwake } from '@/features/location/useScreenAwake';
+import { useKeypadTarget } from '@/ui/keypad/keypadStore';
 import { createStyleHook, SPACING, useIsWideLayout } from '@/ui/theme';
 
 import { GpsStatusBar } from './GpsStatusBar';
@@ -12,16 +13,23 @@ const STATUS_BAR = <GpsStatusBar />;
 interface LiveLayoutProps {
   /** The map or the guidance dial, which takes the space that the readout leaves. */
   view: ReactNode;
+  /** The default is the GPS status. */
+  statusBar?: ReactNode;
   /** The readout, under the GPS status. */
   children: ReactNode;
 }
 
 /** The body of capture and stakeout. It keeps the screen awake. */
-export function LiveLayout({ view, children }: LiveLayoutProps): ReactElement {
+export function LiveLayout({
+  view,
+  statusBar = STATUS_BAR,
+  children,
+}: LiveLayoutProps): ReactElement {
   useScreenAwake();
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
   const isSideBySide = useIsWideLayout() || width > 1.5 * height;
+  const hasView = useKeypadTarget() === null || isSideBySide;
   return (
     <View style={[styles.body, isSideBySide && styles.row]}>
       <ScrollView
@@ -30,10 +38,10 @@ export function LiveLayout({ view, children }: LiveLayoutProps): ReactElement {
         style={isSideBySide ? styles.sidePanel : styles.topPanel}
         contentContainerStyle={styles.panelContent}
       >
-        {STATUS_BAR}
+        {statusBar}
         {children}
       </ScrollView>
-      <View style={styles.view}>{view}</View>
+      {hasView && <View style={styles.view}>{view}</View>}
     </View>
   );
 }

@@ -55,7 +55,8 @@ const MIN_WIDTH_FOR_MARGIN = 350;
 /** Measure, Stake out and New are on every tab, under the tab's own actions. */
 function ProjectActions({ tab }: { tab: (typeof TABS)[number] }): ReactElement {
   const styles = useStyles();
-  const projectId = useCurrentProject().id;
+  const { id: projectId, capture } = useCurrentProject();
+  const measurePath = capture.instrument === 'totalStation' ? 'total-station' : 'capture';
   const hasOneRow = useWindowDimensions().width >= MAX_CONTENT_WIDTH;
   const { selection } = useSelectionStore();
   if (selection && tab.value === 'points') return <PointSelectionActions selection={selection} />;
@@ -70,7 +71,7 @@ function ProjectActions({ tab }: { tab: (typeof TABS)[number] }): ReactElement {
         label={t('Measure')}
         variant={tab.value === 'points' || tab.value === 'map' ? 'primary' : 'secondary'}
         isExpanded
-        onPress={() => router.navigate(getProjectRoute(projectId, 'capture'))}
+        onPress={() => router.navigate(getProjectRoute(projectId, measurePath))}
       />
       <Button
         label={t('Stake out')}

@@ -8,17 +8,12 @@ import { AS_STAKED_ID } from '@/application/stakeout/asStakedDerivation';
 import { readAsStakedReport } from '@/application/stakeout/readAsStakedReport';
 import { t } from '@/core/message';
 import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
-import { useDerivedQuery, useSettings } from '@/features/data';
-import { createReportPdf } from '@/features/pdf/pdfFiles';
+import { useDerivedQuery } from '@/features/data';
+import { useReportExport } from '@/features/pdf/useReportExport';
 import { ReportAnswer } from '@/features/report/ReportAnswer';
 import { ReportDetails } from '@/features/report/ReportDetails';
-import { useFileExport } from '@/features/sharing/useFileExport';
 import { QueryFallbackScreen } from '@/features/shell/MessageScreen';
 import { CurrentValuesGate } from '@/features/updates/CurrentValuesGate';
-import { CSV_MIME_TYPE } from '@/formats/csv/writeCsv';
-import { buildFileName } from '@/formats/fileName';
-import { renderReportCsv } from '@/reports/renderReportCsv';
-import { useServices } from '@/services/services';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { Column } from '@/ui/layout';
@@ -29,15 +24,14 @@ import { PegTolerancesSheet } from './PegTolerancesSheet';
 
 function AsStakedReportScreen(): ReactElement {
   const project = useCurrentProject();
-  const settings = useSettings();
-  const { readAsset } = useServices();
+
   const format = useDisplayFormat();
-  const exportFile = useFileExport();
+  const title = t('As-staked report');
+  const exportReport = useReportExport('as-staked', title);
   const query = useDerivedQuery(project.id, 'asStakedReport', readAsStakedReport);
   const [isEditing, setIsEditing] = useState(false);
   if (!query.data) return <QueryFallbackScreen query={query} />;
   const { pegs, report } = query.data;
-  const title = t('As-staked report');
 
   if (pegs.length === 0) {
     return (
@@ -51,26 +45,8 @@ function AsStakedReportScreen(): ReactElement {
     );
   }
 
-  const exportCsv = (): Promise<boolean> =>
-    exportFile(() => ({
-      name: buildFileName({
-        projectName: project.name,
-        type: 'as-staked',
-        time: Date.now(),
-        extension: 'csv',
-      }),
-      mimeType: CSV_MIME_TYPE,
-      content: renderReportCsv(report, format),
-    }));
-  const exportPdf = (): Promise<boolean> =>
-    exportFile((jobOptions) =>
-      createReportPdf(
-        { type: 'as-staked', title, report },
-        { project, settings, readAsset, jobOptions },
-      ),
-    );
   const menuItems = [
-    { label: t('Export PDF'), icon: FileText, onPress: exportPdf },
+    { label: t('Export PDF'), icon: FileText, onPress: () => exportReport('pdf', () => report) },
     { label: t('Tolerances'), icon: SlidersHorizontal, onPress: () => setIsEditing(true) },
   ];
   return (
@@ -84,7 +60,7 @@ function AsStakedReportScreen(): ReactElement {
           icon={Share}
           variant="primary"
           isExpanded
-          onPress={exportCsv}
+          onPress={() => exportReport('csv', () => report)}
         />
       }
     >

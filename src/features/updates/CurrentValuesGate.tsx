@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 
 import { hasStaleValue, type ValueIds } from '@/application/dependencies/staleness';
 import { t } from '@/core/message';
@@ -14,6 +14,7 @@ interface CurrentValuesGateProps {
   valueIds: ValueIds;
   screenTitle: string;
   noticeTitle: string;
+  headerActions?: ReactNode;
   children: ReactElement;
 }
 
@@ -22,6 +23,7 @@ export function CurrentValuesGate({
   valueIds,
   screenTitle,
   noticeTitle,
+  headerActions,
   children,
 }: CurrentValuesGateProps): ReactElement {
   const staleness = useLoadedStaleness();
@@ -31,6 +33,7 @@ export function CurrentValuesGate({
   return (
     <Screen
       title={screenTitle}
+      headerActions={headerActions}
       actions={
         <Button
           label={t('Review update')}

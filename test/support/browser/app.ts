@@ -67,10 +67,11 @@ export async function createProject(page, name) {
   await expect(page.getByRole('tab', { name: 'Calculations' })).toBeVisible();
 }
 
-/** Opens a new calculation from the project's Calculations tab. */
-export async function openCalculator(page, label) {
+/** Opens a new calculation from the project's Calculations tab. `partLabel` names a part of the entry `label`. */
+export async function openCalculator(page, label, partLabel) {
   await clickButton(page, 'New');
   await clickRow(getDialog(page), label);
+  if (partLabel) await clickRow(page, partLabel);
   await expect(getField(page, 'Title')).toBeVisible();
 }
 

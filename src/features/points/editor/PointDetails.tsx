@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 
+import { readEntryTitles } from '@/application/dependencies/readDependencies';
 import { formatLabel, type Label, msg, t } from '@/core/message';
 import type { QuantityKind } from '@/core/quantity';
 import type { Accuracy } from '@/domain/geodesy/coordinateAccuracy';
 import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
 import { useProjectGrid } from '@/features/currentProject/useProjectGrid';
-import { useCalculations } from '@/features/data';
+import { useDerivedQuery } from '@/features/data';
 import { useStaleness } from '@/features/updates/useStaleness';
 import { isPlotted, type OutputLink, type SurveyPoint } from '@/model/point';
 import { formatQuantity } from '@/quantities/formatQuantity';
@@ -24,13 +25,20 @@ const SOURCE_LABELS: Record<SurveyPoint['source'], Label> = {
 export function PointDetails({ point }: { point: SurveyPoint }): ReactElement {
   const format = useDisplayFormat();
   const grid = useProjectGrid(useCurrentProject().georeference);
-  const calculations = useCalculations(point.projectId).data;
+  const originIds = [point.positionOrigin, point.levelOrigin].flatMap(
+    (link) => link?.calculationId ?? [],
+  );
+  const titles = useDerivedQuery(
+    point.projectId,
+    `originTitles ${originIds.join()}`,
+    (store, projectId) => readEntryTitles(store, projectId, originIds),
+  ).data;
   const { observation } = point;
   const position = observation ?? (isPlotted(point) ? grid?.convertToGeographic(point) : null);
   const isStale = useStaleness().pointIds.has(point.id);
   const describeOrigin = (link: OutputLink | null): string | null => {
-    if (!link || !calculations) return null;
-    const title = calculations.find(({ id }) => id === link.calculationId)?.title;
+    if (!link || !titles) return null;
+    const title = formatLabel(titles.get(link.calculationId));
     if (title === undefined) return t('A deleted calculation');
     if (link.isDetached) return t('{title} (detached)', { title });
     return isStale ? t('{title} (stale)', { title }) : title;

@@ -1,0 +1,1 @@
+export { FieldBookScreen as default } from '@/features/totalStation/FieldBookScreen';

@@ -1,0 +1,1 @@
+export { TotalStationScreen as default } from '@/features/totalStation/TotalStationScreen';

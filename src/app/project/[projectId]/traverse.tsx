@@ -1,0 +1,1 @@
+export { TraverseScreen as default } from '@/features/totalStation/TraverseScreen';

@@ -1,0 +1,62 @@
+import Repeat2 from 'lucide-react-native/icons/repeat-2';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactElement } from 'react';
+
+import { getTargetName } from '@/application/fieldBook/planPointing';
+import { t } from '@/core/message';
+import { isShotOrForesight } from '@/domain/fieldBook/reduceInstrumentSetup';
+import { getFaceLeftZenith } from '@/domain/fieldBook/reducePointing';
+import { useDisplayFormat } from '@/features/currentProject/currentProject';
+import { describePosition } from '@/features/points/describePosition';
+import { type Pointing, type PointingRole } from '@/model/fieldBook';
+import type { PointList } from '@/model/pointList';
+import { IconButton } from '@/ui/Button';
+import { Column, Row } from '@/ui/layout';
+import { Badge } from '@/ui/Notice';
+import { Text } from '@/ui/Text';
+
+import { describeReadings } from './describeSight';
+import { useFieldBookDeletion } from './useFieldBookDeletion';
+
+/** Degrees. A steeper sight is rare, and is usually a vertical angle typed as a zenith angle. */
+const MAX_USUAL_INCLINATION = 45;
+
+interface LastPointingProps {
+  pointing: Pointing;
+  points: PointList;
+  onRepeat: (role: PointingRole, name: string) => void;
+}
+
+/** What was just stored, to be repeated on the other face or taken back. */
+export function LastPointing({ pointing, points, onRepeat }: LastPointingProps): ReactElement {
+  const format = useDisplayFormat();
+  const deleteRecords = useFieldBookDeletion();
+  const { id, setupId, pointId, role, code, zenith } = pointing;
+  const name = getTargetName(pointing, points);
+  const point = isShotOrForesight(pointing) && points.findById(pointId);
+  return (
+    <Row gap="xs" role="group" aria-label={t('Last pointing')}>
+      <Column gap="none" isExpanded>
+        <Text variant="strong" numberOfLines={1}>
+          {code ? t('Stored {name} · {code}', { name, code }) : t('Stored {name}', { name })}
+        </Text>
+        <Text variant="label">
+          {point ? describePosition(point, format) : describeReadings(pointing, format)}
+        </Text>
+        {Math.abs(getFaceLeftZenith(zenith ?? 90) - 90) > MAX_USUAL_INCLINATION && (
+          <Badge status="warning" label={t('Very steep: a level sight is 90° (100 gon)')} />
+        )}
+      </Column>
+      <IconButton
+        label={t('Sight {name} again', { name })}
+        icon={Repeat2}
+        onPress={() => onRepeat(role, name)}
+      />
+      <IconButton
+        label={t('Delete the last pointing')}
+        icon={Undo2}
+        onPress={() => deleteRecords({ setupId, pointingIds: [id] }, name)}
+      />
+    </Row>
+  );
+}

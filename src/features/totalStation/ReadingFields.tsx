@@ -1,0 +1,73 @@
+import { type ReactElement, type ReactNode, use, useMemo, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatLabel, type Message, msg, t } from '@/core/message';
+import { useCurrentProject } from '@/features/currentProject/currentProject';
+import type { ReadingOrder } from '@/model/captureSettings';
+import type { SightReadings } from '@/model/fieldBook';
+import { FocusBoundaryContext, FocusChainContext, type FocusMove } from '@/ui/focusChain';
+import { Column, Row } from '@/ui/layout';
+import { Badge } from '@/ui/Notice';
+import { NumberField } from '@/ui/NumberField';
+import { useStableCallback } from '@/ui/useStableCallback';
+
+import type { ReadingsForm } from './useReadings';
+
+export const READING_LABELS: Record<keyof SightReadings, Message> = {
+  direction: msg('Hz'),
+  zenith: msg('V'),
+  distance: msg('SD'),
+};
+
+export const READING_ORDERS: Record<ReadingOrder, (keyof SightReadings)[]> = {
+  directionFirst: ['direction', 'zenith', 'distance'],
+  zenithFirst: ['zenith', 'direction', 'distance'],
+  distanceFirst: ['distance', 'zenith', 'direction'],
+};
+
+interface ReadingFieldsProps {
+  readings: ReadingsForm;
+  /** Called by Next in the last field. When it resolves to true, the first field takes the focus again. */
+  onComplete?: () => Promise<boolean>;
+  /** Further fields of the same pointing. */
+  children?: ReactNode;
+}
+
+/** The readings in the order in which the instrument shows them. */
+export function ReadingFields({
+  readings: { form },
+  onComplete,
+  children,
+}: ReadingFieldsProps): ReactElement {
+  const { readingOrder = 'directionFirst' } = useCurrentProject().capture;
+  const focusChain = use(FocusChainContext);
+  const viewRef = useRef<View>(null);
+  const onExit = useStableCallback((move: FocusMove): boolean => {
+    if (!onComplete || move.direction !== 'next') return false;
+    void onComplete().then((isStored) => isStored && focusChain.focusWithin(viewRef.current, move));
+    return true;
+  });
+  const boundary = useMemo(() => ({ viewRef, onExit }), [onExit]);
+  return (
+    <FocusBoundaryContext value={boundary}>
+      <Column ref={viewRef} collapsable={false} gap="sm">
+        <Row isWrapping style={styles.row}>
+          {READING_ORDERS[readingOrder].map((key) => (
+            <NumberField
+              key={key}
+              label={formatLabel(READING_LABELS[key])}
+              isExpanded
+              {...form.getFieldProps(key)}
+            />
+          ))}
+        </Row>
+        {form.isBlank('zenith') && !form.isBlank('distance') && !form.isBlank('direction') && (
+          <Badge status="warning" label={t('Without V, the distance is taken as horizontal')} />
+        )}
+        {children}
+      </Column>
+    </FocusBoundaryContext>
+  );
+}
+
+const styles = StyleSheet.create({ row: { alignItems: 'flex-start' } });

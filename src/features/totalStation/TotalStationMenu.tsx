@@ -1,0 +1,103 @@
+import { router } from 'expo-router';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import BookOpenText from 'lucide-react-native/icons/book-open-text';
+import Navigation from 'lucide-react-native/icons/navigation';
+import Plus from 'lucide-react-native/icons/plus';
+import Ruler from 'lucide-react-native/icons/ruler';
+import Satellite from 'lucide-react-native/icons/satellite';
+import Waypoints from 'lucide-react-native/icons/waypoints';
+import { type ReactElement, useState } from 'react';
+
+import { TOTAL_STATION_CALCULATORS } from '@/calculators/cogo';
+import { formatLabel, t } from '@/core/message';
+import { useCurrentProject } from '@/features/currentProject/currentProject';
+import { getProjectRoute, type ProjectPath } from '@/features/currentProject/projectRoute';
+import { useCaptureSettingsWriter } from '@/features/measurement/useCaptureSettingsWriter';
+import { getCalculatorIcon } from '@/features/report/calculatorIcons';
+import type { ReadingOrder } from '@/model/captureSettings';
+import { createId } from '@/model/id';
+import { MenuButton, type MenuItem, MenuSheet } from '@/ui/MenuSheet';
+
+import { READING_LABELS, READING_ORDERS } from './ReadingFields';
+import { TapingSheet } from './TapingSheet';
+import type { FieldBookState } from './useFieldBook';
+
+/** Radiation, Free station and Set-out list, for a setup that is typed as one sheet. */
+export function listSheetItems(projectId: string): MenuItem[] {
+  return TOTAL_STATION_CALCULATORS.map(({ type, label, summary }) => ({
+    label,
+    detail: summary,
+    icon: getCalculatorIcon(type),
+    onPress: () =>
+      router.replace(getProjectRoute(projectId, `calculation/${createId()}?type=${type}`)),
+  }));
+}
+
+interface TotalStationMenuProps extends FieldBookState {
+  onNewSetup: () => void;
+}
+
+export function TotalStationMenu({
+  book,
+  points,
+  onNewSetup,
+}: TotalStationMenuProps): ReactElement {
+  const { id: projectId, capture } = useCurrentProject();
+  const writeSettings = useCaptureSettingsWriter();
+  const [openSheet, setOpenSheet] = useState<'order' | 'tape' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+  const openRoute = (path: ProjectPath): void => router.navigate(getProjectRoute(projectId, path));
+  const describeOrder = (order: ReadingOrder): string =>
+    READING_ORDERS[order].map((key) => formatLabel(READING_LABELS[key])).join(', ');
+  const disabledReason = book.length > 0 ? null : t('Start a setup first');
+  const items: MenuItem[] = [
+    { label: t('New setup'), icon: Plus, onPress: onNewSetup },
+    {
+      label: t('Stake out'),
+      icon: Navigation,
+      disabledReason,
+      onPress: async () =>
+        (await writeSettings({ instrument: 'totalStation' })) && openRoute('stakeout'),
+    },
+    {
+      label: t('Tape'),
+      detail: t('A hidden point, or the faces of a building'),
+      icon: Ruler,
+      onPress: () => setOpenSheet('tape'),
+    },
+    { label: t('Field book'), icon: BookOpenText, onPress: () => openRoute('field-book') },
+    {
+      label: t('Close traverse'),
+      icon: Waypoints,
+      disabledReason,
+      onPress: () => openRoute('traverse'),
+    },
+    {
+      label: t('Order of readings'),
+      detail: describeOrder(capture.readingOrder ?? 'directionFirst'),
+      icon: ArrowLeftRight,
+      onPress: () => setOpenSheet('order'),
+    },
+    {
+      label: t('Measure with GPS'),
+      icon: Satellite,
+      onPress: async () =>
+        (await writeSettings({ instrument: 'gnss' })) &&
+        router.replace(getProjectRoute(projectId, 'capture')),
+    },
+    ...listSheetItems(projectId),
+  ];
+  const orderItems = (Object.keys(READING_ORDERS) as ReadingOrder[]).map((readingOrder) => ({
+    label: describeOrder(readingOrder),
+    onPress: () => writeSettings({ readingOrder }),
+  }));
+  return (
+    <>
+      <MenuButton label={t('Total station menu')} title={t('Total station')} items={items} />
+      {openSheet === 'order' && (
+        <MenuSheet title={t('Order of readings')} items={orderItems} onClose={closeSheet} />
+      )}
+      {openSheet === 'tape' && <TapingSheet points={points} onClose={closeSheet} />}
+    </>
+  );
+}
