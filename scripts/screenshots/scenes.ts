@@ -78,8 +78,7 @@ export const SCENES: Record<string, Scene> = {
       await clickRow(page, 'CP1 · CONTROL');
       await fillFields(page, { E: '334291.796' });
       await clickButton(page, 'Save');
-      await clickButton(page, 'Dismiss');
-      await clickButton(page, 'Review update');
+
       await page.getByText('Largest movement').waitFor();
     },
   },

@@ -93,7 +93,8 @@ test('a changed control point carries through a traverse and a radiation to an a
   await selectTab(page, 'Points');
   await clickRow(page, 'CP1');
   await fillFields(page, { E: '1000.5' });
-  await leaveScreen(page, 'Save');
+  await clickButton(page, 'Save');
+  await leaveScreen(page, 'Update later');
   await expect(page.getByRole('button', { name: /^CP1/ })).toContainText('1000.500');
   await expect(page.getByRole('button', { name: /^S1/ })).toContainText('1100.000');
 

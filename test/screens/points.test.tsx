@@ -74,3 +74,11 @@ test('stakeout withholds a target that a correction has overtaken, until it is u
   await expectText('Stake out S2');
   expect(screen.queryByText('This design is out of date')).toBeNull();
 });
+
+test('a new note that is erased again is not kept', async () => {
+  const { store } = await renderProject('/note/new');
+  await fillFields({ Note: 'x' });
+  await expectText('Saved');
+  await fillFields({ Note: '' });
+  await waitFor(async () => expect(await store.listNotes('site')).toEqual([]));
+});

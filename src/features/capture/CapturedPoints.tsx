@@ -4,12 +4,14 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
+import { planPointEdit } from '@/application/points/planPointEdit';
 import { t } from '@/core/message';
 import { readCaptureHistory } from '@/domain/gnss/captureHistory';
 import { useDisplayFormat } from '@/features/currentProject/currentProject';
-import { useProjectWriter } from '@/features/currentProject/useProjectWriter';
+import { useStore } from '@/features/data';
 import { PointNameSheet } from '@/features/points/PointNameSheet';
 import { PointRow } from '@/features/points/PointRow';
+import { useCorrectionWriter } from '@/features/updates/useCorrectionWriter';
 import { useDeletion } from '@/features/updates/useDeletion';
 import type { SurveyPoint } from '@/model/point';
 import type { PointList } from '@/model/pointList';
@@ -29,7 +31,8 @@ function CapturedPointRow({
 }): ReactElement {
   const format = useDisplayFormat();
   const deleteRecords = useDeletion();
-  const writeChanges = useProjectWriter();
+  const store = useStore();
+  const writeCorrection = useCorrectionWriter();
   const [isRenaming, setIsRenaming] = useState(false);
   const { id, name } = point;
   const accessory = (
@@ -56,10 +59,9 @@ function CapturedPointRow({
           pointId={id}
           recentCodes={readCaptureHistory(points).recentCodes}
           onSave={(label) =>
-            writeChanges(
-              { points: { put: [{ ...point, ...label }] } },
-              { undoMessage: t('Saved {name}', { name: label.name }) },
-            )
+            writeCorrection(() => planPointEdit(store, point, label), {
+              undoMessage: t('Saved {name}', { name: label.name }),
+            })
           }
           onClose={() => setIsRenaming(false)}
         />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { t } from '@/core/message';
-import { reportWrite } from '@/features/data';
+import { reportWrite, useProjects } from '@/features/data';
 import { MAX_PROJECT_NAME_LENGTH } from '@/model/project';
 import { NameSheet } from '@/ui/NameSheet';
 
@@ -24,11 +24,16 @@ function validateName(name: string): string | null {
 }
 
 export function ProjectNameSheet({ saveName, ...props }: ProjectNameSheetProps): ReactElement {
+  const projects = useProjects().data;
+  const isTaken = (name: string): boolean =>
+    name !== props.initialName && Boolean(projects?.some((project) => project.name === name));
   return (
     <NameSheet
       {...props}
       label={t('Project name')}
-      validateName={validateName}
+      validateName={(name) =>
+        isTaken(name) ? t('Another project has this name') : validateName(name)
+      }
       onSave={(name) => reportWrite(saveName(name))}
     />
   );

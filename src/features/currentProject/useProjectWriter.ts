@@ -21,7 +21,7 @@ interface WriteOptions {
 /** Resolves to whether the changes were saved. */
 type WriteChanges = (changes: ChangeSource, options?: WriteOptions) => Promise<boolean>;
 
-/** The offer ends when a calculation that the undo would overwrite is saved again. */
+/** The offer ends when records that the undo would overwrite are written again, or deleted. */
 function showUndoToast(
   store: Store,
   projectId: string,
@@ -33,9 +33,17 @@ function showUndoToast(
   const onPress = (): void => void reportWrite(store.write(projectId, inverse).then(onUndo));
   showToast({ message, tag, action: { label: t('Undo'), onPress } });
   const calculationIds = new Set<unknown>(inverse.calculations?.put?.map(({ id }) => id));
-  if (calculationIds.size === 0) return;
+  const subjects = new Set([...Object.keys({ ...inverse, ...inverse.records }), 'deletions']);
+  // Every write changes these two. Calculations are compared by id.
+  subjects.delete('project');
+  subjects.delete('calculations');
   const unsubscribe = store.subscribe((changedKeys) => {
-    if (changedKeys.some(([, id]) => calculationIds.has(id))) dismissTaggedToast(tag);
+    if (
+      changedKeys.some(
+        ([subject, id]) => calculationIds.has(id) || (id === projectId && subjects.has(subject)),
+      )
+    )
+      dismissTaggedToast(tag);
     if (useToastStore.getState().toast?.tag !== tag) unsubscribe();
   });
 }

@@ -4,7 +4,8 @@ import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useRef, useState } from 'react';
 
-import { formatLabel, msg, t } from '@/core/message';
+import { buildNote, type NoteText, planNoteSave } from '@/application/notes/planNoteSave';
+import { t } from '@/core/message';
 import { SaveGuard } from '@/features/autosave/SaveGuard';
 import { describeSaveState, useAutosave } from '@/features/autosave/useAutosave';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
@@ -18,12 +19,7 @@ import { TextField } from '@/ui/TextField';
 
 import { useNoteActions } from './useNoteActions';
 
-type NoteValues = Pick<Note, 'title' | 'body'>;
-
-/** Stands in for the required title, so that a body typed first is still saved. */
-const FALLBACK_TITLE = msg('Untitled note');
-
-function validateNote({ title }: NoteValues): FormikErrors<NoteValues> {
+function validateNote({ title }: NoteText): FormikErrors<NoteText> {
   return title.trim() === '' ? { title: t('Enter a title') } : {};
 }
 
@@ -39,21 +35,14 @@ function NoteEditor({ noteId, storedNote }: { noteId: string; storedNote?: Note 
   });
   const form = useFormik({ initialValues, validate: validateNote, onSubmit: async () => goBack() });
 
-  const buildNote = ({ title, body }: NoteValues): Note => {
-    const updatedAt = Date.now();
-    const createdAt = storedNote?.createdAt ?? updatedAt;
-    return {
-      id: noteId,
-      projectId,
-      title: title.trim() || formatLabel(FALLBACK_TITLE),
-      body,
-      createdAt,
-      updatedAt,
-    };
-  };
+  const [isNew] = useState(!storedNote);
+  const [identity] = useState(() => ({
+    id: noteId,
+    projectId,
+    createdAt: storedNote?.createdAt ?? Date.now(),
+  }));
   const autosave = useAutosave(form.values, async (values) => {
-    if (!isDeletedRef.current)
-      await store.write(projectId, { notes: { put: [buildNote(values)] } });
+    if (!isDeletedRef.current) await store.write(projectId, planNoteSave(identity, values, isNew));
   });
   const deleteAndLeave = async (): Promise<void> => {
     // Saving first lets Undo bring back the latest text.
@@ -73,7 +62,7 @@ function NoteEditor({ noteId, storedNote }: { noteId: string; storedNote?: Note 
             <IconButton
               label={t('Export note')}
               icon={Share}
-              onPress={() => exportNotes([buildNote(form.values)])}
+              onPress={() => exportNotes([buildNote(identity, form.values)])}
             />
             <IconButton label={t('Delete note')} icon={Trash} onPress={deleteAndLeave} />
           </>
