@@ -50,6 +50,7 @@ const designLinkSchema = z.discriminatedUnion('kind', [
 /** One member for each kind of instrument. */
 const pegMeasurementSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('gnss'), observation: gnssObservationSchema }),
+  z.object({ kind: z.literal('totalStation'), setupId: z.string(), pointingId: z.string() }),
 ]);
 
 export const stakedPegSchema = z.object({

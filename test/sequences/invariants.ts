@@ -9,6 +9,7 @@ import { completeJob } from '@/core/job';
 import { createSnapshot, isPlotted } from '@/model/point';
 
 import { drawProject } from '../support/fieldCodes';
+import { computeShotPosition } from './fieldBookModel';
 
 // The model reads links and compares values by itself: it shares no code with the dependency index.
 
@@ -123,7 +124,8 @@ function assertResultIsFresh(calculation, snapshot, pointsById) {
   verifiedInputs.set(result, inputKey);
 }
 
-function assertPointIsFresh(point, { calculations, staleness, grid }) {
+function assertPointIsFresh(point, snapshot) {
+  const { calculations, staleness, grid } = snapshot;
   const { name, e, n, z, observation, positionOrigin, levelOrigin } = point;
   const findOutput = (link, listKey) => {
     const origin =
@@ -139,7 +141,7 @@ function assertPointIsFresh(point, { calculations, staleness, grid }) {
   };
   const position = observation
     ? grid.reduceObservation(observation)
-    : findOutput(positionOrigin, 'points');
+    : (computeShotPosition(point, snapshot) ?? findOutput(positionOrigin, 'points'));
   const level = findOutput(levelOrigin, 'levels');
   if (position) assertSame([e, n], [position.e, position.n], `The position of ${name}`);
   if (level) assertSame([z, levelOrigin.name], [level.z, level.name], `The level of ${name}`);

@@ -14,11 +14,14 @@ import { applyUpdates, type ChangeSet, indexUpdates } from '@/model/changeSet';
 import { type Dataset, getDatasetPayload } from '@/model/dataset';
 import type { Deletion } from '@/model/deletion';
 import type { Draft } from '@/model/draft';
+import type { InstrumentSetup } from '@/model/fieldBook';
 import type { SurveyPoint } from '@/model/point';
 import type { PointList } from '@/model/pointList';
 import { skipUnreadable } from '@/storage/errors';
+import { editDeletedItem } from '@/storage/records/pages';
 
 import { planCalculation } from '../calculations/planCalculationSave';
+import { convertSetup } from '../fieldBook/convertSetup';
 import { PendingProject } from '../pendingProject';
 import type { ProjectReader } from '../projectReader';
 import { readRecords } from '../readRecords';
@@ -42,6 +45,15 @@ function* transformRecords(
     points: points.concat(conversion?.points ?? []),
     datasets: datasets.concat(conversion?.datasets ?? []),
   };
+}
+
+function transformSetups(
+  setups: readonly InstrumentSetup[],
+  { convertPoint }: GridTransform,
+): readonly InstrumentSetup[] {
+  return convertPoint
+    ? setups.map((setup) => editDeletedItem(setup, convertSetup(setup, convertPoint)))
+    : setups;
 }
 
 function* transformDeletion(
@@ -73,6 +85,11 @@ function* transformDeletion(
     contents: {
       ...contents,
       calculations,
+      recordPages: contents.recordPages.map((page) =>
+        page.collection === 'setups'
+          ? { ...page, items: transformSetups(page.items as InstrumentSetup[], transform) }
+          : page,
+      ),
       points: [
         ...applyUpdates<SurveyPoint>(contents.points, indexUpdates({ put: records.points })),
       ],
@@ -119,6 +136,8 @@ export async function planGridTransform(
     points: { put: records.points },
     datasets: { put: records.datasets },
   });
+  const setups = transformSetups(await reader.listRecords(projectId, 'setups'), transform);
+  project.addChanges({ records: { setups: { put: setups } } });
   const points = await project.getPoints(projectId);
 
   const untransformedIds = new Set<string>();

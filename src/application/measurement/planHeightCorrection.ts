@@ -109,7 +109,8 @@ export async function planHeightCorrection(
   );
   const pegs = (await reader.listRecords(projectId, 'stakedPegs'))
     .filter(({ pointId, isSuperseded }) => !isSuperseded && pointIds.has(pointId))
-    .map(({ measurement, ...peg }) => {
+    .flatMap(({ measurement, ...peg }) => {
+      if (measurement.kind !== 'gnss') return [];
       const observation = applyHeightCorrection(measurement.observation, correction);
       return { ...peg, measurement: { ...measurement, observation } };
     });

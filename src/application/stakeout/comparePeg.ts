@@ -7,6 +7,9 @@ import type { SurveyPoint } from '@/model/point';
 import { type PegMeasurement, type StakedPeg } from '@/model/stakedPeg';
 import type { Units } from '@/quantities/units';
 
+import type { FieldBook } from '../fieldBook/readFieldBook';
+import { locateStakedPointing } from './stakedPointing';
+
 /** A measurement in project coordinates. */
 interface ReducedMeasurement {
   position: Pick<SurveyPoint, 'e' | 'n' | 'z'>;
@@ -16,7 +19,15 @@ interface ReducedMeasurement {
   isLevelOnDatum: boolean;
 }
 
-function reduceMeasurement({ observation }: PegMeasurement, grid: ProjectGrid): ReducedMeasurement {
+function reduceMeasurement(
+  measurement: PegMeasurement,
+  { grid, book }: PegContext,
+): ReducedMeasurement {
+  if (measurement.kind === 'totalStation') {
+    const position = locateStakedPointing(book, measurement) ?? { e: null, n: null, z: null };
+    return { position, accuracy: null, isLevelOnDatum: true };
+  }
+  const { observation } = measurement;
   return {
     position: grid.reduceObservation(observation),
     accuracy: grid.getAccuracy(observation).horizontal,
@@ -30,15 +41,17 @@ interface PegContext {
   /** The peg's stored point, which carries later edits and the level of a level run. */
   point?: SurveyPoint;
   grid: ProjectGrid;
+  book: FieldBook;
   units: Units;
 }
 
 /** Derives the position, chainage, offset and deviations of a peg from its measurement. */
 export function comparePeg(
   peg: Pick<StakedPeg, 'measurement' | 'name' | 'tolerance' | 'levelTolerance' | 'isSuperseded'>,
-  { target, point, grid, units }: PegContext,
+  context: PegContext,
 ): AssessedPeg {
-  const { position, accuracy, isLevelOnDatum } = reduceMeasurement(peg.measurement, grid);
+  const { target, point, units } = context;
+  const { position, accuracy, isLevelOnDatum } = reduceMeasurement(peg.measurement, context);
   const { e, n, z } = point ?? position;
   const stakedPosition =
     e === null || n === null ? null : { e, n, z, name: point?.name ?? '', sigma: accuracy };

@@ -2,6 +2,7 @@ import { dequal } from 'dequal/lite';
 
 import type { AssessedPeg } from '@/calculators/stakeout/pegReport';
 import { requireValue } from '@/core/outcome';
+import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 import { LENGTH_TOLERANCE } from '@/domain/geometry/coincidence';
 import { computeDistance } from '@/domain/geometry/plane';
 import { getStakedName, STAKED_POINT_CODE } from '@/domain/stakeout/pointOrder';
@@ -15,16 +16,18 @@ import { findSuffixedName } from '@/model/pointNames';
 import type { Project } from '@/model/project';
 import { type DesignLink, type PegMeasurement, type StakedPeg } from '@/model/stakedPeg';
 
+import { readFieldBook } from '../fieldBook/readFieldBook';
 import { buildShotChanges, reduceShot, type Shot } from '../measurement/planCapture';
 import type { ProjectReader } from '../projectReader';
 import { readProject } from '../readRecords';
 import { comparePeg } from './comparePeg';
 import { createTargetReader } from './createTargetReader';
+import { planStakedPointing, type StakedPointing } from './stakedPointing';
 
 export interface StakedPegRequest {
   /** A target whose geometry is already loaded saves reading it again. */
   design: DesignLink | StakeTarget;
-  measurement: PegMeasurement;
+  measurement: Extract<PegMeasurement, { kind: 'gnss' }> | StakedPointing;
   /** Stores a further peg for a design that has one. By default the earlier peg is superseded. */
   keepsEarlierPeg?: boolean;
 }
@@ -32,8 +35,9 @@ export interface StakedPegRequest {
 /** What `planStakedPeg` would store. */
 export interface StakedPegPreview {
   project: Project;
-  shot: Shot;
-  peg: Omit<StakedPeg, 'id' | 'pointId'>;
+  /** Null for a total station. */
+  shot: Shot | null;
+  peg: Omit<StakedPeg, 'id' | 'pointId' | 'measurement'> & Pick<StakedPegRequest, 'measurement'>;
   comparison: AssessedPeg;
   earlierPeg: StakedPeg | null;
   earlierComparison: AssessedPeg | null;
@@ -80,11 +84,13 @@ export async function previewStakedPeg(
 ): Promise<StakedPegPreview> {
   const project = await readProject(reader, projectId);
   const points = await reader.getPoints(projectId);
-  const shot = await reduceShot(project, measurement.observation);
+  const shot =
+    measurement.kind === 'gnss' ? await reduceShot(project, measurement.observation) : null;
+  const grid = shot?.grid ?? (await loadProjectGrid(project.georeference));
   const target =
     'link' in design
       ? design
-      : requireValue(await createTargetReader(reader, points, shot.grid)(design), 'design');
+      : requireValue(await createTargetReader(reader, points, grid)(design), 'design');
   const peg = {
     measurement,
     design: target.link,
@@ -92,9 +98,14 @@ export async function previewStakedPeg(
     isSuperseded: false,
     tolerance: project.capture.stakeTolerance,
     levelTolerance: project.capture.levelTolerance,
-    createdAt: shot.point.createdAt,
+    createdAt: shot?.point.createdAt ?? Date.now(),
   };
-  const context = { target, grid: shot.grid, units: project.units };
+  const context = {
+    target,
+    grid,
+    book: await readFieldBook(reader, projectId),
+    units: project.units,
+  };
   const comparison = comparePeg(peg, context);
   const pegs = await reader.listRecords(projectId, 'stakedPegs');
   const earlierPeg = findEarlierPeg(pegs, points, target, comparison.staked);
@@ -106,6 +117,13 @@ export async function previewStakedPeg(
     earlierPeg,
     earlierComparison: earlierPeg && comparePeg(earlierPeg, context),
   };
+}
+
+/** The readings of a pointing are stored in the field book alone. */
+function getStoredMeasurement(measurement: PegMeasurement): PegMeasurement {
+  if (measurement.kind === 'gnss') return measurement;
+  const { kind, setupId, pointingId } = measurement;
+  return { kind, setupId, pointingId };
 }
 
 /** Stores a peg and its point. The point of a peg that it supersedes moves to the new position. */
@@ -123,16 +141,20 @@ export async function planStakedPeg(
   const earlierPeg = request.keepsEarlierPeg ? null : preview.earlierPeg;
   const points = await reader.getPoints(projectId);
   const earlierPoint = earlierPeg && points.findById(earlierPeg.pointId);
-  const id = earlierPoint?.id ?? preview.shot.point.id;
+  const id = earlierPoint?.id ?? createId();
   const name = findSuffixedName(
     getStakedName(preview.peg.name),
     (candidate) => (points.findByName(candidate)?.id ?? id) !== id,
   );
   const values = { id, name, code: STAKED_POINT_CODE, attributes: earlierPoint?.attributes };
-  const pegs = [{ ...preview.peg, id: createId(), pointId: id }];
+  const { measurement } = request;
+  const pegs: StakedPeg[] = [
+    { ...preview.peg, measurement: getStoredMeasurement(measurement), id: createId(), pointId: id },
+  ];
   if (earlierPeg) pegs.push({ ...earlierPeg, isSuperseded: true });
-  return {
-    ...buildShotChanges(preview.project, preview.shot, values),
-    records: { stakedPegs: { put: pegs } },
-  };
+  const changes =
+    measurement.kind === 'gnss'
+      ? buildShotChanges(preview.project, requireValue(preview.shot, 'shot'), values)
+      : await planStakedPointing(reader, projectId, measurement, values);
+  return { ...changes, records: { ...changes.records, stakedPegs: { put: pegs } } };
 }

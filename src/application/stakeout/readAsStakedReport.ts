@@ -11,6 +11,7 @@ import type { StakeTarget } from '@/domain/stakeout/stakeTarget';
 import type { Report } from '@/model/report';
 import type { StakedPeg } from '@/model/stakedPeg';
 
+import { readFieldBook } from '../fieldBook/readFieldBook';
 import type { ProjectReader } from '../projectReader';
 import { readProject } from '../readRecords';
 import { comparePeg } from './comparePeg';
@@ -31,6 +32,7 @@ export async function readAsStakedReport(
   const { georeference, units } = await readProject(reader, projectId);
   const points = await reader.getPoints(projectId);
   const grid = await loadProjectGrid(georeference);
+  const book = await readFieldBook(reader, projectId);
   const readTarget = createTargetReader(reader, points, grid);
   const entries: [StakedPeg, StakeTarget | null][] = [];
   for (const peg of await reader.listRecords(projectId, 'stakedPegs')) {
@@ -38,7 +40,7 @@ export async function readAsStakedReport(
   }
   const job = mapInSlices(entries, ([peg, target]) => {
     const point = peg.isSuperseded ? undefined : points.findById(peg.pointId);
-    return comparePeg(peg, { target, point, grid, units });
+    return comparePeg(peg, { target, point, grid, book, units });
   });
   const pegs = await runJob(job, jobOptions);
   return { pegs, report: completeReport(buildPegReport(pegs), listPegWarnings(pegs)) };

@@ -17,7 +17,8 @@ import { Readout, ValueList } from '@/ui/Readout';
 export interface DeviationResult {
   deviation: Deviation;
   tests: readonly ToleranceTest[];
-  shot: Shot;
+  /** Null for a total station, whose accuracy is not in doubt. */
+  shot: Shot | null;
   /** The labels of a level above and of a level below the design. */
   levelLabels: readonly [string, string];
   /** The design has no position. */
@@ -39,7 +40,7 @@ export function describeDeviation(
   const describeLength = (label: string, value: number): LabelledValue =>
     labelQuantity(label, { kind: 'length', value }, format);
   const { distance, deltaE, deltaN, deltaZ } = deviation;
-  const accuracy = getComparisonAccuracy(shot)[isLevelOnly ? 'vertical' : 'horizontal'];
+  const accuracy = shot && getComparisonAccuracy(shot)[isLevelOnly ? 'vertical' : 'horizontal'];
   return {
     headline: [
       ...includeIf(!isLevelOnly, describeLength(t('Off by'), distance)),
@@ -55,11 +56,15 @@ export function describeDeviation(
             describeLength(t('ΔE'), deltaE),
             describeLength(t('ΔN'), deltaN),
           )),
-      describeLength(t('Pole height'), shot.observation.poleHeight),
-      {
-        label: t('GPS accuracy'),
-        value: accuracy === null ? t('Unknown') : formatAccuracy(accuracy, format),
-      },
+      ...(shot
+        ? [
+            describeLength(t('Pole height'), shot.observation.poleHeight),
+            {
+              label: t('GPS accuracy'),
+              value: accuracy === null ? t('Unknown') : formatAccuracy(accuracy, format),
+            },
+          ]
+        : []),
     ],
   };
 }
@@ -90,7 +95,7 @@ export function DeviationSummary({
 }: DeviationResult & { children?: ReactNode }): ReactElement {
   const format = useDisplayFormat();
   const { headline, details } = describeDeviation(result, format);
-  const accuracy = getComparisonAccuracy(result.shot);
+  const accuracy = result.shot && getComparisonAccuracy(result.shot);
   const failedTests = result.tests.filter(({ isPassed }) => !isPassed);
   return (
     <>
@@ -103,10 +108,12 @@ export function DeviationSummary({
         />
       )}
       {(failedTests.length > 0 ? failedTests : result.tests).map((test) => {
-        const isConclusive = isAccuracyWithin(
-          accuracy[test.subject === 'level' ? 'vertical' : 'horizontal'],
-          test.tolerance,
-        );
+        const isConclusive =
+          !accuracy ||
+          isAccuracyWithin(
+            accuracy[test.subject === 'level' ? 'vertical' : 'horizontal'],
+            test.tolerance,
+          );
         return (
           <Notice
             key={test.subject}

@@ -5,6 +5,8 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Navigation from 'lucide-react-native/icons/navigation';
+import Satellite from 'lucide-react-native/icons/satellite';
+import Telescope from 'lucide-react-native/icons/telescope';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -17,6 +19,7 @@ import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { useRecords } from '@/features/data';
 import { LiveGridQuestion } from '@/features/georeference/GridQuestion';
 import { LiveMap, type TargetLine } from '@/features/map/LiveMap';
+import { useCaptureSettingsWriter } from '@/features/measurement/useCaptureSettingsWriter';
 import type { PlanePoint } from '@/model/geometry';
 import { IconButton } from '@/ui/Button';
 import { Row } from '@/ui/layout';
@@ -25,8 +28,9 @@ import { Screen } from '@/ui/Screen';
 import { useIsWideLayout } from '@/ui/theme';
 
 import { LiveGuidance } from './LiveGuidance';
+import { SetupStakeout } from './SetupStakeout';
 import { selectTarget } from './stakeParameters';
-import { StoreStakedButton } from './StoreStakedButton';
+import { StoreGnssPegButton } from './StoreStakedButton';
 
 /** Steps through a series of targets. A handler is omitted at that end of the series. */
 interface TargetStepper {
@@ -57,7 +61,8 @@ function useTargetPeg(target: StakeTarget): (PlanePoint & { name: string }) | nu
 }
 
 function StakeoutMenu(): ReactElement {
-  const { id: projectId } = useCurrentProject();
+  const { id: projectId, capture } = useCurrentProject();
+  const writeSettings = useCaptureSettingsWriter();
   const hasPegs = Boolean(useRecords(projectId, 'stakedPegs').data?.length);
   const items = [
     {
@@ -66,6 +71,17 @@ function StakeoutMenu(): ReactElement {
       icon: MapPin,
       onPress: () => selectTarget({}),
     },
+    capture.instrument === 'totalStation'
+      ? {
+          label: t('Stake with GPS'),
+          icon: Satellite,
+          onPress: () => writeSettings({ instrument: 'gnss' }),
+        }
+      : {
+          label: t('Stake with a total station'),
+          icon: Telescope,
+          onPress: () => writeSettings({ instrument: 'totalStation' }),
+        },
     {
       label: t('As-staked report'),
 
@@ -86,6 +102,7 @@ export function StakeoutFrame({
   children,
 }: StakeoutFrameProps): ReactElement {
   const [isMapShown, setIsMapShown] = useState(false);
+  const { instrument } = useCurrentProject().capture;
   const { design, link } = target;
   const designPointId = link.kind === 'point' ? link.pointId : undefined;
   const targetPeg = useTargetPeg(target);
@@ -102,7 +119,7 @@ export function StakeoutFrame({
       <StakeoutMenu />
     </>
   );
-  const actions = (
+  const controls = (
     <>
       {stepper && (
         <Row style={styles.stepper}>
@@ -128,7 +145,27 @@ export function StakeoutFrame({
         </Row>
       )}
       {!stepper && <Row style={styles.stepper}>{children}</Row>}
-      <StoreStakedButton target={target} onNext={stepper?.onNext} />
+    </>
+  );
+  const title = t('Stake out {name}', { name: target.name });
+  const onPointPress = designPointId ? selectPoint : undefined;
+  if (instrument === 'totalStation') {
+    return (
+      <SetupStakeout
+        target={target}
+        title={title}
+        subtitle={subtitle}
+        menu={<StakeoutMenu />}
+        controls={controls}
+        onNext={stepper?.onNext}
+        onPointPress={onPointPress}
+      />
+    );
+  }
+  const actions = (
+    <>
+      {controls}
+      <StoreGnssPegButton target={target} onNext={stepper?.onNext} />
     </>
   );
   const map = (
@@ -136,12 +173,12 @@ export function StakeoutFrame({
       targetPointId={designPointId}
       targetPeg={designPointId ? null : targetPeg}
       targetLine={targetLine}
-      onPointPress={designPointId ? selectPoint : undefined}
+      onPointPress={onPointPress}
     />
   );
   return (
     <Screen
-      title={t('Stake out {name}', { name: target.name })}
+      title={title}
       subtitle={subtitle}
       headerActions={headerActions}
       actions={actions}

@@ -4,6 +4,7 @@ import {
   planStakedPeg,
   previewStakedPeg,
   type StakedPegPreview,
+  type StakedPegRequest,
 } from '@/application/stakeout/planStakedPeg';
 import type { AssessedPeg } from '@/calculators/stakeout/pegReport';
 import { t } from '@/core/message';
@@ -21,8 +22,13 @@ import { showErrorToast } from '@/ui/overlay/toast';
 import { Sheet } from '@/ui/Sheet';
 import { Toggle } from '@/ui/Toggle';
 
+type PegReading = StakedPegRequest['measurement'];
+
 interface StoreStakedButtonProps {
   target: StakeTarget;
+  /** Gives null when there is no measurement. */
+  measurePeg: () => PegReading | null | Promise<PegReading | null>;
+  disabledReason?: string | null;
   /** Moves to the next target; omitted at the last one. */
   onNext?: () => void;
 }
@@ -39,21 +45,25 @@ function describeEarlierPeg(
 }
 
 /** Measures the peg, shows the figures to write on it, and stores it. */
-export function StoreStakedButton({ target, onNext }: StoreStakedButtonProps): ReactElement {
+export function StoreStakedButton({
+  target,
+  measurePeg,
+  disabledReason,
+  onNext,
+}: StoreStakedButtonProps): ReactElement {
   const { haptics } = useServices();
   const store = useStore();
   const project = useCurrentProject();
   const format = useDisplayFormat();
   const writeChanges = useProjectWriter();
-  const { measurePosition, disabledReason, sheet } = useMeasurement();
+
   const [preview, setPreview] = useState<StakedPegPreview | null>(null);
   const [keepsEarlierPeg, setKeepsEarlierPeg] = useState(false);
   const isStoringRef = useRef(false);
 
-  async function measurePeg(): Promise<void> {
-    const observation = await measurePosition();
-    if (!observation) return;
-    const measurement = { kind: 'gnss', observation } as const;
+  async function previewPeg(): Promise<void> {
+    const measurement = await measurePeg();
+    if (!measurement) return;
     const pegPreview = await previewStakedPeg(store, project.id, { design: target, measurement });
     if (!pegPreview.comparison.deviation)
       return showErrorToast(t('There is no design at this position'));
@@ -101,9 +111,8 @@ export function StoreStakedButton({ target, onNext }: StoreStakedButtonProps): R
         variant="primary"
         isExpanded
         disabledReason={disabledReason}
-        onPress={measurePeg}
+        onPress={previewPeg}
       />
-      {sheet}
       {preview?.comparison.deviation && (
         <Sheet
           title={t('{name} as staked', { name: preview.peg.name })}
@@ -128,6 +137,22 @@ export function StoreStakedButton({ target, onNext }: StoreStakedButtonProps): R
           </DeviationSummary>
         </Sheet>
       )}
+    </>
+  );
+}
+
+export function StoreGnssPegButton(
+  props: Pick<StoreStakedButtonProps, 'target' | 'onNext'>,
+): ReactElement {
+  const { measurePosition, disabledReason, sheet } = useMeasurement();
+  async function measurePeg(): Promise<PegReading | null> {
+    const observation = await measurePosition();
+    return observation ? { kind: 'gnss', observation } : null;
+  }
+  return (
+    <>
+      <StoreStakedButton {...props} measurePeg={measurePeg} disabledReason={disabledReason} />
+      {sheet}
     </>
   );
 }

@@ -37,6 +37,11 @@ export function* applyPointUpdates(
   const newPoints = [...updates.values()].filter((point) => point !== null);
   yield* scaleProgress(checkNames(previous, updates, newPoints), 0, 0.7);
 
-  const { pages, inverse } = yield* scaleProgress(updatePages(previous.pages, updates), 0.7, 1);
+  const isAdditionOnly = [...updates.keys()].every((id) => !previous.idIndex.findPoint(id));
+  const { pages, inverse } = yield* scaleProgress(
+    updatePages(previous.pages, updates, isAdditionOnly),
+    0.7,
+    1,
+  );
   return { points: derivePagedPoints(previous, pages, inverse.put, newPoints), inverse };
 }

@@ -112,14 +112,18 @@ function insertItems<Item extends PagedItem>(pages: Page<Item>[], items: readonl
   if (appendedItems.length > 0) appendItems(pages, appendedItems);
 }
 
-/** `updates` maps an id to its new item, or to null for a deletion. Unaffected pages keep identity. */
+/**
+ * `updates` maps an id to its new item, or to null for a deletion. Unaffected pages keep identity.
+ * With `isAdditionOnly`, the caller knows that no page holds any of the ids, and none is searched.
+ */
 export function* updatePages<Item extends { id: string }>(
   previousPages: readonly Page<Item>[],
   updates: ReadonlyMap<string, Item | null>,
+  isAdditionOnly = false,
 ): Job<{ pages: Page<Item>[]; inverse: { put: Item[]; removeIds: string[] } }> {
   const pages = [...previousPages];
   const oldItems: Item[] = [];
-  for (const [pageIndex, page] of pages.entries()) {
+  for (const [pageIndex, page] of isAdditionOnly ? [] : pages.entries()) {
     yield pageIndex / pages.length;
     if (!page?.some(({ id }) => updates.has(id))) continue;
     const newPage: Item[] = [];

@@ -19,6 +19,8 @@ import type { ReadContext } from './repository';
 interface PagedCollection {
   pages: readonly Page<CollectionItem>[];
   items: readonly CollectionItem[];
+  /** At least the ids of `items`. It is built by the first write, and shared by the states after it. */
+  knownIds?: Set<string>;
 }
 
 export function readCollection(
@@ -48,14 +50,18 @@ export async function planCollectionChanges(
     const itemChanges: RecordChanges<CollectionItem> | undefined = changes[collection];
     if (!hasChanges(itemChanges)) continue;
     const previous = await readCollection(context, projectId, collection);
-    const { pages, inverse } = await runJob(updatePages(previous.pages, indexUpdates(itemChanges)));
+    const updates = indexUpdates(itemChanges);
+    const knownIds = previous.knownIds ?? new Set(previous.items.map(({ id }) => id));
+    const isAdditionOnly = [...updates.keys()].every((id) => !knownIds.has(id));
+    for (const id of updates.keys()) knownIds.add(id);
+    const { pages, inverse } = await runJob(updatePages(previous.pages, updates, isAdditionOnly));
     for (const [pageIndex, items] of pages.entries()) {
       if (!items || items === previous.pages[pageIndex]) continue;
       const address = { id: `${projectId}/${collection}/${pageIndex}`, projectId };
       if (items.length === 0) plan.deleteRecord('record_pages', address);
       else plan.putRecord('record_pages', address, { collection, items });
     }
-    plan.setReadResult([collection, projectId], { pages, items: joinPages(pages) });
+    plan.setReadResult([collection, projectId], { pages, items: joinPages(pages), knownIds });
     inverses.set(collection, inverse);
   }
   return mapCollections((name) => inverses.get(name));

@@ -1,5 +1,6 @@
 import * as calculations from './calculations';
 import * as codes from './codes';
+import * as fieldBook from './fieldBook';
 import * as fieldWork from './fieldWork';
 import * as records from './records';
 
@@ -10,7 +11,7 @@ import * as records from './records';
  * - `previewedPoints`: the values that its own sheet lists;
  * - `isUnreviewed`: the screen writes it without a review.
  */
-export const OPERATIONS = { ...calculations, ...codes, ...fieldWork, ...records };
+export const OPERATIONS = { ...calculations, ...codes, ...fieldBook, ...fieldWork, ...records };
 
 /** The default weight is 1. */
 export const OPERATION_WEIGHTS = {
@@ -21,6 +22,7 @@ export const OPERATION_WEIGHTS = {
   writeLevels: 3,
   editCodeLibrary: 2,
   editCodedLine: 2,
+  addSetup: 2,
   deleteRecord: 3,
   restoreDeletion: 2,
   updateAll: 2,

@@ -1,0 +1,123 @@
+import {
+  planPointingCorrection,
+  planSetupCorrection,
+} from '@/application/fieldBook/planFieldBookCorrection';
+import { planFieldBookDeletion } from '@/application/fieldBook/planFieldBookDeletion';
+import { planPointing } from '@/application/fieldBook/planPointing';
+import { planSetupBatch } from '@/application/fieldBook/planSetupBatch';
+import { readFieldBook } from '@/application/fieldBook/readFieldBook';
+import { planTaping } from '@/application/fieldBook/tapings';
+import { isPlotted } from '@/model/point';
+
+function createShot({ random, createName }) {
+  return {
+    role: 'shot',
+    name: createName('T'),
+    code: 'GND',
+    direction: random.nextUniform(0, 360),
+    zenith: random.nextUniform(87, 93),
+    distance: random.nextUniform(10, 150),
+    targetHeight: 1.8,
+  };
+}
+
+function pickCurrentPoints({ snapshot: { points, staleness }, pickItem }) {
+  const candidates = points.filter(
+    (point) => isPlotted(point) && !staleness.pointIds.has(point.id),
+  );
+  return [pickItem(candidates), pickItem(candidates)];
+}
+
+async function pickSetup({ store, projectId, pickItem }) {
+  const records = pickItem(await readFieldBook(store, projectId));
+  return {
+    ...records,
+    shot: pickItem(records?.pointings.filter(({ role }) => role === 'shot') ?? []),
+  };
+}
+
+function createPlan(outcome, values) {
+  return outcome.ok ? { changes: outcome.value.changes ?? outcome.value, ...values } : null;
+}
+
+export async function addSetup(context) {
+  const [station, backsight] = pickCurrentPoints(context);
+  if (!station) return null;
+  const pointings = [
+    {
+      ...createShot(context),
+      role: 'backsight',
+      name: backsight.name,
+      zenith: null,
+      distance: null,
+    },
+    createShot(context),
+    createShot(context),
+  ];
+  const setup = {
+    method: 'backsights',
+    stationName: station.name,
+    instrumentHeight: 1.5,
+    pointings,
+  };
+  return createPlan(await planSetupBatch(context.store, context.projectId, [setup]), {
+    isUnreviewed: true,
+  });
+}
+
+export async function bookShot(context) {
+  const { setup } = await pickSetup(context);
+  if (!setup || context.snapshot.staleness.calculationIds.has(setup.id)) return null;
+  const request = { ...createShot(context), setupId: setup.id };
+  return createPlan(await planPointing(context.store, context.projectId, request), {
+    isUnreviewed: true,
+  });
+}
+
+export async function correctTargetHeight(context) {
+  const { shot } = await pickSetup(context);
+  if (!shot) return null;
+  const correction = {
+    setupId: shot.setupId,
+    pointingIds: [shot.id],
+    values: { targetHeight: context.random.nextUniform(1, 3) },
+  };
+  return createPlan(await planPointingCorrection(context.store, context.projectId, correction));
+}
+
+export async function correctSetup(context) {
+  const { setup } = await pickSetup(context);
+  const [point] = pickCurrentPoints(context);
+  if (!setup || !point) return null;
+  const correction = {
+    setupId: setup.id,
+    instrumentHeight: context.random.nextUniform(1, 2),
+    replacementIds: new Map([[context.pickItem(setup.control).pointId, point.id]]),
+  };
+  return createPlan(await planSetupCorrection(context.store, context.projectId, correction));
+}
+
+export async function deleteFromFieldBook(context) {
+  const { setup, shot } = await pickSetup(context);
+  if (!setup) return null;
+  const request = {
+    setupId: setup.id,
+    ...(shot && context.pickItem([{ pointingIds: [shot.id] }, {}])),
+  };
+  return { changes: await planFieldBookDeletion(context.store, context.projectId, request) };
+}
+
+export async function tapeFace(context) {
+  const [first, second] = pickCurrentPoints(context);
+  if (!first) return null;
+  const request = {
+    pointIds: [first.id, second.id],
+    firstName: context.createName('F'),
+    code: null,
+    measurement: {
+      kind: 'faces',
+      faces: [{ turn: 'left', distance: context.random.nextUniform(2, 20) }],
+    },
+  };
+  return createPlan(await planTaping(context.store, context.projectId, request));
+}
