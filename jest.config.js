@@ -45,7 +45,7 @@ function createProject(displayName, directory, constants = {}) {
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
     // The first match applies, so the Babel entry of a preset is never reached.
     transform: {
-      '\\.(ttf|otf|pbf|bin)$': '<rootDir>/test/support/jest/assetTransformer.js',
+      '\\.(ttf|otf|pbf|bin|wav)$': '<rootDir>/test/support/jest/assetTransformer.js',
       '\\.tsx?$': createSwcTransform({ syntax: 'typescript', tsx: true }, constants),
       '\\.m?jsx?$': createSwcTransform(
         { syntax: 'flow', jsx: true, enums: true, components: true },

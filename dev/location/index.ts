@@ -1,8 +1,7 @@
 import type { LocationServices } from '@/services/location';
 
-import { createScriptedTrack } from './scriptedTrack';
+import type { ScriptedTrack } from './scriptedTrack';
 
-const START_POSITION = { latitude: -33.8688, longitude: 151.2093 };
 const FIX_INTERVAL_MS = 1000;
 
 /** Calls `callback` now and at every interval. Returns the function that stops it. */
@@ -12,9 +11,8 @@ function startInterval(callback: () => void): () => void {
   return () => clearInterval(timer);
 }
 
-/** Location services that replay a scripted track in Sydney. */
-export function createLocationServices(): LocationServices {
-  const track = createScriptedTrack(START_POSITION);
+/** Location services that replay `track`. */
+export function createLocationServices(track: ScriptedTrack): LocationServices {
   return {
     locationSource: {
       heightReference: 'ellipsoid',

@@ -19,7 +19,7 @@ const MAX_WALKING_DISTANCE = 300;
 const APPROACH_OFFSET = { e: -9, n: -12 };
 const NOISE_AMPLITUDE = 0.004;
 
-interface ScriptedTrack {
+export interface ScriptedTrack {
   /** Walks for one second. */
   advanceStep(): void;
   getSample(): LocationSample;

@@ -47,6 +47,7 @@ const FEATURE_ORDER = [
   'updates',
   'settings',
   'notes',
+  'instruments',
   'location',
   'measurement',
   'codes',

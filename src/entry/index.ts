@@ -1,5 +1,6 @@
 import { createDeviceServices } from '@/platform/phone/device';
 import { installTextDecoder } from '@/platform/phone/installTextDecoder';
+import { createInstrumentServices } from '@/platform/phone/instruments';
 import { createLocationServices } from '@/platform/phone/location';
 import { createMapServices } from '@/platform/phone/map';
 import { createStorageServices } from '@/platform/phone/storage';
@@ -10,6 +11,7 @@ installTextDecoder();
 
 const services = {
   ...createDeviceServices(),
+  ...createInstrumentServices(),
   ...createLocationServices(),
   ...createMapServices(),
   ...createStorageServices(),

@@ -76,9 +76,14 @@ export function createTypedObservation(
   };
 }
 
+export function isFromExternalReceiver({ mocked, solution }: GnssObservation): boolean {
+  return mocked || solution !== undefined;
+}
+
 /** Whether the height is a typed or imported level, which no calibration of a receiver may change. */
 export function isStatedLevel(observation: GnssObservation): boolean {
-  const { heightReference, mocked, fixTime, horizontalAccuracy } = observation;
-  const isFromReceiver = mocked || (fixTime !== null && horizontalAccuracy !== null);
+  const { heightReference, fixTime, horizontalAccuracy } = observation;
+  const isFromReceiver =
+    isFromExternalReceiver(observation) || (fixTime !== null && horizontalAccuracy !== null);
   return heightReference === 'projectDatum' && !isFromReceiver;
 }

@@ -3,6 +3,7 @@ import * as z from 'zod/mini';
 import { METRIC_UNITS } from '@/quantities/units';
 
 import { codeLibrarySchema } from './codeLibrary';
+import { receiverProfileSchema, totalStationProfileSchema } from './instrumentProfiles';
 import { DEFAULT_MAP_SETTINGS, mapSettingsSchema } from './mapSettings';
 import { unitsSchema } from './valueSchemas';
 
@@ -20,6 +21,8 @@ export const settingsSchema = z.object({
   map: mapSettingsSchema,
   /** For new projects. Undefined gives them the default library. */
   codeLibrary: z.optional(codeLibrarySchema),
+  receivers: z.optional(z.array(receiverProfileSchema)),
+  totalStations: z.optional(z.array(totalStationProfileSchema)),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

@@ -1,4 +1,5 @@
 import type { GeographicPosition } from '@/domain/geodesy/projectGrid';
+import type { ReceiverDetails } from '@/domain/gnss/fix';
 
 /** Degrees and metres. A value that the device does not know is null, never 0. */
 export interface LocationSample {
@@ -11,6 +12,7 @@ export interface LocationSample {
   timestamp: number;
   /** Whether another app supplied the location; null on a platform that does not tell. */
   mocked: boolean | null;
+  receiver?: ReceiverDetails;
 }
 
 /** Readings arrive only while access is `precise` or `approximate`. */

@@ -1,4 +1,5 @@
 import { createDeviceServices } from './device';
+import { createInstrumentServices } from './instruments';
 import { createLocationServices } from './location';
 import { createMapServices } from './map';
 import { createStorageServices } from './storage';
@@ -6,6 +7,7 @@ import { createStorageServices } from './storage';
 export function createFakeServices(overrides = {}) {
   return {
     ...createDeviceServices(),
+    ...createInstrumentServices(),
     ...createLocationServices(),
     ...createMapServices(),
     ...createStorageServices(),

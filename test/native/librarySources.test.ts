@@ -86,6 +86,45 @@ describe('library sources', () => {
     );
   });
 
+  test('android: Bluetooth Classic has a binary connection, which sends base64 with line breaks', () => {
+    const directory =
+      'react-native-bluetooth-classic/android/src/main/java/kjd/reactnative/bluetooth';
+    assertSourceMatches(
+      `${directory}/RNBluetoothClassicPackage.java`,
+      /put\("binary", ByteArrayDeviceConnectionImpl::new\)/,
+    );
+    assertSourceMatches(
+      `${directory}/conn/ByteArrayDeviceConnectionImpl.java`,
+      /Base64\.encodeToString\(arr, Base64\.DEFAULT\)/,
+    );
+  });
+
+  test('ios: importing Bluetooth Classic does not touch its unlinked native module', () => {
+    assertSourceMatches(
+      'react-native-bluetooth-classic/lib/BluetoothModule.js',
+      /constructor\(nativeModule\) \{\s+this\._nativeModule = nativeModule;[^}]+new NativeEventEmitter\(new NativeModule\(\)\);\s+\}/,
+    );
+  });
+
+  test('ios: Bluetooth LE creates its central manager, which prompts the user, only in start', () => {
+    const methods = readText(
+      'node_modules/react-native-ble-manager/ios/SwiftBleManager.swift',
+    ).split(/\bfunc /);
+    assert.deepEqual(
+      methods
+        .filter((text) => text.includes('CBCentralManager('))
+        .map((text) => /^\w+/.exec(text)[0]),
+      ['start'],
+    );
+  });
+
+  test('android: a Bluetooth LE scan needs no location permission from Android 12', () => {
+    assertSourceMatches(
+      'react-native-ble-manager/android/src/main/AndroidManifest.xml',
+      /BLUETOOTH_SCAN"\s+android:usesPermissionFlags="neverForLocation"/,
+    );
+  });
+
   test('Expo installs structuredClone, which Hermes lacks and fontkit calls', () => {
     assertSourceMatches('expo/src/winter/runtime.native.ts', /^install\('structuredClone'/m);
   });

@@ -10,7 +10,7 @@ import { createTemporaryDirectory, runNode } from './commands';
 const NATIVE_PACKAGE_PATTERN =
   /^(@nozbe\/|@maplibre\/maplibre-react|@react-native-|expo-|react-native-)/;
 const PLATFORM_PACKAGES = {
-  android: ['expo-sensors'],
+  android: ['expo-sensors', 'react-native-bluetooth-classic'],
   ios: ['@nozbe/simdjson', 'expo-screen-orientation'],
 };
 const EXCLUDED_PACKAGES = [
@@ -22,7 +22,13 @@ const EXCLUDED_PACKAGES = [
 const NATIVE_PACKAGES = Object.keys(dependencies).filter(
   (name) => NATIVE_PACKAGE_PATTERN.test(name) && !EXCLUDED_PACKAGES.includes(name),
 );
-const CODEGEN_LIBRARIES = ['MapLibreReactNativeSpec', 'RNCNetInfoSpec', 'rnscreens', 'rnsvg'];
+const CODEGEN_LIBRARIES = [
+  'BleManagerSpec',
+  'MapLibreReactNativeSpec',
+  'RNCNetInfoSpec',
+  'rnscreens',
+  'rnsvg',
+];
 
 for (const platform of ['android', 'ios']) {
   test(`${platform}: autolinking resolves every native module, and none that sends data`, () => {

@@ -2,24 +2,46 @@ import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { cpSync } from 'node:fs';
 import path from 'node:path';
-import { test } from 'node:test';
+import { before, describe, test } from 'node:test';
 
 import { scripts } from '../../package.json';
 import { createTemporaryDirectory, readText } from './commands';
 
-const PACKAGE_PATH = 'node_modules/@nozbe/watermelondb';
-const SOURCE_PATH = `${PACKAGE_PATH}/native/android/src/main/java/com/nozbe/watermelondb/WMDatabase.java`;
+const WATERMELON_PATH = 'node_modules/@nozbe/watermelondb';
+const DATABASE_PATH = `${WATERMELON_PATH}/native/android/src/main/java/com/nozbe/watermelondb/WMDatabase.java`;
+const BLUETOOTH_PATH = 'node_modules/react-native-bluetooth-classic';
+const BLUETOOTH_SOURCE_PATH = `${BLUETOOTH_PATH}/android/src/main/java/kjd/reactnative/bluetooth`;
 
-test('android: after an install, WatermelonDB keeps a corrupt database', () => {
-  assert.match(scripts.postinstall, /^patch-package --error-on-fail/);
+describe('android, after an install', () => {
   const directory = createTemporaryDirectory();
-  for (const name of ['package.json', 'patches', `${PACKAGE_PATH}/package.json`, SOURCE_PATH]) {
-    cpSync(name, path.join(directory, name), { recursive: true });
-  }
-  execFileSync(process.execPath, [require.resolve('patch-package/index.js'), '--error-on-fail'], {
-    cwd: directory,
+
+  before(() => {
+    assert.match(scripts.postinstall, /^patch-package --error-on-fail/);
+    const manifestPaths = ['.', WATERMELON_PATH, BLUETOOTH_PATH].map(
+      (name) => `${name}/package.json`,
+    );
+    for (const name of [...manifestPaths, 'patches', DATABASE_PATH, BLUETOOTH_SOURCE_PATH]) {
+      cpSync(name, path.join(directory, name), { recursive: true });
+    }
+    execFileSync(process.execPath, [require.resolve('patch-package/index.js'), '--error-on-fail'], {
+      cwd: directory,
+    });
   });
-  assert.deepEqual(readText(directory, SOURCE_PATH).match(/openDatabase\(.*/g), [
-    'openDatabase(path, null, openFlags, corruptDatabase -> {});',
-  ]);
+
+  test('WatermelonDB keeps a corrupt database', () => {
+    assert.deepEqual(readText(directory, DATABASE_PATH).match(/openDatabase\(.*/g), [
+      'openDatabase(path, null, openFlags, corruptDatabase -> {});',
+    ]);
+  });
+
+  test('Bluetooth Classic survives data or a disconnection before its listener is added', () => {
+    assert.match(
+      readText(directory, BLUETOOTH_SOURCE_PATH, 'conn/StandardOption.java'),
+      /READ_SIZE\("readSize", Integer\.class, 262144\)/,
+    );
+    assert.match(
+      readText(directory, BLUETOOTH_SOURCE_PATH, 'RNBluetoothClassicModule.java'),
+      /void addListener\((?:(?!@ReactMethod).)+!mConnections\.containsKey\(eventDevice\)\) \{[^}]+return;/s,
+    );
+  });
 });

@@ -60,17 +60,34 @@ describe('prebuild', () => {
       'android.permission.ACCESS_COARSE_LOCATION',
       'android.permission.ACCESS_FINE_LOCATION',
       'android.permission.ACCESS_NETWORK_STATE',
+      'android.permission.BLUETOOTH',
+      'android.permission.BLUETOOTH_ADMIN',
+      'android.permission.BLUETOOTH_CONNECT',
+      'android.permission.BLUETOOTH_SCAN',
       'android.permission.INTERNET',
+      'android.permission.MODIFY_AUDIO_SETTINGS',
       'android.permission.VIBRATE',
     ]);
+    // The Bluetooth plugin's `neverForLocation` would end the location permissions at Android 11.
+    const locationRequests = manifests
+      .flatMap(({ manifest }) =>
+        [manifest['uses-permission'], manifest['uses-permission-sdk-23']].flat(),
+      )
+      .filter((request) => request?.$['android:name'].endsWith('_LOCATION'));
+    assert.deepEqual(
+      locationRequests.filter((request) => request.$['android:maxSdkVersion']),
+      [],
+    );
   });
 
-  test('ios: a release build has purpose strings only for location while in use and motion', () => {
+  test('ios: a release build has purpose strings only for the frameworks that it links', () => {
     const infoPlist = readIosFile('Info.plist');
     assert.deepEqual(infoPlist.match(/NS\w+UsageDescription/g).sort(), [
+      'NSBluetoothAlwaysUsageDescription',
       'NSLocalNetworkUsageDescription',
       'NSLocationWhenInUseUsageDescription',
-      // expo-location links Core Motion, so App Store Connect requires this one.
+      // expo-audio and expo-location link these APIs, so App Store Connect requires both.
+      'NSMicrophoneUsageDescription',
       'NSMotionUsageDescription',
     ]);
     assert.match(infoPlist, /NSMotionUsageDescription<\/key>\s*<string>Motion sensors keep/);

@@ -38,10 +38,11 @@ function setGridPosition(
     };
   }
   if (z === point.z || !point.observation) return levelledPoint;
+  const { antennaOffset: _antennaOffset, ...observation } = point.observation;
   return {
     ...levelledPoint,
     observation: {
-      ...point.observation,
+      ...observation,
       rawHeight: z,
       heightReference: 'projectDatum',
       poleHeight: 0,
@@ -70,6 +71,7 @@ function setGeographicPosition(
     observation: {
       ...baseObservation,
       poleHeight: observation?.poleHeight ?? 0,
+      ...(observation?.antennaOffset !== undefined && { antennaOffset: observation.antennaOffset }),
       rawHeight,
       heightReference,
     },

@@ -46,8 +46,8 @@ export async function loadGeoid(): Promise<Geoid> {
 
 /** Elevation of the mark under the pole in metres, before any calibration. */
 export function computeMarkElevation(observation: GnssObservation, geoid: Geoid): number | null {
-  const { rawHeight, heightReference, poleHeight } = observation;
+  const { rawHeight, heightReference, poleHeight, antennaOffset = 0 } = observation;
   if (rawHeight === null) return null;
   const geoidHeight = heightReference === 'ellipsoid' ? geoid.getHeight(observation) : 0;
-  return Number.isNaN(geoidHeight) ? null : rawHeight - poleHeight - geoidHeight;
+  return Number.isNaN(geoidHeight) ? null : rawHeight - poleHeight - antennaOffset - geoidHeight;
 }

@@ -1,5 +1,5 @@
 import { computeSum } from '@/core/statistics';
-import type { GnssObservation } from '@/model/observation';
+import { FIX_TYPES, type GnssObservation, type GnssSolution } from '@/model/observation';
 
 import { applyLocalOffset, computeLocalOffset } from './localOffset';
 
@@ -51,6 +51,23 @@ function averageHeights(
   };
 }
 
+function combineSolutions(first: GnssSolution, second: GnssSolution): GnssSolution {
+  const selectValue = (
+    key: Exclude<keyof GnssSolution, 'fixType'>,
+    selectWorse: typeof Math.max,
+  ): number | null =>
+    first[key] === null || second[key] === null
+      ? (first[key] ?? second[key])
+      : selectWorse(first[key], second[key]);
+  return {
+    fixType:
+      FIX_TYPES[Math.min(FIX_TYPES.indexOf(first.fixType), FIX_TYPES.indexOf(second.fixType))],
+    satelliteCount: selectValue('satelliteCount', Math.min),
+    pdop: selectValue('pdop', Math.max),
+    correctionAge: selectValue('correctionAge', Math.max),
+  };
+}
+
 /**
  * The weighted mean of single fixes of one mark. `samples` must not be empty, and must share one
  * pole height and one height reference.
@@ -66,8 +83,10 @@ export function averageGnssObservations(samples: readonly GnssObservation[]): Gn
   const spread = Math.sqrt(
     computeWeightedVariance(eastings, weights) + computeWeightedVariance(northings, weights),
   );
+  const solutions = samples.flatMap((sample) => sample.solution ?? []);
   return {
     ...last,
+    ...(solutions.length > 0 && { solution: solutions.reduce(combineSolutions) }),
     ...applyLocalOffset(last, {
       e: computeWeightedMean(eastings, weights),
       n: computeWeightedMean(northings, weights),

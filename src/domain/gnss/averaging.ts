@@ -1,5 +1,7 @@
+import { FIX_TYPES } from '@/model/observation';
+
 import { addInQuadrature } from '../geodesy/coordinateAccuracy';
-import { type Fix, isAccuracyWithin } from './fix';
+import { type Fix, isAccuracyWithin, isSameSource, lacksRequiredRtkFix } from './fix';
 
 /** An occupation in progress. Times are milliseconds on the monotonic clock. */
 export interface Averaging {
@@ -20,13 +22,18 @@ function isRepeatedFix(fix: Fix, previousFix: Fix): boolean {
   );
 }
 
+function getFixRank({ receiver }: Fix): number {
+  return FIX_TYPES.indexOf(receiver?.solution.fixType ?? 'single');
+}
+
 export function startAveraging(firstFix: Fix, time: number): Averaging {
   return { fixes: [firstFix], elapsedMs: 0, sampleTime: time, isPaused: false };
 }
 
 /**
  * Samples the current `fix`, which is null when there is none. The average pauses for a fix outside
- * `accuracyLimit`, and for one from a different receiver, whose height may be of another kind.
+ * `accuracyLimit`, for one from a different receiver, whose height may be of another kind, and,
+ * where an RTK fix is required, for one of a worse type than the first.
  */
 export function advanceAveraging(
   averaging: Averaging,
@@ -38,7 +45,8 @@ export function advanceAveraging(
   const { fixes, elapsedMs, sampleTime } = averaging;
   const isUsable =
     fix !== null &&
-    fix.mocked === fixes[0].mocked &&
+    isSameSource(fix, fixes[0]) &&
+    !(lacksRequiredRtkFix(fix) && getFixRank(fix) < getFixRank(fixes[0])) &&
     (accuracyLimit === null ||
       isAccuracyWithin(
         addInQuadrature(fix.horizontalAccuracy, transformationAccuracy),

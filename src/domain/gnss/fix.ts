@@ -1,7 +1,17 @@
 import type { CaptureSettings } from '@/model/captureSettings';
-import type { GnssObservation, HeightReference } from '@/model/observation';
+import { type GnssObservation, type GnssSolution, type HeightReference } from '@/model/observation';
 
 import type { GeographicPosition } from '../geodesy/projectGrid';
+
+/** What a directly connected receiver adds to a position. */
+export interface ReceiverDetails {
+  solution: GnssSolution;
+  /** Metres from the top of the pole to the phase centre. */
+  antennaOffset: number;
+  requiresRtkFix: boolean;
+  /** The receiver sent no geoid separation, so its height can be of any kind. */
+  isHeightAmbiguous: boolean;
+}
 
 /** One position of the antenna, in degrees and metres. */
 export interface Fix extends GeographicPosition {
@@ -16,6 +26,7 @@ export interface Fix extends GeographicPosition {
   fixTime: number;
   /** Milliseconds on the monotonic clock. */
   receivedAt: number;
+  receiver?: ReceiverDetails;
 }
 
 export type AntennaSettings = Pick<CaptureSettings, 'poleHeight' | 'receiverHeightReference'>;
@@ -29,14 +40,37 @@ export function isAccuracyWithin(accuracy: number | null, limit: number): boolea
   return accuracy !== null && Math.fround(accuracy) <= Math.fround(limit);
 }
 
-/** True when a receiver's app supplies a height and the user has not stated its kind. */
-export function needsHeightReference(fix: Fix, settings: AntennaSettings): boolean {
-  return fix.mocked === true && fix.rawHeight !== null && settings.receiverHeightReference === null;
+export function lacksRequiredRtkFix({ receiver }: Fix): boolean {
+  return receiver !== undefined && receiver.requiresRtkFix && receiver.solution.fixType !== 'fixed';
 }
 
-/** The stated kind of height applies to every fix that is not known to be the device's own. */
+/** Null on a platform that does not tell whether another app supplied `fix`. */
+function isHeightAmbiguous(fix: Fix): boolean | null {
+  return fix.receiver?.isHeightAmbiguous ?? fix.mocked;
+}
+
+/** True when an external receiver supplies a height and neither it nor the user has stated its kind. */
+export function needsHeightReference(fix: Fix, settings: AntennaSettings): boolean {
+  return (
+    isHeightAmbiguous(fix) === true &&
+    fix.rawHeight !== null &&
+    settings.receiverHeightReference === null
+  );
+}
+
+/** Whether two fixes have the same source and kind of height, so that they can be averaged. */
+export function isSameSource(first: Fix, second: Fix): boolean {
+  return (
+    isHeightAmbiguous(first) === isHeightAmbiguous(second) &&
+    first.receiver?.antennaOffset === second.receiver?.antennaOffset
+  );
+}
+
+/** The stated kind of height applies to every fix whose own kind is not certain. */
 export function createObservation(fix: Fix, settings: AntennaSettings): GnssObservation {
-  const statedReference = fix.mocked === false ? null : settings.receiverHeightReference;
+  const { receiver } = fix;
+  const statedReference =
+    isHeightAmbiguous(fix) === false ? null : settings.receiverHeightReference;
   return {
     latitude: fix.latitude,
     longitude: fix.longitude,
@@ -49,5 +83,6 @@ export function createObservation(fix: Fix, settings: AntennaSettings): GnssObse
     fixTime: fix.fixTime,
     sampleCount: 1,
     spread: null,
+    ...(receiver && { solution: receiver.solution, antennaOffset: receiver.antennaOffset }),
   };
 }

@@ -4,6 +4,7 @@ import Crosshair from 'lucide-react-native/icons/crosshair';
 import Globe from 'lucide-react-native/icons/globe';
 import MoveVertical from 'lucide-react-native/icons/move-vertical';
 import Navigation from 'lucide-react-native/icons/navigation';
+import SatelliteDish from 'lucide-react-native/icons/satellite-dish';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Telescope from 'lucide-react-native/icons/telescope';
 import { type ReactElement, useState } from 'react';
@@ -15,6 +16,8 @@ import { getSystemName } from '@/domain/geodesy/systemNames';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { getProjectRoute, type ProjectPath } from '@/features/currentProject/projectRoute';
 import { useStore } from '@/features/data';
+import { useActiveProfile } from '@/features/instruments/profiles';
+import { ReceiverSheet } from '@/features/location/receiver/ReceiverSheet';
 import { GpsSettingsSheet } from '@/features/measurement/GpsSettingsSheet';
 import { useCaptureSettingsWriter } from '@/features/measurement/useCaptureSettingsWriter';
 import { useMeasurement } from '@/features/measurement/useMeasurement';
@@ -27,13 +30,14 @@ import { showErrorToast } from '@/ui/overlay/toast';
 import { type CheckShot, CheckShotSheet } from './CheckShotSheet';
 
 type OpenSheet =
-  | { kind: 'settings' | 'picker' }
+  | { kind: 'settings' | 'receiver' | 'picker' }
   | { kind: 'poleHeight'; points: SurveyPoint[] }
   | ({ kind: 'checkShot' } & CheckShot);
 
 export function CaptureMenu(): ReactElement {
   const store = useStore();
   const project = useCurrentProject();
+  const receiverName = useActiveProfile('receivers')?.name;
   const { measurePosition, disabledReason, sheet } = useMeasurement();
   const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
   const writeSettings = useCaptureSettingsWriter();
@@ -56,6 +60,12 @@ export function CaptureMenu(): ReactElement {
       detail: t('Pole height, accuracy limit, averaging, quick capture'),
       icon: SlidersHorizontal,
       onPress: () => setOpenSheet({ kind: 'settings' }),
+    },
+    {
+      label: t('GNSS receiver'),
+      detail: receiverName ?? t('Connect by Bluetooth or cable'),
+      icon: SatelliteDish,
+      onPress: () => setOpenSheet({ kind: 'receiver' }),
     },
     {
       label: t('Check shot'),
@@ -97,6 +107,7 @@ export function CaptureMenu(): ReactElement {
       <MenuButton label={t('Capture menu')} title={t('GPS capture')} items={items} />
       {sheet}
       {openSheet?.kind === 'settings' && <GpsSettingsSheet onClose={closeSheet} />}
+      {openSheet?.kind === 'receiver' && <ReceiverSheet onClose={closeSheet} />}
       {openSheet?.kind === 'checkShot' && <CheckShotSheet {...openSheet} onClose={closeSheet} />}
       {openSheet?.kind === 'picker' && (
         <PointPicker

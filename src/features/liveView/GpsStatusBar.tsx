@@ -7,6 +7,8 @@ import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { FixStatus } from '@/features/location/FixStatus';
 import { getShortUnit } from '@/features/location/formatAccuracy';
 import { LocationAccessNotice } from '@/features/location/LocationAccessNotice';
+import { ReceiverNotice } from '@/features/location/receiver/ReceiverNotice';
+import { SolutionStatus } from '@/features/location/receiver/SolutionStatus';
 import { GpsSettingsSheet } from '@/features/measurement/GpsSettingsSheet';
 import { formatTrimmed } from '@/quantities/formatNumber';
 import { METRES_PER_UNIT } from '@/quantities/units';
@@ -47,6 +49,8 @@ export function GpsStatusBar(): ReactElement {
           />
         </Column>
       </Row>
+      <SolutionStatus />
+      <ReceiverNotice />
       <LocationAccessNotice />
       <HeightReferenceNotice />
       <StaleCalibrationNotice />

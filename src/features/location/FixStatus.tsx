@@ -2,8 +2,14 @@ import { type ReactElement, useEffect, useReducer } from 'react';
 
 import { t } from '@/core/message';
 import { isLimitedByTransformation } from '@/domain/geodesy/coordinateAccuracy';
-import { type Fix, isAccuracyWithin, POOR_ACCURACY_THRESHOLD } from '@/domain/gnss/fix';
+import {
+  type Fix,
+  isAccuracyWithin,
+  lacksRequiredRtkFix,
+  POOR_ACCURACY_THRESHOLD,
+} from '@/domain/gnss/fix';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
+import type { GnssSolution } from '@/model/observation';
 import type { Units } from '@/quantities/units';
 import { useServices } from '@/services/services';
 import { Column } from '@/ui/layout';
@@ -13,10 +19,39 @@ import { MAX_BAR_FONT_SCALE } from '@/ui/theme';
 
 import { formatAccuracy } from './formatAccuracy';
 import { isAccessBlocked, type LiveFix } from './locationTracker';
+import { FIX_TYPE_LABELS } from './receiver/describeSolution';
+import { useLocationSource } from './receiver/useReceiver';
 import { useLiveFix } from './useLiveFix';
 import { useLivePosition } from './useLivePosition';
 
 const AGE_REFRESH_INTERVAL_MS = 1000;
+
+function describeReceiverFix(
+  fix: Fix,
+  { fixType }: GnssSolution,
+  accuracy: number | null,
+  isOverLimit: boolean,
+  units: Units,
+): { status: Status; label: string } {
+  const values = {
+    fixType: FIX_TYPE_LABELS[fixType],
+    accuracy: formatAccuracy(accuracy ?? 0, units),
+    isOverLimit,
+  };
+  const label =
+    accuracy === null
+      ? t('{fixType}, accuracy unknown', { fixType: values.fixType })
+      : t(
+          '{isOverLimit, select, true {{fixType}, over limit {accuracy}} other {{fixType} {accuracy}}}',
+          values,
+        );
+  if (isOverLimit || lacksRequiredRtkFix(fix)) return { status: 'danger', label };
+  const isPrecise =
+    fixType === 'fixed' &&
+    accuracy !== null &&
+    !isLimitedByTransformation(fix.horizontalAccuracy, accuracy);
+  return { status: isPrecise ? 'success' : 'warning', label };
+}
 
 function describeFix(
   { access, status, fix }: LiveFix,
@@ -30,6 +65,8 @@ function describeFix(
   if (status === 'stale') return { status: 'danger', label: t('GPS signal lost') };
   if (accuracy === undefined) return { status: 'info', label: t('Finding position') };
   const isRefused = accuracyLimit !== null && !isAccuracyWithin(accuracy, accuracyLimit);
+  if (fix.receiver)
+    return describeReceiverFix(fix, fix.receiver.solution, accuracy, isRefused, units);
   if (accuracy === null)
     return { status: isRefused ? 'danger' : 'warning', label: t('Accuracy unknown') };
   const value = formatAccuracy(accuracy, units);
@@ -69,7 +106,7 @@ export function FixStatus({
   basis?: AccuracyBasis;
   accuracyLimit?: number | null;
 }): ReactElement {
-  const { isSimulated } = useServices().locationSource;
+  const { isSimulated } = useLocationSource();
   const { units } = useCurrentProject();
   const liveFix = useLiveFix();
   const ageText = useFixAgeText(liveFix.fix);

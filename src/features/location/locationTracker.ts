@@ -45,7 +45,7 @@ export function createLocationTracker(
     if (delayMs !== null) statusTimer = setTimeout(() => store.setState({ status }), delayMs);
   }
 
-  function handleSample({ coords, timestamp, mocked }: LocationSample): void {
+  function handleSample({ coords, timestamp, mocked, receiver }: LocationSample): void {
     // The negated comparison also rejects NaN.
     if (!(Math.abs(coords.latitude) <= 90 && Math.abs(coords.longitude) <= 180)) return;
     const fix: Fix = {
@@ -58,6 +58,7 @@ export function createLocationTracker(
       mocked,
       fixTime: Math.round(timestamp),
       receivedAt: getMonotonicTime(),
+      receiver,
     };
     scheduleStatus('stale', source.maxFixAgeMs);
     store.setState({ status: 'current', fix });

@@ -2,14 +2,18 @@ import { useFocusEffect } from 'expo-router';
 import { useStore } from 'zustand';
 
 import type { Fix } from '@/domain/gnss/fix';
-import type { LocationServices, LocationSource } from '@/services/location';
+import type { LocationSource } from '@/services/location';
 import { useServices } from '@/services/services';
 
 import { createLocationTracker, type LiveFix, type LocationTracker } from './locationTracker';
+import { useLocationSource } from './receiver/useReceiver';
 
 const trackersBySource = new WeakMap<LocationSource, LocationTracker>();
 
-function getTracker({ locationSource, getMonotonicTime }: LocationServices): LocationTracker {
+function getTracker(
+  locationSource: LocationSource,
+  getMonotonicTime: () => number,
+): LocationTracker {
   const tracker =
     trackersBySource.get(locationSource) ?? createLocationTracker(locationSource, getMonotonicTime);
   trackersBySource.set(locationSource, tracker);
@@ -18,7 +22,7 @@ function getTracker({ locationSource, getMonotonicTime }: LocationServices): Loc
 
 /** Runs the location watch while the caller's screen is focused. A fix causes no render. */
 export function useLocationTracker(): LocationTracker {
-  const tracker = getTracker(useServices());
+  const tracker = getTracker(useLocationSource(), useServices().getMonotonicTime);
   useFocusEffect(tracker.retainWatch);
   return tracker;
 }

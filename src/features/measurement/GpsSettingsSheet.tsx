@@ -1,11 +1,16 @@
+import SatelliteDish from 'lucide-react-native/icons/satellite-dish';
 import { type ReactElement, useState } from 'react';
 
 import { msg, t } from '@/core/message';
-import { useCurrentProject } from '@/features/currentProject/currentProject';
+import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
 import { useNumberForm } from '@/features/forms/useNumberForm';
+import { useActiveProfile } from '@/features/instruments/profiles';
+import { ReceiverSheet } from '@/features/location/receiver/ReceiverSheet';
+import { formatQuantity } from '@/quantities/formatQuantity';
 import { Button } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
 import { Disclosure } from '@/ui/Disclosure';
+import { ListRow } from '@/ui/ListRow';
 import { NumberField } from '@/ui/NumberField';
 import { Sheet } from '@/ui/Sheet';
 import { Toggle } from '@/ui/Toggle';
@@ -37,6 +42,9 @@ export function GpsSettingsSheet({ onClose }: { onClose: () => void }): ReactEle
   const { capture } = useCurrentProject();
   const writeSettings = useCaptureSettingsWriter();
   const [settings, setSettings] = useState(capture);
+  const format = useDisplayFormat();
+  const receiver = useActiveProfile('receivers');
+  const [isReceiverOpen, setIsReceiverOpen] = useState(false);
   const form = useNumberForm(
     {
       poleHeight: { ...POLE_HEIGHT_RULE, initialValue: capture.poleHeight },
@@ -64,10 +72,23 @@ export function GpsSettingsSheet({ onClose }: { onClose: () => void }): ReactEle
   );
   return (
     <Sheet title={t('GPS settings')} actions={action} onClose={onClose}>
+      <ListRow
+        icon={SatelliteDish}
+        title={t('GNSS receiver')}
+        detail={receiver?.name ?? t('Connect by Bluetooth or cable')}
+        onPress={() => setIsReceiverOpen(true)}
+      />
+      {isReceiverOpen && <ReceiverSheet onClose={() => setIsReceiverOpen(false)} />}
       <NumberField
         {...form.getFieldProps('poleHeight')}
         label={t('Pole height')}
-        hint={t("Leave at 0 if the receiver's app already subtracts it.")}
+        hint={
+          receiver
+            ? t('The antenna offset of {offset} is added.', {
+                offset: formatQuantity({ kind: 'length', value: receiver.antennaOffset }, format),
+              })
+            : t("Leave at 0 if the receiver's app already subtracts it.")
+        }
       />
       {Math.abs(poleChange) > MIN_POLE_CHANGE && (
         <CalibrationWarning

@@ -24,7 +24,7 @@ export function HeightReferenceSheet({
     <Sheet title={t('Which height does your receiver send?')} onClose={() => onClose(null)}>
       <Text>
         {t(
-          'Another app is supplying the position. Look in its output settings: the wrong answer can put every level out by tens of metres.',
+          'Look in the output settings of the receiver or its app: the wrong answer can put every level out by tens of metres.',
         )}
       </Text>
       <View>

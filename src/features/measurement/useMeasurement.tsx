@@ -8,6 +8,7 @@ import {
   createObservation,
   type Fix,
   isAccuracyWithin,
+  lacksRequiredRtkFix,
   needsHeightReference,
 } from '@/domain/gnss/fix';
 import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
@@ -22,6 +23,7 @@ import { showErrorToast } from '@/ui/overlay/toast';
 
 import { AveragingSheet } from './AveragingSheet';
 import { HeightReferenceSheet } from './HeightReferenceSheet';
+import { MissingRtkFixSheet } from './MissingRtkFixSheet';
 
 export interface Measurement {
   /** Resolves to null when the fix is refused, which the user is told, or when the user cancels. */
@@ -88,6 +90,15 @@ export function useMeasurement(basis: AccuracyBasis = 'project'): Measurement {
               limit,
             }),
       );
+    }
+
+    if (fix.receiver && lacksRequiredRtkFix(fix)) {
+      const { fixType } = fix.receiver.solution;
+      haptics.playFeedback('error');
+      const isAccepted = await showSheet<boolean>((onClose) => (
+        <MissingRtkFixSheet fixType={fixType} onClose={onClose} />
+      ));
+      if (!isAccepted) return null;
     }
 
     const settings = { ...capture };

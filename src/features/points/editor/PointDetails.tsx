@@ -7,6 +7,10 @@ import type { Accuracy } from '@/domain/geodesy/coordinateAccuracy';
 import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
 import { useProjectGrid } from '@/features/currentProject/useProjectGrid';
 import { useDerivedQuery } from '@/features/data';
+import {
+  FIX_TYPE_LABELS,
+  listSolutionDetails,
+} from '@/features/location/receiver/describeSolution';
 import { useStaleness } from '@/features/updates/useStaleness';
 import { isPlotted, type OutputLink, type SurveyPoint } from '@/model/point';
 import { formatQuantity } from '@/quantities/formatQuantity';
@@ -34,6 +38,7 @@ export function PointDetails({ point }: { point: SurveyPoint }): ReactElement {
     (store, projectId) => readEntryTitles(store, projectId, originIds),
   ).data;
   const { observation } = point;
+  const solution = observation?.solution;
   const position = observation ?? (isPlotted(point) ? grid?.convertToGeographic(point) : null);
   const isStale = useStaleness().pointIds.has(point.id);
   const describeOrigin = (link: OutputLink | null): string | null => {
@@ -62,6 +67,8 @@ export function PointDetails({ point }: { point: SurveyPoint }): ReactElement {
     [t('Added'), formatDateTime(point.createdAt)],
     [t('Latitude'), formatOptional('degrees', position?.latitude)],
     [t('Longitude'), formatOptional('degrees', position?.longitude)],
+    [t('Fix type'), solution ? formatLabel(FIX_TYPE_LABELS[solution.fixType]) : null],
+    [t('Solution'), solution ? listSolutionDetails(solution).join(' · ') : null],
     [t('Horizontal accuracy'), formatOptional('length', accuracy?.horizontal)],
     [t('Receiver alone, horizontal'), formatReceiverAccuracy('horizontal')],
     [t('Vertical accuracy'), formatOptional('length', accuracy?.vertical)],
@@ -71,6 +78,7 @@ export function PointDetails({ point }: { point: SurveyPoint }): ReactElement {
       t('Pole height as first recorded'),
       formatOptional('length', observation?.original?.poleHeight),
     ],
+    [t('Antenna offset'), formatOptional('length', observation?.antennaOffset || null)],
     [
       t('Fixes averaged'),
       observation && observation.sampleCount > 1 ? String(observation.sampleCount) : null,

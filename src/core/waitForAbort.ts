@@ -1,0 +1,13 @@
+/** Resolves when `signal` aborts, or after `timeoutMs`. */
+export function waitForAbort(signal: AbortSignal, timeoutMs?: number): Promise<void> {
+  return new Promise((resolve) => {
+    const timer = timeoutMs === undefined ? undefined : setTimeout(endWait, timeoutMs);
+    function endWait(): void {
+      clearTimeout(timer);
+      signal.removeEventListener('abort', endWait);
+      resolve();
+    }
+    signal.addEventListener('abort', endWait);
+    if (signal.aborted) endWait();
+  });
+}
