@@ -177,3 +177,8 @@ export interface SetupRecords {
 export function getStationName(setup: InstrumentSetup, points: PointList): string {
   return points.findById(setup.stationPointId)?.name ?? setup.stationName;
 }
+
+/** The current name of the target's point, or the booked name while there is no such point. */
+export function getTargetName(pointing: Pointing, points: PointList): string {
+  return points.findById(pointing.pointId)?.name ?? pointing.name;
+}

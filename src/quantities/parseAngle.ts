@@ -40,7 +40,7 @@ function combineParts(degrees: number, minutes: number, seconds: number): ParseR
 }
 
 /** Splits `ddd.mmss` as text: in binary floating point, 20.2 has 19.999… minutes. */
-function parsePackedParts(text: string): ParseResult {
+export function parsePackedParts(text: string): ParseResult {
   const [degrees, fraction = ''] = text.split('.');
   const digits = fraction.padEnd(4, '0');
   const seconds = `${digits.slice(2, 4)}.${digits.slice(4)}`;

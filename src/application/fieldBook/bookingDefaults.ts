@@ -1,12 +1,16 @@
 import { isBacksight } from '@/domain/fieldBook/reduceInstrumentSetup';
 import { DEFAULT_SIGHT_CORRECTIONS } from '@/domain/fieldBook/reducePointing';
 import { STAKED_POINT_CODE } from '@/domain/stakeout/pointOrder';
-import { type Pointing, type PointingRole, type SightCorrections } from '@/model/fieldBook';
+import {
+  getTargetName,
+  type Pointing,
+  type PointingRole,
+  type SightCorrections,
+} from '@/model/fieldBook';
 import { isPlotted, type PlottedPoint } from '@/model/point';
 import type { PointList } from '@/model/pointList';
 import { findNextName } from '@/model/pointNames';
 
-import { getTargetName } from './planPointing';
 import type { FieldBook } from './readFieldBook';
 
 export interface SetupSuggestion {

@@ -20,6 +20,7 @@ import type { MeanSight } from '@/domain/fieldBook/sets';
 import { isUnchecked, listSightChecks } from '@/domain/fieldBook/sightChecks';
 import {
   getStationName,
+  getTargetName,
   type InstrumentSetup,
   type PointingOffset,
   type PointingRole,
@@ -34,7 +35,6 @@ import { type Report, type ReportTable, type ReportValue } from '@/model/report'
 
 import type { ProjectReader } from '../projectReader';
 import { readProject } from '../readRecords';
-import { getTargetName } from './planPointing';
 import { readFieldBook } from './readFieldBook';
 
 export const ROLE_LABELS: Record<PointingRole, Message> = {

@@ -43,11 +43,6 @@ export interface PointingRequest
 /** Degrees. Collimation and pointing error stay far below this. */
 const MAX_REPEAT_TURN = 0.1;
 
-/** The current name of the target's point, or the booked name while there is no such point. */
-export function getTargetName(pointing: Pointing, points: PointList): string {
-  return points.findById(pointing.pointId)?.name ?? pointing.name;
-}
-
 /**
  * Saves `setup` and `changedPointings` over `records`, on current control, and adds the points that
  * they newly give. A review moves the existing points, unless `movesTargets` is set: the station,

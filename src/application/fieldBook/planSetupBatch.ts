@@ -81,7 +81,7 @@ export function isSameMark(
 }
 
 /** Turns names into links, one setup after another, so that each can stand on the points before it. */
-class BatchBuilder {
+export class BatchBuilder {
   readonly newPoints = new Map<string, SurveyPoint>();
   /** By booked name, which a point lacks when it was given a suffix. The latest use of a name wins. */
   private readonly pointsByName = new Map<string, SurveyPoint>();
@@ -160,12 +160,26 @@ class BatchBuilder {
     return createSuccess(records);
   }
 
-  private addPoint(bookedName: string, point: SurveyPoint): void {
-    this.newPoints.set(point.id, point);
+  /** Stores `book`, which holds results of `addSetup`, and all new points. */
+  getChanges(book: readonly SetupRecords[]): ChangeSet {
+    const records = {
+      setups: { put: book.map(({ setup }) => setup) },
+      pointings: { put: book.flatMap(({ pointings }) => pointings) },
+    };
+    return { points: { put: [...this.newPoints.values()] }, records };
+  }
+
+  /** Makes `bookedName` mean `point` in the setups that follow. */
+  selectPoint(bookedName: string, point: SurveyPoint): void {
     this.pointsByName.set(getNameKey(bookedName), point);
   }
 
-  private findPoint(name: string): PlottedPoint | undefined {
+  private addPoint(bookedName: string, point: SurveyPoint): void {
+    this.newPoints.set(point.id, point);
+    this.selectPoint(bookedName, point);
+  }
+
+  findPoint(name: string): PlottedPoint | undefined {
     const point = this.pointsByName.get(getNameKey(name)) ?? this.inputs.points.findByName(name);
     return point && isPlotted(point) ? point : undefined;
   }
@@ -175,19 +189,31 @@ class BatchBuilder {
     const point = this.findPoint(name);
     if (!position || (point && computeDistance(point, position) <= SAME_MARK_DISTANCE))
       return point?.id;
+    return this.addKnownPoint(name, position).id;
+  }
+
+  addKnownPoint(
+    name: string,
+    { e, n, z }: SpatialPoint,
+    values?: Partial<Pick<SurveyPoint, 'code' | 'source'>>,
+  ): PlottedPoint {
     const { projectId, createdAt } = this;
-    const { e, n, z } = position;
-    const newPoint = createPoint({
-      projectId,
-      name: this.reserveName(name),
+    const point = {
+      ...createPoint({
+        projectId,
+        name: this.reserveName(name),
+        e,
+        n,
+        z,
+        source: 'typed',
+        createdAt,
+        ...values,
+      }),
       e,
       n,
-      z,
-      source: 'typed',
-      createdAt,
-    });
-    this.addPoint(name, newPoint);
-    return newPoint.id;
+    };
+    this.addPoint(name, point);
+    return point;
   }
 
   private createPointing(
@@ -318,12 +344,5 @@ export async function planSetupBatch(
       };
     book.push(outcome.value);
   }
-  const records = {
-    setups: { put: book.map(({ setup }) => setup) },
-    pointings: { put: book.flatMap(({ pointings }) => pointings) },
-  };
-  return createSuccess({
-    book,
-    changes: { points: { put: [...builder.newPoints.values()] }, records },
-  });
+  return createSuccess({ book, changes: builder.getChanges(book) });
 }

@@ -7,10 +7,11 @@ import type { HeightReference } from '@/model/observation';
 import type { Project } from '@/model/project';
 import { METRES_PER_UNIT } from '@/quantities/units';
 
+import type { RawAnswers } from './raw/rawAnswers';
 import type { DuplicateAction } from './resolveNames';
 
 /** What the user has chosen. Each replaces what the file declares or the app assumes. */
-export interface ImportAnswers {
+export interface ImportAnswers extends RawAnswers {
   readOptions: ReadOptions;
   isGeographic?: boolean;
   /** Automatic UTM means that the user does not know. */
@@ -74,7 +75,7 @@ function inferUnit(
     }
     // Programs write "foot" for either foot, and the two differ by 1.2 m at 2,000,000 ft.
     const usesSurveyFoot = [projectUnit, systemUnit].map(findLengthUnit).includes('us-ft');
-    const isFoot = contents.metresPerUnit === METRES_PER_UNIT.ft;
+    const isFoot = contents.metresPerUnit === METRES_PER_UNIT.ft && !contents.instrumentQuestions;
     return [contents.metresPerUnit, isFoot && usesSurveyFoot && !settings.isGeographic];
   }
   if (settings.isGeographic) return [1, settings.hasHeights && projectUnit !== 1];

@@ -47,7 +47,7 @@ export function isFaceRight({ zenith }: Pick<SightReadings, 'zenith'>): boolean 
   return zenith !== null && zenith > 180;
 }
 
-function getFaceLeftDirection(readings: SightReadings): number {
+export function getFaceLeftDirection(readings: SightReadings): number {
   return isFaceRight(readings) ? normalizeBearing(readings.direction + 180) : readings.direction;
 }
 
@@ -60,14 +60,23 @@ export function getRefractionCoefficient({ refractionCoefficient }: SightCorrect
   return refractionCoefficient ?? 1;
 }
 
+/** Applies the atmosphere and the prism constant to a measured distance. */
+export function correctDistance(
+  distance: number,
+  corrections: SightCorrections,
+  prismConstant = corrections.prismConstant,
+): number {
+  return distance * (1 + corrections.ppm * 1e-6) + prismConstant;
+}
+
 function computeSightVector(
   readings: SightReadings,
   distance: number,
   corrections: SightCorrections,
-  prismConstant = corrections.prismConstant,
+  prismConstant?: number,
 ): SightVector {
   const { horizontalDistance, rise } = reduceSlopeDistance(
-    distance * (1 + corrections.ppm * 1e-6) + prismConstant,
+    correctDistance(distance, corrections, prismConstant),
     getFaceLeftZenith(readings.zenith ?? 90),
     getRefractionCoefficient(corrections),
   );

@@ -25,6 +25,7 @@ import { type LoadedScope, useExportScope } from './useExportScope';
 const NO_CONTENTS_REASONS: Record<ExportFormat['contentKind'], Label> = {
   points: msg('Needs points'),
   geometry: msg('Needs points or a figure with coordinates'),
+  observations: msg('Needs total-station setups'),
   records: msg('Needs points, notes or a calculation'),
 };
 
@@ -70,6 +71,7 @@ function FormatList({ scope }: { scope: ExportScope }): ReactElement {
           {grid?.code ? ` · ${describeCoordinateSystem(grid)}` : ''}
         </Text>
         {EXPORT_FORMATS.map((format) => {
+          if (format.contentKind === 'observations' && !isWholeProject) return null;
           const isEmpty = listExportItems(scope, format).length === 0;
           return (
             <ListRow

@@ -1,3 +1,4 @@
+import { readFieldBook } from '@/application/fieldBook/readFieldBook';
 import { AS_STAKED_ID } from '@/application/stakeout/asStakedDerivation';
 import { readAsStakedReport } from '@/application/stakeout/readAsStakedReport';
 import { type JobOptions, runJob } from '@/core/job';
@@ -84,6 +85,9 @@ export async function buildExportFile(
     scope.currentCalculations.flatMap(({ id, result }) => (result ? [[id, result.report]] : [])),
   );
   const prj = format.id === 'shapefile' ? await loadPrj(project, grid) : undefined;
+  const fieldBook = items.some(({ kind }) => kind === 'observations')
+    ? { book: await readFieldBook(request.store, project.id), points: scope.geometry.points }
+    : undefined;
   const time = Date.now();
   const selection = {
     points: listIncludedPoints(request),
@@ -93,7 +97,15 @@ export async function buildExportFile(
     reports,
   };
   const outcome = await runJob(
-    writeExport(format.id, selection, { project, grid, dxfOptions, shouldNumberPoints, prj, time }),
+    writeExport(format.id, selection, {
+      project,
+      grid,
+      dxfOptions,
+      shouldNumberPoints,
+      prj,
+      fieldBook,
+      time,
+    }),
     jobOptions,
   );
   if (!outcome.ok) return outcome;

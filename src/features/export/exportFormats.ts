@@ -7,6 +7,7 @@ import Mountain from 'lucide-react-native/icons/mountain';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Shapes from 'lucide-react-native/icons/shapes';
 import Table from 'lucide-react-native/icons/table';
+import Telescope from 'lucide-react-native/icons/telescope';
 
 import { type Label, msg } from '@/core/message';
 import { CSV_MIME_TYPE } from '@/formats/csv/writeCsv';
@@ -19,12 +20,15 @@ export interface ExportFormat {
   purpose: Label;
   icon: IconSource;
   /** `geometry` is points and figures; `records` is points, calculations and notes. */
-  contentKind: 'points' | 'geometry' | 'records';
+  contentKind: 'points' | 'geometry' | 'records' | 'observations';
   /** The type in the file's name, unless the file holds one calculation. */
   fileType: string;
   extension: string;
   mimeType: string;
 }
+
+/** With `text/plain`, Android adds .txt to the extension that an instrument looks for. */
+const INSTRUMENT_MIME_TYPE = 'application/octet-stream';
 
 export const EXPORT_FORMATS: readonly ExportFormat[] = [
   {
@@ -126,5 +130,55 @@ export const EXPORT_FORMATS: readonly ExportFormat[] = [
     fileType: 'survey',
     extension: 'gpx',
     mimeType: 'application/gpx+xml',
+  },
+  {
+    id: 'gsi',
+    label: msg('GSI'),
+    purpose: msg('Points for a Leica total station'),
+    icon: Telescope,
+    contentKind: 'points',
+    fileType: 'points',
+    extension: 'gsi',
+    mimeType: INSTRUMENT_MIME_TYPE,
+  },
+  {
+    id: 'sdr33',
+    label: msg('SDR33'),
+    purpose: msg('Points for a Sokkia total station'),
+    icon: Telescope,
+    contentKind: 'points',
+    fileType: 'points',
+    extension: 'sdr',
+    mimeType: INSTRUMENT_MIME_TYPE,
+  },
+  {
+    id: 'gts7',
+    label: msg('GTS-7'),
+    purpose: msg('Points for a Topcon total station, easting first'),
+    icon: Telescope,
+    contentKind: 'points',
+    fileType: 'GTS7-PENZD',
+    extension: 'pnt',
+    mimeType: INSTRUMENT_MIME_TYPE,
+  },
+  {
+    id: 'observationCsv',
+    label: msg('Observations CSV'),
+    purpose: msg('Every total-station pointing, for a spreadsheet'),
+    icon: Table,
+    contentKind: 'observations',
+    fileType: 'observations',
+    extension: 'csv',
+    mimeType: CSV_MIME_TYPE,
+  },
+  {
+    id: 'rw5',
+    label: msg('RW5'),
+    purpose: msg('Setups and pointings for Carlson and other office software'),
+    icon: Telescope,
+    contentKind: 'observations',
+    fileType: 'observations',
+    extension: 'rw5',
+    mimeType: INSTRUMENT_MIME_TYPE,
   },
 ];

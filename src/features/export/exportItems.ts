@@ -26,6 +26,7 @@ export interface ExportScope {
   /** Every calculation. A derived staleness is included in `status`. */
   summaries: readonly CalculationSummary[];
   noteCount: number;
+  setupCount: number;
   /** Pegs have been staked, and nothing that they link is stale. */
   hasAsStakedReport: boolean;
 }
@@ -33,7 +34,7 @@ export interface ExportScope {
 /** One row of contents that the user can include or leave out. */
 export interface ExportItem {
   id: string;
-  kind: 'points' | 'outputs' | 'figure' | 'calculation' | 'notes';
+  kind: 'points' | 'outputs' | 'figure' | 'calculation' | 'notes' | 'observations';
   title: string;
   detail: string;
   figure?: FigureSummary;
@@ -132,8 +133,16 @@ function listRecordItems(scope: ExportScope): ExportItem[] {
   return [...listPointItems(scope), ...(noteCount > 0 ? [notes] : []), ...calculationItems];
 }
 
+function listObservationItems({ setupCount }: ExportScope): ExportItem[] {
+  const detail = t('{count, plural, one {# setup} other {# setups}}', { count: setupCount });
+  return setupCount > 0
+    ? [{ id: 'observations', kind: 'observations', title: t('Field book'), detail }]
+    : [];
+}
+
 /** What `format` can hold of `scope`. */
 export function listExportItems(scope: ExportScope, { contentKind }: ExportFormat): ExportItem[] {
+  if (contentKind === 'observations') return listObservationItems(scope);
   if (contentKind === 'records') return listRecordItems(scope);
   return [...listPointItems(scope), ...(contentKind === 'geometry' ? listFigureItems(scope) : [])];
 }

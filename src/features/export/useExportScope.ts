@@ -37,6 +37,7 @@ export function useExportScope(): LoadedScope | null {
     queryFn: () => readCalculationsWithResults(store, projectId),
   }).data;
   const hasPegs = Boolean(useRecords(projectId, 'stakedPegs').data?.length);
+  const setupCount = useRecords(projectId, 'setups').data?.length ?? 0;
   const isSelection = points === 'selection';
   return useMemo(() => {
     if (!staleness || !geometry || !calculations || !summaries) return null;
@@ -53,6 +54,7 @@ export function useExportScope(): LoadedScope | null {
       currentCalculations,
       summaries: summaries.map((summary) => applyStaleness(summary, staleness)),
       noteCount,
+      setupCount,
       hasAsStakedReport: hasPegs && !staleness.calculationIds.has(AS_STAKED_ID),
     };
     return { scope, isCalculationUnavailable: Boolean(calculationId) && !calculation };
@@ -65,6 +67,7 @@ export function useExportScope(): LoadedScope | null {
     isSelection,
     calculationId,
     noteCount,
+    setupCount,
     hasPegs,
   ]);
 }

@@ -5,9 +5,7 @@ import { t } from '@/core/message';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { SystemPicker } from '@/features/georeference/picker/SystemPicker';
 import { Question, SettingRow } from '@/features/tables/Question';
-import { LENGTH_UNIT_NAMES } from '@/formats/referenceNames';
 import { Section } from '@/ui/layout';
-import { Toggle } from '@/ui/Toggle';
 
 import type { PlanProps } from './questionProps';
 import {
@@ -17,6 +15,7 @@ import {
   listSystemOptions,
   listUnitOptions,
 } from './settingOptions';
+import { UnitToggle } from './UnitToggle';
 
 /**
  * The coordinate system, unit and height reference. Each is a question in the `asked` group where
@@ -82,16 +81,7 @@ export function FileSettings({
               </View>
             </Section>
           )}
-      {group === 'asked' && plan.suggestedUnit && (
-        <Toggle
-          label={t("Work in the file's unit")}
-          hint={t("{lengthUnitName} become the project's unit", {
-            lengthUnitName: LENGTH_UNIT_NAMES[plan.suggestedUnit],
-          })}
-          value={props.answers.shouldApplyUnit ?? false}
-          onChange={(shouldApplyUnit) => onChange({ shouldApplyUnit })}
-        />
-      )}
+      {group === 'asked' && <UnitToggle {...props} suggestedUnit={plan.suggestedUnit} />}
       {isPicking && (
         <SystemPicker
           title={t("The file's coordinate system")}

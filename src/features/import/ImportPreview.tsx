@@ -16,14 +16,16 @@ import { EncodingQuestion } from './EncodingQuestion';
 import { FileSettings } from './FileSettings';
 import { FileTableQuestions, SheetQuestion } from './FileTableQuestions';
 import { LayerChoice } from './LayerChoice';
-import { PlanNotices, PlanReadout } from './PlanOverview';
+import { PlanNotices, PlanReadout, RawReadout } from './PlanOverview';
 import type { Preview } from './preparePreview';
 import { PreviewPoints, UnreadList } from './PreviewTables';
 import type { AnswerProps } from './questionProps';
+import { InstrumentQuestions } from './raw/InstrumentQuestions';
+import { RawQuestions, RawSettings } from './raw/RawQuestions';
 
 /** Questions come first, then what would be stored. On a wide screen they sit side by side. */
 export function ImportPreview({
-  preview: { reading, plan, sketch },
+  preview: { reading, plan, rawPlan, sketch },
   ...answerProps
 }: AnswerProps & { preview: Preview }): ReactElement {
   const format = useDisplayFormat();
@@ -31,6 +33,7 @@ export function ImportPreview({
   const { contents, failure, undecodableExcerpt } = reading;
   const planProps = contents && plan && { contents, plan, ...answerProps };
 
+  const rawProps = contents && rawPlan && { contents, plan: rawPlan, ...answerProps };
   const questions = (
     <>
       {failure && (
@@ -41,8 +44,11 @@ export function ImportPreview({
         />
       )}
       {planProps && <PlanReadout {...planProps} />}
+      {rawProps && <RawReadout {...rawProps} />}
       {contents && <SheetQuestion sheets={contents.sheets} {...answerProps} />}
       <EncodingQuestion reading={reading} {...answerProps} />
+      {contents && <InstrumentQuestions contents={contents} {...answerProps} />}
+      {rawProps && <RawQuestions {...rawProps} />}
       {contents?.layers && !undecodableExcerpt && (
         <LayerChoice layers={contents.layers} {...answerProps} />
       )}
@@ -56,22 +62,23 @@ export function ImportPreview({
         </>
       )}
       {!undecodableExcerpt && (
-        <UnreadList items={plan?.unreadItems ?? contents?.unreadItems ?? []} />
+        <UnreadList items={(plan ?? rawPlan)?.unreadItems ?? contents?.unreadItems ?? []} />
       )}
     </>
   );
   const settings = (
     <>
       {planProps && <FileSettings {...planProps} group="assumed" />}
+      {rawProps && <RawSettings {...rawProps} />}
       {contents?.layout && !undecodableExcerpt && (
         <ColumnSettings layout={contents.layout} {...answerProps} />
       )}
     </>
   );
-  const points = plan && <PreviewPoints points={plan.names.points} />;
+  const points = <PreviewPoints points={plan?.names.points ?? rawPlan?.points ?? []} />;
   const figure = sketch && <SketchView sketch={sketch} format={format} />;
 
-  if (!isWide || !plan) {
+  if (!isWide || !(plan ?? sketch)) {
     return (
       <ScrollArea>
         {questions}

@@ -86,13 +86,16 @@ export function ImportScreen(): ReactElement {
       )}
       <EmptyState
         icon={Import}
-        title={t('Points and drawings')}
+        title={t('Points, drawings and raw files')}
         message={t(
           'Choose a file, or paste rows from a spreadsheet or message. You see a preview before anything is stored.',
         )}
       >
         <Text variant="strongLabel" align="center">
           {t('CSV · TXT · Excel · DXF · LandXML\nShapefile · GeoJSON · KML · KMZ · GPX')}
+        </Text>
+        <Text variant="strongLabel" align="center">
+          {t('GSI · RW5 · SDR · Nikon RAW · FBK\nGTS-6 · GTS-7 · M5 · JobXML')}
         </Text>
         <Text variant="label" align="center">
           {t('Up to 200,000 points and 50 MB, or 200 MB of DXF')}

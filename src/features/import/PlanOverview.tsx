@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { isSystemSet } from '@/application/import/importSettings';
-import { t } from '@/core/message';
+import type { ImportPlan } from '@/application/import/planImport';
+import { includeIf } from '@/core/lists';
+import { type RichText, t } from '@/core/message';
 import { getSystemName } from '@/domain/geodesy/systemNames';
 import { useDisplayFormat } from '@/features/currentProject/currentProject';
+import type { FileContents } from '@/formats/import/fileContents';
 import { formatRichText } from '@/quantities/formatQuantity';
 import { Column, Row } from '@/ui/layout';
 import { Badge, Notice } from '@/ui/Notice';
@@ -12,23 +15,29 @@ import { Text } from '@/ui/Text';
 
 import { listOpenQuestions, listPlanCounts } from './planSummary';
 import type { PlanProps } from './questionProps';
+import { listOpenRawQuestions, listRawCounts, type RawPlanProps } from './raw/rawSummary';
 import { getUnitLabel } from './settingOptions';
 
 const MAX_NOTE_COUNT = 20;
 const FULL_WIDTH_STYLE = { width: '100%' } as const;
 
+interface ImportReadoutProps {
+  counts: { label: string; count: number }[];
+  summaryLabels: (string | false)[];
+  questionCount: number;
+  warningCount: number;
+  unreadItemCount: number;
+}
+
 /** What would be stored, and whether anything needs the user's attention further down. */
-export function PlanReadout({ contents, plan, answers }: PlanProps): ReactElement {
-  const { isGeographic, system, metresPerUnit, openQuestions } = plan.converter.settings;
-  const counts = listPlanCounts(plan);
+function ImportReadout({
+  counts,
+  summaryLabels,
+  questionCount,
+  warningCount,
+  unreadItemCount,
+}: ImportReadoutProps): ReactElement {
   const values = counts.map(({ label, count }) => ({ label, value: String(count) }));
-  const summaryLabels = [
-    contents.format,
-    isGeographic ? t('Latitude and longitude') : isSystemSet(system) && getSystemName(system),
-    !isGeographic && !openQuestions.includes('unit') && getUnitLabel(metresPerUnit),
-  ];
-  const questionCount = listOpenQuestions(plan, answers).length;
-  const warningCount = openQuestions.length > 0 ? 0 : plan.warnings.length;
   const flags = [
     questionCount > 0 &&
       t('{count, plural, one {# question} other {# questions}} to answer', {
@@ -36,8 +45,7 @@ export function PlanReadout({ contents, plan, answers }: PlanProps): ReactElemen
       }),
     warningCount > 0 &&
       t('{count, plural, one {# warning} other {# warnings}}', { count: warningCount }),
-    plan.unreadItems.length > 0 &&
-      t('{unreadItemCount} left out', { unreadItemCount: plan.unreadItems.length }),
+    unreadItemCount > 0 && t('{unreadItemCount} left out', { unreadItemCount }),
   ].filter((flag) => flag !== false);
   return (
     <Readout values={counts.length > 0 ? values : [{ label: t('Points'), value: '0' }]}>
@@ -57,21 +65,63 @@ export function PlanReadout({ contents, plan, answers }: PlanProps): ReactElemen
   );
 }
 
-/** Hidden while a question is open, because they would describe a provisional reading. */
-export function PlanNotices({ plan }: PlanProps): ReactElement | null {
+export function PlanReadout({ contents, plan, answers }: PlanProps): ReactElement {
+  const { isGeographic, system, metresPerUnit, openQuestions } = plan.converter.settings;
+  return (
+    <ImportReadout
+      counts={listPlanCounts(plan)}
+      summaryLabels={[
+        contents.format,
+        isGeographic ? t('Latitude and longitude') : isSystemSet(system) && getSystemName(system),
+        !isGeographic && !openQuestions.includes('unit') && getUnitLabel(metresPerUnit),
+      ]}
+      questionCount={listOpenQuestions(plan, answers).length}
+      warningCount={openQuestions.length > 0 ? 0 : plan.warnings.length}
+      unreadItemCount={plan.unreadItems.length}
+    />
+  );
+}
+
+export function RawReadout({
+  contents,
+  plan,
+  answers,
+}: RawPlanProps & { contents: FileContents }): ReactElement {
+  return (
+    <ImportReadout
+      counts={listRawCounts(plan)}
+      summaryLabels={[contents.format, getUnitLabel(contents.metresPerUnit ?? 1)]}
+      questionCount={listOpenRawQuestions(plan, answers).length}
+      warningCount={plan.warnings.length + Math.min(1, plan.comparison.differences.length)}
+      unreadItemCount={plan.unreadItems.length}
+    />
+  );
+}
+
+export function NoticeList({
+  warnings,
+  notes,
+}: Pick<ImportPlan, 'warnings' | 'notes'>): ReactElement {
   const format = useDisplayFormat();
-  if (plan.converter.settings.openQuestions.length > 0) return null;
-  const notes = plan.notes
-    .slice(0, MAX_NOTE_COUNT)
-    .map((note) => `${formatRichText(note, format)}.`);
-  if (plan.notes.length > notes.length)
-    notes.push(t('And {noteCount} more.', { noteCount: plan.notes.length - notes.length }));
+  const formatSentences = (texts: RichText[]): string[] => [
+    ...texts.slice(0, MAX_NOTE_COUNT).map((text) => `${formatRichText(text, format)}.`),
+    ...includeIf(
+      texts.length > MAX_NOTE_COUNT,
+      t('And {noteCount} more.', { noteCount: texts.length - MAX_NOTE_COUNT }),
+    ),
+  ];
   return (
     <>
-      {plan.warnings.map(({ code, message }) => (
-        <Notice key={code} status="warning" message={`${formatRichText(message, format)}.`} />
+      {formatSentences(warnings.map(({ message }) => message)).map((message, index) => (
+        <Notice key={index} status="warning" message={message} />
       ))}
-      {notes.length > 0 && <Notice status="info" message={notes.join('\n\n')} />}
+      {notes.length > 0 && <Notice status="info" message={formatSentences(notes).join('\n\n')} />}
     </>
   );
+}
+
+/** Hidden while a question is open, because they would describe a provisional reading. */
+export function PlanNotices({ plan }: PlanProps): ReactElement | null {
+  if (plan.converter.settings.openQuestions.length > 0) return null;
+  return <NoticeList warnings={plan.warnings} notes={plan.notes} />;
 }

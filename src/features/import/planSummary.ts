@@ -3,7 +3,8 @@ import type { ImportPlan } from '@/application/import/planImport';
 import { formatLabel, type Label, msg, t } from '@/core/message';
 import type { DatasetKind } from '@/model/dataset';
 
-import type { Preview } from './preparePreview';
+import { hasOpenInstrumentQuestion, type Preview } from './preparePreview';
+import { listOpenRawQuestions, listRawCounts } from './raw/rawSummary';
 
 const OPEN_QUESTION_REASONS: Record<Question, Label> = {
   sheet: msg('First choose the sheet'),
@@ -63,13 +64,16 @@ export function listOpenQuestions(plan: ImportPlan, answers: ImportAnswers): str
 }
 
 /** Why the preview cannot be imported yet; null when it can. */
-export function findBlockingReason({ request, reading, plan }: Preview): string | null {
-  if (!plan) {
-    return reading.undecodableExcerpt
-      ? t('First choose the text encoding')
-      : t('There is nothing to import');
-  }
-  const [reason] = listOpenQuestions(plan, request.answers);
+export function findBlockingReason(preview: Preview): string | null {
+  const { request, reading, plan, rawPlan } = preview;
+  if (reading.undecodableExcerpt) return t('First choose the text encoding');
+  if (hasOpenInstrumentQuestion(preview)) return t('First answer the questions about the file');
+  const [reason] = plan
+    ? listOpenQuestions(plan, request.answers)
+    : rawPlan
+      ? listOpenRawQuestions(rawPlan, request.answers)
+      : [];
   if (reason) return reason;
-  return listPlanCounts(plan).length === 0 ? t('There is nothing to import') : null;
+  const counts = plan ? listPlanCounts(plan) : rawPlan && listRawCounts(rawPlan);
+  return counts?.length ? null : t('There is nothing to import');
 }

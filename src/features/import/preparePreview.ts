@@ -1,5 +1,6 @@
 import type { ImportAnswers } from '@/application/import/importSettings';
 import { type ImportPlan, planImport } from '@/application/import/planImport';
+import { planRawImport, type RawImportPlan } from '@/application/import/raw/planRawImport';
 import type { ByteSource } from '@/core/byteSource';
 import { type JobOptions, runJob } from '@/core/job';
 import { scaleJobOptions } from '@/core/progress';
@@ -25,8 +26,9 @@ export interface PreviewRequest {
 export interface Preview {
   request: PreviewRequest;
   reading: FileReadResult;
-  /** Null when the read failed or the file has undecodable text. */
+  /** At most one plan is set. Neither is while the file cannot be read, or needs an answer to be read. */
   plan: ImportPlan | null;
+  rawPlan: RawImportPlan | null;
   sketch: Sketch | null;
 }
 
@@ -55,13 +57,36 @@ export async function preparePreview(
     );
   }
   const { contents, failure, undecodableExcerpt } = readResult;
-  if (!contents || failure || undecodableExcerpt)
-    return { request, reading: readResult, plan: null, sketch: null };
-  const plan = await planImport(
-    store,
-    { projectId: project.id, fileName: source.name, contents, answers, time: Date.now() },
-    scaleJobOptions(jobOptions, isRead ? 0 : READING_SHARE, 1),
+  const preview = { request, reading: readResult, plan: null, rawPlan: null, sketch: null };
+  if (!contents || failure || undecodableExcerpt || hasOpenInstrumentQuestion(preview))
+    return preview;
+
+  const importRequest = {
+    projectId: project.id,
+    fileName: source.name,
+    contents,
+    answers,
+    time: Date.now(),
+  };
+  const planOptions = scaleJobOptions(jobOptions, isRead ? 0 : READING_SHARE, 1);
+  const { signal } = jobOptions;
+  if (contents.survey) {
+    const rawPlan = await planRawImport(store, importRequest, planOptions);
+    return {
+      ...preview,
+      rawPlan,
+      sketch: await runJob(buildPreviewSketch(rawPlan.points), { signal }),
+    };
+  }
+  const plan = await planImport(store, importRequest, planOptions);
+  const sketch = await runJob(buildPreviewSketch(plan.names.points, plan.layers.datasets), {
+    signal,
+  });
+  return { ...preview, plan, sketch };
+}
+
+export function hasOpenInstrumentQuestion({ request, reading }: Preview): boolean {
+  return (reading.contents?.instrumentQuestions ?? []).some(
+    (key) => !request.answers.readOptions[key],
   );
-  const sketch = await runJob(buildPreviewSketch(plan), { signal: jobOptions.signal });
-  return { request, reading: readResult, plan, sketch };
 }

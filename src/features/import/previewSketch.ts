@@ -1,11 +1,11 @@
-import type { ImportPlan } from '@/application/import/planImport';
 import type { Job } from '@/core/job';
 import { sampleItems } from '@/core/lists';
 import { msg, t } from '@/core/message';
 import { buildAlignmentPolyline } from '@/domain/alignment/alignmentPolyline';
 import { traceSurfaceOutline } from '@/domain/surface/outline';
+import type { Dataset } from '@/model/dataset';
 import type { Polyline } from '@/model/geometry';
-import { isPlotted } from '@/model/point';
+import { isPlotted, type SurveyPoint } from '@/model/point';
 import type { PathShape, Shape, ShapeRole, Sketch } from '@/model/sketch';
 
 const MAX_MARKER_COUNT = 80;
@@ -22,11 +22,11 @@ function createPath({ vertices, isClosed }: Polyline, role: ShapeRole): PathShap
 }
 
 /** Enough of the file to recognise its shape: a swap of the axes shows as a mirror image. */
-export function* buildPreviewSketch({
-  names,
-  layers: { datasets },
-}: ImportPlan): Job<Sketch | null> {
-  const points = names.points.filter(isPlotted);
+export function* buildPreviewSketch(
+  allPoints: readonly SurveyPoint[],
+  datasets: readonly Dataset[] = [],
+): Job<Sketch | null> {
+  const points = allPoints.filter(isPlotted);
   const hasLabels = points.length <= MAX_LABELLED_MARKER_COUNT;
   let isSampled = points.length > MAX_MARKER_COUNT;
   const shapes = sampleItems(points, MAX_MARKER_COUNT).map(({ e, n, name }): Shape => ({

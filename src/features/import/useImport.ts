@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useRef, useState } from 'react';
 
 import type { ImportAnswers } from '@/application/import/importSettings';
+import type { RawImportPlan } from '@/application/import/raw/planRawImport';
 import { msg, type RichText, t } from '@/core/message';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { getMapRoute, getProjectRoute } from '@/features/currentProject/projectRoute';
@@ -20,6 +21,7 @@ import {
   type Preview,
   type PreviewRequest,
 } from './preparePreview';
+import { describeRawImported } from './raw/rawSummary';
 
 export type AnswerChangeHandler = (change: Partial<ImportAnswers>) => void;
 
@@ -100,15 +102,29 @@ export function useImport(): Import {
     if (request) requestPreview(request.source, { ...request.answers, ...change });
   };
 
+  async function writeRawImport(plan: RawImportPlan): Promise<void> {
+    const isWritten = await runWithProgress(t('Importing'), (jobOptions) =>
+      writeChanges(plan.changes, { undoMessage: describeRawImported(plan), jobOptions }),
+    );
+    if (!isWritten) return;
+    if (plan.book.length > 0) router.replace(getProjectRoute(project.id, 'field-book'));
+    else
+      router.dismissTo(
+        `${getProjectRoute(project.id)}?tab=${plan.levelBooks.length > 0 ? 'calculations' : 'points'}`,
+      );
+  }
+
   async function writeImport(): Promise<void> {
-    if (!preview?.plan) return;
-    const { plan } = preview;
+    if (!preview) return;
+    const { plan, rawPlan } = preview;
     // The Undo of an earlier write can be pressed while the preview is open.
     if (preview.request.project.updatedAt !== project.updatedAt) {
       showToast({ message: t('The project has changed. Check the preview, then import.') });
       changeAnswers({});
       return;
     }
+    if (rawPlan) await writeRawImport(rawPlan);
+    if (!plan) return;
     const undoMessage = describeImported(plan);
     const isWritten = await (plan.replacesRecords
       ? writeCorrection(plan.changes, {

@@ -7,7 +7,6 @@ import Telescope from 'lucide-react-native/icons/telescope';
 import { type ReactElement, useState } from 'react';
 
 import { readFieldBookReport, SETUP_METHOD_LABELS } from '@/application/fieldBook/fieldBookReport';
-import { getTargetName } from '@/application/fieldBook/planPointing';
 import { sortByKey } from '@/core/lists';
 import { formatLabel, t } from '@/core/message';
 import { isBacksight } from '@/domain/fieldBook/reduceInstrumentSetup';
@@ -19,7 +18,7 @@ import { QueryFallbackScreen } from '@/features/shell/MessageScreen';
 import { UpdateNotice } from '@/features/updates/UpdateNotice';
 import { useEnsureCurrent } from '@/features/updates/useEnsureCurrent';
 import { useStaleness } from '@/features/updates/useStaleness';
-import { getStationName, type SetupRecords, type Taping } from '@/model/fieldBook';
+import { getStationName, getTargetName, type SetupRecords, type Taping } from '@/model/fieldBook';
 import type { PointList } from '@/model/pointList';
 import { formatDateTime, formatNameList } from '@/quantities/formatText';
 import { Button } from '@/ui/Button';

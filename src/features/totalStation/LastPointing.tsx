@@ -2,13 +2,12 @@ import Repeat2 from 'lucide-react-native/icons/repeat-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 
-import { getTargetName } from '@/application/fieldBook/planPointing';
 import { t } from '@/core/message';
 import { isShotOrForesight } from '@/domain/fieldBook/reduceInstrumentSetup';
 import { getFaceLeftZenith } from '@/domain/fieldBook/reducePointing';
 import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import { describePosition } from '@/features/points/describePosition';
-import { type Pointing, type PointingRole } from '@/model/fieldBook';
+import { getTargetName, type Pointing, type PointingRole } from '@/model/fieldBook';
 import type { PointList } from '@/model/pointList';
 import { IconButton } from '@/ui/Button';
 import { Column, Row } from '@/ui/layout';

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { OFFSET_LABELS, ROLE_LABELS } from '@/application/fieldBook/fieldBookReport';
-import { getTargetName } from '@/application/fieldBook/planPointing';
 import { formatLabel, t } from '@/core/message';
 import { isShotOrForesight } from '@/domain/fieldBook/reduceInstrumentSetup';
 import { isFaceRight } from '@/domain/fieldBook/reducePointing';
 import { useDisplayFormat } from '@/features/currentProject/currentProject';
-import { type Pointing, type PointingValues } from '@/model/fieldBook';
+import { getTargetName, type Pointing, type PointingValues } from '@/model/fieldBook';
 import type { PointList } from '@/model/pointList';
 import { formatQuantity } from '@/quantities/formatQuantity';
 import type { DisplayFormat } from '@/quantities/units';

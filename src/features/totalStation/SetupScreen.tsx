@@ -3,7 +3,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 
 import { buildCheckTables, listSetupValues } from '@/application/fieldBook/fieldBookReport';
-import { getTargetName } from '@/application/fieldBook/planPointing';
 import { includeIf } from '@/core/lists';
 import { formatLabel, msg, t } from '@/core/message';
 import { locatesTarget } from '@/domain/fieldBook/reduceInstrumentSetup';
@@ -12,7 +11,7 @@ import { formatReportValues } from '@/features/report/formatReport';
 import { ReportTableView } from '@/features/report/ReportTableView';
 import { QueryFallbackScreen } from '@/features/shell/MessageScreen';
 import { UpdateNotice } from '@/features/updates/UpdateNotice';
-import { getStationName, type Pointing, type SetupRecords } from '@/model/fieldBook';
+import { getStationName, getTargetName, type Pointing, type SetupRecords } from '@/model/fieldBook';
 import type { PointList } from '@/model/pointList';
 import { getNameKey } from '@/model/pointNames';
 import { formatDateTime } from '@/quantities/formatText';

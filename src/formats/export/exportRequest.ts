@@ -4,8 +4,10 @@ import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
 import type { Alignment } from '@/model/datasets/alignment';
 import type { Linework } from '@/model/datasets/linework';
 import type { Surface } from '@/model/datasets/surface';
+import type { SetupRecords } from '@/model/fieldBook';
 import type { Polyline } from '@/model/geometry';
 import type { SurveyPoint } from '@/model/point';
+import type { PointList } from '@/model/pointList';
 import type { Project } from '@/model/project';
 
 import type { Prj } from './shapefile/writePrj';
@@ -50,6 +52,8 @@ export interface ExportRequest extends ExportContents {
   dxfOptions: DxfOptions;
   /** PNEZD and PENZD give each point an integer name, as Civil 3D requires. */
   shouldNumberPoints?: boolean;
+  /** Required for observations. `points` give the current names. */
+  fieldBook?: { book: readonly SetupRecords[]; points: PointList };
   /** Required for shapefiles. `loadPrj` is asynchronous, so a job cannot call it. */
   prj?: Prj;
   /** Milliseconds since the Unix epoch. */

@@ -91,3 +91,19 @@ export function createGridOutcome<Content>(
   }
   return createSuccess(content, [...describeUnplottedPoints(points), ...limitations]);
 }
+
+/** What any plain list of points loses. */
+export function describePointListLimits(points: readonly ExportPoint[]): Warning[] {
+  return [
+    ...describeLimitation(
+      'noElevation',
+      t('no elevation. Some software reads the empty field as zero'),
+      points.filter((point) => isPlotted(point) && point.z === null),
+    ),
+    ...describeLimitation(
+      'lostWarnings',
+      t('computed with a warning or failed check, which this format cannot carry'),
+      points.filter(({ warnings }) => warnings?.length),
+    ),
+  ];
+}

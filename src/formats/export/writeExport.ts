@@ -12,6 +12,10 @@ import { GEOJSON_FORMAT } from './geographic/geoJson';
 import { GPX_FORMAT } from './geographic/gpx';
 import { KML_FORMAT } from './geographic/kml';
 import { writeMapFile } from './geographic/writeMapFile';
+import { GSI_UPLOAD, GTS7_UPLOAD, SDR33_UPLOAD } from './instruments/uploadFormats';
+import { writeObservationCsv } from './instruments/writeObservationCsv';
+import { writeRw5 } from './instruments/writeRw5';
+import { writeUploadFile } from './instruments/writeUploadFile';
 import { writeProjectLandXml } from './landxml/writeProjectLandXml';
 import { writeShapefiles } from './shapefile/writeShapefiles';
 import { writeFullCsv } from './writeFullCsv';
@@ -47,6 +51,11 @@ const WRITERS = {
   pnezd: (request): ExportJob => writeInstrumentPoints(request, 'ne'),
   penzd: (request): ExportJob => writeInstrumentPoints(request, 'en'),
   fullCsv: writeFullCsv,
+  gsi: (request): ExportJob => writeUploadFile(request, GSI_UPLOAD),
+  sdr33: (request): ExportJob => writeUploadFile(request, SDR33_UPLOAD),
+  gts7: (request): ExportJob => writeUploadFile(request, GTS7_UPLOAD),
+  observationCsv: writeObservationCsv,
+  rw5: writeRw5,
   shapefile: writeShapefiles,
   kml: withExpandedBlocks((request) => writeMapFile(request, KML_FORMAT)),
   geoJson: withExpandedBlocks((request) => writeMapFile(request, GEOJSON_FORMAT)),

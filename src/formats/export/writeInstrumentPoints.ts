@@ -10,7 +10,12 @@ import { formatExportNumber } from '../csv/exportNumber';
 import { FORMULA_START } from '../csv/formulaEscape';
 import { NON_ASCII_PATTERN } from '../csv/writeCsv';
 import type { ExportJob, ExportRequest } from './exportRequest';
-import { createGridOutcome, describeLimitation, listPointsWithText } from './limitations';
+import {
+  createGridOutcome,
+  describeLimitation,
+  describePointListLimits,
+  listPointsWithText,
+} from './limitations';
 
 const NEEDS_QUOTES_PATTERN = /[,\r\n]|^"/;
 
@@ -49,11 +54,7 @@ export function* writeInstrumentPoints(
     return [encodeText(name), first, second, elevation, encodeText(code ?? '')].join(',');
   });
   return createGridOutcome({ points, figures: [] }, `${rows.join('\r\n')}\r\n`, [
-    ...describeLimitation(
-      'noElevation',
-      t('no elevation. Some software reads the empty field as zero'),
-      writtenPoints.filter(({ z }) => z === null),
-    ),
+    ...describePointListLimits(points),
     ...describeLimitation(
       'quotedText',
       t(
@@ -72,11 +73,6 @@ export function* writeInstrumentPoints(
       'nonAsciiText',
       t('accents and symbols are written as UTF-8, which older instruments garble'),
       listPointsWithText(writtenPoints, NON_ASCII_PATTERN),
-    ),
-    ...describeLimitation(
-      'lostWarnings',
-      t('computed with a warning or failed check, which this format cannot carry'),
-      points.filter(({ warnings }) => warnings?.length),
     ),
   ]);
 }

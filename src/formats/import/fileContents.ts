@@ -5,10 +5,28 @@ import type { Surface } from '@/model/datasets/surface';
 import type { GnssObservation, HeightReference } from '@/model/observation';
 import type { PointAttribute } from '@/model/point';
 
+import { type InstrumentQuestion, listSurveyTexts, type RawSurvey } from '../instruments/rawSurvey';
 import type { TableLayout } from '../table/tableLayout';
 
 export type FileFormat =
-  'Point file' | 'Excel' | 'Shapefile' | 'DXF' | 'LandXML' | 'GeoJSON' | 'KML' | 'KMZ' | 'GPX';
+  | 'Point file'
+  | 'Excel'
+  | 'Shapefile'
+  | 'DXF'
+  | 'LandXML'
+  | 'GeoJSON'
+  | 'KML'
+  | 'KMZ'
+  | 'GPX'
+  | 'Leica GSI'
+  | 'Carlson/TDS RW5'
+  | 'Sokkia SDR'
+  | 'Nikon RAW'
+  | 'Topcon GTS-6'
+  | 'Topcon GTS-7'
+  | 'Trimble/Zeiss M5'
+  | 'Trimble JobXML'
+  | 'Autodesk FBK';
 
 /** What a file records about how a point was observed. Lengths are in the file's unit. */
 export type FileMeasurement = Partial<Omit<GnssObservation, 'latitude' | 'longitude'>>;
@@ -67,6 +85,10 @@ export interface FileContents {
   layers?: FileLayer[];
   /** Set, with no geometry, when the included layers exceed a limit. */
   limitError?: RichText;
+  /** The measurements of an instrument file, in metres. Its coordinates are then not in `points`. */
+  survey?: RawSurvey;
+  /** What an instrument file does not state. Its values are provisional until each is answered. */
+  instrumentQuestions?: InstrumentQuestion[];
   /** In metres, by the declared `metresPerUnit`. */
   alignments: NamedContent<Alignment>[];
   surfaces: NamedContent<Surface>[];
@@ -145,7 +167,7 @@ export function createFilePoint(values: Partial<FilePoint>): FilePoint {
 export function hasGeometry(contents: FileContents): boolean {
   const { points, lines, alignments, surfaces, drawing } = contents;
   const lists = [points, lines, alignments, surfaces, drawing?.texts, drawing?.instances];
-  return lists.some((items) => items?.length);
+  return contents.survey !== undefined || lists.some((items) => items?.length);
 }
 
 /** Every name, code, layer and text that an import would store. */
@@ -157,5 +179,6 @@ export function listStoredTexts(contents: FileContents): string[] {
     ...points.flatMap(({ code, attributes = [] }) => [code, ...attributes.flat()]),
     ...lines.map(({ layer }) => layer),
     ...texts.map(({ text }) => text),
+    ...(contents.survey ? listSurveyTexts(contents.survey) : []),
   ];
 }

@@ -1,12 +1,13 @@
 import type { Job } from '@/core/job';
 import type { RichText } from '@/core/message';
 
+import type { InstrumentOptions } from '../instruments/rawSurvey';
 import type { TableOptions } from '../table/tableLayout';
 import { type FileContents, ImportError } from './fileContents';
 import type { SourceFile } from './SourceFile';
 
 /** The user's answers that affect how a file is read. */
-export interface ReadOptions extends TableOptions {
+export interface ReadOptions extends TableOptions, InstrumentOptions {
   /** A WHATWG encoding name. It overrides the file's declaration; a byte order mark overrides both. */
   encoding?: string;
   /** The layers of a drawing that are not imported. The default is Defpoints. */

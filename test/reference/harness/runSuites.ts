@@ -40,10 +40,17 @@ function findFileSuites(referenceDirectory) {
     .map((name) => ({
       name,
       cases: readJson(path.join(referenceDirectory, name, 'expected.json')).map(
-        ({ file: fileName, axisOrder = null, encoding = null, ...expected }) => ({
+        ({
+          file: fileName,
+          axisOrder = null,
+          encoding = null,
+          tolerance = FILE_TOLERANCE,
+          note: _note,
+          ...expected
+        }) => ({
           id: fileName,
           expected,
-          tolerance: FILE_TOLERANCE,
+          tolerance,
           computeResult(runner) {
             const bytes = new Uint8Array(
               readFileSync(path.join(referenceDirectory, name, fileName)),

@@ -33,7 +33,7 @@ export const LEVEL_BOOK_FIELDS = {
     rowLabel: msg('Reading'),
     getRowNoun: (count) => msg('{count, plural, one {reading} other {readings}}', { count }),
     minRows: 2,
-    maxRows: 500,
+    maxRows: 10_000,
     columns: {
       name: { kind: 'text', label: msg('Point'), isNarrow: true },
       backsight: { kind: 'length', label: msg('Backsight'), isOptional: true, isNarrow: true },

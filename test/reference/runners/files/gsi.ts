@@ -1,0 +1,1 @@
+export { describeRawFile as runFile } from '../../../support/rawFiles/describeRawFile';
