@@ -63,6 +63,7 @@ const FEATURE_ORDER = [
   'mapTab',
   'import',
   'export',
+  'planSheet',
   'backup',
   'sample',
   'projects',

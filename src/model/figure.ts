@@ -2,8 +2,8 @@ import type { DatasetSummary } from './dataset';
 import type { Alignment } from './datasets/alignment';
 import type { Linework } from './datasets/linework';
 import type { Surface } from './datasets/surface';
-import type { Bounds, Geometry } from './geometry';
-import type { Layer } from './layer';
+import { type Bounds, type Geometry, type Layered } from './geometry';
+import { getLayerId, type Layer } from './layer';
 
 /** What is known of a calculation's or an imported dataset's geometry without reading it. */
 export interface FigureSummary {
@@ -19,6 +19,8 @@ export interface FigureSummary {
   layers: Layer[];
   /** A stale figure is marked on the map, and is never measured, staked or exported. */
   isStale: boolean;
+  /** The working of a calculation, such as a traverse, and not part of the site. */
+  isWorking?: boolean;
   /** When it was computed or imported, in milliseconds since the Unix epoch. */
   time: number;
 }
@@ -40,4 +42,15 @@ export interface FigurePart extends Pick<Figure, 'geometry' | 'alignment'> {
   figure: FigureSummary;
   /** The index of each of `geometry.lines` in the figure's linework; null without linework. */
   lineIndices: readonly number[] | null;
+}
+
+const layerIndices = new WeakMap<FigureSummary, Map<string, Layer>>();
+
+/** The layer of an item of `figure`, or null while it is hidden. */
+export function findVisibleLayer(figure: FigureSummary, item: Layered = {}): Layer | null {
+  const layers =
+    layerIndices.get(figure) ?? new Map(figure.layers.map((layer) => [layer.id, layer]));
+  layerIndices.set(figure, layers);
+  const layer = layers.get(getLayerId(figure.id, item.layer)) ?? figure.layers[0];
+  return layer.isVisible ? layer : null;
 }

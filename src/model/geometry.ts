@@ -127,6 +127,20 @@ export interface Relief {
   depthBands: DepthBand[];
 }
 
+/** From a design position to where it was found, in metres. A plan draws it as an enlarged arrow. */
+export interface DeviationVector extends PlanePoint {
+  deltaE: number;
+  deltaN: number;
+}
+
+/** The uncertainty of a position, in metres. A plan enlarges it. */
+export interface GeometryEllipse extends PlanePoint {
+  semiMajor: number;
+  semiMinor: number;
+  /** Of the major axis. */
+  bearing: number;
+}
+
 /** What a result or a drawing is on the ground, in project coordinates. */
 export interface Geometry {
   lines: GeometryLine[];
@@ -135,6 +149,8 @@ export interface Geometry {
   texts?: GeometryText[];
   insertions?: Insertion[];
   relief?: Relief;
+  deviations?: DeviationVector[];
+  ellipses?: GeometryEllipse[];
 }
 
 export const EMPTY_GEOMETRY: Geometry = { lines: [], stations: [] };

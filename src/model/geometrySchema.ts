@@ -39,4 +39,17 @@ export const geometrySchema: z.ZodMiniType<Geometry> = z.object({
     }),
   ),
   relief: z.optional(reliefSchema),
+  deviations: z.optional(
+    z.array(z.object({ ...positionShape, deltaE: z.number(), deltaN: z.number() })),
+  ),
+  ellipses: z.optional(
+    z.array(
+      z.object({
+        ...positionShape,
+        semiMajor: z.number(),
+        semiMinor: z.number(),
+        bearing: z.number(),
+      }),
+    ),
+  ),
 });

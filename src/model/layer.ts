@@ -36,6 +36,11 @@ export const layerStyleSchema = z.object({
   isVisible: z.boolean(),
 });
 
+export const layerOverrideSchema = z.extend(z.partial(layerStyleSchema), {
+  figureId: z.nullable(z.string()),
+  name: z.string(),
+});
+
 export type LayerColor = (typeof LAYER_COLORS)[number];
 export type LineType = (typeof LINE_TYPES)[number];
 export type PointSymbol = (typeof POINT_SYMBOLS)[number];
@@ -51,6 +56,13 @@ export interface Layer extends LayerStyle {
 /** How one project point is drawn. */
 export interface PointStyle extends Pick<LayerStyle, 'color' | 'isVisible'> {
   symbol: PointSymbol;
+  /** The layer of its code in the library, and what that code means. */
+  layer?: string;
+  description?: string;
+  /** The text after the slash in the code of a feature that has a symbol. */
+  note?: string;
+  /** A shot on a line, a tree or open ground. Its name means nothing to the reader of a plan. */
+  isDetail?: boolean;
   /** The width of the symbol in metres, when its code gives one. */
   symbolSize?: number;
   /** Whether the point was measured for its level, so that a plan prints it. */

@@ -1,6 +1,8 @@
+import { layerOverrideSchema } from './layer';
+import { sheetOptionsSchema } from './planSheet';
 import * as z from 'zod/mini';
 
-import { getLayerId, type LayerStyle, layerStyleSchema } from './layer';
+import { getLayerId, type LayerStyle } from './layer';
 
 export const SNAP_KINDS = ['point', 'end', 'middle', 'centre', 'intersection', 'nearest'] as const;
 
@@ -11,9 +13,12 @@ const siteCameraSchema = z.object({
   scale: z.number().check(z.positive()),
 });
 
-const layerOverrideSchema = z.extend(z.partial(layerStyleSchema), {
-  figureId: z.nullable(z.string()),
-  name: z.string(),
+const dxfOptionsSchema = z.object({
+  hasLabels: z.boolean(),
+  hasFaces: z.boolean(),
+  hasSights: z.boolean(),
+  /** Sloping lines keep their levels, as 3D polylines. */
+  hasSpatialLines: z.boolean(),
 });
 
 export const projectViewSchema = z.object({
@@ -23,6 +28,8 @@ export const projectViewSchema = z.object({
   /** Only the properties that the user has changed. */
   layerOverrides: z.array(layerOverrideSchema),
   disabledSnaps: z.array(z.enum(SNAP_KINDS)),
+  sheetOptions: z.optional(sheetOptionsSchema),
+  dxfOptions: z.optional(dxfOptionsSchema),
 });
 
 export type SnapKind = (typeof SNAP_KINDS)[number];
@@ -30,6 +37,15 @@ export type SiteCamera = z.infer<typeof siteCameraSchema>;
 export type LayerOverride = z.infer<typeof layerOverrideSchema>;
 /** How a project was last shown. */
 export type ProjectView = z.infer<typeof projectViewSchema>;
+
+export type DxfOptions = z.infer<typeof dxfOptionsSchema>;
+
+export const DEFAULT_DXF_OPTIONS: DxfOptions = {
+  hasLabels: true,
+  hasFaces: false,
+  hasSights: false,
+  hasSpatialLines: true,
+};
 
 export const DEFAULT_PROJECT_VIEW: ProjectView = {
   tab: null,

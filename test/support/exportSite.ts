@@ -6,6 +6,8 @@ import { createProjectGrid } from '@/domain/geodesy/createProjectGrid';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 import { loadPrj } from '@/formats/export/shapefile/writePrj';
 import { writeExport } from '@/formats/export/writeExport';
+import { DEFAULT_POINT_STYLE } from '@/model/layer';
+import { DEFAULT_DXF_OPTIONS } from '@/model/projectView';
 import { METRIC_UNITS } from '@/quantities/units';
 import { createPagedPoints } from '@/storage/points/pagedPoints';
 
@@ -234,7 +236,8 @@ export async function prepareExport(
         prj,
         shouldNumberPoints,
         time: RECORD_TIME,
-        dxfOptions: { hasLabels: true, hasFaces: true, ...dxfOptions },
+        dxfOptions: { ...DEFAULT_DXF_OPTIONS, hasFaces: true, ...dxfOptions },
+        getPointStyle: () => DEFAULT_POINT_STYLE,
       },
     );
 }

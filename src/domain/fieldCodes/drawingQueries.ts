@@ -57,16 +57,20 @@ export function findPointStyle(
   { library, metresPerUnit }: Pick<CodedDrawing, 'library' | 'metresPerUnit'>,
   code: string | null,
 ): CodedPointStyle | null {
-  const { entries } = parseCode(library, code);
+  const { entries, note } = parseCode(library, code);
   const entry = entries.find(({ fieldCode }) => fieldCode.kind !== 'line') ?? entries.at(0);
   if (!entry) return null;
-  const { layer, color, symbol, kind, surfaceRole } = entry.fieldCode;
+  const { layer, color, symbol, kind, surfaceRole, description } = entry.fieldCode;
   // The size of a tree is drawn as its spread.
   const size = kind === 'tree' ? undefined : findCommand(entry, 'size')?.distances[0];
   return {
     layer,
     color,
     symbol,
+    description: description || entry.fieldCode.code,
+    // A note on a line or on open ground is repeated at every shot.
+    note: kind === 'line' || symbol === 'plus' ? '' : note,
+    isDetail: kind === 'line' || kind === 'tree' || symbol === 'plus',
     symbolSize: size && size * metresPerUnit,
     hasSpotLevel: kind !== 'line' && surfaceRole !== 'excluded',
   };

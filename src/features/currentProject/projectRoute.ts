@@ -11,6 +11,7 @@ type ScreenPath =
   | 'identify-grid'
   | 'import'
   | 'layers'
+  | 'plan-sheet'
   | 'settings'
   | 'stakeout'
   | 'total-station'

@@ -1,3 +1,6 @@
+import MapIcon from 'lucide-react-native/icons/map';
+import { getProjectRoute } from '@/features/currentProject/projectRoute';
+import { router } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useMemo, useState } from 'react';
 
@@ -48,7 +51,7 @@ function describeSubject({ calculation, isSelection, points }: ExportScope): str
 }
 
 function FormatList({ scope }: { scope: ExportScope }): ReactElement {
-  const { georeference, units } = useCurrentProject();
+  const { id: projectId, georeference, units } = useCurrentProject();
   const grid = useProjectGrid(georeference);
   const [openFormat, setOpenFormat] = useState<ExportFormat | null>(null);
   const staleNames = scope.summaries
@@ -70,6 +73,14 @@ function FormatList({ scope }: { scope: ExportScope }): ReactElement {
           {formatLabel(LENGTH_UNIT_NAMES[units.lengthUnit])}
           {grid?.code ? ` · ${describeCoordinateSystem(grid)}` : ''}
         </Text>
+        {!scope.isSelection && (
+          <ListRow
+            title={t('Plan sheet')}
+            detail={t('The site to scale with a title block, to print or send')}
+            icon={MapIcon}
+            onPress={() => router.navigate(getProjectRoute(projectId, 'plan-sheet'))}
+          />
+        )}
         {EXPORT_FORMATS.map((format) => {
           if (format.contentKind === 'observations' && !isWholeProject) return null;
           const isEmpty = listExportItems(scope, format).length === 0;

@@ -1,3 +1,8 @@
+import { DEFAULT_DXF_OPTIONS } from '@/model/projectView';
+import { DxfOptionToggles } from './DxfOptionToggles';
+import { NO_CONTENTS } from './usePreparedFile';
+import { buildReportPdf } from './buildExportFile';
+import { useViewRecorder } from '@/features/map/useProjectView';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useMemo, useState } from 'react';
 
@@ -7,7 +12,6 @@ import { useSettings, useStore } from '@/features/data';
 import { SaveToDeviceButton } from '@/features/sharing/SaveToDeviceButton';
 import type { FileDestination } from '@/features/sharing/useFileDelivery';
 import { useFileExport } from '@/features/sharing/useFileExport';
-import type { DxfOptions } from '@/formats/export/exportRequest';
 import { formatRichText } from '@/quantities/formatQuantity';
 import { useServices } from '@/services/services';
 import { Button } from '@/ui/Button';
@@ -54,7 +58,8 @@ export function ExportSheet({
   const [excludedIds, setExcludedIds] = useState(() =>
     scope.isSelection ? allItems.filter(({ kind }) => kind !== 'points').map(({ id }) => id) : [],
   );
-  const [dxfOptions, setDxfOptions] = useState<DxfOptions>({ hasLabels: true, hasFaces: true });
+  const recordView = useViewRecorder();
+  const [dxfOptions, setDxfOptions] = useState(project.view?.dxfOptions ?? DEFAULT_DXF_OPTIONS);
   const [shouldNumberPoints, setShouldNumberPoints] = useState(false);
   const request = useMemo(() => {
     const items = allItems.filter(({ id }) => !excludedIds.includes(id));
@@ -81,14 +86,16 @@ export function ExportSheet({
     dxfOptions,
     shouldNumberPoints,
   ]);
-  const { outcome, isPreparing, progress } = usePreparedFile(request);
+  // A report has no limitations to show, so it is built only once its contents are chosen.
+  const isReport = format.id === 'pdf';
+  const { isPreparing, progress, ...preparedFile } = usePreparedFile(isReport ? null : request);
+  const outcome = request.items.length === 0 ? NO_CONTENTS : preparedFile.outcome;
 
   const failure =
     outcome && !outcome.ok ? formatRichText(outcome.errors[0].message, displayFormat) : null;
   const limitations = (outcome?.ok ? outcome.warnings : []).map(({ message }) =>
     formatRichText(message, displayFormat),
   );
-  const hasSurface = request.items.some(({ figure }) => figure?.dataset?.kind === 'surface');
   const hasFormulaText = outcome?.ok && outcome.warnings.some(({ code }) => code === 'formulaText');
   const toggleItem = (id: string): void =>
     setExcludedIds((ids) =>
@@ -96,9 +103,15 @@ export function ExportSheet({
     );
   const disabledReason = isPreparing ? t('The file is being prepared') : failure;
   const sendFile = (destination: FileDestination): void => {
-    if (!outcome?.ok) return;
     onClose();
-    runAfterDismissal(() => void exportFile(() => outcome.value, destination));
+    if (format.id === 'dxf') recordView({ dxfOptions });
+    runAfterDismissal(
+      () =>
+        void exportFile(
+          (jobOptions) => (outcome?.ok ? outcome.value : buildReportPdf(request, jobOptions)),
+          destination,
+        ),
+    );
   };
 
   return (
@@ -163,20 +176,7 @@ export function ExportSheet({
         />
       )}
       {format.id === 'dxf' && (
-        <Toggle
-          label={t('Point labels')}
-          hint={t('Names and elevations, on their own layers')}
-          value={dxfOptions.hasLabels}
-          onChange={(hasLabels) => setDxfOptions({ ...dxfOptions, hasLabels })}
-        />
-      )}
-      {format.id === 'dxf' && hasSurface && (
-        <Toggle
-          label={t('Surface triangles')}
-          hint={t('3D faces as well as contours')}
-          value={dxfOptions.hasFaces}
-          onChange={(hasFaces) => setDxfOptions({ ...dxfOptions, hasFaces })}
-        />
+        <DxfOptionToggles items={request.items} options={dxfOptions} onChange={setDxfOptions} />
       )}
     </Sheet>
   );

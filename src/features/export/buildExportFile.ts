@@ -1,11 +1,15 @@
 import { readFieldBook } from '@/application/fieldBook/readFieldBook';
+import type { DxfOptions } from '@/model/projectView';
+import { overrideLayers } from '@/model/projectView';
+import { readDependencies } from '@/application/dependencies/readDependencies';
+import { readPlanContents } from '@/application/geometry/readPlanContents';
+import { sortByWorkOrder } from '@/application/dependencies/sortByWorkOrder';
 import { AS_STAKED_ID } from '@/application/stakeout/asStakedDerivation';
 import { readAsStakedReport } from '@/application/stakeout/readAsStakedReport';
 import { type JobOptions, runJob } from '@/core/job';
 import { createSuccess, type Outcome, requireValue } from '@/core/outcome';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 import { createCalculationPdf, createProjectPdf, type PdfRequest } from '@/features/pdf/pdfFiles';
-import type { DxfOptions } from '@/formats/export/exportRequest';
 import { loadPrj } from '@/formats/export/shapefile/writePrj';
 import { writeExport } from '@/formats/export/writeExport';
 import { buildFileName } from '@/formats/fileName';
@@ -30,13 +34,17 @@ function listIncludedPoints({ items, scope }: FileRequest): readonly SurveyPoint
   return items.some(({ kind }) => kind === 'points') ? scope.points : [];
 }
 
-async function buildPdf(request: FileRequest, jobOptions: JobOptions): Promise<OutputFile> {
+export async function buildReportPdf(
+  request: FileRequest,
+  jobOptions: JobOptions,
+): Promise<OutputFile> {
   const { store, scope, items, project } = request;
   if (scope.calculation) return createCalculationPdf(scope.calculation, { ...request, jobOptions });
+  const includedIds = new Set(items.map(({ id }) => id));
+  const { getIndex } = await readDependencies(store, project.id);
   const calculations = await Promise.all(
-    scope.summaries
-      .filter(({ id }) => items.some((item) => item.id === id))
-      .sort((first, second) => first.createdAt - second.createdAt)
+    sortByWorkOrder(scope.summaries, getIndex())
+      .filter(({ id }) => includedIds.has(id))
       .map(async ({ id, status }) => ({
         ...requireValue(await store.getCalculation(id), `Calculation ${id}`),
         status,
@@ -44,17 +52,25 @@ async function buildPdf(request: FileRequest, jobOptions: JobOptions): Promise<O
   );
   const notes = items.some(({ kind }) => kind === 'notes') ? await store.listNotes(project.id) : [];
   const points = listIncludedPoints(request);
-  const includedIds = new Set(calculations.map(({ id }) => id));
-  const figures = await Promise.all(
-    scope.geometry.figures
-      .filter(({ id, isStale }) => includedIds.has(id) && !isStale)
-      .map(scope.geometry.readFigure),
+  const calculationIds = new Set(scope.summaries.map(({ id }) => id));
+  const figures = scope.geometry.figures.filter(({ id }) =>
+    calculationIds.has(id) ? includedIds.has(id) : !scope.isSelection,
+  );
+  // Unlike a plan sheet, the report shows the working figures that the map shows.
+  const visibleIds = figures.flatMap(({ layers, isWorking }) =>
+    layers.flatMap(({ id, isVisible }) => (isWorking && isVisible ? id : [])),
+  );
+  const plan = await readPlanContents(
+    store,
+    { ...scope.geometry, figures, points: { all: points } },
+    { layerOverrides: overrideLayers([], visibleIds, { isVisible: true }), ...project.units },
+    jobOptions,
   );
   const asStakedReport = items.some(({ id }) => id === AS_STAKED_ID)
     ? (await readAsStakedReport(store, project.id, jobOptions)).report
     : undefined;
   return createProjectPdf(
-    { calculations, points, notes, figures, asStakedReport },
+    { calculations, points, notes, plan, asStakedReport },
     { ...request, jobOptions },
   );
 }
@@ -72,7 +88,7 @@ export async function buildExportFile(
   jobOptions: JobOptions,
 ): Promise<Outcome<OutputFile>> {
   const { scope, format, items, project, dxfOptions, shouldNumberPoints } = request;
-  if (format.id === 'pdf') return createSuccess(await buildPdf(request, jobOptions));
+  if (format.id === 'pdf') return createSuccess(await buildReportPdf(request, jobOptions));
   const [grid, figures] = await Promise.all([
     loadProjectGrid(project.georeference),
     Promise.all(items.flatMap(({ figure }) => figure ?? []).map(scope.geometry.readFigure)),
@@ -92,6 +108,7 @@ export async function buildExportFile(
   const selection = {
     points: listIncludedPoints(request),
     projectPoints: scope.geometry.points,
+    hasSights: format.id === 'dxf' && dxfOptions.hasSights,
     figures,
     outputSource,
     reports,
@@ -105,6 +122,7 @@ export async function buildExportFile(
       prj,
       fieldBook,
       time,
+      getPointStyle: scope.geometry.getPointStyle,
     }),
     jobOptions,
   );

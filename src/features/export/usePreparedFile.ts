@@ -14,7 +14,7 @@ interface PreparedFile {
   progress: number | null;
 }
 
-const NO_CONTENTS = createFailure('noContents', [], msg('Tick at least one item to export'));
+export const NO_CONTENTS = createFailure('noContents', [], msg('Tick at least one item to export'));
 const BUILD_FAILURE = createFailure(
   'buildFailed',
   [],
@@ -22,13 +22,14 @@ const BUILD_FAILURE = createFailure(
 );
 
 /** Builds the file ahead of sharing, so that the user first sees what it lacks. A change cancels it. */
-export function usePreparedFile(request: FileRequest): PreparedFile {
+export function usePreparedFile(request: FileRequest | null): PreparedFile {
   const [result, setResult] = useState<{
     request: FileRequest;
     outcome: Outcome<OutputFile>;
   } | null>(null);
   const [progress, setProgress] = useState<number | null>(null);
   useEffect(() => {
+    if (!request) return;
     const controller = new AbortController();
     const { signal } = controller;
     const build =
@@ -42,5 +43,9 @@ export function usePreparedFile(request: FileRequest): PreparedFile {
     });
     return () => controller.abort();
   }, [request]);
-  return { outcome: result?.outcome ?? null, isPreparing: result?.request !== request, progress };
+  return {
+    outcome: result?.outcome ?? null,
+    isPreparing: request !== null && result?.request !== request,
+    progress,
+  };
 }

@@ -8,7 +8,7 @@ interface GestureSurfaceProps {
   label: string;
   /** A step of a drag, pinch or wheel: move by `shift`, then magnify by `factor` about `focus`. */
   onMove: (shift: ScreenPoint, factor: number, focus: ScreenPoint) => void;
-  onMoveEnd: () => void;
+  onMoveEnd?: () => void;
   onTap: (position: ScreenPoint) => void;
 }
 
@@ -94,7 +94,7 @@ export function GestureSurface({
         x: gesture.touchState.x - gesture.origin.x,
         y: gesture.touchState.y - gesture.origin.y,
       });
-    else onMoveEnd();
+    else onMoveEnd?.();
   };
 
   return (

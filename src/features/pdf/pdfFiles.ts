@@ -1,3 +1,9 @@
+import type { Outcome } from '@/core/outcome';
+import type { PdfOptions } from '@/reports/pdf/renderPdf';
+import type { PlanContents } from '@/reports/plan/planContents';
+import type { PlanSheets } from '@/reports/plan/layoutPlanSheets';
+import type { SheetOptions } from '@/model/planSheet';
+import { runJob } from '@/core/job';
 import { openCalculation } from '@/calculators/openCalculation';
 import type { JobOptions } from '@/core/job';
 import { requireValue } from '@/core/outcome';
@@ -24,33 +30,72 @@ export interface PdfRequest {
 
 type PdfModule = typeof import('@/reports/pdf');
 
-async function createPdfFile(
-  type: string,
-  buildDocuments: (pdf: PdfModule, context: DocumentContext, time: number) => ReportDocument[],
-  { project, settings, readAsset, jobOptions }: PdfRequest,
-): Promise<OutputFile> {
+async function loadPdfModule({
+  project,
+  settings,
+}: Pick<PdfRequest, 'project' | 'settings'>): Promise<[PdfModule, DocumentContext]> {
   const [pdf, grid] = await Promise.all([
     import('@/reports/pdf'),
     loadProjectGrid(project.georeference),
   ]);
+  return [pdf, { project, grid, format: { ...project.units, decimals: settings.decimals } }];
+}
+
+async function renderFile(
+  type: string,
+  renderContent: (
+    pdf: PdfModule,
+    context: DocumentContext,
+    options: PdfOptions,
+    time: number,
+  ) => Promise<Uint8Array>,
+  request: PdfRequest,
+): Promise<OutputFile> {
+  const [pdf, context] = await loadPdfModule(request);
   const time = Date.now();
-  const projectName = project.name;
-  const format = { ...project.units, decimals: settings.decimals };
+  const projectName = request.project.name;
   const options = {
     projectName,
-    format,
-    paperSize: settings.paperSize,
-    readFont: (name: FontName) => readAsset(FONT_ASSETS[name]),
+    format: context.format,
+    paperSize: request.settings.paperSize,
+    readFont: (name: FontName) => request.readAsset(FONT_ASSETS[name]),
   };
   return {
     name: buildFileName({ projectName, type, time, extension: 'pdf' }),
     mimeType: 'application/pdf',
-    content: await pdf.renderPdf(
-      buildDocuments(pdf, { project, grid, format }, time),
-      options,
-      jobOptions,
-    ),
+    content: await renderContent(pdf, context, options, time),
   };
+}
+
+function createPdfFile(
+  type: string,
+  buildDocuments: (pdf: PdfModule, context: DocumentContext, time: number) => ReportDocument[],
+  request: PdfRequest,
+): Promise<OutputFile> {
+  return renderFile(
+    type,
+    (pdf, context, options, time) =>
+      pdf.renderPdf(buildDocuments(pdf, context, time), options, request.jobOptions),
+    request,
+  );
+}
+
+/** The sheets of a plan, for its preview and for `createPlanPdf`. */
+export async function preparePlanSheets(
+  contents: PlanContents,
+  options: SheetOptions,
+  request: Omit<PdfRequest, 'readAsset'>,
+): Promise<Outcome<PlanSheets>> {
+  const [pdf, context] = await loadPdfModule(request);
+  return runJob(pdf.layoutPlanSheets(contents, options, context, Date.now()), request.jobOptions);
+}
+
+export function createPlanPdf(sheets: PlanSheets, request: PdfRequest): Promise<OutputFile> {
+  return renderFile(
+    'plan',
+    (pdf, _context, options) => pdf.renderPlanPdf(sheets, options, request.jobOptions),
+    request,
+  );
 }
 
 /** The computation sheet of a calculation whose status is `computed`. */

@@ -105,7 +105,7 @@ async function addCalculation(
   pendingProject: PendingProject,
   project: Project,
   sample: SampleCalculation,
-  time: number,
+  times: Pick<Calculation, 'createdAt' | 'updatedAt'>,
 ): Promise<void> {
   const { type, title, texts, storeAs } = sample;
   const definition = requireValue(findCalculator(type), `Calculator "${type}"`);
@@ -130,8 +130,7 @@ async function addCalculation(
     inputVersion,
     draft,
     result: outcome.result,
-    createdAt: time,
-    updatedAt: time,
+    ...times,
   };
   pendingProject.addChanges(
     await planCalculationSave(pendingProject, calculation, outcome.dataset),
@@ -162,8 +161,11 @@ async function computeContents(project: Project, options?: JobOptions): Promise<
   const samples = [...CONTROL_SAMPLES, ...CONSTRUCTION_SAMPLES];
   for (const [index, sample] of samples.entries()) {
     await passCheckpoint(index / samples.length);
-    // Lists show the latest first, so descending times keep the order of the job.
-    await addCalculation(pendingProject, project, sample, project.createdAt - index);
+    // Lists show the last updated first, so descending `updatedAt` keeps the order of the job.
+    await addCalculation(pendingProject, project, sample, {
+      createdAt: project.createdAt - 2 * samples.length + index,
+      updatedAt: project.createdAt - index,
+    });
   }
   pendingProject.addChanges(await planPegUpgrade(pendingProject, project.id));
   return convertToContents(project, pendingProject.getChanges());

@@ -1,3 +1,5 @@
+import type { Graphics } from '@/reports/drawing/drawing';
+import type { Palette } from '@/reports/drawing/drawing';
 import { memo, type ReactElement } from 'react';
 import Svg, { Path, Text } from 'react-native-svg';
 
@@ -14,19 +16,16 @@ interface DrawingViewProps {
   magnification?: number;
 }
 
-/** Paints a finished layout. */
-export const DrawingView = memo(function DrawingView({
-  drawing: { x: left, y: top, width, height, paths, texts },
-  background,
-  magnification = 1,
-}: DrawingViewProps): ReactElement {
-  const palette = createPalette(useTheme(), background);
+const TEXT_ANCHORS = { left: 'start', centre: 'middle', right: 'end' } as const;
+
+/** The children of an `Svg`. */
+export const SvgGraphics = memo(function SvgGraphics({
+  paths,
+  texts,
+  palette,
+}: Graphics & { palette: Palette }): ReactElement {
   return (
-    <Svg
-      width={width * magnification}
-      height={height * magnification}
-      viewBox={`${left} ${top} ${width} ${height}`}
-    >
+    <>
       {paths.map((path, index) => (
         <Path
           key={index}
@@ -40,20 +39,40 @@ export const DrawingView = memo(function DrawingView({
           strokeLinejoin="round"
         />
       ))}
-      {texts.map(({ text, x, y, rotation, fontSize, color, isBold }, index) => (
-        <Text
-          key={index}
-          x={x}
-          y={y}
-          transform={rotation === 0 ? undefined : `rotate(${rotation} ${x} ${y})`}
-          textAnchor="middle"
-          fontFamily={isBold ? FONTS.semibold : FONTS.regular}
-          fontSize={fontSize}
-          fill={palette[color]}
-        >
-          {text}
-        </Text>
-      ))}
+      {texts.map(
+        ({ text, x, y, rotation, fontSize, color, isBold, alignment = 'centre' }, index) => (
+          <Text
+            key={index}
+            x={x}
+            y={y}
+            transform={rotation === 0 ? undefined : `rotate(${rotation} ${x} ${y})`}
+            textAnchor={TEXT_ANCHORS[alignment]}
+            fontFamily={isBold ? FONTS.semibold : FONTS.regular}
+            fontSize={fontSize}
+            fill={palette[color]}
+          >
+            {text}
+          </Text>
+        ),
+      )}
+    </>
+  );
+});
+
+/** Paints a finished layout. */
+export const DrawingView = memo(function DrawingView({
+  drawing: { x: left, y: top, width, height, paths, texts },
+  background,
+  magnification = 1,
+}: DrawingViewProps): ReactElement {
+  const palette = createPalette(useTheme(), background);
+  return (
+    <Svg
+      width={width * magnification}
+      height={height * magnification}
+      viewBox={`${left} ${top} ${width} ${height}`}
+    >
+      <SvgGraphics paths={paths} texts={texts} palette={palette} />
     </Svg>
   );
 });

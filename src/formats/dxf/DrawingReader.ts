@@ -100,6 +100,8 @@ export class DrawingReader {
         if (this.section === 'HEADER') this.metresPerUnit = readUnit(entity);
       } else if (type === 'ENDSEC') this.section = null;
       else if (this.section === 'ENTITIES' || this.section === null) {
+        // The app draws the symbols and labels of its own points again from those points.
+        if (readExtendedData(entity).annotates) continue;
         if (type === 'INSERT') yield* this.addInsert(entity, MODEL_SPACE);
         else this.addEntity(entity, MODEL_SPACE);
       } else if (type === 'LAYER') this.layers.defineLayer(entity);

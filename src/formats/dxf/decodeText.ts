@@ -1,8 +1,8 @@
 import { type DxfEntity, getText, GROUP } from './entities';
 
-type ExtendedKey = 'name' | 'code' | 'elevation' | 'system';
+type ExtendedKey = 'name' | 'code' | 'elevation' | 'system' | 'annotates';
 
-const EXTENDED_KEY = /^(name|code|elevation|system)=/;
+const EXTENDED_KEY = /^(name|code|elevation|system|annotates)=/;
 const SYMBOLS: Partial<Record<string, string>> = { c: 'Ø', d: '°', p: '±', '%': '%' };
 const WHITESPACE: Partial<Record<string, string>> = { P: '\n', '~': ' ' };
 const STRING_ESCAPE = /\\U\+([0-9A-Fa-f]{4})|\^([ @-_])/g;

@@ -27,12 +27,17 @@ export interface ContentsSelection {
   /** By calculation id, for the warnings of each figure and of the stored points that follow it. */
   reports: ReadonlyMap<string, Report>;
   units: Units;
+  hasSights?: boolean;
 }
 
 type Mark = Pick<Station, 'name' | 'code' | 'e' | 'n' | 'z'>;
 
 /** Added to the name of a calculation to give the layer of its other lines. */
-const LAYER_SUFFIXES: Partial<Record<LineKind, string>> = { reference: '-KNOWN', division: '-CUT' };
+const LAYER_SUFFIXES: Partial<Record<LineKind, string>> = {
+  reference: '-KNOWN',
+  division: '-CUT',
+  sight: '-SIGHT',
+};
 
 function listWarnings(report: Report, units: Units): string[] {
   return [
@@ -78,11 +83,11 @@ function listMarks(
   });
 }
 
-function listLines({ geometry, alignment }: Figure, name: string): ExportLine[] {
+function listLines({ geometry, alignment }: Figure, name: string, hasSights = false): ExportLine[] {
   const reserveName = createNameRegistry();
   return geometry.lines.flatMap((line) => {
     const { kind, isClosed } = line;
-    if (kind === 'sight' || (kind === 'centreline' && alignment)) return [];
+    if ((kind === 'sight' && !hasSights) || (kind === 'centreline' && alignment)) return [];
     const layer = line.layer ?? name + (LAYER_SUFFIXES[kind] ?? '');
     // No format holds heights on only some vertices.
     const vertices =
@@ -126,10 +131,14 @@ export function* collectContents(selection: ContentsSelection): Job<ExportConten
     return {
       name,
       warnings,
-      lines: (linework?.lines ?? listLines(figure, name)).filter(
+      lines: (linework?.lines ?? listLines(figure, name, selection.hasSights)).filter(
         ({ vertices }) => vertices.length > 1,
       ),
       drawing: linework ?? undefined,
+      ...(figure.calculationType === null &&
+        figure.dataset === null && {
+          codedFeatures: { ...figure.geometry, layers: figure.layers },
+        }),
       stations: linework
         ? []
         : convertMarks(listMarks(figure, selection, writtenIds), time, warnings),

@@ -1,3 +1,7 @@
+import type { Figure } from '@/model/figure';
+import type { DxfOptions } from '@/model/projectView';
+import type { Geometry } from '@/model/geometry';
+import type { PointStyle } from '@/model/layer';
 import type { Job } from '@/core/job';
 import type { Outcome } from '@/core/outcome';
 import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
@@ -30,6 +34,8 @@ export interface ExportFigure {
   lines: readonly ExportLine[];
   /** The text, blocks and layer colours of an imported drawing. */
   drawing?: Omit<Linework, 'lines'>;
+  /** The layers, circles and notes of coded points. */
+  codedFeatures?: Pick<Figure, 'layers'> & Pick<Geometry, 'circles' | 'texts'>;
   /** Marked positions that are not among the exported points. */
   stations: readonly ExportPoint[];
   alignment: Alignment | null;
@@ -41,15 +47,11 @@ export interface ExportContents {
   figures: readonly ExportFigure[];
 }
 
-export interface DxfOptions {
-  hasLabels: boolean;
-  hasFaces: boolean;
-}
-
 export interface ExportRequest extends ExportContents {
   project: Pick<Project, 'name' | 'units' | 'georeference'>;
   grid: ProjectGrid;
   dxfOptions: DxfOptions;
+  getPointStyle(point: SurveyPoint): PointStyle;
   /** PNEZD and PENZD give each point an integer name, as Civil 3D requires. */
   shouldNumberPoints?: boolean;
   /** Required for observations. `points` give the current names. */

@@ -1,19 +1,15 @@
-import { drawLine, drawPolylines, drawRelief } from '@/calculators/core/drawGeometry';
+import type { PlanContents } from '../plan/planContents';
+import { listHeightDatumNames } from '../plan/sheetTitle';
 import { openCalculation } from '@/calculators/openCalculation';
 import { findCalculator } from '@/calculators/registry';
-import { sampleItems } from '@/core/lists';
 import { formatLabel, type Label, msg, t } from '@/core/message';
-import { isOnSameSite } from '@/domain/geometry/bounds';
 import type { Calculation } from '@/model/calculation';
-import type { Figure } from '@/model/figure';
 import type { Note } from '@/model/note';
-import { isPlotted, type SurveyPoint } from '@/model/point';
+import { type SurveyPoint } from '@/model/point';
 import type { Report, ReportTable } from '@/model/report';
-import type { Shape } from '@/model/sketch';
 import { formatDateTime } from '@/quantities/formatText';
 import type { DisplayFormat } from '@/quantities/units';
 
-import { computeFigureBounds } from '../drawing/viewport';
 import {
   buildCalculationDocument,
   buildReportDocument,
@@ -28,13 +24,9 @@ export interface ReportContents {
   calculations: readonly Calculation[];
   points: readonly SurveyPoint[];
   notes: readonly Note[];
-  /** Drawn on the plan with the points. */
-  figures: readonly Figure[];
+  plan?: PlanContents;
   asStakedReport?: Report;
 }
-
-/** More markers than this merge into a solid area on paper. */
-const MAX_PLAN_POINT_COUNT = 2000;
 
 const SOURCE_NAMES: Record<SurveyPoint['source'], Label> = {
   gnss: 'GPS',
@@ -72,55 +64,6 @@ function summarizeCalculation(calculation: Calculation, format: DisplayFormat): 
     ({ label, text }) => `${label} ${text}`,
   );
   return [formatLabel(title), formatLabel(tool), answers.join('\n'), summarizeChecks(report)];
-}
-
-function buildPlanBlocks({ figures, points }: ReportContents): Block[] {
-  const plottedPoints = points.filter(isPlotted);
-  const markers = sampleItems(plottedPoints, MAX_PLAN_POINT_COUNT).map(({ e, n, name }): Shape => ({
-    type: 'marker',
-    role: 'result',
-    e,
-    n,
-    label: name,
-  }));
-  const figureShapes = figures.map(({ geometry: { lines, relief } }) => [
-    ...(relief ? [...drawRelief(relief), ...drawPolylines('result', relief.edges)] : []),
-    ...lines.filter(({ kind }) => kind !== 'sight').map(drawLine),
-  ]);
-  const groups = [markers, ...figureShapes].flatMap((group) => {
-    const bounds = computeFigureBounds(group);
-    return bounds ? [{ group, bounds }] : [];
-  });
-  const shapes = groups.flatMap(({ group, bounds }) =>
-    isOnSameSite(bounds, groups[0].bounds) ? group : [],
-  );
-  if (shapes.length === 0) return [];
-  const caption =
-    markers.length < plottedPoints.length
-      ? t('{markerCount} of {plottedCount} points are drawn.', {
-          markerCount: markers.length,
-          plottedCount: plottedPoints.length,
-        })
-      : undefined;
-  return [
-    {
-      type: 'sketches',
-      sketches: [{ title: msg('Plan'), frame: { type: 'project' }, shapes, caption }],
-    },
-  ];
-}
-
-function listHeightDatumNames(
-  points: readonly SurveyPoint[],
-  grid: DocumentContext['grid'],
-): string[] {
-  const references = new Set(
-    points.flatMap(
-      ({ source, observation }) => (source === 'gnss' && observation?.heightReference) || [],
-    ),
-  );
-  if (references.size === 0) references.add('ellipsoid');
-  return [...new Set([...references].map(grid.getHeightDatumName))];
 }
 
 function buildPointTable(
@@ -177,13 +120,14 @@ export function buildProjectDocuments(
       [
         {
           label: t('Datum of GPS elevations'),
-          text: listHeightDatumNames(points, grid).join(', '),
+          text:
+            listHeightDatumNames(points, grid).join(', ') || grid.getHeightDatumName('ellipsoid'),
         },
         { label: t('Closure tolerance'), text: `1:${project.tolerances.closureDenominator}` },
       ],
     ],
     blocks: [
-      ...buildPlanBlocks(contents),
+      ...(contents.plan ? [{ type: 'plan', contents: contents.plan, context } as const] : []),
       ...createSection(t('Calculations'), calculations.length > 0 ? [calculationTable] : []),
       ...createSection(t('Field notes'), noteBlocks),
       ...createSection(

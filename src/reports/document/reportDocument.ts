@@ -1,3 +1,5 @@
+import type { DocumentContext } from './documentContext';
+import type { PlanContents } from '../plan/planContents';
 import type { Sketch } from '@/model/sketch';
 
 export interface LabelledText {
@@ -28,12 +30,19 @@ export interface StatusBlock extends LabelledText {
   status: 'pass' | 'fail' | 'warning';
 }
 
+export interface PlanBlock {
+  type: 'plan';
+  contents: PlanContents;
+  context: DocumentContext;
+}
+
 export type Block =
   | { type: 'heading'; text: string }
   | { type: 'paragraph'; title?: string; text: string }
   | { type: 'headline' | 'values'; values: LabelledText[] }
   /** Drawn side by side. */
   | { type: 'sketches'; sketches: Sketch[] }
+  | PlanBlock
   | StatusBlock
   | TableBlock;
 

@@ -26,7 +26,7 @@ export function drawScaledText(
   const along = size.width * ALIGN_FRACTIONS[item.align ?? 'left'];
   const down =
     inkHeight * { baseline: -0.5, middle: 0, top: 0.5 }[item.verticalAlign ?? 'baseline'];
-  const rotation = 0 - (item.rotation ?? 0);
+  const rotation = 0 - (item.rotation ?? 0) - (viewport.orientation?.bearing ?? 0);
   const { sin, cos } = computeSinCos(rotation);
   const { x, y } = projectPoint(viewport, item);
   const centre = { x: x + along * cos - down * sin, y: y + along * sin + down * cos };

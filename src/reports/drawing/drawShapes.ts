@@ -1,3 +1,5 @@
+import type { OccupancyGrid } from '@/domain/labels/occupancyGrid';
+import type { LabelTarget } from '@/domain/labels/placeLabel';
 import { isContourRole, type Shape, type ShapeRole } from '@/model/sketch';
 import { formatRichText } from '@/quantities/formatQuantity';
 import type { DisplayFormat } from '@/quantities/units';
@@ -9,8 +11,7 @@ import {
   type PathStyle,
   type Rectangle,
 } from './drawing';
-import type { LabelRequest, LabelTarget } from './drawLabels';
-import type { OccupancyGrid } from './occupancyGrid';
+import type { LabelRequest } from './drawLabels';
 import { traceMarker } from './pathData';
 import {
   getLabelStyle,

@@ -1,4 +1,5 @@
 import { type Bounds, EMPTY_BOUNDS } from '@/domain/geometry/plane';
+import { createBox, OccupancyGrid } from '@/domain/labels/occupancyGrid';
 import type { Sketch } from '@/model/sketch';
 import type { DisplayFormat } from '@/quantities/units';
 
@@ -8,7 +9,6 @@ import { drawLabels } from './drawLabels';
 import { drawShapes } from './drawShapes';
 import { drawLegend } from './legend';
 import { drawNorthArrow, drawScaleBar } from './mapSymbols';
-import { createBox, OccupancyGrid } from './occupancyGrid';
 import { computeFigureBounds, fitViewport, type Viewport, zoomViewport } from './viewport';
 
 export interface SketchLayoutOptions {

@@ -1,5 +1,6 @@
 import { computePolylineBounds, mergeAllBounds } from '@/domain/geometry/bounds';
-import { type Bounds, computeBounds } from '@/domain/geometry/plane';
+import { type Bounds, computeBounds, EMPTY_BOUNDS } from '@/domain/geometry/plane';
+import { createBox, listCorners } from '@/domain/labels/occupancyGrid';
 import { type PlanePoint } from '@/model/geometry';
 import type { Shape } from '@/model/sketch';
 
@@ -12,24 +13,38 @@ export interface Viewport {
   /** Drawing units for each base unit. The two are equal except in a chart. */
   scaleX: number;
   scaleY: number;
+  /** The bearing that points up the drawing, in degrees. Without it, north does. */
+  orientation?: { bearing: number; sin: number; cos: number };
 }
 
 /** The extent, in metres, that is shown around a figure of no size. */
 const DEFAULT_EXTENT = 20;
 const MIN_EXTENT = 1e-6;
 
-export function projectPoint({ origin, scaleX, scaleY }: Viewport, point: PlanePoint): ScreenPoint {
-  return { x: (point.e - origin.e) * scaleX, y: (origin.n - point.n) * scaleY };
+export function projectPoint(
+  { origin, scaleX, scaleY, orientation }: Viewport,
+  point: PlanePoint,
+): ScreenPoint {
+  const x = (point.e - origin.e) * scaleX;
+  const y = (origin.n - point.n) * scaleY;
+  if (!orientation) return { x, y };
+  const { sin, cos } = orientation;
+  return { x: x * cos + y * sin, y: y * cos - x * sin };
 }
 
-export function unprojectPoint(viewport: Viewport, { x, y }: ScreenPoint): PlanePoint {
-  return { e: viewport.origin.e + x / viewport.scaleX, n: viewport.origin.n - y / viewport.scaleY };
+export function unprojectPoint(
+  { origin, scaleX, scaleY, orientation }: Viewport,
+  { x, y }: ScreenPoint,
+): PlanePoint {
+  const { sin = 0, cos = 1 } = orientation ?? {};
+  return { e: origin.e + (x * cos - y * sin) / scaleX, n: origin.n - (x * sin + y * cos) / scaleY };
 }
 
-export function unprojectRectangle(viewport: Viewport, { x, y, width, height }: Rectangle): Bounds {
-  const topLeft = unprojectPoint(viewport, { x, y });
-  const bottomRight = unprojectPoint(viewport, { x: x + width, y: y + height });
-  return { minE: topLeft.e, maxN: topLeft.n, maxE: bottomRight.e, minN: bottomRight.n };
+export function unprojectRectangle(viewport: Viewport, rectangle: Rectangle): Bounds {
+  const corners = listCorners(createBox(rectangle)).map((corner) =>
+    unprojectPoint(viewport, corner),
+  );
+  return computeBounds(corners) ?? EMPTY_BOUNDS;
 }
 
 /** Centres `bounds` in `area` at the largest uniform scale that fits. */
@@ -54,10 +69,10 @@ export function panViewport(viewport: Viewport, { x, y }: ScreenPoint): Viewport
 
 /** Magnifies by `factor`, keeping the position under `focus` where it is. */
 export function zoomViewport(viewport: Viewport, factor: number, focus: ScreenPoint): Viewport {
-  const { e, n } = unprojectPoint(viewport, focus);
+  const origin = unprojectPoint(viewport, focus);
   const scaleX = viewport.scaleX * factor;
   const scaleY = viewport.scaleY * factor;
-  return { origin: { e: e - focus.x / scaleX, n: n + focus.y / scaleY }, scaleX, scaleY };
+  return panViewport({ ...viewport, origin, scaleX, scaleY }, focus);
 }
 
 /** Includes the bulge of arcs. Returns null for a path with no vertices. */

@@ -1,38 +1,27 @@
-import {
-  beginText,
-  endMarkedContent,
-  endText,
-  LineCapStyle,
-  LineJoinStyle,
-  type PDFFont,
-  PDFHexString,
-  PDFName,
-  PDFOperator,
-  PDFOperatorNames,
-  type PDFPage,
-  type RGB,
-  rgb,
-  setFillingColor,
-  setFontAndSize,
-  setLineJoin,
-  setTextMatrix,
-  showText,
-} from '@cantoo/pdf-lib';
+/* eslint-disable text/no-literal-text -- The strings are PDF operators. */
+import { type PDFFont, PDFHexString, PDFName, type PDFPage } from '@cantoo/pdf-lib';
+import { strToU8, zlibSync } from 'fflate';
 
 import { computeSinCos } from '@/core/angles';
-import { t } from '@/core/message';
 import { computeSum } from '@/core/statistics';
 
-import type { ColorName, DrawnPath, Graphics, ScreenPoint, TextStyle } from '../drawing/drawing';
+import {
+  type Alignment,
+  type ColorName,
+  type DrawnPath,
+  type Graphics,
+  type ScreenPoint,
+  type TextStyle,
+} from '../drawing/drawing';
+import { formatCoordinates } from '../drawing/pathData';
 import { PRINT_PALETTE } from '../drawing/styles';
 import type { DocumentFont } from './documentFont';
+import { convertPathData } from './pathOperators';
 
 export interface DocumentFonts {
   regular: DocumentFont;
   bold: DocumentFont;
 }
-
-export type Alignment = 'left' | 'centre' | 'right';
 
 /** One line of text. `y` is its baseline, and `x` the point that `alignment` refers to. */
 export interface TextRun extends ScreenPoint {
@@ -44,117 +33,123 @@ export interface TextRun extends ScreenPoint {
 
 const ALIGNMENT_FRACTIONS: Record<Alignment, number> = { left: 0, centre: 0.5, right: 1 };
 
-function resolveColor(name: ColorName): RGB {
-  const value = parseInt(PRINT_PALETTE[name].slice(1), 16);
-  return rgb((value >> 16) / 255, ((value >> 8) & 0xff) / 255, (value & 0xff) / 255);
-}
+/** The fastest level, with a hash table that suits one page. */
+const COMPRESSION = { level: 1, mem: 1 } as const;
+
+const COLOR_OPERANDS = Object.fromEntries(
+  Object.entries(PRINT_PALETTE).map(([name, color]) => [
+    name,
+    [1, 3, 5]
+      .map((index) => roundOperand(parseInt(color.slice(index, index + 2), 16) / 255))
+      .join(' '),
+  ]),
+) as Record<ColorName, string>;
 
 function roundOperand(value: number): number {
   return Math.round(value * 1000) / 1000;
-}
-
-/** Viewers search and copy `text` in place of the glyphs up to `endMarkedContent`. */
-function beginActualText(text: string): PDFOperator {
-  const properties = `<</ActualText ${PDFHexString.fromText(text).toString()}>>`;
-  return PDFOperator.of(PDFOperatorNames.BeginMarkedContentSequence, [
-    PDFName.of(t('Span')),
-    properties,
-  ]);
 }
 
 export function selectFont(fonts: DocumentFonts, style: TextStyle): DocumentFont {
   return style.isBold ? fonts.bold : fonts.regular;
 }
 
-/** A PDF page whose coordinates are points from its top left corner. */
+/**
+ * A PDF page whose coordinates are points from its top left corner. It writes its content stream as
+ * text, because pdf-lib allocates and validates an object for every operand.
+ */
 export class DocumentPage {
-  private readonly page: PDFPage;
   private readonly height: number;
-  private readonly fonts: DocumentFonts;
-  private readonly fontKeys = new Map<PDFFont, PDFName>();
+  private readonly fontKeys = new Map<PDFFont, string>();
+  private content = '';
 
-  constructor(page: PDFPage, fonts: DocumentFonts) {
-    this.page = page;
+  constructor(
+    private readonly page: PDFPage,
+    private readonly fonts: DocumentFonts,
+  ) {
     this.height = page.getHeight();
-    this.fonts = fonts;
-    page.pushOperators(setLineJoin(LineJoinStyle.Round));
   }
 
   drawText(style: TextStyle, runs: readonly TextRun[]): void {
-    for (const operator of this.createTextOperators(style, runs)) this.page.pushOperators(operator);
-  }
-
-  /**
-   * Draws over the rest of the page, in a stream that is compressed at once. pdf-lib otherwise
-   * holds every operator as objects until the file is saved: hundreds of MB for 50,000 rows.
-   */
-  drawCompressedText(style: TextStyle, runs: readonly TextRun[]): void {
-    const { context } = this.page.doc;
-    const bytes = context
-      .contentStream(this.createTextOperators(style, runs))
-      .getUnencodedContents();
-    this.page.node.addContentStream(context.register(context.flateStream(bytes)));
-  }
-
-  /** `scale` is the number of points in one unit of the path. */
-  drawPath(path: DrawnPath, origin: ScreenPoint = { x: 0, y: 0 }, scale = 1): void {
-    this.page.drawSvgPath(path.data, {
-      x: origin.x,
-      y: this.height - origin.y,
-      scale,
-      color: path.fill && resolveColor(path.fill),
-      opacity: path.fillOpacity,
-      borderColor: path.stroke && resolveColor(path.stroke),
-      borderWidth: path.strokeWidth,
-      borderDashArray: path.dashPattern && [...path.dashPattern],
-      borderLineCap: LineCapStyle.Round,
-    });
-  }
-
-  drawGraphics({ paths, texts }: Graphics, origin: ScreenPoint, scale: number): void {
-    for (const path of paths) this.drawPath(path, origin, scale);
-    for (const { text, x, y, rotation, ...style } of texts) {
-      this.drawText({ ...style, fontSize: style.fontSize * scale }, [
-        { text, x: origin.x + x * scale, y: origin.y + y * scale, alignment: 'centre', rotation },
-      ]);
-    }
-  }
-
-  private getFontKey(pdfFont: PDFFont): PDFName {
-    const key =
-      this.fontKeys.get(pdfFont) ?? this.page.node.newFontDictionary(pdfFont.name, pdfFont.ref);
-    this.fontKeys.set(pdfFont, key);
-    return key;
-  }
-
-  private createTextOperators(style: TextStyle, runs: readonly TextRun[]): PDFOperator[] {
     const font = selectFont(this.fonts, style);
     const { fontSize } = style;
-    const operators = [beginText(), setFillingColor(resolveColor(style.color))];
+    let operators = '';
     let currentFont: PDFFont | null = null;
     for (const { text, x, y, alignment = 'left', rotation = 0 } of runs) {
       if (text === '') continue;
       const { sin, cos } = computeSinCos(rotation);
+      const axes = rotation === 0 ? '1 0 0 1' : [cos, -sin, sin, cos].map(roundOperand).join(' ');
       const shapedRuns = font.shapeLine(text);
       let offset = -computeSum(shapedRuns, ({ width }) => width) * ALIGNMENT_FRACTIONS[alignment];
       for (const { pdfFont, spans, width, actualText } of shapedRuns) {
         if (pdfFont !== currentFont)
-          operators.push(setFontAndSize(this.getFontKey(pdfFont), fontSize));
+          operators += `/${this.getFontKey(pdfFont)} ${roundOperand(fontSize)} Tf `;
         currentFont = pdfFont;
-        if (actualText) operators.push(beginActualText(actualText));
+        // Viewers search and copy this text in place of the glyphs.
+        if (actualText)
+          operators += `/Span <</ActualText ${PDFHexString.fromText(actualText).toString()}>> BDC `;
         for (const span of spans) {
-          const [advance, rise] = [(offset + span.x) * fontSize, span.y * fontSize];
-          const startX = roundOperand(x + advance * cos + rise * sin);
-          const startY = roundOperand(this.height - y - advance * sin + rise * cos);
-          operators.push(
-            setTextMatrix(cos, -sin, sin, cos, startX, startY),
-            showText(PDFHexString.of(span.codes)),
+          const advance = (offset + span.x) * fontSize;
+          const rise = span.y * fontSize;
+          const start = formatCoordinates(
+            x + advance * cos + rise * sin,
+            this.height - y - advance * sin + rise * cos,
           );
+          operators += `${axes} ${start} Tm <${span.codes}> Tj `;
         }
-        if (actualText) operators.push(endMarkedContent());
+        if (actualText) operators += 'EMC ';
         offset += width;
       }
     }
-    return [...operators, endText()];
+    if (operators) this.content += `BT ${COLOR_OPERANDS[style.color]} rg ${operators}ET\n`;
+  }
+
+  /** `scale` is the number of points in one unit of the path. */
+  drawPath(path: DrawnPath, origin: ScreenPoint = { x: 0, y: 0 }, scale = 1): void {
+    const { data, fill, fillOpacity, stroke, strokeWidth = 1, dashPattern } = path;
+    let state = `${scale} 0 0 ${-scale} ${formatCoordinates(origin.x, this.height - origin.y)} cm`;
+    if (fill) state += ` ${COLOR_OPERANDS[fill]} rg`;
+    if (fillOpacity !== undefined) state += ` /${this.getOpacityKey(fillOpacity)} gs`;
+    if (stroke) state += ` ${COLOR_OPERANDS[stroke]} RG ${roundOperand(strokeWidth)} w`;
+    if (dashPattern) state += ` [${dashPattern.join(' ')}] 0 d`;
+    const paintOperator = fill ? (stroke ? 'B' : 'f') : 'S';
+    this.content += `q ${state} ${convertPathData(data)}${paintOperator} Q\n`;
+  }
+
+  drawGraphics({ paths, texts }: Graphics, origin: ScreenPoint, scale: number): void {
+    for (const path of paths) this.drawPath(path, origin, scale);
+    for (const { text, x, y, rotation, alignment = 'centre', fontSize, color, isBold } of texts) {
+      this.drawText({ fontSize: fontSize * scale, color, isBold }, [
+        { text, x: origin.x + x * scale, y: origin.y + y * scale, alignment, rotation },
+      ]);
+    }
+  }
+
+  /** Adds what has been drawn since the last call to the document, as one stream. */
+  flushContent(): void {
+    if (this.content === '') return;
+    const { context } = this.page.doc;
+    // Round caps and joins.
+    const bytes = zlibSync(strToU8(`1 J 1 j\n${this.content}`), COMPRESSION);
+    this.page.node.addContentStream(
+      context.register(context.stream(bytes, { Filter: 'FlateDecode' })),
+    );
+    this.content = '';
+  }
+
+  private getFontKey(pdfFont: PDFFont): string {
+    let key = this.fontKeys.get(pdfFont);
+    if (!key) {
+      key = `F${this.fontKeys.size}`;
+      this.page.node.setFontDictionary(PDFName.of(key), pdfFont.ref);
+      this.fontKeys.set(pdfFont, key);
+    }
+    return key;
+  }
+
+  private getOpacityKey(opacity: number): string {
+    const ca = roundOperand(opacity);
+    const key = `A${ca}`;
+    this.page.node.setExtGState(PDFName.of(key), this.page.doc.context.obj({ ca }));
+    return key;
   }
 }

@@ -2,10 +2,10 @@ import { PageSizes, type PDFDocument } from '@cantoo/pdf-lib';
 
 import type { PaperSize } from '@/model/settings';
 
-import type { ColorName, TextStyle } from '../drawing/drawing';
+import { type Alignment, type ColorName, type TextStyle } from '../drawing/drawing';
 import { traceLine } from '../drawing/pathData';
 import { wrapText } from '../drawing/text';
-import { type Alignment, type DocumentFonts, DocumentPage, selectFont } from './documentPage';
+import { type DocumentFonts, DocumentPage, selectFont } from './documentPage';
 
 /** In points. The left margin leaves room for punched holes, and the bottom for the signatures. */
 export const PAGE_MARGIN = { top: 54, right: 40, bottom: 84, left: 56 };

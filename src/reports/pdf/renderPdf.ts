@@ -1,4 +1,9 @@
-import { PrintScaling } from '@cantoo/pdf-lib';
+import type { DocumentFonts } from './documentPage';
+import { DocumentPage } from './documentPage';
+import { POINTS_PER_UNIT } from '../plan/planContents';
+import type { PlanSheets } from '../plan/layoutPlanSheets';
+import { writePlan } from './planBlock';
+import { type PDFDocument, PrintScaling } from '@cantoo/pdf-lib';
 
 import { type Job, JobCancelledError, type JobOptions, runJob, scaleProgress } from '@/core/job';
 import { computeSum } from '@/core/statistics';
@@ -46,6 +51,8 @@ function* writeBlock(flow: PageFlow, block: Block, format: DisplayFormat): Job<v
       return writeStatus(flow, block);
     case 'sketches':
       return writeSketches(flow, block.sketches, format);
+    case 'plan':
+      return yield* writePlan(flow, block);
     case 'table':
       return yield* writeTable(flow, block);
   }
@@ -76,7 +83,24 @@ function* writeDocuments(
   for (const [pageIndex, heading] of pageHeadings.entries()) {
     yield 1;
     drawPageFrame(flow, pageIndex, heading, projectName);
+    flow.pages[pageIndex].flushContent();
   }
+}
+
+async function saveDocument(
+  document: PDFDocument,
+  title: string,
+  options: PdfOptions,
+  jobOptions?: JobOptions,
+): Promise<Uint8Array> {
+  document.setTitle(title);
+  document.setSubject(options.projectName);
+  document.setLanguage('en-GB');
+  // The stated scale of a sketch holds only when the page is printed at its own size.
+  document.catalog.getOrCreateViewerPreferences().setPrintScaling(PrintScaling.None);
+  const bytes = await document.save({ objectsPerTick: OBJECTS_PER_TICK });
+  if (jobOptions?.signal?.aborted) throw new JobCancelledError();
+  return bytes;
 }
 
 /** Renders one or more sheets as a PDF with subset fonts. The work runs in slices. */
@@ -92,12 +116,41 @@ export async function renderPdf(
       jobOptions,
     );
   });
-  document.setTitle(`${reportDocuments[0].title} (${reportDocuments[0].subject})`);
-  document.setSubject(options.projectName);
-  document.setLanguage('en-GB');
-  // The stated scale of a sketch holds only when the page is printed at its own size.
-  document.catalog.getOrCreateViewerPreferences().setPrintScaling(PrintScaling.None);
-  const bytes = await document.save({ objectsPerTick: OBJECTS_PER_TICK });
-  if (jobOptions?.signal?.aborted) throw new JobCancelledError();
-  return bytes;
+  const [{ title, subject }] = reportDocuments;
+  return saveDocument(document, `${title} (${subject})`, options, jobOptions);
+}
+
+/** One page for each sheet. */
+export async function renderPlanPdf(
+  sheets: PlanSheets,
+  options: PdfOptions,
+  jobOptions?: JobOptions,
+): Promise<Uint8Array> {
+  function* writeSheets(document: PDFDocument, fonts: DocumentFonts): Job<void> {
+    for (let index = 0; index < sheets.sheetCount; index++) {
+      const progress = index / sheets.sheetCount;
+      const { width, height, paths, texts } = yield* scaleProgress(
+        sheets.drawSheet(index),
+        progress,
+        progress,
+      );
+      const page = new DocumentPage(
+        document.addPage([width * POINTS_PER_UNIT, height * POINTS_PER_UNIT]),
+        fonts,
+      );
+      const steps = [
+        ...paths.map((path) => ({ paths: [path], texts: [] })),
+        ...texts.map((text) => ({ paths: [], texts: [text] })),
+      ];
+      for (const graphics of steps) {
+        yield progress;
+        page.drawGraphics(graphics, { x: 0, y: 0 }, POINTS_PER_UNIT);
+      }
+      page.flushContent();
+    }
+  }
+  const document = await buildDocument(options.readFont, (emptyDocument, fonts) =>
+    runJob(writeSheets(emptyDocument, fonts), jobOptions),
+  );
+  return saveDocument(document, sheets.title, options, jobOptions);
 }

@@ -1,5 +1,5 @@
-import { formatLabel, type Label, msg, type RichText, t } from '@/core/message';
-import type { PaperSize } from '@/model/settings';
+import { SHEET_PAPERS } from '@/model/planSheet';
+import { formatLabel, type RichText, t } from '@/core/message';
 import type { Sketch } from '@/model/sketch';
 import { formatRichText } from '@/quantities/formatQuantity';
 import type { DisplayFormat } from '@/quantities/units';
@@ -7,7 +7,7 @@ import type { DisplayFormat } from '@/quantities/units';
 import { layoutSketch, type SketchLayout } from '../drawing/layoutSketch';
 import { traceRectangle } from '../drawing/pathData';
 import { BLOCK_GAP, DOCUMENT_TEXT, getLineHeight, type PageFlow } from './pageFlow';
-import { choosePrintScale } from './printScale';
+import { choosePrintScale } from '../drawing/printScale';
 
 interface Panel {
   sketch: Sketch;
@@ -23,7 +23,6 @@ const FIGURE_HEIGHT = { min: 190, max: 300 };
 const TITLE_HEIGHT = 12;
 const LEGEND_ALLOWANCE = 50;
 const PADDING = 8;
-const PAPER_NAMES: Record<PaperSize, Label> = { a4: 'A4', letter: msg('Letter') };
 
 function layoutPanel(flow: PageFlow, sketch: Sketch, width: number, format: DisplayFormat): Panel {
   // Missing characters are replaced first, so that labels are placed at their printed size.
@@ -75,7 +74,7 @@ export function writeSketches(flow: PageFlow, sketches: Sketch[], format: Displa
       const { label } = choosePrintScale(drawing.viewport.scaleX * UNIT_SIZE, format.lengthUnit);
       const scaleText = t('Scale {label} on {paperName}', {
         label,
-        paperName: PAPER_NAMES[flow.paperSize],
+        paperName: SHEET_PAPERS[flow.paperSize].name,
       });
       flow.drawLines([scaleText], DOCUMENT_TEXT.label, x + width - PADDING, y + 5.5, 'right');
     }

@@ -2,10 +2,10 @@ import { type Job, scaleProgress } from '@/core/job';
 import { t } from '@/core/message';
 
 import type { DocumentColumn, TableBlock } from '../document/reportDocument';
-import type { TextStyle } from '../drawing/drawing';
+import { type Alignment, type TextStyle } from '../drawing/drawing';
 import { traceLine } from '../drawing/pathData';
 import { type ColumnMetrics, layoutColumns } from './columnLayout';
-import type { Alignment, TextRun } from './documentPage';
+import type { TextRun } from './documentPage';
 import { BLOCK_GAP, DOCUMENT_TEXT, getLineHeight, type PageFlow } from './pageFlow';
 
 interface PlacedColumn extends DocumentColumn {
@@ -94,13 +94,15 @@ function* writeRows(
   let runs: TextRun[] = [];
   let ruleData = '';
   const flushPage = (): void => {
-    flow.page.drawCompressedText(style, runs);
+    flow.page.drawText(style, runs);
     if (ruleData) flow.page.drawPath({ data: ruleData, stroke: 'grid', strokeWidth: 0.5 });
     [runs, ruleData] = [[], ''];
   };
   const reserveLines = (lineCount: number): void => {
     if (lineCount * lineHeight <= flow.freeHeight) return;
     flushPage();
+    // 50,000 rows would otherwise be held as text until the last page.
+    flow.page.flushContent();
     flow.addPage();
     writeHeader(flow, title && t('{title}, continued', { title }), columns, style, 0);
   };

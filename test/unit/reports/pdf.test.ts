@@ -8,7 +8,7 @@ import { findCalculator } from '@/calculators/registry';
 import { JobCancelledError } from '@/core/job';
 import { formatLabel } from '@/core/message';
 import { createCalculationPdf, createProjectPdf } from '@/features/pdf/pdfFiles';
-import { choosePrintScale } from '@/reports/pdf/printScale';
+import { choosePrintScale } from '@/reports/drawing/printScale';
 
 import { buildExampleProject } from '../../support/exampleProject';
 import { buildCalculation, buildNote, buildPoint, buildProject } from '../../support/records';
@@ -21,7 +21,7 @@ const REQUEST = {
   settings: { decimals: 3, paperSize: 'a4' },
   readAsset: async (path) => new Uint8Array(await readFile(path)),
 };
-const NO_CONTENTS = { figures: [], calculations: [], points: [], notes: [] };
+const NO_CONTENTS = { calculations: [], points: [], notes: [] };
 const describeWithPoppler = spawnSync('pdftotext', ['-v']).error ? describe.skip : describe;
 
 function runPdfToText(file, option) {
@@ -219,7 +219,7 @@ describeWithPoppler('as Poppler reads it', () => {
   test('a project report has a sheet for every calculator and lists a draft without printing it', async () => {
     const contents = buildExampleProject();
     const file = await createProjectPdf(
-      { ...contents, figures: contents.calculations.flatMap(({ result }) => result ?? []) },
+      contents,
       { ...REQUEST, project: contents.project },
     );
     const text = readPages(file).join('');

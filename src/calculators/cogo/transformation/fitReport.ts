@@ -21,6 +21,7 @@ export interface FitReport {
   table: ReportTable;
   /** The control points. */
   stations: Geometry['stations'];
+  deviations: Geometry['deviations'];
   sketch: Pick<Sketch, 'shapes' | 'caption'>;
 }
 
@@ -93,6 +94,12 @@ export function buildFitReport(
       ),
     ]),
     stations: rows.map(({ target, name }) => createKnownStation(target, name)),
+    deviations: rows.map(({ target: { e, n }, residual }) => ({
+      e,
+      n,
+      deltaE: residual.e,
+      deltaN: residual.n,
+    })),
     sketch: drawResiduals(rows, fit.span),
   };
 }

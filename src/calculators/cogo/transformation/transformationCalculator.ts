@@ -118,6 +118,7 @@ export const transformationCalculator = defineCalculator({
     const geometry = {
       lines: [],
       stations: [...(fitReport?.stations ?? []), ...points.map(createOutputStation)],
+      ...(fitReport && { deviations: fitReport.deviations }),
     };
     const shapes = [...movements, ...(fitReport?.sketch.shapes ?? []), ...drawGeometry(geometry)];
     const legend = includeIf(movements.length > 0, {

@@ -1,6 +1,6 @@
+import { listCorners } from '@/domain/labels/occupancyGrid';
 import type { DrawnPath, Graphics, Rectangle, ScreenPoint } from '@/reports/drawing/drawing';
 import type { DrawingContext } from '@/reports/drawing/drawShapes';
-import { listCorners } from '@/reports/drawing/occupancyGrid';
 import { traceLine, tracePolygon } from '@/reports/drawing/pathData';
 import { ANNOTATION_TEXT, LABEL_MASK_STYLE } from '@/reports/drawing/styles';
 import { drawLines, measureLines } from '@/reports/drawing/text';

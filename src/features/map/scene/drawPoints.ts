@@ -1,23 +1,18 @@
 import { t } from '@/core/message';
-import type { PointSymbol } from '@/model/layer';
 import type { PlottedPoint } from '@/model/point';
 import { formatValue } from '@/quantities/formatQuantity';
 import type { DisplayFormat } from '@/quantities/units';
-import {
-  containsPoint,
-  type DrawnPath,
-  type ScreenPoint,
-  type TextStyle,
-} from '@/reports/drawing/drawing';
+import { containsPoint, type DrawnPath, type TextStyle } from '@/reports/drawing/drawing';
 import type { LabelRequest } from '@/reports/drawing/drawLabels';
 import type { DrawingContext } from '@/reports/drawing/drawShapes';
-import { drawPointSymbols } from '@/reports/drawing/pointSymbols';
 import { projectPoint } from '@/reports/drawing/viewport';
+import { drawStyledPoints, type StyledPoint } from '@/reports/site/drawStyledPoints';
 
 import type { MapScene } from './mapScene';
 import type { PointSelection } from './pointIndex';
 
 const NAME_STYLE: TextStyle = { fontSize: 13, color: 'text', isBold: true };
+const STALE_STYLE = { symbol: 'cross', color: 'stale' } as const;
 const LABEL_GAP = 4;
 /** With more points than this, only those with no neighbour in or around their cell are named. */
 const MAX_LABEL_COUNT = 120;
@@ -70,23 +65,16 @@ export function drawPoints(
   }));
   const radius = getDotRadius(dots.length);
   const cellCounts = new Map<number, number>();
-  const groups = new Map<
-    string,
-    { symbol: PointSymbol; minRadius: number; color: TextStyle['color']; anchors: ScreenPoint[] }
-  >();
-  for (const { point, anchor, cellKey } of dots) {
-    const style = scene.stalePointIds.has(point.id)
-      ? ({ symbol: 'cross', color: 'stale', symbolSize: 0 } as const)
-      : scene.getPointStyle(point);
-    const symbol = dots.length > MAX_SYMBOL_COUNT ? 'dot' : style.symbol;
-    const minRadius = ((style.symbolSize ?? 0) * viewport.scaleX) / 2;
-    const key = `${symbol} ${style.color} ${minRadius}`;
-    const group = groups.get(key) ?? { symbol, minRadius, color: style.color, anchors: [] };
-    groups.set(key, group);
-    group.anchors.push(anchor);
-    grid.reserveSquare(anchor, radius);
-    cellCounts.set(cellKey, (cellCounts.get(cellKey) ?? 0) + 1);
-  }
+  for (const { cellKey } of dots) cellCounts.set(cellKey, (cellCounts.get(cellKey) ?? 0) + 1);
+  const styledPoints = dots.map(({ point, anchor }): StyledPoint => {
+    const style = scene.stalePointIds.has(point.id) ? STALE_STYLE : scene.getPointStyle(point);
+    return {
+      anchor,
+      radius,
+      style: dots.length > MAX_SYMBOL_COUNT ? { symbol: 'dot', color: style.color } : style,
+    };
+  });
+  const paths = drawStyledPoints(styledPoints, { viewport, grid });
 
   const candidates = dots
     .slice(0, points.length)
@@ -112,8 +100,5 @@ export function drawPoints(
           : NAME_STYLE,
       target: { type: 'marker', anchor, clearance: radius + LABEL_GAP },
     }));
-  const paths = [...groups.values()].map(({ anchors, symbol, color, minRadius }) =>
-    drawPointSymbols(anchors, symbol, color, radius, minRadius),
-  );
   return { paths, labels };
 }

@@ -17,14 +17,12 @@ import {
   type Segment,
 } from '@/domain/geometry/segment';
 import { getLineName } from '@/domain/stakeout/stakeTarget';
-import type { FigurePart } from '@/model/figure';
+import { type FigurePart, findVisibleLayer } from '@/model/figure';
 import { type PlanePoint, type SpatialPoint, type Vertex } from '@/model/geometry';
 import type { PlottedPoint } from '@/model/point';
 import type { SnapKind } from '@/model/projectView';
-
-import { listUnstoredStations } from './drawFigures';
-import { listLineGroups } from './lineGroups';
-import { findVisibleLayer } from './mapScene';
+import { listUnstoredStations } from '@/reports/site/drawFigures';
+import { listLineGroups } from '@/reports/site/lineGroups';
 
 export interface Tap {
   position: PlanePoint;

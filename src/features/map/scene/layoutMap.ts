@@ -1,3 +1,4 @@
+import { createBox, OccupancyGrid } from '@/domain/labels/occupancyGrid';
 import type { PlottedPoint } from '@/model/point';
 import type { DisplayFormat } from '@/quantities/units';
 import {
@@ -8,11 +9,10 @@ import {
   type Size,
 } from '@/reports/drawing/drawing';
 import { drawLabels } from '@/reports/drawing/drawLabels';
-import { createBox, OccupancyGrid } from '@/reports/drawing/occupancyGrid';
 import { unprojectRectangle, type Viewport } from '@/reports/drawing/viewport';
 
-import { drawFigures } from './drawFigures';
 import { drawGrid } from './drawGrid';
+import { drawMapFigures } from './drawMapFigures';
 import { drawPoints } from './drawPoints';
 import { drawHighlight, type MapHighlight } from './highlight';
 import type { MapScene } from './mapScene';
@@ -60,7 +60,7 @@ export function layoutMap(scene: MapScene, options: MapLayoutOptions): MapLayout
     list.filter((point) => scene.getPointStyle(point).isVisible),
   );
   const drawnPoints = points.concat(samples);
-  const figures = drawFigures(scene, context);
+  const figures = drawMapFigures(scene, context);
   const highlightGraphics = drawHighlight(highlight, context);
 
   const contourLabels = figures.labels.filter(({ target }) => target.type === 'contour');

@@ -1,9 +1,9 @@
 import type { ProjectGeometry } from '@/application/geometry/listProjectGeometry';
 import { msg } from '@/core/message';
 import { isOnSameSite, mergeBounds } from '@/domain/geometry/bounds';
-import { type FigurePart, type FigureSummary } from '@/model/figure';
-import { type Bounds, type Layered, type PlanePoint } from '@/model/geometry';
-import { getLayerId, type Layer } from '@/model/layer';
+import { type FigurePart } from '@/model/figure';
+import { type Bounds, type PlanePoint } from '@/model/geometry';
+import { getLayerId } from '@/model/layer';
 import { indexLayerOverrides, type LayerOverride } from '@/model/projectView';
 
 import type { PointIndex } from './pointIndex';
@@ -37,17 +37,6 @@ export function listVisibleNames(overrides: readonly LayerOverride[]): Set<Built
       (name) => styles.get(getLayerId(null, name))?.isVisible ?? BUILT_IN_LAYERS[name].isVisible,
     ),
   );
-}
-
-const layerIndices = new WeakMap<FigureSummary, Map<string, Layer>>();
-
-/** The layer of an item of `figure`, or null while it is hidden. */
-export function findVisibleLayer(figure: FigureSummary, item: Layered = {}): Layer | null {
-  const layers =
-    layerIndices.get(figure) ?? new Map(figure.layers.map((layer) => [layer.id, layer]));
-  layerIndices.set(figure, layers);
-  const layer = layers.get(getLayerId(figure.id, item.layer)) ?? figure.layers[0];
-  return layer.isVisible ? layer : null;
 }
 
 /** The points, or else the first layer, together with the visible layers on the same site. */

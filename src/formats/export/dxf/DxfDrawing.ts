@@ -1,4 +1,6 @@
+import type { LineType } from '@/model/layer';
 import {
+  Circle,
   type CommonEntityOptions,
   type DxfBlock,
   DxfDocument,
@@ -37,10 +39,23 @@ const UNIT_CODES: Record<LengthUnit, Units> = {
   'us-ft': Units.USSurveyFeet,
 };
 /** AutoCAD colour indices that show on both a black and a white background. */
-const LAYER_COLORS = [7, 1, 3, 150, 6, 30, 4, 200];
-/** `$PDMODE` for a diagonal cross. */
-const CROSS_POINT_MODE = 3;
+const AUTOMATIC_COLORS = [7, 1, 3, 150, 6, 30, 4, 200];
+/** Values of `$PDMODE`. */
+const POINT_MODES = { dot: 0, cross: 3 };
+/** Dashes, gaps (negative) and dots (0), in text heights. */
+const LINE_PATTERNS: Record<Exclude<LineType, 'solid'>, { name: string; elements: number[] }> = {
+  dashed: { name: 'DASHED', elements: [2, -1] },
+  dotted: { name: 'DOT', elements: [0, -0.75] },
+  dashDot: { name: 'DASHDOT', elements: [3, -0.75, 0, -0.75] },
+};
 const LINES_PER_CHUNK = 10_000;
+
+export interface DxfLayerStyle {
+  /** An AutoCAD colour index. The default is white with a suffix, and otherwise the next of a cycle. */
+  colorIndex?: number;
+  lineType?: LineType;
+  isOff?: boolean;
+}
 
 /** `color` is `#rrggbb`, and overrides that of the layer. */
 type Colored<Item> = Item & { color?: string };
@@ -86,6 +101,8 @@ export class DxfDrawing {
   private readonly chunks: string[] = [];
   private output = new EntityDxfier();
   private colorCount = 0;
+  /** A dot suits a drawing whose points have symbols. */
+  pointMode: keyof typeof POINT_MODES = 'cross';
   private readonly reserveBlockName = createNameRegistry();
   /** Receives entities in place of model space while `defineBlock` runs. */
   private openBlock: DxfBlock | null = null;
@@ -95,16 +112,23 @@ export class DxfDrawing {
     readonly textHeight: number,
   ) {}
 
-  /** Creates the layer on first use and returns its name in the file. Layers with a suffix are white. */
-  getLayer(name: string, suffix = '', color = suffix ? LAYER_COLORS[0] : null): string {
+  /** Creates the layer on first use and returns its name in the file. */
+  getLayer(name: string, suffix = '', style: DxfLayerStyle = {}): string {
     const layerName = sanitizeLayerName(name) + suffix;
     const key = layerName.toUpperCase();
     const existingName = key === '0' ? key : this.layerNames.get(key);
     if (existingName) return existingName;
-    const layerColor = color ?? LAYER_COLORS[this.colorCount++ % LAYER_COLORS.length];
+    const { lineType = 'solid', isOff } = style;
+    const colorIndex =
+      style.colorIndex ??
+      AUTOMATIC_COLORS[suffix ? 0 : this.colorCount++ % AUTOMATIC_COLORS.length];
     // `addLayer` searches the whole table, which is quadratic when each point has its own code.
     const { layerTable } = this.document.tables;
-    const layer = new DxfLayer(layerName, layerColor, 'Continuous');
+    const layer = new DxfLayer(
+      layerName,
+      isOff ? -colorIndex : colorIndex,
+      lineType === 'solid' ? 'Continuous' : LINE_PATTERNS[lineType].name,
+    );
     layer.ownerObjectHandle = layerTable.handle;
     layerTable.records.push(layer);
     this.layerNames.set(key, layerName);
@@ -122,6 +146,17 @@ export class DxfDrawing {
     // The library's `ExtendedData.string` drops the last character of its value.
     this.output.push(1001, APPLICATION_NAME);
     for (const text of extendedData) this.output.push(1000, text);
+  }
+
+  /** Marks the last entity as a symbol, label or leader of a point, which Import skips. */
+  markAnnotation(): void {
+    this.addExtendedData(['annotates=point']);
+  }
+
+  addCircle(layerName: string, centre: Vertex, radius: number): void {
+    this.addEntity(
+      new Circle(this.convertPosition(centre), this.convertLength(radius), { layerName }),
+    );
   }
 
   addText(
@@ -182,7 +217,8 @@ export class DxfDrawing {
       point: this.convertPosition(vertex),
       bulge: vertex.bulge || undefined,
     }));
-    const flags = isClosed ? LWPolylineFlags.Closed : LWPolylineFlags.None;
+    // Without Plinegen, a segment that is shorter than its line type's pattern is drawn solid.
+    const flags = LWPolylineFlags.Plinegen | (isClosed ? LWPolylineFlags.Closed : 0);
     this.addEntity(
       new LWPolyline(points, {
         ...createOptions(layerName, color),
@@ -210,6 +246,12 @@ export class DxfDrawing {
   serialize(bounds: Bounds): string {
     const { header, classes, tables, blocks, objects } = this.document;
     tables.addAppId(APPLICATION_NAME);
+    for (const { name, elements } of Object.values(LINE_PATTERNS))
+      tables.addLType(
+        name,
+        name,
+        elements.map((length) => this.convertLength(length * this.textHeight)),
+      );
     this.setHeader(bounds);
     const opening = new EntityDxfier();
     for (const section of [header, classes, tables, blocks]) section.dxfy(opening);
@@ -227,7 +269,12 @@ export class DxfDrawing {
     // The version implies UTF-8, but ezdxf's recovery mode reads it only beside a code page.
     header.setVariable('$DWGCODEPAGE', { 3: 'ANSI_1252' });
     header.setVariable('$MEASUREMENT', { 70: this.lengthUnit === 'm' ? 1 : 0 });
-    header.setVariable('$PDMODE', { 70: CROSS_POINT_MODE });
+    header.setVariable('$PDMODE', { 70: POINT_MODES[this.pointMode] });
+    for (const [name, e, n] of [
+      ['$EXTMIN', minE, minN],
+      ['$EXTMAX', maxE, maxN],
+    ] as const)
+      header.setVariable(name, { 10: this.convertLength(e), 20: this.convertLength(n), 30: 0 });
     header.setVariable('$PDSIZE', { 40: this.convertLength(this.textHeight / 2) });
     // The handle of an entity that is never written exceeds every handle in the file.
     header.setVariable('$HANDSEED', { 5: new SeqEnd().handle });
@@ -236,8 +283,12 @@ export class DxfDrawing {
     document.activeVPort.viewHeight = this.convertLength(size);
   }
 
-  private addEntity(entity: Point | Text | LWPolyline | Polyline3d | Face | Insert): void {
-    if (this.openBlock) return void this.openBlock.addEntity(entity);
+  private addEntity(entity: Circle | Point | Text | LWPolyline | Polyline3d | Face | Insert): void {
+    if (this.openBlock) {
+      // A symbol on a dashed layer would otherwise be dashed.
+      entity.lineType = 'Continuous';
+      return void this.openBlock.addEntity(entity);
+    }
     if (this.output.lines.length >= LINES_PER_CHUNK) {
       this.chunks.push(this.output.stringify());
       this.output = new EntityDxfier();

@@ -1,3 +1,5 @@
+import { computeTextRotation } from '@/domain/labels/labelPositions';
+import { interpolatePoint } from '@/domain/geometry/plane';
 import { type Job, scaleProgress } from '@/core/job';
 import { repeatInSlices } from '@/core/slices';
 import { flattenPolyline } from '@/domain/geometry/polyline';
@@ -5,45 +7,19 @@ import { traceDefaultContours } from '@/domain/surface/contours';
 import { readVertex } from '@/domain/surface/outline';
 import type { Surface } from '@/model/datasets/surface';
 import type { Vertex } from '@/model/geometry';
-import { isPlotted } from '@/model/point';
-import { formatFixed, formatTrimmed } from '@/quantities/formatNumber';
+import { formatTrimmed } from '@/quantities/formatNumber';
 import { METRES_PER_UNIT } from '@/quantities/units';
 
-import type { ExportFigure, ExportLine, ExportPoint, ExportRequest } from '../exportRequest';
+import type { ExportFigure, ExportLine, ExportRequest } from '../exportRequest';
 import { CHORD_TOLERANCE, hasAllElevations, hasArcs, listPlanLines } from '../figureLines';
 import type { DxfDrawing } from './DxfDrawing';
-import { encodeExtendedData } from './dxfText';
 
 const LABEL_DECIMALS = 3;
-const COLORS = { minorContour: 43, majorContour: 32, face: 8 };
-
-/** A point is on the layer of its code, or else on `defaultLayer`. */
-export function drawPoints(
-  drawing: DxfDrawing,
-  points: readonly ExportPoint[],
-  defaultLayer: string,
-  { dxfOptions, project }: ExportRequest,
-): Job<void> {
-  const { textHeight } = drawing;
-  const unitLength = METRES_PER_UNIT[project.units.lengthUnit];
-  return repeatInSlices(points.length, (index) => {
-    const point = points[index];
-    if (!isPlotted(point)) return;
-    const { name, code, n, z } = point;
-    const layer = code ?? defaultLayer;
-    drawing.addPoint(drawing.getLayer(layer), point, [
-      ...encodeExtendedData('name', name),
-      ...encodeExtendedData('code', code),
-      ...encodeExtendedData('elevation', z === null ? 'none' : null),
-    ]);
-    if (!dxfOptions.hasLabels) return;
-    const e = point.e + 0.7 * textHeight;
-    drawing.addText(drawing.getLayer(layer, '-NAME'), { e, n: n + 0.2 * textHeight, z }, name);
-    if (z === null) return;
-    const elevation = formatFixed(z / unitLength, LABEL_DECIMALS);
-    drawing.addText(drawing.getLayer(layer, '-ELEV'), { e, n: n - 1.2 * textHeight, z }, elevation);
-  });
-}
+const LAYER_STYLES = {
+  minorContour: { colorIndex: 43 },
+  majorContour: { colorIndex: 32 },
+  face: { colorIndex: 8 },
+};
 
 export function isSloping(line: ExportLine): boolean {
   return hasAllElevations(line) && line.vertices.some(({ z }) => z !== line.vertices[0].z);
@@ -59,7 +35,10 @@ export function drawLine(drawing: DxfDrawing, line: ExportLine, layer: string): 
   } else {
     drawing.addPlanPolyline(drawing.getLayer(layer), line, 0);
     const vertices = flattenPolyline(line, CHORD_TOLERANCE);
-    drawing.addSpatialPolyline(drawing.getLayer(layer, '-3D'), { vertices, isClosed: false });
+    drawing.addSpatialPolyline(drawing.getLayer(layer, '-3D', { isOff: true }), {
+      vertices,
+      isClosed: false,
+    });
   }
 }
 
@@ -74,14 +53,17 @@ function* drawContours(
     yield 0.5 + index / contours.length / 2;
     const { level, isMajor, vertices } = contour;
     const layer = isMajor
-      ? drawing.getLayer(name, '-CONTOUR-MAJOR', COLORS.majorContour)
-      : drawing.getLayer(name, '-CONTOUR-MINOR', COLORS.minorContour);
+      ? drawing.getLayer(name, '-CONTOUR-MAJOR', LAYER_STYLES.majorContour)
+      : drawing.getLayer(name, '-CONTOUR-MINOR', LAYER_STYLES.minorContour);
     drawing.addPlanPolyline(layer, contour, level);
-    if (!isMajor) continue;
+    if (!isMajor || vertices.length < 2) continue;
+    const [start, end] = vertices.slice(Math.floor(vertices.length / 2) - 1);
+    const rotation = -computeTextRotation({ x: start.e, y: -start.n }, { x: end.e, y: -end.n });
     drawing.addText(
-      drawing.getLayer(name, '-CONTOUR-LABEL', COLORS.majorContour),
-      { ...vertices[Math.floor(vertices.length / 2)], z: level },
+      drawing.getLayer(name, '-CONTOUR-LABEL', LAYER_STYLES.majorContour),
+      { ...interpolatePoint(start, end, 0.5), z: level },
       formatTrimmed(level / unitLength, LABEL_DECIMALS),
+      { rotation, align: 'centre' },
     );
   }
 }
@@ -91,7 +73,7 @@ function drawFaces(
   { coordinates, triangles }: Surface,
   name: string,
 ): Job<void> {
-  const layer = drawing.getLayer(name, '-FACES', COLORS.face);
+  const layer = drawing.getLayer(name, '-FACES', LAYER_STYLES.face);
   const getVertex = (index: number): Vertex => readVertex(coordinates, index);
   return repeatInSlices(triangles.length / 3, (index) =>
     drawing.addTriangle(layer, triangles.slice(3 * index, 3 * index + 3).map(getVertex)),
@@ -103,12 +85,15 @@ export function* drawFigure(
   figure: ExportFigure,
   request: ExportRequest,
 ): Job<void> {
-  const { name, stations, surface } = figure;
-  yield* scaleProgress(drawPoints(drawing, stations, name, request), 0, 0);
+  const { name, surface } = figure;
+  for (const circle of figure.codedFeatures?.circles ?? [])
+    drawing.addCircle(drawing.getLayer(circle.layer ?? name), circle, circle.radius);
   const lines = listPlanLines(figure);
   for (const [index, line] of lines.entries()) {
     yield index / lines.length;
-    drawLine(drawing, line, line.layer || name);
+    const layer = line.layer || name;
+    if (request.dxfOptions.hasSpatialLines) drawLine(drawing, line, layer);
+    else drawing.addPlanPolyline(drawing.getLayer(layer), line, 0);
   }
   if (!surface) return;
   const unitLength = METRES_PER_UNIT[request.project.units.lengthUnit];

@@ -29,7 +29,8 @@ function isSheared({ ee, en, ne, nn }: BlockInstance): boolean {
 /** Draws the text and symbols of `figure`, and gives its layers their colours. Precedes its lines. */
 export function* drawImportedDrawing(drawing: DxfDrawing, figure: ExportFigure): Job<void> {
   const { layerColors = [], texts = [], blocks = [], instances = [] } = figure.drawing ?? {};
-  for (const { layer, color } of layerColors) drawing.getLayer(layer, '', findColorIndex(color));
+  for (const { layer, color } of layerColors)
+    drawing.getLayer(layer, '', { colorIndex: findColorIndex(color) });
   const drawItems = (items: Omit<Block, 'name'>): void => {
     for (const line of items.lines) drawLine(drawing, line, line.layer);
     for (const text of items.texts) drawText(drawing, text);

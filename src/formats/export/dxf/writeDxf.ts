@@ -1,3 +1,10 @@
+import { COLOR_INDICES } from './drawDxfPoints';
+import type { DxfMark } from './drawDxfPoints';
+import { computeDistance } from '@/domain/geometry/plane';
+import { drawDxfLabels } from './drawDxfLabels';
+import { drawDxfPoints } from './drawDxfPoints';
+import { listDxfLabels } from './drawDxfPoints';
+import { listDxfMarks } from './drawDxfPoints';
 import { scaleProgress } from '@/core/job';
 import { t } from '@/core/message';
 import { clampValue } from '@/core/numbers';
@@ -15,7 +22,7 @@ import { describeCoordinateSystem, LENGTH_UNIT_NAMES } from '../../referenceName
 import type { ExportFigure, ExportJob, ExportRequest } from '../exportRequest';
 import { hasArcs, hasPartialElevations, listPlanLines } from '../figureLines';
 import { createGridOutcome, describeLimitation, describeProfiles } from '../limitations';
-import { drawFigure, drawPoints, isSloping } from './drawEntities';
+import { drawFigure, isSloping } from './drawEntities';
 import { drawImportedDrawing } from './drawImportedDrawing';
 import { DxfDrawing } from './DxfDrawing';
 import { encodeExtendedData, sanitizeLayerName } from './dxfText';
@@ -26,8 +33,8 @@ const MAX_TEXT_HEIGHT = 2;
 const NOTE_LINE_SPACING = 1.7;
 const NOTE_LINE_PATTERN = /\S.{0,99}(?=\s|$)|\S{100}/gsu;
 const SITE_RADIUS_METRES = 2000;
-const RED = 1;
-const WHITE = 7;
+/** Successive shots are then about this many text heights apart. */
+const SHOT_SPACING_RATIO = 16;
 
 function listCorners(bounds: Bounds | null): PlanePoint[] {
   if (!bounds) return [];
@@ -64,16 +71,24 @@ function computeSiteBounds(subject: Bounds, parts: (Bounds | null)[]): Bounds {
 function chooseTextHeight(parts: (Bounds | null)[], { points, project }: ExportRequest): number {
   const size = computeMaximum(parts, (part) => (part ? computeExtent(part) : 0));
   // Evenly spread points are then about 15 text heights apart.
-  const height = size / Math.max(120, 15 * Math.sqrt(points.length));
+  const evenHeight = size / Math.max(120, 15 * Math.sqrt(points.length));
+  // The shots of a road or a pipeline are far closer together than its extent suggests.
+  const plottedPoints = points.filter(isPlotted);
+  const steps = Float64Array.from(plottedPoints.slice(1), (point, index) =>
+    computeDistance(plottedPoints[index], point),
+  ).sort();
+  const height = Math.min(evenHeight, (steps[steps.length >> 1] ?? Infinity) / SHOT_SPACING_RATIO);
   return roundUpStep(
     clampValue(height, MIN_TEXT_HEIGHT, MAX_TEXT_HEIGHT),
     METRES_PER_UNIT[project.units.lengthUnit],
   );
 }
 
-function listLimitations({ points, figures }: ExportRequest): Warning[] {
-  const drawnPoints = [...points.filter(isPlotted), ...figures.flatMap(({ stations }) => stations)];
-  const codes = [...new Set(drawnPoints.flatMap(({ code }) => code ?? []))];
+function listLimitations({ figures, dxfOptions }: ExportRequest, marks: DxfMark[]): Warning[] {
+  const drawnPoints = marks.map(({ point }) => point);
+  const codes = [
+    ...new Set(marks.flatMap(({ point, layer }) => (point.code === null ? [] : layer))),
+  ];
   return [
     ...describeLimitation(
       'noElevation',
@@ -93,7 +108,10 @@ function listLimitations({ points, figures }: ExportRequest): Warning[] {
     ...describeLimitation(
       'slopingArcs',
       t('sloping arcs are drawn twice, as true arcs at Z = 0 and as chords on a -3D layer'),
-      figures.filter(({ lines }) => lines.some((line) => hasArcs(line) && isSloping(line))),
+      figures.filter(
+        ({ lines }) =>
+          dxfOptions.hasSpatialLines && lines.some((line) => hasArcs(line) && isSloping(line)),
+      ),
     ),
     ...describeLimitation(
       'clothoids',
@@ -116,7 +134,24 @@ export function* writeDxf(request: ExportRequest): ExportJob {
   const drawing = new DxfDrawing(lengthUnit, chooseTextHeight(parts, request));
 
   const pointShare = figures.length > 0 ? 0.4 : 1;
-  yield* scaleProgress(drawPoints(drawing, points, 'POINTS', request), 0, pointShare);
+  for (const { name, color, lineType } of figures.flatMap(
+    ({ codedFeatures }) => codedFeatures?.layers ?? [],
+  ))
+    drawing.getLayer(name, '', { colorIndex: COLOR_INDICES[color], lineType });
+  const marks = listDxfMarks(request);
+  yield* scaleProgress(
+    drawDxfPoints(drawing, marks, METRES_PER_UNIT[lengthUnit]),
+    0,
+    pointShare / 4,
+  );
+  if (request.dxfOptions.hasLabels) {
+    const labelJob = drawDxfLabels(
+      drawing,
+      listDxfLabels(marks, request),
+      marks.map(({ point }) => point),
+    );
+    yield* scaleProgress(labelJob, pointShare / 4, pointShare);
+  }
   const figureJob = mapWithJobs(figures, function* (figure) {
     yield* scaleProgress(drawImportedDrawing(drawing, figure), 0, 0);
     yield* drawFigure(drawing, figure, request);
@@ -133,7 +168,7 @@ export function* writeDxf(request: ExportRequest): ExportJob {
     }
   };
   drawNote(
-    drawing.getLayer('NOTES', '', WHITE),
+    drawing.getLayer('NOTES', '', { colorIndex: COLOR_INDICES.black }),
     firstBounds,
     t('{name}. Coordinate system: {coordinateSystem}. {lengthUnitName}.', {
       name: project.name,
@@ -145,11 +180,11 @@ export function* writeDxf(request: ExportRequest): ExportJob {
   if (grid.code !== 'custom') drawing.addExtendedData(encodeExtendedData('system', grid.code));
   figures.forEach(({ name, warnings }, index) => {
     for (const warning of warnings) {
-      const layer = drawing.getLayer('WARNINGS', '', RED);
+      const layer = drawing.getLayer('WARNINGS', '', { colorIndex: COLOR_INDICES.red });
       drawNote(layer, figureBounds[index] ?? firstBounds, `${name}: ${warning}`);
     }
   });
 
   const text = drawing.serialize(computeSiteBounds(firstBounds, parts));
-  return createGridOutcome(request, text, listLimitations(request));
+  return createGridOutcome(request, text, listLimitations(request, marks));
 }

@@ -1,8 +1,8 @@
 import { computeSinCos, RADIANS_PER_DEGREE } from '@/core/angles';
 import { clampValue } from '@/core/numbers';
 
-import { interpolateScreenPoint, type Rectangle, type ScreenPoint, type Size } from './drawing';
 import type { Box } from './occupancyGrid';
+import { interpolateScreenPoint, type Rectangle, type ScreenPoint, type Size } from './screenPlane';
 
 /** A candidate position for a label. */
 export interface LabelPosition extends Box {
@@ -25,7 +25,12 @@ const DIRECTIONS = [
   [0, -1],
   [0, 1],
 ];
-const LEADER_LENGTHS = [18, 36];
+/** Clockwise from the right, in degrees. A sloping leader is not taken for a minus sign. */
+const LEADER_DIRECTIONS = [-45, -135, 45, 135, -70, -110, 70, 110, -20, -160, 20, 160].map(
+  computeSinCos,
+);
+/** A leader that is steeper than this cosine meets the middle of its label. */
+const STEEP_COSINE = 0.5;
 const LEADER_PENALTY = 9;
 const LINE_GAP = 4.5;
 const LINE_FRACTIONS = [0.5, 0.38, 0.62, 0.25, 0.75];
@@ -49,19 +54,28 @@ export function listPointPositions(
 }
 
 /** Positions farther from `anchor`, each with a leader line. */
-export function listLeaderPositions(anchor: ScreenPoint, size: Size): LabelPosition[] {
-  return LEADER_LENGTHS.flatMap((length, index) =>
-    DIRECTIONS.map(([signX, signY]): LabelPosition => {
-      const end = { x: anchor.x + signX * length, y: anchor.y + signY * length };
-      return {
-        ...size,
-        centre: { x: end.x + (signX * size.width) / 2, y: end.y + (signY * size.height) / 2 },
+export function* listLeaderPositions(
+  anchor: ScreenPoint,
+  { width, height }: Size,
+  lengths: readonly number[],
+): Generator<LabelPosition> {
+  for (const [index, length] of lengths.entries()) {
+    for (const { sin, cos } of LEADER_DIRECTIONS) {
+      const end = { x: anchor.x + cos * length, y: anchor.y + sin * length };
+      const centre =
+        Math.abs(cos) < STEEP_COSINE
+          ? { x: end.x, y: end.y + (Math.sign(sin) * height) / 2 }
+          : { x: end.x + (Math.sign(cos) * width) / 2, y: end.y + (sin * height) / 3 };
+      yield {
+        width,
+        height,
+        centre,
         rotation: 0,
         penalty: LEADER_PENALTY + 3 * index,
         leader: [anchor, end],
       };
-    }),
-  );
+    }
+  }
 }
 
 /** Moves a label that overhangs a side of `area` inwards, by at most its `maxSlide`. */
@@ -71,6 +85,13 @@ export function clampToArea(position: LabelPosition, area: Rectangle): LabelPosi
   const inset = width / 2 + 1;
   const x = clampValue(centre.x, area.x + inset, area.x + area.width - inset);
   return Math.abs(x - centre.x) > maxSlide ? position : { ...position, centre: { x, y: centre.y } };
+}
+
+/** The clockwise rotation in degrees of upright text that runs along a line. */
+export function computeTextRotation(start: ScreenPoint, end: ScreenPoint): number {
+  const direction = Math.atan2(end.y - start.y, end.x - start.x) / RADIANS_PER_DEGREE;
+  // Near-vertical text reads from the bottom up, as on an engineering drawing.
+  return ((direction + 452) % 180) - 92;
 }
 
 export interface MeasuredLine {
@@ -117,9 +138,7 @@ export function listLinePositions(
     const start = line.locatePoint(distance - size.width / 2);
     const end = line.locatePoint(distance + size.width / 2);
     if (Math.hypot(end.x - start.x, end.y - start.y) < size.width * 0.9) return [];
-    const direction = Math.atan2(end.y - start.y, end.x - start.x) / RADIANS_PER_DEGREE;
-    // Near-vertical text reads from the bottom up, as on an engineering drawing.
-    const rotation = ((direction + 452) % 180) - 92;
+    const rotation = computeTextRotation(start, end);
     const { sin, cos } = computeSinCos(rotation);
     const chordOffset = (start.y - middle.y) * cos - (start.x - middle.x) * sin;
     const gap = size.height / 2 + LINE_GAP;

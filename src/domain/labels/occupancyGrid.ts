@@ -1,6 +1,7 @@
 import { computeSinCos } from '@/core/angles';
+import { appendToGroup } from '@/core/lists';
 
-import { containsPoint, type Rectangle, type ScreenPoint, type Size } from './drawing';
+import { containsPoint, type Rectangle, type ScreenPoint, type Size } from './screenPlane';
 
 /** A rectangle that is rotated clockwise about its centre by `rotation` degrees. */
 export interface Box extends Size {
@@ -11,6 +12,8 @@ export interface Box extends Size {
 const CELL_SIZE = 3;
 const LINE_CELL = 1;
 const RESERVED_CELL = 2;
+const BUCKET_SIZE = 48;
+const BUCKET_ROW_LENGTH = 0x1000;
 
 export function createBox({ x, y, width, height }: Rectangle): Box {
   return { centre: { x: x + width / 2, y: y + height / 2 }, width, height, rotation: 0 };
@@ -35,6 +38,7 @@ export class OccupancyGrid {
   readonly area: Rectangle;
   private readonly columnCount: number;
   private readonly cells: Uint8Array;
+  private readonly markerBuckets = new Map<number, ScreenPoint[]>();
 
   constructor(area: Rectangle) {
     this.area = area;
@@ -76,7 +80,10 @@ export class OccupancyGrid {
   }
 
   /** A faster `reserveBox` for a marker, which extends `extent` each way from its centre. */
-  reserveSquare({ x, y }: ScreenPoint, extent: number): void {
+  reserveSquare(marker: ScreenPoint, extent: number): void {
+    const { x, y } = marker;
+    const bucketKey = Math.floor(y / BUCKET_SIZE) * BUCKET_ROW_LENGTH + Math.floor(x / BUCKET_SIZE);
+    appendToGroup(this.markerBuckets, bucketKey, marker);
     const { area, cells, columnCount } = this;
     const startColumn = Math.max(Math.floor((x - extent - area.x) / CELL_SIZE), 0);
     const endColumn = Math.min(Math.floor((x + extent - area.x) / CELL_SIZE) + 1, columnCount);
@@ -85,6 +92,21 @@ export class OccupancyGrid {
     for (let row = startRow; row <= (y + extent - area.y) / CELL_SIZE; row++) {
       cells.fill(RESERVED_CELL, row * columnCount + startColumn, row * columnCount + endColumn);
     }
+  }
+
+  /** Whether `isMatch` holds for a marker. It is called at least for those within `radius`. */
+  hasMarker(
+    { x, y }: ScreenPoint,
+    radius: number,
+    isMatch: (marker: ScreenPoint) => boolean,
+  ): boolean {
+    const firstColumn = Math.floor((x - radius) / BUCKET_SIZE);
+    for (let row = Math.floor((y - radius) / BUCKET_SIZE); row * BUCKET_SIZE <= y + radius; row++) {
+      for (let column = firstColumn; column * BUCKET_SIZE <= x + radius; column++) {
+        if (this.markerBuckets.get(row * BUCKET_ROW_LENGTH + column)?.some(isMatch)) return true;
+      }
+    }
+    return false;
   }
 
   /** The number of line cells under `box`; Infinity if it leaves the area or meets a reservation. */

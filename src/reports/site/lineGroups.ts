@@ -8,11 +8,12 @@ import {
   type Layered,
   type LineKind,
 } from '@/model/geometry';
-import type { ScreenPoint } from '@/reports/drawing/drawing';
-import type { DrawingContext } from '@/reports/drawing/drawShapes';
-import { traceDot } from '@/reports/drawing/pathData';
-import { tracePolyline } from '@/reports/drawing/tracePolyline';
-import { projectPoint, unprojectRectangle, type Viewport } from '@/reports/drawing/viewport';
+
+import type { ScreenPoint } from '../drawing/drawing';
+import type { DrawingContext } from '../drawing/drawShapes';
+import { traceDot } from '../drawing/pathData';
+import { tracePolyline } from '../drawing/tracePolyline';
+import { projectPoint, unprojectRectangle, type Viewport } from '../drawing/viewport';
 
 export interface LineItem {
   line: GeometryLine;
@@ -21,7 +22,7 @@ export interface LineItem {
   bounds: Bounds;
 }
 
-interface TracedGroup {
+export interface TracedGroup {
   viewport: Viewport;
   strokeData: string;
   /** The visible parts of each line, for placing labels. */

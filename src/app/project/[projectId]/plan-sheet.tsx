@@ -1,0 +1,1 @@
+export { PlanSheetScreen as default } from '@/features/planSheet/PlanSheetScreen';

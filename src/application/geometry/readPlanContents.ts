@@ -1,0 +1,175 @@
+import type { Figure } from '@/model/figure';
+import type { Alignment } from '@/model/datasets/alignment';
+import { AS_STAKED_ID } from '../stakeout/asStakedDerivation';
+import { CODED_FIGURE_ID } from './codedFigures';
+import { EMPTY_GEOMETRY } from '@/model/geometry';
+import type { FigurePart } from '@/model/figure';
+import type { FigureSummary } from '@/model/figure';
+import type { Geometry } from '@/model/geometry';
+import type { GeometryReader } from './figureSource';
+import type { JobOptions } from '@/core/job';
+import type { Layer } from '@/model/layer';
+import type { LayerOverride } from '@/model/projectView';
+import type { LengthUnit } from '@/quantities/units';
+import { METRES_PER_UNIT } from '@/quantities/units';
+import type { PlanContents } from '@/reports/plan/planContents';
+import type { PointList } from '@/model/pointList';
+import type { ProjectGeometry } from './listProjectGeometry';
+import type { RichText } from '@/core/message';
+import { computeBounds } from '@/domain/geometry/plane';
+import { createCheckpoint } from '@/core/progress';
+import { getLayerId } from '@/model/layer';
+import { indexLayerOverrides } from '@/model/projectView';
+import { isPlotted } from '@/model/point';
+import { listProjectGeometry } from './listProjectGeometry';
+import { mapInSlices } from '@/core/slices';
+import { msg } from '@/core/message';
+import { readAsStakedReport } from '../stakeout/readAsStakedReport';
+import { readStaleness } from '../dependencies/readDependencies';
+import { runJob } from '@/core/job';
+import { t } from '@/core/message';
+import { traceDefaultContours } from '@/domain/surface/contours';
+
+/** A large drawing is laid out in parts of this many lines or texts, with a pause between them. */
+const PART_ITEM_COUNT = 500;
+
+/** The points whose codes are not in the library. */
+export const OTHER_POINTS_LAYER_ID = getLayerId(null, 'points');
+
+/** The differences between the staked pegs and their design; null when there are none. */
+async function readPegFigure(reader: GeometryReader, projectId: string): Promise<Figure | null> {
+  const { pegs } = await readAsStakedReport(reader, projectId);
+  const deviations = pegs.flatMap(({ design, deviation, isSuperseded, isLevelOnly }) =>
+    design && deviation && !isSuperseded && !isLevelOnly
+      ? { e: design.e, n: design.n, deltaE: deviation.deltaE, deltaN: deviation.deltaN }
+      : [],
+  );
+  const bounds = computeBounds(deviations);
+  const name = t('As-staked pegs');
+  return (
+    bounds && {
+      id: AS_STAKED_ID,
+      name,
+      calculationType: 'as-staked',
+      dataset: null,
+      bounds,
+      layers: [
+        {
+          id: getLayerId(AS_STAKED_ID),
+          name,
+          bounds,
+          color: 'red',
+          lineType: 'solid',
+          isVisible: false,
+        },
+      ],
+      isStale: (await readStaleness(reader, projectId)).calculationIds.has(AS_STAKED_ID),
+      isWorking: true,
+      time: 0,
+      geometry: { lines: [], stations: [], deviations },
+      linework: null,
+      alignment: null,
+      surface: null,
+    }
+  );
+}
+
+/** The project's geometry, with the figure of its staked pegs, which is too small for the map. */
+export async function listPlanGeometry(
+  reader: GeometryReader,
+  projectId: string,
+): Promise<ProjectGeometry> {
+  const geometry = await listProjectGeometry(reader, projectId);
+  const pegFigure = await readPegFigure(reader, projectId);
+  if (!pegFigure) return geometry;
+  return {
+    ...geometry,
+    figures: [...geometry.figures, pegFigure],
+    readFigure: async (figure) => (figure === pegFigure ? pegFigure : geometry.readFigure(figure)),
+  };
+}
+
+/** A plan shows the layers that the map shows, without working figures, unless `overrides` differ. */
+export function listPlanLayers(
+  { layers, isWorking }: FigureSummary,
+  overrides: readonly LayerOverride[],
+): Layer[] {
+  const styles = indexLayerOverrides(overrides);
+  return layers.map((layer) => ({
+    ...layer,
+    isVisible: layer.isVisible && !isWorking,
+    ...styles.get(layer.id),
+  }));
+}
+
+function divideFigure(
+  figure: FigureSummary,
+  { lines, texts = [], ...rest }: Geometry,
+  alignment: Alignment | null,
+): FigurePart[] {
+  const partCount = Math.ceil(Math.max(lines.length, texts.length, 1) / PART_ITEM_COUNT);
+  return Array.from({ length: partCount }, (_, index) => {
+    const range = [index * PART_ITEM_COUNT, (index + 1) * PART_ITEM_COUNT];
+    const geometry = {
+      ...(index === 0 ? rest : EMPTY_GEOMETRY),
+      lines: lines.slice(...range),
+      texts: texts.slice(...range),
+    };
+    return { figure, geometry, alignment: index === 0 ? alignment : null, lineIndices: null };
+  });
+}
+
+async function listFailedChecks(
+  reader: GeometryReader,
+  { id, name, calculationType }: FigureSummary,
+): Promise<RichText[]> {
+  const report =
+    calculationType === null ? null : (await reader.getCalculation(id))?.result?.report;
+  return (report?.checks ?? []).flatMap(({ label, isPassed, detail }) =>
+    isPassed ? [] : msg('{name}: {label} fails. {detail}', { name, label, detail }),
+  );
+}
+
+/** What a plan draws of `geometry`. Stale figures are left out, and contours are traced in full. */
+export async function readPlanContents(
+  reader: GeometryReader,
+  geometry: Pick<ProjectGeometry, 'figures' | 'readFigure' | 'getPointStyle'> & {
+    points: Pick<PointList, 'all'>;
+  },
+  {
+    layerOverrides,
+    lengthUnit,
+  }: { layerOverrides: readonly LayerOverride[]; lengthUnit: LengthUnit },
+  jobOptions?: JobOptions,
+): Promise<PlanContents> {
+  const passCheckpoint = createCheckpoint(jobOptions);
+  const parts: FigurePart[] = [];
+  const warnings: RichText[] = [];
+  for (const summary of geometry.figures) {
+    const layers = listPlanLayers(summary, layerOverrides);
+    if (summary.isStale || !layers.some(({ isVisible }) => isVisible)) continue;
+    await passCheckpoint();
+    const { geometry: figureGeometry, surface, alignment } = await geometry.readFigure(summary);
+    const relief = surface
+      ? {
+          edges: [],
+          breaklines: [],
+          depthBands: figureGeometry.relief?.depthBands ?? [],
+          contours: await runJob(traceDefaultContours(surface, METRES_PER_UNIT[lengthUnit]), {
+            signal: jobOptions?.signal,
+          }),
+        }
+      : figureGeometry.relief;
+    parts.push(...divideFigure({ ...summary, layers }, { ...figureGeometry, relief }, alignment));
+    warnings.push(...(await listFailedChecks(reader, summary)));
+  }
+  const styles = indexLayerOverrides(layerOverrides);
+  const pointJob = mapInSlices(geometry.points.all.filter(isPlotted), (point) => {
+    const style = geometry.getPointStyle(point);
+    const layerId =
+      style.layer === undefined ? OTHER_POINTS_LAYER_ID : getLayerId(CODED_FIGURE_ID, style.layer);
+    return (styles.get(layerId)?.isVisible ?? style.isVisible) ? { point, style } : null;
+  });
+  const points = await runJob(pointJob, { signal: jobOptions?.signal });
+  return { points: points.filter((point) => point !== null), parts, warnings };
+}

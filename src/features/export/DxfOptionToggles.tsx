@@ -1,0 +1,61 @@
+import type { DxfOptions } from '@/model/projectView';
+import type { ExportItem } from './exportItems';
+import type { Label } from '@/core/message';
+import type { ReactElement } from 'react';
+import { Toggle } from '@/ui/Toggle';
+import { formatLabel } from '@/core/message';
+import { msg } from '@/core/message';
+
+interface DxfOptionTogglesProps {
+  items: readonly ExportItem[];
+  options: DxfOptions;
+  onChange: (options: DxfOptions) => void;
+}
+
+const TOGGLES: {
+  key: keyof DxfOptions;
+  label: Label;
+  hint: Label;
+  appliesTo: (item: ExportItem) => boolean;
+}[] = [
+  {
+    key: 'hasLabels',
+    label: msg('Point labels'),
+    hint: msg('Names and elevations, on their own layers'),
+    appliesTo: () => true,
+  },
+  {
+    key: 'hasSpatialLines',
+    label: msg('3D lines'),
+    hint: msg('Lines keep their levels. Switch off for a flat drawing'),
+    appliesTo: ({ kind }) => kind === 'figure',
+  },
+  {
+    key: 'hasSights',
+    label: msg('Sight lines'),
+    hint: msg('From each station to its targets'),
+    appliesTo: ({ figure }) => figure?.isWorking === true,
+  },
+  {
+    key: 'hasFaces',
+    label: msg('Surface triangles'),
+    hint: msg('3D faces as well as contours'),
+    appliesTo: ({ figure }) => figure?.dataset?.kind === 'surface',
+  },
+];
+
+export function DxfOptionToggles({
+  items,
+  options,
+  onChange,
+}: DxfOptionTogglesProps): ReactElement[] {
+  return TOGGLES.filter(({ appliesTo }) => items.some(appliesTo)).map(({ key, label, hint }) => (
+    <Toggle
+      key={key}
+      label={formatLabel(label)}
+      hint={formatLabel(hint)}
+      value={options[key]}
+      onChange={(value) => onChange({ ...options, [key]: value })}
+    />
+  ));
+}

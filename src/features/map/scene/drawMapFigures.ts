@@ -1,0 +1,91 @@
+import { computeExtent } from '@/domain/geometry/plane';
+import { drawRelief, drawStation } from '@/calculators/core/drawGeometry';
+import { createMarker } from '@/calculators/core/sketchParts';
+import { computeSum } from '@/core/statistics';
+import { OccupancyGrid } from '@/domain/labels/occupancyGrid';
+import { containsPoint } from '@/domain/labels/screenPlane';
+import type { DrawnText } from '@/reports/drawing/drawing';
+import type { LabelRequest } from '@/reports/drawing/drawLabels';
+import { type DrawingContext, type DrawnShapes, drawShapes } from '@/reports/drawing/drawShapes';
+import { drawPointSymbols } from '@/reports/drawing/pointSymbols';
+import { projectPoint } from '@/reports/drawing/viewport';
+import { listChainageMarks } from '@/reports/site/chainageMarks';
+import {
+  drawFigureLines,
+  drawFigureTexts,
+  type DrawnLineGroup,
+  listUnstoredStations,
+  NOTE_FONT_SIZE,
+} from '@/reports/site/drawFigures';
+
+import type { MapScene } from './mapScene';
+
+/** With more lines than this, no label finds room between them, and their names are omitted. */
+const MAX_LABELLED_LINE_COUNT = 300;
+const MAX_LINE_NAME_COUNT = 40;
+const MAX_STATION_COUNT = 150;
+/** In dp. The stations of a smaller figure would cover its lines. */
+const MIN_MARKED_FIGURE_SIZE = 32;
+const MAX_TEXT_COUNT = 150;
+const OMITTED_DOT_RADIUS = 0.9;
+
+export interface DrawnFigures extends DrawnShapes {
+  texts: DrawnText[];
+  /** Whether a stale figure is in view. */
+  hasStaleFigure: boolean;
+}
+
+/** Also adds the lines to `grid`, for labels to avoid. */
+function listLineNames(groups: readonly DrawnLineGroup[], grid: OccupancyGrid): LabelRequest[] {
+  if (computeSum(groups, ({ lines }) => lines.length) > MAX_LABELLED_LINE_COUNT) {
+ grid.coverWithLines();
+ return [];
+}
+  const labels: LabelRequest[] = [];
+  for (const { figure, layer, lines } of groups) {
+    const style = { fontSize: NOTE_FONT_SIZE, color: layer.color };
+    for (const { name, parts } of lines) {
+      for (const part of parts) grid.addLine(part);
+      if (name && !figure.isStale)
+        labels.push({ text: name, style, target: { type: 'line', parts } });
+    }
+  }
+  return labels.length <= MAX_LINE_NAME_COUNT ? labels : [];
+}
+
+/** A stale figure is only a dashed outline. */
+export function drawMapFigures(scene: MapScene, context: DrawingContext): DrawnFigures {
+  const { viewport, area, format } = context;
+  const currentParts = scene.parts.filter(({ figure }) => !figure.isStale);
+  const stations = currentParts
+    .filter(({ figure, geometry }) => geometry.lines.length === 0 || computeExtent(figure.bounds) * viewport.scaleX >= MIN_MARKED_FIGURE_SIZE)
+    .flatMap(listUnstoredStations)
+    .filter((station) => containsPoint(area, projectPoint(viewport, station)));
+  const chainageMarks = currentParts.flatMap(({ alignment }) =>
+    alignment ? listChainageMarks(alignment, viewport.scaleX, format) : [],
+  );
+  const shapes = drawShapes(
+    [
+      ...(stations.length <= MAX_STATION_COUNT ? stations.map(drawStation) : []),
+      ...currentParts.flatMap(({ geometry: { relief } }) => (relief ? drawRelief(relief) : [])),
+      ...chainageMarks.map((mark) => createMarker('construction', mark, mark.label)),
+    ],
+    context,
+  );
+  const lines = drawFigureLines(scene.parts, scene.visibleNames.has('sights'), context);
+  if (scene.omittedPositions.length > 0) context.grid.coverWithLines();
+  const omittedDots = drawPointSymbols(
+    scene.omittedPositions.map((position) => projectPoint(viewport, position)),
+    'dot',
+    'grey',
+    OMITTED_DOT_RADIUS,
+  );
+  const notes = drawFigureTexts(currentParts, context, MAX_TEXT_COUNT);
+  return {
+    linePaths: [omittedDots, ...shapes.linePaths, ...lines.paths],
+    markerPaths: shapes.markerPaths,
+    labels: [...notes.labels, ...shapes.labels, ...listLineNames(lines.groups, context.grid)],
+    texts: notes.texts,
+    hasStaleFigure: lines.paths.some(({ stroke }) => stroke === 'stale'),
+  };
+}

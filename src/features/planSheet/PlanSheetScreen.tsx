@@ -1,0 +1,207 @@
+import Share from 'lucide-react-native/icons/share';
+import { Button } from '@/ui/Button';
+import { Choice } from '@/ui/Choice';
+import { CurrentValuesGate } from '@/features/updates/CurrentValuesGate';
+import { DEFAULT_SHEET_OPTIONS } from '@/model/planSheet';
+import type { FileDestination } from '@/features/sharing/useFileDelivery';
+import { Notice } from '@/ui/Notice';
+import type { PaperSize } from '@/model/settings';
+import type { Project } from '@/model/project';
+import type { ProjectGeometry } from '@/application/geometry/listProjectGeometry';
+import type { ReactElement } from 'react';
+import { SaveToDeviceButton } from '@/features/sharing/SaveToDeviceButton';
+import { Screen } from '@/ui/Screen';
+import { ScrollArea } from '@/ui/ScrollArea';
+import { SheetContentOptions } from './SheetContentOptions';
+import { SheetLayoutOptions } from './SheetLayoutOptions';
+import type { SheetOptions } from '@/model/planSheet';
+import { SheetPreview } from './SheetPreview';
+import { SheetTitleOptions } from './SheetTitleOptions';
+import { Spinner } from '@/ui/Spinner';
+import { createPlanPdf } from '@/features/pdf/pdfFiles';
+import { createStyleHook } from '@/ui/theme';
+import { formatNameList } from '@/quantities/formatText';
+import { formatRichText } from '@/quantities/formatQuantity';
+import { includeIf } from '@/core/lists';
+import { listPlanGeometry } from '@/application/geometry/readPlanContents';
+import { msg } from '@/core/message';
+import { sortByKey } from '@/core/lists';
+import { t } from '@/core/message';
+import { useAutosave } from '@/features/autosave/useAutosave';
+import { useCurrentProject } from '@/features/currentProject/currentProject';
+import { useDisplayFormat } from '@/features/currentProject/currentProject';
+import { useFileExport } from '@/features/sharing/useFileExport';
+import { useIsWideLayout } from '@/ui/theme';
+import { usePlanPreview } from './usePlanPreview';
+import { useProjectView } from '@/features/map/useProjectView';
+import { useProjects } from '@/features/data';
+import { useServices } from '@/services/services';
+import { useSettings } from '@/features/data';
+import { useState } from 'react';
+import { useStore } from '@/features/data';
+import { useQuery } from '@tanstack/react-query';
+import { View } from 'react-native';
+
+const TABS = [
+  { value: 'layout', label: msg('Sheet') },
+  { value: 'contents', label: msg('Contents') },
+  { value: 'title', label: msg('Title block') },
+] as const;
+const OPTIONS_WIDTH = 400;
+
+/** A project's first plan takes the paper, firm and surveyor of the latest project that has a plan. */
+function createSheetOptions(projects: readonly Project[], paperSize: PaperSize): SheetOptions {
+  const lastOptions = sortByKey(projects, ({ updatedAt }) => -updatedAt)
+    .flatMap(({ view }) => view?.sheetOptions ?? [])
+    .at(0);
+  const { firm = '', surveyor = '' } = lastOptions?.titleFields ?? {};
+  const paper = lastOptions?.paper ?? (paperSize === 'a4' ? 'a3' : 'tabloid');
+  return { ...DEFAULT_SHEET_OPTIONS, paper, titleFields: { firm, surveyor } };
+}
+
+function PlanSheetEditor({
+  geometry,
+  initialOptions,
+}: {
+  geometry: ProjectGeometry;
+  initialOptions: SheetOptions;
+}): ReactElement {
+  const styles = useStyles();
+  const project = useCurrentProject();
+  const settings = useSettings();
+  const format = useDisplayFormat();
+  const { readAsset } = useServices();
+  const exportFile = useFileExport();
+  const isWide = useIsWideLayout();
+  const [, updateView] = useProjectView();
+  const [options, setOptions] = useState(initialOptions);
+  const [tab, setTab] = useState<(typeof TABS)[number]['value']>('layout');
+  const [requestedIndex, setRequestedIndex] = useState(0);
+  const autosave = useAutosave(options, (sheetOptions) => updateView(() => ({ sheetOptions })));
+  const { outcome, sheet, sheetIndex, isUpdating } = usePlanPreview(
+    geometry,
+    options,
+    requestedIndex,
+  );
+
+  const failure = outcome && !outcome.ok ? formatRichText(outcome.errors[0].message, format) : null;
+  const staleNames = geometry.figures.flatMap(({ isStale, name }) => (isStale ? name : []));
+  const warnings = [
+    ...includeIf(
+      staleNames.length > 0,
+      t('Stale, so left out until calculated again: {staleNames}', {
+        staleNames: formatNameList(staleNames),
+      }),
+    ),
+    ...(outcome?.ok ? outcome.warnings : []).map(({ message }) => formatRichText(message, format)),
+  ];
+  const disabledReason = isUpdating ? t('The plan is being drawn') : failure;
+  const sendFile = (destination: FileDestination): void => {
+    if (outcome?.ok)
+      void exportFile(
+        (jobOptions) => createPlanPdf(outcome.value, { project, settings, readAsset, jobOptions }),
+        destination,
+      );
+  };
+  const optionsProps = {
+    options,
+    onChange: (changes: Partial<SheetOptions>) => setOptions((last) => ({ ...last, ...changes })),
+  };
+  return (
+    <Screen
+      title={t('Plan sheet')}
+      subtitle={project.name}
+      isFullBleed
+      actions={
+        <>
+          <SaveToDeviceButton disabledReason={disabledReason} onPress={() => sendFile('device')} />
+          <Button
+            label={t('Export PDF')}
+            icon={Share}
+            variant="primary"
+            isExpanded
+            disabledReason={disabledReason}
+            onPress={() => sendFile('shareSheet')}
+          />
+        </>
+      }
+    >
+      <View style={[styles.pane, isWide && styles.widePanes]}>
+        <View style={styles.pane}>
+          {!outcome && <Spinner />}
+          {failure ? (
+            <ScrollArea>
+              <Notice status="danger" message={failure} />
+            </ScrollArea>
+          ) : null}
+          {outcome?.ok && sheet && (
+            <SheetPreview
+              sheets={outcome.value}
+              sheet={sheet}
+              sheetIndex={sheetIndex}
+              onChangeSheet={setRequestedIndex}
+            />
+          )}
+        </View>
+        <View style={isWide ? styles.sideOptions : styles.pane}>
+          <ScrollArea>
+            {autosave.errorMessage ? (
+              <Notice status="danger" message={autosave.errorMessage} />
+            ) : null}
+            {warnings.length > 0 && <Notice status="warning" message={warnings.join('\n\n')} />}
+            <Choice
+              role="tab"
+              label={t('Plan options')}
+              options={TABS}
+              value={tab}
+              onChange={setTab}
+            />
+            {tab === 'layout' && <SheetLayoutOptions {...optionsProps} />}
+            {tab === 'contents' && (
+              <SheetContentOptions {...optionsProps} figures={geometry.figures} />
+            )}
+            {tab === 'title' && <SheetTitleOptions {...optionsProps} />}
+          </ScrollArea>
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+export function PlanSheetScreen(): ReactElement {
+  const store = useStore();
+  const { id, updatedAt, view } = useCurrentProject();
+  const { paperSize } = useSettings();
+  const projects = useProjects().data;
+  // Saving the options leaves `updatedAt` as it is, and so reads nothing again.
+  const geometry = useQuery({
+    queryKey: ['planGeometry', id, updatedAt],
+    queryFn: () => listPlanGeometry(store, id),
+    gcTime: 0,
+    throwOnError: true,
+  }).data;
+  if (!geometry || !projects)
+    return (
+      <Screen title={t('Plan sheet')}>
+        <Spinner />
+      </Screen>
+    );
+  return (
+    <CurrentValuesGate
+      valueIds={{ pointIds: [...geometry.stalePointIds] }}
+      screenTitle={t('Plan sheet')}
+      noticeTitle={t('Part of this plan is out of date')}
+    >
+      <PlanSheetEditor
+        geometry={geometry}
+        initialOptions={view?.sheetOptions ?? createSheetOptions(projects, paperSize)}
+      />
+    </CurrentValuesGate>
+  );
+}
+
+const useStyles = createStyleHook(() => ({
+  pane: { flex: 1 },
+  widePanes: { flexDirection: 'row-reverse' },
+  sideOptions: { width: OPTIONS_WIDTH },
+}));

@@ -1,0 +1,92 @@
+import { DEFAULT_SHEET_OPTIONS } from '@/model/planSheet';
+import { DOCUMENT_TEXT } from './pageFlow';
+import type { Job } from '@/core/job';
+import { ORIENTATION_HEIGHT } from '../plan/planOrientation';
+import { PANEL_PADDING } from '../plan/panelText';
+import { PANEL_RULE } from '../plan/panelText';
+import { POINTS_PER_UNIT } from '../plan/planContents';
+import { PageFlow } from './pageFlow';
+import type { PlanBlock } from '../document/reportDocument';
+import type { SheetOptions } from '@/model/planSheet';
+import { describeOmissions } from '../plan/drawPlanView';
+import { drawOrientation } from '../plan/planOrientation';
+import { drawPlanLegend } from '../plan/planLegend';
+import { drawPlanView } from '../plan/drawPlanView';
+import { formatRichText } from '@/quantities/formatQuantity';
+import { frameSheets } from '../plan/frameSheets';
+import { includeIf } from '@/core/lists';
+import { insetRectangle } from '@/domain/labels/screenPlane';
+import { mergeGraphics } from '../drawing/drawing';
+import { scaleProgress } from '@/core/job';
+import { t } from '@/core/message';
+import { traceRectangle } from '../drawing/pathData';
+
+/** In drawing units. */
+const PANEL_HEIGHT = 150;
+const ORIENTATION_WIDTH = 300;
+/** In points, for the sentences that say what is not shown. */
+const CAPTION_HEIGHT = 26;
+const MIN_PLAN_HEIGHT = 400;
+/** With more points than this, the names of detail shots would bury those of the marks. */
+const MAX_NAMED_POINT_COUNT = 300;
+
+/** Fills the rest of the page with the plan of the site, above its legend and scale. */
+export function* writePlan(flow: PageFlow, { contents, context }: PlanBlock): Job<void> {
+  const { format } = context;
+  if (contents.points.length + contents.parts.length === 0) return;
+  flow.reserveHeight(MIN_PLAN_HEIGHT);
+  const frame = {
+    x: 0,
+    y: 0,
+    width: flow.width / POINTS_PER_UNIT,
+    height: (flow.freeHeight - CAPTION_HEIGHT) / POINTS_PER_UNIT,
+  };
+  const area = { ...frame, height: frame.height - PANEL_HEIGHT };
+  const hasAllNames = contents.points.length <= MAX_NAMED_POINT_COUNT;
+  const options: SheetOptions = {
+    ...DEFAULT_SHEET_OPTIONS,
+    names: hasAllNames ? 'all' : 'marks',
+    levels: 'none',
+    boundaryDistances: 'none',
+  };
+  const outcome = yield* scaleProgress(
+    frameSheets(contents, options, area, format.lengthUnit),
+    0,
+    0,
+  );
+  if (!outcome.ok) return;
+  const view = yield* drawPlanView(
+    contents,
+    { viewport: outcome.value.viewports[0], area },
+    options,
+    context,
+  );
+  const legend = {
+    x: 0,
+    y: area.height,
+    width: frame.width - ORIENTATION_WIDTH,
+    height: PANEL_HEIGHT,
+  };
+  const orientation = {
+    x: legend.width,
+    y: legend.y + (PANEL_HEIGHT - ORIENTATION_HEIGHT) / 2,
+    width: ORIENTATION_WIDTH,
+  };
+  const graphics = mergeGraphics(
+    view,
+    { paths: [{ ...PANEL_RULE, data: [frame, area, legend].map(traceRectangle).join('') }] },
+    drawPlanLegend(view.legend, insetRectangle(legend, PANEL_PADDING)),
+    drawOrientation(orientation, outcome.value, flow.paperSize, format),
+  );
+  flow.page.drawGraphics(graphics, { x: flow.left, y: flow.y }, POINTS_PER_UNIT);
+  flow.y += frame.height * POINTS_PER_UNIT + 3;
+  const caption = [
+    ...includeIf(
+      !hasAllNames && contents.points.some(({ style }) => style.isDetail),
+      t('Shots on lines, trees and open ground are not named.'),
+    ),
+    ...describeOmissions(view),
+    ...outcome.warnings.map(({ message }) => formatRichText(message, format)),
+  ];
+  flow.writeText(caption.join(' '), DOCUMENT_TEXT.label);
+}

@@ -1,0 +1,95 @@
+import type { DeviationVector } from '@/model/geometry';
+import type { DrawingContext } from '../drawing/drawShapes';
+import type { DrawnPath } from '../drawing/drawing';
+import type { FigurePart } from '@/model/figure';
+import type { GeometryEllipse } from '@/model/geometry';
+import { LEVEL_STYLE } from './planLabels';
+import type { LabelRequest } from '../drawing/drawLabels';
+import type { PathStyle } from '../drawing/drawing';
+import type { PlanLegendEntry } from './planLegend';
+import type { Polyline } from '@/model/geometry';
+import { UNITS_PER_MILLIMETRE } from './planContents';
+import { computeBearing } from '@/domain/geometry/plane';
+import { computeDistance } from '@/domain/geometry/plane';
+import { computePolarPoint } from '@/domain/geometry/plane';
+import { computeSinCos } from '@/core/angles';
+import { containsPoint } from '@/domain/labels/screenPlane';
+import { formatQuantity } from '@/quantities/formatQuantity';
+import { includeIf } from '@/core/lists';
+import { projectPoint } from '../drawing/viewport';
+import { roundUpToPreferred } from '@/core/numbers';
+import { t } from '@/core/message';
+import { tracePolyline } from '../drawing/tracePolyline';
+
+const ERROR_STYLE: PathStyle = { stroke: 'error', strokeWidth: 1.4 };
+/** The largest error of a figure is drawn at most this long. */
+const MAX_ERROR_LENGTH = 16 * UNITS_PER_MILLIMETRE;
+const ARROWHEAD = { length: 8, angle: 20 };
+const ELLIPSE_VERTEX_COUNT = 48;
+/** In metres. Smaller errors are rounding noise. */
+const MIN_ERROR = 0.00005;
+
+function listArrowLines(vector: DeviationVector, enlargement: number, scale: number): Polyline[] {
+  const tip = {
+    e: vector.e + vector.deltaE * enlargement,
+    n: vector.n + vector.deltaN * enlargement,
+  };
+  const headLength = Math.min(ARROWHEAD.length / scale, computeDistance(vector, tip) / 2);
+  const [left, right] = [-1, 1].map((sign) =>
+    computePolarPoint(tip, computeBearing(tip, vector) + sign * ARROWHEAD.angle, headLength),
+  );
+  return [
+    [vector, tip],
+    [left, tip, right],
+  ].map((vertices) => ({ vertices, isClosed: false }));
+}
+
+function createEllipseLine(ellipse: GeometryEllipse, enlargement: number): Polyline {
+  const { semiMajor, semiMinor, bearing } = ellipse;
+  const vertices = Array.from({ length: ELLIPSE_VERTEX_COUNT }, (_, index) => {
+    const { sin, cos } = computeSinCos((360 * index) / ELLIPSE_VERTEX_COUNT);
+    const axisPoint = computePolarPoint(ellipse, bearing, semiMajor * enlargement * cos);
+    return computePolarPoint(axisPoint, bearing + 90, semiMinor * enlargement * sin);
+  });
+  return { vertices, isClosed: true };
+}
+
+/** A figure's deviation arrows and error ellipses, at one round enlargement on every sheet. */
+export function drawPlanErrors(
+  { figure: { name }, geometry: { deviations = [], ellipses = [] } }: FigurePart,
+  { viewport, area, grid, format }: DrawingContext,
+): { paths: DrawnPath[]; labels: LabelRequest[]; legend: PlanLegendEntry[] } {
+  const getLength = ({ deltaE, deltaN }: DeviationVector): number => Math.hypot(deltaE, deltaN);
+  const sizes = [...deviations.map(getLength), ...ellipses.map(({ semiMajor }) => semiMajor)];
+  const maxSize = sizes.reduce((maximum, size) => Math.max(maximum, size), 0);
+  if (maxSize < MIN_ERROR) return { paths: [], labels: [], legend: [] };
+  // The next round factor is at most 2.5 times as large.
+  const enlargement = Math.max(
+    roundUpToPreferred(MAX_ERROR_LENGTH / viewport.scaleX / maxSize / 2.5),
+    1,
+  );
+  const traces = [
+    ...deviations.flatMap((vector) => listArrowLines(vector, enlargement, viewport.scaleX)),
+    ...ellipses.map((ellipse) => createEllipseLine(ellipse, enlargement)),
+  ].map((line) => tracePolyline(line, viewport, area));
+  for (const part of traces.flatMap(({ parts }) => parts)) grid.addLine(part);
+  const labels = deviations.flatMap((vector): LabelRequest[] => {
+    const anchor = projectPoint(viewport, vector);
+    const text = formatQuantity({ kind: 'length', value: getLength(vector) }, format);
+    return includeIf(containsPoint(area, anchor), {
+      text,
+      style: { ...LEVEL_STYLE, color: 'error' },
+      target: { type: 'marker', anchor, clearance: 8 },
+    });
+  });
+  const label =
+    ellipses.length > 0
+      ? t('{name}: error ellipses, {enlargement} times their size', { name, enlargement })
+      : t('{name}: deviations, {enlargement} times their size', { name, enlargement });
+  const data = traces.map(({ strokeData }) => strokeData).join('');
+  return {
+    paths: [{ ...ERROR_STYLE, data }],
+    labels,
+    legend: includeIf(data !== '', { label, sample: { line: ERROR_STYLE } }),
+  };
+}

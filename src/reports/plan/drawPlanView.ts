@@ -1,0 +1,220 @@
+import type { DocumentContext } from '../document/documentContext';
+import type { DrawingContext } from '../drawing/drawShapes';
+import type { DrawnLabels } from '../drawing/drawLabels';
+import type { DrawnLineGroup } from '../site/drawFigures';
+import type { Graphics } from '../drawing/drawing';
+import type { Job } from '@/core/job';
+import type { LabelRequest } from '../drawing/drawLabels';
+import type { LabelRules } from '@/domain/labels/placeLabel';
+import { OccupancyGrid } from '@/domain/labels/occupancyGrid';
+import type { PlanContents } from './planContents';
+import type { PlanLegendEntry } from './planLegend';
+import type { PlanePoint } from '@/model/geometry';
+import type { PointStyle } from '@/model/layer';
+import type { SheetOptions } from '@/model/planSheet';
+import type { SpatialPoint } from '@/model/geometry';
+import { containsPoint } from '@/domain/labels/screenPlane';
+import { createMarker } from '@/calculators/core/sketchParts';
+import { drawFigureLines } from '../site/drawFigures';
+import { drawFigureTexts } from '../site/drawFigures';
+import { drawLabels } from '../drawing/drawLabels';
+import { drawPlanErrors } from './drawPlanErrors';
+import { drawPlanGrid } from './drawPlanGrid';
+import { drawPlanRelief } from './drawPlanRelief';
+import { drawShapes } from '../drawing/drawShapes';
+import { drawStation } from '@/calculators/core/drawGeometry';
+import { drawStyledPoints } from '../site/drawStyledPoints';
+import { includeIf } from '@/core/lists';
+import { insetRectangle } from '@/domain/labels/screenPlane';
+import { isCodedLine } from '@/domain/fieldCodes/codedDrawing';
+import { listBoundaryLabels } from './planLabels';
+import { listChainageMarks } from '../site/chainageMarks';
+import { listPointLabels } from './planLabels';
+import { listUnstoredStations } from '../site/drawFigures';
+import { mergeGraphics } from '../drawing/drawing';
+import { projectPoint } from '../drawing/viewport';
+import { t } from '@/core/message';
+
+export type PlanViewOptions = Pick<
+  SheetOptions,
+  'names' | 'levels' | 'boundaryDistances' | 'hasGrid'
+>;
+
+export interface PlanView extends Graphics {
+  /** Of what is in view. */
+  legend: PlanLegendEntry[];
+  hasDimensions: boolean;
+  omittedLevelCount: number;
+  /** Names, notes and dimensions. */
+  omittedLabelCount: number;
+}
+
+/** Of a plain dot. An outlined symbol is 1.4 times as large. */
+const POINT_RADII = { lineShot: 1.2, spotLevel: 2, mark: 2.4, symbol: 3.6 };
+const LABELS_PER_STEP = 25;
+const POINTS_PER_STEP = 1000;
+/** With more levels than this left over, the sheet is too crowded for a leader to find room. */
+const MAX_LEVEL_LEADER_COUNT = 3000;
+const NAME_RULES = { leaderLengths: [20, 36, 56, 80], spacing: 0, masksAll: true };
+const LEVEL_RULES = { leaderLengths: [], spacing: 1, avoidsLines: true, masksAll: true };
+const LEVEL_LEADER_RULES = { ...LEVEL_RULES, leaderLengths: [14, 24] };
+const CONTOUR_RULES = { ...LEVEL_RULES, spacing: 8 };
+
+function getPointRadius({ symbol, isDetail }: PointStyle): number {
+  if (symbol === 'dot') return isDetail ? POINT_RADII.lineShot : POINT_RADII.mark;
+  return symbol === 'plus' ? POINT_RADII.spotLevel : POINT_RADII.symbol;
+}
+
+function* mapBatches<Item, Result>(
+  items: readonly Item[],
+  batchSize: number,
+  convertBatch: (batch: Item[]) => Result,
+): Job<Result[]> {
+  const results: Result[] = [];
+  for (let index = 0; index < items.length; index += batchSize) {
+    yield 0;
+    results.push(convertBatch(items.slice(index, index + batchSize)));
+  }
+  return results;
+}
+
+function describeLineGroup({ layer, group, style }: DrawnLineGroup): PlanLegendEntry[] {
+  const labels = new Set(
+    group.items.map(({ line }) => (isCodedLine(line) && line.fieldCode.description) || layer.name),
+  );
+  return Array.from(labels, (label) => ({ label, sample: { line: style } }));
+}
+
+/** Everything of `contents` that `viewport` shows in `area`. It reports no progress. */
+export function* drawPlanView(
+  { points, parts }: PlanContents,
+  { viewport, area }: Pick<DrawingContext, 'viewport' | 'area'>,
+  options: PlanViewOptions,
+  { format, grid: projectGrid }: Pick<DocumentContext, 'format' | 'grid'>,
+): Job<PlanView> {
+  const grid = new OccupancyGrid(insetRectangle(area, 2));
+  const context = { viewport, area, grid, format };
+  const symbolArea = insetRectangle(area, POINT_RADII.symbol);
+  const isInView = (position: PlanePoint): boolean =>
+    containsPoint(symbolArea, projectPoint(viewport, position));
+
+  const relief = yield* drawPlanRelief(parts, context);
+  const figures = yield* mapBatches(parts, 1, (batch) => {
+    // A working figure is drawn only on request, and may have no lines but its sights.
+    const { paths, groups } = drawFigureLines(batch, batch[0].figure.isWorking === true, context);
+    for (const { lines } of groups)
+      for (const part of lines.flatMap((line) => line.parts)) grid.addLine(part);
+    const errors = drawPlanErrors(batch[0], context);
+    const { texts, labels } = drawFigureTexts(batch, context);
+    return {
+      paths: [...paths, ...errors.paths],
+      texts,
+      labels: [...labels, ...errors.labels],
+      legend: [...groups.flatMap(describeLineGroup), ...errors.legend],
+    };
+  });
+  const stations = drawShapes(
+    [
+      ...parts.flatMap(listUnstoredStations).filter(isInView).map(drawStation),
+      ...parts
+        .flatMap(({ alignment }) =>
+          alignment ? listChainageMarks(alignment, viewport.scaleX / 2, format) : [],
+        )
+        .filter(isInView)
+        .map((mark) => createMarker('construction', mark, mark.label)),
+    ],
+    context,
+  );
+  const pointBatches = yield* mapBatches(points, POINTS_PER_STEP, (batch) => {
+    const visiblePoints = batch
+      .filter(({ point }) => isInView(point))
+      .map(({ point, style }) => ({
+        point,
+        style,
+        anchor: projectPoint(viewport, point),
+        radius: getPointRadius(style),
+      }));
+    return {
+      paths: drawStyledPoints(visiblePoints, context),
+      styles: [...new Set(visiblePoints.map(({ style }) => style))],
+      ...listPointLabels(visiblePoints, options, format),
+    };
+  });
+
+  const getFactor = (position: SpatialPoint): number =>
+    (options.boundaryDistances === 'ground' && projectGrid.getCombinedFactor(position)) || 1;
+  const dimensions =
+    options.boundaryDistances === 'none' ? [] : listBoundaryLabels(parts, getFactor, context);
+  const placeLabels = (labels: LabelRequest[], rules: LabelRules): Job<DrawnLabels[]> =>
+    mapBatches(labels, LABELS_PER_STEP, (batch) => drawLabels(batch, grid, rules));
+  const listOmitted = (batches: DrawnLabels[]): LabelRequest[] =>
+    batches.flatMap(({ omittedLabels }) => omittedLabels);
+
+  const names = yield* placeLabels(
+    [
+      ...dimensions,
+      ...pointBatches.flatMap(({ nameLabels }) => nameLabels),
+      ...figures.flatMap(({ labels }) => labels),
+      ...(options.names === 'none' ? [] : stations.labels),
+    ],
+    NAME_RULES,
+  );
+  const gridGraphics = options.hasGrid ? [drawPlanGrid(context)] : [];
+  const majorContours = yield* placeLabels(relief.majorLabels, CONTOUR_RULES);
+  const nearLevels = yield* placeLabels(
+    pointBatches.flatMap(({ levelLabels }) => levelLabels),
+    LEVEL_RULES,
+  );
+  const crowdedLevels = listOmitted(nearLevels);
+  const usesLeaders = crowdedLevels.length <= MAX_LEVEL_LEADER_COUNT;
+  const farLevels = yield* placeLabels(usesLeaders ? crowdedLevels : [], LEVEL_LEADER_RULES);
+  const minorContours = yield* placeLabels(relief.minorLabels, CONTOUR_RULES);
+
+  const pointLegend = pointBatches
+    .flatMap(({ styles }) => styles)
+    .flatMap((style) =>
+      style.description && !(style.isDetail && style.symbol === 'dot')
+        ? { label: style.description, sample: { point: style, radius: getPointRadius(style) } }
+        : [],
+    );
+  return {
+    ...mergeGraphics(
+      { paths: [...gridGraphics.map(({ lines }) => lines), ...relief.paths] },
+      ...figures,
+      ...gridGraphics.map(({ labels }) => labels),
+      ...majorContours,
+      ...minorContours,
+      ...nearLevels,
+      ...farLevels,
+      ...names,
+      { paths: stations.markerPaths },
+      ...pointBatches,
+    ),
+    legend: [...figures.flatMap(({ legend }) => legend), ...relief.legend, ...pointLegend],
+    hasDimensions: dimensions.length > 0,
+    omittedLevelCount: (usesLeaders ? listOmitted(farLevels) : crowdedLevels).length,
+    omittedLabelCount: listOmitted(names).length,
+  };
+}
+
+/** One sentence for each kind of label that had no room. */
+export function describeOmissions({
+  omittedLevelCount,
+  omittedLabelCount,
+}: Pick<PlanView, 'omittedLevelCount' | 'omittedLabelCount'>): string[] {
+  return [
+    ...includeIf(
+      omittedLevelCount > 0,
+      t('{count, plural, one {# level is} other {# levels are}} left out for clarity.', {
+        count: omittedLevelCount,
+      }),
+    ),
+    ...includeIf(
+      omittedLabelCount > 0,
+      t(
+        '{count, plural, one {# name or dimension has} other {# names or dimensions have}} no room at this scale.',
+        { count: omittedLabelCount },
+      ),
+    ),
+  ];
+}
