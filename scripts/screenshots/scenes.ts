@@ -8,6 +8,7 @@ import {
   fillFields,
   getField,
   getResult,
+  selectMenuItem,
   selectTab,
 } from '../../test/support/browser/app';
 import { DESKTOP_CONTEXT_OPTIONS } from '../../test/support/browser/chromium';
@@ -17,6 +18,8 @@ export interface Scene {
   contextOptions?: BrowserContextOptions;
   /** Starts on the Calculations tab of a new sample project. */
   preparePage(page: Page): Promise<void>;
+  /** The element to capture. The default is the whole page. */
+  selector?: string;
 }
 
 const RTK_ACCURACY = { accuracy: 0.014, altitudeAccuracy: 0.022 };
@@ -103,6 +106,31 @@ export const SCENES: Record<string, Scene> = {
     async preparePage(page) {
       await page.getByRole('tab', { name: 'Map' }).click();
       await page.getByTestId('map-drawing').waitFor();
+    },
+  },
+  'plan-sheet': {
+    contextOptions: {
+      ...DESKTOP_CONTEXT_OPTIONS,
+      viewport: { width: 2416, height: 1640 },
+      deviceScaleFactor: 1,
+    },
+    selector: '[data-testid="plan-sheet"] rect',
+    async preparePage(page) {
+      await selectMenuItem(page, 'Project menu', 'Export');
+      await clickRow(page, 'Plan sheet');
+      await page.getByRole('tab', { name: 'Contents' }).click();
+      for (const name of [/^ROAD-CENTRE/, /^Site compound/, /^Warehouse footprint/])
+        await page.getByRole('checkbox', { name }).click();
+      await page.getByRole('tab', { name: 'Title block' }).click();
+      await fillFields(page, {
+        Title: 'Lot 12 depot: boundary and detail survey',
+        Firm: 'Sample Surveys',
+        Client: 'Sample Logistics',
+        'Drawing number': 'L12-001',
+        Revision: 'A',
+        'Level datum': 'BM1 at 32.267 m.',
+      });
+      await page.getByTestId('plan-sheet').getByText('BM1 at 32.267').waitFor();
     },
   },
   'stockpile-dark': {

@@ -19,11 +19,11 @@ const STABLE_FRAME_COUNT = 3;
 const MAX_FRAME_COUNT = 50;
 
 /** Captures until scrolling, animation and map drawing have stopped. */
-async function captureStableFrame(page: Page): Promise<Buffer> {
+async function captureStableFrame(page: Page, selector?: string): Promise<Buffer> {
   let previousFrame: Buffer | null = null;
   let equalFrameCount = 0;
   for (let frameIndex = 0; frameIndex < MAX_FRAME_COUNT; frameIndex++) {
-    const frame = await page.screenshot();
+    const frame = await (selector ? page.locator(selector) : page).screenshot();
     equalFrameCount = previousFrame?.equals(frame) ? equalFrameCount + 1 : 1;
     if (equalFrameCount === STABLE_FRAME_COUNT) return frame;
     previousFrame = frame;
@@ -46,7 +46,7 @@ async function captureScene(browser: Browser, baseURL: string, scene: Scene): Pr
   await page.getByText('Control loop').waitFor();
   await scene.preparePage(page);
   await page.mouse.move(0, 0);
-  const frame = await captureStableFrame(page);
+  const frame = await captureStableFrame(page, scene.selector);
   await page.close();
   return frame;
 }

@@ -54,3 +54,7 @@ export function findVisibleLayer(figure: FigureSummary, item: Layered = {}): Lay
   const layer = layers.get(getLayerId(figure.id, item.layer)) ?? figure.layers[0];
   return layer.isVisible ? layer : null;
 }
+
+export function isCodedFigure({ calculationType, dataset }: FigureSummary): boolean {
+  return calculationType === null && dataset === null;
+}

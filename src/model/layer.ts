@@ -59,9 +59,9 @@ export interface PointStyle extends Pick<LayerStyle, 'color' | 'isVisible'> {
   /** The layer of its code in the library, and what that code means. */
   layer?: string;
   description?: string;
-  /** The text after the slash in the code of a feature that has a symbol. */
-  note?: string;
-  /** A shot on a line, a tree or open ground. Its name means nothing to the reader of a plan. */
+  /** Its codes only join it to lines. */
+  isOnLine?: boolean;
+  /** Unlike that of a control point or a manhole, its name means nothing to the reader of a plan. */
   isDetail?: boolean;
   /** The width of the symbol in metres, when its code gives one. */
   symbolSize?: number;

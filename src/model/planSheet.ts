@@ -1,7 +1,8 @@
-import type { Label } from '@/core/message';
-import { layerOverrideSchema } from './layer';
-import { msg } from '@/core/message';
 import * as z from 'zod/mini';
+
+import { type Label, msg } from '@/core/message';
+
+import { layerOverrideSchema } from './layer';
 
 /** The long and short sides in millimetres. */
 export const SHEET_PAPERS = {
@@ -46,6 +47,8 @@ export const sheetOptionsSchema = z.object({
   levels: z.enum(['none', 'spot', 'all']),
   boundaryDistances: z.enum(['none', 'ground', 'grid']),
   hasGrid: z.boolean(),
+  /** A computed surface has no contours across unsurveyed ground at its edge. */
+  trimsContours: z.boolean(),
   /** Where the sheet differs from its defaults. */
   layerOverrides: z.array(layerOverrideSchema),
   titleFields: z.partialRecord(z.enum(TITLE_FIELD_KEYS), z.string()),
@@ -64,6 +67,7 @@ export const DEFAULT_SHEET_OPTIONS: SheetOptions = {
   levels: 'all',
   boundaryDistances: 'ground',
   hasGrid: true,
+  trimsContours: true,
   layerOverrides: [],
   titleFields: {},
 };

@@ -1,8 +1,7 @@
-import { layerOverrideSchema } from './layer';
-import { sheetOptionsSchema } from './planSheet';
 import * as z from 'zod/mini';
 
-import { getLayerId, type LayerStyle } from './layer';
+import { getLayerId, layerOverrideSchema, type LayerStyle } from './layer';
+import { sheetOptionsSchema } from './planSheet';
 
 export const SNAP_KINDS = ['point', 'end', 'middle', 'centre', 'intersection', 'nearest'] as const;
 
@@ -17,6 +16,7 @@ const dxfOptionsSchema = z.object({
   hasLabels: z.boolean(),
   hasFaces: z.boolean(),
   hasSights: z.boolean(),
+  trimsContours: z.boolean(),
   /** Sloping lines keep their levels, as 3D polylines. */
   hasSpatialLines: z.boolean(),
 });
@@ -44,6 +44,7 @@ export const DEFAULT_DXF_OPTIONS: DxfOptions = {
   hasLabels: true,
   hasFaces: false,
   hasSights: false,
+  trimsContours: true,
   hasSpatialLines: true,
 };
 

@@ -7,7 +7,6 @@ import {
   getDialog,
   selectMenuItem,
   selectTab,
-  toggleSwitch,
 } from '../support/browser/app';
 import { confirmExport, exportFormat } from '../support/browser/exportSteps';
 import { expect, test } from '../support/browser/fixtures';
@@ -45,7 +44,6 @@ test('a project is exported in every format', async ({ page }) => {
   await expect(getDialog(page)).toContainText('NOZ, B, C, D: no elevation, so drawn at Z = 0');
   await expectAccessible(page);
   await page.getByRole('checkbox', { name: /^Plan/ }).click();
-  await toggleSwitch(page, 'Surface triangles');
   const dxf = await confirmExport(page, 'DXF');
   expect(dxf.text).toMatch(/Pile-CONTOUR-MAJOR.*Polygon crosses itself/s);
   expect(dxf.text).not.toMatch(/BOUNDARY|3DFACE/);
@@ -104,7 +102,7 @@ test('a calculation whose start has moved is never exported, nor is its dataset'
   await openSite(page, '/export', { points, calculations, datasets });
   await expect(page.getByText('Stale, so left out until calculated again: To S1')).toBeVisible();
   expect((await exportFormat(page, 'DXF')).text).not.toMatch(/To S1|Pile/);
-  expect(await countPages(await exportFormat(page, 'PDF'))).toBe(1);
+  expect(await countPages(await exportFormat(page, 'PDF'))).toBe(2);
 
   await page.goto(`/project/site/export?calculationId=${calculations[0].id}`);
   await expect(page.getByText('This calculation has no current result')).toBeVisible();

@@ -131,8 +131,10 @@ test('working day 1: a boundary retracement in US survey feet', async ({ page })
 
     const entities = parseDxfEntities((await exportFormat(page, 'DXF')).text);
     expect(entities.filter(({ type }) => type === 'POINT')).toHaveLength(7);
-    const polylines = entities.filter(({ type }) => type === 'LWPOLYLINE');
-    expect(polylines).toMatchObject([{ 70: ['1'] }]);
+    const polylines = entities.filter(
+      (entity) => entity.type === 'LWPOLYLINE' && !entity[8][0].endsWith('-NAME'),
+    );
+    expect(polylines).toMatchObject([{ 70: ['129'] }]);
     const [{ 10: eastings, 20: northings, 42: bulges }] = polylines;
     expect(northings.map((n, index) => [Number(n), Number(eastings[index])])).toEqual(
       EXPECTED_CORNERS,

@@ -1,6 +1,7 @@
 import {
   calculateResult,
   clickButton,
+  clickRow,
   createProject,
   expectText,
   fillFields,
@@ -12,7 +13,7 @@ import {
   selectOption,
   toggleSwitch,
 } from '../support/browser/app';
-import { exportFormat, exportPdfText } from '../support/browser/exportSteps';
+import { confirmExport, exportFormat, exportPdfText } from '../support/browser/exportSteps';
 import { expect, test } from '../support/browser/fixtures';
 import { getReadout, moveToPosition, setPosition } from '../support/browser/location';
 import { parseDxfEntities } from '../support/dxfEntities';
@@ -134,11 +135,13 @@ test('working day 4: an RTK survey of a stockpile', async ({ page }) => {
     await leaveScreen(page);
     await selectMenuItem(page, 'Project menu', 'Export');
 
-    const entities = parseDxfEntities((await exportFormat(page, 'DXF')).text);
+    await clickRow(page, 'DXF');
+    await toggleSwitch(page, 'Surface triangles');
+    const entities = parseDxfEntities((await confirmExport(page, 'DXF')).text);
     const listEntities = (type) => entities.filter((entity) => entity.type === type);
-    expect(listEntities('POINT').map((point) => [point[8][0], Number(point[30])])).toEqual(
+    expect(listEntities('POINT').map((point) => [point[1000][1], Number(point[30])])).toEqual(
       RINGS.flatMap(({ code, radius, pointCount }) =>
-        Array(pointCount).fill([code, expect.closeTo(56 - 0.6 * radius, 2)]),
+        Array(pointCount).fill([`code=${code}`, expect.closeTo(56 - 0.6 * radius, 2)]),
       ),
     );
     expect(entities.map((entity) => entity[8][0])).toContain('Gravel-CONTOUR-MAJOR');

@@ -1,5 +1,6 @@
-import { DependencyIndex } from './dependencyIndex';
 import { sortByKey } from '@/core/lists';
+
+import { DependencyIndex } from './dependencyIndex';
 
 /** In order of creation, except that each calculation follows those whose results it reads. */
 export function sortByWorkOrder<Item extends { id: string; createdAt: number }>(

@@ -1,37 +1,31 @@
-import type { Figure } from '@/model/figure';
-import type { Alignment } from '@/model/datasets/alignment';
-import { AS_STAKED_ID } from '../stakeout/asStakedDerivation';
-import { CODED_FIGURE_ID } from './codedFigures';
-import { EMPTY_GEOMETRY } from '@/model/geometry';
-import type { FigurePart } from '@/model/figure';
-import type { FigureSummary } from '@/model/figure';
-import type { Geometry } from '@/model/geometry';
-import type { GeometryReader } from './figureSource';
-import type { JobOptions } from '@/core/job';
-import type { Layer } from '@/model/layer';
-import type { LayerOverride } from '@/model/projectView';
-import type { LengthUnit } from '@/quantities/units';
-import { METRES_PER_UNIT } from '@/quantities/units';
-import type { PlanContents } from '@/reports/plan/planContents';
-import type { PointList } from '@/model/pointList';
-import type { ProjectGeometry } from './listProjectGeometry';
-import type { RichText } from '@/core/message';
-import { computeBounds } from '@/domain/geometry/plane';
+import { type JobOptions, runJob } from '@/core/job';
+import { msg, type RichText, t } from '@/core/message';
 import { createCheckpoint } from '@/core/progress';
-import { getLayerId } from '@/model/layer';
-import { indexLayerOverrides } from '@/model/projectView';
-import { isPlotted } from '@/model/point';
-import { listProjectGeometry } from './listProjectGeometry';
 import { mapInSlices } from '@/core/slices';
-import { msg } from '@/core/message';
-import { readAsStakedReport } from '../stakeout/readAsStakedReport';
-import { readStaleness } from '../dependencies/readDependencies';
-import { runJob } from '@/core/job';
-import { t } from '@/core/message';
+import { computeBounds } from '@/domain/geometry/plane';
 import { traceDefaultContours } from '@/domain/surface/contours';
+import { trimSurface } from '@/domain/surface/trimSurface';
+import type { Alignment } from '@/model/datasets/alignment';
+import { type Figure, type FigurePart, type FigureSummary } from '@/model/figure';
+import { EMPTY_GEOMETRY, type Geometry } from '@/model/geometry';
+import { getLayerId, type Layer } from '@/model/layer';
+import type { SheetOptions } from '@/model/planSheet';
+import { isPlotted } from '@/model/point';
+import type { PointList } from '@/model/pointList';
+import { indexLayerOverrides, type LayerOverride } from '@/model/projectView';
+import { METRES_PER_UNIT, type Units } from '@/quantities/units';
+import type { PlanContents } from '@/reports/plan/planContents';
+
+import { readStaleness } from '../dependencies/readDependencies';
+import { AS_STAKED_ID } from '../stakeout/asStakedDerivation';
+import { readAsStakedReport } from '../stakeout/readAsStakedReport';
+import { CODED_FIGURE_ID } from './codedFigures';
+import type { GeometryReader } from './figureSource';
+import { listProjectGeometry, type ProjectGeometry } from './listProjectGeometry';
 
 /** A large drawing is laid out in parts of this many lines or texts, with a pause between them. */
 const PART_ITEM_COUNT = 500;
+const SITE_CALCULATION_TYPES = ['alignment', 'area', 'deed', 'surface'];
 
 /** The points whose codes are not in the library. */
 export const OTHER_POINTS_LAYER_ID = getLayerId(null, 'points');
@@ -89,15 +83,18 @@ export async function listPlanGeometry(
   };
 }
 
-/** A plan shows the layers that the map shows, without working figures, unless `overrides` differ. */
+/** A plan shows the map's layers of the site, and none of the survey's working, unless `overrides` differ. */
 export function listPlanLayers(
-  { layers, isWorking }: FigureSummary,
+  { layers, calculationType, dataset }: FigureSummary,
   overrides: readonly LayerOverride[],
 ): Layer[] {
   const styles = indexLayerOverrides(overrides);
+  const isPartOfSite = calculationType === null || SITE_CALCULATION_TYPES.includes(calculationType);
   return layers.map((layer) => ({
     ...layer,
-    isVisible: layer.isVisible && !isWorking,
+    isVisible: layer.isVisible && isPartOfSite,
+    lineType:
+      dataset?.kind === 'alignment' && layer.lineType === 'solid' ? 'dashDot' : layer.lineType,
     ...styles.get(layer.id),
   }));
 }
@@ -138,11 +135,12 @@ export async function readPlanContents(
   },
   {
     layerOverrides,
+    trimsContours,
     lengthUnit,
-  }: { layerOverrides: readonly LayerOverride[]; lengthUnit: LengthUnit },
-  jobOptions?: JobOptions,
+  }: Pick<SheetOptions, 'layerOverrides' | 'trimsContours'> & Pick<Units, 'lengthUnit'>,
+  { signal }: JobOptions = {},
 ): Promise<PlanContents> {
-  const passCheckpoint = createCheckpoint(jobOptions);
+  const passCheckpoint = createCheckpoint({ signal });
   const parts: FigurePart[] = [];
   const warnings: RichText[] = [];
   for (const summary of geometry.figures) {
@@ -150,16 +148,16 @@ export async function readPlanContents(
     if (summary.isStale || !layers.some(({ isVisible }) => isVisible)) continue;
     await passCheckpoint();
     const { geometry: figureGeometry, surface, alignment } = await geometry.readFigure(summary);
-    const relief = surface
-      ? {
-          edges: [],
-          breaklines: [],
-          depthBands: figureGeometry.relief?.depthBands ?? [],
-          contours: await runJob(traceDefaultContours(surface, METRES_PER_UNIT[lengthUnit]), {
-            signal: jobOptions?.signal,
-          }),
-        }
-      : figureGeometry.relief;
+    let { relief } = figureGeometry;
+    if (surface) {
+      const isTrimmed = trimsContours && summary.calculationType !== null;
+      const drawnSurface = isTrimmed ? await runJob(trimSurface(surface), { signal }) : surface;
+      const contours = await runJob(
+        traceDefaultContours(drawnSurface, METRES_PER_UNIT[lengthUnit]),
+        { signal },
+      );
+      relief = { depthBands: relief?.depthBands ?? [], edges: [], breaklines: [], contours };
+    }
     parts.push(...divideFigure({ ...summary, layers }, { ...figureGeometry, relief }, alignment));
     warnings.push(...(await listFailedChecks(reader, summary)));
   }
@@ -170,6 +168,6 @@ export async function readPlanContents(
       style.layer === undefined ? OTHER_POINTS_LAYER_ID : getLayerId(CODED_FIGURE_ID, style.layer);
     return (styles.get(layerId)?.isVisible ?? style.isVisible) ? { point, style } : null;
   });
-  const points = await runJob(pointJob, { signal: jobOptions?.signal });
+  const points = await runJob(pointJob, { signal });
   return { points: points.filter((point) => point !== null), parts, warnings };
 }

@@ -14,6 +14,9 @@ import { findCommand, parseCode } from './parseCode';
 
 export type CodedPointStyle = Omit<PointStyle, 'isVisible'> & Pick<FieldCode, 'layer'>;
 
+/** The points on such a layer are known by their names. */
+const MARK_LAYER_PATTERN = /control|boundar|mark|peg/i;
+
 export interface UnknownCode {
   code: string;
   pointCount: number;
@@ -57,7 +60,7 @@ export function findPointStyle(
   { library, metresPerUnit }: Pick<CodedDrawing, 'library' | 'metresPerUnit'>,
   code: string | null,
 ): CodedPointStyle | null {
-  const { entries, note } = parseCode(library, code);
+  const { entries } = parseCode(library, code);
   const entry = entries.find(({ fieldCode }) => fieldCode.kind !== 'line') ?? entries.at(0);
   if (!entry) return null;
   const { layer, color, symbol, kind, surfaceRole, description } = entry.fieldCode;
@@ -68,9 +71,8 @@ export function findPointStyle(
     color,
     symbol,
     description: description || entry.fieldCode.code,
-    // A note on a line or on open ground is repeated at every shot.
-    note: kind === 'line' || symbol === 'plus' ? '' : note,
-    isDetail: kind === 'line' || kind === 'tree' || symbol === 'plus',
+    isOnLine: kind === 'line',
+    isDetail: kind !== 'manhole' && symbol !== 'triangle' && !MARK_LAYER_PATTERN.test(layer),
     symbolSize: size && size * metresPerUnit,
     hasSpotLevel: kind !== 'line' && surfaceRole !== 'excluded',
   };

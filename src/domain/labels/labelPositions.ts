@@ -53,6 +53,25 @@ export function listPointPositions(
   }));
 }
 
+/** Positions on either side of a line that passes through `anchor` at `rotation`. */
+export function* listAlignedPositions(
+  anchor: ScreenPoint,
+  { width, height }: Size,
+  clearance: number,
+  rotation: number,
+): Generator<LabelPosition> {
+  const { sin, cos } = computeSinCos(rotation);
+  for (const along of [0, width / 2, -width / 2]) {
+    for (const across of [-height / 2 - clearance, height / 2 + clearance]) {
+      const centre = {
+        x: anchor.x + along * cos - across * sin,
+        y: anchor.y + along * sin + across * cos,
+      };
+      yield { width, height, centre, rotation, penalty: 0 };
+    }
+  }
+}
+
 /** Positions farther from `anchor`, each with a leader line. */
 export function* listLeaderPositions(
   anchor: ScreenPoint,

@@ -1,9 +1,10 @@
-import { RADIANS_PER_DEGREE } from '@/core/angles';
+import { computeSinCos, RADIANS_PER_DEGREE } from '@/core/angles';
 import { findMaximum } from '@/core/statistics';
 
 import {
   clampToArea,
   type LabelPosition,
+  listAlignedPositions,
   listLeaderPositions,
   listLinePositions,
   listPointPositions,
@@ -13,7 +14,8 @@ import type { Box, OccupancyGrid } from './occupancyGrid';
 import { interpolateScreenPoint, type ScreenPoint, type Size } from './screenPlane';
 
 export type LabelTarget =
-  | { type: 'marker'; anchor: ScreenPoint; clearance: number }
+  /** With a `rotation`, the marker is on a line, and its label first tries to run along that. */
+  | { type: 'marker'; anchor: ScreenPoint; clearance: number; rotation?: number }
   | { type: 'position'; anchor: ScreenPoint }
   /** The label of a `side` has a leader unless it runs along it, since the next side is as near. */
   | { type: 'line' | 'side' | 'contour'; parts: ScreenPoint[][] };
@@ -33,14 +35,20 @@ const POSITION_CLEARANCE = 8;
 /** A diagonal leader is clear of the cells of its own marker after this many clearances. */
 const LEADER_START_RATIO = 1.5;
 
-function measureBoxDistance({ centre, width, height }: Box, { x, y }: ScreenPoint): number {
+function measureBoxDistance(
+  { centre, width, height, rotation }: Box,
+  { x, y }: ScreenPoint,
+): number {
+  const { sin, cos } = computeSinCos(rotation);
+  const along = (x - centre.x) * cos + (y - centre.y) * sin;
+  const across = (y - centre.y) * cos - (x - centre.x) * sin;
   return Math.hypot(
-    Math.max(Math.abs(x - centre.x) - width / 2, 0),
-    Math.max(Math.abs(y - centre.y) - height / 2, 0),
+    Math.max(Math.abs(along) - width / 2, 0),
+    Math.max(Math.abs(across) - height / 2, 0),
   );
 }
 
-/** Whether another marker is nearer than `anchor` to the edge or the centre of the upright `box`. */
+/** Whether another marker is nearer than `anchor` to the edge or the centre of `box`. */
 function hasNearerMarker(box: Box, anchor: ScreenPoint, grid: OccupancyGrid): boolean {
   const { centre } = box;
   const measureCentreDistance = ({ x, y }: ScreenPoint): number =>
@@ -78,6 +86,8 @@ function* listPositions(
   if (target.type === 'marker' || target.type === 'position') {
     if (target.type === 'position')
       yield { ...size, centre: target.anchor, rotation: 0, penalty: 0 };
+    else if (target.rotation !== undefined)
+      yield* listAlignedPositions(target.anchor, size, target.clearance, target.rotation);
     yield* listPointPositions(
       target.anchor,
       size,

@@ -1,10 +1,10 @@
-import type { DxfOptions } from '@/model/projectView';
-import type { ExportItem } from './exportItems';
-import type { Label } from '@/core/message';
 import type { ReactElement } from 'react';
+
+import { formatLabel, type Label, msg } from '@/core/message';
+import type { DxfOptions } from '@/model/projectView';
 import { Toggle } from '@/ui/Toggle';
-import { formatLabel } from '@/core/message';
-import { msg } from '@/core/message';
+
+import type { ExportItem } from './exportItems';
 
 interface DxfOptionTogglesProps {
   items: readonly ExportItem[];
@@ -34,13 +34,20 @@ const TOGGLES: {
     key: 'hasSights',
     label: msg('Sight lines'),
     hint: msg('From each station to its targets'),
-    appliesTo: ({ figure }) => figure?.isWorking === true,
+    appliesTo: ({ figure }) => Boolean(figure?.calculationType),
   },
   {
     key: 'hasFaces',
     label: msg('Surface triangles'),
     hint: msg('3D faces as well as contours'),
     appliesTo: ({ figure }) => figure?.dataset?.kind === 'surface',
+  },
+  {
+    key: 'trimsContours',
+    label: msg('Trim contours'),
+    hint: msg('None across unsurveyed ground at the edge'),
+    appliesTo: ({ figure }) =>
+      figure?.dataset?.kind === 'surface' && figure.calculationType !== null,
   },
 ];
 

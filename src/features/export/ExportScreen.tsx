@@ -1,12 +1,12 @@
-import MapIcon from 'lucide-react-native/icons/map';
-import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { router } from 'expo-router';
+import MapIcon from 'lucide-react-native/icons/map';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useMemo, useState } from 'react';
 
 import { getCalculationName } from '@/calculators/calculationNames';
 import { formatLabel, type Label, msg, t } from '@/core/message';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
+import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { useProjectGrid } from '@/features/currentProject/useProjectGrid';
 import { CurrentValuesGate } from '@/features/updates/CurrentValuesGate';
 import { UpdateNotice } from '@/features/updates/UpdateNotice';

@@ -1,17 +1,14 @@
-import { DEFAULT_DXF_OPTIONS } from '@/model/projectView';
-import { DxfOptionToggles } from './DxfOptionToggles';
-import { NO_CONTENTS } from './usePreparedFile';
-import { buildReportPdf } from './buildExportFile';
-import { useViewRecorder } from '@/features/map/useProjectView';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useMemo, useState } from 'react';
 
 import { t } from '@/core/message';
 import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
 import { useSettings, useStore } from '@/features/data';
+import { useViewRecorder } from '@/features/map/useProjectView';
 import { SaveToDeviceButton } from '@/features/sharing/SaveToDeviceButton';
 import type { FileDestination } from '@/features/sharing/useFileDelivery';
 import { useFileExport } from '@/features/sharing/useFileExport';
+import { DEFAULT_DXF_OPTIONS } from '@/model/projectView';
 import { formatRichText } from '@/quantities/formatQuantity';
 import { useServices } from '@/services/services';
 import { Button } from '@/ui/Button';
@@ -24,9 +21,11 @@ import { Sheet } from '@/ui/Sheet';
 import { SPACING } from '@/ui/theme';
 import { Toggle } from '@/ui/Toggle';
 
+import { buildReportPdf } from './buildExportFile';
+import { DxfOptionToggles } from './DxfOptionToggles';
 import type { ExportFormat } from './exportFormats';
 import { type ExportScope, listExportItems } from './exportItems';
-import { usePreparedFile } from './usePreparedFile';
+import { NO_CONTENTS, usePreparedFile } from './usePreparedFile';
 
 interface ExportSheetProps {
   scope: ExportScope;

@@ -1,9 +1,7 @@
-import { readFieldBook } from '@/application/fieldBook/readFieldBook';
-import type { DxfOptions } from '@/model/projectView';
-import { overrideLayers } from '@/model/projectView';
 import { readDependencies } from '@/application/dependencies/readDependencies';
-import { readPlanContents } from '@/application/geometry/readPlanContents';
 import { sortByWorkOrder } from '@/application/dependencies/sortByWorkOrder';
+import { readFieldBook } from '@/application/fieldBook/readFieldBook';
+import { readPlanContents } from '@/application/geometry/readPlanContents';
 import { AS_STAKED_ID } from '@/application/stakeout/asStakedDerivation';
 import { readAsStakedReport } from '@/application/stakeout/readAsStakedReport';
 import { type JobOptions, runJob } from '@/core/job';
@@ -14,6 +12,7 @@ import { loadPrj } from '@/formats/export/shapefile/writePrj';
 import { writeExport } from '@/formats/export/writeExport';
 import { buildFileName } from '@/formats/fileName';
 import type { SurveyPoint } from '@/model/point';
+import { type DxfOptions, overrideLayers } from '@/model/projectView';
 import type { OutputFile } from '@/services/device';
 import type { Store } from '@/storage/store';
 
@@ -56,14 +55,18 @@ export async function buildReportPdf(
   const figures = scope.geometry.figures.filter(({ id }) =>
     calculationIds.has(id) ? includedIds.has(id) : !scope.isSelection,
   );
-  // Unlike a plan sheet, the report shows the working figures that the map shows.
-  const visibleIds = figures.flatMap(({ layers, isWorking }) =>
-    layers.flatMap(({ id, isVisible }) => (isWorking && isVisible ? id : [])),
+  // Unlike a plan sheet, the report shows every figure that the map shows.
+  const visibleIds = figures.flatMap(({ layers }) =>
+    layers.flatMap(({ id, isVisible }) => (isVisible ? id : [])),
   );
   const plan = await readPlanContents(
     store,
     { ...scope.geometry, figures, points: { all: points } },
-    { layerOverrides: overrideLayers([], visibleIds, { isVisible: true }), ...project.units },
+    {
+      layerOverrides: overrideLayers([], visibleIds, { isVisible: true }),
+      trimsContours: true,
+      ...project.units,
+    },
     jobOptions,
   );
   const asStakedReport = items.some(({ id }) => id === AS_STAKED_ID)

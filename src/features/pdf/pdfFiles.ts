@@ -1,15 +1,10 @@
-import type { Outcome } from '@/core/outcome';
-import type { PdfOptions } from '@/reports/pdf/renderPdf';
-import type { PlanContents } from '@/reports/plan/planContents';
-import type { PlanSheets } from '@/reports/plan/layoutPlanSheets';
-import type { SheetOptions } from '@/model/planSheet';
-import { runJob } from '@/core/job';
 import { openCalculation } from '@/calculators/openCalculation';
-import type { JobOptions } from '@/core/job';
-import { requireValue } from '@/core/outcome';
+import { type JobOptions, runJob } from '@/core/job';
+import { type Outcome, requireValue } from '@/core/outcome';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 import { buildFileName } from '@/formats/fileName';
 import type { Calculation } from '@/model/calculation';
+import type { SheetOptions } from '@/model/planSheet';
 import type { Project } from '@/model/project';
 import type { Report } from '@/model/report';
 import type { Settings } from '@/model/settings';
@@ -17,6 +12,9 @@ import type { DocumentContext } from '@/reports/document/documentContext';
 import type { ReportContents } from '@/reports/document/projectDocuments';
 import type { ReportDocument } from '@/reports/document/reportDocument';
 import type { FontName } from '@/reports/pdf/buildDocument';
+import type { PdfOptions } from '@/reports/pdf/renderPdf';
+import type { PlanSheets } from '@/reports/plan/layoutPlanSheets';
+import type { PlanContents } from '@/reports/plan/planContents';
 import type { DeviceServices, OutputFile } from '@/services/device';
 
 import { FONT_ASSETS } from './fontAssets';

@@ -1,25 +1,21 @@
-import { Button } from '@/ui/Button';
-import { Choice } from '@/ui/Choice';
-import { Column } from '@/ui/layout';
+import { type ReactElement, useState } from 'react';
+
+import { listPlanLayers, OTHER_POINTS_LAYER_ID } from '@/application/geometry/readPlanContents';
+import { sortByKey } from '@/core/lists';
+import { msg, t } from '@/core/message';
+import { describeFigureKind } from '@/features/datasets/datasetKinds';
 import { DISTANCE_BASIS_OPTIONS } from '@/features/forms/options';
 import type { FigureSummary } from '@/model/figure';
 import type { Layer } from '@/model/layer';
-import type { LayerOverride } from '@/model/projectView';
-import { OTHER_POINTS_LAYER_ID } from '@/application/geometry/readPlanContents';
+import { indexLayerOverrides, type LayerOverride, overrideLayers } from '@/model/projectView';
+import { Button } from '@/ui/Button';
+import { Choice } from '@/ui/Choice';
+import { Column, Section } from '@/ui/layout';
 import { OptionRow } from '@/ui/OptionRow';
-import type { ReactElement } from 'react';
-import { Section } from '@/ui/layout';
-import type { SheetOptionsProps } from './SheetLayoutOptions';
-import { Toggle } from '@/ui/Toggle';
-import { describeFigureKind } from '@/features/datasets/datasetKinds';
-import { indexLayerOverrides } from '@/model/projectView';
-import { listPlanLayers } from '@/application/geometry/readPlanContents';
-import { msg } from '@/core/message';
-import { overrideLayers } from '@/model/projectView';
-import { sortByKey } from '@/core/lists';
-import { t } from '@/core/message';
-import { useState } from 'react';
 import { Text } from '@/ui/Text';
+import { Toggle } from '@/ui/Toggle';
+
+import type { SheetOptionsProps } from './SheetLayoutOptions';
 
 const LEVEL_OPTIONS = [
   { value: 'none', label: msg('None') },
@@ -84,7 +80,7 @@ export function SheetContentOptions({
       />
       <Choice
         label={t('Point names')}
-        hint={t('Marks are all points but shots on lines, trees and open ground')}
+        hint={t('Marks are control, boundary marks, manholes and uncoded points')}
         options={NAME_OPTIONS}
         value={options.names}
         onChange={(names) => onChange({ names })}
@@ -100,10 +96,17 @@ export function SheetContentOptions({
         value={options.hasGrid}
         onChange={(hasGrid) => onChange({ hasGrid })}
       />
+      {figures.some(({ dataset }) => dataset?.kind === 'surface') ? (
+        <Toggle
+          label={t('Trim contours')}
+          hint={t('None across unsurveyed ground at the edge')}
+          value={options.trimsContours}
+          onChange={(trimsContours) => onChange({ trimsContours })}
+        />
+      ) : (
+        <Text variant="label">{t('For contours, add a surface to the project with New.')}</Text>
+      )}
       <Section title={t('Layers')}>
-        {!figures.some(({ dataset }) => dataset?.kind === 'surface') && (
-          <Text variant="label">{t('For contours, add a surface to the project with New.')}</Text>
-        )}
         <Column gap="none">
           {rows.slice(0, maxRowCount).map(({ id, name, detail, isVisible }) => (
             <OptionRow

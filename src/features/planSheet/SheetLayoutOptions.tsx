@@ -1,16 +1,13 @@
+import { type ReactElement, useState } from 'react';
+
+import { msg, t } from '@/core/message';
+import { useEntryFormat } from '@/features/currentProject/currentProject';
+import { SHEET_PAPER_IDS, SHEET_PAPERS, type SheetOptions } from '@/model/planSheet';
+import { formatEntry } from '@/quantities/formatEntry';
+import { parseEntry } from '@/quantities/parseEntry';
+import { formatScale } from '@/reports/drawing/printScale';
 import { Choice } from '@/ui/Choice';
 import { NumberField } from '@/ui/NumberField';
-import type { ReactElement } from 'react';
-import { SHEET_PAPERS } from '@/model/planSheet';
-import { SHEET_PAPER_IDS } from '@/model/planSheet';
-import type { SheetOptions } from '@/model/planSheet';
-import { formatEntry } from '@/quantities/formatEntry';
-import { formatScale } from '@/reports/drawing/printScale';
-import { msg } from '@/core/message';
-import { parseEntry } from '@/quantities/parseEntry';
-import { t } from '@/core/message';
-import { useEntryFormat } from '@/features/currentProject/currentProject';
-import { useState } from 'react';
 
 export interface SheetOptionsProps {
   options: SheetOptions;

@@ -1,26 +1,22 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Plus from 'lucide-react-native/icons/plus';
 import Minus from 'lucide-react-native/icons/minus';
-import { Column } from '@/ui/layout';
-import { GestureSurface } from '@/features/map/GestureSurface';
-import { IconButton } from '@/ui/Button';
-import { PRINT_PALETTE } from '@/reports/drawing/styles';
-import type { PlanSheet } from '@/reports/plan/layoutPlanSheets';
-import type { PlanSheets } from '@/reports/plan/layoutPlanSheets';
-import type { ReactElement } from 'react';
-import { Row } from '@/ui/layout';
-import { SPACING } from '@/ui/theme';
-import type { ScreenPoint } from '@/domain/labels/screenPlane';
-import type { Size } from '@/domain/labels/screenPlane';
-import { SvgGraphics } from '@/features/sketch/DrawingView';
-import { clampValue } from '@/core/numbers';
-import { createStyleHook } from '@/ui/theme';
-import { t } from '@/core/message';
-import { useState } from 'react';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
+
+import { t } from '@/core/message';
+import { clampValue } from '@/core/numbers';
+import { type ScreenPoint, type Size } from '@/domain/labels/screenPlane';
+import { GestureSurface } from '@/features/map/GestureSurface';
+import { SvgGraphics } from '@/features/sketch/DrawingView';
+import { PRINT_PALETTE } from '@/reports/drawing/styles';
+import { type PlanSheet, type PlanSheets } from '@/reports/plan/layoutPlanSheets';
+import { IconButton } from '@/ui/Button';
+import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
+import { createStyleHook, SPACING } from '@/ui/theme';
 
 interface SheetPreviewProps {
   sheets: PlanSheets;

@@ -1,12 +1,11 @@
-import { Column } from '@/ui/layout';
-import type { Label } from '@/core/message';
 import type { ReactElement } from 'react';
-import type { SheetOptionsProps } from './SheetLayoutOptions';
-import { TITLE_FIELD_KEYS } from '@/model/planSheet';
+
+import { formatLabel, type Label, msg } from '@/core/message';
+import { TITLE_FIELD_KEYS, type TitleFieldKey } from '@/model/planSheet';
+import { Column } from '@/ui/layout';
 import { TextField } from '@/ui/TextField';
-import type { TitleFieldKey } from '@/model/planSheet';
-import { formatLabel } from '@/core/message';
-import { msg } from '@/core/message';
+
+import type { SheetOptionsProps } from './SheetLayoutOptions';
 
 const MAX_FIELD_LENGTH = 120;
 const MAX_NOTES_LENGTH = 2000;

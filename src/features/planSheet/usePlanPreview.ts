@@ -1,16 +1,15 @@
-import type { Outcome } from '@/core/outcome';
-import type { PlanSheet } from '@/reports/plan/layoutPlanSheets';
-import type { PlanSheets } from '@/reports/plan/layoutPlanSheets';
-import type { ProjectGeometry } from '@/application/geometry/listProjectGeometry';
-import type { SheetOptions } from '@/model/planSheet';
-import { preparePlanSheets } from '@/features/pdf/pdfFiles';
-import { readPlanContents } from '@/application/geometry/readPlanContents';
-import { runJob } from '@/core/job';
-import { useCurrentProject } from '@/features/currentProject/currentProject';
-import { useSettings } from '@/features/data';
-import { useStore } from '@/features/data';
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { useDebounce } from 'use-debounce';
+
+import type { ProjectGeometry } from '@/application/geometry/listProjectGeometry';
+import { readPlanContents } from '@/application/geometry/readPlanContents';
+import { runJob } from '@/core/job';
+import type { Outcome } from '@/core/outcome';
+import { useCurrentProject } from '@/features/currentProject/currentProject';
+import { useSettings, useStore } from '@/features/data';
+import { preparePlanSheets } from '@/features/pdf/pdfFiles';
+import type { SheetOptions } from '@/model/planSheet';
+import { type PlanSheet, type PlanSheets } from '@/reports/plan/layoutPlanSheets';
 
 export interface PlanPreview {
   /** While `isUpdating`, these are for earlier options. */
@@ -33,11 +32,16 @@ export function usePlanPreview(
   const project = useCurrentProject();
   const settings = useSettings();
   const [options] = useDebounce(typedOptions, TYPING_DELAY_MS, { leading: true });
-  const { layerOverrides } = options;
+  const { layerOverrides, trimsContours } = options;
   const contents = useQuery({
-    queryKey: ['planContents', project.id, project.updatedAt, layerOverrides],
+    queryKey: ['planContents', project.id, project.updatedAt, layerOverrides, trimsContours],
     queryFn: ({ signal }) =>
-      readPlanContents(store, geometry, { layerOverrides, ...project.units }, { signal }),
+      readPlanContents(
+        store,
+        geometry,
+        { layerOverrides, trimsContours, ...project.units },
+        { signal },
+      ),
     gcTime: 0,
     throwOnError: true,
   }).data;

@@ -1,9 +1,7 @@
-import type { Graphics } from '@/reports/drawing/drawing';
-import type { Palette } from '@/reports/drawing/drawing';
 import { memo, type ReactElement } from 'react';
 import Svg, { Path, Text } from 'react-native-svg';
 
-import type { Drawing } from '@/reports/drawing/drawing';
+import { type Drawing, type Graphics, type Palette } from '@/reports/drawing/drawing';
 import { FONTS, useTheme } from '@/ui/theme';
 
 import { createPalette } from './palette';

@@ -1,6 +1,6 @@
 import type { Job } from '@/core/job';
 import { mapInSlices } from '@/core/slices';
-import type { Figure } from '@/model/figure';
+import { type Figure, isCodedFigure } from '@/model/figure';
 import { type LineKind, type Station } from '@/model/geometry';
 import { createPoint, isPlotted, type SurveyPoint } from '@/model/point';
 import type { PointList } from '@/model/pointList';
@@ -134,11 +134,11 @@ export function* collectContents(selection: ContentsSelection): Job<ExportConten
       lines: (linework?.lines ?? listLines(figure, name, selection.hasSights)).filter(
         ({ vertices }) => vertices.length > 1,
       ),
+      isComputed: figure.calculationType !== null,
       drawing: linework ?? undefined,
-      ...(figure.calculationType === null &&
-        figure.dataset === null && {
-          codedFeatures: { ...figure.geometry, layers: figure.layers },
-        }),
+      ...(isCodedFigure(figure) && {
+        codedFeatures: { ...figure.geometry, layers: figure.layers },
+      }),
       stations: linework
         ? []
         : convertMarks(listMarks(figure, selection, writtenIds), time, warnings),

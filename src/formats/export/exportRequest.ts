@@ -1,7 +1,3 @@
-import type { Figure } from '@/model/figure';
-import type { DxfOptions } from '@/model/projectView';
-import type { Geometry } from '@/model/geometry';
-import type { PointStyle } from '@/model/layer';
 import type { Job } from '@/core/job';
 import type { Outcome } from '@/core/outcome';
 import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
@@ -9,10 +5,13 @@ import type { Alignment } from '@/model/datasets/alignment';
 import type { Linework } from '@/model/datasets/linework';
 import type { Surface } from '@/model/datasets/surface';
 import type { SetupRecords } from '@/model/fieldBook';
-import type { Polyline } from '@/model/geometry';
+import type { Figure } from '@/model/figure';
+import { type Geometry, type Polyline } from '@/model/geometry';
+import type { PointStyle } from '@/model/layer';
 import type { SurveyPoint } from '@/model/point';
 import type { PointList } from '@/model/pointList';
 import type { Project } from '@/model/project';
+import type { DxfOptions } from '@/model/projectView';
 
 import type { Prj } from './shapefile/writePrj';
 
@@ -36,6 +35,7 @@ export interface ExportFigure {
   drawing?: Omit<Linework, 'lines'>;
   /** The layers, circles and notes of coded points. */
   codedFeatures?: Pick<Figure, 'layers'> & Pick<Geometry, 'circles' | 'texts'>;
+  isComputed: boolean;
   /** Marked positions that are not among the exported points. */
   stations: readonly ExportPoint[];
   alignment: Alignment | null;

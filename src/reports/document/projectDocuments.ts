@@ -1,5 +1,3 @@
-import type { PlanContents } from '../plan/planContents';
-import { listHeightDatumNames } from '../plan/sheetTitle';
 import { openCalculation } from '@/calculators/openCalculation';
 import { findCalculator } from '@/calculators/registry';
 import { formatLabel, type Label, msg, t } from '@/core/message';
@@ -10,6 +8,8 @@ import type { Report, ReportTable } from '@/model/report';
 import { formatDateTime } from '@/quantities/formatText';
 import type { DisplayFormat } from '@/quantities/units';
 
+import type { PlanContents } from '../plan/planContents';
+import { listHeightDatumNames } from '../plan/sheetTitle';
 import {
   buildCalculationDocument,
   buildReportDocument,

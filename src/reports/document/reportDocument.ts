@@ -1,6 +1,7 @@
-import type { DocumentContext } from './documentContext';
-import type { PlanContents } from '../plan/planContents';
 import type { Sketch } from '@/model/sketch';
+
+import type { PlanContents } from '../plan/planContents';
+import type { DocumentContext } from './documentContext';
 
 export interface LabelledText {
   label: string;

@@ -1,25 +1,20 @@
-import { DEFAULT_SHEET_OPTIONS } from '@/model/planSheet';
-import { DOCUMENT_TEXT } from './pageFlow';
-import type { Job } from '@/core/job';
-import { ORIENTATION_HEIGHT } from '../plan/planOrientation';
-import { PANEL_PADDING } from '../plan/panelText';
-import { PANEL_RULE } from '../plan/panelText';
-import { POINTS_PER_UNIT } from '../plan/planContents';
-import { PageFlow } from './pageFlow';
-import type { PlanBlock } from '../document/reportDocument';
-import type { SheetOptions } from '@/model/planSheet';
-import { describeOmissions } from '../plan/drawPlanView';
-import { drawOrientation } from '../plan/planOrientation';
-import { drawPlanLegend } from '../plan/planLegend';
-import { drawPlanView } from '../plan/drawPlanView';
-import { formatRichText } from '@/quantities/formatQuantity';
-import { frameSheets } from '../plan/frameSheets';
+import { type Job, scaleProgress } from '@/core/job';
 import { includeIf } from '@/core/lists';
-import { insetRectangle } from '@/domain/labels/screenPlane';
-import { mergeGraphics } from '../drawing/drawing';
-import { scaleProgress } from '@/core/job';
 import { t } from '@/core/message';
+import { insetRectangle } from '@/domain/labels/screenPlane';
+import { DEFAULT_SHEET_OPTIONS, type SheetOptions } from '@/model/planSheet';
+import { formatRichText } from '@/quantities/formatQuantity';
+
+import type { PlanBlock } from '../document/reportDocument';
+import { mergeGraphics } from '../drawing/drawing';
 import { traceRectangle } from '../drawing/pathData';
+import { describeOmissions, drawPlanView } from '../plan/drawPlanView';
+import { frameSheets } from '../plan/frameSheets';
+import { PANEL_PADDING, PANEL_RULE } from '../plan/panelText';
+import { POINTS_PER_UNIT } from '../plan/planContents';
+import { drawPlanLegend } from '../plan/planLegend';
+import { drawOrientation, ORIENTATION_HEIGHT } from '../plan/planOrientation';
+import { DOCUMENT_TEXT, PageFlow } from './pageFlow';
 
 /** In drawing units. */
 const PANEL_HEIGHT = 150;
@@ -83,7 +78,7 @@ export function* writePlan(flow: PageFlow, { contents, context }: PlanBlock): Jo
   const caption = [
     ...includeIf(
       !hasAllNames && contents.points.some(({ style }) => style.isDetail),
-      t('Shots on lines, trees and open ground are not named.'),
+      t('Detail shots are not named.'),
     ),
     ...describeOmissions(view),
     ...outcome.warnings.map(({ message }) => formatRichText(message, format)),

@@ -1,8 +1,3 @@
-import type { DocumentFonts } from './documentPage';
-import { DocumentPage } from './documentPage';
-import { POINTS_PER_UNIT } from '../plan/planContents';
-import type { PlanSheets } from '../plan/layoutPlanSheets';
-import { writePlan } from './planBlock';
 import { type PDFDocument, PrintScaling } from '@cantoo/pdf-lib';
 
 import { type Job, JobCancelledError, type JobOptions, runJob, scaleProgress } from '@/core/job';
@@ -11,9 +6,13 @@ import type { PaperSize } from '@/model/settings';
 import type { DisplayFormat } from '@/quantities/units';
 
 import type { Block, ReportDocument } from '../document/reportDocument';
+import type { PlanSheets } from '../plan/layoutPlanSheets';
+import { POINTS_PER_UNIT } from '../plan/planContents';
 import { buildDocument, type FontReader } from './buildDocument';
+import { type DocumentFonts, DocumentPage } from './documentPage';
 import { PageFlow } from './pageFlow';
 import { drawPageFrame, writeTitle } from './pageFrame';
+import { writePlan } from './planBlock';
 import { writeSketches } from './sketchBlock';
 import { writeTable } from './tableBlock';
 import { writeHeadline, writeParagraph, writeStatus, writeValues } from './textBlocks';

@@ -1,13 +1,13 @@
-import { SHEET_PAPERS } from '@/model/planSheet';
 import { formatLabel, type RichText, t } from '@/core/message';
+import { SHEET_PAPERS } from '@/model/planSheet';
 import type { Sketch } from '@/model/sketch';
 import { formatRichText } from '@/quantities/formatQuantity';
 import type { DisplayFormat } from '@/quantities/units';
 
 import { layoutSketch, type SketchLayout } from '../drawing/layoutSketch';
 import { traceRectangle } from '../drawing/pathData';
-import { BLOCK_GAP, DOCUMENT_TEXT, getLineHeight, type PageFlow } from './pageFlow';
 import { choosePrintScale } from '../drawing/printScale';
+import { BLOCK_GAP, DOCUMENT_TEXT, getLineHeight, type PageFlow } from './pageFlow';
 
 interface Panel {
   sketch: Sketch;

@@ -1,25 +1,21 @@
-import type { DeviationVector } from '@/model/geometry';
-import type { DrawingContext } from '../drawing/drawShapes';
-import type { DrawnPath } from '../drawing/drawing';
-import type { FigurePart } from '@/model/figure';
-import type { GeometryEllipse } from '@/model/geometry';
-import { LEVEL_STYLE } from './planLabels';
-import type { LabelRequest } from '../drawing/drawLabels';
-import type { PathStyle } from '../drawing/drawing';
-import type { PlanLegendEntry } from './planLegend';
-import type { Polyline } from '@/model/geometry';
-import { UNITS_PER_MILLIMETRE } from './planContents';
-import { computeBearing } from '@/domain/geometry/plane';
-import { computeDistance } from '@/domain/geometry/plane';
-import { computePolarPoint } from '@/domain/geometry/plane';
 import { computeSinCos } from '@/core/angles';
-import { containsPoint } from '@/domain/labels/screenPlane';
-import { formatQuantity } from '@/quantities/formatQuantity';
 import { includeIf } from '@/core/lists';
-import { projectPoint } from '../drawing/viewport';
-import { roundUpToPreferred } from '@/core/numbers';
 import { t } from '@/core/message';
+import { roundUpToPreferred } from '@/core/numbers';
+import { computeBearing, computeDistance, computePolarPoint } from '@/domain/geometry/plane';
+import { containsPoint } from '@/domain/labels/screenPlane';
+import type { FigurePart } from '@/model/figure';
+import { type DeviationVector, type GeometryEllipse, type Polyline } from '@/model/geometry';
+import { formatQuantity } from '@/quantities/formatQuantity';
+
+import { type DrawnPath, type PathStyle } from '../drawing/drawing';
+import type { LabelRequest } from '../drawing/drawLabels';
+import type { DrawingContext } from '../drawing/drawShapes';
 import { tracePolyline } from '../drawing/tracePolyline';
+import { projectPoint } from '../drawing/viewport';
+import { UNITS_PER_MILLIMETRE } from './planContents';
+import { LEVEL_STYLE } from './planLabels';
+import type { PlanLegendEntry } from './planLegend';
 
 const ERROR_STYLE: PathStyle = { stroke: 'error', strokeWidth: 1.4 };
 /** The largest error of a figure is drawn at most this long. */

@@ -1,22 +1,17 @@
-import type { DrawingContext } from '../drawing/drawShapes';
-import type { DrawnPath } from '../drawing/drawing';
-import type { DrawnText } from '../drawing/drawing';
-import type { Graphics } from '../drawing/drawing';
-import { LABEL_MASK_STYLE } from '../drawing/styles';
-import { LEVEL_STYLE } from './planLabels';
-import { UNITS_PER_MILLIMETRE } from './planContents';
-import { clipLine } from '../drawing/clip';
-import { computeTextRotation } from '@/domain/labels/labelPositions';
-import { drawLines } from '../drawing/text';
-import { listCorners } from '@/domain/labels/occupancyGrid';
-import { listTicks } from '../drawing/ticks';
-import { measureLines } from '../drawing/text';
-import { measurePath } from '@/domain/labels/labelPositions';
-import { projectPoint } from '../drawing/viewport';
 import { t } from '@/core/message';
-import { traceLine } from '../drawing/pathData';
-import { tracePolygon } from '../drawing/pathData';
-import { unprojectRectangle } from '../drawing/viewport';
+import { computeTextRotation, measurePath } from '@/domain/labels/labelPositions';
+import { listCorners } from '@/domain/labels/occupancyGrid';
+
+import { clipLine } from '../drawing/clip';
+import { type DrawnPath, type DrawnText, type Graphics } from '../drawing/drawing';
+import type { DrawingContext } from '../drawing/drawShapes';
+import { traceLine, tracePolygon } from '../drawing/pathData';
+import { LABEL_MASK_STYLE } from '../drawing/styles';
+import { drawLines, measureLines } from '../drawing/text';
+import { listTicks } from '../drawing/ticks';
+import { projectPoint, unprojectRectangle } from '../drawing/viewport';
+import { UNITS_PER_MILLIMETRE } from './planContents';
+import { LEVEL_STYLE } from './planLabels';
 
 const MIN_GRID_SPACING = 45 * UNITS_PER_MILLIMETRE;
 const LABEL_INSET = 8;

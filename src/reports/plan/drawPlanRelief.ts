@@ -1,24 +1,22 @@
-import type { DrawingContext } from '../drawing/drawShapes';
-import type { DrawnPath } from '../drawing/drawing';
-import type { FigurePart } from '@/model/figure';
-import type { Job } from '@/core/job';
-import type { LabelRequest } from '../drawing/drawLabels';
-import type { PathStyle } from '../drawing/drawing';
-import type { PlanLegendEntry } from './planLegend';
-import type { ReliefContour } from '@/model/geometry';
 import { drawDepthBands } from '@/calculators/core/drawGeometry';
-import { drawShapes } from '../drawing/drawShapes';
-import { formatRichText } from '@/quantities/formatQuantity';
-import { formatTrimmed } from '@/quantities/formatNumber';
-import { getDisplayUnit } from '@/quantities/formatQuantity';
-import { getShadeStyle } from '../drawing/styles';
-import { listContourLabels } from './planLabels';
+import type { Job } from '@/core/job';
 import { sortByKey } from '@/core/lists';
 import { t } from '@/core/message';
-import { tracePolyline } from '../drawing/tracePolyline';
+import type { FigurePart } from '@/model/figure';
+import type { ReliefContour } from '@/model/geometry';
+import { formatTrimmed } from '@/quantities/formatNumber';
+import { formatRichText, getDisplayUnit } from '@/quantities/formatQuantity';
 
-const MINOR_STYLE: PathStyle = { stroke: 'brown', strokeWidth: 0.3 };
-const MAJOR_STYLE: PathStyle = { stroke: 'brown', strokeWidth: 0.85 };
+import { type DrawnPath, type PathStyle } from '../drawing/drawing';
+import type { LabelRequest } from '../drawing/drawLabels';
+import { type DrawingContext, drawShapes } from '../drawing/drawShapes';
+import { getShadeStyle } from '../drawing/styles';
+import { tracePolyline } from '../drawing/tracePolyline';
+import { listContourLabels } from './planLabels';
+import type { PlanLegendEntry } from './planLegend';
+
+const MINOR_STYLE: PathStyle = { stroke: 'contour', strokeWidth: 0.4 };
+const MAJOR_STYLE: PathStyle = { stroke: 'contour', strokeWidth: 1.1 };
 const LEVEL_DECIMALS = 3;
 
 interface DrawnRelief {
@@ -73,8 +71,7 @@ export function* drawPlanRelief(
     if (minorPath.data || majorPath.data) {
       const label =
         interval < Infinity
-          ? t('{name}: {interval} {symbol} contours', {
-              name: figure.name,
+          ? t('Contours every {interval} {symbol}', {
               interval: formatLevel(interval),
               symbol,
             })

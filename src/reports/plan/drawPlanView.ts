@@ -1,39 +1,37 @@
-import type { DocumentContext } from '../document/documentContext';
-import type { DrawingContext } from '../drawing/drawShapes';
-import type { DrawnLabels } from '../drawing/drawLabels';
-import type { DrawnLineGroup } from '../site/drawFigures';
-import type { Graphics } from '../drawing/drawing';
+import { drawStation } from '@/calculators/core/drawGeometry';
+import { createMarker } from '@/calculators/core/sketchParts';
 import type { Job } from '@/core/job';
-import type { LabelRequest } from '../drawing/drawLabels';
-import type { LabelRules } from '@/domain/labels/placeLabel';
+import { includeIf } from '@/core/lists';
+import { t } from '@/core/message';
+import { isCodedLine } from '@/domain/fieldCodes/codedDrawing';
+import { indexLineRotations } from '@/domain/labels/lineRotations';
 import { OccupancyGrid } from '@/domain/labels/occupancyGrid';
-import type { PlanContents } from './planContents';
-import type { PlanLegendEntry } from './planLegend';
-import type { PlanePoint } from '@/model/geometry';
+import type { LabelRules } from '@/domain/labels/placeLabel';
+import { containsPoint, insetRectangle } from '@/domain/labels/screenPlane';
+import { isCodedFigure } from '@/model/figure';
+import { type PlanePoint, type SpatialPoint } from '@/model/geometry';
 import type { PointStyle } from '@/model/layer';
 import type { SheetOptions } from '@/model/planSheet';
-import type { SpatialPoint } from '@/model/geometry';
-import { containsPoint } from '@/domain/labels/screenPlane';
-import { createMarker } from '@/calculators/core/sketchParts';
-import { drawFigureLines } from '../site/drawFigures';
-import { drawFigureTexts } from '../site/drawFigures';
-import { drawLabels } from '../drawing/drawLabels';
+
+import type { DocumentContext } from '../document/documentContext';
+import { type Graphics, mergeGraphics } from '../drawing/drawing';
+import { drawLabels, type DrawnLabels, type LabelRequest } from '../drawing/drawLabels';
+import { type DrawingContext, drawShapes } from '../drawing/drawShapes';
+import { projectPoint } from '../drawing/viewport';
+import { listChainageMarks } from '../site/chainageMarks';
+import {
+  drawFigureLines,
+  drawFigureTexts,
+  type DrawnLineGroup,
+  listUnstoredStations,
+} from '../site/drawFigures';
+import { drawStyledPoints } from '../site/drawStyledPoints';
 import { drawPlanErrors } from './drawPlanErrors';
 import { drawPlanGrid } from './drawPlanGrid';
 import { drawPlanRelief } from './drawPlanRelief';
-import { drawShapes } from '../drawing/drawShapes';
-import { drawStation } from '@/calculators/core/drawGeometry';
-import { drawStyledPoints } from '../site/drawStyledPoints';
-import { includeIf } from '@/core/lists';
-import { insetRectangle } from '@/domain/labels/screenPlane';
-import { isCodedLine } from '@/domain/fieldCodes/codedDrawing';
-import { listBoundaryLabels } from './planLabels';
-import { listChainageMarks } from '../site/chainageMarks';
-import { listPointLabels } from './planLabels';
-import { listUnstoredStations } from '../site/drawFigures';
-import { mergeGraphics } from '../drawing/drawing';
-import { projectPoint } from '../drawing/viewport';
-import { t } from '@/core/message';
+import type { PlanContents } from './planContents';
+import { listBoundaryLabels, listPointLabels } from './planLabels';
+import type { PlanLegendEntry } from './planLegend';
 
 export type PlanViewOptions = Pick<
   SheetOptions,
@@ -50,7 +48,7 @@ export interface PlanView extends Graphics {
 }
 
 /** Of a plain dot. An outlined symbol is 1.4 times as large. */
-const POINT_RADII = { lineShot: 1.2, spotLevel: 2, mark: 2.4, symbol: 3.6 };
+const POINT_RADII = { lineShot: 1.6, spotLevel: 2, mark: 2.4, symbol: 3.6 };
 const LABELS_PER_STEP = 25;
 const POINTS_PER_STEP = 1000;
 /** With more levels than this left over, the sheet is too crowded for a leader to find room. */
@@ -60,8 +58,8 @@ const LEVEL_RULES = { leaderLengths: [], spacing: 1, avoidsLines: true, masksAll
 const LEVEL_LEADER_RULES = { ...LEVEL_RULES, leaderLengths: [14, 24] };
 const CONTOUR_RULES = { ...LEVEL_RULES, spacing: 8 };
 
-function getPointRadius({ symbol, isDetail }: PointStyle): number {
-  if (symbol === 'dot') return isDetail ? POINT_RADII.lineShot : POINT_RADII.mark;
+function getPointRadius({ symbol, isOnLine }: PointStyle): number {
+  if (symbol === 'dot') return isOnLine ? POINT_RADII.lineShot : POINT_RADII.mark;
   return symbol === 'plus' ? POINT_RADII.spotLevel : POINT_RADII.symbol;
 }
 
@@ -78,11 +76,14 @@ function* mapBatches<Item, Result>(
   return results;
 }
 
-function describeLineGroup({ layer, group, style }: DrawnLineGroup): PlanLegendEntry[] {
-  const labels = new Set(
-    group.items.map(({ line }) => (isCodedLine(line) && line.fieldCode.description) || layer.name),
-  );
-  return Array.from(labels, (label) => ({ label, sample: { line: style } }));
+/** The circles of coded trees are explained by their symbol. */
+function describeLineGroup({ figure, layer, group, style }: DrawnLineGroup): PlanLegendEntry[] {
+  const labels = isCodedFigure(figure)
+    ? group.items.flatMap(({ line }) =>
+        isCodedLine(line) ? line.fieldCode.description || line.fieldCode.code : [],
+      )
+    : [layer.name];
+  return Array.from(new Set(labels), (label) => ({ label, sample: { line: style } }));
 }
 
 /** Everything of `contents` that `viewport` shows in `area`. It reports no progress. */
@@ -125,6 +126,10 @@ export function* drawPlanView(
     ],
     context,
   );
+  const findRotation = yield* indexLineRotations(
+    parts.flatMap(({ figure, geometry }) => (isCodedFigure(figure) ? geometry.lines : [])),
+    (position) => projectPoint(viewport, position),
+  );
   const pointBatches = yield* mapBatches(points, POINTS_PER_STEP, (batch) => {
     const visiblePoints = batch
       .filter(({ point }) => isInView(point))
@@ -133,6 +138,7 @@ export function* drawPlanView(
         style,
         anchor: projectPoint(viewport, point),
         radius: getPointRadius(style),
+        rotation: style.isOnLine ? findRotation(point) : undefined,
       }));
     return {
       paths: drawStyledPoints(visiblePoints, context),
@@ -173,7 +179,7 @@ export function* drawPlanView(
   const pointLegend = pointBatches
     .flatMap(({ styles }) => styles)
     .flatMap((style) =>
-      style.description && !(style.isDetail && style.symbol === 'dot')
+      style.description && !style.isOnLine
         ? { label: style.description, sample: { point: style, radius: getPointRadius(style) } }
         : [],
     );
@@ -211,10 +217,9 @@ export function describeOmissions({
     ),
     ...includeIf(
       omittedLabelCount > 0,
-      t(
-        '{count, plural, one {# name or dimension has} other {# names or dimensions have}} no room at this scale.',
-        { count: omittedLabelCount },
-      ),
+      t('{count, plural, one {# label has} other {# labels have}} no room at this scale.', {
+        count: omittedLabelCount,
+      }),
     ),
   ];
 }

@@ -1,42 +1,35 @@
-import { EMPTY_BOUNDS } from '@/domain/geometry/plane';
-import type { FigurePart } from '@/model/figure';
+import { computeSinCos, normalizeBearing } from '@/core/angles';
 import type { Job } from '@/core/job';
-import type { Layered } from '@/model/geometry';
-import type { LengthUnit } from '@/quantities/units';
-import type { Outcome } from '@/core/outcome';
-import type { PlanContents } from './planContents';
-import type { PlanePoint } from '@/model/geometry';
-import type { Rectangle } from '@/domain/labels/screenPlane';
-import type { SheetOptions } from '@/model/planSheet';
-import { UNITS_PER_MILLIMETRE } from './planContents';
-import type { Viewport } from '../drawing/viewport';
-import { appendToGroup } from '@/core/lists';
-import { clampValue } from '@/core/numbers';
-import { computeBounds } from '@/domain/geometry/plane';
-import { computeDistance } from '@/domain/geometry/plane';
-import { computeExtent } from '@/domain/geometry/plane';
-import { computeMaximum } from '@/core/statistics';
-import { computeMinimum } from '@/core/statistics';
-import { computeSinCos } from '@/core/angles';
-import { createBox } from '@/domain/labels/occupancyGrid';
-import { createCirclePolyline } from '@/domain/geometry/segment';
-import { createFailure } from '@/core/outcome';
-import { createSuccess } from '@/core/outcome';
-import { findVisibleLayer } from '@/model/figure';
-import { flattenPolyline } from '@/domain/geometry/polyline';
-import { formatNameList } from '@/quantities/formatText';
-import { includeIf } from '@/core/lists';
-import { insetRectangle } from '@/domain/labels/screenPlane';
-import { interpolatePoint } from '@/domain/geometry/plane';
-import { isOnSameSite } from '@/domain/geometry/bounds';
-import { mergeAllBounds } from '@/domain/geometry/bounds';
-import { mergeBounds } from '@/domain/geometry/bounds';
+import { appendToGroup, includeIf, sampleItems, sortByKey } from '@/core/lists';
 import { msg } from '@/core/message';
-import { normalizeBearing } from '@/core/angles';
-import { panViewport } from '../drawing/viewport';
+import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
+import { computeMaximum, computeMinimum } from '@/core/statistics';
+import {
+  getBoundsCentre,
+  isOnSameSite,
+  mergeAllBounds,
+  mergeBounds,
+} from '@/domain/geometry/bounds';
+import {
+  computeBounds,
+  computeDistance,
+  computeExtent,
+  EMPTY_BOUNDS,
+  interpolatePoint,
+} from '@/domain/geometry/plane';
+import { flattenPolyline } from '@/domain/geometry/polyline';
+import { createCirclePolyline } from '@/domain/geometry/segment';
+import { createBox } from '@/domain/labels/occupancyGrid';
+import { insetRectangle, type Rectangle, type Size } from '@/domain/labels/screenPlane';
+import { type FigurePart, findVisibleLayer } from '@/model/figure';
+import { type Bounds, type Layered, type PlanePoint } from '@/model/geometry';
+import type { SheetOptions } from '@/model/planSheet';
+import { formatNameList } from '@/quantities/formatText';
+import type { LengthUnit } from '@/quantities/units';
+
 import { roundUpScale } from '../drawing/printScale';
-import { sampleItems } from '@/core/lists';
-import { sortByKey } from '@/core/lists';
+import { panViewport, type Viewport } from '../drawing/viewport';
+import { type PlanContents, UNITS_PER_MILLIMETRE } from './planContents';
 
 export interface SheetFraming {
   /** One for each sheet, from left to right and then downwards. */
@@ -53,14 +46,11 @@ const VIEW_MARGIN = 9 * UNITS_PER_MILLIMETRE;
 const UNITS_PER_METRE = 1000 * UNITS_PER_MILLIMETRE;
 /** In metres. A single point is shown with this much ground. */
 const MIN_EXTENT = 10;
-const MAX_OUTLINE_COUNT = 1500;
+const MAX_OUTLINE_COUNT = 800;
 /** A long line is sampled at this many positions across the site, so that no sheet on it is skipped. */
 const LINE_SAMPLE_COUNT = 200;
 /** Ordered so that the smallest turn wins a tie. */
-const TRIAL_BEARINGS = Array.from(
-  { length: 180 },
-  (_, index) => (index % 2 ? -(index + 1) : index) / 2,
-);
+const TRIAL_BEARINGS = Array.from({ length: 90 }, (_, index) => (index % 2 ? index + 1 : -index));
 
 /** The results have `e` across the sheet and `n` up it. */
 function turnPositions(positions: readonly PlanePoint[], upBearing: number): PlanePoint[] {
@@ -89,27 +79,31 @@ function listPartPositions({ figure, geometry }: FigurePart, spacing: number): P
   return positions;
 }
 
-/** The centres of the fewest intervals of `length` that cover `positions` along `axis`, with their members. */
-function coverAxis(
-  positions: PlanePoint[],
-  axis: 'e' | 'n',
-  length: number,
-): { centre: number; members: PlanePoint[] }[] {
+/** Divides `positions` between the fewest equal intervals along `axis` that are at most `maxLength` long. */
+function divideAxis(positions: PlanePoint[], axis: 'e' | 'n', maxLength: number): PlanePoint[][] {
   const min = computeMinimum(positions, (position) => position[axis]);
-  const max = computeMaximum(positions, (position) => position[axis]);
-  const count = Math.max(Math.ceil((max - min) / length - 1e-6), 1);
-  const start = (min + max - count * length) / 2;
+  const span = computeMaximum(positions, (position) => position[axis]) - min;
+  const count = Math.ceil(span / maxLength - 1e-6);
+  if (count <= 1) return [positions];
   const groups = new Map<number, PlanePoint[]>();
   for (const position of positions)
     appendToGroup(
       groups,
-      clampValue(Math.floor((position[axis] - start) / length), 0, count - 1),
+      Math.min(Math.floor(((position[axis] - min) * count) / span), count - 1),
       position,
     );
-  return sortByKey([...groups], ([index]) => index).map(([index, members]) => ({
-    centre: start + (index + 0.5) * length,
-    members,
-  }));
+  return sortByKey([...groups], ([index]) => index).map(([, members]) => members);
+}
+
+/** The turned bounds of what each sheet must show. `size` is that of a view, in metres. */
+function listSheetBounds(
+  positions: readonly PlanePoint[],
+  upBearing: number,
+  size: Size,
+): Bounds[] {
+  return divideAxis(turnPositions(positions, upBearing), 'e', size.width)
+    .flatMap((column) => divideAxis(column, 'n', size.height).reverse())
+    .flatMap((members) => computeBounds(members) ?? []);
 }
 
 /** Chooses the scale and rotation that `options` leave open, and divides the site into views of `area`. */
@@ -155,26 +149,36 @@ export function* frameSheets(
   };
   const chooseScale = (bearing: number): number =>
     roundUpScale(computeFit(positions, bearing), lengthUnit);
+  const getGroundSize = (denominator: number): Size => ({
+    width: (width * denominator) / UNITS_PER_METRE,
+    height: (height * denominator) / UNITS_PER_METRE,
+  });
+  const countSheets = (sample: readonly PlanePoint[], bearing: number): number =>
+    options.scaleDenominator === null
+      ? 1
+      : listSheetBounds(sample, bearing, getGroundSize(options.scaleDenominator)).length;
   const outline = sampleItems(positions, MAX_OUTLINE_COUNT);
   let { upBearing } = options;
   if (upBearing === null) {
-    const fits: number[] = [];
+    // Fewer sheets count first, and then a closer fit.
+    const costs: number[] = [];
     for (const bearing of TRIAL_BEARINGS) {
       yield 0.5;
-      fits.push(computeFit(outline, bearing));
+      costs.push(countSheets(outline, bearing) - 1 / (1 + computeFit(outline, bearing)));
     }
-    const bestBearing = TRIAL_BEARINGS[fits.indexOf(Math.min(...fits))];
-    // North stays up unless turning gains a larger scale.
-    upBearing = chooseScale(bestBearing) < chooseScale(0) ? normalizeBearing(bestBearing) : 0;
+    const bestBearing = TRIAL_BEARINGS[costs.indexOf(Math.min(...costs))];
+    const computeCost = (bearing: number): number =>
+      options.scaleDenominator === null ? chooseScale(bearing) : countSheets(positions, bearing);
+    // North stays up, or else left, unless turning further gains something.
+    const bestCost = computeCost(bestBearing);
+    upBearing =
+      [0, 90].find((bearing) => computeCost(bearing) <= bestCost) ?? normalizeBearing(bestBearing);
   }
   yield 1;
   const scaleDenominator = options.scaleDenominator ?? chooseScale(upBearing);
   const scale = UNITS_PER_METRE / scaleDenominator;
-  const centres = coverAxis(turnPositions(positions, upBearing), 'e', width / scale).flatMap(
-    (column) =>
-      coverAxis(column.members, 'n', height / scale)
-        .reverse()
-        .map((row) => ({ e: column.centre, n: row.centre })),
+  const centres = listSheetBounds(positions, upBearing, getGroundSize(scaleDenominator)).map(
+    getBoundsCentre,
   );
   if (centres.length > MAX_SHEET_COUNT) {
     return createFailure(

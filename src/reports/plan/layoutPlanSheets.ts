@@ -1,44 +1,36 @@
-import type { DocumentContext } from '../document/documentContext';
-import type { Drawing } from '../drawing/drawing';
-import { EMPTY_BOUNDS } from '@/domain/geometry/plane';
 import type { Job } from '@/core/job';
-import { KEY_PLAN_HEIGHT } from './planOrientation';
-import { ORIENTATION_HEIGHT } from './planOrientation';
-import type { Outcome } from '@/core/outcome';
-import { PANEL_HEADING_HEIGHT } from './panelText';
-import { PANEL_PADDING } from './panelText';
-import { PANEL_RULE } from './panelText';
-import { PANEL_TEXT } from './panelText';
-import type { PlanContents } from './planContents';
-import type { PlanView } from './drawPlanView';
-import type { Rectangle } from '@/domain/labels/screenPlane';
-import { SHEET_PAPERS } from '@/model/planSheet';
-import type { SheetOptions } from '@/model/planSheet';
-import { UNITS_PER_MILLIMETRE } from './planContents';
-import { clampValue } from '@/core/numbers';
-import { createFailure } from '@/core/outcome';
-import { createSuccess } from '@/core/outcome';
-import { describeDimensions } from './sheetTitle';
-import { describeOmissions } from './drawPlanView';
-import { drawKeyPlan } from './planOrientation';
-import { drawNotes } from './sheetTitle';
-import { drawOrientation } from './planOrientation';
-import { drawParagraph } from './panelText';
-import { drawPlanLegend } from './planLegend';
-import { drawPlanView } from './drawPlanView';
-import { drawTitleBlock } from './sheetTitle';
-import { formatRichText } from '@/quantities/formatQuantity';
-import { formatScale } from '../drawing/printScale';
-import { frameSheets } from './frameSheets';
-import { getBoundsCentre } from '@/domain/geometry/bounds';
 import { includeIf } from '@/core/lists';
-import { insetRectangle } from '@/domain/labels/screenPlane';
-import { listDatumNotes } from './sheetTitle';
-import { mergeGraphics } from '../drawing/drawing';
-import { msg } from '@/core/message';
-import { requireValue } from '@/core/outcome';
-import { t } from '@/core/message';
+import { msg, t } from '@/core/message';
+import { clampValue } from '@/core/numbers';
+import { createFailure, createSuccess, type Outcome, requireValue } from '@/core/outcome';
+import { getBoundsCentre } from '@/domain/geometry/bounds';
+import { EMPTY_BOUNDS } from '@/domain/geometry/plane';
+import { insetRectangle, type Rectangle } from '@/domain/labels/screenPlane';
+import { SHEET_PAPERS, type SheetOptions } from '@/model/planSheet';
+import { formatRichText } from '@/quantities/formatQuantity';
+
+import type { DocumentContext } from '../document/documentContext';
+import { type Drawing, mergeGraphics } from '../drawing/drawing';
 import { traceRectangle } from '../drawing/pathData';
+import { formatScale } from '../drawing/printScale';
+import { describeOmissions, drawPlanView, type PlanView } from './drawPlanView';
+import { frameSheets } from './frameSheets';
+import {
+  drawParagraph,
+  PANEL_HEADING_HEIGHT,
+  PANEL_PADDING,
+  PANEL_RULE,
+  PANEL_TEXT,
+} from './panelText';
+import { type PlanContents, UNITS_PER_MILLIMETRE } from './planContents';
+import { drawPlanLegend } from './planLegend';
+import {
+  drawKeyPlan,
+  drawOrientation,
+  KEY_PLAN_HEIGHT,
+  ORIENTATION_HEIGHT,
+} from './planOrientation';
+import { describeDimensions, drawNotes, drawTitleBlock, listDatumNotes } from './sheetTitle';
 
 export type PlanSheet = Drawing & Pick<PlanView, 'omittedLevelCount' | 'omittedLabelCount'>;
 

@@ -1,10 +1,7 @@
-import type { Graphics } from '../drawing/drawing';
-import type { PathStyle } from '../drawing/drawing';
 import type { Rectangle } from '@/domain/labels/screenPlane';
-import type { TextStyle } from '../drawing/drawing';
-import { measureLine } from '../drawing/text';
-import { mergeGraphics } from '../drawing/drawing';
-import { wrapText } from '../drawing/text';
+
+import { type Graphics, mergeGraphics, type PathStyle, type TextStyle } from '../drawing/drawing';
+import { measureLine, wrapText } from '../drawing/text';
 
 /** Graphics that start at a given top left corner, and the height that they take. */
 export interface PanelBlock extends Graphics {

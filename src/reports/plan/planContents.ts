@@ -1,7 +1,7 @@
-import type { FigurePart } from '@/model/figure';
-import type { PlottedPoint } from '@/model/point';
-import type { PointStyle } from '@/model/layer';
 import type { RichText } from '@/core/message';
+import type { FigurePart } from '@/model/figure';
+import type { PointStyle } from '@/model/layer';
+import type { PlottedPoint } from '@/model/point';
 
 export interface PlanPoint {
   point: PlottedPoint;

@@ -1,28 +1,21 @@
-import type { DisplayFormat } from '@/quantities/units';
-import type { DrawingContext } from '../drawing/drawShapes';
-import type { FigurePart } from '@/model/figure';
-import type { GeometryLine } from '@/model/geometry';
-import type { LabelRequest } from '../drawing/drawLabels';
-import { MAX_LABEL_WIDTH } from '../drawing/drawLabels';
-import type { PlanPoint } from './planContents';
-import type { ScreenPoint } from '@/domain/labels/screenPlane';
-import type { SheetOptions } from '@/model/planSheet';
-import type { SpatialPoint } from '@/model/geometry';
-import type { StyledPoint } from '../site/drawStyledPoints';
-import type { TextStyle } from '../drawing/drawing';
-import { UNITS_PER_MILLIMETRE } from './planContents';
-import { computeCourse } from '@/domain/geometry/course';
-import { findVisibleLayer } from '@/model/figure';
-import { formatRichText } from '@/quantities/formatQuantity';
-import { formatValue } from '@/quantities/formatQuantity';
-import { joinParts } from '@/core/message';
-import { listSegments } from '@/domain/geometry/segment';
-import { locateOnSegment } from '@/domain/geometry/segment';
-import { measureLine } from '../drawing/text';
+import { joinParts, msg } from '@/core/message';
+import { computeCourse, scaleCourse } from '@/domain/geometry/course';
+import { listSegments, locateOnSegment } from '@/domain/geometry/segment';
 import { measurePath } from '@/domain/labels/labelPositions';
-import { msg } from '@/core/message';
-import { scaleCourse } from '@/domain/geometry/course';
+import type { ScreenPoint } from '@/domain/labels/screenPlane';
+import { type FigurePart, findVisibleLayer } from '@/model/figure';
+import { type GeometryLine, type SpatialPoint } from '@/model/geometry';
+import type { SheetOptions } from '@/model/planSheet';
+import { formatRichText, formatValue } from '@/quantities/formatQuantity';
+import type { DisplayFormat } from '@/quantities/units';
+
+import type { TextStyle } from '../drawing/drawing';
+import { type LabelRequest, MAX_LABEL_WIDTH } from '../drawing/drawLabels';
+import type { DrawingContext } from '../drawing/drawShapes';
+import { measureLine } from '../drawing/text';
 import { tracePolyline } from '../drawing/tracePolyline';
+import type { StyledPoint } from '../site/drawStyledPoints';
+import { type PlanPoint, UNITS_PER_MILLIMETRE } from './planContents';
 
 export const LEVEL_STYLE: TextStyle = { fontSize: 10, color: 'mutedText' };
 const NAME_STYLE: TextStyle = { fontSize: 11, color: 'text', isBold: true };
@@ -41,38 +34,34 @@ const MIN_LABELLED_CONTOUR_LENGTH = 25 * UNITS_PER_MILLIMETRE;
 const BOUNDARY_LAYER_PATTERN = /boundar|parcel|cadast/i;
 
 export interface PointLabels {
-  /** Names and notes. */
   nameLabels: LabelRequest[];
   /** Spot levels first. */
   levelLabels: LabelRequest[];
 }
 
 export function listPointLabels(
-  points: readonly (PlanPoint & StyledPoint)[],
+  points: readonly (PlanPoint & StyledPoint & { rotation?: number })[],
   { names, levels }: Pick<SheetOptions, 'names' | 'levels'>,
   format: DisplayFormat,
 ): PointLabels {
   const levelFormat = { ...format, decimals: LEVEL_DECIMALS };
   const [nameLabels, spotLabels, otherLabels]: LabelRequest[][] = [[], [], []];
   for (const {
-    point: { name, z },
+    point: { name, code, z },
     style,
     anchor,
     radius,
+    rotation,
   } of points) {
-    const target = { type: 'marker', anchor, clearance: radius + LABEL_GAP } as const;
+    const target = { type: 'marker', anchor, clearance: radius + LABEL_GAP, rotation } as const;
     const hasLevel =
       z !== null && (levels === 'all' || (levels === 'spot' && style.hasSpotLevel !== false));
     const level = hasLevel ? formatValue({ kind: 'length', value: z }, levelFormat) : '';
-    const { note } = style;
     const hasName = names === 'all' || (names === 'marks' && !style.isDetail);
-    const text = [hasName && name, note, level].filter(Boolean).join('\n');
-    if (hasName || note)
-      nameLabels.push({
-        text,
-        style: hasName ? NAME_STYLE : { ...LEVEL_STYLE, color: style.color },
-        target,
-      });
+    // The legend explains only the codes of the library.
+    const heading = code !== null && style.layer === undefined ? `${name} ${code}` : name;
+    const text = [hasName && heading, level].filter(Boolean).join('\n');
+    if (hasName) nameLabels.push({ text, style: NAME_STYLE, target });
     else if (hasLevel)
       (style.hasSpotLevel ? spotLabels : otherLabels).push({ text, style: LEVEL_STYLE, target });
   }

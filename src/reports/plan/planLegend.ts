@@ -1,18 +1,13 @@
-import type { DrawnPath } from '../drawing/drawing';
-import type { Graphics } from '../drawing/drawing';
-import { PANEL_TEXT } from './panelText';
-import type { PathStyle } from '../drawing/drawing';
-import type { PointStyle } from '@/model/layer';
-import type { Rectangle } from '@/domain/labels/screenPlane';
-import type { ScreenPoint } from '@/domain/labels/screenPlane';
 import { appendToGroup } from '@/core/lists';
-import { drawParagraph } from './panelText';
-import { drawPointSymbols } from '../drawing/pointSymbols';
-import { formatNameList } from '@/quantities/formatText';
-import { mergeGraphics } from '../drawing/drawing';
 import { t } from '@/core/message';
-import { traceLine } from '../drawing/pathData';
-import { traceRectangle } from '../drawing/pathData';
+import { type Rectangle, type ScreenPoint } from '@/domain/labels/screenPlane';
+import type { PointStyle } from '@/model/layer';
+import { formatNameList } from '@/quantities/formatText';
+
+import { type DrawnPath, type Graphics, mergeGraphics, type PathStyle } from '../drawing/drawing';
+import { traceLine, traceRectangle } from '../drawing/pathData';
+import { drawPointSymbols } from '../drawing/pointSymbols';
+import { drawParagraph, PANEL_TEXT } from './panelText';
 
 export interface PlanLegendEntry {
   label: string;

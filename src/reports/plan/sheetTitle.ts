@@ -1,24 +1,25 @@
-import { LENGTH_UNIT_NAMES } from '@/formats/referenceNames';
-import type { DocumentContext } from '../document/documentContext';
-import { PANEL_HEADING_HEIGHT } from './panelText';
-import { PANEL_PADDING } from './panelText';
-import { PANEL_RULE } from './panelText';
-import { PANEL_TEXT } from './panelText';
-import type { PanelBlock } from './panelText';
-import type { PanelColumn } from './panelText';
-import type { PlanContents } from './planContents';
+import { t } from '@/core/message';
+import { computeMaximum } from '@/core/statistics';
 import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
+import { describeCoordinateSystem, LENGTH_UNIT_NAMES } from '@/formats/referenceNames';
 import type { SheetOptions } from '@/model/planSheet';
 import type { SurveyPoint } from '@/model/point';
-import type { TextStyle } from '../drawing/drawing';
-import { computeMaximum } from '@/core/statistics';
-import { describeCoordinateSystem } from '@/formats/referenceNames';
-import { drawParagraph } from './panelText';
 import { formatFixed } from '@/quantities/formatNumber';
-import { mergeGraphics } from '../drawing/drawing';
-import { stackBlocks } from './panelText';
-import { t } from '@/core/message';
+
+import type { DocumentContext } from '../document/documentContext';
+import { mergeGraphics, type TextStyle } from '../drawing/drawing';
 import { traceRectangle } from '../drawing/pathData';
+import {
+  drawParagraph,
+  PANEL_HEADING_HEIGHT,
+  PANEL_PADDING,
+  PANEL_RULE,
+  PANEL_TEXT,
+  type PanelBlock,
+  type PanelColumn,
+  stackBlocks,
+} from './panelText';
+import type { PlanContents } from './planContents';
 
 interface TitleCell {
   label: string;

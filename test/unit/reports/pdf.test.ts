@@ -218,10 +218,7 @@ describeWithPoppler('as Poppler reads it', () => {
 
   test('a project report has a sheet for every calculator and lists a draft without printing it', async () => {
     const contents = buildExampleProject();
-    const file = await createProjectPdf(
-      contents,
-      { ...REQUEST, project: contents.project },
-    );
+    const file = await createProjectPdf(contents, { ...REQUEST, project: contents.project });
     const text = readPages(file).join('');
     for (const { type } of contents.calculations)
       expect(text).toContain(`Computation sheet: ${formatLabel(findCalculator(type).label)}`);

@@ -1,7 +1,7 @@
-import { computeExtent } from '@/domain/geometry/plane';
 import { drawRelief, drawStation } from '@/calculators/core/drawGeometry';
 import { createMarker } from '@/calculators/core/sketchParts';
 import { computeSum } from '@/core/statistics';
+import { computeExtent } from '@/domain/geometry/plane';
 import { OccupancyGrid } from '@/domain/labels/occupancyGrid';
 import { containsPoint } from '@/domain/labels/screenPlane';
 import type { DrawnText } from '@/reports/drawing/drawing';
@@ -38,9 +38,9 @@ export interface DrawnFigures extends DrawnShapes {
 /** Also adds the lines to `grid`, for labels to avoid. */
 function listLineNames(groups: readonly DrawnLineGroup[], grid: OccupancyGrid): LabelRequest[] {
   if (computeSum(groups, ({ lines }) => lines.length) > MAX_LABELLED_LINE_COUNT) {
- grid.coverWithLines();
- return [];
-}
+    grid.coverWithLines();
+    return [];
+  }
   const labels: LabelRequest[] = [];
   for (const { figure, layer, lines } of groups) {
     const style = { fontSize: NOTE_FONT_SIZE, color: layer.color };
@@ -58,7 +58,11 @@ export function drawMapFigures(scene: MapScene, context: DrawingContext): DrawnF
   const { viewport, area, format } = context;
   const currentParts = scene.parts.filter(({ figure }) => !figure.isStale);
   const stations = currentParts
-    .filter(({ figure, geometry }) => geometry.lines.length === 0 || computeExtent(figure.bounds) * viewport.scaleX >= MIN_MARKED_FIGURE_SIZE)
+    .filter(
+      ({ figure, geometry }) =>
+        geometry.lines.length === 0 ||
+        computeExtent(figure.bounds) * viewport.scaleX >= MIN_MARKED_FIGURE_SIZE,
+    )
     .flatMap(listUnstoredStations)
     .filter((station) => containsPoint(area, projectPoint(viewport, station)));
   const chainageMarks = currentParts.flatMap(({ alignment }) =>

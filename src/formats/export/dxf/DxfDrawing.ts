@@ -1,4 +1,3 @@
-import type { LineType } from '@/model/layer';
 import {
   Circle,
   type CommonEntityOptions,
@@ -8,6 +7,7 @@ import {
   DxfLayer,
   Face,
   Insert,
+  LayerFlags,
   LWPolyline,
   LWPolylineFlags,
   Point,
@@ -25,6 +25,7 @@ import { RADIANS_PER_DEGREE } from '@/core/angles';
 import type { Bounds } from '@/domain/geometry/plane';
 import { type BlockInstance, type LineworkText } from '@/model/datasets/linework';
 import type { Polyline, Vertex } from '@/model/geometry';
+import type { LineType } from '@/model/layer';
 import { type LengthUnit, METRES_PER_UNIT } from '@/quantities/units';
 
 import { findColorIndex } from '../../dxf/colors';
@@ -54,7 +55,7 @@ export interface DxfLayerStyle {
   /** An AutoCAD colour index. The default is white with a suffix, and otherwise the next of a cycle. */
   colorIndex?: number;
   lineType?: LineType;
-  isOff?: boolean;
+  isFrozen?: boolean;
 }
 
 /** `color` is `#rrggbb`, and overrides that of the layer. */
@@ -118,7 +119,7 @@ export class DxfDrawing {
     const key = layerName.toUpperCase();
     const existingName = key === '0' ? key : this.layerNames.get(key);
     if (existingName) return existingName;
-    const { lineType = 'solid', isOff } = style;
+    const { lineType = 'solid', isFrozen } = style;
     const colorIndex =
       style.colorIndex ??
       AUTOMATIC_COLORS[suffix ? 0 : this.colorCount++ % AUTOMATIC_COLORS.length];
@@ -126,8 +127,9 @@ export class DxfDrawing {
     const { layerTable } = this.document.tables;
     const layer = new DxfLayer(
       layerName,
-      isOff ? -colorIndex : colorIndex,
+      colorIndex,
       lineType === 'solid' ? 'Continuous' : LINE_PATTERNS[lineType].name,
+      isFrozen ? LayerFlags.Frozen : LayerFlags.None,
     );
     layer.ownerObjectHandle = layerTable.handle;
     layerTable.records.push(layer);

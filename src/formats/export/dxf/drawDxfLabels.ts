@@ -1,15 +1,13 @@
-import { DxfDrawing } from './DxfDrawing';
-import type { Job } from '@/core/job';
-import type { LabelRules } from '@/domain/labels/placeLabel';
-import { OccupancyGrid } from '@/domain/labels/occupancyGrid';
-import type { PlanePoint } from '@/model/geometry';
-import type { Vertex } from '@/model/geometry';
+import { type Job, scaleProgress } from '@/core/job';
 import { appendToGroup } from '@/core/lists';
-import { mapWithJobs } from '@/core/slices';
-import { placeLabel } from '@/domain/labels/placeLabel';
-import { repeatInSlices } from '@/core/slices';
-import { scaleProgress } from '@/core/job';
-import type { ScreenPoint } from '@/domain/labels/screenPlane';
+import { mapWithJobs, repeatInSlices } from '@/core/slices';
+import { indexLineRotations } from '@/domain/labels/lineRotations';
+import { OccupancyGrid } from '@/domain/labels/occupancyGrid';
+import { type LabelRules, placeLabel } from '@/domain/labels/placeLabel';
+import { interpolateScreenPoint, type ScreenPoint } from '@/domain/labels/screenPlane';
+import { type PlanePoint, type Polyline, type Vertex } from '@/model/geometry';
+
+import { DxfDrawing } from './DxfDrawing';
 
 export interface DxfPointLabel {
   position: Vertex;
@@ -31,25 +29,36 @@ const TILE_SIZE = 1500;
 /** A tile also knows the points this far beyond its edges. */
 const TILE_MARGIN = 200;
 const RULES: LabelRules = { leaderLengths: [14, 26], spacing: 0 };
-/** With a suffix, it holds the labels that are hidden or have no room, and is switched off. */
+/** With a suffix, it holds the labels that are hidden or have no room, and is frozen. */
 const HIDDEN_LAYER = 'OTHER';
+
+/** `end`, moved towards `start` until it is within `TILE_MARGIN` of it. */
+function limitSegment(start: ScreenPoint, end: ScreenPoint): ScreenPoint {
+  return interpolateScreenPoint(
+    start,
+    end,
+    Math.min(TILE_MARGIN / Math.hypot(end.x - start.x, end.y - start.y), 1),
+  );
+}
 
 /** Places each label nearer its own point than any other, or else with a leader. */
 export function* drawDxfLabels(
   drawing: DxfDrawing,
   labels: readonly DxfPointLabel[],
   positions: readonly PlanePoint[],
+  codedLines: readonly Polyline[],
 ): Job<void> {
   const { textHeight } = drawing;
   const scale = CAP_HEIGHT / textHeight;
   const projectPosition = ({ e, n }: PlanePoint): ScreenPoint => ({ x: e * scale, y: -n * scale });
+  const findRotation = yield* indexLineRotations(codedLines, projectPosition);
   const getTileStart = (value: number): number => Math.floor(value / TILE_SIZE) * TILE_SIZE;
   const getTileKey = (x: number, y: number): string => `${getTileStart(x)} ${getTileStart(y)}`;
 
   const drawHiddenLabel = ({ position: { e, n, z }, suffix, text }: DxfPointLabel): void => {
     const rise = suffix === '-NAME' ? 0.2 : suffix === '-ELEV' ? -1.2 : -2.6;
     drawing.addText(
-      drawing.getLayer(HIDDEN_LAYER, suffix, { isOff: true }),
+      drawing.getLayer(HIDDEN_LAYER, suffix, { isFrozen: true }),
       { e: e + 0.7 * textHeight, n: n + rise * textHeight, z },
       text,
     );
@@ -62,6 +71,7 @@ export function* drawDxfLabels(
       type: 'marker',
       anchor: projectPosition(position),
       clearance: MARKER_CLEARANCE,
+      rotation: findRotation(position),
     } as const;
     const placement = !label.isHidden && placeLabel(target, size, grid, RULES);
     if (!placement) return drawHiddenLabel(label);
@@ -72,6 +82,7 @@ export function* drawDxfLabels(
       z: position.z,
     });
     drawing.addText(layerName, unprojectPosition(placement.centre), text, {
+      rotation: 0 - placement.rotation,
       align: 'centre',
       verticalAlign: 'middle',
     });
@@ -106,7 +117,19 @@ export function* drawDxfLabels(
     const { x, y } = projectPosition(labels[index].position);
     appendToGroup(labelsByTile, getTileKey(x, y), labels[index]);
   });
-  for (const job of [markerJob, labelJob]) yield* scaleProgress(job, 0, 0);
+  const segmentsByTile = new Map<string, ScreenPoint[][]>();
+  const lineJob = repeatInSlices(codedLines.length, (index) =>
+    codedLines[index].vertices.map(projectPosition).forEach((vertex, vertexIndex, vertices) =>
+      appendToGroup(
+        segmentsByTile,
+        getTileKey(vertex.x, vertex.y),
+        vertices
+          .slice(Math.max(vertexIndex - 1, 0), vertexIndex + 2)
+          .map((end) => limitSegment(vertex, end)),
+      ),
+    ),
+  );
+  for (const job of [markerJob, labelJob, lineJob]) yield* scaleProgress(job, 0, 0);
   yield* mapWithJobs([...labelsByTile], ([key, tileLabels]) => {
     const { x, y } = projectPosition(tileLabels[0].position);
     const grid = new OccupancyGrid({
@@ -116,6 +139,7 @@ export function* drawDxfLabels(
       height: TILE_SIZE,
     });
     for (const marker of markersByTile.get(key) ?? []) grid.reserveSquare(marker, MARKER_EXTENT);
+    for (const segments of segmentsByTile.get(key) ?? []) grid.addLine(segments);
     return repeatInSlices(tileLabels.length, (index) => drawLabel(tileLabels[index], grid));
   });
 }

@@ -1,20 +1,17 @@
-import { DxfDrawing } from './DxfDrawing';
-import type { DxfPointLabel } from './drawDxfLabels';
-import type { ExportPoint } from '../exportRequest';
-import type { ExportRequest } from '../exportRequest';
 import type { Job } from '@/core/job';
-import type { LayerColor } from '@/model/layer';
-import { METRES_PER_UNIT } from '@/quantities/units';
+import { repeatInSlices } from '@/core/slices';
 import { ORIGIN } from '@/domain/geometry/plane';
-import type { PlottedPoint } from '@/model/point';
-import type { PointStyle } from '@/model/layer';
-import type { PointSymbol } from '@/model/layer';
 import { SYMBOL_OUTLINES } from '@/domain/geometry/symbolOutlines';
-import { encodeExtendedData } from './dxfText';
+import { type LayerColor, type PointStyle, type PointSymbol } from '@/model/layer';
+import { isPlotted, type PlottedPoint } from '@/model/point';
 import { formatFixed } from '@/quantities/formatNumber';
 import { formatRichText } from '@/quantities/formatQuantity';
-import { isPlotted } from '@/model/point';
-import { repeatInSlices } from '@/core/slices';
+import { METRES_PER_UNIT } from '@/quantities/units';
+
+import { type ExportPoint, type ExportRequest } from '../exportRequest';
+import type { DxfPointLabel } from './drawDxfLabels';
+import { DxfDrawing } from './DxfDrawing';
+import { encodeExtendedData } from './dxfText';
 
 export interface DxfMark {
   point: PlottedPoint;
@@ -92,7 +89,7 @@ export function drawDxfPoints(
       ...encodeExtendedData('elevation', z === null ? 'none' : null),
     ]);
     const symbol = style.layer ? style.symbol : 'cross';
-    if (!hasSymbols || (symbol === 'dot' && style.isDetail)) return;
+    if (!hasSymbols || style.isOnLine) return;
     const blockName = blockNames.get(symbol) ?? defineSymbol(drawing, symbol, unitLength);
     blockNames.set(symbol, blockName);
     const radius = style.symbolSize
@@ -128,9 +125,6 @@ export function listDxfLabels(
       text: point.name,
       isHidden: style.isDetail,
     })),
-    ...marks.flatMap(({ point, style, layer }) =>
-      style.note ? { position: point, layer, suffix: '-NOTE', text: style.note } : [],
-    ),
     ...figures.flatMap(({ name, codedFeatures }) =>
       (codedFeatures?.texts ?? []).map((note) => ({
         position: note,

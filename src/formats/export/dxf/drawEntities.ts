@@ -1,10 +1,11 @@
-import { computeTextRotation } from '@/domain/labels/labelPositions';
-import { interpolatePoint } from '@/domain/geometry/plane';
 import { type Job, scaleProgress } from '@/core/job';
 import { repeatInSlices } from '@/core/slices';
+import { interpolatePoint } from '@/domain/geometry/plane';
 import { flattenPolyline } from '@/domain/geometry/polyline';
+import { computeTextRotation } from '@/domain/labels/labelPositions';
 import { traceDefaultContours } from '@/domain/surface/contours';
 import { readVertex } from '@/domain/surface/outline';
+import { trimSurface } from '@/domain/surface/trimSurface';
 import type { Surface } from '@/model/datasets/surface';
 import type { Vertex } from '@/model/geometry';
 import { formatTrimmed } from '@/quantities/formatNumber';
@@ -16,8 +17,8 @@ import type { DxfDrawing } from './DxfDrawing';
 
 const LABEL_DECIMALS = 3;
 const LAYER_STYLES = {
-  minorContour: { colorIndex: 43 },
-  majorContour: { colorIndex: 32 },
+  minorContour: { colorIndex: 253 },
+  majorContour: { colorIndex: 43 },
   face: { colorIndex: 8 },
 };
 
@@ -35,7 +36,7 @@ export function drawLine(drawing: DxfDrawing, line: ExportLine, layer: string): 
   } else {
     drawing.addPlanPolyline(drawing.getLayer(layer), line, 0);
     const vertices = flattenPolyline(line, CHORD_TOLERANCE);
-    drawing.addSpatialPolyline(drawing.getLayer(layer, '-3D', { isOff: true }), {
+    drawing.addSpatialPolyline(drawing.getLayer(layer, '-3D', { isFrozen: true }), {
       vertices,
       isClosed: false,
     });
@@ -97,6 +98,8 @@ export function* drawFigure(
   }
   if (!surface) return;
   const unitLength = METRES_PER_UNIT[request.project.units.lengthUnit];
-  yield* scaleProgress(drawContours(drawing, surface, name, unitLength), 0, 0.5);
+  const isTrimmed = figure.isComputed && request.dxfOptions.trimsContours;
+  const contouredSurface = isTrimmed ? yield* scaleProgress(trimSurface(surface), 0, 0) : surface;
+  yield* scaleProgress(drawContours(drawing, contouredSurface, name, unitLength), 0, 0.5);
   if (request.dxfOptions.hasFaces) yield* scaleProgress(drawFaces(drawing, surface, name), 0.5, 1);
 }

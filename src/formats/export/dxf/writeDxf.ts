@@ -1,10 +1,3 @@
-import { COLOR_INDICES } from './drawDxfPoints';
-import type { DxfMark } from './drawDxfPoints';
-import { computeDistance } from '@/domain/geometry/plane';
-import { drawDxfLabels } from './drawDxfLabels';
-import { drawDxfPoints } from './drawDxfPoints';
-import { listDxfLabels } from './drawDxfPoints';
-import { listDxfMarks } from './drawDxfPoints';
 import { scaleProgress } from '@/core/job';
 import { t } from '@/core/message';
 import { clampValue } from '@/core/numbers';
@@ -12,7 +5,13 @@ import type { Warning } from '@/core/outcome';
 import { mapWithJobs } from '@/core/slices';
 import { computeMaximum } from '@/core/statistics';
 import { getElementType } from '@/domain/alignment/alignment';
-import { type Bounds, computeBounds, computeExtent, EMPTY_BOUNDS } from '@/domain/geometry/plane';
+import {
+  type Bounds,
+  computeBounds,
+  computeDistance,
+  computeExtent,
+  EMPTY_BOUNDS,
+} from '@/domain/geometry/plane';
 import { roundUpStep } from '@/domain/surface/contourInterval';
 import type { PlanePoint } from '@/model/geometry';
 import { isPlotted } from '@/model/point';
@@ -22,6 +21,14 @@ import { describeCoordinateSystem, LENGTH_UNIT_NAMES } from '../../referenceName
 import type { ExportFigure, ExportJob, ExportRequest } from '../exportRequest';
 import { hasArcs, hasPartialElevations, listPlanLines } from '../figureLines';
 import { createGridOutcome, describeLimitation, describeProfiles } from '../limitations';
+import { drawDxfLabels } from './drawDxfLabels';
+import {
+  COLOR_INDICES,
+  drawDxfPoints,
+  type DxfMark,
+  listDxfLabels,
+  listDxfMarks,
+} from './drawDxfPoints';
 import { drawFigure, isSloping } from './drawEntities';
 import { drawImportedDrawing } from './drawImportedDrawing';
 import { DxfDrawing } from './DxfDrawing';
@@ -34,7 +41,7 @@ const NOTE_LINE_SPACING = 1.7;
 const NOTE_LINE_PATTERN = /\S.{0,99}(?=\s|$)|\S{100}/gsu;
 const SITE_RADIUS_METRES = 2000;
 /** Successive shots are then about this many text heights apart. */
-const SHOT_SPACING_RATIO = 16;
+const SHOT_SPACING_RATIO = 12;
 
 function listCorners(bounds: Bounds | null): PlanePoint[] {
   if (!bounds) return [];
@@ -149,6 +156,7 @@ export function* writeDxf(request: ExportRequest): ExportJob {
       drawing,
       listDxfLabels(marks, request),
       marks.map(({ point }) => point),
+      figures.flatMap(({ codedFeatures, lines }) => (codedFeatures ? lines : [])),
     );
     yield* scaleProgress(labelJob, pointShare / 4, pointShare);
   }
