@@ -26,6 +26,22 @@ export function appendToGroup<Key, Item>(groups: Map<Key, Item[]>, key: Key, ite
   else groups.set(key, [item]);
 }
 
+/** Each list of one lineage starts with all the items of the shorter ones. */
+const lineages = new WeakMap<readonly unknown[], { maxLength: number }>();
+
+/** `items` followed by `additions`. `diffLists` compares the two lists without a scan, so neither may change. */
+export function extendList<Item>(
+  items: readonly Item[],
+  additions: readonly Item[],
+): readonly Item[] {
+  const extendedItems = items.concat(additions);
+  const knownLineage = lineages.get(items);
+  const lineage = knownLineage?.maxLength === items.length ? knownLineage : { maxLength: 0 };
+  lineage.maxLength = extendedItems.length;
+  lineages.set(items, lineage).set(extendedItems, lineage);
+  return extendedItems;
+}
+
 /**
  * The items, compared by identity, that only one of two lists holds. An item that only changed its
  * index can be in both results. A change in one place costs one scan and no hashing.
@@ -36,6 +52,8 @@ export function diffLists<Item>(
 ): { removed: Item[]; added: Item[] } {
   if (before === after) return { removed: [], added: [] };
   let [start, beforeEnd, afterEnd] = [0, before.length, after.length];
+  if (lineages.has(before) && lineages.get(before) === lineages.get(after))
+    start = Math.min(beforeEnd, afterEnd);
   while (start < beforeEnd && start < afterEnd && before[start] === after[start]) start++;
   while (start < beforeEnd && start < afterEnd && before[beforeEnd - 1] === after[afterEnd - 1]) {
     beforeEnd--;

@@ -1,5 +1,5 @@
 import { createContext, type ReactElement, type ReactNode, use, useCallback, useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { MAX_CONTENT_WIDTH, SPACING } from './theme';
 
@@ -15,11 +15,18 @@ export function useRevealView(): RevealView {
 interface ScrollAreaProps {
   /** Takes only the height of its content, as in a sheet. */
   isCompact?: boolean;
+  frameStyle?: StyleProp<ViewStyle>;
+  contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** Scrolling content with the screen margin, a readable maximum width and spaced children. */
-export function ScrollArea({ isCompact, children }: ScrollAreaProps): ReactElement {
+export function ScrollArea({
+  isCompact,
+  frameStyle,
+  contentStyle,
+  children,
+}: ScrollAreaProps): ReactElement {
   const frameRef = useRef<View>(null);
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
@@ -38,7 +45,11 @@ export function ScrollArea({ isCompact, children }: ScrollAreaProps): ReactEleme
     );
   }, []);
   return (
-    <View ref={frameRef} collapsable={false} style={isCompact ? styles.compactFrame : styles.frame}>
+    <View
+      ref={frameRef}
+      collapsable={false}
+      style={[isCompact ? styles.compactFrame : styles.frame, frameStyle]}
+    >
       <ScrollView
         ref={scrollRef}
         keyboardShouldPersistTaps="handled"
@@ -47,7 +58,7 @@ export function ScrollArea({ isCompact, children }: ScrollAreaProps): ReactEleme
         <View
           ref={contentRef}
           collapsable={false}
-          style={[styles.content, isCompact && styles.compactContent]}
+          style={[styles.content, isCompact && styles.compactContent, contentStyle]}
         >
           <RevealContext value={revealView}>{children}</RevealContext>
         </View>

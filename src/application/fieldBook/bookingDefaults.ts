@@ -1,4 +1,4 @@
-import { isBacksight } from '@/domain/fieldBook/reduceInstrumentSetup';
+import { isBacksight, isShotOrForesight } from '@/domain/fieldBook/reduceInstrumentSetup';
 import { DEFAULT_SIGHT_CORRECTIONS } from '@/domain/fieldBook/reducePointing';
 import { STAKED_POINT_CODE } from '@/domain/stakeout/pointOrder';
 import {
@@ -124,4 +124,13 @@ export function suggestTargetHeight(
     findLastTargetHeight(book, (pointing) => pointing.role === role) ??
     findLastTargetHeight(book)
   );
+}
+
+/** The last shot of the current setup, or else its station. */
+export function findLastPrismPosition(book: FieldBook, points: PointList): PlottedPoint | null {
+  const pointId =
+    findLastPointing(book.slice(-1), isShotOrForesight)?.pointId ??
+    book.at(-1)?.setup.stationPointId;
+  const point = points.findById(pointId ?? '');
+  return point && isPlotted(point) ? point : null;
 }

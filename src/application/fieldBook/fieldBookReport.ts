@@ -12,7 +12,7 @@ import {
   type RowColumn,
 } from '@/calculators/core/reportTables';
 import { includeIf } from '@/core/lists';
-import { type Message, msg } from '@/core/message';
+import { msg } from '@/core/message';
 import { computeSum } from '@/core/statistics';
 import { getSetupReduction, locatesTarget } from '@/domain/fieldBook/reduceInstrumentSetup';
 import type { InstrumentState } from '@/domain/fieldBook/reducePointing';
@@ -23,7 +23,6 @@ import {
   getTargetName,
   type InstrumentSetup,
   type PointingOffset,
-  type PointingRole,
   type PointingValues,
   type SetupRecords,
   type Taping,
@@ -35,30 +34,8 @@ import { type Report, type ReportTable, type ReportValue } from '@/model/report'
 
 import type { ProjectReader } from '../projectReader';
 import { readProject } from '../readRecords';
+import { OFFSET_LABELS, ROLE_LABELS, SETUP_METHOD_LABELS, TURN_LABELS } from './fieldBookLabels';
 import { readFieldBook } from './readFieldBook';
-
-export const ROLE_LABELS: Record<PointingRole, Message> = {
-  shot: msg('Shot'),
-  foresight: msg('Foresight'),
-  backsight: msg('Backsight'),
-  check: msg('Check'),
-};
-
-export const OFFSET_LABELS: Record<PointingOffset['kind'], Message> = {
-  distance: msg('Distance'),
-  angle: msg('Angle'),
-  twoPrism: msg('Two prisms'),
-  remoteHeight: msg('Remote height'),
-};
-
-export const SETUP_METHOD_LABELS: Record<InstrumentSetup['method'], Message> = {
-  backsights: msg('Known point'),
-  freeStation: msg('Free station'),
-  bearing: msg('Given bearing'),
-  circle: msg('Oriented circle'),
-};
-
-export const TURN_LABELS = { left: msg('Left'), ahead: msg('Ahead'), right: msg('Right') };
 
 interface SetupRow {
   /** One-based, in the whole field book. */
@@ -119,27 +96,14 @@ const SET_COLUMNS: RowColumn<MeanSight>[] = [
   ['pointing_count', msg('Pointings'), 'count', (row) => row.pointings.length],
   ['mean_hz', msg('Mean Hz'), 'angle', (row) => row.direction],
   ['hz_spread', msg('Hz spread'), 'smallAngle', (row) => row.statistics?.direction?.spread],
-  [
-    'hz_face_difference',
-    msg('Hz FR − FL'),
-    'smallAngle',
-    (row) => row.statistics?.direction?.faceDifference,
-  ],
-  ['mean_distance', msg('Mean horizontal'), 'length', (row) => row.horizontalDistance],
-  [
-    'distance_spread',
-    msg('Distance spread'),
-    'length',
-    (row) => row.statistics?.horizontalDistance?.spread,
-  ],
-  ['mean_rise', msg('Mean rise'), 'length', (row) => row.heightDifference],
-  ['rise_spread', msg('Rise spread'), 'length', (row) => row.statistics?.heightDifference?.spread],
-  [
-    'rise_face_difference',
-    msg('Rise FR − FL'),
-    'length',
-    (row) => row.statistics?.heightDifference?.faceDifference,
-  ],
+  ['hz_faces', msg('Hz FR − FL'), 'smallAngle', (row) => row.statistics?.direction?.faceDifference],
+  ['mean_v', msg('Mean V'), 'angle', (row) => row.statistics?.zenith?.mean],
+  ['v_spread', msg('V spread'), 'smallAngle', (row) => row.statistics?.zenith?.spread],
+  ['v_faces', msg('V FR − FL'), 'smallAngle', (row) => row.statistics?.zenith?.faceDifference],
+  ['mean_distance', msg('Mean SD'), 'length', (row) => row.statistics?.distance?.mean],
+  ['distance_spread', msg('SD spread'), 'length', (row) => row.statistics?.distance?.spread],
+  ['horizontal_distance', msg('Horizontal'), 'length', (row) => row.horizontalDistance],
+  ['height_difference', msg('Height difference'), 'length', (row) => row.heightDifference],
 ];
 
 const METHOD = msg(

@@ -2,21 +2,25 @@ import { normalizeBearing, normalizeSignedAngle } from '@/core/angles';
 import { appendToGroup } from '@/core/lists';
 import { requireValue } from '@/core/outcome';
 import { computeMaximum, computeMean, computeMinimum } from '@/core/statistics';
-import type { Pointing } from '@/model/fieldBook';
+import { type Pointing, type SightReadings } from '@/model/fieldBook';
 
 import {
+  getFaceLeftZenith,
   type InstrumentState,
   isFaceRight,
   type ReducedPointing,
   reducePointing,
 } from './reducePointing';
 
+/** `zenith` is on face left, and `distance` is as it was read. */
+type FaceValues = ReducedPointing & SightReadings;
+
 /** The mean of the pointings of one setup to one target. */
 export interface MeanSight extends ReducedPointing {
   /** At least one. */
   pointings: readonly Pointing[];
   /** Null for a single pointing. */
-  statistics: Record<keyof ReducedPointing, SetStatistics | null> | null;
+  statistics: Record<keyof FaceValues, SetStatistics | null> | null;
 }
 
 export interface SetStatistics {
@@ -61,7 +65,7 @@ export function computeMeanSight(
   if (pointings.length === 1)
     return { direction, horizontalDistance, heightDifference, pointings, statistics: null };
 
-  const faces: [ReducedPointing[], ReducedPointing[]] = [[], []];
+  const faces: [FaceValues[], FaceValues[]] = [[], []];
   for (const pointing of pointings) {
     const reducedPointing = reducePointing(pointing, setup);
     const turn = normalizeSignedAngle(reducedPointing.direction - direction);
@@ -69,16 +73,20 @@ export function computeMeanSight(
     const isReversed = Math.abs(turn) > 90;
     faces[isReversed || isFaceRight(pointing) ? 1 : 0].push({
       ...reducedPointing,
+      zenith: pointing.zenith && getFaceLeftZenith(pointing.zenith),
+      distance: pointing.distance,
       direction: isReversed ? normalizeSignedAngle(turn + 180) : turn,
     });
   }
-  const summarizeValues = (key: keyof ReducedPointing): SetStatistics | null => {
+  const summarizeValues = (key: keyof FaceValues): SetStatistics | null => {
     const [left, right] = faces.map((face) => face.flatMap((values) => values[key] ?? []));
     return summarizeFaces(left, right);
   };
   const turns = requireValue(summarizeValues('direction'), 'direction');
   const statistics = {
     direction: { ...turns, mean: normalizeBearing(direction + turns.mean) },
+    zenith: summarizeValues('zenith'),
+    distance: summarizeValues('distance'),
     horizontalDistance: summarizeValues('horizontalDistance'),
     heightDifference: summarizeValues('heightDifference'),
   };

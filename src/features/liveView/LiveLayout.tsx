@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useScreenAwake } from '@/features/location/useScreenAwake';
 import { useKeypadTarget } from '@/ui/keypad/keypadStore';
+import { ScrollArea } from '@/ui/ScrollArea';
 import { createStyleHook, SPACING, useIsWideLayout } from '@/ui/theme';
 
 import { GpsStatusBar } from './GpsStatusBar';
@@ -32,15 +33,14 @@ export function LiveLayout({
   const hasView = useKeypadTarget() === null || isSideBySide;
   return (
     <View style={[styles.body, isSideBySide && styles.row]}>
-      <ScrollView
-        // Sheets are descendants, and the default would spend their first tap on closing the keyboard.
-        keyboardShouldPersistTaps="handled"
-        style={isSideBySide ? styles.sidePanel : styles.topPanel}
-        contentContainerStyle={styles.panelContent}
+      <ScrollArea
+        isCompact
+        frameStyle={isSideBySide && styles.sidePanel}
+        contentStyle={styles.panelContent}
       >
         {statusBar}
         {children}
-      </ScrollView>
+      </ScrollArea>
       {hasView && <View style={styles.view}>{view}</View>}
     </View>
   );
@@ -49,7 +49,7 @@ export function LiveLayout({
 const useStyles = createStyleHook((colors) => ({
   body: { flex: 1 },
   row: { flexDirection: 'row' },
-  topPanel: { flexGrow: 0, flexShrink: 1 },
+
   sidePanel: {
     flexGrow: 0,
     flexShrink: 0,
@@ -58,11 +58,6 @@ const useStyles = createStyleHook((colors) => ({
     borderRightWidth: 1,
     borderColor: colors.rule,
   },
-  panelContent: {
-    flexGrow: 1,
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
-  },
+  panelContent: { maxWidth: '100%', gap: SPACING.sm, paddingBottom: SPACING.sm },
   view: { flex: 1, minHeight: 136 },
 }));

@@ -13,7 +13,7 @@ import {
 } from '@/domain/stakeout/stakeTarget';
 import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
 import { useProjectGrid } from '@/features/currentProject/useProjectGrid';
-import { useLocatedGeoreference, usePositionReader } from '@/features/location/useLivePosition';
+import { useLocatedGeoreference } from '@/features/location/useLivePosition';
 import type { LineDesignLink } from '@/model/stakedPeg';
 import { type LengthUnit, METRES_PER_UNIT } from '@/quantities/units';
 import { Button } from '@/ui/Button';
@@ -23,6 +23,7 @@ import { describeDepth } from './DepthField';
 import { type PegSettings, PegSheet } from './PegSheet';
 import { StakeoutFrame } from './StakeoutFrame';
 import { TargetChooser } from './TargetChooser';
+import { usePoleReader } from './usePoleReader';
 
 function createDefaultSettings(lengthUnit: LengthUnit): PegSettings {
   const interval = (lengthUnit === 'm' ? 10 : 25) * METRES_PER_UNIT[lengthUnit];
@@ -35,7 +36,7 @@ export function LineStakeout({ linkedLine }: { linkedLine: LinkedLine }): ReactE
   const { units } = useCurrentProject();
   const format = useDisplayFormat();
   const hasLargeText = useHasLargeText();
-  const readPosition = usePositionReader();
+  const readPosition = usePoleReader();
   const grid = useProjectGrid(useLocatedGeoreference());
   const combinedFactor = useMemo(
     () => grid && computeLineFactor(linkedLine, grid),

@@ -11,7 +11,6 @@ import {
 import { createPointTarget, getDesignLevelOrigin } from '@/domain/stakeout/stakeTarget';
 import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import { useCalculation, useRecords } from '@/features/data';
-import { usePositionReader } from '@/features/location/useLivePosition';
 import { PointPicker } from '@/features/points/PointPicker';
 import type { PlottedPoint } from '@/model/point';
 import type { PointList } from '@/model/pointList';
@@ -21,6 +20,7 @@ import { showToast } from '@/ui/overlay/toast';
 
 import { StakeoutFrame } from './StakeoutFrame';
 import { selectTarget } from './stakeParameters';
+import { usePoleReader } from './usePoleReader';
 
 export function PointStakeout({
   point,
@@ -30,7 +30,7 @@ export function PointStakeout({
   points: PointList;
 }): ReactElement {
   const format = useDisplayFormat();
-  const readPosition = usePositionReader();
+  const readPosition = usePoleReader();
   const [isPicking, setIsPicking] = useState(false);
   const calculation = useCalculation(getDesignLevelOrigin(point)?.calculationId ?? null).data;
   const target = useMemo(() => createPointTarget(point, calculation), [point, calculation]);

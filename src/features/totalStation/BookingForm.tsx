@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { ROLE_LABELS } from '@/application/fieldBook/fieldBookReport';
+import { ROLE_LABELS } from '@/application/fieldBook/fieldBookLabels';
 import { t } from '@/core/message';
 import { isShotOrForesight } from '@/domain/fieldBook/reduceInstrumentSetup';
 import { CodeBar } from '@/features/codes/coding/CodeBar';
@@ -23,15 +23,15 @@ const ROLE_OPTIONS = (['shot', 'foresight', 'backsight', 'check'] as const).map(
 
 export function BookingForm({
   booking,
-  isOriented,
+  hasRoleChoice,
 }: {
   booking: Booking;
-  isOriented: boolean;
+  hasRoleChoice: boolean;
 }): ReactElement {
   const { role, name, nameError, error, offset, selectTarget } = booking;
   return (
     <>
-      {isOriented && (
+      {hasRoleChoice && (
         <Choice
           label={t('Kind of sight')}
           isLabelHidden

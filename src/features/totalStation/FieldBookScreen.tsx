@@ -6,7 +6,8 @@ import Share from 'lucide-react-native/icons/share';
 import Telescope from 'lucide-react-native/icons/telescope';
 import { type ReactElement, useState } from 'react';
 
-import { readFieldBookReport, SETUP_METHOD_LABELS } from '@/application/fieldBook/fieldBookReport';
+import { SETUP_METHOD_LABELS } from '@/application/fieldBook/fieldBookLabels';
+import { readFieldBookReport } from '@/application/fieldBook/fieldBookReport';
 import { sortByKey } from '@/core/lists';
 import { formatLabel, t } from '@/core/message';
 import { isBacksight } from '@/domain/fieldBook/reduceInstrumentSetup';

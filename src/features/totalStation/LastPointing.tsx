@@ -37,7 +37,12 @@ export function LastPointing({ pointing, points, onRepeat }: LastPointingProps):
     <Row gap="xs" role="group" aria-label={t('Last pointing')}>
       <Column gap="none" isExpanded>
         <Text variant="strong" numberOfLines={1}>
-          {code ? t('Stored {name} · {code}', { name, code }) : t('Stored {name}', { name })}
+          {code
+            ? t('Stored {name} · {code}', { name, code })
+            : t(
+                '{role, select, backsight {Stored backsight} foresight {Stored foresight} check {Stored check on} other {Stored}} {name}',
+                { role, name },
+              )}
         </Text>
         <Text variant="label">
           {point ? describePosition(point, format) : describeReadings(pointing, format)}

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { OFFSET_LABELS } from '@/application/fieldBook/fieldBookReport';
+import { OFFSET_LABELS } from '@/application/fieldBook/fieldBookLabels';
 import { includeIf } from '@/core/lists';
 import { formatLabel, type Message, msg, t } from '@/core/message';
 import { CodeKey } from '@/features/codes/coding/CodeKey';

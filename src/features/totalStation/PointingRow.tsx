@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { OFFSET_LABELS, ROLE_LABELS } from '@/application/fieldBook/fieldBookReport';
+import { OFFSET_LABELS, ROLE_LABELS } from '@/application/fieldBook/fieldBookLabels';
 import { formatLabel, t } from '@/core/message';
 import { isShotOrForesight } from '@/domain/fieldBook/reduceInstrumentSetup';
 import { isFaceRight } from '@/domain/fieldBook/reducePointing';

@@ -14,10 +14,15 @@ import { describeCheck } from './describeSight';
 interface SetupStatusProps {
   records: SetupRecords;
   points: PointList;
+  showsFailuresOnly?: boolean;
 }
 
 /** Why the setup gives no points, or else its latest check and any backsight that fails. */
-export function SetupStatus({ records, points }: SetupStatusProps): ReactElement {
+export function SetupStatus({
+  records,
+  points,
+  showsFailuresOnly,
+}: SetupStatusProps): ReactElement | null {
   const { tolerances } = useCurrentProject();
   const format = useDisplayFormat();
   const reduction = getSetupReduction(records);
@@ -27,6 +32,7 @@ export function SetupStatus({ records, points }: SetupStatusProps): ReactElement
     ({ pointing, isPassed }, index, { length }) =>
       index === length - 1 || (!isPassed && isBacksight(pointing)),
   );
+  if (showsFailuresOnly && checks.every(({ isPassed }) => isPassed)) return null;
   return (
     <Column gap="xs">
       {checks.map((check) => (

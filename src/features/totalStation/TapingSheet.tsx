@@ -1,7 +1,7 @@
 import Delete from 'lucide-react-native/icons/delete';
 import { type ReactElement, useState } from 'react';
 
-import { TURN_LABELS } from '@/application/fieldBook/fieldBookReport';
+import { TURN_LABELS } from '@/application/fieldBook/fieldBookLabels';
 import { planTaping } from '@/application/fieldBook/tapings';
 import { createMarker, createPath } from '@/calculators/core/sketchParts';
 import { includeIf } from '@/core/lists';

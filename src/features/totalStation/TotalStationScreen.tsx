@@ -12,12 +12,14 @@ import { QueryFallbackScreen } from '@/features/shell/MessageScreen';
 import { getStationName } from '@/model/fieldBook';
 import { isPlotted } from '@/model/point';
 import { formatQuantity } from '@/quantities/formatQuantity';
-import { formatDateTime, truncateText } from '@/quantities/formatText';
+import { truncateText } from '@/quantities/formatText';
 import { Button, IconButton } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
+import { useKeypadTarget } from '@/ui/keypad/keypadStore';
 import { Column, Section } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';
 import { Screen } from '@/ui/Screen';
+import { useIsWideLayout } from '@/ui/theme';
 
 import { BookingForm } from './BookingForm';
 import { LastPointing } from './LastPointing';
@@ -39,6 +41,10 @@ function BookingBody({
   const reduction = getSetupReduction(records);
   const lastPointing = pointings.at(-1);
   const lastPoint = lastPointing && points.findById(lastPointing.pointId);
+  const [isWide, hasKeypad] = [useIsWideLayout(), useKeypadTarget() !== null];
+  // During a run of shots, the room above the keypad goes to the code bar.
+  const isCompact =
+    !isWide && hasKeypad && booking.role === 'shot' && lastPointing?.role === 'shot';
   const map = (
     <SetupMap
       station={reduction.ok ? reduction.value.station : null}
@@ -50,11 +56,14 @@ function BookingBody({
     />
   );
   return (
-    <LiveLayout view={map} statusBar={<SetupStatus records={records} points={points} />}>
+    <LiveLayout
+      view={map}
+      statusBar={<SetupStatus records={records} points={points} showsFailuresOnly={isCompact} />}
+    >
       {lastPointing && (
         <LastPointing pointing={lastPointing} points={points} onRepeat={booking.selectTarget} />
       )}
-      <BookingForm booking={booking} isOriented={reduction.ok} />
+      <BookingForm booking={booking} hasRoleChoice={reduction.ok && !isCompact} />
     </LiveLayout>
   );
 }
@@ -96,9 +105,8 @@ function BookingScreen({ state, menu, onNextSetup }: BookingScreenProps): ReactE
   return (
     <Screen
       title={t('Total station on {name}', { name: getStationName(setup, points) })}
-      subtitle={t('Height {height} · {time}', {
+      subtitle={t('Instrument height {height}', {
         height: formatQuantity({ kind: 'length', value: setup.instrumentHeight }, format),
-        time: formatDateTime(setup.createdAt),
       })}
       headerActions={headerActions}
       actions={actions}

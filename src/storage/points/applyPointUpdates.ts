@@ -4,7 +4,7 @@ import type { SurveyPoint } from '@/model/point';
 import { getNameKey } from '@/model/pointNames';
 
 import { DuplicatePointNameError } from '../errors';
-import { updatePages } from '../records/pages';
+import { listUpdatedItems, updatePages } from '../records/pages';
 import { derivePagedPoints, type PagedPoints } from './pagedPoints';
 
 const POINTS_PER_STEP = 1000;
@@ -43,5 +43,6 @@ export function* applyPointUpdates(
     0.7,
     1,
   );
-  return { points: derivePagedPoints(previous, pages, inverse.put, newPoints), inverse };
+  const all = listUpdatedItems(previous.list.all, pages, updates, isAdditionOnly);
+  return { points: derivePagedPoints(previous, pages, all, inverse.put, newPoints), inverse };
 }

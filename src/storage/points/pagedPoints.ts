@@ -46,10 +46,10 @@ export function createPagedPoints(pages: readonly PointPage[]): PagedPoints {
 export function derivePagedPoints(
   previous: PagedPoints,
   pages: readonly PointPage[],
+  all: readonly SurveyPoint[],
   oldPoints: readonly SurveyPoint[],
   newPoints: readonly SurveyPoint[],
 ): PagedPoints {
-  const all = joinPages(pages);
   return buildPagedPoints(
     pages,
     all,

@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 
 import type { Job } from '@/core/job';
+import { extendList } from '@/core/lists';
 import { createCheckpoint } from '@/core/progress';
 import { getNameSortKey } from '@/model/pointNames';
 
@@ -148,4 +149,16 @@ export function* updatePages<Item extends { id: string }>(
   );
   insertItems(pages, addedItems);
   return { pages, inverse: { put: oldItems, removeIds: addedItems.map(({ id }) => id) } };
+}
+
+/** The items of `pages`, which `updatePages` made by applying `updates` to `previousItems`. */
+export function listUpdatedItems<Item extends object>(
+  previousItems: readonly Item[],
+  pages: readonly Page<Item>[],
+  updates: ReadonlyMap<string, Item | null>,
+  isAdditionOnly: boolean,
+): readonly Item[] {
+  const additions = [...updates.values()].filter((item) => item !== null);
+  const isAppended = isAdditionOnly && !additions.some((item) => deletedPositions.has(item));
+  return isAppended ? extendList(previousItems, additions) : joinPages(pages);
 }

@@ -12,7 +12,7 @@ import {
   mapCollections,
 } from '@/model/collections';
 
-import { joinPages, type Page, readPages, updatePages } from '../records/pages';
+import { joinPages, listUpdatedItems, type Page, readPages, updatePages } from '../records/pages';
 import { WritePlan } from '../records/writePlan';
 import type { ReadContext } from './repository';
 
@@ -61,7 +61,11 @@ export async function planCollectionChanges(
       if (items.length === 0) plan.deleteRecord('record_pages', address);
       else plan.putRecord('record_pages', address, { collection, items });
     }
-    plan.setReadResult([collection, projectId], { pages, items: joinPages(pages), knownIds });
+    plan.setReadResult([collection, projectId], {
+      pages,
+      items: listUpdatedItems(previous.items, pages, updates, isAdditionOnly),
+      knownIds,
+    });
     inverses.set(collection, inverse);
   }
   return mapCollections((name) => inverses.get(name));
