@@ -10,7 +10,7 @@ export type FieldBook = readonly SetupRecords[];
 interface FieldBookCache {
   setups: readonly InstrumentSetup[];
   pointings: readonly Pointing[];
-  groups: ReadonlyMap<string, readonly Pointing[]>;
+  groups: Map<string, readonly Pointing[]>;
   book: FieldBook;
 }
 
@@ -28,7 +28,7 @@ function groupBySetup(pointings: readonly Pointing[]): Map<string, Pointing[]> {
 /** Groups only the pointings of the setups that differ from `cache`. */
 function updateGroups(pointings: readonly Pointing[]): FieldBookCache['groups'] {
   const { removed, added } = diffLists(cache.pointings, pointings);
-  const groups = new Map(cache.groups);
+  const { groups } = cache;
   if (removed.length === 0 && added[0] === pointings[cache.pointings.length]) {
     for (const [setupId, group] of groupBySetup(added))
       groups.set(setupId, (groups.get(setupId) ?? NO_POINTINGS).concat(group));

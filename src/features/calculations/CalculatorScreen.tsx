@@ -11,6 +11,7 @@ import { findCalculator } from '@/calculators/registry';
 import { formatLabel, t } from '@/core/message';
 import { useCurrentProject, useEntryFormat } from '@/features/currentProject/currentProject';
 import { useCalculation, useCalculations, useDatasets, usePoints } from '@/features/data';
+import { getPreparedDraft } from '@/features/forms/preparedDraft';
 import { listSelectedPoints, useSelectionStore } from '@/features/points/selection';
 import { MessageScreen, NotFoundScreen, QueryFallbackScreen } from '@/features/shell/MessageScreen';
 import type { Draft } from '@/model/draft';
@@ -18,7 +19,6 @@ import { findNumberedName } from '@/model/findNumberedName';
 import { createSnapshot, isPlotted } from '@/model/point';
 
 import { CalculatorEditor } from './editor/CalculatorEditor';
-import { getPreparedDraft } from './nextStep/preparedDraft';
 
 /** Opens the stored calculation, or a new one of the route's `type` that is stored once edited. */
 export function CalculatorScreen(): ReactElement {

@@ -1,4 +1,5 @@
 import { useFocusEffect } from 'expo-router';
+import { createContext, use, useCallback } from 'react';
 import { useStore } from 'zustand';
 
 import type { Fix } from '@/domain/gnss/fix';
@@ -20,10 +21,16 @@ function getTracker(
   return tracker;
 }
 
+/** False under a screen that measures with another instrument, so that it asks for no permission and uses no battery. */
+export const LocationWatchContext = createContext(true);
+
 /** Runs the location watch while the caller's screen is focused. A fix causes no render. */
 export function useLocationTracker(): LocationTracker {
   const tracker = getTracker(useLocationSource(), useServices().getMonotonicTime);
-  useFocusEffect(tracker.retainWatch);
+  const isWatched = use(LocationWatchContext);
+  useFocusEffect(
+    useCallback(() => (isWatched ? tracker.retainWatch() : undefined), [isWatched, tracker]),
+  );
   return tracker;
 }
 

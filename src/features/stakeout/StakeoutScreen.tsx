@@ -6,6 +6,7 @@ import { formatLabel, t } from '@/core/message';
 import { createPointLine } from '@/domain/stakeout/stakeTarget';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { usePoints } from '@/features/data';
+import { LocationWatchContext } from '@/features/location/useLiveFix';
 import { QueryFallbackScreen } from '@/features/shell/MessageScreen';
 import { CurrentValuesGate } from '@/features/updates/CurrentValuesGate';
 import { isPlotted, type PlottedPoint } from '@/model/point';
@@ -50,6 +51,7 @@ function TargetStakeout({ parameters }: { parameters: StakeParameters }): ReactE
 export function StakeoutScreen(): ReactElement {
   const parameters = useLocalSearchParams<StakeParameters>();
   const { pointId, fromPointId, toPointId, datasetId } = parameters;
+  const { instrument } = useCurrentProject().capture;
   const valueIds = {
     calculationIds: [CALIBRATION_ID],
     pointIds: [pointId, fromPointId, toPointId].flatMap((id) => id ?? []),
@@ -61,7 +63,9 @@ export function StakeoutScreen(): ReactElement {
       screenTitle={t('Stake out')}
       noticeTitle={t('This design is out of date')}
     >
-      <TargetStakeout parameters={parameters} />
+      <LocationWatchContext value={instrument !== 'totalStation'}>
+        <TargetStakeout parameters={parameters} />
+      </LocationWatchContext>
     </CurrentValuesGate>
   );
 }

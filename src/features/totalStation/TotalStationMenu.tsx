@@ -8,13 +8,17 @@ import Satellite from 'lucide-react-native/icons/satellite';
 import Waypoints from 'lucide-react-native/icons/waypoints';
 import { type ReactElement, useState } from 'react';
 
+import { createSetupDraft } from '@/application/fieldBook/createSetupDraft';
 import { TOTAL_STATION_CALCULATORS } from '@/calculators/cogo';
+import type { Fields } from '@/calculators/core/fields';
 import { formatLabel, t } from '@/core/message';
-import { useCurrentProject } from '@/features/currentProject/currentProject';
+import { useCurrentProject, useEntryFormat } from '@/features/currentProject/currentProject';
 import { getProjectRoute, type ProjectPath } from '@/features/currentProject/projectRoute';
+import { prepareDraft } from '@/features/forms/preparedDraft';
 import { useCaptureSettingsWriter } from '@/features/measurement/useCaptureSettingsWriter';
 import { getCalculatorIcon } from '@/features/report/calculatorIcons';
 import type { ReadingOrder } from '@/model/captureSettings';
+import type { Draft } from '@/model/draft';
 import { createId } from '@/model/id';
 import { MenuButton, type MenuItem, MenuSheet } from '@/ui/MenuSheet';
 
@@ -23,13 +27,19 @@ import { TapingSheet } from './TapingSheet';
 import type { FieldBookState } from './useFieldBook';
 
 /** Radiation, Free station and Set-out list, for a setup that is typed as one sheet. */
-export function listSheetItems(projectId: string): MenuItem[] {
-  return TOTAL_STATION_CALCULATORS.map(({ type, label, summary }) => ({
+export function listSheetItems(
+  projectId: string,
+  createSheetDraft?: (fields: Fields) => Draft | null,
+): MenuItem[] {
+  return TOTAL_STATION_CALCULATORS.map(({ type, label, summary, fields }) => ({
     label,
     detail: summary,
     icon: getCalculatorIcon(type),
-    onPress: () =>
-      router.replace(getProjectRoute(projectId, `calculation/${createId()}?type=${type}`)),
+    onPress() {
+      const [id, draft] = [createId(), createSheetDraft?.(fields)];
+      if (draft) prepareDraft(id, draft);
+      router.replace(getProjectRoute(projectId, `calculation/${id}?type=${type}`));
+    },
   }));
 }
 
@@ -43,6 +53,8 @@ export function TotalStationMenu({
   onNewSetup,
 }: TotalStationMenuProps): ReactElement {
   const { id: projectId, capture } = useCurrentProject();
+  const format = useEntryFormat();
+  const records = book.at(-1);
   const writeSettings = useCaptureSettingsWriter();
   const [openSheet, setOpenSheet] = useState<'order' | 'tape' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
@@ -85,7 +97,10 @@ export function TotalStationMenu({
         (await writeSettings({ instrument: 'gnss' })) &&
         router.replace(getProjectRoute(projectId, 'capture')),
     },
-    ...listSheetItems(projectId),
+    ...listSheetItems(
+      projectId,
+      records && ((fields) => createSetupDraft(fields, records, points, format)),
+    ),
   ];
   const orderItems = (Object.keys(READING_ORDERS) as ReadingOrder[]).map((readingOrder) => ({
     label: describeOrder(readingOrder),

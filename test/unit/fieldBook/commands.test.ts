@@ -1,4 +1,5 @@
 import { readCodedDrawing } from '@/application/codes/readCodedDrawing';
+import { createSetupDraft } from '@/application/fieldBook/createSetupDraft';
 import { readFieldBookReport } from '@/application/fieldBook/fieldBookReport';
 import {
   planPointingCorrection,
@@ -10,6 +11,7 @@ import { planTaping } from '@/application/fieldBook/tapings';
 import { planGeoreferenceChange } from '@/application/georeference/planGeoreferenceChange';
 import { planStakedPeg } from '@/application/stakeout/planStakedPeg';
 import { readAsStakedReport } from '@/application/stakeout/readAsStakedReport';
+import { findCalculator } from '@/calculators/registry';
 import { completeJob } from '@/core/job';
 import { listSightChecks } from '@/domain/fieldBook/sightChecks';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
@@ -340,4 +342,18 @@ test('a shot on a given bearing stays on the ground when the grid is converted',
     longitude: expect.closeTo(before.longitude, 8),
   });
   expect(await driver.listStaleNames()).toEqual([]);
+});
+
+test('a set-out list starts from the current setup', async () => {
+  const { driver, book } = await buildSurvey();
+  const format = { angleFormat: 'dms', lengthUnit: 'm', decimalSeparator: '.' };
+  const { values } = createSetupDraft(
+    findCalculator('set-out').fields,
+    book[1],
+    await driver.store.getPoints(driver.projectId),
+    format,
+  );
+  values.targets.rows[0].cells.point = await driver.linkPoint('4');
+  const { tables } = await driver.getReport(await driver.addCalculation('set-out', {}, values));
+  expect(tables.find(({ key }) => key === 'set_out').rows[0].slice(0, 3)).toEqual(['4', 90, 20]);
 });

@@ -11,13 +11,13 @@ import { requireValue } from '@/core/outcome';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { useStore } from '@/features/data';
+import { prepareDraft } from '@/features/forms/preparedDraft';
 import { getCalculatorIcon } from '@/features/report/calculatorIcons';
 import type { Draft } from '@/model/draft';
 import { createId } from '@/model/id';
 import { Button } from '@/ui/Button';
 import { type MenuItem, MenuSheet } from '@/ui/MenuSheet';
 
-import { prepareDraft } from './preparedDraft';
 import { useStoredOutputs } from './useStoredOutputs';
 
 interface NextStepButtonProps {
