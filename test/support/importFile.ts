@@ -8,7 +8,8 @@ import { buildProject, RECORD_TIME } from './records';
 
 /** Reads text, as a UTF-8 file, or bytes. */
 export function readFile(content, options = {}) {
-  return completeJob(readImportFile(new Uint8Array(Buffer.from(content)), options));
+  const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
+  return completeJob(readImportFile(new Uint8Array(bytes), options));
 }
 
 /** Like `readFile`, through the asynchronous entry point that also reads workbooks. */

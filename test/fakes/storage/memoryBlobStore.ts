@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { sha256 } from '@noble/hashes/sha2';
 
 import { wrapBytes } from '@/core/byteSource';
 import { createBlobStore } from '@/storage/blobStore/blobStore';
@@ -8,8 +8,7 @@ export function createMemoryBlobStore(onWrite = () => {}) {
   const scopes = new Map();
   const listBlobIds = (scope) => [...(scopes.get(scope)?.keys() ?? [])];
   const blobStore = createBlobStore({
-    computeSha256: async (bytes) =>
-      new Uint8Array(createHash('sha256').update(bytes).digest()).buffer,
+    computeSha256: async (bytes) => sha256(bytes).buffer,
     async writeBlob(scope, blobId, source) {
       onWrite(scope, blobId);
       const bytes = new Uint8Array(await source.readBytes());

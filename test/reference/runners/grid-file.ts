@@ -1,19 +1,16 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-
 import { reduceShot } from '@/application/measurement/planCapture';
 import { loadEpsgSystem } from '@/domain/geodesy/loadEpsgSystem';
 
+import { addGridFile } from '../../support/addGridFile';
 import { buildObservation } from '../../support/geodesy';
-import { addGridFile } from '../../support/gridFiles';
 
-export async function runCase({ input, referenceDirectory }) {
+export async function runCase({ input, gridFiles }) {
   const { epsgCode, shiftFile, geoidFile, ellipsoidalHeight } = input;
   const system = { ...(await loadEpsgSystem(epsgCode)), isReceiverOnDatum: !shiftFile };
   let georeference = { system };
   for (const [kind, fileName] of Object.entries({ shift: shiftFile, geoid: geoidFile })) {
     if (!fileName) continue;
-    const bytes = readFileSync(path.join(referenceDirectory, 'grids', fileName));
+    const bytes = new Uint8Array(gridFiles[fileName]);
     georeference = await addGridFile(georeference, kind, fileName, bytes);
   }
   const observation = buildObservation(input, { rawHeight: ellipsoidalHeight });

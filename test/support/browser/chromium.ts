@@ -1,5 +1,4 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
+import { findExecutable } from '../findExecutable';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
 
@@ -35,19 +34,9 @@ export const DESKTOP_CONTEXT_OPTIONS = {
   isMobile: false,
 };
 
-function findChromium() {
-  if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
-  const executablePath = EXECUTABLE_NAMES.flatMap((name) =>
-    directories.map((directory) => path.join(directory, name)),
-  ).find((candidate) => existsSync(candidate));
-  if (!executablePath) throw new Error('Chromium is not on PATH. Install it or set CHROMIUM_PATH.');
-  return executablePath;
-}
-
 export function getLaunchOptions() {
   return {
-    executablePath: findChromium(),
+    executablePath: findExecutable('CHROMIUM_PATH', EXECUTABLE_NAMES),
     args: [
       // Only loopback resolves, so a request that fails a test never leaves the machine.
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
