@@ -5,7 +5,11 @@ import { runSuite } from '../reference/harness/runSuite';
 import { runWorkload, WORKLOAD_NAMES } from './workloads';
 
 // The runners of instrument files are left out, because they need SQLite for Node.
-const runners = require.context('../reference/runners', true, /^\.\/([^/]+|files\/(dxf|geojson|gpx|kml|landxml|points))\.ts$/);
+const runners = require.context(
+  '../reference/runners',
+  true,
+  /^\.\/([^/]+|files\/(dxf|geojson|gpx|kml|landxml|points))\.ts$/,
+);
 
 async function collectOutput({ suites, gridFiles, workloadFiles }) {
   const suiteResults = [];

@@ -37,7 +37,16 @@ function runOnHermes(testInput) {
   const hermesPath = process.env.HERMES_PATH;
   assert.ok(hermesPath, 'HERMES_PATH is not set; docs/phone-builds.md says how to build the VM');
   const bundlePath = path.join(createTemporaryDirectory(), 'bundle.js');
-  const options = ['--platform', 'android', '--dev', 'false', '--bundle-output', bundlePath];
+  const options = [
+    '--platform',
+    'android',
+    '--dev',
+    'false',
+    '--minify',
+    'false',
+    '--bundle-output',
+    bundlePath,
+  ];
   runExpo(['export:embed', '--entry-file', path.join(__dirname, 'entry.ts'), ...options]);
   const inputLiteral = JSON.stringify(JSON.stringify(testInput));
   writeFileSync(

@@ -2,9 +2,11 @@ import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 
 import { CALCULATORS } from '@/calculators/registry';
 import { readDescription } from '@/calculators/traverses/deed/prose/readDescription';
+import { wrapBytes } from '@/core/byteSource';
 import { loadCatalogue } from '@/domain/geodesy/catalogue/catalogue';
 import { searchCatalogue } from '@/domain/geodesy/catalogue/searchCatalogue';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
+import { readImportSource } from '@/formats/import/readImportFile';
 import { layoutSketch } from '@/reports/drawing/layoutSketch';
 import { buildProjectDocuments, renderPdf } from '@/reports/pdf';
 import { renderReportCsv } from '@/reports/renderReportCsv';
@@ -18,7 +20,6 @@ import {
   buildSitePoints,
   exportSite,
 } from '../support/exportSite';
-import { readContents } from '../support/importFile';
 import { SAMPLE_FILES } from '../support/importSamples';
 import { createRandom } from '../support/random';
 import { RECORD_TIME } from '../support/records';
@@ -64,9 +65,16 @@ async function searchSystems() {
   );
 }
 
+async function importFile(content) {
+  const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
+  const { contents, failure } = await readImportSource(wrapBytes(bytes), {});
+  if (!contents) throw new Error(`The file was refused: ${JSON.stringify(failure)}`);
+  return contents;
+}
+
 function importSampleFiles({ archives }) {
   const files = [...Object.values(SAMPLE_FILES), ...archives.map((text) => fromBase64(text))];
-  return files.map((content) => readContents(content));
+  return Promise.all(files.map(importFile));
 }
 
 async function exportEveryFormat() {
@@ -79,7 +87,7 @@ async function exportEveryFormat() {
     const outcome = await exportSite(writerId, contents);
     if (!outcome.ok) throw new Error(`Writer ${writerId} failed with ${outcome.errors[0].code}`);
     const content = outcome.value;
-    files[writerId] = typeof content === 'string' ? content : readContents(content);
+    files[writerId] = typeof content === 'string' ? content : await importFile(content);
   }
   return files;
 }
@@ -89,7 +97,7 @@ function restoreBackup() {
 }
 
 async function renderProjectPdf({ fonts }) {
-  const contents = buildExampleProject();
+  const contents = { ...buildExampleProject(), figures: [] };
   const { project } = contents;
   const format = METRIC_DISPLAY_FORMAT;
   const grid = await loadProjectGrid(project.georeference);

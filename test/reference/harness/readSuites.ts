@@ -31,7 +31,14 @@ function readFileSuites(referenceDirectory) {
     .map((name) => ({
       name,
       cases: readJson(path.join(referenceDirectory, name, 'expected.json')).map(
-        ({ file: fileName, axisOrder = null, encoding = null, tolerance = FILE_TOLERANCE, note: _note, ...expected }) => ({
+        ({
+          file: fileName,
+          axisOrder = null,
+          encoding = null,
+          tolerance = FILE_TOLERANCE,
+          note: _note,
+          ...expected
+        }) => ({
           id: fileName,
           expected,
           tolerance,
