@@ -33,6 +33,8 @@ export const usedContextSchema = z.object({
   ),
   /** `CodedGround.hash` of the point set whose codes were read. */
   codedGroundHash: z.optional(z.number()),
+  /** Present when the computation read it. */
+  transformationAccuracy: z.optional(z.nullable(z.number())),
   /** Where the factor was evaluated, so that it can be checked without reading the input. */
   scalePoints: z.optional(
     z.array(z.object({ e: z.number(), n: z.number(), z: z.nullable(z.number()) })),

@@ -89,7 +89,11 @@ function assertResultIsFresh(calculation, snapshot, pointsById) {
     datasets.map(({ revision }) => revision),
   ]);
   if (verifiedInputs.get(result) === inputKey) return;
-  const context = { tolerances: project.tolerances, getCombinedFactor: grid.getCombinedFactor };
+  const context = {
+    tolerances: project.tolerances,
+    getCombinedFactor: grid.getCombinedFactor,
+    transformationAccuracy: grid.getTransformationAccuracy('ellipsoid').horizontal,
+  };
   const outcome = completeJob(
     computeCalculation(
       findCalculator(type),
@@ -110,7 +114,7 @@ function assertResultIsFresh(calculation, snapshot, pointsById) {
   if (Math.abs(factor - storedFactor) < 1e-9 && Math.abs(factor - storedFactor) > 1e-15) {
     return assertResultIsFresh(
       calculation,
-      { ...snapshot, grid: { getCombinedFactor: () => storedFactor } },
+      { ...snapshot, grid: { ...grid, getCombinedFactor: () => storedFactor } },
       pointsById,
     );
   }

@@ -21,6 +21,7 @@ export function runCalculator(definition, texts, options = {}) {
   const project = {
     tolerances: { ...DEFAULT_TOLERANCES, ...options.tolerances },
     getCombinedFactor: () => options.combinedFactor ?? null,
+    transformationAccuracy: options.transformationAccuracy,
   };
   return completeJob(computeCalculation(definition, draft, project, options.datasets));
 }

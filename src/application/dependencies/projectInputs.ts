@@ -37,6 +37,10 @@ export async function readProjectInputs(
     points,
     datasets,
     grid,
-    context: { tolerances, getCombinedFactor: grid.getCombinedFactor },
+    context: {
+      tolerances,
+      getCombinedFactor: grid.getCombinedFactor,
+      transformationAccuracy: grid.getTransformationAccuracy('ellipsoid').horizontal,
+    },
   };
 }

@@ -5,11 +5,14 @@ import { buildTable, NAME_COLUMN, POSITION_COLUMNS } from '@/calculators/core/re
 import { createPath, createPlanSketch } from '@/calculators/core/sketchParts';
 import { includeIf } from '@/core/lists';
 import { joinSentences, msg, t } from '@/core/message';
+import { createSuccess } from '@/core/outcome';
 import { computeInverse, type Inverse } from '@/domain/cogo/inverse';
+import { addInQuadrature } from '@/domain/geodesy/coordinateAccuracy';
 import type { ReportValue } from '@/model/report';
 
 import { drawLine, drawStation } from '../core/drawGeometry';
 import { createKnownStation, createLine } from '../core/geometryParts';
+import { findTransformationError } from './transformationError';
 
 const DISTANCE_LABELS = { grid: msg('Grid distance'), ground: msg('Ground distance') };
 
@@ -38,7 +41,15 @@ export const inverseCalculator = defineCalculator({
     from: { kind: 'point', label: msg('From'), elevation: 'optional' },
     to: { kind: 'point', label: msg('To'), elevation: 'optional' },
   },
-  computeResult: ({ from, to }, { scale }) => computeInverse(from, to, getAppliedFactor(scale)),
+  computeResult({ from, to }, context) {
+    const { pointSigma, warnings } = findTransformationError([from, to], context);
+    const [start, end] = [from, to].map((point) => ({
+      ...point,
+      sigma: addInQuadrature(point.sigma, pointSigma),
+    }));
+    const outcome = computeInverse(start, end, getAppliedFactor(context.scale));
+    return outcome.ok ? createSuccess(outcome.value, [...outcome.warnings, ...warnings]) : outcome;
+  },
   buildReport(inverse, { from, to }, { scale }) {
     const { slope, sigma, delta } = inverse;
     const ends = [
@@ -111,6 +122,9 @@ export const inverseCalculator = defineCalculator({
           sigma !== null,
           msg(
             'The ± values are at 68% confidence, from the accuracy of the observed points, whose errors are taken as independent. Other points are taken as exact.',
+          ),
+          msg(
+            'The error of the datum shift or calibration counts when one end is observed, and cancels when both are.',
           ),
         ),
       ]),

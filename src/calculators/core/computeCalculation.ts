@@ -2,7 +2,7 @@ import type { Job } from '@/core/job';
 import { type Failure, type FieldPath, type Warning } from '@/core/outcome';
 import type { DrawingChunk } from '@/domain/fieldCodes/codedDrawing';
 import { selectCodedGround } from '@/domain/fieldCodes/codedGround';
-import type { CalculationResult } from '@/model/calculation';
+import { type CalculationResult, type UsedContext } from '@/model/calculation';
 import type { Dataset, DatasetPayload } from '@/model/dataset';
 import type { Draft } from '@/model/draft';
 import { EMPTY_GEOMETRY } from '@/model/geometry';
@@ -84,7 +84,7 @@ export function* computeCalculation(
   if (parseResult.errors.length > 0) return { ok: false, errors: parseResult.errors };
 
   const input = parseResult.input as InputOf<Fields>;
-  let codedGroundHash: number | undefined;
+  const readValues: Pick<UsedContext, 'codedGroundHash' | 'transformationAccuracy'> = {};
   const usedContext = {
     tolerances: {},
     ...resolveScale(definition, input, draft.distanceBasis, project),
@@ -99,8 +99,12 @@ export function* computeCalculation(
         codedChunks,
         new Set(points.map(({ pointId }) => pointId)),
       );
-      codedGroundHash = ground.hash;
+      readValues.codedGroundHash = ground.hash;
       return ground;
+    },
+    readTransformationAccuracy() {
+      if (project.transformationAccuracy === undefined) return 0;
+      return (readValues.transformationAccuracy = project.transformationAccuracy);
     },
   };
   const outcomeOrJob = definition.computeResult(input, context);
@@ -139,7 +143,7 @@ export function* computeCalculation(
     result: {
       report,
       geometry: content.geometry ?? EMPTY_GEOMETRY,
-      context: { ...usedContext, ...(codedGroundHash !== undefined && { codedGroundHash }) },
+      context: { ...usedContext, ...readValues },
       usage,
     },
     dataset,

@@ -26,6 +26,8 @@ export interface CalculationContext {
   format: EntryFormat;
   /** For a calculator's one point set with `usesCode`. The result becomes stale when this changes. */
   readCodedGround(points: readonly InputPoint[]): Job<CodedGround>;
+  /** The horizontal error, in metres, that all observed points share; null when it is unknown. */
+  readTransformationAccuracy(): number | null;
 }
 
 export interface PointTexts {

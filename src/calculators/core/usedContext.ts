@@ -14,6 +14,8 @@ export interface ProjectContext {
   tolerances: Tolerances;
   /** Grid distance ÷ ground distance; null outside the area of the project's projected system. */
   getCombinedFactor(point: SpatialPoint): number | null;
+  /** Horizontal, of the datum shift or calibration, in metres. Null when unknown; the default is 0. */
+  transformationAccuracy?: number | null;
 }
 
 /** The input's points, with one group for each point field or point column. */
@@ -128,11 +130,16 @@ export function listPointUsage(
 const FACTOR_TOLERANCE = 1e-9;
 
 export function isContextCurrent(
-  { tolerances, scale, scalePoints }: UsedContext,
+  { tolerances, scale, scalePoints, transformationAccuracy }: UsedContext,
   project: ProjectContext,
 ): boolean {
   const toleranceKeys = Object.keys(tolerances ?? {}) as (keyof Tolerances)[];
   if (toleranceKeys.some((key) => tolerances?.[key] !== project.tolerances[key])) return false;
+  if (
+    transformationAccuracy !== undefined &&
+    transformationAccuracy !== project.transformationAccuracy
+  )
+    return false;
   if (!scale || !scalePoints) return true;
   return (
     Math.abs((computeMeanFactor(scalePoints, project) ?? 0) - (scale.combinedFactor ?? 0)) <

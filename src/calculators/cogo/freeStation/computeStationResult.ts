@@ -3,8 +3,12 @@ import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
 import { computeFreeStation, type FreeStation } from '@/domain/cogo/freeStation';
 import { type ReducedSight, reduceSights } from '@/domain/cogo/sight';
 import { computeStationHeight, type StationHeight } from '@/domain/cogo/stationHeight';
+import { addInQuadrature } from '@/domain/geodesy/coordinateAccuracy';
 
+import type { CalculationContext } from '../../core/definition';
+import { getAppliedFactor } from '../../core/distanceScale';
 import { readRowPoint } from '../../core/outputNames';
+import { findTransformationError } from '../transformationError';
 import { DEFAULT_PRECISION, type FreeStationInput } from './freeStationFields';
 
 export interface StationResult {
@@ -15,7 +19,7 @@ export interface StationResult {
 
 export function computeStationResult(
   input: FreeStationInput,
-  scaleFactor: number,
+  context: CalculationContext,
 ): Outcome<StationResult> {
   if (input.method === 'resection' && input.sights.length !== 3) {
     return createFailure(
@@ -32,15 +36,18 @@ export function computeStationResult(
     distance: input.distanceSigma ?? DEFAULT_PRECISION.distance,
     point: input.pointSigma ?? DEFAULT_PRECISION.point,
   };
+  const scaleFactor = getAppliedFactor(context.scale);
+  const points = input.sights.map((row, index) => readRowPoint(row, index));
+  const transformationError = findTransformationError(points, context);
   const sights = input.sights.map((row, index) => {
     const sight = reductionOutcome.value[index];
-    const point = readRowPoint(row, index);
+    const point = points[index];
     const gridDistance = sight.horizontalDistance && sight.horizontalDistance * scaleFactor;
     return {
       ...sight,
       point,
       z: point.z,
-      pointSigma: point.sigma,
+      pointSigma: addInQuadrature(point.sigma, transformationError.pointSigma),
       direction: row.direction,
       gridDistance,
     };
@@ -48,7 +55,11 @@ export function computeStationResult(
   const station = computeFreeStation(sights, precision);
   if (!station.ok) return station;
   const height = computeStationHeight(sights, precision);
-  const warnings = [...station.warnings, ...reductionOutcome.warnings];
+  const warnings = [
+    ...station.warnings,
+    ...reductionOutcome.warnings,
+    ...transformationError.warnings,
+  ];
   if (input.hasHeights && !height) {
     warnings.push({
       code: 'noElevation',
@@ -57,8 +68,16 @@ export function computeStationResult(
       ),
     });
   }
+  const { sigma } = station.value;
+  const [e, n] = [sigma.e, sigma.n].map((value) =>
+    Math.hypot(value, transformationError.positionSigma),
+  );
   return createSuccess(
-    { station: station.value, reducedSights: reductionOutcome.value, height },
+    {
+      station: { ...station.value, sigma: { ...sigma, e, n } },
+      reducedSights: reductionOutcome.value,
+      height,
+    },
     warnings,
   );
 }

@@ -14,7 +14,7 @@ export const freeStationCalculator = defineCalculator({
   outputKind: 'marks',
   usesScale: 'choice',
   fields: FREE_STATION_FIELDS,
-  computeResult: (input, { scale }) => computeStationResult(input, getAppliedFactor(scale)),
+  computeResult: computeStationResult,
   buildReport: (result, input, { scale }) =>
     buildFreeStationReport(result, input, getAppliedFactor(scale)),
   example: {
