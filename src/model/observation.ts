@@ -43,9 +43,13 @@ export const gnssObservationSchema = z.object({
    * true bearing in degrees, and by this distance and rise in metres.
    */
   offset: z.optional(z.object({ bearing: z.number(), distance: z.number(), rise: z.number() })),
-  /** The settings as first recorded; present once either has been corrected. */
+  /** The settings as first recorded; present once any has been corrected. */
   original: z.optional(
-    z.object({ poleHeight: z.number(), heightReference: heightReferenceSchema }),
+    z.object({
+      poleHeight: z.number(),
+      heightReference: heightReferenceSchema,
+      antennaOffset: z.optional(z.number()),
+    }),
   ),
 });
 

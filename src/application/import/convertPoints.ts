@@ -65,6 +65,10 @@ export function buildObservation(
     fixTime: measurement?.fixTime ?? null,
     sampleCount: measurement?.sampleCount ?? 1,
     spread: toMetres(measurement?.spread),
+    ...(measurement?.solution && { solution: measurement.solution }),
+    ...(measurement?.antennaOffset !== undefined && {
+      antennaOffset: measurement.antennaOffset * metresPerUnit,
+    }),
   };
 }
 

@@ -6,7 +6,10 @@ import type { SurveyPoint } from '@/model/point';
 import { isVerticalPair } from '../geodesy/calibration/fitCalibration';
 import type { ProjectGrid } from '../geodesy/projectGrid';
 
-export type HeightCorrection = Partial<Pick<GnssObservation, 'poleHeight' | 'heightReference'>>;
+const CORRECTION_KEYS = ['poleHeight', 'heightReference', 'antennaOffset'] as const;
+
+/** `antennaOffset` applies only to an observation that has one. */
+export type HeightCorrection = Partial<Pick<GnssObservation, (typeof CORRECTION_KEYS)[number]>>;
 
 const POINTS_PER_STEP = 100;
 
@@ -15,20 +18,20 @@ export function applyHeightCorrection(
   observation: GnssObservation,
   correction: HeightCorrection,
 ): GnssObservation {
-  const { poleHeight = observation.poleHeight, heightReference = observation.heightReference } =
-    correction;
-  if (poleHeight === observation.poleHeight && heightReference === observation.heightReference) {
-    return observation;
-  }
-  const original = observation.original ?? {
-    poleHeight: observation.poleHeight,
-    heightReference: observation.heightReference,
-  };
-  return { ...observation, poleHeight, heightReference, original };
+  const selectSettings = (changes: HeightCorrection): NonNullable<GnssObservation['original']> => ({
+    poleHeight: changes.poleHeight ?? observation.poleHeight,
+    heightReference: changes.heightReference ?? observation.heightReference,
+    ...(observation.antennaOffset !== undefined && {
+      antennaOffset: changes.antennaOffset ?? observation.antennaOffset,
+    }),
+  });
+  const settings = selectSettings(correction);
+  if (CORRECTION_KEYS.every((key) => settings[key] === observation[key])) return observation;
+  return { ...observation, ...settings, original: observation.original ?? selectSettings({}) };
 }
 
 /**
- * Replaces the pole height or the height reference of observed points and reduces their elevations
+ * Replaces the height settings of observed points and reduces their elevations
  * again. Returns only the points that change. A levelled elevation is kept.
  */
 export function* correctHeights(
@@ -58,13 +61,14 @@ export function createReplacedValueTest(
   observations: readonly GnssObservation[],
   correction: HeightCorrection,
 ): (settings: HeightCorrection) => boolean {
-  const keys = ['poleHeight', 'heightReference'] as const;
-  const replacedValues = keys.map((key) => {
+  const replacedValues = CORRECTION_KEYS.map((key) => {
     const values = new Set<unknown>(observations.map((observation) => observation[key]));
     values.delete(correction[key]);
+    values.delete(undefined);
     return correction[key] === undefined ? new Set() : values;
   });
-  return (settings) => keys.some((key, index) => replacedValues[index].has(settings[key]));
+  return (settings) =>
+    CORRECTION_KEYS.some((key, index) => replacedValues[index].has(settings[key]));
 }
 
 /**

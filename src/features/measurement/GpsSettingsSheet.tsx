@@ -5,6 +5,7 @@ import { msg, t } from '@/core/message';
 import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
 import { useNumberForm } from '@/features/forms/useNumberForm';
 import { useActiveProfile } from '@/features/instruments/profiles';
+import { CalibrationWarning, MIN_HEIGHT_CHANGE } from '@/features/location/CalibrationWarning';
 import { ReceiverSheet } from '@/features/location/receiver/ReceiverSheet';
 import { formatQuantity } from '@/quantities/formatQuantity';
 import { Button } from '@/ui/Button';
@@ -15,7 +16,6 @@ import { NumberField } from '@/ui/NumberField';
 import { Sheet } from '@/ui/Sheet';
 import { Toggle } from '@/ui/Toggle';
 
-import { CalibrationWarning } from './CalibrationWarning';
 import { POLE_HEIGHT_RULE } from './heightOptions';
 import { HeightReferenceList } from './HeightReferenceList';
 import { useCaptureSettingsWriter } from './useCaptureSettingsWriter';
@@ -28,9 +28,6 @@ const AVERAGING_OPTIONS = [
   { value: 60, label: msg('1 min') },
   { value: 180, label: msg('3 min') },
 ];
-
-/** Metres. More than the rounding of a height that is shown in another unit. */
-const MIN_POLE_CHANGE = 0.0005;
 
 const OWN_RECEIVER_OPTION = {
   label: msg('No external receiver'),
@@ -90,7 +87,7 @@ export function GpsSettingsSheet({ onClose }: { onClose: () => void }): ReactEle
             : t("Leave at 0 if the receiver's app already subtracts it.")
         }
       />
-      {Math.abs(poleChange) > MIN_POLE_CHANGE && (
+      {Math.abs(poleChange) > MIN_HEIGHT_CHANGE && (
         <CalibrationWarning
           settingName={t('pole height')}
           hasPreviousValue={({ poleHeight }) => poleHeight === capture.poleHeight}

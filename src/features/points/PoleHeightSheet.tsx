@@ -10,6 +10,7 @@ import { msg, t } from '@/core/message';
 import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
 import { usePoints, useStore } from '@/features/data';
 import { useNumberForm } from '@/features/forms/useNumberForm';
+import { ANTENNA_OFFSET_RULE } from '@/features/location/receiver/antennaOffsetRule';
 import { POLE_HEIGHT_RULE } from '@/features/measurement/heightOptions';
 import { HeightReferenceList } from '@/features/measurement/HeightReferenceList';
 import { useCorrectionWriter } from '@/features/updates/useCorrectionWriter';
@@ -52,26 +53,33 @@ export function PoleHeightSheet({ points, onClose }: PoleHeightSheetProps): Reac
   const [answers, setAnswers] = useState<
     Pick<HeightCorrectionRequest, 'correctsOtherPoints' | 'correctsSettings'>
   >({});
-  const buildRequest = (poleHeight: number | null): HeightCorrectionRequest => ({
+  const buildRequest = ({
+    poleHeight,
+    antennaOffset,
+  }: Record<'poleHeight' | 'antennaOffset', number | null>): HeightCorrectionRequest => ({
     ...answers,
     pointIds: points.map(({ id }) => id),
     correction: {
       poleHeight: poleHeight ?? undefined,
+      antennaOffset: antennaOffset ?? undefined,
       heightReference: heightReference ?? undefined,
     },
     correctsMarks: markAnswer === 'correct',
   });
 
   const form = useNumberForm(
-    { poleHeight: { ...POLE_HEIGHT_RULE, isOptional: true, initialValue: null } },
-    async ({ poleHeight }) => {
+    {
+      poleHeight: { ...POLE_HEIGHT_RULE, isOptional: true, initialValue: null },
+      antennaOffset: { ...ANTENNA_OFFSET_RULE, isOptional: true },
+    },
+    async (values) => {
       const undoMessage =
         scope?.georeference === project.georeference
           ? t('Corrected {count, plural, one {# point} other {# points}}', { count })
           : t('Corrected {count, plural, one {# point} other {# points}} and the calibration', {
               count,
             });
-      const request = buildRequest(poleHeight);
+      const request = buildRequest(values);
       const isSaved = await writeCorrection(
         (_, jobOptions) => planHeightCorrection(store, project.id, request, jobOptions),
         { undoMessage },
@@ -80,8 +88,7 @@ export function PoleHeightSheet({ points, onClose }: PoleHeightSheetProps): Reac
     },
   );
   const scope: HeightCorrectionScope | undefined =
-    projectPoints &&
-    findCorrectionScope(project, projectPoints, buildRequest(form.values.poleHeight));
+    projectPoints && findCorrectionScope(project, projectPoints, buildRequest(form.values));
   const count: number = heights.length + (scope?.correctsOtherPoints ? scope.otherPointCount : 0);
 
   if (heights.length === 0) {
@@ -101,7 +108,8 @@ export function PoleHeightSheet({ points, onClose }: PoleHeightSheetProps): Reac
   const skippedCount = points.length - heights.length;
   const markNames = scope?.candidateMarks.map(({ name }) => name) ?? [];
   const getDisabledReason = (): string | null => {
-    if (form.isBlank('poleHeight') && !heightReference) return t('Enter the correct pole height');
+    if (form.isBlank('poleHeight') && form.isBlank('antennaOffset') && !heightReference)
+      return t('Enter the correct pole height');
     return markNames.length > 0 && !markAnswer ? t('Say whether the calibration was right') : null;
   };
   const action = (
@@ -122,6 +130,13 @@ export function PoleHeightSheet({ points, onClose }: PoleHeightSheetProps): Reac
           recordedText,
         })}
       />
+      {points.some(({ observation }) => observation?.antennaOffset !== undefined) && (
+        <NumberField
+          {...form.getFieldProps('antennaOffset')}
+          label={t('Antenna offset')}
+          hint={t('Blank keeps it as recorded. For new points, set it under GNSS receiver.')}
+        />
+      )}
       {markNames.length > 0 && (
         <Choice
           label={t('The calibration on {markNames} used the same setting', {

@@ -1,6 +1,6 @@
 import { t } from '@/core/message';
 import { createSuccess } from '@/core/outcome';
-import type { HeightReference } from '@/model/observation';
+import { type HeightReference, isFromExternalReceiver } from '@/model/observation';
 
 import { createNumberCell } from '../csv/exportNumber';
 import { type CsvCell, writeCsvRecords } from '../csv/writeCsv';
@@ -46,6 +46,7 @@ export function* writeFullCsv({ points, grid, project: { units } }: ExportReques
   const text = yield* writeCsvRecords(header, points, (point) => {
     const { observation } = point;
     const accuracy = observation && grid.getAccuracy(observation);
+    const solution = observation?.solution;
     const cells = buildPointRow(point);
     if (cells[latitudeIndex] === null) unlocatedPoints.push(point);
     return [
@@ -61,10 +62,15 @@ export function* writeFullCsv({ points, grid, project: { units } }: ExportReques
       createLengthCell(accuracy?.vertical),
       createNumberCell(observation?.sampleCount ?? null, 'count', units),
       createLengthCell(observation?.spread),
-      observation && (observation.mocked ? 'yes' : 'no'),
+      observation && (isFromExternalReceiver(observation) ? 'yes' : 'no'),
       joinWarnings(point) ?? null,
       createLengthCell(observation?.horizontalAccuracy),
       createLengthCell(observation?.verticalAccuracy),
+      createLengthCell(observation?.antennaOffset),
+      solution?.fixType ?? null,
+      createNumberCell(solution?.satelliteCount ?? null, 'count', units),
+      createNumberCell(solution?.pdop ?? null, 'number', units),
+      createNumberCell(solution?.correctionAge ?? null, 'number', units),
       ...listAttributeValues(point, attributeNames),
     ];
   });

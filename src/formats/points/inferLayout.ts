@@ -27,7 +27,7 @@ import {
   type TableLayout,
   type TableOptions,
 } from '../table/tableLayout';
-import { countOwnColumns } from './ownColumns';
+import { countOwnColumns, FULL_CSV_HEADER } from './ownColumns';
 import type { TableSections } from './splitSections';
 import { namesSystem, parseHeightReference } from './tableDeclarations';
 
@@ -68,7 +68,17 @@ function inferOwnColumns(
   profiles: readonly ColumnProfile[],
   options: TableOptions,
 ): ColumnInference {
-  const assignments = { ...OWN_COLUMNS, ...options.assignments };
+  // A point stores the receiver's accuracy. The other two columns include the datum shift and the geoid.
+  const verticalAccuracy = FULL_CSV_HEADER.indexOf('receiver_vertical_accuracy');
+  const receiverColumns = {
+    horizontalAccuracy: FULL_CSV_HEADER.indexOf('receiver_horizontal_accuracy'),
+    verticalAccuracy,
+  };
+  const assignments = {
+    ...OWN_COLUMNS,
+    ...(verticalAccuracy < profiles.length && receiverColumns),
+    ...options.assignments,
+  };
   return { ...inferColumns(profiles, { assignments }), choices: [] };
 }
 

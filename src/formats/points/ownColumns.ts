@@ -28,10 +28,12 @@ export const FULL_CSV_HEADER = [
   'warnings',
   'receiver_horizontal_accuracy',
   'receiver_vertical_accuracy',
+  'antenna_offset',
+  'fix_type',
+  'satellite_count',
+  'pdop',
+  'correction_age',
 ] as const;
-
-/** Files from format version 1 end at this column. */
-const VERSION_1_HEADER = FULL_CSV_HEADER.slice(0, FULL_CSV_HEADER.indexOf('warnings') + 1);
 
 /** The number of leading columns that this app wrote; 0 for the header of another program. */
 export function countOwnColumns(header: readonly string[] | null): number {

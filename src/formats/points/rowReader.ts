@@ -1,4 +1,5 @@
 import { type Message, msg } from '@/core/message';
+import { FIX_TYPES } from '@/model/observation';
 
 import { unescapeFormula } from '../csv/formulaEscape';
 import type { FileMeasurement, FilePoint } from '../import/fileContents';
@@ -44,7 +45,14 @@ function readMeasurement(
     const value = readNumber(index);
     return value !== null && value > 0 ? value : null;
   };
+  const fixType = FIX_TYPES.find((type) => type === getCell(cells, columns.fixType));
   const measurement: FileMeasurement = {
+    solution: fixType && {
+      fixType,
+      satelliteCount: readNumber(columns.satelliteCount),
+      pdop: readPositive(columns.pdop),
+      correctionAge: readNumber(columns.correctionAge),
+    },
     horizontalAccuracy: readPositive(columns.horizontalAccuracy),
     verticalAccuracy: readPositive(columns.verticalAccuracy),
     sampleCount: readPositive(columns.sampleCount) ?? 1,
@@ -58,7 +66,13 @@ function readMeasurement(
   const heightReference = parseHeightReference(getCell(cells, columns.heightReference));
   if (!heightReference || columns.rawHeight === undefined) return measurement;
   const poleHeight = readNumber(columns.poleHeight) ?? 0;
-  return { ...measurement, heightReference, rawHeight: readNumber(columns.rawHeight), poleHeight };
+  return {
+    ...measurement,
+    heightReference,
+    rawHeight: readNumber(columns.rawHeight),
+    poleHeight,
+    antennaOffset: readNumber(columns.antennaOffset) ?? undefined,
+  };
 }
 
 export function createRowReader(structure: TableStructure, keepsAllRows = false): RowReader {

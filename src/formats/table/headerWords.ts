@@ -69,6 +69,11 @@ export const RECORD_HEADERS: Record<RecordRole, string> = {
   sampleCount: 'fixcount samples',
   spread: 'fixspread',
   externalReceiver: 'externalreceiver',
+  antennaOffset: 'antennaoffset',
+  fixType: 'fixtype',
+  satelliteCount: 'satellitecount',
+  pdop: 'pdop',
+  correctionAge: 'correctionage',
 };
 
 /** Words that leave the meaning as it is: fillers, notations, and names of grids and datums. */

@@ -37,7 +37,12 @@ export type RecordRole =
   | 'verticalAccuracy'
   | 'sampleCount'
   | 'spread'
-  | 'externalReceiver';
+  | 'externalReceiver'
+  | 'antennaOffset'
+  | 'fixType'
+  | 'satelliteCount'
+  | 'pdop'
+  | 'correctionAge';
 
 export type ColumnRole = MainRole | AnglePartRole | RecordRole;
 

@@ -19,6 +19,7 @@ import {
   prepareExport,
 } from '../../support/exportSite';
 import { buildObservation, buildPair } from '../../support/geodesy';
+import { readContents } from '../../support/importFile';
 import { buildPoint, buildPoints } from '../../support/records';
 import { buildComputedCalculation, linkPoint } from '../../support/traverseChain';
 
@@ -65,6 +66,25 @@ describe('PNEZD and PENZD', () => {
     expect(outcome.value.trim().split('\r\n')).toHaveLength(4);
     expect(listCodes(outcome)).toContain('lostWarnings');
   });
+});
+
+test("the full CSV reads back a receiver's solution, antenna offset and own accuracy", async () => {
+  const solution = { fixType: 'float', satelliteCount: 17, pdop: 1.4, correctionAge: 1.5 };
+  const values = {
+    rawHeight: 50,
+    poleHeight: 2,
+    antennaOffset: 0.134,
+    verticalAccuracy: 0.02,
+    solution,
+  };
+  const observation = buildObservation(ORIGIN, values);
+  const points = [
+    buildPoint('site', 'G1', offsetOrigin(0, 0, { z: 25.446, source: 'gnss', observation })),
+  ];
+  const outcome = await exportSite('fullCsv', { points });
+  const [point] = readContents(outcome.value).points;
+  expect(point.measurement).toMatchObject(values);
+  expect(point.attributes ?? []).toEqual([]);
 });
 
 test('the full CSV states how each point was measured, and the warnings of its calculation', async () => {

@@ -1,6 +1,7 @@
 import { computeMarkElevation } from '@/domain/geodesy/geoid';
 import { averageGnssObservations } from '@/domain/gnss/averageObservations';
 import { advanceAveraging, startAveraging } from '@/domain/gnss/averaging';
+import { applyHeightCorrection } from '@/domain/gnss/correctHeights';
 import { createObservation, lacksRequiredRtkFix, needsHeightReference } from '@/domain/gnss/fix';
 import { createLocationTracker } from '@/features/location/locationTracker';
 import { ReceiverSession } from '@/features/location/receiver/ReceiverSession';
@@ -51,6 +52,17 @@ test('the elevation is altitude + separation − pole − antenna offset − geo
     pdop: 1.4,
     correctionAge: 1.5,
   });
+});
+
+test("a corrected antenna offset keeps the original, and leaves the device's own fixes unchanged", async () => {
+  const fix = (await startSession()).emitEpoch();
+  const observation = applyHeightCorrection(createObservation(fix, SETTINGS), {
+    antennaOffset: 0.034,
+  });
+  expect(computeMarkElevation(observation, { getHeight: () => 22.42 })).toBeCloseTo(55.546, 9);
+  expect(observation.original.antennaOffset).toBe(0.134);
+  const ownObservation = createObservation({ ...fix, receiver: undefined }, SETTINGS);
+  expect(applyHeightCorrection(ownObservation, { antennaOffset: 0.034 })).toBe(ownObservation);
 });
 
 test('only a height without a separation needs its kind stated', async () => {

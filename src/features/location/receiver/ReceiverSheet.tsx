@@ -16,14 +16,13 @@ import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { Toggle } from '@/ui/Toggle';
 
+import { CalibrationWarning, MIN_HEIGHT_CHANGE } from '../CalibrationWarning';
 import { FixStatus } from '../FixStatus';
 import { useLiveFixSelector } from '../useLiveFix';
+import { ANTENNA_OFFSET_RULE } from './antennaOffsetRule';
 import { SolutionStatus } from './SolutionStatus';
 import { STREAM_FAULT_TEXTS } from './streamFaultTexts';
 import { type ActiveReceiver, useReceiver } from './useReceiver';
-
-/** Metres. Above that of any antenna, so a pole height or a value in millimetres is refused. */
-const MAX_ANTENNA_OFFSET = 0.5;
 
 function ActiveReceiverSheet({
   profile,
@@ -38,19 +37,12 @@ function ActiveReceiverSheet({
     ({ status, fix }) => status === 'current' && fix?.horizontalAccuracy === null,
   );
   const form = useNumberForm(
-    {
-      antennaOffset: {
-        kind: 'length',
-        sign: 'nonNegative',
-        initialValue: profile.antennaOffset,
-        validateValue: (offset) =>
-          offset > MAX_ANTENNA_OFFSET ? t('Too large for an antenna. Check the unit.') : null,
-      },
-    },
+    { antennaOffset: { ...ANTENNA_OFFSET_RULE, initialValue: profile.antennaOffset } },
     async (values) => {
       if (await updateActiveProfile(store, 'receivers', values)) onClose();
     },
   );
+  const offsetChange = (form.values.antennaOffset ?? profile.antennaOffset) - profile.antennaOffset;
   const connectionProps = { kind: 'receivers', profile, connection } as const;
   const action = (
     <Button label={t('Done')} variant="primary" isExpanded onPress={form.submitForm} />
@@ -79,6 +71,12 @@ function ActiveReceiverSheet({
         label={t('Antenna offset')}
         hint={t('From the top of the pole to the phase centre. It is added to the pole height.')}
       />
+      {Math.abs(offsetChange) > MIN_HEIGHT_CHANGE && (
+        <CalibrationWarning
+          settingName={t('antenna offset')}
+          hasPreviousValue={({ antennaOffset }) => antennaOffset === profile.antennaOffset}
+        />
+      )}
       <Toggle
         label={t('Store only on an RTK fix')}
         hint={profile.requiresRtkFix === null ? t('Turns on at the first RTK fix') : undefined}

@@ -7,6 +7,9 @@ import type { GnssObservation } from '@/model/observation';
 import { formatNameList } from '@/quantities/formatText';
 import { Notice } from '@/ui/Notice';
 
+/** Metres. More than the rounding of a height that is shown in another unit. */
+export const MIN_HEIGHT_CHANGE = 0.0005;
+
 interface CalibrationCautionProps {
   /** The setting that is being changed, as it reads in a sentence. */
   settingName: string;
