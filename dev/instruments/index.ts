@@ -4,6 +4,7 @@ import { type Transport, TransportError } from '@/services/instruments';
 
 import type { ScriptedTrack } from '../location/scriptedTrack';
 import { createSimulatedReceiver } from './simulatedReceiver';
+import { createSimulatedTotalStation } from './simulatedTotalStation';
 
 /** As in a Bluetooth LE notification, so that messages arrive in parts. */
 const PACKET_BYTES = 20;
@@ -16,6 +17,7 @@ export function createSimulatedTransport(track: ScriptedTrack): Transport {
       track,
       '115554444444444555555000444444x',
     ),
+    createSimulatedTotalStation(),
   ];
   return {
     id: 'simulator',

@@ -30,6 +30,7 @@ export const totalStationProfileSchema = z.extend(profileSchema, {
   protocol: z.nullable(z.enum(['geocom', 'gsiOnline', 'sokkia', 'topcon', 'nikon'])),
   /** The user has compared a reading in this `protocol` with the instrument's display. */
   isVerified: z.boolean(),
+  storesOnMeasure: z.boolean(),
 });
 
 export type LinkSettings = z.infer<typeof linkSettingsSchema>;

@@ -31,6 +31,7 @@ export class Connection {
   readonly log = new RawLog();
   private link: LinkSettings | null = null;
   private channel: ByteChannel | null = null;
+  private writeQueue = Promise.resolve();
   private abortController = new AbortController();
   /** By device id. Each resolves once the last loop for that device has released it. */
   private readonly loops = new Map<string, Promise<void>>();
@@ -60,10 +61,14 @@ export class Connection {
     return this.transports.find(({ id }) => id === this.link?.transportId);
   }
 
+  /** Writes are queued, because Bluetooth LE allows one operation at a time. */
   async sendText(text: string): Promise<void> {
-    if (!this.channel) throw new TransportError('unreachable');
+    const { channel } = this;
+    if (!channel) throw new TransportError('unreachable');
     this.log.addEntry('>', text);
-    await this.channel.writeBytes(latin1fromString(text));
+    const write = this.writeQueue.then(() => channel.writeBytes(latin1fromString(text)));
+    this.writeQueue = write.catch(() => undefined);
+    await write;
   }
 
   private setStatus(
@@ -106,6 +111,7 @@ export class Connection {
     });
     if (!signal.aborted) {
       this.channel = channel;
+      this.writeQueue = Promise.resolve();
       this.setStatus('connected');
       signal.addEventListener('abort', endChannel);
       await waitForAbort(channelController.signal);

@@ -16,7 +16,7 @@ const PROFILE_DEFAULTS: {
   [Kind in InstrumentKind]: Omit<ProfilesByKind[Kind], keyof InstrumentProfile>;
 } = {
   receivers: { antennaOffset: 0, requiresRtkFix: null },
-  totalStations: { protocol: null, isVerified: false },
+  totalStations: { protocol: null, isVerified: false, storesOnMeasure: true },
 };
 const DEFAULT_SERIAL_SETTINGS: SerialSettings = { baudRate: 115200, framing: '8N1' };
 

@@ -14,6 +14,7 @@ import { Disclosure } from '@/ui/Disclosure';
 import { ListRow } from '@/ui/ListRow';
 import { NumberField } from '@/ui/NumberField';
 import { Sheet } from '@/ui/Sheet';
+import { Text } from '@/ui/Text';
 import { Toggle } from '@/ui/Toggle';
 
 import { POLE_HEIGHT_RULE } from './heightOptions';
@@ -130,6 +131,13 @@ export function GpsSettingsSheet({ onClose }: { onClose: () => void }): ReactEle
               heightReference !== settings.receiverHeightReference
             }
           />
+        )}
+        {receiver && (
+          <Text variant="label">
+            {t('Not needed for {name}, unless it sends no geoid separation.', {
+              name: receiver.name,
+            })}
+          </Text>
         )}
         <HeightReferenceList
           defaultOption={OWN_RECEIVER_OPTION}

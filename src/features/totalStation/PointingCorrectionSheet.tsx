@@ -129,7 +129,7 @@ export function PointingCorrectionSheet({
         />
       )}
       {field === 'readings' && (
-        <ReadingFields readings={readings}>
+        <ReadingFields readings={readings} instrumentUse="never">
           <OffsetFields offset={offset} />
           {first.role === 'shot' && <OffsetKindKey offset={offset} />}
         </ReadingFields>

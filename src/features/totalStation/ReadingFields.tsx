@@ -1,8 +1,17 @@
-import { type ReactElement, type ReactNode, use, useMemo, useRef } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  use,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatLabel, type Message, msg, t } from '@/core/message';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
+import { MeasureControls } from '@/features/instruments/totalStation/MeasureControls';
 import type { ReadingOrder } from '@/model/captureSettings';
 import type { SightReadings } from '@/model/fieldBook';
 import { FocusBoundaryContext, FocusChainContext, type FocusMove } from '@/ui/focusChain';
@@ -27,7 +36,9 @@ export const READING_ORDERS: Record<ReadingOrder, (keyof SightReadings)[]> = {
 
 interface ReadingFieldsProps {
   readings: ReadingsForm;
-  /** Called by Next in the last field. When it resolves to true, the first field takes the focus again. */
+  /** Whether a total station can supply the readings. `offered` also shows a button that connects one. */
+  instrumentUse?: 'never' | 'ifConnected' | 'offered';
+  /** Called by Next in the last field, and by Measure. When it resolves to true, Next returns to the first field. */
   onComplete?: () => Promise<boolean>;
   /** Further fields of the same pointing. */
   children?: ReactNode;
@@ -35,7 +46,8 @@ interface ReadingFieldsProps {
 
 /** The readings in the order in which the instrument shows them. */
 export function ReadingFields({
-  readings: { form },
+  readings: { form, fillReadings },
+  instrumentUse = 'ifConnected',
   onComplete,
   children,
 }: ReadingFieldsProps): ReactElement {
@@ -48,6 +60,17 @@ export function ReadingFields({
     return true;
   });
   const boundary = useMemo(() => ({ viewRef, onExit }), [onExit]);
+  // `onComplete` reads the fields, so it runs after the render that fills them.
+  const [measuredShotCount, setMeasuredShotCount] = useState(0);
+  const completeShot = useStableCallback(() => onComplete?.());
+  useEffect(() => {
+    if (measuredShotCount > 0) void completeShot();
+  }, [measuredShotCount, completeShot]);
+  function acceptReadings(readings: SightReadings, shouldStore: boolean): void {
+    fillReadings(readings);
+    if (shouldStore) setMeasuredShotCount((count) => count + 1);
+  }
+
   return (
     <FocusBoundaryContext value={boundary}>
       <Column ref={viewRef} collapsable={false} gap="sm">
@@ -63,6 +86,12 @@ export function ReadingFields({
         </Row>
         {form.isBlank('zenith') && !form.isBlank('distance') && !form.isBlank('direction') && (
           <Badge status="warning" label={t('Without V, the distance is taken as horizontal')} />
+        )}
+        {instrumentUse !== 'never' && (
+          <MeasureControls
+            offersConnection={instrumentUse === 'offered'}
+            onReadings={acceptReadings}
+          />
         )}
         {children}
       </Column>

@@ -195,7 +195,7 @@ export function SetupSheet({ book, points, isNext, onClose }: SetupSheetProps): 
           {usesBearing && (
             <NumberField label={t('Bearing to the backsight')} {...form.getFieldProps('bearing')} />
           )}
-          <ReadingFields readings={readings}>
+          <ReadingFields readings={readings} instrumentUse="offered">
             <Text variant="label">
               {station && backsight && !usesBearing
                 ? t('Its bearing is {bearing}. V and SD are optional, and check the setup.', {

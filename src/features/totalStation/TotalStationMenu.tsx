@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import BookOpenText from 'lucide-react-native/icons/book-open-text';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Plus from 'lucide-react-native/icons/plus';
@@ -15,6 +16,7 @@ import { formatLabel, t } from '@/core/message';
 import { useCurrentProject, useEntryFormat } from '@/features/currentProject/currentProject';
 import { getProjectRoute, type ProjectPath } from '@/features/currentProject/projectRoute';
 import { prepareDraft } from '@/features/forms/preparedDraft';
+import { TotalStationSheet } from '@/features/instruments/totalStation/TotalStationSheet';
 import { useCaptureSettingsWriter } from '@/features/measurement/useCaptureSettingsWriter';
 import { getCalculatorIcon } from '@/features/report/calculatorIcons';
 import type { ReadingOrder } from '@/model/captureSettings';
@@ -56,7 +58,7 @@ export function TotalStationMenu({
   const format = useEntryFormat();
   const records = book.at(-1);
   const writeSettings = useCaptureSettingsWriter();
-  const [openSheet, setOpenSheet] = useState<'order' | 'tape' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'link' | 'order' | 'tape' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const openRoute = (path: ProjectPath): void => router.navigate(getProjectRoute(projectId, path));
   const describeOrder = (order: ReadingOrder): string =>
@@ -83,6 +85,12 @@ export function TotalStationMenu({
       icon: Waypoints,
       disabledReason,
       onPress: () => openRoute('traverse'),
+    },
+    {
+      label: t('Instrument link'),
+      detail: t('Measure over Bluetooth or a cable'),
+      icon: Bluetooth,
+      onPress: () => setOpenSheet('link'),
     },
     {
       label: t('Order of readings'),
@@ -112,6 +120,7 @@ export function TotalStationMenu({
       {openSheet === 'order' && (
         <MenuSheet title={t('Order of readings')} items={orderItems} onClose={closeSheet} />
       )}
+      {openSheet === 'link' && <TotalStationSheet onClose={closeSheet} />}
       {openSheet === 'tape' && <TapingSheet points={points} onClose={closeSheet} />}
     </>
   );

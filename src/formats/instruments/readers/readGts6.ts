@@ -31,7 +31,8 @@ function parsePackedAngle(digits: string, unitCode: string): number {
   );
 }
 
-function parseMeasurement(text: string, units: FileUnits): SightReadings | null {
+/** Null when `text` is no measurement. An instrument sends the same text over its serial link. */
+export function parseGts6Measurement(text: string, units: FileUnits): SightReadings | null {
   const angles = ANGLE_MEASUREMENT.exec(text);
   if (angles) {
     const [, zenith, direction, unitCode] = angles;
@@ -66,7 +67,7 @@ function parseRecord(record: string, reader: RecordReader): void {
     return;
   }
   const readings = record.startsWith('_+')
-    ? parseMeasurement(fields[2]?.trim() ?? '', units)
+    ? parseGts6Measurement(fields[2]?.trim() ?? '', units)
     : null;
   if (!readings) {
     reader.skipRecord();
