@@ -37,6 +37,8 @@ const pointSetValueSchema = z.object({
   query: z.optional(pointQuerySchema),
   /** Chosen points that have been deleted. They join again when they are restored. */
   absentIds: z.optional(z.array(z.string())),
+  /** Further members, as they were before the calculation's own outputs replaced them. */
+  detachedPoints: z.optional(z.array(pointSnapshotSchema)),
 });
 
 const datasetLinkSchema = z.object({
@@ -98,3 +100,7 @@ export type DraftValue = z.infer<typeof draftValueSchema>;
 
 /** A calculation's input as typed, which may be incomplete or invalid. */
 export type Draft = z.infer<typeof draftSchema>;
+
+export function listSetMembers({ points, detachedPoints }: PointSetValue): PointSnapshot[] {
+  return detachedPoints ? detachedPoints.concat(points) : points;
+}

@@ -4,7 +4,7 @@ import type { Fields } from '@/calculators/core/fields';
 import { mapDraft } from '@/calculators/core/mapDraft';
 import type { Calculation } from '@/model/calculation';
 import { type ChangeSet, type RecordChanges } from '@/model/changeSet';
-import type { Draft } from '@/model/draft';
+import { type Draft, type PointSetValue } from '@/model/draft';
 import { createId } from '@/model/id';
 import type { OutputSet } from '@/model/outputSet';
 import { createSnapshot, isPlotted, type PlottedPoint, type SurveyPoint } from '@/model/point';
@@ -54,9 +54,23 @@ function linkStoredInputs(
   return { draft: linkedDraft, points };
 }
 
+/** A query ends here, because later points are already in the new coordinates. */
+function detachMembers(value: PointSetValue, pointIds: ReadonlySet<string>): PointSetValue {
+  const { type, points, detachedPoints = [] } = value;
+  const replacedPoints = points.filter(({ pointId }) => pointIds.has(pointId));
+  if (replacedPoints.length === 0) return value;
+  return {
+    type,
+    points: points.filter(({ pointId }) => !pointIds.has(pointId)),
+    detachedPoints: detachedPoints.concat(replacedPoints),
+  };
+}
+
 /** An input that the output replaces keeps its old coordinates in the draft, so that nothing feeds back. */
 export function detachInputs(fields: Fields, draft: Draft, pointIds: ReadonlySet<string>): Draft {
   return mapDraft(fields, draft, (value) => {
+    if (typeof value === 'object' && value.type === 'pointSet')
+      return detachMembers(value, pointIds);
     const isReplaced =
       typeof value === 'object' &&
       value.type === 'point' &&

@@ -9,7 +9,13 @@ import {
 } from '@/domain/geodesy/change/reinterpretRecords';
 import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
 import { findLengthUnit } from '@/domain/geodesy/systemUnit';
-import { type Draft, type PointSetValue, type PointValue } from '@/model/draft';
+import {
+  type Draft,
+  listSetMembers,
+  type PointSetValue,
+  type PointSnapshot,
+  type PointValue,
+} from '@/model/draft';
 import type { PlanePoint } from '@/model/geometry';
 import type { PointList } from '@/model/pointList';
 import { formatEntry } from '@/quantities/formatEntry';
@@ -43,7 +49,7 @@ function inspectDraft(
     const position = field.kind === 'point' && readPosition(value as PointValue, draft.format);
     if (position) contents.positions.push(position);
     if (field.kind === 'pointSet')
-      contents.positions.push(...(value as PointSetValue).points.slice(0, 1));
+      contents.positions.push(...listSetMembers(value as PointSetValue).slice(0, 1));
     contents.hasBearing ||= field.kind === 'bearing' && value !== '';
     contents.hasShift ||= 'isEastComponent' in field && value !== '';
     return value;
@@ -62,10 +68,14 @@ function mapPointValues(
   fields: Fields,
   draft: Draft,
   mapValue: (value: PointValue) => PointValue,
+  mapDetachedPoint: (point: PointSnapshot) => PointSnapshot,
 ): Draft {
-  return mapDraft(fields, draft, (value, { kind }) =>
-    kind === 'point' ? mapValue(value as PointValue) : value,
-  );
+  return mapDraft(fields, draft, (value) => {
+    if (typeof value !== 'object') return value;
+    if (value.type === 'pointSet' && value.detachedPoints)
+      return { ...value, detachedPoints: value.detachedPoints.map(mapDetachedPoint) };
+    return value.type === 'point' ? mapValue(value) : value;
+  });
 }
 
 function convertPointValue(
@@ -97,10 +107,17 @@ export function transformDraft(
   if (convertPoint && positions.some((position) => convertPoint(position))) {
     if (hasBearing && positions.some((position) => isRotatedAt(position, convertPoint)))
       return null;
-    return mapPointValues(fields, draft, (value) =>
-      value.link && !value.isDetached && points.findById(value.link.pointId)
-        ? value
-        : convertPointValue(value, draft.format, convertPoint),
+    return mapPointValues(
+      fields,
+      draft,
+      (value) =>
+        value.link && !value.isDetached && points.findById(value.link.pointId)
+          ? value
+          : convertPointValue(value, draft.format, convertPoint),
+      (point) => {
+        const { e, n } = convertPoint(point) ?? point;
+        return { ...point, e, n };
+      },
     );
   }
   if (!positions.some((position) => reinterpretOnGrid(position, reinterpretation, grid)))
@@ -109,9 +126,14 @@ export function transformDraft(
     METRES_PER_UNIT[draft.format.lengthUnit] * reinterpretation.unitRatio,
   );
   if (!lengthUnit) return null;
-  return mapPointValues(fields, { ...draft, format: { ...draft.format, lengthUnit } }, (value) => ({
-    ...value,
-    ...(reinterpretation.swapsAxes && { e: value.n, n: value.e }),
-    link: value.link && reinterpretPoint(value.link, reinterpretation),
-  }));
+  return mapPointValues(
+    fields,
+    { ...draft, format: { ...draft.format, lengthUnit } },
+    (value) => ({
+      ...value,
+      ...(reinterpretation.swapsAxes && { e: value.n, n: value.e }),
+      link: value.link && reinterpretPoint(value.link, reinterpretation),
+    }),
+    (point) => reinterpretPoint(point, reinterpretation),
+  );
 }

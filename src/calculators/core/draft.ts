@@ -1,12 +1,13 @@
 import type { DatasetSummary } from '@/model/dataset';
-import type {
-  CellValue,
-  DatasetValue,
-  Draft,
-  DraftRow,
-  DraftValue,
-  PointSnapshot,
-  PointValue,
+import {
+  type CellValue,
+  type DatasetValue,
+  type Draft,
+  type DraftRow,
+  type DraftValue,
+  listSetMembers,
+  type PointSnapshot,
+  type PointValue,
 } from '@/model/draft';
 import type { SpatialPoint } from '@/model/geometry';
 import { createId } from '@/model/id';
@@ -58,6 +59,14 @@ export function createDraft(fields: Fields, format: EntryFormat, texts: DraftTex
   return { format, distanceBasis: null, values };
 }
 
+/** An input migration that gives the fields that a draft lacks their `texts`, or their defaults. */
+export function addMissingValues(fields: Fields, draft: Draft, texts?: DraftTexts): Draft {
+  return {
+    ...draft,
+    values: { ...createDraft(fields, draft.format, texts).values, ...draft.values },
+  };
+}
+
 export function createExampleDraft({ fields, example }: CalculatorDefinition): Draft {
   return createDraft(
     fields,
@@ -96,7 +105,7 @@ function isBlankValue(field: Field, value: DraftValue): boolean {
     case 'point':
       return (value.name + value.e + value.n + value.z).trim() === '';
     case 'pointSet':
-      return value.points.length === 0;
+      return listSetMembers(value).length === 0;
     case 'dataset':
       return value.link === null;
     case 'table':

@@ -42,8 +42,8 @@ export function fillPoints(
     const column =
       field.kind === 'table' &&
       listVisibleColumns(field, scope).find(([, { kind }]) => kind === 'point');
-    if (!column) continue;
-    if (points.length < field.minRows || points.length > field.maxRows) return null;
+    if (!column || points.length > field.maxRows) continue;
+    if (points.length < field.minRows) return null;
     const rows = values.map((value, index) =>
       createRow(field, { ...rowTexts[index], [column[0]]: value }),
     );

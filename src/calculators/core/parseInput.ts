@@ -1,13 +1,14 @@
 import { type Label, msg } from '@/core/message';
 import type { FieldPath, InputError } from '@/core/outcome';
 import type { Dataset } from '@/model/dataset';
-import type {
-  DatasetValue,
-  Draft,
-  DraftValue,
-  PointSetValue,
-  PointValue,
-  TableValue,
+import {
+  type DatasetValue,
+  type Draft,
+  type DraftValue,
+  listSetMembers,
+  type PointSetValue,
+  type PointValue,
+  type TableValue,
 } from '@/model/draft';
 import { parseEntry } from '@/quantities/parseEntry';
 import type { EntryFormat } from '@/quantities/units';
@@ -142,7 +143,7 @@ function parseValue(
     case 'point':
       return parsePoint(value as PointValue, field, path, state);
     case 'pointSet': {
-      const { points } = value as PointSetValue;
+      const points = listSetMembers(value as PointSetValue);
       if (points.length < field.minCount) {
         const message = msg('Choose at least {count, plural, one {# point} other {# points}}', {
           count: field.minCount,

@@ -40,7 +40,7 @@ export function refreshPointSet(
   value: PointSetValue,
   { calculationId, points }: Omit<LinkTargets, 'datasets'>,
 ): PointSetValue {
-  const { type, query } = value;
+  const { type, query, detachedPoints } = value;
   const chosenIds = query
     ? []
     : value.points.map(({ pointId }) => pointId).concat(value.absentIds ?? []);
@@ -53,6 +53,7 @@ export function refreshPointSet(
     points: members.map(createSnapshot),
     ...(query && { query }),
     ...(absentIds.length > 0 && { absentIds }),
+    ...(detachedPoints && { detachedPoints }),
   };
   return dequal(refreshedValue, value) ? value : refreshedValue;
 }

@@ -5,7 +5,7 @@ import { ORIGIN } from '@/domain/geometry/plane';
 import { createSimilarity, type Similarity } from '@/domain/geometry/similarity';
 import type { PlanePoint } from '@/model/geometry';
 
-import type { TransformationInput } from './transformationFields';
+import { listSourceRows, type TransformationInput } from './transformationFields';
 
 export interface Transformation {
   similarity: Similarity;
@@ -35,7 +35,7 @@ function resolveScale(
 }
 
 function computeManual(input: TransformationInput, scale: number): Outcome<Transformation> {
-  if (input.points.length === 0)
+  if (input.points.length + input.projectPoints.length === 0)
     return createFailure('tooFewRows', ['points'], msg('Enter at least 1 point'));
   const rotation = input.rotation ?? 0;
   if (Math.abs(rotation) > 360)
@@ -66,7 +66,7 @@ export function computeTransformation(
   const fit = fitHelmert(
     input.pairs,
     scale.value,
-    input.points.map(({ point }) => point),
+    listSourceRows(input).map(({ point }) => point),
   );
   if (!fit.ok) return fit;
   const { similarity, sourceCentroid } = fit.value;

@@ -13,7 +13,7 @@ import {
   POSITION_COLUMNS,
 } from '@/calculators/core/reportTables';
 import { createPath, createPlanSketch } from '@/calculators/core/sketchParts';
-import { includeIf } from '@/core/lists';
+import { includeIf, sampleItems } from '@/core/lists';
 import { msg } from '@/core/message';
 import { computeBounds, computeDiagonal, computeDistance, ORIGIN } from '@/domain/geometry/plane';
 import { applySimilarity, getRotation, getScale } from '@/domain/geometry/similarity';
@@ -21,14 +21,16 @@ import type { PlanePoint } from '@/model/geometry';
 import type { OutputPoint, Report } from '@/model/report';
 import type { Shape } from '@/model/sketch';
 
-import { drawGeometry } from '../../core/drawGeometry';
+import { addMissingValues } from '../../core/draft';
+import { drawStation } from '../../core/drawGeometry';
 import { createOutputStation } from '../../core/geometryParts';
 import { computeTransformation, type Transformation } from './computeTransformation';
 import { buildFitReport } from './fitReport';
-import { TRANSFORMATION_FIELDS } from './transformationFields';
+import { listSourceRows, TRANSFORMATION_FIELDS } from './transformationFields';
 
 /** Movements longer than this many times the extent of the points would shrink them to a dot. */
 const MAX_DRAWN_MOVEMENT_RATIO = 3;
+const MAX_DRAWN_POINT_COUNT = 300;
 
 /** Stated about the pivot, because a and b to 8 decimals are 5 cm out at a northing of 10,000 km. */
 const FORMULA = msg(
@@ -93,14 +95,16 @@ export const transformationCalculator = defineCalculator({
   type: 'transformation',
   label: msg('Transform points'),
   summary: msg('Shift, rotate and scale, or a Helmert fit to control'),
-  inputVersion: 1,
+  inputVersion: 2,
+  inputMigrations: { 1: (draft) => addMissingValues(TRANSFORMATION_FIELDS, draft) },
   outputKind: 'marks',
   usesScale: 'factor',
   fields: TRANSFORMATION_FIELDS,
   computeResult: (input, { scale }) => computeTransformation(input, scale.combinedFactor),
   buildReport(transformation, input, { tolerances }) {
     const { similarity, fit } = transformation;
-    const points = input.points.map((row, index) => {
+    const sourceRows = listSourceRows(input);
+    const points = sourceRows.map((row, index) => {
       const { name, code, z } = readRowPoint(row, index);
       const position = {
         ...applySimilarity(similarity, row.point),
@@ -110,17 +114,23 @@ export const transformationCalculator = defineCalculator({
     });
     const rows = points.map((point, index): MovedPoint => ({
       ...point,
-      source: input.points[index].point,
+      source: sourceRows[index].point,
     }));
     const fitReport =
       fit && input.pairs && buildFitReport(fit, input.pairs, tolerances.closureDenominator);
-    const movements = fit ? [] : drawMovements(rows);
+    const drawnRows = sampleItems(rows, MAX_DRAWN_POINT_COUNT);
+    const movements = fit ? [] : drawMovements(drawnRows);
     const geometry = {
       lines: [],
       stations: [...(fitReport?.stations ?? []), ...points.map(createOutputStation)],
       ...(fitReport && { deviations: fitReport.deviations }),
     };
-    const shapes = [...movements, ...(fitReport?.sketch.shapes ?? []), ...drawGeometry(geometry)];
+    const drawnStations = [...(fitReport?.stations ?? []), ...drawnRows.map(createOutputStation)];
+    const shapes = [
+      ...movements,
+      ...(fitReport?.sketch.shapes ?? []),
+      ...drawnStations.map(drawStation),
+    ];
     const legend = includeIf(movements.length > 0, {
       role: 'construction',
       label: msg('From the old position'),

@@ -1,5 +1,6 @@
 import type { Fields, InputOf } from '@/calculators/core/fields';
 import { msg } from '@/core/message';
+import { requireValue } from '@/core/outcome';
 
 const MANUAL = { visibleWhen: { method: ['manual'] } } as const;
 const HELMERT = { visibleWhen: { method: ['helmert'] } } as const;
@@ -119,6 +120,13 @@ export const TRANSFORMATION_FIELDS = {
     maxRows: 1000,
     columns: { point: { kind: 'point', usesElevation: true, usesCode: true, label: msg('Point') } },
   },
+  projectPoints: {
+    kind: 'pointSet',
+    label: msg('Project points'),
+    hint: msg('Any number, as well as those in the table'),
+    minCount: 0,
+    usesCode: true,
+  },
   shiftZ: {
     kind: 'length',
     label: msg('Elevation shift'),
@@ -129,3 +137,16 @@ export const TRANSFORMATION_FIELDS = {
 } as const satisfies Fields;
 
 export type TransformationInput = InputOf<typeof TRANSFORMATION_FIELDS>;
+
+/** The rows of the table, then the project points that are not among them. */
+export function listSourceRows({
+  points,
+  projectPoints,
+}: TransformationInput): TransformationInput['points'] {
+  const tableIds = new Set(points.map(({ point }) => point.pointId));
+  return points.concat(
+    projectPoints
+      .filter(({ pointId }) => !tableIds.has(pointId))
+      .map((point) => ({ rowId: requireValue(point.pointId, 'pointId'), point })),
+  );
+}

@@ -9,7 +9,12 @@ import { useDatasets, usePoints } from '@/features/data';
 import { PointPicker } from '@/features/points/PointPicker';
 import { PointQuerySheet } from '@/features/points/PointQuerySheet';
 import type { DatasetKind } from '@/model/dataset';
-import type { DatasetLink, DatasetValue, PointSetValue } from '@/model/draft';
+import {
+  type DatasetLink,
+  type DatasetValue,
+  listSetMembers,
+  type PointSetValue,
+} from '@/model/draft';
 import { createSnapshot } from '@/model/point';
 import { formatNameList } from '@/quantities/formatText';
 import { Button } from '@/ui/Button';
@@ -37,7 +42,7 @@ interface ChooserProps {
 }
 
 const DATASET_SOURCES: Record<DatasetKind, Label> = {
-  alignment: msg('Calculate an Alignment, or import one from a LandXML file.'),
+  alignment: msg('Calculate a Road, or import one from a LandXML file.'),
   surface: msg('Calculate a Surface, or import one from a LandXML file.'),
   linework: msg('Import linework from a DXF, LandXML, GeoJSON or KML file.'),
 };
@@ -65,7 +70,9 @@ function Chooser({ field, summary, error, renderSheet, children }: ChooserProps)
   );
 }
 
-function describePointSet({ points, query }: PointSetValue): string {
+function describePointSet(value: PointSetValue): string {
+  const { query } = value;
+  const points = listSetMembers(value);
   const count = points.length;
   if (query?.codes.length === 0) return t('All points ({count})', { count });
   if (query)
@@ -91,13 +98,23 @@ export function PointSetInput({
     () => (points ? refreshPointSet(value, { calculationId, points }) : value),
     [value, calculationId, points],
   );
+  // The old coordinates of replaced points exist nowhere else, so a new choice keeps them.
+  const { type, detachedPoints } = value;
+  const keptValue = { type, ...(detachedPoints && { detachedPoints }) };
+  const detachedIds = useMemo(
+    () => new Set(detachedPoints?.map(({ pointId }) => pointId)),
+    [detachedPoints],
+  );
   const renderSheet = (onClose: () => void): ReactElement => (
     <PointPicker
       title={formatLabel(field.label)}
       mode="set"
       initialPointIds={currentValue.points.map(({ pointId }) => pointId)}
       onPick={(members) =>
-        changeValue([fieldKey], { type: 'pointSet', points: members.map(createSnapshot) })
+        changeValue([fieldKey], {
+          ...keptValue,
+          points: members.filter(({ id }) => !detachedIds.has(id)).map(createSnapshot),
+        })
       }
       onClose={onClose}
     />
@@ -123,7 +140,7 @@ export function PointSetInput({
           onPick={(query) =>
             changeValue(
               [fieldKey],
-              refreshPointSet({ type: 'pointSet', points: [], query }, { calculationId, points }),
+              refreshPointSet({ ...keptValue, points: [], query }, { calculationId, points }),
             )
           }
           onClose={() => setIsChoosingCodes(false)}
