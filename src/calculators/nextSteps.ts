@@ -5,8 +5,9 @@ import { createSnapshot, type PlottedPoint } from '@/model/point';
 import type { DraftTexts } from './core/definition';
 import { createDraft, createLinkedDataset, isFieldVisible } from './core/draft';
 import type { Field, Fields } from './core/fields';
-import { CROSSFALL_FIELDS } from './roads/alignmentFields';
+import { CROSSFALL_FIELDS, DESIGN_LEVEL_KEYS } from './roads/alignmentFields';
 import { CENTRELINE_FIELDS } from './roads/centrelineSource';
+import { ROAD_TYPE } from './roads/roadViews';
 
 /** A computed calculation, with what it has added to the project. */
 export interface StepSource {
@@ -36,6 +37,8 @@ const SECTION_DESIGN_KEYS = [
   'depth',
 ];
 
+const ROAD_STEP: NextStep = { type: ROAD_TYPE, input: 'dataset', texts: { source: 'alignment' } };
+
 const ALIGNMENT_STEPS: readonly NextStep[] = [
   { type: 'alignment-pegs', input: 'dataset' },
   { type: 'chainage-offset', input: 'dataset' },
@@ -49,13 +52,18 @@ export const NEXT_STEPS: Readonly<Record<string, readonly NextStep[] | undefined
   deed: [{ type: 'area', input: 'corners' }],
   curve: [
     { type: 'vertical-curve', input: 'dataset' },
+    ROAD_STEP,
     { type: 'chainage-offset', input: 'dataset' },
   ],
-  'vertical-curve': ALIGNMENT_STEPS,
+  'vertical-curve': [ROAD_STEP, ...ALIGNMENT_STEPS],
   alignment: ALIGNMENT_STEPS,
   'alignment-pegs': [{ type: 'level-book', input: 'points' }],
   'level-book': [
-    { type: 'cut-sheet', input: 'points', pegKeys: [...SECTION_DESIGN_KEYS, 'edgeOffset'] },
+    {
+      type: 'cut-sheet',
+      input: 'points',
+      pegKeys: [...Object.keys(CENTRELINE_FIELDS), ...DESIGN_LEVEL_KEYS],
+    },
     {
       type: 'cross-sections',
       input: 'points',

@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 
+import { ROAD_SIDES } from './datasets/road';
 import { gnssObservationSchema } from './observation';
 import { timeSchema } from './valueSchemas';
 
@@ -14,6 +15,20 @@ const lineLinkSchema = z.discriminatedUnion('kind', [
     segmentIndex: z.optional(z.int()),
   }),
 ]);
+
+const roadLinkSchema = z.object({
+  part: z.enum(['centreline', 'string', 'batter']),
+  side: z.enum(ROAD_SIDES),
+  stringId: z.nullable(z.string()),
+  /** The pavement layer whose underside is staked; null for the finished surface. */
+  layerId: z.nullable(z.string()),
+  /** Null takes the batter from the level of the ground at the stake. */
+  earthwork: z.nullable(z.enum(['cut', 'fill'])),
+  /** Overrides both slopes of the template's batter. */
+  slope: z.nullable(z.number()),
+  /** Set for an offset stake: the point that was stored with its catch stake. */
+  catchPointId: z.nullable(z.string()),
+});
 
 const lineDesignLinkSchema = z.object({
   kind: z.literal('line'),
@@ -33,6 +48,8 @@ const lineDesignLinkSchema = z.object({
    * on any grid. An alignment has a scale of its own.
    */
   groundFactor: z.number(),
+  /** Set for a road with a template. From a string or a catch point, `offset` is measured outwards. */
+  road: z.optional(roadLinkSchema),
 });
 
 const designLinkSchema = z.discriminatedUnion('kind', [
@@ -69,6 +86,7 @@ export const stakedPegSchema = z.object({
 });
 
 export type LineLink = z.infer<typeof lineLinkSchema>;
+export type RoadLink = z.infer<typeof roadLinkSchema>;
 export type LineDesignLink = z.infer<typeof lineDesignLinkSchema>;
 /** What was staked, by id. */
 export type DesignLink = z.infer<typeof designLinkSchema>;
@@ -88,6 +106,7 @@ export function listDesignSources(designs: readonly DesignLink[]): {
     if (link.kind === 'point') pointIds.add(link.pointId);
     else if (link.kind === 'points') pointIds.add(link.fromPointId).add(link.toPointId);
     else datasetIds.add(link.datasetId);
+    if (design.kind === 'line' && design.road?.catchPointId) pointIds.add(design.road.catchPointId);
   }
   return { pointIds: [...pointIds], datasetIds: [...datasetIds] };
 }

@@ -11,6 +11,7 @@ import { createSnapshot, getFollowedId, isPlotted, type SurveyPoint } from '@/mo
 import { readDependencies } from '../dependencies/readDependencies';
 import { isSameLocation } from '../dependencies/storedOutputs';
 import type { ProjectReader } from '../projectReader';
+import { selectRoadFormation } from '../roads/readRoadViews';
 import { readOpenedCalculation } from './calculationDerivation';
 
 async function readPegDraft(
@@ -68,5 +69,7 @@ export async function readStepDraft(
   const { fields } = requireValue(findCalculator(step.type), step.type);
   const pegDraft = step.pegKeys && (await readPegDraft(reader, source.points));
   const draft = createStepDraft(fields, step, { ...source, pegDraft });
-  return step.input === 'corners' ? fillBoundary(reader, calculationId, draft) : draft;
+  return step.input === 'corners'
+    ? fillBoundary(reader, calculationId, draft)
+    : selectRoadFormation(reader, draft);
 }

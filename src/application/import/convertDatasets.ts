@@ -1,6 +1,7 @@
 import { type Job, scaleProgress } from '@/core/job';
 import { formatLabel, t } from '@/core/message';
 import { CONVERSION_BATCH_SIZE, convertDataset } from '@/domain/geodesy/change/gridConversion';
+import { scaleRoad } from '@/domain/roads/scaleRoad';
 import type { FileContents, FileLine, UnreadItem } from '@/formats/import/fileContents';
 import type { DatasetPayload } from '@/model/dataset';
 import type { Alignment, Pvi } from '@/model/datasets/alignment';
@@ -73,6 +74,7 @@ function scaleAlignment(alignment: Alignment, factor: number): Alignment {
       aheadChainage: aheadChainage * factor,
     })),
     profile: alignment.profile.map((pvi) => scalePvi(pvi, factor)),
+    ...(alignment.road && { road: scaleRoad(alignment.road, factor) }),
   };
 }
 

@@ -3,6 +3,7 @@ import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
 import { solveDesign } from '@/domain/stakeout/design';
 import { getPegName } from '@/domain/stakeout/pegName';
 import type { StakeTarget } from '@/domain/stakeout/stakeTarget';
+import { listStakeLines } from '@/domain/stakeout/stakeText';
 import type { SurveyPoint } from '@/model/point';
 import { type PegMeasurement, type StakedPeg } from '@/model/stakedPeg';
 import type { Units } from '@/quantities/units';
@@ -55,7 +56,13 @@ export function comparePeg(
   const { e, n, z } = point ?? position;
   const stakedPosition =
     e === null || n === null ? null : { e, n, z, name: point?.name ?? '', sigma: accuracy };
-  const solution = target && stakedPosition && solveDesign(target.design, stakedPosition);
+  // Uncalibrated, a level from a level run compares with typed levels, and a GNSS one with GNSS.
+  const comparesLevel =
+    isLevelOnDatum || Boolean(point?.levelOrigin) !== Boolean(target?.hasGnssLevels);
+  const solution =
+    target &&
+    stakedPosition &&
+    solveDesign(target.design, { ...stakedPosition, z: comparesLevel ? z : null });
   const chainage = solution?.linePosition?.station.chainage ?? null;
   return assessPeg({
     name: target ? getPegName(target, chainage, units) : peg.name,
@@ -63,8 +70,8 @@ export function comparePeg(
     staked: stakedPosition,
     chainage,
     offset: solution?.linePosition?.offset ?? null,
-    // Uncalibrated, a level from a level run compares with typed levels, and a GNSS one with GNSS.
-    comparesLevel: isLevelOnDatum || Boolean(point?.levelOrigin) !== Boolean(target?.hasGnssLevels),
+    comparesLevel,
+    stakeLines: solution && listStakeLines(solution, units),
     isLevelOnly: target?.design.kind === 'surface',
     tolerance: peg.tolerance,
     levelTolerance: peg.levelTolerance,

@@ -97,7 +97,10 @@ export function createTargetReader(
         const lines = await cacheLine(JSON.stringify([link.line, link.groundFactor]), () =>
           readStakeLine(link),
         );
-        return lines && createLineTarget(...lines, link);
+        const catchPointId = link.road?.catchPointId;
+        return (
+          lines && createLineTarget(...lines, link, catchPointId ? findPoint(catchPointId) : null)
+        );
       }
       case 'surface': {
         const dataset = await readDataset(link.datasetId);

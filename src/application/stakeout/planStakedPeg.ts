@@ -14,7 +14,12 @@ import { isPlotted } from '@/model/point';
 import type { PointList } from '@/model/pointList';
 import { findSuffixedName } from '@/model/pointNames';
 import type { Project } from '@/model/project';
-import { type DesignLink, type PegMeasurement, type StakedPeg } from '@/model/stakedPeg';
+import {
+  type DesignLink,
+  type PegMeasurement,
+  type RoadLink,
+  type StakedPeg,
+} from '@/model/stakedPeg';
 
 import { readFieldBook } from '../fieldBook/readFieldBook';
 import { buildShotChanges, reduceShot, type Shot } from '../measurement/planCapture';
@@ -46,13 +51,19 @@ export interface StakedPegPreview {
 /** Metres. Where the design has no one position, a shot this near to a peg is of that peg. */
 const SAME_PEG_DISTANCE = 0.5;
 
+/** What fixes the position of a peg across a road, apart from its offset. */
+function identifyRoadPart(link: RoadLink | undefined): unknown[] {
+  return link && link.part !== 'centreline' ? [link.part, link.side, link.stringId] : [];
+}
+
 function isSameDesign(first: DesignLink, second: DesignLink): boolean {
   if (first.kind !== 'line' || second.kind !== 'line') return dequal(first, second);
   const chainageDifference = (first.station?.chainage ?? 0) - (second.station?.chainage ?? 0);
   return (
     Math.hypot(chainageDifference, first.offset - second.offset) < LENGTH_TOLERANCE &&
     !first.station === !second.station &&
-    dequal(first.line, second.line)
+    dequal(first.line, second.line) &&
+    dequal(identifyRoadPart(first.road), identifyRoadPart(second.road))
   );
 }
 

@@ -1,6 +1,7 @@
 import { type Label, type Message } from '@/core/message';
 import type { Quantity } from '@/core/quantity';
 import type { DatasetContents, DatasetKind } from '@/model/dataset';
+import type { RoadDesign } from '@/model/datasets/road';
 import type { SpatialPoint } from '@/model/geometry';
 import type { EntryKind, SignRule } from '@/quantities/parseEntry';
 import type { EntryFormat } from '@/quantities/units';
@@ -40,6 +41,8 @@ export interface TextField extends FieldBase {
   defaultText?: string;
   /** Starts the names of outputs numbered from 1. A new draft gets a prefix that no point uses. */
   isNamePrefix?: boolean;
+  /** Makes the field a choice among the parts of the road that the draft's `alignment` links. */
+  listRoadOptions?: (road: RoadDesign) => ChoiceField['options'];
 }
 
 /** The first option is the default. */

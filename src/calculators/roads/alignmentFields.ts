@@ -1,13 +1,14 @@
-import { msg } from '@/core/message';
-import type { Crossfall, DesignSection } from '@/domain/earthworks/crossfall';
+import { type Label, msg } from '@/core/message';
+import type { Crossfall } from '@/domain/earthworks/crossfall';
+import type { RoadDesign } from '@/model/datasets/road';
 
-import type { Fields, InputOf } from '../core/fields';
+import { type ChoiceField, type Fields, type InputOf } from '../core/fields';
 
 export const ALIGNMENT_FIELD = {
   kind: 'dataset',
   datasetKind: 'alignment',
   label: msg('Alignment'),
-  hint: msg('Imported, or saved from Alignment, Curve or Vertical curve'),
+  hint: msg('Imported, or saved from Road, Curve or Vertical curve'),
 } as const;
 
 /** Shows the fields that are spread from `ZONE_FIELD`. Its key must be `hasEquations`. */
@@ -41,10 +42,46 @@ export const CROSSFALL_FIELDS = {
   },
 } as const satisfies Fields;
 
+export function describeLayer(name: string | undefined): Label {
+  return name ? msg('Under {name}', { name }) : msg('Finished surface');
+}
+
+export function listStringOptions({ strings }: RoadDesign): ChoiceField['options'] {
+  return strings.map(({ id, name }) => ({ value: id, label: name }));
+}
+
+export function listLayerOptions({ layers }: RoadDesign): ChoiceField['options'] {
+  return [{ id: '', name: '' }, ...layers].map(({ id, name }) => ({
+    value: id,
+    label: describeLayer(name),
+  }));
+}
+
+const ON_ALIGNMENT = { centreline: ['alignment'] } as const;
+
+/** Its key must be `stringId`. */
+export const STRING_FIELD = {
+  kind: 'text',
+  label: msg('String'),
+  hint: msg('Positions on it or further out take its level'),
+  listRoadOptions: (road) => [{ value: '', label: msg('None') }, ...listStringOptions(road)],
+  visibleWhen: ON_ALIGNMENT,
+} as const satisfies Fields[string];
+
 const section = msg('Design levels');
 
 export const DESIGN_LEVEL_FIELDS = {
-  crossfall: { ...CROSSFALL_FIELDS.crossfall, section },
+  layerId: {
+    kind: 'text',
+    label: msg('Template level'),
+    listRoadOptions: listLayerOptions,
+    visibleWhen: ON_ALIGNMENT,
+  },
+  crossfall: {
+    ...CROSSFALL_FIELDS.crossfall,
+    hint: msg("Negative falls away from the centreline. Blank uses the road's template."),
+    section,
+  },
   rightCrossfall: { ...CROSSFALL_FIELDS.rightCrossfall, section },
   edgeOffset: {
     kind: 'length',
@@ -63,11 +100,9 @@ export const DESIGN_LEVEL_FIELDS = {
   },
 } as const satisfies Fields;
 
+export const DESIGN_LEVEL_KEYS = ['stringId', ...Object.keys(DESIGN_LEVEL_FIELDS)];
+
 export function readCrossfall(input: InputOf<typeof CROSSFALL_FIELDS>): Crossfall {
   const left = input.crossfall ?? 0;
   return { left, right: input.rightCrossfall ?? left };
-}
-
-export function readDesignSection(input: InputOf<typeof DESIGN_LEVEL_FIELDS>): DesignSection {
-  return { crossfall: readCrossfall(input), edgeOffset: input.edgeOffset, depth: input.depth ?? 0 };
 }

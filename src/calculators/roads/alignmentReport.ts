@@ -1,3 +1,4 @@
+import { includeIf } from '@/core/lists';
 import { msg } from '@/core/message';
 import { buildAlignmentPolyline } from '@/domain/alignment/alignmentPolyline';
 import { createCentreline } from '@/domain/alignment/centreline';
@@ -8,6 +9,7 @@ import type { Alignment } from '@/model/datasets/alignment';
 import type { Geometry } from '@/model/geometry';
 import { type OutputPoint, type ReportTable } from '@/model/report';
 import type { Sketch } from '@/model/sketch';
+import type { EntryFormat } from '@/quantities/units';
 
 import type { ReportContent } from '../core/definition';
 import { drawGeometry } from '../core/drawGeometry';
@@ -17,6 +19,7 @@ import { createValue } from '../core/reportParts';
 import { buildTable, COORDINATE_COLUMNS } from '../core/reportTables';
 import { createMarker, createPath, createPlanSketch } from '../core/sketchParts';
 import { drawProfile } from './alignmentSketches';
+import { buildTemplateReport } from './templateReport';
 
 function buildCurveTables(bends: PiBend[], pis: InputPoint[]): ReportTable[] {
   const rows = bends.slice(1, -1);
@@ -60,6 +63,7 @@ function drawLongSections({ profile, startChainage, equations }: Alignment): Ske
 export function buildAlignmentReport(
   { alignment, bends }: AlignmentDesign,
   pis: InputPoint[],
+  format: EntryFormat,
 ): ReportContent {
   const centreline = createCentreline(alignment);
   const [planRows, profileRows] = [
@@ -95,6 +99,7 @@ export function buildAlignmentReport(
       ...points.filter(({ key }) => planLabels.has(key)).map(createOutputStation),
     ],
   };
+  const templateReport = buildTemplateReport(alignment, centreline, format);
   return {
     headline: [
       createValue('length', msg('Length'), 'length', centreline.length),
@@ -102,8 +107,12 @@ export function buildAlignmentReport(
     ],
     geometry,
     sketches: [
-      createPlanSketch(msg('Plan'), [createPath('construction', pis), ...drawGeometry(geometry)]),
+      createPlanSketch(msg('Plan'), [
+        ...includeIf(pis.length > 0, createPath('construction', pis)),
+        ...drawGeometry(geometry),
+      ]),
       ...drawLongSections(alignment),
+      ...templateReport.sketches,
     ],
     tables: [
       buildTable('key_points', msg('Key points'), rows, [
@@ -120,6 +129,7 @@ export function buildAlignmentReport(
         ],
       ]),
       ...buildCurveTables(bends, pis),
+      ...templateReport.tables,
     ],
     points,
     method: msg(

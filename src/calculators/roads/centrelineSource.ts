@@ -93,8 +93,6 @@ export function resolveGradedAlignment(
   if (!alignment.ok || alignment.value.profile.length > 0) return alignment;
   if (!input.alignment)
     return createFailure('blank', ['startLevel'], msg('Enter the design levels'));
-  const message = msg(
-    'This alignment has no levels. Give it a profile in Alignment or Vertical curve.',
-  );
+  const message = msg('This alignment has no levels. Give it a profile on the Design tab.');
   return createFailure('noProfile', ['alignment'], message);
 }

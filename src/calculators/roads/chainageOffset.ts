@@ -8,13 +8,13 @@ import {
 } from '@/domain/alignment/centreline';
 import { resolveDistances } from '@/domain/alignment/chainage';
 import { projectPoints } from '@/domain/alignment/projectPoints';
-import { computeDesignLevel } from '@/domain/earthworks/crossfall';
 import type { Alignment } from '@/model/datasets/alignment';
 import { type OutputPoint, type ReportValue } from '@/model/report';
 import type { EntryFormat } from '@/quantities/units';
 
 import { OFFSET_TABLE_FIELD, POINT_TABLE_FIELD } from '../core/commonFields';
 import { type CalculationContext, defineCalculator } from '../core/definition';
+import { addMissingValues } from '../core/draft';
 import { drawGeometry } from '../core/drawGeometry';
 import type { Fields, InputOf } from '../core/fields';
 import { createKnownStation, createOutputStation } from '../core/geometryParts';
@@ -24,13 +24,14 @@ import { buildTable, COORDINATE_COLUMNS, NAME_COLUMN, type RowColumn } from '../
 import { createPlanSketch } from '../core/sketchParts';
 import {
   DESIGN_LEVEL_FIELDS,
-  readDesignSection,
+  STRING_FIELD,
   ZONE_FIELD,
   ZONE_TOGGLE_FIELD,
 } from './alignmentFields';
 import { drawOffsetLine, sliceCentreline } from './alignmentSketches';
-import { createZoneColumn, describeAlignment, describeDesignSection } from './alignmentValues';
+import { createZoneColumn, describeAlignment } from './alignmentValues';
 import { CENTRELINE_FIELDS, EXAMPLE_CENTRELINE, resolveAlignment } from './centrelineSource';
+import { type DesignLevels, resolveDesignLevels } from './designLevels';
 import { formatStationName } from './pegs';
 
 const FIELDS = {
@@ -56,6 +57,7 @@ const FIELDS = {
     ...POINT_TABLE_FIELD,
     visibleWhen: { find: ['chainage'] },
   },
+  stringId: STRING_FIELD,
   ...DESIGN_LEVEL_FIELDS,
   hasEquations: {
     ...ZONE_TOGGLE_FIELD,
@@ -105,7 +107,7 @@ function* locatePoints(
 function* computeRows(
   input: Input,
   { scale, format }: CalculationContext,
-): Job<Outcome<{ alignment: Alignment; rows: Row[] }>> {
+): Job<Outcome<{ alignment: Alignment; rows: Row[]; design: DesignLevels }>> {
   const alignment = resolveAlignment(input, scale);
   if (!alignment.ok) return alignment;
   const centreline = createCentreline(alignment.value);
@@ -113,9 +115,13 @@ function* computeRows(
     ? locatePositions(centreline, input.positions, format)
     : yield* locatePoints(centreline, requireValue(input.points, 'points'));
   if (!locationOutcome.ok) return locationOutcome;
-  const design = readDesignSection(input);
-  const rows = locationOutcome.value.map((row) => ({ ...row, z: computeDesignLevel(row, design) }));
-  return createSuccess({ alignment: alignment.value, rows }, locationOutcome.warnings);
+  const design = resolveDesignLevels(alignment.value, input);
+  if (!design.ok) return design;
+  const rows = locationOutcome.value.map((row) => ({ ...row, z: design.value.computeLevel(row) }));
+  return createSuccess({ alignment: alignment.value, rows, design: design.value }, [
+    ...design.warnings,
+    ...locationOutcome.warnings,
+  ]);
 }
 
 const CHAINAGE_COLUMNS: RowColumn<Row>[] = [
@@ -144,11 +150,12 @@ export const chainageOffsetCalculator = defineCalculator({
   type: 'chainage-offset',
   label: msg('Chainage and offset'),
   summary: msg('From chainage and offset to coordinates and level, and back'),
-  inputVersion: 1,
+  inputVersion: 2,
+  inputMigrations: { 1: (draft) => addMissingValues(FIELDS, draft) },
   fields: FIELDS,
   usesScale: 'factor',
   computeResult: computeRows,
-  buildReport({ alignment, rows }, input) {
+  buildReport({ alignment, rows, design }, input) {
     const findsCoordinates = input.find === 'coordinates';
     const points: OutputPoint[] = findsCoordinates
       ? rows.map(({ key, name, e, n, z }) => ({ key, name, code: null, e, n, z, isDesign: true }))
@@ -165,10 +172,7 @@ export const chainageOffsetCalculator = defineCalculator({
     ];
     return {
       headline: buildHeadline(rows, answerColumns),
-      values: [
-        ...describeAlignment(alignment, input.alignment?.name),
-        ...describeDesignSection(readDesignSection(input)),
-      ],
+      values: [...describeAlignment(alignment, input.alignment?.name), ...design.values],
       geometry,
       sketches: [
         createPlanSketch(msg('Plan'), [

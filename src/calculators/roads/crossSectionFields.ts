@@ -1,21 +1,50 @@
 import { msg } from '@/core/message';
+import type { Draft } from '@/model/draft';
 
+import { addMissingValues } from '../core/draft';
 import type { Fields, InputOf } from '../core/fields';
 import { CROSSFALL_FIELDS, ZONE_FIELD, ZONE_TOGGLE_FIELD } from './alignmentFields';
 import { CENTRELINE_FIELDS } from './centrelineSource';
 import { VOLUME_OPTION_FIELDS } from './volumeFields';
 
+export const TYPED_FORMATION = { formation: ['typed'] } as const;
+
 /** The formation, its side slopes and the volume options. */
 export const EARTHWORKS_FIELDS = {
-  formationWidth: { kind: 'length', label: msg('Formation width'), sign: 'positive' },
-  ...CROSSFALL_FIELDS,
+  formation: {
+    kind: 'choice',
+    label: msg('Formation'),
+    options: [
+      { value: 'typed', label: msg('One width') },
+      { value: 'road', label: msg("The road's template") },
+    ],
+  },
+  formationWidth: {
+    kind: 'length',
+    label: msg('Formation width'),
+    sign: 'positive',
+    visibleWhen: TYPED_FORMATION,
+  },
+  crossfall: { ...CROSSFALL_FIELDS.crossfall, visibleWhen: TYPED_FORMATION },
+  rightCrossfall: { ...CROSSFALL_FIELDS.rightCrossfall, visibleWhen: TYPED_FORMATION },
   cutSlope: {
     kind: 'number',
     label: msg('Cut slope, 1 in'),
     hint: msg('Distance across for 1 up. Enter 0 for a vertical face.'),
     sign: 'nonNegative',
+    visibleWhen: TYPED_FORMATION,
   },
-  fillSlope: { kind: 'number', label: msg('Fill slope, 1 in'), sign: 'nonNegative' },
+  fillSlope: {
+    kind: 'number',
+    label: msg('Fill slope, 1 in'),
+    sign: 'nonNegative',
+    visibleWhen: TYPED_FORMATION,
+  },
+  extendsGround: {
+    kind: 'toggle',
+    label: msg('Level ground beyond the survey'),
+    hint: msg('For a batter that does not meet the surveyed ground'),
+  },
   ...VOLUME_OPTION_FIELDS,
   zeroSections: {
     kind: 'choice',
@@ -29,6 +58,11 @@ export const EARTHWORKS_FIELDS = {
   },
 } as const satisfies Fields;
 
+/** Earlier input versions had one formation, and always took the ground beyond the survey as level. */
+export function addFormationValues(draft: Draft): Draft {
+  return addMissingValues(EARTHWORKS_FIELDS, draft, { extendsGround: true });
+}
+
 export const CROSS_SECTION_FIELDS = {
   ...CENTRELINE_FIELDS,
   centreline: {
@@ -40,7 +74,7 @@ export const CROSS_SECTION_FIELDS = {
     kind: 'length',
     label: msg('Formation below profile'),
     isOptional: true,
-    visibleWhen: { centreline: ['alignment', 'line'] },
+    visibleWhen: { ...TYPED_FORMATION, centreline: ['alignment', 'line'] },
   },
   source: {
     kind: 'choice',
@@ -48,6 +82,7 @@ export const CROSS_SECTION_FIELDS = {
     options: [
       { value: 'typed', label: msg('Offsets and levels') },
       { value: 'points', label: msg('Project points') },
+      { value: 'imported', label: msg('Imported') },
     ],
   },
   shots: {
@@ -59,13 +94,18 @@ export const CROSS_SECTION_FIELDS = {
     rowLabel: msg('Shot'),
     getRowNoun: (count) => msg('{count, plural, one {shot} other {shots}}', { count }),
     minRows: 1,
-    maxRows: 500,
+    maxRows: 5000,
     visibleWhen: { source: ['typed'] },
     columns: {
       chainage: { kind: 'chainage', label: msg('Chainage'), isOptional: true, isNarrow: true },
       offset: { kind: 'length', label: msg('Offset'), isNarrow: true },
       level: { kind: 'length', label: msg('Ground') },
-      formationLevel: { kind: 'length', label: msg('Formation'), isOptional: true },
+      formationLevel: {
+        kind: 'length',
+        label: msg('Formation'),
+        isOptional: true,
+        visibleWhen: TYPED_FORMATION,
+      },
       zone: ZONE_FIELD,
     },
   },

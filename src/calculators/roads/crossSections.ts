@@ -8,10 +8,14 @@ import { type CalculationContext, defineCalculator } from '../core/definition';
 import type { DistanceScale } from '../core/distanceScale';
 import { describeAlignment } from './alignmentValues';
 import { resolveAlignment, resolveGradedAlignment } from './centrelineSource';
-import { CROSS_SECTION_FIELDS, type CrossSectionInput } from './crossSectionFields';
-import { computeEarthworks, type Earthworks } from './earthworks';
+import {
+  addFormationValues,
+  CROSS_SECTION_FIELDS,
+  type CrossSectionInput,
+} from './crossSectionFields';
+import { computeEarthworks, type Earthworks, resolveFormation } from './earthworks';
 import { buildEarthworksReport } from './earthworksReport';
-import { readSurveyedSections, readTypedSections } from './groundSections';
+import { readImportedSections, readSurveyedSections, readTypedSections } from './groundSections';
 
 function resolveOptionalAlignment(
   input: CrossSectionInput,
@@ -35,15 +39,23 @@ function* computeCrossSections(
 ): Job<Outcome<Earthworks & { alignment: Alignment | null }>> {
   const alignment = resolveOptionalAlignment(input, scale);
   if (!alignment.ok) return alignment;
+  const formation = resolveFormation(input, alignment.value);
+  if (!formation.ok) return formation;
   const centreline = alignment.value && createCentreline(alignment.value);
+  const readSections = input.source === 'imported' ? readImportedSections : readTypedSections;
   const ground =
     centreline && input.points
       ? yield* scaleProgress(readSurveyedSections(input, centreline), 0, 0.5)
-      : readTypedSections(input, centreline);
+      : readSections(input, centreline);
   if (!ground.ok) return ground;
-  const sourcePath = [input.points ? 'points' : 'shots'];
+  const groundPath = [{ typed: 'shots', points: 'points', imported: 'source' }[input.source]];
   const earthworks = yield* scaleProgress(
-    computeEarthworks(ground.value, centreline, input, sourcePath),
+    computeEarthworks(
+      ground.value,
+      { centreline, getFormation: formation.value },
+      input,
+      groundPath,
+    ),
     0.5,
     1,
   );
@@ -56,7 +68,8 @@ export const crossSectionsCalculator = defineCalculator({
   type: 'cross-sections',
   label: msg('Cross-sections'),
   summary: msg('Areas, catch points and volumes from ground levels and a formation'),
-  inputVersion: 1,
+  inputVersion: 2,
+  inputMigrations: { 1: addFormationValues },
   fields: CROSS_SECTION_FIELDS,
   usesScale: 'factor',
   computeResult: computeCrossSections,

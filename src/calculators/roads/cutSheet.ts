@@ -10,22 +10,23 @@ import {
 import { computeMaximum } from '@/core/statistics';
 import { type AlignmentPosition, createCentreline } from '@/domain/alignment/centreline';
 import { projectPoints } from '@/domain/alignment/projectPoints';
-import { computeDesignLevel } from '@/domain/earthworks/crossfall';
 import type { Alignment } from '@/model/datasets/alignment';
 import { getMeasuredLevel } from '@/model/point';
 import type { Shape } from '@/model/sketch';
 
 import { type CalculationContext, defineCalculator } from '../core/definition';
+import { addMissingValues } from '../core/draft';
 import { drawLine } from '../core/drawGeometry';
 import { type Fields, type InputOf, type InputPoint } from '../core/fields';
 import { createKnownStation } from '../core/geometryParts';
 import { createValue, warnByName } from '../core/reportParts';
 import { buildTable, createCutFillColumns } from '../core/reportTables';
 import { createMarker, createPlanSketch } from '../core/sketchParts';
-import { DESIGN_LEVEL_FIELDS, readDesignSection } from './alignmentFields';
+import { DESIGN_LEVEL_FIELDS, STRING_FIELD } from './alignmentFields';
 import { sliceCentreline } from './alignmentSketches';
-import { createZoneColumn, describeAlignment, describeDesignSection } from './alignmentValues';
+import { createZoneColumn, describeAlignment } from './alignmentValues';
 import { CENTRELINE_FIELDS, EXAMPLE_CENTRELINE, resolveGradedAlignment } from './centrelineSource';
+import { type DesignLevels, resolveDesignLevels } from './designLevels';
 
 const FIELDS = {
   ...CENTRELINE_FIELDS,
@@ -54,6 +55,7 @@ const FIELDS = {
     visibleWhen: { source: ['typed'] },
     columns: { point: { kind: 'point', label: msg('Peg'), elevation: 'required' } },
   },
+  stringId: STRING_FIELD,
   ...DESIGN_LEVEL_FIELDS,
 } as const satisfies Fields;
 
@@ -95,14 +97,15 @@ function listWarnings(rows: Row[]): Warning[] {
 function* computeCutSheet(
   input: InputOf<typeof FIELDS>,
   { scale }: CalculationContext,
-): Job<Outcome<{ alignment: Alignment; rows: Row[] }>> {
+): Job<Outcome<{ alignment: Alignment; rows: Row[]; design: DesignLevels }>> {
   const alignment = resolveGradedAlignment(input, scale);
   if (!alignment.ok) return alignment;
   const points = input.points ?? requireValue(input.pegs, 'pegs').map(({ point }) => point);
-  const design = readDesignSection(input);
+  const design = resolveDesignLevels(alignment.value, input);
+  if (!design.ok) return design;
   const projectedPoints = yield* projectPoints(createCentreline(alignment.value), points);
   const rows = projectedPoints.map(({ point, position }, index): Row => {
-    const designLevel = position.isBeyondEnd ? null : computeDesignLevel(position, design);
+    const designLevel = position.isBeyondEnd ? null : design.value.computeLevel(position);
     const level = getMeasuredLevel(point);
     return {
       ...position,
@@ -122,7 +125,10 @@ function* computeCutSheet(
     (first, second) =>
       Math.round(first.distance) - Math.round(second.distance) || first.offset - second.offset,
   );
-  return createSuccess({ alignment: alignment.value, rows }, listWarnings(rows));
+  return createSuccess({ alignment: alignment.value, rows, design: design.value }, [
+    ...design.warnings,
+    ...listWarnings(rows),
+  ]);
 }
 
 function drawCut(row: Row): Shape {
@@ -137,11 +143,12 @@ export const cutSheetCalculator = defineCalculator({
   type: 'cut-sheet',
   label: msg('Cut sheet'),
   summary: msg('Cut or fill at levelled pegs, against the design profile'),
-  inputVersion: 1,
+  inputVersion: 2,
+  inputMigrations: { 1: (draft) => addMissingValues(FIELDS, draft) },
   fields: FIELDS,
   usesScale: 'factor',
   computeResult: computeCutSheet,
-  buildReport({ alignment, rows }, input) {
+  buildReport({ alignment, rows, design }, input) {
     const geometry = {
       lines: [sliceCentreline(alignment, rows)],
       stations: rows.map(({ point, name }) => createKnownStation(point, name)),
@@ -153,10 +160,7 @@ export const cutSheetCalculator = defineCalculator({
         createValue('greatest_cut', msg('Greatest cut'), 'length', computeMaxDepth(1)),
         createValue('greatest_fill', msg('Greatest fill'), 'length', computeMaxDepth(-1)),
       ],
-      values: [
-        ...describeAlignment(alignment, input.alignment?.name),
-        ...describeDesignSection(readDesignSection(input)),
-      ],
+      values: [...describeAlignment(alignment, input.alignment?.name), ...design.values],
       geometry,
       sketches: [
         createPlanSketch(msg('Cut and fill'), [drawLine(geometry.lines[0]), ...rows.map(drawCut)]),

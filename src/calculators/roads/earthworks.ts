@@ -1,29 +1,42 @@
 import type { Job } from '@/core/job';
+import { sampleItems } from '@/core/lists';
 import { msg } from '@/core/message';
 import {
   createFailure,
   createSuccess,
+  type Failure,
   type FieldPath,
   type Outcome,
+  requireValue,
   type Warning,
 } from '@/core/outcome';
 import type { Centreline } from '@/domain/alignment/centreline';
-import { computeCrossSection, type CrossSection } from '@/domain/earthworks/crossSection';
+import {
+  type CatchPoint,
+  computeCrossSection,
+  createPlaneFormation,
+  type CrossSection,
+  type Formation,
+} from '@/domain/earthworks/crossSection';
 import { computeVolumes, type SectionAreas, type Volumes } from '@/domain/earthworks/volume';
 import { insertZeroSections } from '@/domain/earthworks/zeroSections';
+import { computeRoadSection, getTemplatedRoad } from '@/domain/roads/roadSection';
+import { createRoadFormation } from '@/domain/roads/sectionLevels';
+import type { Alignment } from '@/model/datasets/alignment';
 
 import { readCrossfall } from './alignmentFields';
 import type { EarthworksInput } from './crossSectionFields';
-import type { GroundSection } from './groundSections';
+import { type GroundSection, warnOfUndesignedSections } from './groundSections';
 
-/** Each section has a drawing in the stored report. */
-export const MAX_SECTION_COUNT = 200;
+/** Bounds the drawings in the stored report. Tables and volumes have every section. */
+const MAX_DRAWN_SECTION_COUNT = 200;
 
 export type DesignedSection = CrossSection & { chainage: number; distance: number };
 
 export interface Earthworks {
   centreline: Centreline | null;
   sections: DesignedSection[];
+  drawnSections: DesignedSection[];
   /** The sections that the volumes are taken between, including any added zero sections. */
   areas: SectionAreas[];
   /** Null for a single section. */
@@ -32,7 +45,9 @@ export interface Earthworks {
 }
 
 function listExtensionWarnings(sections: DesignedSection[]): Warning[] {
-  const [first, ...others] = sections.filter((section) => section.isGroundExtended);
+  const [first, ...others] = sections.filter(
+    (section) => section.leftCatch.miss ?? section.rightCatch.miss,
+  );
   if (!first) return [];
   return [
     {
@@ -51,33 +66,99 @@ function listExtensionWarnings(sections: DesignedSection[]): Warning[] {
   ];
 }
 
-/** Areas, catch points and volumes. Too many sections fail at `sourcePath`. */
+/** Gives the formation of a section; null where a road has no cross-section. */
+export type FormationSource = (section: GroundSection) => Formation | null;
+
+export function resolveFormation(
+  input: EarthworksInput,
+  alignment: Alignment | null,
+): Outcome<FormationSource> {
+  if (input.formation === 'typed') {
+    const template = {
+      formationWidth: requireValue(input.formationWidth, 'formationWidth'),
+      crossfall: readCrossfall(input),
+      cutSlope: requireValue(input.cutSlope, 'cutSlope'),
+      fillSlope: requireValue(input.fillSlope, 'fillSlope'),
+    };
+    return createSuccess(({ formationLevel }) => createPlaneFormation(formationLevel, template));
+  }
+  const road = alignment && getTemplatedRoad(alignment);
+  if (!road)
+    return createFailure(
+      'noTemplate',
+      ['formation'],
+      msg('This centreline has no template. Give it one on the Design tab.'),
+    );
+  return createSuccess(({ distance, formationLevel }) => {
+    const section = computeRoadSection(road, distance, formationLevel);
+    return section && createRoadFormation(section);
+  });
+}
+
+/** A typed formation accepts ground that only stops short, as in a section of one level. */
+function findBatterFailure(
+  sections: readonly DesignedSection[],
+  { formation }: EarthworksInput,
+  groundPath: FieldPath,
+): Failure | null {
+  const isRefused = ({ miss }: CatchPoint): boolean =>
+    miss === 'diverging' || (miss === 'short' && formation === 'road');
+  const [first, ...others] = sections.filter(
+    ({ leftCatch, rightCatch }) => isRefused(leftCatch) || isRefused(rightCatch),
+  );
+  if (!first) return null;
+  const isLeft = isRefused(first.leftCatch);
+  const isCut = (isLeft ? first.leftCatch : first.rightCatch).height > 0;
+  return createFailure(
+    'noCatchPoint',
+    formation === 'road' ? groundPath : [isCut ? 'cutSlope' : 'fillSlope'],
+    msg(
+      'The {isLeft, select, true {left} other {right}} {isCut, select, true {cut} other {fill}} batter never meets the ground at chainage {chainage}{count, plural, =0 {} one {, and # more section has the same fault} other {, and # more sections have the same fault}}. Give ground further out, steepen the batter, or turn on Level ground beyond the survey.',
+      {
+        isLeft,
+        isCut,
+        chainage: { kind: 'chainage', value: first.chainage },
+        count: others.length,
+      },
+    ),
+  );
+}
+
+/** Areas, catch points and volumes. A fault of the ground is reported at `groundPath`. */
 export function* computeEarthworks(
   groundSections: readonly GroundSection[],
-  centreline: Centreline | null,
+  { centreline, getFormation }: { centreline: Centreline | null; getFormation: FormationSource },
   input: EarthworksInput,
-  sourcePath: FieldPath,
+  groundPath: FieldPath,
 ): Job<Outcome<Earthworks>> {
-  if (groundSections.length > MAX_SECTION_COUNT) {
-    const message = msg('This makes {count} sections. The limit is {limit}.', {
-      count: groundSections.length,
-      limit: MAX_SECTION_COUNT,
-    });
-    return createFailure('tooManySections', sourcePath, message);
-  }
-  const template = { ...input, crossfall: readCrossfall(input) };
   const sections: DesignedSection[] = [];
-  for (const { chainage, distance, ground, formationLevel } of groundSections) {
-    sections.push({ chainage, distance, ...computeCrossSection(ground, formationLevel, template) });
-    yield sections.length / groundSections.length;
+  for (const [index, groundSection] of groundSections.entries()) {
+    const { chainage, distance, ground } = groundSection;
+    const formation = getFormation(groundSection);
+    if (formation) sections.push({ chainage, distance, ...computeCrossSection(ground, formation) });
+    yield (index + 1) / groundSections.length;
   }
+  if (sections.length === 0)
+    return createFailure(
+      'noSections',
+      ['formation'],
+      msg('The road has no cross-section at any of these chainages'),
+    );
+  const failure = input.extendsGround ? null : findBatterFailure(sections, input, groundPath);
+  if (failure) return failure;
+
   const getChainage = (distance: number): number =>
     centreline?.computePosition(distance).chainage ?? distance;
   const areas = input.zeroSections === 'add' ? insertZeroSections(sections, getChainage) : sections;
   const volumes = sections.length > 1 ? computeVolumes(areas, input) : createSuccess(null);
   if (!volumes.ok) return volumes;
-  return createSuccess({ centreline, sections, areas, volumes: volumes.value, getChainage }, [
-    ...listExtensionWarnings(sections),
-    ...volumes.warnings,
-  ]);
+  const drawnSections = sampleItems(sections, MAX_DRAWN_SECTION_COUNT);
+  return createSuccess(
+    { centreline, sections, drawnSections, areas, volumes: volumes.value, getChainage },
+    [
+      ...warnOfUndesignedSections(groundSections.length - sections.length),
+      ...listExtensionWarnings(sections),
+      ...volumes.warnings,
+    ],
+  );
 }

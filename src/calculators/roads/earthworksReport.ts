@@ -1,6 +1,6 @@
+import { includeIf } from '@/core/lists';
 import { msg } from '@/core/message';
-import type { CatchPoint, SectionPoint } from '@/domain/earthworks/crossSection';
-import type { PlanePoint } from '@/model/geometry';
+import type { CatchPoint } from '@/domain/earthworks/crossSection';
 import type { OutputPoint, Report, ReportTable, ReportValue } from '@/model/report';
 import type { Shape, Sketch } from '@/model/sketch';
 import type { EntryFormat } from '@/quantities/units';
@@ -14,24 +14,17 @@ import { describeCrossfall } from './alignmentValues';
 import type { EarthworksInput } from './crossSectionFields';
 import type { DesignedSection, Earthworks } from './earthworks';
 import { formatStationName } from './pegs';
+import { convertToChart, SECTION_FRAME } from './templateReport';
 import { buildVolumeReport, suggestZeroSections } from './volumeReport';
 
 const REGION_SHADE = 0.3;
-
-function convertToChart({ offset, level }: SectionPoint): PlanePoint {
-  return { e: offset, n: level };
-}
 
 function drawSection(section: DesignedSection, format: EntryFormat): Sketch {
   const markCatch = (point: CatchPoint): Shape =>
     createMarker('result', convertToChart(point), [{ kind: 'length', value: point.offset }]);
   return {
     title: msg('Section at {chainage}', { chainage: formatNameLength(section.chainage, format) }),
-    frame: {
-      type: 'chart',
-      horizontalAxis: { label: msg('Offset'), kind: 'length' },
-      verticalAxis: { label: msg('Level'), kind: 'length' },
-    },
+    frame: SECTION_FRAME,
     shapes: [
       ...section.regions.map(({ type, outline }): Shape => ({
         type: 'path',
@@ -88,8 +81,8 @@ function buildSectionTable(sections: DesignedSection[]): ReportTable {
 function listCatchPoints({ centreline, sections }: Earthworks, format: EntryFormat): OutputPoint[] {
   if (!centreline) return [];
   return sections.flatMap((section) =>
-    [section.leftCatch, section.rightCatch].map(({ offset, level, height }) => {
-      const name = `${formatStationName(centreline, section, format)}-CATCH-${offset < 0 ? 'L' : 'R'}`;
+    [section.leftCatch, section.rightCatch].map(({ offset, level, height }, sideIndex) => {
+      const name = `${formatStationName(centreline, section, format)}-CATCH-${sideIndex === 0 ? 'L' : 'R'}`;
       const { e, n } = centreline.computePosition(section.distance, offset);
       return { key: name, name, code: height > 0 ? 'TOP' : 'TOE', e, n, z: level };
     }),
@@ -97,6 +90,15 @@ function listCatchPoints({ centreline, sections }: Earthworks, format: EntryForm
 }
 
 function describeTemplate(input: EarthworksInput): ReportValue[] {
+  if (input.cutSlope === null || input.fillSlope === null)
+    return [
+      createValue(
+        'formation',
+        msg('Formation'),
+        'text',
+        msg("The road's template, under its pavement"),
+      ),
+    ];
   return [
     createValue('formation_width', msg('Formation width'), 'length', input.formationWidth),
     ...describeCrossfall(readCrossfall(input)),
@@ -123,7 +125,7 @@ export function buildEarthworksReport(
   Report,
   'headline' | 'values' | 'suggestions' | 'sketches' | 'tables' | 'points' | 'method'
 > {
-  const { sections, areas, volumes, getChainage } = earthworks;
+  const { sections, drawnSections, areas, volumes, getChainage } = earthworks;
   const summary = volumes
     ? buildVolumeReport(areas, volumes, input)
     : {
@@ -139,9 +141,27 @@ export function buildEarthworksReport(
   const edits = [{ type: 'setText' as const, path: ['zeroSections'], text: 'add' }];
   return {
     headline: summary.headline,
-    values: [...summary.values, ...describeTemplate(input)],
+    values: [
+      ...summary.values,
+      ...describeTemplate(input),
+      ...includeIf(
+        drawnSections.length < sections.length,
+        createValue(
+          'drawn_sections',
+          msg('Sections drawn'),
+          'text',
+          msg('{drawnCount} of {count}, evenly spaced', {
+            drawnCount: drawnSections.length,
+            count: sections.length,
+          }),
+        ),
+      ),
+    ],
     suggestions: suggestZeroSections(areas, input, edits, getChainage),
-    sketches: [...summary.sketches, ...sections.map((section) => drawSection(section, format))],
+    sketches: [
+      ...summary.sketches,
+      ...drawnSections.map((section) => drawSection(section, format)),
+    ],
     tables: [buildSectionTable(sections), ...summary.tables],
     points: listCatchPoints(earthworks, format),
     method: msg('Areas lie between the ground and the formation with its side slopes. {method}', {

@@ -1,6 +1,13 @@
 import type { Job } from '@/core/job';
+import { includeIf } from '@/core/lists';
 import { msg } from '@/core/message';
-import { createFailure, createSuccess, type Outcome, requireValue } from '@/core/outcome';
+import {
+  createFailure,
+  createSuccess,
+  type Outcome,
+  requireValue,
+  type Warning,
+} from '@/core/outcome';
 import type { Centreline } from '@/domain/alignment/centreline';
 import { resolveDistance } from '@/domain/alignment/chainage';
 import { projectPoints } from '@/domain/alignment/projectPoints';
@@ -16,6 +23,7 @@ import type { CrossSectionInput } from './crossSectionFields';
 export interface GroundSection {
   chainage: number;
   distance: number;
+  /** With a road's template, this is the level of the profile. */
   formationLevel: number;
   /** At least one point, in order of strictly increasing offset. */
   ground: SectionPoint[];
@@ -101,6 +109,12 @@ export function readTypedSections(
   const sections: GroundSection[] = [];
   for (const typedSection of typedSections.value) {
     const z = centreline?.computePosition(typedSection.distance).z ?? null;
+    if (z === null && input.formation === 'road')
+      return createFailure(
+        'noDesignLevel',
+        ['shots', typedSection.shots[0].index, 'chainage'],
+        msg('The profile does not reach this chainage'),
+      );
     const section = completeSection(typedSection, z === null ? null : z - (input.depth ?? 0));
     if (!section.ok) return section;
     sections.push(section.value);
@@ -146,7 +160,7 @@ export function* readSurveyedSections(
   }
   // A benchmark or control point beside the road must not become a level section of its own.
   const isStray = ({ ground }: ShotGroup): boolean =>
-    ground.length === 1 && Math.abs(ground[0].offset) > input.formationWidth / 2;
+    ground.length === 1 && Math.abs(ground[0].offset) > (input.formationWidth ?? tolerance) / 2;
   const sections = groups
     .filter((group) => !isStray(group))
     .map(({ distance, ground }) => {
@@ -173,4 +187,34 @@ export function* readSurveyedSections(
     ...warnByName('beyondEnd', msg('Left out, beyond the end of the design'), outsideNames),
     ...warnByName('strayPoint', msg('Left out, on no section'), strayNames),
   ]);
+}
+
+/** The ground sections that were imported with the alignment, where it has a profile. */
+export function readImportedSections(
+  input: CrossSectionInput,
+  centreline: Centreline | null,
+): Outcome<GroundSection[]> {
+  const importedSections = input.alignment?.content.road?.groundSections ?? [];
+  const sections = importedSections.flatMap(({ distance, ground }) => {
+    const { chainage, z } = requireValue(centreline, 'centreline').computePosition(distance);
+    return z === null ? [] : { chainage, distance, ground, formationLevel: z - (input.depth ?? 0) };
+  });
+  if (sections.length === 0)
+    return createFailure(
+      'noSections',
+      ['source'],
+      msg('This needs an alignment with a profile and ground sections, from a LandXML file'),
+    );
+  return createSuccess(
+    sections,
+    warnOfUndesignedSections(importedSections.length - sections.length),
+  );
+}
+
+export function warnOfUndesignedSections(count: number): Warning[] {
+  const message = msg(
+    '{count, plural, one {# section is} other {# sections are}} left out, beyond the ends of the design.',
+    { count },
+  );
+  return includeIf(count > 0, { code: 'outsideDesign', message });
 }

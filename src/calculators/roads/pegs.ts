@@ -2,7 +2,8 @@ import { msg } from '@/core/message';
 import { findSpanIndex } from '@/domain/alignment/alignment';
 import type { Centreline } from '@/domain/alignment/centreline';
 import type { Station } from '@/domain/alignment/stations';
-import { computeDesignLevel, type DesignSection } from '@/domain/earthworks/crossfall';
+import { SIDE_SIGNS } from '@/domain/roads/sectionLevels';
+import type { RoadSide } from '@/model/datasets/road';
 import type { OutputPoint } from '@/model/report';
 import type { Shape } from '@/model/sketch';
 import type { EntryFormat } from '@/quantities/units';
@@ -11,6 +12,7 @@ import type { Fields } from '../core/fields';
 import { formatNameLength } from '../core/outputNames';
 import type { RowColumn } from '../core/reportTables';
 import { createPath } from '../core/sketchParts';
+import type { DesignLevels } from './designLevels';
 
 export const PEG_FIELDS = {
   interval: { kind: 'length', label: msg('Peg interval'), sign: 'positive' },
@@ -28,7 +30,7 @@ export interface PegOptions {
   rightOffset: number | null;
   namePrefix: string;
   /** Omitted for pegs without levels. */
-  design?: DesignSection;
+  design?: DesignLevels;
   /** Names and codes state lengths in this format's unit. */
   format: EntryFormat;
 }
@@ -58,20 +60,36 @@ export function buildPegRows(
   { leftOffset, rightOffset, namePrefix, design, format }: PegOptions,
 ): PegRow[] {
   return stations.map((station) => {
+    const centre = centreline.computePosition(station.distance);
     const stem = station.label ?? formatStationName(centreline, station, format);
-    const createPeg = (offset: number, side?: 'L' | 'R'): OutputPoint => {
-      const position = centreline.computePosition(station.distance, offset);
-      const key = side ? `${stem}-${side}` : stem;
-      const code = side ? `OS ${formatNameLength(Math.abs(offset), format)} ${side}` : 'CL';
-      const z = design ? computeDesignLevel(position, design) : null;
+    const createPeg = (offset: number, key: string, code: string): OutputPoint => {
+      const position = offset === 0 ? centre : centreline.computePosition(station.distance, offset);
+      const z = design?.computeLevel(position) ?? null;
       return { key, name: namePrefix + key, code, e: position.e, n: position.n, z, isDesign: true };
+    };
+    const createSidePeg = (side: RoadSide, offset: number | null): OutputPoint | null => {
+      const roadString = design?.string;
+      const origin = roadString ? roadString.findOffset(station.distance, side) : 0;
+      if (origin === null || (!roadString && offset === null)) return null;
+      const letter = side === 'left' ? 'L' : 'R';
+      const code = [roadString?.name, offset && `OS ${formatNameLength(offset, format)}`, letter]
+        .filter(Boolean)
+        .join(' ');
+      const peg = createPeg(origin + SIDE_SIGNS[side] * (offset ?? 0), `${stem}-${letter}`, code);
+      return roadString
+        ? {
+            ...peg,
+            name: `${namePrefix}${stem}-${roadString.name}-${letter}`,
+            key: `${peg.key} ${roadString.id}`,
+          }
+        : peg;
     };
     return {
       ...station,
-      bearing: centreline.computePosition(station.distance).bearing,
-      centre: createPeg(0),
-      left: leftOffset === null ? null : createPeg(-leftOffset, 'L'),
-      right: rightOffset === null ? null : createPeg(rightOffset, 'R'),
+      bearing: centre.bearing,
+      centre: createPeg(0, stem, 'CL'),
+      left: createSidePeg('left', leftOffset),
+      right: createSidePeg('right', rightOffset),
     };
   });
 }

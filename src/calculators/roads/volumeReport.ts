@@ -1,3 +1,4 @@
+import { sampleItems } from '@/core/lists';
 import { type Label, msg, type RichText } from '@/core/message';
 import {
   computeVolumes,
@@ -16,6 +17,8 @@ import { buildTable, type RowColumn } from '../core/reportTables';
 import { createPath } from '../core/sketchParts';
 
 export type VolumeReportOptions = VolumeOptions & { hasMassHaul: boolean };
+
+const MAX_SECTION_LINE_COUNT = 60;
 
 /** Horizontal chart values: the chainages, continued without a jump across station equations. */
 function buildChainageAxis(sections: readonly SectionAreas[]): SketchAxis & { values: number[] } {
@@ -46,11 +49,12 @@ function drawAreaDiagram(sections: readonly SectionAreas[], volumes: Volumes): S
         'fill',
         sections.map(({ fillArea }) => 0 - fillArea),
       ),
-      ...sections.map(({ cutArea, fillArea }, index) =>
-        createPath(
-          'construction',
-          [cutArea, 0 - fillArea].map((n) => ({ e: values[index], n })),
-        ),
+      ...sampleItems([...sections.entries()], MAX_SECTION_LINE_COUNT).map(
+        ([index, { cutArea, fillArea }]) =>
+          createPath(
+            'construction',
+            [cutArea, 0 - fillArea].map((n) => ({ e: values[index], n })),
+          ),
       ),
       createPath('known', baseline),
     ],

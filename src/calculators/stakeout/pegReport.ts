@@ -28,6 +28,8 @@ export interface PegComparison extends DeviationLimits {
   /** The measured height and the design level share a datum. */
   comparesLevel: boolean;
   isSuperseded?: boolean;
+  /** What is written on a slope stake. */
+  stakeLines?: string[] | null;
 }
 
 export interface AssessedPeg extends PegComparison {
@@ -74,6 +76,7 @@ const PEG_COLUMNS: RowColumn<AssessedPeg>[] = [
     (peg) => (peg.comparesLevel ? peg.staked?.z : null),
   ],
   ['accuracy', msg('GPS accuracy'), 'length', (peg) => peg.staked?.sigma],
+  ['stake_text', msg('Stake text'), 'text', (peg) => peg.stakeLines?.join('; ')],
 ];
 
 /** One check, or none when no peg has a test of `subject`. */

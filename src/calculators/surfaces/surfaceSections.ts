@@ -3,7 +3,7 @@ import { msg } from '@/core/message';
 import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
 import { createCentreline } from '@/domain/alignment/centreline';
 import { listPlanKeyPoints } from '@/domain/alignment/keyPoints';
-import { listStations } from '@/domain/alignment/stations';
+import { listStations, MAX_STATION_COUNT } from '@/domain/alignment/stations';
 import { interpolateLevel, type SectionPoint } from '@/domain/earthworks/crossSection';
 import { simplifyLine } from '@/domain/surface/simplifyLine';
 import type { Alignment } from '@/model/datasets/alignment';
@@ -17,12 +17,16 @@ import {
   resolveGradedAlignment,
 } from '../roads/centrelineSource';
 import { RANGE_FIELDS, RANGE_ZONE_FIELDS, resolveRange } from '../roads/chainageRange';
-import { EARTHWORKS_FIELDS } from '../roads/crossSectionFields';
+import {
+  addFormationValues,
+  EARTHWORKS_FIELDS,
+  TYPED_FORMATION,
+} from '../roads/crossSectionFields';
 import {
   computeEarthworks,
   type DesignedSection,
   type Earthworks,
-  MAX_SECTION_COUNT,
+  resolveFormation,
 } from '../roads/earthworks';
 import { buildEarthworksReport } from '../roads/earthworksReport';
 import { cutSections } from './cutSections';
@@ -47,7 +51,12 @@ const FIELDS = {
     sign: 'positive',
     defaultText: '100',
   },
-  depth: { kind: 'length', label: msg('Formation below profile'), isOptional: true },
+  depth: {
+    kind: 'length',
+    label: msg('Formation below profile'),
+    isOptional: true,
+    visibleWhen: TYPED_FORMATION,
+  },
   ...EARTHWORKS_FIELDS,
   ...RANGE_FIELDS,
   ...RANGE_ZONE_FIELDS,
@@ -93,10 +102,12 @@ function* computeSurfaceSections(
   { scale, readCodedGround }: CalculationContext,
 ): Job<Outcome<SectionsResult>> {
   const { interval, sideWidth } = input;
-  if (sideWidth < input.formationWidth / 2)
+  if (sideWidth < (input.formationWidth ?? 0) / 2)
     return createFailure('range', ['sideWidth'], msg('Must be at least half the formation width'));
   const alignment = resolveGradedAlignment(input, scale);
   if (!alignment.ok) return alignment;
+  const formation = resolveFormation(input, alignment.value);
+  if (!formation.ok) return formation;
   const centreline = createCentreline(alignment.value);
   const range = resolveRange(centreline, input);
   if (!range.ok) return range;
@@ -106,7 +117,7 @@ function* computeSurfaceSections(
     return createFailure(
       'tooManySections',
       ['interval'],
-      msg('This makes too many sections. The limit is {limit}.', { limit: MAX_SECTION_COUNT }),
+      msg('This makes too many sections. The limit is {limit}.', { limit: MAX_STATION_COUNT }),
     );
   }
 
@@ -122,21 +133,23 @@ function* computeSurfaceSections(
   const groundSections = yield* scaleProgress(cutSections(request), 0.4, 0.8);
   if (!groundSections.ok) return groundSections;
   const earthworks = yield* scaleProgress(
-    computeEarthworks(groundSections.value, centreline, input, ['interval']),
+    computeEarthworks(groundSections.value, { centreline, getFormation: formation.value }, input, [
+      'sideWidth',
+    ]),
     0.8,
     0.95,
   );
   if (!earthworks.ok) return earthworks;
-  const sections: DesignedSection[] = [];
-  for (const section of earthworks.value.sections) {
+  const drawnSections: DesignedSection[] = [];
+  for (const section of earthworks.value.drawnSections) {
     yield 0.95;
-    sections.push(reduceSection(section));
+    drawnSections.push(reduceSection(section));
   }
   return createSuccess(
     {
       ground: ground.value,
       alignment: alignment.value,
-      earthworks: { ...earthworks.value, sections },
+      earthworks: { ...earthworks.value, drawnSections },
     },
     [...groundSections.warnings, ...earthworks.warnings, ...ground.warnings],
   );
@@ -146,8 +159,8 @@ export const surfaceSectionsCalculator = defineCalculator({
   type: 'surface-sections',
   label: msg('Surface sections'),
   summary: msg('Cross-sections and volumes cut from a surface along a centreline'),
-  inputVersion: 2,
-  inputMigrations: SURFACE_INPUT_MIGRATIONS,
+  inputVersion: 3,
+  inputMigrations: { ...SURFACE_INPUT_MIGRATIONS, 2: addFormationValues },
   fields: FIELDS,
   usesScale: 'factor',
   computeResult: computeSurfaceSections,

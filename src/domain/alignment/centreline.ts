@@ -1,3 +1,5 @@
+import Flatbush from 'flatbush';
+
 import { clampValue } from '@/core/numbers';
 import { computeSum } from '@/core/statistics';
 import { LENGTH_TOLERANCE } from '@/domain/geometry/coincidence';
@@ -55,6 +57,9 @@ const MAX_SEGMENTS_PER_ELEMENT = 1000;
 const CONVERGENCE_METRES = 1e-8;
 /** Enough for bisection alone to converge. Newton's method takes two or three. */
 const MAX_ITERATION_COUNT = 60;
+const INDEX_NODE_SIZE = 4;
+/** Metres. */
+const SEARCH_RADII = [30, 300, 3000];
 
 function listSegments({ elements, scaleFactor }: Alignment): Segment[] {
   const segments: Segment[] = [];
@@ -126,6 +131,35 @@ function findNearestFoot(segments: Segment[], point: PlanePoint, scaleFactor: nu
   return nearest;
 }
 
+function indexSegments(segments: Segment[], scaleFactor: number): Flatbush {
+  const spatialIndex = new Flatbush(segments.length, INDEX_NODE_SIZE);
+  for (const { middle, element } of segments) {
+    const radius = (element.length * scaleFactor) / 2;
+    spatialIndex.add(middle.e - radius, middle.n - radius, middle.e + radius, middle.n + radius);
+  }
+  spatialIndex.finish();
+  return spatialIndex;
+}
+
+/** Searches a growing square, so that the cost beside a road does not depend on its length. */
+function searchNearestFoot(
+  segments: Segment[],
+  spatialIndex: Flatbush,
+  point: PlanePoint,
+  scaleFactor: number,
+): Foot {
+  const { e, n } = point;
+  for (const radius of SEARCH_RADII) {
+    const candidates = spatialIndex
+      .search(e - radius, n - radius, e + radius, n + radius)
+      .sort((first, second) => first - second)
+      .map((index) => segments[index]);
+    const foot = candidates.length > 0 && findNearestFoot(candidates, point, scaleFactor);
+    if (foot && foot.separation <= radius) return foot;
+  }
+  return findNearestFoot(segments, point, scaleFactor);
+}
+
 /**
  * The side, 1 for right and -1 for left, of a `point` whose nearest position is the corner between
  * two poses. Beyond an acute corner one pose alone can give the wrong side; their sum does not.
@@ -144,6 +178,7 @@ export function createCentreline(alignment: Alignment): Centreline {
   const segments = listSegments(alignment);
   const zones = listChainageZones(alignment);
   const gradeChanges = listGradeChanges(alignment.profile);
+  let spatialIndex: Flatbush | undefined;
 
   const createPosition = (
     { e, n }: PlanePoint,
@@ -179,7 +214,8 @@ export function createCentreline(alignment: Alignment): Centreline {
       return createPosition(point, pose.bearing, distance, offset);
     },
     projectPoint(point) {
-      const foot = findNearestFoot(segments, point, scaleFactor);
+      spatialIndex ??= indexSegments(segments, scaleFactor);
+      const foot = searchNearestFoot(segments, spatialIndex, point, scaleFactor);
       const isAtEnd = Math.min(foot.distance, length - foot.distance) < CONVERGENCE_METRES;
       if (isAtEnd || Math.abs(foot.along) < 2 * LENGTH_TOLERANCE) {
         const distance = foot.distance + foot.along / scaleFactor;

@@ -1,5 +1,11 @@
 import { msg } from '@/core/message';
-import { createFailure, createSuccess, type Outcome, type Warning } from '@/core/outcome';
+import {
+  createFailure,
+  createSuccess,
+  type Outcome,
+  requireValue,
+  type Warning,
+} from '@/core/outcome';
 import type { Alignment, ProfileCurve, Pvi, StationEquation } from '@/model/datasets/alignment';
 
 import { computeAlignmentLength, createAlignment } from './alignment';
@@ -15,8 +21,10 @@ export interface PviInput extends ChainageEntry {
 }
 
 export interface AlignmentInput {
-  pis: PiInput[];
-  startChainage: number;
+  /** Takes the place of `pis`, `startChainage` and `equations`, and of an empty `profile`. */
+  alignment: { content: Alignment } | null;
+  pis: PiInput[] | null;
+  startChainage: number | null;
   equations: { backChainage: number; aheadChainage: number }[] | null;
   profile: PviInput[];
 }
@@ -26,9 +34,13 @@ export interface AlignmentDesign {
   bends: PiBend[];
 }
 
-function locateEquations(input: AlignmentInput, length: number): Outcome<StationEquation[]> {
+function locateEquations(
+  input: AlignmentInput,
+  startChainage: number,
+  length: number,
+): Outcome<StationEquation[]> {
   const equations: StationEquation[] = [];
-  let previous = { distance: 0, aheadChainage: input.startChainage };
+  let previous = { distance: 0, aheadChainage: startChainage };
   for (const { backChainage, aheadChainage } of input.equations ?? []) {
     const distance = previous.distance + (backChainage - previous.aheadChainage);
     if (distance <= previous.distance || distance >= length) {
@@ -78,24 +90,35 @@ function locateProfile(rows: PviInput[], alignment: Alignment): Outcome<Pvi[]> {
   return createSuccess(profile, warnings);
 }
 
-/** Builds an alignment from tables of PIs, station equations and PVIs. */
-export function designAlignment(
-  input: AlignmentInput,
-  scaleFactor: number,
-): Outcome<AlignmentDesign> {
-  const layout = layOutPis(input.pis, scaleFactor);
+function designPlan(input: AlignmentInput, scaleFactor: number): Outcome<AlignmentDesign> {
+  if (input.alignment) return createSuccess({ alignment: input.alignment.content, bends: [] });
+  const layout = layOutPis(requireValue(input.pis, 'pis'), scaleFactor);
   if (!layout.ok) return layout;
   const { elements, bends } = layout.value;
-  const equations = locateEquations(input, computeAlignmentLength({ elements }));
+  const startChainage = requireValue(input.startChainage, 'startChainage');
+  const equations = locateEquations(input, startChainage, computeAlignmentLength({ elements }));
   if (!equations.ok) return equations;
-  const { startChainage } = input;
-  const plan = createAlignment({
+  const alignment = createAlignment({
     elements,
     startChainage,
     scaleFactor,
     equations: equations.value,
   });
-  const profile = locateProfile(input.profile, plan);
+  return createSuccess({ alignment, bends });
+}
+
+/** Builds an alignment from tables of PIs, station equations and PVIs. */
+export function designAlignment(
+  input: AlignmentInput,
+  scaleFactor: number,
+): Outcome<AlignmentDesign> {
+  const plan = designPlan(input, scaleFactor);
+  if (!plan.ok || input.profile.length === 0) return plan;
+  const { alignment, bends } = plan.value;
+  const profile = locateProfile(input.profile, alignment);
   if (!profile.ok) return profile;
-  return createSuccess({ alignment: { ...plan, profile: profile.value }, bends }, profile.warnings);
+  return createSuccess(
+    { alignment: { ...alignment, profile: profile.value }, bends },
+    profile.warnings,
+  );
 }

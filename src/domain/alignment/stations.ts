@@ -1,3 +1,4 @@
+import { sortByKey } from '@/core/lists';
 import { msg } from '@/core/message';
 import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
 import { computeSum } from '@/core/statistics';
@@ -5,8 +6,8 @@ import { LENGTH_TOLERANCE } from '@/domain/geometry/coincidence';
 
 import { type ChainageZone, computeChainage } from './chainage';
 
-/** 20 km at 10 m: more than a crew pegs from one list. */
-export const MAX_STATION_COUNT = 2000;
+/** 100 km at 5 m. */
+export const MAX_STATION_COUNT = 20_000;
 
 /** A named position, such as a tangent point. Labels are unique within a list. */
 export interface KeyPoint {
@@ -39,15 +40,18 @@ export interface StationRequest {
  */
 export function listStations(request: StationRequest): Outcome<Station[]> {
   const { zones, interval, fromDistance = -Infinity, toDistance = Infinity } = request;
-  const stations: Station[] = [];
+  // A cell is as long as the tolerance, so it holds at most one station.
+  const stationsByCell = new Map<number, Station>();
   const addStation = (station: Station): void => {
-    let index = stations.length;
-    while (index > 0 && stations[index - 1].distance > station.distance) index--;
-    const isTaken = [stations[index - 1], stations[index]].some(
-      (other) => other && Math.abs(other.distance - station.distance) <= LENGTH_TOLERANCE,
-    );
-    if (!isTaken) stations.splice(index, 0, station);
+    const cell = Math.floor(station.distance / LENGTH_TOLERANCE);
+    const isTaken = [cell - 1, cell, cell + 1].some((key) => {
+      const other = stationsByCell.get(key);
+      return other && Math.abs(other.distance - station.distance) <= LENGTH_TOLERANCE;
+    });
+    if (!isTaken) stationsByCell.set(cell, station);
   };
+  const sortStations = (): Station[] =>
+    sortByKey([...stationsByCell.values()], ({ distance }) => distance);
   const requestedStations = [
     ...request.keyPoints.filter(
       ({ distance }) =>
@@ -59,7 +63,7 @@ export function listStations(request: StationRequest): Outcome<Station[]> {
     const chainage = computeChainage(zones, distance);
     addStation({ distance, chainage, label });
   }
-  if (interval === null) return createSuccess(stations);
+  if (interval === null) return createSuccess(sortStations());
 
   const ranges = zones.map(({ startDistance, startChainage, endChainage }) => ({
     from: startChainage + Math.max(0, fromDistance - startDistance),
@@ -93,5 +97,5 @@ export function listStations(request: StationRequest): Outcome<Station[]> {
       }
     }
   });
-  return createSuccess(stations);
+  return createSuccess(sortStations());
 }

@@ -1,5 +1,6 @@
 import { computeSum } from '@/core/statistics';
 import { LENGTH_TOLERANCE } from '@/domain/geometry/coincidence';
+import type { Batter } from '@/model/datasets/road';
 
 import { applyCrossfall, type Crossfall } from './crossfall';
 
@@ -9,19 +10,30 @@ export interface SectionPoint {
   level: number;
 }
 
-export interface SectionTemplate {
+export interface SectionTemplate extends Batter {
   /** Whole width, centred on the centreline. */
   formationWidth: number;
   crossfall: Crossfall;
-  /** Horizontal distance for each unit of height; 0 is a vertical face. */
-  cutSlope: number;
-  fillSlope: number;
+}
+
+/** The earthworks design of one section, before its batters are run out to the ground. */
+export interface Formation {
+  centreLevel: number;
+  /** From the left hinge to the right one. Two points at one offset are a vertical step. */
+  line: SectionPoint[];
+  leftBatter: Batter;
+  rightBatter: Batter;
 }
 
 /** Where a side slope meets the ground. */
 export interface CatchPoint extends SectionPoint {
   /** Above the edge of the formation: positive in cut and negative in fill. */
   height: number;
+  /**
+   * Set when the batter meets none of the surveyed ground, which is then taken as level. It is
+   * `diverging` when the last stretch of the ground is at least as steep as the batter.
+   */
+  miss?: 'short' | 'diverging';
 }
 
 export interface SectionRegion {
@@ -34,15 +46,13 @@ export interface CrossSection {
   formationLevel: number;
   /** The surveyed ground, continued to the catch points. */
   ground: SectionPoint[];
-  /** Left catch point, left edge, centreline, right edge and right catch point. */
+  /** The formation, between the left and the right catch point. */
   design: SectionPoint[];
   leftCatch: CatchPoint;
   rightCatch: CatchPoint;
   regions: SectionRegion[];
   cutArea: number;
   fillArea: number;
-  /** True when a catch point lies beyond the survey, where the ground is taken as level. */
-  isGroundExtended: boolean;
 }
 
 /** The ground and the design at one offset. `depth` is positive in cut. */
@@ -66,15 +76,15 @@ export function interpolateLevel(ground: readonly SectionPoint[], offset: number
   );
 }
 
-/** The first meeting of the side slope with the ground, outwards from `edge`. */
+/** The first meeting of `batter` with the ground, outwards from `edge`. `side` is -1 on the left. */
 function findCatchPoint(
   ground: readonly SectionPoint[],
   edge: SectionPoint,
-  template: SectionTemplate,
+  side: 1 | -1,
+  batter: Batter,
 ): CatchPoint {
-  const side = Math.sign(edge.offset);
   const edgeHeight = interpolateLevel(ground, edge.offset) - edge.level;
-  const runPerHeight = edgeHeight > 0 ? template.cutSlope : -template.fillSlope;
+  const runPerHeight = edgeHeight > 0 ? batter.cutSlope : -batter.fillSlope;
   const createCatch = (height: number): CatchPoint => ({
     offset: edge.offset + side * runPerHeight * height,
     level: edge.level + height,
@@ -83,7 +93,8 @@ function findCatchPoint(
   // `gap` is how much further out than a ground point the slope reaches that point's level.
   let previous = { height: edgeHeight, gap: runPerHeight * edgeHeight };
   if (previous.gap < MIN_DEPTH) return createCatch(edgeHeight);
-  for (const point of side > 0 ? ground : [...ground].reverse()) {
+  const outwardGround = side > 0 ? ground : [...ground].reverse();
+  for (const point of outwardGround) {
     const run = side * (point.offset - edge.offset);
     if (run <= 0) continue;
     const height = point.level - edge.level;
@@ -94,7 +105,14 @@ function findCatchPoint(
     }
     previous = { height, gap };
   }
-  return createCatch(previous.height);
+  const catchPoint = createCatch(previous.height);
+  const last = outwardGround[ground.length - 1];
+  if (side * (catchPoint.offset - last.offset) <= LENGTH_TOLERANCE) return catchPoint;
+  const inner = outwardGround.at(-2);
+  const isDiverging =
+    inner &&
+    runPerHeight * (last.level - inner.level) >= side * (last.offset - inner.offset) - MIN_DEPTH;
+  return { ...catchPoint, miss: isDiverging ? 'diverging' : 'short' };
 }
 
 function buildRegion(ordinates: Ordinate[]): SectionRegion {
@@ -130,45 +148,61 @@ function splitRegions(ordinates: Ordinate[]): SectionRegion[] {
   return groups.map(buildRegion).filter((region) => region.area > 0);
 }
 
+/** One ordinate at each point of `design`, and at each point of `ground` between them. */
+function listOrdinates(ground: readonly SectionPoint[], design: SectionPoint[]): Ordinate[] {
+  const ordinates: Ordinate[] = [];
+  const addOrdinate = (offset: number, level: number, designLevel: number): void => {
+    const depth = level - designLevel;
+    ordinates.push({ offset, level, depth: Math.abs(depth) < MIN_DEPTH ? 0 : depth });
+  };
+  let groundIndex = 0;
+  design.forEach((point, index) => {
+    for (
+      ;
+      groundIndex < ground.length && ground[groundIndex].offset < point.offset;
+      groundIndex++
+    ) {
+      const { offset, level } = ground[groundIndex];
+      if (index > 0)
+        addOrdinate(offset, level, interpolateLevel([design[index - 1], point], offset));
+    }
+    addOrdinate(point.offset, interpolateLevel(ground, point.offset), point.level);
+  });
+  return ordinates;
+}
+
+export function createPlaneFormation(centreLevel: number, template: SectionTemplate): Formation {
+  const halfWidth = template.formationWidth / 2;
+  const line = [-halfWidth, 0, halfWidth].map((offset) => ({
+    offset,
+    level: applyCrossfall(centreLevel, offset, template.crossfall),
+  }));
+  return { centreLevel, line, leftBatter: template, rightBatter: template };
+}
+
 /** `ground` has at least one point, in order of strictly increasing offset. */
 export function computeCrossSection(
   ground: readonly SectionPoint[],
-  formationLevel: number,
-  template: SectionTemplate,
+  { centreLevel, line, leftBatter, rightBatter }: Formation,
 ): CrossSection {
-  const halfWidth = template.formationWidth / 2;
-  const formation = [-halfWidth, 0, halfWidth].map((offset) => ({
-    offset,
-    level: applyCrossfall(formationLevel, offset, template.crossfall),
-  }));
-  const leftCatch = findCatchPoint(ground, formation[0], template);
-  const rightCatch = findCatchPoint(ground, formation[2], template);
-  const design = [leftCatch, ...formation, rightCatch];
-  const ordinates = [...design, ...ground]
-    .map(({ offset }) => offset)
-    .filter((offset) => offset >= leftCatch.offset && offset <= rightCatch.offset)
-    .sort((first, second) => first - second)
-    .map((offset) => {
-      const level = interpolateLevel(ground, offset);
-      // A vertical face has two design levels at the edge; the formation's bounds the area.
-      const depth =
-        level - interpolateLevel(Math.abs(offset) <= halfWidth ? formation : design, offset);
-      return { offset, level, depth: Math.abs(depth) < MIN_DEPTH ? 0 : depth };
-    });
-  const regions = splitRegions(ordinates);
+  const leftCatch = findCatchPoint(ground, line[0], -1, leftBatter);
+  const rightCatch = findCatchPoint(ground, line[line.length - 1], 1, rightBatter);
+  const design = [leftCatch, ...line, rightCatch];
+  const regions = splitRegions(listOrdinates(ground, design));
   const sumAreas = (type: SectionRegion['type']): number =>
     computeSum(regions, (region) => (region.type === type ? region.area : 0));
-  const isLeftShort = leftCatch.offset < ground[0].offset - LENGTH_TOLERANCE;
-  const isRightShort = rightCatch.offset > ground[ground.length - 1].offset + LENGTH_TOLERANCE;
   return {
-    formationLevel,
-    ground: [...(isLeftShort ? [leftCatch] : []), ...ground, ...(isRightShort ? [rightCatch] : [])],
+    formationLevel: centreLevel,
+    ground: [
+      ...(leftCatch.miss ? [leftCatch] : []),
+      ...ground,
+      ...(rightCatch.miss ? [rightCatch] : []),
+    ],
     design,
     leftCatch,
     rightCatch,
     regions,
     cutArea: sumAreas('cut'),
     fillArea: sumAreas('fill'),
-    isGroundExtended: isLeftShort || isRightShort,
   };
 }

@@ -1,10 +1,17 @@
-import type { PlanePoint, SpatialPoint } from '@/model/geometry';
+import { type PlanePoint, type SpatialPoint, type Vertex } from '@/model/geometry';
 
 import { findCornerSide } from '../alignment/centreline';
 import { computeDesignLevel, type DesignSection } from '../earthworks/crossfall';
 import { LENGTH_TOLERANCE } from '../geometry/coincidence';
 import { computeDistance, computeLineOffset, computePolarPoint } from '../geometry/plane';
 import type { SurfaceSampler } from '../surface/sampleSurface';
+import {
+  locateRoadTarget,
+  type MissingTargetReason,
+  type RoadTarget,
+  type SectionPole,
+  type SlopeStake,
+} from './roadTarget';
 import type { LineStation, StakeLine } from './stakeLine';
 
 export interface LineDesign extends Omit<DesignSection, 'crossfall'> {
@@ -16,6 +23,8 @@ export interface LineDesign extends Omit<DesignSection, 'crossfall'> {
   offset: number;
   /** Percent slope away from the line on both sides; negative falls. */
   crossfall: number;
+  /** Takes the place of `crossfall` and `edgeOffset`, and gives the origin of `offset`. */
+  road?: RoadTarget;
 }
 
 /** What is being staked. */
@@ -35,6 +44,10 @@ export interface StakeSolution {
   /** Where the pole should be, with the design level. Null where the design does not exist. */
   target: SpatialPoint | null;
   linePosition: LinePosition | null;
+  /** The remaining values are set only for a road with a template. */
+  poleLevel?: number | null;
+  slopeStake?: SlopeStake;
+  missingReason?: MissingTargetReason;
 }
 
 /** Metres from a corner at which the direction of each adjacent segment is read. */
@@ -65,21 +78,42 @@ function findSide(line: StakeLine, station: LineStation, position: PlanePoint): 
   return findCornerSide(before, after, position);
 }
 
-function locateOnLine(line: StakeLine, position: PlanePoint): LinePosition {
+export function locateOnLine(line: StakeLine, position: PlanePoint): LinePosition {
   const station = line.findNearestStation(position);
   // Outside a corner the nearest station is the vertex, and the offset is the distance to it.
   const side = findSide(line, station, position);
   return { station, offset: (side * computeDistance(station, position)) / line.scaleFactor };
 }
 
+function solveRoad(
+  { line, offset, depth }: LineDesign,
+  road: RoadTarget,
+  station: LineStation,
+  pole: SectionPole | null,
+): Omit<StakeSolution, 'linePosition'> {
+  const sectionTarget = locateRoadTarget(road, station, offset, pole);
+  if (typeof sectionTarget === 'string') return { target: null, missingReason: sectionTarget };
+  const { level, slopeStake } = sectionTarget;
+  const { e, n } = computePolarPoint(
+    station,
+    station.bearing + 90,
+    sectionTarget.offset * line.scaleFactor,
+  );
+  return { target: { e, n, z: level === null ? null : level - depth }, slopeStake };
+}
+
 /** The target of a design that does not depend on the pole's position; otherwise null. */
 export function findFixedTarget(design: StakeDesign): SpatialPoint | null {
   if (design.kind === 'point') return design.point;
   if (design.kind === 'surface' || design.distance === null) return null;
-  return computePegPoint(design, design.line.computeStation(design.distance));
+  const station = design.line.computeStation(design.distance);
+  return design.road
+    ? solveRoad(design, design.road, station, null).target
+    : computePegPoint(design, station);
 }
 
-export function solveDesign(design: StakeDesign, position: PlanePoint): StakeSolution {
+/** A slope stake needs `position.z`, which must be null unless it is on the datum of the design. */
+export function solveDesign(design: StakeDesign, position: Vertex): StakeSolution {
   switch (design.kind) {
     case 'point':
       return { target: design.point, linePosition: null };
@@ -90,6 +124,14 @@ export function solveDesign(design: StakeDesign, position: PlanePoint): StakeSol
     }
     case 'line': {
       const linePosition = locateOnLine(design.line, position);
+      if (design.road) {
+        const { line, distance, road } = design;
+        const poleLevel = position.z ?? null;
+        const station = distance === null ? linePosition.station : line.computeStation(distance);
+        const usesPole = distance === null || road.link.part === 'batter';
+        const pole = usesPole ? { offset: linePosition.offset, level: poleLevel } : null;
+        return { ...solveRoad(design, road, station, pole), linePosition, poleLevel };
+      }
       // With neither a chainage nor an offset, the cut or fill is to the design under the pole.
       const levelOffset = design.offset || linePosition.offset;
       const target =

@@ -4,7 +4,7 @@ import type { Calculation } from '@/model/calculation';
 import type { Dataset } from '@/model/dataset';
 import type { Alignment } from '@/model/datasets/alignment';
 import type { Linework } from '@/model/datasets/linework';
-import type { Polyline } from '@/model/geometry';
+import { type Polyline, type SpatialPoint } from '@/model/geometry';
 import {
   getKnownLevel,
   hasIndependentLevel,
@@ -12,14 +12,21 @@ import {
   type PlottedPoint,
   type SurveyPoint,
 } from '@/model/point';
-import { type DesignLink, type LineDesignLink, type LineLink } from '@/model/stakedPeg';
+import {
+  type DesignLink,
+  type LineDesignLink,
+  type LineLink,
+  type RoadLink,
+} from '@/model/stakedPeg';
 
 import type { ProjectGrid } from '../geodesy/projectGrid';
 import { findLine } from '../geometry/blocks';
 import { computeCentroid } from '../geometry/similarity';
-import type { StakeDesign } from './design';
+import { getTemplatedRoad } from '../roads/roadSection';
+import { locateOnLine, type StakeDesign } from './design';
 import { hasGnssLevel } from './deviation';
 import { createPolylineStakeLine } from './polylineStakeLine';
+import type { RoadTarget } from './roadTarget';
 import { createAlignmentStakeLine, type StakeLine } from './stakeLine';
 
 /** A `DesignLink` with the current geometry of what it links. */
@@ -144,15 +151,44 @@ export function findStationDistance(
   );
 }
 
-/** Null when `line` no longer has the chainage of `link`. */
+function createRoadTarget(
+  { geometry }: LinkedLine,
+  line: StakeLine,
+  link: RoadLink,
+  catchPoint: SpatialPoint | null,
+): RoadTarget | null {
+  const road = 'elements' in geometry ? getTemplatedRoad(geometry) : null;
+  if (!road || link.catchPointId === null) return road && { road, link, catchPoint: null };
+  if (!catchPoint || catchPoint.z === null) return null;
+  const { station, offset } = locateOnLine(line, catchPoint);
+  return { road, link, catchPoint: { distance: station.distance, offset, level: catchPoint.z } };
+}
+
+/**
+ * Null when the line no longer has the chainage or the template of `link`. `catchPoint` is the point
+ * that the link of an offset stake names.
+ */
 export function createLineTarget(
-  { name, hasGnssLevels }: LinkedLine,
+  linkedLine: LinkedLine,
   line: StakeLine,
   link: LineDesignLink,
+  catchPoint: SpatialPoint | null = null,
 ): StakeTarget | null {
   const { station, offset, crossfall, edgeOffset, depth } = link;
   const distance = station && findStationDistance(line, station);
   if (station && distance === null) return null;
-  const design = { kind: 'line', line, distance, offset, crossfall, edgeOffset, depth } as const;
+  const road = link.road && createRoadTarget(linkedLine, line, link.road, catchPoint);
+  if (road === null) return null;
+  const { name, hasGnssLevels } = linkedLine;
+  const design = {
+    kind: 'line',
+    line,
+    distance: distance ?? road?.catchPoint?.distance ?? null,
+    offset,
+    crossfall,
+    edgeOffset,
+    depth,
+    road,
+  } as const;
   return { link, name, hasGnssLevels, design };
 }

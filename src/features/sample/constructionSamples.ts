@@ -3,7 +3,6 @@ import type { SampleCalculation } from './sampleCalculation';
 const ROAD = 'Access road';
 const GROUND = 'Existing ground';
 const WAREHOUSE_CORNERS = ['W1', 'W2', 'W3', 'W4'].map((point) => ({ point }));
-const FORMATION = { formationWidth: '7', crossfall: '-3', cutSlope: '2', fillSlope: '3' };
 
 /** Surfaces, the road and the warehouse. Each reads only the control and what precedes it. */
 export const CONSTRUCTION_SAMPLES: SampleCalculation[] = [
@@ -33,6 +32,15 @@ export const CONSTRUCTION_SAMPLES: SampleCalculation[] = [
         { chainage: '0', level: '32.6' },
         { chainage: '70', level: '33.65', length: '40' },
         { chainage: '145', level: '36.65' },
+      ],
+      strings: [
+        { kind: 'lane', name: 'Edge of seal', width: '3', crossfall: '-3' },
+        { kind: 'verge', width: '0.5', crossfall: '-4' },
+        { kind: 'batter', cutSlope: '2', fillSlope: '3' },
+      ],
+      layers: [
+        { name: 'Asphalt', thickness: '0.05' },
+        { name: 'Road base', thickness: '0.3' },
       ],
     },
   },
@@ -87,13 +95,13 @@ export const CONSTRUCTION_SAMPLES: SampleCalculation[] = [
   {
     type: 'surface-sections',
     title: 'Road earthworks',
-    texts: { surface: GROUND, alignment: ROAD, sideWidth: '10', to: '140', ...FORMATION },
+    texts: { surface: GROUND, alignment: ROAD, sideWidth: '10', to: '140', formation: 'road' },
   },
   {
     type: 'cross-sections',
     title: 'Sections at the entrance',
     texts: {
-      ...FORMATION,
+      formation: 'road',
       centreline: 'alignment',
       alignment: ROAD,
       shots: [

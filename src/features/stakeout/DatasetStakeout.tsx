@@ -2,6 +2,7 @@ import { type ReactElement, useMemo } from 'react';
 
 import { formatLabel, t } from '@/core/message';
 import { findLine } from '@/domain/geometry/blocks';
+import { getTemplatedRoad } from '@/domain/roads/roadSection';
 import { findDatasetLine, findVertexTarget } from '@/domain/stakeout/stakeTarget';
 import { useDataset } from '@/features/data';
 import { QueryFallbackScreen } from '@/features/shell/MessageScreen';
@@ -10,6 +11,7 @@ import { Button } from '@/ui/Button';
 
 import { LineChooser } from './LineChooser';
 import { LineStakeout } from './LineStakeout';
+import { RoadStakeout } from './road/RoadStakeout';
 import { StakeoutFrame } from './StakeoutFrame';
 import { selectTarget, type StakeParameters } from './stakeParameters';
 import { SurfaceStakeout } from './SurfaceStakeout';
@@ -92,6 +94,10 @@ export function DatasetStakeout({
   if (dataset === undefined) return <QueryFallbackScreen query={query} />;
   if (dataset === null) return <TargetChooser problem={formatLabel(MISSING_TARGET_MESSAGE)} />;
   if (dataset.kind === 'surface') return <SurfaceStakeout dataset={dataset} />;
+  if (dataset.kind === 'alignment') {
+    const road = getTemplatedRoad(dataset.content);
+    if (road) return <RoadStakeout key={dataset.revision} dataset={dataset} road={road} />;
+  }
 
   const { lineIndex, vertexIndex, segmentIndex } = parameters;
   if (dataset.kind === 'linework') {

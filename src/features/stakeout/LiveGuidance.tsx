@@ -10,6 +10,9 @@ import { useIsWideLayout } from '@/ui/theme';
 
 import { GuidanceReadout } from './GuidanceReadout';
 import { GuidanceView } from './GuidanceView';
+import { LiveSection } from './road/LiveSection';
+import { SlopeStakeNotice } from './road/SlopeStakeNotice';
+import { useWalkedGround } from './road/useWalkedGround';
 import { StakeNotice } from './StakeNotice';
 import { type StakeState, useStakeState } from './useStakeState';
 
@@ -58,11 +61,34 @@ export function LiveGuidance({ target, map, isMapShown }: LiveGuidanceProps): Re
   useArrivalFeedback((isGuiding ? state.deviation?.distance : state.deviation?.deltaZ) ?? null);
   useDestination(state, isGuiding);
   const dial = isGuiding ? <GuidanceView state={state} /> : null;
+  const { design } = target;
+  const { solution } = state;
+  const ground = useWalkedGround(solution);
+  const road = design.kind === 'line' ? design.road : undefined;
+  const section =
+    design.kind === 'line' && road ? (
+      <LiveSection design={design} solution={solution} ground={ground} dial={!isWide && dial} />
+    ) : null;
+  const narrowView = isMapShown ? map : (section ?? dial ?? map);
   return (
-    <LiveLayout view={isWide || isMapShown ? map : (dial ?? map)}>
+    <LiveLayout
+      view={
+        isWide ? (
+          <>
+            {map}
+            {section}
+          </>
+        ) : (
+          narrowView
+        )
+      }
+    >
       <GuidanceReadout target={target} state={state} />
       <AccuracyRemedy axes={['horizontal']} />
       <StakeNotice state={state} />
+      {road && solution && (
+        <SlopeStakeNotice side={road.link.side} solution={solution} ground={ground} />
+      )}
       {isWide && dial}
     </LiveLayout>
   );

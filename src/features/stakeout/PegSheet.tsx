@@ -14,6 +14,7 @@ import { Disclosure } from '@/ui/Disclosure';
 import { NumberField } from '@/ui/NumberField';
 import { Sheet } from '@/ui/Sheet';
 
+import { ChainageField, validateChainage } from './ChainageField';
 import { DepthField } from './DepthField';
 
 export interface PegSettings extends Pick<
@@ -48,22 +49,14 @@ export function PegSheet({
 }: PegSheetProps): ReactElement {
   const format = useDisplayFormat();
   const [basis, setBasis] = useState(settings.basis);
-  const rangeText = line.zones
-    .map((zone) =>
-      t('{from} to {to}', {
-        from: formatValue({ kind: 'chainage', value: zone.startChainage }, format),
-        to: formatValue({ kind: 'chainage', value: zone.endChainage }, format),
-      }),
-    )
-    .join(', ');
+
   const form = useNumberForm(
     {
       chainage: {
         kind: 'chainage',
         isOptional: true,
         initialValue: chainage,
-        validateValue: (value: number) =>
-          line.findDistances(value).length > 0 ? null : t('This chainage is not on the line'),
+        validateValue: (value: number) => validateChainage(line, value),
       },
       offset: { kind: 'length', isOptional: true, initialValue: settings.offset || null },
       interval: { kind: 'length', sign: 'positive', initialValue: settings.interval },
@@ -93,11 +86,7 @@ export function PegSheet({
   );
   return (
     <Sheet title={t('Chainage and offset')} actions={action} onClose={onClose}>
-      <NumberField
-        {...form.getFieldProps('chainage')}
-        label={t('Chainage')}
-        hint={t('{rangeText}. Blank goes to the nearest point.', { rangeText })}
-      />
+      <ChainageField form={form} line={line} />
       <NumberField
         {...form.getFieldProps('offset')}
         label={t('Offset')}

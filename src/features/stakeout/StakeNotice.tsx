@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { t } from '@/core/message';
+import { formatLabel, type Label, msg, t } from '@/core/message';
+import type { StakeSolution } from '@/domain/stakeout/design';
+import type { MissingTargetReason } from '@/domain/stakeout/roadTarget';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { Button } from '@/ui/Button';
@@ -14,13 +16,25 @@ import type { StakeState } from './useStakeState';
 /** Metres. Nobody walks this far to a peg; the design is probably on another grid. */
 const MAX_PLAUSIBLE_DISTANCE = 50_000;
 
+const MISSING_TARGET_REASONS: Record<MissingTargetReason, Label> = {
+  noSection: msg('The road has no cross-section here'),
+  noString: msg('This side has no such string here'),
+  noBatter: msg('The template has no batter here. Enter a slope.'),
+  noProfile: msg('The road has no levels here'),
+  noPoleLevel: msg('Slope staking needs heights that are tied to your levels'),
+};
+
+export function describeMissingTarget({ missingReason }: StakeSolution): string {
+  return missingReason
+    ? formatLabel(MISSING_TARGET_REASONS[missingReason])
+    : t('Outside the surface');
+}
+
 /** Says why the guidance or the cut or fill is missing or doubtful. */
 export function StakeNotice({ state }: { state: StakeState }): ReactElement | null {
   const { id: projectId } = useCurrentProject();
   const { position, solution, guidance, comparesLevel } = state;
   if (!position || !solution) return null;
-  if (!solution.target || !guidance)
-    return <Badge status="warning" label={t('Outside the surface')} />;
 
   const calibrateButton = (
     <Button
@@ -28,6 +42,16 @@ export function StakeNotice({ state }: { state: StakeState }): ReactElement | nu
       onPress={() => router.navigate(getProjectRoute(projectId, 'calibration'))}
     />
   );
+  if (!solution.target || !guidance) {
+    const message = describeMissingTarget(solution);
+    if (solution.missingReason !== 'noPoleLevel' || comparesLevel)
+      return <Badge status="warning" label={message} />;
+    return (
+      <Notice status="warning" message={message}>
+        {calibrateButton}
+      </Notice>
+    );
+  }
   if (guidance.distance > MAX_PLAUSIBLE_DISTANCE) {
     return (
       <Notice

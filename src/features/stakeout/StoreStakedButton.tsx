@@ -18,8 +18,10 @@ import { formatQuantity } from '@/quantities/formatQuantity';
 import type { DisplayFormat } from '@/quantities/units';
 import { useServices } from '@/services/services';
 import { Button } from '@/ui/Button';
+import { Section } from '@/ui/layout';
 import { showErrorToast } from '@/ui/overlay/toast';
 import { Sheet } from '@/ui/Sheet';
+import { Text } from '@/ui/Text';
 import { Toggle } from '@/ui/Toggle';
 
 type PegReading = StakedPegRequest['measurement'];
@@ -126,6 +128,13 @@ export function StoreStakedButton({
             levelLabels={[t('Cut'), t('Fill')]}
             isLevelOnly={preview.comparison.isLevelOnly}
           >
+            {preview.comparison.stakeLines && (
+              <Section title={t('Write on the stake')}>
+                <Text variant="heading" selectable>
+                  {preview.comparison.stakeLines.join('\n')}
+                </Text>
+              </Section>
+            )}
             {preview.earlierComparison && (
               <Toggle
                 label={t('Replace the earlier peg')}

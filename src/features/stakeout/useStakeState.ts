@@ -26,8 +26,11 @@ export function useStakeState({ design, hasGnssLevels }: StakeTarget): StakeStat
   const position = useLivePosition();
   const direction = useDirection(position, useCurrentProject().capture.stakeDirection);
   const point = position?.point ?? null;
-  const solution = useMemo(() => point && solveDesign(design, point), [design, point]);
   const comparesLevel = Boolean(hasGnssLevels || position?.isHeightOnDatum);
+  const solution = useMemo(
+    () => point && solveDesign(design, comparesLevel ? point : { ...point, z: null }),
+    [design, point, comparesLevel],
+  );
   const state = { position, direction, solution, comparesLevel };
   if (!point || !solution?.target) return { ...state, guidance: null, deviation: null };
   return {

@@ -1,5 +1,7 @@
+import type { Job } from '@/core/job';
 import { msg, type RichText, t } from '@/core/message';
 import { createFailure, createSuccess, type Outcome, type Warning } from '@/core/outcome';
+import { mapWithJobs } from '@/core/slices';
 import { findMaximum } from '@/core/statistics';
 import { computeAlignmentLength, createAlignment } from '@/domain/alignment/alignment';
 import { computeElementPose } from '@/domain/alignment/elements';
@@ -10,7 +12,14 @@ import { findChild, listElements, type XmlElement } from '../xml/element';
 import { readStatedElement, type StatedElement } from './alignmentElements';
 import { readAlignPis, readPiCurves } from './alignmentPis';
 import { readProfile } from './alignmentProfile';
-import { type LandXmlDocument, LandXmlError, readLength, requireLength } from './document';
+import {
+  type LandXmlDocument,
+  LandXmlError,
+  type ReadContext,
+  readLength,
+  requireLength,
+} from './document';
+import { readRoad } from './roadReader';
 
 /** One `Alignment` of a file. A refused one does not affect the others. */
 export interface AlignmentReadResult {
@@ -18,19 +27,12 @@ export interface AlignmentReadResult {
   outcome: Outcome<Alignment>;
 }
 
-interface ReadContext {
-  source: XmlElement;
-  document: LandXmlDocument;
-  startStation: number;
-  warnings: Warning[];
-}
-
 /** Coordinates rounded to the millimetre miss by less than this. */
 const MAX_ROUNDING_GAP = 0.002;
 /** Coordinates rounded to the centimetre miss by less than this; more is a different geometry. */
 const MAX_ACCEPTED_GAP = 0.05;
 const MIN_ELEMENT_LENGTH = 1e-6;
-const UNREAD_CHILDREN = ['Cant', 'Superelevation', 'CrossSects'];
+const UNREAD_CHILDREN = ['Cant'];
 
 /** Compares each computed end with the stated end and with the start of the next element. */
 function checkEnds(statedElements: StatedElement[], { warnings }: ReadContext): void {
@@ -138,7 +140,7 @@ function readFirstProfile({ source, document, startStation, warnings }: ReadCont
   }
 }
 
-function readAlignment(source: XmlElement, document: LandXmlDocument): Outcome<Alignment> {
+function* readAlignment(source: XmlElement, document: LandXmlDocument): Job<Outcome<Alignment>> {
   const warnings = UNREAD_CHILDREN.filter((name) => findChild(source, name)).map(
     (name): Warning => ({
       code: 'unreadElement',
@@ -153,10 +155,12 @@ function readAlignment(source: XmlElement, document: LandXmlDocument): Outcome<A
     const length = computeAlignmentLength({ elements });
     checkLength(context, length);
     const stationing = readStationing(context, length);
-    return createSuccess(
-      createAlignment({ elements, ...stationing, profile: readFirstProfile(context) }),
-      warnings,
-    );
+    const alignment = createAlignment({
+      elements,
+      ...stationing,
+      profile: readFirstProfile(context),
+    });
+    return createSuccess(yield* readRoad(context, alignment), warnings);
   } catch (error) {
     if (!(error instanceof LandXmlError)) throw error;
     return createFailure('alignmentRefused', [], error.reason);
@@ -164,9 +168,11 @@ function readAlignment(source: XmlElement, document: LandXmlDocument): Outcome<A
 }
 
 /** Reads every alignment of the document, in metres. */
-export function readAlignments(document: LandXmlDocument): AlignmentReadResult[] {
-  return listElements(document.root, 'Alignments', 'Alignment').map((source, index) => ({
+export function* readAlignments(document: LandXmlDocument): Job<AlignmentReadResult[]> {
+  const sources = listElements(document.root, 'Alignments', 'Alignment');
+  const outcomes = yield* mapWithJobs(sources, (source) => readAlignment(source, document));
+  return sources.map((source, index) => ({
     name: source.attributes.name || t('Alignment {number}', { number: index + 1 }),
-    outcome: readAlignment(source, document),
+    outcome: outcomes[index],
   }));
 }

@@ -1,6 +1,6 @@
 import { RADIANS_PER_DEGREE } from '@/core/angles';
 import { msg, type RichText } from '@/core/message';
-import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
+import { createFailure, createSuccess, type Outcome, type Warning } from '@/core/outcome';
 import type { SpatialPoint } from '@/model/geometry';
 import { parseAngle } from '@/quantities/parseAngle';
 import { DEGREES_PER_GON, METRES_PER_UNIT } from '@/quantities/units';
@@ -17,6 +17,14 @@ export interface LandXmlDocument {
   directionUnit: string;
   /** The `CgPoint` elements that hold coordinates, which a `pntRef` can name. */
   pointsByName: Map<string, XmlElement>;
+}
+
+/** The `Alignment` element being read. */
+export interface ReadContext {
+  source: XmlElement;
+  document: LandXmlDocument;
+  startStation: number;
+  warnings: Warning[];
 }
 
 /** Thrown by the value readers. `reason` is for the user and names the element. */

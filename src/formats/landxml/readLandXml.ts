@@ -75,9 +75,9 @@ function* addLines(contents: FileContents, document: LandXmlDocument): Job<void>
   }
 }
 
-function addAlignments(contents: FileContents, document: LandXmlDocument): void {
+function* addAlignments(contents: FileContents, document: LandXmlDocument): Job<void> {
   const elements = listElements(document.root, 'Alignments', 'Alignment');
-  const readings = readAlignments(document);
+  const readings = yield* readAlignments(document);
   contents.alignmentCount = readings.length;
   readings.forEach(({ name, outcome }, index) => {
     if (!outcome.ok) {
@@ -141,8 +141,8 @@ function* readLandXml(document: LandXmlDocument): Job<FileContents> {
   const contents = createContents('LandXML', { metresPerUnit, declaredSystem });
   const unscaledDocument = { ...document, metresPerUnit: 1 };
   yield* scaleProgress(addPoints(contents, unscaledDocument), 0, 0.4);
-  yield* scaleProgress(addLines(contents, unscaledDocument), 0.4, 0.6);
-  addAlignments(contents, document);
+  yield* scaleProgress(addLines(contents, unscaledDocument), 0.4, 0.5);
+  yield* scaleProgress(addAlignments(contents, document), 0.5, 0.6);
   yield* scaleProgress(addSurfaces(contents, unscaledDocument), 0.6, 1);
   for (const section of root.children) {
     const reason = UNREAD_SECTION_REASONS.get(section.name);

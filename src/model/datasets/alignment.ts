@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 
 import type { PlanePoint } from '../geometry';
+import { type RoadDesign, roadDesignSchema } from './road';
 
 export interface Pose extends PlanePoint {
   /** Direction of increasing chainage, in degrees. */
@@ -48,6 +49,8 @@ export interface Alignment {
   equations: StationEquation[];
   /** In order of distance; empty when the alignment has no levels. */
   profile: Pvi[];
+  /** Templates, superelevation and widening; omitted for a bare centreline. */
+  road?: RoadDesign;
 }
 
 const positiveNumber = z.number().check(z.positive());
@@ -76,4 +79,5 @@ export const alignmentSchema = z.object({
   profile: z.array(
     z.object({ distance: z.number(), z: z.number(), curve: z.nullable(profileCurveSchema) }),
   ),
+  road: z.optional(roadDesignSchema),
 }) satisfies z.ZodMiniType<Alignment>;

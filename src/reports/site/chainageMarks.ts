@@ -1,6 +1,6 @@
 import { msg, type RichText } from '@/core/message';
 import { createCentreline } from '@/domain/alignment/centreline';
-import { listStations, MAX_STATION_COUNT } from '@/domain/alignment/stations';
+import { listStations } from '@/domain/alignment/stations';
 import type { Alignment } from '@/model/datasets/alignment';
 import type { PlanePoint } from '@/model/geometry';
 import { formatValue, getDisplayUnit } from '@/quantities/formatQuantity';
@@ -11,6 +11,8 @@ const CHAINAGE_STEPS = [10, 50, 100, 500, 1000, 5000, 10_000, 50_000];
 /** In dp. */
 const MIN_MARK_SPACING = 56;
 
+const MAX_MARK_COUNT = 2000;
+
 /** Round chainages along an alignment, spaced for a `scale` in dp per metre. */
 export function listChainageMarks(
   alignment: Alignment,
@@ -20,7 +22,7 @@ export function listChainageMarks(
   const { length, zones, computePosition } = createCentreline(alignment);
   const { size } = getDisplayUnit('chainage', format);
   const interval = CHAINAGE_STEPS.map((step) => step * size).find(
-    (step) => step * scale >= MIN_MARK_SPACING && length / step < MAX_STATION_COUNT,
+    (step) => step * scale >= MIN_MARK_SPACING && length / step < MAX_MARK_COUNT,
   );
   const stations = interval ? listStations({ zones, interval, keyPoints: [] }) : null;
   return (stations?.ok ? stations.value : []).map(({ distance, chainage: value }) => {

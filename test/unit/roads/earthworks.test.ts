@@ -1,7 +1,7 @@
 import { crossSectionsCalculator } from '@/calculators/roads/crossSections';
 import { volumeCalculator } from '@/calculators/roads/volume';
 import { createAlignment, createLineShape } from '@/domain/alignment/alignment';
-import { computeCrossSection } from '@/domain/earthworks/crossSection';
+import { computeCrossSection, createPlaneFormation } from '@/domain/earthworks/crossSection';
 
 import { createRandom } from '../../support/random';
 import { computeValid, getTableRows, linkAlignment, listErrors } from '../../support/roads';
@@ -14,6 +14,8 @@ const createSections = (...rows) =>
     fillArea: `${fill}`,
   }));
 const createGround = (...pairs) => pairs.map(([offset, level]) => ({ offset, level }));
+const computePlaneSection = (ground, level, template) =>
+  computeCrossSection(ground, createPlaneFormation(level, template));
 const listWarningCodes = (report) => report.warnings.map(({ code }) => code);
 
 describe('volume', () => {
@@ -96,14 +98,14 @@ describe('cross-section', () => {
   };
 
   test('a level section has the area (b + sh)h', () => {
-    const section = computeCrossSection(createGround([-20, 97], [20, 97]), 100, template);
-    expect(section).toMatchObject({ cutArea: 0, fillArea: 48, isGroundExtended: false });
+    const section = computePlaneSection(createGround([-20, 97], [20, 97]), 100, template);
+    expect(section).toMatchObject({ cutArea: 0, fillArea: 48 });
     expect(section.leftCatch).toEqual({ offset: -11, level: 97, height: -3 });
   });
 
   test('a side-hill section has the areas (b/2 ± nh)² ÷ 2(n − s)', () => {
     // Ground at 1 in 5, 0.5 above the formation at the centreline.
-    const section = computeCrossSection(createGround([-20, 96.5], [20, 104.5]), 100, template);
+    const section = computePlaneSection(createGround([-20, 96.5], [20, 104.5]), 100, template);
     expect(section.cutArea).toBeCloseTo(7.5 ** 2 / 8, 9);
     expect(section.fillArea).toBeCloseTo(2.5 ** 2 / 6, 9);
     expect(section.rightCatch.offset).toBeCloseTo(6.875, 9);
@@ -111,7 +113,7 @@ describe('cross-section', () => {
 
   test('vertical sides enclose a box', () => {
     const box = { ...template, cutSlope: 0, crossfall: { left: -4, right: -4 } };
-    expect(computeCrossSection(createGround([-9, 102], [9, 102]), 100, box).cutArea).toBeCloseTo(
+    expect(computePlaneSection(createGround([-9, 102], [9, 102]), 100, box).cutArea).toBeCloseTo(
       21,
       9,
     );
@@ -141,7 +143,7 @@ describe('cross-section', () => {
           expected[depth > 0 ? 'cut' : 'fill'] += Math.abs(depth) * 0.01;
         }
       }
-      const section = computeCrossSection(ground, 0, { ...template, crossfall });
+      const section = computePlaneSection(ground, 0, { ...template, crossfall });
       expect(section.cutArea).toBeCloseTo(expected.cut, 3);
       expect(section.fillArea).toBeCloseTo(expected.fill, 3);
     }

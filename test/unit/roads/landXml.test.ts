@@ -39,7 +39,7 @@ const parseDocument = (text) => {
   const root = parseText(text);
   return root.ok ? parseLandXml(root.value) : root;
 };
-const readText = (text) => readAlignments(getValue(parseDocument(text)));
+const readText = (text) => completeJob(readAlignments(getValue(parseDocument(text))));
 const readGeometry = (geometry, extra = '') =>
   readText(wrapDocument(wrapAlignment(geometry, extra)))[0].outcome;
 
@@ -189,7 +189,7 @@ describe('reference files', () => {
     const misses = [];
     for (const fileName of fs.readdirSync(directory).filter((name) => name.endsWith('.xml'))) {
       const document = getValue(parseDocument(readFile(fileName)));
-      const readings = readAlignments(document);
+      const readings = completeJob(readAlignments(document));
       listElements(document.root, 'Alignments', 'Alignment').forEach((alignment, index) => {
         const sources = listElements(alignment, 'CoordGeom')
           .flatMap(({ children }) => children)

@@ -10,6 +10,7 @@ import { type PlanePoint, type SpatialPoint, type Vertex } from '@/model/geometr
 import { createId } from '@/model/id';
 
 import { computeDistance } from '../../geometry/plane';
+import { scaleRoad } from '../../roads/scaleRoad';
 import type { ProjectGrid } from '../projectGrid';
 import type { GridRecords } from './convertRecords';
 
@@ -71,6 +72,7 @@ function reinterpretAlignment(alignment: Alignment, reinterpretation: Reinterpre
       z: z * ratio,
       curve: curve && scaleCurve(curve),
     })),
+    ...(alignment.road && { road: scaleRoad(alignment.road, ratio) }),
   };
 }
 

@@ -32,6 +32,7 @@ import { KnownArcNotice } from '../result/KnownArcNotice';
 import { ResultLink } from '../result/ResultLink';
 import { ResultView } from '../result/ResultView';
 import { StoreActions } from '../result/StoreActions';
+import { RoadTabs } from '../road/RoadTabs';
 import { CalculatorMenu } from './CalculatorMenu';
 import { DraftGridQuestion } from './DraftGridQuestion';
 import { type EditorOptions, useCalculationEditor } from './useCalculationEditor';
@@ -160,6 +161,7 @@ export function CalculatorEditor(options: EditorOptions): ReactElement {
       <SaveGuard autosave={autosave} />
       <View style={styles.panes}>
         <ScrollArea>
+          <RoadTabs calculationId={calculationId} definition={definition} editor={editor} />
           {!isWide && wasOpenedWithResult && result && (
             <ResultLink
               report={result.report}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { isDefaultValue, isFieldVisible, type Scope } from '@/calculators/core/draft';
 import type { Field, Fields, RowPreviews } from '@/calculators/core/fields';
+import { getLinkedRoadId } from '@/calculators/roads/roadViews';
 import { formatLabel, getLabelId } from '@/core/message';
 import type {
   CellValue,
@@ -17,6 +18,7 @@ import { Disclosure } from '@/ui/Disclosure';
 import { Column } from '@/ui/layout';
 
 import { type ErrorTree, findFirstError } from '../editor/errorTree';
+import { RoadPartInput } from '../road/RoadPartInput';
 import { TableInput } from '../table/TableInput';
 import { CellInput } from './CellInput';
 import { ErrorAnchor } from './ErrorAnchor';
@@ -127,17 +129,32 @@ export function FieldList({ fields, values, errors, previews }: FieldListProps):
     const { section } = fields[key];
     return section && getLabelId(section);
   };
-  const renderField = (key: string): ReactElement => (
-    <FieldInput
-      key={key}
-      fieldKey={key}
-      field={fields[key]}
-      value={values[key]}
-      errors={errors.children?.[key]}
-      scope={scope}
-      previews={fields[key].kind === 'table' ? previews : undefined}
-    />
-  );
+  const renderField = (key: string): ReactElement | null => {
+    const field = fields[key];
+    const props = { fieldKey: key, errors: errors.children?.[key] };
+    if (field.kind === 'text' && field.listRoadOptions) {
+      const roadId = getLinkedRoadId({ values });
+      return roadId ? (
+        <RoadPartInput
+          key={key}
+          {...props}
+          field={field}
+          roadId={roadId}
+          value={values[key] as string}
+        />
+      ) : null;
+    }
+    return (
+      <FieldInput
+        key={key}
+        {...props}
+        field={field}
+        value={values[key]}
+        scope={scope}
+        previews={field.kind === 'table' ? previews : undefined}
+      />
+    );
+  };
   const renderSection = (keys: string[]): ReactElement => (
     <Disclosure
       key={getSection(keys[0])}

@@ -1,0 +1,60 @@
+import { createStepDraft, type StepSource } from '@/calculators/nextSteps';
+import { findCalculator } from '@/calculators/registry';
+import { DESIGN_LEVEL_KEYS } from '@/calculators/roads/alignmentFields';
+import { findRoadView, getLinkedRoadId, type RoadView } from '@/calculators/roads/roadViews';
+import { requireValue } from '@/core/outcome';
+import { getTemplatedRoad } from '@/domain/roads/roadSection';
+import type { DatasetSummary } from '@/model/dataset';
+import type { Draft } from '@/model/draft';
+
+import { readOpenedCalculation } from '../calculations/calculationDerivation';
+import type { ProjectReader } from '../projectReader';
+
+/** The id of the latest calculation that is `view` of the alignment `road`, or null. */
+export async function findViewCalculation(
+  reader: ProjectReader,
+  road: DatasetSummary,
+  view: RoadView,
+): Promise<string | null> {
+  const candidates = (await reader.listCalculations(road.projectId)).filter(
+    ({ type }) => findRoadView(type) === view,
+  );
+  if (candidates.some(({ id }) => id === road.calculationId)) return road.calculationId;
+  const entries = await reader.listDependencies(road.projectId);
+  for (const { id, status } of candidates) {
+    if (status === 'computed') {
+      const sources = entries.find((entry) => entry.id === id)?.datasetSources;
+      if (sources?.some(({ datasetId }) => datasetId === road.id)) return id;
+    } else {
+      const draft = (await readOpenedCalculation(reader, id))?.calculation.draft;
+      if (draft && getLinkedRoadId(draft) === road.id) return id;
+    }
+  }
+  return null;
+}
+
+/** Makes a new draft of sections use the template of its road, and the ground imported with it. */
+export async function selectRoadFormation(reader: ProjectReader, draft: Draft): Promise<Draft> {
+  const roadId = 'formation' in draft.values && getLinkedRoadId(draft);
+  const dataset = roadId ? await reader.getDataset(roadId) : null;
+  if (dataset?.kind !== 'alignment') return draft;
+  const values = { ...draft.values };
+  if (getTemplatedRoad(dataset.content)) values.formation = 'road';
+  if ('shots' in values && values.source === 'typed' && dataset.content.road?.groundSections.length)
+    values.source = 'imported';
+  return { ...draft, values };
+}
+
+/** The draft of a new view of `source.dataset`. It keeps the string and layer of the view before. */
+export function readViewDraft(
+  reader: ProjectReader,
+  { type, texts }: RoadView['tools'][number],
+  source: StepSource,
+): Promise<Draft> {
+  const { fields } = requireValue(findCalculator(type), type);
+  const copiedKeys = DESIGN_LEVEL_KEYS.filter((key) => key in fields && key in source.draft.values);
+  return selectRoadFormation(
+    reader,
+    createStepDraft(fields, { type, texts, input: 'dataset', copiedKeys }, source),
+  );
+}
