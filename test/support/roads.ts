@@ -70,14 +70,12 @@ export function createWindingRoadTexts(length) {
   const indices = Array.from({ length: length / 500 + 1 }, (_, index) => index);
   const isEnd = (index) => index === 0 || index === indices.length - 1;
   const listCurveRows = (getValues) =>
-    indices
-      .slice(1, -1)
-      .flatMap((index) =>
-        [-150, -50, 50, 150].map((run) => ({
-          chainage: index * 500 + run,
-          ...(Math.abs(run) === 50 && getValues(index % 2 ? 1 : -1)),
-        })),
-      );
+    indices.slice(1, -1).flatMap((index) =>
+      [-150, -50, 50, 150].map((run) => ({
+        chainage: index * 500 + run,
+        ...(Math.abs(run) === 50 && getValues(index % 2 ? 1 : -1)),
+      })),
+    );
   return {
     hasTransitions: true,
     ...convertToTexts({

@@ -140,3 +140,7 @@ export function solveDesign(design: StakeDesign, position: Vertex): StakeSolutio
     }
   }
 }
+
+export function isRoadDesign(design: StakeDesign): design is LineDesign & { road: RoadTarget } {
+  return design.kind === 'line' && design.road !== undefined;
+}

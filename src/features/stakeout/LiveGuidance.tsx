@@ -1,5 +1,6 @@
 import { type ReactElement, useEffect, useRef } from 'react';
 
+import { isRoadDesign } from '@/domain/stakeout/design';
 import { isWithinTolerance } from '@/domain/stakeout/deviation';
 import type { StakeTarget } from '@/domain/stakeout/stakeTarget';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
@@ -64,11 +65,9 @@ export function LiveGuidance({ target, map, isMapShown }: LiveGuidanceProps): Re
   const { design } = target;
   const { solution } = state;
   const ground = useWalkedGround(solution);
-  const road = design.kind === 'line' ? design.road : undefined;
-  const section =
-    design.kind === 'line' && road ? (
-      <LiveSection design={design} solution={solution} ground={ground} dial={!isWide && dial} />
-    ) : null;
+  const section = isRoadDesign(design) ? (
+    <LiveSection design={design} solution={solution} ground={ground} dial={!isWide && dial} />
+  ) : null;
   const narrowView = isMapShown ? map : (section ?? dial ?? map);
   return (
     <LiveLayout
@@ -86,9 +85,7 @@ export function LiveGuidance({ target, map, isMapShown }: LiveGuidanceProps): Re
       <GuidanceReadout target={target} state={state} />
       <AccuracyRemedy axes={['horizontal']} />
       <StakeNotice state={state} />
-      {road && solution && (
-        <SlopeStakeNotice side={road.link.side} solution={solution} ground={ground} />
-      )}
+      <SlopeStakeNotice design={design} solution={solution} ground={ground} />
       {isWide && dial}
     </LiveLayout>
   );

@@ -10,7 +10,7 @@ import { type InstrumentFrame, locateSight } from '@/domain/fieldBook/orientInst
 import { getSetupReduction } from '@/domain/fieldBook/reduceInstrumentSetup';
 import { reducePointing } from '@/domain/fieldBook/reducePointing';
 import { computePrismMove, computeStakeSight } from '@/domain/fieldBook/stakeSight';
-import { findFixedTarget, solveDesign } from '@/domain/stakeout/design';
+import { findFixedTarget, isRoadDesign, solveDesign } from '@/domain/stakeout/design';
 import { computeDeviation } from '@/domain/stakeout/deviation';
 import { getPegName } from '@/domain/stakeout/pegName';
 import type { StakeTarget } from '@/domain/stakeout/stakeTarget';
@@ -36,6 +36,10 @@ import { Screen } from '@/ui/Screen';
 import { useStableCallback } from '@/ui/useStableCallback';
 
 import { PrismGuidance } from './PrismGuidance';
+import { LiveSection } from './road/LiveSection';
+import { SlopeStakeNotice } from './road/SlopeStakeNotice';
+import { useWalkedGround } from './road/useWalkedGround';
+import { describeMissingTarget } from './StakeNotice';
 import { StoreStakedButton } from './StoreStakedButton';
 
 interface SetupStakeoutProps {
@@ -81,7 +85,9 @@ function OrientedStakeout({
   const { targetHeight } = heightForm.values;
   const prism =
     shot && locateSight(frame, reducePointing({ ...shot, targetHeight: targetHeight ?? 0 }, setup));
-  const solution = prism && solveDesign(design, prism);
+  const solution =
+    prism && solveDesign(design, targetHeight === null ? { ...prism, z: null } : prism);
+  const ground = useWalkedGround(solution);
   const peg = solution?.target ?? findFixedTarget(design);
 
   function validateShot(): SightReadings | null {
@@ -142,7 +148,16 @@ function OrientedStakeout({
       actions={actions}
       isFullBleed
     >
-      <LiveLayout view={map} statusBar={null}>
+      <LiveLayout
+        view={
+          isRoadDesign(design) ? (
+            <LiveSection design={design} solution={solution} ground={ground} />
+          ) : (
+            map
+          )
+        }
+        statusBar={null}
+      >
         <PrismGuidance
           stakeSight={
             peg && design.kind !== 'surface'
@@ -155,7 +170,8 @@ function OrientedStakeout({
           cut={peg && prism && targetHeight !== null ? computeDeviation(peg, prism).deltaZ : null}
           linePosition={solution?.linePosition ?? null}
         />
-        {solution && !peg && <Badge status="warning" label={t('Outside the surface')} />}
+        {solution && !peg && <Badge status="warning" label={describeMissingTarget(solution)} />}
+        <SlopeStakeNotice design={design} solution={solution} ground={ground} />
         <ReadingFields readings={readings} onComplete={acceptShot} />
         <NumberField label={t('Target height')} {...heightForm.getFieldProps('targetHeight')} />
       </LiveLayout>

@@ -2,9 +2,10 @@ import { useState } from 'react';
 
 import { findAdjacentPeg, type StakeLine } from '@/domain/stakeout/stakeLine';
 import { findStationDistance } from '@/domain/stakeout/stakeTarget';
-import { usePositionReader } from '@/features/location/useLivePosition';
 import type { LineDesignLink } from '@/model/stakedPeg';
 import { type LengthUnit, METRES_PER_UNIT } from '@/quantities/units';
+
+import { usePoleReader } from './usePoleReader';
 
 export interface PegStation {
   /** Null guides to the nearest position on the line. */

@@ -15,6 +15,7 @@ import { formatLabel, msg, t } from '@/core/message';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { useStore } from '@/features/data';
+import { prepareDraft } from '@/features/forms/preparedDraft';
 import { getCalculatorIcon } from '@/features/report/calculatorIcons';
 import { createId } from '@/model/id';
 import { Button } from '@/ui/Button';
@@ -23,7 +24,6 @@ import { Column } from '@/ui/layout';
 import { type MenuItem, MenuSheet } from '@/ui/MenuSheet';
 
 import type { CalculationEditor } from '../editor/useCalculationEditor';
-import { prepareDraft } from '../nextStep/preparedDraft';
 
 interface RoadTabsProps {
   calculationId: string;

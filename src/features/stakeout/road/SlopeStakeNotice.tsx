@@ -2,30 +2,31 @@ import type { ReactElement } from 'react';
 
 import { t } from '@/core/message';
 import type { SectionPoint } from '@/domain/earthworks/crossSection';
-import type { StakeSolution } from '@/domain/stakeout/design';
+import { isRoadDesign, type StakeDesign, type StakeSolution } from '@/domain/stakeout/design';
 import { listStakeLines } from '@/domain/stakeout/stakeText';
 import { findSlopeFault } from '@/domain/stakeout/walkedGround';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
-import type { RoadSide } from '@/model/datasets/road';
 import { Badge } from '@/ui/Notice';
 import { Text } from '@/ui/Text';
 
 interface SlopeStakeNoticeProps {
-  side: RoadSide;
-  solution: StakeSolution;
+  design: StakeDesign;
+  solution: StakeSolution | null;
   ground: readonly SectionPoint[];
 }
 
 /** The text for a slope stake at the pole, or why walking on will not find the catch point. */
 export function SlopeStakeNotice({
-  side,
+  design,
   solution,
   ground,
 }: SlopeStakeNoticeProps): ReactElement | null {
   const { units } = useCurrentProject();
+  if (!solution?.slopeStake || !isRoadDesign(design)) return null;
   const { slopeStake } = solution;
-  if (!slopeStake) return null;
-  const fault = slopeStake.isOffsetStake ? null : findSlopeFault(ground, slopeStake, side);
+  const fault = slopeStake.isOffsetStake
+    ? null
+    : findSlopeFault(ground, slopeStake, design.road.link.side);
   if (fault === 'diverging')
     return (
       <Badge
