@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { gunzipSync } from 'node:zlib';
 
 import {
   calculateResult,
@@ -14,7 +15,7 @@ import {
   selectTab,
 } from '../support/browser/app';
 import { expect, test } from '../support/browser/fixtures';
-import { openProject } from '../support/browser/restoreProjects';
+import { chooseBackupFile, openProject } from '../support/browser/restoreProjects';
 import { buildProject } from '../support/records';
 import { buildTraverseChain } from '../support/traverseChain';
 
@@ -79,5 +80,23 @@ test('a deleted point is named with its users, and restored after a restart', as
   await expectText(page, 'Nothing deleted');
   await leaveScreen(page);
   await expectText(page, 'S1');
+  await expect(page.getByText('Stale', { exact: true })).toBeHidden();
+});
+
+test('a version 1 project is upgraded when it is opened, and shows what was left wrong', async ({
+  page,
+}) => {
+  await page.goto('/backup');
+  await chooseBackupFile(page, {
+    name: 'backup.jsonl',
+    content: gunzipSync(readFileSync('test/fixtures/upgrade/version-1.jsonl.gz')),
+  });
+  await clickButton(page, 'Restore 2 projects');
+  await expectText(page, '2 projects restored');
+  await page.goto('/');
+  await clickRow(page, 'Faults');
+  await clickButton(page, 'Review update');
+  await leaveScreen(page, 'Update all');
+  await expectText(page, 'Pyramid');
   await expect(page.getByText('Stale', { exact: true })).toBeHidden();
 });

@@ -1,16 +1,14 @@
-import { useQuery } from '@tanstack/react-query';
-import { useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useMemo } from 'react';
 
 import { CurrentProjectContext } from '@/features/currentProject/currentProject';
 import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { PromptHost } from '@/features/currentProject/PromptHost';
-import { usePoints, useProject, useSettings, useStore } from '@/features/data';
+import { usePoints, useProject, useSettings } from '@/features/data';
 import { QueryFallbackScreen } from '@/features/shell/MessageScreen';
 import { ScreenStack } from '@/features/shell/ScreenStack';
 import { needsUpgrade } from '@/model/project';
 import { ParentRouteContext } from '@/ui/Screen';
-import { Spinner } from '@/ui/Spinner';
 
 /** A constant element, so that a change to the project does not render the navigator again. */
 const SCREEN_STACK = <ScreenStack />;
@@ -19,22 +17,6 @@ const SCREEN_STACK = <ScreenStack />;
 function PointLoader({ projectId }: { projectId: string }): null {
   usePoints(projectId);
   return null;
-}
-
-/** Shown until the upgraded project replaces it. A failed upgrade has changed nothing and can be repeated. */
-function ProjectUpgrade({ projectId }: { projectId: string }): ReactElement {
-  const store = useStore();
-  const query = useQuery({
-    queryKey: ['upgrade', projectId],
-    gcTime: 0,
-    queryFn: async () => {
-      // Loaded on demand, because it needs every calculator and this layout is in the start-up bundle.
-      const { upgradeProject } = await import('@/application/upgrade/upgradeProject');
-      await upgradeProject(store, projectId);
-      return true;
-    },
-  });
-  return query.isError ? <QueryFallbackScreen query={query} /> : <Spinner />;
 }
 
 export function ProjectLayout(): ReactElement {
@@ -52,7 +34,8 @@ export function ProjectLayout(): ReactElement {
     return { ...storedProject, units: { ...storedProject.units, angleFormat } };
   }, [query.data, angleFormat]);
   if (!project) return <QueryFallbackScreen query={query} />;
-  if (needsUpgrade(project)) return <ProjectUpgrade projectId={projectId} />;
+  if (needsUpgrade(project))
+    return <Redirect href={{ pathname: '/upgrade', params: { upgradedId: projectId } }} />;
   return (
     <CurrentProjectContext value={project}>
       <PointLoader projectId={projectId} />
