@@ -17,6 +17,7 @@ import {
 import { fitSimilarity, getRotation } from '@/domain/geometry/similarity';
 import type { PlanePoint } from '@/model/geometry';
 
+import { MIN_REDUNDANCY_NUMBER } from '../network/residuals';
 import {
   computeMagnification,
   computeRedundancyNumber,
@@ -35,8 +36,6 @@ import { checkMagnification } from './strength';
 const MAX_ITERATION_COUNT = 100;
 /** Metres. */
 const CONVERGENCE_TOLERANCE = 1e-7;
-/** An observation that shows less of its own error in its residual is not tested. */
-const MIN_REDUNDANCY_NUMBER = 1e-4;
 
 export interface StationSight extends Direction {
   /** Horizontal; null for a direction alone. */

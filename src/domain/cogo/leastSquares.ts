@@ -1,5 +1,7 @@
 import { computeSum } from '@/core/statistics';
 
+import { invertDenseMatrix } from '../network/sparse/SparseLdl';
+
 export type Vector3 = [number, number, number];
 
 /** coefficients · unknowns = constant, with the standard deviation `sigma`. */
@@ -15,15 +17,8 @@ export interface LeastSquaresSolution {
   covariance: Vector3[];
 }
 
-/** Determinant ÷ product of the diagonal, below which fewer than three digits of a solution are right. */
-const MIN_RELATIVE_DETERMINANT = 1e-13;
-
 function computeDotProduct(first: Vector3, second: Vector3): number {
   return first[0] * second[0] + first[1] * second[1] + first[2] * second[2];
-}
-
-function computeCrossProduct([a, b, c]: Vector3, [d, e, f]: Vector3): Vector3 {
-  return [b * f - c * e, c * d - a * f, a * e - b * d];
 }
 
 function multiplyMatrix(matrix: Vector3[], vector: Vector3): Vector3 {
@@ -42,13 +37,8 @@ export function solveLeastSquares(
       ),
     ) as Vector3;
   const normal = [0, 1, 2].map((index) => sumProducts(({ coefficients }) => coefficients[index]));
-  const adjugate = normal.map((_, index) =>
-    computeCrossProduct(normal[(index + 1) % 3], normal[(index + 2) % 3]),
-  );
-  const determinant = computeDotProduct(normal[0], adjugate[0]);
-  if (!(determinant > MIN_RELATIVE_DETERMINANT * normal[0][0] * normal[1][1] * normal[2][2]))
-    return null;
-  const covariance = adjugate.map((row) => row.map((value) => value / determinant) as Vector3);
+  const covariance = invertDenseMatrix(normal) as Vector3[] | null;
+  if (!covariance) return null;
   return {
     unknowns: multiplyMatrix(
       covariance,
