@@ -57,6 +57,7 @@ const FEATURE_ORDER = [
   'datasets',
   'map',
   'totalStation',
+  'network',
   'capture',
   'stakeout',
   'calculations',

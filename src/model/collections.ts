@@ -8,6 +8,7 @@ import {
   tapingSchema,
 } from './fieldBook';
 import { lineEditSchema } from './lineEdit';
+import { acceptedNetworkSchema, networkSettingsSchema } from './network';
 import { outputSetSchema } from './outputSet';
 import { stakedPegSchema } from './stakedPeg';
 
@@ -26,6 +27,8 @@ const COLLECTION_SCHEMAS = {
   pointings: pointingSchema,
   tapings: tapingSchema,
   traverses: adjustedTraverseSchema,
+  networkSettings: networkSettingsSchema,
+  acceptedNetworks: acceptedNetworkSchema,
 } satisfies Record<string, z.ZodMiniType<{ id: string }>>;
 
 export type CollectionName = keyof typeof COLLECTION_SCHEMAS;

@@ -13,6 +13,7 @@ import {
   diffPoints,
   getPointValues,
 } from './invariants';
+import { assertNetworkIsFresh } from './networkModel';
 import { OPERATIONS } from './operations';
 import { createUtmSystem, readSnapshot } from './site';
 
@@ -66,6 +67,7 @@ async function runStep(driver, plan, context) {
   const after = await readSnapshot(driver);
   const differences = diffPoints(before, after);
   assertFreshOrStale(after);
+  await assertNetworkIsFresh(driver, after);
   await assertNothingStaleIsExported(driver, after);
   assertNoOtherPointMoved(differences, plan.targetIds ?? [], Boolean(review), before);
   if (review) assertWriteEqualsReview(differences, review);

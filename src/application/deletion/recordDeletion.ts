@@ -77,7 +77,9 @@ export async function recordDeletion(
     [
       'record',
       contents.recordPages.flatMap(({ collection, items }) =>
-        ['outputSets', 'lineEdits', 'traverses'].includes(collection) ? [] : items.map(() => ''),
+        ['outputSets', 'lineEdits', 'traverses', 'acceptedNetworks'].includes(collection)
+          ? []
+          : items.map(() => ''),
       ),
     ],
   ];

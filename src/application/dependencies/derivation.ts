@@ -5,6 +5,7 @@ import type { ChangeSet } from '@/model/changeSet';
 import type { DependencyEntry } from '@/model/dependency';
 
 import type { ProjectReader } from '../projectReader';
+import type { Dependencies } from './readDependencies';
 
 /** A kind of derived value that the dependency index tracks. */
 export interface Derivation {
@@ -18,6 +19,7 @@ export interface Derivation {
     projectId: string,
     id: string,
     options: JobOptions,
+    readCurrentDependencies: () => Promise<Dependencies>,
   ): Promise<Outcome<ChangeSet>>;
 }
 

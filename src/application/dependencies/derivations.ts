@@ -3,6 +3,7 @@ import { setupDerivation } from '../fieldBook/setupDerivation';
 import { tapingDerivation } from '../fieldBook/tapings';
 import { traverseDerivation } from '../fieldBook/traverseDerivation';
 import { calibrationDerivation } from '../georeference/calibrationDerivation';
+import { networkDerivation } from '../network/networkDerivation';
 import { asStakedDerivation } from '../stakeout/asStakedDerivation';
 import type { Derivation } from './derivation';
 
@@ -13,4 +14,5 @@ export const DERIVATIONS: readonly Derivation[] = [
   setupDerivation,
   tapingDerivation,
   traverseDerivation,
+  networkDerivation,
 ];

@@ -157,7 +157,9 @@ class UpdateRun {
         .isChanged
     )
       return createSuccess(entry);
-    const outcome = await derivation.planRefresh(project, projectId, entry.id, options);
+    const outcome = await derivation.planRefresh(project, projectId, entry.id, options, () =>
+      readDependencies(project, projectId),
+    );
     if (!outcome.ok) return outcome;
     project.addChanges(outcome.value);
     return createSuccess(

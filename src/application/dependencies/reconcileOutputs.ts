@@ -46,7 +46,7 @@ interface Reconciliation {
 }
 
 /** A computed point gets the elevation of its own calculation in the next pass of the update. */
-function withdrawLevel(point: SurveyPoint, grid: ProjectGrid): SurveyPoint {
+export function withdrawLevel(point: SurveyPoint, grid: ProjectGrid): SurveyPoint {
   const z = point.observation
     ? grid.reduceObservation(point.observation).z
     : (point.levelOrigin?.previousZ ?? null);

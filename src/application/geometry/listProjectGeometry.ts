@@ -13,6 +13,7 @@ import { readCalculationFigures } from './calculationFigures';
 import { readCodedFigures } from './codedFigures';
 import { readDatasetFigures } from './datasetFigures';
 import { type FigureSource, type GeometryReader, type PartReference } from './figureSource';
+import { readNetworkFigures } from './networkFigures';
 
 export interface ViewContents {
   parts: FigurePart[];
@@ -61,6 +62,7 @@ export async function listProjectGeometry(
     await readCalculationFigures(reader, projectId, staleness, view.layerOverrides),
     await readDatasetFigures(reader, projectId, view.layerOverrides),
     codedFigures,
+    await readNetworkFigures(reader, projectId, staleness, view.layerOverrides),
   ];
   return {
     points: await reader.getPoints(projectId),

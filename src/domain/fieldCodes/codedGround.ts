@@ -1,3 +1,4 @@
+import { hashText } from '@/core/hashText';
 import type { Job } from '@/core/job';
 import { includeIf, sortByKey } from '@/core/lists';
 import { getNameSortKey } from '@/model/pointNames';
@@ -20,14 +21,6 @@ export interface CodedGround {
 
 /** Must not change after its first use: results are cached by its identity. */
 export type PointIdSet = Pick<ReadonlySet<string>, 'has'>;
-
-/** 32-bit FNV-1a, continued from `hash`. */
-function hashText(text: string, hash = 0x811c9dc5): number {
-  let result = hash;
-  for (let index = 0; index < text.length; index++)
-    result = Math.imul(result ^ text.charCodeAt(index), 0x01000193);
-  return result >>> 0;
-}
 
 /** To 0.01 mm, because JavaScript engines differ in the last digits of trigonometric functions. */
 function hashBreakline({ name, points }: Breakline): number {

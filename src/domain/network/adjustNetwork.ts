@@ -4,12 +4,8 @@ import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
 import { mapInSlices } from '@/core/slices';
 import { computeSum } from '@/core/statistics';
 
-import {
-  type CofactorReader,
-  computeConfidenceFactor,
-  computePointEllipse,
-  type ErrorEllipse,
-} from './ellipses';
+import type { ErrorEllipse } from '../geometry/ellipse';
+import { type CofactorReader, computeConfidenceFactor, computePointEllipse } from './ellipses';
 import { findUndeterminedParameters } from './findUndeterminedParameters';
 import { FreeDatum } from './FreeDatum';
 import { estimateCoordinates, estimateOrientations } from './initial/estimateCoordinates';

@@ -1,16 +1,10 @@
 import { normalizeBearing, RADIANS_PER_DEGREE } from '@/core/angles';
 
+import type { ErrorEllipse } from '../geometry/ellipse';
 import { AXIS_COUNT } from './observationModel';
 
 /** Reads the cofactor or covariance of two parameters. */
 export type CofactorReader = (firstParameter: number, secondParameter: number) => number;
-
-export interface ErrorEllipse {
-  semiMajor: number;
-  semiMinor: number;
-  /** Of the major axis, from 0 to 180. */
-  bearing: number;
-}
 
 /** `getCovariance` takes axis indices: 0 for easting and 1 for northing. */
 function computeEllipse(getCovariance: CofactorReader): ErrorEllipse {

@@ -2,14 +2,10 @@ import type { Job } from '@/core/job';
 import { mapInSlices } from '@/core/slices';
 import type { PlanePoint } from '@/model/geometry';
 
+import type { ErrorEllipse } from '../geometry/ellipse';
 import { computeDistance } from '../geometry/plane';
 import { type AdjustedPoint, type Adjustment } from './adjustNetwork';
-import {
-  type CofactorReader,
-  computeRelativeEllipse,
-  type ErrorEllipse,
-  scaleEllipse,
-} from './ellipses';
+import { type CofactorReader, computeRelativeEllipse, scaleEllipse } from './ellipses';
 import { hasPlanPosition } from './network';
 import { AXIS_COUNT } from './observationModel';
 

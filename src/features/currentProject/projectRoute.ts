@@ -12,6 +12,7 @@ type ScreenPath =
   | 'import'
   | 'layers'
   | 'plan-sheet'
+  | 'network'
   | 'settings'
   | 'stakeout'
   | 'total-station'

@@ -4,6 +4,7 @@ import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import BookOpenText from 'lucide-react-native/icons/book-open-text';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Plus from 'lucide-react-native/icons/plus';
+import Pyramid from 'lucide-react-native/icons/pyramid';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Satellite from 'lucide-react-native/icons/satellite';
 import Waypoints from 'lucide-react-native/icons/waypoints';
@@ -91,6 +92,12 @@ export function TotalStationMenu({
       detail: t('Measure over Bluetooth or a cable'),
       icon: Bluetooth,
       onPress: () => setOpenSheet('link'),
+    },
+    {
+      label: t('Adjust network'),
+      detail: t('Least squares of setups, level runs and GPS points'),
+      icon: Pyramid,
+      onPress: () => openRoute('network'),
     },
     {
       label: t('Order of readings'),

@@ -1,4 +1,5 @@
-import { type Job, scaleProgress } from '@/core/job';
+import type { ByteSource } from '@/core/byteSource';
+import { type Job, type JobOptions, runJob, scaleProgress } from '@/core/job';
 import { msg } from '@/core/message';
 import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
 import { mapInSlices } from '@/core/slices';
@@ -29,6 +30,7 @@ import {
   rejectElement,
 } from './gamaValues';
 
+const MAX_GAMA_BYTES = 20_000_000;
 const MAX_NETWORK_POINT_COUNT = 20_000;
 const MAX_OBSERVATION_COUNT = 200_000;
 
@@ -213,11 +215,10 @@ class GamaReader {
     const isVector = element.name === 'vec';
     const pointIndex = isVector ? -1 : this.readPoint(element, true);
     const ends = isVector ? this.readEnds(element) : { from: pointIndex, to: pointIndex };
+    const { x, y, z } = element.attributes;
     return this.axes.flatMap(({ name, index, sign }) => {
-      const value = isVector
-        ? readRequiredNumber(element, `d${name}`)
-        : readOptionalNumber(element, name);
-      if (value === null) return [];
+      if (!isVector && !(name === 'z' ? z : x || y)) return [];
+      const value = readRequiredNumber(element, isVector ? `d${name}` : name);
       const kind = (isVector ? VECTOR_KINDS : COORDINATE_KINDS)[index];
       const offset = kind === 'heightDifference' ? readHeightOffset(element, null) : 0;
       this.observations.push({ kind, ...ends, value: sign * value - offset, sigma: NaN });
@@ -280,4 +281,13 @@ export function* readGama(content: Uint8Array | string): Job<Outcome<Network>> {
     if (error instanceof ImportError) return createFailure('invalidFile', [], error.reason);
     throw error;
   }
+}
+
+export async function readGamaFile(
+  file: ByteSource,
+  options?: JobOptions,
+): Promise<Outcome<Network>> {
+  return file.size > MAX_GAMA_BYTES
+    ? createFailure('limit', [], msg('The file is larger than 20 MB. Split the network'))
+    : runJob(readGama(await file.readBytes()), options);
 }

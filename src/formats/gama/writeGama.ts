@@ -13,6 +13,7 @@ import {
   type NetworkPoint,
   type ObservationKind,
 } from '@/domain/network/network';
+import { createNameReserver } from '@/model/pointNames';
 
 import { createOptionalElement, writeXml } from '../export/writeXml';
 import { createElement, type XmlElement } from '../xml/element';
@@ -171,8 +172,13 @@ function createItemElement(
   });
 }
 
-/** The input XML of gama-local, in metres and gon, without the excluded observations. Names must be unique. */
-export function* writeGama(network: Network, description: string): Job<string> {
+/** The input XML of gama-local, in metres and gon, without the excluded observations. A repeated name gets a suffix. */
+export function* writeGama(source: Network, description: string): Job<string> {
+  const reserveName = createNameReserver(() => false);
+  const network = {
+    ...source,
+    points: source.points.map((point) => ({ ...point, name: reserveName(point.name) })),
+  };
   const blocks = new Map(
     network.covariances.flatMap((block) =>
       block.matrix.map((_, offset) => [block.startIndex + offset, block] as const),

@@ -2,6 +2,7 @@ import * as calculations from './calculations';
 import * as codes from './codes';
 import * as fieldBook from './fieldBook';
 import * as fieldWork from './fieldWork';
+import * as network from './network';
 import * as records from './records';
 
 /**
@@ -11,7 +12,14 @@ import * as records from './records';
  * - `previewedPoints`: the values that its own sheet lists;
  * - `isUnreviewed`: the screen writes it without a review.
  */
-export const OPERATIONS = { ...calculations, ...codes, ...fieldBook, ...fieldWork, ...records };
+export const OPERATIONS = {
+  ...calculations,
+  ...codes,
+  ...fieldBook,
+  ...fieldWork,
+  ...network,
+  ...records,
+};
 
 /** The default weight is 1. */
 export const OPERATION_WEIGHTS = {

@@ -97,7 +97,12 @@ export class SparseLdl {
         listHeads[column] = listLinks[source];
         const offset = nextOffsets[source];
         const sourceEnd = columnStarts[source + 1];
-        this.addScaledEntries(work, offset, sourceEnd, -values[offset] * values[columnStarts[source]]);
+        this.addScaledEntries(
+          work,
+          offset,
+          sourceEnd,
+          -values[offset] * values[columnStarts[source]],
+        );
         operationCount += sourceEnd - offset;
         enqueueColumn(source, offset + 1);
       }
