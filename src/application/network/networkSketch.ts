@@ -8,25 +8,23 @@ import {
 import { sortByKey } from '@/core/lists';
 import { msg } from '@/core/message';
 import { computeMean } from '@/core/statistics';
-import { createEllipseLine, type ErrorEllipse } from '@/domain/geometry/ellipse';
+import { createEllipseLine } from '@/domain/geometry/ellipse';
 import { interpolatePoint } from '@/domain/geometry/plane';
 import type { Adjustment } from '@/domain/network/adjustNetwork';
 import { scaleEllipse } from '@/domain/network/ellipses';
 import { hasPlanPosition } from '@/domain/network/network';
 import type { RelativePrecision } from '@/domain/network/relativePrecision';
-import { type Geometry, type PlanePoint } from '@/model/geometry';
+import { type Geometry, type GeometryEllipse } from '@/model/geometry';
 import { type Shape, type ShapeRole, type Sketch } from '@/model/sketch';
 
 /** More ellipses than this would cover each other, so only the largest are drawn. */
 const MAX_ELLIPSE_COUNT = 300;
 
-type PlacedEllipse = ErrorEllipse & PlanePoint;
-
 /** The 95% ellipses of the points, and those of the observed lines at their midpoints. */
 function listEllipses(
   { points, confidenceFactor }: Adjustment,
   lines: readonly RelativePrecision[],
-): PlacedEllipse[][] {
+): GeometryEllipse[][] {
   return [
     points
       .filter(hasPlanPosition)
@@ -46,12 +44,11 @@ export function buildNetworkGeometry(
   pairs: readonly RelativePrecision[],
 ): Geometry {
   const lines = pairs.filter(({ isObserved }) => isObserved);
-  const geometry = {
+  return {
     lines: lines.map(({ from, to }) => createLine('reference', [from, to])),
     stations: [],
     ellipses: listEllipses(adjustment, lines).flat(),
   };
-  return geometry;
 }
 
 /** Empty for a network of heights alone. */
@@ -63,7 +60,7 @@ export function drawNetwork(adjustment: Adjustment, pairs: readonly RelativePrec
     2 * computeMean(lines, ({ distance }) => distance),
     pointEllipses[0]?.semiMajor || Infinity,
   );
-  const drawEllipses = (role: ShapeRole, ellipses: PlacedEllipse[]): Shape[] =>
+  const drawEllipses = (role: ShapeRole, ellipses: GeometryEllipse[]): Shape[] =>
     ellipses.map((ellipse) => ({ type: 'path', role, ...createEllipseLine(ellipse, enlargement) }));
   const shapes = [
     ...adjustment.points

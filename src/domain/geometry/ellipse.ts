@@ -1,21 +1,13 @@
 import { computeSinCos } from '@/core/angles';
-import { type PlanePoint, type Polyline } from '@/model/geometry';
+import { type GeometryEllipse, type PlanePoint, type Polyline } from '@/model/geometry';
 
 import { computePolarPoint } from './plane';
 
 const ELLIPSE_VERTEX_COUNT = 48;
 
-export interface ErrorEllipse {
-  semiMajor: number;
-  semiMinor: number;
-  /** Of the major axis, from 0 to 180. */
-  bearing: number;
-}
+export type ErrorEllipse = Omit<GeometryEllipse, keyof PlanePoint>;
 
-export function createEllipseLine(
-  ellipse: ErrorEllipse & PlanePoint,
-  enlargement: number,
-): Polyline {
+export function createEllipseLine(ellipse: GeometryEllipse, enlargement: number): Polyline {
   const { semiMajor, semiMinor, bearing } = ellipse;
   const vertices = Array.from({ length: ELLIPSE_VERTEX_COUNT }, (_, index) => {
     const { sin, cos } = computeSinCos((360 * index) / ELLIPSE_VERTEX_COUNT);

@@ -23,8 +23,8 @@ import {
 } from './residuals';
 
 const MAX_ITERATION_COUNT = 30;
-/** Metres. Convergence is quadratic, so the error after such a step is far below a micrometre. */
-const CONVERGENCE_TOLERANCE = 1e-4;
+/** Metres. Convergence is quadratic, so the error after such a step is below a micrometre. */
+const CONVERGENCE_TOLERANCE = 1e-3;
 
 /** A coordinate is null when it is undetermined or not in the network. */
 export interface AdjustedPoint extends NetworkPosition {

@@ -5,6 +5,10 @@ import { requireValue } from '@/core/outcome';
 import { mapInSlices } from '@/core/slices';
 import { computeMaximum } from '@/core/statistics';
 import {
+  estimateCoordinates,
+  estimateOrientations,
+} from '@/domain/network/initial/estimateCoordinates';
+import {
   type CoordinateRole,
   type CovarianceBlock,
   isAngular,
@@ -13,6 +17,7 @@ import {
   type NetworkPoint,
   type ObservationKind,
 } from '@/domain/network/network';
+import { AXIS_COUNT } from '@/domain/network/observationModel';
 import { createNameReserver } from '@/model/pointNames';
 
 import { createOptionalElement, writeXml } from '../export/writeXml';
@@ -46,7 +51,9 @@ interface Cluster {
 }
 
 function formatDecimal(value: number | null | undefined): string | undefined {
-  return value === null || value === undefined ? undefined : String(Number(value.toFixed(9)));
+  return typeof value !== 'number' || Number.isNaN(value)
+    ? undefined
+    : String(Number(value.toFixed(9)));
 }
 
 function getSigmaUnit({ kind }: NetworkObservation): number {
@@ -175,10 +182,20 @@ function createItemElement(
 /** The input XML of gama-local, in metres and gon, without the excluded observations. A repeated name gets a suffix. */
 export function* writeGama(source: Network, description: string): Job<string> {
   const reserveName = createNameReserver(() => false);
-  const network = {
-    ...source,
-    points: source.points.map((point) => ({ ...point, name: reserveName(point.name) })),
-  };
+  // gama-local cannot derive initial values for every network that this app can.
+  const values = yield* scaleProgress(estimateCoordinates(source), 0, 0.2);
+  estimateOrientations(source, values);
+  const points = source.points.map((point, index) => {
+    const [e, n, z] = values.subarray(index * AXIS_COUNT);
+    return {
+      ...point,
+      name: reserveName(point.name),
+      e: point.e ?? e,
+      n: point.n ?? n,
+      z: point.z ?? z,
+    };
+  });
+  const network = { ...source, points };
   const blocks = new Map(
     network.covariances.flatMap((block) =>
       block.matrix.map((_, offset) => [block.startIndex + offset, block] as const),
@@ -186,12 +203,19 @@ export function* writeGama(source: Network, description: string): Job<string> {
   );
   const clusterJob = mapInSlices(listClusters(network, blocks), (cluster) => {
     const direction = cluster.items.find(([{ kind }]) => kind === 'direction')?.[0];
-    return createElement(cluster.name, { from: direction && network.points[direction.from].name }, [
+    const attributes = direction && {
+      from: points[direction.from].name,
+      orientation: formatDecimal(
+        normalizeBearing(values[points.length * AXIS_COUNT + (direction.setIndex ?? 0)]) /
+          DEGREES_PER_GON,
+      ),
+    };
+    return createElement(cluster.name, attributes, [
       ...cluster.items.map((item) => createItemElement(cluster.name, item, network)),
       ...createMatrixElements(cluster, blocks),
     ]);
   });
-  const clusters = yield* scaleProgress(clusterJob, 0, 0.5);
+  const clusters = yield* scaleProgress(clusterJob, 0.2, 0.5);
   const content = createElement('network', { 'axes-xy': 'ne', angles: 'left-handed' }, [
     ...createOptionalElement('description', description),
     createElement('parameters', {

@@ -1,11 +1,11 @@
-import { computeSinCos } from '@/core/angles';
 import { includeIf } from '@/core/lists';
 import { t } from '@/core/message';
 import { roundUpToPreferred } from '@/core/numbers';
+import { createEllipseLine } from '@/domain/geometry/ellipse';
 import { computeBearing, computeDistance, computePolarPoint } from '@/domain/geometry/plane';
 import { containsPoint } from '@/domain/labels/screenPlane';
 import type { FigurePart } from '@/model/figure';
-import { type DeviationVector, type GeometryEllipse, type Polyline } from '@/model/geometry';
+import { type DeviationVector, type Polyline } from '@/model/geometry';
 import { formatQuantity } from '@/quantities/formatQuantity';
 
 import { type DrawnPath, type PathStyle } from '../drawing/drawing';
@@ -21,7 +21,6 @@ const ERROR_STYLE: PathStyle = { stroke: 'error', strokeWidth: 1.4 };
 /** The largest error of a figure is drawn at most this long. */
 const MAX_ERROR_LENGTH = 16 * UNITS_PER_MILLIMETRE;
 const ARROWHEAD = { length: 8, angle: 20 };
-const ELLIPSE_VERTEX_COUNT = 48;
 /** In metres. Smaller errors are rounding noise. */
 const MIN_ERROR = 0.00005;
 
@@ -38,16 +37,6 @@ function listArrowLines(vector: DeviationVector, enlargement: number, scale: num
     [vector, tip],
     [left, tip, right],
   ].map((vertices) => ({ vertices, isClosed: false }));
-}
-
-function createEllipseLine(ellipse: GeometryEllipse, enlargement: number): Polyline {
-  const { semiMajor, semiMinor, bearing } = ellipse;
-  const vertices = Array.from({ length: ELLIPSE_VERTEX_COUNT }, (_, index) => {
-    const { sin, cos } = computeSinCos((360 * index) / ELLIPSE_VERTEX_COUNT);
-    const axisPoint = computePolarPoint(ellipse, bearing, semiMajor * enlargement * cos);
-    return computePolarPoint(axisPoint, bearing + 90, semiMinor * enlargement * sin);
-  });
-  return { vertices, isClosed: true };
 }
 
 /** A figure's deviation arrows and error ellipses, at one round enlargement on every sheet. */

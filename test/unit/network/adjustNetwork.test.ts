@@ -99,19 +99,17 @@ test('an open traverse of 500 legs is weak but determined', () => {
   const points = Array.from({ length: 502 }, (_, index) =>
     index < 2 ? createPoint('', 'fixed', 0, 100 * index) : createPoint('', 'adjusted'),
   );
-  const observations = points
-    .slice(2)
-    .flatMap((_, backsight) => [
-      {
-        kind: 'angle',
-        backsight,
-        from: backsight + 1,
-        to: backsight + 2,
-        value: 180,
-        sigma: 1e-5 * (180 / Math.PI),
-      },
-      createDistance(backsight + 1, backsight + 2, 100),
-    ]);
+  const observations = points.slice(2).flatMap((_, backsight) => [
+    {
+      kind: 'angle',
+      backsight,
+      from: backsight + 1,
+      to: backsight + 2,
+      value: 180,
+      sigma: 1e-5 * (180 / Math.PI),
+    },
+    createDistance(backsight + 1, backsight + 2, 100),
+  ]);
   const { sigma } = runAdjustment(createNetwork(points, observations)).points.at(-1);
   expect(sigma.n).toBeCloseTo(0.003 * Math.sqrt(500), 6);
   expect(sigma.e).toBeCloseTo(0.001 * Math.sqrt((500 * 501 * 1001) / 6), 3);

@@ -174,8 +174,8 @@ export function* isolateGrossError(
     const fitCost = squareSum - COST_PER_DEGREE * degreesOfFreedom;
     if (fitCost >= minCost) continue;
     const finding = explainResult?.(positions) ?? null;
-    // Of trials that fit equally, that of a sight says most, and then one that proposes a fix.
-    const cost = fitCost + (finding ? COST_PER_DEGREE + (finding.fix ? 1 : 2) : 0);
+    // Of trials that fit equally, that of a sight says more, unless another mark confirms a finding.
+    const cost = fitCost + (finding && !finding.fix ? COST_PER_DEGREE + 1 : 0);
     if (cost >= minCost || (explainResult && !finding)) continue;
     minCost = cost;
     isolation = { positions, finding, isComplete: !exceedsGlobalTest(globalTest) };
