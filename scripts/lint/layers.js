@@ -66,6 +66,7 @@ const FEATURE_ORDER = [
   'export',
   'planSheet',
   'backup',
+  'jobCheck',
   'sample',
   'projects',
 ];

@@ -37,3 +37,9 @@ export function findMaximum<Item>(items: readonly Item[], getScore: (item: Item)
   const scores = items.map(getScore);
   return items[scores.reduce((best, score, index) => (score > scores[best] ? index : best), 0)];
 }
+
+/** NaN when `values` is empty. */
+export function computeMedian(values: readonly number[]): number {
+  const sortedValues = Float64Array.from(values).sort();
+  return (sortedValues[(values.length - 1) >> 1] + sortedValues[values.length >> 1]) / 2;
+}

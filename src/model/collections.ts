@@ -7,6 +7,7 @@ import {
   pointingSchema,
   tapingSchema,
 } from './fieldBook';
+import { findingAcceptanceSchema } from './findingAcceptance';
 import { lineEditSchema } from './lineEdit';
 import { acceptedNetworkSchema, networkSettingsSchema } from './network';
 import { outputSetSchema } from './outputSet';
@@ -29,6 +30,7 @@ const COLLECTION_SCHEMAS = {
   traverses: adjustedTraverseSchema,
   networkSettings: networkSettingsSchema,
   acceptedNetworks: acceptedNetworkSchema,
+  findingAcceptances: findingAcceptanceSchema,
 } satisfies Record<string, z.ZodMiniType<{ id: string }>>;
 
 export type CollectionName = keyof typeof COLLECTION_SCHEMAS;

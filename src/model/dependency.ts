@@ -36,6 +36,9 @@ export const dependencyEntrySchema = z.object({
   context: usedContextSchema,
   outputs: z.array(outputPointSchema),
   levels: z.array(outputLevelSchema),
+  /** Of a calculation's report, so that lists and the job check decode only those that have any. */
+  failedCheckCount: z.optional(z.int()),
+  warningCodes: z.optional(z.array(z.string())),
   /** Set by the store for a result that has geometry, so the map reads only those in view. */
   extent: z.optional(z.object({ bounds: boundsSchema, isWorking: z.boolean() })),
 });
@@ -117,6 +120,8 @@ export function buildDependencyEntry({
     context,
     outputs: report.points,
     levels: report.levels,
+    failedCheckCount: report.checks.filter(({ isPassed }) => !isPassed).length,
+    warningCodes: report.warnings.map(({ code }) => code),
   };
   for (const [key, values] of groupLinkValues(draft)) {
     const usage = result.usage ? result.usage[key] : FULL_USAGE;

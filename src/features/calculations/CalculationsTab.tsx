@@ -2,20 +2,21 @@ import { router } from 'expo-router';
 import Calculator from 'lucide-react-native/icons/calculator';
 import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 
 import { applyStaleness } from '@/application/dependencies/staleness';
 import { getCalculatorLabel } from '@/calculators/calculationNames';
 import { t } from '@/core/message';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { getProjectRoute } from '@/features/currentProject/projectRoute';
-import { useCalculations } from '@/features/data';
+import { useCalculations, useDependencyEntries } from '@/features/data';
 import { getCalculatorIcon } from '@/features/report/calculatorIcons';
 import { AsStakedRow } from '@/features/stakeout/AsStakedRow';
 import { FieldBookRow } from '@/features/totalStation/FieldBookScreen';
 import { UpdateNotice } from '@/features/updates/UpdateNotice';
 import { useStaleness } from '@/features/updates/useStaleness';
 import type { CalculationSummary } from '@/model/calculation';
+import type { DependencyEntry } from '@/model/dependency';
 import { createId } from '@/model/id';
 import { formatDateTime } from '@/quantities/formatText';
 import { Button } from '@/ui/Button';
@@ -26,10 +27,15 @@ import { MenuButton } from '@/ui/MenuSheet';
 import { Spinner } from '@/ui/Spinner';
 
 import { NewCalculationSheet } from './NewCalculationSheet';
-import { StatusBadge } from './StatusBadge';
+import { ResultBadge, StatusBadge } from './StatusBadge';
 import { useCalculationActions } from './useCalculationActions';
 
-function CalculationRow({ calculation }: { calculation: CalculationSummary }): ReactElement {
+interface CalculationRowProps {
+  calculation: CalculationSummary;
+  entry: DependencyEntry | undefined;
+}
+
+function CalculationRow({ calculation, entry }: CalculationRowProps): ReactElement {
   const { id, projectId, type, title, status, updatedAt } = calculation;
   const { duplicateCalculation, deleteCalculation } = useCalculationActions();
   const menuItems = [
@@ -51,13 +57,16 @@ function CalculationRow({ calculation }: { calculation: CalculationSummary }): R
       }
       onPress={() => router.navigate(getProjectRoute(projectId, `calculation/${id}`))}
     >
-      {status !== 'computed' && <StatusBadge status={status} />}
+      {status === 'computed' ? <ResultBadge entry={entry} /> : <StatusBadge status={status} />}
     </ListRow>
   );
 }
 
 export function CalculationsTab(): ReactElement {
-  const calculations = useCalculations(useCurrentProject().id).data;
+  const projectId = useCurrentProject().id;
+  const calculations = useCalculations(projectId).data;
+  const entries = useDependencyEntries(projectId).data;
+  const entriesById = useMemo(() => new Map(entries?.map((entry) => [entry.id, entry])), [entries]);
   const staleness = useStaleness();
   if (!calculations) return <Spinner />;
   return (
@@ -72,7 +81,10 @@ export function CalculationsTab(): ReactElement {
         </>
       }
       renderItem={(calculation) => (
-        <CalculationRow calculation={applyStaleness(calculation, staleness)} />
+        <CalculationRow
+          calculation={applyStaleness(calculation, staleness)}
+          entry={entriesById.get(calculation.id)}
+        />
       )}
       empty={
         <EmptyState

@@ -2,6 +2,7 @@ type ScreenPath =
   | 'as-staked'
   | 'calibration'
   | 'capture'
+  | 'check'
   | 'codes'
   | 'converter'
   | 'coordinate-system'

@@ -5,6 +5,7 @@ import type { Calculation, CalculationSummary } from '@/model/calculation';
 import { type CollectionItem, type CollectionName } from '@/model/collections';
 import type { Dataset, DatasetSummary } from '@/model/dataset';
 import type { DeletionSummary } from '@/model/deletion';
+import type { DependencyEntry } from '@/model/dependency';
 import type { Note } from '@/model/note';
 import type { PointList } from '@/model/pointList';
 import { getNameSortKey } from '@/model/pointNames';
@@ -49,6 +50,12 @@ export function useCalculations(projectId: string | null): UseQueryResult<Calcul
 
 export function useCalculation(calculationId: string | null): UseQueryResult<Calculation | null> {
   return useQueryById('calculation', calculationId, useStore().getCalculation);
+}
+
+export function useDependencyEntries(
+  projectId: string,
+): UseQueryResult<readonly DependencyEntry[]> {
+  return useQueryById('dependencies', projectId, useStore().listDependencies);
 }
 
 export function useNotes(projectId: string | null): UseQueryResult<Note[]> {

@@ -2,6 +2,7 @@ import { readDependencies } from '@/application/dependencies/readDependencies';
 import { sortByWorkOrder } from '@/application/dependencies/sortByWorkOrder';
 import { readFieldBook } from '@/application/fieldBook/readFieldBook';
 import { readPlanContents } from '@/application/geometry/readPlanContents';
+import { listAcceptedFindings } from '@/application/jobCheck/findingAcceptances';
 import { AS_STAKED_ID } from '@/application/stakeout/asStakedDerivation';
 import { readAsStakedReport } from '@/application/stakeout/readAsStakedReport';
 import { type JobOptions, runJob } from '@/core/job';
@@ -72,8 +73,9 @@ export async function buildReportPdf(
   const asStakedReport = items.some(({ id }) => id === AS_STAKED_ID)
     ? (await readAsStakedReport(store, project.id, jobOptions)).report
     : undefined;
+  const acceptedFindings = await listAcceptedFindings(store, project.id, jobOptions);
   return createProjectPdf(
-    { calculations, points, notes, plan, asStakedReport },
+    { calculations, points, notes, plan, asStakedReport, acceptedFindings },
     { ...request, jobOptions },
   );
 }

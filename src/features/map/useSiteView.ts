@@ -13,20 +13,22 @@ const REDRAW_DELAY_MS = 200;
 
 export type SetSiteView = Dispatch<SetStateAction<SiteView>>;
 
-/** Where a map opens: on the position, on a point, at a stored camera, or else on the whole site. */
+/** Where a map opens: on the position, on a point or area, at a stored camera, or else on the whole site. */
 export interface ViewStart {
   followsPosition?: boolean;
   focus?: PlanePoint;
+  bounds?: Bounds | null;
   camera?: SiteCamera | null;
 }
 
 function createInitialView(
-  { followsPosition, focus, camera }: ViewStart,
+  { followsPosition, focus, bounds, camera }: ViewStart,
   size: Size,
   siteBounds: Bounds,
 ): SiteView {
   const fittedView = fitView(siteBounds, size, followsPosition ? 'followRequested' : 'fit');
   if (focus) return centreView(fittedView, focus);
+  if (bounds) return fitView(bounds, size);
   const storedView = camera && createView(camera, size);
   // A change of grid moves the site away from a stored camera.
   const showsSite =

@@ -1,10 +1,12 @@
 import { openCalculation } from '@/calculators/openCalculation';
 import { findCalculator } from '@/calculators/registry';
-import { formatLabel, type Label, msg, t } from '@/core/message';
+import { formatLabel, type Label, msg, type RichText, t } from '@/core/message';
 import type { Calculation } from '@/model/calculation';
+import type { FindingAcceptance } from '@/model/findingAcceptance';
 import type { Note } from '@/model/note';
 import { type SurveyPoint } from '@/model/point';
 import type { Report, ReportTable } from '@/model/report';
+import { formatRichText } from '@/quantities/formatQuantity';
 import { formatDateTime } from '@/quantities/formatText';
 import type { DisplayFormat } from '@/quantities/units';
 
@@ -26,6 +28,11 @@ export interface ReportContents {
   notes: readonly Note[];
   plan?: PlanContents;
   asStakedReport?: Report;
+  acceptedFindings?: readonly {
+    title: RichText;
+    details: RichText[];
+    acceptance: FindingAcceptance;
+  }[];
 }
 
 const SOURCE_NAMES: Record<SurveyPoint['source'], Label> = {
@@ -94,6 +101,20 @@ function buildPointTable(
   };
 }
 
+function buildFindingBlocks(
+  { acceptedFindings = [] }: ReportContents,
+  format: DisplayFormat,
+): Block[] {
+  return acceptedFindings.map(({ title, details, acceptance: { reason, createdAt } }) => ({
+    type: 'paragraph',
+    title: formatRichText(title, format),
+    text: [
+      ...details.map((detail) => formatRichText(detail, format)),
+      t('Accepted {dateTime}: {reason}', { dateTime: formatDateTime(createdAt), reason }),
+    ].join('\n'),
+  }));
+}
+
 /** A summary of the project, followed by the computation sheet of each computed calculation. */
 export function buildProjectDocuments(
   contents: ReportContents,
@@ -129,6 +150,7 @@ export function buildProjectDocuments(
     blocks: [
       ...(contents.plan ? [{ type: 'plan', contents: contents.plan, context } as const] : []),
       ...createSection(t('Calculations'), calculations.length > 0 ? [calculationTable] : []),
+      ...createSection(t('Accepted findings'), buildFindingBlocks(contents, format)),
       ...createSection(t('Field notes'), noteBlocks),
       ...createSection(
         t('Points'),

@@ -1,0 +1,1 @@
+export { JobCheckScreen as default } from '@/features/jobCheck/JobCheckScreen';
