@@ -1,7 +1,14 @@
 import { msg } from '@/core/message';
 import { METRES_PER_UNIT } from '@/quantities/units';
 
-import { type AngleUnit, parseAngleField, parseNumberField, RecordError } from './recordValues';
+import {
+  type AngleUnit,
+  insertDecimalPoint,
+  parseAngleField,
+  parseNumberField,
+  RecordError,
+  requireField,
+} from './recordValues';
 
 /** The words of one GSI line by word index. Each is whole: six characters, a sign and its data. */
 export type GsiWords = Map<number, string>;
@@ -15,14 +22,7 @@ const ANGLE_UNITS: Partial<Record<string, AngleUnit>> = {
   4: 'dms',
   5: 'mil',
 };
-const LENGTH_DIVISORS: Partial<Record<string, number>> = {
-  '.': 1e3,
-  0: 1e3,
-  1: 1e3,
-  6: 1e4,
-  7: 1e4,
-  8: 1e5,
-};
+const LENGTH_DECIMALS: Partial<Record<string, number>> = { '.': 3, 0: 3, 1: 3, 6: 4, 7: 4, 8: 5 };
 
 /** Reads a GSI-8 or GSI-16 line. The result is empty for any other text. */
 export function parseGsiWords(line: string): GsiWords {
@@ -47,7 +47,7 @@ export function parseGsiWords(line: string): GsiWords {
 export function getGsiText(word: string | undefined): string {
   if (!word || word.endsWith('---')) return '';
   let index = DATA_INDEX;
-  while (word[index] === '0' && index < word.length - 1) index++;
+  while (word[index] === '0' && index < word.length - 1 && word[index + 1] !== '.') index++;
   return word.slice(index).trim();
 }
 
@@ -70,7 +70,7 @@ export function parseGsiAngle(word: string | undefined): number | null {
   const unit = ANGLE_UNITS[word[UNIT_INDEX]];
   if (!unit) throw createUnitError(word);
   const decimals = unit === 'mil' ? 4 : 5;
-  return parseAngleField(`${digits.slice(0, -decimals)}.${digits.slice(-decimals)}`, unit);
+  return parseAngleField(insertDecimalPoint(digits, decimals), unit);
 }
 
 export function isGsiWordInFeet(word: string): boolean {
@@ -82,9 +82,12 @@ export function parseGsiLength(
   word: string | undefined,
   metresPerFoot = METRES_PER_UNIT.ft,
 ): number | null {
-  const value = parseNumberField(getDigits(word) ?? undefined);
-  if (!word || value === null) return null;
-  const divisor = LENGTH_DIVISORS[word[UNIT_INDEX]];
-  if (!divisor) throw createUnitError(word);
-  return (value / divisor) * (isGsiWordInFeet(word) ? metresPerFoot : 1);
+  const digits = getDigits(word);
+  if (!word || digits === null) return null;
+  const decimals = LENGTH_DECIMALS[word[UNIT_INDEX]];
+  if (!decimals) throw createUnitError(word);
+  return (
+    requireField(parseNumberField(insertDecimalPoint(digits, decimals))) *
+    (isGsiWordInFeet(word) ? metresPerFoot : 1)
+  );
 }

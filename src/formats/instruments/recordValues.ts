@@ -23,6 +23,10 @@ export function requireField<Value>(value: Value | null | undefined): Value {
   return value;
 }
 
+export function insertDecimalPoint(digits: string, decimals: number): string {
+  return `${digits.slice(0, -decimals)}.${digits.slice(-decimals)}`;
+}
+
 /** Null for a missing or blank field. */
 export function parseNumberField(text: string | undefined): number | null {
   if (!text?.trim()) return null;

@@ -33,3 +33,8 @@ export async function openRawProject({ points = [], ...values } = {}) {
     findPoint: async (name) => (await store.getPoints('site')).findByName(name),
   };
 }
+
+/** To 0.5 mm. */
+export function expectPosition(point, { e, n, z }) {
+  expect([point.e, point.n, point.z]).toEqual([e, n, z].map((value) => expect.closeTo(value, 3)));
+}

@@ -7,6 +7,7 @@ import { ImportError } from '@/formats/import/fileContents';
 import { fillRows } from '@/formats/paste/fillRows';
 import { readPastedRows } from '@/formats/paste/readPastedRows';
 import { datasetPayloadSchema } from '@/model/dataset';
+import { instrumentSetupSchema, pointingSchema } from '@/model/fieldBook';
 import { pointSchema } from '@/model/point';
 import { getNameKey } from '@/model/pointNames';
 
@@ -18,7 +19,24 @@ import {
 } from '../../support/archiveSamples';
 import { planFile, readContents, readSource } from '../../support/importFile';
 import { SAMPLE_FILES } from '../../support/importSamples';
+import { openRawProject } from '../../support/rawFiles/rawProject';
+import { RAW_SAMPLES, SQUARE_TRAVERSE } from '../../support/rawFiles/rawSamples';
 import { METRIC_ENTRY_FORMAT } from '../../support/runCalculator';
+
+const LEVEL_RUN = [
+  '410001+?......1',
+  '110002+000000BM 83..58+01000000',
+  '110003+000000BM 32...8+02000000 331.08+00150000',
+  '110004+00000001 32...8+02000000 333.08+00120000 83..08+01030000',
+  '110005+000000CP 32...8+02000000 332.08+00100000',
+].join('\n');
+const FILES = {
+  ...SAMPLE_FILES,
+  ...RAW_SAMPLES,
+  'RW5 traverse': SQUARE_TRAVERSE,
+  'GSI levels': LEVEL_RUN,
+};
+const rawProject = openRawProject();
 
 const TOKENS = [
   '',
@@ -62,16 +80,24 @@ async function expectRefusedOrValid(bytes) {
   if (failure || undecodableExcerpt) return;
   const {
     names,
-    layers: { datasets },
-  } = await planFile(bytes, { contents });
-  for (const point of names.points) pointSchema.parse(point);
-  for (const dataset of datasets) datasetPayloadSchema.parse(dataset);
-  const keys = new Set(names.points.map(({ name }) => getNameKey(name)).filter(Boolean));
-  expect(keys.size).toBe(names.points.length);
+    layers,
+    points = names.points,
+    book = [],
+  } = contents.survey
+    ? await (await rawProject).planContents(contents)
+    : await planFile(bytes, { contents });
+  for (const point of points) pointSchema.parse(point);
+  for (const dataset of layers?.datasets ?? []) datasetPayloadSchema.parse(dataset);
+  for (const { setup, pointings } of book) {
+    instrumentSetupSchema.parse(setup);
+    for (const pointing of pointings) pointingSchema.parse(pointing);
+  }
+  const keys = new Set(points.map(({ name }) => getNameKey(name)).filter(Boolean));
+  expect(keys.size).toBe(points.length);
 }
 
-describe.each(Object.keys(SAMPLE_FILES))('%s', (format) => {
-  const bytes = Buffer.from(SAMPLE_FILES[format]);
+describe.each(Object.keys(FILES))('%s', (format) => {
+  const bytes = Buffer.from(FILES[format]);
   const offset = fc.noBias(fc.nat(bytes.length - 1));
 
   test('survives truncation', async () => {

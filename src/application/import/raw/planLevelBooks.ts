@@ -1,6 +1,6 @@
 import { createDraft } from '@/calculators/core/draft';
 import { levelBookCalculator } from '@/calculators/traverses/levelling/levelBookCalculator';
-import { msg, t } from '@/core/message';
+import { type Message, msg, t } from '@/core/message';
 import type { Warning } from '@/core/outcome';
 import { computeMean } from '@/core/statistics';
 import type { LevelReadings } from '@/domain/levelling/levelRun';
@@ -69,7 +69,38 @@ function createLevelRow({
   };
 }
 
-/** One run, unless a backsight is not on the previous foresight, which breaks the chain of heights. */
+/** Why a setup cannot continue from `lastRow`; null when it can. */
+function describeBreak(
+  lastRow: LevelBookRow,
+  backsight: RawStaffReading,
+  foresight: RawStaffReading | null,
+): Message | null {
+  const values = {
+    lineNumber: String(backsight.lineNumber),
+    name: backsight.name,
+    previousName: lastRow.name,
+  };
+  if (lastRow.name !== backsight.name || lastRow.foresight === null)
+    return msg(
+      'Line {lineNumber}: the backsight is on {name}, but the last sight was on {previousName}. A setup may be missing, so another level book starts there',
+      values,
+    );
+  if (!foresight || foresight.recordedHeight === null || lastRow.recordedHeight === null)
+    return null;
+  const gap = Math.abs(
+    lastRow.recordedHeight +
+      backsight.staffReading -
+      foresight.staffReading -
+      foresight.recordedHeight,
+  );
+  if (gap <= HEIGHT_TOLERANCE) return null;
+  return msg(
+    "Line {lineNumber}: the readings miss the level''s own height by {gap}. A setup may be missing, so another level book starts there, from the level''s height",
+    { lineNumber: values.lineNumber, gap: { kind: 'length', value: gap } },
+  );
+}
+
+/** One run for each unbroken chain of setups. */
 function listRuns(
   { startHeight, setups }: RawLevelLine,
   { warnings, unreadItems }: LevelBookPlan,
@@ -87,27 +118,17 @@ function listRuns(
     }
     const backsight = averageReadings(backsights);
     const lastRow = runs.at(-1)?.rows.at(-1);
-    if (lastRow?.name === backsight.name && lastRow.foresight !== null) {
+    const foresight = foresights.length > 0 ? averageReadings(foresights) : null;
+    const message = lastRow && describeBreak(lastRow, backsight, foresight);
+    if (message) warnings.push({ code: 'brokenLevelRun', message });
+    if (lastRow && !message) {
       lastRow.backsight = backsight.staffReading;
     } else {
-      if (lastRow) {
-        const values = {
-          lineNumber: String(backsight.lineNumber),
-          name: backsight.name,
-          previousName: lastRow.name,
-        };
-        const message = msg(
-          'Line {lineNumber}: the backsight is on {name}, but the last sight was on {previousName}. A setup may be missing, so another level book starts there',
-          values,
-        );
-        warnings.push({ code: 'brokenLevelRun', message });
-      }
       runs.push({ startLevel: lastRow ? null : startHeight, rows: [createLevelRow(backsight)] });
     }
     const { rows } = runs[runs.length - 1];
     for (const reading of intermediates) rows.push(createLevelRow(reading));
-    if (foresights.length === 0) continue;
-    const foresight = averageReadings(foresights);
+    if (!foresight) continue;
     rows.push({
       ...createLevelRow(foresight),
       setupLength:
@@ -222,7 +243,9 @@ export async function planLevelBooks(
         code: 'levelDraft',
         message: msg('{title} cannot be reduced, so it is stored as a draft', { title }),
       });
-    plan.calculations.push((outcome.ok && outcome.value.calculations?.put?.[0]) || calculation);
+    const levelBook = (outcome.ok && outcome.value.calculations?.put?.[0]) || calculation;
+    // Distinct times keep the runs in file order in lists and reports.
+    plan.calculations.push({ ...levelBook, createdAt: time + index, updatedAt: time + index });
   }
   return plan;
 }

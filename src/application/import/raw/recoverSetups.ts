@@ -1,5 +1,5 @@
 import type { Job } from '@/core/job';
-import { computeMean, computeRunningTotals } from '@/core/statistics';
+import { computeMean, computeRunningTotals, computeSum } from '@/core/statistics';
 import { locateSight } from '@/domain/fieldBook/orientInstrument';
 import { reducePointing } from '@/domain/fieldBook/reducePointing';
 import {
@@ -13,6 +13,7 @@ import { isWithinRecordTolerance } from './comparePositions';
 
 /** Fewer shots that agree could be edited points. */
 const MIN_RUN_LENGTH = 3;
+const MIN_LONG_RUN_SHARE = 0.95;
 
 interface StationRun {
   /** Of its first pointing. */
@@ -42,7 +43,14 @@ function listStationRuns(setup: RawSetup, zeroBearing: number): StationRun[] {
     if (run && isWithinRecordTolerance(run.stations[0], station)) run.stations.push(station);
     else runs.push({ startIndex: runs.length === 0 ? 0 : index, stations: [station] });
   });
-  return runs.filter(({ stations }) => stations.length >= MIN_RUN_LENGTH);
+  const longRuns = runs.filter(({ stations }) => stations.length >= MIN_RUN_LENGTH);
+  const countShots = (items: StationRun[]): number =>
+    computeSum(items, ({ stations }) => stations.length);
+  // With no station record to contradict them, short runs count too, once the others show that directions are bearings.
+  return setup.cause === 'unrecorded' &&
+    countShots(longRuns) > MIN_LONG_RUN_SHARE * countShots(runs)
+    ? runs
+    : longRuns;
 }
 
 function computeMeanStation(stations: readonly SpatialPoint[]): SpatialPoint {

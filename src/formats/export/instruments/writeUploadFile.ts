@@ -17,7 +17,7 @@ export function* writeUploadFile(
   const metresPerUnit = METRES_PER_UNIT[lengthUnit];
   const plottedPoints = points.filter(isPlotted);
   const fitText = (text: string): string =>
-    (format.isZeroPadded ? text.replace(/^0+(?=.)/, '') : text)
+    (format.isZeroPadded ? text.replace(/^0+(?=[^.])/, '') : text)
       .replace(format.invalidCharacters, '_')
       .slice(0, UPLOAD_FIELD_WIDTH)
       .trim();

@@ -8,6 +8,7 @@ import { RecordReader } from '../RecordReader';
 import {
   type AngleUnit,
   convertHorizontalSight,
+  insertDecimalPoint,
   parseAngleField,
   requireField,
 } from '../recordValues';
@@ -24,10 +25,7 @@ const ANGLE_UNIT_CODES: Record<string, AngleUnit> = { d: 'dms', g: 'gon', m: 'mi
 function parsePackedAngle(digits: string, unitCode: string): number {
   const decimals = unitCode === 'm' ? 3 : 4;
   return requireField(
-    parseAngleField(
-      `${digits.slice(0, -decimals)}.${digits.slice(-decimals)}`,
-      ANGLE_UNIT_CODES[unitCode],
-    ),
+    parseAngleField(insertDecimalPoint(digits, decimals), ANGLE_UNIT_CODES[unitCode]),
   );
 }
 
