@@ -20,7 +20,7 @@ function openImport(page) {
   });
 }
 
-test('a raw file becomes an adjusted traverse and a drawing, and is not imported twice', async ({
+test('a raw file becomes an adjusted traverse, a DXF and a plan sheet, and is not imported twice', async ({
   page,
 }) => {
   await openImport(page);
@@ -37,6 +37,9 @@ test('a raw file becomes an adjusted traverse and a drawing, and is not imported
   expect((await exportFormat(page, 'RW5')).text).toContain(
     'SS,OPB,FP1,AR300.000000,ZE90.000000,SD40.0000,--FENCE',
   );
+
+  await clickRow(page, 'Plan sheet');
+  await expect(page.getByTestId('plan-sheet')).toContainText(/fence/i);
 
   await page.goto('/project/site/import');
   await chooseImportFile(page, 'copy.txt', SQUARE_TRAVERSE);

@@ -65,7 +65,7 @@ export const INSTRUMENT_READERS: FormatReader[] = [
     readNikon,
     /^(CO,(\w+ RAW data|Dist Units:)|ST,[^,]+,,[^,]*,,[\d.]+,[\d.]+,[\d.]+\s*$)/im,
   ),
-  createLineReader('Carlson/TDS RW5', readRw5, /^(--)?(JB,NM|MO,AD\d|(OC|SS|BK),OP|(SP|GPS),PN)/m),
+  createLineReader('Carlson/TDS RW5', readRw5, /^(--)?(JB,NM|MO,AD\d|(OC|SS|BK),OP|(SP|GP?S),PN)/m),
   createLineReader('Topcon GTS-6', readGts6, /_\+[^_]{0,20}_ ?[?<R][+-]?\d{7}/),
   createLineReader(
     'Topcon GTS-7',

@@ -7,7 +7,10 @@ import { planPointing } from '@/application/fieldBook/planPointing';
 import { planSetupBatch } from '@/application/fieldBook/planSetupBatch';
 import { readFieldBook } from '@/application/fieldBook/readFieldBook';
 import { planTaping } from '@/application/fieldBook/tapings';
+import { planRawImport } from '@/application/import/raw/planRawImport';
 import { isPlotted } from '@/model/point';
+
+import { readContents } from '../../support/importFile';
 
 function createShot({ random, createName }) {
   return {
@@ -63,6 +66,30 @@ export async function addSetup(context) {
   return createPlan(await planSetupBatch(context.store, context.projectId, [setup]), {
     isUnreviewed: true,
   });
+}
+
+/** Two setups: one on a project point, and one on its foresight. */
+export async function importRawFile(context) {
+  const [station, backsight] = pickCurrentPoints(context);
+  // The model of these tests needs a backsight that orients the setup.
+  if (!station || Math.hypot(station.e - backsight.e, station.n - backsight.n) < 1) return null;
+  const [foresight, shot] = [createShot(context), createShot(context)];
+  const lines = [
+    [station, backsight, foresight],
+    [foresight, station, shot],
+  ].flatMap(([from, back, to]) => [
+    `BK,OP${from.name},BP${back.name},BS,BC0`,
+    `SS,OP${from.name},FP${to.name},AR${to.direction},ZE${to.zenith / 0.9},SD${to.distance},--GND`,
+  ]);
+  const contents = readContents(['MO,AD0,UN1,AU1', ...lines].join('\n'));
+  const { store, projectId } = context;
+  const { changes } = await planRawImport(store, {
+    projectId,
+    contents,
+    answers: { readOptions: {} },
+    time: Date.now(),
+  });
+  return { changes, isUnreviewed: true };
 }
 
 export async function bookShot(context) {

@@ -31,6 +31,7 @@ export const OPERATION_WEIGHTS = {
   editCodeLibrary: 2,
   editCodedLine: 2,
   addSetup: 2,
+  importRawFile: 2,
   deleteRecord: 3,
   restoreDeletion: 2,
   updateAll: 2,

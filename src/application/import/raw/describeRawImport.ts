@@ -14,7 +14,7 @@ const ISSUE_MESSAGES: Record<OrientationIssue, (names: string) => Message> = {
     ),
   bearingConflict: (names) =>
     msg(
-      "At {names}, the file''s bearing to the backsight disagrees with its coordinates. Check these setups in the field book",
+      "At {names}, the file''s bearing or distance to the backsight disagrees with its coordinates. Check these setups in the field book",
       { names },
     ),
   circleConflict: (names) =>

@@ -1,6 +1,6 @@
 import { createDraft } from '@/calculators/core/draft';
 import { levelBookCalculator } from '@/calculators/traverses/levelling/levelBookCalculator';
-import { type Message, msg, t } from '@/core/message';
+import { msg, type RichText, t } from '@/core/message';
 import type { Warning } from '@/core/outcome';
 import { computeMean } from '@/core/statistics';
 import type { LevelReadings } from '@/domain/levelling/levelRun';
@@ -74,7 +74,7 @@ function describeBreak(
   lastRow: LevelBookRow,
   backsight: RawStaffReading,
   foresight: RawStaffReading | null,
-): Message | null {
+): RichText | null {
   const values = {
     lineNumber: String(backsight.lineNumber),
     name: backsight.name,

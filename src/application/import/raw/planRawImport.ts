@@ -133,19 +133,16 @@ export async function planRawImport(
       codeFactor,
     ),
   );
-  const recoveredSurvey = await runJob(recoverSetups(survey), scaleJobOptions(options, 0, 0.1));
+  const runRecovery = (): Promise<RawSurvey> =>
+    runJob(recoverSetups(survey), { signal: options.signal });
+  const usedSurvey = answers.shouldRecoverSetups ? await runRecovery() : survey;
 
   const builder = new BatchBuilder(projectId, inputs, time);
   const resolver = new SetupResolver(builder, inputs.points, answers);
   const matchSetup = createSetupMatcher(storedBook);
   const importedPointingCount = await runJob(
-    resolveSurvey(
-      answers.shouldRecoverSetups ? recoveredSurvey : survey,
-      resolver,
-      matchSetup,
-      inputs.points,
-    ),
-    scaleJobOptions(options, 0.1, 0.95),
+    resolveSurvey(usedSurvey, resolver, matchSetup, inputs.points),
+    scaleJobOptions(options, 0, 0.95),
   );
   const { book, missingStations, comparison, control } = resolver;
   if (
@@ -153,6 +150,9 @@ export async function planRawImport(
   )
     throw new ImportError(POINTING_LIMIT_FAILURE.errors[0].message);
 
+  const canLackSetups =
+    usedSurvey === survey && (missingStations.length > 0 || comparison.differences.length > 0);
+  const recoveredSurvey = canLackSetups ? await runRecovery() : usedSurvey;
   const { newPoints } = builder;
   const points = [...newPoints.values()];
   const { grid } = inputs;

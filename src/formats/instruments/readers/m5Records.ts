@@ -15,6 +15,7 @@ export interface M5Layout {
   codeIndex: number;
 }
 
+const INFORMATION_LENGTH = 31;
 const NAME_LENGTH = 12;
 const CODE_LENGTH = 5;
 /** The factory layout, and that of an Elta which has the code after the name. */
@@ -24,10 +25,11 @@ const KNOWN_LAYOUTS: M5Layout[] = [
 ];
 const LAYOUT_SAMPLE_SIZE = 200;
 
-/** Null for a line that is not a whole M5 record. */
+/** Null for a line that is not a whole M5 record, or whose columns have moved. */
 export function parseM5Record(line: string): M5Record | null {
   const [format, , information, ...blocks] = line.split('|');
-  if (!format.includes('M5') || blocks.length < 4) return null;
+  if (!format.includes('M5') || blocks.length < 4 || information.length > INFORMATION_LENGTH)
+    return null;
   const values: M5Record['values'] = new Map();
   for (const block of blocks.slice(0, 3)) {
     const [text, unit = ''] = block.slice(2).trim().split(' ');
