@@ -5,6 +5,7 @@ import {
   AXIS_ORDERS,
   CHAINAGE_FORMATS,
   type EntryFormat,
+  FOOT_FORMATS,
   LAND_AREA_UNITS,
   LENGTH_UNITS,
   type Units,
@@ -27,6 +28,7 @@ export const unitsSchema: z.ZodMiniType<Units> = z.object({
   angleFormat: z.enum(ANGLE_FORMATS),
   axisOrder: z.enum(AXIS_ORDERS),
   chainageFormat: z.enum(CHAINAGE_FORMATS),
+  footFormat: z.optional(z.enum(FOOT_FORMATS)),
 });
 
 export const entryFormatSchema: z.ZodMiniType<EntryFormat> = z.object({

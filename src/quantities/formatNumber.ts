@@ -1,4 +1,4 @@
-import type { ChainageFormat } from './units';
+import { type ChainageFormat, INCHES_PER_FOOT } from './units';
 
 /** `value` with `decimals` places, never as negative zero. */
 export function formatFixed(value: number, decimals: number): string {
@@ -20,4 +20,16 @@ export function formatChainage(value: number, format: ChainageFormat, decimals: 
     const digits = integerDigits.padStart(remainderLength + 1, '0');
     return `${digits.slice(0, -remainderLength)}+${digits.slice(-remainderLength)}`;
   });
+}
+
+/** Formats `feet` as `24' 6 1/2"`, to the nearest 1/`denominator` inch, which is a power of 2. */
+export function formatFeetAndInches(feet: number, denominator: number): string {
+  const incrementCount = Math.round(Math.abs(feet) * INCHES_PER_FOOT * denominator);
+  const inchCount = Math.floor(incrementCount / denominator);
+  const numerator = incrementCount % denominator;
+  // The lowest set bit is the greatest common divisor with a power of 2.
+  const divisor = numerator & -numerator;
+  const fraction = numerator > 0 ? ` ${numerator / divisor}/${denominator / divisor}` : '';
+  const sign = feet < 0 && incrementCount > 0 ? '-' : '';
+  return `${sign}${Math.floor(inchCount / INCHES_PER_FOOT)}' ${inchCount % INCHES_PER_FOOT}${fraction}"`;
 }

@@ -2,7 +2,7 @@ import { renderText, type RichText } from '@/core/message';
 import type { Quantity, QuantityKind } from '@/core/quantity';
 
 import { formatAngle, formatBearing } from './formatAngle';
-import { formatChainage, formatFixed } from './formatNumber';
+import { formatChainage, formatFeetAndInches, formatFixed } from './formatNumber';
 import {
   DEGREES_PER_GON,
   type DisplayFormat,
@@ -59,9 +59,21 @@ export function getDisplayUnit(kind: QuantityKind, units: Units): DisplayUnit {
   }
 }
 
-/** Formats a value for display, without the symbol of its `DisplayUnit`. */
+function isShownInInches(kind: QuantityKind, { lengthUnit, footFormat }: Units): boolean {
+  return footFormat === 'inches' && kind === 'length' && lengthUnit !== 'm';
+}
+
+/** The symbol that follows the text of `formatValue`. */
+export function getValueSymbol(kind: QuantityKind, units: Units): string {
+  return isShownInInches(kind, units) ? '' : getDisplayUnit(kind, units).symbol;
+}
+
+/** Formats a value for display, without the symbol of `getValueSymbol`. */
 export function formatValue({ kind, value }: Quantity, format: DisplayFormat): string {
   const displayValue = value / getDisplayUnit(kind, format).size;
+  // 2, 3 and 4 decimals give eighths, sixteenths and thirty-seconds.
+  if (isShownInInches(kind, format))
+    return formatFeetAndInches(displayValue, 2 ** (format.decimals + 1));
   switch (kind) {
     case 'bearing':
       return formatBearing(value, format.angleFormat);
@@ -92,7 +104,7 @@ export function formatValue({ kind, value }: Quantity, format: DisplayFormat): s
 
 /** Formats a value for display with its unit. */
 export function formatQuantity(quantity: Quantity, format: DisplayFormat): string {
-  const { symbol } = getDisplayUnit(quantity.kind, format);
+  const symbol = getValueSymbol(quantity.kind, format);
   return formatValue(quantity, format) + (/^[a-z]/i.test(symbol) ? ` ${symbol}` : symbol);
 }
 

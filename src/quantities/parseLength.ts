@@ -1,5 +1,6 @@
 import { msg } from '@/core/message';
 
+import { parseFeetAndInches } from './parseFeetAndInches';
 import { parseNumber } from './parseNumber';
 import {
   createParseFailure,
@@ -64,7 +65,10 @@ function parseWithUnit(
 
 /** Parses a length in `format.lengthUnit`, or in the unit of its suffix, to metres. */
 export function parseLength(text: string, format: EntryFormat): ParseResult {
-  return parseWithUnit(text, format, METRES_PER_UNIT[format.lengthUnit], getSuffixLength);
+  const { lengthUnit } = format;
+  const length = parseWithUnit(text, format, METRES_PER_UNIT[lengthUnit], getSuffixLength);
+  const feet = length.ok ? null : parseFeetAndInches(normalizeText(text));
+  return feet ? scaleParseResult(feet, getFootLength(lengthUnit)) : length;
 }
 
 /** Parses an area in square `format.lengthUnit`, or in the unit of its suffix, to square metres. */

@@ -18,11 +18,14 @@ const AMBIGUOUS_COMMA = /^[+-]?[1-9]\d{0,2},\d{3}$/;
 /** Captures the integer part, its group separator, the decimal separator and the fraction. */
 const GROUPED_NUMBER = /^([+-]?[1-9]\d{0,2}([,.' ])\d{3}(?:\2\d{3})*)(?:(?!\2)([.,])(\d*))?$/;
 
-function convertDigits(digits: string): ParseResult {
-  const value = Number(digits);
+export function checkMagnitude(value: number): ParseResult {
   return Math.abs(value) < MAX_MAGNITUDE
     ? createParseSuccess(value)
     : createParseFailure('range', msg('This number is too large'));
+}
+
+function convertDigits(digits: string): ParseResult {
+  return checkMagnitude(Number(digits));
 }
 
 /**

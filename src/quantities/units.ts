@@ -6,6 +6,9 @@ export const AXIS_ORDERS = ['en', 'ne'] as const;
 /** `1234.56`, `1+234.56` and `12+34.56`. */
 export const CHAINAGE_FORMATS = ['plain', 'kilometre', 'hundred'] as const;
 
+/** `24.542` and `24' 6 1/2"`. */
+export const FOOT_FORMATS = ['decimal', 'inches'] as const;
+
 export type LengthUnit = (typeof LENGTH_UNITS)[number];
 export type AngleFormat = (typeof ANGLE_FORMATS)[number];
 export type AxisOrder = (typeof AXIS_ORDERS)[number];
@@ -19,6 +22,8 @@ export interface Units {
   angleFormat: AngleFormat;
   axisOrder: AxisOrder;
   chainageFormat: ChainageFormat;
+  /** For lengths in feet; decimal when absent. Coordinates and chainages are always decimal. */
+  footFormat?: (typeof FOOT_FORMATS)[number];
 }
 
 /** Everything that decides how typed text is read. It is stored with the text. */
@@ -55,6 +60,7 @@ export const LENGTH_UNIT_SYMBOLS: Record<LengthUnit, string> = {
   'us-ft': 'US ft',
 };
 
+export const INCHES_PER_FOOT = 12;
 export const DEGREES_PER_GON = 0.9;
 export const SQUARE_METRES_PER_HECTARE = 10000;
 const SQUARE_FEET_PER_ACRE = 43560;

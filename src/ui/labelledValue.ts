@@ -1,5 +1,5 @@
 import type { Quantity } from '@/core/quantity';
-import { formatValue, getDisplayUnit } from '@/quantities/formatQuantity';
+import { formatValue, getValueSymbol } from '@/quantities/formatQuantity';
 import type { DisplayFormat } from '@/quantities/units';
 
 export interface LabelledValue {
@@ -13,7 +13,7 @@ export function labelQuantity(
   quantity: Quantity,
   format: DisplayFormat,
 ): LabelledValue {
-  const unit = getDisplayUnit(quantity.kind, format).symbol;
+  const unit = getValueSymbol(quantity.kind, format);
   return { label, value: formatValue(quantity, format), unit };
 }
 

@@ -13,8 +13,15 @@ export function useCurrentProject(): ProjectSummary {
 }
 
 export function useDisplayFormat(): DisplayFormat {
-  const { lengthUnit, landAreaUnit, volumeUnit, angleFormat, axisOrder, chainageFormat } =
-    useCurrentProject().units;
+  const {
+    lengthUnit,
+    landAreaUnit,
+    volumeUnit,
+    angleFormat,
+    axisOrder,
+    chainageFormat,
+    footFormat,
+  } = useCurrentProject().units;
   const { decimals } = useSettings();
   return useMemo(
     () => ({
@@ -24,9 +31,19 @@ export function useDisplayFormat(): DisplayFormat {
       angleFormat,
       axisOrder,
       chainageFormat,
+      footFormat,
       decimals,
     }),
-    [lengthUnit, landAreaUnit, volumeUnit, angleFormat, axisOrder, chainageFormat, decimals],
+    [
+      lengthUnit,
+      landAreaUnit,
+      volumeUnit,
+      angleFormat,
+      axisOrder,
+      chainageFormat,
+      footFormat,
+      decimals,
+    ],
   );
 }
 

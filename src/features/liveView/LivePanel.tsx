@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { useDisplayFormat } from '@/features/currentProject/currentProject';
-import { formatValue, getDisplayUnit } from '@/quantities/formatQuantity';
+import { formatValue, getValueSymbol } from '@/quantities/formatQuantity';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { createStyleHook, MAX_NUMERAL_FONT_SCALE, RADIUS, SPACING } from '@/ui/theme';
@@ -55,7 +55,7 @@ export function LiveValue({
           color="onReadoutMuted"
           maxFontSizeMultiplier={MAX_NUMERAL_FONT_SCALE}
           style={UNIT_STYLE}
-        >{` ${getDisplayUnit(kind, format).symbol}`}</Text>
+        >{` ${getValueSymbol(kind, format)}`}</Text>
       )}
     </Text>
   );

@@ -10,7 +10,7 @@ export function describePosition(
 ): string {
   const { e, n, z, observation } = point;
   const formatCoordinate = (label: string, value: number): string =>
-    `${label}\u00a0${formatValue({ kind: 'length', value }, format)}`;
+    `${label}\u00a0${formatValue({ kind: 'length', value }, { ...format, footFormat: 'decimal' })}`;
   if (e === null || n === null) {
     const degrees = observation ? [observation.latitude, observation.longitude] : [];
     return degrees.map((value) => formatQuantity({ kind: 'degrees', value }, format)).join(', ');

@@ -1,6 +1,6 @@
 import { formatLabel } from '@/core/message';
 import { type Cell, type Column, formatTextCell, type ReportValue } from '@/model/report';
-import { formatValue, getDisplayUnit } from '@/quantities/formatQuantity';
+import { formatValue, getValueSymbol } from '@/quantities/formatQuantity';
 import type { DisplayFormat } from '@/quantities/units';
 import { orderColumns } from '@/reports/axisOrder';
 import type { LabelledValue } from '@/ui/labelledValue';
@@ -11,7 +11,7 @@ export function formatCell(cell: Cell, { kind }: Column, format: DisplayFormat):
 }
 
 export function getColumnUnit({ kind }: Column, format: DisplayFormat): string {
-  return kind === 'text' ? '' : getDisplayUnit(kind, format).symbol;
+  return kind === 'text' ? '' : getValueSymbol(kind, format);
 }
 
 /** Empty values, which exist to keep a CSV's columns fixed, are left out. */

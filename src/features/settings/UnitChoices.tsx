@@ -5,7 +5,7 @@ import { applyLengthUnit, type LengthUnit, type Units } from '@/quantities/units
 import { Choice, type ChoiceOption } from '@/ui/Choice';
 
 type UnitChoiceTable = {
-  [Key in keyof Units]: { label: Label; options: ChoiceOption<Units[Key]>[] };
+  [Key in keyof Units]-?: { label: Label; options: ChoiceOption<Required<Units>[Key]>[] };
 };
 
 export const UNIT_CHOICES: UnitChoiceTable = {
@@ -24,6 +24,13 @@ export const UNIT_CHOICES: UnitChoiceTable = {
       { value: 'm', label: msg('Metre') },
       { value: 'ft', label: msg('Int. foot') },
       { value: 'us-ft', label: msg('US survey foot') },
+    ],
+  },
+  footFormat: {
+    label: msg('Show lengths as'),
+    options: [
+      { value: 'decimal', label: msg('Decimal feet') },
+      { value: 'inches', label: msg('Feet and inches') },
     ],
   },
   axisOrder: {
@@ -71,11 +78,13 @@ export function UnitChoices({ units, omittedKey, onChange }: UnitChoicesProps): 
     const { lengthUnit, landAreaUnit, volumeUnit } = applyLengthUnit(units, value as LengthUnit);
     onChange({ lengthUnit, landAreaUnit, volumeUnit });
   };
-  return UNIT_KEYS.filter((key) => key !== omittedKey).map((key) => (
+  const isShown = (key: keyof Units): boolean =>
+    key !== omittedKey && (key !== 'footFormat' || units.lengthUnit !== 'm');
+  return UNIT_KEYS.filter(isShown).map((key) => (
     <Choice<string>
       key={key}
       {...UNIT_CHOICES[key]}
-      value={units[key]}
+      value={units[key] ?? UNIT_CHOICES[key].options[0].value}
       onChange={(value) => changeUnit(key, value)}
     />
   ));

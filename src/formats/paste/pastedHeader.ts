@@ -2,7 +2,7 @@ import type { PointPart, TableSlot } from '@/calculators/core/tableSlots';
 import { formatLabel, getLabelId, type Message, msg } from '@/core/message';
 import { computeMinimum } from '@/core/statistics';
 import { describeEntry } from '@/quantities/formatEntry';
-import { type EntryKind, parseEntry } from '@/quantities/parseEntry';
+import { type EntryKind, parseEntry, parseLiteral } from '@/quantities/parseEntry';
 import type { AngleFormat, EntryFormat } from '@/quantities/units';
 
 import { type HeaderRole, normalizeHeader, parseHeaderCell } from '../table/parseHeaderCell';
@@ -88,7 +88,12 @@ export function createUnitMarker(
   // A plain "ft" is the project's own foot.
   if (!unit || isAngleUnit || !isMeasure || format.lengthUnit.endsWith(unit)) return (text) => text;
   const suffix = kind === 'area' ? AREA_UNIT_PREFIX + unit : unit;
-  return (text) => (/\d$/.test(text) ? `${text} ${suffix}` : text);
+  return (text) => {
+    // A suffix would apply to the last operand of a sum only. With brackets, the cell is refused.
+    if (!parseLiteral(text, kind, format).ok && parseEntry(text, kind, format).ok)
+      return `(${text}) ${suffix}`;
+    return /\d$/.test(text) ? `${text} ${suffix}` : text;
+  };
 }
 
 /** Why columns under this header cannot fill `slots` from left to right; null when they can. */

@@ -1,7 +1,7 @@
 import type { TableSlot } from '@/calculators/core/tableSlots';
 import { msg } from '@/core/message';
 import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
-import { parseEntry } from '@/quantities/parseEntry';
+import { parseLiteral } from '@/quantities/parseEntry';
 import { type DecimalSeparator, type EntryFormat } from '@/quantities/units';
 
 import {
@@ -135,7 +135,7 @@ function scoreRows({ slots, rows }: PastedRows, format: EntryFormat): number {
   for (const cells of rows.slice(0, SCORED_ROW_COUNT)) {
     slots.forEach((slot, index) => {
       if (!slot?.entryKind || !cells[index]) return;
-      score += parseEntry(cells[index], slot.entryKind, format).ok ? 1 : -1;
+      score += parseLiteral(cells[index], slot.entryKind, format).ok ? 1 : -1;
     });
   }
   return score;

@@ -7,7 +7,7 @@ import {
   formatQuantity,
   formatRichText,
   formatValue,
-  getDisplayUnit,
+  getValueSymbol,
 } from '@/quantities/formatQuantity';
 import { type DisplayFormat, orderAxes } from '@/quantities/units';
 
@@ -39,7 +39,7 @@ export function createTableBlock(table: ReportTable, format: DisplayFormat): Tab
     title: formatLabel(title),
     columns: columns.map(({ label, kind }, index) => ({
       label: formatLabel(label),
-      unit: kind === 'text' ? '' : getDisplayUnit(kind, format).symbol,
+      unit: kind === 'text' ? '' : getValueSymbol(kind, format),
       isText: kind === 'text',
       isPaired: kind === secondAxis && columns[index - 1]?.kind === firstAxis,
     })),

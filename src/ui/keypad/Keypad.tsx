@@ -1,11 +1,13 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Calculator from 'lucide-react-native/icons/calculator';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Delete from 'lucide-react-native/icons/delete';
-import { memo, type ReactElement, type SyntheticEvent } from 'react';
+import { memo, type ReactElement, type SyntheticEvent, useState } from 'react';
 import { View } from 'react-native';
 
-import { t } from '@/core/message';
+import { formatLabel, type Label, msg, t } from '@/core/message';
+import { isAngleKind } from '@/quantities/parseEntry';
 import { useServices } from '@/services/services';
 
 import { IconButton } from '../Button';
@@ -18,6 +20,8 @@ import {
   type CharacterKey,
   type EditKey,
   insertText,
+  OPERATOR_GLYPHS,
+  type OperatorKey,
   type QuadrantKey,
 } from './applyKey';
 import { Key } from './Key';
@@ -32,7 +36,12 @@ const QUADRANT_ROWS: QuadrantKey[][] = [
   ['NW', 'NE'],
   ['SW', 'SE'],
 ];
-const ANGLE_KINDS = ['bearing', 'angle', 'latitude', 'longitude'];
+const OPERATOR_KEYS: [OperatorKey, Label][] = [
+  ['add', msg('Add')],
+  ['subtract', msg('Subtract')],
+  ['multiply', msg('Multiply')],
+  ['divide', msg('Divide')],
+];
 /** Five keys of 56 dp, four gaps and the padding fill a 320 dp screen. */
 const KEY_GAP = 6;
 
@@ -64,8 +73,10 @@ export const Keypad = memo(function Keypad(): ReactElement | null {
   const styles = useStyles();
   const { clipboard, decimalSeparator } = useServices();
   const target = useKeypadTarget();
+  const [hasOperators, setHasOperators] = useState(false);
   if (!target) return null;
 
+  const isLength = target.kind === 'length' || target.kind === 'chainage';
   const pressKey = (key: EditKey): void => target.editText((state) => applyKey(state, key));
   const pasteText = async (): Promise<void> => {
     const text = await readClipboard(clipboard);
@@ -88,8 +99,34 @@ export const Keypad = memo(function Keypad(): ReactElement | null {
       onLayout={target.revealField}
       {...KEEP_FOCUS_PROPS}
     >
-      <Row style={styles.content}>
+      {/* The row opens above its button, so that no key moves under the finger. */}
+      {hasOperators && (
+        <View style={[styles.content, styles.keyRow, styles.operatorKeys]}>
+          {OPERATOR_KEYS.map(([key, label]) => (
+            <Key
+              key={key}
+              label={formatLabel(label)}
+              glyph={OPERATOR_GLYPHS[key]}
+              variant="digit"
+              onPress={() => pressKey(key)}
+            />
+          ))}
+          <Key
+            label={t('Brackets')}
+            glyph="( )"
+            variant="digit"
+            onPress={() => pressKey('bracket')}
+          />
+        </View>
+      )}
+      <Row gap="xs" style={styles.content}>
         <KeypadPreview />
+        <IconButton
+          label={hasOperators ? t('Hide arithmetic keys') : t('Show arithmetic keys')}
+          icon={Calculator}
+          variant={hasOperators ? 'secondary' : undefined}
+          onPress={() => setHasOperators(!hasOperators)}
+        />
         <IconButton label={t('Hide keypad')} icon={ChevronDown} onPress={target.blurField} />
       </Row>
       <View style={[styles.content, styles.keyRow]}>
@@ -118,14 +155,28 @@ export const Keypad = memo(function Keypad(): ReactElement | null {
             <>
               <View style={styles.keyRow}>
                 <Key label={t('Paste')} onPress={pasteText} />
+                {isLength && (
+                  <Key
+                    label={t('Feet, inches')}
+                    glyph={t('ft in')}
+                    onPress={() => pressKey('feetInches')}
+                  />
+                )}
               </View>
               <View style={styles.keyRow}>
                 <Key label={t('Clear')} onPress={() => pressKey('clear')} />
+                {isLength && (
+                  <Key
+                    label={t('Fraction of an inch')}
+                    glyph={'½"'}
+                    onPress={() => pressKey('fraction')}
+                  />
+                )}
               </View>
             </>
           )}
           <View style={styles.keyRow}>
-            {ANGLE_KINDS.includes(target.kind) && (
+            {isAngleKind(target.kind) && (
               <Key
                 label={t('Degrees, minutes, seconds')}
                 glyph={`° ' "`}
@@ -174,6 +225,7 @@ const useStyles = createStyleHook((colors) => ({
   content: { width: '100%', maxWidth: 520 },
   label: { flex: 1, paddingLeft: SPACING.sm },
   keyRow: { flexDirection: 'row', gap: KEY_GAP },
+  operatorKeys: { paddingTop: SPACING.sm },
   digitKeys: { flexGrow: 3, flexBasis: 2 * KEY_GAP, gap: KEY_GAP },
   functionKeys: { flexGrow: 2, flexBasis: KEY_GAP, gap: KEY_GAP },
 }));

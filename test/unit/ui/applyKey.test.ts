@@ -17,6 +17,15 @@ test.each([
   ['', '1 lengthUnit lengthUnit 0', '10ft'],
   ['2ac', 'areaUnit', '2'],
   ['12', 'clear', ''],
+  ['12', 'add 3', '12 + 3'],
+  ['12', 'add backspace 3', '123'],
+  ['', '2 multiply 3 sign', '2 × -3'],
+  ['', '2 add 3 bracket multiply 4', '(2 + 3) × 4'],
+  ['', '8 divide bracket 3 subtract 1 bracket', '8 ÷ (3 − 1)'],
+  ['', '1 lengthUnit lengthUnit add 2 lengthUnit', '1ft + 2m'],
+  ['', 'NE 4 5 add 9 symbol 5 symbol', "N45E + 9°5'"],
+  ['', '2 4 feetInches 6 feetInches 1 fraction 2 add 3 feetInches feetInches', `24' 6 1/2" + 3"`],
+  ['', '3 fraction 8', '3/8"'],
 ])('"%s" then %s gives "%s"', (text, keys, expectedText) => {
   expect(pressKeys(text, keys)).toBe(expectedText);
 });
