@@ -39,6 +39,7 @@ const listFigures = memoizeOne(
         bounds,
         layers: [layer],
         isStale,
+        isWorking: true,
         time: record.createdAt,
       },
     ];

@@ -180,14 +180,12 @@ export function carryHeights(
       : null;
     return value === null ? [] : { ...network.observations[index], value };
   });
-  propagateHeights(heights, rises);
   markIds.forEach((id, index) => {
     const point = sources.points.findById(id);
     if (heights.has(index) || !point || point.z === null) return;
-    if (!downstreamIds.has(getLevelOriginId(point)))
-      propagateHeights(heights.set(index, point.z), rises);
+    if (!downstreamIds.has(getLevelOriginId(point))) heights.set(index, point.z);
   });
-  return heights;
+  return propagateHeights(heights, rises);
 }
 
 export function createModelInput(

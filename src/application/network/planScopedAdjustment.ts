@@ -1,7 +1,9 @@
+import { computeMeanFactor } from '@/calculators/core/usedContext';
 import { type JobOptions, runJob } from '@/core/job';
 import { createSuccess, type Outcome } from '@/core/outcome';
 import { scaleJobOptions } from '@/core/progress';
 import { type Adjustment, adjustNetwork } from '@/domain/network/adjustNetwork';
+import { hasPlanPosition } from '@/domain/network/network';
 import { computeRelativePrecisions } from '@/domain/network/relativePrecision';
 import type { ChangeSet } from '@/model/changeSet';
 import { type DependencyEntry, type PointSources } from '@/model/dependency';
@@ -75,8 +77,14 @@ function buildNetworkEntry(
       points.map(({ id }) => id),
       Object.fromEntries(axes.map((axis) => [axis, points.map((point) => point[axis])])),
     );
-  const scalePoints = positionControl.slice(0, 1).map(({ e, n, z }) => ({ e, n, z }));
-  const combinedFactor = scalePoints.length > 0 ? grid.getCombinedFactor(scalePoints[0]) : null;
+  // A change of grid can alter the factor of only the points with a level, or only those without.
+  const scalePoints = [true, false]
+    .flatMap(
+      (hasLevel) =>
+        adjustedPoints.filter(hasPlanPosition).find(({ z }) => (z !== null) === hasLevel) ?? [],
+    )
+    .map(({ e, n, z }) => ({ e, n, z }));
+  const combinedFactor = computeMeanFactor(scalePoints, grid);
   return {
     id: NETWORK_ID,
     isEdited: false,

@@ -63,7 +63,10 @@ function averageKnownValues(values: (number | null)[]): number | null {
 }
 
 /** The mean of the factors at `scalePoints`; null when none is on the project's grid. */
-function computeMeanFactor(scalePoints: SpatialPoint[], project: ProjectContext): number | null {
+export function computeMeanFactor(
+  scalePoints: SpatialPoint[],
+  project: Pick<ProjectContext, 'getCombinedFactor'>,
+): number | null {
   return averageKnownValues(scalePoints.map(project.getCombinedFactor));
 }
 

@@ -15,9 +15,10 @@ export const DATASET_KIND_DISPLAY: Record<DatasetKind, { label: Label; icon: Ico
 };
 
 /** The calculator that computed a figure, or the kind of its dataset. */
-export function describeFigureKind({ calculationType, dataset }: FigureSummary): string {
+export function describeFigureKind({ calculationType, dataset, isWorking }: FigureSummary): string {
   if (calculationType !== null)
     return formatLabel(findCalculator(calculationType)?.label ?? calculationType);
+  if (isWorking) return t('Working figure');
   return dataset
     ? formatLabel(DATASET_KIND_DISPLAY[dataset.kind].label)
     : t('Drawn from point codes');

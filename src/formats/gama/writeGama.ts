@@ -221,6 +221,8 @@ export function* writeGama(source: Network, description: string): Job<string> {
     createElement('parameters', {
       'sigma-apr': '1',
       'conf-pr': '0.95',
+      // Millimetres. By default gama-local drops an observation that misses the initial values by 1 m.
+      'tol-abs': '1000000',
       'sigma-act': network.varianceScaling === 'always' ? 'aposteriori' : 'apriori',
     }),
     createElement(

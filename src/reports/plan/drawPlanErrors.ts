@@ -43,16 +43,14 @@ function listArrowLines(vector: DeviationVector, enlargement: number, scale: num
 export function drawPlanErrors(
   { figure: { name }, geometry: { deviations = [], ellipses = [] } }: FigurePart,
   { viewport, area, grid, format }: DrawingContext,
-): { paths: DrawnPath[]; labels: LabelRequest[]; legend: PlanLegendEntry[] } {
+  maxLength = MAX_ERROR_LENGTH,
+): { enlargement: number; paths: DrawnPath[]; labels: LabelRequest[]; legend: PlanLegendEntry[] } {
   const getLength = ({ deltaE, deltaN }: DeviationVector): number => Math.hypot(deltaE, deltaN);
   const sizes = [...deviations.map(getLength), ...ellipses.map(({ semiMajor }) => semiMajor)];
   const maxSize = sizes.reduce((maximum, size) => Math.max(maximum, size), 0);
-  if (maxSize < MIN_ERROR) return { paths: [], labels: [], legend: [] };
+  if (maxSize < MIN_ERROR) return { enlargement: 1, paths: [], labels: [], legend: [] };
   // The next round factor is at most 2.5 times as large.
-  const enlargement = Math.max(
-    roundUpToPreferred(MAX_ERROR_LENGTH / viewport.scaleX / maxSize / 2.5),
-    1,
-  );
+  const enlargement = Math.max(roundUpToPreferred(maxLength / viewport.scaleX / maxSize / 2.5), 1);
   const traces = [
     ...deviations.flatMap((vector) => listArrowLines(vector, enlargement, viewport.scaleX)),
     ...ellipses.map((ellipse) => createEllipseLine(ellipse, enlargement)),
@@ -73,6 +71,7 @@ export function drawPlanErrors(
       : t('{name}: deviations, {enlargement} times their size', { name, enlargement });
   const data = traces.map(({ strokeData }) => strokeData).join('');
   return {
+    enlargement,
     paths: [{ ...ERROR_STYLE, data }],
     labels,
     legend: includeIf(data !== '', { label, sample: { line: ERROR_STYLE } }),

@@ -1,14 +1,17 @@
 import { drawRelief, drawStation } from '@/calculators/core/drawGeometry';
 import { createMarker } from '@/calculators/core/sketchParts';
+import { t } from '@/core/message';
 import { computeSum } from '@/core/statistics';
 import { computeExtent } from '@/domain/geometry/plane';
 import { OccupancyGrid } from '@/domain/labels/occupancyGrid';
 import { containsPoint } from '@/domain/labels/screenPlane';
+import type { FigurePart } from '@/model/figure';
 import type { DrawnText } from '@/reports/drawing/drawing';
 import type { LabelRequest } from '@/reports/drawing/drawLabels';
 import { type DrawingContext, type DrawnShapes, drawShapes } from '@/reports/drawing/drawShapes';
 import { drawPointSymbols } from '@/reports/drawing/pointSymbols';
 import { projectPoint } from '@/reports/drawing/viewport';
+import { drawPlanErrors } from '@/reports/plan/drawPlanErrors';
 import { listChainageMarks } from '@/reports/site/chainageMarks';
 import {
   drawFigureLines,
@@ -26,6 +29,8 @@ const MAX_LINE_NAME_COUNT = 40;
 const MAX_STATION_COUNT = 150;
 /** In dp. The stations of a smaller figure would cover its lines. */
 const MIN_MARKED_FIGURE_SIZE = 32;
+const MIN_ELLIPSE_FIGURE_SIZE = 150;
+const MAX_ELLIPSE_RADIUS = 24;
 const MAX_TEXT_COUNT = 150;
 const OMITTED_DOT_RADIUS = 0.9;
 
@@ -51,6 +56,28 @@ function listLineNames(groups: readonly DrawnLineGroup[], grid: OccupancyGrid): 
     }
   }
   return labels.length <= MAX_LINE_NAME_COUNT ? labels : [];
+}
+
+/** The error ellipses of `part`, with a note of their enlargement beside the first one in view. */
+function drawEllipses(
+  part: FigurePart,
+  context: DrawingContext,
+): Pick<DrawnShapes, 'linePaths' | 'labels'>[] {
+  const { viewport, area } = context;
+  const anchor = part.geometry.ellipses
+    ?.map((ellipse) => projectPoint(viewport, ellipse))
+    .find((point) => containsPoint(area, point));
+  if (!anchor || computeExtent(part.figure.bounds) * viewport.scaleX < MIN_ELLIPSE_FIGURE_SIZE)
+    return [];
+  const { paths, enlargement } = drawPlanErrors(part, context, MAX_ELLIPSE_RADIUS);
+  const style = { fontSize: NOTE_FONT_SIZE, color: 'error' } as const;
+  const target = { type: 'marker', anchor, clearance: MAX_ELLIPSE_RADIUS } as const;
+  return [
+    {
+      linePaths: paths,
+      labels: [{ text: t('95% × {enlargement}', { enlargement }), style, target }],
+    },
+  ];
 }
 
 /** A stale figure is only a dashed outline. */
@@ -84,11 +111,22 @@ export function drawMapFigures(scene: MapScene, context: DrawingContext): DrawnF
     'grey',
     OMITTED_DOT_RADIUS,
   );
+  const ellipses = currentParts.flatMap((part) => drawEllipses(part, context));
   const notes = drawFigureTexts(currentParts, context, MAX_TEXT_COUNT);
   return {
-    linePaths: [omittedDots, ...shapes.linePaths, ...lines.paths],
+    linePaths: [
+      omittedDots,
+      ...shapes.linePaths,
+      ...lines.paths,
+      ...ellipses.flatMap(({ linePaths }) => linePaths),
+    ],
     markerPaths: shapes.markerPaths,
-    labels: [...notes.labels, ...shapes.labels, ...listLineNames(lines.groups, context.grid)],
+    labels: [
+      ...ellipses.flatMap(({ labels }) => labels),
+      ...notes.labels,
+      ...shapes.labels,
+      ...listLineNames(lines.groups, context.grid),
+    ],
     texts: notes.texts,
     hasStaleFigure: lines.paths.some(({ stroke }) => stroke === 'stale'),
   };
