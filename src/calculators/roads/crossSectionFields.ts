@@ -89,7 +89,7 @@ export const CROSS_SECTION_FIELDS = {
     kind: 'table',
     label: msg('Ground levels'),
     hint: msg(
-      'Give the chainage and formation level once for each section. Offsets to the left are negative.',
+      'Give the chainage, and any formation level, once for each section. Offsets to the left are negative.',
     ),
     rowLabel: msg('Shot'),
     getRowNoun: (count) => msg('{count, plural, one {shot} other {shots}}', { count }),

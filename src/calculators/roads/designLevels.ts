@@ -5,7 +5,7 @@ import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
 import type { AlignmentPosition } from '@/domain/alignment/centreline';
 import { computeDesignLevel, type DesignSection } from '@/domain/earthworks/crossfall';
 import { LENGTH_TOLERANCE } from '@/domain/geometry/coincidence';
-import { computeRoadSection, getTemplatedRoad } from '@/domain/roads/roadSection';
+import { computeRoadSection, getTemplatedRoad, listLiftWarnings } from '@/domain/roads/roadSection';
 import {
   computeSectionLevel,
   findStringOffset,
@@ -94,7 +94,8 @@ export function resolveDesignLevels(
     depth: input.depth ?? 0,
   };
   const typedKey = (['crossfall', 'rightCrossfall'] as const).find((key) => input[key] !== null);
-  if (road && !typedKey) return createSuccess(createRoadLevels(road, reference, design));
+  if (road && !typedKey)
+    return createSuccess(createRoadLevels(road, reference, design), listLiftWarnings(road));
   if (typedKey && (reference.stringId || reference.layerId))
     return createFailure(
       'conflict',

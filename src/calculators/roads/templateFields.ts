@@ -6,7 +6,7 @@ import { ZONE_FIELD } from './alignmentFields';
 
 const section = msg('Template');
 const SEVERAL_TEMPLATES = { hasTemplateChanges: [true] } as const;
-const NOT_BATTER = { kind: ['lane', 'shoulder', 'kerb', 'verge', 'ditch'] } as const;
+const NOT_BATTER = { kind: ['lane', 'shoulder', 'kerb', 'verge', 'foreslope', 'ditch'] } as const;
 const SLOPE_COLUMN = {
   kind: 'number',
   sign: 'nonNegative',
@@ -84,7 +84,7 @@ export const TEMPLATE_FIELDS = {
         kind: 'length',
         label: msg('Depth'),
         isNarrow: true,
-        visibleWhen: { kind: ['ditch'] },
+        visibleWhen: { kind: ['foreslope', 'ditch'] },
       },
       cutSlope: { ...SLOPE_COLUMN, label: msg('Cut slope, 1 in') },
       fillSlope: { ...SLOPE_COLUMN, label: msg('Fill slope, 1 in') },

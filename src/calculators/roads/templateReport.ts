@@ -5,12 +5,13 @@ import { requireValue } from '@/core/outcome';
 import type { Centreline } from '@/domain/alignment/centreline';
 import type { SectionPoint } from '@/domain/earthworks/crossSection';
 import { computeRoadSection, getTemplatedRoad, type RoadSection } from '@/domain/roads/roadSection';
-import { SIDE_SIGNS, traceLayer } from '@/domain/roads/sectionLevels';
+import { getHinge, SIDE_SIGNS, traceLayer } from '@/domain/roads/sectionLevels';
 import type { Alignment } from '@/model/datasets/alignment';
 import { findPartName, ROAD_SIDES, type RoadDesign, type RoadSide } from '@/model/datasets/road';
 import type { PlanePoint } from '@/model/geometry';
 import { type Report, type ReportTable } from '@/model/report';
 import { type Shape, type Sketch, type SketchFrame } from '@/model/sketch';
+import { formatTrimmed } from '@/quantities/formatNumber';
 import type { EntryFormat } from '@/quantities/units';
 
 import { formatNameLength } from '../core/outputNames';
@@ -19,6 +20,7 @@ import { createMarker, createPath } from '../core/sketchParts';
 
 const PAVEMENT_SHADE = 0.12;
 const MAX_TEMPLATE_SKETCH_COUNT = 12;
+const DRAWN_BATTER_HEIGHT = 1;
 
 export const SECTION_FRAME: SketchFrame = {
   type: 'chart',
@@ -63,6 +65,26 @@ export function drawRoadSection(
   ];
 }
 
+/** The start of the cut and of the fill slope on each side. */
+function drawBatters(section: RoadSection): Shape[] {
+  return ROAD_SIDES.flatMap((side) => {
+    const { batter } = section[side];
+    const hinge = convertToChart(getHinge(section, side));
+    const drawSlope = (role: 'cut' | 'fill', slope: number, rise: number): Shape =>
+      createPath(
+        role,
+        [hinge, { e: hinge.e + SIDE_SIGNS[side] * slope * Math.abs(rise), n: hinge.n + rise }],
+        msg('1 in {slope}', { slope: formatTrimmed(slope, 2) }),
+      );
+    return batter
+      ? [
+          drawSlope('cut', batter.cutSlope, DRAWN_BATTER_HEIGHT),
+          drawSlope('fill', batter.fillSlope, -DRAWN_BATTER_HEIGHT),
+        ]
+      : [];
+  });
+}
+
 /** Each template where it first applies. Without a profile, levels are above the centreline. */
 function drawTemplates(road: RoadDesign, centreline: Centreline, format: EntryFormat): Sketch[] {
   const distances = new Map<number, number>();
@@ -72,10 +94,9 @@ function drawTemplates(road: RoadDesign, centreline: Centreline, format: EntryFo
     ([templateIndex, startDistance]) => {
       const position = centreline.computePosition(startDistance);
       const templateStations = [{ startDistance, templateIndex }];
-      const section = computeRoadSection(
-        { ...road, templateStations },
-        startDistance,
-        position.z ?? 0,
+      const section = requireValue(
+        computeRoadSection({ ...road, templateStations }, startDistance, position.z ?? 0),
+        'section',
       );
       const { name } = road.templates[templateIndex];
       const chainage = formatNameLength(position.chainage, format);
@@ -84,7 +105,7 @@ function drawTemplates(road: RoadDesign, centreline: Centreline, format: EntryFo
           ? msg('{name} section at {chainage}', { name, chainage })
           : msg('Section at {chainage}', { chainage }),
         frame: SECTION_FRAME,
-        shapes: drawRoadSection(road, requireValue(section, 'section'), ['right', 'left']),
+        shapes: [...drawRoadSection(road, section, ['right', 'left']), ...drawBatters(section)],
       };
     },
   );

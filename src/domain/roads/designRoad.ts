@@ -115,6 +115,8 @@ export function designRoad(alignment: Alignment, input: RoadInput): Outcome<Alig
     if (!parts.ok) return parts;
     const stations = locateTemplates(alignment, parts.value.templates, input.changes ?? []);
     if (!stations.ok) return stations;
+    const message = msg('This template replaces the cross-sections of the chosen alignment');
+    if (road.templates.length > 0) warnings.push({ code: 'sectionsReplaced', message });
     Object.assign(road, parts.value, { templateStations: stations.value });
     warnings.push(...stations.warnings);
   } else {

@@ -24,7 +24,7 @@ export interface StringInput {
   rowId: string;
   /** Blank continues the template of the row above. */
   template: string | null;
-  kind: Exclude<TemplateString['kind'], 'taper'> | 'batter';
+  kind: TemplateString['kind'] | 'batter';
   name: string | null;
   side: RoadSide | 'both' | null;
   width: number | null;
@@ -48,6 +48,7 @@ export const STRING_KIND_LABELS = {
   shoulder: msg('Shoulder'),
   kerb: msg('Kerb'),
   verge: msg('Verge'),
+  foreslope: msg('Foreslope'),
   ditch: msg('Ditch'),
   batter: msg('Batter'),
 };
@@ -104,7 +105,7 @@ function appendString(
     return null;
   }
   const width = requireValue(row.width, 'width');
-  if (row.crossfall !== null && width < LENGTH_TOLERANCE)
+  if (kind !== 'kerb' && kind !== 'ditch' && width < LENGTH_TOLERANCE)
     return createFailure(
       'range',
       ['strings', index, 'width'],

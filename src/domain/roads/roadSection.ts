@@ -1,3 +1,7 @@
+import { includeIf } from '@/core/lists';
+import { msg } from '@/core/message';
+import type { Warning } from '@/core/outcome';
+import { findMaximum } from '@/core/statistics';
 import type { Alignment } from '@/model/datasets/alignment';
 import {
   type Batter,
@@ -36,6 +40,7 @@ interface StationSpan<Row> {
 
 /** Files state the stations of their sections to the millimetre. */
 const END_TOLERANCE = 4 * LENGTH_TOLERANCE;
+const MAX_ROUNDING_LIFT = 0.01;
 
 /** Null for an alignment that has only a centreline, or only superelevation. */
 export function getTemplatedRoad({ road }: Alignment): RoadDesign | null {
@@ -169,4 +174,15 @@ export function computeRoadSection(
       fraction,
     ),
   };
+}
+
+/** An imported design can be a layer below the profile, such as the sub-ballast of a railway. */
+export function listLiftWarnings({ templates }: RoadDesign): Warning[] {
+  const lift =
+    templates.length > 0 ? findMaximum(templates, (template) => Math.abs(template.lift)).lift : 0;
+  const message = msg(
+    'Levels follow the imported cross-sections, which are up to {height} {isBelow, select, true {below} other {above}} the profile',
+    { height: { kind: 'length', value: Math.abs(lift) }, isBelow: lift < 0 },
+  );
+  return includeIf(Math.abs(lift) > MAX_ROUNDING_LIFT, { code: 'sectionsLifted', message });
 }

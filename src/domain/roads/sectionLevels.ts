@@ -22,6 +22,23 @@ const VERTICAL_FACE: Batter = { cutSlope: 0, fillSlope: 0 };
 
 export const SIDE_SIGNS = { left: -1, right: 1 } as const;
 
+/** Continues the last stretch of a paved `layer` to the surface of the strip from `inner` to `outer`. */
+function traceDaylight(
+  layer: readonly LayerVertex[],
+  inner: SectionPoint,
+  outer: SectionPoint,
+): LayerVertex[] {
+  const [start, end] = layer.slice(-2);
+  const width = outer.offset - inner.offset;
+  if (!end?.isPaved || end.level >= inner.level || width === 0) return [];
+  const grade =
+    end.offset > start.offset ? (end.level - start.level) / (end.offset - start.offset) : 0;
+  const innerDepth = inner.level - end.level;
+  const outerDepth = outer.level - (end.level + grade * width);
+  const run = outerDepth < 0 ? (width * innerDepth) / (innerDepth - outerDepth) : width;
+  return [{ id: null, isPaved: true, offset: inner.offset + run, level: end.level + grade * run }];
+}
+
 /** One side at `depth` below the paved strips, and on the finished surface elsewhere. */
 function traceHalfLayer(section: RoadSection, side: RoadSide, depth: number): LayerVertex[] {
   const vertices: LayerVertex[] = [];
@@ -30,13 +47,14 @@ function traceHalfLayer(section: RoadSection, side: RoadSide, depth: number): La
   for (const outer of section[side].strings) {
     const { id, kind } = outer;
     const isPaved = kind === 'lane' || kind === 'shoulder' || kind === 'kerb';
+    if (kind === 'foreslope') vertices.push(...traceDaylight(vertices, inner, outer));
     // A layer runs level under a kerb, and does not climb its face.
     const isUnderKerb = kind === 'kerb' && depth > 0;
     kerbFootLevel = isUnderKerb ? Math.min(kerbFootLevel, inner.level, outer.level) : Infinity;
-    const innerLevel =
-      Math.min(kerbFootLevel, inner.level) - (isPaved || kind === 'taper' ? depth : 0);
+    const innerLevel = Math.min(kerbFootLevel, inner.level) - (isPaved ? depth : 0);
     const level = Math.min(kerbFootLevel, outer.level) - (isPaved ? depth : 0);
-    if (vertices.at(-1)?.level !== innerLevel)
+    const last = vertices.at(-1);
+    if (!last || (last.offset === inner.offset && last.level !== innerLevel))
       vertices.push({ id: null, isPaved, offset: inner.offset, level: innerLevel });
     vertices.push({ id, isPaved, offset: outer.offset, level });
     inner = outer;

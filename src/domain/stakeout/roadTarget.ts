@@ -92,6 +92,22 @@ function locateSlopeStake(
   };
 }
 
+/** The finished level under a `pole` that is beyond the hinge; otherwise null. */
+function computeBatterLevel(
+  section: RoadSection,
+  target: RoadTarget,
+  pole: SectionPole,
+): number | null {
+  const side = pole.offset < 0 ? 'left' : 'right';
+  if (
+    target.link.layerId !== null ||
+    Math.abs(pole.offset) <= Math.abs(getHinge(section, side).offset)
+  )
+    return null;
+  const stake = locateSlopeStake(section, { ...target, link: { ...target.link, side } }, 0, pole);
+  return typeof stake === 'string' ? null : stake.level;
+}
+
 /**
  * `offset` is to the right of the centreline, or outwards from a string or a catch point. `pole` is
  * null for a target that must not depend on it.
@@ -106,8 +122,10 @@ export function locateRoadTarget(
   const section = computeRoadSection(road, distance, z ?? 0);
   if (link.part === 'centreline') {
     const levelOffset = offset || (pole?.offset ?? 0);
-    if (section && z !== null)
-      return { offset, level: computeSectionLevel(section, levelOffset, link) };
+    if (section && z !== null) {
+      const batterLevel = offset === 0 && pole ? computeBatterLevel(section, target, pole) : null;
+      return { offset, level: batterLevel ?? computeSectionLevel(section, levelOffset, link) };
+    }
     return { offset, level: levelOffset === 0 && link.layerId === null ? z : null };
   }
   if (!section) return 'noSection';

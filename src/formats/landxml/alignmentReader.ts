@@ -131,7 +131,7 @@ function readFirstProfile({ source, document, startStation, warnings }: ReadCont
     return readProfile(profAlign, startStation, document);
   } catch (error) {
     if (!(error instanceof LandXmlError)) throw error;
-    const message = msg('The profile "{name}" is left out, so there are no levels. {value}', {
+    const message = msg('The profile "{name}" is left out. {value}', {
       name,
       value: [error.reason].flat(),
     });

@@ -1,10 +1,10 @@
 import type { Job } from '@/core/job';
-import { appendToGroup, sortByKey } from '@/core/lists';
+import { sortByKey } from '@/core/lists';
 import { msg } from '@/core/message';
 import type { Warning } from '@/core/outcome';
 import { computeAlignmentLength } from '@/domain/alignment/alignment';
 import { evaluateProfile, listGradeChanges } from '@/domain/alignment/profile';
-import { getTemplatedRoad } from '@/domain/roads/roadSection';
+import { getTemplatedRoad, listLiftWarnings } from '@/domain/roads/roadSection';
 import type { Alignment } from '@/model/datasets/alignment';
 import {
   EMPTY_ROAD,
@@ -34,7 +34,7 @@ function* readSections(context: ReadContext, length: number): Job<FileSections> 
   const elements = listElements(source, 'CrossSects').flatMap((group) =>
     listElements(group, 'CrossSect').map((section) => ({ group, section })),
   );
-  const surfacesByDistance = new Map<number, SectionSurface[]>();
+  const surfacesByDistance = new Map<number, SectionSurface[][]>();
   const unreadNames = new Set<string>();
   let omittedCount = 0;
   for (const [index, { group, section }] of elements.entries()) {
@@ -48,18 +48,29 @@ function* readSections(context: ReadContext, length: number): Job<FileSections> 
       omittedCount++;
       continue;
     }
-    for (const surface of readSectionSurfaces(group, section, context, unreadNames))
-      appendToGroup(surfacesByDistance, distance, surface);
+    const surfaces = readSectionSurfaces(group, section, context, unreadNames);
+    const surfaceSets = surfacesByDistance.get(distance) ?? [[]];
+    const lastSet = surfaceSets[surfaceSets.length - 1];
+    // A surface that is repeated at one station marks a step in the design.
+    const isRepeat = surfaces.some(
+      ({ name, isGround }) =>
+        !isGround && lastSet.some((other) => !other.isGround && other.name === name),
+    );
+    if (isRepeat) surfaceSets.push(surfaces);
+    else lastSet.push(...surfaces);
+    surfacesByDistance.set(distance, surfaceSets);
   }
 
   const sections: FileSections = { designs: [], groundSections: [] };
-  for (const [distance, surfaces] of sortByKey([...surfacesByDistance], ([key]) => key)) {
+  for (const [distance, surfaceSets] of sortByKey([...surfacesByDistance], ([key]) => key)) {
     yield 1;
-    const designSurfaces = surfaces.filter(({ isGround }) => !isGround);
-    if (designSurfaces.length > 0)
-      sections.designs.push([distance, convertToTemplate(designSurfaces, unreadNames)]);
-    const [groundSurface, ...others] = surfaces.filter(({ isGround }) => isGround);
-    for (const { name } of others) unreadNames.add(name);
+    for (const surfaces of surfaceSets) {
+      const designSurfaces = surfaces.filter(({ isGround }) => !isGround);
+      if (designSurfaces.length > 0)
+        sections.designs.push([distance, convertToTemplate(designSurfaces, unreadNames)]);
+    }
+    const [groundSurface, ...others] = surfaceSets.flat().filter(({ isGround }) => isGround);
+    for (const { name } of others) if (name !== groundSurface.name) unreadNames.add(name);
     const ground = groundSurface?.points
       .filter(({ offset }, index, points) => index === 0 || offset > points[index - 1].offset)
       .map(({ offset, level }) => ({ offset, level }));
@@ -87,10 +98,16 @@ function placeSections(
   { designs, groundSections }: FileSections,
   warnings: Warning[],
 ): Alignment {
-  const profile =
-    alignment.profile.length > 0 || designs.length < 2
-      ? alignment.profile
-      : designs.map(([distance, { lift }]) => ({ distance, z: lift, curve: null }));
+  const levels = designs
+    .filter(([distance], index) => distance !== designs[index - 1]?.[0])
+    .map(([distance, { lift }]) => ({ distance, z: lift, curve: null }));
+  const profile = alignment.profile.length > 0 || levels.length < 2 ? alignment.profile : levels;
+  if (profile === levels) {
+    const message = msg(
+      'The centreline levels are taken from the cross-sections, with straight grades between them',
+    );
+    warnings.push({ code: 'profileFromSections', message });
+  }
   const gradeChanges = listGradeChanges(profile);
   const placedSections = designs.flatMap(([distance, template]) => {
     const lift = template.lift - (evaluateProfile(gradeChanges, distance)?.z ?? Infinity);
@@ -124,6 +141,7 @@ function placeSections(
     })),
     groundSections,
   };
+  warnings.push(...listLiftWarnings(road));
   return { ...alignment, profile, road };
 }
 

@@ -29,19 +29,21 @@ function getCentreLevel(surface: SectionSurface): number {
   return findUnderside(surface, 0) ?? interpolateLevel(surface.points, 0);
 }
 
-/** `getDepth` gives the depth of the pavement under a vertex of `top`, or null. */
+/** `subgrade` is the lowest surface under `top`, if there is one. */
 function convertHalf(
   top: SectionSurface,
+  subgrade: SectionSurface | undefined,
   side: RoadSide,
-  pavementDepth: number,
-  getDepth: (point: SectionPoint) => number | null,
 ): HalfTemplate {
+  const centre = { offset: 0, level: interpolateLevel(top.points, 0) };
+  const depth = subgrade ? centre.level - getCentreLevel(subgrade) : 0;
   const points = top.points.filter(({ offset }) => SIDE_SIGNS[side] * offset > LENGTH_TOLERANCE);
   if (side === 'left') points.reverse();
   const half: HalfTemplate = { strings: [], batter: null };
-  let inner: SectionPoint = { offset: 0, level: interpolateLevel(top.points, 0) };
+  let inner: SectionPoint = centre;
   for (const [index, point] of points.entries()) {
     const [width, rise] = [Math.abs(point.offset - inner.offset), point.level - inner.level];
+    const innerWidth = Math.abs(inner.offset);
     inner = point;
     if (index === points.length - 1 && CATCH_CODE.test(point.code)) {
       // The section shows one of the two slopes, which then serves for both.
@@ -49,9 +51,11 @@ function convertHalf(
       if (Math.abs(rise) > LENGTH_TOLERANCE) half.batter = { cutSlope: slope, fillSlope: slope };
       break;
     }
-    const depth = getDepth(point) ?? Infinity;
-    const isPaved = Math.abs(depth - pavementDepth) < MATCH_TOLERANCE;
-    const isTaper = Math.abs(depth) < MATCH_TOLERANCE && half.strings.at(-1)?.kind === 'shoulder';
+    const underside = (subgrade && findUnderside(subgrade, point.offset)) ?? Infinity;
+    const isPaved = Math.abs(point.level - underside - depth) < MATCH_TOLERANCE;
+    const isForeslope = subgrade?.points.some(
+      ({ offset }) => SIDE_SIGNS[side] * offset > innerWidth + MATCH_TOLERANCE,
+    );
     const name = point.code || t('String {number}', { number: index + 1 });
     const id = findSuffixedName(name, (candidate) =>
       half.strings.some((item) => item.id === candidate),
@@ -59,7 +63,7 @@ function convertHalf(
     // No strip is a lane, because the levels already include the superelevation.
     half.strings.push({
       id,
-      kind: isPaved ? 'shoulder' : isTaper ? 'taper' : 'verge',
+      kind: isPaved ? 'shoulder' : isForeslope ? 'foreslope' : 'verge',
       width,
       rise,
     });
@@ -78,13 +82,7 @@ export function convertToTemplate(
 ): RoadTemplate {
   const [top, ...layers] = sortByKey(surfaces, (surface) => -getCentreLevel(surface));
   const lift = interpolateLevel(top.points, 0);
-  const lowest = layers.at(-1);
-  const [left, right] = ROAD_SIDES.map((side) =>
-    convertHalf(top, side, lowest ? lift - getCentreLevel(lowest) : 0, ({ offset, level }) => {
-      const underside = lowest ? findUnderside(lowest, offset) : null;
-      return underside === null ? null : level - underside;
-    }),
-  );
+  const [left, right] = ROAD_SIDES.map((side) => convertHalf(top, layers.at(-1), side));
   const isParallel = [left, right].every(({ strings }) => strings[0]?.kind === 'shoulder');
   if (!isParallel) for (const { name } of layers) unreadNames.add(name);
   return {

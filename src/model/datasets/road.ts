@@ -10,9 +10,9 @@ const templateStringSchema = z.object({
   id: z.string(),
   /**
    * Only a lane takes superelevation and widening. The pavement lies under lanes, shoulders and
-   * kerbs, and thins to nothing across a taper.
+   * kerbs. Under a foreslope it continues at their crossfall until it reaches the surface.
    */
-  kind: z.enum(['lane', 'shoulder', 'kerb', 'taper', 'verge', 'ditch']),
+  kind: z.enum(['lane', 'shoulder', 'kerb', 'foreslope', 'verge', 'ditch']),
   width: z.number(),
   /** Of the outer edge above the inner edge, without superelevation. */
   rise: z.number(),

@@ -67,6 +67,22 @@ describe('cross-sections', () => {
     );
   });
 
+  test('a station that is given twice is a step', () => {
+    const { alignment, codes } = readRoad(
+      PROFILE +
+        listSections +
+        writeSections({
+          1020: writeSurface('Top', '-2 49.5 2 49.5'),
+          1040: writeSurface('Top', '-2 49.5 2 49.5'),
+        }),
+    );
+    expect([10, 21].map((distance) => listStrings(alignment, distance))).toEqual([
+      [4, 50.5, 5, 50.3],
+      [2, 49.5, 2, 49.5],
+    ]);
+    expect(codes).toEqual(['sectionsRead', 'sectionsLifted']);
+  });
+
   test('one element for each vertex gives named strings, a batter, a layer and the ground', () => {
     const vertices = [
       ['TIE', '-8 51.9'],

@@ -41,6 +41,16 @@ test.each(slopeCases)(
   },
 );
 
+test('with no chainage or offset, the design under the pole includes the batters', () => {
+  const { design } = createRoadTarget(designRoad({ crossfall: -5 }), {});
+  const levels = [
+    [2, 105],
+    [9, 105],
+    [-10, 90],
+  ].map(([e, z]) => solveDesign(design, { e, n: 50, z }).target.z);
+  expect(levels).toEqual([99.9, 101.7, 97.7].map((level) => expect.closeTo(level, 9)));
+});
+
 test('a slope stake has no target without a level', () => {
   const { design } = createRoadTarget(designRoad(), { part: 'batter' });
   expect(solveDesign(design, { e: 9, n: 50, z: null })).toMatchObject({

@@ -176,6 +176,19 @@ describe('sections', () => {
     expect(values.section_cut_area).toBeCloseTo(2 * (lane + verge + ditch + batter), 9);
   });
 
+  test('the pavement runs out under a foreslope', () => {
+    const road = designRoad({
+      strings: [{ ...LANE, crossfall: '0' }, { kind: 'foreslope', width: '3', depth: '1' }, BATTER],
+    });
+    const { values } = computeValid(
+      crossSectionsCalculator,
+      { ...texts, shots: createShots([-30, 99], [30, 99]) },
+      linkAlignment(road),
+    );
+    // The subgrade, 0.6 above the ground, reaches the 1 in 3 slope at an offset of 5.2.
+    expect(values.section_fill_area).toBeCloseTo((5.2 + 7) * 0.6, 9);
+  });
+
   test('a batter that never meets the ground is refused beside its cause', () => {
     const shots = createShots([-30, 99], [6, 99], [30, 80]);
     const links = linkAlignment(designRoad());
