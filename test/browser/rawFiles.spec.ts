@@ -27,6 +27,12 @@ test('a raw file becomes an adjusted traverse, a DXF and a plan sheet, and is no
   await chooseImportFile(page, 'site.rw5', SQUARE_TRAVERSE);
   await expectText(page, 'Ready to import');
   await leaveScreen(page, 'Import');
+  await clickButton(page, 'Undo');
+  await expectText(page, 'No setups yet');
+
+  await page.goto('/project/site/import');
+  await chooseImportFile(page, 'site.rw5', SQUARE_TRAVERSE);
+  await leaveScreen(page, 'Import');
   await clickButton(page, 'Close traverse');
   await clickButton(page, 'Adjust');
   await clickButton(getDialog(page), 'Move points');

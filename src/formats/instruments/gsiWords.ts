@@ -16,6 +16,7 @@ export type GsiWords = Map<number, string>;
 const SIGN_INDEX = 6;
 const UNIT_INDEX = 5;
 const DATA_INDEX = 7;
+const ZERO_PADDING = /^0+(?=[^.])/;
 const ANGLE_UNITS: Partial<Record<string, AngleUnit>> = {
   2: 'gon',
   3: 'decimal',
@@ -43,12 +44,14 @@ export function parseGsiWords(line: string): GsiWords {
   return words;
 }
 
+export function removeGsiPadding(text: string): string {
+  return text.replace(ZERO_PADDING, '');
+}
+
 /** Without the zeros that pad it. Empty for a missing word or value. */
 export function getGsiText(word: string | undefined): string {
   if (!word || word.endsWith('---')) return '';
-  let index = DATA_INDEX;
-  while (word[index] === '0' && index < word.length - 1 && word[index + 1] !== '.') index++;
-  return word.slice(index).trim();
+  return removeGsiPadding(word.slice(DATA_INDEX)).trim();
 }
 
 /** The sign and digits; null for a missing word or value. */

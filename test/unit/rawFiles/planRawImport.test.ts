@@ -81,6 +81,19 @@ describe('a station without coordinates', () => {
     expectPosition(points[1], { e: 510, n: 600, z: 8.6 });
   });
 
+  test("keeps the file's name for later backsights when it is given another", async () => {
+    const position = { e: 500, n: 600, z: 7 };
+    const { planFile } = await openRawProject({ points: [buildPoint('site', 'CP1', position)] });
+    const traverse =
+      'MO,AD0,UN1\nSS,OPA,FPB,AR10,ZE90,SD10\nSS,OPB,FPA,AR30,ZE90,SD10\nSS,OPB,FPC,AR120,ZE90,SD5';
+    const [{ key }] = (await planFile(traverse)).missingStations;
+    const { points, warnings } = await planFile(traverse, {
+      stations: { [key]: { name: 'CP1', position, instrumentHeight: 0, bearing: 90 } },
+    });
+    expect([points.map(({ name }) => name), warnings]).toEqual([['B', 'C'], []]);
+    expectPosition(points[1], { e: 510, n: 605, z: 7 });
+  });
+
   test('is a free station when it sights two known points', async () => {
     const { planFile } = await openRawProject();
     const { points, missingStations } = await planFile(

@@ -107,8 +107,8 @@ export class SetupResolver {
     }
     if (resolvedStation.issue)
       appendToGroup(this.stationNamesByIssue, resolvedStation.issue, input.stationName);
-    // A shot that repeats the name of its own station does not take that name over.
-    this.selectPoint(input.stationName, outcome.value.setup.stationPointId);
+    // The file's name still means the station after a shot repeats it, or the user gives the station another.
+    this.selectPoint(stationName || input.stationName, outcome.value.setup.stationPointId);
     this.book.push(outcome.value);
     this.previous = { setup, records: outcome.value };
     this.comparePointings(setup, outcome.value);
@@ -126,7 +126,7 @@ export class SetupResolver {
   }
 
   private selectStoredPoints(setup: RawSetup, records: SetupRecords): void {
-    this.selectPoint(setup.stationName, records.setup.stationPointId);
+    if (setup.stationName) this.selectPoint(setup.stationName, records.setup.stationPointId);
     for (const { name, original, pointId } of records.pointings)
       this.selectPoint(original?.name ?? name, pointId);
     this.occupiedIds.add(records.setup.stationPointId);

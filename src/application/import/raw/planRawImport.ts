@@ -156,9 +156,10 @@ export async function planRawImport(
   const { newPoints } = builder;
   const points = [...newPoints.values()];
   const { grid } = inputs;
+  const isProvisional = missingStations.some(({ answer }) => !answer);
   const positionWarnings = await runJob(
     checkPositions(
-      points.filter(isPlotted),
+      isProvisional ? [] : points.filter(isPlotted),
       findProjectBounds(inputs.points.all, georeference, grid),
       { georeference, grid },
     ),

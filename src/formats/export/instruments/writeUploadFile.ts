@@ -4,6 +4,7 @@ import { isPlotted } from '@/model/point';
 import { getNameKey } from '@/model/pointNames';
 import { METRES_PER_UNIT } from '@/quantities/units';
 
+import { removeGsiPadding } from '../../instruments/gsiWords';
 import { type ExportJob, type ExportRequest } from '../exportRequest';
 import { createGridOutcome, describeLimitation, describePointListLimits } from '../limitations';
 import { UPLOAD_FIELD_WIDTH, type UploadFormat } from './uploadFormats';
@@ -17,7 +18,7 @@ export function* writeUploadFile(
   const metresPerUnit = METRES_PER_UNIT[lengthUnit];
   const plottedPoints = points.filter(isPlotted);
   const fitText = (text: string): string =>
-    (format.isZeroPadded ? text.replace(/^0+(?=[^.])/, '') : text)
+    (format.isZeroPadded ? removeGsiPadding(text) : text)
       .replace(format.invalidCharacters, '_')
       .slice(0, UPLOAD_FIELD_WIDTH)
       .trim();
