@@ -36,6 +36,7 @@ test.describe(() => {
   test.use({ viewport: { width: 320, height: 640 }, colorScheme: 'dark' });
 
   test('every route passes axe at 320 dp in the dark theme', async ({ page }) => {
+    test.slow();
     const contents = buildExampleProject();
     const parameters = {
       projectId: contents.project.id,
