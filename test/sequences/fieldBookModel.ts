@@ -31,3 +31,18 @@ export function computeShotPosition({ id, name, positionOrigin }, { records, poi
     z: station.z === null ? null : station.z + setup.instrumentHeight + rise - shot.targetHeight,
   };
 }
+
+/** An adjusted station is current only while its traverse holds the control as it is now. */
+export function assertTraverseControlIsFresh({ name, positionOrigin }, { records, points }) {
+  const traverse =
+    !positionOrigin?.isDetached &&
+    records.traverses?.find(({ id }) => id === positionOrigin?.calculationId);
+  for (const { pointId, e, n, z } of traverse?.control ?? []) {
+    const point = points.find(({ id }) => id === pointId);
+    assert.deepEqual(
+      [e, n, z],
+      [point?.e, point?.n, point?.z],
+      `${name} is current on outdated control`,
+    );
+  }
+}

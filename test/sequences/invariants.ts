@@ -9,7 +9,7 @@ import { completeJob } from '@/core/job';
 import { createSnapshot, isPlotted } from '@/model/point';
 
 import { drawProject } from '../support/fieldCodes';
-import { computeShotPosition } from './fieldBookModel';
+import { assertTraverseControlIsFresh, computeShotPosition } from './fieldBookModel';
 
 // The model reads links and compares values by itself: it shares no code with the dependency index.
 
@@ -130,6 +130,7 @@ function assertResultIsFresh(calculation, snapshot, pointsById) {
 
 function assertPointIsFresh(point, snapshot) {
   const { calculations, staleness, grid } = snapshot;
+  assertTraverseControlIsFresh(point, snapshot);
   const { name, e, n, z, observation, positionOrigin, levelOrigin } = point;
   const findOutput = (link, listKey) => {
     const origin =

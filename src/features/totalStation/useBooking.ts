@@ -1,5 +1,6 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 
+import { isSameValue } from '@/application/dependencies/storedOutputs';
 import {
   findLastShot,
   suggestTargetHeight,
@@ -57,8 +58,15 @@ export function useBooking({ book, points }: FieldBookState): Booking {
   const heightForm = useNumberForm({
     targetHeight: { ...HEIGHT_RULE, initialValue: targetHeight },
   });
-  const fillHeight = useStableCallback(heightForm.fillFields);
-  useEffect(() => fillHeight({ targetHeight }), [fillHeight, targetHeight, role]);
+  const suggestedHeightRef = useRef(targetHeight);
+  // A height that was typed for the next pointing survives a change of target.
+  const applySuggestedHeight = useStableCallback((height: number | null) => {
+    const typedHeight = heightForm.values.targetHeight;
+    if (typedHeight === null || isSameValue(typedHeight, suggestedHeightRef.current))
+      heightForm.fillFields({ targetHeight: height });
+    suggestedHeightRef.current = height;
+  });
+  useEffect(() => applySuggestedHeight(targetHeight), [applySuggestedHeight, targetHeight]);
 
   async function storePointing(): Promise<boolean> {
     const [sight, offsetValues] = [readings.validateReadings(), offset.validateOffset()];

@@ -1,4 +1,9 @@
 import {
+  listFieldTraverses,
+  planTraverseAdjustment,
+  planTraverseRemoval,
+} from '@/application/fieldBook/fieldTraverses';
+import {
   planPointingCorrection,
   planSetupCorrection,
 } from '@/application/fieldBook/planFieldBookCorrection';
@@ -8,6 +13,7 @@ import { planSetupBatch } from '@/application/fieldBook/planSetupBatch';
 import { readFieldBook } from '@/application/fieldBook/readFieldBook';
 import { planTaping } from '@/application/fieldBook/tapings';
 import { planRawImport } from '@/application/import/raw/planRawImport';
+import { PendingProject } from '@/application/pendingProject';
 import { isPlotted } from '@/model/point';
 
 import { readContents } from '../../support/importFile';
@@ -147,4 +153,48 @@ export async function tapeFace(context) {
     },
   };
   return createPlan(await planTaping(context.store, context.projectId, request));
+}
+
+/** Books and adjusts a triangle with a side shot at each corner, or removes an earlier adjustment. */
+export async function adjustTraverse(context) {
+  const { store, projectId, snapshot, random, pickItem, createName } = context;
+  const storedTraverse = pickItem([undefined, ...(snapshot.records.traverses ?? [])]);
+  if (storedTraverse)
+    return { changes: await planTraverseRemoval(store, projectId, storedTraverse.id) };
+  const [start, reference] = pickCurrentPoints(context);
+  if (!start) return null;
+  const names = [reference.name, start.name, createName('S'), createName('S'), start.name];
+  const setups = [1, 2, 3].map((index) => ({
+    method: 'backsights',
+    stationName: names[index],
+    instrumentHeight: 1.8,
+    pointings: [
+      {
+        ...createShot(context),
+        role: 'backsight',
+        name: names[index - 1],
+        direction: 0,
+        zenith: null,
+        distance: null,
+      },
+      {
+        ...createShot(context),
+        role: 'foresight',
+        name: names[index + 1],
+        direction: 60,
+        zenith: 90,
+        distance: random.nextUniform(80, 80.05),
+      },
+      createShot(context),
+    ],
+  }));
+  const batch = await planSetupBatch(store, projectId, setups);
+  if (!batch.ok) return null;
+  const project = new PendingProject(store).addChanges(batch.value.changes);
+  const loop = (await listFieldTraverses(project, projectId)).find(
+    ({ traverse, stationNames }) => traverse.route.closingId && stationNames.includes(names[2]),
+  );
+  if (loop)
+    project.addChanges((await planTraverseAdjustment(project, projectId, loop.traverse)).value);
+  return { changes: project.getChanges() };
 }

@@ -1,4 +1,4 @@
-import { COGO_CALCULATORS } from '@/calculators/cogo';
+import { COGO_CALCULATORS, TOTAL_STATION_CALCULATORS } from '@/calculators/cogo';
 import { createDraft } from '@/calculators/core/draft';
 import { fillPoints } from '@/calculators/core/fillPoints';
 import { reportSchema } from '@/model/reportSchema';
@@ -35,7 +35,9 @@ function generateTexts(fields, random) {
   );
 }
 
-test.each(COGO_CALCULATORS)(
+const DEFINITIONS = [...COGO_CALCULATORS, ...TOTAL_STATION_CALCULATORS];
+
+test.each(DEFINITIONS)(
   '$type gives errors or a storable result for degenerate input',
   (definition) => {
     const random = createRandom(8);
@@ -98,7 +100,7 @@ test.each([
     z: null,
     sigma: null,
   }));
-  const filledKeys = COGO_CALCULATORS.flatMap(({ type, fields }) => {
+  const filledKeys = DEFINITIONS.flatMap(({ type, fields }) => {
     const draft = createDraft(fields, METRIC_ENTRY_FORMAT);
     const filledDraft = fillPoints(fields, draft, points);
     return filledDraft

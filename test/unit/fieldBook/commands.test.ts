@@ -357,3 +357,19 @@ test('a set-out list starts from the current setup', async () => {
   const { tables } = await driver.getReport(await driver.addCalculation('set-out', {}, values));
   expect(tables.find(({ key }) => key === 'set_out').rows[0].slice(0, 3)).toEqual(['4', 90, 20]);
 });
+
+test('a shot that was planned and abandoned leaves no trace in the next one', async () => {
+  const { driver } = await buildSurvey();
+  const { store, projectId } = driver;
+  const { inverse } = await bookPointing(driver, 'shot', '5', { direction: 0, distance: 5 });
+  await driver.writeChanges(inverse);
+  await driver.planReview(
+    (await planNextPointing(driver, buildPointing('shot', '6', { distance: 6 }))).value,
+  );
+  await bookPointing(driver, 'shot', '7', { direction: 0, distance: 7 });
+  expect((await readFieldBook(store, projectId))[1].pointings.map(({ name }) => name)).toEqual([
+    'A',
+    '4',
+    '7',
+  ]);
+});
