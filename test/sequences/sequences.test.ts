@@ -7,6 +7,9 @@ import { runSequence } from './runSequence';
 
 const SEED = Number(process.env.TEST_SEED ?? 1);
 const RUN_COUNT = Number(process.env.TEST_RUN_COUNT ?? 100);
+/** Further batches run until the rarest operation and calculator have been reached. */
+const MAX_EXTRA_BATCH_COUNT = 30;
+const EXTRA_BATCH_RUN_COUNT = 20;
 const MAX_STEP_COUNT = 40;
 const TIMEOUT_PER_RUN_MS = 5000;
 
@@ -23,9 +26,14 @@ test(
   async () => {
     const coverage = new Set();
     const property = fc.asyncProperty(sequenceArbitrary, (steps) => runSequence(steps, coverage));
-    await fc.assert(property, { seed: SEED, numRuns: RUN_COUNT, includeErrorInReport: true });
+
     const expectedNames = [...Object.keys(OPERATIONS), ...CALCULATORS.map(({ type }) => type)];
-    expect(expectedNames.filter((name) => !coverage.has(name))).toEqual([]);
+    const listMissedNames = () => expectedNames.filter((name) => !coverage.has(name));
+    for (let index = 0; index <= MAX_EXTRA_BATCH_COUNT && listMissedNames().length > 0; index++) {
+      const numRuns = index === 0 ? RUN_COUNT : EXTRA_BATCH_RUN_COUNT;
+      await fc.assert(property, { seed: SEED + index, numRuns, includeErrorInReport: true });
+    }
+    expect(listMissedNames()).toEqual([]);
   },
   RUN_COUNT * TIMEOUT_PER_RUN_MS,
 );

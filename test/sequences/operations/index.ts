@@ -28,6 +28,8 @@ export const OPERATION_WEIGHTS = {
   editCalculation: 5,
   movePoint: 4,
   writeLevels: 3,
+  renameLevelledRow: 3,
+  excludeOrRemoveNetwork: 2,
   editCodeLibrary: 2,
   editCodedLine: 2,
   addSetup: 2,
