@@ -138,16 +138,12 @@ export class NetworkBuilder {
     for (const { setup, pointings } of this.sources.book) {
       const sights = sightsBySetup.get(setup) ?? [];
       const isOriented = sights.some((sight) => reachedIndices.has(getEnds(sight).to));
-      const isFirst = sights.some((sight) => controlIndices.has(getEnds(sight).from));
       for (const { from, to } of sights.map(getEnds)) reachedIndices.add(from).add(to);
       const [backsight] = isOriented ? [] : listMeanSights(pointings.filter(isBacksight), setup);
       const hasBearing = setup.method === 'circle' || (setup.method === 'bearing' && backsight);
       if (isOriented || !hasBearing || sights.length === 0) continue;
       const { from, to, value } = getEnds(sights[0]);
-      const connectedIndices = isFirst
-        ? propagateHeights(new Map([[from, 0]]), this.sights.map(getEnds)).keys()
-        : [];
-      if ([...connectedIndices].some((index) => index !== from && controlIndices.has(index)))
+      if (controlIndices.has(from) && this.leadsToControl(sights.map(getEnds), controlIndices))
         continue;
       const bearing = normalizeBearing(
         setup.bearing + value - (setup.method === 'bearing' ? backsight.direction : 0),
@@ -157,6 +153,22 @@ export class NetworkBuilder {
         { key: `${setup.id}/azimuth` },
       );
     }
+  }
+
+  /** Whether the `directions` of one setup connect to other control, without passing its station again. */
+  private leadsToControl(
+    directions: readonly NetworkObservation[],
+    controlIndices: ReadonlySet<number>,
+  ): boolean {
+    const station = directions[0].from;
+    const edges = this.observations.filter(
+      ({ kind, from, to }) => kind === 'direction' && from !== station && to !== station,
+    );
+    const reachedIndices = propagateHeights(
+      new Map(directions.map(({ to }) => [to, 0])),
+      edges,
+    ).keys();
+    return [...reachedIndices].some((index) => controlIndices.has(index));
   }
 
   private findPointIndex(bookedId: string, bookedName: string): number {

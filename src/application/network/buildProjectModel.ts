@@ -66,7 +66,7 @@ function listControl(
       levelGroups[rank].push({ index, dimension: 'vertical', position: { z }, sigma });
     const isGiven = (link: OutputLink | null): boolean => !downstreamIds.has(getFollowedId(link));
     const typedLevel = builder.typedLevels.get(index);
-    if (typedLevel !== undefined) addLevel(0, typedLevel, null);
+    if (typedLevel !== undefined) addLevel(typedLevel === 0 ? 2 : 0, typedLevel, null);
     if (!point || !isPlotted(point)) return;
     const { e, n, z, observation, positionOrigin, levelOrigin } = point;
     const accuracy = observation?.horizontalAccuracy || null;
@@ -90,9 +90,10 @@ function listControl(
         z,
         observation.verticalAccuracy || VERTICAL_ACCURACY_RATIO * accuracy,
       );
-    else if (getKnownLevel(point) !== null) addLevel(0, z, null);
-    else if (levelGroups[2].length === 0) addLevel(2, z, null);
+    else addLevel(getKnownLevel(point) === null ? 2 : 0, z, null);
   });
+  // Two assumed levels are not on one datum.
+  levelGroups[2].splice(1);
   return positions.concat(levelGroups.find(({ length }) => length > 0) ?? []);
 }
 

@@ -4,10 +4,7 @@ import { sortByKey } from '@/core/lists';
 import { requireValue } from '@/core/outcome';
 import { mapInSlices } from '@/core/slices';
 import { computeMaximum } from '@/core/statistics';
-import {
-  estimateCoordinates,
-  estimateOrientations,
-} from '@/domain/network/initial/estimateCoordinates';
+import { estimateCoordinates } from '@/domain/network/initial/estimateCoordinates';
 import {
   type CoordinateRole,
   type CovarianceBlock,
@@ -184,7 +181,6 @@ export function* writeGama(source: Network, description: string): Job<string> {
   const reserveName = createNameReserver(() => false);
   // gama-local cannot derive initial values for every network that this app can.
   const values = yield* scaleProgress(estimateCoordinates(source), 0, 0.2);
-  estimateOrientations(source, values);
   const points = source.points.map((point, index) => {
     const [e, n, z] = values.subarray(index * AXIS_COUNT);
     return {
@@ -203,13 +199,7 @@ export function* writeGama(source: Network, description: string): Job<string> {
   );
   const clusterJob = mapInSlices(listClusters(network, blocks), (cluster) => {
     const direction = cluster.items.find(([{ kind }]) => kind === 'direction')?.[0];
-    const attributes = direction && {
-      from: points[direction.from].name,
-      orientation: formatDecimal(
-        normalizeBearing(values[points.length * AXIS_COUNT + (direction.setIndex ?? 0)]) /
-          DEGREES_PER_GON,
-      ),
-    };
+    const attributes = direction && { from: points[direction.from].name };
     return createElement(cluster.name, attributes, [
       ...cluster.items.map((item) => createItemElement(cluster.name, item, network)),
       ...createMatrixElements(cluster, blocks),
@@ -219,10 +209,6 @@ export function* writeGama(source: Network, description: string): Job<string> {
   const content = createElement('network', { 'axes-xy': 'ne', angles: 'left-handed' }, [
     ...createOptionalElement('description', description),
     createElement('parameters', {
-      'sigma-apr': '1',
-      'conf-pr': '0.95',
-      // Millimetres. By default gama-local drops an observation that misses the initial values by 1 m.
-      'tol-abs': '1000000',
       'sigma-act': network.varianceScaling === 'always' ? 'aposteriori' : 'apriori',
     }),
     createElement(

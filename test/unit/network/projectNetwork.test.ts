@@ -156,6 +156,32 @@ test('one known point and a bearing hold a traverse', async () => {
   expect((await driver.listPositions()).S1).toEqual([100, 0, null]);
 });
 
+test('a bearing orients a second setup on a station whose first setup sights control', async () => {
+  const driver = await createControlSite({ A: [0, 0, null], B: [0, 50, null] });
+  await addSetups(driver, [
+    buildSetup('A', [buildPointing('backsight', 'B', { distance: 50 })]),
+    buildSetup('A', [buildPointing('foresight', 'S1', { direction: 90, distance: 100 })], {
+      method: 'circle',
+    }),
+  ]);
+  expect((await findAdjustedPoint(driver, 'S1')).e).toBeCloseTo(100, 6);
+});
+
+test('of two level runs that start on an assumed 0, only the first holds it', async () => {
+  const driver = await createControlSite({ P: [0, 0, null] });
+  for (const [name, backsight] of [
+    ['BM1', '1.5'],
+    ['BM2', '2.5'],
+  ]) {
+    const readings = [
+      { name, backsight },
+      { name: 'P', foresight: '0.5' },
+    ];
+    await driver.addCalculation('level-book', { startLevel: '0', closing: 'none', readings });
+  }
+  expect((await readAnalysis(driver)).findings).toEqual([]);
+});
+
 test('sights on a projection get the line scale factor and the arc-to-chord correction', async () => {
   const driver = await createControlSite(
     { A: [250000, 6250000, null], B: [250000, 6255000, null] },

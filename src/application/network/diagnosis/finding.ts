@@ -82,7 +82,7 @@ export interface Hypothesis {
   /** Hypotheses with one key are variants of one mistake. */
   key: string;
   patterns: BiasPattern[];
-  /** Its relative frequency. An ordinary mistake has 1. */
+  /** Its relative frequency. An ordinary mistake has 1. With 0, only its variants count. */
   prior: number;
   /**
    * `unknown` is estimated from the residuals. `exact` is one unit of the only pattern. `confirmed`

@@ -37,6 +37,7 @@ const READINGS: Record<ReadingKey, { label: Label; kind: 'angle' | 'length'; pri
 const DIFFERENCE_STEP = 1e-3;
 /** Metres. Poles lock at multiples of this. */
 const POLE_HEIGHT_STEP = 0.05;
+const MAX_POLE_HEIGHT = 5;
 /** Metres: the differences between the constants of common prisms, and reflectorless mode. */
 const PRISM_ERRORS = [0.0113, 0.0169, 0.0175, 0.0231, 0.03, 0.0344, 0.04].flatMap((value) => [
   value,
@@ -143,7 +144,7 @@ export function listReadingHypotheses(
             )
           : null,
     });
-    const listVariants = ([error]: number[]): Hypothesis[] => {
+    const listExactVariants = (error: number): Hypothesis[] => {
       const expected = getExpected(error);
       const poleHeight = {
         cause: msg('Pole changed'),
@@ -154,35 +155,35 @@ export function listReadingHypotheses(
         ...listTypingErrors(kind, booked, expected, format),
         ...includeIf(isHeight && format.lengthUnit === 'm', poleHeight),
       ];
-      const exactVariants = candidates.map((candidate): Hypothesis => ({
+      return candidates.map((candidate): Hypothesis => ({
         key,
         patterns: [createReadingPattern(sight, readingKey, booked - candidate.value)],
         prior: candidate.prior * prior,
         size: 'exact',
         explainSizes: () => explainValue(candidate.value, candidate.cause),
       }));
-      // A zenith angle is not linear in the distance and the height difference, so its secant is tried too.
+    };
+    // A zenith angle is not linear in the distance and the height difference, so its secant is iterated.
+    const createSecant = (step: number, iterationCount: number): Hypothesis => {
       const secant: Hypothesis = {
         key,
-        patterns: [createReadingPattern(sight, readingKey, error, error)],
+        patterns: [createReadingPattern(sight, readingKey, step, step)],
         prior,
         size: 'unknown',
-        explainSizes: ([size]) => explainValue(getExpected(size), null),
+        explainSizes: ([error]) =>
+          explainValue(isHeight ? roundToMillimetre(getExpected(error)) : getExpected(error), null),
       };
-      return exactVariants.concat(includeIf(readingKey === 'zenith', secant));
+      const listVariants = ([error]: number[]): Hypothesis[] => {
+        if (iterationCount > 0) return [createSecant(error, iterationCount - 1)];
+        const isImplausible = isHeight && Math.abs(getExpected(error)) > MAX_POLE_HEIGHT;
+        return [
+          { ...secant, prior: isImplausible ? prior / 100 : prior },
+          ...listExactVariants(error),
+        ];
+      };
+      return { ...secant, prior: 0, listVariants };
     };
-    const explainSizes = ([error]: number[]): Explanation =>
-      explainValue(isHeight ? roundToMillimetre(getExpected(error)) : getExpected(error), null);
-    return [
-      {
-        key,
-        patterns: [createReadingPattern(sight, readingKey, DIFFERENCE_STEP, DIFFERENCE_STEP)],
-        prior,
-        size: 'unknown',
-        explainSizes,
-        listVariants,
-      },
-    ];
+    return [createSecant(DIFFERENCE_STEP, readingKey === 'zenith' ? 3 : 0)];
   });
 }
 
