@@ -80,6 +80,10 @@ export function PointDetails({ point }: { point: SurveyPoint }): ReactElement {
     ],
     [t('Antenna offset'), formatOptional('length', observation?.antennaOffset || null)],
     [
+      t('Antenna offset as first recorded'),
+      formatOptional('length', observation?.original?.antennaOffset),
+    ],
+    [
       t('Fixes averaged'),
       observation && observation.sampleCount > 1 ? String(observation.sampleCount) : null,
     ],
