@@ -1,4 +1,5 @@
 import Flatbush from 'flatbush';
+import memoizeOne from 'memoize-one';
 
 import { clampValue } from '@/core/numbers';
 import { computeSum } from '@/core/statistics';
@@ -57,9 +58,9 @@ const MAX_SEGMENTS_PER_ELEMENT = 1000;
 const CONVERGENCE_METRES = 1e-8;
 /** Enough for bisection alone to converge. Newton's method takes two or three. */
 const MAX_ITERATION_COUNT = 60;
-const INDEX_NODE_SIZE = 4;
+
 /** Metres. */
-const SEARCH_RADII = [30, 300, 3000];
+const CELL_SIZES = [30, 300, 3000];
 
 function listSegments({ elements, scaleFactor }: Alignment): Segment[] {
   const segments: Segment[] = [];
@@ -132,7 +133,7 @@ function findNearestFoot(segments: Segment[], point: PlanePoint, scaleFactor: nu
 }
 
 function indexSegments(segments: Segment[], scaleFactor: number): Flatbush {
-  const spatialIndex = new Flatbush(segments.length, INDEX_NODE_SIZE);
+  const spatialIndex = new Flatbush(segments.length);
   for (const { middle, element } of segments) {
     const radius = (element.length * scaleFactor) / 2;
     spatialIndex.add(middle.e - radius, middle.n - radius, middle.e + radius, middle.n + radius);
@@ -141,23 +142,29 @@ function indexSegments(segments: Segment[], scaleFactor: number): Flatbush {
   return spatialIndex;
 }
 
-/** Searches a growing square, so that the cost beside a road does not depend on its length. */
-function searchNearestFoot(
-  segments: Segment[],
-  spatialIndex: Flatbush,
-  point: PlanePoint,
-  scaleFactor: number,
-): Foot {
-  const { e, n } = point;
-  for (const radius of SEARCH_RADII) {
-    const candidates = spatialIndex
-      .search(e - radius, n - radius, e + radius, n + radius)
-      .sort((first, second) => first - second)
-      .map((index) => segments[index]);
-    const foot = candidates.length > 0 && findNearestFoot(candidates, point, scaleFactor);
-    if (foot && foot.separation <= radius) return foot;
-  }
-  return findNearestFoot(segments, point, scaleFactor);
+/**
+ * Searches growing blocks of 3 × 3 cells, so that the cost beside a road does not depend on its
+ * length. Consecutive fixes are in one cell, and reuse its segments.
+ */
+function createFootFinder(segments: Segment[], scaleFactor: number): (point: PlanePoint) => Foot {
+  const spatialIndex = indexSegments(segments, scaleFactor);
+  const levels = CELL_SIZES.map((size) => ({
+    size,
+    listSegmentsAround: memoizeOne((column: number, row: number) =>
+      spatialIndex
+        .search((column - 1) * size, (row - 1) * size, (column + 2) * size, (row + 2) * size)
+        .sort((first, second) => first - second)
+        .map((index) => segments[index]),
+    ),
+  }));
+  return (point) => {
+    for (const { size, listSegmentsAround } of levels) {
+      const candidates = listSegmentsAround(Math.floor(point.e / size), Math.floor(point.n / size));
+      const foot = candidates.length > 0 && findNearestFoot(candidates, point, scaleFactor);
+      if (foot && foot.separation <= size) return foot;
+    }
+    return findNearestFoot(segments, point, scaleFactor);
+  };
 }
 
 /**
@@ -178,7 +185,7 @@ export function createCentreline(alignment: Alignment): Centreline {
   const segments = listSegments(alignment);
   const zones = listChainageZones(alignment);
   const gradeChanges = listGradeChanges(alignment.profile);
-  let spatialIndex: Flatbush | undefined;
+  let searchFoot: ((point: PlanePoint) => Foot) | undefined;
 
   const createPosition = (
     { e, n }: PlanePoint,
@@ -214,8 +221,8 @@ export function createCentreline(alignment: Alignment): Centreline {
       return createPosition(point, pose.bearing, distance, offset);
     },
     projectPoint(point) {
-      spatialIndex ??= indexSegments(segments, scaleFactor);
-      const foot = searchNearestFoot(segments, spatialIndex, point, scaleFactor);
+      searchFoot ??= createFootFinder(segments, scaleFactor);
+      const foot = searchFoot(point);
       const isAtEnd = Math.min(foot.distance, length - foot.distance) < CONVERGENCE_METRES;
       if (isAtEnd || Math.abs(foot.along) < 2 * LENGTH_TOLERANCE) {
         const distance = foot.distance + foot.along / scaleFactor;

@@ -7,8 +7,10 @@ import { crossSectionsCalculator } from '@/calculators/roads/crossSections';
 import { cutSheetCalculator } from '@/calculators/roads/cutSheet';
 import { findRoadView, ROAD_VIEWS } from '@/calculators/roads/roadViews';
 import { surfaceSectionsCalculator } from '@/calculators/surfaces/surfaceSections';
+import { createCentreline } from '@/domain/alignment/centreline';
 
 import { ProjectDriver } from '../../support/projectDriver';
+import { createRandom } from '../../support/random';
 import {
   computeValid,
   createStraightRoadTexts,
@@ -222,6 +224,24 @@ test('a road of 100 km takes pegs and sections every 10 m, and refuses them ever
     expect(listErrors(definition, { ...texts, interval: '1' }, links)[0]).toMatch(
       /^interval: tooMany/,
     );
+  }
+});
+
+test('a point at any distance is projected on the nearest part of a long road', () => {
+  const random = createRandom(3);
+  const centreline = createCentreline(
+    computeValid(alignmentCalculator, createWindingRoadTexts(5000)).dataset.content,
+  );
+  const samples = Array.from({ length: 2500 }, (_, index) => centreline.computePosition(2 * index));
+  for (let run = 0; run < 100; run++) {
+    const point = {
+      e: random.nextUniform(-1, 1) * 10 ** random.nextUniform(1, 4.3),
+      n: random.nextUniform(0, 5000),
+    };
+    const { distance } = centreline.projectPoint(point);
+    const measureTo = ({ e, n }) => Math.hypot(e - point.e, n - point.n);
+    const foot = centreline.computePosition(Math.min(Math.max(distance, 0), centreline.length));
+    expect(measureTo(foot)).toBeLessThanOrEqual(Math.min(...samples.map(measureTo)) + 1e-6);
   }
 });
 
