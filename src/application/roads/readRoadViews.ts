@@ -1,3 +1,4 @@
+import { linkSoleDatasets } from '@/calculators/core/datasetChanges';
 import { createStepDraft, type StepSource } from '@/calculators/nextSteps';
 import { findCalculator } from '@/calculators/registry';
 import { DESIGN_LEVEL_KEYS } from '@/calculators/roads/alignmentFields';
@@ -46,15 +47,14 @@ export async function selectRoadFormation(reader: ProjectReader, draft: Draft): 
 }
 
 /** The draft of a new view of `source.dataset`. It keeps the string and layer of the view before. */
-export function readViewDraft(
+export async function readViewDraft(
   reader: ProjectReader,
   { type, texts }: RoadView['tools'][number],
-  source: StepSource,
+  source: StepSource & { dataset: DatasetSummary },
 ): Promise<Draft> {
   const { fields } = requireValue(findCalculator(type), type);
   const copiedKeys = DESIGN_LEVEL_KEYS.filter((key) => key in fields && key in source.draft.values);
-  return selectRoadFormation(
-    reader,
-    createStepDraft(fields, { type, texts, input: 'dataset', copiedKeys }, source),
-  );
+  const draft = createStepDraft(fields, { type, texts, input: 'dataset', copiedKeys }, source);
+  const datasets = await reader.listDatasets(source.dataset.projectId);
+  return selectRoadFormation(reader, linkSoleDatasets(fields, draft, datasets));
 }
