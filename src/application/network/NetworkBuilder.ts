@@ -155,14 +155,14 @@ export class NetworkBuilder {
     }
   }
 
-  /** Whether the `directions` of one setup connect to other control, without passing its station again. */
+  /** Whether the `directions` of one setup lead to other control along measured distances, without passing its station again. */
   private leadsToControl(
     directions: readonly NetworkObservation[],
     controlIndices: ReadonlySet<number>,
   ): boolean {
     const station = directions[0].from;
     const edges = this.observations.filter(
-      ({ kind, from, to }) => kind === 'direction' && from !== station && to !== station,
+      ({ kind, from, to }) => kind === 'distance' && from !== station && to !== station,
     );
     const reachedIndices = propagateHeights(
       new Map(directions.map(({ to }) => [to, 0])),

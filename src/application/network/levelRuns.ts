@@ -67,9 +67,8 @@ function listSections(
         : [input.closePoint, input.closeLevel];
     const pointId = point?.pointId ?? (name ? findPointId(name) : undefined);
     const nameKey = getNameKey(name);
-    // Every run has its own CP1, so runs share a name only if it is that of a point or a benchmark.
-    const markId =
-      pointId ?? (benchmarkKeys.has(nameKey) ? `/${nameKey}` : `${runKey}/${nameKey || rowId}`);
+    // Change points reuse names such as CP, so only the name of a point or a benchmark identifies a mark.
+    const markId = pointId ?? (benchmarkKeys.has(nameKey) ? `/${nameKey}` : `${runKey}/${rowId}`);
     const typedLevel = point?.pointId ? null : (level ?? point?.z ?? null);
     return {
       markId,

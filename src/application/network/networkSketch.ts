@@ -65,6 +65,7 @@ export function drawNetwork(adjustment: Adjustment, pairs: readonly RelativePrec
   const shapes = [
     ...adjustment.points
       .filter(hasPlanPosition)
+      .filter(({ ellipse }) => !ellipse || pointEllipses.length < MAX_ELLIPSE_COUNT)
       .map((point) => createMarker(point.ellipse ? 'result' : 'known', point, point.name)),
     ...lines.map(({ from, to }) => createPath('construction', [from, to])),
     ...drawEllipses('error', lineEllipses),

@@ -22,6 +22,7 @@ import { MenuButton, type MenuItem } from '@/ui/MenuSheet';
 import { Notice } from '@/ui/Notice';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Screen } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
 
 import { ControlList, ObservationList } from './ExclusionLists';
 import { type FindingActions, FindingNotices } from './FindingNotices';
@@ -95,7 +96,8 @@ function RunControls({
     );
   return (
     <>
-      <Column isExpanded>
+      <Column isExpanded gap="sm">
+        <Text>{t('Adjusting')}</Text>
         <ProgressBar label={t('Adjusting')} fraction={progress ?? 0} />
       </Column>
       <Button label={t('Cancel')} onPress={() => setCancelled(true)} />

@@ -167,6 +167,19 @@ test('a bearing orients a second setup on a station whose first setup sights con
   expect((await findAdjustedPoint(driver, 'S1')).e).toBeCloseTo(100, 6);
 });
 
+test('change points that share a name are separate marks', async () => {
+  const driver = await createControlSite({ P: [0, 0, null] });
+  const changePoint = { name: 'CP', foresight: '1', backsight: '2' };
+  const readings = [
+    { name: 'BM', backsight: '2' },
+    changePoint,
+    changePoint,
+    { name: 'P', foresight: '1' },
+  ];
+  await driver.addCalculation('level-book', { startLevel: '10', closing: 'none', readings });
+  expect((await findAdjustedPoint(driver, 'P')).z).toBeCloseTo(13, 6);
+});
+
 test('of two level runs that start on an assumed 0, only the first holds it', async () => {
   const driver = await createControlSite({ P: [0, 0, null] });
   for (const [name, backsight] of [
