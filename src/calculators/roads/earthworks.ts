@@ -1,5 +1,4 @@
 import type { Job } from '@/core/job';
-import { sampleItems } from '@/core/lists';
 import { msg } from '@/core/message';
 import {
   createFailure,
@@ -33,9 +32,11 @@ const MAX_DRAWN_SECTION_COUNT = 200;
 
 export type DesignedSection = CrossSection & { chainage: number; distance: number };
 
+export type SectionSummary = Omit<DesignedSection, 'ground' | 'design' | 'regions'>;
+
 export interface Earthworks {
   centreline: Centreline | null;
-  sections: DesignedSection[];
+  sections: SectionSummary[];
   drawnSections: DesignedSection[];
   /** The sections that the volumes are taken between, including any added zero sections. */
   areas: SectionAreas[];
@@ -44,7 +45,7 @@ export interface Earthworks {
   getChainage: (distance: number) => number;
 }
 
-function listExtensionWarnings(sections: DesignedSection[]): Warning[] {
+function listExtensionWarnings(sections: SectionSummary[]): Warning[] {
   const [first, ...others] = sections.filter(
     (section) => section.leftCatch.miss ?? section.rightCatch.miss,
   );
@@ -97,7 +98,7 @@ export function resolveFormation(
 
 /** A typed formation accepts ground that only stops short, as in a section of one level. */
 function findBatterFailure(
-  sections: readonly DesignedSection[],
+  sections: readonly SectionSummary[],
   { formation }: EarthworksInput,
   groundPath: FieldPath,
 ): Failure | null {
@@ -131,12 +132,19 @@ export function* computeEarthworks(
   input: EarthworksInput,
   groundPath: FieldPath,
 ): Job<Outcome<Earthworks>> {
-  const sections: DesignedSection[] = [];
+  const sections: SectionSummary[] = [];
+  const drawnSections: DesignedSection[] = [];
+  const drawingStride = Math.ceil(groundSections.length / MAX_DRAWN_SECTION_COUNT);
   for (const [index, groundSection] of groundSections.entries()) {
     const { chainage, distance, ground } = groundSection;
     const formation = getFormation(groundSection);
-    if (formation) sections.push({ chainage, distance, ...computeCrossSection(ground, formation) });
-    yield (index + 1) / groundSections.length;
+    yield index / groundSections.length;
+    if (!formation) continue;
+    const section = computeCrossSection(ground, formation);
+    if (sections.length % drawingStride === 0)
+      drawnSections.push({ chainage, distance, ...section });
+    const { formationLevel, leftCatch, rightCatch, cutArea, fillArea } = section;
+    sections.push({ chainage, distance, formationLevel, leftCatch, rightCatch, cutArea, fillArea });
   }
   if (sections.length === 0)
     return createFailure(
@@ -152,7 +160,6 @@ export function* computeEarthworks(
   const areas = input.zeroSections === 'add' ? insertZeroSections(sections, getChainage) : sections;
   const volumes = sections.length > 1 ? computeVolumes(areas, input) : createSuccess(null);
   if (!volumes.ok) return volumes;
-  const drawnSections = sampleItems(sections, MAX_DRAWN_SECTION_COUNT);
   return createSuccess(
     { centreline, sections, drawnSections, areas, volumes: volumes.value, getChainage },
     [

@@ -12,7 +12,7 @@ import { createMarker, createPath } from '../core/sketchParts';
 import { readCrossfall } from './alignmentFields';
 import { describeCrossfall } from './alignmentValues';
 import type { EarthworksInput } from './crossSectionFields';
-import type { DesignedSection, Earthworks } from './earthworks';
+import { type DesignedSection, type Earthworks, type SectionSummary } from './earthworks';
 import { formatStationName } from './pegs';
 import { convertToChart, SECTION_FRAME } from './templateReport';
 import { buildVolumeReport, suggestZeroSections } from './volumeReport';
@@ -63,7 +63,7 @@ function drawSection(section: DesignedSection, format: EntryFormat): Sketch {
   };
 }
 
-function buildSectionTable(sections: DesignedSection[]): ReportTable {
+function buildSectionTable(sections: SectionSummary[]): ReportTable {
   return buildTable('sections', msg('Sections'), sections, [
     ['chainage', msg('Chainage'), 'chainage', (row) => row.chainage],
     ['cut_area', msg('Cut area'), 'area', (row) => row.cutArea],

@@ -87,7 +87,8 @@ function OrientedStakeout({
     shot && locateSight(frame, reducePointing({ ...shot, targetHeight: targetHeight ?? 0 }, setup));
   const solution =
     prism && solveDesign(design, targetHeight === null ? { ...prism, z: null } : prism);
-  const ground = useWalkedGround(solution);
+  // A half-typed reading is not a sample of the ground.
+  const ground = useWalkedGround(shot === sight ? solution : null);
   const peg = solution?.target ?? findFixedTarget(design);
 
   function validateShot(): SightReadings | null {
