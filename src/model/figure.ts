@@ -19,8 +19,6 @@ export interface FigureSummary {
   layers: Layer[];
   /** A stale figure is marked on the map, and is never measured, staked or exported. */
   isStale: boolean;
-  /** The working of a calculation, such as a traverse, and not part of the site. */
-  isWorking?: boolean;
   /** When it was computed or imported, in milliseconds since the Unix epoch. */
   time: number;
 }

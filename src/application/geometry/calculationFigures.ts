@@ -69,7 +69,6 @@ function listFigures(
         },
       ],
       isStale: staleness.calculationIds.has(id),
-      isWorking,
       time: calculation.updatedAt,
     });
   }

@@ -58,7 +58,6 @@ async function readPegFigure(reader: GeometryReader, projectId: string): Promise
         },
       ],
       isStale: (await readStaleness(reader, projectId)).calculationIds.has(AS_STAKED_ID),
-      isWorking: true,
       time: 0,
       geometry: { lines: [], stations: [], deviations },
       linework: null,

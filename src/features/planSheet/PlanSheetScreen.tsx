@@ -42,6 +42,7 @@ const TABS = [
   { value: 'title', label: msg('Title block') },
 ] as const;
 const OPTIONS_WIDTH = 400;
+const MIN_OPTIONS_HEIGHT = 180;
 
 /** A project's first plan takes the paper, firm and surveyor of the latest project that has a plan. */
 function createSheetOptions(projects: readonly Project[], paperSize: PaperSize): SheetOptions {
@@ -121,7 +122,7 @@ function PlanSheetEditor({
       }
     >
       <View style={[styles.pane, isWide && styles.widePanes]}>
-        <View style={styles.pane}>
+        <View style={styles.preview}>
           {!outcome && <Spinner />}
           {failure ? (
             <ScrollArea>
@@ -137,7 +138,7 @@ function PlanSheetEditor({
             />
           )}
         </View>
-        <View style={isWide ? styles.sideOptions : styles.pane}>
+        <View style={isWide ? styles.sideOptions : styles.lowerOptions}>
           <ScrollArea>
             {autosave.errorMessage ? (
               <Notice status="danger" message={autosave.errorMessage} />
@@ -150,7 +151,7 @@ function PlanSheetEditor({
               value={tab}
               onChange={setTab}
             />
-            {tab === 'layout' && <SheetLayoutOptions {...optionsProps} />}
+            {tab === 'layout' && <SheetLayoutOptions {...optionsProps} omittedCount={sheet ? sheet.omittedLevelCount + sheet.omittedLabelCount : 0} />}
             {tab === 'contents' && (
               <SheetContentOptions {...optionsProps} figures={geometry.figures} />
             )}
@@ -196,6 +197,9 @@ export function PlanSheetScreen(): ReactElement {
 
 const useStyles = createStyleHook(() => ({
   pane: { flex: 1 },
+  preview: { flex: 1, overflow: 'hidden' },
+  // The preview gives way when the keyboard opens.
+  lowerOptions: { flex: 1, minHeight: MIN_OPTIONS_HEIGHT },
   widePanes: { flexDirection: 'row-reverse' },
   sideOptions: { width: OPTIONS_WIDTH },
 }));

@@ -1,3 +1,4 @@
+import type { PlanViewOptions } from '../plan/drawPlanView';
 import { type Job, scaleProgress } from '@/core/job';
 import { includeIf } from '@/core/lists';
 import { t } from '@/core/message';
@@ -38,10 +39,11 @@ export function* writePlan(flow: PageFlow, { contents, context }: PlanBlock): Jo
   };
   const area = { ...frame, height: frame.height - PANEL_HEIGHT };
   const hasAllNames = contents.points.length <= MAX_NAMED_POINT_COUNT;
-  const options: SheetOptions = {
+  const options: SheetOptions & PlanViewOptions = {
     ...DEFAULT_SHEET_OPTIONS,
     names: hasAllNames ? 'all' : 'marks',
     levels: 'none',
+ hasSights: false,
     boundaryDistances: 'none',
   };
   const outcome = yield* scaleProgress(

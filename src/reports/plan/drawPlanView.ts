@@ -35,8 +35,7 @@ import type { PlanLegendEntry } from './planLegend';
 
 export type PlanViewOptions = Pick<
   SheetOptions,
-  'names' | 'levels' | 'boundaryDistances' | 'hasGrid'
->;
+  'names' | 'levels' | 'boundaryDistances' | 'hasGrid'> & { hasSights: boolean };
 
 export interface PlanView extends Graphics {
   /** Of what is in view. */
@@ -101,8 +100,7 @@ export function* drawPlanView(
 
   const relief = yield* drawPlanRelief(parts, context);
   const figures = yield* mapBatches(parts, 1, (batch) => {
-    // A working figure is drawn only on request, and may have no lines but its sights.
-    const { paths, groups } = drawFigureLines(batch, batch[0].figure.isWorking === true, context);
+    const { paths, groups } = drawFigureLines(batch, options.hasSights, context);
     for (const { lines } of groups)
       for (const part of lines.flatMap((line) => line.parts)) grid.addLine(part);
     const errors = drawPlanErrors(batch[0], context);

@@ -1,6 +1,6 @@
 import { computeSinCos, normalizeBearing } from '@/core/angles';
 import type { Job } from '@/core/job';
-import { appendToGroup, includeIf, sampleItems, sortByKey } from '@/core/lists';
+import { appendToGroup, includeIf, sortByKey } from '@/core/lists';
 import { msg } from '@/core/message';
 import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
 import { computeMaximum, computeMinimum } from '@/core/statistics';
@@ -46,7 +46,7 @@ const VIEW_MARGIN = 9 * UNITS_PER_MILLIMETRE;
 const UNITS_PER_METRE = 1000 * UNITS_PER_MILLIMETRE;
 /** In metres. A single point is shown with this much ground. */
 const MIN_EXTENT = 10;
-const MAX_OUTLINE_COUNT = 800;
+const OUTLINE_CELL_COUNT = 70;
 /** A long line is sampled at this many positions across the site, so that no sheet on it is skipped. */
 const LINE_SAMPLE_COUNT = 200;
 /** Ordered so that the smallest turn wins a tie. */
@@ -77,6 +77,18 @@ function listPartPositions({ figure, geometry }: FigurePart, spacing: number): P
     });
   }
   return positions;
+}
+
+/** One position from each cell of a coarse grid, which unlike a regular sample keeps outlying ones. */
+function thinPositions(positions: readonly PlanePoint[]): PlanePoint[] {
+  const bounds = computeBounds(positions) ?? EMPTY_BOUNDS;
+  const cellSize = Math.max(computeExtent(bounds), MIN_EXTENT) / (OUTLINE_CELL_COUNT - 1);
+  const cells = new Map<number, PlanePoint>();
+  for (const position of positions) {
+    const row = Math.floor((position.n - bounds.minN) / cellSize);
+    cells.set(row * OUTLINE_CELL_COUNT + Math.floor((position.e - bounds.minE) / cellSize), position);
+  }
+  return [...cells.values()];
 }
 
 /** Divides `positions` between the fewest equal intervals along `axis` that are at most `maxLength` long. */
@@ -157,7 +169,7 @@ export function* frameSheets(
     options.scaleDenominator === null
       ? 1
       : listSheetBounds(sample, bearing, getGroundSize(options.scaleDenominator)).length;
-  const outline = sampleItems(positions, MAX_OUTLINE_COUNT);
+  const outline = thinPositions(positions);
   let { upBearing } = options;
   if (upBearing === null) {
     // Fewer sheets count first, and then a closer fit.

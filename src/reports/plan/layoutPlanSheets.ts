@@ -162,7 +162,8 @@ export function* layoutPlanSheets(
     const view = yield* drawPlanView(
       contents,
       { viewport: framing.viewports[sheetIndex], area },
-      options,
+      // A figure with sight lines is on a sheet only by request.
+{ ...options, hasSights: true },
       context,
     );
     const notes = listNotes(view);
