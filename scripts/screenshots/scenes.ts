@@ -119,7 +119,7 @@ export const SCENES: Record<string, Scene> = {
       await selectMenuItem(page, 'Project menu', 'Export');
       await clickRow(page, 'Plan sheet');
       await page.getByRole('tab', { name: 'Contents' }).click();
-      for (const name of [/^ROAD-CENTRE/, /^Site compound/, /^Warehouse footprint/])
+      for (const name of [/^ROAD-CENTRE/, /^Topsoil stockpile/])
         await page.getByRole('checkbox', { name }).click();
       await page.getByRole('tab', { name: 'Title block' }).click();
       await fillFields(page, {

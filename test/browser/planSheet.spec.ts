@@ -23,6 +23,7 @@ test('a plan sheet is previewed, exported and remembered', async ({ page }) => {
 
   await page.getByRole('radio', { name: 'A4' }).click();
   await page.getByRole('radio', { name: '1:250', exact: true }).click();
+  await page.getByRole('radio', { name: 'Portrait' }).click();
   await page.getByRole('tab', { name: 'Contents' }).click();
   await page.getByRole('checkbox', { name: /^DRAINAGE/ }).click();
   await page.getByRole('tab', { name: 'Title block' }).click();

@@ -82,16 +82,20 @@ export async function listPlanGeometry(
   };
 }
 
+export function isSiteFigure({ calculationType }: FigureSummary): boolean {
+  return calculationType === null || SITE_CALCULATION_TYPES.includes(calculationType);
+}
+
 /** A plan shows the map's layers of the site, and none of the survey's working, unless `overrides` differ. */
 export function listPlanLayers(
-  { layers, calculationType, dataset }: FigureSummary,
+  figure: FigureSummary,
   overrides: readonly LayerOverride[],
 ): Layer[] {
   const styles = indexLayerOverrides(overrides);
-  const isPartOfSite = calculationType === null || SITE_CALCULATION_TYPES.includes(calculationType);
+  const { layers, dataset } = figure;
   return layers.map((layer) => ({
     ...layer,
-    isVisible: layer.isVisible && isPartOfSite,
+    isVisible: layer.isVisible && isSiteFigure(figure),
     lineType:
       dataset?.kind === 'alignment' && layer.lineType === 'solid' ? 'dashDot' : layer.lineType,
     ...styles.get(layer.id),

@@ -42,7 +42,8 @@ export function listPointPositions(
   clearance: number,
 ): LabelPosition[] {
   return DIRECTIONS.map(([signX, signY], index) => ({
-    ...size,
+    width: size.width,
+    height: size.height,
     centre: {
       x: anchor.x + signX * (size.width / 2 + (signY === 0 ? clearance + 1 : clearance / 3)),
       y: anchor.y + signY * (size.height / 2 + clearance),
@@ -165,7 +166,8 @@ export function listLinePositions(
       ? [chordOffset / 2]
       : [Math.min(chordOffset, 0) - gap, Math.max(chordOffset, 0) + gap];
     return offsets.map((offset) => ({
-      ...size,
+      width: size.width,
+      height: size.height,
       centre: { x: middle.x - offset * sin, y: middle.y + offset * cos },
       rotation,
       penalty: index / 2,

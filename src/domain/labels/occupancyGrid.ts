@@ -1,7 +1,8 @@
 import { computeSinCos } from '@/core/angles';
 import { appendToGroup } from '@/core/lists';
+import { computeMaximum } from '@/core/statistics';
 
-import { containsPoint, type Rectangle, type ScreenPoint, type Size } from './screenPlane';
+import { type Rectangle, type ScreenPoint, type Size } from './screenPlane';
 
 /** A rectangle that is rotated clockwise about its centre by `rotation` degrees. */
 export interface Box extends Size {
@@ -31,6 +32,27 @@ export function listCorners({ centre, width, height, rotation }: Box): ScreenPoi
     getCorner(width, height),
     getCorner(-width, height),
   ];
+}
+
+/** The range of x that a convex polygon covers in the row of cells whose upper edge is `rowTop`. */
+function findRowSpan(
+  corners: readonly ScreenPoint[],
+  rowTop: number,
+): { min: number; max: number } {
+  const span = { min: Infinity, max: -Infinity };
+  for (let index = 0; index < corners.length; index++) {
+    const start = corners[index];
+    const end = corners[(index + 1) % corners.length];
+    const top = Math.max(Math.min(start.y, end.y), rowTop);
+    const bottom = Math.min(Math.max(start.y, end.y), rowTop + CELL_SIZE);
+    if (top > bottom || start.y === end.y) continue;
+    const slope = (end.x - start.x) / (end.y - start.y);
+    const topX = start.x + (top - start.y) * slope;
+    const bottomX = start.x + (bottom - start.y) * slope;
+    span.min = Math.min(span.min, topX, bottomX);
+    span.max = Math.max(span.max, topX, bottomX);
+  }
+  return span;
 }
 
 /** A raster of what has been drawn, so that a collision test costs the same in any figure. */
@@ -73,7 +95,7 @@ export class OccupancyGrid {
 
   /** Marks a symbol or text, which no label may cover. */
   reserveBox(box: Box): void {
-    this.scanRows(listCorners(box), (startIndex, endIndex) => {
+    this.scanRows(box, (startIndex, endIndex) => {
       this.cells.fill(RESERVED_CELL, startIndex, endIndex);
       return true;
     });
@@ -111,45 +133,45 @@ export class OccupancyGrid {
 
   /** The number of line cells under `box`; Infinity if it leaves the area or meets a reservation. */
   measureOverlap(box: Box): number {
-    const corners = listCorners(box);
-    if (!corners.every((corner) => containsPoint(this.area, corner))) return Infinity;
+    const { area, cells } = this;
+    const { centre, width, height } = box;
+    const { sin, cos } = computeSinCos(box.rotation);
+    const extentX = (Math.abs(width * cos) + Math.abs(height * sin)) / 2;
+    const extentY = (Math.abs(width * sin) + Math.abs(height * cos)) / 2;
+    const isInside =
+      Math.abs(centre.x - area.x - area.width / 2) + extentX <= area.width / 2 &&
+      Math.abs(centre.y - area.y - area.height / 2) + extentY <= area.height / 2;
+    if (!isInside) return Infinity;
     let overlap = 0;
-    this.scanRows(corners, (startIndex, endIndex) => {
+    const isFree = this.scanRows(box, (startIndex, endIndex) => {
       for (let index = startIndex; index < endIndex; index++) {
-        overlap += this.cells[index] === RESERVED_CELL ? Infinity : this.cells[index];
+        if (cells[index] === RESERVED_CELL) return false;
+        overlap += cells[index];
       }
-      return overlap < Infinity;
+      return true;
     });
-    return overlap;
+    return isFree ? overlap : Infinity;
   }
 
-  /** Visits the cells that a box's `corners` enclose, row by row, until `visitRow` returns false. */
-  private scanRows(
-    corners: readonly ScreenPoint[],
-    visitRow: (startIndex: number, endIndex: number) => boolean,
-  ): void {
+  /** Visits the cells under `box`, row by row. Stops and returns false once `visitRow` does. */
+  private scanRows(box: Box, visitRow: (startIndex: number, endIndex: number) => boolean): boolean {
     const { area, columnCount } = this;
-    const xs = corners.map(({ x }) => (x - area.x) / CELL_SIZE);
-    const ys = corners.map(({ y }) => (y - area.y) / CELL_SIZE);
-    const lastRow = Math.min(Math.max(...ys), this.cells.length / columnCount - 1);
-    const isUpright = ys[0] === ys[1];
-    for (let row = Math.max(Math.floor(Math.min(...ys)), 0); row <= lastRow; row++) {
-      let minX = isUpright ? xs[0] : Infinity;
-      let maxX = isUpright ? xs[1] : -Infinity;
-      for (let start = xs.length - 1, end = 0; !isUpright && end < xs.length; start = end++) {
-        const top = Math.max(Math.min(ys[start], ys[end]), row);
-        const bottom = Math.min(Math.max(ys[start], ys[end]), row + 1);
-        if (top > bottom || ys[start] === ys[end]) continue;
-        const slope = (xs[end] - xs[start]) / (ys[end] - ys[start]);
-        const topX = xs[start] + (top - ys[start]) * slope;
-        const bottomX = xs[start] + (bottom - ys[start]) * slope;
-        minX = Math.min(minX, topX, bottomX);
-        maxX = Math.max(maxX, topX, bottomX);
-      }
-      const startColumn = Math.max(Math.floor(minX), 0);
-      const endColumn = Math.min(Math.floor(maxX) + 1, columnCount);
+    const { centre, width } = box;
+    const corners = box.rotation === 0 ? null : listCorners(box);
+    const extentY = corners ? computeMaximum(corners, ({ y }) => y) - centre.y : box.height / 2;
+    const firstRow = Math.max(Math.floor((centre.y - extentY - area.y) / CELL_SIZE), 0);
+    const lastRow = Math.min(
+      (centre.y + extentY - area.y) / CELL_SIZE,
+      this.cells.length / columnCount - 1,
+    );
+    let span = { min: centre.x - width / 2, max: centre.x + width / 2 };
+    for (let row = firstRow; row <= lastRow; row++) {
+      if (corners) span = findRowSpan(corners, area.y + row * CELL_SIZE);
+      const startColumn = Math.max(Math.floor((span.min - area.x) / CELL_SIZE), 0);
+      const endColumn = Math.min(Math.floor((span.max - area.x) / CELL_SIZE) + 1, columnCount);
       if (startColumn >= endColumn) continue;
-      if (!visitRow(row * columnCount + startColumn, row * columnCount + endColumn)) return;
+      if (!visitRow(row * columnCount + startColumn, row * columnCount + endColumn)) return false;
     }
+    return true;
   }
 }

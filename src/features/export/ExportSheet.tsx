@@ -1,10 +1,11 @@
 import Share from 'lucide-react-native/icons/share';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useEffect, useMemo, useState } from 'react';
 
 import { t } from '@/core/message';
 import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
 import { useSettings, useStore } from '@/features/data';
 import { useViewRecorder } from '@/features/map/useProjectView';
+import { loadPdfModule } from '@/features/pdf/pdfFiles';
 import { SaveToDeviceButton } from '@/features/sharing/SaveToDeviceButton';
 import type { FileDestination } from '@/features/sharing/useFileDelivery';
 import { useFileExport } from '@/features/sharing/useFileExport';
@@ -16,10 +17,12 @@ import { runAfterDismissal } from '@/ui/dialogQueue';
 import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
 import { OptionRow } from '@/ui/OptionRow';
+import { Pager } from '@/ui/Pager';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Sheet } from '@/ui/Sheet';
 import { SPACING } from '@/ui/theme';
 import { Toggle } from '@/ui/Toggle';
+import { usePage } from '@/ui/usePage';
 
 import { buildReportPdf } from './buildExportFile';
 import { DxfOptionToggles } from './DxfOptionToggles';
@@ -39,6 +42,7 @@ const PROGRESS_STYLE = { position: 'absolute', top: -SPACING.md, left: 0, right:
 
 /** A shorter list is as quick to change row by row. */
 const MIN_BULK_ITEM_COUNT = 3;
+const ITEMS_PER_PAGE = 30;
 
 /** Chooses the contents of one file, and shows what its format cannot hold before it is shared. */
 export function ExportSheet({
@@ -54,6 +58,7 @@ export function ExportSheet({
   const { readAsset } = useServices();
   const exportFile = useFileExport();
   const allItems = useMemo(() => listExportItems(scope, format), [scope, format]);
+  const itemPage = usePage(allItems, ITEMS_PER_PAGE);
   const [excludedIds, setExcludedIds] = useState(() =>
     scope.isSelection ? allItems.filter(({ kind }) => kind !== 'points').map(({ id }) => id) : [],
   );
@@ -88,6 +93,10 @@ export function ExportSheet({
   // A report has no limitations to show, so it is built only once its contents are chosen.
   const isReport = format.id === 'pdf';
   const { isPreparing, progress, ...preparedFile } = usePreparedFile(isReport ? null : request);
+  // The library loads meanwhile. A failure shows when the report is built.
+  useEffect(() => {
+    if (isReport) void Promise.allSettled([loadPdfModule({ project, settings })]);
+  }, [isReport, project, settings]);
   const outcome = request.items.length === 0 ? NO_CONTENTS : preparedFile.outcome;
 
   const failure =
@@ -155,8 +164,9 @@ export function ExportSheet({
           }
         />
       )}
+      <Pager label={t('contents')} {...itemPage.pagerProps} />
       <Column gap="none">
-        {allItems.map(({ id, title, detail }) => (
+        {itemPage.items.map(({ id, title, detail }) => (
           <OptionRow
             key={id}
             title={title}

@@ -42,11 +42,17 @@ export async function buildReportPdf(
   if (scope.calculation) return createCalculationPdf(scope.calculation, { ...request, jobOptions });
   const includedIds = new Set(items.map(({ id }) => id));
   const { getIndex } = await readDependencies(store, project.id);
+  const loadedCalculations = new Map(
+    scope.currentCalculations.map((calculation) => [calculation.id, calculation]),
+  );
   const calculations = await Promise.all(
     sortByWorkOrder(scope.summaries, getIndex())
       .filter(({ id }) => includedIds.has(id))
       .map(async ({ id, status }) => ({
-        ...requireValue(await store.getCalculation(id), `Calculation ${id}`),
+        ...requireValue(
+          loadedCalculations.get(id) ?? (await store.getCalculation(id)),
+          `Calculation ${id}`,
+        ),
         status,
       })),
   );

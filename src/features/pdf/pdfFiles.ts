@@ -28,7 +28,7 @@ export interface PdfRequest {
 
 type PdfModule = typeof import('@/reports/pdf');
 
-async function loadPdfModule({
+export async function loadPdfModule({
   project,
   settings,
 }: Pick<PdfRequest, 'project' | 'settings'>): Promise<[PdfModule, DocumentContext]> {

@@ -151,7 +151,12 @@ function PlanSheetEditor({
               value={tab}
               onChange={setTab}
             />
-            {tab === 'layout' && <SheetLayoutOptions {...optionsProps} omittedCount={sheet ? sheet.omittedLevelCount + sheet.omittedLabelCount : 0} />}
+            {tab === 'layout' && (
+              <SheetLayoutOptions
+                {...optionsProps}
+                omittedCount={sheet ? sheet.omittedLevelCount + sheet.omittedLabelCount : 0}
+              />
+            )}
             {tab === 'contents' && (
               <SheetContentOptions {...optionsProps} figures={geometry.figures} />
             )}

@@ -1,6 +1,10 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement } from 'react';
 
-import { listPlanLayers, OTHER_POINTS_LAYER_ID } from '@/application/geometry/readPlanContents';
+import {
+  isSiteFigure,
+  listPlanLayers,
+  OTHER_POINTS_LAYER_ID,
+} from '@/application/geometry/readPlanContents';
 import { sortByKey } from '@/core/lists';
 import { msg, t } from '@/core/message';
 import { describeFigureKind } from '@/features/datasets/datasetKinds';
@@ -8,12 +12,13 @@ import { DISTANCE_BASIS_OPTIONS } from '@/features/forms/options';
 import type { FigureSummary } from '@/model/figure';
 import type { Layer } from '@/model/layer';
 import { indexLayerOverrides, type LayerOverride, overrideLayers } from '@/model/projectView';
-import { Button } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
 import { Column, Section } from '@/ui/layout';
 import { OptionRow } from '@/ui/OptionRow';
+import { Pager } from '@/ui/Pager';
 import { Text } from '@/ui/Text';
 import { Toggle } from '@/ui/Toggle';
+import { usePage } from '@/ui/usePage';
 
 import type { SheetOptionsProps } from './SheetLayoutOptions';
 
@@ -44,8 +49,7 @@ function listLayerRows(
 ): LayerRow[] {
   const orderedFigures = sortByKey(
     figures.filter(({ isStale }) => !isStale),
-    ({ calculationType, isWorking }) =>
-      Number(calculationType !== null) + Number(isWorking === true),
+    (figure) => Number(figure.calculationType !== null) + Number(!isSiteFigure(figure)),
   );
   return [
     {
@@ -68,8 +72,10 @@ export function SheetContentOptions({
   options,
   onChange,
 }: SheetOptionsProps & { figures: readonly FigureSummary[] }): ReactElement {
-  const [maxRowCount, setMaxRowCount] = useState(ROWS_PER_PAGE);
-  const rows = listLayerRows(figures, options.layerOverrides);
+  const { items, pagerProps } = usePage(
+    listLayerRows(figures, options.layerOverrides),
+    ROWS_PER_PAGE,
+  );
   return (
     <>
       <Choice
@@ -107,8 +113,9 @@ export function SheetContentOptions({
         <Text variant="label">{t('For contours, add a surface to the project with New.')}</Text>
       )}
       <Section title={t('Layers')}>
+        <Pager label={t('layers')} {...pagerProps} />
         <Column gap="none">
-          {rows.slice(0, maxRowCount).map(({ id, name, detail, isVisible }) => (
+          {items.map(({ id, name, detail, isVisible }) => (
             <OptionRow
               key={id}
               title={name}
@@ -124,12 +131,6 @@ export function SheetContentOptions({
             />
           ))}
         </Column>
-        {rows.length > maxRowCount && (
-          <Button
-            label={t('Show more layers')}
-            onPress={() => setMaxRowCount(maxRowCount + ROWS_PER_PAGE)}
-          />
-        )}
       </Section>
     </>
   );

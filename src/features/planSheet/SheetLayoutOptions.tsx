@@ -28,7 +28,11 @@ const EXTENT_OPTIONS = [
   { value: 'points', label: msg('The points') },
 ] as const;
 
-export function SheetLayoutOptions({ options, onChange, omittedCount }: SheetOptionsProps & { omittedCount: number }): ReactElement {
+export function SheetLayoutOptions({
+  options,
+  onChange,
+  omittedCount,
+}: SheetOptionsProps & { omittedCount: number }): ReactElement {
   const format = useEntryFormat();
   const { scaleDenominator, upBearing } = options;
   const [bearingText, setBearingText] = useState(
@@ -60,7 +64,10 @@ export function SheetLayoutOptions({ options, onChange, omittedCount }: SheetOpt
       />
       <Choice
         label={t('Scale')}
-        hint={t('{omittedCount, plural, =0 {} one {# label has no room at this scale. } other {# labels have no room at this scale. }}A site that does not fit continues on further sheets.', { omittedCount })}
+        hint={t(
+          '{omittedCount, plural, =0 {} one {# label has no room at this scale. } other {# labels have no room at this scale. }}A site that does not fit continues on further sheets.',
+          { omittedCount },
+        )}
         options={[
           { value: FITTED_SCALE, label: t('Fit one sheet') },
           ...Array.from(scales, (value) => ({

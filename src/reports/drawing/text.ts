@@ -12,6 +12,7 @@ const ASCII_WIDTHS = [
 ];
 /** From General Punctuation on, characters such as dashes, arrows and CJK are up to an em wide. */
 const FIRST_WIDE_CODE = 0x2000;
+const LINE_BREAK_PATTERN = /\r\n|\r|\n/;
 const LINE_HEIGHT_EM = 1.15;
 export const CAP_HEIGHT_EM = 0.69;
 /** A letter with its marks, a Thai vowel that leads or ends it, and letters joined by a virama. */
@@ -58,7 +59,8 @@ export function wrapText(
   maxWidth: number,
   measureWidth: (text: string) => number,
 ): string[] {
-  return text.split(/\r\n|\r|\n/).flatMap((paragraph) => {
+  if (!LINE_BREAK_PATTERN.test(text) && measureWidth(text) <= maxWidth) return [text];
+  return text.split(LINE_BREAK_PATTERN).flatMap((paragraph) => {
     if (measureWidth(paragraph) <= maxWidth) return [paragraph];
     const lines: string[] = [];
     let line = '';

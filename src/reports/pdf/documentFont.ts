@@ -29,6 +29,9 @@ const PLAIN_TEXT_PATTERN = /^[ -~]*$/;
 const JOINER_PATTERN = /\u200c|\u200d/;
 const DIRECTION_MARK_PATTERN = /[\u061c\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]/;
 
+/** A line is measured, wrapped and drawn in turn, and headings repeat on every sheet. */
+const MAX_CACHED_LINE_COUNT = 5000;
+
 const bidi = createBidi();
 
 /** Text needs the fallback font of `script`, which is not loaded yet. */
@@ -36,6 +39,13 @@ export class MissingScriptError extends Error {
   constructor(readonly script: Script) {
     super(`fallbacks has no typeface for the script ${script}`);
   }
+}
+
+interface ShapedLine {
+  /** From left to right. */
+  runs: ShapedRun[];
+  /** In ems. */
+  width: number;
 }
 
 interface TextItem {
@@ -65,6 +75,8 @@ export class DocumentFont {
   /** True once a character has been replaced by its code point. */
   hasMissingCharacters = false;
 
+  private readonly shapedLines = new Map<string, ShapedLine>();
+
   constructor(
     private readonly primary: Typeface,
     private readonly fallbacks: ReadonlyMap<Script, Typeface>,
@@ -88,11 +100,21 @@ export class DocumentFont {
   }
 
   measureText(line: string, fontSize: number): number {
-    return computeSum(this.shapeLine(line), ({ width }) => width) * fontSize;
+    return this.shapeLine(line).width * fontSize;
   }
 
-  /** The runs of one line, from left to right. */
-  shapeLine(line: string): ShapedRun[] {
+  shapeLine(line: string): ShapedLine {
+    let shapedLine = this.shapedLines.get(line);
+    if (!shapedLine) {
+      const runs = this.shapeRuns(line);
+      shapedLine = { runs, width: computeSum(runs, ({ width }) => width) };
+      if (this.shapedLines.size >= MAX_CACHED_LINE_COUNT) this.shapedLines.clear();
+      this.shapedLines.set(line, shapedLine);
+    }
+    return shapedLine;
+  }
+
+  private shapeRuns(line: string): ShapedRun[] {
     if (PLAIN_TEXT_PATTERN.test(line)) return [this.primary.shapeCharacters(line)];
     const items = this.itemizeText(this.replaceMissing(line).replace(/[\r\n]/g, ' '));
     return orderVisually(items).map(({ text, script, level }) => {

@@ -1,9 +1,15 @@
 /* eslint-disable text/no-literal-text -- The strings are PDF operators. */
-import { type PDFFont, PDFHexString, PDFName, type PDFPage } from '@cantoo/pdf-lib';
+import {
+  type PDFDocument,
+  type PDFFont,
+  PDFHexString,
+  PDFName,
+  PDFPageLeaf,
+  type PDFRef,
+} from '@cantoo/pdf-lib';
 import { strToU8, zlibSync } from 'fflate';
 
 import { computeSinCos } from '@/core/angles';
-import { computeSum } from '@/core/statistics';
 
 import {
   type Alignment,
@@ -58,32 +64,45 @@ export function selectFont(fonts: DocumentFonts, style: TextStyle): DocumentFont
  * text, because pdf-lib allocates and validates an object for every operand.
  */
 export class DocumentPage {
+  private readonly node: PDFPageLeaf;
   private readonly height: number;
   private readonly fontKeys = new Map<PDFFont, string>();
   private content = '';
+  /** What `content` has set for text. A path restores whatever it changes. */
+  private state: { pdfFont?: PDFFont; fontSize?: number; color?: ColorName } = {};
 
+  /** Adds the page at the end of `document`. */
   constructor(
-    private readonly page: PDFPage,
+    document: PDFDocument,
+    [width, height]: [number, number],
     private readonly fonts: DocumentFonts,
   ) {
-    this.height = page.getHeight();
+    // `document.addPage` looks up every earlier page, which is quadratic.
+    const { catalog, context } = document;
+    this.node = PDFPageLeaf.withContextAndParent(
+      context,
+      catalog.get(PDFName.of('Pages')) as PDFRef,
+    );
+    this.node.set(PDFName.MediaBox, context.obj([0, 0, width, height]));
+    catalog.Pages().pushLeafNode(context.register(this.node));
+    this.height = height;
   }
 
   drawText(style: TextStyle, runs: readonly TextRun[]): void {
     const font = selectFont(this.fonts, style);
     const { fontSize } = style;
     let operators = '';
-    let currentFont: PDFFont | null = null;
+    let isFirstSpan = true;
     for (const { text, x, y, alignment = 'left', rotation = 0 } of runs) {
       if (text === '') continue;
       const { sin, cos } = computeSinCos(rotation);
-      const axes = rotation === 0 ? '1 0 0 1' : [cos, -sin, sin, cos].map(roundOperand).join(' ');
-      const shapedRuns = font.shapeLine(text);
-      let offset = -computeSum(shapedRuns, ({ width }) => width) * ALIGNMENT_FRACTIONS[alignment];
-      for (const { pdfFont, spans, width, actualText } of shapedRuns) {
-        if (pdfFont !== currentFont)
+      const line = font.shapeLine(text);
+      let offset = -line.width * ALIGNMENT_FRACTIONS[alignment];
+      for (const { pdfFont, spans, width, actualText } of line.runs) {
+        if (pdfFont !== this.state.pdfFont || fontSize !== this.state.fontSize)
           operators += `/${this.getFontKey(pdfFont)} ${roundOperand(fontSize)} Tf `;
-        currentFont = pdfFont;
+        this.state.pdfFont = pdfFont;
+        this.state.fontSize = fontSize;
         // Viewers search and copy this text in place of the glyphs.
         if (actualText)
           operators += `/Span <</ActualText ${PDFHexString.fromText(actualText).toString()}>> BDC `;
@@ -94,13 +113,21 @@ export class DocumentPage {
             x + advance * cos + rise * sin,
             this.height - y - advance * sin + rise * cos,
           );
-          operators += `${axes} ${start} Tm <${span.codes}> Tj `;
+          // `Td` is shorter, and is absolute at the start of a text object.
+          if (rotation !== 0)
+            operators += `${[cos, -sin, sin, cos].map(roundOperand).join(' ')} ${start} Tm`;
+          else operators += isFirstSpan ? `${start} Td` : `1 0 0 1 ${start} Tm`;
+          operators += `<${span.codes}> Tj `;
+          isFirstSpan = false;
         }
         if (actualText) operators += 'EMC ';
         offset += width;
       }
     }
-    if (operators) this.content += `BT ${COLOR_OPERANDS[style.color]} rg ${operators}ET\n`;
+    if (operators === '') return;
+    if (style.color !== this.state.color) this.content += `${COLOR_OPERANDS[style.color]} rg `;
+    this.state.color = style.color;
+    this.content += `BT ${operators}ET\n`;
   }
 
   /** `scale` is the number of points in one unit of the path. */
@@ -127,20 +154,19 @@ export class DocumentPage {
   /** Adds what has been drawn since the last call to the document, as one stream. */
   flushContent(): void {
     if (this.content === '') return;
-    const { context } = this.page.doc;
+    const { context } = this.node;
     // Round caps and joins.
     const bytes = zlibSync(strToU8(`1 J 1 j\n${this.content}`), COMPRESSION);
-    this.page.node.addContentStream(
-      context.register(context.stream(bytes, { Filter: 'FlateDecode' })),
-    );
+    this.node.addContentStream(context.register(context.stream(bytes, { Filter: 'FlateDecode' })));
     this.content = '';
+    this.state = {};
   }
 
   private getFontKey(pdfFont: PDFFont): string {
     let key = this.fontKeys.get(pdfFont);
     if (!key) {
       key = `F${this.fontKeys.size}`;
-      this.page.node.setFontDictionary(PDFName.of(key), pdfFont.ref);
+      this.node.setFontDictionary(PDFName.of(key), pdfFont.ref);
       this.fontKeys.set(pdfFont, key);
     }
     return key;
@@ -149,7 +175,7 @@ export class DocumentPage {
   private getOpacityKey(opacity: number): string {
     const ca = roundOperand(opacity);
     const key = `A${ca}`;
-    this.page.node.setExtGState(PDFName.of(key), this.page.doc.context.obj({ ca }));
+    this.node.setExtGState(PDFName.of(key), this.node.context.obj({ ca }));
     return key;
   }
 }

@@ -64,9 +64,7 @@ export class PageFlow {
   }
 
   addPage(): void {
-    this.pages.push(
-      new DocumentPage(this.document.addPage(PAPER_DIMENSIONS[this.paperSize]), this.fonts),
-    );
+    this.pages.push(new DocumentPage(this.document, PAPER_DIMENSIONS[this.paperSize], this.fonts));
     this.y = PAGE_MARGIN.top;
   }
 

@@ -1,4 +1,5 @@
 import { formatLabel, msg, t } from '@/core/message';
+import { computeSum } from '@/core/statistics';
 
 import type { LabelledText, ReportDocument } from '../document/reportDocument';
 import { traceRectangle } from '../drawing/pathData';
@@ -33,22 +34,27 @@ function drawCells(
     minHeight,
     ...texts.map((lines) => LABEL_HEIGHT + lines.length * lineHeight + 3),
   );
-  let x = flow.left;
-  cells.forEach(({ label }, index) => {
-    const data = traceRectangle({ x, y, width: widths[index], height });
-    const textX = x + CELL_PADDING;
-    page.drawPath({ data, stroke: 'construction', strokeWidth: 0.5 });
-    page.drawText(labelStyle, [{ text: label, x: textX, y: y + 10 }]);
-    page.drawText(
-      strong,
-      texts[index].map((text, lineIndex) => ({
+  const lefts = widths.map(
+    (_, index) => flow.left + computeSum(widths.slice(0, index), (width) => width),
+  );
+  const data = widths
+    .map((width, index) => traceRectangle({ x: lefts[index], y, width, height }))
+    .join('');
+  page.drawPath({ data, stroke: 'construction', strokeWidth: 0.5 });
+  page.drawText(
+    labelStyle,
+    cells.map(({ label }, index) => ({ text: label, x: lefts[index] + CELL_PADDING, y: y + 10 })),
+  );
+  page.drawText(
+    strong,
+    texts.flatMap((lines, index) =>
+      lines.map((text, lineIndex) => ({
         text,
-        x: textX,
+        x: lefts[index] + CELL_PADDING,
         y: y + LABEL_HEIGHT + strong.fontSize + lineIndex * lineHeight,
       })),
-    );
-    x += widths[index];
-  });
+    ),
+  );
   return height;
 }
 

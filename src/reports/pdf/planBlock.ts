@@ -1,4 +1,3 @@
-import type { PlanViewOptions } from '../plan/drawPlanView';
 import { type Job, scaleProgress } from '@/core/job';
 import { includeIf } from '@/core/lists';
 import { t } from '@/core/message';
@@ -9,7 +8,7 @@ import { formatRichText } from '@/quantities/formatQuantity';
 import type { PlanBlock } from '../document/reportDocument';
 import { mergeGraphics } from '../drawing/drawing';
 import { traceRectangle } from '../drawing/pathData';
-import { describeOmissions, drawPlanView } from '../plan/drawPlanView';
+import { describeOmissions, drawPlanView, type PlanViewOptions } from '../plan/drawPlanView';
 import { frameSheets } from '../plan/frameSheets';
 import { PANEL_PADDING, PANEL_RULE } from '../plan/panelText';
 import { POINTS_PER_UNIT } from '../plan/planContents';
@@ -43,7 +42,7 @@ export function* writePlan(flow: PageFlow, { contents, context }: PlanBlock): Jo
     ...DEFAULT_SHEET_OPTIONS,
     names: hasAllNames ? 'all' : 'marks',
     levels: 'none',
- hasSights: false,
+    hasSights: false,
     boundaryDistances: 'none',
   };
   const outcome = yield* scaleProgress(

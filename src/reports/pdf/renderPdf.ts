@@ -27,7 +27,7 @@ export interface PdfOptions {
 /** The fraction of the progress that precedes serialization, which reports none. */
 const LAYOUT_SHARE = 0.85;
 /** pdf-lib yields to the event loop after this many objects; each page is two. */
-const OBJECTS_PER_TICK = 10;
+const OBJECTS_PER_TICK = 200;
 /** The work of any block other than a table, in table rows. */
 const BLOCK_WEIGHT = 20;
 
@@ -97,7 +97,11 @@ async function saveDocument(
   document.setLanguage('en-GB');
   // The stated scale of a sketch holds only when the page is printed at its own size.
   document.catalog.getOrCreateViewerPreferences().setPrintScaling(PrintScaling.None);
-  const bytes = await document.save({ objectsPerTick: OBJECTS_PER_TICK });
+  const bytes = await document.save({
+    objectsPerTick: OBJECTS_PER_TICK,
+    useObjectStreams: false,
+    addDefaultPage: false,
+  });
   if (jobOptions?.signal?.aborted) throw new JobCancelledError();
   return bytes;
 }
@@ -134,7 +138,8 @@ export async function renderPlanPdf(
         progress,
       );
       const page = new DocumentPage(
-        document.addPage([width * POINTS_PER_UNIT, height * POINTS_PER_UNIT]),
+        document,
+        [width * POINTS_PER_UNIT, height * POINTS_PER_UNIT],
         fonts,
       );
       const steps = [

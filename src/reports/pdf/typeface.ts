@@ -20,11 +20,14 @@ export interface ShapedRun {
 }
 
 const FEATURES = { tnum: true };
+/** pdf-lib ignores glyph positions, so it need not decode the tables that give them. */
+const ENCODING_FEATURES = { ...FEATURES, kern: false, mark: false, mkmk: false };
 const CODE_LENGTH = 4;
 
 /** One font file, embedded as a subset. */
 export class Typeface {
   private readonly characters = new Map<string, { code: string; width: number }>();
+  private readonly coverage = new Map<string, boolean>();
   private readonly shapedRuns = new Map<string, ShapedRun>();
 
   private constructor(
@@ -33,12 +36,20 @@ export class Typeface {
   ) {}
 
   static async embedFont(document: PDFDocument, bytes: Uint8Array): Promise<Typeface> {
-    const pdfFont = await document.embedFont(bytes, { subset: true, features: { ...FEATURES } });
+    const pdfFont = await document.embedFont(bytes, {
+      subset: true,
+      features: { ...ENCODING_FEATURES },
+    });
     return new Typeface(pdfFont, fontkit.create(bytes) as fontkit.Font);
   }
 
   hasCharacter(character: string): boolean {
-    return this.font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0);
+    let isCovered = this.coverage.get(character);
+    if (isCovered === undefined) {
+      isCovered = this.font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0);
+      this.coverage.set(character, isCovered);
+    }
+    return isCovered;
   }
 
   /**
@@ -47,7 +58,8 @@ export class Typeface {
    */
   shapeCharacters(text: string): ShapedRun {
     const { pdfFont } = this;
-    let codes = '';
+    // Joining gives a flat string, which is copied faster than a chain of concatenations.
+    const codes: string[] = [];
     let width = 0;
     for (const character of text) {
       let glyph = this.characters.get(character);
@@ -56,10 +68,10 @@ export class Typeface {
         glyph = { code, width: pdfFont.widthOfTextAtSize(character, 1) };
         this.characters.set(character, glyph);
       }
-      codes += glyph.code;
+      codes.push(glyph.code);
       width += glyph.width;
     }
-    return { pdfFont, spans: [{ codes, x: 0, y: 0 }], width };
+    return { pdfFont, spans: [{ codes: codes.join(''), x: 0, y: 0 }], width };
   }
 
   /** Joins letters, forms conjuncts and positions marks. pdf-lib itself ignores glyph positions. */

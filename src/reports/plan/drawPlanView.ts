@@ -35,7 +35,8 @@ import type { PlanLegendEntry } from './planLegend';
 
 export type PlanViewOptions = Pick<
   SheetOptions,
-  'names' | 'levels' | 'boundaryDistances' | 'hasGrid'> & { hasSights: boolean };
+  'names' | 'levels' | 'boundaryDistances' | 'hasGrid'
+> & { hasSights: boolean };
 
 export interface PlanView extends Graphics {
   /** Of what is in view. */

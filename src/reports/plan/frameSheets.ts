@@ -86,7 +86,10 @@ function thinPositions(positions: readonly PlanePoint[]): PlanePoint[] {
   const cells = new Map<number, PlanePoint>();
   for (const position of positions) {
     const row = Math.floor((position.n - bounds.minN) / cellSize);
-    cells.set(row * OUTLINE_CELL_COUNT + Math.floor((position.e - bounds.minE) / cellSize), position);
+    cells.set(
+      row * OUTLINE_CELL_COUNT + Math.floor((position.e - bounds.minE) / cellSize),
+      position,
+    );
   }
   return [...cells.values()];
 }

@@ -163,7 +163,7 @@ export function* layoutPlanSheets(
       contents,
       { viewport: framing.viewports[sheetIndex], area },
       // A figure with sight lines is on a sheet only by request.
-{ ...options, hasSights: true },
+      { ...options, hasSights: true },
       context,
     );
     const notes = listNotes(view);

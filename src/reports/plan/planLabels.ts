@@ -61,7 +61,8 @@ export function listPointLabels(
     // The legend explains only the codes of the library.
     const heading = code !== null && style.layer === undefined ? `${name} ${code}` : name;
     const text = [hasName && heading, level].filter(Boolean).join('\n');
-    if (hasName) nameLabels.push({ text, style: NAME_STYLE, target: { ...target, rotation: undefined } });
+    if (hasName)
+      nameLabels.push({ text, style: NAME_STYLE, target: { ...target, rotation: undefined } });
     else if (hasLevel)
       (style.hasSpotLevel ? spotLabels : otherLabels).push({ text, style: LEVEL_STYLE, target });
   }
