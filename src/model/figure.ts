@@ -19,6 +19,8 @@ export interface FigureSummary {
   layers: Layer[];
   /** A stale figure is marked on the map, and is never measured, staked or exported. */
   isStale: boolean;
+  /** The working of a survey, such as an adjustment, and not part of the site. */
+  isWorking?: boolean;
   /** When it was computed or imported, in milliseconds since the Unix epoch. */
   time: number;
 }
@@ -53,6 +55,6 @@ export function findVisibleLayer(figure: FigureSummary, item: Layered = {}): Lay
   return layer.isVisible ? layer : null;
 }
 
-export function isCodedFigure({ calculationType, dataset }: FigureSummary): boolean {
-  return calculationType === null && dataset === null;
+export function isCodedFigure({ calculationType, dataset, isWorking }: FigureSummary): boolean {
+  return calculationType === null && dataset === null && !isWorking;
 }

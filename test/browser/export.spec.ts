@@ -41,7 +41,7 @@ test('a project is exported in every format', async ({ page }) => {
   await expectAccessible(page);
 
   await clickRow(page, 'DXF');
-  await expect(getDialog(page)).toContainText('NOZ, B, C, D: no elevation, so drawn at Z = 0');
+  await expect(getDialog(page)).toContainText('NOZ, A, B, C, D: no elevation, so drawn at Z = 0');
   await expectAccessible(page);
   await page.getByRole('checkbox', { name: /^Plan/ }).click();
   const dxf = await confirmExport(page, 'DXF');
@@ -99,7 +99,8 @@ test('a calculation whose start has moved is never exported, nor is its dataset'
   const { points, calculations } = buildTraverseChain(1);
   points[0].e = 5;
   const datasets = [{ ...buildPyramid(), calculationId: calculations[0].id }];
-  await openSite(page, '/export', { points, calculations, datasets });
+  // A stale point would hold up the whole export, so the traverse's station is not stored.
+  await openSite(page, '/export', { points: points.slice(0, 1), calculations, datasets });
   await expect(page.getByText('Stale, so left out until calculated again: To S1')).toBeVisible();
   expect((await exportFormat(page, 'DXF')).text).not.toMatch(/To S1|Pile/);
   expect(await countPages(await exportFormat(page, 'PDF'))).toBe(2);

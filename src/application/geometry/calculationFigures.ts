@@ -69,6 +69,7 @@ function listFigures(
         },
       ],
       isStale: staleness.calculationIds.has(id),
+      isWorking,
       time: calculation.updatedAt,
     });
   }

@@ -82,8 +82,8 @@ export async function listPlanGeometry(
   };
 }
 
-export function isSiteFigure({ calculationType }: FigureSummary): boolean {
-  return calculationType === null || SITE_CALCULATION_TYPES.includes(calculationType);
+export function isSiteFigure({ calculationType, isWorking }: FigureSummary): boolean {
+  return calculationType === null ? !isWorking : SITE_CALCULATION_TYPES.includes(calculationType);
 }
 
 /** A plan shows the map's layers of the site, and none of the survey's working, unless `overrides` differ. */

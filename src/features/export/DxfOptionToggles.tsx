@@ -34,7 +34,7 @@ const TOGGLES: {
     key: 'hasSights',
     label: msg('Sight lines'),
     hint: msg('From each station to its targets'),
-    appliesTo: ({ figure }) => Boolean(figure?.calculationType),
+    appliesTo: ({ figure }) => Boolean(figure?.calculationType ?? figure?.isWorking),
   },
   {
     key: 'hasFaces',
