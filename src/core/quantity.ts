@@ -35,3 +35,7 @@ export interface Quantity {
   kind: QuantityKind;
   value: number;
 }
+
+export function createLength(value: number): Quantity {
+  return { kind: 'length', value };
+}

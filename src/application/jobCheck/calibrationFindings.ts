@@ -2,6 +2,7 @@ import { dequal } from 'dequal/lite';
 
 import { includeIf, sortByKey } from '@/core/lists';
 import { msg } from '@/core/message';
+import { createLength } from '@/core/quantity';
 import {
   type CalibrationCheck,
   checkCalibration,
@@ -13,7 +14,7 @@ import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
 import { type Calibration, type CalibrationPair, type Georeference } from '@/model/georeference';
 import { describeNameList } from '@/quantities/formatText';
 
-import { createLength, createLink, type Finding, type FindingMark, type Remedy } from './finding';
+import { createLink, type Finding, type FindingMark, type Remedy } from './finding';
 import type { JobState } from './jobState';
 
 const CALIBRATION_LINK = createLink(msg('Open calibration'), 'calibration');

@@ -19,6 +19,7 @@ import {
 import { findWeakFixes, listFixFindings } from './fixFindings';
 import { type JobState, readJobState } from './jobState';
 import { listLevelFindings } from './levelFindings';
+import { addNetworkDiagnosis } from './networkFindings';
 import { listPegFindings } from './pegFindings';
 import { listBackupFindings, listStaleFindings } from './projectFindings';
 import { listRepeatedMarkFindings } from './repeatedMarkFindings';
@@ -48,7 +49,7 @@ async function listFindings(job: JobState, options: JobOptions): Promise<Finding
   const weakIds = weakFixes.unfixedPoints.concat(weakFixes.poorPoints).map(({ id }) => id);
   const ground = await runJob(
     analyseGround(job, weakIds, new Set(listMisplacedPointIds(job))),
-    scaleJobOptions(options, 0, 0.9),
+    scaleJobOptions(options, 0, 0.8),
   );
   const { runs } = ground;
   const checks: ((checkOptions: JobOptions) => Finding[] | Promise<Finding[]>)[] = [
@@ -69,10 +70,10 @@ async function listFindings(job: JobState, options: JobOptions): Promise<Finding
   ];
   const findings = await mapWithProgress(
     checks,
-    scaleJobOptions(options, 0.9, 1),
+    scaleJobOptions(options, 0.8, 0.9),
     async (runCheck, checkOptions) => runCheck(checkOptions),
   );
-  return findings.flat();
+  return addNetworkDiagnosis(job, findings.flat(), scaleJobOptions(options, 0.9, 1));
 }
 
 /** What to resolve before leaving the site. Findings are derived, and only acceptances are stored. */

@@ -1,5 +1,6 @@
 import { appendToGroup, sortByKey } from '@/core/lists';
 import { msg } from '@/core/message';
+import { createLength } from '@/core/quantity';
 import { computeMaximum } from '@/core/statistics';
 import { listCodeWarnings, listUnknownCodes } from '@/domain/fieldCodes/drawingQueries';
 import { parseCode } from '@/domain/fieldCodes/parseCode';
@@ -7,7 +8,7 @@ import type { BreaklineCrossing } from '@/domain/jobCheck/breaklineCrossings';
 import { isPlotted } from '@/model/point';
 import { describeNameList } from '@/quantities/formatText';
 
-import { createLength, createLink, createPointLink, type Finding } from './finding';
+import { createLink, createPointLink, type Finding } from './finding';
 import type { JobState } from './jobState';
 
 const CODES_LINK = createLink(msg('Open codes'), 'codes');

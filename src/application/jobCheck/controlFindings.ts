@@ -1,6 +1,7 @@
 import type { Job } from '@/core/job';
 import { includeIf } from '@/core/lists';
 import { msg } from '@/core/message';
+import { createLength } from '@/core/quantity';
 import { isBacksight } from '@/domain/fieldBook/reduceInstrumentSetup';
 import {
   type ControlConflict,
@@ -22,7 +23,7 @@ import { describeNameList } from '@/quantities/formatText';
 
 import type { FieldTraverse } from '../fieldBook/fieldTraverses';
 import { describeFailedSights, listFailedSights } from './describeSights';
-import { createLength, createPointLink, type Finding, findPlottedPoints } from './finding';
+import { createPointLink, type Finding, findPlottedPoints } from './finding';
 import { isPossibleMark, type JobState } from './jobState';
 import { isJudgedByTraverse } from './resultFindings';
 import {

@@ -1,9 +1,9 @@
 import { msg, type RichText } from '@/core/message';
-import type { Quantity } from '@/core/quantity';
+import { createLength, type Quantity } from '@/core/quantity';
 import { computeMaximum } from '@/core/statistics';
 import { type ControlSight, type SetupExamination } from '@/domain/jobCheck/examineSetup';
 
-import { createLength, type Finding, type FindingMark } from './finding';
+import { type Finding, type FindingMark } from './finding';
 
 /** Degrees. A larger difference is shown as an angle, and not in seconds. */
 const MAX_SMALL_ANGLE = 5 / 60;

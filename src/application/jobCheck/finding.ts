@@ -1,6 +1,5 @@
 import { hashText } from '@/core/hashText';
 import { type Label, msg, type RichText } from '@/core/message';
-import type { Quantity } from '@/core/quantity';
 import type { FindingAcceptance } from '@/model/findingAcceptance';
 import { type PlanePoint, type Polyline } from '@/model/geometry';
 import { isPlotted, type PlottedPoint, type SurveyPoint } from '@/model/point';
@@ -8,6 +7,7 @@ import type { PointList } from '@/model/pointList';
 import type { DraftEdit } from '@/model/report';
 
 import type { PointingCorrection } from '../fieldBook/planFieldBookCorrection';
+import type { NetworkFix } from '../network/diagnosis/finding';
 
 /** `mistake`: stored values are wrong. `unproved`: nothing shows that they are right. */
 export type Severity = 'mistake' | 'unproved' | 'unfinished';
@@ -20,6 +20,7 @@ export const FINDING_SEVERITIES = {
   drift: 'mistake',
   controlConflict: 'mistake',
   failedCheck: 'mistake',
+  networkBlunder: 'mistake',
   calibrationConflict: 'mistake',
   step: 'mistake',
   unfixedSolution: 'mistake',
@@ -30,6 +31,7 @@ export const FINDING_SEVERITIES = {
   staleResults: 'unproved',
   unprovedCalibration: 'unproved',
   openRun: 'unproved',
+  undeterminedPoint: 'unproved',
   uncheckedBacksight: 'unproved',
   poorFix: 'unproved',
   doubtfulResult: 'unproved',
@@ -52,6 +54,7 @@ export type FindingCorrection =
   | ValueCorrection
   | { kind: 'mark'; setupId: string; bookedId: string; pointId: string }
   | ({ kind: 'pointing' } & PointingCorrection)
+  | { kind: 'network'; fix: NetworkFix }
   | { kind: 'draft'; calculationId: string; edits: DraftEdit[] }
   | { kind: 'calibrationMark'; pairId: string; usage: 'usesHorizontal' | 'usesVertical' };
 
@@ -100,10 +103,6 @@ export function hashEvidence({ evidence }: Finding): number {
       typeof value === 'number' ? Math.round(value * 1e4) : value,
     ),
   );
-}
-
-export function createLength(value: number): Quantity {
-  return { kind: 'length', value };
 }
 
 export function createLink(label: RichText, path: string): Remedy {

@@ -1,12 +1,13 @@
 import { msg } from '@/core/message';
 import { clampValue } from '@/core/numbers';
+import { createLength } from '@/core/quantity';
 import { computeMedian, findMaximum } from '@/core/statistics';
 import { POOR_ACCURACY_THRESHOLD } from '@/domain/gnss/fix';
 import type { GnssObservation } from '@/model/observation';
 import { isPlotted, type SurveyPoint } from '@/model/point';
 import { describeNameList } from '@/quantities/formatText';
 
-import { createLength, createLink, type Finding } from './finding';
+import { createLink, type Finding } from './finding';
 import type { JobState } from './jobState';
 
 type CapturedPoint = SurveyPoint & { observation: GnssObservation };

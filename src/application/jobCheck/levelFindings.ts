@@ -1,4 +1,5 @@
 import { msg, type RichText } from '@/core/message';
+import { createLength } from '@/core/quantity';
 import { type SetupExamination, type SightDrift } from '@/domain/jobCheck/examineSetup';
 import { explainHeight, type HeightExplanation } from '@/domain/jobCheck/explainHeight';
 import { MAX_CHECK_SIGMA_COUNT } from '@/domain/jobCheck/findLevelErrors';
@@ -8,7 +9,6 @@ import { METRES_PER_UNIT } from '@/quantities/units';
 import type { LevelRun } from './analyseGround';
 import {
   createCalculationLink,
-  createLength,
   createPointLink,
   describeNameRange,
   type Finding,
@@ -128,7 +128,7 @@ function buildStepFinding(
   const [shot] = shots;
   const details: RichText[] = [
     msg(
-      '{count} shots in a row step out of the ground by the same amount, to within {uncertainty}.',
+      '{count} shots in a row step out of the ground by a constant, which is known to ±{uncertainty}.',
       { count: shots.length, uncertainty: createLength(2 * sigma) },
     ),
   ];

@@ -1,18 +1,25 @@
 import type { AssessedPeg } from '@/calculators/stakeout/pegReport';
 import type { JobOptions } from '@/core/job';
-import { appendToGroup } from '@/core/lists';
-import { msg } from '@/core/message';
+import { appendToGroup, includeIf } from '@/core/lists';
+import { joinParts, msg } from '@/core/message';
+import { createLength, type Quantity } from '@/core/quantity';
 import { computeMaximum } from '@/core/statistics';
+import {
+  type ChainagePosition,
+  findSkippedChainages,
+} from '@/domain/jobCheck/findSkippedChainages';
 import type { ToleranceTest } from '@/domain/stakeout/deviation';
 import { isPlotted, type PlottedPoint, type SurveyPoint } from '@/model/point';
 import { type DesignLink, type StakedPeg } from '@/model/stakedPeg';
 import { describeNameList } from '@/quantities/formatText';
 
 import { readAsStakedReport } from '../stakeout/readAsStakedReport';
-import { createLength, createLink, type Finding, findPlottedPoints } from './finding';
+import { createLink, type Finding, findPlottedPoints } from './finding';
 import type { JobState } from './jobState';
 
 const REPORT_LINK = createLink(msg('As-staked report'), 'as-staked');
+
+const STAKING_ADVICE = msg('Stake each one and store it as staked.');
 
 function getStakeoutPath(design: DesignLink): string {
   const parameters = Object.entries(design.kind === 'line' ? design.line : design).filter(
@@ -112,7 +119,7 @@ function listUnstakedFindings(
             names: describeNameList(marks.map((mark) => mark.name)),
           }),
         ],
-        advice: msg('Stake each one and store it as staked.'),
+        advice: STAKING_ADVICE,
         marks,
         remedies: [
           createLink(
@@ -125,10 +132,53 @@ function listUnstakedFindings(
   });
 }
 
+/** Gaps in the pegs that were staked at a regular interval along one line, at one offset. */
+function listSkippedFindings(
+  records: readonly StakedPeg[],
+  pegs: readonly AssessedPeg[],
+): Finding[] {
+  const rows = new Map<string, (ChainagePosition & { record: StakedPeg })[]>();
+  records.forEach((record, index) => {
+    const [{ design }, position] = [record, pegs[index].design];
+    if (design.kind === 'line' && design.station && position)
+      appendToGroup(rows, `${getStakeoutPath(design)} ${design.offset}`, {
+        ...position,
+        chainage: design.station.chainage,
+        record,
+      });
+  });
+  return [...rows.values()].flatMap((row) => {
+    const skippedPositions = findSkippedChainages(row);
+    const chainages = skippedPositions.map(({ chainage: value }): Quantity => ({
+      kind: 'chainage',
+      value,
+    }));
+    const [{ record }] = row;
+    return includeIf<Finding>(chainages.length > 0, {
+      kind: 'unstakedPegs',
+      subjectId: record.id,
+      evidence: chainages,
+      magnitude: chainages.length,
+      title: msg('{count, plural, one {# chainage} other {# chainages}} not staked', {
+        count: chainages.length,
+      }),
+      details: [
+        msg('The row of pegs that holds {name} skips {chainages}.', {
+          name: record.name,
+          chainages: joinParts(chainages, ', '),
+        }),
+      ],
+      advice: STAKING_ADVICE,
+      marks: skippedPositions.map(({ e, n }) => ({ e, n, name: '' })),
+      remedies: [createLink(msg('Stake the line'), getStakeoutPath(record.design))],
+    });
+  });
+}
+
 export async function listPegFindings(job: JobState, options: JobOptions): Promise<Finding[]> {
   const records = await job.reader.listRecords(job.project.id, 'stakedPegs');
   const { pegs } = await readAsStakedReport(job.reader, job.project.id, options);
   return records
     .flatMap((record, index) => listToleranceFindings(record, pegs[index]))
-    .concat(listUnstakedFindings(job, records));
+    .concat(listUnstakedFindings(job, records), listSkippedFindings(records, pegs));
 }

@@ -10,6 +10,7 @@ import { readSetupRecords } from '../fieldBook/readFieldBook';
 import { planCalibrationEdit } from '../georeference/planCalibrationEdit';
 import { planGeoreferenceChange } from '../georeference/planGeoreferenceChange';
 import { planHeightCorrection } from '../measurement/planHeightCorrection';
+import { planNetworkFix } from '../network/planNetworkFix';
 import { PendingProject } from '../pendingProject';
 import type { ProjectReader } from '../projectReader';
 import type { FindingCorrection } from './finding';
@@ -24,6 +25,8 @@ export async function planFindingCorrection(
   switch (correction.kind) {
     case 'pointing':
       return planPointingCorrection(reader, projectId, correction);
+    case 'network':
+      return planNetworkFix(reader, projectId, correction.fix);
     case 'targetHeight': {
       const { setupId, pointingIds, value: targetHeight } = correction;
       return planPointingCorrection(reader, projectId, {

@@ -1,9 +1,10 @@
 import { includeIf } from '@/core/lists';
 import { msg } from '@/core/message';
+import { createLength } from '@/core/quantity';
 import { computeDeviation, hasGnssLevel } from '@/domain/stakeout/deviation';
 import { getKnownLevel, isPlotted } from '@/model/point';
 
-import { createLength, createPointLink, type Finding } from './finding';
+import { createPointLink, type Finding } from './finding';
 import { isPossibleMark, type JobState } from './jobState';
 
 /** The suffix that a name gets when it is stored a second time. */

@@ -1,6 +1,7 @@
 import type { JobOptions } from '@/core/job';
 import { type Label, msg } from '@/core/message';
 import { mapWithProgress } from '@/core/progress';
+import { createLength } from '@/core/quantity';
 import type { ControlSight } from '@/domain/jobCheck/examineSetup';
 import type { DependencyEntry } from '@/model/dependency';
 import { EMPTY_GEOMETRY } from '@/model/geometry';
@@ -11,7 +12,6 @@ import { skipUnreadable } from '@/storage/errors';
 import type { FieldTraverse } from '../fieldBook/fieldTraverses';
 import {
   createCalculationLink,
-  createLength,
   createLink,
   type Finding,
   type FindingCorrection,

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { createLength, type ValueCorrection } from '@/application/jobCheck/finding';
+import { type ValueCorrection } from '@/application/jobCheck/finding';
 import { formatLabel, type Label, msg, t } from '@/core/message';
+import { createLength } from '@/core/quantity';
 import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import { useNumberForm } from '@/features/forms/useNumberForm';
 import { POLE_HEIGHT_RULE } from '@/features/measurement/heightOptions';

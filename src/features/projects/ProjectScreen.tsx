@@ -1,7 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Globe from 'lucide-react-native/icons/globe';
 import Import from 'lucide-react-native/icons/import';
 import Layers from 'lucide-react-native/icons/layers';
@@ -52,8 +51,6 @@ const LIST_PANE_WIDTH = 440;
 const MAX_PHONE_WIDTH = 480;
 /** In a narrower window the four tabs need the screen margin. */
 const MIN_WIDTH_FOR_MARGIN = 350;
-/** In a narrower window the project's name needs the room. */
-const MIN_WIDTH_FOR_CHECK_LABEL = 375;
 
 /** Measure, Stake out and New are on every tab, under the tab's own actions. */
 function ProjectActions({ tab }: { tab: (typeof TABS)[number] }): ReactElement {
@@ -96,7 +93,7 @@ export function ProjectScreen(): ReactElement {
   // A phone on its side has no height to spare for a row of tabs.
   const hasHeaderTabs = width > 1.5 * height && height < MAX_PHONE_WIDTH;
   const isWide = useIsWideLayout() && !hasHeaderTabs;
-  const isCheckLabelled = width >= MIN_WIDTH_FOR_CHECK_LABEL;
+
   const hasMap = isWide || !tab.Content;
   const mapSelection = useMapSelection();
   const recordView = useViewRecorder();
@@ -167,9 +164,8 @@ export function ProjectScreen(): ReactElement {
           <>
             {hasHeaderTabs && tabChoice}
             <Button
-              label={t('Check job')}
-              icon={isCheckLabelled ? undefined : ClipboardCheck}
-              isIconOnly={!isCheckLabelled}
+              label={width > MAX_PHONE_WIDTH ? t('Check job') : t('Check')}
+              accessibilityLabel={t('Check job')}
               onPress={() => openRoute('check')}
             />
             {menu}

@@ -2,6 +2,7 @@ import * as calculations from './calculations';
 import * as codes from './codes';
 import * as fieldBook from './fieldBook';
 import * as fieldWork from './fieldWork';
+import * as jobCheck from './jobCheck';
 import * as network from './network';
 import * as records from './records';
 
@@ -18,6 +19,7 @@ export const OPERATIONS = {
   ...fieldBook,
   ...fieldWork,
   ...network,
+  ...jobCheck,
   ...records,
 };
 
