@@ -40,7 +40,7 @@ test('a wrong pole height is corrected, and an accepted spike is printed in the 
   await page.getByRole('button', { name: 'Reopen' }).waitFor();
 
   await page.goto('/project/site/export');
-  const text = await readPdfText((await exportFormat(page, 'Project report')).bytes);
+  const text = await readPdfText((await exportFormat(page, 'PDF')).bytes);
   expect(text).toContain('78 is 1.000 m above the ground around it');
   expect(text).toContain('Top of a boulder');
 });

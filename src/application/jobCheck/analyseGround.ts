@@ -1,5 +1,8 @@
-import { type Job, scaleProgress } from '@/core/job';
+import { dequal } from 'dequal/lite';
+
+import { type Job, type JobOptions, runJob, scaleProgress } from '@/core/job';
 import { repeatInSlices } from '@/core/slices';
+import type { CodedDrawing } from '@/domain/fieldCodes/codedDrawing';
 import { selectCodedGround } from '@/domain/fieldCodes/codedGround';
 import { listCodedLines } from '@/domain/fieldCodes/drawingQueries';
 import {
@@ -19,6 +22,8 @@ import { hasSameBooking, hasSameSequence } from '@/domain/jobCheck/measuredLevel
 import { type Breakline, buildSurface } from '@/domain/surface/buildSurface';
 import { VertexSet } from '@/domain/surface/vertexSet';
 
+import { listMisplacedPointIds } from './controlFindings';
+import type { WeakFixes } from './fixFindings';
 import type { JobState } from './jobState';
 import { type LevelShot, listLevelShots } from './listLevelShots';
 
@@ -125,7 +130,7 @@ function* analyseSurvey(
  * `misplacedIds` are left out. Imported points may be a design or an earlier survey, in any order, so
  * they are compared only with each other, for spikes.
  */
-export function* analyseGround(
+function* analyseGround(
   job: JobState,
   weakIds: readonly string[],
   misplacedIds: ReadonlySet<string>,
@@ -147,4 +152,26 @@ export function* analyseGround(
   if (importedShots.length === 0) return analysis;
   const { runs } = yield* scaleProgress(analyseSurvey(importedShots, breaklines, job), split, 1);
   return { ...analysis, runs: analysis.runs.concat(runs.filter(({ isSpike }) => isSpike)) };
+}
+
+/** The drawing keeps its identity for as long as the points and the code library do. */
+const analyses = new WeakMap<CodedDrawing, { inputs: unknown[]; analysis: GroundAnalysis }>();
+
+/** `analyseGround`, cached, so that accepting a finding does not triangulate the job again. */
+export async function readGroundAnalysis(
+  job: JobState,
+  { unfixedPoints, poorPoints, accuracyLimit }: WeakFixes,
+  options: JobOptions,
+): Promise<GroundAnalysis> {
+  const { drawing, book, staleness, calculations, project } = job;
+  const inputs = [book, staleness, calculations, project.tolerances, accuracyLimit];
+  const cachedAnalysis = analyses.get(drawing);
+  if (cachedAnalysis && dequal(cachedAnalysis.inputs, inputs)) return cachedAnalysis.analysis;
+  const weakIds = unfixedPoints.concat(poorPoints).map(({ id }) => id);
+  const analysis = await runJob(
+    analyseGround(job, weakIds, new Set(listMisplacedPointIds(job))),
+    options,
+  );
+  analyses.set(drawing, { inputs, analysis });
+  return analysis;
 }

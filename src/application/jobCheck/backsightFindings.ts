@@ -9,6 +9,7 @@ import {
 } from '@/domain/jobCheck/examineSetup';
 import { MAX_POINTING_COUNT } from '@/model/fieldBook';
 import type { PointList } from '@/model/pointList';
+import { describeNameList } from '@/quantities/formatText';
 
 import type { LevelRun } from './analyseGround';
 import { createAngleDifference, getSightError, getStationMark } from './describeSights';
@@ -16,6 +17,8 @@ import { createLink, describeNameRange, type Finding, findPlottedPoints } from '
 import type { JobState } from './jobState';
 import { isConfirmedByDrift } from './levelFindings';
 import { createSetupLink } from './setupRemedies';
+
+const MAX_SEPARATE_COUNT = 3;
 
 function buildDriftFinding(
   examination: SetupExamination,
@@ -119,6 +122,29 @@ function listUncheckedFindings(
   ];
 }
 
+/** One finding for many setups, so that one reason can accept them. */
+function mergeUncheckedFindings(findings: readonly Finding[]): Finding {
+  const stations = [
+    ...new Map(findings.map(({ marks: [station] }) => [station.id, station])).values(),
+  ];
+  return {
+    kind: 'uncheckedBacksight',
+    evidence: findings.map(({ subjectId, evidence }) => [subjectId, evidence]),
+    magnitude: findings.length,
+    title: msg('The backsights of {count} earlier setups are not checked', {
+      count: findings.length,
+    }),
+    details: [
+      msg('Nothing checks the orientation after their last shots. They are on {names}.', {
+        names: describeNameList(stations.map(({ name }) => name)),
+      }),
+    ],
+    advice: msg('Take a Check on one of the last points of each.'),
+    marks: stations,
+    remedies: [createLink(msg('Open field book'), 'field-book')],
+  };
+}
+
 /** Omits the shots up to the last one that another setup has checked. */
 function applyLaterChecks(
   examination: SetupExamination,
@@ -138,10 +164,19 @@ export function listBacksightFindings(job: JobState, runs: readonly LevelRun[]):
       ),
     ),
   );
-  return job.examinations.flatMap((examination) => {
+  const findings = job.examinations.flatMap((examination) => {
     const { drift } = examination;
     return drift && !runs.some((run) => isConfirmedByDrift(run, examination))
       ? buildDriftFinding(examination, drift, job.points)
       : listUncheckedFindings(applyLaterChecks(examination, checkedIds), job);
   });
+  const isEarlier = ({ kind, subjectId }: Finding): boolean =>
+    kind === 'uncheckedBacksight' && subjectId !== job.book.at(-1)?.setup.id;
+  const earlierFindings = findings.filter(isEarlier);
+  return earlierFindings.length > MAX_SEPARATE_COUNT
+    ? [
+        ...findings.filter((finding) => !isEarlier(finding)),
+        mergeUncheckedFindings(earlierFindings),
+      ]
+    : findings;
 }

@@ -4,11 +4,11 @@ import type { FindingAcceptance } from '@/model/findingAcceptance';
 
 import { listFieldTraverses } from '../fieldBook/fieldTraverses';
 import type { ProjectReader } from '../projectReader';
-import { analyseGround } from './analyseGround';
+import { readGroundAnalysis } from './analyseGround';
 import { listBacksightFindings } from './backsightFindings';
 import { listCalibrationFindings } from './calibrationFindings';
 import { listCodeFindings, listCrossingFindings } from './codeFindings';
-import { listControlFindings, listMisplacedPointIds } from './controlFindings';
+import { listControlFindings } from './controlFindings';
 import {
   type Finding,
   FINDING_SEVERITIES,
@@ -46,11 +46,7 @@ const KIND_ORDER = Object.keys(FINDING_SEVERITIES);
 async function listFindings(job: JobState, options: JobOptions): Promise<Finding[]> {
   const traverses = await listFieldTraverses(job.reader, job.project.id);
   const weakFixes = findWeakFixes(job);
-  const weakIds = weakFixes.unfixedPoints.concat(weakFixes.poorPoints).map(({ id }) => id);
-  const ground = await runJob(
-    analyseGround(job, weakIds, new Set(listMisplacedPointIds(job))),
-    scaleJobOptions(options, 0, 0.8),
-  );
+  const ground = await readGroundAnalysis(job, weakFixes, scaleJobOptions(options, 0, 0.8));
   const { runs } = ground;
   const checks: ((checkOptions: JobOptions) => Finding[] | Promise<Finding[]>)[] = [
     (checkOptions) =>

@@ -36,6 +36,8 @@ import {
 const MAX_INSTRUMENT_HEIGHT = 2.5;
 /** Metres. A smaller difference is within the height misclosure of a traverse. */
 const MIN_HEIGHT_ERROR = 0.03;
+/** Metres. A smaller disagreement can be poor centring or taping, so it ranks below the mistakes. */
+const MIN_BLUNDER_SIZE = 0.05;
 const MAX_LINK_COUNT = 3;
 
 function listMarks({ points, book, drawing }: JobState): PlottedPoint[] {
@@ -187,9 +189,10 @@ function buildConflictFinding(
   const [{ sight, heightDifference }] = failedSights;
   const setupId = examinations[0].records.setup.id;
   const targetHeight = sight.pointings[0].targetHeight + (heightDifference ?? 0);
+  const description = describeFailedSights(examinations);
   return {
-    ...describeFailedSights(examinations),
-    kind: 'controlConflict',
+    ...description,
+    kind: description.magnitude < MIN_BLUNDER_SIZE ? 'marginalControl' : 'controlConflict',
     subjectId: suspectIds[0],
     title: msg(
       '{count, plural, one {{names} disagrees with the other control} other {Control disagrees: {names}}}',

@@ -29,6 +29,7 @@ export const FINDING_SEVERITIES = {
   spike: 'mistake',
   crossingBreaklines: 'mistake',
   staleResults: 'unproved',
+  marginalControl: 'unproved',
   unprovedCalibration: 'unproved',
   openRun: 'unproved',
   undeterminedPoint: 'unproved',

@@ -1,3 +1,5 @@
+import { dequal } from 'dequal/lite';
+
 import type { JobOptions } from '@/core/job';
 import { msg } from '@/core/message';
 import type { PointList } from '@/model/pointList';
@@ -49,7 +51,11 @@ export async function addNetworkDiagnosis(
   const usesNetwork = networkRecords.some(({ length }) => length > 0);
   if (!usesNetwork && !findings.some(isUnexplained)) return [...findings];
   const networkFindings = (await readNetworkAnalysis(reader, project.id, options)).findings;
-  const [blunder, ...alternatives] = networkFindings.filter(({ kind }) => kind !== 'undetermined');
+  const [blunder, ...alternatives] = networkFindings.filter(
+    ({ kind, title }, index) =>
+      kind !== 'undetermined' &&
+      networkFindings.findIndex((other) => dequal(other.title, title)) === index,
+  );
   const isSymptom = (finding: Finding): boolean =>
     blunder !== undefined &&
     isUnexplained(finding) &&

@@ -103,11 +103,13 @@ function refineCandidate(
 /** Each range of one booked height, and the most significant shot and short window in each part of it. */
 function* listSeeds(fit: OffsetFit, { shots, residuals }: GroundModel): Job<Candidate[]> {
   const seeds: Candidate[] = [];
+  // The largest gain that chance gives grows with the number of shots.
+  const minGain = Math.max(MIN_SEED_GAIN, 2 * Math.log(shots.length) - 3);
   for (const limits of listShotRanges(shots, hasSameBooking)) {
     seeds.push({ ...limits, limits, score: yield* fitLongRange(fit, limits) });
     for (let start = limits.start; start < limits.end; start += MAX_SEED_LENGTH / 2) {
       yield start / shots.length;
-      const seed = { start, end: start, limits, score: MIN_SEED_GAIN };
+      const seed = { start, end: start, limits, score: minGain };
       fit.clearShots();
       for (let index = start; index < Math.min(limits.end, start + MAX_SEED_LENGTH); index++) {
         fit.addShot(index);
@@ -123,7 +125,7 @@ function* listSeeds(fit: OffsetFit, { shots, residuals }: GroundModel): Job<Cand
     }
   }
   return sortByKey(
-    seeds.filter(({ score }) => score > MIN_SEED_GAIN),
+    seeds.filter(({ score }) => score > minGain),
     ({ score }) => -score,
   ).slice(0, MAX_SEED_COUNT);
 }
