@@ -75,6 +75,15 @@ function resolveSuggestion(
   return { title, detail, setupId, correction };
 }
 
+/** Parallel legs explain a misclosure equally well, but a distance that was measured back is right. */
+function changesConfirmedDistance({ edits: [edit] }: Suggestion, rows: RouteRow[]): boolean {
+  return (
+    edit?.type === 'setText' &&
+    edit.path[2] === 'distance' &&
+    rows[Number(edit.path[1])].isReciprocal === true
+  );
+}
+
 function listSuggestions(
   { result, rows }: RouteAdjustment,
   { units, tolerances }: Project,
@@ -96,7 +105,9 @@ function listSuggestions(
     result,
     createDraft(ANGLE_TRAVERSE_FIELDS, format, { setups }),
     tolerances,
-  ).map((suggestion) => resolveSuggestion(suggestion, rows, format));
+  )
+    .filter((suggestion) => !changesConfirmedDistance(suggestion, rows))
+    .map((suggestion) => resolveSuggestion(suggestion, rows, format));
 }
 
 function describeTraverse(

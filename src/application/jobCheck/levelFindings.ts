@@ -1,3 +1,4 @@
+import { includeIf } from '@/core/lists';
 import { msg, type RichText } from '@/core/message';
 import { createLength } from '@/core/quantity';
 import { type SetupExamination, type SightDrift } from '@/domain/jobCheck/examineSetup';
@@ -112,7 +113,11 @@ function buildSpikeFinding(
     marks: shots,
     remedies: [
       ...(isExplained ? [createHeightRemedy(shots, bookedHeight, explanation.height)] : []),
-      createSourceLink(shot),
+      createPointLink(shot),
+      ...includeIf(
+        shot.source === 'setup' || shot.source === 'calculation',
+        createSourceLink(shot),
+      ),
       { kind: 'delete', label: msg('Delete {name}', { name }), pointIds: [id], subject: name },
     ],
   };

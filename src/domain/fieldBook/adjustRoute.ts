@@ -24,7 +24,7 @@ import {
 } from './stationSights';
 
 /** One row of the angle traverse, with the sights that it was made from. */
-export interface RouteRow {
+export interface RouteRow extends Partial<Pick<MeasuredLeg, 'isReciprocal'>> {
   readings: BookedSetup;
   backsight: SetupSight | null;
   foresight: SetupSight;
@@ -104,6 +104,7 @@ function listRouteRows(
     const readings = { ...getAngleReadings(angle), ...getLegReadings(leg, refractionCoefficient) };
     rows.push({
       readings,
+      isReciprocal: leg.isReciprocal,
       backsight: angle?.backsight ?? null,
       foresight: angle?.foresight ?? leg.foresight,
     });

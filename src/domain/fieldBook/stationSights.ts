@@ -81,6 +81,8 @@ export function findStationAngle(
 }
 
 export interface MeasuredLeg {
+  /** The distance was measured from both ends, and the two agree. */
+  isReciprocal: boolean;
   horizontalDistance: number;
   heightDifference: number | null;
   foresight: SetupSight;
@@ -116,6 +118,7 @@ export function findMeasuredLeg(
   return {
     horizontalDistance: isReciprocal ? (distance + backDistance) / 2 : distance,
     heightDifference: isReciprocal && rise !== null && fall !== null ? (rise - fall) / 2 : rise,
+    isReciprocal,
     foresight: forward[0],
   };
 }

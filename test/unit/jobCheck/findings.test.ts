@@ -59,6 +59,23 @@ describe('remedies', () => {
     expect(job.namesMistake((await listFindings(driver))[0])).toBe(true);
   });
 
+  test('deleting the point of a spike leaves nothing stale', async () => {
+    const job = await simulateJob(7, { instrument: 'totalStation', mistake: 'spike' });
+    const driver = await ProjectDriver.restore(job.getContents());
+    const [{ remedies }] = await listFindings(driver);
+    await driver.deleteRecords({ pointIds: remedies.at(-1).pointIds });
+    expect(await listTitles(driver)).toEqual([]);
+  });
+
+  test('a misclosure that no typing error explains gets the least-squares diagnosis', async () => {
+    const { project, projectId } = await simulateJob(7, {
+      instrument: 'totalStation',
+      mistake: 'traverseReading',
+    });
+    const [{ details }] = (await checkJob(project, projectId)).openFindings;
+    expect(formatText(details.at(-1))).toMatch(/least squares: Distance S1 to S2/);
+  });
+
   test('a transposed distance in a traverse calculation is corrected', async () => {
     const driver = await ProjectDriver.create();
     const legs = [
