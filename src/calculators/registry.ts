@@ -6,6 +6,7 @@ import type { CalculatorDefinition } from './core/definition';
 import { ROAD_CALCULATORS } from './roads';
 import { findRoadView, ROAD_TYPE } from './roads/roadViews';
 import { asStakedCalculator } from './stakeout/asStaked';
+import { SUM_CALCULATORS } from './sums/index';
 import { SURFACE_CALCULATORS } from './surfaces';
 import { TRAVERSE_CALCULATORS } from './traverses';
 
@@ -35,6 +36,7 @@ export const CALCULATOR_GROUPS: CalculatorGroup[] = [
 /** The offset line is in no group of the New menu: it starts from a line on the map. */
 export const CALCULATORS: CalculatorDefinition[] = [
   ...CALCULATOR_GROUPS.flatMap((group) => group.calculators),
+  ...SUM_CALCULATORS,
   ...TOTAL_STATION_CALCULATORS,
   ...[...ROAD_CALCULATORS, ...SURFACE_CALCULATORS].filter((definition) => !isMenuEntry(definition)),
   offsetLineCalculator,

@@ -11,6 +11,8 @@ import { idSchema, timeSchema, unitsSchema } from './valueSchemas';
 export const MAX_PROJECT_NAME_LENGTH = 80;
 
 export const LINK_VERSION = 2;
+/** The project that holds the quick calculations. The interface never lists it as a project. */
+export const QUICK_PROJECT_ID = 'quick';
 
 export const tolerancesSchema = z.object({
   /** A closure passes at 1:N or better. */

@@ -19,6 +19,8 @@ export const settingsSchema = z.object({
   usesSystemKeyboard: z.boolean(),
   paperSize: z.enum(PAPER_SIZES),
   map: mapSettingsSchema,
+  /** Most recent first. */
+  recentCalculatorTypes: z.optional(z.array(z.string())),
   /** For new projects. Undefined gives them the default library. */
   codeLibrary: z.optional(codeLibrarySchema),
   receivers: z.optional(z.array(receiverProfileSchema)),

@@ -15,6 +15,8 @@ interface ListRowProps {
   leading?: ReactNode;
   /** Makes the row a checkbox for screen readers. */
   isChecked?: boolean;
+  /** For a row that shows and hides the rows under it. */
+  isOpen?: boolean;
   isDestructive?: boolean;
   isDisabled?: boolean;
   /** A separate control at the end of the row, such as a `MenuButton`. */
@@ -30,6 +32,7 @@ export function ListRow({
   icon,
   leading,
   isChecked,
+  isOpen,
   isDestructive,
   isDisabled,
   accessory,
@@ -61,6 +64,7 @@ export function ListRow({
         <Touchable
           role={isChecked === undefined ? 'button' : 'checkbox'}
           aria-checked={isChecked}
+          aria-expanded={isOpen}
           disabled={isDisabled}
           onPress={onPress}
           style={styles.content}

@@ -3,10 +3,11 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { includeIf } from '@/core/lists';
 import { t } from '@/core/message';
-import { useProjects } from '@/features/data';
+import { useProject, useProjects } from '@/features/data';
 import { QueryFallbackScreen } from '@/features/shell/MessageScreen';
-import type { ProjectSummary } from '@/model/project';
+import { type ProjectSummary, QUICK_PROJECT_ID } from '@/model/project';
 import { formatDateTime } from '@/quantities/formatText';
 import { Button, IconButton } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
@@ -65,12 +66,17 @@ function BackupRow({
 
 export function BackupScreen(): ReactElement {
   const query = useProjects();
+  const hasQuickCalculations = Boolean(useProject(QUICK_PROJECT_ID).data?.calculationCount);
   const { backUpProjects, sheet: backupSheet } = useBackup();
   const { state, chooseFile, restoreBackup, cancelRestore } = useRestore();
   const projects = query.data;
   if (!projects) return <QueryFallbackScreen query={query} />;
 
   const hasProjects = projects.length > 0;
+  const allIds = [
+    ...projects.map(({ id }) => id),
+    ...includeIf(hasQuickCalculations, QUICK_PROJECT_ID),
+  ];
   const actions = (
     <>
       <Button
@@ -80,13 +86,13 @@ export function BackupScreen(): ReactElement {
         isExpanded
         onPress={chooseFile}
       />
-      {hasProjects && (
+      {allIds.length > 0 && (
         <Button
           label={t('Back up all')}
           icon={Share}
           variant="primary"
           isExpanded
-          onPress={() => backUpProjects(projects.map(({ id }) => id))}
+          onPress={() => backUpProjects(allIds)}
         />
       )}
     </>

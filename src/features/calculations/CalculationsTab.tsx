@@ -1,16 +1,13 @@
 import { router } from 'expo-router';
 import Calculator from 'lucide-react-native/icons/calculator';
-import Copy from 'lucide-react-native/icons/copy';
-import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useMemo, useState } from 'react';
 
 import { applyStaleness } from '@/application/dependencies/staleness';
-import { getCalculatorLabel } from '@/calculators/calculationNames';
+import { searchCalculations } from '@/calculators/searchCalculators';
 import { t } from '@/core/message';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { useCalculations, useDependencyEntries } from '@/features/data';
-import { getCalculatorIcon } from '@/features/report/calculatorIcons';
 import { AsStakedRow } from '@/features/stakeout/AsStakedRow';
 import { FieldBookRow } from '@/features/totalStation/FieldBookScreen';
 import { UpdateNotice } from '@/features/updates/UpdateNotice';
@@ -18,49 +15,17 @@ import { useStaleness } from '@/features/updates/useStaleness';
 import type { CalculationSummary } from '@/model/calculation';
 import type { DependencyEntry } from '@/model/dependency';
 import { createId } from '@/model/id';
-import { formatDateTime } from '@/quantities/formatText';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { List } from '@/ui/List';
-import { ListRow } from '@/ui/ListRow';
-import { MenuButton } from '@/ui/MenuSheet';
+import { SearchField } from '@/ui/SearchField';
 import { Spinner } from '@/ui/Spinner';
 
+import { CalculationRow } from './CalculationRow';
 import { NewCalculationSheet } from './NewCalculationSheet';
-import { ResultBadge, StatusBadge } from './StatusBadge';
-import { useCalculationActions } from './useCalculationActions';
 
-interface CalculationRowProps {
-  calculation: CalculationSummary;
-  entry: DependencyEntry | undefined;
-}
-
-function CalculationRow({ calculation, entry }: CalculationRowProps): ReactElement {
-  const { id, projectId, type, title, status, updatedAt } = calculation;
-  const { duplicateCalculation, deleteCalculation } = useCalculationActions();
-  const menuItems = [
-    { label: t('Duplicate'), icon: Copy, onPress: () => duplicateCalculation(id) },
-    {
-      label: t('Delete'),
-      icon: Trash,
-      isDestructive: true,
-      onPress: () => deleteCalculation(calculation),
-    },
-  ];
-  return (
-    <ListRow
-      title={title}
-      detail={`${getCalculatorLabel(calculation)} · ${formatDateTime(updatedAt)}`}
-      icon={getCalculatorIcon(type)}
-      accessory={
-        <MenuButton label={t('Actions for {title}', { title })} title={title} items={menuItems} />
-      }
-      onPress={() => router.navigate(getProjectRoute(projectId, `calculation/${id}`))}
-    >
-      {status === 'computed' ? <ResultBadge entry={entry} /> : <StatusBadge status={status} />}
-    </ListRow>
-  );
-}
+/** A shorter list fits on a phone's screen. */
+const MIN_SEARCHABLE_COUNT = 8;
 
 export function CalculationsTab(): ReactElement {
   const projectId = useCurrentProject().id;
@@ -68,14 +33,19 @@ export function CalculationsTab(): ReactElement {
   const entries = useDependencyEntries(projectId).data;
   const entriesById = useMemo(() => new Map(entries?.map((entry) => [entry.id, entry])), [entries]);
   const staleness = useStaleness();
+  const [query, setQuery] = useState('');
   if (!calculations) return <Spinner />;
+  const isSearchable = calculations.length >= MIN_SEARCHABLE_COUNT || query !== '';
   return (
     <List
-      items={calculations}
+      items={searchCalculations(calculations, query)}
       getKey={(calculation) => calculation.id}
       header={
         <>
           <UpdateNotice />
+          {isSearchable && (
+            <SearchField label={t('Search calculations')} value={query} onChangeText={setQuery} />
+          )}
           <FieldBookRow />
           <AsStakedRow />
         </>
@@ -89,10 +59,14 @@ export function CalculationsTab(): ReactElement {
       empty={
         <EmptyState
           icon={Calculator}
-          title={t('No calculations yet')}
-          message={t(
-            'Tap New for a traverse, area, curve, volume or another tool. Each has a worked example.',
-          )}
+          title={query ? t('Nothing matches') : t('No calculations yet')}
+          message={
+            query
+              ? t('Try part of a title, or the name of a tool.')
+              : t(
+                  'Tap New for a traverse, area, curve, volume or another tool. Each has a worked example.',
+                )
+          }
         />
       }
     />

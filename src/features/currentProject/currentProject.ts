@@ -2,7 +2,7 @@ import { createContext, use, useMemo } from 'react';
 
 import { requireValue } from '@/core/outcome';
 import { useSettings } from '@/features/data';
-import type { ProjectSummary } from '@/model/project';
+import { type ProjectSummary, QUICK_PROJECT_ID } from '@/model/project';
 import type { DisplayFormat, EntryFormat } from '@/quantities/units';
 
 export const CurrentProjectContext = createContext<ProjectSummary | null>(null);
@@ -10,6 +10,10 @@ export const CurrentProjectContext = createContext<ProjectSummary | null>(null);
 /** The project of the enclosing `/project/[projectId]` route. */
 export function useCurrentProject(): ProjectSummary {
   return requireValue(use(CurrentProjectContext), 'CurrentProjectContext');
+}
+
+export function useIsQuickProject(): boolean {
+  return useCurrentProject().id === QUICK_PROJECT_ID;
 }
 
 export function useDisplayFormat(): DisplayFormat {

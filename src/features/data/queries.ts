@@ -9,7 +9,7 @@ import type { DependencyEntry } from '@/model/dependency';
 import type { Note } from '@/model/note';
 import type { PointList } from '@/model/pointList';
 import { getNameSortKey } from '@/model/pointNames';
-import type { ProjectSummary } from '@/model/project';
+import { type ProjectSummary, QUICK_PROJECT_ID } from '@/model/project';
 import type { Settings } from '@/model/settings';
 import { type ReadKey, type Store, type UnreadableRecord } from '@/storage/store';
 
@@ -36,8 +36,16 @@ export function useSettings(): Settings {
   return requireValue(data, 'settings');
 }
 
+function omitQuickProject(projects: ProjectSummary[]): ProjectSummary[] {
+  return projects.filter(({ id }) => id !== QUICK_PROJECT_ID);
+}
+
 export function useProjects(): UseQueryResult<ProjectSummary[]> {
-  return useQuery({ queryKey: ['projects'] satisfies ReadKey, queryFn: useStore().listProjects });
+  return useQuery({
+    queryKey: ['projects'] satisfies ReadKey,
+    queryFn: useStore().listProjects,
+    select: omitQuickProject,
+  });
 }
 
 export function useProject(projectId: string | null): UseQueryResult<ProjectSummary | null> {

@@ -7,7 +7,7 @@ import { PromptHost } from '@/features/currentProject/PromptHost';
 import { usePoints, useProject, useSettings } from '@/features/data';
 import { QueryFallbackScreen } from '@/features/shell/MessageScreen';
 import { ScreenStack } from '@/features/shell/ScreenStack';
-import { needsUpgrade } from '@/model/project';
+import { needsUpgrade, QUICK_PROJECT_ID } from '@/model/project';
 import { ParentRouteContext } from '@/ui/Screen';
 
 /** A constant element, so that a change to the project does not render the navigator again. */
@@ -22,9 +22,12 @@ function PointLoader({ projectId }: { projectId: string }): null {
 export function ProjectLayout(): ReactElement {
   const { projectId } = useLocalSearchParams<{ projectId: string }>();
   const query = useProject(projectId);
-  const { angleFormat } = useSettings().units;
+  const { units } = useSettings();
+  const { angleFormat } = units;
+  const quickUnits = projectId === QUICK_PROJECT_ID ? units : null;
   const project = useMemo(() => {
     const storedProject = query.data;
+    if (storedProject && quickUnits) return { ...storedProject, units: quickUnits };
     if (
       !storedProject ||
       storedProject.hasOwnAngleFormat ||
@@ -32,7 +35,7 @@ export function ProjectLayout(): ReactElement {
     )
       return storedProject;
     return { ...storedProject, units: { ...storedProject.units, angleFormat } };
-  }, [query.data, angleFormat]);
+  }, [query.data, angleFormat, quickUnits]);
   if (!project) return <QueryFallbackScreen query={query} />;
   if (needsUpgrade(project))
     return <Redirect href={{ pathname: '/upgrade', params: { upgradedId: projectId } }} />;

@@ -14,7 +14,8 @@ import { msg, t } from '@/core/message';
 import { getSystemName } from '@/domain/geodesy/systemNames';
 import { UnreadableRecordsNotice } from '@/features/backup/UnreadableRecordsNotice';
 import { CalculationsTab, NewCalculationButton } from '@/features/calculations/CalculationsTab';
-import { useCurrentProject } from '@/features/currentProject/currentProject';
+import { QuickCalculationScreen } from '@/features/calculations/quick/QuickCalculationScreen';
+import { useCurrentProject, useIsQuickProject } from '@/features/currentProject/currentProject';
 import { getProjectRoute, type ProjectPath } from '@/features/currentProject/projectRoute';
 import { useDatasets } from '@/features/data';
 import { useProjectView, useViewRecorder } from '@/features/map/useProjectView';
@@ -83,7 +84,7 @@ function ProjectActions({ tab }: { tab: (typeof TABS)[number] }): ReactElement {
   );
 }
 
-export function ProjectScreen(): ReactElement {
+function ProjectTabsScreen(): ReactElement {
   const project = useCurrentProject();
   const parameters = useLocalSearchParams<{ tab?: string }>();
   const [{ tab: lastTab }] = useProjectView();
@@ -208,6 +209,10 @@ export function ProjectScreen(): ReactElement {
       </Screen>
     </ParentRouteContext>
   );
+}
+
+export function ProjectScreen(): ReactElement {
+  return useIsQuickProject() ? <QuickCalculationScreen /> : <ProjectTabsScreen />;
 }
 
 const useStyles = createStyleHook((colors) => ({

@@ -1,18 +1,18 @@
 import { router } from 'expo-router';
 import Crosshair from 'lucide-react-native/icons/crosshair';
-import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
 import { type ReactElement, useState } from 'react';
 
 import { addProjectWithCodes } from '@/application/codes/addProjectWithCodes';
+import { ensureQuickProject } from '@/application/quick/ensureQuickProject';
 import { t } from '@/core/message';
 import { StorageNotices } from '@/features/backup/StorageNotices';
 import { listProjectCounts } from '@/features/currentProject/projectCounts';
 import { ProjectNameSheet } from '@/features/currentProject/ProjectNameSheet';
 import { getProjectRoute } from '@/features/currentProject/projectRoute';
-import { useProjects, useSettings, useStore } from '@/features/data';
+import { reportWrite, useProjects, useSettings, useStore } from '@/features/data';
 import { QueryFallbackScreen } from '@/features/shell/MessageScreen';
-import { createProject, type ProjectSummary } from '@/model/project';
+import { createProject, type ProjectSummary, QUICK_PROJECT_ID } from '@/model/project';
 import { formatDateTime } from '@/quantities/formatText';
 import { Button, IconButton } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
@@ -53,6 +53,11 @@ export function ProjectsScreen(): ReactElement {
   const projects = useProjects();
   const [isCreating, setIsCreating] = useState(false);
   if (!projects.data) return <QueryFallbackScreen query={projects} />;
+
+  const openQuickCalculation = async (): Promise<void> => {
+    if (await reportWrite(ensureQuickProject(store)))
+      router.navigate(getProjectRoute(QUICK_PROJECT_ID));
+  };
   return (
     <Screen
       title={t('Projects')}
@@ -66,13 +71,15 @@ export function ProjectsScreen(): ReactElement {
         />
       }
       actions={
-        <Button
-          label={t('Create project')}
-          icon={Plus}
-          variant="primary"
-          isExpanded
-          onPress={() => setIsCreating(true)}
-        />
+        <>
+          <Button label={t('Quick calculation')} isExpanded onPress={openQuickCalculation} />
+          <Button
+            label={t('Create project')}
+            variant="primary"
+            isExpanded
+            onPress={() => setIsCreating(true)}
+          />
+        </>
       }
     >
       <List

@@ -21,9 +21,12 @@ import Route from 'lucide-react-native/icons/route';
 import RulerDimensionLine from 'lucide-react-native/icons/ruler-dimension-line';
 import Scaling from 'lucide-react-native/icons/scaling';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
+import Sigma from 'lucide-react-native/icons/sigma';
 import Slice from 'lucide-react-native/icons/slice';
 import Spline from 'lucide-react-native/icons/spline';
 import Tally2 from 'lucide-react-native/icons/tally-2';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+import Triangle from 'lucide-react-native/icons/triangle';
 import TriangleRight from 'lucide-react-native/icons/triangle-right';
 import Waypoints from 'lucide-react-native/icons/waypoints';
 
@@ -34,6 +37,9 @@ const ICONS = new Map([
   ['area', Pentagon],
   ['curve', Spline],
   ['volume', Layers],
+  ['tape', Sigma],
+  ['triangle', Triangle],
+  ['slope', TrendingUp],
   ['inverse', MoveDiagonal],
   ['radiation', Radar],
   ['set-out', ListOrdered],

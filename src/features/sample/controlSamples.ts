@@ -38,6 +38,24 @@ export const CONTROL_SAMPLES: SampleCalculation[] = [
     },
   },
   {
+    type: 'tape',
+    title: 'Angles of a triangle',
+    texts: {
+      quantity: 'angle',
+      lines: [{ angle: '62.1430' }, { angle: '48.5045' }, { angle: '68.5450' }],
+    },
+  },
+  {
+    type: 'triangle',
+    title: 'Diagonal of the slab',
+    texts: { sideA: '12', sideB: '18', angleC: '90' },
+  },
+  {
+    type: 'slope',
+    title: 'Fall of the yard drain',
+    texts: { horizontal: '24', notation: 'ratio', ratio: '-80' },
+  },
+  {
     type: 'two-peg-test',
     title: 'Check of the level',
     texts: {

@@ -8,7 +8,7 @@ import { applyDraftEdit } from '@/calculators/core/editDraft';
 import { formatLabel, t } from '@/core/message';
 import { SaveGuard } from '@/features/autosave/SaveGuard';
 import { describeSaveState } from '@/features/autosave/useAutosave';
-import { useCurrentProject } from '@/features/currentProject/currentProject';
+import { useCurrentProject, useIsQuickProject } from '@/features/currentProject/currentProject';
 import { useStore } from '@/features/data';
 import { getCalculatorIcon } from '@/features/report/calculatorIcons';
 import { useFileExport } from '@/features/sharing/useFileExport';
@@ -24,10 +24,12 @@ import { EmptyState } from '@/ui/EmptyState';
 import { showToast } from '@/ui/overlay/toast';
 import { Screen } from '@/ui/Screen';
 import { ScrollArea } from '@/ui/ScrollArea';
+import { Text } from '@/ui/Text';
 import { createStyleHook, useIsWideLayout } from '@/ui/theme';
 
 import { CalculatorInputs } from '../inputs/CalculatorInputs';
 import { NextStepButton } from '../nextStep/NextStepButton';
+import { SaveToProjectButton } from '../quick/SaveToProjectButton';
 import { KnownArcNotice } from '../result/KnownArcNotice';
 import { ResultLink } from '../result/ResultLink';
 import { ResultView } from '../result/ResultView';
@@ -44,6 +46,7 @@ export function CalculatorEditor(options: EditorOptions): ReactElement {
   const isWide = useIsWideLayout();
   const store = useStore();
   const { id: projectId, name: projectName } = useCurrentProject();
+  const isQuick = useIsQuickProject();
   const exportFile = useFileExport();
   const editor = useCalculationEditor(options);
   const { form, autosave, format } = editor;
@@ -109,7 +112,12 @@ export function CalculatorEditor(options: EditorOptions): ReactElement {
         <KnownArcNotice draft={draft} onApply={editor.applyDraft} />
       )}
       {!staleReason && editor.isResultSaved && <StoredOutputNotice calculationId={calculationId} />}
-      {!staleReason && (
+      {isQuick && result.report.points.length > 0 && (
+        <Text variant="label" align="center">
+          {t('Save to a project to store these points or stake them out.')}
+        </Text>
+      )}
+      {!staleReason && !isQuick && (
         <StoreActions
           calculationId={calculationId}
           report={result.report}
@@ -133,7 +141,11 @@ export function CalculatorEditor(options: EditorOptions): ReactElement {
       isFullBleed
       headerActions={
         <>
-          <Button label={t('Save')} variant="plain" onPress={saveCalculation} />
+          {isQuick ? (
+            <SaveToProjectButton calculationId={calculationId} saveEntries={autosave.saveNow} />
+          ) : (
+            <Button label={t('Save')} variant="plain" onPress={saveCalculation} />
+          )}
           <CalculatorMenu
             editor={editor}
             prepareResult={prepareResult}
@@ -170,7 +182,11 @@ export function CalculatorEditor(options: EditorOptions): ReactElement {
               onPress={editor.revealResult}
             />
           )}
-          <CalculatorInputs definition={definition} editor={editor} />
+          <CalculatorInputs
+            definition={definition}
+            editor={editor}
+            autoFocus={isQuick && createdAt === null}
+          />
           {!isWide && resultView}
         </ScrollArea>
         {isWide && (

@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useMemo } from 'react';
+import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 
 import { convertDraft } from '@/calculators/core/convertDraft';
 import type { CalculatorDefinition } from '@/calculators/core/definition';
@@ -35,6 +35,8 @@ import { InputContext, type InputEnvironment } from './inputContext';
 interface CalculatorInputsProps {
   definition: CalculatorDefinition;
   editor: CalculationEditor;
+  /** Focuses the first typed field on opening, if it is a single number. */
+  autoFocus: boolean;
 }
 
 function useEnvironment(
@@ -64,7 +66,11 @@ function useEnvironment(
   );
 }
 
-export function CalculatorInputs({ definition, editor }: CalculatorInputsProps): ReactElement {
+export function CalculatorInputs({
+  definition,
+  editor,
+  autoFocus,
+}: CalculatorInputsProps): ReactElement {
   const { fields } = definition;
   const { form, format } = editor;
   const {
@@ -72,6 +78,11 @@ export function CalculatorInputs({ definition, editor }: CalculatorInputsProps):
     values: { title, draft },
   } = form;
   const environment = useEnvironment(editor, useCurrentProject().id);
+  const [initialDraft] = useState(draft);
+  const autoFocusKey =
+    autoFocus && draft === initialDraft
+      ? Object.keys(fields).find((key) => fields[key].kind !== 'choice')
+      : undefined;
   const previewedDraft = useDeferredValue(definition.previewRows ? draft : null);
   const previews = useMemo(
     () =>
@@ -143,7 +154,13 @@ export function CalculatorInputs({ definition, editor }: CalculatorInputsProps):
           />
         )}
       </Column>
-      <FieldList fields={fields} values={draft.values} errors={errors} previews={previews} />
+      <FieldList
+        fields={fields}
+        values={draft.values}
+        errors={errors}
+        previews={previews}
+        autoFocusKey={autoFocusKey}
+      />
       {definition.usesScale === 'choice' && (
         <DistanceBasisChoice definition={definition} draft={draft} />
       )}

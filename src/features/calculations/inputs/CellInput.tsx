@@ -24,11 +24,20 @@ interface CellInputProps {
   errors: ErrorTree | undefined;
   accessibilityLabel: string;
   isLabelHidden?: boolean;
+  /** Applies to a number field. */
+  autoFocus?: boolean;
   onFocusChange?: (isFocused: boolean, part?: PointPart) => void;
 }
 
 /** The control for a top-level field or a table cell. */
-export function CellInput({ path, field, value, errors, ...props }: CellInputProps): ReactElement {
+export function CellInput({
+  path,
+  field,
+  value,
+  errors,
+  autoFocus,
+  ...props
+}: CellInputProps): ReactElement {
   const { entryFormat, changeValue, touchField } = useInputEnvironment();
   const onChange = (newValue: CellValue): void => changeValue(path, newValue);
   const onFocusChange = (isFocused: boolean, part?: PointPart): void => {
@@ -92,7 +101,13 @@ export function CellInput({ path, field, value, errors, ...props }: CellInputPro
       );
     default:
       return (
-        <NumberField {...textProps} kind={field.kind} sign={field.sign} format={entryFormat} />
+        <NumberField
+          {...textProps}
+          autoFocus={autoFocus}
+          kind={field.kind}
+          sign={field.sign}
+          format={entryFormat}
+        />
       );
   }
 }

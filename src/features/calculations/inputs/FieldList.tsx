@@ -31,6 +31,7 @@ interface FieldInputProps {
   value: DraftValue;
   errors: ErrorTree | undefined;
   scope: Scope;
+  autoFocus: boolean;
   previews: RowPreviews | undefined;
 }
 
@@ -40,6 +41,7 @@ const FieldInput = memo(function FieldInput({
   value,
   errors,
   scope,
+  autoFocus,
   previews,
 }: FieldInputProps): ReactElement {
   if (field.kind === 'table') {
@@ -74,6 +76,7 @@ const FieldInput = memo(function FieldInput({
       ) : (
         <CellInput
           path={[fieldKey]}
+          autoFocus={autoFocus}
           field={field}
           value={value as CellValue}
           errors={errors}
@@ -119,10 +122,17 @@ interface FieldListProps {
   fields: Fields;
   values: Draft['values'];
   errors: ErrorTree;
+  autoFocusKey?: string;
   previews: RowPreviews | undefined;
 }
 
-export function FieldList({ fields, values, errors, previews }: FieldListProps): ReactElement {
+export function FieldList({
+  fields,
+  values,
+  errors,
+  previews,
+  autoFocusKey,
+}: FieldListProps): ReactElement {
   const scope = useVisibilityScope(fields, values);
   const { axisOrder } = useInputEnvironment().displayFormat;
   const getSection = (key: string): string | undefined => {
@@ -151,6 +161,7 @@ export function FieldList({ fields, values, errors, previews }: FieldListProps):
         field={field}
         value={values[key]}
         scope={scope}
+        autoFocus={key === autoFocusKey}
         previews={field.kind === 'table' ? previews : undefined}
       />
     );
