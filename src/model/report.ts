@@ -1,6 +1,6 @@
 import { formatLabel, type Label, type RichText } from '@/core/message';
 import type { FieldPath, Warning } from '@/core/outcome';
-import type { QuantityKind } from '@/core/quantity';
+import { type Quantity, type QuantityKind } from '@/core/quantity';
 
 import type { SpatialPoint } from './geometry';
 import type { Sketch } from './sketch';
@@ -84,6 +84,21 @@ export interface Passage {
   text: RichText;
 }
 
+export interface WorkingStep {
+  title: RichText;
+  /** In symbols. */
+  formula: RichText;
+  /** The right side of `formula`, with its numbers. */
+  substitution: RichText;
+  result: Quantity;
+}
+
+/** The computation as a textbook sets it out. It is shown on screen and never exported. */
+export interface Working {
+  tables: ReportTable[];
+  steps: WorkingStep[];
+}
+
 /** The stored result of a calculation. The screen, CSV, PDF, plan and CAD exports all render it. */
 export interface Report {
   /** The answer, in large type. Values after the first are shown in pairs. */
@@ -101,4 +116,5 @@ export interface Report {
   levels: OutputLevel[];
   /** The method in one or two sentences, for whoever checks the result. */
   method: Label;
+  working?: Working;
 }

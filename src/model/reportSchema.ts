@@ -99,6 +99,22 @@ export const outputLevelSchema: z.ZodMiniType<OutputLevel> = z.looseObject({
   z: z.number(),
 });
 
+const tablesSchema = z.array(
+  z.looseObject({
+    key: z.string(),
+    title: labelSchema,
+    columns: z.array(columnSchema),
+    rows: z.array(z.array(cellSchema)),
+  }),
+);
+
+const workingStepSchema = z.object({
+  title: richTextSchema,
+  formula: richTextSchema,
+  substitution: richTextSchema,
+  result: z.object({ kind: quantityKindSchema, value: z.number() }),
+});
+
 export const reportSchema: z.ZodMiniType<Report> = z.looseObject({
   headline: z.array(valueSchema),
   values: z.array(valueSchema),
@@ -119,16 +135,10 @@ export const reportSchema: z.ZodMiniType<Report> = z.looseObject({
     }),
   ),
   sketches: z.array(sketchSchema),
-  tables: z.array(
-    z.looseObject({
-      key: z.string(),
-      title: labelSchema,
-      columns: z.array(columnSchema),
-      rows: z.array(z.array(cellSchema)),
-    }),
-  ),
+  tables: tablesSchema,
   passages: z.array(z.looseObject({ key: z.string(), title: labelSchema, text: richTextSchema })),
   points: z.array(outputPointSchema),
   levels: z.array(outputLevelSchema),
   method: labelSchema,
+  working: z.optional(z.object({ tables: tablesSchema, steps: z.array(workingStepSchema) })),
 });

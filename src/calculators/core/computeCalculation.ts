@@ -68,6 +68,7 @@ export function completeReport(
     points: content.points ?? [],
     levels: content.levels ?? [],
     method: content.method,
+    ...(content.working && { working: content.working }),
   };
 }
 

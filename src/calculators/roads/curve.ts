@@ -1,14 +1,18 @@
+import { includeIf } from '@/core/lists';
 import { type Label, msg } from '@/core/message';
 import type { HorizontalCurve, Transition } from '@/domain/curves/horizontalCurve';
+import { computeDegreeOfCurve, listGivenElements } from '@/domain/curves/solveCircularCurve';
 import { computeDistance } from '@/domain/geometry/plane';
 import type { ReportTable, ReportValue } from '@/model/report';
 
 import { defineCalculator } from '../core/definition';
+import { addMissingValues } from '../core/draft';
 import { createValue } from '../core/reportParts';
 import { buildTable } from '../core/reportTables';
 import { CURVE_FIELDS } from './curveFields';
 import { computeCurveResult, type CurveResult, type SetOutRow } from './curveResult';
 import { describeCurvePlan } from './curveSketch';
+import { listCurveSteps } from './curveWorking';
 import { listPegPoints, PEG_COORDINATE_COLUMNS } from './pegs';
 
 function describeTransition(
@@ -91,7 +95,8 @@ export const curveCalculator = defineCalculator({
   type: 'curve',
   label: msg('Curve'),
   summary: msg('Horizontal curve elements, transitions and set-out pegs'),
-  inputVersion: 1,
+  inputVersion: 2,
+  inputMigrations: { 1: (draft) => addMissingValues(CURVE_FIELDS, draft) },
   fields: CURVE_FIELDS,
   usesScale: 'choice',
   computeResult: computeCurveResult,
@@ -104,7 +109,8 @@ export const curveCalculator = defineCalculator({
       createValue('tangent', msg('Tangent length T'), 'length', curve.entryTangent),
       createValue('arc', msg('Arc length L'), 'length', circular.arc),
     ];
-    const givenKeys = input.mode.split('-');
+    const givenKeys: string[] = listGivenElements(input);
+    const degree = computeDegreeOfCurve(circular.radius, result.degreeDefinition);
     return {
       headline: elements.filter(({ key }) => !givenKeys.includes(key)),
       values: [
@@ -112,6 +118,10 @@ export const curveCalculator = defineCalculator({
         createValue('external', msg('External distance E'), 'length', curve.external),
         createValue('middle_ordinate', msg('Middle ordinate M'), 'length', circular.middleOrdinate),
         createValue('long_chord', msg('Long chord LC'), 'length', circular.longChord),
+        ...includeIf(
+          input.mode === 'any',
+          createValue('degree_of_curve', CURVE_FIELDS.degree.label, 'angle', degree),
+        ),
         ...result.tangentPoints
           .filter(({ chainage }) => chainage !== null)
           .map(({ label, chainage }) =>
@@ -126,6 +136,7 @@ export const curveCalculator = defineCalculator({
       ],
       ...describeCurvePlan(result, input.pi),
       tables: rows.length > 0 ? [buildSetOutTable(result)] : [],
+      working: { tables: [], steps: listCurveSteps(result, input) },
       points: result.isOnGrid ? listPegPoints(rows) : [],
       method:
         curve.entry || curve.exit

@@ -12,6 +12,14 @@ const TRANSITION_FIELD = {
   visibleWhen: { mode: ['delta-radius'] },
 } as const;
 
+const ANY_MODE = { mode: ['any'] } as const;
+const FURTHER_LENGTH_FIELD = {
+  kind: 'length',
+  sign: 'positive',
+  isOptional: true,
+  visibleWhen: ANY_MODE,
+} as const;
+
 const section = msg('Peg coordinates');
 
 export const CURVE_FIELDS = {
@@ -23,30 +31,58 @@ export const CURVE_FIELDS = {
       { value: 'delta-tangent', label: msg('Δ+T') },
       { value: 'delta-arc', label: msg('Δ+L') },
       { value: 'radius-tangent', label: msg('R+T') },
+      { value: 'any', label: msg('Any two') },
     ],
   },
   delta: {
     kind: 'angle',
     label: msg('Deflection angle Δ'),
-    visibleWhen: { mode: ['delta-radius', 'delta-tangent', 'delta-arc'] },
+    isOptional: true,
+    visibleWhen: { mode: ['delta-radius', 'delta-tangent', 'delta-arc', 'any'] },
   },
   radius: {
     kind: 'length',
     label: msg('Radius R'),
     sign: 'positive',
-    visibleWhen: { mode: ['delta-radius', 'radius-tangent'] },
+    isOptional: true,
+    visibleWhen: { mode: ['delta-radius', 'radius-tangent', 'any'] },
   },
   tangent: {
     kind: 'length',
     label: msg('Tangent length T'),
     sign: 'positive',
-    visibleWhen: { mode: ['delta-tangent', 'radius-tangent'] },
+    isOptional: true,
+    visibleWhen: { mode: ['delta-tangent', 'radius-tangent', 'any'] },
   },
   arc: {
     kind: 'length',
     label: msg('Arc length L'),
     sign: 'positive',
-    visibleWhen: { mode: ['delta-arc'] },
+    isOptional: true,
+    visibleWhen: { mode: ['delta-arc', 'any'] },
+  },
+  longChord: { ...FURTHER_LENGTH_FIELD, label: msg('Long chord LC') },
+  external: { ...FURTHER_LENGTH_FIELD, label: msg('External distance E') },
+  middleOrdinate: { ...FURTHER_LENGTH_FIELD, label: msg('Middle ordinate M') },
+  degree: {
+    kind: 'angle',
+    label: msg('Degree of curve D'),
+    isOptional: true,
+    visibleWhen: ANY_MODE,
+  },
+  degreeBasis: {
+    kind: 'choice',
+    label: msg('Definition of D'),
+    options: [
+      { value: 'arc', label: msg('Arc (roads)') },
+      { value: 'chord', label: msg('Chord (railways)') },
+    ],
+    visibleWhen: ANY_MODE,
+  },
+  degreeLength: {
+    ...FURTHER_LENGTH_FIELD,
+    label: msg('Arc or chord that defines D'),
+    hint: msg('Blank is 100 ft, or 30.48 m'),
   },
   piChainage: { kind: 'chainage', label: msg('PI chainage'), isOptional: true },
   transitionLength: {

@@ -1,9 +1,8 @@
 import { msg } from '@/core/message';
-import { createFailure, createSuccess, type Outcome, type Warning } from '@/core/outcome';
+import { createFailure, createSuccess, type InputError, type Outcome } from '@/core/outcome';
 import { createAlignment } from '@/domain/alignment/alignment';
 import { createCentreline } from '@/domain/alignment/centreline';
 import { type KeyPoint, listStations } from '@/domain/alignment/stations';
-import { solveCircularCurve } from '@/domain/curves/circularCurve';
 import {
   computeSighting,
   type CurvePlacement,
@@ -12,19 +11,25 @@ import {
   type Sighting,
 } from '@/domain/curves/curveSetOut';
 import { type HorizontalCurve, solveHorizontalCurve } from '@/domain/curves/horizontalCurve';
+import { type DegreeDefinition, solveCircularCurve } from '@/domain/curves/solveCircularCurve';
 import { areCoincident } from '@/domain/geometry/coincidence';
 import { computeBearing, ORIGIN } from '@/domain/geometry/plane';
 import type { Alignment } from '@/model/datasets/alignment';
+import { BLANK_PARSE_FAILURE } from '@/quantities/parseResult';
+import { getFootLength } from '@/quantities/units';
 
 import type { CalculationContext } from '../core/definition';
 import { getAppliedFactor } from '../core/distanceScale';
 import type { CurveInput } from './curveFields';
 import { buildPegRows, type PegRow } from './pegs';
 
+const DEFAULT_DEGREE_LENGTH_FEET = 100;
+
 export type SetOutRow = PegRow & { sighting: Sighting | null };
 
 export interface CurveResult {
   curve: HorizontalCurve;
+  degreeDefinition: DegreeDefinition;
   /** False without a PI: `placement`, `alignment` and the pegs are then in a local frame. */
   isOnGrid: boolean;
   placement: CurvePlacement;
@@ -63,21 +68,38 @@ function resolvePlacement(
   return createSuccess({ pi, bearing: computeBearing(backPoint, pi), turnSign, scaleFactor });
 }
 
-function solveCurve(input: CurveInput): Outcome<HorizontalCurve> {
+/** The elements are optional fields, but a mode that names two of them needs both. */
+function listBlankErrors(input: CurveInput): InputError[] {
+  const { code, message } = BLANK_PARSE_FAILURE;
+  return input.mode
+    .split('-')
+    .filter((key) => input[key as keyof CurveInput] === null)
+    .map((key) => ({ code, path: [key], message }));
+}
+
+function solveCurve(input: CurveInput & DegreeDefinition): Outcome<HorizontalCurve> {
+  const errors = listBlankErrors(input);
+  if (errors.length > 0) return { ok: false, errors };
   const circular = solveCircularCurve(input);
   if (!circular.ok) return circular;
   const { delta, radius } = circular.value;
   const entryLength = input.transitionLength ?? 0;
   const exitLength = input.exitLength ?? entryLength;
   const path = [exitLength > entryLength ? 'exitLength' : 'transitionLength'];
-  return solveHorizontalCurve({ delta, radius, entryLength, exitLength }, path);
+  const outcome = solveHorizontalCurve({ delta, radius, entryLength, exitLength }, path);
+  return outcome.ok ? createSuccess(outcome.value, circular.warnings) : outcome;
 }
 
 export function computeCurveResult(
   input: CurveInput,
   { scale, format }: CalculationContext,
 ): Outcome<CurveResult> {
-  const curveOutcome = solveCurve(input);
+  const degreeDefinition = {
+    degreeBasis: input.degreeBasis,
+    degreeLength:
+      input.degreeLength ?? DEFAULT_DEGREE_LENGTH_FEET * getFootLength(format.lengthUnit),
+  };
+  const curveOutcome = solveCurve({ ...input, ...degreeDefinition });
   if (!curveOutcome.ok) return curveOutcome;
   const curve = curveOutcome.value;
   const placementOutcome = resolvePlacement(input, curve.delta, getAppliedFactor(scale));
@@ -108,10 +130,13 @@ export function computeCurveResult(
     sighting: computeSighting(curve, row.distance - straightLength),
   }));
 
-  const warnings: Warning[] = [];
+  const warnings = [...curveOutcome.warnings];
   if (curveChainage !== null && curveChainage < -1e-9) {
     const message = msg('{label} chainage is below 0', { label: tangentPoints[0].label });
     warnings.push({ code: 'negativeChainage', message });
   }
-  return createSuccess({ curve, isOnGrid, placement, alignment, tangentPoints, rows }, warnings);
+  return createSuccess(
+    { curve, degreeDefinition, isOnGrid, placement, alignment, tangentPoints, rows },
+    warnings,
+  );
 }

@@ -7,6 +7,7 @@ import { formatEntry } from '@/quantities/formatEntry';
 import { defineCalculator } from '../core/definition';
 import { VOLUME_OPTION_FIELDS } from './volumeFields';
 import { buildVolumeReport, suggestZeroSections } from './volumeReport';
+import { listVolumeSteps } from './volumeWorking';
 
 export const volumeCalculator = defineCalculator({
   type: 'volume',
@@ -46,6 +47,7 @@ export const volumeCalculator = defineCalculator({
       });
     return {
       ...buildVolumeReport(input.sections, volumes, input),
+      working: { tables: [], steps: listVolumeSteps(input.sections, volumes, input) },
       suggestions: suggestZeroSections(input.sections, input, edits),
     };
   },

@@ -28,6 +28,8 @@ export interface VolumeInterval {
   cut: number;
   fill: number;
   rule: VolumeRule;
+  /** The length by which the area of each of its two or three sections is multiplied. */
+  weights: number[];
   /** Surplus from the first section to `to`, as a volume in the ground. */
   massOrdinate: number;
 }
@@ -124,6 +126,7 @@ export function computeVolumes(
       cut,
       fill,
       rule: prismoidWeights ? 'prismoidal' : 'end-area',
+      weights,
       massOrdinate: totalCut - totalFill / compactedRatio,
     });
     index += weights.length - 1;

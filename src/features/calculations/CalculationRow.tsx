@@ -8,6 +8,7 @@ import { t } from '@/core/message';
 import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { getCalculatorIcon } from '@/features/report/calculatorIcons';
 import type { CalculationSummary } from '@/model/calculation';
+import type { DependencyEntry } from '@/model/dependency';
 import { formatDateTime } from '@/quantities/formatText';
 import { ListRow } from '@/ui/ListRow';
 import { MenuButton } from '@/ui/MenuSheet';

@@ -12,8 +12,6 @@ import { AsStakedRow } from '@/features/stakeout/AsStakedRow';
 import { FieldBookRow } from '@/features/totalStation/FieldBookScreen';
 import { UpdateNotice } from '@/features/updates/UpdateNotice';
 import { useStaleness } from '@/features/updates/useStaleness';
-import type { CalculationSummary } from '@/model/calculation';
-import type { DependencyEntry } from '@/model/dependency';
 import { createId } from '@/model/id';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';

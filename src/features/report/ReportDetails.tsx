@@ -19,6 +19,7 @@ import { writeClipboard } from '@/ui/writeClipboard';
 
 import { formatReportValues } from './formatReport';
 import { ReportTableView } from './ReportTableView';
+import { WorkingView } from './WorkingView';
 
 const SKETCHES_PER_PAGE = 3;
 
@@ -84,6 +85,7 @@ const DetailSections = memo(function DetailSections({
       {report.tables.map((table) => (
         <ReportTableView key={table.key} table={table} format={format} />
       ))}
+      {report.working && <WorkingView working={report.working} format={format} />}
       <Section title={t('Method')}>
         <Text color="mutedText">{formatLabel(report.method)}</Text>
       </Section>

@@ -15,6 +15,7 @@ import { drawGeometry } from '../../core/drawGeometry';
 import { createKnownStation, createLine } from '../../core/geometryParts';
 import { createCurveColumns } from '../curveColumns';
 import type { AreaInput } from './areaFields';
+import { listAreaSteps } from './areaWorking';
 import type { AreaResult } from './computeAreaResult';
 import { describeUncertainty } from './describeUncertainty';
 import { buildDivisionReport } from './divisionReport';
@@ -149,6 +150,7 @@ export function buildAreaReport(
     geometry,
     sketches: [{ title: msg('Area'), frame: { type: 'project' }, shapes, legend }],
     tables: [...(cut?.tables ?? []), buildSideTable(parcel, combinedFactor)],
+    working: { tables: [], steps: listAreaSteps(parcel, combinedFactor) },
     passages: buildPassages(result, input, context),
     points: cut?.points ?? [],
     method: joinSentences([

@@ -6,6 +6,7 @@ import { computeTraverse } from '@/domain/traverse/traverse';
 import { buildStationPoints, identifyStations, STATION_NAME_FIELDS } from './stations';
 import { findTraverseBlunders } from './traverseBlunders';
 import { buildStationTable, buildTraverseGeometry, summarizeTraverse } from './traverseReport';
+import { buildTraverseWorking } from './traverseWorking';
 
 export const traverseCalculator = defineCalculator({
   type: 'traverse',
@@ -54,6 +55,7 @@ export const traverseCalculator = defineCalculator({
       geometry,
       ...summarizeTraverse(traverse, geometry, 'bowditch', tolerances.closureDenominator),
       tables: [buildStationTable(traverse, identities)],
+      working: buildTraverseWorking(traverse, identities),
       points: buildStationPoints(traverse, identities),
     };
   },

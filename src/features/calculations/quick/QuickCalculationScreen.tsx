@@ -10,7 +10,7 @@ import { searchCalculations } from '@/calculators/searchCalculators';
 import { t } from '@/core/message';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { getProjectRoute } from '@/features/currentProject/projectRoute';
-import { useCalculations } from '@/features/data';
+import { useCalculations, useDependencyEntries } from '@/features/data';
 import { useStaleness } from '@/features/updates/useStaleness';
 import { createId } from '@/model/id';
 import { LENGTH_UNIT_SYMBOLS } from '@/quantities/units';
@@ -29,6 +29,7 @@ const CALCULATIONS_PER_PAGE = 3;
 /** Every tool with no project, and the calculations that have not been saved into one. */
 export function QuickCalculationScreen(): ReactElement {
   const { id: projectId, units } = useCurrentProject();
+  const entries = useDependencyEntries(projectId).data;
   const staleness = useStaleness();
   const [query, setQuery] = useState('');
   const calculations = searchCalculations(useCalculations(projectId).data ?? [], query);
@@ -42,6 +43,7 @@ export function QuickCalculationScreen(): ReactElement {
         {page.items.map((calculation) => (
           <CalculationRow
             key={calculation.id}
+            entry={entries?.find(({ id }) => id === calculation.id)}
             calculation={applyStaleness(calculation, staleness)}
           />
         ))}

@@ -95,5 +95,12 @@ export function SaveToProjectButton({
     if (project && (await saveEntries())) await reportWrite(moveCalculation(project));
   };
 
-  return <Button label={t('Save to project')} variant="plain" onPress={saveToProject} />;
+  return (
+    <Button
+      label={t('Save to…')}
+      accessibilityLabel={t('Save to project')}
+      variant="plain"
+      onPress={saveToProject}
+    />
+  );
 }
