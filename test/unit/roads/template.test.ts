@@ -283,7 +283,11 @@ describe('views', () => {
     const source = { ...(await driver.store.getCalculation(pegsId)), dataset, points: [] };
     const readValues = async (type) =>
       (await readViewDraft(driver.store, findRoadView(type).tools[0], source)).values;
-    expect(await readValues('cut-sheet')).toMatchObject({ alignment, stringId });
-    expect(await readValues('cross-sections')).toMatchObject({ alignment, formation: 'road' });
+    const currentLink = await driver.linkDataset(roadId);
+    expect(await readValues('cut-sheet')).toMatchObject({ alignment: currentLink, stringId });
+    expect(await readValues('cross-sections')).toMatchObject({
+      alignment: currentLink,
+      formation: 'road',
+    });
   });
 });
