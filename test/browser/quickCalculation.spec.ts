@@ -13,6 +13,7 @@ import {
   getResult,
   leaveScreen,
   selectOption,
+  storePoints,
 } from '../support/browser/app';
 import { test } from '../support/browser/fixtures';
 
@@ -95,4 +96,19 @@ test('New finds tools by trade name and saved calculations, and lists recent too
   await fillFields(page, { 'Search tools and calculations': 'DRAIN' });
   await clickRow(getDialog(page), 'Drain at 1 in 80');
   await expect(getResult(page)).toContainText('34.900');
+});
+
+test('a quick traverse is saved into an existing project, and stores its points there', async ({
+  page,
+}) => {
+  await page.goto('/');
+  await createProject(page, 'Depot');
+  await leaveScreen(page);
+  await tapButtons(page, ['Quick calculation', 'Traverse', 'Try an example', 'Show the working']);
+  await expect(page.getByRole('group', { name: 'Traverse table' })).toContainText('747.791');
+  await clickButton(page, 'Save to project');
+  await clickRow(getDialog(page), 'Depot');
+  await storePoints(page, 5);
+  await leaveScreen(page);
+  await expectText(page, '1 calculation · 0 notes · 5 points');
 });

@@ -40,7 +40,12 @@ export function replaceDegreeSign(text: string): string {
 
 /** Formats a message at export precision, with ASCII in place of the app's symbols. */
 export function formatAsciiText(text: RichText, units: Units): string {
-  const format = { ...units, chainageFormat: 'plain', decimals: EXPORT_DECIMALS.length } as const;
+  const format = {
+    ...units,
+    chainageFormat: 'plain',
+    footFormat: 'decimal',
+    decimals: EXPORT_DECIMALS.length,
+  } as const;
   return replaceDegreeSign(formatRichText(text, format))
     .replace(SYMBOL_PATTERN, (symbol) => ASCII_SYMBOLS[symbol])
     .replace(/(^|[\s(])Δ(?=$|[\s),.])/g, '$1Delta')
