@@ -1,5 +1,8 @@
 import assert from 'node:assert/strict';
 
+import { readDependencies } from '@/application/dependencies/readDependencies';
+import { completeJob } from '@/core/job';
+import { copyProject } from '@/formats/backup/copyProject';
 import { isEmptyChangeSet } from '@/model/changeSet';
 
 import { ProjectDriver } from '../support/projectDriver';
@@ -87,6 +90,28 @@ async function runStep(driver, plan, context) {
   return readSnapshot(driver);
 }
 
+/** For each point: whether it is stale, and whether the entries that it follows exist. */
+async function listLinkStates({ store, projectId }) {
+  const { state, getIndex } = await readDependencies(store, projectId);
+  const index = getIndex();
+  return state.points.all.map(({ id, name, positionOrigin, levelOrigin }) => ({
+    [name]: [
+      index.getStaleness().pointIds.has(id),
+      ...[positionOrigin, levelOrigin].map((link) => Boolean(index.findEntry(link?.calculationId))),
+    ],
+  }));
+}
+
+async function assertCopyKeepsLinks(driver) {
+  const contents = await driver.store.getProjectContents(driver.projectId);
+  const copyDriver = await ProjectDriver.restore(completeJob(copyProject(contents, 'Copy')));
+  assertSame(
+    await listLinkStates(copyDriver),
+    await listLinkStates(driver),
+    'The links of a restored copy',
+  );
+}
+
 /** Runs `steps`, each `[operationName, seed]`, on a new project. `coverage` receives what was reached. */
 export async function runSequence(steps, coverage) {
   const driver = await ProjectDriver.create({ georeference: { system: createUtmSystem(56) } });
@@ -99,4 +124,5 @@ export async function runSequence(steps, coverage) {
     coverage.add(name);
     for (const { type, result } of snapshot.calculations) if (result) coverage.add(type);
   }
+  await assertCopyKeepsLinks(driver);
 }

@@ -2,13 +2,15 @@ import type { Job } from '@/core/job';
 import { mapInSlices } from '@/core/slices';
 import { type CollectionName, type Collections, mapCollections } from '@/model/collections';
 import { createId } from '@/model/id';
+import { NETWORK_ID } from '@/model/network';
 import type { ProjectContents } from '@/model/projectContents';
 
 type IdMapper = (id: string) => string;
 
 /** Also maps the id of a deleted record, so that no link can lead into the original project. */
 function createIdMapper(): IdMapper {
-  const newIds = new Map<string, string>();
+  // The network has the same id in every project.
+  const newIds = new Map<string, string>([[NETWORK_ID, NETWORK_ID]]);
   return (id) => {
     const newId = newIds.get(id) ?? createId();
     newIds.set(id, newId);
