@@ -17,6 +17,8 @@ export const settingsSchema = z.object({
   /** Decimal places of displayed lengths, areas and volumes. */
   decimals: z.int().check(z.gte(2), z.lte(4)),
   usesSystemKeyboard: z.boolean(),
+  /** An export with one button is saved to the device, and not sent to the share sheet. */
+  savesExports: z.optional(z.boolean()),
   paperSize: z.enum(PAPER_SIZES),
   map: mapSettingsSchema,
   /** Most recent first. */

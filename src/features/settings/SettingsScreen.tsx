@@ -9,6 +9,7 @@ import { msg, t } from '@/core/message';
 import { reportWrite, useSettings, useStore } from '@/features/data';
 import type { PaperSize, Settings } from '@/model/settings';
 import type { Units } from '@/quantities/units';
+import { useServices } from '@/services/services';
 import { Choice, type ChoiceOption } from '@/ui/Choice';
 import { Section } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';
@@ -27,6 +28,7 @@ const PAPER_OPTIONS: ChoiceOption<PaperSize>[] = [
 export function SettingsScreen(): ReactElement {
   const store = useStore();
   const settings = useSettings();
+  const { hasShareSheet } = useServices().fileSharer;
   const changeSettings = (change: Partial<Settings>): void =>
     void reportWrite(store.updateSettings((current) => ({ ...current, ...change })));
   const changeUnits = (change: Partial<Units>): void =>
@@ -83,6 +85,14 @@ export function SettingsScreen(): ReactElement {
           value={settings.usesSystemKeyboard}
           onChange={(usesSystemKeyboard) => changeSettings({ usesSystemKeyboard })}
         />
+        {hasShareSheet && (
+          <Toggle
+            label={t('Save exports to this device')}
+            hint={t('In place of the share sheet, for sites with no signal')}
+            value={settings.savesExports ?? false}
+            onChange={(savesExports) => changeSettings({ savesExports })}
+          />
+        )}
       </Section>
       <Section title={t('Units for new projects')}>
         <UnitChoices units={settings.units} omittedKey="angleFormat" onChange={changeUnits} />

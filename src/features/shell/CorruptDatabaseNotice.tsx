@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { t } from '@/core/message';
 import { reportWrite } from '@/features/data';
 import { SaveToDeviceButton } from '@/features/sharing/SaveToDeviceButton';
-import { useFileExport } from '@/features/sharing/useFileExport';
+import { useFileSender } from '@/features/sharing/useFileExport';
 import { TAR_EXTENSION, TAR_MIME_TYPE, writeTar } from '@/formats/backup/tarArchive';
 import type { OutputFile } from '@/services/device';
 import { useServices } from '@/services/services';
@@ -15,7 +15,7 @@ import { Notice } from '@/ui/Notice';
 
 function RecoveryNotice({ recovery }: { recovery: DatabaseRecovery }): ReactElement | null {
   const status = useStore(recovery.status);
-  const exportFile = useFileExport();
+  const exportFile = useFileSender();
   const [isConfirming, setIsConfirming] = useState(false);
   if (status === 'intact') return null;
 
@@ -53,7 +53,7 @@ function RecoveryNotice({ recovery }: { recovery: DatabaseRecovery }): ReactElem
           'It is an SQLite database, and a specialist may be able to recover your work from a copy.',
         )}
       >
-        <Button label={t('Share the file')} onPress={() => exportFile(buildFile)} />
+        <Button label={t('Share the file')} onPress={() => exportFile(buildFile, 'shareSheet')} />
         <SaveToDeviceButton onPress={() => exportFile(buildFile, 'device')} />
         <Button
           label={confirmation.confirmLabel}

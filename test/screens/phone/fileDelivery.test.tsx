@@ -1,12 +1,12 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
-import { Platform } from 'react-native';
 
 import { wrapBytes } from '@/core/byteSource';
 import { createDeviceServices } from '@/platform/phone/device';
 
 import { buildPoints } from '../../support/records';
 import {
+  advanceTime,
   expectText,
   pressButton,
   pressText,
@@ -14,15 +14,16 @@ import {
   takeSharedFile,
 } from '../../support/screenSteps';
 
-test('only Android offers Save to device after its share sheet', async () => {
-  const { services } = await renderProject('/capture', { points: buildPoints('site', 2) });
+test('nothing follows a share sheet, and a setting saves exports instead', async () => {
+  const { services, store } = await renderProject('/capture', { points: buildPoints('site', 2) });
   await pressButton('Export CSV');
   const { name } = await takeSharedFile(services);
-  if (Platform.OS === 'android') {
-    await pressButton('Save to device');
-    await expectText(`Saved ${name}`);
-  }
   expect(screen.queryByText('Save to device')).not.toBeOnTheScreen();
+
+  await act(() => store.updateSettings((settings) => ({ ...settings, savesExports: true })));
+  await advanceTime(1000);
+  await pressButton('Export CSV');
+  await expectText(`Saved ${name}`);
 });
 
 test('deleting a project deletes its blobs and the cached imports and exports', async () => {
