@@ -14,6 +14,7 @@ import { t } from '@/core/message';
 
 import { FieldError } from './FieldError';
 import { FocusBoundaryContext, FocusChainContext, type FocusMove } from './focusChain';
+import { KeypadEnabledContext } from './keypad/keypadStore';
 import { memoizeControl } from './memoizeControl';
 import { OverflowText } from './OverflowText';
 import { useRevealView } from './ScrollArea';
@@ -40,6 +41,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus'
   /** A longer edit is refused with a message; pasted text is never cut silently. */
   maxLength?: number;
   isNumeric?: boolean;
+  /** The keypad's arrows also stop at this text field, and Enter then returns to the keypad. */
+  isKeypadStop?: boolean;
   /** Marks a value that comes from elsewhere, such as a project point. */
   isTinted?: boolean;
   /** Takes the free space along its parent's axis. */
@@ -66,6 +69,7 @@ export const TextField = memoizeControl(function TextField({
   error: givenError,
   maxLength = Infinity,
   isNumeric = false,
+  isKeypadStop = false,
   isTinted,
   autoFocus = false,
   onChangeText,
@@ -78,6 +82,7 @@ export const TextField = memoizeControl(function TextField({
   const { colors } = useTheme();
   const focusChain = use(FocusChainContext);
   const focusBoundary = use(FocusBoundaryContext);
+  const returnsToKeypad = use(KeypadEnabledContext) && isKeypadStop;
   const revealView = useRevealView();
   const containerRef = useRef<View>(null);
   const inputRef = useRef<TextInput>(null);
@@ -89,8 +94,11 @@ export const TextField = memoizeControl(function TextField({
     : givenError;
 
   useEffect(
-    () => (inputRef.current ? focusChain.addInput(inputRef.current, isNumeric) : undefined),
-    [focusChain, isNumeric],
+    () =>
+      inputRef.current
+        ? focusChain.addInput(inputRef.current, isNumeric || isKeypadStop)
+        : undefined,
+    [focusChain, isNumeric, isKeypadStop],
   );
   useEffect(() => {
     if (!isFocused || inputProps.multiline) return undefined;
@@ -126,7 +134,7 @@ export const TextField = memoizeControl(function TextField({
     enterKeyHint: 'next',
     // react-native-web does not read `submitBehavior`.
     blurOnSubmit: false,
-    onSubmitEditing: () => moveFocus({ direction: 'next', isNumericOnly: false }),
+    onSubmitEditing: () => moveFocus({ direction: 'next', isNumericOnly: returnsToKeypad }),
   };
 
   return (

@@ -3,7 +3,7 @@ import type { HostInstance, TextInput, View } from 'react-native';
 
 export interface FocusMove {
   direction: 'next' | 'previous';
-  /** Set by the keypad, which skips fields that need the system keyboard. */
+  /** Set by the keypad, which skips text fields other than its stops. */
   isNumericOnly: boolean;
 }
 

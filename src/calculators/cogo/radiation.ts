@@ -45,7 +45,12 @@ const FIELDS = {
       },
       distance: { kind: 'length', label: msg('Distance'), sign: 'positive' },
       ...SLOPE_COLUMN_FIELDS,
-      code: { kind: 'text', label: msg('Code'), visibleWhen: { hasCodes: [true] } },
+      code: {
+        kind: 'text',
+        label: msg('Code'),
+        isKeypadStop: true,
+        visibleWhen: { hasCodes: [true] },
+      },
     },
   },
   hasCodes: { kind: 'toggle', label: msg('A code for each shot'), section: msg('Options') },

@@ -41,6 +41,8 @@ export interface TextField extends FieldBase {
   defaultText?: string;
   /** Starts the names of outputs numbered from 1. A new draft gets a prefix that no point uses. */
   isNamePrefix?: boolean;
+  /** It is typed in every row, so the keypad's arrows do not skip it. */
+  isKeypadStop?: boolean;
   /** Makes the field a choice among the parts of the road that the draft's `alignment` links. */
   listRoadOptions?: (road: RoadDesign) => ChoiceField['options'];
 }

@@ -72,7 +72,14 @@ export function CellInput({
         />
       );
     case 'text':
-      return <CellTextField {...textProps} autoCorrect={false} maxLength={MAX_TEXT_LENGTH} />;
+      return (
+        <CellTextField
+          {...textProps}
+          isKeypadStop={field.isKeypadStop}
+          autoCorrect={false}
+          maxLength={MAX_TEXT_LENGTH}
+        />
+      );
     case 'choice':
     case 'toggle':
       return (
