@@ -17,6 +17,7 @@ import { describePick } from './describePick';
 import { PositionMarker } from './PositionMarker';
 import type { MapHighlight } from './scene/highlight';
 import { SiteMap } from './SiteMap';
+import { UncalibratedMap } from './UncalibratedMap';
 import type { ViewStart } from './useSiteView';
 import { useStakeOut } from './useStakeOut';
 
@@ -39,7 +40,8 @@ const FOLLOWING_START: ViewStart = { followsPosition: true };
 export const LiveMap = memo(function LiveMap(props: LiveMapProps): ReactElement {
   const { targetPointId, targetPeg, targetLine, onPointPress } = props;
   const format = useDisplayFormat();
-  const grid = useProjectGrid(useLocatedGeoreference());
+  const georeference = useLocatedGeoreference();
+  const grid = useProjectGrid(georeference);
   const staleness = useStaleness();
   const stakeOutPicks = useStakeOut();
   const targetPoint = usePoints(useCurrentProject().id).data?.findById(targetPointId ?? '');
@@ -64,6 +66,8 @@ export const LiveMap = memo(function LiveMap(props: LiveMapProps): ReactElement 
     });
   };
 
+  if (grid?.needsCalibration && georeference.site && onPointPress && !target && !targetLine)
+    return <UncalibratedMap site={georeference.site} followsPosition onPointPress={onPointPress} />;
   return (
     <SiteMap
       start={FOLLOWING_START}

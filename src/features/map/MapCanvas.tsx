@@ -10,7 +10,7 @@ import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import { PointPicker } from '@/features/points/PointPicker';
 import { PointRow } from '@/features/points/PointRow';
 import { DrawingView } from '@/features/sketch/DrawingView';
-import type { PlottedPoint } from '@/model/point';
+import { isPlotted, type PlottedPoint } from '@/model/point';
 import { type ScreenPoint, type Size } from '@/reports/drawing/drawing';
 import { projectPoint, unprojectPoint, type Viewport } from '@/reports/drawing/viewport';
 import { Badge } from '@/ui/Notice';
@@ -36,6 +36,8 @@ export interface SiteMapProps {
   start: ViewStart;
   /** Places the base map. Null while it loads. */
   grid: ProjectGrid | null;
+  /** `grid` is not the project's, so only observed points are drawn, and no grid lines. */
+  isGridProvisional?: boolean;
   /** It must keep its identity until it changes. */
   highlight: MapHighlight;
   /** A few words on what the map cannot show. */
@@ -69,7 +71,7 @@ function computeTransform(
 
 /** The map with its gestures and buttons. A gesture moves the finished drawing until it ends. */
 export function MapCanvas(props: MapCanvasProps): ReactElement {
-  const { geometry, start, grid, highlight, onPick } = props;
+  const { geometry, start, grid, isGridProvisional, highlight, onPick } = props;
   const format = useDisplayFormat();
   const [{ layerOverrides, disabledSnaps }] = useProjectView();
   const [openSheet, setOpenSheet] = useState<'layers' | 'find' | PlottedPoint[] | null>(null);
@@ -96,6 +98,7 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
       getPointStyle,
       visibleNames: listVisibleNames(layerOverrides),
     };
+    if (isGridProvisional) scene.visibleNames.delete('grid');
     const coveredAreas = [getControlsArea(size, canFollow), getSymbolsArea(size)];
     return layoutMap(scene, { viewport: drawn, size, highlight, coveredAreas, format });
   }, [
@@ -110,6 +113,7 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
     format,
     canFollow,
     isLocated,
+    isGridProvisional,
   ]);
   const depthBands = findDepthBands(parts, drawn.scaleX);
 
@@ -130,7 +134,9 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
     if (picks.length === 1) selectPick(picks[0]);
     if (picks.length > 1) setOpenSheet(picks.flatMap(({ point }) => point ?? []));
   };
-  const showPoint = ([point]: PlottedPoint[]): void => {
+  const showPoint = ([{ id }]: PlottedPoint[]): void => {
+    const point = geometry.points.findById(id);
+    if (!point || !isPlotted(point)) return;
     setView((current) => centreView(current, point));
     if (!highlight.marks.some(({ key }) => key === point.id)) selectPick(createPointPick(point));
   };

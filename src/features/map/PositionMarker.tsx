@@ -1,6 +1,7 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
 import { createCirclePolyline } from '@/domain/geometry/segment';
 import { useLivePosition } from '@/features/location/useLivePosition';
 import { DrawingView } from '@/features/sketch/DrawingView';
@@ -23,6 +24,8 @@ interface PositionMarkerProps {
   view: SiteView;
   setView: SetSiteView;
   target: (PlanePoint & { name: string }) | null;
+  /** The grid of the map, when that is not the project's. */
+  provisionalGrid?: ProjectGrid;
 }
 
 const MARKER_RADIUS = 8;
@@ -61,9 +64,14 @@ function drawPosition(
 
 /** The live marker: the only part of the map that subscribes to each fix. */
 export function PositionMarker(props: PositionMarkerProps): ReactElement | null {
-  const { view, setView, target } = props;
+  const { view, setView, target, provisionalGrid } = props;
   const livePosition = useLivePosition();
-  const position = livePosition?.point;
+  const position = useMemo(
+    () =>
+      livePosition &&
+      (provisionalGrid ? provisionalGrid.convertToGrid(livePosition.fix) : livePosition.point),
+    [livePosition, provisionalGrid],
+  );
   const targetName = target?.name;
 
   // Zooms to show the next target.
@@ -83,7 +91,7 @@ export function PositionMarker(props: PositionMarkerProps): ReactElement | null 
   return (
     <View aria-hidden testID="map-position" style={styles.marker}>
       <DrawingView
-        drawing={drawPosition(position, livePosition.fix.horizontalAccuracy ?? 0, props)}
+        drawing={drawPosition(position, livePosition?.fix.horizontalAccuracy ?? 0, props)}
         background="background"
       />
     </View>

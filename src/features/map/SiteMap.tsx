@@ -1,8 +1,9 @@
 import { useIsFocused } from 'expo-router';
 import MapIcon from 'lucide-react-native/icons/map';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
+import { locateObservedPoints } from '@/application/geometry/locateObservedPoints';
 import { t } from '@/core/message';
 import { describeReadError } from '@/features/data';
 import type { Size } from '@/reports/drawing/drawing';
@@ -17,8 +18,16 @@ export function SiteMap(props: SiteMapProps): ReactElement {
   const { data, error } = useProjectGeometry();
   // A map under another screen is not laid out again for each point that is measured there.
   const isFocused = useIsFocused();
-  const [geometry, setGeometry] = useState(data);
-  if (isFocused && geometry !== data) setGeometry(data);
+  const [projectGeometry, setProjectGeometry] = useState(data);
+  if (isFocused && projectGeometry !== data) setProjectGeometry(data);
+  const provisionalGrid = props.isGridProvisional ? props.grid : null;
+  const geometry = useMemo(
+    () =>
+      projectGeometry && provisionalGrid
+        ? locateObservedPoints(projectGeometry, provisionalGrid)
+        : projectGeometry,
+    [projectGeometry, provisionalGrid],
+  );
   const [size, setSize] = useState<Size | null>(null);
 
   const updateSize = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {

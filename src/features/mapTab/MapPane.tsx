@@ -12,6 +12,7 @@ import { useProjectGrid } from '@/features/currentProject/useProjectGrid';
 import { highlightPicks } from '@/features/map/scene/highlight';
 import { SiteMap } from '@/features/map/SiteMap';
 import { getCamera, type SiteView } from '@/features/map/siteView';
+import { UncalibratedMap } from '@/features/map/UncalibratedMap';
 import { useProjectGeometry } from '@/features/map/useMapScene';
 import { useProjectView, useViewRecorder } from '@/features/map/useProjectView';
 import type { ViewStart } from '@/features/map/useSiteView';
@@ -93,6 +94,14 @@ export function MapPane({ selection, isPanelBeside }: MapPaneProps): ReactElemen
       </EmptyState>
     );
   }
+  const uncalibratedSite = grid?.needsCalibration && georeference.site;
+  if (uncalibratedSite && geometry?.figures.length === 0 && !geometry.points.all.some(isPlotted))
+    return (
+      <UncalibratedMap
+        site={uncalibratedSite}
+        onPointPress={(pointId) => router.push(getProjectRoute(projectId, `point/${pointId}`))}
+      />
+    );
   return (
     <View style={isPanelBeside ? styles.row : styles.column}>
       <SiteMap
@@ -100,6 +109,7 @@ export function MapPane({ selection, isPanelBeside }: MapPaneProps): ReactElemen
         start={request.start ?? { camera }}
         grid={grid}
         highlight={highlight}
+        hint={uncalibratedSite ? t('Calibrate to see GPS positions') : null}
         renderOverlay={(view) => <CameraRecorder view={view} />}
         onPick={selection.addPick}
       />
