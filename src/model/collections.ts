@@ -10,7 +10,7 @@ import {
 import { findingAcceptanceSchema } from './findingAcceptance';
 import { lineEditSchema } from './lineEdit';
 import { acceptedNetworkSchema, networkSettingsSchema } from './network';
-import { outputSetSchema } from './outputSet';
+import { deletedOutputsSchema, outputSetSchema } from './outputSet';
 import { stakedPegSchema } from './stakedPeg';
 
 /**
@@ -21,6 +21,7 @@ import { stakedPegSchema } from './stakedPeg';
  */
 const COLLECTION_SCHEMAS = {
   outputSets: outputSetSchema,
+  deletedOutputs: deletedOutputsSchema,
   codeLibraries: codeLibrarySchema,
   lineEdits: lineEditSchema,
   stakedPegs: stakedPegSchema,

@@ -18,8 +18,6 @@ export const deletionSummarySchema = z.object({
   count: z.int(),
   /** The first few. */
   names: z.array(z.string()),
-  /** The outputs that the deleted points were stored from. The map and exports then omit them. */
-  outputs: z.optional(z.array(z.object({ calculationId: z.string(), key: z.string() }))),
 });
 
 export const deletedRecordsSchema = z.object({

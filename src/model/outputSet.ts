@@ -13,3 +13,12 @@ export const outputSetSchema = z.object({
 
 /** Records that the user stored all of a calculation's points, so that later ones join them. */
 export type OutputSet = z.infer<typeof outputSetSchema>;
+
+export const deletedOutputsSchema = z.object({
+  id: z.string(),
+  calculationId: z.string(),
+  keys: z.array(z.string()),
+});
+
+/** Outputs whose stored points were deleted. The map and exports omit them while they have no point. */
+export type DeletedOutputs = z.infer<typeof deletedOutputsSchema>;

@@ -1,5 +1,8 @@
+import { appendToGroup } from '@/core/lists';
 import type { ChangeSet } from '@/model/changeSet';
-import { getFollowedId } from '@/model/point';
+import { createId } from '@/model/id';
+import type { DeletedOutputs } from '@/model/outputSet';
+import { getFollowedId, type SurveyPoint } from '@/model/point';
 
 import { planLineRestarts } from '../codes/planCodeChanges';
 import { readDependencies } from '../dependencies/readDependencies';
@@ -10,6 +13,23 @@ export interface DeletionRequest extends ValueIds {
   noteIds?: readonly string[];
   /** Also deletes the points whose position came from the calculations. Otherwise they stay as they are. */
   deletesStoredPoints?: boolean;
+}
+
+/** The outputs that `points` follow in the calculations of `calculationIds`. */
+function listDeletedOutputs(
+  points: readonly SurveyPoint[],
+  calculationIds: ReadonlySet<string>,
+): DeletedOutputs[] {
+  const keysByCalculationId = new Map<string, string[]>();
+  for (const { positionOrigin: origin } of points) {
+    if (origin && !origin.isDetached && calculationIds.has(origin.calculationId))
+      appendToGroup(keysByCalculationId, origin.calculationId, origin.key);
+  }
+  return [...keysByCalculationId].map(([calculationId, keys]) => ({
+    id: createId(),
+    calculationId,
+    keys,
+  }));
 }
 
 /** A calculation takes its dataset with it, and a staked point its pegs. Pass the result to `planReview`, which makes it restorable. */
@@ -38,6 +58,14 @@ export async function planDeletion(
     pointIdSet.has(pointId),
   );
   const deletedPointIds = [...pointIds, ...storedPoints.map(({ id }) => id)];
+  const deletedOutputs = listDeletedOutputs(
+    deletedPointIds.flatMap((id) => state.points.findById(id) ?? []),
+    new Set(
+      (await reader.listDependencies(projectId))
+        .map(({ id }) => id)
+        .filter((id) => !calculationIds.includes(id)),
+    ),
+  );
   return {
     calculations: { removeIds: calculationIds },
     notes: { removeIds: noteIds },
@@ -46,6 +74,10 @@ export async function planDeletion(
     records: {
       lineEdits: await planLineRestarts(reader, projectId, deletedPointIds),
       stakedPegs: { removeIds: pegs.map(({ id }) => id) },
+      deletedOutputs: {
+        put: deletedOutputs,
+        removeIds: listOwnedIds(await reader.listRecords(projectId, 'deletedOutputs')),
+      },
       outputSets: { removeIds: listOwnedIds(await reader.listRecords(projectId, 'outputSets')) },
     },
   };

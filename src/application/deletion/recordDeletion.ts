@@ -1,5 +1,10 @@
 import { type ChangeSet, indexUpdates, type RecordChanges } from '@/model/changeSet';
-import { COLLECTION_NAMES, type CollectionItem, type RecordPage } from '@/model/collections';
+import {
+  COLLECTION_NAMES,
+  type CollectionItem,
+  type CollectionName,
+  type RecordPage,
+} from '@/model/collections';
 import { getDatasetPayload } from '@/model/dataset';
 import {
   type DeletedRecords,
@@ -12,6 +17,14 @@ import type { ProjectReader } from '../projectReader';
 import { readRecords } from '../readRecords';
 
 const MAX_SUMMARY_NAME_COUNT = 5;
+/** Removing only these records makes no entry in Recently deleted. */
+const AUXILIARY_COLLECTIONS: readonly CollectionName[] = [
+  'outputSets',
+  'deletedOutputs',
+  'lineEdits',
+  'traverses',
+  'acceptedNetworks',
+];
 const RETENTION_MS = DELETION_RETENTION_DAYS * 24 * 60 * 60 * 1000;
 
 function listRemovedIds<Item extends { id: string }>(
@@ -77,9 +90,7 @@ export async function recordDeletion(
     [
       'record',
       contents.recordPages.flatMap(({ collection, items }) =>
-        ['outputSets', 'lineEdits', 'traverses', 'acceptedNetworks'].includes(collection)
-          ? []
-          : items.map(() => ''),
+        AUXILIARY_COLLECTIONS.includes(collection) ? [] : items.map(() => ''),
       ),
     ],
   ];
@@ -93,9 +104,6 @@ export async function recordDeletion(
     kind,
     count: names.length,
     names: names.slice(0, MAX_SUMMARY_NAME_COUNT),
-    outputs: contents.points.flatMap(({ positionOrigin: origin }) =>
-      origin && !origin.isDetached ? { calculationId: origin.calculationId, key: origin.key } : [],
-    ),
     contents,
   };
   const expiredIds = (await reader.listDeletions(projectId))

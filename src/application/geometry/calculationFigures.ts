@@ -96,14 +96,12 @@ export async function readCalculationFigures(
     layerOverrides,
   );
   const outputSets = await reader.listRecords(projectId, 'outputSets');
-  const deletedOutputs = (await reader.listDeletions(projectId)).flatMap(
-    ({ outputs = [] }) => outputs,
-  );
+  const deletedOutputs = await reader.listRecords(projectId, 'deletedOutputs');
   // The user has declined these outputs, or stored them and perhaps deleted them since.
   const listOmittedKeys = (id: string): Set<string> =>
     new Set([
       ...outputSets.flatMap((set) => (set.calculationId === id ? set.knownKeys : [])),
-      ...deletedOutputs.flatMap((output) => (output.calculationId === id ? output.key : [])),
+      ...deletedOutputs.flatMap((record) => (record.calculationId === id ? record.keys : [])),
     ]);
   const resolveGeometry = (id: string, geometry: Geometry): Geometry => ({
     ...geometry,

@@ -172,6 +172,9 @@ test('a station that is stored from the map follows its calculation, and the oth
   expect((await driver.listPositions()).T1).toEqual([102, 0, null]);
   await driver.deletePoint('T1');
   expect(await listExportedNames(driver)).toEqual(['CP1', 'T2']);
+  const [{ id }] = await driver.store.listDeletions(driver.projectId);
+  await driver.writeChanges({ deletions: { removeIds: [id] } });
+  expect(await listExportedNames(driver)).toEqual(['CP1', 'T2']);
 });
 
 describe('snaps to the sides of a parcel', () => {
