@@ -13,6 +13,8 @@ export interface Derivation {
   listEntries(reader: ProjectReader, projectId: string): Promise<readonly DependencyEntry[]>;
   /** How a review names the entry, and the project route at which the user can correct it. */
   describeEntry(reader: ProjectReader, projectId: string, id: string): Promise<EntryDescription>;
+  /** Whether the result fails a check, for a kind that stores no report. */
+  hasFailedCheck?(reader: ProjectReader, projectId: string, id: string): Promise<boolean>;
   /** Brings the entry up to date with its sources. The update then moves the points that follow it. */
   planRefresh(
     reader: ProjectReader,

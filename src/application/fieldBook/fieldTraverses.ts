@@ -151,6 +151,22 @@ function describeTraverse(
   return { traverse, isApplied, stationNames, outcome: createSuccess({ report, suggestions }) };
 }
 
+/** An adjusted traverse, as it closes now. */
+export async function readFieldTraverse(
+  reader: ProjectReader,
+  projectId: string,
+  traverse: AdjustedTraverse,
+): Promise<FieldTraverse> {
+  const book = await readFieldBook(reader, projectId);
+  return describeTraverse(
+    traverse,
+    true,
+    book,
+    await reader.getPoints(projectId),
+    await readProject(reader, projectId),
+  );
+}
+
 /** The adjusted traverses, then those that the setups also hold. */
 export async function listFieldTraverses(
   reader: ProjectReader,

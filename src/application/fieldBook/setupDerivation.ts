@@ -4,11 +4,13 @@ import { createCheckpoint } from '@/core/progress';
 import { findControlPoint } from '@/domain/fieldBook/orientInstrument';
 import { getSetupReduction, type SetupReduction } from '@/domain/fieldBook/reduceInstrumentSetup';
 import { getTargetId } from '@/domain/fieldBook/sets';
+import { listSightChecks } from '@/domain/fieldBook/sightChecks';
 import type { DependencyEntry } from '@/model/dependency';
 import { getStationName, type SetupRecords } from '@/model/fieldBook';
 
 import type { Derivation } from '../dependencies/derivation';
 import { readProjectInputs } from '../dependencies/projectInputs';
+import { readProject } from '../readRecords';
 import { readFieldBook, readSetupRecords } from './readFieldBook';
 import { buildControlEntry, refreshSetup } from './usedControl';
 
@@ -46,6 +48,13 @@ export const setupDerivation: Derivation = {
     const { setup } = await readSetupRecords(reader, projectId, id);
     const name = getStationName(setup, await reader.getPoints(projectId));
     return { title: msg('Setup on {name}', { name }), path: `setup/${id}`, locatesMarks: true };
+  },
+  async hasFailedCheck(reader, projectId, id) {
+    const records = await readSetupRecords(reader, projectId, id);
+    const { tolerances } = await readProject(reader, projectId);
+    return listSightChecks(records, await reader.getPoints(projectId), tolerances).some(
+      ({ isPassed }) => !isPassed,
+    );
   },
   async planRefresh(reader, projectId, id) {
     const outcome = refreshSetup(

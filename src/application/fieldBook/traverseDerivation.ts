@@ -12,6 +12,8 @@ import type { AdjustedTraverse } from '@/model/fieldBook';
 
 import type { Derivation } from '../dependencies/derivation';
 import { readProjectInputs } from '../dependencies/projectInputs';
+import type { ProjectReader } from '../projectReader';
+import { readFieldTraverse } from './fieldTraverses';
 import { type FieldBook, readFieldBook } from './readFieldBook';
 import { buildControlEntry, refreshControl } from './usedControl';
 
@@ -30,6 +32,18 @@ function getTraverseEntry(traverse: AdjustedTraverse, book: FieldBook): Dependen
   return entry;
 }
 
+async function readTraverse(
+  reader: ProjectReader,
+  projectId: string,
+  id: string,
+): Promise<AdjustedTraverse> {
+  const traverses = await reader.listRecords(projectId, 'traverses');
+  return requireValue(
+    traverses.find((item) => item.id === id),
+    'traverse',
+  );
+}
+
 export const traverseDerivation: Derivation = {
   async listEntries(reader, projectId) {
     const traverses = await reader.listRecords(projectId, 'traverses');
@@ -41,12 +55,16 @@ export const traverseDerivation: Derivation = {
     path: 'traverse',
     locatesMarks: true,
   }),
-  async planRefresh(reader, projectId, id) {
-    const traverses = await reader.listRecords(projectId, 'traverses');
-    const traverse = requireValue(
-      traverses.find((item) => item.id === id),
-      'traverse',
+  async hasFailedCheck(reader, projectId, id) {
+    const { outcome } = await readFieldTraverse(
+      reader,
+      projectId,
+      await readTraverse(reader, projectId, id),
     );
+    return outcome.ok && outcome.value.report.checks.some(({ isPassed }) => !isPassed);
+  },
+  async planRefresh(reader, projectId, id) {
+    const traverse = await readTraverse(reader, projectId, id);
     const control = refreshControl(
       traverse,
       listRouteControlIds(traverse.route),

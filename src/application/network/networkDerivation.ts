@@ -29,6 +29,8 @@ export const networkDerivation: Derivation = {
     locatesMarks: true,
   }),
 
+  hasFailedCheck: async (reader, projectId) =>
+    Boolean((await readAcceptedNetwork(reader, projectId))?.entry.failedCheckCount),
   async planRefresh(reader, projectId, _, options, readCurrentDependencies) {
     const record = requireValue(
       await readAcceptedNetwork(reader, projectId),

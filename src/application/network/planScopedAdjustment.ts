@@ -5,6 +5,7 @@ import { scaleJobOptions } from '@/core/progress';
 import { type Adjustment, adjustNetwork } from '@/domain/network/adjustNetwork';
 import { hasPlanPosition } from '@/domain/network/network';
 import { computeRelativePrecisions } from '@/domain/network/relativePrecision';
+import { exceedsGlobalTest } from '@/domain/network/residuals';
 import type { ChangeSet } from '@/model/changeSet';
 import { type DependencyEntry, type PointSources } from '@/model/dependency';
 import { type AcceptedNetwork, NETWORK_ID } from '@/model/network';
@@ -43,7 +44,7 @@ import {
 /** What the adjustment read from the project's points, and what it gives them. Outputs are keyed by point id. */
 function buildNetworkEntry(
   model: NetworkModel,
-  { points: adjustedPoints }: Adjustment,
+  { points: adjustedPoints, globalTest }: Adjustment,
   input: ProjectModelInput,
 ): DependencyEntry {
   const { sources, grid, downstreamIds } = input;
@@ -93,6 +94,7 @@ function buildNetworkEntry(
     context: { tolerances: null, scale: { basis: 'ground', combinedFactor }, scalePoints },
     outputs,
     levels,
+    failedCheckCount: globalTest && exceedsGlobalTest(globalTest) ? 1 : 0,
   };
 }
 

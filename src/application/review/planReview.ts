@@ -34,7 +34,7 @@ export interface Review extends Pick<UpdatePlan, 'blocked' | 'waitingCount'> {
   pointChanges: PointChange[];
   resultChanges: ResultChange[];
   /** Results that fail a check and would still move points. */
-  failingTitles: string[];
+  failingTitles: Label[];
   /** What uses the records that the change deletes. */
   userTitles: Label[];
   /** The points that follow the calculations that the change deletes. */
@@ -52,9 +52,12 @@ function listPostponedIds(index: DependencyIndex, changes: ChangeSet): Set<strin
     ...indexUpdates(changes.points).keys(),
     ...indexUpdates(changes.datasets).keys(),
   ];
+  const { outputSets, pointings, setups, tapings, traverses } = changes.records ?? {};
   const reachedIds = index.findDownstreamIds([
     ...sourceIds.flatMap((id) => index.listReaders(id)).map(({ id }) => id),
-    ...(changes.records?.outputSets?.put ?? []).map(({ calculationId }) => calculationId),
+    ...(outputSets?.put ?? []).map(({ calculationId }) => calculationId),
+    ...(pointings?.put ?? []).map(({ setupId }) => setupId),
+    ...[setups, tapings, traverses].flatMap((records) => records?.put?.map(({ id }) => id) ?? []),
   ]);
   return new Set([...pendingIds].filter((id) => !reachedIds.has(id)));
 }
@@ -107,6 +110,29 @@ async function listResultChanges(
   return resultChanges;
 }
 
+/** Those of the entries `originIds` that fail a check. */
+async function listFailingTitles(
+  reader: ProjectReader,
+  projectId: string,
+  originIds: ReadonlySet<string>,
+  resultChanges: readonly ResultChange[],
+): Promise<Label[]> {
+  if (originIds.size === 0) return [];
+  const titles: Label[] = resultChanges
+    .filter(
+      ({ calculation, report }) =>
+        originIds.has(calculation.id) && report.checks.some(({ isPassed }) => !isPassed),
+    )
+    .map(({ calculation }) => calculation.title);
+  const { getDerivation } = await readDependencies(reader, projectId);
+  for (const id of originIds) {
+    const derivation = getDerivation(id);
+    if (await derivation.hasFailedCheck?.(reader, projectId, id))
+      titles.push((await derivation.describeEntry(reader, projectId, id)).title);
+  }
+  return titles;
+}
+
 /** Plans `correction` together with everything that it makes stale. With null, plans all that is stale. */
 export async function planReview(
   reader: ProjectReader,
@@ -146,12 +172,7 @@ export async function planReview(
     changes: await recordDeletion(reader, projectId, changes),
     ownChanges: await recordDeletion(reader, projectId, ownChanges),
     pointChanges: listPointChanges(await reader.getPoints(projectId), changes),
-    failingTitles: resultChanges
-      .filter(
-        ({ calculation, report }) =>
-          originIds.has(calculation.id) && report.checks.some(({ isPassed }) => !isPassed),
-      )
-      .map(({ calculation }) => calculation.title),
+    failingTitles: await listFailingTitles(project, projectId, originIds, resultChanges),
     relevantChoices: new Set([
       ...update.relevantChoices,
       ...includeIf(hasStoredPoints, 'deletesStoredPoints' as const),

@@ -4,6 +4,7 @@ import {
   planTraverseRemoval,
 } from '@/application/fieldBook/fieldTraverses';
 import { planPointingCorrection } from '@/application/fieldBook/planFieldBookCorrection';
+import { formatLabel } from '@/core/message';
 
 import {
   addSetups,
@@ -108,4 +109,32 @@ test('a closing mark under another name that misses by metres closes once the us
   const [{ traverse, outcome }] = await listTraverses({ sameMark: { pointId, knownId } });
   expect(traverse.route.closingId).toBe(knownId);
   expect(outcome.value.suggestions).not.toEqual([]);
+});
+
+test.each([
+  [123.01, false],
+  [124, true],
+])(
+  'the review of a leg corrected to %d says whether the adjusted traverse fails',
+  async (distance, isFailing) => {
+    const { driver, book, listTraverses } = await buildLoop(123);
+    await runCommand(driver, planTraverseAdjustment, (await listTraverses())[0].traverse);
+    const { failingTitles } = await runCommand(driver, planPointingCorrection, {
+      setupId: book[0].setup.id,
+      pointingIds: [book[0].pointings[1].id],
+      values: { distance },
+    });
+    expect(failingTitles.map(formatLabel).includes('Field book traverse')).toBe(isFailing);
+  },
+);
+
+test('a correction to a setup whose update was postponed includes its consequences', async () => {
+  const { driver, book } = await buildLoop(123);
+  await driver.editPoint('A', { z: 11 }, { isPostponed: true });
+  await runCommand(driver, planPointingCorrection, {
+    setupId: book[0].setup.id,
+    pointingIds: [book[0].pointings[1].id],
+    values: { distance: 125 },
+  });
+  expect((await driver.listPositions()).B).toEqual([125, 0, 11]);
 });
