@@ -209,6 +209,8 @@ export function* writeGama(source: Network, description: string): Job<string> {
   const content = createElement('network', { 'axes-xy': 'ne', angles: 'left-handed' }, [
     ...createOptionalElement('description', description),
     createElement('parameters', {
+      // At the default of 1000, gama-local drops observations that the user has chosen to keep.
+      'tol-abs': '100000',
       'sigma-act': network.varianceScaling === 'always' ? 'aposteriori' : 'apriori',
     }),
     createElement(
