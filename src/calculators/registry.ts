@@ -1,5 +1,7 @@
 import { type Label, msg } from '@/core/message';
 
+import { asBuiltCalculator } from './buildings/asBuiltCalculator';
+import { buildingCalculator } from './buildings/buildingCalculator';
 import { COGO_CALCULATORS, TOTAL_STATION_CALCULATORS } from './cogo';
 import { offsetLineCalculator } from './cogo/offsetLine';
 import type { CalculatorDefinition } from './core/definition';
@@ -28,7 +30,7 @@ export const CALCULATOR_GROUPS: CalculatorGroup[] = [
   { title: msg('Control, boundaries and levels'), calculators: TRAVERSE_CALCULATORS },
   {
     title: msg('Roads and setting out'),
-    calculators: [...ROAD_CALCULATORS.filter(isMenuEntry), asStakedCalculator],
+    calculators: [...ROAD_CALCULATORS.filter(isMenuEntry), buildingCalculator, asStakedCalculator],
   },
   { title: msg('Surfaces'), calculators: SURFACE_CALCULATORS.filter(isMenuEntry) },
 ];
@@ -39,6 +41,7 @@ export const CALCULATORS: CalculatorDefinition[] = [
   ...SUM_CALCULATORS,
   ...TOTAL_STATION_CALCULATORS,
   ...[...ROAD_CALCULATORS, ...SURFACE_CALCULATORS].filter((definition) => !isMenuEntry(definition)),
+  asBuiltCalculator,
   offsetLineCalculator,
 ];
 

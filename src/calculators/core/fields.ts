@@ -45,6 +45,8 @@ export interface TextField extends FieldBase {
   isKeypadStop?: boolean;
   /** Makes the field a choice among the parts of the road that the draft's `alignment` links. */
   listRoadOptions?: (road: RoadDesign) => ChoiceField['options'];
+  /** Makes the field a choice among the layers with `content` in the linework that `datasetKey` links. */
+  layerSource?: { datasetKey: string; content: 'lines' | 'texts' };
 }
 
 /** The first option is the default. */

@@ -95,6 +95,11 @@ export function listAllLines(linework: Linework): LineworkLine[] {
   return lines.concat(instances.flatMap((instance) => listInstanceLines(linework, instance)));
 }
 
+export function listAllTexts(linework: Linework): LineworkText[] {
+  const { texts = [], instances = [] } = linework;
+  return texts.concat(instances.flatMap((instance) => listInstanceTexts(linework, instance)));
+}
+
 /** `listAllLines(linework)[lineIndex]`, without expanding the other instances. */
 export function findLine(linework: Linework, lineIndex: number): LineworkLine | undefined {
   const { lines, blocks, instances = [] } = linework;

@@ -2,7 +2,7 @@ import { type Linework, type LineworkLine } from '@/model/datasets/linework';
 import { type Geometry, type Layered, type LineKind } from '@/model/geometry';
 import { findLayerColor } from '@/model/layer';
 
-import { listAllLines, listInstanceTexts } from './blocks';
+import { listAllLines, listAllTexts } from './blocks';
 
 type LineworkStyle = Pick<LineworkLine, 'layer' | 'color'>;
 
@@ -15,7 +15,7 @@ function convertStyle<Item extends LineworkStyle>({
 
 /** Expands the instances of blocks. The lines are in the order of `listAllLines`. */
 export function buildLineworkGeometry(linework: Linework, kind: LineKind = 'feature'): Geometry {
-  const { texts = [], blocks = [], instances = [] } = linework;
+  const { blocks = [], instances = [] } = linework;
   return {
     lines: listAllLines(linework).map(({ name, layer, color, vertices, isClosed }) => ({
       kind,
@@ -26,9 +26,7 @@ export function buildLineworkGeometry(linework: Linework, kind: LineKind = 'feat
       isClosed,
     })),
     stations: [],
-    texts: texts
-      .concat(instances.flatMap((instance) => listInstanceTexts(linework, instance)))
-      .map(convertStyle),
+    texts: listAllTexts(linework).map(convertStyle),
     insertions: instances.map(({ blockIndex, layer, e, n, z }) => {
       return { name: blocks[blockIndex]?.name ?? '', layer, e, n, z };
     }),

@@ -7,6 +7,7 @@ import ChartArea from 'lucide-react-native/icons/chart-area';
 import ChartSpline from 'lucide-react-native/icons/chart-spline';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import FlagTriangleRight from 'lucide-react-native/icons/flag-triangle-right';
+import House from 'lucide-react-native/icons/house';
 import Layers from 'lucide-react-native/icons/layers';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Locate from 'lucide-react-native/icons/locate';
@@ -20,6 +21,7 @@ import Radius from 'lucide-react-native/icons/radius';
 import Route from 'lucide-react-native/icons/route';
 import RulerDimensionLine from 'lucide-react-native/icons/ruler-dimension-line';
 import Scaling from 'lucide-react-native/icons/scaling';
+import ScanSearch from 'lucide-react-native/icons/scan-search';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Sigma from 'lucide-react-native/icons/sigma';
 import Slice from 'lucide-react-native/icons/slice';
@@ -59,6 +61,8 @@ const ICONS = new Map([
   ['chainage-offset', Milestone],
   ['cut-sheet', ArrowDownUp],
   ['cross-sections', ChartArea],
+  ['building', House],
+  ['as-built', ScanSearch],
   ['as-staked', ClipboardCheck],
   ['surface', Mountain],
   ['surface-volume', Pyramid],

@@ -83,6 +83,15 @@ export const CONSTRUCTION_SAMPLES: SampleCalculation[] = [
     },
   },
   {
+    type: 'as-built',
+    title: 'Pegs along and across the road',
+    texts: {
+      source: 'typed',
+      designRows: ['CH20', 'CH40', 'CH60'].map((point) => ({ point })),
+      measuredRows: ['CH60-STK', 'CH20-STK', 'CH40-STK'].map((point) => ({ point })),
+    },
+  },
+  {
     type: 'cut-sheet',
     title: 'Cuts to subgrade',
     texts: { alignment: ROAD, points: 'STAKED', depth: '0.35' },
@@ -155,6 +164,21 @@ export const CONSTRUCTION_SAMPLES: SampleCalculation[] = [
     type: 'offset-line',
     title: 'Warehouse profiles',
     texts: { points: WAREHOUSE_CORNERS, isClosed: true, offset: '2' },
+  },
+  {
+    type: 'building',
+    title: 'Warehouse grid',
+    texts: {
+      shape: 'grid',
+      letterBays: [{ size: '12', count: '3' }],
+      numberBays: [{ size: '8', count: '3' }],
+      placement: 'points',
+      pairs: [
+        { mark: 'A1', target: 'W1' },
+        { mark: 'A4', target: 'W2' },
+        { mark: 'D4', target: 'W3' },
+      ],
+    },
   },
   {
     type: 'line-arc',

@@ -41,7 +41,13 @@ export function listDependencies(
 }
 
 /** Lines that describe the site. A figure with none of them, and no relief, is only working. */
-const SITE_LINE_KINDS: readonly LineKind[] = ['boundary', 'traverse', 'centreline', 'offset'];
+const SITE_LINE_KINDS: readonly LineKind[] = [
+  'boundary',
+  'traverse',
+  'centreline',
+  'offset',
+  'feature',
+];
 
 function buildStoredEntry(calculation: Calculation): DependencyEntry | null {
   const entry = buildDependencyEntry(calculation);

@@ -58,7 +58,10 @@ export function convertText(text: LineworkText, convertPoint: GridConversion): L
 }
 
 /** Arcs keep their bulge, which a conformal conversion preserves. */
-function* convertLinework(linework: Linework, convertPoint: GridConversion): Job<Linework | null> {
+export function* convertLinework(
+  linework: Linework,
+  convertPoint: GridConversion,
+): Job<Linework | null> {
   const lines: Linework['lines'] = [];
   let vertexCount = 0;
   for (const line of linework.lines) {

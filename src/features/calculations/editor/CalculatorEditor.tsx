@@ -27,6 +27,7 @@ import { ScrollArea } from '@/ui/ScrollArea';
 import { Text } from '@/ui/Text';
 import { createStyleHook, useIsWideLayout } from '@/ui/theme';
 
+import { BuildingTabs } from '../building/BuildingTabs';
 import { CalculatorInputs } from '../inputs/CalculatorInputs';
 import { NextStepButton } from '../nextStep/NextStepButton';
 import { SaveToProjectButton } from '../quick/SaveToProjectButton';
@@ -174,6 +175,7 @@ export function CalculatorEditor(options: EditorOptions): ReactElement {
       <View style={styles.panes}>
         <ScrollArea>
           <RoadTabs calculationId={calculationId} definition={definition} editor={editor} />
+          <BuildingTabs calculationId={calculationId} definition={definition} editor={editor} />
           {!isWide && wasOpenedWithResult && result && (
             <ResultLink
               report={result.report}

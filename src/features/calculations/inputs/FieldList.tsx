@@ -17,6 +17,7 @@ import { type AxisOrder, orderAxes } from '@/quantities/units';
 import { Disclosure } from '@/ui/Disclosure';
 import { Column } from '@/ui/layout';
 
+import { DrawingLayerInput } from '../building/DrawingLayerInput';
 import { type ErrorTree, findFirstError } from '../editor/errorTree';
 import { RoadPartInput } from '../road/RoadPartInput';
 import { TableInput } from '../table/TableInput';
@@ -142,6 +143,20 @@ export function FieldList({
   const renderField = (key: string): ReactElement | null => {
     const field = fields[key];
     const props = { fieldKey: key, errors: errors.children?.[key] };
+    if (field.kind === 'text' && field.layerSource) {
+      const { link } = values[field.layerSource.datasetKey] as DatasetValue;
+      return (
+        link && (
+          <DrawingLayerInput
+            key={key}
+            {...props}
+            field={field}
+            datasetId={link.datasetId}
+            value={values[key] as string}
+          />
+        )
+      );
+    }
     if (field.kind === 'text' && field.listRoadOptions) {
       const roadId = getLinkedRoadId({ values });
       return roadId ? (

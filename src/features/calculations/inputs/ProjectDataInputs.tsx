@@ -33,7 +33,7 @@ interface ProjectDataProps<Field, Value> {
 }
 
 interface ChooserProps {
-  field: PointSetField | DatasetField;
+  field: { label: Label; hint?: Label };
   summary: string;
   error: string | undefined;
   renderSheet: (onClose: () => void) => ReactNode;
@@ -47,7 +47,13 @@ const DATASET_SOURCES: Record<DatasetKind, Label> = {
   linework: msg('Import linework from a DXF, LandXML, GeoJSON or KML file.'),
 };
 
-function Chooser({ field, summary, error, renderSheet, children }: ChooserProps): ReactElement {
+export function Chooser({
+  field,
+  summary,
+  error,
+  renderSheet,
+  children,
+}: ChooserProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>

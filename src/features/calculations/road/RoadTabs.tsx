@@ -3,7 +3,6 @@ import { type ReactElement, useState } from 'react';
 
 import { findViewCalculation, readViewDraft } from '@/application/roads/readRoadViews';
 import type { CalculatorDefinition } from '@/calculators/core/definition';
-import { isBlankDraft } from '@/calculators/core/draft';
 import { findCalculator } from '@/calculators/registry';
 import {
   findRoadView,
@@ -23,6 +22,7 @@ import { Choice } from '@/ui/Choice';
 import { Column } from '@/ui/layout';
 import { type MenuItem, MenuSheet } from '@/ui/MenuSheet';
 
+import { saveTab } from '../editor/saveTab';
 import type { CalculationEditor } from '../editor/useCalculationEditor';
 
 interface RoadTabsProps {
@@ -47,7 +47,7 @@ export function RoadTabs({
   const projectId = useCurrentProject().id;
   const [toolMenu, setToolMenu] = useState<{ title: string; items: MenuItem[] } | null>(null);
   const { type, fields } = definition;
-  const { form, autosave } = editor;
+  const { form } = editor;
   const currentView = findRoadView(type);
   if (!currentView) return null;
 
@@ -55,17 +55,8 @@ export function RoadTabs({
   const openCalculator = (path: string): void =>
     router.replace(getProjectRoute(projectId, `calculation/${path}`));
 
-  /** Resolves to false when the design has errors, which are then on screen, or cannot be saved. */
-  async function saveView(): Promise<boolean> {
-    const isComputed = (): boolean => form.getValues().draft === form.getValues().computedDraft;
-    if (type !== ROAD_TYPE || isComputed() || isBlankDraft(fields, form.getValues().draft))
-      return autosave.isSaved || autosave.saveNow();
-    await editor.calculateResult();
-    return isComputed() && autosave.saveNow();
-  }
-
   async function selectTab(key: string): Promise<void> {
-    if (!(await saveView())) return;
+    if (!(await saveTab(editor, fields, type === ROAD_TYPE))) return;
     const { draft } = form.getValues();
     const dataset = (await store.listDatasets(projectId)).find((summary) =>
       type === ROAD_TYPE

@@ -1,0 +1,335 @@
+import fc from 'fast-check';
+
+import { findAsBuiltCheck, planAsBuiltCheck } from '@/application/buildings/planAsBuiltCheck';
+import { asBuiltCalculator } from '@/calculators/buildings/asBuiltCalculator';
+import { buildingCalculator } from '@/calculators/buildings/buildingCalculator';
+import { formatRichText } from '@/quantities/formatQuantity';
+
+import { buildPileDrawing } from '../../support/buildings';
+import { planFile } from '../../support/importFile';
+import { ProjectDriver } from '../../support/projectDriver';
+import { METRIC_DISPLAY_FORMAT } from '../../support/reports';
+import {
+  METRIC_ENTRY_FORMAT,
+  renderCell,
+  runCalculator,
+  runValidCalculator,
+} from '../../support/runCalculator';
+
+const roundCell = (cell) =>
+  typeof cell === 'number' ? Math.round(cell * 1000) / 1000 + 0 : renderCell(cell);
+const createPoint = (e, n, name = '') => ({ name, e: e.toFixed(6), n: n.toFixed(6) });
+/** `12R 7L` is 12 m then right, and 7 m then left. */
+const parseWalls = (text) =>
+  text
+    .split(' ')
+    .map((wall) => ({ length: wall.slice(0, -1), turn: wall.endsWith('R') ? 'right' : 'left' }));
+const computeReport = (texts, options) =>
+  runValidCalculator(buildingCalculator, texts, options).result.report;
+const listPositions = ({ points }) =>
+  Object.fromEntries(points.map(({ name, e, n }) => [name, [e, n].map(roundCell)]));
+const getRows = ({ tables }, tableKey) =>
+  tables.find(({ key }) => key === tableKey).rows.map((row) => row.map(roundCell));
+const listErrors = (texts, options) =>
+  Object.fromEntries(
+    runCalculator(buildingCalculator, texts, options).errors.map(({ path, message }) => [
+      path.join('.'),
+      formatRichText(message, METRIC_DISPLAY_FORMAT).replace(/\s/g, ' '),
+    ]),
+  );
+const createPairs = (positions) => ({
+  placement: 'points',
+  pairs: Object.entries(positions).map(([mark, [e, n]]) => ({ mark, target: createPoint(e, n) })),
+});
+
+const RECTANGLE = { walls: parseWalls('12R 5R 12R 5R') };
+const L_SHAPE = { walls: parseWalls('12R 7R 4L 9R 8R 16R') };
+const GRID = {
+  shape: 'grid',
+  letterBays: [{ size: '6', count: '2' }],
+  numberBays: [{ size: '5' }],
+};
+
+describe('an outline', () => {
+  test('gives its corners and diagonals', () => {
+    const report = computeReport(RECTANGLE);
+    expect(listPositions(report)).toEqual({ BC1: [0, 0], BC2: [0, 12], BC3: [5, 12], BC4: [5, 0] });
+    expect(getRows(report, 'diagonals').map((row) => row.slice(0, 2))).toEqual([
+      ['BC1-BC3', 13],
+      ['BC2-BC4', 13],
+    ]);
+  });
+
+  test('takes turns that are not square', () => {
+    const walls = parseWalls('10L 10L 10L').map((wall) => ({ ...wall, angle: '120' }));
+    const positions = listPositions(computeReport({ walls, hasAngles: true, pegOffset: '1' }));
+    expect(positions).toMatchObject({ BC3: [-8.66, 5], 'BC3-OS': [-10.66, 5] });
+  });
+
+  test('reports a wrong length beside each wall that could cause it', () => {
+    expect(listErrors({ walls: parseWalls('12R 5R 12.3R 5R') })).toEqual({
+      walls: expect.stringContaining('does not close: the last wall ends 0.300 m'),
+      'walls.0.length': expect.stringContaining('closes if this is 12.300 m'),
+      'walls.2.length': expect.stringContaining('closes if this is 12.000 m'),
+    });
+  });
+
+  test.each([
+    ['a wrong turn', '12R 7R 4R 9R 8R 16R', ['walls', 'walls.2.turn']],
+    ['a missing wall', '12R 5R 12R', ['walls']],
+    ['walls that cross', '10R 5R 5R 10L 5L 5L', ['walls.3.length']],
+  ])('locates %s', (_, text, expectedPaths) => {
+    expect(Object.keys(listErrors({ walls: parseWalls(text) }))).toEqual(expectedPaths);
+  });
+
+  test('has pegs and profile marks outside a re-entrant corner', () => {
+    expect(
+      listPositions(computeReport({ ...L_SHAPE, pegOffset: '1', profileOffset: '2' })),
+    ).toMatchObject({
+      'BC1-OS': [-1, -1],
+      'BC4-OS': [8, 9],
+      'BC1-P1': [0, -2],
+      'BC1-P2': [-2, 0],
+      'BC4-P1': [7, -2],
+      'BC4-P2': [-2, 8],
+    });
+  });
+
+  test('omits the pegs that a recess has no room for', () => {
+    const report = computeReport({
+      walls: parseWalls('10R 4R 5L 1L 5R 4R 10R 9R'),
+      pegOffset: '2',
+    });
+    expect(getRows(report, 'pegs')).toHaveLength(6);
+    expect(renderCell(report.warnings[0].message)).toBe('No room for an offset peg: BC4, BC5');
+  });
+});
+
+describe('a grid', () => {
+  test('skips I, and has a profile mark at both ends of each line', () => {
+    const report = computeReport({
+      ...GRID,
+      letterBays: [{ size: '6', count: '7' }, { size: '4' }],
+      letterSide: 'left',
+      profileOffset: '3',
+    });
+    expect(listPositions(report)).toMatchObject({
+      H1: [-42, 0],
+      J2: [-46, 5],
+      'B1-P1': [-6, -3],
+      'J2-P2': [-49, 5],
+    });
+    expect(getRows(report, 'profiles')).toHaveLength(2 * (9 + 2));
+  });
+
+  test.each(['2.5', '1000000'])('refuses %s bays', (count) => {
+    expect(Object.keys(listErrors({ ...GRID, numberBays: [{ size: '5', count }] }))).toEqual([
+      'numberBays.0.count',
+    ]);
+  });
+});
+
+describe('placement by points', () => {
+  test('keeps ground dimensions, and shares a misfit between the residuals', () => {
+    // 12 m on the ground is 11.988 m on this grid.
+    const report = computeReport(
+      { ...GRID, ...createPairs({ 'a/1': [100, 200], C1: [100, 211.998] }) },
+      { combinedFactor: 0.999 },
+    );
+    expect(listPositions(report)).toMatchObject({ A1: [100, 200.005], A2: [95.005, 200.005] });
+    expect(getRows(report, 'residuals').map((row) => row[2])).toEqual([0.005, 0.005]);
+  });
+
+  test.each([
+    [{ A1: [0, 0], C1: [12.3, 0] }, 'pairs.1.target', '12.300 m apart on the site, and 12.000 m'],
+    [
+      { A1: [0, 0], C1: [12, 0], C2: [12.3, 5.4], A2: [0, 5] },
+      'pairs.2.target',
+      '0.500 m from where',
+    ],
+    [{ A1: [0, 0], C1: [0, 12], A2: [5, 0] }, 'pairs', 'mirror image'],
+    [{ A1: [0, 0], D1: [12, 0] }, 'pairs.1.mark', 'A1, A2, B1'],
+    [{ A1: [0, 0], a1: [12, 0] }, 'pairs.1.mark', 'earlier pair'],
+  ])('refuses %j at %s', (positions, expectedPath, expectedText) => {
+    expect(listErrors({ ...GRID, ...createPairs(positions) })).toEqual({
+      [expectedPath]: expect.stringContaining(expectedText),
+    });
+  });
+});
+
+describe('placement by setbacks', () => {
+  const LOT = {
+    placement: 'setbacks',
+    frontStart: createPoint(0, 0),
+    frontEnd: createPoint(40, 0),
+    frontSetback: '6',
+    sideStart: createPoint(0, 0),
+    sideEnd: createPoint(30, 40),
+    sideSetback: '2',
+  };
+
+  test('holds the nearest corner off a skew boundary', () => {
+    // The back corner is at N 11, and 0.8 E - 0.6 N = 2.
+    expect(listPositions(computeReport({ ...RECTANGLE, ...LOT }))).toEqual({
+      BC1: [22.75, 6],
+      BC2: [10.75, 6],
+      BC3: [10.75, 11],
+      BC4: [22.75, 11],
+    });
+  });
+
+  test('reports a corner over a boundary, and parallel boundaries', () => {
+    expect(listErrors({ ...RECTANGLE, ...LOT, sideMark: 'BC2' })).toEqual({
+      sideSetback: expect.stringContaining('BC3 is 1.000 m over'),
+    });
+    const parallelSide = { sideStart: createPoint(0, 30), sideEnd: createPoint(40, 30) };
+    expect(Object.keys(listErrors({ ...RECTANGLE, ...LOT, ...parallelSide }))).toEqual(['sideEnd']);
+  });
+
+  test('gives both setbacks for any lot, whichever way its boundaries and the walls run', () => {
+    const angleArbitrary = fc.oneof(
+      fc.integer({ min: 40, max: 140 }),
+      fc.integer({ min: -140, max: -40 }),
+    );
+    const property = fc.property(
+      fc.integer({ min: 0, max: 359 }),
+      angleArbitrary,
+      fc.boolean(),
+      fc.boolean(),
+      (direction, angle, isReversed, isClockwise) => {
+        const [front, side] = [direction, direction + angle].map((degrees) =>
+          [Math.cos, Math.sin].map((compute) => compute((degrees * Math.PI) / 180)),
+        );
+        const frontEnds = [createPoint(0, 0), createPoint(90 * front[0], 90 * front[1])];
+        const [frontStart, frontEnd] = isReversed ? frontEnds.reverse() : frontEnds;
+        const walls = isClockwise ? L_SHAPE.walls : parseWalls('12L 7L 4R 9L 8L 16L');
+        const { points } = computeReport({
+          ...LOT,
+          walls,
+          frontStart,
+          frontEnd,
+          sideEnd: createPoint(90 * side[0], 90 * side[1]),
+        });
+        const getSetback = ([x, y], sign) =>
+          Math.min(...points.map(({ e, n }) => sign * (x * n - y * e)));
+        expect(getSetback(front, Math.sign(angle))).toBeCloseTo(6, 4);
+        expect(getSetback(side, -Math.sign(angle))).toBeCloseTo(2, 4);
+      },
+    );
+    fc.assert(property, { seed: 1 });
+  });
+});
+
+describe('a drawing', () => {
+  const linkDrawing = (content) => ({
+    values: {
+      drawing: { type: 'dataset', link: { datasetId: 'plan', name: 'Plan', revision: '1' } },
+    },
+    datasets: new Map([['plan', { name: 'Plan', content }]]),
+  });
+  let linework;
+
+  beforeAll(async () => {
+    linework = (await planFile(buildPileDrawing())).changes.datasets.put[0].content;
+  });
+
+  test.each([
+    [{ centreLayer: 'PILES' }, 6, { A1: [0, 0], C2: [12, 6] }],
+    [{ intersectionLayer: 'GRID', centreLayer: 'PILES' }, 6, { B2: [6, 6] }],
+    [{ intersectionLayer: 'GRID', cornerLayer: 'WALL' }, 10, { B1: [6, 0], 'C2-1': [12.9, 6.9] }],
+    [{ centreLayer: 'PILES', naming: 'text' }, 6, { P1: [0, 0], P5: [6, 6] }],
+    [{ centreLayer: 'WALL', naming: 'number' }, 1, { BC1: [6, 3] }],
+    [
+      { cornerLayer: 'WALL', ...createPairs({ A1: [100, 200], C1: [100, 188] }) },
+      4,
+      { 'C2-1': [106.9, 187.1] },
+    ],
+  ])('gives the points of %j', (texts, expectedCount, expectedPositions) => {
+    const report = computeReport({ shape: 'drawing', ...texts }, linkDrawing(linework));
+    expect(report.points).toHaveLength(expectedCount);
+    expect(listPositions(report)).toMatchObject(expectedPositions);
+  });
+
+  test('reports a layer with nothing to take, and a grid with no labels', () => {
+    const listPaths = (centreLayer, content) =>
+      Object.keys(listErrors({ shape: 'drawing', centreLayer }, linkDrawing(content)));
+    expect(listPaths('GRID', linework)).toEqual(['centreLayer']);
+    expect(listPaths('PILES', { lines: linework.lines })).toEqual(['naming']);
+  });
+});
+
+describe('an as-built check', () => {
+  async function addCheck(driver, building) {
+    const { changes } = await planAsBuiltCheck(
+      driver.store,
+      { id: 'check', projectId: driver.projectId },
+      building,
+      METRIC_ENTRY_FORMAT,
+    );
+    await driver.writeChanges(changes);
+  }
+  const readDeviations = async (driver) =>
+    getRows(await driver.getReport('check'), 'deviations').map((row) => row.slice(0, 3));
+
+  test('resolves deviations along a row of piles on a 3-4-5 bearing', () => {
+    const { report, geometry } = runValidCalculator(asBuiltCalculator, {
+      ...asBuiltCalculator.example.texts,
+      tolerance: '0.04',
+    }).result;
+    expect(getRows(report, 'deviations')).toEqual([
+      ['A1', 0.05, 0, 0.05, '502', 'Outside tolerance'],
+      ['A2', 0, 0.015, 0.015, '503', null],
+      ['B1', -0.03, 0.01, 0.032, '504', null],
+      ['B2', 0, -0.03, 0.03, '501', null],
+    ]);
+    expect(report.checks[0].isPassed).toBe(false);
+    expect(Object.values(geometry.deviations[0]).map(roundCell)).toEqual([1000, 2000, 0.03, 0.04]);
+  });
+
+  test('finds the two codes, lists missing and extra points, and takes in a later shot', async () => {
+    const driver = await ProjectDriver.create();
+    await driver.addPoint('500', 0.03, -0.02, null, 'ASB');
+    await driver.addPoint('501', 3, 6, null, 'ASB');
+    await driver.addPoint('A1', 0, 0, null, 'PILE');
+    await driver.addPoint('A2', 0, 6, null, 'PILE');
+    await addCheck(driver);
+    const report = await driver.getReport('check');
+    expect(getRows(report, 'missing')).toEqual([['A2', 0, 6]]);
+    expect(getRows(report, 'extra')).toEqual([['501', 'A2', 3, 3, 6]]);
+    await driver.addPoint('502', 0, 6.01, null, 'ASB');
+    await driver.updateAll();
+    expect(await readDeviations(driver)).toEqual([
+      ['A1', -0.02, 0.03],
+      ['A2', 0.01, 0],
+    ]);
+  });
+
+  test('follows, with its building, a correction of the site points', async () => {
+    const driver = await ProjectDriver.create();
+    await driver.addPoint('S1', 100, 200);
+    await driver.addPoint('S2', 100, 188);
+    await driver.addPoint('500', 105.03, 194, null, 'ASB');
+    const pairs = [
+      { mark: 'A1', target: await driver.linkPoint('S1') },
+      { mark: 'C1', target: await driver.linkPoint('S2') },
+    ];
+    await driver.storePoints(
+      await driver.addCalculation('building', { ...GRID, placement: 'points', pairs }),
+    );
+    await driver.editPoint('S2', { n: 188.01 });
+    const [building] = await driver.store.listDatasets(driver.projectId);
+    // The site points are 5 mm from their marks, and must not be taken for the as-built survey.
+    await addCheck(driver, building);
+    expect(await readDeviations(driver)).toEqual([['B2', 0.03, 0.005]]);
+
+    await driver.editPoint('S1', { n: 200.01 });
+    await driver.restartApp();
+    expect((await driver.listPositions()).B2).toEqual([105, 194.01, null]);
+    expect(await readDeviations(driver)).toEqual([['B2', 0.03, 0.01]]);
+    expect(await driver.listStaleNames()).toEqual([]);
+    expect(await findAsBuiltCheck(driver.store, driver.projectId, building.id)).toBe('check');
+
+    expect((await driver.editPoint('S1', { n: 201 })).blocked).not.toEqual([]);
+    expect(await driver.listStaleNames()).toContain('B2');
+  });
+});
