@@ -23,6 +23,9 @@ export const TARGET_SIZE = 48;
 /** Minimum size of the main action and of a keypad key, in dp. */
 export const LARGE_TARGET_SIZE = 56;
 export const MAX_CONTENT_WIDTH = 720;
+
+/** Of a list beside a map. */
+export const LIST_PANE_WIDTH = 440;
 /** Limits the text of bars and buttons, which do not scroll, so that they leave room for content. */
 export const MAX_BAR_FONT_SCALE = 1.4;
 /** Limits keys and large numerals: a larger 7-digit northing does not fit a window of 320 dp. */

@@ -1,6 +1,6 @@
 import { includeIf } from '@/core/lists';
 import { msg, type RichText } from '@/core/message';
-import { createLength } from '@/core/quantity';
+import { createAngleDifference, createLength } from '@/core/quantity';
 import { isBacksight } from '@/domain/fieldBook/reduceInstrumentSetup';
 import {
   lacksRedundancy,
@@ -12,7 +12,7 @@ import type { PointList } from '@/model/pointList';
 import { describeNameList } from '@/quantities/formatText';
 
 import type { LevelRun } from './analyseGround';
-import { createAngleDifference, getSightError, getStationMark } from './describeSights';
+import { getSightError, getStationMark } from './describeSights';
 import { createLink, describeNameRange, type Finding, findPlottedPoints } from './finding';
 import type { JobState } from './jobState';
 import { isConfirmedByDrift } from './levelFindings';

@@ -1,19 +1,9 @@
 import { msg, type RichText } from '@/core/message';
-import { createLength, type Quantity } from '@/core/quantity';
+import { createLength } from '@/core/quantity';
 import { computeMaximum } from '@/core/statistics';
 import { type ControlSight, type SetupExamination } from '@/domain/jobCheck/examineSetup';
 
 import { type Finding, type FindingMark } from './finding';
-
-/** Degrees. A larger difference is shown as an angle, and not in seconds. */
-const MAX_SMALL_ANGLE = 5 / 60;
-
-export function createAngleDifference(degrees: number): Quantity {
-  return {
-    kind: Math.abs(degrees) > MAX_SMALL_ANGLE ? 'angle' : 'smallAngle',
-    value: Math.abs(degrees),
-  };
-}
 
 /** Metres: the larger of its differences in plan and in height. */
 export function getSightError({ planDifference, heightDifference }: ControlSight): number {

@@ -141,7 +141,7 @@ function buildStepFinding(
   if (drift)
     details.push(msg('The closing check on {name} is out by as much.', { name: drift.point.name }));
   if (explanation && shot.bookedHeight !== null) {
-    details.push(describeExplanation(shot, shot.bookedHeight, explanation));
+    details.unshift(describeExplanation(shot, shot.bookedHeight, explanation));
     remedies.push(
       createHeightRemedy(
         shots,

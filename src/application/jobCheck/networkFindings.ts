@@ -62,14 +62,16 @@ export async function addNetworkDiagnosis(
     (finding.calculationId
       ? finding.calculationId === blunder.calculationId
       : finding.marks.some(({ id }) => id === blunder.pointIds[0]));
+  // A single loop fits a mistake in any of its observations equally well.
+  const isUnique = alternatives.length === 0;
   const addDiagnosis = (finding: Finding): Finding => ({
     ...finding,
-    details: [
-      ...finding.details,
-      msg('Most likely, by least squares: {title}.', { title: blunder.title }),
-      ...alternatives.map(({ title }) => msg('Also possible: {title}.', { title })),
-    ],
-    remedies: [...listFixRemedies(blunder), ...finding.remedies, NETWORK_LINK],
+    details: finding.details.concat(
+      isUnique
+        ? [msg('Most likely, by least squares: {title}.', { title: blunder.title })]
+        : [msg('More than one mistake would explain it. Adjust network lists the candidates.')],
+    ),
+    remedies: [...(isUnique ? listFixRemedies(blunder) : []), ...finding.remedies, NETWORK_LINK],
   });
   const ownFindings = networkFindings.filter(
     (finding) =>

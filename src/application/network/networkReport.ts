@@ -4,6 +4,7 @@ import { type Job, scaleProgress } from '@/core/job';
 import { includeIf, sortByKey } from '@/core/lists';
 import { joinSentences, type Label, msg } from '@/core/message';
 import type { Warning } from '@/core/outcome';
+import { createLength } from '@/core/quantity';
 import { computeMaximum } from '@/core/statistics';
 import type { Adjustment } from '@/domain/network/adjustNetwork';
 import type { Network } from '@/domain/network/network';
@@ -17,7 +18,6 @@ import { type Check, type Report, type ReportValue } from '@/model/report';
 
 import { describeNetworkObservation } from './describeObservation';
 import { listSuspectIndices } from './diagnosis/diagnoseBlunder';
-import { createLength } from './diagnosis/finding';
 import { drawNetwork } from './networkSketch';
 import { buildPairTable, buildPointTable } from './networkTables';
 import type { NetworkAnalysis } from './readNetworkAnalysis';

@@ -2,12 +2,10 @@ import { createValue } from '@/calculators/core/reportParts';
 import { includeIf } from '@/core/lists';
 import { type Label, msg } from '@/core/message';
 import { isWithinLimit } from '@/core/numbers';
+import { createAngleDifference, createLength } from '@/core/quantity';
 import { computeBearing, ORIGIN } from '@/domain/geometry/plane';
 import { type Closure, computePrecision, isClosureAccepted } from '@/domain/traverse/closure';
 import type { Check, ReportValue } from '@/model/report';
-
-/** In degrees. A larger misclosure is a blunder, and is formatted as an angle, not in seconds. */
-const MAX_SMALL_ANGLE = 5 / 60;
 
 export function buildClosureHeadline(closure: Closure): ReportValue[] {
   const precision = computePrecision(closure);
@@ -59,10 +57,10 @@ export function buildLimitCheck(
   { value, limit }: { value: number; limit: number },
 ): Check {
   const isPassed = isWithinLimit(value, limit);
-  const isLargeAngle = kind === 'smallAngle' && Math.abs(value) > MAX_SMALL_ANGLE;
+
   const detail = msg('{value}, {isPassed, select, true {within} other {outside}} {limit}', {
     isPassed,
-    value: { kind: isLargeAngle ? 'angle' : kind, value: Math.abs(value) },
+    value: kind === 'length' ? createLength(Math.abs(value)) : createAngleDifference(value),
     limit: { kind, value: limit },
   });
   return { key, label, isPassed, detail };

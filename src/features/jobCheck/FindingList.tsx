@@ -63,8 +63,7 @@ export function FindingList({ check, selectedKey, onSelect }: FindingListProps):
           {formatRichText(finding.title, format)}
         </Text>
         <Text variant="label" numberOfLines={2}>
-          {reasons.get(finding.key) ??
-            formatRichText(finding.details[finding.details.length - 1], format)}
+          {reasons.get(finding.key) ?? formatRichText(finding.details[0], format)}
         </Text>
         <SeverityBadge severity={reasons.has(finding.key) ? 'accepted' : finding.severity} />
       </Column>

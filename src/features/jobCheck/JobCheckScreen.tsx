@@ -12,15 +12,13 @@ import { ProgressBar } from '@/ui/ProgressBar';
 import { Screen, useGoBack } from '@/ui/Screen';
 import { ScrollArea } from '@/ui/ScrollArea';
 import { Text } from '@/ui/Text';
-import { createStyleHook, useIsWideLayout } from '@/ui/theme';
+import { createStyleHook, LIST_PANE_WIDTH, useIsWideLayout } from '@/ui/theme';
 
 import { FindingActions } from './FindingActions';
 import { FindingDetail } from './FindingDetail';
 import { FindingList } from './FindingList';
 import { useJobCheck } from './useJobCheck';
 import { useRemedies } from './useRemedies';
-
-const LIST_PANE_WIDTH = 440;
 
 /** The findings. One of them, named by the `finding` parameter, covers the list or is shown beside it. */
 export function JobCheckScreen(): ReactElement {

@@ -34,6 +34,7 @@ import { ParentRouteContext, Screen } from '@/ui/Screen';
 import {
   CONTENT_COLUMN_STYLE,
   createStyleHook,
+  LIST_PANE_WIDTH,
   MAX_CONTENT_WIDTH,
   SPACING,
   useIsWideLayout,
@@ -48,7 +49,6 @@ const TABS = [
   { value: 'map', label: msg('Map'), Content: null, Actions: null },
 ];
 
-const LIST_PANE_WIDTH = 440;
 const MAX_PHONE_WIDTH = 480;
 /** In a narrower window the four tabs need the screen margin. */
 const MIN_WIDTH_FOR_MARGIN = 350;

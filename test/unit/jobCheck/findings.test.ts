@@ -106,7 +106,7 @@ describe('levels', () => {
     );
     const [finding] = await listFindings(driver);
     expect(formatText(finding.title)).toBe('34 to 47 are 0.35 m too high');
-    expect(formatText(finding.details.at(-1))).toBe(
+    expect(formatText(finding.details[0])).toBe(
       'A pole height of about 2.35 m explains it. 2.00 m was booked.',
     );
     expect((await applyFirstRemedy(driver)).pointChanges).toHaveLength(14);

@@ -2,7 +2,6 @@ import { type Correction, listCorrections } from '@/calculators/traverses/blunde
 import { RADIANS_PER_DEGREE } from '@/core/angles';
 import { sortByKey } from '@/core/lists';
 import type { RichText } from '@/core/message';
-import type { Quantity } from '@/core/quantity';
 import { computeDistance } from '@/domain/geometry/plane';
 import type { Adjustment } from '@/domain/network/adjustNetwork';
 import type { BiasPattern } from '@/domain/network/estimateBias';
@@ -92,10 +91,6 @@ export interface Hypothesis {
   explainSizes(sizes: number[]): Explanation;
   /** More specific hypotheses, given the estimated size. */
   listVariants?(sizes: number[]): Hypothesis[];
-}
-
-export function createLength(value: number): Quantity {
-  return { kind: 'length', value };
 }
 
 export function createFinding(

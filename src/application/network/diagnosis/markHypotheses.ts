@@ -1,5 +1,6 @@
 import { includeIf, sortByKey } from '@/core/lists';
 import { msg } from '@/core/message';
+import { createLength } from '@/core/quantity';
 import { isShotOrForesight } from '@/domain/fieldBook/reduceInstrumentSetup';
 import { computeBearing, computeDistance, computePolarPoint } from '@/domain/geometry/plane';
 import { createShiftPattern } from '@/domain/network/estimateBias';
@@ -13,7 +14,6 @@ import type { PlanePoint } from '@/model/geometry';
 
 import { getControlKey, type NetworkSight } from '../networkModel';
 import {
-  createLength,
   type DiagnosisContext,
   type Explanation,
   type Hypothesis,

@@ -2,7 +2,7 @@ import { computeSinCos, normalizeBearing, normalizeSignedAngle } from '@/core/an
 import { includeIf } from '@/core/lists';
 import { type Label, msg, type RichText } from '@/core/message';
 import { requireValue } from '@/core/outcome';
-import type { Quantity } from '@/core/quantity';
+import { createLength, type Quantity } from '@/core/quantity';
 import { findMaximum } from '@/core/statistics';
 import {
   getFaceLeftZenith,
@@ -16,7 +16,6 @@ import { NETWORK_ID } from '@/model/network';
 import type { NetworkSight } from '../networkModel';
 import {
   convertToMetres,
-  createLength,
   type DiagnosisContext,
   type Explanation,
   type Hypothesis,
