@@ -11,6 +11,7 @@ import { findingAcceptanceSchema } from './findingAcceptance';
 import { lineEditSchema } from './lineEdit';
 import { acceptedNetworkSchema, networkSettingsSchema } from './network';
 import { deletedOutputsSchema, outputSetSchema } from './outputSet';
+import { photoSchema } from './photo';
 import { stakedPegSchema } from './stakedPeg';
 
 /**
@@ -32,6 +33,7 @@ const COLLECTION_SCHEMAS = {
   networkSettings: networkSettingsSchema,
   acceptedNetworks: acceptedNetworkSchema,
   findingAcceptances: findingAcceptanceSchema,
+  photos: photoSchema,
 } satisfies Record<string, z.ZodMiniType<{ id: string }>>;
 
 export type CollectionName = keyof typeof COLLECTION_SCHEMAS;

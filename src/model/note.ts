@@ -10,6 +10,8 @@ export const noteSchema = z.object({
   projectId: idSchema,
   title: z.string(),
   body: z.string(),
+  /** The point that the note is attached to. It is kept while that point is deleted. */
+  pointId: z.optional(z.string()),
   createdAt: timeSchema,
   updatedAt: timeSchema,
 });
