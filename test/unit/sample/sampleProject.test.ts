@@ -3,6 +3,7 @@ import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 import { buildSampleProject } from '@/features/sample/buildSampleProject';
 
 import { createLocationServices } from '../../../dev/location';
+import { createScriptedTrack } from '../../../dev/location/scriptedTrack';
 import { ProjectDriver } from '../../support/projectDriver';
 import { RECORD_TIME } from '../../support/records';
 
@@ -55,7 +56,9 @@ test('a shift of CP1 moves the stations and the fence by the same amount', async
 test('the scripted track starts on the ground beside the stockpile', async () => {
   const grid = await loadProjectGrid(sample.project.georeference);
   const onSample = jest.fn();
-  createLocationServices().locationSource.watchPosition({ onAccessChange() {}, onSample })();
+  createLocationServices(
+    createScriptedTrack({ latitude: -33.8688, longitude: 151.2093 }),
+  ).locationSource.watchPosition({ onAccessChange() {}, onSample })();
   const { coords } = onSample.mock.calls[0][0];
   const start = grid.reduceObservation({
     ...coords,
