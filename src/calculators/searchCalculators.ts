@@ -39,6 +39,11 @@ const TRADE_NAMES = new Map<string, Label>([
   ['chainage-offset', msg('Station and offset, stationing')],
   ['cut-sheet', msg('Grade sheet, cut and fill')],
   ['cross-sections', msg('Catch point, batter, slope stake, earthworks')],
+  [
+    'building',
+    msg('House, footprint, gridlines, batter boards, hurdles, setbacks, diagonals, piles'),
+  ],
+  ['as-built', msg('Pile survey, eccentricity, anchor bolts')],
   ['as-staked', msg('As-built, conformance, tolerance')],
   ['surface', msg('DTM, DEM, TIN, terrain model, contours, topo')],
   ['surface-volume', msg('Stockpile, borrow pit, excavation, earthworks')],

@@ -9,7 +9,8 @@ import { createQueryMatcher, getLeadingCode } from '@/model/pointQuery';
 
 const MAX_SAMPLE_COUNT = 1000;
 const NEIGHBOUR_COUNT = 5;
-const AS_BUILT_CODE = /^(ab|asb|as.?built|stk|staked)$|[-_](ab|asb)$/i;
+const AS_BUILT_CODE = /(^|[-_])(ab|asb|as.?built)$/i;
+const STAKED_PEG_CODE = /^(stk|staked)$/i;
 
 function getGroupCode({ code }: SurveyPoint): string {
   return getLeadingCode(code ?? '').toUpperCase();
@@ -47,7 +48,10 @@ export function findAsBuiltSets(
   const isOutput = (point: SurveyPoint): boolean =>
     point.positionOrigin?.calculationId === buildingId;
   const outputs = points.filter(isOutput);
-  const designCandidates = outputs.length > 0 ? outputs : points;
+  const designCandidates =
+    outputs.length > 0
+      ? outputs
+      : points.filter((point) => !STAKED_PEG_CODE.test(getGroupCode(point)));
   const measuredCandidates = points.filter(
     (point) => !isOutput(point) && !controlIds.has(point.id),
   );
@@ -69,7 +73,10 @@ export function findAsBuiltSets(
     }
   }
   if (pairsByCodes.size === 0) return null;
-  const [[design, measured]] = findMaximum([...pairsByCodes.values()], (pairs) => pairs.length);
+  const [[design, measured]] = findMaximum([...pairsByCodes.values()], (pairs) =>
+    // Pegs are staked before the work is built, so they are chosen only when nothing else pairs.
+    STAKED_PEG_CODE.test(getGroupCode(pairs[0][1])) ? 0 : pairs.length,
+  );
   const selectGroup = (candidates: readonly PlottedPoint[], member: PlottedPoint): PointSetValue =>
     createGroupSet(
       candidates.filter((point) => getGroupCode(point) === getGroupCode(member)),

@@ -38,13 +38,12 @@ export function computeOutlineMisclosure(walls: readonly OutlineWall[]): number 
 /** An error at each turn, or failing that each length, whose change alone would close the outline. */
 function listClosureCauses(walls: readonly OutlineWall[], tolerance: number): InputError[] {
   const path = traceWalls(walls);
-  const gap = { kind: 'length', value: computeOutlineMisclosure(walls) } as const;
   const turnErrors = walls.flatMap((wall, index) => {
     const trialWalls = walls.map((other) =>
       other === wall ? { ...wall, deflection: -wall.deflection } : other,
     );
     if (!isWithinLimit(computeOutlineMisclosure(trialWalls), tolerance)) return [];
-    const message = msg('The outline closes if this turns the other way');
+    const message = msg('Turning the other way would close it');
     return { code: 'wrongTurn', path: ['walls', index, 'turn'], message };
   });
   if (turnErrors.length > 0) return turnErrors;
@@ -52,8 +51,7 @@ function listClosureCauses(walls: readonly OutlineWall[], tolerance: number): In
     const bearing = computeBearing(path[index], path[index + 1]);
     const { along, offset } = computeLineOffset(ORIGIN, bearing, path[walls.length]);
     if (!isWithinLimit(offset, tolerance) || wall.length - along <= tolerance) return [];
-    const message = msg('Out by {gap}. The outline closes if this is {length}.', {
-      gap,
+    const message = msg('{length} would close it', {
       length: { kind: 'length', value: wall.length - along },
     });
     return { code: 'wrongLength', path: ['walls', index, 'length'], message };

@@ -69,8 +69,8 @@ describe('an outline', () => {
   test('reports a wrong length beside each wall that could cause it', () => {
     expect(listErrors({ walls: parseWalls('12R 5R 12.3R 5R') })).toEqual({
       walls: expect.stringContaining('does not close: the last wall ends 0.300 m'),
-      'walls.0.length': expect.stringContaining('closes if this is 12.300 m'),
-      'walls.2.length': expect.stringContaining('closes if this is 12.000 m'),
+      'walls.0.length': expect.stringContaining('12.300 m would close it'),
+      'walls.2.length': expect.stringContaining('12.000 m would close it'),
     });
   });
 
@@ -292,6 +292,8 @@ describe('an as-built check', () => {
     await driver.addPoint('501', 3, 6, null, 'ASB');
     await driver.addPoint('A1', 0, 0, null, 'PILE');
     await driver.addPoint('A2', 0, 6, null, 'PILE');
+    await driver.addPoint('A1-STK', 0.004, 0, null, 'STAKED');
+    await driver.addPoint('A2-STK', 0.004, 6, null, 'STAKED');
     await addCheck(driver);
     const report = await driver.getReport('check');
     expect(getRows(report, 'missing')).toEqual([['A2', 0, 6]]);
