@@ -10,6 +10,7 @@ import { readCodedDrawing } from '../codes/readCodedDrawing';
 import { readProjectInputs } from '../dependencies/projectInputs';
 import type { ProjectReader } from '../projectReader';
 import { readLinkedDatasets } from '../readRecords';
+import { refreshPegRows } from '../stakeout/refreshPegRows';
 
 export interface DraftComputation {
   /** With its links read again. */
@@ -26,7 +27,9 @@ export async function computeDraft(
 ): Promise<DraftComputation> {
   const { fields } = definition;
   const { points, datasets, context } = await readProjectInputs(reader, projectId);
-  const draft = refreshLinks(fields, typedDraft, { calculationId: id, points, datasets });
+  const linkedDraft = refreshLinks(fields, typedDraft, { calculationId: id, points, datasets });
+  const hasMovedPegs = definition.type === 'as-staked' && linkedDraft !== typedDraft;
+  const draft = hasMovedPegs ? await refreshPegRows(reader, projectId, linkedDraft) : linkedDraft;
   const errors = listBrokenLinks({ fields, values: draft.values }, points);
   if (errors.length > 0) return { draft, outcome: { ok: false, errors } };
   const usesCodes = Object.values(fields).some(

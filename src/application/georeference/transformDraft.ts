@@ -34,7 +34,10 @@ export interface GridTransform {
 /** Metres. A smaller turn than `MIN_CHANGE_METRES` over this distance leaves a bearing true. */
 const ROTATION_BASELINE = 1000;
 
-function readPosition({ link, e, n }: PointValue, format: EntryFormat): PlanePoint | null {
+export function readPointPosition(
+  { link, e, n }: PointValue,
+  format: EntryFormat,
+): PlanePoint | null {
   if (link) return link;
   const [easting, northing] = [e, n].map((text) => parseEntry(text, 'length', format));
   return easting.ok && northing.ok ? { e: easting.value, n: northing.value } : null;
@@ -46,7 +49,7 @@ function inspectDraft(
 ): { positions: PlanePoint[]; hasBearing: boolean; hasShift: boolean } {
   const contents = { positions: [] as PlanePoint[], hasBearing: false, hasShift: false };
   mapDraft(fields, draft, (value, field) => {
-    const position = field.kind === 'point' && readPosition(value as PointValue, draft.format);
+    const position = field.kind === 'point' && readPointPosition(value as PointValue, draft.format);
     if (position) contents.positions.push(position);
     if (field.kind === 'pointSet')
       contents.positions.push(...listSetMembers(value as PointSetValue).slice(0, 1));
@@ -83,7 +86,7 @@ function convertPointValue(
   format: EntryFormat,
   convertPoint: GridConversion,
 ): PointValue {
-  const oldPosition = readPosition(value, format);
+  const oldPosition = readPointPosition(value, format);
   const position = oldPosition && convertPoint(oldPosition);
   if (!position) return value;
   const [e, n] = [position.e, position.n].map((coordinate) =>

@@ -48,7 +48,7 @@ export async function planCalibrationUpgrade(
 
 /**
  * Version 1 knew that a point was staked by a point named NAME-STK, NAME-STK_2 and so on. Each
- * becomes a peg that supersedes the one before. The as-staked calculations stay as they are.
+ * becomes a peg that supersedes the one before.
  */
 export async function planPegUpgrade(reader: ProjectReader, projectId: string): Promise<ChangeSet> {
   if ((await reader.listRecords(projectId, 'stakedPegs')).length > 0) return {};

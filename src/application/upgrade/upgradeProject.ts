@@ -6,6 +6,7 @@ import { PendingProject } from '../pendingProject';
 import { readProject } from '../readRecords';
 import { planCalibrationUpgrade, planPegUpgrade } from './planFieldUpgrade';
 import { planGeometryUpgrade } from './planGeometryUpgrade';
+import { planLinePegUpgrade } from './planLinePegUpgrade';
 import { planLinkUpgrade } from './planLinkUpgrade';
 
 /** The conversions of a version 1 project that span several records, in order. */
@@ -13,6 +14,7 @@ const UPGRADE_COMMANDS = [
   planLinkUpgrade,
   planCalibrationUpgrade,
   planPegUpgrade,
+  planLinePegUpgrade,
   planGeometryUpgrade,
 ];
 

@@ -3,6 +3,7 @@
 import { readFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
 
+import { readAsStakedReport } from '@/application/stakeout/readAsStakedReport';
 import { upgradeProject } from '@/application/upgrade/upgradeProject';
 import { completeJob } from '@/core/job';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
@@ -11,6 +12,7 @@ import { renderReportCsv } from '@/reports/renderReportCsv';
 
 import { TestDatabase } from '../../fakes/storage';
 import { parseBackupFile } from '../../support/backupFile';
+import { observeSite } from '../../support/fieldProject';
 import { ProjectDriver } from '../../support/projectDriver';
 
 function readFixture(name) {
@@ -72,4 +74,59 @@ test('an upgrade that is interrupted at any batch leaves the project as it was',
   }
   expect(failedBatchCount).toBeGreaterThan(0);
   expect((await readContents()).project.linkVersion).toBe(2);
+});
+
+/** A peg at Ch 80 R3 of a line that runs north from (1000, 1000), as version 1 stored it. */
+async function restoreLinePeg(stakedPosition, designEasting) {
+  const source = await ProjectDriver.create();
+  await source.addPoint('A', 1000, 1000);
+  await source.addPoint('B', 1000, 1100);
+  await source.addPoint('PEG', ...stakedPosition);
+  await source.writeChanges({
+    points: { put: [{ ...(await source.getPoint('PEG')), observation: observeSite(0, 0) }] },
+  });
+  const design = { name: 'A-B 80 R3', e: designEasting, n: '1080' };
+  const pegs = [
+    { design, staked: await source.linkPoint('PEG'), chainage: '80.0025', offset: '2.9998' },
+  ];
+  const id = await source.addCalculation('as-staked', { tolerance: '0.05', pegs });
+  const contents = await source.store.getProjectContents(source.projectId);
+  return {
+    id,
+    driver: await ProjectDriver.restore({
+      ...contents,
+      project: { ...contents.project, linkVersion: faultProject.project.linkVersion },
+    }),
+  };
+}
+
+async function readPegRow(driver, id) {
+  const [{ columns, rows }] = (await driver.getReport(id)).tables;
+  return ['chainage', 'offset', 'design_e'].map(
+    (key) => rows[0][columns.findIndex((column) => column.key === key)],
+  );
+}
+
+test.each([
+  ['a recalibration', [1003.45, 1080.077], '1003', [80.077, 3.45, 1003]],
+  ['a conversion', [1002.9998, 1080.0025], '559003', [80.0025, 2.9998, 1003]],
+])(
+  'a line peg that %s left wrong opens as stale, and computes right',
+  async (_, position, designEasting, expectedRow) => {
+    const { driver, id } = await restoreLinePeg(position, designEasting);
+    expect(await driver.listStaleNames()).toEqual(['as-staked']);
+    await driver.recalculate(id);
+    expect(await readPegRow(driver, id)).toEqual(
+      expectedRow.map((value) => expect.closeTo(value, 6)),
+    );
+    const { pegs } = await readAsStakedReport(driver.store, driver.projectId);
+    expect(pegs.map(({ offset }) => offset)).toEqual([expect.closeTo(expectedRow[1], 6)]);
+  },
+);
+
+test('a right line peg opens current, and its chainage and offset follow its point', async () => {
+  const { driver, id } = await restoreLinePeg([1002.9998, 1080.0025], '1003');
+  expect(await driver.listStaleNames()).toEqual([]);
+  await driver.editPoint('PEG', { e: 1003.5, n: 1081 });
+  expect(await readPegRow(driver, id)).toEqual([81, 3.5, 1003]);
 });
