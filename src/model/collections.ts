@@ -9,6 +9,7 @@ import {
 } from './fieldBook';
 import { findingAcceptanceSchema } from './findingAcceptance';
 import { lineEditSchema } from './lineEdit';
+import { lineSnapSchema } from './lineSnap';
 import { acceptedNetworkSchema, networkSettingsSchema } from './network';
 import { deletedOutputsSchema, outputSetSchema } from './outputSet';
 import { photoSchema } from './photo';
@@ -25,6 +26,7 @@ const COLLECTION_SCHEMAS = {
   deletedOutputs: deletedOutputsSchema,
   codeLibraries: codeLibrarySchema,
   lineEdits: lineEditSchema,
+  lineSnaps: lineSnapSchema,
   stakedPegs: stakedPegSchema,
   setups: instrumentSetupSchema,
   pointings: pointingSchema,

@@ -116,7 +116,7 @@ export function buildDependencyEntry({
     id,
     isEdited: status === 'stale',
     pointSources: [],
-    datasetSources: [],
+    datasetSources: draft.sourceLine ? [draft.sourceLine] : [],
     context,
     outputs: report.points,
     levels: report.levels,

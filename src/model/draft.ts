@@ -75,11 +75,18 @@ const draftValueSchema = z.union([
   ]),
 ]);
 
+const sourceLineSchema = z.extend(datasetLinkSchema, {
+  lineIndex: z.int(),
+  /** Limits the line to one of its segments. */
+  segmentIndex: z.optional(z.int()),
+});
+
 export const draftSchema = z.object({
   format: entryFormatSchema,
   /** Null until the user chooses: ground on the project's grid, otherwise grid. */
   distanceBasis: z.nullable(distanceBasisSchema),
   values: z.record(z.string(), draftValueSchema),
+  sourceLine: z.optional(sourceLineSchema),
 });
 
 export type DistanceBasis = z.infer<typeof distanceBasisSchema>;
@@ -92,6 +99,8 @@ export type PointValue = z.infer<typeof pointValueSchema>;
 
 export type PointSetValue = z.infer<typeof pointSetValueSchema>;
 export type DatasetLink = z.infer<typeof datasetLinkSchema>;
+/** The imported line that a draft's corners were taken from. Replacing its layer rewrites them. */
+export type SourceLine = z.infer<typeof sourceLineSchema>;
 export type DatasetValue = z.infer<typeof datasetValueSchema>;
 export type CellValue = z.infer<typeof cellValueSchema>;
 export type DraftRow = z.infer<typeof draftRowSchema>;

@@ -175,3 +175,19 @@ test('a row of the level book fits on one line of a 360 dp phone', async ({ page
   );
   expect(last.y).toBe(first.y);
 });
+
+test('the keypad stops at the code of a shot, and Enter goes on to the next angle', async ({
+  page,
+}) => {
+  await page.goto(page.url().replace(/calculation\/.*/, 'calculation/new?type=radiation'));
+  await page.getByRole('button', { name: /^Options/ }).click();
+  await toggleSwitch(page, 'A code for each shot');
+  await getField(page, 'Shot 1 Distance').tap();
+  await page
+    .getByRole('group', { name: 'Keypad' })
+    .getByRole('button', { name: KEY_NAMES[' '], exact: true })
+    .tap();
+  await page.keyboard.type('KB1\n');
+  await expect(getField(page, 'Shot 1 Code')).toHaveValue('KB1');
+  await expect(getField(page, 'Shot 2 Angle')).toBeFocused();
+});

@@ -309,3 +309,12 @@ test('stakeout of linework: an arc, a vertex and an index that does not exist', 
   await pressText('Kerb');
   await expectValues('guidance', { Chainage: '36.18' });
 });
+
+test('an uncalibrated local grid shows the marker and the captured points, without coordinates', async () => {
+  const project = buildProject({ id: 'site', georeference: { system: { kind: 'local' } } });
+  await renderWithLocation('/capture', { project }, { coords: getSiteCoords(0, 0), mocked: null });
+  await capturePoint(/Captured P1/);
+  await layOutMap();
+  await screen.findByTestId('map-position', { includeHiddenElements: true });
+  await waitFor(() => expect(listMapTexts()).toEqual(['P1']));
+});

@@ -7,6 +7,7 @@ import { isEmptyChangeSet } from '@/model/changeSet';
 
 import { ProjectDriver } from '../support/projectDriver';
 import { createRandom } from '../support/random';
+import { assertDrawingIsFollowed } from './drawingModel';
 import {
   assertFreshOrStale,
   assertNoOtherPointMoved,
@@ -70,6 +71,7 @@ async function runStep(driver, plan, context) {
   const after = await readSnapshot(driver);
   const differences = diffPoints(before, after);
   assertFreshOrStale(after);
+  assertDrawingIsFollowed(after);
   await assertNetworkIsFresh(driver, after);
   await assertNothingStaleIsExported(driver, after);
   assertNoOtherPointMoved(differences, plan.targetIds ?? [], Boolean(review), before);

@@ -55,6 +55,8 @@ export function planFile(
     listDatasets: async () => datasets,
     getDataset: async (datasetId) => datasets.find(({ id }) => id === datasetId),
     listRecords: async () => [],
+    listCalculations: async () => [],
+    listDeletions: async () => [],
   };
   return planImport(reader, {
     projectId: project.id ?? 'site',

@@ -1,3 +1,4 @@
+import { findSourceDataset } from '@/calculators/core/refreshLinks';
 import { openCalculation, type OpenedCalculation } from '@/calculators/openCalculation';
 import { msg } from '@/core/message';
 import { createFailure } from '@/core/outcome';
@@ -28,8 +29,18 @@ export const calculationDerivation: Derivation = {
     };
   },
 
-  async planRefresh(reader, _projectId, id, options) {
+  async planRefresh(reader, projectId, id, options) {
     const openedCalculation = await readOpenedCalculation(reader, id);
+    const sourceLine = openedCalculation?.calculation.draft.sourceLine;
+    if (sourceLine && !findSourceDataset(sourceLine, await reader.listDatasets(projectId)))
+      return createFailure(
+        'brokenLink',
+        [],
+        msg(
+          'Its line in {name} is gone. Open it and choose Calculate to keep the last coordinates.',
+          { name: sourceLine.name },
+        ),
+      );
     return openedCalculation
       ? planCalculation(reader, openedCalculation, options)
       : createFailure(

@@ -10,6 +10,7 @@ import { type Dataset, type DatasetPayload, getDatasetPayload } from '@/model/da
 import { createId } from '@/model/id';
 import { truncateText } from '@/quantities/formatText';
 
+import { planLineRelinking } from '../geometry/planLineRelinking';
 import type { ProjectReader } from '../projectReader';
 import { computeDraft } from './computeDraft';
 
@@ -44,10 +45,10 @@ export async function planCalculationSave(
   calculation: Calculation,
   dataset?: DatasetPayload | null,
 ): Promise<ChangeSet> {
-  return {
-    calculations: { put: [calculation] },
-    datasets: await planDatasetChanges(reader, calculation, dataset),
-  };
+  const datasets = await planDatasetChanges(reader, calculation, dataset);
+  const relinking =
+    dataset?.kind === 'linework' && (await planLineRelinking(reader, datasets.put ?? []));
+  return { ...relinking, calculations: { put: [calculation] }, datasets };
 }
 
 /** Computes the draft of `calculation` and saves the result. */

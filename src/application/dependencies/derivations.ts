@@ -2,6 +2,7 @@ import { calculationDerivation } from '../calculations/calculationDerivation';
 import { setupDerivation } from '../fieldBook/setupDerivation';
 import { tapingDerivation } from '../fieldBook/tapings';
 import { traverseDerivation } from '../fieldBook/traverseDerivation';
+import { lineSnapDerivation } from '../geometry/lineSnaps';
 import { calibrationDerivation } from '../georeference/calibrationDerivation';
 import { networkDerivation } from '../network/networkDerivation';
 import { asStakedDerivation } from '../stakeout/asStakedDerivation';
@@ -15,4 +16,5 @@ export const DERIVATIONS: readonly Derivation[] = [
   tapingDerivation,
   traverseDerivation,
   networkDerivation,
+  lineSnapDerivation,
 ];

@@ -9,20 +9,22 @@ import { fillPoints } from '@/calculators/core/fillPoints';
 import type { Curve } from '@/domain/geometry/arc';
 import { areCoincident } from '@/domain/geometry/coincidence';
 import { listSegments, locateOnSegment } from '@/domain/geometry/segment';
-import type { Draft } from '@/model/draft';
+import { type Draft, type SourceLine } from '@/model/draft';
+import { type Polyline, type SpatialPoint } from '@/model/geometry';
 import { createSnapshot } from '@/model/point';
 import type { PointList } from '@/model/pointList';
 import { formatTrimmed } from '@/quantities/formatNumber';
 import { type EntryFormat, METRES_PER_UNIT } from '@/quantities/units';
 
-import { createLinePick, listVertexPicks, type MapPick, type PickedLine } from './mapPick';
+import { findPickedLinework } from './lineSnaps';
+import { getSnapName, listVertexPicks, type MapPick, type PickedLine } from './mapPick';
 
 /** In degrees. Near a semicircle, a rounded radius fixes an arc poorly, so larger arcs are divided. */
 const MAX_SWEEP = 120;
 
 /** A position, and the arc from it to the next. */
 interface PathCorner {
-  pick: MapPick;
+  pick: SpatialPoint & Pick<MapPick, 'name' | 'point'>;
   curve?: Curve;
 }
 
@@ -30,17 +32,18 @@ interface PathCorner {
 export interface PickPath {
   corners: PathCorner[];
   isClosed: boolean;
+  sourceLine?: SourceLine;
 }
 
-/** The whole of a picked line, or only its tapped side. */
-export function listLineCorners(
-  pickedLine: PickedLine,
-  points: PointList,
-  isWhole: boolean,
+/** The whole of `line`, or only the side `sideIndex`. `picks` are its vertices. */
+export function traceCorners(
+  line: Polyline,
+  name: string,
+  picks: readonly PathCorner['pick'][],
+  sideIndex?: number,
 ): PickPath {
-  const picks = listVertexPicks(pickedLine, points);
-  const segments = listSegments(pickedLine.line);
-  const indices = (isWhole ? [...segments.keys()] : [pickedLine.segmentIndex]).filter(
+  const segments = listSegments(line);
+  const indices = (sideIndex === undefined ? [...segments.keys()] : [sideIndex]).filter(
     (index) => !areCoincident(segments[index].start, segments[index].end),
   );
   const corners = indices.flatMap((segmentIndex): PathCorner[] => {
@@ -55,7 +58,7 @@ export function listLineCorners(
         pick:
           index === 0
             ? picks[segmentIndex]
-            : createLinePick('middle', { ...pickedLine, segmentIndex }, position),
+            : { ...position, name: getSnapName('middle', name, segmentIndex), point: null },
       };
     });
   });
@@ -64,13 +67,36 @@ export function listLineCorners(
   return { corners: isClosed ? corners : [...corners, { pick: endPick }], isClosed };
 }
 
+/** The whole of a picked line, or only its tapped side. */
+export function listLineCorners(
+  pickedLine: PickedLine,
+  points: PointList,
+  isWhole: boolean,
+): PickPath {
+  const { line, name, figure, lineIndex } = pickedLine;
+  const segmentIndex = isWhole ? undefined : pickedLine.segmentIndex;
+  const path = traceCorners(line, name, listVertexPicks(pickedLine, points), segmentIndex);
+  const dataset = findPickedLinework({ figures: [figure] });
+  if (!dataset || lineIndex === null) return path;
+  return {
+    ...path,
+    sourceLine: {
+      datasetId: dataset.id,
+      name: dataset.name,
+      revision: dataset.revision,
+      lineIndex,
+      ...(!isWhole && { segmentIndex }),
+    },
+  };
+}
+
 /**
  * A new draft that holds `path`. Project points are linked, and other positions typed. Null when the
  * calculator cannot take that many points, or has no input for the path's arcs.
  */
 export function createPickDraft(
   { fields }: CalculatorDefinition,
-  { corners, isClosed }: PickPath,
+  { corners, isClosed, sourceLine }: PickPath,
   format: EntryFormat,
   points: PointList,
   texts: DraftTexts = {},
@@ -82,6 +108,8 @@ export function createPickDraft(
     ...(isClosed && { isClosed }),
     ...(hasArcs && { hasArcs, basis: 'grid' }),
   });
+  // Only a table of corners with arcs can hold any revision of the line.
+  if (sourceLine && fields.hasArcs && fields.points) blankDraft.sourceLine = sourceLine;
   return fillPoints(
     fields,
     assignNamePrefixes(fields, blankDraft, (name) => Boolean(points.findByName(name))),

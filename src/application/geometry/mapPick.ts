@@ -109,6 +109,10 @@ const NAME_SUFFIXES: Record<SnapKind, string> = {
   nearest: 'N',
 };
 
+export function getSnapName(snap: SnapKind, lineName: string, segmentIndex: number): string {
+  return `${lineName}-${NAME_SUFFIXES[snap]}${segmentIndex + 1}`;
+}
+
 export function createLinePick(
   snap: SnapKind,
   line: PickedLine,
@@ -118,7 +122,7 @@ export function createLinePick(
   return {
     snap,
     key: `${snap} ${e} ${n}`,
-    name: `${name}-${NAME_SUFFIXES[snap]}${segmentIndex + 1}`,
+    name: getSnapName(snap, name, segmentIndex),
     // The layer of a coded line is no code, and its own code would extend the line.
     code: (figure.dataset && line.line.layer) || null,
     e,

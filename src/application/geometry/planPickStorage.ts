@@ -16,6 +16,7 @@ import { PendingProject } from '../pendingProject';
 import type { ProjectReader } from '../projectReader';
 import { readProject } from '../readRecords';
 import { createPickDraft, listLineCorners, type PickPath } from './createPickDraft';
+import { findPickedLinework, planSnapStorage } from './lineSnaps';
 import { type MapPick, type PickedLine } from './mapPick';
 
 /** Leaves room for a suffix that resolves a name conflict. */
@@ -84,12 +85,16 @@ function findConstruction(
 
 /** Whether the point that `planPickStorage` stores would follow a correction. */
 export function canFollowSource(pick: MapPick, points: PointList): boolean {
-  return pick.outputKey !== undefined || findConstruction(pick, points) !== null;
+  return (
+    pick.outputKey !== undefined ||
+    (findPickedLinework(pick) ?? findConstruction(pick, points)) !== null
+  );
 }
 
 /**
- * Stores a snapped position as the point `pointId`. An output follows its calculation, and so does a
- * position that a new calculation can construct. Any other keeps its coordinates, like a typed one.
+ * Stores a snapped position as the point `pointId`. A snap on imported linework follows its layer. An
+ * output follows its calculation, and so does a position that a new calculation can construct. Any
+ * other keeps its coordinates, like a typed one.
  */
 export async function planPickStorage(
   reader: ProjectReader,
@@ -111,17 +116,29 @@ export async function planPickStorage(
     (candidate) => points.findByName(candidate) !== undefined,
   );
   const code = pick.code?.slice(0, MAX_POINT_CODE_LENGTH) ?? null;
+  const source = figure.dataset?.calculationId === null ? 'imported' : 'typed';
+  const fixedPoint = createPoint({
+    id: pointId,
+    projectId,
+    name,
+    code,
+    e,
+    n,
+    z,
+    source,
+    createdAt: Date.now(),
+  });
+  const linework = findPickedLinework(pick);
+  if (linework) return planSnapStorage(reader, fixedPoint, pick, linework);
+
   const construction = findConstruction(pick, points);
   const sourceId = construction
     ? await addConstruction(project, projectId, construction)
     : outputKey && figure.id;
   const outputs = sourceId ? (await project.getCalculation(sourceId))?.result?.report.points : [];
   const output = outputs?.find(({ key }) => construction !== null || key === outputKey);
-  const source = figure.dataset?.calculationId === null ? 'imported' : 'typed';
   const point =
-    sourceId && output
-      ? createFollower(projectId, sourceId, output, name, code)
-      : createPoint({ projectId, name, code, e, n, z, source, createdAt: Date.now() });
+    sourceId && output ? createFollower(projectId, sourceId, output, name, code) : fixedPoint;
   return project.addChanges({ points: { put: [{ ...point, id: pointId }] } }).getChanges();
 }
 

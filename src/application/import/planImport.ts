@@ -14,6 +14,7 @@ import type { Project } from '@/model/project';
 import { applyLengthUnit, type LengthUnit, METRES_PER_UNIT } from '@/quantities/units';
 
 import { readCodeLibrary } from '../codes/readCodedDrawing';
+import { planLineRelinking } from '../geometry/planLineRelinking';
 import type { ProjectReader } from '../projectReader';
 import { readProject } from '../readRecords';
 import { checkPositions, findProjectBounds, type NamedPosition } from './checkPositions';
@@ -175,6 +176,7 @@ export async function planImport(
       plan.names.replacedCount > 0 || (action === 'replace' && layers.existingNames.length > 0),
     notes: listNotes(contents, plan, project),
     changes: {
+      ...(await planLineRelinking(reader, layers.datasets)),
       project: planProjectChanges(context, plan),
       points: { put: plan.names.points },
       datasets: { put: layers.datasets },

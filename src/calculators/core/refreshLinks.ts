@@ -3,7 +3,8 @@ import { dequal } from 'dequal/lite';
 import { msg } from '@/core/message';
 import { type FieldPath, type InputError } from '@/core/outcome';
 import type { DatasetSummary } from '@/model/dataset';
-import { type Draft, type PointSetValue, type PointValue } from '@/model/draft';
+import { type Draft, type PointSetValue, type PointValue, type SourceLine } from '@/model/draft';
+import { MISSING_INDEX } from '@/model/lineSnap';
 import { createSnapshot, isPlotted, type PlottedPoint } from '@/model/point';
 import type { PointList } from '@/model/pointList';
 import { createQueryMatcher } from '@/model/pointQuery';
@@ -70,9 +71,28 @@ function refreshPoint(value: PointValue, points: PointList, format: EntryFormat)
   return hasOwnElevation ? { ...linkedValue, z: value.z, hasOwnElevation } : linkedValue;
 }
 
+/** Undefined when the line or its layer is gone. */
+export function findSourceDataset(
+  { datasetId, lineIndex }: SourceLine,
+  datasets: readonly DatasetSummary[],
+): DatasetSummary | undefined {
+  return lineIndex === MISSING_INDEX ? undefined : datasets.find(({ id }) => id === datasetId);
+}
+
+/** The corners of a line that is gone stay as typed coordinates. */
+function refreshSourceLine(draft: Draft, datasets: readonly DatasetSummary[]): Draft {
+  const { sourceLine, ...unlinkedDraft } = draft;
+  if (!sourceLine) return draft;
+  const revision = findSourceDataset(sourceLine, datasets)?.revision;
+  if (revision === undefined) return unlinkedDraft;
+  return revision === sourceLine.revision
+    ? draft
+    : { ...draft, sourceLine: { ...sourceLine, revision } };
+}
+
 /** Reads every linked point and dataset again. Returns `draft` itself when none has changed. */
 export function refreshLinks(fields: Fields, draft: Draft, targets: LinkTargets): Draft {
-  return mapDraft(fields, draft, (value) => {
+  return mapDraft(fields, refreshSourceLine(draft, targets.datasets), (value) => {
     if (typeof value !== 'object') return value;
     if (value.type === 'pointSet') return refreshPointSet(value, targets);
     if (value.type === 'point') return refreshPoint(value, targets.points, draft.format);

@@ -1,6 +1,5 @@
 import { type ReactElement, useMemo } from 'react';
 
-import { t } from '@/core/message';
 import { initializeGeoreference } from '@/domain/geodesy/initializeGeoreference';
 import type { GeographicPosition } from '@/domain/geodesy/projectGrid';
 import { useProjectGrid } from '@/features/currentProject/useProjectGrid';
@@ -38,7 +37,6 @@ export function UncalibratedMap({
       grid={grid}
       isGridProvisional
       highlight={NO_HIGHLIGHT}
-      hint={t('Calibrate to see grid points')}
       renderOverlay={(view, setView) =>
         followsPosition && (
           <PositionMarker view={view} setView={setView} target={null} provisionalGrid={grid} />

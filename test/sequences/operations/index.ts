@@ -3,6 +3,7 @@ import * as codes from './codes';
 import * as fieldBook from './fieldBook';
 import * as fieldWork from './fieldWork';
 import * as jobCheck from './jobCheck';
+import * as map from './map';
 import * as network from './network';
 import * as records from './records';
 
@@ -18,6 +19,7 @@ export const OPERATIONS = {
   ...codes,
   ...fieldBook,
   ...fieldWork,
+  ...map,
   ...network,
   ...jobCheck,
   ...records,
@@ -35,6 +37,8 @@ export const OPERATION_WEIGHTS = {
   editCodeLibrary: 2,
   editCodedLine: 2,
   addSetup: 2,
+  importDrawing: 3,
+  storeSnap: 2,
   importRawFile: 2,
   deleteRecord: 3,
   restoreDeletion: 2,

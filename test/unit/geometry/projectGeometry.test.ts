@@ -12,6 +12,7 @@ import { RecordReader } from '@/storage/records/recordReader';
 
 import { parseBackupFile } from '../../support/backupFile';
 import { buildShotSite } from '../../support/correctionSites';
+import { pickPosition } from '../../support/mapCommands';
 import { ProjectDriver } from '../../support/projectDriver';
 
 const EVERYWHERE = { minE: -1e7, minN: -1e7, maxE: 1e7, maxN: 1e7 };
@@ -178,13 +179,6 @@ test('a station that is stored from the map follows its calculation, and the oth
 });
 
 describe('snaps to the sides of a parcel', () => {
-  async function pickPosition(driver, e, n) {
-    const { parts } = await (
-      await listProjectGeometry(driver.store, driver.projectId)
-    ).readView(EVERYWHERE, 1e4);
-    return findPicks([], parts, { position: { e, n }, scale: 20, disabledSnaps: [] })[0];
-  }
-
   test('a stored middle or intersection follows the corners', async () => {
     const { driver } = await buildShotSite();
     await driver.addCalculation('inverse', {
