@@ -154,7 +154,9 @@ describe('restoring', () => {
     const [copy, newProject] = completeJob(planRestore([original, smallProject], existingProjects));
     await store.addProjectContents([copy, newProject]);
 
-    expect(await store.getProjectContents(original.project.id)).toEqual(storedOriginal);
+    // Through JSON, because a record that has left the cache returns with -0 as 0.
+    const originalText = JSON.stringify(await store.getProjectContents(original.project.id));
+    expect(JSON.parse(originalText)).toEqual(JSON.parse(JSON.stringify(storedOriginal)));
     expect(newProject).toEqual({ ...smallProject, isCopy: false });
     // Textual replacement finds every link, including a kind that copyProject does not know.
     let expectedText = JSON.stringify(original).replaceAll(original.project.id, copy.project.id);
