@@ -25,7 +25,7 @@ import { listProjectGeometry, type ProjectGeometry } from './listProjectGeometry
 
 /** A large drawing is laid out in parts of this many lines or texts, with a pause between them. */
 const PART_ITEM_COUNT = 500;
-const SITE_CALCULATION_TYPES = ['alignment', 'area', 'deed', 'surface'];
+const SITE_CALCULATION_TYPES = ['alignment', 'area', 'building', 'deed', 'surface'];
 
 /** The points whose codes are not in the library. */
 export const OTHER_POINTS_LAYER_ID = getLayerId(null, 'points');
