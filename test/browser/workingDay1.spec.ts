@@ -114,7 +114,8 @@ test('working day 1: a boundary retracement in US survey feet', async ({ page })
     await clickButton(page, 'Stake out');
     await expect(getGuidance(page)).toContainText(/South199\.9\d+ US ftWest5\.24\d US ft/);
     await setPosition(page, buildFix(MISSING_CORNER));
-    await expect(page.getByText('Within tolerance', { exact: true })).toBeVisible();
+    // The site is not calibrated, so the datum shift's accuracy exceeds the tolerance.
+    await expect(page.getByText('Within GPS error', { exact: true })).toBeVisible();
     await leaveScreen(page);
     await leaveScreen(page);
   });

@@ -14,7 +14,7 @@ export const HEMISPHERE_OPTIONS: ChoiceOption<UtmZone['hemisphere']>[] = [
 ];
 
 /** What to do with a new point whose name is already in use. */
-export const NAME_CLASH_OPTIONS = [
+export const NAME_CONFLICT_OPTIONS = [
   { value: 'skip', label: msg('Skip'), detail: msg('Keep the point that had the name first') },
   {
     value: 'replace',

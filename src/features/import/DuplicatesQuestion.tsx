@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { formatLabel, msg, t } from '@/core/message';
 import { MIN_CHANGE_METRES } from '@/domain/geodesy/change/recomputePoints';
 import { useDisplayFormat } from '@/features/currentProject/currentProject';
-import { NAME_CLASH_OPTIONS } from '@/features/forms/options';
+import { NAME_CONFLICT_OPTIONS } from '@/features/forms/options';
 import { Question } from '@/features/tables/Question';
 import { formatQuantity } from '@/quantities/formatQuantity';
 import { formatNameList } from '@/quantities/formatText';
@@ -36,7 +36,7 @@ export function DuplicatesQuestion({ plan, answers, onChange }: PlanProps): Reac
         count: duplicateCount,
       })}
       hint={sentences.filter(Boolean).join(' ')}
-      options={NAME_CLASH_OPTIONS.map(({ value: duplicateAction, label, detail }) => ({
+      options={NAME_CONFLICT_OPTIONS.map(({ value: duplicateAction, label, detail }) => ({
         label,
         detail,
         isSelected: duplicateAction === answers.duplicateAction,

@@ -12,7 +12,7 @@ import { hasSameCoordinates, type PointChange } from '@/application/review/descr
 import { appendToGroup } from '@/core/lists';
 import { formatLabel, msg, t } from '@/core/message';
 import { useDisplayFormat } from '@/features/currentProject/currentProject';
-import { NAME_CLASH_OPTIONS } from '@/features/forms/options';
+import { NAME_CONFLICT_OPTIONS } from '@/features/forms/options';
 import { describePosition } from '@/features/points/describePosition';
 import { describePointChange } from '@/features/updates/describePointChange';
 import { MAX_POINT_CODE_LENGTH } from '@/model/point';
@@ -146,9 +146,10 @@ export function StorePointsSheet({
         <Choice
           label={t('Already in this project: {names}', { names: formatNameList(conflictingNames) })}
           hint={formatLabel(
-            NAME_CLASH_OPTIONS.find(({ value }) => value === choice.conflictPolicy)?.detail ?? '',
+            NAME_CONFLICT_OPTIONS.find(({ value }) => value === choice.conflictPolicy)?.detail ??
+              '',
           )}
-          options={NAME_CLASH_OPTIONS}
+          options={NAME_CONFLICT_OPTIONS}
           value={choice.conflictPolicy}
           onChange={(conflictPolicy) => setChoice({ ...choice, conflictPolicy })}
         />
