@@ -21,11 +21,13 @@ import {
   NO_REINTERPRETATION,
   type Reinterpretation,
 } from '@/domain/geodesy/change/reinterpretRecords';
+import { isNearGridZero } from '@/domain/geodesy/createProjectGrid';
 import { initializeFromPoints } from '@/domain/geodesy/initializeGeoreference';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
 import { findLengthUnit } from '@/domain/geodesy/systemUnit';
 import { computeDistance } from '@/domain/geometry/plane';
+import type { PlanePoint } from '@/model/geometry';
 import type { ProjectSummary } from '@/model/project';
 import { type AxisOrder, type LengthUnit, METRES_PER_UNIT } from '@/quantities/units';
 
@@ -75,10 +77,15 @@ export async function previewGeoreferenceChange(
   const convertThroughPosition = createGridConversion(previousGrid, grid);
   // The known marks of the calibration define the new grid, so they are already in it.
   const marks = georeference.calibration?.pairs.filter(isHorizontalPair) ?? [];
-  const convertPoint: GridConversion = (point) =>
-    marks.some((mark) => computeDistance(mark, point) < MIN_CHANGE_METRES)
-      ? point
-      : convertThroughPosition(point);
+  // The area of a system can include its zero, where a drawing has coordinates of its own.
+  const isAssumed = ({ e, n }: PlanePoint): boolean =>
+    project.georeference.system.kind !== 'local' &&
+    isNearGridZero({ e, n }) &&
+    previousGrid.getCombinedFactor({ e, n, z: null }) === null;
+  const convertPoint: GridConversion = (point) => {
+    if (marks.some((mark) => computeDistance(mark, point) < MIN_CHANGE_METRES)) return point;
+    return isAssumed(point) ? null : convertThroughPosition(point);
+  };
 
   function* computeEffects(): Job<Pick<GeoreferencePreview, 'recomputation' | 'conversion'>> {
     return {

@@ -37,6 +37,10 @@ export interface GridResources {
 /** Assumed origins, such as 1000/1000 or 10000/10000, and the jobs around them stay under this. */
 const MAX_ASSUMED_COORDINATE_METRES = 15_000;
 
+export function isNearGridZero({ e, n }: PlanePoint): boolean {
+  return Math.max(Math.abs(e), Math.abs(n)) < MAX_ASSUMED_COORDINATE_METRES;
+}
+
 function createBaseGrid(
   { system, site, calibration }: Georeference,
   { geoid, createProjection }: GridResources,
@@ -126,9 +130,7 @@ export function createProjectGrid(
     const distortion = position && base?.computeDistortion(position);
     if (!base || !position || !distortion) return null;
     // Some systems, such as the British National Grid, have their zero inside their area of use.
-    const isNearZero =
-      Math.max(Math.abs(point.e), Math.abs(point.n)) < MAX_ASSUMED_COORDINATE_METRES;
-    if (isNearZero && !isNearSite(site, position)) return null;
+    if (isNearGridZero(point) && !isNearSite(site, position)) return null;
     const height =
       computeEllipsoidalHeight(position, point.z) + base.computeEllipsoidSeparation(position);
     const heightFactor = computeHeightFactor(position.latitude, height);

@@ -1,13 +1,19 @@
 import fc from 'fast-check';
 
 import { findAsBuiltCheck, planAsBuiltCheck } from '@/application/buildings/planAsBuiltCheck';
+import { planGeoreferenceChange } from '@/application/georeference/planGeoreferenceChange';
 import { asBuiltCalculator } from '@/calculators/buildings/asBuiltCalculator';
 import { buildingCalculator } from '@/calculators/buildings/buildingCalculator';
+import { createLinkedDataset } from '@/calculators/core/draft';
+import { completeJob } from '@/core/job';
+import { convertLinework } from '@/domain/geodesy/change/gridConversion';
+import { loadEpsgSystem } from '@/domain/geodesy/loadEpsgSystem';
 import { formatRichText } from '@/quantities/formatQuantity';
 
 import { buildPileDrawing } from '../../support/buildings';
 import { planFile } from '../../support/importFile';
 import { ProjectDriver } from '../../support/projectDriver';
+import { buildDataset } from '../../support/records';
 import { METRIC_DISPLAY_FORMAT } from '../../support/reports';
 import {
   METRIC_ENTRY_FORMAT,
@@ -248,6 +254,31 @@ describe('a drawing', () => {
     const report = computeReport({ shape: 'drawing', ...texts }, linkDrawing(linework));
     expect(report.points).toHaveLength(expectedCount);
     expect(listPositions(report)).toMatchObject(expectedPositions);
+  });
+
+  test('keeps its size when the project leaves a grid whose area includes the assumed origin', async () => {
+    const driver = await ProjectDriver.create({
+      georeference: { system: await loadEpsgSystem(27700) },
+    });
+    const content = completeJob(
+      convertLinework(linework, ({ e, n }) => ({ e: e + 5000, n: n + 5000 })),
+    );
+    const drawing = buildDataset(driver.projectId, { kind: 'linework', content });
+    await driver.writeChanges({ datasets: { put: [drawing] } });
+    const texts = {
+      shape: 'drawing',
+      centreLayer: 'PILES',
+      ...createPairs({ A1: [400000, 300000], C1: [400011.995, 300000] }),
+    };
+    const id = await driver.addCalculation('building', texts, {
+      drawing: createLinkedDataset(drawing),
+    });
+    const edit = { kind: 'system', system: await loadEpsgSystem(32630) };
+    await driver.saveCorrection(
+      await planGeoreferenceChange(driver.store, driver.projectId, { edit, shouldConvert: true }),
+    );
+    expect((await driver.getReport(id)).points[0].n).toBeGreaterThan(5e6);
+    expect(await driver.getAnswer(id, 'largest_residual')).toBeLessThan(0.0005);
   });
 
   test('reports a layer with nothing to take, and a grid with no labels', () => {
