@@ -7,8 +7,9 @@ import { loadCatalogue } from '@/domain/geodesy/catalogue/catalogue';
 import { searchCatalogue } from '@/domain/geodesy/catalogue/searchCatalogue';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 import { readImportSource } from '@/formats/import/readImportFile';
+import { buildProjectDocuments } from '@/reports/document/projectDocuments';
 import { layoutSketch } from '@/reports/drawing/layoutSketch';
-import { buildProjectDocuments, renderPdf } from '@/reports/pdf';
+import { renderPdf } from '@/reports/pdf/renderPdf';
 import { renderReportCsv } from '@/reports/renderReportCsv';
 
 import { buildBackupFile, parseBackupFile } from '../support/backupFile';

@@ -95,7 +95,7 @@ export function ExportSheet({
   const { isPreparing, progress, ...preparedFile } = usePreparedFile(isReport ? null : request);
   // The library loads meanwhile. A failure shows when the report is built.
   useEffect(() => {
-    if (isReport) void Promise.allSettled([loadPdfModule({ project, settings })]);
+    if (isReport) void Promise.allSettled([loadPdfModule()]);
   }, [isReport, project, settings]);
   const outcome = request.items.length === 0 ? NO_CONTENTS : preparedFile.outcome;
 

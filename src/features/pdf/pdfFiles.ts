@@ -8,12 +8,16 @@ import type { SheetOptions } from '@/model/planSheet';
 import type { Project } from '@/model/project';
 import type { Report } from '@/model/report';
 import type { Settings } from '@/model/settings';
+import {
+  buildCalculationDocument,
+  buildReportDocument,
+} from '@/reports/document/calculationDocument';
 import type { DocumentContext } from '@/reports/document/documentContext';
-import type { ReportContents } from '@/reports/document/projectDocuments';
+import { buildProjectDocuments, type ReportContents } from '@/reports/document/projectDocuments';
 import type { ReportDocument } from '@/reports/document/reportDocument';
 import type { FontName } from '@/reports/pdf/buildDocument';
 import type { PdfOptions } from '@/reports/pdf/renderPdf';
-import type { PlanSheets } from '@/reports/plan/layoutPlanSheets';
+import { layoutPlanSheets, type PlanSheets } from '@/reports/plan/layoutPlanSheets';
 import type { PlanContents } from '@/reports/plan/planContents';
 import type { DeviceServices, OutputFile } from '@/services/device';
 
@@ -26,17 +30,19 @@ export interface PdfRequest {
   jobOptions?: JobOptions;
 }
 
-type PdfModule = typeof import('@/reports/pdf');
+type PdfModule = typeof import('@/reports/pdf/renderPdf');
 
-export async function loadPdfModule({
+/** The one `import()` target for PDF output. Whatever else its chunk imported would load at start-up. */
+export function loadPdfModule(): Promise<PdfModule> {
+  return import('@/reports/pdf/renderPdf');
+}
+
+async function loadDocumentContext({
   project,
   settings,
-}: Pick<PdfRequest, 'project' | 'settings'>): Promise<[PdfModule, DocumentContext]> {
-  const [pdf, grid] = await Promise.all([
-    import('@/reports/pdf'),
-    loadProjectGrid(project.georeference),
-  ]);
-  return [pdf, { project, grid, format: { ...project.units, decimals: settings.decimals } }];
+}: Pick<PdfRequest, 'project' | 'settings'>): Promise<DocumentContext> {
+  const grid = await loadProjectGrid(project.georeference);
+  return { project, grid, format: { ...project.units, decimals: settings.decimals } };
 }
 
 async function renderFile(
@@ -49,7 +55,7 @@ async function renderFile(
   ) => Promise<Uint8Array>,
   request: PdfRequest,
 ): Promise<OutputFile> {
-  const [pdf, context] = await loadPdfModule(request);
+  const [pdf, context] = await Promise.all([loadPdfModule(), loadDocumentContext(request)]);
   const time = Date.now();
   const projectName = request.project.name;
   const options = {
@@ -67,13 +73,13 @@ async function renderFile(
 
 function createPdfFile(
   type: string,
-  buildDocuments: (pdf: PdfModule, context: DocumentContext, time: number) => ReportDocument[],
+  buildDocuments: (context: DocumentContext, time: number) => ReportDocument[],
   request: PdfRequest,
 ): Promise<OutputFile> {
   return renderFile(
     type,
     (pdf, context, options, time) =>
-      pdf.renderPdf(buildDocuments(pdf, context, time), options, request.jobOptions),
+      pdf.renderPdf(buildDocuments(context, time), options, request.jobOptions),
     request,
   );
 }
@@ -84,8 +90,8 @@ export async function preparePlanSheets(
   options: SheetOptions,
   request: Omit<PdfRequest, 'readAsset'>,
 ): Promise<Outcome<PlanSheets>> {
-  const [pdf, context] = await loadPdfModule(request);
-  return runJob(pdf.layoutPlanSheets(contents, options, context, Date.now()), request.jobOptions);
+  const context = await loadDocumentContext(request);
+  return runJob(layoutPlanSheets(contents, options, context, Date.now()), request.jobOptions);
 }
 
 export function createPlanPdf(sheets: PlanSheets, request: PdfRequest): Promise<OutputFile> {
@@ -106,7 +112,7 @@ export async function createCalculationPdf(
   const openedCalculation = requireValue(openCalculation(calculation), `Calculator ${type}`);
   return createPdfFile(
     type,
-    (pdf, context) => [pdf.buildCalculationDocument(openedCalculation, context)],
+    (context) => [buildCalculationDocument(openedCalculation, context)],
     request,
   );
 }
@@ -118,7 +124,7 @@ export function createProjectPdf(
 ): Promise<OutputFile> {
   return createPdfFile(
     'report',
-    (pdf, context, time) => pdf.buildProjectDocuments(contents, context, time),
+    (context, time) => buildProjectDocuments(contents, context, time),
     request,
   );
 }
@@ -130,9 +136,7 @@ export function createReportPdf(
 ): Promise<OutputFile> {
   return createPdfFile(
     type,
-    (pdf, context, time) => [
-      pdf.buildReportDocument({ subject: title, title, report, time }, context),
-    ],
+    (context, time) => [buildReportDocument({ subject: title, title, report, time }, context)],
     request,
   );
 }

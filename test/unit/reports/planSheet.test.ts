@@ -3,8 +3,8 @@ import { PDFDocument } from '@cantoo/pdf-lib';
 import { sortByWorkOrder } from '@/application/dependencies/sortByWorkOrder';
 import { completeJob } from '@/core/job';
 import { OccupancyGrid } from '@/domain/labels/occupancyGrid';
-import { renderPlanPdf } from '@/reports/pdf';
 import { convertPathData } from '@/reports/pdf/pathOperators';
+import { renderPlanPdf } from '@/reports/pdf/renderPdf';
 import { drawPlanErrors } from '@/reports/plan/drawPlanErrors';
 
 import { buildLinework, ORIGIN, PARCEL } from '../../support/exportSite';
