@@ -1,12 +1,12 @@
 import { normalizeSignedAngle } from '@/core/angles';
 import type { Job } from '@/core/job';
 import { mapInSlices } from '@/core/slices';
-import { computeMinimum, findMaximum } from '@/core/statistics';
 import { type Linework, type LineworkLine } from '@/model/datasets/linework';
 import { type PlanePoint, type Polyline, type Vertex } from '@/model/geometry';
 import { MISSING_INDEX } from '@/model/lineSnap';
 
-import { computeBearing, computeBounds, computeDiagonal } from './plane';
+import { areCoincident } from './coincidence';
+import { computeBearing, computeBounds, computeDiagonal, computeDistance } from './plane';
 import { listSegments, locateOnSegment } from './segment';
 import { computeCentroid } from './similarity';
 
@@ -38,6 +38,33 @@ function createFeature(
   return { ...computeCentroid(vertices), index, group, signature, maxMovement };
 }
 
+/** `features` is sorted by easting. The search ends where the eastings alone differ by more than the best distance. */
+function findNearestFeature(
+  features: readonly Feature[],
+  position: PlanePoint,
+  maxDistance: number,
+): Feature | undefined {
+  let [low, high] = [0, features.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (features[middle].e < position.e) low = middle + 1;
+    else high = middle;
+  }
+  let nearest: Feature | undefined;
+  let minDistance = maxDistance;
+  for (const step of [1, -1]) {
+    for (
+      let index = step > 0 ? low : low - 1;
+      features[index] && step * (features[index].e - position.e) < minDistance;
+      index += step
+    ) {
+      const distance = computeDistance(features[index], position);
+      if (distance < minDistance) [nearest, minDistance] = [features[index], distance];
+    }
+  }
+  return nearest;
+}
+
 /** Unchanged features match first. Each other one matches the changed feature that is mutually nearest. */
 function createGroupMatcher(before: Feature[], after: Feature[]): (feature: Feature) => number {
   const indicesBySignature = new Map(after.map(({ signature, index }) => [signature, index]));
@@ -49,22 +76,24 @@ function createGroupMatcher(before: Feature[], after: Feature[]): (feature: Feat
   const [from, to] = [before, isShifted ? after : before].map((features) =>
     computeCentroid(features),
   );
-  const measureMovement = (oldFeature: Feature, newFeature: Feature): number =>
-    Math.hypot(
-      newFeature.e - oldFeature.e - (to.e - from.e),
-      newFeature.n - oldFeature.n - (to.n - from.n),
-    );
+  const shiftPosition = ({ e, n }: PlanePoint, sign: 1 | -1): PlanePoint => ({
+    e: e + sign * (to.e - from.e),
+    n: n + sign * (to.n - from.n),
+  });
+  for (const features of [removedFeatures, addedFeatures])
+    features.sort((first, second) => first.e - second.e);
 
   return (feature) => {
     const unchangedIndex = indicesBySignature.get(feature.signature);
-    if (unchangedIndex !== undefined || addedFeatures.length === 0)
-      return unchangedIndex ?? MISSING_INDEX;
-    const nearest = findMaximum(addedFeatures, (candidate) => -measureMovement(feature, candidate));
-    const limit = Math.min(
+    if (unchangedIndex !== undefined) return unchangedIndex;
+    const nearest = findNearestFeature(
+      addedFeatures,
+      shiftPosition(feature, 1),
       feature.maxMovement,
-      computeMinimum(removedFeatures, (candidate) => measureMovement(candidate, nearest)),
     );
-    return measureMovement(feature, nearest) <= limit ? nearest.index : MISSING_INDEX;
+    const origin =
+      nearest && findNearestFeature(removedFeatures, shiftPosition(nearest, -1), Infinity);
+    return nearest && origin && areCoincident(origin, feature) ? nearest.index : MISSING_INDEX;
   };
 }
 
