@@ -1,3 +1,5 @@
+import { includeIf } from '@/core/lists';
+import { t } from '@/core/message';
 import { listCorners, type OccupancyGrid } from '@/domain/labels/occupancyGrid';
 import { type LabelRules, type LabelTarget, placeLabel } from '@/domain/labels/placeLabel';
 
@@ -74,4 +76,12 @@ export function drawLabels(
     texts,
     omittedLabels,
   };
+}
+
+/** One sentence, or none when `count` is 0. */
+export function describeOmittedLabels(count: number): string[] {
+  return includeIf(
+    count > 0,
+    t('{count, plural, one {# label has} other {# labels have}} no room at this scale.', { count }),
+  );
 }

@@ -22,6 +22,7 @@ export interface SketchLayoutOptions {
 
 export interface SketchLayout extends Drawing {
   viewport: Viewport;
+  omittedLabelCount: number;
 }
 
 /** Room for labels around the figure, and below it for the scale bar and north arrow. */
@@ -67,6 +68,7 @@ export function layoutSketch(sketch: Sketch, options: SketchLayoutOptions): Sket
   const grid = new OccupancyGrid(area);
   for (const reservedArea of reservedAreas) grid.reserveBox(createBox(reservedArea));
   const shapes = drawShapes(sketch.shapes, { viewport, area, grid, format });
+  const labels = drawLabels(shapes.labels, grid);
   const legendOrigin = { x: EDGE_MARGIN, y: height - 6 };
   const legend = drawLegend(sketch, legendOrigin, width - 2 * EDGE_MARGIN, format);
   return {
@@ -75,10 +77,11 @@ export function layoutSketch(sketch: Sketch, options: SketchLayoutOptions): Sket
     width,
     height: legend.height > 0 ? height + legend.height + 6 : height,
     viewport,
+    omittedLabelCount: labels.omittedLabels.length,
     ...mergeGraphics(
       graphics,
       { paths: shapes.linePaths },
-      drawLabels(shapes.labels, grid),
+      labels,
       { paths: shapes.markerPaths },
       legend,
     ),

@@ -4,6 +4,7 @@ import type { Sketch } from '@/model/sketch';
 import { formatRichText } from '@/quantities/formatQuantity';
 import type { DisplayFormat } from '@/quantities/units';
 
+import { describeOmittedLabels } from '../drawing/drawLabels';
 import { layoutSketch, type SketchLayout } from '../drawing/layoutSketch';
 import { traceRectangle } from '../drawing/pathData';
 import { choosePrintScale } from '../drawing/printScale';
@@ -45,9 +46,10 @@ function layoutPanel(flow: PageFlow, sketch: Sketch, width: number, format: Disp
         choosePrintScale(maxScale * UNIT_SIZE, format.lengthUnit).pointsPerMetre / UNIT_SIZE,
     },
   );
-  const captionLines = sketch.caption
-    ? flow.wrapText(formatLabel(sketch.caption), DOCUMENT_TEXT.label, width - 2 * PADDING)
-    : [];
+  const captionLines = [
+    ...(sketch.caption ? [formatLabel(sketch.caption)] : []),
+    ...describeOmittedLabels(drawing.omittedLabelCount),
+  ].flatMap((text) => flow.wrapText(text, DOCUMENT_TEXT.label, width - 2 * PADDING));
   const captionHeight = captionLines.length * getLineHeight(DOCUMENT_TEXT.label);
   const height =
     TITLE_HEIGHT + drawing.height * UNIT_SIZE + (captionHeight && captionHeight + PADDING);

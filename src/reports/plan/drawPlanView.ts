@@ -15,7 +15,12 @@ import type { SheetOptions } from '@/model/planSheet';
 
 import type { DocumentContext } from '../document/documentContext';
 import { type Graphics, mergeGraphics } from '../drawing/drawing';
-import { drawLabels, type DrawnLabels, type LabelRequest } from '../drawing/drawLabels';
+import {
+  describeOmittedLabels,
+  drawLabels,
+  type DrawnLabels,
+  type LabelRequest,
+} from '../drawing/drawLabels';
 import { type DrawingContext, drawShapes } from '../drawing/drawShapes';
 import { projectPoint } from '../drawing/viewport';
 import { listChainageMarks } from '../site/chainageMarks';
@@ -214,11 +219,6 @@ export function describeOmissions({
         count: omittedLevelCount,
       }),
     ),
-    ...includeIf(
-      omittedLabelCount > 0,
-      t('{count, plural, one {# label has} other {# labels have}} no room at this scale.', {
-        count: omittedLabelCount,
-      }),
-    ),
+    ...describeOmittedLabels(omittedLabelCount),
   ];
 }

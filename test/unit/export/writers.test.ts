@@ -21,6 +21,7 @@ import {
 import { buildObservation, buildPair } from '../../support/geodesy';
 import { readContents } from '../../support/importFile';
 import { buildPoint, buildPoints } from '../../support/records';
+import { runCalculator } from '../../support/runCalculator';
 import { buildComputedCalculation, linkPoint } from '../../support/traverseChain';
 
 const MAP_WRITERS = ['geoJson', 'kml', 'gpx'];
@@ -273,6 +274,16 @@ describe('limitations', () => {
     const points = [buildPoint('site', 'P1', offsetOrigin(0, 0, { code: 'A\x07B' }))];
     const figures = [buildLinework(lines), buildPyramid(), buildRoad()];
     expect(listCodes(await exportSite(writerId, { points, figures }))).toEqual(expectedCodes);
+  });
+
+  test('LandXML reports the cross-sections of a road', async () => {
+    const definition = findCalculator('alignment');
+    const { dataset } = runCalculator(definition, definition.example.texts);
+    const { warnings } = await exportSite('landXml', { figures: [{ ...buildRoad(), ...dataset }] });
+    expect(warnings).toContainEqual({
+      code: 'roadSections',
+      message: expect.stringMatching(/^Road: .*superelevation are left out/),
+    });
   });
 
   test('LandXML declares no EPSG code for a calibrated grid', async () => {

@@ -128,6 +128,17 @@ test('print scales are those of a scale rule', () => {
 });
 
 describeWithPoppler('as Poppler reads it', () => {
+  test('a sketch counts the labels that it omits', async () => {
+    const calculation = buildSquareTraverse('100.02');
+    const readText = async () => readPages(await createCalculationPdf(calculation, REQUEST)).join();
+    expect(await readText()).not.toContain('no room');
+    const [sketch] = calculation.result.report.sketches;
+    const marker = sketch.shapes.find(({ type, label }) => type === 'marker' && label);
+    sketch.shapes = Array.from({ length: 60 }, (_, index) => ({ ...marker, label: `ZQ${index}` }));
+    const text = await readText();
+    expect(text).toContain(`${60 - text.match(/ZQ\d+/g).length} labels have no room`);
+  });
+
   test.each([
     ['100.02', /PASS Closure: 1:20001/],
     ['101', /FAIL Closure: 1:401/],

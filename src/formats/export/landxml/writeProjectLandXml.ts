@@ -140,6 +140,12 @@ function* buildFigure(figure: ExportFigure, context: DocumentContext): Job<XmlEl
   ];
 }
 
+function hasRoadSections({ alignment }: ExportFigure): boolean {
+  if (!alignment?.road) return false;
+  const { templates, groundSections, widening, superelevation } = alignment.road;
+  return [templates, groundSections, widening, superelevation].some(({ length }) => length > 0);
+}
+
 /** LandXML 1.2 in the project's grid and unit. A closed line is a parcel. */
 export function* writeProjectLandXml(request: ExportRequest): ExportJob {
   const { points, figures, project, time } = request;
@@ -168,6 +174,11 @@ export function* writeProjectLandXml(request: ExportRequest): ExportJob {
       'noElevation',
       t('no elevation, which some software reads as 0'),
       points.filter((point) => isPlotted(point) && point.z === null),
+    ),
+    ...describeLimitation(
+      'roadSections',
+      t('centreline and levels only. Cross-sections, widening and superelevation are left out'),
+      figures.filter(hasRoadSections),
     ),
     ...describeControlCharacters(request),
     ...listAlignmentExportWarnings(alignments),
