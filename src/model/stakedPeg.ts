@@ -16,7 +16,7 @@ const lineLinkSchema = z.discriminatedUnion('kind', [
   }),
 ]);
 
-const roadLinkSchema = z.object({
+export const roadLinkSchema = z.object({
   part: z.enum(['centreline', 'string', 'batter']),
   side: z.enum(ROAD_SIDES),
   stringId: z.nullable(z.string()),
@@ -30,7 +30,7 @@ const roadLinkSchema = z.object({
   catchPointId: z.nullable(z.string()),
 });
 
-const lineDesignLinkSchema = z.object({
+export const lineDesignLinkSchema = z.object({
   kind: z.literal('line'),
   line: lineLinkSchema,
   /** Null for a peg at any chainage. `distance` selects among repeats of `chainage`. */

@@ -187,6 +187,8 @@ test('stakeout gives chainage, offset and cut or fill to an alignment and a surf
   await clickButton(page, 'Store and next');
   await expectText(page, 'Staked Road A 460 R3');
   await expectText(page, 'Ch 470 R3');
+  await page.reload();
+  await expectText(page, 'Ch 470 R3');
 
   await selectMenuItem(page, 'Stakeout menu', 'Change target');
   await clickRow(page, 'Pad');

@@ -83,3 +83,10 @@ test('Try an example keeps a typed title', async () => {
   await expectText('Computed');
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Bend 7');
 });
+
+test('a pasted name keeps its row, and an unknown one gets one error', async () => {
+  await openCalculator('area', ['A\t0\t0', 'B\t10\t0', 'CP9', 'D\t0\t10']);
+  await pressButton('Calculate');
+  expect(await screen.findAllByText(/^CP9 has no coordinates/)).toHaveLength(1);
+  expect(screen.queryByText('Enter a value')).not.toBeOnTheScreen();
+});

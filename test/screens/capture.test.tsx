@@ -318,3 +318,32 @@ test('an uncalibrated local grid shows the marker and the captured points, witho
   await screen.findByTestId('map-position', { includeHiddenElements: true });
   await waitFor(() => expect(listMapTexts()).toEqual(['P1']));
 });
+
+test('the next measurement clears a refusal', async () => {
+  const { emitFix } = await renderCapture({}, { accuracyLimit: 10 });
+  await screen.findByLabelText('Capture');
+  await emitFix({ accuracy: 15 });
+  await pressButton('Capture');
+  await expectText(/^Fix refused/);
+  await emitFix({ accuracy: 2 });
+  await pressButton('Capture');
+  await expectText('Name this point');
+  expect(screen.queryByText(/^Fix refused/)).not.toBeOnTheScreen();
+});
+
+test("a line's chainage and offset are restored from its address, and for no other line", async () => {
+  const site = buildSite();
+  const [start, end] = site.points;
+  await renderStakeout(site, `fromPointId=${start.id}&toPointId=${end.id}`, getSiteCoords(10, 2));
+  await pressButton(/change chainage and offset/);
+  await fillFields({ Chainage: '20', Offset: '3' });
+  await pressButton('Apply');
+  const expectedLabel = (await screen.findByLabelText(/^Ch .*20.*3/)).props.accessibilityLabel;
+  const query = new URLSearchParams(screen.getSearchParams());
+  query.delete('projectId');
+  screen.unmount();
+  await renderStakeout(site, query, getSiteCoords(10, 2));
+  await screen.findByLabelText(expectedLabel);
+  await act(async () => router.setParams({ fromPointId: end.id, toPointId: start.id }));
+  await screen.findByLabelText('Any chainage, change chainage and offset');
+});

@@ -40,6 +40,7 @@ test('identifying the grid and calibrating on a benchmark recompute an observed 
   await expectText('Not applied yet');
   await pressButton('Apply');
   await expectText('Elevations change by up to');
+  await expectText(/^0\.56\d/);
   fireEvent.press(screen.getAllByLabelText('Apply')[0]);
   await expectText('In use');
 

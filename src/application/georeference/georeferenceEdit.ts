@@ -81,6 +81,15 @@ function applyIdentifiedSystem(
   };
 }
 
+/** Undefined for a local grid, which has no unit, and for a change of UTM zone, which keeps it. */
+function findNewMetresPerUnit(
+  previousSystem: CoordinateSystem,
+  system: CoordinateSystem,
+): number | undefined {
+  if (system.kind === 'projected') return system.metresPerUnit;
+  return system.kind === 'utm' && previousSystem.kind !== 'utm' ? 1 : undefined;
+}
+
 export function applyGeoreferenceEdit(
   project: Project,
   points: PointList,
@@ -91,7 +100,7 @@ export function applyGeoreferenceEdit(
     case 'system':
       return {
         georeference: replaceSystem(georeference, edit.system),
-        metresPerUnit: edit.system.kind === 'projected' ? edit.system.metresPerUnit : undefined,
+        metresPerUnit: findNewMetresPerUnit(georeference.system, edit.system),
       };
     case 'identifiedSystem':
       return applyIdentifiedSystem(project, edit);

@@ -61,12 +61,19 @@ function parsePoint(
       ? value.link
       : { ...value.link, z: parseElevation(), isDesign: undefined };
   }
-  if (field.isOptional && (value.e + value.n + value.z).trim() === '') return null;
+  const name = value.name.trim();
+  const hasCoordinates = (value.e + value.n + value.z).trim() !== '';
+  if (!hasCoordinates && field.isOptional) return null;
+  if (!hasCoordinates && name !== '') {
+    const message = msg('{name} has no coordinates. Check the name, or enter E and N.', { name });
+    state.errors.push({ code: 'blank', path, message });
+    return null;
+  }
   const e = parseCoordinate('e', false);
   const n = parseCoordinate('n', false);
   const z = parseElevation();
   if (e === null || n === null) return null;
-  return { name: value.name.trim(), code: null, e, n, z, pointId: null, sigma: null };
+  return { name, code: null, e, n, z, pointId: null, sigma: null };
 }
 
 function parseDataset(

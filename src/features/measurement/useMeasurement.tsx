@@ -1,4 +1,4 @@
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 
 import { formatLabel, msg, t } from '@/core/message';
 import { addInQuadrature } from '@/domain/geodesy/coordinateAccuracy';
@@ -19,7 +19,7 @@ import { useLiveFixSelector, useLocationTracker } from '@/features/location/useL
 import type { GnssObservation } from '@/model/observation';
 import { useServices } from '@/services/services';
 import { runAfterDismissal } from '@/ui/dialogQueue';
-import { showErrorToast } from '@/ui/overlay/toast';
+import { dismissTaggedToast, showToast } from '@/ui/overlay/toast';
 
 import { AveragingSheet } from './AveragingSheet';
 import { HeightReferenceSheet } from './HeightReferenceSheet';
@@ -34,6 +34,7 @@ export interface Measurement {
   sheet: ReactElement | null;
 }
 
+const REFUSAL_TOAST_TAG = 'fixRefusal';
 const NO_FIX_MESSAGE = msg('There is no current GPS position');
 
 function selectDisabledReason({ access, status }: LiveFix): string | null {
@@ -50,6 +51,7 @@ export function useMeasurement(basis: AccuracyBasis = 'project'): Measurement {
   const disabledReason = useLiveFixSelector(selectDisabledReason);
   const [sheet, setSheet] = useState<ReactElement | null>(null);
   const isMeasuringRef = useRef(false);
+  useEffect(() => () => dismissTaggedToast(REFUSAL_TOAST_TAG), []);
 
   function showSheet<Result>(
     renderSheet: (onClose: (result: Result | null) => void) => ReactElement,
@@ -67,7 +69,7 @@ export function useMeasurement(basis: AccuracyBasis = 'project'): Measurement {
 
   function refuseFix(message: string): null {
     haptics.playFeedback('error');
-    showErrorToast(message);
+    showToast({ message, isError: true, tag: REFUSAL_TOAST_TAG });
     return null;
   }
 
@@ -124,6 +126,7 @@ export function useMeasurement(basis: AccuracyBasis = 'project'): Measurement {
 
   async function measurePosition(): Promise<GnssObservation | null> {
     if (isMeasuringRef.current) return null;
+    dismissTaggedToast(REFUSAL_TOAST_TAG);
     const fix = tracker.getCurrentFix();
     if (!fix) return refuseFix(formatLabel(NO_FIX_MESSAGE));
     isMeasuringRef.current = true;

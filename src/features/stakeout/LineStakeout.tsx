@@ -12,9 +12,10 @@ import { type LengthUnit } from '@/quantities/units';
 
 import { describeDepth } from './DepthField';
 import { PegButton } from './PegButton';
-import { type PegSettings, PegSheet } from './PegSheet';
+import { type PegSettings, pegSettingsSchema, PegSheet } from './PegSheet';
 import { StakeoutFrame } from './StakeoutFrame';
 import { TargetChooser } from './TargetChooser';
+import { usePegParameter } from './usePegParameter';
 import { getDefaultPegInterval, usePegStation } from './usePegStation';
 
 function createDefaultSettings(lengthUnit: LengthUnit): PegSettings {
@@ -32,12 +33,18 @@ export function LineStakeout({ linkedLine }: { linkedLine: LinkedLine }): ReactE
     () => grid && computeLineFactor(linkedLine, grid),
     [linkedLine, grid],
   );
-  const [settings, setSettings] = useState(() => createDefaultSettings(units.lengthUnit));
+  const targetKey = Object.values(linkedLine.link).join('-');
+  const [settings, setSettings] = usePegParameter(
+    'pegSettings',
+    targetKey,
+    pegSettingsSchema,
+    createDefaultSettings(units.lengthUnit),
+  );
   const [isEditing, setIsEditing] = useState(false);
   const { offset, interval, crossfall, edgeOffset, depth, basis } = settings;
   const scaleFactor = getAppliedFactor({ basis, combinedFactor });
   const line = useMemo(() => createStakeLine(linkedLine, scaleFactor), [linkedLine, scaleFactor]);
-  const { station, selectChainage, createStepHandler } = usePegStation(line, interval);
+  const { station, selectChainage, createStepHandler } = usePegStation(line, interval, targetKey);
   if (!line)
     return (
       <TargetChooser

@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
+import * as z from 'zod/mini';
 
 import { t } from '@/core/message';
 import type { StakeLine } from '@/domain/stakeout/stakeLine';
 import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import { DISTANCE_BASIS_OPTIONS } from '@/features/forms/options';
 import { useNumberForm } from '@/features/forms/useNumberForm';
-import type { DistanceBasis } from '@/model/draft';
-import type { LineDesignLink } from '@/model/stakedPeg';
+import { lineDesignLinkSchema } from '@/model/stakedPeg';
 import { formatValue } from '@/quantities/formatQuantity';
 import { Button } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
@@ -17,14 +17,15 @@ import { Sheet } from '@/ui/Sheet';
 import { ChainageField, validateChainage } from './ChainageField';
 import { DepthField } from './DepthField';
 
-export interface PegSettings extends Pick<
-  LineDesignLink,
-  'offset' | 'crossfall' | 'edgeOffset' | 'depth'
-> {
-  /** Metres between pegs. */
-  interval: number;
-  basis: DistanceBasis;
-}
+export const pegSettingsSchema = z.extend(
+  z.pick(lineDesignLinkSchema, { offset: true, crossfall: true, edgeOffset: true, depth: true }),
+  {
+    /** Metres between pegs. */
+    interval: z.number().check(z.positive()),
+    basis: z.enum(['ground', 'grid']),
+  },
+);
+export type PegSettings = z.infer<typeof pegSettingsSchema>;
 
 const LEVEL_KEYS = ['crossfall', 'edgeOffset', 'depth'] as const;
 

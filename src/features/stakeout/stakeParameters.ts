@@ -9,6 +9,8 @@ export type StakeParameters = {
   lineIndex?: string;
   vertexIndex?: string;
   segmentIndex?: string;
+  pegDistance?: string;
+  pegSettings?: string;
 };
 
 const NO_PARAMETERS: Record<keyof StakeParameters, undefined> = {
@@ -19,6 +21,8 @@ const NO_PARAMETERS: Record<keyof StakeParameters, undefined> = {
   lineIndex: undefined,
   vertexIndex: undefined,
   segmentIndex: undefined,
+  pegDistance: undefined,
+  pegSettings: undefined,
 };
 
 /** Changes the target without adding to the history. No parameters show the chooser. */

@@ -1,10 +1,11 @@
-import { useState } from 'react';
+import * as z from 'zod/mini';
 
 import { findAdjacentPeg, type StakeLine } from '@/domain/stakeout/stakeLine';
 import { findStationDistance } from '@/domain/stakeout/stakeTarget';
 import type { LineDesignLink } from '@/model/stakedPeg';
 import { type LengthUnit, METRES_PER_UNIT } from '@/quantities/units';
 
+import { usePegParameter } from './usePegParameter';
 import { usePoleReader } from './usePoleReader';
 
 export interface PegStation {
@@ -17,14 +18,20 @@ export interface PegStation {
   createStepHandler: (direction: 1 | -1) => (() => void) | undefined;
 }
 
+const distanceSchema = z.nullable(z.number());
+
 export function getDefaultPegInterval(lengthUnit: LengthUnit): number {
   return (lengthUnit === 'm' ? 10 : 25) * METRES_PER_UNIT[lengthUnit];
 }
 
 /** The chainage being staked on `line`, which steps by `interval` metres. */
-export function usePegStation(line: StakeLine | null, interval: number): PegStation {
+export function usePegStation(
+  line: StakeLine | null,
+  interval: number,
+  targetKey: string,
+): PegStation {
   const readPosition = usePoleReader();
-  const [distance, setDistance] = useState<number | null>(null);
+  const [distance, setDistance] = usePegParameter('pegDistance', targetKey, distanceSchema, null);
   const readDistance = (): number | null => {
     const position = readPosition();
     return distance ?? (line && position && line.findNearestStation(position).distance);

@@ -34,9 +34,9 @@ export function RecomputationEffect({
   if (points.length === 0) return null;
   const values = [
     { label: t('E, N change by up to'), value: recomputation.maxDistance },
-    { label: t('Elevations change by up to'), value: recomputation.maxElevationChange },
+    { label: t('Elevations change by up to'), value: Math.abs(recomputation.maxElevationChange) },
   ]
-    .filter(({ value }) => Math.abs(value) >= MIN_CHANGE_METRES)
+    .filter(({ value }) => value >= MIN_CHANGE_METRES)
     .map(({ label, value }) => labelQuantity(label, { kind: 'length', value }, format));
   if (gainedPositionCount > 0) {
     values.push({

@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import * as z from 'zod/mini';
 
 import { listLayerOptions, listStringOptions } from '@/calculators/roads/alignmentFields';
 import { formatLabel, msg, t } from '@/core/message';
@@ -6,7 +7,7 @@ import { requireValue } from '@/core/outcome';
 import type { StakeLine } from '@/domain/stakeout/stakeLine';
 import { useNumberForm } from '@/features/forms/useNumberForm';
 import type { RoadDesign } from '@/model/datasets/road';
-import type { RoadLink } from '@/model/stakedPeg';
+import { roadLinkSchema } from '@/model/stakedPeg';
 import { Button } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
 import { NumberField } from '@/ui/NumberField';
@@ -15,13 +16,14 @@ import { Sheet } from '@/ui/Sheet';
 import { ChainageField, validateChainage } from '../ChainageField';
 import { DepthField } from '../DepthField';
 
-export interface RoadPegSettings extends Omit<RoadLink, 'catchPointId'> {
+export const roadPegSettingsSchema = z.extend(z.omit(roadLinkSchema, { catchPointId: true }), {
   /** By part, because each measures its offset from a different origin. */
-  offsets: Record<RoadLink['part'], number>;
+  offsets: z.record(roadLinkSchema.shape.part, z.number()),
   /** Metres between pegs. */
-  interval: number;
-  depth: number;
-}
+  interval: z.number().check(z.positive()),
+  depth: z.number(),
+});
+export type RoadPegSettings = z.infer<typeof roadPegSettingsSchema>;
 
 interface RoadPegSheetProps {
   road: RoadDesign;

@@ -19,8 +19,9 @@ import { describeDepth } from '../DepthField';
 import { PegButton } from '../PegButton';
 import { StakeoutFrame } from '../StakeoutFrame';
 import { MISSING_TARGET_MESSAGE, TargetChooser } from '../TargetChooser';
+import { usePegParameter } from '../usePegParameter';
 import { getDefaultPegInterval, usePegStation } from '../usePegStation';
-import { type RoadPegSettings, RoadPegSheet } from './RoadPegSheet';
+import { type RoadPegSettings, roadPegSettingsSchema, RoadPegSheet } from './RoadPegSheet';
 
 function createDefaultSettings(road: RoadDesign, lengthUnit: LengthUnit): RoadPegSettings {
   return {
@@ -63,7 +64,7 @@ interface RoadStakeoutProps {
 
 /** Stakes the centreline, a string or a batter of a road that has a template. */
 export function RoadStakeout({
-  dataset: { id: datasetId, name, content },
+  dataset: { id: datasetId, name, revision, content },
   road,
 }: RoadStakeoutProps): ReactElement {
   const store = useStore();
@@ -71,12 +72,18 @@ export function RoadStakeout({
   const format = useDisplayFormat();
   const points = usePoints(projectId).data;
   const line = useMemo(() => createAlignmentStakeLine(content), [content]);
-  const [settings, setSettings] = useState(() => createDefaultSettings(road, units.lengthUnit));
+  const [settings, setSettings] = usePegParameter(
+    'pegSettings',
+    revision,
+    roadPegSettingsSchema,
+    createDefaultSettings(road, units.lengthUnit),
+  );
   const [catchPointId, setCatchPointId] = useState<string | null>(null);
   const [isEditing, setIsEditing] = useState(false);
   const { station, readDistance, selectChainage, createStepHandler } = usePegStation(
     line,
     settings.interval,
+    revision,
   );
 
   // Undoing a catch stake removes its point, which leads back to the catch point.
