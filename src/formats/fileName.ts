@@ -6,6 +6,8 @@ const MAX_TYPE_BYTES = 60;
 const UNSAFE_PATTERN =
   /[^\w.\u00a1-\uffff]|[\s\u200b\u200e\u200f\u202a-\u202e\u2060-\u206f\ufff0-\uffff]|\.{2,}/g;
 
+const WINDOWS_DEVICE_PATTERN = /^(con|prn|aux|nul|com\d|lpt\d)(?=\.|$)/i;
+
 export interface FileNameParts {
   projectName: string;
   /** What the file holds, for example `traverse` or `points`. */
@@ -43,6 +45,11 @@ function sanitizePart(text: string, maxBytes: number): string {
     .replace(/-+/g, '-')
     .replace(/^[-.]+/, '');
   return truncateToBytes(safeText, maxBytes).replace(/[-.]+$/, '');
+}
+
+/** The base name of a file inside an archive. It can be empty. */
+export function sanitizeFileName(text: string): string {
+  return sanitizePart(text, MAX_TYPE_BYTES).replace(WINDOWS_DEVICE_PATTERN, '$&-');
 }
 
 function formatTimestamp(time: number): string {

@@ -14,7 +14,7 @@ export const deletionSummarySchema = z.object({
   projectId: idSchema,
   createdAt: timeSchema,
   /** The kind of the records that the user chose. Others can have gone with them. */
-  kind: z.enum(['calculation', 'note', 'dataset', 'point', 'record']),
+  kind: z.enum(['calculation', 'note', 'dataset', 'point', 'photo', 'record']),
   count: z.int(),
   /** The first few. */
   names: z.array(z.string()),

@@ -25,6 +25,15 @@ export const settingsSchema = z.object({
   recentCalculatorTypes: z.optional(z.array(z.string())),
   /** For new projects. Undefined gives them the default library. */
   codeLibrary: z.optional(codeLibrarySchema),
+  /** Set while the camera is open: what the photo is for, and the screen to return to. */
+  cameraSession: z.optional(
+    z.object({
+      projectId: z.string(),
+      route: z.string(),
+      pointId: z.nullable(z.string()),
+      noteId: z.nullable(z.string()),
+    }),
+  ),
   receivers: z.optional(z.array(receiverProfileSchema)),
   totalStations: z.optional(z.array(totalStationProfileSchema)),
 });

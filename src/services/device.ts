@@ -1,3 +1,4 @@
+import type { SourceImage } from '@/application/photos/photoCommands';
 import type { ByteSource } from '@/core/byteSource';
 import type { JobOptions } from '@/core/job';
 import type { DecimalSeparator } from '@/quantities/units';
@@ -37,6 +38,23 @@ export interface FilePicker {
   pickFile(): Promise<PickedFile | null>;
 }
 
+export const JPEG_QUALITY = 0.8;
+
+export class CameraPermissionError extends Error {
+  constructor() {
+    super('The camera permission is denied');
+  }
+}
+
+/** Each method resolves to an empty list when the user cancels. */
+export interface CameraService {
+  /** Rejects with `CameraPermissionError` when the user has refused the camera. */
+  takePhoto(): Promise<SourceImage[]>;
+  pickPhotos(): Promise<SourceImage[]>;
+  /** Only on a phone: the result of a request that was open when the system ended the app. */
+  recoverPhotos?(): Promise<SourceImage[]>;
+}
+
 export interface NetworkMonitor {
   /** Reports the current state and every change. Returns the function that unsubscribes. */
   subscribe(listener: (isConnected: boolean) => void): () => void;
@@ -60,6 +78,7 @@ export interface Clipboard {
 export interface DeviceServices {
   fileSharer: FileSharer;
   filePicker: FilePicker;
+  camera: CameraService;
   /** Deletes the app's copies of picked and shared files. Never rejects. */
   clearFileCache(): Promise<void>;
   networkMonitor: NetworkMonitor;

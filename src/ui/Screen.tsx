@@ -27,7 +27,7 @@ interface ScreenProps {
   subtitle?: ReactNode;
   /** The start screen has a larger title and no Back button. */
   isRoot?: boolean;
-  /** Up to two icon buttons. */
+  /** Up to three icon buttons. */
   headerActions?: ReactNode;
   /** The bottom bar's buttons, with the main action last. */
   actions?: ReactNode;

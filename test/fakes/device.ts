@@ -12,6 +12,11 @@ export function createDeviceServices() {
   return {
     fileSharer: createFileSharer(),
     filePicker: createFilePicker(),
+    camera: {
+      takePhoto: async () => [],
+      pickPhotos: async () => [],
+      recoverPhotos: async () => [],
+    },
     clearFileCache: async () => undefined,
     networkMonitor: createNetworkMonitor(),
     haptics,

@@ -22,6 +22,24 @@ describe('library sources', () => {
     assert.doesNotMatch(readText('node_modules', filePath), /mslAltitude/i);
   });
 
+  test('android: the camera writes to the cache, and keeps its result when the activity is destroyed', () => {
+    const filePath =
+      'expo-image-picker/android/src/main/java/expo/modules/imagepicker/ImagePickerModule.kt';
+    assertSourceMatches(filePath, /tempFile = createOutputFile\(cacheDirectory,/);
+    assertSourceMatches(filePath, /CameraContract\([^}]+handleResultUponActivityDestruction/);
+    assertSourceMatches(
+      filePath,
+      /WRITE_EXTERNAL_STORAGE\.takeIf \{[^}]+< Build\.VERSION_CODES\.Q/,
+    );
+  });
+
+  test('ios: the image manipulator turns a photo upright', () => {
+    assertSourceMatches(
+      'expo-image-manipulator/ios/ImageManipulatorModule.swift',
+      /addTransformer\(ImageFixOrientationTransformer/,
+    );
+  });
+
   test('android: distanceInterval overrides the distance filter', () => {
     assertSourceMatches(
       `${ANDROID_LOCATION}/LocationHelpers.kt`,

@@ -64,9 +64,12 @@ describe('prebuild', () => {
       'android.permission.BLUETOOTH_ADMIN',
       'android.permission.BLUETOOTH_CONNECT',
       'android.permission.BLUETOOTH_SCAN',
+      'android.permission.CAMERA',
       'android.permission.INTERNET',
       'android.permission.MODIFY_AUDIO_SETTINGS',
       'android.permission.VIBRATE',
+      // expo-image-picker opens the camera of Android 9 and earlier only with this one.
+      'android.permission.WRITE_EXTERNAL_STORAGE',
     ]);
     // The Bluetooth plugin's `neverForLocation` would end the location permissions at Android 11.
     const locationRequests = manifests
@@ -84,11 +87,13 @@ describe('prebuild', () => {
     const infoPlist = readIosFile('Info.plist');
     assert.deepEqual(infoPlist.match(/NS\w+UsageDescription/g).sort(), [
       'NSBluetoothAlwaysUsageDescription',
+      'NSCameraUsageDescription',
       'NSLocalNetworkUsageDescription',
       'NSLocationWhenInUseUsageDescription',
       // expo-audio and expo-location link these APIs, so App Store Connect requires both.
       'NSMicrophoneUsageDescription',
       'NSMotionUsageDescription',
+      'NSPhotoLibraryUsageDescription',
     ]);
     assert.match(infoPlist, /NSMotionUsageDescription<\/key>\s*<string>Motion sensors keep/);
     assert.doesNotMatch(infoPlist, /UIBackgroundModes/);

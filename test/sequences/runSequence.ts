@@ -4,6 +4,7 @@ import { readDependencies } from '@/application/dependencies/readDependencies';
 import { completeJob } from '@/core/job';
 import { copyProject } from '@/formats/backup/copyProject';
 import { isEmptyChangeSet } from '@/model/changeSet';
+import { linkPhotos } from '@/model/photoLinks';
 
 import { ProjectDriver } from '../support/projectDriver';
 import { createRandom } from '../support/random';
@@ -104,6 +105,15 @@ async function listLinkStates({ store, projectId }) {
   }));
 }
 
+async function listPhotoOwners({ store, projectId }) {
+  const photos = linkPhotos(
+    await store.listRecords(projectId, 'photos'),
+    await store.getPoints(projectId),
+    await store.listNotes(projectId),
+  );
+  return photos.map(({ photo, point, note }) => [photo.caption, point?.name, note?.title]);
+}
+
 async function assertCopyKeepsLinks(driver) {
   const contents = await driver.store.getProjectContents(driver.projectId);
   const copyDriver = await ProjectDriver.restore(completeJob(copyProject(contents, 'Copy')));
@@ -111,6 +121,11 @@ async function assertCopyKeepsLinks(driver) {
     await listLinkStates(copyDriver),
     await listLinkStates(driver),
     'The links of a restored copy',
+  );
+  assertSame(
+    await listPhotoOwners(copyDriver),
+    await listPhotoOwners(driver),
+    'The photos of a restored copy',
   );
 }
 

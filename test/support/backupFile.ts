@@ -5,6 +5,7 @@ import { writeBackup } from '@/formats/backup/writeBackup';
 import type { ProjectContents } from '@/model/projectContents';
 
 import { createMemoryBlobStore } from '../fakes/storage/memoryBlobStore';
+import { buildBlobPhotos } from './photos';
 import { buildProject, buildProjectContents, RECORD_TIME } from './records';
 
 /** A backup file of `projects`, whose omitted lists are empty. */
@@ -22,17 +23,27 @@ export function parseBackupFile(bytes: Uint8Array) {
   return outcome.value;
 }
 
-/** The parts of an archive of one empty project that owns `sources`. */
-export async function buildBackupArchive(sources) {
+/** The parts of an archive of one project with a photo for each of `sources`, on `points` in turn. */
+export async function buildBackupArchive(sources, points = []) {
   const blobSources = new Map();
   for (const source of sources)
     blobSources.set(await createMemoryBlobStore().computeBlobId(source), source);
   const blobIds = [...blobSources.keys()];
+  const photos = buildBlobPhotos(blobIds).map((photo, index) => ({
+    ...photo,
+    pointId: points[index]?.id ?? null,
+  }));
   const { value } = completeJob(
     writeBackup({
       createdAt: RECORD_TIME,
       blobs: blobIds.map((id) => ({ id, projectId: 'project' })),
-      projects: [buildProjectContents({ project: buildProject({ id: 'project' }) })],
+      projects: [
+        buildProjectContents({
+          project: buildProject({ id: 'project' }),
+          points,
+          records: { photos },
+        }),
+      ],
     }),
   );
   return { parts: writeBackupArchive(value, blobSources, RECORD_TIME), blobIds };

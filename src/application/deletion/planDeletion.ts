@@ -11,6 +11,7 @@ import type { ProjectReader } from '../projectReader';
 
 export interface DeletionRequest extends ValueIds {
   noteIds?: readonly string[];
+  photoIds?: readonly string[];
   /** Also deletes the points whose position came from the calculations. Otherwise they stay as they are. */
   deletesStoredPoints?: boolean;
 }
@@ -32,7 +33,17 @@ function listDeletedOutputs(
   }));
 }
 
-/** A calculation takes its dataset with it, and a staked point its pegs. Pass the result to `planReview`, which makes it restorable. */
+async function listOwnedPhotoIds(
+  reader: ProjectReader,
+  projectId: string,
+  ownerIds: readonly string[],
+): Promise<string[]> {
+  const ownerIdSet = new Set<string | null>(ownerIds);
+  const photos = ownerIds.length > 0 ? await reader.listRecords(projectId, 'photos') : [];
+  return photos.flatMap(({ id, pointId, noteId }) => (ownerIdSet.has(pointId ?? noteId) ? id : []));
+}
+
+/** A calculation takes its dataset with it, a point its pegs and photos, and a note its photos. Pass the result to `planReview`, which makes it restorable. */
 export async function planDeletion(
   reader: ProjectReader,
   projectId: string,
@@ -73,6 +84,12 @@ export async function planDeletion(
     datasets: { removeIds: [...datasetIds, ...listOwnedIds(state.datasets)] },
     records: {
       lineEdits: await planLineRestarts(reader, projectId, deletedPointIds),
+      photos: {
+        removeIds: [
+          ...(request.photoIds ?? []),
+          ...(await listOwnedPhotoIds(reader, projectId, [...deletedPointIds, ...(noteIds ?? [])])),
+        ],
+      },
       stakedPegs: { removeIds: pegs.map(({ id }) => id) },
       deletedOutputs: {
         put: deletedOutputs,

@@ -88,6 +88,12 @@ export async function recordDeletion(
       contents.datasets.flatMap(({ summary }) => (summary.calculationId ? [] : summary.name)),
     ],
     [
+      'photo',
+      contents.recordPages.flatMap(({ items }) =>
+        items.flatMap((item) => ('caption' in item ? item.caption : [])),
+      ),
+    ],
+    [
       'record',
       contents.recordPages.flatMap(({ collection, items }) =>
         AUXILIARY_COLLECTIONS.includes(collection) ? [] : items.map(() => ''),

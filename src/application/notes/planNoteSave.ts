@@ -2,14 +2,20 @@ import { t } from '@/core/message';
 import type { ChangeSet } from '@/model/changeSet';
 import type { Note } from '@/model/note';
 
-export type NoteText = Pick<Note, 'title' | 'body'>;
+export type NoteText = Pick<Note, 'title' | 'body' | 'pointId'>;
 
 /** A title is required, so a body that is typed first gets a default one. */
 export function buildNote(
   identity: Pick<Note, 'id' | 'projectId' | 'createdAt'>,
-  { title, body }: NoteText,
+  { title, body, pointId }: NoteText,
 ): Note {
-  return { ...identity, title: title.trim() || t('Untitled note'), body, updatedAt: Date.now() };
+  return {
+    ...identity,
+    title: title.trim() || t('Untitled note'),
+    body,
+    ...(pointId && { pointId }),
+    updatedAt: Date.now(),
+  };
 }
 
 /** A new note that is blank again leaves nothing behind. */

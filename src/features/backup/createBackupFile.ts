@@ -8,6 +8,7 @@ import { BACKUP_EXTENSION, BACKUP_MIME_TYPE, type BackupBlob } from '@/formats/b
 import { TAR_EXTENSION, TAR_MIME_TYPE } from '@/formats/backup/tarArchive';
 import { writeBackup } from '@/formats/backup/writeBackup';
 import { buildFileName } from '@/formats/fileName';
+import { listPhotoBlobIds } from '@/model/photo';
 import { listSharedBlobIds } from '@/model/projectBlobs';
 import type { ProjectContents } from '@/model/projectContents';
 import type { OutputFile } from '@/services/device';
@@ -20,15 +21,14 @@ export interface BackupFile {
   omittedCount: number;
 }
 
-async function listBlobs(
-  blobStore: BlobStore,
-  projects: readonly ProjectContents[],
-): Promise<BackupBlob[]> {
-  const blobs: BackupBlob[] = [];
-  for (const { project } of projects) {
-    for (const id of await blobStore.listBlobIds(project.id))
-      blobs.push({ id, projectId: project.id });
-  }
+/** Omits the files of deleted photos. */
+function listBlobs(projects: readonly ProjectContents[]): BackupBlob[] {
+  const blobs = projects.flatMap(({ project, records }) =>
+    Array.from(new Set(records?.photos?.flatMap(listPhotoBlobIds)), (id): BackupBlob => ({
+      id,
+      projectId: project.id,
+    })),
+  );
   const sharedIds = new Set(projects.flatMap(({ project }) => listSharedBlobIds(project)));
   return blobs.concat([...sharedIds].map((id) => ({ id, projectId: null })));
 }
@@ -48,7 +48,7 @@ export async function createBackupFile(
       return { ...contents, project: { ...contents.project, lastBackupAt: time } };
     },
   );
-  const listedBlobs = await listBlobs(blobStore, projects);
+  const listedBlobs = listBlobs(projects);
   const blobSources = new Map<string, ByteSource>();
   await mapWithProgress(
     listedBlobs,

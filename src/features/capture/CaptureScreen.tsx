@@ -10,6 +10,7 @@ import { LiveGridQuestion } from '@/features/georeference/GridQuestion';
 import { AccuracyRemedy } from '@/features/liveView/GridNotices';
 import { LiveLayout } from '@/features/liveView/LiveLayout';
 import { LiveMap } from '@/features/map/LiveMap';
+import { PointCameraButton } from '@/features/photos/PointCameraButton';
 import { describePosition } from '@/features/points/describePosition';
 import { usePointsCsvExport } from '@/features/points/usePointsCsvExport';
 import { QueryFallbackScreen } from '@/features/shell/MessageScreen';
@@ -46,8 +47,10 @@ export function CaptureScreen(): ReactElement {
   const points = pointsQuery.data;
   if (!points) return <QueryFallbackScreen query={pointsQuery} />;
 
+  const lastPoint = points.all.at(-1);
   const headerActions = (
     <>
+      {lastPoint?.observation && <PointCameraButton point={lastPoint} />}
       <IconButton
         label={t('Export CSV')}
         icon={Share}

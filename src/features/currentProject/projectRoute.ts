@@ -12,6 +12,7 @@ type ScreenPath =
   | 'identify-grid'
   | 'import'
   | 'layers'
+  | 'photos'
   | 'plan-sheet'
   | 'network'
   | 'settings'

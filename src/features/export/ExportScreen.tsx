@@ -8,6 +8,7 @@ import { formatLabel, type Label, msg, t } from '@/core/message';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { useProjectGrid } from '@/features/currentProject/useProjectGrid';
+import { PhotoExportRow } from '@/features/photoLibrary/PhotoExportRow';
 import { CurrentValuesGate } from '@/features/updates/CurrentValuesGate';
 import { UpdateNotice } from '@/features/updates/UpdateNotice';
 import { describeCoordinateSystem, LENGTH_UNIT_NAMES } from '@/formats/referenceNames';
@@ -80,6 +81,9 @@ function FormatList({ scope }: { scope: ExportScope }): ReactElement {
             icon={MapIcon}
             onPress={() => router.navigate(getProjectRoute(projectId, 'plan-sheet'))}
           />
+        )}
+        {!scope.calculation && (
+          <PhotoExportRow points={scope.isSelection ? scope.points : undefined} />
         )}
         {EXPORT_FORMATS.map((format) => {
           if (format.contentKind === 'observations' && !isWholeProject) return null;

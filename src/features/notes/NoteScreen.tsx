@@ -9,7 +9,9 @@ import { t } from '@/core/message';
 import { SaveGuard } from '@/features/autosave/SaveGuard';
 import { describeSaveState, useAutosave } from '@/features/autosave/useAutosave';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
-import { useNotes, useStore } from '@/features/data';
+import { reportWrite, useNotes, useStore } from '@/features/data';
+import { PhotoSection } from '@/features/photos/PhotoSection';
+import { AttachedPointRow } from '@/features/points/AttachedPointRow';
 import { QueryFallbackScreen } from '@/features/shell/MessageScreen';
 import { MAX_NOTE_BODY_LENGTH, MAX_NOTE_TITLE_LENGTH, type Note } from '@/model/note';
 import { Button, IconButton } from '@/ui/Button';
@@ -28,14 +30,16 @@ function NoteEditor({ noteId, storedNote }: { noteId: string; storedNote?: Note 
   const projectId = useCurrentProject().id;
   const goBack = useGoBack();
   const { exportNotes, deleteNote } = useNoteActions();
+  const { attachedId } = useLocalSearchParams<{ attachedId?: string }>();
   const isDeletedRef = useRef(false);
-  const [initialValues] = useState({
+  const [initialValues] = useState<NoteText>({
     title: storedNote?.title ?? '',
     body: storedNote?.body ?? '',
+    pointId: storedNote ? storedNote.pointId : attachedId,
   });
   const form = useFormik({ initialValues, validate: validateNote, onSubmit: async () => goBack() });
 
-  const [isNew] = useState(!storedNote);
+  const [isNew, setIsNew] = useState(!storedNote);
   const [identity] = useState(() => ({
     id: noteId,
     projectId,
@@ -44,6 +48,14 @@ function NoteEditor({ noteId, storedNote }: { noteId: string; storedNote?: Note 
   const autosave = useAutosave(form.values, async (values) => {
     if (!isDeletedRef.current) await store.write(projectId, planNoteSave(identity, values, isNew));
   });
+  /** A note that gets a photo is kept even while its text is blank. */
+  const saveEntry = (): Promise<boolean> => {
+    const note = buildNote(identity, form.values);
+    setIsNew(false);
+    void form.setFieldValue('title', note.title);
+    return reportWrite(store.write(projectId, planNoteSave(identity, note, false)));
+  };
+
   const deleteAndLeave = async (): Promise<void> => {
     // Saving first lets Undo bring back the latest text.
     if (!autosave.isSaved) await autosave.saveNow();
@@ -87,6 +99,14 @@ function NoteEditor({ noteId, storedNote }: { noteId: string; storedNote?: Note 
           maxLength={MAX_NOTE_BODY_LENGTH}
           value={form.values.body}
           onChangeText={form.handleChange('body')}
+        />
+        <AttachedPointRow
+          pointId={form.values.pointId}
+          onChange={(pointId) => form.setFieldValue('pointId', pointId)}
+        />
+        <PhotoSection
+          noteId={noteId}
+          saveEntry={isNew || !autosave.isSaved ? saveEntry : undefined}
         />
       </ScrollArea>
     </Screen>

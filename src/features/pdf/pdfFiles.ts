@@ -5,6 +5,7 @@ import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 import { buildFileName } from '@/formats/fileName';
 import type { Calculation } from '@/model/calculation';
 import type { SheetOptions } from '@/model/planSheet';
+import type { SurveyPoint } from '@/model/point';
 import type { Project } from '@/model/project';
 import type { Report } from '@/model/report';
 import type { Settings } from '@/model/settings';
@@ -15,6 +16,7 @@ import {
 import type { DocumentContext } from '@/reports/document/documentContext';
 import { buildProjectDocuments, type ReportContents } from '@/reports/document/projectDocuments';
 import type { ReportDocument } from '@/reports/document/reportDocument';
+import { buildStationDocument, type StationContents } from '@/reports/document/stationDocuments';
 import type { FontName } from '@/reports/pdf/buildDocument';
 import type { PdfOptions } from '@/reports/pdf/renderPdf';
 import { layoutPlanSheets, type PlanSheets } from '@/reports/plan/layoutPlanSheets';
@@ -137,6 +139,20 @@ export function createReportPdf(
   return createPdfFile(
     type,
     (context, time) => [buildReportDocument({ subject: title, title, report, time }, context)],
+    request,
+  );
+}
+
+/** One station description for each of `stations`. `points` are those of the whole project. */
+export function createStationPdf(
+  stations: readonly StationContents[],
+  points: readonly SurveyPoint[],
+  request: PdfRequest,
+): Promise<OutputFile> {
+  return createPdfFile(
+    stations.length === 1 ? `station-${stations[0].point.name}` : 'stations',
+    (context, time) =>
+      stations.map((station) => buildStationDocument(station, points, context, time)),
     request,
   );
 }

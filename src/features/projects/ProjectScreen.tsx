@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Globe from 'lucide-react-native/icons/globe';
+import Images from 'lucide-react-native/icons/images';
 import Import from 'lucide-react-native/icons/import';
 import Layers from 'lucide-react-native/icons/layers';
 import Ruler from 'lucide-react-native/icons/ruler';
@@ -141,6 +142,7 @@ function ProjectTabsScreen(): ReactElement {
           icon: Globe,
           onPress: () => openRoute('coordinate-system'),
         },
+        { label: t('Photos and sketches'), icon: Images, onPress: () => openRoute('photos') },
         { label: t('Units and tolerances'), icon: Ruler, onPress: () => openRoute('settings') },
         {
           label: t('Recently deleted'),

@@ -11,6 +11,7 @@ import { listProjectCounts } from '@/features/currentProject/projectCounts';
 import { ProjectNameSheet } from '@/features/currentProject/ProjectNameSheet';
 import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { reportWrite, useProjects, useSettings, useStore } from '@/features/data';
+import { usePhotoRecovery } from '@/features/photos/usePhotoRecovery';
 import { QueryFallbackScreen } from '@/features/shell/MessageScreen';
 import { createProject, type ProjectSummary, QUICK_PROJECT_ID } from '@/model/project';
 import { formatDateTime } from '@/quantities/formatText';
@@ -48,6 +49,7 @@ function ProjectRow({ project }: { project: ProjectSummary }): ReactElement {
 }
 
 export function ProjectsScreen(): ReactElement {
+  usePhotoRecovery();
   const store = useStore();
   const { units } = useSettings();
   const projects = useProjects();

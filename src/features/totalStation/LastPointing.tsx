@@ -6,6 +6,7 @@ import { t } from '@/core/message';
 import { isShotOrForesight } from '@/domain/fieldBook/reduceInstrumentSetup';
 import { getFaceLeftZenith } from '@/domain/fieldBook/reducePointing';
 import { useDisplayFormat } from '@/features/currentProject/currentProject';
+import { PointCameraButton } from '@/features/photos/PointCameraButton';
 import { describePosition } from '@/features/points/describePosition';
 import { getTargetName, type Pointing, type PointingRole } from '@/model/fieldBook';
 import type { PointList } from '@/model/pointList';
@@ -23,11 +24,18 @@ const MAX_USUAL_INCLINATION = 45;
 interface LastPointingProps {
   pointing: Pointing;
   points: PointList;
+  /** Readings that are typed and not stored would be lost if the system ended the app for the camera. */
+  hasUnsavedReadings: boolean;
   onRepeat: (role: PointingRole, name: string) => void;
 }
 
 /** What was just stored, to be repeated on the other face or taken back. */
-export function LastPointing({ pointing, points, onRepeat }: LastPointingProps): ReactElement {
+export function LastPointing({
+  pointing,
+  points,
+  hasUnsavedReadings,
+  onRepeat,
+}: LastPointingProps): ReactElement {
   const format = useDisplayFormat();
   const deleteRecords = useFieldBookDeletion();
   const { id, setupId, pointId, role, code, zenith } = pointing;
@@ -51,6 +59,12 @@ export function LastPointing({ pointing, points, onRepeat }: LastPointingProps):
           <Badge status="warning" label={t('Very steep: a level sight is 90° (100 gon)')} />
         )}
       </Column>
+      {point && (
+        <PointCameraButton
+          point={point}
+          disabledReason={hasUnsavedReadings ? t('Store the shot that you are typing first') : null}
+        />
+      )}
       <IconButton
         label={t('Sight {name} again', { name })}
         icon={Repeat2}

@@ -61,7 +61,12 @@ function BookingBody({
       statusBar={<SetupStatus records={records} points={points} showsFailuresOnly={isCompact} />}
     >
       {lastPointing && (
-        <LastPointing pointing={lastPointing} points={points} onRepeat={booking.selectTarget} />
+        <LastPointing
+          pointing={lastPointing}
+          points={points}
+          hasUnsavedReadings={booking.hasUnsavedReadings}
+          onRepeat={booking.selectTarget}
+        />
       )}
       <BookingForm booking={booking} hasRoleChoice={reduction.ok && !isCompact} />
     </LiveLayout>

@@ -30,6 +30,8 @@ export interface Booking extends Pick<
   readings: ReadingsForm;
   offset: OffsetForm;
   coding: Coding;
+  /** Readings or a new target height are typed, and not yet stored. */
+  hasUnsavedReadings: boolean;
   /** Without `name`, the role's usual next target. */
   selectTarget(role: PointingRole, name?: string): void;
   /** Resolves to whether the pointing was stored. */
@@ -115,6 +117,9 @@ export function useBooking({ book, points }: FieldBookState): Booking {
     readings,
     offset,
     coding,
+    hasUnsavedReadings:
+      Object.values(readings.form.values).some((value) => value !== null) ||
+      !isSameValue(heightForm.values.targetHeight ?? targetHeight, targetHeight),
     selectTarget,
     storePointing,
   };

@@ -31,6 +31,8 @@ function describeContents({ kind, count }: DeletionSummary): string {
       return t('{count, plural, one {Point} other {# points}}', { count });
     case 'dataset':
       return t('{count, plural, one {Layer} other {# layers}}', { count });
+    case 'photo':
+      return t('{count, plural, one {Picture} other {# pictures}}', { count });
     case 'record':
       return t('{count, plural, one {Record} other {# records}}', { count });
   }

@@ -18,9 +18,9 @@ function createIdMapper(): IdMapper {
   };
 }
 
-const LINK_KEYS = new Set(['calculationId', 'figureId', 'datasetId', 'setupId']);
+const LINK_KEYS = new Set(['calculationId', 'figureId', 'datasetId', 'setupId', 'noteId']);
 
-/** Copies `value`, with each link to a calculation, dataset or setup redirected. */
+/** Copies `value`, with each link to a calculation, dataset, setup or note redirected. */
 function copyLinks<Value>(value: Value, mapId: IdMapper): Value {
   if (typeof value !== 'object' || value === null) return value;
   if (Array.isArray(value)) return value.map((item) => copyLinks(item, mapId)) as Value;

@@ -67,3 +67,6 @@ export interface ExportRequest extends ExportContents {
  * file is shared. It fails when the file would be empty.
  */
 export type ExportJob<Content = string> = Job<Outcome<Content>>;
+
+/** What a file of latitudes and longitudes is written from. */
+export type MapRequest = Pick<ExportRequest, 'points' | 'figures' | 'project' | 'grid'>;

@@ -41,7 +41,7 @@ export function enclosesParcel(
 
 export function* listContourLines(
   { name, surface }: ExportFigure,
-  { project }: ExportRequest,
+  { project }: Pick<ExportRequest, 'project'>,
 ): Job<ExportLine[]> {
   if (!surface) return [];
   const { lengthUnit } = project.units;

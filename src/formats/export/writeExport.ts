@@ -10,7 +10,7 @@ import { writeDxf } from './dxf/writeDxf';
 import type { ExportContents, ExportJob, ExportRequest } from './exportRequest';
 import { GEOJSON_FORMAT } from './geographic/geoJson';
 import { GPX_FORMAT } from './geographic/gpx';
-import { KML_FORMAT } from './geographic/kml';
+import { createKmlFormat } from './geographic/kml';
 import { writeMapFile } from './geographic/writeMapFile';
 import { GSI_UPLOAD, GTS7_UPLOAD, SDR33_UPLOAD } from './instruments/uploadFormats';
 import { writeObservationCsv } from './instruments/writeObservationCsv';
@@ -57,7 +57,7 @@ const WRITERS = {
   observationCsv: writeObservationCsv,
   rw5: writeRw5,
   shapefile: writeShapefiles,
-  kml: withExpandedBlocks((request) => writeMapFile(request, KML_FORMAT)),
+  kml: withExpandedBlocks((request) => writeMapFile(request, createKmlFormat())),
   geoJson: withExpandedBlocks((request) => writeMapFile(request, GEOJSON_FORMAT)),
   gpx: withExpandedBlocks((request) => writeMapFile(request, GPX_FORMAT)),
 } satisfies Record<string, (request: ExportRequest) => ExportJob<string | Uint8Array>>;

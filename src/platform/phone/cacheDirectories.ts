@@ -3,6 +3,9 @@ import { Directory, Paths } from 'expo-file-system';
 const DIRECTORY_NAMES = {
   /** expo-document-picker copies each picked file here. */
   pickedFiles: 'DocumentPicker',
+  /** Not cleared at start, when it can hold a photo that has yet to be recovered. */
+  pickedImages: 'ImagePicker',
+  encodedImages: 'ImageManipulator',
   exports: 'exports',
   partialFiles: 'partial-files',
 };

@@ -35,7 +35,7 @@ export interface ReportContents {
   }[];
 }
 
-const SOURCE_NAMES: Record<SurveyPoint['source'], Label> = {
+export const SOURCE_NAMES: Record<SurveyPoint['source'], Label> = {
   gnss: 'GPS',
   typed: msg('Typed'),
   imported: msg('Imported'),

@@ -1,3 +1,5 @@
+import type { ByteSource } from '@/core/byteSource';
+import type { Photo } from '@/model/photo';
 import type { Sketch } from '@/model/sketch';
 
 import type { PlanContents } from '../plan/planContents';
@@ -37,12 +39,19 @@ export interface PlanBlock {
   context: DocumentContext;
 }
 
+export interface Picture {
+  photo: Photo;
+  /** Undefined for a sketch, and for a photo whose file is missing. */
+  jpeg: ByteSource | undefined;
+}
+
 export type Block =
   | { type: 'heading'; text: string }
   | { type: 'paragraph'; title?: string; text: string }
   | { type: 'headline' | 'values'; values: LabelledText[] }
   /** Drawn side by side. */
   | { type: 'sketches'; sketches: Sketch[] }
+  | { type: 'pictures'; pictures: Picture[] }
   | PlanBlock
   | StatusBlock
   | TableBlock;

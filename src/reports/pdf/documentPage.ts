@@ -10,6 +10,7 @@ import {
 import { strToU8, zlibSync } from 'fflate';
 
 import { computeSinCos } from '@/core/angles';
+import type { Rectangle } from '@/domain/labels/screenPlane';
 
 import {
   type Alignment,
@@ -140,6 +141,12 @@ export class DocumentPage {
     if (dashPattern) state += ` [${dashPattern.join(' ')}] 0 d`;
     const paintOperator = fill ? (stroke ? 'B' : 'f') : 'S';
     this.content += `q ${state} ${convertPathData(data)}${paintOperator} Q\n`;
+  }
+
+  drawImage(imageRef: PDFRef, { x, y, width, height }: Rectangle): void {
+    const key = `I${imageRef.objectNumber}`;
+    this.node.setXObject(PDFName.of(key), imageRef);
+    this.content += `q ${roundOperand(width)} 0 0 ${roundOperand(height)} ${formatCoordinates(x, this.height - y - height)} cm /${key} Do Q\n`;
   }
 
   drawGraphics({ paths, texts }: Graphics, origin: ScreenPoint, scale: number): void {

@@ -1,4 +1,4 @@
-import { PageSizes, type PDFDocument } from '@cantoo/pdf-lib';
+import { PageSizes, type PDFDocument, type PDFRef } from '@cantoo/pdf-lib';
 
 import type { PaperSize } from '@/model/settings';
 
@@ -46,7 +46,13 @@ export class PageFlow {
   private readonly document: PDFDocument;
   private pendingHeading: string | null = null;
 
-  constructor(document: PDFDocument, fonts: DocumentFonts, paperSize: PaperSize) {
+  constructor(
+    document: PDFDocument,
+    fonts: DocumentFonts,
+    paperSize: PaperSize,
+    /** By photo id. */
+    readonly imageRefs: ReadonlyMap<string, PDFRef> = new Map(),
+  ) {
     const [pageWidth, pageHeight] = PAPER_DIMENSIONS[paperSize];
     this.document = document;
     this.fonts = fonts;

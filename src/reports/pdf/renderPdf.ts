@@ -12,6 +12,7 @@ import { buildDocument, type FontReader } from './buildDocument';
 import { type DocumentFonts, DocumentPage } from './documentPage';
 import { PageFlow } from './pageFlow';
 import { drawPageFrame, writeTitle } from './pageFrame';
+import { embedPictures, writePictures } from './pictureBlock';
 import { writePlan } from './planBlock';
 import { writeSketches } from './sketchBlock';
 import { writeTable } from './tableBlock';
@@ -50,6 +51,8 @@ function* writeBlock(flow: PageFlow, block: Block, format: DisplayFormat): Job<v
       return writeStatus(flow, block);
     case 'sketches':
       return writeSketches(flow, block.sketches, format);
+    case 'pictures':
+      return writePictures(flow, block.pictures, format);
     case 'plan':
       return yield* writePlan(flow, block);
     case 'table':
@@ -112,8 +115,9 @@ export async function renderPdf(
   options: PdfOptions,
   jobOptions?: JobOptions,
 ): Promise<Uint8Array> {
-  const document = await buildDocument(options.readFont, (emptyDocument, fonts) => {
-    const flow = new PageFlow(emptyDocument, fonts, options.paperSize);
+  const document = await buildDocument(options.readFont, async (emptyDocument, fonts) => {
+    const imageRefs = await embedPictures(emptyDocument, reportDocuments);
+    const flow = new PageFlow(emptyDocument, fonts, options.paperSize, imageRefs);
     return runJob(
       scaleProgress(writeDocuments(flow, reportDocuments, options), 0, LAYOUT_SHARE),
       jobOptions,

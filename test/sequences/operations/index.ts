@@ -5,6 +5,7 @@ import * as fieldWork from './fieldWork';
 import * as jobCheck from './jobCheck';
 import * as map from './map';
 import * as network from './network';
+import * as photos from './photos';
 import * as records from './records';
 
 /**
@@ -22,6 +23,7 @@ export const OPERATIONS = {
   ...map,
   ...network,
   ...jobCheck,
+  ...photos,
   ...records,
 };
 

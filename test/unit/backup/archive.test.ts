@@ -14,6 +14,7 @@ import { StorageFullError } from '@/storage/errors';
 
 import { TestDatabase } from '../../fakes/storage';
 import { joinParts } from '../../support/backupFile';
+import { buildBlobPhotos } from '../../support/photos';
 import { buildProject, RECORD_TIME } from '../../support/records';
 
 const PHOTOS = [Buffer.alloc(700, 'first'), Buffer.alloc(1024, 'second'), Buffer.alloc(0)];
@@ -27,6 +28,8 @@ async function createSourceDevice(projectValues = {}) {
   const device = await createDevice();
   await device.store.addProject(buildProject({ id: 'road', ...projectValues }));
   for (const photo of PHOTOS) await device.blobStore.putBlob('road', wrapBytes(photo));
+  const put = buildBlobPhotos(await device.blobStore.listBlobIds('road'));
+  await device.store.write('road', { records: { photos: { put } } });
   return device;
 }
 

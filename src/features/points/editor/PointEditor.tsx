@@ -23,6 +23,7 @@ import { Button, IconButton } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 import { Screen, useGoBack } from '@/ui/Screen';
 
+import { PointAttachments } from './PointAttachments';
 import { PointAttributes } from './PointAttributes';
 import { PointDetails } from './PointDetails';
 import { PointFields } from './PointFields';
@@ -160,6 +161,9 @@ export function PointEditor({
         />
       )}
       {point && <PointCodeSummary point={point} />}
+      {point && (
+        <PointAttachments pointId={point.id} saveEntry={form.dirty ? savePoint : undefined} />
+      )}
       {point && <PointAttributes form={form} />}
       {point && <PointDetails point={point} />}
       <LeaveGuard

@@ -1,7 +1,7 @@
 import type { Job } from '@/core/job';
 import { mapInSlices, mapWithJobs } from '@/core/slices';
 
-import type { ExportRequest } from '../exportRequest';
+import type { MapRequest } from '../exportRequest';
 import { describeHeightReference, type FeatureGroup, type MapFeature } from './locateFeatures';
 import type { MapFormat } from './writeMapFile';
 
@@ -23,7 +23,7 @@ function serializeFeature(
 }
 
 /** RFC 7946, except that heights are not ellipsoidal, which `height_reference` declares. */
-function* serializeGeoJson(groups: FeatureGroup[], { project, grid }: ExportRequest): Job<string> {
+function* serializeGeoJson(groups: FeatureGroup[], { project, grid }: MapRequest): Job<string> {
   const lines = yield* mapWithJobs(groups, ({ figure, features }) =>
     mapInSlices(features, (feature) => serializeFeature(feature, figure?.name)),
   );

@@ -2,7 +2,7 @@ import { type Job, scaleProgress } from '@/core/job';
 import { mapInSlices, mapWithJobs } from '@/core/slices';
 
 import { createElement, type XmlElement } from '../../xml/element';
-import type { ExportRequest } from '../exportRequest';
+import type { MapRequest } from '../exportRequest';
 import { createOptionalElement, writeXml } from '../writeXml';
 import { describeHeightReference, type FeatureGroup, type MapFeature } from './locateFeatures';
 import type { MapFormat } from './writeMapFile';
@@ -38,7 +38,7 @@ function* buildTrack({ positions, name, layer, warnings }: MapFeature): Job<XmlE
 }
 
 /** GPX 1.1: points are waypoints, and lines are tracks. */
-function* serializeGpx(groups: FeatureGroup[], { project, grid }: ExportRequest): Job<string> {
+function* serializeGpx(groups: FeatureGroup[], { project, grid }: MapRequest): Job<string> {
   const features = groups.flatMap((group) => group.features);
   const points = features.filter(({ geometryType }) => geometryType === 'Point');
   const lines = features.filter(({ geometryType }) => geometryType !== 'Point');

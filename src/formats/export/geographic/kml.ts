@@ -5,10 +5,13 @@ import { includeIf } from '@/core/lists';
 import { mapInSlices, mapWithJobs } from '@/core/slices';
 
 import { createElement, type XmlElement } from '../../xml/element';
-import type { ExportRequest } from '../exportRequest';
+import type { MapRequest } from '../exportRequest';
 import { createOptionalElement, writeXml } from '../writeXml';
 import { describeHeightReference, type FeatureGroup, type MapFeature } from './locateFeatures';
 import type { MapFormat } from './writeMapFile';
+
+/** HTML for the description of a placemark, by its name. */
+type Balloons = ReadonlyMap<string, string>;
 
 /** Yellow shows on aerial imagery. KML colours are `aabbggrr`. */
 const LINE_STYLE = createElement('Style', { id: 'line' }, [
@@ -41,14 +44,14 @@ function buildExtendedData(entries: readonly [string, string | undefined][]): Xm
   return includeIf(data.length > 0, createElement('ExtendedData', {}, data));
 }
 
-function buildPlacemark(feature: MapFeature, fileReference: string): XmlElement {
+function buildPlacemark(feature: MapFeature, fileReference: string, balloonHtml = ''): XmlElement {
   const { name, code, layer, warnings, geometryType, positions, attributes = [] } = feature;
   // Distinguishes an elevation of 0 from the 0 that other programs write for draped geometry.
   const heightReference = positions[0].length > 2 ? fileReference : undefined;
   return createElement('Placemark', {}, [
     ...createOptionalElement('name', name),
     // Viewers render a description as HTML, and a warning can quote a point's name.
-    ...createOptionalElement('description', warnings && escapeText(warnings)),
+    ...createOptionalElement('description', escapeText(warnings ?? '') + balloonHtml),
     ...createOptionalElement('styleUrl', geometryType === 'Point' ? undefined : '#line'),
     ...buildExtendedData([
       ...Object.entries({ code, layer, height_reference: heightReference }),
@@ -61,17 +64,24 @@ function buildPlacemark(feature: MapFeature, fileReference: string): XmlElement 
 function* buildFolder(
   { figure, features }: FeatureGroup,
   heightReference: string,
+  balloons: Balloons,
 ): Job<XmlElement> {
   return createElement('Folder', {}, [
     createElement('name', {}, figure?.name ?? 'Points'),
-    ...(yield* mapInSlices(features, (feature) => buildPlacemark(feature, heightReference))),
+    ...(yield* mapInSlices(features, (feature) =>
+      buildPlacemark(feature, heightReference, balloons.get(feature.name)),
+    )),
   ]);
 }
 
 /** KML 2.2, with a folder for the points and one for each figure. */
-function* serializeKml(groups: FeatureGroup[], { project, grid }: ExportRequest): Job<string> {
+function* serializeKml(
+  groups: FeatureGroup[],
+  { project, grid }: MapRequest,
+  balloons: Balloons,
+): Job<string> {
   const folderJob = mapWithJobs(groups, (group) =>
-    buildFolder(group, describeHeightReference(grid)),
+    buildFolder(group, describeHeightReference(grid), balloons),
   );
   const folders = yield* scaleProgress(folderJob, 0, 0.3);
   const root = createElement('kml', { xmlns: 'http://www.opengis.net/kml/2.2' }, [
@@ -85,4 +95,6 @@ function* serializeKml(groups: FeatureGroup[], { project, grid }: ExportRequest)
   return yield* scaleProgress(writeXml(root), 0.3, 1);
 }
 
-export const KML_FORMAT: MapFormat = { isXml: true, serialize: serializeKml };
+export function createKmlFormat(balloons: Balloons = new Map()): MapFormat {
+  return { isXml: true, serialize: (groups, request) => serializeKml(groups, request, balloons) };
+}

@@ -10,7 +10,7 @@ import { formatFixed } from '@/quantities/formatNumber';
 import { EXPORT_DECIMALS } from '../../csv/exportNumber';
 import { getRecordTime, locatePoint } from '../../points/writePointsCsv';
 import { assignAttributeNames } from '../attributeNames';
-import type { ExportFigure, ExportLine, ExportPoint, ExportRequest } from '../exportRequest';
+import type { ExportFigure, ExportLine, ExportPoint, MapRequest } from '../exportRequest';
 import {
   CHORD_TOLERANCE,
   enclosesParcel,
@@ -136,7 +136,7 @@ function createGroup(
   };
 }
 
-function* locateFigure(figure: ExportFigure, request: ExportRequest): Job<FeatureGroup> {
+function* locateFigure(figure: ExportFigure, request: MapRequest): Job<FeatureGroup> {
   const { grid } = request;
   const stationFeatures = yield* scaleProgress(locatePoints(figure.stations, grid), 0, 0);
   const contours = yield* scaleProgress(listContourLines(figure, request), 0, 0.2);
@@ -147,7 +147,7 @@ function* locateFigure(figure: ExportFigure, request: ExportRequest): Job<Featur
 }
 
 /** The group of the project's points, then one for each figure. */
-export function* locateFeatures(request: ExportRequest): Job<FeatureGroup[]> {
+export function* locateFeatures(request: MapRequest): Job<FeatureGroup[]> {
   const { points, figures, grid } = request;
   const pointShare = figures.length > 0 ? 0.5 : 1;
   const pointFeatures = yield* scaleProgress(locatePoints(points, grid), 0, pointShare);

@@ -2,7 +2,7 @@ import { type Job, scaleProgress } from '@/core/job';
 import { msg, t } from '@/core/message';
 import { createFailure, createSuccess, type Warning } from '@/core/outcome';
 
-import type { ExportJob, ExportRequest } from '../exportRequest';
+import type { ExportJob, MapRequest } from '../exportRequest';
 import {
   describeControlCharacters,
   describeFlattenedFigures,
@@ -12,10 +12,10 @@ import { type FeatureGroup, locateFeatures } from './locateFeatures';
 
 export interface MapFormat {
   isXml: boolean;
-  serialize(groups: FeatureGroup[], request: ExportRequest): Job<string>;
+  serialize(groups: FeatureGroup[], request: MapRequest): Job<string>;
 }
 
-function describeDatum({ project }: ExportRequest): Warning[] {
+function describeDatum({ project }: MapRequest): Warning[] {
   const { system } = project.georeference;
   if (system.kind !== 'projected' || !system.isReceiverOnDatum) return [];
   const message = t(
@@ -50,7 +50,7 @@ function listLimitations([pointGroup, ...figureGroups]: FeatureGroup[]): Warning
 }
 
 /** A file of latitudes and longitudes, with the project's elevations in metres. */
-export function* writeMapFile(request: ExportRequest, format: MapFormat): ExportJob {
+export function* writeMapFile(request: MapRequest, format: MapFormat): ExportJob {
   const groups = yield* scaleProgress(locateFeatures(request), 0, 0.5);
   const filledGroups = groups.filter(({ features }) => features.length > 0);
   if (filledGroups.length === 0) {

@@ -6,6 +6,7 @@ import { createNetworkMonitor } from '@/platform/shared/networkMonitor';
 import type { DeviceServices } from '@/services/device';
 
 import { hasCoarsePointer } from '../pointer';
+import { camera } from './camera';
 import { filePicker } from './filePicker';
 import { createFileSharer } from './fileSharer';
 
@@ -36,6 +37,7 @@ export function createDeviceServices(): DeviceServices {
   return {
     fileSharer: createFileSharer(isTouchDevice),
     filePicker,
+    camera,
     clearFileCache: async () => undefined,
     networkMonitor: createNetworkMonitor(),
     haptics: { playFeedback: () => undefined },

@@ -7,6 +7,7 @@ import { createNetworkMonitor } from '@/platform/shared/networkMonitor';
 import type { DeviceServices } from '@/services/device';
 
 import { deleteCacheDirectories } from '../cacheDirectories';
+import { camera } from './camera';
 import { filePicker } from './filePicker';
 import { createFileSharer } from './fileSharer';
 import { haptics } from './haptics';
@@ -22,7 +23,9 @@ export function createDeviceServices(): DeviceServices {
   return {
     fileSharer: createFileSharer(),
     filePicker,
-    clearFileCache: () => deleteCacheDirectories(['pickedFiles', 'exports']),
+    camera,
+    clearFileCache: () =>
+      deleteCacheDirectories(['pickedFiles', 'pickedImages', 'encodedImages', 'exports']),
     networkMonitor: createNetworkMonitor(),
     haptics,
     clipboard: { ...clipboardAccess, interceptPaste: () => () => undefined },
