@@ -16,7 +16,7 @@ const DATABASE_PACKAGES = {
 };
 const DEVICE_PACKAGES = {
   regex:
-    '^(expo-(asset|audio|clipboard|document-picker|file-system|haptics|keep-awake|location|sharing)|react-native-(ble-manager|bluetooth-classic)|@react-native-community/netinfo|@maplibre/maplibre-react-native|maplibre-gl)(/|$)',
+    '^(expo-(asset|audio|clipboard|document-picker|file-system|haptics|keep-awake|localization|location|sharing)|react-native-(ble-manager|bluetooth-classic)|@react-native-community/netinfo|@maplibre/maplibre-react-native|maplibre-gl)(/|$)',
   allowTypeImports: true,
   message: 'Only platform imports device services. Call useServices.',
 };

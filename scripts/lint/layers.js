@@ -4,6 +4,7 @@ const path = require('node:path');
 /** The layers that use no React, database or device. */
 const PURE_LAYERS = [
   'core',
+  'locales',
   'quantities',
   'model',
   'domain',
@@ -16,6 +17,7 @@ const PURE_LAYERS = [
 /** The directories of src. Each imports only those before it. */
 const LAYER_ORDER = [
   'core',
+  'locales',
   'quantities',
   'model',
   'domain',

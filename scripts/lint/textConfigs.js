@@ -15,6 +15,7 @@ const DATA_FILES = [
   'src/formats/export/instruments/{uploadFormats,writeRw5}.ts',
   'src/formats/{table/headerWords,points/tableDeclarations,export/shapefile/writePrj}.ts',
   'src/formats/paste/headerVocabulary.ts',
+  'src/locales/{catalogIndex,languages}.ts',
   'src/quantities/{formatAngle,units}.ts',
 ];
 

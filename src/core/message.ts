@@ -1,6 +1,5 @@
-import { type Formatters, IntlMessageFormat } from 'intl-messageformat';
-import PluralRules from 'intl-pluralrules/plural-rules';
-
+import { ENGLISH, getLanguage } from './language';
+import { compileMessage, ICU_SYNTAX, type MessageArguments } from './messageFormat';
 import type { Quantity } from './quantity';
 
 /**
@@ -26,31 +25,6 @@ export type Phrase = (string | Quantity | RichMessage)[];
 
 export type RichText = string | RichMessage | Phrase;
 
-const LOCALE = 'en';
-const ICU_SYNTAX = /[{}]|''/;
-
-let numberFormat: Intl.NumberFormat | undefined;
-let pluralRules: Intl.PluralRules | undefined;
-
-const formatters: Formatters = {
-  // A group separator would be ambiguous beside coordinates that have a decimal comma.
-  getNumberFormat: () => (numberFormat ??= new Intl.NumberFormat(LOCALE, { useGrouping: false })),
-  getDateTimeFormat: (locales, options) => new Intl.DateTimeFormat(locales, options),
-  // Hermes has no Intl.PluralRules.
-  getPluralRules: () => (pluralRules ??= new PluralRules(LOCALE) as Intl.PluralRules),
-};
-
-const compiledMessages = new Map<string, IntlMessageFormat>();
-
-function compileMessage(id: string): IntlMessageFormat {
-  let compiledMessage = compiledMessages.get(id);
-  if (!compiledMessage) {
-    compiledMessage = new IntlMessageFormat(id, LOCALE, undefined, { formatters, ignoreTag: true });
-    compiledMessages.set(id, compiledMessage);
-  }
-  return compiledMessage;
-}
-
 /** Declares a message. `id` must be a literal, so that it can be extracted for translation. */
 export function msg(id: string, values?: Message['values']): Message;
 export function msg(id: string, values: RichMessage['values']): RichMessage;
@@ -65,14 +39,27 @@ export function renderText(
   if (typeof text === 'string') return text;
   if (Array.isArray(text)) return text.map((part) => renderText(part, formatQuantity)).join('');
   if ('kind' in text) return formatQuantity(text);
+  const language = getLanguage();
+  const translation = language.translations.get(text.id);
+  return translation === undefined
+    ? language.translateText(formatMessage(text, text.id, ENGLISH.code, formatQuantity))
+    : formatMessage(text, translation, language.code, formatQuantity);
+}
+
+function formatMessage(
+  text: RichMessage,
+  source: string,
+  languageCode: string,
+  formatQuantity: (quantity: Quantity) => string,
+): string {
   // Most messages have no ICU syntax and need no parser.
-  if (!ICU_SYNTAX.test(text.id)) return text.id;
-  const values: Record<string, string | number | boolean> = {};
+  if (!ICU_SYNTAX.test(source)) return source;
+  const values: MessageArguments = {};
   for (const [name, value] of Object.entries(text.values ?? {})) {
     values[name] = typeof value === 'object' ? renderText(value, formatQuantity) : value;
   }
   try {
-    return String(compileMessage(text.id).format(values));
+    return String(compileMessage(source, languageCode).format(values));
   } catch {
     // Lint validates the ids in the source, but a restored backup can hold any id.
     return text.id;

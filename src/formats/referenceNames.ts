@@ -4,7 +4,7 @@ import { GRID_KINDS, type GridReference } from '@/model/georeference';
 import type { LengthUnit } from '@/quantities/units';
 
 export const LENGTH_UNIT_NAMES: Record<LengthUnit, Label> = {
-  m: 'Metres',
+  m: msg('Metres'),
   ft: msg('International feet'),
   'us-ft': msg('US survey feet'),
 };

@@ -44,7 +44,8 @@ function findLineKind(type: string, { role, isBorderless }: PathShape): LineKind
 }
 
 function findQuantityValue(label: RichText | undefined): number | null {
-  for (const part of Array.isArray(label) ? label : [])
+  if (typeof label !== 'object') return null;
+  for (const part of Array.isArray(label) ? label : Object.values(label.values ?? {}))
     if (typeof part === 'object' && 'value' in part) return part.value;
   return null;
 }

@@ -20,6 +20,10 @@ export const settingsSchema = z.object({
   /** An export with one button is saved to the device, and not sent to the share sheet. */
   savesExports: z.optional(z.boolean()),
   paperSize: z.enum(PAPER_SIZES),
+  /** Undefined follows the device. */
+  languageCode: z.optional(z.string()),
+  /** For PDFs. Undefined follows the interface. */
+  reportLanguageCode: z.optional(z.string()),
   map: mapSettingsSchema,
   /** Most recent first. */
   recentCalculatorTypes: z.optional(z.array(z.string())),

@@ -1,22 +1,34 @@
+import { getLanguage } from '@/core/language';
 import { formatLabel, type Label, msg } from '@/core/message';
 
-let dateTimeFormat: Intl.DateTimeFormat | undefined;
+const dateTimeFormats: Record<string, Intl.DateTimeFormat> = {};
 
-/** Formats milliseconds since the Unix epoch in the device's locale and time zone. */
+/** The active language, with the device's region if the device is in that language. */
+export function getDateLocale(): string {
+  const { code } = getLanguage();
+  const { locale } = new Intl.DateTimeFormat().resolvedOptions();
+  return locale.startsWith(`${code}-`) ? locale : code;
+}
+
+/** Formats milliseconds since the Unix epoch in the device's time zone. */
 export function formatDateTime(time: number): string {
-  dateTimeFormat ??= new Intl.DateTimeFormat(undefined, {
+  const { code } = getLanguage();
+  dateTimeFormats[code] ??= new Intl.DateTimeFormat(getDateLocale(), {
     day: 'numeric',
     month: 'short',
     year: 'numeric',
     hour: 'numeric',
     minute: '2-digit',
   });
-  return dateTimeFormat.format(time);
+  return dateTimeFormats[code].format(time);
 }
 
 /** "P1, P2, P3, P4, P5 and 12 more". */
-export function describeNameList(names: readonly string[], maxCount = 5): Label {
-  const listedNames = names.slice(0, maxCount).join(', ');
+export function describeNameList(names: readonly Label[], maxCount = 5): Label {
+  const firstNames = names.slice(0, maxCount);
+  const listedNames = firstNames.every((name) => typeof name === 'string')
+    ? firstNames.join(', ')
+    : firstNames.reduce((first, second) => msg('{first}, {second}', { first, second }));
   const omittedCount = names.length - maxCount;
   return omittedCount > 0
     ? msg('{listedNames} and {omittedCount} more', { listedNames, omittedCount })

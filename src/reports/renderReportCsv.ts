@@ -1,3 +1,4 @@
+import { ENGLISH, runInLanguage } from '@/core/language';
 import { formatAsciiText } from '@/formats/csv/asciiText';
 import { type CsvCell, writeCsv } from '@/formats/csv/writeCsv';
 import { findSuffixedName } from '@/model/pointNames';
@@ -73,7 +74,7 @@ function listPassageCells(report: Report, units: Units): NamedCell[] {
  * checks and warnings, which repeat on every row so that they survive sorting and filtering.
  * Passages can be pages long and appear on the first row only. A report with no table has one row.
  */
-export function renderReportCsv(report: Report, units: Units): string {
+function writeReportRows(report: Report, units: Units): string {
   const tables = report.tables.filter((table) => table.rows.length > 0);
   const { header, rows } = stackTables(tables, units);
   const summary = listSummaryCells(report, units);
@@ -90,4 +91,9 @@ export function renderReportCsv(report: Report, units: Units): string {
       ...passages.map(([, cell]) => (rowIndex === 0 ? cell : null)),
     ]),
   );
+}
+
+/** The file is in English whatever the interface language, because other programs read it. */
+export function renderReportCsv(report: Report, units: Units): string {
+  return runInLanguage(ENGLISH, () => writeReportRows(report, units));
 }

@@ -91,4 +91,8 @@ export interface DeviceServices {
   /** True when the primary pointer is a finger, so numeric fields use the app's keypad. */
   isTouchDevice: boolean;
   decimalSeparator: DecimalSeparator;
+  /** The device's BCP 47 language tags, most preferred first. */
+  languageTags: readonly string[];
+  /** Tells a browser, and its screen reader, the language of the page. */
+  setDocumentLanguage(code: string): void;
 }

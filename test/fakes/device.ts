@@ -26,6 +26,8 @@ export function createDeviceServices() {
     guardUnload: () => () => undefined,
     isTouchDevice: true,
     decimalSeparator: '.',
+    languageTags: ['en-US'],
+    setDocumentLanguage: () => undefined,
   };
 }
 

@@ -1,4 +1,5 @@
 import type { Job } from '@/core/job';
+import { bindJobLanguage, ENGLISH } from '@/core/language';
 import { type Failure, type FieldPath, type Warning } from '@/core/outcome';
 import type { DrawingChunk } from '@/domain/fieldCodes/codedDrawing';
 import { selectCodedGround } from '@/domain/fieldCodes/codedGround';
@@ -72,8 +73,8 @@ export function completeReport(
   };
 }
 
-/** Takes a draft to its report. `datasets` holds the datasets that the draft links, by id. */
-export function* computeCalculation(
+/** `datasets` holds the datasets that the draft links, by id. */
+function* computeDraft(
   definition: CalculatorDefinition,
   draft: Draft,
   project: ProjectContext,
@@ -149,4 +150,14 @@ export function* computeCalculation(
     },
     dataset,
   };
+}
+
+/**
+ * Takes a draft to its report. The result is the same in every interface language, so that an update
+ * after a change of language renames no point.
+ */
+export function computeCalculation(
+  ...parameters: Parameters<typeof computeDraft>
+): Job<Computation | Failure> {
+  return bindJobLanguage(ENGLISH, computeDraft(...parameters));
 }

@@ -54,10 +54,17 @@ function getPegResult({ isSuperseded, tests }: AssessedPeg): 'replaced' | 'pass'
   return tests.every(({ isPassed }) => isPassed) ? 'pass' : 'fail';
 }
 
+const PEG_RESULT_LABELS = { replaced: msg('replaced'), pass: msg('pass'), fail: msg('fail') };
+
+function describePegResult(peg: AssessedPeg): Label | null {
+  const result = getPegResult(peg);
+  return result && PEG_RESULT_LABELS[result];
+}
+
 const PEG_COLUMNS: RowColumn<AssessedPeg>[] = [
   ['design_point', msg('Peg'), 'text', (peg) => peg.name],
   ['difference', msg('Off by'), 'length', (peg) => getPlanDeviation(peg)?.distance],
-  ['result', msg('Result'), 'text', getPegResult],
+  ['result', msg('Result'), 'text', describePegResult],
   ...createCutFillColumns<AssessedPeg>((peg) => peg.deviation?.deltaZ ?? null),
   ['delta_e', 'ΔE', 'easting', (peg) => getPlanDeviation(peg)?.deltaE],
   ['delta_n', 'ΔN', 'northing', (peg) => getPlanDeviation(peg)?.deltaN],

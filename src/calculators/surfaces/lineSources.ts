@@ -7,7 +7,7 @@ import { flattenPolyline } from '@/domain/geometry/polyline';
 import { type Breakline, type SurfacePoint } from '@/domain/surface/buildSurface';
 import type { Linework } from '@/model/datasets/linework';
 import { getNameKey, getNameSortKey } from '@/model/pointNames';
-import { formatNameList } from '@/quantities/formatText';
+import { describeNameList } from '@/quantities/formatText';
 
 import type { InputPoint } from '../core/fields';
 
@@ -52,7 +52,7 @@ export function selectLines(
     (filter) => !namedLines.some((line) => isMatch(line, filter)),
   );
   if (unmatchedFilter) {
-    const choices = formatNameList([
+    const choices = describeNameList([
       ...new Set(namedLines.map(({ name, layer }) => layer || name)),
     ]);
     return createFailure(

@@ -6,7 +6,7 @@ import { computeDistance } from '@/domain/geometry/plane';
 import { type Breakline, type SurfacePoint } from '@/domain/surface/buildSurface';
 import { POSITION_TOLERANCE } from '@/domain/surface/tolerance';
 import type { Linework } from '@/model/datasets/linework';
-import { formatNameList } from '@/quantities/formatText';
+import { describeNameList } from '@/quantities/formatText';
 
 import type { InputPoint } from '../core/fields';
 import { listCodedPoints, listLinePoints, listRowPoints, selectLines } from './lineSources';
@@ -30,7 +30,7 @@ function readImportedBoundary(linework: Linework, filter: string | null): Outcom
     );
   }
   if (closedLines.length > 1) {
-    const names = formatNameList(
+    const names = describeNameList(
       closedLines.map(({ name, layer }) => (layer ? `${name} (${layer})` : name)),
     );
     return createFailure(

@@ -9,7 +9,7 @@ import {
 import { measureSurface, type SurfaceMeasures } from '@/domain/surface/measureSurface';
 import type { Surface } from '@/model/datasets/surface';
 import { getMeasuredLevel } from '@/model/point';
-import { formatNameList } from '@/quantities/formatText';
+import { describeNameList } from '@/quantities/formatText';
 
 import type { CalculationContext } from '../core/definition';
 import type { InputPoint } from '../core/fields';
@@ -124,7 +124,7 @@ export function* resolveSurface(
   }
   if (points.length < 3 && excludedNames.length > 0) {
     const message = msg('The code library leaves out {names}. Turn it off to use them.', {
-      names: formatNameList(excludedNames),
+      names: describeNameList(excludedNames),
     });
     return createFailure('excludedPoints', ['usesCodeLibrary'], message);
   }

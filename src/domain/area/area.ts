@@ -1,4 +1,4 @@
-import { joinSentences, msg, t } from '@/core/message';
+import { joinSentences, type Label, msg } from '@/core/message';
 import {
   createFailure,
   createSuccess,
@@ -49,8 +49,8 @@ export interface Parcel {
   crossings: Crossing[];
 }
 
-export function getSideName(corners: readonly { name: string }[], index: number): string {
-  return t('{from} to {to}', {
+export function getSideName(corners: readonly { name: string }[], index: number): Label {
+  return msg('{from} to {to}', {
     from: corners[index].name,
     to: corners[(index + 1) % corners.length].name,
   });

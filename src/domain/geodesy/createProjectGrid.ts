@@ -142,7 +142,10 @@ export function createProjectGrid(
     computeTransformationAccuracy(georeference, calibrationFit, heightReference);
 
   return {
-    name: getSystemName(system),
+    // A grid is cached, and is named in the language of each screen, PDF or file.
+    get name() {
+      return getSystemName(system);
+    },
     code: getSystemCode(system),
     getHeightDatumName(reference) {
       if (reference === 'projectDatum' || vertical[reference]) return t('Site datum');

@@ -9,7 +9,7 @@ import {
   type RoadTemplate,
   type SuperelevationStation,
 } from '@/model/datasets/road';
-import { formatNameList } from '@/quantities/formatText';
+import { describeNameList } from '@/quantities/formatText';
 
 import { computeAlignmentLength } from '../alignment/alignment';
 import {
@@ -99,7 +99,9 @@ function locateTemplates(
   const unusedNames = templates
     .filter((_, index) => stations.every(({ templateIndex }) => templateIndex !== index))
     .map(({ name }) => name);
-  const message = msg('Not used at any chainage: {names}', { names: formatNameList(unusedNames) });
+  const message = msg('Not used at any chainage: {names}', {
+    names: describeNameList(unusedNames),
+  });
   return createSuccess(
     stations,
     includeIf(unusedNames.length > 0, { code: 'unusedTemplate', message }),

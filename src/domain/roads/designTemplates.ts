@@ -15,7 +15,7 @@ import {
   type RoadTemplate,
   type TemplateString,
 } from '@/model/datasets/road';
-import { formatNameList } from '@/quantities/formatText';
+import { describeNameList } from '@/quantities/formatText';
 
 import { LENGTH_TOLERANCE } from '../geometry/coincidence';
 
@@ -74,7 +74,7 @@ export function findTemplateIndex(
 ): Outcome<number> {
   const template = findNamedItem(templates, name);
   if (template) return createSuccess(templates.indexOf(template));
-  const names = formatNameList(templates.map((item) => item.name));
+  const names = describeNameList(templates.map((item) => item.name));
   return createFailure(
     'unknownTemplate',
     path,

@@ -48,7 +48,7 @@ interface NetworkViewProps extends FindingActions {
 
 function useExportItems(name: string, { result, isCurrent }: NetworkRun): MenuItem[] {
   const projectName = useCurrentProject().name;
-  const exportReport = useReportExport('network', t('Network adjustment: {name}', { name }));
+  const exportReport = useReportExport('network', msg('Network adjustment: {name}', { name }));
   const exportFile = useFileExport();
   if (!result || !isCurrent) return [];
   const { model, outcome, report, findings } = result;

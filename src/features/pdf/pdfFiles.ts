@@ -1,8 +1,11 @@
 import { openCalculation } from '@/calculators/openCalculation';
 import { type JobOptions, runJob } from '@/core/job';
+import { bindJobLanguage, getLanguage, type Language, runInLanguage } from '@/core/language';
+import { formatLabel, type Label } from '@/core/message';
 import { type Outcome, requireValue } from '@/core/outcome';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 import { buildFileName } from '@/formats/fileName';
+import { loadLanguage } from '@/locales/languages';
 import type { Calculation } from '@/model/calculation';
 import type { SheetOptions } from '@/model/planSheet';
 import type { SurveyPoint } from '@/model/point';
@@ -27,7 +30,7 @@ import { FONT_ASSETS } from './fontAssets';
 
 export interface PdfRequest {
   project: Project;
-  settings: Pick<Settings, 'decimals' | 'paperSize'>;
+  settings: Pick<Settings, 'decimals' | 'paperSize' | 'reportLanguageCode'>;
   readAsset: DeviceServices['readAsset'];
   jobOptions?: JobOptions;
 }
@@ -47,6 +50,10 @@ async function loadDocumentContext({
   return { project, grid, format: { ...project.units, decimals: settings.decimals } };
 }
 
+async function loadReportLanguage({ settings }: Pick<PdfRequest, 'settings'>): Promise<Language> {
+  return settings.reportLanguageCode ? loadLanguage(settings.reportLanguageCode) : getLanguage();
+}
+
 async function renderFile(
   type: string,
   renderContent: (
@@ -57,11 +64,16 @@ async function renderFile(
   ) => Promise<Uint8Array>,
   request: PdfRequest,
 ): Promise<OutputFile> {
-  const [pdf, context] = await Promise.all([loadPdfModule(), loadDocumentContext(request)]);
+  const [pdf, context, language] = await Promise.all([
+    loadPdfModule(),
+    loadDocumentContext(request),
+    loadReportLanguage(request),
+  ]);
   const time = Date.now();
   const projectName = request.project.name;
   const options = {
     projectName,
+    language,
     format: context.format,
     paperSize: request.settings.paperSize,
     readFont: (name: FontName) => request.readAsset(FONT_ASSETS[name]),
@@ -69,7 +81,7 @@ async function renderFile(
   return {
     name: buildFileName({ projectName, type, time, extension: 'pdf' }),
     mimeType: 'application/pdf',
-    content: await renderContent(pdf, context, options, time),
+    content: await runInLanguage(language, () => renderContent(pdf, context, options, time)),
   };
 }
 
@@ -92,8 +104,18 @@ export async function preparePlanSheets(
   options: SheetOptions,
   request: Omit<PdfRequest, 'readAsset'>,
 ): Promise<Outcome<PlanSheets>> {
-  const context = await loadDocumentContext(request);
-  return runJob(layoutPlanSheets(contents, options, context, Date.now()), request.jobOptions);
+  const [context, language] = await Promise.all([
+    loadDocumentContext(request),
+    loadReportLanguage(request),
+  ]);
+  const layoutJob = layoutPlanSheets(contents, options, context, Date.now());
+  const outcome = await runJob(bindJobLanguage(language, layoutJob), request.jobOptions);
+  if (!outcome.ok) return outcome;
+  const sheets = outcome.value;
+  return {
+    ...outcome,
+    value: { ...sheets, drawSheet: (index) => bindJobLanguage(language, sheets.drawSheet(index)) },
+  };
 }
 
 export function createPlanPdf(sheets: PlanSheets, request: PdfRequest): Promise<OutputFile> {
@@ -133,12 +155,17 @@ export function createProjectPdf(
 
 /** The sheet of a report that is computed from records and has no typed inputs. */
 export function createReportPdf(
-  { type, title, report }: { type: string; title: string; report: Report },
+  { type, title, report }: { type: string; title: Label; report: Report },
   request: PdfRequest,
 ): Promise<OutputFile> {
   return createPdfFile(
     type,
-    (context, time) => [buildReportDocument({ subject: title, title, report, time }, context)],
+    (context, time) => [
+      buildReportDocument(
+        { subject: formatLabel(title), title: formatLabel(title), report, time },
+        context,
+      ),
+    ],
     request,
   );
 }

@@ -1,3 +1,4 @@
+import type { Label } from '@/core/message';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { useSettings } from '@/features/data';
 import { useFileExport } from '@/features/sharing/useFileExport';
@@ -15,7 +16,7 @@ type ExportReport = (
 ) => Promise<boolean>;
 
 /** Exports a report that is computed from records. `type` is part of the file name. */
-export function useReportExport(type: string, title: string): ExportReport {
+export function useReportExport(type: string, title: Label): ExportReport {
   const project = useCurrentProject();
   const settings = useSettings();
   const { readAsset } = useServices();

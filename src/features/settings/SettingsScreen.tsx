@@ -17,6 +17,7 @@ import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { Toggle } from '@/ui/Toggle';
 
+import { LanguageSettings } from './LanguageSettings';
 import { UNIT_CHOICES, UnitChoices } from './UnitChoices';
 
 const DECIMAL_OPTIONS = [2, 3, 4].map((value) => ({ value, label: String(value) }));
@@ -57,6 +58,7 @@ export function SettingsScreen(): ReactElement {
           onPress={() => router.replace('/sample')}
         />
       </View>
+      <LanguageSettings onChange={changeSettings} />
       <Section title={t('Entry and display')}>
         <Choice
           {...UNIT_CHOICES.angleFormat}

@@ -12,36 +12,45 @@ import { Spinner } from '@/ui/Spinner';
 import { ThemeContext, useSystemTheme } from '@/ui/theme';
 import { useAppFonts } from '@/ui/useAppFonts';
 
+import { LanguageProvider } from './LanguageProvider';
 import { OpenFailureScreen } from './OpenFailureScreen';
 import { ScreenStack } from './ScreenStack';
 import { useStorageMaintenance } from './useStorageMaintenance';
 
+function OtherTabNotice(): ReactElement {
+  return (
+    <EmptyState
+      icon={AppWindow}
+      title={t('Open in another tab')}
+      message={t(
+        "Two tabs would overwrite each other's work. Close the other tab and this one carries on.",
+      )}
+    />
+  );
+}
+
 function renderDataFallback(state: PendingDataState): ReactElement {
-  switch (state.status) {
-    case 'opening':
-      return <Spinner />;
-    case 'waiting':
-      return (
-        <EmptyState
-          icon={AppWindow}
-          title={t('Open in another tab')}
-          message={t(
-            "Two tabs would overwrite each other's work. Close the other tab and this one carries on.",
-          )}
-        />
-      );
-    case 'failed':
-      return <OpenFailureScreen reason={state.reason} onRetry={state.retry} />;
-  }
+  if (state.status === 'opening') return <Spinner />;
+  return (
+    <LanguageProvider>
+      {state.status === 'waiting' ? (
+        <OtherTabNotice />
+      ) : (
+        <OpenFailureScreen reason={state.reason} onRetry={state.retry} />
+      )}
+    </LanguageProvider>
+  );
 }
 
 function AppStack(): ReactElement {
   const { isTouchDevice } = useServices();
-  const { usesSystemKeyboard } = useSettings();
+  const { usesSystemKeyboard, languageCode } = useSettings();
   useStorageMaintenance();
   return (
     <KeypadEnabledContext value={isTouchDevice && !usesSystemKeyboard}>
-      <ScreenStack />
+      <LanguageProvider chosenCode={languageCode}>
+        <ScreenStack />
+      </LanguageProvider>
     </KeypadEnabledContext>
   );
 }

@@ -1,11 +1,12 @@
 import { router, Stack } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 
 import { t } from '@/core/message';
 import { Button } from '@/ui/Button';
 import { useTheme } from '@/ui/theme';
 
+import { LanguageCodeContext } from './LanguageProvider';
 import { MessageScreen } from './MessageScreen';
 
 function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
@@ -20,8 +21,17 @@ function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
   );
 }
 
+/** `t` is not a hook, so a change of language remounts each screen. The history is kept. */
+function ScreenBoundary({ children }: { children: ReactElement }): ReactElement {
+  return (
+    <ErrorBoundary key={use(LanguageCodeContext)} FallbackComponent={CrashScreen}>
+      {children}
+    </ErrorBoundary>
+  );
+}
+
 function renderScreenLayout({ children }: { children: ReactElement }): ReactElement {
-  return <ErrorBoundary FallbackComponent={CrashScreen}>{children}</ErrorBoundary>;
+  return <ScreenBoundary>{children}</ScreenBoundary>;
 }
 
 /** A stack in which each screen draws its own header and has its own error boundary. */

@@ -6,7 +6,7 @@ import { type ReactElement, useState } from 'react';
 
 import { AS_STAKED_ID } from '@/application/stakeout/asStakedDerivation';
 import { readAsStakedReport } from '@/application/stakeout/readAsStakedReport';
-import { t } from '@/core/message';
+import { formatLabel, msg, t } from '@/core/message';
 import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
 import { useDerivedQuery } from '@/features/data';
 import { useReportExport } from '@/features/pdf/useReportExport';
@@ -26,7 +26,7 @@ function AsStakedReportScreen(): ReactElement {
   const project = useCurrentProject();
 
   const format = useDisplayFormat();
-  const title = t('As-staked report');
+  const title = msg('As-staked report');
   const exportReport = useReportExport('as-staked', title);
   const query = useDerivedQuery(project.id, 'asStakedReport', readAsStakedReport);
   const [isEditing, setIsEditing] = useState(false);
@@ -35,7 +35,7 @@ function AsStakedReportScreen(): ReactElement {
 
   if (pegs.length === 0) {
     return (
-      <Screen title={title} subtitle={project.name}>
+      <Screen title={formatLabel(title)} subtitle={project.name}>
         <EmptyState
           icon={ClipboardCheck}
           title={t('No pegs yet')}
@@ -51,9 +51,11 @@ function AsStakedReportScreen(): ReactElement {
   ];
   return (
     <Screen
-      title={title}
+      title={formatLabel(title)}
       subtitle={project.name}
-      headerActions={<MenuButton label={t('Report menu')} title={title} items={menuItems} />}
+      headerActions={
+        <MenuButton label={t('Report menu')} title={formatLabel(title)} items={menuItems} />
+      }
       actions={
         <Button
           label={t('Export CSV')}

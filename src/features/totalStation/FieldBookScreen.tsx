@@ -9,7 +9,7 @@ import { type ReactElement, useState } from 'react';
 import { SETUP_METHOD_LABELS } from '@/application/fieldBook/fieldBookLabels';
 import { readFieldBookReport } from '@/application/fieldBook/fieldBookReport';
 import { sortByKey } from '@/core/lists';
-import { formatLabel, t } from '@/core/message';
+import { formatLabel, msg, t } from '@/core/message';
 import { isBacksight } from '@/domain/fieldBook/reduceInstrumentSetup';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { getProjectRoute, type ProjectPath } from '@/features/currentProject/projectRoute';
@@ -108,7 +108,7 @@ function FieldBookMenu({ recordIds }: { recordIds: string[] }): ReactElement {
   const projectId = useCurrentProject().id;
   const { pendingIds } = useStaleness();
   const ensureCurrent = useEnsureCurrent();
-  const title = t('Field book');
+  const title = msg('Field book');
   const exportFile = useReportExport('field-book', title);
   async function exportReport(extension: 'pdf' | 'csv'): Promise<void> {
     if (await ensureCurrent({ calculationIds: recordIds.filter((id) => pendingIds.has(id)) }))
@@ -128,7 +128,7 @@ function FieldBookMenu({ recordIds }: { recordIds: string[] }): ReactElement {
       onPress: () => exportReport('csv'),
     },
   ];
-  return <MenuButton label={t('Field book menu')} title={title} items={items} />;
+  return <MenuButton label={t('Field book menu')} title={formatLabel(title)} items={items} />;
 }
 
 export function FieldBookScreen(): ReactElement {

@@ -13,7 +13,7 @@ import {
 } from '@/application/fieldBook/fieldTraverses';
 import { planPointingCorrection } from '@/application/fieldBook/planFieldBookCorrection';
 import { ANGLE_TRAVERSE_FIELDS } from '@/calculators/traverses/angleTraverse/angleTraverseFields';
-import { t } from '@/core/message';
+import { formatLabel, type Label, msg, t } from '@/core/message';
 import { createSuccess } from '@/core/outcome';
 import { adjustRoute } from '@/domain/fieldBook/adjustRoute';
 import type { SameMark } from '@/domain/fieldBook/findTraverseRoutes';
@@ -87,13 +87,13 @@ function BlunderNotice({
   );
 }
 
-function TraverseMenu({ title, report }: { title: string; report: Report }): ReactElement {
+function TraverseMenu({ title, report }: { title: Label; report: Report }): ReactElement {
   const exportReport = useReportExport('traverse', title);
   const items = [
     { label: t('Export PDF'), icon: FileText, onPress: () => exportReport('pdf', () => report) },
     { label: t('Export CSV'), icon: Share, onPress: () => exportReport('csv', () => report) },
   ];
-  return <MenuButton label={t('Traverse menu')} title={title} items={items} />;
+  return <MenuButton label={t('Traverse menu')} title={formatLabel(title)} items={items} />;
 }
 
 function AdjustmentButton({
@@ -179,7 +179,7 @@ function TraverseView({ points }: { points: PointList }): ReactElement {
       headerActions={
         outcome.ok && (
           <TraverseMenu
-            title={t('Traverse {route}', { route: subtitle })}
+            title={msg('Traverse {route}', { route: subtitle })}
             report={outcome.value.report}
           />
         )

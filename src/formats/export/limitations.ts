@@ -1,7 +1,7 @@
-import { msg, t } from '@/core/message';
+import { type Label, msg } from '@/core/message';
 import { createFailure, createSuccess, type Outcome, type Warning } from '@/core/outcome';
 import { isPlotted } from '@/model/point';
-import { formatNameList } from '@/quantities/formatText';
+import { describeNameList } from '@/quantities/formatText';
 
 import type { ExportContents, ExportFigure, ExportPoint } from './exportRequest';
 import { hasArcs, hasPartialElevations, listPlanLines } from './figureLines';
@@ -10,18 +10,26 @@ import { NON_XML_PATTERN } from './writeXml';
 /** One warning that starts with the names of `subjects`, or none when there are no subjects. */
 export function describeLimitation(
   code: string,
-  text: string,
-  subjects: readonly { name: string }[],
+  text: Label,
+  subjects: readonly { name: Label }[],
 ): Warning[] {
   if (subjects.length === 0) return [];
-  return [{ code, message: `${formatNameList(subjects.map(({ name }) => name))}: ${text}.` }];
+  return [
+    {
+      code,
+      message: msg('{names}: {text}.', {
+        names: describeNameList(subjects.map(({ name }) => name)),
+        text,
+      }),
+    },
+  ];
 }
 
 function describeUnplottedPoints(points: readonly ExportPoint[]): Warning[] {
   const unplottedPoints = points.filter((point) => !isPlotted(point));
   return describeLimitation(
     'noGridPosition',
-    t('no easting and northing, so left out'),
+    msg('no easting and northing, so left out'),
     unplottedPoints,
   );
 }
@@ -29,7 +37,7 @@ function describeUnplottedPoints(points: readonly ExportPoint[]): Warning[] {
 export function describeProfiles(figures: readonly ExportFigure[]): Warning[] {
   return describeLimitation(
     'planOnly',
-    t('centreline in plan only. LandXML holds its levels'),
+    msg('centreline in plan only. LandXML holds its levels'),
     figures.filter(({ alignment }) => alignment && alignment.profile.length > 0),
   );
 }
@@ -39,17 +47,17 @@ export function describeFlattenedFigures(figures: readonly ExportFigure[]): Warn
   return [
     ...describeLimitation(
       'partialElevations',
-      t('lines that lack some elevations are written in 2D'),
+      msg('lines that lack some elevations are written in 2D'),
       figures.filter(({ lines }) => lines.some(hasPartialElevations)),
     ),
     ...describeLimitation(
       'arcs',
-      t('curves become short chords, within 1 mm'),
+      msg('curves become short chords, within 1 mm'),
       figures.filter((figure) => listPlanLines(figure).some(hasArcs)),
     ),
     ...describeLimitation(
       'contoursOnly',
-      t('contours only. DXF and LandXML hold its triangles'),
+      msg('contours only. DXF and LandXML hold its triangles'),
       figures.filter(({ surface }) => surface),
     ),
     ...describeProfiles(figures),
@@ -63,7 +71,7 @@ export function listPointsWithText(points: readonly ExportPoint[], pattern: RegE
 }
 
 export function describeControlCharacters({ points, figures }: ExportContents): Warning[] {
-  return describeLimitation('controlCharacters', t('unprintable characters become spaces'), [
+  return describeLimitation('controlCharacters', msg('unprintable characters become spaces'), [
     ...listPointsWithText(points, NON_XML_PATTERN),
     ...figures.filter(({ name }) => name.search(NON_XML_PATTERN) >= 0),
   ]);
@@ -97,12 +105,12 @@ export function describePointListLimits(points: readonly ExportPoint[]): Warning
   return [
     ...describeLimitation(
       'noElevation',
-      t('no elevation. Some software reads the empty field as zero'),
+      msg('no elevation. Some software reads the empty field as zero'),
       points.filter((point) => isPlotted(point) && point.z === null),
     ),
     ...describeLimitation(
       'lostWarnings',
-      t('computed with a warning or failed check, which this format cannot carry'),
+      msg('computed with a warning or failed check, which this format cannot carry'),
       points.filter(({ warnings }) => warnings?.length),
     ),
   ];

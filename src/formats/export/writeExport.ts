@@ -1,9 +1,10 @@
 import { scaleProgress } from '@/core/job';
+import { bindJobLanguage, ENGLISH } from '@/core/language';
 import { msg } from '@/core/message';
 import type { Outcome } from '@/core/outcome';
 import { mapInSlices } from '@/core/slices';
 import { listInstanceLines } from '@/domain/geometry/blocks';
-import { formatNameList } from '@/quantities/formatText';
+import { describeNameList } from '@/quantities/formatText';
 
 import { collectContents, type ContentsSelection } from './collectContents';
 import { writeDxf } from './dxf/writeDxf';
@@ -39,7 +40,7 @@ function withExpandedBlocks(write: (request: ExportRequest) => ExportJob): typeo
     const names = figures.filter(({ drawing }) => drawing?.texts).map(({ name }) => name);
     if (!outcome.ok || names.length === 0) return outcome;
     const message = msg('{names}: the text of the drawing is left out. DXF keeps it.', {
-      names: formatNameList(names),
+      names: describeNameList(names),
     });
     return { ...outcome, warnings: [...outcome.warnings, { code: 'drawingText', message }] };
   };
@@ -64,7 +65,7 @@ const WRITERS = {
 
 export type WriterId = keyof typeof WRITERS;
 
-export function* writeExport(
+function* writeSelection(
   writerId: WriterId,
   selection: Omit<ContentsSelection, 'units'>,
   context: Omit<ExportRequest, keyof ExportContents>,
@@ -76,4 +77,11 @@ export function* writeExport(
     0.05,
     1,
   );
+}
+
+/** The file is in English whatever the interface language, because other programs read it. */
+export function writeExport(
+  ...parameters: Parameters<typeof writeSelection>
+): ExportJob<string | Uint8Array> {
+  return bindJobLanguage(ENGLISH, writeSelection(...parameters));
 }

@@ -1,4 +1,4 @@
-import { t } from '@/core/message';
+import { msg } from '@/core/message';
 import { createSuccess } from '@/core/outcome';
 import { type HeightReference, isFromExternalReceiver } from '@/model/observation';
 
@@ -78,7 +78,7 @@ export function* writeFullCsv({ points, grid, project: { units } }: ExportReques
     text,
     describeLimitation(
       'noLatitude',
-      t('on local or assumed coordinates, so latitude and longitude are empty'),
+      msg('on local or assumed coordinates, so latitude and longitude are empty'),
       unlocatedPoints,
     ),
   );

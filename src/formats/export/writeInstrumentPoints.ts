@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 
-import { t } from '@/core/message';
+import { msg } from '@/core/message';
 import { mapInSlices } from '@/core/slices';
 import { computeMaximum } from '@/core/statistics';
 import { isPlotted, type PlottedPoint } from '@/model/point';
@@ -57,21 +57,21 @@ export function* writeInstrumentPoints(
     ...describePointListLimits(points),
     ...describeLimitation(
       'quotedText',
-      t(
+      msg(
         'the name or code has a comma, line break or opening quote, so it is put in quotes. Some instruments misread that',
       ),
       listPointsWithText(writtenPoints, NEEDS_QUOTES_PATTERN),
     ),
     ...describeLimitation(
       'formulaText',
-      t(
+      msg(
         'a spreadsheet would run the name or code as a formula. The full CSV is safe to open there',
       ),
       listPointsWithText(writtenPoints, FORMULA_START),
     ),
     ...describeLimitation(
       'nonAsciiText',
-      t('accents and symbols are written as UTF-8, which older instruments garble'),
+      msg('accents and symbols are written as UTF-8, which older instruments garble'),
       listPointsWithText(writtenPoints, NON_ASCII_PATTERN),
     ),
   ]);

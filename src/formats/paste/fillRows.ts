@@ -1,7 +1,7 @@
 import { createRow } from '@/calculators/core/draft';
 import type { TableField } from '@/calculators/core/fields';
 import type { TableSlot } from '@/calculators/core/tableSlots';
-import { formatLabel } from '@/core/message';
+import { formatLabel, getLabelId } from '@/core/message';
 import type { CellValue, DraftRow, PointValue } from '@/model/draft';
 
 import type { PastedRows } from './readPastedRows';
@@ -11,11 +11,13 @@ export type FindPointValue = (name: string) => PointValue | null;
 
 function fillCell(current: CellValue, { column, part }: TableSlot, text: string): CellValue {
   if (part) return { ...(current as PointValue), [part]: text, link: null };
-  if (column.kind === 'toggle') return /^(y|yes|true|1|x)$/i.test(text);
+  if (column.kind === 'toggle') return /^(y|yes|s[ií]|oui|true|1|x)$/i.test(text);
   if (column.kind !== 'choice') return text;
   const prefix = text.toLowerCase();
   const option = column.options.find(({ label, value }) =>
-    [formatLabel(label), value].some((name) => name.toLowerCase().startsWith(prefix)),
+    [formatLabel(label), getLabelId(label), value].some((name) =>
+      name.toLowerCase().startsWith(prefix),
+    ),
   );
   return option?.value ?? current;
 }

@@ -44,8 +44,9 @@ function rankHeader(text: string, { part, label }: TableSlot, hasZenith: boolean
       ? header.rank + (header.isExact ? 0 : 10)
       : Infinity;
   }
-  if (name.length > 2 && normalizeHeader(formatLabel(label)).startsWith(name)) return 0;
   const labelId = normalizeHeader(getLabelId(label));
+  const headers = [labelId, normalizeHeader(formatLabel(label))];
+  if (name.length > 2 && headers.some((header) => header.startsWith(name))) return 0;
   const synonyms =
     hasZenith && labelId === 'distance' ? SLOPE_DISTANCE_SYNONYMS : LABEL_SYNONYMS[labelId];
   return (synonyms ?? []).indexOf(name) + 1 || Infinity;

@@ -1,6 +1,7 @@
 import { type PDFDocument, PrintScaling } from '@cantoo/pdf-lib';
 
 import { type Job, JobCancelledError, type JobOptions, runJob, scaleProgress } from '@/core/job';
+import { bindJobLanguage, ENGLISH, type Language } from '@/core/language';
 import { computeSum } from '@/core/statistics';
 import type { PaperSize } from '@/model/settings';
 import type { DisplayFormat } from '@/quantities/units';
@@ -23,6 +24,8 @@ export interface PdfOptions {
   paperSize: PaperSize;
   format: DisplayFormat;
   readFont: FontReader;
+  /** Defaults to English. */
+  language?: Language;
 }
 
 /** The fraction of the progress that precedes serialization, which reports none. */
@@ -97,7 +100,7 @@ async function saveDocument(
 ): Promise<Uint8Array> {
   document.setTitle(title);
   document.setSubject(options.projectName);
-  document.setLanguage('en-GB');
+  document.setLanguage((options.language ?? ENGLISH).code);
   // The stated scale of a sketch holds only when the page is printed at its own size.
   document.catalog.getOrCreateViewerPreferences().setPrintScaling(PrintScaling.None);
   const bytes = await document.save({
@@ -119,7 +122,14 @@ export async function renderPdf(
     const imageRefs = await embedPictures(emptyDocument, reportDocuments);
     const flow = new PageFlow(emptyDocument, fonts, options.paperSize, imageRefs);
     return runJob(
-      scaleProgress(writeDocuments(flow, reportDocuments, options), 0, LAYOUT_SHARE),
+      scaleProgress(
+        bindJobLanguage(
+          options.language ?? ENGLISH,
+          writeDocuments(flow, reportDocuments, options),
+        ),
+        0,
+        LAYOUT_SHARE,
+      ),
       jobOptions,
     );
   });

@@ -8,6 +8,7 @@ import { EMPTY_BOUNDS } from '@/domain/geometry/plane';
 import { insetRectangle, type Rectangle } from '@/domain/labels/screenPlane';
 import { SHEET_PAPERS, type SheetOptions } from '@/model/planSheet';
 import { formatRichText } from '@/quantities/formatQuantity';
+import { getDateLocale } from '@/quantities/formatText';
 
 import type { DocumentContext } from '../document/documentContext';
 import { type Drawing, mergeGraphics } from '../drawing/drawing';
@@ -209,7 +210,7 @@ export function* layoutPlanSheets(
 }
 
 function formatPlanDate(time: number): string {
-  return new Date(time).toLocaleDateString(undefined, {
+  return new Date(time).toLocaleDateString(getDateLocale(), {
     day: 'numeric',
     month: 'short',
     year: 'numeric',

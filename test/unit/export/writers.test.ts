@@ -3,6 +3,7 @@ import Papa from 'papaparse';
 
 import { findCalculator } from '@/calculators/registry';
 import { JobCancelledError, runJob } from '@/core/job';
+import { formatLabel } from '@/core/message';
 import { createNameRegistry } from '@/formats/export/nameRegistry';
 
 import {
@@ -28,6 +29,8 @@ const MAP_WRITERS = ['geoJson', 'kml', 'gpx'];
 const FIGURE_WRITERS = ['dxf', 'landXml', ...MAP_WRITERS];
 const LOCAL_PROJECT = buildSiteProject('m', { georeference: { system: { kind: 'local' } } });
 
+const formatWarnings = ({ warnings }) =>
+  warnings.map(({ code, message }) => ({ code, message: formatLabel(message) }));
 const listCodes = (outcome) => outcome.warnings.map(({ code }) => code);
 const readFeatures = async (contents) =>
   JSON.parse((await exportSite('geoJson', contents)).value).features;
@@ -125,7 +128,7 @@ test('the full CSV states how each point was measured, and the warnings of its c
       warnings: expect.stringMatching(/FAILS: 1:401/),
     },
   ]);
-  expect(outcome.warnings).toEqual([
+  expect(formatWarnings(outcome)).toEqual([
     { code: 'noLatitude', message: expect.stringMatching(/^T1: /) },
   ]);
 });
@@ -238,7 +241,7 @@ describe('limitations', () => {
         points: [unplottedPoint, assumedPoint],
         figures: [buildLinework()],
       });
-      expect(outcome.warnings).toEqual([
+      expect(formatWarnings(outcome)).toEqual([
         { code: 'noLatitude', message: expect.stringMatching(/^Plan, L1: /) },
       ]);
       expect(outcome.value).not.toContain('L1');
@@ -250,7 +253,7 @@ describe('limitations', () => {
     '%s names points with no grid position',
     async (writerId) => {
       const outcome = await exportSite(writerId, { points: [unplottedPoint, assumedPoint] });
-      expect(outcome.warnings).toEqual([
+      expect(formatWarnings(outcome)).toEqual([
         { code: 'noGridPosition', message: expect.stringMatching(/^G1: /) },
       ]);
       expect(outcome.value).not.toContain('G1');

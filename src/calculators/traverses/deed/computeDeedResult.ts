@@ -13,7 +13,7 @@ import { findCrossings } from '@/domain/area/crossings';
 import { computeDeed, type Deed, type DeedCall } from '@/domain/deed/deed';
 import { type Monument, placeDeed, type Placement } from '@/domain/deed/monuments';
 import { isClosureAccepted } from '@/domain/traverse/closure';
-import { formatNameList } from '@/quantities/formatText';
+import { describeNameList } from '@/quantities/formatText';
 
 import { CALL_ELEMENT_NAMES, type DeedInput } from './deedFields';
 
@@ -105,7 +105,7 @@ function describeOrientation({ calls }: DeedInput, placement: Placement | null):
   if (numbers.length > 0) {
     const message = msg(
       '{count, plural, one {The bearing of call {numbers} is assumed, so north is approximate} other {The bearings of calls {numbers} are assumed, so north, the angles between them and the area are approximate}}',
-      { count: numbers.length, numbers: formatNameList(numbers) },
+      { count: numbers.length, numbers: describeNameList(numbers) },
     );
     return [{ code: 'assumedBearing', message }];
   }

@@ -1,5 +1,5 @@
 import { scaleProgress } from '@/core/job';
-import { t } from '@/core/message';
+import { msg, t } from '@/core/message';
 import { clampValue } from '@/core/numbers';
 import type { Warning } from '@/core/outcome';
 import { mapWithJobs } from '@/core/slices';
@@ -99,22 +99,22 @@ function listLimitations({ figures, dxfOptions }: ExportRequest, marks: DxfMark[
   return [
     ...describeLimitation(
       'noElevation',
-      t('no elevation, so drawn at Z = 0'),
+      msg('no elevation, so drawn at Z = 0'),
       drawnPoints.filter(({ z }) => z === null),
     ),
     ...describeLimitation(
       'layerName',
-      t('in the layer name, _ replaces the characters that CAD forbids'),
+      msg('in the layer name, _ replaces the characters that CAD forbids'),
       codes.filter((code) => sanitizeLayerName(code) !== code).map((name) => ({ name })),
     ),
     ...describeLimitation(
       'partialElevations',
-      t('lines that lack some elevations are drawn at Z = 0'),
+      msg('lines that lack some elevations are drawn at Z = 0'),
       figures.filter(({ lines }) => lines.some(hasPartialElevations)),
     ),
     ...describeLimitation(
       'slopingArcs',
-      t('sloping arcs are drawn twice, as true arcs at Z = 0 and as chords on a -3D layer'),
+      msg('sloping arcs are drawn twice, as true arcs at Z = 0 and as chords on a -3D layer'),
       figures.filter(
         ({ lines }) =>
           dxfOptions.hasSpatialLines && lines.some((line) => hasArcs(line) && isSloping(line)),
@@ -122,7 +122,7 @@ function listLimitations({ figures, dxfOptions }: ExportRequest, marks: DxfMark[
     ),
     ...describeLimitation(
       'clothoids',
-      t('transitions are drawn as arcs, within 0.5 mm'),
+      msg('transitions are drawn as arcs, within 0.5 mm'),
       figures.filter(({ alignment }) =>
         alignment?.elements.some((element) => getElementType(element) === 'clothoid'),
       ),

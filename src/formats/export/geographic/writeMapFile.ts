@@ -1,5 +1,5 @@
 import { type Job, scaleProgress } from '@/core/job';
-import { msg, t } from '@/core/message';
+import { msg } from '@/core/message';
 import { createFailure, createSuccess, type Warning } from '@/core/outcome';
 
 import type { ExportJob, MapRequest } from '../exportRequest';
@@ -18,7 +18,7 @@ export interface MapFormat {
 function describeDatum({ project }: MapRequest): Warning[] {
   const { system } = project.georeference;
   if (system.kind !== 'projected' || !system.isReceiverOnDatum) return [];
-  const message = t(
+  const message = msg(
     'Latitudes and longitudes are on the datum of {name}, as the receiver gives them. Other software will take them as WGS 84.',
     { name: system.name },
   );
@@ -31,18 +31,18 @@ function listLimitations([pointGroup, ...figureGroups]: FeatureGroup[]): Warning
   );
   const omittedFigures = figureGroups.flatMap(({ figure, features, omitted }) =>
     figure && omitted.length > 0
-      ? { name: features.length > 0 ? t('part of {name}', { name: figure.name }) : figure.name }
+      ? { name: features.length > 0 ? msg('part of {name}', { name: figure.name }) : figure.name }
       : [],
   );
   return [
     ...describeLimitation(
       'noLatitude',
-      t('left out, because local or assumed coordinates have no latitude and longitude'),
+      msg('left out, because local or assumed coordinates have no latitude and longitude'),
       [...omittedFigures, ...pointGroup.omitted],
     ),
     ...describeLimitation(
       'noElevation',
-      t('no elevation, which some software reads as 0'),
+      msg('no elevation, which some software reads as 0'),
       pointGroup.features.filter(({ positions }) => positions[0].length < 3),
     ),
     ...describeFlattenedFigures(figures),

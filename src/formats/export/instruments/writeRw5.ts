@@ -1,5 +1,5 @@
 import type { Job } from '@/core/job';
-import { t } from '@/core/message';
+import { msg } from '@/core/message';
 import { createSuccess, requireValue } from '@/core/outcome';
 import { mapWithJobs, repeatInSlices } from '@/core/slices';
 import { getSetupReduction, isBacksight } from '@/domain/fieldBook/reduceInstrumentSetup';
@@ -164,12 +164,12 @@ export function* writeRw5({ fieldBook, project, time }: ExportRequest): ExportJo
   return createSuccess(`${writer.lines.join('\r\n')}\r\n`, [
     ...describeLimitation(
       'offsets',
-      t('the offset is included in the angles and distance'),
+      msg('the offset is included in the angles and distance'),
       pointings.filter(({ offset }) => offset),
     ),
     ...describeLimitation(
       'changedName',
-      t('a comma or line break in the name becomes _'),
+      msg('a comma or line break in the name becomes _'),
       [...names].filter((name) => formatName(name) !== name).map((name) => ({ name })),
     ),
   ]);

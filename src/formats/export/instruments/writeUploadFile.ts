@@ -1,4 +1,4 @@
-import { t } from '@/core/message';
+import { msg } from '@/core/message';
 import { repeatInSlices } from '@/core/slices';
 import { isPlotted } from '@/model/point';
 import { getNameKey } from '@/model/pointNames';
@@ -58,12 +58,12 @@ export function* writeUploadFile(
   return createGridOutcome({ points, figures: [] }, `${allLines.join('\r\n')}\r\n`, [
     ...describeLimitation(
       'changedName',
-      t('renamed to fit the format, which holds 16 plain characters'),
+      msg('renamed to fit the format, which holds 16 plain characters'),
       renamedPoints,
     ),
     ...describeLimitation(
       'changedCode',
-      t('the code is changed to fit the format, which holds 16 plain characters'),
+      msg('the code is changed to fit the format, which holds 16 plain characters'),
       recodedPoints,
     ),
     ...describePointListLimits(points),

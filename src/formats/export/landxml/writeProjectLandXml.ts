@@ -1,5 +1,5 @@
 import { type Job, scaleProgress } from '@/core/job';
-import { t } from '@/core/message';
+import { msg } from '@/core/message';
 import { mapInSlices, mapWithJobs, repeatInSlices } from '@/core/slices';
 import { getUtmEpsgCode } from '@/domain/geodesy/utmZone';
 import { computeDistance } from '@/domain/geometry/plane';
@@ -172,12 +172,12 @@ export function* writeProjectLandXml(request: ExportRequest): ExportJob {
   return createGridOutcome(request, yield* scaleProgress(documentJob, 0.6, 1), [
     ...describeLimitation(
       'noElevation',
-      t('no elevation, which some software reads as 0'),
+      msg('no elevation, which some software reads as 0'),
       points.filter((point) => isPlotted(point) && point.z === null),
     ),
     ...describeLimitation(
       'roadSections',
-      t('centreline and levels only. Cross-sections, widening and superelevation are left out'),
+      msg('centreline and levels only. Cross-sections, widening and superelevation are left out'),
       figures.filter(hasRoadSections),
     ),
     ...describeControlCharacters(request),

@@ -2,7 +2,7 @@ import { strToU8 } from 'fflate';
 
 import { scaleProgress } from '@/core/job';
 import { includeIf } from '@/core/lists';
-import { t } from '@/core/message';
+import { msg } from '@/core/message';
 import { requireValue } from '@/core/outcome';
 import { mapInSlices, mapWithJobs } from '@/core/slices';
 import { computeSignedArea } from '@/domain/area/ring';
@@ -155,20 +155,20 @@ export function* writeShapefiles(request: ExportRequest): ExportJob<Uint8Array> 
   return createGridOutcome(request, yield* scaleProgress(zipFiles(files, time), 0.6, 1), [
     ...describeLimitation(
       'noPrj',
-      t('no .prj file can be written. Set the coordinate system in the GIS'),
+      msg('no .prj file can be written. Set the coordinate system in the GIS'),
       includeIf(wkt === null, grid),
     ),
     ...describeLimitation(
       'fieldNames',
-      t('field names are cut to 10 letters, without spaces'),
+      msg('field names are cut to 10 letters, without spaces'),
       toSubjects(renamedAttributes),
     ),
     ...describeLimitation(
       'fieldCount',
-      t('left out, because a shapefile holds 255 fields'),
+      msg('left out, because a shapefile holds 255 fields'),
       toSubjects(allNames.slice(attributeNames.length)),
     ),
-    ...describeLimitation('longText', t('text is cut to 254 letters'), truncatedFeatures),
+    ...describeLimitation('longText', msg('text is cut to 254 letters'), truncatedFeatures),
     ...describeFlattenedFigures(figures),
   ]);
 }

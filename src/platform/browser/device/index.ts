@@ -46,5 +46,7 @@ export function createDeviceServices(): DeviceServices {
     guardUnload,
     isTouchDevice,
     decimalSeparator: getDecimalSeparator(),
+    languageTags: navigator.languages,
+    setDocumentLanguage: (code) => void (document.documentElement.lang = code),
   };
 }

@@ -1,5 +1,6 @@
 import { Asset } from 'expo-asset';
 import { File } from 'expo-file-system';
+import { getLocales } from 'expo-localization';
 
 import { clipboardAccess } from '@/platform/shared/clipboard';
 import { getDecimalSeparator } from '@/platform/shared/decimalSeparator';
@@ -33,5 +34,7 @@ export function createDeviceServices(): DeviceServices {
     guardUnload: () => () => undefined,
     isTouchDevice: true,
     decimalSeparator: getDecimalSeparator(),
+    languageTags: getLocales().map(({ languageTag }) => languageTag),
+    setDocumentLanguage: () => undefined,
   };
 }
