@@ -63,7 +63,7 @@ function parsePoint(
   }
   const name = value.name.trim();
   const hasCoordinates = (value.e + value.n + value.z).trim() !== '';
-  if (!hasCoordinates && field.isOptional) return null;
+  if (!hasCoordinates && name === '' && field.isOptional) return null;
   if (!hasCoordinates && name !== '') {
     const message = msg('{name} has no coordinates. Check the name, or enter E and N.', { name });
     state.errors.push({ code: 'blank', path, message });

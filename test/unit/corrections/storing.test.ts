@@ -149,3 +149,14 @@ test('storing twice changes nothing', async () => {
   const { driver, radiationId } = await buildShotSite();
   expect((await driver.storePoints(radiationId)).pointChanges).toEqual([]);
 });
+
+test('a closing point that is only an unknown name is refused, and not taken as an open traverse', async () => {
+  const driver = await ProjectDriver.create();
+  const texts = {
+    start: { e: '0', n: '0' },
+    legs: [{ bearing: '90', distance: '10' }],
+    closeOnStart: false,
+    close: { name: 'CP9' },
+  };
+  await expect(driver.addCalculation('traverse', texts)).rejects.toThrow(/"close".*CP9/);
+});

@@ -8,7 +8,7 @@ import type { ReactElement } from 'react';
 import { t } from '@/core/message';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { getProjectRoute } from '@/features/currentProject/projectRoute';
-import { useSettings } from '@/features/data';
+import { useSettings, useStore } from '@/features/data';
 import { createCalculationPdf } from '@/features/pdf/pdfFiles';
 import { useFileExport } from '@/features/sharing/useFileExport';
 import { useServices } from '@/services/services';
@@ -31,6 +31,7 @@ export function CalculatorMenu({
 }: CalculatorMenuProps): ReactElement {
   const { autosave, getCalculation } = editor;
   const project = useCurrentProject();
+  const store = useStore();
   const settings = useSettings();
   const { readAsset } = useServices();
   const exportFile = useFileExport();
@@ -50,7 +51,9 @@ export function CalculatorMenu({
     router.push(getProjectRoute(project.id, `export?calculationId=${getCalculation().id}`));
   };
   const openDuplicate = async (): Promise<void> => {
-    const copyId = (await autosave.saveNow()) && (await duplicateCalculation(getCalculation().id));
+    const isStored = autosave.isSaved && (await store.getCalculation(getCalculation().id));
+    const copyId =
+      (isStored || (await autosave.saveNow())) && (await duplicateCalculation(getCalculation().id));
     if (copyId) router.replace(getProjectRoute(project.id, `calculation/${copyId}`));
   };
   const leaveAndDelete = async (): Promise<void> => {
