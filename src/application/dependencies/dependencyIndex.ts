@@ -127,13 +127,14 @@ export class DependencyIndex {
   }
 
   /** `startIds`, and every entry that reads their results, directly or not. */
-  findDownstreamIds(startIds: readonly string[]): Set<string> {
+  findDownstreamIds(startIds: readonly string[], { skipsQueries = false } = {}): Set<string> {
     const ids = new Set(startIds);
     // Iteration also visits the ids that are added during it.
     for (const id of ids) {
       const datasets = this.state.datasets.filter(({ calculationId }) => calculationId === id);
       for (const output of [...this.listFollowers(id), ...datasets]) {
-        for (const reader of this.listReaders(output.id)) ids.add(reader.id);
+        for (const reader of this.listReaders(output.id))
+          if (!skipsQueries || !reader.isQueryMemberOnly(output.id)) ids.add(reader.id);
       }
     }
     return ids;

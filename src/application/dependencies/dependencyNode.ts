@@ -79,6 +79,12 @@ export class DependencyNode {
     );
   }
 
+  /** Whether `sourceId` is read only because it matches a query. */
+  isQueryMemberOnly(sourceId: string): boolean {
+    const lookups = this.sourceLookups.filter(({ indicesById }) => indicesById.has(sourceId));
+    return lookups.length > 0 && lookups.every(({ isMatch }) => isMatch);
+  }
+
   comparePoint(pointId: string, point: SurveyPoint | undefined): void {
     const isChanged = this.sourceLookups.some((lookup) => isSourceChanged(lookup, pointId, point));
     setMembership(this.changedSourceIds, pointId, isChanged);

@@ -196,7 +196,11 @@ export function createModelInput(
   return {
     sources,
     grid: state.grid,
-    downstreamIds: getIndex().findDownstreamIds([...sources.originIds].filter((id) => id !== null)),
+    // A station joins a query without the user's choice, which must not take control away.
+    downstreamIds: getIndex().findDownstreamIds(
+      [...sources.originIds].filter((id) => id !== null),
+      { skipsQueries: true },
+    ),
   };
 }
 
