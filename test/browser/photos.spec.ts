@@ -49,6 +49,7 @@ test('a photo is annotated, corrected, printed, deleted and restored', async ({ 
   await tapCanvas(page, [0.8, 0.9], [0.52, 0.82]);
   await selectOption(page, 'Tie');
   await tapCanvas(page, [0.15, 0.52], [0.47, 0.8]);
+  await expect(page.getByRole('textbox', { name: 'Distance' })).toBeFocused();
   await fillFields(page, { Distance: '4.52', 'Measured from': 'Gate post' });
   await clickButton(getDialog(page), 'Save');
   await selectMenuItem(page, 'Details', '2 · Tie');

@@ -75,7 +75,9 @@ export function AnnotationCanvas({
     extendStroke(event);
   }
 
-  function finishStroke(): void {
+  function finishStroke(event: GestureResponderEvent): void {
+    // A browser would follow the touch with a click on the sheet that it opens.
+    event.preventDefault();
     const vertices = strokeRef.current?.vertices;
     strokeRef.current = null;
     if (!vertices) return;

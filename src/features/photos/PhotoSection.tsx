@@ -62,7 +62,7 @@ export function PhotoSection({ saveEntry, ...owner }: PhotoSectionProps): ReactE
 export function OtherPhotoButtons({ actions }: { actions: PhotoActions }): ReactElement {
   return (
     <>
-      <Button label={t('Sketch')} icon={PencilLine} onPress={actions.addSketch} />
+      <Button label={t('Sketch')} icon={PencilLine} isExpanded onPress={actions.addSketch} />
       <Button label={t('Choose photos')} icon={Images} isIconOnly onPress={actions.pickPhotos} />
     </>
   );
