@@ -3,8 +3,8 @@ import { openCalculation } from '@/calculators/openCalculation';
 import { appendToGroup, sortByKey } from '@/core/lists';
 import { areCoincident } from '@/domain/geometry/coincidence';
 import { findFixedTarget } from '@/domain/stakeout/design';
-import { getLineName } from '@/domain/stakeout/stakeTarget';
 import type { ChangeSet } from '@/model/changeSet';
+import type { LineworkLine } from '@/model/datasets/linework';
 import type { PointValue } from '@/model/draft';
 import { createId } from '@/model/id';
 import {
@@ -31,6 +31,11 @@ const SEGMENT_NAME_PATTERN = /^(.+) S(\d+)$/;
 
 type LineFinder = (name: string) => LineLink | undefined;
 
+/** Always in English, whatever the language of the interface is now. */
+function getVersion1LineName({ name, layer }: LineworkLine, lineIndex: number): string {
+  return name.trim() || [layer, 'line', lineIndex + 1].join(' ').trim();
+}
+
 async function createLineFinder(
   reader: ProjectReader,
   { points, datasets }: ProjectInputs,
@@ -45,7 +50,7 @@ async function createLineFinder(
       appendToGroup(linksByName, dataset.name, { kind: 'alignment', datasetId });
     else
       dataset.content.lines.forEach((line, lineIndex) =>
-        appendToGroup(linksByName, getLineName(line, lineIndex), {
+        appendToGroup(linksByName, getVersion1LineName(line, lineIndex), {
           kind: 'linework',
           datasetId,
           lineIndex,
