@@ -1,12 +1,14 @@
+import { formatLabel, type Label, msg } from '@/core/message';
+
 import { formatAngle, formatBearing } from './formatAngle';
 import { formatTrimmed } from './formatNumber';
 import type { EntryKind } from './parseEntry';
 import { type AngleFormat, type EntryFormat, LENGTH_UNIT_SYMBOLS, METRES_PER_UNIT } from './units';
 
-const ANGLE_ENTRY_UNITS: Record<AngleFormat, string> = {
+const ANGLE_ENTRY_UNITS: Record<AngleFormat, Label> = {
   dms: 'ddd.mmss',
   quadrant: 'dd.mmss',
-  decimal: 'degrees',
+  decimal: msg('degrees'),
   gon: 'gon',
 };
 
@@ -21,10 +23,10 @@ export function getEntryUnit(kind: EntryKind, format: EntryFormat): string {
   switch (kind) {
     case 'bearing':
     case 'angle':
-      return ANGLE_ENTRY_UNITS[format.angleFormat];
+      return formatLabel(ANGLE_ENTRY_UNITS[format.angleFormat]);
     case 'latitude':
     case 'longitude':
-      return 'degrees';
+      return formatLabel(ANGLE_ENTRY_UNITS.decimal);
     case 'length':
     case 'chainage':
       return LENGTH_UNIT_SYMBOLS[format.lengthUnit];

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Icon, type IconSource } from './Icon';
 import { memoizeControl } from './memoizeControl';
@@ -87,6 +87,17 @@ export function IconButton({
   ...props
 }: Omit<ButtonProps, 'isIconOnly' | 'isExpanded'> & { icon: IconSource }): ReactElement {
   return <Button {...props} variant={variant} isIconOnly />;
+}
+
+/** Below this window width, in dp, a longer label would break a word of the title. */
+const MIN_WIDE_HEADER_WIDTH = 380;
+const MAX_NARROW_LABEL_LENGTH = 5;
+
+/** A button beside a screen's title. `icon` replaces the label where that is too wide. */
+export function HeaderButton({ icon, ...props }: ButtonProps & { icon: IconSource }): ReactElement {
+  const { width } = useWindowDimensions();
+  const isIconOnly = width < MIN_WIDE_HEADER_WIDTH && props.label.length > MAX_NARROW_LABEL_LENGTH;
+  return <Button {...props} icon={isIconOnly ? icon : undefined} isIconOnly={isIconOnly} />;
 }
 
 const styles = StyleSheet.create({

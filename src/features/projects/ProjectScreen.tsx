@@ -7,6 +7,7 @@ import Import from 'lucide-react-native/icons/import';
 import Layers from 'lucide-react-native/icons/layers';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Share from 'lucide-react-native/icons/share';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Tags from 'lucide-react-native/icons/tags';
 import { type ReactElement, useEffect } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -28,7 +29,7 @@ import { PointSelectionActions } from '@/features/points/PointSelectionActions';
 import { PointsActions, PointsTab } from '@/features/points/PointsTab';
 import { useSelectionStore } from '@/features/points/selection';
 import { LENGTH_UNIT_SYMBOLS } from '@/quantities/units';
-import { Button } from '@/ui/Button';
+import { Button, HeaderButton } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
 import { Row } from '@/ui/layout';
 import { ParentRouteContext, Screen } from '@/ui/Screen';
@@ -166,7 +167,8 @@ function ProjectTabsScreen(): ReactElement {
         headerActions={
           <>
             {hasHeaderTabs && tabChoice}
-            <Button
+            <HeaderButton
+              icon={ShieldCheck}
               label={width > MAX_PHONE_WIDTH ? t('Check job') : t('Check')}
               accessibilityLabel={t('Check job')}
               onPress={() => openRoute('check')}

@@ -15,6 +15,9 @@ import {
 
 const LABEL_COLORS = { digit: 'text', function: 'accent', primary: 'onAccent' } as const;
 
+/** A longer word does not fit a key at 320 dp in the heading size. */
+const MAX_LARGE_LABEL_LENGTH = 5;
+
 interface KeyProps {
   /** The name for screen readers; also shown when there is no `glyph` or `icon`. */
   label: string;
@@ -28,6 +31,8 @@ export function Key({ label, glyph, icon, variant = 'function', onPress }: KeyPr
   const styles = useStyles();
   const { haptics } = useServices();
   const color = LABEL_COLORS[variant];
+  const text = glyph ?? label;
+  const wordVariant = text.length > MAX_LARGE_LABEL_LENGTH ? 'strongLabel' : 'heading';
   return (
     <Pressable
       role="button"
@@ -43,12 +48,12 @@ export function Key({ label, glyph, icon, variant = 'function', onPress }: KeyPr
         <Icon source={icon} color={color} size={26} />
       ) : (
         <Text
-          variant={variant === 'digit' ? 'title' : 'heading'}
+          variant={variant === 'digit' ? 'title' : wordVariant}
           color={color}
           maxFontSizeMultiplier={MAX_NUMERAL_FONT_SCALE}
           selectable={false}
         >
-          {glyph ?? label}
+          {text}
         </Text>
       )}
     </Pressable>

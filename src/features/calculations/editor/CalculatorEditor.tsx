@@ -1,3 +1,4 @@
+import Save from 'lucide-react-native/icons/save';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
@@ -19,7 +20,7 @@ import { CSV_MIME_TYPE } from '@/formats/csv/writeCsv';
 import { buildFileName } from '@/formats/fileName';
 import type { Suggestion } from '@/model/report';
 import { renderReportCsv } from '@/reports/renderReportCsv';
-import { Button } from '@/ui/Button';
+import { Button, HeaderButton } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { showToast } from '@/ui/overlay/toast';
 import { Screen } from '@/ui/Screen';
@@ -145,7 +146,7 @@ export function CalculatorEditor(options: EditorOptions): ReactElement {
           {isQuick ? (
             <SaveToProjectButton calculationId={calculationId} saveEntries={autosave.saveNow} />
           ) : (
-            <Button label={t('Save')} variant="plain" onPress={saveCalculation} />
+            <HeaderButton icon={Save} label={t('Save')} variant="plain" onPress={saveCalculation} />
           )}
           <CalculatorMenu
             editor={editor}
