@@ -1,10 +1,11 @@
 import type { Calculation } from './calculation';
-import { type CollectionItem, type CollectionName } from './collections';
+import { type CollectionItem, type CollectionName, mapCollections } from './collections';
 import type { Dataset } from './dataset';
 import type { Deletion } from './deletion';
 import type { Note } from './note';
 import type { SurveyPoint } from './point';
 import type { Project } from './project';
+import type { ProjectContents } from './projectContents';
 
 export interface RecordChanges<Item> {
   /** Creates each record, or replaces the record with the same `id`. */
@@ -56,4 +57,15 @@ export function applyUpdates<Item extends { id: string }>(
 export function isEmptyChangeSet({ project, records, ...otherChanges }: ChangeSet): boolean {
   const changeLists = [...Object.values(records ?? {}), ...Object.values(otherChanges)];
   return !project && !changeLists.some((changes) => hasChanges<unknown>(changes));
+}
+
+/** The changes that add the records of `contents` to an empty project. */
+export function convertToChangeSet(contents: Partial<ProjectContents>): ChangeSet {
+  return {
+    calculations: { put: contents.calculations },
+    notes: { put: contents.notes },
+    points: { put: contents.points },
+    datasets: { put: contents.datasets },
+    records: mapCollections<CollectionChanges>((name) => ({ put: contents.records?.[name] })),
+  };
 }

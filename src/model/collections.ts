@@ -10,6 +10,7 @@ import {
 import { findingAcceptanceSchema } from './findingAcceptance';
 import { lineEditSchema } from './lineEdit';
 import { lineSnapSchema } from './lineSnap';
+import { mergeBaselineSchema } from './mergeBaseline';
 import { acceptedNetworkSchema, networkSettingsSchema } from './network';
 import { deletedOutputsSchema, outputSetSchema } from './outputSet';
 import { photoSchema } from './photo';
@@ -35,6 +36,7 @@ const COLLECTION_SCHEMAS = {
   networkSettings: networkSettingsSchema,
   acceptedNetworks: acceptedNetworkSchema,
   findingAcceptances: findingAcceptanceSchema,
+  mergeBaselines: mergeBaselineSchema,
   photos: photoSchema,
 } satisfies Record<string, z.ZodMiniType<{ id: string }>>;
 

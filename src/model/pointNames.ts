@@ -45,3 +45,9 @@ export function createNameReserver(isTaken: (name: string) => boolean): (name: s
     return freeName;
   };
 }
+
+/** Null for a name that does not end in a number. */
+export function splitNumberedName(name: string): { prefix: string; number: number } | null {
+  const match = /^(.*?)(\d{1,9})$/.exec(name);
+  return match && { prefix: match[1], number: Number(match[2]) };
+}

@@ -3,6 +3,7 @@ import * as z from 'zod/mini';
 import { METRIC_UNITS } from '@/quantities/units';
 
 import { codeLibrarySchema } from './codeLibrary';
+import { crewSchema } from './crew';
 import { receiverProfileSchema, totalStationProfileSchema } from './instrumentProfiles';
 import { DEFAULT_MAP_SETTINGS, mapSettingsSchema } from './mapSettings';
 import { unitsSchema } from './valueSchemas';
@@ -38,6 +39,7 @@ export const settingsSchema = z.object({
       noteId: z.nullable(z.string()),
     }),
   ),
+  crew: z.optional(crewSchema),
   receivers: z.optional(z.array(receiverProfileSchema)),
   totalStations: z.optional(z.array(totalStationProfileSchema)),
 });

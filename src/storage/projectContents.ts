@@ -1,6 +1,6 @@
 import type { JobOptions } from '@/core/job';
 import { createCheckpoint, scaleJobOptions } from '@/core/progress';
-import type { CollectionChanges } from '@/model/changeSet';
+import { convertToChangeSet } from '@/model/changeSet';
 import {
   COLLECTION_NAMES,
   type CollectionItem,
@@ -76,19 +76,13 @@ export async function planProjectContents(
   const passCheckpoint = createCheckpoint(options);
   const summaries: ProjectSummary[] = [];
   for (const [index, contents] of projects.entries()) {
-    const { project, calculations, notes, points, datasets, records } = contents;
+    const { project } = contents;
     await passCheckpoint(index / projects.length);
     const plannedChanges = await planChangeSet(
       context,
       plan,
       { ...project, calculationCount: 0, noteCount: 0, pointCount: 0 },
-      {
-        calculations: { put: calculations },
-        notes: { put: notes },
-        points: { put: points },
-        datasets: { put: datasets },
-        records: mapCollections<CollectionChanges>((name) => ({ put: records?.[name] })),
-      },
+      convertToChangeSet(contents),
       scaleJobOptions(options, index / projects.length, (index + 1) / projects.length),
     );
     summaries.push(plannedChanges.project);

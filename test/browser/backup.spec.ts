@@ -35,7 +35,11 @@ test('a project goes through restore, a reload and backup with nothing changed',
   expect(name).toMatch(/^Road-A_backup_\d{8}-\d{4}\.jsonl$/);
   const { createdAt, projects } = parseBackupFile(bytes);
   expect(projects).toEqual([
-    { ...expected, project: { ...expected.project, lastBackupAt: createdAt } },
+    {
+      ...expected,
+      project: { ...expected.project, lastBackupAt: createdAt },
+      records: { mergeBaselines: [expect.objectContaining({ id: 'restore:first' })] },
+    },
   ]);
   await expect(page.getByText('Never backed up')).toBeVisible();
   await clickButton(page, 'It is saved');

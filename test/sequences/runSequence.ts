@@ -129,17 +129,25 @@ async function assertCopyKeepsLinks(driver) {
   );
 }
 
-/** Runs `steps`, each `[operationName, seed]`, on a new project. `coverage` receives what was reached. */
-export async function runSequence(steps, coverage) {
-  const driver = await ProjectDriver.create({ georeference: { system: createUtmSystem(56) } });
+export function createSequenceDriver() {
+  return ProjectDriver.create({ georeference: { system: createUtmSystem(56) } });
+}
+
+/** Each of `steps` is `[operationName, seed]`. `coverage` receives what was reached. */
+export async function runSteps(driver, steps, { coverage = new Set(), firstIndex = 0 } = {}) {
   let snapshot = await readSnapshot(driver);
   for (const [stepIndex, [name, seed]] of steps.entries()) {
-    const context = createContext(driver, snapshot, seed, stepIndex);
+    const context = createContext(driver, snapshot, seed, firstIndex + stepIndex);
     const plan = await OPERATIONS[name](context);
     if (!plan) continue;
     snapshot = await runStep(driver, plan, context);
     coverage.add(name);
     for (const { type, result } of snapshot.calculations) if (result) coverage.add(type);
   }
+}
+
+export async function runSequence(steps, coverage) {
+  const driver = await createSequenceDriver();
+  await runSteps(driver, steps, { coverage });
   await assertCopyKeepsLinks(driver);
 }

@@ -2,24 +2,16 @@ import fc from 'fast-check';
 
 import { CALCULATORS } from '@/calculators/registry';
 
-import { OPERATION_WEIGHTS, OPERATIONS } from './operations';
+import { OPERATIONS } from './operations';
 import { runSequence } from './runSequence';
+import { createSequenceArbitrary, RUN_COUNT, SEED, TIMEOUT_PER_RUN_MS } from './sequenceArbitrary';
 
-const SEED = Number(process.env.TEST_SEED ?? 1);
-const RUN_COUNT = Number(process.env.TEST_RUN_COUNT ?? 100);
 /** Further batches run until the rarest operation and calculator have been reached. */
 const MAX_EXTRA_BATCH_COUNT = 30;
 const EXTRA_BATCH_RUN_COUNT = 20;
 const MAX_STEP_COUNT = 40;
-const TIMEOUT_PER_RUN_MS = 5000;
 
-const operationNameArbitrary = fc.constantFrom(
-  ...Object.keys(OPERATIONS).flatMap((name) => Array(OPERATION_WEIGHTS[name] ?? 1).fill(name)),
-);
-const stepArbitrary = fc.noShrink(fc.tuple(operationNameArbitrary, fc.nat()));
-const sequenceArbitrary = fc.noBias(
-  fc.array(stepArbitrary, { maxLength: MAX_STEP_COUNT, size: 'max' }),
-);
+const sequenceArbitrary = createSequenceArbitrary(MAX_STEP_COUNT);
 
 test(
   'every value stays true through random sequences of commands',

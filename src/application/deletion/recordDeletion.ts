@@ -24,6 +24,7 @@ const AUXILIARY_COLLECTIONS: readonly CollectionName[] = [
   'lineEdits',
   'traverses',
   'acceptedNetworks',
+  'mergeBaselines',
 ];
 const RETENTION_MS = DELETION_RETENTION_DAYS * 24 * 60 * 60 * 1000;
 

@@ -1,6 +1,7 @@
 import { isBacksight, isShotOrForesight } from '@/domain/fieldBook/reduceInstrumentSetup';
 import { DEFAULT_SIGHT_CORRECTIONS } from '@/domain/fieldBook/reducePointing';
 import { STAKED_POINT_CODE } from '@/domain/stakeout/pointOrder';
+import { applyCrewRange, type Crew } from '@/model/crew';
 import {
   getTargetName,
   type Pointing,
@@ -98,10 +99,16 @@ export function suggestSetup(book: FieldBook, points: PointList, isNext: boolean
 }
 
 /** A shot takes the next name. Any other role repeats its last target in the current setup, for a set. */
-export function suggestTargetName(book: FieldBook, points: PointList, role: PointingRole): string {
+export function suggestTargetName(
+  book: FieldBook,
+  points: PointList,
+  role: PointingRole,
+  crew?: Crew,
+): string {
   if (role === 'shot') {
     const lastShot = findLastShot(book);
-    return findFreeName(lastShot ? getTargetName(lastShot, points) : null, points);
+    const name = findFreeName(lastShot ? getTargetName(lastShot, points) : null, points);
+    return applyCrewRange(name, points, crew);
   }
   const repeatedRole = role === 'check' ? 'backsight' : role;
   const earlier = findLastPointing(book.slice(-1), (pointing) => pointing.role === repeatedRole);

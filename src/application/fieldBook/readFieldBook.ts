@@ -44,6 +44,12 @@ function updateGroups(pointings: readonly Pointing[]): FieldBookCache['groups'] 
   return groups;
 }
 
+/** The last setup is the one that is booked, so a merge must not put another crew's after it. */
+function moveOwnSetupLast(setups: readonly InstrumentSetup[]): readonly InstrumentSetup[] {
+  const ownSetup = setups.at(-1)?.crewName && setups.filter(({ crewName }) => !crewName).at(-1);
+  return ownSetup ? [...setups.filter((setup) => setup !== ownSetup), ownSetup] : setups;
+}
+
 export async function readFieldBook(reader: ProjectReader, projectId: string): Promise<FieldBook> {
   const [setups, pointings] = await Promise.all([
     reader.listRecords(projectId, 'setups'),
@@ -51,7 +57,7 @@ export async function readFieldBook(reader: ProjectReader, projectId: string): P
   ]);
   if (setups === cache.setups && pointings === cache.pointings) return cache.book;
   const groups = updateGroups(pointings);
-  const book = setups.map((setup) => {
+  const book = moveOwnSetupLast(setups).map((setup) => {
     const group = groups.get(setup.id) ?? NO_POINTINGS;
     const cachedRecords = recordsBySetup.get(setup);
     if (cachedRecords?.pointings === group) return cachedRecords;

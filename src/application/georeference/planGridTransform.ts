@@ -17,6 +17,7 @@ import type { Draft } from '@/model/draft';
 import type { InstrumentSetup } from '@/model/fieldBook';
 import type { SurveyPoint } from '@/model/point';
 import type { PointList } from '@/model/pointList';
+import type { Project } from '@/model/project';
 import { skipUnreadable } from '@/storage/errors';
 import { editDeletedItem } from '@/storage/records/pages';
 
@@ -25,7 +26,6 @@ import { convertSetup } from '../fieldBook/convertSetup';
 import { PendingProject } from '../pendingProject';
 import type { ProjectReader } from '../projectReader';
 import { readRecords } from '../readRecords';
-import type { GeoreferencePreview } from './previewGeoreferenceChange';
 import { type GridTransform, transformDraft } from './transformDraft';
 
 function* transformRecords(
@@ -127,7 +127,11 @@ function planDetachment(
  */
 export async function planGridTransform(
   reader: ProjectReader,
-  { project: { id: projectId }, gridRecords, conversion }: GeoreferencePreview,
+  {
+    project: { id: projectId },
+    gridRecords,
+    conversion,
+  }: { project: Project; gridRecords: GridRecords; conversion?: Conversion },
   transform: GridTransform,
   jobOptions: JobOptions = {},
 ): Promise<ChangeSet> {

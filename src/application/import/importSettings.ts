@@ -18,6 +18,9 @@ export interface ImportAnswers extends RawAnswers {
   system?: CoordinateSystem;
   metresPerUnit?: number;
   heightReference?: HeightReference;
+  /** For another observation of the mark that has the name. */
+  sameMarkAction?: DuplicateAction;
+  /** For a different point with a name that is in use. */
   duplicateAction?: DuplicateAction;
   /** For linework, alignments and surfaces that have the name of an imported layer. */
   duplicateLayerAction?: DuplicateAction;

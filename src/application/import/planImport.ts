@@ -100,7 +100,10 @@ function* convertContents(context: ImportContext, converter: Converter): Job<Con
   const record = { projectId: project.id, createdAt: time };
   const pointJob = convertPoints(converter, contents.points, record, unreadItems);
   const convertedPoints = yield* scaleProgress(pointJob, 0, 0.5);
-  const nameJob = resolveNames(convertedPoints, projectPoints, answers.duplicateAction ?? 'rename');
+  const nameJob = resolveNames(convertedPoints, projectPoints, {
+    sameMark: answers.sameMarkAction ?? 'rename',
+    different: answers.duplicateAction ?? 'rename',
+  });
   const names = yield* scaleProgress(nameJob, 0.5, 0.65);
   const datasetJob = convertDatasets(converter, contents, getLineworkName(fileName), unreadItems);
   const payloads = yield* scaleProgress(datasetJob, 0.65, 0.9);

@@ -11,21 +11,23 @@ import { findNextName, getNameKey } from '@/model/pointNames';
 import { truncateText } from '@/quantities/formatText';
 
 import { isSameLocation } from '../dependencies/storedOutputs';
+import {
+  compareDuplicate,
+  type DuplicateComparison,
+  MAX_ROUNDING_DIFFERENCE,
+} from '../points/compareDuplicate';
 
 export type DuplicateAction = 'skip' | 'replace' | 'rename';
 
 export interface NameResolution {
   /** The records to write. One that replaces a project point has that point's `id`. */
   points: SurveyPoint[];
-  /** Names that the project already has. */
-  existingNames: string[];
-  /** Names that an earlier point of the file has. */
+  /** The file's points whose name the project or an earlier point of the file has, by how they differ. */
+  duplicates: Record<DuplicateComparison['kind'], DuplicateComparison[]>;
+  /** Those that are not identical, and whose name only an earlier point of the file has. */
   repeatedNames: string[];
   /** Replaced points that lose their elevation, because they move and the file gives none. */
   unlevelledNames: string[];
-  /** The largest differences between two points of one name, in metres. */
-  maxDistance: number;
-  maxHeightDifference: number;
   /** The number of the project's points that are overwritten. */
   replacedCount: number;
   unnamedCount: number;
@@ -35,9 +37,6 @@ export interface NameResolution {
 const POINTS_PER_STEP = 500;
 /** Leaves room for a suffix such as `_200000`. */
 const MAX_STEM_LENGTH = MAX_POINT_NAME_LENGTH - 7;
-
-/** Metres. Covers the rounding of exported coordinates to 4 decimals. */
-const MAX_ROUNDING_DIFFERENCE = 1e-4;
 
 function shortenPoint(point: SurveyPoint): SurveyPoint {
   const { name, code } = point;
@@ -49,15 +48,6 @@ function shortenPoint(point: SurveyPoint): SurveyPoint {
     name: truncateText(name, MAX_POINT_NAME_LENGTH).trim(),
     code: code && truncateText(code, MAX_POINT_CODE_LENGTH).trim(),
   };
-}
-
-function recordDifference(result: NameResolution, first: SurveyPoint, second: SurveyPoint): void {
-  if (isPlotted(first) && isPlotted(second)) {
-    result.maxDistance = Math.max(result.maxDistance, computeDistance(first, second));
-  }
-  if (first.z !== null && second.z !== null) {
-    result.maxHeightDifference = Math.max(result.maxHeightDifference, Math.abs(first.z - second.z));
-  }
 }
 
 /** The file's value wins where both have an attribute of one name. */
@@ -89,21 +79,19 @@ function replacePoint(previous: SurveyPoint, point: SurveyPoint): SurveyPoint {
 }
 
 /**
- * Makes every name unique. `action` applies alike to a name in the project and to one repeated in
- * the file. Unnamed points become P1, P2 and so on.
+ * Makes every name unique. `actions` apply alike to a name in the project and to one repeated in
+ * the file, and an identical point is ignored. Unnamed points become P1, P2 and so on.
  */
 export function* resolveNames(
   sources: readonly SurveyPoint[],
   projectPoints: PointList,
-  action: DuplicateAction,
+  actions: Record<'sameMark' | 'different', DuplicateAction>,
 ): Job<NameResolution> {
   const result: NameResolution = {
     points: [],
-    existingNames: [],
+    duplicates: { identical: [], sameMark: [], different: [] },
     repeatedNames: [],
     unlevelledNames: [],
-    maxDistance: 0,
-    maxHeightDifference: 0,
     replacedCount: 0,
     unnamedCount: 0,
     shortenedCount: 0,
@@ -144,8 +132,11 @@ export function* resolveNames(
       indicesByKey.set(key, points.push(point) - 1);
       continue;
     }
-    (existingPoint ? result.existingNames : result.repeatedNames).push(point.name);
-    recordDifference(result, point, existingPoint ?? duplicate);
+    const comparison = compareDuplicate(duplicate, point);
+    result.duplicates[comparison.kind].push(comparison);
+    if (comparison.kind === 'identical') continue;
+    if (!existingPoint) result.repeatedNames.push(point.name);
+    const action = actions[comparison.kind];
     if (action === 'rename') {
       const stem = truncateText(point.name, MAX_STEM_LENGTH).trim().replace(/\s+/g, ' ');
       points.push({ ...point, name: generateName(`${stem}_1`) });

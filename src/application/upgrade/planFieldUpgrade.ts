@@ -3,7 +3,6 @@ import { isGridPoint } from '@/domain/geodesy/change/convertRecords';
 import { STAKED_POINT_CODE } from '@/domain/stakeout/pointOrder';
 import type { ChangeSet } from '@/model/changeSet';
 import type { CalibrationPair } from '@/model/georeference';
-import { createId } from '@/model/id';
 import type { PointList } from '@/model/pointList';
 import type { StakedPeg } from '@/model/stakedPeg';
 
@@ -46,6 +45,11 @@ export async function planCalibrationUpgrade(
   return { project: { georeference } };
 }
 
+/** The same on every device, so that a merge recognizes the peg. */
+export function getUpgradedPegId(pointId: string): string {
+  return `peg-${pointId}`;
+}
+
 /**
  * Version 1 knew that a point was staked by a point named NAME-STK, NAME-STK_2 and so on. Each
  * becomes a peg that supersedes the one before.
@@ -63,7 +67,7 @@ export async function planPegUpgrade(reader: ProjectReader, projectId: string): 
     const earlierPeg = lastPegsByDesignId.get(designPoint.id);
     if (earlierPeg) earlierPeg.isSuperseded = true;
     const peg: StakedPeg = {
-      id: createId(),
+      id: getUpgradedPegId(id),
       measurement: { kind: 'gnss', observation },
       design: { kind: 'point', pointId: designPoint.id },
       name: designPoint.name,

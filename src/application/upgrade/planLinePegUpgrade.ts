@@ -6,7 +6,6 @@ import { findFixedTarget } from '@/domain/stakeout/design';
 import type { ChangeSet } from '@/model/changeSet';
 import type { LineworkLine } from '@/model/datasets/linework';
 import type { PointValue } from '@/model/draft';
-import { createId } from '@/model/id';
 import {
   type DesignLink,
   type LineDesignLink,
@@ -23,6 +22,7 @@ import type { ProjectReader } from '../projectReader';
 import { readProject, readRecords } from '../readRecords';
 import { createTargetReader, type TargetReader } from '../stakeout/createTargetReader';
 import { refreshPegRows } from '../stakeout/refreshPegRows';
+import { getUpgradedPegId } from './planFieldUpgrade';
 
 /** Version 1 named a peg "LINE V3", or "LINE S2 0+080 R3" with an optional segment and offset. */
 const VERTEX_NAME_PATTERN = /^(.+) V(\d+)$/;
@@ -160,7 +160,7 @@ export async function planLinePegUpgrade(
       for (const earlierPeg of pegsByName.get(typedDesign.name) ?? [])
         earlierPeg.isSuperseded = true;
       appendToGroup(pegsByName, typedDesign.name, {
-        id: createId(),
+        id: getUpgradedPegId(point.id),
         measurement: { kind: 'gnss', observation: point.observation },
         design,
         name: typedDesign.name,

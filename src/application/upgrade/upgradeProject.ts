@@ -3,6 +3,7 @@ import { LINK_VERSION, needsUpgrade } from '@/model/project';
 import type { Store } from '@/storage/store';
 
 import { PendingProject } from '../pendingProject';
+import type { ProjectReader } from '../projectReader';
 import { readProject } from '../readRecords';
 import { planCalibrationUpgrade, planPegUpgrade } from './planFieldUpgrade';
 import { planGeometryUpgrade } from './planGeometryUpgrade';
@@ -18,15 +19,14 @@ const UPGRADE_COMMANDS = [
   planGeometryUpgrade,
 ];
 
+export async function planUpgrade(reader: ProjectReader, projectId: string): Promise<ChangeSet> {
+  if (!needsUpgrade(await readProject(reader, projectId))) return {};
+  const project = new PendingProject(reader).addChanges({ project: { linkVersion: LINK_VERSION } });
+  for (const planStep of UPGRADE_COMMANDS) project.addChanges(await planStep(project, projectId));
+  return project.getChanges();
+}
+
 /** One atomic write, so an interrupted upgrade leaves the project as it was and runs again. */
 export async function upgradeProject(store: Store, projectId: string): Promise<void> {
-  const planUpgrade = async (): Promise<ChangeSet> => {
-    if (!needsUpgrade(await readProject(store, projectId))) return {};
-    const project = new PendingProject(store).addChanges({
-      project: { linkVersion: LINK_VERSION },
-    });
-    for (const planStep of UPGRADE_COMMANDS) project.addChanges(await planStep(project, projectId));
-    return project.getChanges();
-  };
-  await store.write(projectId, planUpgrade, { keepsUpdatedAt: true });
+  await store.write(projectId, () => planUpgrade(store, projectId), { keepsUpdatedAt: true });
 }

@@ -1,3 +1,4 @@
+import { applyCrewRange, type Crew } from '@/model/crew';
 import type { SurveyPoint } from '@/model/point';
 import type { PointList } from '@/model/pointList';
 import { findNextName } from '@/model/pointNames';
@@ -24,14 +25,14 @@ function listRecentCaptures({ all }: PointList): SurveyPoint[] {
 }
 
 /** The series continues from the last numbered name; `BM` or the duplicate `P1_2` does not end it. */
-export function readCaptureHistory(points: PointList): CaptureHistory {
+export function readCaptureHistory(points: PointList, crew?: Crew): CaptureHistory {
   const isTaken = (name: string): boolean => points.findByName(name) !== undefined;
   const isDuplicate = (name: string): boolean =>
     /_\d+$/.test(name) && isTaken(name.replace(/_\d+$/, ''));
   const captures = listRecentCaptures(points);
   const previous = captures.find(({ name }) => /\d$/.test(name) && !isDuplicate(name));
   return {
-    nextName: findNextName(previous?.name ?? null, isTaken),
+    nextName: applyCrewRange(findNextName(previous?.name ?? null, isTaken), points, crew),
     lastCapture: captures.at(0),
     recentCodes: [...new Set(captures.flatMap((point) => point.code ?? []))],
   };

@@ -61,9 +61,13 @@ export async function createBackupFile(
     },
   );
   const blobs = listedBlobs.filter(({ id }) => blobSources.has(id));
-  const { angleFormat } = (await store.getSettings()).units;
+  const {
+    units: { angleFormat },
+    crew,
+  } = await store.getSettings();
+  const crewName = crew?.name || undefined;
   const outcome = await runJob(
-    writeBackup({ createdAt: time, angleFormat, blobs, projects }),
+    writeBackup({ createdAt: time, angleFormat, crewName, blobs, projects }),
     scaleJobOptions(options, 0.7, 1),
   );
   if (!outcome.ok) return outcome;

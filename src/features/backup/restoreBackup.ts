@@ -2,6 +2,8 @@ import type { ByteSource } from '@/core/byteSource';
 import { type JobOptions, runJob } from '@/core/job';
 import { createSuccess, type Outcome, requireValue } from '@/core/outcome';
 import { mapWithProgress, scaleJobOptions } from '@/core/progress';
+import { mapWithJobs } from '@/core/slices';
+import { addRestoreBaseline } from '@/formats/backup/addRestoreBaseline';
 import { readBackupArchive } from '@/formats/backup/backupArchive';
 import { pinAngleFormat, planRestore, type RestoredProject } from '@/formats/backup/planRestore';
 import { createAlteredFailure } from '@/formats/backup/readBackup';
@@ -28,7 +30,7 @@ export async function prepareRestore(
   file: ByteSource,
   options: JobOptions = {},
 ): Promise<Outcome<PreparedRestore>> {
-  const outcome = await readBackupArchive(file, scaleJobOptions(options, 0, 0.9));
+  const outcome = await readBackupArchive(file, scaleJobOptions(options, 0, 0.7));
   if (!outcome.ok) return outcome;
   const backup = outcome.value;
 
@@ -40,8 +42,12 @@ export async function prepareRestore(
     names: storedProjects.map(({ name }) => name),
   };
   const { angleFormat } = (await store.getSettings()).units;
+  const contents = await runJob(
+    mapWithJobs(pinAngleFormat(backup, angleFormat), addRestoreBaseline),
+    scaleJobOptions(options, 0.7, 0.9),
+  );
   const projects = await runJob(
-    planRestore(pinAngleFormat(backup, angleFormat), existingProjects),
+    planRestore(contents, existingProjects),
     scaleJobOptions(options, 0.9, 1),
   );
   const scopes = new Map<string | null, string>(

@@ -17,7 +17,7 @@ import { CodeBar } from '@/features/codes/coding/CodeBar';
 import { useCoding } from '@/features/codes/coding/useCoding';
 import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
 import { useProjectWriter } from '@/features/currentProject/useProjectWriter';
-import { useStore } from '@/features/data';
+import { useSettings, useStore } from '@/features/data';
 import { formatAccuracy } from '@/features/location/formatAccuracy';
 import { useCaptureSettingsWriter } from '@/features/measurement/useCaptureSettingsWriter';
 import { useMeasurement } from '@/features/measurement/useMeasurement';
@@ -68,7 +68,8 @@ export function CaptureControls({ points }: { points: PointList }): ReactElement
   const lastTapRef = useRef<QuickTap | null>(null);
   const quickQueueRef = useRef(Promise.resolve());
 
-  const history = useMemo(() => readCaptureHistory(points), [points]);
+  const { crew } = useSettings();
+  const history = useMemo(() => readCaptureHistory(points, crew), [points, crew]);
   const coding = useCoding(points, history.lastCapture?.code ?? null);
   const shotOffset = useShotOffset(coding, history.lastCapture);
   const nextLabel: PointLabel = {
@@ -108,7 +109,7 @@ export function CaptureControls({ points }: { points: PointList }): ReactElement
   async function saveQuickPoint(observation: GnssObservation): Promise<void> {
     const storedPoints = await store.getPoints(projectId);
     const name = storedPoints.findByName(nextLabel.name)
-      ? readCaptureHistory(storedPoints).nextName
+      ? readCaptureHistory(storedPoints, crew).nextName
       : nextLabel.name;
     if (await savePoint(observation, { ...nextLabel, name })) return;
     setPendingShot(await reduceShot(project, observation));

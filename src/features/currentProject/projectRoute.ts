@@ -13,6 +13,7 @@ type ScreenPath =
   | 'import'
   | 'layers'
   | 'photos'
+  | 'merge'
   | 'plan-sheet'
   | 'network'
   | 'settings'

@@ -1,48 +1,68 @@
 import type { ReactElement } from 'react';
 
 import { formatLabel, msg, t } from '@/core/message';
-import { MIN_CHANGE_METRES } from '@/domain/geodesy/change/recomputePoints';
-import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import { NAME_CONFLICT_OPTIONS } from '@/features/forms/options';
+import { DuplicateTable } from '@/features/points/DuplicateTable';
 import { Question } from '@/features/tables/Question';
-import { formatQuantity } from '@/quantities/formatQuantity';
 import { formatNameList } from '@/quantities/formatText';
+import { Notice } from '@/ui/Notice';
 
-import { countDuplicates } from './planSummary';
 import type { PlanProps } from './questionProps';
 
-export function DuplicatesQuestion({ plan, answers, onChange }: PlanProps): ReactElement | null {
-  const format = useDisplayFormat();
-  const duplicateCount = countDuplicates(plan);
-  if (duplicateCount === 0) return null;
-  const { existingNames, repeatedNames, maxDistance, maxHeightDifference } = plan.names;
-  const formatLength = (value: number): string => formatQuantity({ kind: 'length', value }, format);
-  const sentences = [
-    existingNames.length > 0 &&
-      t('Already in the project: {existingNames}.', {
-        existingNames: formatNameList(existingNames),
+export function DuplicatesQuestion({ plan, answers, onChange }: PlanProps): ReactElement {
+  const { duplicates, repeatedNames } = plan.names;
+  const questions = [
+    {
+      answerKey: 'sameMarkAction',
+      rows: duplicates.sameMark,
+      title: t('{count, plural, one {# mark} other {# marks}} observed twice', {
+        count: duplicates.sameMark.length,
       }),
-    repeatedNames.length > 0 &&
-      t('Repeated in the file: {repeatedNames}.', { repeatedNames: formatNameList(repeatedNames) }),
-    Math.max(maxDistance, maxHeightDifference) >= MIN_CHANGE_METRES &&
-      t('They differ by up to {distance} in plan and {heightDifference} in elevation.', {
-        distance: formatLength(maxDistance),
-        heightDifference: formatLength(maxHeightDifference),
+    },
+    {
+      answerKey: 'duplicateAction',
+      rows: duplicates.different,
+      title: t('{count, plural, one {# duplicate name} other {# duplicate names}}', {
+        count: duplicates.different.length,
       }),
-  ];
+    },
+  ] as const;
   return (
-    <Question
-      title={t('{count, plural, one {# duplicate name} other {# duplicate names}}', {
-        count: duplicateCount,
-      })}
-      hint={sentences.filter(Boolean).join(' ')}
-      options={NAME_CONFLICT_OPTIONS.map(({ value: duplicateAction, label, detail }) => ({
-        label,
-        detail,
-        isSelected: duplicateAction === answers.duplicateAction,
-        onSelect: () => onChange({ duplicateAction }),
-      }))}
-    />
+    <>
+      {duplicates.identical.length > 0 && (
+        <Notice
+          status="info"
+          message={t(
+            '{count, plural, one {# identical point is} other {# identical points are}} left out.',
+            { count: duplicates.identical.length },
+          )}
+        />
+      )}
+      {repeatedNames.length > 0 && (
+        <Notice
+          status="info"
+          message={t('Repeated in the file: {repeatedNames}.', {
+            repeatedNames: formatNameList(repeatedNames),
+          })}
+        />
+      )}
+      {questions
+        .filter(({ rows }) => rows.length > 0)
+        .map(({ answerKey, rows, title }) => (
+          <Question
+            key={answerKey}
+            title={title}
+            options={NAME_CONFLICT_OPTIONS.map(({ value, label, detail }) => ({
+              label,
+              detail,
+              isSelected: value === answers[answerKey],
+              onSelect: () => onChange({ [answerKey]: value }),
+            }))}
+          >
+            <DuplicateTable label={title} rows={rows} />
+          </Question>
+        ))}
+    </>
   );
 }
 

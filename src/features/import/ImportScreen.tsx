@@ -2,6 +2,7 @@ import { router, useIsFocused } from 'expo-router';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Import from 'lucide-react-native/icons/import';
 import Layers from 'lucide-react-native/icons/layers';
+import Merge from 'lucide-react-native/icons/merge';
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 
 import { t } from '@/core/message';
@@ -100,6 +101,12 @@ export function ImportScreen(): ReactElement {
         <Text variant="label" align="center">
           {t('Up to 200,000 points and 50 MB, or 200 MB of DXF')}
         </Text>
+        <Button
+          label={t('Merge another crew’s backup')}
+          icon={Merge}
+          variant="plain"
+          onPress={() => router.navigate(getProjectRoute(project.id, 'merge'))}
+        />
         {hasDatasets && (
           <Button
             label={t('Imported layers')}

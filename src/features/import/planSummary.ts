@@ -16,10 +16,6 @@ const OPEN_QUESTION_REASONS: Record<Question, Label> = {
   heightReference: msg('First say what the heights are measured from'),
 };
 
-export function countDuplicates({ names }: ImportPlan): number {
-  return names.existingNames.length + names.repeatedNames.length;
-}
-
 /** What the plan stores, without the kinds of which it has none. */
 export function listPlanCounts({
   names,
@@ -54,7 +50,10 @@ export function listOpenQuestions(plan: ImportPlan, answers: ImportAnswers): str
     ...plan.converter.settings.openQuestions.map((question) =>
       formatLabel(OPEN_QUESTION_REASONS[question]),
     ),
-    countDuplicates(plan) > 0 &&
+    plan.names.duplicates.sameMark.length > 0 &&
+      !answers.sameMarkAction &&
+      t('First choose what to do with the marks observed twice'),
+    plan.names.duplicates.different.length > 0 &&
       !answers.duplicateAction &&
       t('First choose what to do with the duplicate names'),
     plan.layers.existingNames.length > 0 &&

@@ -75,7 +75,7 @@ function SetupRow({
   return (
     <ListRow
       title={t('Setup {number} on {name}', { number, name: getStationName(setup, points) })}
-      detail={details.filter(Boolean).join(' · ')}
+      detail={[setup.crewName, ...details].filter(Boolean).join(' · ')}
       onPress={() => router.navigate(getProjectRoute(projectId, `setup/${setup.id}`))}
     >
       <SetupStatus records={records} points={points} />

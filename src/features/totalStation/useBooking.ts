@@ -10,6 +10,7 @@ import { planPointing, type PointingRequest } from '@/application/fieldBook/plan
 import { t } from '@/core/message';
 import { getSetupReduction } from '@/domain/fieldBook/reduceInstrumentSetup';
 import { type Coding, useCoding } from '@/features/codes/coding/useCoding';
+import { useSettings } from '@/features/data';
 import { type NumberForm, useNumberForm } from '@/features/forms/useNumberForm';
 import type { PointingRole } from '@/model/fieldBook';
 import { useServices } from '@/services/services';
@@ -41,19 +42,21 @@ export interface Booking extends Pick<
 /** The next pointing of the current setup. */
 export function useBooking({ book, points }: FieldBookState): Booking {
   const { haptics } = useServices();
+  const { crew } = useSettings();
   const { error, nameError, clearErrors, writeCommand } = useFieldBookWriter();
   const [target, setTarget] = useState<{ role: PointingRole; name?: string }>({ role: 'shot' });
   const records = book[book.length - 1];
   const isOriented = getSetupReduction(records).ok;
   const role = isOriented ? target.role : 'backsight';
   const { name, targetHeight, lastCode } = useMemo(() => {
-    const targetName = target.name ?? (isOriented ? suggestTargetName(book, points, role) : '');
+    const targetName =
+      target.name ?? (isOriented ? suggestTargetName(book, points, role, crew) : '');
     return {
       name: targetName,
       targetHeight: suggestTargetHeight(book, points, role, role === 'shot' ? '' : targetName),
       lastCode: findLastShot(book)?.code ?? null,
     };
-  }, [book, points, role, target.name, isOriented]);
+  }, [book, points, role, target.name, isOriented, crew]);
   const coding = useCoding(points, lastCode);
   const readings = useReadings();
   const offset = useOffsetForm();

@@ -58,6 +58,8 @@ export const headerSchema = z.extend(signatureSchema, {
   createdAt: timeSchema,
   /** From the settings, for the projects that have no format of their own. */
   angleFormat: z.optional(z.enum(ANGLE_FORMATS)),
+  /** From the settings. A merge labels the records with it. */
+  crewName: z.optional(z.string()),
   /** The other files of the archive. */
   blobs: z.optional(z.array(blobSchema)),
 });

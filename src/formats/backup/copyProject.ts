@@ -1,21 +1,16 @@
 import type { Job } from '@/core/job';
 import { mapInSlices } from '@/core/slices';
 import { type CollectionName, type Collections, mapCollections } from '@/model/collections';
-import { createId } from '@/model/id';
+import { createCopyId, createId } from '@/model/id';
 import { NETWORK_ID } from '@/model/network';
 import type { ProjectContents } from '@/model/projectContents';
 
 type IdMapper = (id: string) => string;
 
 /** Also maps the id of a deleted record, so that no link can lead into the original project. */
-function createIdMapper(): IdMapper {
+function createIdMapper(projectId: string): IdMapper {
   // The network has the same id in every project.
-  const newIds = new Map<string, string>([[NETWORK_ID, NETWORK_ID]]);
-  return (id) => {
-    const newId = newIds.get(id) ?? createId();
-    newIds.set(id, newId);
-    return newId;
-  };
+  return (id) => (id === NETWORK_ID ? id : createCopyId(id, projectId));
 }
 
 const LINK_KEYS = new Set(['calculationId', 'figureId', 'datasetId', 'setupId', 'noteId']);
@@ -50,8 +45,8 @@ function copyRecords(records: Collections, mapId: IdMapper): Collections {
  * unique only within its project, so points keep theirs and links to points need no change.
  */
 export function* copyProject(contents: ProjectContents, name: string): Job<ProjectContents> {
-  const mapId = createIdMapper();
-  const projectId = mapId(contents.project.id);
+  const projectId = createId();
+  const mapId = createIdMapper(projectId);
   const points = yield* mapInSlices(contents.points, (point) => ({
     ...point,
     projectId,

@@ -151,6 +151,6 @@ export function* readBackup(fileBytes: Uint8Array): Job<Outcome<Backup>> {
   if (!header) return createNotBackupFailure();
   if (storedChecksum === null) return createIncompleteFailure();
   if (storedChecksum !== combineChecksums(lineChecksums)) return createAlteredFailure();
-  const { createdAt, angleFormat, blobs } = header;
-  return createSuccess({ createdAt, angleFormat, blobs, projects: collector.projects });
+  const { createdAt, angleFormat, crewName, blobs } = header;
+  return createSuccess({ createdAt, angleFormat, crewName, blobs, projects: collector.projects });
 }

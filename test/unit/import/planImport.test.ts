@@ -171,12 +171,20 @@ describe('duplicate names', () => {
   ])('%s', async (duplicateAction, expected) => {
     const { names } = await planFile(text, { project: LOCAL, points, duplicateAction });
     expect(names.points.map(({ name, e }) => `${name} ${e}`)).toEqual(expected);
-    expect(names).toMatchObject({ existingNames: ['A'], repeatedNames: ['B'], maxDistance: 5 });
+    expect(names).toMatchObject({
+      repeatedNames: ['B'],
+      duplicates: {
+        different: [
+          { name: 'A', distance: 5 },
+          { name: 'B', distance: 1 },
+        ],
+      },
+    });
     expect(names.points[0].id === 'old').toBe(duplicateAction === 'replace');
   });
 });
 
-test('Replace keeps the record of an unmoved point, and the level of the same mark only', async () => {
+test('Replace ignores an identical point, and keeps the level of the same mark only', async () => {
   const values = {
     e: 10.00004,
     n: 20,
@@ -188,10 +196,15 @@ test('Replace keeps the record of an unmoved point, and the level of the same ma
   const { names } = await planFile('P,E,N\nA,10.0000,20.0000\nB,10.02,20\nC,20,20', {
     project: LOCAL,
     points,
+    sameMarkAction: 'replace',
     duplicateAction: 'replace',
   });
+  expect(names.duplicates).toMatchObject({
+    identical: [{ name: 'A' }],
+    sameMark: [{ name: 'B', distance: expect.closeTo(0.01996, 6) }],
+    different: [{ name: 'C' }],
+  });
   expect(names.points).toMatchObject([
-    points[0],
     { id: points[1].id, e: 10.02, z: 5, code: 'IP', positionOrigin: null },
     { id: points[2].id, e: 20, z: null, code: 'IP' },
   ]);

@@ -11,11 +11,12 @@ import { LeaveGuard } from '@/features/autosave/LeaveGuard';
 import { PointCodeSummary } from '@/features/codes/PointCodeSummary';
 import { useCurrentProject, useEntryFormat } from '@/features/currentProject/currentProject';
 import { getMapRoute, getProjectRoute } from '@/features/currentProject/projectRoute';
-import { useStore } from '@/features/data';
+import { useSettings, useStore } from '@/features/data';
 import { UpdateNotice } from '@/features/updates/UpdateNotice';
 import { useCorrectionWriter } from '@/features/updates/useCorrectionWriter';
 import { useDeletion } from '@/features/updates/useDeletion';
 import { useStaleness } from '@/features/updates/useStaleness';
+import { applyCrewRange } from '@/model/crew';
 import { createPoint, getFollowedId, isPlotted, type SurveyPoint } from '@/model/point';
 import type { PointList } from '@/model/pointList';
 import { findNextName, findSuffixedName } from '@/model/pointNames';
@@ -45,6 +46,7 @@ export function PointEditor({
   const project = useCurrentProject();
   const format = useEntryFormat();
   const store = useStore();
+  const { crew } = useSettings();
   const writeCorrection = useCorrectionWriter();
   const deleteRecords = useDeletion();
   const goBack = useGoBack();
@@ -54,7 +56,7 @@ export function PointEditor({
   const createBlankPoint = (previousName: string | null): SurveyPoint =>
     createPoint({
       projectId: project.id,
-      name: findNextName(previousName, isTaken),
+      name: applyCrewRange(findNextName(previousName, isTaken), points, crew),
       e: null,
       n: null,
       source: 'typed',

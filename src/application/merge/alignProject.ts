@@ -1,0 +1,108 @@
+import { dequal } from 'dequal/lite';
+
+import type { JobOptions } from '@/core/job';
+import { isGridPoint } from '@/domain/geodesy/change/convertRecords';
+import { isSameSystem } from '@/domain/geodesy/change/editGeoreference';
+import { createGridConversion } from '@/domain/geodesy/change/gridConversion';
+import { NO_REINTERPRETATION } from '@/domain/geodesy/change/reinterpretRecords';
+import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
+import { type ChangeSet, convertToChangeSet } from '@/model/changeSet';
+import type { Georeference } from '@/model/georeference';
+import { needsUpgrade, type Project } from '@/model/project';
+import type { ProjectContents } from '@/model/projectContents';
+
+import { planUnitChange } from '../codes/planUnitChange';
+import { reduceObservedPoints } from '../georeference/planCalibrationRefresh';
+import { planGridTransform } from '../georeference/planGridTransform';
+import { isSystemSet } from '../import/importSettings';
+import { PendingProject } from '../pendingProject';
+import type { ProjectReader } from '../projectReader';
+import { convertToContents, createEmptyReader } from '../unsavedProject';
+import { planUpgrade } from '../upgrade/upgradeProject';
+
+/**
+ * - `local`: the backup's grid coordinates keep their numbers, on the project's georeference.
+ * - `convert`: they keep their position on the ground.
+ * - `incoming`: the project takes the backup's georeference.
+ */
+export type GridChoice = 'local' | 'convert' | 'incoming';
+
+/** `calibration` also covers the datum shift and the grid files. `unset` needs no choice. */
+export type GridDifference = 'system' | 'calibration' | 'unset' | null;
+
+function isGeoreferenceSet({ system, calibration, grids }: Georeference): boolean {
+  return isSystemSet(system) || Boolean(calibration?.pairs.length || grids?.geoid);
+}
+
+function listCalibrationValues({ system, calibration, grids }: Georeference): unknown[] {
+  const pairs = calibration?.pairs ?? [];
+  return [
+    system.kind === 'projected' && system.isReceiverOnDatum,
+    grids?.shift?.blobId,
+    grids?.geoid?.blobId,
+    pairs.length > 0 && [calibration?.horizontalModel, calibration?.verticalModel],
+    pairs.map(({ observation: { latitude, longitude, rawHeight, poleHeight }, ...pair }) => [
+      [latitude, longitude, rawHeight, poleHeight],
+      [pair.e, pair.n, pair.z, pair.usesHorizontal, pair.usesVertical],
+    ]),
+  ];
+}
+
+export function findGridDifference(local: Georeference, incoming: Georeference): GridDifference {
+  if (!isGeoreferenceSet(incoming)) return null;
+  if (!isGeoreferenceSet(local)) return 'unset';
+  if (!isSameSystem(local.system, incoming.system)) return 'system';
+  const shiftIds = [local, incoming].flatMap(({ system }) =>
+    system.kind === 'projected' ? (system.datumShiftId ?? []) : [],
+  );
+  const isEqual = dequal(listCalibrationValues(local), listCalibrationValues(incoming));
+  return isEqual && new Set(shiftIds).size <= 1 ? null : 'calibration';
+}
+
+/** Runs a command on a project that is not stored. */
+async function applyCommand(
+  contents: ProjectContents,
+  planCommand: (reader: ProjectReader, projectId: string) => Promise<ChangeSet>,
+): Promise<ProjectContents> {
+  const { project } = contents;
+  const reader = new PendingProject(createEmptyReader(project));
+  reader.addChanges(convertToChangeSet(contents));
+  reader.addChanges(await planCommand(reader, project.id));
+  return convertToContents(project, reader.getChanges());
+}
+
+/** `contents` in the current format, with the distances in its codes in the length unit of `project`. */
+export async function normalizeContents(
+  contents: ProjectContents,
+  { units: { lengthUnit } }: Project,
+): Promise<ProjectContents> {
+  const upgraded = needsUpgrade(contents.project)
+    ? await applyCommand(contents, planUpgrade)
+    : contents;
+  if (upgraded.project.units.lengthUnit === lengthUnit) return upgraded;
+  return applyCommand(upgraded, (reader, id) => planUnitChange(reader, id, { lengthUnit }));
+}
+
+/** Converts the grid coordinates of `contents` to `georeference`. */
+export function convertContentsToGrid(
+  contents: ProjectContents,
+  georeference: Georeference,
+  options: JobOptions,
+): Promise<ProjectContents> {
+  return applyCommand(contents, async (reader, projectId) => {
+    const { project, points, datasets } = contents;
+    const grid = await loadProjectGrid(georeference);
+    const convertPoint = createGridConversion(await loadProjectGrid(project.georeference), grid);
+    const pendingProject = new PendingProject(reader).addChanges({
+      project: { georeference },
+      points: { put: await reduceObservedPoints(reader, projectId, georeference, options) },
+    });
+    const changes = await planGridTransform(
+      pendingProject,
+      { project, gridRecords: { points: points.filter(isGridPoint), datasets: [...datasets] } },
+      { convertPoint, grid, reinterpretation: NO_REINTERPRETATION },
+      options,
+    );
+    return pendingProject.addChanges(changes).getChanges();
+  });
+}

@@ -1,0 +1,173 @@
+import { type Job, type JobOptions, runJob, scaleProgress } from '@/core/job';
+import { mapInSlices, mapWithJobs } from '@/core/slices';
+import { type Recomputation, recomputePoints } from '@/domain/geodesy/change/recomputePoints';
+import { initializeFromPoints } from '@/domain/geodesy/initializeGeoreference';
+import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
+import { type Collections, mapCollections } from '@/model/collections';
+import type { Crew } from '@/model/crew';
+import type { Deletion } from '@/model/deletion';
+import type { Georeference } from '@/model/georeference';
+import type { SurveyPoint } from '@/model/point';
+import type { ProjectContents } from '@/model/projectContents';
+import {
+  createRecordVersion,
+  listRecordVersions,
+  type RecordVersion,
+} from '@/model/recordVersions';
+import type { Store } from '@/storage/store';
+
+import { readRecords } from '../readRecords';
+import {
+  convertContentsToGrid,
+  findGridDifference,
+  type GridChoice,
+  type GridDifference,
+  normalizeContents,
+} from './alignProject';
+import { type Difference, groupDifferences, type MergePair } from './groupDifferences';
+import { MergeHistory, type MergeStatus } from './mergeHistory';
+import { isAlias, pairRecords, type VersionPair } from './pairRecords';
+import { mapIncomingIds, redirectIds } from './redirectIds';
+
+export interface MergeRequest {
+  /** The other crew's project, as read from its backup. */
+  contents: ProjectContents;
+  crewName: string;
+  /** The default is `local`. */
+  gridChoice?: GridChoice;
+  /** The crew of this device, whose number range renumbered points take. */
+  localCrew?: Crew;
+}
+
+/** How a backup differs from a project. Incoming records have the project's ids and grid. */
+export interface MergeAnalysis {
+  request: MergeRequest;
+  /** The project as it was read. */
+  local: ProjectContents;
+  gridDifference: GridDifference;
+  /** That of the project after the merge. */
+  georeference: Georeference;
+  /** The effect of `georeference` on the GNSS points of both crews. */
+  recomputation: Recomputation;
+  isOutdated: boolean;
+  pairs: MergePair[];
+  differences: Difference[];
+  /** The keys of the records of each entry of Recently deleted, by its id. */
+  deletedKeys: Map<string, string[]>;
+}
+
+function listDeletedVersions({ contents }: Deletion): Job<RecordVersion[]> {
+  return listRecordVersions({
+    ...contents,
+    datasets: contents.datasets.map(({ summary, payload }) => ({ ...summary, ...payload })),
+    records: mapCollections<Collections>(
+      (name) => contents.recordPages.find(({ collection }) => collection === name)?.items,
+    ),
+  });
+}
+
+function listAliases({ records }: ProjectContents): [string, string][] {
+  return records?.mergeBaselines?.flatMap(({ aliases }) => aliases) ?? [];
+}
+
+/** Whether taking `incoming` would discard a GNSS fix of the project. */
+function replacesFix({ kind, local, incoming }: VersionPair): boolean {
+  if (kind !== 'points') return false;
+  const [first, second] = [local, incoming].map(
+    (version) => (version?.record as SurveyPoint).observation,
+  );
+  return (
+    first !== null && (first.latitude !== second?.latitude || first.longitude !== second.longitude)
+  );
+}
+
+function classifyPair(pair: VersionPair, history: MergeHistory): MergeStatus {
+  const { kind, key, local, incoming } = pair;
+  const status = history.getStatus(key, local, incoming);
+  if (!local || !incoming || status === 'identical') return status;
+  const version = createRecordVersion(kind, incoming.record);
+  if (version.hash === local.hash || (local.key !== key && isAlias(local, version)))
+    return 'identical';
+  return status === 'changedThere' && replacesFix(pair) ? 'changedByBoth' : status;
+}
+
+export async function analyseMerge(
+  store: Store,
+  projectId: string,
+  request: MergeRequest,
+  options: JobOptions = {},
+): Promise<MergeAnalysis> {
+  const stepOptions = { signal: options.signal };
+  const local = await store.getProjectContents(projectId, stepOptions);
+  const deletions = await readRecords(await store.listDeletions(projectId), store.getDeletion);
+  const source = await normalizeContents(request.contents, local.project);
+  const gridDifference = findGridDifference(
+    local.project.georeference,
+    source.project.georeference,
+  );
+  const gridChoice = gridDifference === 'unset' ? 'incoming' : gridDifference && request.gridChoice;
+  const points = local.points.concat(source.points);
+  const { project: gridProject } = gridChoice === 'incoming' ? source : local;
+  const georeference = initializeFromPoints(
+    gridProject.georeference,
+    source.points.filter(({ observation }) => observation),
+  );
+  const converted =
+    gridChoice === 'convert'
+      ? await convertContentsToGrid(source, georeference, stepOptions)
+      : null;
+  const grid = await loadProjectGrid(georeference);
+
+  function* compareProjects(): Job<MergeAnalysis> {
+    const localVersions = yield* scaleProgress(listRecordVersions(local), 0, 0.3);
+    const incomingVersions = yield* scaleProgress(listRecordVersions(source), 0.3, 0.6);
+    if (converted) {
+      // The hashes stay those of the backup, which the other crew's baselines refer to.
+      const versions = yield* scaleProgress(listRecordVersions(converted), 0.6, 0.6);
+      const records = new Map(versions.map(({ kind, record }) => [kind + record.id, record]));
+      for (const version of incomingVersions)
+        version.record = records.get(version.kind + version.record.id) ?? version.record;
+    }
+    const deletedLists = yield* scaleProgress(
+      mapWithJobs(deletions, listDeletedVersions),
+      0.6,
+      0.65,
+    );
+    const deletedKeys = new Map(
+      deletions.map(({ id }, index) => [id, deletedLists[index].map(({ key }) => key)]),
+    );
+    const aliases = new Map([
+      ...listAliases(source).map(([localKey, key]) => [key, localKey] as const),
+      ...listAliases(local),
+    ]);
+    const versionPairs = yield* scaleProgress(
+      pairRecords(localVersions, incomingVersions, aliases),
+      0.65,
+      0.7,
+    );
+    const localIds = mapIncomingIds(versionPairs, deletedLists.flat(), projectId);
+    localIds.set(source.project.id, projectId);
+    const history = new MergeHistory(local, source, new Set([...deletedKeys.values()].flat()));
+    const pairJob = mapInSlices(versionPairs, (pair): MergePair => {
+      if (pair.incoming) pair.incoming.record = redirectIds(pair.incoming.record, localIds);
+      return { ...pair, status: classifyPair(pair, history) };
+    });
+    const pairs = yield* scaleProgress(pairJob, 0.7, 0.9);
+    return {
+      request,
+      local,
+      gridDifference,
+      georeference,
+      recomputation: yield* scaleProgress(
+        recomputePoints(gridDifference ? points : [], grid),
+        0.9,
+        1,
+      ),
+      isOutdated: history.isOutdated,
+      pairs,
+      differences: groupDifferences(pairs),
+      deletedKeys,
+    };
+  }
+  return runJob(compareProjects(), options);
+}

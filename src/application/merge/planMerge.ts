@@ -1,0 +1,192 @@
+import { dequal } from 'dequal/lite';
+
+import { openCalculation } from '@/calculators/openCalculation';
+import { type Job, type JobOptions, runJob } from '@/core/job';
+import { includeIf, sortByKey } from '@/core/lists';
+import { requireValue } from '@/core/outcome';
+import { scaleJobOptions } from '@/core/progress';
+import { mapInSlices, repeatInSlices } from '@/core/slices';
+import { DEFAULT_CODE_LIBRARY } from '@/domain/fieldCodes/defaultLibrary';
+import { type ChangeSet, type CollectionChanges, type RecordChanges } from '@/model/changeSet';
+import type { CodeLibrary } from '@/model/codeLibrary';
+import { mapCollections } from '@/model/collections';
+import type { MergeBaseline } from '@/model/mergeBaseline';
+import {
+  createMergeBaseline,
+  listRecordVersions,
+  type RecordKind,
+  type RecordVersion,
+} from '@/model/recordVersions';
+
+import { planCalculation } from '../calculations/planCalculationSave';
+import { readDependencies } from '../dependencies/readDependencies';
+import { detachPoint } from '../dependencies/storedOutputs';
+import { reduceObservedPoints } from '../georeference/planCalibrationRefresh';
+import { PendingProject } from '../pendingProject';
+import type { ProjectReader } from '../projectReader';
+import { convertToContents } from '../unsavedProject';
+import { findGridDifference } from './alignProject';
+import type { MergeAnalysis } from './analyseMerge';
+import { getPairRecord } from './groupDifferences';
+import { labelWithCrew } from './labelWithCrew';
+import { listCrewRestarts, mergeLibraries } from './mergeCodes';
+import { getReplicaId } from './mergeHistory';
+import { createReferenceRenamer } from './renameReferences';
+import { type AcceptedRecord, type MergeResolution } from './resolveMerge';
+
+/** Each baseline has an entry for every record, so those of older replicas are dropped. */
+const MAX_OTHER_BASELINE_COUNT = 4;
+
+function buildChangeSet(
+  accepted: readonly AcceptedRecord[],
+  removed: readonly RecordVersion[],
+): ChangeSet {
+  const selectChanges = <Item>(kind: RecordKind): RecordChanges<Item> => ({
+    put: accepted.filter((item) => item.kind === kind).map(({ record }) => record as Item),
+    removeIds: removed.filter((item) => item.kind === kind).map(({ record }) => record.id),
+  });
+  return {
+    points: selectChanges('points'),
+    calculations: selectChanges('calculations'),
+    notes: selectChanges('notes'),
+    datasets: selectChanges('datasets'),
+    records: mapCollections<CollectionChanges>(selectChanges),
+  };
+}
+
+/** The tables of a report hold point names as text, so a calculation is computed again when one changes. */
+async function recomputeRenamed(
+  project: PendingProject,
+  { accepted }: MergeResolution,
+  options: JobOptions,
+): Promise<void> {
+  for (const { kind, record } of accepted) {
+    if (kind !== 'calculations' || record.status !== 'computed') continue;
+    const calculation = requireValue(await project.getCalculation(record.id), 'calculation');
+    const opened = !dequal(calculation.draft, record.draft) && openCalculation(calculation);
+    const outcome = opened && (await planCalculation(project, opened, options));
+    if (outcome && outcome.ok) project.addChanges(outcome.value);
+  }
+}
+
+/** An update would delete a point whose output only the declined version of its source gives. */
+async function planOrphanDetachment(
+  reader: ProjectReader,
+  { local, differences }: MergeAnalysis,
+): Promise<ChangeSet> {
+  if (differences.length === 0) return {};
+  const index = (await readDependencies(reader, local.project.id)).getIndex();
+  const put = differences
+    .filter(({ kind, status }) => kind === 'acceptedNetworks' || status === 'changedByBoth')
+    .map((difference) => getPairRecord(difference).id)
+    .flatMap((id) =>
+      index
+        .listFollowers(id)
+        .filter(
+          ({ positionOrigin: origin }) =>
+            origin?.calculationId === id && index.findOutputs(id)?.points.has(origin.key) === false,
+        )
+        .map((point) => detachPoint(point, id)),
+    );
+  return { points: { put } };
+}
+
+function* buildCrewBaseline(
+  { pairs, request }: MergeAnalysis,
+  { acceptedKeys }: MergeResolution,
+  writtenVersions: readonly RecordVersion[],
+): Job<MergeBaseline> {
+  const writtenHashes = new Map(
+    writtenVersions.map(({ kind, record, hash }) => [kind + record.id, hash]),
+  );
+  const baseline = createMergeBaseline(
+    getReplicaId(request.contents),
+    request.contents.project,
+    pairs.flatMap(({ incoming }) => incoming ?? []),
+  );
+  yield* repeatInSlices(pairs.length, (index) => {
+    const { kind, key, status, local, incoming } = pairs[index];
+    const isAccepted = acceptedKeys.has(key);
+    const localHash =
+      writtenHashes.get(kind + getPairRecord(pairs[index]).id) ??
+      (isAccepted ? undefined : local?.hash);
+    if (status !== 'localOnly' && localHash !== incoming?.hash) {
+      const isDeclined = !isAccepted && status !== 'identical';
+      baseline.divergences.push({ key, localHash: localHash ?? null, isDeclined });
+    }
+    if (local && local.key !== key) baseline.aliases.push([key, local.key]);
+  });
+  return baseline;
+}
+
+export function isMergeEmpty({ pairs, differences, local, georeference }: MergeAnalysis): boolean {
+  return (
+    differences.length === 0 &&
+    !pairs.some(({ status }) => status === 'added') &&
+    !findGridDifference(local.project.georeference, georeference)
+  );
+}
+
+/** The one write that merges a backup. Pass it to `planReview`, which updates what it makes stale. */
+export async function planMerge(
+  reader: ProjectReader,
+  analysis: MergeAnalysis,
+  resolution: MergeResolution,
+  options: JobOptions = {},
+): Promise<ChangeSet> {
+  if (isMergeEmpty(analysis)) return {};
+  const { local, request, pairs, georeference } = analysis;
+  const projectId = local.project.id;
+  const stepOptions = { signal: options.signal };
+  const libraries = [local, request.contents].map(({ records }) => records?.codeLibraries?.[0]);
+  const acceptedLibrary = resolution.accepted.find(({ kind }) => kind === 'codeLibraries')?.record;
+  const chosenLibrary =
+    (acceptedLibrary as CodeLibrary | undefined) ?? libraries[0] ?? DEFAULT_CODE_LIBRARY;
+  const hasLibraryConflict = analysis.differences.some(
+    ({ kind, status }) => kind === 'codeLibraries' && status === 'changedByBoth',
+  );
+  const library = hasLibraryConflict
+    ? libraries.reduce<CodeLibrary>(mergeLibraries, chosenLibrary)
+    : chosenLibrary;
+
+  const renameReferences = createReferenceRenamer(pairs, resolution, library);
+  const acceptedJob = mapInSlices(resolution.accepted, (item) => ({
+    kind: item.kind,
+    record: labelWithCrew({ ...item, record: renameReferences(item) }, request.crewName),
+  }));
+  const accepted = await runJob(acceptedJob, scaleJobOptions(options, 0, 0.5));
+  const restoredIds = [...analysis.deletedKeys].flatMap(([id, keys]) =>
+    keys.every((key) => resolution.acceptedKeys.has(key)) ? id : [],
+  );
+  const project = new PendingProject(reader)
+    .addChanges(buildChangeSet(accepted, resolution.removed))
+    .addChanges({
+      project: { georeference },
+      records: {
+        codeLibraries: { put: includeIf(library !== chosenLibrary, library) },
+        lineEdits: { put: listCrewRestarts(analysis, resolution, library) },
+      },
+      deletions: { removeIds: restoredIds },
+    });
+  project.addChanges({
+    points: { put: await reduceObservedPoints(project, projectId, georeference, stepOptions) },
+  });
+  await recomputeRenamed(project, resolution, stepOptions);
+  project.addChanges(await planOrphanDetachment(project, analysis));
+
+  const versionJob = listRecordVersions(convertToContents(local.project, project.getChanges()));
+  const writtenVersions = await runJob(versionJob, scaleJobOptions(options, 0.5, 1));
+  const baseline = await runJob(
+    buildCrewBaseline(analysis, resolution, writtenVersions),
+    stepOptions,
+  );
+  const otherBaselines = (local.records?.mergeBaselines ?? []).filter(
+    ({ id, replicaId }) => !replicaId && id !== baseline.id,
+  );
+  const removeIds = sortByKey(otherBaselines, ({ sourceUpdatedAt }) => -sourceUpdatedAt)
+    .slice(MAX_OTHER_BASELINE_COUNT)
+    .map(({ id }) => id);
+  return project
+    .addChanges({ records: { mergeBaselines: { put: [baseline], removeIds } } })
+    .getChanges();
+}

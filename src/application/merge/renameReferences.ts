@@ -1,0 +1,110 @@
+import { levelBookCalculator } from '@/calculators/traverses/levelling/levelBookCalculator';
+import { replaceWords } from '@/domain/fieldCodes/codeText';
+import { parseCode } from '@/domain/fieldCodes/parseCode';
+import type { Calculation } from '@/model/calculation';
+import type { CodeLibrary } from '@/model/codeLibrary';
+import { type OutputLink, type SurveyPoint } from '@/model/point';
+import { getNameKey } from '@/model/pointNames';
+import type { ProjectRecord } from '@/model/recordVersions';
+
+import type { MergePair } from './groupDifferences';
+import { type AcceptedRecord, type MergeResolution } from './resolveMerge';
+
+interface PointRename {
+  /** As in the backup. */
+  point: SurveyPoint;
+  newName: string;
+}
+
+/** By the name key in the backup. */
+type PointRenames = ReadonlyMap<string, PointRename>;
+
+/** Each property that holds a point's name, with the properties beside it that can hold the point's id. */
+const NAME_PROPERTIES = new Map([
+  ['name', ['pointId', 'key']],
+  ['stationName', ['stationPointId']],
+]);
+
+/** A name changes where its point's id is beside it, and otherwise only if `isMeant`. */
+function replaceNames<Value>(
+  value: Value,
+  renames: PointRenames,
+  isMeant: (point: SurveyPoint) => boolean,
+): Value {
+  if (typeof value !== 'object' || value === null) return value;
+  if (Array.isArray(value))
+    return value.map((item) => replaceNames(item, renames, isMeant)) as Value;
+  const copy: Record<string, unknown> = { ...(value as object) };
+  for (const [name, property] of Object.entries(copy)) {
+    const idNames = NAME_PROPERTIES.get(name);
+    const rename = idNames && typeof property === 'string' && renames.get(getNameKey(property));
+    const isRenamed =
+      rename &&
+      (isMeant(rename.point) || idNames.some((idName) => copy[idName] === rename.point.id));
+    copy[name] = isRenamed ? rename.newName : replaceNames(property, renames, isMeant);
+  }
+  return copy as Value;
+}
+
+/** A level book finds its points by name. Any other calculation names the points that it stored. */
+function renameInCalculation(calculation: Calculation, renames: PointRenames): Calculation {
+  return replaceNames(
+    calculation,
+    renames,
+    ({ name, positionOrigin: origin }) =>
+      calculation.type === levelBookCalculator.type ||
+      (origin?.calculationId === calculation.id && origin.name === name),
+  );
+}
+
+/** Redirects the commands that join or recall a point by its name. */
+function renameInCode(code: string, library: CodeLibrary, renames: PointRenames): string {
+  const commands = parseCode(library, code).entries.flatMap((entry) => entry.commands);
+  return replaceWords(code, (word, wordIndex) => {
+    const pointName = commands.find(
+      (command) =>
+        command.pointName && command.wordIndex + command.text.split(' ').length - 1 === wordIndex,
+    )?.pointName;
+    const rename = pointName && renames.get(getNameKey(pointName));
+    return rename ? word.slice(0, -pointName.length) + rename.newName : word;
+  });
+}
+
+/** Returns a function that gives an accepted record the names that its points have after the merge. */
+export function createReferenceRenamer(
+  pairs: readonly MergePair[],
+  { names, accepted }: MergeResolution,
+  library: CodeLibrary,
+): (item: AcceptedRecord) => ProjectRecord {
+  const renames = new Map<string, PointRename>();
+  for (const { kind, local, incoming } of pairs) {
+    if (kind !== 'points' || !incoming) continue;
+    const point = incoming.record as SurveyPoint;
+    const newName = names.get(point.id) ?? (local?.record as SurveyPoint | undefined)?.name;
+    if (newName && newName !== point.name) renames.set(getNameKey(point.name), { point, newName });
+  }
+  const calculationIds = new Set(
+    accepted.flatMap(({ kind, record }) => (kind === 'calculations' ? record.id : [])),
+  );
+
+  return ({ kind, record: original }) => {
+    if (kind === 'datasets' || (kind !== 'points' && renames.size === 0)) return original;
+    if (kind === 'calculations') return renameInCalculation(original as Calculation, renames);
+    const record =
+      typeof original.code === 'string' && renames.size > 0
+        ? { ...original, code: renameInCode(original.code, library, renames) }
+        : original;
+    if (kind !== 'points') return replaceNames(record, renames, () => false);
+    const { id, positionOrigin, levelOrigin } = record as SurveyPoint;
+    const renameLink = (link: OutputLink | null): OutputLink | null =>
+      link && calculationIds.has(link.calculationId)
+        ? replaceNames(link, renames, (point) => point.id === id)
+        : link;
+    return {
+      ...record,
+      name: names.get(id),
+      positionOrigin: renameLink(positionOrigin),
+      levelOrigin: renameLink(levelOrigin),
+    };
+  };
+}

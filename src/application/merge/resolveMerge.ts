@@ -1,0 +1,67 @@
+import { createId } from '@/model/id';
+import type { SurveyPoint } from '@/model/point';
+import { type ProjectRecord, type RecordKind, type RecordVersion } from '@/model/recordVersions';
+
+import { listOriginIds } from '../dependencies/dependencyIndex';
+import { detachPoint } from '../dependencies/storedOutputs';
+import type { MergeAnalysis } from './analyseMerge';
+import { assignPointNames, type NameAssignment } from './assignPointNames';
+import { getMergeChoice, type MergeChoice, type MergeChoices } from './groupDifferences';
+
+/** A record of the backup that the merge writes. */
+export interface AcceptedRecord {
+  kind: RecordKind;
+  record: ProjectRecord;
+  /** The record that it replaces. */
+  previous?: ProjectRecord;
+}
+
+/** What the user's choices amount to. */
+export interface MergeResolution extends NameAssignment {
+  accepted: AcceptedRecord[];
+  removed: RecordVersion[];
+  /** Of the pairs in which the project takes the backup's version. */
+  acceptedKeys: Set<string>;
+}
+
+/** A copy follows no calculation and produces no dataset, because its original does. */
+function copyRecord(kind: RecordKind, record: ProjectRecord): ProjectRecord {
+  const copy = { ...record, id: createId() };
+  if (kind === 'calculations') return { ...copy, status: 'draft', result: null };
+  if (kind !== 'points') return copy;
+  return listOriginIds(copy as SurveyPoint).reduce(detachPoint, copy as SurveyPoint);
+}
+
+export function listAcceptedPoints(accepted: readonly AcceptedRecord[]): SurveyPoint[] {
+  return accepted.flatMap(({ kind, record }) => (kind === 'points' ? (record as SurveyPoint) : []));
+}
+
+/** An unanswered difference keeps the project's version. */
+export function resolveMerge(
+  { pairs, differences, local: { points }, request }: MergeAnalysis,
+  choices: MergeChoices,
+): MergeResolution {
+  const choicesByKey = new Map<string, MergeChoice>();
+  for (const difference of differences) {
+    const choice = getMergeChoice(difference, choices) ?? 'local';
+    choicesByKey.set(difference.key, choice);
+    for (const { key } of difference.members)
+      choicesByKey.set(key, choice === 'both' ? 'local' : choice);
+  }
+  const accepted: AcceptedRecord[] = [];
+  const removed: RecordVersion[] = [];
+  const acceptedKeys = new Set<string>();
+  for (const { kind, key, status, local, incoming } of pairs) {
+    const choice = choicesByKey.get(key) ?? (status === 'added' ? 'incoming' : 'local');
+    if (choice === 'both' && incoming)
+      accepted.push({ kind, record: copyRecord(kind, incoming.record) });
+    if (choice !== 'incoming') continue;
+    acceptedKeys.add(key);
+    if (incoming) accepted.push({ kind, record: incoming.record, previous: local?.record });
+    else if (local) removed.push(local);
+  }
+  const removedRecords = new Set(removed.map(({ record }) => record));
+  const keptPoints = points.filter((point) => !removedRecords.has(point));
+  const assignment = assignPointNames(keptPoints, listAcceptedPoints(accepted), request.localCrew);
+  return { ...assignment, accepted, removed, acceptedKeys };
+}

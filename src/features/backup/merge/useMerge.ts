@@ -1,0 +1,135 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import {
+  analyseMerge,
+  type MergeAnalysis,
+  type MergeRequest,
+} from '@/application/merge/analyseMerge';
+import { copyReferencedBlobs } from '@/application/merge/copyBlobs';
+import { planMerge } from '@/application/merge/planMerge';
+import type { MergeResolution } from '@/application/merge/resolveMerge';
+import { t } from '@/core/message';
+import { useCurrentProject } from '@/features/currentProject/currentProject';
+import { getProjectRoute } from '@/features/currentProject/projectRoute';
+import { describeReadError, describeWriteError, useSettings, useStore } from '@/features/data';
+import { useCorrectionWriter } from '@/features/updates/useCorrectionWriter';
+import type { BackupArchive } from '@/formats/backup/backupArchive';
+import { useServices } from '@/services/services';
+import { SHARED_SCOPE } from '@/storage/blobStore/blobStore';
+import { runWithProgress } from '@/ui/overlay/runWithProgress';
+import { showToast } from '@/ui/overlay/toast';
+
+import { describeFailure } from '../describeFailure';
+
+export interface MergePreview {
+  archive: BackupArchive;
+  analysis: MergeAnalysis;
+}
+
+interface Merge {
+  preview: MergePreview | null;
+  failure: string | null;
+  chooseFile: () => Promise<void>;
+  changeRequest: (change: Partial<MergeRequest>) => Promise<void>;
+  writeMerge: (resolution: MergeResolution) => Promise<void>;
+}
+
+export function useMerge(): Merge {
+  const store = useStore();
+  const project = useCurrentProject();
+  const { crew: localCrew } = useSettings();
+  const { blobStore, filePicker } = useServices();
+  const writeCorrection = useCorrectionWriter();
+  const [preview, setPreview] = useState<MergePreview | null>(null);
+  const [failure, setFailure] = useState<string | null>(null);
+
+  function reportFailure(reason: string): void {
+    setPreview(null);
+    setFailure(reason);
+  }
+
+  async function storeBlobs(
+    archive: BackupArchive,
+    records: object[],
+    scope: string,
+  ): Promise<boolean> {
+    try {
+      const isIntact = await runWithProgress(t('Copying files'), (options) =>
+        copyReferencedBlobs(blobStore, archive, records, scope, options),
+      );
+      if (isIntact === false)
+        reportFailure(
+          t(
+            'This backup has been damaged or edited since it was made. Try another copy of the file.',
+          ),
+        );
+      return Boolean(isIntact);
+    } catch (error) {
+      reportFailure(describeWriteError(error));
+      return false;
+    }
+  }
+
+  async function showPreview(archive: BackupArchive, request: MergeRequest): Promise<void> {
+    // The backup's georeference cannot be loaded without its grid files.
+    if (!(await storeBlobs(archive, [request.contents.project], SHARED_SCOPE))) return;
+    const analysis = await runWithProgress(t('Comparing the projects'), (options) =>
+      analyseMerge(store, project.id, request, options),
+    ).catch((error) => reportFailure(describeReadError(error)));
+    if (analysis) setPreview({ archive, analysis });
+  }
+
+  async function chooseFile(): Promise<void> {
+    try {
+      const file = await filePicker.pickFile();
+      if (!file) return;
+      setFailure(null);
+      const outcome = await runWithProgress(t('Checking the backup'), async (options) =>
+        (await import('../backupTasks')).readBackupArchive(file, options),
+      );
+      if (!outcome) return;
+      if (!outcome.ok) return reportFailure(describeFailure(outcome));
+      const { projects, crewName = t('Other crew') } = outcome.value;
+      const contents =
+        projects.find((item) => item.project.createdAt === project.createdAt) ?? projects.at(0);
+      if (!contents) return reportFailure(t('This backup holds no project.'));
+      setPreview(null);
+      await showPreview(outcome.value, { contents, crewName, localCrew });
+    } catch {
+      reportFailure(t('The file could not be read. Save it on this device, then choose it again.'));
+    }
+  }
+
+  async function changeRequest(change: Partial<MergeRequest>): Promise<void> {
+    if (preview) await showPreview(preview.archive, { ...preview.analysis.request, ...change });
+  }
+
+  async function writeMerge(resolution: MergeResolution): Promise<void> {
+    if (!preview) return;
+    const { archive, analysis } = preview;
+    if (analysis.local.project.updatedAt !== project.updatedAt) {
+      showToast({ message: t('The project has changed. Check the preview, then merge.') });
+      return changeRequest({});
+    }
+    if (
+      !(await storeBlobs(
+        archive,
+        resolution.accepted.map(({ record }) => record),
+        project.id,
+      ))
+    )
+      return;
+    const isWritten = await writeCorrection(
+      (_, options) => planMerge(store, analysis, resolution, options),
+      {
+        undoMessage: t('Merged the work of {crewName}', { crewName: analysis.request.crewName }),
+        title: t('This merge changes'),
+        confirmLabel: t('Merge and update'),
+      },
+    );
+    if (isWritten) router.dismissTo(`${getProjectRoute(project.id)}?tab=points`);
+  }
+
+  return { preview, failure, chooseFile, changeRequest, writeMerge };
+}

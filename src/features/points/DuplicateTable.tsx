@@ -1,0 +1,40 @@
+import { type ReactElement, useMemo } from 'react';
+
+import type { DuplicateComparison } from '@/application/points/compareDuplicate';
+import { t } from '@/core/message';
+import { useDisplayFormat } from '@/features/currentProject/currentProject';
+import { formatQuantity } from '@/quantities/formatQuantity';
+import { type DataColumn, DataTable } from '@/ui/DataTable';
+
+type DuplicateRow = DuplicateComparison & { newName?: string };
+
+/** Points that share a name, with the largest difference first. */
+export function DuplicateTable({
+  label,
+  rows,
+}: {
+  label: string;
+  rows: readonly DuplicateRow[];
+}): ReactElement {
+  const format = useDisplayFormat();
+  const items = useMemo(() => {
+    const getSize = (row: DuplicateRow): number =>
+      Math.hypot(row.distance ?? 0, row.heightDifference ?? 0);
+    return [...rows].sort((first, second) => getSize(second) - getSize(first));
+  }, [rows]);
+  const formatLength = (value: number | null): string =>
+    value === null ? '' : formatQuantity({ kind: 'length', value }, format);
+  const columns: DataColumn<DuplicateRow>[] = [
+    {
+      label: t('Point'),
+      isText: true,
+      formatCell: ({ name, newName }) => (newName ? `${name} → ${newName}` : name),
+    },
+    { label: t('In plan'), formatCell: ({ distance }) => formatLength(distance) },
+    {
+      label: t('In elevation'),
+      formatCell: ({ heightDifference }) => formatLength(heightDifference),
+    },
+  ];
+  return <DataTable label={label} columns={columns} items={items} />;
+}

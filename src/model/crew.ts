@@ -1,0 +1,41 @@
+import * as z from 'zod/mini';
+
+import type { PointList } from './pointList';
+import { findNextName, splitNumberedName } from './pointNames';
+
+export const MAX_CREW_NAME_LENGTH = 24;
+/** The attribute that names the crew of a merged point. Like an export header, it is not translated. */
+// eslint-disable-next-line text/no-literal-text
+export const CREW_ATTRIBUTE = 'Crew';
+
+export const crewSchema = z.object({
+  name: z.string(),
+  /** The first and last point numbers that are suggested. */
+  numberRange: z.nullable(z.tuple([z.int(), z.int()])),
+});
+
+/** The crew that uses a device. */
+export type Crew = z.infer<typeof crewSchema>;
+
+export function removeCrewSuffix(title: string): string {
+  return title.replace(/ \[[^\]]*\]$/, '');
+}
+
+export function addCrewSuffix(title: string, crewName: string): string {
+  return removeCrewSuffix(title) === title ? `${title} [${crewName.replace(/[[\]]/g, '')}]` : title;
+}
+
+export function isInCrewRange(name: string, crew: Crew | undefined): boolean {
+  const number = splitNumberedName(name)?.number ?? NaN;
+  return !crew?.numberRange || (number >= crew.numberRange[0] && number <= crew.numberRange[1]);
+}
+
+/** Replaces a suggested `name` outside the range of `crew` with the first free one inside it, if any. */
+export function applyCrewRange(name: string, points: PointList, crew: Crew | undefined): string {
+  if (!crew?.numberRange || isInCrewRange(name, crew)) return name;
+  const rangeName = findNextName(
+    `${splitNumberedName(name)?.prefix ?? ''}${crew.numberRange[0] - 1}`,
+    (candidate) => points.findByName(candidate) !== undefined,
+  );
+  return isInCrewRange(rangeName, crew) ? rangeName : name;
+}

@@ -1,0 +1,27 @@
+import * as z from 'zod/mini';
+
+import { timeSchema } from './valueSchemas';
+
+export const FIRST_RESTORE_ID = 'restore:first';
+export const LAST_RESTORE_ID = 'restore:last';
+
+export const mergeBaselineSchema = z.object({
+  /** `FIRST_RESTORE_ID`, `LAST_RESTORE_ID`, or the replica id of a merged project. */
+  id: z.string(),
+  /** Set by a restore, to tell this replica of the project from others restored from the same backup. */
+  replicaId: z.optional(z.string()),
+  /** `updatedAt` of the project in the backup. */
+  sourceUpdatedAt: timeSchema,
+  /** Parallel arrays: the `RecordVersion` of each record of the backup. */
+  keys: z.array(z.string()),
+  hashes: z.array(z.number()),
+  /** The records that differed from the backup after the merge. A null `localHash` is an absent record. */
+  divergences: z.array(
+    z.object({ key: z.string(), localHash: z.nullable(z.number()), isDeclined: z.boolean() }),
+  ),
+  /** Identical records that the crews created separately: the backup's key, then the project's. */
+  aliases: z.array(z.tuple([z.string(), z.string()])),
+});
+
+/** The record versions that a project received from one backup. A merge infers from it who changed what. */
+export type MergeBaseline = z.infer<typeof mergeBaselineSchema>;

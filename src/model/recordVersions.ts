@@ -1,0 +1,160 @@
+import { hashText } from '@/core/hashText';
+import type { Job } from '@/core/job';
+import { mapInSlices } from '@/core/slices';
+
+import type { Calculation } from './calculation';
+import { COLLECTION_NAMES, type CollectionName } from './collections';
+import { CREW_ATTRIBUTE, removeCrewSuffix } from './crew';
+import type { Dataset } from './dataset';
+import { type Draft, type DraftValue } from './draft';
+import type { Taping } from './fieldBook';
+import { getOriginalId, isIdProperty } from './id';
+import type { MergeBaseline } from './mergeBaseline';
+import type { Note } from './note';
+import { getFollowedId, type OutputLink, type SurveyPoint } from './point';
+import type { Project } from './project';
+import type { ProjectContents } from './projectContents';
+
+export type RecordKind = 'points' | 'calculations' | 'notes' | 'datasets' | CollectionName;
+export type ProjectRecord = { id: string } & Record<string, unknown>;
+
+export interface RecordVersion {
+  kind: RecordKind;
+  record: ProjectRecord;
+  /** The same for one record in every copy of its project. */
+  key: string;
+  /** Of what was measured or typed. It omits times, derived values and the crew's name. */
+  hash: number;
+}
+
+const UNHASHED_PROPERTIES = new Set(['id', 'projectId', 'createdAt', 'updatedAt', 'crewName']);
+
+/** Independent of the order of properties. A null property equals an absent one. */
+function hashValue(value: unknown, propertyName: string, seed?: number): number {
+  if (typeof value === 'string')
+    return hashText('"', hashText(isIdProperty(propertyName) ? getOriginalId(value) : value, seed));
+  if (typeof value !== 'object' || value === null) return hashText(`${String(value)},`, seed);
+  let hash = hashText('{', seed);
+  if (Array.isArray(value)) {
+    for (const item of value) hash = hashValue(item, propertyName, hash);
+  } else {
+    for (const name of Object.keys(value).sort()) {
+      const property = (value as ProjectRecord)[name] ?? null;
+      if (property !== null && !UNHASHED_PROPERTIES.has(name))
+        hash = hashValue(property, name, hashText(name, hash));
+    }
+  }
+  return hashText('}', hash);
+}
+
+function selectPointInput(point: SurveyPoint): object {
+  const isDerived = point.observation !== null || getFollowedId(point.positionOrigin) !== null;
+  const isLevelDerived = point.levelOrigin
+    ? !point.levelOrigin.isDetached
+    : isDerived && !point.positionOrigin?.hasOwnLevel;
+  const selectLink = (link: OutputLink | null): object | null =>
+    link && { ...link, name: null, code: null };
+  return {
+    ...point,
+    e: isDerived ? null : point.e,
+    n: isDerived ? null : point.n,
+    z: isLevelDerived ? null : point.z,
+    positionOrigin: selectLink(point.positionOrigin),
+    levelOrigin: selectLink(point.levelOrigin),
+    attributes: point.attributes?.filter(([name]) => name !== CREW_ATTRIBUTE) ?? [],
+  };
+}
+
+/** Reduces each link to its id, because an update rewrites the values that were read through it. */
+function selectDraftInput(values: Draft['values']): object {
+  const selectValue = (value: DraftValue): unknown => {
+    if (typeof value !== 'object') return value;
+    switch (value.type) {
+      case 'table':
+        return value.rows.map(({ cells }) => selectDraftInput(cells));
+      case 'dataset':
+        return { datasetId: value.link?.datasetId };
+      case 'pointSet': {
+        const { query, points, absentIds = [], detachedPoints } = value;
+        const pointIds = query ? [] : points.map(({ pointId }) => pointId).concat(absentIds);
+        return { query, pointIds, detachedPoints };
+      }
+      case 'point':
+        return value.link && !value.isDetached
+          ? { pointId: value.link.pointId, z: value.hasOwnElevation && value.z }
+          : value;
+    }
+  };
+  return Object.fromEntries(
+    Object.entries(values).map(([key, value]) => [key, selectValue(value)]),
+  );
+}
+
+function selectInput(kind: RecordKind, record: ProjectRecord): object {
+  switch (kind) {
+    case 'points':
+      return selectPointInput(record as SurveyPoint);
+    case 'calculations': {
+      const { type, title, status, draft } = record as Calculation;
+      const values = selectDraftInput(draft.values);
+      return { type, title: removeCrewSuffix(title), status, draft: { ...draft, values } };
+    }
+    case 'notes':
+      return { ...record, title: removeCrewSuffix((record as Note).title) };
+    case 'datasets': {
+      const { calculationId, name, revision } = record as Dataset;
+      return calculationId ? { calculationId } : { name: removeCrewSuffix(name), revision };
+    }
+    case 'setups':
+    case 'traverses':
+      return { ...record, control: null, combinedFactor: null };
+    case 'tapings': {
+      const control = (record as Taping).control.map(({ pointId }) => pointId);
+      return { ...record, control, combinedFactor: null };
+    }
+    case 'lineSnaps':
+      return { datasetId: record.datasetId, kind: record.kind };
+    case 'acceptedNetworks':
+      return { settings: record.settings, scope: record.scope };
+    default:
+      return record;
+  }
+}
+
+export function createRecordVersion(kind: RecordKind, record: ProjectRecord): RecordVersion {
+  // Two crews that compute one calculation give its dataset two ids.
+  const id = (kind === 'datasets' && (record as Dataset).calculationId) || record.id;
+  const hash = hashValue(selectInput(kind, record), '');
+  return { kind, record, key: `${kind}/${getOriginalId(id)}`, hash };
+}
+
+export function listRecordVersions({
+  records,
+  ...lists
+}: Omit<ProjectContents, 'project'>): Job<RecordVersion[]> {
+  const recordsByKind: { [Kind in RecordKind]?: readonly ProjectRecord[] } = {
+    ...lists,
+    ...records,
+    mergeBaselines: [],
+  };
+  const kinds: RecordKind[] = ['points', 'calculations', 'notes', 'datasets', ...COLLECTION_NAMES];
+  return mapInSlices(
+    kinds.flatMap((kind) => recordsByKind[kind]?.map((record) => ({ kind, record })) ?? []),
+    ({ kind, record }) => createRecordVersion(kind, record),
+  );
+}
+
+export function createMergeBaseline(
+  id: string,
+  source: Project,
+  versions: readonly RecordVersion[],
+): MergeBaseline {
+  return {
+    id,
+    sourceUpdatedAt: source.updatedAt,
+    keys: versions.map(({ key }) => key),
+    hashes: versions.map(({ hash }) => hash),
+    divergences: [],
+    aliases: [],
+  };
+}

@@ -1,0 +1,85 @@
+import fc from 'fast-check';
+
+import { listMergeChoices } from '@/application/merge/groupDifferences';
+import { getOriginalId } from '@/model/id';
+
+import { forkProject, mergeContents, readBackupContents } from '../support/merge';
+import { assertFreshOrStale, assertSame } from './invariants';
+import { createSequenceDriver, runSteps } from './runSequence';
+import { createSequenceArbitrary, RUN_COUNT, SEED, TIMEOUT_PER_RUN_MS } from './sequenceArbitrary';
+import { readSnapshot } from './site';
+
+const MERGE_RUN_COUNT = Math.ceil(RUN_COUNT / 5);
+const MAX_STEP_COUNT = 15;
+
+function listMeasurements({
+  points,
+  notes,
+  records: { pointings = [], tapings = [], stakedPegs = [] } = {},
+}) {
+  return [
+    ...points
+      .filter(({ observation }) => observation)
+      .map(({ observation }) => `fix ${observation.latitude} ${observation.longitude}`),
+    ...points.filter(({ positionOrigin }) => !positionOrigin).map(({ id }) => `point ${id}`),
+    ...[...pointings, ...tapings, ...stakedPegs].map(({ id }) => `record ${getOriginalId(id)}`),
+    ...notes.map(({ body }) => `note ${body}`),
+  ];
+}
+
+function getKeepingChoice(difference) {
+  if (listMergeChoices(difference).includes('both')) return 'both';
+  return difference.local ? 'local' : 'incoming';
+}
+
+/** A crew can itself have overwritten one of `sharedMeasurements`, which a merge then does not bring back. */
+async function assertMergeKeepsMeasurements(driver, contents, sharedMeasurements) {
+  const before = await readSnapshot(driver);
+  const options = { getChoice: getKeepingChoice, gridChoice: 'convert' };
+  const { inverse } = await mergeContents(driver, contents, options);
+  const after = await readSnapshot(driver);
+
+  const measurements = new Set([
+    ...listMeasurements(after),
+    ...after.points.map(({ id }) => `point ${id}`),
+  ]);
+  const expectedMeasurements = listMeasurements(contents)
+    .filter((item) => !sharedMeasurements.includes(item))
+    .concat(listMeasurements(before));
+  expect(expectedMeasurements.filter((item) => !measurements.has(item))).toEqual([]);
+  assertFreshOrStale(after);
+  expect((await mergeContents(driver, contents, options)).changes).toEqual({});
+  await driver.writeChanges(inverse);
+  assertSame(await readSnapshot(driver), before, 'The project after undoing a merge');
+}
+
+test(
+  'a merge in either order loses no measurement, is idempotent and can be undone',
+  async () => {
+    const steps = createSequenceArbitrary(MAX_STEP_COUNT);
+    const property = fc.asyncProperty(
+      steps,
+      steps,
+      steps,
+      fc.boolean(),
+      async (sharedSteps, firstSteps, secondSteps, isCopy) => {
+        const first = await createSequenceDriver();
+        await runSteps(first, sharedSteps);
+        const sharedMeasurements = listMeasurements(await readBackupContents(first));
+        const second = await forkProject(first, isCopy);
+        // Equal step indices give both crews the same names.
+        await runSteps(first, firstSteps, { firstIndex: MAX_STEP_COUNT });
+        await runSteps(second, secondSteps, { firstIndex: MAX_STEP_COUNT });
+        const backups = [await readBackupContents(first), await readBackupContents(second)];
+        await assertMergeKeepsMeasurements(first, backups[1], sharedMeasurements);
+        await assertMergeKeepsMeasurements(second, backups[0], sharedMeasurements);
+      },
+    );
+    await fc.assert(property, {
+      seed: SEED,
+      numRuns: MERGE_RUN_COUNT,
+      includeErrorInReport: true,
+    });
+  },
+  RUN_COUNT * TIMEOUT_PER_RUN_MS,
+);
