@@ -36,13 +36,13 @@ const MAX_TARGET_SCALE = 16;
 /** As fractions of the view. The map recentres only beyond the first, so most fixes leave it still. */
 const MAX_FOLLOW_OFFSET = 0.2;
 const TARGET_OFFSET = 0.3;
-/** Leaves room for labels, and at the bottom for the buttons. */
-const MARGIN = { top: 44, side: 40, bottom: 84 };
+/** Leaves room for labels, at the top for the scale bar and at the bottom for the buttons. */
+const MARGIN = { top: 76, side: 40, bottom: 84 };
 const BUTTON_ROW_WIDTH = 316;
 const SUBJECT_MARGIN = 24;
 
 function getClearArea({ width, height }: Size): Rectangle {
-  const top = Math.min(MARGIN.top, height / 6);
+  const top = Math.min(MARGIN.top, height / 5);
   const bottom = Math.min(MARGIN.bottom, height / 3);
   return { x: MARGIN.side, y: top, width: width - 2 * MARGIN.side, height: height - top - bottom };
 }

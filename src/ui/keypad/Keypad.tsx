@@ -155,23 +155,11 @@ export const Keypad = memo(function Keypad(): ReactElement | null {
             <>
               <View style={styles.keyRow}>
                 <Key label={t('Paste')} onPress={pasteText} />
-                {isLength && (
-                  <Key
-                    label={t('Feet, inches')}
-                    glyph={t('ft in')}
-                    onPress={() => pressKey('feetInches')}
-                  />
-                )}
+                {isLength && <Key label={t('ft in')} onPress={() => pressKey('feetInches')} />}
               </View>
               <View style={styles.keyRow}>
                 <Key label={t('Clear')} onPress={() => pressKey('clear')} />
-                {isLength && (
-                  <Key
-                    label={t('Fraction of an inch')}
-                    glyph={'½"'}
-                    onPress={() => pressKey('fraction')}
-                  />
-                )}
+                {isLength && <Key label={'½"'} onPress={() => pressKey('fraction')} />}
               </View>
             </>
           )}
