@@ -283,7 +283,7 @@ describe('limitations', () => {
     const definition = findCalculator('alignment');
     const { dataset } = runCalculator(definition, definition.example.texts);
     const { warnings } = await exportSite('landXml', { figures: [{ ...buildRoad(), ...dataset }] });
-    expect(warnings).toContainEqual({
+    expect(formatWarnings({ warnings })).toContainEqual({
       code: 'roadSections',
       message: expect.stringMatching(/^Road: .*superelevation are left out/),
     });

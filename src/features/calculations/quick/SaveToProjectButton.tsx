@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import Plus from 'lucide-react-native/icons/plus';
+import Save from 'lucide-react-native/icons/save';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -12,7 +13,7 @@ import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { requestAnswer } from '@/features/currentProject/PromptHost';
 import { reportWrite, useProjects, useSettings, useStore } from '@/features/data';
 import { createProject, type Project, QUICK_PROJECT_ID } from '@/model/project';
-import { Button } from '@/ui/Button';
+import { HeaderButton } from '@/ui/Button';
 import { closeKeypad } from '@/ui/keypad/keypadStore';
 import { ListRow } from '@/ui/ListRow';
 import { runWithProgress } from '@/ui/overlay/runWithProgress';
@@ -96,7 +97,8 @@ export function SaveToProjectButton({
   };
 
   return (
-    <Button
+    <HeaderButton
+      icon={Save}
       label={t('Save to…')}
       accessibilityLabel={t('Save to project')}
       variant="plain"
