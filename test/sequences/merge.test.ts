@@ -43,7 +43,15 @@ async function assertMergeKeepsMeasurements(driver, contents, sharedMeasurements
     ...listMeasurements(after),
     ...after.points.map(({ id }) => `point ${id}`),
   ]);
-  const expectedMeasurements = listMeasurements(contents)
+  // A typed point that adds nothing to one of the project's is kept once, under the project's id.
+  const formatPoint = ({ name, e, n, z }) => [name, e, n, z].join();
+  const localPoints = new Set(
+    before.points.flatMap((point) => [point, { ...point, z: null }]).map(formatPoint),
+  );
+  const points = contents.points.filter(
+    (point) => point.observation || !localPoints.has(formatPoint(point)),
+  );
+  const expectedMeasurements = listMeasurements({ ...contents, points })
     .filter((item) => !sharedMeasurements.includes(item))
     .concat(listMeasurements(before));
   expect(expectedMeasurements.filter((item) => !measurements.has(item))).toEqual([]);

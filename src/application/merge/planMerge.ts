@@ -19,11 +19,11 @@ import {
 } from '@/model/recordVersions';
 
 import { planCalculation } from '../calculations/planCalculationSave';
-import { readDependencies } from '../dependencies/readDependencies';
 import { detachPoint } from '../dependencies/storedOutputs';
 import { reduceObservedPoints } from '../georeference/planCalibrationRefresh';
 import { PendingProject } from '../pendingProject';
 import type { ProjectReader } from '../projectReader';
+import { planReview } from '../review/planReview';
 import { convertToContents } from '../unsavedProject';
 import { findGridDifference } from './alignProject';
 import type { MergeAnalysis } from './analyseMerge';
@@ -63,31 +63,27 @@ async function recomputeRenamed(
   for (const { kind, record } of accepted) {
     if (kind !== 'calculations' || record.status !== 'computed') continue;
     const calculation = requireValue(await project.getCalculation(record.id), 'calculation');
-    const opened = !dequal(calculation.draft, record.draft) && openCalculation(calculation);
+    const isRenamed = !dequal({ ...calculation, title: record.title }, record);
+    const opened = isRenamed && openCalculation(calculation);
     const outcome = opened && (await planCalculation(project, opened, options));
     if (outcome && outcome.ok) project.addChanges(outcome.value);
   }
 }
 
-/** An update would delete a point whose output only the declined version of its source gives. */
+/** An update would delete a point whose position only the other version of its source gives. */
 async function planOrphanDetachment(
   reader: ProjectReader,
-  { local, differences }: MergeAnalysis,
+  project: PendingProject,
+  { local, pairs }: MergeAnalysis,
+  options: JobOptions,
 ): Promise<ChangeSet> {
-  if (differences.length === 0) return {};
-  const index = (await readDependencies(reader, local.project.id)).getIndex();
-  const put = differences
-    .filter(({ kind, status }) => kind === 'acceptedNetworks' || status === 'changedByBoth')
-    .map((difference) => getPairRecord(difference).id)
-    .flatMap((id) =>
-      index
-        .listFollowers(id)
-        .filter(
-          ({ positionOrigin: origin }) =>
-            origin?.calculationId === id && index.findOutputs(id)?.points.has(origin.key) === false,
-        )
-        .map((point) => detachPoint(point, id)),
-    );
+  if (pairs.every(({ status }) => ['identical', 'localOnly', 'added'].includes(status))) return {};
+  const { changes } = await planReview(reader, local.project.id, project.getChanges(), {}, options);
+  const points = await project.getPoints(local.project.id);
+  const put = (changes.points?.removeIds ?? []).flatMap((id) => {
+    const point = points.findById(id);
+    return point?.positionOrigin ? detachPoint(point, point.positionOrigin.calculationId) : [];
+  });
   return { points: { put } };
 }
 
@@ -172,7 +168,7 @@ export async function planMerge(
     points: { put: await reduceObservedPoints(project, projectId, georeference, stepOptions) },
   });
   await recomputeRenamed(project, resolution, stepOptions);
-  project.addChanges(await planOrphanDetachment(project, analysis));
+  project.addChanges(await planOrphanDetachment(reader, project, analysis, stepOptions));
 
   const versionJob = listRecordVersions(convertToContents(local.project, project.getChanges()));
   const writtenVersions = await runJob(versionJob, scaleJobOptions(options, 0.5, 1));
