@@ -3,6 +3,7 @@ import { escapeUTF8 } from 'entities/escape';
 
 import { type ByteSource, createByteSource, wrapBytes } from '@/core/byteSource';
 import { type JobOptions, runJob } from '@/core/job';
+import { bindJobLanguage, ENGLISH } from '@/core/language';
 import { msg } from '@/core/message';
 import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
 import { mapWithProgress, scaleJobOptions } from '@/core/progress';
@@ -112,9 +113,12 @@ export async function writePhotoArchive(
     extension === 'zip'
       ? createSuccess(await runJob(writePointsCsv(points, grid, project.units), pointOptions))
       : await runJob(
-          writeMapFile(
-            { points, figures: [], project, grid },
-            createKmlFormat(buildBalloons(photos)),
+          bindJobLanguage(
+            ENGLISH,
+            writeMapFile(
+              { points, figures: [], project, grid },
+              createKmlFormat(buildBalloons(photos)),
+            ),
           ),
           pointOptions,
         );
