@@ -97,7 +97,13 @@ function selectInput(kind: RecordKind, record: ProjectRecord): object {
     case 'calculations': {
       const { type, title, status, draft } = record as Calculation;
       const values = selectDraftInput(draft.values);
-      return { type, title: removeCrewSuffix(title), status, draft: { ...draft, values } };
+      const sourceLine = draft.sourceLine && { datasetId: draft.sourceLine.datasetId };
+      return {
+        type,
+        title: removeCrewSuffix(title),
+        status,
+        draft: { ...draft, values, sourceLine },
+      };
     }
     case 'notes':
       return { ...record, title: removeCrewSuffix((record as Note).title) };

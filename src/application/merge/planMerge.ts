@@ -31,6 +31,7 @@ import { getPairRecord } from './groupDifferences';
 import { labelWithCrew } from './labelWithCrew';
 import { listCrewRestarts, mergeLibraries } from './mergeCodes';
 import { getReplicaId } from './mergeHistory';
+import { planRevisionRelinking } from './planRevisionRelinking';
 import { createReferenceRenamer } from './renameReferences';
 import { type AcceptedRecord, type MergeResolution } from './resolveMerge';
 
@@ -54,8 +55,8 @@ function buildChangeSet(
   };
 }
 
-/** The tables of a report hold point names as text, so a calculation is computed again when one changes. */
-async function recomputeRenamed(
+/** Computes each accepted calculation again whose point names or source line the merge has changed. */
+async function recomputeAdapted(
   project: PendingProject,
   { accepted }: MergeResolution,
   options: JobOptions,
@@ -63,8 +64,8 @@ async function recomputeRenamed(
   for (const { kind, record } of accepted) {
     if (kind !== 'calculations' || record.status !== 'computed') continue;
     const calculation = requireValue(await project.getCalculation(record.id), 'calculation');
-    const isRenamed = !dequal({ ...calculation, title: record.title }, record);
-    const opened = isRenamed && openCalculation(calculation);
+    const isAdapted = !dequal({ ...calculation, title: record.title }, record);
+    const opened = isAdapted && openCalculation(calculation);
     const outcome = opened && (await planCalculation(project, opened, options));
     if (outcome && outcome.ok) project.addChanges(outcome.value);
   }
@@ -154,8 +155,9 @@ export async function planMerge(
   const restoredIds = [...analysis.deletedKeys].flatMap(([id, keys]) =>
     keys.every((key) => resolution.acceptedKeys.has(key)) ? id : [],
   );
+  const changes = buildChangeSet(accepted, resolution.removed);
   const project = new PendingProject(reader)
-    .addChanges(buildChangeSet(accepted, resolution.removed))
+    .addChanges(await planRevisionRelinking(reader, analysis, resolution, changes))
     .addChanges({
       project: { georeference },
       records: {
@@ -167,7 +169,7 @@ export async function planMerge(
   project.addChanges({
     points: { put: await reduceObservedPoints(project, projectId, georeference, stepOptions) },
   });
-  await recomputeRenamed(project, resolution, stepOptions);
+  await recomputeAdapted(project, resolution, stepOptions);
   project.addChanges(await planOrphanDetachment(reader, project, analysis, stepOptions));
 
   const versionJob = listRecordVersions(convertToContents(local.project, project.getChanges()));
