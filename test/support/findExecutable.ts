@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 /** The value of the environment variable `variableName`, or the first of `names` on PATH. */
-export function findExecutable(variableName, names) {
+export function findExecutable(variableName: string, names: string[]): string {
   if (process.env[variableName]) return process.env[variableName];
   const directories = (process.env.PATH ?? '').split(path.delimiter);
   const executablePath = names

@@ -1,6 +1,5 @@
 import type { ImportAnswers } from '@/application/import/importSettings';
 import type { ImportPlan } from '@/application/import/planImport';
-import type { Label } from '@/core/message';
 import type { FileContents } from '@/formats/import/fileContents';
 
 import type { AnswerChangeHandler } from './useImport';
