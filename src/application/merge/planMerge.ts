@@ -32,7 +32,7 @@ import { labelWithCrew } from './labelWithCrew';
 import { listCrewRestarts, mergeLibraries } from './mergeCodes';
 import { getReplicaId } from './mergeHistory';
 import { planRevisionRelinking } from './planRevisionRelinking';
-import { createReferenceRenamer } from './renameReferences';
+import { createReferenceRenamer, renameDatasetLinks } from './renameReferences';
 import { type AcceptedRecord, type MergeResolution } from './resolveMerge';
 
 /** Each baseline has an entry for every record, so those of older replicas are dropped. */
@@ -55,7 +55,7 @@ function buildChangeSet(
   };
 }
 
-/** Computes each accepted calculation again whose point names or source line the merge has changed. */
+/** Computes each accepted calculation again whose linked names or source line the merge has changed. */
 async function recomputeAdapted(
   project: PendingProject,
   { accepted }: MergeResolution,
@@ -63,7 +63,8 @@ async function recomputeAdapted(
 ): Promise<void> {
   for (const { kind, record } of accepted) {
     if (kind !== 'calculations' || record.status !== 'computed') continue;
-    const calculation = requireValue(await project.getCalculation(record.id), 'calculation');
+    const merged = requireValue(await project.getCalculation(record.id), 'calculation');
+    const calculation = renameDatasetLinks(merged, await project.listDatasets(merged.projectId));
     const isAdapted = !dequal({ ...calculation, title: record.title }, record);
     const opened = isAdapted && openCalculation(calculation);
     const outcome = opened && (await planCalculation(project, opened, options));

@@ -3,6 +3,7 @@ import { replaceWords } from '@/domain/fieldCodes/codeText';
 import { parseCode } from '@/domain/fieldCodes/parseCode';
 import type { Calculation } from '@/model/calculation';
 import type { CodeLibrary } from '@/model/codeLibrary';
+import type { DatasetSummary } from '@/model/dataset';
 import { type OutputLink, type SurveyPoint } from '@/model/point';
 import { getNameKey } from '@/model/pointNames';
 import type { ProjectRecord } from '@/model/recordVersions';
@@ -107,4 +108,19 @@ export function createReferenceRenamer(
       levelOrigin: renameLink(levelOrigin),
     };
   };
+}
+
+/** Gives the dataset links of `calculation` the names that `datasets` have. */
+export function renameDatasetLinks(
+  calculation: Calculation,
+  datasets: readonly DatasetSummary[],
+): Calculation {
+  const values = { ...calculation.draft.values };
+  for (const [key, value] of Object.entries(values)) {
+    if (typeof value !== 'object' || value.type !== 'dataset' || !value.link) continue;
+    const { link } = value;
+    const { name } = datasets.find(({ id }) => id === link.datasetId) ?? link;
+    values[key] = { ...value, link: { ...link, name } };
+  }
+  return { ...calculation, draft: { ...calculation.draft, values } };
 }
