@@ -1,4 +1,4 @@
-import { clickButton, createProject, getDialog } from '../support/browser/app';
+import { clickButton, createProject, getDialog, leaveScreen } from '../support/browser/app';
 import { expect, test } from '../support/browser/fixtures';
 
 /**
@@ -38,24 +38,25 @@ const getButton = (scope, name) => scope.getByRole('button', { name, exact: true
 test.beforeEach(async ({ page }) => {
   await page.goto('/');
   await createProject(page, 'Road A');
+  await leaveScreen(page);
 });
 
 test('a double tap on Delete does not confirm it, and two separate taps do', async ({ page }) => {
   const tapDeleteTwice = async (intervalMs) => {
-    await clickButton(page, 'Project menu');
+    await clickButton(page, 'Actions for Road A');
     await tapTwice(page, getButton(page, 'Delete'), getButton(page, 'Delete project'), intervalMs);
   };
   await tapDeleteTwice(150);
   await clickButton(getDialog(page), 'Cancel');
-  await expect(page.getByRole('heading', { name: 'Road A' })).toBeVisible();
+  await expect(getButton(page, 'Actions for Road A')).toBeVisible();
 
   await tapDeleteTwice(450);
   await expect(page.getByText('No projects yet')).toBeVisible();
 });
 
 test('a double click on Delete does not confirm it', async ({ page }) => {
-  await clickButton(page, 'Project menu');
+  await clickButton(page, 'Actions for Road A');
   await getButton(page, 'Delete').dblclick({ position: { x: 280, y: 32 } });
   await clickButton(getDialog(page), 'Cancel');
-  await expect(page.getByRole('heading', { name: 'Road A' })).toBeVisible();
+  await expect(getButton(page, 'Actions for Road A')).toBeVisible();
 });

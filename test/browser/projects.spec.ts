@@ -18,16 +18,29 @@ test.beforeEach(async ({ page }) => {
 });
 
 test('a project is renamed, and deleted after confirmation', async ({ page }) => {
-  await selectMenuItem(page, 'Project menu', 'Rename');
+  await leaveScreen(page);
+  await selectMenuItem(page, 'Actions for Road A', 'Rename');
   await fillFields(page, { 'Project name': 'x'.repeat(81) });
   await clickButton(getDialog(page), 'Rename');
   await expect(page.getByText('Use at most 80 characters (now 81)')).toBeVisible();
   await fillFields(page, { 'Project name': '<b>Lot #4</b>' });
   await clickButton(getDialog(page), 'Rename');
-  await expect(page.getByRole('heading', { name: '<b>Lot #4</b>' })).toBeVisible();
-  await selectMenuItem(page, 'Project menu', 'Delete');
+  await expect(page.getByText('<b>Lot #4</b>')).toBeVisible();
+  await selectMenuItem(page, 'Actions for <b>Lot #4</b>', 'Delete');
   await clickButton(page, 'Delete project');
   await expect(page.getByText('No projects yet')).toBeVisible();
+});
+
+test('the menus stay short, and the four calculators are two taps away', async ({ page }) => {
+  // Each count includes the sheet's Close button.
+  const buttons = getDialog(page).getByRole('button');
+  await clickButton(page, 'Project menu');
+  await expect(buttons).toHaveCount(7 + 1);
+  await clickButton(getDialog(page), 'Close');
+  await clickButton(page, 'New');
+  for (const name of ['Traverse', 'Area', 'Curve', 'Volume'])
+    await expect(getDialog(page).getByText(name, { exact: true })).toBeInViewport();
+  expect(await buttons.count()).toBeLessThan(26 + 1);
 });
 
 test('a note is saved on leaving, exported, deleted and restored', async ({ page }) => {

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Images from 'lucide-react-native/icons/images';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share';
@@ -51,13 +52,21 @@ function NoteRow({ note }: { note: Note }): ReactElement {
 }
 
 export function NotesTab(): ReactElement {
-  const notes = useNotes(useCurrentProject().id).data;
+  const projectId = useCurrentProject().id;
+  const notes = useNotes(projectId).data;
   if (!notes) return <Spinner />;
   return (
     <List
       items={notes}
       getKey={(note) => note.id}
       renderItem={(note) => <NoteRow note={note} />}
+      header={
+        <ListRow
+          title={t('Photos and sketches')}
+          icon={Images}
+          onPress={() => router.navigate(getProjectRoute(projectId, 'photos'))}
+        />
+      }
       empty={
         <EmptyState
           icon={NotebookPen}

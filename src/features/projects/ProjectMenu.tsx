@@ -1,82 +1,59 @@
+import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
-import { type ReactElement, useState } from 'react';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Globe from 'lucide-react-native/icons/globe';
+import Import from 'lucide-react-native/icons/import';
+import Ruler from 'lucide-react-native/icons/ruler';
+import Share from 'lucide-react-native/icons/share';
+import Tags from 'lucide-react-native/icons/tags';
+import type { ReactElement } from 'react';
 
 import { t } from '@/core/message';
+import { getSystemName } from '@/domain/geodesy/systemNames';
 import { useBackup } from '@/features/backup/useBackup';
-import { listProjectCounts } from '@/features/currentProject/projectCounts';
-import { ProjectNameSheet } from '@/features/currentProject/ProjectNameSheet';
-import { useStore } from '@/features/data';
-import type { ProjectSummary } from '@/model/project';
-import { ConfirmSheet } from '@/ui/ConfirmSheet';
-import { MenuButton, type MenuItem } from '@/ui/MenuSheet';
+import { useCurrentProject } from '@/features/currentProject/currentProject';
+import { getProjectRoute, type ProjectPath } from '@/features/currentProject/projectRoute';
+import { MenuButton } from '@/ui/MenuSheet';
 
-import { useProjectDeletion } from './useProjectDeletion';
-
-interface ProjectMenuProps {
-  project: ProjectSummary;
-  label: string;
-  /** Listed before the actions that every project menu has. */
-  items?: MenuItem[];
-  onDelete?: () => void;
-}
-
-export function ProjectMenu({
-  project,
-  label,
-  items = [],
-  onDelete,
-}: ProjectMenuProps): ReactElement {
-  const store = useStore();
+export function ProjectMenu(): ReactElement {
+  const project = useCurrentProject();
   const { backUpProjects, sheet: backupSheet } = useBackup();
-  const deleteProject = useProjectDeletion();
-  const [openSheet, setOpenSheet] = useState<'rename' | 'delete' | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
-  const [calculations, notes, points] = listProjectCounts(project);
+  const openRoute = (path: ProjectPath): void => router.navigate(getProjectRoute(project.id, path));
   return (
     <>
       <MenuButton
-        label={label}
+        label={t('Project menu')}
         title={project.name}
         items={[
-          ...items,
-          { label: t('Back up'), icon: Archive, onPress: () => backUpProjects([project.id]) },
-          { label: t('Rename'), icon: Pencil, onPress: () => setOpenSheet('rename') },
           {
-            label: t('Delete'),
-            icon: Trash,
-            isDestructive: true,
-            onPress: () => setOpenSheet('delete'),
+            label: t('Import'),
+            detail: t('Points, drawings, raw files, or another crew’s work'),
+            icon: Import,
+            onPress: () => openRoute('import'),
           },
+          {
+            label: t('Export'),
+            detail: t('Plan sheet, report, and CAD, GIS or instrument files'),
+            icon: Share,
+            onPress: () => openRoute('export'),
+          },
+          {
+            label: t('Coordinate system'),
+            detail: getSystemName(project.georeference.system),
+            icon: Globe,
+            onPress: () => openRoute('coordinate-system'),
+          },
+          { label: t('Units and tolerances'), icon: Ruler, onPress: () => openRoute('settings') },
+          { label: t('Codes'), icon: Tags, onPress: () => openRoute('codes') },
+          {
+            label: t('Recently deleted'),
+            icon: ArchiveRestore,
+            onPress: () => openRoute('deleted'),
+          },
+          { label: t('Back up'), icon: Archive, onPress: () => backUpProjects([project.id]) },
         ]}
       />
       {backupSheet}
-      {openSheet === 'rename' && (
-        <ProjectNameSheet
-          title={t('Rename project')}
-          submitLabel={t('Rename')}
-          initialName={project.name}
-          saveName={(name) => store.write(project.id, { project: { name } })}
-          onClose={closeSheet}
-        />
-      )}
-      {openSheet === 'delete' && (
-        <ConfirmSheet
-          title={t('Delete {name}?', { name: project.name })}
-          message={t(
-            'This also deletes its {calculations}, {notes} and {points}. It cannot be undone.',
-            { calculations, notes, points },
-          )}
-          confirmLabel={t('Delete project')}
-          isDestructive
-          onConfirm={() => {
-            onDelete?.();
-            void deleteProject(project.id);
-          }}
-          onClose={closeSheet}
-        />
-      )}
     </>
   );
 }

@@ -1,14 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import Globe from 'lucide-react-native/icons/globe';
-import Images from 'lucide-react-native/icons/images';
-import Import from 'lucide-react-native/icons/import';
-import Layers from 'lucide-react-native/icons/layers';
-import Ruler from 'lucide-react-native/icons/ruler';
-import Share from 'lucide-react-native/icons/share';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import Tags from 'lucide-react-native/icons/tags';
 import { type ReactElement, useEffect } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -18,8 +9,7 @@ import { UnreadableRecordsNotice } from '@/features/backup/UnreadableRecordsNoti
 import { CalculationsTab, NewCalculationButton } from '@/features/calculations/CalculationsTab';
 import { QuickCalculationScreen } from '@/features/calculations/quick/QuickCalculationScreen';
 import { useCurrentProject, useIsQuickProject } from '@/features/currentProject/currentProject';
-import { getProjectRoute, type ProjectPath } from '@/features/currentProject/projectRoute';
-import { useDatasets } from '@/features/data';
+import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { useProjectView, useViewRecorder } from '@/features/map/useProjectView';
 import { MapPane } from '@/features/mapTab/MapPane';
 import { SelectionActions } from '@/features/mapTab/SelectionActions';
@@ -105,10 +95,6 @@ function ProjectTabsScreen(): ReactElement {
     if (!isTabRecorded) recordView({ tab: tab.value });
   }, [isTabRecorded, tab, recordView]);
   const systemName = getSystemName(project.georeference.system);
-  const hasImportedLayers = useDatasets(project.id).data?.some(
-    ({ calculationId }) => !calculationId,
-  );
-  const openRoute = (path: ProjectPath): void => router.navigate(getProjectRoute(project.id, path));
   const tabChoice = (
     <Choice
       role="tab"
@@ -119,44 +105,6 @@ function ProjectTabsScreen(): ReactElement {
         mapSelection.setPicks([]);
         router.setParams({ tab: value });
       }}
-    />
-  );
-  const menu = (
-    <ProjectMenu
-      project={project}
-      label={t('Project menu')}
-      items={[
-        { label: t('Import'), icon: Import, onPress: () => openRoute('import') },
-        {
-          label: t('Export'),
-          detail: t('CAD, GIS and instrument files, and the project report'),
-          icon: Share,
-          onPress: () => openRoute('export'),
-        },
-        ...(hasImportedLayers
-          ? [{ label: t('Imported layers'), icon: Layers, onPress: () => openRoute('layers') }]
-          : []),
-        { label: t('Codes'), icon: Tags, onPress: () => openRoute('codes') },
-        {
-          label: t('Coordinate system'),
-          detail: systemName,
-          icon: Globe,
-          onPress: () => openRoute('coordinate-system'),
-        },
-        { label: t('Photos and sketches'), icon: Images, onPress: () => openRoute('photos') },
-        { label: t('Units and tolerances'), icon: Ruler, onPress: () => openRoute('settings') },
-        {
-          label: t('Recently deleted'),
-          icon: ArchiveRestore,
-          onPress: () => openRoute('deleted'),
-        },
-        {
-          label: t('Convert coordinates'),
-          icon: ArrowLeftRight,
-          onPress: () => openRoute('converter'),
-        },
-      ]}
-      onDelete={() => router.dismissTo('/')}
     />
   );
   return (
@@ -171,9 +119,9 @@ function ProjectTabsScreen(): ReactElement {
               icon={ShieldCheck}
               label={width > MAX_PHONE_WIDTH ? t('Check job') : t('Check')}
               accessibilityLabel={t('Check job')}
-              onPress={() => openRoute('check')}
+              onPress={() => router.navigate(getProjectRoute(project.id, 'check'))}
             />
-            {menu}
+            <ProjectMenu />
           </>
         }
         actions={

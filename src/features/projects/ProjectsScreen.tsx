@@ -22,7 +22,7 @@ import { ListRow } from '@/ui/ListRow';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 
-import { ProjectMenu } from './ProjectMenu';
+import { ProjectRowMenu } from './ProjectRowMenu';
 
 function ProjectRow({ project }: { project: ProjectSummary }): ReactElement {
   const { id, name, updatedAt, lastBackupAt } = project;
@@ -30,7 +30,7 @@ function ProjectRow({ project }: { project: ProjectSummary }): ReactElement {
     <ListRow
       title={name}
       icon={Crosshair}
-      accessory={<ProjectMenu project={project} label={t('Actions for {name}', { name })} />}
+      accessory={<ProjectRowMenu project={project} />}
       onPress={() => router.navigate(getProjectRoute(id))}
     >
       <Text variant="strongLabel" color="accent">

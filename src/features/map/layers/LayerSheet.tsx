@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
+import Layers from 'lucide-react-native/icons/layers';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatLabel, type Message, msg, t } from '@/core/message';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
+import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { reportWrite } from '@/features/data';
 import { SNAP_KINDS, type SnapKind } from '@/model/projectView';
 import { Button } from '@/ui/Button';
@@ -65,10 +67,24 @@ function SnapList(): ReactElement {
 export function LayerSheet(props: LayerListProps): ReactElement {
   const projectId = useCurrentProject().id;
   const [tab, setTab] = useState<(typeof TABS)[number]['value']>('layers');
+  const hasImportedLayers = props.geometry.figures.some(
+    ({ dataset, calculationType }) => dataset && calculationType === null,
+  );
   return (
     <Sheet title={t('Layers')} isFullBleed onClose={props.onClose}>
       <View style={styles.tabs}>
         <Choice role="tab" label={t('Map options')} options={TABS} value={tab} onChange={setTab} />
+        {tab === 'layers' && hasImportedLayers && (
+          <Button
+            label={t('Imported layers')}
+            icon={Layers}
+            variant="plain"
+            onPress={() => {
+              props.onClose();
+              router.navigate(getProjectRoute(projectId, 'layers'));
+            }}
+          />
+        )}
       </View>
       {tab === 'layers' && <LayerList {...props} />}
       {tab === 'snaps' && <SnapList />}
