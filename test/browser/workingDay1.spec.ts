@@ -132,10 +132,11 @@ test('working day 1: a boundary retracement in US survey feet', async ({ page })
 
     const entities = parseDxfEntities((await exportFormat(page, 'DXF')).text);
     expect(entities.filter(({ type }) => type === 'POINT')).toHaveLength(7);
+    // The polylines on the label layers are leaders.
     const polylines = entities.filter(
-      (entity) => entity.type === 'LWPOLYLINE' && !entity[8][0].endsWith('-NAME'),
+      (entity) => entity.type === 'LWPOLYLINE' && !/-(NAME|ELEV)$/.test(entity[8][0]),
     );
-    expect(polylines).toMatchObject([{ 70: ['129'] }]);
+    expect(polylines).toMatchObject([{ 8: ['Deed check 1'], 70: ['129'] }]);
     const [{ 10: eastings, 20: northings, 42: bulges }] = polylines;
     expect(northings.map((n, index) => [Number(n), Number(eastings[index])])).toEqual(
       EXPECTED_CORNERS,
