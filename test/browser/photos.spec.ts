@@ -64,7 +64,7 @@ test('a photo is annotated, corrected, printed, deleted and restored', async ({ 
   await expect(getDialog(page)).toBeHidden();
   await expectAccessible(page);
   await clickButton(page, 'Undo last change');
-  await expect(page.getByText('Barn')).toBeHidden();
+  await expect(page.getByText('Barn')).toHaveCount(0);
   await leaveScreen(page, 'Done');
 
   await clickButton(page, 'Add note');
