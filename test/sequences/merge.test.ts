@@ -5,7 +5,7 @@ import { getOriginalId } from '@/model/id';
 
 import { forkProject, mergeContents, readBackupContents } from '../support/merge';
 import { assertFreshOrStale, assertSame } from './invariants';
-import { createSequenceDriver, runSteps } from './runSequence';
+import { createSequenceDriver, resetDatabase, runSteps } from './runSequence';
 import { createSequenceArbitrary, RUN_COUNT, SEED, TIMEOUT_PER_RUN_MS } from './sequenceArbitrary';
 import { readSnapshot } from './site';
 
@@ -74,7 +74,7 @@ test(
         const first = await createSequenceDriver();
         await runSteps(first, sharedSteps);
         const sharedMeasurements = listMeasurements(await readBackupContents(first));
-        const second = await forkProject(first, isCopy);
+        const second = await forkProject(first, isCopy, await resetDatabase(1));
         // Equal step indices give both crews the same names.
         await runSteps(first, firstSteps, { firstIndex: MAX_STEP_COUNT });
         await runSteps(second, secondSteps, { firstIndex: MAX_STEP_COUNT });

@@ -6,6 +6,7 @@ import { copyProject } from '@/formats/backup/copyProject';
 import { isEmptyChangeSet } from '@/model/changeSet';
 import { linkPhotos } from '@/model/photoLinks';
 
+import { TestDatabase } from '../fakes/storage';
 import { ProjectDriver } from '../support/projectDriver';
 import { createRandom } from '../support/random';
 import { assertDrawingIsFollowed } from './drawingModel';
@@ -115,8 +116,10 @@ async function listPhotoOwners({ store, projectId }) {
 }
 
 async function assertCopyKeepsLinks(driver) {
-  const contents = await driver.store.getProjectContents(driver.projectId);
-  const copyDriver = await ProjectDriver.restore(completeJob(copyProject(contents, 'Copy')));
+  const { database, store, projectId } = driver;
+  const copy = completeJob(copyProject(await store.getProjectContents(projectId), 'Copy'));
+  await store.addProjectContents([copy]);
+  const copyDriver = new ProjectDriver(database, store, copy.project.id);
   assertSame(
     await listLinkStates(copyDriver),
     await listLinkStates(driver),
@@ -129,8 +132,18 @@ async function assertCopyKeepsLinks(driver) {
   );
 }
 
-export function createSequenceDriver() {
-  return ProjectDriver.create({ georeference: { system: createUtmSystem(56) } });
+/** WatermelonDB cannot close a database, so all sequences share one for each device. */
+const DATABASES = [new TestDatabase(), new TestDatabase()];
+
+export async function resetDatabase(deviceIndex) {
+  const store = await DATABASES[deviceIndex].openStore();
+  for (const { id } of await store.listProjects()) await store.deleteProject(id);
+  return DATABASES[deviceIndex];
+}
+
+export async function createSequenceDriver() {
+  const georeference = { system: createUtmSystem(56) };
+  return ProjectDriver.create({ georeference }, await resetDatabase(0));
 }
 
 /** Each of `steps` is `[operationName, seed]`. `coverage` receives what was reached. */

@@ -15,9 +15,9 @@ export async function readBackupContents({ store, projectId }) {
 }
 
 /** Restores the project on another device or, if `isCopy`, beside the original. */
-export async function forkProject(driver, isCopy = false) {
+export async function forkProject(driver, isCopy = false, database = undefined) {
   const contents = completeJob(addRestoreBaseline(await readBackupContents(driver)));
-  if (!isCopy) return ProjectDriver.restore(contents);
+  if (!isCopy) return ProjectDriver.restore(contents, database);
   const copy = completeJob(copyProject(contents, 'Copy'));
   await driver.store.addProjectContents([copy]);
   return new ProjectDriver(driver.database, driver.store, copy.project.id);
