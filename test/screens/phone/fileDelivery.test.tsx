@@ -33,7 +33,8 @@ test('deleting a project deletes its blobs and the cached imports and exports', 
   );
   for (const file of cachedFiles) file.create({ intermediates: true });
   const { services } = await renderProject('', {}, { clearFileCache });
-  await pressButton('Project menu');
+  await pressButton('Back');
+  await pressButton(/^Actions for/);
   await services.blobStore.putBlob('site', wrapBytes(Buffer.from('photo')));
   await pressText('Delete');
   await pressButton('Delete project');
