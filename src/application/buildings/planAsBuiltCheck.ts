@@ -11,6 +11,7 @@ import { isPlotted } from '@/model/point';
 import type { EntryFormat } from '@/quantities/units';
 
 import { readOpenedCalculation } from '../calculations/calculationDerivation';
+import { createCalculation } from '../calculations/createCalculation';
 import { planCalculation } from '../calculations/planCalculationSave';
 import type { ProjectReader } from '../projectReader';
 import { findAsBuiltSets } from './findAsBuiltSets';
@@ -39,7 +40,7 @@ export async function planAsBuiltCheck(
   building: DatasetSummary | undefined,
   format: EntryFormat,
 ): Promise<{ draft: Draft; changes: ChangeSet | null }> {
-  const { type, label, fields, inputVersion } = asBuiltCalculator;
+  const { label, fields } = asBuiltCalculator;
   const entries = await reader.listDependencies(identity.projectId);
   const sources = entries.find(({ id }) => id === building?.calculationId)?.pointSources;
   // The points that place the building are beside its marks, but are not its as-built survey.
@@ -52,18 +53,8 @@ export async function planAsBuiltCheck(
     building && { axes: 'building', building: createLinkedDataset(building) },
   );
   const titles = (await reader.listCalculations(identity.projectId)).map(({ title }) => title);
-  const time = Date.now();
-  const calculation: Calculation = {
-    ...identity,
-    type,
-    title: findNumberedName(formatLabel(label), titles),
-    status: 'draft',
-    inputVersion,
-    draft,
-    result: null,
-    createdAt: time,
-    updatedAt: time,
-  };
+  const title = findNumberedName(formatLabel(label), titles);
+  const calculation = createCalculation(asBuiltCalculator, { ...identity, title, draft });
   const outcome = await planCalculation(reader, { calculation, definition: asBuiltCalculator });
   return { draft, changes: outcome.ok ? outcome.value : null };
 }

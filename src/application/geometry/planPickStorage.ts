@@ -2,14 +2,12 @@ import type { DraftTexts } from '@/calculators/core/definition';
 import { findCalculator } from '@/calculators/registry';
 import { t } from '@/core/message';
 import { requireValue } from '@/core/outcome';
-import { type Calculation, MAX_CALCULATION_TITLE_LENGTH } from '@/model/calculation';
 import type { ChangeSet } from '@/model/changeSet';
-import { createId } from '@/model/id';
 import { createPoint, MAX_POINT_CODE_LENGTH, MAX_POINT_NAME_LENGTH } from '@/model/point';
 import type { PointList } from '@/model/pointList';
 import { findSuffixedName } from '@/model/pointNames';
-import { truncateText } from '@/quantities/formatText';
 
+import { createCalculation } from '../calculations/createCalculation';
 import { planCalculation } from '../calculations/planCalculationSave';
 import { createFollower } from '../dependencies/storedOutputs';
 import { PendingProject } from '../pendingProject';
@@ -17,7 +15,7 @@ import type { ProjectReader } from '../projectReader';
 import { readProject } from '../readRecords';
 import { createPickDraft, listLineCorners, type PickPath } from './createPickDraft';
 import { findPickedLinework, planSnapStorage } from './lineSnaps';
-import { type MapPick, type PickedLine } from './mapPick';
+import type { MapPick, PickedLine } from './mapPick';
 
 /** Leaves room for a suffix that resolves a name conflict. */
 const MAX_BASE_NAME_LENGTH = MAX_POINT_NAME_LENGTH - 8;
@@ -42,19 +40,7 @@ async function addConstruction(
     createPickDraft(definition, path, format, await project.getPoints(projectId), texts),
     'draft',
   );
-  const time = Date.now();
-  const calculation: Calculation = {
-    id: createId(),
-    projectId,
-    type,
-    title: truncateText(title, MAX_CALCULATION_TITLE_LENGTH),
-    status: 'draft',
-    inputVersion: definition.inputVersion,
-    draft,
-    result: null,
-    createdAt: time,
-    updatedAt: time,
-  };
+  const calculation = createCalculation(definition, { projectId, title, draft });
   const outcome = await planCalculation(project, { calculation, definition });
   if (!outcome.ok) return null;
   project.addChanges(outcome.value);

@@ -6,14 +6,13 @@ import { computeMean } from '@/core/statistics';
 import type { LevelReadings } from '@/domain/levelling/levelRun';
 import { reduceLevels } from '@/domain/levelling/reduceLevels';
 import type { UnreadItem } from '@/formats/import/fileContents';
-import { type RawLevelLine, type RawStaffReading } from '@/formats/instruments/rawSurvey';
-import { type Calculation, MAX_CALCULATION_TITLE_LENGTH } from '@/model/calculation';
+import type { RawLevelLine, RawStaffReading } from '@/formats/instruments/rawSurvey';
+import type { Calculation } from '@/model/calculation';
 import type { Draft } from '@/model/draft';
-import { createId } from '@/model/id';
 import { formatTrimmed } from '@/quantities/formatNumber';
-import { truncateText } from '@/quantities/formatText';
 import { type EntryFormat, METRES_PER_UNIT } from '@/quantities/units';
 
+import { createCalculation } from '../../calculations/createCalculation';
 import { planCalculation } from '../../calculations/planCalculationSave';
 import type { ProjectReader } from '../../projectReader';
 
@@ -207,9 +206,8 @@ export async function planLevelBooks(
 ): Promise<LevelBookPlan> {
   const plan: LevelBookPlan = { calculations: [], importedCount: 0, warnings: [], unreadItems: [] };
   if (lines.length === 0) return plan;
-  const { type, inputVersion } = levelBookCalculator;
   const summaries = (await reader.listCalculations(projectId)).filter(
-    (summary) => summary.type === type,
+    ({ type }) => type === levelBookCalculator.type,
   );
   const storedBooks = await Promise.all(summaries.map(({ id }) => reader.getCalculation(id)));
   const storedKeys = new Set(storedBooks.map((book) => book && getRunKey(book.draft)));
@@ -225,18 +223,7 @@ export async function planLevelBooks(
       start: rows[0].name,
       end: rows[rows.length - 1].name,
     });
-    const calculation: Calculation = {
-      id: createId(),
-      projectId,
-      type,
-      title: truncateText(title, MAX_CALCULATION_TITLE_LENGTH),
-      status: 'draft',
-      inputVersion,
-      draft,
-      result: null,
-      createdAt: time,
-      updatedAt: time,
-    };
+    const calculation = createCalculation(levelBookCalculator, { projectId, title, draft });
     const outcome = await planCalculation(reader, { calculation, definition: levelBookCalculator });
     if (!outcome.ok)
       plan.warnings.push({
