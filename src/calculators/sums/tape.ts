@@ -1,12 +1,13 @@
 import { normalizeBearing, RADIANS_PER_DEGREE } from '@/core/angles';
 import { includeIf } from '@/core/lists';
 import { type Label, msg } from '@/core/message';
-import { createSuccess, requireValue } from '@/core/outcome';
+import { createFailure, createSuccess, requireValue } from '@/core/outcome';
 import type { Quantity } from '@/core/quantity';
 import { computeRunningTotals } from '@/core/statistics';
 import type { ReportValue } from '@/model/report';
 import { formatAngle } from '@/quantities/formatAngle';
 import { formatFeetAndInches } from '@/quantities/formatNumber';
+import { BLANK_PARSE_FAILURE } from '@/quantities/parseResult';
 import {
   DEGREES_PER_GON,
   getAcreArea,
@@ -43,9 +44,24 @@ const FIELDS = {
     minRows: 1,
     maxRows: 200,
     columns: {
-      length: { kind: 'length', label: msg('Length'), visibleWhen: { quantity: ['length'] } },
-      angle: { kind: 'angle', label: msg('Angle'), visibleWhen: { quantity: ['angle'] } },
-      area: { kind: 'area', label: msg('Area'), visibleWhen: { quantity: ['area'] } },
+      length: {
+        kind: 'length',
+        label: msg('Length'),
+        isOptional: true,
+        visibleWhen: { quantity: ['length'] },
+      },
+      angle: {
+        kind: 'angle',
+        label: msg('Angle'),
+        isOptional: true,
+        visibleWhen: { quantity: ['angle'] },
+      },
+      area: {
+        kind: 'area',
+        label: msg('Area'),
+        isOptional: true,
+        visibleWhen: { quantity: ['area'] },
+      },
     },
   },
 } as const satisfies Fields;
@@ -111,11 +127,15 @@ export const tapeCalculator = defineCalculator({
   summary: msg('Add up angles, lengths or areas, and convert their units'),
   inputVersion: 1,
   fields: FIELDS,
-  computeResult: ({ quantity, lines }) =>
-    createSuccess(
-      computeRunningTotals(lines.map((line) => requireValue(line[quantity], quantity))),
-    ),
-  buildReport(totals, { quantity, lines }, { format }) {
+  computeResult({ quantity, lines }) {
+    // A line that was typed as another quantity looks blank.
+    const values = lines.flatMap((line) => line[quantity] ?? []);
+    return values.length > 0
+      ? createSuccess(values)
+      : createFailure('blank', ['lines', 0, quantity], BLANK_PARSE_FAILURE.message);
+  },
+  buildReport(lines, { quantity }, { format }) {
+    const totals = computeRunningTotals(lines);
     const total = totals[lines.length];
     return {
       headline: [
@@ -129,7 +149,7 @@ export const tapeCalculator = defineCalculator({
       tables: [
         buildTable('lines', msg('Tape'), lines, [
           ['line', msg('Line'), 'count', (_, index) => index + 1],
-          ['value', msg('Value'), quantity, (line) => line[quantity]],
+          ['value', msg('Value'), quantity, (value) => value],
           ['running_total', msg('Running total'), quantity, (_, index) => totals[index + 1]],
         ]),
       ],

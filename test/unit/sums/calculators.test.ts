@@ -26,6 +26,11 @@ test.each([
   expectValues(tapeCalculator, { quantity, lines }, expectedValues);
 });
 
+test('the tape skips lines that hold only another quantity', () => {
+  const lines = [{ length: '3', angle: '10.30' }, { length: '4', angle: '20.45' }, { length: '5' }];
+  expectValues(tapeCalculator, { quantity: 'angle', lines }, { total: 31.25, mean: 15.625 });
+});
+
 test('any three parts with a side recover a triangle that was built from coordinates', () => {
   const coordinates = fc.integer({ min: 1, max: 60 });
   const keys = ['sideA', 'sideB', 'sideC', 'angleA', 'angleB', 'angleC'];
