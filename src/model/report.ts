@@ -105,6 +105,8 @@ export interface Report {
   headline: ReportValue[];
   /** Secondary single values. */
   values: ReportValue[];
+  /** The keys of `headline` and `values` in the order of their CSV columns, if that differs. */
+  csvOrder?: string[];
   checks: Check[];
   warnings: Warning[];
   suggestions: Suggestion[];

@@ -118,6 +118,7 @@ const workingStepSchema = z.object({
 export const reportSchema: z.ZodMiniType<Report> = z.looseObject({
   headline: z.array(valueSchema),
   values: z.array(valueSchema),
+  csvOrder: z.optional(z.array(z.string())),
   checks: z.array(
     z.looseObject({
       key: z.string(),

@@ -1,4 +1,5 @@
 import { ENGLISH, runInLanguage } from '@/core/language';
+import { sortByKey } from '@/core/lists';
 import { formatAsciiText } from '@/formats/csv/asciiText';
 import { type CsvCell, writeCsv } from '@/formats/csv/writeCsv';
 import { findSuffixedName } from '@/model/pointNames';
@@ -51,7 +52,7 @@ function listSummaryCells(report: Report, units: Units): NamedCell[] {
     );
   const warnings = report.warnings.map(({ message }) => formatAsciiText(message, units));
   return [
-    ...values.flatMap((item) =>
+    ...sortByKey(values, ({ key }) => report.csvOrder?.indexOf(key) ?? 0).flatMap((item) =>
       createCsvFields(item, units).map((field): NamedCell => [
         field.name,
         field.encodeCell(item.value),

@@ -69,6 +69,7 @@ export function completeReport(
     points: content.points ?? [],
     levels: content.levels ?? [],
     method: content.method,
+    ...(content.csvOrder && { csvOrder: content.csvOrder }),
     ...(content.working && { working: content.working }),
   };
 }

@@ -23,18 +23,17 @@ export interface ResolvedSurface extends BuiltSurface {
   measures: SurfaceMeasures;
   /** The points that their codes leave out. */
   excludedNames: string[];
+  /** The pegs that are left out because they have only design levels. */
+  pegNames: string[];
 }
 
 /** Square metres. Less is the rounding error of points on one line. */
 export const MIN_PLAN_AREA = 1e-4;
 
 /** Pegs alone make a design surface, but among measured points they distort the ground. */
-function listDesignLevelWarnings(points: readonly InputPoint[]): Warning[] {
+function listUnlevelledPegs(points: readonly InputPoint[]): InputPoint[] {
   if (points.every((point) => getMeasuredLevel(point) === null)) return [];
-  const names = points
-    .filter((point) => getMeasuredLevel(point) !== point.z)
-    .map(({ name }) => name);
-  return warnByName('designLevel', msg('Used with design levels, not measured ones'), names);
+  return points.filter((point) => getMeasuredLevel(point) !== point.z);
 }
 
 function listDataWarnings({ heightlessNames, conflicts }: BuiltSurface): Warning[] {
@@ -79,6 +78,7 @@ export function* resolveSavedSurface(
         breaklines: [],
         heightlessNames: [],
         excludedNames: [],
+        pegNames: [],
         conflicts: [],
       })
     : createFailure('noArea', [fieldKey], msg('This surface has no usable triangles'));
@@ -99,7 +99,10 @@ export function* resolveSurface(
     : null;
   const libraryLines = codedGround?.breaklines ?? [];
   const excludedIds = new Set<string | null>(codedGround?.excludedPointIds);
-  const points = chosenPoints.filter(({ pointId }) => !excludedIds.has(pointId));
+  const includedPoints = chosenPoints.filter(({ pointId }) => !excludedIds.has(pointId));
+  const pegs = new Set(listUnlevelledPegs(includedPoints));
+  const pegNames = [...pegs].map(({ name }) => name);
+  const points = codedGround ? includedPoints.filter((point) => !pegs.has(point)) : includedPoints;
   const excludedNames = chosenPoints
     .filter(({ pointId }) => excludedIds.has(pointId))
     .map(({ name }) => name);
@@ -116,15 +119,20 @@ export function* resolveSurface(
   const builtSurface = yield* scaleProgress(buildSurface(data), 0.05, 0.85);
   const measures = yield* scaleProgress(measureSurface(builtSurface.surface, scaleFactor), 0.85, 1);
   if (measures.planArea >= MIN_PLAN_AREA) {
-    return createSuccess({ ...builtSurface, measures, excludedNames }, [
+    const omissions = { excludedNames, pegNames: codedGround ? pegNames : [] };
+    return createSuccess({ ...builtSurface, measures, ...omissions }, [
       ...listDataWarnings(builtSurface),
       ...breaklines.warnings,
-      ...listDesignLevelWarnings(input.points ?? []),
+      ...warnByName(
+        'designLevel',
+        msg('Used with design levels, not measured ones'),
+        codedGround ? [] : pegNames,
+      ),
     ]);
   }
-  if (points.length < 3 && excludedNames.length > 0) {
+  if (points.length < 3 && points.length < chosenPoints.length) {
     const message = msg('The code library leaves out {names}. Turn it off to use them.', {
-      names: describeNameList(excludedNames),
+      names: describeNameList(excludedNames.concat(pegNames)),
     });
     return createFailure('excludedPoints', ['usesCodeLibrary'], message);
   }

@@ -74,18 +74,29 @@ export const surfaceCalculator = defineCalculator({
   computeResult: computeSurface,
   buildReport({ ground, contours }, input, { scale }) {
     const { planArea, slopeArea, minLevel, maxLevel } = ground.measures;
+    const interval = createValue(
+      'contour_interval',
+      msg('Contour interval'),
+      'length',
+      contours.interval,
+    );
+    const levels = [
+      createValue('lowest_level', msg('Lowest level'), 'length', minLevel),
+      createValue('highest_level', msg('Highest level'), 'length', maxLevel),
+    ];
+    const headline = [interval, ...levels];
+    const values = [
+      createValue('plan_area', msg('Plan area'), 'area', planArea),
+      ...levels,
+      createValue('slope_area', msg('Slope area'), 'area', slopeArea),
+      ...describeSurface(ground, input),
+      interval,
+      ...describeScale({ ...scale, basis: input.basis }),
+    ];
     return {
-      headline: [
-        createValue('plan_area', msg('Plan area'), 'area', planArea),
-        createValue('lowest_level', msg('Lowest level'), 'length', minLevel),
-        createValue('highest_level', msg('Highest level'), 'length', maxLevel),
-      ],
-      values: [
-        createValue('slope_area', msg('Slope area'), 'area', slopeArea),
-        ...describeSurface(ground, input),
-        createValue('contour_interval', msg('Contour interval'), 'length', contours.interval),
-        ...describeScale({ ...scale, basis: input.basis }),
-      ],
+      headline,
+      values: values.filter((value) => !headline.includes(value)),
+      csvOrder: values.map(({ key }) => key),
       geometry: { ...EMPTY_GEOMETRY, relief: contours.relief },
       sketches: [contours.sketch],
       tables: buildDataTables(ground),

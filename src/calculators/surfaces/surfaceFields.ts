@@ -58,7 +58,9 @@ const BREAKLINE_FIELDS = {
   usesCodeLibrary: {
     kind: 'toggle',
     label: msg('Use the code library'),
-    hint: msg('Coded lines are breaklines, and points with excluded codes are left out'),
+    hint: msg(
+      'Coded lines are breaklines. Excluded codes, and pegs that are not levelled, are left out.',
+    ),
     defaultValue: true,
     section: msg('Breaklines'),
     visibleWhen: { source: ['points'] },

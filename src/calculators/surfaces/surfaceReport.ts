@@ -48,10 +48,12 @@ export function buildDataTables({
   conflicts,
   heightlessNames,
   excludedNames,
+  pegNames,
 }: ResolvedSurface): ReportTable[] {
   const omittedPoints = [
     ...heightlessNames.map((name) => ({ name, cause: msg('no height') })),
     ...excludedNames.map((name) => ({ name, cause: msg('excluded code') })),
+    ...pegNames.map((name) => ({ name, cause: msg('peg not levelled') })),
   ];
   return [
     buildTable(

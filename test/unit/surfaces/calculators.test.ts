@@ -3,6 +3,8 @@ import { surfaceSectionsCalculator } from '@/calculators/surfaces/surfaceSection
 import { surfaceVolumeCalculator } from '@/calculators/surfaces/surfaceVolume';
 import { datasetPayloadSchema } from '@/model/dataset';
 import { reportSchema } from '@/model/reportSchema';
+import { METRIC_UNITS } from '@/quantities/units';
+import { renderReportCsv } from '@/reports/renderReportCsv';
 
 import { createRandom } from '../../support/random';
 import { computeValid, getTableRows, listErrors } from '../../support/roads';
@@ -75,6 +77,25 @@ describe('Surface', () => {
       { used: 'P2', not_used: 'P6', difference: 0.4 },
       { cause: 'crossing', used_level: 2, difference: 3, easting: SITE_ORIGIN.e + 10 },
     ]);
+  });
+
+  test('leads with its contours, and keeps the order of its CSV columns', () => {
+    const { report } = computeValid(surfaceCalculator, {}, linkGround(generateCone(8)));
+    expect(report.headline[0].key).toBe('contour_interval');
+    expect(renderReportCsv(report, METRIC_UNITS)).toMatch(
+      /^plan_area_m2,.*lowest_level_m,highest_level_m,slope_area_m2,.*triangle_count,contour_interval_m,distance_basis,/,
+    );
+  });
+
+  test('stored pegs do not put their design levels into the measured ground', () => {
+    const [peg] = createSitePoints([[10, 10, 3]], 'CH');
+    const links = linkGround([...createSitePoints(SQUARE), { ...peg, isDesign: true }]);
+    const { values, report } = computeValid(surfaceCalculator, {}, links);
+    expect([values.highest_level, report.warnings]).toEqual([0, []]);
+    expect(getTableRows(report, 'left_out')).toEqual([{ point: 'CH1', cause: 'peg not levelled' }]);
+    expect(
+      computeValid(surfaceCalculator, { usesCodeLibrary: false }, links).values.highest_level,
+    ).toBe(3);
   });
 
   test('keeps the faces of a saved surface and stores no copy', () => {
