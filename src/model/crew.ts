@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 
+import type { SurveyPoint } from './point';
 import type { PointList } from './pointList';
 import { findNextName, splitNumberedName } from './pointNames';
 
@@ -16,6 +17,11 @@ export const crewSchema = z.object({
 
 /** The crew that uses a device. */
 export type Crew = z.infer<typeof crewSchema>;
+
+/** Empty for a point that was not merged from another crew. */
+export function getCrewName({ attributes }: SurveyPoint): string {
+  return attributes?.find(([name]) => name === CREW_ATTRIBUTE)?.[1] ?? '';
+}
 
 export function removeCrewSuffix(title: string): string {
   return title.replace(/ \[[^\]]*\]$/, '');

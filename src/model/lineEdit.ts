@@ -28,10 +28,13 @@ export const lineEditSchema = z.discriminatedUnion('type', [
   }),
   z.object({
     id: z.string(),
-    /** Starts a line at `node` in place of a command of an earlier point, while that is deleted. */
+    /** Separates `node` from the previous point of its string and crew. */
     type: z.literal('restart'),
     node: nodeLinkSchema,
-    deletedPointId: z.string(),
+    /** The edit replaces a command of this point, and applies only while the point is deleted. */
+    deletedPointId: z.optional(z.string()),
+    /** `node` continues the open line that ends at this point, if there is one. */
+    previousPointId: z.optional(z.string()),
   }),
 ]);
 
@@ -43,3 +46,4 @@ export type LineEnd = z.infer<typeof lineEndSchema>;
  * A later edit overrides an earlier one.
  */
 export type LineEdit = z.infer<typeof lineEditSchema>;
+export type RestartEdit = Extract<LineEdit, { type: 'restart' }>;

@@ -12,6 +12,12 @@ export const mergeBaselineSchema = z.object({
   replicaId: z.optional(z.string()),
   /** `updatedAt` of the project in the backup. */
   sourceUpdatedAt: timeSchema,
+  /** Set by a restore: the replica that the backup was made from. */
+  sourceReplicaId: z.optional(z.string()),
+  /** Set by a merge: `updatedAt` of the last state of this replica that the other had received. */
+  acknowledgedUpdatedAt: z.optional(timeSchema),
+  /** Set by a merge: the name that the other crew was given. */
+  crewName: z.optional(z.string()),
   /** Parallel arrays: the `RecordVersion` of each record of the backup. */
   keys: z.array(z.string()),
   hashes: z.array(z.number()),
@@ -25,3 +31,18 @@ export const mergeBaselineSchema = z.object({
 
 /** The record versions that a project received from one backup. A merge infers from it who changed what. */
 export type MergeBaseline = z.infer<typeof mergeBaselineSchema>;
+
+interface Replica {
+  project: { id: string };
+  records?: { mergeBaselines?: readonly MergeBaseline[] };
+}
+
+export function findBaseline({ records }: Replica, id: string): MergeBaseline | undefined {
+  return records?.mergeBaselines?.find((baseline) => baseline.id === id);
+}
+
+/** Identifies one crew's replica of a project, whatever the crew is called. */
+export function getReplicaId(replica: Replica): string {
+  const restore = findBaseline(replica, LAST_RESTORE_ID) ?? findBaseline(replica, FIRST_RESTORE_ID);
+  return restore?.replicaId ?? replica.project.id;
+}

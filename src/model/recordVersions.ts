@@ -1,9 +1,15 @@
 import { hashText } from '@/core/hashText';
 import type { Job } from '@/core/job';
+import { appendToGroup } from '@/core/lists';
 import { mapInSlices } from '@/core/slices';
 
 import type { Calculation } from './calculation';
-import { COLLECTION_NAMES, type CollectionName } from './collections';
+import {
+  COLLECTION_NAMES,
+  type CollectionName,
+  type Collections,
+  mapCollections,
+} from './collections';
 import { CREW_ATTRIBUTE, removeCrewSuffix } from './crew';
 import type { Dataset } from './dataset';
 import { type Draft, type DraftValue } from './draft';
@@ -18,9 +24,12 @@ import type { ProjectContents } from './projectContents';
 export type RecordKind = 'points' | 'calculations' | 'notes' | 'datasets' | CollectionName;
 export type ProjectRecord = { id: string } & Record<string, unknown>;
 
-export interface RecordVersion {
+export interface TaggedRecord {
   kind: RecordKind;
   record: ProjectRecord;
+}
+
+export interface RecordVersion extends TaggedRecord {
   /** The same for one record in every copy of its project. */
   key: string;
   /** Of what was measured or typed. It omits times, derived values and the crew's name. */
@@ -128,26 +137,42 @@ function selectInput(kind: RecordKind, record: ProjectRecord): object {
 }
 
 export function createRecordVersion(kind: RecordKind, record: ProjectRecord): RecordVersion {
-  // Two crews that compute one calculation give its dataset two ids.
-  const id = (kind === 'datasets' && (record as Dataset).calculationId) || record.id;
+  // Two crews that compute and store one calculation give its dataset and its output set two ids.
+  const isOnePerCalculation = kind === 'datasets' || kind === 'outputSets';
+  const id = (isOnePerCalculation && (record.calculationId as string | null)) || record.id;
   const hash = hashValue(selectInput(kind, record), '');
   return { kind, record, key: `${kind}/${getOriginalId(id)}`, hash };
 }
 
-export function listRecordVersions({
-  records,
-  ...lists
-}: Omit<ProjectContents, 'project'>): Job<RecordVersion[]> {
+type RecordLists = Omit<ProjectContents, 'project'>;
+
+/** Every record except the merge baselines. */
+export function listRecords({ records, ...lists }: RecordLists): TaggedRecord[] {
   const recordsByKind: { [Kind in RecordKind]?: readonly ProjectRecord[] } = {
     ...lists,
     ...records,
     mergeBaselines: [],
   };
   const kinds: RecordKind[] = ['points', 'calculations', 'notes', 'datasets', ...COLLECTION_NAMES];
-  return mapInSlices(
-    kinds.flatMap((kind) => recordsByKind[kind]?.map((record) => ({ kind, record })) ?? []),
-    ({ kind, record }) => createRecordVersion(kind, record),
-  );
+  return kinds.flatMap((kind) => recordsByKind[kind]?.map((record) => ({ kind, record })) ?? []);
+}
+
+/** The inverse of `listRecords`. */
+export function groupRecords(records: readonly TaggedRecord[]): RecordLists {
+  const groups = new Map<RecordKind, ProjectRecord[]>();
+  for (const { kind, record } of records) appendToGroup(groups, kind, record);
+  const getGroup = <Item>(kind: RecordKind): Item[] => (groups.get(kind) ?? []) as Item[];
+  return {
+    points: getGroup('points'),
+    calculations: getGroup('calculations'),
+    notes: getGroup('notes'),
+    datasets: getGroup('datasets'),
+    records: mapCollections<Collections>((name) => groups.get(name)),
+  };
+}
+
+export function listRecordVersions(lists: RecordLists): Job<RecordVersion[]> {
+  return mapInSlices(listRecords(lists), ({ kind, record }) => createRecordVersion(kind, record));
 }
 
 export function createMergeBaseline(

@@ -2,6 +2,7 @@ import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
 import { type ChangeSet, type CollectionChanges } from '@/model/changeSet';
 import { mapCollections } from '@/model/collections';
 import type { DatasetSummary } from '@/model/dataset';
+import type { DeletedRecords, Deletion } from '@/model/deletion';
 import type { SurveyPoint } from '@/model/point';
 import type { PointList } from '@/model/pointList';
 import { createNameReserver } from '@/model/pointNames';
@@ -28,6 +29,36 @@ function assignFreeNames(points: readonly SurveyPoint[], projectPoints: PointLis
   });
 }
 
+/** Omits the records that exist again, as after a merge, so that a restoration overwrites nothing. */
+async function listAbsentRecords(
+  reader: ProjectReader,
+  { projectId, contents }: Deletion,
+): Promise<DeletedRecords> {
+  const omitExisting = <Item extends { id: string }>(
+    items: readonly Item[],
+    existingItems: readonly { id: string }[],
+  ): Item[] => {
+    const existingIds = new Set(existingItems.map(({ id }) => id));
+    return items.filter(({ id }) => !existingIds.has(id));
+  };
+  const points = await reader.getPoints(projectId);
+  const datasets = await reader.listDatasets(projectId);
+  return {
+    calculations: omitExisting(contents.calculations, await reader.listCalculations(projectId)),
+    notes: omitExisting(contents.notes, await reader.listNotes(projectId)),
+    points: contents.points.filter(({ id }) => !points.findById(id)),
+    datasets: contents.datasets.filter(({ summary }) =>
+      datasets.every(({ id }) => id !== summary.id),
+    ),
+    recordPages: await Promise.all(
+      contents.recordPages.map(async ({ collection, items }) => ({
+        collection,
+        items: omitExisting(items, await reader.listRecords(projectId, collection)),
+      })),
+    ),
+  };
+}
+
 /** The new names of the points that `planRestoration` would rename. */
 export async function listRestoredSuffixedNames(
   reader: ProjectReader,
@@ -35,7 +66,7 @@ export async function listRestoredSuffixedNames(
 ): Promise<string[]> {
   const deletion = await reader.getDeletion(deletionId);
   if (!deletion) return [];
-  const { points } = deletion.contents;
+  const { points } = await listAbsentRecords(reader, deletion);
   return assignFreeNames(points, await reader.getPoints(deletion.projectId)).flatMap(
     (point, index) => (point === points[index] ? [] : point.name),
   );
@@ -48,7 +79,10 @@ export async function planRestoration(
 ): Promise<ChangeSet> {
   const deletion = await reader.getDeletion(deletionId);
   if (!deletion) return {};
-  const { calculations, notes, points, datasets, recordPages } = deletion.contents;
+  const { calculations, notes, points, datasets, recordPages } = await listAbsentRecords(
+    reader,
+    deletion,
+  );
   const inputs = await readProjectInputs(reader, deletion.projectId);
   const restoredPoints = assignFreeNames(points, inputs.points).map((point) =>
     refreshPosition(point, inputs.grid),

@@ -7,7 +7,8 @@ import { createGridConversion } from '@/domain/geodesy/change/gridConversion';
 import { NO_REINTERPRETATION } from '@/domain/geodesy/change/reinterpretRecords';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 import { type ChangeSet, convertToChangeSet } from '@/model/changeSet';
-import type { Georeference } from '@/model/georeference';
+import type { CalibrationPair, Georeference } from '@/model/georeference';
+import { createId } from '@/model/id';
 import { needsUpgrade, type Project } from '@/model/project';
 import type { ProjectContents } from '@/model/projectContents';
 
@@ -34,8 +35,28 @@ function isGeoreferenceSet({ system, calibration, grids }: Georeference): boolea
   return isSystemSet(system) || Boolean(calibration?.pairs.length || grids?.geoid);
 }
 
-function listCalibrationValues({ system, calibration, grids }: Georeference): unknown[] {
-  const pairs = calibration?.pairs ?? [];
+export function listUsedMarks({ calibration }: Georeference): CalibrationPair[] {
+  return calibration?.pairs.filter((pair) => pair.usesHorizontal || pair.usesVertical) ?? [];
+}
+
+/** Adds the marks that only `declined` has, switched off, so that their observations are kept. */
+export function addUnusedMarks(chosen: Georeference, declined: Georeference): Georeference {
+  const pairs = chosen.calibration?.pairs ?? [];
+  const getFixKey = ({ observation }: CalibrationPair): string =>
+    `${observation.latitude} ${observation.longitude}`;
+  const fixKeys = new Set(pairs.map(getFixKey));
+  const addedPairs = (declined.calibration?.pairs ?? [])
+    .filter((pair) => !fixKeys.has(getFixKey(pair)))
+    .map((pair) => ({ ...pair, id: createId(), usesHorizontal: false, usesVertical: false }));
+  const calibration = chosen.calibration ?? declined.calibration;
+  return calibration && addedPairs.length > 0
+    ? { ...chosen, calibration: { ...calibration, pairs: [...pairs, ...addedPairs] } }
+    : chosen;
+}
+
+function listCalibrationValues(georeference: Georeference): unknown[] {
+  const { system, calibration, grids } = georeference;
+  const pairs = listUsedMarks(georeference);
   return [
     system.kind === 'projected' && system.isReceiverOnDatum,
     grids?.shift?.blobId,

@@ -14,20 +14,22 @@ import {
   listRecordVersions,
   type RecordVersion,
 } from '@/model/recordVersions';
+import { redirectIds } from '@/model/redirectIds';
 import type { Store } from '@/storage/store';
 
 import { readRecords } from '../readRecords';
 import {
+  addUnusedMarks,
   convertContentsToGrid,
   findGridDifference,
   type GridChoice,
   type GridDifference,
   normalizeContents,
 } from './alignProject';
+import { createIncomingIdMapper } from './createIncomingIdMapper';
 import { type Difference, groupDifferences, type MergePair } from './groupDifferences';
 import { MergeHistory, type MergeStatus } from './mergeHistory';
 import { isAlias, pairRecords, type VersionPair } from './pairRecords';
-import { mapIncomingIds, redirectIds } from './redirectIds';
 
 export interface MergeRequest {
   /** The other crew's project, as read from its backup. */
@@ -50,6 +52,8 @@ export interface MergeAnalysis {
   /** The effect of `georeference` on the GNSS points of both crews. */
   recomputation: Recomputation;
   isOutdated: boolean;
+  /** See `MergeBaseline`. */
+  acknowledgedUpdatedAt: number | undefined;
   pairs: MergePair[];
   differences: Difference[];
   /** The keys of the records of each entry of Recently deleted, by its id. */
@@ -145,11 +149,17 @@ export async function analyseMerge(
       0.65,
       0.7,
     );
-    const localIds = mapIncomingIds(versionPairs, deletedLists.flat(), projectId);
-    localIds.set(source.project.id, projectId);
+    const mapId = createIncomingIdMapper(versionPairs, deletedLists.flat(), {
+      sourceId: source.project.id,
+      projectId,
+    });
+    const [chosen, declined] =
+      gridChoice === 'incoming'
+        ? [redirectIds(georeference, mapId), local.project.georeference]
+        : [georeference, redirectIds(source.project.georeference, mapId)];
     const history = new MergeHistory(local, source, new Set([...deletedKeys.values()].flat()));
     const pairJob = mapInSlices(versionPairs, (pair): MergePair => {
-      if (pair.incoming) pair.incoming.record = redirectIds(pair.incoming.record, localIds);
+      if (pair.incoming) pair.incoming.record = redirectIds(pair.incoming.record, mapId);
       return { ...pair, status: classifyPair(pair, history) };
     });
     const pairs = yield* scaleProgress(pairJob, 0.7, 0.9);
@@ -157,13 +167,14 @@ export async function analyseMerge(
       request,
       local,
       gridDifference,
-      georeference,
+      georeference: gridDifference === 'calibration' ? addUnusedMarks(chosen, declined) : chosen,
       recomputation: yield* scaleProgress(
         recomputePoints(gridDifference ? points : [], grid),
         0.9,
         1,
       ),
       isOutdated: history.isOutdated,
+      acknowledgedUpdatedAt: history.acknowledgedUpdatedAt,
       pairs,
       differences: groupDifferences(pairs),
       deletedKeys,

@@ -29,12 +29,23 @@ export function getPairRecord({ local, incoming }: VersionPair): ProjectRecord {
 
 /** Whether `pair` takes the answer of `parent`, to which it links. */
 function isMember(pair: MergePair, parent: MergePair): boolean {
-  if (parent.local && parent.incoming) return pair.kind === 'datasets';
+  if (parent.local && parent.incoming)
+    return (
+      pair.kind === 'datasets' || (pair.kind === 'outputSets' && pair.status === parent.status)
+    );
   if (pair.status === parent.status) return true;
   // A new shot cannot outlive its setup, but a stored point outlives its calculation.
   const isNew = pair.status === (parent.local ? 'localOnly' : 'added');
   return (
     isNew && (parent.kind === 'setups' || !['points', 'pointings', 'notes'].includes(pair.kind))
+  );
+}
+
+/** Whether the app alone writes the record, so that the user cannot choose between its versions. */
+function isInternal(pair: MergePair): boolean {
+  return (
+    ['outputSets', 'deletedOutputs', 'lineSnaps'].includes(pair.kind) ||
+    (pair.kind === 'lineEdits' && getPairRecord(pair).type === 'restart')
   );
 }
 
@@ -79,7 +90,7 @@ export function groupDifferences(pairs: readonly MergePair[]): Difference[] {
     differences.get(root)?.members.push(pair);
     differences.delete(pair);
   }
-  return [...differences.values()];
+  return [...differences.values()].filter((difference) => !isInternal(difference));
 }
 
 export function listMergeChoices({ kind, local, incoming }: Difference): MergeChoice[] {

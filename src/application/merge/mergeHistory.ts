@@ -1,5 +1,10 @@
-import { appendToGroup } from '@/core/lists';
-import { FIRST_RESTORE_ID, LAST_RESTORE_ID, type MergeBaseline } from '@/model/mergeBaseline';
+import { appendToGroup, sortByKey } from '@/core/lists';
+import {
+  findBaseline,
+  FIRST_RESTORE_ID,
+  getReplicaId,
+  type MergeBaseline,
+} from '@/model/mergeBaseline';
 import type { ProjectContents } from '@/model/projectContents';
 import type { RecordVersion } from '@/model/recordVersions';
 
@@ -14,15 +19,39 @@ export type MergeStatus =
 
 export type DifferenceStatus = 'changedThere' | 'changedByBoth' | 'deletedHere' | 'deletedThere';
 
-/** Identifies one crew's replica of a project, whatever the crew is called. */
-export function getReplicaId(contents: ProjectContents): string {
-  const restore =
-    findBaseline(contents, LAST_RESTORE_ID) ?? findBaseline(contents, FIRST_RESTORE_ID);
-  return restore?.replicaId ?? contents.project.id;
+/** The last state of `source` that `receiver` merged or was restored from. */
+function findReceivedState(
+  receiver: ProjectContents,
+  source: ProjectContents,
+): MergeBaseline | undefined {
+  const replicaId = getReplicaId(source);
+  const baselines = (receiver.records?.mergeBaselines ?? []).filter(
+    ({ id, sourceReplicaId = id }) => sourceReplicaId === replicaId,
+  );
+  return sortByKey(baselines, ({ sourceUpdatedAt }) => sourceUpdatedAt).at(-1);
 }
 
-function findBaseline({ records }: ProjectContents, id: string): MergeBaseline | undefined {
-  return records?.mergeBaselines?.find((baseline) => baseline.id === id);
+/** What two replicas held of one record just after one received a backup of the other. */
+interface Exchange {
+  senderHash: number | undefined;
+  receiverHash: number | undefined;
+  /** Otherwise the two versions are equivalent, even if the receiver renumbered its own. */
+  isDeclined: boolean;
+}
+
+function createExchangeFinder(
+  baseline: MergeBaseline | undefined,
+): (key: string) => Exchange | undefined {
+  const hashes = new Map<string, number>();
+  baseline?.keys.forEach((key, index) => hashes.set(key, baseline.hashes[index]));
+  const divergences = new Map(baseline?.divergences.map((item) => [item.key, item]));
+  return (key) => {
+    const senderHash = hashes.get(key);
+    const { localHash = senderHash, isDeclined = false } = divergences.get(key) ?? {};
+    return localHash === undefined
+      ? undefined
+      : { senderHash, receiverHash: localHash ?? undefined, isDeclined };
+  };
 }
 
 /** The hashes that `own` has held or received, by key. `other` can hold a state that it took from `own`. */
@@ -42,10 +71,14 @@ function indexKnownHashes(own: ProjectContents, other: ProjectContents): Map<str
 export class MergeHistory {
   /** The backup predates the one last merged from its crew. */
   readonly isOutdated: boolean;
+  /** See `MergeBaseline`. */
+  readonly acknowledgedUpdatedAt: number | undefined;
   private readonly localHashes: Map<string, number[]>;
   private readonly incomingHashes: Map<string, number[]>;
-  private readonly lastHashes: Map<string, number>;
-  private readonly divergences: Map<string, MergeBaseline['divergences'][number]>;
+  /** Of the last merge from the backup's crew. */
+  private readonly findReceived: (key: string) => Exchange | undefined;
+  /** Of their last merge or restore from this project, unless that is older. */
+  private readonly findSent: (key: string) => Exchange | undefined;
 
   /** `deletedKeys` are those of the records in Recently deleted. */
   constructor(
@@ -54,29 +87,39 @@ export class MergeHistory {
     private readonly deletedKeys: ReadonlySet<string>,
   ) {
     const lastMerge = findBaseline(local, getReplicaId(incoming));
+    const sentState = findReceivedState(incoming, local);
     this.isOutdated = incoming.project.updatedAt < (lastMerge?.sourceUpdatedAt ?? -Infinity);
+    this.acknowledgedUpdatedAt = sentState?.sourceUpdatedAt;
     this.localHashes = indexKnownHashes(local, incoming);
     this.incomingHashes = indexKnownHashes(incoming, local);
-    this.lastHashes = new Map(lastMerge?.keys.map((key, index) => [key, lastMerge.hashes[index]]));
-    this.divergences = new Map(lastMerge?.divergences.map((item) => [item.key, item]));
+    this.findReceived = createExchangeFinder(lastMerge);
+    const isSentLast =
+      !this.isOutdated && this.acknowledgedUpdatedAt !== lastMerge?.acknowledgedUpdatedAt;
+    this.findSent = createExchangeFinder(isSentLast ? sentState : undefined);
   }
 
   /** A difference whose author is unknown is `changedByBoth`. */
   getStatus(key: string, local?: RecordVersion, incoming?: RecordVersion): MergeStatus {
     if (local?.hash === incoming?.hash) return 'identical';
-    const lastHash = this.lastHashes.get(key);
-    const divergence = this.divergences.get(key);
-    const isLocalUnchanged =
-      local?.hash === (divergence ? (divergence.localHash ?? undefined) : lastHash);
-    const isLocalEquivalent = isLocalUnchanged && !divergence?.isDeclined;
-    if (incoming?.hash === lastHash && (divergence ? local || isLocalUnchanged : local && incoming))
+    const [received, sent] = [this.findReceived(key), this.findSent(local?.key ?? key)];
+    const isLocalUnchanged = received !== undefined && local?.hash === received.receiverHash;
+    const isLocalEquivalent = isLocalUnchanged && !received.isDeclined;
+    if (local && incoming && sent?.senderHash !== undefined && !sent.isDeclined) {
+      const isChangedThere = incoming.hash !== sent.receiverHash;
+      if (local.hash !== sent.senderHash)
+        return isChangedThere || isLocalEquivalent ? 'changedByBoth' : 'keptLocal';
+      if (isChangedThere) return 'changedThere';
+    }
+    if (received && incoming?.hash === received.senderHash && (local || isLocalUnchanged))
       return isLocalEquivalent ? 'identical' : 'keptLocal';
-    if (!local)
-      return this.localHashes.has(key) || this.deletedKeys.has(key) ? 'deletedHere' : 'added';
+    if (!local) {
+      const wasHeld = sent?.senderHash !== undefined || this.localHashes.has(key);
+      return wasHeld || this.deletedKeys.has(key) ? 'deletedHere' : 'added';
+    }
     const incomingHashes = this.incomingHashes.get(local.key);
-    if (!incoming) return incomingHashes || lastHash !== undefined ? 'deletedThere' : 'localOnly';
+    if (!incoming) return incomingHashes || received ? 'deletedThere' : 'localOnly';
     const isIncomingKnown =
-      lastHash === undefined && this.localHashes.get(key)?.includes(incoming.hash);
+      received?.senderHash === undefined && this.localHashes.get(key)?.includes(incoming.hash);
     const isLocalKnown = isLocalEquivalent || incomingHashes?.includes(local.hash);
     if (isIncomingKnown) return isLocalKnown ? 'changedByBoth' : 'keptLocal';
     return isLocalKnown && !this.isOutdated ? 'changedThere' : 'changedByBoth';

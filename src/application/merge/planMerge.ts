@@ -10,7 +10,7 @@ import { DEFAULT_CODE_LIBRARY } from '@/domain/fieldCodes/defaultLibrary';
 import { type ChangeSet, type CollectionChanges, type RecordChanges } from '@/model/changeSet';
 import type { CodeLibrary } from '@/model/codeLibrary';
 import { mapCollections } from '@/model/collections';
-import type { MergeBaseline } from '@/model/mergeBaseline';
+import { getReplicaId, type MergeBaseline } from '@/model/mergeBaseline';
 import {
   createMergeBaseline,
   listRecordVersions,
@@ -29,8 +29,8 @@ import { findGridDifference } from './alignProject';
 import type { MergeAnalysis } from './analyseMerge';
 import { getPairRecord } from './groupDifferences';
 import { labelWithCrew } from './labelWithCrew';
-import { listCrewRestarts, mergeLibraries } from './mergeCodes';
-import { getReplicaId } from './mergeHistory';
+import { listCrewRestarts } from './listCrewRestarts';
+import { mergeLibraries } from './mergeLibraries';
 import { planRevisionRelinking } from './planRevisionRelinking';
 import { createReferenceRenamer, renameDatasetLinks } from './renameReferences';
 import { type AcceptedRecord, type MergeResolution } from './resolveMerge';
@@ -90,7 +90,7 @@ async function planOrphanDetachment(
 }
 
 function* buildCrewBaseline(
-  { pairs, request }: MergeAnalysis,
+  { pairs, request, acknowledgedUpdatedAt }: MergeAnalysis,
   { acceptedKeys }: MergeResolution,
   writtenVersions: readonly RecordVersion[],
 ): Job<MergeBaseline> {
@@ -114,7 +114,7 @@ function* buildCrewBaseline(
     }
     if (local && local.key !== key) baseline.aliases.push([key, local.key]);
   });
-  return baseline;
+  return { ...baseline, acknowledgedUpdatedAt, crewName: request.crewName };
 }
 
 export function isMergeEmpty({ pairs, differences, local, georeference }: MergeAnalysis): boolean {
@@ -161,15 +161,17 @@ export async function planMerge(
     .addChanges(await planRevisionRelinking(reader, analysis, resolution, changes))
     .addChanges({
       project: { georeference },
-      records: {
-        codeLibraries: { put: includeIf(library !== chosenLibrary, library) },
-        lineEdits: { put: listCrewRestarts(analysis, resolution, library) },
-      },
+      records: { codeLibraries: { put: includeIf(library !== chosenLibrary, library) } },
       deletions: { removeIds: restoredIds },
     });
   project.addChanges({
     points: { put: await reduceObservedPoints(project, projectId, georeference, stepOptions) },
   });
+  const restartJob = listCrewRestarts(pairs, await project.getPoints(projectId), {
+    library,
+    edits: await project.listRecords(projectId, 'lineEdits'),
+  });
+  project.addChanges({ records: { lineEdits: { put: await runJob(restartJob, stepOptions) } } });
   await recomputeAdapted(project, resolution, stepOptions);
   project.addChanges(await planOrphanDetachment(reader, project, analysis, stepOptions));
 

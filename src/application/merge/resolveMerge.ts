@@ -52,7 +52,8 @@ export function resolveMerge(
   const removed: RecordVersion[] = [];
   const acceptedKeys = new Set<string>();
   for (const { kind, key, status, local, incoming } of pairs) {
-    const choice = choicesByKey.get(key) ?? (status === 'added' ? 'incoming' : 'local');
+    const isNewer = status === 'added' || status === 'changedThere';
+    const choice = choicesByKey.get(key) ?? (isNewer ? 'incoming' : 'local');
     if (choice === 'both' && incoming)
       accepted.push({ kind, record: copyRecord(kind, incoming.record) });
     if (choice !== 'incoming') continue;

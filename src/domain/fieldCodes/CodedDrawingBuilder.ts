@@ -12,7 +12,7 @@ import { buildEditedLines, listEditedNodes } from './applyLineEdits';
 import { buildLineChunk, buildPointChunk, type BuiltLines } from './buildChunk';
 import { buildPath } from './buildPath';
 import { type BuildContext, type CodedDrawing, type DrawingChunk } from './codedDrawing';
-import { createRestartTest } from './lineRestarts';
+import { createRestartFinder } from './lineRestarts';
 import { parseCode } from './parseCode';
 import { buildPathLines } from './pathLines';
 import { type IndexedRun, StringIndex } from './StringIndex';
@@ -50,10 +50,10 @@ export class CodedDrawingBuilder {
   private readonly editedRuns = new Map<IndexedRun, number>();
   private editedChunk: DrawingChunk | undefined;
 
-  private readonly isRestarted: ReturnType<typeof createRestartTest>;
+  private readonly findRestart: ReturnType<typeof createRestartFinder>;
 
   constructor(readonly rules: DrawingRules) {
-    this.isRestarted = createRestartTest(rules.edits);
+    this.findRestart = createRestartFinder(rules.edits);
     for (const { pointId, key } of rules.edits.flatMap(listEditedNodes)) {
       this.editedKeys.set(pointId, [...(this.editedKeys.get(pointId) ?? []), key]);
     }
@@ -93,7 +93,7 @@ export class CodedDrawingBuilder {
     if (!point.code || !isPlotted(point)) return;
     for (const entry of parseCode(this.rules.library, point.code).entries) {
       const node = { point, entry };
-      const run = this.strings.pushNode(node, pointIndex, this.isRestarted(node, pointList));
+      const run = this.strings.pushNode(node, pointIndex, this.findRestart(node, pointList));
       if (!run) continue;
       if (run.nodes.length === 1) (this.chunkRuns[chunkIndex] ??= []).push(run);
       if (this.editedKeys.get(point.id)?.includes(entry.key)) this.countEditedNode(run, 1);
@@ -106,7 +106,7 @@ export class CodedDrawingBuilder {
     const chunkIndex = this.invalidatePoint(point, this.points.length);
     if (!point.code || !isPlotted(point)) return;
     for (const entry of [...parseCode(this.rules.library, point.code).entries].reverse()) {
-      const run = this.strings.popNode(entry);
+      const run = this.strings.popNode({ point, entry });
       if (!run) continue;
       if (run.nodes.length === 0) this.chunkRuns[chunkIndex].pop();
       this.invalidateRun(run);

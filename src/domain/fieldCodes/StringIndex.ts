@@ -1,5 +1,7 @@
-import { sortByKey } from '@/core/lists';
+import { appendToGroup, sortByKey } from '@/core/lists';
 import { requireValue } from '@/core/outcome';
+import { getCrewName } from '@/model/crew';
+import type { RestartEdit } from '@/model/lineEdit';
 
 import { closesRectangle, type StringRun } from './buildPath';
 import { type OpenLine, type StringNode } from './codedDrawing';
@@ -32,40 +34,53 @@ function isInCurve(nodes: readonly StringNode[]): boolean {
   return false;
 }
 
-/** Divides points into the runs of their strings. Points are pushed and popped in stack order. */
+function getLastPoint({ nodes }: IndexedRun): StringNode['point'] {
+  return nodes[nodes.length - 1].point;
+}
+
+/**
+ * Divides points into the runs of their strings. Each crew has its own open run of a string. Points
+ * are pushed and popped in stack order.
+ */
 export class StringIndex {
-  private readonly runsByString = new Map<string, IndexedRun[]>();
-  /** The last run of each string whose last run has not ended, with its description once read. */
+  /** The run of each node, by string name and then by crew name. */
+  private readonly runStacks = new Map<string, Map<string, IndexedRun[]>>();
+  /** The run that the next shot on this device would continue, with its description once read. */
   private readonly openRuns = new Map<string, { run: IndexedRun; line?: OpenLine }>();
 
   /** Returns the run that gained a node, or null when `node` joins no string. */
-  pushNode(node: StringNode, pointIndex: number, isRestarted: boolean): IndexedRun | null {
-    const { entry } = node;
+  pushNode(node: StringNode, pointIndex: number, restart?: RestartEdit): IndexedRun | null {
+    const { entry, point } = node;
     if (!joinsString(entry)) return null;
-    let runs = this.runsByString.get(entry.stringName);
-    if (!runs) this.runsByString.set(entry.stringName, (runs = []));
-    let run = runs.at(-1);
-    if (!run || run.isEnded || isRestarted || findCommand(entry, 'begin')) {
-      runs.push((run = { nodes: [], pointIndices: [], isEnded: false }));
-    }
+    const run = this.findContinuedRun(node, restart) ?? {
+      nodes: [],
+      pointIndices: [],
+      isEnded: false,
+    };
     run.nodes.push(node);
     run.pointIndices.push(pointIndex);
     run.isEnded = endsLine(entry, run.nodes.length);
-    this.setLastRun(entry.stringName, run);
+    appendToGroup(this.getRunStacks(entry.stringName), getCrewName(point), run);
+    this.updateOpenRun(entry.stringName);
     return run;
   }
 
-  /** Reverses the `pushNode` of `entry`. Returns the run that lost a node, which may now be empty. */
-  popNode(entry: CodeEntry): IndexedRun | null {
+  /** Reverses the `pushNode` of a node. Returns the run that lost it, which may now be empty. */
+  popNode({ entry, point }: StringNode): IndexedRun | null {
     if (!joinsString(entry)) return null;
-    const runs = requireValue(this.runsByString.get(entry.stringName), 'runs');
-    const run = runs[runs.length - 1];
+    const runs = this.getRunStacks(entry.stringName).get(getCrewName(point));
+    const run = requireValue(runs?.pop(), 'run');
     run.nodes.pop();
     run.pointIndices.pop();
     run.isEnded = false;
-    if (run.nodes.length === 0) runs.pop();
-    this.setLastRun(entry.stringName, runs.at(-1));
+    this.updateOpenRun(entry.stringName);
     return run;
+  }
+
+  /** The id of the point that `pushNode` would join `node` to. */
+  findPreviousId(node: StringNode, restart?: RestartEdit): string | undefined {
+    const run = joinsString(node.entry) ? this.findContinuedRun(node, restart) : undefined;
+    return run && getLastPoint(run).id;
   }
 
   /** Most recently measured first. */
@@ -86,8 +101,33 @@ export class StringIndex {
     });
   }
 
-  private setLastRun(stringName: string, run: IndexedRun | undefined): void {
-    if (run && !run.isEnded) this.openRuns.set(stringName, { run });
+  private getRunStacks(stringName: string): Map<string, IndexedRun[]> {
+    let stacks = this.runStacks.get(stringName);
+    if (!stacks) this.runStacks.set(stringName, (stacks = new Map()));
+    return stacks;
+  }
+
+  private findContinuedRun(
+    { entry, point }: StringNode,
+    restart: RestartEdit | undefined,
+  ): IndexedRun | undefined {
+    if (findCommand(entry, 'begin')) return undefined;
+    if (!restart) return this.findOpenRun(entry.stringName, getCrewName(point));
+    if (!restart.previousPointId) return undefined;
+    return [...this.getRunStacks(entry.stringName).values()]
+      .flat()
+      .find((run) => !run.isEnded && getLastPoint(run).id === restart.previousPointId);
+  }
+
+  /** Undefined once the crew's last run has ended, or another crew has continued it. */
+  private findOpenRun(stringName: string, crewName: string): IndexedRun | undefined {
+    const run = this.getRunStacks(stringName).get(crewName)?.at(-1);
+    return run && !run.isEnded && getCrewName(getLastPoint(run)) === crewName ? run : undefined;
+  }
+
+  private updateOpenRun(stringName: string): void {
+    const run = this.findOpenRun(stringName, '');
+    if (run) this.openRuns.set(stringName, { run });
     else this.openRuns.delete(stringName);
   }
 }

@@ -1,7 +1,7 @@
 import type { Job } from '@/core/job';
 import { applyUpdates, indexUpdates } from '@/model/changeSet';
 import { createId } from '@/model/id';
-import { FIRST_RESTORE_ID, LAST_RESTORE_ID } from '@/model/mergeBaseline';
+import { FIRST_RESTORE_ID, getReplicaId, LAST_RESTORE_ID } from '@/model/mergeBaseline';
 import { needsUpgrade } from '@/model/project';
 import type { ProjectContents } from '@/model/projectContents';
 import { createMergeBaseline, listRecordVersions } from '@/model/recordVersions';
@@ -17,7 +17,9 @@ export function* addRestoreBaseline(contents: ProjectContents): Job<ProjectConte
   const baseline = createMergeBaseline(id, contents.project, versions);
   const mergeBaselines = applyUpdates(
     baselines,
-    indexUpdates({ put: [{ ...baseline, replicaId: createId() }] }),
+    indexUpdates({
+      put: [{ ...baseline, replicaId: createId(), sourceReplicaId: getReplicaId(contents) }],
+    }),
   );
   return { ...contents, records: { ...contents.records, mergeBaselines } };
 }

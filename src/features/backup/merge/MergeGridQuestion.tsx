@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { GridChoice } from '@/application/merge/alignProject';
+import { type GridChoice, listUsedMarks } from '@/application/merge/alignProject';
 import type { MergeAnalysis } from '@/application/merge/analyseMerge';
 import { includeIf } from '@/core/lists';
 import { msg, t } from '@/core/message';
@@ -13,8 +13,9 @@ import { formatRichText } from '@/quantities/formatQuantity';
 import { Notice } from '@/ui/Notice';
 import { Text } from '@/ui/Text';
 
-function describeGeoreference({ system, calibration, grids }: Georeference): string {
-  const count = calibration?.pairs.length ?? 0;
+function describeGeoreference(georeference: Georeference): string {
+  const { system, grids } = georeference;
+  const count = listUsedMarks(georeference).length;
   const shift =
     system.kind === 'projected'
       ? system.datumShifts.find(({ id }) => id === system.datumShiftId)
