@@ -48,6 +48,8 @@ export const instrumentSetupSchema = z.extend(usedControlSchema, {
   corrections: sightCorrectionsSchema,
   /** An adjustment gives its station or a backsight, so it reads those whatever its `method`. */
   isAdjusted: z.optional(z.boolean()),
+  /** They orient it when the network adjustment does not hold its bearing, or omits a backsight. */
+  orientingPointingIds: z.optional(z.array(z.string())),
   /** Set for a setup that was merged from another crew. */
   crewName: z.optional(z.string()),
   /** The values as first recorded; present once any has been corrected. */

@@ -50,7 +50,7 @@ export const acceptedNetworkSchema = z.object({
   /** As they were when it was accepted. */
   settings: networkSettingsSchema,
   scope: networkScopeSchema,
-  /** Of the observations in `scope`. The control is in `entry`. */
+  /** Of the observations in `scope` and of the given coordinates. Computed control is in `entry`. */
   sourceHash: z.number(),
   entry: dependencyEntrySchema,
   geometry: geometrySchema,

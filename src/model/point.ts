@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 
 import type { PointSnapshot } from './draft';
+import type { PlanePoint } from './geometry';
 import { createId } from './id';
 import { gnssObservationSchema } from './observation';
 import { idSchema, timeSchema } from './valueSchemas';
@@ -19,6 +20,10 @@ const outputLinkSchema = z.object({
   code: z.optional(z.nullable(z.string())),
   /** On a level link: the elevation that the point gets back when the level is withdrawn. */
   previousZ: z.optional(z.nullable(z.number())),
+  /** On a level link: an adjustment replaced the point's own elevation, which remains its input. */
+  replacesGivenLevel: z.optional(z.literal(true)),
+  /** The point's own coordinates, which an adjustment replaced and which remain its input. */
+  givenPosition: z.optional(z.object({ e: z.number(), n: z.number() })),
   /** The user gave the point its elevation, so only the position follows. */
   hasOwnLevel: z.optional(z.literal(true)),
   /** The user chose to keep the value as it is. The link remains only as a record of its source. */
@@ -39,7 +44,7 @@ export const pointSchema = z.object({
   /** Elevation of the mark in metres. */
   z: z.nullable(z.number()),
   source: z.enum(POINT_SOURCES),
-  /** When set, it is authoritative and `e`, `n` and `z` derive from it. Null for a grid point. */
+  /** When set, `e`, `n` and `z` derive from it, directly or through an adjustment. Null for a grid point. */
   observation: z.nullable(gnssObservationSchema),
   /** Set while the coordinates follow a calculation. Editing them clears it. */
   positionOrigin: z.nullable(outputLinkSchema),
@@ -71,6 +76,18 @@ export function getFollowedId(link: OutputLink | null): string | null {
 /** Whether `z` was levelled or typed, and so is not that of the output that gives the position. */
 export function hasIndependentLevel({ levelOrigin, positionOrigin }: SurveyPoint): boolean {
   return levelOrigin !== null || positionOrigin?.hasOwnLevel === true;
+}
+
+/** Applies `convertPosition` to the given coordinates of adjusted control. Null keeps them. */
+export function convertGivenPosition<Point extends SurveyPoint>(
+  point: Point,
+  convertPosition: (position: PlanePoint) => PlanePoint | null,
+): Point {
+  const link = point.positionOrigin;
+  const position = link?.givenPosition && convertPosition(link.givenPosition);
+  return position
+    ? { ...point, positionOrigin: { ...link, givenPosition: { e: position.e, n: position.n } } }
+    : point;
 }
 
 export function createPoint(

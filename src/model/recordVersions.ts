@@ -60,7 +60,7 @@ function selectPointInput(point: SurveyPoint): object {
   const isDerived = point.observation !== null || getFollowedId(point.positionOrigin) !== null;
   const isLevelDerived = point.levelOrigin
     ? !point.levelOrigin.isDetached
-    : isDerived && !point.positionOrigin?.hasOwnLevel;
+    : point.observation !== null || (isDerived && !point.positionOrigin?.hasOwnLevel);
   const selectLink = (link: OutputLink | null): object | null =>
     link && { ...link, name: null, code: null };
   return {

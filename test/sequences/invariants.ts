@@ -144,9 +144,10 @@ function assertPointIsFresh(point, snapshot) {
     assert(output, `${name} is current but ${origin.title} no longer gives it`);
     return output;
   };
-  const position = observation
-    ? grid.reduceObservation(observation)
-    : (computeShotPosition(point, snapshot) ?? findOutput(positionOrigin, 'points'));
+  const position =
+    observation && !positionOrigin
+      ? grid.reduceObservation(observation)
+      : (computeShotPosition(point, snapshot) ?? findOutput(positionOrigin, 'points'));
   const level = findOutput(levelOrigin, 'levels');
   if (position) assertSame([e, n], [position.e, position.n], `The position of ${name}`);
   if (level) assertSame([z, levelOrigin.name], [level.z, level.name], `The level of ${name}`);
@@ -210,7 +211,9 @@ export function assertNoOtherPointMoved(differences, targetIds, isUpdate, { calc
     if (!before || targetIds.includes(id)) continue;
     const isDerived =
       before.observation ||
-      [before.positionOrigin, before.levelOrigin].some((link) => link && !link.isDetached);
+      [before.positionOrigin, before.levelOrigin].some((link) => link && !link.isDetached) ||
+      after?.positionOrigin?.givenPosition ||
+      after?.levelOrigin?.replacesGivenLevel;
     assert(
       isDerived && (isUpdate || !after),
       `${before.name} changed although the user did not ask for it`,

@@ -16,12 +16,17 @@ export interface DependencyState extends ProjectInputs {
   entryLists: readonly (readonly DependencyEntry[])[];
 }
 
-function getPositionOriginId(point: SurveyPoint): string | null {
-  return point.observation ? CALIBRATION_ID : getFollowedId(point.positionOrigin);
+/** An observed point that an adjustment has moved also depends on the calibration. */
+function isPositionOrigin(point: SurveyPoint, originId: string): boolean {
+  return originId === CALIBRATION_ID || originId === getFollowedId(point.positionOrigin);
 }
 
-export function listOriginIds(point: SurveyPoint): string[] {
-  return [getPositionOriginId(point), getFollowedId(point.levelOrigin)].filter((id) => id !== null);
+export function listOriginIds({ observation, positionOrigin, levelOrigin }: SurveyPoint): string[] {
+  return [
+    observation && CALIBRATION_ID,
+    getFollowedId(positionOrigin),
+    getFollowedId(levelOrigin),
+  ].filter((id) => id !== null);
 }
 
 function isDerivedPoint({ observation, positionOrigin, levelOrigin }: SurveyPoint): boolean {
@@ -162,7 +167,7 @@ export class DependencyIndex {
       new Set<string>(),
     ];
     const addPoint = (point: SurveyPoint, originId: string): void => {
-      const isLevelOnly = getPositionOriginId(point) !== originId;
+      const isLevelOnly = !isPositionOrigin(point, originId);
       pointIds.add(point.id);
       pendingIds.add(originId);
       for (const reader of this.listReaders(point.id)) {

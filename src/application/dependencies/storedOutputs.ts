@@ -116,6 +116,8 @@ export function followOutput(
 ): SurveyPoint {
   const keepsLevel = hasIndependentLevel(point) && (isMark || isSameLocation(point, output));
   const hasOwnLevel = keepsLevel && point.positionOrigin?.hasOwnLevel;
+  const givenPosition =
+    point.positionOrigin?.calculationId === calculationId && point.positionOrigin.givenPosition;
   return {
     ...point,
     e: output.e,
@@ -126,6 +128,7 @@ export function followOutput(
     positionOrigin: {
       ...createOutputLink(calculationId, output),
       ...(hasOwnLevel && { hasOwnLevel }),
+      ...(givenPosition && { givenPosition }),
     },
     levelOrigin: keepsLevel ? point.levelOrigin : null,
   };

@@ -95,7 +95,10 @@ export async function planStationRelease(
 ): Promise<ChangeSet> {
   const locatingIds = indexLocatingSetups(await readFieldBook(reader, projectId));
   const stations = (await reader.getPoints(projectId)).all
-    .filter(({ positionOrigin }) => getFollowedId(positionOrigin) === originId)
+    .filter(
+      ({ positionOrigin }) =>
+        getFollowedId(positionOrigin) === originId && !positionOrigin?.givenPosition,
+    )
     .map((point) => {
       const setupId = locatingIds.get(point.id);
       return setupId ? linkPosition(point, setupId) : detachPoint(point, originId);

@@ -4,7 +4,7 @@ import type { ProjectContext } from '@/calculators/core/usedContext';
 import { msg } from '@/core/message';
 import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
 import { findControlPoint } from '@/domain/fieldBook/orientInstrument';
-import { isBacksight } from '@/domain/fieldBook/reduceInstrumentSetup';
+import { isBacksight, listOrientingPointings } from '@/domain/fieldBook/reduceInstrumentSetup';
 import type { DependencyEntry } from '@/model/dependency';
 import { type SetupRecords, type UsedControl } from '@/model/fieldBook';
 import { createPoint, getFollowedId, isPlotted, type SurveyPoint } from '@/model/point';
@@ -59,8 +59,11 @@ export function listSetupControlIds(
 ): string[] {
   const { id, method, stationPointId, isAdjusted } = setup;
   const backsightIds = pointings.filter(isBacksight).map(({ pointId }) => pointId);
-  if (isAdjusted) {
-    return [stationPointId, ...backsightIds].filter(
+  const orientingIds = listOrientingPointings({ setup, pointings }).flatMap(
+    ({ pointId }) => points.findById(pointId)?.id ?? [],
+  );
+  if (isAdjusted || orientingIds.length > 0) {
+    return [stationPointId, ...backsightIds, ...orientingIds].filter(
       (pointId) => getFollowedId(points.findById(pointId)?.positionOrigin ?? null) !== id,
     );
   }

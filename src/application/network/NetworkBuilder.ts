@@ -11,7 +11,7 @@ import {
 import { type InstrumentSetup, type SetupRecords } from '@/model/fieldBook';
 
 import type { NetworkLevelRun } from './levelRuns';
-import { type NetworkSight, type ObservationSource } from './networkModel';
+import { getBearingKey, type NetworkSight, type ObservationSource } from './networkModel';
 import type { NetworkSources } from './networkSources';
 
 /** Degrees. It holds a bearing without making the equations ill-conditioned. */
@@ -138,28 +138,29 @@ export class NetworkBuilder {
     for (const { setup, pointings } of this.sources.book) {
       const sights = sightsBySetup.get(setup) ?? [];
       const isOriented = sights.some((sight) => reachedIndices.has(getEnds(sight).to));
+      const isPositioned = sights.some((sight) => reachedIndices.has(getEnds(sight).from));
       for (const { from, to } of sights.map(getEnds)) reachedIndices.add(from).add(to);
       const [backsight] = isOriented ? [] : listMeanSights(pointings.filter(isBacksight), setup);
       const hasBearing = setup.method === 'circle' || (setup.method === 'bearing' && backsight);
       if (isOriented || !hasBearing || sights.length === 0) continue;
       const { from, to, value } = getEnds(sights[0]);
-      if (controlIndices.has(from) && this.leadsToControl(sights.map(getEnds), controlIndices))
+      if (Number(isPositioned) + this.countLinkedControl(sights.map(getEnds), controlIndices) > 1)
         continue;
       const bearing = normalizeBearing(
         setup.bearing + value - (setup.method === 'bearing' ? backsight.direction : 0),
       );
       this.addObservation(
         { kind: 'azimuth', from, to, value: bearing, sigma: HELD_BEARING_SIGMA },
-        { key: `${setup.id}/azimuth` },
+        { key: getBearingKey(setup.id) },
       );
     }
   }
 
-  /** Whether the `directions` of one setup lead to other control along measured distances, without passing its station again. */
-  private leadsToControl(
+  /** The number of control points to which the `directions` of one setup lead along measured distances, without passing its station again. */
+  private countLinkedControl(
     directions: readonly NetworkObservation[],
     controlIndices: ReadonlySet<number>,
-  ): boolean {
+  ): number {
     const station = directions[0].from;
     const edges = this.observations.filter(
       ({ kind, from, to }) => kind === 'distance' && from !== station && to !== station,
@@ -168,7 +169,7 @@ export class NetworkBuilder {
       new Map(directions.map(({ to }) => [to, 0])),
       edges,
     ).keys();
-    return [...reachedIndices].some((index) => controlIndices.has(index));
+    return [...reachedIndices].filter((index) => controlIndices.has(index)).length;
   }
 
   private findPointIndex(bookedId: string, bookedName: string): number {

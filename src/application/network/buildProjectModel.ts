@@ -3,7 +3,6 @@ import { type Job, scaleProgress } from '@/core/job';
 import { msg } from '@/core/message';
 import { mapInSlices, repeatInSlices } from '@/core/slices';
 import { computeMeanSight } from '@/domain/fieldBook/sets';
-import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
 import { computeDistance } from '@/domain/geometry/plane';
 import { createSightReducer } from '@/domain/network/gridReduction';
 import {
@@ -11,116 +10,18 @@ import {
   propagateHeights,
 } from '@/domain/network/initial/estimateCoordinates';
 import { computeSightSigmas } from '@/domain/network/instrumentPrecision';
-import {
-  COORDINATE_KINDS,
-  type Dimension,
-  hasPlanPosition,
-  type Network,
-} from '@/domain/network/network';
+import { hasPlanPosition, type Network } from '@/domain/network/network';
 import { AXIS_COUNT } from '@/domain/network/observationModel';
 import type { SpatialPoint } from '@/model/geometry';
-import {
-  getFollowedId,
-  getKnownLevel,
-  hasIndependentLevel,
-  isPlotted,
-  type OutputLink,
-} from '@/model/point';
 
-import type { Dependencies } from '../dependencies/readDependencies';
+import type { ProjectModelInput } from './modelInput';
 import { NetworkBuilder } from './NetworkBuilder';
-import { getControlKey, type NetworkModel } from './networkModel';
-import { getLevelOriginId, type NetworkSources } from './networkSources';
+import { addControl, listControl, listUnmovedNames } from './networkControl';
+import type { NetworkModel } from './networkModel';
+import { getLevelOriginId } from './networkSources';
 
-/** Vertical ÷ horizontal accuracy, for a receiver that reports only the latter. */
-const VERTICAL_ACCURACY_RATIO = 2;
 /** Metres. It bounds the weight of a direction between marks whose estimates coincide. */
 const MIN_SIGHT_LENGTH = 0.5;
-
-/** The given coordinates of one point in one dimension. */
-interface Control {
-  index: number;
-  dimension: Dimension;
-  position: Partial<Record<'e' | 'n' | 'z', number>>;
-  /** Set for a GNSS point, which is weighted also on a fixed datum. */
-  sigma: number | null;
-}
-
-export interface ProjectModelInput {
-  sources: NetworkSources;
-  grid: ProjectGrid;
-  /** The entries that are computed from the field book or the level runs, and so give no control. */
-  downstreamIds: ReadonlySet<string | null>;
-}
-
-function listControl(
-  builder: NetworkBuilder,
-  { sources, grid, downstreamIds }: ProjectModelInput,
-): Control[] {
-  const positions: Control[] = [];
-  /** In order of preference: levels on the project's datum, other GNSS heights, and an assumed level of 0. */
-  const levelGroups: Control[][] = [[], [], []];
-  builder.points.forEach(({ horizontal, vertical }, index) => {
-    const point = sources.points.findById(builder.markIds[index]);
-    const addLevel = (rank: number, z: number, sigma: number | null): unknown =>
-      levelGroups[rank].push({ index, dimension: 'vertical', position: { z }, sigma });
-    const isGiven = (link: OutputLink | null): boolean => !downstreamIds.has(getFollowedId(link));
-    const typedLevel = builder.typedLevels.get(index);
-    if (typedLevel !== undefined) addLevel(typedLevel === 0 ? 2 : 0, typedLevel, null);
-    if (!point || !isPlotted(point)) return;
-    const { e, n, z, observation, positionOrigin, levelOrigin } = point;
-    const accuracy = observation?.horizontalAccuracy || null;
-    const hasGivenPosition = observation !== null || isGiven(positionOrigin);
-    if (horizontal && hasGivenPosition)
-      positions.push({ index, dimension: 'horizontal', position: { e, n }, sigma: accuracy });
-    const hasGivenLevel = hasIndependentLevel(point)
-      ? isGiven(levelOrigin)
-      : hasGivenPosition && !positionOrigin?.isDesign;
-    if (
-      !vertical ||
-      z === null ||
-      !hasGivenLevel ||
-      typedLevel !== undefined ||
-      !builder.referenceIndices.has(index)
-    )
-      return;
-    if (observation && accuracy && !levelOrigin)
-      addLevel(
-        grid.isHeightOnDatum(observation.heightReference) ? 0 : 1,
-        z,
-        observation.verticalAccuracy || VERTICAL_ACCURACY_RATIO * accuracy,
-      );
-    else addLevel(getKnownLevel(point) === null ? 2 : 0, z, null);
-  });
-  // Two assumed levels are not on one datum.
-  levelGroups[2].splice(1);
-  return positions.concat(levelGroups.find(({ length }) => length > 0) ?? []);
-}
-
-function addControl(builder: NetworkBuilder, { index, dimension, position, sigma }: Control): void {
-  const { datum, controlSigma } = builder.sources.settings;
-  const key = getControlKey(builder.markIds[index], dimension);
-  const isWeighted = datum === 'weighted' || (datum === 'fixed' && sigma !== null);
-  if (!builder.excludedKeys.has(key))
-    Object.assign(
-      builder.points[index],
-      position,
-      isWeighted ? {} : { [dimension]: datum === 'free' ? 'datum' : 'fixed' },
-    );
-  [position.e, position.n, position.z].forEach((value, axis) => {
-    if (isWeighted && value !== undefined)
-      builder.addObservation(
-        {
-          kind: COORDINATE_KINDS[axis],
-          from: index,
-          to: index,
-          value,
-          sigma: sigma ?? controlSigma,
-        },
-        { key },
-      );
-  });
-}
 
 /** Reduces each sight to the grid and weights it. Both need the approximate positions of its ends. */
 function* reduceSights(
@@ -189,21 +90,6 @@ export function carryHeights(
   return propagateHeights(heights, rises);
 }
 
-export function createModelInput(
-  sources: NetworkSources,
-  { state, getIndex }: Dependencies,
-): ProjectModelInput {
-  return {
-    sources,
-    grid: state.grid,
-    // A station joins a query without the user's choice, which must not take control away.
-    downstreamIds: getIndex().findDownstreamIds(
-      [...sources.originIds].filter((id) => id !== null),
-      { skipsQueries: true },
-    ),
-  };
-}
-
 /** The field book, level runs, GNSS points and control of a project, as one network on its grid. */
 export function* buildProjectModel(input: ProjectModelInput): Job<NetworkModel> {
   const { settings, book, levelRuns, sameMarks, points } = input.sources;
@@ -215,7 +101,7 @@ export function* buildProjectModel(input: ProjectModelInput): Job<NetworkModel> 
   );
   if (settings.adjustsHeights) for (const run of levelRuns) builder.addLevelRun(run);
   const control = listControl(builder, input);
-  for (const item of control) addControl(builder, item);
+  for (const item of control) addControl(builder, item, input);
   builder.addBearings(
     new Set([...builder.points.keys()].filter((index) => hasPlanPosition(builder.points[index]))),
   );
@@ -227,9 +113,6 @@ export function* buildProjectModel(input: ProjectModelInput): Job<NetworkModel> 
   };
   yield* scaleProgress(reduceSights(builder, network, input), 0.3, 1);
 
-  const unheldNames = control.flatMap(({ index, dimension }) =>
-    builder.points[index][dimension] === 'fixed' ? [] : builder.points[index].name,
-  );
   const aliases = sameMarks.flatMap(({ pointId, knownId }) => {
     const [point, knownPoint] = [points.findById(pointId), points.findById(knownId)];
     return point && knownPoint ? `${point.name} = ${knownPoint.name}` : [];
@@ -237,9 +120,9 @@ export function* buildProjectModel(input: ProjectModelInput): Job<NetworkModel> 
   const warnings = [
     ...warnByName('sameMarks', msg('Taken as one mark'), aliases),
     ...warnByName(
-      'unheldControl',
-      msg('These are adjusted here, but the project and its setups keep their given coordinates'),
-      [...new Set(unheldNames)],
+      'unmovedPoints',
+      msg('Tied to other calculations, so the project keeps their coordinates'),
+      listUnmovedNames(builder, control, input),
     ),
   ];
   return {
@@ -247,6 +130,7 @@ export function* buildProjectModel(input: ProjectModelInput): Job<NetworkModel> 
     markIds: builder.markIds,
     sources: builder.observationSources,
     projectPoints: points.all,
+    control,
     warnings,
   };
 }

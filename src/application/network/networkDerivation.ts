@@ -37,10 +37,9 @@ export const networkDerivation: Derivation = {
       'The accepted network',
     );
     const points = await reader.getPoints(projectId);
-    const [positionSources, levelSources] = record.entry.pointSources;
-    const isControlMissing = positionSources.pointIds
-      .concat(levelSources.pointIds)
-      .some((id) => !points.findById(id));
+    const isControlMissing = record.entry.pointSources.some(({ pointIds }) =>
+      pointIds.some((id) => !points.findById(id)),
+    );
     return isControlMissing
       ? createFailure(
           'brokenLink',

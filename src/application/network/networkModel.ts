@@ -28,6 +28,15 @@ export interface ObservationSource {
   calculationId?: string;
 }
 
+/** The given coordinates of one point in one dimension. */
+export interface Control {
+  index: number;
+  dimension: Dimension;
+  position: Partial<Record<'e' | 'n' | 'z', number>>;
+  /** Set for a GNSS point, which is weighted also on a fixed datum. */
+  sigma: number | null;
+}
+
 /** A network with the origin of each of its points and observations. */
 export interface NetworkModel {
   network: Network;
@@ -37,12 +46,19 @@ export interface NetworkModel {
   sources: readonly ObservationSource[];
   /** The points that a wrongly named mark could be. */
   projectPoints: readonly SurveyPoint[];
+  /** Empty for a file, whose initial coordinates need not be given ones. */
+  control: readonly Control[];
   warnings: Warning[];
 }
 
 /** The key with which a control point is released. */
 export function getControlKey(markId: string, dimension: Dimension): string {
   return `${markId}/${dimension}`;
+}
+
+/** The key of the held bearing of a setup. */
+export function getBearingKey(setupId: string): string {
+  return `${setupId}/azimuth`;
 }
 
 /** The model of a network that was read from a file. */
@@ -59,6 +75,7 @@ export function buildFileModel(network: Network, excludedKeys: readonly string[]
     markIds: points.map(({ name }) => name),
     sources,
     projectPoints: [],
+    control: [],
     warnings: [],
   };
 }

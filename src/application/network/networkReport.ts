@@ -19,7 +19,7 @@ import { type Check, type Report, type ReportValue } from '@/model/report';
 import { describeNetworkObservation } from './describeObservation';
 import { listSuspectIndices } from './diagnosis/diagnoseBlunder';
 import { drawNetwork } from './networkSketch';
-import { buildPairTable, buildPointTable } from './networkTables';
+import { buildControlTable, buildPairTable, buildPointTable } from './networkTables';
 import type { NetworkAnalysis } from './readNetworkAnalysis';
 
 export const DATUM_LABELS: Record<NetworkSettings['datum'], Label> = {
@@ -213,9 +213,11 @@ export function* buildNetworkReport(
       ...weakestPairs.slice(0, 1).map((pair) => checkRelativePrecision(pair, hasEveryPair)),
     ],
     sketches: drawNetwork(adjustment, pairs),
-    tables: [buildPointTable(adjustment), buildPairTable(weakestPairs)].filter(
-      ({ rows }) => rows.length > 0,
-    ),
+    tables: [
+      buildPointTable(adjustment),
+      buildControlTable(analysis.model, adjustment),
+      buildPairTable(weakestPairs),
+    ].filter(({ rows }) => rows.length > 0),
     method: joinSentences([
       msg(
         'Weighted least squares by observation equations, with a χ² test at 95% and Baarda’s test of each residual.',

@@ -16,8 +16,10 @@ import {
 import { getFollowedId, hasIndependentLevel, type SurveyPoint } from '@/model/point';
 import type { PointList } from '@/model/pointList';
 
+import { readProjectInputs } from '../dependencies/projectInputs';
 import { type FieldBook, readFieldBook } from '../fieldBook/readFieldBook';
 import type { ProjectReader } from '../projectReader';
+import { restoreGivenValues } from './givenPoints';
 import { listLevelMarks, type NetworkLevelRun, readLevelRuns } from './levelRuns';
 
 /** The part of a project that is adjusted together. */
@@ -27,7 +29,8 @@ export interface NetworkSources {
   book: FieldBook;
   levelRuns: NetworkLevelRun[];
   sameMarks: NetworkScope['sameMarks'];
-  points: PointList;
+  /** `findById` gives control and GNSS points as they were before any adjustment. */
+  points: Pick<PointList, 'all' | 'findById'>;
   /** The entries whose points the adjustment takes over. */
   originIds: ReadonlySet<string | null>;
 }
@@ -68,7 +71,12 @@ async function completeSources(
     ...records.map(({ id }) => id),
     ...sources.levelRuns.map(({ calculationId }) => calculationId),
   ]);
-  return { ...sources, points: await reader.getPoints(projectId), originIds };
+  const { points, grid } = await readProjectInputs(reader, projectId);
+  const findById = (id: string): SurveyPoint | undefined => {
+    const point = points.findById(id);
+    return point && restoreGivenValues(point, grid);
+  };
+  return { ...sources, points: { all: points.all, findById }, originIds };
 }
 
 /** The marks on which a traverse closes under another name. */
@@ -207,18 +215,23 @@ function hashSetup(records: SetupRecords): number {
   return hash;
 }
 
-/** Changes with any observation or setting, and when a point becomes or ceases to be control. */
-export function hashNetworkSources(sources: NetworkSources): number {
-  const { settings, book, levelRuns, sameMarks, points } = sources;
-  const markIds = new Set([
-    ...book.flatMap(({ setup, pointings }) => [
-      setup.stationPointId,
-      ...pointings.map(({ pointId }) => pointId),
+export function listMarkIds({ book, levelRuns, sameMarks }: NetworkSources): string[] {
+  return [
+    ...new Set([
+      ...book.flatMap(({ setup, pointings }) => [
+        setup.stationPointId,
+        ...pointings.map(({ pointId }) => pointId),
+      ]),
+      ...levelRuns.flatMap(listLevelMarks).map(({ markId }) => markId),
+      ...sameMarks.map(({ knownId }) => knownId),
     ]),
-    ...levelRuns.flatMap(listLevelMarks).map(({ markId }) => markId),
-    ...sameMarks.map(({ knownId }) => knownId),
-  ]);
-  const roles = [...markIds].map((id) => {
+  ];
+}
+
+/** Changes with any observation, setting or given coordinate, and when a point becomes or ceases to be control. */
+export function hashNetworkSources(sources: NetworkSources): number {
+  const { settings, book, levelRuns, points } = sources;
+  const roles = listMarkIds(sources).map((id) => {
     const point = points.findById(id);
     const { horizontalAccuracy, verticalAccuracy } = point?.observation ?? {};
     return [
@@ -226,6 +239,10 @@ export function hashNetworkSources(sources: NetworkSources): number {
       !point || hasSurveyedLevel(point, sources),
       horizontalAccuracy,
       verticalAccuracy,
+      point && !getFollowedId(point.positionOrigin)
+        ? [point.e?.toFixed(5), point.n?.toFixed(5)]
+        : null,
+      point && !getLevelOriginId(point) ? point.z?.toFixed(5) : null,
     ];
   });
   const sections = levelRuns.flatMap((run) =>

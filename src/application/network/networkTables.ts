@@ -10,6 +10,7 @@ import type { ObservationResidual } from '@/domain/network/residuals';
 import type { ReportTable } from '@/model/report';
 
 import { describeNetworkObservation } from './describeObservation';
+import type { Control, NetworkModel } from './networkModel';
 
 const MAX_PAIR_ROW_COUNT = 50;
 
@@ -29,6 +30,29 @@ export function buildPointTable({ points, confidenceFactor }: Adjustment): Repor
     ['sigma_n', msg('σ N'), 'length', ({ sigma }) => sigma.n],
     ['sigma_elevation', msg('σ elevation'), 'length', ({ sigma }) => sigma.z],
     ...createEllipseColumns<(typeof rows)[number]>(),
+  ]);
+}
+
+/** The given coordinates of the control, and how far the adjustment moves those that it does not fix. */
+export function buildControlTable({ control }: NetworkModel, { points }: Adjustment): ReportTable {
+  const positions = new Map<number, Control['position']>();
+  for (const { index, position } of control)
+    positions.set(index, { ...positions.get(index), ...position });
+  const rows = Array.from(positions, ([index, given]) => ({ ...points[index], given }));
+  const getShift = (row: (typeof rows)[number], axis: 'e' | 'n' | 'z'): number | null => {
+    const [adjustedValue, givenValue] = [row[axis], row.given[axis]];
+    return adjustedValue === null || givenValue === undefined || row.sigma[axis] === null
+      ? null
+      : adjustedValue - givenValue;
+  };
+  return buildTable('control', msg('Control as given'), rows, [
+    NAME_COLUMN,
+    ['given_e', msg('E'), 'easting', ({ given }) => given.e],
+    ['given_n', msg('N'), 'northing', ({ given }) => given.n],
+    ['given_elevation', msg('Elevation'), 'length', ({ given }) => given.z],
+    ['correction_e', msg('Correction E'), 'easting', (row) => getShift(row, 'e')],
+    ['correction_n', msg('Correction N'), 'northing', (row) => getShift(row, 'n')],
+    ['elevation_correction', msg('Height correction'), 'length', (row) => getShift(row, 'z')],
   ]);
 }
 

@@ -5,14 +5,15 @@ import { NETWORK_ID } from '@/model/network';
 
 import { readDependencies, readStaleness } from '../dependencies/readDependencies';
 import type { ProjectReader } from '../projectReader';
-import type { ProjectModelInput } from './buildProjectModel';
+import type { ProjectModelInput } from './modelInput';
 import {
   getNetworkScope,
   hashNetworkSources,
   readAcceptedNetwork,
   readNetworkSources,
 } from './networkSources';
-import { planNetworkLinks, planScopedAdjustment } from './planScopedAdjustment';
+import { planNetworkLinks } from './planNetworkLinks';
+import { planScopedAdjustment } from './planScopedAdjustment';
 import { readModelInput } from './readNetworkAnalysis';
 
 /** Accepts the adjustment of all that the project holds. Pass the result to `planReview`, which moves the points. */
@@ -36,12 +37,11 @@ export async function planNetworkRemoval(
   reader: ProjectReader,
   projectId: string,
 ): Promise<ChangeSet> {
-  const { levelRuns } = await readNetworkSources(reader, projectId);
   const changes = await planNetworkLinks(
     reader,
     projectId,
-    { outputs: [], levels: [] },
-    levelRuns,
+    { outputs: [], levels: [], orientingIdsBySetup: new Map() },
+    await readNetworkSources(reader, projectId),
     await readDependencies(reader, projectId),
   );
   return {

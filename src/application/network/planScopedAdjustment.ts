@@ -9,28 +9,15 @@ import { exceedsGlobalTest } from '@/domain/network/residuals';
 import type { ChangeSet } from '@/model/changeSet';
 import { type DependencyEntry, type PointSources } from '@/model/dependency';
 import { type AcceptedNetwork, NETWORK_ID } from '@/model/network';
-import {
-  getFollowedId,
-  isPlotted,
-  type OutputLink,
-  type PlottedPoint,
-  type SurveyPoint,
-} from '@/model/point';
+import { getFollowedId, getKnownLevel, isPlotted, type PlottedPoint } from '@/model/point';
 import { type OutputLevel, type OutputPoint } from '@/model/report';
 
 import type { Dependencies } from '../dependencies/readDependencies';
-import { withdrawLevel } from '../dependencies/reconcileOutputs';
 import { createPartialSources } from '../dependencies/recordEntries';
-import { planStationAdoption, planStationRelease } from '../fieldBook/adjustedStations';
-import { PendingProject } from '../pendingProject';
+import { isSameValue } from '../dependencies/storedOutputs';
 import type { ProjectReader } from '../projectReader';
-import {
-  buildProjectModel,
-  carryHeights,
-  createModelInput,
-  type ProjectModelInput,
-} from './buildProjectModel';
-import { listLevelMarks, type NetworkLevelRun } from './levelRuns';
+import { buildProjectModel, carryHeights } from './buildProjectModel';
+import { canReplaceGivenValue, createModelInput, type ProjectModelInput } from './modelInput';
 import type { NetworkModel } from './networkModel';
 import { buildNetworkGeometry } from './networkSketch';
 import {
@@ -40,6 +27,20 @@ import {
   hasSurveyedPosition,
   readAcceptedSources,
 } from './networkSources';
+import { findOrientingPointings, planNetworkLinks } from './planNetworkLinks';
+
+/** False for a second name of a mark whose sights are all excluded in plan: it is another mark. */
+function isTiedInPlan(pointId: string, { network, sources }: NetworkModel): boolean {
+  return sources.some(({ sight }, index) => {
+    const { kind, isExcluded } = network.observations[index];
+    return (
+      sight &&
+      kind !== 'heightDifference' &&
+      !isExcluded &&
+      [sight.setup.stationPointId, sight.pointings[0].pointId].includes(pointId)
+    );
+  });
+}
 
 /** What the adjustment read from the project's points, and what it gives them. Outputs are keyed by point id. */
 function buildNetworkEntry(
@@ -56,22 +57,45 @@ function buildNetworkEntry(
   const indicesById = new Map(model.markIds.map((id, index) => [id, index]));
   for (const { pointId, knownId } of sources.sameMarks) {
     const index = indicesById.get(knownId);
-    if (index !== undefined) indicesById.set(pointId, index);
+    if (index !== undefined && isTiedInPlan(pointId, model)) indicesById.set(pointId, index);
   }
   const [outputs, levels]: [OutputPoint[], OutputLevel[]] = [[], []];
-  const [positionControl, levelControl]: PlottedPoint[][] = [[], []];
+  const [positionControl, levelControl, movedControl]: PlottedPoint[][] = [[], [], []];
+  const givenLevelIndices = new Set(
+    model.control.flatMap(({ index, dimension }) => (dimension === 'vertical' ? index : [])),
+  );
   for (const [key, index] of indicesById) {
     const point = sources.points.findById(key);
     const { name, e, n, z } = adjustedPoints[index];
-    const isOutput = e !== null && n !== null && (!point || hasSurveyedPosition(point, sources));
-    if (isOutput) outputs.push({ key, name, code: null, e, n, z: heights.get(index) ?? null });
+    const replacesPosition =
+      point &&
+      e !== null &&
+      canReplaceGivenValue(point, 'horizontal', input) &&
+      !(isSameValue(point.e, e) && isSameValue(point.n, n));
+    // Any other typed elevation of a levelled point can be a design level.
+    const replacesLevel =
+      point &&
+      z !== null &&
+      canReplaceGivenValue(point, 'vertical', input) &&
+      !isSameValue(point.z, z) &&
+      (givenLevelIndices.has(index) || point.source === 'gnss' || getKnownLevel(point) === null);
+    if (
+      e !== null &&
+      n !== null &&
+      (!point || replacesPosition || hasSurveyedPosition(point, sources))
+    )
+      outputs.push({ key, name, code: null, e, n, z: heights.get(index) ?? null });
     // The name is empty because a level whose name changes counts as that of another point.
-    if (z !== null && (!point || hasSurveyedLevel(point, sources)))
+    if (z !== null && (!point || replacesLevel || hasSurveyedLevel(point, sources)))
       levels.push({ key, name: '', z });
     if (!point || !isPlotted(point)) continue;
-    if (point.observation || !downstreamIds.has(getFollowedId(point.positionOrigin)))
+    if (replacesPosition || replacesLevel) movedControl.push(point);
+    if (
+      !replacesPosition &&
+      (point.observation || !downstreamIds.has(getFollowedId(point.positionOrigin)))
+    )
       positionControl.push(point);
-    if (!downstreamIds.has(getLevelOriginId(point))) levelControl.push(point);
+    if (!replacesLevel && !downstreamIds.has(getLevelOriginId(point))) levelControl.push(point);
   }
   const createSources = (points: PlottedPoint[], axes: ('e' | 'n' | 'z')[]): PointSources =>
     createPartialSources(
@@ -89,62 +113,18 @@ function buildNetworkEntry(
   return {
     id: NETWORK_ID,
     isEdited: false,
-    pointSources: [createSources(positionControl, ['e', 'n']), createSources(levelControl, ['z'])],
+    pointSources: [
+      createSources(positionControl, ['e', 'n']),
+      createSources(levelControl, ['z']),
+      // `sourceHash` covers their given values.
+      createSources(movedControl, []),
+    ],
     datasetSources: [],
     context: { tolerances: null, scale: { basis: 'ground', combinedFactor }, scalePoints },
     outputs,
     levels,
     failedCheckCount: globalTest && exceedsGlobalTest(globalTest) ? 1 : 0,
   };
-}
-
-/** Makes exactly the points of `outputs` and `levels` follow the network. The others return to their setups and level runs. */
-export async function planNetworkLinks(
-  reader: ProjectReader,
-  projectId: string,
-  { outputs, levels }: Pick<DependencyEntry, 'outputs' | 'levels'>,
-  levelRuns: readonly NetworkLevelRun[],
-  { state, getIndex }: Dependencies,
-): Promise<ChangeSet> {
-  const project = new PendingProject(reader);
-  const [outputIds, levelIds] = [outputs, levels].map(
-    (list) => new Set(list.map(({ key }) => key)),
-  );
-  const followsPosition = (point: SurveyPoint): boolean =>
-    getFollowedId(point.positionOrigin) === NETWORK_ID;
-  const followers = getIndex().listFollowers(NETWORK_ID);
-  const runLinks = new Map<string, OutputLink>();
-  for (const run of levelRuns) {
-    const { calculationId } = run;
-    for (const { markId, rowId: key, name } of listLevelMarks(run))
-      if (getIndex().findOutputs(calculationId)?.levels.has(key) && !runLinks.has(markId))
-        runLinks.set(markId, { calculationId, key, name });
-  }
-  const hasLostPoint = followers.some(
-    (point) => followsPosition(point) && !outputIds.has(point.id),
-  );
-  if (hasLostPoint) project.addChanges(await planStationRelease(project, projectId, NETWORK_ID));
-  const hasNewPoint = outputs
-    .flatMap(({ key }) => state.points.findById(key) ?? [])
-    .some((point) => hasLostPoint || !followsPosition(point));
-  if (hasNewPoint)
-    project.addChanges(await planStationAdoption(project, projectId, NETWORK_ID, outputs));
-
-  const points = await project.getPoints(projectId);
-  const relinkedPoints = [...new Set([...levelIds, ...followers.map(({ id }) => id)])].flatMap(
-    (id): SurveyPoint[] => {
-      const point = points.findById(id);
-      if (!point) return [];
-      const needsLink = levelIds.has(id) && (point.levelOrigin !== null || !outputIds.has(id));
-      if (needsLink === (getFollowedId(point.levelOrigin) === NETWORK_ID)) return [];
-      const previousZ = point.levelOrigin ? (point.levelOrigin.previousZ ?? null) : point.z;
-      const link = needsLink ? { calculationId: NETWORK_ID, key: id } : runLinks.get(id);
-      return [
-        link ? { ...point, levelOrigin: { ...link, previousZ } } : withdrawLevel(point, state.grid),
-      ];
-    },
-  );
-  return project.addChanges({ points: { put: relinkedPoints } }).getChanges();
 }
 
 /** Adjusts the observations of `scope`, and stores the result for their points to follow. */
@@ -174,7 +154,13 @@ export async function planScopedAdjustment(
     geometry: buildNetworkGeometry(outcome.value, pairs),
     createdAt: Date.now(),
   };
-  const changes = await planNetworkLinks(reader, projectId, entry, sources.levelRuns, dependencies);
+  const changes = await planNetworkLinks(
+    reader,
+    projectId,
+    { ...entry, orientingIdsBySetup: findOrientingPointings(model, outcome.value) },
+    sources,
+    dependencies,
+  );
   return createSuccess({
     ...changes,
     records: { ...changes.records, acceptedNetworks: { put: [record] } },

@@ -10,10 +10,11 @@ import type { EntryFormat } from '@/quantities/units';
 import { readDependencies } from '../dependencies/readDependencies';
 import type { ProjectReader } from '../projectReader';
 import { readProject } from '../readRecords';
-import { buildProjectModel, createModelInput, type ProjectModelInput } from './buildProjectModel';
+import { buildProjectModel } from './buildProjectModel';
 import { diagnoseBlunder } from './diagnosis/diagnoseBlunder';
 import type { NetworkFinding } from './diagnosis/finding';
 import { listUndeterminedFindings } from './diagnosis/undeterminedFindings';
+import { createModelInput, type ProjectModelInput } from './modelInput';
 import type { NetworkModel } from './networkModel';
 import { readNetworkSources } from './networkSources';
 

@@ -28,10 +28,12 @@ function setGridPosition(
   const levelledPoint = z === point.z ? point : setOwnLevel(point, z);
   if (e !== point.e || n !== point.n) {
     const { positionOrigin } = levelledPoint;
+    // Otherwise an adjusted coordinate that was not edited would become the given one.
+    const givenPosition = (!positionOrigin?.isDetached && positionOrigin?.givenPosition) || point;
     return {
       ...levelledPoint,
-      e,
-      n,
+      e: e === point.e ? givenPosition.e : e,
+      n: n === point.n ? givenPosition.n : n,
       source: 'typed',
       observation: null,
       positionOrigin: positionOrigin && { ...positionOrigin, isDetached: true },

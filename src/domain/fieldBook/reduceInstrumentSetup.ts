@@ -2,7 +2,12 @@ import { createSuccess, type Outcome } from '@/core/outcome';
 import { type InstrumentSetup, type Pointing, type SetupRecords } from '@/model/fieldBook';
 import type { OutputPoint } from '@/model/report';
 
-import { type InstrumentFrame, locateSight, orientInstrument } from './orientInstrument';
+import {
+  findControlPoint,
+  type InstrumentFrame,
+  locateSight,
+  orientInstrument,
+} from './orientInstrument';
 import { listMeanSights, type MeanSight } from './sets';
 
 export interface SetupReduction extends InstrumentFrame {
@@ -29,18 +34,28 @@ export function locatesTarget(
   return isShotOrForesight(pointing) || (method === 'bearing' && isBacksight(pointing));
 }
 
+/** The pointings of `setup.orientingPointingIds`. */
+export function listOrientingPointings({ setup, pointings }: SetupRecords): Pointing[] {
+  const ids = new Set(setup.orientingPointingIds);
+  return ids.size > 0 ? pointings.filter(({ id }) => ids.has(id)) : [];
+}
+
 /** The station and orientation, without reducing any shot. */
 export function computeInstrumentFrame({
   setup,
   pointings,
 }: SetupRecords): Outcome<InstrumentFrame> {
-  return orientInstrument(setup, listMeanSights(pointings.filter(isBacksight), setup));
+  const networkPointings = listOrientingPointings({ setup, pointings }).filter(({ pointId }) =>
+    findControlPoint(setup, pointId),
+  );
+  const references = networkPointings.length > 0 ? networkPointings : pointings.filter(isBacksight);
+  return orientInstrument(setup, listMeanSights(references, setup));
 }
 
 /** Reduces a setup on the control that its record holds. */
 export function reduceInstrumentSetup({ setup, pointings }: SetupRecords): Outcome<SetupReduction> {
   const backsights = listMeanSights(pointings.filter(isBacksight), setup);
-  const outcome = orientInstrument(setup, backsights);
+  const outcome = computeInstrumentFrame({ setup, pointings });
   if (!outcome.ok) return outcome;
   const frame = outcome.value;
   const targets = listMeanSights(pointings.filter(isShotOrForesight), setup);

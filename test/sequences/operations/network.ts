@@ -4,7 +4,7 @@ import {
   planNetworkAdjustment,
   planNetworkRemoval,
 } from '@/application/network/planNetworkAdjustment';
-import { planExclusion } from '@/application/network/planNetworkSettings';
+import { planExclusion, planNetworkSettings } from '@/application/network/planNetworkSettings';
 import { PendingProject } from '@/application/pendingProject';
 import { isPlotted } from '@/model/point';
 
@@ -41,6 +41,8 @@ export async function acceptNetwork({ store, projectId, snapshot, random, pickIt
   const batch = await planSetupBatch(store, projectId, setups);
   if (!batch.ok) return null;
   const project = new PendingProject(store).addChanges(batch.value.changes);
+  const datum = pickItem(['fixed', 'weighted', 'free']);
+  project.addChanges(await planNetworkSettings(project, projectId, { datum }));
   const outcome = await planNetworkAdjustment(project, projectId);
   return outcome.ok ? { changes: project.addChanges(outcome.value).getChanges() } : null;
 }

@@ -1,7 +1,12 @@
 import { type Job, scaleProgress } from '@/core/job';
 import type { Dataset } from '@/model/dataset';
 import { createId } from '@/model/id';
-import { isPlotted, type PlottedPoint, type SurveyPoint } from '@/model/point';
+import {
+  convertGivenPosition,
+  isPlotted,
+  type PlottedPoint,
+  type SurveyPoint,
+} from '@/model/point';
 
 import { computeDistance } from '../../geometry/plane';
 import { CONVERSION_BATCH_SIZE, convertDataset, type GridConversion } from './gridConversion';
@@ -50,7 +55,7 @@ export function* convertRecords(
     const point = points[index];
     const position = convertPoint(point);
     if (position === point) continue;
-    if (position) result.points.push({ ...point, ...position });
+    if (position) result.points.push({ ...convertGivenPosition(point, conversion), ...position });
     else unconvertible.points.push(point);
   }
   for (const [index, dataset] of datasets.entries()) {

@@ -8,6 +8,7 @@ import { type Alignment, type ProfileCurve } from '@/model/datasets/alignment';
 import type { Linework } from '@/model/datasets/linework';
 import { type PlanePoint, type SpatialPoint, type Vertex } from '@/model/geometry';
 import { createId } from '@/model/id';
+import { convertGivenPosition } from '@/model/point';
 
 import { computeDistance } from '../../geometry/plane';
 import { scaleRoad } from '../../roads/scaleRoad';
@@ -213,7 +214,11 @@ export function* reinterpretRecords(
   grid: ProjectGrid,
 ): Job<GridRecords> {
   const points = yield* mapInSlices(records.points, (point) => {
-    const newPoint = reinterpretOnGrid(point, reinterpretation, grid);
+    const newPoint = reinterpretOnGrid(
+      convertGivenPosition(point, (position) => reinterpretPoint(position, reinterpretation)),
+      reinterpretation,
+      grid,
+    );
     const { levelOrigin } = point;
     if (!newPoint || !levelOrigin?.previousZ) return newPoint ?? [];
     const previousZ = levelOrigin.previousZ * reinterpretation.unitRatio;

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { readEntryTitles } from '@/application/dependencies/readDependencies';
+import { restoreGivenValues } from '@/application/network/givenPoints';
 import { formatLabel, type Label, msg, t } from '@/core/message';
 import type { QuantityKind } from '@/core/quantity';
 import type { Accuracy } from '@/domain/geodesy/coordinateAccuracy';
@@ -17,6 +18,8 @@ import { formatQuantity } from '@/quantities/formatQuantity';
 import { formatDateTime } from '@/quantities/formatText';
 import { Section } from '@/ui/layout';
 import { ValueList } from '@/ui/Readout';
+
+import { describePosition } from '../describePosition';
 
 const SOURCE_LABELS: Record<SurveyPoint['source'], Label> = {
   gnss: msg('GPS'),
@@ -40,6 +43,7 @@ export function PointDetails({ point }: { point: SurveyPoint }): ReactElement {
   const { observation } = point;
   const solution = observation?.solution;
   const position = observation ?? (isPlotted(point) ? grid?.convertToGeographic(point) : null);
+  const givenPoint = grid ? restoreGivenValues(point, grid) : point;
   const isStale = useStaleness().pointIds.has(point.id);
   const describeOrigin = (link: OutputLink | null): string | null => {
     if (!link || !titles) return null;
@@ -64,6 +68,7 @@ export function PointDetails({ point }: { point: SurveyPoint }): ReactElement {
     ],
     [t('Position from'), describeOrigin(point.positionOrigin)],
     [t('Level from'), describeOrigin(point.levelOrigin)],
+    [t('Before adjustment'), givenPoint === point ? null : describePosition(givenPoint, format)],
     [t('Added'), formatDateTime(point.createdAt)],
     [t('Latitude'), formatOptional('degrees', position?.latitude)],
     [t('Longitude'), formatOptional('degrees', position?.longitude)],

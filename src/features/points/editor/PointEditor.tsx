@@ -152,16 +152,19 @@ export function PointEditor({
     >
       {isStale && <UpdateNotice />}
       <PointFields form={form} suffixedName={findSuffixedName(form.values.name.trim(), isTaken)} />
-      {isDetached && point && (point.observation || getFollowedId(point.positionOrigin)) && (
-        <Notice
-          status="warning"
-          message={
-            point.observation
-              ? t('Once saved, this point no longer follows its latitude and longitude.')
-              : t('Once saved, this point no longer follows its calculation.')
-          }
-        />
-      )}
+      {isDetached &&
+        point &&
+        (point.observation ||
+          (getFollowedId(point.positionOrigin) && !point.positionOrigin?.givenPosition)) && (
+          <Notice
+            status="warning"
+            message={
+              point.observation
+                ? t('Once saved, this point no longer follows its latitude and longitude.')
+                : t('Once saved, this point no longer follows its calculation.')
+            }
+          />
+        )}
       {point && <PointCodeSummary point={point} />}
       {point && (
         <PointAttachments pointId={point.id} saveEntry={form.dirty ? savePoint : undefined} />
