@@ -1,4 +1,3 @@
-import { listRoutePatterns } from '../../scripts/site/routes';
 import { expectAccessible } from '../support/browser/accessibility';
 import {
   clickButton,
@@ -14,6 +13,7 @@ import { DESKTOP_CONTEXT_OPTIONS } from '../support/browser/chromium';
 import { expect, test } from '../support/browser/fixtures';
 import { SYDNEY } from '../support/browser/location';
 import { restoreProjects } from '../support/browser/restoreProjects';
+import { listRouteUrls, navigateInApp } from '../support/browser/routes';
 import { buildExampleProject } from '../support/exampleProject';
 
 /** Between them, these have every kind of field and every part of a report. */
@@ -38,15 +38,9 @@ test.describe(() => {
   test('every route passes axe at 320 dp in the dark theme', async ({ page }) => {
     test.slow();
     const contents = buildExampleProject();
-    const parameters = {
-      projectId: contents.project.id,
-      calculationId: contents.calculations[1].id,
-      noteId: contents.notes[0].id,
-      pointId: contents.points[0].id,
-    };
     await restoreProjects(page, [contents]);
-    for (const pattern of listRoutePatterns()) {
-      await page.goto(pattern.replace(/\[(\w+)\]/g, (_, name) => parameters[name]));
+    for (const url of listRouteUrls(contents)) {
+      await navigateInApp(page, url);
       await expectUsableScreen(page);
     }
   });

@@ -1,20 +1,14 @@
 import { readFileSync } from 'node:fs';
 
 import { readCatalog } from '../../scripts/messages/catalogFiles';
-import { listRoutePatterns } from '../../scripts/site/routes';
-import {
-  clickButton,
-  clickRow,
-  getDialog,
-  leaveScreen,
-  waitForElement,
-} from '../support/browser/app';
+import { clickButton, clickRow, getDialog, leaveScreen } from '../support/browser/app';
 import { exportPdfText } from '../support/browser/exportSteps';
 import { expect, test } from '../support/browser/fixtures';
 import { readPageText, replaceCatalog } from '../support/browser/languages';
 import { SYDNEY } from '../support/browser/location';
 import { waitForPrecache } from '../support/browser/offline';
 import { restoreProjects } from '../support/browser/restoreProjects';
+import { listRouteUrls, navigateInApp } from '../support/browser/routes';
 import { buildExampleProject } from '../support/exampleProject';
 import { buildPseudoCatalog } from '../support/pseudoLocale';
 
@@ -107,25 +101,17 @@ test.describe(() => {
       await chooseLanguage(page, 'Language', 'Español');
       await expectHeading(page, catalog.Settings);
 
-      const parameters = {
-        projectId: contents.project.id,
-        calculationId: contents.calculations[1].id,
-        noteId: contents.notes[0].id,
-        pointId: contents.points[0].id,
-      };
+      // The sample's records are English.
       const urls =
         subject === 'route'
-          ? listRoutePatterns().map((pattern) =>
-              pattern.replace(/\[(\w+)\]/g, (_, name) => parameters[name]),
-            )
+          ? listRouteUrls(contents).filter((url) => url !== '/sample')
           : contents.calculations.map(
-              ({ id }) => `/project/${parameters.projectId}/calculation/${id}`,
+              ({ id }) => `/project/${contents.project.id}/calculation/${id}`,
             );
       const urlsByFailure = {};
       for (const url of urls) {
-        await page.goto(url);
-        await waitForElement(page, '[role=heading]');
-        await expect(page.getByLabel(catalog.Loading)).toHaveCount(0);
+        await navigateInApp(page, url);
+        await page.waitForFunction(() => !document.querySelector('[role=progressbar]'));
         const { texts, clippedTexts } = await readPageText(page);
         for (const word of texts.flatMap(listWords))
           if (!dataWords.has(word)) urlsByFailure[`untranslated: ${word}`] ??= url;

@@ -1,6 +1,6 @@
 import { IntlMessageFormat } from 'intl-messageformat';
 
-import { extractMessageIds } from '../../scripts/messages/extractMessageIds';
+import { readCatalog } from '../../scripts/messages/catalogFiles';
 
 const ACCENTED_LETTERS = 'áþçðéƒĝĥíĵķĺмñóрφŕšţúνŵχýž';
 /** French and Spanish run about this much longer than English. */
@@ -28,7 +28,7 @@ function printElement({ type, value, options, pluralType }) {
 /** A translation of every message that is longer than the English and has no lowercase ASCII letter. */
 export function buildPseudoCatalog() {
   return Object.fromEntries(
-    extractMessageIds('src').map((id) => {
+    Object.keys(readCatalog('es')).map((id) => {
       const elements = new IntlMessageFormat(id, 'en', undefined, { ignoreTag: true }).getAst();
       return [id, elements.map(printElement).join('')];
     }),

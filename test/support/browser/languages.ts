@@ -29,6 +29,11 @@ export function readPageText(page) {
     function isClipped(element) {
       const { left, right, width } = element.getBoundingClientRect();
       if (width === 0 || element.closest('svg')) return false;
+      // Under a list row's title, a clamped text previews what the row opens.
+      const isClamped = getComputedStyle(element).webkitLineClamp !== 'none';
+      const followsRowTitle =
+        element.closest('[role=button]') && element.previousElementSibling?.textContent;
+      if (isClamped && followsRowTitle) return false;
       const hidesOverflow = getComputedStyle(element).overflowY !== 'visible';
       if (hidesOverflow && element.scrollHeight > element.clientHeight + 2) return true;
       if (element.scrollWidth > element.clientWidth + 1) return true;
