@@ -36,12 +36,19 @@ export function isInCrewRange(name: string, crew: Crew | undefined): boolean {
   return !crew?.numberRange || (number >= crew.numberRange[0] && number <= crew.numberRange[1]);
 }
 
-/** Replaces a suggested `name` outside the range of `crew` with the first free one inside it, if any. */
-export function applyCrewRange(name: string, points: PointList, crew: Crew | undefined): string {
+/**
+ * The next free name after `previousName`, whose default is that of the last point stored on this
+ * device. Outside the range of `crew`, the series moves to the first free number inside it, if any.
+ */
+export function suggestPointName(
+  points: PointList,
+  crew: Crew | undefined,
+  previousName = points.all.findLast((point) => !getCrewName(point))?.name ?? null,
+): string {
+  const isTaken = (name: string): boolean => points.findByName(name) !== undefined;
+  const name = findNextName(previousName, isTaken);
   if (!crew?.numberRange || isInCrewRange(name, crew)) return name;
-  const rangeName = findNextName(
-    `${splitNumberedName(name)?.prefix ?? ''}${crew.numberRange[0] - 1}`,
-    (candidate) => points.findByName(candidate) !== undefined,
-  );
+  const prefix = splitNumberedName(name)?.prefix ?? '';
+  const rangeName = findNextName(`${prefix}${crew.numberRange[0] - 1}`, isTaken);
   return isInCrewRange(rangeName, crew) ? rangeName : name;
 }

@@ -2,6 +2,7 @@ import { listLinkedPointIds } from '@/calculators/core/refreshLinks';
 import type { OpenedCalculation } from '@/calculators/openCalculation';
 import { appendToGroup } from '@/core/lists';
 import { requireValue } from '@/core/outcome';
+import { type Crew, suggestPointName } from '@/model/crew';
 import { getFollowedId, type SurveyPoint } from '@/model/point';
 import type { PointList } from '@/model/pointList';
 import { createNameReserver, findNextName } from '@/model/pointNames';
@@ -33,6 +34,8 @@ export interface StoreChoice {
   conflictPolicy: NameConflictPolicy;
   /** Moves the points that were stored before. Otherwise they stay where they are. */
   updatesEarlierPoints: boolean;
+  /** The default series is in its number range. */
+  crew?: Crew;
 }
 
 export interface StoreSource extends OpenedCalculation {
@@ -79,8 +82,12 @@ export async function readStoreSource(
 }
 
 /** A second unnamed result, such as another intersection, is more often a new point than a correction. */
-export function createDefaultStoreChoice({ definition, outputs }: StoreSource): StoreChoice {
+export function createDefaultStoreChoice(
+  { definition, outputs }: StoreSource,
+  crew?: Crew,
+): StoreChoice {
   return {
+    crew,
     omittedKeys: [],
     nameText: '',
     code: '',
@@ -112,7 +119,7 @@ function createOutputNamer(
   const isNumbered = getNamingMode(source, choice) === 'name' || /\d$/.test(typedName);
   const firstName = typedName
     ? typedName + (isNumbered ? '' : '1')
-    : findNextName(points.all.at(-1)?.name ?? null, isTaken);
+    : suggestPointName(points, choice.crew);
   let previousName: string | null = null;
   const keepsTypedNames = !typedName || getNamingMode(source, choice) === 'series';
   return ({ name, hasTypedName }) =>

@@ -1,7 +1,7 @@
 import { isBacksight, isShotOrForesight } from '@/domain/fieldBook/reduceInstrumentSetup';
 import { DEFAULT_SIGHT_CORRECTIONS } from '@/domain/fieldBook/reducePointing';
 import { STAKED_POINT_CODE } from '@/domain/stakeout/pointOrder';
-import { applyCrewRange, type Crew } from '@/model/crew';
+import { type Crew, suggestPointName } from '@/model/crew';
 import {
   getTargetName,
   type Pointing,
@@ -10,7 +10,6 @@ import {
 } from '@/model/fieldBook';
 import { isPlotted, type PlottedPoint } from '@/model/point';
 import type { PointList } from '@/model/pointList';
-import { findNextName } from '@/model/pointNames';
 
 import type { FieldBook } from './readFieldBook';
 
@@ -71,27 +70,28 @@ export function findNextStation(book: FieldBook, points: PointList): PlottedPoin
   return point && isPlotted(point) ? point : null;
 }
 
-function findFreeName(previousName: string | null, points: PointList): string {
-  return findNextName(previousName, (name) => points.findByName(name) !== undefined);
-}
-
-function suggestStationName(book: FieldBook, points: PointList): string {
+function suggestStationName(book: FieldBook, points: PointList, crew?: Crew): string {
   const lastName = findLastPointing(
     book,
     ({ role, name }) => role === 'foresight' && /\d$/.test(name),
   )?.name;
-  return findFreeName(lastName ?? STATION_SERIES_START, points);
+  return suggestPointName(points, crew, lastName ?? STATION_SERIES_START);
 }
 
-export function suggestSetup(book: FieldBook, points: PointList, isNext: boolean): SetupSuggestion {
+export function suggestSetup(
+  book: FieldBook,
+  points: PointList,
+  isNext: boolean,
+  crew?: Crew,
+): SetupSuggestion {
   const previous = book.at(-1)?.setup;
   const backsight = isNext && previous && points.findById(previous.stationPointId);
   return {
     station: isNext ? findNextStation(book, points) : null,
     backsight: backsight && isPlotted(backsight) ? backsight : null,
     newNames: {
-      station: suggestStationName(book, points),
-      backsight: findFreeName(REFERENCE_SERIES_START, points),
+      station: suggestStationName(book, points, crew),
+      backsight: suggestPointName(points, crew, REFERENCE_SERIES_START),
     },
     targetHeight: findLastTargetHeight(book),
     corrections: previous?.corrections ?? DEFAULT_SIGHT_CORRECTIONS,
@@ -107,13 +107,12 @@ export function suggestTargetName(
 ): string {
   if (role === 'shot') {
     const lastShot = findLastShot(book);
-    const name = findFreeName(lastShot ? getTargetName(lastShot, points) : null, points);
-    return applyCrewRange(name, points, crew);
+    return suggestPointName(points, crew, lastShot ? getTargetName(lastShot, points) : null);
   }
   const repeatedRole = role === 'check' ? 'backsight' : role;
   const earlier = findLastPointing(book.slice(-1), (pointing) => pointing.role === repeatedRole);
   if (earlier) return getTargetName(earlier, points);
-  return role === 'foresight' ? suggestStationName(book, points) : '';
+  return role === 'foresight' ? suggestStationName(book, points, crew) : '';
 }
 
 /** The height last used on the target `name` in the current setup, or else in the same role, or else at all. */

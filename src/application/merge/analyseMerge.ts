@@ -112,8 +112,9 @@ export async function analyseMerge(
   const gridChoice = gridDifference === 'unset' ? 'incoming' : gridDifference && request.gridChoice;
   const points = local.points.concat(source.points);
   const { project: gridProject } = gridChoice === 'incoming' ? source : local;
+  const { siteHeight = source.project.georeference.siteHeight } = local.project.georeference;
   const georeference = initializeFromPoints(
-    gridProject.georeference,
+    { ...gridProject.georeference, ...(siteHeight && { siteHeight }) },
     source.points.filter(({ observation }) => observation),
   );
   const converted =

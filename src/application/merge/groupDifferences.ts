@@ -19,7 +19,7 @@ export interface Difference extends MergePair {
   members: MergePair[];
 }
 
-function isDifferent(pair: MergePair): pair is Omit<Difference, 'members'> {
+export function isDifferent(pair: MergePair): pair is Omit<Difference, 'members'> {
   return ['changedThere', 'changedByBoth', 'deletedHere', 'deletedThere'].includes(pair.status);
 }
 

@@ -1,9 +1,5 @@
-import { dequal } from 'dequal/lite';
-
-import { openCalculation } from '@/calculators/openCalculation';
 import { type Job, type JobOptions, runJob } from '@/core/job';
 import { includeIf, sortByKey } from '@/core/lists';
-import { requireValue } from '@/core/outcome';
 import { scaleJobOptions } from '@/core/progress';
 import { mapInSlices, repeatInSlices } from '@/core/slices';
 import { DEFAULT_CODE_LIBRARY } from '@/domain/fieldCodes/defaultLibrary';
@@ -18,21 +14,20 @@ import {
   type RecordVersion,
 } from '@/model/recordVersions';
 
-import { planCalculation } from '../calculations/planCalculationSave';
-import { detachPoint } from '../dependencies/storedOutputs';
 import { reduceObservedPoints } from '../georeference/planCalibrationRefresh';
 import { PendingProject } from '../pendingProject';
 import type { ProjectReader } from '../projectReader';
-import { planReview } from '../review/planReview';
 import { convertToContents } from '../unsavedProject';
 import { findGridDifference } from './alignProject';
 import type { MergeAnalysis } from './analyseMerge';
+import { findOrphans } from './findOrphans';
 import { getPairRecord } from './groupDifferences';
 import { labelWithCrew } from './labelWithCrew';
 import { listCrewRestarts } from './listCrewRestarts';
 import { mergeLibraries } from './mergeLibraries';
 import { planRevisionRelinking } from './planRevisionRelinking';
-import { createReferenceRenamer, renameDatasetLinks } from './renameReferences';
+import { recomputeAdapted } from './recomputeAdapted';
+import { createReferenceRenamer } from './renameReferences';
 import { type AcceptedRecord, type MergeResolution } from './resolveMerge';
 
 /** Each baseline has an entry for every record, so those of older replicas are dropped. */
@@ -53,40 +48,6 @@ function buildChangeSet(
     datasets: selectChanges('datasets'),
     records: mapCollections<CollectionChanges>(selectChanges),
   };
-}
-
-/** Computes each accepted calculation again whose linked names or source line the merge has changed. */
-async function recomputeAdapted(
-  project: PendingProject,
-  { accepted }: MergeResolution,
-  options: JobOptions,
-): Promise<void> {
-  for (const { kind, record } of accepted) {
-    if (kind !== 'calculations' || record.status !== 'computed') continue;
-    const merged = requireValue(await project.getCalculation(record.id), 'calculation');
-    const calculation = renameDatasetLinks(merged, await project.listDatasets(merged.projectId));
-    const isAdapted = !dequal({ ...calculation, title: record.title }, record);
-    const opened = isAdapted && openCalculation(calculation);
-    const outcome = opened && (await planCalculation(project, opened, options));
-    if (outcome && outcome.ok) project.addChanges(outcome.value);
-  }
-}
-
-/** An update would delete a point whose position only the other version of its source gives. */
-async function planOrphanDetachment(
-  reader: ProjectReader,
-  project: PendingProject,
-  { local, pairs }: MergeAnalysis,
-  options: JobOptions,
-): Promise<ChangeSet> {
-  if (pairs.every(({ status }) => ['identical', 'localOnly', 'added'].includes(status))) return {};
-  const { changes } = await planReview(reader, local.project.id, project.getChanges(), {}, options);
-  const points = await project.getPoints(local.project.id);
-  const put = (changes.points?.removeIds ?? []).flatMap((id) => {
-    const point = points.findById(id);
-    return point?.positionOrigin ? detachPoint(point, point.positionOrigin.calculationId) : [];
-  });
-  return { points: { put } };
 }
 
 function* buildCrewBaseline(
@@ -172,11 +133,19 @@ export async function planMerge(
     edits: await project.listRecords(projectId, 'lineEdits'),
   });
   project.addChanges({ records: { lineEdits: { put: await runJob(restartJob, stepOptions) } } });
-  await recomputeAdapted(project, resolution, stepOptions);
-  project.addChanges(await planOrphanDetachment(reader, project, analysis, stepOptions));
+  await recomputeAdapted(project, analysis, resolution, stepOptions);
+  const { detachedPoints, obsoleteIds } = await findOrphans(
+    project,
+    analysis,
+    resolution,
+    stepOptions,
+  );
+  project.addChanges({ points: { put: detachedPoints } });
 
   const versionJob = listRecordVersions(convertToContents(local.project, project.getChanges()));
-  const writtenVersions = await runJob(versionJob, scaleJobOptions(options, 0.5, 1));
+  const writtenVersions = (await runJob(versionJob, scaleJobOptions(options, 0.5, 1))).filter(
+    ({ kind, record }) => kind !== 'points' || !obsoleteIds.has(record.id),
+  );
   const baseline = await runJob(
     buildCrewBaseline(analysis, resolution, writtenVersions),
     stepOptions,

@@ -1,11 +1,10 @@
-import { applyCrewRange, type Crew } from '@/model/crew';
+import { type Crew, getCrewName, suggestPointName } from '@/model/crew';
 import type { SurveyPoint } from '@/model/point';
 import type { PointList } from '@/model/pointList';
-import { findNextName } from '@/model/pointNames';
 
 import { STAKED_POINT_CODE } from '../stakeout/pointOrder';
 
-/** What the earlier captures of a project suggest for the next one. */
+/** What the earlier captures on this device suggest for the next one. */
 export interface CaptureHistory {
   nextName: string;
   lastCapture: SurveyPoint | undefined;
@@ -19,7 +18,8 @@ function listRecentCaptures({ all }: PointList): SurveyPoint[] {
   const captures: SurveyPoint[] = [];
   for (let index = all.length - 1; index >= 0 && captures.length < MAX_HISTORY_LENGTH; index--) {
     const point = all[index];
-    if (point.source === 'gnss' && point.code !== STAKED_POINT_CODE) captures.push(point);
+    if (point.source === 'gnss' && point.code !== STAKED_POINT_CODE && !getCrewName(point))
+      captures.push(point);
   }
   return captures;
 }
@@ -32,7 +32,7 @@ export function readCaptureHistory(points: PointList, crew?: Crew): CaptureHisto
   const captures = listRecentCaptures(points);
   const previous = captures.find(({ name }) => /\d$/.test(name) && !isDuplicate(name));
   return {
-    nextName: applyCrewRange(findNextName(previous?.name ?? null, isTaken), points, crew),
+    nextName: suggestPointName(points, crew, previous?.name ?? null),
     lastCapture: captures.at(0),
     recentCodes: [...new Set(captures.flatMap((point) => point.code ?? []))],
   };

@@ -21,15 +21,15 @@ import { isCodedLine } from '@/domain/fieldCodes/codedDrawing';
 import { LineEditActions } from '@/features/codes/lines/LineEditActions';
 import { useCurrentProject, useEntryFormat } from '@/features/currentProject/currentProject';
 import { getProjectRoute, type ProjectPath } from '@/features/currentProject/projectRoute';
-import { usePoints } from '@/features/data';
+import { usePoints, useSettings } from '@/features/data';
 import { prepareDraft } from '@/features/forms/preparedDraft';
 import { usePickStorage, useStakeOut } from '@/features/map/useStakeOut';
 import { CalculatorChoiceSheet } from '@/features/points/CalculatorChoiceSheet';
 import { PointNameSheet } from '@/features/points/PointNameSheet';
 import { getCalculatorIcon } from '@/features/report/calculatorIcons';
 import { useEnsureCurrent } from '@/features/updates/useEnsureCurrent';
+import { suggestPointName } from '@/model/crew';
 import { createId } from '@/model/id';
-import { findNextName } from '@/model/pointNames';
 import { Button, IconButton } from '@/ui/Button';
 import { type MenuItem, MenuSheet } from '@/ui/MenuSheet';
 import { showToast } from '@/ui/overlay/toast';
@@ -42,6 +42,7 @@ export function SelectionActions({ selection }: { selection: MapSelection }): Re
   const { picks, isArea, stalePointIds, setPicks } = selection;
   const projectId = useCurrentProject().id;
   const format = useEntryFormat();
+  const { crew } = useSettings();
   const points = usePoints(projectId).data;
   const ensureCurrent = useEnsureCurrent();
   const storePicks = usePickStorage();
@@ -186,11 +187,7 @@ export function SelectionActions({ selection }: { selection: MapSelection }): Re
         <PointNameSheet
           title={t('Store point')}
           initialLabel={{
-            name: pick.line
-              ? findNextName(points.all.at(-1)?.name ?? null, (name) =>
-                  Boolean(points.findByName(name)),
-                )
-              : pick.name,
+            name: pick.line ? suggestPointName(points, crew) : pick.name,
             code: pick.code,
           }}
           recentCodes={[]}

@@ -8,6 +8,7 @@ import { msg, t } from '@/core/message';
 import { requireValue } from '@/core/outcome';
 import { computeBearing } from '@/domain/geometry/plane';
 import { useDisplayFormat } from '@/features/currentProject/currentProject';
+import { useSettings } from '@/features/data';
 import { useNumberForm } from '@/features/forms/useNumberForm';
 import { MAX_POINT_NAME_LENGTH } from '@/model/point';
 import { formatQuantity } from '@/quantities/formatQuantity';
@@ -48,7 +49,8 @@ interface SetupSheetProps extends FieldBookState {
 export function SetupSheet({ book, points, isNext, onClose }: SetupSheetProps): ReactElement {
   const format = useDisplayFormat();
   const { error, writeCommand } = useFieldBookWriter();
-  const [suggestion] = useState(() => suggestSetup(book, points, isNext));
+  const { crew } = useSettings();
+  const [suggestion] = useState(() => suggestSetup(book, points, isNext, crew));
   const [kind, setKind] = useState<(typeof STATION_OPTIONS)[number]['value']>(
     points.all.length > 0 ? 'known' : 'assumed',
   );

@@ -11,8 +11,10 @@ import { computeDistance } from '@/domain/geometry/plane';
 import { useCoding } from '@/features/codes/coding/useCoding';
 import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
 import { useProjectGrid } from '@/features/currentProject/useProjectGrid';
+import { useSettings } from '@/features/data';
 import { useNumberForm } from '@/features/forms/useNumberForm';
 import { SketchView } from '@/features/sketch/SketchView';
+import { suggestPointName } from '@/model/crew';
 import { type TapeMeasurement, type Taping } from '@/model/fieldBook';
 import {
   isPlotted,
@@ -21,7 +23,6 @@ import {
   type PlottedPoint,
 } from '@/model/point';
 import type { PointList } from '@/model/pointList';
-import { findNextName } from '@/model/pointNames';
 import { formatQuantity, formatRichText } from '@/quantities/formatQuantity';
 import { Button, IconButton } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
@@ -111,19 +112,14 @@ export function TapingSheet({ taping, points, onClose }: TapingSheetProps): Reac
   const deleteRecords = useFieldBookDeletion();
   const { error, nameError, writeCommand } = useFieldBookWriter();
   const initial = taping?.measurement;
-  const lastPoint = points.all.at(-1);
+  const { crew } = useSettings();
   const [kind, setKind] = useState(initial?.kind ?? 'intersection');
   const [pointIds, setPointIds] = useState((): [string, string] => {
     const [first = '', second = ''] =
       taping?.control.map(({ pointId }) => pointId) ?? points.all.slice(-2).map(({ id }) => id);
     return [first, second];
   });
-  const [name, setName] = useState(() =>
-    findNextName(
-      lastPoint?.name ?? null,
-      (candidate) => points.findByName(candidate) !== undefined,
-    ),
-  );
+  const [name, setName] = useState(() => suggestPointName(points, crew));
   const [typedCode, setTypedCode] = useState(taping && (taping.code ?? ''));
   const lineCode = useCoding(points, points.findById(pointIds[1])?.code ?? null).code;
   const code = typedCode ?? ((kind === 'faces' && lineCode) || '');

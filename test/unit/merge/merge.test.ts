@@ -6,7 +6,7 @@ import { readCodedDrawing } from '@/application/codes/readCodedDrawing';
 import { readFieldBook } from '@/application/fieldBook/readFieldBook';
 import { copyReferencedBlobs } from '@/application/merge/copyBlobs';
 import { wrapBytes } from '@/core/byteSource';
-import { applyCrewRange } from '@/model/crew';
+import { suggestPointName } from '@/model/crew';
 
 import { createMemoryBlobStore } from '../../fakes/storage/memoryBlobStore';
 import { parseBackupFile } from '../../support/backupFile';
@@ -190,11 +190,12 @@ test('renumbers the rows of a level book into the local range', async () => {
     1000: [1050, 2050, 50.5],
   });
   const points = await first.store.getPoints(first.projectId);
-  expect(['8', 'P2051', '1001'].map((name) => applyCrewRange(name, points, localCrew))).toEqual([
+  expect(['7', 'P2050', '1000'].map((name) => suggestPointName(points, localCrew, name))).toEqual([
     '1001',
     'P1000',
     '1001',
   ]);
+  expect(suggestPointName(points, undefined)).toBe('8');
 });
 
 test('keeps the lines of the crews apart, and redirects a join by name', async () => {

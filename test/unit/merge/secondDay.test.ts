@@ -144,3 +144,19 @@ test('their calibration follows control that both crews typed, and keeps my mark
     false,
   ]);
 });
+
+test.each([0, 1])('removes a peg that crew %i has taken out of the design', async (crewIndex) => {
+  const [first] = await createCrews({});
+  const id = await first.addCalculation('line-arc', {
+    start: { e: '0', n: '0' },
+    end: { e: '0', n: '100' },
+    positions: ['10', '20'].map((chainage) => ({ chainage, name: `H${chainage}` })),
+  });
+  const crews = [first, await forkProject(first)];
+  await crews[crewIndex].recalculate(id, ({ positions }) => positions.rows.pop());
+  await crews[1 - crewIndex].storePoints(id);
+  await mergeProject(...crews);
+
+  expect(await first.listPositions()).toEqual({ H10: [0, 10, null] });
+  expect((await mergeProject(...crews)).changes).toEqual({});
+});

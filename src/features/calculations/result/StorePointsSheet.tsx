@@ -12,6 +12,7 @@ import { hasSameCoordinates, type PointChange } from '@/application/review/descr
 import { appendToGroup } from '@/core/lists';
 import { formatLabel, msg, t } from '@/core/message';
 import { useDisplayFormat } from '@/features/currentProject/currentProject';
+import { useSettings } from '@/features/data';
 import { NAME_CONFLICT_OPTIONS } from '@/features/forms/options';
 import { describePosition } from '@/features/points/describePosition';
 import { describePointChange } from '@/features/updates/describePointChange';
@@ -46,7 +47,8 @@ export function StorePointsSheet({
   onClose,
 }: StorePointsSheetProps): ReactElement {
   const format = useDisplayFormat();
-  const [choice, setChoice] = useState(() => createDefaultStoreChoice(source));
+  const { crew } = useSettings();
+  const [choice, setChoice] = useState(() => createDefaultStoreChoice(source, crew));
   const [isNameEdited, setIsNameEdited] = useState(false);
   const { rows, conflictingNames, detachedPoints } = useMemo(
     () => planStoredPoints(source, choice),

@@ -5,9 +5,9 @@ import { t } from '@/core/message';
 import { type CoordinateInput } from '@/domain/geodesy/convertCoordinates';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { useProjectWriter } from '@/features/currentProject/useProjectWriter';
-import { usePoints, useStore } from '@/features/data';
+import { usePoints, useSettings, useStore } from '@/features/data';
 import { PointNameSheet } from '@/features/points/PointNameSheet';
-import { findNextName } from '@/model/pointNames';
+import { suggestPointName } from '@/model/crew';
 
 interface StoreCoordinatesSheetProps {
   coordinates: CoordinateInput;
@@ -21,6 +21,7 @@ export function StoreCoordinatesSheet({
   onClose,
 }: StoreCoordinatesSheetProps): ReactElement | null {
   const store = useStore();
+  const { crew } = useSettings();
   const projectId = useCurrentProject().id;
   const points = usePoints(projectId).data;
   const writeChanges = useProjectWriter();
@@ -30,7 +31,7 @@ export function StoreCoordinatesSheet({
     <PointNameSheet
       title={t('Store as point')}
       initialLabel={{
-        name: findNextName(null, (name) => Boolean(points.findByName(name))),
+        name: suggestPointName(points, crew),
         code: null,
       }}
       recentCodes={[]}

@@ -16,10 +16,10 @@ import { UpdateNotice } from '@/features/updates/UpdateNotice';
 import { useCorrectionWriter } from '@/features/updates/useCorrectionWriter';
 import { useDeletion } from '@/features/updates/useDeletion';
 import { useStaleness } from '@/features/updates/useStaleness';
-import { applyCrewRange } from '@/model/crew';
+import { suggestPointName } from '@/model/crew';
 import { createPoint, getFollowedId, isPlotted, type SurveyPoint } from '@/model/point';
 import type { PointList } from '@/model/pointList';
-import { findNextName, findSuffixedName } from '@/model/pointNames';
+import { findSuffixedName } from '@/model/pointNames';
 import { Button, IconButton } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 import { Screen, useGoBack } from '@/ui/Screen';
@@ -53,10 +53,10 @@ export function PointEditor({
   const isLeavingRef = useRef(false);
   const isStale = useStaleness().pointIds.has(point?.id ?? '');
   const isTaken = (name: string): boolean => (points.findByName(name) ?? point)?.id !== point?.id;
-  const createBlankPoint = (previousName: string | null): SurveyPoint =>
+  const createBlankPoint = (previousName?: string): SurveyPoint =>
     createPoint({
       projectId: project.id,
-      name: applyCrewRange(findNextName(previousName, isTaken), points, crew),
+      name: suggestPointName(points, crew, previousName),
       e: null,
       n: null,
       source: 'typed',
@@ -67,7 +67,7 @@ export function PointEditor({
     return isTaken(name) ? { name: t('{name} is already in this project', { name }) } : {};
   };
 
-  const [firstBlankPoint] = useState(() => createBlankPoint(points.all.at(-1)?.name ?? null));
+  const [firstBlankPoint] = useState(() => createBlankPoint());
   const initialValues = getFormValues(point ?? firstBlankPoint, format);
   const form = useFormik<PointFormValues>({
     initialValues,
@@ -77,7 +77,7 @@ export function PointEditor({
       ...validateCoordinates(values, format),
     }),
     onSubmit: (values) => {
-      const original = point ?? createBlankPoint(null);
+      const original = point ?? createBlankPoint();
       const edit = readPointEdit(original, values, format);
       return writeCorrection(() => planPointEdit(store, original, edit), {
         undoMessage: t('{name} saved', { name: values.name.trim() }),
