@@ -18,8 +18,6 @@ import type { JobState } from './jobState';
 import { isConfirmedByDrift } from './levelFindings';
 import { createSetupLink } from './setupRemedies';
 
-const MAX_SEPARATE_COUNT = 3;
-
 function buildDriftFinding(
   examination: SetupExamination,
   drift: SightDrift,
@@ -122,7 +120,7 @@ function listUncheckedFindings(
   ];
 }
 
-/** One finding for many setups, so that one reason can accept them. */
+/** One finding for several setups, so that one reason can accept them. */
 function mergeUncheckedFindings(findings: readonly Finding[]): Finding {
   const stations = [
     ...new Map(findings.map(({ marks: [station] }) => [station.id, station])).values(),
@@ -173,7 +171,7 @@ export function listBacksightFindings(job: JobState, runs: readonly LevelRun[]):
   const isEarlier = ({ kind, subjectId }: Finding): boolean =>
     kind === 'uncheckedBacksight' && subjectId !== job.book.at(-1)?.setup.id;
   const earlierFindings = findings.filter(isEarlier);
-  return earlierFindings.length > MAX_SEPARATE_COUNT
+  return earlierFindings.length > 1
     ? [
         ...findings.filter((finding) => !isEarlier(finding)),
         mergeUncheckedFindings(earlierFindings),

@@ -8,7 +8,7 @@ import { readGroundAnalysis } from './analyseGround';
 import { listBacksightFindings } from './backsightFindings';
 import { listCalibrationFindings } from './calibrationFindings';
 import { listCodeFindings, listCrossingFindings } from './codeFindings';
-import { listControlFindings } from './controlFindings';
+import { listControlFindings, mergeMarginalFindings } from './controlFindings';
 import {
   type Finding,
   FINDING_SEVERITIES,
@@ -24,6 +24,7 @@ import { listPegFindings } from './pegFindings';
 import { listBackupFindings, listStaleFindings } from './projectFindings';
 import { listRepeatedMarkFindings } from './repeatedMarkFindings';
 import { listCalculationFindings, listTraverseFindings } from './resultFindings';
+import { listSetFindings } from './setFindings';
 
 export interface ListedFinding extends Finding {
   key: string;
@@ -54,6 +55,7 @@ async function listFindings(job: JobState, options: JobOptions): Promise<Finding
     (checkOptions) => listCalculationFindings(job, checkOptions),
     (checkOptions) => listPegFindings(job, checkOptions),
     () => listBacksightFindings(job, runs),
+    () => listSetFindings(job),
     () => listTraverseFindings(job, traverses),
     () => listLevelFindings(job, runs),
     () => listFixFindings(weakFixes),
@@ -69,7 +71,9 @@ async function listFindings(job: JobState, options: JobOptions): Promise<Finding
     scaleJobOptions(options, 0.8, 0.9),
     async (runCheck, checkOptions) => runCheck(checkOptions),
   );
-  return addNetworkDiagnosis(job, findings.flat(), scaleJobOptions(options, 0.9, 1));
+  return mergeMarginalFindings(
+    await addNetworkDiagnosis(job, findings.flat(), scaleJobOptions(options, 0.9, 1)),
+  );
 }
 
 /** What to resolve before leaving the site. Findings are derived, and only acceptances are stored. */

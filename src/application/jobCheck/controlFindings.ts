@@ -2,6 +2,7 @@ import type { Job } from '@/core/job';
 import { includeIf } from '@/core/lists';
 import { msg } from '@/core/message';
 import { createLength } from '@/core/quantity';
+import { computeMaximum } from '@/core/statistics';
 import { isBacksight } from '@/domain/fieldBook/reduceInstrumentSetup';
 import {
   type ControlConflict,
@@ -23,8 +24,9 @@ import { describeNameList } from '@/quantities/formatText';
 
 import type { FieldTraverse } from '../fieldBook/fieldTraverses';
 import { describeFailedSights, listFailedSights } from './describeSights';
-import { createPointLink, type Finding, findPlottedPoints } from './finding';
+import { createLink, createPointLink, type Finding, findPlottedPoints } from './finding';
 import { isPossibleMark, type JobState } from './jobState';
+import { NETWORK_LINK } from './networkFindings';
 import { isJudgedByTraverse } from './resultFindings';
 import {
   createInstrumentHeightRemedy,
@@ -212,6 +214,30 @@ function buildConflictFinding(
       createSetupLink(setupId),
     ],
   };
+}
+
+/** Several small disagreements show the quality of the work, so one finding holds them all. */
+export function mergeMarginalFindings(findings: Finding[]): Finding[] {
+  const marginalFindings = findings.filter(({ kind }) => kind === 'marginalControl');
+  if (marginalFindings.length < 2) return findings;
+  const magnitude = computeMaximum(marginalFindings, (finding) => finding.magnitude);
+  const marks = marginalFindings.flatMap((finding) => finding.marks);
+  return findings
+    .filter((finding) => !marginalFindings.includes(finding))
+    .concat({
+      kind: 'marginalControl',
+      evidence: marginalFindings.map(({ evidence }) => evidence),
+      magnitude,
+      title: msg('{count} sights miss their marks by up to {distance}', {
+        count: marginalFindings.flatMap(({ pointingIds = [] }) => pointingIds).length,
+        distance: createLength(magnitude),
+      }),
+      details: marginalFindings.flatMap(({ details }) => details),
+      advice: msg('Check the centring, and how the instrument and target heights are taped.'),
+      marks: [...new Map(marks.map((mark) => [mark.id, mark])).values()],
+      lines: marginalFindings.flatMap(({ lines = [] }) => lines),
+      remedies: [NETWORK_LINK, createLink(msg('Open field book'), 'field-book')],
+    });
 }
 
 /** The points of the setups whose backsights miss so far that their shots are in the wrong place. */

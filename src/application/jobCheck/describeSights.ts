@@ -37,7 +37,7 @@ function describeSight(
 /** The parts of a finding that follow from the failed sights of `examinations`. */
 export function describeFailedSights(
   examinations: readonly SetupExamination[],
-): Pick<Finding, 'evidence' | 'magnitude' | 'details' | 'marks' | 'lines'> {
+): Pick<Finding, 'evidence' | 'magnitude' | 'details' | 'marks' | 'lines' | 'pointingIds'> {
   const failures = examinations.flatMap((examination) =>
     listFailedSights(examination).map((sight) => ({ sight, station: getStationMark(examination) })),
   );
@@ -50,6 +50,7 @@ export function describeFailedSights(
       sight.point.pointId,
       Math.round(getSightError(sight) * 1000),
     ]),
+    pointingIds: failures.map(({ sight }) => sight.sight.pointings[0].id),
     magnitude: computeMaximum(failures, ({ sight }) => getSightError(sight)),
     details: failures.map(({ station, sight }) => describeSight(station.name, sight)),
     marks: [...new Map(marks.map((mark) => [mark.id, mark])).values()],

@@ -18,6 +18,7 @@ export const FINDING_SEVERITIES = {
   instrumentHeight: 'mistake',
   prismConstant: 'mistake',
   drift: 'mistake',
+  setOutlier: 'mistake',
   controlConflict: 'mistake',
   failedCheck: 'mistake',
   networkBlunder: 'mistake',
@@ -85,6 +86,8 @@ export interface Finding extends Pick<FindingAcceptance, 'subjectId' | 'calculat
   advice: RichText;
   marks: readonly FindingMark[];
   lines?: readonly Polyline[];
+  /** Of the failed sights that show it. */
+  pointingIds?: readonly string[];
   /** The most likely first. */
   remedies: Remedy[];
 }

@@ -4,10 +4,17 @@ import { repeatInSlices } from '@/core/slices';
 import { getSetupReduction } from '@/domain/fieldBook/reduceInstrumentSetup';
 import { listUnknownCodes } from '@/domain/fieldCodes/drawingQueries';
 import { parseCode } from '@/domain/fieldCodes/parseCode';
+import { computeDistance } from '@/domain/geometry/plane';
 import type { MeasuredLevel } from '@/domain/jobCheck/measuredLevel';
 import { STAKED_POINT_CODE } from '@/domain/stakeout/pointOrder';
 import type { Pointing } from '@/model/fieldBook';
-import { getFollowedId, getKnownLevel, hasIndependentLevel, type SurveyPoint } from '@/model/point';
+import {
+  getFollowedId,
+  getKnownLevel,
+  hasIndependentLevel,
+  isPlotted,
+  type SurveyPoint,
+} from '@/model/point';
 
 import type { JobState } from './jobState';
 
@@ -17,7 +24,7 @@ export interface LevelShot extends MeasuredLevel {
   source: 'setup' | 'gnss' | 'calculation' | 'import';
   /** Empty unless `source` is `setup`. */
   pointings: readonly Pointing[];
-  /** It is neither a foresight nor a staked peg. */
+  /** It is not a survey mark, a check on one or a staked peg. */
   isDetail: boolean;
   /** Its code puts it on the ground, and its level is accurate enough to compare. */
   isGround: boolean;
@@ -30,9 +37,11 @@ const DEFAULT_LEVEL_SIGMA = 0.005;
 const MAX_SESSION_GAP_MS = 4 * 3600 * 1000;
 /** An unknown code on fewer points describes an object, or is a typing error. */
 const MIN_UNKNOWN_CODE_COUNT = 5;
+/** Metres. A shot this near to a backsight is a check on it. */
+const SAME_MARK_DISTANCE = 0.1;
 
 type ShotValues = Pick<LevelShot, 'source' | 'sequenceId'> &
-  Partial<Pick<LevelShot, 'bookedHeight' | 'sigma' | 'pointings'>>;
+  Partial<Pick<LevelShot, 'bookedHeight' | 'sigma' | 'pointings'> & { isMark: boolean }>;
 
 const NO_POINTINGS: readonly Pointing[] = [];
 
@@ -55,6 +64,7 @@ export function* listLevelShots(
       bookedHeight = null,
       sigma = DEFAULT_LEVEL_SIGMA,
       pointings = NO_POINTINGS,
+      isMark = false,
     }: ShotValues,
   ): void => {
     const { id, name, e, n } = point;
@@ -65,7 +75,7 @@ export function* listLevelShots(
       entries.length > 0
         ? entries.some(({ fieldCode }) => fieldCode.surfaceRole !== 'excluded')
         : !rareCodes.has(unknownCodes[0]);
-    const isDetail = point.code !== STAKED_POINT_CODE && pointings[0]?.role !== 'foresight';
+    const isDetail = !isMark && point.code !== STAKED_POINT_CODE;
     appendToGroup(sequences, sequenceId, {
       id,
       name,
@@ -89,17 +99,28 @@ export function* listLevelShots(
     });
   };
 
+  const stationIds = new Set(book.map(({ setup }) => setup.stationPointId));
   for (const records of book) {
     const reduction = getSetupReduction(records);
     const targets = reduction.ok ? reduction.value.targets : [];
     const sequenceId = records.setup.id;
     const addTarget = (index: number): void => {
       const { pointings } = targets[index];
-      const { pointId, targetHeight: bookedHeight, offset } = pointings[0];
+      const { pointId, role, targetHeight: bookedHeight, offset } = pointings[0];
       const point = points.findById(pointId);
       const usesTargetHeight = offset?.kind !== 'remoteHeight' && offset?.kind !== 'twoPrism';
-      if (point && usesTargetHeight && getFollowedId(point.positionOrigin) === sequenceId)
-        addShot(point, { source: 'setup', sequenceId, bookedHeight, pointings });
+      if (
+        !point ||
+        !isPlotted(point) ||
+        !usesTargetHeight ||
+        getFollowedId(point.positionOrigin) !== sequenceId
+      )
+        return;
+      const isMark =
+        role === 'foresight' ||
+        stationIds.has(pointId) ||
+        records.setup.control.some((mark) => computeDistance(mark, point) < SAME_MARK_DISTANCE);
+      addShot(point, { source: 'setup', sequenceId, bookedHeight, pointings, isMark });
     };
     yield* scaleProgress(repeatInSlices(targets.length, addTarget), 0, 0);
   }

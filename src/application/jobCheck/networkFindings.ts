@@ -5,11 +5,13 @@ import { msg } from '@/core/message';
 import type { PointList } from '@/model/pointList';
 
 import type { NetworkFinding } from '../network/diagnosis/finding';
+import { readAcceptedNetwork } from '../network/networkSources';
 import { readNetworkAnalysis } from '../network/readNetworkAnalysis';
 import { createLink, type Finding, findPlottedPoints, type Remedy } from './finding';
 import type { JobState } from './jobState';
+import { isClosedByNetwork, isExplainedByNetwork } from './networkProofs';
 
-const NETWORK_LINK = createLink(msg('Adjust network'), 'network');
+export const NETWORK_LINK = createLink(msg('Adjust network'), 'network');
 
 /** A failed closure or check for which no correction is known. */
 function isUnexplained({ kind, remedies }: Finding): boolean {
@@ -36,21 +38,36 @@ function convertNetworkFinding(networkFinding: NetworkFinding, points: PointList
 }
 
 /**
- * Adds the least-squares diagnosis to the finding that it explains. It becomes a finding of its own
- * only in a project that uses the adjustment, because elsewhere its weights are assumed.
+ * Drops the findings that the network resolves, and adds its diagnosis to the one that it explains.
+ * Its weights are assumed unless the project uses the adjustment, so a mistake becomes a finding of
+ * its own only then, or when the network stands in for a closure.
  */
 export async function addNetworkDiagnosis(
   { reader, project, points }: JobState,
-  findings: readonly Finding[],
+  allFindings: readonly Finding[],
   options: JobOptions,
 ): Promise<Finding[]> {
-  const networkRecords = await Promise.all([
-    reader.listRecords(project.id, 'networkSettings'),
-    reader.listRecords(project.id, 'acceptedNetworks'),
-  ]);
-  const usesNetwork = networkRecords.some(({ length }) => length > 0);
-  if (!usesNetwork && !findings.some(isUnexplained)) return [...findings];
-  const networkFindings = (await readNetworkAnalysis(reader, project.id, options)).findings;
+  const acceptedNetwork = await readAcceptedNetwork(reader, project.id);
+  const usesNetwork =
+    acceptedNetwork !== undefined ||
+    (await reader.listRecords(project.id, 'networkSettings')).length > 0;
+  const needsNetwork = (finding: Finding): boolean =>
+    isUnexplained(finding) || finding.kind === 'marginalControl' || finding.kind === 'openRun';
+  if (!usesNetwork && !allFindings.some(needsNetwork)) return [...allFindings];
+  const {
+    model,
+    outcome,
+    findings: networkFindings,
+  } = await readNetworkAnalysis(reader, project.id, options);
+  const closedRuns = allFindings.filter(
+    (finding) => outcome.ok && isClosedByNetwork(finding, model, outcome.value),
+  );
+  const excludedKeys = acceptedNetwork?.settings.excludedKeys ?? [];
+  const findings = allFindings.filter(
+    (finding) =>
+      !closedRuns.includes(finding) &&
+      !(outcome.ok && isExplainedByNetwork(finding, model, outcome.value, excludedKeys)),
+  );
   const [blunder, ...alternatives] = networkFindings.filter(
     ({ kind, title }, index) =>
       kind !== 'undetermined' &&
@@ -73,9 +90,11 @@ export async function addNetworkDiagnosis(
     ),
     remedies: [...(isUnique ? listFixRemedies(blunder) : []), ...finding.remedies, NETWORK_LINK],
   });
-  const ownFindings = networkFindings.filter(
-    (finding) =>
-      usesNetwork && !finding.isAlternative && !(finding === blunder && findings.some(isSymptom)),
+  const ownFindings = networkFindings.filter((finding) =>
+    finding === blunder
+      ? (usesNetwork || closedRuns.length > 0) &&
+        !findings.some((other) => isSymptom(other) || dequal(other.title, finding.title))
+      : usesNetwork && !finding.isAlternative,
   );
   return [
     ...findings.map((finding) => (isSymptom(finding) ? addDiagnosis(finding) : finding)),

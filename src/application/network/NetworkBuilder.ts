@@ -2,7 +2,7 @@ import { normalizeBearing } from '@/core/angles';
 import { appendToGroup } from '@/core/lists';
 import { isBacksight } from '@/domain/fieldBook/reduceInstrumentSetup';
 import { listMeanSights } from '@/domain/fieldBook/sets';
-import { propagateHeights } from '@/domain/network/initial/estimateCoordinates';
+import { findConnectedPoints } from '@/domain/network/connectivity';
 import {
   type NetworkObservation,
   type NetworkPoint,
@@ -28,6 +28,7 @@ export class NetworkBuilder {
   readonly typedLevels = new Map<number, number>();
   /** The points whose own elevation can be control. That of any other levelled point is a design level or a check. */
   readonly referenceIndices = new Set<number>();
+  readonly changePointIndices = new Set<number>();
   readonly excludedKeys: ReadonlySet<string>;
   private readonly indicesById = new Map<string, number>();
   private readonly knownIds: ReadonlyMap<string, string>;
@@ -108,13 +109,16 @@ export class NetworkBuilder {
       ),
     );
     for (const { key, rise, ...ends } of sections) {
-      const [from, to] = [ends.from, ends.to].map(({ markId, name, isBenchmark, typedLevel }) => {
-        const index = this.findPointIndex(markId, name);
-        if (isBenchmark) this.referenceIndices.add(index);
-        if (typedLevel !== null && !earlierIndices.has(index) && !this.typedLevels.has(index))
-          this.typedLevels.set(index, typedLevel);
-        return index;
-      });
+      const [from, to] = [ends.from, ends.to].map(
+        ({ markId, name, isBenchmark, isTemporary, typedLevel }) => {
+          const index = this.findPointIndex(markId, name);
+          if (isTemporary) this.changePointIndices.add(index);
+          if (isBenchmark) this.referenceIndices.add(index);
+          if (typedLevel !== null && !earlierIndices.has(index) && !this.typedLevels.has(index))
+            this.typedLevels.set(index, typedLevel);
+          return index;
+        },
+      );
       this.addObservation(
         {
           kind: 'heightDifference',
@@ -165,10 +169,10 @@ export class NetworkBuilder {
     const edges = this.observations.filter(
       ({ kind, from, to }) => kind === 'distance' && from !== station && to !== station,
     );
-    const reachedIndices = propagateHeights(
-      new Map(directions.map(({ to }) => [to, 0])),
+    const reachedIndices = findConnectedPoints(
+      directions.map(({ to }) => to),
       edges,
-    ).keys();
+    );
     return [...reachedIndices].filter((index) => controlIndices.has(index)).length;
   }
 

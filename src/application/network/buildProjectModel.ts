@@ -131,6 +131,7 @@ export function* buildProjectModel(input: ProjectModelInput): Job<NetworkModel> 
     sources: builder.observationSources,
     projectPoints: points.all,
     control,
+    changePointIndices: builder.changePointIndices,
     warnings,
   };
 }

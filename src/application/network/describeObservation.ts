@@ -1,11 +1,13 @@
-import { type Label, msg } from '@/core/message';
-import type { Quantity } from '@/core/quantity';
+import { type Label, msg, type RichText } from '@/core/message';
+import { createLength, type Quantity } from '@/core/quantity';
+import type { SetOutlier } from '@/domain/jobCheck/setOutliers';
 import {
   isAngular,
   type Network,
   type NetworkObservation,
   type ObservationKind,
 } from '@/domain/network/network';
+import type { Pointing } from '@/model/fieldBook';
 
 const KIND_LABELS: Record<ObservationKind, Label> = {
   direction: msg('Direction'),
@@ -42,4 +44,23 @@ export function describeNetworkObservation(
 export function createErrorQuantity(kind: ObservationKind, value: number): Quantity {
   if (!isAngular(kind)) return { kind: 'length', value };
   return { kind: Math.abs(value) < 0.05 ? 'smallAngle' : 'angle', value };
+}
+
+export function describeSetOutlier(
+  { pointing, distance }: SetOutlier,
+  pointings: readonly Pointing[],
+  from: string,
+  to: string,
+): { title: RichText; detail: RichText } {
+  return {
+    title: msg('The readings from {from} to {to} disagree', { from, to }),
+    detail: msg(
+      'Reading {number} of {count} lands {distance} from the rest, and is part of their mean.',
+      {
+        number: pointings.indexOf(pointing) + 1,
+        count: pointings.length,
+        distance: createLength(distance),
+      },
+    ),
+  };
 }

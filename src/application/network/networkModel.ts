@@ -48,7 +48,23 @@ export interface NetworkModel {
   projectPoints: readonly SurveyPoint[];
   /** Empty for a file, whose initial coordinates need not be given ones. */
   control: readonly Control[];
+  /** The points that only carry a level run, which the report and the findings omit. */
+  changePointIndices: ReadonlySet<number>;
   warnings: Warning[];
+}
+
+/** The sights of `setups`, by default of all. */
+export function listSights(
+  { sources }: Pick<NetworkModel, 'sources'>,
+  setups?: readonly InstrumentSetup[],
+): NetworkSight[] {
+  return [
+    ...new Set(
+      sources.flatMap(({ sight }) =>
+        sight && (setups?.includes(sight.setup) ?? true) ? sight : [],
+      ),
+    ),
+  ];
 }
 
 /** The key with which a control point is released. */
@@ -76,6 +92,7 @@ export function buildFileModel(network: Network, excludedKeys: readonly string[]
     sources,
     projectPoints: [],
     control: [],
+    changePointIndices: new Set(),
     warnings: [],
   };
 }

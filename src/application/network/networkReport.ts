@@ -149,7 +149,10 @@ export function* buildNetworkReport(
   settings: NetworkSettings | null,
 ): Job<Report> {
   const { network } = analysis.model;
-  const { points, globalTest, confidenceFactor, observationCount, degreesOfFreedom, datumDefect } =
+  const points = adjustment.points.filter(
+    (_, index) => !analysis.model.changePointIndices.has(index),
+  );
+  const { globalTest, confidenceFactor, observationCount, degreesOfFreedom, datumDefect } =
     adjustment;
   const { pairs, hasEveryPair } = yield* computeRelativePrecisions(adjustment);
   const weakestPairs = sortByKey(
@@ -214,7 +217,7 @@ export function* buildNetworkReport(
     ],
     sketches: drawNetwork(adjustment, pairs),
     tables: [
-      buildPointTable(adjustment),
+      buildPointTable(analysis.model, adjustment),
       buildControlTable(analysis.model, adjustment),
       buildPairTable(weakestPairs),
     ].filter(({ rows }) => rows.length > 0),

@@ -14,9 +14,12 @@ import type { Control, NetworkModel } from './networkModel';
 
 const MAX_PAIR_ROW_COUNT = 50;
 
-export function buildPointTable({ points, confidenceFactor }: Adjustment): ReportTable {
+export function buildPointTable(
+  { changePointIndices }: NetworkModel,
+  { points, confidenceFactor }: Adjustment,
+): ReportTable {
   const rows = points
-    .filter(({ e, z }) => e !== null || z !== null)
+    .filter(({ e, z }, index) => (e ?? z) !== null && !changePointIndices.has(index))
     .map((point) => ({
       ...point,
       ellipse: point.ellipse && scaleEllipse(point.ellipse, confidenceFactor),

@@ -25,7 +25,7 @@ import { PendingProject } from '../pendingProject';
 import type { ProjectReader } from '../projectReader';
 import { restoreGivenPosition } from './givenPoints';
 import { listLevelMarks } from './levelRuns';
-import { getBearingKey, type NetworkModel, type NetworkSight } from './networkModel';
+import { getBearingKey, listSights, type NetworkModel, type NetworkSight } from './networkModel';
 import { hasSurveyedLevel, hasSurveyedPosition, type NetworkSources } from './networkSources';
 
 interface NetworkOutputs extends Pick<DependencyEntry, 'outputs' | 'levels'> {
@@ -41,8 +41,7 @@ export function findOrientingPointings(
   const isUsed = (index: number): boolean => residuals[index]?.redundancy != null;
   const usedKeys = new Set(sources.flatMap(({ key }, index) => (isUsed(index) ? key : [])));
   const sightsBySetup = new Map<InstrumentSetup, NetworkSight[]>();
-  for (const sight of new Set(sources.flatMap((source) => source.sight ?? [])))
-    appendToGroup(sightsBySetup, sight.setup, sight);
+  for (const sight of listSights({ sources })) appendToGroup(sightsBySetup, sight.setup, sight);
   const idsBySetup = new Map<string, string[]>();
   for (const [{ id, method }, sights] of sightsBySetup) {
     const usesOwnOrientation =

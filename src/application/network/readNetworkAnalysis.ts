@@ -42,7 +42,8 @@ export function* analyzeNetwork(model: NetworkModel, format: EntryFormat): Job<N
     model.sources.every(({ calculationId }) => !calculationId) &&
     model.projectPoints.length > 0;
   const undetermined = listUndeterminedPoints(model.network, points).filter(
-    ({ dimension }) => dimension === 'horizontal' || !isPlanSurvey,
+    ({ dimension, pointIndex }) =>
+      dimension === 'horizontal' || !(isPlanSurvey || model.changePointIndices.has(pointIndex)),
   );
   return {
     model,

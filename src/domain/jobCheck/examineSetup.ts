@@ -75,7 +75,7 @@ export function compareControlSight(
 function listShots(
   pointings: readonly Pointing[],
   after: Pointing | undefined,
-  before?: Pointing,
+  before: Pointing | undefined,
 ): Pointing[] {
   return pointings
     .slice(after ? pointings.indexOf(after) : 0, before && pointings.indexOf(before))
@@ -117,6 +117,33 @@ function findDrift(
   const agreedIndex = repeats.findLastIndex(({ isPassed }, index) => isPassed && index < lastIndex);
   const shots = listShots(pointings, readings[agreedIndex], readings[lastIndex]);
   return shots.length > 0 ? { ...repeats[lastIndex], shots } : null;
+}
+
+/**
+ * The shots after the last sight to a known point. A shot that lands on one of `sights` is such a
+ * sight, because controllers store checks so. The last face of a set is checked by its first.
+ */
+function listUncheckedShots(
+  { setup, pointings }: SetupRecords,
+  frame: InstrumentFrame,
+  sights: readonly ControlSight[],
+  tolerances: Tolerances,
+): Pointing[] {
+  const isCheck = (pointing: Pointing): boolean => {
+    if (!isShotOrForesight(pointing)) return true;
+    const sight = reducePointing(pointing, setup);
+    return (
+      sight.horizontalDistance !== null &&
+      sights.some(
+        ({ point }) => compareSight(frame, sight, { ...point, z: null }, tolerances).isPassed,
+      )
+    );
+  };
+  const checkedCount = pointings.findLastIndex(isCheck) + 1;
+  const checkedIds = new Set(pointings.slice(0, checkedCount).map(({ pointId }) => pointId));
+  return pointings
+    .slice(checkedCount)
+    .filter(({ role, pointId }) => role === 'shot' && !checkedIds.has(pointId));
 }
 
 /** Null for a setup that is not oriented. A check that passes supersedes the earlier ones on its point. */
@@ -175,7 +202,7 @@ export function examineSetup(
     stationName: getStationName(setup, points),
     sights: sights.filter((sight) => !isExplainedByDrift(sight)),
     drift,
-    uncheckedShots: listShots(pointings, controlPointings.at(-1)),
+    uncheckedShots: listUncheckedShots(records, reduction, sights, tolerances),
   };
 }
 

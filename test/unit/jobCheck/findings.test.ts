@@ -210,6 +210,44 @@ describe('setups', () => {
     expect(await listTitles(driver)).toEqual([]);
   });
 
+  test('a shot that lands on the backsight is a closing check', async () => {
+    const driver = await createSite();
+    await addSetup(driver, 'A', [BACKSIGHT, SHOT, { ...BACKSIGHT, role: 'shot', name: '2' }]);
+    expect(await listTitles(driver)).toEqual([]);
+  });
+
+  test('one wrong reading in a set is named, and a collimation error is not', async () => {
+    const driver = await createSite();
+    const faces = [SHOT, { ...SHOT, direction: 270.02, zenith: 270 }];
+    await addSetup(driver, 'A', [BACKSIGHT, ...faces, BACKSIGHT]);
+    expect(await listTitles(driver)).toEqual([]);
+    const set = [...faces, { ...SHOT, distance: 75.2 }].map((shot) => ({ ...shot, name: '2' }));
+    await addSetup(driver, 'A', [BACKSIGHT, ...set, BACKSIGHT]);
+    expect((await listFindings(driver)).flatMap(({ details }) => details.map(formatText))).toEqual([
+      'Reading 3 of 3 lands 0.20 m from the rest, and is part of their mean.',
+    ]);
+  });
+
+  test('a level run is closed by its return run, which must agree', async () => {
+    const driver = await ProjectDriver.create();
+    const addRun = (start, end, foresight) =>
+      driver.addCalculation('level-book', {
+        startLevel: '0',
+        closing: 'none',
+        readings: [
+          { name: start, backsight: '1.5' },
+          ...['1', '2'].map((name) => ({ name, backsight: '1', foresight: '1' })),
+          { name: end, foresight },
+        ],
+      });
+    await addRun('G', 'F', '1');
+    expect(await listTitles(driver)).toEqual(['level-book is not closed']);
+    await addRun('F', 'G', '2.001');
+    expect(await listTitles(driver)).toEqual([]);
+    await addRun('G', 'F', '1.1');
+    expect(await listTitles(driver)).toEqual(['Levelling from G to F is out by 0.10 m']);
+  });
+
   test('a transposed distance in the field book is corrected', async () => {
     const driver = await createSite();
     const legs = [

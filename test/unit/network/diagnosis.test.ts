@@ -37,6 +37,18 @@ const MISTAKES = [
   ['Zenith angle S1 to S2 looks wrong', (setups) => (setups[1].pointings[1].zenith += 3)],
   ['Target height S4 to D looks wrong', (setups) => (setups[4].pointings[2].targetHeight = 1.8)],
   ['Instrument height on S1 looks wrong', (setups) => (setups[1].instrumentHeight = 1.05)],
+  [
+    'The readings from S2 to S3 disagree',
+    ([, , { pointings }]) =>
+      pointings.push(pointings[1], { ...pointings[1], distance: pointings[1].distance + 0.237 }),
+  ],
+  [
+    'Instrument height on S4 looks wrong',
+    (setups) => {
+      const setup = { ...setups[4], instrumentHeight: 1.05 };
+      setups.splice(4, 1, setup, setup);
+    },
+  ],
   ['Prism constant on S4 looks wrong', (setups) => addToDistances([setups[4]], 0.03)],
   ['Prism constant looks wrong in every setup', (setups) => addToDistances(setups, -0.0344)],
   ['From S4, the mark booked as B looks like D', (setups) => (setups[4].pointings[2].name = 'B')],

@@ -177,6 +177,24 @@ test('change points that share a name are separate marks', async () => {
   expect((await findAdjustedPoint(driver, 'P')).z).toBeCloseTo(13, 6);
 });
 
+test.each([
+  [[31, 28, 35], false],
+  [[11.01, 12, 13.02], true],
+])('numbered change points are the project points at levels %j: %s', async (levels, isExpected) => {
+  const names = ['1', '2', '3'];
+  const driver = await createControlSite(
+    Object.fromEntries(names.map((name, index) => [name, [index, 0, levels[index]]])),
+  );
+  const readings = [
+    { name: 'BM', backsight: '2' },
+    ...names.map((name) => ({ name, foresight: '1', backsight: '2' })),
+    { name: 'P', foresight: '1' },
+  ];
+  await driver.addCalculation('level-book', { startLevel: '10', closing: 'none', readings });
+  const { markIds } = (await readAnalysis(driver)).model;
+  expect(markIds.includes((await driver.getPoint('2')).id)).toBe(isExpected);
+});
+
 test('of two level runs that start on an assumed 0, only the first holds it', async () => {
   const driver = await createControlSite({ P: [0, 0, null] });
   for (const [name, backsight] of [

@@ -11,7 +11,7 @@ import { computeGlobalTest, exceedsGlobalTest } from '@/domain/network/residuals
 import type { EntryFormat } from '@/quantities/units';
 
 import { createErrorQuantity, describeNetworkObservation } from '../describeObservation';
-import type { NetworkModel } from '../networkModel';
+import { listSights, type NetworkModel, type NetworkSight } from '../networkModel';
 import {
   convertToMetres,
   createFinding,
@@ -19,7 +19,8 @@ import {
   type Hypothesis,
   type NetworkFinding,
 } from './finding';
-import { isolateGrossError, listSetupSights } from './isolateGrossError';
+import { isolateGrossError } from './isolateGrossError';
+import { createLevelLineHypothesis } from './levelHypotheses';
 import {
   createCentringHypothesis,
   createWrongTargetHypothesis,
@@ -29,6 +30,7 @@ import {
   createInstrumentHeightHypothesis,
   createPrismHypothesis,
   listReadingHypotheses,
+  listSetHypotheses,
 } from './readingHypotheses';
 
 /** A single mistake has the largest standardized residual, or one that noise has put near it. */
@@ -52,13 +54,13 @@ interface TestedHypothesis {
   score: number;
 }
 
-/** An observation that has no pointing behind it: levelling, or one from a file. */
+/** An observation that has no reading behind it: a held bearing, or one from a file. */
 function createObservationHypothesis(
   index: number,
   { model: { network, sources }, positions }: DiagnosisContext,
 ): Hypothesis {
   const observation = network.observations[index];
-  const { key, calculationId = null } = sources[index];
+  const { key } = sources[index];
   const kind = isAngular(observation.kind) ? 'angle' : 'length';
   return {
     key,
@@ -83,7 +85,6 @@ function createObservationHypothesis(
       }),
       size: convertToMetres(observation, error, positions),
       pointIndices: [observation.to, observation.from],
-      calculationId,
       observationKeys: [key],
     }),
   };
@@ -95,6 +96,36 @@ export function listSuspectIndices({ residuals }: Adjustment): number[] {
   return sortByKey(indices, (index) => -(residuals[index]?.standardized ?? 0));
 }
 
+/** Consecutive setups on one station at one instrument height are one occupation of it. */
+function groupByOccupation(sights: readonly NetworkSight[]): NetworkSight[][] {
+  const groups: NetworkSight[][] = [];
+  sights.forEach((sight, index) => {
+    const [{ stationPointId, instrumentHeight }, previous] = [
+      sight.setup,
+      sights[index - 1]?.setup,
+    ];
+    if (
+      previous?.stationPointId !== stationPointId ||
+      previous.instrumentHeight !== instrumentHeight
+    )
+      groups.push([]);
+    groups[groups.length - 1].push(sight);
+  });
+  return groups;
+}
+
+/** The setups of one level line have equal standardized residuals, and count as one suspect. */
+function listDistinctSuspects({ model: { sources }, adjustment }: DiagnosisContext): number[] {
+  const indicesByLine = new Map<string | number, number>();
+  for (const index of listSuspectIndices(adjustment)) {
+    const { calculationId } = sources[index];
+    const size = adjustment.residuals[index]?.standardized?.toPrecision(5);
+    indicesByLine.set(calculationId ? `${calculationId} ${size}` : index, index);
+    if (indicesByLine.size === SUSPECT_COUNT) break;
+  }
+  return [...indicesByLine.values()];
+}
+
 function listHypotheses(
   suspectIndices: readonly number[],
   context: DiagnosisContext,
@@ -102,27 +133,36 @@ function listHypotheses(
   const { model } = context;
   const { observations } = model.network;
   const sights = new Set(suspectIndices.flatMap((index) => model.sources[index].sight ?? []));
-  const setupSights = [...new Set([...sights].map(({ setup }) => setup))].map((setup) =>
-    listSetupSights(model, setup),
+  const allSights = listSights(model);
+  const occupations = groupByOccupation(allSights).filter((group) =>
+    group.some((sight) => sights.has(sight)),
   );
   const pointIndices = new Set(
     suspectIndices
       .map((index) => observations[index])
       .flatMap(({ from, to, backsight }) => [from, to, backsight ?? to]),
   );
-  const allSights = listSetupSights(model);
   return [
     ...suspectIndices
       .filter(
         (index) =>
           !model.sources[index].sight && observations[index].from !== observations[index].to,
       )
-      .map((index) => createObservationHypothesis(index, context)),
+      .map((index) =>
+        model.sources[index].calculationId
+          ? createLevelLineHypothesis(index, model)
+          : createObservationHypothesis(index, context),
+      ),
     ...[...sights].flatMap((sight) => [
-      ...listReadingHypotheses(sight, context),
+      ...listReadingHypotheses(
+        sight,
+        occupations.find((group) => group.includes(sight)) ?? [],
+        context,
+      ),
+      ...listSetHypotheses(sight, context),
       createWrongTargetHypothesis(sight, context),
     ]),
-    ...setupSights.flatMap((group) =>
+    ...occupations.flatMap((group) =>
       [createInstrumentHeightHypothesis, createPrismHypothesis, createCentringHypothesis].map(
         (createHypothesis) => createHypothesis(group, context),
       ),
@@ -170,10 +210,7 @@ function* rankHypotheses(context: DiagnosisContext): Job<NetworkFinding[]> {
   const hasFailed =
     exceedsGlobalTest(globalTest) ||
     residuals.some((residual) => (residual?.standardized ?? 0) > residualLimit);
-  const hypotheses = listHypotheses(
-    hasFailed ? listSuspectIndices(adjustment).slice(0, SUSPECT_COUNT) : [],
-    context,
-  );
+  const hypotheses = listHypotheses(hasFailed ? listDistinctSuspects(context) : [], context);
   const variantsByKey = new Map<string, TestedHypothesis[]>();
   for (const [index, hypothesis] of hypotheses.entries()) {
     for (const variant of testHypothesis(hypothesis, adjustment))

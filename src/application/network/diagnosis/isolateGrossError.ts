@@ -12,7 +12,7 @@ import {
 import { exceedsGlobalTest } from '@/domain/network/residuals';
 import type { InstrumentSetup } from '@/model/fieldBook';
 
-import { getControlKey, type NetworkModel, type NetworkSight } from '../networkModel';
+import { getControlKey, listSights, type NetworkModel } from '../networkModel';
 import { createFinding, type NetworkFinding } from './finding';
 import { explainWrongControl, explainWrongStation, listObservationIndices } from './markHypotheses';
 
@@ -34,19 +34,6 @@ export interface Isolation {
   finding: NetworkFinding | null;
   /** The rest of the network passes its tests. */
   isComplete: boolean;
-}
-
-export function listSetupSights(
-  { sources }: NetworkModel,
-  setup?: InstrumentSetup,
-): NetworkSight[] {
-  return [
-    ...new Set(
-      sources.flatMap(({ sight }) =>
-        sight && sight.setup === (setup ?? sight.setup) ? sight : [],
-      ),
-    ),
-  ];
 }
 
 function createControlTrial(
@@ -92,7 +79,7 @@ function createControlTrial(
 /** Moves the sights of `setup` to a station of their own. */
 function createStationTrial(model: NetworkModel, setup: InstrumentSetup): Trial {
   const { network, sources } = model;
-  const sights = listSetupSights(model, setup);
+  const sights = listSights(model, [setup]);
   const { from } = network.observations[sights[0].indices.direction];
   const newIndex = network.points.length;
   const station: NetworkPoint = {

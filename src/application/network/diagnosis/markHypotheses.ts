@@ -274,7 +274,7 @@ export function listControlHypotheses(pointIndex: number, context: DiagnosisCont
   });
 }
 
-/** The instrument was badly centred in the setup of `sights`. */
+/** The instrument was badly centred in the occupation of `sights`. */
 export function createCentringHypothesis(
   sights: readonly NetworkSight[],
   context: DiagnosisContext,

@@ -10,9 +10,12 @@ import {
   type ReducedPointing,
 } from '@/domain/fieldBook/reducePointing';
 import { computeMeanSight } from '@/domain/fieldBook/sets';
+import { listSetOutliers } from '@/domain/jobCheck/setOutliers';
 import type { BiasPattern } from '@/domain/network/estimateBias';
+import type { Pointing } from '@/model/fieldBook';
 import { NETWORK_ID } from '@/model/network';
 
+import { describeSetOutlier } from '../describeObservation';
 import type { NetworkSight } from '../networkModel';
 import {
   convertToMetres,
@@ -43,13 +46,34 @@ const PRISM_ERRORS = [0.0113, 0.0169, 0.0175, 0.0231, 0.03, 0.0344, 0.04].flatMa
   -value,
 ]);
 
+/** The observations of `sight` minus those that `correctedPointings` give, in multiples of `unit`. */
+function createSightPattern(
+  { setup, pointings, indices }: NetworkSight,
+  correctedPointings: readonly Pointing[],
+  unit = 1,
+): BiasPattern {
+  const [booked, corrected] = [pointings, correctedPointings].map((list) =>
+    computeMeanSight(list, setup),
+  );
+  return new Map(
+    (Object.keys(indices) as (keyof ReducedPointing)[]).map((name) => {
+      const difference = (booked[name] ?? 0) - (corrected[name] ?? 0);
+      return [
+        requireValue(indices[name], name),
+        (name === 'direction' ? normalizeSignedAngle(difference) : difference) / unit,
+      ];
+    }),
+  );
+}
+
 /** What the observations of `sight` gain when the reading `key` of each pointing is too large by `error`. */
 function createReadingPattern(
-  { setup, pointings, indices }: NetworkSight,
+  sight: NetworkSight,
   key: ReadingKey,
   error: number,
   unit = 1,
 ): BiasPattern {
+  const { pointings } = sight;
   const correctedPointings = pointings.map((pointing) => {
     const value = pointing[key];
     return value === null
@@ -63,18 +87,7 @@ function createReadingPattern(
               : error),
         };
   });
-  const [booked, corrected] = [pointings, correctedPointings].map((list) =>
-    computeMeanSight(list, setup),
-  );
-  return new Map(
-    (Object.keys(indices) as (keyof ReducedPointing)[]).map((name) => {
-      const difference = (booked[name] ?? 0) - (corrected[name] ?? 0);
-      return [
-        requireValue(indices[name], name),
-        (name === 'direction' ? normalizeSignedAngle(difference) : difference) / unit,
-      ];
-    }),
-  );
+  return createSightPattern(sight, correctedPointings, unit);
 }
 
 function describeValues(cause: Label | null, booked: Quantity, value: number): RichText {
@@ -95,24 +108,36 @@ function roundToMillimetre(value: number): number {
   return Number(value.toFixed(3));
 }
 
-/** A wrong horizontal reading, zenith angle, distance or target height in `sight`. */
+/** A wrong horizontal reading, zenith angle, distance or target height in `sight`, which is one of `occupationSights`. */
 export function listReadingHypotheses(
   sight: NetworkSight,
+  occupationSights: readonly NetworkSight[],
   { model, positions, format }: DiagnosisContext,
 ): Hypothesis[] {
   const { setup, pointings, indices } = sight;
   const { network, sources } = model;
   const direction = network.observations[indices.direction];
   const [from, to] = [direction.from, direction.to].map((index) => network.points[index].name);
-  return (Object.keys(READINGS) as ReadingKey[]).flatMap((readingKey): Hypothesis[] => {
+  const sameTargetSights = occupationSights.filter(
+    ({ pointings: [{ pointId, targetHeight }] }) =>
+      pointId === pointings[0].pointId && targetHeight === pointings[0].targetHeight,
+  );
+  const listValueHypotheses = (
+    readingKey: ReadingKey,
+    sights: readonly NetworkSight[],
+  ): Hypothesis[] => {
     const { label, kind, prior } = READINGS[readingKey];
     const booked = pointings[0][readingKey];
     if (booked === null) return [];
     const isHeight = readingKey === 'targetHeight';
-    const key = `${pointings[0].id}/${readingKey}`;
+    const key = `${(isHeight ? sameTargetSights[0] : sight).pointings[0].id}/${readingKey}`;
+    const createPattern = (error: number, unit?: number): BiasPattern =>
+      new Map(sights.flatMap((item) => [...createReadingPattern(item, readingKey, error, unit)]));
     const getExpected = (error: number): number =>
       kind === 'angle' ? normalizeBearing(booked - error) : booked - error;
-    const isCorrectable = pointings.every((pointing) => pointing[readingKey] === booked);
+    const isCorrectable = sights.every((item) =>
+      item.pointings.every((pointing) => pointing[readingKey] === booked),
+    );
     const explainValue = (value: number, cause: Label | null): Explanation => ({
       kind: isHeight ? 'targetHeight' : 'reading',
       title: msg('{label} {from} to {to} looks wrong', { label, from, to }),
@@ -123,22 +148,19 @@ export function listReadingHypotheses(
           : Math.abs(booked - value),
       pointIndices: [direction.to, direction.from],
       setupId: setup.id,
-      observationKeys: [...createReadingPattern(sight, readingKey, booked - value)].flatMap(
-        ([index, error]) =>
-          Math.abs(error) > network.observations[index].sigma ? sources[index].key : [],
+      observationKeys: [...createPattern(booked - value)].flatMap(([index, error]) =>
+        Math.abs(error) > network.observations[index].sigma ? sources[index].key : [],
       ),
       fix:
         isCorrectable && (cause || isHeight)
           ? createValueFix(
               { kind, value },
               {
-                pointings: [
-                  {
-                    setupId: setup.id,
-                    pointingIds: pointings.map(({ id }) => id),
-                    values: { [readingKey]: value },
-                  },
-                ],
+                pointings: sights.map((item) => ({
+                  setupId: item.setup.id,
+                  pointingIds: item.pointings.map(({ id }) => id),
+                  values: { [readingKey]: value },
+                })),
               },
             )
           : null,
@@ -152,11 +174,11 @@ export function listReadingHypotheses(
       };
       const candidates = [
         ...listTypingErrors(kind, booked, expected, format),
-        ...includeIf(isHeight && format.lengthUnit === 'm', poleHeight),
+        ...includeIf(isHeight && format.lengthUnit === 'm' && poleHeight.value >= 0, poleHeight),
       ];
       return candidates.map((candidate): Hypothesis => ({
         key,
-        patterns: [createReadingPattern(sight, readingKey, booked - candidate.value)],
+        patterns: [createPattern(booked - candidate.value)],
         prior: candidate.prior * prior,
         size: 'exact',
         explainSizes: () => explainValue(candidate.value, candidate.cause),
@@ -166,7 +188,7 @@ export function listReadingHypotheses(
     const createSecant = (step: number, iterationCount: number): Hypothesis => {
       const secant: Hypothesis = {
         key,
-        patterns: [createReadingPattern(sight, readingKey, step, step)],
+        patterns: [createPattern(step, step)],
         prior,
         size: 'unknown',
         explainSizes: ([error]) =>
@@ -174,7 +196,9 @@ export function listReadingHypotheses(
       };
       const listVariants = ([error]: number[]): Hypothesis[] => {
         if (iterationCount > 0) return [createSecant(error, iterationCount - 1)];
-        const isImplausible = isHeight && Math.abs(getExpected(error)) > MAX_POLE_HEIGHT;
+        const isImplausible =
+          isHeight &&
+          (getExpected(error) < -POLE_HEIGHT_STEP || getExpected(error) > MAX_POLE_HEIGHT);
         return [
           { ...secant, prior: isImplausible ? prior / 100 : prior },
           ...listExactVariants(error),
@@ -183,10 +207,50 @@ export function listReadingHypotheses(
       return { ...secant, prior: 0, listVariants };
     };
     return [createSecant(DIFFERENCE_STEP, readingKey === 'zenith' ? 3 : 0)];
+  };
+  return [
+    ...(Object.keys(READINGS) as ReadingKey[]).flatMap((key) => listValueHypotheses(key, [sight])),
+    ...(sameTargetSights.length > 1 ? listValueHypotheses('targetHeight', sameTargetSights) : []),
+  ];
+}
+
+/** One pointing of a set is wrong. */
+export function listSetHypotheses(
+  sight: NetworkSight,
+  { model: { network, sources } }: DiagnosisContext,
+): Hypothesis[] {
+  const { setup, pointings, indices } = sight;
+  const { from, to } = network.observations[indices.direction];
+  return listSetOutliers(pointings, setup).map((outlier): Hypothesis => {
+    const pattern = createSightPattern(
+      sight,
+      pointings.filter((pointing) => pointing !== outlier.pointing),
+    );
+    return {
+      key: `${outlier.pointing.id}/set`,
+      patterns: [pattern],
+      prior: 1,
+      size: 'exact',
+      explainSizes: () => ({
+        ...describeSetOutlier(
+          outlier,
+          pointings,
+          network.points[from].name,
+          network.points[to].name,
+        ),
+        kind: 'reading',
+        size: outlier.distance,
+        pointIndices: [to, from],
+        setupId: setup.id,
+        observationKeys: [...pattern].flatMap(([index, error]) =>
+          Math.abs(error) > network.observations[index].sigma ? sources[index].key : [],
+        ),
+      }),
+    };
   });
 }
 
-/** `sights` are those of one setup. */
+/** `sights` are those of one occupation. */
 export function createInstrumentHeightHypothesis(
   sights: readonly NetworkSight[],
   { model: { network, sources }, format }: DiagnosisContext,
@@ -207,7 +271,12 @@ export function createInstrumentHeightHypothesis(
     pointIndices: [from],
     setupId,
     observationKeys: riseIndices.map((index) => sources[index].key),
-    fix: createValueFix(createLength(value), { setups: [{ setupId, instrumentHeight: value }] }),
+    fix: createValueFix(createLength(value), {
+      setups: [...new Set(sights.map((sight) => sight.setup.id))].map((id) => ({
+        setupId: id,
+        instrumentHeight: value,
+      })),
+    }),
   });
   return {
     key,
@@ -226,14 +295,17 @@ export function createInstrumentHeightHypothesis(
   };
 }
 
-/** One constant error in every distance of `sights`, which are those of one setup or of the whole job. */
+/** One constant error in every distance of `sights`, which are those of one occupation or of the whole job. */
 export function createPrismHypothesis(
   sights: readonly NetworkSight[],
   { model: { network, sources } }: DiagnosisContext,
 ): Hypothesis {
   const setups = [...new Set(sights.map(({ setup }) => setup))];
   const { from } = network.observations[sights[0].indices.direction];
-  const setupId = setups.length === 1 ? setups[0].id : null;
+  const isOneStation = setups.every(
+    ({ stationPointId }) => stationPointId === setups[0].stationPointId,
+  );
+  const setupId = isOneStation ? setups[0].id : null;
   const key = `${setupId ?? NETWORK_ID}/prismConstant`;
   const createPatterns = (error: number): BiasPattern[] => {
     const pattern = new Map<number, number>();
