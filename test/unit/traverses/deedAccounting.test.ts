@@ -64,6 +64,28 @@ test.each([
     'unread omitted',
   ],
   [`45.3000 100\n135°30' 50.25`, 'read read'],
+  [
+    'thence N 80 E to a post 5 ft. long, marked 3; thence S 2 W to an oak 2 ft. thick',
+    'unread unread',
+  ],
+  [
+    'thence N 80 E to an oak, 200 feet; thence S 2 W to a pin, a distance of 9 feet in a road',
+    'read read',
+  ],
+  ['thence (1) N 8 W, 3 chs.; to corner no. 2. A fir bears S 75 E, 0.5 ch.', 'read'],
+  ['thence along the road N 1 E 5 feet, N 2 E 6 feet, N 3 E/7 feet', 'read read read'],
+  ['thence N 1 E 5 feet, N 2 E 6 feet by deed', 'unread'],
+  ['thence by protracted courses, west 1.00 to corner 6', 'unread'],
+  ['Beginning at a pin, and from said point extend S 1 W 9 feet to a point', 'read'],
+  [`thence on a curve to the left, radius 90 feet, chord S 25°50' 67 feet`, 'unread'],
+  [
+    'thence N 1 E 4\n20.8 feet; thence N 1 E ;6.8 feet; thence N 1 E (9 feet',
+    'unread unread unread',
+  ],
+  [
+    `thence N 27°5°8' E 9 feet; thence N 67°"4'30" E 9 feet; thence N 41'52'17' E 9 feet`,
+    'unread unread read',
+  ],
   ['N 0 E 30\nN 9O E 40\nS 53 W 50', 'read unread read'],
 ])('%s: %s', (text, expectedStatuses) => {
   expect(listStatuses(text)).toBe(expectedStatuses);
@@ -106,6 +128,32 @@ test('a convex side, a trailing fraction and a chord azimuth from south are read
       1. 180° 00' 20.00 feet; thence on a curve to the left with a radius of 50 feet, the chord azimuth and
       distance being:\n2. 170° 00' 17.36 feet`),
   ).toMatchObject({ calls: [{ azimuthDeg: 0 }, { chordAzimuthDeg: 350 }], unreadCount: 0 });
+});
+
+test.each([
+  ['north 87 degrees and 30 minutes east 2,002½ feet', 87.5, 2002.5],
+  ['N 74Â°15Â´36Â´Â´ E 9 feet, crossing a road at approximately 2 feet, to a pin', 74.26, 9],
+  ['N 74°15â€™ E 9â€²', 74.25, 9],
+  ['S 76 E a chord distance of 245 feet', 104, 245],
+  ['N 5 E 2.50 to a pin; thence N 6 E 4 chains', 5, 165],
+])('thence %s is %d° and %d ft', (words, azimuth, distance) => {
+  expect(readCalls(`thence ${words}`).calls[0]).toEqual({
+    type: 'line',
+    azimuthDeg: expect.closeTo(azimuth, 9),
+    distance: expect.closeTo(distance, 9),
+  });
+});
+
+test('a curve without a turn keeps its elements, and is calculated once the turn is chosen', () => {
+  const options = createOptions(
+    'thence N 0 E 100 feet; thence on a curve, radius 100 feet, chord N 90 E 100 feet; thence S 0 E 100 feet; thence West 100 feet',
+  );
+  expect(Object.keys(computeErrors(deedCalculator, {}, options))).toContain('calls.1.bearing');
+  options.values.calls.rows[1].cells.type = 'right';
+  expect(computeReport(deedCalculator, {}, options).values.area).toBeCloseTo(
+    10_000 + 5000 * (Math.PI / 3 - Math.sqrt(3) / 2),
+    6,
+  );
 });
 
 test('an unread course leaves a row that must be filled in', () => {

@@ -44,7 +44,7 @@ function ProseSummary({
   const remarks = [
     unreadCount > 0 &&
       t(
-        '{unreadCount, plural, one {The other gets an empty row} other {The others get empty rows}} for you to fill in.',
+        '{unreadCount, plural, one {The other gets a row} other {The others get rows}} for you to fill in.',
         { unreadCount },
       ),
     assumedCount > 0 &&

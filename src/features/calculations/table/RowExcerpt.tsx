@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { isBlankRow } from '@/calculators/core/draft';
+import { isDefaultValue, isFieldVisible } from '@/calculators/core/draft';
 import { getRows, setRows } from '@/calculators/core/editDraft';
 import type { TableField } from '@/calculators/core/fields';
 import { t } from '@/core/message';
@@ -33,7 +33,11 @@ export function RowExcerpt({ tableKey, table, row }: RowExcerptProps): ReactElem
       },
       [tableKey, ''],
     );
-  const isBlank = isBlankRow(table, plainRow);
+  // The cells of a partly read row stay hidden until the user makes the choice that it lacks.
+  const scope = { fields: table.columns, values: row.cells };
+  const isBlank = Object.entries(table.columns).every(
+    ([key, column]) => isDefaultValue(column, row.cells[key]) || !isFieldVisible(column, scope),
+  );
   return (
     <View style={styles.excerpt}>
       {excerpt.status === 'assumed' ? (

@@ -20,6 +20,8 @@ export interface ParsedCall {
   /** Tells the user how the direction was found. */
   note?: Message;
   isAssumed?: boolean;
+  /** A curve whose `cells` lack only `type`. It does not count as read. */
+  lacksTurn?: boolean;
 }
 
 /** What the text before a clause has established. */

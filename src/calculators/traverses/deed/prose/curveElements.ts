@@ -22,7 +22,7 @@ type ElementPattern = [source: string, ...elements: Element[]];
 
 const LENGTH = String.raw`(?:of |is |being )?([LN]\d+)`;
 /** An item number can stand between a label and its bearing. */
-const BEARING = String.raw`(?:[a-z]+ ){0,9}(?:N\d+ \. )?([BA]\d+)`;
+const BEARING = String.raw`(?:distance between the N\d+ )?(?:[a-z]+ ){0,9}(?:N\d+ \. )?([BA]\d+)`;
 const FOLLOWING_LENGTH = String.raw`(?: (?:degrees )?(?:and |for |with )?(?:a )?(?:(?:distance|length) (?:of )?)?([LN]\d+))?`;
 
 const RECORD_VALUES = / ?\((?=[^()]*\b(?:record|deed|plat|called)\b)[^()]*\)/g;
@@ -43,7 +43,10 @@ const LABELLED_PATTERNS = compilePatterns([
     'toCentre',
     'radius',
   ],
-  [String.raw`(?:radius|\brad\.?|\br) (?:length |distance |of which )?${LENGTH}`, 'radius'],
+  [
+    String.raw`(?:radius|\brad\.?|\br) (?:(?:has a )?(?:length|distance) |of which )?${LENGTH}`,
+    'radius',
+  ],
   [String.raw`(L\d+) radius`, 'radius'],
   [
     String.raw`radial (?:line |bearing )?(?:from (?:said|which|this) point|to (?:the|its) cent(?:er|re)|in\b) ${BEARING}`,
@@ -57,7 +60,7 @@ const LABELLED_PATTERNS = compilePatterns([
   [String.raw`tangent (?:which |that )?(?:bearing|bears) (?:of )?(B\d+)`, 'tangentBearing'],
   [String.raw`(?:tangent|\bt) (?:length |distance )?(?:of )?(L\d+)`, 'tangentLength'],
   [
-    String.raw`(?:chord|\bch?|\blc|\bcd) (?:length |distance )?${LENGTH}(?: (?:[a-z]+ ){0,4}(B\d+))?`,
+    String.raw`(?:chord|\bch?|\blc|\bcd) (?:length |distance |line )?${LENGTH}(?: (?:[a-z]+ ){0,4}(B\d+))?`,
     'chord',
     'chordBearing',
   ],

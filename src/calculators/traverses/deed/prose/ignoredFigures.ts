@@ -5,7 +5,7 @@ const DISTANCE = String.raw`(?:(?:for|at|and|a|distance|distant|of|about|approxi
 const LEG = String.raw`(?:(?:[BA]\d+|\b[nsew]|${DIRECTION})(?: (?:along|with|on) [^;BAL]{1,120}?)? ${DISTANCE}|L\d+ (?:B\d+|${DIRECTION}))`;
 const LEGS = `${LEG}(?: (?:and )?${LEG}){0,5}`;
 const LOCATING_VERB = String.raw`\b(?:bears?|brs\.?|lies|lying|being|is|located|situated?|stands)`;
-const OFFSET_WORD = `(?:${DIRECTION}|distant|measured|perpendicular(?:ly)?|radially|normal|at|right|left|angles?|more|or|less|in|an?|direction|as|when|and|parallel|[nsew])`;
+const OFFSET_WORD = `(?:${DIRECTION}|(?:up|down)stream|distant|measured|perpendicular(?:ly)?|radially|normal|at|right|left|angles?|more|or|less|in|an?|direction|as|when|and|parallel|[nsew])`;
 
 /** The figures that describe something other than the course. */
 const IGNORED_PATTERNS = [
@@ -19,6 +19,7 @@ const IGNORED_PATTERNS = [
   // Widths and sizes.
   String.raw`L\d+ (?:wide|in width|in diameter|(?:public |private )?(?:roadway|road|street|alley|lane|easement|strip))`,
   String.raw`(?:width of|(?<!avenue |parcel |lot |tract |block )\ban?|\bthe|\bsaid|\bexisting) L\d+(?! radius|\d)`,
+  String.raw`(?<!\b(?:line|course) )L\d+ (?:long|high|tall|deep|square|(?:in|above) (?:the )?ground)\b`,
   // Offsets.
   String.raw`L\d+ (?:${OFFSET_WORD} ){0,9}(?:of|from|therefrom|inside|outside|beyond|past)\b`,
   String.raw`\bdistant (?:thereon )?(?:${LEG}|L\d+)`,

@@ -26,7 +26,7 @@ const CARDINAL = `${DIGIT_WORD}(?:[ -]+(?:${DIGIT_WORD}|hundred\\b|thousand\\b))
 const SPELLED_FRACTION = new RegExp(` and (a|${CARDINAL}?)${DENOMINATOR}`, 'g');
 const SPELLED_INTEGER = new RegExp(`\\b${CARDINAL}`, 'g');
 const FIGURE_FRACTION =
-  /(?<!\d)(?:(\d+)(?: and | +|-))?(\d+)\/(2|3|4|8|10|100|1000)(?:ths)?(?!\d)/g;
+  /(?<!\d)(?:(\d+(?:,\d{3})?)(?: and | +|-))?(\d+)\/(2|3|4|8|10|100|1000)(?:ths)?(?!\d)/g;
 const JOINING_AND = new RegExp(`\\b(hundred|thousand),? and (?=${DIGIT_WORD})`, 'g');
 
 const REPEATED_NUMBER = /#([\d.]+) ?\((\d[\d.,]*) ?['°"]?\)/g;
@@ -57,7 +57,7 @@ export function replaceNumberWords(text: MappedText): MappedText {
     .replace(JOINING_AND, '$1 ')
     .replace(SPELLED_INTEGER, ([words]) => `#${parseCardinal(words)}`)
     .replace(FIGURE_FRACTION, ([, whole = '0', numerator, denominator]) =>
-      formatTrimmed(Number(whole) + Number(numerator) / Number(denominator), 6),
+      formatTrimmed(Number(whole.replace(',', '')) + Number(numerator) / Number(denominator), 6),
     )
     .replace(REPEATED_NUMBER, ([, words, figure]) => {
       const isEqual = Math.abs(Number(words) - Number(figure.replace(/,/g, ''))) < 0.005;

@@ -29,20 +29,23 @@ const CURVE_INTRODUCTION =
 /** References to a curve in a straight call. */
 const CURVE_REFERENCE =
   /\b(?:(?:tangent|radial(?:ly)?) (?:to|with|from)|leaving|(?:end|tangency) of) (?:the |said )(?:[a-z-]+ ){0,2}(?:curve|arc)/g;
+/** Starts a call that follows the point of beginning without "thence". */
+const FIRST_CALL_VERB =
+  /\brun(?:s|ning)?\b|(?<=\b(?:and|point|beginning) )(?:(?:extend|proceed|go)(?:ing)?|(?<=and )bearing)(?= B\d)/;
 const SOUTH_AZIMUTHS =
   /\b(?:azimuths?|clockwise)\b[^;.]{0,60}\bfrom (?:true |the |grid )?south\b|\bsouth azimuths?\b/;
 
 /** An assumption is checked against every earlier course, so their number is bounded. */
 const MAX_ASSUMED_CLAUSE_COUNT = 500;
 
-export function isRead(call: ParsedCall | null): call is ParsedCall {
-  return call?.unusedTokens.length === 0;
+function isRead(call: ParsedCall | null): boolean {
+  return call?.unusedTokens.length === 0 && !call.lacksTurn;
 }
 
 /** Separates the call from the description of its start and the introduction of the next curve. */
 function divideClause({ text, isAnnounced }: Clause): { callText: string; introduction: string } {
   const isOpening = !isAnnounced && OPENING.test(text);
-  const runIndex = isOpening ? text.search(/\brun(?:s|ning)?\b/) : 0;
+  const runIndex = isOpening ? text.search(FIRST_CALL_VERB) : 0;
   const lengthIndex = runIndex < 0 ? -1 : text.search(/L\d/);
   const next = [...text.matchAll(CURVE_INTRODUCTION)].find(
     ({ index }) =>
@@ -59,7 +62,7 @@ function isCourse({ text, isAnnounced }: Clause, callText: string): boolean {
   if (isAnnounced && listTokens(text).length === 0) {
     return (
       !/\b(?:following|follows|courses|calls)\b/.test(text) ||
-      /\bto (?:the|an?) (?!.*\b(?:follow|courses|calls))/.test(text)
+      /(?:\bto (?:the|an?)|N\d+ to) (?!.*\b(?:follow|courses|calls))/.test(text)
     );
   }
   const words = removeIgnoredFigures(text);
@@ -154,7 +157,7 @@ export function readClauses(tokens: TokenizedText, format: EntryFormat): ParsedC
     const call = parsedCall?.usedTokens.some((token) => isFragment(token, words, tokens))
       ? null
       : parsedCall;
-    const cells = isRead(call) ? call.cells : null;
+    const cells = call && isRead(call) ? call.cells : null;
     context.introduction = introduction;
     context.previousCells = cells;
     if (cells?.type === 'line') {

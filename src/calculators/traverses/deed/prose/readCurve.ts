@@ -1,4 +1,5 @@
 import { computeSinCos, normalizeSignedAngle } from '@/core/angles';
+import { msg } from '@/core/message';
 import { resolveCurveCall } from '@/domain/deed/curveCall';
 import type { Course } from '@/domain/geometry/course';
 import { formatEntry } from '@/quantities/formatEntry';
@@ -154,11 +155,28 @@ export function readCurve(clauseText: string, context: CallContext): ParsedCall 
     previousCells?.radius;
   if (continuesCurve) cells.radius = previousCells.radius;
   for (const key of ['radius', 'arc', 'delta', 'chord'] as const) {
-    if (elements[key]) cells[key] = tokens.getFigure(elements[key]).value;
+    const token = elements[key];
+    const value =
+      token && (key === 'delta' ? tokens.getFigure(token).value : tokens.getLengthText(token));
+    if (value === null) return null;
+    if (value) cells[key] = value;
   }
   const chordBearing = readChordBearing(text, elements, context);
-  if (Object.keys(cells).length < 2 || chordBearing === null || /\bspiral/.test(clauseText))
-    return null;
+  if (chordBearing === null || /\bspiral/.test(clauseText)) return null;
+  const call = {
+    usedTokens: Object.values(elements).filter(Boolean),
+    usedPhrases: [],
+    unusedTokens,
+  };
+  const { chord, arc = chord, radius, delta } = cells;
+  if (chordBearing && chord && arc === chord && !radius && !delta && !elements.degreeOfCurve) {
+    return {
+      ...call,
+      cells: { type: 'line', bearing: chordBearing, distance: chord },
+      note: msg('Only the chord of this curve is given, so the call is straight'),
+    };
+  }
+  if (Object.keys(cells).length < 2) return null;
   if (chordBearing) cells.chordBearing = chordBearing;
 
   const concavity = findConcavity(text);
@@ -174,7 +192,14 @@ export function readCurve(clauseText: string, context: CallContext): ParsedCall 
     findSide(findCompassBearing(clauseText, HEADING), concavity ?? statedCentre) ??
     findSide(tangentBearing ?? (isTangent ? entryBearing : null), statedCentre ?? concavity) ??
     findTangentTurn(cells, context);
-  if (!turn) return null;
+  if (!turn) {
+    const note = msg(
+      'The description does not say which way this curve turns. Choose it in its row',
+    );
+    return chordBearing
+      ? { ...call, cells: { elements: 'all', ...cells }, note, lacksTurn: true }
+      : null;
+  }
 
   const centre =
     statedCentre ??
@@ -184,11 +209,10 @@ export function readCurve(clauseText: string, context: CallContext): ParsedCall 
     cells.radialBearing = formatEntry(centre, 'bearing', format);
   const hasDetails = Object.keys(cells).some((key) => key !== 'radius' && key !== 'arc');
   return {
+    ...call,
     cells: { type: turn, elements: hasDetails ? 'all' : 'tangent', ...cells },
-    usedTokens: Object.values(elements).filter(Boolean),
     usedPhrases: [
       (TURN.exec(text) ?? CONCAVITY.exec(text) ?? /\b(?:reverse|compound)/.exec(text))?.[0],
     ],
-    unusedTokens,
   };
 }

@@ -4,7 +4,7 @@ import { formatEntry } from '@/quantities/formatEntry';
 import type { EntryFormat } from '@/quantities/units';
 
 import type { Cells } from './callContext';
-import { isRead, type ParsedClause, readClauses } from './readClauses';
+import { type ParsedClause, readClauses } from './readClauses';
 import { findArrival, MAX_CLAUSE_LENGTH, OPENING } from './splitClauses';
 import { type TokenizedText, tokenizeText } from './tokenizeText';
 
@@ -120,7 +120,8 @@ export function readDescription(source: string, format: EntryFormat): ProseSegme
         note: msg('After the return to the point of beginning. Check another parcel on its own.'),
       };
     }
-    if (!isRead(call)) return { ...segment, status: 'unread', cells: {} };
+    if (!call || call.unusedTokens.length > 0) return { ...segment, status: 'unread', cells: {} };
+    if (call.lacksTurn) return { ...segment, status: 'unread', cells: call.cells, note: call.note };
     const cells =
       index === firstRowIndex ? orientFirstCurve(call.cells, entryBearing, format) : call.cells;
     return { ...segment, status: call.isAssumed ? 'assumed' : 'read', cells, note: call.note };

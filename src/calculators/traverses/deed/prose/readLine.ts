@@ -7,7 +7,7 @@ const TOTAL_LENGTH =
 const LENGTH = /(L\d+)|(?:distance of|[BA]\d+) (N\d+)(?= ?(?:$|[.;"]|to\b|along\b))/;
 /** The distance to a mark that the course passes. */
 const PASSED_LENGTH =
-  /\bat(?: a distance of)? L\d+(?=.* L\d)|(?<=L\d+ [^L]{0,80})\b(?:pass|cross)[^L;]{0,200}\bat(?: a distance of)? L\d+/g;
+  /\bat(?: a distance of)? L\d+(?=.* L\d)|(?<=L\d+ [^L]{0,80})\b(?:pass|cross)[^L;]{0,200}\bat(?: a distance of)?(?: about| approximately)? L\d+/g;
 /** A partial reading of these would be a plausible but wrong call. */
 const UNREADABLE_PATTERNS = [
   // A quadrant bearing with a damaged figure.
@@ -19,6 +19,16 @@ const UNREADABLE_PATTERNS = [
   // A damaged total, after the distance to a mark that the course passes.
   /(?<!L\d+ )\b(?:in all|total distance)\b(?![a-z ]{0,24}(?:L\d|(?:of|all) N\d))/,
 ];
+
+/** After "to" and the mark at the end of a course, a length can be the size or position of that mark. */
+function describesEndMark(lengthToken: string, text: string): boolean {
+  const [before, after] = ` ${text} `.split(` ${lengthToken} `);
+  return (
+    /(?<!\b(?:parallel|angles?|perpendicular|tangent|radial) )\bto\b[^BA]*$/.test(before) &&
+    !/\b(?:distance|for|in all|total)\b[a-z ]{0,20}$/.test(before) &&
+    !/^(?:more or less )?(?:to\b|along\b|and\b|[.;]|$)/.test(after)
+  );
+}
 
 /** A straight call; null when `clauseText` does not give its direction and length. */
 export function readLine(
@@ -34,9 +44,10 @@ export function readLine(
     : readDirection(text, context, isSetOff);
   const total = TOTAL_LENGTH.exec(text);
   const lengthToken = numbers?.[2] ?? (total ?? LENGTH.exec(text))?.slice(1).find(Boolean);
-  if (!direction || !lengthToken) return null;
-
   const { tokens } = context;
+  const distance = lengthToken && tokens.getLengthText(lengthToken);
+  if (!direction || !distance || describesEndMark(lengthToken, text)) return null;
+
   const { text: bearing, token, phrases = [], note, isAssumed } = direction;
   const usedTokens = token ? [token, lengthToken] : [lengthToken];
   const partialLengths = total ? (text.slice(0, total.index).match(/L\d+/g) ?? []) : [];
@@ -49,7 +60,7 @@ export function readLine(
   return {
     note,
     isAssumed,
-    cells: { type: 'line', bearing, distance: tokens.getFigure(lengthToken).value },
+    cells: { type: 'line', bearing, distance },
     usedTokens,
     usedPhrases: phrases,
     unusedTokens: listTokens(text).filter(

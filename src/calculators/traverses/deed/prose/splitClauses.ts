@@ -47,6 +47,8 @@ const CURVE_DATA =
   /^(?:and )?(?:(?:said|the|its|whose|having|with|an?|long) ){0,3}(?:curve ha|arc (?!of)|radi|chord|delta|central|length|tangent (?:of|L)|through)/;
 const COURSE_CONTENT = /[BAL]\d|\b(?:to|curve)\b/;
 const TOTAL = /\b(?:total|in all)\b/;
+/** A second statement of one course, without brackets. */
+const REPEATED_VALUES = /^B\d+ L\d+ (?:by |as |per )?(?:record|deed|plat|called|measured|survey)/;
 const LIST_LINE = /^\W*(?:[nsew][ .]*\d|(?:due )?(?:north|south|east|west)\b|curve|\d)/i;
 
 /** The words with which a course ends at the point of beginning, and does not start from it. */
@@ -71,7 +73,7 @@ function isItemNumber(tokens: TokenizedText, { 0: marker, index }: RegExpExecArr
   const followingText = text.slice(index + marker.length, index + marker.length + 20);
   return (
     isAtStart &&
-    (marker.startsWith('(') || !/B\d+ $|\([a-z]+\. $/.test(precedingText)) &&
+    (marker.startsWith('(') || !/B\d+ $|(?:\([a-z]+|\bno)\. $/.test(precedingText)) &&
     /^\W*(?:[BAL]\d|north|south|east|west|due|along|with|on\b|by\b|then|continu|curv|run|in an?\b|an? )/.test(
       followingText,
     )
@@ -120,11 +122,12 @@ function isFurtherCourse(match: RegExpExecArray, partStart: number, separator: s
   const { 0: words, 1: conjunction, 2: direction, 3: curve, index, input } = match;
   const [before, after] = [input.slice(partStart, index), input.slice(index)];
   const isOpening = OPENING.test(before);
-  if (LABEL.test(before) || !(isOpening || /L\d|B\d+ N\d/.test(before))) return false;
+  if (LABEL.test(before) || !(isOpening || /L\d|(?:B\d+|distance of) N\d/.test(before)))
+    return false;
   const isInCurve = CURVE_WORD.test(before);
   if (separator.includes(';')) {
     return (
-      /^[^;]*[BL]\d/.test(after) &&
+      /^(?!to\b)[^;]*[BL]\d/.test(after) &&
       !(isInCurve && CURVE_DATA.test(after)) &&
       !/^[^;B]*\b(?:total|in all)\b/.test(after)
     );
@@ -135,7 +138,10 @@ function isFurtherCourse(match: RegExpExecArray, partStart: number, separator: s
   const isListed = LIST_INTRODUCTION.test(input);
   if (isInCurve && !(/B\d/.test(before) && (hasEnded || isListed))) return false;
   if (conjunction) return !isOpening;
+  if (REPEATED_VALUES.test(after)) return false;
   if (isListed || /^B\d+ [LN]\d+ $/.test(before.trimStart())) return true;
+  if (!isOpening && separator.includes(',') && /B\d+ L\d+ $/.test(before))
+    return /^B\d+ L\d/.test(after);
   return separator.trim() !== '' && (hasEnded || isOpening) && /^[^L]{0,40}L\d+ to\b/.test(after);
 }
 

@@ -19,7 +19,16 @@ export class TokenizedText {
   constructor(
     readonly mappedText: MappedText,
     private readonly figures: readonly Figure[],
+    /** What follows the number in the value of each length, such as " ch". */
+    private readonly unitSuffixes: ReadonlySet<string>,
   ) {}
+
+  /** A number without a unit takes that of the text's other lengths. Null when they have several. */
+  getLengthText(token: string): string | null {
+    const { value } = this.getFigure(token);
+    if (token.startsWith('L')) return value;
+    return this.unitSuffixes.size > 1 ? null : value + [...this.unitSuffixes].join('');
+  }
 
   /** The value of `token`, with its range in the source. */
   getFigure(token: string): Figure {
@@ -49,6 +58,8 @@ const CARDINAL_LETTER = /(?<=^|; |\b(?:thence|due|runs?|lines?|same) )([nsew])\.
 const DAMAGED_ANGLE_PATTERNS = [
   // A space inside a part.
   /[°'] ?\d \d|^\d \d(?!\d)/,
+  // A second mark beside a single digit stands for the other digit.
+  /[°'"] ?[°'".]\d(?!\d)| ,\d(?!\d)|(?<![\d.])\d[°'".,][°'"]/,
   // The 0 of "50 19'" can be a scanned degree sign.
   /^[1-9]0 \d+'/,
   // A letter for a digit, unlike "12d30m45s".
@@ -90,6 +101,7 @@ function normalizeProse(source: string): MappedText {
   // "134,164 m" keeps its comma, so that the field asks which number is meant.
   text.replace(/(\d),(?=\d{3}(?!\d| ?m\b))/g, '$1');
   text.replace(/\b(\d{1,3})-(\d\d)'-?(?=\d\d")/g, "$1°$2'");
+  text.replace(/([°']),? and (?=\d[\d.]{0,5}['"][\d ."]{0,8},? ?(?:east|west|[ew])\b)/g, '$1 ');
   // "ten degrees (10°)"
   text.replace(/\b(\d+)([°'"]) ?\(0?\1\2?\)/g, '$1$2');
   for (const [major, minor, ratio] of COMPOUND_UNITS) {
@@ -108,8 +120,10 @@ function normalizeProse(source: string): MappedText {
 function hasValidParts(angle: string): boolean {
   const marks = [...angle.matchAll(/\d+(?:\.\d+)?([°'"]?)/g)].map(([, mark]) => mark);
   if (DAMAGED_ANGLE_PATTERNS.some((pattern) => pattern.test(angle))) return false;
-  // Three parts are unambiguous whatever their marks, but `10° 30"` omits one.
-  return marks.length === 3 || (marks.length < 3 && !/['"]/.test(marks[0]) && marks[1] !== '"');
+  // `10° 30"` omits a part.
+  if (marks.length !== 3) return marks.length < 3 && !/['"]/.test(marks[0]) && marks[1] !== '"';
+  // Three full parts are unambiguous whatever their marks, but `27°5°8'` is one part split in two.
+  return marks[2] !== "'" || /^\d+\D+\d\d\D+\d\d/.test(angle);
 }
 
 /** A bare number with a fraction stays as typed, so that it is read in the project's notation. */
@@ -119,17 +133,17 @@ function formatAngleParts(text: string): string {
   return parts.map((part, index) => part + (`°'"`[index] ?? ' ')).join('');
 }
 
-/** Omits the unit when it is the one in which the field reads a bare number. */
-function formatLength(digits: string, unit: string, { lengthUnit }: EntryFormat): string {
-  const number = unit === 'yd' ? formatTrimmed(3 * Number(digits), 6) : digits;
-  const suffix = unit === "'" || unit === 'yd' ? 'ft' : unit;
+/** Empty for the unit in which the field reads a bare number. */
+function getUnitSuffix(unit: string, { lengthUnit }: EntryFormat): string {
+  const name = unit === "'" || unit === 'yd' ? 'ft' : unit;
   const isFieldUnit =
-    suffix.replace(' ', '-') === lengthUnit || (suffix === 'ft' && lengthUnit === 'us-ft');
-  return isFieldUnit ? number : `${number} ${suffix}`;
+    name.replace(' ', '-') === lengthUnit || (name === 'ft' && lengthUnit === 'us-ft');
+  return isFieldUnit ? '' : ` ${name}`;
 }
 
 export function tokenizeText(source: string, format: EntryFormat): TokenizedText {
   const figures: Figure[] = [];
+  const unitSuffixes = new Set<string>();
   const text = normalizeProse(source);
   const addToken = (letter: string, value: string, match: RegExpExecArray): string => {
     const range = text.getSourceRange(match.index, match.index + match[0].length);
@@ -148,12 +162,20 @@ export function tokenizeText(source: string, format: EntryFormat): TokenizedText
       FEET_AND_INCHES,
       ([, feet, inches]) => `${formatTrimmed(Number(feet) + Number(inches) / 12, 6)}'`,
     )
-    .replace(LENGTH, (match) => addToken('L', formatLength(match[1], match[2], format), match))
+    .replace(LENGTH, (match) => {
+      const [, digits, unit] = match;
+      const suffix = getUnitSuffix(unit, format);
+      unitSuffixes.add(suffix);
+      if (unit !== 'yd') return addToken('L', digits + suffix, match);
+      // A field reads no yards, so a bare number cannot take that unit.
+      unitSuffixes.add(unit);
+      return addToken('L', formatTrimmed(3 * Number(digits), 6) + suffix, match);
+    })
     .replace(/\b\d+(?:[.,]\d+)?/g, (match) => addToken('N', match[0], match))
     .replace(/right[ -]of[ -]way|r\/w/g, 'roadway')
     .replace(/\b(north|south)[ -](?=east|west)/g, '$1')
     .replace(/[ ,:=]{2,}|[,:=]/g, ' ')
     .replace(/^ /g, '')
     .replace(CARDINAL_LETTER, ([, letter]) => `${CARDINAL_NAMES[letter]} `);
-  return new TokenizedText(text, figures);
+  return new TokenizedText(text, figures, unitSuffixes);
 }
