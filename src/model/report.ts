@@ -105,7 +105,10 @@ export interface Report {
   headline: ReportValue[];
   /** Secondary single values. */
   values: ReportValue[];
-  /** The keys of `headline` and `values` in the order of their CSV columns, if that differs. */
+  /**
+   * The keys of `headline` and `values` in the order of their CSV columns, if that differs. Other
+   * `values` follow them, and other `headline` values have no column.
+   */
   csvOrder?: string[];
   checks: Check[];
   warnings: Warning[];

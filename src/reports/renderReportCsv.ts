@@ -3,7 +3,7 @@ import { sortByKey } from '@/core/lists';
 import { formatAsciiText } from '@/formats/csv/asciiText';
 import { type CsvCell, writeCsv } from '@/formats/csv/writeCsv';
 import { findSuffixedName } from '@/model/pointNames';
-import type { Report, ReportTable } from '@/model/report';
+import type { Report, ReportTable, ReportValue } from '@/model/report';
 import type { Units } from '@/quantities/units';
 
 import { orderColumns, orderTable } from './axisOrder';
@@ -39,7 +39,11 @@ function stackTables(tables: ReportTable[], units: Units): { header: string[]; r
 }
 
 function listSummaryCells(report: Report, units: Units): NamedCell[] {
-  const values = [report.headline, report.values]
+  const { csvOrder } = report;
+  const getRank = ({ key }: ReportValue): number =>
+    csvOrder?.includes(key) ? csvOrder.indexOf(key) - csvOrder.length : 0;
+  const headline = report.headline.filter(({ key }) => csvOrder?.includes(key) ?? true);
+  const values = [headline, report.values]
     .flatMap((list) => orderColumns(list, units.axisOrder))
     .filter(
       (item, index, all) =>
@@ -52,7 +56,7 @@ function listSummaryCells(report: Report, units: Units): NamedCell[] {
     );
   const warnings = report.warnings.map(({ message }) => formatAsciiText(message, units));
   return [
-    ...sortByKey(values, ({ key }) => report.csvOrder?.indexOf(key) ?? 0).flatMap((item) =>
+    ...sortByKey(values, getRank).flatMap((item) =>
       createCsvFields(item, units).map((field): NamedCell => [
         field.name,
         field.encodeCell(item.value),

@@ -96,20 +96,17 @@ export const radiationCalculator = defineCalculator({
     const outputs = rows.map((row) =>
       createOutputPoint(row.rowId, row.name, row, row.code || null),
     );
+    const lastShot = rows[rows.length - 1];
     const longest = findMaximum(rows, (row) => row.gridDistance);
     return {
-      headline:
-        rows.length === 1
-          ? createPositionValues('shot', msg('Shot'), rows[0])
-          : [
-              createValue('shot_count', msg('Shots'), 'count', rows.length),
-              createValue(
-                'longest_shot',
-                msg('Longest shot'),
-                'length',
-                longest.horizontalDistance,
-              ),
-            ],
+      headline: createPositionValues('shot', lastShot.name, lastShot),
+      ...(rows.length > 1 && {
+        values: [
+          createValue('shot_count', msg('Shots'), 'count', rows.length),
+          createValue('longest_shot', msg('Longest shot'), 'length', longest.horizontalDistance),
+        ],
+        csvOrder: ['shot_count', 'longest_shot'],
+      }),
       ...describeSights(msg('Radiation'), input, outputs.map(createOutputStation)),
       tables: [
         buildTable('shots', msg('Shots'), rows, [
