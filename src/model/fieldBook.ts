@@ -177,6 +177,13 @@ export interface SetupRecords {
   pointings: readonly Pointing[];
 }
 
+export function getPointingValues(pointing: PointingValues): PointingValues {
+  const { name, code, direction, zenith, distance, targetHeight, offset } = pointing;
+  const values: PointingValues = { name, code, direction, zenith, distance, targetHeight };
+  if (offset) values.offset = offset;
+  return values;
+}
+
 /** The current name of the station's point, or the booked name while there is no such point. */
 export function getStationName(setup: InstrumentSetup, points: PointList): string {
   return points.findById(setup.stationPointId)?.name ?? setup.stationName;

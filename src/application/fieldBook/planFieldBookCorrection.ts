@@ -4,7 +4,12 @@ import { msg } from '@/core/message';
 import { createFailure, createSuccess, type Outcome, requireValue } from '@/core/outcome';
 import { isShotOrForesight, locatesTarget } from '@/domain/fieldBook/reduceInstrumentSetup';
 import type { ChangeSet } from '@/model/changeSet';
-import { type InstrumentSetup, type Pointing, type PointingValues } from '@/model/fieldBook';
+import {
+  getPointingValues,
+  type InstrumentSetup,
+  type Pointing,
+  type PointingValues,
+} from '@/model/fieldBook';
 import type { SurveyPoint } from '@/model/point';
 import type { PointList } from '@/model/pointList';
 import { findNextName } from '@/model/pointNames';
@@ -31,18 +36,6 @@ export interface SetupCorrection extends Partial<
   setupId: string;
   /** The id of the right point, by the id of the station or backsight that was booked. */
   replacementIds?: ReadonlyMap<string, string>;
-}
-
-function getPointingValues({
-  name,
-  code,
-  direction,
-  zenith,
-  distance,
-  targetHeight,
-  offset,
-}: Pointing): PointingValues {
-  return { name, code, direction, zenith, distance, targetHeight, ...(offset && { offset }) };
 }
 
 /** Keeps the first recorded values for as long as any differs from them. */

@@ -13,6 +13,7 @@ import {
   type ReducedPointing,
   reducePointing,
 } from '@/domain/fieldBook/reducePointing';
+import { computeTurnOnEitherFace } from '@/domain/traverse/reduction';
 import { applyUpdates, type ChangeSet, indexUpdates } from '@/model/changeSet';
 import {
   type InstrumentSetup,
@@ -98,9 +99,10 @@ export function planSetupSave(
 function isRepeatOf(earlier: Pointing, sight: ObservedSight, setup: InstrumentSetup): boolean {
   const [first, second] = [earlier, sight].map((values) => reducePointing(values, setup));
   const hasFaces = earlier.zenith !== null && sight.zenith !== null;
-  const period = hasFaces ? 1 : 2;
   const turn = Math.abs(
-    normalizeSignedAngle(period * (second.direction - first.direction)) / period,
+    hasFaces
+      ? normalizeSignedAngle(second.direction - first.direction)
+      : computeTurnOnEitherFace(first.direction, second.direction),
   );
   const sidewaysDistance = turn * RADIANS_PER_DEGREE * (second.horizontalDistance ?? Infinity);
   const isNear = (key: keyof ReducedPointing): boolean =>

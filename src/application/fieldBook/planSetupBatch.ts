@@ -1,4 +1,4 @@
-import { normalizeSignedAngle, RADIANS_PER_DEGREE } from '@/core/angles';
+import { RADIANS_PER_DEGREE } from '@/core/angles';
 import type { JobOptions } from '@/core/job';
 import { msg } from '@/core/message';
 import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
@@ -16,8 +16,10 @@ import {
   reducePointing,
 } from '@/domain/fieldBook/reducePointing';
 import { computeDistance } from '@/domain/geometry/plane';
+import { computeTurnOnEitherFace } from '@/domain/traverse/reduction';
 import type { ChangeSet } from '@/model/changeSet';
 import {
+  getPointingValues,
   type InstrumentSetup,
   MAX_POINTING_COUNT,
   type Pointing,
@@ -222,23 +224,16 @@ export class BatchBuilder {
     role: PointingRole,
     pointId?: string,
   ): Pointing {
-    const { name, code, direction, zenith, distance, targetHeight, offset, prismConstant } = input;
     const id = createId();
     const pointing: Pointing = {
       id,
       setupId,
       pointId: pointId ?? id,
       role,
-      name,
-      code,
-      direction,
-      zenith,
-      distance,
-      targetHeight,
       createdAt: this.createdAt,
+      ...getPointingValues(input),
     };
-    if (offset) pointing.offset = offset;
-    if (prismConstant !== undefined) pointing.prismConstant = prismConstant;
+    if (input.prismConstant !== undefined) pointing.prismConstant = input.prismConstant;
     return pointing;
   }
 
@@ -282,7 +277,7 @@ export class BatchBuilder {
       const role = input.role === 'foresight' ? 'foresight' : 'shot';
       const target = targetsByName.get(key);
       if (target) {
-        const turn = normalizeSignedAngle(2 * (sight.direction - target.pointing.direction)) / 2;
+        const turn = computeTurnOnEitherFace(target.pointing.direction, sight.direction);
         const isRepeat =
           position && target.position
             ? isSameMark(position, target.position, sightLength)

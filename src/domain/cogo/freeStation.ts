@@ -54,6 +54,14 @@ export interface SightPrecision {
   point: number;
 }
 
+/** A 5″ construction total station, sighting a pole on ordinary site control. */
+export const DEFAULT_SIGHT_PRECISION: SightPrecision = {
+  direction: 5 / 3600,
+  distance: 0.003,
+  distancePpm: 2,
+  point: 0.005,
+};
+
 /** Adjusted minus observed. */
 export interface Residual {
   /** Grid metres: across the sight for a direction, and along it for a distance. */

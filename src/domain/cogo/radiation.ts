@@ -1,7 +1,7 @@
 import { normalizeBearing } from '@/core/angles';
 import { msg } from '@/core/message';
 import { createFailure, createSuccess, type Outcome, requireValue } from '@/core/outcome';
-import { computePolarPoint } from '@/domain/geometry/plane';
+import { locateSight } from '@/domain/fieldBook/orientInstrument';
 import type { SpatialPoint } from '@/model/geometry';
 
 import { checkBacksightLength, type Orientation, orientSetup, type Setup } from './setup';
@@ -30,7 +30,7 @@ export function computeRadiation(
   scaleFactor: number,
 ): Outcome<Radiation> {
   const { station } = setup;
-  const orientation = orientSetup(setup);
+  const orientation = orientSetup(setup, scaleFactor);
   if (!orientation.ok) return orientation;
   const invalidIndex = shots.findIndex(({ angle }) => Math.abs(angle) > 360);
   if (invalidIndex >= 0) {
@@ -44,16 +44,19 @@ export function computeRadiation(
   if (!sights.ok) return sights;
 
   const points = sights.value.map((sight, index): RadiatedPoint => {
-    const bearing = normalizeBearing(orientation.value.zeroBearing + shots[index].angle);
-    const gridDistance = requireValue(sight.horizontalDistance, 'horizontalDistance') * scaleFactor;
-    const z =
-      sight.vertical && station.z !== null ? station.z + sight.vertical.heightDifference : null;
+    const { horizontalDistance, vertical } = sight;
+    const direction = shots[index].angle;
+    const heightDifference = vertical?.heightDifference ?? null;
+    const position = locateSight(orientation.value, {
+      direction,
+      horizontalDistance,
+      heightDifference,
+    });
     return {
       ...sight,
-      ...computePolarPoint(station, bearing, gridDistance),
-      z,
-      bearing,
-      gridDistance,
+      ...requireValue(position, 'position'),
+      bearing: normalizeBearing(orientation.value.zeroBearing + direction),
+      gridDistance: requireValue(horizontalDistance, 'horizontalDistance') * scaleFactor,
     };
   });
   const warnings = [...checkBacksightLength(orientation.value, points), ...sights.warnings];

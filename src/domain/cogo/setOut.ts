@@ -1,12 +1,12 @@
-import { normalizeBearing } from '@/core/angles';
+import { computeSinCos } from '@/core/angles';
 import { msg } from '@/core/message';
 import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
+import { computeStakeSight } from '@/domain/fieldBook/stakeSight';
 import { areCoincident } from '@/domain/geometry/coincidence';
 import { computeBearing, computeDistance } from '@/domain/geometry/plane';
 import type { SpatialPoint } from '@/model/geometry';
 
 import { checkBacksightLength, type Orientation, orientSetup, type Setup } from './setup';
-import { computeSlopeReadings } from './sight';
 
 export interface SetOutSight {
   /** The clockwise horizontal circle reading. */
@@ -31,7 +31,7 @@ export function computeSetOut(
   scaleFactor: number,
 ): Outcome<SetOut> {
   const { station } = setup;
-  const orientation = orientSetup(setup);
+  const orientation = orientSetup(setup, scaleFactor);
   if (!orientation.ok) return orientation;
   const stationIndex = targets.findIndex((target) => areCoincident(station, target));
   if (stationIndex >= 0) {
@@ -41,23 +41,25 @@ export function computeSetOut(
       msg('This point is at the same position as the station'),
     );
   }
-  const targetAboveAxis = (setup.targetHeight ?? 0) - (setup.instrumentHeight ?? 0);
   const sights = targets.map((target): SetOutSight => {
-    const bearing = computeBearing(station, target);
-    const gridDistance = computeDistance(station, target);
-    const distance = gridDistance / scaleFactor;
-    const heightDifference = station.z === null || target.z === null ? null : target.z - station.z;
+    const { direction, horizontalDistance, zenith } = computeStakeSight(
+      orientation.value,
+      orientation.value,
+      target,
+      setup.targetHeight ?? 0,
+    );
     return {
-      angle: normalizeBearing(bearing - orientation.value.zeroBearing),
-      bearing,
-      distance,
-      gridDistance,
+      angle: direction,
+      bearing: computeBearing(station, target),
+      distance: horizontalDistance,
+      gridDistance: computeDistance(station, target),
       vertical:
-        heightDifference === null
+        zenith === null || station.z === null || target.z === null
           ? null
           : {
-              heightDifference,
-              ...computeSlopeReadings(distance, heightDifference + targetAboveAxis),
+              heightDifference: target.z - station.z,
+              zenith,
+              slopeDistance: horizontalDistance / computeSinCos(zenith).sin,
             },
     };
   });

@@ -1,11 +1,13 @@
 import { normalizeBearing } from '@/core/angles';
 import { msg } from '@/core/message';
-import { createFailure, createSuccess, type Outcome, type Warning } from '@/core/outcome';
+import { createSuccess, type Outcome, type Warning } from '@/core/outcome';
 import { findMaximum } from '@/core/statistics';
-import { areCoincident } from '@/domain/geometry/coincidence';
+import { computeZeroBearing, type InstrumentFrame } from '@/domain/fieldBook/orientInstrument';
+import type { InstrumentState } from '@/domain/fieldBook/reducePointing';
 import { computeBearing, computeDistance } from '@/domain/geometry/plane';
 import type { PlanePoint, SpatialPoint } from '@/model/geometry';
 
+import { createInstrumentState } from './sight';
 import { checkMagnification } from './strength';
 
 /** An instrument on a known point. With no backsight, its circle reads grid bearings. */
@@ -18,28 +20,26 @@ export interface Setup {
   instrumentHeight: number | null;
 }
 
-export interface Orientation {
-  /** Grid bearing of the circle's zero: bearing = reading + `zeroBearing`. */
-  zeroBearing: number;
+/** A typed setup in the terms of the field book, whose functions reduce and stake its sights. */
+export interface Orientation extends InstrumentFrame, InstrumentState {
   backsightBearing: number | null;
   backsightGridDistance: number | null;
 }
 
-export function orientSetup(setup: Setup): Outcome<Orientation> {
+export function orientSetup(setup: Setup, scaleFactor: number): Outcome<Orientation> {
   const { station, backsight } = setup;
-  if (backsight && areCoincident(station, backsight)) {
-    return createFailure(
-      'coincidentPoints',
-      ['backsight'],
-      msg('The backsight is at the same position as the station'),
-    );
-  }
+  const direction = setup.backsightReading ?? 0;
   const backsightBearing = backsight ? computeBearing(station, backsight) : setup.backsightBearing;
+  const zeroBearing = backsight
+    ? computeZeroBearing(station, [{ point: backsight, direction }])
+    : createSuccess(normalizeBearing((backsightBearing ?? direction) - direction));
+  if (!zeroBearing.ok) return zeroBearing;
   return createSuccess({
-    zeroBearing:
-      backsightBearing === null
-        ? 0
-        : normalizeBearing(backsightBearing - (setup.backsightReading ?? 0)),
+    ...createInstrumentState(setup.instrumentHeight),
+    station,
+    zeroBearing: zeroBearing.value,
+    scaleFactor,
+    freeStation: null,
     backsightBearing,
     backsightGridDistance: backsight && computeDistance(station, backsight),
   });

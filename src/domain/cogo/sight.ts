@@ -1,22 +1,19 @@
 import { RADIANS_PER_DEGREE } from '@/core/angles';
 import { msg, type RichText } from '@/core/message';
+import { createSuccess, type InputError, type Outcome, type Warning } from '@/core/outcome';
 import {
-  createSuccess,
-  type InputError,
-  type Outcome,
-  requireValue,
-  type Warning,
-} from '@/core/outcome';
+  DEFAULT_SIGHT_CORRECTIONS,
+  getFaceLeftZenith,
+  type InstrumentState,
+  reducePointing,
+} from '@/domain/fieldBook/reducePointing';
 import {
   computeCurvatureAndRefraction,
   DEFAULT_REFRACTION_COEFFICIENT,
-  reduceSetup,
 } from '@/domain/traverse/reduction';
 
 /** Degrees. A steeper sight is rare, and is usually a vertical angle typed as a zenith angle. */
 const MAX_INCLINATION = 45;
-
-const NO_DIRECTIONS = { backsightLeft: null, backsightRight: null, angle: null, angleRight: null };
 
 export interface Sight {
   /** Slope distance when there is a zenith angle, otherwise horizontal distance. */
@@ -35,6 +32,15 @@ export interface ReducedSight {
     curvatureAndRefraction: number;
     heightDifference: number;
   } | null;
+}
+
+export function isSteepSight(zenith: number | null): boolean {
+  return Math.abs(getFaceLeftZenith(zenith ?? 90) - 90) > MAX_INCLINATION;
+}
+
+/** A calculator has no inputs for corrections, so it takes the defaults of the field book. */
+export function createInstrumentState(instrumentHeight: number | null): InstrumentState {
+  return { instrumentHeight: instrumentHeight ?? 0, corrections: DEFAULT_SIGHT_CORRECTIONS };
 }
 
 function validateSight({ zenith, distance }: Sight, tableKey: string, index: number): InputError[] {
@@ -61,14 +67,16 @@ export function reduceSights(
   const errors = sights.flatMap((sight, index) => validateSight(sight, tableKey, index));
   if (errors.length > 0) return { ok: false, errors };
   const warnings: Warning[] = [];
+  const instrument = createInstrumentState(instrumentHeight);
   let targetHeight = 0;
   const reducedSights = sights.map((sight, index): ReducedSight => {
     targetHeight = sight.targetHeight ?? targetHeight;
-    const { zenith, horizontalDistance, curvatureAndRefraction, heightDifference } = reduceSetup(
-      { ...sight, ...NO_DIRECTIONS, zenithRight: null, instrumentHeight, targetHeight },
-      DEFAULT_REFRACTION_COEFFICIENT,
+    const { zenith, distance } = sight;
+    const { horizontalDistance, heightDifference } = reducePointing(
+      { direction: 0, zenith, distance, targetHeight },
+      instrument,
     );
-    if (zenith && Math.abs(zenith.value - 90) > MAX_INCLINATION && warnings.length === 0) {
+    if (isSteepSight(zenith) && warnings.length === 0) {
       warnings.push({
         code: 'steepSight',
         message: msg(
@@ -81,12 +89,16 @@ export function reduceSights(
         ),
       });
     }
-    const vertical = zenith && {
-      targetHeight,
-      curvatureAndRefraction: requireValue(curvatureAndRefraction, 'curvatureAndRefraction'),
-      heightDifference: requireValue(heightDifference, 'heightDifference'),
+    if (horizontalDistance === null || heightDifference === null)
+      return { horizontalDistance, vertical: null };
+    const curvatureAndRefraction = computeCurvatureAndRefraction(
+      horizontalDistance,
+      DEFAULT_REFRACTION_COEFFICIENT,
+    );
+    return {
+      horizontalDistance,
+      vertical: { targetHeight, curvatureAndRefraction, heightDifference },
     };
-    return { horizontalDistance, vertical };
   });
   return createSuccess(reducedSights, warnings);
 }

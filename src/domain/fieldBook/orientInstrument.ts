@@ -6,20 +6,13 @@ import { type ControlPoint, type InstrumentSetup, type UsedControl } from '@/mod
 import { type PlanePoint, type SpatialPoint } from '@/model/geometry';
 import { getKnownLevel } from '@/model/point';
 
-import { computeFreeStation, type FreeStation, type SightPrecision } from '../cogo/freeStation';
+import { computeFreeStation, DEFAULT_SIGHT_PRECISION, type FreeStation } from '../cogo/freeStation';
+import type { Direction } from '../cogo/resection';
 import { computeStationHeight } from '../cogo/stationHeight';
 import { areCoincident } from '../geometry/coincidence';
 import { computeBearing, computeDistance, computePolarPoint } from '../geometry/plane';
 import type { ReducedPointing } from './reducePointing';
 import { getTargetId, type MeanSight } from './sets';
-
-/** A 5″ instrument with a 2 mm + 2 ppm distance meter, on control that is good to 5 mm. */
-const SIGHT_PRECISION: SightPrecision = {
-  direction: 5 / 3600,
-  distance: 0.002,
-  distancePpm: 2,
-  point: 0.005,
-};
 
 /** What takes a reduced pointing to grid coordinates. */
 export interface InstrumentFrame {
@@ -49,7 +42,7 @@ function transferHeight(sights: readonly KnownSight[]): number | null {
     horizontalDistance,
     vertical: heightDifference === null ? null : { heightDifference },
   }));
-  return computeStationHeight(heightSights, SIGHT_PRECISION)?.z ?? null;
+  return computeStationHeight(heightSights, DEFAULT_SIGHT_PRECISION)?.z ?? null;
 }
 
 function solveFreeStation(
@@ -70,7 +63,7 @@ function solveFreeStation(
       gridDistance: horizontalDistance === null ? null : horizontalDistance * scaleFactor,
       pointSigma: null,
     })),
-    SIGHT_PRECISION,
+    DEFAULT_SIGHT_PRECISION,
   );
   if (!outcome.ok) return outcome;
   const { e, n, orientation: zeroBearing } = outcome.value;
@@ -81,15 +74,22 @@ function solveFreeStation(
   );
 }
 
-/** The mean of the backsights, weighted by their lengths. */
-function computeZeroBearing(station: PlanePoint, sights: readonly KnownSight[]): number {
+/** The grid bearing of the circle's zero: the mean of the backsights, weighted by their lengths. */
+export function computeZeroBearing(
+  station: PlanePoint,
+  sights: readonly Direction[],
+): Outcome<number> {
+  if (sights.some(({ point }) => areCoincident(station, point))) {
+    const message = msg('The backsight is at the same position as the station');
+    return createFailure('coincidentPoints', ['backsight'], message);
+  }
   const bearings = sights.map(({ point, direction }) => computeBearing(station, point) - direction);
-  const getLength = ({ point }: KnownSight): number => computeDistance(station, point);
+  const getLength = ({ point }: Direction): number => computeDistance(station, point);
   const weightedSum = computeSum(
     sights,
     (sight, index) => normalizeSignedAngle(bearings[index] - bearings[0]) * getLength(sight),
   );
-  return normalizeBearing(bearings[0] + weightedSum / computeSum(sights, getLength));
+  return createSuccess(normalizeBearing(bearings[0] + weightedSum / computeSum(sights, getLength)));
 }
 
 /** A station that has no elevation takes one from its backsights. */
@@ -109,14 +109,13 @@ export function orientInstrument(
       ? solveFreeStation(sights, scaleFactor)
       : createFailure('noStation', ['station'], msg('The station has no coordinates.'));
   }
-  if (sights.some((sight) => areCoincident(point, sight.point))) {
-    const message = msg('The backsight is at the same position as the station');
-    return createFailure('coincidentPoints', ['backsight'], message);
-  }
   const station = { e: point.e, n: point.n, z: point.z ?? transferHeight(sights) };
   const createFrame = (zeroBearing: number): Outcome<InstrumentFrame> =>
     createSuccess({ station, zeroBearing, scaleFactor, freeStation: null });
-  if (sights.length > 0) return createFrame(computeZeroBearing(station, sights));
+  if (sights.length > 0) {
+    const zeroBearing = computeZeroBearing(station, sights);
+    return zeroBearing.ok ? createFrame(zeroBearing.value) : zeroBearing;
+  }
   if (method === 'circle') return createFrame(bearing);
   return method === 'bearing' && backsights.length > 0
     ? createFrame(normalizeBearing(bearing - backsights[0].direction))

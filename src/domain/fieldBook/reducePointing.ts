@@ -1,4 +1,4 @@
-import { computeSinCos, normalizeBearing, normalizeSignedAngle } from '@/core/angles';
+import { computeSinCos, normalizeBearing } from '@/core/angles';
 import {
   type InstrumentSetup,
   type Pointing,
@@ -14,7 +14,11 @@ import {
   interpolatePoint,
   ORIGIN,
 } from '../geometry/plane';
-import { DEFAULT_REFRACTION_COEFFICIENT, reduceSlopeDistance } from '../traverse/reduction';
+import {
+  computeTurnOnEitherFace,
+  DEFAULT_REFRACTION_COEFFICIENT,
+  reduceSlopeDistance,
+} from '../traverse/reduction';
 
 export const DEFAULT_SIGHT_CORRECTIONS: SightCorrections = {
   prismConstant: 0,
@@ -114,8 +118,7 @@ function computeMarkVector(
       );
     }
     case 'angle': {
-      // Halving the doubled difference ignores the face on which the second direction was read.
-      const turn = normalizeSignedAngle(2 * (offset.direction - direction)) / 2;
+      const turn = computeTurnOnEitherFace(direction, offset.direction);
       return { direction: normalizeBearing(direction + turn), horizontalDistance, rise };
     }
     case 'remoteHeight': {

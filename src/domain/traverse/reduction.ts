@@ -38,10 +38,15 @@ export interface ReducedSetup {
   heightDifference: number | null;
 }
 
+/** The turn between two circle readings, from −90° to 90°, whichever face each was read on. */
+export function computeTurnOnEitherFace(fromDirection: number, toDirection: number): number {
+  return normalizeSignedAngle(2 * (toDirection - fromDirection)) / 2;
+}
+
 /** Face right can be the circle reading, or already reduced by 180°. */
 export function computeMeanDirection(left: number | null, right: number | null): FaceMean | null {
   if (left === null) return null;
-  const spread = right === null ? null : normalizeSignedAngle(2 * (right - left)) / 2;
+  const spread = right === null ? null : computeTurnOnEitherFace(left, right);
   return { value: normalizeBearing(left + (spread ?? 0) / 2), spread };
 }
 

@@ -3,8 +3,8 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 
 import { t } from '@/core/message';
+import { isSteepSight } from '@/domain/cogo/sight';
 import { isShotOrForesight } from '@/domain/fieldBook/reduceInstrumentSetup';
-import { getFaceLeftZenith } from '@/domain/fieldBook/reducePointing';
 import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import { PointCameraButton } from '@/features/photos/PointCameraButton';
 import { describePosition } from '@/features/points/describePosition';
@@ -17,9 +17,6 @@ import { Text } from '@/ui/Text';
 
 import { describeReadings } from './describeSight';
 import { useFieldBookDeletion } from './useFieldBookDeletion';
-
-/** Degrees. A steeper sight is rare, and is usually a vertical angle typed as a zenith angle. */
-const MAX_USUAL_INCLINATION = 45;
 
 interface LastPointingProps {
   pointing: Pointing;
@@ -55,7 +52,7 @@ export function LastPointing({
         <Text variant="label">
           {point ? describePosition(point, format) : describeReadings(pointing, format)}
         </Text>
-        {Math.abs(getFaceLeftZenith(zenith ?? 90) - 90) > MAX_USUAL_INCLINATION && (
+        {isSteepSight(zenith) && (
           <Badge status="warning" label={t('Very steep: a level sight is 90° (100 gon)')} />
         )}
       </Column>

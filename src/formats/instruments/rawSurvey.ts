@@ -1,6 +1,7 @@
-import { normalizeBearing, normalizeSignedAngle } from '@/core/angles';
+import { normalizeBearing } from '@/core/angles';
 import type { ObservedSight } from '@/domain/fieldBook/reducePointing';
 import type { StaffReadings } from '@/domain/levelling/reduceLevels';
+import { computeTurnOnEitherFace } from '@/domain/traverse/reduction';
 import { type Pointing, type SightCorrections } from '@/model/fieldBook';
 import type { SpatialPoint } from '@/model/geometry';
 import type { LengthUnit } from '@/quantities/units';
@@ -94,7 +95,7 @@ const MAX_CIRCLE_DRIFT = 0.5;
 
 /** Ignores the face of each reading. */
 export function isSameCircleReading(first: number, second: number): boolean {
-  return Math.abs(normalizeSignedAngle(2 * (first - second)) / 2) <= MAX_CIRCLE_DRIFT;
+  return Math.abs(computeTurnOnEitherFace(first, second)) <= MAX_CIRCLE_DRIFT;
 }
 
 /** The bearing of the circle's zero that the file states; null when it depends on coordinates. */

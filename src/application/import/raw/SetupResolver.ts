@@ -9,7 +9,7 @@ import { getFaceLeftDirection, reducePointing } from '@/domain/fieldBook/reduceP
 import { areCoincident } from '@/domain/geometry/coincidence';
 import type { UnreadItem } from '@/formats/import/fileContents';
 import { hasRecordedPositions, type RawSetup } from '@/formats/instruments/rawSurvey';
-import { type SetupRecords, type SightCorrections } from '@/model/fieldBook';
+import { getPointingValues, type SetupRecords, type SightCorrections } from '@/model/fieldBook';
 import { isPlotted, type PlottedPoint } from '@/model/point';
 import type { PointList } from '@/model/pointList';
 import { findNextName } from '@/model/pointNames';
@@ -289,10 +289,8 @@ export class SetupResolver {
     const addedCount = records.pointings.length - pointings.length;
     pointings.forEach((recorded, index) => {
       const pointing = records.pointings[addedCount + index];
-      if (pointing.direction !== recorded.direction) {
-        const { name, code, direction, zenith, distance, targetHeight } = recorded;
-        pointing.original = { name, code, direction, zenith, distance, targetHeight };
-      }
+      if (pointing.direction !== recorded.direction)
+        pointing.original = getPointingValues(recorded);
       const position =
         frame && recorded.recordedPosition && locateSight(frame, reducePointing(pointing, setup));
       if (position && recorded.recordedPosition)

@@ -1,6 +1,10 @@
 import { msg } from '@/core/message';
 import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
-import { computeFreeStation, type FreeStation } from '@/domain/cogo/freeStation';
+import {
+  computeFreeStation,
+  DEFAULT_SIGHT_PRECISION,
+  type FreeStation,
+} from '@/domain/cogo/freeStation';
 import { type ReducedSight, reduceSights } from '@/domain/cogo/sight';
 import { computeStationHeight, type StationHeight } from '@/domain/cogo/stationHeight';
 import { addInQuadrature } from '@/domain/geodesy/coordinateAccuracy';
@@ -9,7 +13,7 @@ import type { CalculationContext } from '../../core/definition';
 import { getAppliedFactor } from '../../core/distanceScale';
 import { readRowPoint } from '../../core/outputNames';
 import { findTransformationError } from '../transformationError';
-import { DEFAULT_PRECISION, type FreeStationInput } from './freeStationFields';
+import { type FreeStationInput } from './freeStationFields';
 
 export interface StationResult {
   station: FreeStation;
@@ -31,10 +35,10 @@ export function computeStationResult(
   const reductionOutcome = reduceSights(input.sights, input.instrumentHeight, 'sights');
   if (!reductionOutcome.ok) return reductionOutcome;
   const precision = {
-    ...DEFAULT_PRECISION,
-    direction: input.directionSigma ?? DEFAULT_PRECISION.direction,
-    distance: input.distanceSigma ?? DEFAULT_PRECISION.distance,
-    point: input.pointSigma ?? DEFAULT_PRECISION.point,
+    ...DEFAULT_SIGHT_PRECISION,
+    direction: input.directionSigma ?? DEFAULT_SIGHT_PRECISION.direction,
+    distance: input.distanceSigma ?? DEFAULT_SIGHT_PRECISION.distance,
+    point: input.pointSigma ?? DEFAULT_SIGHT_PRECISION.point,
   };
   const scaleFactor = getAppliedFactor(context.scale);
   const points = input.sights.map((row, index) => readRowPoint(row, index));

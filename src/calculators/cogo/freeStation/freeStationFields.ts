@@ -1,16 +1,7 @@
 import type { Fields, InputOf } from '@/calculators/core/fields';
 import { msg } from '@/core/message';
-import type { SightPrecision } from '@/domain/cogo/freeStation';
 
 import { ELEVATION_COLUMN_FIELD, SLOPE_COLUMN_FIELDS, WITH_HEIGHTS } from '../setupFields';
-
-/** A 5″ construction total station, sighting a pole on ordinary site control. */
-export const DEFAULT_PRECISION: SightPrecision = {
-  direction: 5 / 3600,
-  distance: 0.003,
-  distancePpm: 2,
-  point: 0.005,
-};
 
 const WITH_DISTANCES = { visibleWhen: { method: ['free'] } } as const;
 const PRECISION_FIELD = {
