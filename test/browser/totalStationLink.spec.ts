@@ -58,6 +58,18 @@ test('Measure books a shot and guides a stakeout, over GeoCOM', async ({ page })
   await expectText(page, /1\D?015\.000.+5\D?020\.000/);
   await expectAccessible(page);
 
+  await clickButton(page, 'Offset');
+  await clickRow(getDialog(page), 'Angle');
+  await clickButton(page, 'Measure');
+  await expect(getField(page, 'SD')).toHaveValue('25');
+  await configureInstrument(page, {
+    replies: { ':1\r\n': `%R1P,0,0:0,${Math.atan2(4, 3)},${Math.PI / 2}\r\n` },
+  });
+  await clickButton(page, 'Angles, without a distance');
+  await expect(getField(page, 'Hz 2')).toHaveValue('53.07484');
+  await clickButton(page, 'Store P2');
+  await expectText(page, /1\D?020\.000.+5\D?015\.000/);
+
   await selectMenuItem(page, 'Total station menu', 'Stake out');
   await clickRow(page, 'Point');
   await clickRow(page, 'P1');

@@ -11,7 +11,7 @@ import { NumberField } from '@/ui/NumberField';
 import { Pair } from '@/ui/Pair';
 import { TextField } from '@/ui/TextField';
 
-import { OffsetFields, OffsetKindKey } from './OffsetFields';
+import { OffsetKindKey } from './OffsetFields';
 import { PointChoice } from './PointChoice';
 import { ReadingFields } from './ReadingFields';
 import type { Booking } from './useBooking';
@@ -64,9 +64,11 @@ export function BookingForm({
           {...booking.heightForm.getFieldProps('targetHeight')}
         />
       </Pair>
-      <ReadingFields readings={booking.readings} onComplete={booking.storePointing}>
-        <OffsetFields offset={offset} />
-      </ReadingFields>
+      <ReadingFields
+        readings={booking.readings}
+        offset={offset}
+        onComplete={booking.storePointing}
+      />
       {error && <FieldError message={error} />}
       {role === 'shot' && (
         <CodeBar coding={booking.coding} isForcedOpen={offset.kind !== 'none'}>

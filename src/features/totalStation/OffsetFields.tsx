@@ -5,7 +5,7 @@ import { includeIf } from '@/core/lists';
 import { formatLabel, type Message, msg, t } from '@/core/message';
 import { CodeKey } from '@/features/codes/coding/CodeKey';
 import { type NumberForm, useNumberForm } from '@/features/forms/useNumberForm';
-import { type Pointing, type PointingOffset } from '@/model/fieldBook';
+import { type Pointing, type PointingOffset, type SightReadings } from '@/model/fieldBook';
 import { Row } from '@/ui/layout';
 import { type MenuItem, MenuSheet } from '@/ui/MenuSheet';
 import { NumberField } from '@/ui/NumberField';
@@ -49,6 +49,10 @@ const OFFSET_KINDS: Record<PointingOffset['kind'], { keys: OffsetKey[]; hint: Me
 export interface OffsetForm {
   kind: OffsetKind;
   form: NumberForm<OffsetKey>;
+  /** Whether the fields hold enough to store a shot. */
+  isComplete: boolean;
+  /** Takes `readings` as the second sight. Returns false when the offset needs no such sight. */
+  fillSecondSight(readings: SightReadings): boolean;
   /** Also clears the fields. */
   selectKind(kind: OffsetKind): void;
   /** Null, with the errors shown, unless the fields are valid. */
@@ -67,9 +71,20 @@ export function useOffsetForm(initialOffset?: PointingOffset): OffsetForm {
     distance: { ...DISTANCE_RULE, initialValue: initialValues.distance },
     extension: { ...DISTANCE_RULE, initialValue: initialValues.extension },
   });
+  const keys = kind === 'none' ? [] : OFFSET_KINDS[kind].keys;
+  const blankCount = keys.filter(form.isBlank).length;
   return {
     kind,
     form,
+    isComplete: kind === 'distance' ? blankCount < keys.length : blankCount === 0,
+    fillSecondSight(readings) {
+      const isSecondSight =
+        readings.distance === null
+          ? kind === 'angle' || kind === 'remoteHeight'
+          : kind === 'twoPrism';
+      if (isSecondSight) form.fillFields({ ...readings, extension: form.values.extension });
+      return isSecondSight;
+    },
     selectKind(newKind) {
       setKind(newKind);
       // The rod stays the same from one shot to the next.
@@ -77,7 +92,6 @@ export function useOffsetForm(initialOffset?: PointingOffset): OffsetForm {
     },
     validateOffset() {
       if (kind === 'none') return {};
-      const { keys } = OFFSET_KINDS[kind];
       if (!form.validateFields(keys)) return null;
       return {
         offset: {

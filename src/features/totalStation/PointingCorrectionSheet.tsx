@@ -17,7 +17,7 @@ import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
 
-import { OffsetFields, OffsetKindKey, useOffsetForm } from './OffsetFields';
+import { OffsetKindKey, useOffsetForm } from './OffsetFields';
 import { ReadingFields } from './ReadingFields';
 import { useFieldBookWriter } from './useFieldBookWriter';
 import { HEIGHT_RULE, useReadings } from './useReadings';
@@ -129,8 +129,7 @@ export function PointingCorrectionSheet({
         />
       )}
       {field === 'readings' && (
-        <ReadingFields readings={readings} instrumentUse="never">
-          <OffsetFields offset={offset} />
+        <ReadingFields readings={readings} offset={offset} instrumentUse="never">
           {first.role === 'shot' && <OffsetKindKey offset={offset} />}
         </ReadingFields>
       )}

@@ -20,6 +20,7 @@ import { Badge } from '@/ui/Notice';
 import { NumberField } from '@/ui/NumberField';
 import { useStableCallback } from '@/ui/useStableCallback';
 
+import { OffsetFields, type OffsetForm } from './OffsetFields';
 import type { ReadingsForm } from './useReadings';
 
 export const READING_LABELS: Record<keyof SightReadings, Message> = {
@@ -36,17 +37,18 @@ export const READING_ORDERS: Record<ReadingOrder, (keyof SightReadings)[]> = {
 
 interface ReadingFieldsProps {
   readings: ReadingsForm;
+  offset?: OffsetForm;
   /** Whether a total station can supply the readings. `offered` also shows a button that connects one. */
   instrumentUse?: 'never' | 'ifConnected' | 'offered';
   /** Called by Next in the last field, and by Measure. When it resolves to true, Next returns to the first field. */
   onComplete?: () => Promise<boolean>;
-  /** Further fields of the same pointing. */
   children?: ReactNode;
 }
 
 /** The readings in the order in which the instrument shows them. */
 export function ReadingFields({
   readings: { form, fillReadings },
+  offset,
   instrumentUse = 'ifConnected',
   onComplete,
   children,
@@ -67,8 +69,10 @@ export function ReadingFields({
     if (measuredShotCount > 0) void completeShot();
   }, [measuredShotCount, completeShot]);
   function acceptReadings(readings: SightReadings, shouldStore: boolean): void {
-    fillReadings(readings);
-    if (shouldStore) setMeasuredShotCount((count) => count + 1);
+    const isSecondSight = !form.isBlank('distance') && offset?.fillSecondSight(readings);
+    if (!isSecondSight) fillReadings(readings);
+    if (shouldStore && (isSecondSight || (offset?.isComplete ?? true)))
+      setMeasuredShotCount((count) => count + 1);
   }
 
   return (
@@ -87,6 +91,7 @@ export function ReadingFields({
         {form.isBlank('zenith') && !form.isBlank('distance') && !form.isBlank('direction') && (
           <Badge status="warning" label={t('Without V, the distance is taken as horizontal')} />
         )}
+        {offset && <OffsetFields offset={offset} />}
         {instrumentUse !== 'never' && (
           <MeasureControls
             offersConnection={instrumentUse === 'offered'}
