@@ -157,6 +157,18 @@ function resolveTarget(
   );
 }
 
+/** Whether `point` follows the record `originId`, directly or through other records. */
+export async function derivesFrom(
+  reader: ProjectReader,
+  projectId: string,
+  point: SurveyPoint,
+  originId: string,
+): Promise<boolean> {
+  const index = (await readDependencies(reader, projectId)).getIndex();
+  const downstreamIds = index.findDownstreamIds([originId]);
+  return listOriginIds(point).some((id) => downstreamIds.has(id));
+}
+
 /** Fails when `point` was itself made from the setup, so that it cannot be its station or backsight. */
 export async function checkControlCycle(
   reader: ProjectReader,
@@ -164,10 +176,7 @@ export async function checkControlCycle(
   setupId: string,
   point: SurveyPoint,
 ): Promise<Failure | null> {
-  const downstreamIds = (await readDependencies(reader, projectId))
-    .getIndex()
-    .findDownstreamIds([setupId]);
-  return listOriginIds(point).some((id) => downstreamIds.has(id))
+  return (await derivesFrom(reader, projectId, point, setupId))
     ? createFailure(
         'cycle',
         ['name'],

@@ -19,7 +19,7 @@ const recordsBySetup = new WeakMap<InstrumentSetup, SetupRecords>();
 /** Only one project is open at a time. */
 let cache: FieldBookCache = { setups: [], pointings: [], groups: new Map(), book: [] };
 
-function groupBySetup(pointings: readonly Pointing[]): Map<string, Pointing[]> {
+export function groupBySetup(pointings: readonly Pointing[]): Map<string, Pointing[]> {
   const groups = new Map<string, Pointing[]>();
   for (const pointing of pointings) appendToGroup(groups, pointing.setupId, pointing);
   return groups;

@@ -10,6 +10,7 @@ import { findNextName } from '@/model/pointNames';
 import type { Derivation } from '../dependencies/derivation';
 import { readProjectInputs } from '../dependencies/projectInputs';
 import type { ProjectReader } from '../projectReader';
+import { derivesFrom } from './planPointing';
 import { buildControlEntry, createBookedPoint, readControl, refreshControl } from './usedControl';
 
 export interface TapingRequest extends Pick<Taping, 'code' | 'measurement'> {
@@ -30,6 +31,14 @@ export async function planTaping(
   const previous = (await reader.listRecords(projectId, 'tapings')).find(
     ({ id }) => id === tapingId,
   );
+  for (const point of previous ? pointIds.flatMap((id) => inputs.points.findById(id) ?? []) : []) {
+    if (await derivesFrom(reader, projectId, point, requireValue(tapingId, 'tapingId'))) {
+      const message = msg('{name} comes from these taped points. Choose another point.', {
+        name: point.name,
+      });
+      return createFailure('cycle', ['points'], message);
+    }
+  }
   const pointCount = measurement.kind === 'faces' ? measurement.faces.length : 1;
   const points = previous?.points.slice(0, pointCount) ?? [];
   const keptCount = points.length;

@@ -14,19 +14,23 @@ import { applyUpdates, type ChangeSet, indexUpdates } from '@/model/changeSet';
 import { type Dataset, getDatasetPayload } from '@/model/dataset';
 import type { Deletion } from '@/model/deletion';
 import type { Draft } from '@/model/draft';
-import type { InstrumentSetup } from '@/model/fieldBook';
 import type { SurveyPoint } from '@/model/point';
 import type { PointList } from '@/model/pointList';
 import type { Project } from '@/model/project';
 import { skipUnreadable } from '@/storage/errors';
-import { editDeletedItem } from '@/storage/records/pages';
 
 import { planCalculation } from '../calculations/planCalculationSave';
-import { convertSetup } from '../fieldBook/convertSetup';
+import { readFieldBook } from '../fieldBook/readFieldBook';
 import { PendingProject } from '../pendingProject';
 import type { ProjectReader } from '../projectReader';
 import { readRecords } from '../readRecords';
 import { type GridTransform, transformDraft } from './transformDraft';
+import {
+  createFieldBookTransform,
+  type FieldBookTransform,
+  planFieldBookTransform,
+  transformDeletedPage,
+} from './transformFieldBook';
 
 function* transformRecords(
   records: GridRecords,
@@ -47,18 +51,10 @@ function* transformRecords(
   };
 }
 
-function transformSetups(
-  setups: readonly InstrumentSetup[],
-  { convertPoint }: GridTransform,
-): readonly InstrumentSetup[] {
-  return convertPoint
-    ? setups.map((setup) => editDeletedItem(setup, convertSetup(setup, convertPoint)))
-    : setups;
-}
-
 function* transformDeletion(
   deletion: Deletion,
   transform: GridTransform,
+  bookTransform: FieldBookTransform,
   points: PointList,
 ): Job<Deletion> {
   const { contents } = deletion;
@@ -85,11 +81,7 @@ function* transformDeletion(
     contents: {
       ...contents,
       calculations,
-      recordPages: contents.recordPages.map((page) =>
-        page.collection === 'setups'
-          ? { ...page, items: transformSetups(page.items as InstrumentSetup[], transform) }
-          : page,
-      ),
+      recordPages: contents.recordPages.map((page) => transformDeletedPage(page, bookTransform)),
       points: [
         ...applyUpdates<SurveyPoint>(contents.points, indexUpdates({ put: records.points })),
       ],
@@ -140,8 +132,13 @@ export async function planGridTransform(
     points: { put: records.points },
     datasets: { put: records.datasets },
   });
-  const setups = transformSetups(await reader.listRecords(projectId, 'setups'), transform);
-  project.addChanges({ records: { setups: { put: setups } } });
+  const deletions = await readRecords(await reader.listDeletions(projectId), reader.getDeletion);
+  const bookTransform = createFieldBookTransform(
+    await readFieldBook(reader, projectId),
+    deletions.flatMap(({ contents }) => contents.recordPages),
+    transform,
+  );
+  project.addChanges(await planFieldBookTransform(reader, projectId, bookTransform));
   const points = await project.getPoints(projectId);
 
   const untransformedIds = new Set<string>();
@@ -165,9 +162,8 @@ export async function planGridTransform(
     if (outcome.ok) project.addChanges(outcome.value);
   }
 
-  const deletions = await readRecords(await reader.listDeletions(projectId), reader.getDeletion);
   const deletionJob = mapWithJobs(deletions, (deletion) =>
-    transformDeletion(deletion, transform, points),
+    transformDeletion(deletion, transform, bookTransform, points),
   );
   return project
     .addChanges(planDetachment(records, untransformedIds))

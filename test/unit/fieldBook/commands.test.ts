@@ -14,6 +14,7 @@ import { readAsStakedReport } from '@/application/stakeout/readAsStakedReport';
 import { findCalculator } from '@/calculators/registry';
 import { completeJob } from '@/core/job';
 import { listSightChecks } from '@/domain/fieldBook/sightChecks';
+import { loadEpsgSystem } from '@/domain/geodesy/loadEpsgSystem';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 import { copyProject } from '@/formats/backup/copyProject';
 import { DEFAULT_TOLERANCES } from '@/model/project';
@@ -24,6 +25,7 @@ import {
   buildPointing,
   buildSetup,
   createControlSite,
+  NO_CORRECTIONS,
   planNextPointing,
   runCommand,
   simulateSight,
@@ -284,6 +286,17 @@ test('taped points follow the points that they were taped from', async () => {
     C1: [4, 5, null],
     C2: [4, 7, null],
   });
+
+  const [, taping] = await driver.store.listRecords(driver.projectId, 'tapings');
+  const request = {
+    ...taping,
+    tapingId: taping.id,
+    pointIds: [pointIds[0], taping.points[0].pointId],
+    firstName: '',
+  };
+  expect(await planTaping(driver.store, driver.projectId, request)).toMatchObject({
+    errors: [{ code: 'cycle' }],
+  });
 });
 
 test('a restaked peg replaces the first, and both follow a correction of the setup', async () => {
@@ -342,6 +355,73 @@ test('a shot on a given bearing stays on the ground when the grid is converted',
     longitude: expect.closeTo(before.longitude, 8),
   });
   expect(await driver.listStaleNames()).toEqual([]);
+});
+
+describe('feet that were entered as metres', () => {
+  const FOOT = 1200 / 3937;
+  const [e, n] = [3143300, 1694500];
+
+  /** `unitLength` is the stored length of one foot of the sights. */
+  async function buildFootSurvey(unitLength) {
+    const driver = await createControlSite({ A: [e, n, 5000], B: [e, n + 300, 5000] });
+    const buildSight = (role, name, direction, feet, values) =>
+      buildPointing(role, name, {
+        direction,
+        zenith: 90,
+        distance: feet * unitLength,
+        targetHeight: 6 * unitLength,
+        ...values,
+      });
+    const offset = { kind: 'distance', out: 2 * unitLength, right: 0, up: 0 };
+    const values = {
+      instrumentHeight: 5 * unitLength,
+      corrections: { ...NO_CORRECTIONS, scaleFactor: 1 },
+    };
+    await addSetups(driver, [
+      buildSetup(
+        'A',
+        [buildSight('backsight', 'B', 0, 300), buildSight('foresight', 'S', 90, 100)],
+        values,
+      ),
+      buildSetup(
+        'S',
+        [buildSight('backsight', 'A', 0, 100), buildSight('shot', '1', 90, 40, { offset })],
+        values,
+      ),
+    ]);
+    return driver;
+  }
+  const changeToFeet = async (driver) =>
+    runCommand(driver, planGeoreferenceChange, {
+      edit: { kind: 'system', system: await loadEpsgSystem(6428) },
+      reinterpretation: { unitRatio: FOOT, swapsAxes: false },
+    });
+  const expectFeet = async (driver, name, expectedValues) => {
+    const point = await driver.getPoint(name);
+    expect([point.e, point.n, point.z].map((value) => value / FOOT)).toEqual(
+      expectedValues.map((value) => expect.closeTo(value, 2)),
+    );
+  };
+
+  test('booked and taped lengths keep their numbers with the coordinates', async () => {
+    const driver = await buildFootSurvey(1);
+    await runCommand(driver, planTaping, {
+      pointIds: [(await driver.getPoint('S')).id, (await driver.getPoint('1')).id],
+      firstName: '2',
+      code: null,
+      measurement: { kind: 'faces', faces: [{ turn: 'right', distance: 10 }] },
+    });
+    await changeToFeet(driver);
+    await expectFeet(driver, '1', [e + 100, n + 42, 4998]);
+    await expectFeet(driver, '2', [e + 110, n + 42, 0]);
+    expect(await driver.listStaleNames()).toEqual([]);
+  });
+
+  test('sights that an instrument gave in their true unit keep their lengths', async () => {
+    const driver = await buildFootSurvey(FOOT);
+    await changeToFeet(driver);
+    await expectFeet(driver, '1', [e + 100, n + 42, 4998]);
+  });
 });
 
 test('a set-out list starts from the current setup', async () => {
