@@ -9,7 +9,6 @@ const DATA_FILES = [
   'src/domain/{alignment/keyPoints,curves/curveSetOut,geodesy/catalogue/searchCatalogue}.ts',
   'src/formats/{csv/asciiText,export/writeXml,export/landxml/writeDocument}.ts',
   'src/features/map/style/fontNames.ts',
-  'src/features/sample/{constructionSamples,controlSamples,sampleNotes}.ts',
   'src/formats/grids/*.ts',
   'src/formats/instruments/{instrumentFormats,readers/*}.ts',
   'src/formats/export/instruments/{uploadFormats,writeRw5}.ts',

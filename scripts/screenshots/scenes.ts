@@ -98,7 +98,7 @@ export const SCENES: Record<string, Scene> = {
       await clickButton(page, 'Stake out');
       await clickRow(page, 'Point');
       await fillFields(page, { 'Search points': 'CH80' });
-      await clickRow(page, 'CH80 · CL');
+      await clickRow(page, 'CH80 · RD');
       await page.getByRole('img', { name: /^Arrow to/ }).waitFor();
     },
   },
@@ -118,9 +118,6 @@ export const SCENES: Record<string, Scene> = {
     async preparePage(page) {
       await selectMenuItem(page, 'Project menu', 'Export');
       await clickRow(page, 'Plan sheet');
-      await page.getByRole('tab', { name: 'Contents' }).click();
-      for (const name of [/^ROAD-CENTRE/, /^Topsoil stockpile/])
-        await page.getByRole('checkbox', { name }).click();
       await page.getByRole('tab', { name: 'Title block' }).click();
       await fillFields(page, {
         Title: 'Lot 12 depot: boundary and detail survey',
@@ -143,6 +140,6 @@ export const SCENES: Record<string, Scene> = {
       viewport: { width: 1280, height: 944 },
       deviceScaleFactor: 1.5,
     },
-    preparePage: (page) => openResult(page, 'Road curve at IP2'),
+    preparePage: (page) => openResult(page, 'Access road'),
   },
 };

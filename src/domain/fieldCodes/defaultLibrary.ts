@@ -41,6 +41,7 @@ const LAYER_ROWS: LayerRow[] = [
   ['BUILDING', 'magenta', 'solid', [
     ['BLD BLDG BUILDING', 'Building', 'line', 'ground'],
     ['TANK', 'Tank', 'line', 'excluded'],
+    ['PILE COL', 'Pile or column', 'circle', 'excluded'],
   ]],
   ['WALL', 'red', 'solid', [
     ['WALL', 'Wall, at its foot', 'line', 'breakline'],

@@ -42,7 +42,7 @@ export function SampleScreen(): ReactElement {
       <EmptyState
         icon={Crosshair}
         title={t('Calculating the sample')}
-        message={t('One site with a worked example of every tool.')}
+        message={t('One job, from its control to its as-built check.')}
       />
       <ProgressBar label={t('Calculating the sample')} fraction={fraction} />
     </Screen>

@@ -1,32 +1,35 @@
+import { createCalculation } from '@/application/calculations/createCalculation';
+import { planCalculation } from '@/application/calculations/planCalculationSave';
+import { planLevelStorage } from '@/application/calculations/planLevelStorage';
+import { planPointStorage } from '@/application/calculations/planPointStorage';
+import { PendingProject } from '@/application/pendingProject';
 import type { CalculatorDefinition, DraftTexts, RowTexts } from '@/calculators/core/definition';
 import { createDraft, createLinkedPoint } from '@/calculators/core/draft';
 import type { Fields } from '@/calculators/core/fields';
+import { findCalculator } from '@/calculators/registry';
+import { formatLabel, type Message } from '@/core/message';
 import { requireValue } from '@/core/outcome';
 import type { DatasetSummary } from '@/model/dataset';
 import type { Draft } from '@/model/draft';
 import { createSnapshot, type PlottedPoint } from '@/model/point';
 import type { EntryFormat } from '@/quantities/units';
 
-export interface SampleCalculation {
+import { findByName, listPlottedPoints, requireSuccess, type SampleStep } from './sampleStep';
+
+interface SampleCalculation {
   type: string;
-  title: string;
+  title: Message;
   /**
-   * The input in metres and `ddd.mmss`. A string in a point field is the name of a project point, in
-   * a point set a comma-separated list of codes, and in a dataset field a calculation's title.
+   * The input in metres and `ddd.mmss`. A string in a point field is the name of a project point, and
+   * in a point set a comma-separated list of codes. `true` in a dataset field links the project's
+   * first dataset of that kind.
    */
   texts: DraftTexts;
-  /** Stores the output points in the project. `name` renames a sole output. */
-  storeAs?: { name?: string; code: string };
+  /** Stores the output points in the project, with this code. */
+  storedCode?: string;
 }
 
 const ENTRY_FORMAT: EntryFormat = { angleFormat: 'dms', lengthUnit: 'm', decimalSeparator: '.' };
-
-function findByName<Item extends { name: string }>(items: readonly Item[], name: string): Item {
-  return requireValue(
-    items.find((item) => item.name === name),
-    `Sample record "${name}"`,
-  );
-}
 
 function linkPoints(
   fields: Fields,
@@ -46,7 +49,7 @@ function linkPoints(
 }
 
 /** The draft that a user gets by typing `texts` and picking the points and datasets that it names. */
-export function createSampleDraft(
+function createSampleDraft(
   { fields }: CalculatorDefinition,
   texts: DraftTexts,
   points: readonly PlottedPoint[],
@@ -54,15 +57,48 @@ export function createSampleDraft(
 ): Draft {
   const draft = createDraft(fields, ENTRY_FORMAT, linkPoints(fields, texts, points));
   for (const [key, text] of Object.entries(texts)) {
-    if (typeof text !== 'string') continue;
-    if (fields[key].kind === 'pointSet') {
-      const codes = text.split(',');
-      const members = points.filter(({ code }) => code !== null && codes.includes(code));
-      draft.values[key] = { type: 'pointSet', points: members.map(createSnapshot) };
-    } else if (fields[key].kind === 'dataset') {
-      const { id, name, revision } = findByName(datasets, text);
+    const field = fields[key];
+    if (field.kind === 'pointSet' && typeof text === 'string') {
+      draft.values[key] = { type: 'pointSet', points: [], query: { codes: text.split(',') } };
+    } else if (field.kind === 'dataset') {
+      const { id, name, revision } = requireValue(
+        datasets.find(({ kind }) => kind === field.datasetKind),
+        key,
+      );
       draft.values[key] = { type: 'dataset', link: { datasetId: id, name, revision } };
     }
   }
   return draft;
+}
+
+/** Computes a calculation, and stores its points and levels. */
+export function addCalculation(sample: SampleCalculation): SampleStep {
+  const { type, texts, storedCode } = sample;
+  return async (context) => {
+    const title = formatLabel(sample.title);
+    const { reader, projectId, times } = context;
+    const definition = requireValue(findCalculator(type), `Calculator "${type}"`);
+    const datasets = await reader.listDatasets(projectId);
+    const draft = createSampleDraft(definition, texts, await listPlottedPoints(context), datasets);
+    const calculation = createCalculation(definition, { projectId, title, draft });
+    const { id } = calculation;
+    const project = new PendingProject(reader).addChanges(
+      requireSuccess(await planCalculation(reader, { calculation, definition }), title),
+    );
+    project.addChanges(await planLevelStorage(project, id));
+    if (storedCode)
+      project.addChanges(
+        await planPointStorage(project, id, {
+          omittedKeys: [],
+          nameText: '',
+          code: storedCode,
+          conflictPolicy: 'skip',
+          updatesEarlierPoints: false,
+        }),
+      );
+    const savedCalculation = requireValue(await project.getCalculation(id), title);
+    return project
+      .addChanges({ calculations: { put: [{ ...savedCalculation, ...times }] } })
+      .getChanges();
+  };
 }

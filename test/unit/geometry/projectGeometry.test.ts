@@ -5,7 +5,6 @@ import { listProjectGeometry } from '@/application/geometry/listProjectGeometry'
 import { planPickStorage, planSideDataset } from '@/application/geometry/planPickStorage';
 import { completeJob } from '@/core/job';
 import { findPicks } from '@/features/map/scene/findPicks';
-import { buildSampleProject } from '@/features/sample/buildSampleProject';
 import { collectContents } from '@/formats/export/collectContents';
 import { METRIC_UNITS } from '@/quantities/units';
 import { RecordReader } from '@/storage/records/recordReader';
@@ -29,7 +28,7 @@ async function listExportedNames(driver) {
   const contents = completeJob(
     collectContents({ ...selection, reports: new Map(), units: METRIC_UNITS }),
   );
-  return [...contents.points, ...contents.figures.flatMap(({ stations }) => stations)].map(
+  return [...points, ...contents.figures.flatMap(({ stations }) => stations)].map(
     ({ name }) => name,
   );
 }
@@ -39,13 +38,30 @@ function addInverse(driver, e) {
   return driver.addCalculation('inverse', { from, to });
 }
 
-test('every linked station of the sample is where its point or output is, and is exported once', async () => {
-  const contents = await buildSampleProject(0);
-  const stations = contents.calculations.flatMap(({ result: { geometry, report } }) =>
+/** It uses every calculator of its version, on linked points. */
+async function openVersion1Sample() {
+  const bytes = new Uint8Array(
+    gunzipSync(readFileSync('test/fixtures/upgrade/version-1.jsonl.gz')),
+  );
+  const driver = await ProjectDriver.restore(parseBackupFile(bytes).projects[0]);
+  await driver.restartApp();
+  return driver;
+}
+
+test('every linked station is where its point or output is, and is exported once', async () => {
+  const driver = await openVersion1Sample();
+  const { store, projectId } = driver;
+  const calculations = [];
+  for (const { id } of await store.listCalculations(projectId)) {
+    await driver.recalculate(id);
+    calculations.push(await store.getCalculation(id));
+  }
+  const points = (await store.getPoints(projectId)).all;
+  const stations = calculations.flatMap(({ result: { geometry, report } }) =>
     geometry.stations.flatMap((station) => {
       const { pointId, outputKey } = station;
       const source = pointId
-        ? contents.points.find(({ id }) => id === pointId)
+        ? points.find(({ id }) => id === pointId)
         : report.points.find(({ key }) => key === outputKey);
       return (pointId ?? outputKey) ? { station, source } : [];
     }),
@@ -54,18 +70,14 @@ test('every linked station of the sample is where its point or output is, and is
   for (const { station, source } of stations)
     expect(Math.hypot(station.e - source.e, station.n - source.n)).toBeLessThan(1e-6);
 
-  const names = await listExportedNames(await ProjectDriver.restore(contents));
+  const names = await listExportedNames(driver);
   for (const { name } of contents.points)
     expect(names.filter((other) => other === name)).toEqual([name]);
   expect(names.filter((name) => /^CH[46]0\b(?!-)/.test(name))).toEqual(['CH40', 'CH60']);
 });
 
 test('version 1 results open with the geometry that computing them again gives', async () => {
-  const bytes = new Uint8Array(
-    gunzipSync(readFileSync('test/fixtures/upgrade/version-1.jsonl.gz')),
-  );
-  const driver = await ProjectDriver.restore(parseBackupFile(bytes).projects[0]);
-  await driver.restartApp();
+  const driver = await openVersion1Sample();
   const formatVertex = ({ e, n, bulge = 0 }) =>
     [e, n, bulge].map((value) => value.toFixed(4)).join();
   const formatLines = (lines = []) =>
