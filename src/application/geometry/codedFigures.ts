@@ -8,6 +8,7 @@ import {
   listCodedLayers,
   listCodeWarnings,
 } from '@/domain/fieldCodes/drawingQueries';
+import { hasFieldCode } from '@/domain/fieldCodes/hasFieldCode';
 import { intersectsBounds, mergeAllBounds } from '@/domain/geometry/bounds';
 import type { FigureSummary } from '@/model/figure';
 import { DEFAULT_POINT_STYLE, getLayerId, type Layer, type PointStyle } from '@/model/layer';
@@ -58,10 +59,11 @@ function buildCodedFigures(
 
   return {
     figures,
-    getPointStyle({ id, code }) {
+    getPointStyle(point) {
+      const code = hasFieldCode(point) ? point.code : null;
       const style = pointStyles.get(code) ?? buildPointStyle(code);
       pointStyles.set(code, style);
-      return flaggedIds.has(id) ? { ...style, hasCodeWarning: true } : style;
+      return flaggedIds.has(point.id) ? { ...style, hasCodeWarning: true } : style;
     },
     async readFigure(figure) {
       const chunks = drawing.chunks.map(({ geometry }) => geometry);

@@ -81,11 +81,21 @@ function buildSectionTable(sections: SectionSummary[]): ReportTable {
 function listCatchPoints({ centreline, sections }: Earthworks, format: EntryFormat): OutputPoint[] {
   if (!centreline) return [];
   return sections.flatMap((section) =>
-    [section.leftCatch, section.rightCatch].map(({ offset, level, height }, sideIndex) => {
-      const name = `${formatStationName(centreline, section, format)}-CATCH-${sideIndex === 0 ? 'L' : 'R'}`;
-      const { e, n } = centreline.computePosition(section.distance, offset);
-      return { key: name, name, code: height > 0 ? 'TOP' : 'TOE', e, n, z: level };
-    }),
+    [section.leftCatch, section.rightCatch].map(
+      ({ offset, level, height }, sideIndex): OutputPoint => {
+        const name = `${formatStationName(centreline, section, format)}-CATCH-${sideIndex === 0 ? 'L' : 'R'}`;
+        const { e, n } = centreline.computePosition(section.distance, offset);
+        return {
+          key: name,
+          name,
+          code: height > 0 ? 'TOP' : 'TOE',
+          e,
+          n,
+          z: level,
+          isDesign: true,
+        };
+      },
+    ),
   );
 }
 

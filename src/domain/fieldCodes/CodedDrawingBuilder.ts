@@ -11,7 +11,8 @@ import { getNameKey } from '@/model/pointNames';
 import { buildEditedLines, listEditedNodes } from './applyLineEdits';
 import { buildLineChunk, buildPointChunk, type BuiltLines } from './buildChunk';
 import { buildPath } from './buildPath';
-import { type BuildContext, type CodedDrawing, type DrawingChunk } from './codedDrawing';
+import type { BuildContext, CodedDrawing, DrawingChunk } from './codedDrawing';
+import { hasFieldCode } from './hasFieldCode';
 import { createRestartFinder } from './lineRestarts';
 import { parseCode } from './parseCode';
 import { buildPathLines } from './pathLines';
@@ -90,7 +91,7 @@ export class CodedDrawingBuilder {
   private pushPoint(pointList: PointList, point: SurveyPoint): void {
     const pointIndex = this.points.push(point) - 1;
     const chunkIndex = this.invalidatePoint(point, pointIndex);
-    if (!point.code || !isPlotted(point)) return;
+    if (!hasFieldCode(point) || !isPlotted(point)) return;
     for (const entry of parseCode(this.rules.library, point.code).entries) {
       const node = { point, entry };
       const run = this.strings.pushNode(node, pointIndex, this.findRestart(node, pointList));
@@ -104,7 +105,7 @@ export class CodedDrawingBuilder {
   private popPoint(): void {
     const point = requireValue(this.points.pop(), 'point');
     const chunkIndex = this.invalidatePoint(point, this.points.length);
-    if (!point.code || !isPlotted(point)) return;
+    if (!hasFieldCode(point) || !isPlotted(point)) return;
     for (const entry of [...parseCode(this.rules.library, point.code).entries].reverse()) {
       const run = this.strings.popNode({ point, entry });
       if (!run) continue;

@@ -4,13 +4,14 @@ import { isPlotted, type SurveyPoint } from '@/model/point';
 
 import { computeBounds } from '../geometry/plane';
 import { flattenPolyline } from '../geometry/polyline';
-import {
-  type BuildContext,
-  type CodedGeometry,
-  type CodedLine,
-  type CodeWarning,
-  type DrawingChunk,
+import type {
+  BuildContext,
+  CodedGeometry,
+  CodedLine,
+  CodeWarning,
+  DrawingChunk,
 } from './codedDrawing';
+import { hasFieldCode } from './hasFieldCode';
 import { type CodeEntry, parseCode } from './parseCode';
 import { addPointFeatures } from './pointFeatures';
 
@@ -83,7 +84,7 @@ export function buildPointChunk(context: BuildContext, source: ChunkSource): Dra
   const unknownCodeCounts = new Map<string, number>();
   const excludedPointIds: string[] = [];
   source.points.forEach((point, pointIndex) => {
-    if (!point.code || !isPlotted(point)) return;
+    if (!hasFieldCode(point) || !isPlotted(point)) return;
     const { e, n } = point;
     const { entries, note, unknownCodes, warnings } = parseCode(source.library, point.code);
     for (const code of unknownCodes)
