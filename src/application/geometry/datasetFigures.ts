@@ -3,10 +3,10 @@ import { buildAlignmentPolyline } from '@/domain/alignment/alignmentPolyline';
 import { intersectsBounds, mergeAllBounds } from '@/domain/geometry/bounds';
 import { buildLineworkGeometry } from '@/domain/geometry/lineworkGeometry';
 import { decodeSample } from '@/domain/geometry/pageLinework';
-import { type DatasetKind, type DatasetSummary } from '@/model/dataset';
-import { type LineDirectory, type LinePage } from '@/model/datasets/linePages';
+import type { DatasetKind, DatasetSummary } from '@/model/dataset';
+import type { LineDirectory, LinePage } from '@/model/datasets/linePages';
 import type { Linework } from '@/model/datasets/linework';
-import { type FigurePart, type FigureSummary } from '@/model/figure';
+import type { FigurePart, FigureSummary } from '@/model/figure';
 import {
   type Bounds,
   EMPTY_GEOMETRY,
@@ -18,6 +18,8 @@ import { findLayerColor, getLayerId, type Layer, type LayerStyle } from '@/model
 import { indexLayerOverrides, type LayerOverride } from '@/model/projectView';
 import { skipUnreadable } from '@/storage/errors';
 
+import { listPlacedSourceIds } from '../buildings/listPlacedSourceIds';
+import type { Staleness } from '../dependencies/staleness';
 import {
   type FigureSource,
   type GeometryReader,
@@ -64,6 +66,7 @@ function summarizeDataset(
   dataset: DatasetSummary,
   directory: LineDirectory,
   styles: ReadonlyMap<string, Partial<LayerStyle>>,
+  isStale: boolean,
 ): FigureSummary | null {
   const { id, name, kind, createdAt } = dataset;
   const bounds = mergeAllBounds(directory.layers.map((layer) => layer.bounds));
@@ -87,24 +90,47 @@ function summarizeDataset(
       dataset,
       bounds,
       layers,
-      isStale: false,
+      isStale,
       time: createdAt,
     }
   );
 }
 
-/** The imported drawings, alignments and surfaces of a project. */
+/** The imported drawings, alignments and surfaces of a project, with each placed drawing on its site. */
 export async function readDatasetFigures(
   reader: GeometryReader,
   projectId: string,
+  staleness: Staleness,
   layerOverrides: readonly LayerOverride[],
+): Promise<FigureSource> {
+  const datasets = await reader.listDatasets(projectId);
+  const placedDrawings: DatasetSummary[] = [];
+  for (const dataset of datasets) {
+    if (dataset.kind !== 'linework' || dataset.calculationId === null) continue;
+    const directory = await skipUnreadable(reader.getLineDirectory(dataset.id));
+    if (directory?.header.isPlaced) placedDrawings.push(dataset);
+  }
+  const sourceIds = listPlacedSourceIds(placedDrawings, await reader.listDependencies(projectId));
+  const siteDatasets = datasets
+    .filter(({ calculationId }) => calculationId === null)
+    .concat(placedDrawings)
+    .filter(({ id }) => !sourceIds.has(id));
+  return readDatasetSource(reader, siteDatasets, layerOverrides, staleness.datasetIds);
+}
+
+/** One figure for each of `datasets`, which is drawn from its pages. */
+export async function readDatasetSource(
+  reader: GeometryReader,
+  datasets: readonly DatasetSummary[],
+  layerOverrides: readonly LayerOverride[] = [],
+  staleIds: ReadonlySet<string> = new Set(),
 ): Promise<FigureSource> {
   const styles = indexLayerOverrides(layerOverrides);
   const entries: { figure: FigureSummary; kind: DatasetKind; directory: LineDirectory }[] = [];
-  for (const dataset of await reader.listDatasets(projectId)) {
-    if (dataset.calculationId !== null) continue;
+  for (const dataset of datasets) {
     const directory = await skipUnreadable(reader.getLineDirectory(dataset.id));
-    const figure = directory && summarizeDataset(dataset, directory, styles);
+    const figure =
+      directory && summarizeDataset(dataset, directory, styles, staleIds.has(dataset.id));
     if (figure) entries.push({ figure, kind: dataset.kind, directory });
   }
 

@@ -55,11 +55,11 @@ function locateSnap(
   );
 }
 
-/** The imported linework that gives the whole of `pick`, if any. */
+/** The imported or placed drawing that gives the whole of `pick`, if any. */
 export function findPickedLinework({ figures }: Pick<MapPick, 'figures'>): DatasetSummary | null {
   const dataset = figures[0]?.dataset;
-  const isImported = dataset?.kind === 'linework' && dataset.calculationId === null;
-  return isImported && figures.every(({ id }) => id === dataset.id) ? dataset : null;
+  const isDrawing = dataset?.kind === 'linework';
+  return isDrawing && figures.every(({ id }) => id === dataset.id) ? dataset : null;
 }
 
 /** Stores `point`, which is at `pick`, so that it follows later revisions of `dataset`. */

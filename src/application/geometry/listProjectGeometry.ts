@@ -60,7 +60,7 @@ export async function listProjectGeometry(
   const staleness = await readStaleness(reader, projectId);
   const sources: FigureSource[] = [
     await readCalculationFigures(reader, projectId, staleness, view.layerOverrides),
-    await readDatasetFigures(reader, projectId, view.layerOverrides),
+    await readDatasetFigures(reader, projectId, staleness, view.layerOverrides),
     codedFigures,
     await readNetworkFigures(reader, projectId, staleness, view.layerOverrides),
   ];
@@ -68,6 +68,14 @@ export async function listProjectGeometry(
     points: await reader.getPoints(projectId),
     stalePointIds: staleness.pointIds,
     getPointStyle: codedFigures.getPointStyle,
+    ...combineFigureSources(sources),
+  };
+}
+
+export function combineFigureSources(
+  sources: readonly FigureSource[],
+): Pick<ProjectGeometry, 'figures' | 'readFigure' | 'readView'> {
+  return {
     figures: new Array<FigureSummary>().concat(...sources.map(({ figures }) => figures)),
     readFigure(figure) {
       const source = sources.find(({ figures }) => figures.includes(figure));

@@ -5,6 +5,7 @@ import { findCalculator } from '@/calculators/registry';
 import { type Job, runJob } from '@/core/job';
 import { mapInSlices } from '@/core/slices';
 import { listAllLines } from '@/domain/geometry/blocks';
+import { LENGTH_TOLERANCE } from '@/domain/geometry/coincidence';
 import {
   areOpposed,
   type IndexMatcher,
@@ -12,13 +13,14 @@ import {
   matchLineParts,
   matchLines,
 } from '@/domain/geometry/matchRevision';
+import { computeDistance } from '@/domain/geometry/plane';
 import type { Calculation } from '@/model/calculation';
 import type { ChangeSet } from '@/model/changeSet';
 import type { Dataset } from '@/model/dataset';
 import type { Linework } from '@/model/datasets/linework';
 import type { Deletion } from '@/model/deletion';
 import { type LineSnap, MISSING_INDEX } from '@/model/lineSnap';
-import { type DesignLink, type StakedPeg } from '@/model/stakedPeg';
+import type { DesignLink, StakedPeg } from '@/model/stakedPeg';
 import { editDeletedItem } from '@/storage/records/pages';
 
 import { PendingProject } from '../pendingProject';
@@ -26,6 +28,9 @@ import type { ProjectReader } from '../projectReader';
 import { readRecords } from '../readRecords';
 import { findSegment } from './lineSnaps';
 import { type LineworkRevision, reviseLineDraft } from './reviseLineDraft';
+
+/** More than the scale factors of any two grids differ by. */
+const MAX_SCALE_CHANGE = 0.005;
 
 function* createRevision(
   before: Linework,
@@ -51,6 +56,24 @@ function* createRevision(
       return { lineIndex, segmentIndex };
     },
   };
+}
+
+/** Whether `after` has the lines of `before` in the same order, which a calculation can move any distance. */
+function keepsLineOrder(before: Linework, after: Linework): boolean {
+  const countItems = ({ lines, instances = [] }: Linework): number[] =>
+    lines.map(({ vertices }) => vertices.length).concat(instances.length);
+  if (!dequal(countItems(before), countItems(after))) return false;
+  if (!after.isPlaced) return true;
+  // A new placement keeps the distances within a drawing, and a revised file need not keep its order.
+  const [oldStarts, newStarts] = [before, after].map(({ lines, instances = [] }) => [
+    ...lines.flatMap(({ vertices }) => vertices.slice(0, 1)),
+    ...instances,
+  ]);
+  return oldStarts.every((start, index) => {
+    const distance = computeDistance(start, oldStarts[index - 1] ?? start);
+    const newDistance = computeDistance(newStarts[index], newStarts[index - 1] ?? newStarts[0]);
+    return Math.abs(newDistance - distance) <= LENGTH_TOLERANCE + MAX_SCALE_CHANGE * distance;
+  });
 }
 
 function relinkSnap(
@@ -123,14 +146,15 @@ function listLineIndices(
 
 async function readLinkedRecords(
   reader: ProjectReader,
-  { id, projectId, calculationId }: Dataset,
+  { id, projectId, calculationId, content }: Dataset & { kind: 'linework' },
 ): Promise<LinkedRecords> {
-  // Only an imported line can be the source of a draft.
-  const summaries = calculationId
-    ? []
-    : (await reader.listCalculations(projectId)).filter(
-        ({ type }) => findCalculator(type)?.fields.hasArcs,
-      );
+  // Only a line of a drawing can be the source of a draft.
+  const summaries =
+    calculationId && !content.isPlaced
+      ? []
+      : (await reader.listCalculations(projectId)).filter(
+          ({ type }) => findCalculator(type)?.fields.hasArcs,
+        );
   const calculations = (await readRecords(summaries, reader.getCalculation)).filter(
     ({ draft }) => draft.sourceLine?.datasetId === id,
   );
@@ -162,18 +186,19 @@ async function planDatasetRelinking(
   const { id, projectId, calculationId, content } = dataset;
   const oldDataset = await reader.getDataset(id);
   if (oldDataset?.kind !== 'linework') return {};
-  // A calculation keeps the order of its corners, however far they move.
-  const countVertices = ({ lines }: Linework): number[] =>
-    lines.map(({ vertices }) => vertices.length);
-  if (calculationId && dequal(countVertices(oldDataset.content), countVertices(content))) return {};
+  const isSameOrder = calculationId !== null && keepsLineOrder(oldDataset.content, content);
+  if (isSameOrder && !content.isPlaced && !oldDataset.content.isPlaced) return {};
   const { snaps, pegs, calculations, deletions, lineIndices } = await readLinkedRecords(
     reader,
-    dataset,
+    content.isPlaced ? dataset : oldDataset,
   );
   if (lineIndices.length === 0) return {};
 
-  const revision = await runJob(createRevision(oldDataset.content, content, lineIndices));
-  const matchInstance = matchInstances(oldDataset.content, content);
+  const keepIndices = <Indices>(indices: Indices): Indices => indices;
+  const revision = isSameOrder
+    ? { before: oldDataset.content, after: content, matchLine: keepIndices, matchSide: keepIndices }
+    : await runJob(createRevision(oldDataset.content, content, lineIndices));
+  const matchInstance = isSameOrder ? keepIndices : matchInstances(oldDataset.content, content);
   const points = await reader.getPoints(projectId);
   const relinkPeg = (peg: StakedPeg): StakedPeg =>
     findLineworkLink(peg.design)?.datasetId === id

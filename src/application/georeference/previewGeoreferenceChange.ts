@@ -31,6 +31,7 @@ import type { PlanePoint } from '@/model/geometry';
 import type { ProjectSummary } from '@/model/project';
 import { type AxisOrder, type LengthUnit, METRES_PER_UNIT } from '@/quantities/units';
 
+import { listPlacedSourceIds } from '../buildings/listPlacedSourceIds';
 import type { ProjectReader } from '../projectReader';
 import { readProject, readRecords } from '../readRecords';
 import { applyGeoreferenceEdit, type EditResult, type GeoreferenceEdit } from './georeferenceEdit';
@@ -72,7 +73,14 @@ export async function previewGeoreferenceChange(
   );
   const previousGrid = await loadProjectGrid(project.georeference);
   const grid = await loadProjectGrid(georeference);
-  const gridRecords = { points: points.all.filter(isGridPoint), datasets };
+  const offSiteIds = listPlacedSourceIds(
+    datasets.filter(({ content }) => 'isPlaced' in content),
+    await reader.listDependencies(projectId),
+  );
+  const gridRecords = {
+    points: points.all.filter(isGridPoint),
+    datasets: datasets.filter(({ id }) => !offSiteIds.has(id)),
+  };
 
   const convertThroughPosition = createGridConversion(previousGrid, grid);
   // The known marks of the calibration define the new grid, so they are already in it.

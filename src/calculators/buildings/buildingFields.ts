@@ -1,7 +1,8 @@
 import { type Label, msg } from '@/core/message';
 import { MAX_BAY_COUNT } from '@/domain/buildings/buildGrid';
+import { MAX_CORNER_COUNT } from '@/domain/buildings/buildingPlan';
 
-import { type Fields, type InputOf } from '../core/fields';
+import type { Fields, InputOf } from '../core/fields';
 
 const OUTLINE = { visibleWhen: { shape: ['outline'] } } as const;
 const GRID = { visibleWhen: { shape: ['grid'] } } as const;
@@ -31,11 +32,11 @@ const SHAPE_LAYER = {
   layerSource: { datasetKey: 'drawing', content: 'lines' },
   ...DRAWING,
 } as const;
+const MARK = { kind: 'text', isBuildingMark: true } as const;
 const OFFSET = {
   kind: 'length',
   sign: 'positive',
   isOptional: true,
-  visibleWhen: { shape: ['outline', 'grid'] },
   section: msg('Offset pegs and profiles'),
 } as const;
 const LIMIT = {
@@ -65,7 +66,7 @@ export const BUILDING_FIELDS = {
     rowLabel: msg('Wall'),
     getRowNoun: (count) => msg('{count, plural, one {wall} other {walls}}', { count }),
     minRows: 3,
-    maxRows: 100,
+    maxRows: MAX_CORNER_COUNT,
     columns: {
       length: { kind: 'length', label: msg('Length'), sign: 'positive' },
       turn: {
@@ -133,15 +134,6 @@ export const BUILDING_FIELDS = {
       { value: 'setbacks', label: msg('By setbacks') },
     ],
   },
-  pairSource: {
-    kind: 'choice',
-    label: msg('Give building marks by'),
-    options: [
-      { value: 'name', label: msg('Name') },
-      { value: 'coordinates', label: msg('Coordinates') },
-    ],
-    ...BY_POINTS,
-  },
   pairs: {
     kind: 'table',
     label: msg('Site points'),
@@ -151,12 +143,7 @@ export const BUILDING_FIELDS = {
     minRows: 2,
     maxRows: 50,
     columns: {
-      mark: { kind: 'text', label: msg('Building mark'), visibleWhen: { pairSource: ['name'] } },
-      source: {
-        kind: 'point',
-        label: msg('As drawn'),
-        visibleWhen: { pairSource: ['coordinates'] },
-      },
+      mark: { ...MARK, label: msg('Building mark') },
       target: { kind: 'point', label: msg('On site') },
     },
     ...BY_POINTS,
@@ -169,9 +156,9 @@ export const BUILDING_FIELDS = {
     sign: 'nonNegative',
     ...BY_SETBACKS,
   },
-  wallStart: { kind: 'text', label: msg('Front wall from'), ...BY_SETBACKS },
+  wallStart: { ...MARK, label: msg('Front wall from'), ...BY_SETBACKS },
   wallEnd: {
-    kind: 'text',
+    ...MARK,
     label: msg('Front wall to'),
     hint: msg('Two building marks, parallel to the boundary. Blank is wall 1, or line A.'),
     ...BY_SETBACKS,
@@ -180,7 +167,7 @@ export const BUILDING_FIELDS = {
   sideEnd: { kind: 'point', label: msg('Side boundary to'), ...BY_SETBACKS },
   sideSetback: { kind: 'length', label: msg('Side setback'), sign: 'nonNegative', ...BY_SETBACKS },
   sideMark: {
-    kind: 'text',
+    ...MARK,
     label: msg('Side setback to'),
     hint: msg('A building mark. Blank is the nearest corner of an outline or grid.'),
     ...BY_SETBACKS,

@@ -6,12 +6,13 @@ import { listDiagonals, type MarkLine, measureMarkLine } from '@/domain/building
 import type { OffsetMark } from '@/domain/buildings/offsetMarks';
 import { listAllLines } from '@/domain/geometry/blocks';
 import { applySimilarity, getRotation } from '@/domain/geometry/similarity';
-import { type Geometry, type PlanePoint } from '@/model/geometry';
+import type { Geometry, PlanePoint, Station } from '@/model/geometry';
 import type { OutputPoint } from '@/model/report';
-import { type Shape, type Sketch } from '@/model/sketch';
+import type { Shape, Sketch } from '@/model/sketch';
 
 import type { ReportContent } from '../core/definition';
 import { drawPolylines, drawStation } from '../core/drawGeometry';
+import type { InputPoint } from '../core/fields';
 import { createKnownStation, createLine, createOutputStation } from '../core/geometryParts';
 import { createOutputPoint, createValue, omitEmptyValues } from '../core/reportParts';
 import { createMarker, createPath, createPlanSketch } from '../core/sketchParts';
@@ -22,22 +23,26 @@ import type { BuildingResult } from './computeBuilding';
 /** The map draws the rest. */
 const MAX_SKETCH_ITEM_COUNT = 500;
 
+function listBoundaries(input: BuildingInput): InputPoint[][] {
+  return [
+    [input.frontStart, input.frontEnd],
+    [input.sideStart, input.sideEnd],
+  ].flatMap(([start, end]) => (start && end ? [[start, end]] : []));
+}
+
 function buildBuildingGeometry(
   { linework }: BuildingResult,
   input: BuildingInput,
   points: OutputPoint[],
 ): Geometry {
-  const boundaries = [
-    [input.frontStart, input.frontEnd],
-    [input.sideStart, input.sideEnd],
-  ].flatMap(([start, end]) => (start && end ? [[start, end]] : []));
-  const control = [...boundaries.flat(), ...(input.pairs ?? []).map(({ target }) => target)];
+  const control = listBoundaries(input)
+    .flat()
+    .concat((input.pairs ?? []).map(({ target }) => target));
   return {
-    // The map finds a line of the dataset by its index, so those lines come first.
-    lines: [
-      ...listAllLines(linework).map((line) => createLine('feature', line.vertices, line.isClosed)),
-      ...boundaries.map((ends) => createLine('reference', ends)),
-    ],
+    // The map finds each in the dataset by its index. A drawing is a figure of its own, with its layers.
+    lines: input.drawing
+      ? []
+      : linework.lines.map((line) => createLine('feature', line.vertices, line.isClosed)),
     stations: [
       ...points.map(createOutputStation),
       ...control.map((point) => createKnownStation(point)),
@@ -47,7 +52,8 @@ function buildBuildingGeometry(
 
 function drawBuilding(
   result: BuildingResult,
-  geometry: Geometry,
+  stations: readonly Station[],
+  boundaries: readonly PlanePoint[][],
   dimensions: readonly MarkLine[],
 ): Sketch {
   const drawConstruction = (ends: PlanePoint[], label?: RichText): Shape =>
@@ -63,7 +69,7 @@ function drawBuilding(
   );
   return createPlanSketch(msg('Plan'), [
     ...[...profileLines.values()].map((marks) => drawConstruction(marks)),
-    ...sampleItems(geometry.stations, MAX_SKETCH_ITEM_COUNT).map((station) =>
+    ...sampleItems(stations, MAX_SKETCH_ITEM_COUNT).map((station) =>
       offsetKeys.has(station.outputKey)
         ? createMarker('construction', station)
         : drawStation(station),
@@ -71,9 +77,8 @@ function drawBuilding(
     ...dimensions.map((line) =>
       drawConstruction([line.start, line.end], [{ kind: 'length', value: measureMarkLine(line) }]),
     ),
-    ...sampleItems(geometry.lines, MAX_SKETCH_ITEM_COUNT).flatMap((line) =>
-      drawPolylines(line.kind === 'feature' ? 'result' : 'known', [line]),
-    ),
+    ...drawPolylines('result', sampleItems(listAllLines(result.linework), MAX_SKETCH_ITEM_COUNT)),
+    ...boundaries.map((ends) => createPath('known', ends)),
   ]);
 }
 
@@ -129,7 +134,12 @@ export function buildBuildingReport(result: BuildingResult, input: BuildingInput
     headline: values.slice(0, 3),
     values: values.slice(3),
     geometry,
-    sketches: [drawBuilding(result, geometry, [...(input.walls ? plan.lines : []), ...diagonals])],
+    sketches: [
+      drawBuilding(result, geometry.stations, listBoundaries(input), [
+        ...(input.walls ? plan.lines : []),
+        ...diagonals,
+      ]),
+    ],
     tables: buildBuildingTables(result, input),
     points,
     method: msg(

@@ -18,7 +18,7 @@ import { getAppliedFactor } from '../core/distanceScale';
 import { warnByName } from '../core/reportParts';
 import { type BuildingInput, DEFAULT_CLOSURE_LIMIT } from './buildingFields';
 import { type BuildingPlacement, computeBuildingPlacement } from './computePlacement';
-import { type DrawingPlan, readDrawingPlan } from './readDrawingPlan';
+import { readDrawingPlan } from './readDrawingPlan';
 
 /** Only `linework` is in project coordinates. */
 export interface BuildingResult extends BuildingPlacement {
@@ -38,9 +38,9 @@ function readWalls({ walls }: BuildingInput): OutlineWall[] {
   }));
 }
 
-function* readBuildingPlan(input: BuildingInput): Job<Outcome<BuildingPlan | DrawingPlan>> {
-  const { drawing, letterBays, numberBays } = input;
-  if (drawing) return yield* readDrawingPlan(drawing.content, input);
+/** The plan of an outline or a grid. */
+export function buildTypedPlan(input: BuildingInput): Outcome<BuildingPlan> {
+  const { letterBays, numberBays } = input;
   if (letterBays && numberBays) {
     const isMirrored = input.letterSide === 'left';
     return buildGridPlan({
@@ -69,7 +69,9 @@ export function* computeBuilding(
   input: BuildingInput,
   { scale }: CalculationContext,
 ): Job<Outcome<BuildingResult>> {
-  const planOutcome = yield* scaleProgress(readBuildingPlan(input), 0, 0.7);
+  const planOutcome = input.drawing
+    ? yield* scaleProgress(readDrawingPlan(input.drawing.content, input), 0, 0.7)
+    : buildTypedPlan(input);
   if (!planOutcome.ok) return planOutcome;
   const plan = planOutcome.value;
   const placement = computeBuildingPlacement(plan, input, getAppliedFactor(scale));

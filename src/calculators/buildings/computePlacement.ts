@@ -8,11 +8,7 @@ import {
   type Outcome,
   requireValue,
 } from '@/core/outcome';
-import {
-  type BuildingMark,
-  type BuildingPlan,
-  findBuildingMark,
-} from '@/domain/buildings/buildingPlan';
+import type { BuildingMark, BuildingPlan } from '@/domain/buildings/buildingPlan';
 import { fitPlacement } from '@/domain/buildings/fitPlacement';
 import { createDistinctPositionFilter } from '@/domain/buildings/layerPositions';
 import { type SetbackPlacement, solveSetbacks } from '@/domain/buildings/solveSetbacks';
@@ -20,12 +16,11 @@ import type { HelmertFit } from '@/domain/cogo/transformation';
 import { findRepeatedIndex } from '@/domain/geometry/coincidence';
 import { ORIGIN } from '@/domain/geometry/plane';
 import { createSimilarity, type Similarity } from '@/domain/geometry/similarity';
-import type { PlanePoint } from '@/model/geometry';
 import { getNameSortKey } from '@/model/pointNames';
 import { describeNameList } from '@/quantities/formatText';
 
 import { type BuildingInput, DEFAULT_RESIDUAL_LIMIT } from './buildingFields';
-import type { DrawingPlan } from './readDrawingPlan';
+import { parseMarkText } from './markText';
 
 export interface BuildingPlacement {
   /** From the building's own coordinates to the project's. */
@@ -41,13 +36,13 @@ function resolveMarks(
 ): Outcome<BuildingMark[]> {
   const errors: InputError[] = [];
   const resolvedMarks = requests.flatMap(([name, path]) => {
-    const mark = name && findBuildingMark(marks, name);
+    const mark = name && parseMarkText(marks, name);
     if (mark) return mark;
     const names = sortByKey([...new Set(marks.map((item) => item.name))], getNameSortKey);
     const message =
       names.length > 0
         ? msg('Enter one of the marks of the building: {names}', { names: describeNameList(names) })
-        : msg('The drawing has no named marks. Choose a layer to take points from.');
+        : msg('Choose the mark on the drawing');
     errors.push({ code: 'unknownMark', path, message });
     return [];
   });
@@ -60,16 +55,13 @@ function computePairPlacement(
   scale: number,
 ): Outcome<BuildingPlacement> {
   const rows = requireValue(input.pairs, 'pairs');
-  const isByName = input.pairSource === 'name';
-  const sources: Outcome<PlanePoint[]> = isByName
-    ? resolveMarks(
-        marks,
-        rows.map(({ mark }, index) => [mark, ['pairs', index, 'mark']]),
-      )
-    : createSuccess(rows.map(({ source }) => requireValue(source, 'source')));
+  const sources = resolveMarks(
+    marks,
+    rows.map(({ mark }, index) => [mark, ['pairs', index, 'mark']]),
+  );
   if (!sources.ok) return sources;
   const repeatedIndex = findRepeatedIndex(sources.value);
-  if (isByName && repeatedIndex >= 0)
+  if (repeatedIndex >= 0)
     return createFailure(
       'coincidentPoints',
       ['pairs', repeatedIndex, 'mark'],
@@ -88,14 +80,14 @@ function computeSetbackPlacement(
   input: BuildingInput,
   scale: number,
 ): Outcome<BuildingPlacement> {
-  const defaultWall = input.wallStart || input.wallEnd ? undefined : plan.lines.at(0);
-  // A drawing has no known outside, so its nearest mark need not be its nearest wall.
-  const hasCorners = plan.corners.length > 0;
+  // The first line or nearest mark of a drawing need not be on a wall.
+  const isTyped = input.drawing === null;
+  const defaultWall = isTyped && !input.wallStart && !input.wallEnd ? plan.lines[0] : undefined;
   const requests: [string | null, FieldPath][] = [
     [defaultWall?.start.name ?? input.wallStart, ['wallStart']],
     [defaultWall?.end.name ?? input.wallEnd, ['wallEnd']],
   ];
-  if (input.sideMark || !hasCorners) requests.push([input.sideMark, ['sideMark']]);
+  if (input.sideMark || !isTyped) requests.push([input.sideMark, ['sideMark']]);
   const resolvedMarks = resolveMarks(marks, requests);
   if (!resolvedMarks.ok) return resolvedMarks;
   const [wallStart, wallEnd, sideMark = null] = resolvedMarks.value;
@@ -104,17 +96,19 @@ function computeSetbackPlacement(
     end: requireValue(input[`${key}End`], `${key}End`),
     setback: requireValue(input[`${key}Setback`], `${key}Setback`),
   }));
-  const corners = hasCorners ? plan.corners : marks.filter(createDistinctPositionFilter());
+  const corners = isTyped
+    ? plan.corners
+    : marks.concat(resolvedMarks.value).filter(createDistinctPositionFilter());
   return solveSetbacks({ front, side, wall: [wallStart, wallEnd], sideMark, corners, scale });
 }
 
 /** `scale` is grid ÷ ground. A building that stays as drawn is not scaled. */
 export function computeBuildingPlacement(
-  plan: BuildingPlan | DrawingPlan,
+  plan: BuildingPlan,
   input: BuildingInput,
   scale: number,
 ): Outcome<BuildingPlacement> {
-  const marks = plan.marks.concat('gridIntersections' in plan ? plan.gridIntersections : []);
+  const marks = plan.marks.concat(plan.gridIntersections ?? []);
   if (input.placement === 'points') return computePairPlacement(marks, input, scale);
   if (input.placement === 'setbacks') return computeSetbackPlacement(plan, marks, input, scale);
   return createSuccess({ similarity: createSimilarity({ source: ORIGIN, target: ORIGIN }, 0, 1) });

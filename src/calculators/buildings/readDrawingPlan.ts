@@ -2,8 +2,9 @@ import { type Job, scaleProgress } from '@/core/job';
 import { msg } from '@/core/message';
 import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
 import { computeSum } from '@/core/statistics';
-import { type BuildingMark, type BuildingPlan } from '@/domain/buildings/buildingPlan';
+import type { BuildingPlan } from '@/domain/buildings/buildingPlan';
 import { findDrawingGrid } from '@/domain/buildings/findDrawingGrid';
+import { findDrawingOutline } from '@/domain/buildings/findDrawingOutline';
 import {
   createDistinctPositionFilter,
   LAYER_POSITION_KINDS,
@@ -12,17 +13,13 @@ import {
 } from '@/domain/buildings/layerPositions';
 import { type CodedPosition, nameByGrid, nameByText } from '@/domain/buildings/nameDrawingMarks';
 import { listAllLines, listAllTexts } from '@/domain/geometry/blocks';
-import { type Linework, type LineworkLine, type LineworkText } from '@/model/datasets/linework';
+import type { Linework, LineworkLine, LineworkText } from '@/model/datasets/linework';
 
 import type { BuildingInput } from './buildingFields';
 
-/** A placed drawing is stored with its calculation, which is read whole. */
-const MAX_PLACED_VERTEX_COUNT = 50_000;
-
-export interface DrawingPlan extends BuildingPlan {
-  /** They can fix the placement, whether or not they become points. */
-  gridIntersections: BuildingMark[];
-}
+/** Blocks are expanded to find the marks of a drawing. */
+const MAX_PLACED_VERTEX_COUNT = 500_000;
+const NO_GRID_MESSAGE = msg('The drawing has no grid lines with a letter or number at their ends');
 
 function countDrawnVertices({ lines, blocks = [], instances = [] }: Linework): number {
   const countLineVertices = (items: LineworkLine[]): number =>
@@ -59,7 +56,7 @@ function* readPositions(linework: Linework, input: BuildingInput): Job<Outcome<C
     const code = layer.replace(/\s+/g, '_');
     for (const position of layerPositions) positions.push({ ...position, code });
   }
-  return positions.length === 0 && input.placement === 'none'
+  return positions.length === 0 && input.placement === 'none' && !input.profileOffset
     ? createFailure(
         'blank',
         ['centreLayer'],
@@ -71,7 +68,7 @@ function* readPositions(linework: Linework, input: BuildingInput): Job<Outcome<C
 export function* readDrawingPlan(
   linework: Linework,
   input: BuildingInput,
-): Job<Outcome<DrawingPlan>> {
+): Job<Outcome<BuildingPlan>> {
   const isMoved = input.placement !== 'none';
   if (isMoved && countDrawnVertices(linework) > MAX_PLACED_VERTEX_COUNT) {
     const message = msg(
@@ -86,10 +83,10 @@ export function* readDrawingPlan(
   const texts = listAllTexts(linework);
   const grid = yield* scaleProgress(findDrawingGrid(lines, texts), 0.4, 0.8);
   const isNamedByGrid = input.naming === 'grid' && positions.value.length > 0;
-  if (isNamedByGrid && grid.intersections.length === 0) {
-    const message = msg('The drawing has no grid lines with a letter or number at their ends');
-    return createFailure('noGrid', ['naming'], message);
-  }
+  if (isNamedByGrid && grid.intersections.length === 0)
+    return createFailure('noGrid', ['naming'], NO_GRID_MESSAGE);
+  if (input.profileOffset && grid.markLines.length === 0)
+    return createFailure('noGrid', ['profileOffset'], NO_GRID_MESSAGE);
   const gridLabels = new Set(grid.labels);
   const isName = (text: LineworkText): boolean =>
     input.textLayer
@@ -98,7 +95,16 @@ export function* readDrawingPlan(
   const namingJob = isNamedByGrid
     ? nameByGrid(positions.value, grid.intersections)
     : nameByText(positions.value, texts.filter(isName), input.namePrefix ?? '');
-  // A drawing that stays where it is already shows on the map, so only the lines in use are repeated.
+  const marks = yield* scaleProgress(namingJob, 0.8, 1);
+  const corners = findDrawingOutline(
+    lines.filter(({ layer }) => input.cornerLayer && layer === input.cornerLayer),
+    marks,
+  );
+  if (input.pegOffset && corners.length === 0) {
+    const message = msg('For offset pegs, choose a layer with a closed outline of straight walls');
+    return createFailure('noOutline', ['cornerLayer'], message);
+  }
+  // A drawing that stays where it is needs no copy, except of the lines that give its axes.
   const usedLayers = [
     grid.lines[0]?.layer,
     input.centreLayer,
@@ -106,11 +112,11 @@ export function* readDrawingPlan(
     input.cornerLayer,
   ].filter(Boolean);
   return createSuccess({
-    marks: yield* scaleProgress(namingJob, 0.8, 1),
-    corners: [],
-    lines: [],
+    marks,
+    corners,
+    lines: grid.markLines,
     linework: isMoved
-      ? linework
+      ? { ...linework, isPlaced: true }
       : { lines: lines.filter(({ layer }) => usedLayers.includes(layer)) },
     gridIntersections: grid.intersections,
   });

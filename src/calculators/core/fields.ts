@@ -47,6 +47,8 @@ export interface TextField extends FieldBase {
   listRoadOptions?: (road: RoadDesign) => ChoiceField['options'];
   /** Makes the field a choice among the layers with `content` in the linework that `datasetKey` links. */
   layerSource?: { datasetKey: string; content: 'lines' | 'texts' };
+  /** Adds a button that takes the text from a tap on the building of the draft. */
+  isBuildingMark?: true;
 }
 
 /** The first option is the default. */

@@ -23,17 +23,21 @@ export interface MarkLine {
 /** A building in coordinates of its own, in metres on the ground. */
 export interface BuildingPlan {
   marks: BuildingMark[];
-  /** In order round the outside. Empty for a drawing. */
+  /** In order round the outside. Empty for a drawing with no outline among its marks. */
   corners: BuildingMark[];
-  /** The lines that get profile marks. Empty for a drawing. */
+  /** The lines that get profile marks: the walls of an outline, or else the grid lines. */
   lines: (MarkLine & { key: string })[];
+  /** Those of a drawing. They can fix the placement, whether or not they become points. */
+  gridIntersections?: BuildingMark[];
   linework: Linework;
 }
 
+export const MAX_CORNER_COUNT = 100;
 const DIAGONALS_PER_CORNER = 3;
 
 export function joinMarks(start: BuildingMark, end: BuildingMark): MarkLine {
-  return { name: `${start.name}-${end.name}`, start, end };
+  const separator = (start.name + end.name).includes('-') ? ' - ' : '-';
+  return { name: start.name + separator + end.name, start, end };
 }
 
 export function measureMarkLine({ start, end }: MarkLine): number {

@@ -2,10 +2,12 @@ import type { Job } from '@/core/job';
 import { appendToGroup, sortByKey } from '@/core/lists';
 import { mapWithJobs, repeatInSlices } from '@/core/slices';
 import { findMaximum } from '@/core/statistics';
-import { type LineworkLine, type LineworkText } from '@/model/datasets/linework';
+import type { LineworkLine, LineworkText } from '@/model/datasets/linework';
+import { getNameSortKey } from '@/model/pointNames';
 
-import { computeBearing, computeLineOffset } from '../geometry/plane';
-import type { BuildingMark } from './buildingPlan';
+import { areCoincident } from '../geometry/coincidence';
+import { computeBearing, computeDistance, computeLineOffset } from '../geometry/plane';
+import type { BuildingMark, BuildingPlan } from './buildingPlan';
 import { iterateLineCrossings, MAX_LAYER_POSITION_COUNT } from './layerPositions';
 import { createNeighbourFinder, type NeighbourFinder } from './proximity';
 
@@ -13,6 +15,8 @@ export interface DrawingGrid {
   lines: LineworkLine[];
   labels: LineworkText[];
   intersections: BuildingMark[];
+  /** Each line that has two intersections, from the first to the last. */
+  markLines: BuildingPlan['lines'];
 }
 
 type LabelledLine = LineworkLine & { labels: LineworkText[] };
@@ -57,23 +61,39 @@ function* labelLines(
   });
 }
 
-/** The letter comes first. A slash separates labels that would otherwise merge, as in `X1/Y2`. */
+/** Letters come before numbers. */
+function getLabelSortKey(label: string): string {
+  return `${Number(/^\d/.test(label))}${getNameSortKey(label)}`;
+}
+
+/** A slash separates labels that would otherwise merge, as in `X1/Y2`. */
 function formatIntersectionName(lines: readonly LineworkLine[]): string {
   const [first, second] = sortByKey(
     lines.map(({ name }) => name),
-    (name) => `${Number(/^\d/.test(name))}${name}`,
+    getLabelSortKey,
   );
   return /\D$/.test(first) && /^\d/.test(second) ? first + second : `${first}/${second}`;
 }
 
 function buildDrawingGrid(labelledLines: readonly LabelledLine[]): DrawingGrid {
   const intersections: BuildingMark[] = [];
+  const marksByLine = new Map<LabelledLine, BuildingMark[]>();
   for (const { e, n, lines } of iterateLineCrossings(labelledLines)) {
     const name = formatIntersectionName(lines);
-    if (intersections.push({ key: name, name, code: 'GRID', e, n }) === MAX_LAYER_POSITION_COUNT)
-      break;
+    const mark = { key: name, name, code: 'GRID', e, n };
+    for (const line of lines) appendToGroup(marksByLine, line, mark);
+    if (intersections.push(mark) === MAX_LAYER_POSITION_COUNT) break;
   }
+  const markLines = [...marksByLine].flatMap(([{ name, vertices }, marks]) => {
+    const sortedMarks = sortByKey(marks, (mark) => computeDistance(vertices[0], mark));
+    // The order of the names survives a revision that draws the line the other way.
+    const [start, end] = sortByKey([sortedMarks[0], sortedMarks[marks.length - 1]], (mark) =>
+      getNameSortKey(mark.name),
+    );
+    return areCoincident(start, end) ? [] : { key: `${name} ${start.name}`, name, start, end };
+  });
   return {
+    markLines: sortByKey(markLines, ({ name }) => getLabelSortKey(name)),
     lines: labelledLines.map(({ labels, ...line }) => line),
     labels: labelledLines.flatMap(({ labels }) => labels),
     intersections,

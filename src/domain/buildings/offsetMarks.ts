@@ -9,10 +9,11 @@ import {
   computeBearing,
   computeBounds,
   computeDistance,
+  computeLineOffset,
   computePolarPoint,
 } from '../geometry/plane';
 import { findNearestOnSegment, intersectSegments, listSegments } from '../geometry/segment';
-import { type BuildingMark, type BuildingPlan } from './buildingPlan';
+import type { BuildingMark, BuildingPlan } from './buildingPlan';
 
 /** A mark clear of the dig, from which `reference` is found again. */
 export interface OffsetMark extends BuildingMark {
@@ -52,15 +53,28 @@ export function listCornerPegs(corners: BuildingMark[], offset: number): OffsetM
   });
 }
 
-/** Where each line, extended both ways, meets the rectangle that clears the building by `offset`. */
-export function listProfileMarks({ corners, lines }: BuildingPlan, offset: number): OffsetMark[] {
-  const { minE, minN, maxE, maxN } = requireValue(computeBounds(corners), 'bounds');
+/**
+ * Where each line, extended both ways, meets the rectangle that is square to the first line and clears
+ * every mark of the building by `offset`.
+ */
+export function listProfileMarks(plan: BuildingPlan, offset: number): OffsetMark[] {
+  const { lines } = plan;
+  const axisBearing = computeBearing(lines[0].start, lines[0].end);
+  const convertToAxes = (point: PlanePoint): PlanePoint => {
+    const position = computeLineOffset(lines[0].start, axisBearing, point);
+    return { e: position.offset, n: position.along };
+  };
+  const { minE, minN, maxE, maxN } = requireValue(
+    computeBounds(plan.marks.concat(plan.gridIntersections ?? []).map(convertToAxes)),
+    'bounds',
+  );
   const extendLine = (from: PlanePoint, to: PlanePoint): PlanePoint => {
     const bearing = computeBearing(from, to);
-    const { sin, cos } = computeSinCos(bearing);
+    const { sin, cos } = computeSinCos(bearing - axisBearing);
+    const { e, n } = convertToAxes(to);
     const distance = Math.min(
-      ((sin > 0 ? maxE - to.e : to.e - minE) + offset) / Math.abs(sin),
-      ((cos > 0 ? maxN - to.n : to.n - minN) + offset) / Math.abs(cos),
+      ((sin > 0 ? maxE - e : e - minE) + offset) / Math.abs(sin),
+      ((cos > 0 ? maxN - n : n - minN) + offset) / Math.abs(cos),
     );
     return computePolarPoint(to, bearing, distance);
   };

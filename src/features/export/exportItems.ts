@@ -98,7 +98,9 @@ function listFigureItems(scope: ExportScope): ExportItem[] {
   const { id, draft } = scope.calculation;
   const readIds = listLinkedDatasetIds(draft);
   return items.filter(
-    ({ figure }) => figure?.id === id || readIds.includes(figure?.dataset?.id ?? ''),
+    ({ figure }) =>
+      [figure?.id, figure?.dataset?.calculationId].includes(id) ||
+      readIds.includes(figure?.dataset?.id ?? ''),
   );
 }
 

@@ -50,6 +50,8 @@ export interface SiteMapProps {
 interface MapCanvasProps extends SiteMapProps {
   geometry: ProjectGeometry;
   size: Size;
+  /** `geometry` is not the project's, so its points and layer settings do not apply. */
+  isOffSite: boolean;
 }
 
 /** Shows a drawing that was laid out for `drawn` as `live` would. It scales about its centre. */
@@ -175,7 +177,7 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
         siteBounds={siteBounds}
         subject={subject}
         canFollow={canFollow}
-        onOpenSheet={setOpenSheet}
+        onOpenSheet={props.isOffSite ? undefined : setOpenSheet}
       >
         {depthBands && !canFollow && (
           <DepthLegend bands={depthBands} maxWidth={size.width} format={format} />

@@ -31,7 +31,7 @@ interface MapControlsProps {
   /** The zoom buttons magnify about it. */
   subject: PlanePoint | undefined;
   canFollow: boolean;
-  onOpenSheet: (name: 'find' | 'layers') => void;
+  onOpenSheet?: (name: 'find' | 'layers') => void;
   /** Badges, shown above the buttons. */
   children: ReactNode;
 }
@@ -77,8 +77,16 @@ export function MapControls(props: MapControlsProps): ReactElement {
           </View>
         )}
         <Row gap="none" style={styles.group}>
-          <IconButton label={t('Find a point')} icon={Search} onPress={() => onOpenSheet('find')} />
-          <IconButton label={t('Layers')} icon={Layers} onPress={() => onOpenSheet('layers')} />
+          {onOpenSheet && (
+            <>
+              <IconButton
+                label={t('Find a point')}
+                icon={Search}
+                onPress={() => onOpenSheet('find')}
+              />
+              <IconButton label={t('Layers')} icon={Layers} onPress={() => onOpenSheet('layers')} />
+            </>
+          )}
           <IconButton
             label={hasPanButtons ? t('Hide pan buttons') : t('Show pan buttons')}
             icon={Move}

@@ -1,6 +1,7 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import type { ProjectGeometry } from '@/application/geometry/listProjectGeometry';
 import { type MapPick, toggleCorner } from '@/application/geometry/mapPick';
 import { t } from '@/core/message';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
@@ -19,6 +20,9 @@ interface MapPickerProps {
   title: string;
   /** `ordered` joins the positions as they are tapped. */
   mode: 'single' | 'ordered';
+  /** Drawn in place of the site, in coordinates of its own. */
+  geometry?: ProjectGeometry;
+  convertPick?: (pick: MapPick) => MapPick;
   /** Called, after `onClose`, with the positions in the order in which they were tapped. */
   onPick: (picks: MapPick[]) => void;
   onClose: () => void;
@@ -27,7 +31,8 @@ interface MapPickerProps {
 const MAX_LISTED_NAME_COUNT = 6;
 
 /** Picks project points, or any other snap, on the site map. */
-export function MapPicker({ title, mode, onPick, onClose }: MapPickerProps): ReactElement {
+export function MapPicker(props: MapPickerProps): ReactElement {
+  const { title, mode, geometry, convertPick, onPick, onClose } = props;
   const grid = useProjectGrid(useCurrentProject().georeference);
   const [{ camera }] = useProjectView();
   const [picks, setPicks] = useState<MapPick[]>([]);
@@ -66,7 +71,11 @@ export function MapPicker({ title, mode, onPick, onClose }: MapPickerProps): Rea
 
   return (
     <Sheet title={title} isFullBleed actions={actions} onClose={onClose}>
-      <SiteMap start={{ camera }} grid={grid} highlight={highlight} onPick={selectPick} />
+      <SiteMap
+        {...(geometry ? { geometry, start: {}, grid: null } : { start: { camera }, grid })}
+        highlight={highlight}
+        onPick={(pick) => selectPick(convertPick?.(pick) ?? pick)}
+      />
       <Text
         role="status"
         aria-live="polite"

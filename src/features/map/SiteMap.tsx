@@ -3,6 +3,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import { type ReactElement, useMemo, useState } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
+import type { ProjectGeometry } from '@/application/geometry/listProjectGeometry';
 import { locateObservedPoints } from '@/application/geometry/locateObservedPoints';
 import { t } from '@/core/message';
 import { describeReadError } from '@/features/data';
@@ -14,8 +15,8 @@ import { MapCanvas, type SiteMapProps } from './MapCanvas';
 import { useProjectGeometry } from './useMapScene';
 
 /** The map of the current project, for the Map tab, capture, stakeout and picking. It fills its parent. */
-export function SiteMap(props: SiteMapProps): ReactElement {
-  const { data, error } = useProjectGeometry();
+export function SiteMap(props: SiteMapProps & { geometry?: ProjectGeometry }): ReactElement {
+  const { data = props.geometry, error } = useProjectGeometry(!props.geometry);
   // A map under another screen is not laid out again for each point that is measured there.
   const isFocused = useIsFocused();
   const [projectGeometry, setProjectGeometry] = useState(data);
@@ -47,7 +48,7 @@ export function SiteMap(props: SiteMapProps): ReactElement {
         />
       );
     return geometry && size ? (
-      <MapCanvas {...props} geometry={geometry} size={size} />
+      <MapCanvas {...props} geometry={geometry} size={size} isOffSite={Boolean(props.geometry)} />
     ) : (
       <Spinner />
     );

@@ -80,7 +80,7 @@ export interface FileContents {
   /** With `isGeographic`, `e` of a vertex is its longitude and `n` its latitude. */
   lines: FileLine[];
   /** What a CAD drawing holds besides its lines. */
-  drawing?: Required<Omit<Linework, 'lines'>>;
+  drawing?: Required<Omit<Linework, 'lines' | 'isPlaced'>>;
   /** All layers of a CAD drawing. The other properties hold only the included ones. */
   layers?: FileLayer[];
   /** Set, with no geometry, when the included layers exceed a limit. */

@@ -69,6 +69,8 @@ export const lineworkSchema = z.object({
   instances: z.optional(z.array(instanceSchema)),
   /** A layer that is not listed has the default colour. */
   layerColors: z.optional(z.array(z.object({ layer: z.string(), color: colorSchema }))),
+  /** A calculation has moved it onto the site, where it takes the place of the drawing that it copies. */
+  isPlaced: z.optional(z.literal(true)),
 });
 
 /** Polylines, parcels, text and repeated symbols in project coordinates, in metres. */

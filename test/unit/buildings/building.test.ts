@@ -1,10 +1,13 @@
 import fc from 'fast-check';
 
 import { findAsBuiltCheck, planAsBuiltCheck } from '@/application/buildings/planAsBuiltCheck';
+import { readMarkChoices } from '@/application/buildings/readMarkChoices';
+import { listProjectGeometry } from '@/application/geometry/listProjectGeometry';
+import { planPickStorage } from '@/application/geometry/planPickStorage';
 import { planGeoreferenceChange } from '@/application/georeference/planGeoreferenceChange';
 import { asBuiltCalculator } from '@/calculators/buildings/asBuiltCalculator';
 import { buildingCalculator } from '@/calculators/buildings/buildingCalculator';
-import { createLinkedDataset } from '@/calculators/core/draft';
+import { createDraft, createLinkedDataset } from '@/calculators/core/draft';
 import { completeJob } from '@/core/job';
 import { convertLinework } from '@/domain/geodesy/change/gridConversion';
 import { loadEpsgSystem } from '@/domain/geodesy/loadEpsgSystem';
@@ -12,6 +15,7 @@ import { formatRichText } from '@/quantities/formatQuantity';
 
 import { buildPileDrawing } from '../../support/buildings';
 import { planFile } from '../../support/importFile';
+import { pickPosition, planLineCalculation } from '../../support/mapCommands';
 import { ProjectDriver } from '../../support/projectDriver';
 import { buildDataset } from '../../support/records';
 import { METRIC_DISPLAY_FORMAT } from '../../support/reports';
@@ -254,6 +258,86 @@ describe('a drawing', () => {
     const report = computeReport({ shape: 'drawing', ...texts }, linkDrawing(linework));
     expect(report.points).toHaveLength(expectedCount);
     expect(listPositions(report)).toMatchObject(expectedPositions);
+  });
+
+  test('has offset pegs and profile marks, however it is turned in its file', () => {
+    const content = completeJob(
+      convertLinework(linework, ({ e, n }) => ({ e: 0.8 * e + 0.6 * n, n: 0.8 * n - 0.6 * e })),
+    );
+    const texts = { shape: 'drawing', cornerLayer: 'WALL', pegOffset: '1', profileOffset: '3' };
+    // The second mark is C1, by its coordinates in the file.
+    const pairs = createPairs({ A1: [100, 200], '9600mm; -7.2m': [112, 200] });
+    const report = computeReport({ ...texts, ...pairs }, linkDrawing(content));
+    expect(report.points).toHaveLength(4 + 4 + 2 * 5);
+    expect(listPositions(report)).toMatchObject({
+      'A1-1-OS': [98.1, 198.1],
+      'B1-P1': [106, 196.1],
+      'C2-P2': [115.9, 206],
+    });
+  });
+
+  test('is placed by taps, keeps its layers and text, and takes along what was picked on it', async () => {
+    const driver = await ProjectDriver.create();
+    const { store, projectId } = driver;
+    const drawing = buildDataset(projectId, { kind: 'linework', content: linework });
+    await driver.writeChanges({ datasets: { put: [drawing] } });
+    const values = { drawing: createLinkedDataset(drawing) };
+    const draft = createDraft(
+      buildingCalculator.fields,
+      { ...METRIC_ENTRY_FORMAT, lengthUnit: 'ft' },
+      { shape: 'drawing' },
+    );
+    const { findMark } = (
+      await readMarkChoices(store, { ...draft, values: { ...draft.values, ...values } })
+    ).value;
+    const marks = [
+      { e: 0, n: 0 },
+      { e: 12.9, n: 6.9 },
+    ].map((position) => findMark(position).name);
+    expect(marks).toEqual(['A1', '42.3228ift; 22.6378ift']);
+
+    await driver.addPoint('S1', 100, 200);
+    await driver.addPoint('S2', 112.9, 206.9);
+    const pairs = [
+      { mark: marks[0], target: await driver.linkPoint('S1') },
+      { mark: marks[1], target: await driver.linkPoint('S2') },
+    ];
+    const texts = { shape: 'drawing', cornerLayer: 'WALL', placement: 'points', pairs };
+    const id = await driver.addCalculation('building', texts, values);
+    await driver.storePoints(id);
+    const readDrawings = async () => {
+      const { figures, readFigure } = await listProjectGeometry(store, projectId);
+      return Promise.all(figures.filter((figure) => !figure.calculationType).map(readFigure));
+    };
+    // The stored corners are coded WALL, and must not draw a second wall.
+    const [figure, ...otherFigures] = await readDrawings();
+    expect(otherFigures).toEqual([]);
+    expect(figure.layers.map(({ name }) => name).sort()).toEqual([
+      'GRID',
+      'GRID-TEXT',
+      'PILE-TEXT',
+      'PILES',
+      'WALL',
+    ]);
+    const label = figure.geometry.texts.find(({ text }) => text === 'B');
+    expect([label.e, label.n].map(roundCell)).toEqual([106, 208.5]);
+
+    const pile = { ...(await pickPosition(driver, 106, 206)), name: 'X' };
+    await driver.writeChanges(await planPickStorage(store, projectId, 'pile', pile));
+    const { line } = await pickPosition(driver, 103, 199.1);
+    const offsetLine = (await planLineCalculation(driver, line, 'offset-line', { offset: '0' }))
+      .value;
+    await driver.writeChanges(offsetLine);
+    await driver.editPoint('S1', { e: 106 }, { isPostponed: true });
+    expect((await readDrawings())[0].isStale).toBe(true);
+    await driver.editPoint('S2', { e: 118.9 });
+    expect((await driver.listPositions()).X.slice(0, 2)).toEqual([112, 206]);
+    const { points } = await driver.getReport(offsetLine.calculations.put[0].id);
+    expect(roundCell(Math.min(...points.map(({ e }) => e)))).toBe(105.1);
+    expect(await driver.listStaleNames()).toEqual([]);
+
+    await driver.deleteRecords({ calculationIds: [id], deletesStoredPoints: true });
+    expect((await readDrawings()).map((item) => item.id)).toEqual([drawing.id]);
   });
 
   test('keeps its size when the project leaves a grid whose area includes the assumed origin', async () => {

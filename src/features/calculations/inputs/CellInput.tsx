@@ -10,6 +10,7 @@ import { FieldError } from '@/ui/FieldError';
 import { NumberField } from '@/ui/NumberField';
 import { Toggle } from '@/ui/Toggle';
 
+import { BuildingMarkInput } from '../building/BuildingMarkInput';
 import type { ErrorTree } from '../editor/errorTree';
 import { CellTextField } from './CellTextField';
 import { useInputEnvironment } from './inputContext';
@@ -71,8 +72,8 @@ export function CellInput({
           onFocusChange={onFocusChange}
         />
       );
-    case 'text':
-      return (
+    case 'text': {
+      const textField = (
         <CellTextField
           {...textProps}
           isKeypadStop={field.isKeypadStop}
@@ -80,6 +81,13 @@ export function CellInput({
           maxLength={MAX_TEXT_LENGTH}
         />
       );
+      if (!field.isBuildingMark) return textField;
+      return (
+        <BuildingMarkInput accessibilityLabel={accessibilityLabel} onChange={onChange}>
+          {textField}
+        </BuildingMarkInput>
+      );
+    }
     case 'choice':
     case 'toggle':
       return (
