@@ -28,7 +28,7 @@ async function listExportedNames(driver) {
   const contents = completeJob(
     collectContents({ ...selection, reports: new Map(), units: METRIC_UNITS }),
   );
-  return [...points, ...contents.figures.flatMap(({ stations }) => stations)].map(
+  return [...contents.points, ...contents.figures.flatMap(({ stations }) => stations)].map(
     ({ name }) => name,
   );
 }
@@ -71,8 +71,7 @@ test('every linked station is where its point or output is, and is exported once
     expect(Math.hypot(station.e - source.e, station.n - source.n)).toBeLessThan(1e-6);
 
   const names = await listExportedNames(driver);
-  for (const { name } of contents.points)
-    expect(names.filter((other) => other === name)).toEqual([name]);
+  for (const { name } of points) expect(names.filter((other) => other === name)).toEqual([name]);
   expect(names.filter((name) => /^CH[46]0\b(?!-)/.test(name))).toEqual(['CH40', 'CH60']);
 });
 
