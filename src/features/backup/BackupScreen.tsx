@@ -19,6 +19,8 @@ import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { SPACING } from '@/ui/theme';
 
+import { CrewRow } from './CrewRow';
+import { openMerge } from './pendingMerge';
 import { RestoreNotice } from './RestoreNotice';
 import { RestoreSheet } from './RestoreSheet';
 import { UnreadableRecordsNotice } from './UnreadableRecordsNotice';
@@ -108,6 +110,7 @@ export function BackupScreen(): ReactElement {
           )}
         </Text>
       )}
+      {hasProjects && <CrewRow />}
     </Column>
   );
   return (
@@ -133,6 +136,7 @@ export function BackupScreen(): ReactElement {
         <RestoreSheet
           backup={state.backup}
           onRestore={() => restoreBackup(state.backup)}
+          onMerge={(projectId) => openMerge(projectId, state.file)}
           onClose={cancelRestore}
         />
       )}

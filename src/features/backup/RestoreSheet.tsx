@@ -18,6 +18,7 @@ const MAX_LISTED_PROJECT_COUNT = 20;
 interface RestoreSheetProps {
   backup: PreparedRestore;
   onRestore: () => void;
+  onMerge: (projectId: string) => void;
   onClose: () => void;
 }
 
@@ -30,8 +31,13 @@ function describeContents({ project, calculations, notes, points }: RestoredProj
   }).join(' · ');
 }
 
-export function RestoreSheet({ backup, onRestore, onClose }: RestoreSheetProps): ReactElement {
-  const { createdAt, projects } = backup;
+export function RestoreSheet({
+  backup,
+  onRestore,
+  onMerge,
+  onClose,
+}: RestoreSheetProps): ReactElement {
+  const { createdAt, projects, mergeTargetId } = backup;
   const copyCount = projects.filter(({ isCopy }) => isCopy).length;
   const unlistedCount = projects.length - MAX_LISTED_PROJECT_COUNT;
   const label = t('Restore {count, plural, one {# project} other {# projects}}', {
@@ -58,7 +64,11 @@ export function RestoreSheet({ backup, onRestore, onClose }: RestoreSheetProps):
                 ? t('It is restored as a copy. Nothing is replaced.')
                 : t('Each is restored as a copy. Nothing is replaced.')
             }
-          />
+          >
+            {mergeTargetId !== undefined && (
+              <Button label={t('Merge instead')} onPress={() => onMerge(mergeTargetId)} />
+            )}
+          </Notice>
         )}
         <Column gap="none">
           {projects.slice(0, MAX_LISTED_PROJECT_COUNT).map((contents) => (

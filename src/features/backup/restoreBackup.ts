@@ -7,6 +7,7 @@ import { addRestoreBaseline } from '@/formats/backup/addRestoreBaseline';
 import { readBackupArchive } from '@/formats/backup/backupArchive';
 import { pinAngleFormat, planRestore, type RestoredProject } from '@/formats/backup/planRestore';
 import { createAlteredFailure } from '@/formats/backup/readBackup';
+import { needsUpgrade } from '@/model/project';
 import { type BlobStore, SHARED_SCOPE } from '@/storage/blobStore/blobStore';
 import type { Store } from '@/storage/store';
 
@@ -20,6 +21,8 @@ export interface PreparedRestore {
   createdAt: number;
   projects: RestoredProject[];
   blobs: RestoredBlob[];
+  /** Set when the backup holds one project, which the device already has. */
+  mergeTargetId: string | undefined;
 }
 
 class BlobMismatchError extends Error {}
@@ -58,7 +61,10 @@ export async function prepareRestore(
     id,
     source: requireValue(backup.blobSources.get(id), `blob ${id}`),
   }));
-  return createSuccess({ createdAt: backup.createdAt, projects, blobs });
+  const mergeTargetId = storedProjects.find(
+    (project) => projects.length === 1 && scopes.has(project.id) && !needsUpgrade(project),
+  )?.id;
+  return createSuccess({ createdAt: backup.createdAt, projects, blobs, mergeTargetId });
 }
 
 /**

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import type { ByteSource } from '@/core/byteSource';
 import { t } from '@/core/message';
 import { describeWriteError, useStore } from '@/features/data';
 import { useServices } from '@/services/services';
@@ -10,7 +11,7 @@ import type { PreparedRestore } from './restoreBackup';
 
 export type RestoreState =
   | { status: 'idle' }
-  | { status: 'prepared'; backup: PreparedRestore }
+  | { status: 'prepared'; backup: PreparedRestore; file: ByteSource }
   | { status: 'restored'; projectIds: string[] }
   | { status: 'failed'; reason: string };
 
@@ -35,7 +36,7 @@ export function useRestore(): Restore {
         const { prepareRestore } = await import('./backupTasks');
         return prepareRestore(store, file, options);
       });
-      if (outcome?.ok) setState({ status: 'prepared', backup: outcome.value });
+      if (outcome?.ok) setState({ status: 'prepared', backup: outcome.value, file });
       else if (outcome) setState({ status: 'failed', reason: describeFailure(outcome) });
     } catch {
       setState({

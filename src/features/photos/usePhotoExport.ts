@@ -1,3 +1,4 @@
+import { readProject } from '@/application/readRecords';
 import { t } from '@/core/message';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { useSettings, useStore } from '@/features/data';
@@ -16,15 +17,17 @@ export function usePhotoExport(): (
   selection: PhotoSelection,
 ) => Promise<void> {
   const store = useStore();
-  const project = useCurrentProject();
+  const projectId = useCurrentProject().id;
   const settings = useSettings();
   const { blobStore, readAsset } = useServices();
   const ensureCurrent = useEnsureCurrent();
   const exportFile = useFileExport();
   return async (extension, selection) => {
     try {
-      const pointIds = (await store.getPoints(project.id)).all.map(({ id }) => id);
+      const pointIds = (await store.getPoints(projectId)).all.map(({ id }) => id);
       if (!(await ensureCurrent({ pointIds }))) return;
+      // The update can change the calibration.
+      const project = await readProject(store, projectId);
       const outcome = await runWithProgress(t('Exporting'), (jobOptions) =>
         buildPhotoFile(extension, selection, {
           store,

@@ -102,7 +102,7 @@ export function RecentlyDeletedScreen(): ReactElement {
   const query = useDeletions(project.id);
   if (!query.data) return <QueryFallbackScreen query={query} />;
   const retention = t(
-    'Deleted calculations, notes, points and layers stay here for {days} days, with their links.',
+    'What you delete stays on this device for {days} days, with its links. Backups leave it out.',
     { days: DELETION_RETENTION_DAYS },
   );
   return (

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import {
   analyseMerge,
@@ -9,18 +9,21 @@ import {
 import { copyReferencedBlobs } from '@/application/merge/copyBlobs';
 import { planMerge } from '@/application/merge/planMerge';
 import type { MergeResolution } from '@/application/merge/resolveMerge';
+import type { ByteSource } from '@/core/byteSource';
 import { t } from '@/core/message';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { describeReadError, describeWriteError, useSettings, useStore } from '@/features/data';
 import { useCorrectionWriter } from '@/features/updates/useCorrectionWriter';
 import type { BackupArchive } from '@/formats/backup/backupArchive';
+import { getReplicaId } from '@/model/mergeBaseline';
 import { useServices } from '@/services/services';
 import { SHARED_SCOPE } from '@/storage/blobStore/blobStore';
 import { runWithProgress } from '@/ui/overlay/runWithProgress';
 import { showToast } from '@/ui/overlay/toast';
 
 import { describeFailure } from '../describeFailure';
+import { takePendingFile } from '../pendingMerge';
 
 export interface MergePreview {
   archive: BackupArchive;
@@ -80,9 +83,9 @@ export function useMerge(): Merge {
     if (analysis) setPreview({ archive, analysis });
   }
 
-  async function chooseFile(): Promise<void> {
+  async function openFile(getFile: () => Promise<ByteSource | null>): Promise<void> {
     try {
-      const file = await filePicker.pickFile();
+      const file = await getFile();
       if (!file) return;
       setFailure(null);
       const outcome = await runWithProgress(t('Checking the backup'), async (options) =>
@@ -90,10 +93,14 @@ export function useMerge(): Merge {
       );
       if (!outcome) return;
       if (!outcome.ok) return reportFailure(describeFailure(outcome));
-      const { projects, crewName = t('Other crew') } = outcome.value;
+      const { projects } = outcome.value;
       const contents =
         projects.find((item) => item.project.createdAt === project.createdAt) ?? projects.at(0);
       if (!contents) return reportFailure(t('This backup holds no project.'));
+      const lastMerge = (await store.listRecords(project.id, 'mergeBaselines')).find(
+        ({ id }) => id === getReplicaId(contents),
+      );
+      const crewName = outcome.value.crewName ?? lastMerge?.crewName ?? t('Other crew');
       setPreview(null);
       await showPreview(outcome.value, { contents, crewName, localCrew });
     } catch {
@@ -131,5 +138,9 @@ export function useMerge(): Merge {
     if (isWritten) router.dismissTo(`${getProjectRoute(project.id)}?tab=points`);
   }
 
+  const openPendingFile = useEffectEvent(() => openFile(async () => takePendingFile()));
+  useEffect(() => void openPendingFile(), []);
+
+  const chooseFile = (): Promise<void> => openFile(() => filePicker.pickFile());
   return { preview, failure, chooseFile, changeRequest, writeMerge };
 }

@@ -1,3 +1,4 @@
+import Users from 'lucide-react-native/icons/users';
 import { type ReactElement, useState } from 'react';
 
 import { t } from '@/core/message';
@@ -5,14 +6,14 @@ import { reportWrite, useSettings, useStore } from '@/features/data';
 import { useNumberForm } from '@/features/forms/useNumberForm';
 import { MAX_CREW_NAME_LENGTH } from '@/model/crew';
 import { Button } from '@/ui/Button';
+import { ListRow } from '@/ui/ListRow';
 import { NumberField } from '@/ui/NumberField';
 import { Sheet } from '@/ui/Sheet';
 import { TextField } from '@/ui/TextField';
 
 const MAX_POINT_NUMBER = 999_999_999;
 
-/** Edits the name and the number range of this device's crew. */
-export function CrewSheet({ onClose }: { onClose: () => void }): ReactElement {
+function CrewSheet({ onClose }: { onClose: () => void }): ReactElement {
   const store = useStore();
   const { crew } = useSettings();
   const [name, setName] = useState(crew?.name ?? '');
@@ -63,5 +64,27 @@ export function CrewSheet({ onClose }: { onClose: () => void }): ReactElement {
         {...(isSubmitted && isReversed && { error: t('The last number is below the first') })}
       />
     </Sheet>
+  );
+}
+
+/** Shows and edits the name and the number range of this device's crew. */
+export function CrewRow(): ReactElement {
+  const { crew } = useSettings();
+  const [isEditing, setIsEditing] = useState(false);
+  const range = crew?.numberRange;
+  const details = [
+    crew?.name,
+    range && t('Points {first} to {last}', { first: String(range[0]), last: String(range[1]) }),
+  ];
+  return (
+    <>
+      <ListRow
+        title={t('Your crew')}
+        detail={details.filter(Boolean).join(' · ') || t('Set a name and a range of point numbers')}
+        icon={Users}
+        onPress={() => setIsEditing(true)}
+      />
+      {isEditing && <CrewSheet onClose={() => setIsEditing(false)} />}
+    </>
   );
 }
