@@ -5,7 +5,7 @@ import { formatLabel, type Label } from '@/core/message';
 
 import { Column } from './layout';
 import { Text } from './Text';
-import { createStyleHook, RADIUS, SPACING, TARGET_SIZE } from './theme';
+import { createStyleHook, MAX_BAR_FONT_SCALE, RADIUS, SPACING, TARGET_SIZE } from './theme';
 import { Touchable } from './Touchable';
 import { useStableCallback } from './useStableCallback';
 
@@ -53,6 +53,7 @@ const Segment = memo(function Segment({
         variant="strong"
         color={isSelected ? 'background' : 'text'}
         align="center"
+        maxFontSizeMultiplier={role === 'tab' ? MAX_BAR_FONT_SCALE : undefined}
         style={styles.label}
       >
         {formatLabel(option.label)}

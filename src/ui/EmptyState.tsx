@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useHasLargeText, useIsShortWindow } from './compactLayout';
 import { Icon, type IconSource } from './Icon';
 import { Column } from './layout';
 import { Text } from './Text';
@@ -16,14 +17,16 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
+  const isCompact = useIsShortWindow() || hasLargeText;
   return (
     <Column style={styles.container}>
-      <View style={styles.ring}>
-        <View style={styles.disc}>
-          <Icon source={icon} color="accent" size={40} />
+      <View style={!isCompact && styles.ring}>
+        <View style={[styles.disc, isCompact && styles.compactDisc]}>
+          <Icon source={icon} color="accent" size={isCompact ? 28 : 40} />
         </View>
       </View>
-      <Text variant="title" align="center">
+      <Text variant={isCompact ? 'heading' : 'title'} align="center">
         {title}
       </Text>
       <Text color="mutedText" align="center" style={styles.message}>
@@ -43,5 +46,6 @@ const useStyles = createStyleHook((colors) => ({
     borderColor: colors.accentSurface,
   },
   disc: { padding: SPACING.xl, borderRadius: RADIUS.pill, backgroundColor: colors.accentSurface },
+  compactDisc: { padding: SPACING.lg },
   message: { maxWidth: 360, marginBottom: SPACING.sm },
 }));

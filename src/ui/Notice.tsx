@@ -82,6 +82,6 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: SPACING.sm + 2,
     paddingVertical: SPACING.xs,
-    borderRadius: RADIUS.pill,
+    borderRadius: RADIUS.field + 2,
   },
 });

@@ -1,5 +1,4 @@
 import { type ReactElement, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { formatLabel, t } from '@/core/message';
 import { describeEntry, getEntryUnit } from '@/quantities/formatEntry';
@@ -12,9 +11,7 @@ import { Button } from './Button';
 import { useKeypadInput } from './keypad/useKeypadInput';
 import { Row } from './layout';
 import { memoizeControl } from './memoizeControl';
-import { Text } from './Text';
 import { TextField, type TextFieldHandle, type TextFieldProps } from './TextField';
-import { SPACING } from './theme';
 import { usePasteGuard } from './usePasteGuard';
 
 type SharedProps = Pick<
@@ -26,6 +23,7 @@ type SharedProps = Pick<
   | 'isTinted'
   | 'onFocusChange'
   | 'autoFocus'
+  | 'accessory'
   | 'hint'
   | 'error'
   | 'value'
@@ -87,6 +85,7 @@ export const NumberField = memoizeControl(function NumberField({
       {...keypadProps}
       ref={fieldRef}
       unit={unit}
+      caption={isPlainNumber(value, kind, format) ? undefined : previewText}
       value={shownText}
       onChangeText={handleChangeText}
       error={
@@ -102,11 +101,6 @@ export const NumberField = memoizeControl(function NumberField({
         props.onFocusChange?.(hasFocus);
       }}
     >
-      {previewText !== '' && !isPlainNumber(value, kind, format) && (
-        <Text variant="label" align="right" style={styles.preview}>
-          {previewText}
-        </Text>
-      )}
       {parseError?.alternatives && (
         <Row isWrapping>
           {parseError.alternatives.map((text) => (
@@ -122,5 +116,3 @@ export const NumberField = memoizeControl(function NumberField({
     </TextField>
   );
 });
-
-const styles = StyleSheet.create({ preview: { paddingRight: SPACING.sm } });

@@ -7,8 +7,8 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { t } from '@/core/message';
 
 import { IconButton } from './Button';
-import { Frame } from './Frame';
-import { Column, Row } from './layout';
+import { Bar, Frame } from './Frame';
+import { Column } from './layout';
 import { OverlayHost } from './overlay/OverlayHost';
 import { ScrollArea } from './ScrollArea';
 import { Text } from './Text';
@@ -52,7 +52,7 @@ export function Screen({
     <SafeAreaView role="main" style={styles.screen}>
       <KeyboardAvoidingView behavior="padding" style={styles.screen}>
         <Frame actions={actions}>
-          <Row gap="xs" style={[styles.header, isRoot && styles.rootHeader]}>
+          <Bar style={[styles.header, isRoot && styles.rootHeader]}>
             {!isRoot && <IconButton label={t('Back')} icon={ArrowLeft} onPress={goBack} />}
             <Column gap="none" isExpanded>
               <Text
@@ -70,7 +70,7 @@ export function Screen({
               ) : null}
             </Column>
             {headerActions}
-          </Row>
+          </Bar>
           <Column gap="none" isExpanded>
             {isFullBleed ? children : <ScrollArea>{children}</ScrollArea>}
             {isFocused && <OverlayHost />}
@@ -83,6 +83,14 @@ export function Screen({
 
 const useStyles = createStyleHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  header: { minHeight: 60, padding: SPACING.xs, borderBottomWidth: 1, borderColor: colors.rule },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    minHeight: 60,
+    padding: SPACING.xs,
+    borderBottomWidth: 1,
+    borderColor: colors.rule,
+  },
   rootHeader: { minHeight: 72, paddingLeft: SPACING.lg },
 }));

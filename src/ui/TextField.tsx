@@ -8,13 +8,14 @@ import {
   useRef,
   useState,
 } from 'react';
-import { Keyboard, TextInput, type TextInputProps, View } from 'react-native';
+import { Keyboard, PixelRatio, TextInput, type TextInputProps, View } from 'react-native';
 
 import { t } from '@/core/message';
 
 import { FieldError } from './FieldError';
 import { FocusBoundaryContext, FocusChainContext, type FocusMove } from './focusChain';
 import { KeypadEnabledContext } from './keypad/keypadStore';
+import { Row } from './layout';
 import { memoizeControl } from './memoizeControl';
 import { OverflowText } from './OverflowText';
 import { useRevealView } from './ScrollArea';
@@ -50,6 +51,10 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus'
   value: string;
   onChangeText: (text: string) => void;
   onFocusChange?: (isFocused: boolean) => void;
+  /** A second line inside the input, such as the parsed value of its text. */
+  caption?: string;
+  /** A control beside the input. */
+  accessory?: ReactElement;
   /** Shown under the input. */
   children?: ReactNode;
 }
@@ -57,6 +62,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus'
 /** The narrowest cell shows this many characters whole. */
 const MIN_VISIBLE_CHARACTER_COUNT = { text: 3, numeric: 6 };
 const BORDER_WIDTH = 1;
+/** From the bottom edge of the input to its caption, in dp. */
+const CAPTION_INSET = 2;
 
 /** A labelled input with its error beside it. Enter moves to the next field by default. */
 export const TextField = memoizeControl(function TextField({
@@ -75,6 +82,8 @@ export const TextField = memoizeControl(function TextField({
   onChangeText,
   isExpanded,
   onFocusChange,
+  caption,
+  accessory,
   children,
   ...inputProps
 }: TextFieldProps): ReactElement {
@@ -137,13 +146,9 @@ export const TextField = memoizeControl(function TextField({
     onSubmitEditing: () => moveFocus({ direction: 'next', isNumericOnly: returnsToKeypad }),
   };
 
-  return (
-    <View
-      ref={containerRef}
-      collapsable={false}
-      style={[styles.field, isExpanded && styles.expanded]}
-    >
-      {!isLabelHidden && <Text variant="label">{unit ? `${label} (${unit})` : label}</Text>}
+  const captionHeight = TEXT_STYLES.label.lineHeight * PixelRatio.getFontScale();
+  const input = (
+    <>
       <TextInput
         ref={inputRef}
         aria-label={accessibilityLabel}
@@ -165,8 +170,36 @@ export const TextField = memoizeControl(function TextField({
           inputProps.multiline && styles.multiline,
           isFocused && styles.focused,
           Boolean(error) && styles.invalid,
+          Boolean(caption) && { paddingTop: SPACING.xs, paddingBottom: captionHeight },
         ]}
       />
+      {caption ? (
+        <View
+          style={[styles.caption, { marginTop: -(captionHeight + SPACING.xs + CAPTION_INSET) }]}
+        >
+          <Text variant="label" align="right">
+            {caption}
+          </Text>
+        </View>
+      ) : null}
+    </>
+  );
+
+  return (
+    <View
+      ref={containerRef}
+      collapsable={false}
+      style={[styles.field, isExpanded && styles.expanded]}
+    >
+      {!isLabelHidden && <Text variant="label">{unit ? `${label} (${unit})` : label}</Text>}
+      {accessory ? (
+        <Row gap="xs">
+          <View style={[styles.field, styles.expanded]}>{input}</View>
+          {accessory}
+        </Row>
+      ) : (
+        input
+      )}
       {mayOverflow && (
         <OverflowText
           text={inputProps.value}
@@ -199,6 +232,7 @@ const useStyles = createStyleHook((colors) => ({
     backgroundColor: colors.background,
     color: colors.text,
   },
+  caption: { marginBottom: CAPTION_INSET, paddingRight: SPACING.sm, pointerEvents: 'none' },
   cell: { paddingLeft: SPACING.sm, paddingRight: 0 },
   numeric: { textAlign: 'right', paddingLeft: 0, paddingRight: SPACING.sm },
   multiline: { flexGrow: 1, minHeight: 160, paddingVertical: SPACING.md, textAlignVertical: 'top' },

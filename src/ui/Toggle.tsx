@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from './Icon';
-import { Column } from './layout';
+import { Column, Row } from './layout';
 import { Text } from './Text';
-import { createStyleHook, RADIUS, SPACING, TARGET_SIZE } from './theme';
+import { createStyleHook, RADIUS, TARGET_SIZE } from './theme';
 import { Touchable } from './Touchable';
 
 interface ToggleProps {
@@ -31,23 +31,25 @@ export function Toggle({
       aria-label={accessibilityLabel}
       aria-checked={value}
       onPress={() => onChange(!value)}
-      style={styles.row}
+      style={styles.toggle}
     >
-      <Column gap="none" isExpanded>
-        <Text>{label}</Text>
-        {hint ? <Text variant="label">{hint}</Text> : null}
-      </Column>
-      <View style={[styles.track, value && styles.activeTrack]}>
-        <View style={[styles.thumb, value && styles.activeThumb]}>
-          {value && <Icon source={Check} color="accent" size={16} />}
+      <Row gap="md">
+        <Column isExpanded>
+          <Text>{label}</Text>
+        </Column>
+        <View style={[styles.track, value && styles.activeTrack]}>
+          <View style={[styles.thumb, value && styles.activeThumb]}>
+            {value && <Icon source={Check} color="accent" size={16} />}
+          </View>
         </View>
-      </View>
+      </Row>
+      {hint ? <Text variant="label">{hint}</Text> : null}
     </Touchable>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, minHeight: TARGET_SIZE },
+  toggle: { justifyContent: 'center', minHeight: TARGET_SIZE },
   track: {
     width: 58,
     padding: 3,

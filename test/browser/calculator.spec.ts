@@ -106,7 +106,8 @@ test('legs are converted, reordered, deleted and restored', async ({ page }) => 
   ]);
   await page.getByRole('checkbox', { name: /^134\.164/ }).click();
   await clickButton(page, 'Paste 2 rows');
-  await selectOption(page, 'Decimal');
+  await clickButton(page, 'Angle format: DMS');
+  await page.getByRole('checkbox', { name: /^Decimal/ }).click();
   await selectMenuItem(page, 'Actions for Leg 1', 'Move down');
   await expect(getField(page, 'Leg 2 Bearing')).toHaveValue('45.5');
   await selectMenuItem(page, 'Actions for Leg 2', 'Delete');
@@ -161,7 +162,7 @@ test('settings apply to new calculations only, and can bring back the system key
   await expect(page.getByText('45°30\'00"')).toBeVisible();
   await leaveScreen(page);
   await openCalculator(page, 'Traverse');
-  await expect(page.getByRole('radio', { name: 'Decimal' })).toBeChecked();
+  await expect(page.getByRole('button', { name: 'Angle format: Decimal' })).toBeVisible();
   await getField(page, 'Start E').tap();
   await expect(page.getByRole('group', { name: 'Keypad' })).toHaveCount(0);
 });

@@ -158,17 +158,11 @@ export function listVisibleColumns(table: TableField, scope: Scope): [string, Co
   });
 }
 
-/**
- * True when the form takes an angle. An angle among the main fields counts even while a mode hides
- * it, so that the answer does not change as the user switches modes.
- */
-export function hasAngleField(scope: Scope): boolean {
-  const isAngle = ({ kind }: Field): boolean => kind === 'bearing' || kind === 'angle';
-  return Object.values(scope.fields).some((field) => {
-    if (field.section && !isFieldVisible(field, scope)) return false;
-    if (field.kind !== 'table') return isAngle(field);
-    return listVisibleColumns(field, scope).some(([, column]) => isAngle(column));
-  });
+/** Whether `field` is an angle or a bearing, or a table with such a column visible in `scope`. */
+export function hasAngleInput(field: Field, scope: Scope): boolean {
+  return field.kind === 'table'
+    ? listVisibleColumns(field, scope).some(([, column]) => hasAngleInput(column, scope))
+    : field.kind === 'bearing' || field.kind === 'angle';
 }
 
 /** An unread or assumed row keeps its words. */

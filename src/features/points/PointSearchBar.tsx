@@ -11,9 +11,9 @@ import { Choice, type ChoiceOption } from '@/ui/Choice';
 import { Column, Row } from '@/ui/layout';
 import { List } from '@/ui/List';
 import { OptionRow } from '@/ui/OptionRow';
+import { SearchField } from '@/ui/SearchField';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
-import { TextField } from '@/ui/TextField';
 import { CONTENT_COLUMN_STYLE, SPACING } from '@/ui/theme';
 
 import type { PointSearch, SearchCriteria } from './usePointSearch';
@@ -83,14 +83,10 @@ export function PointSearchBar({
   return (
     <Column gap="sm" style={styles.bar}>
       <Row gap="xs">
-        <TextField
+        <SearchField
           label={t('Search points')}
           placeholder={t('Name or code')}
-          isLabelHidden
           isExpanded
-          autoCapitalize="none"
-          autoCorrect={false}
-          enterKeyHint="search"
           value={criteria.searchText}
           onChangeText={(searchText) => changeCriteria({ searchText })}
         />

@@ -4,6 +4,7 @@ import { Pressable } from 'react-native';
 import { useServices } from '@/services/services';
 
 import { Icon, type IconSource } from '../Icon';
+import { dismissSupersededToast, markToastSuperseded } from '../overlay/toast';
 import { Text } from '../Text';
 import {
   createStyleHook,
@@ -40,6 +41,8 @@ export function Key({ label, glyph, icon, variant = 'function', onPress }: KeyPr
       tabIndex={-1}
       onPress={() => {
         haptics.playFeedback('key');
+        markToastSuperseded();
+        dismissSupersededToast();
         onPress();
       }}
       style={({ pressed }) => [styles.key, styles[variant], pressed && PRESSED_STYLE]}

@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, useEffect, useId, useState } from 'react';
+import { type ReactElement, useEffect, useId, useLayoutEffect, useState } from 'react';
 import { View } from 'react-native';
 import { create } from 'zustand';
 
@@ -12,9 +12,9 @@ import { useKeypadTarget } from '../keypad/keypadStore';
 import { Column, Row } from '../layout';
 import { ProgressBar } from '../ProgressBar';
 import { Text } from '../Text';
-import { createStyleHook, RADIUS, SPACING } from '../theme';
+import { createStyleHook, MAX_BAR_FONT_SCALE, RADIUS, SPACING } from '../theme';
 import { useProgressStore } from './runWithProgress';
-import { dismissToast, type Toast, useToastStore } from './toast';
+import { dismissSupersededToast, dismissToast, type Toast, useToastStore } from './toast';
 
 const useHostStore = create<{ hostIds: string[] }>(() => ({ hostIds: [] }));
 
@@ -24,7 +24,11 @@ function ToastBanner({ toast }: { toast: Toast }): ReactElement {
   return (
     <Row role={isError ? 'alert' : 'status'} style={[styles.banner, isError && styles.error]}>
       {isError && <Icon source={CircleAlert} color="danger" />}
-      <Text color={isError ? 'danger' : 'text'} style={styles.message}>
+      <Text
+        color={isError ? 'danger' : 'text'}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.message}
+      >
         {message}
       </Text>
       {action && (
@@ -42,8 +46,9 @@ function ToastBanner({ toast }: { toast: Toast }): ReactElement {
 }
 
 /**
- * Shows the toast and the progress bar. Only the most recently mounted host shows them. A sheet
- * leaves out a confirmation from before it opened, and makes room for the others.
+ * Shows the toast and the progress bar. Only the most recently mounted host shows them. A screen
+ * mounts one on gaining focus, which dismisses a superseded toast. A sheet omits a confirmation from
+ * before it opened. In a sheet or above the keypad, the banners take space and cover no field.
  */
 export function OverlayHost({ isInSheet }: { isInSheet?: boolean }): ReactElement | null {
   const styles = useStyles();
@@ -53,17 +58,22 @@ export function OverlayHost({ isInSheet }: { isInSheet?: boolean }): ReactElemen
     return () =>
       useHostStore.setState(({ hostIds }) => ({ hostIds: hostIds.filter((id) => id !== hostId) }));
   }, [hostId]);
+  useLayoutEffect(() => {
+    if (!isInSheet) dismissSupersededToast();
+  }, [isInSheet]);
   const isTopmost = useHostStore(({ hostIds }) => hostIds.at(-1) === hostId);
   const [earlierToast] = useState(isInSheet ? useToastStore.getState().toast : null);
   const toast = useToastStore((state) =>
     state.toast === earlierToast && !state.toast?.isError ? null : state.toast,
   );
   const { progress } = useProgressStore();
-  // The focused field is kept just above the keypad, so a banner moves out of its way.
-  const isKeypadOpen = useKeypadTarget() !== null;
+  const keypadTarget = useKeypadTarget();
   if (!isTopmost || (!toast && !progress)) return null;
   return (
-    <View style={[styles.host, !isInSheet && (isKeypadOpen ? styles.top : styles.bottom)]}>
+    <View
+      style={[styles.host, !isInSheet && !keypadTarget && styles.floating]}
+      onLayout={keypadTarget?.revealField}
+    >
       {toast && <ToastBanner toast={toast} />}
       {progress && (
         <Row gap="lg" style={styles.banner}>
@@ -87,8 +97,7 @@ const useStyles = createStyleHook((colors) => ({
     gap: SPACING.sm,
     pointerEvents: 'box-none',
   },
-  top: { position: 'absolute', top: 0 },
-  bottom: { position: 'absolute', bottom: 0 },
+  floating: { position: 'absolute', bottom: 0 },
   banner: {
     width: '100%',
     maxWidth: 520,

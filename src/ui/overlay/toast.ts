@@ -16,9 +16,15 @@ const ACTION_DURATION_MS = 12000;
 export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
 
 let dismissTimer: ReturnType<typeof setTimeout> | undefined;
+/**
+ * A toast is superseded from this time or from the next press, so that it survives only the
+ * navigation that ends its own action. The time covers the system's Back, which is no press.
+ */
+let supersededTime = 0;
 
 /** Shows a message above the bottom bar, replacing the previous one. */
 export function showToast(toast: Toast): void {
+  supersededTime = Date.now() + MESSAGE_DURATION_MS;
   clearTimeout(dismissTimer);
   dismissTimer = setTimeout(
     dismissToast,
@@ -39,4 +45,15 @@ export function dismissToast(): void {
 
 export function dismissTaggedToast(tag: string): void {
   if (useToastStore.getState().toast?.tag === tag) dismissToast();
+}
+
+/** Call before handling a press. */
+export function markToastSuperseded(): void {
+  supersededTime = 0;
+}
+
+/** Dismisses the confirmation of an earlier press. An error stays. */
+export function dismissSupersededToast(): void {
+  const { toast } = useToastStore.getState();
+  if (toast && !toast.isError && Date.now() >= supersededTime) dismissToast();
 }

@@ -138,7 +138,7 @@ export function CalculatorEditor(options: EditorOptions): ReactElement {
   );
   return (
     <Screen
-      title={formatLabel(definition.label)}
+      title={form.values.title.trim() || formatLabel(definition.label)}
       subtitle={describeSaveState(autosave, createdAt !== null)}
       isFullBleed
       headerActions={

@@ -1,29 +1,23 @@
 import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { convertDraft } from '@/calculators/core/convertDraft';
 import type { CalculatorDefinition } from '@/calculators/core/definition';
-import {
-  createExampleDraft,
-  createLinkedPoint,
-  hasAngleField,
-  isBlankDraft,
-} from '@/calculators/core/draft';
+import { createExampleDraft, createLinkedPoint, isBlankDraft } from '@/calculators/core/draft';
 import { setValue } from '@/calculators/core/editDraft';
+import type { Fields } from '@/calculators/core/fields';
 import { parseInput } from '@/calculators/core/parseInput';
 import { findPlottedPoint } from '@/calculators/core/refreshLinks';
 import { formatLabel, t } from '@/core/message';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { usePoints } from '@/features/data';
-import { UNIT_CHOICES } from '@/features/settings/UnitChoices';
 import { MAX_CALCULATION_TITLE_LENGTH } from '@/model/calculation';
 import { createSnapshot, isPlotted } from '@/model/point';
-import { type EntryFormat, LENGTH_UNIT_SYMBOLS } from '@/quantities/units';
+import { LENGTH_UNIT_SYMBOLS } from '@/quantities/units';
 import { Button } from '@/ui/Button';
-import { Choice } from '@/ui/Choice';
-import { Column, Row } from '@/ui/layout';
+import { Row } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
 import { showErrorToast } from '@/ui/overlay/toast';
-import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
 
 import type { CalculationEditor } from '../editor/useCalculationEditor';
@@ -40,6 +34,7 @@ interface CalculatorInputsProps {
 }
 
 function useEnvironment(
+  fields: Fields,
   { form, format: displayFormat }: CalculationEditor,
   projectId: string,
 ): InputEnvironment {
@@ -61,8 +56,17 @@ function useEnvironment(
       updateDraft,
       touchField,
       changeValue: (path, value) => updateDraft((draft) => setValue(draft, path, value), path),
+      changeFormat: (change) => {
+        const format = { ...entryFormat, ...change };
+        const { draft, blockingText } = convertDraft(fields, getValues().draft, format);
+        if (blockingText === null) updateDraft(() => draft);
+        else
+          showErrorToast(
+            t('Correct or clear {blockingText} first: it cannot be converted.', { blockingText }),
+          );
+      },
     }),
-    [entryFormat, displayFormat, points, getValues, updateDraft, touchField],
+    [fields, entryFormat, displayFormat, points, getValues, updateDraft, touchField],
   );
 }
 
@@ -77,7 +81,7 @@ export function CalculatorInputs({
     errors,
     values: { title, draft },
   } = form;
-  const environment = useEnvironment(editor, useCurrentProject().id);
+  const environment = useEnvironment(fields, editor, useCurrentProject().id);
   const [initialDraft] = useState(draft);
   const autoFocusKey =
     autoFocus && draft === initialDraft
@@ -92,16 +96,6 @@ export function CalculatorInputs({
     [definition, fields, previewedDraft],
   );
 
-  const changeFormat = (change: Partial<EntryFormat>): void => {
-    const conversion = convertDraft(fields, draft, { ...draft.format, ...change });
-    if (conversion.blockingText === null) form.updateDraft(() => conversion.draft);
-    else
-      showErrorToast(
-        t('Correct or clear {blockingText} first: it cannot be converted.', {
-          blockingText: conversion.blockingText,
-        }),
-      );
-  };
   const isTitleTyped = !['', formatLabel(definition.label)].includes(
     title.replace(/\d+$/, '').trim(),
   );
@@ -113,47 +107,20 @@ export function CalculatorInputs({
   const projectUnit = LENGTH_UNIT_SYMBOLS[format.lengthUnit];
   return (
     <InputContext value={environment}>
-      <Column gap="sm">
-        <Row>
-          <Text variant="label" aria-hidden>
-            {t('Title')}
-          </Text>
-          <TextField
-            label={t('Title')}
-            isLabelHidden
-            isExpanded
-            maxLength={MAX_CALCULATION_TITLE_LENGTH}
-            value={title}
-            onChangeText={(text) => form.setValues({ title: text })}
-          />
-          {isBlankDraft(fields, draft) && (
-            <Button label={t('Try an example')} onPress={loadExample} />
+      {draft.format.lengthUnit !== format.lengthUnit && (
+        <Notice
+          status="info"
+          message={t(
+            'These inputs were typed in {lengthUnitSymbol}. Results are in {projectUnit}.',
+            { lengthUnitSymbol: LENGTH_UNIT_SYMBOLS[draft.format.lengthUnit], projectUnit },
           )}
-        </Row>
-        {draft.format.lengthUnit !== format.lengthUnit && (
-          <Notice
-            status="info"
-            message={t(
-              'These inputs were typed in {lengthUnitSymbol}. Results are in {projectUnit}.',
-              { lengthUnitSymbol: LENGTH_UNIT_SYMBOLS[draft.format.lengthUnit], projectUnit },
-            )}
-          >
-            <Button
-              label={t('Convert inputs to {projectUnit}', { projectUnit })}
-              onPress={() => changeFormat({ lengthUnit: format.lengthUnit })}
-            />
-          </Notice>
-        )}
-        {hasAngleField({ fields, values: draft.values }) && (
-          <Choice
-            label={t('Angle format')}
-            isLabelHidden
-            options={UNIT_CHOICES.angleFormat.options}
-            value={draft.format.angleFormat}
-            onChange={(angleFormat) => changeFormat({ angleFormat })}
+        >
+          <Button
+            label={t('Convert inputs to {projectUnit}', { projectUnit })}
+            onPress={() => environment.changeFormat({ lengthUnit: format.lengthUnit })}
           />
-        )}
-      </Column>
+        </Notice>
+      )}
       <FieldList
         fields={fields}
         values={draft.values}
@@ -169,6 +136,24 @@ export function CalculatorInputs({
           <Notice status="danger" message={errors.message} />
         </ErrorAnchor>
       )}
+      <Row isWrapping style={styles.titleRow}>
+        <View style={styles.title}>
+          <TextField
+            label={t('Title')}
+            maxLength={MAX_CALCULATION_TITLE_LENGTH}
+            value={title}
+            onChangeText={(text) => form.setValues({ title: text })}
+          />
+        </View>
+        {isBlankDraft(fields, draft) && (
+          <Button label={t('Try an example')} onPress={loadExample} />
+        )}
+      </Row>
     </InputContext>
   );
 }
+
+const styles = StyleSheet.create({
+  titleRow: { alignItems: 'flex-end' },
+  title: { flexGrow: 1, flexBasis: 120 },
+});

@@ -27,6 +27,8 @@ interface CellInputProps {
   isLabelHidden?: boolean;
   /** Applies to a number field. */
   autoFocus?: boolean;
+  /** Shown beside a number field. */
+  accessory?: ReactElement;
   onFocusChange?: (isFocused: boolean, part?: PointPart) => void;
 }
 
@@ -37,6 +39,7 @@ export function CellInput({
   value,
   errors,
   autoFocus,
+  accessory,
   ...props
 }: CellInputProps): ReactElement {
   const { entryFormat, changeValue, touchField } = useInputEnvironment();
@@ -119,6 +122,7 @@ export function CellInput({
         <NumberField
           {...textProps}
           autoFocus={autoFocus}
+          accessory={accessory}
           kind={field.kind}
           sign={field.sign}
           format={entryFormat}

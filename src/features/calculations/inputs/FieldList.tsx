@@ -1,10 +1,15 @@
 import { memo, type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
-import { isDefaultValue, isFieldVisible, type Scope } from '@/calculators/core/draft';
+import {
+  hasAngleInput,
+  isDefaultValue,
+  isFieldVisible,
+  type Scope,
+} from '@/calculators/core/draft';
 import type { Field, Fields, RowPreviews } from '@/calculators/core/fields';
 import { getLinkedRoadId } from '@/calculators/roads/roadViews';
-import { formatLabel, getLabelId } from '@/core/message';
+import { formatLabel, getLabelId, t } from '@/core/message';
 import type {
   CellValue,
   DatasetValue,
@@ -15,16 +20,21 @@ import type {
 } from '@/model/draft';
 import { type AxisOrder, orderAxes } from '@/quantities/units';
 import { Disclosure } from '@/ui/Disclosure';
-import { Column } from '@/ui/layout';
+import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/Text';
 
 import { DrawingLayerInput } from '../building/DrawingLayerInput';
 import { type ErrorTree, findFirstError } from '../editor/errorTree';
 import { RoadPartInput } from '../road/RoadPartInput';
 import { TableInput } from '../table/TableInput';
+import { AngleFormatButton } from './AngleFormatButton';
 import { CellInput } from './CellInput';
 import { ErrorAnchor } from './ErrorAnchor';
 import { useInputEnvironment } from './inputContext';
 import { DatasetInput, PointSetInput } from './ProjectDataInputs';
+
+/** A constant element, so that the field that holds it stays memoized. */
+const ANGLE_FORMAT_BUTTON = <AngleFormatButton />;
 
 interface FieldInputProps {
   fieldKey: string;
@@ -33,6 +43,8 @@ interface FieldInputProps {
   errors: ErrorTree | undefined;
   scope: Scope;
   autoFocus: boolean;
+  /** Shown beside a number field, or beside the title of a table. */
+  accessory: ReactElement | undefined;
   previews: RowPreviews | undefined;
 }
 
@@ -43,6 +55,7 @@ const FieldInput = memo(function FieldInput({
   errors,
   scope,
   autoFocus,
+  accessory,
   previews,
 }: FieldInputProps): ReactElement {
   if (field.kind === 'table') {
@@ -55,6 +68,7 @@ const FieldInput = memo(function FieldInput({
         errors={errors}
         scope={scope}
         previews={previews}
+        accessory={accessory}
       />
     );
   }
@@ -78,6 +92,7 @@ const FieldInput = memo(function FieldInput({
         <CellInput
           path={[fieldKey]}
           autoFocus={autoFocus}
+          accessory={accessory}
           field={field}
           value={value as CellValue}
           errors={errors}
@@ -136,6 +151,14 @@ export function FieldList({
 }: FieldListProps): ReactElement {
   const scope = useVisibilityScope(fields, values);
   const { axisOrder } = useInputEnvironment().displayFormat;
+  const visibleKeys = orderFieldKeys(fields, axisOrder).filter((key) =>
+    isFieldVisible(fields[key], scope),
+  );
+  const angleKeys = Object.keys(fields).filter((key) => hasAngleInput(fields[key], scope));
+  const mainAngleKeys = angleKeys.filter((key) => !fields[key].section);
+  const firstAngleKey = [...mainAngleKeys, ...angleKeys].find((key) => visibleKeys.includes(key));
+  // A mode with no angle among its inputs, such as a curve from R and T, has one in its result.
+  const hasOnlyAngleOutput = !firstAngleKey && mainAngleKeys.length > 0;
   const getSection = (key: string): string | undefined => {
     const { section } = fields[key];
     return section && getLabelId(section);
@@ -177,6 +200,7 @@ export function FieldList({
         value={values[key]}
         scope={scope}
         autoFocus={key === autoFocusKey}
+        accessory={key === firstAngleKey ? ANGLE_FORMAT_BUTTON : undefined}
         previews={field.kind === 'table' ? previews : undefined}
       />
     );
@@ -191,9 +215,6 @@ export function FieldList({
       {keys.map(renderField)}
     </Disclosure>
   );
-  const visibleKeys = orderFieldKeys(fields, axisOrder).filter((key) =>
-    isFieldVisible(fields[key], scope),
-  );
   return (
     <Column gap="lg">
       {groupRuns(visibleKeys, (key) => getSection(key) === undefined).flatMap((keys) =>
@@ -202,6 +223,14 @@ export function FieldList({
         ) : (
           <View key={`section-${keys[0]}`}>{groupRuns(keys, getSection).map(renderSection)}</View>
         ),
+      )}
+      {hasOnlyAngleOutput && (
+        <Row>
+          <Column isExpanded>
+            <Text>{t('Angle format')}</Text>
+          </Column>
+          {ANGLE_FORMAT_BUTTON}
+        </Row>
       )}
     </Column>
   );

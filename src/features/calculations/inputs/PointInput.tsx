@@ -13,12 +13,13 @@ import {
 import { formatLabel, t } from '@/core/message';
 import type { PointValue } from '@/model/draft';
 import { MAX_POINT_NAME_LENGTH } from '@/model/point';
-import { Button } from '@/ui/Button';
+import { Button, HeaderButton } from '@/ui/Button';
 import { FieldError } from '@/ui/FieldError';
 import { Column, Row } from '@/ui/layout';
 import { Badge } from '@/ui/Notice';
 import { NumberField } from '@/ui/NumberField';
 import { Text } from '@/ui/Text';
+import { TARGET_SIZE } from '@/ui/theme';
 
 import type { ErrorTree } from '../editor/errorTree';
 import { CellTextField } from './CellTextField';
@@ -28,7 +29,7 @@ import {
   AXIS_PAIR_WIDTH,
   getSlotStyle,
   getSlotWidth,
-  LABELLED_NAME_WIDTH,
+  NAME_AND_BUTTON_WIDTH,
   SLOT_GAP,
 } from './slotLayout';
 
@@ -82,13 +83,13 @@ export function PointInput({
       error: errors?.children?.[part]?.message,
       onFocusChange: (isFocused: boolean) => onFocusChange?.(isFocused, part),
     };
-    const width =
-      part === 'name' && !isLabelHidden ? LABELLED_NAME_WIDTH : getSlotWidth(field, part);
     return (
-      <View key={part} style={getSlotStyle(width, fontScale)}>
+      <View key={part} style={getSlotStyle(getSlotWidth(field, part), fontScale)}>
         {part === 'name' ? (
           <CellTextField
             {...props}
+            isLabelHidden
+            placeholder={isLabelHidden ? undefined : label}
             autoCapitalize="characters"
             autoCorrect={false}
             maxLength={MAX_POINT_NAME_LENGTH}
@@ -114,21 +115,24 @@ export function PointInput({
   return (
     <Column gap="xs">
       {!isLabelHidden && (
-        <Row style={styles.header}>
-          <Text variant="strong">{formatLabel(field.label)}</Text>
-          <Button
-            label={t('Choose')}
-            accessibilityLabel={t('Choose {accessibilityLabel}', { accessibilityLabel })}
-            icon={MapPin}
-            variant="plain"
-            onPress={() => setIsPicking(true)}
-          />
+        <Row isWrapping>
+          <Text variant="strong" style={styles.title}>
+            {formatLabel(field.label)}
+          </Text>
+          <Row style={getSlotStyle(NAME_AND_BUTTON_WIDTH, fontScale)}>
+            {renderPart('name')}
+            <HeaderButton
+              label={t('Choose')}
+              accessibilityLabel={t('Choose {accessibilityLabel}', { accessibilityLabel })}
+              icon={MapPin}
+              onPress={() => setIsPicking(true)}
+            />
+          </Row>
         </Row>
       )}
       <View style={styles.parts}>
-        {renderPart('name')}
         {isLabelHidden ? (
-          [firstAxis, secondAxis]
+          [renderPart('name'), firstAxis, secondAxis]
         ) : (
           // The two coordinates wrap as one, so that they stay side by side on a narrow screen.
           <View style={[styles.parts, getSlotStyle(AXIS_PAIR_WIDTH, fontScale)]}>
@@ -176,6 +180,6 @@ export function PointInput({
 }
 
 const styles = StyleSheet.create({
-  header: { justifyContent: 'space-between', marginVertical: -SLOT_GAP },
+  title: { minWidth: TARGET_SIZE },
   parts: { flexDirection: 'row', flexWrap: 'wrap', gap: SLOT_GAP },
 });

@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { DatasetField, PointSetField } from '@/calculators/core/fields';
 import { refreshPointSet } from '@/calculators/core/refreshLinks';
@@ -24,6 +25,7 @@ import { type MenuItem, MenuSheet } from '@/ui/MenuSheet';
 import { Text } from '@/ui/Text';
 
 import { useInputEnvironment } from './inputContext';
+import { getSlotStyle } from './slotLayout';
 
 interface ProjectDataProps<Field, Value> {
   fieldKey: string;
@@ -41,6 +43,9 @@ interface ChooserProps {
   children?: ReactNode;
 }
 
+/** In dp. With less room, the buttons move under the summary. */
+const MIN_SUMMARY_WIDTH = 140;
+
 const DATASET_SOURCES: Record<DatasetKind, Label> = {
   alignment: msg('Calculate a Road, or import one from a LandXML file.'),
   surface: msg('Calculate a Surface, or import one from a LandXML file.'),
@@ -54,20 +59,23 @@ export function Chooser({
   renderSheet,
   children,
 }: ChooserProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <Row>
-        <Column gap="none" isExpanded>
+      <Row isWrapping>
+        <Column gap="none" style={getSlotStyle(MIN_SUMMARY_WIDTH, fontScale)}>
           <Text variant="label">{formatLabel(field.label)}</Text>
           <Text variant="strong">{summary}</Text>
         </Column>
-        {children}
-        <Button
-          label={t('Choose')}
-          accessibilityLabel={t('Choose {label}', { label: field.label })}
-          onPress={() => setIsOpen(true)}
-        />
+        <Row isWrapping style={styles.buttons}>
+          {children}
+          <Button
+            label={t('Choose')}
+            accessibilityLabel={t('Choose {label}', { label: field.label })}
+            onPress={() => setIsOpen(true)}
+          />
+        </Row>
       </Row>
       {error && <FieldError message={error} />}
       {field.hint && <Text variant="label">{formatLabel(field.hint)}</Text>}
@@ -135,7 +143,6 @@ export function PointSetInput({
       <Button
         label={t('By code')}
         accessibilityLabel={t('By code: {label}', { label: field.label })}
-        variant="plain"
         onPress={() => setIsChoosingCodes(true)}
       />
       {isChoosingCodes && points && (
@@ -199,3 +206,5 @@ export function DatasetInput({
     />
   );
 }
+
+const styles = StyleSheet.create({ buttons: { maxWidth: '100%' } });

@@ -18,6 +18,8 @@ export interface InputEnvironment {
   updateDraft: DraftForm['updateDraft'];
   touchField: DraftForm['touchField'];
   changeValue: (path: ValuePath, value: DraftValue) => void;
+  /** Converts the typed values, or shows the text that cannot be converted. */
+  changeFormat: (change: Partial<EntryFormat>) => void;
 }
 
 export const InputContext = createContext<InputEnvironment | null>(null);

@@ -10,6 +10,7 @@ import {
   useRef,
   useState,
 } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { createRow, isBlankRow, type Scope } from '@/calculators/core/draft';
 import type { RowPreviews, TableField } from '@/calculators/core/fields';
@@ -25,6 +26,7 @@ import { Column, Row } from '@/ui/layout';
 import { Pager } from '@/ui/Pager';
 import { readClipboard } from '@/ui/readClipboard';
 import { Text } from '@/ui/Text';
+import { SPACING } from '@/ui/theme';
 import { hasSeveralCells, PasteRowsContext } from '@/ui/usePasteGuard';
 import { useStableCallback } from '@/ui/useStableCallback';
 
@@ -50,6 +52,8 @@ interface TableInputProps {
   errors: ErrorTree | undefined;
   scope: Scope;
   previews: RowPreviews | undefined;
+  /** Shown beside the title. */
+  accessory?: ReactElement;
 }
 
 type OpenSheet = { kind: 'menu' | 'point'; rowIndex: number } | { kind: 'points' | 'prose' };
@@ -61,6 +65,7 @@ export function TableInput({
   errors,
   scope,
   previews,
+  accessory,
 }: TableInputProps): ReactElement {
   const { clipboard } = useServices();
   const { displayFormat, changeValue } = useInputEnvironment();
@@ -122,7 +127,10 @@ export function TableInput({
   const tableError = editor.validationError ?? errors;
   return (
     <Column gap="sm" role="group" aria-label={formatLabel(table.label)}>
-      <Text variant="strong">{formatLabel(table.label)}</Text>
+      <Row isWrapping gap="none" style={accessory && styles.titleRow}>
+        <Text variant="strong">{formatLabel(table.label)}</Text>
+        {accessory}
+      </Row>
       {hints.filter(Boolean).map((hint) => (
         <Text key={hint} variant="label">
           {hint}
@@ -226,3 +234,7 @@ export function TableInput({
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  titleRow: { justifyContent: 'space-between', marginVertical: -SPACING.sm },
+});

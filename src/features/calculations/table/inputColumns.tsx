@@ -54,13 +54,10 @@ function ColumnHeader({ column }: HeaderContext<InputTableFeatures, DraftRow>): 
   const { field, slots, fontScale } = requireValue(column.columnDef.meta, 'meta');
   return slots.map(({ part, label, entryKind }) => {
     const align = entryKind ? 'right' : undefined;
-    const text = formatLabel(label);
-    // A single word that is too wide shrinks, because it could only wrap in the middle.
-    const fitProps = !text.includes(' ') && { numberOfLines: 1, adjustsFontSizeToFit: true };
     return (
       <View key={part} style={getSlotStyle(getSlotWidth(field, part), fontScale)}>
-        <Text variant="strongLabel" align={align} {...fitProps}>
-          {text}
+        <Text variant="strongLabel" align={align}>
+          {formatLabel(label)}
         </Text>
         {entryKind && (
           <Text variant="label" align={align}>

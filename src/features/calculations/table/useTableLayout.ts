@@ -7,7 +7,7 @@ import { listTableSlots, type TableSlot } from '@/calculators/core/tableSlots';
 import { MAX_CONTENT_WIDTH, SPACING, TARGET_SIZE, useIsWideLayout } from '@/ui/theme';
 
 import { useInputEnvironment } from '../inputs/inputContext';
-import { getSlotWidth, SLOT_GAP } from '../inputs/slotLayout';
+import { canFitOneLine, SLOT_GAP } from '../inputs/slotLayout';
 
 export interface TableLayout {
   tableKey: string;
@@ -27,16 +27,14 @@ export function useTableLayout(tableKey: string, table: TableField, scope: Scope
   return useMemo(() => {
     const columns = listVisibleColumns(table, scope);
     const slots = listTableSlots(columns, axisOrder);
-    const rowWidth = slots.reduce(
-      (sum, { column, part }) => sum + getSlotWidth(column, part) * fontScale + SLOT_GAP,
-      TARGET_SIZE,
-    );
+    const lineWidth = paneWidth - 2 * SPACING.lg - TARGET_SIZE - SLOT_GAP;
     const needsLabels = columns.some(
       ([, { kind, visibleWhen }]) =>
         kind === 'toggle' || Object.keys(visibleWhen ?? {}).some((key) => key in table.columns),
     );
     const pointColumnCount = columns.filter(([, { kind }]) => kind === 'point').length;
-    const isGrid = !needsLabels && pointColumnCount <= 1 && rowWidth <= paneWidth - 2 * SPACING.lg;
+    const isGrid =
+      !needsLabels && pointColumnCount <= 1 && canFitOneLine(slots, lineWidth, fontScale);
     return { tableKey, table, scope, columns, slots, isGrid, fontScale };
   }, [tableKey, table, scope, axisOrder, paneWidth, fontScale]);
 }
