@@ -67,17 +67,17 @@ test('a name or number that its field clips is repeated whole under it', async (
   const isClipped = (name) =>
     getField(page, name).evaluate((input) => input.scrollWidth > input.clientWidth);
   await fillFields(page, {
-    'Start Name': 'CH1460-L',
+    'Start Name': 'CH1460-LEFT-OFFSET-PEG-NORTH',
     'Start E': '334368.634',
-    'Start N': '13906250.94812',
+    'Start N': '13906250.948123456789',
   });
   expect(await Promise.all(['Start Name', 'Start E', 'Start N'].map(isClipped))).toEqual([
     true,
     false,
     true,
   ]);
-  await expectText(page, 'CH1460-L');
-  await expectText(page, '13906250.94812');
+  await expectText(page, 'CH1460-LEFT-OFFSET-PEG-NORTH');
+  await expectText(page, '13906250.948123456789');
   await expect(page.getByText('334368.634')).toHaveCount(0);
 });
 

@@ -33,6 +33,18 @@ test('a station with a typed elevation still follows its traverse', async () => 
   expect((await store.getPoints('site')).all[1]).toMatchObject({ ...chain.points[1], z: 12.5 });
 });
 
+test('Undo is offered on the screen that a save returns to, and not on the next one', async () => {
+  await renderProject('?tab=points', buildTraverseChain(0));
+  await pressText('S0');
+  await fillFields({ N: '0.25' });
+  await pressButton('Save');
+  await screen.findByLabelText('Search points');
+  await expectText('S0 saved');
+  await pressText('S0');
+  await expectText('Point S0');
+  expect(screen.queryByText('S0 saved')).toBeNull();
+});
+
 test('a point that was left unsaved can be reopened', async () => {
   await renderProject('?tab=points', buildTraverseChain(0));
   await pressText('S0');
