@@ -25,23 +25,32 @@ export function groupBySetup(pointings: readonly Pointing[]): Map<string, Pointi
   return groups;
 }
 
-/** Groups only the pointings of the setups that differ from `cache`. */
-function updateGroups(pointings: readonly Pointing[]): FieldBookCache['groups'] {
+/** Regroups, in `cache.groups`, the setups whose pointings differ from `cache`. Returns their ids. */
+function updateGroups(pointings: readonly Pointing[]): Set<string> {
   const { removed, added } = diffLists(cache.pointings, pointings);
   const { groups } = cache;
+  const changedIds = new Set(removed.concat(added).map(({ setupId }) => setupId));
   if (removed.length === 0 && added[0] === pointings[cache.pointings.length]) {
     for (const [setupId, group] of groupBySetup(added))
       groups.set(setupId, (groups.get(setupId) ?? NO_POINTINGS).concat(group));
-    return groups;
+    return changedIds;
   }
-  const changedIds = new Set(removed.concat(added).map(({ setupId }) => setupId));
   const changedGroups = groupBySetup(pointings.filter(({ setupId }) => changedIds.has(setupId)));
   for (const setupId of changedIds) {
     const group = changedGroups.get(setupId);
     if (group) groups.set(setupId, group);
     else groups.delete(setupId);
   }
-  return groups;
+  return changedIds;
+}
+
+function getSetupRecords(setup: InstrumentSetup): SetupRecords {
+  const pointings = cache.groups.get(setup.id) ?? NO_POINTINGS;
+  const cachedRecords = recordsBySetup.get(setup);
+  if (cachedRecords?.pointings === pointings) return cachedRecords;
+  const records = { setup, pointings };
+  recordsBySetup.set(setup, records);
+  return records;
 }
 
 /** The last setup is the one that is booked, so a merge must not put another crew's after it. */
@@ -56,16 +65,14 @@ export async function readFieldBook(reader: ProjectReader, projectId: string): P
     reader.listRecords(projectId, 'pointings'),
   ]);
   if (setups === cache.setups && pointings === cache.pointings) return cache.book;
-  const groups = updateGroups(pointings);
-  const book = moveOwnSetupLast(setups).map((setup) => {
-    const group = groups.get(setup.id) ?? NO_POINTINGS;
-    const cachedRecords = recordsBySetup.get(setup);
-    if (cachedRecords?.pointings === group) return cachedRecords;
-    const records = { setup, pointings: group };
-    recordsBySetup.set(setup, records);
-    return records;
-  });
-  cache = { setups, pointings, groups, book };
+  const changedIds = updateGroups(pointings);
+  const currentSetup = setups === cache.setups && cache.book.at(-1)?.setup;
+  // Booking changes only the current setup, so a shot visits no other.
+  const book =
+    currentSetup && changedIds.size === 1 && changedIds.has(currentSetup.id)
+      ? cache.book.slice(0, -1).concat(getSetupRecords(currentSetup))
+      : moveOwnSetupLast(setups).map(getSetupRecords);
+  cache = { ...cache, setups, pointings, book };
   return book;
 }
 
@@ -76,7 +83,7 @@ export async function readSetupRecords(
 ): Promise<SetupRecords> {
   const book = await readFieldBook(reader, projectId);
   return requireValue(
-    book.find(({ setup }) => setup.id === setupId),
+    book.findLast(({ setup }) => setup.id === setupId),
     `The setup with setupId "${setupId}"`,
   );
 }

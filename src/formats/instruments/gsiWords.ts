@@ -1,14 +1,8 @@
 import { msg } from '@/core/message';
 import { METRES_PER_UNIT } from '@/quantities/units';
 
-import {
-  type AngleUnit,
-  insertDecimalPoint,
-  parseAngleField,
-  parseNumberField,
-  RecordError,
-  requireField,
-} from './recordValues';
+import { isCoordinate } from '../import/limits';
+import { type AngleUnit, insertDecimalPoint, parseAngleField, RecordError } from './recordValues';
 
 /** The words of one GSI line by word index. Each is whole: six characters, a sign and its data. */
 export type GsiWords = Map<number, string>;
@@ -23,7 +17,14 @@ const ANGLE_UNITS: Partial<Record<string, AngleUnit>> = {
   4: 'dms',
   5: 'mil',
 };
-const LENGTH_DECIMALS: Partial<Record<string, number>> = { '.': 3, 0: 3, 1: 3, 6: 4, 7: 4, 8: 5 };
+const COUNTS_PER_LENGTH_UNIT: Partial<Record<string, number>> = {
+  '.': 1e3,
+  0: 1e3,
+  1: 1e3,
+  6: 1e4,
+  7: 1e4,
+  8: 1e5,
+};
 
 /** Reads a GSI-8 or GSI-16 line. The result is empty for any other text. */
 export function parseGsiWords(line: string): GsiWords {
@@ -87,10 +88,11 @@ export function parseGsiLength(
 ): number | null {
   const digits = getDigits(word);
   if (!word || digits === null) return null;
-  const decimals = LENGTH_DECIMALS[word[UNIT_INDEX]];
-  if (!decimals) throw createUnitError(word);
-  return (
-    requireField(parseNumberField(insertDecimalPoint(digits, decimals))) *
-    (isGsiWordInFeet(word) ? metresPerFoot : 1)
-  );
+  const countsPerUnit = COUNTS_PER_LENGTH_UNIT[word[UNIT_INDEX]];
+  if (!countsPerUnit) throw createUnitError(word);
+  const count = Number(digits);
+  const length = count / countsPerUnit;
+  if (!Number.isInteger(count) || !isCoordinate(length))
+    throw new RecordError(msg('"{text}" is not a number', { text: digits }));
+  return isGsiWordInFeet(word) ? length * metresPerFoot : length;
 }
