@@ -10,6 +10,13 @@ export function* repeatInSlices(count: number, visitIndex: (index: number) => vo
   }
 }
 
+export function visitInSlices<Item>(
+  items: readonly Item[],
+  visitItem: (item: Item) => void,
+): Job<void> {
+  return repeatInSlices(items.length, (index) => visitItem(items[index]));
+}
+
 export function* mapInSlices<Item, Result>(
   items: readonly Item[],
   convertItem: (item: Item) => Result,

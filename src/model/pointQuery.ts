@@ -30,9 +30,13 @@ export function createQueryMatcher(
       [getLeadingCode(code), ...code.split('/')[0].split(/\s/)].some((word) =>
         codeKeys.has(getNameKey(word)),
       ));
+  // A survey has far fewer codes than points.
+  const matches = new Map<string | null, boolean>();
+  const isMatched = (code: string | null): boolean =>
+    matches.get(code) ?? matches.set(code, isCodeMatched(code)).get(code) === true;
   return (point): point is PlottedPoint =>
     isPlotted(point) &&
-    isCodeMatched(point.code) &&
+    isMatched(point.code) &&
     point.positionOrigin?.calculationId !== ownerId &&
     point.levelOrigin?.calculationId !== ownerId;
 }

@@ -1,7 +1,9 @@
 import { dequal } from 'dequal/lite';
 
 import { isContextCurrent } from '@/calculators/core/usedContext';
+import { completeJob, type Job, runJob } from '@/core/job';
 import { appendToGroup, diffLists, setMembership } from '@/core/lists';
+import { visitInSlices } from '@/core/slices';
 import type { DependencyEntry } from '@/model/dependency';
 import { getFollowedId, type SurveyPoint } from '@/model/point';
 import type { PointList } from '@/model/pointList';
@@ -53,15 +55,34 @@ export class DependencyIndex {
   private staleness: Staleness | undefined;
   private isStalenessKnown = false;
   private state: DependencyState;
+  private transition: Job<void> | undefined;
+  private lastPreparation: Promise<void> = Promise.resolve();
 
-  constructor(state: DependencyState) {
-    this.state = { ...state, entryLists: [] };
-    this.setState(state);
+  /** The index is empty until it is given a state. */
+  constructor(inputs: ProjectInputs) {
+    this.state = { ...inputs, entryLists: [] };
+  }
+
+  /** Does the work of `setState` in slices. */
+  prepareState(state: DependencyState): Promise<void> {
+    const runTransition = (): Promise<void> => runJob(this.startTransition(state));
+    return (this.lastPreparation = this.lastPreparation.then(runTransition, runTransition));
   }
 
   setState(state: DependencyState): this {
+    completeJob(this.startTransition(state));
+    return this;
+  }
+
+  /** First completes a transition that is between two slices. */
+  private startTransition(state: DependencyState): Job<void> {
+    if (this.transition) completeJob(this.transition);
+    return (this.transition = this.applyState(state));
+  }
+
+  private *applyState(state: DependencyState): Job<void> {
     const previous = this.state;
-    if (state === previous) return this;
+    if (state === previous) return;
     this.state = state;
     this.isStalenessKnown = false;
     const listChanges = state.entryLists.map((entries, index) =>
@@ -72,7 +93,7 @@ export class DependencyIndex {
       added: listChanges.flatMap(({ added }) => added),
     };
     this.removeNodes(entryChanges.removed);
-    this.updatePoints(state.points);
+    yield* this.updatePoints(state.points);
     const { removed, added } = diffLists(previous.datasets, state.datasets);
     for (const node of [...removed, ...added].flatMap(({ id }) => this.listReaders(id))) {
       node.compareDatasets(state.datasets);
@@ -81,7 +102,7 @@ export class DependencyIndex {
     if (state.codedChunks && state.codedChunks !== previous.codedChunks) {
       for (const node of this.nodes.values()) {
         if (node.entry.context.codedGroundHash === undefined) continue;
-        node.compareCodedGround(state.codedChunks);
+        yield* node.compareCodedGround(state.codedChunks);
         this.recordChange(node);
       }
     }
@@ -92,11 +113,10 @@ export class DependencyIndex {
       }
     }
     for (const entry of entryChanges.added)
-      this.addNode(new DependencyNode(entry).compareAll(state));
+      this.addNode(yield* new DependencyNode(entry).compareAll(state));
     for (const { id } of [...entryChanges.removed, ...entryChanges.added]) {
-      for (const point of this.listFollowers(id)) this.compareFollower(point);
+      yield* visitInSlices(this.listFollowers(id), (point) => this.compareFollower(point));
     }
-    return this;
   }
 
   findEntry(id: string): DependencyEntry | undefined {
@@ -234,15 +254,15 @@ export class DependencyIndex {
     }
   }
 
-  private updatePoints(points: PointList): void {
+  private *updatePoints(points: PointList): Job<void> {
     const { removed, added } = diffLists(this.allPoints, points.all);
     this.allPoints = points.all;
-    for (const point of removed.filter(isDerivedPoint)) {
+    yield* visitInSlices(removed.filter(isDerivedPoint), (point) => {
       this.outdatedPoints.delete(point);
       for (const originId of listOriginIds(point))
         this.followersByOriginId.get(originId)?.delete(point);
-    }
-    for (const point of added.filter(isDerivedPoint)) {
+    });
+    yield* visitInSlices(added.filter(isDerivedPoint), (point) => {
       for (const originId of listOriginIds(point)) {
         this.followersByOriginId.set(
           originId,
@@ -250,13 +270,13 @@ export class DependencyIndex {
         );
       }
       this.compareFollower(point);
-    }
+    });
     if (this.nodes.size === 0) return;
-    for (const { id } of [...removed, ...added]) {
+    yield* visitInSlices(removed.concat(added), ({ id }) => {
       for (const node of [...this.listReaders(id), ...this.queryNodes]) {
         node.comparePoint(id, points.findById(id));
         this.recordChange(node);
       }
-    }
+    });
   }
 }

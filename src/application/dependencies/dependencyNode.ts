@@ -1,5 +1,7 @@
 import { isContextCurrent } from '@/calculators/core/usedContext';
+import { type Job } from '@/core/job';
 import { setMembership } from '@/core/lists';
+import { visitInSlices } from '@/core/slices';
 import { hashCodedGround } from '@/domain/fieldCodes/codedGround';
 import type { DatasetSummary } from '@/model/dataset';
 import { type DependencyEntry, hasSourceValues, type PointSources } from '@/model/dependency';
@@ -97,21 +99,21 @@ export class DependencyNode {
     }
   }
 
-  compareCodedGround(chunks: ProjectInputs['codedChunks']): void {
+  *compareCodedGround(chunks: ProjectInputs['codedChunks']): Job<void> {
     const { codedGroundHash } = this.entry.context;
     const lookup = this.sourceLookups.find(({ sources }) => sources.code);
     if (codedGroundHash === undefined || !chunks || !lookup) return;
-    this.hasChangedGround = hashCodedGround(chunks, lookup.indicesById) !== codedGroundHash;
+    this.hasChangedGround =
+      (yield* hashCodedGround(chunks, lookup.indicesById)) !== codedGroundHash;
   }
 
-  compareAll({ points, datasets, context, codedChunks }: ProjectInputs): this {
-    for (const id of this.sourceIds) this.comparePoint(id, points.findById(id));
-    if (this.hasQuery) {
-      for (const point of points.all)
-        if (!this.sourceIds.has(point.id)) this.comparePoint(point.id, point);
-    }
+  *compareAll({ points, datasets, context, codedChunks }: ProjectInputs): Job<this> {
+    yield* visitInSlices([...this.sourceIds], (id) => this.comparePoint(id, points.findById(id)));
+    yield* visitInSlices(this.hasQuery ? points.all : [], (point) => {
+      if (!this.sourceIds.has(point.id)) this.comparePoint(point.id, point);
+    });
     this.compareDatasets(datasets);
-    this.compareCodedGround(codedChunks);
+    yield* this.compareCodedGround(codedChunks);
     this.hasChangedContext = !isContextCurrent(this.entry.context, context);
     return this;
   }

@@ -1,4 +1,4 @@
-import type { JobOptions } from '@/core/job';
+import { type JobOptions, runJob } from '@/core/job';
 import { msg, type RichText } from '@/core/message';
 import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
 import { createCheckpoint, scaleJobOptions } from '@/core/progress';
@@ -152,11 +152,9 @@ class UpdateRun {
   ): Promise<Outcome<DependencyEntry | undefined>> {
     const { project, projectId } = this;
     if (this.cyclicIds.has(entry.id)) return createFailure('cycle', [], CYCLE_REASON);
-    if (
-      !new DependencyNode(entry).compareAll(await readProjectInputs(project, projectId, [entry]))
-        .isChanged
-    )
-      return createSuccess(entry);
+    const inputs = await readProjectInputs(project, projectId, [entry]);
+    const { isChanged } = await runJob(new DependencyNode(entry).compareAll(inputs));
+    if (!isChanged) return createSuccess(entry);
     const outcome = await derivation.planRefresh(project, projectId, entry.id, options, () =>
       readDependencies(project, projectId),
     );

@@ -39,12 +39,12 @@ export async function readDependencies(
   );
   const inputs = await readProjectInputs(reader, projectId, entryLists.flatMap(listCodedEntries));
   const state = { ...inputs, entryLists };
+  if (cache?.projectId !== projectId) cache = { projectId, index: new DependencyIndex(inputs) };
+  const dependencyIndex = cache.index;
+  await dependencyIndex.prepareState(state);
   return {
     state,
-    getIndex: () => {
-      if (cache?.projectId !== projectId) cache = { projectId, index: new DependencyIndex(state) };
-      return cache.index.setState(state);
-    },
+    getIndex: () => dependencyIndex.setState(state),
     // The calculations come first, and are by far the longest list.
     getDerivation: (entryId) =>
       DERIVATIONS[

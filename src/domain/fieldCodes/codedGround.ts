@@ -81,8 +81,16 @@ function getChunkGround(chunk: DrawingChunk, pointIds: PointIdSet): CodedGround 
 }
 
 /** `CodedGround.hash` alone. It reads only the chunks that are new since the last call. */
-export function hashCodedGround(chunks: readonly DrawingChunk[], pointIds: PointIdSet): number {
-  return chunks.reduce((sum, chunk) => sum + getChunkGround(chunk, pointIds).hash, 0);
+export function* hashCodedGround(
+  chunks: readonly DrawingChunk[],
+  pointIds: PointIdSet,
+): Job<number> {
+  let hash = 0;
+  for (const [index, chunk] of chunks.entries()) {
+    if (!chunkGrounds.get(pointIds)?.has(chunk)) yield index / chunks.length;
+    hash += getChunkGround(chunk, pointIds).hash;
+  }
+  return hash;
 }
 
 export function* selectCodedGround(
@@ -101,6 +109,6 @@ export function* selectCodedGround(
       ({ name, points }) => getNameSortKey(`${points[0].name} ${name}`),
     ),
     excludedPointIds: grounds.flatMap(({ excludedPointIds }) => excludedPointIds),
-    hash: hashCodedGround(chunks, pointIds),
+    hash: yield* hashCodedGround(chunks, pointIds),
   };
 }

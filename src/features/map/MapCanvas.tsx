@@ -24,11 +24,10 @@ import { getControlsArea, MapControls } from './MapControls';
 import { getSymbolsArea, MapSymbols } from './MapSymbols';
 import { findPicks } from './scene/findPicks';
 import type { MapHighlight } from './scene/highlight';
-import { layoutMap, OVERSCAN } from './scene/layoutMap';
-import { computeSiteBounds, listVisibleNames } from './scene/mapScene';
-import { computePointBounds } from './scene/pointIndex';
+import { layoutMap } from './scene/layoutMap';
+import { computeSiteBounds, listVisibleNames, OVERSCAN } from './scene/mapScene';
 import { centreView, commitView, fitView, moveView, type SiteView } from './siteView';
-import { usePointIndex, useViewContents } from './useMapScene';
+import { useMapPoints, useMapScene } from './useMapScene';
 import { useProjectView } from './useProjectView';
 import { type SetSiteView, useSiteView, type ViewStart } from './useSiteView';
 
@@ -77,47 +76,27 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
   const format = useDisplayFormat();
   const [{ layerOverrides, disabledSnaps }] = useProjectView();
   const [openSheet, setOpenSheet] = useState<'layers' | 'find' | PlottedPoint[] | null>(null);
-  const { stalePointIds, getPointStyle } = geometry;
-  const pointIndex = usePointIndex(geometry.points.all);
+  const mapPoints = useMapPoints(geometry.points.all);
   const siteBounds = useMemo(
-    () => computeSiteBounds(geometry, computePointBounds(pointIndex)),
-    [geometry, pointIndex],
+    () => computeSiteBounds(geometry, mapPoints.bounds),
+    [geometry, mapPoints],
   );
   const subject = highlight.marks.at(-1);
   const [view, setView] = useSiteView(start, props.size, siteBounds ?? EMPTY_BOUNDS, subject);
-  const { live, drawn, size } = view;
-  const contents = useViewContents(geometry, view);
-  const parts = contents?.parts ?? [];
+  const { live, size } = view;
+  const scene = useMapScene(geometry, mapPoints, view);
+  const parts = scene?.parts ?? [];
   const canFollow = start.followsPosition === true;
   const isLocated = siteBounds !== null || view.mode === 'follow' || view.mode === 'free';
 
   const layout = useMemo(() => {
-    if (!contents || !isLocated) return null;
-    const scene = {
-      ...contents,
-      pointIndex,
-      stalePointIds,
-      getPointStyle,
-      visibleNames: listVisibleNames(layerOverrides),
-    };
-    if (isGridProvisional) scene.visibleNames.delete('grid');
-    const coveredAreas = [getControlsArea(size, canFollow), getSymbolsArea(size)];
-    return layoutMap(scene, { viewport: drawn, size, highlight, coveredAreas, format });
-  }, [
-    pointIndex,
-    contents,
-    stalePointIds,
-    getPointStyle,
-    layerOverrides,
-    drawn,
-    size,
-    highlight,
-    format,
-    canFollow,
-    isLocated,
-    isGridProvisional,
-  ]);
-  const depthBands = findDepthBands(parts, drawn.scaleX);
+    if (!scene || !isLocated) return null;
+    const visibleNames = listVisibleNames(layerOverrides);
+    if (isGridProvisional) visibleNames.delete('grid');
+    const coveredAreas = [getControlsArea(scene.size, canFollow), getSymbolsArea(scene.size)];
+    return layoutMap({ ...scene, visibleNames }, { highlight, coveredAreas, format });
+  }, [scene, layerOverrides, highlight, format, canFollow, isLocated, isGridProvisional]);
+  const depthBands = findDepthBands(parts, view.drawn.scaleX);
 
   const closeSheet = (): void => setOpenSheet(null);
   const selectPick = (pick: MapPick): void => {
@@ -146,11 +125,11 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
   return (
     <>
       <BaseMap grid={grid} view={isLocated ? view : null} />
-      {layout && (
+      {scene && layout && (
         <View
           aria-hidden
           testID="map-drawing"
-          style={[styles.drawing, computeTransform(drawn, live, size)]}
+          style={[styles.drawing, computeTransform(scene.viewport, live, scene.size)]}
         >
           <DrawingView drawing={layout.drawing} background="background" />
         </View>
@@ -184,14 +163,14 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
         )}
         {props.hint ? <Badge status="info" label={props.hint} /> : null}
         {layout?.hasStaleValues && <Badge status="warning" label={t('Stale values are amber')} />}
-        {(layout?.isThinned || contents?.isThinned) && (
+        {(layout?.isThinned || scene?.isThinned) && (
           <Badge status="info" label={t('Zoom in to see everything')} />
         )}
       </MapControls>
       {openSheet === 'layers' && (
         <LayerSheet
           geometry={geometry}
-          pointBounds={computePointBounds(pointIndex)}
+          pointBounds={mapPoints.bounds}
           onZoom={(bounds) => setView((current) => fitView(bounds, current.size))}
           onClose={closeSheet}
         />

@@ -1,26 +1,19 @@
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { dequal } from 'dequal/lite';
 import { useEffect, useState } from 'react';
 
 import {
   listProjectGeometry,
   type ProjectGeometry,
-  type ViewContents,
 } from '@/application/geometry/listProjectGeometry';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { useStore } from '@/features/data';
 import type { SurveyPoint } from '@/model/point';
-import { insetRectangle } from '@/reports/drawing/drawing';
-import { unprojectRectangle } from '@/reports/drawing/viewport';
 
-import { OVERSCAN } from './scene/layoutMap';
-import { buildPointIndex, type PointIndex, updatePointIndex } from './scene/pointIndex';
+import { getMapPoints, type MapPoints } from './scene/mapPoints';
+import type { MapScene } from './scene/mapScene';
+import { isSameScene, prepareScene } from './scene/prepareScene';
 import type { SiteView } from './siteView';
 
-/** The map opens with the largest lines and figures, and adds the detail once it is on screen. */
-const FIRST_VERTEX_COUNT = 3200;
-const FULL_VERTEX_COUNT = 16_500;
-const MAX_DOT_COUNT = 3000;
 const DETAIL_DELAY_MS = 150;
 
 /** Every write to the project refreshes it. */
@@ -34,58 +27,41 @@ export function useProjectGeometry(isEnabled = true): UseQueryResult<ProjectGeom
   });
 }
 
-export function usePointIndex(points: readonly SurveyPoint[]): PointIndex {
-  const [previousIndex, setIndex] = useState(() => buildPointIndex(points));
-  const index = updatePointIndex(previousIndex, points);
-  if (index !== previousIndex) setIndex(index);
-  return index;
+export function useMapPoints(points: readonly SurveyPoint[]): MapPoints {
+  const [previous, setMapPoints] = useState(() => getMapPoints(points));
+  const mapPoints = getMapPoints(points, previous);
+  if (mapPoints !== previous) setMapPoints(mapPoints);
+  return mapPoints;
 }
 
-/** The figures around the drawn view. It keeps the last ones while it reads others; null at first. */
-export function useViewContents(
+/** The scene around the drawn view. It keeps the last one while it prepares another; null at first. */
+export function useMapScene(
   geometry: ProjectGeometry,
-  { drawn, size }: SiteView,
-): ViewContents | null {
-  const [result, setResult] = useState<{ contents?: ViewContents; error?: unknown }>({});
-  const [maxVertexCount, setMaxVertexCount] = useState(FIRST_VERTEX_COUNT);
-  const isThinned = result.contents?.isThinned;
+  mapPoints: MapPoints,
+  { drawn: viewport, size }: SiteView,
+): MapScene | null {
+  const [result, setResult] = useState<{ scene?: MapScene; error?: unknown }>({});
+  const [isDetailed, setIsDetailed] = useState(false);
+  const isThinned = result.scene?.isThinned;
 
   useEffect(() => {
-    let isLatest = true;
-    const bounds = unprojectRectangle(drawn, insetRectangle({ x: 0, y: 0, ...size }, -OVERSCAN));
-    geometry
-      .readView(bounds, maxVertexCount, maxVertexCount === FULL_VERTEX_COUNT ? MAX_DOT_COUNT : 0)
-      .then(
-        // Unchanged parts compare by identity, and an equal result needs no second layout.
-        (contents) =>
-          isLatest &&
-          setResult((last) => (isSameContents(last.contents, contents) ? last : { contents })),
-        (error: unknown) => isLatest && setResult({ error }),
-      );
-    return () => void (isLatest = false);
-  }, [geometry, drawn, size, maxVertexCount]);
+    const controller = new AbortController();
+    const { signal } = controller;
+    prepareScene(geometry, mapPoints, { viewport, size, isDetailed, signal }).then(
+      (scene) =>
+        !signal.aborted &&
+        setResult((last) => (last.scene && isSameScene(last.scene, scene) ? last : { scene })),
+      (error: unknown) => !signal.aborted && setResult({ error }),
+    );
+    return () => controller.abort();
+  }, [geometry, mapPoints, viewport, size, isDetailed]);
 
   useEffect(() => {
     if (!isThinned) return;
-    const timer = setTimeout(() => setMaxVertexCount(FULL_VERTEX_COUNT), DETAIL_DELAY_MS);
+    const timer = setTimeout(() => setIsDetailed(true), DETAIL_DELAY_MS);
     return () => clearTimeout(timer);
   }, [isThinned]);
 
   if (result.error) throw result.error;
-  return result.contents ?? null;
-}
-
-function isSameContents(
-  previous: ViewContents | undefined,
-  { parts, isThinned, omittedPositions }: ViewContents,
-): boolean {
-  return (
-    previous?.isThinned === isThinned &&
-    dequal(previous.omittedPositions, omittedPositions) &&
-    previous.parts.length === parts.length &&
-    previous.parts.every(
-      (part, index) =>
-        part.geometry.lines === parts[index].geometry.lines && dequal(part, parts[index]),
-    )
-  );
+  return result.scene ?? null;
 }

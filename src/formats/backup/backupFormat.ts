@@ -2,6 +2,7 @@ import { crc32 } from '@exodus/bytes/crc.js';
 import { utf8fromString } from '@exodus/bytes/utf8.js';
 import * as z from 'zod/mini';
 
+import { type Job } from '@/core/job';
 import { calculationSchema } from '@/model/calculation';
 import { recordPageSchema } from '@/model/collections';
 import { datasetPayloadSchema, datasetSummarySchema } from '@/model/dataset';
@@ -84,10 +85,21 @@ export type BackupEntry = z.infer<typeof entrySchema>;
 
 const OPENING_BRACE = 0x7b;
 const CLOSING_BRACE = 0x7d;
+const CHECKSUM_BLOCK_SIZE = 2 ** 17;
 
 /** Covers only the JSON object, so a byte order mark or another line ending does not matter. */
-export function computeLineChecksum(line: Uint8Array): number {
-  return crc32(line.subarray(line.indexOf(OPENING_BRACE), line.lastIndexOf(CLOSING_BRACE) + 1));
+export function* computeLineChecksum(line: Uint8Array): Job<number> {
+  const bytes = line.subarray(line.indexOf(OPENING_BRACE), line.lastIndexOf(CLOSING_BRACE) + 1);
+  const firstLength = bytes.length % CHECKSUM_BLOCK_SIZE;
+  let checksum = crc32(bytes.subarray(0, firstLength));
+  for (let start = firstLength; start < bytes.length; start += CHECKSUM_BLOCK_SIZE) {
+    yield start / bytes.length;
+    // `crc32` takes no initial value. XOR into the first four bytes of a copy has the same effect.
+    const block = new Uint8Array(bytes.subarray(start, start + CHECKSUM_BLOCK_SIZE));
+    for (let index = 0; index < 4; index++) block[index] ^= checksum >>> (8 * index);
+    checksum = crc32(block);
+  }
+  return checksum;
 }
 
 /** Detects changed, missing, repeated and reordered lines. */

@@ -145,7 +145,8 @@ export function* readBackup(fileBytes: Uint8Array): Job<Outcome<Backup>> {
       if (!outcome.ok) return outcome;
       header = outcome.value;
     }
-    if (storedChecksum === null) lineChecksums.push(computeLineChecksum(line.bytes));
+    if (storedChecksum === null)
+      lineChecksums.push(yield* scaleProgress(computeLineChecksum(line.bytes), fraction, fraction));
   }
 
   if (!header) return createNotBackupFailure();

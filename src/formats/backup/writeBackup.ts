@@ -1,6 +1,6 @@
 import { utf8fromString } from '@exodus/bytes/utf8.js';
 
-import type { Job } from '@/core/job';
+import { type Job, scaleProgress } from '@/core/job';
 import { msg } from '@/core/message';
 import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
 import { computeSum } from '@/core/statistics';
@@ -86,8 +86,9 @@ export function* writeBackup(
     byteCount += line.length;
     if (byteCount > maxByteCount) break;
     lines.push(line);
-    lineChecksums.push(computeLineChecksum(line));
-    yield lines.length / lineCount;
+    const fraction = lines.length / lineCount;
+    yield fraction;
+    lineChecksums.push(yield* scaleProgress(computeLineChecksum(line), fraction, fraction));
   }
   const endLine = encodeLine({ type: 'end', checksum: combineChecksums(lineChecksums) });
   byteCount += endLine.length;

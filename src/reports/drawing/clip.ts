@@ -29,8 +29,18 @@ function clipSegment(
 /** The parts of a line that lie inside `area`. */
 export function clipLine(points: readonly ScreenPoint[], area: Rectangle): ScreenPoint[][] {
   const parts: ScreenPoint[][] = [];
+  const { x: left, y: top } = area;
+  const [right, bottom] = [left + area.width, top + area.height];
+  // Cohen–Sutherland outcodes settle most segments without a division.
+  const outcodes = points.map(
+    ({ x, y }) => (x >= left ? (x > right ? 2 : 0) : 1) | (y >= top ? (y > bottom ? 8 : 0) : 4),
+  );
   for (let index = 1; index < points.length; index++) {
-    const segment = clipSegment(points[index - 1], points[index], area);
+    if (outcodes[index - 1] & outcodes[index]) continue;
+    const segment =
+      outcodes[index - 1] | outcodes[index]
+        ? clipSegment(points[index - 1], points[index], area)
+        : [points[index - 1], points[index]];
     if (!segment) continue;
     const lastPart = parts[parts.length - 1];
     if (lastPart?.[lastPart.length - 1] === segment[0]) lastPart.push(segment[1]);

@@ -59,7 +59,11 @@ function listRolePaths(data: DataByRole, styles: Record<ShapeRole, PathStyle>): 
 }
 
 /** Merges the shapes of each style into one path, so that the node count is bounded. */
-export function drawShapes(shapes: readonly Shape[], context: DrawingContext): DrawnShapes {
+export function drawShapes(
+  shapes: readonly Shape[],
+  context: DrawingContext,
+  tracePath = tracePolyline,
+): DrawnShapes {
   const { viewport, grid, format } = context;
   const clipArea = insetRectangle(context.area, -CLIP_MARGIN);
   const markerRadius = getMarkerRadius(shapes.filter(({ type }) => type === 'marker').length);
@@ -71,7 +75,7 @@ export function drawShapes(shapes: readonly Shape[], context: DrawingContext): D
   const drawShape = (shape: Shape): LabelTarget | null => {
     const { role } = shape;
     if (shape.type === 'path') {
-      const { strokeData, fillData, parts } = tracePolyline(shape, viewport, clipArea);
+      const { strokeData, fillData, parts } = tracePath(shape, viewport, clipArea);
       if (shape.shade && fillData !== '') {
         const style = getShadeStyle(role, shape.shade);
         const key = `${role} ${style.fillOpacity}`;

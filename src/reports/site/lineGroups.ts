@@ -7,12 +7,13 @@ import {
   type GeometryLine,
   type Layered,
   type LineKind,
+  type Polyline,
 } from '@/model/geometry';
 
 import type { ScreenPoint } from '../drawing/drawing';
 import type { DrawingContext } from '../drawing/drawShapes';
 import { traceDot } from '../drawing/pathData';
-import { tracePolyline } from '../drawing/tracePolyline';
+import { type TracedPolyline, tracePolyline } from '../drawing/tracePolyline';
 import { projectPoint, unprojectRectangle, type Viewport } from '../drawing/viewport';
 
 export interface LineItem {
@@ -62,8 +63,21 @@ export function listLineGroups({ lines, circles = [] }: Geometry): LineGroup[] {
   return [...groups.values()];
 }
 
+export type TraceFrame = Pick<DrawingContext, 'viewport' | 'area'>;
+
+const lastTraces = new WeakMap<Polyline['vertices'], TracedPolyline & { viewport: Viewport }>();
+
+/** Like `traceGroup`, for a contour or the edge of a surface. */
+export function traceOnce(polyline: Polyline, { viewport, area }: TraceFrame): TracedPolyline {
+  const lastTrace = lastTraces.get(polyline.vertices);
+  if (lastTrace?.viewport === viewport) return lastTrace;
+  const trace = { ...tracePolyline(polyline, viewport, area), viewport };
+  lastTraces.set(polyline.vertices, trace);
+  return trace;
+}
+
 /** Traces once for each viewport, so a new point or selection redraws no line. */
-export function traceGroup(group: LineGroup, { viewport, area }: DrawingContext): TracedGroup {
+export function traceGroup(group: LineGroup, { viewport, area }: TraceFrame): TracedGroup {
   if (group.lastTrace?.viewport === viewport) return group.lastTrace;
   const view = unprojectRectangle(viewport, area);
   const trace: TracedGroup = { viewport, strokeData: '', lines: [] };

@@ -51,6 +51,23 @@ export class Connection {
     return this.database.get(table).query(Q.where('project_id', projectId)).unsafeFetchRaw();
   }
 
+  /** Excludes `startId` and `endId`. */
+  fetchIdRange<Row>(
+    table: string,
+    projectId: string,
+    startId: string,
+    endId: string,
+  ): Promise<Row[]> {
+    return this.database
+      .get(table)
+      .query(
+        Q.where('project_id', projectId),
+        Q.where('id', Q.gt(startId)),
+        Q.where('id', Q.lt(endId)),
+      )
+      .unsafeFetchRaw();
+  }
+
   /** The order of the rows is unspecified. */
   fetchByIds<Row>(table: string, ids: readonly string[]): Promise<Row[]> {
     return this.database

@@ -21,7 +21,7 @@ function* checkNames(
   for (let index = 0; index < newPoints.length; index++) {
     const { name } = newPoints[index];
     const nameKey = getNameKey(name);
-    const existingPoint = previous.nameIndex.findPoint(nameKey);
+    const existingPoint = previous.nameLookup.findPoint(nameKey);
     if (nameKeys.has(nameKey) || (existingPoint && !updates.has(existingPoint.id))) {
       throw new DuplicatePointNameError(name.trim());
     }
@@ -37,7 +37,7 @@ export function* applyPointUpdates(
   const newPoints = [...updates.values()].filter((point) => point !== null);
   yield* scaleProgress(checkNames(previous, updates, newPoints), 0, 0.7);
 
-  const isAdditionOnly = [...updates.keys()].every((id) => !previous.idIndex.findPoint(id));
+  const isAdditionOnly = [...updates.keys()].every((id) => !previous.idLookup.findPoint(id));
   const { pages, inverse } = yield* scaleProgress(
     updatePages(previous.pages, updates, isAdditionOnly),
     0.7,

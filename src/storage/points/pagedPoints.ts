@@ -4,7 +4,7 @@ import type { PointList } from '@/model/pointList';
 import { getNameKey } from '@/model/pointNames';
 
 import { joinPages, type Page, updatePages } from '../records/pages';
-import { PointIndex } from './pointIndex';
+import { PointLookup } from './pointLookup';
 
 type PointPage = Page<SurveyPoint>;
 
@@ -12,24 +12,24 @@ type PointPage = Page<SurveyPoint>;
 export interface PagedPoints {
   pages: readonly PointPage[];
   list: PointList;
-  idIndex: PointIndex;
-  nameIndex: PointIndex;
+  idLookup: PointLookup;
+  nameLookup: PointLookup;
 }
 
 function buildPagedPoints(
   pages: readonly PointPage[],
   all: readonly SurveyPoint[],
-  idIndex: PointIndex,
-  nameIndex: PointIndex,
+  idLookup: PointLookup,
+  nameLookup: PointLookup,
 ): PagedPoints {
   const list: PointList = {
     all,
-    findById: (id) => idIndex.findPoint(id),
-    findByName: (name) => nameIndex.findPoint(getNameKey(name)),
+    findById: (id) => idLookup.findPoint(id),
+    findByName: (name) => nameLookup.findPoint(getNameKey(name)),
     listUpdated: (updates) =>
       updates.size === 0 ? all : joinPages(completeJob(updatePages(pages, updates)).pages),
   };
-  return { pages, list, idIndex, nameIndex };
+  return { pages, list, idLookup, nameLookup };
 }
 
 export function createPagedPoints(pages: readonly PointPage[]): PagedPoints {
@@ -37,8 +37,8 @@ export function createPagedPoints(pages: readonly PointPage[]): PagedPoints {
   return buildPagedPoints(
     pages,
     all,
-    new PointIndex(all, (point) => point.id),
-    new PointIndex(all, (point) => getNameKey(point.name)),
+    new PointLookup(all, (point) => point.id),
+    new PointLookup(all, (point) => getNameKey(point.name)),
   );
 }
 
@@ -53,7 +53,7 @@ export function derivePagedPoints(
   return buildPagedPoints(
     pages,
     all,
-    previous.idIndex.deriveIndex(all, oldPoints, newPoints),
-    previous.nameIndex.deriveIndex(all, oldPoints, newPoints),
+    previous.idLookup.deriveLookup(all, oldPoints, newPoints),
+    previous.nameLookup.deriveLookup(all, oldPoints, newPoints),
   );
 }

@@ -8,6 +8,7 @@ import { skipUnreadable, UnreadableRecordError } from '../errors';
 import type { UnreadableRecord } from '../store';
 import { decodeRecord, RECORD_VERSION, type RecordValue } from './recordCodec';
 import type { UnreadableRecords } from './unreadableRecords';
+import { type RecordAddress } from './writePlan';
 
 /** Reads validated records, and reports those that are unreadable. */
 export class RecordReader {
@@ -21,6 +22,12 @@ export class RecordReader {
     return projectId === undefined
       ? this.connection.fetchAll(table)
       : this.connection.fetchByProject(table, projectId);
+  }
+
+  /** The rows whose id starts with `parent.id` and a slash. */
+  listChildRows(table: RecordTable, parent: RecordAddress): Promise<RecordRow[]> {
+    // "0" is the character after "/".
+    return this.connection.fetchIdRange(table, parent.projectId, `${parent.id}/`, `${parent.id}0`);
   }
 
   /** Omits unreadable records. */

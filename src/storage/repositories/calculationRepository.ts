@@ -1,4 +1,5 @@
 import { completeJob } from '@/core/job';
+import { createCheckpoint } from '@/core/progress';
 import {
   type Calculation,
   type CalculationResult,
@@ -123,10 +124,8 @@ async function planDeletion(
   plan.deleteRecord('calculations', address);
   plan.deleteRecord('drafts', address);
   planResultWrite(plan, address, null);
-  const idPrefix = getPointSetId(address.id, '');
-  for (const { id } of await reader.listRows('point_sets', projectId)) {
-    if (id.startsWith(idPrefix)) plan.deleteRecord('point_sets', { id, projectId });
-  }
+  for (const { id } of await reader.listChildRows('point_sets', address))
+    plan.deleteRecord('point_sets', { id, projectId });
 }
 
 /** An unreadable calculation can be deleted, with no inverse, but cannot be replaced. */
@@ -140,7 +139,9 @@ export async function planCalculationChanges(
   const previousSummaries = await listCalculations(context, projectId);
   const summaries = previousSummaries.filter(({ id }) => !updates.has(id));
   const replacedCalculations: Calculation[] = [];
+  const passCheckpoint = createCheckpoint();
   for (const [id, calculation] of updates) {
+    await passCheckpoint();
     const readPromise = readCalculation(context, id);
     const previous = await (calculation ? readPromise : skipUnreadable(readPromise));
     if (previous) replacedCalculations.push(previous);

@@ -29,9 +29,8 @@ export function readCollection(
   name: CollectionName,
 ): Promise<PagedCollection> {
   return cache.readValue([name, projectId], async () => {
-    const rows = await reader.listRows('record_pages', projectId);
     const pages = await readPages(
-      rows.filter(({ id }) => id.startsWith(`${projectId}/${name}/`)),
+      await reader.listChildRows('record_pages', { id: `${projectId}/${name}`, projectId }),
       async (row) => (await reader.decodeRow('record_pages', row)).items,
     );
     return { pages, items: joinPages(pages) };

@@ -92,8 +92,7 @@ export async function planPageDeletion(
 ): Promise<void> {
   plan.deleteRecord('line_directories', { id: datasetId, projectId });
   plan.setReadResult(['lineDirectory', datasetId], null);
-  for (const { id } of await reader.listRows('line_pages', projectId)) {
-    if (!id.startsWith(`${datasetId}/`)) continue;
+  for (const { id } of await reader.listChildRows('line_pages', { id: datasetId, projectId })) {
     plan.deleteRecord('line_pages', { id, projectId });
     plan.invalidateReadResult(['linePage', id]);
   }

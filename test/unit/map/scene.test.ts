@@ -3,8 +3,9 @@ import { createPointPick } from '@/application/geometry/mapPick';
 import { createCirclePolyline } from '@/domain/geometry/segment';
 import { findPicks } from '@/features/map/scene/findPicks';
 import { layoutMap } from '@/features/map/scene/layoutMap';
+import { getMapPoints } from '@/features/map/scene/mapPoints';
 import { computeSiteBounds, listVisibleNames } from '@/features/map/scene/mapScene';
-import { buildPointIndex } from '@/features/map/scene/pointIndex';
+import { prepareScene } from '@/features/map/scene/prepareScene';
 import { describeSelection } from '@/features/mapTab/describeSelection';
 import { METRIC_UNITS } from '@/quantities/units';
 import { measureLine } from '@/reports/drawing/text';
@@ -45,26 +46,25 @@ async function openScene({ lines = [], points = [], drawing, layerOverrides = []
   await driver.store.updateView('p', () => ({ layerOverrides }));
   const geometry = await listProjectGeometry(driver.store, 'p');
   const { parts } = await geometry.readView(EVERYWHERE, 1e5);
-  const scene = {
-    ...geometry,
-    parts,
-    omittedPositions: [],
-    pointIndex: buildPointIndex(points),
-    visibleNames: listVisibleNames([]),
-  };
+  const scene = await prepareScene(geometry, getMapPoints(points), {
+    // 4 dp per metre, with E 0, N 0 at x = 100, y = 500.
+    viewport: { origin: { e: -25, n: 125 }, scaleX: 4, scaleY: 4 },
+    size: { width: 600, height: 600 },
+    isDetailed: true,
+  });
   return {
     geometry,
     tapPosition: (e, n, scale = 4, disabledSnaps = []) =>
       findPicks(points, parts, { position: { e, n }, scale, disabledSnaps }),
-    // 4 dp per metre, with E 0, N 0 at x = 100, y = 500.
     drawMap: () =>
-      layoutMap(scene, {
-        viewport: { origin: { e: -25, n: 125 }, scaleX: 4, scaleY: 4 },
-        size: { width: 600, height: 600 },
-        highlight: { marks: [], lines: [] },
-        coveredAreas: [],
-        format,
-      }).drawing,
+      layoutMap(
+        { ...scene, visibleNames: listVisibleNames([]) },
+        {
+          highlight: { marks: [], lines: [] },
+          coveredAreas: [],
+          format,
+        },
+      ).drawing,
   };
 }
 

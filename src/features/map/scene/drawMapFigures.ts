@@ -20,8 +20,9 @@ import {
   listUnstoredStations,
   NOTE_FONT_SIZE,
 } from '@/reports/site/drawFigures';
+import { traceOnce } from '@/reports/site/lineGroups';
 
-import type { MapScene } from './mapScene';
+import type { LayeredScene } from './mapScene';
 
 /** With more lines than this, no label finds room between them, and their names are omitted. */
 const MAX_LABELLED_LINE_COUNT = 300;
@@ -81,7 +82,7 @@ function drawEllipses(
 }
 
 /** A stale figure is only a dashed outline. */
-export function drawMapFigures(scene: MapScene, context: DrawingContext): DrawnFigures {
+export function drawMapFigures(scene: LayeredScene, context: DrawingContext): DrawnFigures {
   const { viewport, area, format } = context;
   const currentParts = scene.parts.filter(({ figure }) => !figure.isStale);
   const stations = currentParts
@@ -102,6 +103,7 @@ export function drawMapFigures(scene: MapScene, context: DrawingContext): DrawnF
       ...chainageMarks.map((mark) => createMarker('construction', mark, mark.label)),
     ],
     context,
+    (polyline) => traceOnce(polyline, context),
   );
   const lines = drawFigureLines(scene.parts, scene.visibleNames.has('sights'), context);
   if (scene.omittedPositions.length > 0) context.grid.coverWithLines();

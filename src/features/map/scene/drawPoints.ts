@@ -8,8 +8,8 @@ import type { DrawingContext } from '@/reports/drawing/drawShapes';
 import { projectPoint } from '@/reports/drawing/viewport';
 import { drawStyledPoints, type StyledPoint } from '@/reports/site/drawStyledPoints';
 
-import type { MapScene } from './mapScene';
-import type { PointSelection } from './pointIndex';
+import type { PointSelection } from './mapPoints';
+import type { LayeredScene } from './mapScene';
 
 const NAME_STYLE: TextStyle = { fontSize: 13, color: 'text', isBold: true };
 const STALE_STYLE = { symbol: 'cross', color: 'stale' } as const;
@@ -31,7 +31,7 @@ function getDotRadius(pointCount: number): number {
 
 function formatPointLabel(
   point: PlottedPoint,
-  { visibleNames, stalePointIds, getPointStyle }: MapScene,
+  { visibleNames, stalePointIds, getPointStyle }: LayeredScene,
   format: DisplayFormat,
 ): string {
   const { id, name, code, z } = point;
@@ -52,7 +52,7 @@ function formatPointLabel(
 export function drawPoints(
   { points, samples }: PointSelection,
   selectedKeys: ReadonlySet<string>,
-  scene: MapScene,
+  scene: LayeredScene,
   { viewport, grid, format }: DrawingContext,
 ): { paths: DrawnPath[]; labels: LabelRequest[] } {
   // Cells are fixed to the ground, so that panning does not change which points are named.
@@ -84,7 +84,7 @@ export function drawPoints(
     NEIGHBOUR_OFFSETS.every(
       (offset) => (cellCounts.get(cellKey + offset) ?? 0) === (offset === 0 ? 1 : 0),
     );
-  const latestPoint = scene.pointIndex.points.at(-1);
+  const latestPoint = scene.mapPoints.all.at(-1);
   const isFlagged = (point: PlottedPoint): boolean =>
     scene.getPointStyle(point).hasCodeWarning === true;
   const labels = candidates

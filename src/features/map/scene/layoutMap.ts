@@ -6,21 +6,16 @@ import {
   insetRectangle,
   mergeGraphics,
   type Rectangle,
-  type Size,
 } from '@/reports/drawing/drawing';
 import { drawLabels } from '@/reports/drawing/drawLabels';
-import { unprojectRectangle, type Viewport } from '@/reports/drawing/viewport';
 
 import { drawGrid } from './drawGrid';
 import { drawMapFigures } from './drawMapFigures';
 import { drawPoints } from './drawPoints';
 import { drawHighlight, type MapHighlight } from './highlight';
-import type { MapScene } from './mapScene';
-import { selectPoints } from './pointIndex';
+import type { LayeredScene } from './mapScene';
 
 interface MapLayoutOptions {
-  viewport: Viewport;
-  size: Size;
   highlight: MapHighlight;
   /** Covered by controls, so no label goes there. */
   coveredAreas: readonly Rectangle[];
@@ -37,29 +32,23 @@ export interface MapLayout {
   hasStaleValues: boolean;
 }
 
-/** In dp. A drag moves the finished drawing, and this margin fills the edge that it uncovers. */
-export const OVERSCAN = 96;
-const MAX_POINT_COUNT = 1200;
 /** More points leave no room between them for a contour label, which then covers some of them. */
 const MAX_SPARSE_POINT_COUNT = 120;
 /** This many contour labels are placed before the point names, which would leave them no room. */
 const PRIORITY_CONTOUR_COUNT = 6;
 
-export function layoutMap(scene: MapScene, options: MapLayoutOptions): MapLayout {
-  const { viewport, size, highlight, coveredAreas, format } = options;
+export function layoutMap(scene: LayeredScene, options: MapLayoutOptions): MapLayout {
+  const { viewport, size, area } = scene;
+  const { highlight, coveredAreas, format } = options;
   const view = { x: 0, y: 0, ...size };
-  const area = insetRectangle(view, -OVERSCAN);
   const grid = new OccupancyGrid(insetRectangle(view, 2));
   for (const coveredArea of coveredAreas) grid.reserveBox(createBox(coveredArea));
   const context = { viewport, area, grid, format };
 
-  const inView = scene.visibleNames.has('points')
-    ? selectPoints(scene.pointIndex, unprojectRectangle(viewport, area), MAX_POINT_COUNT)
+  const { points, samples } = scene.visibleNames.has('points')
+    ? scene.selection
     : { points: [], samples: [] };
-  const [points, samples] = [inView.points, inView.samples].map((list) =>
-    list.filter((point) => scene.getPointStyle(point).isVisible),
-  );
-  const drawnPoints = points.concat(samples);
+  const drawnPoints = [...points, ...samples];
   const figures = drawMapFigures(scene, context);
   const highlightGraphics = drawHighlight(highlight, context);
 

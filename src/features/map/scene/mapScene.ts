@@ -1,12 +1,16 @@
-import type { ProjectGeometry } from '@/application/geometry/listProjectGeometry';
+import type { ProjectGeometry, ViewContents } from '@/application/geometry/listProjectGeometry';
 import { msg } from '@/core/message';
 import { isOnSameSite, mergeBounds } from '@/domain/geometry/bounds';
-import { type FigurePart } from '@/model/figure';
-import { type Bounds, type PlanePoint } from '@/model/geometry';
+import type { Bounds } from '@/model/geometry';
 import { getLayerId } from '@/model/layer';
 import { indexLayerOverrides, type LayerOverride } from '@/model/projectView';
+import type { Size } from '@/reports/drawing/drawing';
+import type { TraceFrame } from '@/reports/site/lineGroups';
 
-import type { PointIndex } from './pointIndex';
+import type { MapPoints, PointSelection } from './mapPoints';
+
+/** In dp. A drag moves the finished drawing, and this margin fills the edge that it uncovers. */
+export const OVERSCAN = 96;
 
 /** The layers that belong to no figure. */
 export const BUILT_IN_LAYERS = {
@@ -22,11 +26,15 @@ export type BuiltInLayerName = keyof typeof BUILT_IN_LAYERS;
 
 export const BUILT_IN_LAYER_NAMES = Object.keys(BUILT_IN_LAYERS) as BuiltInLayerName[];
 
-/** What the map can draw around the current view. */
-export interface MapScene extends Pick<ProjectGeometry, 'stalePointIds' | 'getPointStyle'> {
-  pointIndex: PointIndex;
-  parts: readonly FigurePart[];
-  omittedPositions: readonly PlanePoint[];
+/** What the map can draw in `area`, which extends `OVERSCAN` beyond a view of `size`. */
+export interface MapScene
+  extends ViewContents, TraceFrame, Pick<ProjectGeometry, 'stalePointIds' | 'getPointStyle'> {
+  size: Size;
+  mapPoints: MapPoints;
+  selection: PointSelection;
+}
+
+export interface LayeredScene extends MapScene {
   visibleNames: ReadonlySet<BuiltInLayerName>;
 }
 

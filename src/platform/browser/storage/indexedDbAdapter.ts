@@ -1,6 +1,7 @@
 import type { DatabaseAdapter } from '@nozbe/watermelondb';
 import LokiJSAdapter from '@nozbe/watermelondb/adapters/lokijs';
 
+import { createCheckpoint } from '@/core/progress';
 import {
   buildDeleteOperation,
   buildRowOperation,
@@ -14,6 +15,8 @@ import { CheckedPersistenceAdapter, type Loki, saveDatabase } from './lokiPersis
 import { assertPageNotRestored } from './restoredPage';
 
 type ResultCallback = Parameters<DatabaseAdapter['batch']>[1];
+
+const OPERATIONS_PER_SLICE = 50;
 
 /** Returns null unless every operation is a deletion. */
 function listDeletedRows(loki: Loki, operations: Operation[]): DeletedRow[] | null {
@@ -87,7 +90,16 @@ class DurableLokiAdapter extends LokiJSAdapter {
     }
   }
 
-  private runMemoryBatch(operations: Operation[]): Promise<void> {
+  /** In slices, because LokiJS scans its indices for each deleted row. */
+  private async runMemoryBatch(operations: Operation[]): Promise<void> {
+    const passCheckpoint = createCheckpoint();
+    for (let start = 0; start < operations.length; start += OPERATIONS_PER_SLICE) {
+      await passCheckpoint();
+      await this.applyOperations(operations.slice(start, start + OPERATIONS_PER_SLICE));
+    }
+  }
+
+  private applyOperations(operations: Operation[]): Promise<void> {
     return new Promise((resolve, reject) => {
       super.batch(operations, (result) => ('error' in result ? reject(result.error) : resolve()));
     });

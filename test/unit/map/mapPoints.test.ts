@@ -1,9 +1,5 @@
-import {
-  buildPointIndex,
-  computePointBounds,
-  selectPoints,
-  updatePointIndex,
-} from '@/features/map/scene/pointIndex';
+import { completeJob } from '@/core/job';
+import { getMapPoints, selectPoints } from '@/features/map/scene/mapPoints';
 
 import { createRandom } from '../../support/random';
 import { buildPoint, buildPoints } from '../../support/records';
@@ -11,18 +7,20 @@ import { buildPoint, buildPoints } from '../../support/records';
 const SITE = { minE: 334_000, minN: 6_250_000, maxE: 335_000, maxN: 6_251_000 };
 
 const listNames = (points) => points.map(({ name }) => name).sort();
+const selectVisible = (mapPoints, bounds, isVisible = () => true) =>
+  completeJob(selectPoints(mapPoints, bounds, 750, isVisible));
 
 test('selects what a linear search finds, through additions, edits and deletions', () => {
   const { nextUniform } = createRandom(5);
   const spares = buildPoints('p', 700, 2);
   let points = spares.splice(0, 300);
-  let index = buildPointIndex(points);
+  let mapPoints = getMapPoints(points);
   for (let step = 0; step < 300; step++) {
     const position = Math.floor(nextUniform(0, points.length));
     if (step % 3 === 0) points = [...points, spares.pop()];
     else if (step % 3 === 1) points = points.with(position, spares.pop());
     else points = points.toSpliced(position, 1);
-    index = updatePointIndex(index, points);
+    mapPoints = getMapPoints(points, mapPoints);
 
     const minE = nextUniform(SITE.minE, SITE.maxE);
     const minN = nextUniform(SITE.minN, SITE.maxN);
@@ -30,7 +28,7 @@ test('selects what a linear search finds, through additions, edits and deletions
     const expectedPoints = points.filter(
       ({ e, n }) => e >= minE && e <= bounds.maxE && n >= minN && n <= bounds.maxN,
     );
-    const selection = selectPoints(index, bounds, 750);
+    const selection = selectVisible(mapPoints, bounds);
     expect(listNames(selection.points)).toEqual(listNames(expectedPoints));
     expect(selection.samples).toEqual([]);
   }
@@ -39,11 +37,11 @@ test('selects what a linear search finds, through additions, edits and deletions
 test('a sample covers the whole site and keeps an outlier and the newest point', () => {
   const outlier = buildPoint('p', 'Outlier', { e: 340_000, n: 6_250_000 });
   const newest = buildPoint('p', 'Newest', { e: 334_500, n: 6_250_500 });
-  const original = buildPointIndex([...buildPoints('p', 10_000), outlier]);
-  const index = updatePointIndex(original, [...original.points, newest]);
-  expect(index.roots).toBe(original.roots);
+  const original = getMapPoints([...buildPoints('p', 10_000), outlier]);
+  const mapPoints = getMapPoints([...original.all, newest], original);
+  expect(mapPoints.index).toBe(original.index);
 
-  const selection = selectPoints(index, { ...SITE, maxE: 341_000 }, 750);
+  const selection = selectVisible(mapPoints, { ...SITE, maxE: 341_000 });
   const points = [...selection.points, ...selection.samples];
   expect(points.length).toBeLessThanOrEqual(751);
   expect(points[0]).toBe(newest);
@@ -58,8 +56,8 @@ test('coincident points that still exist are all selected', () => {
   const points = ['A', 'B', 'C'].map((name) =>
     buildPoint('p', name, { e: SITE.minE, n: SITE.minN }),
   );
-  const index = updatePointIndex(buildPointIndex(points), points.slice(1));
-  expect(listNames(selectPoints(index, SITE, 750).points)).toEqual(['B', 'C']);
+  const mapPoints = getMapPoints(points.slice(1), getMapPoints(points));
+  expect(listNames(selectVisible(mapPoints, SITE).points)).toEqual(['B', 'C']);
 });
 
 test('the bounds omit a deleted point and one with no grid position', () => {
@@ -68,6 +66,14 @@ test('the bounds omit a deleted point and one with no grid position', () => {
     [null, null],
     [900, 900],
   ].map(([e, n]) => buildPoint('p', `P${e}`, { e, n }));
-  const index = updatePointIndex(buildPointIndex(points), points.slice(0, 2));
-  expect(computePointBounds(index)).toEqual({ minE: 1, minN: 2, maxE: 1, maxN: 2 });
+  const mapPoints = getMapPoints(points.slice(0, 2), getMapPoints(points));
+  expect(mapPoints.bounds).toEqual({ minE: 1, minN: 2, maxE: 1, maxN: 2 });
+});
+
+test('points on hidden layers do not displace the visible ones among them', () => {
+  const points = buildPoints('p', 10_000);
+  const isVisible = ({ name }) => name === 'P7' || name === 'P5000';
+  const selection = selectVisible(getMapPoints(points), SITE, isVisible);
+  expect(listNames(selection.points)).toEqual(['P5000', 'P7']);
+  expect(selection.samples).toEqual([]);
 });

@@ -6,7 +6,7 @@ const MAX_OVERLAY_SIZE = 1000;
  * An immutable lookup of points by key, built on first use. A small change shares the map of its
  * predecessor under an overlay, so a capture does not index the whole project again.
  */
-export class PointIndex {
+export class PointLookup {
   private pointsByKey: Map<string, SurveyPoint> | null = null;
   /** An undefined value marks a removed key. */
   private overlay = new Map<string, SurveyPoint | undefined>();
@@ -25,20 +25,20 @@ export class PointIndex {
     return this.pointsByKey.get(key);
   }
 
-  /** `points` is this index's list without `oldPoints` and with `newPoints`. */
-  deriveIndex(
+  /** `points` is this lookup's list without `oldPoints` and with `newPoints`. */
+  deriveLookup(
     points: readonly SurveyPoint[],
     oldPoints: readonly SurveyPoint[],
     newPoints: readonly SurveyPoint[],
-  ): PointIndex {
-    const index = new PointIndex(points, this.getKey);
+  ): PointLookup {
+    const lookup = new PointLookup(points, this.getKey);
     const overlaySize = this.overlay.size + oldPoints.length + newPoints.length;
     if (this.pointsByKey && overlaySize <= MAX_OVERLAY_SIZE) {
-      index.pointsByKey = this.pointsByKey;
-      index.overlay = new Map(this.overlay);
-      for (const point of oldPoints) index.overlay.set(this.getKey(point), undefined);
-      for (const point of newPoints) index.overlay.set(this.getKey(point), point);
+      lookup.pointsByKey = this.pointsByKey;
+      lookup.overlay = new Map(this.overlay);
+      for (const point of oldPoints) lookup.overlay.set(this.getKey(point), undefined);
+      for (const point of newPoints) lookup.overlay.set(this.getKey(point), point);
     }
-    return index;
+    return lookup;
   }
 }
