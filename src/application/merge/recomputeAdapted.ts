@@ -1,7 +1,7 @@
 import { dequal } from 'dequal/lite';
 
 import { openCalculation } from '@/calculators/openCalculation';
-import type { JobOptions } from '@/core/job';
+import { type JobOptions, runJob } from '@/core/job';
 import { requireValue } from '@/core/outcome';
 import { createCheckpoint } from '@/core/progress';
 import type { DependencyEntry } from '@/model/dependency';
@@ -46,7 +46,7 @@ export async function recomputeAdapted(
       !dequal({ ...calculation, title: record.title }, record) ||
       (entry &&
         (request.gridChoice === 'convert' || hasReorderedQuery(entry, inputs.points)) &&
-        !new DependencyNode(entry).compareAll(inputs).isChanged);
+        !(await runJob(new DependencyNode(entry).compareAll(inputs))).isChanged);
     const openedCalculation = isAdapted && openCalculation(calculation);
     const outcome =
       openedCalculation && (await planCalculation(project, openedCalculation, options));
