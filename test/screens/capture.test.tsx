@@ -277,7 +277,7 @@ test('stakeout withholds cut and fill against typed levels until heights are on 
   const site = buildSite({ receiverHeightReference: null });
   const [start, end] = site.points;
   await renderStakeout(site, `fromPointId=${start.id}&toPointId=${end.id}`, getSiteCoords(10, 2));
-  await expectText(/Cut or fill needs GPS heights calibrated/);
+  await expectText(/Cut or fill needs a height datum or a benchmark/);
   await expectValues('guidance', {
     'Cut or fill': '–',
     Chainage: '10.001',

@@ -1,6 +1,7 @@
 import { type AssessedPeg, assessPeg } from '@/calculators/stakeout/pegReport';
 import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
 import { solveDesign } from '@/domain/stakeout/design';
+import { type FixQuality, getFixQuality } from '@/domain/stakeout/fixQuality';
 import { getPegName } from '@/domain/stakeout/pegName';
 import type { StakeTarget } from '@/domain/stakeout/stakeTarget';
 import { listStakeLines } from '@/domain/stakeout/stakeText';
@@ -14,8 +15,7 @@ import { locateStakedPointing } from './stakedPointing';
 /** A measurement in project coordinates. */
 interface ReducedMeasurement {
   position: Pick<SurveyPoint, 'e' | 'n' | 'z'>;
-  /** Horizontal, in metres. */
-  accuracy: number | null;
+  quality: FixQuality | null;
   /** Its level can be compared with typed or imported levels. */
   isLevelOnDatum: boolean;
 }
@@ -26,12 +26,12 @@ function reduceMeasurement(
 ): ReducedMeasurement {
   if (measurement.kind === 'totalStation') {
     const position = locateStakedPointing(book, measurement) ?? { e: null, n: null, z: null };
-    return { position, accuracy: null, isLevelOnDatum: true };
+    return { position, quality: null, isLevelOnDatum: true };
   }
   const { observation } = measurement;
   return {
     position: grid.reduceObservation(observation),
-    accuracy: grid.getAccuracy(observation).horizontal,
+    quality: getFixQuality(grid, observation),
     isLevelOnDatum: grid.isHeightOnDatum(observation.heightReference),
   };
 }
@@ -52,10 +52,9 @@ export function comparePeg(
   context: PegContext,
 ): AssessedPeg {
   const { target, point, units } = context;
-  const { position, accuracy, isLevelOnDatum } = reduceMeasurement(peg.measurement, context);
+  const { position, quality, isLevelOnDatum } = reduceMeasurement(peg.measurement, context);
   const { e, n, z } = point ?? position;
-  const stakedPosition =
-    e === null || n === null ? null : { e, n, z, name: point?.name ?? '', sigma: accuracy };
+  const stakedPosition = e === null || n === null ? null : { e, n, z, name: point?.name ?? '' };
   // Uncalibrated, a level from a level run compares with typed levels, and a GNSS one with GNSS.
   const comparesLevel =
     isLevelOnDatum || Boolean(point?.levelOrigin) !== Boolean(target?.hasGnssLevels);
@@ -68,6 +67,8 @@ export function comparePeg(
     name: target ? getPegName(target, chainage, units) : peg.name,
     design: solution?.target ?? null,
     staked: stakedPosition,
+    quality,
+    hasGnssLevel: quality !== null && !point?.levelOrigin,
     chainage,
     offset: solution?.linePosition?.offset ?? null,
     comparesLevel,

@@ -1,5 +1,6 @@
 import { msg } from '@/core/message';
 import { createSuccess } from '@/core/outcome';
+import { addInQuadrature } from '@/domain/geodesy/coordinateAccuracy';
 
 import { defineCalculator } from '../core/definition';
 import type { Fields } from '../core/fields';
@@ -39,10 +40,20 @@ export const asStakedCalculator = defineCalculator({
   inputVersion: 1,
   fields: AS_STAKED_FIELDS,
 
-  computeResult({ pegs: rows, tolerance, levelTolerance }) {
-    const pegs = rows.map((row, index) =>
-      assessPeg({ ...row, name: row.design.name || String(index + 1), tolerance, levelTolerance }),
-    );
+  computeResult({ pegs: rows, tolerance, levelTolerance }, context) {
+    const pegs = rows.map((row, index) => {
+      const { sigma } = row.staked;
+      const quality =
+        sigma === null
+          ? null
+          : {
+              horizontal: addInQuadrature(sigma, context.readTransformationAccuracy()),
+              vertical: null,
+              isFloat: false,
+            };
+      const name = row.design.name || String(index + 1);
+      return assessPeg({ ...row, name, quality, tolerance, levelTolerance });
+    });
     return createSuccess(pegs, listPegWarnings(pegs));
   },
 

@@ -9,6 +9,11 @@ import {
   testDeviation,
   type ToleranceTest,
 } from '@/domain/stakeout/deviation';
+import {
+  findInconclusiveReason,
+  type FixQuality,
+  type InconclusiveReason,
+} from '@/domain/stakeout/fixQuality';
 import type { SpatialPoint } from '@/model/geometry';
 import { type Check, type ReportValue } from '@/model/report';
 import type { Shape } from '@/model/sketch';
@@ -22,7 +27,11 @@ import { createMarker, createPath, createPlanSketch } from '../core/sketchParts'
 export interface PegComparison extends DeviationLimits {
   name: string;
   design: SpatialPoint | null;
-  staked: (SpatialPoint & { name: string; sigma: number | null }) | null;
+  staked: (SpatialPoint & { name: string }) | null;
+  /** Null unless GNSS measured the peg. */
+  quality: FixQuality | null;
+  /** `quality.vertical` is that of the staked level. */
+  hasGnssLevel?: boolean;
   chainage: number | null;
   offset: number | null;
   /** The measured height and the design level share a datum. */
@@ -46,6 +55,24 @@ export function assessPeg(peg: PegComparison): AssessedPeg {
 
 function getPlanDeviation({ isLevelOnly, deviation }: AssessedPeg): Deviation | null {
   return isLevelOnly ? null : deviation;
+}
+
+function getLevelAccuracy({ hasGnssLevel, quality, deviation }: AssessedPeg): number | null {
+  return hasGnssLevel && quality && deviation && deviation.deltaZ !== null
+    ? quality.vertical
+    : null;
+}
+
+function isInconclusive(
+  { quality, hasGnssLevel, tests }: AssessedPeg,
+  reason: InconclusiveReason,
+): boolean {
+  return tests.some(
+    (test) =>
+      quality !== null &&
+      (test.subject === 'position' || hasGnssLevel) &&
+      findInconclusiveReason(quality, test) === reason,
+  );
 }
 
 function getPegResult({ isSuperseded, tests }: AssessedPeg): 'replaced' | 'pass' | 'fail' | null {
@@ -82,7 +109,8 @@ const PEG_COLUMNS: RowColumn<AssessedPeg>[] = [
     'length',
     (peg) => (peg.comparesLevel ? peg.staked?.z : null),
   ],
-  ['accuracy', msg('GPS accuracy'), 'length', (peg) => peg.staked?.sigma],
+  ['accuracy', msg('GPS accuracy'), 'length', (peg) => peg.quality?.horizontal],
+  ['level_accuracy', msg('Height accuracy'), 'length', getLevelAccuracy],
   ['stake_text', msg('Stake text'), 'text', (peg) => peg.stakeLines?.join('; ')],
 ];
 
@@ -146,7 +174,15 @@ export function listPegWarnings(allPegs: readonly AssessedPeg[]): Warning[] {
     ...createWarnings(
       'accuracyExceedsTolerance',
       msg('GPS accuracy was worse than the tolerance'),
-      ({ staked, tolerance }) => (staked?.sigma ?? 0) > tolerance,
+      (peg) => isInconclusive(peg, 'poorAccuracy'),
+    ),
+    ...createWarnings('unknownAccuracy', msg('GPS accuracy is unknown'), (peg) =>
+      isInconclusive(peg, 'unknownAccuracy'),
+    ),
+    ...createWarnings(
+      'floatSolution',
+      msg('Measured on a float solution, which can be decimetres out'),
+      (peg) => isInconclusive(peg, 'float'),
     ),
     ...createWarnings(
       'levelsNotCompared',

@@ -2,11 +2,16 @@ import { type Georeference, type GridReference } from '@/model/georeference';
 import { type GnssObservation, type HeightReference } from '@/model/observation';
 
 import {
+  computeVerticalFitAccuracy,
+  createHorizontalFitAccuracy,
+} from './calibration/calibrationAccuracy';
+import {
   type CalibrationFit,
   isHorizontalPair,
   isVerticalPair,
 } from './calibration/fitCalibration';
 import { selectDatumShift } from './datumShift';
+import type { GeographicPosition } from './projectGrid';
 
 /** Standard deviations in metres; null where one is not known. */
 export interface Accuracy {
@@ -16,7 +21,7 @@ export interface Accuracy {
 
 export type ReportedAccuracy = Pick<
   GnssObservation,
-  'horizontalAccuracy' | 'verticalAccuracy' | 'heightReference'
+  'latitude' | 'longitude' | 'horizontalAccuracy' | 'verticalAccuracy' | 'heightReference'
 >;
 
 /** EPSG's stated accuracy of EGM96, which is also taken for a receiver's built-in geoid. */
@@ -34,19 +39,7 @@ export function addInQuadrature(first: number | null, second: number | null): nu
   return first === null || second === null ? null : Math.hypot(first, second);
 }
 
-/** That of the mean of the marks. A mark without a reported accuracy, such as a typed one, is exact. */
-function computeFitAccuracy(accuracies: (number | null)[]): number {
-  return Math.hypot(...accuracies.map((accuracy) => accuracy ?? 0)) / accuracies.length;
-}
-
-function computeHorizontalAccuracy(
-  { system, site, calibration, grids }: Georeference,
-  fit: CalibrationFit,
-): number | null {
-  if (calibration && fit.horizontal) {
-    const marks = calibration.pairs.filter(isHorizontalPair);
-    return computeFitAccuracy(marks.map(({ observation }) => observation.horizontalAccuracy));
-  }
+function getDatumShiftAccuracy({ system, site, grids }: Georeference): number | null {
   if (grids?.shift) return getGridAccuracy(grids.shift);
   if (system.kind !== 'projected' || system.isReceiverOnDatum) return 0;
   const shift = selectDatumShift(system, site ?? null);
@@ -65,22 +58,37 @@ function computeVerticalAccuracy(
       (pair) =>
         isVerticalPair(pair) && fit.vertical[pair.observation.heightReference] === verticalFit,
     );
-    return computeFitAccuracy(marks.map(({ observation }) => observation.verticalAccuracy));
+    return computeVerticalFitAccuracy(
+      marks.map(({ observation }) => observation),
+      verticalFit,
+    );
   }
   if (grids?.geoid && heightReference === 'ellipsoid') return getGridAccuracy(grids.geoid);
   return heightReference === 'projectDatum' ? 0 : GLOBAL_GEOID_ACCURACY;
 }
 
-/** The error of the datum shift and of the geoid, or of the calibration that replaces it. */
-export function computeTransformationAccuracy(
+/** Returns the error of the datum shift and of the geoid, or of the calibration that replaces it. */
+export function createTransformationAccuracy(
   georeference: Georeference,
   fit: CalibrationFit,
-  heightReference: HeightReference,
-): Accuracy {
-  return {
-    horizontal: computeHorizontalAccuracy(georeference, fit),
-    vertical: computeVerticalAccuracy(georeference, fit, heightReference),
-  };
+): (heightReference: HeightReference, position?: GeographicPosition) => Accuracy {
+  const marks = georeference.calibration?.pairs.filter(isHorizontalPair) ?? [];
+  const computeFitAccuracy =
+    fit.horizontal &&
+    createHorizontalFitAccuracy(
+      marks.map(({ observation }) => observation),
+      fit.horizontal,
+    );
+  const shiftAccuracy = getDatumShiftAccuracy(georeference);
+  const verticalAccuracies: Partial<Record<HeightReference, number>> = {};
+  return (heightReference, position) => ({
+    horizontal: computeFitAccuracy ? computeFitAccuracy(position) : shiftAccuracy,
+    vertical: (verticalAccuracies[heightReference] ??= computeVerticalAccuracy(
+      georeference,
+      fit,
+      heightReference,
+    )),
+  });
 }
 
 /** Metres. A smaller loss of accuracy gets no suggested remedy. */

@@ -3,7 +3,7 @@ import { t } from '@/core/message';
 import { requireValue } from '@/core/outcome';
 import type { PlanePoint, SpatialPoint } from '@/model/geometry';
 import type { Georeference } from '@/model/georeference';
-import { type HeightReference, isStatedLevel } from '@/model/observation';
+import { isStatedLevel } from '@/model/observation';
 
 import { applyInverseSimilarity, applySimilarity } from '../geometry/similarity';
 import { type BaseGrid, createLocalGrid, createUtmGrid } from './baseGrid';
@@ -12,11 +12,7 @@ import {
   fitCalibration,
   isHorizontalPair,
 } from './calibration/fitCalibration';
-import {
-  type Accuracy,
-  addInQuadrature,
-  computeTransformationAccuracy,
-} from './coordinateAccuracy';
+import { addInQuadrature, createTransformationAccuracy } from './coordinateAccuracy';
 import { isDatumShiftUnknown } from './datumShift';
 import { computeHeightFactor } from './ellipsoid';
 import { isNearSite } from './geographicArea';
@@ -90,11 +86,15 @@ export function createProjectGrid(
       ? createShiftedMapping(resources.createProjection(system.definition), grids.datumTransform)
       : base;
   const isLocal = system.kind === 'local';
+  // Stored coordinates stay calibrated while a file is unreadable. The built-in model then gives the
+  // fit's name, scale and accuracy, and `mapping` and `geoid` still give no coordinates.
+  const unreadableKinds = grids.listErrors().map(({ kind }) => kind);
+  const fittedGeoid = unreadableKinds.includes('geoid') ? resources.geoid : geoid;
   const calibrationFit =
-    calibration && geoid
+    calibration && fittedGeoid
       ? fitCalibration(calibration, {
-          base: mapping,
-          geoid,
+          base: unreadableKinds.includes('shift') ? base : mapping,
+          geoid: fittedGeoid,
           isOriented: !isLocal,
           hasGeoidGrid: grids.geoid !== null,
         })
@@ -138,8 +138,7 @@ export function createProjectGrid(
     return { gridFactor, heightFactor, combinedFactor: gridFactor * heightFactor };
   }
 
-  const getTransformationAccuracy = (heightReference: HeightReference): Accuracy =>
-    computeTransformationAccuracy(georeference, calibrationFit, heightReference);
+  const getTransformationAccuracy = createTransformationAccuracy(georeference, calibrationFit);
 
   return {
     // A grid is cached, and is named in the language of each screen, PDF or file.
@@ -162,8 +161,9 @@ export function createProjectGrid(
       vertical[reference] !== null ||
       (reference === 'ellipsoid' && grids.geoid !== null),
     getTransformationAccuracy,
-    getAccuracy({ horizontalAccuracy, verticalAccuracy, heightReference }) {
-      const { horizontal, vertical } = getTransformationAccuracy(heightReference);
+    getAccuracy(observation) {
+      const { horizontalAccuracy, verticalAccuracy, heightReference } = observation;
+      const { horizontal, vertical } = getTransformationAccuracy(heightReference, observation);
       return {
         horizontal: addInQuadrature(horizontalAccuracy, horizontal),
         vertical: addInQuadrature(verticalAccuracy, vertical),

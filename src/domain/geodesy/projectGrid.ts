@@ -47,8 +47,14 @@ export interface ProjectGrid {
    * levels: after a vertical calibration or a national geoid, or when the user stated it (`projectDatum`).
    */
   isHeightOnDatum(heightReference: HeightReference): boolean;
-  /** The error that reducing a fix with this kind of height adds to the receiver's own. */
-  getTransformationAccuracy(heightReference: HeightReference): Accuracy;
+  /**
+   * The error that reducing a fix with this kind of height adds to the receiver's own. Without
+   * `position`, a calibration's is that at the centroid of its marks.
+   */
+  getTransformationAccuracy(
+    heightReference: HeightReference,
+    position?: GeographicPosition,
+  ): Accuracy;
   /** The accuracy of the project coordinates of a fix: the receiver's and the transformation's. */
   getAccuracy(observation: ReportedAccuracy): Accuracy;
   /** Null where the position has no grid coordinates. */

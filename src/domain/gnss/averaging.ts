@@ -53,8 +53,10 @@ export function advanceAveraging(
         accuracyLimit,
       ));
   if (!isUsable) return { ...averaging, sampleTime: time, isPaused: true };
+  // The first GGA after a change of fix type precedes its GST, and would void the mean's accuracy.
+  const lacksAccuracy = fix.horizontalAccuracy === null && fixes[0].horizontalAccuracy !== null;
   return {
-    fixes: isRepeatedFix(fix, fixes[fixes.length - 1]) ? fixes : [...fixes, fix],
+    fixes: lacksAccuracy || isRepeatedFix(fix, fixes[fixes.length - 1]) ? fixes : [...fixes, fix],
     elapsedMs: elapsedMs + Math.min(time - sampleTime, MAX_SAMPLE_GAP_MS),
     sampleTime: time,
     isPaused: false,

@@ -80,7 +80,7 @@ export function AccuracyRemedy({
   function describeRemedy(values: { accuracy: string }): string {
     if (axis === 'horizontal' ? grid.isCalibrated : grid.calibrationFit.vertical[heightReference]) {
       return t(
-        'The calibration is less accurate than the receiver ({accuracy}). Measure its marks again.',
+        'Here the calibration is less accurate than the receiver ({accuracy}). Check its marks, or add one nearby.',
         values,
       );
     }

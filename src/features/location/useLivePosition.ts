@@ -9,7 +9,7 @@ import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { useProjectGrid } from '@/features/currentProject/useProjectGrid';
 import type { PlanePoint, SpatialPoint } from '@/model/geometry';
 import type { Georeference } from '@/model/georeference';
-import type { HeightReference } from '@/model/observation';
+import type { GnssObservation, HeightReference } from '@/model/observation';
 
 import { useCurrentFix, useLiveFixSelector, useLocationTracker } from './useLiveFix';
 
@@ -20,6 +20,8 @@ export interface LivePosition {
   point: SpatialPoint | null;
   /** Null until the user has stated the kind of height that a receiver's app sends. */
   elevation: number | null;
+  /** As it would be stored. */
+  observation: GnssObservation;
   heightReference: HeightReference;
   isHeightOnDatum: boolean;
   /** Of the project coordinates. */
@@ -50,7 +52,7 @@ export function useLivePosition(): LivePosition | null {
     const { heightReference } = observation;
     const isHeightOnDatum = grid.isHeightOnDatum(heightReference);
     const accuracy = grid.getAccuracy(observation);
-    return { fix, grid, point, elevation, heightReference, isHeightOnDatum, accuracy };
+    return { fix, grid, point, elevation, observation, heightReference, isHeightOnDatum, accuracy };
   }, [fix, grid, capture]);
 }
 

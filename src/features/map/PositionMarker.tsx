@@ -87,13 +87,11 @@ export function PositionMarker(props: PositionMarkerProps): ReactElement | null 
     if (position && needsMove) setView((current) => followPosition(current, position, target));
   }, [position, needsMove, target, setView]);
 
-  if (!position) return null;
+  if (!livePosition || !position) return null;
+  const accuracy = livePosition.accuracy.horizontal ?? livePosition.fix.horizontalAccuracy ?? 0;
   return (
     <View aria-hidden testID="map-position" style={styles.marker}>
-      <DrawingView
-        drawing={drawPosition(position, livePosition?.fix.horizontalAccuracy ?? 0, props)}
-        background="background"
-      />
+      <DrawingView drawing={drawPosition(position, accuracy, props)} background="background" />
     </View>
   );
 }

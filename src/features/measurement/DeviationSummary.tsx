@@ -2,10 +2,13 @@ import { type ReactElement, type ReactNode } from 'react';
 
 import type { Shot } from '@/application/measurement/planCapture';
 import { includeIf } from '@/core/lists';
-import { t } from '@/core/message';
-import type { Accuracy } from '@/domain/geodesy/coordinateAccuracy';
-import { isAccuracyWithin } from '@/domain/gnss/fix';
+import { formatLabel, type Label, msg, t } from '@/core/message';
 import { type Deviation, type ToleranceTest } from '@/domain/stakeout/deviation';
+import {
+  findInconclusiveReason,
+  getFixQuality,
+  type InconclusiveReason,
+} from '@/domain/stakeout/fixQuality';
 import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import { formatAccuracy } from '@/features/location/formatAccuracy';
 import { formatQuantity } from '@/quantities/formatQuantity';
@@ -25,13 +28,11 @@ export interface DeviationResult {
   isLevelOnly: boolean;
 }
 
-/** Off the datum, a height is compared only with another GNSS height, which shares the geoid's error. */
-function getComparisonAccuracy({ grid, observation }: Shot): Accuracy {
-  const accuracy = grid.getAccuracy(observation);
-  return grid.isHeightOnDatum(observation.heightReference)
-    ? accuracy
-    : { ...accuracy, vertical: observation.verticalAccuracy };
-}
+const INCONCLUSIVE_MESSAGES: Record<InconclusiveReason, Label> = {
+  poorAccuracy: msg('This fix is less accurate than the tolerance.'),
+  unknownAccuracy: msg('The accuracy of this fix is unknown.'),
+  float: msg('A float solution can be decimetres out.'),
+};
 
 export function describeDeviation(
   { deviation, shot, levelLabels, isLevelOnly }: DeviationResult,
@@ -40,7 +41,11 @@ export function describeDeviation(
   const describeLength = (label: string, value: number): LabelledValue =>
     labelQuantity(label, { kind: 'length', value }, format);
   const { distance, deltaE, deltaN, deltaZ } = deviation;
-  const accuracy = shot && getComparisonAccuracy(shot)[isLevelOnly ? 'vertical' : 'horizontal'];
+  const describeAccuracy = (label: string, accuracy: number | null): LabelledValue => ({
+    label,
+    value: accuracy === null ? t('Unknown') : formatAccuracy(accuracy, format),
+  });
+  const quality = shot && getFixQuality(shot.grid, shot.observation);
   return {
     headline: [
       ...includeIf(!isLevelOnly, describeLength(t('Off by'), distance)),
@@ -56,13 +61,11 @@ export function describeDeviation(
             describeLength(t('ΔE'), deltaE),
             describeLength(t('ΔN'), deltaN),
           )),
-      ...(shot
+      ...(quality
         ? [
             describeLength(t('Pole height'), shot.observation.poleHeight),
-            {
-              label: t('GPS accuracy'),
-              value: accuracy === null ? t('Unknown') : formatAccuracy(accuracy, format),
-            },
+            ...includeIf(!isLevelOnly, describeAccuracy(t('GPS accuracy'), quality.horizontal)),
+            ...includeIf(deltaZ !== null, describeAccuracy(t('Height accuracy'), quality.vertical)),
           ]
         : []),
     ],
@@ -95,7 +98,7 @@ export function DeviationSummary({
 }: DeviationResult & { children?: ReactNode }): ReactElement {
   const format = useDisplayFormat();
   const { headline, details } = describeDeviation(result, format);
-  const accuracy = result.shot && getComparisonAccuracy(result.shot);
+  const quality = result.shot && getFixQuality(result.shot.grid, result.shot.observation);
   const failedTests = result.tests.filter(({ isPassed }) => !isPassed);
   return (
     <>
@@ -108,18 +111,13 @@ export function DeviationSummary({
         />
       )}
       {(failedTests.length > 0 ? failedTests : result.tests).map((test) => {
-        const isConclusive =
-          !accuracy ||
-          isAccuracyWithin(
-            accuracy[test.subject === 'level' ? 'vertical' : 'horizontal'],
-            test.tolerance,
-          );
+        const reason = quality && findInconclusiveReason(quality, test);
         return (
           <Notice
             key={test.subject}
-            status={test.isPassed ? (isConclusive ? 'success' : 'warning') : 'danger'}
+            status={test.isPassed ? (reason ? 'warning' : 'success') : 'danger'}
             title={describeToleranceTest(test, format)}
-            message={isConclusive ? undefined : t('This fix is less accurate than the tolerance.')}
+            message={reason ? formatLabel(INCONCLUSIVE_MESSAGES[reason]) : undefined}
           />
         );
       })}

@@ -76,7 +76,7 @@ export function useMeasurement(basis: AccuracyBasis = 'project'): Measurement {
   async function readTransformationAccuracy(fix: Fix): Promise<number | null> {
     if (basis === 'receiver') return 0;
     const grid = await loadProjectGrid(initializeGeoreference(georeference, fix));
-    return grid.getTransformationAccuracy(fix.heightReference).horizontal;
+    return grid.getTransformationAccuracy(fix.heightReference, fix).horizontal;
   }
 
   async function observeFrom(fix: Fix): Promise<GnssObservation | null> {

@@ -5,8 +5,8 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { msg, t } from '@/core/message';
-import { isAccuracyWithin } from '@/domain/gnss/fix';
 import { isWithinTolerance } from '@/domain/stakeout/deviation';
+import { findInconclusiveReason } from '@/domain/stakeout/fixQuality';
 import { selectBullseyeRange } from '@/domain/stakeout/guidance';
 import { useCurrentProject, useEntryFormat } from '@/features/currentProject/currentProject';
 import { useCaptureSettingsWriter } from '@/features/measurement/useCaptureSettingsWriter';
@@ -70,22 +70,23 @@ function DirectionButton({ label }: { label: string }): ReactElement {
 
 /** The dial, with the source of its direction and its scale. */
 export function GuidanceView({ state }: { state: StakeState }): ReactElement {
-  const { position, direction, solution, guidance } = state;
+  const { quality, direction, solution, guidance } = state;
   const tolerance = useCurrentProject().capture.stakeTolerance;
   const format = useEntryFormat();
   // Large text leaves the dial as little height as a short window does.
   const hasLargeText = useHasLargeText();
   const isShort = useIsShortWindow() || hasLargeText;
-  const accuracy = position?.accuracy.horizontal ?? null;
+  const accuracy = quality?.horizontal ?? null;
   const distance = guidance?.distance ?? Infinity;
   const unitLength = METRES_PER_UNIT[format.lengthUnit];
   const [previousRange, setPreviousRange] = useState<number | null>(null);
   const range = selectBullseyeRange({ distance, tolerance, accuracy, unitLength }, previousRange);
   if (range !== previousRange) setPreviousRange(range);
 
-  // A fix that is less accurate than the tolerance cannot show that the pole is within it.
   const isOnTarget =
-    isWithinTolerance(distance, tolerance) && isAccuracyWithin(accuracy, tolerance);
+    quality !== null &&
+    isWithinTolerance(distance, tolerance) &&
+    !findInconclusiveReason(quality, { subject: 'position', tolerance });
   const isUnresolved = !isOnTarget && distance <= Math.max(tolerance, accuracy ?? 0);
   const lineBearing = solution?.linePosition?.station.bearing ?? null;
   const bullseye: Bullseye | null =

@@ -59,7 +59,8 @@ export function LiveGuidance({ target, map, isMapShown }: LiveGuidanceProps): Re
   const isWide = useIsWideLayout();
   const state = useStakeState(target);
   const isGuiding = target.design.kind !== 'surface';
-  useArrivalFeedback((isGuiding ? state.deviation?.distance : state.deviation?.deltaZ) ?? null);
+  const deviation = state.quality?.isFloat ? null : state.deviation;
+  useArrivalFeedback((isGuiding ? deviation?.distance : deviation?.deltaZ) ?? null);
   useDestination(state, isGuiding);
   const dial = isGuiding ? <GuidanceView state={state} /> : null;
   const { design } = target;

@@ -3,9 +3,11 @@ import type { ReactElement } from 'react';
 
 import { formatLabel, type Label, msg, t } from '@/core/message';
 import type { StakeSolution } from '@/domain/stakeout/design';
+import { findInconclusiveReason } from '@/domain/stakeout/fixQuality';
 import type { MissingTargetReason } from '@/domain/stakeout/roadTarget';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { getProjectRoute } from '@/features/currentProject/projectRoute';
+import { formatAccuracy } from '@/features/location/formatAccuracy';
 import { Button } from '@/ui/Button';
 import { Column, Row } from '@/ui/layout';
 import { Badge, Notice } from '@/ui/Notice';
@@ -32,10 +34,12 @@ export function describeMissingTarget({ missingReason }: StakeSolution): string 
 
 /** Says why the guidance or the cut or fill is missing or doubtful. */
 export function StakeNotice({ state }: { state: StakeState }): ReactElement | null {
-  const { id: projectId } = useCurrentProject();
-  const { position, solution, guidance, comparesLevel } = state;
-  if (!position || !solution) return null;
+  const { id: projectId, capture, units } = useCurrentProject();
+  const { position, quality, solution, guidance, comparesLevel } = state;
+  if (!position || !quality || !solution) return null;
 
+  const openCoordinateSystem = (): void =>
+    router.navigate(getProjectRoute(projectId, 'coordinate-system'));
   const calibrateButton = (
     <Button
       label={t('Calibrate')}
@@ -59,10 +63,7 @@ export function StakeNotice({ state }: { state: StakeState }): ReactElement | nu
         title={t('The target is far away')}
         message={t('Its coordinates may not be on {name}.', { name: position.grid.name })}
       >
-        <Button
-          label={t('Change grid')}
-          onPress={() => router.navigate(getProjectRoute(projectId, 'coordinate-system'))}
-        />
+        <Button label={t('Change grid')} onPress={openCoordinateSystem} />
         {calibrateButton}
       </Notice>
     );
@@ -70,13 +71,20 @@ export function StakeNotice({ state }: { state: StakeState }): ReactElement | nu
   if (solution.target.z === null) return null;
   if (position.fix.rawHeight === null)
     return <Text variant="label">{t('No cut or fill: this fix has no height.')}</Text>;
-  if (comparesLevel || position.elevation === null) return null;
+  if (position.elevation === null) return null;
+  if (comparesLevel) {
+    const tolerance = capture.levelTolerance ?? capture.stakeTolerance;
+    const reason = findInconclusiveReason(quality, { subject: 'level', tolerance });
+    if (reason !== 'poorAccuracy' || quality.vertical === null) return null;
+    const accuracy = formatAccuracy(quality.vertical, units);
+    return <Badge status="warning" label={t('Cut or fill {accuracy}', { accuracy })} />;
+  }
   return (
     <Row>
       <Column isExpanded>
-        <Text variant="label">{t('Cut or fill needs GPS heights calibrated to your levels.')}</Text>
+        <Text variant="label">{t('Cut or fill needs a height datum or a benchmark.')}</Text>
       </Column>
-      {calibrateButton}
+      <Button label={t('Add one')} onPress={openCoordinateSystem} />
     </Row>
   );
 }

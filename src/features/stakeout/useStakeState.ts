@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import { solveDesign, type StakeSolution } from '@/domain/stakeout/design';
 import { computeDeviation, type Deviation } from '@/domain/stakeout/deviation';
+import { type FixQuality, getFixQuality } from '@/domain/stakeout/fixQuality';
 import { computeGuidance, type Guidance } from '@/domain/stakeout/guidance';
 import type { StakeTarget } from '@/domain/stakeout/stakeTarget';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
@@ -12,6 +13,7 @@ import { type Direction, useDirection } from './useDirection';
 /** Each value is null while what it derives from is: the fix, its grid position or the design there. */
 export interface StakeState {
   position: LivePosition | null;
+  quality: FixQuality | null;
   direction: Direction;
   solution: StakeSolution | null;
   guidance: Guidance | null;
@@ -31,7 +33,8 @@ export function useStakeState({ design, hasGnssLevels }: StakeTarget): StakeStat
     () => point && solveDesign(design, comparesLevel ? point : { ...point, z: null }),
     [design, point, comparesLevel],
   );
-  const state = { position, direction, solution, comparesLevel };
+  const quality = position && getFixQuality(position.grid, position.observation);
+  const state = { position, quality, direction, solution, comparesLevel };
   if (!point || !solution?.target) return { ...state, guidance: null, deviation: null };
   return {
     ...state,

@@ -133,6 +133,17 @@ test.each([
   },
 );
 
+test('a calibrated project is still named calibrated while its files are missing', async () => {
+  await addBothFiles();
+  await site.calibrateOnMark(FIX, { e: TP09.e, n: TP09.n, z: TP09.z });
+  connectGridFiles(createMemoryBlobStore());
+  const grid = await loadGrid();
+  expect(describeCoordinateSystem(grid)).toContain('calibrated to site');
+  expect(grid.getHeightDatumName('ellipsoid')).toBe('Site datum');
+  expect(grid.reduceObservation(FIX)).toEqual({ e: null, n: null, z: null });
+  expect(grid.convertToGeographic(TP09)).toBeNull();
+});
+
 test('a position outside the grids has no coordinates', async () => {
   await addBothFiles();
   const [grid, fix] = [await loadGrid(), { ...FIX, latitude: 53 }];

@@ -96,6 +96,12 @@ test('an average pauses on a float, and one that began on a float is stored as a
   expect(averageGnssObservations(samples).solution.fixType).toBe('float');
 });
 
+test('an average skips a regained fix until its accuracy has arrived', async () => {
+  const fix = (await startSession()).emitEpoch();
+  const regainedFix = { ...fix, fixTime: fix.fixTime + 1000, horizontalAccuracy: null };
+  expect(advanceAveraging(startAveraging(fix, 0), regainedFix, 500, null).fixes).toEqual([fix]);
+});
+
 test('20 Hz reaches the screens at 5 Hz, and a change of fix type at once', async () => {
   const { control, tracker } = await startSession();
   const listener = jest.fn();

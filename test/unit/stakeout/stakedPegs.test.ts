@@ -192,3 +192,17 @@ test('250 pegs are stored without reading a calculation, and make one report aft
   const { report } = await readAsStakedReport(await site.database.openStore(), site.projectId);
   expect([report.tables[0].rows.length, report.checks[0].isPassed]).toEqual([250, true]);
 });
+
+const FLOAT_SOLUTION = { fixType: 'float', satelliteCount: 12, pdop: 2, correctionAge: 1 };
+
+test.each([
+  [{ horizontalAccuracy: 0.3 }, []],
+  [{ verticalAccuracy: 0.3 }, ['accuracyExceedsTolerance']],
+  [{ verticalAccuracy: null }, ['unknownAccuracy']],
+  [{ solution: FLOAT_SOLUTION }, ['floatSolution']],
+])('a shot on a surface with %j has the warnings %j', async (values, expectedCodes) => {
+  const observation = observeSite(5, 5, 50, { ...ON_DATUM, verticalAccuracy: 0.02, ...values });
+  await site.stakePeg(linkSurface(), observation);
+  expect((await site.readReport()).report.warnings.map(({ code }) => code)).toEqual(expectedCodes);
+  expect((await readRows())[0].level_accuracy_m).toBe(observation.verticalAccuracy?.toFixed(4));
+});

@@ -1,5 +1,5 @@
 import type { Calibration, CalibrationPair } from '@/model/georeference';
-import type { GnssObservation, HeightReference } from '@/model/observation';
+import type { FixType, GnssObservation, HeightReference } from '@/model/observation';
 
 import type { BaseGrid } from '../baseGrid';
 import { computeMarkElevation, type Geoid } from '../geoid';
@@ -26,14 +26,20 @@ export const EMPTY_CALIBRATION_FIT: CalibrationFit = {
   vertical: { ellipsoid: null, seaLevel: null, projectDatum: null },
 };
 
-/** A phone in the open. */
-const DEFAULT_ACCURACY_METRES = 5;
+/** Metres, for a receiver that reports no accuracy. `single` is also that of a phone in the open. */
+const NOMINAL_ACCURACIES: Record<FixType, number> = {
+  single: 5,
+  differential: 1,
+  float: 0.5,
+  fixed: 0.02,
+};
 
 /** Standard deviation of each horizontal axis, in metres. */
-export function getHorizontalSigma(
-  observation: Pick<GnssObservation, 'horizontalAccuracy'>,
-): number {
-  return observation.horizontalAccuracy ?? DEFAULT_ACCURACY_METRES;
+export function getHorizontalSigma({
+  horizontalAccuracy,
+  solution,
+}: Pick<GnssObservation, 'horizontalAccuracy' | 'solution'>): number {
+  return horizontalAccuracy ?? NOMINAL_ACCURACIES[solution?.fixType ?? 'single'];
 }
 
 export function isHorizontalPair(

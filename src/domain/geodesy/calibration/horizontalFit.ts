@@ -1,6 +1,8 @@
 import { RADIANS_PER_DEGREE } from '@/core/angles';
+import { computeSum } from '@/core/statistics';
 import { computeDistance } from '@/domain/geometry/plane';
 import {
+  applySimilarity,
   computeCentroid,
   fitSimilarity,
   getRotation,
@@ -26,7 +28,11 @@ export interface HorizontalFit {
   /** Standard deviation of `rotation`, in degrees; 0 when no rotation is fitted. */
   rotationSigma: number;
   scale: number;
+  /** The sum of the squared residual distances ÷ the count of redundant pairs, in m². */
+  residualVariance: number;
 }
+
+const PARAMETER_COUNTS = { shift: 2, rigid: 3, similarity: 4 };
 
 /** A rotation or scale is fitted automatically when it exceeds this many standard deviations. */
 const SIGNIFICANCE_RATIO = 3;
@@ -60,6 +66,19 @@ function selectModel(
   return !isOriented || Math.abs(Math.atan2(freeFit.b, freeFit.a)) > threshold ? 'rigid' : 'shift';
 }
 
+function computeResidualVariance(
+  pairs: readonly HorizontalPair[],
+  similarity: Similarity,
+  model: HorizontalFit['model'],
+): number {
+  const redundancy = pairs.length - PARAMETER_COUNTS[model] / 2;
+  const squareSum = computeSum(
+    pairs,
+    ({ source, target }) => computeDistance(applySimilarity(similarity, source), target) ** 2,
+  );
+  return redundancy > 0 ? squareSum / redundancy : 0;
+}
+
 /**
  * Least-squares fit of the sources onto the targets; `pairs` must not be empty. It falls back to a
  * shift when the pairs define no rotation. `isOriented` is false when the north of the targets is
@@ -84,6 +103,7 @@ export function fitHorizontal(
       rotation: 0,
       rotationSigma: 0,
       scale: 1,
+      residualVariance: computeResidualVariance(pairs, translation, 'shift'),
     };
   }
   return {
@@ -93,5 +113,6 @@ export function fitHorizontal(
     rotation: getRotation(similarity),
     rotationSigma: computeParameterSigma(pairs) / RADIANS_PER_DEGREE,
     scale: getScale(similarity),
+    residualVariance: computeResidualVariance(pairs, similarity, model),
   };
 }

@@ -1,4 +1,4 @@
-import { computeMean } from '@/core/statistics';
+import { computeMean, computeSum } from '@/core/statistics';
 import { computeCentroid } from '@/domain/geometry/similarity';
 import { computeLocalOffset } from '@/domain/gnss/localOffset';
 import type { Calibration } from '@/model/georeference';
@@ -17,6 +17,8 @@ export interface VerticalFit {
   offset: number;
   /** The steepest gradient of the correction, in metres per metre. */
   tilt: number;
+  /** The sum of the squared residuals ÷ the count of redundant pairs, in m². */
+  residualVariance: number;
   /** Metres to add to an elevation observed at `position`. */
   getCorrection(position: GeographicPosition): number;
 }
@@ -24,7 +26,10 @@ export interface VerticalFit {
 /** Pairs whose spread across their line is under 5% of that along it define no cross tilt. */
 const MIN_SPREAD_RATIO = 0.05;
 
-function fitPlane(pairs: readonly VerticalPair[], offset: number): VerticalFit | null {
+function fitPlane(
+  pairs: readonly VerticalPair[],
+  offset: number,
+): Omit<VerticalFit, 'residualVariance'> | null {
   const origin = pairs[0].position;
   const points = pairs.map(({ position }) => computeLocalOffset(origin, position));
   const centroid = computeCentroid(points);
@@ -65,5 +70,11 @@ export function fitVertical(
   if (pairs.length === 0) return null;
   const offset = computeMean(pairs, (pair) => pair.difference);
   const plane = model === 'plane' ? fitPlane(pairs, offset) : null;
-  return plane ?? { model: 'shift', offset, tilt: 0, getCorrection: () => offset };
+  const fit = plane ?? { model: 'shift' as const, offset, tilt: 0, getCorrection: () => offset };
+  const redundancy = pairs.length - (plane ? 3 : 1);
+  const squareSum = computeSum(
+    pairs,
+    ({ position, difference }) => (fit.getCorrection(position) - difference) ** 2,
+  );
+  return { ...fit, residualVariance: redundancy > 0 ? squareSum / redundancy : 0 };
 }
