@@ -25,7 +25,7 @@ export function useDirection(
     ? updateCourse(storedCourse, position.point, position.fix.horizontalAccuracy)
     : storedCourse;
   if (course !== storedCourse) setCourse(course);
-  // The phone's compass needs the location permission, which the first fix proves.
+  // Started after the first fix, so that it and the location watch never prompt at once.
   const { trueHeading, needsCalibration, isTapRequired } = useCompass(
     preferredSource === 'compass' && course !== null,
     position?.fix,

@@ -47,6 +47,7 @@ const bleModule = {
       },
     ],
   }),
+  getConnectedPeripherals: createMethod([{ id: 'EE:FF', name: 'Linked Rover' }, { id: '00:11' }]),
   checkState: (callback) => callback(adapterState),
   onDiscoverPeripheral: createEvent('discovery'),
   onDidUpdateValueForCharacteristic: createEvent('notification'),
@@ -84,7 +85,7 @@ beforeEach(() => {
     );
 });
 
-test('Bluetooth starts on first use, and a search lists named devices until it is aborted', async () => {
+test('Bluetooth starts on first use, and a search lists connected and advertising devices until it is aborted', async () => {
   expect(transports.map(({ id }) => id)).toEqual(
     isAndroid ? ['bluetoothClassic', 'bluetoothLe'] : ['bluetoothLe'],
   );
@@ -96,7 +97,10 @@ test('Bluetooth starts on first use, and a search lists named devices until it i
   listenersByEvent.discovery({ id: 'CC:DD', name: null, advertising: {} });
   controller.abort();
   await search;
-  expect(onDevice.mock.calls).toEqual([[{ id: 'AA:BB', name: 'Facet Rover' }]]);
+  expect(onDevice.mock.calls).toEqual([
+    [{ id: 'EE:FF', name: 'Linked Rover' }],
+    [{ id: 'AA:BB', name: 'Facet Rover' }],
+  ]);
   expect(bleModule.stopScan).toHaveBeenCalled();
 });
 

@@ -219,12 +219,21 @@ test.each([
   [{ trueHeading: 12, magHeading: 0, accuracy: 3 }, 12, 'true', false],
   [{ trueHeading: -9, magHeading: 5, accuracy: 2 }, 351, 'true', false],
   [{ trueHeading: -1, magHeading: 40, accuracy: 1 }, 40, 'magnetic', true],
-])('reads the compass event %j', (event, heading, north, needsCalibration) => {
+])('reads the compass event %j', async (event, heading, north, needsCalibration) => {
   Location.watchHeadingAsync.mockResolvedValue({ remove: jest.fn() });
   const listener = jest.fn();
   createLocationServices().compass.watchHeading(listener);
+  await jest.advanceTimersByTimeAsync(0);
   Location.watchHeadingAsync.mock.lastCall[0](event);
   expect(listener).toHaveBeenCalledWith({ heading, north, needsCalibration });
+});
+
+test('the compass asks for the location permission only while it is not granted', async () => {
+  for (const granted of [true, false]) {
+    Location.getForegroundPermissionsAsync.mockResolvedValue({ granted });
+    await startCompass('android');
+    expect(Location.requestForegroundPermissionsAsync).toHaveBeenCalledTimes(granted ? 0 : 1);
+  }
 });
 
 /** The top of the device points 300° from true north. */

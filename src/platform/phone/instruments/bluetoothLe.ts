@@ -43,11 +43,21 @@ async function requireAdapter(purpose: 'scan' | 'connect'): Promise<void> {
   if (state !== BleState.On) throw new TransportError(STATE_FAILURES[state] ?? 'bluetoothOff');
 }
 
+/** A receiver that is linked to its own app, as for corrections, no longer advertises. */
+async function listConnectedDevices(): Promise<InstrumentDevice[]> {
+  const serviceUuids = UART_SERVICES.map(({ service }) => service);
+  // On iOS the first call registers a peripheral of another app, and only the next returns it.
+  if (Platform.OS === 'ios') await BleManager.getConnectedPeripherals(serviceUuids);
+  const peripherals = await BleManager.getConnectedPeripherals(serviceUuids);
+  return peripherals.flatMap(({ id, name }) => (name ? { id, name } : []));
+}
+
 async function findDevices(
   onDevice: (device: InstrumentDevice) => void,
   signal: AbortSignal,
 ): Promise<void> {
   await requireAdapter('scan');
+  for (const device of await listConnectedDevices()) onDevice(device);
   if (signal.aborted) return;
   const subscription = BleManager.onDiscoverPeripheral(({ id, name, advertising }) => {
     const advertisedName = advertising.localName ?? name;

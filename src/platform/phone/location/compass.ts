@@ -10,7 +10,15 @@ const UNKNOWN_TRUE_HEADING = -1;
 /** On expo-location's scale of 0 to 3; below it the heading can be more than 35° wrong. */
 const MIN_CALIBRATION_LEVEL = 2;
 
-/** Needs the location permission to have been granted. */
+/** The compass needs the location permission, which nothing else asks for while a receiver is in use. */
+async function watchDeviceHeading(
+  listener: Location.LocationHeadingCallback,
+): Promise<{ remove(): void }> {
+  if (!(await Location.getForegroundPermissionsAsync()).granted)
+    await Location.requestForegroundPermissionsAsync();
+  return Location.watchHeadingAsync(listener);
+}
+
 export function watchHeading(listener: (sample: CompassSample) => void): () => void {
   let deviceHeading: Location.LocationHeadingObject | null = null;
   let screenRotation = 0;
@@ -26,9 +34,9 @@ export function watchHeading(listener: (sample: CompassSample) => void): () => v
     });
   }
 
-  // A rejection means that there is no sensor; guidance then uses the direction of travel.
+  // A rejection means that there is no sensor or permission; guidance then uses the direction of travel.
   const pendingSubscriptions = Promise.allSettled([
-    Location.watchHeadingAsync((heading) => {
+    watchDeviceHeading((heading) => {
       deviceHeading = heading;
       emitSample();
     }),
