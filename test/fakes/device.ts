@@ -37,7 +37,7 @@ function createFileSharer() {
   const createDelivery = (files, status) => async (file) => {
     if (shouldFail) {
       shouldFail = false;
-      throw new Error(`ENOSPC while writing ${file.name}`);
+      throw new Error(`EIO while writing ${file.name}`);
     }
     files.push(file);
     return status;

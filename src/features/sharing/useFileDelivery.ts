@@ -26,7 +26,7 @@ export function useFileDelivery(): (
       } catch (error) {
         const isFull = convertStorageError(error) instanceof StorageFullError;
         showErrorToast(
-          isFull && destination === 'device'
+          isFull
             ? t('Export failed: storage is full. Free some space, then try again.')
             : t('Export failed'),
         );

@@ -89,7 +89,7 @@ describe('share sheet', () => {
       throw new Error('write failed: ENOSPC (No space left on device)');
     });
     await pressButton('Export CSV');
-    await expectText(/^Export failed/);
+    await expectText('Export failed: storage is full. Free some space, then try again.');
     expect(sharingModule.shareAsync).not.toHaveBeenCalled();
     act(() => dismissToast());
 
