@@ -3,8 +3,9 @@ import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 import {
   applyHeightCorrection,
   correctHeights,
+  type CorrectionSelector,
   correctMarks,
-  createReplacedValueTest,
+  createCorrectionSelector,
   type HeightCorrection,
   listCandidateMarks,
 } from '@/domain/gnss/correctHeights';
@@ -39,6 +40,7 @@ export interface HeightCorrectionScope {
   settings: Partial<CaptureSettings>;
   correctsSettings: boolean;
   pointIds: ReadonlySet<string>;
+  selectCorrection: CorrectionSelector;
   georeference: Georeference;
 }
 
@@ -52,18 +54,18 @@ export function findCorrectionScope(
   const pointIds = new Set(request.pointIds);
   const points = all.filter(({ id }) => pointIds.has(id));
   const observations = points.flatMap(({ observation }) => observation ?? []);
-  const hasReplacedValue = createReplacedValueTest(observations, correction);
-  const candidateMarks = listCandidateMarks(georeference, points, correction);
+  const selectCorrection = createCorrectionSelector(observations, correction);
+  const candidateMarks = listCandidateMarks(georeference, points, selectCorrection);
   const marks = request.correctsMarks ? candidateMarks : [];
   for (const { observedPointId } of marks) if (observedPointId) pointIds.add(observedPointId);
   const isMarkCorrected = ({ id, observedPointId }: CalibrationPair): boolean =>
     marks.some((mark) => mark.id === id) || pointIds.has(observedPointId ?? '');
   const correctsCalibration =
-    correctMarks(georeference, isMarkCorrected, correction) !== georeference;
+    correctMarks(georeference, isMarkCorrected, selectCorrection) !== georeference;
 
   const captures = all.filter(({ source }) => source === 'gnss');
   const otherPoints = captures.filter(
-    ({ id, observation }) => !pointIds.has(id) && observation && hasReplacedValue(observation),
+    ({ id, observation }) => !pointIds.has(id) && observation && selectCorrection(observation),
   );
   const correctsOtherPoints = request.correctsOtherPoints ?? correctsCalibration;
   if (correctsOtherPoints) for (const { id } of otherPoints) pointIds.add(id);
@@ -74,15 +76,16 @@ export function findCorrectionScope(
     otherPointCount: otherPoints.length,
     correctsOtherPoints,
     settings: {
-      ...(hasReplacedValue({ poleHeight }) && { poleHeight: correction.poleHeight }),
-      ...(hasReplacedValue({ heightReference: receiverHeightReference ?? undefined }) && {
+      ...(selectCorrection({ poleHeight }) && { poleHeight: correction.poleHeight }),
+      ...(selectCorrection({ heightReference: receiverHeightReference ?? undefined }) && {
         receiverHeightReference: correction.heightReference,
       }),
     },
     correctsSettings:
       request.correctsSettings ?? (correctsCalibration || pointIds.has(captures.at(-1)?.id ?? '')),
     pointIds,
-    georeference: correctMarks(georeference, isMarkCorrected, correction),
+    selectCorrection,
+    georeference: correctMarks(georeference, isMarkCorrected, selectCorrection),
   };
 }
 
@@ -93,24 +96,22 @@ export async function planHeightCorrection(
   request: HeightCorrectionRequest,
   jobOptions?: JobOptions,
 ): Promise<ChangeSet> {
-  const { correction } = request;
   const project = await readProject(reader, projectId);
   const points = await reader.getPoints(projectId);
-  const { pointIds, georeference, settings, correctsSettings } = findCorrectionScope(
-    project,
-    points,
-    request,
-  );
+  const { pointIds, selectCorrection, georeference, settings, correctsSettings } =
+    findCorrectionScope(project, points, request);
   const changesCalibration = georeference !== project.georeference;
   const job = correctHeights(
     changesCalibration ? points.all : points.all.filter(({ id }) => pointIds.has(id)),
-    ({ id }) => (pointIds.has(id) ? correction : {}),
+    ({ id, observation }) =>
+      (pointIds.has(id) && observation && selectCorrection(observation)) || {},
     await loadProjectGrid(georeference),
   );
   const pegs = (await reader.listRecords(projectId, 'stakedPegs'))
     .filter(({ pointId, isSuperseded }) => !isSuperseded && pointIds.has(pointId))
     .flatMap(({ measurement, ...peg }) => {
       if (measurement.kind !== 'gnss') return [];
+      const correction = selectCorrection(measurement.observation) ?? {};
       const observation = applyHeightCorrection(measurement.observation, correction);
       return { ...peg, measurement: { ...measurement, observation } };
     });

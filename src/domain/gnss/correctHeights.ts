@@ -52,42 +52,41 @@ export function* correctHeights(
   return correctedPoints;
 }
 
-function changesObservation(observation: GnssObservation, correction: HeightCorrection): boolean {
-  return applyHeightCorrection(observation, correction) !== observation;
-}
+/** Gives the part of a correction that applies to `settings`; null when none does. */
+export type CorrectionSelector = (settings: HeightCorrection) => HeightCorrection | null;
 
-/** Returns a test of whether a setting has a value that `correction` replaces in `observations`. */
-export function createReplacedValueTest(
+/** A setting is corrected only where it has a value that `correction` replaces in `observations`. */
+export function createCorrectionSelector(
   observations: readonly GnssObservation[],
   correction: HeightCorrection,
-): (settings: HeightCorrection) => boolean {
+): CorrectionSelector {
   const replacedValues = CORRECTION_KEYS.map((key) => {
     const values = new Set<unknown>(observations.map((observation) => observation[key]));
     values.delete(correction[key]);
     values.delete(undefined);
     return correction[key] === undefined ? new Set() : values;
   });
-  return (settings) =>
-    CORRECTION_KEYS.some((key, index) => replacedValues[index].has(settings[key]));
+  return (settings) => {
+    const keys = CORRECTION_KEYS.filter((key, index) => replacedValues[index].has(settings[key]));
+    return keys.length > 0 ? Object.fromEntries(keys.map((key) => [key, correction[key]])) : null;
+  };
 }
 
 /**
  * The height calibration marks, other than `points` themselves, that were recorded with a value
- * that `correction` replaces. If such a mark has the same error, the calibration has cancelled it,
+ * that is being replaced. If such a mark has the same error, the calibration has cancelled it,
  * and correcting only the points would make their elevations wrong.
  */
 export function listCandidateMarks(
   { calibration }: Georeference,
   points: readonly SurveyPoint[],
-  correction: HeightCorrection,
+  selectCorrection: CorrectionSelector,
 ): CalibrationPair[] {
-  const observations = points.flatMap(({ observation }) => observation ?? []);
-  const hasReplacedValue = createReplacedValueTest(observations, correction);
   return (calibration?.pairs ?? []).filter(
     (pair) =>
       isVerticalPair(pair) &&
       !points.some(({ id }) => id === pair.observedPointId) &&
-      hasReplacedValue(pair.observation),
+      selectCorrection(pair.observation),
   );
 }
 
@@ -95,19 +94,20 @@ export function listCandidateMarks(
 export function correctMarks(
   georeference: Georeference,
   isSelected: (pair: CalibrationPair) => boolean,
-  correction: HeightCorrection,
+  selectCorrection: CorrectionSelector,
 ): Georeference {
-  const isChanged = (pair: CalibrationPair): boolean =>
-    isSelected(pair) && changesObservation(pair.observation, correction);
+  const correctPair = (pair: CalibrationPair): CalibrationPair => {
+    const correction = isSelected(pair) && selectCorrection(pair.observation);
+    return correction
+      ? { ...pair, observation: applyHeightCorrection(pair.observation, correction) }
+      : pair;
+  };
   let correctedGeoreference = georeference;
   for (const key of ['calibration', 'calibrationDraft'] as const) {
     const calibration = georeference[key];
-    if (!calibration?.pairs.some(isChanged)) continue;
-    const pairs = calibration.pairs.map((pair) =>
-      isChanged(pair)
-        ? { ...pair, observation: applyHeightCorrection(pair.observation, correction) }
-        : pair,
-    );
+    if (!calibration) continue;
+    const pairs = calibration.pairs.map(correctPair);
+    if (pairs.every((pair, index) => pair === calibration.pairs[index])) continue;
     correctedGeoreference = { ...correctedGeoreference, [key]: { ...calibration, pairs } };
   }
   return correctedGeoreference;

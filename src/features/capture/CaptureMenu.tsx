@@ -13,6 +13,7 @@ import { listCheckReferences } from '@/application/measurement/checkShot';
 import { reduceShot } from '@/application/measurement/planCapture';
 import { t } from '@/core/message';
 import { getSystemName } from '@/domain/geodesy/systemNames';
+import { isObserved } from '@/domain/gnss/observedPoint';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { getProjectRoute, type ProjectPath } from '@/features/currentProject/projectRoute';
 import { useStore } from '@/features/data';
@@ -113,6 +114,8 @@ export function CaptureMenu(): ReactElement {
         <PointPicker
           title={t('Points to correct')}
           mode="set"
+          isEligible={isObserved}
+          emptyMessage={t('Stand on a mark and tap Capture.')}
           onPick={(points) => setOpenSheet({ kind: 'poleHeight', points })}
           onClose={closeSheet}
         />

@@ -29,7 +29,7 @@ export function CalibrationWarning({
     <Notice
       status="warning"
       message={t(
-        'Heights were calibrated on {markNames} with the previous {settingName}. If it was already wrong then, calibrate again.',
+        'Heights were calibrated on {markNames} with the previous {settingName}. If it was already wrong then, use Correct pole height in the capture menu instead.',
         { markNames: formatNameList(markNames), settingName },
       )}
     />

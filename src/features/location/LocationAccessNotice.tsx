@@ -6,6 +6,7 @@ import { useServices } from '@/services/services';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 
+import { ReceiverSheet } from './receiver/ReceiverSheet';
 import { useLiveFixSelector, useLocationTracker } from './useLiveFix';
 
 const ACCESS_TEXTS: Record<Exclude<LocationAccess, 'precise'>, { title: Label; message: Label }> = {
@@ -39,9 +40,8 @@ const MANUAL_STEPS = msg(
   'Settings cannot be opened from here. In a browser, tap the icon beside the address and allow Location.',
 );
 
-/** Explains a missing permission or service, with its remedy. Renders nothing otherwise. */
-export function LocationAccessNotice(): ReactElement | null {
-  const { openLocationSettings } = useServices();
+function AccessNotice({ onOpenReceiver }: { onOpenReceiver: () => void }): ReactElement | null {
+  const { openLocationSettings, transports } = useServices();
   const tracker = useLocationTracker();
   const access = useLiveFixSelector((state) => state.access);
   const [canOpenSettings, setCanOpenSettings] = useState(true);
@@ -65,6 +65,18 @@ export function LocationAccessNotice(): ReactElement | null {
       message={canOpenSettings ? formatLabel(message) : formatLabel(MANUAL_STEPS)}
     >
       {access !== 'unsupported' && access !== 'noPlayServices' && remedy}
+      {transports.length > 0 && <Button label={t('Receiver')} onPress={onOpenReceiver} />}
     </Notice>
+  );
+}
+
+/** Explains a missing permission or service, with its remedy. A connected receiver needs neither. */
+export function LocationAccessNotice(): ReactElement {
+  const [isReceiverOpen, setIsReceiverOpen] = useState(false);
+  return (
+    <>
+      <AccessNotice onOpenReceiver={() => setIsReceiverOpen(true)} />
+      {isReceiverOpen && <ReceiverSheet onClose={() => setIsReceiverOpen(false)} />}
+    </>
   );
 }

@@ -10,6 +10,7 @@ import { msg, t } from '@/core/message';
 import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
 import { usePoints, useStore } from '@/features/data';
 import { useNumberForm } from '@/features/forms/useNumberForm';
+import { updateActiveProfile, useActiveProfile } from '@/features/instruments/profiles';
 import { ANTENNA_OFFSET_RULE } from '@/features/location/receiver/antennaOffsetRule';
 import { POLE_HEIGHT_RULE } from '@/features/measurement/heightOptions';
 import { HeightReferenceList } from '@/features/measurement/HeightReferenceList';
@@ -44,6 +45,7 @@ export function PoleHeightSheet({ points, onClose }: PoleHeightSheetProps): Reac
   const projectPoints = usePoints(project.id).data;
   const format = useDisplayFormat();
   const writeCorrection = useCorrectionWriter();
+  const receiverSettings = { antennaOffset: useActiveProfile('receivers')?.antennaOffset };
   const [heightReference, setHeightReference] = useState<HeightReference | null>(null);
   const [markAnswer, setMarkAnswer] = useState<'keep' | 'correct' | null>(null);
   const heights = useMemo(
@@ -80,15 +82,22 @@ export function PoleHeightSheet({ points, onClose }: PoleHeightSheetProps): Reac
               count,
             });
       const request = buildRequest(values);
+      const correctsReceiver = scope?.correctsSettings && receiverCorrection;
+      const onUndo = (): void => {
+        if (correctsReceiver) void updateActiveProfile(store, 'receivers', receiverSettings);
+      };
       const isSaved = await writeCorrection(
         (_, jobOptions) => planHeightCorrection(store, project.id, request, jobOptions),
-        { undoMessage },
+        { undoMessage, onUndo },
       );
+      if (isSaved && correctsReceiver)
+        await updateActiveProfile(store, 'receivers', receiverCorrection);
       if (isSaved) onClose();
     },
   );
   const scope: HeightCorrectionScope | undefined =
     projectPoints && findCorrectionScope(project, projectPoints, buildRequest(form.values));
+  const receiverCorrection = scope?.selectCorrection(receiverSettings);
   const count: number = heights.length + (scope?.correctsOtherPoints ? scope.otherPointCount : 0);
 
   if (heights.length === 0) {
@@ -134,7 +143,7 @@ export function PoleHeightSheet({ points, onClose }: PoleHeightSheetProps): Reac
         <NumberField
           {...form.getFieldProps('antennaOffset')}
           label={t('Antenna offset')}
-          hint={t('Blank keeps it as recorded. For new points, set it under GNSS receiver.')}
+          hint={t('Blank keeps it as recorded.')}
         />
       )}
       {markNames.length > 0 && (
@@ -159,7 +168,7 @@ export function PoleHeightSheet({ points, onClose }: PoleHeightSheetProps): Reac
           onChange={(correctsOtherPoints) => setAnswers({ ...answers, correctsOtherPoints })}
         />
       )}
-      {scope && Object.keys(scope.settings).length > 0 && (
+      {scope && (receiverCorrection || Object.keys(scope.settings).length > 0) && (
         <Toggle
           label={t('Use it for new points')}
           hint={t('GPS settings still have the old value')}

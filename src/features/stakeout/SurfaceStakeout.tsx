@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactElement, useState } from 'react';
+import * as z from 'zod/mini';
 
 import { runJob } from '@/core/job';
 import { t } from '@/core/message';
@@ -14,6 +15,9 @@ import { Sheet } from '@/ui/Sheet';
 
 import { DepthField, describeDepth } from './DepthField';
 import { StakeoutFrame } from './StakeoutFrame';
+import { usePegParameter } from './usePegParameter';
+
+const depthSchema = z.number();
 
 interface DepthSheetProps {
   depth: number;
@@ -45,7 +49,7 @@ export function SurfaceStakeout({
   dataset: Dataset & { kind: 'surface' };
 }): ReactElement {
   const format = useDisplayFormat();
-  const [depth, setDepth] = useState(0);
+  const [depth, setDepth] = usePegParameter('pegSettings', dataset.id, depthSchema, 0);
   const [isEditing, setIsEditing] = useState(false);
   const samplerQuery = useQuery({
     queryKey: ['surfaceSampler', dataset.id, dataset.revision],

@@ -69,3 +69,18 @@ test('the stored point of a mark takes the calibration along, and the rest can b
   };
   expect(await correctPoint('BM', request)).toEqual(['101.000', '104.000', '101.000']);
 });
+
+test('a point that shares only the antenna offset keeps its own pole height', async () => {
+  const site = await openFieldProject();
+  for (const [name, poleHeight] of Object.entries({ P1: 1.8, P2: 3.5 })) {
+    const settings = { poleHeight, antennaOffset: 0, heightReference: 'projectDatum' };
+    await site.capturePoint(name, observeSite(0, 0, 50, settings));
+  }
+  await site.runCommand(planHeightCorrection, {
+    pointIds: [(await site.getPoint('P1')).id],
+    correction: { poleHeight: 2, antennaOffset: 0.125 },
+    correctsOtherPoints: true,
+  });
+  const points = await Promise.all(['P1', 'P2'].map(site.getPoint));
+  expect(points.map(({ z }) => z)).toEqual([47.875, 46.375]);
+});

@@ -5,14 +5,18 @@ import { type ReactElement, useRef, useState } from 'react';
 
 import type { CalibrationEdit } from '@/application/georeference/planCalibrationEdit';
 import { t } from '@/core/message';
+import { applyHeightCorrection } from '@/domain/gnss/correctHeights';
+import { isObserved } from '@/domain/gnss/observedPoint';
 import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
 import { usePoints } from '@/features/data';
+import { useNumberForm } from '@/features/forms/useNumberForm';
+import { MIN_HEIGHT_CHANGE } from '@/features/location/CalibrationWarning';
+import { POLE_HEIGHT_RULE } from '@/features/measurement/heightOptions';
 import { MeasurementStatus } from '@/features/measurement/MeasurementStatus';
 import { useMeasurement } from '@/features/measurement/useMeasurement';
 import { PointPicker } from '@/features/points/PointPicker';
 import type { CalibrationPair } from '@/model/georeference';
-import type { GnssObservation } from '@/model/observation';
-import { getKnownLevel, MAX_POINT_NAME_LENGTH, type SurveyPoint } from '@/model/point';
+import { getKnownLevel, MAX_POINT_NAME_LENGTH } from '@/model/point';
 import { Button, IconButton } from '@/ui/Button';
 import { Section } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';
@@ -36,10 +40,6 @@ interface PairSheetProps {
 
 type ObservationSource = Pick<CalibrationPair, 'observation' | 'observedPointId'>;
 
-function isObserved(point: SurveyPoint): point is SurveyPoint & { observation: GnssObservation } {
-  return point.observation !== null;
-}
-
 export function PairSheet({ pair, defaultName, onSave, onClose }: PairSheetProps): ReactElement {
   const format = useDisplayFormat();
   const points = usePoints(useCurrentProject().id).data;
@@ -50,6 +50,13 @@ export function PairSheet({ pair, defaultName, onSave, onClose }: PairSheetProps
   const [controlPointId, setControlPointId] = useState(pair?.controlPointId);
   const [isPickingObservation, setIsPickingObservation] = useState(false);
   const isSavingRef = useRef(false);
+  const observedPoint = points?.findById(source?.observedPointId ?? '');
+  // A mark that was taken from a stored point follows that point's pole height.
+  const hasOwnPoleHeight =
+    pair !== null && source?.observation === pair.observation && !observedPoint;
+  const poleForm = useNumberForm({
+    poleHeight: { ...POLE_HEIGHT_RULE, initialValue: pair?.observation.poleHeight },
+  });
 
   async function savePair(): Promise<void> {
     // A benchmark has only an elevation. Any other mark needs both grid coordinates.
@@ -58,7 +65,13 @@ export function PairSheet({ pair, defaultName, onSave, onClose }: PairSheetProps
       key === 'z' ? !fields.isBlank(key) : !isBenchmark,
     );
     if (!fields.validateFields(usedKeys)) return;
-    const observation = source?.observation ?? (await measurement.measurePosition());
+    if (hasOwnPoleHeight && !poleForm.validateFields(['poleHeight'])) return;
+    const poleHeight = poleForm.values.poleHeight ?? 0;
+    const isPoleCorrected =
+      hasOwnPoleHeight && Math.abs(poleHeight - pair.observation.poleHeight) > MIN_HEIGHT_CHANGE;
+    const observation = source
+      ? applyHeightCorrection(source.observation, isPoleCorrected ? { poleHeight } : {})
+      : await measurement.measurePosition();
     if (!observation) return;
     if (isBenchmark && observation.rawHeight === null) {
       showErrorToast(t('This GPS position has no height to calibrate'));
@@ -123,9 +136,7 @@ export function PairSheet({ pair, defaultName, onSave, onClose }: PairSheetProps
       <Section title={t('GPS position')}>
         {source ? (
           <ListRow
-            title={
-              points?.findById(source.observedPointId ?? '')?.name ?? t('Measured on the mark')
-            }
+            title={observedPoint?.name ?? t('Measured on the mark')}
             detail={describeObservation(source.observation, format)}
             accessory={
               <IconButton
@@ -144,6 +155,9 @@ export function PairSheet({ pair, defaultName, onSave, onClose }: PairSheetProps
               onPress={() => setIsPickingObservation(true)}
             />
           </>
+        )}
+        {hasOwnPoleHeight && (
+          <NumberField label={t('Pole height')} {...poleForm.getFieldProps('poleHeight')} />
         )}
       </Section>
       {isPickingObservation && (

@@ -1,13 +1,15 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useStore as useStoreState } from 'zustand';
 
 import { formatLabel, t } from '@/core/message';
-import { useStore } from '@/features/data';
+import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
+import { usePoints, useStore } from '@/features/data';
 import { useNumberForm } from '@/features/forms/useNumberForm';
 import { ConnectionStatus } from '@/features/instruments/ConnectionStatus';
 import { DeviceList } from '@/features/instruments/DeviceList';
 import { LinkOptions } from '@/features/instruments/LinkOptions';
 import { updateActiveProfile } from '@/features/instruments/profiles';
+import { formatQuantity } from '@/quantities/formatQuantity';
 import { Button } from '@/ui/Button';
 import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
@@ -18,11 +20,35 @@ import { Toggle } from '@/ui/Toggle';
 
 import { CalibrationWarning, MIN_HEIGHT_CHANGE } from '../CalibrationWarning';
 import { FixStatus } from '../FixStatus';
-import { useLiveFixSelector } from '../useLiveFix';
 import { ANTENNA_OFFSET_RULE } from './antennaOffsetRule';
 import { SolutionStatus } from './SolutionStatus';
 import { STREAM_FAULT_TEXTS } from './streamFaultTexts';
 import { type ActiveReceiver, useReceiver } from './useReceiver';
+
+/** A receiver's profile is not in a backup, and a new link to the same receiver starts at 0. */
+function RecordedOffsetNotice({
+  onUse,
+}: {
+  onUse: (antennaOffset: number) => void;
+}): ReactElement | null {
+  const points = usePoints(useCurrentProject().id).data;
+  const format = useDisplayFormat();
+  const point = useMemo(
+    () => points?.all.findLast(({ observation }) => observation?.antennaOffset !== undefined),
+    [points],
+  );
+  const value = point?.observation?.antennaOffset;
+  if (!value) return null;
+  const offset = formatQuantity({ kind: 'length', value }, format);
+  return (
+    <Notice
+      status="warning"
+      message={t('{name} was measured with an antenna offset.', { name: point.name })}
+    >
+      <Button label={t('Use {name}', { name: offset })} onPress={() => onUse(value)} />
+    </Notice>
+  );
+}
 
 function ActiveReceiverSheet({
   profile,
@@ -33,9 +59,6 @@ function ActiveReceiverSheet({
   const { connection } = session;
   const isConnected = useStoreState(connection.store, ({ status }) => status === 'connected');
   const fault = useStoreState(session.faultStore);
-  const lacksAccuracy = useLiveFixSelector(
-    ({ status, fix }) => status === 'current' && fix?.horizontalAccuracy === null,
-  );
   const form = useNumberForm(
     { antennaOffset: { ...ANTENNA_OFFSET_RULE, initialValue: profile.antennaOffset } },
     async (values) => {
@@ -61,9 +84,6 @@ function ActiveReceiverSheet({
         <Column gap="none">
           <FixStatus basis="receiver" />
           <SolutionStatus />
-          {lacksAccuracy && (
-            <Text variant="label">{t("For an accuracy, turn on the receiver's GST message.")}</Text>
-          )}
         </Column>
       )}
       <NumberField
@@ -71,6 +91,9 @@ function ActiveReceiverSheet({
         label={t('Antenna offset')}
         hint={t('From the top of the pole to the phase centre. It is added to the pole height.')}
       />
+      {form.values.antennaOffset === 0 && (
+        <RecordedOffsetNotice onUse={(antennaOffset) => form.fillFields({ antennaOffset })} />
+      )}
       {Math.abs(offsetChange) > MIN_HEIGHT_CHANGE && (
         <CalibrationWarning
           settingName={t('antenna offset')}
