@@ -37,6 +37,8 @@ export type GeoreferenceEdit =
     }
   /** A `reference` from `storeGridFile` adds or replaces a grid file. Without one it is removed. */
   | { kind: 'gridFile'; gridKind: GridKind; reference?: GridReference }
+  /** Changes nothing but the points that were stored while a grid file was missing. */
+  | { kind: 'recompute' }
   /** Applies the calibration as `planCalibrationEdit` left it. */
   | { kind: 'calibration' };
 
@@ -114,6 +116,8 @@ export function applyGeoreferenceEdit(
       const grids = { ...georeference.grids, [edit.gridKind]: edit.reference };
       return { georeference: { ...georeference, grids } };
     }
+    case 'recompute':
+      return { georeference };
     case 'calibration':
       return {
         georeference: replaceCalibration(georeference, getEditedCalibration(georeference, points)),

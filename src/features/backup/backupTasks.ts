@@ -2,3 +2,4 @@
 export { createBackupFile } from './createBackupFile';
 export { commitRestore, prepareRestore } from './restoreBackup';
 export { readBackupArchive } from '@/formats/backup/backupArchive';
+export { recoverFiles } from './recoverFiles';

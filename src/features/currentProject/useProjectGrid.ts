@@ -1,5 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 
+import { subscribeToGridRecovery } from '@/domain/geodesy/grids/gridFileCache';
 import { getLoadedProjectGrid, loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
 import type { Georeference } from '@/model/georeference';
@@ -22,6 +23,7 @@ export function useProjectGrid(georeference: Georeference): ProjectGrid | null {
       (error: unknown) => setLastLoad({ error }),
     );
   }, [georeference, grid]);
+  useEffect(() => subscribeToGridRecovery(() => setLastLoad({})), []);
 
   return grid;
 }

@@ -8,7 +8,7 @@ import { formatQuantity } from '@/quantities/formatQuantity';
 import type { DisplayFormat, LengthUnit } from '@/quantities/units';
 
 export const LENGTH_UNIT_NAMES: Record<LengthUnit, Label> = {
-  m: 'metres',
+  m: msg('metres'),
   ft: msg('international feet'),
   'us-ft': msg('US survey feet'),
 };

@@ -22,7 +22,7 @@ import {
   OffGridNotice,
   StaleCalibrationNotice,
 } from './GpsNotices';
-import { GridErrorNotice } from './GridNotices';
+import { LiveGridErrorNotice } from './GridNotices';
 
 /** The top of capture and stakeout: the state of the fix, the pole height, and what needs attention. */
 export function GpsStatusBar(): ReactElement {
@@ -56,7 +56,7 @@ export function GpsStatusBar(): ReactElement {
       <StaleCalibrationNotice />
       <FarZoneNotice />
       <OffGridNotice />
-      <GridErrorNotice />
+      <LiveGridErrorNotice />
 
       {isEditing && <GpsSettingsSheet onClose={() => setIsEditing(false)} />}
     </>

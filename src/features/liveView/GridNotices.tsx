@@ -35,26 +35,33 @@ const CoordinateSystemButton = memo(function CoordinateSystemButton({
   );
 });
 
-/** Says which of the project's grid files gives no value for the current fix. */
-export function GridErrorNotice(): ReactElement | null {
-  const position = useLivePosition();
-  const [error] =
-    position?.grid
-      .listGridErrors(position.fix)
-      .filter(({ kind }) => kind === 'shift' || position.heightReference === 'ellipsoid') ?? [];
-  if (!error) return null;
+/** Says which of the project's grid files give no value, and offers to choose others. */
+export function GridErrorNotice({
+  errors,
+}: {
+  errors: readonly AppliedGridError[];
+}): ReactElement | null {
+  if (errors.length === 0) return null;
   return (
     <Notice
       status="danger"
-      title={describeGridError(error)}
+      title={errors.map(describeGridError).join('\n')}
       message={t(
-        'No {kind, select, shift {E and N} other {elevation}} here. A captured point keeps its raw position until a grid covers it.',
-        { kind: error.kind },
+        'GPS has no {kind, select, shift {E and N} geoid {elevation} other {E, N or elevation}}. A captured point keeps its raw position until a grid covers it.',
+        { kind: errors.length > 1 ? 'both' : errors[0].kind },
       )}
     >
       <CoordinateSystemButton label={t('Choose a grid file')} />
     </Notice>
   );
+}
+
+export function LiveGridErrorNotice(): ReactElement {
+  const position = useLivePosition();
+  const errors = position?.grid
+    .listGridErrors(position.fix)
+    .filter(({ kind }) => kind === 'shift' || position.heightReference === 'ellipsoid');
+  return <GridErrorNotice errors={errors ?? []} />;
 }
 
 /** Offers the remedy for the first of `axes` that the datum shift or the geoid limits. */

@@ -5,6 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { msg, t } from '@/core/message';
 import { getSystemName } from '@/domain/geodesy/systemNames';
+import { MissingFilesRow } from '@/features/backup/MissingFilesRow';
 import { UnreadableRecordsNotice } from '@/features/backup/UnreadableRecordsNotice';
 import { CalculationsTab, NewCalculationButton } from '@/features/calculations/CalculationsTab';
 import { QuickCalculationScreen } from '@/features/calculations/quick/QuickCalculationScreen';
@@ -142,6 +143,7 @@ function ProjectTabsScreen(): ReactElement {
         >
           {!hasHeaderTabs && tabChoice}
           <UnreadableRecordsNotice projectId={project.id} />
+          <MissingFilesRow />
         </View>
         <View style={[styles.panes, hasMap && styles.mapPanes]}>
           {tab.Content && (

@@ -3,6 +3,7 @@ import proj4 from 'proj4';
 import { connectGridFiles } from '@/application/georeference/connectGridFiles';
 import { deleteUnusedGridFiles, storeGridFile } from '@/application/georeference/gridFiles';
 import { wrapBytes } from '@/core/byteSource';
+import { hasPendingCoordinates } from '@/domain/geodesy/change/recomputePoints';
 import {
   getDownloadAddress,
   listGridOffers,
@@ -10,6 +11,8 @@ import {
 } from '@/domain/geodesy/grids/gridCatalogue';
 import { loadEpsgSystem } from '@/domain/geodesy/loadEpsgSystem';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
+import { createBackupFile } from '@/features/backup/createBackupFile';
+import { recoverFiles } from '@/features/backup/recoverFiles';
 import { describeCoordinateSystem } from '@/formats/referenceNames';
 import { listSharedBlobIds } from '@/model/projectBlobs';
 import { SHARED_SCOPE } from '@/storage/blobStore/blobStore';
@@ -132,6 +135,29 @@ test.each([
     expect(await site.getPoint('P1')).toMatchObject(SHIFTED_POSITION);
   },
 );
+
+test('lost files come back from an older backup, and later points then get coordinates', async () => {
+  await addBothFiles();
+  const project = await site.getProject();
+  const stores = { store: site.store, blobStore: site.database.blobStore };
+  const { content } = (await createBackupFile(stores, [project.id], 1)).value.file;
+  const backup = Buffer.concat(await Promise.all(content.map((part) => part.readBytes())));
+  stores.blobStore = createMemoryBlobStore();
+  connectGridFiles(stores.blobStore);
+  await site.capturePoint('P1', FIX);
+  const isPending = async () =>
+    hasPendingCoordinates([await site.getPoint('P1')], await loadGrid());
+  expect(await isPending()).toBe(false);
+
+  expect((await recoverFiles(stores, project, wrapBytes(backup))).value).toBe(2);
+  expect(await isPending()).toBe(true);
+  await site.changeGeoreference({ kind: 'recompute' });
+  expect(await site.getPoint('P1')).toMatchObject({
+    ...SHIFTED_POSITION,
+    z: expect.closeTo(20.557, 6),
+  });
+  expect(await isPending()).toBe(false);
+});
 
 test('a calibrated project is still named calibrated while its files are missing', async () => {
   await addBothFiles();

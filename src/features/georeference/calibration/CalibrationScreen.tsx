@@ -13,6 +13,7 @@ import { getSystemName } from '@/domain/geodesy/systemNames';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { useProjectGrid } from '@/features/currentProject/useProjectGrid';
 import { usePoints } from '@/features/data';
+import { GridErrorNotice } from '@/features/liveView/GridNotices';
 import type { CalibrationPair } from '@/model/georeference';
 import { Button } from '@/ui/Button';
 import { ConfirmSheet } from '@/ui/ConfirmSheet';
@@ -66,6 +67,7 @@ export function CalibrationScreen(): ReactElement {
   const grid = useProjectGrid(preview);
   const check = useMemo(() => grid && checkCalibration(preview, grid), [preview, grid]);
   const isApplied = isCalibrationApplied(georeference, calibration);
+  const gridErrors = grid?.listGridErrors() ?? [];
   const hasPairs = calibration.pairs.length > 0;
 
   const removePair = ({ id, name }: CalibrationPair): void =>
@@ -114,7 +116,8 @@ export function CalibrationScreen(): ReactElement {
         />
       )}
       {hasPairs && !check && <Spinner />}
-      {hasPairs && check && (
+      <GridErrorNotice errors={gridErrors} />
+      {hasPairs && check && gridErrors.length === 0 && (
         <>
           <CalibrationSummary check={check} isLocalGrid={preview.system.kind === 'local'}>
             <Badge

@@ -30,7 +30,7 @@ export function RecomputationEffect({
   recomputation: Recomputation;
 }): ReactElement | null {
   const format = useDisplayFormat();
-  const { points, gainedPositionCount, lostPositionCount } = recomputation;
+  const { points, lostPositionCount, lostElevationCount } = recomputation;
   if (points.length === 0) return null;
   const values = [
     { label: t('E, N change by up to'), value: recomputation.maxDistance },
@@ -38,11 +38,15 @@ export function RecomputationEffect({
   ]
     .filter(({ value }) => value >= MIN_CHANGE_METRES)
     .map(({ label, value }) => labelQuantity(label, { kind: 'length', value }, format));
-  if (gainedPositionCount > 0) {
-    values.push({
-      label: t('Now get E and N'),
-      value: t('{count, plural, one {# point} other {# points}}', { count: gainedPositionCount }),
-    });
+  for (const { label, count } of [
+    { label: t('Now get E and N'), count: recomputation.gainedPositionCount },
+    { label: t('Now get an elevation'), count: recomputation.gainedElevationCount },
+  ]) {
+    if (count > 0)
+      values.push({
+        label,
+        value: t('{count, plural, one {# point} other {# points}}', { count }),
+      });
   }
   return (
     <Section
@@ -62,6 +66,15 @@ export function RecomputationEffect({
           message={t(
             '{count, plural, one {# point} other {# points}} will have no E and N, because the new grid needs a calibration or does not reach the site. Latitude and longitude are kept.',
             { count: lostPositionCount },
+          )}
+        />
+      )}
+      {lostElevationCount > 0 && (
+        <Notice
+          status="warning"
+          message={t(
+            '{count, plural, one {# point} other {# points}} will have no elevation, because the height datum file is missing or does not reach the site. Measured heights are kept.',
+            { count: lostElevationCount },
           )}
         />
       )}
