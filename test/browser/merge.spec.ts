@@ -11,7 +11,7 @@ import {
 } from '../support/browser/app';
 import { chooseFile } from '../support/browser/files';
 import { expect, test } from '../support/browser/fixtures';
-import { openProject } from '../support/browser/restoreProjects';
+import { chooseBackupFile, openProject } from '../support/browser/restoreProjects';
 import { buildNote, buildPoint, buildProject } from '../support/records';
 
 test('merges another crew’s backup, and numbers new points in the crew’s range', async ({
@@ -33,11 +33,11 @@ test('merges another crew’s backup, and numbers new points in the crew’s ran
   ]);
   const chooseBackup = (backup) =>
     chooseFile(page, () => clickButton(page, 'Choose backup'), backup);
-  await openProject(page, '/import', {
+  await openProject(page, '', {
     project,
     points: [control, createPoint('CP2', 1100, 2000), createPoint('101', 1010, 2010)],
   });
-  await clickButton(page, 'Merge another crew’s backup');
+  await page.goto('/backup');
   await clickRow(page, 'Your crew');
   await fillFields(getDialog(page), {
     'Crew name': 'North',
@@ -45,6 +45,9 @@ test('merges another crew’s backup, and numbers new points in the crew’s ran
     'Last point number': '1999',
   });
   await clickButton(getDialog(page), 'Save');
+  await expect(getDialog(page)).toBeHidden();
+  await page.goto('/project/site/import');
+  await clickButton(page, 'Merge another crew’s backup');
   await expectText(page, 'North · Points 1000 to 1999');
 
   await chooseBackup({ name: 'points.csv', content: 'A,1,2' });
@@ -58,9 +61,10 @@ test('merges another crew’s backup, and numbers new points in the crew’s ran
   await expectText(page, 'Merged the work of Other crew');
   await expectText(page, 'CP2_2');
 
-  await page.goto('/project/site/merge');
-  await chooseBackup(file);
+  await page.goto('/backup');
+  await chooseBackupFile(page, file);
+  await clickButton(page, 'Merge instead');
   await expectText(page, 'This project already has the work in this backup.');
   await page.goto('/project/site/point/new');
-  await expect(getField(page, 'Name')).toHaveValue(/^(P1000|1001)$/);
+  await expect(getField(page, 'Name')).toHaveValue('1001');
 });

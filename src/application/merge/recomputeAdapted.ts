@@ -8,8 +8,6 @@ import type { DependencyEntry } from '@/model/dependency';
 import type { PointList } from '@/model/pointList';
 
 import { planCalculation } from '../calculations/planCalculationSave';
-import { DependencyNode } from '../dependencies/dependencyNode';
-import { readProjectInputs } from '../dependencies/projectInputs';
 import type { PendingProject } from '../pendingProject';
 import type { MergeAnalysis } from './analyseMerge';
 import { renameDatasetLinks } from './renameReferences';
@@ -18,9 +16,10 @@ import type { MergeResolution } from './resolveMerge';
 function hasReorderedQuery({ pointSources }: DependencyEntry, points: PointList): boolean {
   return pointSources.some(({ query, pointIds }) => {
     if (!query) return false;
+    const memberIds = pointIds.filter((id) => points.findById(id));
     let matchedCount = 0;
-    for (const { id } of points.all) if (id === pointIds[matchedCount]) matchedCount++;
-    return matchedCount < pointIds.length;
+    for (const { id } of points.all) if (id === memberIds[matchedCount]) matchedCount++;
+    return matchedCount < memberIds.length;
   });
 }
 
@@ -39,14 +38,13 @@ export async function recomputeAdapted(
     if (kind !== 'calculations' || record.status !== 'computed') continue;
     await passCheckpoint();
     const merged = requireValue(await project.getCalculation(record.id), 'calculation');
-    const inputs = await readProjectInputs(project, merged.projectId);
-    const calculation = renameDatasetLinks(merged, inputs.datasets);
+    const { projectId } = merged;
+    const calculation = renameDatasetLinks(merged, await project.listDatasets(projectId));
     const entry = project.findChangedEntry(record.id);
     const isAdapted =
+      request.gridChoice === 'convert' ||
       !dequal({ ...calculation, title: record.title }, record) ||
-      (entry &&
-        (request.gridChoice === 'convert' || hasReorderedQuery(entry, inputs.points)) &&
-        !(await runJob(new DependencyNode(entry).compareAll(inputs))).isChanged);
+      (entry && hasReorderedQuery(entry, await project.getPoints(projectId)));
     const openedCalculation = isAdapted && openCalculation(calculation);
     const outcome =
       openedCalculation && (await planCalculation(project, openedCalculation, options));

@@ -3,42 +3,36 @@ import { type ReactElement, useState } from 'react';
 
 import { t } from '@/core/message';
 import { reportWrite, useSettings, useStore } from '@/features/data';
-import { useNumberForm } from '@/features/forms/useNumberForm';
 import { MAX_CREW_NAME_LENGTH } from '@/model/crew';
 import { Button } from '@/ui/Button';
 import { ListRow } from '@/ui/ListRow';
-import { NumberField } from '@/ui/NumberField';
 import { Sheet } from '@/ui/Sheet';
 import { TextField } from '@/ui/TextField';
 
 const MAX_POINT_NUMBER = 999_999_999;
 
+function validatePointNumber(text: string): string | null {
+  return /^(0*[1-9]\d{0,8})?$/.test(text) ? null : t('Enter a whole number of up to 9 digits');
+}
+
 function CrewSheet({ onClose }: { onClose: () => void }): ReactElement {
   const store = useStore();
   const { crew } = useSettings();
   const [name, setName] = useState(crew?.name ?? '');
-  const rule = {
-    kind: 'number',
-    sign: 'positive',
-    isOptional: true,
-    validateValue: (value: number) =>
-      Number.isInteger(value) && value <= MAX_POINT_NUMBER
-        ? null
-        : t('Enter a whole number of up to 9 digits'),
-  } as const;
-  const form = useNumberForm({
-    first: { ...rule, initialValue: crew?.numberRange?.[0] },
-    last: { ...rule, initialValue: crew?.numberRange?.[1] },
-  });
+  const [firstText, setFirstText] = useState(String(crew?.numberRange?.[0] ?? ''));
+  const [lastText, setLastText] = useState(String(crew?.numberRange?.[1] ?? ''));
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const { first, last } = form.values;
-  const range: [number, number] = [first ?? 1, last ?? MAX_POINT_NUMBER];
-  const isReversed = range[0] > range[1];
+  const [first, last] = [firstText.trim(), lastText.trim()];
+  const range: [number, number] = [Number(first || 1), Number(last || MAX_POINT_NUMBER)];
+  const firstError = validatePointNumber(first);
+  const lastError =
+    validatePointNumber(last) ??
+    (range[0] > range[1] ? t('The last number is below the first') : null);
 
   async function saveCrew(): Promise<void> {
     setIsSubmitted(true);
-    if (!form.validateFields(['first', 'last']) || isReversed) return;
-    const newCrew = { name: name.trim(), numberRange: (first ?? last) === null ? null : range };
+    if (firstError ?? lastError) return;
+    const newCrew = { name: name.trim(), numberRange: first || last ? range : null };
     if (await reportWrite(store.updateSettings((settings) => ({ ...settings, crew: newCrew }))))
       onClose();
   }
@@ -56,12 +50,20 @@ function CrewSheet({ onClose }: { onClose: () => void }): ReactElement {
         value={name}
         onChangeText={setName}
       />
-      <NumberField label={t('First point number')} {...form.getFieldProps('first')} />
-      <NumberField
+      <TextField
+        label={t('First point number')}
+        inputMode="numeric"
+        value={firstText}
+        error={isSubmitted ? firstError : null}
+        onChangeText={setFirstText}
+      />
+      <TextField
         label={t('Last point number')}
         hint={t('New points in every project are numbered in this range')}
-        {...form.getFieldProps('last')}
-        {...(isSubmitted && isReversed && { error: t('The last number is below the first') })}
+        inputMode="numeric"
+        value={lastText}
+        error={isSubmitted ? lastError : null}
+        onChangeText={setLastText}
       />
     </Sheet>
   );

@@ -14,6 +14,18 @@ function pickForesight({ snapshot, pickItem }) {
   return pickItem((snapshot.records.pointings ?? []).filter(({ role }) => role === 'foresight'));
 }
 
+/** The control and GNSS points that return to their own values when they leave the adjustment. */
+function listAdjustedControlIds({ points }) {
+  return points
+    .filter(
+      ({ observation, positionOrigin, levelOrigin }) =>
+        (observation && positionOrigin) ||
+        positionOrigin?.givenPosition ||
+        levelOrigin?.calculationId === 'network',
+    )
+    .map(({ id }) => id);
+}
+
 /** Sights a new station from both ends of a line, and accepts the adjustment of the whole project. */
 export async function acceptNetwork({ store, projectId, snapshot, random, pickItem, createName }) {
   const candidates = snapshot.points.filter(
@@ -44,7 +56,9 @@ export async function acceptNetwork({ store, projectId, snapshot, random, pickIt
   const datum = pickItem(['fixed', 'weighted', 'free']);
   project.addChanges(await planNetworkSettings(project, projectId, { datum }));
   const outcome = await planNetworkAdjustment(project, projectId);
-  return outcome.ok ? { changes: project.addChanges(outcome.value).getChanges() } : null;
+  if (!outcome.ok) return null;
+  const changes = project.addChanges(outcome.value).getChanges();
+  return { changes, targetIds: listAdjustedControlIds(snapshot) };
 }
 
 export async function correctNetworkSight(context) {
@@ -64,7 +78,10 @@ export async function excludeOrRemoveNetwork(context) {
   const { store, projectId, snapshot, pickItem } = context;
   const pointing = pickForesight(context);
   if (snapshot.records.acceptedNetworks && pickItem([true, false]))
-    return { changes: await planNetworkRemoval(store, projectId) };
+    return {
+      changes: await planNetworkRemoval(store, projectId),
+      targetIds: listAdjustedControlIds(snapshot),
+    };
   return (
     pointing && {
       changes: await planExclusion(store, projectId, [`${pointing.id}/distance`], true),
