@@ -1,4 +1,5 @@
 import { formatLabel, type Label, msg } from '@/core/message';
+import { foldText, hasWordPrefixes, splitSearchWords } from '@/core/searchText';
 import type { CalculationSummary } from '@/model/calculation';
 
 import type { CalculatorDefinition } from './core/definition';
@@ -58,22 +59,12 @@ const TRADE_NAMES = new Map<string, Label>([
   ['slope', msg('Gradient, fall, rise over run, percent, batter, pitch, pipe invert')],
 ]);
 
-function splitWords(text: string): string[] {
-  return text
-    .toLowerCase()
-    .split(/[\s,.;:()/-]+/)
-    .filter(Boolean);
-}
-
 /** The tools in which each word of `query` starts a word. Matches in the name come first. */
 export function searchCalculators(query: string): CalculatorDefinition[] {
-  const queryWords = splitWords(query);
   const listMatches = (textCount: number): CalculatorDefinition[] =>
     CALCULATORS.filter(({ type, label, summary }) => {
-      const words = [label, TRADE_NAMES.get(type) ?? '', summary]
-        .slice(0, textCount)
-        .flatMap((text) => splitWords(formatLabel(text)));
-      return queryWords.every((queryWord) => words.some((word) => word.startsWith(queryWord)));
+      const texts = [label, TRADE_NAMES.get(type) ?? '', summary].slice(0, textCount);
+      return hasWordPrefixes(texts.map(formatLabel).join(' '), query);
     });
   return [...new Set([1, 2, 3].flatMap(listMatches))];
 }
@@ -83,10 +74,8 @@ export function searchCalculations(
   calculations: readonly CalculationSummary[],
   query: string,
 ): readonly CalculationSummary[] {
-  return splitWords(query).reduce((matches, word) => {
+  return splitSearchWords(query).reduce((matches, word) => {
     const types = new Set(searchCalculators(word).map(({ type }) => type));
-    return matches.filter(
-      ({ type, title }) => types.has(type) || title.toLowerCase().includes(word),
-    );
+    return matches.filter(({ type, title }) => types.has(type) || foldText(title).includes(word));
   }, calculations);
 }

@@ -10,17 +10,27 @@ export function getDateLocale(): string {
   return locale.startsWith(`${code}-`) ? locale : code;
 }
 
-/** Formats milliseconds since the Unix epoch in the device's time zone. */
-export function formatDateTime(time: number): string {
-  const { code } = getLanguage();
-  dateTimeFormats[code] ??= new Intl.DateTimeFormat(getDateLocale(), {
+function formatTimestamp(time: number, year: 'numeric' | undefined): string {
+  const key = `${getLanguage().code} ${year}`;
+  dateTimeFormats[key] ??= new Intl.DateTimeFormat(getDateLocale(), {
     day: 'numeric',
     month: 'short',
-    year: 'numeric',
+    year,
     hour: 'numeric',
     minute: '2-digit',
   });
-  return dateTimeFormats[code].format(time);
+  return dateTimeFormats[key].format(time);
+}
+
+/** Formats milliseconds since the Unix epoch in the device's time zone. */
+export function formatDateTime(time: number): string {
+  return formatTimestamp(time, 'numeric');
+}
+
+/** For a list row: omits the current year, and wraps as one word. */
+export function formatShortDateTime(time: number): string {
+  const isCurrentYear = new Date(time).getFullYear() === new Date().getFullYear();
+  return formatTimestamp(time, isCurrentYear ? undefined : 'numeric').replaceAll(' ', '\u00a0');
 }
 
 /** "P1, P2, P3, P4, P5 and 12 more". */

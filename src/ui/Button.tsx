@@ -114,5 +114,5 @@ const styles = StyleSheet.create({
   labelled: { paddingHorizontal: SPACING.lg + 2, paddingVertical: SPACING.sm, flexShrink: 1 },
   large: { minHeight: LARGE_TARGET_SIZE, minWidth: LARGE_TARGET_SIZE },
   // The free width pads it, so that three buttons fit a row of 320 dp.
-  expanded: { flexGrow: 1, paddingHorizontal: SPACING.md },
+  expanded: { flexGrow: 1, paddingHorizontal: SPACING.sm },
 });

@@ -62,6 +62,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus'
 /** The narrowest cell shows this many characters whole. */
 const MIN_VISIBLE_CHARACTER_COUNT = { text: 3, numeric: 6 };
 const BORDER_WIDTH = 1;
+const MIN_MULTILINE_HEIGHT = 160;
 /** From the bottom edge of the input to its caption, in dp. */
 const CAPTION_INSET = 2;
 
@@ -97,6 +98,7 @@ export const TextField = memoizeControl(function TextField({
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const [isTooLong, setIsTooLong] = useState(false);
+  const [contentHeight, setContentHeight] = useState(0);
   const isFocusedOnMount = useAutoFocus(inputRef, autoFocus);
   const error = isTooLong
     ? t('Not added: this holds at most {maxLength} characters', { maxLength })
@@ -158,6 +160,12 @@ export const TextField = memoizeControl(function TextField({
         disableFullscreenUI
         placeholderTextColor={colors.mutedText}
         {...(!inputProps.multiline && singleLineProps)}
+        // A browser's text area does not grow with its text.
+        {...(inputProps.multiline &&
+          isExpanded && {
+            onContentSizeChange: ({ nativeEvent }) =>
+              setContentHeight(nativeEvent.contentSize.height),
+          })}
         {...inputProps}
         onChangeText={changeText}
         onFocus={() => changeFocus(true)}
@@ -167,7 +175,10 @@ export const TextField = memoizeControl(function TextField({
           isLabelHidden && styles.cell,
           isNumeric && styles.numeric,
           isTinted && styles.tinted,
-          inputProps.multiline && styles.multiline,
+          inputProps.multiline && [
+            styles.multiline,
+            { minHeight: Math.max(MIN_MULTILINE_HEIGHT, contentHeight + 2 * BORDER_WIDTH) },
+          ],
           isFocused && styles.focused,
           Boolean(error) && styles.invalid,
           Boolean(caption) && { paddingTop: SPACING.xs, paddingBottom: captionHeight },
@@ -235,7 +246,7 @@ const useStyles = createStyleHook((colors) => ({
   caption: { marginBottom: CAPTION_INSET, paddingRight: SPACING.sm, pointerEvents: 'none' },
   cell: { paddingLeft: SPACING.sm, paddingRight: 0 },
   numeric: { textAlign: 'right', paddingLeft: 0, paddingRight: SPACING.sm },
-  multiline: { flexGrow: 1, minHeight: 160, paddingVertical: SPACING.md, textAlignVertical: 'top' },
+  multiline: { flexGrow: 1, paddingVertical: SPACING.md, textAlignVertical: 'top' },
   tinted: { borderColor: colors.accent, backgroundColor: colors.accentSurface },
   focused: {
     borderColor: colors.accent,

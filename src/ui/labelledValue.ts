@@ -1,3 +1,4 @@
+import { t } from '@/core/message';
 import type { Quantity } from '@/core/quantity';
 import { formatValue, getValueSymbol } from '@/quantities/formatQuantity';
 import type { DisplayFormat } from '@/quantities/units';
@@ -23,5 +24,5 @@ export function appendUnit(value: string, unit: string | undefined): string {
 
 /** For example "Off by: 0.012 m". */
 export function formatLabelledValue({ label, value, unit }: LabelledValue): string {
-  return `${label}: ${appendUnit(value, unit)}`;
+  return t('{label}: {text}', { label, text: appendUnit(value, unit) });
 }

@@ -1,5 +1,3 @@
-import { readFileSync } from 'node:fs';
-
 import { readCatalog } from '../../scripts/messages/catalogFiles';
 import { clickButton, clickRow, getDialog, leaveScreen } from '../support/browser/app';
 import { exportPdfText } from '../support/browser/exportSteps';
@@ -28,12 +26,9 @@ function expectHeading(page, name) {
   return expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
 }
 
-/** The words of the names and notes in `contents`, and of the default code library. */
+/** The words of the names and notes in `contents`. */
 function listDataWords(contents) {
-  const texts = [
-    INVARIANT_TEXT,
-    ...readFileSync('src/domain/fieldCodes/defaultLibrary.ts', 'utf8').match(/'[A-Z].*?'/g),
-  ];
+  const texts = [INVARIANT_TEXT];
   JSON.stringify(contents, (key, value) => {
     if (/^(name|title|code|body)$/.test(key) && typeof value === 'string') texts.push(value);
     return value;

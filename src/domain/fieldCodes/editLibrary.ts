@@ -10,6 +10,7 @@ import {
 } from '@/model/codeLibrary';
 import { getNameKey } from '@/model/pointNames';
 
+import { translateLibraryText } from './defaultLibrary';
 import { getGrammar, listSpellings } from './grammar';
 
 const MAX_SPELLING_LENGTH = 30;
@@ -60,7 +61,10 @@ export function validateCodeSpellings(
 ): Message | null {
   for (const spelling of spellings) {
     const owner = getGrammar(library).codesBySpelling.get(spelling);
-    const name = owner && owner.code !== replacedCode && (owner.description || owner.code);
+    const name =
+      owner &&
+      owner.code !== replacedCode &&
+      (translateLibraryText(owner.description) || owner.code);
     const error = name
       ? msg('{spelling} is already used for {name}', { spelling, name })
       : validateSpelling(spelling);

@@ -9,7 +9,7 @@ import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { getCalculatorIcon } from '@/features/report/calculatorIcons';
 import type { CalculationSummary } from '@/model/calculation';
 import type { DependencyEntry } from '@/model/dependency';
-import { formatDateTime } from '@/quantities/formatText';
+import { formatShortDateTime } from '@/quantities/formatText';
 import { ListRow } from '@/ui/ListRow';
 import { MenuButton } from '@/ui/MenuSheet';
 
@@ -22,7 +22,7 @@ interface CalculationRowProps {
 }
 
 export function describeCalculation(calculation: CalculationSummary): string {
-  return `${getCalculatorLabel(calculation)} · ${formatDateTime(calculation.updatedAt)}`;
+  return `${getCalculatorLabel(calculation)} · ${formatShortDateTime(calculation.updatedAt)}`;
 }
 
 export function CalculationRow({ calculation, entry }: CalculationRowProps): ReactElement {

@@ -44,8 +44,8 @@ export function CalculationsTab(): ReactElement {
           {isSearchable && (
             <SearchField label={t('Search calculations')} value={query} onChangeText={setQuery} />
           )}
-          <FieldBookRow />
-          <AsStakedRow />
+          {!query && <FieldBookRow />}
+          {!query && <AsStakedRow />}
         </>
       }
       renderItem={(calculation) => (

@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
-import Telescope from 'lucide-react-native/icons/telescope';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import type { CalculatorDefinition } from '@/calculators/core/definition';
 import { searchCalculations } from '@/calculators/searchCalculators';
-import { t } from '@/core/message';
+import { formatLabel, t } from '@/core/message';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { getProjectRoute, type ProjectPath } from '@/features/currentProject/projectRoute';
 import { useCalculations } from '@/features/data';
@@ -18,6 +17,7 @@ import { Sheet } from '@/ui/Sheet';
 import { usePage } from '@/ui/usePage';
 
 import { describeCalculation } from './CalculationRow';
+import { searchScreens, type ToolScreen, TOTAL_STATION_SCREEN } from './tools/searchScreens';
 import { ToolMenu } from './tools/ToolMenu';
 
 interface NewCalculationSheetProps {
@@ -37,6 +37,15 @@ export function NewCalculationSheet({ onSelect, onClose }: NewCalculationSheetPr
     onClose();
     router.navigate(getProjectRoute(projectId, path));
   };
+  const renderScreen = ({ path, label, summary, icon }: ToolScreen): ReactElement => (
+    <ListRow
+      key={path}
+      title={formatLabel(label)}
+      detail={formatLabel(summary)}
+      icon={icon}
+      onPress={() => openRoute(path)}
+    />
+  );
 
   // At full height, the search field stays in place as the list shortens.
   return (
@@ -45,17 +54,13 @@ export function NewCalculationSheet({ onSelect, onClose }: NewCalculationSheetPr
         <ToolMenu
           query={query}
           onChangeQuery={setQuery}
+          otherMatches={searchScreens(query).map(renderScreen)}
           onSelect={(definition) => {
             onClose();
             onSelect(definition);
           }}
         >
-          <ListRow
-            title={t('Total station')}
-            detail={t('Field book, radiation, free station and set-out list')}
-            icon={Telescope}
-            onPress={() => openRoute('total-station')}
-          />
+          {renderScreen(TOTAL_STATION_SCREEN)}
         </ToolMenu>
         {matches.length > 0 && (
           <Section title={t('Saved calculations')}>

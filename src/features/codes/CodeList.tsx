@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { sortByKey } from '@/core/lists';
 import { formatLabel, t } from '@/core/message';
+import { foldText } from '@/core/searchText';
+import { translateLibraryText } from '@/domain/fieldCodes/defaultLibrary';
 import { listSpellings } from '@/domain/fieldCodes/grammar';
 import { type CodeLibrary, type FieldCode } from '@/model/codeLibrary';
 import { MAX_POINT_CODE_LENGTH } from '@/model/point';
@@ -27,9 +29,11 @@ interface CodeListProps {
 function searchCodes({ codes }: CodeLibrary, searchText: string): FieldCode[] {
   const key = searchText.toUpperCase();
   const matches = codes.filter((fieldCode) =>
-    [...listSpellings(fieldCode), fieldCode.description, fieldCode.layer].some((text) =>
-      text.toUpperCase().includes(key),
-    ),
+    [
+      ...listSpellings(fieldCode),
+      translateLibraryText(fieldCode.description),
+      fieldCode.layer,
+    ].some((text) => foldText(text).includes(foldText(searchText))),
   );
   return sortByKey(matches, ({ code }) => `${code.startsWith(key) ? 0 : 1}${getNameSortKey(code)}`);
 }
@@ -64,7 +68,9 @@ export function CodeList({ library, renderHeader, onSelect }: CodeListProps): Re
         }
         renderItem={(fieldCode) => (
           <ListRow
-            title={[fieldCode.code, fieldCode.description].filter(Boolean).join(' · ')}
+            title={[fieldCode.code, translateLibraryText(fieldCode.description)]
+              .filter(Boolean)
+              .join(' · ')}
             detail={[
               fieldCode.layer,
               formatLabel(SURFACE_ROLE_LABELS[fieldCode.surfaceRole]),

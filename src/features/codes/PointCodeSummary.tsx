@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { formatLabel, t } from '@/core/message';
+import { translateLibraryText } from '@/domain/fieldCodes/defaultLibrary';
 import { listCodeWarnings } from '@/domain/fieldCodes/drawingQueries';
 import { parseCode } from '@/domain/fieldCodes/parseCode';
 import { computeInvertLevels } from '@/domain/fieldCodes/pointFeatures';
@@ -27,7 +28,7 @@ export function PointCodeSummary({ point }: { point: SurveyPoint }): ReactElemen
     const levels =
       point.z === null ? [] : computeInvertLevels(entry, point.z, drawing.metresPerUnit);
     return [
-      { label: stringName, value: fieldCode.description || fieldCode.layer },
+      { label: stringName, value: translateLibraryText(fieldCode.description) || fieldCode.layer },
       ...sizes.map((size, index) => ({
         label: index === 0 ? t('Trunk diameter') : t('Spread'),
         value: formatLength(size * drawing.metresPerUnit),

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import Images from 'lucide-react-native/icons/images';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
@@ -12,7 +11,7 @@ import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { useNotes } from '@/features/data';
 import { createId } from '@/model/id';
 import type { Note } from '@/model/note';
-import { formatDateTime } from '@/quantities/formatText';
+import { formatShortDateTime } from '@/quantities/formatText';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { List } from '@/ui/List';
@@ -34,7 +33,7 @@ function NoteRow({ note }: { note: Note }): ReactElement {
   return (
     <ListRow
       title={note.title}
-      detail={formatDateTime(note.updatedAt)}
+      detail={formatShortDateTime(note.updatedAt)}
       accessory={
         <MenuButton
           label={t('Actions for {title}', { title: note.title })}
@@ -85,11 +84,10 @@ export function NotesActions(): ReactElement {
   return (
     <>
       {notes.length > 0 && (
-        <Button label={t('Export')} icon={Share} onPress={() => exportNotes(notes)} />
+        <Button label={t('Export')} isExpanded onPress={() => exportNotes(notes)} />
       )}
       <Button
         label={t('New note')}
-        icon={Plus}
         variant="primary"
         isExpanded
         onPress={() => router.navigate(getProjectRoute(projectId, `note/${createId()}`))}

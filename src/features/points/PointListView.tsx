@@ -1,5 +1,6 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { t } from '@/core/message';
 import { useDisplayFormat } from '@/features/currentProject/currentProject';
@@ -8,6 +9,7 @@ import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { Row } from '@/ui/layout';
 import { List } from '@/ui/List';
+import { SPACING } from '@/ui/theme';
 
 import { PointRow } from './PointRow';
 import { areAllSelected, fillRange, type Selection, togglePoints } from './selection';
@@ -49,15 +51,15 @@ export function PointListView<Point extends SurveyPoint>({
     );
   };
   const selectionHeader = selection && points.length > 0 && (
-    <Row isWrapping>
+    <Row isWrapping style={styles.selectionButtons}>
       <Button
         label={areAllSelected(selection, points) ? t('Select none') : t('Select all')}
-        variant="plain"
+        isExpanded
         onPress={() => onSelect(togglePoints(selection, points))}
       />
       <Button
         label={t('Select between')}
-        variant="plain"
+        isExpanded
         disabledReason={
           selection.size < 2 ? t('Select the first and the last point of a run') : null
         }
@@ -81,3 +83,5 @@ export function PointListView<Point extends SurveyPoint>({
     />
   );
 }
+
+const styles = StyleSheet.create({ selectionButtons: { paddingTop: SPACING.xs } });

@@ -1,4 +1,3 @@
-import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { type ReactElement, useMemo, useState } from 'react';
 
@@ -63,12 +62,7 @@ export function PointPicker<Point extends SurveyPoint = PlottedPoint>({
     <Sheet title={title} isFullBleed actions={actions} onClose={onClose}>
       <PointSearchBar search={search}>
         {onOpenMap && (
-          <Button
-            label={t('Map')}
-            accessibilityLabel={t('Pick on the map')}
-            icon={MapIcon}
-            onPress={onOpenMap}
-          />
+          <Button label={t('Map')} accessibilityLabel={t('Pick on the map')} onPress={onOpenMap} />
         )}
       </PointSearchBar>
       {search.points.length === 0 ? (

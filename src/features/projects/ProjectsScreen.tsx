@@ -14,7 +14,7 @@ import { reportWrite, useProjects, useSettings, useStore } from '@/features/data
 import { usePhotoRecovery } from '@/features/photos/usePhotoRecovery';
 import { QueryFallbackScreen } from '@/features/shell/MessageScreen';
 import { createProject, type ProjectSummary, QUICK_PROJECT_ID } from '@/model/project';
-import { formatDateTime } from '@/quantities/formatText';
+import { formatShortDateTime } from '@/quantities/formatText';
 import { Button, IconButton } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { List } from '@/ui/List';
@@ -37,12 +37,12 @@ function ProjectRow({ project }: { project: ProjectSummary }): ReactElement {
         {listProjectCounts(project).join(' · ')}
       </Text>
       <Text variant="label">
-        {t('Updated {dateTime}', { dateTime: formatDateTime(updatedAt) })}
+        {t('Updated {dateTime}', { dateTime: formatShortDateTime(updatedAt) })}
       </Text>
       <Text variant="label">
         {lastBackupAt === null
           ? t('Never backed up')
-          : t('Backed up {dateTime}', { dateTime: formatDateTime(lastBackupAt) })}
+          : t('Backed up {dateTime}', { dateTime: formatShortDateTime(lastBackupAt) })}
       </Text>
     </ListRow>
   );

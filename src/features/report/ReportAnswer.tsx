@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { formatLabel, t } from '@/core/message';
+import { t } from '@/core/message';
 import type { Report } from '@/model/report';
 import { formatRichText } from '@/quantities/formatQuantity';
 import type { DisplayFormat } from '@/quantities/units';
@@ -26,7 +26,7 @@ export function ReportAnswer({
         <Notice
           key={key}
           status={isStale ? 'info' : isPassed ? 'success' : 'danger'}
-          title={`${formatLabel(label)}: ${isPassed ? t('pass') : t('fail')}`}
+          title={t('{label}: {text}', { label, text: isPassed ? t('pass') : t('fail') })}
           message={formatRichText(detail, format)}
         />
       ))}

@@ -71,8 +71,14 @@ const DetailSections = memo(function DetailSections({
   format,
 }: ReportDetailsProps): ReactElement {
   const values = formatReportValues(report.values, format);
+  const tables = report.tables.map((table) => (
+    <ReportTableView key={table.key} table={table} format={format} />
+  ));
+  // When the headline only counts rows, the rows are the answer.
+  const leadingTableCount = report.headline[0]?.kind === 'count' ? 1 : 0;
   return (
     <>
+      {tables.slice(0, leadingTableCount)}
       {report.sketches.length > 0 && <SketchPages sketches={report.sketches} format={format} />}
       {values.length > 0 && <ValueList values={values} />}
       {report.passages.map(({ title, text }) => (
@@ -82,9 +88,7 @@ const DetailSections = memo(function DetailSections({
           text={formatRichText(text, format)}
         />
       ))}
-      {report.tables.map((table) => (
-        <ReportTableView key={table.key} table={table} format={format} />
-      ))}
+      {tables.slice(leadingTableCount)}
       {report.working && <WorkingView working={report.working} format={format} />}
       <Section title={t('Method')}>
         <Text color="mutedText">{formatLabel(report.method)}</Text>

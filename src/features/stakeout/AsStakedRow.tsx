@@ -6,7 +6,7 @@ import { t } from '@/core/message';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { useRecords } from '@/features/data';
-import { formatDateTime } from '@/quantities/formatText';
+import { formatShortDateTime } from '@/quantities/formatText';
 import { ListRow } from '@/ui/ListRow';
 
 /** Opens the as-staked report, once the project has a peg. */
@@ -20,7 +20,7 @@ export function AsStakedRow(): ReactElement | null {
       title={t('As-staked report')}
       detail={t('{count, plural, one {# peg} other {# pegs}} · {time}', {
         count: pegs.filter((peg) => !peg.isSuperseded).length,
-        time: formatDateTime(lastPeg.createdAt),
+        time: formatShortDateTime(lastPeg.createdAt),
       })}
       icon={ClipboardCheck}
       onPress={() => router.navigate(getProjectRoute(projectId, 'as-staked'))}

@@ -4,6 +4,7 @@ import type { Job } from '@/core/job';
 import { includeIf } from '@/core/lists';
 import { t } from '@/core/message';
 import { isCodedLine } from '@/domain/fieldCodes/codedDrawing';
+import { translateLibraryText } from '@/domain/fieldCodes/defaultLibrary';
 import { indexLineRotations } from '@/domain/labels/lineRotations';
 import { OccupancyGrid } from '@/domain/labels/occupancyGrid';
 import type { LabelRules } from '@/domain/labels/placeLabel';
@@ -85,7 +86,9 @@ function* mapBatches<Item, Result>(
 function describeLineGroup({ figure, layer, group, style }: DrawnLineGroup): PlanLegendEntry[] {
   const labels = isCodedFigure(figure)
     ? group.items.flatMap(({ line }) =>
-        isCodedLine(line) ? line.fieldCode.description || line.fieldCode.code : [],
+        isCodedLine(line)
+          ? translateLibraryText(line.fieldCode.description) || line.fieldCode.code
+          : [],
       )
     : [layer.name];
   return Array.from(new Set(labels), (label) => ({ label, sample: { line: style } }));
@@ -184,7 +187,10 @@ export function* drawPlanView(
     .flatMap(({ styles }) => styles)
     .flatMap((style) =>
       style.description && !style.isOnLine
-        ? { label: style.description, sample: { point: style, radius: getPointRadius(style) } }
+        ? {
+            label: translateLibraryText(style.description),
+            sample: { point: style, radius: getPointRadius(style) },
+          }
         : [],
     );
   return {

@@ -1,8 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
 
+import { searchCalculators } from '@/calculators/searchCalculators';
 import { bindJobLanguage, ENGLISH, runInLanguage, setLanguage } from '@/core/language';
 import { formatLabel, msg, t } from '@/core/message';
+import { translateLibraryText } from '@/domain/fieldCodes/defaultLibrary';
 import { createLanguage } from '@/locales/createLanguage';
 import { selectLanguageCode } from '@/locales/languages';
 import { migrateResult } from '@/model/migrateResult';
@@ -10,6 +12,7 @@ import { formatRichText } from '@/quantities/formatQuantity';
 import { METRIC_UNITS } from '@/quantities/units';
 import { renderReportCsv } from '@/reports/renderReportCsv';
 
+import { readCatalog } from '../../../scripts/messages/catalogFiles';
 import { parseBackupFile } from '../../support/backupFile';
 import { buildExampleProject } from '../../support/exampleProject';
 import {
@@ -128,3 +131,22 @@ test.each(['dxf', 'landXml', 'fullCsv', 'pnezd', 'gsi', 'kml', 'geoJson', 'gpx']
     });
   },
 );
+
+test.each([
+  ['es', 'area', 'area'],
+  ['es', 'interseccion', 'intersection'],
+  ['es', 'CÍRCULO', 'circle'],
+  ['fr', 'implantation liste', 'set-out'],
+])('a search in %s for %s ignores accents and elision', (code, query, expectedType) => {
+  setLanguage(createLanguage(code, readCatalog(code)));
+  expect(searchCalculators(query)[0].type).toBe(expectedType);
+});
+
+test("the default code library is translated, and a user's description is not", () => {
+  setLanguage(createLanguage('fr', readCatalog('fr')));
+  expect(['Fence', 'Timber', 'Save'].map(translateLibraryText)).toEqual([
+    'Clôture',
+    'Bois',
+    'Save',
+  ]);
+});

@@ -1,3 +1,5 @@
+import { foldText } from '@/core/searchText';
+
 import { computeAreaSize, containsPosition } from '../geographicArea';
 import type { GeographicPosition } from '../projectGrid';
 import type { Catalogue, CatalogueEntry } from './catalogue';
@@ -31,11 +33,7 @@ const searchTextsByCatalogue = new WeakMap<Catalogue, SearchTexts[]>();
 
 /** Lowercase words without accents, each with a space on both sides. */
 function normalizeWords(text: string): string {
-  return ` ${text} `
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .replace(/[^a-z0-9\u0370-\u1fff\u3040-\ud7af]+/g, ' ');
+  return foldText(` ${text} `).replace(/[^a-z0-9\u0370-\u1fff\u3040-\ud7af]+/g, ' ');
 }
 
 function buildSearchTexts({ epsgCode, name, area }: CatalogueEntry): SearchTexts {

@@ -121,7 +121,7 @@ export function TableInput({
   const hints = [
     formatLabel(table.hint),
     ...layout.columns.map(
-      ([, { label, hint }]) => hint && `${formatLabel(label)}: ${formatLabel(hint)}`,
+      ([, { label, hint }]) => hint && t('{label}: {text}', { label, text: hint }),
     ),
   ];
   const tableError = editor.validationError ?? errors;

@@ -21,6 +21,8 @@ interface ToolMenuProps {
   query: string;
   onChangeQuery: (query: string) => void;
   onSelect: (definition: CalculatorDefinition) => void;
+  /** Rows of tools that match `query` and are not calculators. */
+  otherMatches?: ReactElement[];
   /** Shown under the recent tools, or under the tools that match. */
   history?: ReactNode;
   /** Further entries, shown above Quick sums. */
@@ -36,12 +38,14 @@ export function ToolMenu({
   query,
   onChangeQuery,
   onSelect,
+  otherMatches = [],
   history,
   children,
 }: ToolMenuProps): ReactElement {
   const styles = useStyles();
   const { recentCalculatorTypes = [] } = useSettings();
   const leadingTypes = [...PRIMARY_TYPES, ...recentCalculatorTypes];
+  const matches = query.trim() ? searchCalculators(query) : null;
   const renderSection = (title: string, calculators: CalculatorDefinition[]): ReactNode =>
     calculators.length > 0 && (
       <Section key={title} title={title}>
@@ -56,9 +60,16 @@ export function ToolMenu({
         value={query}
         onChangeText={onChangeQuery}
       />
-      {query.trim() ? (
+      {matches ? (
         <>
-          {renderSection(t('Tools'), searchCalculators(query)) || (
+          {matches.length + otherMatches.length > 0 ? (
+            <Section title={t('Tools')}>
+              <View>
+                <ToolRows calculators={matches} onSelect={onSelect} />
+                {otherMatches}
+              </View>
+            </Section>
+          ) : (
             <Text color="mutedText">
               {t('No tool matches. Try a word such as join or stockpile.')}
             </Text>

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { t } from '@/core/message';
 import { replaceDimensions } from '@/domain/fieldCodes/composeCode';
+import { translateLibraryText } from '@/domain/fieldCodes/defaultLibrary';
 import type { CodeEntry } from '@/domain/fieldCodes/parseCode';
 import { useEntryFormat } from '@/features/currentProject/currentProject';
 import { useNumberForm } from '@/features/forms/useNumberForm';
@@ -62,7 +63,7 @@ export function CodeDetailsSheet({ coding, entry, onClose }: CodeDetailsSheetPro
 
   return (
     <Sheet
-      title={fieldCode.description || stringName}
+      title={translateLibraryText(fieldCode.description) || stringName}
       actions={
         <Button
           label={t('Use for the next point')}
@@ -86,14 +87,20 @@ export function CodeDetailsSheet({ coding, entry, onClose }: CodeDetailsSheetPro
         const setValue = (text: string): void => setAttributes(new Map(attributes).set(name, text));
         const options = ['', ...choices].map((choice) => ({
           value: choice,
-          label: choice || t('Not set'),
+          label: translateLibraryText(choice) || t('Not set'),
         }));
         return choices.length > 0 ? (
-          <Choice key={name} label={name} options={options} value={value} onChange={setValue} />
+          <Choice
+            key={name}
+            label={translateLibraryText(name)}
+            options={options}
+            value={value}
+            onChange={setValue}
+          />
         ) : (
           <TextField
             key={name}
-            label={name}
+            label={translateLibraryText(name)}
             maxLength={MAX_POINT_CODE_LENGTH}
             value={value}
             onChangeText={setValue}

@@ -1,4 +1,5 @@
 import { formatLabel, type Message, msg } from '@/core/message';
+import { translateLibraryText } from '@/domain/fieldCodes/defaultLibrary';
 import {
   hasCodeCharacter,
   MAX_LIBRARY_TEXT_LENGTH,
@@ -18,6 +19,7 @@ export interface CodeFormValues extends Omit<FieldCode, 'aliases' | 'attributes'
 export function getCodeFormValues(fieldCode: FieldCode): CodeFormValues {
   return {
     ...fieldCode,
+    description: translateLibraryText(fieldCode.description),
     aliases: fieldCode.aliases.join(' '),
     attributes: fieldCode.attributes.map(({ name, choices }) => ({
       name,
