@@ -4,6 +4,7 @@ import { openCalculation } from '@/calculators/openCalculation';
 import { findCalculator } from '@/calculators/registry';
 import { type Job, runJob } from '@/core/job';
 import { mapInSlices } from '@/core/slices';
+import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 import { listAllLines } from '@/domain/geometry/blocks';
 import { LENGTH_TOLERANCE } from '@/domain/geometry/coincidence';
 import {
@@ -25,7 +26,8 @@ import { editDeletedItem } from '@/storage/records/pages';
 
 import { PendingProject } from '../pendingProject';
 import type { ProjectReader } from '../projectReader';
-import { readRecords } from '../readRecords';
+import { readProject, readRecords } from '../readRecords';
+import { createDesignRelinker } from './createDesignRelinker';
 import { findSegment } from './lineSnaps';
 import { type LineworkRevision, reviseLineDraft } from './reviseLineDraft';
 
@@ -86,7 +88,11 @@ function relinkSnap(
     return { ...snap, side: { ...snap.side, lineIndex: matchInstance(snap.side.lineIndex) } };
   const side = revision.matchSide(snap.side, kind === 'end' ? 'vertex' : 'segment');
   const [from, to] = [findSegment(revision.before, snap.side), findSegment(revision.after, side)];
-  const isReversed = from && to && areOpposed([from.start, from.end], [to.start, to.end]);
+  const isReversed =
+    !revision.keepsDirections &&
+    from &&
+    to &&
+    areOpposed([from.start, from.end], [to.start, to.end]);
   return {
     ...snap,
     side,
@@ -98,23 +104,6 @@ function relinkSnap(
 function findLineworkLink(design: DesignLink): { datasetId: string; lineIndex: number } | null {
   if (design.kind === 'vertex') return design;
   return design.kind === 'line' && design.line.kind === 'linework' ? design.line : null;
-}
-
-function relinkDesign(design: DesignLink, { matchLine, matchSide }: LineworkRevision): DesignLink {
-  if (design.kind === 'vertex') {
-    const { lineIndex, segmentIndex } = matchSide(
-      { lineIndex: design.lineIndex, segmentIndex: design.vertexIndex },
-      'vertex',
-    );
-    return { ...design, lineIndex, vertexIndex: segmentIndex };
-  }
-  if (design.kind !== 'line' || design.line.kind !== 'linework') return design;
-  const { lineIndex, segmentIndex } = design.line;
-  const indices =
-    segmentIndex === undefined
-      ? { lineIndex: matchLine(lineIndex) }
-      : matchSide({ lineIndex, segmentIndex });
-  return { ...design, line: { ...design.line, ...indices } };
 }
 
 /** The records that link lines of one dataset. */
@@ -196,13 +185,21 @@ async function planDatasetRelinking(
 
   const keepIndices = <Indices>(indices: Indices): Indices => indices;
   const revision = isSameOrder
-    ? { before: oldDataset.content, after: content, matchLine: keepIndices, matchSide: keepIndices }
+    ? {
+        before: oldDataset.content,
+        after: content,
+        matchLine: keepIndices,
+        matchSide: keepIndices,
+        keepsDirections: true,
+      }
     : await runJob(createRevision(oldDataset.content, content, lineIndices));
   const matchInstance = isSameOrder ? keepIndices : matchInstances(oldDataset.content, content);
   const points = await reader.getPoints(projectId);
+  const grid = await loadProjectGrid((await readProject(reader, projectId)).georeference);
+  const relinkDesign = createDesignRelinker(revision, grid);
   const relinkPeg = (peg: StakedPeg): StakedPeg =>
     findLineworkLink(peg.design)?.datasetId === id
-      ? editDeletedItem(peg, { design: relinkDesign(peg.design, revision) })
+      ? editDeletedItem(peg, { design: relinkDesign(peg.design) })
       : peg;
   // It keeps the old revision in its link, so it is stale until the review computes it.
   const relinkCalculation = (storedCalculation: Calculation): Calculation => {

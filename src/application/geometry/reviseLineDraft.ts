@@ -20,6 +20,8 @@ import { getSnapName } from './mapPick';
 export interface LineworkRevision {
   before: Linework;
   after: Linework;
+  /** Set when only the placement differs, which can turn a line but never reverses it. */
+  keepsDirections?: boolean;
   matchLine: IndexMatcher;
   /** `segmentIndex` is that of a vertex when `part` says so. */
   matchSide(side: SideIndices, part?: 'vertex' | 'segment'): SideIndices;

@@ -2,11 +2,10 @@ import { runJob } from '@/core/job';
 import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
 import type { StakeLine } from '@/domain/stakeout/stakeLine';
 import {
-  computeLineFactor,
+  createGroundStakeLine,
   createLineTarget,
   createPointLine,
   createPointTarget,
-  createStakeLine,
   findDatasetLine,
   findVertexTarget,
   getDesignLevelOrigin,
@@ -71,10 +70,7 @@ export function createTargetReader(
   }: LineDesignLink): Promise<[LinkedLine, StakeLine] | null> {
     const linkedLine = await readLinkedLine(line);
     if (!linkedLine) return null;
-    const stakeLine = createStakeLine(
-      linkedLine,
-      groundFactor * (computeLineFactor(linkedLine, grid) ?? 1),
-    );
+    const stakeLine = createGroundStakeLine(linkedLine, groundFactor, grid);
     return stakeLine && [linkedLine, stakeLine];
   }
 

@@ -51,7 +51,7 @@ export interface StakeSolution {
 }
 
 /** Metres from a corner at which the direction of each adjacent segment is read. */
-const CORNER_STEP = 1e-6;
+export const CORNER_STEP = 1e-6;
 
 /** The level is that of the design at `levelOffset`. */
 function computePegPoint(

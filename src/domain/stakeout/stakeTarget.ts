@@ -98,7 +98,14 @@ export function findDatasetLine(
       ? { link, name: dataset.name, geometry: dataset.content }
       : null;
   }
-  const line = dataset.kind === 'linework' ? findLine(dataset.content, link.lineIndex) : null;
+  return dataset.kind === 'linework' ? findLineworkLine(dataset.content, link) : null;
+}
+
+export function findLineworkLine(
+  linework: Linework,
+  link: LineLink & { kind: 'linework' },
+): LinkedLine | null {
+  const line = findLine(linework, link.lineIndex);
   if (!line?.vertices.length) return null;
   const name = getLineName(line, link.lineIndex);
   const vertices = line.vertices.map((vertex) => ({ ...vertex, z: getKnownLevel(vertex) }));
@@ -138,6 +145,15 @@ export function createStakeLine({ geometry }: LinkedLine, scaleFactor: number): 
   return 'elements' in geometry
     ? createAlignmentStakeLine(geometry)
     : createPolylineStakeLine(geometry, scaleFactor);
+}
+
+/** `groundFactor` is that of a `LineDesignLink`. */
+export function createGroundStakeLine(
+  linkedLine: LinkedLine,
+  groundFactor: number,
+  grid: ProjectGrid,
+): StakeLine | null {
+  return createStakeLine(linkedLine, groundFactor * (computeLineFactor(linkedLine, grid) ?? 1));
 }
 
 /** Where a station equation repeats `chainage`, the occurrence nearer to `distance` is meant. */

@@ -2,6 +2,8 @@ import { planPickStorage } from '@/application/geometry/planPickStorage';
 import { createTargetReader } from '@/application/stakeout/createTargetReader';
 import { planStakedPeg } from '@/application/stakeout/planStakedPeg';
 import { formatLabel } from '@/core/message';
+import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
+import { findFixedTarget } from '@/domain/stakeout/design';
 
 import { observeSite } from '../../support/fieldProject';
 import { buildBlock, buildEntity } from '../../support/importSamples';
@@ -138,6 +140,94 @@ test('a staked corner keeps its design when the lines change order', async () =>
   await importDrawing(driver, [KERB, SLAB]);
   expect(await readDesign()).toEqual([40, 0]);
 });
+
+test.each([
+  [
+    'reversed',
+    false,
+    [
+      [40, 30],
+      [40, 0],
+      [0, 0],
+    ],
+  ],
+  [
+    'extended at its start',
+    false,
+    [
+      [-5, 0],
+      [0, 0],
+      [40, 0],
+      [40, 30],
+    ],
+  ],
+  [
+    'reversed, with another corner',
+    false,
+    [
+      [40, 30],
+      [40, 0],
+      [5, 0],
+      [0, 0],
+    ],
+  ],
+  [
+    'closed, and starts at another corner',
+    true,
+    [
+      [40, 0],
+      [40, 30],
+      [0, 0],
+    ],
+  ],
+  [
+    'closed and reversed',
+    true,
+    [
+      [40, 0],
+      [0, 0],
+      [40, 30],
+    ],
+  ],
+])(
+  'pegs by chainage and offset stay in place on a line that is %s',
+  async (_, isClosed, corners) => {
+    const driver = await ProjectDriver.create();
+    const { store, projectId } = driver;
+    await importDrawing(driver, [createPolyline('KERB', isClosed, [0, 0], [40, 0], [40, 30])]);
+    const [{ id: datasetId }] = await store.listDatasets(projectId);
+    for (const chainage of [0, 10, 40, 50]) {
+      const design = {
+        kind: 'line',
+        line: { kind: 'linework', datasetId, lineIndex: 0 },
+        station: { chainage, distance: chainage },
+        offset: 2,
+        crossfall: 0,
+        edgeOffset: null,
+        depth: 0,
+        groundFactor: 1,
+      };
+      const measurement = { kind: 'gnss', observation: observeSite(0, 0) };
+      await store.write(projectId, await planStakedPeg(store, projectId, { design, measurement }));
+    }
+    await importDrawing(driver, [createPolyline('KERB', isClosed, ...corners)]);
+    const readTarget = createTargetReader(
+      store,
+      null,
+      await loadProjectGrid({ system: { kind: 'local' } }),
+    );
+    const pegs = await store.listRecords(projectId, 'stakedPegs');
+    const targets = await Promise.all(pegs.map(({ design }) => readTarget(design)));
+    expect(targets.map(({ design }) => findFixedTarget(design))).toMatchObject(
+      [
+        [0, -2],
+        [10, -2],
+        [42, 0],
+        [42, 10],
+      ].map(([e, n]) => ({ e: expect.closeTo(e, 4), n: expect.closeTo(n, 4) })),
+    );
+  },
+);
 
 test('a staked corner of an offset line keeps its design when an earlier corner is deleted', async () => {
   const driver = await ProjectDriver.create();
