@@ -1,12 +1,13 @@
 import { msg } from '@/core/message';
 import { STRING_KIND_LABELS } from '@/domain/roads/designTemplates';
+import { STRING_KINDS } from '@/model/datasets/road';
 
 import type { Fields } from '../core/fields';
 import { ZONE_FIELD } from './alignmentFields';
 
 const section = msg('Template');
 const SEVERAL_TEMPLATES = { hasTemplateChanges: [true] } as const;
-const NOT_BATTER = { kind: ['lane', 'shoulder', 'kerb', 'verge', 'foreslope', 'ditch'] } as const;
+const NOT_BATTER = { kind: STRING_KINDS };
 const SLOPE_COLUMN = {
   kind: 'number',
   sign: 'nonNegative',
@@ -20,7 +21,6 @@ const TEMPLATE_COLUMN = {
 const CHAINAGE_COLUMN = { kind: 'chainage', label: msg('Chainage') } as const;
 const STATION_TABLE = {
   kind: 'table',
-
   minRows: 0,
   maxRows: 5000,
 } as const;
@@ -44,7 +44,7 @@ export const TEMPLATE_FIELDS = {
       kind: {
         kind: 'choice',
         label: msg('Type'),
-        options: [...NOT_BATTER.kind, 'batter' as const].map((value) => ({
+        options: [...STRING_KINDS, 'batter' as const].map((value) => ({
           value,
           label: STRING_KIND_LABELS[value],
         })),

@@ -16,6 +16,7 @@ import { formatNameList } from '@/quantities/formatText';
 
 import { listElements } from '../xml/element';
 import { LandXmlError, readAngle, type ReadContext, requireLength } from './document';
+import { readSectionBatters, type SectionBatters } from './sectionBatters';
 import { readSectionSurfaces, type SectionSurface } from './sectionSurfaces';
 import { convertToTemplate } from './sectionTemplate';
 import { readSuperelevation } from './superelevationReader';
@@ -35,6 +36,7 @@ function* readSections(context: ReadContext, length: number): Job<FileSections> 
     listElements(group, 'CrossSect').map((section) => ({ group, section })),
   );
   const surfacesByDistance = new Map<number, SectionSurface[][]>();
+  const battersByDistance = new Map<number, SectionBatters>();
   const unreadNames = new Set<string>();
   let omittedCount = 0;
   for (const [index, { group, section }] of elements.entries()) {
@@ -59,15 +61,17 @@ function* readSections(context: ReadContext, length: number): Job<FileSections> 
     if (isRepeat) surfaceSets.push(surfaces);
     else lastSet.push(...surfaces);
     surfacesByDistance.set(distance, surfaceSets);
+    battersByDistance.set(distance, readSectionBatters(section));
   }
 
   const sections: FileSections = { designs: [], groundSections: [] };
   for (const [distance, surfaceSets] of sortByKey([...surfacesByDistance], ([key]) => key)) {
     yield 1;
+    const batters = battersByDistance.get(distance) ?? {};
     for (const surfaces of surfaceSets) {
       const designSurfaces = surfaces.filter(({ isGround }) => !isGround);
       if (designSurfaces.length > 0)
-        sections.designs.push([distance, convertToTemplate(designSurfaces, unreadNames)]);
+        sections.designs.push([distance, convertToTemplate(designSurfaces, batters, unreadNames)]);
     }
     const [groundSurface, ...others] = surfaceSets.flat().filter(({ isGround }) => isGround);
     for (const { name } of others) if (name !== groundSurface.name) unreadNames.add(name);

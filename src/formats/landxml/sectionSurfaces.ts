@@ -1,19 +1,30 @@
 import { sortByKey } from '@/core/lists';
 import { msg } from '@/core/message';
 import type { SectionPoint } from '@/domain/earthworks/crossSection';
+import { STRING_KINDS, type TemplateString } from '@/model/datasets/road';
 
 import { listElements, type XmlElement } from '../xml/element';
-import { type LandXmlDocument, LandXmlError, type ReadContext, readNumbers } from './document';
+import {
+  type LandXmlDocument,
+  LandXmlError,
+  type ReadContext,
+  readLength,
+  readNumbers,
+} from './document';
 
 export interface CodedPoint extends SectionPoint {
   /** Empty for an unnamed vertex. */
   code: string;
+  /** Of the strip inside it, where its `desc` states one. */
+  kind?: TemplateString['kind'];
 }
 
 /** One surface of one `CrossSect`. */
 export interface SectionSurface {
   name: string;
   isGround: boolean;
+  /** Stated for a pavement layer. */
+  thickness: number | null;
   /** From left to right. They span the centreline. */
   points: CodedPoint[];
 }
@@ -38,10 +49,12 @@ function readSurfacePoints(surface: XmlElement, { metresPerUnit }: LandXmlDocume
         msg('{name} has an offset without an elevation', { name: element.name }),
       );
     const code = element.attributes.code ?? element.attributes.name ?? '';
+    const kind = STRING_KINDS.find((name) => name === element.attributes.desc);
     return Array.from({ length: values.length / 2 }, (_, index) => ({
       offset: surface.attributes.side === 'left' ? -Math.abs(values[2 * index]) : values[2 * index],
       level: values[2 * index + 1],
       code,
+      kind,
     }));
   };
   const parts = listElements(surface, 'PntList2D').map(readPairs);
@@ -81,9 +94,11 @@ export function readSectionSurfaces(
     // Carlson writes one element for each vertex, and names it SURFACE-EP with the description EP.
     const isVertex = points.length === 1 && statedName.endsWith(`-${desc}`);
     const name = isVertex ? statedName.slice(0, -desc.length - 1) : statedName;
+    const thickness = readLength(element, 'typicalThickness', document);
     const surface = surfaces.get(name) ?? {
       name,
-      isGround: isGroundGroup || isGroundElement(element, omitRoadName(name)),
+      isGround: isGroundGroup || (!thickness && isGroundElement(element, omitRoadName(name))),
+      thickness,
       points: [],
     };
     surface.points = surface.points.concat(isVertex ? { ...points[0], code: desc } : points);

@@ -19,6 +19,12 @@ interface CurveRotation {
 /** The schema allows a rate as a ratio or in percent. No curve is banked by 0.2% or by 20%. */
 const MAX_RATIO = 0.2;
 
+/** The change of direction between two distances, positive to the right. */
+export function computeCurveSweep(alignment: Alignment, from: number, to: number): number {
+  const elements = sliceElements(alignment, from - LENGTH_TOLERANCE, to + LENGTH_TOLERANCE);
+  return computeSum(elements, computeSweep);
+}
+
 function readRotation(
   element: XmlElement,
   { document, startStation }: ReadContext,
@@ -43,14 +49,7 @@ function readRotation(
   const rate = statedRate < MAX_RATIO ? 100 * statedRate : statedRate;
 
   // Programs disagree on the sign of the rate, so the low side is the inside of the curve.
-  const sweep = computeSum(
-    sliceElements(
-      alignment,
-      fullDistances[0] - LENGTH_TOLERANCE,
-      fullDistances[1] + LENGTH_TOLERANCE,
-    ),
-    computeSweep,
-  );
+  const sweep = computeCurveSweep(alignment, fullDistances[0], fullDistances[1]);
   if (sweep === 0) throw new LandXmlError(msg('Its full superelevation is not on a curve'));
   const isRightLow = sweep > 0 !== (getChildText(element, 'AdverseSE') === 'adverse');
   const createStation = (

@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 
 export const ROAD_SIDES = ['left', 'right'] as const;
+export const STRING_KINDS = ['lane', 'shoulder', 'kerb', 'verge', 'foreslope', 'ditch'] as const;
 
 /** A string or a pavement layer. Templates, calculations and staked pegs link it by `id`. */
 const roadPartSchema = z.object({ id: z.string(), name: z.string() });
@@ -12,7 +13,7 @@ const templateStringSchema = z.object({
    * Only a lane takes superelevation and widening. The pavement lies under lanes, shoulders and
    * kerbs. Under a foreslope it continues at their crossfall until it reaches the surface.
    */
-  kind: z.enum(['lane', 'shoulder', 'kerb', 'foreslope', 'verge', 'ditch']),
+  kind: z.enum(STRING_KINDS),
   width: z.number(),
   /** Of the outer edge above the inner edge, without superelevation. */
   rise: z.number(),

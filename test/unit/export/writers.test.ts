@@ -279,13 +279,13 @@ describe('limitations', () => {
     expect(listCodes(await exportSite(writerId, { points, figures }))).toEqual(expectedCodes);
   });
 
-  test('LandXML reports the cross-sections of a road', async () => {
+  test('LandXML reports a template that has no profile', async () => {
     const definition = findCalculator('alignment');
-    const { dataset } = runCalculator(definition, definition.example.texts);
+    const { dataset } = runCalculator(definition, { ...definition.example.texts, profile: [] });
     const { warnings } = await exportSite('landXml', { figures: [{ ...buildRoad(), ...dataset }] });
     expect(formatWarnings({ warnings })).toContainEqual({
       code: 'roadSections',
-      message: expect.stringMatching(/^Road: .*superelevation are left out/),
+      message: expect.stringMatching(/^Road: .*Give it a profile/),
     });
   });
 

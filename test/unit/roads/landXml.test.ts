@@ -60,7 +60,7 @@ const writeRoads = (roads, lengthUnit) =>
   completeJob(
     writeLandXml(
       { projectName: 'true', lengthUnit, time: 0 },
-      buildAlignmentContent(roads, lengthUnit),
+      completeJob(buildAlignmentContent(roads, lengthUnit)),
     ),
   );
 
@@ -158,7 +158,7 @@ describe('alignment writer', () => {
     const road = createRoad({ combinedFactor });
     const [{ name, outcome }] = readText(writeRoads([road], unit));
     expect(name).toBe('Rue "A" <Ø> &  B');
-    expect(outcome).toMatchObject({ warnings: [] });
+    expect(outcome).toMatchObject({ warnings: [{ code: 'sectionsRead' }] });
     const [original, copy] = [road.content, getValue(outcome)].map(createCentreline);
     for (let distance = 5; distance < 735; distance += 25) {
       const expected = original.computePosition(distance);

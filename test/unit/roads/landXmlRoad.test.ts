@@ -2,13 +2,18 @@ import { alignmentCalculator } from '@/calculators/roads/alignment';
 import { crossSectionsCalculator } from '@/calculators/roads/crossSections';
 import { completeJob } from '@/core/job';
 import { createCentreline } from '@/domain/alignment/centreline';
+import { interpolateLevel } from '@/domain/earthworks/crossSection';
 import { computeRoadSection } from '@/domain/roads/roadSection';
 import { scaleRoad } from '@/domain/roads/scaleRoad';
+import { computeSectionLevel, createRoadFormation } from '@/domain/roads/sectionLevels';
+import { buildAlignmentContent } from '@/formats/export/landxml/alignmentWriter';
+import { writeLandXml } from '@/formats/export/landxml/writeDocument';
 import { readAlignments } from '@/formats/landxml/alignmentReader';
 import { parseLandXml } from '@/formats/landxml/document';
 import { parseXml } from '@/formats/xml/parseXml';
 import { alignmentSchema } from '@/model/datasets/alignment';
 
+import { createRandom } from '../../support/random';
 import { computeValid, getTableRows, linkAlignment } from '../../support/roads';
 
 // North for 200 m, then a quarter circle to the right and one to the left, each 314.159 m long.
@@ -19,6 +24,10 @@ const PROFILE = '<Profile><ProfAlign><PVI>1000 50</PVI><PVI>1900 50</PVI></ProfA
 
 function readRoad(content, linearUnit = 'meter') {
   const text = `<LandXML><Units><Metric linearUnit="${linearUnit}"/></Units><Alignments><Alignment name="Ground Lane" staStart="1000">${GEOMETRY}${content}</Alignment></Alignments></LandXML>`;
+  return readDocument(text);
+}
+
+function readDocument(text) {
   const [{ outcome }] = completeJob(
     readAlignments(parseLandXml(completeJob(parseXml(text)).value).value),
   );
@@ -26,6 +35,13 @@ function readRoad(content, linearUnit = 'meter') {
     alignment: alignmentSchema.parse(outcome.value),
     codes: outcome.warnings.map(({ code }) => code),
   };
+}
+
+function writeAndRead(content, lengthUnit = 'm') {
+  const elements = completeJob(buildAlignmentContent([{ name: 'Road', content }], lengthUnit));
+  return readDocument(
+    completeJob(writeLandXml({ projectName: 'Site', lengthUnit, time: 0 }, elements)),
+  );
 }
 
 /** The offset and level of each left string, then of each right one, to the millimetre. */
@@ -193,9 +209,112 @@ describe('superelevation', () => {
     ]);
   });
 
+  test('is written again while the road has no template', () => {
+    const curves = [
+      { ...ENTRY, ...EXIT, FullSuperelev: 6 },
+      {
+        BeginRunoutSta: 1540,
+        FullSuperSta: 1570,
+        FullSuperelev: 3,
+        RunoffSta: 1700,
+        AdverseSE: 'adverse',
+      },
+    ];
+    const { alignment } = readRoad(curves.map(writeSuperelevation).join(''));
+    expect(alignment.road.superelevation).toHaveLength(9);
+    expect(writeAndRead(alignment).alignment.road).toEqual(alignment.road);
+  });
+
   test('a curve without its stations is reported', () => {
     expect(readRoad(writeSuperelevation({ FullSuperelev: 6 })).codes).toEqual([
       'superelevationRefused',
+    ]);
+  });
+});
+
+describe('a written road', () => {
+  const TEXTS = {
+    ...alignmentCalculator.example.texts,
+    isAsymmetric: true,
+    hasTemplateChanges: true,
+    strings: [
+      { template: 'Town', kind: 'verge', name: 'Median', width: '1', crossfall: '0' },
+      { kind: 'lane', width: '3.5', crossfall: '-2.5' },
+      { kind: 'kerb', width: '0', height: '0.125' },
+      { kind: 'batter', side: 'left', cutSlope: '1.5', fillSlope: '2' },
+      { template: 'Rural', kind: 'lane', width: '3', crossfall: '-3' },
+      { kind: 'foreslope', width: '3', depth: '1' },
+      { kind: 'ditch', name: 'Catch drain', width: '1', depth: '0' },
+      { kind: 'batter', cutSlope: '1', fillSlope: '3' },
+    ],
+    layers: [
+      { name: 'Asphalt', thickness: '0.1' },
+      { name: 'Ground stabilisation', thickness: '0.25', template: 'Rural' },
+    ],
+    changes: [
+      { chainage: '333', template: 'Rural', taperLength: '25' },
+      { chainage: '505', template: 'Town' },
+    ],
+    widening: [
+      { chainage: '110' },
+      { chainage: '170', left: '2', right: '0.6' },
+      { chainage: '300' },
+    ],
+  };
+
+  /** The levels across the finished surface and the formation, and the slopes of the batters. */
+  function sampleDesign(alignment, distance, gridFactor) {
+    const { z } = createCentreline(alignment).computePosition(distance * gridFactor);
+    const section = computeRoadSection(alignment.road, distance * gridFactor, z);
+    const { line, leftBatter, rightBatter } = createRoadFormation(section);
+    return [
+      ...[-6.77, -4.37, -2.11, 0.21, 2.11, 3.77, 5.23].flatMap((offset) => [
+        computeSectionLevel(section, offset * gridFactor, { stringId: null, layerId: null }),
+        interpolateLevel(line, offset * gridFactor),
+      ]),
+      ...[leftBatter, rightBatter].flatMap(Object.values),
+    ];
+  }
+
+  test.each([
+    ['m', null],
+    ['us-ft', 0.9996],
+  ])('in %s at a factor of %s keeps its design levels within 0.5 mm', (unit, combinedFactor) => {
+    const road = computeValid(alignmentCalculator, TEXTS, { combinedFactor }).dataset.content;
+    const { alignment, codes } = writeAndRead(road, unit);
+    expect(codes).toEqual(['sectionsRead']);
+    expect(alignment.road.strings.map(({ name }) => name)).toContain('Catch drain');
+    const { nextUniform } = createRandom(1);
+    const distances = [
+      0,
+      140,
+      345,
+      504.99,
+      505.01,
+      ...Array.from({ length: 200 }, () => nextUniform(0, 735)),
+    ];
+    const errors = distances.flatMap((distance) => {
+      const expectedValues = sampleDesign(road, distance, 1);
+      return sampleDesign(alignment, distance, road.scaleFactor).flatMap((value, index) =>
+        Math.abs(value - expectedValues[index]) < 0.0005 ? [] : { distance, index, value },
+      );
+    });
+    expect(errors).toEqual([]);
+    // At 200 the grade is 3% from 42.5, and the left lane is 3.5 + 2 × 100/130 wide at 5%.
+    expect(listStrings(alignment, 200 * road.scaleFactor)[3]).toBe(48.752);
+  });
+
+  test('keeps its imported ground', () => {
+    const ground = writeSections({ 1013.5: writeSurface('EG', '-20 51 5 50 20 52') });
+    expect(writeAndRead(readRoad(ground).alignment).alignment.road.groundSections).toEqual([
+      {
+        distance: 13.5,
+        ground: [
+          [-20, 51],
+          [5, 50],
+          [20, 52],
+        ].map(([offset, level]) => ({ offset, level })),
+      },
     ]);
   });
 });

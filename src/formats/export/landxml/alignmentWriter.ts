@@ -1,5 +1,7 @@
+import type { Job } from '@/core/job';
 import { msg } from '@/core/message';
 import type { Warning } from '@/core/outcome';
+import { mapWithJobs } from '@/core/slices';
 import { computeAlignmentLength, getElementType } from '@/domain/alignment/alignment';
 import { listChainageZones } from '@/domain/alignment/chainage';
 import { convertToGrid } from '@/domain/alignment/convertToGrid';
@@ -14,6 +16,8 @@ import type { LengthUnit } from '@/quantities/units';
 
 import { createElement, type XmlElement } from '../../xml/element';
 import { createNameRegistry } from '../nameRegistry';
+import { buildCrossSections } from './sectionWriter';
+import { buildSuperelevation } from './superelevationWriter';
 import { formatLength, formatPoint } from './writeDocument';
 
 /** An alignment dataset has this shape. */
@@ -91,10 +95,10 @@ function buildPvi(change: GradeChange, startStation: number, unit: LengthUnit): 
   return createElement('UnsymParaCurve', lengths, text);
 }
 
-function buildAlignment(
+function* buildAlignment(
   { name, content, description }: NamedAlignment,
   unit: LengthUnit,
-): XmlElement {
+): Job<XmlElement> {
   const alignment = convertToGrid(content);
   const { startChainage, elements, profile } = alignment;
   const zones = listChainageZones(alignment);
@@ -122,18 +126,20 @@ function buildAlignment(
     ...(pvis.length > 0
       ? [createElement('Profile', { name }, [createElement('ProfAlign', { name }, pvis)])]
       : []),
+    ...(yield* buildCrossSections(content, unit)),
+    ...buildSuperelevation(content, unit),
   ]);
 }
 
 /** The `Alignments` element for `writeLandXml`, or nothing when `alignments` is empty. */
-export function buildAlignmentContent(
+export function* buildAlignmentContent(
   alignments: readonly NamedAlignment[],
   unit: LengthUnit,
-): XmlElement[] {
+): Job<XmlElement[]> {
   if (alignments.length === 0) return [];
   // The schema requires unique names.
   const reserveName = createNameRegistry();
-  const children = alignments.map((alignment) =>
+  const children = yield* mapWithJobs(alignments, (alignment) =>
     buildAlignment({ ...alignment, name: reserveName(alignment.name) }, unit),
   );
   return [createElement('Alignments', {}, children)];

@@ -4,6 +4,7 @@ import { mapInSlices, mapWithJobs, repeatInSlices } from '@/core/slices';
 import { getUtmEpsgCode } from '@/domain/geodesy/utmZone';
 import { computeDistance } from '@/domain/geometry/plane';
 import { computeArc } from '@/domain/geometry/polyline';
+import { getTemplatedRoad } from '@/domain/roads/roadSection';
 import { readVertex } from '@/domain/surface/outline';
 import type { Surface } from '@/model/datasets/surface';
 import type { Vertex } from '@/model/geometry';
@@ -140,10 +141,9 @@ function* buildFigure(figure: ExportFigure, context: DocumentContext): Job<XmlEl
   ];
 }
 
-function hasRoadSections({ alignment }: ExportFigure): boolean {
-  if (!alignment?.road) return false;
-  const { templates, groundSections, widening, superelevation } = alignment.road;
-  return [templates, groundSections, widening, superelevation].some(({ length }) => length > 0);
+/** A cross-section has absolute elevations. */
+function hasTemplateWithoutProfile({ alignment }: ExportFigure): boolean {
+  return alignment?.profile.length === 0 && getTemplatedRoad(alignment) !== null;
 }
 
 /** LandXML 1.2 in the project's grid and unit. A closed line is a parcel. */
@@ -157,7 +157,7 @@ export function* writeProjectLandXml(request: ExportRequest): ExportJob {
   };
   const pointElements = yield* scaleProgress(buildPoints(points, context), 0, 0.3);
   const figureJob = mapWithJobs(figures, (figure) => buildFigure(figure, context));
-  const figureElements = yield* scaleProgress(figureJob, 0.3, 0.6);
+  const figureElements = yield* scaleProgress(figureJob, 0.3, 0.5);
   const alignments = figures.flatMap((figure) =>
     figure.alignment
       ? { name: figure.name, content: figure.alignment, description: joinWarnings(figure) }
@@ -167,7 +167,7 @@ export function* writeProjectLandXml(request: ExportRequest): ExportJob {
     ...buildCoordinateSystem(request),
     ...(pointElements.length > 0 ? [createElement('CgPoints', {}, pointElements)] : []),
     ...figureElements.flat(),
-    ...buildAlignmentContent(alignments, lengthUnit),
+    ...(yield* scaleProgress(buildAlignmentContent(alignments, lengthUnit), 0.5, 0.6)),
   ]);
   return createGridOutcome(request, yield* scaleProgress(documentJob, 0.6, 1), [
     ...describeLimitation(
@@ -177,8 +177,8 @@ export function* writeProjectLandXml(request: ExportRequest): ExportJob {
     ),
     ...describeLimitation(
       'roadSections',
-      msg('centreline and levels only. Cross-sections, widening and superelevation are left out'),
-      figures.filter(hasRoadSections),
+      msg('centreline only. Give it a profile to export its cross-sections'),
+      figures.filter(hasTemplateWithoutProfile),
     ),
     ...describeControlCharacters(request),
     ...listAlignmentExportWarnings(alignments),
