@@ -21,6 +21,7 @@ import {
 } from './invariants';
 import { assertNetworkIsFresh } from './networkModel';
 import { OPERATIONS } from './operations';
+import { assertRoadStakesAreFresh } from './roadModel';
 import { createUtmSystem, readSnapshot } from './site';
 
 const UNDO_PROBABILITY = 0.25;
@@ -75,6 +76,7 @@ async function runStep(driver, plan, context) {
   assertFreshOrStale(after);
   assertDrawingIsFollowed(after);
   await assertNetworkIsFresh(driver, after);
+  await assertRoadStakesAreFresh(driver, after);
   await assertNothingStaleIsExported(driver, after);
   assertNoOtherPointMoved(differences, plan.targetIds ?? [], Boolean(review), before);
   if (review) assertWriteEqualsReview(differences, review);

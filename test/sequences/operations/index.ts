@@ -7,6 +7,7 @@ import * as map from './map';
 import * as network from './network';
 import * as photos from './photos';
 import * as records from './records';
+import * as roads from './roads';
 
 /**
  * An operation plans one user action and returns null when the project does not allow it. Its plan has:
@@ -25,6 +26,7 @@ export const OPERATIONS = {
   ...jobCheck,
   ...photos,
   ...records,
+  ...roads,
 };
 
 /** The default weight is 1. */
