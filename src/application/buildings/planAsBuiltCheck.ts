@@ -1,6 +1,7 @@
 import { asBuiltCalculator } from '@/calculators/buildings/asBuiltCalculator';
 import { listLinkedDatasetIds } from '@/calculators/core/datasetChanges';
 import { createDraft, createLinkedDataset } from '@/calculators/core/draft';
+import { type JobOptions, runJob } from '@/core/job';
 import { formatLabel } from '@/core/message';
 import type { Calculation } from '@/model/calculation';
 import type { ChangeSet } from '@/model/changeSet';
@@ -39,6 +40,7 @@ export async function planAsBuiltCheck(
   identity: Pick<Calculation, 'id' | 'projectId'>,
   building: DatasetSummary | undefined,
   format: EntryFormat,
+  jobOptions?: JobOptions,
 ): Promise<{ draft: Draft; changes: ChangeSet | null }> {
   const { label, fields } = asBuiltCalculator;
   const entries = await reader.listDependencies(identity.projectId);
@@ -49,12 +51,16 @@ export async function planAsBuiltCheck(
   const draft = createDraft(fields, format);
   Object.assign(
     draft.values,
-    findAsBuiltSets(points, building?.calculationId ?? null, controlIds),
+    await runJob(findAsBuiltSets(points, building?.calculationId ?? null, controlIds), jobOptions),
     building && { axes: 'building', building: createLinkedDataset(building) },
   );
   const titles = (await reader.listCalculations(identity.projectId)).map(({ title }) => title);
   const title = findNumberedName(formatLabel(label), titles);
   const calculation = createCalculation(asBuiltCalculator, { ...identity, title, draft });
-  const outcome = await planCalculation(reader, { calculation, definition: asBuiltCalculator });
+  const outcome = await planCalculation(
+    reader,
+    { calculation, definition: asBuiltCalculator },
+    jobOptions,
+  );
   return { draft, changes: outcome.ok ? outcome.value : null };
 }

@@ -1,3 +1,4 @@
+import type { Job } from '@/core/job';
 import { sampleItems } from '@/core/lists';
 import { msg } from '@/core/message';
 import { createSuccess, type Outcome } from '@/core/outcome';
@@ -49,10 +50,10 @@ const FIELDS = {
   ...RANGE_ZONE_FIELDS,
 } as const satisfies Fields;
 
-function computePegs(
+function* computePegs(
   input: InputOf<typeof FIELDS>,
   { format, scale }: CalculationContext,
-): Outcome<{ alignment: Alignment; rows: PegRow[]; design: DesignLevels }> {
+): Job<Outcome<{ alignment: Alignment; rows: PegRow[]; design: DesignLevels }>> {
   const source = resolveAlignment(input, scale);
   if (!source.ok) return source;
   const alignment = source.value;
@@ -70,7 +71,7 @@ function computePegs(
       : [],
   });
   if (!stations.ok) return stations;
-  const rows = buildPegRows(centreline, stations.value, {
+  const rows = yield* buildPegRows(centreline, stations.value, {
     ...input,
     design: design.value,
     format,
@@ -122,6 +123,13 @@ export const alignmentPegsCalculator = defineCalculator({
           ...PEG_COORDINATE_COLUMNS.slice(0, 3),
           ['chainage', msg('Chainage'), 'chainage', (row) => row.chainage],
           ...PEG_COORDINATE_COLUMNS.slice(3),
+          ['left_offset', msg('Left offset'), 'length', (row) => design.string && row.left?.width],
+          [
+            'right_offset',
+            msg('Right offset'),
+            'length',
+            (row) => design.string && row.right?.width,
+          ],
         ]),
       ],
       points,

@@ -1,5 +1,7 @@
+import { type Job, scaleProgress } from '@/core/job';
 import { msg } from '@/core/message';
 import { createFailure, createSuccess, type InputError, type Outcome } from '@/core/outcome';
+import { mapInSlices } from '@/core/slices';
 import { createAlignment } from '@/domain/alignment/alignment';
 import { createCentreline } from '@/domain/alignment/centreline';
 import { type KeyPoint, listStations } from '@/domain/alignment/stations';
@@ -90,10 +92,10 @@ function solveCurve(input: CurveInput & DegreeDefinition): Outcome<HorizontalCur
   return outcome.ok ? createSuccess(outcome.value, circular.warnings) : outcome;
 }
 
-export function computeCurveResult(
+export function* computeCurveResult(
   input: CurveInput,
   { scale, format }: CalculationContext,
-): Outcome<CurveResult> {
+): Job<Outcome<CurveResult>> {
   const degreeDefinition = {
     degreeBasis: input.degreeBasis,
     degreeLength:
@@ -125,10 +127,12 @@ export function computeCurveResult(
   const keyPoints = isOnGrid || interval !== null ? tangentPoints : [];
   const stations = listStations({ zones: centreline.zones, interval, keyPoints });
   if (!stations.ok) return stations;
-  const rows = buildPegRows(centreline, stations.value, { ...input, format }).map((row) => ({
+  const pegJob = buildPegRows(centreline, stations.value, { ...input, format });
+  const sightingJob = mapInSlices(yield* scaleProgress(pegJob, 0, 0.7), (row) => ({
     ...row,
     sighting: computeSighting(curve, row.distance - straightLength),
   }));
+  const rows = yield* scaleProgress(sightingJob, 0.7, 1);
 
   const warnings = [...curveOutcome.warnings];
   if (curveChainage !== null && curveChainage < -1e-9) {

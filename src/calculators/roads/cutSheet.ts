@@ -1,4 +1,5 @@
-import type { Job } from '@/core/job';
+import { type Job, scaleProgress } from '@/core/job';
+import { sampleItems } from '@/core/lists';
 import { type Label, msg, t } from '@/core/message';
 import {
   createFailure,
@@ -7,6 +8,7 @@ import {
   requireValue,
   type Warning,
 } from '@/core/outcome';
+import { mapInSlices } from '@/core/slices';
 import { computeMaximum } from '@/core/statistics';
 import { type AlignmentPosition, createCentreline } from '@/domain/alignment/centreline';
 import { projectPoints } from '@/domain/alignment/projectPoints';
@@ -17,7 +19,7 @@ import type { Shape } from '@/model/sketch';
 import { type CalculationContext, defineCalculator } from '../core/definition';
 import { addMissingValues } from '../core/draft';
 import { drawLine } from '../core/drawGeometry';
-import { type Fields, type InputOf, type InputPoint } from '../core/fields';
+import type { Fields, InputOf, InputPoint } from '../core/fields';
 import { createKnownStation } from '../core/geometryParts';
 import { createValue, warnByName } from '../core/reportParts';
 import { buildTable, createCutFillColumns } from '../core/reportTables';
@@ -68,6 +70,8 @@ interface Row extends AlignmentPosition {
   cut: number | null;
 }
 
+/** More pegs than this merge in a sketch. */
+const MAX_DRAWN_PEG_COUNT = 500;
 /** A stored level this close to its design level was probably copied from it, not measured. */
 const COPIED_LEVEL_TOLERANCE = 1e-7;
 
@@ -103,19 +107,27 @@ function* computeCutSheet(
   const points = input.points ?? requireValue(input.pegs, 'pegs').map(({ point }) => point);
   const design = resolveDesignLevels(alignment.value, input);
   if (!design.ok) return design;
-  const projectedPoints = yield* projectPoints(createCentreline(alignment.value), points);
-  const rows = projectedPoints.map(({ point, position }, index): Row => {
-    const designLevel = position.isBeyondEnd ? null : design.value.computeLevel(position);
-    const level = getMeasuredLevel(point);
-    return {
-      ...position,
-      name: point.name || t('Peg {number}', { number: index + 1 }),
-      point,
-      level,
-      designLevel,
-      cut: level === null || designLevel === null ? null : level - designLevel,
-    };
-  });
+  const projectedPoints = yield* scaleProgress(
+    projectPoints(createCentreline(alignment.value), points),
+    0,
+    0.5,
+  );
+  const rowJob = mapInSlices(
+    [...projectedPoints.entries()],
+    ([index, { point, position }]): Row => {
+      const designLevel = position.isBeyondEnd ? null : design.value.computeLevel(position);
+      const level = getMeasuredLevel(point);
+      return {
+        ...position,
+        name: point.name || t('Peg {number}', { number: index + 1 }),
+        point,
+        level,
+        designLevel,
+        cut: level === null || designLevel === null ? null : level - designLevel,
+      };
+    },
+  );
+  const rows = yield* scaleProgress(rowJob, 0.5, 1);
   if (rows.every((row) => row.cut === null)) {
     const message = msg('None of these pegs has a measured level and lies beside the design');
     return createFailure('noCut', [input.points ? 'points' : 'pegs'], message);
@@ -163,7 +175,10 @@ export const cutSheetCalculator = defineCalculator({
       values: [...describeAlignment(alignment, input.alignment?.name), ...design.values],
       geometry,
       sketches: [
-        createPlanSketch(msg('Cut and fill'), [drawLine(geometry.lines[0]), ...rows.map(drawCut)]),
+        createPlanSketch(msg('Cut and fill'), [
+          drawLine(geometry.lines[0]),
+          ...sampleItems(rows, MAX_DRAWN_PEG_COUNT).map(drawCut),
+        ]),
       ],
       tables: [
         buildTable('pegs', msg('Cut sheet'), rows, [

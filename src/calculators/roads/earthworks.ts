@@ -22,6 +22,7 @@ import { insertZeroSections } from '@/domain/earthworks/zeroSections';
 import { computeRoadSection, getTemplatedRoad } from '@/domain/roads/roadSection';
 import { createRoadFormation } from '@/domain/roads/sectionLevels';
 import type { Alignment } from '@/model/datasets/alignment';
+import type { PlanePoint } from '@/model/geometry';
 
 import { readCrossfall } from './alignmentFields';
 import type { EarthworksInput } from './crossSectionFields';
@@ -32,7 +33,10 @@ const MAX_DRAWN_SECTION_COUNT = 200;
 
 export type DesignedSection = CrossSection & { chainage: number; distance: number };
 
-export type SectionSummary = Omit<DesignedSection, 'ground' | 'design' | 'regions'>;
+export type SectionSummary = Omit<DesignedSection, 'ground' | 'design' | 'regions'> & {
+  /** Of the left and the right catch point; empty without a centreline. */
+  catchPositions: PlanePoint[];
+};
 
 export interface Earthworks {
   centreline: Centreline | null;
@@ -144,7 +148,19 @@ export function* computeEarthworks(
     if (sections.length % drawingStride === 0)
       drawnSections.push({ chainage, distance, ...section });
     const { formationLevel, leftCatch, rightCatch, cutArea, fillArea } = section;
-    sections.push({ chainage, distance, formationLevel, leftCatch, rightCatch, cutArea, fillArea });
+    const catchPositions = [leftCatch, rightCatch].flatMap(
+      ({ offset }) => centreline?.computePosition(distance, offset) ?? [],
+    );
+    sections.push({
+      chainage,
+      distance,
+      formationLevel,
+      leftCatch,
+      rightCatch,
+      catchPositions,
+      cutArea,
+      fillArea,
+    });
   }
   if (sections.length === 0)
     return createFailure(

@@ -80,11 +80,12 @@ function buildSectionTable(sections: SectionSummary[]): ReportTable {
 
 function listCatchPoints({ centreline, sections }: Earthworks, format: EntryFormat): OutputPoint[] {
   if (!centreline) return [];
-  return sections.flatMap((section) =>
-    [section.leftCatch, section.rightCatch].map(
-      ({ offset, level, height }, sideIndex): OutputPoint => {
-        const name = `${formatStationName(centreline, section, format)}-CATCH-${sideIndex === 0 ? 'L' : 'R'}`;
-        const { e, n } = centreline.computePosition(section.distance, offset);
+  return sections.flatMap((section) => {
+    const stationName = formatStationName(centreline, section, format);
+    return [section.leftCatch, section.rightCatch].map(
+      ({ level, height }, sideIndex): OutputPoint => {
+        const name = `${stationName}-CATCH-${sideIndex === 0 ? 'L' : 'R'}`;
+        const { e, n } = section.catchPositions[sideIndex];
         return {
           key: name,
           name,
@@ -95,8 +96,8 @@ function listCatchPoints({ centreline, sections }: Earthworks, format: EntryForm
           isDesign: true,
         };
       },
-    ),
-  );
+    );
+  });
 }
 
 function describeTemplate(input: EarthworksInput): ReportValue[] {

@@ -1,9 +1,11 @@
+import type { Job } from '@/core/job';
 import { msg } from '@/core/message';
+import { mapInSlices } from '@/core/slices';
 import { findSpanIndex } from '@/domain/alignment/alignment';
 import type { Centreline } from '@/domain/alignment/centreline';
 import type { Station } from '@/domain/alignment/stations';
 import { SIDE_SIGNS } from '@/domain/roads/sectionLevels';
-import type { RoadSide } from '@/model/datasets/road';
+import { ROAD_SIDES } from '@/model/datasets/road';
 import type { OutputPoint } from '@/model/report';
 import type { Shape } from '@/model/sketch';
 import type { EntryFormat } from '@/quantities/units';
@@ -35,12 +37,18 @@ export interface PegOptions {
   format: EntryFormat;
 }
 
+interface SidePeg {
+  point: OutputPoint;
+  /** The distance from the centreline. */
+  width: number;
+}
+
 /** The pegs at one chainage. */
 export interface PegRow extends Station {
   bearing: number;
   centre: OutputPoint;
-  left: OutputPoint | null;
-  right: OutputPoint | null;
+  left: SidePeg | null;
+  right: SidePeg | null;
 }
 
 /** `CH460`, or `CH460/2` with the zone where a station equation repeats the chainage. */
@@ -58,8 +66,16 @@ export function buildPegRows(
   centreline: Centreline,
   stations: readonly Station[],
   { leftOffset, rightOffset, namePrefix, design, format }: PegOptions,
-): PegRow[] {
-  return stations.map((station) => {
+): Job<PegRow[]> {
+  const roadString = design?.string;
+  const [left, right] = ROAD_SIDES.map((side) => {
+    const [letter, offset] = side === 'left' ? ['L', leftOffset] : ['R', rightOffset];
+    const code = [roadString?.name, offset && `OS ${formatNameLength(offset, format)}`, letter]
+      .filter(Boolean)
+      .join(' ');
+    return { side, letter, offset, code };
+  });
+  return mapInSlices(stations, (station) => {
     const centre = centreline.computePosition(station.distance);
     const stem = station.label ?? formatStationName(centreline, station, format);
     const createPeg = (offset: number, key: string, code: string): OutputPoint => {
@@ -67,36 +83,30 @@ export function buildPegRows(
       const z = design?.computeLevel(position) ?? null;
       return { key, name: namePrefix + key, code, e: position.e, n: position.n, z, isDesign: true };
     };
-    const createSidePeg = (side: RoadSide, offset: number | null): OutputPoint | null => {
-      const roadString = design?.string;
+    const createSidePeg = ({ side, letter, offset, code }: typeof left): SidePeg | null => {
       const origin = roadString ? roadString.findOffset(station.distance, side) : 0;
       if (origin === null || (!roadString && offset === null)) return null;
-      const letter = side === 'left' ? 'L' : 'R';
-      const code = [roadString?.name, offset && `OS ${formatNameLength(offset, format)}`, letter]
-        .filter(Boolean)
-        .join(' ');
-      const peg = createPeg(origin + SIDE_SIGNS[side] * (offset ?? 0), `${stem}-${letter}`, code);
-      return roadString
-        ? {
-            ...peg,
-            name: `${namePrefix}${stem}-${roadString.name}-${letter}`,
-            key: `${peg.key} ${roadString.id}`,
-          }
-        : peg;
+      const pegOffset = origin + SIDE_SIGNS[side] * (offset ?? 0);
+      const point = createPeg(pegOffset, `${stem}-${letter}`, code);
+      if (roadString) {
+        point.name = `${namePrefix}${stem}-${roadString.name}-${letter}`;
+        point.key += ` ${roadString.id}`;
+      }
+      return { point, width: Math.abs(pegOffset) };
     };
     return {
       ...station,
       bearing: centre.bearing,
       centre: createPeg(0, stem, 'CL'),
-      left: createSidePeg('left', leftOffset),
-      right: createSidePeg('right', rightOffset),
+      left: createSidePeg(left),
+      right: createSidePeg(right),
     };
   });
 }
 
 export function listPegPoints(rows: readonly PegRow[]): OutputPoint[] {
   return rows.flatMap(({ centre, left, right }) =>
-    [centre, left, right].filter((peg) => peg !== null),
+    [centre, left?.point, right?.point].filter((peg) => peg !== undefined),
   );
 }
 
@@ -105,12 +115,12 @@ export const PEG_COORDINATE_COLUMNS: RowColumn<PegRow>[] = [
   ['northing', msg('N'), 'northing', (row) => row.centre.n],
   ['level', msg('Level'), 'length', (row) => row.centre.z],
   ['bearing', msg('Bearing'), 'bearing', (row) => row.bearing],
-  ['left_easting', msg('Left E'), 'easting', (row) => row.left?.e],
-  ['left_northing', msg('Left N'), 'northing', (row) => row.left?.n],
-  ['left_level', msg('Left level'), 'length', (row) => row.left?.z],
-  ['right_easting', msg('Right E'), 'easting', (row) => row.right?.e],
-  ['right_northing', msg('Right N'), 'northing', (row) => row.right?.n],
-  ['right_level', msg('Right level'), 'length', (row) => row.right?.z],
+  ['left_easting', msg('Left E'), 'easting', (row) => row.left?.point.e],
+  ['left_northing', msg('Left N'), 'northing', (row) => row.left?.point.n],
+  ['left_level', msg('Left level'), 'length', (row) => row.left?.point.z],
+  ['right_easting', msg('Right E'), 'easting', (row) => row.right?.point.e],
+  ['right_northing', msg('Right N'), 'northing', (row) => row.right?.point.n],
+  ['right_level', msg('Right level'), 'length', (row) => row.right?.point.z],
 ];
 
 /** A line out to the offset pegs of each row. */
@@ -118,6 +128,6 @@ export function drawPegTies(rows: readonly PegRow[]): Shape[] {
   return rows
     .filter(({ left, right }) => left || right)
     .map(({ centre, left, right }) =>
-      createPath('construction', [left ?? centre, right ?? centre]),
+      createPath('construction', [left?.point ?? centre, right?.point ?? centre]),
     );
 }

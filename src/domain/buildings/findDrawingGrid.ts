@@ -1,7 +1,7 @@
-import type { Job } from '@/core/job';
+import { type Job, scaleProgress } from '@/core/job';
 import { appendToGroup, sortByKey } from '@/core/lists';
 import { mapWithJobs, repeatInSlices } from '@/core/slices';
-import { findMaximum } from '@/core/statistics';
+import { computeMaximum, findMaximum } from '@/core/statistics';
 import type { LineworkLine, LineworkText } from '@/model/datasets/linework';
 import { getNameSortKey } from '@/model/pointNames';
 
@@ -34,12 +34,16 @@ function* labelLines(
   texts: readonly LineworkText[],
   findTexts: NeighbourFinder,
 ): Job<LabelledLine[]> {
+  const radius =
+    computeMaximum(texts, ({ height }) => height) *
+    Math.hypot(LABEL_RANGE.along, LABEL_RANGE.offset);
   const candidates: { line: LineworkLine; text: LineworkText; offset: number }[] = [];
   yield* repeatInSlices(lines.length, (lineIndex) => {
     const line = lines[lineIndex];
     line.vertices.forEach((end, endIndex) => {
-      const bearing = computeBearing(line.vertices[1 - endIndex], end);
-      for (const text of findTexts(end, LABEL_CANDIDATE_COUNT).map((index) => texts[index])) {
+      for (const index of findTexts(end, LABEL_CANDIDATE_COUNT, radius)) {
+        const text = texts[index];
+        const bearing = computeBearing(line.vertices[1 - endIndex], end);
         const { along, offset } = computeLineOffset(end, bearing, text);
         const isBeyondEnd = along > -text.height && along < LABEL_RANGE.along * text.height;
         if (isBeyondEnd && Math.abs(offset) < LABEL_RANGE.offset * text.height)
@@ -115,17 +119,13 @@ export function* findDrawingGrid(
     if (line.vertices.length === 2 && !line.vertices[0].bulge)
       appendToGroup(linesByLayer, line.layer, line);
   }
-  const layers = yield* mapWithJobs([...linesByLayer.values()], (layerLines) =>
-    labelLines(layerLines, texts, findTexts),
-  );
-  const grids = layers
-    .map(buildDrawingGrid)
-    .filter(({ intersections }) => intersections.length > 1);
-  if (grids.length === 0) return buildDrawingGrid([]);
-  return findMaximum(
-    grids,
-    (grid) =>
-      grid.intersections.length +
-      (GRID_LAYER_NAME.test(grid.lines[0].layer) ? MAX_LAYER_POSITION_COUNT : 0),
-  );
+  for (const [pass, hasGridName] of [true, false].entries()) {
+    const layers = [...linesByLayer].filter(([name]) => GRID_LAYER_NAME.test(name) === hasGridName);
+    const job = mapWithJobs(layers, ([, layerLines]) => labelLines(layerLines, texts, findTexts));
+    const grids = (yield* scaleProgress(job, pass / 2, (pass + 1) / 2))
+      .map(buildDrawingGrid)
+      .filter(({ intersections }) => intersections.length > 1);
+    if (grids.length > 0) return findMaximum(grids, ({ intersections }) => intersections.length);
+  }
+  return buildDrawingGrid([]);
 }

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { findAsBuiltSets } from '@/application/buildings/findAsBuiltSets';
 import { findAsBuiltCheck, planAsBuiltCheck } from '@/application/buildings/planAsBuiltCheck';
 import { readMarkChoices } from '@/application/buildings/readMarkChoices';
 import { listProjectGeometry } from '@/application/geometry/listProjectGeometry';
@@ -17,7 +18,7 @@ import { buildPileDrawing } from '../../support/buildings';
 import { planFile } from '../../support/importFile';
 import { pickPosition, planLineCalculation } from '../../support/mapCommands';
 import { ProjectDriver } from '../../support/projectDriver';
-import { buildDataset } from '../../support/records';
+import { buildDataset, buildPoint } from '../../support/records';
 import { METRIC_DISPLAY_FORMAT } from '../../support/reports';
 import {
   METRIC_ENTRY_FORMAT,
@@ -418,6 +419,20 @@ describe('an as-built check', () => {
     expect(await readDeviations(driver)).toEqual([
       ['A1', -0.02, 0.03],
       ['A2', 0.01, 0],
+    ]);
+  });
+
+  test('finds the two codes among many points that alternate', () => {
+    const points = Array.from({ length: 2000 }, (_, index) => ({
+      ...buildPoint('site', index % 2 ? `A${index}` : String(index)),
+      code: index % 2 ? 'PILE' : 'ASB',
+      e: 3 * Math.floor(index / 2),
+      n: index % 2 ? 0 : 0.03,
+    }));
+    const sets = completeJob(findAsBuiltSets(points, null, new Set()));
+    expect([sets.designPoints.query.codes, sets.measuredPoints.query.codes]).toEqual([
+      ['PILE'],
+      ['ASB'],
     ]);
   });
 

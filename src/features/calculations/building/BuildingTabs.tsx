@@ -14,6 +14,7 @@ import { useStore } from '@/features/data';
 import { prepareDraft } from '@/features/forms/preparedDraft';
 import { createId } from '@/model/id';
 import { Choice } from '@/ui/Choice';
+import { runWithProgress } from '@/ui/overlay/runWithProgress';
 
 import { saveTab } from '../editor/saveTab';
 import type { CalculationEditor } from '../editor/useCalculationEditor';
@@ -59,7 +60,11 @@ export function BuildingTabs({
     const existingId = await findAsBuiltCheck(store, projectId, building?.id);
     if (existingId) return openCalculator(existingId);
     const id = createId();
-    const { draft, changes } = await planAsBuiltCheck(store, { id, projectId }, building, format);
+    const plan = await runWithProgress(t('Calculating'), (jobOptions) =>
+      planAsBuiltCheck(store, { id, projectId }, building, format, jobOptions),
+    );
+    if (!plan) return;
+    const { draft, changes } = plan;
     if (changes && (await writeProject(changes))) return openCalculator(id);
     prepareDraft(id, draft);
     openCalculator(`${id}?type=${asBuiltCalculator.type}`);
