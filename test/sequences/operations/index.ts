@@ -1,3 +1,4 @@
+import * as buildings from './buildings';
 import * as calculations from './calculations';
 import * as codes from './codes';
 import * as fieldBook from './fieldBook';
@@ -17,6 +18,7 @@ import * as roads from './roads';
  * - `isUnreviewed`: the screen writes it without a review.
  */
 export const OPERATIONS = {
+  ...buildings,
   ...calculations,
   ...codes,
   ...fieldBook,
