@@ -184,3 +184,19 @@ describe('pasted definitions', () => {
     expect(formatText((await parseDefinition(text)).errors[0].message)).toContain(expectedMessage);
   });
 });
+
+test.each([
+  ['London', 51.49, -0.12, 27700],
+  ['Amersfoort', 52.16, 5.39, 28992],
+  ['Paris', 48.85, 2.35, 2154],
+  ['Bern', 46.95, 7.44, 2056],
+  ['Budapest', 47.5, 19.04, 23700],
+  ['Dublin', 53.35, -6.26, 2157],
+  ['Lisbon', 38.72, -9.14, 3763],
+  ['Hanover', 52.37, 9.73, 25832],
+  ['Wellington', -41.29, 174.78, 2193],
+  ['Sydney', -33.87, 151.21, 7856],
+])('the national grid leads the list in %s', async (_, latitude, longitude, expectedCode) => {
+  const [{ entry }] = searchCatalogue(await loadCatalogue(), '', { latitude, longitude });
+  expect(entry.epsgCode).toBe(expectedCode);
+});

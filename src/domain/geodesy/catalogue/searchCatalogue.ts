@@ -29,6 +29,24 @@ const ALIASES = [
   [' turkiye ', 'turkey'],
 ];
 
+/**
+ * Names of national grids, roughly from the smallest country. By area alone they would follow the
+ * railway, offshore and historical grids that overlap them.
+ */
+const NATIONAL_GRID_PATTERNS = [
+  /^CH1903\+ \/ LV95$/,
+  /^Amersfoort \/ RD New$/,
+  /Belgian Lambert (72|2008)$/,
+  /Irish Transverse Mercator$/,
+  /Portugal TM06$/,
+  /^HD72 \/ EOV$/,
+  /New Zealand Transverse Mercator 2000$/,
+  /British National Grid$/,
+  /^RGF93 v1 \/ Lambert-93$/,
+  /^GDA2020 \/ MGA zone \d+$/,
+  /^ETRS89 \/ UTM zone \d+N$/,
+];
+
 const searchTextsByCatalogue = new WeakMap<Catalogue, SearchTexts[]>();
 
 /** Lowercase words without accents, each with a space on both sides. */
@@ -50,6 +68,11 @@ function getRecency({ epsgCode }: CatalogueEntry): number {
   return epsgCode < 20000 ? epsgCode : 0;
 }
 
+function getNationalRank({ name }: CatalogueEntry): number {
+  const index = NATIONAL_GRID_PATTERNS.findIndex((pattern) => pattern.test(name));
+  return index < 0 ? NATIONAL_GRID_PATTERNS.length : index;
+}
+
 function getSearchTexts(catalogue: Catalogue): SearchTexts[] {
   const texts = searchTextsByCatalogue.get(catalogue) ?? catalogue.entries.map(buildSearchTexts);
   searchTextsByCatalogue.set(catalogue, texts);
@@ -59,7 +82,7 @@ function getSearchTexts(catalogue: Catalogue): SearchTexts[] {
 /**
  * The entries in whose name, code or area every word of `query` starts a word. An exact code comes
  * first, then the systems that cover `position`, then those whose name has the whole words. Covering
- * systems run from the most local; the others from the newest.
+ * systems run from the national grid, then from the most local; the others from the newest.
  */
 export function searchCatalogue(
   catalogue: Catalogue,
@@ -80,12 +103,14 @@ export function searchCatalogue(
     const areaSize = coversPosition
       ? Math.round(Math.log10(computeAreaSize(entry.area.bounds)))
       : 0;
-    return { entry, coversPosition, tier, nameWordCount, areaSize };
+    const nationalRank = coversPosition ? getNationalRank(entry) : 0;
+    return { entry, coversPosition, tier, nameWordCount, nationalRank, areaSize };
   });
   return matches.sort(
     (first, second) =>
       second.tier - first.tier ||
       second.nameWordCount - first.nameWordCount ||
+      first.nationalRank - second.nationalRank ||
       first.areaSize - second.areaSize ||
       getRecency(second.entry) - getRecency(first.entry),
   );
