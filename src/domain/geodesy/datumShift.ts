@@ -1,5 +1,5 @@
 import { RADIANS_PER_DEGREE } from '@/core/angles';
-import type { DatumShift, ProjectedSystem } from '@/model/georeference';
+import type { DatumShift, Georeference, ProjectedSystem } from '@/model/georeference';
 
 import {
   convertFromGeocentric,
@@ -43,6 +43,23 @@ export function isDatumShiftUnknown(
 ): boolean {
   if (system.isReceiverOnDatum) return false;
   return site ? selectDatumShift(system, site) === null : system.datumShifts.length === 0;
+}
+
+/** Metres. NAD83, the least geocentric frame that GNSS networks use, is 2.2 m from WGS 84. */
+const MAX_GNSS_FRAME_OFFSET = 3;
+
+/**
+ * The name of the system's datum, if positions are shifted to it although it is a frame in which
+ * RTK corrections are given, such as ETRS89 or GDA2020. Otherwise null.
+ */
+export function findShiftedGnssFrame(
+  { system, site, grids }: Georeference,
+  position: GeographicPosition | null,
+): string | null {
+  if (system.kind !== 'projected' || system.isReceiverOnDatum || grids?.shift) return null;
+  const shift = selectDatumShift(system, site ?? position);
+  const isGnssFrame = shift && Math.hypot(...shift.parameters.slice(0, 3)) < MAX_GNSS_FRAME_OFFSET;
+  return isGnssFrame ? system.name.split(' / ')[0] : null;
 }
 
 /** Applies the small-angle rotation of `parameters`; a `sign` of −1 applies its transpose. */

@@ -15,6 +15,7 @@ import { describePosition } from '@/features/points/describePosition';
 import { usePointsCsvExport } from '@/features/points/usePointsCsvExport';
 import { QueryFallbackScreen } from '@/features/shell/MessageScreen';
 import { IconButton } from '@/ui/Button';
+import { useIsShortWindow } from '@/ui/compactLayout';
 import { showToast } from '@/ui/overlay/toast';
 import { Screen } from '@/ui/Screen';
 import { useIsWideLayout } from '@/ui/theme';
@@ -26,6 +27,7 @@ import { PositionReadout } from './PositionReadout';
 
 export function CaptureScreen(): ReactElement {
   const store = useStore();
+  const isShort = useIsShortWindow();
   const isWide = useIsWideLayout();
   const { id: projectId, name: projectName } = useCurrentProject();
   const format = useDisplayFormat();
@@ -63,7 +65,7 @@ export function CaptureScreen(): ReactElement {
   return (
     <Screen
       title={t('GPS capture')}
-      subtitle={projectName}
+      subtitle={isShort ? undefined : projectName}
       headerActions={headerActions}
       actions={<CaptureControls points={points} />}
       isFullBleed

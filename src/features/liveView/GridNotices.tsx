@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 
 import { t } from '@/core/message';
 import { type Accuracy, isLimitedByTransformation } from '@/domain/geodesy/coordinateAccuracy';
+import { findShiftedGnssFrame } from '@/domain/geodesy/datumShift';
 import type { AppliedGridError } from '@/domain/geodesy/grids/appliedGrids';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { getProjectRoute } from '@/features/currentProject/projectRoute';
@@ -70,7 +71,7 @@ export function AccuracyRemedy({
 }: {
   axes: readonly (keyof Accuracy)[];
 }): ReactElement | null {
-  const { units } = useCurrentProject();
+  const { units, georeference } = useCurrentProject();
   const position = useLivePosition();
   if (!position?.point) return null;
   const { fix, grid, accuracy, heightReference, elevation } = position;
@@ -92,6 +93,11 @@ export function AccuracyRemedy({
       );
     }
     if (axis === 'horizontal') {
+      const frameName = findShiftedGnssFrame(georeference, fix);
+      if (frameName)
+        return t('If your corrections are in {frameName}, turn off the datum shift.', {
+          frameName,
+        });
       return grid.gridFiles.shift
         ? t('The shift grid limits E and N. Calibrate on control.')
         : t('The datum shift limits E and N. Add a shift grid or calibrate.');

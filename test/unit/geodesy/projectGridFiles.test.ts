@@ -4,6 +4,7 @@ import { connectGridFiles } from '@/application/georeference/connectGridFiles';
 import { deleteUnusedGridFiles, storeGridFile } from '@/application/georeference/gridFiles';
 import { wrapBytes } from '@/core/byteSource';
 import { hasPendingCoordinates } from '@/domain/geodesy/change/recomputePoints';
+import { findShiftedGnssFrame } from '@/domain/geodesy/datumShift';
 import {
   getDownloadAddress,
   listGridOffers,
@@ -238,3 +239,16 @@ test.each([
     `https://cdn.proj.org/${fileName}`,
   ]);
 });
+
+test.each([
+  [25832, 52, 9, 'ETRS89'],
+  [7856, -34, 151, 'GDA2020'],
+  [6428, 39.7, -105, 'NAD83(2011)'],
+  [27700, 52, -1, null],
+])(
+  'the remedy for the datum shift of EPSG:%d names its frame',
+  async (epsgCode, latitude, longitude, expectedName) => {
+    const system = await loadEpsgSystem(epsgCode);
+    expect(findShiftedGnssFrame({ system }, { latitude, longitude })).toBe(expectedName);
+  },
+);

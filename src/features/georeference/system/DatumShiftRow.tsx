@@ -2,7 +2,7 @@ import Globe from 'lucide-react-native/icons/globe';
 import { type ReactElement, useState } from 'react';
 
 import { t } from '@/core/message';
-import { selectDatumShift } from '@/domain/geodesy/datumShift';
+import { findShiftedGnssFrame, selectDatumShift } from '@/domain/geodesy/datumShift';
 import { containsPosition } from '@/domain/geodesy/geographicArea';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { useCoarsePosition } from '@/features/location/useCoarsePosition';
@@ -33,12 +33,14 @@ function describeSelection(system: ProjectedSystem, shift: DatumShift | null): s
 
 export function DatumShiftRow({ system, onChange }: DatumShiftRowProps): ReactElement {
   const coarsePosition = useCoarsePosition();
-  const { site, grids } = useCurrentProject().georeference;
+  const { georeference } = useCurrentProject();
+  const { site, grids } = georeference;
   const position = site ?? coarsePosition;
   const [isOpen, setIsOpen] = useState(false);
   const { datumShifts } = system;
   const isReceiverOnDatum = system.isReceiverOnDatum && !grids?.shift;
   const selectedShift = grids?.shift ? null : selectDatumShift(system, position);
+  const frameName = findShiftedGnssFrame(georeference, position);
 
   function changeDatum(title: string, change: Partial<ProjectedSystem>): void {
     setIsOpen(false);
@@ -78,7 +80,11 @@ export function DatumShiftRow({ system, onChange }: DatumShiftRowProps): ReactEl
         title={t('Datum shift')}
         detail={grids?.shift ? t('By the shift grid') : describeSelection(system, selectedShift)}
         onPress={() => setIsOpen(true)}
-      />
+      >
+        {frameName && (
+          <Badge status="info" label={t('RTK in {frameName} needs none', { frameName })} />
+        )}
+      </ListRow>
       {isOpen && (
         <Sheet title={t('Datum shift')} onClose={() => setIsOpen(false)}>
           <Toggle
