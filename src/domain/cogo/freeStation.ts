@@ -1,12 +1,8 @@
-import {
-  computeSinCos,
-  normalizeBearing,
-  normalizeSignedAngle,
-  RADIANS_PER_DEGREE,
-} from '@/core/angles';
+import { normalizeBearing, RADIANS_PER_DEGREE } from '@/core/angles';
+import { completeJob } from '@/core/job';
 import { msg } from '@/core/message';
-import { createFailure, createSuccess, type Failure, type Outcome } from '@/core/outcome';
-import { computeSum, findMaximum } from '@/core/statistics';
+import { createFailure, createSuccess, type Failure, type Outcome, requireValue } from '@/core/outcome';
+import { findMaximum } from '@/core/statistics';
 import { areCoincident, findRepeatedIndex } from '@/domain/geometry/coincidence';
 import {
   computeBearing,
@@ -17,14 +13,9 @@ import {
 import { fitSimilarity, getRotation } from '@/domain/geometry/similarity';
 import type { PlanePoint } from '@/model/geometry';
 
-import { MIN_REDUNDANCY_NUMBER } from '../network/residuals';
-import {
-  computeMagnification,
-  computeRedundancyNumber,
-  type ObservationEquation,
-  solveLeastSquares,
-  type Vector3,
-} from './leastSquares';
+import { type Adjustment, adjustNetwork } from '../network/adjustNetwork';
+import { hasPlanPosition, type Network, type NetworkObservation, type NetworkPoint } from '../network/network';
+import { AXIS_COUNT } from '../network/observationModel';
 import {
   computeCircleCut,
   type Direction,
@@ -32,10 +23,6 @@ import {
   solveResection,
 } from './resection';
 import { checkMagnification } from './strength';
-
-const MAX_ITERATION_COUNT = 100;
-/** Metres. */
-const CONVERGENCE_TOLERANCE = 1e-7;
 
 export interface StationSight extends Direction {
   /** Horizontal; null for a direction alone. */
@@ -86,13 +73,6 @@ export interface FreeStation extends OrientedStation {
   sigma: PlanePoint & { orientation: number };
 }
 
-interface LinearizedSight {
-  bearing: number;
-  gridDistance: number;
-  /** The direction, then the distance if there is one. */
-  equations: ObservationEquation[];
-}
-
 function estimateStation(sights: readonly StationSight[]): Outcome<OrientedStation> {
   const similarity = fitSimilarity(
     sights.flatMap(({ point, direction, gridDistance }) =>
@@ -131,73 +111,70 @@ function estimateStation(sights: readonly StationSight[]): Outcome<OrientedStati
   return solveResection(findMaximum(triples, computeCircleCut));
 }
 
-/** Unknowns are ΔE, ΔN and Δorientation in radians. A direction is multiplied by its length. */
-function linearizeSight(
-  station: OrientedStation,
-  sight: StationSight,
-  precision: SightPrecision,
-): LinearizedSight {
-  const bearing = computeBearing(station, sight.point);
-  const gridDistance = computeDistance(station, sight.point);
-  const metresPerDegree = gridDistance * RADIANS_PER_DEGREE;
-  const pointSigma = Math.max(precision.point, sight.pointSigma ?? 0);
-  const { sin, cos } = computeSinCos(bearing);
-  const equations: ObservationEquation[] = [
-    {
-      coefficients: [-cos, sin, -gridDistance],
-      constant:
-        normalizeSignedAngle(sight.direction + station.orientation - bearing) * metresPerDegree,
-      sigma: Math.hypot(precision.direction * metresPerDegree, pointSigma),
-    },
-  ];
-  if (sight.gridDistance !== null) {
-    equations.push({
-      coefficients: [-sin, -cos, 0],
-      constant: sight.gridDistance - gridDistance,
-      sigma: Math.hypot(
-        precision.distance + precision.distancePpm * 1e-6 * sight.gridDistance,
-        pointSigma,
-      ),
-    });
-  }
-  return { bearing, gridDistance, equations };
+/** The station is point 0. `getSigmas` gives metres across and along a sight of `length`. */
+function buildStationNetwork(
+  station: PlanePoint,
+  sights: readonly StationSight[],
+  getSigmas: (sight: StationSight, length: number) => [across: number, along: number],
+): Network {
+  const points = [station, ...sights.map(({ point }) => point)].map(({ e, n }, index): NetworkPoint => ({
+    name: '',
+    e,
+    n,
+    z: null,
+    horizontal: index === 0 ? 'adjusted' : 'fixed',
+    vertical: null,
+  }));
+  const observations = sights.flatMap((sight, index): NetworkObservation[] => {
+    const length = computeDistance(station, sight.point);
+    const [across, along] = getSigmas(sight, length);
+    const ends = { from: 0, to: index + 1 };
+    const sigma = across / (length * RADIANS_PER_DEGREE);
+    const direction = { ...ends, kind: 'direction', value: sight.direction, sigma, setIndex: 0 } as const;
+    return sight.gridDistance === null
+      ? [direction]
+      : [direction, { ...ends, kind: 'distance', value: sight.gridDistance, sigma: along }];
+  });
+  return { points, observations, covariances: [], varianceScaling: 'never' };
+}
+
+/** RMS error of the station for an error of one metre in every observation, as in GNSS's HDOP. */
+function computeMagnification(station: PlanePoint, sights: readonly StationSight[]): number {
+  const network = buildStationNetwork(station, sights, () => [1, 1]);
+  const outcome = completeJob(adjustNetwork(network, { isSingleStep: true }));
+  const ellipse = outcome.ok && outcome.value.points[0].ellipse;
+  return ellipse ? Math.hypot(ellipse.semiMajor, ellipse.semiMinor) : Infinity;
 }
 
 function summarizeAdjustment(
-  station: OrientedStation,
-  sights: LinearizedSight[],
-  covariance: Vector3[],
+  station: PlanePoint,
+  sights: readonly StationSight[],
+  { points, residuals, degreesOfFreedom: redundancy, globalTest, getCovariance }: Adjustment,
 ): Outcome<FreeStation> {
-  const computeResidual = (equation: ObservationEquation): Residual => {
-    const redundancyNumber = computeRedundancyNumber(equation, covariance);
-    return {
-      length: 0 - equation.constant,
-      standardized:
-        redundancyNumber < MIN_REDUNDANCY_NUMBER
-          ? 0
-          : Math.abs(equation.constant) / (equation.sigma * Math.sqrt(redundancyNumber)),
-    };
+  let observationIndex = 0;
+  const readNextResidual = (metresPerUnit: number): Residual => {
+    const { value, standardized } = requireValue(residuals[observationIndex++], 'residual');
+    return { length: value * metresPerUnit, standardized: standardized ?? 0 };
   };
-  const adjustedSights = sights.map(({ bearing, gridDistance, equations }): AdjustedSight => {
-    const [across, along = null] = equations.map(computeResidual);
-    const angle = across.length / gridDistance / RADIANS_PER_DEGREE;
+  const adjustedSights = sights.map((sight): AdjustedSight => {
+    const gridDistance = computeDistance(station, sight.point);
+    const metresPerDegree = gridDistance * RADIANS_PER_DEGREE;
+    const across = readNextResidual(metresPerDegree);
     return {
-      bearing,
+      bearing: computeBearing(station, sight.point),
       gridDistance,
-      directionResidual: { ...across, angle },
-      distanceResidual: along,
+      directionResidual: { ...across, angle: across.length / metresPerDegree },
+      distanceResidual: sight.gridDistance === null ? null : readNextResidual(1),
     };
   });
-  const equations = sights.flatMap((sight) => sight.equations);
-  const redundancy = equations.length - 3;
-  const squareSum = computeSum(equations, ({ constant, sigma }) => (constant / sigma) ** 2);
-  const unitSigma = redundancy > 0 ? Math.sqrt(squareSum / redundancy) : null;
-  const [e, n, radians] = covariance.map(
-    (row, index) => Math.sqrt(row[index]) * Math.max(1, unitSigma ?? 1),
-  );
+  const [{ bearing, directionResidual }] = adjustedSights;
+  const orientation = normalizeBearing(bearing - sights[0].direction - directionResidual.angle);
+  const unitSigma = globalTest && Math.sqrt(globalTest.referenceVariance);
+  const getSigma = (parameter: number): number =>
+    Math.sqrt(getCovariance(parameter, parameter)) * Math.max(1, unitSigma ?? 1);
   const warnings = checkMagnification(
-    computeMagnification(equations.map(({ coefficients }) => coefficients)),
-    equations.length === sights.length
+    computeMagnification(station, sights),
+    residuals.length === sights.length
       ? msg('The station is near the danger circle, or the sights are too close in direction.')
       : msg('The known points are close together for their distance from the station.'),
     msg('the station'),
@@ -210,9 +187,9 @@ function summarizeAdjustment(
       ),
     });
   }
-  const sigma = { e, n, orientation: radians / RADIANS_PER_DEGREE };
+  const sigma = { e: getSigma(0), n: getSigma(1), orientation: getSigma(points.length * AXIS_COUNT) };
   return createSuccess(
-    { ...station, sights: adjustedSights, redundancy, unitSigma, sigma },
+    { e: station.e, n: station.n, orientation, sights: adjustedSights, redundancy, unitSigma, sigma },
     warnings,
   );
 }
@@ -236,29 +213,25 @@ function validateSights(sights: readonly StationSight[]): Failure | null {
       );
 }
 
-/** Gauss–Newton adjustment of position and orientation. Three directions give the exact resection. */
+/** Adjusts the position and orientation as a network of one station. Three directions give the exact resection. */
 export function computeFreeStation(
   sights: readonly StationSight[],
   precision: SightPrecision,
 ): Outcome<FreeStation> {
   const estimate = validateSights(sights) ?? estimateStation(sights);
   if (!estimate.ok) return estimate;
-  let station = estimate.value;
-  let stepLength = Infinity;
-  for (let iteration = 0; iteration < MAX_ITERATION_COUNT; iteration++) {
-    if (sights.some(({ point }) => areCoincident(station, point))) break;
-    const linearizedSights = sights.map((sight) => linearizeSight(station, sight, precision));
-    const solution = solveLeastSquares(linearizedSights.flatMap((sight) => sight.equations));
-    if (!solution) break;
-    if (stepLength < CONVERGENCE_TOLERANCE)
-      return summarizeAdjustment(station, linearizedSights, solution.covariance);
-    const [deltaE, deltaN, deltaRadians] = solution.unknowns;
-    stepLength = Math.hypot(deltaE, deltaN);
-    station = {
-      e: station.e + deltaE,
-      n: station.n + deltaN,
-      orientation: normalizeBearing(station.orientation + deltaRadians / RADIANS_PER_DEGREE),
-    };
+  const network = buildStationNetwork(estimate.value, sights, ({ gridDistance, pointSigma }, length) => {
+    const pointError = Math.max(precision.point, pointSigma ?? 0);
+    return [
+      Math.hypot(precision.direction * RADIANS_PER_DEGREE * length, pointError),
+      Math.hypot(precision.distance + precision.distancePpm * 1e-6 * (gridDistance ?? 0), pointError),
+    ];
+  });
+  const isOnKnownPoint = (position: PlanePoint): boolean => sights.some(({ point }) => areCoincident(position, point));
+  const outcome = isOnKnownPoint(estimate.value) ? null : completeJob(adjustNetwork(network));
+  if (outcome?.ok) {
+    const [station] = outcome.value.points;
+    if (hasPlanPosition(station) && !isOnKnownPoint(station)) return summarizeAdjustment(station, sights, outcome.value);
   }
   return createFailure(
     'noConvergence',

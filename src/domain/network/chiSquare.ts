@@ -11,8 +11,7 @@ function sumGammaSeries(shape: number, x: number, logFactorial: number): number 
   return sum;
 }
 
-/** `degreesOfFreedom` is a positive integer, and `probability` is from 1e-9 to 1 − 1e-9. */
-export function computeChiSquareQuantile(probability: number, degreesOfFreedom: number): number {
+function bisectQuantile(probability: number, degreesOfFreedom: number): number {
   const shape = degreesOfFreedom / 2;
   let logFactorial = Number.isInteger(shape) ? 0 : Math.log(Math.PI) / 2;
   for (let factor = shape; factor > 0; factor--) logFactorial += Math.log(factor);
@@ -25,4 +24,15 @@ export function computeChiSquareQuantile(probability: number, degreesOfFreedom: 
       (x) => sumGammaSeries(shape, x, logFactorial) < probability,
     )
   );
+}
+
+/** A quantile costs more than the rest of a free station's adjustment. */
+const quantiles = new Map<string, number>();
+
+/** `degreesOfFreedom` is a positive integer, and `probability` is from 1e-9 to 1 − 1e-9. */
+export function computeChiSquareQuantile(probability: number, degreesOfFreedom: number): number {
+  const key = `${probability} ${degreesOfFreedom}`;
+  const quantile = quantiles.get(key) ?? bisectQuantile(probability, degreesOfFreedom);
+  quantiles.set(key, quantile);
+  return quantile;
 }
