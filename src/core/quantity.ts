@@ -6,6 +6,8 @@ export const QUANTITY_KINDS = [
   'easting',
   'northing',
   'length',
+  /** A residual or tolerance in metres, shown to at least 4 decimals. */
+  'smallLength',
   'chainage',
   'area',
   /** Square metres, shown in hectares or acres. */
@@ -38,13 +40,4 @@ export interface Quantity {
 
 export function createLength(value: number): Quantity {
   return { kind: 'length', value };
-}
-
-/** In degrees. A larger difference is a blunder, and is formatted as an angle, not in seconds. */
-const MAX_SMALL_ANGLE = 5 / 60;
-
-/** The magnitude of `degrees`. */
-export function createAngleDifference(degrees: number): Quantity {
-  const value = Math.abs(degrees);
-  return { kind: value > MAX_SMALL_ANGLE ? 'angle' : 'smallAngle', value };
 }

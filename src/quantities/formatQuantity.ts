@@ -32,6 +32,7 @@ export function getDisplayUnit(kind: QuantityKind, units: Units): DisplayUnit {
     case 'easting':
     case 'northing':
     case 'length':
+    case 'smallLength':
     case 'chainage':
       return { size, symbol, code: lengthUnit };
     case 'area':
@@ -81,6 +82,8 @@ export function formatValue({ kind, value }: Quantity, format: DisplayFormat): s
       return formatAngle(value, format.angleFormat);
     case 'smallAngle':
       return formatFixed(displayValue, 1);
+    case 'smallLength':
+      return formatFixed(displayValue, Math.max(format.decimals, 4));
     case 'degrees':
       return `${formatFixed(value, 8)}°`;
     case 'chainage':
@@ -102,10 +105,22 @@ export function formatValue({ kind, value }: Quantity, format: DisplayFormat): s
   }
 }
 
+/** In degrees. A larger misclosure or residual is hard to read in seconds. */
+const MAX_SMALL_ANGLE = 5 / 60;
+
+/** The kind in which a value that carries its own unit is shown. */
+export function getDisplayKind({ kind, value }: Quantity): QuantityKind {
+  return kind === 'smallAngle' && Math.abs(value) > MAX_SMALL_ANGLE ? 'angle' : kind;
+}
+
 /** Formats a value for display with its unit. */
 export function formatQuantity(quantity: Quantity, format: DisplayFormat): string {
-  const symbol = getValueSymbol(quantity.kind, format);
-  return formatValue(quantity, format) + (/^[a-z]/i.test(symbol) ? ` ${symbol}` : symbol);
+  const kind = getDisplayKind(quantity);
+  const symbol = getValueSymbol(kind, format);
+  return (
+    formatValue({ kind, value: quantity.value }, format) +
+    (/^[a-z]/i.test(symbol) ? ` ${symbol}` : symbol)
+  );
 }
 
 export function formatRichText(text: RichText, format: DisplayFormat): string {

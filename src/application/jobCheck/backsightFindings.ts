@@ -1,6 +1,6 @@
 import { includeIf } from '@/core/lists';
 import { msg, type RichText } from '@/core/message';
-import { createAngleDifference, createLength } from '@/core/quantity';
+import { createLength } from '@/core/quantity';
 import { isBacksight } from '@/domain/fieldBook/reduceInstrumentSetup';
 import {
   lacksRedundancy,
@@ -51,7 +51,7 @@ function buildDriftFinding(
           })
         : msg('The last sight to {name} is {angle} and {distance} from the first.', {
             name: point.name,
-            angle: createAngleDifference(directionDifference),
+            angle: { kind: 'smallAngle', value: Math.abs(directionDifference) },
             distance: createLength(planDifference),
           }),
       msg('{count, plural, one {# shot was} other {# shots were}} taken in between: {names}.', {

@@ -1,4 +1,4 @@
-import type { Job } from '@/core/job';
+import { type Job, scaleProgress } from '@/core/job';
 import { includeIf } from '@/core/lists';
 import { msg } from '@/core/message';
 import { createLength } from '@/core/quantity';
@@ -277,8 +277,6 @@ export function* listControlFindings(
   );
   const diagnoseSetup = (examination: SetupExamination): Finding | null => {
     const { id, stationPointId } = examination.records.setup;
-    const mark = findMisnamedMark(examination, marks, tolerances);
-    if (mark) return buildMisnamedFinding(examination, mark);
     if (disputedIds.has(stationPointId)) return null;
     const prismError = findPrismError(examination, tolerances);
     return prismError === null
@@ -289,8 +287,10 @@ export function* listControlFindings(
   const findings: Finding[] = [];
   const unexplainedFailures: SetupExamination[] = [];
   for (const [index, examination] of failures.entries()) {
-    yield index / failures.length;
-    const finding = diagnoseSetup(examination);
+    const [start, end] = [index / failures.length, (index + 1) / failures.length];
+    yield start;
+    const mark = yield* scaleProgress(findMisnamedMark(examination, marks, tolerances), start, end);
+    const finding = mark ? buildMisnamedFinding(examination, mark) : diagnoseSetup(examination);
     const { stationPointId } = examination.records.setup;
     const isInTraverse = (sight: ControlSight): boolean =>
       traverses.some((traverse) => isJudgedByTraverse(traverse, stationPointId, sight));

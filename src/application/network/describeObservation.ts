@@ -42,8 +42,7 @@ export function describeNetworkObservation(
 
 /** A residual, error or standard deviation of an observation of `kind`. */
 export function createErrorQuantity(kind: ObservationKind, value: number): Quantity {
-  if (!isAngular(kind)) return { kind: 'length', value };
-  return { kind: Math.abs(value) < 0.05 ? 'smallAngle' : 'angle', value };
+  return { kind: isAngular(kind) ? 'smallAngle' : 'smallLength', value };
 }
 
 export function describeSetOutlier(

@@ -19,7 +19,12 @@ import { type Check, type Report, type ReportValue } from '@/model/report';
 import { describeNetworkObservation } from './describeObservation';
 import { listSuspectIndices } from './diagnosis/diagnoseBlunder';
 import { drawNetwork } from './networkSketch';
-import { buildControlTable, buildPairTable, buildPointTable } from './networkTables';
+import {
+  buildControlTable,
+  buildPairTable,
+  buildPointTable,
+  buildResidualTables,
+} from './networkTables';
 import type { NetworkAnalysis } from './readNetworkAnalysis';
 
 export const DATUM_LABELS: Record<NetworkSettings['datum'], Label> = {
@@ -112,7 +117,7 @@ function listSettingValues({ datum, controlSigma, precision }: NetworkSettings):
       return createValue(
         `sigma_${key.replace(/[A-Z]/g, '_$&').toLowerCase()}`,
         msg('σ {label}', { label }),
-        kind,
+        kind === 'length' ? 'smallLength' : kind,
         precision[key],
       );
     }),
@@ -169,13 +174,18 @@ export function* buildNetworkReport(
       createValue(
         'largest_ellipse',
         msg('Largest 95% ellipse'),
-        'length',
+        'smallLength',
         maxSemiMajor * confidenceFactor,
       ),
     ),
     ...includeIf(
       maxHeightSigma >= 0,
-      createValue('largest_height_sigma', msg('Largest σ of a level'), 'length', maxHeightSigma),
+      createValue(
+        'largest_height_sigma',
+        msg('Largest σ of a level'),
+        'smallLength',
+        maxHeightSigma,
+      ),
     ),
   ];
   const isScaled =
@@ -236,6 +246,37 @@ export function* buildNetworkReport(
 export interface NetworkResult extends NetworkAnalysis {
   /** Null when the adjustment fails. */
   report: Report | null;
+}
+
+/** Whether the observations contradict each other. The ALTA/NSPS limit applies only to some surveys. */
+export function hasFailedTest({ report }: NetworkResult): boolean {
+  return report?.checks.some(({ key, isPassed }) => !isPassed && key !== 'alta_nsps') ?? false;
+}
+
+/** The report to print, with the findings and residuals. */
+export function buildNetworkSheet(
+  { model, findings }: NetworkAnalysis,
+  adjustment: Adjustment,
+  report: Report,
+  isProvisional: boolean,
+): Report {
+  return {
+    ...report,
+    warnings: [
+      ...includeIf(isProvisional, {
+        code: 'notAccepted',
+        message: msg('Not accepted: the project’s points do not have these coordinates.'),
+      }),
+      ...findings
+        .filter(({ isAlternative }) => !isAlternative)
+        .map(({ kind, title, detail }) => ({
+          code: kind,
+          message: msg('{title}. {detail}', { title, detail }),
+        })),
+      ...report.warnings,
+    ],
+    tables: [...report.tables, ...buildResidualTables(model.network, adjustment)],
+  };
 }
 
 export function* addNetworkReport(

@@ -12,7 +12,7 @@ import type { ReportTable } from '@/model/report';
 import { describeNetworkObservation } from './describeObservation';
 import type { Control, NetworkModel } from './networkModel';
 
-const MAX_PAIR_ROW_COUNT = 50;
+const MAX_PAIR_ROW_COUNT = 20;
 
 export function buildPointTable(
   { changePointIndices }: NetworkModel,
@@ -29,9 +29,9 @@ export function buildPointTable(
     ['easting', msg('E'), 'easting', ({ e }) => e],
     ['northing', msg('N'), 'northing', ({ n }) => n],
     ['elevation', msg('Elevation'), 'length', ({ z }) => z],
-    ['sigma_e', msg('σ E'), 'length', ({ sigma }) => sigma.e],
-    ['sigma_n', msg('σ N'), 'length', ({ sigma }) => sigma.n],
-    ['sigma_elevation', msg('σ elevation'), 'length', ({ sigma }) => sigma.z],
+    ['sigma_e', msg('σ E'), 'smallLength', ({ sigma }) => sigma.e],
+    ['sigma_n', msg('σ N'), 'smallLength', ({ sigma }) => sigma.n],
+    ['sigma_elevation', msg('σ elevation'), 'smallLength', ({ sigma }) => sigma.z],
     ...createEllipseColumns<(typeof rows)[number]>(),
   ]);
 }
@@ -55,14 +55,14 @@ export function buildControlTable({ control }: NetworkModel, { points }: Adjustm
     ['given_elevation', msg('Elevation'), 'length', ({ given }) => given.z],
     ['correction_e', msg('Correction E'), 'easting', (row) => getShift(row, 'e')],
     ['correction_n', msg('Correction N'), 'northing', (row) => getShift(row, 'n')],
-    ['elevation_correction', msg('Height correction'), 'length', (row) => getShift(row, 'z')],
+    ['elevation_correction', msg('Height correction'), 'smallLength', (row) => getShift(row, 'z')],
   ]);
 }
 
 function createEllipseColumns<Row extends { ellipse: ErrorEllipse | null }>(): RowColumn<Row>[] {
   return [
-    ['semi_major_95', msg('95% major'), 'length', ({ ellipse }) => ellipse?.semiMajor],
-    ['semi_minor_95', msg('95% minor'), 'length', ({ ellipse }) => ellipse?.semiMinor],
+    ['semi_major_95', msg('95% major'), 'smallLength', ({ ellipse }) => ellipse?.semiMajor],
+    ['semi_minor_95', msg('95% minor'), 'smallLength', ({ ellipse }) => ellipse?.semiMinor],
     ['major_bearing', msg('Major axis'), 'bearing', ({ ellipse }) => ellipse?.bearing],
   ];
 }
@@ -81,7 +81,7 @@ export function buildPairTable(pairs: readonly RelativePrecision[]): ReportTable
         ({ from, to }) => msg('{from} to {to}', { from: from.name, to: to.name }),
       ],
       ['distance', msg('Distance'), 'length', ({ distance }) => distance],
-      ['allowed', msg('Allowed'), 'length', ({ allowedPrecision }) => allowedPrecision],
+      ['allowed', msg('Allowed'), 'smallLength', ({ allowedPrecision }) => allowedPrecision],
       ...createEllipseColumns<RelativePrecision>(),
     ],
   );
@@ -111,7 +111,7 @@ export function buildResidualTables(
   return [true, false].map((hasAngles) => {
     const [key, valueKind, errorKind] = hasAngles
       ? (['angle', 'angle', 'smallAngle'] as const)
-      : (['length', 'length', 'length'] as const);
+      : (['length', 'smallLength', 'smallLength'] as const);
     return buildTable(
       `${key}_residuals`,
       hasAngles

@@ -2,7 +2,6 @@ import { createValue } from '@/calculators/core/reportParts';
 import { includeIf } from '@/core/lists';
 import { type Label, msg } from '@/core/message';
 import { isWithinLimit } from '@/core/numbers';
-import { createAngleDifference, createLength } from '@/core/quantity';
 import { computeBearing, ORIGIN } from '@/domain/geometry/plane';
 import { type Closure, computePrecision, isClosureAccepted } from '@/domain/traverse/closure';
 import type { Check, ReportValue } from '@/model/report';
@@ -57,11 +56,14 @@ export function buildLimitCheck(
   { value, limit }: { value: number; limit: number },
 ): Check {
   const isPassed = isWithinLimit(value, limit);
-
+  // To the millimetre, a value that just fails would read the same as its limit.
+  const isMarginal =
+    kind === 'length' && !isPassed && Math.abs(value).toFixed(3) === limit.toFixed(3);
+  const displayKind = isMarginal ? 'smallLength' : kind;
   const detail = msg('{value}, {isPassed, select, true {within} other {outside}} {limit}', {
     isPassed,
-    value: kind === 'length' ? createLength(Math.abs(value)) : createAngleDifference(value),
-    limit: { kind, value: limit },
+    value: { kind: displayKind, value: Math.abs(value) },
+    limit: { kind: displayKind, value: limit },
   });
   return { key, label, isPassed, detail };
 }

@@ -1,7 +1,13 @@
 import { normalizeBearing, RADIANS_PER_DEGREE } from '@/core/angles';
 import { completeJob } from '@/core/job';
 import { msg } from '@/core/message';
-import { createFailure, createSuccess, type Failure, type Outcome, requireValue } from '@/core/outcome';
+import {
+  createFailure,
+  createSuccess,
+  type Failure,
+  type Outcome,
+  requireValue,
+} from '@/core/outcome';
 import { findMaximum } from '@/core/statistics';
 import { areCoincident, findRepeatedIndex } from '@/domain/geometry/coincidence';
 import {
@@ -14,7 +20,12 @@ import { fitSimilarity, getRotation } from '@/domain/geometry/similarity';
 import type { PlanePoint } from '@/model/geometry';
 
 import { type Adjustment, adjustNetwork } from '../network/adjustNetwork';
-import { hasPlanPosition, type Network, type NetworkObservation, type NetworkPoint } from '../network/network';
+import {
+  hasPlanPosition,
+  type Network,
+  type NetworkObservation,
+  type NetworkPoint,
+} from '../network/network';
 import { AXIS_COUNT } from '../network/observationModel';
 import {
   computeCircleCut,
@@ -23,6 +34,10 @@ import {
   solveResection,
 } from './resection';
 import { checkMagnification } from './strength';
+
+const MAX_ITERATION_COUNT = 100;
+/** Metres. */
+const CONVERGENCE_TOLERANCE = 1e-5;
 
 export interface StationSight extends Direction {
   /** Horizontal; null for a direction alone. */
@@ -117,20 +132,28 @@ function buildStationNetwork(
   sights: readonly StationSight[],
   getSigmas: (sight: StationSight, length: number) => [across: number, along: number],
 ): Network {
-  const points = [station, ...sights.map(({ point }) => point)].map(({ e, n }, index): NetworkPoint => ({
-    name: '',
-    e,
-    n,
-    z: null,
-    horizontal: index === 0 ? 'adjusted' : 'fixed',
-    vertical: null,
-  }));
+  const points = [station, ...sights.map(({ point }) => point)].map(
+    ({ e, n }, index): NetworkPoint => ({
+      name: '',
+      e,
+      n,
+      z: null,
+      horizontal: index === 0 ? 'adjusted' : 'fixed',
+      vertical: null,
+    }),
+  );
   const observations = sights.flatMap((sight, index): NetworkObservation[] => {
     const length = computeDistance(station, sight.point);
     const [across, along] = getSigmas(sight, length);
     const ends = { from: 0, to: index + 1 };
     const sigma = across / (length * RADIANS_PER_DEGREE);
-    const direction = { ...ends, kind: 'direction', value: sight.direction, sigma, setIndex: 0 } as const;
+    const direction = {
+      ...ends,
+      kind: 'direction',
+      value: sight.direction,
+      sigma,
+      setIndex: 0,
+    } as const;
     return sight.gridDistance === null
       ? [direction]
       : [direction, { ...ends, kind: 'distance', value: sight.gridDistance, sigma: along }];
@@ -187,9 +210,21 @@ function summarizeAdjustment(
       ),
     });
   }
-  const sigma = { e: getSigma(0), n: getSigma(1), orientation: getSigma(points.length * AXIS_COUNT) };
+  const sigma = {
+    e: getSigma(0),
+    n: getSigma(1),
+    orientation: getSigma(points.length * AXIS_COUNT),
+  };
   return createSuccess(
-    { e: station.e, n: station.n, orientation, sights: adjustedSights, redundancy, unitSigma, sigma },
+    {
+      e: station.e,
+      n: station.n,
+      orientation,
+      sights: adjustedSights,
+      redundancy,
+      unitSigma,
+      sigma,
+    },
     warnings,
   );
 }
@@ -220,18 +255,30 @@ export function computeFreeStation(
 ): Outcome<FreeStation> {
   const estimate = validateSights(sights) ?? estimateStation(sights);
   if (!estimate.ok) return estimate;
-  const network = buildStationNetwork(estimate.value, sights, ({ gridDistance, pointSigma }, length) => {
+  const getSigmas = (
+    { gridDistance, pointSigma }: StationSight,
+    length: number,
+  ): [number, number] => {
     const pointError = Math.max(precision.point, pointSigma ?? 0);
     return [
       Math.hypot(precision.direction * RADIANS_PER_DEGREE * length, pointError),
-      Math.hypot(precision.distance + precision.distancePpm * 1e-6 * (gridDistance ?? 0), pointError),
+      Math.hypot(
+        precision.distance + precision.distancePpm * 1e-6 * (gridDistance ?? 0),
+        pointError,
+      ),
     ];
-  });
-  const isOnKnownPoint = (position: PlanePoint): boolean => sights.some(({ point }) => areCoincident(position, point));
-  const outcome = isOnKnownPoint(estimate.value) ? null : completeJob(adjustNetwork(network));
-  if (outcome?.ok) {
-    const [station] = outcome.value.points;
-    if (hasPlanPosition(station) && !isOnKnownPoint(station)) return summarizeAdjustment(station, sights, outcome.value);
+  };
+  let station: PlanePoint = estimate.value;
+  // The weight of a direction depends on the length of its sight, so each step is weighted anew.
+  for (let iteration = 0; iteration < MAX_ITERATION_COUNT; iteration++) {
+    if (sights.some(({ point }) => areCoincident(station, point))) break;
+    const network = buildStationNetwork(station, sights, getSigmas);
+    const outcome = completeJob(adjustNetwork(network, { isSingleStep: true }));
+    const position = outcome.ok && outcome.value.points[0];
+    if (!position || !hasPlanPosition(position)) break;
+    if (computeDistance(station, position) < CONVERGENCE_TOLERANCE)
+      return summarizeAdjustment(position, sights, outcome.value);
+    station = position;
   }
   return createFailure(
     'noConvergence',

@@ -1,10 +1,11 @@
+import type { Job } from '@/core/job';
 import { includeIf, sortByKey } from '@/core/lists';
 import { computeMean, findMaximum } from '@/core/statistics';
 import type { ControlPoint } from '@/model/fieldBook';
 import { getFollowedId, getKnownLevel, type PlottedPoint } from '@/model/point';
 import type { Tolerances } from '@/model/project';
 
-import { findControlPoint, orientInstrument } from '../fieldBook/orientInstrument';
+import { findControlPoint, locateSight, orientInstrument } from '../fieldBook/orientInstrument';
 import { compareSight } from '../fieldBook/sightChecks';
 import { computeDistance } from '../geometry/plane';
 import { type ControlSight, type SetupExamination } from './examineSetup';
@@ -46,6 +47,19 @@ function passesWithPoint(
     known.pointId === bookedId
       ? { ...known, e: point.e, n: point.n, z: getKnownLevel(point) }
       : known;
+  // The distance between two targets needs no orientation, and rules out most candidates.
+  const [first, ...others] = sights.flatMap((item) => {
+    const position = locateSight(reduction, item.sight);
+    return position ? { position, known: movePoint(item.point) } : [];
+  });
+  const hasWrongSpacing = others.some(({ position, known }) => {
+    const distance = computeDistance(first.position, position);
+    return (
+      Math.abs(computeDistance(first.known, known) - distance) >
+      GROSS_PLAN_DIFFERENCE + distance / 100
+    );
+  });
+  if (hasWrongSpacing) return false;
   const frame = orientInstrument(
     { ...setup, control: setup.control.map(movePoint) },
     reduction.backsights,
@@ -59,11 +73,11 @@ function passesWithPoint(
 }
 
 /** The one replacement of the station or a target by a point of `marks` with which every sight passes. */
-export function findMisnamedMark(
+export function* findMisnamedMark(
   examination: SetupExamination,
   marks: readonly PlottedPoint[],
   tolerances: Tolerances,
-): MisnamedMark | null {
+): Job<MisnamedMark | null> {
   const {
     records: { setup },
     reduction,
@@ -79,11 +93,14 @@ export function findMisnamedMark(
     ...sights.map(({ point }) => point),
     ...includeIf(!reduction.freeStation, { pointId: setup.stationPointId, name: stationName }),
   ];
-  const matches = bookedPoints.flatMap(({ pointId: bookedId, name: bookedName }) =>
-    candidates
-      .filter((point) => passesWithPoint(examination, bookedId, point, tolerances))
-      .map((point) => ({ bookedId, bookedName, point })),
-  );
+  const matches: MisnamedMark[] = [];
+  for (const [index, { pointId: bookedId, name: bookedName }] of bookedPoints.entries()) {
+    for (const point of candidates) {
+      yield index / bookedPoints.length;
+      if (passesWithPoint(examination, bookedId, point, tolerances))
+        matches.push({ bookedId, bookedName, point });
+    }
+  }
   const isUnique = matches.every(
     ({ bookedId, point }) =>
       bookedId === matches[0].bookedId &&

@@ -167,7 +167,7 @@ function* prepareSystem(network: Network, values: Float64Array): Job<Outcome<Nor
 
 /**
  * Gauss–Newton adjustment by observation equations. It leaves out the points that the observations
- * do not determine. `isSingleStep` stops after one linearization, which is for testing residuals only.
+ * do not determine. `isSingleStep` stops after one linearization.
  */
 export function* adjustNetwork(
   network: Network,

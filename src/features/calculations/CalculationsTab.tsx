@@ -8,6 +8,7 @@ import { t } from '@/core/message';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { useCalculations, useDependencyEntries } from '@/features/data';
+import { NetworkRow } from '@/features/network/NetworkRow';
 import { AsStakedRow } from '@/features/stakeout/AsStakedRow';
 import { FieldBookRow } from '@/features/totalStation/FieldBookScreen';
 import { UpdateNotice } from '@/features/updates/UpdateNotice';
@@ -45,6 +46,7 @@ export function CalculationsTab(): ReactElement {
             <SearchField label={t('Search calculations')} value={query} onChangeText={setQuery} />
           )}
           {!query && <FieldBookRow />}
+          {!query && <NetworkRow />}
           {!query && <AsStakedRow />}
         </>
       }

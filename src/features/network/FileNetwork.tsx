@@ -9,7 +9,7 @@ import { analyzeNetwork } from '@/application/network/readNetworkAnalysis';
 import { t } from '@/core/message';
 import type { Network } from '@/domain/network/network';
 import { useCurrentProject, useEntryFormat } from '@/features/currentProject/currentProject';
-import { useStore } from '@/features/data';
+import { usePoints, useStore } from '@/features/data';
 import { useCorrectionWriter } from '@/features/updates/useCorrectionWriter';
 import { Button } from '@/ui/Button';
 
@@ -31,6 +31,7 @@ export function FileNetwork({
 }): ReactElement {
   const store = useStore();
   const projectId = useCurrentProject().id;
+  const points = usePoints(projectId).data;
   const format = useEntryFormat();
   const writeCorrection = useCorrectionWriter();
   const [excludedKeys, setExcludedKeys] = useState<string[]>([]);
@@ -41,6 +42,12 @@ export function FileNetwork({
     ),
   );
   const outcome = run.result?.outcome;
+  const hasPosition =
+    outcome?.ok &&
+    outcome.value.points.some((point) => point.e !== null || points?.findByName(point.name));
+  const missingReason = outcome?.ok
+    ? t('Levels need project points of the same names')
+    : t('There are no coordinates');
   const storePoints = (): Promise<boolean> =>
     writeCorrection(
       () => planFilePointStorage(store, projectId, outcome?.ok ? outcome.value.points : []),
@@ -62,7 +69,7 @@ export function FileNetwork({
           label={t('Store points')}
           variant="primary"
           isExpanded
-          disabledReason={outcome?.ok ? null : t('There are no coordinates')}
+          disabledReason={hasPosition ? null : missingReason}
           onPress={storePoints}
         />
       }

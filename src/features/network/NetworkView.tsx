@@ -3,7 +3,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, type ReactNode, useState } from 'react';
 
-import { buildResidualTables } from '@/application/network/networkTables';
+import { buildNetworkSheet } from '@/application/network/networkReport';
 import { runJob } from '@/core/job';
 import { msg, t } from '@/core/message';
 import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
@@ -42,16 +42,23 @@ interface NetworkViewProps extends FindingActions {
   menuItems: MenuItem[];
   /** The main action, for a current result. */
   action: ReactNode;
+  /** Undefined for a file. Once it is true, the PDF is the main action. */
+  isAccepted?: boolean;
   /** Shown above the result. */
   children?: ReactNode;
 }
 
-function useExportItems(name: string, { result, isCurrent }: NetworkRun): MenuItem[] {
+/** The PDF is first, when there is a result to print. */
+function useExportItems(
+  name: string,
+  { result, isCurrent }: NetworkRun,
+  isProvisional: boolean,
+): MenuItem[] {
   const projectName = useCurrentProject().name;
   const exportReport = useReportExport('network', msg('Network adjustment: {name}', { name }));
   const exportFile = useFileExport();
   if (!result || !isCurrent) return [];
-  const { model, outcome, report, findings } = result;
+  const { model, outcome, report } = result;
   const exportGama = (): Promise<boolean> =>
     exportFile(async (jobOptions) => ({
       name: buildFileName({ projectName, type: 'network', time: Date.now(), extension: 'xml' }),
@@ -60,19 +67,8 @@ function useExportItems(name: string, { result, isCurrent }: NetworkRun): MenuIt
     }));
   const gamaItem = { label: t('Export GNU Gama XML'), icon: FileCode, onPress: exportGama };
   if (!report || !outcome.ok) return [gamaItem];
-  const buildFullReport = (): Report => ({
-    ...report,
-    warnings: [
-      ...findings
-        .filter(({ isAlternative }) => !isAlternative)
-        .map(({ kind, title, detail }) => ({
-          code: kind,
-          message: msg('{title}. {detail}', { title, detail }),
-        })),
-      ...report.warnings,
-    ],
-    tables: [...report.tables, ...buildResidualTables(model.network, outcome.value)],
-  });
+  const buildFullReport = (): Report =>
+    buildNetworkSheet(result, outcome.value, report, isProvisional);
   return [
     { label: t('Export PDF'), icon: FileText, onPress: () => exportReport('pdf', buildFullReport) },
     { label: t('Export CSV'), icon: Share, onPress: () => exportReport('csv', buildFullReport) },
@@ -111,12 +107,21 @@ export function NetworkView({
   excludedKeys,
   menuItems,
   action,
+  isAccepted,
   children,
   ...actions
 }: NetworkViewProps): ReactElement {
   const format = useDisplayFormat();
   const [tab, setTab] = useState<(typeof TAB_OPTIONS)[number]['value']>('result');
-  const items = [...useExportItems(name, run), ...menuItems];
+  const items = [...useExportItems(name, run, isAccepted === false), ...menuItems];
+  const resultActions = (
+    <>
+      {action}
+      {isAccepted && (
+        <Button label={t('Export PDF')} variant="primary" isExpanded onPress={items[0].onPress} />
+      )}
+    </>
+  );
   const title = t('Network adjustment');
   const result = run.isCancelled ? null : run.result;
   const listProps = { excludedKeys, onExclude: actions.onExclude };
@@ -125,7 +130,7 @@ export function NetworkView({
       title={title}
       subtitle={name}
       headerActions={<MenuButton label={t('Network menu')} title={title} items={items} />}
-      actions={run.isCurrent && !run.isCancelled ? action : <RunControls run={run} />}
+      actions={run.isCurrent && !run.isCancelled ? resultActions : <RunControls run={run} />}
     >
       {run.isCancelled && <Notice status="info" message={t('Cancelled. Nothing has changed.')} />}
       {result && (

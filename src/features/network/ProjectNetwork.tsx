@@ -2,7 +2,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { type ReactElement, useCallback, useState } from 'react';
 
-import { addNetworkReport } from '@/application/network/networkReport';
+import { addNetworkReport, hasFailedTest } from '@/application/network/networkReport';
 import {
   type NetworkState,
   planNetworkAdjustment,
@@ -60,7 +60,7 @@ export function ProjectNetwork({
   };
   const outcome = run.result?.outcome;
   const hasPoints = outcome?.ok && outcome.value.system.matrix.size > 0;
-  const hasFailed = run.result?.report?.checks.some(({ isPassed }) => !isPassed);
+  const hasFailed = run.result && hasFailedTest(run.result);
   const acceptAdjustment = (): Promise<boolean> =>
     writeCorrection(
       async (_, options) => getChanges(await planNetworkAdjustment(store, projectId, options)),
@@ -82,19 +82,15 @@ export function ProjectNetwork({
   const action = (
     <>
       <Button label={t('Weights')} icon={SlidersHorizontal} onPress={() => setIsEditing(true)} />
-      <Button
-        label={hasFailed ? t('Accept anyway') : t('Accept')}
-        variant={hasFailed ? 'secondary' : 'primary'}
-        isExpanded
-        disabledReason={
-          acceptance === 'current'
-            ? t('The points already follow this adjustment')
-            : hasPoints
-              ? null
-              : t('There are no coordinates')
-        }
-        onPress={acceptAdjustment}
-      />
+      {acceptance !== 'current' && (
+        <Button
+          label={hasFailed ? t('Accept anyway') : t('Accept')}
+          variant={hasFailed ? 'secondary' : 'primary'}
+          isExpanded
+          disabledReason={hasPoints ? null : t('There are no coordinates')}
+          onPress={acceptAdjustment}
+        />
+      )}
     </>
   );
   return (
@@ -105,6 +101,7 @@ export function ProjectNetwork({
         excludedKeys={settings.excludedKeys}
         menuItems={[fileItem, ...includeIf(acceptance !== 'none', removalItem)]}
         action={action}
+        isAccepted={acceptance === 'current'}
         onExclude={(keys, isExcluded) =>
           writeChanges(() => planExclusion(store, projectId, keys, isExcluded), {
             undoMessage: isExcluded ? t('Left out of the adjustment') : t('Back in the adjustment'),

@@ -1,6 +1,6 @@
 import { formatLabel } from '@/core/message';
 import { type Cell, type Column, formatTextCell, type ReportValue } from '@/model/report';
-import { formatValue, getValueSymbol } from '@/quantities/formatQuantity';
+import { formatValue, getDisplayKind, getValueSymbol } from '@/quantities/formatQuantity';
 import type { DisplayFormat } from '@/quantities/units';
 import { orderColumns } from '@/reports/axisOrder';
 import type { LabelledValue } from '@/ui/labelledValue';
@@ -18,9 +18,14 @@ export function getColumnUnit({ kind }: Column, format: DisplayFormat): string {
 export function formatReportValues(values: ReportValue[], format: DisplayFormat): LabelledValue[] {
   return orderColumns(values, format.axisOrder)
     .filter(({ value }) => value !== null)
-    .map((item) => ({
-      label: formatLabel(item.label),
-      value: formatCell(item.value, item, format),
-      unit: typeof item.value === 'number' ? getColumnUnit(item, format) : '',
-    }));
+    .map((item) => {
+      const { kind, value } = item;
+      const isQuantity = typeof value === 'number' && kind !== 'text';
+      const column = isQuantity ? { ...item, kind: getDisplayKind({ kind, value }) } : item;
+      return {
+        label: formatLabel(item.label),
+        value: formatCell(value, column, format),
+        unit: isQuantity ? getColumnUnit(column, format) : '',
+      };
+    });
 }

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import BookOpenText from 'lucide-react-native/icons/book-open-text';
 import FileText from 'lucide-react-native/icons/file-text';
+import Pyramid from 'lucide-react-native/icons/pyramid';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Share from 'lucide-react-native/icons/share';
 import Telescope from 'lucide-react-native/icons/telescope';
@@ -115,6 +116,12 @@ function FieldBookMenu({ recordIds }: { recordIds: string[] }): ReactElement {
       await exportFile(extension, () => readFieldBookReport(store, projectId));
   }
   const items: MenuItem[] = [
+    {
+      label: t('Adjust network'),
+      detail: t('Least squares of setups, level runs and GPS points'),
+      icon: Pyramid,
+      onPress: () => router.navigate(getProjectRoute(projectId, 'network')),
+    },
     {
       label: t('Export PDF'),
       detail: t('Setups, checks, sets, observations and corrections'),

@@ -200,14 +200,14 @@ function TraverseView({ points }: { points: PointList }): ReactElement {
             <Badge status="success" label={t('Adjusted: stations and side shots follow it')} />
           )}
           {outcome.ok ? (
-            <ReportAnswer report={outcome.value.report} format={format} isStale={false} />
+            <ReportAnswer report={outcome.value.report} format={format} isStale={false}>
+              {outcome.value.suggestions.map((suggestion, key) => (
+                <BlunderNotice key={key} suggestion={suggestion} />
+              ))}
+            </ReportAnswer>
           ) : (
             <Notice status="danger" message={formatRichText(outcome.errors[0].message, format)} />
           )}
-          {outcome.ok &&
-            outcome.value.suggestions.map((suggestion, key) => (
-              <BlunderNotice key={key} suggestion={suggestion} />
-            ))}
           {!isApplied && closingId !== lastId && (
             <PointChoice
               label={t('{name} is the same mark as', { name: lastName })}

@@ -6,8 +6,6 @@ import type { DisplayFormat } from '@/quantities/units';
 import type { Status } from '@/ui/Notice';
 
 const SEPARATOR = ' · ';
-/** Degrees. A larger difference is hard to read in seconds. */
-const MAX_SMALL_ANGLE = 0.1;
 
 export function describeReadings(
   { direction, zenith, distance }: SightReadings,
@@ -44,13 +42,7 @@ export function describeCheck(
   const differences = [
     !definesOrientation &&
       t('ΔHz {value}', {
-        value: formatQuantity(
-          {
-            kind: Math.abs(directionDifference) > MAX_SMALL_ANGLE ? 'angle' : 'smallAngle',
-            value: directionDifference,
-          },
-          format,
-        ),
+        value: formatQuantity({ kind: 'smallAngle', value: directionDifference }, format),
       }),
     distanceDifference !== null && t('Δdist {value}', { value: formatLength(distanceDifference) }),
     heightDifference !== null && t('Δheight {value}', { value: formatLength(heightDifference) }),

@@ -10,6 +10,7 @@ export const EXPORT_DECIMALS: Record<QuantityKind, number> = {
   easting: 4,
   northing: 4,
   length: 4,
+  smallLength: 4,
   chainage: 4,
   area: 4,
   landArea: 6,

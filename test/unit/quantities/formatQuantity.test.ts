@@ -17,6 +17,8 @@ test.each([
   ['bearing', 359.99999, { angleFormat: 'decimal' }, '0.0000°'],
   ['angle', -0.00001, {}, '0°00\'00"'],
   ['smallAngle', 0.01, {}, '36.0"'],
+  ['smallAngle', -503970 / 3600, {}, `-139°59'30"`],
+  ['smallLength', 0.0003, {}, '0.0003 m'],
   ['smallAngle', 0.009, { angleFormat: 'gon' }, '10.0 mgon'],
   ['degrees', -33.8688, { decimals: 2 }, '-33.86880000°'],
   ['landArea', 5000, {}, '0.500 ha'],

@@ -139,7 +139,6 @@ function buildChecks(result: AngleTraverse, limits: AngleTraverseLimits): Check[
   return [...checks, ...buildFaceChecks(result, limits.faceSpread)];
 }
 
-/** A sight longer than the mean leg is shortened, so that it does not set the sketch's scale. */
 /** The known points and the station names. */
 interface TraverseMarks extends Pick<
   AngleTraverseForm,
@@ -148,6 +147,7 @@ interface TraverseMarks extends Pick<
   setups: readonly { rowId: string; name: string | null }[];
 }
 
+/** A sight longer than the mean leg is shortened, so that it does not set the sketch's scale. */
 function drawReferenceSights({ traverse }: AngleTraverse, form: TraverseMarks): Shape[] {
   const maxLength = traverse.totalLength / traverse.legs.length;
   const sights = [

@@ -15,6 +15,7 @@ import {
 } from '@/domain/levelling/levelRun';
 import { reduceLevels } from '@/domain/levelling/reduceLevels';
 import { getNameKey } from '@/model/pointNames';
+import { describeNameList } from '@/quantities/formatText';
 
 import type { LEVEL_BOOK_FIELDS, LevelBookInput } from './levelBookFields';
 
@@ -62,11 +63,9 @@ function describeMissingDesignLevels(
     .filter((row) => row.name && row.intermediate !== null && row.designLevel === null)
     .map((row) => row.name);
   if (design === 'typed' || names.length === 0) return [];
-  const listedNames = names.slice(0, MAX_LISTED_NAME_COUNT).join(', ');
-  const message =
-    names.length > MAX_LISTED_NAME_COUNT
-      ? msg('No design point with an elevation for {listedNames} and others', { listedNames })
-      : msg('No design point with an elevation for {listedNames}', { listedNames });
+  const message = msg('No design point with an elevation for {listedNames}', {
+    listedNames: describeNameList(names, MAX_LISTED_NAME_COUNT),
+  });
   return [{ code: 'missingDesignLevels', message }];
 }
 

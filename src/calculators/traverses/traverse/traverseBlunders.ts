@@ -59,7 +59,7 @@ export function findTraverseBlunders(
     legs,
     closure,
     closureDenominator,
-    candidates: candidates,
+    candidates,
     isAccepted: (trial) => isClosureAccepted(trial, closureDenominator),
     missingLeg: { bearing, distance: distance / scaleFactor },
   });

@@ -49,27 +49,28 @@ export function ResultView({
         accessory={<StatusBadge status={isStale ? 'stale' : 'computed'} />}
       >
         {isStale && <Notice status="warning" message={staleReason} />}
-        <ReportAnswer report={report} format={format} isStale={isStale} />
-        {!isStale &&
-          report.suggestions.map((suggestion, index) => {
-            const title = formatRichText(suggestion.title, format);
-            return (
-              <Notice
-                key={index}
-                status="info"
-                title={title}
-                message={formatRichText(suggestion.detail, format)}
-              >
-                {suggestion.edits.length > 0 && (
-                  <Button
-                    label={t('Apply')}
-                    accessibilityLabel={t('Apply: {title}', { title })}
-                    onPress={() => onApplySuggestion(suggestion)}
-                  />
-                )}
-              </Notice>
-            );
-          })}
+        <ReportAnswer report={report} format={format} isStale={isStale}>
+          {!isStale &&
+            report.suggestions.map((suggestion, index) => {
+              const title = formatRichText(suggestion.title, format);
+              return (
+                <Notice
+                  key={index}
+                  status="info"
+                  title={title}
+                  message={formatRichText(suggestion.detail, format)}
+                >
+                  {suggestion.edits.length > 0 && (
+                    <Button
+                      label={t('Apply')}
+                      accessibilityLabel={t('Apply: {title}', { title })}
+                      onPress={() => onApplySuggestion(suggestion)}
+                    />
+                  )}
+                </Notice>
+              );
+            })}
+        </ReportAnswer>
         {isAnswerPainted && children}
       </Section>
       <ReportDetails report={report} format={format} />
