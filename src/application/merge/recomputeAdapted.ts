@@ -1,7 +1,7 @@
 import { dequal } from 'dequal/lite';
 
 import { openCalculation } from '@/calculators/openCalculation';
-import { type JobOptions, runJob } from '@/core/job';
+import type { JobOptions } from '@/core/job';
 import { requireValue } from '@/core/outcome';
 import { createCheckpoint } from '@/core/progress';
 import type { DependencyEntry } from '@/model/dependency';
