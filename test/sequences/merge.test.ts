@@ -4,7 +4,9 @@ import { listMergeChoices } from '@/application/merge/groupDifferences';
 import { getOriginalId } from '@/model/id';
 
 import { forkProject, mergeContents, readBackupContents } from '../support/merge';
-import { assertFreshOrStale, assertSame } from './invariants';
+import { assertDrawingIsFollowed } from './drawingModel';
+import { assertFreshOrStale, assertSame, findDifference, getPointValues } from './invariants';
+import { assertNetworkIsFresh } from './networkModel';
 import { createSequenceDriver, resetDatabase, runSteps } from './runSequence';
 import { createSequenceArbitrary, RUN_COUNT, SEED, TIMEOUT_PER_RUN_MS } from './sequenceArbitrary';
 import { readSnapshot } from './site';
@@ -61,33 +63,77 @@ async function assertMergeKeepsMeasurements(driver, contents, sharedMeasurements
   assertSame(await readSnapshot(driver), before, 'The project after undoing a merge');
 }
 
+async function mergeAndVerify(target, source, getChoice) {
+  await source.updateAll();
+  const options = { getChoice, gridChoice: 'convert' };
+  const merge = await mergeContents(target, await readBackupContents(source), options);
+  const snapshot = await readSnapshot(target);
+  assertFreshOrStale(snapshot);
+  assertDrawingIsFollowed(snapshot);
+  await assertNetworkIsFresh(target, snapshot);
+  return merge;
+}
+
+/** Both projects have the same points, apart from the values of stale ones. */
+async function assertSamePoints(...drivers) {
+  const snapshots = [await readSnapshot(drivers[0]), await readSnapshot(drivers[1])];
+  // Each project keeps its own site height, which scales distances.
+  if (findDifference(...snapshots.map(({ project }) => project.georeference.siteHeight))) return;
+  const isStale = ({ id }) => snapshots.some(({ staleness }) => staleness.pointIds.has(id));
+  const [expected, actual] = snapshots.map(({ points }) =>
+    Object.fromEntries(
+      points.filter((point) => !isStale(point)).map((point) => [point.name, getPointValues(point)]),
+    ),
+  );
+  assertSame(actual, expected, 'The points of the second crew');
+}
+
+/** Runs `verifyCrews` on two crews that have worked apart, with steps for a further day. */
+async function assertForCrews(verifyCrews) {
+  const steps = createSequenceArbitrary(MAX_STEP_COUNT);
+  const property = fc.asyncProperty(
+    fc.tuple(steps, steps, steps, steps),
+    fc.boolean(),
+    async ([sharedSteps, firstSteps, secondSteps, laterSteps], isCopy) => {
+      const first = await createSequenceDriver();
+      await runSteps(first, sharedSteps);
+      const sharedContents = await readBackupContents(first);
+      const second = await forkProject(first, isCopy, await resetDatabase(1));
+      // Equal step indices give both crews the same names.
+      await runSteps(first, firstSteps, { firstIndex: MAX_STEP_COUNT });
+      await runSteps(second, secondSteps, { firstIndex: MAX_STEP_COUNT });
+      await verifyCrews({ first, second, sharedContents, laterSteps });
+    },
+  );
+  await fc.assert(property, { seed: SEED, numRuns: MERGE_RUN_COUNT, includeErrorInReport: true });
+}
+
 test(
-  'a merge in either order loses no measurement, is idempotent and can be undone',
-  async () => {
-    const steps = createSequenceArbitrary(MAX_STEP_COUNT);
-    const property = fc.asyncProperty(
-      steps,
-      steps,
-      steps,
-      fc.boolean(),
-      async (sharedSteps, firstSteps, secondSteps, isCopy) => {
-        const first = await createSequenceDriver();
-        await runSteps(first, sharedSteps);
-        const sharedMeasurements = listMeasurements(await readBackupContents(first));
-        const second = await forkProject(first, isCopy, await resetDatabase(1));
-        // Equal step indices give both crews the same names.
-        await runSteps(first, firstSteps, { firstIndex: MAX_STEP_COUNT });
-        await runSteps(second, secondSteps, { firstIndex: MAX_STEP_COUNT });
-        const backups = [await readBackupContents(first), await readBackupContents(second)];
-        await assertMergeKeepsMeasurements(first, backups[1], sharedMeasurements);
-        await assertMergeKeepsMeasurements(second, backups[0], sharedMeasurements);
-      },
-    );
-    await fc.assert(property, {
-      seed: SEED,
-      numRuns: MERGE_RUN_COUNT,
-      includeErrorInReport: true,
-    });
-  },
+  'merges lose no measurement, are idempotent and undoable, and ask nothing twice',
+  () =>
+    assertForCrews(async ({ first, second, sharedContents, laterSteps }) => {
+      const sharedMeasurements = listMeasurements(sharedContents);
+      const backups = [await readBackupContents(first), await readBackupContents(second)];
+      await assertMergeKeepsMeasurements(first, backups[1], sharedMeasurements);
+      await assertMergeKeepsMeasurements(second, backups[0], sharedMeasurements);
+
+      let choiceIndex = laterSteps.length;
+      await mergeAndVerify(first, second, (difference) => {
+        const choices = listMergeChoices(difference);
+        return choices[choiceIndex++ % choices.length];
+      });
+      const { gridDifference } = await mergeAndVerify(second, first, () => 'incoming');
+      if (!gridDifference) await assertSamePoints(first, second);
+
+      await runSteps(first, laterSteps, { firstIndex: 2 * MAX_STEP_COUNT });
+      const laterMerge = await mergeAndVerify(second, first, () => 'incoming');
+      if (gridDifference || laterMerge.gridDifference) return;
+      // Replacing a GNSS fix always needs a choice.
+      const conflicts = laterMerge.differences.filter(
+        ({ status, local }) => status === 'changedByBoth' && !local.record.observation,
+      );
+      expect(conflicts.map(({ kind }) => kind)).toEqual([]);
+      await assertSamePoints(first, second);
+    }),
   RUN_COUNT * TIMEOUT_PER_RUN_MS,
 );

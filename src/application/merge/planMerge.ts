@@ -54,6 +54,7 @@ function* buildCrewBaseline(
   { pairs, request, acknowledgedUpdatedAt }: MergeAnalysis,
   { acceptedKeys }: MergeResolution,
   writtenVersions: readonly RecordVersion[],
+  obsoletePointIds: ReadonlySet<string>,
 ): Job<MergeBaseline> {
   const writtenHashes = new Map(
     writtenVersions.map(({ kind, record, hash }) => [kind + record.id, hash]),
@@ -66,9 +67,11 @@ function* buildCrewBaseline(
   yield* repeatInSlices(pairs.length, (index) => {
     const { kind, key, status, local, incoming } = pairs[index];
     const isAccepted = acceptedKeys.has(key);
+    const { id } = getPairRecord(pairs[index]);
     const localHash =
-      writtenHashes.get(kind + getPairRecord(pairs[index]).id) ??
-      (isAccepted ? undefined : local?.hash);
+      kind === 'points' && obsoletePointIds.has(id)
+        ? undefined
+        : (writtenHashes.get(kind + id) ?? (isAccepted ? undefined : local?.hash));
     if (status !== 'localOnly' && localHash !== incoming?.hash) {
       const isDeclined = !isAccepted && status !== 'identical';
       baseline.divergences.push({ key, localHash: localHash ?? null, isDeclined });
@@ -143,11 +146,9 @@ export async function planMerge(
   project.addChanges({ points: { put: detachedPoints } });
 
   const versionJob = listRecordVersions(convertToContents(local.project, project.getChanges()));
-  const writtenVersions = (await runJob(versionJob, scaleJobOptions(options, 0.5, 1))).filter(
-    ({ kind, record }) => kind !== 'points' || !obsoleteIds.has(record.id),
-  );
+  const writtenVersions = await runJob(versionJob, scaleJobOptions(options, 0.5, 1));
   const baseline = await runJob(
-    buildCrewBaseline(analysis, resolution, writtenVersions),
+    buildCrewBaseline(analysis, resolution, writtenVersions, obsoleteIds),
     stepOptions,
   );
   const otherBaselines = (local.records?.mergeBaselines ?? []).filter(

@@ -117,6 +117,14 @@ export function MergePreviewScreen({
           message={t('This project already has the work in this backup.')}
         />
       )}
+      <DifferenceList
+        title={t('{count, plural, one {# record needs} other {# records need}} your choice', {
+          count: conflicts.length,
+        })}
+        differences={conflicts}
+        choices={choices}
+        onChoose={onChoose}
+      />
       <Column gap="none">
         <ListRow
           title={t('Their crew')}
@@ -156,14 +164,6 @@ export function MergePreviewScreen({
         })}
         hint={t('Both observations are kept. Their work stays on theirs.')}
         rows={resolution.checks}
-      />
-      <DifferenceList
-        title={t('{count, plural, one {# record needs} other {# records need}} your choice', {
-          count: conflicts.length,
-        })}
-        differences={conflicts}
-        choices={choices}
-        onChoose={onChoose}
       />
       <DifferenceList
         title={t('{count, plural, one {# record} other {# records}} changed only by them', {
