@@ -5,6 +5,7 @@ import type { PointList } from './pointList';
 import { findNextName, splitNumberedName } from './pointNames';
 
 export const MAX_CREW_NAME_LENGTH = 24;
+const MAX_SEARCHED_POINT_COUNT = 2000;
 /** The attribute that names the crew of a merged point. Like an export header, it is not translated. */
 // eslint-disable-next-line text/no-literal-text
 export const CREW_ATTRIBUTE = 'Crew';
@@ -36,6 +37,21 @@ export function isInCrewRange(name: string, crew: Crew | undefined): boolean {
   return !crew?.numberRange || (number >= crew.numberRange[0] && number <= crew.numberRange[1]);
 }
 
+/** Whether `name` is that of another point with a suffix, as `CP1_2` is. */
+export function isSuffixedName(name: string, points: PointList): boolean {
+  return /_\d+$/.test(name) && points.findByName(name.replace(/_\d+$/, '')) !== undefined;
+}
+
+/** Prefers a recent name in the range of `crew`, so that a named mark does not end the series. */
+function findLastOwnName(points: PointList, crew: Crew | undefined): string | null {
+  const isOwn = (point: SurveyPoint): boolean =>
+    !getCrewName(point) && !isSuffixedName(point.name, points);
+  const pointInRange = points.all
+    .slice(-MAX_SEARCHED_POINT_COUNT)
+    .findLast((point) => isOwn(point) && isInCrewRange(point.name, crew));
+  return (pointInRange ?? points.all.findLast(isOwn))?.name ?? null;
+}
+
 /**
  * The next free name after `previousName`, whose default is that of the last point stored on this
  * device. Outside the range of `crew`, the series moves to the first free number inside it, if any.
@@ -43,7 +59,7 @@ export function isInCrewRange(name: string, crew: Crew | undefined): boolean {
 export function suggestPointName(
   points: PointList,
   crew: Crew | undefined,
-  previousName = points.all.findLast((point) => !getCrewName(point))?.name ?? null,
+  previousName = findLastOwnName(points, crew),
 ): string {
   const isTaken = (name: string): boolean => points.findByName(name) !== undefined;
   const name = findNextName(previousName, isTaken);

@@ -17,6 +17,12 @@ export const lineSnapSchema = z.object({
   /** Along `side`. */
   fraction: z.number(),
   crossedSide: z.nullable(sideSchema),
+  /** Set when `crossedSide` is in another dataset, with the revision that `position` is of. */
+  crossedDataset: z.optional(z.object({ datasetId: z.string(), revision: z.string() })),
+  /** In place of `crossedSide`: the ends of a straight side between project points, as last read. */
+  crossedPoints: z.optional(
+    z.array(z.object({ pointId: z.string(), e: z.number(), n: z.number() })),
+  ),
   /** In the `revision` of the dataset; null when that has no such position. */
   position: z.nullable(z.object({ e: z.number(), n: z.number(), z: z.nullable(z.number()) })),
   revision: z.string(),

@@ -53,7 +53,7 @@ test('merges another crew’s backup, and numbers new points in the crew’s ran
   await chooseBackup({ name: 'points.csv', content: 'A,1,2' });
   await expectText(page, 'Nothing was merged');
   await chooseBackup(file);
-  for (const text of ['CP2 → CP2_2', '0.013 m', '101 → 1000', '1 record needs your choice'])
+  for (const text of ['CP2_2', '0.013 m', '1000', '1 record needs your choice'])
     await expectText(page, text);
   await expectAccessible(page);
   await selectOption(page, 'Mine');

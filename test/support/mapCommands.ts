@@ -11,7 +11,12 @@ import { buildDxf, buildEntity } from './importSamples';
 import { METRIC_ENTRY_FORMAT } from './runCalculator';
 
 /** Imports the layer "plan", or replaces it. Each entity is DXF codes and values separated by spaces. */
-export async function planDrawingImport({ store, projectId }, entities, blocks = []) {
+export async function planDrawingImport(
+  { store, projectId },
+  entities,
+  blocks = [],
+  fileName = 'plan.dxf',
+) {
   const contents = readContents(
     buildDxf(
       entities.map((groups) => buildEntity(...groups.split(' '))),
@@ -19,8 +24,7 @@ export async function planDrawingImport({ store, projectId }, entities, blocks =
     ),
   );
   const answers = { readOptions: {}, metresPerUnit: 1, duplicateLayerAction: 'replace' };
-  return (await planImport(store, { projectId, fileName: 'plan.dxf', contents, answers, time: 1 }))
-    .changes;
+  return (await planImport(store, { projectId, fileName, contents, answers, time: 1 })).changes;
 }
 
 /** What a tap on the figures of the map snaps to. */

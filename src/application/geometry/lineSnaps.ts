@@ -20,10 +20,17 @@ import type { DependencyEntry } from '@/model/dependency';
 import type { Vertex } from '@/model/geometry';
 import { type LineSnap, type SideIndices } from '@/model/lineSnap';
 import type { SurveyPoint } from '@/model/point';
+import type { PointList } from '@/model/pointList';
 
 import type { Derivation } from '../dependencies/derivation';
 import type { ProjectReader } from '../projectReader';
 import { type MapPick, type PickedLine } from './mapPick';
+import {
+  addCrossingSources,
+  type Crossing,
+  linkCrossedLine,
+  readCrossedPoints,
+} from './snapCrossings';
 
 export function findSegment(
   linework: Linework,
@@ -33,9 +40,11 @@ export function findSegment(
   return line && listSegments(line)[segmentIndex];
 }
 
+/** `crossedSegment` is null for a snap that crosses nothing, and undefined when that side is gone. */
 function locateSnap(
   linework: Linework,
-  { kind, side, fraction, crossedSide }: LineSnap,
+  { kind, side, fraction }: LineSnap,
+  crossedSegment: Segment | null | undefined,
 ): Vertex | undefined {
   if (kind === 'point') return linework.instances?.[side.lineIndex];
   if (kind === 'end') return findLine(linework, side.lineIndex)?.vertices[side.segmentIndex];
@@ -45,8 +54,7 @@ function locateSnap(
   if (kind === 'centre')
     return arc ? { ...arc.centre, z: start.z === end.z ? start.z : null } : undefined;
   const position = locateOnSegment(segment, kind === 'middle' ? 0.5 : fraction);
-  if (!crossedSide) return position;
-  const crossedSegment = findSegment(linework, crossedSide);
+  if (crossedSegment === null) return position;
   return (
     crossedSegment &&
     sortByKey(intersectSegments(segment, crossedSegment), (crossing) =>
@@ -62,14 +70,34 @@ export function findPickedLinework({ figures }: Pick<MapPick, 'figures'>): Datas
   return isDrawing && figures.every(({ id }) => id === dataset.id) ? dataset : null;
 }
 
+interface SnapSource extends Pick<MapPick, 'line' | 'crossedLine'> {
+  dataset: DatasetSummary;
+  crossing?: Crossing;
+}
+
+/** The linework that a point at `pick` can follow. Of two lines, `line` is the one in that linework. */
+export function findSnapSource(pick: MapPick, points: PointList): SnapSource | null {
+  const soleDataset = findPickedLinework(pick);
+  if (soleDataset) return { dataset: soleDataset, line: pick.line, crossedLine: pick.crossedLine };
+  if (!pick.line || !pick.crossedLine) return null;
+  const [line, crossedLine] =
+    pick.line.figure.dataset?.kind === 'linework'
+      ? [pick.line, pick.crossedLine]
+      : [pick.crossedLine, pick.line];
+  const dataset = findPickedLinework({ figures: [line.figure] });
+  if (!dataset) return null;
+  const crossing = linkCrossedLine(crossedLine, points);
+  return crossing && { dataset, line, crossedLine, crossing };
+}
+
 /** Stores `point`, which is at `pick`, so that it follows later revisions of `dataset`. */
 export async function planSnapStorage(
   reader: ProjectReader,
   point: SurveyPoint,
   pick: MapPick,
-  { id: datasetId, revision }: DatasetSummary,
+  { dataset: { id: datasetId, revision }, line, crossedLine, crossing }: SnapSource,
 ): Promise<ChangeSet> {
-  const { snap: kind, line, crossedLine, e, n, z } = pick;
+  const { snap: kind, e, n, z } = pick;
   const getSide = ({ lineIndex, segmentIndex }: PickedLine): SideIndices => ({
     lineIndex: requireValue(lineIndex, 'lineIndex'),
     segmentIndex,
@@ -88,7 +116,8 @@ export async function planSnapStorage(
     kind,
     side: line ? getSide(line) : await readInstanceSide(),
     fraction: segment ? computeSegmentFraction(segment, pick) : 0,
-    crossedSide: crossedLine ? getSide(crossedLine) : null,
+    crossedSide: crossedLine && !crossing?.crossedPoints ? getSide(crossedLine) : null,
+    ...crossing,
     position: { e, n, z },
     revision,
   };
@@ -125,6 +154,37 @@ async function readSummary(
   );
 }
 
+/** A crossing whose other layer or point is deleted keeps its fraction along its own side. */
+async function refreshSnap(
+  reader: ProjectReader,
+  points: PointList,
+  linework: Linework,
+  snap: LineSnap,
+): Promise<LineSnap> {
+  const { crossedSide, crossedDataset, crossedPoints = [] } = snap;
+  const dataset = crossedDataset && (await reader.getDataset(crossedDataset.datasetId));
+  const crossedLinework = crossedDataset
+    ? dataset?.kind === 'linework' && dataset.content
+    : linework;
+  const ends = readCrossedPoints(
+    crossedPoints.map(({ pointId }) => pointId),
+    points,
+  );
+  let crossedSegment: Segment | null | undefined = null;
+  if (ends) crossedSegment = listSegments({ vertices: ends, isClosed: false })[0];
+  else if (crossedSide && crossedLinework)
+    crossedSegment = findSegment(crossedLinework, crossedSide);
+  const vertex = locateSnap(linework, snap, crossedSegment);
+  const segment = crossedSegment && findSegment(linework, snap.side);
+  return {
+    ...snap,
+    ...(dataset && { crossedDataset: { datasetId: dataset.id, revision: dataset.revision } }),
+    ...(ends && { crossedPoints: ends }),
+    ...(segment && vertex && { fraction: computeSegmentFraction(segment, vertex) }),
+    position: vertex ? { e: vertex.e, n: vertex.n, z: vertex.z ?? null } : null,
+  };
+}
+
 const listSnapEntries = memoizeOne(
   (allSnaps: readonly LineSnap[], datasets: readonly DatasetSummary[]): DependencyEntry[] =>
     datasets.map(({ id, revision }) => {
@@ -156,9 +216,12 @@ export const lineSnapDerivation: Derivation = {
     if (snaps.length === 0) return [];
     // The snap of a deleted point is kept, so that the point follows again once it is restored.
     const points = await reader.getPoints(projectId);
-    return listSnapEntries(snaps, await reader.listDatasets(projectId)).filter((entry) =>
-      snaps.some(({ id, datasetId }) => datasetId === entry.id && points.findById(id)),
-    );
+    const datasets = await reader.listDatasets(projectId);
+    return listSnapEntries(snaps, datasets)
+      .filter((entry) =>
+        snaps.some(({ id, datasetId }) => datasetId === entry.id && points.findById(id)),
+      )
+      .map((entry) => addCrossingSources(entry, snaps, datasets, points));
   },
   async describeEntry(reader, projectId, id) {
     const { name } = await readSummary(reader, projectId, id);
@@ -171,16 +234,12 @@ export const lineSnapDerivation: Derivation = {
   async planRefresh(reader, projectId, id) {
     const { revision } = await readSummary(reader, projectId, id);
     const linework = await readLinework(reader, id);
-    const put = (await reader.listRecords(projectId, 'lineSnaps'))
-      .filter(({ datasetId }) => datasetId === id)
-      .map((snap) => {
-        const vertex = locateSnap(linework, snap);
-        return {
-          ...snap,
-          revision,
-          position: vertex ? { e: vertex.e, n: vertex.n, z: vertex.z ?? null } : null,
-        };
-      });
+    const points = await reader.getPoints(projectId);
+    const put = await Promise.all(
+      (await reader.listRecords(projectId, 'lineSnaps'))
+        .filter(({ datasetId }) => datasetId === id)
+        .map((snap) => refreshSnap(reader, points, linework, { ...snap, revision })),
+    );
     return createSuccess({ records: { lineSnaps: { put } } });
   },
 };

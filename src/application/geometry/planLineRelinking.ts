@@ -78,12 +78,22 @@ function keepsLineOrder(before: Linework, after: Linework): boolean {
   });
 }
 
+function getCrossedDatasetId({ datasetId, crossedDataset }: LineSnap): string {
+  return crossedDataset?.datasetId ?? datasetId;
+}
+
 function relinkSnap(
-  snap: LineSnap,
+  originalSnap: LineSnap,
+  datasetId: string,
   revision: LineworkRevision,
   matchInstance: IndexMatcher,
 ): LineSnap {
-  const { kind, fraction, crossedSide } = snap;
+  const { kind, fraction, crossedSide } = originalSnap;
+  const snap =
+    crossedSide && getCrossedDatasetId(originalSnap) === datasetId
+      ? { ...originalSnap, crossedSide: revision.matchSide(crossedSide) }
+      : originalSnap;
+  if (snap.datasetId !== datasetId) return snap;
   if (kind === 'point')
     return { ...snap, side: { ...snap.side, lineIndex: matchInstance(snap.side.lineIndex) } };
   const side = revision.matchSide(snap.side, kind === 'end' ? 'vertex' : 'segment');
@@ -97,7 +107,6 @@ function relinkSnap(
     ...snap,
     side,
     fraction: isReversed ? 1 - fraction : fraction,
-    crossedSide: crossedSide && revision.matchSide(crossedSide),
   };
 }
 
@@ -148,7 +157,7 @@ async function readLinkedRecords(
     ({ draft }) => draft.sourceLine?.datasetId === id,
   );
   const snaps = (await reader.listRecords(projectId, 'lineSnaps')).filter(
-    ({ datasetId }) => datasetId === id,
+    (snap) => snap.datasetId === id || getCrossedDatasetId(snap) === id,
   );
   const pegs = (await reader.listRecords(projectId, 'stakedPegs')).filter(
     ({ design }) => findLineworkLink(design)?.datasetId === id,
@@ -225,7 +234,9 @@ async function planDatasetRelinking(
     deletions: { put: deletions.map(relinkDeletion) },
     records: {
       lineSnaps: {
-        put: await runJob(mapInSlices(snaps, (snap) => relinkSnap(snap, revision, matchInstance))),
+        put: await runJob(
+          mapInSlices(snaps, (snap) => relinkSnap(snap, id, revision, matchInstance)),
+        ),
       },
       stakedPegs: { put: await runJob(mapInSlices(pegs, relinkPeg)) },
     },

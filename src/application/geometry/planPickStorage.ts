@@ -2,10 +2,13 @@ import type { DraftTexts } from '@/calculators/core/definition';
 import { findCalculator } from '@/calculators/registry';
 import { t } from '@/core/message';
 import { requireValue } from '@/core/outcome';
+import { computeDistance } from '@/domain/geometry/plane';
 import type { ChangeSet } from '@/model/changeSet';
 import { createPoint, MAX_POINT_CODE_LENGTH, MAX_POINT_NAME_LENGTH } from '@/model/point';
 import type { PointList } from '@/model/pointList';
 import { findSuffixedName } from '@/model/pointNames';
+import { formatTrimmed } from '@/quantities/formatNumber';
+import { METRES_PER_UNIT } from '@/quantities/units';
 
 import { createCalculation } from '../calculations/createCalculation';
 import { planCalculation } from '../calculations/planCalculationSave';
@@ -14,7 +17,7 @@ import { PendingProject } from '../pendingProject';
 import type { ProjectReader } from '../projectReader';
 import { readProject } from '../readRecords';
 import { createPickDraft, listLineCorners, type PickPath } from './createPickDraft';
-import { findPickedLinework, planSnapStorage } from './lineSnaps';
+import { findSnapSource, planSnapStorage } from './lineSnaps';
 import type { MapPick, PickedLine } from './mapPick';
 
 /** Leaves room for a suffix that resolves a name conflict. */
@@ -25,21 +28,28 @@ interface Construction {
   title: string;
   path: PickPath;
   texts?: DraftTexts;
+  /** Grid metres from the start of `path`. */
+  chainage?: number;
 }
 
 /** Adds a computed calculation to `project`. Resolves to its id, or to null when it has no result. */
 async function addConstruction(
   project: PendingProject,
   projectId: string,
-  { type, title, path, texts }: Construction,
+  { type, title, path, texts, chainage }: Construction,
 ): Promise<string | null> {
   const definition = requireValue(findCalculator(type), `Calculator ${type}`);
   const { angleFormat, lengthUnit } = (await readProject(project, projectId)).units;
   const format = { angleFormat, lengthUnit, decimalSeparator: '.' } as const;
+  const positionTexts = chainage !== undefined && {
+    positions: [{ chainage: formatTrimmed(chainage / METRES_PER_UNIT[lengthUnit], 4) }],
+  };
+  const points = await project.getPoints(projectId);
   const draft = requireValue(
-    createPickDraft(definition, path, format, await project.getPoints(projectId), texts),
+    createPickDraft(definition, path, format, points, { ...texts, ...positionTexts }),
     'draft',
   );
+  if (positionTexts) draft.distanceBasis = 'grid';
   const calculation = createCalculation(definition, { projectId, title, draft });
   const outcome = await planCalculation(project, { calculation, definition });
   if (!outcome.ok) return null;
@@ -47,18 +57,22 @@ async function addConstruction(
   return calculation.id;
 }
 
-/** The calculation that gives a middle or an intersection of straight sides between project points. */
+/** The calculation that gives a position on straight sides between project points. */
 function findConstruction(
-  { snap, line, crossedLine }: MapPick,
+  { snap, line, crossedLine, e, n }: MapPick,
   points: PointList,
 ): Construction | null {
-  if (!line || (snap !== 'middle' && snap !== 'intersection')) return null;
+  if (!line || !['middle', 'intersection', 'nearest'].includes(snap)) return null;
   const corners = [line, crossedLine ?? []]
     .flat()
     .flatMap((side) => listLineCorners(side, points, false).corners);
   if (corners.some(({ curve }) => curve) || corners.every(({ pick }) => !pick.point)) return null;
   const path = { corners, isClosed: false };
   const [a, b, c, d] = corners.map(({ pick }) => pick.name);
+  if (snap === 'nearest') {
+    const chainage = computeDistance(corners[0].pick, { e, n });
+    return { type: 'line-arc', title: t('Point on {a}–{b}', { a, b }), path, chainage };
+  }
   return crossedLine
     ? {
         type: 'intersection',
@@ -73,7 +87,7 @@ function findConstruction(
 export function canFollowSource(pick: MapPick, points: PointList): boolean {
   return (
     pick.outputKey !== undefined ||
-    (findPickedLinework(pick) ?? findConstruction(pick, points)) !== null
+    (findSnapSource(pick, points) ?? findConstruction(pick, points)) !== null
   );
 }
 
@@ -114,8 +128,8 @@ export async function planPickStorage(
     source,
     createdAt: Date.now(),
   });
-  const linework = findPickedLinework(pick);
-  if (linework) return planSnapStorage(reader, fixedPoint, pick, linework);
+  const snapSource = findSnapSource(pick, points);
+  if (snapSource) return planSnapStorage(reader, fixedPoint, pick, snapSource);
 
   const construction = findConstruction(pick, points);
   const sourceId = construction

@@ -81,7 +81,9 @@ export function assignPointNames(
       point,
     );
     const isCheck = comparison.kind !== 'different';
-    const newName = isCheck ? findSuffixedName(point.name, isTaken) : findNewNumber(point.name);
+    // The number in the name of a peg can be its chainage.
+    const keepsNumber = isCheck || point.positionOrigin?.isDesign;
+    const newName = keepsNumber ? findSuffixedName(point.name, isTaken) : findNewNumber(point.name);
     assignName(point, newName);
     (isCheck ? assignment.checks : assignment.renumberedPoints).push({ ...comparison, newName });
   }

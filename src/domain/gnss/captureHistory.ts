@@ -1,4 +1,4 @@
-import { type Crew, getCrewName, suggestPointName } from '@/model/crew';
+import { type Crew, getCrewName, isSuffixedName, suggestPointName } from '@/model/crew';
 import type { SurveyPoint } from '@/model/point';
 import type { PointList } from '@/model/pointList';
 
@@ -26,11 +26,8 @@ function listRecentCaptures({ all }: PointList): SurveyPoint[] {
 
 /** The series continues from the last numbered name; `BM` or the duplicate `P1_2` does not end it. */
 export function readCaptureHistory(points: PointList, crew?: Crew): CaptureHistory {
-  const isTaken = (name: string): boolean => points.findByName(name) !== undefined;
-  const isDuplicate = (name: string): boolean =>
-    /_\d+$/.test(name) && isTaken(name.replace(/_\d+$/, ''));
   const captures = listRecentCaptures(points);
-  const previous = captures.find(({ name }) => /\d$/.test(name) && !isDuplicate(name));
+  const previous = captures.find(({ name }) => /\d$/.test(name) && !isSuffixedName(name, points));
   return {
     nextName: suggestPointName(points, crew, previous?.name ?? null),
     lastCapture: captures.at(0),

@@ -25,16 +25,14 @@ export function DuplicateTable({
   const formatLength = (value: number | null): string =>
     value === null ? '' : formatQuantity({ kind: 'length', value }, format);
   const columns: DataColumn<DuplicateRow>[] = [
-    {
-      label: t('Point'),
-      isText: true,
-      formatCell: ({ name, newName }) => (newName ? `${name} → ${newName}` : name),
-    },
+    { label: t('Point'), isText: true, formatCell: ({ name }) => name },
     { label: t('In plan'), formatCell: ({ distance }) => formatLength(distance) },
     {
       label: t('In elevation'),
       formatCell: ({ heightDifference }) => formatLength(heightDifference),
     },
   ];
+  if (rows.some(({ newName }) => newName))
+    columns.push({ label: t('New name'), isText: true, formatCell: ({ newName = '' }) => newName });
   return <DataTable label={label} columns={columns} items={items} />;
 }

@@ -103,6 +103,26 @@ test('snaps, an area and an offset are stale after a postponed revision, and the
   expect((await driver.getReport(areaId)).headline[0].value).toBeCloseTo(44 * 30, 6);
 });
 
+test('points on a coded line, and on crossings of a layer, follow all of their sources', async () => {
+  const driver = await buildSite();
+  const importDrain = async (...lines) =>
+    driver.saveCorrection(await planDrawingImport(driver, lines, [], 'drain.dxf'));
+  await importDrain(createPolyline('DRAIN', false, [60, 0], [60, 90]));
+  await driver.addPoint('F1', 80, 0, null, 'FENCE');
+  await driver.addPoint('F2', 80, 100, null, 'FENCE');
+  for (const [name, position] of Object.entries({ D: [60, 10], F: [80, 10], ON: [80, 70] })) {
+    const pick = { ...(await pickPosition(driver, ...position)), name, code: null };
+    await driver.writeChanges(await planPickStorage(driver.store, driver.projectId, name, pick));
+  }
+  await importDrain(createPile(200), createPolyline('DRAIN', false, [62, 0], [62, 90]));
+  for (const name of ['F1', 'F2']) await driver.editPoint(name, { e: 83 });
+  expect(await listPlanPositions(driver)).toMatchObject({ D: [62, 10], F: [83, 10], ON: [83, 70] });
+
+  await driver.deletePoint('F2');
+  await importDrawing(driver, [createPolyline('KERB', false, [-20, 11], [100, 11]), SLAB]);
+  expect(await listPlanPositions(driver)).toMatchObject({ D: [62, 11], F: [83, 11] });
+});
+
 test('an area whose line is gone waits until the user calculates it again', async () => {
   const driver = await buildSite();
   const areaId = await addLineCalculation(driver, [10, 0], 'area');
