@@ -6,10 +6,15 @@ import { convertToDecimalPoints } from '@/calculators/core/convertDraft';
 import { linkSoleDatasets } from '@/calculators/core/datasetChanges';
 import { createDraft } from '@/calculators/core/draft';
 import { fillPoints } from '@/calculators/core/fillPoints';
+import { selectTypedSources } from '@/calculators/core/selectTypedSources';
 import { openCalculation } from '@/calculators/openCalculation';
 import { findCalculator } from '@/calculators/registry';
 import { formatLabel, t } from '@/core/message';
-import { useCurrentProject, useEntryFormat } from '@/features/currentProject/currentProject';
+import {
+  useCurrentProject,
+  useEntryFormat,
+  useIsQuickProject,
+} from '@/features/currentProject/currentProject';
 import { useCalculation, useCalculations, useDatasets, usePoints } from '@/features/data';
 import { getPreparedDraft } from '@/features/forms/preparedDraft';
 import { listSelectedPoints, useSelectionStore } from '@/features/points/selection';
@@ -30,6 +35,7 @@ export function CalculatorScreen(): ReactElement {
   const format = useEntryFormat();
   const query = useCalculation(calculationId);
   const projectId = useCurrentProject().id;
+  const isQuick = useIsQuickProject();
   const summaries = useCalculations(projectId);
   const datasets = useDatasets(projectId);
   const points = usePoints(projectId).data;
@@ -69,10 +75,15 @@ export function CalculatorScreen(): ReactElement {
     );
   }
   const createNewDraft = (): Draft => {
+    const blankDraft = createDraft(definition.fields, format);
     const draft = linkSoleDatasets(
       definition.fields,
-      assignNamePrefixes(definition.fields, createDraft(definition.fields, format), (name) =>
-        Boolean(points?.findByName(name)),
+      assignNamePrefixes(
+        definition.fields,
+        isQuick && datasets.data.length === 0
+          ? selectTypedSources(definition.fields, blankDraft)
+          : blankDraft,
+        (name) => Boolean(points?.findByName(name)),
       ),
       datasets.data,
     );

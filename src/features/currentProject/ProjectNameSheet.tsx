@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { t } from '@/core/message';
 import { reportWrite, useProjects } from '@/features/data';
+import { getNameKey } from '@/model/pointNames';
 import { MAX_PROJECT_NAME_LENGTH } from '@/model/project';
 import { NameSheet } from '@/ui/NameSheet';
 
@@ -26,7 +27,8 @@ function validateName(name: string): string | null {
 export function ProjectNameSheet({ saveName, ...props }: ProjectNameSheetProps): ReactElement {
   const projects = useProjects().data;
   const isTaken = (name: string): boolean =>
-    name !== props.initialName && Boolean(projects?.some((project) => project.name === name));
+    getNameKey(name) !== getNameKey(props.initialName ?? '') &&
+    Boolean(projects?.some((project) => getNameKey(project.name) === getNameKey(name)));
   return (
     <NameSheet
       {...props}

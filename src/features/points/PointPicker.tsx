@@ -50,7 +50,7 @@ export function PointPicker<Point extends SurveyPoint = PlottedPoint>({
     onClose();
     onPick(pickedPoints);
   };
-  const actions = selection && (
+  const actions = selection && search.points.length > 0 && (
     <Button
       label={t('Use {count, plural, one {# point} other {# points}}', { count: selection.size })}
       variant="primary"

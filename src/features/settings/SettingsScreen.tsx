@@ -53,7 +53,7 @@ export function SettingsScreen(): ReactElement {
         />
         <ListRow
           title={t('Add the sample project')}
-          detail={t('A small site with an example of every tool')}
+          detail={t('A made-up job to try the tools on')}
           icon={Lightbulb}
           onPress={() => router.replace('/sample')}
         />

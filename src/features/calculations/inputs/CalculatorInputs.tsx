@@ -9,7 +9,7 @@ import type { Fields } from '@/calculators/core/fields';
 import { parseInput } from '@/calculators/core/parseInput';
 import { findPlottedPoint } from '@/calculators/core/refreshLinks';
 import { formatLabel, t } from '@/core/message';
-import { useCurrentProject } from '@/features/currentProject/currentProject';
+import { useCurrentProject, useIsQuickProject } from '@/features/currentProject/currentProject';
 import { usePoints } from '@/features/data';
 import { MAX_CALCULATION_TITLE_LENGTH } from '@/model/calculation';
 import { createSnapshot, isPlotted } from '@/model/point';
@@ -41,10 +41,12 @@ function useEnvironment(
   const { getValues, updateDraft, touchField } = form;
   const entryFormat = form.values.draft.format;
   const points = usePoints(projectId).data;
+  const canChoosePoints = !useIsQuickProject();
   return useMemo(
     () => ({
       entryFormat,
       displayFormat,
+      canChoosePoints,
       findPointValue: (name) => {
         const point = points?.findByName(name);
         return point && isPlotted(point)
@@ -66,7 +68,16 @@ function useEnvironment(
           );
       },
     }),
-    [fields, entryFormat, displayFormat, points, getValues, updateDraft, touchField],
+    [
+      fields,
+      entryFormat,
+      displayFormat,
+      canChoosePoints,
+      points,
+      getValues,
+      updateDraft,
+      touchField,
+    ],
   );
 }
 

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useDebounce } from 'use-debounce';
 
 import type { CalculatorDefinition } from '@/calculators/core/definition';
@@ -8,8 +8,10 @@ import { t } from '@/core/message';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { useProjectGrid } from '@/features/currentProject/useProjectGrid';
 import { DISTANCE_BASIS_OPTIONS } from '@/features/forms/options';
+import { SiteHeightSheet } from '@/features/georeference/system/SiteHeightSheet';
 import type { Draft } from '@/model/draft';
 import { formatValue } from '@/quantities/formatQuantity';
+import { Button } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
 import { Notice } from '@/ui/Notice';
 
@@ -29,6 +31,7 @@ export function DistanceBasisChoice({
   const { displayFormat, updateDraft } = useInputEnvironment();
   const { georeference, tolerances } = useCurrentProject();
   const grid = useProjectGrid(georeference);
+  const [isEditingHeight, setIsEditingHeight] = useState(false);
   const [debouncedDraft] = useDebounce(draft, FACTOR_DELAY_MS);
   const scaling = useMemo(() => {
     if (!grid) return null;
@@ -56,11 +59,12 @@ export function DistanceBasisChoice({
         <Notice
           status="warning"
           title={t('This factor is for sea level')}
-          message={t(
-            'On higher ground it is wrong by 1 part in 64,000 for every 100 m (330 ft). Set the site height under Coordinate system in the project menu.',
-          )}
-        />
+          message={t('On higher ground it is wrong by 1 part in 64,000 for every 100 m (330 ft).')}
+        >
+          <Button label={t('Set the site height')} onPress={() => setIsEditingHeight(true)} />
+        </Notice>
       )}
+      {isEditingHeight && <SiteHeightSheet onClose={() => setIsEditingHeight(false)} />}
     </>
   );
 }

@@ -56,7 +56,8 @@ export function PointInput({
   onChange,
   onFocusChange,
 }: PointInputProps): ReactElement {
-  const { entryFormat, displayFormat, findPointValue, isLinkBroken } = useInputEnvironment();
+  const { entryFormat, displayFormat, canChoosePoints, findPointValue, isLinkBroken } =
+    useInputEnvironment();
   const { fontScale } = useWindowDimensions();
   const [isPicking, setIsPicking] = useState(false);
   const [isNameEdited, setIsNameEdited] = useState(false);
@@ -121,12 +122,14 @@ export function PointInput({
           </Text>
           <Row style={getSlotStyle(NAME_AND_BUTTON_WIDTH, fontScale)}>
             {renderPart('name')}
-            <HeaderButton
-              label={t('Choose')}
-              accessibilityLabel={t('Choose {accessibilityLabel}', { accessibilityLabel })}
-              icon={MapPin}
-              onPress={() => setIsPicking(true)}
-            />
+            {canChoosePoints && (
+              <HeaderButton
+                label={t('Choose')}
+                accessibilityLabel={t('Choose {accessibilityLabel}', { accessibilityLabel })}
+                icon={MapPin}
+                onPress={() => setIsPicking(true)}
+              />
+            )}
           </Row>
         </Row>
       )}

@@ -12,6 +12,8 @@ import type { DraftForm } from '../editor/useDraftForm';
 export interface InputEnvironment {
   entryFormat: EntryFormat;
   displayFormat: DisplayFormat;
+  /** False in a quick calculation, which has no project points. */
+  canChoosePoints: boolean;
   findPointValue: FindPointValue;
   isLinkBroken: (pointId: string) => boolean;
   getDraft: () => Draft;

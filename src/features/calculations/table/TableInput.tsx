@@ -68,7 +68,7 @@ export function TableInput({
   accessory,
 }: TableInputProps): ReactElement {
   const { clipboard } = useServices();
-  const { displayFormat, changeValue } = useInputEnvironment();
+  const { displayFormat, canChoosePoints, changeValue } = useInputEnvironment();
   const isNumericOnly = use(KeypadEnabledContext);
   const layout = useTableLayout(tableKey, table, scope);
   const page = useTablePage(layout, rows, errors);
@@ -111,7 +111,7 @@ export function TableInput({
     if (text) editor.pasteRows(text, null);
   };
 
-  const pointKey = layout.columns.find(([, { kind }]) => kind === 'point')?.[0];
+  const pointKey = canChoosePoints && layout.columns.find(([, { kind }]) => kind === 'point')?.[0];
   const pickPoints = (columnKey: string, points: PointValue[]): void => {
     if (sheet?.kind === 'point')
       changeValue([tableKey, rows[sheet.rowIndex].rowId, columnKey], points[0]);

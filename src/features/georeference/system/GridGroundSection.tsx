@@ -1,26 +1,20 @@
 import Mountain from 'lucide-react-native/icons/mountain';
 import { type ReactElement, useMemo, useState } from 'react';
 
-import { planSiteHeight } from '@/application/georeference/planSiteHeight';
 import { t } from '@/core/message';
-import { isSiteHeightInRange } from '@/domain/geodesy/initializeGeoreference';
 import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
 import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
-import { useNumberForm } from '@/features/forms/useNumberForm';
 import type { SpatialPoint } from '@/model/geometry';
 import type { Georeference } from '@/model/georeference';
 import { isPlotted, type SurveyPoint } from '@/model/point';
 import { formatQuantity } from '@/quantities/formatQuantity';
 import type { DisplayFormat } from '@/quantities/units';
-import { Button } from '@/ui/Button';
 import { Column, Section } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';
-import { NumberField } from '@/ui/NumberField';
-import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 
 import { GridFactorList } from '../GridFactorList';
-import { useGeoreferenceWriter } from '../useGeoreferenceWriter';
+import { SiteHeightSheet } from './SiteHeightSheet';
 
 interface GridGroundSectionProps {
   grid: ProjectGrid;
@@ -53,38 +47,6 @@ function describeSiteHeight({ siteHeight }: Georeference, format: DisplayFormat)
   return t(
     '{height} above {reference, select, ellipsoid {the ellipsoid} other {sea level}}, for coordinates without an elevation',
     { height, reference: siteHeight.reference },
-  );
-}
-
-function SiteHeightSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const { siteHeight } = useCurrentProject().georeference;
-  const writeSiteHeight = useGeoreferenceWriter(planSiteHeight);
-  const form = useNumberForm(
-    {
-      value: {
-        kind: 'length',
-        initialValue: siteHeight?.reference === 'seaLevel' ? siteHeight.value : null,
-        validateValue: (value) =>
-          isSiteHeightInRange(value) ? null : t('No land is at this height'),
-      },
-    },
-    async ({ value }) => {
-      if (await writeSiteHeight({ elevation: value })) onClose();
-    },
-  );
-  return (
-    <Sheet
-      title={t('Site height')}
-      actions={<Button label={t('Save')} variant="primary" isExpanded onPress={form.submitForm} />}
-      onClose={onClose}
-    >
-      <NumberField
-        label={t('Height above sea level')}
-        hint={t('A rough value is enough: 30 m or 100 ft changes distances by 5 ppm.')}
-        autoFocus
-        {...form.getFieldProps('value')}
-      />
-    </Sheet>
   );
 }
 
