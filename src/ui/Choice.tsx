@@ -114,7 +114,7 @@ const useStyles = createStyleHook((colors) => ({
     minHeight: TARGET_SIZE,
     minWidth: TARGET_SIZE,
     maxWidth: '100%',
-    paddingHorizontal: SPACING.sm + 2,
+    paddingHorizontal: SPACING.xs + 2,
     borderRadius: RADIUS.panel,
   },
   selected: { backgroundColor: colors.text },

@@ -6,9 +6,9 @@ import { Icon } from './Icon';
 import { Row } from './layout';
 import { Text } from './Text';
 
-export function FieldError({ message }: { message: string }): ReactElement {
+export function FieldError({ id, message }: { id?: string; message: string }): ReactElement {
   return (
-    <Row gap="xs" role="alert" style={styles.error}>
+    <Row id={id} gap="xs" role="alert" style={styles.error}>
       <Icon source={CircleAlert} color="danger" size={18} />
       <Text variant="strongLabel" color="danger">
         {message}

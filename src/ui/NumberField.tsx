@@ -100,19 +100,20 @@ export const NumberField = memoizeControl(function NumberField({
         setIsFocused(hasFocus);
         props.onFocusChange?.(hasFocus);
       }}
-    >
-      {parseError?.alternatives && (
-        <Row isWrapping>
-          {parseError.alternatives.map((text) => (
-            <Button
-              key={text}
-              label={localizeText(text)}
-              isExpanded
-              onPress={() => onChangeText(text)}
-            />
-          ))}
-        </Row>
-      )}
-    </TextField>
+      errorActions={
+        parseError?.alternatives && (
+          <Row isWrapping>
+            {parseError.alternatives.map((text) => (
+              <Button
+                key={text}
+                label={localizeText(text)}
+                isExpanded
+                onPress={() => onChangeText(text)}
+              />
+            ))}
+          </Row>
+        )
+      }
+    />
   );
 });

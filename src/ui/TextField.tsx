@@ -4,6 +4,7 @@ import {
   type Ref,
   use,
   useEffect,
+  useId,
   useImperativeHandle,
   useRef,
   useState,
@@ -13,6 +14,7 @@ import { Keyboard, PixelRatio, TextInput, type TextInputProps, View } from 'reac
 import { t } from '@/core/message';
 
 import { FieldError } from './FieldError';
+import { FieldMessage } from './FieldRow';
 import { FocusBoundaryContext, FocusChainContext, type FocusMove } from './focusChain';
 import { KeypadEnabledContext } from './keypad/keypadStore';
 import { Row } from './layout';
@@ -39,6 +41,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus'
   unit?: string;
   hint?: string;
   error?: string | null;
+  /** Buttons that resolve `error`. */
+  errorActions?: ReactNode;
   /** A longer edit is refused with a message; pasted text is never cut silently. */
   maxLength?: number;
   isNumeric?: boolean;
@@ -75,6 +79,7 @@ export const TextField = memoizeControl(function TextField({
   unit,
   hint,
   error: givenError,
+  errorActions,
   maxLength = Infinity,
   isNumeric = false,
   isKeypadStop = false,
@@ -94,6 +99,7 @@ export const TextField = memoizeControl(function TextField({
   const focusBoundary = use(FocusBoundaryContext);
   const returnsToKeypad = use(KeypadEnabledContext) && isKeypadStop;
   const revealView = useRevealView();
+  const errorId = useId();
   const containerRef = useRef<View>(null);
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
@@ -155,6 +161,7 @@ export const TextField = memoizeControl(function TextField({
         ref={inputRef}
         aria-label={accessibilityLabel}
         aria-invalid={Boolean(error)}
+        aria-describedby={error ? errorId : undefined}
         autoComplete="off"
         autoFocus={isFocusedOnMount}
         disableFullscreenUI
@@ -218,7 +225,12 @@ export const TextField = memoizeControl(function TextField({
           align={isNumeric ? 'right' : undefined}
         />
       )}
-      {error ? <FieldError message={error} /> : null}
+      {error ? (
+        <FieldMessage label={label}>
+          <FieldError id={errorId} message={error} />
+          {errorActions}
+        </FieldMessage>
+      ) : null}
       {children}
       {hint ? <Text variant="label">{hint}</Text> : null}
     </View>

@@ -55,7 +55,10 @@ for (const check of CALCULATOR_CHECKS) {
 test('acceptance check 7: invalid input', async ({ page }) => {
   const expectFieldError = async (name, message) => {
     await clickButton(page, 'Calculate');
-    await expect(getField(page, name).locator('..').getByRole('alert')).toHaveText(message);
+    await expect(getField(page, name)).toHaveAccessibleDescription(message);
+    const field = await getField(page, name).boundingBox();
+    const alert = await page.getByRole('alert').boundingBox();
+    expect(Math.abs(alert.y - field.y - field.height)).toBeLessThan(8);
     await expect(getResult(page)).toHaveCount(0);
   };
   await createProject(page, 'Road A');

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { selectTypedSources } from '@/calculators/core/selectTypedSources';
 import { searchCalculations, searchCalculators } from '@/calculators/searchCalculators';
 import { slopeCalculator } from '@/calculators/sums/slope';
 import { tapeCalculator } from '@/calculators/sums/tape';
@@ -124,4 +125,16 @@ test.each([
 test('a saved calculation matches by title and tool', () => {
   const calculations = ['traverse', 'area'].map((type) => ({ type, title: 'North paddock' }));
   expect(searchCalculations(calculations, 'bowditch NORTH')).toEqual([calculations[0]]);
+});
+
+test('a draft with no project starts from the option that needs no project data', () => {
+  const options = ['points', 'dataset', 'typed'].map((value) => ({ value, label: value }));
+  const fields = {
+    source: { kind: 'choice', options },
+    method: { kind: 'choice', options },
+    points: { kind: 'pointSet', visibleWhen: { source: ['points'] } },
+    surface: { kind: 'dataset', visibleWhen: { source: ['dataset'] } },
+  };
+  const draft = { values: { source: 'points', method: 'dataset' } };
+  expect(selectTypedSources(fields, draft).values).toEqual({ source: 'typed', method: 'dataset' });
 });

@@ -9,6 +9,7 @@ import { formatLabel, t } from '@/core/message';
 import type { DraftRow } from '@/model/draft';
 import type { EntryFormat } from '@/quantities/units';
 import { FieldError } from '@/ui/FieldError';
+import { FieldRow } from '@/ui/FieldRow';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { createStyleHook, MAX_NUMERAL_FONT_SCALE, RADIUS, SPACING, TARGET_SIZE } from '@/ui/theme';
@@ -111,18 +112,23 @@ export const TableRow = memo(function TableRow({
   return (
     <ErrorAnchor firstError={findFirstError(errors)} style={!isGrid && styles.labelledRow}>
       <RowExcerpt tableKey={tableKey} table={table} row={row.original} />
-      <View ref={ref} collapsable={false} style={styles.row}>
-        <RowButton rowName={rowName} rowIndex={rowIndex} onOpenMenu={onOpenMenu} />
-        <View style={[styles.cells, !isGrid && styles.wrappingCells]}>
-          <RowContext value={{ rowName, rowIndex, errors, onFocusChange }}>
-            {visibleCells.map((cell) => (
-              <View key={cell.column.id} style={getCellStyle(layout, cell.column.id, entryFormat)}>
-                <FlexRender cell={cell} />
-              </View>
-            ))}
-          </RowContext>
+      <FieldRow isSingleLine={isGrid}>
+        <View ref={ref} collapsable={false} style={styles.row}>
+          <RowButton rowName={rowName} rowIndex={rowIndex} onOpenMenu={onOpenMenu} />
+          <View style={[styles.cells, !isGrid && styles.wrappingCells]}>
+            <RowContext value={{ rowName, rowIndex, errors, onFocusChange }}>
+              {visibleCells.map((cell) => (
+                <View
+                  key={cell.column.id}
+                  style={getCellStyle(layout, cell.column.id, entryFormat)}
+                >
+                  <FlexRender cell={cell} />
+                </View>
+              ))}
+            </RowContext>
+          </View>
         </View>
-      </View>
+      </FieldRow>
       {preview && (
         <Text variant="strong" color="accent" align="right">
           {preview}
