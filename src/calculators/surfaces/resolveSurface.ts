@@ -6,6 +6,7 @@ import {
   type BuiltSurface,
   type HeightConflict,
 } from '@/domain/surface/buildSurface';
+import { findEnclosingLine } from '@/domain/surface/findEnclosingLine';
 import { measureSurface, type SurfaceMeasures } from '@/domain/surface/measureSurface';
 import type { Surface } from '@/model/datasets/surface';
 import { getMeasuredLevel } from '@/model/point';
@@ -17,7 +18,7 @@ import { warnByName } from '../core/reportParts';
 import { listRowPoints } from './lineSources';
 import { readBoundary } from './readBoundary';
 import { readBreaklines } from './readBreaklines';
-import type { SurfaceInput } from './surfaceFields';
+import type { SurfaceInput, VolumeInput } from './surfaceFields';
 
 export interface ResolvedSurface extends BuiltSurface {
   measures: SurfaceMeasures;
@@ -25,6 +26,8 @@ export interface ResolvedSurface extends BuiltSurface {
   excludedNames: string[];
   /** The pegs that are left out because they have only design levels. */
   pegNames: string[];
+  /** Otherwise its edge is the convex hull, or as it was saved. */
+  hasBoundary: boolean;
 }
 
 /** Square metres. Less is the rounding error of points on one line. */
@@ -79,6 +82,7 @@ export function* resolveSavedSurface(
         heightlessNames: [],
         excludedNames: [],
         pegNames: [],
+        hasBoundary: false,
         conflicts: [],
       })
     : createFailure('noArea', [fieldKey], msg('This surface has no usable triangles'));
@@ -86,7 +90,7 @@ export function* resolveSavedSurface(
 
 /** Builds or reads the surface of `input`. Its areas are in grid lengths divided by `scaleFactor`. */
 export function* resolveSurface(
-  input: SurfaceInput,
+  input: SurfaceInput & Partial<Pick<VolumeInput, 'base'>>,
   scaleFactor: number,
   readCodedGround: CalculationContext['readCodedGround'],
 ): Job<Outcome<ResolvedSurface>> {
@@ -115,12 +119,15 @@ export function* resolveSurface(
   if (!breaklines.ok) return breaklines;
   const boundary = readBoundary(input, chosenPoints, libraryLines);
   if (!boundary.ok) return boundary;
-  const data = { points, breaklines: breaklines.value, boundary: boundary.value };
+  // The coded toe of a stockpile can be concave.
+  const toeJob = findEnclosingLine(input.base === 'own' ? libraryLines : [], points);
+  const ring = boundary.value ?? (yield* scaleProgress(toeJob, 0.05, 0.05));
+  const data = { points, breaklines: breaklines.value, boundary: ring };
   const builtSurface = yield* scaleProgress(buildSurface(data), 0.05, 0.85);
   const measures = yield* scaleProgress(measureSurface(builtSurface.surface, scaleFactor), 0.85, 1);
   if (measures.planArea >= MIN_PLAN_AREA) {
     const omissions = { excludedNames, pegNames: codedGround ? pegNames : [] };
-    return createSuccess({ ...builtSurface, measures, ...omissions }, [
+    return createSuccess({ ...builtSurface, measures, ...omissions, hasBoundary: ring !== null }, [
       ...listDataWarnings(builtSurface),
       ...breaklines.warnings,
       ...warnByName(

@@ -101,7 +101,7 @@ export const surfaceCalculator = defineCalculator({
       sketches: [contours.sketch],
       tables: buildDataTables(ground),
       method: msg('{surfaceMethod} Contours are straight across each triangle.', {
-        surfaceMethod: describeSurfaceMethod(input),
+        surfaceMethod: describeSurfaceMethod(ground, input),
       }),
     };
   },

@@ -35,11 +35,14 @@ export function describeSurface(
   ];
 }
 
-export function describeSurfaceMethod(input: SurfaceInput): Label {
+export function describeSurfaceMethod(
+  { hasBoundary }: ResolvedSurface,
+  input: SurfaceInput,
+): Label {
   if (input.surface) return msg('The saved triangles are used unchanged.');
   return msg(
     'The points are joined in Delaunay triangles that follow any breaklines, within {boundary, select, none {their convex hull} other {the boundary}}.',
-    { boundary: input.boundary ?? '' },
+    { boundary: hasBoundary ? 'given' : 'none' },
   );
 }
 

@@ -67,7 +67,7 @@ export const surfaceVolumeCalculator = defineCalculator({
       sketches: contours ? [contours.sketch, cutFillSketch] : [cutFillSketch],
       tables: buildDataTables(ground),
       method: joinSentences([
-        describeSurfaceMethod(input),
+        describeSurfaceMethod(ground, input),
         msg(
           'Volumes are exact prisms between the triangles and {base, select, own {a base triangulated through the points of the edge} level {the base level} other {the base surface}}, split at the zero line. Cut is above the base, and net is cut less fill.',
           { base: input.base },

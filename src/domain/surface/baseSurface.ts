@@ -10,7 +10,7 @@ import type { SurfaceVertex } from './outline';
 import { VertexSet } from './vertexSet';
 
 /** Even-odd rule, with a ray to the east. */
-function isInsideRing({ e, n }: PlanePoint, ring: readonly PlanePoint[]): boolean {
+export function isInsideRing({ e, n }: PlanePoint, ring: readonly PlanePoint[]): boolean {
   let isInside = false;
   ring.forEach((start, index) => {
     const end = ring[(index + 1) % ring.length];

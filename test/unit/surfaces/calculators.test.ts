@@ -6,6 +6,7 @@ import { reportSchema } from '@/model/reportSchema';
 import { METRIC_UNITS } from '@/quantities/units';
 import { renderReportCsv } from '@/reports/renderReportCsv';
 
+import { ProjectDriver } from '../../support/projectDriver';
 import { createRandom } from '../../support/random';
 import { computeValid, getTableRows, listErrors } from '../../support/roads';
 import { runCalculator } from '../../support/runCalculator';
@@ -451,4 +452,26 @@ describe('Surface sections', () => {
       listErrors(surfaceSectionsCalculator, { ...TEXTS, ...texts }, linkGround([], { surface })),
     ).toEqual([expectedError]);
   });
+});
+
+test('a coded toe bounds an L-shaped stockpile, unless ground lies outside it', async () => {
+  const driver = await ProjectDriver.create();
+  const toe = [
+    [0, 0],
+    [20, 0],
+    [20, 8],
+    [8, 8],
+    [8, 20],
+    [0, 20],
+  ];
+  for (const [index, [e, n]] of toe.entries()) await driver.addPoint(`T${index}`, e, n, 50, 'TOE');
+  await driver.addPoint('Apex', 4, 4, 53, 'TOP');
+  const points = { type: 'pointSet', points: [], query: { codes: [] } };
+  const id = await driver.addCalculation('surface-volume', {}, { points });
+  // 20² − 12² m². The Delaunay triangle of 48 m² at the end of each arm is flat; the rest is a pyramid.
+  expect(await driver.getAnswer(id, 'plan_area')).toBeCloseTo(256, 6);
+  expect(await driver.getAnswer(id, 'total_cut')).toBeCloseTo(256 - 2 * 48, 6);
+  await driver.addPoint('Yard', 20, 20, 50);
+  await driver.updateAll();
+  expect(await driver.getAnswer(id, 'plan_area')).toBeCloseTo(400, 6);
 });
