@@ -3,6 +3,8 @@ import {
   clickButton,
   createProject,
   fillFields,
+  getDialog,
+  getField,
   getResult,
   leaveScreen,
   openCalculator,
@@ -59,4 +61,11 @@ test('the piles of a drawing become points, and one tap compares the survey', as
   await expect(getResult(page)).toContainText('A2, B1, C1, C2');
   await selectTab(page, 'Set out');
   await expect(page.getByText('6 project points came from this calculation')).toBeVisible();
+
+  await selectOption(page, 'By points');
+  await clickButton(page, 'Choose Pair 1 Building mark');
+  const label = await getDialog(page).getByText('B2', { exact: true }).last().boundingBox();
+  await page.mouse.click(label.x, label.y + label.height / 2);
+  await clickButton(page, 'Use point');
+  await expect(getField(page, 'Pair 1 Building mark')).toHaveValue('B2');
 });

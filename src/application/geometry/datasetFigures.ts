@@ -18,7 +18,7 @@ import { findLayerColor, getLayerId, type Layer, type LayerStyle } from '@/model
 import { indexLayerOverrides, type LayerOverride } from '@/model/projectView';
 import { skipUnreadable } from '@/storage/errors';
 
-import { listPlacedSourceIds } from '../buildings/listPlacedSourceIds';
+import { listSourceDatasetIds } from '../dependencies/listSourceDatasetIds';
 import type { Staleness } from '../dependencies/staleness';
 import {
   type FigureSource,
@@ -110,12 +110,25 @@ export async function readDatasetFigures(
     const directory = await skipUnreadable(reader.getLineDirectory(dataset.id));
     if (directory?.header.isPlaced) placedDrawings.push(dataset);
   }
-  const sourceIds = listPlacedSourceIds(placedDrawings, await reader.listDependencies(projectId));
+  const entries = await reader.listDependencies(projectId);
+  const sourceIds = listSourceDatasetIds(placedDrawings, entries);
+  // A road draws the centreline and chainages of the alignment that it is built on.
+  const roads = datasets.filter(({ kind }) => kind === 'alignment');
+  const hiddenLayers = [...listSourceDatasetIds(roads, entries)].map((figureId) => ({
+    figureId,
+    name: '',
+    isVisible: false,
+  }));
   const siteDatasets = datasets
     .filter(({ calculationId }) => calculationId === null)
     .concat(placedDrawings)
     .filter(({ id }) => !sourceIds.has(id));
-  return readDatasetSource(reader, siteDatasets, layerOverrides, staleness.datasetIds);
+  return readDatasetSource(
+    reader,
+    siteDatasets,
+    [...hiddenLayers, ...layerOverrides],
+    staleness.datasetIds,
+  );
 }
 
 /** One figure for each of `datasets`, which is drawn from its pages. */

@@ -31,7 +31,7 @@ import type { PlanePoint } from '@/model/geometry';
 import type { ProjectSummary } from '@/model/project';
 import { type AxisOrder, type LengthUnit, METRES_PER_UNIT } from '@/quantities/units';
 
-import { listPlacedSourceIds } from '../buildings/listPlacedSourceIds';
+import { listSourceDatasetIds } from '../dependencies/listSourceDatasetIds';
 import type { ProjectReader } from '../projectReader';
 import { readProject, readRecords } from '../readRecords';
 import { applyGeoreferenceEdit, type EditResult, type GeoreferenceEdit } from './georeferenceEdit';
@@ -73,7 +73,8 @@ export async function previewGeoreferenceChange(
   );
   const previousGrid = await loadProjectGrid(project.georeference);
   const grid = await loadProjectGrid(georeference);
-  const offSiteIds = listPlacedSourceIds(
+  // The original of a placed drawing keeps coordinates of its own.
+  const offSiteIds = listSourceDatasetIds(
     datasets.filter(({ content }) => 'isPlaced' in content),
     await reader.listDependencies(projectId),
   );

@@ -7,9 +7,11 @@ import { requireValue } from '@/core/outcome';
 import { getTemplatedRoad } from '@/domain/roads/roadSection';
 import type { DatasetSummary } from '@/model/dataset';
 import type { Draft } from '@/model/draft';
+import { createSnapshot } from '@/model/point';
 
 import { readOpenedCalculation } from '../calculations/calculationDerivation';
 import type { ProjectReader } from '../projectReader';
+import { listRoadPegs } from './listRoadPegs';
 
 /** The id of the latest calculation that is `view` of the alignment `road`, or null. */
 export async function findViewCalculation(
@@ -55,6 +57,10 @@ export async function readViewDraft(
   const { fields } = requireValue(findCalculator(type), type);
   const copiedKeys = DESIGN_LEVEL_KEYS.filter((key) => key in fields && key in source.draft.values);
   const draft = createStepDraft(fields, { type, texts, input: 'dataset', copiedKeys }, source);
+  if (type === 'cut-sheet') {
+    const pegs = await listRoadPegs(reader, source.dataset);
+    draft.values.points = { type: 'pointSet', points: pegs.map(createSnapshot) };
+  }
   const datasets = await reader.listDatasets(source.dataset.projectId);
   return selectRoadFormation(reader, linkSoleDatasets(fields, draft, datasets));
 }

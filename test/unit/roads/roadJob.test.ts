@@ -1,14 +1,29 @@
+import { readCodedDrawing } from '@/application/codes/readCodedDrawing';
+import { listProjectGeometry } from '@/application/geometry/listProjectGeometry';
+import { readViewDraft } from '@/application/roads/readRoadViews';
+import { planStakedPeg } from '@/application/stakeout/planStakedPeg';
+import { createLinkedDataset } from '@/calculators/core/draft';
 import { ROAD_CALCULATORS } from '@/calculators/roads';
 import { alignmentPegsCalculator } from '@/calculators/roads/alignmentPegs';
 import { crossSectionsCalculator } from '@/calculators/roads/crossSections';
 import { curveCalculator } from '@/calculators/roads/curve';
 import { cutSheetCalculator } from '@/calculators/roads/cutSheet';
 import { verticalCurveCalculator } from '@/calculators/roads/verticalCurve';
+import { convertFromUtm } from '@/domain/geodesy/utm';
 import { alignmentSchema } from '@/model/datasets/alignment';
 import { reportSchema } from '@/model/reportSchema';
 import { formatAngle } from '@/quantities/formatAngle';
 
-import { computeValid, getTableRows, linkAlignment, listErrors } from '../../support/roads';
+import { buildObservation } from '../../support/geodesy';
+import { ProjectDriver } from '../../support/projectDriver';
+import { buildDataset } from '../../support/records';
+import {
+  computeValid,
+  createStraightRoadTexts,
+  getTableRows,
+  linkAlignment,
+  listErrors,
+} from '../../support/roads';
 import { formatText } from '../../support/traverses/reports';
 
 test.each(ROAD_CALCULATORS)(
@@ -117,5 +132,87 @@ describe('a road job from the curve to the cut sheet and volumes', () => {
     );
     expect(values.total_cut).toBeCloseTo(((8 + 2) * 200 * Math.PI) / 6, 6);
     expect(report.warnings).toEqual([]);
+  });
+});
+
+describe('a stored road', () => {
+  async function createRoad(projectValues, origin = { e: 0, n: 0 }) {
+    const driver = await ProjectDriver.create(projectValues);
+    const id = await driver.addCalculation('alignment', {
+      ...createStraightRoadTexts(50, 41),
+      pis: [0, 40].map((run) => ({ point: { e: String(origin.e), n: String(origin.n + run) } })),
+      strings: [{ kind: 'kerb', width: '4', height: '0' }],
+    });
+    const pegTexts = { interval: '20', to: '20' };
+    const [road] = await driver.store.listDatasets(driver.projectId);
+    const { content } = await driver.store.getDataset(road.id);
+    const values = {
+      alignment: await driver.linkDataset(id),
+      stringId: content.road.strings[0].id,
+    };
+    const pegId = await driver.addCalculation('alignment-pegs', pegTexts, values);
+    await driver.storePoints(pegId);
+    return { driver, road, content, pegId };
+  }
+
+  test('joins no kerb line from its left pegs to its right ones', async () => {
+    const { store, projectId } = (await createRoad()).driver;
+    const { chunks } = await readCodedDrawing(store, projectId);
+    expect((await store.getPoints(projectId)).findByName('CH20-Kerb-L').code).toBe('Kerb L');
+    expect(chunks.flatMap(({ geometry }) => geometry.lines)).toEqual([]);
+  });
+
+  test('hides the imported alignment that it is built on', async () => {
+    const { driver, content } = await createRoad();
+    const dataset = buildDataset(driver.projectId, { kind: 'alignment', content });
+    await driver.writeChanges({ datasets: { put: [dataset] } });
+    const isVisible = async () =>
+      (await listProjectGeometry(driver.store, driver.projectId)).figures.find(
+        ({ id }) => id === dataset.id,
+      ).layers[0].isVisible;
+    expect(await isVisible()).toBe(true);
+    await driver.addCalculation(
+      'alignment',
+      { source: 'alignment' },
+      { alignment: createLinkedDataset(dataset) },
+    );
+    expect(await isVisible()).toBe(false);
+  });
+
+  test('starts its cut sheet with its pegs, and with the staked shots that are on the datum', async () => {
+    const georeference = { system: { kind: 'utm', zone: { number: 31, hemisphere: 'N' } } };
+    const { driver, road, pegId } = await createRoad({ georeference }, { e: 500_000, n: 1000 });
+    const { store, projectId } = driver;
+    for (const [name, heightReference] of [
+      ['CH20', 'projectDatum'],
+      ['START', 'ellipsoid'],
+    ]) {
+      const point = await driver.getPoint(name);
+      const position = convertFromUtm(point, georeference.system.zone);
+      const observation = buildObservation(position, {
+        heightReference,
+        rawHeight: 52.3,
+        poleHeight: 2,
+      });
+      const design = { kind: 'point', pointId: point.id };
+      await driver.writeChanges(
+        await planStakedPeg(store, projectId, {
+          design,
+          measurement: { kind: 'gnss', observation },
+        }),
+      );
+    }
+    await driver.editPoint('CH20-Kerb-R', { z: 49.8 });
+    const source = { ...(await store.getCalculation(pegId)), dataset: road, points: [] };
+    const { values } = await readViewDraft(store, { type: 'cut-sheet' }, source);
+    const report = await driver.getReport(await driver.addCalculation('cut-sheet', {}, values));
+    expect(getTableRows(report, 'pegs')).toMatchObject([
+      { peg: 'START-Kerb-L' },
+      { peg: 'START', cut: null, fill: null },
+      { peg: 'START-Kerb-R' },
+      { peg: 'CH20-Kerb-L' },
+      { peg: 'CH20-STK', cut: expect.closeTo(0.3, 6) },
+      { peg: 'CH20-Kerb-R', fill: expect.closeTo(0.2, 6) },
+    ]);
   });
 });

@@ -4,9 +4,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { type MarkChoices, readMarkChoices } from '@/application/buildings/readMarkChoices';
 import { t } from '@/core/message';
+import { areCoincident } from '@/domain/geometry/coincidence';
 import { useStore } from '@/features/data';
 import { MapPicker } from '@/features/map/MapPicker';
-import { IconButton } from '@/ui/Button';
+import { HeaderButton } from '@/ui/Button';
 import { closeKeypad } from '@/ui/keypad/keypadStore';
 import { Column, Row } from '@/ui/layout';
 import { runWithProgress } from '@/ui/overlay/runWithProgress';
@@ -46,13 +47,14 @@ export function BuildingMarkInput({
   }
 
   return (
-    <Row gap="none" style={styles.row}>
+    <Row style={styles.row}>
       <Column isExpanded>{children}</Column>
       <View style={{ marginTop: LABEL_HEIGHT * fontScale }}>
-        <IconButton
-          label={t('Choose {accessibilityLabel}', { accessibilityLabel })}
+        <HeaderButton
+          label={t('Choose')}
+          accessibilityLabel={t('Choose {accessibilityLabel}', { accessibilityLabel })}
           icon={MapPin}
-          variant="plain"
+
           onPress={openPicker}
         />
       </View>
@@ -61,7 +63,15 @@ export function BuildingMarkInput({
           title={accessibilityLabel}
           mode="single"
           geometry={choices.geometry}
-          convertPick={(pick) => ({ ...pick, ...choices.findMark(pick), line: undefined })}
+          convertPick={(pick) => {
+            const mark = choices.findMark(pick);
+            return {
+              ...pick,
+              ...mark,
+              snap: areCoincident(mark, pick) ? pick.snap : 'point',
+              line: undefined,
+            };
+          }}
           onPick={([{ name }]) => onChange(name)}
           onClose={() => setChoices(null)}
         />
