@@ -1,3 +1,4 @@
+import { appendToGroup } from '@/core/lists';
 import { findMaximum } from '@/core/statistics';
 import { type Pointing, type SetupRecords, type TraverseRoute } from '@/model/fieldBook';
 import { getFollowedId, isPlotted, type PlottedPoint } from '@/model/point';
@@ -27,7 +28,8 @@ class RouteSearch {
   private readonly stations: StationIndex;
   /** The setup that gives each point by a shot or foresight. Any other point counts as known. */
   private readonly sources = new Map<string, SetupRecords>();
-  private readonly knownPoints: PlottedPoint[];
+  /** By each whole metre of easting from which a point can be the same mark. */
+  private readonly knownPoints = new Map<number, PlottedPoint[]>();
 
   constructor(
     book: readonly SetupRecords[],
@@ -44,9 +46,12 @@ class RouteSearch {
           this.sources.set(pointing.pointId, records);
       }
     }
-    this.knownPoints = [...sightedIds].flatMap(
-      (id) => (!this.sources.has(id) && this.findPoint(id)) || [],
-    );
+    for (const id of sightedIds) {
+      const point = !this.sources.has(id) && this.findPoint(id);
+      if (!point) continue;
+      for (const offset of [-CLOSING_MARK_DISTANCE, CLOSING_MARK_DISTANCE])
+        appendToGroup(this.knownPoints, Math.floor(point.e + offset), point);
+    }
   }
 
   listRoutes(): TraverseRoute[] {
@@ -59,7 +64,9 @@ class RouteSearch {
       );
       const [closed, open] = [true, false].map((isClosed) => {
         const candidates = routes.filter(({ closingId }) => (closingId !== null) === isClosed);
-        return candidates.length > 0 ? [findMaximum(candidates, scoreRoute)] : [];
+        return candidates.length > 0
+          ? [findMaximum(candidates, (route) => this.rankRoute(route))]
+          : [];
       });
       return closed.concat(
         open.filter((route) => closed.every((other) => scoreRoute(route) > scoreRoute(other))),
@@ -81,36 +88,51 @@ class RouteSearch {
     if (id === this.sameMark?.pointId) return this.sameMark.knownId;
     const point = this.findPoint(id);
     if (!point || !this.sources.has(id)) return point?.id ?? null;
-    return (
-      this.knownPoints.find((known) => computeDistance(known, point) <= CLOSING_MARK_DISTANCE)
-        ?.id ?? null
-    );
+    const candidates = this.knownPoints.get(Math.floor(point.e));
+    const nearest =
+      candidates && findMaximum(candidates, (known) => -computeDistance(known, point));
+    return nearest && computeDistance(nearest, point) <= CLOSING_MARK_DISTANCE ? nearest.id : null;
+  }
+
+  /** Metres, up to `CLOSING_MARK_DISTANCE`. Detail beside a mark must not displace the sight to that mark. */
+  private measureGap(id: string, knownId: string | null): number {
+    const [point, known] = [this.findPoint(id), this.findPoint(knownId ?? id)];
+    return point && known && id !== this.sameMark?.pointId ? computeDistance(point, known) : 0;
+  }
+
+  private rankRoute(route: TraverseRoute): number {
+    const { stationIds, closingId } = route;
+    return scoreRoute(route) - this.measureGap(stationIds[stationIds.length - 1], closingId);
   }
 
   /** The pointings from the end of `path`, in the setups that also sight the station before it. */
   private listOnwardPointings(path: readonly string[]): Pointing[] {
     const [stationId, previousId] = [path[path.length - 1], path.at(-2)];
-    const pointings = (this.stations.get(stationId) ?? [])
-      .filter(
-        (records) => !previousId || records.pointings.some(({ pointId }) => pointId === previousId),
-      )
-      .flatMap((records) => records.pointings)
-      .filter(({ pointId }) => !previousId || !this.isSameMark(pointId, previousId));
-    return [
-      ...new Map(pointings.reverse().map((pointing) => [pointing.pointId, pointing])).values(),
-    ];
+    const previous = previousId && this.findPoint(previousId);
+    const firstPointings = new Map<string, Pointing>();
+    for (const { pointings } of [...(this.stations.get(stationId) ?? [])].reverse()) {
+      if (previousId && !pointings.some(({ pointId }) => pointId === previousId)) continue;
+      for (let index = pointings.length - 1; index >= 0; index--)
+        firstPointings.set(pointings[index].pointId, pointings[index]);
+    }
+    return [...firstPointings.values()].filter(({ pointId }) => {
+      const point = previous && this.findPoint(pointId);
+      return !point || computeDistance(point, previous) > CLOSING_MARK_DISTANCE;
+    });
   }
 
   private findClosingSight(
     stationIds: readonly string[],
     closingId: string,
   ): TraverseRoute['closingSight'] {
-    for (const { pointId: targetId } of this.listOnwardPointings(stationIds)) {
+    const sights = this.listOnwardPointings(stationIds).flatMap(({ pointId: targetId }) => {
       const isFirstLeg = closingId === stationIds[0] && this.isSameMark(targetId, stationIds[1]);
       const knownId = isFirstLeg ? stationIds[1] : this.findKnownId(targetId);
-      if (knownId && knownId !== closingId) return { targetId, knownId };
-    }
-    return null;
+      return knownId && knownId !== closingId ? { targetId, knownId } : [];
+    });
+    return sights.length > 0
+      ? findMaximum(sights, ({ targetId, knownId }) => -this.measureGap(targetId, knownId))
+      : null;
   }
 
   private createRoute(stationIds: string[], closingId: string | null): TraverseRoute {

@@ -138,3 +138,39 @@ test('a correction to a setup whose update was postponed includes its consequenc
   });
   expect((await driver.listPositions()).B).toEqual([125, 0, 11]);
 });
+
+test('detail that is shot beside a known point does not replace the closing leg or angle', async () => {
+  const driver = await createControlSite({
+    A: [0, 0, 10],
+    RO: [0, -500, null],
+    Z: [100, 80, 10],
+    RZ: [160, 80, 10],
+  });
+  const createSight = (role, name, direction, distance) =>
+    buildPointing(role, name, { direction, distance });
+  const createSetup = (station, backsight, ...pointings) =>
+    buildSetup(station, [buildPointing('backsight', backsight), ...pointings]);
+  const readChecks = async () => {
+    const [{ stationNames, outcome }] = await listFieldTraverses(driver.store, driver.projectId);
+    return [stationNames.join(), ...outcome.value.report.checks.map(({ isPassed }) => isPassed)];
+  };
+  await addSetups(driver, [
+    createSetup('A', 'RO', createSight('foresight', 'B', 270, 100)),
+    createSetup(
+      'B',
+      'A',
+      createSight('foresight', 'Z', 90, 80),
+      createSight('shot', 'KERB', 90, 80.3),
+    ),
+  ]);
+  expect(await readChecks()).toEqual(['A,B,Z', true]);
+  await addSetups(driver, [
+    createSetup(
+      'Z',
+      'B',
+      createSight('foresight', 'RZ', 270, 60),
+      createSight('shot', 'POST', 270.3, 60),
+    ),
+  ]);
+  expect(await readChecks()).toEqual(['A,B,Z', true, true]);
+});
