@@ -2,10 +2,10 @@ import { computeSum } from '@/core/statistics';
 
 import { parseAngleField, requireField } from '../recordValues';
 import {
-  ACKNOWLEDGEMENT_TIMEOUT_MS,
   type Exchange,
   InstrumentError,
   MEASUREMENT_TIMEOUT_MS,
+  sendAcknowledgedFrame,
   type TotalStationProtocol,
 } from './protocol';
 
@@ -28,9 +28,8 @@ function computeChecksum(text: string): string {
 
 async function sendCommand(exchange: Exchange, command: string): Promise<void> {
   const body = `CT\x02${command}\x03`;
-  await exchange.sendText(`\x01${body}${computeChecksum(body)}\x04\r\n`);
-  const [, reply] = await exchange.readMatch(ACKNOWLEDGEMENT_PATTERN, ACKNOWLEDGEMENT_TIMEOUT_MS);
-  if (reply !== '\x06') throw new InstrumentError('rejected');
+  const frame = `\x01${body}${computeChecksum(body)}\x04\r\n`;
+  await sendAcknowledgedFrame(exchange, frame, ACKNOWLEDGEMENT_PATTERN);
 }
 
 async function requestData(exchange: Exchange, command: string): Promise<string> {

@@ -2,7 +2,8 @@ import type { SightReadings } from '@/model/fieldBook';
 import type { SerialSettings } from '@/model/instrumentProfiles';
 import type { LengthUnit } from '@/quantities/units';
 
-export const ACKNOWLEDGEMENT_TIMEOUT_MS = 5000;
+export const ACK = '\x06';
+const ACKNOWLEDGEMENT_TIMEOUT_MS = 5000;
 export const MEASUREMENT_TIMEOUT_MS = 30_000;
 
 export type InstrumentFault =
@@ -55,4 +56,15 @@ export interface TotalStationProtocol {
   measureSight(exchange: Exchange, request: SightRequest): Promise<MeasuredSight>;
   /** Sent after a timeout or a cancellation, so that no late reply is taken for the next shot. */
   stopCommand?: string;
+}
+
+/** `replyPattern` captures ACK or NAK. Rejects with `InstrumentError` unless the reply is ACK. */
+export async function sendAcknowledgedFrame(
+  exchange: Exchange,
+  frame: string,
+  replyPattern: RegExp,
+): Promise<void> {
+  await exchange.sendText(frame);
+  const [, reply] = await exchange.readMatch(replyPattern, ACKNOWLEDGEMENT_TIMEOUT_MS);
+  if (reply !== ACK) throw new InstrumentError('rejected');
 }

@@ -3,14 +3,14 @@ import { FileUnits } from '../FileUnits';
 import { parseGts6Measurement } from '../readers/readGts6';
 import { requireField } from '../recordValues';
 import {
-  ACKNOWLEDGEMENT_TIMEOUT_MS,
+  ACK,
   type Exchange,
   InstrumentError,
   MEASUREMENT_TIMEOUT_MS,
+  sendAcknowledgedFrame,
   type TotalStationProtocol,
 } from './protocol';
 
-const ACK = '\x06';
 const NAK = '\x15';
 const SLOPE_MODE = 'Z34';
 const ANGLE_MODE = 'Z10';
@@ -22,12 +22,6 @@ const DATA_PATTERN = /([^\0-\x1f]+)(\d{3})\x03/;
 
 function encodeFrame(text: string): string {
   return `${text}${String(computeXorChecksum(text)).padStart(3, '0')}\x03\r\n`;
-}
-
-async function sendCommand(exchange: Exchange, command: string): Promise<void> {
-  await exchange.sendText(encodeFrame(command));
-  const [, reply] = await exchange.readMatch(ACKNOWLEDGEMENT_PATTERN, ACKNOWLEDGEMENT_TIMEOUT_MS);
-  if (reply !== ACK) throw new InstrumentError('rejected');
 }
 
 /** The instrument repeats a frame until it is acknowledged. */
@@ -46,8 +40,8 @@ export const topcon: TotalStationProtocol = {
   defaultSerialSettings: { baudRate: 1200, framing: '7E1' },
   stopCommand: encodeFrame(STOP_TRACKING),
   async measureSight(exchange, { hasDistance, footUnit }) {
-    await sendCommand(exchange, hasDistance ? SLOPE_MODE : ANGLE_MODE);
-    await sendCommand(exchange, REQUEST_DATA);
+    for (const command of [hasDistance ? SLOPE_MODE : ANGLE_MODE, REQUEST_DATA])
+      await sendAcknowledgedFrame(exchange, encodeFrame(command), ACKNOWLEDGEMENT_PATTERN);
     const units = new FileUnits({ footUnit }, new Set());
     return { readings: requireField(parseGts6Measurement(await readData(exchange), units)) };
   },
