@@ -116,6 +116,8 @@ const tapedPointSchema = z.object({ pointId: z.string(), name: z.string() });
 export const tapingSchema = z.extend(usedControlSchema, {
   id: z.string(),
   code: z.nullable(z.string()),
+  /** Replaces `code` at the last point, to close the line. */
+  lastCode: z.optional(z.string()),
   /** One for an intersection, and one for each face. */
   points: z.array(tapedPointSchema),
   /** Horizontal ground distances. Sides and turns are as seen from the first of `control` to the second. */

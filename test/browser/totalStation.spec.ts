@@ -106,12 +106,16 @@ test('a shot, a correction and the next setup stay within their taps', async ({ 
   await expect(getField(page, 'Target height')).toHaveValue('1.8');
 
   await selectOption(page, 'Foresight');
+  await fillFields(page, { Hz: 270 });
+  await clickButton(page, 'Back');
+  await expect(getDialog(page)).toContainText('The readings that you typed are not stored yet.');
+  await clickButton(getDialog(page), 'Cancel');
   await bookPointing(page, 'ST1', [270, 90, 40]);
   const move = createTapCounter(page);
   await move.tapControl('button', 'Next setup');
   await move.tapKeys('1.552');
   await move.tapControl('button', 'Start setup');
-  await expectText(page, 'Total station on ST1');
+  await expectText(page, 'Station ST1');
   await expectText(page, 'Backsight A is not checked: no distance');
   expect(move.count).toBeLessThanOrEqual(8);
 
@@ -134,7 +138,7 @@ test('a booked traverse is found, corrected and adjusted', async ({ page }) => {
     await clickButton(page, 'Next setup');
     await fillFields(getDialog(page), { 'Instrument height': 1.5 });
     await clickButton(page, 'Start setup');
-    await expectText(page, `Total station on ${name}`);
+    await expectText(page, `Station ${name}`);
   }
   await selectOption(page, 'Foresight');
   await bookPointing(page, 'RO', [306.5212, '', '']);

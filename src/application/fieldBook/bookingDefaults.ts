@@ -42,14 +42,16 @@ export function findLastShot(book: FieldBook): Pointing | undefined {
   return findLastPointing(book, ({ role, code }) => role === 'shot' && code !== STAKED_POINT_CODE);
 }
 
-/** A pointing without a zenith angle does not use its target height, so it suggests none. */
+/** A pointing without a zenith angle needs no target height, and stores a blank one as 0. */
 export function findLastTargetHeight(
   book: FieldBook,
   isMatch: (pointing: Pointing) => boolean = () => true,
 ): number | null {
   return (
-    findLastPointing(book, (pointing) => pointing.zenith !== null && isMatch(pointing))
-      ?.targetHeight ?? null
+    findLastPointing(
+      book,
+      (pointing) => (pointing.zenith !== null || pointing.targetHeight !== 0) && isMatch(pointing),
+    )?.targetHeight ?? null
   );
 }
 
@@ -115,7 +117,19 @@ export function suggestTargetName(
   return role === 'foresight' ? suggestStationName(book, points, crew) : '';
 }
 
-/** The height last used on the target `name` in the current setup, or else in the same role, or else at all. */
+/** The current setup, and the unbroken run of setups before it that each sighted the next station. */
+function listLinkedSetups(book: FieldBook): FieldBook {
+  const startIndex = book.findLastIndex(
+    ({ setup }, index) =>
+      !book[index - 1]?.pointings.findLast(({ pointId }) => pointId === setup.stationPointId),
+  );
+  return book.slice(startIndex);
+}
+
+/**
+ * The height last used on the target `name` in the current setup, or else in the same role along
+ * the current traverse, or else at all.
+ */
 export function suggestTargetHeight(
   book: FieldBook,
   points: PointList,
@@ -127,7 +141,7 @@ export function suggestTargetHeight(
     (targetId
       ? findLastTargetHeight(book.slice(-1), ({ pointId }) => pointId === targetId)
       : null) ??
-    findLastTargetHeight(book, (pointing) => pointing.role === role) ??
+    findLastTargetHeight(listLinkedSetups(book), (pointing) => pointing.role === role) ??
     findLastTargetHeight(book)
   );
 }

@@ -11,8 +11,10 @@ import {
   NAME_COLUMN,
   type RowColumn,
 } from '@/calculators/core/reportTables';
+import { type Job, runJob } from '@/core/job';
 import { includeIf } from '@/core/lists';
 import { msg } from '@/core/message';
+import { mapInSlices, mapWithJobs } from '@/core/slices';
 import { computeSum } from '@/core/statistics';
 import { getSetupReduction, locatesTarget } from '@/domain/fieldBook/reduceInstrumentSetup';
 import type { InstrumentState } from '@/domain/fieldBook/reducePointing';
@@ -145,12 +147,12 @@ function buildSetupTables(
   ];
 }
 
-function buildPointingTables(
+function* buildPointingTables(
   rows: readonly (SetupRow & { records: SetupRecords })[],
   points: PointList,
-): ReportTable[] {
-  const pointingRows = rows.flatMap(({ setupNumber, records }) =>
-    records.pointings.map((pointing) => {
+): Job<ReportTable[]> {
+  const rowGroups = yield* mapWithJobs(rows, ({ setupNumber, records }) =>
+    mapInSlices(records.pointings, (pointing) => {
       const point = points.findById(pointing.pointId);
       const label =
         point &&
@@ -161,9 +163,11 @@ function buildPointingTables(
       return { ...pointing, setupNumber, point, name, code, original };
     }),
   );
+  const pointingRows = rowGroups.flat();
   const originals = pointingRows.flatMap(({ original, name, setupNumber }) =>
     original ? { ...original, name, setupNumber, bookedName: original.name } : [],
   );
+  yield 1;
   return [
     buildTable('observations', msg('Observations'), pointingRows, [
       NAME_COLUMN,
@@ -282,7 +286,7 @@ export async function readFieldBookReport(
   const tables = [
     ...buildSetupTables(rows, points),
     ...buildCheckTables(rows, points, tolerances),
-    ...buildPointingTables(rows, points),
+    ...(await runJob(buildPointingTables(rows, points))),
     buildTapingTable(await reader.listRecords(projectId, 'tapings'), points),
   ];
   const headline = [

@@ -13,7 +13,7 @@ import type { ProjectReader } from '../projectReader';
 import { derivesFrom } from './planPointing';
 import { buildControlEntry, createBookedPoint, readControl, refreshControl } from './usedControl';
 
-export interface TapingRequest extends Pick<Taping, 'code' | 'measurement'> {
+export interface TapingRequest extends Pick<Taping, 'code' | 'lastCode' | 'measurement'> {
   /** The taping to correct. By default one is added. */
   tapingId?: string;
   pointIds: [string, string];
@@ -25,7 +25,7 @@ export interface TapingRequest extends Pick<Taping, 'code' | 'measurement'> {
 export async function planTaping(
   reader: ProjectReader,
   projectId: string,
-  { tapingId, pointIds, firstName, code, measurement }: TapingRequest,
+  { tapingId, pointIds, firstName, code, lastCode, measurement }: TapingRequest,
 ): Promise<Outcome<ChangeSet>> {
   const inputs = await readProjectInputs(reader, projectId);
   const previous = (await reader.listRecords(projectId, 'tapings')).find(
@@ -54,7 +54,15 @@ export async function planTaping(
     points.push({ pointId: createId(), name });
   }
   const { id = createId(), createdAt = Date.now() } = previous ?? {};
-  const taping = { ...readControl(pointIds, inputs), id, code, points, measurement, createdAt };
+  const taping = {
+    ...readControl(pointIds, inputs),
+    id,
+    code,
+    ...(lastCode && { lastCode }),
+    points,
+    measurement,
+    createdAt,
+  };
   const outcome = computeTapedOutputs(taping);
   if (!outcome.ok) return outcome;
   const put = outcome.value

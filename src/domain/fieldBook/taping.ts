@@ -50,12 +50,12 @@ export function computeTapedPositions({
 export function computeTapedOutputs(taping: Taping): Outcome<OutputPoint[]> {
   const outcome = computeTapedPositions(taping);
   if (!outcome.ok) return outcome;
-  const { code, points } = taping;
+  const { code, lastCode = code, points } = taping;
   return createSuccess(
     outcome.value.slice(0, points.length).map(({ e, n }, index) => ({
       key: points[index].pointId,
       name: points[index].name,
-      code,
+      code: index === points.length - 1 ? lastCode : code,
       e,
       n,
       z: null,

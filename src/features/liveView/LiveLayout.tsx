@@ -11,9 +11,13 @@ import { GpsStatusBar } from './GpsStatusBar';
 /** A constant element, because stakeout renders the layout on every fix. */
 const STATUS_BAR = <GpsStatusBar />;
 
+const MIN_HEIGHT_WITH_FORM = 700;
+
 interface LiveLayoutProps {
   /** The map or the guidance dial, which takes the space that the readout leaves. */
   view: ReactNode;
+  /** The children hold fields, which on a short screen also take the space of `view`. */
+  hasForm?: boolean;
   /** The default is the GPS status. */
   statusBar?: ReactNode;
   /** The readout, under the GPS status. */
@@ -23,14 +27,16 @@ interface LiveLayoutProps {
 /** The body of capture and stakeout. It keeps the screen awake. */
 export function LiveLayout({
   view,
+  hasForm,
   statusBar = STATUS_BAR,
   children,
 }: LiveLayoutProps): ReactElement {
   useScreenAwake();
   const styles = useStyles();
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const isSideBySide = useIsWideLayout() || width > 1.5 * height;
-  const hasView = useKeypadTarget() === null || isSideBySide;
+  const hasSpace = !hasForm || height >= MIN_HEIGHT_WITH_FORM * fontScale;
+  const hasView = (useKeypadTarget() === null && hasSpace) || isSideBySide;
   return (
     <View style={[styles.body, isSideBySide && styles.row]}>
       <ScrollArea

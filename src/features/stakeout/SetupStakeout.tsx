@@ -22,6 +22,7 @@ import { QueryFallbackScreen } from '@/features/shell/MessageScreen';
 import { ReadingFields } from '@/features/totalStation/ReadingFields';
 import { SetupGate } from '@/features/totalStation/SetupGate';
 import { SetupMap } from '@/features/totalStation/SetupMap';
+import { SetupStatus } from '@/features/totalStation/SetupStatus';
 import { type FieldBookState, useFieldBook } from '@/features/totalStation/useFieldBook';
 import { HEIGHT_RULE, useReadings } from '@/features/totalStation/useReadings';
 import { getStationName, type InstrumentSetup, type SightReadings } from '@/model/fieldBook';
@@ -157,7 +158,10 @@ function OrientedStakeout({
             map
           )
         }
-        statusBar={null}
+        hasForm={!isRoadDesign(design)}
+        statusBar={
+          <SetupStatus records={book[book.length - 1]} points={points} showsFailuresOnly />
+        }
       >
         <PrismGuidance
           stakeSight={

@@ -1,7 +1,8 @@
 import { dequal } from 'dequal/lite';
-import { memo, type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement, useMemo, useState } from 'react';
 
 import type { MapPick } from '@/application/geometry/mapPick';
+import { computeBounds } from '@/domain/geometry/plane';
 import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
 import { useProjectGrid } from '@/features/currentProject/useProjectGrid';
 import { describePick } from '@/features/map/describePick';
@@ -22,7 +23,18 @@ interface SetupMapProps {
   onPointPress?: (pointId: string) => void;
 }
 
-const FITTED_START: ViewStart = {};
+/** Metres. Most detail is shot within this distance of the station. */
+const DETAIL_RADIUS = 40;
+
+/** Around the station and its sight, or else the whole site. */
+function createViewStart(station: PlanePoint | null, target: PlanePoint | null): ViewStart {
+  if (!station) return {};
+  const corners = [-DETAIL_RADIUS, DETAIL_RADIUS].map((offset) => ({
+    e: station.e + offset,
+    n: station.n + offset,
+  }));
+  return { bounds: computeBounds(corners.concat(target ?? [])) };
+}
 
 /** The site map with the line of sight. It does not redraw while readings are typed. */
 export const SetupMap = memo(function SetupMap({
@@ -34,6 +46,7 @@ export const SetupMap = memo(function SetupMap({
   const format = useDisplayFormat();
   const staleness = useStaleness();
   const grid = useProjectGrid(useCurrentProject().georeference);
+  const [start] = useState(() => createViewStart(station, target));
   const highlight = useMemo((): MapHighlight => {
     const ends = [
       station && { ...station, ...marks.station },
@@ -46,5 +59,5 @@ export const SetupMap = memo(function SetupMap({
     pick.point && onPointPress
       ? onPointPress(pick.point.id)
       : showToast({ message: describePick(pick, format, staleness) });
-  return <SiteMap start={FITTED_START} grid={grid} highlight={highlight} onPick={showPick} />;
+  return <SiteMap start={start} grid={grid} highlight={highlight} onPick={showPick} />;
 }, dequal);

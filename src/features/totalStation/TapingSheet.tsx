@@ -7,8 +7,11 @@ import { createMarker, createPath } from '@/calculators/core/sketchParts';
 import { includeIf } from '@/core/lists';
 import { formatLabel, msg, t } from '@/core/message';
 import { computeTapedPositions } from '@/domain/fieldBook/taping';
+import { toggleCommand } from '@/domain/fieldCodes/composeCode';
+import { DEFAULT_CODE_LIBRARY } from '@/domain/fieldCodes/defaultLibrary';
 import { computeDistance } from '@/domain/geometry/plane';
 import { useCoding } from '@/features/codes/coding/useCoding';
+import { useCodeLibrary } from '@/features/codes/useCodedDrawing';
 import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
 import { useProjectGrid } from '@/features/currentProject/useProjectGrid';
 import { useSettings } from '@/features/data';
@@ -34,6 +37,7 @@ import { Pair } from '@/ui/Pair';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
+import { Toggle } from '@/ui/Toggle';
 
 import { PointChoice } from './PointChoice';
 import { useFieldBookDeletion } from './useFieldBookDeletion';
@@ -123,6 +127,9 @@ export function TapingSheet({ taping, points, onClose }: TapingSheetProps): Reac
   const [typedCode, setTypedCode] = useState(taping && (taping.code ?? ''));
   const lineCode = useCoding(points, points.findById(pointIds[1])?.code ?? null).code;
   const code = typedCode ?? ((kind === 'faces' && lineCode) || '');
+  const closingCode = toggleCommand(useCodeLibrary() ?? DEFAULT_CODE_LIBRARY, code, 'close').trim();
+  const canClose = kind === 'faces' && closingCode.length > code.trim().length;
+  const [isClosed, setIsClosed] = useState(taping?.lastCode !== undefined);
   const [side, setSide] = useState(initial?.kind === 'intersection' ? initial.side : 'left');
   const [faces, setFaces] = useState<Face[]>(initial?.kind === 'faces' ? initial.faces : []);
   const initialDistances = initial?.kind === 'intersection' ? initial.distances : [];
@@ -159,6 +166,7 @@ export function TapingSheet({ taping, points, onClose }: TapingSheetProps): Reac
       pointIds,
       firstName: name,
       code: code.trim() || null,
+      lastCode: canClose && isClosed ? closingCode : undefined,
       measurement,
     };
     const review = { undoMessage: t('Taped points stored') };
@@ -266,6 +274,9 @@ export function TapingSheet({ taping, points, onClose }: TapingSheetProps): Reac
               )}
           </Text>
         </>
+      )}
+      {canClose && measurement && (
+        <Toggle label={t('Close the outline')} value={isClosed} onChange={setIsClosed} />
       )}
       {measurement && ends.length === 2 && <TapingSketch ends={ends} measurement={measurement} />}
     </Sheet>

@@ -5,6 +5,7 @@ import { type ReactElement, useState } from 'react';
 
 import { formatLabel, getLabelId, t } from '@/core/message';
 import { getSetupReduction } from '@/domain/fieldBook/reduceInstrumentSetup';
+import { LeaveGuard } from '@/features/autosave/LeaveGuard';
 import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
 import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { LiveLayout } from '@/features/liveView/LiveLayout';
@@ -58,13 +59,14 @@ function BookingBody({
   return (
     <LiveLayout
       view={map}
+      hasForm
       statusBar={<SetupStatus records={records} points={points} showsFailuresOnly={isCompact} />}
     >
       {lastPointing && (
         <LastPointing
           pointing={lastPointing}
           points={points}
-          hasUnsavedReadings={booking.hasUnsavedReadings}
+          hasUnsavedReadings={booking.hasUnsavedReadings || booking.hasUnsavedHeight}
           onRepeat={booking.selectTarget}
         />
       )}
@@ -97,7 +99,13 @@ function BookingScreen({ state, menu, onNextSetup }: BookingScreenProps): ReactE
   );
   const actions = (
     <>
-      <Button label={t('Next setup')} onPress={onNextSetup} />
+      <Button
+        label={t('Next setup')}
+        disabledReason={
+          booking.hasUnsavedReadings ? t('Store the shot that you are typing first') : null
+        }
+        onPress={onNextSetup}
+      />
       <Column isExpanded>
         <Button
           label={t('Store {name}', { name: truncateText(booking.name, 12) }).trim()}
@@ -109,7 +117,7 @@ function BookingScreen({ state, menu, onNextSetup }: BookingScreenProps): ReactE
   );
   return (
     <Screen
-      title={t('Total station on {name}', { name: getStationName(setup, points) })}
+      title={t('Station {name}', { name: getStationName(setup, points) })}
       subtitle={t('Instrument height {height}', {
         height: formatQuantity({ kind: 'length', value: setup.instrumentHeight }, format),
       })}
@@ -118,6 +126,11 @@ function BookingScreen({ state, menu, onNextSetup }: BookingScreenProps): ReactE
       isFullBleed
     >
       <BookingBody {...state} booking={booking} />
+      <LeaveGuard
+        isActive={booking.hasUnsavedReadings}
+        canLeave={async () => false}
+        message={t('The readings that you typed are not stored yet.')}
+      />
     </Screen>
   );
 }

@@ -31,8 +31,9 @@ export interface Booking extends Pick<
   readings: ReadingsForm;
   offset: OffsetForm;
   coding: Coding;
-  /** Readings or a new target height are typed, and not yet stored. */
   hasUnsavedReadings: boolean;
+  /** A new target height is typed, and no pointing holds it yet. */
+  hasUnsavedHeight: boolean;
   /** Without `name`, the role's usual next target. */
   selectTarget(role: PointingRole, name?: string): void;
   /** Resolves to whether the pointing was stored. */
@@ -120,9 +121,8 @@ export function useBooking({ book, points }: FieldBookState): Booking {
     readings,
     offset,
     coding,
-    hasUnsavedReadings:
-      Object.values(readings.form.values).some((value) => value !== null) ||
-      !isSameValue(heightForm.values.targetHeight ?? targetHeight, targetHeight),
+    hasUnsavedReadings: Object.values(readings.form.values).some((value) => value !== null),
+    hasUnsavedHeight: !isSameValue(heightForm.values.targetHeight ?? targetHeight, targetHeight),
     selectTarget,
     storePointing,
   };

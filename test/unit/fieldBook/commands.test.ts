@@ -1,4 +1,5 @@
 import { readCodedDrawing } from '@/application/codes/readCodedDrawing';
+import { suggestTargetHeight } from '@/application/fieldBook/bookingDefaults';
 import { createSetupDraft } from '@/application/fieldBook/createSetupDraft';
 import { readFieldBookReport } from '@/application/fieldBook/fieldBookReport';
 import {
@@ -272,9 +273,14 @@ test('taped points follow the points that they were taped from', async () => {
   await runCommand(driver, planTaping, {
     pointIds,
     firstName: 'C1',
-    code: null,
+    code: 'BLD',
+    lastCode: 'BLD CLS',
     measurement: { kind: 'faces', faces },
   });
+  expect([await driver.getPoint('C1'), await driver.getPoint('C2')]).toMatchObject([
+    { code: 'BLD' },
+    { code: 'BLD CLS' },
+  ]);
   expect(await driver.listPositions()).toMatchObject({
     H: [1.8, 2.4, null],
     C1: [5, -4, null],
@@ -422,6 +428,37 @@ describe('feet that were entered as metres', () => {
     await changeToFeet(driver);
     await expectFeet(driver, '1', [e + 100, n + 42, 4998]);
   });
+});
+
+test("a shot repeats the pole along a traverse, and takes the backsight's height at an unrelated setup", async () => {
+  const driver = await createControlSite({ A: [0, 0, 1], RO: [0, 90, 1], X: [50, 50, 1] });
+  const createSight = (role, name, targetHeight) =>
+    buildPointing(role, name, {
+      direction: targetHeight * 50,
+      zenith: 90,
+      distance: 20,
+      targetHeight,
+    });
+  const suggestHeight = async () =>
+    suggestTargetHeight(
+      await readFieldBook(driver.store, driver.projectId),
+      await driver.store.getPoints(driver.projectId),
+      'shot',
+      '',
+    );
+  await addSetups(driver, [
+    buildSetup('A', [
+      buildPointing('backsight', 'RO'),
+      createSight('shot', '1', 1.8),
+      createSight('foresight', 'B', 1.4),
+    ]),
+    buildSetup('B', [buildPointing('backsight', 'A', { targetHeight: 1.45 })]),
+  ]);
+  expect(await suggestHeight()).toBe(1.8);
+  await addSetups(driver, [
+    buildSetup('X', [buildPointing('backsight', 'RO', { targetHeight: 2 })]),
+  ]);
+  expect(await suggestHeight()).toBe(2);
 });
 
 test('a set-out list starts from the current setup', async () => {
