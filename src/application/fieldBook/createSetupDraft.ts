@@ -1,8 +1,10 @@
 import { createDraft, createLinkedPoint } from '@/calculators/core/draft';
 import type { Fields } from '@/calculators/core/fields';
+import { normalizeBearing } from '@/core/angles';
 import { findControlPoint } from '@/domain/fieldBook/orientInstrument';
 import { getSetupReduction } from '@/domain/fieldBook/reduceInstrumentSetup';
 import { getTargetId } from '@/domain/fieldBook/sets';
+import { computeBearing } from '@/domain/geometry/plane';
 import type { Draft } from '@/model/draft';
 import type { SetupRecords } from '@/model/fieldBook';
 import { createSnapshot, isPlotted, type PlottedPoint } from '@/model/point';
@@ -10,7 +12,7 @@ import type { PointList } from '@/model/pointList';
 import { formatEntry } from '@/quantities/formatEntry';
 import type { EntryFormat } from '@/quantities/units';
 
-/** A Radiation or Set-out list draft on the station and first backsight of `records`. Null when it cannot take them. */
+/** A Radiation or Set-out list draft with the station and orientation of `records`. Null when it cannot take them. */
 export function createSetupDraft(
   fields: Fields,
   records: SetupRecords,
@@ -33,7 +35,13 @@ export function createSetupDraft(
     hasHeights: station.z !== null,
     instrumentHeight: formatEntry(records.setup.instrumentHeight, 'length', format),
     ...(backsight
-      ? { backsightReading: formatEntry(sight.direction, 'angle', format) }
+      ? {
+          backsightReading: formatEntry(
+            normalizeBearing(computeBearing(station, backsight) - zeroBearing),
+            'angle',
+            format,
+          ),
+        }
       : { orientation: 'bearing', backsightBearing: formatEntry(zeroBearing, 'bearing', format) }),
   });
   draft.values.station = createLinkedPoint(createSnapshot(station), format);

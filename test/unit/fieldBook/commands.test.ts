@@ -475,6 +475,23 @@ test('a set-out list starts from the current setup', async () => {
   expect(tables.find(({ key }) => key === 'set_out').rows[0].slice(0, 3)).toEqual(['4', 90, 20]);
 });
 
+test('a sheet takes the mean orientation of several backsights', async () => {
+  const driver = await createControlSite({ A: [0, 0, 1], N: [0, 100, 1], E: [100, 0, 1] });
+  const [records] = await addSetups(driver, [
+    buildSetup('A', [
+      buildPointing('backsight', 'N'),
+      buildPointing('backsight', 'E', { direction: 90.02 }),
+    ]),
+  ]);
+  const { values } = createSetupDraft(
+    findCalculator('set-out').fields,
+    records,
+    await driver.store.getPoints(driver.projectId),
+    { angleFormat: 'decimal', lengthUnit: 'm', decimalSeparator: '.' },
+  );
+  expect(values.backsightReading).toBe('0.01');
+});
+
 test('a shot that was planned and abandoned leaves no trace in the next one', async () => {
   const { driver } = await buildSurvey();
   const { store, projectId } = driver;
