@@ -15,13 +15,21 @@ export class JobCancelledError extends Error {
   }
 }
 
-const SLICE_DURATION_MS = 40;
+export const SLICE_DURATION_MS = 40;
 
 /** Runs `job` synchronously. */
 export function completeJob<Result>(job: Job<Result>): Result {
   let step = job.next();
   while (!step.done) step = job.next();
   return step.value;
+}
+
+/** The result of `job` if it completes within one slice, and otherwise null. */
+export function tryCompleteJob<Result>(job: Job<Result>): { value: Result } | null {
+  const sliceEndTime = Date.now() + SLICE_DURATION_MS;
+  let step = job.next();
+  while (!step.done && Date.now() < sliceEndTime) step = job.next();
+  return step.done ? step : null;
 }
 
 /** Runs `job` in slices. Rejects with `JobCancelledError` after `signal` aborts. */

@@ -1,6 +1,4 @@
-import { JobCancelledError, type JobOptions } from './job';
-
-const SLICE_DURATION_MS = 40;
+import { JobCancelledError, type JobOptions, SLICE_DURATION_MS } from './job';
 
 /**
  * The counterpart of a `Job`'s `yield` for a loop that awaits I/O. The browser adapter answers

@@ -1,6 +1,8 @@
 import { type Job, scaleProgress } from './job';
+import { sortByKey } from './lists';
 
 const ITEMS_PER_STEP = 200;
+const SORTED_RUN_LENGTH = 2000;
 
 /** Calls `visitIndex` for each index below `count`. */
 export function* repeatInSlices(count: number, visitIndex: (index: number) => void): Job<void> {
@@ -24,6 +26,34 @@ export function* mapInSlices<Item, Result>(
   const results: Result[] = [];
   yield* repeatInSlices(items.length, (index) => results.push(convertItem(items[index])));
   return results;
+}
+
+/** `sortByKey` as a job: a merge sort of runs that are each sorted in one step. */
+export function* sortInSlices<Item>(
+  items: readonly Item[],
+  getKey: (item: Item) => string | number,
+): Job<Item[]> {
+  const keys = yield* scaleProgress(mapInSlices(items, getKey), 0, 0.5);
+  function* sortIndices(start: number, end: number): Job<number[]> {
+    const length = end - start;
+    if (length <= SORTED_RUN_LENGTH)
+      return sortByKey(
+        Array.from({ length }, (_, offset) => start + offset),
+        (index) => keys[index],
+      );
+    const middle = start + (length >> 1);
+    const lower = yield* sortIndices(start, middle);
+    yield 0.5 + middle / items.length / 2;
+    const upper = yield* sortIndices(middle, end);
+    const indices: number[] = [];
+    let [lowerOffset, upperOffset] = [0, 0];
+    while (lowerOffset < lower.length && upperOffset < upper.length) {
+      const isUpperFirst = keys[upper[upperOffset]] < keys[lower[lowerOffset]];
+      indices.push(isUpperFirst ? upper[upperOffset++] : lower[lowerOffset++]);
+    }
+    return indices.concat(lower.slice(lowerOffset), upper.slice(upperOffset));
+  }
+  return (yield* sortIndices(0, items.length)).map((index) => items[index]);
 }
 
 /** Runs one job for each item, with an equal share of the progress. */

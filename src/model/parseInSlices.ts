@@ -6,6 +6,7 @@ import type { Job } from '@/core/job';
 const SHORT_ARRAY_LENGTH = 16;
 const OBJECTS_PER_SLICE = 50;
 const PRIMITIVES_PER_SLICE = 2000;
+const MAX_SMALL_VALUE_COUNT = 1000;
 
 type Path = readonly PropertyKey[];
 
@@ -17,6 +18,20 @@ export class SchemaError extends Error {
 
 function isRecord(value: unknown): value is Record<string, unknown> {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
+}
+
+/** Whether `value` has at most `MAX_SMALL_VALUE_COUNT` descendants. Dividing it would double the time. */
+function isSmallValue(value: unknown): boolean {
+  const containers = typeof value === 'object' && value !== null ? [value] : [];
+  let valueCount = 0;
+  for (const container of containers) {
+    const children: unknown[] = Array.isArray(container) ? container : Object.values(container);
+    valueCount += children.length;
+    if (valueCount > MAX_SMALL_VALUE_COUNT) return false;
+    for (const child of children)
+      if (typeof child === 'object' && child !== null) containers.push(child);
+  }
+  return true;
 }
 
 /** `startIndex` is the position of `value` in its array when `value` is a slice. */
@@ -35,6 +50,7 @@ function* parseArray(schema: z.ZodMiniArray, items: unknown[], path: Path): Job<
   if (items.length <= SHORT_ARRAY_LENGTH) {
     for (const [index, item] of items.entries()) {
       output.push(yield* parseNode(schema.def.element, item, [...path, index]));
+      yield 0;
     }
     return output;
   }
@@ -74,12 +90,8 @@ function findOption(
 
 function* parseNode(schema: z.core.$ZodType, value: unknown, path: Path): Job<unknown> {
   // A check can depend on the whole value, so a schema that has one is never divided.
-  const isDivisible =
-    typeof value === 'object' &&
-    value !== null &&
-    schema instanceof z.ZodMiniType &&
-    !schema.def.checks?.length;
-  if (!isDivisible) return parseValue(schema, value, path);
+  if (!(schema instanceof z.ZodMiniType) || schema.def.checks?.length || isSmallValue(value))
+    return parseValue(schema, value, path);
 
   if (schema instanceof z.ZodMiniNullable || schema instanceof z.ZodMiniOptional)
     return yield* parseNode(schema.def.innerType, value, path);

@@ -1,4 +1,6 @@
+import { type Job } from '@/core/job';
 import { sortByKey } from '@/core/lists';
+import { sortInSlices } from '@/core/slices';
 
 import type { SurveyPoint } from './point';
 import { getNameSortKey } from './pointNames';
@@ -6,21 +8,23 @@ import { getNameSortKey } from './pointNames';
 export type PointOrder = 'name' | 'code' | 'oldest' | 'newest' | 'elevation';
 
 /** `points` must be in order of creation. */
-export function sortPoints<Point extends SurveyPoint>(
+export function* sortPoints<Point extends SurveyPoint>(
   points: readonly Point[],
   order: PointOrder,
-): readonly Point[] {
+): Job<readonly Point[]> {
   switch (order) {
     case 'oldest':
       return points;
     case 'newest':
       return points.slice().reverse();
     case 'name':
-      return sortByKey(points, ({ name }) => getNameSortKey(name));
+      return yield* sortInSlices(points, ({ name }) => getNameSortKey(name));
     case 'code':
-      return sortByKey(points, ({ name, code }) => getNameSortKey(`${code ?? '\uffff'}\t${name}`));
+      return yield* sortInSlices(points, ({ name, code }) =>
+        getNameSortKey(`${code ?? '\uffff'}\t${name}`),
+      );
     case 'elevation':
-      return sortByKey(points, ({ z }) => z ?? Infinity);
+      return yield* sortInSlices(points, ({ z }) => z ?? Infinity);
   }
 }
 

@@ -1,4 +1,6 @@
+import { completeJob, type Job } from '@/core/job';
 import { type Label, msg } from '@/core/message';
+import { repeatInSlices } from '@/core/slices';
 import { type PlanePoint, type Vertex } from '@/model/geometry';
 import type { Cell, Column, ReportTable } from '@/model/report';
 
@@ -61,21 +63,30 @@ export function createCutFillColumns<Row>(getDepth: (row: Row) => number | null)
 }
 
 /** Builds a table without the columns that are empty in every row. */
-export function buildTable<Row>(
+export function* buildTableInSlices<Row>(
   tableKey: string,
   title: Label,
   rows: readonly Row[],
   columns: readonly RowColumn<Row>[],
-): ReportTable {
+): Job<ReportTable> {
   const filledColumns = columns.filter(([, , , getCell]) =>
     rows.some((row, index) => (getCell(row, index) ?? null) !== null),
+  );
+  const cellGetters = filledColumns.map(([, , , getCell]) => getCell);
+  const cellRows: Cell[][] = [];
+  yield* repeatInSlices(rows.length, (index) =>
+    cellRows.push(cellGetters.map((getCell) => getCell(rows[index], index) ?? null)),
   );
   return {
     key: tableKey,
     title,
     columns: filledColumns.map(([key, label, kind]) => ({ key, label, kind })),
-    rows: rows.map((row, index) =>
-      filledColumns.map(([, , , getCell]) => getCell(row, index) ?? null),
-    ),
+    rows: cellRows,
   };
+}
+
+export function buildTable<Row>(
+  ...parameters: Parameters<typeof buildTableInSlices<Row>>
+): ReportTable {
+  return completeJob(buildTableInSlices(...parameters));
 }

@@ -1,5 +1,6 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 
+import { useJobResult } from '@/features/data';
 import type { SurveyPoint } from '@/model/point';
 import { filterPoints, type PointOrder, sortPoints } from '@/model/pointSearch';
 
@@ -32,7 +33,8 @@ export function usePointSearch<Point extends SurveyPoint>(
   };
   const { code, order } = criteria;
   const searchText = useDeferredValue(criteria.searchText);
-  const sortedPoints = useMemo(() => sortPoints(points, order), [points, order]);
+  const sortedPoints =
+    useJobResult(useCallback(() => sortPoints(points, order), [points, order])) ?? points;
   const matches = useMemo(
     () => filterPoints(sortedPoints, searchText, code),
     [sortedPoints, searchText, code],

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useCallback } from 'react';
 import { View } from 'react-native';
 
 import type { BlockedEntry } from '@/application/dependencies/planUpdate';
@@ -9,6 +9,7 @@ import { formatLabel, type Message, msg, t } from '@/core/message';
 import { computeMaximum } from '@/core/statistics';
 import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import type { ProjectPath } from '@/features/currentProject/projectRoute';
+import { useJobResult } from '@/features/data';
 import { formatReportValues } from '@/features/report/formatReport';
 import { ReportTableView } from '@/features/report/ReportTableView';
 import { formatRichText } from '@/quantities/formatQuantity';
@@ -18,6 +19,7 @@ import { Section } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Readout } from '@/ui/Readout';
+import { Spinner } from '@/ui/Spinner';
 import { Text } from '@/ui/Text';
 import { Toggle } from '@/ui/Toggle';
 
@@ -78,7 +80,7 @@ function ReviewChanges({
   review: Review;
 }): ReactElement | null {
   const format = useDisplayFormat();
-  const tables = useMemo(() => buildReviewTables(pointChanges), [pointChanges]);
+  const tables = useJobResult(useCallback(() => buildReviewTables(pointChanges), [pointChanges]));
   const movement = computeMaximum(pointChanges, ({ before, after }) =>
     before && after ? computeMovement(before, after) : 0,
   );
@@ -117,7 +119,8 @@ function ReviewChanges({
           </View>
         </Section>
       )}
-      {tables.map((table) => (
+      {!tables && <Spinner />}
+      {tables?.map((table) => (
         <ReportTableView key={table.key} table={table} format={format} />
       ))}
     </>

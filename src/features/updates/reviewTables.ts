@@ -3,9 +3,10 @@ import {
   hasSameCoordinates,
   type PointChange,
 } from '@/application/review/describeChanges';
-import { buildTable, type RowColumn } from '@/calculators/core/reportTables';
-import { sortByKey } from '@/core/lists';
+import { buildTableInSlices, type RowColumn } from '@/calculators/core/reportTables';
+import { type Job } from '@/core/job';
 import { t } from '@/core/message';
+import { sortInSlices } from '@/core/slices';
 import type { SurveyPoint } from '@/model/point';
 import type { ReportTable } from '@/model/report';
 
@@ -40,29 +41,34 @@ function listMovementColumns(): RowColumn<EditedPoint>[] {
 }
 
 /** The moved points come first, by decreasing movement. An empty table is omitted. */
-export function buildReviewTables(changes: readonly PointChange[]): ReportTable[] {
+export function* buildReviewTables(changes: readonly PointChange[]): Job<ReportTable[]> {
   const editedPoints = changes.filter(
     (change): change is EditedPoint => change.before !== null && change.after !== null,
   );
-  const movedPoints = sortByKey(
+  const movedPoints = yield* sortInSlices(
     editedPoints.filter(({ before, after }) => !hasSameCoordinates(before, after)),
     ({ before, after }) => -computeMovement(before, after),
   );
   return [
-    buildTable('moved', t('Points that would move'), movedPoints, listMovementColumns()),
-    buildTable(
+    yield* buildTableInSlices(
+      'moved',
+      t('Points that would move'),
+      movedPoints,
+      listMovementColumns(),
+    ),
+    yield* buildTableInSlices(
       'removed',
       t('Points that would be removed'),
       changes.flatMap(({ before, after }) => (after ? [] : (before ?? []))),
       listPositionColumns(),
     ),
-    buildTable(
+    yield* buildTableInSlices(
       'added',
       t('Points that would be added'),
       changes.flatMap(({ before, after }) => (before ? [] : after)),
       listPositionColumns(),
     ),
-    buildTable(
+    yield* buildTableInSlices(
       'recoded',
       t('Points that would be recoded'),
       editedPoints.filter(({ before, after }) => before.code !== after.code),

@@ -32,12 +32,19 @@ export class PointLookup {
     newPoints: readonly SurveyPoint[],
   ): PointLookup {
     const lookup = new PointLookup(points, this.getKey);
-    const overlaySize = this.overlay.size + oldPoints.length + newPoints.length;
-    if (this.pointsByKey && overlaySize <= MAX_OVERLAY_SIZE) {
+    if (!this.pointsByKey || 2 * (oldPoints.length + newPoints.length) > points.length)
+      return lookup;
+    const overlay = new Map(this.overlay);
+    for (const point of oldPoints) overlay.set(this.getKey(point), undefined);
+    for (const point of newPoints) overlay.set(this.getKey(point), point);
+    if (overlay.size <= MAX_OVERLAY_SIZE) {
       lookup.pointsByKey = this.pointsByKey;
-      lookup.overlay = new Map(this.overlay);
-      for (const point of oldPoints) lookup.overlay.set(this.getKey(point), undefined);
-      for (const point of newPoints) lookup.overlay.set(this.getKey(point), point);
+      lookup.overlay = overlay;
+    } else {
+      const pointsByKey = (lookup.pointsByKey = new Map(this.pointsByKey));
+      overlay.forEach((point, key) =>
+        point ? pointsByKey.set(key, point) : pointsByKey.delete(key),
+      );
     }
     return lookup;
   }

@@ -1,4 +1,4 @@
-import { runJob } from '@/core/job';
+import { runJob, SLICE_DURATION_MS, tryCompleteJob } from '@/core/job';
 import { createCheckpoint } from '@/core/progress';
 
 import { readBlob } from '../database/blobs';
@@ -12,6 +12,10 @@ import { type RecordAddress } from './writePlan';
 
 /** Reads validated records, and reports those that are unreadable. */
 export class RecordReader {
+  /** The time spent decoding since the last pause. */
+  private busyDuration = 0;
+  private pause: Promise<void> | null = null;
+
   constructor(
     private readonly connection: Connection,
     private readonly unreadableRecords: UnreadableRecords,
@@ -74,11 +78,26 @@ export class RecordReader {
         ? await readBlob(this.connection, row.blob_id, row.chunk_count)
         : row.json;
     if (json === null) throw this.reportRow(table, row, 'damaged');
+    // Hundreds of small records, read in one loop or all at once, would otherwise be one task.
+    while (this.busyDuration >= SLICE_DURATION_MS) await this.pauseDecoding();
+    const job = decodeRecord(table, json, row.version);
     try {
-      return await runJob(decodeRecord(table, json, row.version));
+      const startTime = Date.now();
+      const result = tryCompleteJob(job);
+      this.busyDuration += Date.now() - startTime;
+      if (result) return result.value;
+      await this.pauseDecoding();
+      return await runJob(job);
     } catch {
       throw this.reportRow(table, row, 'damaged');
     }
+  }
+
+  private pauseDecoding(): Promise<void> {
+    return (this.pause ??= new Promise((resolve) => setTimeout(resolve, 0)).then(() => {
+      this.busyDuration = 0;
+      this.pause = null;
+    }));
   }
 
   private reportRow(

@@ -1,3 +1,4 @@
+import { createCheckpoint } from '@/core/progress';
 import type { DeliveryStatus, FileSharer, OutputFile } from '@/services/device';
 
 import { convertToBlob } from '../blobSource';
@@ -5,9 +6,28 @@ import { convertToBlob } from '../blobSource';
 /** Safari reads the object URL only after its download prompt is answered. */
 const OBJECT_URL_LIFETIME_MS = 60_000;
 
+const TEXT_BLOCK_LENGTH = 1e6;
+
+/** In blocks of whole lines: encoding a 50 MB drawing at once blocks input for half a second. */
+async function encodeText(text: string): Promise<Blob[]> {
+  const passCheckpoint = createCheckpoint();
+  const blobs: Blob[] = [];
+  for (let start = 0; start < text.length;) {
+    await passCheckpoint();
+    const end = text.indexOf('\n', start + TEXT_BLOCK_LENGTH) + 1 || text.length;
+    blobs.push(new Blob([text.slice(start, end)]));
+    start = end;
+  }
+  return blobs;
+}
+
+async function listParts(content: OutputFile['content']): Promise<unknown[]> {
+  if (typeof content === 'string') return encodeText(content);
+  return Array.isArray(content) ? Promise.all(content.map(convertToBlob)) : [content];
+}
+
 async function createFile({ name, mimeType, content }: OutputFile): Promise<File> {
-  const parts = Array.isArray(content) ? await Promise.all(content.map(convertToBlob)) : [content];
-  return new File(parts as BlobPart[], name, { type: mimeType });
+  return new File((await listParts(content)) as BlobPart[], name, { type: mimeType });
 }
 
 /** A page is not told whether a download completes. */
