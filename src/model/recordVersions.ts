@@ -38,19 +38,40 @@ export interface RecordVersion extends TaggedRecord {
 
 const UNHASHED_PROPERTIES = new Set(['id', 'projectId', 'createdAt', 'updatedAt', 'crewName']);
 
+const numberView = new Float64Array(1);
+const numberWords = new Int32Array(numberView.buffer);
+const propertyTraits = new Map<string, { hash: number; isId: boolean }>();
+
+function getPropertyTraits(name: string): { hash: number; isId: boolean } {
+  const traits = propertyTraits.get(name) ?? { hash: hashText(name), isId: isIdProperty(name) };
+  propertyTraits.set(name, traits);
+  return traits;
+}
+
+function hashWord(word: number, seed: number): number {
+  const product = Math.imul(seed ^ word, 0x9e3779b1);
+  return (product ^ (product >>> 15)) >>> 0;
+}
+
 /** Independent of the order of properties. A null property equals an absent one. */
-function hashValue(value: unknown, propertyName: string, seed?: number): number {
+function hashValue(value: unknown, isId = false, seed = 1): number {
+  if (typeof value === 'number') {
+    // JSON does not keep the sign of zero, and adding 0 removes it.
+    numberView[0] = value + 0;
+    return hashWord(numberWords[1], hashWord(numberWords[0], seed));
+  }
   if (typeof value === 'string')
-    return hashText('"', hashText(isIdProperty(propertyName) ? getOriginalId(value) : value, seed));
+    return hashText('"', hashText(isId ? getOriginalId(value) : value, seed));
   if (typeof value !== 'object' || value === null) return hashText(`${String(value)},`, seed);
   let hash = hashText('{', seed);
   if (Array.isArray(value)) {
-    for (const item of value) hash = hashValue(item, propertyName, hash);
+    for (const item of value) hash = hashValue(item, isId, hash);
   } else {
     for (const name of Object.keys(value).sort()) {
       const property = (value as ProjectRecord)[name] ?? null;
-      if (property !== null && !UNHASHED_PROPERTIES.has(name))
-        hash = hashValue(property, name, hashText(name, hash));
+      if (property === null || UNHASHED_PROPERTIES.has(name)) continue;
+      const traits = getPropertyTraits(name);
+      hash = hashValue(property, traits.isId, hashWord(traits.hash, hash));
     }
   }
   return hashText('}', hash);
@@ -140,7 +161,7 @@ export function createRecordVersion(kind: RecordKind, record: ProjectRecord): Re
   // Two crews that compute and store one calculation give its dataset and its output set two ids.
   const isOnePerCalculation = kind === 'datasets' || kind === 'outputSets';
   const id = (isOnePerCalculation && (record.calculationId as string | null)) || record.id;
-  const hash = hashValue(selectInput(kind, record), '');
+  const hash = hashValue(selectInput(kind, record));
   return { kind, record, key: `${kind}/${getOriginalId(id)}`, hash };
 }
 

@@ -1,7 +1,7 @@
 import Flatbush from 'flatbush';
 
 import type { Job } from '@/core/job';
-import { appendToGroup, sortByKey } from '@/core/lists';
+import { sortByKey } from '@/core/lists';
 import { requireValue } from '@/core/outcome';
 import { computeSum } from '@/core/statistics';
 import type { Linework } from '@/model/datasets/linework';
@@ -12,9 +12,9 @@ import { computeCrossProduct, computeSignedArea } from '../area/ring';
 import { listAllLines, listInstanceLines } from '../geometry/blocks';
 import { computePolylineBounds } from '../geometry/bounds';
 import { areCoincident, LENGTH_TOLERANCE } from '../geometry/coincidence';
-import { computeDistance } from '../geometry/plane';
 import { flattenPolyline } from '../geometry/polyline';
 import { findCircle, intersectSegments, listSegments } from '../geometry/segment';
+import { VertexSet } from '../surface/vertexSet';
 
 export const LAYER_POSITION_KINDS = ['centre', 'intersection', 'corner'] as const;
 export type LayerPositionKind = (typeof LAYER_POSITION_KINDS)[number];
@@ -105,20 +105,10 @@ function iteratePositions(
 
 /** Returns a predicate that is true only the first time that it is given a position. */
 export function createDistinctPositionFilter(): (position: PlanePoint) => boolean {
-  const cells = new Map<string, PlanePoint[]>();
-  return (position) => {
-    // A cell is twice `MERGE_DISTANCE` wide, so a match is in one of the four nearest cells.
-    const [column, row] = [position.e, position.n].map((value) => value / (2 * MERGE_DISTANCE));
-    for (const e of [Math.round(column) - 1, Math.round(column)]) {
-      for (const n of [Math.round(row) - 1, Math.round(row)]) {
-        if (
-          cells.get(`${e} ${n}`)?.some((other) => computeDistance(other, position) < MERGE_DISTANCE)
-        )
-          return false;
-      }
-    }
-    appendToGroup(cells, `${Math.floor(column)} ${Math.floor(row)}`, position);
-    return true;
+  const vertices = new VertexSet(MAX_LAYER_POSITION_COUNT, MERGE_DISTANCE);
+  return ({ e, n }) => {
+    const vertexCount = vertices.coordinates.length / 3;
+    return vertices.addVertex(e, n, 0) === vertexCount;
   };
 }
 

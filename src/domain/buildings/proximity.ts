@@ -1,24 +1,19 @@
-import Flatbush from 'flatbush';
-
 import type { Job } from '@/core/job';
 import { sortByKey } from '@/core/lists';
 import { repeatInSlices } from '@/core/slices';
 import type { PlanePoint } from '@/model/geometry';
 
 import { computeDistance } from '../geometry/plane';
+import { PointIndex } from '../geometry/pointIndex';
 
-/** The indices of at most `maxCount` points within `radius` of `position`, nearest first. */
-export type NeighbourFinder = (position: PlanePoint, maxCount: number, radius?: number) => number[];
+export type NeighbourFinder = PointIndex['findNeighbours'];
 
 /** Bounds the work where many points share a position. */
 const MAX_CANDIDATE_COUNT = 8;
 
 export function createNeighbourFinder(points: readonly PlanePoint[]): NeighbourFinder {
-  if (points.length === 0) return () => [];
-  const index = new Flatbush(points.length);
-  for (const { e, n } of points) index.add(e, n);
-  index.finish();
-  return ({ e, n }, maxCount, radius) => index.neighbors(e, n, maxCount, radius);
+  const index = new PointIndex(points);
+  return index.findNeighbours.bind(index);
 }
 
 /** For each of `targets`, its candidate within `radius`. The closest pairs match first, one to one. */

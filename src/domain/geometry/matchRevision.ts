@@ -6,7 +6,8 @@ import { type PlanePoint, type Polyline, type Vertex } from '@/model/geometry';
 import { MISSING_INDEX } from '@/model/lineSnap';
 
 import { areCoincident } from './coincidence';
-import { computeBearing, computeBounds, computeDiagonal, computeDistance } from './plane';
+import { computeBearing, computeBounds, computeDiagonal } from './plane';
+import { PointIndex } from './pointIndex';
 import { listSegments, locateOnSegment } from './segment';
 import { computeCentroid } from './similarity';
 
@@ -38,33 +39,6 @@ function createFeature(
   return { ...computeCentroid(vertices), index, group, signature, maxMovement };
 }
 
-/** `features` is sorted by easting. The search ends where the eastings alone differ by more than the best distance. */
-function findNearestFeature(
-  features: readonly Feature[],
-  position: PlanePoint,
-  maxDistance: number,
-): Feature | undefined {
-  let [low, high] = [0, features.length];
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (features[middle].e < position.e) low = middle + 1;
-    else high = middle;
-  }
-  let nearest: Feature | undefined;
-  let minDistance = maxDistance;
-  for (const step of [1, -1]) {
-    for (
-      let index = step > 0 ? low : low - 1;
-      features[index] && step * (features[index].e - position.e) < minDistance;
-      index += step
-    ) {
-      const distance = computeDistance(features[index], position);
-      if (distance < minDistance) [nearest, minDistance] = [features[index], distance];
-    }
-  }
-  return nearest;
-}
-
 /** Unchanged features match first. Each other one matches the changed feature that is mutually nearest. */
 function createGroupMatcher(before: Feature[], after: Feature[]): (feature: Feature) => number {
   const indicesBySignature = new Map(after.map(({ signature, index }) => [signature, index]));
@@ -80,19 +54,16 @@ function createGroupMatcher(before: Feature[], after: Feature[]): (feature: Feat
     e: e + sign * (to.e - from.e),
     n: n + sign * (to.n - from.n),
   });
-  for (const features of [removedFeatures, addedFeatures])
-    features.sort((first, second) => first.e - second.e);
+  const [removedIndex, addedIndex] = [
+    new PointIndex(removedFeatures),
+    new PointIndex(addedFeatures),
+  ];
 
   return (feature) => {
     const unchangedIndex = indicesBySignature.get(feature.signature);
     if (unchangedIndex !== undefined) return unchangedIndex;
-    const nearest = findNearestFeature(
-      addedFeatures,
-      shiftPosition(feature, 1),
-      feature.maxMovement,
-    );
-    const origin =
-      nearest && findNearestFeature(removedFeatures, shiftPosition(nearest, -1), Infinity);
+    const nearest = addedIndex.findNearest(shiftPosition(feature, 1), feature.maxMovement);
+    const origin = nearest && removedIndex.findNearest(shiftPosition(nearest, -1));
     return nearest && origin && areCoincident(origin, feature) ? nearest.index : MISSING_INDEX;
   };
 }

@@ -36,6 +36,10 @@ export class PointIndex<Point extends PlanePoint = PlanePoint> {
     this.root = points.length > 0 ? this.createCluster(points.map((_, index) => index)) : null;
   }
 
+  findNearest(position: PlanePoint, radius?: number): Point | undefined {
+    return this.points[this.findNeighbours(position, 1, radius)[0]];
+  }
+
   /** The indices of at most `maxCount` points within `radius` of `position`, nearest first. */
   findNeighbours({ e, n }: PlanePoint, maxCount: number, radius = Infinity): number[] {
     const indices: number[] = [];

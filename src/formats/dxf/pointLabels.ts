@@ -1,8 +1,7 @@
-import Flatbush from 'flatbush';
-
 import { type Job, scaleProgress } from '@/core/job';
 import { sampleItems } from '@/core/lists';
 import { computeDistance } from '@/domain/geometry/plane';
+import { PointIndex } from '@/domain/geometry/pointIndex';
 import type { LineworkText } from '@/model/datasets/linework';
 import type { PlanePoint } from '@/model/geometry';
 
@@ -54,7 +53,7 @@ export function isHeightLabelOf(text: string, height: number): boolean {
 function findCommonOffset(
   labels: LineworkText[],
   points: PlanePoint[],
-  tree: Flatbush,
+  tree: PointIndex,
 ): PlanePoint {
   const sample = sampleItems(labels, OFFSET_SAMPLE_SIZE);
   const votes = new Map<string, { offset: PlanePoint; labels: Set<LineworkText> }>();
@@ -62,7 +61,7 @@ function findCommonOffset(
     const { e, n, height: textHeight } = label;
     const cellSize = textHeight * OFFSET_TOLERANCE;
     const radius = textHeight * MAX_LABEL_DISTANCE;
-    for (const index of tree.neighbors(e, n, OFFSET_CANDIDATE_COUNT, radius)) {
+    for (const index of tree.findNeighbours({ e, n }, OFFSET_CANDIDATE_COUNT, radius)) {
       const offset = { e: e - points[index].e, n: n - points[index].n };
       const key = `${Math.round(offset.e / cellSize)} ${Math.round(offset.n / cellSize)}`;
       const vote = votes.get(key) ?? { offset, labels: new Set() };
@@ -84,7 +83,7 @@ function findCommonOffset(
 function* pairLabels(
   labels: LineworkText[],
   positions: Position[],
-  tree: Flatbush,
+  tree: PointIndex,
 ): Job<Map<DxfPoint, LineworkText>> {
   const offset = findCommonOffset(labels, positions, tree);
   const labelsByPoint = new Map<DxfPoint, LineworkText>();
@@ -97,7 +96,7 @@ function* pairLabels(
     if (labelIndex % LABELS_PER_STEP === 0) yield labelIndex / labels.length;
     const e = label.e - offset.e;
     const n = label.n - offset.n;
-    const [index] = tree.neighbors(e, n, 1, label.height * MAX_LABEL_DISTANCE);
+    const [index] = tree.findNeighbours({ e, n }, 1, label.height * MAX_LABEL_DISTANCE);
     if (index === undefined) continue;
     const distance = computeDistance({ e, n }, positions[index]);
     const margin = label.height * OFFSET_TOLERANCE;
@@ -107,7 +106,7 @@ function* pairLabels(
     }
     const exactIndex = isFree(index)
       ? index
-      : tree.neighbors(e, n, OFFSET_CANDIDATE_COUNT, margin).find(isFree);
+      : tree.findNeighbours({ e, n }, OFFSET_CANDIDATE_COUNT, margin).find(isFree);
     if (exactIndex !== undefined) assignLabel(exactIndex, label);
   }
   candidates.sort((first, second) => first.distance - second.distance);
@@ -152,9 +151,7 @@ const removeSpaces = (text: string): string => text.replace(/\s/g, '');
 export function* applyLabels(points: DxfPoint[], labels: LineworkText[]): Job<LineworkText[]> {
   if (points.length === 0 || labels.length === 0) return labels;
   const positions = groupByPosition(points);
-  const tree = new Flatbush(positions.length);
-  for (const { e, n } of positions) tree.add(e, n);
-  tree.finish();
+  const tree = new PointIndex(positions);
   const namedPoints = new Set(points.filter(({ name }) => name !== ''));
   const groups = groupLabels(labels);
   const usedLabels = new Set<LineworkText>();
