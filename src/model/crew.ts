@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-import type { SurveyPoint } from './point';
+import { createPoint, type SurveyPoint } from './point';
 import type { PointList } from './pointList';
 import { findNextName, splitNumberedName } from './pointNames';
 
@@ -22,6 +22,24 @@ export type Crew = z.infer<typeof crewSchema>;
 /** Empty for a point that was not merged from another crew. */
 export function getCrewName({ attributes }: SurveyPoint): string {
   return attributes?.find(([name]) => name === CREW_ATTRIBUTE)?.[1] ?? '';
+}
+
+/** An empty `crewName` makes the point this device's own. */
+export function setCrewName(point: SurveyPoint, crewName: string): SurveyPoint {
+  const attributes = new Map(point.attributes);
+  if (crewName) attributes.set(CREW_ATTRIBUTE, crewName);
+  else attributes.delete(CREW_ATTRIBUTE);
+  return createPoint({ ...point, attributes: [...attributes] });
+}
+
+/** `point`, from a backup of the crew `sourceName`, as the crew `localName` stores it. */
+export function transferPoint(
+  point: SurveyPoint,
+  sourceName: string,
+  localName: string | undefined,
+): SurveyPoint {
+  const crewName = getCrewName(point);
+  return setCrewName(point, crewName && crewName === localName ? '' : crewName || sourceName);
 }
 
 export function removeCrewSuffix(title: string): string {

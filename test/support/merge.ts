@@ -37,7 +37,7 @@ export async function mergeContents(
   const choices = new Map(
     analysis.differences.map((difference) => [difference.key, getChoice(difference)]),
   );
-  const resolution = resolveMerge(analysis, choices);
+  const resolution = completeJob(resolveMerge(analysis, choices));
   const changes = await planMerge(target.store, analysis, resolution);
   const { inverse } = await target.saveCorrection(changes);
   return { ...analysis, ...resolution, changes, inverse };

@@ -1,4 +1,6 @@
+import type { Job } from '@/core/job';
 import { requireValue } from '@/core/outcome';
+import { visitInSlices } from '@/core/slices';
 import { type Crew, isInCrewRange } from '@/model/crew';
 import type { SurveyPoint } from '@/model/point';
 import { findNextName, findSuffixedName, getNameKey, splitNumberedName } from '@/model/pointNames';
@@ -18,19 +20,19 @@ export interface NameAssignment {
 }
 
 /** Returns a function that continues the series of a name after its highest number in the crew's range. */
-function createRenumberer(
+function* createRenumberer(
   usedNames: readonly string[],
   isTaken: (name: string) => boolean,
   crew: Crew | undefined,
-): (name: string) => string {
+): Job<(name: string) => string> {
   const getSeriesKey = (name: string): string => getNameKey(splitNumberedName(name)?.prefix ?? '');
   const lastNames = new Map<string, string>();
   const getNumber = (name = ''): number => splitNumberedName(name)?.number ?? -1;
-  for (const name of usedNames) {
+  yield* visitInSlices(usedNames, (name) => {
     const key = getSeriesKey(name);
     if (isInCrewRange(name, crew) && getNumber(name) > getNumber(lastNames.get(key)))
       lastNames.set(key, name);
-  }
+  });
   return (name) => {
     const parts = splitNumberedName(name);
     if (!parts) return findSuffixedName(name, isTaken);
@@ -42,19 +44,19 @@ function createRenumberer(
 }
 
 /** Names `incomingPoints`, which replace the `localPoints` of the same ids. No other point is renamed. */
-export function assignPointNames(
+export function* assignPointNames(
   localPoints: readonly SurveyPoint[],
   incomingPoints: readonly SurveyPoint[],
   crew: Crew | undefined,
-): NameAssignment {
+): Job<NameAssignment> {
   const assignment: NameAssignment = { names: new Map(), checks: [], renumberedPoints: [] };
   const incomingIds = new Set(incomingPoints.map(({ id }) => id));
   const localNames = new Map<string, string>();
   const owners = new Map<string, SurveyPoint>();
-  for (const point of localPoints) {
+  yield* visitInSlices(localPoints, (point) => {
     if (incomingIds.has(point.id)) localNames.set(point.id, point.name);
     else owners.set(getNameKey(point.name), point);
-  }
+  });
   const isTaken = (name: string): boolean => owners.has(getNameKey(name));
   const assignName = (point: SurveyPoint, name: string): void => {
     owners.set(getNameKey(name), point);
@@ -63,19 +65,20 @@ export function assignPointNames(
 
   const duplicates: SurveyPoint[] = [];
   for (const isReplacement of [true, false]) {
-    for (const point of incomingPoints.filter(({ id }) => localNames.has(id) === isReplacement)) {
+    const points = incomingPoints.filter(({ id }) => localNames.has(id) === isReplacement);
+    yield* visitInSlices(points, (point) => {
       const name = [point.name, localNames.get(point.id) ?? point.name].find(
         (candidate) => !isTaken(candidate),
       );
       if (name === undefined) duplicates.push(point);
       else assignName(point, name);
-    }
+    });
   }
   if (duplicates.length === 0) return assignment;
 
   const usedNames = localPoints.concat(incomingPoints).map(({ name }) => name);
-  const findNewNumber = createRenumberer(usedNames, isTaken, crew);
-  for (const point of duplicates) {
+  const findNewNumber = yield* createRenumberer(usedNames, isTaken, crew);
+  yield* visitInSlices(duplicates, (point) => {
     const comparison = compareDuplicate(
       requireValue(owners.get(getNameKey(point.name)), 'owner'),
       point,
@@ -86,6 +89,6 @@ export function assignPointNames(
     const newName = keepsNumber ? findSuffixedName(point.name, isTaken) : findNewNumber(point.name);
     assignName(point, newName);
     (isCheck ? assignment.checks : assignment.renumberedPoints).push({ ...comparison, newName });
-  }
+  });
   return assignment;
 }

@@ -2,9 +2,7 @@ import { type Job, type JobOptions, runJob } from '@/core/job';
 import { includeIf, sortByKey } from '@/core/lists';
 import { scaleJobOptions } from '@/core/progress';
 import { mapInSlices, repeatInSlices } from '@/core/slices';
-import { DEFAULT_CODE_LIBRARY } from '@/domain/fieldCodes/defaultLibrary';
 import { type ChangeSet, type CollectionChanges, type RecordChanges } from '@/model/changeSet';
-import type { CodeLibrary } from '@/model/codeLibrary';
 import { mapCollections } from '@/model/collections';
 import { getReplicaId, type MergeBaseline } from '@/model/mergeBaseline';
 import {
@@ -100,21 +98,11 @@ export async function planMerge(
   const { local, request, pairs, georeference } = analysis;
   const projectId = local.project.id;
   const stepOptions = { signal: options.signal };
-  const libraries = [local, request.contents].map(({ records }) => records?.codeLibraries?.[0]);
-  const acceptedLibrary = resolution.accepted.find(({ kind }) => kind === 'codeLibraries')?.record;
-  const chosenLibrary =
-    (acceptedLibrary as CodeLibrary | undefined) ?? libraries[0] ?? DEFAULT_CODE_LIBRARY;
-  const hasLibraryConflict = analysis.differences.some(
-    ({ kind, status }) => kind === 'codeLibraries' && status === 'changedByBoth',
-  );
-  const library = hasLibraryConflict
-    ? libraries.reduce<CodeLibrary>(mergeLibraries, chosenLibrary)
-    : chosenLibrary;
-
+  const { library, isExtended } = mergeLibraries(analysis, resolution);
   const renameReferences = createReferenceRenamer(pairs, resolution, library);
   const acceptedJob = mapInSlices(resolution.accepted, (item) => ({
     kind: item.kind,
-    record: labelWithCrew({ ...item, record: renameReferences(item) }, request.crewName),
+    record: labelWithCrew({ ...item, record: renameReferences(item) }, request),
   }));
   const accepted = await runJob(acceptedJob, scaleJobOptions(options, 0, 0.5));
   const restoredIds = [...analysis.deletedKeys].flatMap(([id, keys]) =>
@@ -125,7 +113,7 @@ export async function planMerge(
     .addChanges(await planRevisionRelinking(reader, analysis, resolution, changes))
     .addChanges({
       project: { georeference },
-      records: { codeLibraries: { put: includeIf(library !== chosenLibrary, library) } },
+      records: { codeLibraries: { put: includeIf(isExtended, library) } },
       deletions: { removeIds: restoredIds },
     });
   project.addChanges({

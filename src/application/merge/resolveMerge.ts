@@ -1,3 +1,4 @@
+import type { Job } from '@/core/job';
 import { createId } from '@/model/id';
 import type { SurveyPoint } from '@/model/point';
 import { type ProjectRecord, type RecordKind, type RecordVersion } from '@/model/recordVersions';
@@ -37,10 +38,10 @@ export function listAcceptedPoints(accepted: readonly AcceptedRecord[]): SurveyP
 }
 
 /** An unanswered difference keeps the project's version. */
-export function resolveMerge(
+export function* resolveMerge(
   { pairs, differences, local: { points }, request }: MergeAnalysis,
   choices: MergeChoices,
-): MergeResolution {
+): Job<MergeResolution> {
   const choicesByKey = new Map<string, MergeChoice>();
   for (const difference of differences) {
     const choice = getMergeChoice(difference, choices) ?? 'local';
@@ -63,6 +64,10 @@ export function resolveMerge(
   }
   const removedRecords = new Set(removed.map(({ record }) => record));
   const keptPoints = points.filter((point) => !removedRecords.has(point));
-  const assignment = assignPointNames(keptPoints, listAcceptedPoints(accepted), request.localCrew);
+  const assignment = yield* assignPointNames(
+    keptPoints,
+    listAcceptedPoints(accepted),
+    request.localCrew,
+  );
   return { ...assignment, accepted, removed, acceptedKeys };
 }

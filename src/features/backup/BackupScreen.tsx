@@ -110,7 +110,7 @@ export function BackupScreen(): ReactElement {
           )}
         </Text>
       )}
-      {hasProjects && <CrewRow />}
+      <CrewRow />
     </Column>
   );
   return (

@@ -5,7 +5,12 @@ import { mapWithProgress, scaleJobOptions } from '@/core/progress';
 import { mapWithJobs } from '@/core/slices';
 import { addRestoreBaseline } from '@/formats/backup/addRestoreBaseline';
 import { readBackupArchive } from '@/formats/backup/backupArchive';
-import { pinAngleFormat, planRestore, type RestoredProject } from '@/formats/backup/planRestore';
+import {
+  labelRestoredPoints,
+  pinAngleFormat,
+  planRestore,
+  type RestoredProject,
+} from '@/formats/backup/planRestore';
 import { createAlteredFailure } from '@/formats/backup/readBackup';
 import { needsUpgrade } from '@/model/project';
 import { type BlobStore, SHARED_SCOPE } from '@/storage/blobStore/blobStore';
@@ -44,9 +49,15 @@ export async function prepareRestore(
     ids: storedProjects.map(({ id }) => id).concat(unreadableIds),
     names: storedProjects.map(({ name }) => name),
   };
-  const { angleFormat } = (await store.getSettings()).units;
+  const { units, crew } = await store.getSettings();
   const contents = await runJob(
-    mapWithJobs(pinAngleFormat(backup, angleFormat), addRestoreBaseline),
+    mapWithJobs(pinAngleFormat(backup, units.angleFormat), function* (project) {
+      return yield* labelRestoredPoints(
+        yield* addRestoreBaseline(project),
+        backup.crewName,
+        crew?.name,
+      );
+    }),
     scaleJobOptions(options, 0.7, 0.9),
   );
   const projects = await runJob(

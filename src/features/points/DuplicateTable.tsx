@@ -1,6 +1,7 @@
 import { type ReactElement, useMemo } from 'react';
 
 import type { DuplicateComparison } from '@/application/points/compareDuplicate';
+import { sortByKey } from '@/core/lists';
 import { t } from '@/core/message';
 import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import { formatQuantity } from '@/quantities/formatQuantity';
@@ -17,11 +18,10 @@ export function DuplicateTable({
   rows: readonly DuplicateRow[];
 }): ReactElement {
   const format = useDisplayFormat();
-  const items = useMemo(() => {
-    const getSize = (row: DuplicateRow): number =>
-      Math.hypot(row.distance ?? 0, row.heightDifference ?? 0);
-    return [...rows].sort((first, second) => getSize(second) - getSize(first));
-  }, [rows]);
+  const items = useMemo(
+    () => sortByKey(rows, (row) => -Math.hypot(row.distance ?? 0, row.heightDifference ?? 0)),
+    [rows],
+  );
   const formatLength = (value: number | null): string =>
     value === null ? '' : formatQuantity({ kind: 'length', value }, format);
   const columns: DataColumn<DuplicateRow>[] = [

@@ -1,5 +1,7 @@
 import { type Job, scaleProgress } from '@/core/job';
 import { t } from '@/core/message';
+import { mapInSlices } from '@/core/slices';
+import { transferPoint } from '@/model/crew';
 import { MAX_PROJECT_NAME_LENGTH } from '@/model/project';
 import type { ProjectContents } from '@/model/projectContents';
 import { truncateText } from '@/quantities/formatText';
@@ -38,6 +40,19 @@ export function pinAngleFormat(
       ? project
       : { ...project, hasOwnAngleFormat: true, units: { ...project.units, angleFormat } },
   }));
+}
+
+/** Labels the points of another crew's backup, so that this crew's shots do not continue their lines. */
+export function* labelRestoredPoints(
+  contents: ProjectContents,
+  sourceName: string | undefined,
+  localName: string | undefined,
+): Job<ProjectContents> {
+  if (!sourceName || !localName || sourceName === localName) return contents;
+  const points = yield* mapInSlices(contents.points, (point) =>
+    transferPoint(point, sourceName, localName),
+  );
+  return { ...contents, points };
 }
 
 /** Returns `projects` in a form that can be added without replacing anything. */

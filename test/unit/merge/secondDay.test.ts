@@ -1,5 +1,10 @@
+import { planLibraryEdit } from '@/application/codes/planCodeChanges';
 import { readCodedDrawing } from '@/application/codes/readCodedDrawing';
+import { planExclusion } from '@/application/network/planNetworkSettings';
+import { wrapBytes } from '@/core/byteSource';
 import { listCodedLines } from '@/domain/fieldCodes/drawingQueries';
+import { createBackupFile } from '@/features/backup/createBackupFile';
+import { prepareRestore } from '@/features/backup/restoreBackup';
 
 import { createControlSite } from '../../support/fieldBook';
 import { observeSite, openFieldProject } from '../../support/fieldProject';
@@ -159,4 +164,50 @@ test.each([0, 1])('removes a peg that crew %i has taken out of the design', asyn
 
   expect(await first.listPositions()).toEqual({ H10: [0, 10, null] });
   expect((await mergeProject(...crews)).changes).toEqual({});
+});
+
+test('a crew that restores a backup continues its own line, and not that of the sender', async () => {
+  const crews = await createCrews();
+  for (const [index, name] of ['A', 'B'].entries()) {
+    const crew = { name, numberRange: null };
+    await crews[index].store.updateSettings((settings) => ({ ...settings, crew }));
+    await addFence(crews[index], `${name}1 ${name}2`);
+  }
+  await mergeProject(...crews);
+  const [{ store, database, projectId }, second] = crews;
+  const backup = await createBackupFile({ store, blobStore: database.blobStore }, [projectId], 1);
+  const restore = await prepareRestore(second.store, wrapBytes(backup.value.file.content));
+  const copy = await ProjectDriver.restore(restore.value.projects[0]);
+  await addFence(copy, 'B3');
+
+  expect(await listLines(copy)).toEqual(['A1 A2', 'B1 B2 B3']);
+});
+
+test('their code library gains the codes of my new points', async () => {
+  const [first, second] = await createCrews();
+  await addFence(first, 'A1 A2');
+  const removeCodes = (library) => ({ ...library, codes: [] });
+  await second.writeChanges(await planLibraryEdit(second.store, second.projectId, removeCodes));
+  await mergeProject(first, second);
+
+  expect(await listLines(first)).toEqual(['A1 A2']);
+  expect((await mergeProject(first, second)).changes).toEqual({});
+});
+
+test('a copy of a project keeps a section of a level run out of its network', async () => {
+  const [first] = await createCrews();
+  const id = await first.addCalculation('level-book', {
+    startLevel: '50',
+    closing: 'none',
+    readings: [
+      { name: 'BM', backsight: '1.5' },
+      { name: 'CP1', foresight: '1' },
+    ],
+  });
+  await first.writeChanges(await planExclusion(first.store, first.projectId, [`${id}/row`], true));
+  const { store, projectId } = await forkProject(first, true);
+
+  const [calculation] = await store.listCalculations(projectId);
+  const [{ excludedKeys }] = await store.listRecords(projectId, 'networkSettings');
+  expect(excludedKeys).toEqual([`${calculation.id}/row`]);
 });

@@ -1,5 +1,5 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { type MergeAnalysis, type MergeRequest } from '@/application/merge/analyseMerge';
 import type { RenamedPoint } from '@/application/merge/assignPointNames';
@@ -10,7 +10,6 @@ import {
   type MergeChoices,
 } from '@/application/merge/groupDifferences';
 import { isMergeEmpty } from '@/application/merge/planMerge';
-import { type MergeResolution, resolveMerge } from '@/application/merge/resolveMerge';
 import { t } from '@/core/message';
 import { DuplicateTable } from '@/features/points/DuplicateTable';
 import { SettingRow } from '@/features/tables/Question';
@@ -32,7 +31,8 @@ import type { MergePreview } from './useMerge';
 interface MergePreviewScreenProps extends MergePreview {
   onChooseFile: () => void;
   onChangeRequest: (change: Partial<MergeRequest>) => Promise<void>;
-  onMerge: (resolution: MergeResolution) => void;
+  onChoose: (differences: readonly Difference[], choice: MergeChoice) => void;
+  onMerge: () => void;
 }
 
 function findDisabledReason(analysis: MergeAnalysis, choices: MergeChoices): string | null {
@@ -68,21 +68,19 @@ function RenamedPoints({
 export function MergePreviewScreen({
   archive,
   analysis,
+  choices,
+  resolution,
+  isResolving,
+  onChoose,
   onChooseFile,
   onChangeRequest,
   onMerge,
 }: MergePreviewScreenProps): ReactElement {
   const { request, differences, local } = analysis;
-  const [choices, setChoices] = useState<MergeChoices>(new Map());
   const [isNaming, setIsNaming] = useState(false);
-  const resolution = useMemo(() => resolveMerge(analysis, choices), [analysis, choices]);
   const additions = countAdditions(resolution);
   const conflicts = differences.filter(({ status }) => status !== 'changedThere');
   const updates = differences.filter(({ status }) => status === 'changedThere');
-  const onChoose = (items: readonly Difference[], choice: MergeChoice): void =>
-    setChoices(
-      (previous) => new Map([...previous, ...items.map(({ key }) => [key, choice] as const)]),
-    );
   const actions = (
     <>
       <Button label={t('Change file')} onPress={onChooseFile} />
@@ -90,8 +88,10 @@ export function MergePreviewScreen({
         label={t('Merge')}
         variant="primary"
         isExpanded
-        disabledReason={findDisabledReason(analysis, choices)}
-        onPress={() => onMerge(resolution)}
+        disabledReason={
+          isResolving ? t('Comparing the projects') : findDisabledReason(analysis, choices)
+        }
+        onPress={onMerge}
       />
     </>
   );
@@ -139,10 +139,7 @@ export function MergePreviewScreen({
           options={archive.projects.map((contents) => ({
             label: `${contents.project.name} · ${formatDateTime(contents.project.updatedAt)}`,
             isSelected: contents === request.contents,
-            onSelect: () => {
-              setChoices(new Map());
-              void onChangeRequest({ contents, gridChoice: undefined });
-            },
+            onSelect: () => void onChangeRequest({ contents, gridChoice: undefined }),
           }))}
         />
       </Column>

@@ -14,13 +14,14 @@ import { useMerge } from './useMerge';
 
 export function MergeScreen(): ReactElement {
   const project = useCurrentProject();
-  const { preview, failure, chooseFile, changeRequest, writeMerge } = useMerge();
+  const { preview, failure, chooseFile, changeRequest, chooseVersion, writeMerge } = useMerge();
   if (preview)
     return (
       <MergePreviewScreen
         {...preview}
         onChooseFile={chooseFile}
         onChangeRequest={changeRequest}
+        onChoose={chooseVersion}
         onMerge={writeMerge}
       />
     );

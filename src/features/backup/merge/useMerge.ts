@@ -7,9 +7,11 @@ import {
   type MergeRequest,
 } from '@/application/merge/analyseMerge';
 import { copyReferencedBlobs } from '@/application/merge/copyBlobs';
+import type { Difference, MergeChoice, MergeChoices } from '@/application/merge/groupDifferences';
 import { planMerge } from '@/application/merge/planMerge';
-import type { MergeResolution } from '@/application/merge/resolveMerge';
+import { type MergeResolution, resolveMerge } from '@/application/merge/resolveMerge';
 import type { ByteSource } from '@/core/byteSource';
+import { runJob } from '@/core/job';
 import { t } from '@/core/message';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { getProjectRoute } from '@/features/currentProject/projectRoute';
@@ -28,6 +30,10 @@ import { takePendingFile } from '../pendingMerge';
 export interface MergePreview {
   archive: BackupArchive;
   analysis: MergeAnalysis;
+  choices: MergeChoices;
+  /** That of earlier choices while `isResolving`. */
+  resolution: MergeResolution;
+  isResolving: boolean;
 }
 
 interface Merge {
@@ -35,7 +41,8 @@ interface Merge {
   failure: string | null;
   chooseFile: () => Promise<void>;
   changeRequest: (change: Partial<MergeRequest>) => Promise<void>;
-  writeMerge: (resolution: MergeResolution) => Promise<void>;
+  chooseVersion: (differences: readonly Difference[], choice: MergeChoice) => Promise<void>;
+  writeMerge: () => Promise<void>;
 }
 
 export function useMerge(): Merge {
@@ -74,14 +81,32 @@ export function useMerge(): Merge {
     }
   }
 
-  async function showPreview(archive: BackupArchive, request: MergeRequest): Promise<void> {
+  async function showPreview(
+    archive: BackupArchive,
+    request: MergeRequest,
+    choices: MergeChoices = new Map(),
+  ): Promise<void> {
     // The backup's georeference cannot be loaded without its grid files.
     if (!(await storeBlobs(archive, [request.contents.project], SHARED_SCOPE))) return;
-    const analysis = await runWithProgress(t('Comparing the projects'), (options) =>
-      analyseMerge(store, project.id, request, options),
-    ).catch((error) => reportFailure(describeReadError(error)));
-    if (analysis) setPreview({ archive, analysis });
+    await runWithProgress(t('Comparing the projects'), async (options) => {
+      const analysis = await analyseMerge(store, project.id, request, options);
+      const resolution = await runJob(resolveMerge(analysis, choices), { signal: options.signal });
+      setPreview({ archive, analysis, choices, resolution, isResolving: false });
+    }).catch((error) => reportFailure(describeReadError(error)));
   }
+
+  const chooseVersion: Merge['chooseVersion'] = async (differences, choice) => {
+    if (!preview) return;
+    const choices = new Map(preview.choices);
+    for (const { key } of differences) choices.set(key, choice);
+    setPreview({ ...preview, choices, isResolving: true });
+    const resolution = await runJob(resolveMerge(preview.analysis, choices));
+    setPreview((current) =>
+      current?.choices === choices && current.analysis === preview.analysis
+        ? { ...current, resolution, isResolving: false }
+        : current,
+    );
+  };
 
   async function openFile(getFile: () => Promise<ByteSource | null>): Promise<void> {
     try {
@@ -109,12 +134,18 @@ export function useMerge(): Merge {
   }
 
   async function changeRequest(change: Partial<MergeRequest>): Promise<void> {
-    if (preview) await showPreview(preview.archive, { ...preview.analysis.request, ...change });
+    if (!preview) return;
+    const { archive, analysis, choices } = preview;
+    await showPreview(
+      archive,
+      { ...analysis.request, ...change },
+      change.contents ? undefined : choices,
+    );
   }
 
-  async function writeMerge(resolution: MergeResolution): Promise<void> {
+  async function writeMerge(): Promise<void> {
     if (!preview) return;
-    const { archive, analysis } = preview;
+    const { archive, analysis, resolution } = preview;
     if (analysis.local.project.updatedAt !== project.updatedAt) {
       showToast({ message: t('The project has changed. Check the preview, then merge.') });
       return changeRequest({});
@@ -142,5 +173,5 @@ export function useMerge(): Merge {
   useEffect(() => void openPendingFile(), []);
 
   const chooseFile = (): Promise<void> => openFile(() => filePicker.pickFile());
-  return { preview, failure, chooseFile, changeRequest, writeMerge };
+  return { preview, failure, chooseFile, changeRequest, chooseVersion, writeMerge };
 }
