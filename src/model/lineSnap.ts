@@ -26,6 +26,8 @@ export const lineSnapSchema = z.object({
   /** In the `revision` of the dataset; null when that has no such position. */
   position: z.nullable(z.object({ e: z.number(), n: z.number(), z: z.nullable(z.number()) })),
   revision: z.string(),
+  /** Set when the point took the name of its layer as its code. */
+  layerCode: z.optional(z.string()),
 });
 
 export type SideIndices = z.infer<typeof sideSchema>;

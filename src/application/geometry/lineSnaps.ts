@@ -110,6 +110,7 @@ export async function planSnapStorage(
     };
   };
   const segment = line && listSegments(line.line)[line.segmentIndex];
+  const layerCode = point.code === line?.line.layer && point.code;
   const snap: LineSnap = {
     id: point.id,
     datasetId,
@@ -120,6 +121,7 @@ export async function planSnapStorage(
     ...crossing,
     position: { e, n, z },
     revision,
+    ...(layerCode && { layerCode }),
   };
   return {
     points: {
@@ -127,7 +129,11 @@ export async function planSnapStorage(
         {
           ...point,
           source: 'imported',
-          positionOrigin: { calculationId: datasetId, key: point.id },
+          positionOrigin: {
+            calculationId: datasetId,
+            key: point.id,
+            ...(layerCode && { code: layerCode }),
+          },
         },
       ],
     },
@@ -201,8 +207,8 @@ const listSnapEntries = memoizeOne(
         ],
         context: { tolerances: null, scale: null },
         // Unique names keep a point whose line is gone from adopting another output.
-        outputs: snaps.flatMap(({ id: key, position }) =>
-          position ? { key, name: key, code: null, ...position } : [],
+        outputs: snaps.flatMap(({ id: key, position, layerCode = null }) =>
+          position ? { key, name: key, code: layerCode, ...position } : [],
         ),
         levels: [],
       };

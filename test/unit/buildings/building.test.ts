@@ -325,6 +325,12 @@ describe('a drawing', () => {
 
     const pile = { ...(await pickPosition(driver, 106, 206)), name: 'X' };
     await driver.writeChanges(await planPickStorage(store, projectId, 'pile', pile));
+    for (const n of [199.1, 206.9]) {
+      const wallPick = await pickPosition(driver, 109, n);
+      await driver.writeChanges(
+        await planPickStorage(store, projectId, `wall${Math.round(n)}`, wallPick),
+      );
+    }
     const { line } = await pickPosition(driver, 103, 199.1);
     const offsetLine = (await planLineCalculation(driver, line, 'offset-line', { offset: '0' }))
       .value;
@@ -336,6 +342,8 @@ describe('a drawing', () => {
     const { points } = await driver.getReport(offsetLine.calculations.put[0].id);
     expect(roundCell(Math.min(...points.map(({ e }) => e)))).toBe(105.1);
     expect(await driver.listStaleNames()).toEqual([]);
+    expect((await store.getPoints(projectId)).findById('wall199').code).toBe('WALL');
+    expect(await readDrawings()).toHaveLength(1);
 
     await driver.deleteRecords({ calculationIds: [id], deletesStoredPoints: true });
     expect((await readDrawings()).map((item) => item.id)).toEqual([drawing.id]);
