@@ -1,3 +1,5 @@
+import { renderReportCsv } from '@/reports/renderReportCsv';
+
 import {
   computePolar,
   createTool,
@@ -6,6 +8,7 @@ import {
   UTM_ORIGIN,
 } from '../../support/cogo';
 import { createRandom } from '../../support/random';
+import { buildProject } from '../../support/records';
 import { createLinkedValue } from '../../support/traverses/reports';
 
 const [inverse, radiation, setOut] = ['inverse', 'radiation', 'set-out'].map(createTool);
@@ -171,4 +174,19 @@ describe('set-out', () => {
       ]);
     }
   });
+});
+
+test('a radiation leads with its last shot, and its CSV keeps the released columns', () => {
+  const { report } = radiation.computeReport({
+    station: [100, 200],
+    orientation: 'none',
+    shots: [
+      { bearing: 0, distance: 30 },
+      { bearing: 90, distance: 10 },
+    ],
+  });
+  expect(report.headline.map(({ value }) => value)).toEqual([110, 200]);
+  expect(renderReportCsv(report, buildProject().units).split('\r\n')[0]).toMatch(
+    /,role,shot_count,longest_shot_m,distance_basis,scale_factor,warnings$/,
+  );
 });
