@@ -78,6 +78,12 @@ export function ReadingFields({
   return (
     <FocusBoundaryContext value={boundary}>
       <Column ref={viewRef} collapsable={false} gap="sm">
+        {instrumentUse !== 'never' && (
+          <MeasureControls
+            offersConnection={instrumentUse === 'offered'}
+            onReadings={acceptReadings}
+          />
+        )}
         <Row isWrapping style={styles.row}>
           {READING_ORDERS[readingOrder].map((key) => (
             <NumberField
@@ -92,12 +98,6 @@ export function ReadingFields({
           <Badge status="warning" label={t('Without V, the distance is taken as horizontal')} />
         )}
         {offset && <OffsetFields offset={offset} />}
-        {instrumentUse !== 'never' && (
-          <MeasureControls
-            offersConnection={instrumentUse === 'offered'}
-            onReadings={acceptReadings}
-          />
-        )}
         {children}
       </Column>
     </FocusBoundaryContext>
