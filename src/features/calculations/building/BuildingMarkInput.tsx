@@ -18,6 +18,7 @@ import { useInputEnvironment } from '../inputs/inputContext';
 interface BuildingMarkInputProps {
   /** The name of the field that it fills. */
   accessibilityLabel: string;
+  isLabelHidden?: boolean;
   onChange: (markText: string) => void;
   /** The text field. */
   children: ReactNode;
@@ -29,6 +30,7 @@ const LABEL_HEIGHT = 24;
 /** A mark that is typed, or tapped on the building as it is drawn. */
 export function BuildingMarkInput({
   accessibilityLabel,
+  isLabelHidden,
   onChange,
   children,
 }: BuildingMarkInputProps): ReactElement {
@@ -49,7 +51,7 @@ export function BuildingMarkInput({
   return (
     <Row style={styles.row}>
       <Column isExpanded>{children}</Column>
-      <View style={{ marginTop: LABEL_HEIGHT * fontScale }}>
+      <View style={{ marginTop: isLabelHidden ? 0 : LABEL_HEIGHT * fontScale }}>
         <HeaderButton
           label={t('Choose')}
           accessibilityLabel={t('Choose {accessibilityLabel}', { accessibilityLabel })}

@@ -86,7 +86,11 @@ export function CellInput({
       );
       if (!field.isBuildingMark) return textField;
       return (
-        <BuildingMarkInput accessibilityLabel={accessibilityLabel} onChange={onChange}>
+        <BuildingMarkInput
+          isLabelHidden={isLabelHidden}
+          accessibilityLabel={accessibilityLabel}
+          onChange={onChange}
+        >
           {textField}
         </BuildingMarkInput>
       );

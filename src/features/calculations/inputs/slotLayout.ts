@@ -29,6 +29,7 @@ export function getSlotWidth(column: ColumnField, part: PointPart | null): numbe
     case 'toggle':
       return 220;
     case 'text':
+      if (column.isBuildingMark) return 200;
       return column.isNarrow ? 58 : 66;
     case 'bearing':
       return 108;
