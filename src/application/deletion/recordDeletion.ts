@@ -79,6 +79,7 @@ export async function recordDeletion(
   changes: ChangeSet,
 ): Promise<ChangeSet> {
   const contents = await readDeletedRecords(reader, projectId, changes);
+  const points = await reader.getPoints(projectId);
   const namesByKind: [DeletionSummary['kind'], string[]][] = [
     ['calculation', contents.calculations.map(({ title }) => title)],
     ['note', contents.notes.map(({ title }) => title)],
@@ -91,7 +92,11 @@ export async function recordDeletion(
     [
       'photo',
       contents.recordPages.flatMap(({ items }) =>
-        items.flatMap((item) => ('caption' in item ? item.caption : [])),
+        items.flatMap((item) =>
+          'caption' in item
+            ? item.caption || (points.findById(item.pointId ?? '')?.name ?? '')
+            : [],
+        ),
       ),
     ],
     [

@@ -56,8 +56,8 @@ export interface MergeAnalysis {
   acknowledgedUpdatedAt: number | undefined;
   pairs: MergePair[];
   differences: Difference[];
-  /** The keys of the records of each entry of Recently deleted, by its id. */
-  deletedKeys: Map<string, string[]>;
+  /** The records of each entry of Recently deleted, by its id. */
+  deletedVersions: Map<string, RecordVersion[]>;
 }
 
 function listDeletedVersions({ contents }: Deletion): Job<RecordVersion[]> {
@@ -138,9 +138,7 @@ export async function analyseMerge(
       0.6,
       0.65,
     );
-    const deletedKeys = new Map(
-      deletions.map(({ id }, index) => [id, deletedLists[index].map(({ key }) => key)]),
-    );
+    const deletedKeys = new Set(deletedLists.flat().map(({ key }) => key));
     const aliases = new Map([
       ...listAliases(source).map(([localKey, key]) => [key, localKey] as const),
       ...listAliases(local),
@@ -158,7 +156,7 @@ export async function analyseMerge(
       gridChoice === 'incoming'
         ? [redirectIds(georeference, mapId), local.project.georeference]
         : [georeference, redirectIds(source.project.georeference, mapId)];
-    const history = new MergeHistory(local, source, new Set([...deletedKeys.values()].flat()));
+    const history = new MergeHistory(local, source, deletedKeys);
     const pairJob = mapInSlices(versionPairs, (pair): MergePair => {
       if (pair.incoming) pair.incoming.record = redirectIds(pair.incoming.record, mapId);
       return { ...pair, status: classifyPair(pair, history) };
@@ -178,7 +176,7 @@ export async function analyseMerge(
       acknowledgedUpdatedAt: history.acknowledgedUpdatedAt,
       pairs,
       differences: groupDifferences(pairs),
-      deletedKeys,
+      deletedVersions: new Map(deletions.map(({ id }, index) => [id, deletedLists[index]])),
     };
   }
   return runJob(compareProjects(), options);

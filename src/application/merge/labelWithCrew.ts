@@ -11,9 +11,9 @@ import type { ProjectRecord } from '@/model/recordVersions';
 import type { MergeRequest } from './analyseMerge';
 import type { AcceptedRecord } from './resolveMerge';
 
-/** Names the crew on a new record, unless an earlier merge has. A replaced record keeps its crew. */
+/** Names the crew on a new record, unless an earlier merge has. A replaced or restored record keeps its crew. */
 export function labelWithCrew(
-  { kind, record, previous }: AcceptedRecord,
+  { kind, record, deleted, previous = deleted }: AcceptedRecord,
   { crewName, localCrew }: MergeRequest,
 ): ProjectRecord {
   if (kind === 'points')

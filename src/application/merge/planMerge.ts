@@ -105,8 +105,8 @@ export async function planMerge(
     record: labelWithCrew({ ...item, record: renameReferences(item) }, request),
   }));
   const accepted = await runJob(acceptedJob, scaleJobOptions(options, 0, 0.5));
-  const restoredIds = [...analysis.deletedKeys].flatMap(([id, keys]) =>
-    keys.every((key) => resolution.acceptedKeys.has(key)) ? id : [],
+  const restoredIds = [...analysis.deletedVersions].flatMap(([id, versions]) =>
+    versions.every(({ key }) => resolution.acceptedKeys.has(key)) ? id : [],
   );
   const changes = buildChangeSet(accepted, resolution.removed);
   const project = new PendingProject(reader)

@@ -15,6 +15,8 @@ export interface AcceptedRecord {
   record: ProjectRecord;
   /** The record that it replaces. */
   previous?: ProjectRecord;
+  /** Its version in Recently deleted. */
+  deleted?: ProjectRecord;
 }
 
 /** What the user's choices amount to. */
@@ -39,7 +41,7 @@ export function listAcceptedPoints(accepted: readonly AcceptedRecord[]): SurveyP
 
 /** An unanswered difference keeps the project's version. */
 export function* resolveMerge(
-  { pairs, differences, local: { points }, request }: MergeAnalysis,
+  { pairs, differences, deletedVersions, local: { points }, request }: MergeAnalysis,
   choices: MergeChoices,
 ): Job<MergeResolution> {
   const choicesByKey = new Map<string, MergeChoice>();
@@ -49,6 +51,9 @@ export function* resolveMerge(
     for (const { key } of difference.members)
       choicesByKey.set(key, choice === 'both' ? 'local' : choice);
   }
+  const deletedRecords = new Map(
+    [...deletedVersions.values()].flat().map(({ key, record }) => [key, record]),
+  );
   const accepted: AcceptedRecord[] = [];
   const removed: RecordVersion[] = [];
   const acceptedKeys = new Set<string>();
@@ -59,7 +64,13 @@ export function* resolveMerge(
       accepted.push({ kind, record: copyRecord(kind, incoming.record) });
     if (choice !== 'incoming') continue;
     acceptedKeys.add(key);
-    if (incoming) accepted.push({ kind, record: incoming.record, previous: local?.record });
+    if (incoming)
+      accepted.push({
+        kind,
+        record: incoming.record,
+        previous: local?.record,
+        deleted: deletedRecords.get(key),
+      });
     else if (local) removed.push(local);
   }
   const removedRecords = new Set(removed.map(({ record }) => record));

@@ -1,4 +1,6 @@
+import { readCodedDrawing } from '@/application/codes/readCodedDrawing';
 import { planPickStorage } from '@/application/geometry/planPickStorage';
+import { listCodedLines } from '@/domain/fieldCodes/drawingQueries';
 import { createId } from '@/model/id';
 
 import { pickPosition, planDrawingImport, planLineCalculation } from '../../support/mapCommands';
@@ -25,14 +27,16 @@ export async function importDrawing(context) {
   };
 }
 
-/** Taps the first side of an imported or computed line, at one of `fractions` of its chord. */
-function pickLine(context, fractions) {
+/** Taps the first side of an imported, computed or coded line, at one of `fractions` of its chord. */
+async function pickLine(context, fractions) {
   const { snapshot, pickItem } = context;
   const importedLines = snapshot.datasets.flatMap(({ content }) => content.lines ?? []);
   const computedLines = snapshot.calculations.flatMap(
     ({ result }) => result?.geometry?.lines[0] ?? [],
   );
-  const [start, end] = pickItem([...importedLines, ...computedLines])?.vertices ?? [];
+  const codedLines = listCodedLines(await readCodedDrawing(context.store, context.projectId));
+  const [start, end] =
+    pickItem([...importedLines, ...computedLines, ...codedLines])?.vertices ?? [];
   const fraction = pickItem(fractions);
   return (
     end &&

@@ -6,7 +6,7 @@ import { listCodedLines } from '@/domain/fieldCodes/drawingQueries';
 import { createBackupFile } from '@/features/backup/createBackupFile';
 import { prepareRestore } from '@/features/backup/restoreBackup';
 
-import { createControlSite } from '../../support/fieldBook';
+import { addSetups, buildPointing, buildSetup, createControlSite } from '../../support/fieldBook';
 import { observeSite, openFieldProject } from '../../support/fieldProject';
 import { forkProject, mergeProject } from '../../support/merge';
 import { ProjectDriver } from '../../support/projectDriver';
@@ -194,20 +194,17 @@ test('their code library gains the codes of my new points', async () => {
   expect((await mergeProject(first, second)).changes).toEqual({});
 });
 
-test('a copy of a project keeps a section of a level run out of its network', async () => {
-  const [first] = await createCrews();
-  const id = await first.addCalculation('level-book', {
-    startLevel: '50',
-    closing: 'none',
-    readings: [
-      { name: 'BM', backsight: '1.5' },
-      { name: 'CP1', foresight: '1' },
-    ],
-  });
-  await first.writeChanges(await planExclusion(first.store, first.projectId, [`${id}/row`], true));
+test('a copy of a project keeps the bearing of a setup out of its network', async () => {
+  const [first] = await createCrews({ CP1: [0, 0], CP2: [0, 100] });
+  const [{ setup }] = await addSetups(first, [
+    buildSetup('CP1', [buildPointing('backsight', 'CP2', { direction: 0 })]),
+  ]);
+  await first.writeChanges(
+    await planExclusion(first.store, first.projectId, [`${setup.id}/azimuth`], true),
+  );
   const { store, projectId } = await forkProject(first, true);
 
-  const [calculation] = await store.listCalculations(projectId);
+  const [copiedSetup] = await store.listRecords(projectId, 'setups');
   const [{ excludedKeys }] = await store.listRecords(projectId, 'networkSettings');
-  expect(excludedKeys).toEqual([`${calculation.id}/row`]);
+  expect(excludedKeys).toEqual([`${copiedSetup.id}/azimuth`]);
 });
