@@ -1,6 +1,6 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { t } from '@/core/message';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
@@ -24,8 +24,11 @@ import {
 } from './GpsNotices';
 import { LiveGridErrorNotice } from './GridNotices';
 
+/** In dp. In a narrower window the icon would wrap the status of an RTK fix. */
+const MIN_WIDTH_FOR_ICON = 360;
+
 /** The top of capture and stakeout: the state of the fix, the pole height, and what needs attention. */
-export function GpsStatusBar(): ReactElement {
+export function GpsStatusBar({ hasSolution }: { hasSolution: boolean }): ReactElement {
   const { capture, units } = useCurrentProject();
   const unit = getShortUnit(units);
   const poleLabel = t('Pole {poleHeight} {unit}', {
@@ -33,6 +36,7 @@ export function GpsStatusBar(): ReactElement {
     unit,
   });
   const hasLargeText = useHasLargeText();
+  const hasIcon = useWindowDimensions().width >= MIN_WIDTH_FOR_ICON && !hasLargeText;
   const [isEditing, setIsEditing] = useState(false);
   return (
     <>
@@ -44,12 +48,12 @@ export function GpsStatusBar(): ReactElement {
           <Button
             label={poleLabel}
             accessibilityLabel={t('{poleLabel}, GPS settings', { poleLabel })}
-            icon={hasLargeText ? undefined : SlidersHorizontal}
+            icon={hasIcon ? SlidersHorizontal : undefined}
             onPress={() => setIsEditing(true)}
           />
         </Column>
       </Row>
-      <SolutionStatus />
+      {hasSolution && <SolutionStatus />}
       <ReceiverNotice />
       <LocationAccessNotice />
       <HeightReferenceNotice />

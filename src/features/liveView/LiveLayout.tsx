@@ -1,15 +1,17 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { SolutionStatus } from '@/features/location/receiver/SolutionStatus';
 import { useScreenAwake } from '@/features/location/useScreenAwake';
+import { useIsShortWindow } from '@/ui/compactLayout';
 import { useKeypadTarget } from '@/ui/keypad/keypadStore';
 import { ScrollArea } from '@/ui/ScrollArea';
 import { createStyleHook, SPACING, useIsWideLayout } from '@/ui/theme';
 
 import { GpsStatusBar } from './GpsStatusBar';
 
-/** A constant element, because stakeout renders the layout on every fix. */
-const STATUS_BAR = <GpsStatusBar />;
+/** Memoized, because stakeout renders the layout on every fix. */
+const StatusBar = memo(GpsStatusBar);
 
 const MIN_HEIGHT_WITH_FORM = 700;
 
@@ -25,16 +27,14 @@ interface LiveLayoutProps {
 }
 
 /** The body of capture and stakeout. It keeps the screen awake. */
-export function LiveLayout({
-  view,
-  hasForm,
-  statusBar = STATUS_BAR,
-  children,
-}: LiveLayoutProps): ReactElement {
+export function LiveLayout({ view, hasForm, statusBar, children }: LiveLayoutProps): ReactElement {
   useScreenAwake();
   const styles = useStyles();
   const { width, height, fontScale } = useWindowDimensions();
   const isSideBySide = useIsWideLayout() || width > 1.5 * height;
+  // In a short window the satellites follow the readout, which they would push out of sight.
+  const isShort = useIsShortWindow();
+  const hasGpsStatus = statusBar === undefined;
   const hasSpace = !hasForm || height >= MIN_HEIGHT_WITH_FORM * fontScale;
   const hasView = (useKeypadTarget() === null && hasSpace) || isSideBySide;
   return (
@@ -44,8 +44,9 @@ export function LiveLayout({
         frameStyle={isSideBySide && styles.sidePanel}
         contentStyle={styles.panelContent}
       >
-        {statusBar}
+        {hasGpsStatus ? <StatusBar hasSolution={!isShort} /> : statusBar}
         {children}
+        {hasGpsStatus && isShort && <SolutionStatus />}
       </ScrollArea>
       {hasView && <View style={styles.view}>{view}</View>}
     </View>
