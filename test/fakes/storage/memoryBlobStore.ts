@@ -3,12 +3,18 @@ import { sha256 } from '@noble/hashes/sha2';
 import { wrapBytes } from '@/core/byteSource';
 import { createBlobStore } from '@/storage/blobStore/blobStore';
 
-/** A `BlobStore` in memory. A write fails if `onWrite` throws. `scopes` holds the bytes. */
-export function createMemoryBlobStore(onWrite = () => {}) {
+/**
+ * A `BlobStore` in memory. A write fails if `onWrite` throws. `scopes` holds the bytes. The default
+ * hash also runs on Hermes, but is far slower than the native ones of the app.
+ */
+export function createMemoryBlobStore(
+  onWrite = () => {},
+  computeSha256 = async (bytes) => sha256(bytes).buffer,
+) {
   const scopes = new Map();
   const listBlobIds = (scope) => [...(scopes.get(scope)?.keys() ?? [])];
   const blobStore = createBlobStore({
-    computeSha256: async (bytes) => sha256(bytes).buffer,
+    computeSha256,
     async writeBlob(scope, blobId, source) {
       onWrite(scope, blobId);
       const bytes = new Uint8Array(await source.readBytes());
