@@ -6,6 +6,7 @@ import type { PlanePoint } from '@/model/geometry';
 
 import { type Ellipsoid, WGS84 } from './ellipsoid';
 import type { GeographicPosition } from './projectGrid';
+import { createTransverseMercator, MAX_MERIDIAN_OFFSET_DEGREES } from './transverseMercator';
 
 /**
  * A map projection without its datum shift. Longitudes are from Greenwich and coordinates are in
@@ -32,6 +33,42 @@ export function parseProjection(definition: string): ParsedProjection {
   return new proj4.Proj(definition);
 }
 
+/**
+ * Most national grids are Transverse Mercator, for which the app's series is several times as fast
+ * as proj4's without a JIT. `convertWithProj4` serves every other method, and far positions.
+ */
+function selectForwardProjection(
+  {
+    names,
+    axis,
+    a,
+    es,
+    k0 = 1,
+    lat0 = 0,
+    long0 = 0,
+    x0 = 0,
+    y0 = 0,
+    from_greenwich = 0,
+  }: ParsedProjection,
+  convertWithProj4: Projection['convertToGrid'],
+): Projection['convertToGrid'] {
+  const isTransverseMercator = names.some((name) => /^(e?tmerc|utm)$/.test(name));
+  if (!isTransverseMercator || axis.includes('w') || !(es > 0)) return convertWithProj4;
+  const { projectPosition } = createTransverseMercator(
+    { semiMajorAxis: Number(a), eccentricitySquared: es },
+    k0,
+  );
+  const meridian = (long0 + from_greenwich) / RADIANS_PER_DEGREE;
+  const equatorN = y0 - projectPosition(lat0 / RADIANS_PER_DEGREE, 0, 0, 0).n;
+  if (!Number.isFinite(x0 + equatorN)) return convertWithProj4;
+  return (position) => {
+    const offset = position.longitude - meridian;
+    return Math.abs(offset) <= MAX_MERIDIAN_OFFSET_DEGREES && Math.abs(position.latitude) < 90
+      ? projectPosition(position.latitude, offset, x0, equatorN)
+      : convertWithProj4(position);
+  };
+}
+
 export function createProjection(definition: string): Projection {
   const parsedProjection = parseProjection(definition);
   const primeMeridian = parsedProjection.from_greenwich ?? 0;
@@ -39,12 +76,12 @@ export function createProjection(definition: string): Projection {
   // so plane geometry still holds and bearings count from south, as they do on its plans.
   const sign = parsedProjection.axis.includes('w') && parsedProjection.axis.includes('s') ? -1 : 1;
 
-  function convertToGrid({ latitude, longitude }: GeographicPosition): PlanePoint | null {
+  const convertToGrid = selectForwardProjection(parsedProjection, ({ latitude, longitude }) => {
     const x = longitude * RADIANS_PER_DEGREE - primeMeridian;
     const result = parsedProjection.forward({ x, y: latitude * RADIANS_PER_DEGREE });
     if (!result || !Number.isFinite(result.x + result.y)) return null;
     return { e: sign * result.x, n: sign * result.y };
-  }
+  });
 
   // Some inverses are truncated series (Cassini), and most return an arbitrary position for
   // coordinates off the map, so the result is corrected until it projects back onto `point`.

@@ -1,35 +1,27 @@
-/**
- * UTM on WGS 84 by Krüger's series to fourth order in the third flattening, in the form of
- * Karney, "Transverse Mercator with an accuracy of a few nanometers" (2011). `xi` and `eta` are
- * northing and easting in units of the rectifying radius.
- */
+/** UTM on WGS 84, with the inverse and the derivative of the series in transverseMercator.ts. */
 import { normalizeSignedAngle, RADIANS_PER_DEGREE } from '@/core/angles';
 import type { PlanePoint } from '@/model/geometry';
 import type { UtmZone } from '@/model/georeference';
 
 import { WGS84, WGS84_FLATTENING } from './ellipsoid';
 import type { GeographicPosition } from './projectGrid';
+import { createTransverseMercator, MAX_MERIDIAN_OFFSET_DEGREES } from './transverseMercator';
 import { getCentralMeridian, isInUtmRange } from './utmZone';
 
 export const UTM_FALSE_EASTING = 500_000;
 
 const SOUTHERN_FALSE_NORTHING = 10_000_000;
 const CENTRAL_SCALE_FACTOR = 0.9996;
-/** The truncation error of the series passes 0.1 mm at about 45° from the central meridian. */
-const MAX_MERIDIAN_OFFSET_DEGREES = 35;
 
 const ECCENTRICITY = Math.sqrt(WGS84.eccentricitySquared);
 /** The third flattening. */
 const N = WGS84_FLATTENING / (2 - WGS84_FLATTENING);
-const SCALED_RADIUS =
-  ((CENTRAL_SCALE_FACTOR * WGS84.semiMajorAxis) / (1 + N)) * (1 + N ** 2 / 4 + N ** 4 / 64);
+const {
+  scaledRadius: SCALED_RADIUS,
+  forwardCoefficients: FORWARD_COEFFICIENTS,
+  projectPosition,
+} = createTransverseMercator(WGS84, CENTRAL_SCALE_FACTOR);
 
-const FORWARD_COEFFICIENTS = [
-  N / 2 - (2 / 3) * N ** 2 + (5 / 16) * N ** 3 + (41 / 180) * N ** 4,
-  (13 / 48) * N ** 2 - (3 / 5) * N ** 3 + (557 / 1440) * N ** 4,
-  (61 / 240) * N ** 3 - (103 / 140) * N ** 4,
-  (49561 / 161280) * N ** 4,
-];
 const INVERSE_COEFFICIENTS = [
   N / 2 - (2 / 3) * N ** 2 + (37 / 96) * N ** 3 - (1 / 360) * N ** 4,
   (1 / 48) * N ** 2 + (1 / 15) * N ** 3 - (437 / 1440) * N ** 4,
@@ -43,13 +35,6 @@ const LATITUDE_COEFFICIENTS = [
   (56 / 15) * N ** 3 - (136 / 35) * N ** 4,
   (4279 / 630) * N ** 4,
 ];
-
-// The multiple-angle identities turn the forward series into sin 2z times a cubic in cos 2z, for
-// complex z = xi + i·eta. That takes 4 transcendental calls, not 16, and no loop.
-const CUBIC_0 = FORWARD_COEFFICIENTS[0] - FORWARD_COEFFICIENTS[2];
-const CUBIC_1 = 2 * FORWARD_COEFFICIENTS[1] - 4 * FORWARD_COEFFICIENTS[3];
-const CUBIC_2 = 4 * FORWARD_COEFFICIENTS[2];
-const CUBIC_3 = 8 * FORWARD_COEFFICIENTS[3];
 
 const { asin, atan2, atanh, cos, cosh, hypot, sin, sinh, sqrt, tan } = Math;
 
@@ -65,39 +50,14 @@ function computeIsometricLatitude(latitude: number): number {
 export function convertToUtm(position: GeographicPosition, zone: UtmZone): PlanePoint | null {
   let offset = position.longitude - getCentralMeridian(zone.number);
   if (offset > 180 || offset < -180) offset = normalizeSignedAngle(offset);
-  const isNearMeridian =
-    offset >= -MAX_MERIDIAN_OFFSET_DEGREES && offset <= MAX_MERIDIAN_OFFSET_DEGREES;
-  if (!isNearMeridian || !isInUtmRange(position.latitude)) return null;
-
-  const longitude = offset * RADIANS_PER_DEGREE;
-  const isometricLatitude = computeIsometricLatitude(position.latitude);
-  const xi = atan2(sinh(isometricLatitude), cos(longitude));
-  const eta = atanh(sin(longitude) / cosh(isometricLatitude));
-
-  const doubleXi = 2 * xi;
-  const doubleEta = 2 * eta;
-  const sinXi = sin(doubleXi);
-  const cosXi = cos(doubleXi);
-  const sinhEta = sinh(doubleEta);
-  const coshEta = cosh(doubleEta);
-  // cos 2z = cosReal − i·cosImaginary, and the cubic is cubicReal − i·cubicImaginary.
-  const cosReal = cosXi * coshEta;
-  const cosImaginary = sinXi * sinhEta;
-  const linearReal = CUBIC_3 * cosReal + CUBIC_2;
-  const linearImaginary = CUBIC_3 * cosImaginary;
-  const quadraticReal = linearReal * cosReal - linearImaginary * cosImaginary + CUBIC_1;
-  const quadraticImaginary = linearReal * cosImaginary + linearImaginary * cosReal;
-  const cubicReal = quadraticReal * cosReal - quadraticImaginary * cosImaginary + CUBIC_0;
-  const cubicImaginary = quadraticReal * cosImaginary + quadraticImaginary * cosReal;
-  const sinReal = sinXi * coshEta;
-  const sinImaginary = cosXi * sinhEta;
-
-  const northing = SCALED_RADIUS * (xi + sinReal * cubicReal + sinImaginary * cubicImaginary);
-  const easting = SCALED_RADIUS * (eta + sinImaginary * cubicReal - sinReal * cubicImaginary);
-  return {
-    e: UTM_FALSE_EASTING + easting,
-    n: zone.hemisphere === 'S' ? SOUTHERN_FALSE_NORTHING + northing : northing,
-  };
+  if (
+    (offset < 0 ? -offset : offset) <= MAX_MERIDIAN_OFFSET_DEGREES &&
+    isInUtmRange(position.latitude)
+  ) {
+    const equatorN = zone.hemisphere === 'S' ? SOUTHERN_FALSE_NORTHING : 0;
+    return projectPosition(position.latitude, offset, UTM_FALSE_EASTING, equatorN);
+  }
+  return null;
 }
 
 /** The inverse of `convertToUtm`; null for coordinates that it cannot produce. */

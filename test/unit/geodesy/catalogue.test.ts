@@ -1,3 +1,5 @@
+import proj4 from 'proj4';
+
 import { loadCatalogue } from '@/domain/geodesy/catalogue/catalogue';
 import { searchCatalogue } from '@/domain/geodesy/catalogue/searchCatalogue';
 import { interpolateArea } from '@/domain/geodesy/geographicArea';
@@ -199,4 +201,22 @@ test.each([
 ])('the national grid leads the list in %s', async (_, latitude, longitude, expectedCode) => {
   const [{ entry }] = searchCatalogue(await loadCatalogue(), '', { latitude, longitude });
   expect(entry.epsgCode).toBe(expectedCode);
+});
+
+test('every Transverse Mercator system agrees with proj4 in a corner of its area', async () => {
+  const { entries, createSystem } = await loadCatalogue();
+  const errors = entries.flatMap(({ epsgCode, area }) => {
+    const { definition } = createSystem(epsgCode);
+    if (!/proj=(tmerc|utm)/.test(definition) || definition.includes('+axis')) return [];
+    const position = interpolateArea(area.bounds, 0.05, 0.95);
+    const projection = new proj4.Proj(definition);
+    const { x, y } = projection.forward({
+      x: (position.longitude * Math.PI) / 180 - (projection.from_greenwich ?? 0),
+      y: (position.latitude * Math.PI) / 180,
+    });
+    const { e, n } = createProjection(definition).convertToGrid(position);
+    return Math.hypot(e - x, n - y);
+  });
+  expect(errors.length).toBeGreaterThan(3000);
+  expect(Math.max(...errors)).toBeLessThan(1e-5);
 });
