@@ -146,13 +146,22 @@ function summarizeDistances(distances: number[]): ReportValue[] {
   ];
 }
 
-function buildShapes(peg: AssessedPeg): Shape[] {
-  const { design, staked, name } = peg;
-  if (!design || !staked) return [];
-  return [
-    createPath('error', [design, staked]),
-    createMarker(getPegResult(peg) === 'fail' ? 'error' : 'result', staked, name),
-  ];
+/** More names than a sketch has room for. Placing thousands would block the screen. */
+const MAX_LABEL_COUNT = 200;
+
+/** In a large report only the first failures are named. */
+function buildShapes(pegs: readonly AssessedPeg[]): Shape[] {
+  let labelCount = 0;
+  return pegs.flatMap((peg) => {
+    const { design, staked, name } = peg;
+    if (!design || !staked) return [];
+    const isFailed = getPegResult(peg) === 'fail';
+    const hasLabel = (isFailed || pegs.length <= MAX_LABEL_COUNT) && labelCount++ < MAX_LABEL_COUNT;
+    return [
+      createPath('error', [design, staked]),
+      createMarker(isFailed ? 'error' : 'result', staked, hasLabel ? name : undefined),
+    ];
+  });
 }
 
 export function listPegWarnings(allPegs: readonly AssessedPeg[]): Warning[] {
@@ -218,7 +227,7 @@ export function buildPegReport(
     ],
     sketches: includeIf(
       pegs.some((peg) => peg.deviation),
-      createPlanSketch(msg('Staked pegs'), pegs.flatMap(buildShapes)),
+      createPlanSketch(msg('Staked pegs'), buildShapes(pegs)),
     ),
     tables: [buildTable('pegs', msg('Pegs'), rows, PEG_COLUMNS)],
     method: msg(
