@@ -1,7 +1,8 @@
-import { ENGLISH, runInLanguage } from '@/core/language';
+import { completeJob, type Job } from '@/core/job';
+import { bindJobLanguage, ENGLISH } from '@/core/language';
 import { sortByKey } from '@/core/lists';
 import { formatAsciiText } from '@/formats/csv/asciiText';
-import { type CsvCell, writeCsv } from '@/formats/csv/writeCsv';
+import { type CsvCell, writeCsvRecords } from '@/formats/csv/writeCsv';
 import { findSuffixedName } from '@/model/pointNames';
 import type { Report, ReportTable, ReportValue } from '@/model/report';
 import type { Units } from '@/quantities/units';
@@ -11,12 +12,18 @@ import { createCsvFields } from './csv/csvFields';
 
 type NamedCell = [name: string, cell: CsvCell];
 
+/** Gives the cells of one row by their index in the header, with holes. */
+type RowEncoder = () => CsvCell[];
+
 const TABLE_COLUMN_NAME = 'table';
 
 /** Stacks the tables. Columns of different tables that have the same name are merged. */
-function stackTables(tables: ReportTable[], units: Units): { header: string[]; rows: CsvCell[][] } {
+function stackTables(
+  tables: ReportTable[],
+  units: Units,
+): { header: string[]; rowEncoders: RowEncoder[] } {
   const header = tables.length > 1 ? [TABLE_COLUMN_NAME] : [];
-  const sparseRows = tables.flatMap((source) => {
+  const rowEncoders = tables.flatMap((source) => {
     const table = orderTable(source, units.axisOrder);
     const usedNames = new Set([TABLE_COLUMN_NAME]);
     const mappings = table.columns.flatMap((column, sourceIndex) =>
@@ -27,7 +34,7 @@ function stackTables(tables: ReportTable[], units: Units): { header: string[]; r
         return { field, sourceIndex, targetIndex: header.indexOf(name) };
       }),
     );
-    return table.rows.map((row) => {
+    return table.rows.map((row): RowEncoder => () => {
       const cells: CsvCell[] = tables.length > 1 ? [table.key] : [];
       for (const { field, sourceIndex, targetIndex } of mappings) {
         cells[targetIndex] = field.encodeCell(row[sourceIndex]);
@@ -35,7 +42,7 @@ function stackTables(tables: ReportTable[], units: Units): { header: string[]; r
       return cells;
     });
   });
-  return { header, rows: sparseRows.map((row) => header.map((_, index) => row[index] ?? null)) };
+  return { header, rowEncoders };
 }
 
 function listSummaryCells(report: Report, units: Units): NamedCell[] {
@@ -79,26 +86,33 @@ function listPassageCells(report: Report, units: Units): NamedCell[] {
  * checks and warnings, which repeat on every row so that they survive sorting and filtering.
  * Passages can be pages long and appear on the first row only. A report with no table has one row.
  */
-function writeReportRows(report: Report, units: Units): string {
+function* writeReportRows(report: Report, units: Units): Job<string> {
   const tables = report.tables.filter((table) => table.rows.length > 0);
-  const { header, rows } = stackTables(tables, units);
+  const { header, rowEncoders } = stackTables(tables, units);
+  const tableHeader = [...header];
   const summary = listSummaryCells(report, units);
   const passages = listPassageCells(report, units);
   const isTaken = (name: string): boolean => header.includes(name);
   for (const [name] of [...summary, ...passages]) {
     header.push(isTaken(name) ? findSuffixedName(`result_${name}`, isTaken) : name);
   }
-  return writeCsv(
-    header,
-    (rows.length > 0 ? rows : [[]]).map((row, rowIndex) => [
-      ...row,
-      ...summary.map(([, cell]) => cell),
-      ...passages.map(([, cell]) => (rowIndex === 0 ? cell : null)),
-    ]),
-  );
+  const encoders: RowEncoder[] = rowEncoders.length > 0 ? rowEncoders : [() => []];
+  return yield* writeCsvRecords(header, encoders, (encodeRow) => {
+    const cells = encodeRow();
+    return tableHeader
+      .map((_, index): CsvCell => cells[index] ?? null)
+      .concat(
+        summary.map(([, cell]) => cell),
+        passages.map(([, cell]) => (encodeRow === encoders[0] ? cell : null)),
+      );
+  });
 }
 
 /** The file is in English whatever the interface language, because other programs read it. */
+export function renderReportCsvInSlices(report: Report, units: Units): Job<string> {
+  return bindJobLanguage(ENGLISH, writeReportRows(report, units));
+}
+
 export function renderReportCsv(report: Report, units: Units): string {
-  return runInLanguage(ENGLISH, () => writeReportRows(report, units));
+  return completeJob(renderReportCsvInSlices(report, units));
 }

@@ -7,6 +7,7 @@ import {
 } from '@/calculators/core/reportParts';
 import {
   buildTable,
+  buildTableInSlices,
   createPointColumns,
   NAME_COLUMN,
   type RowColumn,
@@ -167,9 +168,8 @@ function* buildPointingTables(
   const originals = pointingRows.flatMap(({ original, name, setupNumber }) =>
     original ? { ...original, name, setupNumber, bookedName: original.name } : [],
   );
-  yield 1;
   return [
-    buildTable('observations', msg('Observations'), pointingRows, [
+    yield* buildTableInSlices('observations', msg('Observations'), pointingRows, [
       NAME_COLUMN,
       SETUP_COLUMN,
       ['role', msg('Sight'), 'text', (row) => ROLE_LABELS[row.role]],

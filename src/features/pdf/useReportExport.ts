@@ -1,3 +1,4 @@
+import { runJob } from '@/core/job';
 import type { Label } from '@/core/message';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { useSettings } from '@/features/data';
@@ -5,7 +6,7 @@ import { useFileExport } from '@/features/sharing/useFileExport';
 import { CSV_MIME_TYPE } from '@/formats/csv/writeCsv';
 import { buildFileName } from '@/formats/fileName';
 import type { Report } from '@/model/report';
-import { renderReportCsv } from '@/reports/renderReportCsv';
+import { renderReportCsvInSlices } from '@/reports/renderReportCsv';
 import { useServices } from '@/services/services';
 
 import { createReportPdf } from './pdfFiles';
@@ -30,6 +31,7 @@ export function useReportExport(type: string, title: Label): ExportReport {
           { project, settings, readAsset, jobOptions },
         );
       const name = buildFileName({ projectName: project.name, type, time: Date.now(), extension });
-      return { name, mimeType: CSV_MIME_TYPE, content: renderReportCsv(report, project.units) };
+      const content = await runJob(renderReportCsvInSlices(report, project.units), jobOptions);
+      return { name, mimeType: CSV_MIME_TYPE, content };
     });
 }
