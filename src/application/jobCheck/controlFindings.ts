@@ -42,6 +42,10 @@ const MIN_HEIGHT_ERROR = 0.03;
 const MIN_BLUNDER_SIZE = 0.05;
 const MAX_LINK_COUNT = 3;
 
+const CENTRING_ADVICE = msg(
+  'Check the centring, and how the instrument and target heights are taped.',
+);
+
 function listMarks({ points, book, drawing }: JobState): PlottedPoint[] {
   const usedIds = new Set<string>();
   for (const { setup, pointings } of book) {
@@ -192,26 +196,38 @@ function buildConflictFinding(
   const setupId = examinations[0].records.setup.id;
   const targetHeight = sight.pointings[0].targetHeight + (heightDifference ?? 0);
   const description = describeFailedSights(examinations);
+  const names = describeNameList(suspects.map(({ name }) => name));
+  // A point of the field book is keyed by its own id.
+  const isMeasured = suspects.every(
+    ({ id, positionOrigin: link }) => link?.key === id && !link.isDetached && !link.givenPosition,
+  );
+  const measurementTexts = {
+    title: msg('The measurements of {names} disagree', { names }),
+    advice: CENTRING_ADVICE,
+  };
   return {
     ...description,
     kind: description.magnitude < MIN_BLUNDER_SIZE ? 'marginalControl' : 'controlConflict',
     subjectId: suspectIds[0],
     title: msg(
       '{count, plural, one {{names} disagrees with the other control} other {Control disagrees: {names}}}',
-      { count: suspects.length, names: describeNameList(suspects.map(({ name }) => name)) },
+      { count: suspects.length, names },
     ),
     advice: isHeightOnly
       ? msg('Check the level against the control sheet, and the instrument and target heights.')
       : msg(
           'Check the coordinates against the control sheet, and the mark for disturbance. A sight to a further known point shows which is wrong.',
         ),
+    ...(isMeasured && measurementTexts),
     remedies: [
-      ...suspects.slice(0, MAX_LINK_COUNT).map(createPointLink),
+      ...(isMeasured
+        ? [createSetupLink(setupId)]
+        : suspects.slice(0, MAX_LINK_COUNT).map(createPointLink)),
       ...includeIf(
         isHeightOnly && failedSights.length === 1 && isUsualHeight(targetHeight),
         createTargetHeightRemedy(setupId, sight.pointings, targetHeight),
       ),
-      createSetupLink(setupId),
+      ...includeIf(!isMeasured, createSetupLink(setupId)),
     ],
   };
 }
@@ -233,7 +249,7 @@ export function mergeMarginalFindings(findings: Finding[]): Finding[] {
         distance: createLength(magnitude),
       }),
       details: marginalFindings.flatMap(({ details }) => details),
-      advice: msg('Check the centring, and how the instrument and target heights are taped.'),
+      advice: CENTRING_ADVICE,
       marks: [...new Map(marks.map((mark) => [mark.id, mark])).values()],
       lines: marginalFindings.flatMap(({ lines = [] }) => lines),
       remedies: [NETWORK_LINK, createLink(msg('Open field book'), 'field-book')],

@@ -71,8 +71,8 @@ function checkResiduals(network: Network, adjustment: Adjustment): Check[] {
       const value = adjustment.residuals[index]?.standardized ?? 0;
       const detail = msg('{observation} has the largest, {value}; the limit is {limit}', {
         observation: describeNetworkObservation(network.observations[index], network),
-        value: value.toFixed(1),
-        limit: adjustment.residualLimit.toFixed(1),
+        value: value.toFixed(2),
+        limit: adjustment.residualLimit.toFixed(2),
       });
       return {
         key: 'residual_test',
@@ -128,11 +128,16 @@ function listWarnings(
   { model: { network, warnings }, undetermined }: NetworkAnalysis,
   { residuals }: Adjustment,
 ): Warning[] {
-  const uncheckedCount = residuals.filter(
-    (residual, index) =>
-      residual?.redundancy != null &&
-      residual.standardized === null &&
-      network.observations[index].kind !== 'azimuth',
+  const setSizes = new Map<number | undefined, number>();
+  for (const { setIndex } of network.observations)
+    setSizes.set(setIndex, (setSizes.get(setIndex) ?? 0) + 1);
+  // A held bearing and the only direction of a setup position no point by measurement.
+  const uncheckedCount = network.observations.filter(
+    ({ kind, setIndex }, index) =>
+      residuals[index]?.redundancy != null &&
+      residuals[index].standardized === null &&
+      kind !== 'azimuth' &&
+      (kind !== 'direction' || setSizes.get(setIndex) !== 1),
   ).length;
   const message = msg(
     'Nothing checks {count, plural, one {# observation} other {# observations}}, so a mistake there would not show.',

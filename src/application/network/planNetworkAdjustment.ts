@@ -4,6 +4,7 @@ import type { ChangeSet } from '@/model/changeSet';
 import { NETWORK_ID } from '@/model/network';
 
 import { readDependencies, readStaleness } from '../dependencies/readDependencies';
+import { isSameValue } from '../dependencies/storedOutputs';
 import type { ProjectReader } from '../projectReader';
 import type { ProjectModelInput } from './modelInput';
 import {
@@ -65,7 +66,14 @@ export async function readNetworkState(
   const record = await readAcceptedNetwork(reader, projectId);
   if (!record) return { input, acceptance: 'none' };
   const { pendingIds } = await readStaleness(reader, projectId);
+  const points = await reader.getPoints(projectId);
+  // A level book can have written its own levels since.
+  const hasAdjustedLevels = record.entry.levels.every(({ key, z }) =>
+    isSameValue(points.findById(key)?.z ?? z, z),
+  );
   const isCurrent =
-    !pendingIds.has(NETWORK_ID) && record.sourceHash === hashNetworkSources(input.sources);
+    hasAdjustedLevels &&
+    !pendingIds.has(NETWORK_ID) &&
+    record.sourceHash === hashNetworkSources(input.sources);
   return { input, acceptance: isCurrent ? 'current' : 'outdated' };
 }

@@ -34,6 +34,8 @@ const MAX_SEED_COUNT = 40;
 const MAX_ROUND_COUNT = 10;
 /** The furthest that one scan moves an end, in shots. */
 const MAX_SCAN_LENGTH = 3000;
+/** A scan ends after this many consecutive shots without a significant gain. */
+const MAX_INSIGNIFICANT_COUNT = 300;
 /** Subtracted from a gain; each is twice the log of prior odds. */
 const PENALTIES = { unbookedEnd: 8, firstOfSequence: 5, firstOfJob: 0.5, implausibleHeight: 4 };
 /** Standard deviations beyond the largest that chance gives among the shots of a job. */
@@ -71,31 +73,43 @@ function refineCandidate(
   fit: OffsetFit,
   shots: readonly MeasuredLevel[],
   seed: Candidate,
+  knownCandidates: readonly Candidate[],
 ): Candidate {
   const { limits } = seed;
   let best = { ...seed, score: -Infinity };
-  const testRange = (start: number, end: number): void => {
+  /** Returns the gain. */
+  const testRange = (start: number, end: number): number => {
     const gain = fit.getGain();
-    if (gain <= best.score) return;
+    if (gain <= best.score) return gain;
     const score = gain - computePenalty(shots, start, end, limits, fit.getOffset());
     if (score > best.score + 1e-6) best = { start, end, limits, score };
+    return gain;
+  };
+  const scanShots = (firstIndex: number, step: 1 | -1, shotCount: number): void => {
+    const maxCount = Math.min(shotCount, MAX_SCAN_LENGTH);
+    let significantCount = 0;
+    fit.clearShots();
+    for (
+      let count = 0;
+      count < maxCount && count < significantCount + MAX_INSIGNIFICANT_COUNT;
+      count++
+    ) {
+      const index = firstIndex + step * count;
+      fit.addShot(index);
+      const gain = step > 0 ? testRange(firstIndex, index + 1) : testRange(index, firstIndex + 1);
+      if (gain > MIN_SEED_GAIN) significantCount = count;
+    }
   };
   fit.setRange(seed);
   testRange(seed.start, seed.end);
   for (let previous = null; previous !== best;) {
     previous = best;
-    const { start } = best;
-    fit.clearShots();
-    for (let index = start; index < Math.min(limits.end, start + MAX_SCAN_LENGTH); index++) {
-      fit.addShot(index);
-      testRange(start, index + 1);
-    }
-    const { end } = best;
-    fit.clearShots();
-    for (let index = end - 1; index >= Math.max(limits.start, end - MAX_SCAN_LENGTH); index--) {
-      fit.addShot(index);
-      testRange(index, end);
-    }
+    const knownCandidate = knownCandidates.find(
+      ({ start, end }) => start === best.start && end === best.end,
+    );
+    if (knownCandidate) return knownCandidate;
+    scanShots(best.start, 1, limits.end - best.start);
+    scanShots(best.end - 1, -1, best.end - limits.start);
   }
   return best;
 }
@@ -229,7 +243,7 @@ export function* findLevelErrors(model: GroundModel): Job<LevelError[]> {
     const candidates: Candidate[] = [];
     for (const seed of yield* scaleProgress(listSeeds(fit, model), 1 - 0.3 ** round, progress)) {
       yield progress;
-      candidates.push(refineCandidate(fit, shots, seed));
+      candidates.push(refineCandidate(fit, shots, seed, candidates));
     }
     for (const limits of listShotRanges(shots, hasSameSequence)) {
       const gain = yield* scaleProgress(fitLongRange(fit, limits), progress, progress);
@@ -237,7 +251,7 @@ export function* findLevelErrors(model: GroundModel): Job<LevelError[]> {
       if (gain > MIN_SEED_GAIN) candidates.push({ ...limits, limits, score });
     }
     const previousCount = errors.length;
-    for (const candidate of sortByKey(candidates, ({ score }) => -score)) {
+    for (const candidate of sortByKey([...new Set(candidates)], ({ score }) => -score)) {
       yield progress;
       // A candidate that an accepted error has weakened is refined again in the next round.
       if (fit.setRange(candidate).getGain() < candidate.score - 1e-6) continue;

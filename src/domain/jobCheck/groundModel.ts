@@ -48,16 +48,19 @@ function computeRelativeVariance(
   { shotIndices, weights }: LevelPrediction,
   spacing: number,
 ): number {
+  const { sqrt } = Math;
   let sum = 0;
   let squareSum = 1;
   for (let rank = 0; rank < weights.length; rank++) {
     const { e, n } = shots[shotIndices[rank]];
-    let rowSum = ((e - shot.e) * (e - shot.e) + (n - shot.n) * (n - shot.n)) ** 0.75;
+    const distance = sqrt((e - shot.e) * (e - shot.e) + (n - shot.n) * (n - shot.n));
+    let rowSum = distance * sqrt(distance);
     for (let otherRank = 0; otherRank < rank; otherRank++) {
       const other = shots[shotIndices[otherRank]];
-      rowSum -=
-        weights[otherRank] *
-        ((e - other.e) * (e - other.e) + (n - other.n) * (n - other.n)) ** 0.75;
+      const deltaE = e - other.e;
+      const deltaN = n - other.n;
+      const otherDistance = sqrt(deltaE * deltaE + deltaN * deltaN);
+      rowSum -= weights[otherRank] * otherDistance * sqrt(otherDistance);
     }
     sum += weights[rank] * rowSum;
     squareSum += weights[rank] * weights[rank];

@@ -157,7 +157,7 @@ export function ReviewView({ state, onOpenPath }: ReviewViewProps): ReactElement
           message={t('These points stay as they are, and no longer follow corrections.')}
         />
       )}
-      {failingTitles.map((title, index) => (
+      {[...new Set(failingTitles.map((title) => formatLabel(title)))].map((title, index) => (
         <Notice
           key={index}
           status="danger"

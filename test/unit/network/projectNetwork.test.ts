@@ -130,6 +130,10 @@ test('level runs meet at a point, which takes their weighted mean and keeps it w
   await runCommand(driver, planNetworkAdjustment);
   // 11.000 from one setup, and 11.006 from two.
   expect((await driver.getPoint('P')).z).toBeCloseTo(11.002, 6);
+  await driver.writeLevels(runId);
+  expect(await readAcceptance(driver)).toBe('outdated');
+  await runCommand(driver, planNetworkAdjustment);
+  expect(await readAcceptance(driver)).toBe('current');
   await runCommand(driver, planNetworkRemoval);
   expect((await driver.getPoint('P')).z).toBeCloseTo(11, 6);
 

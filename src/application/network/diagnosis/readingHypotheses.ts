@@ -172,9 +172,11 @@ export function listReadingHypotheses(
         value: roundToMillimetre(Math.round(expected / POLE_HEIGHT_STEP) * POLE_HEIGHT_STEP),
         prior: 0.05,
       };
+      const stepCount = booked / POLE_HEIGHT_STEP;
+      const isPole = isHeight && Math.abs(stepCount - Math.round(stepCount)) < 1e-6;
       const candidates = [
         ...listTypingErrors(kind, booked, expected, format),
-        ...includeIf(isHeight && format.lengthUnit === 'm' && poleHeight.value >= 0, poleHeight),
+        ...includeIf(isPole && poleHeight.value >= 0, poleHeight),
       ];
       return candidates.map((candidate): Hypothesis => ({
         key,
