@@ -1,9 +1,9 @@
 import { type Job } from '@/core/job';
-import { sortByKey } from '@/core/lists';
 import { sortInSlices } from '@/core/slices';
 
 import type { SurveyPoint } from './point';
 import { getNameSortKey } from './pointNames';
+import { getLeadingCode } from './pointQuery';
 
 export type PointOrder = 'name' | 'code' | 'oldest' | 'newest' | 'elevation';
 
@@ -28,24 +28,20 @@ export function* sortPoints<Point extends SurveyPoint>(
   }
 }
 
-/** Points whose name or code contains `searchText`, ignoring case, and that have `code` if given. */
+/** Points whose name or code contains `searchText`, ignoring case, and whose leading code is `code`. */
 export function filterPoints<Point extends SurveyPoint>(
   points: readonly Point[],
   searchText: string,
   code: string | null,
 ): readonly Point[] {
   const searchKey = searchText.trim().toLowerCase();
-  const codedPoints = code === null ? points : points.filter((point) => point.code === code);
+  const codedPoints =
+    code === null
+      ? points
+      : points.filter((point) => getLeadingCode(point.code ?? '').toUpperCase() === code);
   if (searchKey === '') return codedPoints;
   return codedPoints.filter(
     (point) =>
       point.name.toLowerCase().includes(searchKey) || point.code?.toLowerCase().includes(searchKey),
   );
-}
-
-/** Each code with its number of points, in natural order. */
-export function countCodes(points: readonly SurveyPoint[]): [code: string, count: number][] {
-  const counts = new Map<string, number>();
-  for (const { code } of points) if (code) counts.set(code, (counts.get(code) ?? 0) + 1);
-  return sortByKey([...counts], ([code]) => getNameSortKey(code));
 }

@@ -1,11 +1,13 @@
 import { tableFeatures, useTable } from '@tanstack/react-table';
 import { type ReactElement, useMemo } from 'react';
-import { ScrollView, Text, View } from 'react-native';
+import { ScrollView, Text, useWindowDimensions, View } from 'react-native';
+
+import { measureLine } from '@/reports/drawing/text';
 
 import { Column } from './layout';
 import { Pager } from './Pager';
 import { TEXT_STYLES } from './Text';
-import { createStyleHook, SPACING } from './theme';
+import { createStyleHook, SPACING, useIsWideLayout } from './theme';
 import { usePage } from './usePage';
 
 export interface DataColumn<Item> {
@@ -23,6 +25,8 @@ interface DataTableProps<Item> {
 }
 
 const PAGE_SIZE = 20;
+/** A first column whose text is wider than this fraction of the pane scrolls with the others. */
+const MAX_PINNED_FRACTION = 0.4;
 const features = tableFeatures({ columnMeta: {} as Omit<DataColumn<never>, 'formatCell'> });
 /** Keeps the height of an empty cell. */
 const NO_BREAK_SPACE = '\u00a0';
@@ -38,6 +42,8 @@ export function DataTable<Item extends object>({
   items,
 }: DataTableProps<Item>): ReactElement {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const paneWidth = useIsWideLayout() ? width / 2 : width;
   const page = usePage(items, PAGE_SIZE);
   const table = useTable({
     features,
@@ -103,17 +109,22 @@ export function DataTable<Item extends object>({
     );
   };
   const [firstColumn, ...otherColumns] = headers.map(renderColumn);
+  const isPinned = [columns[0].label, ...page.items.map(columns[0].formatCell)].every(
+    (text) =>
+      measureLine(text, TEXT_STYLES.strong.fontSize * fontScale) <= MAX_PINNED_FRACTION * paneWidth,
+  );
 
   return (
     <Column role="group" aria-label={label}>
       <View style={styles.table}>
-        {firstColumn}
+        {isPinned && firstColumn}
         <ScrollView
           horizontal
           persistentScrollbar
           tabIndex={0}
           contentContainerStyle={styles.column}
         >
+          {!isPinned && firstColumn}
           {otherColumns}
         </ScrollView>
       </View>
@@ -124,7 +135,7 @@ export function DataTable<Item extends object>({
 
 const useStyles = createStyleHook((colors) => ({
   table: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colors.rule },
-  firstColumn: { maxWidth: '40%', borderRightWidth: 1, borderColor: colors.rule },
+  firstColumn: { borderRightWidth: 1, borderColor: colors.rule },
   column: { flexGrow: 1 },
   header: { paddingBottom: SPACING.xs, borderBottomWidth: 2, borderColor: colors.text },
   headerLabel: { ...TEXT_STYLES.strongLabel, color: colors.text },

@@ -64,7 +64,7 @@ export function Screen({
                 {title}
               </Text>
               {subtitle ? (
-                <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+                <Text variant="label" numberOfLines={2} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
                   {subtitle}
                 </Text>
               ) : null}

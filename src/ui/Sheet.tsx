@@ -13,7 +13,7 @@ import { Row } from './layout';
 import { OverlayHost } from './overlay/OverlayHost';
 import { ScrollArea } from './ScrollArea';
 import { Text } from './Text';
-import { createStyleHook, RADIUS, SPACING, useIsWideLayout } from './theme';
+import { createStyleHook, MAX_BAR_FONT_SCALE, RADIUS, SPACING, useIsWideLayout } from './theme';
 
 interface SheetProps {
   title: string;
@@ -66,7 +66,13 @@ export function Sheet({
           <FocusBoundaryContext value={null}>
             <Frame actions={actions}>
               <Row style={styles.header}>
-                <Text variant="heading" role="heading" aria-level={2} numberOfLines={3}>
+                <Text
+                  variant="heading"
+                  role="heading"
+                  aria-level={2}
+                  numberOfLines={3}
+                  maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                >
                   {title}
                 </Text>
                 <IconButton label={t('Close')} icon={X} onPress={onClose} />

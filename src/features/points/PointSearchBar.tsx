@@ -5,7 +5,8 @@ import { StyleSheet } from 'react-native';
 
 import { msg, t } from '@/core/message';
 import type { SurveyPoint } from '@/model/point';
-import { countCodes, type PointOrder } from '@/model/pointSearch';
+import { countLeadingCodes } from '@/model/pointQuery';
+import type { PointOrder } from '@/model/pointSearch';
 import { Button, IconButton } from '@/ui/Button';
 import { Choice, type ChoiceOption } from '@/ui/Choice';
 import { Column, Row } from '@/ui/layout';
@@ -34,7 +35,7 @@ function FilterSheet({
   onClose: () => void;
 }): ReactElement {
   const { points, criteria, changeCriteria } = search;
-  const codes = useMemo(() => countCodes(points), [points]);
+  const codes = useMemo(() => countLeadingCodes(points), [points]);
   const applyChange = (change: Partial<SearchCriteria>): void => {
     changeCriteria(change);
     onClose();

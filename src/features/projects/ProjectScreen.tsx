@@ -57,7 +57,7 @@ function ProjectActions({ tab }: { tab: (typeof TABS)[number] }): ReactElement {
   return (
     <>
       {tab.Actions && (
-        <Row style={!hasOneRow && styles.tabActions}>
+        <Row style={hasOneRow ? styles.inlineTabActions : styles.tabActions}>
           <tab.Actions />
         </Row>
       )}
@@ -178,6 +178,7 @@ const useStyles = createStyleHook((colors) => ({
   wideTabs: { alignSelf: 'flex-start', maxWidth: LIST_PANE_WIDTH },
   narrowTabs: { paddingHorizontal: SPACING.sm },
   tabActions: { width: '100%' },
+  inlineTabActions: { flexGrow: 2 },
   panes: { flex: 1, flexDirection: 'row' },
   mapPanes: { borderTopWidth: 1, borderColor: colors.rule },
   pane: { flex: 1 },

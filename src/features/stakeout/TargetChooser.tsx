@@ -5,7 +5,7 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { formatLabel, type Label, msg, t } from '@/core/message';
+import { type Label, msg, t } from '@/core/message';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { useDatasets } from '@/features/data';
@@ -79,7 +79,10 @@ export function TargetChooser({ problem }: { problem?: string }): ReactElement {
             <ListRow
               key={id}
               title={name}
-              detail={`${formatLabel(DATASET_KIND_DISPLAY[kind].label)}: ${formatLabel(DATASET_HINTS[kind])}`}
+              detail={t('{label}: {text}', {
+                label: DATASET_KIND_DISPLAY[kind].label,
+                text: DATASET_HINTS[kind],
+              })}
               icon={DATASET_KIND_DISPLAY[kind].icon}
               onPress={() => selectTarget({ datasetId: id })}
             />

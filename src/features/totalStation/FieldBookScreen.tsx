@@ -22,7 +22,7 @@ import { useEnsureCurrent } from '@/features/updates/useEnsureCurrent';
 import { useStaleness } from '@/features/updates/useStaleness';
 import { getStationName, getTargetName, type SetupRecords, type Taping } from '@/model/fieldBook';
 import type { PointList } from '@/model/pointList';
-import { formatDateTime, formatNameList } from '@/quantities/formatText';
+import { formatNameList, formatShortDateTime } from '@/quantities/formatText';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { List } from '@/ui/List';
@@ -46,7 +46,7 @@ export function FieldBookRow(): ReactElement | null {
       title={t('Field book')}
       detail={t('{count, plural, one {# setup} other {# setups}} · {time}', {
         count: setups.length,
-        time: formatDateTime(lastRecord.createdAt),
+        time: formatShortDateTime(lastRecord.createdAt),
       })}
       icon={Telescope}
       onPress={() => router.navigate(getProjectRoute(projectId, 'field-book'))}

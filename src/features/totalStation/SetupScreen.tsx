@@ -14,7 +14,7 @@ import { UpdateNotice } from '@/features/updates/UpdateNotice';
 import { getStationName, getTargetName, type Pointing, type SetupRecords } from '@/model/fieldBook';
 import type { PointList } from '@/model/pointList';
 import { getNameKey } from '@/model/pointNames';
-import { formatDateTime } from '@/quantities/formatText';
+import { formatShortDateTime } from '@/quantities/formatText';
 import { Button } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
 import { EmptyState } from '@/ui/EmptyState';
@@ -172,7 +172,7 @@ function SetupView({ records, points }: SetupViewProps): ReactElement {
           ? t('{count} selected: {subject}', { count: selection.size, subject })
           : t('{count, plural, one {# pointing} other {# pointings}} · {time}', {
               count: pointings.length,
-              time: formatDateTime(setup.createdAt),
+              time: formatShortDateTime(setup.createdAt),
             })
       }
       headerActions={<MenuButton label={t('Setup menu')} title={title} items={menuItems} />}

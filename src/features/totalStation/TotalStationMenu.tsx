@@ -20,10 +20,11 @@ import { prepareDraft } from '@/features/forms/preparedDraft';
 import { TotalStationSheet } from '@/features/instruments/totalStation/TotalStationSheet';
 import { useCaptureSettingsWriter } from '@/features/measurement/useCaptureSettingsWriter';
 import { getCalculatorIcon } from '@/features/report/calculatorIcons';
+import { OptionSheet } from '@/features/tables/Question';
 import type { ReadingOrder } from '@/model/captureSettings';
 import type { Draft } from '@/model/draft';
 import { createId } from '@/model/id';
-import { MenuButton, type MenuItem, MenuSheet } from '@/ui/MenuSheet';
+import { MenuButton, type MenuItem } from '@/ui/MenuSheet';
 
 import { READING_LABELS, READING_ORDERS } from './ReadingFields';
 import { TapingSheet } from './TapingSheet';
@@ -62,6 +63,7 @@ export function TotalStationMenu({
   const [openSheet, setOpenSheet] = useState<'link' | 'order' | 'tape' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const openRoute = (path: ProjectPath): void => router.navigate(getProjectRoute(projectId, path));
+  const currentOrder = capture.readingOrder ?? 'directionFirst';
   const describeOrder = (order: ReadingOrder): string =>
     READING_ORDERS[order].map((key) => formatLabel(READING_LABELS[key])).join(', ');
   const disabledReason = book.length > 0 ? null : t('Start a setup first');
@@ -101,7 +103,7 @@ export function TotalStationMenu({
     },
     {
       label: t('Order of readings'),
-      detail: describeOrder(capture.readingOrder ?? 'directionFirst'),
+      detail: describeOrder(currentOrder),
       icon: ArrowLeftRight,
       onPress: () => setOpenSheet('order'),
     },
@@ -117,15 +119,16 @@ export function TotalStationMenu({
       records && ((fields) => createSetupDraft(fields, records, points, format)),
     ),
   ];
-  const orderItems = (Object.keys(READING_ORDERS) as ReadingOrder[]).map((readingOrder) => ({
+  const orderOptions = (Object.keys(READING_ORDERS) as ReadingOrder[]).map((readingOrder) => ({
     label: describeOrder(readingOrder),
-    onPress: () => writeSettings({ readingOrder }),
+    isSelected: readingOrder === currentOrder,
+    onSelect: () => writeSettings({ readingOrder }),
   }));
   return (
     <>
       <MenuButton label={t('Total station menu')} title={t('Total station')} items={items} />
       {openSheet === 'order' && (
-        <MenuSheet title={t('Order of readings')} items={orderItems} onClose={closeSheet} />
+        <OptionSheet title={t('Order of readings')} options={orderOptions} onClose={closeSheet} />
       )}
       {openSheet === 'link' && <TotalStationSheet onClose={closeSheet} />}
       {openSheet === 'tape' && <TapingSheet points={points} onClose={closeSheet} />}

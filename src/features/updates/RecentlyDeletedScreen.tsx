@@ -8,7 +8,7 @@ import { useProjectWriter } from '@/features/currentProject/useProjectWriter';
 import { useDeletions, useStore } from '@/features/data';
 import { QueryFallbackScreen } from '@/features/shell/MessageScreen';
 import { DELETION_RETENTION_DAYS, type DeletionSummary } from '@/model/deletion';
-import { formatDateTime, formatNameList } from '@/quantities/formatText';
+import { formatNameList, formatShortDateTime } from '@/quantities/formatText';
 import { Button, IconButton } from '@/ui/Button';
 import { ConfirmSheet } from '@/ui/ConfirmSheet';
 import { EmptyState } from '@/ui/EmptyState';
@@ -80,7 +80,7 @@ function DeletionRow({ deletion }: { deletion: DeletionSummary }): ReactElement 
     <>
       <ListRow
         title={subject}
-        detail={`${describeContents(deletion)} · ${formatDateTime(createdAt)}`}
+        detail={`${describeContents(deletion)} · ${formatShortDateTime(createdAt)}`}
         accessory={accessory}
       />
       {isErasing && (

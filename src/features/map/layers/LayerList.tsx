@@ -16,7 +16,7 @@ import { Button, IconButton } from '@/ui/Button';
 import { Column, Row } from '@/ui/layout';
 import { List } from '@/ui/List';
 import { OptionRow } from '@/ui/OptionRow';
-import { TextField } from '@/ui/TextField';
+import { SearchField } from '@/ui/SearchField';
 import { SPACING, TARGET_SIZE } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 
@@ -136,12 +136,7 @@ export function LayerList({
 
   const header = (
     <Column gap="sm" style={styles.header}>
-      <TextField
-        label={t('Search layers')}
-        autoCorrect={false}
-        value={searchText}
-        onChangeText={setSearchText}
-      />
+      <SearchField label={t('Search layers')} value={searchText} onChangeText={setSearchText} />
       <Row>
         <Button
           label={searchKey ? t('Show these') : t('Show all')}
