@@ -6,8 +6,6 @@ import { installTextDecoder } from '@/platform/phone/installTextDecoder';
 installTextDecoder();
 globalThis.structuredClone = cloneValue;
 globalThis.performance = { now: Date.now };
-// read-excel-file tests its input with `instanceof Blob`.
-globalThis.Blob = class {};
 Symbol.asyncIterator ??= Symbol.for('Symbol.asyncIterator');
 
 // Hermes implements Intl on each phone's system libraries, so a Linux build has none.

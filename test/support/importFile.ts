@@ -12,7 +12,7 @@ export function readFile(content, options = {}) {
   return completeJob(readImportFile(new Uint8Array(bytes), options));
 }
 
-/** Like `readFile`, through the asynchronous entry point that also reads workbooks. */
+/** Like `readFile`, through the asynchronous entry point that reads a DXF in chunks. */
 export function readSource(content, options = {}) {
   return readImportSource(wrapBytes(new Uint8Array(Buffer.from(content))), options);
 }

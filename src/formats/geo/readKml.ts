@@ -152,7 +152,7 @@ const KML_ENTRY = /\.kml$/i;
 export const kmzReader: FormatReader = {
   detectFormat: (file) => file.hasEntry(KML_ENTRY),
   *readFile(file, options) {
-    const entries = Object.values(file.readEntries(KML_ENTRY));
+    const entries = Object.values(yield* scaleProgress(file.readEntries(KML_ENTRY), 0, 0));
     const share = XML_PARSING_SHARE / entries.length;
     const roots: XmlElement[] = [];
     for (const [index, bytes] of entries.entries()) {

@@ -1,8 +1,9 @@
 import { legacyHookDecode, normalizeEncoding } from '@exodus/bytes/encoding.js';
 import type { Unzipped } from 'fflate';
 
-import type { TableRow } from '../table/splitRows';
-import { listEntryNames, unzipEntries } from './zipArchive';
+import type { Job } from '@/core/job';
+
+import { listEntries, unzipEntries } from './zipArchive';
 
 export const HEAD_LENGTH = 32_768;
 /** The replacement character, and the zero bytes of UTF-16 that has no byte order mark. */
@@ -18,45 +19,37 @@ export function findUndecodableExcerpt(texts: readonly string[]): string | null 
   return line.replace(/\0/g, '\ufffd');
 }
 
-export interface Worksheet {
-  name: string;
-  rows: TableRow[];
-}
-
-/** The bytes of a file, pasted text, or the sheets of a workbook. */
-export type ImportContent = Uint8Array | string | Worksheet[];
+/** The bytes of a file, or pasted text. */
+export type ImportContent = Uint8Array | string;
 
 /** The input of a `FormatReader`. */
 export class SourceFile {
-  readonly content: Uint8Array | string;
+  readonly content: ImportContent;
   /** The start of the text, for signatures. */
   readonly head: string;
   /** Empty unless the file is a zip archive. */
   readonly entryNames: readonly string[];
-  readonly worksheets: readonly Worksheet[];
   /** Set once a decoded text has had a character that its encoding cannot decode. */
   undecodableExcerpt: string | null = null;
   private readonly chosenEncoding: string | undefined;
 
-  constructor(source: ImportContent, chosenEncoding?: string) {
-    const content = Array.isArray(source) ? '' : source;
-    this.worksheets = Array.isArray(source) ? source : [];
+  constructor(content: ImportContent, chosenEncoding?: string) {
     const isText = typeof content === 'string';
     this.content = content;
     this.chosenEncoding = chosenEncoding;
     this.head = isText
       ? content.slice(0, HEAD_LENGTH)
       : legacyHookDecode(content.subarray(0, HEAD_LENGTH), chosenEncoding);
-    this.entryNames = isText ? [] : listEntryNames(content);
+    this.entryNames = isText ? [] : listEntries(content).map(({ name }) => name);
   }
 
   hasEntry(pattern: RegExp): boolean {
     return this.entryNames.some((name) => pattern.test(name));
   }
 
-  readEntries(pattern: RegExp): Unzipped {
+  *readEntries(pattern: RegExp): Job<Unzipped> {
     const { content } = this;
-    return typeof content === 'string' ? {} : unzipEntries(content, (name) => pattern.test(name));
+    return typeof content === 'string' ? {} : yield* unzipEntries(content, pattern);
   }
 
   /**

@@ -6,7 +6,6 @@ import { msg, type RichText } from '@/core/message';
 import { computeSum } from '@/core/statistics';
 
 import { hasDxfSignature, readDxfInChunks } from '../dxf/dxfReader';
-import { loadWorksheets } from '../xlsx/loadWorksheets';
 import { type FileContents, hasGeometry, ImportError, listStoredTexts } from './fileContents';
 import { type FormatReader, type ReadOptions } from './formatReader';
 import { FORMAT_READERS } from './formatReaders';
@@ -21,7 +20,6 @@ import {
   HEAD_LENGTH,
   type ImportContent,
   SourceFile,
-  type Worksheet,
 } from './SourceFile';
 
 export interface FileReadResult {
@@ -100,16 +98,8 @@ export function* readImportFile(
   }
 }
 
-/** A file is read again after each answer, but a workbook is unpacked only once. */
-const worksheetsBySource = new WeakMap<ByteSource, Worksheet[]>();
-
-async function loadContent(source: ByteSource): Promise<ImportContent> {
-  const file = new SourceFile(await source.readBytes());
-  if (!file.hasEntry(/^xl\/workbook\.xml$/)) return file.content;
-  const worksheets = await loadWorksheets(file.readEntries(/^xl\/.*\.(xml|rels)$/));
-  worksheetsBySource.set(source, worksheets);
-  return worksheets;
-}
+/** A file is read again after each answer, and a reader can cache by the identity of its bytes. */
+const bytesBySource = new WeakMap<ByteSource, Uint8Array>();
 
 /**
  * Like `readImportFile`, for a file that is not in memory yet. Rejects with `ImportError` when the
@@ -126,8 +116,9 @@ export async function readImportSource(
     !hasDxfSignature(legacyHookDecode(await source.slice(0, HEAD_LENGTH).readBytes(), encoding))
   ) {
     assertFileSize(source.size);
-    const content = worksheetsBySource.get(source) ?? (await loadContent(source));
-    return runJob(readImportFile(content, options), jobOptions);
+    const bytes = bytesBySource.get(source) ?? (await source.readBytes());
+    bytesBySource.set(source, bytes);
+    return runJob(readImportFile(bytes, options), jobOptions);
   }
   const contents = await readDxfInChunks(source, options, jobOptions);
   const storedTexts = encoding === 'utf-8' ? [] : listStoredTexts(contents);

@@ -35,8 +35,8 @@ const CODE_PAGE_LABELS = new Map([
   ['950', 'big5'],
 ]);
 
-function listShapefiles(file: SourceFile): Shapefile[] {
-  const entries = Object.entries(file.readEntries(/\.(shp|dbf|prj|cpg)$/i));
+function* listShapefiles(file: SourceFile): Job<Shapefile[]> {
+  const entries = Object.entries(yield* file.readEntries(/\.(shp|dbf|prj|cpg)$/i));
   const bytesByPath = new Map(entries.map(([path, bytes]) => [path.toLowerCase(), bytes]));
   return entries
     .filter(([path]) => /\.shp$/i.test(path))
@@ -145,7 +145,7 @@ function* addShapefile(
 
 /** Reads every shapefile that has the `.prj` of the first. */
 function* readShapefiles(file: SourceFile, options: ReadOptions): Job<FileContents> {
-  const shapefiles = listShapefiles(file);
+  const shapefiles = yield* scaleProgress(listShapefiles(file), 0, 0);
   const [first] = shapefiles;
   const collector = new FeatureCollector('Shapefile', readSystem(first));
   const isOnSystem = ({ prj }: Shapefile): boolean => readSidecar(prj) === readSidecar(first.prj);

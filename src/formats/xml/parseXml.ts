@@ -10,11 +10,14 @@ const CHARACTERS_PER_STEP = 20_000;
 /** Bounds the recursion of the readers. Real files nest about 10 deep. */
 const MAX_DEPTH = 100;
 
+/** Receives each element at its end tag, with its text untrimmed. True removes it from the tree. */
+export type ElementConsumer = (element: XmlElement, parent: XmlElement) => boolean;
+
 /**
  * Returns the root element of a well-formed document. The parser does not read a DTD, so a
  * reference to any entity other than XML's five is an error and nothing is expanded or fetched.
  */
-export function* parseXml(text: string): Job<Outcome<XmlElement>> {
+export function* parseXml(text: string, consumeElement?: ElementConsumer): Job<Outcome<XmlElement>> {
   // Some programs write blank lines before the declaration, which XML forbids.
   const startIndex = Math.max(0, text.search(/\S/));
   const lineOffset = text.slice(0, startIndex).split('\n').length - 1;
@@ -41,7 +44,12 @@ export function* parseXml(text: string): Job<Outcome<XmlElement>> {
   });
   parser.on('closetag', () => {
     const element = openElements.pop();
-    if (element) element.text = element.text.trim();
+    const parent = openElements[openElements.length - 1];
+    if (element && consumeElement?.(element, parent)) parent.children.pop();
+    else if (element) element.text = element.text.trim();
+  });
+  parser.on('error', ({ message }) => {
+    throw new SyntaxError(message);
   });
 
   try {
@@ -50,7 +58,8 @@ export function* parseXml(text: string): Job<Outcome<XmlElement>> {
       yield index / text.length;
     }
     parser.close();
-  } catch {
+  } catch (error) {
+    if (!(error instanceof SyntaxError)) throw error;
     const message = t('The file is damaged or incomplete near line {line}', {
       line: parser.line + lineOffset,
     });

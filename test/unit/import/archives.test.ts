@@ -1,4 +1,4 @@
-import { strToU8, unzipSync } from 'fflate';
+import { strToU8, unzipSync, zipSync } from 'fflate';
 
 import { loadDeclaredSystem } from '@/application/import/loadDeclaredSystem';
 import { loadEpsgSystem } from '@/domain/geodesy/loadEpsgSystem';
@@ -40,6 +40,39 @@ describe('workbook', () => {
         ['Pipe', '300 RCP'],
       ],
     });
+  });
+
+  const replaceParts = (texts) =>
+    zipSync({
+      ...unzipSync(buildWorkbook({ Marks: [] })),
+      ...Object.fromEntries(Object.entries(texts).map(([path, text]) => [path, strToU8(text)])),
+    });
+  const buildSheet = (rows) => `<worksheet><sheetData>${rows}</sheetData></worksheet>`;
+
+  test('reads shared and rich text, formula results, dates and cells without a reference', () => {
+    const strings = ['Point', 'Easting', 'Northing', 'Code', 'Surveyed'].map(
+      (text) => `<si><t>${text}</t></si>`,
+    );
+    const header = strings.map((_, index) => `<c t="s"><v>${index}</v></c>`).join('');
+    const bytes = replaceParts({
+      'xl/_rels/workbook.xml.rels':
+        '<Relationships><Relationship Id="s0" Target="/xl/worksheets/sheet1.xml"/><Relationship Type="/sharedStrings" Target="strings.xml"/><Relationship Type="/styles" Target="styles.xml"/></Relationships>',
+      'xl/strings.xml': `<sst>${strings.join('')}<si><r><t>Iron </t></r><r><t>pin</t></r><rPh><t>x</t></rPh></si></sst>`,
+      'xl/styles.xml':
+        '<styleSheet><numFmts><numFmt numFmtId="164" formatCode="0.000&quot; m&quot;;[Red]0"/></numFmts><cellXfs><xf/><xf numFmtId="164"/><xf numFmtId="14"/></cellXfs></styleSheet>',
+      'xl/worksheets/sheet1.xml': buildSheet(
+        `<row>${header}</row><row><c><v>7</v></c><c s="1"><f>1000+0.1</f><v>1000.1000000000001</v></c><c><v>2E3</v></c><c t="s"><v>5</v></c><c s="2"><v>46095</v></c></row>`,
+      ),
+    });
+    expect(readContents(bytes).points).toMatchObject([
+      { name: '7', e: 1000.1, n: 2000, code: 'Iron pin', attributes: [['Surveyed', '2026-03-14']] },
+    ]);
+  });
+
+  test('refuses sparse rows that span too many cells', () => {
+    const rows = '<row><c r="XFD1"><v>1</v></c></row>'.repeat(700);
+    const { failure } = readFile(replaceParts({ 'xl/worksheets/sheet1.xml': buildSheet(rows) }));
+    expect(formatText(failure)).toContain('10 million cells');
   });
 });
 
