@@ -1,5 +1,6 @@
 import { listLinkedDatasetIds } from '@/calculators/core/datasetChanges';
 import { requireValue } from '@/core/outcome';
+import { mapWithProgress } from '@/core/progress';
 import type { Calculation } from '@/model/calculation';
 import type { Dataset } from '@/model/dataset';
 import type { Draft } from '@/model/draft';
@@ -30,10 +31,12 @@ export async function readCalculationsWithResults(
   projectId: string,
 ): Promise<Calculation[]> {
   const summaries = await store.listCalculations(projectId);
-  return readRecords(
+  const calculations = await mapWithProgress(
     summaries.filter(({ status }) => status !== 'draft'),
-    store.getCalculation,
+    {},
+    ({ id }) => skipUnreadable(store.getCalculation(id)),
   );
+  return calculations.filter((calculation) => calculation !== null);
 }
 
 export async function readLinkedDatasets(

@@ -68,6 +68,8 @@ export interface Layered {
 export interface GeometryLine extends Polyline, Layered {
   kind: LineKind;
   name?: string;
+  /** The GIS attributes of an imported line. */
+  attributes?: [name: string, value: string][];
 }
 
 /** A named position of a result. With neither link it was typed, or is a key point of a line. */

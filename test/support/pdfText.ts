@@ -13,6 +13,14 @@ function readCharacterMap(font) {
   );
 }
 
+/** The bytes of a literal string, in hexadecimal. */
+function decodeLiteral(literal) {
+  const text = literal.replace(/\\(\d{3})/g, (_, digits) =>
+    String.fromCharCode(parseInt(digits, 8)),
+  );
+  return Buffer.from(text, 'latin1').toString('hex');
+}
+
 /** The text that a viewer extracts, in drawing order, with one space between runs. */
 export async function readPdfText(bytes) {
   const document = await PDFDocument.load(bytes);
@@ -24,9 +32,11 @@ export async function readPdfText(bytes) {
       .asArray()
       .map((ref) => readStream(document.context.lookup(ref)));
     let characters;
-    for (const [, fontKey, codes] of operators.join('\n').matchAll(/\/(\S+) \S+ Tf|<(\w+)> Tj/g)) {
+    for (const [, fontKey, literal] of operators
+      .join('\n')
+      .matchAll(/\/(\S+) \S+ Tf|\(([^)]*)\)Tj/g)) {
       if (fontKey) characters = readCharacterMap(fonts.lookup(PDFName.of(fontKey)));
-      else runs.push(codes.toLowerCase().replace(/\w{4}/g, (code) => characters.get(code)));
+      else runs.push(decodeLiteral(literal).replace(/\w{4}/g, (code) => characters.get(code)));
     }
   }
   return runs.join(' ').replace(/\s+/g, ' ');

@@ -1,11 +1,16 @@
+import { runJob } from '@/core/job';
+import { mapInSlices } from '@/core/slices';
 import { getNodeKey, getNodeLink, listEditedNodes } from '@/domain/fieldCodes/applyLineEdits';
 import type { StringPath } from '@/domain/fieldCodes/codedDrawing';
 import { removeStringNumber, replaceWords } from '@/domain/fieldCodes/codeText';
+import { redirectPointCode } from '@/domain/fieldCodes/composeCode';
 import { listRestartEdits } from '@/domain/fieldCodes/lineRestarts';
 import { parseCode } from '@/domain/fieldCodes/parseCode';
 import { type ChangeSet, type RecordChanges } from '@/model/changeSet';
 import type { CodeLibrary } from '@/model/codeLibrary';
 import type { LineEdit } from '@/model/lineEdit';
+import type { SurveyPoint } from '@/model/point';
+import { getNameKey } from '@/model/pointNames';
 
 import type { ProjectReader } from '../projectReader';
 import { readCodeLibrary } from './readCodedDrawing';
@@ -75,4 +80,21 @@ export async function planLineRestarts(
     edits: await reader.listRecords(projectId, 'lineEdits'),
   };
   return { put: listRestartEdits(rules, await reader.getPoints(projectId), new Set(deletedIds)) };
+}
+
+/** The other points whose codes join or recall `point`, with `newName` in those codes. */
+export async function listRedirectedPoints(
+  reader: ProjectReader,
+  { id, projectId, name }: SurveyPoint,
+  newName: string,
+): Promise<SurveyPoint[]> {
+  if (getNameKey(name) === getNameKey(newName)) return [];
+  const points = await reader.getPoints(projectId);
+  if (!points.findById(id)) return [];
+  const library = await readCodeLibrary(reader, projectId);
+  const newNames = new Map([[getNameKey(name), newName]]);
+  const redirectedPoints = await runJob(
+    mapInSlices(points.all, (point) => redirectPointCode(library, point, newNames)),
+  );
+  return redirectedPoints.filter((point, index) => point !== points.all[index] && point.id !== id);
 }

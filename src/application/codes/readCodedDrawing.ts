@@ -34,18 +34,27 @@ export async function readCodeLibrary(
   return library;
 }
 
+export async function readDrawingRules(
+  reader: ProjectReader,
+  projectId: string,
+): Promise<DrawingRules> {
+  const [{ units }, library, edits] = await Promise.all([
+    readProject(reader, projectId),
+    readCodeLibrary(reader, projectId),
+    reader.listRecords(projectId, 'lineEdits'),
+  ]);
+  return { library, edits, metresPerUnit: METRES_PER_UNIT[units.lengthUnit] };
+}
+
 /** What the codes of a project draw. It derives from the current points, and is never stored. */
 export async function readCodedDrawing(
   reader: ProjectReader,
   projectId: string,
 ): Promise<CodedDrawing> {
-  const [{ units }, points, library, edits] = await Promise.all([
-    readProject(reader, projectId),
+  const [points, rules] = await Promise.all([
     reader.getPoints(projectId),
-    readCodeLibrary(reader, projectId),
-    reader.listRecords(projectId, 'lineEdits'),
+    readDrawingRules(reader, projectId),
   ]);
-  const rules = { library, edits, metresPerUnit: METRES_PER_UNIT[units.lengthUnit] };
   const cachedDrawing = drawings.get(points.all);
   if (cachedDrawing && areSameRules(cachedDrawing.rules, rules)) return cachedDrawing.drawing;
 

@@ -2,9 +2,9 @@ import { type JobOptions, runJob } from '@/core/job';
 import { msg, type RichText, t } from '@/core/message';
 import { createCheckpoint } from '@/core/progress';
 import { mapInSlices } from '@/core/slices';
+import { computeSum } from '@/core/statistics';
 import { computeBounds } from '@/domain/geometry/plane';
 import { traceDefaultContours } from '@/domain/surface/contours';
-import { trimSurface } from '@/domain/surface/trimSurface';
 import type { Alignment } from '@/model/datasets/alignment';
 import { type Figure, type FigurePart, type FigureSummary } from '@/model/figure';
 import { EMPTY_GEOMETRY, type Geometry } from '@/model/geometry';
@@ -23,8 +23,9 @@ import { CODED_FIGURE_ID } from './codedFigures';
 import type { GeometryReader } from './figureSource';
 import { listProjectGeometry, type ProjectGeometry } from './listProjectGeometry';
 
-/** A large drawing is laid out in parts of this many lines or texts, with a pause between them. */
+/** A large drawing is laid out in parts of about this many lines, texts or vertices, with a pause between them. */
 const PART_ITEM_COUNT = 500;
+const PART_VERTEX_COUNT = 3000;
 const SITE_CALCULATION_TYPES = ['alignment', 'area', 'building', 'deed', 'surface'];
 
 /** The points whose codes are not in the library. */
@@ -107,9 +108,14 @@ function divideFigure(
   { lines, texts = [], ...rest }: Geometry,
   alignment: Alignment | null,
 ): FigurePart[] {
-  const partCount = Math.ceil(Math.max(lines.length, texts.length, 1) / PART_ITEM_COUNT);
-  return Array.from({ length: partCount }, (_, index) => {
-    const range = [index * PART_ITEM_COUNT, (index + 1) * PART_ITEM_COUNT];
+  const vertexCount = computeSum(lines, ({ vertices }) => vertices.length);
+  const itemCount = Math.max(lines.length, texts.length, 1);
+  const partSize = Math.min(
+    PART_ITEM_COUNT,
+    Math.ceil((itemCount * PART_VERTEX_COUNT) / vertexCount),
+  );
+  return Array.from({ length: Math.ceil(itemCount / partSize) }, (_, index) => {
+    const range = [index * partSize, (index + 1) * partSize];
     const geometry = {
       ...(index === 0 ? rest : EMPTY_GEOMETRY),
       lines: lines.slice(...range),
@@ -154,9 +160,8 @@ export async function readPlanContents(
     let { relief } = figureGeometry;
     if (surface) {
       const isTrimmed = trimsContours && summary.calculationType !== null;
-      const drawnSurface = isTrimmed ? await runJob(trimSurface(surface), { signal }) : surface;
       const contours = await runJob(
-        traceDefaultContours(drawnSurface, METRES_PER_UNIT[lengthUnit]),
+        traceDefaultContours(surface, METRES_PER_UNIT[lengthUnit], isTrimmed),
         { signal },
       );
       relief = { depthBands: relief?.depthBands ?? [], edges: [], breaklines: [], contours };

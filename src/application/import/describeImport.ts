@@ -4,7 +4,7 @@ import { isSameSystem } from '@/domain/geodesy/change/editGeoreference';
 import { getSystemName } from '@/domain/geodesy/systemNames';
 import { findLengthUnit } from '@/domain/geodesy/systemUnit';
 import { computeDistance } from '@/domain/geometry/plane';
-import type { FileContents } from '@/formats/import/fileContents';
+import { type FileContents, type FilePoint } from '@/formats/import/fileContents';
 import { isPlotted, type SurveyPoint } from '@/model/point';
 import type { Project } from '@/model/project';
 import { formatNameList } from '@/quantities/formatText';
@@ -18,7 +18,17 @@ import type { NameResolution } from './resolveNames';
 /** Above the error of a published datum shift, and below the effect of a wrong datum or zone. */
 const MAX_PAIR_DISAGREEMENT_METRES = 10;
 /** Instruments write -999, -9999 and the like for a point with no elevation. */
-const MAX_PLACEHOLDER_HEIGHT = -999;
+const PLACEHOLDER_HEIGHT = /^-9{3,}(\.9+)?$/;
+/** In metres or feet. A file with another height below this is from a mine or the sea bed. */
+const MIN_LAND_HEIGHT = -900;
+
+/** The points whose height stands for none. */
+export function listPlaceholderPoints({ points }: FileContents): FilePoint[] {
+  const deepPoints = points.filter(({ height }) => height !== null && height < MIN_LAND_HEIGHT);
+  return deepPoints.every(({ height }) => PLACEHOLDER_HEIGHT.test(String(height)))
+    ? deepPoints
+    : [];
+}
 
 /** Compares the first point that has both grid coordinates and a latitude and longitude. */
 function checkCoordinatePairs({ points }: FileContents, converter: Converter): Warning[] {
@@ -62,16 +72,6 @@ export function listWarnings(
     );
     warnings.push({ code: 'unplotted', message });
   }
-  const placeholders = contents.points.filter(
-    ({ height }) => height !== null && height <= MAX_PLACEHOLDER_HEIGHT,
-  );
-  if (placeholders.length > 0) {
-    const message = t(
-      'An elevation of {height} often stands for none, but is stored as it is: {names}',
-      { height: String(placeholders[0].height), names: listNames(placeholders) },
-    );
-    warnings.push({ code: 'placeholderHeight', message });
-  }
   const isDrawingUnit =
     contents.format === 'DXF' && contents.metresPerUnit === settings.metresPerUnit;
   if (isDrawingUnit && findLengthUnit(settings.metresPerUnit) !== project.units.lengthUnit) {
@@ -105,7 +105,13 @@ export function listNotes(
     !isSystemSet(project.georeference.system) && isSystemSet(georeference.system);
   const isForeignLocal =
     settings.system.kind === 'local' && !isSameSystem(settings.system, georeference.system);
+  const placeholders = listPlaceholderPoints(contents);
   return [
+    placeholders.length > 0 &&
+      msg('An elevation of {height} is read as none: {names}', {
+        height: String(placeholders[0].height),
+        names: formatNameList(placeholders.map(({ name }) => name)),
+      }),
     isSystemInitialized && t("The project's coordinate system becomes {name}", { name: grid.name }),
     isForeignLocal && t('The file is on a local grid, so its numbers are kept as they are'),
     settings.metresPerHeightUnit !== settings.metresPerUnit &&

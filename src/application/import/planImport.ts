@@ -2,12 +2,14 @@ import { type Job, type JobOptions, runJob, scaleProgress } from '@/core/job';
 import { type RichText, t } from '@/core/message';
 import type { Warning } from '@/core/outcome';
 import { mapInSlices } from '@/core/slices';
+import { redirectPointCode } from '@/domain/fieldCodes/composeCode';
 import { scalePointCode } from '@/domain/fieldCodes/scaleCode';
 import { initializeSiteHeight } from '@/domain/geodesy/initializeGeoreference';
 import { findLengthUnit } from '@/domain/geodesy/systemUnit';
 import type { Bounds } from '@/domain/geometry/plane';
 import type { FileContents, UnreadItem } from '@/formats/import/fileContents';
 import type { ChangeSet } from '@/model/changeSet';
+import type { CodeLibrary } from '@/model/codeLibrary';
 import { isPlotted } from '@/model/point';
 import type { PointList } from '@/model/pointList';
 import type { Project } from '@/model/project';
@@ -20,7 +22,7 @@ import { readProject } from '../readRecords';
 import { checkPositions, findProjectBounds, type NamedPosition } from './checkPositions';
 import { convertDatasets, type NamedPayload } from './convertDatasets';
 import { convertPoints } from './convertPoints';
-import { listNotes, listWarnings } from './describeImport';
+import { listNotes, listPlaceholderPoints, listWarnings } from './describeImport';
 import { type ImportAnswers, resolveSettings } from './importSettings';
 import { type Converter, loadConverter } from './loadConverter';
 import { loadDeclaredSystem } from './loadDeclaredSystem';
@@ -38,6 +40,7 @@ export interface ImportRequest {
 interface ImportContext extends ImportRequest {
   project: Project;
   projectPoints: PointList;
+  library: CodeLibrary;
 }
 
 /** Everything that an import would do, in project coordinates. */
@@ -95,7 +98,7 @@ type Conversion = Pick<ImportPlan, 'projectBounds' | 'names' | 'warnings' | 'unr
 };
 
 function* convertContents(context: ImportContext, converter: Converter): Job<Conversion> {
-  const { fileName, contents, answers, project, projectPoints, time } = context;
+  const { fileName, contents, answers, project, projectPoints, library, time } = context;
   const unreadItems = contents.unreadItems.slice();
   const record = { projectId: project.id, createdAt: time };
   const pointJob = convertPoints(converter, contents.points, record, unreadItems);
@@ -104,7 +107,11 @@ function* convertContents(context: ImportContext, converter: Converter): Job<Con
     sameMark: answers.sameMarkAction ?? 'rename',
     different: answers.duplicateAction ?? 'rename',
   });
-  const names = yield* scaleProgress(nameJob, 0.5, 0.65);
+  const names = yield* scaleProgress(nameJob, 0.5, 0.6);
+  const codeJob = mapInSlices(names.points, (point) =>
+    redirectPointCode(library, point, names.newNames),
+  );
+  names.points = yield* scaleProgress(codeJob, 0.6, 0.65);
   const datasetJob = convertDatasets(converter, contents, getLineworkName(fileName), unreadItems);
   const payloads = yield* scaleProgress(datasetJob, 0.65, 0.9);
 
@@ -141,7 +148,13 @@ export async function planImport(
 ): Promise<ImportPlan> {
   const { projectId, contents, answers, time } = request;
   const project = await readProject(reader, projectId);
-  const context = { ...request, project, projectPoints: await reader.getPoints(projectId) };
+  const library = await readCodeLibrary(reader, projectId);
+  const context = {
+    ...request,
+    project,
+    library,
+    projectPoints: await reader.getPoints(projectId),
+  };
   const { declaredSystem } = contents;
   const usesGrid = !(answers.isGeographic ?? contents.isGeographic);
   const system =
@@ -155,10 +168,12 @@ export async function planImport(
   const lengthUnit = (answers.shouldApplyUnit && suggestedUnit) || project.units.lengthUnit;
   // The distances in codes are in the file's unit, when that is one that surveys are measured in.
   const codeUnit = (!settings.isGeographic && findLengthUnit(settings.metresPerUnit)) || lengthUnit;
-  const library = await readCodeLibrary(reader, projectId);
   const factor = METRES_PER_UNIT[codeUnit] / METRES_PER_UNIT[lengthUnit];
+  const placeholders = new Set(listPlaceholderPoints(contents));
   const points = await runJob(
-    mapInSlices(contents.points, (point) => scalePointCode(library, point, factor)),
+    mapInSlices(contents.points, (point) =>
+      scalePointCode(library, placeholders.has(point) ? { ...point, height: null } : point, factor),
+    ),
   );
 
   const { payloads, ...conversion } = await runJob(

@@ -26,6 +26,8 @@ export interface NameResolution {
   duplicates: Record<DuplicateComparison['kind'], DuplicateComparison[]>;
   /** Those that are not identical, and whose name only an earlier point of the file has. */
   repeatedNames: string[];
+  /** By `getNameKey`: the new name of the first point of the file with a name that the project has. */
+  newNames: Map<string, string>;
   /** Replaced points that lose their elevation, because they move and the file gives none. */
   unlevelledNames: string[];
   /** The number of the project's points that are overwritten. */
@@ -91,6 +93,7 @@ export function* resolveNames(
     points: [],
     duplicates: { identical: [], sameMark: [], different: [] },
     repeatedNames: [],
+    newNames: new Map(),
     unlevelledNames: [],
     replacedCount: 0,
     unnamedCount: 0,
@@ -139,7 +142,9 @@ export function* resolveNames(
     const action = actions[comparison.kind];
     if (action === 'rename') {
       const stem = truncateText(point.name, MAX_STEM_LENGTH).trim().replace(/\s+/g, ' ');
-      points.push({ ...point, name: generateName(`${stem}_1`) });
+      const name = generateName(`${stem}_1`);
+      points.push({ ...point, name });
+      if (existingPoint && !result.newNames.has(key)) result.newNames.set(key, name);
     } else if (action === 'replace') {
       const targetIndex = earlierIndex ?? points.length;
       points[targetIndex] = replacePoint(existingPoint ?? duplicate, point);

@@ -1,6 +1,5 @@
 import { levelBookCalculator } from '@/calculators/traverses/levelling/levelBookCalculator';
-import { replaceWords } from '@/domain/fieldCodes/codeText';
-import { parseCode } from '@/domain/fieldCodes/parseCode';
+import { renameCodePoints } from '@/domain/fieldCodes/composeCode';
 import type { Calculation } from '@/model/calculation';
 import type { CodeLibrary } from '@/model/codeLibrary';
 import type { DatasetSummary } from '@/model/dataset';
@@ -58,19 +57,6 @@ function renameInCalculation(calculation: Calculation, renames: PointRenames): C
   );
 }
 
-/** Redirects the commands that join or recall a point by its name. */
-function renameInCode(code: string, library: CodeLibrary, renames: PointRenames): string {
-  const commands = parseCode(library, code).entries.flatMap((entry) => entry.commands);
-  return replaceWords(code, (word, wordIndex) => {
-    const pointName = commands.find(
-      (command) =>
-        command.pointName && command.wordIndex + command.text.split(' ').length - 1 === wordIndex,
-    )?.pointName;
-    const rename = pointName && renames.get(getNameKey(pointName));
-    return rename ? word.slice(0, -pointName.length) + rename.newName : word;
-  });
-}
-
 /** Returns a function that gives an accepted record the names that its points have after the merge. */
 export function createReferenceRenamer(
   pairs: readonly MergePair[],
@@ -93,7 +79,10 @@ export function createReferenceRenamer(
     if (kind === 'calculations') return renameInCalculation(original as Calculation, renames);
     const record =
       typeof original.code === 'string' && renames.size > 0
-        ? { ...original, code: renameInCode(original.code, library, renames) }
+        ? {
+            ...original,
+            code: renameCodePoints(library, original.code, (key) => renames.get(key)?.newName),
+          }
         : original;
     if (kind !== 'points') return replaceNames(record, renames, () => false);
     const { id, positionOrigin, levelOrigin } = record as SurveyPoint;

@@ -3,6 +3,7 @@ import type { ChangeSet } from '@/model/changeSet';
 import { createTypedObservation, type GnssObservation } from '@/model/observation';
 import type { SurveyPoint } from '@/model/point';
 
+import { listRedirectedPoints } from '../codes/planCodeChanges';
 import { setOwnLevel } from '../dependencies/storedOutputs';
 import { reduceShot } from '../measurement/planCapture';
 import type { ProjectReader } from '../projectReader';
@@ -93,10 +94,11 @@ export async function planPointEdit(
       position.kind === 'grid'
         ? setGridPosition(point, position)
         : setGeographicPosition(point, position);
+  const recodedPoints = await listRedirectedPoints(reader, original, point.name);
   if (!point.observation || point.observation === original.observation) {
     return {
       project: { georeference: initializeSiteHeight(project.georeference, [point]) },
-      points: { put: [point] },
+      points: { put: [point, ...recodedPoints] },
     };
   }
   const {
@@ -105,6 +107,6 @@ export async function planPointEdit(
   } = await reduceShot(project, point.observation);
   return {
     project: { georeference },
-    points: { put: [{ ...point, e, n, z: point.levelOrigin ? point.z : z }] },
+    points: { put: [{ ...point, e, n, z: point.levelOrigin ? point.z : z }, ...recodedPoints] },
   };
 }

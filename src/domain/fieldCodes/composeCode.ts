@@ -1,11 +1,11 @@
 import { sortByKey } from '@/core/lists';
 import { type CodeLibrary, type CommandType, type FieldCode } from '@/model/codeLibrary';
 import type { SurveyPoint } from '@/model/point';
-import { getNameSortKey } from '@/model/pointNames';
+import { getNameKey, getNameSortKey } from '@/model/pointNames';
 
 import { STAKED_POINT_CODE } from '../stakeout/pointOrder';
 import type { CodedDrawing } from './codedDrawing';
-import { formatCodeNumber, splitCodeText } from './codeText';
+import { formatCodeNumber, replaceWords, splitCodeText } from './codeText';
 import { findCommandSpelling, findFieldCode } from './grammar';
 import { type CodeEntry, type Command, findCommand, parseCode } from './parseCode';
 
@@ -26,6 +26,73 @@ function removeCommands(text: string, commands: Command[]): string {
     (result, command) => spliceWords(result, command.wordIndex, command.text.split(' ').length),
     text,
   );
+}
+
+function findEntry(library: CodeLibrary, text: string, entryKey: string): CodeEntry | undefined {
+  return parseCode(library, text).entries.find(({ key }) => key === entryKey);
+}
+
+export function removeCommand(
+  library: CodeLibrary,
+  text: string,
+  entryKey: string,
+  type: CommandType,
+): string {
+  const commands = findEntry(library, text, entryKey)?.commands ?? [];
+  return removeCommands(
+    text,
+    commands.filter((command) => command.type === type),
+  );
+}
+
+/** Adds a command on the side of its code that `text` uses. `pointName` is the argument of a join. */
+export function addCommand(
+  library: CodeLibrary,
+  text: string,
+  entryKey: string,
+  type: CommandType,
+  pointName = '',
+): string {
+  const entry = findEntry(library, text, entryKey);
+  const spelling = findCommandSpelling(library, type);
+  if (!entry || !spelling) return text;
+  const hasLeadingCommands = parseCode(library, text).entries[0].commands.at(0)?.wordIndex === 0;
+  return spliceWords(text, entry.wordIndex + (hasLeadingCommands ? 0 : 1), 0, [
+    spelling + pointName,
+  ]);
+}
+
+/** Redirects the commands that join or recall a point by name. `findNewName` takes a `getNameKey`. */
+export function renameCodePoints(
+  library: CodeLibrary,
+  text: string,
+  findNewName: (nameKey: string) => string | undefined,
+): string {
+  const commands = parseCode(library, text).entries.flatMap((entry) =>
+    entry.commands.filter(({ pointName }) => pointName),
+  );
+  if (commands.length === 0) return text;
+  return replaceWords(text, (word, wordIndex) => {
+    const pointName = commands.find(
+      (command) => command.wordIndex + command.text.split(' ').length - 1 === wordIndex,
+    )?.pointName;
+    const newName = pointName && findNewName(getNameKey(pointName));
+    // A command cannot hold a name of several words, so it is left to be flagged.
+    return pointName && newName && !/[\s/]/.test(newName)
+      ? word.slice(0, -pointName.length) + newName
+      : word;
+  });
+}
+
+/** Returns `point` itself when its code names none of `newNames`, which is keyed by `getNameKey`. */
+export function redirectPointCode<Point extends { code: string | null }>(
+  library: CodeLibrary,
+  point: Point,
+  newNames: ReadonlyMap<string, string>,
+): Point {
+  if (!point.code || newNames.size === 0) return point;
+  const code = renameCodePoints(library, point.code, (nameKey) => newNames.get(nameKey));
+  return code === point.code ? point : { ...point, code };
 }
 
 /** A point cannot usefully have two of these. */

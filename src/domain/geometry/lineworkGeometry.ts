@@ -17,13 +17,14 @@ function convertStyle<Item extends LineworkStyle>({
 export function buildLineworkGeometry(linework: Linework, kind: LineKind = 'feature'): Geometry {
   const { blocks = [], instances = [] } = linework;
   return {
-    lines: listAllLines(linework).map(({ name, layer, color, vertices, isClosed }) => ({
+    lines: listAllLines(linework).map(({ name, layer, color, vertices, isClosed, attributes }) => ({
       kind,
       name,
       layer,
       color: color === undefined ? undefined : findLayerColor(color),
       vertices,
       isClosed,
+      attributes,
     })),
     stations: [],
     texts: listAllTexts(linework).map(convertStyle),

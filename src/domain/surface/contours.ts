@@ -6,6 +6,7 @@ import { isSamePosition } from '../geometry/coincidence';
 import { chooseContourInterval } from './contourInterval';
 import { EdgeTable } from './edgeTable';
 import { measureSurface } from './measureSurface';
+import { trimSurface } from './trimSurface';
 
 export interface Contour {
   /** Metres. */
@@ -141,10 +142,18 @@ export function* traceContours(surface: Surface, interval: number): Job<Contour[
   return contours.sort((first, second) => first.level - second.level);
 }
 
-/** Contours at the surface's stored interval, or else at a round one in a unit of `unitLength` metres. */
-export function* traceDefaultContours(surface: Surface, unitLength: number): Job<Contour[]> {
+/**
+ * Contours at the surface's stored interval, or else at a round one in a unit of `unitLength` metres.
+ * With `isTrimmed`, they cover only what `trimSurface` keeps.
+ */
+export function* traceDefaultContours(
+  surface: Surface,
+  unitLength: number,
+  isTrimmed = false,
+): Job<Contour[]> {
   const interval =
     surface.contourInterval ??
     chooseContourInterval(yield* scaleProgress(measureSurface(surface), 0, 0.3), unitLength);
-  return yield* scaleProgress(traceContours(surface, interval), 0.3, 1);
+  const tracedSurface = isTrimmed ? yield* scaleProgress(trimSurface(surface), 0.3, 0.6) : surface;
+  return yield* scaleProgress(traceContours(tracedSurface, interval), 0.6, 1);
 }

@@ -33,12 +33,20 @@ const NO_CONTENTS_REASONS: Record<ExportFormat['contentKind'], Label> = {
   records: msg('Needs points, notes or a calculation'),
 };
 
+const CONTENT_KINDS = Object.keys(NO_CONTENTS_REASONS) as ExportFormat['contentKind'][];
+
+function listEmptyKinds(scope: ExportScope): ExportFormat['contentKind'][] {
+  return CONTENT_KINDS.filter(
+    (contentKind) => listExportItems(scope, { contentKind }).length === 0,
+  );
+}
+
 function findEmptyReason({ scope, isCalculationUnavailable }: LoadedScope): string | null {
   if (isCalculationUnavailable)
     return t('This calculation has no current result. Calculate it, then export.');
   if (scope.isSelection && scope.points.length === 0)
     return t('Select points on the Points tab, then export.');
-  const hasContents = EXPORT_FORMATS.some((format) => listExportItems(scope, format).length > 0);
+  const hasContents = listEmptyKinds(scope).length < CONTENT_KINDS.length;
   return hasContents ? null : t('Capture or import points, or save a calculation, then export.');
 }
 
@@ -58,6 +66,7 @@ function FormatList({ scope }: { scope: ExportScope }): ReactElement {
   const staleNames = scope.summaries
     .filter(({ status }) => status === 'stale')
     .map(getCalculationName);
+  const emptyKinds = useMemo(() => listEmptyKinds(scope), [scope]);
   const isWholeProject = !scope.calculation && !scope.isSelection;
   return (
     <>
@@ -87,7 +96,7 @@ function FormatList({ scope }: { scope: ExportScope }): ReactElement {
         )}
         {EXPORT_FORMATS.map((format) => {
           if (format.contentKind === 'observations' && !isWholeProject) return null;
-          const isEmpty = listExportItems(scope, format).length === 0;
+          const isEmpty = emptyKinds.includes(format.contentKind);
           return (
             <ListRow
               key={format.id}

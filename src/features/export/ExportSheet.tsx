@@ -1,6 +1,7 @@
 import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useEffect, useMemo, useState } from 'react';
 
+import { sortByKey } from '@/core/lists';
 import { t } from '@/core/message';
 import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
 import { useSettings, useStore } from '@/features/data';
@@ -25,10 +26,10 @@ import { Toggle } from '@/ui/Toggle';
 import { usePage } from '@/ui/usePage';
 
 import { buildReportPdf } from './buildExportFile';
-import { DxfOptionToggles } from './DxfOptionToggles';
+import { DrawingToggles } from './DrawingToggles';
 import type { ExportFormat } from './exportFormats';
 import { type ExportScope, listExportItems } from './exportItems';
-import { NO_CONTENTS, usePreparedFile } from './usePreparedFile';
+import { NO_CONTENTS, usePreparationStore, usePreparedFile } from './usePreparedFile';
 
 interface ExportSheetProps {
   scope: ExportScope;
@@ -42,7 +43,16 @@ const PROGRESS_STYLE = { position: 'absolute', top: -SPACING.md, left: 0, right:
 
 /** A shorter list is as quick to change row by row. */
 const MIN_BULK_ITEM_COUNT = 3;
-const ITEMS_PER_PAGE = 30;
+const ITEMS_PER_PAGE = 12;
+
+function PreparationBar(): ReactElement | null {
+  const percent = usePreparationStore((state) => state.percent);
+  return percent === null ? null : (
+    <Column style={PROGRESS_STYLE}>
+      <ProgressBar label={t('Preparing the file')} fraction={percent / 100} />
+    </Column>
+  );
+}
 
 /** Chooses the contents of one file, and shows what its format cannot hold before it is shared. */
 export function ExportSheet({
@@ -58,7 +68,11 @@ export function ExportSheet({
   const { readAsset } = useServices();
   const exportFile = useFileExport();
   const allItems = useMemo(() => listExportItems(scope, format), [scope, format]);
-  const itemPage = usePage(allItems, ITEMS_PER_PAGE);
+  const itemPage = usePage(
+    // Drawings precede calculations, so that they are on the first page of a long job.
+    sortByKey(allItems, ({ figure }) => Number(Boolean(figure?.calculationType))),
+    ITEMS_PER_PAGE,
+  );
   const [excludedIds, setExcludedIds] = useState(() =>
     scope.isSelection ? allItems.filter(({ kind }) => kind !== 'points').map(({ id }) => id) : [],
   );
@@ -92,11 +106,11 @@ export function ExportSheet({
   ]);
   // A report has no limitations to show, so it is built only once its contents are chosen.
   const isReport = format.id === 'pdf';
-  const { isPreparing, progress, ...preparedFile } = usePreparedFile(isReport ? null : request);
+  const { isPreparing, ...preparedFile } = usePreparedFile(isReport ? null : request);
   // The library loads meanwhile. A failure shows when the report is built.
   useEffect(() => {
     if (isReport) void Promise.allSettled([loadPdfModule()]);
-  }, [isReport, project, settings]);
+  }, [isReport]);
   const outcome = request.items.length === 0 ? NO_CONTENTS : preparedFile.outcome;
 
   const failure =
@@ -112,7 +126,7 @@ export function ExportSheet({
   const disabledReason = isPreparing ? t('The file is being prepared') : failure;
   const sendFile = (destination: FileDestination): void => {
     onClose();
-    if (format.id === 'dxf') recordView({ dxfOptions });
+    if (format.contentKind === 'geometry') recordView({ dxfOptions });
     runAfterDismissal(
       () =>
         void exportFile(
@@ -128,11 +142,7 @@ export function ExportSheet({
       onClose={onClose}
       actions={
         <Column gap="sm" isExpanded>
-          {isPreparing && progress !== null && (
-            <Column style={PROGRESS_STYLE}>
-              <ProgressBar label={t('Preparing the file')} fraction={progress} />
-            </Column>
-          )}
+          <PreparationBar />
           <SaveToDeviceButton disabledReason={disabledReason} onPress={() => sendFile('device')} />
           <Button
             label={t('Export')}
@@ -184,9 +194,12 @@ export function ExportSheet({
           onChange={setShouldNumberPoints}
         />
       )}
-      {format.id === 'dxf' && (
-        <DxfOptionToggles items={request.items} options={dxfOptions} onChange={setDxfOptions} />
-      )}
+      <DrawingToggles
+        format={format}
+        items={request.items}
+        options={dxfOptions}
+        onChange={setDxfOptions}
+      />
     </Sheet>
   );
 }

@@ -1,3 +1,4 @@
+import { readDrawingRules } from '@/application/codes/readCodedDrawing';
 import { readDependencies } from '@/application/dependencies/readDependencies';
 import { sortByWorkOrder } from '@/application/dependencies/sortByWorkOrder';
 import { readFieldBook } from '@/application/fieldBook/readFieldBook';
@@ -5,8 +6,10 @@ import { readPlanContents } from '@/application/geometry/readPlanContents';
 import { listAcceptedFindings } from '@/application/jobCheck/findingAcceptances';
 import { AS_STAKED_ID } from '@/application/stakeout/asStakedDerivation';
 import { readAsStakedReport } from '@/application/stakeout/readAsStakedReport';
-import { type JobOptions, runJob } from '@/core/job';
+import { type ByteSource, wrapBytes } from '@/core/byteSource';
+import { type Job, type JobOptions, runJob } from '@/core/job';
 import { createSuccess, type Outcome, requireValue } from '@/core/outcome';
+import { mapWithProgress } from '@/core/progress';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 import { createCalculationPdf, createProjectPdf, type PdfRequest } from '@/features/pdf/pdfFiles';
 import { loadPrj } from '@/formats/export/shapefile/writePrj';
@@ -29,6 +32,8 @@ export interface FileRequest extends Omit<PdfRequest, 'jobOptions'> {
   dxfOptions: DxfOptions;
   shouldNumberPoints: boolean;
 }
+
+const PART_LENGTH = 1_000_000;
 
 function listIncludedPoints({ items, scope }: FileRequest): readonly SurveyPoint[] {
   return items.some(({ kind }) => kind === 'points') ? scope.points : [];
@@ -93,6 +98,19 @@ function getFileType({ format, scope: { calculation } }: FileRequest): string {
     : calculation.type;
 }
 
+/** A long text becomes parts of whole lines, because a device encodes and writes a string in one call. */
+function* divideContent(content: string | Uint8Array): Job<OutputFile['content']> {
+  if (typeof content !== 'string' || content.length <= PART_LENGTH) return content;
+  const parts: ByteSource[] = [];
+  for (let start = 0; start < content.length;) {
+    yield start / content.length;
+    const end = content.indexOf('\n', start + PART_LENGTH) + 1 || content.length;
+    parts.push(wrapBytes(new TextEncoder().encode(content.slice(start, end))));
+    start = end;
+  }
+  return parts;
+}
+
 /** The outcome's warnings say what the format could not hold. */
 export async function buildExportFile(
   request: FileRequest,
@@ -100,9 +118,14 @@ export async function buildExportFile(
 ): Promise<Outcome<OutputFile>> {
   const { scope, format, items, project, dxfOptions, shouldNumberPoints } = request;
   if (format.id === 'pdf') return createSuccess(await buildReportPdf(request, jobOptions));
+  const { signal } = jobOptions;
   const [grid, figures] = await Promise.all([
     loadProjectGrid(project.georeference),
-    Promise.all(items.flatMap(({ figure }) => figure ?? []).map(scope.geometry.readFigure)),
+    mapWithProgress(
+      items.flatMap(({ figure }) => figure ?? []),
+      { signal },
+      (figure) => scope.geometry.readFigure(figure),
+    ),
   ]);
   const outputSource =
     scope.calculation && items.some(({ kind }) => kind === 'outputs')
@@ -115,6 +138,10 @@ export async function buildExportFile(
   const fieldBook = items.some(({ kind }) => kind === 'observations')
     ? { book: await readFieldBook(request.store, project.id), points: scope.geometry.points }
     : undefined;
+  const coding = {
+    rules: await readDrawingRules(request.store, project.id),
+    points: scope.geometry.points,
+  };
   const time = Date.now();
   const selection = {
     points: listIncludedPoints(request),
@@ -132,6 +159,7 @@ export async function buildExportFile(
       shouldNumberPoints,
       prj,
       fieldBook,
+      coding,
       time,
       getPointStyle: scope.geometry.getPointStyle,
     }),
@@ -145,5 +173,6 @@ export async function buildExportFile(
     time,
     extension,
   });
-  return createSuccess({ name, mimeType, content: outcome.value }, outcome.warnings);
+  const content = await runJob(divideContent(outcome.value), { signal });
+  return createSuccess({ name, mimeType, content }, outcome.warnings);
 }

@@ -143,7 +143,10 @@ function listObservationItems({ setupCount }: ExportScope): ExportItem[] {
 }
 
 /** What `format` can hold of `scope`. */
-export function listExportItems(scope: ExportScope, { contentKind }: ExportFormat): ExportItem[] {
+export function listExportItems(
+  scope: ExportScope,
+  { contentKind }: Pick<ExportFormat, 'contentKind'>,
+): ExportItem[] {
   if (contentKind === 'observations') return listObservationItems(scope);
   if (contentKind === 'records') return listRecordItems(scope);
   return [...listPointItems(scope), ...(contentKind === 'geometry' ? listFigureItems(scope) : [])];

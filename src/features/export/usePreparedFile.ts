@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { create } from 'zustand';
 
 import { msg } from '@/core/message';
 import { createFailure, type Outcome } from '@/core/outcome';
@@ -10,8 +11,13 @@ interface PreparedFile {
   /** While `isPreparing`, this is the outcome of the previous request, or null. */
   outcome: Outcome<OutputFile> | null;
   isPreparing: boolean;
-  /** From 0 to 1. Null until the work has taken more than one slice. */
-  progress: number | null;
+}
+
+/** In whole percent, and null until the work has taken more than one slice. Only the bar subscribes. */
+export const usePreparationStore = create<{ percent: number | null }>(() => ({ percent: null }));
+
+function setProgress(fraction: number | null): void {
+  usePreparationStore.setState({ percent: fraction && Math.round(100 * fraction) });
 }
 
 export const NO_CONTENTS = createFailure('noContents', [], msg('Tick at least one item to export'));
@@ -27,7 +33,6 @@ export function usePreparedFile(request: FileRequest | null): PreparedFile {
     request: FileRequest;
     outcome: Outcome<OutputFile>;
   } | null>(null);
-  const [progress, setProgress] = useState<number | null>(null);
   useEffect(() => {
     if (!request) return;
     const controller = new AbortController();
@@ -41,11 +46,13 @@ export function usePreparedFile(request: FileRequest | null): PreparedFile {
       setResult({ request, outcome });
       setProgress(null);
     });
-    return () => controller.abort();
+    return () => {
+      controller.abort();
+      setProgress(null);
+    };
   }, [request]);
   return {
     outcome: result?.outcome ?? null,
     isPreparing: request !== null && result?.request !== request,
-    progress,
   };
 }

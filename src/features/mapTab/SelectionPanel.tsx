@@ -33,7 +33,8 @@ export function SelectionPanel({ selection, isBeside }: SelectionPanelProps): Re
     format.axisOrder,
     grid,
   );
-  const canMeasure = picks.length === 1 && !findSelectedLine(picks);
+  const selectedLine = findSelectedLine(picks);
+  const canMeasure = picks.length === 1 && !selectedLine;
 
   const renderValue = (quantity: LabelledQuantity, isMain: boolean): ReactElement => (
     <View key={quantity.label} accessible style={styles.value}>
@@ -67,6 +68,12 @@ export function SelectionPanel({ selection, isBeside }: SelectionPanelProps): Re
           <View style={styles.values}>
             {mainValues.map((quantity) => renderValue(quantity, true))}
             {otherValues.map((quantity) => renderValue(quantity, false))}
+            {selectedLine?.line.attributes?.map(([name, value], index) => (
+              <View key={index} accessible style={styles.value}>
+                <Text variant="label">{name}</Text>
+                <Text selectable>{value}</Text>
+              </View>
+            ))}
             {warning ? <Badge status="warning" label={warning} /> : null}
             {(isArea ? picks.length < 3 : canMeasure) && (
               <Text variant="label" style={styles.hint}>
@@ -86,6 +93,6 @@ const useStyles = createStyleHook((colors) => ({
   content: { paddingLeft: SPACING.lg, paddingRight: SPACING.xs, paddingBottom: SPACING.md },
   header: { justifyContent: 'space-between' },
   values: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.xs },
-  value: { minWidth: '50%', paddingRight: SPACING.sm },
+  value: { minWidth: '50%', maxWidth: '100%', paddingRight: SPACING.sm },
   hint: { flexGrow: 1, flexBasis: '50%', alignSelf: 'center' },
 }));

@@ -1,9 +1,8 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
-import Papa from 'papaparse';
 
 import { includeIf, sortByKey } from '@/core/lists';
 import { type Message, msg } from '@/core/message';
-import { createFailure, createSuccess, type Failure, type Outcome } from '@/core/outcome';
+import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
 import {
   createFieldCode,
   hasCodeCharacter,
@@ -25,6 +24,8 @@ import { formatNameList } from '@/quantities/formatText';
 
 import { unescapeFormula } from '../csv/formulaEscape';
 import { findUndecodableExcerpt } from '../import/SourceFile';
+import { iterateRows, splitLines, type TableRow } from '../table/splitRows';
+import { type Delimiter, DELIMITERS } from '../table/tableLayout';
 import {
   COMMAND_ROW_TYPE,
   LIBRARY_COLUMN_KEYS,
@@ -34,7 +35,7 @@ import {
 
 export const MAX_LIBRARY_FILE_BYTES = 2_000_000;
 
-const LIBRARY_DELIMITERS = [',', ';', '\t', '|'];
+const LIBRARY_DELIMITERS = DELIMITERS.filter((delimiter) => delimiter !== ' ');
 const MAX_TITLE_ROW_COUNT = 20;
 
 /** Other words for the values of the enumerated columns, in the form of `normalizeWord`. */
@@ -65,16 +66,14 @@ function findColumnIndices(cells: string[]): number[] {
 
 /** The row with a code column that names the most columns, under any delimiter. */
 function findHeader(
-  text: string,
-): { delimiter: string; rowIndex: number; columnIndices: number[] } | undefined {
+  lines: readonly string[],
+): { delimiter: Delimiter; row: TableRow; columnIndices: number[] } | undefined {
   const candidates = LIBRARY_DELIMITERS.flatMap((delimiter) =>
-    Papa.parse<string[]>(text, { delimiter, preview: MAX_TITLE_ROW_COUNT })
-      .data.map((cells, rowIndex) => ({
-        delimiter,
-        rowIndex,
-        columnIndices: findColumnIndices(cells),
-      }))
-      .filter(({ columnIndices: [codeIndex] }) => codeIndex >= 0),
+    Array.from(iterateRows(lines.slice(0, MAX_TITLE_ROW_COUNT), delimiter), (row) => ({
+      delimiter,
+      row,
+      columnIndices: findColumnIndices(row.cells),
+    })).filter(({ columnIndices: [codeIndex] }) => codeIndex >= 0),
   );
   return sortByKey(
     candidates,
@@ -188,7 +187,7 @@ class LibraryCollector {
 
 /** Reads what `writeLibraryCsv` writes. Only the code column is required. Warnings list unused input. */
 export function readLibraryCsv(bytes: Uint8Array): Outcome<PartialLibrary> {
-  const text = legacyHookDecode(bytes).replace(/\r\n?/g, '\n');
+  const text = legacyHookDecode(bytes);
   if (findUndecodableExcerpt([text]) !== null) {
     return createFailure(
       'encoding',
@@ -196,7 +195,8 @@ export function readLibraryCsv(bytes: Uint8Array): Outcome<PartialLibrary> {
       msg('This is not Unicode text. Save the library as CSV UTF-8.'),
     );
   }
-  const header = findHeader(text);
+  const lines = splitLines(text);
+  const header = findHeader(lines);
   if (!header)
     return createFailure(
       'noHeader',
@@ -204,40 +204,30 @@ export function readLibraryCsv(bytes: Uint8Array): Outcome<PartialLibrary> {
       msg('The file needs a header row with a column called Code.'),
     );
 
-  const { delimiter, rowIndex: headerIndex, columnIndices } = header;
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
-  const createRowFailure = (rowIndex: number, reason: Message): Failure =>
-    createFailure(
-      'invalidRow',
-      [],
-      msg('Row {number}: {reason}.', { number: rowIndex + 1, reason }),
-    );
-  const quoteError = errors.find(({ type }) => type === 'Quotes');
-  if (quoteError)
-    return createRowFailure(quoteError.row ?? 0, msg('A quotation mark is not closed'));
-
-  const rows = data.map((cells) =>
-    cells.map((cell) => unescapeFormula(cell.replace(/\s+/g, ' ').trim())),
-  );
+  const { delimiter, row: headerRow, columnIndices } = header;
   const collector = new LibraryCollector();
   const unusedColumns = new Set<string>();
-  for (const [rowIndex, cells] of rows.entries()) {
-    if (
-      rowIndex <= headerIndex ||
-      !cells.some(Boolean) ||
-      cells.join() === rows[headerIndex].join()
-    )
+  for (const row of iterateRows(lines, delimiter)) {
+    if (row.lineNumber <= headerRow.lineNumber || row.cells.join() === headerRow.cells.join())
       continue;
+    const cells = row.cells.map((cell) => unescapeFormula(cell.replace(/\s+/g, ' ')));
     cells.forEach((cell, index) => {
       if (cell && !columnIndices.includes(index))
-        unusedColumns.add(rows[headerIndex][index] || String(index + 1));
+        unusedColumns.add(headerRow.cells[index] || String(index + 1));
     });
     const entries = LIBRARY_COLUMN_KEYS.map((key, index) => [
       key,
       cells[columnIndices[index]] ?? '',
     ]);
-    const error = collector.addRow(Object.fromEntries(entries));
-    if (error) return createRowFailure(rowIndex, error);
+    const reason = row.hasOpenQuote
+      ? msg('A quotation mark is not closed')
+      : collector.addRow(Object.fromEntries(entries));
+    if (reason)
+      return createFailure(
+        'invalidRow',
+        [],
+        msg('Row {number}: {reason}.', { number: row.lineNumber, reason }),
+      );
   }
   const { library, unknownValues, restyledCodes } = collector;
   if (library.codes.length === 0)

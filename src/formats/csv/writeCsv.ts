@@ -36,14 +36,16 @@ export function* writeCsvRecords<Item>(
   buildRow: (item: Item) => readonly CsvCell[],
 ): Job<string> {
   const chunks = [encodeRows([header])];
+  let hasNonAscii = NON_ASCII_PATTERN.test(chunks[0]);
   for (let start = 0; start < items.length; start += ROWS_PER_STEP) {
     yield start / items.length;
-    chunks.push(
-      encodeRows(items.slice(start, start + ROWS_PER_STEP).map((item) => buildRow(item))),
+    const chunk = encodeRows(
+      items.slice(start, start + ROWS_PER_STEP).map((item) => buildRow(item)),
     );
+    hasNonAscii ||= NON_ASCII_PATTERN.test(chunk);
+    chunks.push(chunk);
   }
-  const text = chunks.join('');
-  return NON_ASCII_PATTERN.test(text) ? BYTE_ORDER_MARK + text : text;
+  return (hasNonAscii ? BYTE_ORDER_MARK : '') + chunks.join('');
 }
 
 /**

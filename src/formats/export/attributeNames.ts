@@ -2,23 +2,26 @@ import type { SurveyPoint } from '@/model/point';
 
 import { createNameRegistry } from './nameRegistry';
 
-/** The name under which each attribute of `points` is written: its own, or with a suffix if that is reserved. */
+/** A point or a line. */
+type Feature = Pick<SurveyPoint, 'attributes'>;
+
+/** The name under which each attribute of `features` is written: its own, or with a suffix if that is reserved. */
 export function assignAttributeNames(
-  points: readonly SurveyPoint[],
+  features: readonly Feature[],
   reservedNames: readonly string[],
 ): Map<string, string> {
   const registerName = createNameRegistry();
   reservedNames.forEach(registerName);
   const names = new Map<string, string>();
-  for (const { attributes = [] } of points) {
+  for (const { attributes = [] } of features) {
     for (const [name] of attributes) if (!names.has(name)) names.set(name, registerName(name));
   }
   return names;
 }
 
-/** The point's value of each of `names`; null where it has none. */
+/** The feature's value of each of `names`; null where it has none. */
 export function listAttributeValues(
-  { attributes }: SurveyPoint,
+  { attributes }: Feature,
   names: readonly string[],
 ): (string | null)[] {
   const values = attributes && new Map(attributes);

@@ -1,8 +1,10 @@
 import type { Job } from '@/core/job';
+import { includeIf } from '@/core/lists';
 import { mapInSlices } from '@/core/slices';
+import { type CodedLine, isCodedLine } from '@/domain/fieldCodes/codedDrawing';
 import { type Figure, isCodedFigure } from '@/model/figure';
 import { type LineKind, type Station } from '@/model/geometry';
-import { createPoint, isPlotted, type SurveyPoint } from '@/model/point';
+import { createPoint, isPlotted, type PointAttribute, type SurveyPoint } from '@/model/point';
 import type { PointList } from '@/model/pointList';
 import type { Report } from '@/model/report';
 import type { Units } from '@/quantities/units';
@@ -28,6 +30,8 @@ export interface ContentsSelection {
   reports: ReadonlyMap<string, Report>;
   units: Units;
   hasSights?: boolean;
+  /** Applies to computed surfaces only. */
+  trimsContours?: boolean;
 }
 
 type Mark = Pick<Station, 'name' | 'code' | 'e' | 'n' | 'z'>;
@@ -83,6 +87,21 @@ function listMarks(
   });
 }
 
+/** The description of its code, and each attribute of that code from the first point that has it. */
+function listCodedLineAttributes({ fieldCode, path }: CodedLine): PointAttribute[] {
+  const attributes = includeIf<PointAttribute>(fieldCode.description !== '', [
+    'feature',
+    fieldCode.description,
+  ]);
+  for (const { name } of fieldCode.attributes) {
+    for (const { node } of path?.vertices ?? []) {
+      const attribute = node.point.attributes?.find(([key]) => key === name);
+      if (attribute && attributes.push(attribute)) break;
+    }
+  }
+  return attributes;
+}
+
 function listLines({ geometry, alignment }: Figure, name: string, hasSights = false): ExportLine[] {
   const reserveName = createNameRegistry();
   return geometry.lines.flatMap((line) => {
@@ -94,7 +113,8 @@ function listLines({ geometry, alignment }: Figure, name: string, hasSights = fa
       hasPartialElevations(line) && kind !== 'feature'
         ? line.vertices.map(({ z, ...vertex }) => vertex)
         : line.vertices;
-    return { name: line.name ?? reserveName(layer), layer, vertices, isClosed };
+    const attributes = isCodedLine(line) ? listCodedLineAttributes(line) : undefined;
+    return { name: line.name ?? reserveName(layer), layer, vertices, isClosed, attributes };
   });
 }
 
@@ -134,7 +154,7 @@ export function* collectContents(selection: ContentsSelection): Job<ExportConten
       lines: (linework?.lines ?? listLines(figure, name, selection.hasSights)).filter(
         ({ vertices }) => vertices.length > 1,
       ),
-      isComputed: figure.calculationType !== null,
+      trimsContours: Boolean(selection.trimsContours) && figure.calculationType !== null,
       drawing: linework ?? undefined,
       ...(isCodedFigure(figure) && {
         codedFeatures: { ...figure.geometry, layers: figure.layers },

@@ -1,5 +1,6 @@
 import type { Job } from '@/core/job';
 import type { Outcome } from '@/core/outcome';
+import type { DrawingRules } from '@/domain/fieldCodes/CodedDrawingBuilder';
 import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
 import type { Alignment } from '@/model/datasets/alignment';
 import type { Linework } from '@/model/datasets/linework';
@@ -8,7 +9,7 @@ import type { SetupRecords } from '@/model/fieldBook';
 import type { Figure } from '@/model/figure';
 import { type Geometry, type Polyline } from '@/model/geometry';
 import type { PointStyle } from '@/model/layer';
-import type { SurveyPoint } from '@/model/point';
+import { type PointAttribute, type SurveyPoint } from '@/model/point';
 import type { PointList } from '@/model/pointList';
 import type { Project } from '@/model/project';
 import type { DxfOptions } from '@/model/projectView';
@@ -23,6 +24,7 @@ export interface ExportPoint extends SurveyPoint {
 export interface ExportLine extends Polyline {
   name: string;
   layer: string;
+  attributes?: PointAttribute[];
 }
 
 /** The geometry of one calculation or imported dataset, in project coordinates. */
@@ -35,7 +37,8 @@ export interface ExportFigure {
   drawing?: Omit<Linework, 'lines'>;
   /** The layers, circles and notes of coded points. */
   codedFeatures?: Pick<Figure, 'layers'> & Pick<Geometry, 'circles' | 'texts'>;
-  isComputed: boolean;
+  /** Whether the contours of `surface` omit the unsurveyed ground at its edge. */
+  trimsContours: boolean;
   /** Marked positions that are not among the exported points. */
   stations: readonly ExportPoint[];
   alignment: Alignment | null;
@@ -54,6 +57,8 @@ export interface ExportRequest extends ExportContents {
   getPointStyle(point: SurveyPoint): PointStyle;
   /** PNEZD and PENZD give each point an integer name, as Civil 3D requires. */
   shouldNumberPoints?: boolean;
+  /** With it, the codes of PNEZD and PENZD draw the project's lines. `points` are all of its points. */
+  coding?: { rules: DrawingRules; points: PointList };
   /** Required for observations. `points` give the current names. */
   fieldBook?: { book: readonly SetupRecords[]; points: PointList };
   /** Required for shapefiles. `loadPrj` is asynchronous, so a job cannot call it. */

@@ -2,7 +2,7 @@ import type { Job } from '@/core/job';
 import { buildAlignmentPolyline } from '@/domain/alignment/alignmentPolyline';
 import { traceDefaultContours } from '@/domain/surface/contours';
 import type { Polyline } from '@/model/geometry';
-import { formatTrimmed } from '@/quantities/formatNumber';
+import { formatFixed, formatTrimmed } from '@/quantities/formatNumber';
 import { LENGTH_UNIT_SYMBOLS, METRES_PER_UNIT } from '@/quantities/units';
 
 import { EXPORT_DECIMALS } from '../csv/exportNumber';
@@ -39,18 +39,26 @@ export function enclosesParcel(
   return line.isClosed && vertexCount > 3 && !surface;
 }
 
+/** The `elevation` attribute of each is in a unit of `metresPerFileUnit` metres. */
 export function* listContourLines(
-  { name, surface }: ExportFigure,
+  { name, surface, trimsContours }: ExportFigure,
   { project }: Pick<ExportRequest, 'project'>,
+  metresPerFileUnit: number,
 ): Job<ExportLine[]> {
   if (!surface) return [];
   const { lengthUnit } = project.units;
   const unitLength = METRES_PER_UNIT[lengthUnit];
-  const contours = yield* traceDefaultContours(surface, unitLength);
-  return contours.map(({ level, isMajor, vertices, isClosed }) => ({
-    name: `${formatTrimmed(level / unitLength, EXPORT_DECIMALS.length)} ${LENGTH_UNIT_SYMBOLS[lengthUnit]}`,
-    layer: `${name}-CONTOUR-${isMajor ? 'MAJOR' : 'MINOR'}`,
-    vertices: vertices.map(({ e, n }) => ({ e, n, z: level })),
-    isClosed,
-  }));
+  const contourJob = traceDefaultContours(surface, unitLength, trimsContours);
+  const lines: ExportLine[] = [];
+  for (const { level, isMajor, vertices, isClosed } of yield* contourJob) {
+    yield 1;
+    lines.push({
+      name: `${formatTrimmed(level / unitLength, EXPORT_DECIMALS.length)} ${LENGTH_UNIT_SYMBOLS[lengthUnit]}`,
+      layer: `${name}-CONTOUR-${isMajor ? 'MAJOR' : 'MINOR'}`,
+      vertices: vertices.map(({ e, n }) => ({ e, n, z: level })),
+      isClosed,
+      attributes: [['elevation', formatFixed(level / metresPerFileUnit, EXPORT_DECIMALS.length)]],
+    });
+  }
+  return lines;
 }

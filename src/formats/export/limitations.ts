@@ -4,7 +4,7 @@ import { isPlotted } from '@/model/point';
 import { describeNameList } from '@/quantities/formatText';
 
 import type { ExportContents, ExportFigure, ExportPoint } from './exportRequest';
-import { hasArcs, hasPartialElevations, listPlanLines } from './figureLines';
+import { hasPartialElevations } from './figureLines';
 import { NON_XML_PATTERN } from './writeXml';
 
 /** One warning that starts with the names of `subjects`, or none when there are no subjects. */
@@ -49,11 +49,6 @@ export function describeFlattenedFigures(figures: readonly ExportFigure[]): Warn
       'partialElevations',
       msg('lines that lack some elevations are written in 2D'),
       figures.filter(({ lines }) => lines.some(hasPartialElevations)),
-    ),
-    ...describeLimitation(
-      'arcs',
-      msg('curves become short chords, within 1 mm'),
-      figures.filter((figure) => listPlanLines(figure).some(hasArcs)),
     ),
     ...describeLimitation(
       'contoursOnly',

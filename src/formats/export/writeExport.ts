@@ -23,7 +23,9 @@ import { writeFullCsv } from './writeFullCsv';
 import { writeInstrumentPoints } from './writeInstrumentPoints';
 
 /** For a format that has lines, but neither blocks nor text. */
-function withExpandedBlocks(write: (request: ExportRequest) => ExportJob): typeof write {
+function withExpandedBlocks<Content>(
+  write: (request: ExportRequest) => ExportJob<Content>,
+): typeof write {
   return function* (request) {
     const figures = [];
     for (const figure of request.figures) {
@@ -57,7 +59,7 @@ const WRITERS = {
   gts7: (request): ExportJob => writeUploadFile(request, GTS7_UPLOAD),
   observationCsv: writeObservationCsv,
   rw5: writeRw5,
-  shapefile: writeShapefiles,
+  shapefile: withExpandedBlocks(writeShapefiles),
   kml: withExpandedBlocks((request) => writeMapFile(request, createKmlFormat())),
   geoJson: withExpandedBlocks((request) => writeMapFile(request, GEOJSON_FORMAT)),
   gpx: withExpandedBlocks((request) => writeMapFile(request, GPX_FORMAT)),
@@ -67,10 +69,14 @@ export type WriterId = keyof typeof WRITERS;
 
 function* writeSelection(
   writerId: WriterId,
-  selection: Omit<ContentsSelection, 'units'>,
+  selection: Omit<ContentsSelection, 'units' | 'trimsContours'>,
   context: Omit<ExportRequest, keyof ExportContents>,
 ): ExportJob<string | Uint8Array> {
-  const contentsJob = collectContents({ ...selection, units: context.project.units });
+  const contentsJob = collectContents({
+    ...selection,
+    units: context.project.units,
+    trimsContours: context.dxfOptions.trimsContours,
+  });
   const contents = yield* scaleProgress(contentsJob, 0, 0.05);
   return yield* scaleProgress<Outcome<string | Uint8Array>>(
     WRITERS[writerId]({ ...context, ...contents }),

@@ -1,9 +1,14 @@
 import Papa from 'papaparse';
 
+import { type Job, scaleProgress } from '@/core/job';
 import { msg } from '@/core/message';
-import { mapInSlices } from '@/core/slices';
+import { mapInSlices, repeatInSlices } from '@/core/slices';
 import { computeMaximum } from '@/core/statistics';
+import { redirectPointCode } from '@/domain/fieldCodes/composeCode';
+import { encodeLineEdits } from '@/domain/fieldCodes/encodeLineEdits';
+import type { CodeLibrary } from '@/model/codeLibrary';
 import { isPlotted, type PlottedPoint } from '@/model/point';
+import { getNameKey } from '@/model/pointNames';
 import { type AxisOrder, orderAxes } from '@/quantities/units';
 
 import { formatExportNumber } from '../csv/exportNumber';
@@ -30,22 +35,36 @@ function isPointNumber(name: string): boolean {
 }
 
 /** Numbers that are already names stay. The others continue from the highest, with the name after the code. */
-function numberPoints(points: readonly PlottedPoint[]): PlottedPoint[] {
+function* numberPoints(
+  points: readonly PlottedPoint[],
+  library: CodeLibrary | undefined,
+): Job<PlottedPoint[]> {
   let lastNumber = computeMaximum(points, ({ name }) => (isPointNumber(name) ? Number(name) : 0));
-  return points.map((point) =>
-    isPointNumber(point.name)
-      ? point
-      : { ...point, name: String(++lastNumber), code: `${point.code ?? ''} ${point.name}`.trim() },
-  );
+  const numbers = new Map<string, string>();
+  yield* repeatInSlices(points.length, (index) => {
+    const { name } = points[index];
+    if (!isPointNumber(name)) numbers.set(getNameKey(name), String(++lastNumber));
+  });
+  return yield* mapInSlices(points, (original) => {
+    const point = library ? redirectPointCode(library, original, numbers) : original;
+    const name = numbers.get(getNameKey(point.name));
+    return name ? { ...point, name, code: `${point.code ?? ''} ${point.name}`.trim() } : point;
+  });
 }
 
 /** PNEZD or PENZD in the project's unit: no header, no byte order mark and no formula escapes. */
 export function* writeInstrumentPoints(
-  { points, project: { units }, shouldNumberPoints }: ExportRequest,
+  { points, project: { units }, shouldNumberPoints, coding }: ExportRequest,
   axisOrder: AxisOrder,
 ): ExportJob {
-  const namedPoints = points.filter(isPlotted);
-  const writtenPoints = shouldNumberPoints ? numberPoints(namedPoints) : namedPoints;
+  const encodedEdits = coding && (yield* encodeLineEdits(coding.points, coding.rules));
+  const namedPoints = points.filter(isPlotted).map((point) => {
+    const code = encodedEdits?.codes.get(point.id);
+    return code ? { ...point, code } : point;
+  });
+  const writtenPoints = shouldNumberPoints
+    ? yield* scaleProgress(numberPoints(namedPoints, coding?.rules.library), 0, 0)
+    : namedPoints;
   const formatLength = (metres: number): string => formatExportNumber(metres, 'length', units);
   const rows = yield* mapInSlices(writtenPoints, ({ name, code, e, n, z }) => {
     const [first, second] = orderAxes(axisOrder, formatLength(e), formatLength(n));
@@ -55,6 +74,11 @@ export function* writeInstrumentPoints(
   });
   return createGridOutcome({ points, figures: [] }, `${rows.join('\r\n')}\r\n`, [
     ...describePointListLimits(points),
+    ...describeLimitation(
+      'lineEdits',
+      msg('codes cannot draw this line as it was edited. DXF holds it'),
+      (encodedEdits?.inexactLineNames ?? []).map((name) => ({ name })),
+    ),
     ...describeLimitation(
       'quotedText',
       msg(

@@ -4,7 +4,7 @@ import type { Job } from '@/core/job';
 import { mapWithJobs } from '@/core/slices';
 import { computeSum } from '@/core/statistics';
 
-const DEFLATE_CHUNK_SIZE = 32_768;
+const DEFLATE_CHUNK_SIZE = 8192;
 
 /** A zip archive of non-empty files, compressed in slices. */
 export function* zipFiles(

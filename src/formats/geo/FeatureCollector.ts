@@ -48,7 +48,7 @@ export function isInDegreeRange({ e, n }: SpatialPoint): boolean {
 /** Builds the contents of a GeoJSON, KML, GPX or shape file. In a geographic one, `e` is the longitude. */
 export class FeatureCollector {
   readonly contents: FileContents;
-  private readonly lineLabeller = createLineLabeller();
+  private readonly labelLine = createLineLabeller();
 
   constructor(format: FileFormat, declarations: Partial<FileContents>) {
     this.contents = createContents(format, declarations);
@@ -91,10 +91,8 @@ export class FeatureCollector {
     } else {
       const isLoop =
         positions.length > 3 && isSamePosition(positions[0], positions[positions.length - 1]);
-      const { name, layer } = this.lineLabeller.labelLine(label.attributes, label.layer);
       this.contents.lines.push({
-        name,
-        layer,
+        ...this.labelLine(label.attributes, label.layer),
         vertices: isLoop ? positions.slice(0, -1) : positions,
         isClosed: isLoop || isRing,
       });
@@ -103,7 +101,6 @@ export class FeatureCollector {
 
   /** `isLabelled` is that of `applyAttributeRoles`. */
   *completeContents(options: TableOptions, isLabelled = false): Job<FileContents> {
-    this.contents.notes.push(...this.lineLabeller.listNotes());
     return yield* scaleProgress(
       applyAttributeRoles(this.contents, options, isLabelled),
       COLLECTING_SHARE,

@@ -1,9 +1,8 @@
 import { legacyHookDecode, normalizeEncoding } from '@exodus/bytes/encoding.js';
-import type { Unzipped } from 'fflate';
 
 import type { Job } from '@/core/job';
 
-import { listEntries, unzipEntries } from './zipArchive';
+import { listEntries, unzipEntries, type ZipContents } from './zipArchive';
 
 export const HEAD_LENGTH = 32_768;
 /** The replacement character, and the zero bytes of UTF-16 that has no byte order mark. */
@@ -47,7 +46,7 @@ export class SourceFile {
     return this.entryNames.some((name) => pattern.test(name));
   }
 
-  *readEntries(pattern: RegExp): Job<Unzipped> {
+  *readEntries(pattern: RegExp): Job<ZipContents> {
     const { content } = this;
     return typeof content === 'string' ? {} : yield* unzipEntries(content, pattern);
   }

@@ -177,7 +177,7 @@ export function listStoredTexts(contents: FileContents): string[] {
   return [
     ...[...points, ...lines, ...alignments, ...surfaces, ...layers].map(({ name }) => name),
     ...points.flatMap(({ code, attributes = [] }) => [code, ...attributes.flat()]),
-    ...lines.map(({ layer }) => layer),
+    ...lines.flatMap(({ layer, attributes = [] }) => [layer, ...attributes.flat()]),
     ...texts.map(({ text }) => text),
     ...(contents.survey ? listSurveyTexts(contents.survey) : []),
   ];

@@ -74,3 +74,11 @@ export function findAttributeLimitError(points: readonly FilePoint[]): Message |
     ? msg('The points have more than 3,000,000 attribute values. Set some columns to Not used')
     : null;
 }
+
+export function assertLineAttributeCount(valueCount: number): void {
+  assertLimit(
+    valueCount,
+    MAX_ATTRIBUTE_COUNT,
+    msg('The lines have more than 3,000,000 attribute values'),
+  );
+}

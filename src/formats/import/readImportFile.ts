@@ -11,16 +11,12 @@ import { type FormatReader, type ReadOptions } from './formatReader';
 import { FORMAT_READERS } from './formatReaders';
 import {
   assertFileSize,
+  assertLineAttributeCount,
   assertPointCount,
   assertVertexCount,
   findAttributeLimitError,
 } from './limits';
-import {
-  findUndecodableExcerpt,
-  HEAD_LENGTH,
-  type ImportContent,
-  SourceFile,
-} from './SourceFile';
+import { findUndecodableExcerpt, HEAD_LENGTH, type ImportContent, SourceFile } from './SourceFile';
 
 export interface FileReadResult {
   /** Kept with a `failure` when it explains the failure or has columns to reassign. */
@@ -32,6 +28,7 @@ export interface FileReadResult {
 
 function assertContentLimits({ points, lines, surfaces }: FileContents): void {
   assertPointCount(points.length);
+  assertLineAttributeCount(computeSum(lines, ({ attributes }) => attributes?.length ?? 0));
   assertVertexCount(
     computeSum(lines, ({ vertices }) => vertices.length) +
       computeSum(surfaces, ({ content }) => content.coordinates.length / 3),

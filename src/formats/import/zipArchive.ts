@@ -1,4 +1,4 @@
-import { Inflate, strFromU8, type UnzipFileInfo, type Unzipped, unzipSync } from 'fflate';
+import { Inflate, strFromU8, type UnzipFileInfo, unzipSync } from 'fflate';
 
 import type { Job } from '@/core/job';
 import { msg } from '@/core/message';
@@ -7,6 +7,9 @@ import { computeSum } from '@/core/statistics';
 
 import { ImportError } from './fileContents';
 import { assertUnzippedSize } from './limits';
+
+/** The bytes of each entry, by name. */
+export type ZipContents = Record<string, Uint8Array>;
 
 const LOCAL_HEADER_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 const LOCAL_HEADER_SIZE = 30;
@@ -78,7 +81,7 @@ function* inflateEntry(entry: UnzipFileInfo, data: Uint8Array | undefined): Job<
 }
 
 /** The entries whose names match `pattern`. Their stated sizes are checked before inflating. */
-export function* unzipEntries(bytes: Uint8Array, pattern: RegExp): Job<Unzipped> {
+export function* unzipEntries(bytes: Uint8Array, pattern: RegExp): Job<ZipContents> {
   const allEntries = listEntries(bytes);
   const entries = allEntries.filter(
     ({ name }) => pattern.test(name) && !name.startsWith('__MACOSX/'),

@@ -10,6 +10,8 @@ export interface TableRow {
   text: string;
   /** Trimmed, and without the empty cells at the end. */
   cells: string[];
+  /** A cell starts with a quote that never closes, which is kept as text. */
+  hasOpenQuote?: boolean;
 }
 
 const SPACE_SEPARATED_CELL = /"(?:[^"]|"")*"(?=\s|$)|[^ \t]+/g;
@@ -78,13 +80,15 @@ export function* iterateRows(lines: readonly string[], delimiter: Delimiter): Ge
   for (let index = 0; index < lines.length; index++) {
     const lineNumber = index + 1;
     let cells = splitCells(lines[index], delimiter);
+    let hasOpenQuote = false;
     if (!cells) {
       const quotedRow = splitQuotedRow(lines, index, delimiter);
       cells = quotedRow.cells;
+      hasOpenQuote = quotedRow.lineCount === 1;
       index += quotedRow.lineCount - 1;
     }
     const row = createTableRow(lineNumber, lines[lineNumber - 1], cells);
-    if (row) yield row;
+    if (row) yield hasOpenQuote ? { ...row, hasOpenQuote } : row;
   }
 }
 

@@ -1,12 +1,11 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
-import type { Unzipped } from 'fflate';
 
 import { type Job, scaleProgress } from '@/core/job';
 import { msg } from '@/core/message';
 import { computeSum } from '@/core/statistics';
 
 import { ImportError } from '../import/fileContents';
-import { DAMAGED_FILE } from '../import/zipArchive';
+import { DAMAGED_FILE, type ZipContents } from '../import/zipArchive';
 import { createTableRow, type TableRow } from '../table/splitRows';
 import { findChild, listElements, type XmlElement } from '../xml/element';
 import { type ElementConsumer, parseXml } from '../xml/parseXml';
@@ -45,7 +44,7 @@ function createValueConsumer(
 }
 
 /** The sheets that have a value, from the XML entries of an `.xlsx` file (ECMA-376, part 1). */
-export function* readWorksheets(entries: Unzipped): Job<Worksheet[]> {
+export function* readWorksheets(entries: ZipContents): Job<Worksheet[]> {
   const byteCount = computeSum(Object.values(entries), ({ length }) => length);
   const parsedPaths = new Set<string>();
   let progress = 0;

@@ -1,13 +1,13 @@
+import { type Job, scaleProgress } from '@/core/job';
 import { msg } from '@/core/message';
 import { formatNameList } from '@/quantities/formatText';
 
-import type { FormatReader } from '../import/formatReader';
 import { ImportError } from '../import/fileContents';
+import type { FormatReader } from '../import/formatReader';
 import type { SourceFile } from '../import/SourceFile';
-import { readWorksheets, type Worksheet } from './readWorksheets';
-import { type Job, scaleProgress } from '@/core/job';
 import { readPointRows } from '../points/readPointTable';
 import { hasCoordinates } from '../table/cellValues';
+import { readWorksheets, type Worksheet } from './readWorksheets';
 
 const DETECTION_ROW_COUNT = 200;
 const SHOWN_CELL_COUNT = 3;

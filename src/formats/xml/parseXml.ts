@@ -17,7 +17,10 @@ export type ElementConsumer = (element: XmlElement, parent: XmlElement) => boole
  * Returns the root element of a well-formed document. The parser does not read a DTD, so a
  * reference to any entity other than XML's five is an error and nothing is expanded or fetched.
  */
-export function* parseXml(text: string, consumeElement?: ElementConsumer): Job<Outcome<XmlElement>> {
+export function* parseXml(
+  text: string,
+  consumeElement?: ElementConsumer,
+): Job<Outcome<XmlElement>> {
   // Some programs write blank lines before the declaration, which XML forbids.
   const startIndex = Math.max(0, text.search(/\S/));
   const lineOffset = text.slice(0, startIndex).split('\n').length - 1;

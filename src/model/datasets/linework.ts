@@ -1,5 +1,7 @@
 import * as z from 'zod/mini';
 
+import { attributesSchema } from '../point';
+
 export const vertexSchema = z.object({
   e: z.number(),
   n: z.number(),
@@ -21,6 +23,8 @@ export const lineSchema = z.object({
   ...styleShape,
   vertices: z.array(vertexSchema),
   isClosed: z.boolean(),
+  /** The GIS attributes other than its name and layer. Undefined when there are none. */
+  attributes: z.optional(attributesSchema),
 });
 
 export const textSchema = z.object({

@@ -1,5 +1,6 @@
 import { openCalculation } from '@/calculators/openCalculation';
 import { findCalculator } from '@/calculators/registry';
+import { includeIf } from '@/core/lists';
 import { formatLabel, type Label, msg, type RichText, t } from '@/core/message';
 import type { Calculation } from '@/model/calculation';
 import type { FindingAcceptance } from '@/model/findingAcceptance';
@@ -47,7 +48,7 @@ function getCurrentReport({ status, result }: Calculation): Report | null {
 }
 
 function summarizeChecks({ checks, warnings }: Report): string {
-  const checkStatus = checks.every(({ isPassed }) => isPassed) ? t('Pass') : 'FAIL';
+  const checkStatus = checks.every(({ isPassed }) => isPassed) ? t('Pass') : t('FAIL');
   return [
     ...(checks.length > 0 ? [checkStatus] : []),
     ...(warnings.length > 0
@@ -133,17 +134,17 @@ export function buildProjectDocuments(
   const noteBlocks = notes.map(({ title, body, updatedAt }): Block => {
     return { type: 'paragraph', title: `${title} (${formatDateTime(updatedAt)})`, text: body };
   });
+  const gnssDatums = listHeightDatumNames(points, grid);
   const summary: ReportDocument = {
     subject: t('Project report'),
     title: project.name,
     titleBlock: [
       ...buildTitleBlock(context, time),
       [
-        {
+        ...includeIf(gnssDatums.length > 0, {
           label: t('Datum of GPS elevations'),
-          text:
-            listHeightDatumNames(points, grid).join(', ') || grid.getHeightDatumName('ellipsoid'),
-        },
+          text: gnssDatums.join(', '),
+        }),
         { label: t('Closure tolerance'), text: `1:${project.tolerances.closureDenominator}` },
       ],
     ],

@@ -1,11 +1,13 @@
+import { drawGeometry } from '@/calculators/core/drawGeometry';
+import { createLine } from '@/calculators/core/geometryParts';
 import { sortByKey } from '@/core/lists';
 import { msg, t } from '@/core/message';
 import { computeBearing, computeDistance } from '@/domain/geometry/plane';
 import { locatePoint } from '@/formats/points/writePointsCsv';
+import type { Station } from '@/model/geometry';
 import type { Note } from '@/model/note';
 import { isPlotted, type PlottedPoint, type SurveyPoint } from '@/model/point';
 import { type ReportTable, type ReportValue } from '@/model/report';
-import type { Shape } from '@/model/sketch';
 import type { DisplayFormat } from '@/quantities/units';
 
 import { createTableBlock, formatReportValues } from './calculationDocument';
@@ -53,21 +55,16 @@ function buildLocationBlocks(
   if (!isPlotted(station)) return [];
   const neighbours = findNeighbours(station, points);
   if (neighbours.length === 0) return [];
-  const shapes: Shape[] = [
-    { type: 'marker', role: 'known', e: station.e, n: station.n, label: station.name },
-    ...neighbours.flatMap(({ point: { e, n, name } }): Shape[] => [
-      { type: 'marker', role: 'result', e, n, label: name },
-      {
-        type: 'path',
-        role: 'construction',
-        vertices: [
-          { e: station.e, n: station.n },
-          { e, n },
-        ],
-        isClosed: false,
-      },
-    ]),
-  ];
+  const convertPoint = (point: PlottedPoint): Station => ({
+    ...point,
+    kind: point === station ? 'known' : 'computed',
+    pointId: point.id,
+    outputKey: null,
+  });
+  const shapes = drawGeometry({
+    lines: neighbours.map(({ point }) => createLine('sight', [station, point])),
+    stations: [station, ...neighbours.map(({ point }) => point)].map(convertPoint),
+  });
   const table: ReportTable = {
     key: 'neighbours',
     title: '',

@@ -10,6 +10,7 @@ import {
 import { strToU8, zlibSync } from 'fflate';
 
 import { computeSinCos } from '@/core/angles';
+import { completeJob, type Job } from '@/core/job';
 import type { Rectangle } from '@/domain/labels/screenPlane';
 
 import {
@@ -17,6 +18,7 @@ import {
   type ColorName,
   type DrawnPath,
   type Graphics,
+  type PathStyle,
   type ScreenPoint,
   type TextStyle,
 } from '../drawing/drawing';
@@ -43,6 +45,9 @@ const ALIGNMENT_FRACTIONS: Record<Alignment, number> = { left: 0, centre: 0.5, r
 /** The fastest level, with a hash table that suits one page. */
 const COMPRESSION = { level: 1, mem: 1 } as const;
 
+/** Characters of path data or content that are converted or compressed in one step. */
+const STEP_LENGTH = 16_000;
+
 const COLOR_OPERANDS = Object.fromEntries(
   Object.entries(PRINT_PALETTE).map(([name, color]) => [
     name,
@@ -68,7 +73,8 @@ export class DocumentPage {
   private readonly node: PDFPageLeaf;
   private readonly height: number;
   private readonly fontKeys = new Map<PDFFont, string>();
-  private content = '';
+  /** It starts with round caps and joins. */
+  private content = '1 J 1 j\n';
   /** What `content` has set for text. A path restores whatever it changes. */
   private state: { pdfFont?: PDFFont; fontSize?: number; color?: ColorName } = {};
 
@@ -93,7 +99,8 @@ export class DocumentPage {
     const font = selectFont(this.fonts, style);
     const { fontSize } = style;
     let operators = '';
-    let isFirstSpan = true;
+    /** Of the last span, in hundredths of a point. `Td` is relative to it, and repeats down a table. */
+    let [lastX, lastY, isTurned] = [0, 0, false];
     for (const { text, x, y, alignment = 'left', rotation = 0 } of runs) {
       if (text === '') continue;
       const { sin, cos } = computeSinCos(rotation);
@@ -110,16 +117,15 @@ export class DocumentPage {
         for (const span of spans) {
           const advance = (offset + span.x) * fontSize;
           const rise = span.y * fontSize;
-          const start = formatCoordinates(
-            x + advance * cos + rise * sin,
-            this.height - y - advance * sin + rise * cos,
-          );
-          // `Td` is shorter, and is absolute at the start of a text object.
-          if (rotation !== 0)
-            operators += `${[cos, -sin, sin, cos].map(roundOperand).join(' ')} ${start} Tm`;
-          else operators += isFirstSpan ? `${start} Td` : `1 0 0 1 ${start} Tm`;
-          operators += `<${span.codes}> Tj `;
-          isFirstSpan = false;
+          const startX = Math.round(100 * (x + advance * cos + rise * sin));
+          const startY = Math.round(100 * (this.height - y - advance * sin + rise * cos));
+          operators +=
+            rotation !== 0 || isTurned
+              ? `${[cos, -sin, sin, cos].map(roundOperand).join(' ')} ${startX / 100} ${startY / 100} Tm(${span.codes})Tj `
+              : `${(startX - lastX) / 100} ${(startY - lastY) / 100} Td(${span.codes})Tj `;
+          lastX = startX;
+          lastY = startY;
+          isTurned = rotation !== 0;
         }
         if (actualText) operators += 'EMC ';
         offset += width;
@@ -132,15 +138,23 @@ export class DocumentPage {
   }
 
   /** `scale` is the number of points in one unit of the path. */
-  drawPath(path: DrawnPath, origin: ScreenPoint = { x: 0, y: 0 }, scale = 1): void {
-    const { data, fill, fillOpacity, stroke, strokeWidth = 1, dashPattern } = path;
-    let state = `${scale} 0 0 ${-scale} ${formatCoordinates(origin.x, this.height - origin.y)} cm`;
-    if (fill) state += ` ${COLOR_OPERANDS[fill]} rg`;
-    if (fillOpacity !== undefined) state += ` /${this.getOpacityKey(fillOpacity)} gs`;
-    if (stroke) state += ` ${COLOR_OPERANDS[stroke]} RG ${roundOperand(strokeWidth)} w`;
-    if (dashPattern) state += ` [${dashPattern.join(' ')}] 0 d`;
-    const paintOperator = fill ? (stroke ? 'B' : 'f') : 'S';
-    this.content += `q ${state} ${convertPathData(data)}${paintOperator} Q\n`;
+  drawPath(path: DrawnPath, origin?: ScreenPoint, scale?: number): void {
+    this.startPath(path, origin, scale);
+    this.content += convertPathData(path.data);
+    this.paintPath(path);
+  }
+
+  /** Horizontal lines of one length, at each of `ys`. */
+  drawRules(style: PathStyle, x: number, width: number, ys: readonly number[]): void {
+    if (ys.length === 0) return;
+    this.startPath(style, { x, y: 0 });
+    const rule = ` cm 0 0 m ${formatCoordinates(width, 0)} l S\n`;
+    let lastY = 0;
+    for (const y of ys) {
+      this.content += `1 0 0 1 0 ${roundOperand(y - lastY)}${rule}`;
+      lastY = y;
+    }
+    this.content += 'Q\n';
   }
 
   drawImage(imageRef: PDFRef, { x, y, width, height }: Rectangle): void {
@@ -149,12 +163,29 @@ export class DocumentPage {
     this.content += `q ${roundOperand(width)} 0 0 ${roundOperand(height)} ${formatCoordinates(x, this.height - y - height)} cm /${key} Do Q\n`;
   }
 
-  drawGraphics({ paths, texts }: Graphics, origin: ScreenPoint, scale: number): void {
-    for (const path of paths) this.drawPath(path, origin, scale);
+  drawGraphics(graphics: Graphics, origin: ScreenPoint, scale: number): void {
+    completeJob(this.drawGraphicsInSlices(graphics, origin, scale));
+  }
+
+  /** It reports no progress. A content stream may end inside a path, between any two operators. */
+  *drawGraphicsInSlices({ paths, texts }: Graphics, origin: ScreenPoint, scale: number): Job<void> {
+    for (const path of paths) {
+      const { data } = path;
+      this.startPath(path, origin, scale);
+      for (let start = 0; start < data.length;) {
+        const moveIndex = data.indexOf('M', start + STEP_LENGTH);
+        const end = moveIndex < 0 ? data.length : moveIndex;
+        this.content += convertPathData(data.slice(start, end));
+        if (this.flushLongContent()) yield 0;
+        start = end;
+      }
+      this.paintPath(path);
+    }
     for (const { text, x, y, rotation, alignment = 'centre', fontSize, color, isBold } of texts) {
       this.drawText({ fontSize: fontSize * scale, color, isBold }, [
         { text, x: origin.x + x * scale, y: origin.y + y * scale, alignment, rotation },
       ]);
+      if (this.flushLongContent()) yield 0;
     }
   }
 
@@ -162,11 +193,29 @@ export class DocumentPage {
   flushContent(): void {
     if (this.content === '') return;
     const { context } = this.node;
-    // Round caps and joins.
-    const bytes = zlibSync(strToU8(`1 J 1 j\n${this.content}`), COMPRESSION);
+    const bytes = zlibSync(strToU8(this.content), COMPRESSION);
     this.node.addContentStream(context.register(context.stream(bytes, { Filter: 'FlateDecode' })));
     this.content = '';
-    this.state = {};
+  }
+
+  private flushLongContent(): boolean {
+    const isLong = this.content.length >= STEP_LENGTH;
+    if (isLong) this.flushContent();
+    return isLong;
+  }
+
+  private startPath(style: PathStyle, origin: ScreenPoint = { x: 0, y: 0 }, scale = 1): void {
+    const { fill, fillOpacity, stroke, strokeWidth = 1, dashPattern } = style;
+    let state = `q ${scale} 0 0 ${-scale} ${formatCoordinates(origin.x, this.height - origin.y)} cm `;
+    if (fill) state += `${COLOR_OPERANDS[fill]} rg `;
+    if (fillOpacity !== undefined) state += `/${this.getOpacityKey(fillOpacity)} gs `;
+    if (stroke) state += `${COLOR_OPERANDS[stroke]} RG ${roundOperand(strokeWidth)} w `;
+    if (dashPattern) state += `[${dashPattern.join(' ')}] 0 d `;
+    this.content += state;
+  }
+
+  private paintPath({ fill, stroke }: PathStyle): void {
+    this.content += `${fill ? (stroke ? 'B' : 'f') : 'S'} Q\n`;
   }
 
   private getFontKey(pdfFont: PDFFont): string {

@@ -3,7 +3,6 @@ import { PageSizes, type PDFDocument, type PDFRef } from '@cantoo/pdf-lib';
 import type { PaperSize } from '@/model/settings';
 
 import { type Alignment, type ColorName, type TextStyle } from '../drawing/drawing';
-import { traceLine } from '../drawing/pathData';
 import { wrapText } from '../drawing/text';
 import { type DocumentFonts, DocumentPage, selectFont } from './documentPage';
 
@@ -129,6 +128,6 @@ export class PageFlow {
 
   drawRule(y: number, stroke: ColorName, x = this.left, width = this.width): void {
     const strokeWidth = stroke === 'grid' ? 0.5 : 0.75;
-    this.page.drawPath({ data: traceLine(x, y, x + width, y), stroke, strokeWidth });
+    this.page.drawRules({ stroke, strokeWidth }, x, width, [y]);
   }
 }

@@ -3,7 +3,6 @@ import type { ScreenPoint } from '@/domain/labels/screenPlane';
 import { formatCoordinates } from '../drawing/pathData';
 
 const COMMAND_PATTERN = /([A-Za-z])([^A-Za-z]*)/g;
-const STRAIGHT_PATH_PATTERN = /^[-\d. MLZ]*$/;
 const QUARTER_TURN = Math.PI / 2;
 
 /** Cubic Bézier curves for the minor circular arc from `start` to `end`, one for each quarter turn. */
@@ -44,13 +43,16 @@ function convertArc(
 
 /** PDF path operators for the SVG commands that `reports/drawing` writes. */
 export function convertPathData(data: string): string {
-  // Rules and boxes, which are most paths, need no callback.
-  if (STRAIGHT_PATH_PATTERN.test(data)) {
-    return data
-      .replace(/M([-\d. ]+)/g, '\n$1 m')
-      .replace(/L([-\d. ]+)/g, '\n$1 l')
-      .replaceAll('Z', ' h')
-      .concat(' ');
+  // Most paths are straight, and need no operand parsed.
+  if (!data.includes('A') && !data.includes('h')) {
+    let operators = '';
+    for (const subpath of data.split('M')) {
+      if (subpath === '') continue;
+      const isClosed = subpath.endsWith('Z');
+      const [start, ...vertices] = (isClosed ? subpath.slice(0, -1) : subpath).split('L');
+      operators += `${start} m ${[...vertices, isClosed ? 'h ' : ''].join(' l ')}`;
+    }
+    return operators;
   }
   let position = '';
   return data.replace(COMMAND_PATTERN, (_, command: string, operands: string) => {

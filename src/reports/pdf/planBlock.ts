@@ -74,7 +74,7 @@ export function* writePlan(flow: PageFlow, { contents, context }: PlanBlock): Jo
     drawPlanLegend(view.legend, insetRectangle(legend, PANEL_PADDING)),
     drawOrientation(orientation, outcome.value, flow.paperSize, format),
   );
-  flow.page.drawGraphics(graphics, { x: flow.left, y: flow.y }, POINTS_PER_UNIT);
+  yield* flow.page.drawGraphicsInSlices(graphics, { x: flow.left, y: flow.y }, POINTS_PER_UNIT);
   flow.y += frame.height * POINTS_PER_UNIT + 3;
   const caption = [
     ...includeIf(

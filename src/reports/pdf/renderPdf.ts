@@ -146,7 +146,7 @@ export async function renderPlanPdf(
   function* writeSheets(document: PDFDocument, fonts: DocumentFonts): Job<void> {
     for (let index = 0; index < sheets.sheetCount; index++) {
       const progress = index / sheets.sheetCount;
-      const { width, height, paths, texts } = yield* scaleProgress(
+      const { width, height, ...graphics } = yield* scaleProgress(
         sheets.drawSheet(index),
         progress,
         progress,
@@ -156,14 +156,8 @@ export async function renderPlanPdf(
         [width * POINTS_PER_UNIT, height * POINTS_PER_UNIT],
         fonts,
       );
-      const steps = [
-        ...paths.map((path) => ({ paths: [path], texts: [] })),
-        ...texts.map((text) => ({ paths: [], texts: [text] })),
-      ];
-      for (const graphics of steps) {
-        yield progress;
-        page.drawGraphics(graphics, { x: 0, y: 0 }, POINTS_PER_UNIT);
-      }
+      const job = page.drawGraphicsInSlices(graphics, { x: 0, y: 0 }, POINTS_PER_UNIT);
+      yield* scaleProgress(job, progress, progress);
       page.flushContent();
     }
   }

@@ -3,7 +3,6 @@ import { t } from '@/core/message';
 
 import type { DocumentColumn, TableBlock } from '../document/reportDocument';
 import { type Alignment, type TextStyle } from '../drawing/drawing';
-import { traceLine } from '../drawing/pathData';
 import { type ColumnMetrics, layoutColumns } from './columnLayout';
 import type { TextRun } from './documentPage';
 import { BLOCK_GAP, DOCUMENT_TEXT, getLineHeight, type PageFlow } from './pageFlow';
@@ -14,6 +13,8 @@ interface PlacedColumn extends DocumentColumn {
   x: number;
   alignment: Alignment;
   textWidth: number;
+  /** False when every cell fits. */
+  canWrap: boolean;
 }
 
 /** In ems. */
@@ -92,11 +93,11 @@ function* writeRows(
 ): Job<void> {
   const lineHeight = getLineHeight(style);
   let runs: TextRun[] = [];
-  let ruleData = '';
+  let ruleYs: number[] = [];
   const flushPage = (): void => {
     flow.page.drawText(style, runs);
-    if (ruleData) flow.page.drawPath({ data: ruleData, stroke: 'grid', strokeWidth: 0.5 });
-    [runs, ruleData] = [[], ''];
+    flow.page.drawRules({ stroke: 'grid', strokeWidth: 0.5 }, flow.left, flow.width, ruleYs);
+    [runs, ruleYs] = [[], []];
   };
   const reserveLines = (lineCount: number): void => {
     if (lineCount * lineHeight <= flow.freeHeight) return;
@@ -110,9 +111,10 @@ function* writeRows(
   writeHeader(flow, title, columns, style, rows.length);
   for (let rowIndex = 0; rowIndex < rows.length; rowIndex++) {
     if (rowIndex % ROWS_PER_STEP === 0) yield rowIndex / rows.length;
-    const cells = columns.map(({ cellIndex, textWidth }) =>
-      flow.wrapText(rows[rowIndex][cellIndex], style, textWidth),
-    );
+    const cells = columns.map(({ cellIndex, textWidth, canWrap }) => {
+      const text = rows[rowIndex][cellIndex];
+      return canWrap || text.includes('\n') ? flow.wrapText(text, style, textWidth) : [text];
+    });
     const lineCount = Math.max(...cells.map((lines) => lines.length));
     reserveLines(Math.min(lineCount, MAX_UNBROKEN_LINE_COUNT));
     for (let lineIndex = 0; lineIndex < lineCount; lineIndex++) {
@@ -124,7 +126,7 @@ function* writeRows(
       flow.y += lineHeight;
     }
     flow.y += 2 * ROW_PADDING;
-    ruleData += traceLine(flow.left, flow.y, flow.left + flow.width, flow.y);
+    ruleYs.push(flow.y);
   }
   flushPage();
   flow.y += BLOCK_GAP;
@@ -159,12 +161,14 @@ export function* writeTable(flow: PageFlow, table: TableBlock): Job<void> {
       const cellIndex = cellIndices[columnIndices[index]];
       const column = table.columns[cellIndex];
       right += gap + width;
+      const textWidth = width - 2 * padding + WIDTH_TOLERANCE;
       return {
         ...column,
         cellIndex,
         x: column.isText ? right - width + padding : right - padding,
         alignment: column.isText ? 'left' : 'right',
-        textWidth: width - 2 * padding + WIDTH_TOLERANCE,
+        textWidth,
+        canWrap: contentWidths[cellIndex] * fontSize > textWidth,
       };
     });
     const title =

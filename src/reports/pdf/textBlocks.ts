@@ -1,3 +1,5 @@
+import { formatLabel, type Label, msg } from '@/core/message';
+
 import type { LabelledText, StatusBlock } from '../document/reportDocument';
 import type { ColorName } from '../drawing/drawing';
 import { traceRectangle } from '../drawing/pathData';
@@ -5,13 +7,13 @@ import { BLOCK_GAP, DOCUMENT_TEXT, getLineHeight, type PageFlow } from './pageFl
 
 const COLUMN_GAP = 22;
 const ROW_PADDING = 2;
-const STAMP = { width: 68, height: 15 };
+const STAMP = { minWidth: 68, height: 15, textInset: 19 };
 
 /** The word and the symbol carry the status, so that it survives a monochrome printer. */
-const STAMPS: Record<StatusBlock['status'], { word: string; color: ColorName; symbol: string }> = {
-  pass: { word: 'PASS', color: 'text', symbol: 'M6 7.8L8.6 10.4L13.5 4.6' },
-  fail: { word: 'FAIL', color: 'error', symbol: 'M7 4.5L13 10.5M13 4.5L7 10.5' },
-  warning: { word: 'WARNING', color: 'text', symbol: 'M10 3.8L10 8.2M10 11L10 11.1' },
+const STAMPS: Record<StatusBlock['status'], { word: Label; color: ColorName; symbol: string }> = {
+  pass: { word: msg('PASS'), color: 'text', symbol: 'M6 7.8L8.6 10.4L13.5 4.6' },
+  fail: { word: msg('FAIL'), color: 'error', symbol: 'M7 4.5L13 10.5M13 4.5L7 10.5' },
+  warning: { word: msg('WARNING'), color: 'text', symbol: 'M10 3.8L10 8.2M10 11L10 11.1' },
 };
 
 export function writeParagraph(flow: PageFlow, title: string | undefined, text: string): void {
@@ -46,12 +48,22 @@ export function writeStatus(flow: PageFlow, { status, label, text }: StatusBlock
   const contentColor = isFilled ? 'background' : color;
   flow.reserveHeight(STAMP.height + ROW_PADDING);
   const origin = { x: flow.left, y: flow.y };
-  const data = traceRectangle({ ...origin, ...STAMP });
+  const stampText = formatLabel(word);
+  const width = Math.max(
+    STAMP.minWidth,
+    STAMP.textInset + flow.measureText(stampText, DOCUMENT_TEXT.strong) + 6,
+  );
+  const data = traceRectangle({ ...origin, width, height: STAMP.height });
   flow.page.drawPath({ data, stroke: color, strokeWidth: 0.9, fill: isFilled ? color : undefined });
   flow.page.drawPath({ data: symbol, stroke: contentColor, strokeWidth: 1.5 }, origin);
   flow.y += 1.6;
-  flow.drawLines([word], { ...DOCUMENT_TEXT.strong, color: contentColor }, origin.x + 19, flow.y);
-  flow.writeText(label ? `${label}: ${text}` : text, DOCUMENT_TEXT.strong, STAMP.width + BLOCK_GAP);
+  flow.drawLines(
+    [stampText],
+    { ...DOCUMENT_TEXT.strong, color: contentColor },
+    origin.x + STAMP.textInset,
+    flow.y,
+  );
+  flow.writeText(label ? `${label}: ${text}` : text, DOCUMENT_TEXT.strong, width + BLOCK_GAP);
   flow.y += 6;
 }
 

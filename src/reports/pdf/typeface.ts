@@ -3,7 +3,7 @@ import type { PDFDocument, PDFFont } from '@cantoo/pdf-lib';
 
 /** Glyphs that follow one another at their own widths. Positions are in ems from the start. */
 export interface GlyphSpan {
-  /** Four hexadecimal digits for each glyph. */
+  /** Two bytes for each glyph, as the contents of a PDF literal string. */
   codes: string;
   x: number;
   y: number;
@@ -23,6 +23,17 @@ const FEATURES = { tnum: true };
 /** pdf-lib ignores glyph positions, so it need not decode the tables that give them. */
 const ENCODING_FEATURES = { ...FEATURES, kern: false, mark: false, mkmk: false };
 const CODE_LENGTH = 4;
+
+/** Hexadecimal digits as ASCII in a literal string, which is about half as long. */
+function encodeLiteral(hexadecimal: string): string {
+  return hexadecimal.replace(/../g, (digits) => {
+    const byte = parseInt(digits, 16);
+    const character = String.fromCharCode(byte);
+    return byte > 0x7f || '\r\n()\\'.includes(character)
+      ? `\\${byte.toString(8).padStart(3, '0')}`
+      : character;
+  });
+}
 
 /** One font file, embedded as a subset. */
 export class Typeface {
@@ -64,7 +75,7 @@ export class Typeface {
     for (const character of text) {
       let glyph = this.characters.get(character);
       if (!glyph) {
-        const code = pdfFont.encodeText(character).asString();
+        const code = encodeLiteral(pdfFont.encodeText(character).asString());
         glyph = { code, width: pdfFont.widthOfTextAtSize(character, 1) };
         this.characters.set(character, glyph);
       }
@@ -88,7 +99,7 @@ export class Typeface {
     const run: ShapedRun = { pdfFont: this.pdfFont, spans: [], width: 0, actualText: text };
     for (const [index, { xAdvance, xOffset, yOffset }] of entries) {
       run.spans.push({
-        codes: codes.slice(index * CODE_LENGTH, (index + 1) * CODE_LENGTH),
+        codes: encodeLiteral(codes.slice(index * CODE_LENGTH, (index + 1) * CODE_LENGTH)),
         x: run.width + xOffset / unitsPerEm,
         y: yOffset / unitsPerEm,
       });

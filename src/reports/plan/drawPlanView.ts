@@ -36,8 +36,9 @@ import { drawPlanErrors } from './drawPlanErrors';
 import { drawPlanGrid } from './drawPlanGrid';
 import { drawPlanRelief } from './drawPlanRelief';
 import type { PlanContents } from './planContents';
-import { listBoundaryLabels, listPointLabels } from './planLabels';
+import { hasLevelLabel, listBoundaryLabels, listPointLabels } from './planLabels';
 import type { PlanLegendEntry } from './planLegend';
+import { thinShots } from './thinShots';
 
 export type PlanViewOptions = Pick<
   SheetOptions,
@@ -55,6 +56,8 @@ export interface PlanView extends Graphics {
 
 /** Of a plain dot. An outlined symbol is 1.4 times as large. */
 const POINT_RADII = { lineShot: 1.6, spotLevel: 2, mark: 2.4, symbol: 3.6 };
+/** The room that a shot needs on a crowded sheet, alone and with its level. */
+const SHOT_SPACINGS = { symbol: 8, level: 36 };
 const LABELS_PER_STEP = 25;
 const POINTS_PER_STEP = 1000;
 /** With more levels than this left over, the sheet is too crowded for a leader to find room. */
@@ -137,16 +140,23 @@ export function* drawPlanView(
     parts.flatMap(({ figure, geometry }) => (isCodedFigure(figure) ? geometry.lines : [])),
     (position) => projectPoint(viewport, position),
   );
-  const pointBatches = yield* mapBatches(points, POINTS_PER_STEP, (batch) => {
-    const visiblePoints = batch
-      .filter(({ point }) => isInView(point))
-      .map(({ point, style }) => ({
-        point,
-        style,
-        anchor: projectPoint(viewport, point),
-        radius: getPointRadius(style),
-        rotation: style.isOnLine ? findRotation(point) : undefined,
-      }));
+  const pointsInView = yield* mapBatches(points, POINTS_PER_STEP, (batch) =>
+    batch.filter(({ point }) => isInView(point)),
+  );
+  const shotSpacing =
+    SHOT_SPACINGS[options.levels === 'none' ? 'symbol' : 'level'] / viewport.scaleX;
+  const { keptPoints, omittedPoints } =
+    options.names === 'all'
+      ? { keptPoints: pointsInView.flat(), omittedPoints: [] }
+      : yield* thinShots(pointsInView.flat(), shotSpacing);
+  const pointBatches = yield* mapBatches(keptPoints, POINTS_PER_STEP, (batch) => {
+    const visiblePoints = batch.map(({ point, style }) => ({
+      point,
+      style,
+      anchor: projectPoint(viewport, point),
+      radius: getPointRadius(style),
+      rotation: style.isOnLine ? findRotation(point) : undefined,
+    }));
     return {
       paths: drawStyledPoints(visiblePoints, context),
       styles: [...new Set(visiblePoints.map(({ style }) => style))],
@@ -208,7 +218,9 @@ export function* drawPlanView(
     ),
     legend: [...figures.flatMap(({ legend }) => legend), ...relief.legend, ...pointLegend],
     hasDimensions: dimensions.length > 0,
-    omittedLevelCount: (usesLeaders ? listOmitted(farLevels) : crowdedLevels).length,
+    omittedLevelCount:
+      (usesLeaders ? listOmitted(farLevels) : crowdedLevels).length +
+      omittedPoints.filter((point) => hasLevelLabel(point, options.levels)).length,
     omittedLabelCount: listOmitted(names).length,
   };
 }

@@ -1,8 +1,9 @@
 import { computeSinCos, normalizeBearing } from '@/core/angles';
-import type { Job } from '@/core/job';
+import { type Job, scaleProgress } from '@/core/job';
 import { appendToGroup, includeIf, sortByKey } from '@/core/lists';
 import { msg } from '@/core/message';
 import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
+import { repeatInSlices } from '@/core/slices';
 import { computeMaximum, computeMinimum } from '@/core/statistics';
 import {
   getBoundsCentre,
@@ -47,6 +48,8 @@ const UNITS_PER_METRE = 1000 * UNITS_PER_MILLIMETRE;
 /** In metres. A single point is shown with this much ground. */
 const MIN_EXTENT = 10;
 const OUTLINE_CELL_COUNT = 70;
+/** Beyond this many positions, one in each cell of half a `VIEW_MARGIN` stands for the others. */
+const MAX_EXACT_POSITION_COUNT = 10_000;
 /** A long line is sampled at this many positions across the site, so that no sheet on it is skipped. */
 const LINE_SAMPLE_COUNT = 200;
 /** Ordered so that the smallest turn wins a tie. */
@@ -58,7 +61,7 @@ function turnPositions(positions: readonly PlanePoint[], upBearing: number): Pla
   return positions.map(({ e, n }) => ({ e: e * cos - n * sin, n: e * sin + n * cos }));
 }
 
-function listPartPositions({ figure, geometry }: FigurePart, spacing: number): PlanePoint[] {
+function* listPartPositions({ figure, geometry }: FigurePart, spacing: number): Job<PlanePoint[]> {
   const { lines, stations, circles = [], texts = [], deviations = [], relief } = geometry;
   const isVisible = (item: Layered): boolean => findVisibleLayer(figure, item) !== null;
   const positions: PlanePoint[] = [...stations, ...deviations, ...texts.filter(isVisible)];
@@ -68,6 +71,7 @@ function listPartPositions({ figure, geometry }: FigurePart, spacing: number): P
     ...(relief ? [...relief.edges, ...relief.contours] : []),
   ];
   for (const polyline of polylines) {
+    yield 0;
     flattenPolyline(polyline, spacing / 10).forEach((end, index, vertices) => {
       const start = vertices[index - 1] ?? end;
       const stepCount = Math.ceil(computeDistance(start, end) / spacing);
@@ -79,18 +83,20 @@ function listPartPositions({ figure, geometry }: FigurePart, spacing: number): P
   return positions;
 }
 
-/** One position from each cell of a coarse grid, which unlike a regular sample keeps outlying ones. */
-function thinPositions(positions: readonly PlanePoint[]): PlanePoint[] {
-  const bounds = computeBounds(positions) ?? EMPTY_BOUNDS;
-  const cellSize = Math.max(computeExtent(bounds), MIN_EXTENT) / (OUTLINE_CELL_COUNT - 1);
+/** One position from each cell of a grid of `cellSize` metres, which unlike a regular sample keeps outlying ones. */
+function* thinPositions(
+  positions: readonly PlanePoint[],
+  bounds: Bounds,
+  cellSize: number,
+): Job<PlanePoint[]> {
+  const cellCount = Math.floor(computeExtent(bounds) / cellSize) + 1;
   const cells = new Map<number, PlanePoint>();
-  for (const position of positions) {
-    const row = Math.floor((position.n - bounds.minN) / cellSize);
-    cells.set(
-      row * OUTLINE_CELL_COUNT + Math.floor((position.e - bounds.minE) / cellSize),
-      position,
-    );
-  }
+  const job = repeatInSlices(positions.length, (index) => {
+    const { e, n } = positions[index];
+    const row = Math.floor((n - bounds.minN) / cellSize);
+    cells.set(row * cellCount + Math.floor((e - bounds.minE) / cellSize), positions[index]);
+  });
+  yield* scaleProgress(job, 0, 0);
   return [...cells.values()];
 }
 
@@ -128,8 +134,8 @@ export function* frameSheets(
   area: Rectangle,
   lengthUnit: LengthUnit,
 ): Job<Outcome<SheetFraming>> {
-  const positions: PlanePoint[] = points.map(({ point }) => point);
-  const anchor = computeBounds(positions) ?? parts.at(0)?.figure.bounds ?? EMPTY_BOUNDS;
+  const allPositions: PlanePoint[] = points.map(({ point }) => point);
+  const anchor = computeBounds(allPositions) ?? parts.at(0)?.figure.bounds ?? EMPTY_BOUNDS;
   const siteParts = parts.filter(({ figure }) => isOnSameSite(figure.bounds, anchor));
   const remoteNames = [
     ...new Set(
@@ -144,10 +150,10 @@ export function* frameSheets(
     const spacing = Math.max(computeExtent(siteBounds), MIN_EXTENT) / LINE_SAMPLE_COUNT;
     for (const part of siteParts) {
       yield 0;
-      for (const position of listPartPositions(part, spacing)) positions.push(position);
+      for (const position of yield* listPartPositions(part, spacing)) allPositions.push(position);
     }
   }
-  if (positions.length === 0)
+  if (allPositions.length === 0)
     return createFailure(
       'emptyPlan',
       [],
@@ -155,6 +161,16 @@ export function* frameSheets(
     );
 
   const { width, height } = insetRectangle(area, VIEW_MARGIN);
+  const bounds = computeBounds(allPositions) ?? EMPTY_BOUNDS;
+  const extent = Math.max(computeExtent(bounds), MIN_EXTENT);
+  const minMetresPerUnit =
+    options.scaleDenominator === null
+      ? extent / Math.hypot(width, height)
+      : options.scaleDenominator / UNITS_PER_METRE;
+  const positions =
+    allPositions.length > MAX_EXACT_POSITION_COUNT
+      ? yield* thinPositions(allPositions, bounds, (minMetresPerUnit * VIEW_MARGIN) / 2)
+      : allPositions;
   const computeFit = (sample: readonly PlanePoint[], bearing: number): number => {
     const { minE, minN, maxE, maxN } =
       computeBounds(turnPositions(sample, bearing)) ?? EMPTY_BOUNDS;
@@ -172,7 +188,7 @@ export function* frameSheets(
     options.scaleDenominator === null
       ? 1
       : listSheetBounds(sample, bearing, getGroundSize(options.scaleDenominator)).length;
-  const outline = thinPositions(positions);
+  const outline = yield* thinPositions(positions, bounds, extent / OUTLINE_CELL_COUNT);
   let { upBearing } = options;
   if (upBearing === null) {
     // Fewer sheets count first, and then a closer fit.

@@ -31,12 +31,21 @@ const LABEL_GAP = 3.1;
 const CONTOUR_LABEL_SPACING = 120 * UNITS_PER_MILLIMETRE;
 const MIN_LABELLED_CONTOUR_LENGTH = 25 * UNITS_PER_MILLIMETRE;
 /** Coded and imported lines on such a layer are boundaries. */
-const BOUNDARY_LAYER_PATTERN = /boundar|parcel|cadast/i;
+const BOUNDARY_LAYER_PATTERN = /boundar|parcel|ca[dt]ast|property|linder|l[ií]mite/i;
 
 export interface PointLabels {
   nameLabels: LabelRequest[];
   /** Spot levels first. */
   levelLabels: LabelRequest[];
+}
+
+export function hasLevelLabel(
+  { point, style }: PlanPoint,
+  levels: SheetOptions['levels'],
+): boolean {
+  return (
+    point.z !== null && (levels === 'all' || (levels === 'spot' && style.hasSpotLevel !== false))
+  );
 }
 
 export function listPointLabels(
@@ -46,16 +55,10 @@ export function listPointLabels(
 ): PointLabels {
   const levelFormat = { ...format, decimals: LEVEL_DECIMALS };
   const [nameLabels, spotLabels, otherLabels]: LabelRequest[][] = [[], [], []];
-  for (const {
-    point: { name, code, z },
-    style,
-    anchor,
-    radius,
-    rotation,
-  } of points) {
+  for (const { point, style, anchor, radius, rotation } of points) {
+    const { name, code, z } = point;
     const target = { type: 'marker', anchor, clearance: radius + LABEL_GAP, rotation } as const;
-    const hasLevel =
-      z !== null && (levels === 'all' || (levels === 'spot' && style.hasSpotLevel !== false));
+    const hasLevel = z !== null && hasLevelLabel({ point, style }, levels);
     const level = hasLevel ? formatValue({ kind: 'length', value: z }, levelFormat) : '';
     const hasName = names === 'all' || (names === 'marks' && !style.isDetail);
     // The legend explains only the codes of the library.

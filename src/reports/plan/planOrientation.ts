@@ -10,7 +10,13 @@ import { formatTrimmed } from '@/quantities/formatNumber';
 import { getDisplayUnit } from '@/quantities/formatQuantity';
 import type { Units } from '@/quantities/units';
 
-import { type ColorName, type DrawnPath, type Graphics, mergeGraphics } from '../drawing/drawing';
+import {
+  type ColorName,
+  type DrawnPath,
+  type Graphics,
+  interpolateScreenPoint,
+  mergeGraphics,
+} from '../drawing/drawing';
 import { traceCircle, tracePolygon, traceRectangle } from '../drawing/pathData';
 import { drawPointSymbols } from '../drawing/pointSymbols';
 import { formatScale } from '../drawing/printScale';
@@ -122,11 +128,11 @@ export function drawKeyPlan(
       ),
       { ...PANEL_RULE, data: corners.map(tracePolygon).join('') },
     ],
-    texts: corners.flatMap(([{ x, y }], index) =>
+    texts: corners.flatMap((frame, index) =>
       drawLines(
         [String(index + 1)],
-        { x: x + 13, y: y + 9 },
-        { ...PANEL_TEXT.label, isBold: true },
+        interpolateScreenPoint(frame[0], frame[2], 0.5),
+        PANEL_TEXT.value,
       ),
     ),
   };

@@ -10,6 +10,8 @@ interface Progress {
 
 /** Shorter work shows nothing, so that the bar never flashes. */
 const PROGRESS_DELAY_MS = 400;
+/** Rendering the bar after every slice would take a large share of the work's time. */
+const UPDATE_INTERVAL_MS = 250;
 
 export const useProgressStore = create<{ progress: Progress | null }>(() => ({ progress: null }));
 
@@ -28,13 +30,16 @@ export async function runWithProgress<Result>(
   const controller = new AbortController();
   let progress: Progress = { label, fraction: 0, cancel: () => controller.abort() };
   let isShown = false;
+  let updateTime = 0;
   const timer = setTimeout(() => {
     isShown = true;
     useProgressStore.setState({ progress });
   }, PROGRESS_DELAY_MS);
   const onProgress = (fraction: number): void => {
     progress = { ...progress, fraction };
-    if (isShown) useProgressStore.setState({ progress });
+    if (!isShown || Math.abs(Date.now() - updateTime) < UPDATE_INTERVAL_MS) return;
+    updateTime = Date.now();
+    useProgressStore.setState({ progress });
   };
   try {
     return await task({ signal: controller.signal, onProgress });

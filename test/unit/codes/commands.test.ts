@@ -8,6 +8,7 @@ import {
 import { planUnitChange } from '@/application/codes/planUnitChange';
 import { readCodedDrawing, readCodeLibrary } from '@/application/codes/readCodedDrawing';
 import { planImport } from '@/application/import/planImport';
+import { planPointEdit } from '@/application/points/planPointEdit';
 import { completeJob } from '@/core/job';
 import { DEFAULT_CODE_LIBRARY } from '@/domain/fieldCodes/defaultLibrary';
 import { listCodedLines } from '@/domain/fieldCodes/drawingQueries';
@@ -52,6 +53,16 @@ async function buildRidge(texts = {}) {
   );
   return { driver, getVolume: () => driver.getAnswer(id, 'total_cut') };
 }
+
+test('a line to a named point survives the renaming of that point', async () => {
+  const driver = await ProjectDriver.create();
+  await driver.addPoint('7', 0, 0, 1, 'FENCE1');
+  await driver.addPoint('8', 3, 4, 1, 'FENCE2 JPN7');
+  const point = (await driver.store.getPoints(driver.projectId)).findByName('7');
+  await driver.saveCorrection(await planPointEdit(driver.store, point, { name: '70' }));
+  await driver.addPoint('7', 90, 0, 1, 'GR');
+  expect((await listLines(driver)).map(measureLine)).toEqual([5]);
+});
 
 describe('a surface of coded points', () => {
   test('uses breaklines, omits excluded codes, and follows a line edit and its removal', async () => {

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { completeJob } from '@/core/job';
 import { listCodedLines } from '@/domain/fieldCodes/drawingQueries';
+import { encodeLineEdits } from '@/domain/fieldCodes/encodeLineEdits';
 import {
   createBreakEdit,
   createJoinEdit,
@@ -12,6 +13,7 @@ import {
   listPathNodes,
   sortAlongLine,
 } from '@/domain/fieldCodes/lineEditing';
+import { createPagedPoints } from '@/storage/points/pagedPoints';
 
 import {
   createBuilder,
@@ -105,6 +107,54 @@ test('a reordered line takes later shots at its end, and follows a corrected poi
   survey.points = [{ ...allPoints[0], e: -5 }, ...allPoints.slice(1)];
   expect(survey.describePaths()).toEqual(['14235']);
   expect(survey.listLines().map(measureLine)).toEqual([45]);
+});
+
+describe('the codes of an exported point file', () => {
+  function encodeSurvey({ points, edits }) {
+    const job = encodeLineEdits(createPagedPoints([points]).list, createBuilder({ edits }).rules);
+    const { codes, inexactLineNames } = completeJob(job);
+    return [points.map(({ id, code }) => codes.get(id) ?? code), inexactLineNames];
+  }
+
+  test('end a line at a break, on the side of the code that its commands use', () => {
+    const survey = createSurvey([
+      [0, 0, 'EP'],
+      [1, 0, 'C EP B FENCE / gate'],
+      ...createRows([50, 51]),
+    ]);
+    survey.breakLine(0, 20, 1);
+    expect(encodeSurvey(survey)).toEqual([['EP', 'C END EP B FENCE / gate', 'EP', 'EP'], []]);
+  });
+
+  test('keep the closing side of a broken outline', () => {
+    const survey = createSurvey([
+      [0, 0, 'BLD'],
+      [0, 5, 'BLD'],
+      [5, 5, 'BLD'],
+      [5, 0, 'BLD CLS'],
+    ]);
+    survey.breakLine(0, 2, 5);
+    expect(encodeSurvey(survey)).toEqual([['BLD JPN4', 'BLD END', 'BLD', 'BLD END'], []]);
+  });
+
+  test('join the points of a reordered line', () => {
+    const survey = createSurvey(createRows([0, 20, 10, 30]));
+    const [path] = survey.listPaths();
+    survey.edits.push(
+      createOrderEdit(path, completeJob(sortAlongLine(listPathNodes(path), false))),
+    );
+    expect(encodeSurvey(survey)).toEqual([['EP END', 'EP', 'EP JPN1 END', 'EP JPN2'], []]);
+  });
+
+  test('cannot hold half of a three-point arc, so the line is named', () => {
+    const survey = createSurvey([
+      [0, 0, 'KERB BC'],
+      [5, 5, 'KERB'],
+      [10, 0, 'KERB EC'],
+    ]);
+    survey.breakLine(0, 9, 4);
+    expect(encodeSurvey(survey)[1]).toEqual(['KERB']);
+  });
 });
 
 const COMMANDS = [

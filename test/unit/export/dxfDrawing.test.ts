@@ -48,15 +48,18 @@ test.each(['m', 'ft'])(
   },
 );
 
-test('a format without blocks gets their lines, and a warning about the text', async () => {
-  const { value, warnings } = await exportSite('landXml', {
-    figures: [await importDataset(SITE_DRAWING)],
-  });
-  expect(readContents(value).lines).toHaveLength(7);
-  expect(formatLabel(warnings.at(-1).message)).toBe(
-    'site: the text of the drawing is left out. DXF keeps it.',
-  );
-});
+test.each(['landXml', 'shapefile'])(
+  '%s gets the lines of blocks, and a warning about the text',
+  async (writerId) => {
+    const { value, warnings } = await exportSite(writerId, {
+      figures: [await importDataset(SITE_DRAWING)],
+    });
+    expect(readContents(value).lines).toHaveLength(7);
+    expect(formatLabel(warnings.at(-1).message)).toBe(
+      'site: the text of the drawing is left out. DXF keeps it.',
+    );
+  },
+);
 
 test("the app's own drawing is imported with no question and nothing left out", async () => {
   const points = [...buildSitePoints(), buildPoint('site', '\\U+00B0', { ...ORIGIN, z: 1 })];
@@ -75,4 +78,19 @@ test('a SEQEND is on the layer of its polyline', async () => {
   );
   expect(entities[0][8]).not.toEqual(['0']);
   expect(entities[1][8]).toEqual(entities[0][8]);
+});
+
+test('the drawing opens on the site, by the DXF reference and as LibreCAD reads the viewport', async () => {
+  const { value } = await exportSite('dxf', { points: [buildPoint('site', 'A', ORIGIN)] });
+  const groups = value
+    .split('*Active\n')[1]
+    .match(/.*\n.*\n/g)
+    .slice(0, 25);
+  const viewport = Object.fromEntries(groups.map((group) => group.split('\n').map(Number)));
+  const expectedCentre = [expect.closeTo(ORIGIN.e, 4), expect.closeTo(ORIGIN.n, 4)];
+  expect([viewport[17] + viewport[12], viewport[27] + viewport[22]]).toEqual(expectedCentre);
+  expect([
+    2 * viewport[12] - (viewport[40] * viewport[41]) / 2,
+    2 * viewport[22] - viewport[40] / 2,
+  ]).toEqual(expectedCentre);
 });

@@ -1,4 +1,11 @@
-import { exportSite, offsetOrigin } from '../../support/exportSite';
+import {
+  buildLinework,
+  buildPyramid,
+  buildSiteProject,
+  exportSite,
+  offsetOrigin,
+  PARCEL,
+} from '../../support/exportSite';
 import { readContents } from '../../support/importFile';
 import { buildPoint } from '../../support/records';
 
@@ -28,6 +35,31 @@ test.each(['fullCsv', 'geoJson', 'kml'])(
     ]);
   },
 );
+
+test.each(['geoJson', 'kml', 'shapefile'])(
+  '%s returns the attributes of a line',
+  async (writerId) => {
+    const attributes = [
+      ['Owner', 'Łódź <b>'],
+      ['Area', '1000.5'],
+    ];
+    const { value } = await exportSite(writerId, {
+      figures: [buildLinework([{ ...PARCEL, attributes }])],
+    });
+    const [line] = readContents(value).lines;
+    expect(line.name).toBe(PARCEL.name);
+    expect(line.attributes).toEqual(expect.arrayContaining(attributes));
+  },
+);
+
+test('a contour has its level as an attribute, in the unit of the file', async () => {
+  const { value } = await exportSite('geoJson', {
+    project: buildSiteProject('ft'),
+    figures: [buildPyramid()],
+  });
+  const [{ properties, geometry }] = JSON.parse(value).features;
+  expect(Number(properties.elevation)).toBe(geometry.coordinates[0][2]);
+});
 
 test('a shapefile returns its points exactly, and says what it cut', async () => {
   const attributes = [

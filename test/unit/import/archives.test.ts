@@ -111,9 +111,8 @@ describe('shapefile', () => {
       { name: 'Lot 1', layer: 'lots', isClosed: true, vertices: { length: 4 } },
       { isClosed: true, vertices: { length: 3 } },
     ]);
-    expect(plan.notes.map(formatText)).toEqual([
-      'Lines keep only their name and layer. Not used: owner',
-    ]);
+    expect(plan.layers.datasets[0].content.lines[0].attributes).toEqual([['owner', 'Smith']]);
+    expect(plan.notes).toEqual([]);
   });
 
   test('asks for the encoding without a .cpg', () => {

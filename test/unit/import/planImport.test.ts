@@ -146,13 +146,28 @@ describe('flags', () => {
     ['P,N,E\nA,334368.6,6250948.3', SYDNEY, /^Outside the area.*swapped/],
     ['P,N,E\nA,334368.6,6250948.3', LOCAL, /^Far from the project.*swapped/],
     ['P,E,N\nA,334368.6,6250948.3\nB,334000.5,6351000.5', SYDNEY, /\(100 km\): B\. Check/],
-    ['P,E,N,Z\nA,334368.6,6250948.3,-9999', SYDNEY, /-9999/],
     ['P,E,N,lat,lon\nA,334268.6,6250758.3,-33.8688,151.2093', SYDNEY, /own latitude and longitude/],
   ])('%j is flagged', async (text, project, pattern) => {
     const { warnings } = await planFile(text, { project, points });
     expect(warnings.map(({ message }) => formatText(message))).toEqual([
       expect.stringMatching(pattern),
     ]);
+  });
+
+  test.each([
+    [
+      [-9999, 25.1, -999.999],
+      [null, 25.1, null],
+    ],
+    [
+      [-999, -1002.4],
+      [-999, -1002.4],
+    ],
+  ])('the heights %j are stored as %j', async (heights, expectedHeights) => {
+    const rows = heights.map((height, index) => `A${index},334368.6,625094${index}.3,${height}`);
+    const plan = await planFile(['P,E,N,Z', ...rows].join('\n'), { project: SYDNEY });
+    expect(plan.names.points.map(({ z }) => z)).toEqual(expectedHeights);
+    expect(plan.notes).toHaveLength(Number(expectedHeights.includes(null)));
   });
 
   test('a file beside the project is not flagged', async () => {
@@ -163,6 +178,15 @@ describe('flags', () => {
 describe('duplicate names', () => {
   const points = [buildPoint('site', 'a', { id: 'old', e: 0, n: 0 }), buildPoint('site', 'P1')];
   const text = 'P,E,N\nA,3,4\nB,1,0\nB,2,0\nB_2,3,0\n,4,0';
+
+  test('a join command follows the point of its own file that is renamed', async () => {
+    const plan = await planFile('P,E,N,Code\nA,3,4,FENCE1\nB,9,4,FENCE2 JPNA', {
+      project: LOCAL,
+      points,
+      duplicateAction: 'rename',
+    });
+    expect(plan.names.points).toMatchObject([{ name: 'A_2' }, { code: 'FENCE2 JPNA_2' }]);
+  });
 
   test.each([
     ['skip', ['B 1', 'B_2 3', 'P2 4']],

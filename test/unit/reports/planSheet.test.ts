@@ -160,6 +160,24 @@ test('contours stay on the surveyed strip of an L-shaped road, and go when the s
   expect(await measureLongestSegment(true)).toBe(0);
 });
 
+test('a crowded sheet keeps levels all over the site, and counts the others', async () => {
+  const shots = Array.from({ length: 900 }, (_, index) => [
+    index % 30,
+    Math.floor(index / 30),
+    100 + index / 100,
+    'GR',
+  ]);
+  const [sheet] = await drawSheets(await createShotProject(shots), { scaleDenominator: 250 });
+  const indices = sheet.texts
+    .filter(({ text }) => /^10\d\.\d\d$/.test(text))
+    .map(({ text }) => Math.round((text - 100) * 100));
+  const innerIndices = indices.filter((index) =>
+    shots[index].slice(0, 2).every((value) => value >= 5 && value < 25),
+  );
+  expect(innerIndices.length).toBeGreaterThan(50);
+  expect(indices.length + sheet.omittedLevelCount).toBe(900);
+});
+
 test('deviations and error ellipses share the enlargement that the legend states', () => {
   const area = { x: 0, y: 0, width: 500, height: 500 };
   const context = {

@@ -22,7 +22,8 @@ import {
 } from '@tarikjabiri/dxf';
 
 import { RADIANS_PER_DEGREE } from '@/core/angles';
-import type { Bounds } from '@/domain/geometry/plane';
+import { getBoundsCentre } from '@/domain/geometry/bounds';
+import { type Bounds, computeExtent } from '@/domain/geometry/plane';
 import { type BlockInstance, type LineworkText } from '@/model/datasets/linework';
 import type { Polyline, Vertex } from '@/model/geometry';
 import type { LineType } from '@/model/layer';
@@ -88,6 +89,17 @@ class EntityDxfier extends Dxfier {
   override layerName(layerName?: string): void {
     if (!this.isSequenceEnd) this.lastLayerName = layerName;
     super.layerName(this.lastLayerName);
+  }
+}
+
+/** The library writes the target of the viewport, groups 17 and 27, as the origin. */
+class TableDxfier extends EntityDxfier {
+  constructor(private readonly viewTarget: DxfPosition) {
+    super();
+  }
+
+  override push(code: number, value?: string | number): void {
+    super.push(code, code === 17 ? this.viewTarget.x : code === 27 ? this.viewTarget.y : value);
   }
 }
 
@@ -255,7 +267,7 @@ export class DxfDrawing {
         elements.map((length) => this.convertLength(length * this.textHeight)),
       );
     this.setHeader(bounds);
-    const opening = new EntityDxfier();
+    const opening = new TableDxfier(this.setView(bounds));
     for (const section of [header, classes, tables, blocks]) section.dxfy(opening);
     opening.start('ENTITIES');
     this.output.end();
@@ -280,9 +292,20 @@ export class DxfDrawing {
     header.setVariable('$PDSIZE', { 40: this.convertLength(this.textHeight / 2) });
     // The handle of an entity that is never written exceeds every handle in the file.
     header.setVariable('$HANDSEED', { 5: new SeqEnd().handle });
-    document.setViewCenter(this.convertPosition({ e: (minE + maxE) / 2, n: (minN + maxN) / 2 }));
-    const size = Math.max(maxE - minE, maxN - minN) + 30 * this.textHeight;
-    document.activeVPort.viewHeight = this.convertLength(size);
+  }
+
+  /**
+   * Returns the target, from which the DXF reference measures the view's centre. LibreCAD ignores the
+   * target and takes twice the centre for the upper right corner, so the two are chosen to suit both.
+   */
+  private setView(bounds: Bounds): DxfPosition {
+    const { e, n } = getBoundsCentre(bounds);
+    const height = computeExtent(bounds) + 30 * this.textHeight;
+    // The library's view is twice as wide as it is high.
+    const centre = { e: (e + height) / 2, n: (n + height / 2) / 2 };
+    this.document.setViewCenter(this.convertPosition(centre));
+    this.document.activeVPort.viewHeight = this.convertLength(height);
+    return this.convertPosition({ e: e - centre.e, n: n - centre.n });
   }
 
   private addEntity(entity: Circle | Point | Text | LWPolyline | Polyline3d | Face | Insert): void {

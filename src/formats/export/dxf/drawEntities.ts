@@ -5,7 +5,6 @@ import { flattenPolyline } from '@/domain/geometry/polyline';
 import { computeTextRotation } from '@/domain/labels/labelPositions';
 import { traceDefaultContours } from '@/domain/surface/contours';
 import { readVertex } from '@/domain/surface/outline';
-import { trimSurface } from '@/domain/surface/trimSurface';
 import type { Surface } from '@/model/datasets/surface';
 import type { Vertex } from '@/model/geometry';
 import { formatTrimmed } from '@/quantities/formatNumber';
@@ -46,10 +45,14 @@ export function drawLine(drawing: DxfDrawing, line: ExportLine, layer: string): 
 function* drawContours(
   drawing: DxfDrawing,
   surface: Surface,
-  name: string,
+  { name, trimsContours }: ExportFigure,
   unitLength: number,
 ): Job<void> {
-  const contours = yield* scaleProgress(traceDefaultContours(surface, unitLength), 0, 0.5);
+  const contours = yield* scaleProgress(
+    traceDefaultContours(surface, unitLength, trimsContours),
+    0,
+    0.5,
+  );
   for (const [index, contour] of contours.entries()) {
     yield 0.5 + index / contours.length / 2;
     const { level, isMajor, vertices } = contour;
@@ -98,8 +101,6 @@ export function* drawFigure(
   }
   if (!surface) return;
   const unitLength = METRES_PER_UNIT[request.project.units.lengthUnit];
-  const isTrimmed = figure.isComputed && request.dxfOptions.trimsContours;
-  const contouredSurface = isTrimmed ? yield* scaleProgress(trimSurface(surface), 0, 0) : surface;
-  yield* scaleProgress(drawContours(drawing, contouredSurface, name, unitLength), 0, 0.5);
+  yield* scaleProgress(drawContours(drawing, surface, figure, unitLength), 0, 0.5);
   if (request.dxfOptions.hasFaces) yield* scaleProgress(drawFaces(drawing, surface, name), 0.5, 1);
 }

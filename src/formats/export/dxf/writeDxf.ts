@@ -4,7 +4,6 @@ import { clampValue } from '@/core/numbers';
 import type { Warning } from '@/core/outcome';
 import { mapWithJobs } from '@/core/slices';
 import { computeMaximum } from '@/core/statistics';
-import { getElementType } from '@/domain/alignment/alignment';
 import {
   type Bounds,
   computeBounds,
@@ -118,13 +117,6 @@ function listLimitations({ figures, dxfOptions }: ExportRequest, marks: DxfMark[
       figures.filter(
         ({ lines }) =>
           dxfOptions.hasSpatialLines && lines.some((line) => hasArcs(line) && isSloping(line)),
-      ),
-    ),
-    ...describeLimitation(
-      'clothoids',
-      msg('transitions are drawn as arcs, within 0.5 mm'),
-      figures.filter(({ alignment }) =>
-        alignment?.elements.some((element) => getElementType(element) === 'clothoid'),
       ),
     ),
     ...describeProfiles(figures),

@@ -33,7 +33,7 @@ export interface MapFeature {
   /** ISO 8601. */
   timestamp?: string;
   warnings?: string;
-  /** Their names differ from `RESERVED_NAMES`. */
+  /** Their names differ from those of the properties above. */
   attributes?: PointAttribute[];
 }
 
@@ -45,15 +45,8 @@ export interface FeatureGroup {
   omitted: { name: string }[];
 }
 
-const RESERVED_NAMES = [
-  'name',
-  'code',
-  'layer',
-  'timestamp',
-  'warnings',
-  'figure',
-  'height_reference',
-];
+const RESERVED_LINE_NAMES = ['name', 'layer', 'warnings', 'figure', 'height_reference'];
+const RESERVED_POINT_NAMES = [...RESERVED_LINE_NAMES, 'code', 'timestamp'];
 const DEGREE_DECIMALS = EXPORT_DECIMALS.degrees;
 const ELEVATION_DECIMALS = EXPORT_DECIMALS.length;
 
@@ -73,11 +66,18 @@ function formatPosition({ latitude, longitude }: GeographicPosition, z?: number 
   return position;
 }
 
+function renameAttributes(
+  attributes: readonly PointAttribute[] | undefined,
+  names: ReadonlyMap<string, string>,
+): PointAttribute[] | undefined {
+  return attributes?.map(([name, value]) => [names.get(name) ?? name, value]);
+}
+
 function locatePoints(
   points: readonly ExportPoint[],
   grid: ProjectGrid,
 ): Job<(MapFeature | null)[]> {
-  const attributeNames = assignAttributeNames(points, RESERVED_NAMES);
+  const attributeNames = assignAttributeNames(points, RESERVED_POINT_NAMES);
   return mapInSlices(points, (point): MapFeature | null => {
     const position = locatePoint(point, grid);
     if (!position) return null;
@@ -88,10 +88,7 @@ function locatePoints(
       code: point.code ?? undefined,
       timestamp: new Date(getRecordTime(point)).toISOString(),
       warnings: joinWarnings(point),
-      attributes: point.attributes?.map(([name, value]) => [
-        attributeNames.get(name) ?? name,
-        value,
-      ]),
+      attributes: renameAttributes(point.attributes, attributeNames),
     };
   });
 }
@@ -110,6 +107,7 @@ function* locateLine(
   line: ExportLine,
   figure: ExportFigure,
   grid: ProjectGrid,
+  attributeNames: ReadonlyMap<string, string>,
 ): Job<MapFeature | null> {
   const positions = yield* locateVertices(line, grid);
   if (!positions) return null;
@@ -121,6 +119,7 @@ function* locateLine(
     name: line.name,
     layer: line.layer || undefined,
     warnings: joinWarnings(figure),
+    attributes: renameAttributes(line.attributes, attributeNames),
   };
 }
 
@@ -139,9 +138,10 @@ function createGroup(
 function* locateFigure(figure: ExportFigure, request: MapRequest): Job<FeatureGroup> {
   const { grid } = request;
   const stationFeatures = yield* scaleProgress(locatePoints(figure.stations, grid), 0, 0);
-  const contours = yield* scaleProgress(listContourLines(figure, request), 0, 0.2);
+  const contours = yield* scaleProgress(listContourLines(figure, request, 1), 0, 0.2);
   const lines = [...listPlanLines(figure), ...contours];
-  const lineJob = mapWithJobs(lines, (line) => locateLine(line, figure, grid));
+  const attributeNames = assignAttributeNames(lines, RESERVED_LINE_NAMES);
+  const lineJob = mapWithJobs(lines, (line) => locateLine(line, figure, grid, attributeNames));
   const lineFeatures = yield* scaleProgress(lineJob, 0.2, 1);
   return createGroup(figure, [...figure.stations, ...lines], [...stationFeatures, ...lineFeatures]);
 }

@@ -1,14 +1,14 @@
 import { strToU8 } from 'fflate';
 
-import { scaleProgress } from '@/core/job';
-import { includeIf } from '@/core/lists';
+import { type Job, scaleProgress } from '@/core/job';
+import { appendToGroup, includeIf } from '@/core/lists';
 import { msg } from '@/core/message';
 import { requireValue } from '@/core/outcome';
 import { mapInSlices, mapWithJobs } from '@/core/slices';
 import { computeSignedArea } from '@/domain/area/ring';
 import { flattenPolyline } from '@/domain/geometry/polyline';
 import type { PlanePoint } from '@/model/geometry';
-import { isPlotted } from '@/model/point';
+import { isPlotted, type PointAttribute } from '@/model/point';
 import { formatFixed } from '@/quantities/formatNumber';
 
 import { EXPORT_DECIMALS } from '../../csv/exportNumber';
@@ -45,7 +45,9 @@ import { type ShapeCoordinates, type ShapeType, writeShapes } from './writeShape
 
 interface ShapeFeature extends ShapeType {
   vertices: ShapeCoordinates;
+  /** The values of `POINT_FIELDS` or `LINE_FIELDS`. */
   cells: string[];
+  attributes: PointAttribute[] | undefined;
 }
 
 const POINT_FIELDS = ['name', 'code', 'warnings', 'elevation'];
@@ -68,7 +70,57 @@ function createLineFeature(
   // An outer ring runs clockwise.
   if (isPolygon && computeSignedArea(line.vertices) > 0) vertices.reverse();
   const cells = [line.name, line.layer, joinWarnings(figure) ?? '', figure.name];
-  return { kind: isPolygon ? 'polygon' : 'polyline', hasZ, vertices, cells };
+  return {
+    kind: isPolygon ? 'polygon' : 'polyline',
+    hasZ,
+    vertices,
+    cells,
+    attributes: line.attributes,
+  };
+}
+
+function createPointFeature(point: ExportPoint & PlanePoint, metresPerUnit: number): ShapeFeature {
+  const { name, code, e, n, z, attributes } = point;
+  const elevation = z === null ? '' : formatFixed(z / metresPerUnit, EXPORT_DECIMALS.length);
+  return {
+    kind: 'point',
+    hasZ: z !== null,
+    vertices: [[e / metresPerUnit, n / metresPerUnit, (z ?? 0) / metresPerUnit]],
+    cells: [name, code ?? '', joinWarnings(point) ?? '', elevation],
+    attributes,
+  };
+}
+
+/** What the attribute tables could not hold. */
+type TableLosses = Record<
+  'renamedAttributes' | 'omittedAttributes' | 'truncatedFeatures',
+  Set<string>
+>;
+
+/** The `.dbf` of `features`, which are of one kind. */
+function* writeAttributeTable(
+  features: ShapeFeature[],
+  time: number,
+  losses: TableLosses,
+): Job<Uint8Array> {
+  const ownFields = features[0].kind === 'point' ? POINT_FIELDS : LINE_FIELDS;
+  const attributeNames = [...assignAttributeNames(features, []).keys()];
+  for (const name of attributeNames.splice(MAX_FIELD_COUNT - ownFields.length))
+    losses.omittedAttributes.add(name);
+  const fieldNames = listFieldNames([...ownFields, ...attributeNames]);
+  attributeNames.forEach((name, index) => {
+    if (name !== fieldNames[ownFields.length + index]) losses.renamedAttributes.add(name);
+  });
+  const rowJob = mapInSlices(features, (feature) => {
+    const cells = feature.cells.concat(
+      listAttributeValues(feature, attributeNames).map((value) => value ?? ''),
+    );
+    if (cells.some((text) => getByteLength(text) > MAX_FIELD_SIZE))
+      losses.truncatedFeatures.add(cells[0]);
+    return cells;
+  });
+  const rows = yield* scaleProgress(rowJob, 0, 0.3);
+  return yield* scaleProgress(writeDbf(fieldNames, rows, TEXT_FIELD_COUNT, time), 0.3, 1);
 }
 
 /** A zip with one shapefile for each kind of shape. Features without elevations get files of their own. */
@@ -78,68 +130,35 @@ export function* writeShapefiles(request: ExportRequest): ExportJob<Uint8Array> 
   const points = [...request.points, ...figures.flatMap(({ stations }) => stations)].filter(
     isPlotted,
   );
-  const allNames = [...assignAttributeNames(points, []).keys()];
-  const attributeNames = allNames.slice(0, MAX_FIELD_COUNT - POINT_FIELDS.length);
-  const pointFields = listFieldNames([...POINT_FIELDS, ...attributeNames]);
-
   const featuresByStem = new Map<string, ShapeFeature[]>();
-  const truncatedFeatures: { name: string }[] = [];
-  function addFeature(feature: ShapeFeature): void {
-    const stem = FILE_STEMS[feature.kind] + (feature.hasZ ? '' : '_2d');
-    if (!featuresByStem.get(stem)?.push(feature)) featuresByStem.set(stem, [feature]);
-    if (feature.cells.some((text) => getByteLength(text) > MAX_FIELD_SIZE))
-      truncatedFeatures.push({ name: feature.cells[0] });
-  }
-  const pointJob = mapInSlices(points, (point: ExportPoint & PlanePoint) => {
-    const { name, code, e, n, z } = point;
-    const elevation = z === null ? '' : formatFixed(z / metresPerUnit, EXPORT_DECIMALS.length);
-    const values = [
-      name,
-      code,
-      joinWarnings(point),
-      elevation,
-      ...listAttributeValues(point, attributeNames),
-    ];
-    addFeature({
-      kind: 'point',
-      hasZ: z !== null,
-      vertices: [[e / metresPerUnit, n / metresPerUnit, (z ?? 0) / metresPerUnit]],
-      cells: values.map((value) => value ?? ''),
-    });
-  });
+  const addFeature = (feature: ShapeFeature): void =>
+    appendToGroup(featuresByStem, FILE_STEMS[feature.kind] + (feature.hasZ ? '' : '_2d'), feature);
+  const pointJob = mapInSlices(points, (point) =>
+    addFeature(createPointFeature(point, metresPerUnit)),
+  );
   yield* scaleProgress(pointJob, 0, 0.15);
   const lineJob = mapWithJobs(figures, function* (figure) {
-    const contours = yield* scaleProgress(listContourLines(figure, request), 0, 0.5);
-    const job = mapInSlices([...listPlanLines(figure), ...contours], (line) =>
-      addFeature(createLineFeature(line, figure, metresPerUnit)),
-    );
-    yield* scaleProgress(job, 0.5, 1);
+    const contours = yield* listContourLines(figure, request, metresPerUnit);
+    for (const line of [...listPlanLines(figure), ...contours]) {
+      yield 1;
+      addFeature(createLineFeature(line, figure, metresPerUnit));
+    }
   });
   yield* scaleProgress(lineJob, 0.15, 0.3);
 
+  const losses: TableLosses = {
+    renamedAttributes: new Set(),
+    omittedAttributes: new Set(),
+    truncatedFeatures: new Set(),
+  };
   const fileJob = mapWithJobs([...featuresByStem], function* ([stem, features]) {
-    const shapes = yield* scaleProgress(
-      writeShapes(
-        features[0],
-        features.map(({ vertices }) => vertices),
-      ),
-      0,
-      0.3,
-    );
-    const fieldNames = features[0].kind === 'point' ? pointFields : LINE_FIELDS;
-    const dbf = yield* scaleProgress(
-      writeDbf(
-        fieldNames,
-        features.map(({ cells }) => cells),
-        TEXT_FIELD_COUNT,
-        time,
-      ),
-      0.3,
-      1,
+    const shapeJob = writeShapes(
+      features[0],
+      features.map(({ vertices }) => vertices),
     );
     const parts = {
-      ...shapes,
-      dbf,
+      ...(yield* scaleProgress(shapeJob, 0, 0.3)),
+      dbf: yield* scaleProgress(writeAttributeTable(features, time, losses), 0.3, 1),
       cpg: strToU8('UTF-8'),
       ...(wkt !== null && { prj: strToU8(wkt) }),
     };
@@ -148,10 +167,8 @@ export function* writeShapefiles(request: ExportRequest): ExportJob<Uint8Array> 
     );
   });
   const files = (yield* scaleProgress(fileJob, 0.3, 0.6)).flat();
-  const renamedAttributes = attributeNames.filter(
-    (name, index) => name !== pointFields[POINT_FIELDS.length + index],
-  );
-  const toSubjects = (names: string[]): { name: string }[] => names.map((name) => ({ name }));
+  const listSubjects = (names: Set<string>): { name: string }[] =>
+    Array.from(names, (name) => ({ name }));
   return createGridOutcome(request, yield* scaleProgress(zipFiles(files, time), 0.6, 1), [
     ...describeLimitation(
       'noPrj',
@@ -161,14 +178,18 @@ export function* writeShapefiles(request: ExportRequest): ExportJob<Uint8Array> 
     ...describeLimitation(
       'fieldNames',
       msg('field names are cut to 10 letters, without spaces'),
-      toSubjects(renamedAttributes),
+      listSubjects(losses.renamedAttributes),
     ),
     ...describeLimitation(
       'fieldCount',
       msg('left out, because a shapefile holds 255 fields'),
-      toSubjects(allNames.slice(attributeNames.length)),
+      listSubjects(losses.omittedAttributes),
     ),
-    ...describeLimitation('longText', msg('text is cut to 254 letters'), truncatedFeatures),
+    ...describeLimitation(
+      'longText',
+      msg('text is cut to 254 letters'),
+      listSubjects(losses.truncatedFeatures),
+    ),
     ...describeFlattenedFigures(figures),
   ]);
 }

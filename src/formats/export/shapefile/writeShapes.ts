@@ -1,5 +1,4 @@
 import type { Job } from '@/core/job';
-import { repeatInSlices } from '@/core/slices';
 import { computeMaximum, computeMinimum, computeSum } from '@/core/statistics';
 
 import {
@@ -21,6 +20,7 @@ export interface ShapeType {
 
 const SHP_VERSION = 1000;
 const INDEX_RECORD_SIZE = 8;
+const POINTS_PER_STEP = 200;
 /** The shape type, the bounding box, two counts and the start of one part. */
 const LINE_HEADER_SIZE = 48;
 /** A PointZ always has a measure, and any value below -1e38 means that it has none. */
@@ -91,7 +91,8 @@ export function* writeShapes(
   });
 
   let offset = SHP_HEADER_SIZE;
-  yield* repeatInSlices(shapes.length, (index) => {
+  for (let index = 0; index < shapes.length; index++) {
+    if (type.kind !== 'point' || index % POINTS_PER_STEP === 0) yield index / shapes.length;
     const contentSize = getContentSize(type, shapes[index].length);
     shx.setInt32(SHP_HEADER_SIZE + INDEX_RECORD_SIZE * index, offset / 2);
     shx.setInt32(SHP_HEADER_SIZE + INDEX_RECORD_SIZE * index + 4, contentSize / 2);
@@ -101,6 +102,6 @@ export function* writeShapes(
     shp.setInt32(offset, typeCode, true);
     writeContent(shp, offset, type, shapes[index]);
     offset += contentSize;
-  });
+  }
   return { shp: new Uint8Array(shp.buffer), shx: new Uint8Array(shx.buffer) };
 }

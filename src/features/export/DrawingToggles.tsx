@@ -4,9 +4,11 @@ import { formatLabel, type Label, msg } from '@/core/message';
 import type { DxfOptions } from '@/model/projectView';
 import { Toggle } from '@/ui/Toggle';
 
+import type { ExportFormat } from './exportFormats';
 import type { ExportItem } from './exportItems';
 
-interface DxfOptionTogglesProps {
+interface DrawingTogglesProps {
+  format: ExportFormat;
   items: readonly ExportItem[];
   options: DxfOptions;
   onChange: (options: DxfOptions) => void;
@@ -34,7 +36,7 @@ const TOGGLES: {
     key: 'hasSights',
     label: msg('Sight lines'),
     hint: msg('From each station to its targets'),
-    appliesTo: ({ figure }) => Boolean(figure?.calculationType ?? figure?.isWorking),
+    appliesTo: ({ figure }) => Boolean(figure?.isWorking),
   },
   {
     key: 'hasFaces',
@@ -51,12 +53,18 @@ const TOGGLES: {
   },
 ];
 
-export function DxfOptionToggles({
+export function DrawingToggles({
+  format,
   items,
   options,
   onChange,
-}: DxfOptionTogglesProps): ReactElement[] {
-  return TOGGLES.filter(({ appliesTo }) => items.some(appliesTo)).map(({ key, label, hint }) => (
+}: DrawingTogglesProps): ReactElement[] {
+  const hasContours = format.contentKind === 'geometry' && format.id !== 'landXml';
+  const toggles = TOGGLES.filter(
+    ({ key, appliesTo }) =>
+      (format.id === 'dxf' || (key === 'trimsContours' && hasContours)) && items.some(appliesTo),
+  );
+  return toggles.map(({ key, label, hint }) => (
     <Toggle
       key={key}
       label={formatLabel(label)}
