@@ -56,6 +56,14 @@ export function* sortInSlices<Item>(
   return (yield* sortIndices(0, items.length)).map((index) => items[index]);
 }
 
+/** Like `mapInSlices`, for items of any size, such as lines: each is a step of its own. */
+export function mapInSteps<Item, Result>(items: readonly Item[], convertItem: (item: Item) => Result): Job<Result[]> {
+  return mapWithJobs(items, function* (item) {
+    yield 0;
+    return convertItem(item);
+  });
+}
+
 /** Runs one job for each item, with an equal share of the progress. */
 export function* mapWithJobs<Item, Result>(
   items: readonly Item[],

@@ -1,3 +1,4 @@
+import { resolveLineEdit } from '@/domain/fieldCodes/resolveLineEdit';
 import { completeJob } from '@/core/job';
 import { CodedDrawingBuilder } from '@/domain/fieldCodes/CodedDrawingBuilder';
 import { DEFAULT_CODE_LIBRARY } from '@/domain/fieldCodes/defaultLibrary';
@@ -53,10 +54,10 @@ export function drawProject({
   units,
 }) {
   const metresPerUnit = METRES_PER_UNIT[units.lengthUnit];
-  return drawPoints(
-    points,
-    createBuilder({ library: codeLibraries[0], edits: lineEdits, metresPerUnit }),
-  );
+  const [library] = codeLibraries;
+  const { list } = createPagedPoints([points]);
+  const edits = lineEdits.map((edit) => resolveLineEdit(library, list, edit));
+  return drawPoints(points, createBuilder({ library, edits, metresPerUnit }));
 }
 
 const SECTION_CODES = [

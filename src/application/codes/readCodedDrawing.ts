@@ -1,3 +1,5 @@
+import { dequal } from 'dequal/lite';
+import { resolveLineEdit } from '@/domain/fieldCodes/resolveLineEdit';
 import { runJob } from '@/core/job';
 import type { CodedDrawing } from '@/domain/fieldCodes/codedDrawing';
 import { CodedDrawingBuilder, type DrawingRules } from '@/domain/fieldCodes/CodedDrawingBuilder';
@@ -22,7 +24,7 @@ function areSameRules(first: DrawingRules, second: DrawingRules): boolean {
     first.library === second.library &&
     first.metresPerUnit === second.metresPerUnit &&
     first.edits.length === second.edits.length &&
-    first.edits.every((edit, index) => edit === second.edits[index])
+    first.edits.every((edit, index) => dequal(edit, second.edits[index]))
   );
 }
 
@@ -38,11 +40,13 @@ export async function readDrawingRules(
   reader: ProjectReader,
   projectId: string,
 ): Promise<DrawingRules> {
-  const [{ units }, library, edits] = await Promise.all([
+  const [{ units }, points, library, storedEdits] = await Promise.all([
     readProject(reader, projectId),
+    reader.getPoints(projectId),
     readCodeLibrary(reader, projectId),
     reader.listRecords(projectId, 'lineEdits'),
   ]);
+  const edits = storedEdits.map((edit) => resolveLineEdit(library, points, edit));
   return { library, edits, metresPerUnit: METRES_PER_UNIT[units.lengthUnit] };
 }
 

@@ -84,8 +84,7 @@ export class CodedDrawingBuilder {
     }
     if (this.editedRuns.size > 0)
       chunks.push((this.editedChunk ??= this.buildEditedChunk(pointList)));
-    const { library, metresPerUnit } = this.rules;
-    return { library, metresPerUnit, chunks, openLines: this.strings.listOpenLines() };
+    return { ...this.rules, chunks, openLines: this.strings.listOpenLines() };
   }
 
   private pushPoint(pointList: PointList, point: SurveyPoint): void {

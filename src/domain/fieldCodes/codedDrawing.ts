@@ -1,3 +1,4 @@
+import type { LineEdit } from '@/model/lineEdit';
 import { type Message, msg } from '@/core/message';
 import { type CodeLibrary, type FieldCode } from '@/model/codeLibrary';
 import {
@@ -96,6 +97,7 @@ export interface CodedLayer extends Pick<FieldCode, 'color' | 'lineType'> {
 /** Everything that a project's codes draw. */
 export interface CodedDrawing {
   library: CodeLibrary;
+  edits: readonly LineEdit[];
   metresPerUnit: number;
   chunks: readonly DrawingChunk[];
   /** Most recently measured first. */

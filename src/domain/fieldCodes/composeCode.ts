@@ -28,6 +28,16 @@ function removeCommands(text: string, commands: Command[]): string {
   );
 }
 
+/** Puts `code` in place of the first code of `text`, known or not, and keeps its other words and note. */
+export function replaceFirstCode(library: CodeLibrary, text: string, code: string): string {
+  const entry = parseCode(library, text).entries.at(0);
+  return spliceWords(text, entry && hasLeadingCommands(entry) ? entry.wordIndex : 0, 1, [code]);
+}
+
+function hasLeadingCommands(firstEntry: CodeEntry): boolean {
+  return firstEntry.commands.at(0)?.wordIndex === 0;
+}
+
 function findEntry(library: CodeLibrary, text: string, entryKey: string): CodeEntry | undefined {
   return parseCode(library, text).entries.find(({ key }) => key === entryKey);
 }
@@ -56,10 +66,8 @@ export function addCommand(
   const entry = findEntry(library, text, entryKey);
   const spelling = findCommandSpelling(library, type);
   if (!entry || !spelling) return text;
-  const hasLeadingCommands = parseCode(library, text).entries[0].commands.at(0)?.wordIndex === 0;
-  return spliceWords(text, entry.wordIndex + (hasLeadingCommands ? 0 : 1), 0, [
-    spelling + pointName,
-  ]);
+  const offset = hasLeadingCommands(parseCode(library, text).entries[0]) ? 0 : 1;
+  return spliceWords(text, entry.wordIndex + offset, 0, [spelling + pointName]);
 }
 
 /** Redirects the commands that join or recall a point by name. `findNewName` takes a `getNameKey`. */

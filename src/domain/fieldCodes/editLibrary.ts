@@ -13,7 +13,7 @@ import { getNameKey } from '@/model/pointNames';
 import { translateLibraryText } from './defaultLibrary';
 import { getGrammar, listSpellings } from './grammar';
 
-const MAX_SPELLING_LENGTH = 30;
+export const MAX_SPELLING_LENGTH = 30;
 
 /** Limits a description, a layer, the name of an attribute and each of its choices. */
 export const MAX_LIBRARY_TEXT_LENGTH = 80;

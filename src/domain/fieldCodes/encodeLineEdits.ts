@@ -1,5 +1,5 @@
 import { type Job, scaleProgress } from '@/core/job';
-import { mapInSlices } from '@/core/slices';
+import { mapInSlices, mapInSteps } from '@/core/slices';
 import { getCrewName } from '@/model/crew';
 import type { Vertex } from '@/model/geometry';
 import type { SurveyPoint } from '@/model/point';
@@ -54,12 +54,7 @@ function* flatMapLines<Item>(
   lines: readonly CodedLine[],
   listItems: (line: CodedLine) => Item[],
 ): Job<Item[]> {
-  const lists: Item[][] = [];
-  for (const line of lines) {
-    yield 0;
-    lists.push(listItems(line));
-  }
-  return lists.flat();
+  return (yield* scaleProgress(mapInSteps(lines, listItems), 0, 0)).flat();
 }
 
 /** The names of the `lines` that have a segment which `otherLines` lack. */

@@ -1,6 +1,8 @@
+import { RecodeSheet } from './RecodeSheet';
 import { router } from 'expo-router';
 import MoveVertical from 'lucide-react-native/icons/move-vertical';
 import Share from 'lucide-react-native/icons/share';
+import Tags from 'lucide-react-native/icons/tags';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useMemo, useState } from 'react';
 
@@ -50,7 +52,7 @@ export function PointSelectionActions({ selection }: { selection: Selection }): 
   const pointList = usePoints(projectId).data;
   const deleteRecords = useDeletion();
   const exportCsv = usePointsCsvExport();
-  const [sheet, setSheet] = useState<'more' | 'send' | 'poleHeight' | null>(null);
+  const [sheet, setSheet] = useState<'more' | 'send' | 'code' | 'poleHeight' | null>(null);
   const closeSheet = (): void => setSheet(null);
   const points = useMemo(() => listSelectedPoints(selection, pointList), [selection, pointList]);
   const subject = t('{count, plural, one {# point} other {# points}}', { count: points.length });
@@ -67,6 +69,7 @@ export function PointSelectionActions({ selection }: { selection: Selection }): 
       icon: Share,
       onPress: () => router.navigate(getProjectRoute(projectId, 'export?points=selection')),
     },
+    { label: t('Change code'), detail: t('Keeps line commands and notes'), icon: Tags, onPress: () => setSheet('code') },
     {
       label: t('Correct pole height'),
       icon: MoveVertical,
@@ -90,6 +93,7 @@ export function PointSelectionActions({ selection }: { selection: Selection }): 
       />
       {sheet === 'more' && <MenuSheet title={subject} items={menuItems} onClose={closeSheet} />}
       {sheet === 'send' && <SendSheet points={points} onClose={closeSheet} />}
+      {sheet === 'code' && <RecodeSheet points={points} onClose={closeSheet} />}
       {sheet === 'poleHeight' && <PoleHeightSheet points={points} onClose={closeSheet} />}
     </>
   );

@@ -58,7 +58,7 @@ export function createCellFormatter({
       dateStyles[Number(styleIndex)] &&
       new Date(epoch + Math.round(number * MILLISECONDS_PER_DAY)).toJSON();
     return dateText
-      ? dateText.replace(/(T00:00:00)?\.\d+Z$/, '')
+      ? dateText.replace(/(T00:00:00)?\.\d+Z$/, '').replace(number < 1 ? /^.*T/ : '', '')
       : String(Number(number.toPrecision(SIGNIFICANT_DIGITS)));
   };
 }

@@ -31,11 +31,14 @@ function createValueConsumer(
   name: 'si' | 'c',
   handleValue: (text: string, element: XmlElement) => void,
 ): ElementConsumer {
-  let text = '';
+  let [text, formula] = ['', ''];
   return (element, parent) => {
     if (element.name === name) {
-      handleValue(text, element);
-      text = '';
+      // A numeric formula that was saved without its result must not pass for an empty cell.
+      handleValue(text || (element.attributes.t === 'str' ? '' : formula), element);
+      [text, formula] = ['', ''];
+    } else if (element.name === 'f') {
+      formula = `=${element.text}`;
     } else if (element.name === 'v' || (element.name === 't' && parent.name !== 'rPh')) {
       text += element.text;
     }

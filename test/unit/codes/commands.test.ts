@@ -1,10 +1,5 @@
 import { addProjectWithCodes } from '@/application/codes/addProjectWithCodes';
-import {
-  planCodeCorrection,
-  planLibraryEdit,
-  planLineEdit,
-  planLineReset,
-} from '@/application/codes/planCodeChanges';
+import { planCodeCorrection, planLibraryEdit, planLineEdit, planLineReset, planCodeSave, planRecoding } from '@/application/codes/planCodeChanges';
 import { planUnitChange } from '@/application/codes/planUnitChange';
 import { readCodedDrawing, readCodeLibrary } from '@/application/codes/readCodedDrawing';
 import { planImport } from '@/application/import/planImport';
@@ -62,6 +57,24 @@ test('a line to a named point survives the renaming of that point', async () => 
   await driver.saveCorrection(await planPointEdit(driver.store, point, { name: '70' }));
   await driver.addPoint('7', 90, 0, 1, 'GR');
   expect((await listLines(driver)).map(measureLine)).toEqual([5]);
+});
+
+test('recoded points keep their commands, notes and line edits, also when the code is renamed', async () => {
+  const driver = await ProjectDriver.create();
+  const { store, projectId } = driver;
+  for (const [e, code] of [[0, 'B EP'], [1, 'EP / gate'], [50, 'EP'], [52, 'EP END']])
+    await driver.addPoint(`P${e}`, e, 0, 1, code);
+  const [{ path }] = await listLines(driver);
+  await driver.writeChanges(planLineEdit(createBreakEdit(path.vertices.slice(1, 3))));
+  const pointIds = path.vertices.map(({ node }) => node.point.id);
+  await driver.saveCorrection(await planRecoding(store, projectId, pointIds, 'KERB2'));
+  expect((await store.getPoints(projectId)).all.map(({ code }) => code)).toEqual(['B KERB2', 'KERB2 / gate', 'KERB2', 'KERB2 END']);
+  const renamedCode = { ...findFieldCode(DEFAULT_CODE_LIBRARY, 'KERB'), code: 'TK', aliases: [] };
+  await driver.saveCorrection(await planCodeSave(store, projectId, 'KERB', renamedCode));
+  const lines = await listLines(driver);
+  expect(lines.map((line) => [line.fieldCode.code, measureLine(line)])).toEqual([['TK', 1], ['TK', 2]]);
+  await driver.saveCorrection(await planLineReset(store, projectId, lines[0].path));
+  expect((await listLines(driver)).map(measureLine)).toEqual([52]);
 });
 
 describe('a surface of coded points', () => {

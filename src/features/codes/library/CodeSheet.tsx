@@ -1,3 +1,8 @@
+import { FormSheet } from './FormSheet';
+import { useCorrectionWriter } from '@/features/updates/useCorrectionWriter';
+import { useStore } from '@/features/data';
+import { useCurrentProject } from '@/features/currentProject/currentProject';
+import { planCodeSave } from '@/application/codes/planCodeChanges';
 import { useFormik } from 'formik';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
@@ -5,12 +10,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { formatLabel, t } from '@/core/message';
-import {
-  findLayerCode,
-  MAX_LIBRARY_TEXT_LENGTH,
-  removeCode,
-  replaceCode,
-} from '@/domain/fieldCodes/editLibrary';
+import { findLayerCode, MAX_LIBRARY_TEXT_LENGTH, removeCode } from '@/domain/fieldCodes/editLibrary';
 import {
   type CodeLibrary,
   FEATURE_KINDS,
@@ -25,7 +25,6 @@ import { Choice } from '@/ui/Choice';
 import { Column, Row, Section } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
 import { Pair } from '@/ui/Pair';
-import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { TextField, type TextFieldProps } from '@/ui/TextField';
 
@@ -64,6 +63,9 @@ interface CodeSheetProps {
 }
 
 export function CodeSheet({ library, fieldCode, onClose }: CodeSheetProps): ReactElement {
+  const store = useStore();
+  const { id: projectId } = useCurrentProject();
+  const writeCorrection = useCorrectionWriter();
   const writeLibrary = useLibraryWriter();
   const [isNew] = useState(!library.codes.includes(fieldCode));
   const form = useFormik({
@@ -72,13 +74,8 @@ export function CodeSheet({ library, fieldCode, onClose }: CodeSheetProps): Reac
     onSubmit: async (values) => {
       const editedCode = parseCodeForm(values);
       const undoMessage = t('{name} saved', { name: editedCode.code });
-      if (
-        await writeLibrary(
-          (current) => replaceCode(current, fieldCode.code, editedCode),
-          undoMessage,
-        )
-      )
-        onClose();
+      const isSaved = await writeCorrection(() => planCodeSave(store, projectId, fieldCode.code, editedCode), { undoMessage });
+      if (isSaved) onClose();
     },
   });
   const { values } = form;
@@ -122,7 +119,7 @@ export function CodeSheet({ library, fieldCode, onClose }: CodeSheetProps): Reac
     </>
   );
   return (
-    <Sheet
+    <FormSheet isDirty={form.dirty}
       title={isNew ? t('New code') : t('Code {code}', { code: fieldCode.code })}
       actions={actions}
       onClose={onClose}
@@ -236,7 +233,7 @@ export function CodeSheet({ library, fieldCode, onClose }: CodeSheetProps): Reac
           <Notice status="danger" message={getError('attributes') ?? ''} />
         )}
       </Section>
-    </Sheet>
+    </FormSheet>
   );
 }
 

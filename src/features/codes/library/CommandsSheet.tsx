@@ -1,3 +1,4 @@
+import { FormSheet } from './FormSheet';
 import { useFormik } from 'formik';
 import type { ReactElement } from 'react';
 
@@ -10,7 +11,6 @@ import {
 import { findFieldCode } from '@/domain/fieldCodes/grammar';
 import { type CodeLibrary, COMMAND_TYPES } from '@/model/codeLibrary';
 import { Button } from '@/ui/Button';
-import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
 
@@ -57,7 +57,7 @@ export function CommandsSheet({
     />
   );
   return (
-    <Sheet title={t('Line commands')} actions={saveButton} onClose={onClose}>
+    <FormSheet isDirty={form.dirty} title={t('Line commands')} actions={saveButton} onClose={onClose}>
       <Text color="mutedText">
         {t('A command follows a code, as in EP1 END. Separate its spellings with spaces.')}
       </Text>
@@ -79,6 +79,6 @@ export function CommandsSheet({
           />
         );
       })}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -20,7 +20,7 @@ import {
   listPathNodes,
 } from '@/domain/fieldCodes/lineEditing';
 import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
-import { useRecords, useStore } from '@/features/data';
+import { useStore } from '@/features/data';
 import { useCorrectionWriter } from '@/features/updates/useCorrectionWriter';
 import type { PlanePoint } from '@/model/geometry';
 import type { LineEdit } from '@/model/lineEdit';
@@ -53,7 +53,6 @@ export function LineEditActions({
   const { id: projectId } = useCurrentProject();
   const format = useDisplayFormat();
   const drawing = useCodedDrawing();
-  const edits = useRecords(projectId, 'lineEdits').data ?? [];
   const writeCorrection = useCorrectionWriter();
   const [openSheet, setOpenSheet] = useState<'menu' | 'join' | 'order' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
@@ -116,7 +115,7 @@ export function LineEditActions({
         disabledReason: nodes.length < 3 ? t('This line has fewer than 3 measured points') : null,
         onPress: () => setOpenSheet('order'),
       },
-      ...includeIf(listPathEdits(edits, path).length > 0, {
+      ...includeIf(listPathEdits(drawing?.edits ?? [], path).length > 0, {
         label: t('Draw as coded'),
         detail: t('Removes the edits of this line'),
         icon: RotateCcw,

@@ -1,6 +1,6 @@
 import { type Job, scaleProgress } from '@/core/job';
 import { msg } from '@/core/message';
-import { mapInSlices, mapWithJobs, repeatInSlices } from '@/core/slices';
+import { mapInSlices, mapWithJobs, repeatInSlices, mapInSteps } from '@/core/slices';
 import { getUtmEpsgCode } from '@/domain/geodesy/utmZone';
 import { computeDistance } from '@/domain/geometry/plane';
 import { computeArc } from '@/domain/geometry/polyline';
@@ -89,7 +89,7 @@ function* buildLineGroup(
   { unit, reserveLineName }: DocumentContext,
 ): Job<XmlElement[]> {
   if (lines.length === 0) return [];
-  const children = yield* mapInSlices(lines, (line) => {
+  const children = yield* mapInSteps(lines, (line) => {
     const attributes = {
       name: reserveLineName(line.name || line.layer || figure.name),
       desc: joinWarnings(figure),
