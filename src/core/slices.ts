@@ -57,7 +57,10 @@ export function* sortInSlices<Item>(
 }
 
 /** Like `mapInSlices`, for items of any size, such as lines: each is a step of its own. */
-export function mapInSteps<Item, Result>(items: readonly Item[], convertItem: (item: Item) => Result): Job<Result[]> {
+export function mapInSteps<Item, Result>(
+  items: readonly Item[],
+  convertItem: (item: Item) => Result,
+): Job<Result[]> {
   return mapWithJobs(items, function* (item) {
     yield 0;
     return convertItem(item);

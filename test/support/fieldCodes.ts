@@ -1,7 +1,7 @@
-import { resolveLineEdit } from '@/domain/fieldCodes/resolveLineEdit';
 import { completeJob } from '@/core/job';
 import { CodedDrawingBuilder } from '@/domain/fieldCodes/CodedDrawingBuilder';
 import { DEFAULT_CODE_LIBRARY } from '@/domain/fieldCodes/defaultLibrary';
+import { resolveLineEdit } from '@/domain/fieldCodes/resolveLineEdit';
 import { createPoint } from '@/model/point';
 import { METRES_PER_UNIT } from '@/quantities/units';
 import { createPagedPoints } from '@/storage/points/pagedPoints';

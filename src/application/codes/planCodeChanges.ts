@@ -1,11 +1,11 @@
-import { findFieldCode, listSpellings } from '@/domain/fieldCodes/grammar';
-import { addAlias, replaceCode } from '@/domain/fieldCodes/editLibrary';
 import { runJob } from '@/core/job';
 import { mapInSlices } from '@/core/slices';
 import { getNodeKey, getNodeLink, listEditedNodes } from '@/domain/fieldCodes/applyLineEdits';
 import type { StringPath } from '@/domain/fieldCodes/codedDrawing';
 import { removeStringNumber, replaceWords } from '@/domain/fieldCodes/codeText';
 import { redirectPointCode, replaceFirstCode } from '@/domain/fieldCodes/composeCode';
+import { addAlias, replaceCode } from '@/domain/fieldCodes/editLibrary';
+import { findFieldCode, listSpellings } from '@/domain/fieldCodes/grammar';
 import { listRestartEdits } from '@/domain/fieldCodes/lineRestarts';
 import { parseCode } from '@/domain/fieldCodes/parseCode';
 import { type ChangeSet, type RecordChanges } from '@/model/changeSet';
@@ -28,13 +28,24 @@ export async function planLibraryEdit(
 }
 
 /** Saves `fieldCode` in place of `replacedCode`, which stays as an alias while points use it. */
-export async function planCodeSave(reader: ProjectReader, projectId: string, replacedCode: string, fieldCode: FieldCode): Promise<ChangeSet> {
+export async function planCodeSave(
+  reader: ProjectReader,
+  projectId: string,
+  replacedCode: string,
+  fieldCode: FieldCode,
+): Promise<ChangeSet> {
   const { all } = await reader.getPoints(projectId);
   return planLibraryEdit(reader, projectId, (library) => {
     const newLibrary = replaceCode(library, replacedCode, fieldCode);
     const isOrphaned = (text: string | null): boolean =>
-      parseCode(library, text).entries.some((entry) => entry.fieldCode.code === replacedCode && entry.stringName.startsWith(replacedCode) && !findFieldCode(newLibrary, entry.stringName));
-    return !listSpellings(fieldCode).includes(replacedCode) && [...new Set(all.map(({ code }) => code))].some(isOrphaned)
+      parseCode(library, text).entries.some(
+        (entry) =>
+          entry.fieldCode.code === replacedCode &&
+          entry.stringName.startsWith(replacedCode) &&
+          !findFieldCode(newLibrary, entry.stringName),
+      );
+    return !listSpellings(fieldCode).includes(replacedCode) &&
+      [...new Set(all.map(({ code }) => code))].some(isOrphaned)
       ? addAlias(newLibrary, fieldCode.code, replacedCode)
       : newLibrary;
   });
@@ -85,10 +96,18 @@ export async function planCodeCorrection(
 }
 
 /** Gives the points `pointIds` the code `code`, with the commands and notes that they have. */
-export async function planRecoding(reader: ProjectReader, projectId: string, pointIds: readonly string[], code: string): Promise<ChangeSet> {
+export async function planRecoding(
+  reader: ProjectReader,
+  projectId: string,
+  pointIds: readonly string[],
+  code: string,
+): Promise<ChangeSet> {
   const library = await readCodeLibrary(reader, projectId);
   const points = await reader.getPoints(projectId);
-  const job = mapInSlices(pointIds.flatMap((id) => points.findById(id) ?? []), (point) => ({ ...point, code: replaceFirstCode(library, point.code ?? '', code) }));
+  const job = mapInSlices(
+    pointIds.flatMap((id) => points.findById(id) ?? []),
+    (point) => ({ ...point, code: replaceFirstCode(library, point.code ?? '', code) }),
+  );
   return { points: { put: await runJob(job) } };
 }
 

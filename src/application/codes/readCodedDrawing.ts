@@ -1,9 +1,10 @@
 import { dequal } from 'dequal/lite';
-import { resolveLineEdit } from '@/domain/fieldCodes/resolveLineEdit';
+
 import { runJob } from '@/core/job';
 import type { CodedDrawing } from '@/domain/fieldCodes/codedDrawing';
 import { CodedDrawingBuilder, type DrawingRules } from '@/domain/fieldCodes/CodedDrawingBuilder';
 import { DEFAULT_CODE_LIBRARY } from '@/domain/fieldCodes/defaultLibrary';
+import { resolveLineEdit } from '@/domain/fieldCodes/resolveLineEdit';
 import type { CodeLibrary } from '@/model/codeLibrary';
 import type { PointList } from '@/model/pointList';
 import { METRES_PER_UNIT } from '@/quantities/units';

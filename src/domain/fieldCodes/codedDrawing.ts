@@ -1,4 +1,3 @@
-import type { LineEdit } from '@/model/lineEdit';
 import { type Message, msg } from '@/core/message';
 import { type CodeLibrary, type FieldCode } from '@/model/codeLibrary';
 import {
@@ -10,6 +9,7 @@ import {
   type Polyline,
   type Vertex,
 } from '@/model/geometry';
+import type { LineEdit } from '@/model/lineEdit';
 import { isPlotted, type PlottedPoint, type SurveyPoint } from '@/model/point';
 
 import { type CodeEntry, type Command } from './parseCode';

@@ -14,7 +14,10 @@ export function resolveLineEdit(library: CodeLibrary, points: PointList, edit: L
     return lineEntries.length === 1 && lineEntries[0].key !== key ? lineEntries[0].key : null;
   };
   if (!listEditedNodes(edit).every(findNewKey)) return edit;
-  const updateLink = <Link extends NodeLink>(link: Link): Link => ({ ...link, key: findNewKey(link) });
+  const updateLink = <Link extends NodeLink>(link: Link): Link => ({
+    ...link,
+    key: findNewKey(link),
+  });
   return edit.type === 'order'
     ? { ...edit, oldOrder: edit.oldOrder.map(updateLink), newOrder: edit.newOrder.map(updateLink) }
     : { ...edit, ends: [updateLink(edit.ends[0]), updateLink(edit.ends[1])] };

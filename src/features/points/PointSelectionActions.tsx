@@ -1,4 +1,3 @@
-import { RecodeSheet } from './RecodeSheet';
 import { router } from 'expo-router';
 import MoveVertical from 'lucide-react-native/icons/move-vertical';
 import Share from 'lucide-react-native/icons/share';
@@ -20,6 +19,7 @@ import { type MenuItem, MenuSheet } from '@/ui/MenuSheet';
 
 import { CalculatorChoiceSheet } from './CalculatorChoiceSheet';
 import { PoleHeightSheet } from './PoleHeightSheet';
+import { RecodeSheet } from './RecodeSheet';
 import { listSelectedPoints, type Selection, setSelection } from './selection';
 import { usePointsCsvExport } from './usePointsCsvExport';
 
@@ -69,7 +69,12 @@ export function PointSelectionActions({ selection }: { selection: Selection }): 
       icon: Share,
       onPress: () => router.navigate(getProjectRoute(projectId, 'export?points=selection')),
     },
-    { label: t('Change code'), detail: t('Keeps line commands and notes'), icon: Tags, onPress: () => setSheet('code') },
+    {
+      label: t('Change code'),
+      detail: t('Keeps line commands and notes'),
+      icon: Tags,
+      onPress: () => setSheet('code'),
+    },
     {
       label: t('Correct pole height'),
       icon: MoveVertical,

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { planRecoding } from '@/application/codes/planCodeChanges';
 import { formatLabel, t } from '@/core/message';
-import { validateSpelling, MAX_SPELLING_LENGTH } from '@/domain/fieldCodes/editLibrary';
+import { MAX_SPELLING_LENGTH, validateSpelling } from '@/domain/fieldCodes/editLibrary';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { useStore } from '@/features/data';
 import { useCorrectionWriter } from '@/features/updates/useCorrectionWriter';
@@ -25,9 +25,21 @@ export function RecodeSheet({ points, onClose }: RecodeSheetProps): ReactElement
   const { id: projectId } = useCurrentProject();
   const writeCorrection = useCorrectionWriter();
   const saveCode = (code: string): Promise<boolean> =>
-    writeCorrection(() => planRecoding(store, projectId, points.map(({ id }) => id), code), {
-      undoMessage: t('{count, plural, one {# point} other {# points}} coded {code}', { count: points.length, code }),
-    });
+    writeCorrection(
+      () =>
+        planRecoding(
+          store,
+          projectId,
+          points.map(({ id }) => id),
+          code,
+        ),
+      {
+        undoMessage: t('{count, plural, one {# point} other {# points}} coded {code}', {
+          count: points.length,
+          code,
+        }),
+      },
+    );
   return (
     <NameSheet
       title={t('Change code')}

@@ -1,5 +1,5 @@
-import { mapInSteps } from '@/core/slices';
 import { type Job, scaleProgress } from '@/core/job';
+import { mapInSteps } from '@/core/slices';
 import { buildAlignmentPolyline } from '@/domain/alignment/alignmentPolyline';
 import { traceDefaultContours } from '@/domain/surface/contours';
 import type { Polyline } from '@/model/geometry';
@@ -50,12 +50,15 @@ export function* listContourLines(
   const { lengthUnit } = project.units;
   const unitLength = METRES_PER_UNIT[lengthUnit];
   const contourJob = traceDefaultContours(surface, unitLength, trimsContours);
-  const lineJob = mapInSteps(yield* contourJob, ({ level, isMajor, vertices, isClosed }): ExportLine => ({
+  const lineJob = mapInSteps(
+    yield* contourJob,
+    ({ level, isMajor, vertices, isClosed }): ExportLine => ({
       name: `${formatTrimmed(level / unitLength, EXPORT_DECIMALS.length)} ${LENGTH_UNIT_SYMBOLS[lengthUnit]}`,
       layer: `${name}-CONTOUR-${isMajor ? 'MAJOR' : 'MINOR'}`,
       vertices: vertices.map(({ e, n }) => ({ e, n, z: level })),
       isClosed,
       attributes: [['elevation', formatFixed(level / metresPerFileUnit, EXPORT_DECIMALS.length)]],
-}));
+    }),
+  );
   return yield* scaleProgress(lineJob, 1, 1);
 }

@@ -1,5 +1,12 @@
 import { addProjectWithCodes } from '@/application/codes/addProjectWithCodes';
-import { planCodeCorrection, planLibraryEdit, planLineEdit, planLineReset, planCodeSave, planRecoding } from '@/application/codes/planCodeChanges';
+import {
+  planCodeCorrection,
+  planCodeSave,
+  planLibraryEdit,
+  planLineEdit,
+  planLineReset,
+  planRecoding,
+} from '@/application/codes/planCodeChanges';
 import { planUnitChange } from '@/application/codes/planUnitChange';
 import { readCodedDrawing, readCodeLibrary } from '@/application/codes/readCodedDrawing';
 import { planImport } from '@/application/import/planImport';
@@ -62,17 +69,30 @@ test('a line to a named point survives the renaming of that point', async () => 
 test('recoded points keep their commands, notes and line edits, also when the code is renamed', async () => {
   const driver = await ProjectDriver.create();
   const { store, projectId } = driver;
-  for (const [e, code] of [[0, 'B EP'], [1, 'EP / gate'], [50, 'EP'], [52, 'EP END']])
+  for (const [e, code] of [
+    [0, 'B EP'],
+    [1, 'EP / gate'],
+    [50, 'EP'],
+    [52, 'EP END'],
+  ])
     await driver.addPoint(`P${e}`, e, 0, 1, code);
   const [{ path }] = await listLines(driver);
   await driver.writeChanges(planLineEdit(createBreakEdit(path.vertices.slice(1, 3))));
   const pointIds = path.vertices.map(({ node }) => node.point.id);
   await driver.saveCorrection(await planRecoding(store, projectId, pointIds, 'KERB2'));
-  expect((await store.getPoints(projectId)).all.map(({ code }) => code)).toEqual(['B KERB2', 'KERB2 / gate', 'KERB2', 'KERB2 END']);
+  expect((await store.getPoints(projectId)).all.map(({ code }) => code)).toEqual([
+    'B KERB2',
+    'KERB2 / gate',
+    'KERB2',
+    'KERB2 END',
+  ]);
   const renamedCode = { ...findFieldCode(DEFAULT_CODE_LIBRARY, 'KERB'), code: 'TK', aliases: [] };
   await driver.saveCorrection(await planCodeSave(store, projectId, 'KERB', renamedCode));
   const lines = await listLines(driver);
-  expect(lines.map((line) => [line.fieldCode.code, measureLine(line)])).toEqual([['TK', 1], ['TK', 2]]);
+  expect(lines.map((line) => [line.fieldCode.code, measureLine(line)])).toEqual([
+    ['TK', 1],
+    ['TK', 2],
+  ]);
   await driver.saveCorrection(await planLineReset(store, projectId, lines[0].path));
   expect((await listLines(driver)).map(measureLine)).toEqual([52]);
 });

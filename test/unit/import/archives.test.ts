@@ -70,11 +70,17 @@ describe('workbook', () => {
   });
 
   test('reports a formula that has no stored result', () => {
-    const header = ['Easting', 'Northing', 'Elevation'].map((text) => `<c t="str"><v>${text}</v></c>`);
-    const rows = ['<v>9.5</v>', '<f>9+0.6</f><v/>'].map((cell) => `<row><c><v>1000.5</v></c><c><v>2000.5</v></c><c>${cell}</c></row>`);
+    const header = ['Easting', 'Northing', 'Elevation'].map(
+      (text) => `<c t="str"><v>${text}</v></c>`,
+    );
+    const rows = ['<v>9.5</v>', '<f>9+0.6</f><v/>'].map(
+      (cell) => `<row><c><v>1000.5</v></c><c><v>2000.5</v></c><c>${cell}</c></row>`,
+    );
     const sheet = buildSheet(`<row>${header.join('')}</row>${rows.join('')}`);
     const { unreadItems } = readContents(replaceParts({ 'xl/worksheets/sheet1.xml': sheet }));
-    expect(unreadItems.map(({ reason }) => formatText(reason))).toEqual(['"=9+0.6" cannot be read as the elevation']);
+    expect(unreadItems.map(({ reason }) => formatText(reason))).toEqual([
+      '"=9+0.6" cannot be read as the elevation',
+    ]);
   });
 
   test('refuses sparse rows that span too many cells', () => {

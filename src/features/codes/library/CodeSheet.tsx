@@ -1,16 +1,19 @@
-import { FormSheet } from './FormSheet';
-import { useCorrectionWriter } from '@/features/updates/useCorrectionWriter';
-import { useStore } from '@/features/data';
-import { useCurrentProject } from '@/features/currentProject/currentProject';
-import { planCodeSave } from '@/application/codes/planCodeChanges';
 import { useFormik } from 'formik';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { planCodeSave } from '@/application/codes/planCodeChanges';
 import { formatLabel, t } from '@/core/message';
-import { findLayerCode, MAX_LIBRARY_TEXT_LENGTH, removeCode } from '@/domain/fieldCodes/editLibrary';
+import {
+  findLayerCode,
+  MAX_LIBRARY_TEXT_LENGTH,
+  removeCode,
+} from '@/domain/fieldCodes/editLibrary';
+import { useCurrentProject } from '@/features/currentProject/currentProject';
+import { useStore } from '@/features/data';
+import { useCorrectionWriter } from '@/features/updates/useCorrectionWriter';
 import {
   type CodeLibrary,
   FEATURE_KINDS,
@@ -41,6 +44,7 @@ import {
   parseCodeForm,
   validateCodeForm,
 } from './codeForm';
+import { FormSheet } from './FormSheet';
 import { SwatchChoice } from './SwatchChoice';
 import { useLibraryWriter } from './useLibraryWriter';
 
@@ -74,7 +78,10 @@ export function CodeSheet({ library, fieldCode, onClose }: CodeSheetProps): Reac
     onSubmit: async (values) => {
       const editedCode = parseCodeForm(values);
       const undoMessage = t('{name} saved', { name: editedCode.code });
-      const isSaved = await writeCorrection(() => planCodeSave(store, projectId, fieldCode.code, editedCode), { undoMessage });
+      const isSaved = await writeCorrection(
+        () => planCodeSave(store, projectId, fieldCode.code, editedCode),
+        { undoMessage },
+      );
       if (isSaved) onClose();
     },
   });
@@ -119,7 +126,8 @@ export function CodeSheet({ library, fieldCode, onClose }: CodeSheetProps): Reac
     </>
   );
   return (
-    <FormSheet isDirty={form.dirty}
+    <FormSheet
+      isDirty={form.dirty}
       title={isNew ? t('New code') : t('Code {code}', { code: fieldCode.code })}
       actions={actions}
       onClose={onClose}

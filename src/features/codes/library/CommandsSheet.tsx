@@ -1,4 +1,3 @@
-import { FormSheet } from './FormSheet';
 import { useFormik } from 'formik';
 import type { ReactElement } from 'react';
 
@@ -15,6 +14,7 @@ import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
 
 import { COMMAND_LABELS } from '../codeLabels';
+import { FormSheet } from './FormSheet';
 import { useLibraryWriter } from './useLibraryWriter';
 
 function parseCommands(texts: Record<string, string>): CodeLibrary['commands'] {
@@ -57,7 +57,12 @@ export function CommandsSheet({
     />
   );
   return (
-    <FormSheet isDirty={form.dirty} title={t('Line commands')} actions={saveButton} onClose={onClose}>
+    <FormSheet
+      isDirty={form.dirty}
+      title={t('Line commands')}
+      actions={saveButton}
+      onClose={onClose}
+    >
       <Text color="mutedText">
         {t('A command follows a code, as in EP1 END. Separate its spellings with spaces.')}
       </Text>

@@ -1,12 +1,17 @@
-import { runAfterDismissal } from '@/ui/dialogQueue';
 import { type ComponentProps, type ReactElement, useState } from 'react';
 
 import { t } from '@/core/message';
 import { ConfirmSheet } from '@/ui/ConfirmSheet';
+import { runAfterDismissal } from '@/ui/dialogQueue';
 import { Sheet } from '@/ui/Sheet';
 
 /** A `Sheet` that asks before it closes while `isDirty`. */
-export function FormSheet({ isDirty, onClose, children, ...props }: ComponentProps<typeof Sheet> & { isDirty: boolean }): ReactElement {
+export function FormSheet({
+  isDirty,
+  onClose,
+  children,
+  ...props
+}: ComponentProps<typeof Sheet> & { isDirty: boolean }): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <Sheet {...props} onClose={isDirty ? () => setIsConfirming(true) : onClose}>

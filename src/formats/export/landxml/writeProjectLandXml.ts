@@ -1,6 +1,6 @@
 import { type Job, scaleProgress } from '@/core/job';
 import { msg } from '@/core/message';
-import { mapInSlices, mapWithJobs, repeatInSlices, mapInSteps } from '@/core/slices';
+import { mapInSlices, mapInSteps, mapWithJobs, repeatInSlices } from '@/core/slices';
 import { getUtmEpsgCode } from '@/domain/geodesy/utmZone';
 import { computeDistance } from '@/domain/geometry/plane';
 import { computeArc } from '@/domain/geometry/polyline';

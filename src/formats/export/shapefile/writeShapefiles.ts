@@ -4,7 +4,7 @@ import { type Job, scaleProgress } from '@/core/job';
 import { appendToGroup, includeIf } from '@/core/lists';
 import { msg } from '@/core/message';
 import { requireValue } from '@/core/outcome';
-import { mapInSlices, mapWithJobs, mapInSteps } from '@/core/slices';
+import { mapInSlices, mapInSteps, mapWithJobs } from '@/core/slices';
 import { computeSignedArea } from '@/domain/area/ring';
 import { flattenPolyline } from '@/domain/geometry/polyline';
 import type { PlanePoint } from '@/model/geometry';
@@ -139,7 +139,9 @@ export function* writeShapefiles(request: ExportRequest): ExportJob<Uint8Array> 
   yield* scaleProgress(pointJob, 0, 0.15);
   const lineJob = mapWithJobs(figures, function* (figure) {
     const contours = yield* scaleProgress(listContourLines(figure, request, metresPerUnit), 0, 0.5);
-    const job = mapInSteps([...listPlanLines(figure), ...contours], (line) => addFeature(createLineFeature(line, figure, metresPerUnit)));
+    const job = mapInSteps([...listPlanLines(figure), ...contours], (line) =>
+      addFeature(createLineFeature(line, figure, metresPerUnit)),
+    );
     yield* scaleProgress(job, 0.5, 1);
   });
   yield* scaleProgress(lineJob, 0.15, 0.3);
