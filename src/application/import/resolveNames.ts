@@ -135,7 +135,12 @@ export function* resolveNames(
       indicesByKey.set(key, points.push(point) - 1);
       continue;
     }
-    const comparison = compareDuplicate(duplicate, point);
+    // A latitude and longitude with no accuracy only restate the position.
+    const isRestated = point.observation?.horizontalAccuracy === null;
+    const comparison = compareDuplicate(
+      duplicate,
+      isRestated ? { ...point, observation: null } : point,
+    );
     result.duplicates[comparison.kind].push(comparison);
     if (comparison.kind === 'identical') continue;
     if (!existingPoint) result.repeatedNames.push(point.name);

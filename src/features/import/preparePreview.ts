@@ -4,6 +4,7 @@ import { planRawImport, type RawImportPlan } from '@/application/import/raw/plan
 import type { ByteSource } from '@/core/byteSource';
 import { type JobOptions, runJob } from '@/core/job';
 import { scaleJobOptions } from '@/core/progress';
+import { ImportError } from '@/formats/import/fileContents';
 import type { FileReadResult } from '@/formats/import/readImportFile';
 import type { Project } from '@/model/project';
 import type { Sketch } from '@/model/sketch';
@@ -57,6 +58,8 @@ export async function preparePreview(
     );
   }
   const { contents, failure, undecodableExcerpt } = readResult;
+  // A new file with nothing to show or ask needs no preview.
+  if (failure && !contents && previous?.request.source !== source) throw new ImportError(failure);
   const preview = { request, reading: readResult, plan: null, rawPlan: null, sketch: null };
   if (!contents || failure || undecodableExcerpt || hasOpenInstrumentQuestion(preview))
     return preview;

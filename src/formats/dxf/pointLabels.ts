@@ -1,5 +1,6 @@
 import { type Job, scaleProgress } from '@/core/job';
 import { sampleItems } from '@/core/lists';
+import { visitInSlices } from '@/core/slices';
 import { computeDistance } from '@/domain/geometry/plane';
 import { PointIndex } from '@/domain/geometry/pointIndex';
 import type { LineworkText } from '@/model/datasets/linework';
@@ -114,15 +115,15 @@ function* pairLabels(
   return labelsByPoint;
 }
 
-function groupByPosition(points: DxfPoint[]): Position[] {
+function* groupByPosition(points: DxfPoint[]): Job<Position[]> {
   const positions = new Map<string, Position>();
-  for (const point of points) {
+  yield* visitInSlices(points, (point) => {
     const { e, n } = point;
     const key = `${e} ${n}`;
     const position = positions.get(key);
     if (position) position.points.push(point);
     else positions.set(key, { e, n, points: [point] });
-  }
+  });
   return [...positions.values()];
 }
 
@@ -150,8 +151,9 @@ const removeSpaces = (text: string): string => text.replace(/\s/g, '');
  */
 export function* applyLabels(points: DxfPoint[], labels: LineworkText[]): Job<LineworkText[]> {
   if (points.length === 0 || labels.length === 0) return labels;
-  const positions = groupByPosition(points);
+  const positions = yield* scaleProgress(groupByPosition(points), 0, 0);
   const tree = new PointIndex(positions);
+  yield 0;
   const namedPoints = new Set(points.filter(({ name }) => name !== ''));
   const groups = groupLabels(labels);
   const usedLabels = new Set<LineworkText>();

@@ -50,11 +50,6 @@ export function describeFlattenedFigures(figures: readonly ExportFigure[]): Warn
       msg('lines that lack some elevations are written in 2D'),
       figures.filter(({ lines }) => lines.some(hasPartialElevations)),
     ),
-    ...describeLimitation(
-      'contoursOnly',
-      msg('contours only. DXF and LandXML hold its triangles'),
-      figures.filter(({ surface }) => surface),
-    ),
     ...describeProfiles(figures),
   ];
 }

@@ -100,7 +100,7 @@ const bytesBySource = new WeakMap<ByteSource, Uint8Array>();
 
 /**
  * Like `readImportFile`, for a file that is not in memory yet. Rejects with `ImportError` when the
- * file is too large, or is a damaged DXF or archive.
+ * file is too large, or is a damaged DXF.
  */
 export async function readImportSource(
   source: ByteSource | string,

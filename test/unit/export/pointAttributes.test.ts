@@ -6,7 +6,7 @@ import {
   offsetOrigin,
   PARCEL,
 } from '../../support/exportSite';
-import { readContents } from '../../support/importFile';
+import { planFile, readContents } from '../../support/importFile';
 import { buildPoint } from '../../support/records';
 
 const buildSitePoint = (name, values) =>
@@ -110,4 +110,11 @@ test.each([
 ])('PNEZD with the name %s warns of %j', async (name, codes) => {
   const { warnings } = await exportSite('pnezd', { points: [buildPoint('site', name, { z: 5 })] });
   expect(warnings.map(({ code }) => code)).toEqual(codes);
+});
+
+test("a project's own GeoJSON adds no point to it, and asks nothing", async () => {
+  const points = [buildSitePoint('CP1', { z: 25.1, code: 'CP' })];
+  const { value } = await exportSite('geoJson', { points });
+  const { names } = await planFile(value, { project: buildSiteProject(), points });
+  expect(names).toMatchObject({ points: [], duplicates: { identical: [{ name: 'CP1' }] } });
 });

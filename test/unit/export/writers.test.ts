@@ -264,7 +264,7 @@ describe('limitations', () => {
   test.each([
     ['dxf', ['noElevation', 'layerName', 'partialElevations', 'slopingArcs', 'planOnly']],
     ['landXml', ['noElevation', 'controlCharacters']],
-    ['gpx', ['noElevation', 'partialElevations', 'contoursOnly', 'planOnly', 'controlCharacters']],
+    ['gpx', ['noElevation', 'partialElevations', 'planOnly', 'controlCharacters']],
   ])('%s reports each approximation', async (writerId, expectedCodes) => {
     const [first, ...others] = KERB.vertices;
     const lines = [{ z: null }, { bulge: 0.1 }].map((values) => ({
