@@ -68,4 +68,15 @@ test('the piles of a drawing become points, and one tap compares the survey', as
   await page.mouse.click(label.x, label.y + label.height / 2);
   await clickButton(page, 'Use point');
   await expect(getField(page, 'Pair 1 Building mark')).toHaveValue('B2');
+  await fillFields(page, {
+    'Pair 1 On site E': 100,
+    'Pair 1 On site N': 100,
+    'Pair 2 On site E': 106,
+    'Pair 2 On site N': 100,
+    'Pair 2 Building mark': 'C2',
+  });
+  await calculateResult(page);
+  await leaveScreen(page);
+  await clickButton(page, 'Stake out');
+  await expect(page.getByRole('button', { name: /Linework/ })).toHaveText([/^Building 1/]);
 });

@@ -10,6 +10,7 @@ import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { useDatasets } from '@/features/data';
 import { DATASET_KIND_DISPLAY } from '@/features/datasets/datasetKinds';
+import { useProjectGeometry } from '@/features/map/useMapScene';
 import { PointPicker } from '@/features/points/PointPicker';
 import type { DatasetKind } from '@/model/dataset';
 import type { PlottedPoint } from '@/model/point';
@@ -38,7 +39,13 @@ function selectLine(points: PlottedPoint[]): void {
 /** `problem` says why the requested target cannot be staked. */
 export function TargetChooser({ problem }: { problem?: string }): ReactElement {
   const { id: projectId, name: projectName, pointCount } = useCurrentProject();
-  const datasets = useDatasets(projectId).data;
+  const { data: geometry, isPending } = useProjectGeometry();
+  const allDatasets = useDatasets(projectId).data;
+  // The original of a placed drawing has no figure, because it is not on the site.
+  const datasets = (isPending ? undefined : allDatasets)?.filter(
+    ({ id, calculationId }) =>
+      calculationId || !geometry || geometry.figures.some((figure) => figure.id === id),
+  );
   const [openPicker, setOpenPicker] = useState<'point' | 'line' | null>(null);
   const closePicker = (): void => setOpenPicker(null);
   return (
