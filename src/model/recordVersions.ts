@@ -120,6 +120,16 @@ function selectDraftInput(values: Draft['values']): object {
   );
 }
 
+/** Stored points follow a row by its id, so a retyped row is a change even with the same values. */
+function listOutputRowIds({ draft, result }: Calculation): string[] {
+  const { points = [], levels = [] } = result?.report ?? {};
+  const keyParts = new Set([...points, ...levels].flatMap(({ key }) => key.split(/\W/)));
+  return Object.values(draft.values)
+    .flatMap((value) => (typeof value === 'object' && value.type === 'table' ? value.rows : []))
+    .flatMap(({ rowId }) => (keyParts.has(rowId) ? rowId : []))
+    .sort();
+}
+
 function selectInput(kind: RecordKind, record: ProjectRecord): object {
   switch (kind) {
     case 'points':
@@ -133,6 +143,7 @@ function selectInput(kind: RecordKind, record: ProjectRecord): object {
         title: removeCrewSuffix(title),
         status,
         draft: { ...draft, values, sourceLine },
+        rowIds: listOutputRowIds(record as Calculation),
       };
     }
     case 'notes':

@@ -76,8 +76,10 @@ export function planSetupSave(
   const oldKeys = new Set(before.ok ? before.value.outputs.map(({ key }) => key) : []);
   const reserveName = createNameReserver((name) => points.findByName(name) !== undefined);
   const outputs = after.ok ? after.value.outputs : [];
+  const isReoriented = changedPointings.some(isBacksight);
   const movedPoints = outputs.flatMap((output) => {
-    const point = movesTargets && points.findById(output.key);
+    const isAffected = isReoriented || targetIds.has(output.key);
+    const point = movesTargets && isAffected && points.findById(output.key);
     if (!point || getFollowedId(point.positionOrigin) !== setup.id) return [];
     const movedPoint = followOutput(point, setup.id, output, true);
     return hasSameCoordinates(point, movedPoint) ? [] : movedPoint;

@@ -7,13 +7,8 @@ import { type Collections, mapCollections } from '@/model/collections';
 import type { Crew } from '@/model/crew';
 import type { Deletion } from '@/model/deletion';
 import type { Georeference } from '@/model/georeference';
-import type { SurveyPoint } from '@/model/point';
 import type { ProjectContents } from '@/model/projectContents';
-import {
-  createRecordVersion,
-  listRecordVersions,
-  type RecordVersion,
-} from '@/model/recordVersions';
+import { listRecordVersions, type RecordVersion } from '@/model/recordVersions';
 import { redirectIds } from '@/model/redirectIds';
 import type { Store } from '@/storage/store';
 
@@ -26,10 +21,11 @@ import {
   type GridDifference,
   normalizeContents,
 } from './alignProject';
+import { createPairClassifier } from './classifyPairs';
 import { createIncomingIdMapper } from './createIncomingIdMapper';
 import { type Difference, groupDifferences, type MergePair } from './groupDifferences';
-import { MergeHistory, type MergeStatus } from './mergeHistory';
-import { isAlias, pairRecords, type VersionPair } from './pairRecords';
+import { MergeHistory } from './mergeHistory';
+import { pairRecords } from './pairRecords';
 
 export interface MergeRequest {
   /** The other crew's project, as read from its backup. */
@@ -72,27 +68,6 @@ function listDeletedVersions({ contents }: Deletion): Job<RecordVersion[]> {
 
 function listAliases({ records }: ProjectContents): [string, string][] {
   return records?.mergeBaselines?.flatMap(({ aliases }) => aliases) ?? [];
-}
-
-/** Whether taking `incoming` would discard a GNSS fix of the project. */
-function replacesFix({ kind, local, incoming }: VersionPair): boolean {
-  if (kind !== 'points') return false;
-  const [first, second] = [local, incoming].map(
-    (version) => (version?.record as SurveyPoint).observation,
-  );
-  return (
-    first !== null && (first.latitude !== second?.latitude || first.longitude !== second.longitude)
-  );
-}
-
-function classifyPair(pair: VersionPair, history: MergeHistory): MergeStatus {
-  const { kind, key, local, incoming } = pair;
-  const status = history.getStatus(key, local, incoming);
-  if (!local || !incoming || status === 'identical') return status;
-  const version = createRecordVersion(kind, incoming.record);
-  if (version.hash === local.hash || (local.key !== key && isAlias(local, version)))
-    return 'identical';
-  return status === 'changedThere' && replacesFix(pair) ? 'changedByBoth' : status;
 }
 
 export async function analyseMerge(
@@ -157,9 +132,10 @@ export async function analyseMerge(
         ? [redirectIds(georeference, mapId), local.project.georeference]
         : [georeference, redirectIds(source.project.georeference, mapId)];
     const history = new MergeHistory(local, source, deletedKeys);
+    const classifyPair = createPairClassifier(versionPairs, history);
     const pairJob = mapInSlices(versionPairs, (pair): MergePair => {
       if (pair.incoming) pair.incoming.record = redirectIds(pair.incoming.record, mapId);
-      return { ...pair, status: classifyPair(pair, history) };
+      return { ...pair, status: classifyPair(pair) };
     });
     const pairs = yield* scaleProgress(pairJob, 0.7, 0.9);
     return {

@@ -98,6 +98,11 @@ export class MergeHistory {
     this.findSent = createExchangeFinder(isSentLast ? sentState : undefined);
   }
 
+  /** Whether the last merge kept the project's version of the record. */
+  wasDeclined(key: string): boolean {
+    return this.findReceived(key)?.isDeclined ?? false;
+  }
+
   /** A difference whose author is unknown is `changedByBoth`. */
   getStatus(key: string, local?: RecordVersion, incoming?: RecordVersion): MergeStatus {
     if (local?.hash === incoming?.hash) return 'identical';

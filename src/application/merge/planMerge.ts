@@ -70,10 +70,9 @@ function* buildCrewBaseline(
       kind === 'points' && obsoletePointIds.has(id)
         ? undefined
         : (writtenHashes.get(kind + id) ?? (isAccepted ? undefined : local?.hash));
-    if (status !== 'localOnly' && localHash !== incoming?.hash) {
-      const isDeclined = !isAccepted && status !== 'identical';
+    const isDeclined = !isAccepted && status !== 'identical';
+    if (status !== 'localOnly' && (isDeclined || localHash !== incoming?.hash))
       baseline.divergences.push({ key, localHash: localHash ?? null, isDeclined });
-    }
     if (local && local.key !== key) baseline.aliases.push([key, local.key]);
   });
   return { ...baseline, acknowledgedUpdatedAt, crewName: request.crewName };

@@ -29,6 +29,14 @@ async function addFence(driver, names) {
     await driver.addPoint(name, name.charCodeAt(0), name[1] ** 2, null, 'FENCE');
 }
 
+function addPegLine(driver) {
+  return driver.addCalculation('line-arc', {
+    start: { e: '0', n: '0' },
+    end: { e: '0', n: '100' },
+    positions: ['10', '20'].map((chainage) => ({ chainage, name: `H${chainage}` })),
+  });
+}
+
 async function listLines({ store, projectId }) {
   return listCodedLines(await readCodedDrawing(store, projectId))
     .map(({ path }) => path.vertices.map(({ node }) => node.point.name).join(' '))
@@ -152,11 +160,7 @@ test('their calibration follows control that both crews typed, and keeps my mark
 
 test.each([0, 1])('removes a peg that crew %i has taken out of the design', async (crewIndex) => {
   const [first] = await createCrews({});
-  const id = await first.addCalculation('line-arc', {
-    start: { e: '0', n: '0' },
-    end: { e: '0', n: '100' },
-    positions: ['10', '20'].map((chainage) => ({ chainage, name: `H${chainage}` })),
-  });
+  const id = await addPegLine(first);
   const crews = [first, await forkProject(first)];
   await crews[crewIndex].recalculate(id, ({ positions }) => positions.rows.pop());
   await crews[1 - crewIndex].storePoints(id);
@@ -208,3 +212,26 @@ test('a copy of a project keeps the bearing of a setup out of its network', asyn
   const [{ excludedKeys }] = await store.listRecords(projectId, 'networkSettings');
   expect(excludedKeys).toEqual([`${copiedSetup.id}/azimuth`]);
 });
+
+test.each([
+  ['local', 10],
+  ['incoming', 11],
+])(
+  'asks about a peg that was corrected before its calculation was deleted (%s)',
+  async (choice, expectedNorthing) => {
+    const [first] = await createCrews({});
+    const id = await addPegLine(first);
+    await first.storePoints(id);
+    const second = await forkProject(first);
+    await second.recalculate(id, ({ positions }) => (positions.rows[0].cells.chainage = '11'));
+    await second.updateAll();
+    await second.deleteRecords({ calculationIds: [id] });
+
+    expect(listStatuses(await mergeProject(first, second, { getChoice: () => choice }))).toEqual([
+      'changedByBoth',
+      'deletedThere',
+    ]);
+    expect((await first.getPoint('H10')).n).toBeCloseTo(expectedNorthing, 6);
+    expect((await mergeProject(first, second)).changes).toEqual({});
+  },
+);
