@@ -1,4 +1,4 @@
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, startTransition, useOptimistic, useRef, useState } from 'react';
 
 import { formatLabel, t } from '@/core/message';
 import { describeEntry, getEntryUnit } from '@/quantities/formatEntry';
@@ -34,6 +34,8 @@ interface NumberFieldProps extends SharedProps {
   kind: EntryKind;
   format: EntryFormat;
   sign?: SignRule;
+  /** A key is painted before the owner renders it. The owner's actions must not read rendered state. */
+  isOptimistic?: boolean;
 }
 
 /** True when the text already states its value, so that a preview under it would only repeat it. */
@@ -52,9 +54,18 @@ export const NumberField = memoizeControl(function NumberField({
   format,
   sign,
   error,
+  isOptimistic,
   ...props
 }: NumberFieldProps): ReactElement {
-  const { label, accessibilityLabel = label, value, onChangeText } = props;
+  const { label, accessibilityLabel = label } = props;
+  const [value, setOptimisticValue] = useOptimistic(props.value);
+  const onChangeText = (text: string): void => {
+    if (!isOptimistic) return props.onChangeText(text);
+    startTransition(() => {
+      setOptimisticValue(text);
+      props.onChangeText(text);
+    });
+  };
   const fieldRef = useRef<TextFieldHandle>(null);
   const [isFocused, setIsFocused] = useState(false);
   const unit = getEntryUnit(kind, format);

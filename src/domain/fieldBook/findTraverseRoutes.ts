@@ -1,10 +1,10 @@
-import { appendToGroup } from '@/core/lists';
 import { findMaximum } from '@/core/statistics';
 import { type Pointing, type SetupRecords, type TraverseRoute } from '@/model/fieldBook';
 import { getFollowedId, isPlotted, type PlottedPoint } from '@/model/point';
 import type { PointList } from '@/model/pointList';
 
 import { computeDistance } from '../geometry/plane';
+import { PointIndex } from '../geometry/pointIndex';
 import { isShotOrForesight } from './reduceInstrumentSetup';
 import { findMeasuredLeg, indexStations, type StationIndex } from './stationSights';
 
@@ -28,8 +28,7 @@ class RouteSearch {
   private readonly stations: StationIndex;
   /** The setup that gives each point by a shot or foresight. Any other point counts as known. */
   private readonly sources = new Map<string, SetupRecords>();
-  /** By each whole metre of easting from which a point can be the same mark. */
-  private readonly knownPoints = new Map<number, PlottedPoint[]>();
+  private readonly knownPoints: PointIndex<PlottedPoint>;
 
   constructor(
     book: readonly SetupRecords[],
@@ -46,12 +45,9 @@ class RouteSearch {
           this.sources.set(pointing.pointId, records);
       }
     }
-    for (const id of sightedIds) {
-      const point = !this.sources.has(id) && this.findPoint(id);
-      if (!point) continue;
-      for (const offset of [-CLOSING_MARK_DISTANCE, CLOSING_MARK_DISTANCE])
-        appendToGroup(this.knownPoints, Math.floor(point.e + offset), point);
-    }
+    this.knownPoints = new PointIndex(
+      [...sightedIds].flatMap((id) => (!this.sources.has(id) && this.findPoint(id)) || []),
+    );
   }
 
   listRoutes(): TraverseRoute[] {
@@ -88,10 +84,7 @@ class RouteSearch {
     if (id === this.sameMark?.pointId) return this.sameMark.knownId;
     const point = this.findPoint(id);
     if (!point || !this.sources.has(id)) return point?.id ?? null;
-    const candidates = this.knownPoints.get(Math.floor(point.e));
-    const nearest =
-      candidates && findMaximum(candidates, (known) => -computeDistance(known, point));
-    return nearest && computeDistance(nearest, point) <= CLOSING_MARK_DISTANCE ? nearest.id : null;
+    return this.knownPoints.findNearest(point, CLOSING_MARK_DISTANCE)?.id ?? null;
   }
 
   /** Metres, up to `CLOSING_MARK_DISTANCE`. Detail beside a mark must not displace the sight to that mark. */

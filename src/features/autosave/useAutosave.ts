@@ -32,20 +32,26 @@ function saveWithRetryToast(writeValues: () => Promise<unknown>): void {
   );
 }
 
-/** Saves `values` at each pause in typing, on backgrounding and on unmount. Compares by identity. */
+/**
+ * Saves `values` at each pause in typing, on backgrounding and on unmount. Compares by identity.
+ * `getLatestValues` includes the edits that have not been rendered yet.
+ */
 export function useAutosave<Values>(
   values: Values,
   saveValues: (values: Values) => Promise<unknown>,
+  getLatestValues = (): Values => values,
 ): Autosave {
   const [savedValues, setSavedValues] = useState(values);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const isDiscardedRef = useRef(false);
   const isSaved = values === savedValues;
+  const isLatestSaved = (): boolean => getLatestValues() === savedValues;
 
   const writeValues = async (): Promise<boolean> => {
+    const latestValues = getLatestValues();
     try {
-      await saveValues(values);
-      setSavedValues(values);
+      await saveValues(latestValues);
+      setSavedValues(latestValues);
       setErrorMessage(null);
       return true;
     } catch (error) {
@@ -66,11 +72,12 @@ export function useAutosave<Values>(
   }, [values, isSaved, scheduleSave]);
 
   const savePendingValues = useEffectEvent(() => {
-    if (!isSaved) void saveNow();
+    if (!isLatestSaved()) void saveNow();
   });
   const saveOnUnmount = useEffectEvent(() => {
     scheduleSave.cancel();
-    if (!isSaved && !isDiscardedRef.current) saveWithRetryToast(() => saveValues(values));
+    if (!isLatestSaved() && !isDiscardedRef.current)
+      saveWithRetryToast(() => saveValues(getLatestValues()));
   });
   useEffect(() => {
     const subscription = AppState.addEventListener('change', () => savePendingValues());
@@ -83,7 +90,14 @@ export function useAutosave<Values>(
   const discardChanges = (): void => {
     isDiscardedRef.current = true;
   };
-  return { isSaved, errorMessage, saveNow, discardChanges };
+  return {
+    get isSaved(): boolean {
+      return isLatestSaved();
+    },
+    errorMessage,
+    saveNow,
+    discardChanges,
+  };
 }
 
 export function describeSaveState({ isSaved, errorMessage }: Autosave, isStored: boolean): string {

@@ -86,20 +86,24 @@ export function useCalculationEditor(options: EditorOptions): CalculationEditor 
   };
   const savedDatasetRef = useRef<CalculationValues['dataset']>(undefined);
   const [savedResult, setSavedResult] = useState(initialValues.result);
-  const autosave = useAutosave(form.values, async () => {
-    const calculation = getCalculation();
-    const { dataset } = form.getValues();
-    onWrite(calculation.updatedAt);
-    await store.write(project.id, () =>
-      planCalculationSave(
-        store,
-        calculation,
-        dataset === savedDatasetRef.current ? undefined : dataset,
-      ),
-    );
-    savedDatasetRef.current = dataset;
-    setSavedResult(calculation.result);
-  });
+  const autosave = useAutosave(
+    form.values,
+    async () => {
+      const calculation = getCalculation();
+      const { dataset } = form.getValues();
+      onWrite(calculation.updatedAt);
+      await store.write(project.id, () =>
+        planCalculationSave(
+          store,
+          calculation,
+          dataset === savedDatasetRef.current ? undefined : dataset,
+        ),
+      );
+      savedDatasetRef.current = dataset;
+      setSavedResult(calculation.result);
+    },
+    form.getValues,
+  );
 
   const calculateResult = async (): Promise<void> => {
     Keyboard.dismiss();

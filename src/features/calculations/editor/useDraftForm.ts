@@ -71,10 +71,9 @@ export function useDraftForm(
 ): DraftForm {
   const formik = useFormik({
     initialValues: NO_VALUES,
-    validate: ({ draft }) => validateDraft(fields, draft, format),
     onSubmit: () => undefined,
   });
-  const { setFormikState, setFieldTouched, validateForm } = formik;
+  const { setFormikState } = formik;
   const isInitialized = 'draft' in formik.values;
   if (!isInitialized) setFormikState((state) => ({ ...state, values: initialValues }));
   // Formik's own setters start from the rendered values, and would lose one of two quick edits.
@@ -109,13 +108,15 @@ export function useDraftForm(
       touchField: (path) => {
         const name = getFieldName(path);
         if (editedNameRef.current === null || !isWithinField(name, editedNameRef.current)) return;
-        // Until the validation ends, the errors are those of the text before the edit.
-        void validateForm(latestValuesRef.current).then(
-          () => void setFieldTouched(name, true, false),
-        );
+        // One update: `validateForm` and `setFieldTouched` would render the editor three times.
+        setFormikState((state) => ({
+          ...state,
+          errors: validateDraft(fields, state.values.draft, format),
+          touched: { ...state.touched, [name]: true },
+        }));
       },
     };
-  }, [setFormikState, setFieldTouched, validateForm]);
+  }, [setFormikState, fields, format]);
 
   const errors = useMemo(
     () =>

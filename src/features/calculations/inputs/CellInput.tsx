@@ -125,6 +125,7 @@ export function CellInput({
       return (
         <NumberField
           {...textProps}
+          isOptimistic
           autoFocus={autoFocus}
           accessory={accessory}
           kind={field.kind}

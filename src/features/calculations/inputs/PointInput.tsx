@@ -99,6 +99,7 @@ export function PointInput({
         ) : (
           <NumberField
             {...props}
+            isOptimistic
             kind="length"
             format={entryFormat}
             onChangeText={(text) => onChange(setCoordinateText(value, part, text))}
