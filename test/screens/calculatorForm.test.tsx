@@ -1,4 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, renderHook, screen } from '@testing-library/react-native';
+
+import { useAutosave } from '@/features/autosave/useAutosave';
 
 import { expectText, fillFields, pressButton, renderProject } from '../support/screenSteps';
 
@@ -48,8 +50,19 @@ test('a keystroke in a table of 500 rows renders one row and one field', async (
   await fillFields({ 'Section 2 Cut area': '57' });
   expect(mockRenderedLabels).toEqual({
     cells: ['Section 2 Chainage', 'Section 2 Cut area', 'Section 2 Fill area'],
-    fields: ['Section 2 Cut area'],
+    // Once for the optimistic text, and once with the editor.
+    fields: ['Section 2 Cut area', 'Section 2 Cut area'],
   });
+});
+
+test('an edit that is not rendered yet is saved when the screen closes', () => {
+  let latestText = '5';
+  const saveValues = jest.fn(async () => undefined);
+  const { result, unmount } = renderHook(() => useAutosave('5', saveValues, () => latestText));
+  latestText = '57';
+  expect(result.current.isSaved).toBe(false);
+  unmount();
+  expect(saveValues.mock.calls).toEqual([['57']]);
 });
 
 test('a field is validated when it is left after an edit, until the next edit', async () => {
