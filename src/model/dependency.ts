@@ -3,11 +3,19 @@ import * as z from 'zod/mini';
 import { appendToGroup } from '@/core/lists';
 
 import { type Calculation, type PointUsage, usedContextSchema } from './calculation';
-import { type Draft, type DraftValue, type PointSetValue, type PointSnapshot } from './draft';
+import {
+  copySourceSchema,
+  type Draft,
+  type DraftValue,
+  type PointSetValue,
+  type PointSnapshot,
+  sharedValuesSchema,
+} from './draft';
 import { boundsSchema } from './geometrySchema';
 import { createSnapshot, type PlottedPoint } from './point';
 import { pointQuerySchema } from './pointQuery';
 import { outputLevelSchema, outputPointSchema } from './reportSchema';
+import { getSharedValues } from './sharedValues';
 
 const optionalNumbersSchema = z.array(z.nullable(z.number()));
 
@@ -33,6 +41,9 @@ export const dependencyEntrySchema = z.object({
   isEdited: z.boolean(),
   pointSources: z.array(pointSourcesSchema),
   datasetSources: z.array(z.object({ datasetId: z.string(), revision: z.string() })),
+  copySources: z.optional(z.array(copySourceSchema)),
+  /** Omitted while `isEdited`. */
+  sharedValues: z.optional(sharedValuesSchema),
   context: usedContextSchema,
   outputs: z.array(outputPointSchema),
   levels: z.array(outputLevelSchema),
@@ -104,12 +115,8 @@ function groupLinkValues(draft: Draft): Map<string, Exclude<DraftValue, string |
 }
 
 /** Null for a calculation that has no result. */
-export function buildDependencyEntry({
-  id,
-  status,
-  draft,
-  result,
-}: Calculation): DependencyEntry | null {
+export function buildDependencyEntry(calculation: Calculation): DependencyEntry | null {
+  const { id, status, draft, result } = calculation;
   if (!result || status === 'draft') return null;
   const { report, context } = result;
   const entry: DependencyEntry = {
@@ -117,6 +124,8 @@ export function buildDependencyEntry({
     isEdited: status === 'stale',
     pointSources: [],
     datasetSources: draft.sourceLine ? [draft.sourceLine] : [],
+    ...(draft.copySources && { copySources: draft.copySources }),
+    ...(status === 'computed' && { sharedValues: getSharedValues(calculation) }),
     context,
     outputs: report.points,
     levels: report.levels,

@@ -1,5 +1,8 @@
 import * as z from 'zod/mini';
 
+import { LENGTH_UNITS } from '@/quantities/units';
+
+import { polylineSchema } from './geometrySchema';
 import { pointQuerySchema } from './pointQuery';
 import { entryFormatSchema } from './valueSchemas';
 
@@ -81,12 +84,22 @@ const sourceLineSchema = z.extend(datasetLinkSchema, {
   segmentIndex: z.optional(z.int()),
 });
 
+export const sharedValuesSchema = z.object({
+  boundary: z.optional(polylineSchema),
+  /** By the key of a top-level field. Lengths are in `lengthUnit`. */
+  texts: z.record(z.string(), z.string()),
+  lengthUnit: z.enum(LENGTH_UNITS),
+});
+
+export const copySourceSchema = z.extend(sharedValuesSchema, { calculationId: z.string() });
+
 export const draftSchema = z.object({
   format: entryFormatSchema,
   /** Null until the user chooses: ground on the project's grid, otherwise grid. */
   distanceBasis: z.nullable(distanceBasisSchema),
   values: z.record(z.string(), draftValueSchema),
   sourceLine: z.optional(sourceLineSchema),
+  copySources: z.optional(z.array(copySourceSchema)),
 });
 
 export type DistanceBasis = z.infer<typeof distanceBasisSchema>;
@@ -101,6 +114,10 @@ export type PointSetValue = z.infer<typeof pointSetValueSchema>;
 export type DatasetLink = z.infer<typeof datasetLinkSchema>;
 /** The imported line that a draft's corners were taken from. Replacing its layer rewrites them. */
 export type SourceLine = z.infer<typeof sourceLineSchema>;
+/** What a draft can copy from a computed calculation. */
+export type SharedValues = z.infer<typeof sharedValuesSchema>;
+/** The values that a draft copied, as they last were. An input that still equals its copy follows it. */
+export type CopySource = z.infer<typeof copySourceSchema>;
 export type DatasetValue = z.infer<typeof datasetValueSchema>;
 export type CellValue = z.infer<typeof cellValueSchema>;
 export type DraftRow = z.infer<typeof draftRowSchema>;

@@ -4,7 +4,7 @@ import { vertexSchema } from './datasets/linework';
 import { type Geometry, LINE_KINDS } from './geometry';
 
 const positionShape = { e: z.number(), n: z.number() };
-const polylineSchema = z.object({ vertices: z.array(vertexSchema), isClosed: z.boolean() });
+export const polylineSchema = z.object({ vertices: z.array(vertexSchema), isClosed: z.boolean() });
 
 export const boundsSchema = z.object({
   minE: z.number(),

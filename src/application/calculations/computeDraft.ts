@@ -11,6 +11,7 @@ import { readProjectInputs } from '../dependencies/projectInputs';
 import type { ProjectReader } from '../projectReader';
 import { readLinkedDatasets } from '../readRecords';
 import { refreshPegRows } from '../stakeout/refreshPegRows';
+import { refreshCopies } from './refreshCopies';
 
 export interface DraftComputation {
   /** With its links read again. */
@@ -27,7 +28,8 @@ export async function computeDraft(
 ): Promise<DraftComputation> {
   const { fields } = definition;
   const { points, datasets, context } = await readProjectInputs(reader, projectId);
-  const linkedDraft = refreshLinks(fields, typedDraft, { calculationId: id, points, datasets });
+  const copiedDraft = await refreshCopies(reader, definition, typedDraft, { points, context });
+  const linkedDraft = refreshLinks(fields, copiedDraft, { calculationId: id, points, datasets });
   const hasMovedPegs = definition.type === 'as-staked' && linkedDraft !== typedDraft;
   const draft = hasMovedPegs ? await refreshPegRows(reader, projectId, linkedDraft) : linkedDraft;
   const errors = listBrokenLinks({ fields, values: draft.values }, points);

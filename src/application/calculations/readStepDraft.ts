@@ -3,26 +3,28 @@ import { setRows } from '@/calculators/core/editDraft';
 import { createStepDraft, type NextStep, type StepSource } from '@/calculators/nextSteps';
 import { findCalculator } from '@/calculators/registry';
 import { AREA_FIELDS } from '@/calculators/traverses/area/areaFields';
-import { applyKnownArcs, listKnownArcs } from '@/calculators/traverses/area/knownArcs';
 import { requireValue } from '@/core/outcome';
+import type { Calculation } from '@/model/calculation';
 import type { Draft } from '@/model/draft';
 import { createSnapshot, getFollowedId, isPlotted, type SurveyPoint } from '@/model/point';
+import { createCopySource } from '@/model/sharedValues';
 
 import { readDependencies } from '../dependencies/readDependencies';
 import { isSameLocation } from '../dependencies/storedOutputs';
 import type { ProjectReader } from '../projectReader';
 import { selectRoadFormation } from '../roads/readRoadViews';
 import { readOpenedCalculation } from './calculationDerivation';
+import { copyArcs } from './readKnownArcs';
 
-async function readPegDraft(
+async function readPegCalculation(
   reader: ProjectReader,
   points: readonly SurveyPoint[],
-): Promise<Draft | undefined> {
+): Promise<Calculation | undefined> {
   for (const id of new Set(
     points.flatMap(({ positionOrigin }) => getFollowedId(positionOrigin) ?? []),
   )) {
     const calculation = (await readOpenedCalculation(reader, id))?.calculation;
-    if (calculation?.type === 'alignment-pegs') return calculation.draft;
+    if (calculation?.type === 'alignment-pegs') return calculation;
   }
   return undefined;
 }
@@ -30,13 +32,10 @@ async function readPegDraft(
 /** Fills an Area with the boundary of a result, with its arcs. A corner that is a project point is linked. */
 async function fillBoundary(
   reader: ProjectReader,
-  calculationId: string,
+  calculation: Calculation,
   draft: Draft,
 ): Promise<Draft> {
-  const { projectId, result } = requireValue(
-    await reader.getCalculation(calculationId),
-    'calculation',
-  );
+  const { id: calculationId, projectId, result } = calculation;
   const boundary = result?.geometry?.lines.find(({ kind }) => kind === 'boundary');
   if (!boundary) return draft;
   const { state, getIndex } = await readDependencies(reader, projectId);
@@ -55,8 +54,7 @@ async function fillBoundary(
       : createTypedPoint({ name: '', e, n, z: null }, draft.format);
     return createRow(AREA_FIELDS.points, { point: value });
   });
-  const filledDraft = setRows(draft, 'points', rows);
-  return applyKnownArcs(filledDraft, listKnownArcs(filledDraft, [boundary]), state.context);
+  return copyArcs(setRows(draft, 'points', rows), calculation, state.context).draft;
 }
 
 /** The draft with which `step` continues from the saved calculation `calculationId`. */
@@ -67,9 +65,11 @@ export async function readStepDraft(
   source: StepSource,
 ): Promise<Draft> {
   const { fields } = requireValue(findCalculator(step.type), step.type);
-  const pegDraft = step.pegKeys && (await readPegDraft(reader, source.points));
-  const draft = createStepDraft(fields, step, { ...source, pegDraft });
-  return step.input === 'corners'
-    ? fillBoundary(reader, calculationId, draft)
-    : selectRoadFormation(reader, draft);
+  const calculation = requireValue(await reader.getCalculation(calculationId), 'calculation');
+  const pegCalculation = step.pegKeys && (await readPegCalculation(reader, source.points));
+  const draft = createStepDraft(fields, step, { ...source, pegDraft: pegCalculation?.draft });
+  if (step.input === 'corners') return fillBoundary(reader, calculation, draft);
+  const keys = pegCalculation ? step.pegKeys : step.copiedKeys;
+  if (keys) draft.copySources = [createCopySource(pegCalculation ?? calculation, keys, false)];
+  return selectRoadFormation(reader, draft);
 }

@@ -115,6 +115,10 @@ export class DependencyIndex {
     for (const entry of entryChanges.added)
       this.addNode(yield* new DependencyNode(entry).compareAll(state));
     for (const { id } of [...entryChanges.removed, ...entryChanges.added]) {
+      for (const node of this.listReaders(id).concat(this.nodes.get(id) ?? [])) {
+        node.compareCopies((sourceId) => this.findEntry(sourceId));
+        this.recordChange(node);
+      }
       yield* visitInSlices(this.listFollowers(id), (point) => this.compareFollower(point));
     }
   }
@@ -137,7 +141,7 @@ export class DependencyIndex {
     return [...(this.followersByOriginId.get(originId) ?? [])];
   }
 
-  /** The entries that wrote the points and datasets that the entry `id` reads. */
+  /** The entries that wrote the points, datasets and copied values that the entry `id` reads. */
   listUpstreamIds(id: string): string[] {
     const { points, datasets } = this.state;
     const sourceIds = this.nodes.get(id)?.sourceIds ?? new Set<string>();
@@ -148,7 +152,8 @@ export class DependencyIndex {
     const producerIds = datasets.flatMap(
       (dataset) => (sourceIds.has(dataset.id) && dataset.calculationId) || [],
     );
-    return [...new Set([...originIds, ...producerIds])];
+    const copiedIds = this.findEntry(id)?.copySources?.map((copy) => copy.calculationId) ?? [];
+    return [...new Set([...originIds, ...producerIds, ...copiedIds])];
   }
 
   /** `startIds`, and every entry that reads their results, directly or not. */
@@ -157,7 +162,7 @@ export class DependencyIndex {
     // Iteration also visits the ids that are added during it.
     for (const id of ids) {
       const datasets = this.state.datasets.filter(({ calculationId }) => calculationId === id);
-      for (const output of [...this.listFollowers(id), ...datasets]) {
+      for (const output of [{ id }, ...this.listFollowers(id), ...datasets]) {
         for (const reader of this.listReaders(output.id))
           if (!skipsQueries || !reader.isQueryMemberOnly(output.id)) ids.add(reader.id);
       }
@@ -203,7 +208,9 @@ export class DependencyIndex {
     // Iteration also visits the ids that are added during it.
     for (const id of calculationIds) {
       const datasetId = datasetIdsByOrigin.get(id);
-      if (datasetId || !this.findEntry(id)?.isEdited) pendingIds.add(id);
+      const copiers = this.listReaders(id);
+      if (datasetId || copiers.length > 0 || !this.findEntry(id)?.isEdited) pendingIds.add(id);
+      for (const copier of copiers) calculationIds.add(copier.id);
       for (const point of this.listFollowers(id)) addPoint(point, id);
       if (!datasetId) continue;
       datasetIds.add(datasetId);

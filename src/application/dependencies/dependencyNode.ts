@@ -7,6 +7,7 @@ import type { DatasetSummary } from '@/model/dataset';
 import { type DependencyEntry, hasSourceValues, type PointSources } from '@/model/dependency';
 import { isPlotted, type SurveyPoint } from '@/model/point';
 import { createQueryMatcher } from '@/model/pointQuery';
+import { isCopyCurrent } from '@/model/sharedValues';
 
 import type { ProjectInputs } from './projectInputs';
 import { createOutputLookup, type OutputLookup } from './storedOutputs';
@@ -42,7 +43,7 @@ function isSourceChanged(
 /** An entry of the dependency index, with what has changed since it was computed. */
 export class DependencyNode {
   readonly id: string;
-  /** Points and datasets. */
+  /** Points, datasets and the calculations that it copies values from. */
   readonly sourceIds: ReadonlySet<string>;
   readonly hasQuery: boolean;
   hasChangedContext = false;
@@ -52,13 +53,14 @@ export class DependencyNode {
   private outputLookup: OutputLookup | undefined;
 
   constructor(readonly entry: DependencyEntry) {
-    const { id, pointSources, datasetSources } = entry;
+    const { id, pointSources, datasetSources, copySources = [] } = entry;
     this.id = id;
     this.sourceLookups = pointSources.map((sources) => createSourceLookup(sources, id));
     this.hasQuery = pointSources.some(({ query }) => query);
     this.sourceIds = new Set([
       ...pointSources.flatMap(({ pointIds, absentIds }) => pointIds.concat(absentIds)),
       ...datasetSources.map(({ datasetId }) => datasetId),
+      ...copySources.map(({ calculationId }) => calculationId),
     ]);
   }
 
@@ -96,6 +98,15 @@ export class DependencyNode {
     for (const { datasetId, revision } of this.entry.datasetSources) {
       const dataset = datasets.find(({ id }) => id === datasetId);
       setMembership(this.changedSourceIds, datasetId, dataset?.revision !== revision);
+    }
+  }
+
+  /** A copy keeps its values while its source is deleted. */
+  compareCopies(findEntry: (id: string) => DependencyEntry | undefined): void {
+    for (const copy of this.entry.copySources ?? []) {
+      const values = findEntry(copy.calculationId)?.sharedValues;
+      const isChanged = values !== undefined && !isCopyCurrent(copy, values);
+      setMembership(this.changedSourceIds, copy.calculationId, isChanged);
     }
   }
 

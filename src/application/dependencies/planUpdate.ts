@@ -153,8 +153,10 @@ class UpdateRun {
     const { project, projectId } = this;
     if (this.cyclicIds.has(entry.id)) return createFailure('cycle', [], CYCLE_REASON);
     const inputs = await readProjectInputs(project, projectId, [entry]);
-    const { isChanged } = await runJob(new DependencyNode(entry).compareAll(inputs));
-    if (!isChanged) return createSuccess(entry);
+    const node = await runJob(new DependencyNode(entry).compareAll(inputs));
+    const entries = entry.copySources ? await project.listDependencies(projectId) : [];
+    node.compareCopies((sourceId) => entries.find(({ id }) => id === sourceId));
+    if (!node.isChanged) return createSuccess(entry);
     const outcome = await derivation.planRefresh(project, projectId, entry.id, options, () =>
       readDependencies(project, projectId),
     );

@@ -9,10 +9,11 @@ import { fillPoints } from '@/calculators/core/fillPoints';
 import type { Curve } from '@/domain/geometry/arc';
 import { areCoincident } from '@/domain/geometry/coincidence';
 import { listSegments, locateOnSegment } from '@/domain/geometry/segment';
-import { type Draft, type SourceLine } from '@/model/draft';
+import { type CopySource, type Draft, type SourceLine } from '@/model/draft';
 import { type Polyline, type SpatialPoint } from '@/model/geometry';
 import { createSnapshot } from '@/model/point';
 import type { PointList } from '@/model/pointList';
+import { copyBoundary } from '@/model/sharedValues';
 import { formatTrimmed } from '@/quantities/formatNumber';
 import { type EntryFormat, METRES_PER_UNIT } from '@/quantities/units';
 
@@ -33,6 +34,8 @@ export interface PickPath {
   corners: PathCorner[];
   isClosed: boolean;
   sourceLine?: SourceLine;
+  /** The calculated boundary that the corners are on. */
+  sourceBoundary?: Pick<CopySource, 'calculationId' | 'boundary'>;
 }
 
 /** The whole of `line`, or only the side `sideIndex`. `picks` are its vertices. */
@@ -76,6 +79,8 @@ export function listLineCorners(
   const { line, name, figure, lineIndex } = pickedLine;
   const segmentIndex = isWhole ? undefined : pickedLine.segmentIndex;
   const path = traceCorners(line, name, listVertexPicks(pickedLine, points), segmentIndex);
+  if (figure.calculationType !== null && line.kind === 'boundary')
+    return { ...path, sourceBoundary: { calculationId: figure.id, boundary: copyBoundary(line) } };
   const dataset = findPickedLinework({ figures: [figure] });
   if (!dataset || lineIndex === null) return path;
   return {
@@ -96,7 +101,7 @@ export function listLineCorners(
  */
 export function createPickDraft(
   { fields }: CalculatorDefinition,
-  { corners, isClosed, sourceLine }: PickPath,
+  { corners, isClosed, sourceLine, sourceBoundary }: PickPath,
   format: EntryFormat,
   points: PointList,
   texts: DraftTexts = {},
@@ -109,7 +114,11 @@ export function createPickDraft(
     ...(hasArcs && { hasArcs, basis: 'grid' }),
   });
   // Only a table of corners with arcs can hold any revision of the line.
-  if (sourceLine && fields.hasArcs && fields.points) blankDraft.sourceLine = sourceLine;
+  if (fields.hasArcs && fields.points) {
+    if (sourceLine) blankDraft.sourceLine = sourceLine;
+    if (sourceBoundary)
+      blankDraft.copySources = [{ ...sourceBoundary, texts: {}, lengthUnit: format.lengthUnit }];
+  }
   return fillPoints(
     fields,
     assignNamePrefixes(fields, blankDraft, (name) => Boolean(points.findByName(name))),

@@ -28,7 +28,7 @@ export interface LineworkRevision {
 }
 
 /** In metres. A corner that differs from its line by more than rounding has been retyped. */
-const RETYPED_DISTANCE = 0.001;
+export const RETYPED_DISTANCE = 0.001;
 
 function traceSourceLine(
   linework: Linework,

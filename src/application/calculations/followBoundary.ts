@@ -1,0 +1,144 @@
+import {
+  computeRadiusFactor,
+  findSide,
+  getSideCurve,
+  setSideCurves,
+} from '@/calculators/core/boundarySides';
+import type { CalculatorDefinition } from '@/calculators/core/definition';
+import { createLinkedPoint, createRow, createTypedPoint } from '@/calculators/core/draft';
+import { getRows, setRows, setValue } from '@/calculators/core/editDraft';
+import type { TableField } from '@/calculators/core/fields';
+import { findPlottedPoint } from '@/calculators/core/refreshLinks';
+import type { Curve } from '@/domain/geometry/arc';
+import { computeDistance } from '@/domain/geometry/plane';
+import { computeBulge } from '@/domain/geometry/polyline';
+import type { Draft, DraftRow, PointValue } from '@/model/draft';
+import type { PlanePoint, Polyline } from '@/model/geometry';
+import { createSnapshot, getFollowedId, isPlotted } from '@/model/point';
+import { parseEntry } from '@/quantities/parseEntry';
+
+import type { ProjectInputs } from '../dependencies/projectInputs';
+import { traceCorners } from '../geometry/createPickDraft';
+import { RETYPED_DISTANCE } from '../geometry/reviseLineDraft';
+import { readPointPosition } from '../georeference/transformDraft';
+
+interface BoundaryRevision {
+  calculationId: string;
+  before: Polyline;
+  after: Polyline;
+}
+
+interface Corner {
+  row: DraftRow;
+  value: PointValue;
+  position: PlanePoint;
+}
+
+/** A radius that differs by a smaller share is the same one, rounded or on the other distance basis. */
+const RADIUS_TOLERANCE = 0.001;
+
+function isAt(first: PlanePoint, second: PlanePoint): boolean {
+  return computeDistance(first, second) < RETYPED_DISTANCE;
+}
+
+/** With `points`, a linked corner has the current position of its point. */
+function listCorners(draft: Draft, points?: ProjectInputs['points']): Corner[] {
+  return getRows(draft, 'points').flatMap((row) => {
+    const value = row.cells.point as PointValue;
+    const point =
+      points && value.link && !value.isDetached && findPlottedPoint(points, value.link.pointId);
+    const position = point || readPointPosition(value, draft.format);
+    return position ? { row, value, position } : [];
+  });
+}
+
+/** `boundary` as it is, and with its large arcs divided as a map pick divides them. */
+function listTracings(boundary: Polyline): Polyline[] {
+  const picks = boundary.vertices.map(({ e, n }) => ({ e, n, z: null, name: '', point: null }));
+  const { corners, isClosed } = traceCorners(boundary, '', picks);
+  const vertices = corners.map(({ pick: { e, n }, curve }) => ({
+    e,
+    n,
+    bulge: curve && computeBulge(curve.sweep),
+  }));
+  return [boundary, { vertices, isClosed }];
+}
+
+function hasCurve({ values, format }: Draft, { cells }: DraftRow, curve: Curve | null): boolean {
+  const turn = values.hasArcs ? cells.turn : 'straight';
+  if (!curve) return turn === 'straight';
+  const radius = parseEntry(cells.radius as string, 'length', format);
+  return (
+    turn === (curve.sweep > 0 ? 'right' : 'left') &&
+    radius.ok &&
+    Math.abs(radius.value / curve.radius - 1) < RADIUS_TOLERANCE
+  );
+}
+
+/**
+ * Gives each corner and side that `draft` still has from `before` its value in `after`. The links of
+ * `draft` must not have been read again yet, because their snapshots locate it on `before`.
+ */
+export function followBoundary(
+  definition: CalculatorDefinition,
+  draft: Draft,
+  { calculationId, before, after }: BoundaryRevision,
+  { points, context }: Pick<ProjectInputs, 'points' | 'context'>,
+): Draft {
+  const [oldLines, newLines] = [before, after].map(listTracings);
+  const keepsIndices = (lineIndex: number): boolean =>
+    oldLines[lineIndex].vertices.length === newLines[lineIndex].vertices.length;
+  const corners = listCorners(draft);
+  const curves = new Map<string, Curve | null>();
+  const radiusFactor = computeRadiusFactor(definition, draft, context);
+  const createTypedCorner = (name: string, { e, n }: PlanePoint): PointValue =>
+    createTypedPoint({ name, e, n, z: null }, draft.format);
+
+  const wholeIndex = oldLines.findIndex(
+    ({ vertices }) =>
+      vertices.length === corners.length &&
+      vertices.every((vertex, index) => isAt(vertex, corners[index].position)),
+  );
+  if (wholeIndex >= 0 && !keepsIndices(wholeIndex)) {
+    const currentCorners = listCorners(draft, points);
+    const storedPoints = points.all
+      .filter(isPlotted)
+      .filter(({ positionOrigin }) => getFollowedId(positionOrigin) === calculationId);
+    const rows = newLines[wholeIndex].vertices.map((vertex, vertexIndex) => {
+      const point = storedPoints.find((candidate) => isAt(candidate, vertex));
+      const row =
+        currentCorners.find(({ position }) => isAt(position, vertex))?.row ??
+        createRow(definition.fields.points as TableField, { point: createTypedCorner('', vertex) });
+      const side = { lineIndex: wholeIndex, vertexIndex, isReversed: false };
+      curves.set(row.rowId, getSideCurve(newLines, side));
+      const value = point && createLinkedPoint(createSnapshot(point), draft.format);
+      return value ? { ...row, cells: { ...row.cells, point: value } } : row;
+    });
+    return setSideCurves(setRows(draft, 'points', rows), curves, radiusFactor);
+  }
+
+  let movedDraft = draft;
+  for (const { row, value, position } of corners.filter((corner) => !corner.value.link)) {
+    const [vertex] = oldLines.flatMap(({ vertices }, lineIndex) => {
+      const index = vertices.findIndex((candidate) => isAt(candidate, position));
+      return index >= 0 && keepsIndices(lineIndex) ? newLines[lineIndex].vertices[index] : [];
+    });
+    if (!vertex) continue;
+    const movedValue = { ...createTypedCorner(value.name, vertex), z: value.z };
+    movedDraft = setValue(movedDraft, ['points', row.rowId, 'point'], movedValue);
+  }
+  const movedCorners = listCorners(movedDraft, points);
+  corners.forEach(({ row, position }, index) => {
+    const nextIndex = (index + 1) % corners.length;
+    const oldSide = findSide(oldLines, position, corners[nextIndex].position);
+    const oldCurve = oldSide && getSideCurve(oldLines, oldSide);
+    if (!oldSide || !hasCurve(draft, row, oldCurve)) return;
+    const side =
+      findSide(newLines, movedCorners[index].position, movedCorners[nextIndex].position) ??
+      // The stored corners of `after` have not moved yet while their update is postponed.
+      (keepsIndices(oldSide.lineIndex) ? oldSide : null);
+    const curve = side && getSideCurve(newLines, side);
+    if (side && (curve ?? oldCurve)) curves.set(row.rowId, curve);
+  });
+  return setSideCurves(movedDraft, curves, radiusFactor);
+}
