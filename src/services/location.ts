@@ -20,7 +20,7 @@ export type LocationAccess =
   'precise' | 'approximate' | 'denied' | 'servicesOff' | 'noPlayServices' | 'unsupported';
 
 export interface LocationListener {
-  onSample(reading: LocationSample): void;
+  onSample(sample: LocationSample): void;
   onAccessChange(access: LocationAccess): void;
   /** The last reading no longer describes the position. The source resumes by itself. */
   onInterruption(): void;

@@ -69,7 +69,7 @@ function convertLocation({ coords, timestamp, mocked }: Location.LocationObject)
 
 /** One native watch, without its cached, repeated and invalid fixes. */
 function startNativeWatch(
-  onSample: (reading: LocationSample) => void,
+  onSample: (sample: LocationSample) => void,
   onError: () => void,
 ): () => void {
   const startTime = Date.now();
@@ -113,11 +113,11 @@ function watchPosition(listener: LocationListener): () => void {
     Platform.OS === 'android' ? 'unchecked' : 'checked';
   let hasRecentSample = false;
 
-  function handleSample(reading: LocationSample): void {
+  function handleSample(sample: LocationSample): void {
     hasRecentSample = true;
     if (playServices === 'missing') void refreshWatch();
     playServices = 'checked';
-    listener.onSample(reading);
+    listener.onSample(sample);
   }
 
   /** An iOS watch ends after an error; the next poll starts another. */
