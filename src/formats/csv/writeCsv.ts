@@ -42,7 +42,8 @@ export function* writeCsvRecords<Item>(
     const chunk = encodeRows(
       items.slice(start, start + ROWS_PER_STEP).map((item) => buildRow(item)),
     );
-    hasNonAscii ||= NON_ASCII_PATTERN.test(chunk);
+    // The test also flattens the concatenated string, which `join` would do for all in one task.
+    hasNonAscii = NON_ASCII_PATTERN.test(chunk) || hasNonAscii;
     chunks.push(chunk);
   }
   return (hasNonAscii ? BYTE_ORDER_MARK : '') + chunks.join('');
