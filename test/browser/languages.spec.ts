@@ -103,17 +103,32 @@ test.describe(() => {
           : contents.calculations.map(
               ({ id }) => `/project/${contents.project.id}/calculation/${id}`,
             );
+      const menuNames = Object.keys(catalog).flatMap((id) =>
+        /^[\w ]+ menu$/.test(id) ? catalog[id] : [],
+      );
+      const menuButton = page.locator(
+        menuNames.map((name) => `[aria-label="${name}"]:visible`).join(),
+      );
+      let menuCount = 0;
       const urlsByFailure = {};
       for (const url of urls) {
         await navigateInApp(page, url);
         await page.waitForFunction(() => !document.querySelector('[role=progressbar]'));
+        const hasMenu = (subject === 'route' || menuCount === 0) && (await menuButton.count()) > 0;
+        if (hasMenu) {
+          await menuButton.click();
+          await expect(getDialog(page)).toBeVisible();
+          menuCount++;
+        }
         const { texts, clippedTexts } = await readPageText(page);
+        if (hasMenu) await clickButton(getDialog(page), catalog.Close);
         for (const word of texts.flatMap(listWords))
           if (!dataWords.has(word)) urlsByFailure[`untranslated: ${word}`] ??= url;
         // A long name of the user's may end in an ellipsis.
         for (const text of clippedTexts)
           if (text.includes('é')) urlsByFailure[`clipped: ${text}`] ??= url;
       }
+      expect(menuCount).toBeGreaterThan(0);
       expect(urlsByFailure).toEqual({});
     });
 });

@@ -298,6 +298,13 @@ describe('changing the georeference', () => {
     ).toEqual(UTM_37S);
   });
 
+  test('another system also switches off the horizontal pairs of an unapplied edit', async () => {
+    const pairs = [buildPair(observation, { ...controlPoint, z: 1679 })];
+    const georeference = { ...previous, calibrationDraft: { ...EMPTY_CALIBRATION, pairs } };
+    const { calibrationDraft } = replaceSystem(georeference, await loadEpsgSystem(21037));
+    expect(calibrationDraft.pairs).toMatchObject([{ usesHorizontal: false, usesVertical: true }]);
+  });
+
   test('another system switches the horizontal pairs off and keeps the benchmark', async () => {
     const { georeference } = await calibrateSite(previous, [
       buildPair(observation, { ...controlPoint, z: 1679 }),

@@ -33,11 +33,11 @@ export function isSameSystem(first: CoordinateSystem, second: CoordinateSystem):
 
 /**
  * `georeference` on another system. The known coordinates of a horizontal calibration belong to the
- * previous grid, so its pairs are switched off, unless they now define a local grid. A height
- * calibration and a geoid stay; a shift grid does not.
+ * previous grid, so its pairs, applied or not, are switched off, unless they now define a local
+ * grid. A height calibration and a geoid stay; a shift grid does not.
  */
 export function replaceSystem(georeference: Georeference, system: CoordinateSystem): Georeference {
-  const { site, calibration } = georeference;
+  const { site } = georeference;
   const nextGeoreference = { ...georeference, system: normalizeSystem(system) };
   if (nextGeoreference.grids && !isSameSystem(georeference.system, nextGeoreference.system)) {
     nextGeoreference.grids = { geoid: nextGeoreference.grids.geoid };
@@ -50,9 +50,14 @@ export function replaceSystem(georeference: Georeference, system: CoordinateSyst
   }
   const keepsPairs =
     system.kind === 'local' || isSameSystem(georeference.system, nextGeoreference.system);
-  if (!calibration || keepsPairs) return nextGeoreference;
-  const pairs = calibration.pairs.map((pair) => ({ ...pair, usesHorizontal: false }));
-  return { ...nextGeoreference, calibration: { ...calibration, pairs } };
+  if (keepsPairs) return nextGeoreference;
+  for (const key of ['calibration', 'calibrationDraft'] as const) {
+    const calibration = georeference[key];
+    if (!calibration) continue;
+    const pairs = calibration.pairs.map((pair) => ({ ...pair, usesHorizontal: false }));
+    nextGeoreference[key] = { ...calibration, pairs };
+  }
+  return nextGeoreference;
 }
 
 /** `georeference` with `calibration` applied. Its first mark counts as an observed point. */
