@@ -27,7 +27,7 @@ import { createUtmSystem, readSnapshot } from './site';
 const UNDO_PROBABILITY = 0.25;
 const RESTART_PROBABILITY = 0.05;
 
-function createContext({ store, projectId }, snapshot, seed, stepIndex) {
+export function createContext({ store, projectId }, snapshot, seed, stepIndex) {
   const random = createRandom(seed);
   let nameCount = 0;
   return {

@@ -103,6 +103,8 @@ class UpdateRun {
   readonly blocked = new Map<string, BlockedEntry>();
   readonly waitingIds = new Set<string>();
   readonly relevantChoices = new Set<keyof UpdateChoices>();
+  /** The records that a refresh has deleted, as a network does with a traverse that it replaces. */
+  private readonly removedIds = new Set<string>();
   private outputSets = new Map<string, OutputSet>();
 
   constructor(
@@ -162,6 +164,8 @@ class UpdateRun {
     );
     if (!outcome.ok) return outcome;
     project.addChanges(outcome.value);
+    for (const changes of Object.values(outcome.value.records ?? {}))
+      for (const id of changes?.removeIds ?? []) this.removedIds.add(id);
     return createSuccess(
       project.findChangedEntry(entry.id) ??
         (await derivation.listEntries(project, projectId)).find(({ id }) => id === entry.id),
@@ -171,6 +175,7 @@ class UpdateRun {
   private async runStep(step: UpdateStep, options: JobOptions): Promise<void> {
     const { project, projectId, request: choices, relevantChoices } = this;
     const { id } = step.entry;
+    if (this.removedIds.has(id)) return;
     const description = await step.derivation.describeEntry(project, projectId, id);
     const outcome = await this.refreshEntry(step, options);
     if (!outcome.ok) {

@@ -29,9 +29,9 @@ export const circleCalculator = defineCalculator({
   outputKind: 'unnamed',
   usesScale: 'choice',
   fields: {
-    start: { kind: 'point', label: msg('Point 1') },
-    middle: { kind: 'point', label: msg('Point 2') },
-    end: { kind: 'point', label: msg('Point 3') },
+    start: { kind: 'point', usesElevation: true, label: msg('Point 1') },
+    middle: { kind: 'point', usesElevation: true, label: msg('Point 2') },
+    end: { kind: 'point', usesElevation: true, label: msg('Point 3') },
   },
   computeResult: ({ start, middle, end }) => computeCircle(start, middle, end),
   buildReport(circle, { start, middle, end }, { scale }) {

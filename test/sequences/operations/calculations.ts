@@ -54,8 +54,8 @@ async function planNewCalculation(context, definition) {
   };
 }
 
-export function addCalculation(context) {
-  return planNewCalculation(context, context.pickItem(CALCULATORS));
+export function addCalculation(context, definition = context.pickItem(CALCULATORS)) {
+  return planNewCalculation(context, definition);
 }
 
 export function addLevelRun(context) {
