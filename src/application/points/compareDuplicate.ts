@@ -12,6 +12,8 @@ export interface DuplicateComparison {
   distance: number | null;
   /** The second point's elevation minus the first's. */
   heightDifference: number | null;
+  /** The code of the second point, where it has one that differs. */
+  newCode?: string;
 }
 
 /** Metres. Covers the rounding of exported coordinates to 4 decimals. */
@@ -36,7 +38,12 @@ function addsInformation(first: SurveyPoint, second: SurveyPoint): boolean {
 export function compareDuplicate(first: SurveyPoint, second: SurveyPoint): DuplicateComparison {
   const distance = isPlotted(first) && isPlotted(second) ? computeDistance(first, second) : null;
   const heightDifference = first.z === null || second.z === null ? null : second.z - first.z;
-  const values = { name: second.name, distance, heightDifference };
+  const values = {
+    name: second.name,
+    distance,
+    heightDifference,
+    ...(second.code && second.code !== first.code ? { newCode: second.code } : null),
+  };
   const accuracy = Math.hypot(
     first.observation?.horizontalAccuracy ?? 0,
     second.observation?.horizontalAccuracy ?? 0,

@@ -1,13 +1,14 @@
 import { router } from 'expo-router';
 import MapIcon from 'lucide-react-native/icons/map';
 import Share from 'lucide-react-native/icons/share';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useEffect, useMemo, useState } from 'react';
 
 import { getCalculationName } from '@/calculators/calculationNames';
 import { formatLabel, type Label, msg, t } from '@/core/message';
 import { useCurrentProject } from '@/features/currentProject/currentProject';
 import { getProjectRoute } from '@/features/currentProject/projectRoute';
 import { useProjectGrid } from '@/features/currentProject/useProjectGrid';
+import { loadPdfModule } from '@/features/pdf/pdfFiles';
 import { PhotoExportRow } from '@/features/photoLibrary/PhotoExportRow';
 import { CurrentValuesGate } from '@/features/updates/CurrentValuesGate';
 import { UpdateNotice } from '@/features/updates/UpdateNotice';
@@ -66,6 +67,8 @@ function FormatList({ scope }: { scope: ExportScope }): ReactElement {
   const staleNames = scope.summaries
     .filter(({ status }) => status === 'stale')
     .map(getCalculationName);
+  // The PDF library loads while the user chooses. A failure shows when a PDF is built.
+  useEffect(() => void Promise.allSettled([loadPdfModule()]), []);
   const emptyKinds = useMemo(() => listEmptyKinds(scope), [scope]);
   const isWholeProject = !scope.calculation && !scope.isSelection;
   return (

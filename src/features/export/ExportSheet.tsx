@@ -1,12 +1,11 @@
 import Share from 'lucide-react-native/icons/share';
-import { type ReactElement, useEffect, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 
 import { sortByKey } from '@/core/lists';
 import { t } from '@/core/message';
 import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
 import { useSettings, useStore } from '@/features/data';
 import { useViewRecorder } from '@/features/map/useProjectView';
-import { loadPdfModule } from '@/features/pdf/pdfFiles';
 import { SaveToDeviceButton } from '@/features/sharing/SaveToDeviceButton';
 import type { FileDestination } from '@/features/sharing/useFileDelivery';
 import { useFileExport } from '@/features/sharing/useFileExport';
@@ -107,10 +106,6 @@ export function ExportSheet({
   // A report has no limitations to show, so it is built only once its contents are chosen.
   const isReport = format.id === 'pdf';
   const { isPreparing, ...preparedFile } = usePreparedFile(isReport ? null : request);
-  // The library loads meanwhile. A failure shows when the report is built.
-  useEffect(() => {
-    if (isReport) void Promise.allSettled([loadPdfModule()]);
-  }, [isReport]);
   const outcome = request.items.length === 0 ? NO_CONTENTS : preparedFile.outcome;
 
   const failure =

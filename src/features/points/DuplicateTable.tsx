@@ -32,6 +32,8 @@ export function DuplicateTable({
       formatCell: ({ heightDifference }) => formatLength(heightDifference),
     },
   ];
+  if (rows.some(({ newCode }) => newCode))
+    columns.push({ label: t('New code'), isText: true, formatCell: ({ newCode = '' }) => newCode });
   if (rows.some(({ newName }) => newName))
     columns.push({ label: t('New name'), isText: true, formatCell: ({ newName = '' }) => newName });
   return <DataTable label={label} columns={columns} items={items} />;

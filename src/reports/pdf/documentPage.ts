@@ -40,6 +40,11 @@ export interface TextRun extends ScreenPoint {
   rotation?: number;
 }
 
+/** Content that is the same on many pages. The first of them sets `stream`. */
+export interface PageTemplate {
+  stream?: { ref: PDFRef; pdfFonts: PDFFont[] };
+}
+
 const ALIGNMENT_FRACTIONS: Record<Alignment, number> = { left: 0, centre: 0.5, right: 1 };
 
 /** The fastest level, with a hash table that suits one page. */
@@ -189,13 +194,31 @@ export class DocumentPage {
     }
   }
 
+  /** Adds what `drawContent` draws, as a stream that the pages with one `template` share. */
+  drawSharedContent(template: PageTemplate, drawContent: () => void): void {
+    this.flushContent();
+    this.state = {};
+    if (template.stream) {
+      template.stream.pdfFonts.forEach((pdfFont) => this.getFontKey(pdfFont));
+      this.node.addContentStream(template.stream.ref);
+    } else {
+      drawContent();
+      template.stream = { ref: this.writeStream(), pdfFonts: [...this.fontKeys.keys()] };
+    }
+  }
+
   /** Adds what has been drawn since the last call to the document, as one stream. */
   flushContent(): void {
-    if (this.content === '') return;
+    if (this.content !== '') this.writeStream();
+  }
+
+  private writeStream(): PDFRef {
     const { context } = this.node;
     const bytes = zlibSync(strToU8(this.content), COMPRESSION);
-    this.node.addContentStream(context.register(context.stream(bytes, { Filter: 'FlateDecode' })));
+    const ref = context.register(context.stream(bytes, { Filter: 'FlateDecode' }));
+    this.node.addContentStream(ref);
     this.content = '';
+    return ref;
   }
 
   private flushLongContent(): boolean {
@@ -221,7 +244,7 @@ export class DocumentPage {
   private getFontKey(pdfFont: PDFFont): string {
     let key = this.fontKeys.get(pdfFont);
     if (!key) {
-      key = `F${this.fontKeys.size}`;
+      key = `F${pdfFont.ref.objectNumber}`;
       this.node.setFontDictionary(PDFName.of(key), pdfFont.ref);
       this.fontKeys.set(pdfFont, key);
     }

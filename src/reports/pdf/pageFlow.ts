@@ -4,7 +4,7 @@ import type { PaperSize } from '@/model/settings';
 
 import { type Alignment, type ColorName, type TextStyle } from '../drawing/drawing';
 import { wrapText } from '../drawing/text';
-import { type DocumentFonts, DocumentPage, selectFont } from './documentPage';
+import { type DocumentFonts, DocumentPage, type PageTemplate, selectFont } from './documentPage';
 
 /** In points. The left margin leaves room for punched holes, and the bottom for the signatures. */
 export const PAGE_MARGIN = { top: 54, right: 40, bottom: 84, left: 56 };
@@ -37,6 +37,7 @@ export class PageFlow {
   readonly paperSize: PaperSize;
   readonly fonts: DocumentFonts;
   readonly pages: DocumentPage[] = [];
+  readonly signatureTemplate: PageTemplate = {};
   readonly left = PAGE_MARGIN.left;
   readonly width: number;
   readonly bottom: number;

@@ -10,7 +10,8 @@ import { BLOCK_GAP, DOCUMENT_TEXT, getLineHeight, PAGE_MARGIN, type PageFlow } f
 const CELL_PADDING = 6;
 const LABEL_HEIGHT = 13;
 const TITLE_BLOCK_FRACTIONS = [0.62, 0.38];
-const SIGNATURE_FRACTIONS = [0.28, 0.135, 0.28, 0.135, 0.17];
+const PAGE_NUMBER_FRACTION = 0.2;
+const SIGNATURE_FRACTIONS = [0.27, 0.13, 0.27, 0.13, PAGE_NUMBER_FRACTION];
 const SIGNATURE_HEIGHT = 36;
 
 const MISSING_CHARACTER_NOTE = msg(
@@ -71,7 +72,7 @@ export function writeTitle(flow: PageFlow, { title, titleBlock }: ReportDocument
   flow.y += BLOCK_GAP;
 }
 
-/** Adds the running header and the signature strip, which identify a page that comes loose. */
+/** Completes a page with the running header and the signature strip, which identify a page that comes loose. */
 export function drawPageFrame(
   flow: PageFlow,
   pageIndex: number,
@@ -80,7 +81,7 @@ export function drawPageFrame(
 ): void {
   const page = flow.pages[pageIndex];
   const { regular, bold } = flow.fonts;
-  const { label } = DOCUMENT_TEXT;
+  const { label, strong } = DOCUMENT_TEXT;
   const fitText = (text: string, fraction: number): string =>
     truncateLine(regular.replaceMissing(text), label.fontSize, flow.width * fraction);
   const headerY = PAGE_MARGIN.top - 16;
@@ -88,28 +89,36 @@ export function drawPageFrame(
     { text: fitText(heading, 0.55), x: flow.left, y: headerY },
     { text: fitText(projectName, 0.35), x: flow.left + flow.width, y: headerY, alignment: 'right' },
   ]);
-  const cells = [
-    ...[t('Computed by'), t('Date'), t('Checked by'), t('Date')].map((name) => ({
-      label: name,
-      text: '',
-    })),
+  const y = flow.bottom + BLOCK_GAP + 2;
+  page.drawText(strong, [
     {
-      label: '',
       text: t('Page {pageNumber} of {pageCount}', {
         pageNumber: pageIndex + 1,
         pageCount: flow.pages.length,
       }),
+      x: flow.left + flow.width * (1 - PAGE_NUMBER_FRACTION / 2),
+      y: y + LABEL_HEIGHT + strong.fontSize,
+      alignment: 'centre',
     },
-  ];
-  const y = flow.bottom + BLOCK_GAP + 2;
-  const height = drawCells(flow, page, cells, {
-    y,
-    fractions: SIGNATURE_FRACTIONS,
-    minHeight: SIGNATURE_HEIGHT,
-  });
+  ]);
   if (regular.hasMissingCharacters || bold.hasMissingCharacters) {
     page.drawText(label, [
-      { text: formatLabel(MISSING_CHARACTER_NOTE), x: flow.left, y: y + height + BLOCK_GAP },
+      {
+        text: formatLabel(MISSING_CHARACTER_NOTE),
+        x: flow.left,
+        y: y + SIGNATURE_HEIGHT + BLOCK_GAP,
+      },
     ]);
   }
+  page.drawSharedContent(flow.signatureTemplate, () => {
+    const cells = [t('Computed by'), t('Date'), t('Checked by'), t('Date'), ''].map((name) => ({
+      label: name,
+      text: '',
+    }));
+    drawCells(flow, page, cells, {
+      y,
+      fractions: SIGNATURE_FRACTIONS,
+      minHeight: SIGNATURE_HEIGHT,
+    });
+  });
 }

@@ -88,7 +88,6 @@ function* writeDocuments(
   for (const [pageIndex, heading] of pageHeadings.entries()) {
     yield 1;
     drawPageFrame(flow, pageIndex, heading, projectName);
-    flow.pages[pageIndex].flushContent();
   }
 }
 

@@ -179,6 +179,11 @@ describe('duplicate names', () => {
   const points = [buildPoint('site', 'a', { id: 'old', e: 0, n: 0 }), buildPoint('site', 'P1')];
   const text = 'P,E,N\nA,3,4\nB,1,0\nB,2,0\nB_2,3,0\n,4,0';
 
+  test('a point that returns with another code shows that code as its difference', async () => {
+    const { names } = await planFile('P,E,N,Code\nA,0,0,IP', { project: LOCAL, points });
+    expect(names.duplicates.sameMark).toMatchObject([{ distance: 0, newCode: 'IP' }]);
+  });
+
   test('a join command follows the point of its own file that is renamed', async () => {
     const plan = await planFile('P,E,N,Code\nA,3,4,FENCE1\nB,9,4,FENCE2 JPNA', {
       project: LOCAL,
