@@ -50,6 +50,8 @@ export const instrumentSetupSchema = z.extend(usedControlSchema, {
   isAdjusted: z.optional(z.boolean()),
   /** They orient it when the network adjustment does not hold its bearing, or omits a backsight. */
   orientingPointingIds: z.optional(z.array(z.string())),
+  /** Its raw file stated the length unit, so its lengths do not depend on the project's. */
+  hasStatedUnit: z.optional(z.literal(true)),
   /** Set for a setup that was merged from another crew. */
   crewName: z.optional(z.string()),
   /** The values as first recorded; present once any has been corrected. */

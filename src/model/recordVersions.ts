@@ -138,11 +138,12 @@ function selectInput(kind: RecordKind, record: ProjectRecord): object {
       const { type, title, status, draft } = record as Calculation;
       const values = selectDraftInput(draft.values);
       const sourceLine = draft.sourceLine && { datasetId: draft.sourceLine.datasetId };
+      const copySources = draft.copySources?.map(({ calculationId }) => ({ calculationId }));
       return {
         type,
         title: removeCrewSuffix(title),
         status,
-        draft: { ...draft, values, sourceLine },
+        draft: { ...draft, values, sourceLine, copySources },
         rowIds: listOutputRowIds(record as Calculation),
       };
     }

@@ -79,8 +79,8 @@ function computeBacksightMisfit({ setup, pointings }: SetupRecords, ratio: numbe
 
 /**
  * Lengths that were entered with misread coordinates were misread by the same `unitRatio`, unless
- * their backsights fit the new coordinates as they are. `reinterpretControl` returns null for a point
- * that keeps its coordinates.
+ * their file stated its unit or their backsights fit the new coordinates as they are.
+ * `reinterpretControl` returns null for a point whose records keep their lengths.
  */
 export function reinterpretFieldBook(
   book: readonly SetupRecords[],
@@ -95,7 +95,7 @@ export function reinterpretFieldBook(
     // Two kinds of foot fit about equally well, which is no evidence.
     return 2 * computeBacksightMisfit(records, 1) < computeBacksightMisfit(records, unitRatio);
   };
-  const candidates = book.filter(({ setup }) => hasMisreadControl(setup));
+  const candidates = book.filter(({ setup }) => !setup.hasStatedUnit && hasMisreadControl(setup));
   // The setups of one raw file have one unit, and one time of creation.
   const correctTimes = new Set(
     candidates.filter(fitsNewControl).map(({ setup }) => setup.createdAt),

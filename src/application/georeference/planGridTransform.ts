@@ -37,11 +37,16 @@ function* transformRecords(
   transform: GridTransform,
   knownConversion?: Conversion,
 ): Job<GridRecords> {
-  const { convertPoint, reinterpretation, grid } = transform;
+  const { convertPoint, reinterpretation, grid, keptIds } = transform;
   const conversion =
     convertPoint && (knownConversion ?? (yield* convertRecords(records, convertPoint)));
+  const candidates = conversion?.unconvertible ?? records;
+  const isMisread = ({ id }: { id: string }): boolean => !keptIds?.has(id);
   const { points, datasets } = yield* reinterpretRecords(
-    conversion?.unconvertible ?? records,
+    {
+      points: candidates.points.filter(isMisread),
+      datasets: candidates.datasets.filter(isMisread),
+    },
     reinterpretation,
     grid,
   );

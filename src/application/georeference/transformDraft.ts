@@ -28,7 +28,10 @@ export interface GridTransform {
   convertPoint: GridConversion | null;
   /** Applies to those that are not converted, and that it puts on `grid`. */
   reinterpretation: Reinterpretation;
-  grid: ProjectGrid;
+  /** Null for assumed coordinates, where `reinterpretation` applies at any position. */
+  grid: ProjectGrid | null;
+  /** Points and datasets that were entered in their true unit, where no `grid` shows it. */
+  keptIds?: ReadonlySet<string>;
 }
 
 /** Metres. A smaller turn than `MIN_CHANGE_METRES` over this distance leaves a bearing true. */
@@ -106,7 +109,7 @@ export function transformDraft(
   points: PointList,
 ): Draft | null {
   const { positions, hasBearing, hasShift } = inspectDraft(fields, draft);
-  if (hasShift) return null;
+  if (hasShift && grid) return null;
   if (convertPoint && positions.some((position) => convertPoint(position))) {
     if (hasBearing && positions.some((position) => isRotatedAt(position, convertPoint)))
       return null;
@@ -123,12 +126,12 @@ export function transformDraft(
       },
     );
   }
-  if (!positions.some((position) => reinterpretOnGrid(position, reinterpretation, grid)))
+  if (grid && !positions.some((position) => reinterpretOnGrid(position, reinterpretation, grid)))
     return draft;
   const lengthUnit = findLengthUnit(
     METRES_PER_UNIT[draft.format.lengthUnit] * reinterpretation.unitRatio,
   );
-  if (!lengthUnit) return null;
+  if (!lengthUnit) return grid ? null : draft;
   return mapPointValues(
     fields,
     { ...draft, format: { ...draft.format, lengthUnit } },

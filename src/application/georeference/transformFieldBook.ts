@@ -28,7 +28,7 @@ function listPageItems<Name extends CollectionName>(
 export function createFieldBookTransform(
   book: FieldBook,
   deletedPages: readonly RecordPage[],
-  { convertPoint, reinterpretation, grid }: GridTransform,
+  { convertPoint, reinterpretation, grid, keptIds }: GridTransform,
 ): FieldBookTransform {
   const deletedPointings = groupBySetup(listPageItems(deletedPages, 'pointings'));
   const deletedBook = listPageItems(deletedPages, 'setups').map((setup) => ({
@@ -38,7 +38,10 @@ export function createFieldBookTransform(
   const { reinterpretSetup, reinterpretPointing, reinterpretTaping } = reinterpretFieldBook(
     book.concat(deletedBook),
     reinterpretation.unitRatio,
-    (point) => (convertPoint?.(point) ? null : reinterpretOnGrid(point, reinterpretation, grid)),
+    (point) => {
+      if (keptIds?.has(point.pointId)) return point;
+      return convertPoint?.(point) ? null : reinterpretOnGrid(point, reinterpretation, grid);
+    },
   );
   return {
     setups: (setup) => reinterpretSetup(convertPoint ? convertSetup(setup, convertPoint) : setup),

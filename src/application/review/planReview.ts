@@ -32,6 +32,8 @@ export interface Review extends Pick<UpdatePlan, 'blocked' | 'waitingCount'> {
   /** The change alone, which leaves its consequences stale. */
   ownChanges: ChangeSet;
   pointChanges: PointChange[];
+  /** From the points as `ownChanges` leaves them. */
+  consequentChanges: PointChange[];
   resultChanges: ResultChange[];
   /** Results that fail a check and would still move points. */
   failingTitles: Label[];
@@ -169,6 +171,7 @@ export async function planReview(
     blocked,
     waitingCount,
     resultChanges,
+    consequentChanges,
     changes: await recordDeletion(reader, projectId, changes),
     ownChanges: await recordDeletion(reader, projectId, ownChanges),
     pointChanges: listPointChanges(await reader.getPoints(projectId), changes),

@@ -17,6 +17,7 @@ import { NumberField } from '@/ui/NumberField';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 
+import { ReinterpretationNotice } from './ReinterpretationNotice';
 import { UnitChoices } from './UnitChoices';
 
 interface ToleranceField {
@@ -110,6 +111,7 @@ export function ProjectSettingsScreen(): ReactElement {
       project: buildChange(await readProject(store, project.id)),
     }));
   const writeCorrection = useCorrectionWriter();
+  const [enteredUnit, setEnteredUnit] = useState(project.units.lengthUnit);
 
   async function changeUnits(change: Partial<Units>): Promise<void> {
     const planChange = (): Promise<ChangeSet> => planUnitChange(store, project.id, change);
@@ -124,7 +126,18 @@ export function ProjectSettingsScreen(): ReactElement {
     <Screen title={t('Units and tolerances')} subtitle={project.name}>
       <Section title={t('Units')}>
         <Text color="mutedText">{t('Changing a unit never moves a point.')}</Text>
-        <UnitChoices units={project.units} onChange={changeUnits} />
+        <UnitChoices
+          units={project.units}
+          lengthNotice={
+            enteredUnit !== project.units.lengthUnit && (
+              <ReinterpretationNotice
+                enteredUnit={enteredUnit}
+                onChangeEnteredUnit={setEnteredUnit}
+              />
+            )
+          }
+          onChange={changeUnits}
+        />
       </Section>
       <Section title={t('Tolerances')}>
         {TOLERANCE_FIELDS.map((field) => (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
 
 import { type Label, msg } from '@/core/message';
 import { applyLengthUnit, type LengthUnit, type Units } from '@/quantities/units';
@@ -69,10 +69,17 @@ const UNIT_KEYS = Object.keys(UNIT_CHOICES) as (keyof Units)[];
 interface UnitChoicesProps {
   units: Units;
   omittedKey?: keyof Units;
+  /** Shown under the choice of length unit. */
+  lengthNotice?: ReactNode;
   onChange: (change: Partial<Units>) => void;
 }
 
-export function UnitChoices({ units, omittedKey, onChange }: UnitChoicesProps): ReactElement[] {
+export function UnitChoices({
+  units,
+  omittedKey,
+  lengthNotice,
+  onChange,
+}: UnitChoicesProps): ReactElement[] {
   const changeUnit = (key: keyof Units, value: string): void => {
     if (key !== 'lengthUnit') return onChange({ [key]: value });
     const { lengthUnit, landAreaUnit, volumeUnit } = applyLengthUnit(units, value as LengthUnit);
@@ -81,11 +88,13 @@ export function UnitChoices({ units, omittedKey, onChange }: UnitChoicesProps): 
   const isShown = (key: keyof Units): boolean =>
     key !== omittedKey && (key !== 'footFormat' || units.lengthUnit !== 'm');
   return UNIT_KEYS.filter(isShown).map((key) => (
-    <Choice<string>
-      key={key}
-      {...UNIT_CHOICES[key]}
-      value={units[key] ?? UNIT_CHOICES[key].options[0].value}
-      onChange={(value) => changeUnit(key, value)}
-    />
+    <Fragment key={key}>
+      <Choice<string>
+        {...UNIT_CHOICES[key]}
+        value={units[key] ?? UNIT_CHOICES[key].options[0].value}
+        onChange={(value) => changeUnit(key, value)}
+      />
+      {key === 'lengthUnit' && lengthNotice}
+    </Fragment>
   ));
 }

@@ -4,7 +4,6 @@ import { isSameValue } from '@/application/dependencies/storedOutputs';
 import type { ResultChange } from '@/application/review/describeChanges';
 import { includeIf } from '@/core/lists';
 import { t } from '@/core/message';
-import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import { getCalculatorIcon } from '@/features/report/calculatorIcons';
 import { formatReportValues } from '@/features/report/formatReport';
 import { formatQuantity, formatRichText } from '@/quantities/formatQuantity';
@@ -45,8 +44,13 @@ function describeResultChange(change: ResultChange, format: DisplayFormat): stri
   ].join('\n');
 }
 
-export function ResultChangeRow({ change }: { change: ResultChange }): ReactElement {
-  const format = useDisplayFormat();
+export function ResultChangeRow({
+  change,
+  format,
+}: {
+  change: ResultChange;
+  format: DisplayFormat;
+}): ReactElement {
   const { title, type } = change.calculation;
   return (
     <ListRow

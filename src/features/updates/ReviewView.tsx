@@ -75,11 +75,11 @@ function BlockedNotice({
 }
 
 function ReviewChanges({
-  review: { pointChanges, resultChanges },
+  review: { changes, pointChanges, resultChanges },
 }: {
   review: Review;
 }): ReactElement | null {
-  const format = useDisplayFormat();
+  const format = { ...useDisplayFormat(), ...changes.project?.units };
   const tables = useJobResult(useCallback(() => buildReviewTables(pointChanges), [pointChanges]));
   const movement = computeMaximum(pointChanges, ({ before, after }) =>
     before && after ? computeMovement(before, after) : 0,
@@ -114,7 +114,7 @@ function ReviewChanges({
         >
           <View>
             {resultChanges.slice(0, MAX_LISTED_RESULT_COUNT).map((change) => (
-              <ResultChangeRow key={change.calculation.id} change={change} />
+              <ResultChangeRow key={change.calculation.id} change={change} format={format} />
             ))}
           </View>
         </Section>

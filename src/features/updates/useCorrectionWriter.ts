@@ -23,6 +23,8 @@ interface CorrectionOptions extends Partial<
   onUndo?: () => void;
   /** Shows the review even when nothing else follows, for a change whose own effect the user has not seen. */
   isAlwaysReviewed?: boolean;
+  /** The user has seen what the change itself does to points, so the review lists only what follows. */
+  isPreviewed?: boolean;
   /** Called once the change is certain to be written. */
   onAccept?: () => void;
 }
@@ -40,15 +42,20 @@ export function useCorrectionWriter(): WriteCorrection {
   const projectId = useCurrentProject().id;
   const writeChanges = useProjectWriter();
   return useCallback(
-    async (source, { undoMessage, onUndo, isAlwaysReviewed, onAccept, ...sheetOptions }) => {
-      const planChanges: ReviewPlanner = async (choices, options) =>
-        planReview(
+    async (
+      source,
+      { undoMessage, onUndo, isAlwaysReviewed, isPreviewed, onAccept, ...sheetOptions },
+    ) => {
+      const planChanges: ReviewPlanner = async (choices, options) => {
+        const review = await planReview(
           store,
           projectId,
           typeof source === 'function' ? await source(choices, options) : source,
           choices,
           options,
         );
+        return isPreviewed ? { ...review, pointChanges: review.consequentChanges } : review;
+      };
       let initialReview: Review | undefined;
       // Planned inside the write queue, so that a change without consequences is one atomic step.
       const isSaved = await runWithProgress(t('Saving'), (jobOptions) =>

@@ -144,7 +144,13 @@ export async function planRawImport(
     resolveSurvey(usedSurvey, resolver, matchSetup, inputs.points),
     scaleJobOptions(options, 0, 0.95),
   );
-  const { book, missingStations, comparison, control } = resolver;
+  const { missingStations, comparison, control } = resolver;
+  const book = contents.instrumentQuestions?.includes('lengthUnit')
+    ? resolver.book
+    : resolver.book.map(({ setup, pointings }): SetupRecords => ({
+        setup: { ...setup, hasStatedUnit: true },
+        pointings,
+      }));
   if (
     computeSum([...storedBook, ...book], ({ pointings }) => pointings.length) > MAX_POINTING_COUNT
   )

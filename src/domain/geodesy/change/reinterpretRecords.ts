@@ -149,14 +149,14 @@ function isOnGrid({ e, n }: PlanePoint, grid: ProjectGrid): boolean {
   return grid.getCombinedFactor({ e, n, z: null }) !== null;
 }
 
-/** Null when `reinterpretation` changes nothing, or does not put `point` on `grid`. */
+/** Null when `reinterpretation` changes nothing, or does not put `point` on a non-null `grid`. */
 export function reinterpretOnGrid<Point extends Vertex>(
   point: Point,
   reinterpretation: Reinterpretation,
-  grid: ProjectGrid,
+  grid: ProjectGrid | null,
 ): Point | null {
   const newPoint = changesNumbers(reinterpretation) && reinterpretPoint(point, reinterpretation);
-  return newPoint && isOnGrid(newPoint, grid) ? newPoint : null;
+  return newPoint && (!grid || isOnGrid(newPoint, grid)) ? newPoint : null;
 }
 
 /** The first record that `reinterpretation` puts on `grid`, at its new position. */
@@ -211,7 +211,7 @@ export function findReinterpretation(
 export function* reinterpretRecords(
   records: GridRecords,
   reinterpretation: Reinterpretation,
-  grid: ProjectGrid,
+  grid: ProjectGrid | null,
 ): Job<GridRecords> {
   const points = yield* mapInSlices(records.points, (point) => {
     const newPoint = reinterpretOnGrid(

@@ -60,7 +60,7 @@ export function useChangeReview(): ChangeReview {
     setOpenChange(null);
     const isSaved = await writeCorrection(
       (_, jobOptions) => planGeoreferenceChange(store, projectId, request, jobOptions),
-      { undoMessage },
+      { undoMessage, isPreviewed: true },
     );
     if (isSaved) onApplied?.();
   }
