@@ -6,8 +6,9 @@ import {
 } from '@/calculators/core/boundarySides';
 import type { CalculatorDefinition } from '@/calculators/core/definition';
 import { createLinkedPoint, createRow, createTypedPoint } from '@/calculators/core/draft';
-import { getRows, setRows, setValue } from '@/calculators/core/editDraft';
+import { getRows, setRows } from '@/calculators/core/editDraft';
 import type { TableField } from '@/calculators/core/fields';
+import { mapDraft } from '@/calculators/core/mapDraft';
 import { findPlottedPoint } from '@/calculators/core/refreshLinks';
 import type { Curve } from '@/domain/geometry/arc';
 import { computeDistance } from '@/domain/geometry/plane';
@@ -88,7 +89,8 @@ export function followBoundary(
   const [oldLines, newLines] = [before, after].map(listTracings);
   const keepsIndices = (lineIndex: number): boolean =>
     oldLines[lineIndex].vertices.length === newLines[lineIndex].vertices.length;
-  const corners = listCorners(draft);
+  const hasSides = 'hasArcs' in definition.fields;
+  const corners = hasSides ? listCorners(draft) : [];
   const curves = new Map<string, Curve | null>();
   const radiusFactor = computeRadiusFactor(definition, draft, context);
   const createTypedCorner = (name: string, { e, n }: PlanePoint): PointValue =>
@@ -117,16 +119,16 @@ export function followBoundary(
     return setSideCurves(setRows(draft, 'points', rows), curves, radiusFactor);
   }
 
-  let movedDraft = draft;
-  for (const { row, value, position } of corners.filter((corner) => !corner.value.link)) {
+  const movedDraft = mapDraft(definition.fields, draft, (value) => {
+    if (typeof value !== 'object' || value.type !== 'point' || value.link) return value;
+    const position = readPointPosition(value, draft.format);
     const [vertex] = oldLines.flatMap(({ vertices }, lineIndex) => {
-      const index = vertices.findIndex((candidate) => isAt(candidate, position));
+      const index = vertices.findIndex((candidate) => position && isAt(candidate, position));
       return index >= 0 && keepsIndices(lineIndex) ? newLines[lineIndex].vertices[index] : [];
     });
-    if (!vertex) continue;
-    const movedValue = { ...createTypedCorner(value.name, vertex), z: value.z };
-    movedDraft = setValue(movedDraft, ['points', row.rowId, 'point'], movedValue);
-  }
+    return vertex ? { ...createTypedCorner(value.name, vertex), z: value.z } : value;
+  });
+  if (!hasSides) return movedDraft;
   const movedCorners = listCorners(movedDraft, points);
   corners.forEach(({ row, position }, index) => {
     const nextIndex = (index + 1) % corners.length;

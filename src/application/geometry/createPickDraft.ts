@@ -25,7 +25,7 @@ const MAX_SWEEP = 120;
 
 /** A position, and the arc from it to the next. */
 interface PathCorner {
-  pick: SpatialPoint & Pick<MapPick, 'name' | 'point'>;
+  pick: SpatialPoint & Pick<MapPick, 'name' | 'point' | 'line'>;
   curve?: Curve;
 }
 
@@ -34,8 +34,7 @@ export interface PickPath {
   corners: PathCorner[];
   isClosed: boolean;
   sourceLine?: SourceLine;
-  /** The calculated boundary that the corners are on. */
-  sourceBoundary?: Pick<CopySource, 'calculationId' | 'boundary'>;
+  pickedLine?: PickedLine;
 }
 
 /** The whole of `line`, or only the side `sideIndex`. `picks` are its vertices. */
@@ -79,10 +78,8 @@ export function listLineCorners(
   const { line, name, figure, lineIndex } = pickedLine;
   const segmentIndex = isWhole ? undefined : pickedLine.segmentIndex;
   const path = traceCorners(line, name, listVertexPicks(pickedLine, points), segmentIndex);
-  if (figure.calculationType !== null && line.kind === 'boundary')
-    return { ...path, sourceBoundary: { calculationId: figure.id, boundary: copyBoundary(line) } };
   const dataset = findPickedLinework({ figures: [figure] });
-  if (!dataset || lineIndex === null) return path;
+  if (!dataset || lineIndex === null) return { ...path, pickedLine };
   return {
     ...path,
     sourceLine: {
@@ -95,13 +92,28 @@ export function listLineCorners(
   };
 }
 
+function listCopiedBoundaries(
+  lines: readonly (PickedLine | undefined)[],
+  { lengthUnit }: EntryFormat,
+): CopySource[] {
+  const boundaries = new Map<string, Polyline>();
+  for (const { line, figure } of lines.filter((pickedLine) => pickedLine !== undefined))
+    if (figure.calculationType && line.kind === 'boundary') boundaries.set(figure.id, line);
+  return Array.from(boundaries, ([calculationId, line]) => ({
+    calculationId,
+    boundary: copyBoundary(line),
+    texts: {},
+    lengthUnit,
+  }));
+}
+
 /**
  * A new draft that holds `path`. Project points are linked, and other positions typed. Null when the
  * calculator cannot take that many points, or has no input for the path's arcs.
  */
 export function createPickDraft(
   { fields }: CalculatorDefinition,
-  { corners, isClosed, sourceLine, sourceBoundary }: PickPath,
+  { corners, isClosed, sourceLine, pickedLine }: PickPath,
   format: EntryFormat,
   points: PointList,
   texts: DraftTexts = {},
@@ -114,11 +126,12 @@ export function createPickDraft(
     ...(hasArcs && { hasArcs, basis: 'grid' }),
   });
   // Only a table of corners with arcs can hold any revision of the line.
-  if (fields.hasArcs && fields.points) {
-    if (sourceLine) blankDraft.sourceLine = sourceLine;
-    if (sourceBoundary)
-      blankDraft.copySources = [{ ...sourceBoundary, texts: {}, lengthUnit: format.lengthUnit }];
-  }
+  if (sourceLine && fields.hasArcs && fields.points) blankDraft.sourceLine = sourceLine;
+  const copySources = listCopiedBoundaries(
+    [pickedLine, ...corners.map(({ pick }) => pick.line)],
+    format,
+  );
+  if (copySources.length > 0) blankDraft.copySources = copySources;
   return fillPoints(
     fields,
     assignNamePrefixes(fields, blankDraft, (name) => Boolean(points.findByName(name))),

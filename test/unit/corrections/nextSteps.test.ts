@@ -137,7 +137,7 @@ describe('a 100 m square deed with one corner rounded to a radius of 20 m', () =
     expect(await driver.getAnswer(id, 'area')).toBeCloseTo(expectedArea - 50, 3);
   });
 
-  test('corrects an offset of its line on the map, whose corners are not stored', async () => {
+  test('corrects an offset and an inverse picked on the map, whose corners are not stored', async () => {
     const { all } = await driver.store.getPoints(driver.projectId);
     await driver.deleteRecords({
       pointIds: all.flatMap(({ id, name }) => (name === 'C1' ? [] : id)),
@@ -153,11 +153,15 @@ describe('a 100 m square deed with one corner rounded to a radius of 20 m', () =
       'offset-line',
       createPickDraft(findCalculator('offset-line'), path, draft.format, points, texts),
     );
+    const side = listLineCorners({ ...line, segmentIndex: 2 }, points, false);
+    const inverseDraft = createPickDraft(findCalculator('inverse'), side, draft.format, points);
+    const inverseId = await saveDraft(driver, 'inverse', inverseDraft);
     await driver.recalculate(deedId, ({ calls: { rows } }) => {
       rows[0].cells.distance = rows[2].cells.distance = '70';
       Object.assign(rows[1].cells, { radius: '30', chord: String(30 * Math.SQRT2) });
     });
     await driver.updateAll();
+    expect(await driver.getAnswer(inverseId, 'distance')).toBeCloseTo(70, 3);
     const expectedLength = 2 * 90 + 2 * 65 + (25 * Math.PI) / 2;
     expect(await driver.getAnswer(id, 'offset_length')).toBeCloseTo(expectedLength, 3);
   });
