@@ -78,6 +78,11 @@ export function getLayerId(figureId: string | null, name = ''): string {
   return `${figureId ?? ''}/${name}`;
 }
 
+export function parseLayerId(id: string): { figureId: string | null; name: string } {
+  const separatorIndex = id.indexOf('/');
+  return { figureId: id.slice(0, separatorIndex) || null, name: id.slice(separatorIndex + 1) };
+}
+
 /** Each colour with the hue, in degrees, at which its range ends. */
 const HUE_LIMITS: [LayerColor, number][] = [
   ['red', 15],

@@ -42,6 +42,8 @@ export const sheetOptionsSchema = z.object({
   /** The bearing that points up the sheet, in degrees. Null chooses the best fit. */
   upBearing: z.nullable(z.number()),
   extent: z.enum(['all', 'points']),
+  /** While this layer is drawn, the sheet frames it in place of `extent`. */
+  extentLayer: z.optional(z.pick(layerOverrideSchema, { figureId: true, name: true })),
   /** `marks` are the points that are not detail shots. */
   names: z.enum(['none', 'marks', 'all']),
   levels: z.enum(['none', 'spot', 'all']),

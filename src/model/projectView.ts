@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-import { getLayerId, layerOverrideSchema, type LayerStyle } from './layer';
+import { getLayerId, layerOverrideSchema, type LayerStyle, parseLayerId } from './layer';
 import { sheetOptionsSchema } from './planSheet';
 
 export const SNAP_KINDS = ['point', 'end', 'middle', 'centre', 'intersection', 'nearest'] as const;
@@ -71,9 +71,5 @@ export function overrideLayers(
 ): LayerOverride[] {
   const styles = indexLayerOverrides(overrides);
   for (const id of layerIds) styles.set(id, { ...styles.get(id), ...changes });
-  return [...styles].map(([id, style]) => {
-    const separatorIndex = id.indexOf('/');
-    const figureId = id.slice(0, separatorIndex) || null;
-    return { ...style, figureId, name: id.slice(separatorIndex + 1) };
-  });
+  return [...styles].map(([id, style]) => ({ ...style, ...parseLayerId(id) }));
 }

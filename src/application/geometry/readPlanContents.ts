@@ -1,9 +1,10 @@
-import { type JobOptions, runJob } from '@/core/job';
+import { type Job, type JobOptions, runJob } from '@/core/job';
 import { msg, type RichText, t } from '@/core/message';
 import { createCheckpoint } from '@/core/progress';
 import { mapInSlices } from '@/core/slices';
 import { computeSum } from '@/core/statistics';
 import { computeBounds } from '@/domain/geometry/plane';
+import { traceRoadStrings } from '@/domain/roads/traceRoadStrings';
 import { traceDefaultContours } from '@/domain/surface/contours';
 import type { Alignment } from '@/model/datasets/alignment';
 import { type Figure, type FigurePart, type FigureSummary } from '@/model/figure';
@@ -125,6 +126,18 @@ function divideFigure(
   });
 }
 
+/** Solid lines on the layer of the centreline. */
+function* buildRoadEdges(figure: FigureSummary, alignment: Alignment): Job<FigurePart> {
+  const name = t('{name}, edges', { name: figure.name });
+  const strings = yield* traceRoadStrings(alignment);
+  return {
+    figure: { ...figure, layers: [{ ...figure.layers[0], name, lineType: 'solid' }] },
+    geometry: { lines: strings.map((line) => ({ ...line, kind: 'reference' })), stations: [] },
+    alignment: null,
+    lineIndices: null,
+  };
+}
+
 async function listFailedChecks(
   reader: GeometryReader,
   { id, name, calculationType }: FigureSummary,
@@ -167,6 +180,8 @@ export async function readPlanContents(
       relief = { depthBands: relief?.depthBands ?? [], edges: [], breaklines: [], contours };
     }
     parts.push(...divideFigure({ ...summary, layers }, { ...figureGeometry, relief }, alignment));
+    if (alignment?.road)
+      parts.push(await runJob(buildRoadEdges({ ...summary, layers }, alignment), { signal }));
     warnings.push(...(await listFailedChecks(reader, summary)));
   }
   const styles = indexLayerOverrides(layerOverrides);

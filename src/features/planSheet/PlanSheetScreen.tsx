@@ -31,6 +31,7 @@ import { Spinner } from '@/ui/Spinner';
 import { createStyleHook, useIsWideLayout } from '@/ui/theme';
 
 import { SheetContentOptions } from './SheetContentOptions';
+import { SheetExtentChoice } from './SheetExtentChoice';
 import { SheetLayoutOptions } from './SheetLayoutOptions';
 import { SheetPreview } from './SheetPreview';
 import { SheetTitleOptions } from './SheetTitleOptions';
@@ -157,6 +158,7 @@ function PlanSheetEditor({
                 omittedCount={sheet ? sheet.omittedLevelCount + sheet.omittedLabelCount : 0}
               />
             )}
+            {tab === 'layout' && <SheetExtentChoice {...optionsProps} figures={geometry.figures} />}
             {tab === 'contents' && (
               <SheetContentOptions {...optionsProps} figures={geometry.figures} />
             )}

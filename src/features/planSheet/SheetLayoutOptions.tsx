@@ -23,10 +23,6 @@ const ORIENTATION_OPTIONS = [
   { value: 'landscape', label: msg('Landscape') },
   { value: 'portrait', label: msg('Portrait') },
 ] as const;
-const EXTENT_OPTIONS = [
-  { value: 'all', label: msg('Everything') },
-  { value: 'points', label: msg('The points') },
-] as const;
 
 export function SheetLayoutOptions({
   options,
@@ -85,12 +81,6 @@ export function SheetLayoutOptions({
         format={format}
         value={bearingText}
         onChangeText={changeBearing}
-      />
-      <Choice
-        label={t('Area to cover')}
-        options={EXTENT_OPTIONS}
-        value={options.extent}
-        onChange={(extent) => onChange({ extent })}
       />
     </>
   );

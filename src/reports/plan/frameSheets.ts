@@ -1,3 +1,5 @@
+import memoizeOne from 'memoize-one';
+
 import { computeSinCos, normalizeBearing } from '@/core/angles';
 import { type Job, scaleProgress } from '@/core/job';
 import { appendToGroup, includeIf, sortByKey } from '@/core/lists';
@@ -22,8 +24,14 @@ import { flattenPolyline } from '@/domain/geometry/polyline';
 import { createCirclePolyline } from '@/domain/geometry/segment';
 import { createBox } from '@/domain/labels/occupancyGrid';
 import { insetRectangle, type Rectangle, type Size } from '@/domain/labels/screenPlane';
-import { type FigurePart, findVisibleLayer } from '@/model/figure';
+import {
+  type FigurePart,
+  type FigureSummary,
+  findVisibleLayer,
+  isCodedFigure,
+} from '@/model/figure';
 import { type Bounds, type Layered, type PlanePoint } from '@/model/geometry';
+import { getLayerId } from '@/model/layer';
 import type { SheetOptions } from '@/model/planSheet';
 import { formatNameList } from '@/quantities/formatText';
 import type { LengthUnit } from '@/quantities/units';
@@ -127,13 +135,40 @@ function listSheetBounds(
     .flatMap((members) => computeBounds(members) ?? []);
 }
 
+/** The parts that draw `layerId`, with their other layers hidden. */
+function selectLayerParts(parts: readonly FigurePart[], layerId: string): FigurePart[] {
+  const isolateLayer = memoizeOne((figure: FigureSummary) => ({
+    ...figure,
+    layers: figure.layers.map((layer) => ({ ...layer, isVisible: layer.id === layerId })),
+  }));
+  return parts
+    .filter(({ figure }) => figure.layers.some(({ id, isVisible }) => id === layerId && isVisible))
+    .map(({ figure, geometry, ...part }) => ({
+      ...part,
+      figure: isolateLayer(figure),
+      // The stations of a figure include the control that placed it.
+      geometry: geometry.lines.length > 0 ? { ...geometry, stations: [] } : geometry,
+    }));
+}
+
 /** Chooses the scale and rotation that `options` leave open, and divides the site into views of `area`. */
 export function* frameSheets(
-  { points, parts }: PlanContents,
-  options: Pick<SheetOptions, 'scaleDenominator' | 'upBearing' | 'extent'>,
+  contents: PlanContents,
+  options: Pick<SheetOptions, 'scaleDenominator' | 'upBearing' | 'extent' | 'extentLayer'>,
   area: Rectangle,
   lengthUnit: LengthUnit,
 ): Job<Outcome<SheetFraming>> {
+  const { extentLayer } = options;
+  const layerParts = extentLayer
+    ? selectLayerParts(contents.parts, getLayerId(extentLayer.figureId, extentLayer.name))
+    : [];
+  const layerPoints = layerParts.some(({ figure }) => isCodedFigure(figure))
+    ? contents.points.filter(({ style }) => style.layer === extentLayer?.name)
+    : [];
+  const { points, parts } =
+    layerParts.length + layerPoints.length > 0
+      ? { points: layerPoints, parts: layerParts }
+      : contents;
   const allPositions: PlanePoint[] = points.map(({ point }) => point);
   const anchor = computeBounds(allPositions) ?? parts.at(0)?.figure.bounds ?? EMPTY_BOUNDS;
   const siteParts = parts.filter(({ figure }) => isOnSameSite(figure.bounds, anchor));

@@ -228,3 +228,40 @@ test('the order of work puts each calculation after those that it reads, and sur
     'first',
   ]);
 });
+
+test('a sheet that covers the lot is not shrunk by distant control, until the lot is hidden', async () => {
+  const driver = await createShotProject([[3000, 0]]);
+  const points = [
+    [0, 0],
+    [0, 30],
+    [50, 30],
+    [50, 0],
+  ].map(([e, n]) => ({
+    point: { e: String(ORIGIN.e + e), n: String(ORIGIN.n + n) },
+  }));
+  const extentLayer = { figureId: await driver.addCalculation('area', { points }), name: '' };
+  const getScale = async (options) => (await layoutProjectPlan(driver, options)).value.scaleText;
+  // The view of an A3 sheet has room for 306 mm, and 50 m is 250 mm at 1:200.
+  expect(await getScale({ extentLayer, upBearing: 0 })).toBe('1:200');
+  const layerOverrides = [{ ...extentLayer, isVisible: false }];
+  expect(await getScale({ extentLayer, layerOverrides })).toBe(await getScale({ layerOverrides }));
+});
+
+test('a road with 3 m lanes has edges 30 mm apart at 1:200', async () => {
+  const driver = await createShotProject([]);
+  await driver.addCalculation('alignment', {
+    pis: [{ point: { e: '0', n: '0' } }, { point: { e: '50', n: '0' } }],
+    profile: [
+      { chainage: '0', level: '10' },
+      { chainage: '50', level: '11' },
+    ],
+    strings: [{ kind: 'lane', width: '3', crossfall: '-3' }],
+  });
+  const [sheet] = await drawSheets(driver, { scaleDenominator: 200, upBearing: 0 });
+  const { data } = sheet.paths.find((path) => path.stroke === 'blue' && path.strokeWidth === 1);
+  const [leftY, rightY] = data
+    .split('M')
+    .slice(1)
+    .map((line) => listNumbers(line)[1]);
+  expect((rightY - leftY) / UNITS_PER_MILLIMETRE).toBeCloseTo(30, 1);
+});
