@@ -51,7 +51,11 @@ function listMembers(
     );
   return points.filter(
     ({ code, positionOrigin, levelOrigin }) =>
-      (query.codes.length === 0 || query.codes.includes(code)) &&
+      (query.codes.length === 0 ||
+        code
+          ?.toUpperCase()
+          .split(' ')
+          .some((word) => query.codes.includes(word))) &&
       ![positionOrigin?.calculationId, levelOrigin?.calculationId].includes(calculationId),
   );
 }
