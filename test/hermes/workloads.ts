@@ -1,12 +1,19 @@
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 
+import { checkJob } from '@/application/jobCheck/checkJob';
+import { PendingProject } from '@/application/pendingProject';
+import { createEmptyReader } from '@/application/unsavedProject';
 import { CALCULATORS } from '@/calculators/registry';
 import { readDescription } from '@/calculators/traverses/deed/prose/readDescription';
 import { wrapBytes } from '@/core/byteSource';
+import { runInLanguage } from '@/core/language';
+import { t } from '@/core/message';
 import { loadCatalogue } from '@/domain/geodesy/catalogue/catalogue';
 import { searchCatalogue } from '@/domain/geodesy/catalogue/searchCatalogue';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
+import { buildSampleProject } from '@/features/sample/buildSampleProject';
 import { readImportSource } from '@/formats/import/readImportFile';
+import { loadLanguage } from '@/locales/languages';
 import { buildProjectDocuments } from '@/reports/document/projectDocuments';
 import { layoutSketch } from '@/reports/drawing/layoutSketch';
 import { renderPdf } from '@/reports/pdf/renderPdf';
@@ -22,7 +29,9 @@ import {
   exportSite,
 } from '../support/exportSite';
 import { SAMPLE_FILES } from '../support/importSamples';
+import { exportProjectDxf, layoutProjectPlan } from '../support/projectDrawings';
 import { createRandom } from '../support/random';
+import { RAW_SAMPLES } from '../support/rawFiles/rawSamples';
 import { RECORD_TIME } from '../support/records';
 import { METRIC_DISPLAY_FORMAT } from '../support/reports';
 import { runValidCalculator } from '../support/runCalculator';
@@ -74,7 +83,11 @@ async function importFile(content) {
 }
 
 function importSampleFiles({ archives }) {
-  const files = [...Object.values(SAMPLE_FILES), ...archives.map((text) => fromBase64(text))];
+  const files = [
+    ...Object.values(SAMPLE_FILES),
+    ...Object.values(RAW_SAMPLES),
+    ...archives.map((text) => fromBase64(text)),
+  ];
   return Promise.all(files.map(importFile));
 }
 
@@ -109,7 +122,43 @@ async function renderProjectPdf({ fonts }) {
   );
 }
 
+/** The field book, the network adjustment, coded lines, Check job and the drawings. */
+async function runSampleJob() {
+  const { project, records, ...lists } = await buildSampleProject(RECORD_TIME);
+  const convertToPuts = (itemLists) =>
+    Object.fromEntries(Object.entries(itemLists).map(([name, put]) => [name, { put }]));
+  const reader = new PendingProject(createEmptyReader(project)).addChanges({
+    ...convertToPuts(lists),
+    records: convertToPuts(records),
+  });
+  const store = {
+    ...reader,
+    getGeometry: async (id) => (await reader.getCalculation(id)).result.geometry,
+    // The sample has no imported drawing.
+    getLineDirectory: async () => null,
+  };
+  const driver = { store, projectId: project.id };
+  const { openFindings } = await checkJob(store, project.id);
+  return {
+    points: lists.points.map(({ name, e, n, z }) => ({ name, e, n, z })),
+    findings: openFindings.map(({ kind, title }) => ({ kind, title })),
+    dxf: await importFile(await exportProjectDxf(driver)),
+    plan: await layoutProjectPlan(driver),
+  };
+}
+
+async function formatPlurals() {
+  const languages = await Promise.all(['en', 'es', 'fr'].map(loadLanguage));
+  return languages.map((language) =>
+    runInLanguage(language, () =>
+      [0, 1, 2].map((count) => t('{count, plural, one {# point} other {# points}}', { count })),
+    ),
+  );
+}
+
 const WORKLOADS = {
+  job: runSampleJob,
+  languages: formatPlurals,
   calculators: runCalculatorExamples,
   deed: readDeed,
   catalogue: searchSystems,
@@ -126,6 +175,7 @@ export async function runWorkload(name, workloadFiles) {
   // Record ids come from Math.random, and dates depend on the engine's locale data.
   Math.random = createRandom(1).nextUniform;
   Intl.DateTimeFormat = class {
+    resolvedOptions = () => ({ locale: 'en' });
     format = (time) => new Date(time).toISOString();
   };
   return JSON.parse(JSON.stringify(await WORKLOADS[name](workloadFiles)));

@@ -4,7 +4,8 @@ import path from 'node:path';
 import { test } from 'node:test';
 
 import { createTemporaryDirectory } from '../native/commands';
-import { CODED_SHOTS, createShotProject, exportProjectDxf } from '../support/projectExports';
+import { exportProjectDxf } from '../support/projectDrawings';
+import { CODED_SHOTS, createShotProject } from '../support/projectExports';
 import { assertNear, readFeatures } from './tools';
 
 const TOLERANCE = 1e-4;

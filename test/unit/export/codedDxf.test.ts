@@ -1,6 +1,7 @@
 import { parseDxfEntities } from '../../support/dxfEntities';
 import { readContents } from '../../support/importFile';
-import { CODED_SHOTS, createShotProject, exportProjectDxf } from '../../support/projectExports';
+import { exportProjectDxf } from '../../support/projectDrawings';
+import { CODED_SHOTS, createShotProject } from '../../support/projectExports';
 
 /** The flags, colour index and line type of each layer, by name. */
 function readLayers(text) {

@@ -9,12 +9,8 @@ import { drawPlanErrors } from '@/reports/plan/drawPlanErrors';
 
 import { buildLinework, ORIGIN, PARCEL } from '../../support/exportSite';
 import { readPdfText } from '../../support/pdfText';
-import {
-  CODED_SHOTS,
-  createShotProject,
-  layoutProjectPlan,
-  readFont,
-} from '../../support/projectExports';
+import { layoutProjectPlan } from '../../support/projectDrawings';
+import { CODED_SHOTS, createShotProject, readFont } from '../../support/projectExports';
 import { METRIC_DISPLAY_FORMAT } from '../../support/reports';
 
 const UNITS_PER_MILLIMETRE = 5;
