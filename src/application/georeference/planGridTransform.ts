@@ -13,6 +13,7 @@ import type { Calculation } from '@/model/calculation';
 import { applyUpdates, type ChangeSet, indexUpdates } from '@/model/changeSet';
 import { type Dataset, getDatasetPayload } from '@/model/dataset';
 import type { Deletion } from '@/model/deletion';
+import { buildDependencyEntry, type DependencyEntry } from '@/model/dependency';
 import type { Draft } from '@/model/draft';
 import type { SurveyPoint } from '@/model/point';
 import type { PointList } from '@/model/pointList';
@@ -24,6 +25,7 @@ import { readFieldBook } from '../fieldBook/readFieldBook';
 import { PendingProject } from '../pendingProject';
 import type { ProjectReader } from '../projectReader';
 import { readRecords } from '../readRecords';
+import { listOffGridDatasetIds } from './gridRecords';
 import { type GridTransform, transformDraft } from './transformDraft';
 import {
   createFieldBookTransform,
@@ -56,19 +58,28 @@ function* transformRecords(
   };
 }
 
+function listDeletedDatasets({ contents }: Deletion): Dataset[] {
+  return contents.datasets.map(({ summary, payload }) => ({ ...summary, ...payload }));
+}
+
+function listDeletedEntries({ contents }: Deletion): DependencyEntry[] {
+  return contents.calculations.flatMap((calculation) => buildDependencyEntry(calculation) ?? []);
+}
+
 function* transformDeletion(
   deletion: Deletion,
   transform: GridTransform,
   bookTransform: FieldBookTransform,
   points: PointList,
+  offGridIds: ReadonlySet<string>,
 ): Job<Deletion> {
   const { contents } = deletion;
-  const datasets: Dataset[] = contents.datasets.map(({ summary, payload }) => ({
-    ...summary,
-    ...payload,
-  }));
+  const datasets = listDeletedDatasets(deletion);
   const records = yield* transformRecords(
-    { points: contents.points.filter(isGridPoint), datasets },
+    {
+      points: contents.points.filter(isGridPoint),
+      datasets: datasets.filter(({ id }) => !offGridIds.has(id)),
+    },
     transform,
   );
   const calculations = contents.calculations.map((storedCalculation): Calculation => {
@@ -167,8 +178,12 @@ export async function planGridTransform(
     if (outcome.ok) project.addChanges(outcome.value);
   }
 
+  const offGridIds = listOffGridDatasetIds(
+    gridRecords.datasets.concat(deletions.flatMap(listDeletedDatasets)),
+    (await reader.listDependencies(projectId)).concat(deletions.flatMap(listDeletedEntries)),
+  );
   const deletionJob = mapWithJobs(deletions, (deletion) =>
-    transformDeletion(deletion, transform, bookTransform, points),
+    transformDeletion(deletion, transform, bookTransform, points, offGridIds),
   );
   return project
     .addChanges(planDetachment(records, untransformedIds))

@@ -1,40 +1,31 @@
 import { type Job, type JobOptions, runJob, scaleProgress } from '@/core/job';
-import { isHorizontalPair } from '@/domain/geodesy/calibration/fitCalibration';
 import { refreshCalibration } from '@/domain/geodesy/calibration/linkedPairs';
 import {
   type Conversion,
   convertRecords,
   countRecords,
   type GridRecords,
-  isGridPoint,
 } from '@/domain/geodesy/change/convertRecords';
 import { isSameSystem } from '@/domain/geodesy/change/editGeoreference';
-import { createGridConversion, type GridConversion } from '@/domain/geodesy/change/gridConversion';
-import {
-  MIN_CHANGE_METRES,
-  type Recomputation,
-  recomputePoints,
-} from '@/domain/geodesy/change/recomputePoints';
+import type { GridConversion } from '@/domain/geodesy/change/gridConversion';
+import { type Recomputation, recomputePoints } from '@/domain/geodesy/change/recomputePoints';
 import {
   changesNumbers,
   findReinterpretation,
   NO_REINTERPRETATION,
   type Reinterpretation,
 } from '@/domain/geodesy/change/reinterpretRecords';
-import { isNearGridZero } from '@/domain/geodesy/createProjectGrid';
 import { initializeFromPoints } from '@/domain/geodesy/initializeGeoreference';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
 import { findLengthUnit } from '@/domain/geodesy/systemUnit';
-import { computeDistance } from '@/domain/geometry/plane';
-import type { PlanePoint } from '@/model/geometry';
 import type { ProjectSummary } from '@/model/project';
 import { type AxisOrder, type LengthUnit, METRES_PER_UNIT } from '@/quantities/units';
 
-import { listSourceDatasetIds } from '../dependencies/listSourceDatasetIds';
 import type { ProjectReader } from '../projectReader';
 import { readProject, readRecords } from '../readRecords';
 import { applyGeoreferenceEdit, type EditResult, type GeoreferenceEdit } from './georeferenceEdit';
+import { createProjectConversion, selectGridRecords } from './gridRecords';
 
 /** Settings of a grid or a plan that can be applied to the project with it. */
 export interface SuggestedUnits {
@@ -73,28 +64,12 @@ export async function previewGeoreferenceChange(
   );
   const previousGrid = await loadProjectGrid(project.georeference);
   const grid = await loadProjectGrid(georeference);
-  // The original of a placed drawing keeps coordinates of its own.
-  const offSiteIds = listSourceDatasetIds(
-    datasets.filter(({ content }) => 'isPlaced' in content),
-    await reader.listDependencies(projectId),
+  const entries = await reader.listDependencies(projectId);
+  const gridRecords = selectGridRecords(points.all, datasets, entries);
+  const convertPoint = createProjectConversion(
+    { georeference: project.georeference, grid: previousGrid },
+    { georeference, grid },
   );
-  const gridRecords = {
-    points: points.all.filter(isGridPoint),
-    datasets: datasets.filter(({ id }) => !offSiteIds.has(id)),
-  };
-
-  const convertThroughPosition = createGridConversion(previousGrid, grid);
-  // The known marks of the calibration define the new grid, so they are already in it.
-  const marks = georeference.calibration?.pairs.filter(isHorizontalPair) ?? [];
-  // The area of a system can include its zero, where a drawing has coordinates of its own.
-  const isAssumed = ({ e, n }: PlanePoint): boolean =>
-    project.georeference.system.kind !== 'local' &&
-    isNearGridZero({ e, n }) &&
-    previousGrid.getCombinedFactor({ e, n, z: null }) === null;
-  const convertPoint: GridConversion = (point) => {
-    if (marks.some((mark) => computeDistance(mark, point) < MIN_CHANGE_METRES)) return point;
-    return isAssumed(point) ? null : convertThroughPosition(point);
-  };
 
   function* computeEffects(): Job<Pick<GeoreferencePreview, 'recomputation' | 'conversion'>> {
     return {

@@ -1,9 +1,7 @@
 import { dequal } from 'dequal/lite';
 
 import type { JobOptions } from '@/core/job';
-import { isGridPoint } from '@/domain/geodesy/change/convertRecords';
 import { isSameSystem } from '@/domain/geodesy/change/editGeoreference';
-import { createGridConversion } from '@/domain/geodesy/change/gridConversion';
 import { NO_REINTERPRETATION } from '@/domain/geodesy/change/reinterpretRecords';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 import { type ChangeSet, convertToChangeSet } from '@/model/changeSet';
@@ -13,6 +11,7 @@ import { needsUpgrade, type Project } from '@/model/project';
 import type { ProjectContents } from '@/model/projectContents';
 
 import { planUnitChange } from '../codes/planUnitChange';
+import { createProjectConversion, selectGridRecords } from '../georeference/gridRecords';
 import { reduceObservedPoints } from '../georeference/planCalibrationRefresh';
 import { planGridTransform } from '../georeference/planGridTransform';
 import { isSystemSet } from '../import/importSettings';
@@ -113,14 +112,18 @@ export function convertContentsToGrid(
   return applyCommand(contents, async (reader, projectId) => {
     const { project, points, datasets } = contents;
     const grid = await loadProjectGrid(georeference);
-    const convertPoint = createGridConversion(await loadProjectGrid(project.georeference), grid);
+    const convertPoint = createProjectConversion(
+      { georeference: project.georeference, grid: await loadProjectGrid(project.georeference) },
+      { georeference, grid },
+    );
+    const entries = await reader.listDependencies(projectId);
     const pendingProject = new PendingProject(reader).addChanges({
       project: { georeference },
       points: { put: await reduceObservedPoints(reader, projectId, georeference, options) },
     });
     const changes = await planGridTransform(
       pendingProject,
-      { project, gridRecords: { points: points.filter(isGridPoint), datasets: [...datasets] } },
+      { project, gridRecords: selectGridRecords(points, datasets, entries) },
       { convertPoint, grid, reinterpretation: NO_REINTERPRETATION },
       options,
     );

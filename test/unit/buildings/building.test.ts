@@ -17,6 +17,7 @@ import { formatRichText } from '@/quantities/formatQuantity';
 import { buildPileDrawing } from '../../support/buildings';
 import { planFile } from '../../support/importFile';
 import { pickPosition, planLineCalculation } from '../../support/mapCommands';
+import { mergeProject } from '../../support/merge';
 import { ProjectDriver } from '../../support/projectDriver';
 import { buildDataset, buildPoint } from '../../support/records';
 import { METRIC_DISPLAY_FORMAT } from '../../support/reports';
@@ -372,6 +373,55 @@ describe('a drawing', () => {
     );
     expect((await driver.getReport(id)).points[0].n).toBeGreaterThan(5e6);
     expect(await driver.getAnswer(id, 'largest_residual')).toBeLessThan(0.0005);
+  });
+
+  describe('whose own coordinates are valid on the grid', () => {
+    const createSystem = (number) => ({ kind: 'utm', zone: { number, hemisphere: 'N' } });
+    const createSite = (number) =>
+      ProjectDriver.create({ georeference: { system: createSystem(number) } });
+    // On the equator, 3° from a central meridian, UTM eastings are 833,978.557 and 166,021.443.
+    const expectedPile = { name: 'A1', e: expect.closeTo(166_021.443, 2), n: expect.closeTo(0, 2) };
+
+    async function placeDrawing() {
+      const driver = await createSite(31);
+      const content = completeJob(
+        convertLinework(linework, ({ e, n }) => ({ e: e + 830_000, n: n + 20_000 })),
+      );
+      const drawing = buildDataset(driver.projectId, { kind: 'linework', content });
+      await driver.writeChanges({ datasets: { put: [drawing] } });
+      const pairs = createPairs({
+        '830000m; 20000m': [833_978.557, 0],
+        '830012m; 20000m': [833_990.569, 0],
+      });
+      const id = await driver.addCalculation(
+        'building',
+        { shape: 'drawing', centreLayer: 'PILES', ...pairs },
+        { drawing: createLinkedDataset(drawing) },
+      );
+      return { driver, drawing, id };
+    }
+
+    test('keeps its site in a merge that converts the grid', async () => {
+      const { driver, id } = await placeDrawing();
+      const target = await createSite(32);
+      await mergeProject(target, driver, { gridChoice: 'convert' });
+      const [building] = await target.store.listCalculations(target.projectId);
+      expect((await driver.getReport(id)).points[0].e).toBeCloseTo(833_978.557, 2);
+      expect((await target.getReport(building.id)).points[0]).toMatchObject(expectedPile);
+      expect(await target.listStaleNames()).toEqual([]);
+    });
+
+    test('keeps its site when the grid changes while the original is deleted', async () => {
+      const { driver, drawing, id } = await placeDrawing();
+      await driver.deleteRecords({ datasetIds: [drawing.id] });
+      const edit = { kind: 'system', system: createSystem(32) };
+      await driver.saveCorrection(
+        await planGeoreferenceChange(driver.store, driver.projectId, { edit, shouldConvert: true }),
+      );
+      await driver.restoreRecords(drawing.name);
+      await driver.recalculate(id);
+      expect((await driver.getReport(id)).points[0]).toMatchObject(expectedPile);
+    });
   });
 
   test('reports a layer with nothing to take, and a grid with no labels', () => {
