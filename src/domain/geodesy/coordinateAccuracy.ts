@@ -2,8 +2,9 @@ import { type Georeference, type GridReference } from '@/model/georeference';
 import { type GnssObservation, type HeightReference } from '@/model/observation';
 
 import {
-  computeVerticalFitAccuracy,
+  type AccuracyFunction,
   createHorizontalFitAccuracy,
+  createVerticalFitAccuracy,
 } from './calibration/calibrationAccuracy';
 import {
   type CalibrationFit,
@@ -47,24 +48,25 @@ function getDatumShiftAccuracy({ system, site, grids }: Georeference): number | 
   return shift ? shift.accuracy : 0;
 }
 
-function computeVerticalAccuracy(
+function createVerticalAccuracy(
   { calibration, grids }: Georeference,
   fit: CalibrationFit,
   heightReference: HeightReference,
-): number {
+): AccuracyFunction {
   const verticalFit = fit.vertical[heightReference];
   if (calibration && verticalFit) {
     const marks = calibration.pairs.filter(
       (pair) =>
         isVerticalPair(pair) && fit.vertical[pair.observation.heightReference] === verticalFit,
     );
-    return computeVerticalFitAccuracy(
+    return createVerticalFitAccuracy(
       marks.map(({ observation }) => observation),
       verticalFit,
     );
   }
-  if (grids?.geoid && heightReference === 'ellipsoid') return getGridAccuracy(grids.geoid);
-  return heightReference === 'projectDatum' ? 0 : GLOBAL_GEOID_ACCURACY;
+  const geoid = heightReference === 'ellipsoid' && grids?.geoid;
+  if (geoid) return () => getGridAccuracy(geoid);
+  return () => (heightReference === 'projectDatum' ? 0 : GLOBAL_GEOID_ACCURACY);
 }
 
 /** Returns the error of the datum shift and of the geoid, or of the calibration that replaces it. */
@@ -80,14 +82,14 @@ export function createTransformationAccuracy(
       fit.horizontal,
     );
   const shiftAccuracy = getDatumShiftAccuracy(georeference);
-  const verticalAccuracies: Partial<Record<HeightReference, number>> = {};
+  const verticalAccuracies: Partial<Record<HeightReference, AccuracyFunction>> = {};
   return (heightReference, position) => ({
     horizontal: computeFitAccuracy ? computeFitAccuracy(position) : shiftAccuracy,
-    vertical: (verticalAccuracies[heightReference] ??= computeVerticalAccuracy(
+    vertical: (verticalAccuracies[heightReference] ??= createVerticalAccuracy(
       georeference,
       fit,
       heightReference,
-    )),
+    ))(position),
   });
 }
 

@@ -39,6 +39,26 @@ test('the error of a short baseline grows away from it', async () => {
   ]);
 });
 
+test('the error of a tilted plane grows away from its marks', async () => {
+  const observeAt = (e, n) => observeSite(e, n, 50, REPORTED_ACCURACY);
+  const pairs = [observeAt(0, 0), observeAt(50, 0), observeAt(0, 20)].map((observation) => ({
+    e: null,
+    n: null,
+    z: 10,
+    observation,
+    usesVertical: true,
+  }));
+  const calibration = { pairs, horizontalModel: 'automatic', verticalModel: 'plane' };
+  const grid = await loadProjectGrid({ ...buildSite().project.georeference, calibration });
+  // A plane through three marks weights them by the barycentric coordinates of the point.
+  const fixes = [observeAt(25, 0), observeAt(200, 0), observeAt(-50, 200)];
+  expect(fixes.map((fix) => grid.getAccuracy(fix).vertical)).toEqual([
+    expect.closeTo(0.03 * Math.hypot(1, 0.5, 0.5, 0), 4),
+    expect.closeTo(0.03 * Math.hypot(1, -3, 4, 0), 4),
+    expect.closeTo(0.03 * Math.hypot(1, -8, -1, 10), 4),
+  ]);
+});
+
 test('a blunder is found among RTK fixes that report no accuracy', async () => {
   const values = {
     horizontalAccuracy: null,

@@ -1,3 +1,4 @@
+import { requireValue } from '@/core/outcome';
 import { computeMean, computeSum } from '@/core/statistics';
 import { computeDistance } from '@/domain/geometry/plane';
 import { computeCentroid } from '@/domain/geometry/similarity';
@@ -6,7 +7,10 @@ import type { GnssObservation } from '@/model/observation';
 
 import type { GeographicPosition } from '../projectGrid';
 import type { HorizontalFit } from './horizontalFit';
-import type { VerticalFit } from './verticalFit';
+import { fitVertical, type VerticalFit } from './verticalFit';
+
+/** A standard deviation in metres. */
+export type AccuracyFunction = (position?: GeographicPosition) => number;
 
 /** Square metres. Results store the accuracy, so it must not vary with an engine's rounding. */
 const VARIANCE_RESOLUTION = 1e-8;
@@ -28,12 +32,37 @@ function computeFitVariances(
   return { misfit, atCentroid: markVariance / accuracies.length + misfit };
 }
 
-export function computeVerticalFitAccuracy(
+/**
+ * Returns the standard deviation of a height correction at `position`, by default the centroid of
+ * `marks`. The error of a fitted tilt grows with the distance from that centroid.
+ */
+export function createVerticalFitAccuracy(
   marks: readonly GnssObservation[],
-  { residualVariance }: VerticalFit,
-): number {
+  { model, residualVariance }: VerticalFit,
+): AccuracyFunction {
   const accuracies = marks.map(({ verticalAccuracy }) => verticalAccuracy);
-  return Math.sqrt(computeFitVariances(accuracies, residualVariance).atCentroid);
+  const { misfit, atCentroid } = computeFitVariances(accuracies, residualVariance);
+  if (model === 'shift') return () => Math.sqrt(atCentroid);
+
+  const centroid = computeCentroid(marks.map((mark) => computeLocalOffset(marks[0], mark)));
+  // The fit is linear in the heights, so the plane of a unit error at one mark gives its weight.
+  const influences = marks.map((mark, markIndex) => {
+    const pairs = marks.map((position, index) => ({
+      position,
+      difference: index === markIndex ? 1 : 0,
+    }));
+    const { gradient } = requireValue(fitVertical(pairs, model), 'unit fit');
+    return { gradient, variance: getVariance(mark.verticalAccuracy) };
+  });
+  return (position) => {
+    if (!position) return Math.sqrt(atCentroid);
+    const { e, n } = computeLocalOffset(marks[0], position);
+    const markVariance = computeSum(influences, ({ gradient, variance }) => {
+      const tiltWeight = gradient.e * (e - centroid.e) + gradient.n * (n - centroid.n);
+      return (1 / marks.length + tiltWeight) ** 2 * variance + tiltWeight ** 2 * misfit;
+    });
+    return Math.sqrt(markVariance + misfit);
+  };
 }
 
 /**
@@ -43,7 +72,7 @@ export function computeVerticalFitAccuracy(
 export function createHorizontalFitAccuracy(
   marks: readonly GnssObservation[],
   { model, residualVariance }: HorizontalFit,
-): (position?: GeographicPosition) => number {
+): AccuracyFunction {
   const accuracies = marks.map(({ horizontalAccuracy }) => horizontalAccuracy);
   const { misfit, atCentroid } = computeFitVariances(accuracies, residualVariance);
   if (model === 'shift') return () => Math.sqrt(atCentroid);

@@ -1,6 +1,7 @@
 import { computeMean, computeSum } from '@/core/statistics';
 import { computeCentroid } from '@/domain/geometry/similarity';
 import { computeLocalOffset } from '@/domain/gnss/localOffset';
+import type { PlanePoint } from '@/model/geometry';
 import type { Calibration } from '@/model/georeference';
 
 import type { GeographicPosition } from '../projectGrid';
@@ -15,6 +16,8 @@ export interface VerticalFit {
   model: Calibration['verticalModel'];
   /** The correction at the centroid of the pairs, in metres. */
   offset: number;
+  /** The change of the correction for a metre east and for a metre north. */
+  gradient: PlanePoint;
   /** The steepest gradient of the correction, in metres per metre. */
   tilt: number;
   /** The sum of the squared residuals ÷ the count of redundant pairs, in m². */
@@ -51,6 +54,7 @@ function fitPlane(
   return {
     model: 'plane',
     offset,
+    gradient: { e: gradientE, n: gradientN },
     tilt: Math.hypot(gradientE, gradientN),
     getCorrection(position) {
       const { e, n } = computeLocalOffset(origin, position);
@@ -70,7 +74,13 @@ export function fitVertical(
   if (pairs.length === 0) return null;
   const offset = computeMean(pairs, (pair) => pair.difference);
   const plane = model === 'plane' ? fitPlane(pairs, offset) : null;
-  const fit = plane ?? { model: 'shift' as const, offset, tilt: 0, getCorrection: () => offset };
+  const fit = plane ?? {
+    model: 'shift' as const,
+    offset,
+    gradient: { e: 0, n: 0 },
+    tilt: 0,
+    getCorrection: () => offset,
+  };
   const redundancy = pairs.length - (plane ? 3 : 1);
   const squareSum = computeSum(
     pairs,
