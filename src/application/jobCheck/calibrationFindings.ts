@@ -17,7 +17,7 @@ import { describeNameList } from '@/quantities/formatText';
 import { createLink, type Finding, type FindingMark, type Remedy } from './finding';
 import type { JobState } from './jobState';
 
-const CALIBRATION_LINK = createLink(msg('Open calibration'), 'calibration');
+export const CALIBRATION_LINK = createLink(msg('Open calibration'), 'calibration');
 
 const COMPONENTS = [
   {

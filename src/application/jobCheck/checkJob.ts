@@ -25,6 +25,7 @@ import { listBackupFindings, listStaleFindings } from './projectFindings';
 import { listRepeatedMarkFindings } from './repeatedMarkFindings';
 import { listCalculationFindings, listTraverseFindings } from './resultFindings';
 import { listSetFindings } from './setFindings';
+import { listTransformationFindings } from './transformationFindings';
 
 export interface ListedFinding extends Finding {
   key: string;
@@ -43,6 +44,13 @@ export interface JobCheck {
 
 const KIND_ORDER = Object.keys(FINDING_SEVERITIES);
 
+async function listGeoreferenceFindings(job: JobState, options: JobOptions): Promise<Finding[]> {
+  const findings = await listCalibrationFindings(job);
+  // Marks that disagree are the cause of a calibration's poor accuracy.
+  if (findings.some(({ kind }) => kind === 'calibrationConflict')) return findings;
+  return findings.concat(await runJob(listTransformationFindings(job), options));
+}
+
 /** A cause is reported without its symptoms: shots that are already known to be wrong are not compared. */
 async function listFindings(job: JobState, options: JobOptions): Promise<Finding[]> {
   const traverses = await listFieldTraverses(job.reader, job.project.id);
@@ -59,7 +67,7 @@ async function listFindings(job: JobState, options: JobOptions): Promise<Finding
     () => listTraverseFindings(job, traverses),
     () => listLevelFindings(job, runs),
     () => listFixFindings(weakFixes),
-    () => listCalibrationFindings(job),
+    (checkOptions) => listGeoreferenceFindings(job, checkOptions),
     () => listRepeatedMarkFindings(job),
     () => listCrossingFindings(ground.crossings),
     () => listCodeFindings(job),

@@ -32,6 +32,7 @@ export const FINDING_SEVERITIES = {
   staleResults: 'unproved',
   marginalControl: 'unproved',
   unprovedCalibration: 'unproved',
+  weakTransformation: 'unproved',
   openRun: 'unproved',
   undeterminedPoint: 'unproved',
   uncheckedBacksight: 'unproved',

@@ -2,6 +2,7 @@ import proj4 from 'proj4';
 
 import { connectGridFiles } from '@/application/georeference/connectGridFiles';
 import { deleteUnusedGridFiles, storeGridFile } from '@/application/georeference/gridFiles';
+import { checkJob } from '@/application/jobCheck/checkJob';
 import { wrapBytes } from '@/core/byteSource';
 import { hasPendingCoordinates } from '@/domain/geodesy/change/recomputePoints';
 import { findShiftedGnssFrame } from '@/domain/geodesy/datumShift';
@@ -16,6 +17,8 @@ import { createBackupFile } from '@/features/backup/createBackupFile';
 import { recoverFiles } from '@/features/backup/recoverFiles';
 import { describeCoordinateSystem } from '@/formats/referenceNames';
 import { listSharedBlobIds } from '@/model/projectBlobs';
+import { formatRichText } from '@/quantities/formatQuantity';
+import { METRIC_UNITS } from '@/quantities/units';
 import { SHARED_SCOPE } from '@/storage/blobStore/blobStore';
 
 import { createMemoryBlobStore } from '../../fakes/storage/memoryBlobStore';
@@ -64,6 +67,53 @@ async function addBothFiles() {
   await addFile('shift', 'OSTN15_NTv2_OSGBtoETRS (1).GSB', encodeNtv2([LONDON_SHIFT]));
   await addFile('geoid', 'uk_os_OSGM15_GB.tif', encodeTiffGeoid(LONDON_GEOID, 16));
 }
+
+describe('Check job', () => {
+  async function listAccuracyFindings() {
+    const { openFindings } = await checkJob(site.store, site.projectId);
+    return openFindings
+      .filter(({ kind }) => kind === 'weakTransformation' || kind === 'poorFix')
+      .map(({ title, details, advice }) =>
+        [title, ...details, advice].map((text) =>
+          formatRichText(text, { ...METRIC_UNITS, decimals: 2 }).replace(/\s/g, ' '),
+        ),
+      );
+  }
+
+  test('names the missing grids once for all points', async () => {
+    await site.capturePoint('P1', FIX);
+    await site.capturePoint('P2', { ...FIX, latitude: FIX.latitude + 1e-4 });
+    expect(await listAccuracyFindings()).toEqual([
+      [
+        '2 points are less accurate than their fixes',
+        'The datum shift limits P1 to ±2.00 m in plan.',
+        'The geoid limits P1 to ±1.00 m in height.',
+        'The points need not be measured again.',
+        'Add a shift grid, or calibrate on control.',
+      ],
+    ]);
+    await addBothFiles();
+    expect(await listAccuracyFindings()).toEqual([]);
+  });
+
+  test("tests the accuracy limit with the calibration's error", async () => {
+    await site.capturePoint('P1', FIX);
+    await site.calibrateOnMark(
+      { ...FIX, horizontalAccuracy: 0.048 },
+      { e: TP09.e, n: TP09.n, z: TP09.z },
+    );
+    const { capture } = await site.getProject();
+    const setLimit = (accuracyLimit) =>
+      site.store.write(site.projectId, { project: { capture: { ...capture, accuracyLimit } } });
+    await setLimit(0.06);
+    expect(await listAccuracyFindings()).toEqual([]);
+    await setLimit(0.03);
+    // 14, 48 and 50 are a Pythagorean triple.
+    expect(await listAccuracyFindings()).toEqual([
+      expect.arrayContaining(['The calibration limits P1 to ±0.05 m in plan.']),
+    ]);
+  });
+});
 
 test('accuracy includes the datum shift and the geoid until a calibration replaces them', async () => {
   await site.capturePoint('P1', FIX);

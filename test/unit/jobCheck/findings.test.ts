@@ -294,7 +294,7 @@ test('a chainage that a row of pegs skips is located', async () => {
     };
     await site.stakePeg(design, observeSite(0, distance));
   }
-  const [finding] = await listFindings(site);
+  const finding = (await listFindings(site)).find(({ kind }) => kind === 'unstakedPegs');
   expect(formatText(finding.details[0])).toMatch(/skips (0\+)?490\.00/);
   expect(finding.marks[0].n).toBeCloseTo(6_251_044, 2);
   expect(finding.marks).toHaveLength(1);
