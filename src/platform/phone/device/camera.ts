@@ -54,11 +54,16 @@ function listImages({ assets }: ImagePickerResult): SourceImage[] {
   }));
 }
 
+/** Up to Android 9, `launchCameraAsync` itself asks for the storage permission. */
+function rethrowCameraError(error: Error & { code?: string }): never {
+  throw error.code === 'ERR_USER_REJECTED_PERMISSIONS' ? new CameraPermissionError() : error;
+}
+
 /** expo-image-picker writes only to the app's cache directory, never to the gallery. */
 export const camera: CameraService = {
   async takePhoto() {
     if (!(await requestCameraPermissionsAsync()).granted) throw new CameraPermissionError();
-    return listImages(await launchCameraAsync({ mediaTypes: 'images' }));
+    return listImages(await launchCameraAsync({ mediaTypes: 'images' }).catch(rethrowCameraError));
   },
   pickPhotos: async () =>
     listImages(
