@@ -7,6 +7,7 @@ import {
   expectText,
   fillFields,
   getDialog,
+  getField,
   leaveScreen,
   selectMenuItem,
   selectOption,
@@ -67,6 +68,14 @@ test('a lost RTK fix sounds the alarm, and a float is stored only on request', a
   await fillFields(page, { 'Antenna offset': '0.034' });
   await clickButton(page, 'Correct 1 point');
   await expectText(page, 'Corrected 1 point');
+  // The correction reaches the receiver, and a receiver without an offset is offered that of P1.
+  await selectMenuItem(page, 'Capture menu', 'GNSS receiver');
+  await expect(getField(page, 'Antenna offset')).toHaveValue('0.034');
+  await fillFields(page, { 'Antenna offset': '0' });
+  await expectText(page, 'P1 was measured with an antenna offset.');
+  await clickButton(page, /^Use 0\.034/);
+  await expect(getField(page, 'Antenna offset')).toHaveValue('0.034');
+  await clickButton(page, 'Done');
   await leaveScreen(page);
   await selectTab(page, 'Points');
   await clickRow(page, 'P1');

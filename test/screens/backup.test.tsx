@@ -1,7 +1,8 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, renderHook, screen, waitFor } from '@testing-library/react-native';
 
-import { createByteSource } from '@/core/byteSource';
+import { createByteSource, wrapBytes } from '@/core/byteSource';
+import { createBackupFile } from '@/features/backup/createBackupFile';
 import { DataProvider, useNotes, usePoints, useSettings } from '@/features/data';
 import { ServicesContext } from '@/services/services';
 import { buildRowOperation } from '@/storage/database/connection';
@@ -9,6 +10,7 @@ import { NewerDatabaseError } from '@/storage/errors';
 
 import { createFakeServices } from '../fakes/services';
 import { buildBackupFile, parseBackupFile } from '../support/backupFile';
+import { buildPhoto } from '../support/photos';
 import {
   buildNote,
   buildPoints,
@@ -61,6 +63,30 @@ test('a backup records its time only once the file is saved or the user confirms
   await pressButton('Back up Plot 5');
   await pressText('Save to device');
   await waitFor(() => expect(screen.getAllByText('Up to date')).toHaveLength(2));
+});
+
+test('a photo whose file is lost is named by its point, and comes back from a backup', async () => {
+  const services = await createServices([ROAD]);
+  const { blobStore } = services;
+  const store = await services.database.openStore();
+  const photos = [];
+  for (const { id: pointId } of ROAD.points) {
+    const blobId = await blobStore.putBlob('road', wrapBytes(new Uint8Array(Buffer.from(pointId))));
+    photos.push(buildPhoto({ pointId, image: { blobId, thumbnailId: blobId } }));
+  }
+  await store.write('road', { records: { photos: { put: photos } } });
+  const { content } = (await createBackupFile({ store, blobStore }, ['road'], 1)).value.file;
+  const backup = Buffer.concat(await Promise.all(content.map((part) => part.readBytes())));
+  await blobStore.deleteBlob('road', photos[1].image.blobId);
+
+  renderApp({ url: '/project/road', services });
+  await screen.findByText(`1 photo (${ROAD.points[1].name})`);
+  services.filePicker.enqueueFile('backup.zip', new Uint8Array(backup));
+  await pressText('Files are missing');
+  await pressText('Get from a backup');
+  await screen.findByText('Files recovered');
+  await waitFor(() => expect(screen.queryByText('Files are missing')).toBeNull());
+  expect(await blobStore.listBlobIds('road')).toHaveLength(3);
 });
 
 test('a restore refuses a bad file, stores nothing when storage is full, and never overwrites', async () => {
