@@ -11,7 +11,6 @@ import { DrawingView } from '@/features/sketch/DrawingView';
 import { layoutSketch } from '@/reports/drawing/layoutSketch';
 import { IconButton } from '@/ui/Button';
 import { Text } from '@/ui/Text';
-import { SPACING } from '@/ui/theme';
 
 import { drawLiveSection } from './liveSectionSketch';
 
@@ -44,10 +43,12 @@ export function LiveSection({ design, solution, ground, dial }: LiveSectionProps
     </Text>
   );
   return (
-    <View style={styles.panel} onLayout={({ nativeEvent: { layout } }) => setSize(layout)}>
-      {isDialShown ? dial : section}
+    <View style={styles.frame}>
+      <View style={styles.panel} onLayout={({ nativeEvent: { layout } }) => setSize(layout)}>
+        {isDialShown ? dial : section}
+      </View>
       {dial ? (
-        <View style={styles.toggle}>
+        <View style={isDialShown && styles.overlaidToggle}>
           <IconButton
             label={isDialShown ? t('Show cross-section') : t('Show arrow')}
             icon={isDialShown ? ChartSpline : Navigation}
@@ -60,7 +61,9 @@ export function LiveSection({ design, solution, ground, dial }: LiveSectionProps
 }
 
 const styles = StyleSheet.create({
+  frame: { flex: 1, flexDirection: 'row' },
   panel: { flex: 1, justifyContent: 'center', overflow: 'hidden' },
   figure: { position: 'absolute' },
-  toggle: { position: 'absolute', top: 0, right: SPACING.sm },
+  // The dial leaves this corner empty, and needs the whole width.
+  overlaidToggle: { position: 'absolute', top: 0, right: 0 },
 });
