@@ -17,6 +17,7 @@ import type { Coding } from './useCoding';
 
 /** In dp: room for five capitals. */
 const MIN_KEY_WIDTH = 70;
+const MIN_SINGLE_ROW_KEY_COUNT = 9;
 
 /** A curve is flagged at its first point, which is a few shots before the one that ends it. */
 const WARNED_SHOT_COUNT = 4;
@@ -35,15 +36,17 @@ export function CodeBar({ coding, isForcedOpen, children }: CodeBarProps): React
   const isShortWindow = useIsShortWindow();
   const [isPicking, setIsPicking] = useState(false);
   const [isOpen, setIsOpen] = useState(false);
+  const [barWidth, setBarWidth] = useState(0);
   const { drawing, points, code, setCode } = coding;
   if (!drawing) return null;
 
   const hasCommands = code !== null && code !== coding.getFollowingCode(code);
   const isCollapsed = isShortWindow && !isOpen && !isForcedOpen && !hasCommands;
   const columnCount = Math.floor(
-    (Math.min(width, MAX_CONTENT_WIDTH) - 2 * SPACING.lg) / MIN_KEY_WIDTH,
+    (barWidth || Math.min(width, MAX_CONTENT_WIDTH) - 2 * SPACING.lg) / MIN_KEY_WIDTH,
   );
-  const maxKeyCount = isShortWindow || width >= MAX_CONTENT_WIDTH ? columnCount : 2 * columnCount;
+  const maxKeyCount =
+    isShortWindow || columnCount >= MIN_SINGLE_ROW_KEY_COUNT ? columnCount : 2 * columnCount;
   const selectedNames = listKeyNames(drawing.library, code);
   const codeKeys = listQuickCodes(drawing, points.all, code, maxKeyCount - 1).map((name) => (
     <QuickCodeKey
@@ -72,7 +75,13 @@ export function CodeBar({ coding, isForcedOpen, children }: CodeBarProps): React
   const warning = listCodeWarnings(drawing).find(({ point }) => recentPoints.includes(point));
 
   return (
-    <Column gap="xs" role="group" aria-label={t('Code of the next point')} style={styles.bar}>
+    <Column
+      gap="xs"
+      role="group"
+      aria-label={t('Code of the next point')}
+      style={styles.bar}
+      onLayout={({ nativeEvent }) => setBarWidth(nativeEvent.layout.width)}
+    >
       {warning && (
         <Badge
           status="warning"
