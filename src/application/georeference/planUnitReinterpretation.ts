@@ -22,11 +22,21 @@ export interface UnitReinterpretation {
   includesImports: boolean;
 }
 
+/** Matches the points of raw files that stated their unit, which share their time with its setups. */
+async function readStatedUnitMatcher(
+  reader: ProjectReader,
+  projectId: string,
+): Promise<(point: SurveyPoint) => boolean> {
+  const setups = await reader.listRecords(projectId, 'setups');
+  const times = new Set(setups.flatMap((setup) => (setup.hasStatedUnit ? setup.createdAt : [])));
+  return ({ source, createdAt }) => source !== 'typed' && times.has(createdAt);
+}
+
 /** Null for an empty project, and for one whose lengths a map grid, GNSS or a staked peg has confirmed. */
 export async function readReinterpretationScope(
   reader: ProjectReader,
   projectId: string,
-): Promise<{ hasImports: boolean } | null> {
+): Promise<{ hasTypedPoints: boolean; hasImports: boolean } | null> {
   const { georeference, calculationCount } = await readProject(reader, projectId);
   const { all } = await reader.getPoints(projectId);
   const datasets = await reader.listDatasets(projectId);
@@ -38,9 +48,11 @@ export async function readReinterpretationScope(
     findReinterpretedExample({ points, datasets: [] }, NO_REINTERPRETATION, grid) !== undefined ||
     (await reader.listRecords(projectId, 'stakedPegs')).length > 0;
   if (isConfirmed || points.length + datasets.length + calculationCount === 0) return null;
+  const hasStatedUnit = await readStatedUnitMatcher(reader, projectId);
   return {
+    hasTypedPoints: points.some(({ source }) => source === 'typed'),
     hasImports:
-      points.some(({ source }) => source === 'imported') ||
+      points.some((point) => point.source === 'imported' && !hasStatedUnit(point)) ||
       datasets.some(({ calculationId }) => calculationId === null),
   };
 }
@@ -54,13 +66,9 @@ export async function planUnitReinterpretation(
 ): Promise<ChangeSet> {
   const project = await readProject(reader, projectId);
   const unitRatio = METRES_PER_UNIT[project.units.lengthUnit] / METRES_PER_UNIT[enteredUnit];
-  const setups = await reader.listRecords(projectId, 'setups');
-  // The points and setups of one raw file have one time of creation.
-  const statedTimes = new Set(
-    setups.flatMap((setup) => (setup.hasStatedUnit ? setup.createdAt : [])),
-  );
-  const isKept = ({ source, createdAt }: SurveyPoint): boolean =>
-    source === 'imported' && (!includesImports || statedTimes.has(createdAt));
+  const hasStatedUnit = await readStatedUnitMatcher(reader, projectId);
+  const isKept = (point: SurveyPoint): boolean =>
+    hasStatedUnit(point) || (point.source === 'imported' && !includesImports);
   // The change of unit has converted the distances in codes, and changing back restores them.
   const { points: recoding, deletions } = await planUnitChange(reader, projectId, {
     lengthUnit: enteredUnit,

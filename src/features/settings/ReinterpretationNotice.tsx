@@ -46,7 +46,7 @@ export function ReinterpretationNotice({
       {
         title: t('Keep the numbers as entered?'),
         undoMessage: t('Numbers kept as entered'),
-        isAlwaysReviewed: true,
+        isAlwaysReviewed: scope?.hasTypedPoints || includesImports,
         onUndo: () => onChangeEnteredUnit(enteredUnit),
       },
     );
