@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
-import { type ReactElement, useCallback } from 'react';
+import { type ReactElement, useCallback, useDeferredValue } from 'react';
 
 import { t } from '@/core/message';
 import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
@@ -46,8 +46,16 @@ export function CaptureScreen(): ReactElement {
     },
     [store, projectId, format],
   );
+  // The router renders a new screen in one task. A deferred render is sliced.
+  const hasOpened = useDeferredValue(true, false);
   const points = pointsQuery.data;
   if (!points) return <QueryFallbackScreen query={pointsQuery} />;
+  if (!hasOpened)
+    return (
+      <Screen title={t('GPS capture')} isFullBleed>
+        {null}
+      </Screen>
+    );
 
   const lastPoint = points.all.at(-1);
   const headerActions = (
