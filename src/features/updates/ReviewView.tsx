@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback } from 'react';
+import { type ReactElement, useCallback, useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import type { BlockedEntry } from '@/application/dependencies/planUpdate';
@@ -28,6 +28,7 @@ import { buildReviewTables } from './reviewTables';
 import type { ReviewState } from './useReview';
 
 const MAX_LISTED_RESULT_COUNT = 50;
+const MAX_IMMEDIATE_RESULT_COUNT = 10;
 
 const CHOICE_LABELS = {
   deletesStoredPoints: msg('Also delete its stored points'),
@@ -130,6 +131,8 @@ function ReviewChanges({
 /** What a write would add, move, recode, remove and recalculate. */
 export function ReviewView({ state, onOpenPath }: ReviewViewProps): ReactElement {
   const { review, progress, choices, setChoices } = state;
+  // A long review follows the first paint, in a render that is sliced.
+  const isDeferralOver = useDeferredValue(review, null) !== null;
   if (!review) {
     return (
       <Section title={t('Working out what would move')}>
@@ -195,7 +198,9 @@ export function ReviewView({ state, onOpenPath }: ReviewViewProps): ReactElement
           onChange={(value) => setChoices({ ...choices, [key]: value })}
         />
       ))}
-      <ReviewChanges review={review} />
+      {(isDeferralOver || review.resultChanges.length <= MAX_IMMEDIATE_RESULT_COUNT) && (
+        <ReviewChanges review={review} />
+      )}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { useFormik } from 'formik';
-import { useEffect, useMemo, useRef } from 'react';
+import { useEffect, useLayoutEffect, useMemo, useRef } from 'react';
 
 import type { Fields } from '@/calculators/core/fields';
 import type { CalculationResult, CalculationStatus } from '@/model/calculation';
@@ -78,6 +78,10 @@ export function useDraftForm(
   if (!isInitialized) setFormikState((state) => ({ ...state, values: initialValues }));
   // Formik's own setters start from the rendered values, and would lose one of two quick edits.
   const latestValuesRef = useRef(initialValues);
+  const renderedValuesRef = useRef(initialValues);
+  useLayoutEffect(() => {
+    renderedValuesRef.current = formik.values;
+  });
   const editedNameRef = useRef<string>(null);
   useEffect(() => dismissDraftUndoToast, []);
 
@@ -108,12 +112,15 @@ export function useDraftForm(
       touchField: (path) => {
         const name = getFieldName(path);
         if (editedNameRef.current === null || !isWithinField(name, editedNameRef.current)) return;
-        // One update: `validateForm` and `setFieldTouched` would render the editor three times.
-        setFormikState((state) => ({
-          ...state,
-          errors: validateDraft(fields, state.values.draft, format),
-          touched: { ...state.touched, [name]: true },
-        }));
+        // At most one render, where `validateForm` and `setFieldTouched` would make three.
+        setFormikState((state) => {
+          const errors = validateDraft(fields, state.values.draft, format);
+          // The next field must not edit a point whose last key is not rendered yet.
+          const isRendered = state.values === renderedValuesRef.current;
+          return isRendered && !errors[name] && Object.keys(state.touched).length === 0
+            ? state
+            : { ...state, errors, touched: { ...state.touched, [name]: true } };
+        });
       },
     };
   }, [setFormikState, fields, format]);
