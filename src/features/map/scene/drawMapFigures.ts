@@ -1,7 +1,6 @@
 import { drawRelief, drawStation } from '@/calculators/core/drawGeometry';
 import { createMarker } from '@/calculators/core/sketchParts';
 import { t } from '@/core/message';
-import { computeSum } from '@/core/statistics';
 import { computeExtent } from '@/domain/geometry/plane';
 import { OccupancyGrid } from '@/domain/labels/occupancyGrid';
 import { containsPoint } from '@/domain/labels/screenPlane';
@@ -26,6 +25,8 @@ import type { LayeredScene } from './mapScene';
 
 /** With more lines than this, no label finds room between them, and their names are omitted. */
 const MAX_LABELLED_LINE_COUNT = 300;
+/** The same limit for their total length, in dp. */
+const MAX_LABELLED_LENGTH = 60_000;
 const MAX_LINE_NAME_COUNT = 40;
 const MAX_STATION_COUNT = 150;
 /** In dp. The stations of a smaller figure would cover its lines. */
@@ -41,9 +42,21 @@ export interface DrawnFigures extends DrawnShapes {
   hasStaleFigure: boolean;
 }
 
+function isCrowded(groups: readonly DrawnLineGroup[]): boolean {
+  const lines = groups.flatMap((group) => group.lines);
+  if (lines.length > MAX_LABELLED_LINE_COUNT) return true;
+  let length = 0;
+  for (const part of lines.flatMap(({ parts }) => parts)) {
+    for (let index = 1; index < part.length; index++)
+      length += Math.hypot(part[index].x - part[index - 1].x, part[index].y - part[index - 1].y);
+    if (length > MAX_LABELLED_LENGTH) return true;
+  }
+  return false;
+}
+
 /** Also adds the lines to `grid`, for labels to avoid. */
 function listLineNames(groups: readonly DrawnLineGroup[], grid: OccupancyGrid): LabelRequest[] {
-  if (computeSum(groups, ({ lines }) => lines.length) > MAX_LABELLED_LINE_COUNT) {
+  if (isCrowded(groups)) {
     grid.coverWithLines();
     return [];
   }
