@@ -20,8 +20,10 @@ test('on a local grid, new elevations make a result stale or leave its values', 
     if (!result || (await driver.listStaleNames()).includes(title)) continue;
 
     await driver.recalculate(id);
-    const reports = [result.report, await driver.getReport(id)];
-    const difference = findDifference(...reports.map((report) => ({ ...report, sketches: [] })));
+    const results = [result, (await driver.store.getCalculation(id)).result];
+    const difference = findDifference(
+      ...results.map(({ report, geometry }) => ({ ...report, lines: geometry.lines })),
+    );
     if (difference) differences.push(definition.type + difference);
   }
   expect(differences).toEqual([]);

@@ -16,7 +16,13 @@ import { getRows } from './editDraft';
 import type { Fields, InputOf } from './fields';
 import { parseInput } from './parseInput';
 import { describeScale } from './reportParts';
-import { listPointUsage, type ProjectContext, resolveScale, trackTolerances } from './usedContext';
+import {
+  listPointUsage,
+  omitUnusedElevations,
+  type ProjectContext,
+  resolveScale,
+  trackTolerances,
+} from './usedContext';
 
 export interface Computation {
   ok: true;
@@ -86,13 +92,14 @@ function* computeDraft(
   const parseResult = parseInput(fields, draft, datasets);
   if (parseResult.errors.length > 0) return { ok: false, errors: parseResult.errors };
 
-  const input = parseResult.input as InputOf<Fields>;
   const readValues: Pick<UsedContext, 'codedGroundHash' | 'transformationAccuracy'> = {};
   const usedContext = {
     tolerances: {},
-    ...resolveScale(definition, input, draft.distanceBasis, project),
+    ...resolveScale(definition, parseResult.input, draft.distanceBasis, project),
   };
   const scale = usedContext.scale ?? IDENTITY_SCALE;
+  const usage = listPointUsage(fields, draft, scale.combinedFactor !== null);
+  const input = omitUnusedElevations(fields, parseResult.input, usage) as InputOf<Fields>;
   const context: CalculationContext = {
     tolerances: trackTolerances(project.tolerances, usedContext.tolerances),
     scale,
@@ -138,7 +145,6 @@ function* computeDraft(
       edits: suggestion.edits.map((edit) => mapToDraftEdit(fields, draft, edit)),
     })),
   };
-  const usage = listPointUsage(fields, draft, scale.combinedFactor !== null);
   const dataset = definition.buildDataset?.(value) ?? null;
   return {
     ok: true,

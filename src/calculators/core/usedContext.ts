@@ -129,6 +129,26 @@ export function listPointUsage(
   return usage;
 }
 
+/** `input` without the elevations that `usage` does not track, so that no result can hold an old one. */
+export function omitUnusedElevations(
+  fields: Fields,
+  input: Record<string, unknown>,
+  usage: Record<string, PointUsage>,
+  keyPrefix = '',
+): Record<string, unknown> {
+  const usedInput = { ...input };
+  for (const [key, field] of Object.entries(fields)) {
+    if (!input[key]) continue;
+    if (field.kind === 'table')
+      usedInput[key] = (input[key] as Record<string, unknown>[]).map((row) =>
+        omitUnusedElevations(field.columns, row, usage, `${key}.`),
+      );
+    else if (field.kind === 'point' && !usage[keyPrefix + key].usesElevation)
+      usedInput[key] = { ...input[key], z: null };
+  }
+  return usedInput;
+}
+
 /** Factors that differ by less move a point by under 0.1 mm in 100 km. JavaScript engines differ more finely. */
 const FACTOR_TOLERANCE = 1e-9;
 
