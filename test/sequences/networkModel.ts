@@ -20,7 +20,7 @@ export async function assertNetworkIsFresh({ store, projectId }, { records, poin
     record,
     await readDependencies(store, projectId),
   );
-  assert(outcome.ok, 'The network is current but cannot be adjusted');
+  assert(outcome.ok, `The network is current but fails with ${outcome.errors?.[0].code}`);
   const { outputs, levels } = outcome.value.records.acceptedNetworks.put[0].entry;
   for (const { id, name, e, n, z, positionOrigin, levelOrigin } of followers) {
     const [output, level] = [outputs, levels].map((list) => list.find(({ key }) => key === id));

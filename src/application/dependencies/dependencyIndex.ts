@@ -156,13 +156,16 @@ export class DependencyIndex {
     return [...new Set([...originIds, ...producerIds, ...copiedIds])];
   }
 
-  /** `startIds`, and every entry that reads their results, directly or not. */
-  findDownstreamIds(startIds: readonly string[], { skipsQueries = false } = {}): Set<string> {
+  /** `startIds`, and every entry that reads their results, directly or through `listFollowers`. */
+  findDownstreamIds(
+    startIds: readonly string[],
+    { skipsQueries = false, listFollowers = (id: string) => this.listFollowers(id) } = {},
+  ): Set<string> {
     const ids = new Set(startIds);
     // Iteration also visits the ids that are added during it.
     for (const id of ids) {
       const datasets = this.state.datasets.filter(({ calculationId }) => calculationId === id);
-      for (const output of [{ id }, ...this.listFollowers(id), ...datasets]) {
+      for (const output of [{ id }, ...listFollowers(id), ...datasets]) {
         for (const reader of this.listReaders(output.id))
           if (!skipsQueries || !reader.isQueryMemberOnly(output.id)) ids.add(reader.id);
       }

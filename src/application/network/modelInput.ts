@@ -5,6 +5,7 @@ import { getFollowedId, isPlotted, type SurveyPoint } from '@/model/point';
 import { type DependencyIndex, listOriginIds } from '../dependencies/dependencyIndex';
 import type { Dependencies } from '../dependencies/readDependencies';
 import { CALIBRATION_ID } from '../dependencies/staleness';
+import { restoreGivenValues } from './givenPoints';
 import { getLevelOriginId, listMarkIds, type NetworkSources } from './networkSources';
 
 export interface ProjectModelInput {
@@ -39,10 +40,15 @@ export function createModelInput(
   sources: NetworkSources,
   { state, getIndex }: Dependencies,
 ): ProjectModelInput {
+  // Control that an adjustment has moved stays given. Otherwise a mark's role would depend on the result.
+  const listFollowers = (originId: string): SurveyPoint[] =>
+    getIndex()
+      .listFollowers(originId)
+      .filter((point) => listOriginIds(restoreGivenValues(point, state.grid)).includes(originId));
   // A station joins a query without the user's choice, which must not take control away.
   const downstreamIds = getIndex().findDownstreamIds(
     [...sources.originIds].filter((id) => id !== null),
-    { skipsQueries: true },
+    { skipsQueries: true, listFollowers },
   );
   const feedbackPointIds = findFeedbackPointIds(sources, getIndex(), downstreamIds);
   return { sources, grid: state.grid, downstreamIds, feedbackPointIds };

@@ -216,3 +216,20 @@ test('a survey on an assumed origin and bearing moves onto two known marks with 
   await runCommand(driver, planNetworkRemoval);
   expect((await driver.listPositions()).T).toEqual(assumedPosition);
 });
+
+test('a point computed from moved control is control, as it would be before the adjustment', async () => {
+  const driver = await createGnssSite();
+  await addGnssSetup(driver);
+  await runCommand(driver, planNetworkAdjustment);
+  const radiationId = await driver.addCalculation(
+    'radiation',
+    { shots: [{ name: 'R', angle: '90', distance: '50' }] },
+    { station: await driver.linkPoint('G1'), backsight: await driver.linkPoint('G2') },
+  );
+  await driver.storePoints(radiationId);
+  await addSetups(driver, [buildSetup('G1', [buildPointing('backsight', 'R', { distance: 50 })])]);
+  await runCommand(driver, planNetworkAdjustment);
+  expect((await driver.getPoint('G1')).n).toBeCloseTo(6250000, 5);
+  expect((await driver.getPoint('R')).n).toBeCloseTo(6250000, 5);
+  await expectSheetCoordinates(driver);
+});
