@@ -1,5 +1,11 @@
 import type { PlanePoint } from '@/model/geometry';
-import type { DatumShift, ProjectedSystem } from '@/model/georeference';
+import {
+  type CoordinateSystem,
+  type DatumShift,
+  DEFAULT_GEOREFERENCE,
+  type Georeference,
+  type ProjectedSystem,
+} from '@/model/georeference';
 import type { GnssObservation } from '@/model/observation';
 import {
   AXIS_ORDERS,
@@ -12,8 +18,10 @@ import {
 import { computeDistance } from '../geometry/plane';
 import { getHorizontalSigma } from './calibration/fitCalibration';
 import { type CatalogueEntry, loadCatalogue } from './catalogue/catalogue';
+import { isSameSystem } from './change/editGeoreference';
 import { selectDatumShift } from './datumShift';
 import { computeAreaSize, containsPosition } from './geographicArea';
+import { loadProjectGrid } from './loadProjectGrid';
 import { createProjectedGrid } from './projectedGrid';
 import { findLengthUnit } from './systemUnit';
 
@@ -103,27 +111,49 @@ function compareCandidates(first: GridCandidate, second: GridCandidate): number 
   );
 }
 
+/** `fix` through the shift grid of `georeference`, uncalibrated. Null where no grid gives a position. */
+async function applyShiftGrid(
+  fix: MarkFix,
+  { system, grids }: Georeference,
+): Promise<{ system: CoordinateSystem; point: PlanePoint; accuracy: number | null } | null> {
+  if (!grids?.shift) return null;
+  const grid = await loadProjectGrid({ system, grids: { shift: grids.shift } });
+  const point = grid.convertToGrid(fix);
+  return (
+    point && { system, point, accuracy: grid.getTransformationAccuracy('ellipsoid').horizontal }
+  );
+}
+
 /**
  * Ranks the systems, units and axis orders under which `values`, two coordinates in the order and
- * unit of a plan, describe the mark at `fix`.
+ * unit of a plan, describe the mark at `fix`. The system of `georeference` uses its shift grid.
  */
 export async function identifyGrid(
   fix: MarkFix,
   values: [number, number],
+  georeference = DEFAULT_GEOREFERENCE,
 ): Promise<GridIdentification> {
   const [catalogue, { createProjection }] = await Promise.all([
     loadCatalogue(),
     import('./projection'),
   ]);
+  const shiftedFix = await applyShiftGrid(fix, georeference);
 
   function findCandidates(entry: CatalogueEntry): GridCandidate[] {
     const system = catalogue.createSystem(entry.epsgCode);
     if (!system) return [];
-    const datumShift = selectDatumShift(system, fix);
-    const fixPoint = createProjectedGrid(
-      { ...system, isReceiverOnDatum: datumShift === null },
-      createProjection(system.definition),
-    ).convertToGrid(fix);
+    const gridFix = shiftedFix && isSameSystem(system, shiftedFix.system) ? shiftedFix : null;
+    const catalogueShift = selectDatumShift(system, fix);
+    const datumShift =
+      catalogueShift && gridFix
+        ? { ...catalogueShift, accuracy: gridFix.accuracy }
+        : catalogueShift;
+    const fixPoint =
+      gridFix?.point ??
+      createProjectedGrid(
+        { ...system, isReceiverOnDatum: datumShift === null },
+        createProjection(system.definition),
+      ).convertToGrid(fix);
     if (!fixPoint) return [];
     const sigma = Math.hypot(
       getHorizontalSigma(fix),

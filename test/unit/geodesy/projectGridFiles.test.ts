@@ -11,6 +11,7 @@ import {
   listGridOffers,
   loadGridCatalogue,
 } from '@/domain/geodesy/grids/gridCatalogue';
+import { identifyGrid, isCalibrationRecommended } from '@/domain/geodesy/identifyGrid';
 import { loadEpsgSystem } from '@/domain/geodesy/loadEpsgSystem';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 import { createBackupFile } from '@/features/backup/createBackupFile';
@@ -113,6 +114,15 @@ describe('Check job', () => {
       expect.arrayContaining(['The calibration limits P1 to ±0.05 m in plan.']),
     ]);
   });
+});
+
+test("identifying the grid uses the project's shift grid, which a phone's fix cannot improve", async () => {
+  await addBothFiles();
+  const fix = { ...FIX, horizontalAccuracy: 3 };
+  const { georeference } = await site.getProject();
+  const [candidate] = (await identifyGrid(fix, [EASTING, NORTHING], georeference)).candidates;
+  expect(candidate).toMatchObject({ entry: { epsgCode: 27700 }, distance: expect.closeTo(0, 3) });
+  expect(isCalibrationRecommended(candidate, fix)).toBe(false);
 });
 
 test('accuracy includes the datum shift and the geoid until a calibration replaces them', async () => {

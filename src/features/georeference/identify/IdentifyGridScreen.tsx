@@ -20,7 +20,7 @@ import { useCoordinateFields } from '../useCoordinateFields';
 import { CandidatesScreen } from './CandidatesScreen';
 
 export function IdentifyGridScreen(): ReactElement {
-  const { name: projectName, units } = useCurrentProject();
+  const { name: projectName, units, georeference } = useCurrentProject();
   const measurement = useMeasurement('receiver');
   // The unit of the plan is one of the unknowns, so the fields hold bare numbers.
   const fields = useCoordinateFields({}, 'number');
@@ -33,7 +33,7 @@ export function IdentifyGridScreen(): ReactElement {
     }: {
       observation: GnssObservation;
       values: [number, number];
-    }) => identifyGrid(observation, values),
+    }) => identifyGrid(observation, values, georeference),
     throwOnError: true,
   });
   // An average takes minutes, so correcting a typing error does not repeat it.
