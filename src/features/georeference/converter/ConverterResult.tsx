@@ -3,9 +3,12 @@ import type { ReactElement } from 'react';
 
 import { t } from '@/core/message';
 import type { ConvertedCoordinates } from '@/domain/geodesy/convertCoordinates';
+import { isLimitedByTransformation } from '@/domain/geodesy/coordinateAccuracy';
 import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
 import { useCurrentProject, useDisplayFormat } from '@/features/currentProject/currentProject';
 import { describeGridError } from '@/features/liveView/GridNotices';
+import { formatAccuracy } from '@/features/location/formatAccuracy';
+import type { Units } from '@/quantities/units';
 import { useServices } from '@/services/services';
 import { IconButton } from '@/ui/Button';
 import { appendUnit } from '@/ui/labelledValue';
@@ -26,7 +29,10 @@ interface ConverterResultProps {
   grid: ProjectGrid;
 }
 
-function describeWarning({ converted, inputKind, grid }: ConverterResultProps): string | null {
+function describeWarning(
+  { converted, inputKind, grid }: ConverterResultProps,
+  units: Units,
+): string | null {
   const { position, gridPoint, utm } = converted;
   if (!position && inputKind === 'utm') return t('Outside UTM range');
   if (grid.needsCalibration)
@@ -37,7 +43,14 @@ function describeWarning({ converted, inputKind, grid }: ConverterResultProps): 
   const fault = grid.listGridErrors(position ?? undefined).find(({ kind }) => kind === 'shift');
   if (fault) return describeGridError(fault);
   const isInArea = gridPoint !== null && grid.convertToGeographic(gridPoint) !== null;
-  return isInArea ? null : t('This is outside the area of {name}.', { name: grid.name });
+  if (!isInArea) return t('This is outside the area of {name}.', { name: grid.name });
+  const accuracy = grid.getTransformationAccuracy('ellipsoid', position ?? undefined).horizontal;
+  if (accuracy === null) return t('The datum shift has no stated accuracy.');
+  if (!isLimitedByTransformation(0, accuracy)) return null;
+  return t(
+    '{isCalibrated, select, true {Here the calibration is accurate to {accuracy}.} other {The datum shift is accurate to {accuracy}. A shift grid or a calibration can improve it.}}',
+    { isCalibrated: grid.isCalibrated, accuracy: formatAccuracy(accuracy, units) },
+  );
 }
 
 /** Both coordinates at one size, since neither is the answer without the other. */
@@ -67,8 +80,9 @@ export function ConverterResult(props: ConverterResultProps): ReactElement {
   const { converted, inputKind, grid } = props;
   const { system } = useCurrentProject().georeference;
   const { clipboard } = useServices();
-  const groups = describeCoordinates(converted, inputKind, grid, useDisplayFormat());
-  const warning = describeWarning(props);
+  const format = useDisplayFormat();
+  const groups = describeCoordinates(converted, inputKind, grid, format);
+  const warning = describeWarning(props, format);
 
   const copyGroup = ({ values }: CoordinateGroup): Promise<void> =>
     writeClipboard(clipboard, values.map(({ value }) => value).join('\t'));
