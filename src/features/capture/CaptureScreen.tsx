@@ -15,7 +15,7 @@ import { describePosition } from '@/features/points/describePosition';
 import { usePointsCsvExport } from '@/features/points/usePointsCsvExport';
 import { QueryFallbackScreen } from '@/features/shell/MessageScreen';
 import { IconButton } from '@/ui/Button';
-import { useIsShortWindow } from '@/ui/compactLayout';
+import { useHasLargeText, useIsShortWindow } from '@/ui/compactLayout';
 import { showToast } from '@/ui/overlay/toast';
 import { Screen } from '@/ui/Screen';
 import { useIsWideLayout } from '@/ui/theme';
@@ -28,6 +28,7 @@ import { PositionReadout } from './PositionReadout';
 export function CaptureScreen(): ReactElement {
   const store = useStore();
   const isShort = useIsShortWindow();
+  const hasLargeText = useHasLargeText();
   const isWide = useIsWideLayout();
   const { id: projectId, name: projectName } = useCurrentProject();
   const format = useDisplayFormat();
@@ -78,7 +79,10 @@ export function CaptureScreen(): ReactElement {
       actions={<CaptureControls points={points} />}
       isFullBleed
     >
-      <LiveLayout view={<LiveMap onPointPress={showPoint} />}>
+      <LiveLayout
+        view={<LiveMap onPointPress={showPoint} />}
+        isViewOptional={isShort && hasLargeText}
+      >
         <PositionReadout />
         <AccuracyRemedy axes={['horizontal', 'vertical']} />
         {isWide && <RecentPoints points={points} />}

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useStore as useStoreState } from 'zustand';
 
 import { formatLabel, t } from '@/core/message';
@@ -37,8 +38,8 @@ export function ConnectionStatus({ kind, profile, connection }: ConnectionProps)
   const badge = CONNECTION_BADGES[status];
   return (
     <>
-      <Row>
-        <Column gap="xs" isExpanded>
+      <Row isWrapping style={styles.header}>
+        <Column gap="xs" style={styles.name}>
           <Text variant="strong">{profile.name}</Text>
           <Badge status={badge.status} label={formatLabel(badge.label)} />
         </Column>
@@ -56,3 +57,8 @@ export function ConnectionStatus({ kind, profile, connection }: ConnectionProps)
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { justifyContent: 'space-between' },
+  name: { maxWidth: '100%' },
+});

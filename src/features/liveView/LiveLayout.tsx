@@ -13,13 +13,13 @@ import { GpsStatusBar } from './GpsStatusBar';
 /** Memoized, because stakeout renders the layout on every fix. */
 const StatusBar = memo(GpsStatusBar);
 
-const MIN_HEIGHT_WITH_FORM = 700;
+const MIN_HEIGHT_FOR_OPTIONAL_VIEW = 700;
 
 interface LiveLayoutProps {
   /** The map or the guidance dial, which takes the space that the readout leaves. */
   view: ReactNode;
-  /** The children hold fields, which on a short screen also take the space of `view`. */
-  hasForm?: boolean;
+  /** On a short screen, the children also take the space of `view`. */
+  isViewOptional?: boolean;
   /** The default is the GPS status. */
   statusBar?: ReactNode;
   /** The readout, under the GPS status. */
@@ -27,7 +27,12 @@ interface LiveLayoutProps {
 }
 
 /** The body of capture and stakeout. It keeps the screen awake. */
-export function LiveLayout({ view, hasForm, statusBar, children }: LiveLayoutProps): ReactElement {
+export function LiveLayout({
+  view,
+  isViewOptional,
+  statusBar,
+  children,
+}: LiveLayoutProps): ReactElement {
   useScreenAwake();
   const styles = useStyles();
   const { width, height, fontScale } = useWindowDimensions();
@@ -35,7 +40,7 @@ export function LiveLayout({ view, hasForm, statusBar, children }: LiveLayoutPro
   // In a short window the satellites follow the readout, which they would push out of sight.
   const isShort = useIsShortWindow();
   const hasGpsStatus = statusBar === undefined;
-  const hasSpace = !hasForm || height >= MIN_HEIGHT_WITH_FORM * fontScale;
+  const hasSpace = !isViewOptional || height >= MIN_HEIGHT_FOR_OPTIONAL_VIEW * fontScale;
   const hasView = (useKeypadTarget() === null && hasSpace) || isSideBySide;
   return (
     <View style={[styles.body, isSideBySide && styles.row]}>

@@ -158,7 +158,7 @@ function OrientedStakeout({
             map
           )
         }
-        hasForm={!isRoadDesign(design)}
+        isViewOptional={!isRoadDesign(design)}
         statusBar={
           <SetupStatus records={book[book.length - 1]} points={points} showsFailuresOnly />
         }

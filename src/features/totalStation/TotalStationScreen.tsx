@@ -59,7 +59,7 @@ function BookingBody({
   return (
     <LiveLayout
       view={map}
-      hasForm
+      isViewOptional
       statusBar={<SetupStatus records={records} points={points} showsFailuresOnly={isCompact} />}
     >
       {lastPointing && (
