@@ -12,7 +12,10 @@ export function computeShotPosition({ id, name, positionOrigin }, { records, poi
     records.setups?.find((item) => item.id === positionOrigin?.calculationId);
   if (!setup) return null;
   const pointings = (records.pointings ?? []).filter(({ setupId }) => setupId === setup.id);
-  const backsight = pointings.find(({ role }) => role === 'backsight');
+  // A network that omits the backsight orients the setup on the direction that it does use.
+  const backsight = pointings.find(
+    (pointing) => setup.orientingPointingIds?.includes(pointing.id) ?? pointing.role === 'backsight',
+  );
   const shot = pointings.find(({ pointId }) => pointId === id);
   const [station, reference] = [setup.stationPointId, backsight?.pointId].map((pointId) =>
     points.find((point) => point.id === pointId),
