@@ -62,7 +62,7 @@ export type DependencyEntry = z.infer<typeof dependencyEntrySchema>;
 
 const FULL_USAGE: PointUsage = { usesElevation: true, usesCode: true };
 
-export function createPointSources(
+function createPointSources(
   { points, query, absentIds = [] }: Omit<PointSetValue, 'type'>,
   { usesElevation, usesCode }: PointUsage,
 ): PointSources {

@@ -14,7 +14,8 @@ export function computeShotPosition({ id, name, positionOrigin }, { records, poi
   const pointings = (records.pointings ?? []).filter(({ setupId }) => setupId === setup.id);
   // A network that omits the backsight orients the setup on the direction that it does use.
   const backsight = pointings.find(
-    (pointing) => setup.orientingPointingIds?.includes(pointing.id) ?? pointing.role === 'backsight',
+    (pointing) =>
+      setup.orientingPointingIds?.includes(pointing.id) ?? pointing.role === 'backsight',
   );
   const shot = pointings.find(({ pointId }) => pointId === id);
   const [station, reference] = [setup.stationPointId, backsight?.pointId].map((pointId) =>

@@ -56,7 +56,7 @@ export function findLastTargetHeight(
 }
 
 /** The last foresight of the current setup, or else the last other point that it measured. */
-export function findNextStation(book: FieldBook, points: PointList): PlottedPoint | null {
+function findNextStation(book: FieldBook, points: PointList): PlottedPoint | null {
   const current = book.slice(-1);
   const backsightIds = new Set(
     current[0]?.pointings.filter(isBacksight).map(({ pointId }) => pointId),

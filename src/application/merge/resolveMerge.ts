@@ -35,7 +35,7 @@ function copyRecord(kind: RecordKind, record: ProjectRecord): ProjectRecord {
   return listOriginIds(copy as SurveyPoint).reduce(detachPoint, copy as SurveyPoint);
 }
 
-export function listAcceptedPoints(accepted: readonly AcceptedRecord[]): SurveyPoint[] {
+function listAcceptedPoints(accepted: readonly AcceptedRecord[]): SurveyPoint[] {
   return accepted.flatMap(({ kind, record }) => (kind === 'points' ? (record as SurveyPoint) : []));
 }
 

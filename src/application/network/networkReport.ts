@@ -153,7 +153,7 @@ function listWarnings(
 }
 
 /** Without the residuals, which `buildResidualTables` gives. `settings` is null for a network from a file. */
-export function* buildNetworkReport(
+function* buildNetworkReport(
   analysis: NetworkAnalysis,
   adjustment: Adjustment,
   settings: NetworkSettings | null,

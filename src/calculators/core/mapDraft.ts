@@ -5,7 +5,7 @@ import type { Field, Fields, TableField } from './fields';
 type ValueMapper = (value: DraftValue, field: Exclude<Field, TableField>) => DraftValue;
 
 /** Like `Array.prototype.map`, but returns `items` itself when no item changes. */
-export function mapPreserving<Item>(items: Item[], mapItem: (item: Item) => Item): Item[] {
+function mapPreserving<Item>(items: Item[], mapItem: (item: Item) => Item): Item[] {
   const mappedItems = items.map(mapItem);
   return mappedItems.every((item, index) => item === items[index]) ? items : mappedItems;
 }

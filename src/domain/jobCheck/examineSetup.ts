@@ -54,7 +54,7 @@ export interface SetupExamination {
   uncheckedShots: Pointing[];
 }
 
-export function compareControlSight(
+function compareControlSight(
   frame: InstrumentFrame,
   sight: MeanSight,
   point: ControlPoint,

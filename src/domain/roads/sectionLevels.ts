@@ -83,7 +83,7 @@ export function traceLayer(section: RoadSection, depth: number): SectionPoint[] 
 }
 
 /** Null where the section has no such layer. */
-export function findLayerDepth(section: RoadSection, layerId: string | null): number | null {
+function findLayerDepth(section: RoadSection, layerId: string | null): number | null {
   return layerId === null ? 0 : (section.layers.find(({ id }) => id === layerId)?.depth ?? null);
 }
 

@@ -47,7 +47,7 @@ export interface RoadTarget {
 }
 
 /** The slopes that `link` stakes to; null where the template has no batter and none was typed. */
-export function findStakedBatter(section: RoadSection, { side, slope }: RoadLink): Batter | null {
+function findStakedBatter(section: RoadSection, { side, slope }: RoadLink): Batter | null {
   return slope === null ? section[side].batter : { cutSlope: slope, fillSlope: slope };
 }
 

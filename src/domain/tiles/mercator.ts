@@ -53,7 +53,7 @@ export function getBoxCentre([west, south, east, north]: BoundingBox): Geographi
 }
 
 /** Moves `position` by metres on the Web Mercator sphere. For display only: it errs by up to 0.7%. */
-export function offsetPosition(
+function offsetPosition(
   { latitude, longitude }: GeographicPosition,
   east: number,
   north: number,

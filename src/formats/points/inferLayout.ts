@@ -58,7 +58,7 @@ const ORDER_NAMES = [
 ];
 
 /** The order of the coordinates that a file's name states. */
-export function parseOrderName(fileName: string): AxisOrder | undefined {
+function parseOrderName(fileName: string): AxisOrder | undefined {
   const match = ORDER_NAMES.map((pattern) => pattern.exec(fileName)).find(Boolean);
   return (match?.[1] ?? match?.[2])?.toLowerCase() as AxisOrder | undefined;
 }

@@ -63,7 +63,7 @@ export function isNumericCell(text: string): boolean {
   return parseNumber(text, ',').ok || SCIENTIFIC_NUMBER.test(text) || isMarkedAngle(text);
 }
 
-export function isScientificCell(text: string): boolean {
+function isScientificCell(text: string): boolean {
   return SCIENTIFIC_NUMBER.test(text);
 }
 

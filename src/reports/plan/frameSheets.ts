@@ -49,7 +49,7 @@ export interface SheetFraming {
   outline: PlanePoint[];
 }
 
-export const MAX_SHEET_COUNT = 60;
+const MAX_SHEET_COUNT = 60;
 /** Room for labels at each edge of a view. Neighbouring sheets overlap by twice this. */
 const VIEW_MARGIN = 9 * UNITS_PER_MILLIMETRE;
 const UNITS_PER_METRE = 1000 * UNITS_PER_MILLIMETRE;

@@ -54,7 +54,7 @@ export function createCircleBacksight(name: string, direction: number): Pointing
   };
 }
 
-export function assignRole(
+function assignRole(
   pointings: readonly RawPointing[],
   role: PointingRole,
   isMatched: (pointing: RawPointing) => boolean,

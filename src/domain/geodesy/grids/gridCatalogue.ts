@@ -31,7 +31,7 @@ export function getDownloadAddress({ fileNames }: PublishedGrid): string {
 }
 
 /** The fraction of the system's area of use that lies in `area`; 1 when the system states none. */
-export function computeCoverage(system: CoordinateSystem, area: GeographicArea): number {
+function computeCoverage(system: CoordinateSystem, area: GeographicArea): number {
   const systemArea = system.kind === 'projected' && system.area;
   if (!systemArea) return 1;
   const positions = SAMPLE_FRACTIONS.flatMap((east) =>

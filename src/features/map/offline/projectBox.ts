@@ -7,10 +7,7 @@ import { isPlotted, type SurveyPoint } from '@/model/point';
 const MAX_SAMPLE_COUNT = 500;
 
 /** Null for a grid point of a project that is not tied to the earth. */
-export function locatePoint(
-  point: SurveyPoint,
-  grid: ProjectGrid | null,
-): GeographicPosition | null {
+function locatePoint(point: SurveyPoint, grid: ProjectGrid | null): GeographicPosition | null {
   return point.observation ?? (grid && isPlotted(point) ? grid.convertToGeographic(point) : null);
 }
 

@@ -2,7 +2,7 @@ import type { Feature, FeatureCollection, GeoJsonProperties, Geometry, Position 
 
 import type { GeographicPosition } from '@/domain/geodesy/projectGrid';
 
-export function convertToCoordinates({ longitude, latitude }: GeographicPosition): Position {
+function convertToCoordinates({ longitude, latitude }: GeographicPosition): Position {
   return [longitude, latitude];
 }
 
