@@ -15,9 +15,11 @@ import { type Dataset, getDatasetPayload } from '@/model/dataset';
 import type { Deletion } from '@/model/deletion';
 import { buildDependencyEntry, type DependencyEntry } from '@/model/dependency';
 import type { Draft } from '@/model/draft';
+import { createId } from '@/model/id';
 import type { SurveyPoint } from '@/model/point';
 import type { PointList } from '@/model/pointList';
 import type { Project } from '@/model/project';
+import { redirectIds } from '@/model/redirectIds';
 import { skipUnreadable } from '@/storage/errors';
 
 import { planCalculation } from '../calculations/planCalculationSave';
@@ -64,6 +66,37 @@ function listDeletedDatasets({ contents }: Deletion): Dataset[] {
 
 function listDeletedEntries({ contents }: Deletion): DependencyEntry[] {
   return contents.calculations.flatMap((calculation) => buildDependencyEntry(calculation) ?? []);
+}
+
+/**
+ * The original of a deleted placed drawing is on the map, and is converted like any other layer.
+ * Gives the deleted calculation its own copy of each of `oldDatasets` that it placed.
+ */
+function addPlacedOriginals(deletion: Deletion, oldDatasets: readonly Dataset[]): Deletion {
+  const sourceIds = listOffGridDatasetIds(
+    listDeletedDatasets(deletion),
+    listDeletedEntries(deletion),
+  );
+  const copies = new Map(
+    oldDatasets
+      .filter(({ id, calculationId }) => calculationId === null && sourceIds.has(id))
+      .map((dataset) => [dataset.id, { ...dataset, id: createId() }]),
+  );
+  if (copies.size === 0) return deletion;
+  const { contents } = deletion;
+  return {
+    ...deletion,
+    contents: {
+      ...contents,
+      calculations: redirectIds(contents.calculations, (id) => copies.get(id)?.id ?? id),
+      datasets: contents.datasets.concat(
+        Array.from(copies.values(), (copy) => ({
+          summary: copy,
+          payload: getDatasetPayload(copy),
+        })),
+      ),
+    },
+  };
 }
 
 function* transformDeletion(
@@ -148,7 +181,12 @@ export async function planGridTransform(
     points: { put: records.points },
     datasets: { put: records.datasets },
   });
-  const deletions = await readRecords(await reader.listDeletions(projectId), reader.getDeletion);
+  const oldDatasets = gridRecords.datasets.filter(({ id }) =>
+    records.datasets.some((dataset) => dataset.id === id),
+  );
+  const deletions = (
+    await readRecords(await reader.listDeletions(projectId), reader.getDeletion)
+  ).map((deletion) => (transform.grid ? addPlacedOriginals(deletion, oldDatasets) : deletion));
   const bookTransform = createFieldBookTransform(
     await readFieldBook(reader, projectId),
     deletions.flatMap(({ contents }) => contents.recordPages),

@@ -411,6 +411,22 @@ describe('a drawing', () => {
       expect(await target.listStaleNames()).toEqual([]);
     });
 
+    test('keeps its site when the grid changes while the building is deleted', async () => {
+      const { driver, drawing, id } = await placeDrawing();
+      await driver.deleteRecords({ calculationIds: [id] });
+      const edit = { kind: 'system', system: createSystem(32) };
+      await driver.saveCorrection(
+        await planGeoreferenceChange(driver.store, driver.projectId, { edit, shouldConvert: true }),
+      );
+      // Without its building the drawing is on the map, so it is converted.
+      const { content } = await driver.store.getDataset(drawing.id);
+      expect(content.lines[0].vertices[0].e).toBeLessThan(170_000);
+      await driver.restoreRecords('building');
+      expect(await driver.listStaleNames()).toEqual([]);
+      await driver.recalculate(id);
+      expect((await driver.getReport(id)).points[0]).toMatchObject(expectedPile);
+    });
+
     test('keeps its site when the grid changes while the original is deleted', async () => {
       const { driver, drawing, id } = await placeDrawing();
       await driver.deleteRecords({ datasetIds: [drawing.id] });
