@@ -18,6 +18,7 @@ import type { ProjectReader } from '../projectReader';
 import { convertToContents } from '../unsavedProject';
 import { findGridDifference } from './alignProject';
 import type { MergeAnalysis } from './analyseMerge';
+import { createCopyRelinker } from './createCopyRelinker';
 import { findOrphans } from './findOrphans';
 import { getPairRecord } from './groupDifferences';
 import { labelWithCrew } from './labelWithCrew';
@@ -99,10 +100,11 @@ export async function planMerge(
   const stepOptions = { signal: options.signal };
   const { library, isExtended } = mergeLibraries(analysis, resolution);
   const renameReferences = createReferenceRenamer(pairs, resolution, library);
-  const acceptedJob = mapInSlices(resolution.accepted, (item) => ({
-    kind: item.kind,
-    record: labelWithCrew({ ...item, record: renameReferences(item) }, request),
-  }));
+  const relinkCopies = createCopyRelinker(resolution);
+  const acceptedJob = mapInSlices(resolution.accepted, (item) => {
+    const record = renameReferences({ ...item, record: relinkCopies(item) });
+    return { kind: item.kind, record: labelWithCrew({ ...item, record }, request) };
+  });
   const accepted = await runJob(acceptedJob, scaleJobOptions(options, 0, 0.5));
   const restoredIds = [...analysis.deletedVersions].flatMap(([id, versions]) =>
     versions.every(({ key }) => resolution.acceptedKeys.has(key)) ? id : [],

@@ -26,7 +26,7 @@ const NAME_PROPERTIES = new Map([
 ]);
 
 /** A name changes where its point's id is beside it, and otherwise only if `isMeant`. */
-function replaceNames<Value>(
+export function replaceNames<Value>(
   value: Value,
   renames: PointRenames,
   isMeant: (point: SurveyPoint) => boolean,

@@ -19,10 +19,19 @@ export interface AcceptedRecord {
   deleted?: ProjectRecord;
 }
 
+/** A point that is kept twice. */
+interface CopiedPoint {
+  local: SurveyPoint;
+  incoming: SurveyPoint;
+  /** The id under which `incoming` is added. */
+  copyId: string;
+}
+
 /** What the user's choices amount to. */
 export interface MergeResolution extends NameAssignment {
   accepted: AcceptedRecord[];
   removed: RecordVersion[];
+  copiedPoints: CopiedPoint[];
   /** Of the pairs in which the project takes the backup's version. */
   acceptedKeys: Set<string>;
 }
@@ -56,12 +65,21 @@ export function* resolveMerge(
   );
   const accepted: AcceptedRecord[] = [];
   const removed: RecordVersion[] = [];
+  const copiedPoints: CopiedPoint[] = [];
   const acceptedKeys = new Set<string>();
   for (const { kind, key, status, local, incoming } of pairs) {
     const isNewer = status === 'added' || status === 'changedThere';
     const choice = choicesByKey.get(key) ?? (isNewer ? 'incoming' : 'local');
-    if (choice === 'both' && incoming)
-      accepted.push({ kind, record: copyRecord(kind, incoming.record) });
+    if (choice === 'both' && incoming) {
+      const record = copyRecord(kind, incoming.record);
+      accepted.push({ kind, record });
+      if (kind === 'points' && local)
+        copiedPoints.push({
+          local: local.record as SurveyPoint,
+          incoming: incoming.record as SurveyPoint,
+          copyId: record.id,
+        });
+    }
     if (choice !== 'incoming') continue;
     acceptedKeys.add(key);
     if (incoming)
@@ -80,5 +98,5 @@ export function* resolveMerge(
     listAcceptedPoints(accepted),
     request.localCrew,
   );
-  return { ...assignment, accepted, removed, acceptedKeys };
+  return { ...assignment, accepted, removed, copiedPoints, acceptedKeys };
 }

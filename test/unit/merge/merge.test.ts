@@ -148,6 +148,40 @@ test.each([0, 1])(
   },
 );
 
+test.each([false, true])(
+  "keeping both versions of a point leaves each crew's new work on its own (copy: %s)",
+  async (isCopy) => {
+    const [first, second] = await createCrews(isCopy);
+    await first.editPoint('CP1', { z: 51 });
+    await addShot(first, '101', [1010, 2010, 50]);
+    await second.editPoint('CP1', { n: 2000.5, z: 52 });
+    await addShot(second, '201', [1020, 2010, 50]);
+    const [from, to] = [await second.linkPoint('CP1'), await second.linkPoint('CP2')];
+    await second.addCalculation('inverse', { from, to });
+
+    await mergeProject(first, second, { getChoice: () => 'both' });
+    const expectedPositions = {
+      CP1: [1000, 2000, 51],
+      CP1_2: [1000, 2000.5, 52],
+      CP2: CONTROL.CP2,
+      101: [1010, 2010, 51],
+      201: [1020, 2010.5, 52],
+    };
+    const { all } = await first.store.getPoints(first.projectId);
+    const copy = all.find(({ n }) => n === 2000.5);
+    await first.editPoint(copy.name, { name: 'CP1_2' });
+    expect(await first.listPositions()).toEqual(expectedPositions);
+    const [{ id }] = await first.store.listCalculations(first.projectId);
+    expect((await first.store.getCalculation(id)).draft.values.from.link.pointId).toBe(copy.id);
+    const book = await readFieldBook(first.store, first.projectId);
+    expect(book.map(({ setup }) => setup.stationName).sort()).toEqual(['CP1', copy.name]);
+    expect(await first.listStaleNames()).toEqual([]);
+    expect((await mergeProject(first, second)).changes).toEqual({});
+    await mergeProject(second, first, { getChoice: () => 'incoming' });
+    expect(await second.listPositions()).toEqual(expectedPositions);
+  },
+);
+
 test('asks once about a deleted setup with its readings and points', async () => {
   const first = await createControlSite(CONTROL);
   const [{ setup, pointings }] = await addShot(first, '101', [1010, 2010, 50]);
