@@ -98,6 +98,8 @@ export const draftSchema = z.object({
   /** Null until the user chooses: ground on the project's grid, otherwise grid. */
   distanceBasis: z.nullable(distanceBasisSchema),
   values: z.record(z.string(), draftValueSchema),
+  /** Its raw file stated the length unit of `format`, which is never reinterpreted. */
+  hasStatedUnit: z.optional(z.literal(true)),
   sourceLine: z.optional(sourceLineSchema),
   copySources: z.optional(z.array(copySourceSchema)),
 });

@@ -234,6 +234,7 @@ export class BatchBuilder {
       ...getPointingValues(input),
     };
     if (input.prismConstant !== undefined) pointing.prismConstant = input.prismConstant;
+    if (input.hasStatedUnit) pointing.hasStatedUnit = true;
     return pointing;
   }
 

@@ -20,24 +20,30 @@ export interface FieldBookReinterpretation {
   reinterpretTaping(taping: Taping): Taping;
 }
 
-function scaleOffset(offset: PointingOffset, ratio: number): PointingOffset {
+function scaleOffset(offset: PointingOffset, ratio: number, distanceRatio: number): PointingOffset {
   if (offset.kind === 'twoPrism')
-    return { ...offset, distance: offset.distance * ratio, extension: offset.extension * ratio };
+    return {
+      ...offset,
+      distance: offset.distance * distanceRatio,
+      extension: offset.extension * ratio,
+    };
   if (offset.kind !== 'distance') return offset;
   return { ...offset, out: offset.out * ratio, right: offset.right * ratio, up: offset.up * ratio };
 }
 
+/** `distanceRatio` applies to the measured distances, and `ratio` to the other lengths. */
 function scalePointing<Values extends PointingValues & Pick<Pointing, 'original'>>(
   values: Values,
   ratio: number,
+  distanceRatio = ratio,
 ): Values {
   const { distance, targetHeight, offset, original } = values;
   return {
     ...values,
-    distance: distance && distance * ratio,
+    distance: distance && distance * distanceRatio,
     targetHeight: targetHeight * ratio,
-    ...(offset && { offset: scaleOffset(offset, ratio) }),
-    ...(original && { original: scalePointing(original, ratio) }),
+    ...(offset && { offset: scaleOffset(offset, ratio, distanceRatio) }),
+    ...(original && { original: scalePointing(original, ratio, distanceRatio) }),
   };
 }
 
@@ -106,7 +112,9 @@ export function reinterpretFieldBook(
   return {
     reinterpretSetup: (setup) => (misreadIds.has(setup.id) ? scaleSetup(setup, unitRatio) : setup),
     reinterpretPointing: (pointing) =>
-      misreadIds.has(pointing.setupId) ? scalePointing(pointing, unitRatio) : pointing,
+      misreadIds.has(pointing.setupId)
+        ? scalePointing(pointing, unitRatio, pointing.hasStatedUnit ? 1 : unitRatio)
+        : pointing,
     reinterpretTaping: (taping) =>
       hasMisreadControl(taping) ? scaleTaping(taping, unitRatio) : taping,
   };

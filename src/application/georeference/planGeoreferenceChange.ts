@@ -9,6 +9,7 @@ import type { ProjectReader } from '../projectReader';
 import { readProject } from '../readRecords';
 import type { GeoreferenceEdit } from './georeferenceEdit';
 import { planCalibrationRefresh } from './planCalibrationRefresh';
+import { planCodeConversion } from './planCodeConversion';
 import { planGridTransform } from './planGridTransform';
 import {
   type GeoreferencePreview,
@@ -61,13 +62,15 @@ export async function planGeoreferenceChange(
     points: { put: recomputation.points.concat(addedPoint ?? []) },
   });
   const convertPoint = shouldConvert && countRecords(conversion) > 0 ? preview.convertPoint : null;
+  const transform = { convertPoint, reinterpretation, grid };
   if (convertPoint || changesNumbers(reinterpretation)) {
-    const transform = { convertPoint, reinterpretation, grid };
     pendingProject.addChanges(
       await planGridTransform(pendingProject, preview, transform, jobOptions),
     );
     // A control point that moved takes its calibration mark along.
     pendingProject.addChanges(await planCalibrationRefresh(pendingProject, projectId, jobOptions));
   }
-  return pendingProject.getChanges();
+  return pendingProject
+    .addChanges(await planCodeConversion(reader, pendingProject, projectId, transform))
+    .getChanges();
 }

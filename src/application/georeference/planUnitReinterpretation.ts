@@ -14,22 +14,13 @@ import { PendingProject } from '../pendingProject';
 import type { ProjectReader } from '../projectReader';
 import { readProject, readRecords } from '../readRecords';
 import { planGridTransform } from './planGridTransform';
+import { readStatedUnitMatcher } from './readStatedUnitMatcher';
 
 export interface UnitReinterpretation {
   /** The project's unit while the numbers were entered. */
   enteredUnit: LengthUnit;
   /** Imported points and datasets. Those of a raw file that stated its unit never change. */
   includesImports: boolean;
-}
-
-/** Matches the points of raw files that stated their unit, which share their time with its setups. */
-async function readStatedUnitMatcher(
-  reader: ProjectReader,
-  projectId: string,
-): Promise<(point: SurveyPoint) => boolean> {
-  const setups = await reader.listRecords(projectId, 'setups');
-  const times = new Set(setups.flatMap((setup) => (setup.hasStatedUnit ? setup.createdAt : [])));
-  return ({ source, createdAt }) => source !== 'typed' && times.has(createdAt);
 }
 
 /** Null for an empty project, and for one whose lengths a map grid, GNSS or a staked peg has confirmed. */

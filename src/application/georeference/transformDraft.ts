@@ -126,6 +126,7 @@ export function transformDraft(
       },
     );
   }
+  if (draft.hasStatedUnit) return draft;
   if (grid && !positions.some((position) => reinterpretOnGrid(position, reinterpretation, grid)))
     return draft;
   const lengthUnit = findLengthUnit(

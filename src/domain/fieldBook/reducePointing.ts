@@ -37,7 +37,7 @@ export interface ReducedPointing {
 }
 
 export type ObservedSight = SightReadings &
-  Pick<Pointing, 'targetHeight' | 'offset' | 'prismConstant'>;
+  Pick<Pointing, 'targetHeight' | 'offset' | 'prismConstant' | 'hasStatedUnit'>;
 export type InstrumentState = Pick<InstrumentSetup, 'instrumentHeight' | 'corrections'>;
 
 /** From the instrument's axis. */

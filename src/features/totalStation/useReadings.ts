@@ -1,11 +1,15 @@
+import { useState } from 'react';
+
 import { t } from '@/core/message';
 import { type NumberForm, useNumberForm } from '@/features/forms/useNumberForm';
-import type { SightReadings } from '@/model/fieldBook';
+import type { Pointing, SightReadings } from '@/model/fieldBook';
 
 /** Metres. No distance meter reaches this far, so a longer distance lacks its decimal point. */
 const MAX_SIGHT_LENGTH = 12_000;
 /** Metres. The same for the longest staff. */
 const MAX_TARGET_HEIGHT = 15;
+/** Metres. A field rounds the distance that fills it by less. */
+const MAX_FIELD_ROUNDING = 0.001;
 
 export const DIRECTION_RULE = {
   kind: 'angle',
@@ -38,10 +42,10 @@ export const HEIGHT_RULE = {
 
 export interface ReadingsForm {
   form: NumberForm<keyof SightReadings>;
-  /** Replaces all three fields. Null clears them. */
+  /** Replaces all three fields with a connected instrument's readings. Null clears them. */
   fillReadings(readings: SightReadings | null): void;
   /** Null, with the errors shown, unless the fields are valid. */
-  validateReadings(): SightReadings | null;
+  validateReadings(): (SightReadings & Pick<Pointing, 'hasStatedUnit'>) | null;
 }
 
 /** The Hz, V and SD of one pointing, wherever they are entered. */
@@ -52,12 +56,20 @@ export function useReadings(initialReadings?: Partial<SightReadings>): ReadingsF
     distance: { ...DISTANCE_RULE, isOptional: true, initialValue: initialReadings?.distance },
   });
   const { direction, zenith, distance } = form.values;
+  const [measuredDistance, setMeasuredDistance] = useState<number | null>(null);
+  const hasStatedUnit =
+    distance !== null &&
+    measuredDistance !== null &&
+    Math.abs(distance - measuredDistance) < MAX_FIELD_ROUNDING;
   return {
     form,
-    fillReadings: (readings) => form.fillFields(readings ?? {}),
+    fillReadings: (readings) => {
+      setMeasuredDistance(readings?.distance ?? null);
+      form.fillFields(readings ?? {});
+    },
     validateReadings: () =>
       form.validateFields(['direction', 'zenith', 'distance']) && direction !== null
-        ? { direction, zenith, distance }
+        ? { direction, zenith, distance, ...(hasStatedUnit && { hasStatedUnit }) }
         : null,
   };
 }

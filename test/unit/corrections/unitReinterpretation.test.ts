@@ -9,6 +9,7 @@ import { loadEpsgSystem } from '@/domain/geodesy/loadEpsgSystem';
 
 import {
   addSetups,
+  bookPointing,
   buildPointing,
   buildSetup,
   createControlSite,
@@ -28,7 +29,7 @@ async function importRawFile({ store, projectId }) {
       'OC,OPA',
       'LS,HI5.0,HR5.0',
       'BK,OPA,BPB,BS0.0000,BC0.0000',
-      'SS,OPA,FP1,AR90.0000,ZE90.0000,SD100.000,--TOP',
+      'SS,OPA,FP1,AR90.0000,ZE90.0000,SD100.000,--FENCE OH10',
     ].join('\n'),
   );
   const request = { projectId, contents, answers: { readOptions: {} }, time: 1 };
@@ -81,12 +82,56 @@ describe('a raw file that states its unit keeps its lengths on mistyped control'
   test('on a state plane, which then confirms the unit', async () => {
     const [e, n] = [3143300, 1694500];
     const driver = await createControlSite({ A: [e, n, 5000], B: [e, n + 300, 5000] });
+    await driver.addPoint('K', e + 10, n, null, 'FENCE OH1.3');
     await importRawFile(driver);
     await runCommand(driver, planGeoreferenceChange, {
       edit: { kind: 'system', system: await loadEpsgSystem(6428) },
       reinterpretation: { unitRatio: FOOT, swapsAxes: false },
     });
     await expectFeet(driver, '1', [e + 100, n]);
+    expect((await driver.getPoint('1')).code).toBe('FENCE OH10');
+    expect((await driver.getPoint('K')).code).toBe('FENCE OH1.3');
     expect(await readReinterpretationScope(driver.store, driver.projectId)).toBeNull();
   });
+});
+
+test('a unit that comes with a coordinate system converts the distances in codes', async () => {
+  const driver = await createControlSite({ K: [958_000, 516_000, null, 'FENCE OH3.048'] });
+  await runCommand(driver, planGeoreferenceChange, {
+    edit: { kind: 'system', system: await loadEpsgSystem(6428) },
+    acceptedUnits: { lengthUnit: 'us-ft' },
+    reinterpretation: { unitRatio: 1, swapsAxes: false },
+  });
+  expect((await driver.getPoint('K')).code).toBe('FENCE OH10');
+});
+
+test('a level book from a file that states its unit keeps its lengths', async () => {
+  const driver = await createControlSite({ A: [1000, 5000, 100] });
+  const { store, projectId } = driver;
+  // GSI-8, in 0.01 mm: a backsight of 1.5 m on a level of 0, and a foresight of 1 m.
+  const contents = readContents(
+    [
+      '110003+000000BM 32...8+02000000 331.08+00150000',
+      '110004+000000CP 32...8+02000000 332.08+00100000',
+    ].join('\n'),
+  );
+  const request = { projectId, contents, answers: { readOptions: {} }, time: 1 };
+  const { changes, levelBooks } = await planRawImport(store, request);
+  await driver.writeChanges(changes);
+  await keepNumbers(driver, true);
+  expect((await driver.getReport(levelBooks[0].id)).headline[0].value).toBeCloseTo(0.5, 6);
+});
+
+test("a connected instrument's distance keeps its length, and typed heights their numbers", async () => {
+  const driver = await createControlSite({ A: [1000, 5000, 100], B: [1000, 5300, 100] });
+  await addSetups(driver, [
+    buildSetup('A', [buildPointing('backsight', 'B')], { instrumentHeight: 5 }),
+  ]);
+  const sight = { direction: 90, zenith: 90, targetHeight: 4 };
+  await bookPointing(driver, 'shot', '1', { ...sight, distance: 100 * FOOT, hasStatedUnit: true });
+  await bookPointing(driver, 'shot', '2', { ...sight, distance: 50 });
+  await keepNumbers(driver);
+  await expectFeet(driver, '1', [1100, 5000]);
+  await expectFeet(driver, '2', [1050, 5000]);
+  expect((await driver.getPoint('1')).z / FOOT).toBeCloseTo(101, 4);
 });

@@ -32,6 +32,13 @@ interface ImportedRun {
   rows: LevelBookRow[];
 }
 
+interface LevelBookRequest {
+  projectId: string;
+  time: number;
+  format: EntryFormat;
+  hasStatedUnit: boolean;
+}
+
 export interface LevelBookPlan {
   calculations: Calculation[];
   /** Runs that the project already has. */
@@ -202,7 +209,7 @@ function getRunKey({ values: { readings } }: Draft): string {
 export async function planLevelBooks(
   reader: ProjectReader,
   lines: readonly RawLevelLine[],
-  { projectId, time, format }: { projectId: string; time: number; format: EntryFormat },
+  { projectId, time, format, hasStatedUnit }: LevelBookRequest,
 ): Promise<LevelBookPlan> {
   const plan: LevelBookPlan = { calculations: [], importedCount: 0, warnings: [], unreadItems: [] };
   if (lines.length === 0) return plan;
@@ -214,6 +221,7 @@ export async function planLevelBooks(
   for (const [index, run] of lines.flatMap((line) => listRuns(line, plan)).entries()) {
     const { rows } = run;
     const draft = createLevelDraft(rows, checkRun(run, plan.warnings), format);
+    if (hasStatedUnit) draft.hasStatedUnit = true;
     if (storedKeys.has(getRunKey(draft))) {
       plan.importedCount++;
       continue;

@@ -145,12 +145,13 @@ export async function planRawImport(
     scaleJobOptions(options, 0, 0.95),
   );
   const { missingStations, comparison, control } = resolver;
-  const book = contents.instrumentQuestions?.includes('lengthUnit')
-    ? resolver.book
-    : resolver.book.map(({ setup, pointings }): SetupRecords => ({
-        setup: { ...setup, hasStatedUnit: true },
+  const hasStatedUnit = !contents.instrumentQuestions?.includes('lengthUnit');
+  const book = hasStatedUnit
+    ? resolver.book.map(({ setup, pointings }): SetupRecords => ({
+        setup: { ...setup, hasStatedUnit },
         pointings,
-      }));
+      }))
+    : resolver.book;
   if (
     computeSum([...storedBook, ...book], ({ pointings }) => pointings.length) > MAX_POINTING_COUNT
   )
@@ -176,7 +177,12 @@ export async function planRawImport(
     lengthUnit: fileUnit,
     decimalSeparator: '.',
   } as const;
-  const levels = await planLevelBooks(reader, survey.levelLines, { projectId, time, format });
+  const levels = await planLevelBooks(reader, survey.levelLines, {
+    projectId,
+    time,
+    format,
+    hasStatedUnit,
+  });
   return {
     book,
     points,
