@@ -1,5 +1,7 @@
+// Hermes has no Intl.PluralRules, and intl-messageformat requires the global.
+import 'intl-pluralrules';
+
 import { type Formatters, IntlMessageFormat } from 'intl-messageformat';
-import PluralRules from 'intl-pluralrules/plural-rules';
 
 export type MessageArguments = Record<string, string | number | boolean>;
 export type MessageElement = ReturnType<IntlMessageFormat['getAst']>[number];
@@ -15,9 +17,7 @@ function createFormatters(languageCode: string): Formatters {
     // The same in every language. A group separator would be ambiguous beside a decimal comma.
     getNumberFormat: () => (numberFormat ??= new Intl.NumberFormat('en', { useGrouping: false })),
     getDateTimeFormat: (locales, options) => new Intl.DateTimeFormat(locales, options),
-    // Hermes has no Intl.PluralRules.
-    getPluralRules: () =>
-      (pluralRulesByCode[languageCode] ??= new PluralRules(languageCode) as Intl.PluralRules),
+    getPluralRules: () => (pluralRulesByCode[languageCode] ??= new Intl.PluralRules(languageCode)),
   };
 }
 

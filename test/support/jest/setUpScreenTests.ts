@@ -1,3 +1,5 @@
+import './restrictIntl';
+
 import { TextDecoder } from 'node:util';
 
 import { configure } from '@testing-library/react-native';
