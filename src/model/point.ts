@@ -26,6 +26,8 @@ const outputLinkSchema = z.object({
   givenPosition: z.optional(z.object({ e: z.number(), n: z.number() })),
   /** The user gave the point its elevation, so only the position follows. */
   hasOwnLevel: z.optional(z.literal(true)),
+  /** The point was stored only to link a calculation to a map pick, so no query selects it. */
+  isAuxiliary: z.optional(z.literal(true)),
   /** The user chose to keep the value as it is. The link remains only as a record of its source. */
   isDetached: z.optional(z.literal(true)),
 });

@@ -37,6 +37,7 @@ export function createQueryMatcher(
   return (point): point is PlottedPoint =>
     isPlotted(point) &&
     isMatched(point.code) &&
+    !point.positionOrigin?.isAuxiliary &&
     point.positionOrigin?.calculationId !== ownerId &&
     point.levelOrigin?.calculationId !== ownerId;
 }

@@ -46,8 +46,8 @@ test('the map measures between two points and to a line, and stores a corner', a
   });
 });
 
-test('tapped corners give an area, which opens as a calculation', async () => {
-  await openMap();
+test('tapped corners give an area, which opens as a linked calculation', async () => {
+  const store = await openMap();
   await tapPosition(1000, 2000);
   await pressButton('More');
   await pressText('Take an area');
@@ -56,6 +56,10 @@ test('tapped corners give an area, which opens as a calculation', async () => {
   await tapPosition(1070, 2060);
   await expectText('1800.000 m²');
   await pressButton('Open in Area');
+  await screen.findByLabelText('Calculate');
+  const [{ id: datasetId }] = await store.listDatasets('site');
+  const corner = (await store.getPoints('site')).findByName('Lot 4-3');
+  expect(corner?.positionOrigin.calculationId).toBe(datasetId);
   expect(await screen.findByDisplayValue('Lot 4-3')).toBeOnTheScreen();
 });
 

@@ -108,6 +108,12 @@ async function planOutputSet(
   };
 }
 
+function clearAuxiliaryFlag(point: SurveyPoint): SurveyPoint {
+  if (!point.positionOrigin) return point;
+  const { isAuxiliary, ...positionOrigin } = point.positionOrigin;
+  return isAuxiliary ? { ...point, positionOrigin } : point;
+}
+
 /** Stores the points of a computed calculation. */
 export async function planPointStorage(
   reader: ProjectReader,
@@ -123,7 +129,7 @@ export async function planPointStorage(
     rows,
   );
   const project = new PendingProject(reader).addChanges({
-    points: { put: points.concat(detachedPoints) },
+    points: { put: points.map(clearAuxiliaryFlag).concat(detachedPoints) },
     records: { outputSets: await planOutputSet(reader, source, choice) },
   });
   if (draft === calculation.draft) return project.getChanges();

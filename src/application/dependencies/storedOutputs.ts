@@ -116,8 +116,8 @@ export function followOutput(
 ): SurveyPoint {
   const keepsLevel = hasIndependentLevel(point) && (isMark || isSameLocation(point, output));
   const hasOwnLevel = keepsLevel && point.positionOrigin?.hasOwnLevel;
-  const givenPosition =
-    point.positionOrigin?.calculationId === calculationId && point.positionOrigin.givenPosition;
+  const oldLink = point.positionOrigin?.calculationId === calculationId && point.positionOrigin;
+  const { givenPosition, isAuxiliary } = oldLink || {};
   return {
     ...point,
     e: output.e,
@@ -129,6 +129,7 @@ export function followOutput(
       ...createOutputLink(calculationId, output),
       ...(hasOwnLevel && { hasOwnLevel }),
       ...(givenPosition && { givenPosition }),
+      ...(isAuxiliary && { isAuxiliary }),
     },
     levelOrigin: keepsLevel ? point.levelOrigin : null,
   };

@@ -23,6 +23,7 @@ import { useCurrentProject, useEntryFormat } from '@/features/currentProject/cur
 import { getProjectRoute, type ProjectPath } from '@/features/currentProject/projectRoute';
 import { usePoints, useSettings } from '@/features/data';
 import { prepareDraft } from '@/features/forms/preparedDraft';
+import { usePickLinks } from '@/features/map/usePickLinks';
 import { usePickStorage, useStakeOut } from '@/features/map/useStakeOut';
 import { CalculatorChoiceSheet } from '@/features/points/CalculatorChoiceSheet';
 import { PointNameSheet } from '@/features/points/PointNameSheet';
@@ -46,6 +47,7 @@ export function SelectionActions({ selection }: { selection: MapSelection }): Re
   const points = usePoints(projectId).data;
   const ensureCurrent = useEnsureCurrent();
   const storePicks = usePickStorage();
+  const linkPicks = usePickLinks();
   const stakeOutPicks = useStakeOut();
   const [openSheet, setOpenSheet] = useState<'more' | 'store' | 'calculators' | null>(null);
   if (!points) return null;
@@ -62,15 +64,16 @@ export function SelectionActions({ selection }: { selection: MapSelection }): Re
   const closeSheet = (): void => setOpenSheet(null);
   const openRoute = (path: ProjectPath): void => router.push(getProjectRoute(projectId, path));
   const line = isArea ? null : findSelectedLine(picks);
-  const getPath = (isWhole = true): PickPath =>
+  const getPath = (isWhole: boolean, cornerPicks = picks): PickPath =>
     line
       ? listLineCorners(line, points, isWhole)
-      : { corners: picks.map((pick) => ({ pick })), isClosed: isArea };
-  const openCalculator = (type: string, path: PickPath): void => {
+      : { corners: cornerPicks.map((pick) => ({ pick })), isClosed: isArea };
+  const openCalculator = async (type: string, isWhole = true): Promise<void> => {
+    const id = createId();
+    const path = getPath(isWhole, line ? picks : await linkPicks(id, picks));
     const draft = createPickDraft(requireValue(findCalculator(type), type), path, format, points);
     if (!draft)
       return showToast({ message: t('This line has too many corners for a calculation.') });
-    const id = createId();
     prepareDraft(id, draft);
     openRoute(`calculation/${id}?type=${type}`);
   };
@@ -86,7 +89,7 @@ export function SelectionActions({ selection }: { selection: MapSelection }): Re
       !line.alignment && {
         label: t('Offset'),
         icon: offsetIcon,
-        onPress: () => openCalculator('offset-line', getPath()),
+        onPress: () => openCalculator('offset-line'),
       },
     isSingle &&
       pick.point && {
@@ -111,14 +114,14 @@ export function SelectionActions({ selection }: { selection: MapSelection }): Re
       line.line.vertices.length > 2 && {
         label: t('Offset this side only'),
         icon: offsetIcon,
-        onPress: () => openCalculator('offset-line', getPath(false)),
+        onPress: () => openCalculator('offset-line', false),
       },
     !isArea &&
       (!line || line.line.isClosed) && {
         label: t('Take an area'),
         detail: line ? t('Of this closed line') : t('Tap the other corners in order'),
         icon: getCalculatorIcon('area'),
-        onPress: () => (line ? openCalculator('area', getPath()) : setPicks(picks, true)),
+        onPress: () => (line ? openCalculator('area') : setPicks(picks, true)),
       },
     !line?.alignment && {
       label: t('Send to a calculator'),
@@ -160,7 +163,7 @@ export function SelectionActions({ selection }: { selection: MapSelection }): Re
           variant="primary"
           isExpanded
           disabledReason={picks.length < 3 ? t('Tap at least 3 corners') : null}
-          onPress={() => openCalculator('area', getPath())}
+          onPress={() => openCalculator('area')}
         />
       ) : (
         <Button
@@ -179,7 +182,7 @@ export function SelectionActions({ selection }: { selection: MapSelection }): Re
           canFill={(definition) =>
             createPickDraft(definition, getPath(false), format, points) !== null
           }
-          onSelect={(type) => openCalculator(type, getPath(false))}
+          onSelect={(type) => void openCalculator(type, false)}
           onClose={closeSheet}
         />
       )}

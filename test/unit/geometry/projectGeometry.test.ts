@@ -2,10 +2,12 @@ import { readFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
 
 import { listProjectGeometry } from '@/application/geometry/listProjectGeometry';
+import { planPickLinks } from '@/application/geometry/planPickLinks';
 import { planPickStorage, planSideDataset } from '@/application/geometry/planPickStorage';
 import { completeJob } from '@/core/job';
 import { findPicks } from '@/features/map/scene/findPicks';
 import { collectContents } from '@/formats/export/collectContents';
+import { createQueryMatcher } from '@/model/pointQuery';
 import { METRIC_UNITS } from '@/quantities/units';
 import { RecordReader } from '@/storage/records/recordReader';
 
@@ -187,6 +189,60 @@ test('a station that is stored from the map follows its calculation, and the oth
   const [{ id }] = await driver.store.listDeletions(driver.projectId);
   await driver.writeChanges({ deletions: { removeIds: [id] } });
   expect(await listExportedNames(driver)).toEqual(['CP1', 'T2']);
+});
+
+describe('map picks for a calculation', () => {
+  async function linkPositions(driver, calculationId, positions) {
+    const picks = await Promise.all(positions.map(([e, n]) => pickPosition(driver, e, n)));
+    const plan = await planPickLinks(driver.store, driver.projectId, calculationId, picks);
+    await driver.writeChanges(plan.changes);
+    return plan.linkedPicks.map(({ point }) => point?.name);
+  }
+
+  async function listQueriedNames({ store, projectId }) {
+    const { all } = await store.getPoints(projectId);
+    return all.filter(createQueryMatcher({ codes: [] }, '')).map(({ name }) => name);
+  }
+
+  test('a middle and an intersection follow a correction, and join no query', async () => {
+    const { driver } = await buildShotSite();
+    await driver.addCalculation('inverse', {
+      from: { e: '990', n: '1024' },
+      to: { e: '1100', n: '1024' },
+    });
+    const expectedNames = await listQueriedNames(driver);
+    const names = await linkPositions(driver, 'new', [
+      [1020, 1015],
+      [1008, 1024],
+    ]);
+    const [from, to] = await Promise.all(names.map((name) => driver.linkPoint(name)));
+    const id = await driver.addCalculation('inverse', { from, to });
+    await driver.editPoint('CP1', { n: 1003 });
+    await driver.restartApp();
+    // Halfway between (1020, 1018) and (1012, 1024).
+    expect((await driver.getReport(id)).points[0]).toMatchObject({
+      e: expect.closeTo(1016, 6),
+      n: expect.closeTo(1021, 6),
+    });
+    expect(await listQueriedNames(driver)).toEqual(expectedNames);
+  });
+
+  test('a station is not linked to its own calculation, and joins queries once stored', async () => {
+    const driver = await ProjectDriver.create();
+    await driver.addPoint('CP1', 0, 0);
+    const id = await driver.addCalculation('traverse', {
+      start: await driver.linkPoint('CP1'),
+      legs: ['90', '0'].map((bearing) => ({ bearing, distance: '100' })),
+      closeOnStart: false,
+    });
+    expect(await linkPositions(driver, id, [[100, 0]])).toEqual([undefined]);
+    expect(await linkPositions(driver, 'new', [[100, 0]])).toEqual(['T1']);
+    await driver.editPoint('CP1', { e: 2 });
+    expect((await driver.listPositions()).T1).toEqual([102, 0, null]);
+    expect(await listQueriedNames(driver)).toEqual(['CP1']);
+    await driver.storePoints(id);
+    expect(await listQueriedNames(driver)).toEqual(['CP1', 'T1', 'T2']);
+  });
 });
 
 describe('snaps to the sides of a parcel', () => {

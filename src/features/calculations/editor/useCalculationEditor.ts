@@ -36,6 +36,7 @@ export interface EditorOptions {
 }
 
 export interface CalculationEditor {
+  calculationId: string;
   form: DraftForm;
   autosave: Autosave;
   /** The project's units, with angles in the draft's format. */
@@ -154,6 +155,7 @@ export function useCalculationEditor(options: EditorOptions): CalculationEditor 
     revealCount,
     isResultSaved: savedResult === form.values.result,
     revealResult,
+    calculationId,
     getCalculation,
     calculateResult,
     applyDraft,

@@ -35,7 +35,7 @@ interface CalculatorInputsProps {
 
 function useEnvironment(
   fields: Fields,
-  { form, format: displayFormat }: CalculationEditor,
+  { calculationId, form, format: displayFormat }: CalculationEditor,
   projectId: string,
 ): InputEnvironment {
   const { getValues, updateDraft, touchField } = form;
@@ -44,6 +44,7 @@ function useEnvironment(
   const canChoosePoints = !useIsQuickProject();
   return useMemo(
     () => ({
+      calculationId,
       entryFormat,
       displayFormat,
       canChoosePoints,
@@ -70,6 +71,7 @@ function useEnvironment(
     }),
     [
       fields,
+      calculationId,
       entryFormat,
       displayFormat,
       canChoosePoints,

@@ -10,6 +10,7 @@ import type { DraftForm } from '../editor/useDraftForm';
 
 /** What every input needs. It does not change as the user types, so rows can be memoized. */
 export interface InputEnvironment {
+  calculationId: string;
   entryFormat: EntryFormat;
   displayFormat: DisplayFormat;
   /** False in a quick calculation, which has no project points. */
