@@ -27,6 +27,8 @@ export const mergeBaselineSchema = z.object({
   ),
   /** Identical records that the crews created separately: the backup's key, then the project's. */
   aliases: z.array(z.tuple([z.string(), z.string()])),
+  /** Points that are kept twice: the backup's key, then the id of the project's copy of that version. */
+  pointCopies: z.optional(z.array(z.tuple([z.string(), z.string()]))),
 });
 
 /** The record versions that a project received from one backup. A merge infers from it who changed what. */

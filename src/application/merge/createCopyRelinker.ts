@@ -1,68 +1,114 @@
-import { requireValue } from '@/core/outcome';
 import type { AdjustedTraverse } from '@/model/fieldBook';
 import { getFollowedId, type OutputLink, type SurveyPoint } from '@/model/point';
 import { getNameKey } from '@/model/pointNames';
-import type { ProjectRecord, TaggedRecord } from '@/model/recordVersions';
+import type { ProjectRecord } from '@/model/recordVersions';
 import { redirectIds } from '@/model/redirectIds';
 
 import { hasSameCoordinates } from '../review/describeChanges';
+import type { MergeAnalysis } from './analyseMerge';
+import type { MergePair } from './groupDifferences';
 import { replaceNames } from './renameReferences';
 import type { AcceptedRecord, MergeResolution } from './resolveMerge';
 
-/**
- * Returns a function that links the other crew's new work to their version of each point that is
- * kept twice. Work that both crews have stays on the project's version.
- */
-export function createCopyRelinker({
-  copiedPoints,
-  accepted,
-  names,
-}: MergeResolution): (item: AcceptedRecord) => ProjectRecord {
-  // A copy is detached, so work on a computed point stays on the original, which follows its source.
-  const copies = copiedPoints.filter(
-    ({ local, incoming }) =>
-      getFollowedId(incoming.positionOrigin) === null && !hasSameCoordinates(local, incoming),
-  );
-  if (copies.length === 0) return ({ record }) => record;
-  const copyIds = new Map(copies.map(({ incoming, copyId }) => [incoming.id, copyId]));
-  const renames = new Map(
-    copies.map(({ incoming: point, copyId }) => [
-      getNameKey(point.name),
-      { point, newName: requireValue(names.get(copyId), 'name') },
-    ]),
-  );
-  const relinkValue = <Value>(value: Value): Value =>
-    redirectIds(
-      replaceNames(value, renames, () => false),
-      (id) => copyIds.get(id) ?? id,
-    );
+interface PointCopy {
+  /** As in the backup. */
+  point: SurveyPoint;
+  copyId: string;
+  newName: string;
+}
 
-  const isNew = ({ previous, deleted }: AcceptedRecord): boolean => !previous && !deleted;
-  const newRecords = accepted.filter(isNew).map(({ record }) => record);
-  const newIds = new Set<unknown>(newRecords.map(({ id }) => id));
-  const newStationIds = new Set(newRecords.map(({ stationPointId }) => stationPointId));
-  function extendsSharedWork({ kind, record }: TaggedRecord): boolean {
-    if (kind === 'traverses')
-      return !newStationIds.has((record as AdjustedTraverse).route.stationIds[0]);
-    const parentId = kind === 'pointings' ? record.setupId : record.calculationId;
-    return Boolean(parentId) && !newIds.has(parentId);
+/** A copy is detached, so work on a computed point stays on the original, which follows its source. */
+function listPointCopies(
+  { pairs, local: { points } }: MergeAnalysis,
+  { pointCopyIds, names }: MergeResolution,
+): PointCopy[] {
+  return pairs.flatMap(({ key, local, incoming }) => {
+    const copyId = pointCopyIds.get(key);
+    if (!copyId || !local || !incoming) return [];
+    const point = incoming.record as SurveyPoint;
+    const newName = names.get(copyId) ?? points.find(({ id }) => id === copyId)?.name;
+    const hasOwnPosition =
+      getFollowedId(point.positionOrigin) === null &&
+      !hasSameCoordinates(local.record as SurveyPoint, point);
+    return newName && hasOwnPosition ? { point, copyId, newName } : [];
+  });
+}
+
+/** The project's versions of the setups and pointings of `traverse` that both crews have. */
+function listSharedSights(pairs: readonly MergePair[], { route }: AdjustedTraverse): unknown[] {
+  const stationIds = new Set<unknown>(route.stationIds);
+  const setupIds = new Set<unknown>(
+    pairs.flatMap(({ incoming }) =>
+      incoming && stationIds.has(incoming.record.stationPointId) ? incoming.record.id : [],
+    ),
+  );
+  return pairs.flatMap(({ local, incoming }) =>
+    local && incoming && setupIds.has(local.record.setupId ?? local.record.id) ? local.record : [],
+  );
+}
+
+/** Those of `copies` whose original `localVersion` does not link to. */
+function omitLinkedOriginals(copies: readonly PointCopy[], localVersion: unknown): PointCopy[] {
+  const linkedIds = new Set<string>();
+  redirectIds(localVersion, (id) => {
+    linkedIds.add(id);
+    return id;
+  });
+  return copies.filter(({ point }) => !linkedIds.has(point.id));
+}
+
+function relinkValue<Value>(value: Value, copies: readonly PointCopy[]): Value {
+  const renames = new Map(copies.map((copy) => [getNameKey(copy.point.name), copy]));
+  const copyIds = new Map(copies.map(({ point, copyId }) => [point.id, copyId]));
+  return redirectIds(
+    replaceNames(value, renames, () => false),
+    (id, propertyName) => (propertyName !== 'id' && copyIds.get(id)) || id,
+  );
+}
+
+/**
+ * Returns a function that links the other crew's work to their version of each point that is kept
+ * twice. Work that already uses the project's version stays on it.
+ */
+export function createCopyRelinker(
+  analysis: MergeAnalysis,
+  resolution: MergeResolution,
+): (item: AcceptedRecord) => ProjectRecord {
+  const copies = resolution.pointCopyIds.size > 0 ? listPointCopies(analysis, resolution) : [];
+  if (copies.length === 0) return ({ record }) => record;
+  const { pairs } = analysis;
+  const localRecords = new Map<unknown, ProjectRecord>();
+  for (const { kind, local } of pairs)
+    if (local && kind !== 'points') localRecords.set(local.record.id, local.record);
+  const copiesByOwnerId = new Map<unknown, PointCopy[]>();
+  function getCopies(ownerId: unknown): PointCopy[] {
+    const ownerCopies =
+      copiesByOwnerId.get(ownerId) ?? omitLinkedOriginals(copies, localRecords.get(ownerId));
+    copiesByOwnerId.set(ownerId, ownerCopies);
+    return ownerCopies;
   }
   // The key of an output can hold the id of an input.
   const relinkOrigin = (link: OutputLink | null): OutputLink | null =>
-    link && newIds.has(link.calculationId) ? relinkValue(link) : link;
+    link && relinkValue(link, getCopies(link.calculationId));
 
-  return (item) => {
-    const { kind, record } = item;
-    if (kind === 'points') {
-      const { positionOrigin, levelOrigin } = record as SurveyPoint;
-      return {
-        ...record,
-        positionOrigin: relinkOrigin(positionOrigin),
-        levelOrigin: relinkOrigin(levelOrigin),
-      };
+  return ({ kind, record, previous }) => {
+    switch (kind) {
+      case 'datasets':
+        return record;
+      case 'points':
+        return {
+          ...record,
+          positionOrigin: relinkOrigin((record as SurveyPoint).positionOrigin),
+          levelOrigin: relinkOrigin((record as SurveyPoint).levelOrigin),
+        };
+      case 'pointings':
+        return relinkValue(record, omitLinkedOriginals(getCopies(record.setupId), previous));
+      case 'traverses': {
+        const sights = listSharedSights(pairs, record as AdjustedTraverse);
+        return relinkValue(record, omitLinkedOriginals(copies, sights));
+      }
+      default:
+        return relinkValue(record, getCopies(record.calculationId ?? record.id));
     }
-    const isRelinked =
-      kind !== 'datasets' && isNew(item) && !copyIds.has(record.id) && !extendsSharedWork(item);
-    return isRelinked ? relinkValue(record) : record;
   };
 }

@@ -51,7 +51,7 @@ function buildChangeSet(
 
 function* buildCrewBaseline(
   { pairs, request, acknowledgedUpdatedAt }: MergeAnalysis,
-  { acceptedKeys }: MergeResolution,
+  { acceptedKeys, pointCopyIds }: MergeResolution,
   writtenVersions: readonly RecordVersion[],
   obsoletePointIds: ReadonlySet<string>,
 ): Job<MergeBaseline> {
@@ -76,6 +76,7 @@ function* buildCrewBaseline(
       baseline.divergences.push({ key, localHash: localHash ?? null, isDeclined });
     if (local && local.key !== key) baseline.aliases.push([key, local.key]);
   });
+  if (pointCopyIds.size > 0) baseline.pointCopies = [...pointCopyIds];
   return { ...baseline, acknowledgedUpdatedAt, crewName: request.crewName };
 }
 
@@ -100,7 +101,7 @@ export async function planMerge(
   const stepOptions = { signal: options.signal };
   const { library, isExtended } = mergeLibraries(analysis, resolution);
   const renameReferences = createReferenceRenamer(pairs, resolution, library);
-  const relinkCopies = createCopyRelinker(resolution);
+  const relinkCopies = createCopyRelinker(analysis, resolution);
   const acceptedJob = mapInSlices(resolution.accepted, (item) => {
     const record = renameReferences({ ...item, record: relinkCopies(item) });
     return { kind: item.kind, record: labelWithCrew({ ...item, record }, request) };

@@ -1,5 +1,6 @@
 import type { Job } from '@/core/job';
 import { createId } from '@/model/id';
+import { findBaseline, getReplicaId } from '@/model/mergeBaseline';
 import type { SurveyPoint } from '@/model/point';
 import { type ProjectRecord, type RecordKind, type RecordVersion } from '@/model/recordVersions';
 
@@ -19,19 +20,12 @@ export interface AcceptedRecord {
   deleted?: ProjectRecord;
 }
 
-/** A point that is kept twice. */
-interface CopiedPoint {
-  local: SurveyPoint;
-  incoming: SurveyPoint;
-  /** The id under which `incoming` is added. */
-  copyId: string;
-}
-
 /** What the user's choices amount to. */
 export interface MergeResolution extends NameAssignment {
   accepted: AcceptedRecord[];
   removed: RecordVersion[];
-  copiedPoints: CopiedPoint[];
+  /** The id of the copy of each point that this or an earlier merge kept twice, by the key of its pair. */
+  pointCopyIds: Map<string, string>;
   /** Of the pairs in which the project takes the backup's version. */
   acceptedKeys: Set<string>;
 }
@@ -48,11 +42,21 @@ function listAcceptedPoints(accepted: readonly AcceptedRecord[]): SurveyPoint[] 
   return accepted.flatMap(({ kind, record }) => (kind === 'points' ? (record as SurveyPoint) : []));
 }
 
+/** A copy stands for the other crew's version of a point until they change that version. */
+function findEarlierCopyIds({ pairs, local, request }: MergeAnalysis): Map<string, string> {
+  const { pointCopies = [] } = findBaseline(local, getReplicaId(request.contents)) ?? {};
+  const keptKeys = new Set(
+    pairs.filter(({ status }) => status === 'keptLocal').map(({ key }) => key),
+  );
+  return new Map(pointCopies.filter(([key]) => keptKeys.has(key)));
+}
+
 /** An unanswered difference keeps the project's version. */
 export function* resolveMerge(
-  { pairs, differences, deletedVersions, local: { points }, request }: MergeAnalysis,
+  analysis: MergeAnalysis,
   choices: MergeChoices,
 ): Job<MergeResolution> {
+  const { pairs, differences, deletedVersions, request } = analysis;
   const choicesByKey = new Map<string, MergeChoice>();
   for (const difference of differences) {
     const choice = getMergeChoice(difference, choices) ?? 'local';
@@ -65,7 +69,7 @@ export function* resolveMerge(
   );
   const accepted: AcceptedRecord[] = [];
   const removed: RecordVersion[] = [];
-  const copiedPoints: CopiedPoint[] = [];
+  const pointCopyIds = findEarlierCopyIds(analysis);
   const acceptedKeys = new Set<string>();
   for (const { kind, key, status, local, incoming } of pairs) {
     const isNewer = status === 'added' || status === 'changedThere';
@@ -73,12 +77,7 @@ export function* resolveMerge(
     if (choice === 'both' && incoming) {
       const record = copyRecord(kind, incoming.record);
       accepted.push({ kind, record });
-      if (kind === 'points' && local)
-        copiedPoints.push({
-          local: local.record as SurveyPoint,
-          incoming: incoming.record as SurveyPoint,
-          copyId: record.id,
-        });
+      if (kind === 'points') pointCopyIds.set(key, record.id);
     }
     if (choice !== 'incoming') continue;
     acceptedKeys.add(key);
@@ -92,11 +91,11 @@ export function* resolveMerge(
     else if (local) removed.push(local);
   }
   const removedRecords = new Set(removed.map(({ record }) => record));
-  const keptPoints = points.filter((point) => !removedRecords.has(point));
+  const keptPoints = analysis.local.points.filter((point) => !removedRecords.has(point));
   const assignment = yield* assignPointNames(
     keptPoints,
     listAcceptedPoints(accepted),
     request.localCrew,
   );
-  return { ...assignment, accepted, removed, copiedPoints, acceptedKeys };
+  return { ...assignment, accepted, removed, pointCopyIds, acceptedKeys };
 }

@@ -3,6 +3,7 @@ import { gunzipSync } from 'node:zlib';
 
 import { planLibraryEdit } from '@/application/codes/planCodeChanges';
 import { readCodedDrawing } from '@/application/codes/readCodedDrawing';
+import { planSetupCorrection } from '@/application/fieldBook/planFieldBookCorrection';
 import { readFieldBook } from '@/application/fieldBook/readFieldBook';
 import { copyReferencedBlobs } from '@/application/merge/copyBlobs';
 import { wrapBytes } from '@/core/byteSource';
@@ -15,6 +16,7 @@ import {
   buildPointing,
   buildSetup,
   createControlSite,
+  runCommand,
   simulateSight,
 } from '../../support/fieldBook';
 import { observeSite, openFieldProject } from '../../support/fieldProject';
@@ -181,6 +183,24 @@ test.each([false, true])(
     expect(await second.listPositions()).toEqual(expectedPositions);
   },
 );
+
+test('their later work and corrections stay on their version of a point that is kept twice', async () => {
+  const [first, second] = await createCrews();
+  await first.editPoint('CP1', { z: 51 });
+  await second.editPoint('CP1', { z: 52 });
+  const [{ setup }] = await addShot(second, '201', [1020, 2010, 50]);
+  await mergeProject(first, second, { getChoice: () => 'both' });
+
+  await addShot(second, '202', [1030, 2010, 50]);
+  await mergeProject(first, second);
+  await runCommand(second, planSetupCorrection, { setupId: setup.id, instrumentHeight: 1.6 });
+  await mergeProject(first, second);
+  expect(await first.listPositions()).toMatchObject({
+    CP1: [1000, 2000, 51],
+    201: [1020, 2010, 52.1],
+    202: [1030, 2010, 52],
+  });
+});
 
 test('asks once about a deleted setup with its readings and points', async () => {
   const first = await createControlSite(CONTROL);
