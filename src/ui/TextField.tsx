@@ -13,6 +13,7 @@ import { Keyboard, PixelRatio, TextInput, type TextInputProps, View } from 'reac
 
 import { t } from '@/core/message';
 
+import { ContainedInput } from './ContainedInput';
 import { FieldError } from './FieldError';
 import { FieldMessage } from './FieldRow';
 import { FocusBoundaryContext, FocusChainContext, type FocusMove } from './focusChain';
@@ -157,7 +158,7 @@ export const TextField = memoizeControl(function TextField({
   const captionHeight = TEXT_STYLES.label.lineHeight * PixelRatio.getFontScale();
   const input = (
     <>
-      <TextInput
+      <ContainedInput
         ref={inputRef}
         aria-label={accessibilityLabel}
         aria-invalid={Boolean(error)}

@@ -1,4 +1,12 @@
-import { type RefObject, use, useEffect, useLayoutEffect, useRef, useState } from 'react';
+import {
+  type RefObject,
+  use,
+  useDeferredValue,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import { BackHandler, Platform, type TextInputProps } from 'react-native';
 
 import type { EntryKind } from '@/quantities/parseEntry';
@@ -60,8 +68,13 @@ export function useKeypadInput({
 
   useLayoutEffect(() => {
     latestRef.current = { value, onChangeText };
-    if (isActive) useKeypadStore.setState({ label, previewText });
   });
+
+  // The key is painted first, because the preview lays out the whole screen.
+  const deferredPreviewText = useDeferredValue(previewText);
+  useLayoutEffect(() => {
+    if (isActive) useKeypadStore.setState({ label, previewText: deferredPreviewText });
+  }, [isActive, label, deferredPreviewText]);
 
   useEffect(() => {
     if (!selection) return undefined;
