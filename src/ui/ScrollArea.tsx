@@ -12,6 +12,12 @@ export function useRevealView(): RevealView {
   return use(RevealContext);
 }
 
+function measureView(view: View): Promise<{ top: number; height: number }> {
+  return new Promise((resolve) =>
+    view.measureInWindow((_left, top, _width, height) => resolve({ top, height })),
+  );
+}
+
 interface ScrollAreaProps {
   /** Takes only the height of its content, as in a sheet. */
   isCompact?: boolean;
@@ -30,19 +36,17 @@ export function ScrollArea({
   const frameRef = useRef<View>(null);
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
-  const revealView = useCallback<RevealView>((view, alignment = 'nearest') => {
-    frameRef.current?.measureInWindow((_frameX, frameTop, _frameWidth, frameHeight) =>
-      contentRef.current?.measureInWindow((_contentX, contentTop) =>
-        view?.measureInWindow((_x, top, _width, height) => {
-          const currentOffset = frameTop - contentTop;
-          const startOffset = top - contentTop - SPACING.lg;
-          const endOffset = top - contentTop + height + SPACING.xxl - frameHeight;
-          const nearestOffset = Math.min(startOffset, Math.max(currentOffset, endOffset));
-          const y = Math.max(0, alignment === 'start' ? startOffset : nearestOffset);
-          if (y !== currentOffset) scrollRef.current?.scrollTo({ y, animated: false });
-        }),
-      ),
+  const revealView = useCallback<RevealView>(async (view, alignment = 'nearest') => {
+    if (!frameRef.current || !contentRef.current || !view) return;
+    const [frame, content, target] = await Promise.all(
+      [frameRef.current, contentRef.current, view].map(measureView),
     );
+    const currentOffset = frame.top - content.top;
+    const startOffset = target.top - content.top - SPACING.lg;
+    const endOffset = target.top - content.top + target.height + SPACING.xxl - frame.height;
+    const nearestOffset = Math.min(startOffset, Math.max(currentOffset, endOffset));
+    const y = Math.max(0, alignment === 'start' ? startOffset : nearestOffset);
+    if (y !== currentOffset) scrollRef.current?.scrollTo({ y, animated: false });
   }, []);
   return (
     <View
