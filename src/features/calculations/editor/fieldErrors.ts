@@ -1,3 +1,4 @@
+import { getRows, setRows } from '@/calculators/core/editDraft';
 import type { Fields } from '@/calculators/core/fields';
 import { parseInput } from '@/calculators/core/parseInput';
 import type { Draft } from '@/model/draft';
@@ -28,13 +29,31 @@ export function omitFields(record: object, parentName: string): object {
   return remainingEntries.length < entries.length ? Object.fromEntries(remainingEntries) : record;
 }
 
-export function validateDraft(fields: Fields, draft: Draft, format: DisplayFormat): FieldErrors {
+/** `draft` with only those table rows that hold one of the fields in `names`. */
+function selectRows(fields: Fields, draft: Draft, names: string[]): Draft {
+  const rowIds = new Set(names.map((name) => name.split(NAME_SEPARATOR)[1]));
+  return Object.keys(fields)
+    .filter((key) => fields[key].kind === 'table')
+    .reduce((result, key) => {
+      const rows = getRows(draft, key).filter(({ rowId }) => rowIds.has(rowId));
+      return setRows(result, key, rows);
+    }, draft);
+}
+
+/** The parse errors of the fields in `names`. */
+export function validateFields(
+  fields: Fields,
+  wholeDraft: Draft,
+  names: string[],
+  format: DisplayFormat,
+): FieldErrors {
+  const draft = selectRows(fields, wholeDraft, names);
   const scope = { fields, values: draft.values };
   return Object.fromEntries(
-    parseInput(fields, draft).errors.map(({ path, message }) => [
-      getFieldName(resolvePath(scope, draft, path)),
-      formatRichText(message, format),
-    ]),
+    parseInput(fields, draft).errors.flatMap(({ path, message }) => {
+      const name = getFieldName(resolvePath(scope, draft, path));
+      return names.includes(name) ? [[name, formatRichText(message, format)]] : [];
+    }),
   );
 }
 

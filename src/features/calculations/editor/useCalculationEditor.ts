@@ -20,6 +20,7 @@ import {
   type CalculationValues,
   type DraftForm,
   getStoredStatus,
+  NO_ERRORS,
   useDraftForm,
 } from './useDraftForm';
 
@@ -137,7 +138,7 @@ export function useCalculationEditor(options: EditorOptions): CalculationEditor 
     const isEdited = form.getValues().draft !== typedDraft;
     const { result, dataset } = outcome;
     form.setValues({ result, dataset, computedDraft: draft, ...(!isEdited && { draft }) });
-    form.setErrors({});
+    form.setErrors(NO_ERRORS);
     revealResult();
   };
 

@@ -15,7 +15,7 @@ import {
   getFieldName,
   isWithinField,
   omitFields,
-  validateDraft,
+  validateFields,
 } from './fieldErrors';
 
 /** Everything on the calculator screen that is saved. */
@@ -57,7 +57,7 @@ export function getStoredStatus({
  * values therefore enter its state by reference, in the first render.
  */
 const NO_VALUES = {} as CalculationValues;
-const NO_ERRORS: ErrorTree = {};
+export const NO_ERRORS: ErrorTree = {};
 
 /**
  * Formik holds the values, the fields that were edited and left (`touched`), their parse errors
@@ -114,12 +114,13 @@ export function useDraftForm(
         if (editedNameRef.current === null || !isWithinField(name, editedNameRef.current)) return;
         // At most one render, where `validateForm` and `setFieldTouched` would make three.
         setFormikState((state) => {
-          const errors = validateDraft(fields, state.values.draft, format);
+          const touched = { ...state.touched, [name]: true };
+          const errors = validateFields(fields, state.values.draft, Object.keys(touched), format);
           // The next field must not edit a point whose last key is not rendered yet.
           const isRendered = state.values === renderedValuesRef.current;
           return isRendered && !errors[name] && Object.keys(state.touched).length === 0
             ? state
-            : { ...state, errors, touched: { ...state.touched, [name]: true } };
+            : { ...state, errors, touched };
         });
       },
     };

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { memo, type ReactElement, useMemo, useState } from 'react';
 import { useDebounce } from 'use-debounce';
 
 import type { CalculatorDefinition } from '@/calculators/core/definition';
@@ -21,7 +21,7 @@ import { useInputEnvironment } from './inputContext';
 const FACTOR_DELAY_MS = 200;
 
 /** Shown when the input's coordinates lie on the project's grid. Other coordinates are not scaled. */
-export function DistanceBasisChoice({
+export const DistanceBasisChoice = memo(function DistanceBasisChoice({
   definition,
   draft,
 }: {
@@ -67,4 +67,4 @@ export function DistanceBasisChoice({
       {isEditingHeight && <SiteHeightSheet onClose={() => setIsEditingHeight(false)} />}
     </>
   );
-}
+});

@@ -142,7 +142,7 @@ interface FieldListProps {
   previews: RowPreviews | undefined;
 }
 
-export function FieldList({
+export const FieldList = memo(function FieldList({
   fields,
   values,
   errors,
@@ -234,4 +234,4 @@ export function FieldList({
       )}
     </Column>
   );
-}
+});
