@@ -71,6 +71,10 @@ test('a field is validated when it is left after an edit, until the next edit', 
   expect(screen.queryByText('Enter a value')).not.toBeOnTheScreen();
   await editAndLeave('Section 1 Cut area', ['']);
   await expectText('Enter a value');
+  await editAndLeave('Section 2 Fill area', ['']);
+  expect(screen.getAllByText('Enter a value')).toHaveLength(2);
+  await editAndLeave('Section 2 Fill area', ['1']);
+  expect(screen.getAllByText('Enter a value')).toHaveLength(1);
   await editAndLeave('Section 1 Cut area', ['7']);
   expect(screen.queryByText('Enter a value')).not.toBeOnTheScreen();
 });
