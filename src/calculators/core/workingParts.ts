@@ -4,7 +4,13 @@ import type { WorkingStep } from '@/model/report';
 
 /** A template tag that keeps its quantities, so that they take the project's units when shown. */
 export function buildPhrase(texts: TemplateStringsArray, ...values: (Quantity | Phrase)[]): Phrase {
-  return texts.flatMap((text, index) => [text, values[index] ?? []].flat()).filter(Boolean);
+  const parts: Phrase = [];
+  texts.forEach((text, index) => {
+    const value = values[index] ?? [];
+    if (Array.isArray(value)) parts.push(text, ...value);
+    else parts.push(text, value);
+  });
+  return parts.filter(Boolean);
 }
 
 export function createStep(
