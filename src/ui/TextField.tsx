@@ -144,9 +144,11 @@ export const TextField = memoizeControl(function TextField({
     setIsTooLong(isRefused);
     if (!isRefused) onChangeText(text);
   };
+  // True throughout editing, so that no keystroke mounts a view and lays out the screen.
   const mayOverflow =
     !inputProps.multiline &&
-    inputProps.value.length > MIN_VISIBLE_CHARACTER_COUNT[isNumeric ? 'numeric' : 'text'];
+    (isFocused ||
+      inputProps.value.length > MIN_VISIBLE_CHARACTER_COUNT[isNumeric ? 'numeric' : 'text']);
   const paddingWidth = isNumeric || isLabelHidden ? SPACING.sm : 2 * SPACING.md;
   const singleLineProps: TextInputProps = {
     enterKeyHint: 'next',
