@@ -63,6 +63,17 @@ test('a 5-leg traverse is entered on the keypad alone', async ({ page }) => {
   await expect(await calculateResult(page)).toContainText('1:7001, within 1:5000');
 });
 
+test('a digit typed at once in a filled field is kept', async ({ page }) => {
+  await fillFields(page, { 'Start E': '1000', 'Start N': '2000' });
+  await getField(page, 'Start E').evaluate((input) => {
+    input.focus();
+    document.execCommand('insertText', false, '8');
+    return new Promise((resolve) => setTimeout(resolve, 10));
+  });
+  await page.keyboard.press('9');
+  await expect(getField(page, 'Start E')).toHaveValue('89');
+});
+
 test('a name or number that its field clips is repeated whole under it', async ({ page }) => {
   const isClipped = (name) =>
     getField(page, name).evaluate((input) => input.scrollWidth > input.clientWidth);
