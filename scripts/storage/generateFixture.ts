@@ -4,6 +4,7 @@
 import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { buildSampleProject } from '@/features/sample/buildSampleProject';
 import { BACKUP_VERSION } from '@/formats/backup/backupFormat';
 import { SURVEY_DATABASE } from '@/storage/database/schema';
 import { RECORD_VERSION } from '@/storage/records/recordCodec';
@@ -20,11 +21,13 @@ async function generateFixture(version: string): Promise<void> {
   mkdirSync(outputDirectory, { recursive: true });
 
   const store = await new TestDatabase(outputDirectory).openStore();
-  const contents = buildExampleProject();
-  await store.addProjectContents([contents]);
+  const projects = [buildExampleProject(), await buildSampleProject(Date.now())];
+  await store.addProjectContents(projects);
   await store.updateSettings((settings) => ({ ...settings, decimals: 4 }));
 
-  const { name, content } = buildBackupFile([await store.getProjectContents(contents.project.id)]);
+  const { name, content } = buildBackupFile(
+    await Promise.all(projects.map(({ project }) => store.getProjectContents(project.id))),
+  );
   writeFileSync(path.join(outputDirectory, name), content);
   const versions = {
     schema: SURVEY_DATABASE.schema.version,

@@ -5,6 +5,7 @@ import path from 'node:path';
 import { appSchema, tableSchema } from '@nozbe/watermelondb';
 import { createTable, schemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
 
+import { readStaleness } from '@/application/dependencies/readDependencies';
 import { openCalculation } from '@/calculators/openCalculation';
 import { CALCULATORS } from '@/calculators/registry';
 import { BACKUP_MIGRATIONS, BACKUP_VERSION } from '@/formats/backup/backupFormat';
@@ -103,7 +104,7 @@ describe('fixtures of released versions', () => {
     try {
       cpSync(path.join(FIXTURE_DIRECTORY, name), directory, { recursive: true });
       const store = await new TestDatabase(directory).openStore();
-      const [expected] = parseBackupFile(readFixtureFile(name, 'backup.jsonl')).projects;
+      const [expected, ...jobs] = parseBackupFile(readFixtureFile(name, 'backup.jsonl')).projects;
       const contents = await store.getProjectContents(expected.project.id);
 
       expect((await store.getSettings()).decimals).toBe(4);
@@ -118,6 +119,10 @@ describe('fixtures of released versions', () => {
       expect(contents.notes[0].body).toBe(EXAMPLE_NOTE_BODY);
       for (const calculation of contents.calculations) {
         expect(openCalculation(calculation)).not.toBeNull();
+      }
+      for (const job of jobs) {
+        expect(await store.getProjectContents(job.project.id)).toEqual(job);
+        expect((await readStaleness(store, job.project.id)).pendingIds).toEqual(new Set());
       }
     } finally {
       rmSync(directory, { recursive: true });
