@@ -17,6 +17,31 @@ export class JobCancelledError extends Error {
 
 export const SLICE_DURATION_MS = 40;
 
+/** Jobs that await each other share one event-loop task, so their slices are limited in total too. */
+const MAX_TASK_DURATION_MS = 2 * SLICE_DURATION_MS;
+
+let taskStartTime = 0;
+let lastWorkTime = 0;
+
+/** Returns a function that tells whether the slice has ended. */
+export function startSlice(): () => boolean {
+  const startTime = Date.now();
+  if (startTime - lastWorkTime > MAX_TASK_DURATION_MS) taskStartTime = startTime;
+  lastWorkTime = startTime;
+  return () => {
+    lastWorkTime = Date.now();
+    return (
+      lastWorkTime - startTime >= SLICE_DURATION_MS ||
+      lastWorkTime - taskStartTime >= MAX_TASK_DURATION_MS
+    );
+  };
+}
+
+export async function yieldToEventLoop(): Promise<void> {
+  await new Promise((resolve) => setTimeout(resolve, 0));
+  taskStartTime = Date.now();
+}
+
 /** Runs `job` synchronously. */
 export function completeJob<Result>(job: Job<Result>): Result {
   let step = job.next();
@@ -37,15 +62,17 @@ export async function runJob<Result>(
   job: Job<Result>,
   { signal, onProgress }: JobOptions = {},
 ): Promise<Result> {
-  let sliceEndTime = Date.now() + SLICE_DURATION_MS;
+  let hasSliceEnded = startSlice();
   for (;;) {
     if (signal?.aborted) throw new JobCancelledError();
     const step = job.next();
+    // Also after the last step, whose duration counts towards the task.
+    const shouldYield = hasSliceEnded();
     if (step.done) return step.value;
-    if (Date.now() >= sliceEndTime) {
+    if (shouldYield) {
       onProgress?.(step.value);
-      await new Promise((resolve) => setTimeout(resolve, 0));
-      sliceEndTime = Date.now() + SLICE_DURATION_MS;
+      await yieldToEventLoop();
+      hasSliceEnded = startSlice();
     }
   }
 }

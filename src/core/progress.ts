@@ -1,4 +1,4 @@
-import { JobCancelledError, type JobOptions, SLICE_DURATION_MS } from './job';
+import { JobCancelledError, type JobOptions, startSlice, yieldToEventLoop } from './job';
 
 /**
  * The counterpart of a `Job`'s `yield` for a loop that awaits I/O. The browser adapter answers
@@ -7,12 +7,12 @@ import { JobCancelledError, type JobOptions, SLICE_DURATION_MS } from './job';
 export function createCheckpoint({ signal, onProgress }: JobOptions = {}): (
   fraction?: number,
 ) => Promise<void> {
-  let sliceEndTime = Date.now() + SLICE_DURATION_MS;
+  let hasSliceEnded = startSlice();
   return async (fraction = 0) => {
-    if (Date.now() >= sliceEndTime) {
+    if (hasSliceEnded()) {
       onProgress?.(fraction);
-      await new Promise((resolve) => setTimeout(resolve, 0));
-      sliceEndTime = Date.now() + SLICE_DURATION_MS;
+      await yieldToEventLoop();
+      hasSliceEnded = startSlice();
     }
     if (signal?.aborted) throw new JobCancelledError();
   };

@@ -1,4 +1,4 @@
-import { runJob, SLICE_DURATION_MS, tryCompleteJob } from '@/core/job';
+import { runJob, SLICE_DURATION_MS, tryCompleteJob, yieldToEventLoop } from '@/core/job';
 import { createCheckpoint } from '@/core/progress';
 
 import { readBlob } from '../database/blobs';
@@ -94,7 +94,7 @@ export class RecordReader {
   }
 
   private pauseDecoding(): Promise<void> {
-    return (this.pause ??= new Promise((resolve) => setTimeout(resolve, 0)).then(() => {
+    return (this.pause ??= yieldToEventLoop().then(() => {
       this.busyDuration = 0;
       this.pause = null;
     }));
