@@ -1,5 +1,6 @@
 import { type Job, runJob } from '@/core/job';
 import { createCheckpoint } from '@/core/progress';
+import { mapInSteps } from '@/core/slices';
 import { buildAlignmentPolyline } from '@/domain/alignment/alignmentPolyline';
 import { joinLinePages, pageLinework } from '@/domain/geometry/pageLinework';
 import { traceSurfaceOutline } from '@/domain/surface/outline';
@@ -78,8 +79,9 @@ export async function planPageWrites(plan: WritePlan, dataset: Dataset): Promise
   const { directory, pages } = await runJob(pageLinework(linework));
   plan.putRecord('line_directories', dataset, directory);
   plan.setReadResult(['lineDirectory', id], directory);
-  pages.forEach((page, pageIndex) => {
-    plan.putRecord('line_pages', { id: getPageId(id, pageIndex), projectId }, encodeLinePage(page));
+  const storedPages = await runJob(mapInSteps(pages, encodeLinePage));
+  storedPages.forEach((page, pageIndex) => {
+    plan.putRecord('line_pages', { id: getPageId(id, pageIndex), projectId }, page);
     plan.invalidateReadResult(['linePage', getPageId(id, pageIndex)]);
   });
 }

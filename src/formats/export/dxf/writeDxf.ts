@@ -185,6 +185,8 @@ export function* writeDxf(request: ExportRequest): ExportJob {
     }
   });
 
+  // Joining the text is the longest step, so it shares no step with the scan for limitations.
   const text = drawing.serialize(computeSiteBounds(firstBounds, parts));
+  yield 1;
   return createGridOutcome(request, text, listLimitations(request, marks));
 }
