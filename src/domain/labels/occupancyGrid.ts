@@ -133,8 +133,12 @@ export class OccupancyGrid {
 
   /** The number of line cells under `box`; Infinity if it leaves the area or meets a reservation. */
   measureOverlap(box: Box): number {
-    const { area, cells } = this;
+    const { area, cells, columnCount } = this;
     const { centre, width, height } = box;
+    // In a crowded drawing, the cell at the centre rejects most candidates.
+    const centreRow = Math.floor((centre.y - area.y) / CELL_SIZE);
+    const centreColumn = Math.floor((centre.x - area.x) / CELL_SIZE);
+    if (cells[centreRow * columnCount + centreColumn] === RESERVED_CELL) return Infinity;
     const { sin, cos } = computeSinCos(box.rotation);
     const extentX = (Math.abs(width * cos) + Math.abs(height * sin)) / 2;
     const extentY = (Math.abs(width * sin) + Math.abs(height * cos)) / 2;

@@ -35,35 +35,31 @@ const POSITION_CLEARANCE = 8;
 /** A diagonal leader is clear of the cells of its own marker after this many clearances. */
 const LEADER_START_RATIO = 1.5;
 
-function measureBoxDistance(
-  { centre, width, height, rotation }: Box,
-  { x, y }: ScreenPoint,
-): number {
-  const { sin, cos } = computeSinCos(rotation);
-  const along = (x - centre.x) * cos + (y - centre.y) * sin;
-  const across = (y - centre.y) * cos - (x - centre.x) * sin;
-  return Math.hypot(
-    Math.max(Math.abs(along) - width / 2, 0),
-    Math.max(Math.abs(across) - height / 2, 0),
-  );
-}
-
 /** Whether another marker is nearer than `anchor` to the edge or the centre of `box`. */
 function hasNearerMarker(box: Box, anchor: ScreenPoint, grid: OccupancyGrid): boolean {
-  const { centre } = box;
+  const { centre, width, height } = box;
+  const { sin, cos } = computeSinCos(box.rotation);
   const measureCentreDistance = ({ x, y }: ScreenPoint): number =>
     Math.hypot(x - centre.x, y - centre.y);
-  const [centreDistance, edgeDistance] = [
-    measureCentreDistance(anchor),
-    measureBoxDistance(box, anchor),
-  ];
-  return grid.hasMarker(
-    centre,
-    centreDistance + Math.max(box.width, box.height) / 2,
-    (marker) =>
-      measureCentreDistance(marker) < centreDistance ||
-      measureBoxDistance(box, marker) < edgeDistance,
-  );
+  const measureEdgeDistance = ({ x, y }: ScreenPoint): number => {
+    const along = (x - centre.x) * cos + (y - centre.y) * sin;
+    const across = (y - centre.y) * cos - (x - centre.x) * sin;
+    return Math.hypot(
+      Math.max(Math.abs(along) - width / 2, 0),
+      Math.max(Math.abs(across) - height / 2, 0),
+    );
+  };
+  const centreDistance = measureCentreDistance(anchor);
+  const edgeDistance = measureEdgeDistance(anchor);
+  // A marker beyond this distance from the centre is farther than `anchor` from every edge.
+  const maxDistance = edgeDistance + Math.hypot(width, height) / 2;
+  return grid.hasMarker(centre, centreDistance + Math.max(width, height) / 2, (marker) => {
+    const distance = measureCentreDistance(marker);
+    return (
+      distance < centreDistance ||
+      (distance < maxDistance && measureEdgeDistance(marker) < edgeDistance)
+    );
+  });
 }
 
 /** The part of a leader that is outside the marker at its start. */
