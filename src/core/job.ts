@@ -19,6 +19,8 @@ export const SLICE_DURATION_MS = 40;
 
 /** Jobs that await each other share one event-loop task, so their slices are limited in total too. */
 const MAX_TASK_DURATION_MS = 2 * SLICE_DURATION_MS;
+/** A small write never waits for a timer, which a device can suspend in the background. */
+const MIN_SLICE_DURATION_MS = 10;
 
 let taskStartTime = 0;
 let lastWorkTime = 0;
@@ -30,10 +32,8 @@ export function startSlice(): () => boolean {
   lastWorkTime = startTime;
   return () => {
     lastWorkTime = Date.now();
-    return (
-      lastWorkTime - startTime >= SLICE_DURATION_MS ||
-      lastWorkTime - taskStartTime >= MAX_TASK_DURATION_MS
-    );
+    const isTaskLong = lastWorkTime - taskStartTime >= MAX_TASK_DURATION_MS;
+    return lastWorkTime - startTime >= (isTaskLong ? MIN_SLICE_DURATION_MS : SLICE_DURATION_MS);
   };
 }
 

@@ -9,8 +9,8 @@ beforeEach(() => {
 afterEach(() => jest.restoreAllMocks());
 
 function* simulateWork(duration) {
-  for (let elapsed = 0; elapsed < duration; elapsed += 10) {
-    time += 10;
+  for (let elapsed = 0; elapsed < duration; elapsed += 5) {
+    time += 5;
     yield 0;
   }
 }
@@ -27,6 +27,7 @@ test.each([
   ['a short job completes in one task', [30], 30],
   ['a long job yields after 40 ms', [500], 40],
   ['consecutive short jobs yield after 80 ms in total', [30, 30, 30, 30, 30, 30], 80],
+  ['a job under 10 ms never yields', [35, 35, 5, 5, 5, 5], 90],
 ])('%s', async (_, jobDurations, expectedDuration) => {
   expect(await measureFirstTask(jobDurations)).toBe(expectedDuration);
 });
