@@ -2,6 +2,7 @@ import { createLinkedPoint } from '@/calculators/core/draft';
 import { setValue } from '@/calculators/core/editDraft';
 import type { Fields } from '@/calculators/core/fields';
 import { mapDraft } from '@/calculators/core/mapDraft';
+import { runJob } from '@/core/job';
 import type { Calculation } from '@/model/calculation';
 import { type ChangeSet, type RecordChanges } from '@/model/changeSet';
 import { type Draft, type PointSetValue } from '@/model/draft';
@@ -122,7 +123,7 @@ export async function planPointStorage(
 ): Promise<ChangeSet> {
   const source = await readStoreSource(reader, calculationId);
   const { calculation, definition } = source;
-  const { rows, detachedPoints } = planStoredPoints(source, choice);
+  const { rows, detachedPoints } = await runJob(planStoredPoints(source, choice));
   const replacedIds = new Set(rows.flatMap(({ before }) => before?.id ?? []));
   const { draft, points } = linkStoredInputs(
     detachInputs(definition.fields, calculation.draft, replacedIds),

@@ -1,7 +1,9 @@
 import { listLinkedPointIds } from '@/calculators/core/refreshLinks';
 import type { OpenedCalculation } from '@/calculators/openCalculation';
+import type { Job } from '@/core/job';
 import { appendToGroup } from '@/core/lists';
 import { requireValue } from '@/core/outcome';
+import { mapInSlices } from '@/core/slices';
 import { type Crew, suggestPointName } from '@/model/crew';
 import { getFollowedId, type SurveyPoint } from '@/model/point';
 import type { PointList } from '@/model/pointList';
@@ -147,12 +149,13 @@ function replacePoint(
 }
 
 /** Exactly what storing would write. The sheet lists it, and `planPointStorage` writes it. */
-export function planStoredPoints(source: StoreSource, choice: StoreChoice): StorePlan {
+export function* planStoredPoints(source: StoreSource, choice: StoreChoice): Job<StorePlan> {
   const { calculation, definition, outputs, points, earlierPoints } = source;
   const { id, projectId } = calculation;
   const code = choice.code.trim() || null;
   const inputIds = listLinkedPointIds(definition.fields, calculation.draft);
-  const chosenOutputs = outputs.filter(({ key }) => !choice.omittedKeys.includes(key));
+  const omittedKeys = new Set(choice.omittedKeys);
+  const chosenOutputs = outputs.filter(({ key }) => !omittedKeys.has(key));
   const earlierByKey = new Map<string | undefined, SurveyPoint[]>();
   if (choice.updatesEarlierPoints)
     for (const point of earlierPoints)
@@ -164,7 +167,7 @@ export function planStoredPoints(source: StoreSource, choice: StoreChoice): Stor
   const reserveName = createNameReserver((name) => points.findByName(name) !== undefined);
   const conflictingNames: string[] = [];
 
-  const rows = chosenOutputs.flatMap((output): StoredRow[] => {
+  const outputRows = yield* mapInSlices(chosenOutputs, (output): StoredRow[] => {
     const createRow = (before: SurveyPoint | null, after: SurveyPoint): StoredRow => ({
       output,
       before,
@@ -202,7 +205,7 @@ export function planStoredPoints(source: StoreSource, choice: StoreChoice): Stor
   const isLeftBehind = (point: SurveyPoint): boolean =>
     !choice.updatesEarlierPoints && !writtenIds.has(point.id) && hasOutdatedPosition(point, lookup);
   return {
-    rows,
+    rows: outputRows.flat(),
     conflictingNames,
     detachedPoints: earlierPoints.filter(isLeftBehind).map((point) => detachPoint(point, id)),
   };

@@ -9,6 +9,7 @@ import { planStoredPoints, readStoreSource } from '@/application/calculations/pl
 import { PendingProject } from '@/application/pendingProject';
 import { setValue } from '@/calculators/core/editDraft';
 import { CALCULATORS, findCalculator } from '@/calculators/registry';
+import { completeJob } from '@/core/job';
 import { createId } from '@/model/id';
 
 import { createLinkedDraft, editValues } from '../drafts';
@@ -94,7 +95,7 @@ export async function storePoints(context) {
     conflictPolicy: pickItem(['rename', 'replace', 'skip']),
     updatesEarlierPoints: !nameText && pickItem([true, true, false]),
   };
-  const { rows } = planStoredPoints(source, choice);
+  const { rows } = completeJob(planStoredPoints(source, choice));
   const canMovePoints = choice.updatesEarlierPoints || choice.conflictPolicy === 'replace';
   return {
     changes: await planPointStorage(store, calculation.id, choice),

@@ -4,6 +4,7 @@ import {
   readStoreSource,
 } from '@/application/calculations/planStoredPoints';
 import { findCalculator } from '@/calculators/registry';
+import { completeJob } from '@/core/job';
 
 import { buildRoadSite, buildShotSite } from '../../support/correctionSites';
 import { ProjectDriver } from '../../support/projectDriver';
@@ -67,9 +68,9 @@ test.each([
     await driver.addPoint('S1', 900, 1067, 99);
     const source = await readStoreSource(driver.store, id);
     const choice = { ...createDefaultStoreChoice(source), nameText: 's1', conflictPolicy };
-    expect(planStoredPoints(source, choice).rows.map(({ after }) => after.name)).toEqual(
-      expectedNames,
-    );
+    expect(
+      completeJob(planStoredPoints(source, choice)).rows.map(({ after }) => after.name),
+    ).toEqual(expectedNames);
     await driver.storePoints(id, choice);
     expect(await driver.listPositions()).toEqual(expectedPositions);
   },

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 
 import {
   createDefaultStoreChoice,
@@ -13,6 +13,7 @@ import { appendToGroup } from '@/core/lists';
 import { formatLabel, msg, t } from '@/core/message';
 import { useDisplayFormat } from '@/features/currentProject/currentProject';
 import { useSettings } from '@/features/data';
+import { useJobResult } from '@/features/data/useJobResult';
 import { NAME_CONFLICT_OPTIONS } from '@/features/forms/options';
 import { describePosition } from '@/features/points/describePosition';
 import { describePointChange } from '@/features/updates/describePointChange';
@@ -45,15 +46,14 @@ export function StorePointsSheet({
   failure,
   savePoints,
   onClose,
-}: StorePointsSheetProps): ReactElement {
+}: StorePointsSheetProps): ReactElement | null {
   const format = useDisplayFormat();
   const { crew } = useSettings();
   const [choice, setChoice] = useState(() => createDefaultStoreChoice(source, crew));
   const [isNameEdited, setIsNameEdited] = useState(false);
-  const { rows, conflictingNames, detachedPoints } = useMemo(
-    () => planStoredPoints(source, choice),
-    [source, choice],
-  );
+  const plan = useJobResult(useCallback(() => planStoredPoints(source, choice), [source, choice]));
+  if (!plan) return null;
+  const { rows, conflictingNames, detachedPoints } = plan;
   const namingMode = getNamingMode(source, choice);
   const rowsByKey = new Map<string, StoredRow[]>();
   for (const row of rows) appendToGroup(rowsByKey, row.output.key, row);
