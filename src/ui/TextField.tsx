@@ -131,7 +131,10 @@ export const TextField = memoizeControl(function TextField({
   };
   useImperativeHandle(ref, () => ({
     moveFocus,
-    revealField: () => revealView(containerRef.current),
+    revealField() {
+      // The keypad outlives the focus, and a late layout event would scroll away from a new result.
+      if (inputRef.current?.isFocused()) revealView(containerRef.current);
+    },
     focusField: () => inputRef.current?.focus(),
     blurField: () => inputRef.current?.blur(),
   }));
