@@ -131,6 +131,20 @@ export function createSnapshot(point: PlottedPoint): PointSnapshot {
   };
 }
 
+/** Compares every property of `createSnapshot`. A deep comparison is too slow for 50,000 points. */
+export function isSameSnapshot(first: PointSnapshot, second: PointSnapshot): boolean {
+  return (
+    first.pointId === second.pointId &&
+    first.name === second.name &&
+    first.code === second.code &&
+    first.e === second.e &&
+    first.n === second.n &&
+    first.z === second.z &&
+    first.sigma === second.sigma &&
+    first.isDesign === second.isDesign
+  );
+}
+
 /** The elevation of `point`, or null when it has none or only a design level. */
 export function getMeasuredLevel(point: Pick<PointSnapshot, 'z' | 'isDesign'>): number | null {
   return point.isDesign ? null : point.z;

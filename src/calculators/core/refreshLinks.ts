@@ -5,7 +5,7 @@ import { type FieldPath, type InputError } from '@/core/outcome';
 import type { DatasetSummary } from '@/model/dataset';
 import { type Draft, type PointSetValue, type PointValue, type SourceLine } from '@/model/draft';
 import { MISSING_INDEX } from '@/model/lineSnap';
-import { createSnapshot, isPlotted, type PlottedPoint } from '@/model/point';
+import { createSnapshot, isPlotted, isSameSnapshot, type PlottedPoint } from '@/model/point';
 import type { PointList } from '@/model/pointList';
 import { createQueryMatcher } from '@/model/pointQuery';
 import type { EntryFormat } from '@/quantities/units';
@@ -48,7 +48,10 @@ export function refreshPointSet(
   const members = query
     ? points.all.filter(createQueryMatcher(query, calculationId))
     : chosenIds.flatMap((id) => findPlottedPoint(points, id) ?? []);
-  const absentIds = chosenIds.filter((id) => !findPlottedPoint(points, id));
+  const absentIds =
+    members.length < chosenIds.length
+      ? chosenIds.filter((id) => !findPlottedPoint(points, id))
+      : [];
   const refreshedValue = {
     type,
     points: members.map(createSnapshot),
@@ -56,7 +59,11 @@ export function refreshPointSet(
     ...(absentIds.length > 0 && { absentIds }),
     ...(detachedPoints && { detachedPoints }),
   };
-  return dequal(refreshedValue, value) ? value : refreshedValue;
+  const isUnchanged =
+    members.length === value.points.length &&
+    refreshedValue.points.every((point, index) => isSameSnapshot(point, value.points[index])) &&
+    dequal({ ...refreshedValue, points: value.points }, value);
+  return isUnchanged ? value : refreshedValue;
 }
 
 /** A broken link keeps its last snapshot, and `listBrokenLinks` reports it. */
