@@ -51,7 +51,14 @@ export function StorePointsSheet({
   const { crew } = useSettings();
   const [choice, setChoice] = useState(() => createDefaultStoreChoice(source, crew));
   const [isNameEdited, setIsNameEdited] = useState(false);
-  const plan = useJobResult(useCallback(() => planStoredPoints(source, choice), [source, choice]));
+  const plan = useJobResult(
+    useCallback(
+      function* () {
+        return { ...(yield* planStoredPoints(source, choice)), choice };
+      },
+      [source, choice],
+    ),
+  );
   if (!plan) return null;
   const { rows, conflictingNames, detachedPoints } = plan;
   const namingMode = getNamingMode(source, choice);
@@ -89,12 +96,13 @@ export function StorePointsSheet({
     };
   };
 
+  const emptyReason = rows.length === 0 ? t('No point is left to store') : null;
   const storeButton = (
     <Button
       label={failure ? t('Store anyway') : t('Store')}
       variant={failure ? 'danger' : 'primary'}
       isExpanded
-      disabledReason={rows.length === 0 ? t('No point is left to store') : null}
+      disabledReason={plan.choice === choice ? emptyReason : t('The list is still being updated')}
       onPress={async () => (await savePoints(choice, rows.length)) && onClose()}
     />
   );
