@@ -1,6 +1,7 @@
 import { buildBackupFile, parseBackupFile } from '../backupFile';
 import { clickButton } from './app';
 import { chooseFile } from './files';
+import { navigateInApp } from './routes';
 
 /** Chooses a file on the Restore screen. */
 export function chooseBackupFile(page, file) {
@@ -18,8 +19,8 @@ export async function restoreProjects(page, projects) {
   await page.getByText(/^[\d,]+ projects? restored$/).waitFor();
 }
 
-/** Stores the project `contents`, then loads `path` inside it. */
+/** Stores the project `contents`, then opens `path` inside it. */
 export async function openProject(page, path, contents) {
   await restoreProjects(page, [contents]);
-  await page.goto(`/project/${contents.project.id}${path}`);
+  await navigateInApp(page, `/project/${contents.project.id}${path}`);
 }
