@@ -89,7 +89,13 @@ export function SelectionPanel({ selection, isBeside }: SelectionPanelProps): Re
 
 const useStyles = createStyleHook((colors) => ({
   panel: { flexGrow: 0, maxHeight: '50%', borderTopWidth: 1, borderColor: colors.rule },
-  sidePanel: { flexGrow: 0, width: 340, maxWidth: '45%', borderLeftWidth: 1, borderColor: colors.rule },
+  sidePanel: {
+    flexGrow: 0,
+    width: 340,
+    maxWidth: '45%',
+    borderLeftWidth: 1,
+    borderColor: colors.rule,
+  },
   content: { paddingLeft: SPACING.lg, paddingRight: SPACING.xs, paddingBottom: SPACING.md },
   header: { justifyContent: 'space-between' },
   values: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.xs },
