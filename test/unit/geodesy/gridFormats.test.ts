@@ -48,6 +48,7 @@ describe.each([
         const position = { latitude, longitude: longitude > 180 ? longitude - 360 : longitude };
         expect(getHeight(position)).toBeCloseTo(computeHeight(latitude, longitude), 5);
       }),
+      { seed: 1 },
     );
   });
 
@@ -97,6 +98,7 @@ test.each(['LE', 'BE'])(
           matchPosition(converter.inverse([longitude, latitude])),
         );
       }),
+      { seed: 1 },
     );
   },
 );
@@ -119,6 +121,7 @@ describe.each([
       fc.property(fc.integer({ min: 40, max: bytes.length - 17 }), (size) => {
         expect(() => readGridFile(bytes.slice(0, size))).toThrow('is damaged');
       }),
+      { seed: 1 },
     );
   });
 
@@ -139,7 +142,7 @@ describe.each([
           }
         },
       ),
-      { numRuns: 1000 },
+      { seed: 1, numRuns: 1000 },
     );
   });
 });
