@@ -47,8 +47,9 @@ export async function planCalculationSave(
 ): Promise<ChangeSet> {
   const datasets = await planDatasetChanges(reader, calculation, dataset);
   const relinking =
-    dataset?.kind === 'linework' && (await planLineRelinking(reader, datasets.put ?? []));
-  return { ...relinking, calculations: { put: [calculation] }, datasets };
+    dataset?.kind === 'linework' ? await planLineRelinking(reader, datasets.put ?? []) : {};
+  const dependents = relinking.calculations?.put?.filter(({ id }) => id !== calculation.id) ?? [];
+  return { ...relinking, calculations: { put: [calculation, ...dependents] }, datasets };
 }
 
 /** Computes the draft of `calculation` and saves the result. */
