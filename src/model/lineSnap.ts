@@ -33,3 +33,4 @@ export const lineSnapSchema = z.object({
 export type SideIndices = z.infer<typeof sideSchema>;
 /** A position on imported linework that a point follows. Its indices are those of the current revision. */
 export type LineSnap = z.infer<typeof lineSnapSchema>;
+export type SnapLink = Pick<LineSnap, 'kind' | 'side' | 'fraction'>;

@@ -5,7 +5,7 @@ import { createGroundStakeLine, findLineworkLine } from '@/domain/stakeout/stake
 import type { Linework } from '@/model/datasets/linework';
 import type { DesignLink, LineLink } from '@/model/stakedPeg';
 
-import type { LineworkRevision } from './reviseLineDraft';
+import type { LineworkRevision } from './lineworkRevision';
 
 /** Returns a function that redirects the design of a staked peg to `revision.after`. */
 export function createDesignRelinker(

@@ -18,7 +18,7 @@ import type { DatasetSummary } from '@/model/dataset';
 import type { Linework } from '@/model/datasets/linework';
 import type { DependencyEntry } from '@/model/dependency';
 import type { Vertex } from '@/model/geometry';
-import { type LineSnap, type SideIndices } from '@/model/lineSnap';
+import type { LineSnap, SideIndices, SnapLink } from '@/model/lineSnap';
 import type { SurveyPoint } from '@/model/point';
 import type { PointList } from '@/model/pointList';
 
@@ -41,9 +41,9 @@ export function findSegment(
 }
 
 /** `crossedSegment` is null for a snap that crosses nothing, and undefined when that side is gone. */
-function locateSnap(
+export function locateSnap(
   linework: Linework,
-  { kind, side, fraction }: LineSnap,
+  { kind, side, fraction }: SnapLink,
   crossedSegment: Segment | null | undefined,
 ): Vertex | undefined {
   if (kind === 'point') return linework.instances?.[side.lineIndex];

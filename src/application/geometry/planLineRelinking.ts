@@ -1,82 +1,31 @@
-import { dequal } from 'dequal/lite';
-
+import { buildingCalculator } from '@/calculators/buildings/buildingCalculator';
+import { getMarkedDrawingId } from '@/calculators/buildings/markText';
 import { openCalculation } from '@/calculators/openCalculation';
 import { findCalculator } from '@/calculators/registry';
 import { type Job, runJob } from '@/core/job';
-import { mapInSlices } from '@/core/slices';
+import { mapInSlices, mapWithJobs } from '@/core/slices';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
-import { listAllLines } from '@/domain/geometry/blocks';
-import { LENGTH_TOLERANCE } from '@/domain/geometry/coincidence';
-import {
-  areOpposed,
-  type IndexMatcher,
-  matchInstances,
-  matchLineParts,
-  matchLines,
-} from '@/domain/geometry/matchRevision';
-import { computeDistance } from '@/domain/geometry/plane';
 import type { Calculation } from '@/model/calculation';
 import type { ChangeSet } from '@/model/changeSet';
 import type { Dataset } from '@/model/dataset';
-import type { Linework } from '@/model/datasets/linework';
 import type { Deletion } from '@/model/deletion';
 import { type LineSnap, MISSING_INDEX } from '@/model/lineSnap';
 import type { DesignLink, StakedPeg } from '@/model/stakedPeg';
 import { editDeletedItem } from '@/storage/records/pages';
 
+import { reviseBuildingMarks } from '../buildings/reviseBuildingMarks';
 import { PendingProject } from '../pendingProject';
 import type { ProjectReader } from '../projectReader';
 import { readProject, readRecords } from '../readRecords';
 import { createDesignRelinker } from './createDesignRelinker';
-import { findSegment } from './lineSnaps';
-import { type LineworkRevision, reviseLineDraft } from './reviseLineDraft';
-
-/** More than the scale factors of any two grids differ by. */
-const MAX_SCALE_CHANGE = 0.005;
-
-function* createRevision(
-  before: Linework,
-  after: Linework,
-  lineIndices: readonly number[],
-): Job<LineworkRevision> {
-  // Expanded blocks can be millions of vertices.
-  const usesBlocks = lineIndices.some((index) => index >= before.lines.length);
-  const [oldLines, newLines] = [before, after].map((linework) =>
-    usesBlocks ? listAllLines(linework) : linework.lines,
-  );
-  const matchLine = yield* matchLines(oldLines, newLines);
-  return {
-    before,
-    after,
-    matchLine,
-    matchSide(side, part = 'segment') {
-      const lineIndex = matchLine(side.lineIndex);
-      const segmentIndex =
-        lineIndex === MISSING_INDEX
-          ? MISSING_INDEX
-          : matchLineParts(oldLines[side.lineIndex], newLines[lineIndex], part)(side.segmentIndex);
-      return { lineIndex, segmentIndex };
-    },
-  };
-}
-
-/** Whether `after` has the lines of `before` in the same order, which a calculation can move any distance. */
-function keepsLineOrder(before: Linework, after: Linework): boolean {
-  const countItems = ({ lines, instances = [] }: Linework): number[] =>
-    lines.map(({ vertices }) => vertices.length).concat(instances.length);
-  if (!dequal(countItems(before), countItems(after))) return false;
-  if (!after.isPlaced) return true;
-  // A new placement keeps the distances within a drawing, and a revised file need not keep its order.
-  const [oldStarts, newStarts] = [before, after].map(({ lines, instances = [] }) => [
-    ...lines.flatMap(({ vertices }) => vertices.slice(0, 1)),
-    ...instances,
-  ]);
-  return oldStarts.every((start, index) => {
-    const distance = computeDistance(start, oldStarts[index - 1] ?? start);
-    const newDistance = computeDistance(newStarts[index], newStarts[index - 1] ?? newStarts[0]);
-    return Math.abs(newDistance - distance) <= LENGTH_TOLERANCE + MAX_SCALE_CHANGE * distance;
-  });
-}
+import {
+  createOrderedRevision,
+  createRevision,
+  keepsLineOrder,
+  type LineworkRevision,
+  reviseSnapLink,
+} from './lineworkRevision';
+import { reviseLineDraft } from './reviseLineDraft';
 
 function getCrossedDatasetId({ datasetId, crossedDataset }: LineSnap): string {
   return crossedDataset?.datasetId ?? datasetId;
@@ -86,33 +35,29 @@ function relinkSnap(
   originalSnap: LineSnap,
   datasetId: string,
   revision: LineworkRevision,
-  matchInstance: IndexMatcher,
 ): LineSnap {
-  const { kind, fraction, crossedSide } = originalSnap;
+  const { crossedSide } = originalSnap;
   const snap =
     crossedSide && getCrossedDatasetId(originalSnap) === datasetId
       ? { ...originalSnap, crossedSide: revision.matchSide(crossedSide) }
       : originalSnap;
-  if (snap.datasetId !== datasetId) return snap;
-  if (kind === 'point')
-    return { ...snap, side: { ...snap.side, lineIndex: matchInstance(snap.side.lineIndex) } };
-  const side = revision.matchSide(snap.side, kind === 'end' ? 'vertex' : 'segment');
-  const [from, to] = [findSegment(revision.before, snap.side), findSegment(revision.after, side)];
-  const isReversed =
-    !revision.keepsDirections &&
-    from &&
-    to &&
-    areOpposed([from.start, from.end], [to.start, to.end]);
-  return {
-    ...snap,
-    side,
-    fraction: isReversed ? 1 - fraction : fraction,
-  };
+  return snap.datasetId === datasetId ? reviseSnapLink(snap, revision) : snap;
 }
 
-function findLineworkLink(design: DesignLink): { datasetId: string; lineIndex: number } | null {
+interface LineworkLink {
+  datasetId: string;
+  lineIndex: number;
+}
+
+function findLineworkLink(design: DesignLink): LineworkLink | null {
   if (design.kind === 'vertex') return design;
   return design.kind === 'line' && design.line.kind === 'linework' ? design.line : null;
+}
+
+/** The marks of a building can be on any line of its drawing. */
+function findDraftLink({ draft }: Calculation): LineworkLink | undefined {
+  const datasetId = getMarkedDrawingId(draft);
+  return datasetId ? { datasetId, lineIndex: Infinity } : draft.sourceLine;
 }
 
 /** The records that link lines of one dataset. */
@@ -138,7 +83,7 @@ function listLineIndices(
 ): number[] {
   return [
     ...pegs.map(({ design }) => findLineworkLink(design)),
-    ...calculations.map(({ draft }) => draft.sourceLine),
+    ...calculations.map(findDraftLink),
   ].flatMap((link) => (link?.datasetId === datasetId ? link.lineIndex : []));
 }
 
@@ -146,15 +91,14 @@ async function readLinkedRecords(
   reader: ProjectReader,
   { id, projectId, calculationId, content }: Dataset & { kind: 'linework' },
 ): Promise<LinkedRecords> {
-  // Only a line of a drawing can be the source of a draft.
-  const summaries =
-    calculationId && !content.isPlaced
-      ? []
-      : (await reader.listCalculations(projectId)).filter(
-          ({ type }) => findCalculator(type)?.fields.hasArcs,
-        );
+  // Only a line of a drawing can be the `sourceLine` of a draft.
+  const isDrawing = !calculationId || content.isPlaced;
+  const summaries = (await reader.listCalculations(projectId)).filter(
+    ({ type }) =>
+      type === buildingCalculator.type || (isDrawing && findCalculator(type)?.fields.hasArcs),
+  );
   const calculations = (await readRecords(summaries, reader.getCalculation)).filter(
-    ({ draft }) => draft.sourceLine?.datasetId === id,
+    (calculation) => findDraftLink(calculation)?.datasetId === id,
   );
   const snaps = (await reader.listRecords(projectId, 'lineSnaps')).filter(
     (snap) => snap.datasetId === id || getCrossedDatasetId(snap) === id,
@@ -192,17 +136,9 @@ async function planDatasetRelinking(
   );
   if (lineIndices.length === 0) return {};
 
-  const keepIndices = <Indices>(indices: Indices): Indices => indices;
   const revision = isSameOrder
-    ? {
-        before: oldDataset.content,
-        after: content,
-        matchLine: keepIndices,
-        matchSide: keepIndices,
-        keepsDirections: true,
-      }
+    ? createOrderedRevision(oldDataset.content, content)
     : await runJob(createRevision(oldDataset.content, content, lineIndices));
-  const matchInstance = isSameOrder ? keepIndices : matchInstances(oldDataset.content, content);
   const points = await reader.getPoints(projectId);
   const grid = await loadProjectGrid((await readProject(reader, projectId)).georeference);
   const relinkDesign = createDesignRelinker(revision, grid);
@@ -211,32 +147,30 @@ async function planDatasetRelinking(
       ? editDeletedItem(peg, { design: relinkDesign(peg.design) })
       : peg;
   // It keeps the old revision in its link, so it is stale until the review computes it.
-  const relinkCalculation = (storedCalculation: Calculation): Calculation => {
+  function* relinkCalculation(storedCalculation: Calculation): Job<Calculation> {
     const { calculation, definition } = openCalculation(storedCalculation) ?? {};
-    return definition && calculation?.draft.sourceLine?.datasetId === id
-      ? { ...calculation, draft: reviseLineDraft(definition, calculation.draft, revision, points) }
-      : storedCalculation;
-  };
-  const relinkDeletion = ({ contents, ...summary }: Deletion): Deletion => ({
-    ...summary,
-    contents: {
-      ...contents,
-      calculations: contents.calculations.map(relinkCalculation),
-      recordPages: contents.recordPages.map((page) =>
-        page.collection === 'stakedPegs'
-          ? { ...page, items: (page.items as StakedPeg[]).map(relinkPeg) }
-          : page,
-      ),
-    },
-  });
+    if (!definition || !calculation || findDraftLink(calculation)?.datasetId !== id)
+      return storedCalculation;
+    const draft = calculation.draft.sourceLine
+      ? reviseLineDraft(definition, calculation.draft, revision, points)
+      : yield* reviseBuildingMarks(calculation.draft, revision);
+    return { ...calculation, draft };
+  }
+  function* relinkDeletion({ contents, ...summary }: Deletion): Job<Deletion> {
+    const calculations = yield* mapWithJobs(contents.calculations, relinkCalculation);
+    const recordPages = contents.recordPages.map((page) =>
+      page.collection === 'stakedPegs'
+        ? { ...page, items: (page.items as StakedPeg[]).map(relinkPeg) }
+        : page,
+    );
+    return { ...summary, contents: { ...contents, calculations, recordPages } };
+  }
   return {
-    calculations: { put: calculations.map(relinkCalculation) },
-    deletions: { put: deletions.map(relinkDeletion) },
+    calculations: { put: await runJob(mapWithJobs(calculations, relinkCalculation)) },
+    deletions: { put: await runJob(mapWithJobs(deletions, relinkDeletion)) },
     records: {
       lineSnaps: {
-        put: await runJob(
-          mapInSlices(snaps, (snap) => relinkSnap(snap, id, revision, matchInstance)),
-        ),
+        put: await runJob(mapInSlices(snaps, (snap) => relinkSnap(snap, id, revision))),
       },
       stakedPegs: { put: await runJob(mapInSlices(pegs, relinkPeg)) },
     },

@@ -3,29 +3,19 @@ import { dequal } from 'dequal/lite';
 import type { CalculatorDefinition } from '@/calculators/core/definition';
 import { getRows, setRows } from '@/calculators/core/editDraft';
 import { findLine } from '@/domain/geometry/blocks';
-import { areOpposed, type IndexMatcher, matchLineParts } from '@/domain/geometry/matchRevision';
+import { areOpposed, matchLineParts } from '@/domain/geometry/matchRevision';
 import { computeDistance } from '@/domain/geometry/plane';
 import { getLineName } from '@/domain/stakeout/stakeTarget';
 import type { Linework } from '@/model/datasets/linework';
 import { type Draft, type PointValue, type SourceLine } from '@/model/draft';
 import type { Polyline } from '@/model/geometry';
-import { MISSING_INDEX, type SideIndices } from '@/model/lineSnap';
+import { MISSING_INDEX } from '@/model/lineSnap';
 import type { PointList } from '@/model/pointList';
 
 import { readPointPosition } from '../georeference/transformDraft';
 import { createPickDraft, type PickPath, traceCorners } from './createPickDraft';
+import type { LineworkRevision } from './lineworkRevision';
 import { getSnapName } from './mapPick';
-
-/** Two revisions of one imported layer. */
-export interface LineworkRevision {
-  before: Linework;
-  after: Linework;
-  /** Set when only the placement differs, which can turn a line but never reverses it. */
-  keepsDirections?: boolean;
-  matchLine: IndexMatcher;
-  /** `segmentIndex` is that of a vertex when `part` says so. */
-  matchSide(side: SideIndices, part?: 'vertex' | 'segment'): SideIndices;
-}
 
 /** In metres. A corner that differs from its line by more than rounding has been retyped. */
 export const RETYPED_DISTANCE = 0.001;

@@ -1,7 +1,7 @@
 import { openCalculation } from '@/calculators/openCalculation';
 import { type Job, type JobOptions, runJob } from '@/core/job';
 import { createCheckpoint } from '@/core/progress';
-import { mapWithJobs } from '@/core/slices';
+import { mapInSteps, mapWithJobs } from '@/core/slices';
 import {
   type Conversion,
   convertRecords,
@@ -17,7 +17,6 @@ import { buildDependencyEntry, type DependencyEntry } from '@/model/dependency';
 import type { Draft } from '@/model/draft';
 import { createId } from '@/model/id';
 import type { SurveyPoint } from '@/model/point';
-import type { PointList } from '@/model/pointList';
 import type { Project } from '@/model/project';
 import { redirectIds } from '@/model/redirectIds';
 import { skipUnreadable } from '@/storage/errors';
@@ -28,7 +27,7 @@ import { PendingProject } from '../pendingProject';
 import type { ProjectReader } from '../projectReader';
 import { readRecords } from '../readRecords';
 import { listOffGridDatasetIds } from './gridRecords';
-import { type GridTransform, transformDraft } from './transformDraft';
+import { createDraftTransform, type DraftTransform, type GridTransform } from './transformDraft';
 import {
   createFieldBookTransform,
   type FieldBookTransform,
@@ -99,32 +98,32 @@ function addPlacedOriginals(deletion: Deletion, oldDatasets: readonly Dataset[])
   };
 }
 
-function* transformDeletion(
+function listDeletedGridRecords(deletion: Deletion, offGridIds: ReadonlySet<string>): GridRecords {
+  return {
+    points: deletion.contents.points.filter(isGridPoint),
+    datasets: listDeletedDatasets(deletion).filter(({ id }) => !offGridIds.has(id)),
+  };
+}
+
+/** `records` are those of `deletion` that have changed. */
+function transformDeletion(
   deletion: Deletion,
-  transform: GridTransform,
+  records: GridRecords,
+  draftTransform: DraftTransform,
   bookTransform: FieldBookTransform,
-  points: PointList,
-  offGridIds: ReadonlySet<string>,
-): Job<Deletion> {
+): Deletion {
   const { contents } = deletion;
-  const datasets = listDeletedDatasets(deletion);
-  const records = yield* transformRecords(
-    {
-      points: contents.points.filter(isGridPoint),
-      datasets: datasets.filter(({ id }) => !offGridIds.has(id)),
-    },
-    transform,
-  );
   const calculations = contents.calculations.map((storedCalculation): Calculation => {
     const { calculation, definition } = openCalculation(storedCalculation) ?? {};
-    const draft =
-      calculation &&
-      definition &&
-      transformDraft(definition.fields, calculation.draft, transform, points);
+    const draft = calculation && definition && draftTransform(definition.fields, calculation.draft);
     return draft && draft !== calculation.draft
       ? replaceDraft(calculation, draft)
       : storedCalculation;
   });
+  const datasets = applyUpdates(
+    listDeletedDatasets(deletion),
+    indexUpdates({ put: records.datasets }),
+  );
   return {
     ...deletion,
     contents: {
@@ -134,7 +133,7 @@ function* transformDeletion(
       points: [
         ...applyUpdates<SurveyPoint>(contents.points, indexUpdates({ put: records.points })),
       ],
-      datasets: applyUpdates(datasets, indexUpdates({ put: records.datasets })).map((dataset) => ({
+      datasets: datasets.map((dataset) => ({
         summary: dataset,
         payload: getDatasetPayload(dataset),
       })),
@@ -193,7 +192,23 @@ export async function planGridTransform(
     transform,
   );
   project.addChanges(await planFieldBookTransform(reader, projectId, bookTransform));
-  const points = await project.getPoints(projectId);
+  const offGridIds = transform.grid
+    ? listOffGridDatasetIds(
+        gridRecords.datasets.concat(deletions.flatMap(listDeletedDatasets)),
+        (await reader.listDependencies(projectId)).concat(deletions.flatMap(listDeletedEntries)),
+      )
+    : new Set<string>();
+  const deletedRecords = await runJob(
+    mapWithJobs(deletions, (deletion) =>
+      transformRecords(listDeletedGridRecords(deletion, offGridIds), transform),
+    ),
+    jobOptions,
+  );
+  const draftTransform = createDraftTransform(
+    transform,
+    await project.getPoints(projectId),
+    [records, ...deletedRecords].flatMap(({ datasets }) => datasets.map(({ id }) => id)),
+  );
 
   const untransformedIds = new Set<string>();
   const passCheckpoint = createCheckpoint(jobOptions);
@@ -203,10 +218,7 @@ export async function planGridTransform(
     const storedCalculation = await skipUnreadable(reader.getCalculation(id));
     const { calculation, definition } =
       (storedCalculation && openCalculation(storedCalculation)) ?? {};
-    const draft =
-      calculation &&
-      definition &&
-      transformDraft(definition.fields, calculation.draft, transform, points);
+    const draft = calculation && definition && draftTransform(definition.fields, calculation.draft);
     if (!draft) untransformedIds.add(id);
     if (!draft || draft === calculation.draft) continue;
     const editedCalculation = replaceDraft(calculation, draft);
@@ -216,12 +228,8 @@ export async function planGridTransform(
     if (outcome.ok) project.addChanges(outcome.value);
   }
 
-  const offGridIds = listOffGridDatasetIds(
-    gridRecords.datasets.concat(deletions.flatMap(listDeletedDatasets)),
-    (await reader.listDependencies(projectId)).concat(deletions.flatMap(listDeletedEntries)),
-  );
-  const deletionJob = mapWithJobs(deletions, (deletion) =>
-    transformDeletion(deletion, transform, bookTransform, points, offGridIds),
+  const deletionJob = mapInSteps([...deletions.entries()], ([index, deletion]) =>
+    transformDeletion(deletion, deletedRecords[index], draftTransform, bookTransform),
   );
   return project
     .addChanges(planDetachment(records, untransformedIds))

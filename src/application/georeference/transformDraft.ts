@@ -1,3 +1,9 @@
+import {
+  formatDrawnPosition,
+  getMarkedDrawingId,
+  mapMarkTexts,
+  parseDrawnPosition,
+} from '@/calculators/buildings/markText';
 import type { Fields } from '@/calculators/core/fields';
 import { mapDraft } from '@/calculators/core/mapDraft';
 import type { GridConversion } from '@/domain/geodesy/change/gridConversion';
@@ -33,6 +39,8 @@ export interface GridTransform {
   /** Points and datasets that were entered in their true unit, where no `grid` shows it. */
   keptIds?: ReadonlySet<string>;
 }
+
+export type DraftTransform = (fields: Fields, draft: Draft) => Draft | null;
 
 /** Metres. A smaller turn than `MIN_CHANGE_METRES` over this distance leaves a bearing true. */
 const ROTATION_BASELINE = 1000;
@@ -102,7 +110,7 @@ function convertPointValue(
  * `draft` with the coordinates that follow no point in `points` on the new grid. A change of unit
  * keeps all of its numbers. Null when it holds a bearing or a shift that is true only on the old grid.
  */
-export function transformDraft(
+function transformDraft(
   fields: Fields,
   draft: Draft,
   { convertPoint, reinterpretation, grid }: GridTransform,
@@ -143,4 +151,25 @@ export function transformDraft(
     }),
     (point) => reinterpretPoint(point, reinterpretation),
   );
+}
+
+/** `transformDraft`, which also moves the building marks on the transformed datasets, `datasetIds`. */
+export function createDraftTransform(
+  transform: GridTransform,
+  points: PointList,
+  datasetIds: readonly string[],
+): DraftTransform {
+  const { convertPoint, reinterpretation } = transform;
+  return (fields, oldDraft) => {
+    const draft = transformDraft(fields, oldDraft, transform, points);
+    const drawingId = draft && getMarkedDrawingId(draft);
+    if (!drawingId || !datasetIds.includes(drawingId)) return draft;
+    return mapMarkTexts(draft, (text) => {
+      const oldPosition = parseDrawnPosition(text);
+      if (!oldPosition) return text;
+      const position =
+        convertPoint?.(oldPosition) ?? reinterpretPoint(oldPosition, reinterpretation);
+      return formatDrawnPosition(position, draft.format.lengthUnit);
+    });
+  };
 }

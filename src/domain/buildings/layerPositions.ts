@@ -24,7 +24,7 @@ export const MAX_LAYER_POSITION_COUNT = 5000;
 const MERGE_DISTANCE = 0.002;
 
 /** The centre of a circle, or the centroid of the area of any other closed line. */
-function findShapeCentre(line: Polyline): PlanePoint | null {
+export function findShapeCentre(line: Polyline): PlanePoint | null {
   const circle = findCircle(listSegments(line));
   if (circle) return circle.centre;
   const path = flattenPolyline(line, LENGTH_TOLERANCE);

@@ -15,9 +15,15 @@ const ON_GRID_DISTANCE = 0.01;
 /** The greatest distance from a position to its label, in text heights. */
 const LABEL_RADIUS = 8;
 const MAX_LABEL_LENGTH = 20;
+const POSITION_KEY_PREFIX = 'position:';
 
 function createPositionKey({ e, n }: PlanePoint): string {
-  return `position:${Math.round(e * 1000)},${Math.round(n * 1000)}`;
+  return `${POSITION_KEY_PREFIX}${Math.round(e * 1000)},${Math.round(n * 1000)}`;
+}
+
+/** Whether the name of `mark` depends on the order of the entities in the drawing. */
+export function isNumberedMark({ key }: BuildingMark): boolean {
+  return key.startsWith(POSITION_KEY_PREFIX);
 }
 
 /** A mark with a label of its own is keyed by it, so that it follows a revision of the drawing. */
