@@ -52,6 +52,8 @@ export const acceptedNetworkSchema = z.object({
   scope: networkScopeSchema,
   /** Of the observations in `scope` and of the given coordinates. Computed control is in `entry`. */
   sourceHash: z.number(),
+  /** The marks that it did not move because other control was computed from them. */
+  feedbackPointIds: z.optional(z.array(z.string())),
   entry: dependencyEntrySchema,
   geometry: geometrySchema,
   createdAt: timeSchema,

@@ -6,7 +6,12 @@ import { type DependencyIndex, listOriginIds } from '../dependencies/dependencyI
 import type { Dependencies } from '../dependencies/readDependencies';
 import { CALIBRATION_ID } from '../dependencies/staleness';
 import { restoreGivenValues } from './givenPoints';
-import { getLevelOriginId, listMarkIds, type NetworkSources } from './networkSources';
+import {
+  getLevelOriginId,
+  hashNetworkSources,
+  listMarkIds,
+  type NetworkSources,
+} from './networkSources';
 
 export interface ProjectModelInput {
   sources: NetworkSources;
@@ -51,6 +56,10 @@ export function createModelInput(
     { skipsQueries: true, listFollowers },
   );
   const feedbackPointIds = findFeedbackPointIds(sources, getIndex(), downstreamIds);
+  // Deleting the calculation of control moves no point, so it must not change an accepted result.
+  const { sourceHash, feedbackPointIds: acceptedIds = [] } = sources.acceptedNetwork ?? {};
+  if (acceptedIds.length > 0 && sourceHash === hashNetworkSources(sources))
+    for (const id of acceptedIds) feedbackPointIds.add(id);
   return { sources, grid: state.grid, downstreamIds, feedbackPointIds };
 }
 

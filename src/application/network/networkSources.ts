@@ -33,6 +33,7 @@ export interface NetworkSources {
   points: Pick<PointList, 'all' | 'findById'>;
   /** The entries whose points the adjustment takes over. */
   originIds: ReadonlySet<string | null>;
+  acceptedNetwork?: Pick<AcceptedNetwork, 'sourceHash' | 'feedbackPointIds'>;
 }
 
 export async function readNetworkSettings(
@@ -76,7 +77,8 @@ async function completeSources(
     const point = points.findById(id);
     return point && restoreGivenValues(point, grid);
   };
-  return { ...sources, points: { all: points.all, findById }, originIds };
+  const acceptedNetwork = await readAcceptedNetwork(reader, projectId);
+  return { ...sources, points: { all: points.all, findById }, originIds, acceptedNetwork };
 }
 
 /** The marks on which a traverse closes under another name. */

@@ -150,6 +150,7 @@ export async function planScopedAdjustment(
     settings,
     scope,
     sourceHash: hashNetworkSources(sources),
+    feedbackPointIds: [...input.feedbackPointIds],
     entry,
     geometry: buildNetworkGeometry(outcome.value, pairs),
     createdAt: Date.now(),

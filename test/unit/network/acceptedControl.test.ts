@@ -181,6 +181,8 @@ test('computed control, and the control that it is computed from, stay fixed on 
     'T',
   ]);
   await expectSheetCoordinates(driver);
+  await driver.deleteRecords({ calculationIds: [id] });
+  await expectSheetCoordinates(driver);
 });
 
 test('side shots do not keep the error of an excluded backsight', async () => {
