@@ -4,6 +4,7 @@ import { appendToGroup } from '@/core/lists';
 
 import { type Calculation, type PointUsage, usedContextSchema } from './calculation';
 import {
+  codedLineLinkSchema,
   copySourceSchema,
   type Draft,
   type DraftValue,
@@ -41,6 +42,7 @@ export const dependencyEntrySchema = z.object({
   isEdited: z.boolean(),
   pointSources: z.array(pointSourcesSchema),
   datasetSources: z.array(z.object({ datasetId: z.string(), revision: z.string() })),
+  codedLine: z.optional(codedLineLinkSchema),
   copySources: z.optional(z.array(copySourceSchema)),
   /** Omitted while `isEdited`. */
   sharedValues: z.optional(sharedValuesSchema),
@@ -59,6 +61,10 @@ export type PointSources = z.infer<typeof pointSourcesSchema>;
 
 /** One entry of the dependency index: what a result was made from, and what it gives. */
 export type DependencyEntry = z.infer<typeof dependencyEntrySchema>;
+
+export function usesCodedLines({ context, codedLine }: DependencyEntry): boolean {
+  return context.codedGroundHash !== undefined || codedLine !== undefined;
+}
 
 const FULL_USAGE: PointUsage = { usesElevation: true, usesCode: true };
 
@@ -124,6 +130,7 @@ export function buildDependencyEntry(calculation: Calculation): DependencyEntry 
     isEdited: status === 'stale',
     pointSources: [],
     datasetSources: draft.sourceLine ? [draft.sourceLine] : [],
+    ...(draft.codedLine && { codedLine: draft.codedLine }),
     ...(draft.copySources && { copySources: draft.copySources }),
     ...(status === 'computed' && { sharedValues: getSharedValues(calculation) }),
     context,

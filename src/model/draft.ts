@@ -84,6 +84,19 @@ const sourceLineSchema = z.extend(datasetLinkSchema, {
   segmentIndex: z.optional(z.int()),
 });
 
+/** A line that field codes draw, as it was when a draft last took its corners. */
+export const codedLineLinkSchema = z.object({
+  name: z.string(),
+  /** The distinct points that give the line, in its order. */
+  pointIds: z.array(z.string()),
+  parallel: z.optional(z.object({ offset: z.number(), rise: z.number() })),
+  shape: polylineSchema,
+  /** For each vertex of `shape`. Null for one that a command constructs. */
+  vertexPointIds: z.array(z.nullable(z.string())),
+  /** Limits the link to one segment of `shape`. */
+  segmentIndex: z.optional(z.int()),
+});
+
 export const sharedValuesSchema = z.object({
   boundary: z.optional(polylineSchema),
   /** By the key of a top-level field. Lengths are in `lengthUnit`. */
@@ -101,6 +114,7 @@ export const draftSchema = z.object({
   /** Its raw file stated the length unit of `format`, which is never reinterpreted. */
   hasStatedUnit: z.optional(z.literal(true)),
   sourceLine: z.optional(sourceLineSchema),
+  codedLine: z.optional(codedLineLinkSchema),
   copySources: z.optional(z.array(copySourceSchema)),
 });
 
@@ -116,6 +130,7 @@ export type PointSetValue = z.infer<typeof pointSetValueSchema>;
 export type DatasetLink = z.infer<typeof datasetLinkSchema>;
 /** The imported line that a draft's corners were taken from. Replacing its layer rewrites them. */
 export type SourceLine = z.infer<typeof sourceLineSchema>;
+export type CodedLineLink = z.infer<typeof codedLineLinkSchema>;
 /** What a draft can copy from a computed calculation. */
 export type SharedValues = z.infer<typeof sharedValuesSchema>;
 /** The values that a draft copied, as they last were. An input that still equals its copy follows it. */

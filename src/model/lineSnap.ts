@@ -31,6 +31,6 @@ export const lineSnapSchema = z.object({
 });
 
 export type SideIndices = z.infer<typeof sideSchema>;
-/** A position on imported linework that a point follows. Its indices are those of the current revision. */
+/** A position on linework that a point follows. Its indices are those of the current revision. */
 export type LineSnap = z.infer<typeof lineSnapSchema>;
 export type SnapLink = Pick<LineSnap, 'kind' | 'side' | 'fraction'>;

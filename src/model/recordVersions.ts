@@ -138,12 +138,13 @@ function selectInput(kind: RecordKind, record: ProjectRecord): object {
       const { type, title, status, draft } = record as Calculation;
       const values = selectDraftInput(draft.values);
       const sourceLine = draft.sourceLine && { datasetId: draft.sourceLine.datasetId };
+      const codedLine = draft.codedLine && {};
       const copySources = draft.copySources?.map(({ calculationId }) => ({ calculationId }));
       return {
         type,
         title: removeCrewSuffix(title),
         status,
-        draft: { ...draft, values, sourceLine, copySources },
+        draft: { ...draft, values, sourceLine, codedLine, copySources },
         rowIds: listOutputRowIds(record as Calculation),
       };
     }

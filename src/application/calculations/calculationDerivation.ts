@@ -7,6 +7,7 @@ import { skipUnreadable } from '@/storage/errors';
 import type { Derivation } from '../dependencies/derivation';
 import type { ProjectReader } from '../projectReader';
 import { planCalculation } from './planCalculationSave';
+import { refreshCodedLine } from './refreshCodedLine';
 
 /** Null when the calculation is missing, damaged or from a newer release. */
 export async function readOpenedCalculation(
@@ -15,6 +16,18 @@ export async function readOpenedCalculation(
 ): Promise<OpenedCalculation | null> {
   const calculation = await skipUnreadable(reader.getCalculation(calculationId));
   return calculation && openCalculation(calculation);
+}
+
+/** The name of the drawing or code whose line a calculation links, when that line is gone. */
+async function findMissingLineName(
+  reader: ProjectReader,
+  { calculation, definition }: OpenedCalculation,
+): Promise<string | null> {
+  const { sourceLine, codedLine } = calculation.draft;
+  if (codedLine && (await refreshCodedLine(reader, calculation, definition)).isLineMissing)
+    return codedLine.name;
+  const datasets = await reader.listDatasets(calculation.projectId);
+  return sourceLine && !findSourceDataset(sourceLine, datasets) ? sourceLine.name : null;
 }
 
 export const calculationDerivation: Derivation = {
@@ -29,16 +42,16 @@ export const calculationDerivation: Derivation = {
     };
   },
 
-  async planRefresh(reader, projectId, id, options) {
+  async planRefresh(reader, _projectId, id, options) {
     const openedCalculation = await readOpenedCalculation(reader, id);
-    const sourceLine = openedCalculation?.calculation.draft.sourceLine;
-    if (sourceLine && !findSourceDataset(sourceLine, await reader.listDatasets(projectId)))
+    const name = openedCalculation && (await findMissingLineName(reader, openedCalculation));
+    if (name !== null)
       return createFailure(
         'brokenLink',
         [],
         msg(
           'Its line in {name} is gone. Open it and choose Calculate to keep the last coordinates.',
-          { name: sourceLine.name },
+          { name },
         ),
       );
     return openedCalculation

@@ -11,6 +11,7 @@ import { readProjectInputs } from '../dependencies/projectInputs';
 import type { ProjectReader } from '../projectReader';
 import { readLinkedDatasets } from '../readRecords';
 import { refreshPegRows } from '../stakeout/refreshPegRows';
+import { refreshCodedLine } from './refreshCodedLine';
 import { refreshCopies } from './refreshCopies';
 
 export interface DraftComputation {
@@ -28,7 +29,10 @@ export async function computeDraft(
 ): Promise<DraftComputation> {
   const { fields } = definition;
   const { points, datasets, context } = await readProjectInputs(reader, projectId);
-  const copiedDraft = await refreshCopies(reader, definition, typedDraft, { points, context });
+  const lineDraft = (
+    await refreshCodedLine(reader, { id, projectId, draft: typedDraft }, definition)
+  ).draft;
+  const copiedDraft = await refreshCopies(reader, definition, lineDraft, { points, context });
   const linkedDraft = refreshLinks(fields, copiedDraft, { calculationId: id, points, datasets });
   const hasMovedPegs = definition.type === 'as-staked' && linkedDraft !== typedDraft;
   const draft = hasMovedPegs ? await refreshPegRows(reader, projectId, linkedDraft) : linkedDraft;

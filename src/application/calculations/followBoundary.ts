@@ -2,6 +2,7 @@ import {
   computeRadiusFactor,
   findSide,
   getSideCurve,
+  hasSideCurve,
   setSideCurves,
 } from '@/calculators/core/boundarySides';
 import type { CalculatorDefinition } from '@/calculators/core/definition';
@@ -16,11 +17,10 @@ import { computeBulge } from '@/domain/geometry/polyline';
 import type { Draft, DraftRow, PointValue } from '@/model/draft';
 import type { PlanePoint, Polyline } from '@/model/geometry';
 import { createSnapshot, getFollowedId, isPlotted } from '@/model/point';
-import { parseEntry } from '@/quantities/parseEntry';
 
 import type { ProjectInputs } from '../dependencies/projectInputs';
 import { traceCorners } from '../geometry/createPickDraft';
-import { RETYPED_DISTANCE } from '../geometry/reviseLineDraft';
+import { RETYPED_DISTANCE } from '../geometry/revisePathDraft';
 import { readPointPosition } from '../georeference/transformDraft';
 
 interface BoundaryRevision {
@@ -34,9 +34,6 @@ interface Corner {
   value: PointValue;
   position: PlanePoint;
 }
-
-/** A radius that differs by a smaller share is the same one, rounded or on the other distance basis. */
-const RADIUS_TOLERANCE = 0.001;
 
 function isAt(first: PlanePoint, second: PlanePoint): boolean {
   return computeDistance(first, second) < RETYPED_DISTANCE;
@@ -63,17 +60,6 @@ function listTracings(boundary: Polyline): Polyline[] {
     bulge: curve && computeBulge(curve.sweep),
   }));
   return [boundary, { vertices, isClosed }];
-}
-
-function hasCurve({ values, format }: Draft, { cells }: DraftRow, curve: Curve | null): boolean {
-  const turn = values.hasArcs ? cells.turn : 'straight';
-  if (!curve) return turn === 'straight';
-  const radius = parseEntry(cells.radius as string, 'length', format);
-  return (
-    turn === (curve.sweep > 0 ? 'right' : 'left') &&
-    radius.ok &&
-    Math.abs(radius.value / curve.radius - 1) < RADIUS_TOLERANCE
-  );
 }
 
 /**
@@ -134,7 +120,7 @@ export function followBoundary(
     const nextIndex = (index + 1) % corners.length;
     const oldSide = findSide(oldLines, position, corners[nextIndex].position);
     const oldCurve = oldSide && getSideCurve(oldLines, oldSide);
-    if (!oldSide || !hasCurve(draft, row, oldCurve)) return;
+    if (!oldSide || !hasSideCurve(draft, row, oldCurve)) return;
     const side =
       findSide(newLines, movedCorners[index].position, movedCorners[nextIndex].position) ??
       // The stored corners of `after` have not moved yet while their update is postponed.

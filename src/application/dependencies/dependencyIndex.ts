@@ -4,7 +4,7 @@ import { isContextCurrent } from '@/calculators/core/usedContext';
 import { completeJob, type Job, runJob } from '@/core/job';
 import { appendToGroup, diffLists, setMembership } from '@/core/lists';
 import { visitInSlices } from '@/core/slices';
-import type { DependencyEntry } from '@/model/dependency';
+import { type DependencyEntry, usesCodedLines } from '@/model/dependency';
 import { getFollowedId, type SurveyPoint } from '@/model/point';
 import type { PointList } from '@/model/pointList';
 
@@ -101,8 +101,8 @@ export class DependencyIndex {
     }
     if (state.codedChunks && state.codedChunks !== previous.codedChunks) {
       for (const node of this.nodes.values()) {
-        if (node.entry.context.codedGroundHash === undefined) continue;
-        yield* node.compareCodedGround(state.codedChunks);
+        if (!usesCodedLines(node.entry)) continue;
+        yield* node.compareCodedLines(state.codedChunks);
         this.recordChange(node);
       }
     }

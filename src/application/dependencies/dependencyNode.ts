@@ -3,6 +3,7 @@ import { type Job } from '@/core/job';
 import { setMembership } from '@/core/lists';
 import { visitInSlices } from '@/core/slices';
 import { hashCodedGround } from '@/domain/fieldCodes/codedGround';
+import { hasSameShape, resolveCodedLine } from '@/domain/fieldCodes/codedLineLink';
 import type { DatasetSummary } from '@/model/dataset';
 import { type DependencyEntry, hasSourceValues, type PointSources } from '@/model/dependency';
 import { isPlotted, type SurveyPoint } from '@/model/point';
@@ -47,18 +48,19 @@ export class DependencyNode {
   readonly sourceIds: ReadonlySet<string>;
   readonly hasQuery: boolean;
   hasChangedContext = false;
-  private hasChangedGround = false;
+  private hasChangedLines = false;
   private readonly changedSourceIds = new Set<string>();
   private readonly sourceLookups: SourceLookup[];
   private outputLookup: OutputLookup | undefined;
 
   constructor(readonly entry: DependencyEntry) {
-    const { id, pointSources, datasetSources, copySources = [] } = entry;
+    const { id, pointSources, datasetSources, codedLine, copySources = [] } = entry;
     this.id = id;
     this.sourceLookups = pointSources.map((sources) => createSourceLookup(sources, id));
     this.hasQuery = pointSources.some(({ query }) => query);
     this.sourceIds = new Set([
       ...pointSources.flatMap(({ pointIds, absentIds }) => pointIds.concat(absentIds)),
+      ...(codedLine?.pointIds ?? []),
       ...datasetSources.map(({ datasetId }) => datasetId),
       ...copySources.map(({ calculationId }) => calculationId),
     ]);
@@ -68,7 +70,7 @@ export class DependencyNode {
     return (
       this.entry.isEdited ||
       this.hasChangedContext ||
-      this.hasChangedGround ||
+      this.hasChangedLines ||
       this.changedSourceIds.size > 0
     );
   }
@@ -110,12 +112,17 @@ export class DependencyNode {
     }
   }
 
-  *compareCodedGround(chunks: ProjectInputs['codedChunks']): Job<void> {
-    const { codedGroundHash } = this.entry.context;
+  *compareCodedLines(chunks: ProjectInputs['codedChunks']): Job<void> {
+    const { context, codedLine } = this.entry;
     const lookup = this.sourceLookups.find(({ sources }) => sources.code);
-    if (codedGroundHash === undefined || !chunks || !lookup) return;
-    this.hasChangedGround =
-      (yield* hashCodedGround(chunks, lookup.indicesById)) !== codedGroundHash;
+    if (!chunks) return;
+    if (codedLine) {
+      const link = yield* resolveCodedLine(chunks, codedLine);
+      this.hasChangedLines = !link || !hasSameShape(codedLine, link);
+    } else if (lookup && context.codedGroundHash !== undefined) {
+      const hash = yield* hashCodedGround(chunks, lookup.indicesById);
+      this.hasChangedLines = hash !== context.codedGroundHash;
+    }
   }
 
   *compareAll({ points, datasets, context, codedChunks }: ProjectInputs): Job<this> {
@@ -124,7 +131,7 @@ export class DependencyNode {
       if (!this.sourceIds.has(point.id)) this.comparePoint(point.id, point);
     });
     this.compareDatasets(datasets);
-    yield* this.compareCodedGround(codedChunks);
+    yield* this.compareCodedLines(codedChunks);
     this.hasChangedContext = !isContextCurrent(this.entry.context, context);
     return this;
   }

@@ -3,7 +3,7 @@ import type { DrawingChunk } from '@/domain/fieldCodes/codedDrawing';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
 import type { DatasetSummary } from '@/model/dataset';
-import type { DependencyEntry } from '@/model/dependency';
+import { type DependencyEntry, usesCodedLines } from '@/model/dependency';
 import type { PointList } from '@/model/pointList';
 
 import { readCodedDrawing } from '../codes/readCodedDrawing';
@@ -31,7 +31,7 @@ export async function readProjectInputs(
     reader.getPoints(projectId),
     reader.listDatasets(projectId),
   ]);
-  const usesCodes = entries.some(({ context }) => context.codedGroundHash !== undefined);
+  const usesCodes = entries.some(usesCodedLines);
   return {
     codedChunks: usesCodes ? (await readCodedDrawing(reader, projectId)).chunks : null,
     points,

@@ -1,5 +1,5 @@
 import type { Label } from '@/core/message';
-import type { DependencyEntry } from '@/model/dependency';
+import { type DependencyEntry, usesCodedLines } from '@/model/dependency';
 
 import type { ProjectReader } from '../projectReader';
 import { DependencyIndex, type DependencyState } from './dependencyIndex';
@@ -22,9 +22,7 @@ const codedEntriesByList = new WeakMap<readonly DependencyEntry[], DependencyEnt
 
 /** The entries that use coded lines. An unchanged list is scanned once. */
 function listCodedEntries(entries: readonly DependencyEntry[]): DependencyEntry[] {
-  const codedEntries =
-    codedEntriesByList.get(entries) ??
-    entries.filter(({ context }) => context.codedGroundHash !== undefined);
+  const codedEntries = codedEntriesByList.get(entries) ?? entries.filter(usesCodedLines);
   codedEntriesByList.set(entries, codedEntries);
   return codedEntries;
 }

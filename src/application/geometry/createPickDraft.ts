@@ -5,11 +5,15 @@ import {
   type RowTexts,
 } from '@/calculators/core/definition';
 import { createDraft } from '@/calculators/core/draft';
+import type { Fields } from '@/calculators/core/fields';
 import { fillPoints } from '@/calculators/core/fillPoints';
+import { findPlottedPoint } from '@/calculators/core/refreshLinks';
+import { isCodedLine } from '@/domain/fieldCodes/codedDrawing';
+import { createCodedLineLink } from '@/domain/fieldCodes/codedLineLink';
 import type { Curve } from '@/domain/geometry/arc';
 import { areCoincident } from '@/domain/geometry/coincidence';
 import { listSegments, locateOnSegment } from '@/domain/geometry/segment';
-import { type CopySource, type Draft, type SourceLine } from '@/model/draft';
+import type { CodedLineLink, CopySource, Draft, SourceLine } from '@/model/draft';
 import { type Polyline, type SpatialPoint } from '@/model/geometry';
 import { createSnapshot } from '@/model/point';
 import type { PointList } from '@/model/pointList';
@@ -17,15 +21,15 @@ import { copyBoundary } from '@/model/sharedValues';
 import { formatTrimmed } from '@/quantities/formatNumber';
 import { type EntryFormat, METRES_PER_UNIT } from '@/quantities/units';
 
-import { findPickedLinework } from './lineSnaps';
 import { getSnapName, listVertexPicks, type MapPick, type PickedLine } from './mapPick';
 
 /** In degrees. Near a semicircle, a rounded radius fixes an arc poorly, so larger arcs are divided. */
 const MAX_SWEEP = 120;
 
 /** A position, and the arc from it to the next. */
-interface PathCorner {
-  pick: SpatialPoint & Pick<MapPick, 'name' | 'point' | 'line'>;
+export interface PathCorner {
+  /** `sourceId` is the point id of a measured vertex of a coded line, even when that is deleted. */
+  pick: SpatialPoint & Pick<MapPick, 'name' | 'point' | 'line'> & { sourceId?: string | null };
   curve?: Curve;
 }
 
@@ -34,6 +38,7 @@ export interface PickPath {
   corners: PathCorner[];
   isClosed: boolean;
   sourceLine?: SourceLine;
+  codedLine?: CodedLineLink;
   pickedLine?: PickedLine;
 }
 
@@ -69,6 +74,16 @@ export function traceCorners(
   return { corners: isClosed ? corners : [...corners, { pick: endPick }], isClosed };
 }
 
+export function traceCodedLine(link: CodedLineLink, points: PointList): PickPath {
+  const { name, shape, vertexPointIds, segmentIndex } = link;
+  const picks = shape.vertices.map(({ e, n, z = null }, index) => {
+    const sourceId = vertexPointIds[index];
+    const point = sourceId === null ? null : findPlottedPoint(points, sourceId);
+    return { e, n, z, name: point?.name ?? getSnapName('end', name, index), point, sourceId };
+  });
+  return traceCorners(shape, name, picks, segmentIndex);
+}
+
 /** The whole of a picked line, or only its tapped side. */
 export function listLineCorners(
   pickedLine: PickedLine,
@@ -77,9 +92,18 @@ export function listLineCorners(
 ): PickPath {
   const { line, name, figure, lineIndex } = pickedLine;
   const segmentIndex = isWhole ? undefined : pickedLine.segmentIndex;
+  if (isCodedLine(line)) {
+    const codedLine = createCodedLineLink(line, segmentIndex);
+    const codedPath = traceCodedLine(codedLine, points);
+    // The links to its two points define a straight side.
+    const isPointPair =
+      !isWhole && codedPath.corners.every(({ pick, curve }) => pick.point && !curve);
+    return isPointPair ? codedPath : { ...codedPath, codedLine };
+  }
   const path = traceCorners(line, name, listVertexPicks(pickedLine, points), segmentIndex);
-  const dataset = findPickedLinework({ figures: [figure] });
-  if (!dataset || lineIndex === null) return { ...path, pickedLine };
+  const { dataset, calculationType } = figure;
+  if (dataset?.kind !== 'linework' || calculationType || lineIndex === null)
+    return { ...path, pickedLine };
   return {
     ...path,
     sourceLine: {
@@ -107,13 +131,18 @@ function listCopiedBoundaries(
   }));
 }
 
+/** Only a table of corners with arcs can hold any revision of a line. */
+export function canFollowLine(fields: Fields): boolean {
+  return 'hasArcs' in fields && 'points' in fields;
+}
+
 /**
  * A new draft that holds `path`. Project points are linked, and other positions typed. Null when the
  * calculator cannot take that many points, or has no input for the path's arcs.
  */
 export function createPickDraft(
   { fields }: CalculatorDefinition,
-  { corners, isClosed, sourceLine, pickedLine }: PickPath,
+  { corners, isClosed, sourceLine, codedLine, pickedLine }: PickPath,
   format: EntryFormat,
   points: PointList,
   texts: DraftTexts = {},
@@ -125,8 +154,8 @@ export function createPickDraft(
     ...(isClosed && { isClosed }),
     ...(hasArcs && { hasArcs, basis: 'grid' }),
   });
-  // Only a table of corners with arcs can hold any revision of the line.
-  if (sourceLine && fields.hasArcs && fields.points) blankDraft.sourceLine = sourceLine;
+  if (sourceLine && canFollowLine(fields)) blankDraft.sourceLine = sourceLine;
+  if (codedLine && canFollowLine(fields)) blankDraft.codedLine = codedLine;
   const copySources = listCopiedBoundaries(
     [pickedLine, ...corners.map(({ pick }) => pick.line)],
     format,

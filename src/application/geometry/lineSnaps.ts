@@ -17,6 +17,7 @@ import type { ChangeSet } from '@/model/changeSet';
 import type { DatasetSummary } from '@/model/dataset';
 import type { Linework } from '@/model/datasets/linework';
 import type { DependencyEntry } from '@/model/dependency';
+import type { FigureSummary } from '@/model/figure';
 import type { Vertex } from '@/model/geometry';
 import type { LineSnap, SideIndices, SnapLink } from '@/model/lineSnap';
 import type { SurveyPoint } from '@/model/point';
@@ -63,11 +64,12 @@ export function locateSnap(
   );
 }
 
-/** The imported or placed drawing that gives the whole of `pick`, if any. */
-export function findPickedLinework({ figures }: Pick<MapPick, 'figures'>): DatasetSummary | null {
-  const dataset = figures[0]?.dataset;
-  const isDrawing = dataset?.kind === 'linework';
-  return isDrawing && figures.every(({ id }) => id === dataset.id) ? dataset : null;
+/** The drawing or offset line that is every one of `figures`, if any. */
+function findPickedLinework(figures: readonly FigureSummary[]): DatasetSummary | null {
+  const [{ id, dataset, calculationType }] = figures;
+  const isLinework =
+    dataset?.kind === 'linework' && [null, 'offset-line'].includes(calculationType);
+  return isLinework && figures.every((figure) => figure.id === id) ? dataset : null;
 }
 
 interface SnapSource extends Pick<MapPick, 'line' | 'crossedLine'> {
@@ -77,14 +79,15 @@ interface SnapSource extends Pick<MapPick, 'line' | 'crossedLine'> {
 
 /** The linework that a point at `pick` can follow. Of two lines, `line` is the one in that linework. */
 export function findSnapSource(pick: MapPick, points: PointList): SnapSource | null {
-  const soleDataset = findPickedLinework(pick);
+  if (pick.point || pick.outputKey !== undefined) return null;
+  const soleDataset = findPickedLinework(pick.figures);
   if (soleDataset) return { dataset: soleDataset, line: pick.line, crossedLine: pick.crossedLine };
   if (!pick.line || !pick.crossedLine) return null;
   const [line, crossedLine] =
     pick.line.figure.dataset?.kind === 'linework'
       ? [pick.line, pick.crossedLine]
       : [pick.crossedLine, pick.line];
-  const dataset = findPickedLinework({ figures: [line.figure] });
+  const dataset = findPickedLinework([line.figure]);
   if (!dataset) return null;
   const crossing = linkCrossedLine(crossedLine, points);
   return crossing && { dataset, line, crossedLine, crossing };
@@ -128,7 +131,7 @@ export async function planSnapStorage(
       put: [
         {
           ...point,
-          source: 'imported',
+          source: line?.figure.calculationType ? 'computed' : 'imported',
           positionOrigin: {
             calculationId: datasetId,
             key: point.id,
@@ -215,7 +218,7 @@ const listSnapEntries = memoizeOne(
     }),
 );
 
-/** One entry for each imported layer that points were stored from. It has the id of the dataset. */
+/** One entry for each linework dataset that points were stored from. It has the id of the dataset. */
 export const lineSnapDerivation: Derivation = {
   async listEntries(reader, projectId) {
     const snaps = await reader.listRecords(projectId, 'lineSnaps');

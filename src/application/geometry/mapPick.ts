@@ -1,4 +1,4 @@
-import { isCodedLine } from '@/domain/fieldCodes/codedDrawing';
+import { isCodedLine, listLinePoints } from '@/domain/fieldCodes/codedDrawing';
 import { isSamePosition } from '@/domain/geometry/coincidence';
 import type { Alignment } from '@/model/datasets/alignment';
 import type { FigureSummary } from '@/model/figure';
@@ -94,10 +94,7 @@ export function listVertexPicks(pickedLine: PickedLine, points: PointList): MapP
 }
 
 export function listSourcePointIds(line: GeometryLine): string[] {
-  if (!isCodedLine(line)) return [];
-  return (line.path?.vertices.map(({ node }) => node.point) ?? line.sourcePoints).map(
-    ({ id }) => id,
-  );
+  return isCodedLine(line) ? listLinePoints(line).map(({ id }) => id) : [];
 }
 
 const NAME_SUFFIXES: Record<SnapKind, string> = {

@@ -15,14 +15,8 @@ import {
 } from '@/domain/geodesy/change/reinterpretRecords';
 import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
 import { findLengthUnit } from '@/domain/geodesy/systemUnit';
-import {
-  type Draft,
-  listSetMembers,
-  type PointSetValue,
-  type PointSnapshot,
-  type PointValue,
-} from '@/model/draft';
-import type { PlanePoint } from '@/model/geometry';
+import { type Draft, listSetMembers, type PointSetValue, type PointValue } from '@/model/draft';
+import type { PlanePoint, Vertex } from '@/model/geometry';
 import type { PointList } from '@/model/pointList';
 import { formatEntry } from '@/quantities/formatEntry';
 import { parseEntry } from '@/quantities/parseEntry';
@@ -82,14 +76,18 @@ function mapPointValues(
   fields: Fields,
   draft: Draft,
   mapValue: (value: PointValue) => PointValue,
-  mapDetachedPoint: (point: PointSnapshot) => PointSnapshot,
+  mapPosition: <Point extends Vertex>(point: Point) => Point,
 ): Draft {
-  return mapDraft(fields, draft, (value) => {
+  const { codedLine } = draft;
+  const mappedDraft = mapDraft(fields, draft, (value) => {
     if (typeof value !== 'object') return value;
     if (value.type === 'pointSet' && value.detachedPoints)
-      return { ...value, detachedPoints: value.detachedPoints.map(mapDetachedPoint) };
+      return { ...value, detachedPoints: value.detachedPoints.map(mapPosition) };
     return value.type === 'point' ? mapValue(value) : value;
   });
+  if (!codedLine) return mappedDraft;
+  const shape = { ...codedLine.shape, vertices: codedLine.shape.vertices.map(mapPosition) };
+  return { ...mappedDraft, codedLine: { ...codedLine, shape } };
 }
 
 function convertPointValue(

@@ -1,9 +1,10 @@
 import type { Curve } from '@/domain/geometry/arc';
 import { computeDistance } from '@/domain/geometry/plane';
 import { computeArc } from '@/domain/geometry/polyline';
-import type { Draft } from '@/model/draft';
+import type { Draft, DraftRow } from '@/model/draft';
 import type { PlanePoint, Polyline } from '@/model/geometry';
 import { formatEntry } from '@/quantities/formatEntry';
+import { parseEntry } from '@/quantities/parseEntry';
 
 import type { CalculatorDefinition } from './definition';
 import { getRows, setRows, setValue } from './editDraft';
@@ -18,6 +19,8 @@ interface Side {
 
 /** In metres. The last call of a deed ends this far from its first corner when it closes well. */
 const CORNER_TOLERANCE = 0.05;
+/** A radius that differs by a smaller share is the same one, rounded or on the other distance basis. */
+const RADIUS_TOLERANCE = 0.001;
 
 export function findSide(
   lines: readonly Polyline[],
@@ -46,6 +49,22 @@ export function getSideCurve(
   const [start, end] = [vertices[vertexIndex], vertices[(vertexIndex + 1) % vertices.length]];
   if (!start.bulge) return null;
   return isReversed ? computeArc(end, start, -start.bulge) : computeArc(start, end, start.bulge);
+}
+
+/** `curve` is null for a straight side. */
+export function hasSideCurve(
+  { values, format }: Draft,
+  { cells }: DraftRow,
+  curve: Curve | null,
+): boolean {
+  const turn = values.hasArcs ? cells.turn : 'straight';
+  if (!curve) return turn === 'straight';
+  const radius = parseEntry(cells.radius as string, 'length', format);
+  return (
+    turn === (curve.sweep > 0 ? 'right' : 'left') &&
+    radius.ok &&
+    Math.abs(radius.value / curve.radius - 1) < RADIUS_TOLERANCE
+  );
 }
 
 /** A radius on the grid ÷ that radius as it is typed in `draft`. */

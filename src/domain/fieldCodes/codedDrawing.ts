@@ -55,6 +55,8 @@ export interface CodedLine extends GeometryLine {
   path: StringPath | null;
   /** The points of a circle or of a line to a named point; otherwise empty. */
   sourcePoints: readonly PlottedPoint[];
+  /** For a parallel, with the part of the path that it runs beside. */
+  parallel?: Pick<Parallel, 'offset' | 'rise'> & { path: StringPath };
 }
 
 export interface CodeWarning {
@@ -115,10 +117,16 @@ export function isCodedLine(line: GeometryLine): line is CodedLine {
   return 'fieldCode' in line;
 }
 
+/** The distinct points that give `line`, in its order. */
+export function listLinePoints({ path, parallel, sourcePoints }: CodedLine): PlottedPoint[] {
+  const vertices = (path ?? parallel?.path)?.vertices;
+  return [...new Set(vertices?.map(({ node }) => node.point) ?? sourcePoints)];
+}
+
 export function createCodedLine(
   { fieldCode, stringName }: CodeEntry,
   { vertices, isClosed }: Polyline,
-  source: Pick<CodedLine, 'path' | 'sourcePoints'>,
+  source: Pick<CodedLine, 'path' | 'sourcePoints' | 'parallel'>,
 ): CodedLine {
   return {
     kind: 'feature',

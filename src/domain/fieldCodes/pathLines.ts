@@ -64,8 +64,12 @@ function buildParallelLines(
       return [];
     }
     for (const vertex of line.vertices) if (vertex.z != null) vertex.z += rise;
-
-    return createCodedLine(node.entry, line, { path: null, sourcePoints: [] });
+    const observedOffset = piece.vertices[0].isReversed ? -offset : offset;
+    return createCodedLine(node.entry, line, {
+      path: null,
+      sourcePoints: [],
+      parallel: { offset: observedOffset, rise, path: piece },
+    });
   });
 }
 

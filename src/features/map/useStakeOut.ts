@@ -8,7 +8,8 @@ import {
   type MapPick,
   type PickedLine,
 } from '@/application/geometry/mapPick';
-import { planPickStorage, planSideDataset } from '@/application/geometry/planPickStorage';
+import { planPickStorage } from '@/application/geometry/planPickStorage';
+import { planSideDataset } from '@/application/geometry/sideDatasets';
 import { PendingProject } from '@/application/pendingProject';
 import { t } from '@/core/message';
 import { useCurrentProject } from '@/features/currentProject/currentProject';

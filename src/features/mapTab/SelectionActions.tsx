@@ -8,11 +8,17 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactElement, useState } from 'react';
 
 import {
+  canFollowLine,
   createPickDraft,
   listLineCorners,
   type PickPath,
 } from '@/application/geometry/createPickDraft';
-import { createPointPick, findSelectedLine } from '@/application/geometry/mapPick';
+import {
+  createPointPick,
+  findSelectedLine,
+  listSegmentEnds,
+  type MapPick,
+} from '@/application/geometry/mapPick';
 import { canFollowSource } from '@/application/geometry/planPickStorage';
 import { findCalculator } from '@/calculators/registry';
 import { formatLabel, t } from '@/core/message';
@@ -64,14 +70,20 @@ export function SelectionActions({ selection }: { selection: MapSelection }): Re
   const closeSheet = (): void => setOpenSheet(null);
   const openRoute = (path: ProjectPath): void => router.push(getProjectRoute(projectId, path));
   const line = isArea ? null : findSelectedLine(picks);
-  const getPath = (isWhole: boolean, cornerPicks = picks): PickPath =>
-    line
-      ? listLineCorners(line, points, isWhole)
-      : { corners: cornerPicks.map((pick) => ({ pick })), isClosed: isArea };
+  const createPath = (cornerPicks: readonly MapPick[]): PickPath => ({
+    corners: cornerPicks.map((pick) => ({ pick })),
+    isClosed: isArea,
+  });
+  const getSidePath = (): PickPath =>
+    line ? listLineCorners(line, points, false) : createPath(picks);
   const openCalculator = async (type: string, isWhole = true): Promise<void> => {
     const id = createId();
-    const path = getPath(isWhole, line ? picks : await linkPicks(id, picks));
-    const draft = createPickDraft(requireValue(findCalculator(type), type), path, format, points);
+    const definition = requireValue(findCalculator(type), type);
+    const path =
+      line && canFollowLine(definition.fields)
+        ? listLineCorners(line, points, isWhole)
+        : createPath(await linkPicks(id, line ? listSegmentEnds(line, points) : picks));
+    const draft = createPickDraft(definition, path, format, points);
     if (!draft)
       return showToast({ message: t('This line has too many corners for a calculation.') });
     prepareDraft(id, draft);
@@ -178,9 +190,9 @@ export function SelectionActions({ selection }: { selection: MapSelection }): Re
       )}
       {openSheet === 'calculators' && (
         <CalculatorChoiceSheet
-          pointCount={getPath(false).corners.length}
+          pointCount={getSidePath().corners.length}
           canFill={(definition) =>
-            createPickDraft(definition, getPath(false), format, points) !== null
+            createPickDraft(definition, getSidePath(), format, points) !== null
           }
           onSelect={(type) => void openCalculator(type, false)}
           onClose={closeSheet}

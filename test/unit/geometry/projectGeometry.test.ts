@@ -3,7 +3,8 @@ import { gunzipSync } from 'node:zlib';
 
 import { listProjectGeometry } from '@/application/geometry/listProjectGeometry';
 import { planPickLinks } from '@/application/geometry/planPickLinks';
-import { planPickStorage, planSideDataset } from '@/application/geometry/planPickStorage';
+import { planPickStorage } from '@/application/geometry/planPickStorage';
+import { planSideDataset } from '@/application/geometry/sideDatasets';
 import { completeJob } from '@/core/job';
 import { findPicks } from '@/features/map/scene/findPicks';
 import { collectContents } from '@/formats/export/collectContents';
