@@ -1,5 +1,6 @@
 import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
 import type { Dimension } from '@/domain/network/network';
+import { NETWORK_ID } from '@/model/network';
 import { getFollowedId, isPlotted, type SurveyPoint } from '@/model/point';
 
 import { type DependencyIndex, listOriginIds } from '../dependencies/dependencyIndex';
@@ -55,11 +56,15 @@ export function createModelInput(
     [...sources.originIds].filter((id) => id !== null),
     { skipsQueries: true, listFollowers },
   );
-  const feedbackPointIds = findFeedbackPointIds(sources, getIndex(), downstreamIds);
-  // Deleting the calculation of control moves no point, so it must not change an accepted result.
-  const { sourceHash, feedbackPointIds: acceptedIds = [] } = sources.acceptedNetwork ?? {};
-  if (acceptedIds.length > 0 && sourceHash === hashNetworkSources(sources))
-    for (const id of acceptedIds) feedbackPointIds.add(id);
+  // A calculation can be deleted or gain a point without moving any control, so an accepted set holds.
+  const { sourceHash, feedbackPointIds: acceptedIds } = sources.acceptedNetwork ?? {};
+  const isAccepted =
+    !getIndex().getStaleness().calculationIds.has(NETWORK_ID) &&
+    acceptedIds !== undefined &&
+    sourceHash === hashNetworkSources(sources);
+  const feedbackPointIds = isAccepted
+    ? new Set(acceptedIds)
+    : findFeedbackPointIds(sources, getIndex(), downstreamIds);
   return { sources, grid: state.grid, downstreamIds, feedbackPointIds };
 }
 

@@ -181,6 +181,8 @@ test('computed control, and the control that it is computed from, stay fixed on 
     'T',
   ]);
   await expectSheetCoordinates(driver);
+  await driver.editPoint('C', { code: 'BASE' });
+  await expectSheetCoordinates(driver);
   await driver.deleteRecords({ calculationIds: [id] });
   await expectSheetCoordinates(driver);
 });
