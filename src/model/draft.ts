@@ -84,12 +84,16 @@ const sourceLineSchema = z.extend(datasetLinkSchema, {
   segmentIndex: z.optional(z.int()),
 });
 
+const parallelSchema = z.object({ offset: z.number(), rise: z.number() });
+
 /** A line that field codes draw, as it was when a draft last took its corners. */
 export const codedLineLinkSchema = z.object({
   name: z.string(),
   /** The distinct points that give the line, in its order. */
   pointIds: z.array(z.string()),
-  parallel: z.optional(z.object({ offset: z.number(), rise: z.number() })),
+  parallel: z.optional(parallelSchema),
+  /** Every parallel of the same line, including `parallel`. */
+  allParallels: z.optional(z.array(parallelSchema)),
   shape: polylineSchema,
   /** For each vertex of `shape`. Null for one that a command constructs. */
   vertexPointIds: z.array(z.nullable(z.string())),
@@ -97,8 +101,17 @@ export const codedLineLinkSchema = z.object({
   segmentIndex: z.optional(z.int()),
 });
 
+const sharedLineSchema = z.extend(polylineSchema, {
+  /** For each vertex, the key of the output that it is. */
+  cornerKeys: z.optional(z.array(z.nullable(z.string()))),
+});
+
+const sharedBoundarySchema = z.extend(sharedLineSchema, {
+  cutOffPart: z.optional(sharedLineSchema),
+});
+
 export const sharedValuesSchema = z.object({
-  boundary: z.optional(polylineSchema),
+  boundary: z.optional(sharedBoundarySchema),
   /** By the key of a top-level field. Lengths are in `lengthUnit`. */
   texts: z.record(z.string(), z.string()),
   lengthUnit: z.enum(LENGTH_UNITS),
@@ -128,9 +141,11 @@ export type PointValue = z.infer<typeof pointValueSchema>;
 
 export type PointSetValue = z.infer<typeof pointSetValueSchema>;
 export type DatasetLink = z.infer<typeof datasetLinkSchema>;
-/** The imported line that a draft's corners were taken from. Replacing its layer rewrites them. */
+/** The line of a dataset that a draft's corners were taken from. A new revision rewrites them. */
 export type SourceLine = z.infer<typeof sourceLineSchema>;
 export type CodedLineLink = z.infer<typeof codedLineLinkSchema>;
+/** The main line of a result: a parcel's boundary, a traverse, an inverse or a fitted arc. */
+export type SharedBoundary = z.infer<typeof sharedBoundarySchema>;
 /** What a draft can copy from a computed calculation. */
 export type SharedValues = z.infer<typeof sharedValuesSchema>;
 /** The values that a draft copied, as they last were. An input that still equals its copy follows it. */

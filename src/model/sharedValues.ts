@@ -1,27 +1,54 @@
 import { dequal } from 'dequal/lite';
 
 import type { Calculation } from './calculation';
-import type { CopySource, SharedValues } from './draft';
-import type { Polyline } from './geometry';
+import type { CopySource, SharedBoundary, SharedValues } from './draft';
+import type { Geometry, GeometryLine, LineKind, Polyline, Station } from './geometry';
 
-/** Only the plan shape of `line`, in a form that is equal before and after it is stored. */
-export function copyBoundary({ vertices, isClosed }: Polyline): Polyline {
+/** A result has at most one line of these kinds. */
+const MAIN_LINE_KINDS: readonly LineKind[] = ['boundary', 'traverse', 'computed'];
+
+/** Whether `copyBoundary` holds the corners of this line of a result. */
+export function isSharedLine({ kind }: GeometryLine): boolean {
+  return kind === 'division' || MAIN_LINE_KINDS.includes(kind);
+}
+
+/** The shape of `line`, in a form that is equal before and after it is stored. A parcel has no heights. */
+function copyLine(
+  { kind, vertices, isClosed }: GeometryLine,
+  stations: readonly Station[],
+): SharedBoundary {
+  const outputs = stations.filter(({ outputKey }) => outputKey !== null);
+  const keysByPosition = new Map(outputs.map(({ e, n, outputKey }) => [`${e} ${n}`, outputKey]));
   return {
     // Adding 0 turns -0 into 0, as JSON does.
-    vertices: vertices.map(({ e, n, bulge = 0 }) => ({ e: e + 0, n: n + 0, bulge: bulge + 0 })),
+    vertices: vertices.map(({ e, n, z, bulge = 0 }) => ({
+      e: e + 0,
+      n: n + 0,
+      ...(z != null && kind !== 'boundary' && { z: z + 0 }),
+      bulge: bulge + 0,
+    })),
     isClosed,
+    cornerKeys: vertices.map(({ e, n }) => keysByPosition.get(`${e} ${n}`) ?? null),
   };
 }
 
+export function copyBoundary({ lines, stations }: Geometry): SharedBoundary | undefined {
+  const line = lines.find(({ kind }) => MAIN_LINE_KINDS.includes(kind));
+  const part = lines.find(({ kind, isClosed }) => kind === 'division' && isClosed);
+  return (
+    line && { ...copyLine(line, stations), ...(part && { cutOffPart: copyLine(part, stations) }) }
+  );
+}
+
 export function getSharedValues({ draft, result }: Calculation): SharedValues {
-  const boundary = result?.geometry?.lines.find(({ kind }) => kind === 'boundary');
+  const boundary = result?.geometry && copyBoundary(result.geometry);
   const texts: SharedValues['texts'] = {};
   for (const [key, value] of Object.entries(draft.values))
     if (typeof value === 'string') texts[key] = value;
   return {
     texts,
     lengthUnit: draft.format.lengthUnit,
-    ...(boundary && { boundary: copyBoundary(boundary) }),
+    ...(boundary && { boundary }),
   };
 }
 
@@ -40,9 +67,15 @@ export function createCopySource(
   };
 }
 
+function hasChangedShape(before?: Polyline, after?: Polyline): boolean {
+  if (!before || !after) return false;
+  return before.isClosed !== after.isClosed || !dequal(before.vertices, after.vertices);
+}
+
 export function isCopyCurrent(copy: CopySource, values: SharedValues): boolean {
   return (
-    (!copy.boundary || !values.boundary || dequal(copy.boundary, values.boundary)) &&
+    !hasChangedShape(copy.boundary, values.boundary) &&
+    !hasChangedShape(copy.boundary?.cutOffPart, values.boundary?.cutOffPart) &&
     Object.entries(copy.texts).every(
       ([key, text]) => text === values.texts[key] && copy.lengthUnit === values.lengthUnit,
     )

@@ -7,26 +7,27 @@ import {
 } from '@/calculators/core/boundarySides';
 import type { CalculatorDefinition } from '@/calculators/core/definition';
 import { createLinkedPoint, createRow, createTypedPoint } from '@/calculators/core/draft';
-import { getRows, setRows } from '@/calculators/core/editDraft';
+import { getRows } from '@/calculators/core/editDraft';
 import type { TableField } from '@/calculators/core/fields';
 import { mapDraft } from '@/calculators/core/mapDraft';
 import { findPlottedPoint } from '@/calculators/core/refreshLinks';
 import type { Curve } from '@/domain/geometry/arc';
 import { computeDistance } from '@/domain/geometry/plane';
 import { computeBulge } from '@/domain/geometry/polyline';
-import type { Draft, DraftRow, PointValue } from '@/model/draft';
-import type { PlanePoint, Polyline } from '@/model/geometry';
+import type { Draft, DraftRow, PointValue, SharedBoundary } from '@/model/draft';
+import type { PlanePoint, Polyline, Vertex } from '@/model/geometry';
 import { createSnapshot, getFollowedId, isPlotted } from '@/model/point';
 
 import type { ProjectInputs } from '../dependencies/projectInputs';
 import { traceCorners } from '../geometry/createPickDraft';
-import { RETYPED_DISTANCE } from '../geometry/revisePathDraft';
+import { divideSides, matchCorners, moveBoundary } from '../geometry/moveBoundary';
+import { hasTypedElevation, replaceCorners, RETYPED_DISTANCE } from '../geometry/replaceCorners';
 import { readPointPosition } from '../georeference/transformDraft';
 
 interface BoundaryRevision {
   calculationId: string;
-  before: Polyline;
-  after: Polyline;
+  before: SharedBoundary;
+  after: SharedBoundary;
 }
 
 interface Corner {
@@ -52,14 +53,36 @@ function listCorners(draft: Draft, points?: ProjectInputs['points']): Corner[] {
 
 /** `boundary` as it is, and with its large arcs divided as a map pick divides them. */
 function listTracings(boundary: Polyline): Polyline[] {
-  const picks = boundary.vertices.map(({ e, n }) => ({ e, n, z: null, name: '', point: null }));
+  const picks = boundary.vertices.map(({ e, n, z = null }) => ({ e, n, z, name: '', point: null }));
   const { corners, isClosed } = traceCorners(boundary, '', picks);
-  const vertices = corners.map(({ pick: { e, n }, curve }) => ({
+  const vertices = corners.map(({ pick: { e, n, z }, curve }) => ({
     e,
     n,
+    z,
     bulge: curve && computeBulge(curve.sweep),
   }));
   return [boundary, { vertices, isClosed }];
+}
+
+/** That of the part cut off, when `draft` has more of its corners than of the whole parcel. */
+function selectRevision(
+  { fields }: CalculatorDefinition,
+  draft: Draft,
+  revision: BoundaryRevision,
+): BoundaryRevision {
+  const [before, after] = [revision.before.cutOffPart, revision.after.cutOffPart];
+  if (!before || !after) return revision;
+  const positions: PlanePoint[] = [];
+  mapDraft(fields, draft, (value, { kind }) => {
+    const position = kind === 'point' && readPointPosition(value as PointValue, draft.format);
+    if (position) positions.push(position);
+    return value;
+  });
+  const countCorners = ({ vertices }: Polyline): number =>
+    positions.filter((position) => vertices.some((vertex) => isAt(vertex, position))).length;
+  return countCorners(before) > countCorners(revision.before)
+    ? { ...revision, before, after }
+    : revision;
 }
 
 /**
@@ -69,64 +92,78 @@ function listTracings(boundary: Polyline): Polyline[] {
 export function followBoundary(
   definition: CalculatorDefinition,
   draft: Draft,
-  { calculationId, before, after }: BoundaryRevision,
+  revision: BoundaryRevision,
   { points, context }: Pick<ProjectInputs, 'points' | 'context'>,
 ): Draft {
+  const { calculationId, before, after } = selectRevision(definition, draft, revision);
   const [oldLines, newLines] = [before, after].map(listTracings);
-  const keepsIndices = (lineIndex: number): boolean =>
-    oldLines[lineIndex].vertices.length === newLines[lineIndex].vertices.length;
+  // The vertices of these correspond by index, whatever corners `after` has gained or lost.
+  const [sourceLines, movedLines] = [before, moveBoundary(before, after)].map((line) => [
+    line,
+    divideSides(line, before),
+  ]);
   const hasSides = 'hasArcs' in definition.fields;
   const corners = hasSides ? listCorners(draft) : [];
   const curves = new Map<string, Curve | null>();
   const radiusFactor = computeRadiusFactor(definition, draft, context);
-  const createTypedCorner = (name: string, { e, n }: PlanePoint): PointValue =>
-    createTypedPoint({ name, e, n, z: null }, draft.format);
+  const createTypedCorner = (name: string, { e, n, z = null }: Vertex): PointValue =>
+    createTypedPoint({ name, e, n, z }, draft.format);
+
+  const [sourceVertices, movedVertices] = [sourceLines, movedLines].map((lines) =>
+    lines.flatMap(({ vertices }) => vertices),
+  );
+  const movedDraft = mapDraft(definition.fields, draft, (value) => {
+    if (typeof value !== 'object' || value.type !== 'point' || value.link) return value;
+    const position = readPointPosition(value, draft.format);
+    const index = sourceVertices.findIndex((vertex) => position && isAt(vertex, position));
+    if (index < 0) return value;
+    const corner = createTypedCorner(value.name, movedVertices[index]);
+    return hasTypedElevation(value, sourceVertices[index].z ?? null, draft.format)
+      ? { ...corner, z: value.z }
+      : corner;
+  });
+  if (!hasSides) return movedDraft;
+  const movedCorners = listCorners(movedDraft, points);
 
   const wholeIndex = oldLines.findIndex(
     ({ vertices }) =>
       vertices.length === corners.length &&
       vertices.every((vertex, index) => isAt(vertex, corners[index].position)),
   );
-  if (wholeIndex >= 0 && !keepsIndices(wholeIndex)) {
-    const currentCorners = listCorners(draft, points);
+  const hasSameCorners = (lineIndex: number): boolean =>
+    before.isClosed === after.isClosed &&
+    newLines[lineIndex].vertices.length === corners.length &&
+    matchCorners(before, after).every((newIndex, index) => newIndex === index);
+  if (wholeIndex >= 0 && !hasSameCorners(wholeIndex)) {
+    const unusedCorners = new Set(movedCorners);
     const storedPoints = points.all
       .filter(isPlotted)
       .filter(({ positionOrigin }) => getFollowedId(positionOrigin) === calculationId);
     const rows = newLines[wholeIndex].vertices.map((vertex, vertexIndex) => {
       const point = storedPoints.find((candidate) => isAt(candidate, vertex));
+      const corner = [...unusedCorners].find(({ position }) => isAt(position, vertex));
+      if (corner) unusedCorners.delete(corner);
       const row =
-        currentCorners.find(({ position }) => isAt(position, vertex))?.row ??
+        corner?.row ??
         createRow(definition.fields.points as TableField, { point: createTypedCorner('', vertex) });
       const side = { lineIndex: wholeIndex, vertexIndex, isReversed: false };
       curves.set(row.rowId, getSideCurve(newLines, side));
       const value = point && createLinkedPoint(createSnapshot(point), draft.format);
       return value ? { ...row, cells: { ...row.cells, point: value } } : row;
     });
-    return setSideCurves(setRows(draft, 'points', rows), curves, radiusFactor);
+    const newDraft = replaceCorners(movedDraft, rows, oldLines[wholeIndex], newLines[wholeIndex]);
+    return setSideCurves(newDraft, curves, radiusFactor);
   }
 
-  const movedDraft = mapDraft(definition.fields, draft, (value) => {
-    if (typeof value !== 'object' || value.type !== 'point' || value.link) return value;
-    const position = readPointPosition(value, draft.format);
-    const [vertex] = oldLines.flatMap(({ vertices }, lineIndex) => {
-      const index = vertices.findIndex((candidate) => position && isAt(candidate, position));
-      return index >= 0 && keepsIndices(lineIndex) ? newLines[lineIndex].vertices[index] : [];
-    });
-    return vertex ? { ...createTypedCorner(value.name, vertex), z: value.z } : value;
-  });
-  if (!hasSides) return movedDraft;
-  const movedCorners = listCorners(movedDraft, points);
   corners.forEach(({ row, position }, index) => {
     const nextIndex = (index + 1) % corners.length;
-    const oldSide = findSide(oldLines, position, corners[nextIndex].position);
-    const oldCurve = oldSide && getSideCurve(oldLines, oldSide);
+    const oldSide = findSide(sourceLines, position, corners[nextIndex].position);
+    const oldCurve = oldSide && getSideCurve(sourceLines, oldSide);
     if (!oldSide || !hasSideCurve(draft, row, oldCurve)) return;
-    const side =
-      findSide(newLines, movedCorners[index].position, movedCorners[nextIndex].position) ??
-      // The stored corners of `after` have not moved yet while their update is postponed.
-      (keepsIndices(oldSide.lineIndex) ? oldSide : null);
-    const curve = side && getSideCurve(newLines, side);
-    if (side && (curve ?? oldCurve)) curves.set(row.rowId, curve);
+    const side = findSide(newLines, movedCorners[index].position, movedCorners[nextIndex].position);
+    // The stored corners of `after` have not moved yet while their update is postponed.
+    const curve = side ? getSideCurve(newLines, side) : getSideCurve(movedLines, oldSide);
+    if (curve ?? oldCurve) curves.set(row.rowId, curve);
   });
   return setSideCurves(movedDraft, curves, radiusFactor);
 }

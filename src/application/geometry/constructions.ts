@@ -4,6 +4,7 @@ import { t } from '@/core/message';
 import { requireValue } from '@/core/outcome';
 import { computeDistance } from '@/domain/geometry/plane';
 import type { PointList } from '@/model/pointList';
+import { isSharedLine } from '@/model/sharedValues';
 import { formatTrimmed } from '@/quantities/formatNumber';
 import { METRES_PER_UNIT } from '@/quantities/units';
 
@@ -48,7 +49,15 @@ export async function addConstruction(
   return calculation.id;
 }
 
-/** The calculation that gives a position on straight sides between project points. */
+/** Whether a draft that holds only the ends of `side` follows them. */
+function hasLinkedEnds({ corners, pickedLine }: PickPath): boolean {
+  return (
+    corners.every(({ pick }) => pick.point) ||
+    Boolean(pickedLine?.figure.calculationType && isSharedLine(pickedLine.line))
+  );
+}
+
+/** The calculation that gives a position on straight sides between project points or computed corners. */
 export function findConstruction(
   { snap, line, crossedLine, e, n }: MapPick,
   points: PointList,
@@ -57,9 +66,9 @@ export function findConstruction(
   const sides = [line, crossedLine ?? []]
     .flat()
     .map((side) => listLineCorners(side, points, false));
-  if (sides.some(({ codedLine }) => codedLine)) return null;
+  if (sides.some((side) => side.codedLine || !hasLinkedEnds(side))) return null;
   const corners = sides.flatMap((side) => side.corners);
-  if (corners.some(({ curve }) => curve) || corners.every(({ pick }) => !pick.point)) return null;
+  if (corners.some(({ curve }) => curve)) return null;
   const path = { corners, isClosed: false };
   const [a, b, c, d] = corners.map(({ pick }) => pick.name);
   if (snap === 'nearest') {

@@ -12,12 +12,12 @@ import { isCodedLine } from '@/domain/fieldCodes/codedDrawing';
 import { createCodedLineLink } from '@/domain/fieldCodes/codedLineLink';
 import type { Curve } from '@/domain/geometry/arc';
 import { areCoincident } from '@/domain/geometry/coincidence';
-import { listSegments, locateOnSegment } from '@/domain/geometry/segment';
-import type { CodedLineLink, CopySource, Draft, SourceLine } from '@/model/draft';
+import { listSegments, locateOnSegment, type Segment } from '@/domain/geometry/segment';
+import type { CodedLineLink, CopySource, Draft, SharedBoundary, SourceLine } from '@/model/draft';
 import { type Polyline, type SpatialPoint } from '@/model/geometry';
 import { createSnapshot } from '@/model/point';
 import type { PointList } from '@/model/pointList';
-import { copyBoundary } from '@/model/sharedValues';
+import { copyBoundary, isSharedLine } from '@/model/sharedValues';
 import { formatTrimmed } from '@/quantities/formatNumber';
 import { type EntryFormat, METRES_PER_UNIT } from '@/quantities/units';
 
@@ -42,6 +42,10 @@ export interface PickPath {
   pickedLine?: PickedLine;
 }
 
+export function countArcParts({ arc }: Segment): number {
+  return arc ? Math.ceil(Math.abs(arc.sweep) / MAX_SWEEP) : 1;
+}
+
 /** The whole of `line`, or only the side `sideIndex`. `picks` are its vertices. */
 export function traceCorners(
   line: Polyline,
@@ -56,7 +60,7 @@ export function traceCorners(
   const corners = indices.flatMap((segmentIndex): PathCorner[] => {
     const segment = segments[segmentIndex];
     if (!segment.arc) return [{ pick: picks[segmentIndex] }];
-    const partCount = Math.ceil(Math.abs(segment.arc.sweep) / MAX_SWEEP);
+    const partCount = countArcParts(segment);
     const curve = { radius: segment.arc.radius, sweep: segment.arc.sweep / partCount };
     return Array.from({ length: partCount }, (_, index) => {
       const position = locateOnSegment(segment, index / partCount);
@@ -100,12 +104,16 @@ export function listLineCorners(
       !isWhole && codedPath.corners.every(({ pick, curve }) => pick.point && !curve);
     return isPointPair ? codedPath : { ...codedPath, codedLine };
   }
-  const path = traceCorners(line, name, listVertexPicks(pickedLine, points), segmentIndex);
+  const picks = listVertexPicks(pickedLine, points);
   const { dataset, calculationType } = figure;
-  if (dataset?.kind !== 'linework' || calculationType || lineIndex === null)
-    return { ...path, pickedLine };
+  if (dataset?.kind !== 'linework' || lineIndex === null)
+    return { ...traceCorners(line, name, picks, segmentIndex), pickedLine };
+  // The stored corners of computed linework can be levelled, moved or deleted without changing it.
+  const cornerPicks = calculationType
+    ? picks.map((pick, index) => ({ ...pick, z: line.vertices[index].z ?? null, point: null }))
+    : picks;
   return {
-    ...path,
+    ...traceCorners(line, name, cornerPicks, segmentIndex),
     sourceLine: {
       datasetId: dataset.id,
       name: dataset.name,
@@ -117,15 +125,19 @@ export function listLineCorners(
 }
 
 function listCopiedBoundaries(
-  lines: readonly (PickedLine | undefined)[],
+  pickedLines: readonly (PickedLine | undefined)[],
   { lengthUnit }: EntryFormat,
 ): CopySource[] {
-  const boundaries = new Map<string, Polyline>();
-  for (const { line, figure } of lines.filter((pickedLine) => pickedLine !== undefined))
-    if (figure.calculationType && line.kind === 'boundary') boundaries.set(figure.id, line);
-  return Array.from(boundaries, ([calculationId, line]) => ({
+  const boundaries = new Map<string, SharedBoundary>();
+  for (const pickedLine of pickedLines) {
+    if (!pickedLine?.figure.calculationType || !isSharedLine(pickedLine.line)) continue;
+    const { figure, line, lines = [line], stations } = pickedLine;
+    const boundary = boundaries.get(figure.id) ?? copyBoundary({ lines, stations });
+    if (boundary) boundaries.set(figure.id, boundary);
+  }
+  return Array.from(boundaries, ([calculationId, boundary]) => ({
     calculationId,
-    boundary: copyBoundary(line),
+    boundary,
     texts: {},
     lengthUnit,
   }));

@@ -64,12 +64,12 @@ export function locateSnap(
   );
 }
 
-/** The drawing or offset line that is every one of `figures`, if any. */
+/** The drawing, building or offset line that is every one of `figures`, if any. */
 function findPickedLinework(figures: readonly FigureSummary[]): DatasetSummary | null {
-  const [{ id, dataset, calculationType }] = figures;
-  const isLinework =
-    dataset?.kind === 'linework' && [null, 'offset-line'].includes(calculationType);
-  return isLinework && figures.every((figure) => figure.id === id) ? dataset : null;
+  const [{ id, dataset }] = figures;
+  return dataset?.kind === 'linework' && figures.every((figure) => figure.id === id)
+    ? dataset
+    : null;
 }
 
 interface SnapSource extends Pick<MapPick, 'line' | 'crossedLine'> {
@@ -80,6 +80,8 @@ interface SnapSource extends Pick<MapPick, 'line' | 'crossedLine'> {
 /** The linework that a point at `pick` can follow. Of two lines, `line` is the one in that linework. */
 export function findSnapSource(pick: MapPick, points: PointList): SnapSource | null {
   if (pick.point || pick.outputKey !== undefined) return null;
+  // Only a drawing has block insertions. Any other position without a line is an input of its figure.
+  if (!pick.line && pick.figures[0].calculationType) return null;
   const soleDataset = findPickedLinework(pick.figures);
   if (soleDataset) return { dataset: soleDataset, line: pick.line, crossedLine: pick.crossedLine };
   if (!pick.line || !pick.crossedLine) return null;

@@ -1,20 +1,21 @@
 import { dequal } from 'dequal/lite';
 
 import type { Job } from '@/core/job';
+import { sampleItems } from '@/core/lists';
+import { mapInSlices } from '@/core/slices';
 import { listAllLines } from '@/domain/geometry/blocks';
-import { LENGTH_TOLERANCE } from '@/domain/geometry/coincidence';
+import { areCoincident } from '@/domain/geometry/coincidence';
 import {
-  areOpposed,
   type IndexMatcher,
   matchInstances,
   matchLineParts,
   matchLines,
 } from '@/domain/geometry/matchRevision';
 import { computeDistance } from '@/domain/geometry/plane';
+import { applySimilarity, fitSimilarity } from '@/domain/geometry/similarity';
 import type { Linework } from '@/model/datasets/linework';
-import { MISSING_INDEX, type SideIndices, type SnapLink } from '@/model/lineSnap';
-
-import { findSegment } from './lineSnaps';
+import type { PlanePoint } from '@/model/geometry';
+import { MISSING_INDEX, type SideIndices } from '@/model/lineSnap';
 
 /** Two revisions of one imported layer. */
 export interface LineworkRevision {
@@ -28,8 +29,9 @@ export interface LineworkRevision {
   matchSide(side: SideIndices, part?: 'vertex' | 'segment'): SideIndices;
 }
 
-/** More than the scale factors of any two grids differ by. */
-const MAX_SCALE_CHANGE = 0.005;
+/** In metres. More than a conversion to another grid distorts a site by. */
+const MAX_PLACEMENT_RESIDUAL = 0.02;
+const MAX_FIT_SAMPLE_COUNT = 200;
 
 /** `lineIndices` are those of `before` that will be matched. */
 export function* createRevision(
@@ -72,41 +74,37 @@ export function createOrderedRevision(before: Linework, after: Linework): Linewo
   };
 }
 
+/** Whether one similarity takes each of `before` to the position of `after` with its index. */
+function* isNewPlacement(before: PlanePoint[], after: PlanePoint[]): Job<boolean> {
+  const similarity = fitSimilarity(
+    sampleItems([...before.keys()], MAX_FIT_SAMPLE_COUNT).map((index) => ({
+      source: before[index],
+      target: after[index],
+    })),
+  );
+  if (!similarity) return false;
+  const residuals = yield* mapInSlices([...before.keys()], (index) =>
+    computeDistance(applySimilarity(similarity, before[index]), after[index]),
+  );
+  return residuals.every((residual) => residual <= MAX_PLACEMENT_RESIDUAL);
+}
+
 /** Whether `after` has the lines of `before` in the same order, which a calculation can move any distance. */
-export function keepsLineOrder(before: Linework, after: Linework): boolean {
+export function* keepsLineOrder(before: Linework, after: Linework): Job<boolean> {
   const countItems = ({ lines, instances = [] }: Linework): number[] =>
     lines.map(({ vertices }) => vertices.length).concat(instances.length);
   if (!dequal(countItems(before), countItems(after))) return false;
-  if (!after.isPlaced) return true;
-  // A new placement keeps the distances within a drawing, and a revised file need not keep its order.
-  const [oldStarts, newStarts] = [before, after].map(({ lines, instances = [] }) => [
-    ...lines.flatMap(({ vertices }) => vertices.slice(0, 1)),
-    ...instances,
-  ]);
-  return oldStarts.every((start, index) => {
-    const distance = computeDistance(start, oldStarts[index - 1] ?? start);
-    const newDistance = computeDistance(newStarts[index], newStarts[index - 1] ?? newStarts[0]);
-    return Math.abs(newDistance - distance) <= LENGTH_TOLERANCE + MAX_SCALE_CHANGE * distance;
-  });
-}
-
-/** `link` to the same part of `revision.after`. */
-export function reviseSnapLink<Link extends SnapLink>(
-  link: Link,
-  revision: LineworkRevision,
-): Link {
-  const { kind, fraction } = link;
-  if (kind === 'point')
-    return {
-      ...link,
-      side: { ...link.side, lineIndex: revision.matchInstance(link.side.lineIndex) },
-    };
-  const side = revision.matchSide(link.side, kind === 'end' ? 'vertex' : 'segment');
-  const [from, to] = [findSegment(revision.before, link.side), findSegment(revision.after, side)];
-  const isReversed =
-    !revision.keepsDirections &&
-    from &&
-    to &&
-    areOpposed([from.start, from.end], [to.start, to.end]);
-  return { ...link, side, fraction: isReversed ? 1 - fraction : fraction };
+  const [oldPositions, positions] = [before, after].map(({ lines, instances = [] }) =>
+    lines.flatMap(({ vertices }): PlanePoint[] => vertices).concat(instances),
+  );
+  if (yield* isNewPlacement(oldPositions, positions)) return true;
+  // Only a drawing has layers, and its revised file need not keep its order.
+  if (after.isPlaced || after.lines.some(({ layer }) => layer)) return false;
+  if (after.lines.length > 1)
+    return after.lines.every(({ name }, index) => name === before.lines[index].name);
+  return positions.every(
+    (position, index) =>
+      areCoincident(position, oldPositions[index]) ||
+      !oldPositions.some((oldPosition) => areCoincident(position, oldPosition)),
+  );
 }

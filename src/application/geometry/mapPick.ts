@@ -20,6 +20,8 @@ export interface PickedLine {
   alignment: Alignment | null;
   /** Those of the figure, which name the vertices. */
   stations: Geometry['stations'];
+  /** Those of the figure, when it can have others than `line`. */
+  lines?: Geometry['lines'];
 }
 
 /** A position that a tap on the map has snapped to. */

@@ -9,7 +9,7 @@ import type { Calculation } from '@/model/calculation';
 import type { ChangeSet } from '@/model/changeSet';
 import type { Dataset } from '@/model/dataset';
 import type { Deletion } from '@/model/deletion';
-import { type LineSnap, MISSING_INDEX } from '@/model/lineSnap';
+import { type LineSnap, MISSING_INDEX, type SideIndices } from '@/model/lineSnap';
 import type { DesignLink, StakedPeg } from '@/model/stakedPeg';
 import { editDeletedItem } from '@/storage/records/pages';
 
@@ -23,9 +23,9 @@ import {
   createRevision,
   keepsLineOrder,
   type LineworkRevision,
-  reviseSnapLink,
 } from './lineworkRevision';
 import { reviseLineDraft } from './reviseLineDraft';
+import { linkRedividedSide, reviseSnapLink } from './reviseSnapLink';
 
 function getCrossedDatasetId({ datasetId, crossedDataset }: LineSnap): string {
   return crossedDataset?.datasetId ?? datasetId;
@@ -36,10 +36,12 @@ function relinkSnap(
   datasetId: string,
   revision: LineworkRevision,
 ): LineSnap {
-  const { crossedSide } = originalSnap;
+  const { crossedSide, position } = originalSnap;
+  const matchSide = (side: SideIndices): SideIndices =>
+    (position && linkRedividedSide(side, position, revision))?.side ?? revision.matchSide(side);
   const snap =
     crossedSide && getCrossedDatasetId(originalSnap) === datasetId
-      ? { ...originalSnap, crossedSide: revision.matchSide(crossedSide) }
+      ? { ...originalSnap, crossedSide: matchSide(crossedSide) }
       : originalSnap;
   return snap.datasetId === datasetId ? reviseSnapLink(snap, revision) : snap;
 }
@@ -89,13 +91,18 @@ function listLineIndices(
 
 async function readLinkedRecords(
   reader: ProjectReader,
-  { id, projectId, calculationId, content }: Dataset & { kind: 'linework' },
+  { id, projectId }: Dataset,
 ): Promise<LinkedRecords> {
-  // Only a line of a drawing can be the `sourceLine` of a draft.
-  const isDrawing = !calculationId || content.isPlaced;
+  const readerIds = new Set(
+    (await reader.listDependencies(projectId))
+      .filter(({ datasetSources }) => datasetSources.some(({ datasetId }) => datasetId === id))
+      .map((entry) => entry.id),
+  );
+  // Only a computed draft has all of its links in the dependency index.
   const summaries = (await reader.listCalculations(projectId)).filter(
-    ({ type }) =>
-      type === buildingCalculator.type || (isDrawing && findCalculator(type)?.fields.hasArcs),
+    (summary) =>
+      (summary.status !== 'computed' || readerIds.has(summary.id)) &&
+      (summary.type === buildingCalculator.type || findCalculator(summary.type)?.fields.hasArcs),
   );
   const calculations = (await readRecords(summaries, reader.getCalculation)).filter(
     (calculation) => findDraftLink(calculation)?.datasetId === id,
@@ -127,18 +134,17 @@ async function planDatasetRelinking(
 ): Promise<ChangeSet> {
   const { id, projectId, calculationId, content } = dataset;
   const oldDataset = await reader.getDataset(id);
-  if (oldDataset?.kind !== 'linework') return {};
-  const isSameOrder = calculationId !== null && keepsLineOrder(oldDataset.content, content);
-  if (isSameOrder && !content.isPlaced && !oldDataset.content.isPlaced) return {};
+  if (oldDataset?.kind !== 'linework' || oldDataset.revision === dataset.revision) return {};
   const { snaps, pegs, calculations, deletions, lineIndices } = await readLinkedRecords(
     reader,
-    content.isPlaced ? dataset : oldDataset,
+    dataset,
   );
   if (lineIndices.length === 0) return {};
 
-  const revision = isSameOrder
-    ? createOrderedRevision(oldDataset.content, content)
-    : await runJob(createRevision(oldDataset.content, content, lineIndices));
+  const revision =
+    calculationId !== null && (await runJob(keepsLineOrder(oldDataset.content, content)))
+      ? createOrderedRevision(oldDataset.content, content)
+      : await runJob(createRevision(oldDataset.content, content, lineIndices));
   const points = await reader.getPoints(projectId);
   const grid = await loadProjectGrid((await readProject(reader, projectId)).georeference);
   const relinkDesign = createDesignRelinker(revision, grid);
@@ -154,7 +160,8 @@ async function planDatasetRelinking(
     const draft = calculation.draft.sourceLine
       ? reviseLineDraft(definition, calculation.draft, revision, points)
       : yield* reviseBuildingMarks(calculation.draft, revision);
-    return { ...calculation, draft };
+    // An open editor recognizes another write by its time.
+    return { ...calculation, draft, updatedAt: calculation.updatedAt + 1 };
   }
   function* relinkDeletion({ contents, ...summary }: Deletion): Job<Deletion> {
     const calculations = yield* mapWithJobs(contents.calculations, relinkCalculation);

@@ -37,7 +37,6 @@ export function reviseLineDraft(
 ): Draft {
   const oldPath = oldSource && traceSourceLine(revision.before, oldSource);
   if (!oldPath) return { ...draft, sourceLine: oldSource };
-  if (!findCornerOrder(draft, oldPath)) return draft;
 
   const { lineIndex, segmentIndex } = oldSource;
   const sourceLine = {
@@ -47,8 +46,13 @@ export function reviseLineDraft(
       : revision.matchSide({ lineIndex, segmentIndex })),
   };
   const path = traceSourceLine(revision.after, sourceLine);
+  // A change of unit can transform a draft before the calculation that gives its line.
+  if (!findCornerOrder(draft, oldPath))
+    return path && findCornerOrder(draft, path) ? { ...draft, sourceLine } : draft;
+  const keepsIndices = revision.keepsDirections;
   const newDraft =
-    path && revisePathDraft(definition, draft, { before: oldPath, after: path }, points);
+    path &&
+    revisePathDraft(definition, draft, { before: oldPath, after: path, keepsIndices }, points);
   return newDraft
     ? { ...newDraft, sourceLine }
     : { ...draft, sourceLine: { ...oldSource, lineIndex: MISSING_INDEX } };

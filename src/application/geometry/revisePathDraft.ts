@@ -2,7 +2,7 @@ import { dequal } from 'dequal/lite';
 
 import { hasSideCurve } from '@/calculators/core/boundarySides';
 import type { CalculatorDefinition } from '@/calculators/core/definition';
-import { getRows, setRows } from '@/calculators/core/editDraft';
+import { getRows } from '@/calculators/core/editDraft';
 import { requireValue } from '@/core/outcome';
 import { computeSignedArea } from '@/domain/area/ring';
 import { areOpposed, matchLineParts } from '@/domain/geometry/matchRevision';
@@ -10,12 +10,11 @@ import { computeDistance } from '@/domain/geometry/plane';
 import type { Draft, DraftRow, PointValue } from '@/model/draft';
 import type { Polyline } from '@/model/geometry';
 import type { PointList } from '@/model/pointList';
+import type { EntryFormat } from '@/quantities/units';
 
 import { readPointPosition } from '../georeference/transformDraft';
 import { createPickDraft, type PathCorner, type PickPath } from './createPickDraft';
-
-/** In metres. A corner that differs from its line by more than rounding has been retyped. */
-export const RETYPED_DISTANCE = 0.001;
+import { hasTypedElevation, replaceCorners, RETYPED_DISTANCE } from './replaceCorners';
 
 /** The order in which a draft lists the corners of a path. */
 interface CornerOrder {
@@ -74,6 +73,27 @@ function matchCornerOrder(oldLine: Polyline, path: PickPath): CornerOrder {
   return { isReversed, startIndex: Math.max(matchLineParts(oldLine, line, 'vertex')(0), 0) };
 }
 
+function listPickValues({ e, n, z, sourceId }: PathCorner['pick']): unknown[] {
+  return [e, n, z, sourceId];
+}
+
+/** `value` with the name and elevation that `oldValue` has in place of those of `oldPick`. */
+function keepTypedValues(
+  value: PointValue,
+  oldValue: PointValue,
+  oldPick: PathCorner['pick'],
+  format: EntryFormat,
+): PointValue {
+  return {
+    ...value,
+    ...(!value.link && !oldValue.link && oldValue.name !== oldPick.name && { name: oldValue.name }),
+    ...(hasTypedElevation(oldValue, oldPick.z, format) && {
+      z: oldValue.z,
+      ...(value.link && { hasOwnElevation: true }),
+    }),
+  };
+}
+
 /**
  * `draft` with the corners of `after` in place of those of `before`, which it must have. Null when
  * the calculator cannot take them.
@@ -92,22 +112,29 @@ export function revisePathDraft(
   const isSameOrder = keepsIndices && before.corners.length === after.corners.length;
   const path = reorderPath(after, isSameOrder ? oldOrder : matchCornerOrder(oldLine, after));
   const listGeometry = ({ corners }: PickPath): unknown[] =>
-    corners.map(({ pick: { e, n, z, sourceId }, curve }) => [e, n, z, sourceId, curve]);
+    corners.map(({ pick, curve }) => [listPickValues(pick), curve]);
   if (dequal(listGeometry(oldPath), listGeometry(path))) return draft;
   const newDraft = createPickDraft(definition, path, draft.format, points);
   if (!newDraft) return null;
 
   // The points that were stored from a corner follow the id of its row.
-  const findOldIndex = matchLineParts(convertToPolyline(path), oldLine, 'vertex');
-  const unusedRowIds = new Map(getRows(draft, 'points').map(({ rowId }, index) => [index, rowId]));
-  const rows = getRows(newDraft, 'points').map((row, index) => {
+  const line = convertToPolyline(path);
+  const findOldIndex = matchLineParts(line, oldLine, 'vertex');
+  const unusedRows = new Map(getRows(draft, 'points').entries());
+  const rows = getRows(newDraft, 'points').map((row, index): DraftRow => {
     const oldIndex = isSameOrder ? index : findOldIndex(index);
-    const rowId = unusedRowIds.get(oldIndex) ?? row.rowId;
-    unusedRowIds.delete(oldIndex);
-    return { ...row, rowId };
+    const oldRow = unusedRows.get(oldIndex);
+    if (!oldRow) return row;
+    unusedRows.delete(oldIndex);
+    const [oldValue, value] = [oldRow, row].map(({ cells }) => cells.point as PointValue);
+    const oldPick = oldPath.corners[oldIndex].pick;
+    const point = dequal(listPickValues(oldPick), listPickValues(path.corners[index].pick))
+      ? oldValue
+      : keepTypedValues(value, oldValue, oldPick, draft.format);
+    return { rowId: oldRow.rowId, cells: { ...row.cells, point } };
   });
   const values = { ...draft.values };
   for (const key of ['hasArcs', 'basis'])
     if (newDraft.values.hasArcs && key in values) values[key] = newDraft.values[key];
-  return setRows({ ...draft, values }, 'points', rows);
+  return replaceCorners({ ...draft, values }, rows, oldLine, line);
 }

@@ -15,7 +15,8 @@ import type { PlanePoint } from '@/model/geometry';
 import type { SnapLink } from '@/model/lineSnap';
 
 import { findSegment, locateSnap } from './lineSnaps';
-import { type LineworkRevision, reviseSnapLink } from './lineworkRevision';
+import type { LineworkRevision } from './lineworkRevision';
+import { reviseSnapLink } from './reviseSnapLink';
 
 /** What linework has at one position. */
 interface IncidentParts {

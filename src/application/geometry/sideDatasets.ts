@@ -5,10 +5,11 @@ import { findNearestOnSegment, listSegments } from '@/domain/geometry/segment';
 import type { ChangeSet } from '@/model/changeSet';
 import { createId } from '@/model/id';
 import type { PointList } from '@/model/pointList';
+import { isSharedLine } from '@/model/sharedValues';
 
 import { PendingProject } from '../pendingProject';
 import type { ProjectReader } from '../projectReader';
-import { addConstruction } from './constructions';
+import { addConstruction, findConstruction } from './constructions';
 import { listLineCorners } from './createPickDraft';
 import type { MapPick, PickedLine } from './mapPick';
 import { linkCrossedLine } from './snapCrossings';
@@ -45,12 +46,15 @@ function listPickedSides({ line, crossedLine }: MapPick): PickedLine[] {
   });
 }
 
-/** An arc of a computed boundary, or a coded side that is not straight between two of its points. */
+/** A side of a result's shared line or of a coded line, unless it is straight between two points. */
 function isConstructedSide(side: PickedLine, points: PointList): boolean {
   if (side.figure.dataset) return false;
   const { codedLine, corners } = listLineCorners(side, points, false);
   return (
-    codedLine !== undefined || (side.line.kind === 'boundary' && corners.some(({ curve }) => curve))
+    codedLine !== undefined ||
+    (side.figure.calculationType !== null &&
+      isSharedLine(side.line) &&
+      corners.some(({ pick, curve }) => curve || !pick.point))
   );
 }
 
@@ -59,7 +63,9 @@ export function needsSideDatasets(pick: MapPick, points: PointList): boolean {
   const sides = pick.outputKey === undefined ? listPickedSides(pick) : [];
   const otherSides = sides.filter((side) => !isConstructedSide(side, points));
   return (
-    otherSides.length < sides.length && otherSides.every((side) => linkCrossedLine(side, points))
+    otherSides.length < sides.length &&
+    otherSides.every((side) => linkCrossedLine(side, points)) &&
+    !findConstruction(pick, points)
   );
 }
 

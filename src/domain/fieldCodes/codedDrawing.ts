@@ -55,8 +55,8 @@ export interface CodedLine extends GeometryLine {
   path: StringPath | null;
   /** The points of a circle or of a line to a named point; otherwise empty. */
   sourcePoints: readonly PlottedPoint[];
-  /** For a parallel, with the part of the path that it runs beside. */
-  parallel?: Pick<Parallel, 'offset' | 'rise'> & { path: StringPath };
+  /** For a parallel, with the part of the path that it runs beside, and every parallel of that path. */
+  parallel?: Pick<Parallel, 'offset' | 'rise'> & { path: StringPath; all: readonly Parallel[] };
 }
 
 export interface CodeWarning {

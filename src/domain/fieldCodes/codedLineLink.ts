@@ -8,9 +8,15 @@ import { MISSING_INDEX } from '@/model/lineSnap';
 
 import { matchLineParts } from '../geometry/matchRevision';
 import { type CodedLine, type DrawingChunk, listLinePoints } from './codedDrawing';
+import { isSameParallel, type ParallelShift } from './pathLines';
 
 /** JavaScript engines differ in the last digits of trigonometric functions. */
 const VERTEX_TOLERANCE = 1e-7;
+
+/** Adding 0 turns -0 into 0, as JSON does. */
+function copyShift({ offset, rise }: ParallelShift): ParallelShift {
+  return { offset: offset + 0, rise: rise + 0 };
+}
 
 export function createCodedLineLink(line: CodedLine, segmentIndex?: number): CodedLineLink {
   const { name, vertices, isClosed, parallel } = line;
@@ -20,8 +26,7 @@ export function createCodedLineLink(line: CodedLine, segmentIndex?: number): Cod
     name,
     pointIds: points.map(({ id }) => id),
     vertexPointIds: vertices.map(({ e, n }) => idsByPosition.get(`${e} ${n}`) ?? null),
-    // Adding 0 turns -0 into 0, as JSON does.
-    ...(parallel && { parallel: { offset: parallel.offset + 0, rise: parallel.rise + 0 } }),
+    ...(parallel && { parallel: copyShift(parallel), allParallels: parallel.all.map(copyShift) }),
     shape: {
       vertices: vertices.map(({ e, n, z = null, bulge = 0 }) => ({
         e: e + 0,
@@ -86,6 +91,32 @@ function* countSharedPoints(
 }
 
 /**
+ * Whether `line` can be the parallel of `link`, or both are the measured line. An unchanged parallel
+ * matches only itself, and as many corrected ones as before match from left to right.
+ */
+function canMatchParallel({ parallel, allParallels }: CodedLineLink, line: CodedLine): boolean {
+  const candidate = line.parallel;
+  if (!parallel || !candidate) return !parallel && !candidate;
+  if (isSameParallel(parallel, candidate)) return true;
+  const listChanged = (
+    shifts: readonly ParallelShift[],
+    others: readonly ParallelShift[],
+  ): ParallelShift[] =>
+    shifts
+      .filter((shift) => !others.some((other) => isSameParallel(shift, other)))
+      .sort((first, second) => first.offset - second.offset || first.rise - second.rise);
+  const oldShifts = listChanged(allParallels ?? [parallel], candidate.all);
+  const newShifts = listChanged(candidate.all, allParallels ?? [parallel]);
+  const oldIndex = oldShifts.findIndex((shift) => isSameParallel(shift, parallel));
+  const newIndex = newShifts.findIndex((shift) => isSameParallel(shift, candidate));
+  return (
+    oldIndex >= 0 &&
+    newIndex >= 0 &&
+    (oldShifts.length !== newShifts.length || oldIndex === newIndex)
+  );
+}
+
+/**
  * A current link to the line of `chunks` that `link` denotes. That is the line of that name
  * with the most similar points, or a renamed one with the same points. Null when there is none, when
  * the linked side is gone, or when a whole line has been opened or closed.
@@ -96,7 +127,7 @@ export function* resolveCodedLine(
 ): Job<CodedLineLink | null> {
   const { name, pointIds, parallel, shape, segmentIndex } = link;
   const [match] = [...(yield* countSharedPoints(chunks, pointIds))]
-    .filter(([line]) => !line.parallel === !parallel)
+    .filter(([line]) => canMatchParallel(link, line))
     .map(([line, sharedCount]) => ({
       line,
       isRenamed: line.name !== name,

@@ -40,7 +40,9 @@ function listParallels({ parallels, isReversed }: StringVertex): readonly Parall
     : parallels;
 }
 
-export function isSameParallel(first: Parallel, second: Parallel): boolean {
+export type ParallelShift = Pick<Parallel, 'offset' | 'rise'>;
+
+export function isSameParallel(first: ParallelShift, second: ParallelShift): boolean {
   return first.offset === second.offset && first.rise === second.rise;
 }
 
@@ -48,6 +50,7 @@ function buildParallelLines(
   context: Pick<BuildContext, 'warnings'>,
   path: StringPath,
   parallel: Parallel,
+  all: readonly Parallel[],
 ): CodedLine[] {
   const { offset, rise, node, command } = parallel;
   const hasParallel = (vertex: StringVertex): boolean =>
@@ -64,11 +67,12 @@ function buildParallelLines(
       return [];
     }
     for (const vertex of line.vertices) if (vertex.z != null) vertex.z += rise;
-    const observedOffset = piece.vertices[0].isReversed ? -offset : offset;
+    const observedParallels = listParallels({ ...piece.vertices[0], parallels: all });
+    const observedOffset = observedParallels[all.indexOf(parallel)].offset;
     return createCodedLine(node.entry, line, {
       path: null,
       sourcePoints: [],
-      parallel: { offset: observedOffset, rise, path: piece },
+      parallel: { offset: observedOffset, rise, path: piece, all: observedParallels },
     });
   });
 }
@@ -88,6 +92,6 @@ export function buildPathLines(
   }
   return [
     createCodedLine(path.vertices[0].node.entry, path, { path, sourcePoints: [] }),
-    ...parallels.flatMap((parallel) => buildParallelLines(context, path, parallel)),
+    ...parallels.flatMap((parallel) => buildParallelLines(context, path, parallel, parallels)),
   ];
 }

@@ -112,6 +112,7 @@ function listNearbyLines(part: FigurePart, { position, scale }: Tap): PickedLine
         segmentIndex: 0,
         alignment,
         stations: geometry.stations,
+        lines: geometry.lines,
       };
     });
 }
