@@ -89,24 +89,35 @@ function listLineIndices(
   ].flatMap((link) => (link?.datasetId === datasetId ? link.lineIndex : []));
 }
 
+async function readLinkedCalculations(
+  reader: ProjectReader,
+  projectId: string,
+  datasetId: string,
+): Promise<Calculation[]> {
+  const candidates = (await reader.listCalculations(projectId)).filter(
+    ({ type }) => type === buildingCalculator.type || findCalculator(type)?.fields.hasArcs,
+  );
+  if (candidates.length === 0) return [];
+  const readerIds = new Set(
+    (await reader.listDependencies(projectId))
+      .filter(({ datasetSources }) => datasetSources.some((link) => link.datasetId === datasetId))
+      .map(({ id }) => id),
+  );
+  // Only a computed draft has all of its links in the dependency index.
+  const summaries = candidates.filter(
+    ({ id, status }) => status !== 'computed' || readerIds.has(id),
+  );
+  return (await readRecords(summaries, reader.getCalculation)).filter(
+    (calculation) => findDraftLink(calculation)?.datasetId === datasetId,
+  );
+}
+
 async function readLinkedRecords(
   reader: ProjectReader,
   { id, projectId }: Dataset,
+  isSameOrder: boolean,
 ): Promise<LinkedRecords> {
-  const readerIds = new Set(
-    (await reader.listDependencies(projectId))
-      .filter(({ datasetSources }) => datasetSources.some(({ datasetId }) => datasetId === id))
-      .map((entry) => entry.id),
-  );
-  // Only a computed draft has all of its links in the dependency index.
-  const summaries = (await reader.listCalculations(projectId)).filter(
-    (summary) =>
-      (summary.status !== 'computed' || readerIds.has(summary.id)) &&
-      (summary.type === buildingCalculator.type || findCalculator(summary.type)?.fields.hasArcs),
-  );
-  const calculations = (await readRecords(summaries, reader.getCalculation)).filter(
-    (calculation) => findDraftLink(calculation)?.datasetId === id,
-  );
+  const calculations = await readLinkedCalculations(reader, projectId, id);
   const snaps = (await reader.listRecords(projectId, 'lineSnaps')).filter(
     (snap) => snap.datasetId === id || getCrossedDatasetId(snap) === id,
   );
@@ -115,9 +126,13 @@ async function readLinkedRecords(
   );
   const listDeletedIndices = (deletion: Deletion): number[] =>
     listLineIndices(id, listDeletedPegs(deletion), deletion.contents.calculations);
-  const deletions = (
-    await readRecords(await reader.listDeletions(projectId), reader.getDeletion)
-  ).filter((deletion) => listDeletedIndices(deletion).length > 0);
+  // A deletion can hold thousands of points, and its pegs change only with the order of the lines.
+  const deletionSummaries = (await reader.listDeletions(projectId)).filter(
+    ({ kind }) => !isSameOrder || kind === 'calculation',
+  );
+  const deletions = (await readRecords(deletionSummaries, reader.getDeletion)).filter(
+    (deletion) => listDeletedIndices(deletion).length > 0,
+  );
   const lineIndices = [
     ...snaps.map(({ kind, side, crossedSide }) =>
       kind === 'point' ? MISSING_INDEX : Math.max(side.lineIndex, (crossedSide ?? side).lineIndex),
@@ -135,16 +150,18 @@ async function planDatasetRelinking(
   const { id, projectId, calculationId, content } = dataset;
   const oldDataset = await reader.getDataset(id);
   if (oldDataset?.kind !== 'linework' || oldDataset.revision === dataset.revision) return {};
+  const isSameOrder =
+    calculationId !== null && (await runJob(keepsLineOrder(oldDataset.content, content)));
   const { snaps, pegs, calculations, deletions, lineIndices } = await readLinkedRecords(
     reader,
     dataset,
+    isSameOrder,
   );
   if (lineIndices.length === 0) return {};
 
-  const revision =
-    calculationId !== null && (await runJob(keepsLineOrder(oldDataset.content, content)))
-      ? createOrderedRevision(oldDataset.content, content)
-      : await runJob(createRevision(oldDataset.content, content, lineIndices));
+  const revision = isSameOrder
+    ? createOrderedRevision(oldDataset.content, content)
+    : await runJob(createRevision(oldDataset.content, content, lineIndices));
   const points = await reader.getPoints(projectId);
   const grid = await loadProjectGrid((await readProject(reader, projectId)).georeference);
   const relinkDesign = createDesignRelinker(revision, grid);

@@ -10,10 +10,10 @@ import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 import { findFixedTarget } from '@/domain/stakeout/design';
 
 import { runCommand } from '../../support/fieldBook';
-import { pickPosition, planDrawingImport, planLineCalculation } from '../../support/mapCommands';
-import { mergeProject } from '../../support/merge';
-import { ProjectDriver } from '../../support/projectDriver';
 import { observeSite } from '../../support/fieldProject';
+import { pickPosition, planDrawingImport, planLineCalculation } from '../../support/mapCommands';
+import { forkProject, mergeProject } from '../../support/merge';
+import { ProjectDriver } from '../../support/projectDriver';
 
 /** `text` is "e n, e n, …". */
 const parseCorners = (text) => text.split(', ').map((corner) => corner.split(' '));
@@ -46,6 +46,12 @@ async function storeSnap(driver, name, position, expectedSnap) {
 async function correctCalculation(driver, id, editValues) {
   await driver.recalculate(id, editValues);
   await driver.updateAll();
+}
+
+/** A merge gives a calculation a new id, and can add the crew to its title. */
+async function findMergedId({ store, projectId }, titlePrefix) {
+  const summaries = await store.listCalculations(projectId);
+  return summaries.find(({ title }) => title.startsWith(titlePrefix)).id;
 }
 
 function formatPositions(points) {
@@ -123,11 +129,27 @@ describe('the offset of an offset line', () => {
 
     const target = await ProjectDriver.create();
     await mergeProject(target, driver);
-    const summaries = await target.store.listCalculations(target.projectId);
-    const findId = (title) => summaries.find((summary) => summary.title.startsWith(title)).id;
-    await correctCalculation(target, findId('offset-line'), (values) => (values.offset = '1'));
-    await expectOutputs(target, findId('dependent'), '4 0, 4 40');
+    await correctCalculation(
+      target,
+      await findMergedId(target, 'offset-line'),
+      (values) => (values.offset = '1'),
+    );
+    await expectOutputs(target, await findMergedId(target, 'dependent'), '4 0, 4 40');
   });
+
+  test.each([true, false])(
+    'follows a correction that a merge brings (sent: %s)',
+    async (isSent) => {
+      const points = createCornerRows('0 0, 0 40');
+      const sourceId = await driver.addCalculation('offset-line', { offset: '5', points });
+      const fork = await forkProject(driver);
+      const [author, corrector] = isSent ? [driver, fork] : [fork, driver];
+      await addLineCalculation(author, [5, 10], 'offset-line', { offset: '3' });
+      await correctCalculation(corrector, sourceId, (values) => (values.offset = '6'));
+      await mergeProject(driver, fork);
+      await expectOutputs(driver, await findMergedId(driver, 'dependent'), '9 0, 9 40');
+    },
+  );
 
   test('follows after its numbers are reinterpreted as feet', async () => {
     const { sourceId, id } = await addOffsets();
