@@ -1,6 +1,7 @@
 import { type Computation, computeCalculation } from '@/calculators/core/computeCalculation';
 import type { CalculatorDefinition } from '@/calculators/core/definition';
 import { listBrokenLinks, refreshLinks } from '@/calculators/core/refreshLinks';
+import { followCutCorner } from '@/calculators/traverses/area/cutCorner';
 import { type JobOptions, runJob } from '@/core/job';
 import type { Failure } from '@/core/outcome';
 import type { Calculation } from '@/model/calculation';
@@ -33,7 +34,10 @@ export async function computeDraft(
     await refreshCodedLine(reader, { id, projectId, draft: typedDraft }, definition)
   ).draft;
   const copiedDraft = await refreshCopies(reader, definition, lineDraft, { points, context });
-  const linkedDraft = refreshLinks(fields, copiedDraft, { calculationId: id, points, datasets });
+  const linkedDraft = followCutCorner(
+    typedDraft,
+    refreshLinks(fields, copiedDraft, { calculationId: id, points, datasets }),
+  );
   const hasMovedPegs = definition.type === 'as-staked' && linkedDraft !== typedDraft;
   const draft = hasMovedPegs ? await refreshPegRows(reader, projectId, linkedDraft) : linkedDraft;
   const errors = listBrokenLinks({ fields, values: draft.values }, points);

@@ -3,12 +3,12 @@ import { getAppliedFactor } from '@/calculators/core/distanceScale';
 import type { Job } from '@/core/job';
 import { msg } from '@/core/message';
 import { createFailure, createSuccess, type Outcome, requireValue } from '@/core/outcome';
-import { computeArea, type Corner, type Parcel } from '@/domain/area/area';
+import { computeArea, type Parcel } from '@/domain/area/area';
 import { computeCutOff, type CutOff, type CutOffRule } from '@/domain/area/cutOff';
-import { getNameKey } from '@/model/pointNames';
 
 import { createCorner } from '../../core/arcSides';
 import type { AreaInput } from './areaFields';
+import { findCornerIndex } from './cutCorner';
 import { describeUncertainty } from './describeUncertainty';
 
 export interface Division extends CutOff {
@@ -20,12 +20,6 @@ export interface AreaResult {
   division: Division | null;
   /** Grid distance ÷ a distance of the radii, the cut-off and the description. */
   scaleFactor: number;
-}
-
-/** Matches a name first and then a row number. Returns -1 when neither matches. */
-function findCornerIndex(corners: readonly Corner[], text: string): number {
-  const namedIndex = corners.findIndex((corner) => getNameKey(corner.name) === getNameKey(text));
-  return namedIndex >= 0 ? namedIndex : corners.findIndex((_, index) => String(index + 1) === text);
 }
 
 /** Null when `cutCorner` is not a corner of the parcel. */
