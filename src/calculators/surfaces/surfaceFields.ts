@@ -45,7 +45,7 @@ export const SOURCE_FIELDS = {
     minRows: 3,
     maxRows: 500,
     visibleWhen: { source: ['typed'] },
-    columns: { point: POINT_COLUMN },
+    columns: { point: { ...POINT_COLUMN, usesCode: true } },
   },
 } as const satisfies Fields;
 
