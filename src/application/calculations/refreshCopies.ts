@@ -1,13 +1,32 @@
 import { convertDraft } from '@/calculators/core/convertDraft';
 import type { CalculatorDefinition } from '@/calculators/core/definition';
-import type { Fields } from '@/calculators/core/fields';
+import type { Field, Fields } from '@/calculators/core/fields';
 import type { CopySource, Draft } from '@/model/draft';
 import { createCopySource, getSharedValues, isCopyCurrent } from '@/model/sharedValues';
+import { parseEntry } from '@/quantities/parseEntry';
 import { skipUnreadable } from '@/storage/errors';
 
 import type { ProjectInputs } from '../dependencies/projectInputs';
 import type { ProjectReader } from '../projectReader';
 import { followBoundary } from './followBoundary';
+
+/** Covers the rounding of a length, in metres, that was converted to another unit and back. */
+const ROUNDING_TOLERANCE = 1e-5;
+
+function isSameEntry(
+  field: Field,
+  first: string,
+  second: string,
+  format: Draft['format'],
+): boolean {
+  if (field.kind !== 'length' && field.kind !== 'chainage') return first === second;
+  const [firstResult, secondResult] = [first, second].map((text) =>
+    parseEntry(text, field.kind, format),
+  );
+  return firstResult.ok && secondResult.ok
+    ? Math.abs(firstResult.value - secondResult.value) < ROUNDING_TOLERANCE
+    : first === second;
+}
 
 function followTexts(fields: Fields, draft: Draft, before: CopySource, after: CopySource): Draft {
   const [oldValues, newValues] = [before, after].map(({ texts, lengthUnit }) => {
@@ -19,7 +38,9 @@ function followTexts(fields: Fields, draft: Draft, before: CopySource, after: Co
     return convertDraft(fields, copiedDraft, draft.format).draft.values;
   });
   const values = { ...draft.values };
-  for (const key in after.texts) if (values[key] === oldValues[key]) values[key] = newValues[key];
+  for (const key in after.texts)
+    if (isSameEntry(fields[key], values[key] as string, oldValues[key] as string, draft.format))
+      values[key] = newValues[key];
   return { ...draft, values };
 }
 

@@ -27,7 +27,7 @@ export interface QuickMove {
   removal: ChangeSet;
 }
 
-/** The calculations that datasets connect to `calculationId`, each after its sources. */
+/** The calculations that datasets or copied values connect to `calculationId`, each after its sources. */
 function listConnectedCalculations(
   calculations: readonly Calculation[],
   datasets: readonly DatasetSummary[],
@@ -35,7 +35,8 @@ function listConnectedCalculations(
 ): Calculation[] {
   const ownerIds = new Map(datasets.map((dataset) => [dataset.id, dataset.calculationId]));
   const readsFrom = (reader: Calculation, source: Calculation): boolean =>
-    listLinkedDatasetIds(reader.draft).some((id) => ownerIds.get(id) === source.id);
+    listLinkedDatasetIds(reader.draft).some((id) => ownerIds.get(id) === source.id) ||
+    (reader.draft.copySources ?? []).some((copy) => copy.calculationId === source.id);
   const pendingMembers = new Set(calculations.filter(({ id }) => id === calculationId));
   for (const member of pendingMembers) {
     for (const other of calculations)
@@ -70,10 +71,11 @@ export async function planQuickMove(
   const titles = (await reader.listCalculations(projectId)).map(({ title }) => title);
   const pendingProject = new PendingProject(reader);
   const copiedLinks = new Map<string | undefined, DatasetValue>();
-  const copyId = createId();
+  const newIds = new Map(originals.map(({ id }) => [id, createId()]));
+  const getNewId = (id: string): string => requireValue(newIds.get(id), 'calculation');
   for (const original of originals) {
     const { calculation, definition } = requireValue(openCalculation(original), 'calculation');
-    const id = original.id === calculationId ? copyId : createId();
+    const id = getNewId(original.id);
     const title = titles.includes(original.title)
       ? findNumberedName(original.title.replace(/ \d+$/, ''), titles)
       : original.title;
@@ -83,12 +85,15 @@ export async function planQuickMove(
         ? (copiedLinks.get((value as DatasetValue).link?.datasetId) ?? createDraftValue(field))
         : value,
     );
+    const copySources = draft.copySources
+      ?.filter((source) => newIds.has(source.calculationId))
+      .map((source) => ({ ...source, calculationId: getNewId(source.calculationId) }));
     const copy: Calculation = {
       ...calculation,
       id,
       projectId,
       title,
-      draft,
+      draft: copySources ? { ...draft, copySources } : draft,
       status: 'draft',
       result: null,
     };
@@ -105,7 +110,7 @@ export async function planQuickMove(
   }
   const calculationIds = originals.map(({ id }) => id);
   return {
-    copyId,
+    copyId: getNewId(calculationId),
     addition: pendingProject.getChanges(),
     removal: await planDeletion(reader, QUICK_PROJECT_ID, { calculationIds }),
   };

@@ -1,3 +1,5 @@
+import { dequal } from 'dequal/lite';
+
 import { linkSoleDatasets } from '@/calculators/core/datasetChanges';
 import { createStepDraft, type StepSource } from '@/calculators/nextSteps';
 import { findCalculator } from '@/calculators/registry';
@@ -6,11 +8,13 @@ import { findRoadView, getLinkedRoadId, type RoadView } from '@/calculators/road
 import { requireValue } from '@/core/outcome';
 import { getTemplatedRoad } from '@/domain/roads/roadSection';
 import type { DatasetSummary } from '@/model/dataset';
-import type { Draft } from '@/model/draft';
+import type { CopySource, Draft } from '@/model/draft';
 import { createSnapshot } from '@/model/point';
+import { createCopySource } from '@/model/sharedValues';
 
 import { readOpenedCalculation } from '../calculations/calculationDerivation';
 import type { ProjectReader } from '../projectReader';
+import { readRecords } from '../readRecords';
 import { listRoadPegs } from './listRoadPegs';
 
 /** The id of the latest calculation that is `view` of the alignment `road`, or null. */
@@ -48,7 +52,31 @@ export async function selectRoadFormation(reader: ProjectReader, draft: Draft): 
   return { ...draft, values };
 }
 
-/** The draft of a new view of `source.dataset`. It keeps the string and layer of the view before. */
+/** Links the texts `keys` of a view to the Pegs that it is, or that it copied them from. */
+async function readPegCopies(
+  reader: ProjectReader,
+  { type, draft, dataset }: StepSource & { dataset: DatasetSummary },
+  keys: readonly string[],
+): Promise<CopySource[]> {
+  if (keys.length === 0) return [];
+  if (type !== 'alignment-pegs')
+    return (draft.copySources ?? []).map((copy) => ({
+      ...copy,
+      texts: Object.fromEntries(Object.entries(copy.texts).filter(([key]) => keys.includes(key))),
+    }));
+  const summaries = (await reader.listCalculations(dataset.projectId)).filter(
+    (summary) => summary.type === type,
+  );
+  const pegCalculation = (await readRecords(summaries, reader.getCalculation)).find((candidate) =>
+    dequal(candidate.draft.values, draft.values),
+  );
+  return pegCalculation ? [createCopySource(pegCalculation, keys, false)] : [];
+}
+
+/**
+ * The draft of a new view of `source.dataset`. It keeps the design levels of the view before, and
+ * follows those that were entered for the pegs.
+ */
 export async function readViewDraft(
   reader: ProjectReader,
   { type, texts }: RoadView['tools'][number],
@@ -57,6 +85,10 @@ export async function readViewDraft(
   const { fields } = requireValue(findCalculator(type), type);
   const copiedKeys = DESIGN_LEVEL_KEYS.filter((key) => key in fields && key in source.draft.values);
   const draft = createStepDraft(fields, { type, texts, input: 'dataset', copiedKeys }, source);
+  // A cut sheet is of the pegs themselves, so it also follows a value that they are given later.
+  const followedKeys = copiedKeys.filter((key) => type === 'cut-sheet' || draft.values[key] !== '');
+  const copySources = await readPegCopies(reader, source, followedKeys);
+  if (copySources.length > 0) draft.copySources = copySources;
   if (type === 'cut-sheet') {
     const pegs = await listRoadPegs(reader, source.dataset);
     draft.values.points = { type: 'pointSet', points: pegs.map(createSnapshot) };
