@@ -1,6 +1,7 @@
 import { type Computation, computeCalculation } from '@/calculators/core/computeCalculation';
 import type { CalculatorDefinition } from '@/calculators/core/definition';
 import { listBrokenLinks, refreshLinks } from '@/calculators/core/refreshLinks';
+import { ROAD_TYPE } from '@/calculators/roads/roadViews';
 import { followCutCorner } from '@/calculators/traverses/area/cutCorner';
 import { type JobOptions, runJob } from '@/core/job';
 import type { Failure } from '@/core/outcome';
@@ -11,7 +12,9 @@ import { readCodedDrawing } from '../codes/readCodedDrawing';
 import { readProjectInputs } from '../dependencies/projectInputs';
 import type { ProjectReader } from '../projectReader';
 import { readLinkedDatasets } from '../readRecords';
+import { keepRoadPartIds } from '../roads/keepRoadPartIds';
 import { refreshPegRows } from '../stakeout/refreshPegRows';
+import { omitMeasuredPegLevels } from './omitMeasuredPegLevels';
 import { refreshCodedLine } from './refreshCodedLine';
 import { refreshCopies } from './refreshCopies';
 
@@ -47,11 +50,18 @@ export async function computeDraft(
   );
   const codedChunks = usesCodes ? (await readCodedDrawing(reader, projectId)).chunks : [];
   const linkedDatasets = await readLinkedDatasets(reader, [draft]);
-  return {
-    draft,
-    outcome: await runJob(
-      computeCalculation(definition, draft, context, linkedDatasets, codedChunks),
+  const computeOutcome = (inputDraft: Draft): Promise<Computation | Failure> =>
+    runJob(
+      computeCalculation(definition, inputDraft, context, linkedDatasets, codedChunks),
       options,
-    ),
+    );
+  const outcome = await computeOutcome(
+    definition.type === 'level-book' ? omitMeasuredPegLevels(draft, points) : draft,
+  );
+  if (!outcome.ok || definition.type !== ROAD_TYPE) return { draft, outcome };
+  const roadDraft = await keepRoadPartIds(reader, { id, projectId, draft }, outcome.dataset);
+  return {
+    draft: roadDraft,
+    outcome: roadDraft === draft ? outcome : await computeOutcome(roadDraft),
   };
 }

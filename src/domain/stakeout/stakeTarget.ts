@@ -21,6 +21,7 @@ import {
 
 import type { ProjectGrid } from '../geodesy/projectGrid';
 import { findLine } from '../geometry/blocks';
+import { areCoincident } from '../geometry/coincidence';
 import { computeCentroid } from '../geometry/similarity';
 import { getTemplatedRoad } from '../roads/roadSection';
 import { locateOnLine, type StakeDesign } from './design';
@@ -50,15 +51,21 @@ export function getDesignLevelOrigin(point: SurveyPoint): OutputLink | null {
   return hasIndependentLevel(point) && point.positionOrigin?.isDesign ? point.positionOrigin : null;
 }
 
+function findDesignLevel(point: PlottedPoint, calculation?: Calculation | null): number | null {
+  const origin = getDesignLevelOrigin(point);
+  if (!origin) return getKnownLevel(point);
+  const output = calculation?.result?.report.points.find(({ key }) => key === origin.key);
+  // The output of a peg that was detached without being retyped can have moved since.
+  const isKept = origin.isDetached && point.source === 'computed';
+  return output && (!isKept || areCoincident(point, output)) ? output.z : null;
+}
+
 /** `calculation` is the one that `getDesignLevelOrigin` names, if any. */
 export function createPointTarget(
   point: PlottedPoint,
   calculation?: Calculation | null,
 ): StakeTarget {
-  const origin = getDesignLevelOrigin(point);
-  const z = origin
-    ? (calculation?.result?.report.points.find(({ key }) => key === origin.key)?.z ?? null)
-    : getKnownLevel(point);
+  const z = findDesignLevel(point, calculation);
   return {
     link: { kind: 'point', pointId: point.id },
     name: point.name,
