@@ -27,7 +27,7 @@ import type { ProjectReader } from '../projectReader';
 import { readProject } from '../readRecords';
 import { comparePeg } from './comparePeg';
 import { createTargetReader } from './createTargetReader';
-import { planStakedPointing, type StakedPointing } from './stakedPointing';
+import { listSupersededPointings, planStakedPointing, type StakedPointing } from './stakedPointing';
 
 export interface StakedPegRequest {
   /** A target whose geometry is already loaded saves reading it again. */
@@ -167,5 +167,12 @@ export async function planStakedPeg(
     measurement.kind === 'gnss'
       ? buildShotChanges(preview.project, requireValue(preview.shot, 'shot'), values)
       : await planStakedPointing(reader, projectId, measurement, values);
-  return { ...changes, records: { ...changes.records, stakedPegs: { put: pegs } } };
+  const pointings = [
+    ...(earlierPoint ? await listSupersededPointings(reader, projectId, id) : []),
+    ...(changes.records?.pointings?.put ?? []),
+  ];
+  return {
+    ...changes,
+    records: { ...changes.records, pointings: { put: pointings }, stakedPegs: { put: pegs } },
+  };
 }

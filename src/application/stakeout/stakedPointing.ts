@@ -3,6 +3,7 @@ import { locateSight } from '@/domain/fieldBook/orientInstrument';
 import { getSetupReduction, isShotOrForesight } from '@/domain/fieldBook/reduceInstrumentSetup';
 import { type ObservedSight, reducePointing } from '@/domain/fieldBook/reducePointing';
 import type { ChangeSet } from '@/model/changeSet';
+import type { Pointing } from '@/model/fieldBook';
 import type { SpatialPoint } from '@/model/geometry';
 import { createId } from '@/model/id';
 import type { SurveyPoint } from '@/model/point';
@@ -32,7 +33,18 @@ export function locateStakedPointing(
   return reduction.ok ? locateSight(reduction.value, reducePointing(sight, records.setup)) : null;
 }
 
-/** Books the shot of a peg. An earlier shot of the same point stays in the field book, and no longer gives it. */
+/** The shots of a restaked point, changed so that they stay in the field book and no longer give it. */
+export async function listSupersededPointings(
+  reader: ProjectReader,
+  projectId: string,
+  pointId: string,
+): Promise<Pointing[]> {
+  return (await reader.listRecords(projectId, 'pointings'))
+    .filter((pointing) => pointing.pointId === pointId && isShotOrForesight(pointing))
+    .map((pointing) => ({ ...pointing, pointId: createId() }));
+}
+
+/** Books the shot of a peg. */
 export async function planStakedPointing(
   reader: ProjectReader,
   projectId: string,
@@ -48,19 +60,13 @@ export async function planStakedPointing(
     code,
   };
   const createdAt = Date.now();
-  const earlierPointings = (await reader.listRecords(projectId, 'pointings'))
-    .filter((pointing) => pointing.pointId === pointId && isShotOrForesight(pointing))
-    .map((pointing) => ({ ...pointing, pointId: createId() }));
   return {
     points: {
       put: [{ ...createBookedPoint(projectId, setupId, output, name, createdAt), attributes }],
     },
     records: {
       pointings: {
-        put: [
-          ...earlierPointings,
-          { ...sight, id, setupId, pointId, role: 'shot', name, code, createdAt },
-        ],
+        put: [{ ...sight, id, setupId, pointId, role: 'shot', name, code, createdAt }],
       },
     },
   };
