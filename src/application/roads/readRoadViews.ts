@@ -14,7 +14,6 @@ import { createCopySource } from '@/model/sharedValues';
 
 import { readOpenedCalculation } from '../calculations/calculationDerivation';
 import type { ProjectReader } from '../projectReader';
-import { readRecords } from '../readRecords';
 import { listRoadPegs } from './listRoadPegs';
 
 /** The id of the latest calculation that is `view` of the alignment `road`, or null. */
@@ -64,13 +63,13 @@ async function readPegCopies(
       ...copy,
       texts: Object.fromEntries(Object.entries(copy.texts).filter(([key]) => keys.includes(key))),
     }));
-  const summaries = (await reader.listCalculations(dataset.projectId)).filter(
-    (summary) => summary.type === type,
-  );
-  const pegCalculation = (await readRecords(summaries, reader.getCalculation)).find((candidate) =>
-    dequal(candidate.draft.values, draft.values),
-  );
-  return pegCalculation ? [createCopySource(pegCalculation, keys, false)] : [];
+  for (const summary of await reader.listCalculations(dataset.projectId)) {
+    if (summary.type !== type) continue;
+    const calculation = (await readOpenedCalculation(reader, summary.id))?.calculation;
+    if (calculation && dequal(calculation.draft.values, draft.values))
+      return [createCopySource(calculation, keys, false)];
+  }
+  return [];
 }
 
 /**
