@@ -27,6 +27,7 @@ import { PendingProject } from '../pendingProject';
 import type { ProjectReader } from '../projectReader';
 import { readRecords } from '../readRecords';
 import { listOffGridDatasetIds } from './gridRecords';
+import { planGeoreferenceReinterpretation } from './planGeoreferenceReinterpretation';
 import { createDraftTransform, type DraftTransform, type GridTransform } from './transformDraft';
 import {
   createFieldBookTransform,
@@ -162,24 +163,34 @@ function planDetachment(
 }
 
 /**
- * Applies `transform` to grid points, datasets, calculations and Recently deleted. `reader` already
- * has the new georeference.
+ * Applies `transform` to grid points, datasets, calculations, calibration marks and Recently deleted.
+ * `reader` already has the new georeference.
  */
 export async function planGridTransform(
   reader: ProjectReader,
   {
-    project: { id: projectId },
+    project: oldProject,
     gridRecords,
     conversion,
   }: { project: Project; gridRecords: GridRecords; conversion?: Conversion },
   transform: GridTransform,
   jobOptions: JobOptions = {},
 ): Promise<ChangeSet> {
+  const projectId = oldProject.id;
   const records = await runJob(transformRecords(gridRecords, transform, conversion), jobOptions);
   const project = new PendingProject(reader).addChanges({
     points: { put: records.points },
     datasets: { put: records.datasets },
   });
+  project.addChanges(
+    await planGeoreferenceReinterpretation(
+      reader,
+      oldProject,
+      gridRecords.points,
+      transform,
+      jobOptions,
+    ),
+  );
   const oldDatasets = gridRecords.datasets.filter(({ id }) =>
     records.datasets.some((dataset) => dataset.id === id),
   );

@@ -69,7 +69,9 @@ function isRotatedAt(position: PlanePoint, convertPoint: GridConversion): boolea
   const [start, end] = [position, { e: position.e, n: position.n + ROTATION_BASELINE }].map(
     convertPoint,
   );
-  return start !== null && end !== null && Math.abs(end.e - start.e) > MIN_CHANGE_METRES;
+  // `convertPoint` returns a calibration mark as it is, which gives no rotation.
+  if (!start || !end || start === position) return false;
+  return Math.abs(end.e - start.e) > MIN_CHANGE_METRES;
 }
 
 function mapPointValues(

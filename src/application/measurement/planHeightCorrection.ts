@@ -11,12 +11,17 @@ import {
 } from '@/domain/gnss/correctHeights';
 import type { CaptureSettings } from '@/model/captureSettings';
 import type { ChangeSet } from '@/model/changeSet';
+import type { RecordPage } from '@/model/collections';
+import type { Deletion } from '@/model/deletion';
 import { type CalibrationPair, type Georeference } from '@/model/georeference';
+import type { SurveyPoint } from '@/model/point';
 import type { PointList } from '@/model/pointList';
 import type { Project } from '@/model/project';
+import type { StakedPeg } from '@/model/stakedPeg';
+import { editDeletedItem } from '@/storage/records/pages';
 
 import type { ProjectReader } from '../projectReader';
-import { readProject } from '../readRecords';
+import { readProject, readRecords } from '../readRecords';
 
 export interface HeightCorrectionRequest {
   pointIds: readonly string[];
@@ -89,6 +94,44 @@ export function findCorrectionScope(
   };
 }
 
+function correctPeg(peg: StakedPeg, selectCorrection: CorrectionSelector): StakedPeg {
+  const { measurement, isSuperseded } = peg;
+  if (measurement.kind !== 'gnss' || isSuperseded) return peg;
+  const correction = selectCorrection(measurement.observation) ?? {};
+  const observation = applyHeightCorrection(measurement.observation, correction);
+  return { ...peg, measurement: { ...measurement, observation } };
+}
+
+/** Corrects the captured points of Recently deleted and their pegs. Restoring them reduces them again. */
+async function listCorrectedDeletions(
+  reader: ProjectReader,
+  projectId: string,
+  selectCorrection: CorrectionSelector,
+): Promise<Deletion[]> {
+  const correctPoint = (point: SurveyPoint): SurveyPoint => {
+    const { source, observation } = point;
+    const correction = source === 'gnss' && observation && selectCorrection(observation);
+    return correction
+      ? editDeletedItem(point, { observation: applyHeightCorrection(observation, correction) })
+      : point;
+  };
+  const correctPage = (page: RecordPage): RecordPage => {
+    if (page.collection !== 'stakedPegs') return page;
+    const pegs = page.items as StakedPeg[];
+    return {
+      ...page,
+      items: pegs.map((peg) => editDeletedItem(peg, correctPeg(peg, selectCorrection))),
+    };
+  };
+  const deletions = await readRecords(await reader.listDeletions(projectId), reader.getDeletion);
+  return deletions.flatMap(({ contents, ...summary }) => {
+    const points = contents.points.map(correctPoint);
+    if (points.every((point, index) => point === contents.points[index])) return [];
+    const recordPages = contents.recordPages.map(correctPage);
+    return { ...summary, contents: { ...contents, points, recordPages } };
+  });
+}
+
 /** Corrects a pole height or a kind of height in points, their pegs, marks and the live settings. */
 export async function planHeightCorrection(
   reader: ProjectReader,
@@ -98,8 +141,14 @@ export async function planHeightCorrection(
 ): Promise<ChangeSet> {
   const project = await readProject(reader, projectId);
   const points = await reader.getPoints(projectId);
-  const { pointIds, selectCorrection, georeference, settings, correctsSettings } =
-    findCorrectionScope(project, points, request);
+  const {
+    pointIds,
+    selectCorrection,
+    georeference,
+    settings,
+    correctsSettings,
+    correctsOtherPoints,
+  } = findCorrectionScope(project, points, request);
   const changesCalibration = georeference !== project.georeference;
   const job = correctHeights(
     changesCalibration ? points.all : points.all.filter(({ id }) => pointIds.has(id)),
@@ -109,12 +158,10 @@ export async function planHeightCorrection(
   );
   const pegs = (await reader.listRecords(projectId, 'stakedPegs'))
     .filter(({ pointId, isSuperseded }) => !isSuperseded && pointIds.has(pointId))
-    .flatMap(({ measurement, ...peg }) => {
-      if (measurement.kind !== 'gnss') return [];
-      const correction = selectCorrection(measurement.observation) ?? {};
-      const observation = applyHeightCorrection(measurement.observation, correction);
-      return { ...peg, measurement: { ...measurement, observation } };
-    });
+    .map((peg) => correctPeg(peg, selectCorrection));
+  const deletions = correctsOtherPoints
+    ? await listCorrectedDeletions(reader, projectId, selectCorrection)
+    : [];
   return {
     project: {
       ...(changesCalibration && { georeference }),
@@ -122,5 +169,6 @@ export async function planHeightCorrection(
     },
     points: { put: await runJob(job, jobOptions) },
     records: { stakedPegs: { put: pegs } },
+    deletions: { put: deletions },
   };
 }

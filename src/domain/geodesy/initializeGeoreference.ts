@@ -74,13 +74,17 @@ export function initializeSiteHeight(
   points: readonly { z: number | null }[],
 ): Georeference {
   if (georeference.siteHeight) return georeference;
+  const elevation = computeMedianElevation(points);
+  if (elevation === null) return georeference;
+  return { ...georeference, siteHeight: { value: Math.round(elevation), reference: 'seaLevel' } };
+}
+
+export function computeMedianElevation(points: readonly { z: number | null }[]): number | null {
   // Files write 0 or -9999 for a missing elevation.
   const elevations = Float64Array.from(points, (point) => point.z ?? 0)
     .filter((z) => z !== 0 && isSiteHeightInRange(z))
     .sort();
-  if (elevations.length === 0) return georeference;
-  const value = Math.round(elevations[Math.floor(elevations.length / 2)]);
-  return { ...georeference, siteHeight: { value, reference: 'seaLevel' } };
+  return elevations.length > 0 ? elevations[Math.floor(elevations.length / 2)] : null;
 }
 
 /** `georeference` as the stored `points` would have set it up, had it been chosen before them. */
