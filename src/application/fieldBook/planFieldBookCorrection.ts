@@ -1,8 +1,11 @@
 import { dequal } from 'dequal/lite';
 
+import { runJob } from '@/core/job';
 import { msg } from '@/core/message';
 import { createFailure, createSuccess, type Outcome, requireValue } from '@/core/outcome';
+import { mapInSlices } from '@/core/slices';
 import { isShotOrForesight, locatesTarget } from '@/domain/fieldBook/reduceInstrumentSetup';
+import { redirectPointCode } from '@/domain/fieldCodes/composeCode';
 import type { ChangeSet } from '@/model/changeSet';
 import {
   getPointingValues,
@@ -12,10 +15,12 @@ import {
 } from '@/model/fieldBook';
 import type { SurveyPoint } from '@/model/point';
 import type { PointList } from '@/model/pointList';
-import { findNextName } from '@/model/pointNames';
+import { findNextName, getNameKey } from '@/model/pointNames';
 
+import { readCodeLibrary } from '../codes/readCodedDrawing';
 import { readProjectInputs } from '../dependencies/projectInputs';
 import type { PointLabel } from '../measurement/planCapture';
+import { PendingProject } from '../pendingProject';
 import type { ProjectReader } from '../projectReader';
 import { checkControlCycle, planSetupSave } from './planPointing';
 import { readSetupRecords } from './readFieldBook';
@@ -81,6 +86,21 @@ function assignNames(
   return createSuccess(names);
 }
 
+/** Redirects the codes that join or recall a renamed point. `newNames` is keyed by `getNameKey`. */
+async function planCodeRedirection(
+  reader: ProjectReader,
+  projectId: string,
+  newNames: ReadonlyMap<string, string>,
+): Promise<ChangeSet> {
+  if (newNames.size === 0) return {};
+  const { all } = await reader.getPoints(projectId);
+  const library = await readCodeLibrary(reader, projectId);
+  const points = await runJob(
+    mapInSlices(all, (point) => redirectPointCode(library, point, newNames)),
+  );
+  return { points: { put: points.filter((point, index) => point !== all[index]) } };
+}
+
 /** Pass the result to `planReview`, which moves the points. A name or code goes to a target's whole set. */
 export async function planPointingCorrection(
   reader: ProjectReader,
@@ -125,10 +145,17 @@ export async function planPointingCorrection(
     const point = inputs.points.findById(id);
     return point ? { ...point, ...getLabel(id, point) } : [];
   });
-  return createSuccess({
-    ...outcome.value,
-    points: { put: relabelledPoints.concat(outcome.value.points?.put ?? []) },
-  });
+  const project = new PendingProject(reader)
+    .addChanges({ points: { put: relabelledPoints } })
+    .addChanges(outcome.value);
+  const newNames = new Map<string, string>();
+  for (const [id, name] of names?.value ?? []) {
+    const point = inputs.points.findById(id);
+    if (point) newNames.set(getNameKey(point.name), name);
+  }
+  return createSuccess(
+    project.addChanges(await planCodeRedirection(project, projectId, newNames)).getChanges(),
+  );
 }
 
 /** Pass the result to `planReview`, which moves the points. */

@@ -1,8 +1,9 @@
 import { RADIANS_PER_DEGREE } from '@/core/angles';
-import type { JobOptions } from '@/core/job';
+import type { Job, JobOptions } from '@/core/job';
 import { msg } from '@/core/message';
 import { createFailure, createSuccess, type Outcome } from '@/core/outcome';
 import { createCheckpoint } from '@/core/progress';
+import { visitInSlices } from '@/core/slices';
 import { computeSum } from '@/core/statistics';
 import { type InstrumentFrame, locateSight } from '@/domain/fieldBook/orientInstrument';
 import {
@@ -15,9 +16,11 @@ import {
   type ObservedSight,
   reducePointing,
 } from '@/domain/fieldBook/reducePointing';
+import { redirectPointCode } from '@/domain/fieldCodes/composeCode';
 import { computeDistance } from '@/domain/geometry/plane';
 import { computeTurnOnEitherFace } from '@/domain/traverse/reduction';
 import type { ChangeSet } from '@/model/changeSet';
+import type { CodeLibrary } from '@/model/codeLibrary';
 import {
   getPointingValues,
   type InstrumentSetup,
@@ -87,6 +90,8 @@ export class BatchBuilder {
   readonly newPoints = new Map<string, SurveyPoint>();
   /** By booked name, which a point lacks when it was given a suffix. The latest use of a name wins. */
   private readonly pointsByName = new Map<string, SurveyPoint>();
+  /** The name of the point that each booked name meant first, by `getNameKey`. */
+  private readonly firstNames = new Map<string, string>();
   private readonly reserveName: (name: string) => string;
   private readonly source: ControlSource;
 
@@ -173,7 +178,21 @@ export class BatchBuilder {
 
   /** Makes `bookedName` mean `point` in the setups that follow. */
   selectPoint(bookedName: string, point: SurveyPoint): void {
-    this.pointsByName.set(getNameKey(bookedName), point);
+    const key = getNameKey(bookedName);
+    this.pointsByName.set(key, point);
+    if (!this.firstNames.has(key)) this.firstNames.set(key, point.name);
+  }
+
+  /** Redirects the codes of the new points that join or recall a point which is stored under another name. */
+  *redirectCodes(library: CodeLibrary): Job<void> {
+    const newNames = new Map<string, string>();
+    yield* visitInSlices([...this.firstNames], ([key, name]) => {
+      if (getNameKey(name) !== key) newNames.set(key, name);
+    });
+    if (newNames.size === 0) return;
+    yield* visitInSlices([...this.newPoints.values()], (point) => {
+      this.newPoints.set(point.id, redirectPointCode(library, point, newNames));
+    });
   }
 
   private addPoint(bookedName: string, point: SurveyPoint): void {

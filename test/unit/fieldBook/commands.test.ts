@@ -136,6 +136,19 @@ test('a range is recoded with its commands, and renamed unless a name is taken',
   expect(outcome.errors[0].message.values).toEqual({ name: '4' });
 });
 
+test('a code that joins a renumbered shot still joins that shot', async () => {
+  const { driver, selectShots } = await buildSurvey();
+  await driver.editPoint('4', { code: 'FENCE JPN2' });
+  await runCommand(driver, planPointingCorrection, { ...selectShots('3'), code: 'EP1 JPN1' });
+  await runCommand(driver, planPointingCorrection, {
+    ...selectShots('1', '2', '3'),
+    firstName: '0',
+  });
+  expect((await driver.getPoint('4')).code).toBe('FENCE JPN1');
+  expect((await driver.getPoint('2')).code).toBe('EP1 JPN0');
+  expect(await driver.listStaleNames()).toEqual([]);
+});
+
 test("a setup's height and backsight are corrected, but not to a point that it measured", async () => {
   const { driver, book } = await buildSurvey();
   const [north, east, shot] = await Promise.all(

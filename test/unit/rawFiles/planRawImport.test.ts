@@ -42,6 +42,30 @@ describe('importing again', () => {
     expect((await planFile(grownText)).book).toEqual([]);
   });
 
+  test.each([
+    [0, 0],
+    [0.1, 1],
+  ])(
+    'stands a new setup on a shot that was renamed and moved by %d m',
+    async (shift, conflictCount) => {
+      const { store, importFile, planFile, findPoint } = await openRawProject();
+      const text = `${RW5}SS,OPS1,FPT,AR10.0000,ZE90.0000,SD30.000\n`;
+      await importFile(text);
+      const station = { ...(await findPoint('T')), name: 'STN5', e: 1030 + shift };
+      await store.write('site', {
+        points: { put: [station, { ...(await findPoint('B1')), name: 'RO' }] },
+      });
+      const { points, book, conflicts } = await planFile(
+        `${text}OC,OPT,N 2000.000,E 1030.000,EL49.700\nBK,OPT,BPS1,BS,BC0\nSS,OPT,FP102,AR180,ZE90,SD5`,
+        { controlAction: 'useProject' },
+      );
+      expect(conflicts.differences).toHaveLength(conflictCount);
+      expect(book[0].setup.stationPointId).toBe(station.id);
+      expect(points.map(({ name }) => name)).toEqual(['102']);
+      expectPosition(points[0], { e: 1035 + shift, n: 2000, z: 49.4 });
+    },
+  );
+
   test('keeps a later survey that repeats one reading', async () => {
     const { importFile, planFile } = await openRawProject();
     const buildSurvey = (distance) =>
@@ -51,6 +75,13 @@ describe('importing again', () => {
       ['B1', '101', '1', '2'],
     );
   });
+});
+
+test('a code joins the point of its own file when that point gets a suffix', async () => {
+  const { importFile, findPoint } = await openRawProject();
+  await importFile(RW5);
+  await importFile(`${RW5.replace('SD20', 'SD40')}SS,OPS1,FP102,AR10,ZE90,SD30,--FENCE JPN101`);
+  expect((await findPoint('102')).code).toBe('FENCE JPN101_2');
 });
 
 test('undo removes the setups, pointings and points', async () => {

@@ -1,3 +1,4 @@
+import { sortByKey } from '@/core/lists';
 import { computeDistance } from '@/domain/geometry/plane';
 import type { RawPoint } from '@/formats/instruments/rawSurvey';
 import { isPlotted, type PlottedPoint } from '@/model/point';
@@ -73,22 +74,25 @@ export class ControlRegistry {
   private findProjectPoint(stated: StatedPoint): PlottedPoint | undefined {
     const { projectPoints } = this;
     const namesake = projectPoints.findByName(stated.name);
+    const isMatch = (point: PlottedPoint): boolean =>
+      isWithinRecordTolerance(point, stated) && (point.z !== null || !stated.z);
     // An earlier import can have stored it with a suffix.
     for (
       let point = namesake, suffix = 2;
       point && suffix <= MAX_CANDIDATE_COUNT;
       point = projectPoints.findByName(`${stated.name}_${suffix++}`)
     )
-      if (
-        isPlotted(point) &&
-        isWithinRecordTolerance(point, stated) &&
-        (point.z !== null || !stated.z)
-      )
-        return point;
-    if (!namesake || !isPlotted(namesake) || isWithinRecordTolerance(namesake, stated))
-      return undefined;
-    this.compareOnce(this.conflicts, stated, namesake);
-    return this.action === 'useProject' ? namesake : undefined;
+      if (isPlotted(point) && isMatch(point)) return point;
+    // An imported setup links the name to its point, which can have been renamed since.
+    const linkedPoint = projectPoints.findById(this.builder.findPoint(stated.name)?.id ?? '');
+    const [point] = sortByKey(
+      [namesake, linkedPoint].filter((candidate) => candidate !== undefined).filter(isPlotted),
+      (candidate) => computeDistance(candidate, stated),
+    );
+    if (!point) return undefined;
+    if (isWithinRecordTolerance(point, stated)) return isMatch(point) ? point : undefined;
+    this.compareOnce(this.conflicts, stated, point);
+    return this.action === 'useProject' ? point : undefined;
   }
 
   private compareOnce(

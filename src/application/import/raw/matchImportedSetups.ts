@@ -1,6 +1,7 @@
 import { appendToGroup } from '@/core/lists';
 import { type RawPointing, type RawSetup } from '@/formats/instruments/rawSurvey';
 import { type PointingValues, type SetupRecords } from '@/model/fieldBook';
+import type { PointList } from '@/model/pointList';
 
 import type { FieldBook } from '../../fieldBook/readFieldBook';
 
@@ -8,6 +9,17 @@ export interface SetupMatch {
   /** The stored setups that hold pointings of the file's setup. */
   storedSetups: SetupRecords[];
   newPointings: RawPointing[];
+}
+
+/** The file's names for the stations and targets of `matches` that are in `points`, under any name. */
+export function listStoredNames(matches: readonly SetupMatch[], points: PointList): Set<string> {
+  const names = new Set<string>();
+  for (const { setup, pointings } of new Set(matches.flatMap(({ storedSetups }) => storedSetups))) {
+    if (points.findById(setup.stationPointId)) names.add((setup.original ?? setup).stationName);
+    for (const pointing of pointings)
+      if (points.findById(pointing.pointId)) names.add((pointing.original ?? pointing).name);
+  }
+  return names;
 }
 
 function getReadingKey({ name, direction, zenith, distance }: PointingValues): string {

@@ -28,7 +28,7 @@ import type { ImportRequest } from '../planImport';
 import { PositionComparison } from './comparePositions';
 import { listRawNotes, listRawWarnings } from './describeRawImport';
 import { fillPlaceholderHeights } from './fillPlaceholderHeights';
-import { createSetupMatcher, type SetupMatch } from './matchImportedSetups';
+import { createSetupMatcher, listStoredNames, type SetupMatch } from './matchImportedSetups';
 import { planLevelBooks } from './planLevelBooks';
 import { recoverSetups } from './recoverSetups';
 import { type MissingStation, SetupResolver } from './SetupResolver';
@@ -83,11 +83,12 @@ function* resolveSurvey(
   const matches = yield* scaleProgress(mapInSlices(setups, matchSetup), 0, 0.1);
   const lastImportedIndex = matches.findLastIndex(({ storedSetups }) => storedSetups.length > 0);
   const hasNewPointings = matches.some(({ newPointings }) => newPointings.length > 0);
-  // The coordinates that came with imported setups may have been adjusted or corrected since.
+  const storedNames = listStoredNames(matches, projectPoints);
+  // The points that came with imported setups may have been adjusted, corrected or renamed since.
   const isImported = (name: string, setupIndex: number): boolean =>
     lastImportedIndex >= 0 &&
     (setupIndex <= lastImportedIndex || !hasNewPointings) &&
-    projectPoints.findByName(name) !== undefined;
+    (storedNames.has(name) || projectPoints.findByName(name) !== undefined);
   for (let index = 0; index <= setups.length; index++) {
     const progress = 0.1 + (0.9 * index) / (setups.length + 1);
     const statedPoints = (pointsBySetup.get(index) ?? []).filter(
@@ -126,12 +127,9 @@ export async function planRawImport(
     inputs.points.all.length === 0 && fileUnit !== units.lengthUnit ? fileUnit : null;
   const lengthUnit = (answers.shouldApplyUnit && suggestedUnit) || units.lengthUnit;
   const codeFactor = METRES_PER_UNIT[fileUnit] / METRES_PER_UNIT[lengthUnit];
+  const library = await readCodeLibrary(reader, projectId);
   const { survey, filledNames } = fillPlaceholderHeights(
-    scaleSurveyCodes(
-      requireValue(contents.survey, 'contents.survey'),
-      await readCodeLibrary(reader, projectId),
-      codeFactor,
-    ),
+    scaleSurveyCodes(requireValue(contents.survey, 'contents.survey'), library, codeFactor),
   );
   const runRecovery = (): Promise<RawSurvey> =>
     runJob(recoverSetups(survey), { signal: options.signal });
@@ -144,6 +142,7 @@ export async function planRawImport(
     resolveSurvey(usedSurvey, resolver, matchSetup, inputs.points),
     scaleJobOptions(options, 0, 0.95),
   );
+  await runJob(builder.redirectCodes(library), { signal: options.signal });
   const { missingStations, comparison, control } = resolver;
   const hasStatedUnit = !contents.instrumentQuestions?.includes('lengthUnit');
   const book = hasStatedUnit
