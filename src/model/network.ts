@@ -54,6 +54,8 @@ export const acceptedNetworkSchema = z.object({
   sourceHash: z.number(),
   /** The marks that it did not move because other control was computed from them. */
   feedbackPointIds: z.optional(z.array(z.string())),
+  /** The calculations whose marks were not control because they derived from the observations. */
+  downstreamCalculations: z.optional(z.array(z.object({ calculationId: z.string() }))),
   entry: dependencyEntrySchema,
   geometry: geometrySchema,
   createdAt: timeSchema,

@@ -1,13 +1,15 @@
 import { isBacksight, locatesTarget } from '@/domain/fieldBook/reduceInstrumentSetup';
 import type { ChangeSet } from '@/model/changeSet';
 import type { AdjustedTraverse } from '@/model/fieldBook';
-import { getFollowedId, type SurveyPoint } from '@/model/point';
+import { getFollowedId, type OutputLink, type SurveyPoint } from '@/model/point';
 import type { OutputPoint } from '@/model/report';
+import { editDeletedItem } from '@/storage/records/pages';
 
 import { readProjectInputs } from '../dependencies/projectInputs';
 import { detachPoint } from '../dependencies/storedOutputs';
 import { PendingProject } from '../pendingProject';
 import type { ProjectReader } from '../projectReader';
+import { readRecords } from '../readRecords';
 import { type FieldBook, readFieldBook } from './readFieldBook';
 import { refreshSetup } from './usedControl';
 
@@ -56,6 +58,38 @@ async function planRelinking(
 }
 
 /**
+ * Returns the deleted stations of the removed adjustments `originIds` to their setups, which then
+ * reduce them when they are restored. `releasePoint` is applied first to each of their deleted points.
+ */
+export async function planDeletedRelease(
+  reader: ProjectReader,
+  projectId: string,
+  originIds: readonly string[],
+  releasePoint = (point: SurveyPoint): SurveyPoint => point,
+): Promise<Pick<ChangeSet, 'deletions'>> {
+  if (originIds.length === 0) return {};
+  const locatingIds = indexLocatingSetups(await readFieldBook(reader, projectId));
+  const isFollowed = (link: OutputLink | null): boolean =>
+    originIds.includes(getFollowedId(link) ?? '');
+  const isFollower = ({ positionOrigin, levelOrigin }: SurveyPoint): boolean =>
+    isFollowed(positionOrigin) || isFollowed(levelOrigin);
+  const relinkPoint = (deletedPoint: SurveyPoint): SurveyPoint => {
+    if (!isFollower(deletedPoint)) return deletedPoint;
+    const point = releasePoint(deletedPoint);
+    const setupId = isFollowed(point.positionOrigin) && locatingIds.get(point.id);
+    return editDeletedItem(deletedPoint, setupId ? linkPosition(point, setupId) : point);
+  };
+  const deletions = await readRecords(await reader.listDeletions(projectId), reader.getDeletion);
+  const put = deletions
+    .filter(({ contents }) => contents.points.some(isFollower))
+    .map(({ contents, ...summary }) => ({
+      ...summary,
+      contents: { ...contents, points: contents.points.map(relinkPoint) },
+    }));
+  return { deletions: { put } };
+}
+
+/**
  * Makes stations follow the dependency entry `originId`, whose outputs are keyed by point id. Pass
  * the result to `planReview`, which moves them and their side shots.
  */
@@ -84,7 +118,11 @@ export async function planStationAdoption(
   const removeIds = (await reader.listRecords(projectId, 'traverses'))
     .filter(isReplaced)
     .map(({ id }) => id);
-  return { ...changes, records: { ...changes.records, traverses: { removeIds } } };
+  return {
+    ...changes,
+    ...(await planDeletedRelease(reader, projectId, removeIds)),
+    records: { ...changes.records, traverses: { removeIds } },
+  };
 }
 
 /** Returns the stations of `originId` to their setups, and detaches its other points. Pass the result to `planReview`. */

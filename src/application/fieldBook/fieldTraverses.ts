@@ -32,7 +32,7 @@ import { isSameValue } from '../dependencies/storedOutputs';
 import { PendingProject } from '../pendingProject';
 import type { ProjectReader } from '../projectReader';
 import { readProject } from '../readRecords';
-import { planStationAdoption, planStationRelease } from './adjustedStations';
+import { planDeletedRelease, planStationAdoption, planStationRelease } from './adjustedStations';
 import type { PointingCorrection } from './planFieldBookCorrection';
 import { type FieldBook, readFieldBook } from './readFieldBook';
 import { readControl } from './usedControl';
@@ -221,5 +221,9 @@ export async function planTraverseRemoval(
   traverseId: string,
 ): Promise<ChangeSet> {
   const changes = await planStationRelease(reader, projectId, traverseId);
-  return { ...changes, records: { ...changes.records, traverses: { removeIds: [traverseId] } } };
+  return {
+    ...changes,
+    ...(await planDeletedRelease(reader, projectId, [traverseId])),
+    records: { ...changes.records, traverses: { removeIds: [traverseId] } },
+  };
 }

@@ -1,6 +1,6 @@
 import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
 import type { Dimension } from '@/domain/network/network';
-import { NETWORK_ID } from '@/model/network';
+import { type AcceptedNetwork, NETWORK_ID } from '@/model/network';
 import { getFollowedId, isPlotted, type SurveyPoint } from '@/model/point';
 
 import { type DependencyIndex, listOriginIds } from '../dependencies/dependencyIndex';
@@ -23,12 +23,18 @@ export interface ProjectModelInput {
   feedbackPointIds: ReadonlySet<string>;
 }
 
+type MarkRoles = Pick<AcceptedNetwork, 'feedbackPointIds' | 'downstreamCalculations'>;
+
+function listMarks(sources: NetworkSources): SurveyPoint[] {
+  return listMarkIds(sources).flatMap((id) => sources.points.findById(id) ?? []);
+}
+
 function findFeedbackPointIds(
   sources: NetworkSources,
   index: DependencyIndex,
   downstreamIds: ReadonlySet<string>,
 ): Set<string> {
-  const marks = listMarkIds(sources).flatMap((id) => sources.points.findById(id) ?? []);
+  const marks = listMarks(sources);
   const givesControl = (id: string): boolean => id === CALIBRATION_ID || !downstreamIds.has(id);
   const upstreamIds = new Set(marks.flatMap(listOriginIds).filter(givesControl));
   // Iteration also visits the ids that are added during it.
@@ -56,16 +62,39 @@ export function createModelInput(
     [...sources.originIds].filter((id) => id !== null),
     { skipsQueries: true, listFollowers },
   );
-  // A calculation can be deleted or gain a point without moving any control, so an accepted set holds.
-  const { sourceHash, feedbackPointIds: acceptedIds } = sources.acceptedNetwork ?? {};
+  // A calculation can be deleted, restored or gain a point without moving any mark, so accepted roles hold.
+  const { acceptedNetwork, originIds } = sources;
   const isAccepted =
+    acceptedNetwork &&
     !getIndex().getStaleness().calculationIds.has(NETWORK_ID) &&
-    acceptedIds !== undefined &&
-    sourceHash === hashNetworkSources(sources);
-  const feedbackPointIds = isAccepted
-    ? new Set(acceptedIds)
-    : findFeedbackPointIds(sources, getIndex(), downstreamIds);
-  return { sources, grid: state.grid, downstreamIds, feedbackPointIds };
+    acceptedNetwork.sourceHash === hashNetworkSources(sources);
+  const roles: MarkRoles = isAccepted ? acceptedNetwork : {};
+  const acceptedIds = roles.downstreamCalculations?.map(({ calculationId }) => calculationId);
+  return {
+    sources,
+    grid: state.grid,
+    downstreamIds: acceptedIds ? new Set([...originIds, ...acceptedIds]) : downstreamIds,
+    feedbackPointIds: new Set(
+      roles.feedbackPointIds ?? findFeedbackPointIds(sources, getIndex(), downstreamIds),
+    ),
+  };
+}
+
+/** What an accepted adjustment stores, so that `createModelInput` gives its marks the same roles. */
+export function getMarkRoles({
+  sources,
+  downstreamIds,
+  feedbackPointIds,
+}: ProjectModelInput): MarkRoles {
+  const originIds = listMarks(sources).flatMap(({ positionOrigin, levelOrigin }) =>
+    [positionOrigin, levelOrigin].flatMap((link) => getFollowedId(link) ?? []),
+  );
+  return {
+    feedbackPointIds: [...feedbackPointIds],
+    downstreamCalculations: [...new Set(originIds)]
+      .filter((id) => downstreamIds.has(id) && !sources.originIds.has(id))
+      .map((calculationId) => ({ calculationId })),
+  };
 }
 
 /** Whether an accepted adjustment can replace the typed, imported or GNSS coordinates of `point`. */

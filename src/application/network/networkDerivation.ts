@@ -3,6 +3,8 @@ import memoizeOne from 'memoize-one';
 import { msg } from '@/core/message';
 import { createFailure, requireValue } from '@/core/outcome';
 import type { DependencyEntry } from '@/model/dependency';
+import { NETWORK_ID } from '@/model/network';
+import { getFollowedId } from '@/model/point';
 
 import type { Derivation } from '../dependencies/derivation';
 import { hashNetworkSources, readAcceptedNetwork, readAcceptedSources } from './networkSources';
@@ -20,7 +22,15 @@ export const networkDerivation: Derivation = {
     const record = await readAcceptedNetwork(reader, projectId);
     if (!record) return NO_ENTRIES;
     const sourceHash = hashNetworkSources(await readAcceptedSources(reader, projectId, record));
-    return sourceHash === record.sourceHash ? [record.entry] : listEditedEntry(record.entry);
+    const points = await reader.getPoints(projectId);
+    // Control that is retyped or imported again with its given coordinates has the same hash.
+    const hasUnlinkedOutput = record.entry.outputs.some(({ key }) => {
+      const point = points.findById(key);
+      return point && getFollowedId(point.positionOrigin) !== NETWORK_ID;
+    });
+    return sourceHash === record.sourceHash && !hasUnlinkedOutput
+      ? [record.entry]
+      : listEditedEntry(record.entry);
   },
 
   describeEntry: async () => ({

@@ -33,7 +33,7 @@ export interface NetworkSources {
   points: Pick<PointList, 'all' | 'findById'>;
   /** The entries whose points the adjustment takes over. */
   originIds: ReadonlySet<string | null>;
-  acceptedNetwork?: Pick<AcceptedNetwork, 'sourceHash' | 'feedbackPointIds'>;
+  acceptedNetwork?: AcceptedNetwork;
 }
 
 export async function readNetworkSettings(

@@ -5,7 +5,9 @@ import { NETWORK_ID } from '@/model/network';
 
 import { readDependencies, readStaleness } from '../dependencies/readDependencies';
 import { isSameValue } from '../dependencies/storedOutputs';
+import { planDeletedRelease } from '../fieldBook/adjustedStations';
 import type { ProjectReader } from '../projectReader';
+import { restoreGivenValues } from './givenPoints';
 import type { ProjectModelInput } from './modelInput';
 import {
   getNetworkScope,
@@ -38,15 +40,19 @@ export async function planNetworkRemoval(
   reader: ProjectReader,
   projectId: string,
 ): Promise<ChangeSet> {
+  const dependencies = await readDependencies(reader, projectId);
   const changes = await planNetworkLinks(
     reader,
     projectId,
     { outputs: [], levels: [], orientingIdsBySetup: new Map() },
     await readNetworkSources(reader, projectId),
-    await readDependencies(reader, projectId),
+    dependencies,
   );
   return {
     ...changes,
+    ...(await planDeletedRelease(reader, projectId, [NETWORK_ID], (point) =>
+      restoreGivenValues(point, dependencies.state.grid),
+    )),
     records: { ...changes.records, acceptedNetworks: { removeIds: [NETWORK_ID] } },
   };
 }

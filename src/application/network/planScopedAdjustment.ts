@@ -17,7 +17,12 @@ import { createPartialSources } from '../dependencies/recordEntries';
 import { isSameValue } from '../dependencies/storedOutputs';
 import type { ProjectReader } from '../projectReader';
 import { buildProjectModel, carryHeights } from './buildProjectModel';
-import { canReplaceGivenValue, createModelInput, type ProjectModelInput } from './modelInput';
+import {
+  canReplaceGivenValue,
+  createModelInput,
+  getMarkRoles,
+  type ProjectModelInput,
+} from './modelInput';
 import type { NetworkModel } from './networkModel';
 import { buildNetworkGeometry } from './networkSketch';
 import {
@@ -150,7 +155,7 @@ export async function planScopedAdjustment(
     settings,
     scope,
     sourceHash: hashNetworkSources(sources),
-    feedbackPointIds: [...input.feedbackPointIds],
+    ...getMarkRoles(input),
     entry,
     geometry: buildNetworkGeometry(outcome.value, pairs),
     createdAt: Date.now(),

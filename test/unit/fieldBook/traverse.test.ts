@@ -88,6 +88,16 @@ test('an adjusted traverse follows its control', async () => {
   });
 });
 
+test('a deleted station is restored without an adjustment that has been removed', async () => {
+  const { driver, listTraverses } = await buildLoop(123.04);
+  const [{ traverse }] = await listTraverses();
+  await runCommand(driver, planTraverseAdjustment, traverse);
+  await driver.deletePoint('B');
+  await runCommand(driver, planTraverseRemoval, traverse.id);
+  await driver.restoreRecords('B');
+  expect(await driver.listPositions()).toMatchObject({ B: [123.04, 0, 10], 1: [133.04, 0, 10] });
+});
+
 test('swapped digits are named, and corrected in their pointing', async () => {
   const { driver, listTraverses } = await buildLoop(132);
   const { suggestions } = (await listTraverses())[0].outcome.value;

@@ -237,3 +237,45 @@ test('a point computed from moved control is control, as it would be before the 
   expect((await driver.getPoint('R')).n).toBeCloseTo(6250000, 5);
   await expectSheetCoordinates(driver);
 });
+
+test('a point computed from a station does not become control when its calculation is deleted', async () => {
+  const driver = await createControlSite(CONTROL_MARKS);
+  await addSetups(driver, buildNetworkSetups());
+  const radiationId = await driver.addCalculation(
+    'radiation',
+    { shots: [{ name: 'R', angle: '90', distance: '50' }] },
+    { station: await driver.linkPoint('S1'), backsight: await driver.linkPoint('A') },
+  );
+  await driver.storePoints(radiationId);
+  const check = buildPointing('check', 'R', { direction: 90, distance: 50.03 });
+  await addSetups(driver, [buildSetup('S1', [buildPointing('backsight', 'A'), check])]);
+  await runCommand(driver, planNetworkAdjustment);
+  await driver.deleteRecords({ calculationIds: [radiationId] });
+  const { points } = (await readAnalysis(driver)).outcome.value;
+  expect(points.find(({ name }) => name === 'S1').e).toBeCloseTo(TRUE_MARKS.S1[0], 5);
+  expect((await readNetworkState(driver.store, driver.projectId)).acceptance).toBe('current');
+});
+
+test.each(['D', 'S4'])(
+  'the deleted point %s is restored without an adjustment that has been removed',
+  async (name) => {
+    const driver = await createControlSite({ ...CONTROL_MARKS, D: [1490.05, 1240, 47.05] });
+    await addSetups(driver, buildNetworkSetups());
+    const measuredPositions = await driver.listPositions();
+    await runCommand(driver, planNetworkSettings, { datum: 'weighted' });
+    await runCommand(driver, planNetworkAdjustment);
+    await driver.deletePoint(name);
+    await runCommand(driver, planNetworkRemoval);
+    await driver.restoreRecords(name);
+    expect(await driver.listPositions()).toEqual(measuredPositions);
+  },
+);
+
+test('weighted control that is reset to its given coordinates is adjusted again', async () => {
+  const driver = await createControlSite({ ...CONTROL_MARKS, D: [1490.05, 1240, 47] });
+  await addSetups(driver, buildNetworkSetups());
+  await runCommand(driver, planNetworkSettings, { datum: 'weighted', adjustsHeights: false });
+  await runCommand(driver, planNetworkAdjustment);
+  await driver.editPoint('D', { e: 1490.05, n: 1240 });
+  await expectSheetCoordinates(driver);
+});
