@@ -1,32 +1,40 @@
+import { redirectPointCode } from '@/domain/fieldCodes/composeCode';
 import type { ProjectGrid } from '@/domain/geodesy/projectGrid';
 import { type ChangeSet, type CollectionChanges } from '@/model/changeSet';
 import { mapCollections } from '@/model/collections';
 import type { DatasetSummary } from '@/model/dataset';
 import type { DeletedRecords, Deletion } from '@/model/deletion';
-import type { SurveyPoint } from '@/model/point';
+import { getFollowedId, type SurveyPoint } from '@/model/point';
 import type { PointList } from '@/model/pointList';
-import { createNameReserver } from '@/model/pointNames';
-import { editDeletedItem } from '@/storage/records/pages';
+import { createNameReserver, getNameKey } from '@/model/pointNames';
 
+import { readCodeLibrary } from '../codes/readCodedDrawing';
+import { planUpdate } from '../dependencies/planUpdate';
 import { readProjectInputs } from '../dependencies/projectInputs';
-import { readDependencies } from '../dependencies/readDependencies';
 import { detachPoint } from '../dependencies/storedOutputs';
 import { PendingProject } from '../pendingProject';
 import type { ProjectReader } from '../projectReader';
+import { createPositionKeeper, planRestoredOrder } from './restoredOrder';
 
 /** An observed point is reduced again, because the calibration can have changed since it was deleted. */
 function refreshPosition(point: SurveyPoint, grid: ProjectGrid): SurveyPoint {
   if (!point.observation) return point;
   const { e, n, z } = grid.reduceObservation(point.observation);
-  return editDeletedItem(point, { e, n, z: point.levelOrigin ? point.z : z });
+  return { ...point, e, n, z: point.levelOrigin ? point.z : z };
 }
 
-function assignFreeNames(points: readonly SurveyPoint[], projectPoints: PointList): SurveyPoint[] {
+/** The new name of each of `points` whose name is taken, by `getNameKey` of its old name. */
+function assignFreeNames(
+  points: readonly SurveyPoint[],
+  projectPoints: PointList,
+): Map<string, string> {
   const reserveName = createNameReserver((name) => projectPoints.findByName(name) !== undefined);
-  return points.map((point) => {
-    const name = reserveName(point.name);
-    return name === point.name ? point : editDeletedItem(point, { name });
-  });
+  const newNames = new Map<string, string>();
+  for (const { name } of points) {
+    const newName = reserveName(name);
+    if (newName !== name) newNames.set(getNameKey(name), newName);
+  }
+  return newNames;
 }
 
 /** Omits the records that exist again, as after a merge, so that a restoration overwrites nothing. */
@@ -67,9 +75,7 @@ export async function listRestoredSuffixedNames(
   const deletion = await reader.getDeletion(deletionId);
   if (!deletion) return [];
   const { points } = await listAbsentRecords(reader, deletion);
-  return assignFreeNames(points, await reader.getPoints(deletion.projectId)).flatMap(
-    (point, index) => (point === points[index] ? [] : point.name),
-  );
+  return [...assignFreeNames(points, await reader.getPoints(deletion.projectId)).values()];
 }
 
 /** Puts back the records of one deletion. A point whose name has been taken gets a suffix. */
@@ -83,16 +89,21 @@ export async function planRestoration(
     reader,
     deletion,
   );
-  const inputs = await readProjectInputs(reader, deletion.projectId);
-  const restoredPoints = assignFreeNames(points, inputs.points).map((point) =>
-    refreshPosition(point, inputs.grid),
-  );
+  const { projectId } = deletion;
+  const inputs = await readProjectInputs(reader, projectId);
+  const library = await readCodeLibrary(reader, projectId);
+  const newNames = assignFreeNames(points, inputs.points);
+  const restoredPoints = points
+    .map((point) => ({ ...point, name: newNames.get(getNameKey(point.name)) ?? point.name }))
+    .map((point) => refreshPosition(redirectPointCode(library, point, newNames), inputs.grid));
+  const order = await planRestoredOrder(reader, projectId, new Set(points.map(({ id }) => id)));
+  const keepPositions = createPositionKeeper({ points: { put: order.points } });
   const isRestorable = ({ calculationId }: DatasetSummary): boolean =>
     calculationId === null || calculations.some(({ id }) => id === calculationId);
   const project = new PendingProject(reader).addChanges({
     calculations: { put: calculations },
     notes: { put: notes },
-    points: { put: restoredPoints },
+    ...keepPositions({ points: { put: restoredPoints } }),
     datasets: {
       put: datasets
         .filter(({ summary }) => isRestorable(summary))
@@ -101,17 +112,20 @@ export async function planRestoration(
     records: mapCollections<CollectionChanges>((name) => ({
       put: recordPages.find(({ collection }) => collection === name)?.items,
     })),
-    deletions: { removeIds: [deletionId] },
+    deletions: {
+      put: order.deletions.filter(({ id }) => id !== deletionId),
+      removeIds: [deletionId],
+    },
   });
-  // The next update would delete a point again if its calculation no longer gives it.
-  const index = (await readDependencies(project, deletion.projectId)).getIndex();
-  const detachedPoints = restoredPoints.flatMap((point) => {
-    const origin = point.positionOrigin;
-    const isOrphan =
-      origin &&
-      !origin.isDetached &&
-      index.findOutputs(origin.calculationId)?.points.has(origin.key) === false;
-    return isOrphan ? detachPoint(point, origin.calculationId) : [];
-  });
-  return project.addChanges({ points: { put: detachedPoints } }).getChanges();
+  if (!points.some(({ positionOrigin }) => getFollowedId(positionOrigin)))
+    return project.getChanges();
+  // The update would delete a point again if its source, once recomputed, does not give it.
+  const update = await planUpdate(project, projectId, { ownChanges: project.getChanges() });
+  const orphanIds = new Set(update.changes.points?.removeIds);
+  const detachedPoints = restoredPoints.flatMap((point) =>
+    point.positionOrigin && orphanIds.has(point.id)
+      ? detachPoint(point, point.positionOrigin.calculationId)
+      : [],
+  );
+  return keepPositions(project.addChanges({ points: { put: detachedPoints } }).getChanges());
 }

@@ -108,7 +108,10 @@ export async function recordDeletion(
   ];
   const [kind, names] = namesByKind.find(([, list]) => list.length > 0) ?? [];
   if (!kind || !names) return changes;
-  const createdAt = Date.now();
+  const summaries = await reader.listDeletions(projectId);
+  const time = Date.now();
+  // `planRestoredOrder` needs the order of deletions, even of two in one millisecond.
+  const createdAt = Math.max(time, (summaries.at(0)?.createdAt ?? 0) + 1);
   const deletion = {
     id: createId(),
     projectId,
@@ -118,8 +121,8 @@ export async function recordDeletion(
     names: names.slice(0, MAX_SUMMARY_NAME_COUNT),
     contents,
   };
-  const expiredIds = (await reader.listDeletions(projectId))
-    .filter((summary) => createdAt - summary.createdAt > RETENTION_MS)
+  const expiredIds = summaries
+    .filter((summary) => time - summary.createdAt > RETENTION_MS)
     .map(({ id }) => id);
   const { put = [], removeIds = [] } = changes.deletions ?? {};
   return {

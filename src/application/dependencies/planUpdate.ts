@@ -5,7 +5,9 @@ import { createCheckpoint, scaleJobOptions } from '@/core/progress';
 import type { ChangeSet } from '@/model/changeSet';
 import type { DependencyEntry } from '@/model/dependency';
 import type { OutputSet } from '@/model/outputSet';
+import { editDeletedItem } from '@/storage/records/pages';
 
+import { createPositionKeeper } from '../deletion/restoredOrder';
 import { PendingProject } from '../pendingProject';
 import type { ProjectReader } from '../projectReader';
 import { DependencyNode } from './dependencyNode';
@@ -38,6 +40,8 @@ export interface UpdateRequest extends UpdateChoices {
   startIds?: readonly string[];
   /** Entries whose points the user keeps as they are. */
   detachedIds?: readonly string[];
+  /** The unsaved changes of the reader. The items that they restore keep their order when updated. */
+  ownChanges?: ChangeSet;
 }
 
 /**
@@ -106,6 +110,7 @@ class UpdateRun {
   /** The records that a refresh has deleted, as a network does with a traverse that it replaces. */
   private readonly removedIds = new Set<string>();
   private outputSets = new Map<string, OutputSet>();
+  private readonly keepPositions: (changes: ChangeSet) => ChangeSet;
 
   constructor(
     reader: ProjectReader,
@@ -114,6 +119,7 @@ class UpdateRun {
     private readonly cyclicIds: ReadonlySet<string>,
   ) {
     this.project = new PendingProject(reader);
+    this.keepPositions = createPositionKeeper(request.ownChanges ?? {});
   }
 
   /** Returns the steps that are still stale after the last pass. */
@@ -163,7 +169,7 @@ class UpdateRun {
       readDependencies(project, projectId),
     );
     if (!outcome.ok) return outcome;
-    project.addChanges(outcome.value);
+    project.addChanges(this.keepPositions(outcome.value));
     for (const changes of Object.values(outcome.value.records ?? {}))
       for (const id of changes?.removeIds ?? []) this.removedIds.add(id);
     return createSuccess(
@@ -196,7 +202,7 @@ class UpdateRun {
     });
     for (const outputSet of changes.records?.outputSets?.put ?? [])
       this.outputSets.set(id, outputSet);
-    project.addChanges(changes);
+    project.addChanges(this.keepPositions(changes));
   }
 }
 
@@ -210,7 +216,8 @@ export async function planUpdate(
   const project = new PendingProject(reader);
   for (const id of request.detachedIds ?? []) {
     const followers = (await readDependencies(project, projectId)).getIndex().listFollowers(id);
-    project.addChanges({ points: { put: followers.map((point) => detachPoint(point, id)) } });
+    const put = followers.map((point) => editDeletedItem(point, detachPoint(point, id)));
+    project.addChanges({ points: { put } });
   }
   const cyclicIds = new Set<string>();
   for (;;) {

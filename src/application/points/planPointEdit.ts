@@ -2,8 +2,10 @@ import { initializeSiteHeight } from '@/domain/geodesy/initializeGeoreference';
 import type { ChangeSet } from '@/model/changeSet';
 import { createTypedObservation, type GnssObservation } from '@/model/observation';
 import type { SurveyPoint } from '@/model/point';
+import { getNameKey } from '@/model/pointNames';
 
 import { listRedirectedPoints } from '../codes/planCodeChanges';
+import { redirectDeletedCodes } from '../deletion/redirectDeletedCodes';
 import { setOwnLevel } from '../dependencies/storedOutputs';
 import { reduceShot } from '../measurement/planCapture';
 import type { ProjectReader } from '../projectReader';
@@ -95,10 +97,15 @@ export async function planPointEdit(
         ? setGridPosition(point, position)
         : setGeographicPosition(point, position);
   const recodedPoints = await listRedirectedPoints(reader, original, point.name);
+  const isRenamed =
+    point.name !== original.name && (await reader.getPoints(project.id)).findById(point.id);
+  const newNames = new Map(isRenamed ? [[getNameKey(original.name), point.name]] : []);
+  const deletions = { put: await redirectDeletedCodes(reader, project.id, newNames) };
   if (!point.observation || point.observation === original.observation) {
     return {
       project: { georeference: initializeSiteHeight(project.georeference, [point]) },
       points: { put: [point, ...recodedPoints] },
+      deletions,
     };
   }
   const {
@@ -108,5 +115,6 @@ export async function planPointEdit(
   return {
     project: { georeference },
     points: { put: [{ ...point, e, n, z: point.levelOrigin ? point.z : z }, ...recodedPoints] },
+    deletions,
   };
 }

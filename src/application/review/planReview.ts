@@ -157,7 +157,7 @@ export async function planReview(
   const { blocked, waitingCount, ...update } = await planUpdate(
     project,
     projectId,
-    { ...choices, ...scope },
+    { ...choices, ...scope, ownChanges },
     options,
   );
   const resultChanges = await listResultChanges(project, update.changes, options);

@@ -24,7 +24,10 @@ export const deletedPositionSchema = z.object({
   nextId: z.optional(z.string()),
 });
 
-type DeletedPosition = z.infer<typeof deletedPositionSchema>;
+export type DeletedPosition = z.infer<typeof deletedPositionSchema> & {
+  /** `previousId` accounts for every other entry of Recently deleted. It is never stored. */
+  isResolved?: boolean;
+};
 
 interface PagedItem {
   id: string;
@@ -86,10 +89,17 @@ function isCreatedAfter(item: PagedItem, other: PagedItem): boolean {
 function findRestoredOffset(
   page: readonly PagedItem[],
   item: PagedItem,
-  { offset, previousId, nextId }: DeletedPosition,
+  { offset, previousId, nextId, isResolved }: DeletedPosition,
 ): number {
-  if (page[offset - 1]?.id === previousId && page[offset]?.id === nextId) return offset;
+  const hasSameNeighbours = page[offset - 1]?.id === previousId && page[offset]?.id === nextId;
+  if (hasSameNeighbours && offset <= page.length) return offset;
   let index = page.findIndex(({ id }) => id === previousId) + 1;
+  if (isResolved) {
+    if (index > 0 || previousId === undefined) return index;
+    // The previous item has been deleted permanently.
+    const nextIndex = page.findIndex(({ id }) => id === nextId);
+    if (nextIndex >= 0) return nextIndex;
+  }
   while (index < page.length && page[index].id !== nextId && !isCreatedAfter(page[index], item))
     index++;
   return index;

@@ -56,8 +56,10 @@ export async function planDeletionChanges(
     if (previous) replacedDeletions.push(previous);
     if (deletion) {
       const { contents, ...summary } = deletion;
-      const positions = listPagedItems(previous?.contents ?? contents).map(
-        (item) => deletedPositions.get(item) ?? null,
+      const previousItems = listPagedItems(previous?.contents ?? contents);
+      const positions = listPagedItems(contents).map(
+        (item, index) =>
+          deletedPositions.get(item) ?? deletedPositions.get(previousItems[index]) ?? null,
       );
       summaries.push(summary);
       plan.putRecord('deletions', summary, summary);
