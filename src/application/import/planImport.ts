@@ -15,8 +15,10 @@ import type { PointList } from '@/model/pointList';
 import type { Project } from '@/model/project';
 import { applyLengthUnit, type LengthUnit, METRES_PER_UNIT } from '@/quantities/units';
 
+import { planUnitChange } from '../codes/planUnitChange';
 import { readCodeLibrary } from '../codes/readCodedDrawing';
 import { planLineRelinking } from '../geometry/planLineRelinking';
+import { PendingProject } from '../pendingProject';
 import type { ProjectReader } from '../projectReader';
 import { readProject } from '../readRecords';
 import { checkPositions, findProjectBounds, type NamedPosition } from './checkPositions';
@@ -188,13 +190,17 @@ export async function planImport(
     layers,
     suggestedUnit,
   };
+  const pendingProject = new PendingProject(reader).addChanges(
+    await planUnitChange(reader, projectId, { lengthUnit }),
+  );
+  pendingProject.addChanges(await planLineRelinking(pendingProject, layers.datasets));
   return {
     ...plan,
     replacesRecords:
       plan.names.replacedCount > 0 || (action === 'replace' && layers.existingNames.length > 0),
     notes: listNotes(contents, plan, project),
     changes: {
-      ...(await planLineRelinking(reader, layers.datasets)),
+      ...pendingProject.getChanges(),
       project: planProjectChanges(context, plan),
       points: { put: plan.names.points },
       datasets: { put: layers.datasets },

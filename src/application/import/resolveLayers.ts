@@ -1,3 +1,4 @@
+import { removeCrewSuffix } from '@/model/crew';
 import type { Dataset } from '@/model/dataset';
 import { createId } from '@/model/id';
 import { findSuffixedName, getNameKey } from '@/model/pointNames';
@@ -84,10 +85,10 @@ export async function resolveLayers(
       calculationId: null,
       createdAt: time,
     };
-    const existingDataset = takeDataset(
-      payload,
-      ({ name }) => getNameKey(name) === getNameKey(payload.name),
-    );
+    const nameKey = getNameKey(payload.name);
+    const existingDataset =
+      takeDataset(payload, ({ name }) => getNameKey(name) === nameKey) ??
+      takeDataset(payload, ({ name }) => getNameKey(removeCrewSuffix(name)) === nameKey);
     if (existingDataset) result.existingNames.push(existingDataset.name);
     if (!existingDataset || action === 'rename') {
       const name = findSuffixedName(payload.name, (candidate) =>

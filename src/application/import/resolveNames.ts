@@ -1,6 +1,7 @@
 import type { Job } from '@/core/job';
 import { computeDistance } from '@/domain/geometry/plane';
 import {
+  getFollowedId,
   isPlotted,
   MAX_POINT_CODE_LENGTH,
   MAX_POINT_NAME_LENGTH,
@@ -10,7 +11,7 @@ import type { PointList } from '@/model/pointList';
 import { findNextName, getNameKey } from '@/model/pointNames';
 import { truncateText } from '@/quantities/formatText';
 
-import { isSameLocation } from '../dependencies/storedOutputs';
+import { isSameLocation, setOwnLevel } from '../dependencies/storedOutputs';
 import {
   compareDuplicate,
   type DuplicateComparison,
@@ -73,6 +74,9 @@ function replacePoint(previous: SurveyPoint, point: SurveyPoint): SurveyPoint {
     distance < MAX_ROUNDING_DIFFERENCE &&
     (point.z === null || Math.abs(point.z - (previous.z ?? Infinity)) < MAX_ROUNDING_DIFFERENCE);
   if (isUnmoved) return { ...previous, ...description };
+  const isComputed = getFollowedId(previous.positionOrigin) !== null && !previous.observation;
+  if (distance < MAX_ROUNDING_DIFFERENCE && isComputed && !point.observation)
+    return { ...setOwnLevel(previous, point.z), ...description };
   // The elevation of a point with an observation derives from that observation.
   const keepsLevel =
     point.z === null && !point.observation && isPlotted(point) && isSameLocation(previous, point);
