@@ -1,14 +1,20 @@
 import type { AdjustedTraverse } from '@/model/fieldBook';
-import { getFollowedId, type OutputLink, type SurveyPoint } from '@/model/point';
+import {
+  getFollowedId,
+  hasIndependentLevel,
+  type OutputLink,
+  type SurveyPoint,
+} from '@/model/point';
 import { getNameKey } from '@/model/pointNames';
 import type { ProjectRecord } from '@/model/recordVersions';
 import { redirectIds } from '@/model/redirectIds';
 
+import { isSameValue } from '../dependencies/storedOutputs';
 import { hasSameCoordinates } from '../review/describeChanges';
 import type { MergeAnalysis } from './analyseMerge';
 import type { MergePair } from './groupDifferences';
 import { replaceNames } from './renameReferences';
-import type { AcceptedRecord, MergeResolution } from './resolveMerge';
+import { type AcceptedRecord, listAcceptedPoints, type MergeResolution } from './resolveMerge';
 
 interface PointCopy {
   /** As in the backup. */
@@ -17,20 +23,34 @@ interface PointCopy {
   newName: string;
 }
 
-/** A copy is detached, so work on a computed point stays on the original, which follows its source. */
+/** Whether the crews' versions of a point differ by more than the update of a common source. */
+function hasOwnValues(local: SurveyPoint, incoming: SurveyPoint, copy: SurveyPoint): boolean {
+  if (hasSameCoordinates(local, incoming)) return false;
+  const sourceId = getFollowedId(incoming.positionOrigin);
+  if (sourceId === null) return true;
+  const localLink = local.positionOrigin?.calculationId === sourceId && local.positionOrigin;
+  if (localLink && localLink.isDetached) return true;
+  // On a detached copy, their work would no longer follow the source.
+  if (getFollowedId(copy.positionOrigin) === null) return false;
+  return (
+    !localLink || ([local, incoming].some(hasIndependentLevel) && !isSameValue(local.z, incoming.z))
+  );
+}
+
 function listPointCopies(
   { pairs, local: { points } }: MergeAnalysis,
-  { pointCopyIds, names }: MergeResolution,
+  { pointCopyIds, names, accepted }: MergeResolution,
 ): PointCopy[] {
+  const pointsById = new Map(
+    points.concat(listAcceptedPoints(accepted)).map((point) => [point.id, point]),
+  );
   return pairs.flatMap(({ key, local, incoming }) => {
-    const copyId = pointCopyIds.get(key);
-    if (!copyId || !local || !incoming) return [];
+    const copy = pointsById.get(pointCopyIds.get(key) ?? '');
+    if (!copy || !local || !incoming) return [];
     const point = incoming.record as SurveyPoint;
-    const newName = names.get(copyId) ?? points.find(({ id }) => id === copyId)?.name;
-    const hasOwnPosition =
-      getFollowedId(point.positionOrigin) === null &&
-      !hasSameCoordinates(local.record as SurveyPoint, point);
-    return newName && hasOwnPosition ? { point, copyId, newName } : [];
+    return hasOwnValues(local.record as SurveyPoint, point, copy)
+      ? { point, copyId: copy.id, newName: names.get(copy.id) ?? copy.name }
+      : [];
   });
 }
 

@@ -3,7 +3,7 @@ import type { SurveyPoint } from '@/model/point';
 
 import { planUpdate } from '../dependencies/planUpdate';
 import { detachPoint } from '../dependencies/storedOutputs';
-import type { ProjectReader } from '../projectReader';
+import type { PendingProject } from '../pendingProject';
 import type { MergeAnalysis } from './analyseMerge';
 import { getPairRecord, isDifferent, type MergePair } from './groupDifferences';
 import type { MergeResolution } from './resolveMerge';
@@ -17,13 +17,14 @@ interface Orphans {
 }
 
 export async function findOrphans(
-  mergedProject: ProjectReader,
+  mergedProject: PendingProject,
   { local, pairs }: MergeAnalysis,
-  { acceptedKeys }: MergeResolution,
+  { acceptedKeys, pointCopyIds }: MergeResolution,
   options: JobOptions,
 ): Promise<Orphans> {
   const orphans: Orphans = { detachedPoints: [], obsoleteIds: new Set() };
-  const { changes } = await planUpdate(mergedProject, local.project.id, {}, options);
+  const request = { ownChanges: mergedProject.getChanges() };
+  const { changes } = await planUpdate(mergedProject, local.project.id, request, options);
   const { removeIds = [] } = changes.points ?? {};
   if (removeIds.length === 0) return orphans;
 
@@ -32,6 +33,7 @@ export async function findOrphans(
   const keptPointIds = listIds(
     (pair) => pair.kind === 'points' && isDifferent(pair) && pair.status !== 'changedThere',
   );
+  for (const id of pointCopyIds.values()) keptPointIds.add(id);
   const agreedSourceIds = listIds(
     (pair) =>
       (pair.kind === 'calculations' || pair.kind === 'datasets') &&

@@ -7,15 +7,19 @@ import type { PointList } from '@/model/pointList';
 
 import type { MergePair } from './groupDifferences';
 
-/** The edits that join each added point of `mergedPoints` to the point that it follows in the backup. */
+/**
+ * The edits that join each added point of `mergedPoints` to the point that it follows in the backup.
+ * The second versions of points, `copyIds`, follow none.
+ */
 export function* listCrewRestarts(
   pairs: readonly MergePair[],
+  copyIds: readonly string[],
   mergedPoints: PointList,
   rules: Pick<DrawingRules, 'library' | 'edits'>,
 ): Job<LineEdit[]> {
   const incomingPoints = new Map<string, SurveyPoint>();
   const incomingEdits: LineEdit[] = [];
-  const addedIds = new Set<string>();
+  const addedIds = new Set(copyIds);
   for (const { kind, local, incoming } of pairs) {
     if (incoming && kind === 'lineEdits') incomingEdits.push(incoming.record as LineEdit);
     if (!incoming || kind !== 'points') continue;

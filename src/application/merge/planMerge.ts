@@ -2,16 +2,23 @@ import { type Job, type JobOptions, runJob } from '@/core/job';
 import { includeIf, sortByKey } from '@/core/lists';
 import { scaleJobOptions } from '@/core/progress';
 import { mapInSlices, repeatInSlices } from '@/core/slices';
-import { type ChangeSet, type CollectionChanges, type RecordChanges } from '@/model/changeSet';
+import {
+  type ChangeSet,
+  type CollectionChanges,
+  convertToChangeSet,
+  type RecordChanges,
+} from '@/model/changeSet';
 import { mapCollections } from '@/model/collections';
 import { getReplicaId, type MergeBaseline } from '@/model/mergeBaseline';
 import {
   createMergeBaseline,
+  groupRecords,
   listRecordVersions,
   type RecordKind,
   type RecordVersion,
 } from '@/model/recordVersions';
 
+import { createPositionKeeper, planRestoredOrder } from '../deletion/restoredOrder';
 import { reduceObservedPoints } from '../georeference/planCalibrationRefresh';
 import { PendingProject } from '../pendingProject';
 import type { ProjectReader } from '../projectReader';
@@ -24,6 +31,7 @@ import { getPairRecord } from './groupDifferences';
 import { labelWithCrew } from './labelWithCrew';
 import { listCrewRestarts } from './listCrewRestarts';
 import { mergeLibraries } from './mergeLibraries';
+import { planCodeRedirection } from './planCodeRedirection';
 import { planRevisionRelinking } from './planRevisionRelinking';
 import { recomputeAdapted } from './recomputeAdapted';
 import { createReferenceRenamer } from './renameReferences';
@@ -80,6 +88,23 @@ function* buildCrewBaseline(
   return { ...baseline, acknowledgedUpdatedAt, crewName: request.crewName };
 }
 
+/** Returns the `createPositionKeeper` of the records that the merge takes out of Recently deleted. */
+async function addRestoredOrder(
+  project: PendingProject,
+  projectId: string,
+  { accepted }: MergeResolution,
+): Promise<(changes: ChangeSet) => ChangeSet> {
+  const lists = groupRecords(
+    accepted.flatMap(({ kind, previous, deleted }) =>
+      deleted && !previous ? { kind, record: deleted } : [],
+    ),
+  );
+  const pointIds = new Set(lists.points.map(({ id }) => id));
+  const { points, deletions } = await planRestoredOrder(project, projectId, pointIds);
+  project.addChanges({ deletions: { put: deletions } });
+  return createPositionKeeper(convertToChangeSet({ ...lists, points }));
+}
+
 export function isMergeEmpty({ pairs, differences, local, georeference }: MergeAnalysis): boolean {
   return (
     differences.length === 0 &&
@@ -111,17 +136,22 @@ export async function planMerge(
     versions.every(({ key }) => resolution.acceptedKeys.has(key)) ? id : [],
   );
   const changes = buildChangeSet(accepted, resolution.removed);
-  const project = new PendingProject(reader)
-    .addChanges(await planRevisionRelinking(reader, analysis, resolution, changes))
+  const project = new PendingProject(reader).addChanges(
+    await planCodeRedirection(reader, analysis, resolution, library),
+  );
+  const keepPositions = await addRestoredOrder(project, projectId, resolution);
+  project
+    .addChanges(keepPositions(await planRevisionRelinking(project, analysis, resolution, changes)))
     .addChanges({
       project: { georeference },
       records: { codeLibraries: { put: includeIf(isExtended, library) } },
       deletions: { removeIds: restoredIds },
     });
-  project.addChanges({
-    points: { put: await reduceObservedPoints(project, projectId, georeference, stepOptions) },
-  });
-  const restartJob = listCrewRestarts(pairs, await project.getPoints(projectId), {
+  const reducedPoints = await reduceObservedPoints(project, projectId, georeference, stepOptions);
+  project.addChanges(keepPositions({ points: { put: reducedPoints } }));
+  const localPoints = await reader.getPoints(projectId);
+  const copyIds = [...resolution.pointCopyIds.values()].filter((id) => !localPoints.findById(id));
+  const restartJob = listCrewRestarts(pairs, copyIds, await project.getPoints(projectId), {
     library,
     edits: await project.listRecords(projectId, 'lineEdits'),
   });
@@ -133,7 +163,7 @@ export async function planMerge(
     resolution,
     stepOptions,
   );
-  project.addChanges({ points: { put: detachedPoints } });
+  project.addChanges(keepPositions({ points: { put: detachedPoints } }));
 
   const versionJob = listRecordVersions(convertToContents(local.project, project.getChanges()));
   const writtenVersions = await runJob(versionJob, scaleJobOptions(options, 0.5, 1));

@@ -1,14 +1,14 @@
 import { dequal } from 'dequal/lite';
 
-import { openCalculation } from '@/calculators/openCalculation';
 import type { JobOptions } from '@/core/job';
 import { requireValue } from '@/core/outcome';
 import { createCheckpoint } from '@/core/progress';
 import type { DependencyEntry } from '@/model/dependency';
 import type { PointList } from '@/model/pointList';
 
-import { planCalculation } from '../calculations/planCalculationSave';
-import type { PendingProject } from '../pendingProject';
+import { calculationDerivation } from '../calculations/calculationDerivation';
+import { readDependencies } from '../dependencies/readDependencies';
+import { PendingProject } from '../pendingProject';
 import type { MergeAnalysis } from './analyseMerge';
 import { renameDatasetLinks } from './renameReferences';
 import type { MergeResolution } from './resolveMerge';
@@ -45,9 +45,15 @@ export async function recomputeAdapted(
       request.gridChoice === 'convert' ||
       !dequal({ ...calculation, title: record.title }, record) ||
       (entry && hasReorderedQuery(entry, await project.getPoints(projectId)));
-    const openedCalculation = isAdapted && openCalculation(calculation);
-    const outcome =
-      openedCalculation && (await planCalculation(project, openedCalculation, options));
-    if (outcome && outcome.ok) project.addChanges(outcome.value);
+    if (!isAdapted) continue;
+    const reader = new PendingProject(project).addChanges({ calculations: { put: [calculation] } });
+    const outcome = await calculationDerivation.planRefresh(
+      reader,
+      projectId,
+      record.id,
+      options,
+      () => readDependencies(reader, projectId),
+    );
+    if (outcome.ok) project.addChanges(outcome.value);
   }
 }

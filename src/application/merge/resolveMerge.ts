@@ -8,7 +8,14 @@ import { listOriginIds } from '../dependencies/dependencyIndex';
 import { detachPoint } from '../dependencies/storedOutputs';
 import type { MergeAnalysis } from './analyseMerge';
 import { assignPointNames, type NameAssignment } from './assignPointNames';
-import { getMergeChoice, type MergeChoice, type MergeChoices } from './groupDifferences';
+import {
+  getMergeChoice,
+  getPairRecord,
+  isDifferent,
+  type MergeChoice,
+  type MergeChoices,
+  type MergePair,
+} from './groupDifferences';
 
 /** A record of the backup that the merge writes. */
 export interface AcceptedRecord {
@@ -30,15 +37,24 @@ export interface MergeResolution extends NameAssignment {
   acceptedKeys: Set<string>;
 }
 
-/** A copy follows no calculation and produces no dataset, because its original does. */
-function copyRecord(kind: RecordKind, record: ProjectRecord): ProjectRecord {
+/**
+ * A copy of a calculation produces no dataset, because its original does. A copy of a point follows
+ * only `calculationIds`: any other source has been declined, or names its output by the original's id.
+ */
+function copyRecord(
+  kind: RecordKind,
+  record: ProjectRecord,
+  calculationIds: ReadonlySet<string>,
+): ProjectRecord {
   const copy = { ...record, id: createId() };
   if (kind === 'calculations') return { ...copy, status: 'draft', result: null };
   if (kind !== 'points') return copy;
-  return listOriginIds(copy as SurveyPoint).reduce(detachPoint, copy as SurveyPoint);
+  return listOriginIds(copy as SurveyPoint)
+    .filter((id) => !calculationIds.has(id))
+    .reduce(detachPoint, copy as SurveyPoint);
 }
 
-function listAcceptedPoints(accepted: readonly AcceptedRecord[]): SurveyPoint[] {
+export function listAcceptedPoints(accepted: readonly AcceptedRecord[]): SurveyPoint[] {
   return accepted.flatMap(({ kind, record }) => (kind === 'points' ? (record as SurveyPoint) : []));
 }
 
@@ -71,11 +87,20 @@ export function* resolveMerge(
   const removed: RecordVersion[] = [];
   const pointCopyIds = findEarlierCopyIds(analysis);
   const acceptedKeys = new Set<string>();
-  for (const { kind, key, status, local, incoming } of pairs) {
-    const isNewer = status === 'added' || status === 'changedThere';
-    const choice = choicesByKey.get(key) ?? (isNewer ? 'incoming' : 'local');
+  const getChoice = ({ key, status }: MergePair): MergeChoice =>
+    choicesByKey.get(key) ??
+    (status === 'added' || status === 'changedThere' ? 'incoming' : 'local');
+  const agreedCalculationIds = new Set(
+    pairs
+      .filter(({ kind, incoming }) => kind === 'calculations' && incoming)
+      .filter((pair) => !isDifferent(pair) || getChoice(pair) === 'incoming')
+      .map((pair) => getPairRecord(pair).id),
+  );
+  for (const pair of pairs) {
+    const { kind, key, local, incoming } = pair;
+    const choice = getChoice(pair);
     if (choice === 'both' && incoming) {
-      const record = copyRecord(kind, incoming.record);
+      const record = copyRecord(kind, incoming.record, agreedCalculationIds);
       accepted.push({ kind, record });
       if (kind === 'points') pointCopyIds.set(key, record.id);
     }
