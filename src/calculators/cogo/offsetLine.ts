@@ -135,7 +135,8 @@ export const offsetLineCalculator = defineCalculator({
     );
     const geometry = {
       lines: [createLine('offset', parallel.vertices, parallel.isClosed)],
-      stations: points.map(createOutputStation),
+      // At 0 the corners are those of the source line, which has its own labels.
+      stations: input.offset === 0 ? [] : points.map(createOutputStation),
     };
     const sourceShape = drawLine(createLine('reference', line.vertices, line.isClosed));
     return {

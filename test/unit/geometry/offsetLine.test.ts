@@ -94,3 +94,14 @@ test('a circle keeps its area and has a concentric offset', () => {
     computeFromLine('offset-line', circle, { offset: '0.7' }).result.report.headline[0].value,
   ).toBeCloseTo(2 * Math.PI, 2);
 });
+
+test.each([
+  ['0', []],
+  ['2', ['OS1', 'OS2']],
+])('an offset of %s draws the stations %j', (offset, expectedNames) => {
+  const line = { vertices: RECTANGLE.slice(0, 2), isClosed: false };
+  const { geometry, report } = computeFromLine('offset-line', line, { offset }).result;
+  expect(geometry.stations.map(({ name }) => name)).toEqual(expectedNames);
+  expect(geometry.lines).toHaveLength(1);
+  expect(report.points).toHaveLength(2);
+});
