@@ -193,6 +193,7 @@ class UpdateRun {
     const changes = reconcileOutputs({
       projectId,
       entry: outcome.value,
+      previousOutputs: step.entry.outputs,
       locatesMarks: description.locatesMarks,
       followers: step.followerIds.flatMap((pointId) => inputs.points.findById(pointId) ?? []),
       outputSet: this.outputSets.get(id),

@@ -9,6 +9,7 @@ import type { SurveyPoint } from '@/model/point';
 import { createNameReserver } from '@/model/pointNames';
 import type { OutputPoint } from '@/model/report';
 
+import { adoptOutputs } from './adoptOutputs';
 import type { ProjectInputs } from './projectInputs';
 import {
   createFollower,
@@ -36,6 +37,8 @@ export interface UpdateChoices {
 interface Reconciliation {
   projectId: string;
   entry: DependencyEntry;
+  /** Those of `entry` before this update. They equal its own if the user has calculated it. */
+  previousOutputs: readonly OutputPoint[];
   locatesMarks: boolean;
   followers: readonly SurveyPoint[];
   outputSet: OutputSet | undefined;
@@ -97,9 +100,15 @@ export function reconcileOutputs(request: Reconciliation): ChangeSet {
   for (const { positionOrigin } of followers)
     if (positionOrigin?.calculationId === entry.id) knownKeys.add(positionOrigin.key);
   const newOutputs = new Set(entry.outputs.filter(({ key }) => !knownKeys.has(key)));
-  const newOutputsByName = new Map<string | undefined, OutputPoint>(
-    [...newOutputs].map((output) => [output.name, output]),
-  );
+  const adoptedOutputs = adoptOutputs({
+    lookup,
+    followers,
+    newOutputs,
+    earlierOutputLists: [
+      request.previousOutputs,
+      outputSet?.knownKeys.map((key) => ({ key })) ?? [],
+    ],
+  });
   const put: SurveyPoint[] = [];
   const removedIds = new Set<string>();
   for (const point of followers) {
@@ -107,8 +116,7 @@ export function reconcileOutputs(request: Reconciliation): ChangeSet {
     if (hasOutdatedLevel(point, lookup))
       put.push(reconcileLevel(point, lookup, request.inputs.grid));
     if (!origin || !hasOutdatedPosition(point, lookup)) continue;
-    // A row that was deleted and typed again has a new key. The review lists its point as moved.
-    const output = lookup.points.get(origin.key) ?? newOutputsByName.get(origin.name);
+    const output = lookup.points.get(origin.key) ?? adoptedOutputs.get(origin.key);
     if (output) {
       newOutputs.delete(output);
       put.push(reconcilePosition(point, output, request));

@@ -16,7 +16,7 @@ import { type OutputLevel, type OutputPoint } from '@/model/report';
 const MIN_MOVEMENT = 1e-6;
 
 /** In metres. Within the width of a peg, a measured level still describes the position. */
-const SAME_LOCATION_TOLERANCE = 0.025;
+export const SAME_LOCATION_TOLERANCE = 0.025;
 
 /** The outputs of one result, by key. */
 export interface OutputLookup {

@@ -16,9 +16,19 @@ const ON_GRID_DISTANCE = 0.01;
 const LABEL_RADIUS = 8;
 const MAX_LABEL_LENGTH = 20;
 const POSITION_KEY_PREFIX = 'position:';
+const POSITION_KEY_PATTERN = new RegExp(`^(.*)${POSITION_KEY_PREFIX}(-?\\d+),(-?\\d+)$`);
 
 function createPositionKey({ e, n }: PlanePoint): string {
   return `${POSITION_KEY_PREFIX}${Math.round(e * 1000)},${Math.round(n * 1000)}`;
+}
+
+/**
+ * The drawn position in the key of a numbered mark, or in a key that adds `prefix` to it, as that of
+ * its offset peg does. Null for any other key.
+ */
+export function parsePositionKey(key: string): (PlanePoint & { prefix: string }) | null {
+  const match = POSITION_KEY_PATTERN.exec(key);
+  return match && { prefix: match[1], e: Number(match[2]) / 1000, n: Number(match[3]) / 1000 };
 }
 
 /** Whether the name of `mark` depends on the order of the entities in the drawing. */

@@ -14,6 +14,8 @@ import { computeCentroid } from './similarity';
 /** Maps the index of a part in one revision of a drawing to that in the next, or to `MISSING_INDEX`. */
 export type IndexMatcher = (index: number) => number;
 
+export type GroupedPosition = PlanePoint & { group: string };
+
 interface Feature extends PlanePoint {
   index: number;
   /** Only features of one group can match. */
@@ -112,6 +114,16 @@ export function matchInstances(before: Linework, after: Linework): IndexMatcher 
     instances.map((instance, index) =>
       createFeature([instance], index, blocks[instance.blockIndex]?.name ?? ''),
     );
+  return matchFeatures(listFeatures(before), listFeatures(after));
+}
+
+/** Only positions of one `group` can match. */
+export function matchPositions(
+  before: readonly GroupedPosition[],
+  after: readonly GroupedPosition[],
+): IndexMatcher {
+  const listFeatures = (positions: readonly GroupedPosition[]): Feature[] =>
+    positions.map(({ e, n, group }, index) => createFeature([{ e, n }], index, group));
   return matchFeatures(listFeatures(before), listFeatures(after));
 }
 
