@@ -128,7 +128,7 @@ function ReviewChanges({
   );
 }
 
-/** What a write would add, move, recode, remove and recalculate. */
+/** What a write would add, move, rename, recode, remove and recalculate. */
 export function ReviewView({ state, onOpenPath }: ReviewViewProps): ReactElement {
   const { review, progress, choices, setChoices } = state;
   // A long review follows the first paint, in a render that is sliced.

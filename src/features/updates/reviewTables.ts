@@ -69,6 +69,15 @@ export function* buildReviewTables(changes: readonly PointChange[]): Job<ReportT
       listPositionColumns(),
     ),
     yield* buildTableInSlices(
+      'renamed',
+      t('Points that would be renamed'),
+      editedPoints.filter(({ before, after }) => before.name !== after.name),
+      [
+        ['point', t('Point'), 'text', ({ before }) => before.name],
+        ['new_name', t('New name'), 'text', ({ after }) => after.name],
+      ],
+    ),
+    yield* buildTableInSlices(
       'recoded',
       t('Points that would be recoded'),
       editedPoints.filter(({ before, after }) => before.code !== after.code),
