@@ -18,6 +18,10 @@ const outputLinkSchema = z.object({
   /** The output's name and code when the point last followed it. The point's own can differ. */
   name: z.optional(z.string()),
   code: z.optional(z.nullable(z.string())),
+  /** `name` states a chainage. */
+  hasChainageName: z.optional(z.literal(true)),
+  /** The point awaits a new name, and has left the location that `name` denotes. */
+  isRelocated: z.optional(z.literal(true)),
   /** On a level link: the elevation that the point gets back when the level is withdrawn. */
   previousZ: z.optional(z.nullable(z.number())),
   /** On a level link: an adjustment replaced the point's own elevation, which remains its input. */

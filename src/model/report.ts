@@ -52,6 +52,10 @@ export interface OutputPoint extends SpatialPoint {
   isDesign?: true;
   /** The user typed `name`, so it is kept even if the calculator's outputs are unnamed. */
   hasTypedName?: true;
+  /** `name` states a chainage that can change under one `key`, so the name of a stored point follows it. */
+  hasChainageName?: true;
+  /** `key` and `name` state a chainage. A stored point at this location takes both when its key is gone. */
+  hasChainageKey?: true;
 }
 
 /** A computed elevation that the user can write to the project point called `name`. */

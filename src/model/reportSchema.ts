@@ -91,6 +91,8 @@ export const outputPointSchema: z.ZodMiniType<OutputPoint> = z.looseObject({
   ...positionShape,
   z: z.nullable(z.number()),
   isDesign: z.optional(z.literal(true)),
+  hasChainageName: z.optional(z.literal(true)),
+  hasChainageKey: z.optional(z.literal(true)),
 });
 
 export const outputLevelSchema: z.ZodMiniType<OutputLevel> = z.looseObject({

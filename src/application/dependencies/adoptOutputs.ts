@@ -7,7 +7,7 @@ import type { PlanePoint } from '@/model/geometry';
 import { getFollowedId, isPlotted, type OutputLink, type SurveyPoint } from '@/model/point';
 import type { OutputPoint } from '@/model/report';
 
-import { type OutputLookup, SAME_LOCATION_TOLERANCE } from './storedOutputs';
+import { followsOutputName, type OutputLookup, SAME_LOCATION_TOLERANCE } from './storedOutputs';
 
 /** The link and position of a point whose output key no longer exists. */
 type Orphan = OutputLink & PlanePoint;
@@ -44,10 +44,12 @@ const matchByName: OutputMatcher = (orphans, outputs) => {
   );
 };
 
-/** A key that states a position changes with the unit or grid. */
+/** A key that states a chainage or a position changes with the unit or grid. */
 const matchByLocation: OutputMatcher = (orphans, outputs) => {
   const isSameKind = (orphan: Orphan, output: OutputPoint): boolean =>
-    orphan.name === output.name || (hasPositionKey(orphan) && hasPositionKey(output));
+    orphan.name === output.name ||
+    followsOutputName(orphan, output) ||
+    (hasPositionKey(orphan) && hasPositionKey(output));
   return completeJob(matchByProximity(orphans, outputs, SAME_LOCATION_TOLERANCE)).map(
     (output, index) => (output && isSameKind(orphans[index], output) ? output : undefined),
   );

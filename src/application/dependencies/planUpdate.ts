@@ -12,6 +12,7 @@ import { PendingProject } from '../pendingProject';
 import type { ProjectReader } from '../projectReader';
 import { DependencyNode } from './dependencyNode';
 import { type Derivation, type EntryDescription } from './derivation';
+import { listRenames, planNameRedirection } from './planNameRedirection';
 import { readProjectInputs } from './projectInputs';
 import { type Dependencies, readDependencies } from './readDependencies';
 import { reconcileOutputs, type UpdateChoices } from './reconcileOutputs';
@@ -155,10 +156,12 @@ class UpdateRun {
   }
 
   private async refreshEntry(
-    { entry, derivation }: UpdateStep,
+    { entry: listedEntry, derivation }: UpdateStep,
     options: JobOptions,
   ): Promise<Outcome<DependencyEntry | undefined>> {
     const { project, projectId } = this;
+    // An earlier step of this pass can have renamed the rows of a level book.
+    const entry = project.findChangedEntry(listedEntry.id) ?? listedEntry;
     if (this.cyclicIds.has(entry.id)) return createFailure('cycle', [], CYCLE_REASON);
     const inputs = await readProjectInputs(project, projectId, [entry]);
     const node = await runJob(new DependencyNode(entry).compareAll(inputs));
@@ -203,7 +206,12 @@ class UpdateRun {
     });
     for (const outputSet of changes.records?.outputSets?.put ?? [])
       this.outputSets.set(id, outputSet);
+    const renames = listRenames(inputs.points, changes);
     project.addChanges(this.keepPositions(changes));
+    if (renames.length > 0)
+      project.addChanges(
+        this.keepPositions(await planNameRedirection(project, projectId, renames)),
+      );
   }
 }
 

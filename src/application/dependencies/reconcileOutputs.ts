@@ -16,11 +16,13 @@ import {
   createOutputLookup,
   detachPoint,
   findFollowedLevel,
+  findRevisedName,
   followOutput,
   hasOutdatedLevel,
   hasOutdatedPosition,
   isSameLocation,
   type OutputLookup,
+  renameFollower,
   setOwnLevel,
 } from './storedOutputs';
 
@@ -80,19 +82,15 @@ function reconcilePosition(
 function createNewPoints(
   outputs: readonly OutputPoint[],
   { prefix, code }: OutputSet,
-  removedIds: ReadonlySet<string>,
-  { projectId, entry, inputs }: Reconciliation,
+  reserveName: (name: string) => string,
+  { projectId, entry }: Reconciliation,
 ): SurveyPoint[] {
-  const reserveName = createNameReserver((name) => {
-    const point = inputs.points.findByName(name);
-    return point !== undefined && !removedIds.has(point.id);
-  });
   return outputs.map((output) =>
     createFollower(projectId, entry.id, output, reserveName(prefix + output.name), code),
   );
 }
 
-/** Makes the points that follow `entry` agree with its outputs: moved, recoded, removed and added. */
+/** Makes the points that follow `entry` agree with its outputs: moved, renamed, recoded, removed and added. */
 export function reconcileOutputs(request: Reconciliation): ChangeSet {
   const { entry, followers, outputSet, choices, relevantChoices } = request;
   const lookup = createOutputLookup(entry);
@@ -111,6 +109,7 @@ export function reconcileOutputs(request: Reconciliation): ChangeSet {
   });
   const put: SurveyPoint[] = [];
   const removedIds = new Set<string>();
+  const renamesById = new Map<string, { point: SurveyPoint; output: OutputPoint; name: string }>();
   for (const point of followers) {
     const origin = point.positionOrigin;
     if (hasOutdatedLevel(point, lookup))
@@ -119,19 +118,28 @@ export function reconcileOutputs(request: Reconciliation): ChangeSet {
     const output = lookup.points.get(origin.key) ?? adoptedOutputs.get(origin.key);
     if (output) {
       newOutputs.delete(output);
-      put.push(reconcilePosition(point, output, request));
+      const movedPoint = reconcilePosition(point, output, request);
+      const name = findRevisedName(point, output);
+      if (name) renamesById.set(point.id, { point: movedPoint, output, name });
+      else put.push(movedPoint);
       continue;
     }
     relevantChoices.add('keepsOrphans');
     if (choices.keepsOrphans) put.push(detachPoint(point, entry.id));
     else removedIds.add(point.id);
   }
+  const reserveName = createNameReserver((name) => {
+    const point = request.inputs.points.findByName(name);
+    return point !== undefined && !removedIds.has(point.id) && !renamesById.has(point.id);
+  });
+  for (const { point, output, name } of renamesById.values())
+    put.push(renameFollower(point, output, reserveName(name)));
   const removeIds = [...removedIds];
   if (!outputSet) return { points: { put, removeIds } };
   if (newOutputs.size > 0) relevantChoices.add('omitsNewPoints');
   const newPoints = choices.omitsNewPoints
     ? []
-    : createNewPoints([...newOutputs], outputSet, removedIds, request);
+    : createNewPoints([...newOutputs], outputSet, reserveName, request);
   const outputKeys = entry.outputs.map(({ key }) => key);
   const outputSets = {
     put: includeIf(!dequal(outputKeys, outputSet.knownKeys), {

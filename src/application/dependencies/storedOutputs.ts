@@ -1,3 +1,4 @@
+import { requireValue } from '@/core/outcome';
 import { computeDistance } from '@/domain/geometry/plane';
 import type { DependencyEntry } from '@/model/dependency';
 import type { PlanePoint } from '@/model/geometry';
@@ -17,6 +18,8 @@ const MIN_MOVEMENT = 1e-6;
 
 /** In metres. Within the width of a peg, a measured level still describes the position. */
 export const SAME_LOCATION_TOLERANCE = 0.025;
+
+const CONFLICT_SUFFIX = /(_\d+)+$/;
 
 /** The outputs of one result, by key. */
 export interface OutputLookup {
@@ -51,12 +54,37 @@ function isRecoded({ code }: OutputLink, output: OutputPoint): boolean {
   return code !== undefined && code !== output.code;
 }
 
+/** A number identifies its point and stays. A chainage describes the position, so it must change. */
+export function followsOutputName(link: OutputLink, output: OutputPoint): boolean {
+  return output.hasChainageKey
+    ? link.key !== output.key
+    : Boolean(link.hasChainageName ?? output.hasChainageName);
+}
+
+/**
+ * The name of `point` with the name of `output` in place of the one that it last followed, before
+ * conflicts are resolved. Null when it keeps its name, as it does once the user has replaced that part.
+ */
+export function findRevisedName(
+  { name, positionOrigin: link }: SurveyPoint,
+  output: OutputPoint,
+): string | null {
+  if (!link?.name || link.name === output.name || !followsOutputName(link, output)) return null;
+  // A merge adds the suffix of a point to its link and output too.
+  const [pointName, oldName, newName] = [name, link.name, output.name].map((text) =>
+    text.replace(CONFLICT_SUFFIX, ''),
+  );
+  return oldName !== newName && pointName.endsWith(oldName)
+    ? pointName.slice(0, -oldName.length) + output.name
+    : null;
+}
+
 /** Whether `point` follows a position of `lookup` that has changed or no longer exists. */
 export function hasOutdatedPosition(point: SurveyPoint, lookup: OutputLookup): boolean {
   const origin = point.positionOrigin;
   if (!origin || getFollowedId(origin) !== lookup.id) return false;
   const output = lookup.points.get(origin.key);
-  if (!output || isRecoded(origin, output)) return true;
+  if (!output || isRecoded(origin, output) || findRevisedName(point, output)) return true;
   const isLevelCurrent = hasIndependentLevel(point) || isSameValue(point.z, output.z);
   return !(isSameValue(point.e, output.e) && isSameValue(point.n, output.n) && isLevelCurrent);
 }
@@ -79,9 +107,16 @@ export function hasOutdatedLevel({ levelOrigin, z }: SurveyPoint, lookup: Output
 
 export function createOutputLink(
   calculationId: string,
-  { key, name, code, isDesign }: OutputPoint,
+  { key, name, code, isDesign, hasChainageName }: OutputPoint,
 ): OutputLink {
-  return { calculationId, key, name, code, ...(isDesign && { isDesign }) };
+  return {
+    calculationId,
+    key,
+    name,
+    code,
+    ...(isDesign && { isDesign }),
+    ...(hasChainageName && { hasChainageName }),
+  };
 }
 
 /** A new point that follows `output`. `code` replaces that of the output. */
@@ -107,7 +142,23 @@ export function createFollower(
   });
 }
 
-/** Moves `point` to `output`. It keeps a levelled or typed elevation only while it is the same mark. */
+/** The properties of `link` that stay while `point` has a name that derives from an earlier output. */
+function getRetainedNaming(
+  point: SurveyPoint,
+  link: OutputLink,
+  output: OutputPoint,
+): Partial<OutputLink> {
+  const { key, name = output.name } = link;
+  if (output.hasChainageKey && key === output.key) return { name };
+  if (!findRevisedName(point, output)) return {};
+  const isRelocated = link.isRelocated ?? !isSameLocation(point, output);
+  return { name, hasChainageName: true, ...(isRelocated && { isRelocated }) };
+}
+
+/**
+ * Moves `point` to `output`. It keeps a levelled or typed elevation only while it is the same mark. A
+ * point that needs a new name stays outdated until `renameFollower`, so that a review lists the name.
+ */
 export function followOutput(
   point: SurveyPoint,
   calculationId: string,
@@ -130,9 +181,21 @@ export function followOutput(
       ...(hasOwnLevel && { hasOwnLevel }),
       ...(givenPosition && { givenPosition }),
       ...(isAuxiliary && { isAuxiliary }),
+      ...(oldLink && getRetainedNaming(point, oldLink, output)),
     },
     levelOrigin: keepsLevel ? point.levelOrigin : null,
   };
+}
+
+/** Gives `point` the name `name`, which derives from that of `output`. */
+export function renameFollower(point: SurveyPoint, output: OutputPoint, name: string): SurveyPoint {
+  const {
+    hasChainageName: _hasChainageName,
+    isRelocated: _isRelocated,
+    ...link
+  } = requireValue(point.positionOrigin, 'positionOrigin');
+  const positionOrigin = { ...link, ...createOutputLink(link.calculationId, output) };
+  return { ...point, name, positionOrigin };
 }
 
 /** Gives `point` the elevation `z`, which its calculation then leaves as it is. */

@@ -158,7 +158,16 @@ export const chainageOffsetCalculator = defineCalculator({
   buildReport({ alignment, rows, design }, input) {
     const findsCoordinates = input.find === 'coordinates';
     const points: OutputPoint[] = findsCoordinates
-      ? rows.map(({ key, name, e, n, z }) => ({ key, name, code: null, e, n, z, isDesign: true }))
+      ? rows.map(({ key, name, e, n, z }) => ({
+          key,
+          name,
+          code: null,
+          e,
+          n,
+          z,
+          isDesign: true,
+          hasChainageName: true,
+        }))
       : [];
     const geometry = {
       lines: [sliceCentreline(alignment, rows)],

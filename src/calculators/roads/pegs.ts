@@ -81,7 +81,16 @@ export function buildPegRows(
     const createPeg = (offset: number, key: string, code: string): OutputPoint => {
       const position = offset === 0 ? centre : centreline.computePosition(station.distance, offset);
       const z = design?.computeLevel(position) ?? null;
-      return { key, name: namePrefix + key, code, e: position.e, n: position.n, z, isDesign: true };
+      return {
+        key,
+        name: namePrefix + key,
+        code,
+        e: position.e,
+        n: position.n,
+        z,
+        isDesign: true,
+        ...(station.label === null && { hasChainageKey: true }),
+      };
     };
     const createSidePeg = ({ side, letter, offset, code }: typeof left): SidePeg | null => {
       const origin = roadString ? roadString.findOffset(station.distance, side) : 0;

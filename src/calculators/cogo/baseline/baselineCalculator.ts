@@ -180,11 +180,12 @@ function listOutputPoints(rows: BaselineRow[], { points }: BaselineForm): Output
     return rows.map(({ name, foot }, index) =>
       createOutputPoint(points[index].rowId, `${name}-foot`, foot),
     );
-  return rows.flatMap(({ key, name, e, n, foot, hasTypedName }) =>
+  return rows.flatMap(({ key, name, e, n, foot, hasTypedName, hasChainageName }) =>
     key
       ? {
           ...createOutputPoint(key, name, { e, n, z: foot.z }),
           ...(hasTypedName && { hasTypedName }),
+          ...(hasChainageName && { hasChainageName }),
         }
       : [],
   );

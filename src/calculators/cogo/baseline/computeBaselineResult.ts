@@ -21,6 +21,7 @@ interface RowIdentity {
   key: string | null;
   name: string;
   hasTypedName?: true;
+  hasChainageName?: true;
   /** The elevation of a measured point. */
   z?: number | null;
 }
@@ -84,7 +85,7 @@ function computeRows(
     input.positions.map(({ rowId, name, chainage, offset }) => ({
       key: rowId,
       name: name || formatPositionName(chainage, offset, format),
-      ...(name !== '' && { hasTypedName: true }),
+      ...(name ? { hasTypedName: true } : { hasChainageName: true }),
     })),
   );
 }
