@@ -1,4 +1,5 @@
 import type { CalculatorDefinition } from '@/calculators/core/definition';
+import { followCutCorner } from '@/calculators/traverses/area/cutCorner';
 import { findLine } from '@/domain/geometry/blocks';
 import { getLineName } from '@/domain/stakeout/stakeTarget';
 import type { Linework } from '@/model/datasets/linework';
@@ -54,6 +55,6 @@ export function reviseLineDraft(
     path &&
     revisePathDraft(definition, draft, { before: oldPath, after: path, keepsIndices }, points);
   return newDraft
-    ? { ...newDraft, sourceLine }
+    ? { ...followCutCorner(draft, newDraft), sourceLine }
     : { ...draft, sourceLine: { ...oldSource, lineIndex: MISSING_INDEX } };
 }

@@ -4,6 +4,7 @@ import { createRow } from '@/calculators/core/draft';
 import { NEXT_STEPS } from '@/calculators/nextSteps';
 import { findCalculator } from '@/calculators/registry';
 
+import { pickPosition, planDrawingImport, planLineCalculation } from '../../support/mapCommands';
 import { ProjectDriver } from '../../support/projectDriver';
 
 const CUT_TEXTS = { cutRule: 'parallel', cutArea: '1000' };
@@ -69,3 +70,34 @@ test.each(['3', 'C3'])(
     expect(await driver.listStaleNames()).toEqual([]);
   },
 );
+
+describe('a cut-off on the east side of a drawn square', () => {
+  let driver, id;
+  const importLot = async (...corners) => {
+    const vertices = corners.map((corner) => `10 ${corner.replace(' ', ' 20 ')}`).join(' ');
+    return driver.saveCorrection(
+      await planDrawingImport(driver, [`LWPOLYLINE 8 LOT 70 1 ${vertices}`]),
+    );
+  };
+
+  beforeEach(async () => {
+    driver = await ProjectDriver.create();
+    await importLot('0 0', '0 100', '100 100', '100 0');
+    const { line } = await pickPosition(driver, 0, 30);
+    const texts = { ...CUT_TEXTS, cutCorner: '3' };
+    const { value } = await planLineCalculation(driver, line, 'area', texts);
+    await driver.writeChanges(value);
+    id = value.calculations.put[0].id;
+  });
+
+  test('stays there when the drawing gains a vertex', async () => {
+    await importLot('0 0', '0 40', '0 100', '100 100', '100 0');
+    expect(await listCutEnds(driver, id)).toEqual(['90 0', '90 100']);
+    expect(await driver.listStaleNames()).toEqual([]);
+  });
+
+  test('is not updated when the drawing loses its corner', async () => {
+    const { blocked } = await importLot('0 0', '0 100', '100 0');
+    expect(blocked).toMatchObject([{ id }]);
+  });
+});
