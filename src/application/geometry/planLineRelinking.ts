@@ -2,6 +2,7 @@ import { buildingCalculator } from '@/calculators/buildings/buildingCalculator';
 import { getMarkedDrawingId } from '@/calculators/buildings/markText';
 import { openCalculation } from '@/calculators/openCalculation';
 import { findCalculator } from '@/calculators/registry';
+import { listNumberedLines, reviseNumberedLines } from '@/calculators/surfaces/lineFilters';
 import { type Job, runJob } from '@/core/job';
 import { mapInSlices, mapWithJobs } from '@/core/slices';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
@@ -57,9 +58,14 @@ function findLineworkLink(design: DesignLink): LineworkLink | null {
 }
 
 /** The marks of a building can be on any line of its drawing. */
-function findDraftLink({ draft }: Calculation): LineworkLink | undefined {
+function listDraftLinks({ draft }: Calculation): LineworkLink[] {
+  if (draft.sourceLine) return [draft.sourceLine];
   const datasetId = getMarkedDrawingId(draft);
-  return datasetId ? { datasetId, lineIndex: Infinity } : draft.sourceLine;
+  return datasetId ? [{ datasetId, lineIndex: Infinity }] : listNumberedLines(draft);
+}
+
+function hasLineLink(calculation: Calculation, datasetId: string): boolean {
+  return listDraftLinks(calculation).some((link) => link.datasetId === datasetId);
 }
 
 /** The records that link lines of one dataset. */
@@ -85,7 +91,7 @@ function listLineIndices(
 ): number[] {
   return [
     ...pegs.map(({ design }) => findLineworkLink(design)),
-    ...calculations.map(findDraftLink),
+    ...calculations.flatMap(listDraftLinks),
   ].flatMap((link) => (link?.datasetId === datasetId ? link.lineIndex : []));
 }
 
@@ -94,9 +100,10 @@ async function readLinkedCalculations(
   projectId: string,
   datasetId: string,
 ): Promise<Calculation[]> {
-  const candidates = (await reader.listCalculations(projectId)).filter(
-    ({ type }) => type === buildingCalculator.type || findCalculator(type)?.fields.hasArcs,
-  );
+  const candidates = (await reader.listCalculations(projectId)).filter(({ type }) => {
+    const fields = findCalculator(type)?.fields ?? {};
+    return type === buildingCalculator.type || 'hasArcs' in fields || 'boundaryLayer' in fields;
+  });
   if (candidates.length === 0) return [];
   const readerIds = new Set(
     (await reader.listDependencies(projectId))
@@ -107,8 +114,8 @@ async function readLinkedCalculations(
   const summaries = candidates.filter(
     ({ id, status }) => status !== 'computed' || readerIds.has(id),
   );
-  return (await readRecords(summaries, reader.getCalculation)).filter(
-    (calculation) => findDraftLink(calculation)?.datasetId === datasetId,
+  return (await readRecords(summaries, reader.getCalculation)).filter((calculation) =>
+    hasLineLink(calculation, datasetId),
   );
 }
 
@@ -172,11 +179,11 @@ async function planDatasetRelinking(
   // It keeps the old revision in its link, so it is stale until the review computes it.
   function* relinkCalculation(storedCalculation: Calculation): Job<Calculation> {
     const { calculation, definition } = openCalculation(storedCalculation) ?? {};
-    if (!definition || !calculation || findDraftLink(calculation)?.datasetId !== id)
-      return storedCalculation;
-    const draft = calculation.draft.sourceLine
-      ? reviseLineDraft(definition, calculation.draft, revision, points)
-      : yield* reviseBuildingMarks(calculation.draft, revision);
+    if (!definition || !calculation || !hasLineLink(calculation, id)) return storedCalculation;
+    let { draft } = calculation;
+    if (draft.sourceLine) draft = reviseLineDraft(definition, draft, revision, points);
+    else if (getMarkedDrawingId(draft)) draft = yield* reviseBuildingMarks(draft, revision);
+    else draft = reviseNumberedLines(draft, id, revision);
     // An open editor recognizes another write by its time.
     return { ...calculation, draft, updatedAt: calculation.updatedAt + 1 };
   }

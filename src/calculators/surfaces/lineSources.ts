@@ -13,6 +13,13 @@ import type { InputPoint } from '../core/fields';
 
 type ImportedLine = Linework['lines'][number];
 
+export function splitList(text: string | null): string[] {
+  return (text ?? '')
+    .split(/[,;]/)
+    .map((item) => item.trim())
+    .filter(Boolean);
+}
+
 /** The lines that the code library draws for `code`, end to end, or else its points in name order. */
 export function listCodedPoints(
   points: readonly InputPoint[],
@@ -36,6 +43,10 @@ export function listRowPoints(rows: { point: InputPoint }[], namePrefix: string)
   }));
 }
 
+export function formatNumberedLineName(lineIndex: number): string {
+  return t('Line {number}', { number: lineIndex + 1 });
+}
+
 /** The lines whose layer or name is listed, or all when none is. Unnamed ones are numbered as on the plan. */
 export function selectLines(
   linework: Linework,
@@ -44,7 +55,7 @@ export function selectLines(
 ): Outcome<ImportedLine[]> {
   const namedLines = listAllLines(linework).map((line, index) => ({
     ...line,
-    name: line.name || t('Line {number}', { number: index + 1 }),
+    name: line.name || formatNumberedLineName(index),
   }));
   const isMatch = ({ name, layer }: ImportedLine, filter: string): boolean =>
     [name, layer].some((text) => getNameKey(text) === getNameKey(filter));

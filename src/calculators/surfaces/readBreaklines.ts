@@ -7,15 +7,14 @@ import { getNameKey } from '@/model/pointNames';
 
 import type { InputPoint } from '../core/fields';
 import { warnByName } from '../core/reportParts';
-import { listCodedPoints, listLinePoints, listRowPoints, selectLines } from './lineSources';
+import {
+  listCodedPoints,
+  listLinePoints,
+  listRowPoints,
+  selectLines,
+  splitList,
+} from './lineSources';
 import type { SurfaceInput } from './surfaceFields';
-
-function splitList(text: string | null): string[] {
-  return (text ?? '')
-    .split(/[,;]/)
-    .map((item) => item.trim())
-    .filter(Boolean);
-}
 
 function readPointLines(rows: NonNullable<SurfaceInput['breaklinePoints']>): Outcome<Breakline[]> {
   const rowPoints = listRowPoints(rows, t('Line point'));
