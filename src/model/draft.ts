@@ -110,10 +110,14 @@ const sharedBoundarySchema = z.extend(sharedLineSchema, {
   cutOffPart: z.optional(sharedLineSchema),
 });
 
+const referenceValueSchema = z.discriminatedUnion('type', [pointValueSchema, datasetValueSchema]);
+
 export const sharedValuesSchema = z.object({
   boundary: z.optional(sharedBoundarySchema),
   /** By the key of a top-level field. Lengths are in `lengthUnit`. */
   texts: z.record(z.string(), z.string()),
+  /** Points and dataset links, with keys and lengths as in `texts`. */
+  references: z.optional(z.record(z.string(), referenceValueSchema)),
   lengthUnit: z.enum(LENGTH_UNITS),
 });
 
@@ -151,6 +155,7 @@ export type SharedValues = z.infer<typeof sharedValuesSchema>;
 /** The values that a draft copied, as they last were. An input that still equals its copy follows it. */
 export type CopySource = z.infer<typeof copySourceSchema>;
 export type DatasetValue = z.infer<typeof datasetValueSchema>;
+export type ReferenceValue = z.infer<typeof referenceValueSchema>;
 export type CellValue = z.infer<typeof cellValueSchema>;
 export type DraftRow = z.infer<typeof draftRowSchema>;
 export type TableValue = z.infer<typeof tableValueSchema>;

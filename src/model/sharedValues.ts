@@ -1,7 +1,7 @@
 import { dequal } from 'dequal/lite';
 
 import type { Calculation } from './calculation';
-import type { CopySource, SharedBoundary, SharedValues } from './draft';
+import type { CopySource, ReferenceValue, SharedBoundary, SharedValues } from './draft';
 import type { Geometry, GeometryLine, LineKind, Polyline, Station } from './geometry';
 
 /** A result has at most one line of these kinds. */
@@ -43,28 +43,48 @@ export function copyBoundary({ lines, stations }: Geometry): SharedBoundary | un
 export function getSharedValues({ draft, result }: Calculation): SharedValues {
   const boundary = result?.geometry && copyBoundary(result.geometry);
   const texts: SharedValues['texts'] = {};
-  for (const [key, value] of Object.entries(draft.values))
+  const references: Record<string, ReferenceValue> = {};
+  for (const [key, value] of Object.entries(draft.values)) {
     if (typeof value === 'string') texts[key] = value;
+    else if (typeof value === 'object' && 'link' in value) references[key] = value;
+  }
   return {
     texts,
+    references,
     lengthUnit: draft.format.lengthUnit,
     ...(boundary && { boundary }),
   };
 }
 
-/** The texts `keys` of `calculation`, and its boundary if `copiesBoundary`. */
+/** `copy` with only the texts and references of the fields `keys`. */
+export function selectCopiedFields(copy: CopySource, keys: readonly string[]): CopySource {
+  const selectEntries = <Value>(record: Record<string, Value> = {}): Record<string, Value> =>
+    Object.fromEntries(Object.entries(record).filter(([key]) => keys.includes(key)));
+  return { ...copy, texts: selectEntries(copy.texts), references: selectEntries(copy.references) };
+}
+
+/** The fields `keys` of `calculation`, and its boundary if `copiesBoundary`. */
 export function createCopySource(
   calculation: Calculation,
   keys: readonly string[],
   copiesBoundary: boolean,
 ): CopySource {
-  const { boundary, texts, lengthUnit } = getSharedValues(calculation);
-  return {
-    calculationId: calculation.id,
-    texts: Object.fromEntries(Object.entries(texts).filter(([key]) => keys.includes(key))),
-    lengthUnit,
-    ...(copiesBoundary && boundary && { boundary }),
-  };
+  const { boundary, ...values } = getSharedValues(calculation);
+  return selectCopiedFields(
+    { calculationId: calculation.id, ...values, ...(copiesBoundary && boundary && { boundary }) },
+    keys,
+  );
+}
+
+/** The id of the record that `value` follows. Null for a typed or detached point, and for no dataset. */
+export function getReferencedId(value: ReferenceValue): string | null {
+  if (value.type === 'dataset') return value.link?.datasetId ?? null;
+  return value.link && !value.isDetached ? value.link.pointId : null;
+}
+
+/** Reduces a link to its id, because a draft that has copied it reads its values itself. */
+function selectReferenceInput(value: ReferenceValue): string | string[] {
+  return getReferencedId(value) ?? (value.type === 'point' ? [value.name, value.e, value.n] : []);
 }
 
 function hasChangedShape(before?: Polyline, after?: Polyline): boolean {
@@ -72,10 +92,22 @@ function hasChangedShape(before?: Polyline, after?: Polyline): boolean {
   return before.isClosed !== after.isClosed || !dequal(before.vertices, after.vertices);
 }
 
+/** An entry that was stored without `references` counts as unchanged. */
+function hasChangedReferences(
+  before: SharedValues['references'] = {},
+  after: SharedValues['references'] = {},
+): boolean {
+  return Object.keys(before).some(
+    (key) =>
+      key in after && !dequal(selectReferenceInput(before[key]), selectReferenceInput(after[key])),
+  );
+}
+
 export function isCopyCurrent(copy: CopySource, values: SharedValues): boolean {
   return (
     !hasChangedShape(copy.boundary, values.boundary) &&
     !hasChangedShape(copy.boundary?.cutOffPart, values.boundary?.cutOffPart) &&
+    !hasChangedReferences(copy.references, values.references) &&
     Object.entries(copy.texts).every(
       ([key, text]) => text === values.texts[key] && copy.lengthUnit === values.lengthUnit,
     )

@@ -10,7 +10,7 @@ import { getTemplatedRoad } from '@/domain/roads/roadSection';
 import type { DatasetSummary } from '@/model/dataset';
 import type { CopySource, Draft } from '@/model/draft';
 import { createSnapshot } from '@/model/point';
-import { createCopySource } from '@/model/sharedValues';
+import { createCopySource, selectCopiedFields } from '@/model/sharedValues';
 
 import { readOpenedCalculation } from '../calculations/calculationDerivation';
 import type { ProjectReader } from '../projectReader';
@@ -59,10 +59,7 @@ async function readPegCopies(
 ): Promise<CopySource[]> {
   if (keys.length === 0) return [];
   if (type !== 'alignment-pegs')
-    return (draft.copySources ?? []).map((copy) => ({
-      ...copy,
-      texts: Object.fromEntries(Object.entries(copy.texts).filter(([key]) => keys.includes(key))),
-    }));
+    return (draft.copySources ?? []).map((copy) => selectCopiedFields(copy, keys));
   for (const summary of await reader.listCalculations(dataset.projectId)) {
     if (summary.type !== type) continue;
     const calculation = (await readOpenedCalculation(reader, summary.id))?.calculation;

@@ -200,6 +200,94 @@ describe('design values that a tab takes from Pegs', () => {
   });
 });
 
+describe('the centreline that a cut sheet takes from Pegs', () => {
+  // CH40 is levelled at 51, and its design level is 50 + 2 × 40 / length.
+  const PEG_TEXTS = {
+    centreline: 'line',
+    start: { e: '0', n: '0' },
+    end: { e: '100', n: '0' },
+    startLevel: '50',
+    endLevel: '52',
+    interval: '40',
+  };
+  let driver, pegsId, cutSheetId;
+
+  async function addCutSheet() {
+    const { store } = driver;
+    pegsId = await driver.addCalculation('alignment-pegs', PEG_TEXTS);
+    await driver.storePoints(pegsId);
+    const runId = await addLevelRun(driver, 50, [['CH40', 51]]);
+    await driver.writeLevels(runId);
+    const points = [await driver.getPoint('CH40')];
+    const source = { ...(await store.getCalculation(runId)), points };
+    const draft = await readStepDraft(store, runId, NEXT_STEPS['level-book'][0], source);
+    cutSheetId = await saveDraft(driver, 'cut-sheet', draft);
+  }
+
+  async function linkNewRoad(length) {
+    const id = await driver.addCalculation('alignment', {
+      pis: [{ point: { e: '0', n: '0' } }, { point: { e: length, n: '0' } }],
+      profile: [
+        { chainage: '0', level: '50' },
+        { chainage: length, level: '52' },
+      ],
+    });
+    return driver.linkDataset(id);
+  }
+
+  async function expectCutAfterEdit(editPegValues, expectedCut) {
+    await driver.recalculate(pegsId, editPegValues);
+    await driver.updateAll();
+    expect(await driver.getAnswer(cutSheetId, 'greatest_cut')).toBeCloseTo(expectedCut, 5);
+    expect(await driver.listStaleNames()).toEqual([]);
+  }
+
+  beforeEach(async () => {
+    driver = await ProjectDriver.create();
+    await addCutSheet();
+  });
+
+  test.each(['m', 'ft'])(
+    'follows a corrected end when its inputs are in %s',
+    async (lengthUnit) => {
+      const { draft } = await driver.store.getCalculation(cutSheetId);
+      const { fields } = findCalculator('cut-sheet');
+      const format = { ...draft.format, lengthUnit };
+      await saveDraft(driver, 'cut-sheet', convertDraft(fields, draft, format).draft, cutSheetId);
+      await driver.restartApp();
+      await expectCutAfterEdit(({ end }) => (end.e = '160'), 0.5);
+      await expectCutAfterEdit(({ end }) => (end.e = '200'), 0.6);
+    },
+  );
+
+  test('follows an end that becomes a project point, moves, and becomes another', async () => {
+    await driver.addPoint('B', 160, 0);
+    await driver.addPoint('C', 400, 0);
+    const [firstEnd, secondEnd] = [await driver.linkPoint('B'), await driver.linkPoint('C')];
+    await expectCutAfterEdit((values) => (values.end = firstEnd), 0.5);
+    await driver.editPoint('B', { e: 200 });
+    await expectCutAfterEdit((values) => (values.end = secondEnd), 0.8);
+  });
+
+  test('follows a change from a straight to an alignment, and to another', async () => {
+    for (const [length, expectedCut] of Object.entries({ 160: 0.5, 200: 0.6 })) {
+      const newValues = { centreline: 'alignment', alignment: await linkNewRoad(length) };
+      await expectCutAfterEdit((values) => Object.assign(values, newValues), expectedCut);
+    }
+  });
+
+  test('follows an end that was only named in the cut sheet, and keeps that name', async () => {
+    await driver.recalculate(cutSheetId, ({ end }) => (end.name = 'MH2'));
+    await expectCutAfterEdit(({ end }) => (end.e = '160'), 0.5);
+    expect((await driver.store.getCalculation(cutSheetId)).draft.values.end.name).toBe('MH2');
+  });
+
+  test('keeps an end that was retyped in the cut sheet', async () => {
+    await driver.recalculate(cutSheetId, ({ end }) => (end.e = '200'));
+    await expectCutAfterEdit(({ end }) => (end.e = '160'), 0.6);
+  });
+});
+
 test('quick sections move to a project with their cut sheet, and follow it there', async () => {
   const site = await ProjectDriver.create();
   const { store } = site;
