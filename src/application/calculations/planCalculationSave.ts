@@ -46,8 +46,7 @@ export async function planCalculationSave(
   dataset?: DatasetPayload | null,
 ): Promise<ChangeSet> {
   const datasets = await planDatasetChanges(reader, calculation, dataset);
-  const relinking =
-    dataset?.kind === 'linework' ? await planLineRelinking(reader, datasets.put ?? []) : {};
+  const relinking = dataset ? await planLineRelinking(reader, datasets.put ?? []) : {};
   const dependents = relinking.calculations?.put?.filter(({ id }) => id !== calculation.id) ?? [];
   return { ...relinking, calculations: { put: [calculation, ...dependents] }, datasets };
 }

@@ -18,6 +18,8 @@ import { reviseBuildingMarks } from '../buildings/reviseBuildingMarks';
 import { PendingProject } from '../pendingProject';
 import type { ProjectReader } from '../projectReader';
 import { readProject, readRecords } from '../readRecords';
+import { planStringRelinking } from '../roads/planStringRelinking';
+import { listDeletedPegs, mapDeletedPegs } from '../stakeout/deletedPegs';
 import { createDesignRelinker } from './createDesignRelinker';
 import {
   createOrderedRevision,
@@ -76,12 +78,6 @@ interface LinkedRecords {
   /** Those that hold a linked peg or calculation, which must be right once it is restored. */
   deletions: Deletion[];
   lineIndices: number[];
-}
-
-function listDeletedPegs({ contents }: Deletion): StakedPeg[] {
-  return contents.recordPages.flatMap(({ collection, items }) =>
-    collection === 'stakedPegs' ? (items as StakedPeg[]) : [],
-  );
 }
 
 function listLineIndices(
@@ -189,11 +185,7 @@ async function planDatasetRelinking(
   }
   function* relinkDeletion({ contents, ...summary }: Deletion): Job<Deletion> {
     const calculations = yield* mapWithJobs(contents.calculations, relinkCalculation);
-    const recordPages = contents.recordPages.map((page) =>
-      page.collection === 'stakedPegs'
-        ? { ...page, items: (page.items as StakedPeg[]).map(relinkPeg) }
-        : page,
-    );
+    const recordPages = mapDeletedPegs(contents.recordPages, relinkPeg);
     return { ...summary, contents: { ...contents, calculations, recordPages } };
   }
   return {
@@ -209,8 +201,8 @@ async function planDatasetRelinking(
 }
 
 /**
- * Redirects the snaps, staked pegs and calculations that link lines of the stored linework to the same
- * lines in `datasets`, which replace it. Write the result together with `datasets`.
+ * Redirects the snaps, staked pegs and calculations that link stored lines or road strings to the same
+ * ones in `datasets`, which replace them. Write the result together with `datasets`.
  */
 export async function planLineRelinking(
   reader: ProjectReader,
@@ -220,5 +212,7 @@ export async function planLineRelinking(
   for (const dataset of datasets)
     if (dataset.kind === 'linework')
       project.addChanges(await planDatasetRelinking(reader, dataset));
+    else if (dataset.kind === 'alignment')
+      project.addChanges(await planStringRelinking(reader, dataset));
   return project.getChanges();
 }

@@ -1,5 +1,6 @@
 import { createCalculation } from '@/application/calculations/createCalculation';
 import { readStepDraft } from '@/application/calculations/readStepDraft';
+import { planImport } from '@/application/import/planImport';
 import { ensureQuickProject } from '@/application/quick/ensureQuickProject';
 import { planQuickMove } from '@/application/quick/planQuickMove';
 import { readViewDraft } from '@/application/roads/readRoadViews';
@@ -13,6 +14,7 @@ import { QUICK_PROJECT_ID } from '@/model/project';
 
 import { addLevelRun, buildRoadSite } from '../../support/correctionSites';
 import { observeSite } from '../../support/fieldProject';
+import { readContents } from '../../support/importFile';
 import { ProjectDriver } from '../../support/projectDriver';
 import { createStraightRoadTexts, getTableRows } from '../../support/roads';
 import { createRoadDesignLink } from '../../support/roadStaking';
@@ -97,6 +99,30 @@ describe('a road with a row for each side of a string', () => {
     }
   });
 
+  test('keeps its pegs when only the other side is renamed, and the lane is widened', async () => {
+    await driver.recalculate(roadId, ({ strings: { rows } }) => {
+      rows[0].cells.width = '4';
+      rows[1].cells.name = 'Left kerb';
+    });
+    await driver.updateAll();
+    expect(await readDesign()).toEqual(['4.150', '20.000', '50.045']);
+    expect((await driver.listPositions())['CH20-Kerb-R']).toEqual([4.15, 20, 49.72]);
+  });
+
+  test('keeps a staked peg when only its own side is renamed, and renamed back', async () => {
+    for (const name of ['Right kerb', '']) {
+      await driver.recalculate(roadId, ({ strings: { rows } }) => (rows[2].cells.name = name));
+      expect(await readDesign()).toEqual(['3.150', '20.000', '50.065']);
+    }
+  });
+
+  test('keeps a staked peg when its default name goes to a row inserted on the other side', async () => {
+    await driver.recalculate(roadId, ({ strings: { rows } }) =>
+      rows.unshift(createRow(fields.strings, { ...KERB, side: 'left' })),
+    );
+    expect(await readDesign()).toEqual(['3.150', '20.000', '50.065']);
+  });
+
   test('keeps its pegs on a string whose default name goes to an inserted row', async () => {
     await driver.recalculate(roadId, ({ strings: { rows } }) =>
       rows.unshift(createRow(fields.strings, { ...KERB, width: '1', height: '0' })),
@@ -110,6 +136,107 @@ describe('a road with a row for each side of a string', () => {
     );
     await driver.recalculate(roadId, ({ strings: { rows } }) => rows.splice(1, 2));
     expect(await readDesign()).toBeNull();
+  });
+});
+
+describe('an imported road with uncoded strings', () => {
+  // Offsets and levels. String 2 is at an offset of 5, with a level of 49.8.
+  const LEFT_HALF = '-5 49.8 -3 49.9 0 50';
+  const SECTION = `${LEFT_HALF} 3 49.9 5 49.8`;
+  const DIVIDED_SECTION = '-5 49.8 -3 49.9 -1.5 49.95 0 50 1.5 49.95 3 49.9 5 49.8';
+  let driver, pegsId, readDesign;
+
+  async function importRoad(points) {
+    const { store, projectId } = driver;
+    const sections = [0, 40].map(
+      (station) =>
+        `<CrossSect sta="${station}"><CrossSectSurf name="Top" state="proposed"><PntList2D>${points}</PntList2D></CrossSectSurf></CrossSect>`,
+    );
+    const contents = readContents(
+      `<LandXML><Units><Metric linearUnit="meter"/></Units><Alignments><Alignment name="Lane" staStart="0">
+      <CoordGeom><Line><Start>0 0</Start><End>40 0</End></Line></CoordGeom>
+      <Profile><ProfAlign><PVI>0 50</PVI><PVI>40 50</PVI></ProfAlign></Profile>
+      <CrossSects>${sections.join('')}</CrossSects></Alignment></Alignments></LandXML>`,
+    );
+    const answers = { readOptions: {}, duplicateLayerAction: 'replace' };
+    const request = { projectId, fileName: 'lane.xml', contents, answers, time: 1 };
+    return driver.saveCorrection((await planImport(store, request)).changes);
+  }
+
+  async function listPegOffsets() {
+    const { points } = await driver.getReport(pegsId);
+    return points
+      .filter(({ n }) => Math.abs(n - 20) < 1e-6)
+      .map(({ e }) => e.toFixed(3))
+      .sort();
+  }
+
+  beforeEach(async () => {
+    driver = await ProjectDriver.create();
+    await importRoad(SECTION);
+    const alignment = await driver.linkDataset(null);
+    const stringId = 'String 2';
+    pegsId = await driver.addCalculation(
+      'alignment-pegs',
+      { interval: '20', stringId },
+      { alignment },
+    );
+    readDesign = await stakeDesign(
+      driver,
+      createRoadDesignLink(alignment.link.datasetId, { chainage: 20, part: 'string', stringId }),
+    );
+  });
+
+  test('keeps pegs on their string when another is inserted, and removed', async () => {
+    for (const points of [DIVIDED_SECTION, SECTION]) {
+      await importRoad(points);
+      expect(await readDesign()).toEqual(['5.000', '20.000', '49.800']);
+      expect(await listPegOffsets()).toEqual(['-5.000', '0.000', '5.000']);
+      expect(await driver.listStaleNames()).toEqual([]);
+    }
+  });
+
+  test('keeps deleted pegs on their string', async () => {
+    const [{ pointId }] = await driver.store.listRecords(driver.projectId, 'stakedPegs');
+    const { name } = (await driver.store.getPoints(driver.projectId)).findById(pointId);
+    await driver.deletePoint(name);
+    await driver.deleteRecords({ calculationIds: [pegsId] });
+    await importRoad(DIVIDED_SECTION);
+    for (const deletedName of [name, 'alignment-pegs']) await driver.restoreRecords(deletedName);
+    await driver.updateAll();
+    expect(await readDesign()).toEqual(['5.000', '20.000', '49.800']);
+    expect(await listPegOffsets()).toEqual(['-5.000', '0.000', '5.000']);
+  });
+
+  test('keeps the string that a tab chose in place of that of Pegs', async () => {
+    const { store, projectId } = driver;
+    const [dataset] = await store.listDatasets(projectId);
+    const source = { ...(await store.getCalculation(pegsId)), dataset, points: [] };
+    const type = 'chainage-offset';
+    const texts = { stringId: 'String 1', positions: [{ chainage: '20', offset: '6' }] };
+    const draft = enterTexts(type, await readViewDraft(store, { type }, source), texts);
+    const id = await saveDraft(driver, type, draft);
+    await importRoad(DIVIDED_SECTION);
+    expect(await driver.getAnswer(id, 'result_design_level')).toBeCloseTo(49.9, 6);
+    expect(await driver.listStaleNames()).toEqual([]);
+  });
+
+  test('moves pegs with their string when the number of strings is unchanged', async () => {
+    await importRoad(`${LEFT_HALF} 5 49.8 7 49.7`);
+    expect(await readDesign()).toEqual(['7.000', '20.000', '49.700']);
+    expect(await listPegOffsets()).toEqual(['-5.000', '0.000', '7.000']);
+  });
+
+  test('blocks Pegs when only one side is renumbered', async () => {
+    const { blocked } = await importRoad(`${LEFT_HALF} 1.5 49.95 3 49.9 5 49.8`);
+    expect(blocked).toMatchObject([{ id: pegsId }]);
+    expect(await readDesign()).toEqual(['5.000', '20.000', '49.800']);
+  });
+
+  test('gives no design to a peg whose string has both moved and been renumbered', async () => {
+    const { blocked } = await importRoad(`${LEFT_HALF} 1.5 49.95 3 49.9 6 49.75`);
+    expect(await readDesign()).toBeNull();
+    expect(blocked).toMatchObject([{ id: pegsId }]);
   });
 });
 
