@@ -21,6 +21,7 @@ import type { Project } from '@/model/project';
 import { redirectIds } from '@/model/redirectIds';
 import { skipUnreadable } from '@/storage/errors';
 
+import { readOpenedCalculation } from '../calculations/calculationDerivation';
 import { planCalculation } from '../calculations/planCalculationSave';
 import { readFieldBook } from '../fieldBook/readFieldBook';
 import { PendingProject } from '../pendingProject';
@@ -221,29 +222,32 @@ export async function planGridTransform(
     [records, ...deletedRecords].flatMap(({ datasets }) => datasets.map(({ id }) => id)),
   );
 
+  const deletionJob = mapInSteps([...deletions.entries()], ([index, deletion]) =>
+    transformDeletion(deletion, deletedRecords[index], draftTransform, bookTransform),
+  );
+  project.addChanges({ deletions: { put: await runJob(deletionJob, jobOptions) } });
+
   const untransformedIds = new Set<string>();
+  const computedIds: string[] = [];
   const passCheckpoint = createCheckpoint(jobOptions);
-  const summaries = await reader.listCalculations(projectId);
-  for (const [index, { id }] of summaries.entries()) {
-    await passCheckpoint(index / summaries.length);
+  for (const { id } of await reader.listCalculations(projectId)) {
+    await passCheckpoint(0);
     const storedCalculation = await skipUnreadable(reader.getCalculation(id));
     const { calculation, definition } =
       (storedCalculation && openCalculation(storedCalculation)) ?? {};
     const draft = calculation && definition && draftTransform(definition.fields, calculation.draft);
     if (!draft) untransformedIds.add(id);
     if (!draft || draft === calculation.draft) continue;
-    const editedCalculation = replaceDraft(calculation, draft);
-    project.addChanges({ calculations: { put: [editedCalculation] } });
-    if (calculation.status !== 'computed') continue;
-    const outcome = await planCalculation(project, { calculation: editedCalculation, definition });
-    if (outcome.ok) project.addChanges(outcome.value);
+    project.addChanges({ calculations: { put: [replaceDraft(calculation, draft)] } });
+    if (calculation.status === 'computed') computedIds.push(id);
   }
 
-  const deletionJob = mapInSteps([...deletions.entries()], ([index, deletion]) =>
-    transformDeletion(deletion, deletedRecords[index], draftTransform, bookTransform),
-  );
-  return project
-    .addChanges(planDetachment(records, untransformedIds))
-    .addChanges({ deletions: { put: await runJob(deletionJob, jobOptions) } })
-    .getChanges();
+  // A new result relinks the drafts that follow its lines, so all of them must be transformed first.
+  for (const [index, id] of computedIds.entries()) {
+    await passCheckpoint(index / computedIds.length);
+    const openedCalculation = await readOpenedCalculation(project, id);
+    const outcome = openedCalculation && (await planCalculation(project, openedCalculation));
+    if (outcome?.ok) project.addChanges(outcome.value);
+  }
+  return project.addChanges(planDetachment(records, untransformedIds)).getChanges();
 }

@@ -21,6 +21,7 @@ const createCornerRows = (text) => parseCorners(text).map(([e, n]) => ({ point: 
 const createLegs = (text) =>
   parseCorners(text).map(([bearing, distance]) => ({ bearing, distance }));
 const createTableRow = (type, key, texts) => createRow(findCalculator(type).fields[key], texts);
+const createSystem = (number) => ({ kind: 'utm', zone: { number, hemisphere: 'N' } });
 const ORIGIN = { name: 'START', e: '0', n: '0' };
 
 async function importLine(driver, isClosed, text) {
@@ -161,7 +162,6 @@ describe('the offset of an offset line', () => {
   });
 
   test('follows after a conversion to the next UTM zone', async () => {
-    const createSystem = (number) => ({ kind: 'utm', zone: { number, hemisphere: 'N' } });
     driver = await ProjectDriver.create({ georeference: { system: createSystem(31) } });
     const { sourceId, id } = await addOffsets(600_000, 5_500_000);
     const edit = { kind: 'system', system: createSystem(32) };
@@ -172,6 +172,29 @@ describe('the offset of an offset line', () => {
     );
     expect(Math.hypot(to.e - from.e, to.n - from.n)).toBeCloseTo(3, 2);
   });
+
+  test.each([false, true])(
+    'follows a grid-basis source that a conversion recomputes first (deleted: %s)',
+    async (isDeleted) => {
+      driver = await ProjectDriver.create({ georeference: { system: createSystem(31) } });
+      const { sourceId, id } = await addOffsets(600_000, 5_500_000);
+      const source = await driver.store.getCalculation(sourceId);
+      const draft = { ...source.draft, distanceBasis: 'grid' };
+      await driver.writeChanges({ calculations: { put: [{ ...source, draft }] } });
+      await correctCalculation(driver, sourceId, (values) => (values.offset = '10'));
+      await driver.recalculate(sourceId);
+      if (isDeleted) await driver.deleteRecords({ calculationIds: [id] });
+      const edit = { kind: 'system', system: createSystem(32) };
+      await runCommand(driver, planGeoreferenceChange, { edit, shouldConvert: true });
+      if (isDeleted) await driver.restoreRecords('dependent');
+      await correctCalculation(driver, sourceId, (values) => (values.offset = '25'));
+      const [from, to] = await Promise.all(
+        [sourceId, id].map(async (resultId) => (await driver.getReport(resultId)).points[0]),
+      );
+      expect(Math.hypot(to.e - from.e, to.n - from.n)).toBeCloseTo(3, 2);
+      expect(await driver.listStaleNames()).toEqual([]);
+    },
+  );
 });
 
 describe('a building outline', () => {
