@@ -12,6 +12,7 @@ import { readCodeLibrary } from '../codes/readCodedDrawing';
 import { planUpdate } from '../dependencies/planUpdate';
 import { readProjectInputs } from '../dependencies/projectInputs';
 import { detachPoint } from '../dependencies/storedOutputs';
+import { planStationRestoration } from '../fieldBook/adjustedStations';
 import { PendingProject } from '../pendingProject';
 import type { ProjectReader } from '../projectReader';
 import { createPositionKeeper, planRestoredOrder } from './restoredOrder';
@@ -97,7 +98,10 @@ export async function planRestoration(
     .map((point) => ({ ...point, name: newNames.get(getNameKey(point.name)) ?? point.name }))
     .map((point) => refreshPosition(redirectPointCode(library, point, newNames), inputs.grid));
   const order = await planRestoredOrder(reader, projectId, new Set(points.map(({ id }) => id)));
-  const keepPositions = createPositionKeeper({ points: { put: order.points } });
+  const records = mapCollections<CollectionChanges>((name) => ({
+    put: recordPages.find(({ collection }) => collection === name)?.items,
+  }));
+  const keepPositions = createPositionKeeper({ points: { put: order.points }, records });
   const isRestorable = ({ calculationId }: DatasetSummary): boolean =>
     calculationId === null || calculations.some(({ id }) => id === calculationId);
   const project = new PendingProject(reader).addChanges({
@@ -109,16 +113,16 @@ export async function planRestoration(
         .filter(({ summary }) => isRestorable(summary))
         .map(({ summary, payload }) => ({ ...summary, ...payload })),
     },
-    records: mapCollections<CollectionChanges>((name) => ({
-      put: recordPages.find(({ collection }) => collection === name)?.items,
-    })),
+    records,
     deletions: {
       put: order.deletions.filter(({ id }) => id !== deletionId),
       removeIds: [deletionId],
     },
   });
+  if (records.pointings?.put)
+    project.addChanges(await planStationRestoration(reader, project, projectId));
   if (!points.some(({ positionOrigin }) => getFollowedId(positionOrigin)))
-    return project.getChanges();
+    return keepPositions(project.getChanges());
   // The update would delete a point again if its source, once recomputed, does not give it.
   const update = await planUpdate(project, projectId, { ownChanges: project.getChanges() });
   const orphanIds = new Set(update.changes.points?.removeIds);

@@ -143,3 +143,24 @@ export async function planStationRelease(
     });
   return planRelinking(reader, projectId, stations);
 }
+
+/**
+ * Returns the stations that `planStationRelease` detached to the setups that locate them again in
+ * `newReader`, which is the project of `oldReader` after a restoration. A retyped station stays detached.
+ */
+export async function planStationRestoration(
+  oldReader: ProjectReader,
+  newReader: ProjectReader,
+  projectId: string,
+): Promise<ChangeSet> {
+  const oldLocatingIds = indexLocatingSetups(await readFieldBook(oldReader, projectId));
+  const locatingIds = indexLocatingSetups(await readFieldBook(newReader, projectId));
+  const points = await newReader.getPoints(projectId);
+  const stations = [...locatingIds].flatMap(([pointId, setupId]) => {
+    const point = !oldLocatingIds.has(pointId) && points.findById(pointId);
+    if (!point || point.source !== 'computed' || !point.positionOrigin?.isDetached) return [];
+    // Only the user detaches a point from its own setup.
+    return point.positionOrigin.calculationId === setupId ? [] : linkPosition(point, setupId);
+  });
+  return stations.length > 0 ? planRelinking(newReader, projectId, stations) : {};
+}

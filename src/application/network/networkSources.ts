@@ -1,7 +1,7 @@
 import memoizeOne from 'memoize-one';
 
 import { hashText } from '@/core/hashText';
-import { includeIf } from '@/core/lists';
+import { includeIf, sortByKey } from '@/core/lists';
 import { findTraverseRoutes } from '@/domain/fieldBook/findTraverseRoutes';
 import { isBacksight } from '@/domain/fieldBook/reduceInstrumentSetup';
 import { reducePointing } from '@/domain/fieldBook/reducePointing';
@@ -133,15 +133,26 @@ export async function readNetworkSources(
   });
 }
 
-/** Booking a shot then scans only its own setup. */
+/**
+ * Selects in the order of `pointingIds`, because the hash depends on the order, and a restored record
+ * is last in its list until it is written. Booking a shot scans only its own setup.
+ */
 const getScopeSelector = memoizeOne((pointingIds: readonly string[]) => {
-  const ids = new Set(pointingIds);
+  const indices = new Map(pointingIds.map((id, index) => [id, index]));
+  const getScopeIndex = ({ id }: Pointing): number => indices.get(id) ?? -1;
   const selections = new WeakMap<SetupRecords, SetupRecords[]>();
-  return (records: SetupRecords): SetupRecords[] => {
-    const selection = selections.get(records) ?? selectPointings(records, ({ id }) => ids.has(id));
+  const selectSetup = (records: SetupRecords): SetupRecords[] => {
+    const selection =
+      selections.get(records) ??
+      selectPointings(records, ({ id }) => indices.has(id)).map(({ setup, pointings }) => ({
+        setup,
+        pointings: sortByKey(pointings, getScopeIndex),
+      }));
     selections.set(records, selection);
     return selection;
   };
+  return (book: FieldBook): FieldBook =>
+    sortByKey(book.flatMap(selectSetup), ({ pointings }) => getScopeIndex(pointings[0]));
 });
 
 /** The present values of the observations that an accepted adjustment covers. */
@@ -152,7 +163,7 @@ export async function readAcceptedSources(
 ): Promise<NetworkSources> {
   return completeSources(reader, projectId, {
     settings,
-    book: (await readFieldBook(reader, projectId)).flatMap(getScopeSelector(scope.pointingIds)),
+    book: getScopeSelector(scope.pointingIds)(await readFieldBook(reader, projectId)),
     levelRuns: await readLevelRuns(reader, projectId, scope.levelRuns, true),
     sameMarks: scope.sameMarks,
   });

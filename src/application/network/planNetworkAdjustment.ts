@@ -2,8 +2,14 @@ import type { JobOptions } from '@/core/job';
 import type { Outcome } from '@/core/outcome';
 import type { ChangeSet } from '@/model/changeSet';
 import { NETWORK_ID } from '@/model/network';
+import { getFollowedId } from '@/model/point';
 
-import { readDependencies, readStaleness } from '../dependencies/readDependencies';
+import {
+  type Dependencies,
+  readDependencies,
+  readStaleness,
+} from '../dependencies/readDependencies';
+import { withdrawLevel } from '../dependencies/reconcileOutputs';
 import { isSameValue } from '../dependencies/storedOutputs';
 import { planDeletedRelease } from '../fieldBook/adjustedStations';
 import type { ProjectReader } from '../projectReader';
@@ -13,9 +19,10 @@ import {
   getNetworkScope,
   hashNetworkSources,
   readAcceptedNetwork,
+  readAcceptedSources,
   readNetworkSources,
 } from './networkSources';
-import { planNetworkLinks } from './planNetworkLinks';
+import { indexRunLinks, planNetworkLinks } from './planNetworkLinks';
 import { planScopedAdjustment } from './planScopedAdjustment';
 import { readModelInput } from './readNetworkAnalysis';
 
@@ -35,6 +42,25 @@ export async function planNetworkAdjustment(
   );
 }
 
+/** Returns the deleted points of the network to their given values, level runs and setups. */
+async function planDeletedMarkRelease(
+  reader: ProjectReader,
+  projectId: string,
+  { state: { grid }, getIndex }: Dependencies,
+): Promise<ChangeSet> {
+  const record = await readAcceptedNetwork(reader, projectId);
+  if (!record) return {};
+  // Only the accepted scope still links the row of a run to a deleted point.
+  const runLinks = indexRunLinks(await readAcceptedSources(reader, projectId, record), getIndex());
+  return planDeletedRelease(reader, projectId, [NETWORK_ID], (deletedPoint) => {
+    const point = restoreGivenValues(deletedPoint, grid);
+    if (getFollowedId(point.levelOrigin) !== NETWORK_ID) return point;
+    const link = runLinks.get(point.id);
+    const previousZ = point.levelOrigin?.previousZ ?? null;
+    return link ? { ...point, levelOrigin: { ...link, previousZ } } : withdrawLevel(point, grid);
+  });
+}
+
 /** Pass the result to `planReview`, which moves the points back to where they were measured. */
 export async function planNetworkRemoval(
   reader: ProjectReader,
@@ -50,9 +76,7 @@ export async function planNetworkRemoval(
   );
   return {
     ...changes,
-    ...(await planDeletedRelease(reader, projectId, [NETWORK_ID], (point) =>
-      restoreGivenValues(point, dependencies.state.grid),
-    )),
+    ...(await planDeletedMarkRelease(reader, projectId, dependencies)),
     records: { ...changes.records, acceptedNetworks: { removeIds: [NETWORK_ID] } },
   };
 }

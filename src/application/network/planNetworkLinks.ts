@@ -15,6 +15,7 @@ import {
   type SurveyPoint,
 } from '@/model/point';
 
+import type { DependencyIndex } from '../dependencies/dependencyIndex';
 import { readProjectInputs } from '../dependencies/projectInputs';
 import type { Dependencies } from '../dependencies/readDependencies';
 import { withdrawLevel } from '../dependencies/reconcileOutputs';
@@ -79,6 +80,21 @@ async function planOrientations(
   return { records: { setups: { put } } };
 }
 
+/** By mark id, the row of the first level run that gives the mark a level. */
+export function indexRunLinks(
+  { levelRuns }: NetworkSources,
+  index: DependencyIndex,
+): Map<string, OutputLink> {
+  const runLinks = new Map<string, OutputLink>();
+  for (const run of levelRuns) {
+    const { calculationId } = run;
+    for (const { markId, rowId: key, name } of listLevelMarks(run))
+      if (index.findOutputs(calculationId)?.levels.has(key) && !runLinks.has(markId))
+        runLinks.set(markId, { calculationId, key, name });
+  }
+  return runLinks;
+}
+
 /**
  * Makes exactly the points of `result` follow the network. The others return to their setups, their
  * level runs or their given coordinates.
@@ -100,13 +116,7 @@ export async function planNetworkLinks(
   const isStation = (point: SurveyPoint): boolean =>
     hasSurveyedPosition(getGivenPoint(point), sources);
   const followers = getIndex().listFollowers(NETWORK_ID);
-  const runLinks = new Map<string, OutputLink>();
-  for (const run of sources.levelRuns) {
-    const { calculationId } = run;
-    for (const { markId, rowId: key, name } of listLevelMarks(run))
-      if (getIndex().findOutputs(calculationId)?.levels.has(key) && !runLinks.has(markId))
-        runLinks.set(markId, { calculationId, key, name });
-  }
+  const runLinks = indexRunLinks(sources, getIndex());
 
   const stations = [...outputIds]
     .flatMap((id) => state.points.findById(id) ?? [])
