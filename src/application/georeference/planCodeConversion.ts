@@ -1,28 +1,34 @@
+import memoizeOne from 'memoize-one';
+
 import { isGridPoint } from '@/domain/geodesy/change/convertRecords';
 import { reinterpretOnGrid } from '@/domain/geodesy/change/reinterpretRecords';
 import type { ChangeSet } from '@/model/changeSet';
 import { METRES_PER_UNIT } from '@/quantities/units';
 
-import { planCodeScaling } from '../codes/planUnitChange';
+import { planCodeScaling } from '../codes/planCodeScaling';
 import type { ProjectReader } from '../projectReader';
 import { readProject, readRecords } from '../readRecords';
 import { readStatedUnitMatcher } from './readStatedUnitMatcher';
 import type { GridTransform } from './transformDraft';
 
-/** The points, deleted or not, with a number in their code that was misread like their coordinates. */
-async function readMisreadPointIds(
+/** Matches the ids of the points, deleted or not, whose codes were misread like their coordinates. */
+async function readMisreadMatcher(
   reader: ProjectReader,
   projectId: string,
   { convertPoint, reinterpretation, grid }: GridTransform,
-): Promise<Set<string>> {
+): Promise<(pointId: string) => boolean> {
   const hasStatedUnit = await readStatedUnitMatcher(reader, projectId);
   const deletions = await readRecords(await reader.listDeletions(projectId), reader.getDeletion);
-  const points = (await reader.getPoints(projectId)).all
-    .concat(deletions.flatMap(({ contents }) => contents.points))
-    .filter(isGridPoint)
-    .filter((point) => /\d/.test(point.code ?? '') && !hasStatedUnit(point))
-    .filter((point) => !convertPoint?.(point) && reinterpretOnGrid(point, reinterpretation, grid));
-  return new Set(points.map(({ id }) => id));
+  const deletedPoints = new Map(
+    deletions.flatMap(({ contents }) => contents.points).map((point) => [point.id, point]),
+  );
+  const points = await reader.getPoints(projectId);
+  // The pointings of a setup all ask for one point.
+  return memoizeOne((pointId: string) => {
+    const point = points.findById(pointId) ?? deletedPoints.get(pointId);
+    if (!point || !isGridPoint(point) || hasStatedUnit(point)) return false;
+    return !convertPoint?.(point) && Boolean(reinterpretOnGrid(point, reinterpretation, grid));
+  });
 }
 
 /**
@@ -40,9 +46,9 @@ export async function planCodeConversion(
   const factor = (await readMetresPerUnit(oldReader)) / (await readMetresPerUnit(newReader));
   const { unitRatio } = transform.reinterpretation;
   if (factor === 1 && unitRatio === 1) return {};
-  const misreadIds =
-    unitRatio === 1 ? null : await readMisreadPointIds(oldReader, projectId, transform);
-  return planCodeScaling(newReader, projectId, ({ id }) =>
-    misreadIds?.has(id) ? factor * unitRatio : factor,
+  const isMisread =
+    unitRatio === 1 ? null : await readMisreadMatcher(oldReader, projectId, transform);
+  return planCodeScaling(newReader, projectId, (point) =>
+    point && isMisread?.(point.id) ? factor * unitRatio : factor,
   );
 }

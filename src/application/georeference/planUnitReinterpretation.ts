@@ -9,7 +9,7 @@ import type { ChangeSet } from '@/model/changeSet';
 import type { SurveyPoint } from '@/model/point';
 import { type LengthUnit, METRES_PER_UNIT } from '@/quantities/units';
 
-import { planUnitChange } from '../codes/planUnitChange';
+import { planCodeScaling } from '../codes/planCodeScaling';
 import { PendingProject } from '../pendingProject';
 import type { ProjectReader } from '../projectReader';
 import { readProject, readRecords } from '../readRecords';
@@ -61,13 +61,9 @@ export async function planUnitReinterpretation(
   const isKept = (point: SurveyPoint): boolean =>
     hasStatedUnit(point) || (point.source === 'imported' && !includesImports);
   // The change of unit has converted the distances in codes, and changing back restores them.
-  const { points: recoding, deletions } = await planUnitChange(reader, projectId, {
-    lengthUnit: enteredUnit,
-  });
-  const pendingProject = new PendingProject(reader).addChanges({
-    points: { put: recoding?.put?.filter((point) => !isKept(point)) },
-    deletions,
-  });
+  const pendingProject = new PendingProject(reader).addChanges(
+    await planCodeScaling(reader, projectId, (point) => (point && isKept(point) ? 1 : unitRatio)),
+  );
   const gridRecords = {
     points: (await pendingProject.getPoints(projectId)).all.filter(isGridPoint),
     datasets: await readRecords(await reader.listDatasets(projectId), reader.getDataset),
