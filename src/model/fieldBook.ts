@@ -108,7 +108,7 @@ export const pointingSchema = z.extend(pointingValuesSchema, {
   role: z.enum(['shot', 'foresight', 'backsight', 'check']),
   /** Replaces that of the setup. */
   prismConstant: z.optional(z.number()),
-  /** A connected instrument sent the measured distances, so they do not depend on the project's unit. */
+  /** A connected instrument, or a raw file that extended its setup, stated the unit of the measured distances. */
   hasStatedUnit: z.optional(z.literal(true)),
   /** The values as first recorded; present once any has been corrected. */
   original: z.optional(pointingValuesSchema),

@@ -10,6 +10,7 @@ import {
   computeInstrumentFrame,
   getSetupReduction,
   isBacksight,
+  isShotOrForesight,
 } from '@/domain/fieldBook/reduceInstrumentSetup';
 import {
   DEFAULT_SIGHT_CORRECTIONS,
@@ -33,6 +34,7 @@ import type { SpatialPoint } from '@/model/geometry';
 import { createId } from '@/model/id';
 import { createPoint, isPlotted, type PlottedPoint, type SurveyPoint } from '@/model/point';
 import { createNameReserver, getNameKey } from '@/model/pointNames';
+import type { OutputPoint } from '@/model/report';
 
 import { type ProjectInputs, readProjectInputs } from '../dependencies/projectInputs';
 import type { ProjectReader } from '../projectReader';
@@ -42,6 +44,7 @@ import {
   createBookedPoint,
   listSetupControlIds,
   readControl,
+  refreshSetup,
 } from './usedControl';
 
 export interface PointingInput extends ObservedSight, Pick<Pointing, 'role' | 'name' | 'code'> {
@@ -92,6 +95,7 @@ export class BatchBuilder {
   private readonly pointsByName = new Map<string, SurveyPoint>();
   /** The name of the point that each booked name meant first, by `getNameKey`. */
   private readonly firstNames = new Map<string, string>();
+  private readonly extendedIds = new Set<string>();
   private readonly reserveName: (name: string) => string;
   private readonly source: ControlSource;
 
@@ -157,20 +161,40 @@ export class BatchBuilder {
     };
     const reduction = getSetupReduction(records);
     if (!reduction.ok) return reduction;
-    for (const output of reduction.value.outputs) {
-      const name = this.reserveName(output.name);
-      this.addPoint(
-        output.name,
-        createBookedPoint(this.projectId, setup.id, output, name, createdAt),
-      );
-    }
+    this.addOutputs(setup.id, reduction.value.outputs);
     return createSuccess(records);
   }
 
-  /** Stores `book`, which holds results of `addSetup`, and all new points. */
+  /**
+   * Returns a stored setup, on current control, with `inputs` after its pointings. A further pointing
+   * to its backsight or to one of its points is a check, so that no existing point moves.
+   */
+  extendSetup(
+    storedRecords: SetupRecords,
+    inputs: readonly PointingInput[],
+  ): Outcome<SetupRecords> {
+    const outcome = refreshSetup(storedRecords, this.source);
+    if (!outcome.ok) return outcome;
+    const frame = computeInstrumentFrame(outcome.value);
+    if (!frame.ok) return frame;
+    const { setup, pointings } = outcome.value;
+    const newPointings = inputs.map(this.createTargetResolver(setup, frame.value, []));
+    const records = { setup, pointings: pointings.concat(newPointings) };
+    const reduction = getSetupReduction(records);
+    if (!reduction.ok) return reduction;
+    const newIds = new Set(newPointings.filter(isShotOrForesight).map(({ pointId }) => pointId));
+    this.addOutputs(
+      setup.id,
+      reduction.value.outputs.filter(({ key }) => newIds.has(key)),
+    );
+    this.extendedIds.add(setup.id);
+    return createSuccess(records);
+  }
+
+  /** Stores the pointings of `book`, those of its setups that are new, and all new points. */
   getChanges(book: readonly SetupRecords[]): ChangeSet {
     const records = {
-      setups: { put: book.map(({ setup }) => setup) },
+      setups: { put: book.map(({ setup }) => setup).filter(({ id }) => !this.extendedIds.has(id)) },
       pointings: { put: book.flatMap(({ pointings }) => pointings) },
     };
     return { points: { put: [...this.newPoints.values()] }, records };
@@ -193,6 +217,16 @@ export class BatchBuilder {
     yield* visitInSlices([...this.newPoints.values()], (point) => {
       this.newPoints.set(point.id, redirectPointCode(library, point, newNames));
     });
+  }
+
+  private addOutputs(setupId: string, outputs: readonly OutputPoint[]): void {
+    for (const output of outputs) {
+      const name = this.reserveName(output.name);
+      this.addPoint(
+        output.name,
+        createBookedPoint(this.projectId, setupId, output, name, this.createdAt),
+      );
+    }
   }
 
   private addPoint(bookedName: string, point: SurveyPoint): void {

@@ -77,6 +77,7 @@ export class SetupResolver {
         this.registerStation(setup, setup.stationName);
       return;
     }
+    if (stored && this.extendSetup(setup, stored)) return;
     const resolvedStation = stored
       ? {
           ...this.continueSetup(setup, stored),
@@ -112,6 +113,18 @@ export class SetupResolver {
     this.book.push(outcome.value);
     this.previous = { setup, records: outcome.value };
     this.comparePointings(setup, outcome.value);
+  }
+
+  /** False when `storedRecords` cannot be reduced, as after the deletion of its backsight point. */
+  private extendSetup(setup: RawSetup, storedRecords: SetupRecords): boolean {
+    const outcome = this.builder.extendSetup(storedRecords, setup.pointings);
+    if (!outcome.ok) return false;
+    const records = outcome.value;
+    this.selectPoint(setup.stationName || records.setup.stationName, records.setup.stationPointId);
+    this.book.push({ ...records, pointings: records.pointings.slice(-setup.pointings.length) });
+    this.previous = { setup, records };
+    this.comparePointings(setup, records);
+    return true;
   }
 
   private readonly findPoint = (name: string): PlottedPoint | undefined =>

@@ -35,7 +35,7 @@ import { type MissingStation, SetupResolver } from './SetupResolver';
 
 /** Everything that the import of an instrument's measurements would do. */
 export interface RawImportPlan {
-  /** The setups that are new to the project. */
+  /** The new pointings, by setup. The setup of a job that has grown can be a stored one. */
   book: SetupRecords[];
   points: SurveyPoint[];
   levelBooks: Calculation[];
@@ -148,7 +148,11 @@ export async function planRawImport(
   const book = hasStatedUnit
     ? resolver.book.map(({ setup, pointings }): SetupRecords => ({
         setup: { ...setup, hasStatedUnit },
-        pointings,
+        // A stored setup has the time of its own import, which `readStatedUnitMatcher` compares.
+        pointings:
+          setup.createdAt === time
+            ? pointings
+            : pointings.map((pointing) => ({ ...pointing, hasStatedUnit })),
       }))
     : resolver.book;
   if (
