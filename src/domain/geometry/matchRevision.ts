@@ -141,8 +141,15 @@ export function matchLineParts(
   return matchFeatures(listFeatures(before), listFeatures(after));
 }
 
-/** Whether the two paths, each from its first position to its last, run in opposite directions. */
+/**
+ * Whether two states of an open path run in opposite directions. The vertices that they share decide,
+ * because an extension can turn back. With fewer than two, the bearings from start to end do.
+ */
 export function areOpposed(first: readonly PlanePoint[], second: readonly PlanePoint[]): boolean {
+  const getKey = ({ e, n }: PlanePoint): string => `${Math.round(e * 1e3)} ${Math.round(n * 1e3)}`;
+  const indicesByKey = new Map(second.map((vertex, index) => [getKey(vertex), index]));
+  const indices = [...new Set(first.flatMap((vertex) => indicesByKey.get(getKey(vertex)) ?? []))];
+  if (indices.length > 1) return indices[0] > indices[indices.length - 1];
   const [firstBearing, secondBearing] = [first, second].map((path) =>
     computeBearing(path[0], path[path.length - 1]),
   );

@@ -142,6 +142,17 @@ test('the offset of a coded curve takes its new radius, and keeps its side when 
   await expectPositions(driver, { OS1: [-e, n], OS2: [0, 0], OS3: [e, n] });
 });
 
+test('an offset keeps its side when its line is continued back past its start', async () => {
+  const driver = await buildSite({ A: [0, 0, 'KERB'], B: [0, 20, 'KERB'] });
+  await driver.storePoints(
+    await addLineCalculation(driver, [0, 5], 'offset-line', { offset: '1' }),
+  );
+  await driver.addPoint('C', 10, 20, null, 'KERB');
+  await driver.addPoint('D', 10, -30, null, 'KERB');
+  await driver.updateAll();
+  await expectPositions(driver, { OS1: [1, 0], OS2: [1, 19], OS3: [9, 19], OS4: [9, -30] });
+});
+
 describe('a stored snap', () => {
   test('on a coded arc follows its new radius', async () => {
     const driver = await buildSite({ ...ARC, F1: [15, -50, 'FENCE'], F2: [15, 50, 'FENCE'] });
