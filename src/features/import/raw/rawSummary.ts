@@ -17,7 +17,7 @@ function countPointings({ book }: RawImportPlan): number {
 export function listRawCounts(plan: RawImportPlan): { label: string; count: number }[] {
   return [
     { label: t('Pointings'), count: countPointings(plan) },
-    { label: t('Setups'), count: plan.book.length },
+    { label: t('Setups'), count: plan.changes.records?.setups?.put?.length ?? 0 },
     { label: t('Points'), count: plan.points.length },
     { label: t('Level books'), count: plan.levelBooks.length },
   ].filter(({ count }) => count > 0);
