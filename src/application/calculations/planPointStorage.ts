@@ -82,15 +82,8 @@ export function detachInputs(fields: Fields, draft: Draft, pointIds: ReadonlySet
   });
 }
 
-async function planOutputSet(
-  reader: ProjectReader,
-  source: StoreSource,
-  choice: StoreChoice,
-): Promise<RecordChanges<OutputSet>> {
-  const { id: calculationId, projectId } = source.calculation;
-  const previous = (await reader.listRecords(projectId, 'outputSets')).find(
-    (outputSet) => outputSet.calculationId === calculationId,
-  );
+function planOutputSet(source: StoreSource, choice: StoreChoice): RecordChanges<OutputSet> {
+  const { calculation, outputSet: previous } = source;
   const knownKeys = source.outputs.map(({ key }) => key);
   if (previous && choice.updatesEarlierPoints) return { put: [{ ...previous, knownKeys }] };
   if (choice.omittedKeys.length > 0 || source.definition.outputKind === 'unnamed')
@@ -100,7 +93,7 @@ async function planOutputSet(
     put: [
       {
         id: previous?.id ?? createId(),
-        calculationId,
+        calculationId: calculation.id,
         prefix,
         code: choice.code.trim() || null,
         knownKeys,
@@ -131,7 +124,7 @@ export async function planPointStorage(
   );
   const project = new PendingProject(reader).addChanges({
     points: { put: points.map(clearAuxiliaryFlag).concat(detachedPoints) },
-    records: { outputSets: await planOutputSet(reader, source, choice) },
+    records: { outputSets: planOutputSet(source, choice) },
   });
   if (draft === calculation.draft) return project.getChanges();
   const editedCalculation: Calculation = { ...calculation, draft, status: 'stale' };

@@ -5,11 +5,13 @@ import { appendToGroup } from '@/core/lists';
 import { requireValue } from '@/core/outcome';
 import { mapInSlices } from '@/core/slices';
 import { type Crew, suggestPointName } from '@/model/crew';
+import type { OutputSet } from '@/model/outputSet';
 import { getFollowedId, type SurveyPoint } from '@/model/point';
 import type { PointList } from '@/model/pointList';
 import { createNameReserver, findNextName } from '@/model/pointNames';
 import type { OutputPoint } from '@/model/report';
 
+import { adoptOutputs } from '../dependencies/adoptOutputs';
 import { readDependencies } from '../dependencies/readDependencies';
 import {
   createFollower,
@@ -45,6 +47,7 @@ export interface StoreSource extends OpenedCalculation {
   points: PointList;
   /** The points whose position follows the calculation. */
   earlierPoints: readonly SurveyPoint[];
+  outputSet: OutputSet | undefined;
 }
 
 export interface StoredRow {
@@ -75,11 +78,13 @@ export async function readStoreSource(
   const earlierPoints = getIndex()
     .listFollowers(calculationId)
     .filter(({ positionOrigin }) => getFollowedId(positionOrigin) === calculationId);
+  const outputSets = await reader.listRecords(projectId, 'outputSets');
   return {
     ...openedCalculation,
     outputs: result?.report.points ?? [],
     points: state.points,
     earlierPoints,
+    outputSet: outputSets.find((outputSet) => outputSet.calculationId === calculationId),
   };
 }
 
@@ -150,16 +155,20 @@ function replacePoint(
 
 /** Exactly what storing would write. The sheet lists it, and `planPointStorage` writes it. */
 export function* planStoredPoints(source: StoreSource, choice: StoreChoice): Job<StorePlan> {
-  const { calculation, definition, outputs, points, earlierPoints } = source;
+  const { calculation, definition, outputs, points, earlierPoints, outputSet } = source;
   const { id, projectId } = calculation;
   const code = choice.code.trim() || null;
   const inputIds = listLinkedPointIds(definition.fields, calculation.draft);
   const omittedKeys = new Set(choice.omittedKeys);
   const chosenOutputs = outputs.filter(({ key }) => !omittedKeys.has(key));
-  const earlierByKey = new Map<string | undefined, SurveyPoint[]>();
-  if (choice.updatesEarlierPoints)
-    for (const point of earlierPoints)
-      appendToGroup(earlierByKey, point.positionOrigin?.key, point);
+  const lookup = createOutputLookup({ id, outputs: [...outputs], levels: [] });
+  const updatedPoints = choice.updatesEarlierPoints ? earlierPoints : [];
+  const adoptedOutputs = adoptOutputs({ lookup, followers: updatedPoints, outputSet });
+  const earlierByKey = new Map<string, SurveyPoint[]>();
+  for (const point of updatedPoints) {
+    const { key } = requireValue(point.positionOrigin, 'positionOrigin');
+    appendToGroup(earlierByKey, adoptedOutputs.get(key)?.key ?? key, point);
+  }
   const writtenIds = new Set(
     chosenOutputs.flatMap(({ key }) => earlierByKey.get(key) ?? []).map((point) => point.id),
   );
@@ -201,7 +210,6 @@ export function* planStoredPoints(source: StoreSource, choice: StoreChoice): Job
     return [createRow(null, createFollower(projectId, id, output, reserveName(name), code))];
   });
 
-  const lookup = createOutputLookup({ id, outputs: [...outputs], levels: [] });
   const isLeftBehind = (point: SurveyPoint): boolean =>
     !choice.updatesEarlierPoints && !writtenIds.has(point.id) && hasOutdatedPosition(point, lookup);
   return {

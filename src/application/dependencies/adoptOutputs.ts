@@ -4,6 +4,7 @@ import { parsePositionKey } from '@/domain/buildings/nameDrawingMarks';
 import { matchByProximity } from '@/domain/buildings/proximity';
 import { type GroupedPosition, matchPositions } from '@/domain/geometry/matchRevision';
 import type { PlanePoint } from '@/model/geometry';
+import type { OutputSet } from '@/model/outputSet';
 import { getFollowedId, isPlotted, type OutputLink, type SurveyPoint } from '@/model/point';
 import type { OutputPoint } from '@/model/report';
 
@@ -16,10 +17,9 @@ type OutputIdentity = Pick<OutputLink, 'key' | 'code'>;
 interface AdoptionRequest {
   lookup: OutputLookup;
   followers: readonly SurveyPoint[];
-  /** The outputs that have been neither stored nor declined. */
-  newOutputs: ReadonlySet<OutputPoint>;
-  /** Complete lists of the outputs of earlier results, in order of preference. */
-  earlierOutputLists: readonly (readonly OutputIdentity[])[];
+  outputSet: OutputSet | undefined;
+  /** Those of the result that `lookup` replaces, where it is still known. */
+  previousOutputs?: readonly OutputIdentity[];
 }
 
 /** Returns the candidate for each of `orphans`, at its index. */
@@ -59,9 +59,14 @@ const matchByLocation: OutputMatcher = (orphans, outputs) => {
  * Matches numbered marks in the coordinates of their drawing, which no placement changes. It needs all
  * the earlier marks, or else an unchanged neighbour would count as new.
  */
-const matchByRevision: OutputMatcher = (orphans, _, { lookup, earlierOutputLists }) => {
+const matchByRevision: OutputMatcher = (
+  orphans,
+  _,
+  { lookup, outputSet, previousOutputs = [] },
+) => {
+  const storedOutputs = outputSet?.knownKeys.map((key) => ({ key })) ?? [];
   const orphansByKey = new Map(orphans.filter(hasPositionKey).map((item) => [item.key, item]));
-  const earlierOutputs = earlierOutputLists.find((outputs) =>
+  const earlierOutputs = [previousOutputs, storedOutputs].find((outputs) =>
     outputs.some(({ key }) => orphansByKey.has(key)),
   );
   if (!earlierOutputs) return [];
@@ -83,6 +88,18 @@ const matchByRevision: OutputMatcher = (orphans, _, { lookup, earlierOutputLists
   return orphans.map(({ key }) => lookup.points.get(newKeys.get(key) ?? ''));
 };
 
+/** The outputs that have been neither stored nor declined. */
+export function findNewOutputs({
+  lookup,
+  followers,
+  outputSet,
+}: AdoptionRequest): Set<OutputPoint> {
+  const knownKeys = new Set(outputSet?.knownKeys);
+  for (const { positionOrigin } of followers)
+    if (positionOrigin?.calculationId === lookup.id) knownKeys.add(positionOrigin.key);
+  return new Set([...lookup.points.values()].filter(({ key }) => !knownKeys.has(key)));
+}
+
 /** The new output that replaces each followed key that no longer exists. No output replaces two keys. */
 export function adoptOutputs(request: AdoptionRequest): Map<string, OutputPoint> {
   const { lookup, followers } = request;
@@ -91,7 +108,7 @@ export function adoptOutputs(request: AdoptionRequest): Map<string, OutputPoint>
     if (origin && getFollowedId(origin) === lookup.id && !lookup.points.has(origin.key))
       orphansByKey.set(origin.key, { ...origin, e, n });
   }
-  const freeOutputs = new Set(request.newOutputs);
+  const freeOutputs = findNewOutputs(request);
   const adoptedOutputs = new Map<string, OutputPoint>();
   for (const matchOutputs of [matchByName, matchByLocation, matchByRevision]) {
     const orphans = [...orphansByKey.values()].filter(({ key }) => !adoptedOutputs.has(key));

@@ -9,7 +9,7 @@ import type { SurveyPoint } from '@/model/point';
 import { createNameReserver } from '@/model/pointNames';
 import type { OutputPoint } from '@/model/report';
 
-import { adoptOutputs } from './adoptOutputs';
+import { adoptOutputs, findNewOutputs } from './adoptOutputs';
 import type { ProjectInputs } from './projectInputs';
 import {
   createFollower,
@@ -94,19 +94,8 @@ function createNewPoints(
 export function reconcileOutputs(request: Reconciliation): ChangeSet {
   const { entry, followers, outputSet, choices, relevantChoices } = request;
   const lookup = createOutputLookup(entry);
-  const knownKeys = new Set(outputSet?.knownKeys);
-  for (const { positionOrigin } of followers)
-    if (positionOrigin?.calculationId === entry.id) knownKeys.add(positionOrigin.key);
-  const newOutputs = new Set(entry.outputs.filter(({ key }) => !knownKeys.has(key)));
-  const adoptedOutputs = adoptOutputs({
-    lookup,
-    followers,
-    newOutputs,
-    earlierOutputLists: [
-      request.previousOutputs,
-      outputSet?.knownKeys.map((key) => ({ key })) ?? [],
-    ],
-  });
+  const newOutputs = findNewOutputs({ ...request, lookup });
+  const adoptedOutputs = adoptOutputs({ ...request, lookup });
   const put: SurveyPoint[] = [];
   const removedIds = new Set<string>();
   const renamesById = new Map<string, { point: SurveyPoint; output: OutputPoint; name: string }>();

@@ -56,9 +56,8 @@ function isRecoded({ code }: OutputLink, output: OutputPoint): boolean {
 
 /** A number identifies its point and stays. A chainage describes the position, so it must change. */
 export function followsOutputName(link: OutputLink, output: OutputPoint): boolean {
-  return output.hasChainageKey
-    ? link.key !== output.key
-    : Boolean(link.hasChainageName ?? output.hasChainageName);
+  if (link.hasChainageName) return true;
+  return output.hasChainageKey ? link.key !== output.key : output.hasChainageName === true;
 }
 
 /**

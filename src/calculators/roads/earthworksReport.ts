@@ -94,6 +94,7 @@ function listCatchPoints({ centreline, sections }: Earthworks, format: EntryForm
           n,
           z: level,
           isDesign: true,
+          hasChainageKey: true,
         };
       },
     );

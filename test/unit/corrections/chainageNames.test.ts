@@ -68,6 +68,16 @@ describe('converting pegs to feet', () => {
     expect((await driver.getPoint(NAME_IN_FEET)).z).toBeCloseTo(41.5, 6);
   });
 
+  test('keeps the level when the pegs are stored again', async () => {
+    const { driver, pegsId } = await buildRoadSite();
+    await driver.writeLevels(await addLevelRun(driver, 40, [['CH40', 41]]));
+    const { id } = await driver.getPoint('CH40');
+    await driver.saveResult(await readConvertedCalculation(driver, pegsId));
+    await driver.storePoints(pegsId);
+    expect(await driver.getPoint(NAME_IN_FEET)).toMatchObject({ id, z: 41 });
+    expect(await driver.listStaleNames()).toEqual([]);
+  });
+
   test('keeps the level of a run that is edited and not calculated', async () => {
     const { driver, pegsId } = await buildRoadSite();
     const runId = await addLevelRun(driver, 40, [['CH40', 41]]);
