@@ -41,10 +41,9 @@ export function createPairClassifier(
 ): (pair: VersionPair) => MergeStatus {
   const sourceIds = new Set(
     pairs
-      .filter(
-        ({ kind, incoming }) =>
-          incoming && (kind === 'acceptedNetworks' || COPIED_ID_KINDS.includes(kind)),
-      )
+      .filter(({ kind }) => kind === 'acceptedNetworks' || COPIED_ID_KINDS.includes(kind))
+      // The points of a source that an earlier merge kept have followed it since.
+      .filter(({ key, local, incoming }) => incoming ?? (local && history.wasDeclined(key)))
       .map((pair) => getOriginalId(getPairRecord(pair).id)),
   );
   return (pair) => {
