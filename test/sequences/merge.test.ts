@@ -1,8 +1,11 @@
 import fc from 'fast-check';
 
+import { listSourcePointIds } from '@/application/geometry/mapPick';
 import { listMergeChoices } from '@/application/merge/groupDifferences';
+import { listCodedLines } from '@/domain/fieldCodes/drawingQueries';
 import { getOriginalId } from '@/model/id';
 
+import { drawProject } from '../support/fieldCodes';
 import { forkProject, mergeContents, readBackupContents } from '../support/merge';
 import { assertDrawingIsFollowed } from './drawingModel';
 import { assertFreshOrStale, assertSame, findDifference, getPointValues } from './invariants';
@@ -46,7 +49,10 @@ async function assertMergeKeepsMeasurements(driver, contents, sharedMeasurements
     ...after.points.map(({ id }) => `point ${id}`),
   ]);
   // A typed point that adds nothing to one of the project's is kept once, under the project's id.
-  const formatPoint = ({ name, e, n, z }) => [name, e, n, z].join();
+  const isConverted = findDifference(
+    ...[before, contents].map(({ project }) => project.georeference.system),
+  );
+  const formatPoint = ({ name, e, n, z }) => [name, !isConverted && [e, n], z].join();
   const localPoints = new Set(
     before.points.flatMap((point) => [point, { ...point, z: null }]).map(formatPoint),
   );
@@ -80,9 +86,14 @@ async function assertSamePoints(...drivers) {
   // Each project keeps its own site height, which scales distances.
   if (findDifference(...snapshots.map(({ project }) => project.georeference.siteHeight))) return;
   // Where both crews continued a line, each project joins it to its own part.
-  const listLinkedLines = ({ calculations }) =>
-    calculations.flatMap(({ draft }) => draft.codedLine?.pointIds.join() ?? []).sort();
-  if (findDifference(...snapshots.map(listLinkedLines))) return;
+  const usesLines = ({ draft, result }) =>
+    draft.codedLine !== undefined || result?.context.codedGroundHash !== undefined;
+  const listLines = ({ points, records, project: { units } }) =>
+    listCodedLines(drawProject({ points, records, units }))
+      .map((line) => listSourcePointIds(line).join())
+      .sort();
+  if (snapshots[0].calculations.some(usesLines) && findDifference(...snapshots.map(listLines)))
+    return;
   const isStale = ({ id }) => snapshots.some(({ staleness }) => staleness.pointIds.has(id));
   const [expected, actual] = snapshots.map(({ points }) =>
     Object.fromEntries(
