@@ -247,6 +247,7 @@ export function hashNetworkSources(sources: NetworkSources): number {
   const roles = listMarkIds(sources).map((id) => {
     const point = points.findById(id);
     const { horizontalAccuracy, verticalAccuracy } = point?.observation ?? {};
+    const hasComputedLevel = point && getLevelOriginId(point) && !hasSurveyedLevel(point, sources);
     return [
       !point || hasSurveyedPosition(point, sources),
       !point || hasSurveyedLevel(point, sources),
@@ -255,7 +256,7 @@ export function hashNetworkSources(sources: NetworkSources): number {
       point && !getFollowedId(point.positionOrigin)
         ? [point.e?.toFixed(5), point.n?.toFixed(5)]
         : null,
-      point && !getLevelOriginId(point) ? point.z?.toFixed(5) : null,
+      point && !getLevelOriginId(point) ? point.z?.toFixed(5) : hasComputedLevel || null,
     ];
   });
   const sections = levelRuns.flatMap((run) =>

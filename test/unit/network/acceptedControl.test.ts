@@ -1,3 +1,4 @@
+import { planLevelStorage } from '@/application/calculations/planLevelStorage';
 import { planGeoreferenceChange } from '@/application/georeference/planGeoreferenceChange';
 import { planCapture } from '@/application/measurement/planCapture';
 import { planHeightCorrection } from '@/application/measurement/planHeightCorrection';
@@ -11,6 +12,7 @@ import { readNetworkAnalysis } from '@/application/network/readNetworkAnalysis';
 import { loadProjectGrid } from '@/domain/geodesy/loadProjectGrid';
 import { createTypedObservation } from '@/model/observation';
 
+import { addLevelRun } from '../../support/correctionSites';
 import {
   addSetups,
   buildPointing,
@@ -278,4 +280,17 @@ test('weighted control that is reset to its given coordinates is adjusted again'
   await runCommand(driver, planNetworkAdjustment);
   await driver.editPoint('D', { e: 1490.05, n: 1240 });
   await expectSheetCoordinates(driver);
+});
+
+test('a later level run on a mark without a level adjusts the network again', async () => {
+  const [e, n, z] = CONTROL_MARKS.B;
+  const driver = await createControlSite({ ...CONTROL_MARKS, B: [e, n, null] });
+  await addSetups(driver, buildNetworkSetups());
+  await runCommand(driver, planNetworkAdjustment);
+  const runId = await addLevelRun(driver, z, [['B', z + 0.4]]);
+  await driver.writeChanges(await planLevelStorage(driver.store, runId));
+  expect(await driver.listStaleNames()).toContain('S1');
+  await driver.updateAll();
+  expect((await driver.getPoint('B')).z).toBeCloseTo(z + 0.4, 4);
+  expect(await driver.listStaleNames()).toEqual([]);
 });
