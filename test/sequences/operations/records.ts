@@ -89,7 +89,18 @@ export async function deleteRecord({ store, projectId, snapshot, pickItem }) {
 
 export async function restoreDeletion({ store, snapshot, pickItem }) {
   const deletion = pickItem(snapshot.deletions);
-  return deletion && { changes: await planRestoration(store, deletion.id) };
+  if (!deletion) return null;
+  const changes = await planRestoration(store, deletion.id);
+  // A restored sight locates its computed point again, which the deletion had detached.
+  const { pointings, setups } = changes.records ?? {};
+  const locatedIds = [
+    ...(pointings?.put ?? []).map(({ pointId }) => pointId),
+    ...(setups?.put ?? []).map(({ stationPointId }) => stationPointId),
+  ];
+  const targetIds = snapshot.points
+    .filter(({ id, source }) => source === 'computed' && locatedIds.includes(id))
+    .map(({ id }) => id);
+  return { changes, targetIds };
 }
 
 export async function importWithReplace({ store, projectId, snapshot, pickItem, createName }) {
