@@ -62,11 +62,19 @@ function listMembers(
 
 /** A link to a missing point becomes text that cannot be parsed. */
 function relinkDraft({ id, type, draft }, points, pointsById) {
+  // A peg's measured level is not its design level.
+  const createDesignSnapshot = (point) => ({
+    ...createSnapshot(point),
+    ...(point.positionOrigin?.isDesign && point.levelOrigin && { z: null }),
+  });
+  const designPoints = type === 'level-book' && draft.values.designPoints;
   return mapDraft(findCalculator(type).fields, draft, (value) => {
     if (value.type === 'pointSet')
       return {
         ...value,
-        points: listMembers(value, id, points, pointsById).filter(isPlotted).map(createSnapshot),
+        points: listMembers(value, id, points, pointsById)
+          .filter(isPlotted)
+          .map(value === designPoints ? createDesignSnapshot : createSnapshot),
       };
     if (value.type !== 'point' || !value.link || value.isDetached) return value;
     const point = pointsById.get(value.link.pointId);
