@@ -3,7 +3,7 @@ import { mapInSlices } from '@/core/slices';
 import { getNodeKey, getNodeLink, listEditedNodes } from '@/domain/fieldCodes/applyLineEdits';
 import type { StringPath } from '@/domain/fieldCodes/codedDrawing';
 import { removeStringNumber, replaceWords } from '@/domain/fieldCodes/codeText';
-import { redirectPointCode, replaceFirstCode } from '@/domain/fieldCodes/composeCode';
+import { replaceFirstCode } from '@/domain/fieldCodes/composeCode';
 import { addAlias, replaceCode } from '@/domain/fieldCodes/editLibrary';
 import { findFieldCode, listSpellings } from '@/domain/fieldCodes/grammar';
 import { listRestartEdits } from '@/domain/fieldCodes/lineRestarts';
@@ -11,8 +11,6 @@ import { parseCode } from '@/domain/fieldCodes/parseCode';
 import { type ChangeSet, type RecordChanges } from '@/model/changeSet';
 import { type CodeLibrary, type FieldCode } from '@/model/codeLibrary';
 import type { LineEdit } from '@/model/lineEdit';
-import type { SurveyPoint } from '@/model/point';
-import { getNameKey } from '@/model/pointNames';
 
 import type { ProjectReader } from '../projectReader';
 import { readCodeLibrary, readDrawingRules } from './readCodedDrawing';
@@ -119,21 +117,4 @@ export async function planLineRestarts(
 ): Promise<RecordChanges<LineEdit>> {
   const rules = await readDrawingRules(reader, projectId);
   return { put: listRestartEdits(rules, await reader.getPoints(projectId), new Set(deletedIds)) };
-}
-
-/** The other points whose codes join or recall `point`, with `newName` in those codes. */
-export async function listRedirectedPoints(
-  reader: ProjectReader,
-  { id, projectId, name }: SurveyPoint,
-  newName: string,
-): Promise<SurveyPoint[]> {
-  if (getNameKey(name) === getNameKey(newName)) return [];
-  const points = await reader.getPoints(projectId);
-  if (!points.findById(id)) return [];
-  const library = await readCodeLibrary(reader, projectId);
-  const newNames = new Map([[getNameKey(name), newName]]);
-  const redirectedPoints = await runJob(
-    mapInSlices(points.all, (point) => redirectPointCode(library, point, newNames)),
-  );
-  return redirectedPoints.filter((point, index) => point !== points.all[index] && point.id !== id);
 }

@@ -3,9 +3,6 @@ import { dequal } from 'dequal/lite';
 import { getRows, setRows } from '@/calculators/core/editDraft';
 import { openCalculation } from '@/calculators/openCalculation';
 import { levelBookCalculator } from '@/calculators/traverses/levelling/levelBookCalculator';
-import { runJob } from '@/core/job';
-import { mapInSlices } from '@/core/slices';
-import { redirectPointCode } from '@/domain/fieldCodes/composeCode';
 import type { Calculation } from '@/model/calculation';
 import type { ChangeSet } from '@/model/changeSet';
 import { isPlotted, type SurveyPoint } from '@/model/point';
@@ -13,8 +10,7 @@ import type { PointList } from '@/model/pointList';
 import { getNameKey } from '@/model/pointNames';
 
 import { planCalculation } from '../calculations/planCalculationSave';
-import { readCodeLibrary } from '../codes/readCodedDrawing';
-import { redirectDeletedCodes } from '../deletion/redirectDeletedCodes';
+import { planCodeRedirection } from '../codes/planCodeRedirection';
 import { PendingProject } from '../pendingProject';
 import type { ProjectReader } from '../projectReader';
 import { readRecords } from '../readRecords';
@@ -41,22 +37,6 @@ function indexNewNames(renames: readonly Rename[]): NewNames {
 
 function keepsLocation({ before, after }: Rename): boolean {
   return !before.positionOrigin?.isRelocated && isPlotted(after) && isSameLocation(before, after);
-}
-
-async function planCodes(
-  reader: ProjectReader,
-  projectId: string,
-  newNames: NewNames,
-): Promise<ChangeSet> {
-  const library = await readCodeLibrary(reader, projectId);
-  const { all } = await reader.getPoints(projectId);
-  const points = await runJob(
-    mapInSlices(all, (point) => redirectPointCode(library, point, newNames)),
-  );
-  return {
-    points: { put: points.filter((point, index) => point !== all[index]) },
-    deletions: { put: await redirectDeletedCodes(reader, projectId, newNames) },
-  };
 }
 
 /** Renames the rows of a level book, and the links of the points that follow those rows. */
@@ -124,7 +104,7 @@ export async function planNameRedirection(
   renames: readonly Rename[],
 ): Promise<ChangeSet> {
   const project = new PendingProject(reader);
-  project.addChanges(await planCodes(project, projectId, indexNewNames(renames)));
+  project.addChanges(await planCodeRedirection(project, projectId, indexNewNames(renames)));
   const rowNames = indexNewNames(renames.filter(keepsLocation));
   if (rowNames.size === 0) return project.getChanges();
   const summaries = (await project.listCalculations(projectId)).filter(

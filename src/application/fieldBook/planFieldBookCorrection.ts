@@ -1,11 +1,8 @@
 import { dequal } from 'dequal/lite';
 
-import { runJob } from '@/core/job';
 import { msg } from '@/core/message';
 import { createFailure, createSuccess, type Outcome, requireValue } from '@/core/outcome';
-import { mapInSlices } from '@/core/slices';
 import { isShotOrForesight, locatesTarget } from '@/domain/fieldBook/reduceInstrumentSetup';
-import { redirectPointCode } from '@/domain/fieldCodes/composeCode';
 import type { ChangeSet } from '@/model/changeSet';
 import {
   getPointingValues,
@@ -17,7 +14,7 @@ import type { SurveyPoint } from '@/model/point';
 import type { PointList } from '@/model/pointList';
 import { findNextName, getNameKey } from '@/model/pointNames';
 
-import { readCodeLibrary } from '../codes/readCodedDrawing';
+import { planCodeRedirection } from '../codes/planCodeRedirection';
 import { readProjectInputs } from '../dependencies/projectInputs';
 import type { PointLabel } from '../measurement/planCapture';
 import { PendingProject } from '../pendingProject';
@@ -84,21 +81,6 @@ function assignNames(
     name = findNextName(name, () => false);
   }
   return createSuccess(names);
-}
-
-/** Redirects the codes that join or recall a renamed point. `newNames` is keyed by `getNameKey`. */
-async function planCodeRedirection(
-  reader: ProjectReader,
-  projectId: string,
-  newNames: ReadonlyMap<string, string>,
-): Promise<ChangeSet> {
-  if (newNames.size === 0) return {};
-  const { all } = await reader.getPoints(projectId);
-  const library = await readCodeLibrary(reader, projectId);
-  const points = await runJob(
-    mapInSlices(all, (point) => redirectPointCode(library, point, newNames)),
-  );
-  return { points: { put: points.filter((point, index) => point !== all[index]) } };
 }
 
 /** Pass the result to `planReview`, which moves the points. A name or code goes to a target's whole set. */

@@ -31,7 +31,7 @@ import { getPairRecord } from './groupDifferences';
 import { labelWithCrew } from './labelWithCrew';
 import { listCrewRestarts } from './listCrewRestarts';
 import { mergeLibraries } from './mergeLibraries';
-import { planCodeRedirection } from './planCodeRedirection';
+import { planLocalCodeRedirection } from './planLocalCodeRedirection';
 import { planRevisionRelinking } from './planRevisionRelinking';
 import { recomputeAdapted } from './recomputeAdapted';
 import { createReferenceRenamer } from './renameReferences';
@@ -137,7 +137,7 @@ export async function planMerge(
   );
   const changes = buildChangeSet(accepted, resolution.removed);
   const project = new PendingProject(reader).addChanges(
-    await planCodeRedirection(reader, analysis, resolution, library),
+    await planLocalCodeRedirection(reader, analysis, resolution, library),
   );
   const keepPositions = await addRestoredOrder(project, projectId, resolution);
   project

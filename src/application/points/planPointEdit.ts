@@ -4,8 +4,7 @@ import { createTypedObservation, type GnssObservation } from '@/model/observatio
 import type { SurveyPoint } from '@/model/point';
 import { getNameKey } from '@/model/pointNames';
 
-import { listRedirectedPoints } from '../codes/planCodeChanges';
-import { redirectDeletedCodes } from '../deletion/redirectDeletedCodes';
+import { planCodeRedirection } from '../codes/planCodeRedirection';
 import { setOwnLevel } from '../dependencies/storedOutputs';
 import { reduceShot } from '../measurement/planCapture';
 import type { ProjectReader } from '../projectReader';
@@ -96,11 +95,12 @@ export async function planPointEdit(
       position.kind === 'grid'
         ? setGridPosition(point, position)
         : setGeographicPosition(point, position);
-  const recodedPoints = await listRedirectedPoints(reader, original, point.name);
   const isRenamed =
-    point.name !== original.name && (await reader.getPoints(project.id)).findById(point.id);
+    getNameKey(point.name) !== getNameKey(original.name) &&
+    (await reader.getPoints(project.id)).findById(point.id);
   const newNames = new Map(isRenamed ? [[getNameKey(original.name), point.name]] : []);
-  const deletions = { put: await redirectDeletedCodes(reader, project.id, newNames) };
+  const { points, deletions } = await planCodeRedirection(reader, project.id, newNames);
+  const recodedPoints = points?.put?.filter(({ id }) => id !== original.id) ?? [];
   if (!point.observation || point.observation === original.observation) {
     return {
       project: { georeference: initializeSiteHeight(project.georeference, [point]) },

@@ -149,6 +149,18 @@ test('a code that joins a renumbered shot still joins that shot', async () => {
   expect(await driver.listStaleNames()).toEqual([]);
 });
 
+test('a deleted code that joins a renumbered shot joins it once restored', async () => {
+  const { driver, selectShots } = await buildSurvey();
+  await driver.addPoint('F', 0, 0, null, 'FENCE JPN2');
+  await driver.deletePoint('F');
+  await runCommand(driver, planPointingCorrection, {
+    ...selectShots('1', '2', '3'),
+    firstName: '0',
+  });
+  await driver.restoreRecords('F');
+  expect((await driver.getPoint('F')).code).toBe('FENCE JPN1');
+});
+
 test("a setup's height and backsight are corrected, but not to a point that it measured", async () => {
   const { driver, book } = await buildSurvey();
   const [north, east, shot] = await Promise.all(

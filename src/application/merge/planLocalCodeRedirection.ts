@@ -4,13 +4,13 @@ import type { CodeLibrary } from '@/model/codeLibrary';
 import type { SurveyPoint } from '@/model/point';
 import { getNameKey } from '@/model/pointNames';
 
-import { redirectDeletedCodes } from '../deletion/redirectDeletedCodes';
+import { redirectDeletedCodes } from '../codes/planCodeRedirection';
 import type { ProjectReader } from '../projectReader';
 import type { MergeAnalysis } from './analyseMerge';
 import type { MergeResolution } from './resolveMerge';
 
 /** Redirects the project's own codes that join or recall a point which the other crew has renamed. */
-export async function planCodeRedirection(
+export async function planLocalCodeRedirection(
   reader: ProjectReader,
   { pairs, local: { project, points } }: MergeAnalysis,
   { names, acceptedKeys }: MergeResolution,

@@ -1,11 +1,14 @@
+import { runJob } from '@/core/job';
+import { mapInSlices } from '@/core/slices';
 import { redirectPointCode } from '@/domain/fieldCodes/composeCode';
+import type { ChangeSet } from '@/model/changeSet';
 import type { Deletion } from '@/model/deletion';
 import { getNameKey } from '@/model/pointNames';
 import { editDeletedItem } from '@/storage/records/pages';
 
-import { readCodeLibrary } from '../codes/readCodedDrawing';
 import type { ProjectReader } from '../projectReader';
 import { readRecords } from '../readRecords';
+import { readCodeLibrary } from './readCodedDrawing';
 
 /** The deletions whose codes join or recall a renamed point, redirected. `newNames` is keyed by `getNameKey`. */
 export async function redirectDeletedCodes(
@@ -29,4 +32,22 @@ export async function redirectDeletedCodes(
     );
     return { ...summary, contents: { ...contents, points } };
   });
+}
+
+/** Redirects the codes, deleted or not, that join or recall a renamed point. `newNames` is keyed by `getNameKey`. */
+export async function planCodeRedirection(
+  reader: ProjectReader,
+  projectId: string,
+  newNames: ReadonlyMap<string, string>,
+): Promise<ChangeSet> {
+  if (newNames.size === 0) return {};
+  const library = await readCodeLibrary(reader, projectId);
+  const { all } = await reader.getPoints(projectId);
+  const points = await runJob(
+    mapInSlices(all, (point) => redirectPointCode(library, point, newNames)),
+  );
+  return {
+    points: { put: points.filter((point, index) => point !== all[index]) },
+    deletions: { put: await redirectDeletedCodes(reader, projectId, newNames) },
+  };
 }
