@@ -16,6 +16,22 @@ import { readSnapshot } from './site';
 
 const MERGE_RUN_COUNT = Math.ceil(RUN_COUNT / 5);
 const MAX_STEP_COUNT = 15;
+/** A merge returns a traverse, which the update of the network then replaces again. */
+const REPLACED_TRAVERSE_EXAMPLE = [
+  [
+    [
+      ['stakeRoad', 1030642440],
+      ['adjustTraverse', 454103560],
+    ],
+    [],
+    [
+      ['acceptNetwork', 1647123535],
+      ['deleteRecord', 2041295229],
+    ],
+    [],
+  ],
+  false,
+];
 
 function listMeasurements({
   points,
@@ -120,7 +136,12 @@ async function assertForCrews(verifyCrews) {
       await verifyCrews({ first, second, sharedContents, laterSteps });
     },
   );
-  await fc.assert(property, { seed: SEED, numRuns: MERGE_RUN_COUNT, includeErrorInReport: true });
+  await fc.assert(property, {
+    seed: SEED,
+    numRuns: MERGE_RUN_COUNT + 1,
+    examples: [REPLACED_TRAVERSE_EXAMPLE],
+    includeErrorInReport: true,
+  });
 }
 
 test(

@@ -12,7 +12,7 @@ import type { MergeResolution } from './resolveMerge';
 interface Orphans {
   /** Those that the user kept, or whose version of the source the user declined. */
   detachedPoints: SurveyPoint[];
-  /** Those that a correction by either crew has removed. The review deletes them. */
+  /** Those that a correction by either crew has removed, and the traverses that a network replaces. The review deletes them. */
   obsoleteIds: Set<string>;
 }
 
@@ -22,9 +22,10 @@ export async function findOrphans(
   { acceptedKeys, pointCopyIds }: MergeResolution,
   options: JobOptions,
 ): Promise<Orphans> {
-  const orphans: Orphans = { detachedPoints: [], obsoleteIds: new Set() };
   const request = { ownChanges: mergedProject.getChanges() };
   const { changes } = await planUpdate(mergedProject, local.project.id, request, options);
+  const obsoleteIds = new Set(changes.records?.traverses?.removeIds);
+  const orphans: Orphans = { detachedPoints: [], obsoleteIds };
   const { removeIds = [] } = changes.points ?? {};
   if (removeIds.length === 0) return orphans;
 

@@ -61,7 +61,7 @@ function* buildCrewBaseline(
   { pairs, request, acknowledgedUpdatedAt }: MergeAnalysis,
   { acceptedKeys, pointCopyIds }: MergeResolution,
   writtenVersions: readonly RecordVersion[],
-  obsoletePointIds: ReadonlySet<string>,
+  obsoleteIds: ReadonlySet<string>,
 ): Job<MergeBaseline> {
   const writtenHashes = new Map(
     writtenVersions.map(({ kind, record, hash }) => [kind + record.id, hash]),
@@ -76,7 +76,7 @@ function* buildCrewBaseline(
     const isAccepted = acceptedKeys.has(key);
     const { id } = getPairRecord(pairs[index]);
     const localHash =
-      kind === 'points' && obsoletePointIds.has(id)
+      (kind === 'points' || kind === 'traverses') && obsoleteIds.has(id)
         ? undefined
         : (writtenHashes.get(kind + id) ?? (isAccepted ? undefined : local?.hash));
     const isDeclined = !isAccepted && status !== 'identical';
