@@ -27,6 +27,10 @@ export async function planDrawingImport(
   return (await planImport(store, { projectId, fileName, contents, answers, time: 1 })).changes;
 }
 
+export async function importDrawing(driver, entities, options) {
+  return driver.saveCorrection(await planDrawingImport(driver, entities), options);
+}
+
 /** What a tap on the figures of the map snaps to. */
 export async function pickPosition({ store, projectId }, e, n) {
   const geometry = await listProjectGeometry(store, projectId);

@@ -26,8 +26,9 @@ async function findMissingLineName(
   const { sourceLine, codedLine } = calculation.draft;
   if (codedLine && (await refreshCodedLine(reader, calculation, definition)).isLineMissing)
     return codedLine.name;
+  if (!sourceLine) return null;
   const datasets = await reader.listDatasets(calculation.projectId);
-  return sourceLine && !findSourceDataset(sourceLine, datasets) ? sourceLine.name : null;
+  return findSourceDataset(sourceLine, datasets) ? null : sourceLine.name;
 }
 
 export const calculationDerivation: Derivation = {

@@ -108,6 +108,7 @@ export function adoptOutputs(request: AdoptionRequest): Map<string, OutputPoint>
     if (origin && getFollowedId(origin) === lookup.id && !lookup.points.has(origin.key))
       orphansByKey.set(origin.key, { ...origin, e, n });
   }
+  if (orphansByKey.size === 0) return new Map();
   const freeOutputs = findNewOutputs(request);
   const adoptedOutputs = new Map<string, OutputPoint>();
   for (const matchOutputs of [matchByName, matchByLocation, matchByRevision]) {

@@ -14,11 +14,11 @@ export function matchCorners(before: SharedBoundary, after: SharedBoundary): num
     const key = before.cornerKeys?.[index];
     return key ? (after.cornerKeys ?? []).indexOf(key) : MISSING_INDEX;
   });
+  const isSameCount = listSegments(before).length === listSegments(after).length;
   return keyedIndices.map((keyedIndex, index) => {
     if (keyedIndex !== MISSING_INDEX) return keyedIndex;
     // The end of a line that now closes is its first corner.
     if (!before.isClosed && after.isClosed && index === after.vertices.length) return 0;
-    const isSameCount = listSegments(before).length === listSegments(after).length;
     const newIndex = isSameCount ? index : matchPosition(index);
     return keyedIndices.includes(newIndex) ? MISSING_INDEX : newIndex;
   });

@@ -11,7 +11,6 @@ import {
 } from '@/domain/gnss/correctHeights';
 import type { CaptureSettings } from '@/model/captureSettings';
 import type { ChangeSet } from '@/model/changeSet';
-import type { RecordPage } from '@/model/collections';
 import type { Deletion } from '@/model/deletion';
 import { type CalibrationPair, type Georeference } from '@/model/georeference';
 import type { SurveyPoint } from '@/model/point';
@@ -22,6 +21,7 @@ import { editDeletedItem } from '@/storage/records/pages';
 
 import type { ProjectReader } from '../projectReader';
 import { readProject, readRecords } from '../readRecords';
+import { mapDeletedPegs } from '../stakeout/deletedPegs';
 
 export interface HeightCorrectionRequest {
   pointIds: readonly string[];
@@ -115,19 +115,13 @@ async function listCorrectedDeletions(
       ? editDeletedItem(point, { observation: applyHeightCorrection(observation, correction) })
       : point;
   };
-  const correctPage = (page: RecordPage): RecordPage => {
-    if (page.collection !== 'stakedPegs') return page;
-    const pegs = page.items as StakedPeg[];
-    return {
-      ...page,
-      items: pegs.map((peg) => editDeletedItem(peg, correctPeg(peg, selectCorrection))),
-    };
-  };
   const deletions = await readRecords(await reader.listDeletions(projectId), reader.getDeletion);
   return deletions.flatMap(({ contents, ...summary }) => {
     const points = contents.points.map(correctPoint);
     if (points.every((point, index) => point === contents.points[index])) return [];
-    const recordPages = contents.recordPages.map(correctPage);
+    const recordPages = mapDeletedPegs(contents.recordPages, (peg) =>
+      editDeletedItem(peg, correctPeg(peg, selectCorrection)),
+    );
     return { ...summary, contents: { ...contents, points, recordPages } };
   });
 }

@@ -14,7 +14,7 @@ import { computeCentroid } from './similarity';
 /** Maps the index of a part in one revision of a drawing to that in the next, or to `MISSING_INDEX`. */
 export type IndexMatcher = (index: number) => number;
 
-export type GroupedPosition = PlanePoint & { group: string };
+export type GroupedPosition = Vertex & { group: string };
 
 interface Feature extends PlanePoint {
   index: number;
@@ -110,11 +110,14 @@ export function* matchLines(
 }
 
 export function matchInstances(before: Linework, after: Linework): IndexMatcher {
-  const listFeatures = ({ instances = [], blocks = [] }: Linework): Feature[] =>
-    instances.map((instance, index) =>
-      createFeature([instance], index, blocks[instance.blockIndex]?.name ?? ''),
-    );
-  return matchFeatures(listFeatures(before), listFeatures(after));
+  const listPositions = ({ instances = [], blocks = [] }: Linework): GroupedPosition[] =>
+    instances.map(({ e, n, z, blockIndex }) => ({
+      e,
+      n,
+      z,
+      group: blocks[blockIndex]?.name ?? '',
+    }));
+  return matchPositions(listPositions(before), listPositions(after));
 }
 
 /** Only positions of one `group` can match. */
@@ -123,7 +126,7 @@ export function matchPositions(
   after: readonly GroupedPosition[],
 ): IndexMatcher {
   const listFeatures = (positions: readonly GroupedPosition[]): Feature[] =>
-    positions.map(({ e, n, group }, index) => createFeature([{ e, n }], index, group));
+    positions.map((position, index) => createFeature([position], index, position.group));
   return matchFeatures(listFeatures(before), listFeatures(after));
 }
 

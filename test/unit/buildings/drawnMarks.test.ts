@@ -5,7 +5,7 @@ import { planUnitReinterpretation } from '@/application/georeference/planUnitRei
 import { createLinkedDataset } from '@/calculators/core/draft';
 
 import { runCommand } from '../../support/fieldBook';
-import { pickPosition, planDrawingImport, planLineCalculation } from '../../support/mapCommands';
+import { importDrawing, pickPosition, planLineCalculation } from '../../support/mapCommands';
 import { ProjectDriver } from '../../support/projectDriver';
 
 const createPolyline = (layer, isClosed, corners) =>
@@ -35,10 +35,6 @@ const createSetbacks = (wallStart, wallEnd, sideMark) => ({
   wallEnd,
   sideMark,
 });
-
-async function importDrawing(driver, entities) {
-  return driver.saveCorrection(await planDrawingImport(driver, entities));
-}
 
 async function placeDrawing(entities, texts) {
   const driver = await ProjectDriver.create();

@@ -4,15 +4,11 @@ import { planUnitReinterpretation } from '@/application/georeference/planUnitRei
 import { createLinkedDataset } from '@/calculators/core/draft';
 
 import { runCommand } from '../../support/fieldBook';
-import { planDrawingImport } from '../../support/mapCommands';
+import { importDrawing } from '../../support/mapCommands';
 import { ProjectDriver } from '../../support/projectDriver';
 
 const createPiles = (eastings, n = 10) =>
   eastings.map((e) => `CIRCLE 8 PILES 10 ${e} 20 ${n} 40 0.3`);
-
-async function importDrawing(driver, entities, options) {
-  return driver.saveCorrection(await planDrawingImport(driver, entities), options);
-}
 
 async function buildSite(entities, { texts, storeChoice, projectValues } = {}) {
   const driver = await ProjectDriver.create(projectValues);

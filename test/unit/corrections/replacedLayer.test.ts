@@ -7,7 +7,12 @@ import { findFixedTarget } from '@/domain/stakeout/design';
 
 import { observeSite } from '../../support/fieldProject';
 import { buildBlock, buildEntity } from '../../support/importSamples';
-import { pickPosition, planDrawingImport, planLineCalculation } from '../../support/mapCommands';
+import {
+  importDrawing,
+  pickPosition,
+  planDrawingImport,
+  planLineCalculation,
+} from '../../support/mapCommands';
 import { ProjectDriver } from '../../support/projectDriver';
 
 const createPile = (e, n = 50) => `CIRCLE 8 PILES 10 ${e} 20 ${n} 40 0.3`;
@@ -16,10 +21,6 @@ const createPolyline = (layer, isClosed, ...corners) =>
 const SLAB = createPolyline('SLAB', true, [0, 0], [40, 0], [40, 30], [0, 30]);
 const KERB = createPolyline('KERB', false, [-20, 10], [100, 10]);
 const PILES = [0, 3, 6].map((e) => createPile(e));
-
-async function importDrawing(driver, entities, options) {
-  return driver.saveCorrection(await planDrawingImport(driver, entities), options);
-}
 
 /** `taps` maps the name of each point to store to its tapped `[e, n]`. */
 async function buildSite(taps = {}) {
