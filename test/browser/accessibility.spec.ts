@@ -11,6 +11,7 @@ import {
 } from '../support/browser/app';
 import { DESKTOP_CONTEXT_OPTIONS } from '../support/browser/chromium';
 import { expect, test } from '../support/browser/fixtures';
+import { runWithPendingSaves } from '../support/browser/indexedDb';
 import { SYDNEY } from '../support/browser/location';
 import { restoreProjects } from '../support/browser/restoreProjects';
 import { listRouteUrls, navigateInApp } from '../support/browser/routes';
@@ -39,10 +40,18 @@ test.describe(() => {
     test.slow();
     const contents = buildExampleProject();
     await restoreProjects(page, [contents]);
-    for (const url of listRouteUrls(contents)) {
+    for (const url of listRouteUrls(contents).filter((route) => route !== '/sample')) {
       await navigateInApp(page, url);
       await expectUsableScreen(page);
     }
+    // This route redirects once its project is saved, which must not happen during a scan.
+    await runWithPendingSaves(page, async () => {
+      await navigateInApp(page, '/sample');
+      await expectUsableScreen(page);
+      await expect(page).toHaveURL(/\/sample$/);
+    });
+    await expect(page.getByRole('tab', { name: 'Calculations' })).toBeVisible();
+    await expectUsableScreen(page);
   });
 });
 
