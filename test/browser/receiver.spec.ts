@@ -45,6 +45,7 @@ test('a lost RTK fix sounds the alarm, and a float is stored only on request', a
   await expectAccessible(page);
   await fillFields(page, { 'Antenna offset': '0.134' });
   await clickButton(page, 'Done');
+  await expect(getDialog(page)).toBeHidden();
   await expectText(page, '17 satellites · PDOP 1.4 · Corrections 1.5 s');
   // E and N are from PROJ. The elevation is 80 − 2 − 0.134 − 22.42 (EGM96).
   await expect(getReadout(page)).toContainText(/334\D?368\.634.+6\D?250\D?948\.345.+55\.4[45]\d/);
